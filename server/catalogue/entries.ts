@@ -1,0 +1,85 @@
+import {CORE_SCHEMA, load, YAMLException} from 'js-yaml';
+import {z} from 'zod';
+import {
+  colourSchema,
+  dangerLevelSchema,
+  languageSchema,
+  regionSchema,
+} from '../../contract';
+import {CatalogueError, type Position} from './CatalogueError';
+
+const textSchema = z.string().trim().min(1);
+const translatedSchema = z.record(languageSchema, textSchema);
+export type Translated = z.infer<typeof translatedSchema>;
+
+const entrySchema = z
+  .strictObject({
+    // Null withdraws a sourced name that is wrong.
+    name: z.partialRecord(languageSchema, textSchema.nullable()),
+    phrase: translatedSchema,
+    size: z
+      .tuple([z.number().positive(), z.number().max(400)])
+      .refine(([min, max]) => min <= max, 'write the smaller size first'),
+    colours: z.array(colourSchema),
+    regions: z.array(regionSchema).min(1),
+    danger: dangerLevelSchema,
+    dangerNote: translatedSchema,
+    behaviour: translatedSchema,
+    look: textSchema,
+    larvaLook: textSchema,
+    article: z.string().regex(/^Q\d+$/),
+  })
+  .partial();
+
+/** What a profile file says of one order, family, genus or species. */
+export type Entry = z.infer<typeof entrySchema> & {
+  /** Finding the line is slow, so it waits until there is a fault to report. */
+  locate(): Position;
+};
+
+const fileSchema = z.record(z.string(), entrySchema);
+
+function lineOf(text: string, keys: PropertyKey[]): number {
+  const lines = text.split('\n');
+  let found = 0;
+  for (const [depth, key] of keys.entries()) {
+    const start = `${'  '.repeat(depth)}${String(key)}:`;
+    const at = lines.findIndex(
+      (line, index) => index >= found && line.startsWith(start),
+    );
+    const leavesParent = lines
+      .slice(found + 1, at + 1)
+      .some(line => /\S/.test(line.slice(0, depth * 2)));
+    if (at < 0 || leavesParent) {
+      break;
+    }
+    found = at;
+  }
+  return found + 1;
+}
+
+function parseYaml(file: string, text: string): unknown {
+  try {
+    return load(text, {schema: CORE_SCHEMA});
+  } catch (error) {
+    if (error instanceof YAMLException) {
+      throw new CatalogueError({file, line: error.mark.line + 1}, error.reason);
+    }
+    throw error;
+  }
+}
+
+export function parseEntries(file: string, text: string): [string, Entry][] {
+  const parsed = fileSchema.safeParse(parseYaml(file, text));
+  if (!parsed.success) {
+    const [{path, message}] = parsed.error.issues;
+    throw new CatalogueError(
+      {file, line: lineOf(text, path)},
+      `${path.join(' > ')}: ${message}`,
+    );
+  }
+  return Object.entries(parsed.data).map(([taxon, entry]) => [
+    taxon,
+    {...entry, locate: () => ({file, line: lineOf(text, [taxon])})},
+  ]);
+}

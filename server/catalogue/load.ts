@@ -1,0 +1,147 @@
+import {createHash} from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import type {z} from 'zod';
+import type {GroupRank} from '../../contract';
+import {packagePath} from '../packageRoot';
+import {CatalogueError, type Position} from './CatalogueError';
+import {parseEntries} from './entries';
+import {
+  nameRowSchema,
+  parseTable,
+  type Row,
+  sizeRowSchema,
+  speciesRowSchema,
+  synonymRowSchema,
+} from './tables';
+import type {Group, Species} from './taxonomy';
+
+// The median ratio among the species that have both counts.
+const OBSERVATIONS_PER_PHOTO = 2.2;
+
+export interface Catalogue {
+  /** A hash of every file, by which the app notices corrections. */
+  version: string;
+  /** Main species first, most photographed first. */
+  species: Species[];
+  groups: ReadonlyMap<string, Group>;
+  /** By scientific name or synonym, in any letter case. */
+  find(name: string): Species | undefined;
+}
+
+function lookupKey(name: string): string {
+  return name
+    .trim()
+    .toLowerCase()
+    .replace(/[\s_]+/g, ' ');
+}
+
+function recordsOf(row: Row<typeof speciesRowSchema>): number | null {
+  if (!row.photos && !row.observations) {
+    return null;
+  }
+  // A renamed species has one count split between its names: trust the larger.
+  return Math.max(
+    Math.round(Number(row.photos) * OBSERVATIONS_PER_PHOTO),
+    Number(row.observations),
+  );
+}
+
+export function loadCatalogue(
+  folder: string = packagePath('server', 'catalogue', 'data'),
+): Catalogue {
+  const hash = createHash('sha256');
+  const read = (file: string): string => {
+    const bytes = fs.readFileSync(path.join(folder, file));
+    hash.update(bytes);
+    return new TextDecoder().decode(bytes);
+  };
+  const table = <Schema extends z.ZodObject>(
+    name: string,
+    schema: Schema,
+  ): Row<Schema>[] => {
+    const file = path.join('sourced', name);
+    return parseTable(file, read(file), schema);
+  };
+
+  const groups = new Map<string, Group>();
+  const group = (name: string, rank: GroupRank, at: Position): Group => {
+    const known = groups.get(name) ?? {
+      scientificName: name,
+      rank,
+      listedAt: at,
+    };
+    groups.set(name, known);
+    return known;
+  };
+
+  const byName = new Map<string, Species>();
+  for (const row of table('species.tsv', speciesRowSchema)) {
+    const listedAt = {file: row.file, line: row.line};
+    if (byName.has(lookupKey(row.species))) {
+      throw new CatalogueError(row, `${row.species} is listed twice`);
+    }
+    byName.set(lookupKey(row.species), {
+      scientificName: row.species,
+      rank: 'species',
+      genus: group(row.species.split(' ')[0], 'genus', listedAt),
+      family: group(row.family, 'family', listedAt),
+      order: group(row.order, 'order', listedAt),
+      list: row.list,
+      records: recordsOf(row),
+      inFrance: row.in_france === 'yes',
+      sourced: {names: {}, article: row.article || undefined},
+      listedAt,
+    });
+  }
+  const species = [...byName.values()];
+  const find = (name: string): Species | undefined =>
+    byName.get(lookupKey(name));
+  const listed = (name: string, locate: () => Position): Species => {
+    const found = find(name);
+    if (!found) {
+      throw new CatalogueError(locate(), `${name} is not in species.tsv`);
+    }
+    return found;
+  };
+
+  for (const row of table('names.tsv', nameRowSchema)) {
+    listed(row.species, () => row).sourced.names[row.language] = row.name;
+  }
+  for (const row of table('sizes.tsv', sizeRowSchema)) {
+    listed(row.species, () => row).sourced.size = [row.min_mm, row.max_mm];
+  }
+
+  const profileFiles = fs
+    .readdirSync(path.join(folder, 'profiles'), {
+      recursive: true,
+      encoding: 'utf8',
+    })
+    .filter(file => file.endsWith('.yaml'))
+    .sort()
+    .map(file => path.join('profiles', file));
+  for (const file of profileFiles) {
+    for (const [name, entry] of parseEntries(file, read(file))) {
+      const taxon = groups.get(name) ?? listed(name, entry.locate);
+      if (taxon.entry) {
+        throw new CatalogueError(
+          entry.locate(),
+          `${name} already has an entry in ${taxon.entry.locate().file}`,
+        );
+      }
+      taxon.entry = entry;
+    }
+  }
+
+  for (const row of table('synonyms.tsv', synonymRowSchema)) {
+    if (find(row.synonym)) {
+      throw new CatalogueError(row, `${row.synonym} already names a species`);
+    }
+    byName.set(
+      lookupKey(row.synonym),
+      listed(row.species, () => row),
+    );
+  }
+
+  return {version: hash.digest('hex').slice(0, 16), species, groups, find};
+}

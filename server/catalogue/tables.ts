@@ -1,0 +1,66 @@
+import Papa from 'papaparse';
+import {z} from 'zod';
+import {languageSchema} from '../../contract';
+import {CatalogueError, type Position} from './CatalogueError';
+
+const speciesName = z
+  .string()
+  .regex(/^[A-Z][a-z]+ [a-z-]+$/, 'expected "Genus species"');
+const groupName = z.string().regex(/^[A-Z][a-z]+$/, 'expected one Latin word');
+const optionalCount = z.string().regex(/^\d*$/, 'expected a whole number');
+const millimetres = z.coerce.number<string>().positive();
+const source = z.string().min(1);
+
+export const speciesRowSchema = z.object({
+  species: speciesName,
+  order: groupName,
+  family: groupName,
+  list: z.enum(['main', 'extended']),
+  photos: optionalCount,
+  observations: optionalCount,
+  in_france: z.enum(['', 'yes']),
+  article: z.string().regex(/^(Q\d+)?$/, 'expected a Wikidata item'),
+});
+
+export const nameRowSchema = z.object({
+  species: speciesName,
+  language: languageSchema,
+  name: z.string().min(1),
+  source,
+});
+
+export const sizeRowSchema = z.object({
+  species: speciesName,
+  min_mm: millimetres,
+  max_mm: millimetres,
+  source,
+});
+
+export const synonymRowSchema = z.object({
+  synonym: z.string().min(1),
+  species: speciesName,
+  source,
+});
+
+export type Row<Schema extends z.ZodType> = z.infer<Schema> & Position;
+
+export function parseTable<Schema extends z.ZodObject>(
+  file: string,
+  text: string,
+  schema: Schema,
+): Row<Schema>[] {
+  const {data} = Papa.parse<unknown>(text.trimEnd(), {
+    delimiter: '\t',
+    header: true,
+    fastMode: true,
+  });
+  return data.map((cells, index) => {
+    const position = {file, line: index + 2};
+    const row = schema.safeParse(cells);
+    if (!row.success) {
+      const [{path, message}] = row.error.issues;
+      throw new CatalogueError(position, `${path.join('.')}: ${message}`);
+    }
+    return Object.assign(row.data, position);
+  });
+}

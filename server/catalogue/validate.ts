@@ -1,0 +1,122 @@
+import {isWorse, LANGUAGES, profileSchema} from '../../contract';
+import {CatalogueError} from './CatalogueError';
+import type {Entry} from './entries';
+import {dangerLevelOf, dangerNoteOf, nearest} from './inheritance';
+import type {Catalogue} from './load';
+import {profileOf} from './profile';
+import type {Group, Species, Taxon} from './taxonomy';
+
+/** This many of the most photographed species have their own behaviour text. */
+const SPECIES_WITH_OWN_BEHAVIOUR = 1000;
+
+const GROUP_FIELDS: (keyof Entry)[] = [
+  'name',
+  'phrase',
+  'behaviour',
+  'size',
+  'colours',
+  'regions',
+  'danger',
+];
+const MAIN_SPECIES_FIELDS: (keyof Entry)[] = ['colours', 'regions', 'danger'];
+
+type Fault = [Taxon, string];
+
+function* missing(taxon: Taxon, fields: (keyof Entry)[]): Generator<Fault> {
+  for (const field of fields.filter(key => !taxon.entry?.[key])) {
+    yield [taxon, `has no ${field}`];
+  }
+}
+
+function* groupFaults(group: Group): Generator<Fault> {
+  const {entry} = group;
+  if (group.rank !== 'genus') {
+    yield* missing(group, GROUP_FIELDS);
+    for (const language of LANGUAGES.filter(code => !entry?.name?.[code])) {
+      yield [group, `has no name in ${language}`];
+    }
+  }
+  if (entry?.danger && entry.danger !== 'harmless' && group.rank !== 'genus') {
+    yield* missing(group, ['dangerNote']);
+  }
+}
+
+function* speciesFaults(species: Species, index: number): Generator<Fault> {
+  if (species.list === 'main') {
+    yield* missing(species, MAIN_SPECIES_FIELDS);
+    yield* missing(species, species.sourced.size ? [] : ['size']);
+  }
+  if (index < SPECIES_WITH_OWN_BEHAVIOUR) {
+    yield* missing(species, ['behaviour']);
+  }
+  if (!species.family.entry || !species.order.entry) {
+    return;
+  }
+  const {value: level, from} = nearest(species, 'danger');
+  if (level !== 'harmless' && !dangerNoteOf(species)) {
+    yield [from, `is ${level}, but has no dangerNote for that level`];
+  }
+  for (const language of LANGUAGES) {
+    const {error} = profileSchema.safeParse(profileOf(species, language));
+    for (const {path, message} of error?.issues ?? []) {
+      yield [species, `breaks the contract: ${path.join('.')}: ${message}`];
+    }
+  }
+}
+
+/** The relatives of a harmful species must not pass as safe by an oversight. */
+function* unsettledGenera(all: Species[]): Generator<Fault> {
+  const labelled = all.filter(({family}) => family.entry?.danger);
+  const inheritFromFamily = new Set(
+    labelled
+      .filter(species => nearest(species, 'danger').from.rank === 'family')
+      .map(({genus}) => genus),
+  );
+  for (const species of labelled) {
+    const familyLevel = species.family.entry?.danger ?? 'harmless';
+    if (
+      inheritFromFamily.has(species.genus) &&
+      isWorse(dangerLevelOf(species), familyLevel)
+    ) {
+      yield [
+        species,
+        'is worse than its family, so its genus needs a danger level too',
+      ];
+    }
+  }
+}
+
+function* repeatedTexts(taxa: Taxon[]): Generator<Fault> {
+  const owners = new Map<string, Taxon>();
+  for (const taxon of taxa) {
+    for (const text of Object.values(taxon.entry?.behaviour ?? {})) {
+      const owner = owners.get(text);
+      if (owner) {
+        yield [taxon, `repeats a behaviour text of ${owner.scientificName}`];
+      }
+      owners.set(text, taxon);
+    }
+    const notes = Object.values(taxon.entry?.dangerNote ?? {});
+    if (new Set(notes).size < notes.length) {
+      yield [taxon, 'has an untranslated dangerNote'];
+    }
+  }
+}
+
+/** Every gap or contradiction, each as `file:line: cause`. */
+export function findFaults({species, groups}: Catalogue): string[] {
+  const faults = [
+    ...[...groups.values()].flatMap(group => [...groupFaults(group)]),
+    ...species.flatMap((one, index) => [...speciesFaults(one, index)]),
+    ...unsettledGenera(species),
+    ...repeatedTexts([...groups.values(), ...species]),
+  ];
+  const messages = faults.map(
+    ([taxon, cause]) =>
+      new CatalogueError(
+        taxon.entry?.locate() ?? taxon.listedAt,
+        `${taxon.scientificName} ${cause}`,
+      ).message,
+  );
+  return [...new Set(messages)];
+}
