@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Adelidae:
+  name:
+    en: Fairy Longhorn Moths
+    fr: Adèles
+    es: Adélidos
+    de: Langhornmotten
+  phrase:
+    en: a longhorn moth
+    fr: une adèle
+    es: una polilla de antenas largas
+    de: eine Langhornmotte
+  size: [8, 23]
+  colours: []
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: These little moths often glitter like metal and mostly fly by day. In spring the males of many kinds dance up and down in swarms beside bushes. Their antennae can be several times as long as their bodies.
+    fr: Ces petits papillons brillent souvent comme du métal et volent surtout le jour. Au printemps, les mâles de nombreuses espèces dansent en groupe près des buissons. Leurs antennes peuvent être plusieurs fois plus longues que leur corps.
+    es: Estas pequeñas polillas suelen brillar como el metal y vuelan sobre todo de día. En primavera, los machos de muchas especies bailan en grupo junto a los arbustos. Sus antenas pueden ser varias veces más largas que el cuerpo.
+    de: Diese kleinen Falter glitzern oft wie Metall und fliegen meist am Tag. Im Frühling tanzen die Männchen vieler Arten in Schwärmen an Büschen auf und ab. Ihre Fühler können mehrmals so lang sein wie ihr Körper.
+  look: tiny metallic bronze or gold moth with hair-thin antennae far longer than its wings

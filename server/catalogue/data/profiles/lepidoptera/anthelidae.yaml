@@ -1,0 +1,28 @@
+# Model-written. See docs/catalogue.md.
+Anthelidae:
+  name:
+    en: Australian Lappet Moths
+    fr: Anthélidés
+    es: Antélidos
+    de: Australische Wollspinner
+  phrase:
+    en: an Australian lappet moth
+    fr: un papillon de nuit anthélidé
+    es: una polilla lanuda australiana
+    de: ein Australischer Wollspinner
+  size: [30, 160]
+  colours: [brown, grey, yellow]
+  regions: [australia]
+  danger: caution
+  dangerNote:
+    en: The bristles of the caterpillars and cocoons can stick in the skin and cause pain and a rash, so do not touch them. If it happens, wash the skin and tell an adult, and get help at once if breathing is hard.
+    fr: 'Les poils des chenilles et des cocons peuvent se planter dans la peau, faire mal et donner des rougeurs : n''y touche pas. Si cela arrive, lave la peau, préviens un adulte et appelle tout de suite les secours si tu respires mal.'
+    es: 'Las cerdas de las orugas y los capullos pueden clavarse en la piel y causar dolor y sarpullido: no los toques. Si ocurre, lava la piel, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.'
+    de: Die Borsten der Raupen und Kokons können in der Haut stecken bleiben, wehtun und Ausschlag machen, also fass sie nicht an. Wenn es doch passiert, wasch die Haut, sag einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: These furry Australian moths fly at night, and most never eat as adults. Their bristly caterpillars feed on wattles, gum trees or grasses. Some push their bristles through the wall of the cocoon, turning it into a prickly fortress.
+    fr: Ces papillons velus d'Australie volent la nuit, et la plupart ne mangent plus une fois adultes. Leurs chenilles hérissées se nourrissent d'acacias, d'eucalyptus ou d'herbes. Certaines plantent leurs poils à travers leur cocon, qui devient une forteresse piquante.
+    es: Estas polillas peludas de Australia vuelan de noche, y casi ninguna come de adulta. Sus orugas, llenas de cerdas, comen acacias, eucaliptos o hierbas. Algunas atraviesan el capullo con sus cerdas y lo convierten en una fortaleza espinosa.
+    de: Diese pelzigen Nachtfalter leben in Australien, und die meisten fressen als Falter nichts mehr. Ihre borstigen Raupen ernähren sich von Akazien, Eukalyptus oder Gräsern. Manche schieben ihre Borsten durch den Kokon und machen ihn zur stacheligen Festung.
+  look: stout furry brown or yellowish moth with broad wings, cross lines and feathery antennae
+  larvaLook: large brown or grey caterpillar densely covered in long stiff bristles, with a striped face

@@ -1,0 +1,28 @@
+# Model-written. See docs/catalogue.md.
+Apatelodidae:
+  name:
+    en: American Silkworm Moths
+    fr: Apatélodidés
+    es: Apatelódidos
+    de: Amerikanische Seidenspinner
+  phrase:
+    en: an American silkworm moth
+    fr: un papillon de nuit apatélodidé
+    es: una polilla apatelódida
+    de: ein Amerikanischer Seidenspinner
+  size: [28, 45]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  dangerNote:
+    en: The caterpillar's hairs may make sensitive skin itch, and it is easily confused with furry caterpillars that sting. Look without touching, and wash your hands if you did touch it.
+    fr: Les poils de la chenille peuvent irriter les peaux sensibles, et on la confond facilement avec des chenilles velues qui piquent. Regarde sans toucher, et lave-toi les mains si tu l'as touchée.
+    es: Los pelos de la oruga pueden irritar la piel sensible, y es fácil confundirla con orugas peludas que sí pican. Mírala sin tocarla, y lávate las manos si la tocaste.
+    de: Die Haare der Raupe können empfindliche Haut reizen, und man verwechselt sie leicht mit pelzigen Raupen, die brennen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+  behaviour:
+    en: At rest, these American moths look like scraps of dried leaf. They fly at night and come to lamps near woods. Their shaggy caterpillars eat the leaves of trees and shrubs.
+    fr: Au repos, ces papillons d'Amérique ressemblent à des bouts de feuille sèche. Ils volent la nuit et viennent aux lampes près des bois. Leurs chenilles ébouriffées mangent les feuilles des arbres et des arbustes.
+    es: En reposo, estas polillas americanas parecen trozos de hoja seca. Vuelan de noche y acuden a las luces cerca de los bosques. Sus orugas melenudas comen hojas de árboles y arbustos.
+    de: In Ruhe sehen diese amerikanischen Falter wie Stücke von trockenem Laub aus. Sie fliegen nachts und kommen in Waldnähe ans Licht. Ihre zottigen Raupen fressen die Blätter von Bäumen und Sträuchern.
+  look: furry grey-brown moth with angular wings, dark patches and a raised, curled abdomen
+  larvaLook: shaggy white, yellow or grey caterpillar with long soft hair and dark upright tufts

@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Argyresthiidae:
+  name:
+    en: Shiny Head-standing Moths
+    fr: Argyresthiidés
+    es: Argiréstidos
+    de: Knospenmotten
+  phrase:
+    en: a head-standing moth
+    fr: une petite teigne des bourgeons
+    es: una polilla de los brotes
+    de: eine Knospenmotte
+  size: [8, 14]
+  colours: [white, brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: These tiny, shiny moths rest head down with their tails in the air, as if trying a headstand. Look on the leaves of trees and hedges in summer. Their caterpillars tunnel into buds, catkins and fruit.
+    fr: Ces minuscules papillons brillants se posent la tête en bas et l'arrière en l'air, comme pour faire le poirier. Cherche-les en été sur les feuilles des arbres et des haies. Leurs chenilles creusent les bourgeons, les chatons et les fruits.
+    es: Estas polillas diminutas y brillantes descansan con la cabeza abajo y la cola levantada, como acróbatas. Búscalas en verano en las hojas de árboles y setos. Sus orugas hacen túneles en brotes, flores y frutos.
+    de: Diese winzigen, glänzenden Falter ruhen mit erhobenem Hinterende, als übten sie Kopfstand. Such sie im Sommer auf den Blättern von Bäumen und Hecken. Ihre Raupen bohren sich in Knospen, Kätzchen und Früchte.
+  look: tiny narrow white and gold moth resting head down with its tail raised

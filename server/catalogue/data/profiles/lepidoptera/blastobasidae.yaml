@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Blastobasidae:
+  name:
+    en: Scavenger Moths
+    fr: Blastobasidés
+    es: Blastobásidos
+    de: Welkfuttermotten
+  phrase:
+    en: a scavenger moth
+    fr: un petit papillon blastobasidé
+    es: una pequeña polilla blastobásida
+    de: eine Welkfuttermotte
+  size: [10, 25]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, europe, australia]
+  danger: harmless
+  behaviour:
+    en: These small, drab moths fly at night and often settle near lamps. Their caterpillars live on leftovers, such as fallen seeds, dry fruit and dead leaves. Some spend their whole youth inside one acorn.
+    fr: 'Ces petits papillons ternes volent la nuit et se posent souvent près des lampes. Leurs chenilles vivent de restes : graines tombées, fruits secs, feuilles mortes. Certaines passent toute leur jeunesse dans un seul gland.'
+    es: Estas polillas pequeñas y apagadas vuelan de noche y suelen posarse junto a las luces. Sus orugas viven de sobras, como semillas caídas, frutos resecos y hojas muertas. Algunas pasan toda su juventud dentro de una sola bellota.
+    de: Diese kleinen, schlichten Falter fliegen nachts und sitzen oft neben Lampen. Ihre Raupen leben von Resten wie abgefallenen Samen, trockenen Früchten und totem Laub. Manche verbringen ihre ganze Jugend in einer einzigen Eichel.
+  look: small narrow grey-brown moth with a pale chevron and a few dark dots

@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Choreutidae:
+  name:
+    en: Metalmark Moths
+    fr: Choreutidés
+    es: Coréutidos
+    de: Spreizflügelfalter
+  phrase:
+    en: a metalmark moth
+    fr: un petit papillon choreutidé
+    es: una pequeña polilla coréutida
+    de: ein Spreizflügelfalter
+  size: [8, 20]
+  colours: []
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: These tiny moths strut jerkily over leaves and flowers by day. Their caterpillars scrape leaves under a sheet of silk. Some tropical kinds look and move so much like jumping spiders that real spiders are fooled.
+    fr: Ces minuscules papillons se promènent par saccades sur les feuilles et les fleurs, en plein jour. Leurs chenilles grattent les feuilles sous un voile de soie. Certaines espèces tropicales imitent si bien les araignées sauteuses que les vraies s'y trompent.
+    es: Estas polillas diminutas caminan a tirones sobre hojas y flores durante el día. Sus orugas raspan las hojas bajo un velo de seda. Algunas especies tropicales imitan tan bien a las arañas saltarinas que engañan a las de verdad.
+    de: Diese winzigen Falter stolzieren tagsüber ruckartig über Blätter und Blüten. Ihre Raupen schaben unter einem Seidenschleier an Blättern. Manche tropischen Arten ahmen Springspinnen so gut nach, dass echte Spinnen darauf hereinfallen.
+  look: tiny broad-winged brown or orange moth with metallic flecks, holding its wings slightly raised

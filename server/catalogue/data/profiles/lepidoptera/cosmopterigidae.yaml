@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Cosmopterigidae:
+  name:
+    en: Cosmet Moths
+    fr: Cosmoptérigidés
+    es: Cosmopterígidos
+    de: Prachtfalter
+  phrase:
+    en: a cosmet moth
+    fr: un petit papillon cosmoptérigidé
+    es: una pequeña polilla cosmopterígida
+    de: ein Prachtfalter
+  size: [7, 22]
+  colours: []
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Seen up close, many of these narrow little moths are banded like jewellery. Their hind wings are hardly more than a strip with a long fringe. Most of the caterpillars feed hidden in leaves, stems or seed heads.
+    fr: De près, beaucoup de ces petits papillons étroits sont ornés comme des bijoux. Leurs ailes arrière ne sont guère qu'un ruban à longue frange. La plupart des chenilles mangent cachées dans des feuilles, des tiges ou des graines.
+    es: De cerca, muchas de estas polillas estrechas lucen bandas como de joya. Sus alas traseras son poco más que una tira con flecos largos. Casi todas las orugas comen ocultas en hojas, tallos o semillas.
+    de: Aus der Nähe sind viele dieser schmalen Falter gebändert wie Schmuckstücke. Ihre Hinterflügel sind kaum mehr als ein Streifen mit langen Fransen. Die meisten Raupen fressen verborgen in Blättern, Stängeln oder Samenständen.
+  look: tiny very narrow moth with long upcurved palps, often with metallic or coloured bands

@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Depressariidae:
+  name:
+    en: Flat-bodied Moths
+    fr: Dépressariidés
+    es: Depresáridos
+    de: Flachleibmotten
+  phrase:
+    en: a flat-bodied moth
+    fr: un petit papillon dépressariidé
+    es: una polilla de cuerpo plano
+    de: eine Flachleibmotte
+  size: [10, 32]
+  colours: []
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Many of these moths are so flat that they can slip into a crack in bark, and some sleep there all winter. They come out at night and visit lamps. Their caterpillars mostly feed in leaves or flowers tied together with silk.
+    fr: Beaucoup de ces papillons sont si plats qu'ils se glissent dans une fente d'écorce, et certains y dorment tout l'hiver. Ils sortent la nuit et viennent aux lampes. Leurs chenilles mangent surtout dans des feuilles ou des fleurs attachées avec de la soie.
+    es: Muchas de estas polillas son tan planas que caben en una grieta de la corteza, y algunas duermen allí todo el invierno. Salen de noche y acuden a las luces. Sus orugas suelen comer entre hojas o flores unidas con seda.
+    de: Viele dieser Falter sind so flach, dass sie in eine Rindenritze passen, und manche verschlafen dort den Winter. Nachts kommen sie heraus und fliegen ans Licht. Ihre Raupen fressen meist in Blättern oder Blüten, die sie mit Seide zusammenbinden.
+  look: small flat moth with rounded overlapping wings and long upcurved palps, often brown and speckled
