@@ -21,3 +21,725 @@ Hesperiidae:
     de: Dickkopffalter sind kräftig gebaut und schwirren so schnell, dass sie zu hüpfen scheinen. Du findest sie an sonnigen Stellen auf Blüten und Gräsern. Ihre Raupen verstecken sich in Zelten aus Blättern und Seide.
   look: small stout brown or orange butterfly with a big head and hooked antennae
   larvaLook: smooth green caterpillar with a big dark head and narrow neck, in a folded leaf
+
+Achalarus lyciades:
+  colours: [brown, white, orange]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: dark brown skipper with gold forewing spots and a frosty white outer hindwing patch
+
+Achlyodes pallida:
+  size: [48, 62]
+  colours: [brown, yellow]
+  regions: [central-america, south-america]
+  danger: harmless
+  look: large golden-brown flat-winged skipper with hooked forewings and darker mottled bands
+
+Amblyscirtes celia:
+  colours: [brown, grey]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: small dark grey-brown skipper with chequered fringes and faint whitish dots
+
+Ampittia dioscorides:
+  size: [20, 28]
+  colours: [yellow, brown, orange]
+  regions: [southern-asia]
+  danger: harmless
+  look: tiny golden-yellow and brown skipper with a finely chequered yellow underside
+
+Anatrytone logan:
+  colours: [orange, yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: With its wings closed, this skipper is pure gold, without a single spot. It flies fast over prairies and damp meadows and drinks from milkweeds and thistles. Its caterpillars feed on tall grasses.
+    fr: Ailes fermées, cette hespérie est tout en or, sans la moindre tache. Elle vole vite sur les prairies et les prés humides et butine asclépiades et chardons. Ses chenilles se nourrissent de hautes herbes.
+    es: Con las alas cerradas, esta saltarina es de oro puro, sin una sola mancha. Vuela rápido por praderas y prados húmedos y bebe en algodoncillos y cardos. Sus orugas se alimentan de hierbas altas.
+    de: Mit geschlossenen Flügeln ist dieser Dickkopf rein golden, ohne einen einzigen Fleck. Er fliegt schnell über Prärien und feuchte Wiesen und saugt an Seidenpflanzen und Disteln. Seine Raupen fressen hohe Gräser.
+  look: skipper with unmarked bright golden undersides and black veins and borders above
+
+Ancyloxypha numitor:
+  name:
+    fr: Hespérie délicate
+  colours: [orange, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: While other skippers dash, this tiny one dawdles. It weaves slowly between the grass stems beside ponds and ditches, stopping at small, low flowers. Its caterpillars eat waterside grasses, even rice.
+    fr: Les autres hespéries foncent, mais celle-ci, toute petite, flâne. Elle se faufile lentement entre les herbes au bord des mares et des fossés, et s'arrête sur les fleurs basses. Ses chenilles mangent les herbes des rives, et même le riz.
+    es: Otras saltarinas van a toda prisa, pero esta, tan pequeña, pasea. Se cuela despacio entre la hierba junto a charcas y zanjas y se detiene en flores bajas. Sus orugas comen hierbas de la orilla, incluso arroz.
+    de: Andere Dickköpfe rasen, dieser Winzling bummelt. Langsam schlängelt er sich an Teichen und Gräben durch die Halme und hält an niedrigen Blüten. Seine Raupen fressen Ufergräser, sogar Reis.
+  look: tiny slender skipper with rounded wings, plain golden orange below and black-bordered above
+
+Antigonus erosus:
+  colours: [brown, grey]
+  regions: [central-america, south-america]
+  danger: harmless
+  look: dusty grey-brown flat-winged skipper with jagged hindwings and thin dark lines
+
+Asbolis capucinus:
+  size: [42, 54]
+  colours: [brown, black]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: large stout skipper with unmarked mahogany undersides and blackish upperwings
+
+Astraptes fulgerator:
+  colours: [blue, black, white]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: large black skipper with shining blue body and wing bases and glassy white forewing bars
+  larvaLook: black caterpillar with narrow yellow rings and a hairy reddish head
+
+Atalopedes campestris:
+  colours: [orange, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Parks, pastures and lawns all suit this busy skipper, whose caterpillars eat common grasses. Each summer it spreads far to the north. The black square on the male's wing is a patch of perfume for attracting females.
+    fr: Parcs, pâturages et pelouses conviennent à cette hespérie affairée, dont les chenilles mangent des herbes communes. Chaque été, elle se répand loin vers le nord. Le carré noir sur l'aile du mâle est une réserve de parfum pour séduire les femelles.
+    es: Parques, pastizales y jardines le sirven a esta inquieta saltarina, cuyas orugas comen hierbas comunes. Cada verano se extiende muy al norte. El cuadro negro del ala del macho es un parche de perfume para atraer a las hembras.
+    de: Parks, Weiden und Rasen sind diesem emsigen Dickkopf recht, denn seine Raupen fressen gewöhnliche Gräser. Jeden Sommer breitet er sich weit nach Norden aus. Das schwarze Viereck auf dem Flügel des Männchens verströmt Duft für die Weibchen.
+  look: orange-brown skipper with a big black forewing square or a pale chevron of hindwing spots
+
+Autochton cellus:
+  colours: [brown, yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: blackish-brown skipper with a broad golden band across each forewing
+
+Borbo cinnara:
+  colours: [brown]
+  regions: [southern-asia, australia]
+  danger: harmless
+  look: olive-brown skipper with glassy forewing spots and a few small white hindwing dots
+
+Burnsius albescens:
+  size: [25, 35]
+  colours: [grey, white, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: grey and white chequered spread-winged skipper with a bluish hairy body and banded white underside
+
+Burnsius communis:
+  size: [22, 34]
+  colours: [grey, white, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Its wings are marked like a chessboard, yet in flight this skipper blurs to a bluish grey. Males patrol back and forth over sunny, weedy ground. The caterpillars live in folded leaves of mallows and hollyhocks.
+    fr: Ses ailes sont dessinées comme un échiquier, mais en vol cette hespérie devient une tache gris-bleu. Les mâles font des allers-retours au-dessus des friches ensoleillées. Les chenilles vivent dans des feuilles pliées de mauve et de rose trémière.
+    es: Sus alas parecen un tablero de ajedrez, pero al volar esta saltarina se vuelve un borrón gris azulado. Los machos van y vienen sobre terrenos soleados con maleza. Las orugas viven en hojas dobladas de malvas.
+    de: Seine Flügel sind gemustert wie ein Schachbrett, doch im Flug verschwimmt dieser Dickkopf zu Blaugrau. Die Männchen fliegen über sonnigem Brachland Streife. Die Raupen leben in gefalteten Blättern von Malven und Stockrosen.
+  look: black and white chequered spread-winged skipper with a blue-grey hairy body
+
+Burnsius oileus:
+  size: [25, 35]
+  colours: [grey, white, brown]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: The male of this chequered skipper wears a cloak of long, bluish-white hair. It flies low over sunny tracks and pastures, all year round in warm places. Its caterpillars eat wild mallows.
+    fr: Le mâle de cette hespérie à damier porte une cape de longs poils blanc bleuté. Il vole bas sur les chemins et les pâturages ensoleillés, toute l'année dans les régions chaudes. Ses chenilles mangent des mauves sauvages.
+    es: El macho de esta saltarina ajedrezada lleva una capa de largos pelos blanco azulados. Vuela bajo por caminos y pastizales soleados, todo el año en lugares cálidos. Sus orugas comen malvas silvestres.
+    de: Das Männchen dieses karierten Dickkopfs trägt einen Umhang aus langen, bläulich weißen Haaren. Es fliegt niedrig über sonnige Wege und Weiden, in warmen Gegenden das ganze Jahr. Die Raupen fressen wilde Malven.
+  look: chequered spread-winged skipper with long blue-white hair and a smudgy tan underside
+
+Burnsius orcus:
+  size: [24, 32]
+  colours: [grey, white, black]
+  regions: [central-america, south-america]
+  danger: harmless
+  look: dark grey and white chequered spread-winged skipper with dense bluish-white hair
+
+Burnsius philetas:
+  size: [23, 30]
+  colours: [grey, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: grey and white chequered spread-winged skipper with a pale, faintly marked underside
+
+Calpodes ethlius:
+  size: [45, 60]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: large warm brown skipper with long pointed forewings and three or four glassy hindwing spots
+  larvaLook: translucent grey-green caterpillar with an orange head, in a rolled canna leaf
+
+Carcharodus alceae:
+  name:
+    es: Piquitos castaña
+  colours: [brown, grey]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: marbled pinkish-brown spread-winged skipper with small glassy spots and scalloped hindwings
+
+Carterocephalus palaemon:
+  name:
+    fr: Hespérie échiquier
+  colours: [brown, orange, yellow]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  look: dark brown skipper chequered with yellow-orange, and oval cream spots underneath
+
+Chioides albofasciatus:
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: This skipper trails tails that are longer than its body. It perches with its wings shut, showing a stripe like a line of chalk. Find it at flowers in warm scrub, near the wild beans that its caterpillars eat.
+    fr: Cette hespérie traîne des queues plus longues que son corps. Posée ailes fermées, elle montre une rayure comme un trait de craie. Tu la trouveras sur les fleurs des broussailles chaudes, près des haricots sauvages que mangent ses chenilles.
+    es: Esta saltarina arrastra unas colas más largas que su cuerpo. Se posa con las alas cerradas y muestra una raya que parece pintada. La encontrarás en flores de matorrales cálidos, cerca de los frijoles silvestres que comen sus orugas.
+    de: Dieser Dickkopf zieht Schwänze hinter sich her, die länger sind als sein Körper. Mit geschlossenen Flügeln zeigt er einen Streifen wie ein Kreidestrich. Du findest ihn an Blüten im warmen Buschland, nahe den wilden Bohnen, die seine Raupen fressen.
+  look: brown skipper with very long tails and a bold white stripe under the hindwing
+
+Chiomara georgina:
+  colours: [grey, white, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: mottled grey-brown spread-winged skipper with large irregular white patches on the hindwings
+
+Copaeodes aurantiaca:
+  colours: [orange, yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: tiny angular skipper, bright orange above and unmarked yellow-orange below
+
+Copaeodes minima:
+  colours: [orange, yellow]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: tiny bright orange skipper with one thin white ray along the hindwing underside
+
+Daimio tethys:
+  name:
+    en: White-banded Flat
+  colours: [black, white]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: black flat-winged skipper with white forewing spots and a white hindwing band
+
+Eantis tamenund:
+  size: [38, 48]
+  colours: [brown, purple, grey]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: purplish-brown bat-like skipper with flat wings and hooked forewing tips
+
+Epargyreus clarus:
+  name:
+    fr: Hespérie à taches argentées
+  colours: [brown, white, orange]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: A splash of silver gives this skipper away as it feeds on flowers along woodland edges. Its caterpillar lives in a folded leaf on locust trees and wild beans. It fires its droppings more than a metre away, so that wasps cannot sniff out its home.
+    fr: Une tache d'argent trahit cette hespérie quand elle butine en lisière de forêt. Sa chenille habite une feuille pliée de robinier ou de haricot sauvage. Elle catapulte ses crottes à plus d'un mètre, pour que les guêpes ne flairent pas sa maison.
+    es: Una mancha de plata delata a esta saltarina cuando liba en el borde del bosque. Su oruga vive en una hoja doblada de robinia u otra leguminosa. Dispara sus excrementos a más de un metro para que las avispas no huelan su casa.
+    de: Ein Silberfleck verrät diesen Dickkopf, wenn er am Waldrand an Blüten saugt. Seine Raupe wohnt in einem gefalteten Blatt von Robinien oder wilden Bohnen. Sie schießt ihren Kot über einen Meter weit, damit Wespen ihr Versteck nicht erschnuppern.
+  look: large chocolate skipper with a big silver-white hindwing patch and gold forewing band
+  larvaLook: yellow-green caterpillar with a round dark red head bearing two orange eye-like spots
+
+Erynnis baptisiae:
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This dark skipper used to be scarce, because its caterpillars needed wild indigo. Then they took to crown vetch, which people had sown along highways, and it spread with the roads. Look for it basking flat on bare ground.
+    fr: Cette hespérie sombre était rare, car ses chenilles avaient besoin d'indigo sauvage. Puis elles ont adopté la coronille, semée le long des autoroutes, et l'espèce a suivi les routes. Cherche-la posée à plat sur le sol nu.
+    es: Esta oscura saltarina era escasa porque sus orugas necesitaban índigo silvestre. Luego empezaron a comer coronilla, sembrada junto a las autopistas, y se extendió con las carreteras. Búscala tomando el sol en el suelo desnudo.
+    de: Dieser dunkle Dickkopf war selten, weil seine Raupen wilden Indigo brauchten. Dann stiegen sie auf Kronwicken um, die man an Autobahnen säte, und er folgte den Straßen. Such ihn auf nacktem Boden, wo er sich flach sonnt.
+  look: dark spread-winged skipper with oily-black forewing bases, a tan patch and tiny glassy spots
+
+Erynnis brizo:
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: grey-brown spread-winged skipper with two chain-like forewing bands and no glassy spots
+
+Erynnis funeralis:
+  size: [32, 44]
+  colours: [black, brown, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Dressed in black with a crisp white hem, this skipper races over deserts, fields and gardens. It stops at flowers and damp sand, and its caterpillars eat plants of the pea family. You could meet it anywhere from California to Argentina.
+    fr: Vêtue de noir avec un ourlet blanc, cette hespérie file sur les déserts, les champs et les jardins. Elle s'arrête sur les fleurs et le sable humide, et ses chenilles mangent des plantes de la famille du pois. On la rencontre de la Californie à l'Argentine.
+    es: Vestida de negro con un borde blanco, esta saltarina cruza veloz desiertos, campos y jardines. Se detiene en flores y arena húmeda, y sus orugas comen leguminosas como la alfalfa. Puedes encontrarla desde California hasta Argentina.
+    de: Schwarz gekleidet mit weißem Saum saust dieser Dickkopf über Wüsten, Felder und Gärten. Er hält an Blüten und feuchtem Sand, und seine Raupen fressen Verwandte der Erbse. Du kannst ihn von Kalifornien bis Argentinien treffen.
+  look: blackish spread-winged skipper with narrow forewings and a bright white hindwing fringe
+
+Erynnis horatius:
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Often mistaken for a moth, this brown skipper basks with its wings flat on paths and flowers. It stays near oaks, whose tender new leaves feed its caterpillars. Like several of its cousins, it is named after a Roman poet.
+    fr: Souvent prise pour un papillon de nuit, cette hespérie brune se chauffe à plat sur les chemins et les fleurs. Elle reste près des chênes, dont ses chenilles mangent les jeunes feuilles. Comme plusieurs de ses cousines, elle porte le nom d'un poète romain.
+    es: Esta saltarina parda, que muchos toman por polilla, toma el sol con las alas planas en caminos y flores. Vive cerca de los robles, cuyas hojas tiernas comen sus orugas. Como varias de sus primas, lleva el nombre de un poeta romano.
+    de: Dieser braune Dickkopf wird oft für eine Motte gehalten und sonnt sich flach auf Wegen und Blüten. Er bleibt bei Eichen, deren zarte Blätter seine Raupen fressen. Wie mehrere seiner Verwandten ist er nach einem römischen Dichter benannt.
+  look: dark brown spread-winged skipper with mottled forewings and small glassy spots, little grey frosting
+
+Erynnis icelus:
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: small frosted grey-brown spread-winged skipper with chain-like bands, long palps and no glassy spots
+
+Erynnis juvenalis:
+  name:
+    fr: Hespérie de Juvénal
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Just as the oaks come into leaf, this skipper appears on sunny woodland tracks. Its caterpillars eat oak leaves and spend the winter fully grown. At night it sleeps with its wings wrapped round a twig, looking like a bit of bark.
+    fr: Quand les chênes ouvrent leurs feuilles, cette hespérie apparaît sur les chemins forestiers. Ses chenilles mangent ces feuilles et passent l'hiver déjà grandes. La nuit, elle dort les ailes rabattues autour d'un rameau, comme un bout d'écorce.
+    es: Justo cuando brotan los robles, esta saltarina aparece en los caminos soleados del bosque. Sus orugas comen hojas de roble y pasan el invierno ya crecidas. De noche duerme con las alas plegadas sobre una ramita, como un trozo de corteza.
+    de: Wenn die Eichen austreiben, erscheint dieser Dickkopf auf sonnigen Waldwegen. Seine Raupen fressen Eichenlaub und überwintern ausgewachsen. Nachts legt er die Flügel um einen Zweig und sieht aus wie ein Stück Rinde.
+  look: brown spread-winged skipper frosted with grey, with glassy forewing spots and two pale hindwing spots
+
+Erynnis propertius:
+  colours: [brown, grey]
+  regions: [western-north-america]
+  danger: harmless
+  look: large hairy grey-frosted brown spread-winged skipper with glassy forewing spots
+
+Erynnis tages:
+  name:
+    es: Cervantes
+  colours: [brown, grey]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: On spring days this grey-brown skipper sunbathes on bare, warm ground. Its caterpillars eat bird's-foot trefoil. At dusk it folds its wings round a dead flower head, like a moth, and all but disappears.
+    fr: Au printemps, cette hespérie gris-brun prend le soleil sur le sol nu et chaud. Ses chenilles mangent du lotier. Le soir, elle rabat ses ailes autour d'une fleur fanée, comme un papillon de nuit, et devient presque invisible.
+    es: En primavera, esta saltarina gris parduzca toma el sol en el suelo desnudo y cálido. Sus orugas comen cuernecillo. Al atardecer pliega las alas sobre una flor seca, como una polilla, y casi desaparece.
+    de: An Frühlingstagen sonnt sich dieser graubraune Dickkopf auf nacktem, warmem Boden. Seine Raupen fressen Hornklee. Abends legt er die Flügel wie ein Nachtfalter um eine verdorrte Blüte und wird fast unsichtbar.
+  look: moth-like grey-brown spread-winged skipper with blurred bands and tiny white marginal dots
+
+Erynnis tristis:
+  colours: [brown, black, white]
+  regions: [western-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Despite its white-fringed mourning dress, this skipper is a lively flier. Males gather on hilltops and chase each other in the sun. The females seek out oaks and lay their eggs only on the softest young growth.
+    fr: Malgré son habit de deuil frangé de blanc, cette hespérie vole avec entrain. Les mâles se retrouvent au sommet des collines et se poursuivent au soleil. Les femelles cherchent des chênes et ne pondent que sur les pousses les plus tendres.
+    es: Aunque viste de luto con flecos blancos, esta saltarina vuela con mucha alegría. Los machos se reúnen en las cimas de las colinas y se persiguen al sol. Las hembras buscan robles y encinos y ponen sus huevos solo en los brotes más tiernos.
+    de: Trotz seines Trauerkleids mit weißen Fransen fliegt dieser Dickkopf munter umher. Die Männchen treffen sich auf Hügelkuppen und jagen einander in der Sonne. Die Weibchen suchen Eichen und legen ihre Eier nur an die zartesten Triebe.
+  look: dark brown spread-winged skipper with mottled forewings and a white hindwing fringe
+
+Euphyes dion:
+  colours: [orange, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: large rusty-orange marsh skipper with two pale rays along the hindwing underside
+
+Euphyes vestris:
+  name:
+    fr: Hespérie rurale
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This skipper is almost plain brown, but the sun often picks out a golden glow on its head. It sips from milkweed and other flowers near damp woods and ditches. Its caterpillars eat sedges and tie the leaves into tubes.
+    fr: Cette hespérie est presque toute brune, mais le soleil fait souvent briller sa tête d'un reflet doré. Elle butine l'asclépiade et d'autres fleurs près des fossés et des bois humides. Ses chenilles mangent des laîches, dont elles lient les feuilles en tubes.
+    es: Esta saltarina es casi toda marrón, pero el sol suele sacarle un brillo dorado en la cabeza. Liba en algodoncillos y otras flores cerca de zanjas y bosques húmedos. Sus orugas comen juncias y unen las hojas en forma de tubo.
+    de: Dieser Dickkopf ist fast einfarbig braun, doch in der Sonne leuchtet sein Kopf oft golden. Er saugt an Seidenpflanzen und anderen Blumen bei Gräben und feuchten Wäldern. Seine Raupen fressen Seggen und binden die Blätter zu Röhren.
+  look: plain dark brown skipper with almost no markings and often a golden head
+
+Heliopetes ericetorum:
+  colours: [white, grey, brown]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  look: white spread-winged skipper with dark zigzag margins and pale tan bands underneath
+
+Heliopetes laviana:
+  colours: [white, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: white spread-winged skipper with dark wing tips and an olive-brown patched underside
+
+Hesperia colorado:
+  colours: [orange, brown, green]
+  regions: [western-north-america]
+  danger: harmless
+  look: tawny skipper with an olive-gold underside and a chevron of joined white spots
+
+Hesperia comma:
+  name:
+    es: Dorada manchas blancas
+  colours: [orange, brown, green]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: orange-brown skipper with an olive-green underside marked by angular silver-white spots
+
+Hesperia leonardus:
+  name:
+    fr: Hespérie de Léonard
+  colours: [brown, orange, red]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: brick-red skipper with a curved row of cream spots under the hindwing
+
+Hylephila phyleus:
+  size: [25, 35]
+  colours: [orange, yellow, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: This little flame of a butterfly zips over lawns, where its caterpillars eat the grass. It often rests like a paper jet, with its front wings up and its back wings flat. The caterpillars lie so low that lawnmowers pass right over them.
+    fr: Cette petite flamme file au-dessus des pelouses, dont ses chenilles mangent l'herbe. Elle se pose souvent comme un avion en papier, ailes avant dressées et ailes arrière à plat. Ses chenilles vivent si près du sol que la tondeuse passe au-dessus.
+    es: Esta pequeña llama zumba sobre el césped, del que comen sus orugas. Suele posarse como un avión de papel, con las alas delanteras levantadas y las traseras planas. Sus orugas viven tan pegadas al suelo que la cortadora les pasa por encima.
+    de: Wie ein Flämmchen flitzt dieser Falter über den Rasen, dessen Gras seine Raupen fressen. Oft sitzt er wie ein Papierflieger da, die Vorderflügel hoch, die Hinterflügel flach. Die Raupen leben so tief, dass der Rasenmäher über sie hinwegfährt.
+  look: yellow-orange skipper with very short antennae and scattered small dark dots underneath
+
+Iambrix salsala:
+  colours: [brown, orange]
+  regions: [southern-asia]
+  danger: harmless
+  look: small chestnut skipper with a few black-edged silver-white dots under the hindwing
+
+Lerema accius:
+  colours: [brown, grey]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Frosty grey patches drift across this dark skipper's wings like clouds. It stays low along woodland edges and in gardens, often until late autumn. Its long tongue reaches into deep flowers, and its caterpillars live in rolled grass leaves.
+    fr: Des taches gris givré traversent les ailes de cette hespérie sombre comme des nuages. Elle vole bas en lisière et dans les jardins, souvent jusqu'à la fin de l'automne. Sa longue trompe atteint le fond des fleurs, et ses chenilles vivent dans des herbes roulées.
+    es: Unas manchas grises cruzan como nubes las alas de esta oscura saltarina. Vuela bajo por jardines y bordes de bosque, a menudo hasta finales del otoño. Su larga trompa llega al fondo de las flores, y sus orugas viven en hojas de hierba enrolladas.
+    de: Graue Flecken ziehen wie Wolken über die Flügel dieses dunklen Dickkopfs. Er fliegt niedrig an Waldrändern und in Gärten, oft bis in den Spätherbst. Sein langer Rüssel reicht in tiefe Blüten, und seine Raupen leben in gerollten Grasblättern.
+  look: dark brown skipper with violet-grey frosting underneath and tiny white forewing spots
+
+Lerodea eufala:
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Plain as a mouse, this little skipper is easily overlooked on flowers in sunny fields. Its caterpillars eat grasses. Small as it is, it roams far north in late summer, to places where it cannot survive the winter.
+    fr: Grise comme une souris, cette petite hespérie passe inaperçue sur les fleurs des champs. Ses chenilles mangent des herbes. Malgré sa taille, elle part loin vers le nord en fin d'été, là où elle ne peut pas survivre à l'hiver.
+    es: Gris como un ratón, esta pequeña saltarina pasa inadvertida en las flores de los campos soleados. Sus orugas comen hierbas. Aunque es menuda, al final del verano viaja muy al norte, a lugares donde no resiste el invierno.
+    de: Mausgrau, wie er ist, übersieht man diesen kleinen Dickkopf auf sonnigen Feldblumen leicht. Seine Raupen fressen Gräser. Trotz seiner Größe streift er im Spätsommer weit nach Norden, wo er den Winter nicht überstehen kann.
+  look: small plain grey-brown skipper with a pale body and a few tiny white forewing spots
+
+Lon hobomok:
+  name:
+    fr: Hespérie hobomok
+  size: [26, 38]
+  colours: [orange, brown, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: 'In late spring this skipper darts along woodland edges, visiting blackberry blossom. Its caterpillars feed on grasses. The females come in two outfits: some are orange like the males, and others are dark purplish brown.'
+    fr: 'À la fin du printemps, cette hespérie file le long des lisières et butine les fleurs de ronce. Ses chenilles mangent des herbes. Les femelles ont deux costumes : certaines sont orange comme les mâles, d''autres brun violacé.'
+    es: 'A finales de la primavera, esta saltarina recorre el borde del bosque y visita las flores de zarzamora. Sus orugas comen hierbas. Las hembras tienen dos trajes: unas son naranjas como los machos y otras, de un marrón violáceo.'
+    de: 'Im späten Frühling flitzt dieser Dickkopf an Waldrändern entlang und besucht Brombeerblüten. Seine Raupen fressen Gräser. Die Weibchen gibt es in zwei Kleidern: orange wie die Männchen oder dunkel violettbraun.'
+  look: orange skipper with broad dark borders and one large yellow patch under the hindwing
+
+Lon melane:
+  size: [28, 36]
+  colours: [brown, orange]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Once a butterfly of shady streamsides, this skipper has moved into California's towns. Watered lawns give its caterpillars green grass all year. Watch for it basking on a leaf in a patch of garden sunshine.
+    fr: Autrefois habitante des ruisseaux ombragés, cette hespérie s'est installée dans les villes de Californie. Les pelouses arrosées offrent à ses chenilles de l'herbe verte toute l'année. Guette-la sur une feuille, dans un coin de jardin au soleil.
+    es: Esta saltarina de arroyos sombreados se ha mudado también a las ciudades de California. El césped regado da a sus orugas hierba verde todo el año. Búscala posada en una hoja, en un rincón soleado del jardín.
+    de: Früher lebte dieser Dickkopf an schattigen Bächen, heute auch in den Städten Kaliforniens. Bewässerter Rasen bietet seinen Raupen das ganze Jahr grünes Gras. Halt im Garten Ausschau, wo er sich auf einem Blatt sonnt.
+  look: warm dark brown skipper with golden spots and a blurry pale hindwing band
+
+Lon taxiles:
+  size: [30, 40]
+  colours: [orange, yellow, brown]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  look: bright orange skipper with narrow dark borders, or purplish-brown with faint spots underneath
+
+Lon zabulon:
+  size: [28, 38]
+  colours: [yellow, brown, orange]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: The golden male picks a sunny leaf beside a woodland path and chases whatever flies past. He may guard the same spot for days. The female is so dark that she looks like another species, and lays her eggs on grasses.
+    fr: Le mâle doré choisit une feuille au soleil, au bord d'un sentier forestier, et poursuit tout ce qui passe. Il peut garder la même place plusieurs jours. La femelle, si sombre qu'on dirait une autre espèce, pond sur les herbes.
+    es: El macho dorado elige una hoja soleada junto a un sendero del bosque y persigue todo lo que pasa. Puede vigilar el mismo sitio durante días. La hembra, tan oscura que parece de otra especie, pone sus huevos en hierbas.
+    de: Das goldgelbe Männchen wählt ein sonniges Blatt am Waldweg und jagt allem nach, was vorbeifliegt. Es bewacht denselben Platz oft tagelang. Das Weibchen ist so dunkel, dass es wie eine andere Art aussieht, und legt seine Eier an Gräser.
+  look: skipper with a yellow hindwing framed in brown, or dark purplish-brown with a white edge
+
+Notocrypta curvifascia:
+  size: [38, 50]
+  colours: [black, white, brown]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: blackish skipper with a white forewing band and small white dots near the tip
+
+Notocrypta paralysos:
+  colours: [black, white, brown]
+  regions: [southern-asia]
+  danger: harmless
+  look: blackish skipper with one broad curved white band across each forewing
+
+Ochlodes agricola:
+  colours: [orange, brown]
+  regions: [western-north-america]
+  danger: harmless
+  look: small orange skipper with wide dark borders and a nearly plain rusty underside
+
+Ochlodes sylvanoides:
+  colours: [orange, brown]
+  regions: [western-north-america]
+  danger: harmless
+  behaviour:
+    en: This skipper of the American West is at home in woods, gardens and scrub. It crowds onto lavender and asters at the end of summer. Its grass-eating caterpillar takes two long naps, one in winter and one in the summer heat.
+    fr: 'Cette hespérie de l''Ouest américain vit dans les bois, mais aussi les jardins et les broussailles. Elle se presse sur la lavande et les asters à la fin de l''été. Sa chenille, mangeuse d''herbe, fait deux longues siestes : l''une en hiver, l''autre pendant les chaleurs.'
+    es: 'Esta saltarina del oeste norteamericano vive en bosques, jardines y matorrales. Al final del verano se amontona en lavandas y ásteres. Su oruga come hierba y duerme dos largas siestas: una en invierno y otra con el calor del verano.'
+    de: Dieser Dickkopf aus dem Westen Nordamerikas lebt in Wäldern, Gärten und im Gebüsch. Im Spätsommer drängt er sich auf Lavendel und Astern. Seine Raupe frisst Gras und macht zwei lange Pausen, eine im Winter und eine in der Sommerhitze.
+  look: orange skipper with toothed dark borders and a band of squarish cream spots underneath
+
+Ochlodes sylvanus:
+  name:
+    es: Dorada orla ancha
+  colours: [orange, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: In early summer this skipper sits on bramble leaves and tall grasses, ready to dash after rivals. It drinks from flowers with a very long tongue. Its caterpillar stitches a grass blade into a tube and sleeps through the winter inside.
+    fr: Au début de l'été, cette hespérie guette ses rivaux depuis les ronces et les hautes herbes. Elle butine avec une très longue trompe. Sa chenille coud un brin d'herbe en tube et y dort tout l'hiver.
+    es: A principios del verano, esta saltarina acecha a sus rivales desde zarzas y hierbas altas. Bebe de las flores con una trompa larguísima. Su oruga cose una hoja de hierba en forma de tubo y duerme dentro todo el invierno.
+    de: Im Frühsommer lauert dieser Dickkopf auf Brombeerblättern und hohen Gräsern auf Rivalen. Er trinkt mit einem sehr langen Rüssel aus Blüten. Seine Raupe näht ein Grasblatt zu einer Röhre zusammen und verschläft darin den Winter.
+  look: orange-brown skipper with faint pale checks on both sides and hooked antenna tips
+
+Ocybadistes walkeri:
+  colours: [orange, brown, yellow]
+  regions: [australia]
+  danger: harmless
+  look: tiny dark brown skipper with orange bands and a greenish-yellow underside
+
+Oligoria maculata:
+  colours: [brown, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: dark brown skipper with three white hindwing spots, two of them side by side
+
+Panoquina ocola:
+  size: [33, 43]
+  colours: [brown]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Long, narrow wings make this skipper a fine traveller. Late in summer it wanders hundreds of kilometres north, refuelling at garden flowers. Its caterpillars grow up on grasses in wet places, including rice and sugar cane.
+    fr: Ses ailes longues et étroites font de cette hespérie une grande voyageuse. À la fin de l'été, elle remonte de centaines de kilomètres vers le nord et fait le plein dans les jardins. Ses chenilles grandissent sur les herbes des lieux humides, dont le riz et la canne à sucre.
+    es: Sus alas largas y estrechas hacen de esta saltarina una gran viajera. Al final del verano avanza cientos de kilómetros al norte y repone fuerzas en los jardines. Sus orugas crecen en hierbas de sitios húmedos, como el arroz y la caña de azúcar.
+    de: Lange, schmale Flügel machen diesen Dickkopf zu einem guten Reisenden. Im Spätsommer wandert er Hunderte Kilometer nach Norden und tankt an Gartenblumen. Seine Raupen wachsen an Gräsern feuchter Orte auf, auch an Reis und Zuckerrohr.
+  look: plain brown skipper with very long narrow forewings and a striped abdomen
+
+Pelopidas mathias:
+  colours: [brown, grey]
+  regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  danger: harmless
+  look: grey-brown skipper with pointed forewings and an arc of tiny white hindwing dots
+
+Phocides polybius:
+  colours: [black, blue, red]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: large black skipper with blue-green rays, white fringes and red spots on the forewing edge
+
+Pholisora catullus:
+  colours: [black, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Black as soot and sprinkled with white dots, this skipper even has freckles on its head. It zigzags just above the ground in farmyards, gardens and empty lots. Its caterpillars eat weeds such as goosefoot and pigweed.
+    fr: Noire comme la suie et semée de points blancs, cette hespérie en a même sur la tête. Elle zigzague au ras du sol dans les fermes, les potagers et les terrains vagues. Ses chenilles mangent des herbes folles comme le chénopode et l'amarante.
+    es: Negra como el hollín y salpicada de blanco, esta saltarina tiene pecas hasta en la cabeza. Zigzaguea a ras del suelo en granjas, huertos y terrenos baldíos. Sus orugas comen malezas como el cenizo y el amaranto.
+    de: Rußschwarz und weiß gesprenkelt, hat dieser Dickkopf sogar auf dem Kopf Pünktchen. Er fliegt im Zickzack dicht über Höfe, Gärten und Brachen. Seine Raupen fressen Wildkräuter wie Gänsefuß und Amarant.
+  look: small glossy black spread-winged skipper with tiny white dots on forewings and head
+
+Poanes viator:
+  colours: [brown, orange]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: large round-winged marsh skipper with a long pale ray through spots under the hindwing
+
+Polites mystic:
+  name:
+    fr: Hespérie mystique
+  colours: [orange, brown, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: orange-brown skipper with a curved band of equal yellow spots under the hindwing
+
+Polites peckius:
+  name:
+    fr: Hespérie de Peck
+  size: [22, 30]
+  colours: [brown, yellow, orange]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Look low down on clover and other flowers in meadows and parks for this little skipper. Its caterpillars feed on grasses. The yellow patch under its wing looks like a hand with one finger pointing.
+    fr: Cherche cette petite hespérie près du sol, sur le trèfle et les autres fleurs des prés et des parcs. Ses chenilles mangent des herbes. La tache jaune sous son aile ressemble à une main qui pointe un doigt.
+    es: Busca esta pequeña saltarina cerca del suelo, en tréboles y otras flores de prados y parques. Sus orugas comen hierbas. La mancha amarilla bajo su ala parece una mano que señala con un dedo.
+    de: Such diesen kleinen Dickkopf nah am Boden, auf Klee und anderen Blumen in Wiesen und Parks. Seine Raupen fressen Gräser. Der gelbe Fleck unter seinem Flügel sieht aus wie eine Hand mit ausgestrecktem Finger.
+  look: small brown skipper with large blocky yellow hindwing patches, the middle one jutting out
+
+Polites sabuleti:
+  colours: [orange, brown, yellow]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  look: small tawny skipper with pale veins and a jagged yellow band under the hindwing
+
+Polites themistocles:
+  colours: [brown, orange]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: An orange stripe along the front of the wing brightens this small olive skipper. It skims over lawns and meadows and stops at clover. Its caterpillars eat grasses, and it spends the winter as a chrysalis close to the ground.
+    fr: Une bande orange au bord de l'aile égaie cette petite hespérie olive. Elle rase les pelouses et les prés et s'arrête sur le trèfle. Ses chenilles mangent des herbes, et elle passe l'hiver en chrysalide, près du sol.
+    es: Una franja naranja en el borde del ala alegra a esta pequeña saltarina color oliva. Vuela a ras de prados y céspedes y se para en los tréboles. Sus orugas comen hierbas, y pasa el invierno como crisálida cerca del suelo.
+    de: Ein oranger Streifen am Flügelrand schmückt diesen kleinen olivbraunen Dickkopf. Er huscht über Rasen und Wiesen und rastet auf Klee. Seine Raupen fressen Gräser, und den Winter verbringt er als Puppe nah am Boden.
+  look: small olive-brown skipper with plain hindwings and an orange front edge to the forewing
+
+Polites vibex:
+  colours: [orange, yellow, brown]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: With its whirling take-offs and looping chases, this skipper is hard to follow. It lives in sunny fields and on lawns, where its caterpillars nibble grass at night. Males are golden, while females are a dusty brown.
+    fr: Ses décollages en tourbillon et ses poursuites en boucle rendent cette hespérie difficile à suivre. Elle vit dans les champs ensoleillés et sur les pelouses, où ses chenilles grignotent l'herbe la nuit. Les mâles sont dorés, les femelles d'un brun poussiéreux.
+    es: Con sus despegues en remolino y sus persecuciones en círculo, cuesta seguir a esta saltarina. Vive en campos soleados y céspedes, donde sus orugas comen hierba de noche. Los machos son dorados y las hembras, de un pardo polvoriento.
+    de: Mit wirbelnden Starts und kreisenden Verfolgungsjagden ist dieser Dickkopf kaum im Blick zu behalten. Er lebt auf sonnigen Feldern und Rasen, wo seine Raupen nachts Gras knabbern. Die Männchen sind golden, die Weibchen staubbraun.
+  look: yellow-orange or olive-grey skipper with a few large squarish dark smudges underneath
+
+Pompeius verna:
+  colours: [brown, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Tiny see-through windows shine in this dark skipper's wings. Look for it on milkweed and other flowers near damp woods, where its caterpillars eat grass. It is one of three brown skippers so hard to tell apart that butterfly watchers call them the witches.
+    fr: De minuscules fenêtres transparentes brillent sur les ailes de cette hespérie sombre. Cherche-la sur les fleurs près des bois humides, où ses chenilles mangent de l'herbe. Avec deux cousines brunes, elle est si dure à reconnaître qu'on les surnomme les trois sorcières.
+    es: En las alas de esta oscura saltarina brillan ventanitas transparentes. Búscala en flores cerca de bosques húmedos, donde sus orugas comen hierba. Ella y dos primas pardas son tan difíciles de distinguir que las apodan las tres brujas.
+    de: Winzige durchsichtige Fenster glänzen in den Flügeln dieses dunklen Dickkopfs. Such ihn auf Blüten an feuchten Wäldern, wo seine Raupen Gras fressen. Er und zwei braune Verwandte sind so schwer zu unterscheiden, dass man sie die drei Hexen nennt.
+  look: dark brown skipper with a square glassy forewing spot and white just below the antenna clubs
+
+Potanthus omaha:
+  colours: [orange, black, yellow]
+  regions: [southern-asia]
+  danger: harmless
+  look: small black skipper with yellow-orange bands crossed by dark veins
+
+Pyrgus malvae:
+  colours: [brown, white, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: tiny blackish-brown spread-winged skipper with crisp white spots and chequered fringes
+
+Pyrgus malvoides:
+  name:
+    fr: Tacheté austral
+    es: Ajedrezada menor
+    de: Westlicher Würfel-Dickkopffalter
+  size: [20, 26]
+  colours: [brown, white, black]
+  regions: [europe]
+  danger: harmless
+  look: tiny dark brown spread-winged skipper with bold white spots and chequered fringes
+
+Suastus gremius:
+  colours: [brown, grey]
+  regions: [southern-asia]
+  danger: harmless
+  look: grey-brown skipper with a cluster of small black dots under the hindwing
+
+Thorybes bathyllus:
+  colours: [brown, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: brown skipper with an aligned row of bold white forewing spots and a pale face
+
+Thorybes pylades:
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: A male of this chocolate-brown skipper keeps watch from a low twig in a clearing. After each chase he usually returns to the very same perch. The caterpillars live in silk-tied leaves of clovers and their relatives.
+    fr: Le mâle de cette hespérie chocolat monte la garde sur une brindille basse, dans une clairière. Après chaque poursuite, il revient souvent au même perchoir. Les chenilles vivent dans des feuilles de trèfle ou de plantes voisines, liées de soie.
+    es: El macho de esta saltarina color chocolate vigila desde una ramita baja en un claro. Tras cada persecución suele volver al mismo sitio. Las orugas viven entre hojas de trébol y plantas parecidas, unidas con seda.
+    de: Das Männchen dieses schokoladenbraunen Dickkopfs hält auf einem niedrigen Zweig in einer Lichtung Wache. Nach jeder Verfolgung kehrt es meist auf denselben Platz zurück. Die Raupen leben in versponnenen Blättern von Klee und seinen Verwandten.
+  look: plain dark brown skipper with a few tiny unaligned white spots and a dark face
+
+Thymelicus lineola:
+  name:
+    es: Dorada línea corta
+  colours: [orange, brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Hayfields and roadsides can swarm with this small orange skipper in summer. The tips of its antennae look as if they had been dipped in black ink. It reached Canada from Europe around 1910, and its eggs have travelled on in bales of hay.
+    fr: En été, les prés de fauche et les talus peuvent grouiller de cette petite hespérie orange. Le bout de ses antennes semble trempé dans l'encre noire. Arrivée d'Europe au Canada vers 1910, elle a continué le voyage sous forme d'œufs dans les bottes de foin.
+    es: En verano, los prados y los bordes de los caminos pueden llenarse de esta saltarina naranja. Las puntas de sus antenas parecen mojadas en tinta negra. Llegó de Europa a Canadá hacia 1910, y sus huevos siguieron viajando en el heno.
+    de: Im Sommer wimmeln Heuwiesen und Wegränder oft von diesem kleinen orangen Dickkopf. Seine Fühlerspitzen sehen aus wie in schwarze Tinte getaucht. Um 1910 kam er aus Europa nach Kanada, und seine Eier reisten in Heuballen weiter.
+  look: small plain orange skipper with thin dark borders and black-tipped antennae
+
+Thymelicus sylvestris:
+  name:
+    es: Dorada línea larga
+  colours: [orange, brown]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: This golden skipper buzzes through long summer grass, stopping at thistles and knapweed. The female tucks her eggs inside a grass stem's leafy wrapper. Each caterpillar hatches, eats its eggshell and goes straight to sleep until spring.
+    fr: Cette hespérie dorée vrombit dans les hautes herbes d'été et butine chardons et centaurées. La femelle glisse ses œufs dans la gaine d'une herbe. À peine née, chaque chenille mange sa coquille et s'endort jusqu'au printemps.
+    es: Esta saltarina dorada zumba entre la hierba alta del verano y se para en cardos y centáureas. La hembra mete sus huevos en la vaina de una hierba. Cada oruga nace, se come la cáscara y se duerme hasta la primavera.
+    de: Dieser goldene Dickkopf schwirrt durch hohes Sommergras und saugt an Disteln und Flockenblumen. Das Weibchen schiebt seine Eier in die Blattscheide eines Halms. Jede Raupe schlüpft, frisst ihre Eischale und schläft gleich bis zum Frühling.
+  look: small plain orange skipper with thin dark borders and antenna tips orange underneath
+
+Udaspes folus:
+  colours: [black, white, brown]
+  regions: [southern-asia]
+  danger: harmless
+  look: blackish-brown skipper with large white forewing spots and one big white hindwing patch
+
+Urbanus dorantes:
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: long-tailed brown skipper with glassy spots, a mottled underside and no green
+
+Urbanus procne:
+  colours: [brown]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: plain brown long-tailed skipper with a thin pale forewing line and dark bands underneath
+
+Urbanus proteus:
+  name:
+    es: Saltarina de cola larga azul
+  size: [42, 56]
+  colours: [brown, green, blue]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Two long tails and a shimmering blue-green back make this skipper easy to know. It visits garden flowers, and in autumn great numbers fly south into Florida. Gardeners call its caterpillar the bean leafroller, because it rolls bean leaves into sleeping bags.
+    fr: Deux longues queues et un dos bleu-vert chatoyant rendent cette hespérie facile à reconnaître. Elle butine dans les jardins et, en automne, descend en foule vers la Floride. Sa chenille roule les feuilles de haricot pour s'en faire un sac de couchage.
+    es: Dos colas largas y un lomo verde azulado y brillante hacen inconfundible a esta saltarina. Visita jardines, y en otoño muchísimas vuelan al sur, hacia Florida. Su oruga enrolla las hojas del frijol para hacerse un saco de dormir.
+    de: An zwei langen Schwänzen und dem blaugrün schimmernden Rücken erkennst du diesen Dickkopf leicht. Er besucht Gartenblumen, und im Herbst ziehen Scharen südwärts nach Florida. Seine Raupe rollt sich aus Bohnenblättern einen Schlafsack.
+  look: brown skipper with two long tails, a shiny blue-green body and glassy forewing spots
+  larvaLook: yellow-green speckled caterpillar with yellow side stripes and a big reddish-black head, on bean leaves
+
+Wallengrenia egeremet:
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: dull dark brown skipper with a faint pale 3-shaped band under the hindwing
+
+Wallengrenia otho:
+  size: [24, 35]
+  colours: [orange, brown]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: reddish-brown skipper with a pale spot band shaped like a 3 under the hindwing

@@ -21,3 +21,948 @@ Lycaenidae:
     de: Diese zarten Falter glänzen oft blau oder kupferrot, wenn sie die Flügel öffnen. Sie flattern um Blüten und Büsche und trinken an feuchten Bodenstellen. Viele ihrer Raupen geben Ameisen süße Tropfen und werden dafür bewacht.
   look: small delicate blue, copper or brown butterfly with spotted or streaked undersides and ringed antennae
   larvaLook: small plump green slug-shaped caterpillar with a hidden head, often attended by ants
+
+Acytolepis puspa:
+  colours: [white, blue, black]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: shiny blue butterfly with a white underside marked by irregular bold dark spots
+
+Anthene emolus:
+  colours: [grey, brown, purple]
+  regions: [southern-asia]
+  danger: harmless
+  look: purple blue with white-edged bands on a grey-brown underside and tiny hair tufts as tails
+
+Aricia agestis:
+  name:
+    es: Morena serrana
+  colours: [brown, orange]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: 'Here is a member of the blue family without any blue: both sexes are brown, with orange beads round the edges. It flies low over dry, flowery grassland and looks silvery in the sun. Its caterpillars eat rock-rose and wild geraniums.'
+    fr: 'Voici un azuré sans aucun bleu : mâle et femelle sont bruns, bordés de perles orange. Il vole bas sur les pelouses sèches et fleuries et paraît argenté au soleil. Ses chenilles mangent de l''hélianthème et des géraniums sauvages.'
+    es: 'Es de la familia de las azules, pero no tiene nada de azul: macho y hembra son marrones, con cuentas naranjas en el borde. Vuela bajo por prados secos y al sol parece plateada. Sus orugas comen jarillas y geranios silvestres.'
+    de: 'Das ist ein Bläuling ganz ohne Blau: Männchen und Weibchen sind braun, mit orangen Perlen am Rand. Er fliegt niedrig über trockene Blumenwiesen und wirkt in der Sonne silbrig. Seine Raupen fressen Sonnenröschen und Storchschnabel.'
+  look: dark brown butterfly with orange marginal crescents, white fringes and no blue
+
+Aricia cramera:
+  name:
+    es: Morena
+  colours: [brown, orange]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: small brown butterfly with a bold complete band of orange marginal spots
+
+Atlides halesus:
+  colours: [black, blue, orange]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: When this dark butterfly takes off, it flashes electric blue. It lives high in trees, because its caterpillars eat only the mistletoe that grows there. Your best chance is when it comes down to drink from flowers.
+    fr: Quand ce papillon sombre s'envole, il lance un éclair bleu électrique. Il vit en haut des arbres, car ses chenilles ne mangent que le gui qui y pousse. Tu as plus de chances de le voir quand il descend butiner.
+    es: Cuando esta mariposa oscura despega, lanza un destello azul eléctrico. Vive en lo alto de los árboles, porque sus orugas solo comen el muérdago que crece allí. Es más fácil verla cuando baja a beber en las flores.
+    de: Wenn dieser dunkle Falter auffliegt, blitzt er leuchtend blau. Er lebt hoch in den Bäumen, denn seine Raupen fressen nur die Misteln dort oben. Am ehesten siehst du ihn, wenn er zum Trinken zu den Blüten herabkommt.
+  look: large black hairstreak with an orange abdomen, red wing-base spots and brilliant blue upperwings
+
+Brephidium exilis:
+  name:
+    es: Mariposa azul pigmea
+  colours: [brown, blue, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: This is one of the smallest butterflies in the world, and could sit on your fingernail. It flutters weakly round salt marshes, deserts and waste ground. Its caterpillars thrive on salty plants such as saltbush.
+    fr: 'C''est l''un des plus petits papillons de jour du monde : il tiendrait sur ton ongle. Il volette dans les marais salés, les déserts et les terrains vagues. Ses chenilles se régalent de plantes salées comme l''arroche.'
+    es: Es una de las mariposas más pequeñas del mundo y cabría en tu uña. Revolotea por marismas, desiertos y terrenos baldíos. Sus orugas viven muy bien de plantas saladas que crecen allí.
+    de: Er ist einer der kleinsten Tagfalter der Welt und hätte auf deinem Fingernagel Platz. Er flattert durch Salzwiesen, Wüsten und Brachland. Seine Raupen gedeihen an salzigen Pflanzen wie der Melde.
+  look: minute copper-brown butterfly with blue wing bases and a row of metallic black hindwing spots
+
+Cacyreus marshalli:
+  name:
+    en: Geranium Bronze
+    es: Taladro del geranio
+    de: Pelargonien-Bläuling
+  colours: [brown, grey, white]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  danger: harmless
+  behaviour:
+    en: This South African butterfly hitched a lift to Europe in pot plants in the 1980s. Now it flits round balconies and window boxes in warm towns. Its caterpillars tunnel into the buds and stems of garden geraniums.
+    fr: Ce papillon d'Afrique du Sud est arrivé en Europe dans des plantes en pot, dans les années 1980. Il volette aujourd'hui autour des balcons des villes chaudes. Ses chenilles creusent les boutons et les tiges des géraniums de jardinière.
+    es: Esta mariposa sudafricana llegó a Europa escondida en macetas en los años ochenta. Ahora revolotea por balcones y ventanas de las ciudades cálidas. Sus orugas taladran los capullos y tallos de los geranios.
+    de: Dieser Falter aus Südafrika reiste in den 1980er-Jahren in Topfpflanzen nach Europa. Heute flattert er in warmen Städten um Balkone und Blumenkästen. Seine Raupen bohren sich in Knospen und Stängel der Geranien.
+  look: small bronze-brown tailed butterfly with chequered fringes and a marbled grey-brown underside
+  larvaLook: small bristly green slug-shaped caterpillar with pink stripes, on geranium buds
+
+Callophrys augustinus:
+  name:
+    fr: Lutin brun
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This small brown butterfly flies only in spring, in bogs, heaths and open pine woods. To warm up, it leans over with closed wings like a tiny solar panel. Its caterpillars eat the flowers and fruit of blueberries and other shrubs.
+    fr: Ce petit papillon brun ne vole qu'au printemps, dans les tourbières, les landes et les pinèdes claires. Pour se réchauffer, il se penche, ailes fermées, comme un mini panneau solaire. Ses chenilles mangent les fleurs et les fruits des bleuets et d'autres arbustes.
+    es: Esta mariposita parda solo vuela en primavera, en turberas, matorrales y pinares abiertos. Para calentarse se inclina con las alas cerradas, como un pequeño panel solar. Sus orugas comen flores y frutos de arándanos y otros arbustos.
+    de: Dieser kleine braune Falter fliegt nur im Frühling, in Mooren, Heiden und lichten Kiefernwäldern. Zum Aufwärmen neigt er die geschlossenen Flügel wie ein winziges Solarmodul. Seine Raupen fressen Blüten und Früchte von Blaubeeren und anderen Sträuchern.
+  look: small tailless reddish-brown butterfly with a darker inner half to the hindwing
+
+Callophrys dumetorum:
+  colours: [green, brown, grey]
+  regions: [western-north-america]
+  danger: harmless
+  look: small tailless green hairstreak with a few white dots and a brownish forewing patch
+
+Callophrys eryphon:
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: small tailless reddish-brown butterfly with sharp black zigzags under the hindwing
+
+Callophrys gryneus:
+  colours: [green, brown, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: This little butterfly spends most of its life on one kind of tree, the juniper. Males sit near the top and whirl out when another comes by. The green and white caterpillar looks exactly like the scaly twigs that it eats.
+    fr: Ce petit papillon passe presque toute sa vie sur les genévriers. Les mâles se postent près de la cime et jaillissent dès qu'un autre approche. La chenille, verte et blanche, ressemble trait pour trait aux rameaux qu'elle mange.
+    es: Esta mariposita pasa casi toda su vida en los enebros. Los machos se posan cerca de la copa y salen disparados si se acerca otro. La oruga, verde y blanca, es idéntica a las ramitas que come.
+    de: Dieser kleine Falter verbringt fast sein ganzes Leben am Wacholder. Die Männchen sitzen nahe der Spitze und wirbeln los, wenn ein anderes vorbeikommt. Die grün-weiße Raupe sieht genauso aus wie die schuppigen Zweige, die sie frisst.
+  look: green or rusty hairstreak with a jagged white hindwing line and short tails
+
+Callophrys henrici:
+  colours: [brown, grey]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small two-toned brown butterfly with stubby tails and a frosted hindwing edge
+
+Callophrys niphon:
+  name:
+    fr: Lutin des pins
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: small tailless brown butterfly with jagged dark, grey and white-edged bands underneath
+
+Callophrys rubi:
+  name:
+    es: Cejialba
+    de: Grüner Zipfelfalter
+  colours: [green, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: This butterfly seems to vanish when it lands, for its closed wings are as green as a spring leaf. It tilts sideways to catch the sun on heaths and bushy slopes. Its chrysalis can squeak loudly enough for a person to hear.
+    fr: Ce papillon semble disparaître en se posant, car ses ailes fermées sont vertes comme une jeune feuille. Il se penche sur le côté pour prendre le soleil dans les landes et les buissons. Sa chrysalide grince assez fort pour qu'on l'entende.
+    es: Esta mariposa parece esfumarse al posarse, pues sus alas cerradas son verdes como una hoja nueva. Se inclina de lado para tomar el sol en brezales y matorrales. Su crisálida chirría tan fuerte que una persona puede oírla.
+    de: Beim Landen scheint dieser Falter zu verschwinden, denn seine geschlossenen Flügel sind grün wie junges Laub. Auf Heiden und buschigen Hängen kippt er zum Sonnen zur Seite. Seine Puppe kann so laut zirpen, dass man es hört.
+  look: small butterfly with bright green closed wings and a faint row of white dots
+
+Calycopis cecrops:
+  colours: [grey, red, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: A red ribbon crosses the wings of this little butterfly of woodland edges. It shuffles its hind wings so that the tails twitch like antennae, fooling jumping spiders. Unusually, its caterpillars eat fallen, rotting leaves.
+    fr: Un ruban rouge traverse les ailes de ce petit papillon des lisières. Il frotte ses ailes arrière pour faire bouger ses queues comme des antennes, ce qui trompe les araignées sauteuses. Chose rare, ses chenilles mangent des feuilles mortes.
+    es: Una cinta roja cruza las alas de esta mariposita de los bordes del bosque. Frota las alas traseras para mover las colas como antenas y engañar a las arañas saltarinas. Sus orugas comen hojas caídas y podridas, algo poco común.
+    de: Ein rotes Band ziert die Flügel dieses kleinen Waldrandfalters. Er reibt die Hinterflügel, bis die Schwänzchen wie Fühler zucken, und täuscht so Springspinnen. Seine Raupen fressen modriges Falllaub, was ungewöhnlich ist.
+  look: grey-brown hairstreak with a bold white-edged red band and two pairs of tails
+
+Calycopis isobeon:
+  colours: [grey, red, blue]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: grey-brown hairstreak with a thin red band widening into a W near the tails
+
+Castalius rosimon:
+  colours: [white, black]
+  regions: [southern-asia]
+  danger: harmless
+  look: small white tailed butterfly with bold black spots and blue-dusted wing bases
+
+Catochrysops strabo:
+  colours: [grey, blue, white]
+  regions: [southern-asia]
+  danger: harmless
+  look: tailed lilac blue with a pale grey banded underside and an orange-capped eyespot
+
+Celastrina argiolus:
+  name:
+    es: Náyade
+    de: Faulbaum-Bläuling
+  colours: [blue, white]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: A blue butterfly flying high round garden bushes in spring is usually this one. Its caterpillars eat flower buds and young berries. They change their menu with the season, often choosing holly in spring and ivy in late summer.
+    fr: 'Un papillon bleu qui vole haut autour des buissons au printemps, c''est presque toujours lui. Ses chenilles mangent des boutons de fleurs et de jeunes baies. Leur menu change avec la saison : souvent du houx au printemps, du lierre en fin d''été.'
+    es: 'Si en primavera una mariposa azul vuela alto entre los arbustos del jardín, suele ser esta. Sus orugas comen capullos de flores y bayas tiernas. Cambian de menú según la estación: a menudo acebo en primavera y hiedra al final del verano.'
+    de: 'Fliegt im Frühling ein blauer Falter hoch um die Gartenbüsche, ist es meist dieser. Seine Raupen fressen Blütenknospen und junge Beeren. Ihr Speiseplan wechselt mit der Jahreszeit: im Frühling oft Stechpalme, im Spätsommer Efeu.'
+  look: pale blue butterfly with a silvery underside, tiny black flecks and no orange
+
+Celastrina echo:
+  colours: [blue, white]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Like a scrap of sky, this butterfly drifts along canyons and woodland trails early in the year. Males gather on wet mud to drink minerals. The caterpillars eat the buds of wild lilac and other shrubs, and often match their colour.
+    fr: Tel un bout de ciel, ce papillon flotte le long des canyons et des sentiers dès le début de l'année. Les mâles viennent boire des sels minéraux sur la boue. Les chenilles mangent les boutons des céanothes et d'autres arbustes, dont elles ont souvent la couleur.
+    es: Como un pedacito de cielo, esta mariposa recorre cañones y senderos al comenzar el año. Los machos se juntan en el barro para beber minerales. Las orugas comen capullos de ceanoto y otros arbustos, y suelen tener su mismo color.
+    de: Wie ein Stückchen Himmel schwebt dieser Falter früh im Jahr durch Schluchten und über Waldwege. Die Männchen trinken Mineralien an nassem Schlamm. Die Raupen fressen Knospen von Säckelblumen und anderen Sträuchern und haben oft deren Farbe.
+  look: violet-blue butterfly with a chalky white underside finely flecked with grey
+
+Celastrina ladon:
+  colours: [blue, grey]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small violet-blue spring butterfly with a pale grey, dark-flecked underside and no tails
+
+Celastrina lucia:
+  name:
+    fr: Azur printanier
+  colours: [blue, grey]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: In northern forests this blue may be flying while the last snow is still melting. It has waited all winter as a chrysalis. Look on muddy tracks and near blueberries and wild cherries, whose flowers feed its caterpillars.
+    fr: Dans les forêts du Nord, cet azuré vole parfois alors que la dernière neige fond encore. Il a attendu tout l'hiver en chrysalide. Cherche-le sur les chemins boueux et près des bleuets et des cerisiers sauvages, dont ses chenilles mangent les fleurs.
+    es: En los bosques del norte, esta mariposita puede volar mientras aún se derrite la última nieve. Ha esperado todo el invierno como crisálida. Búscala en caminos con barro y cerca de arándanos y cerezos silvestres, cuyas flores comen sus orugas.
+    de: In den Wäldern des Nordens fliegt dieser Bläuling oft schon, wenn der letzte Schnee noch taut. Er hat den ganzen Winter als Puppe gewartet. Such ihn auf matschigen Wegen und bei Blaubeeren und Wildkirschen, deren Blüten seine Raupen fressen.
+  look: small blue with a grey underside, dark margins and often a dark central hindwing blotch
+
+Celastrina neglecta:
+  name:
+    fr: Azur estival
+  colours: [white, blue]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: So pale that it can look white, this blue flutters round gardens and woodland edges all summer. Its caterpillars eat the flowers of dogwood and other plants. It shows its blue side mainly in flight, and snaps shut on landing.
+    fr: Si pâle qu'il paraît parfois blanc, cet azuré volette tout l'été dans les jardins et les lisières. Ses chenilles mangent les fleurs du cornouiller et d'autres plantes. Il montre son bleu surtout en vol et se referme dès qu'il se pose.
+    es: Tan pálida que puede parecer blanca, revolotea todo el verano por jardines y bordes de bosque. Sus orugas comen flores de cornejo y otras plantas. Enseña su lado azul sobre todo al volar y se cierra en cuanto se posa.
+    de: Dieser Bläuling ist so blass, dass er weiß wirken kann, und flattert den ganzen Sommer durch Gärten und an Waldrändern. Seine Raupen fressen Blüten von Hartriegel und anderen Pflanzen. Sein Blau zeigt er vor allem im Flug, denn beim Landen klappt er zu.
+  look: powdery pale blue butterfly with a white underside, faint dark dashes and no tails
+
+Chilades lajus:
+  colours: [grey, blue, brown]
+  regions: [southern-asia]
+  danger: harmless
+  look: small tailless blue with a pale spotted underside, often with a brown hindwing blotch
+
+Chilades pandava:
+  colours: [grey, blue, brown]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
+  danger: harmless
+  look: tailed lavender blue with white-edged bands, black dots and orange-capped eyespots, near cycads
+
+Cigaritis lohita:
+  colours: [yellow, red, brown]
+  regions: [southern-asia]
+  danger: harmless
+  look: cream butterfly with long silver-centred dark red bands, an orange lobe and four tails
+
+Cigaritis vulcanus:
+  colours: [yellow, orange, brown]
+  regions: [southern-asia]
+  danger: harmless
+  look: cream butterfly with silver-centred reddish bands and two pairs of thin tails
+
+Cupido amyntula:
+  name:
+    fr: Bleu porte-queue de l'Ouest
+  colours: [blue, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: small tailed blue with a chalky white, faintly dotted underside and one small orange spot
+
+Cupido argiades:
+  name:
+    es: Naranjitas rabicorta
+  colours: [blue, grey, orange]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: Two orange dots and a wisp of a tail mark each hind wing of this little blue. It lives in meadows, where its caterpillars eat the flowers of clover and lucerne. Warmer summers have helped it to spread north across Europe.
+    fr: Deux points orange et un brin de queue ornent chaque aile arrière de ce petit azuré. Il vit dans les prés, où ses chenilles mangent les fleurs du trèfle et de la luzerne. Les étés plus chauds l'ont aidé à gagner le nord de l'Europe.
+    es: Dos puntos naranjas y una colita adornan cada ala trasera de esta mariposita. Vive en prados, donde sus orugas comen flores de trébol y alfalfa. Los veranos más cálidos la han ayudado a extenderse hacia el norte de Europa.
+    de: Zwei orange Punkte und ein zartes Schwänzchen schmücken jeden Hinterflügel dieses Bläulings. Er lebt auf Wiesen, wo seine Raupen Blüten von Klee und Luzerne fressen. Wärmere Sommer haben ihm geholfen, sich in Europa nach Norden auszubreiten.
+  look: small violet blue with tiny tails and two orange spots on a silvery underside
+
+Cupido comyntas:
+  name:
+    fr: Bleu porte-queue de l'Est
+  colours: [blue, grey, orange]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Kneel by a patch of clover and you may see this butterfly's tails, each as fine as a hair. It flies so low that it seldom rises above your knees. The caterpillars eat flowers and seeds, and may spend the winter inside a pod.
+    fr: Accroupis-toi près du trèfle et tu verras peut-être les queues de ce papillon, fines comme des cheveux. Il vole rarement plus haut que tes genoux. Ses chenilles mangent des fleurs et des graines, et passent parfois l'hiver dans une gousse.
+    es: Agáchate junto a los tréboles y quizá veas las colas de esta mariposa, finas como cabellos. Rara vez vuela más alto que tus rodillas. Sus orugas comen flores y semillas, y a veces pasan el invierno dentro de una vaina.
+    de: Knie dich neben den Klee, dann siehst du vielleicht die haarfeinen Schwänzchen dieses Bläulings. Er fliegt selten höher als deine Knie. Die Raupen fressen Blüten und Samen und überwintern manchmal in einer Hülse.
+  look: tiny blue with hair-like tails and a pale grey underside with orange hindwing spots
+
+Cupido minimus:
+  name:
+    es: Duende oscuro
+  colours: [brown, grey, blue]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: tiny sooty-brown butterfly with a silver-grey underside and a row of small black dots
+
+Cyaniris semiargus:
+  name:
+    es: Falsa limbada
+  colours: [blue, brown, grey]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Deep, inky blue males patrol damp meadows and mountain pastures, and crowd together on muddy paths. The brown female pushes her eggs into heads of red clover. Her caterpillars then eat the flower from the inside.
+    fr: Les mâles, d'un bleu d'encre, patrouillent les prés humides et les alpages et se serrent sur les chemins boueux. La femelle, brune, enfonce ses œufs dans les fleurs du trèfle des prés. Ses chenilles les mangent ensuite de l'intérieur.
+    es: Los machos, de un azul tinta, recorren prados húmedos y pastos de montaña y se juntan en los caminos con barro. La hembra, marrón, mete sus huevos en las flores del trébol rojo. Luego sus orugas se las comen por dentro.
+    de: Die tintenblauen Männchen streifen über feuchte Wiesen und Bergweiden und drängen sich auf matschigen Wegen. Das braune Weibchen schiebt seine Eier in die Köpfchen des Rotklees. Die Raupen fressen die Blüte dann von innen.
+  look: deep violet-blue or brown butterfly with a plain grey-brown underside, ringed dots and no orange
+
+Echinargus isola:
+  colours: [grey, blue, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: A string of black beads under the front wing marks out this small blue. It is a great wanderer, spreading from Mexico and Texas as far as Canada in some summers. Ants guard its caterpillars on clover and mesquite in return for sweet drops.
+    fr: Un collier de perles noires sous l'aile avant signale ce petit azuré. Grand voyageur, il remonte certains étés du Mexique et du Texas jusqu'au Canada. Sur le trèfle et le mesquite, les fourmis gardent ses chenilles contre des gouttes sucrées.
+    es: 'Un collar de cuentas negras bajo el ala delantera distingue a esta mariposita. Es muy viajera: algunos veranos llega desde México y Texas hasta Canadá. En tréboles y mezquites, las hormigas cuidan a sus orugas a cambio de gotas dulces.'
+    de: Eine schwarze Perlenkette unter dem Vorderflügel kennzeichnet diesen kleinen Bläuling. In manchen Sommern wandert er von Mexiko und Texas bis nach Kanada. Ameisen bewachen seine Raupen auf Klee und Mesquite und bekommen dafür süße Tropfen.
+  look: small blue with a row of five bold white-ringed black spots under the forewing
+
+Eooxylides tharis:
+  colours: [orange, white, black]
+  regions: [southern-asia]
+  danger: harmless
+  look: orange butterfly with a black and white hindwing patch and long white tails
+
+Euchrysops cnejus:
+  colours: [grey, purple, orange]
+  regions: [southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: tailed lilac blue with a pale buff underside and two orange-capped black spots
+
+Eumaeus:
+  phrase:
+    en: a cycad butterfly
+    fr: un papillon des cycas
+    es: una mariposa de las cícadas
+    de: ein Palmfarn-Bläuling
+  danger: mild
+  dangerNote:
+    en: The butterfly and its red caterpillar store poison from the plants that they eat. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille rouge gardent en eux le poison de leurs plantes. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga roja guardan el veneno de las plantas que comen. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Der Falter und seine rote Raupe speichern das Gift ihrer Futterpflanzen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+  larvaLook: bright red caterpillar with yellow or white markings, in groups on cycad leaves
+
+Eumaeus atala:
+  colours: [black, blue, red]
+  regions: [eastern-north-america, central-america]
+  danger: mild
+  look: velvet-black butterfly with rows of shiny blue spots, a red hindwing patch and red abdomen
+
+Euphilotes bernardino:
+  colours: [blue, grey, orange]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  look: tiny blue with square black spots and an orange hindwing band, on wild buckwheat
+
+Favonius quercus:
+  name:
+    es: Nazarena
+  colours: [grey, purple, black]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: silver-grey hairstreak with a white line and orange eyespot, dark with purple sheen above
+
+Feniseca tarquinius:
+  name:
+    fr: Moissonneur
+  colours: [orange, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This is North America's only meat-eating butterfly caterpillar. It hunts woolly aphids on alder trees, often hidden under their white fluff. The adult skips flowers and sips the aphids' sweet honeydew instead.
+    fr: C'est le seul papillon de jour d'Amérique du Nord dont la chenille soit carnivore. Elle chasse les pucerons laineux des aulnes, souvent cachée sous leur duvet blanc. L'adulte délaisse les fleurs et boit le miellat sucré des pucerons.
+    es: 'Es la única mariposa diurna de Norteamérica con oruga carnívora. Caza pulgones lanosos en los alisos, a menudo oculta bajo su pelusa blanca. El adulto no visita flores: bebe el líquido dulce de los pulgones.'
+    de: Er ist der einzige Tagfalter Nordamerikas, dessen Raupe Fleisch frisst. Sie jagt Wollläuse an Erlen, oft unter deren weißem Flaum versteckt. Der Falter meidet Blüten und trinkt stattdessen den süßen Honigtau der Läuse.
+  look: small orange and black butterfly with fine silvery rings on a reddish-brown underside
+
+Glaucopsyche alexis:
+  name:
+    es: Manchas verdes
+  colours: [blue, grey, green]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: blue with big black forewing spots and a turquoise flush under the hindwing
+
+Glaucopsyche lygdamus:
+  name:
+    fr: Bleu argenté
+  colours: [blue, grey]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: One of the first butterflies of spring, this blue gleams like polished metal. Look near lupins and vetches, whose flowers its caterpillars eat. They pay ants in sugary drops, and the ants drive away wasps and flies.
+    fr: Parmi les premiers papillons du printemps, cet azuré luit comme du métal poli. Cherche-le près des lupins et des vesces, dont ses chenilles mangent les fleurs. Elles paient les fourmis en gouttes sucrées, et celles-ci chassent guêpes et mouches.
+    es: Es de las primeras mariposas de la primavera y reluce como metal pulido. Búscala cerca de lupinos y vezas, cuyas flores comen sus orugas. Estas pagan con gotas dulces a las hormigas, que espantan a avispas y moscas.
+    de: Als einer der ersten Frühlingsfalter glänzt dieser Bläuling wie poliertes Metall. Such ihn bei Lupinen und Wicken, deren Blüten seine Raupen fressen. Sie bezahlen Ameisen mit Zuckertropfen, und die vertreiben Wespen und Fliegen.
+  look: shining blue butterfly with a grey underside and one row of round white-ringed black spots
+
+Habrodais grunus:
+  colours: [brown, yellow, orange]
+  regions: [western-north-america]
+  danger: harmless
+  look: golden-brown hairstreak with short tails and faint silvery crescents underneath
+
+Heliophorus epicles:
+  colours: [yellow, red, purple]
+  regions: [southern-asia]
+  danger: harmless
+  look: tailed butterfly with a yellow underside edged by a broad white-dusted red border
+
+Heliophorus ila:
+  colours: [yellow, red, purple]
+  regions: [southern-asia]
+  danger: harmless
+  look: tailed butterfly with a deep yellow underside and red marginal band edged in white
+
+Hemiargus ceraunus:
+  size: [18, 27]
+  colours: [grey, blue]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Ankle height is the place to look for this tiny blue, over weedy lawns and sunny roadsides. A glittering eyespot draws attackers to the edge of its wing. Its caterpillars eat the buds of wild peas and are hard to spot among them.
+    fr: C'est à hauteur de cheville qu'il faut chercher cet azuré, sur les pelouses et les talus ensoleillés. Un faux œil pailleté attire les attaques vers le bord de son aile. Ses chenilles mangent des boutons de pois sauvages et s'y cachent très bien.
+    es: Busca esta mariposita azul a la altura del tobillo, en céspedes y bordes de camino soleados. Un falso ojo brillante desvía los ataques hacia el borde del ala. Sus orugas comen capullos de leguminosas silvestres y se camuflan entre ellos.
+    de: Diesen winzigen Bläuling suchst du am besten in Knöchelhöhe, über Rasen und sonnigen Wegrändern. Ein glitzernder Augenfleck lenkt Angreifer zum Flügelrand. Seine Raupen fressen Knospen wilder Erbsengewächse und sind dort kaum zu entdecken.
+  look: tiny blue with a grey dashed underside, two black front dots and an orange-rimmed eyespot
+
+Hypolycaena erylus:
+  colours: [grey, orange, blue]
+  regions: [southern-asia, australia]
+  danger: harmless
+  look: grey butterfly with a thin orange-brown line, eyespots and two pairs of white-tipped tails
+
+Icaricia acmon:
+  colours: [blue, orange, grey]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: This western blue wears an orange band on its hind wings, with sparkling specks underneath. It flies from spring to autumn over dry fields and roadsides. Its caterpillars feed on wild buckwheat and small peas, with ants as bodyguards.
+    fr: Cet azuré de l'Ouest américain porte une bande orange aux ailes arrière, pailletée en dessous. Il vole du printemps à l'automne sur les champs secs et les talus. Ses chenilles mangent du sarrasin sauvage et de petites légumineuses, avec des fourmis pour gardes du corps.
+    es: Esta mariposita del oeste norteamericano luce una banda naranja en las alas traseras, con destellos por debajo. Vuela de primavera a otoño por campos secos. Sus orugas comen alforfón silvestre y pequeñas leguminosas, con hormigas como guardaespaldas.
+    de: Dieser Bläuling des amerikanischen Westens trägt ein oranges Band auf den Hinterflügeln, das unten funkelt. Er fliegt von Frühling bis Herbst über trockene Felder. Seine Raupen fressen wilden Buchweizen und kleine Erbsengewächse, mit Ameisen als Leibwache.
+  look: small blue or brown butterfly with a pink-orange hindwing band and black-dotted whitish underside
+
+Icaricia icarioides:
+  colours: [blue, grey, brown]
+  regions: [western-north-america]
+  danger: harmless
+  behaviour:
+    en: Find lupins in the hills of the American West and this blue is seldom far away. Its caterpillars eat nothing else. Half grown, they hide at the foot of the plant and sleep from summer right through to the next spring.
+    fr: Trouve des lupins dans les collines de l'Ouest américain, et cet azuré ne sera pas loin. Ses chenilles ne mangent rien d'autre. Encore petites, elles se cachent au pied de la plante et dorment de l'été jusqu'au printemps suivant.
+    es: Donde haya lupinos en las colinas del oeste norteamericano, esta mariposa no andará lejos. Sus orugas no comen otra cosa. A medio crecer se esconden al pie de la planta y duermen desde el verano hasta la primavera siguiente.
+    de: Wo in den Hügeln des amerikanischen Westens Lupinen wachsen, ist dieser Bläuling selten weit. Seine Raupen fressen nichts anderes. Halb erwachsen verstecken sie sich am Fuß der Pflanze und schlafen vom Sommer bis zum nächsten Frühling.
+  look: largish blue with a grey underside, black forewing spots and mostly white hindwing spots
+
+Icaricia lupini:
+  colours: [blue, orange, grey]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  look: small blue with dark borders and a black-edged orange hindwing band
+
+Icaricia saepiolus:
+  name:
+    fr: Bleu verdâtre
+  colours: [blue, grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: silvery blue or brown butterfly with a grey black-spotted underside and greenish wing bases
+
+Jamides alecto:
+  colours: [grey, blue, white]
+  regions: [southern-asia]
+  danger: harmless
+  look: metallic pale blue tailed butterfly with broken white lines and a large orange eyespot underneath
+
+Jamides bochus:
+  colours: [brown, blue]
+  regions: [southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: tailed butterfly, brown with fine pale lines below and dazzling dark blue above
+
+Jamides celeno:
+  colours: [grey, white, blue]
+  regions: [southern-asia]
+  danger: harmless
+  look: milky blue tailed butterfly with white lines on a grey-brown underside and an orange eyespot
+
+Lampides boeticus:
+  name:
+    fr: Azuré porte-queue
+    es: Canela estriada
+    de: Großer Wanderbläuling
+  colours: [brown, blue, white]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Small but tireless, this blue crosses mountains and seas, and lives from Europe to Australia. It dashes round peas, beans and broom. Its caterpillar grows up inside a pod, eating the seeds, so one sometimes turns up in a kitchen.
+    fr: Petit mais infatigable, cet azuré franchit mers et montagnes et vit de l'Europe à l'Australie. Il file autour des pois, des haricots et des genêts. Sa chenille grandit dans une gousse en mangeant les graines, et arrive ainsi parfois en cuisine.
+    es: Pequeña pero incansable, cruza mares y montañas y vive desde Europa hasta Australia. Vuela rápido entre retamas y otras legumbres. Su oruga crece dentro de una vaina comiendo las semillas, así que a veces aparece en la cocina.
+    de: Klein, aber unermüdlich überquert dieser Bläuling Berge und Meere und lebt von Europa bis Australien. Er saust um Erbsen, Bohnen und Ginster. Seine Raupe frisst in einer Hülse die Samen und landet so manchmal in der Küche.
+  look: tailed blue with a fawn rippled underside, a white hindwing stripe and two eyespots
+
+Leptotes cassius:
+  colours: [white, blue, brown]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: This striped little blue hardly ever seems to sit still. It dances round hedges in warm gardens all year, especially blue plumbago. Its caterpillars eat the buds and seeds, and are almost invisible among them.
+    fr: Ce petit azuré rayé ne tient presque jamais en place. Il danse toute l'année autour des haies des jardins chauds, surtout le plumbago bleu. Ses chenilles mangent les boutons et les graines, parmi lesquels elles sont presque invisibles.
+    es: Esta mariposita rayada casi nunca se queda quieta. Baila todo el año junto a los setos de los jardines cálidos, sobre todo el plumbago azul. Sus orugas comen capullos y semillas, y entre ellos son casi invisibles.
+    de: Dieser gestreifte kleine Bläuling sitzt fast nie still. In warmen Gärten tanzt er das ganze Jahr um Hecken, am liebsten um blaue Bleiwurz. Seine Raupen fressen Knospen und Samen und sind dazwischen fast unsichtbar.
+  look: small blue with a white underside, broken brown zebra stripes and two hindwing eyespots
+
+Leptotes marina:
+  colours: [brown, white, purple]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Wavy stripes ripple across the underside of this restless little blue. It circles mesquite in the desert and plumbago hedges in town, where its caterpillars eat the buds. In summer some wander hundreds of kilometres north.
+    fr: Des rayures ondulent comme des vagues sous les ailes de ce petit azuré remuant. Il tourne autour des mesquites du désert et des haies de plumbago, dont ses chenilles mangent les boutons. En été, certains partent à des centaines de kilomètres vers le nord.
+    es: Unas rayas ondulan como olas bajo las alas de esta inquieta mariposita. Ronda los mezquites del desierto y los setos de plumbago, cuyos capullos comen sus orugas. En verano, algunas viajan cientos de kilómetros al norte.
+    de: Wellenstreifen ziehen über die Unterseite dieses rastlosen kleinen Bläulings. Er umkreist Mesquitesträucher in der Wüste und Bleiwurzhecken in der Stadt, deren Knospen seine Raupen fressen. Im Sommer wandern manche Hunderte Kilometer nach Norden.
+  look: small violet blue with tan and white wavy stripes and two eyespots underneath
+
+Leptotes pirithous:
+  name:
+    fr: Azuré de la luzerne
+    es: Gris estriada
+    de: Kleiner Wanderbläuling
+  colours: [brown, white, purple]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  danger: harmless
+  behaviour:
+    en: Common across Africa and round the Mediterranean, this marbled blue sometimes strays over the Alps. Look for it in gardens and lucerne fields in late summer. Its caterpillars eat flowers, from rosemary to plumbago.
+    fr: Commun en Afrique et autour de la Méditerranée, cet azuré marbré franchit parfois les Alpes. Cherche-le en fin d'été dans les jardins et les champs de luzerne. Ses chenilles mangent des fleurs, du romarin au plumbago.
+    es: Común en África y en torno al Mediterráneo, esta mariposita jaspeada a veces cruza los Alpes. Búscala al final del verano en jardines y campos de alfalfa. Sus orugas comen flores, desde el romero hasta el plumbago.
+    de: Dieser marmorierte Bläuling ist in Afrika und am Mittelmeer häufig und verirrt sich manchmal über die Alpen. Such ihn im Spätsommer in Gärten und Luzernefeldern. Seine Raupen fressen Blüten, von Rosmarin bis Bleiwurz.
+  look: small tailed violet blue with a brown and white marbled underside and two eyespots
+
+Leptotes plinius:
+  colours: [brown, white, purple]
+  regions: [southern-asia, australia]
+  danger: harmless
+  look: small tailed violet blue with irregular brown and white zebra bands underneath
+
+Loxura atymnus:
+  colours: [orange, yellow]
+  regions: [southern-asia]
+  danger: harmless
+  look: orange butterfly with black forewing tips and very long white-tipped tails
+
+Lycaena alciphron:
+  name:
+    es: Manto de púrpura
+  colours: [orange, purple, grey]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: orange copper with a violet sheen, dark spots and a grey dotted underside
+
+Lycaena arota:
+  colours: [brown, orange, grey]
+  regions: [western-north-america]
+  danger: harmless
+  look: tailed copper with a grey-brown underside marked by dark scrawls and a white band
+
+Lycaena dispar:
+  colours: [orange, grey, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Over marshes and damp meadows, the male blazes like a spark. The caterpillars feed on docks and can survive weeks under winter floods. This butterfly died out in Britain in the 1800s, after its marshes were drained.
+    fr: Sur les marais et les prés humides, le mâle flamboie comme une étincelle. Les chenilles mangent des oseilles sauvages et peuvent survivre des semaines sous les crues d'hiver. Ce papillon a disparu de Grande-Bretagne au XIXe siècle, quand ses marais ont été asséchés.
+    es: Sobre pantanos y prados húmedos, el macho brilla como una chispa. Las orugas comen romazas y pueden sobrevivir semanas bajo las crecidas del invierno. Esta mariposa desapareció de Gran Bretaña en el siglo XIX, cuando secaron sus pantanos.
+    de: Über Sümpfen und Feuchtwiesen leuchtet das Männchen wie ein Funke. Die Raupen fressen Ampfer und können im Winter wochenlang unter Hochwasser überleben. In Großbritannien starb der Falter im 19. Jahrhundert aus, als man seine Sümpfe trockenlegte.
+  look: brilliant orange copper with a pale blue-grey hindwing underside, black dots and an orange band
+
+Lycaena gorgon:
+  colours: [brown, orange, grey]
+  regions: [western-north-america]
+  danger: harmless
+  look: purplish-brown or yellow-chequered copper with a pale underside, black dots and red marginal spots
+
+Lycaena helloides:
+  colours: [orange, brown, purple]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: purple-glossed brown or orange copper with a thin orange zigzag along the hindwing
+
+Lycaena heteronea:
+  colours: [blue, white, grey]
+  regions: [western-north-america]
+  danger: harmless
+  look: bright blue dark-veined butterfly with a whitish underside and black forewing spots
+
+Lycaena hippothoe:
+  name:
+    es: Manto de cobre
+  colours: [orange, purple, brown]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: deep red-orange copper with purple-glossed dark borders and a grey dotted underside
+
+Lycaena hyllus:
+  name:
+    fr: Bronzé
+  colours: [orange, grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: large copper with an off-white black-dotted hindwing underside and broad orange border
+
+Lycaena mariposa:
+  colours: [grey, orange, brown]
+  regions: [western-north-america]
+  danger: harmless
+  look: small copper with a mottled ash-grey hindwing underside and chequered fringes
+
+Lycaena phlaeas:
+  name:
+    es: Manto bicolor
+  colours: [orange, brown, black]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: Bright as a new coin, the male sits on a warm stone or bare patch and shoots up at any passing insect. Look in dry, sunny, grassy places. The caterpillars graze the underside of sorrel leaves, leaving little windows.
+    fr: Brillant comme une pièce neuve, le mâle se poste sur une pierre chaude et fonce sur tout insecte qui passe. Cherche-le dans les herbes sèches et ensoleillées. Ses chenilles broutent le dessous des feuilles d'oseille et y laissent de petites fenêtres.
+    es: Brillante como una moneda nueva, el macho se posa en una piedra caliente y se lanza contra todo insecto que pasa. Búscalo en herbazales secos y soleados. Las orugas raspan por debajo las hojas de acedera y dejan ventanitas.
+    de: Blank wie eine neue Münze sitzt das Männchen auf einem warmen Stein und schießt auf jedes Insekt los. Such es an trockenen, sonnigen Grasplätzen. Die Raupen weiden Ampferblätter von unten ab und hinterlassen kleine Fenster.
+  look: small butterfly with shiny black-spotted orange forewings and dark hindwings with an orange band
+
+Lycaena tityrus:
+  name:
+    fr: Cuivré fuligineux
+    es: Manto oscuro
+  colours: [brown, orange, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: The male looks as if he had flown down a chimney, while the female keeps some copper shine. Both visit daisies and thyme in flowery meadows. Their caterpillars eat sorrel and spend the winter at the foot of the plant.
+    fr: Le mâle a l'air d'être passé par une cheminée, tandis que la femelle garde un éclat de cuivre. Tous deux butinent marguerites et thym dans les prés fleuris. Leurs chenilles mangent de l'oseille et passent l'hiver au pied de la plante.
+    es: El macho parece haber bajado por una chimenea, mientras que la hembra conserva algo de brillo cobrizo. Ambos visitan margaritas y tomillos en prados floridos. Sus orugas comen acedera y pasan el invierno al pie de la planta.
+    de: Das Männchen sieht aus, als wäre es durch einen Kamin geflogen, das Weibchen hat noch etwas Kupferglanz. Beide besuchen Margeriten und Thymian auf Blumenwiesen. Ihre Raupen fressen Sauerampfer und überwintern am Fuß der Pflanze.
+  look: sooty brown or orange-patched copper with a yellowish-grey underside covered in black dots
+
+Lycaena virgaureae:
+  name:
+    es: Manto de oro
+  colours: [orange, black, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: The male glows like a hot coal in flowery clearings and mountain meadows. Look on goldenrod, thyme and yarrow in midsummer. The eggs spend the winter on dry stalks, and the caterpillars eat sorrel in spring.
+    fr: Le mâle rougeoie comme une braise dans les clairières fleuries et les prés de montagne. Cherche-le en plein été sur la verge d'or, le thym et l'achillée. Les œufs passent l'hiver sur des tiges sèches, et les chenilles mangent de l'oseille au printemps.
+    es: El macho arde como una brasa en claros floridos y prados de montaña. Búscalo en pleno verano sobre la vara de oro, el tomillo y la milenrama. Los huevos pasan el invierno en tallos secos, y las orugas comen acedera en primavera.
+    de: Das Männchen leuchtet wie Glut auf blütenreichen Lichtungen und Bergwiesen. Such es im Hochsommer auf Goldrute, Thymian und Schafgarbe. Die Eier überwintern an trockenen Stängeln, und im Frühling fressen die Raupen Sauerampfer.
+  look: fiery orange butterfly with black edges and white flecks on a yellowish hindwing underside
+
+Lycaena xanthoides:
+  colours: [grey, brown, orange]
+  regions: [western-north-america]
+  danger: harmless
+  look: large grey-brown copper with a pale black-dotted underside and thin orange hindwing scallops
+
+Megisba malaya:
+  colours: [white, brown, black]
+  regions: [southern-asia]
+  danger: harmless
+  look: tiny butterfly, white with black dots and grey dashes below, dark brown above
+
+Nacaduba kurava:
+  colours: [grey, brown, purple]
+  regions: [southern-asia, australia]
+  danger: harmless
+  look: tailed violet blue with many fine white lines on a grey-brown underside
+
+Parrhasius m-album:
+  colours: [grey, brown, blue]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: grey-brown hairstreak with a white M, a red spot and brilliant blue upperwings
+
+Plebejus argus:
+  name:
+    es: Niña hocecillas
+  colours: [blue, brown, orange]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Tiny metallic studs glint under the wings of this blue of heaths and dry grassland. It lays its eggs near the nests of black ants, which shelter the caterpillars. The ants even stand guard while the new butterfly dries its wings.
+    fr: De petits clous métalliques brillent sous les ailes de cet azuré des landes et des prés secs. Il pond près des nids de fourmis noires, qui abritent ses chenilles. Elles montent même la garde pendant que le jeune papillon sèche ses ailes.
+    es: Unos puntitos metálicos relucen bajo las alas de esta mariposa de brezales y prados secos. Pone sus huevos junto a nidos de hormigas negras, que alojan a las orugas. Incluso montan guardia mientras la nueva mariposa seca sus alas.
+    de: Winzige Metallpunkte blinken unter den Flügeln dieses Bläulings der Heiden und Trockenrasen. Er legt seine Eier nahe bei schwarzen Ameisen ab, die die Raupen aufnehmen. Sie halten sogar Wache, während der frische Falter seine Flügel trocknet.
+  look: small blue with wide dark borders and shiny blue studs in the orange underside band
+
+Plebejus idas:
+  colours: [blue, brown, orange]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: small blue with narrow dark borders and orange crescents with metallic spots underneath
+
+Plebejus melissa:
+  name:
+    fr: Bleu mélissa
+  colours: [blue, orange, grey]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: blue or brown butterfly with a continuous orange band and metallic spots under both wings
+
+Plebejus samuelis:
+  size: [22, 30]
+  colours: [blue, orange, grey]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small violet blue with orange crescents and metallic spots on a silver-grey underside
+
+Polyommatus amandus:
+  name:
+    es: Niña estriada
+  colours: [blue, grey, orange]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: large sky-blue butterfly with smoky borders and few orange spots on a grey underside
+
+Polyommatus bellargus:
+  name:
+    fr: Azuré bleu céleste
+    es: Niña celeste
+    de: Himmelblauer Bläuling
+  colours: [blue, brown]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: Few butterflies are as dazzling a blue as this male. It lives on warm, short turf where horseshoe vetch grows for its caterpillars. Ants guard them day and night, and may even bury the chrysalis to keep it safe.
+    fr: Peu de papillons sont d'un bleu aussi éclatant que ce mâle. Il vit sur les pelouses rases et chaudes où pousse l'hippocrépide, la plante de ses chenilles. Les fourmis les gardent jour et nuit, et enterrent parfois la chrysalide pour la protéger.
+    es: Pocas mariposas tienen un azul tan deslumbrante como este macho. Vive en pastos cortos y cálidos donde crece la hierba de herradura que comen sus orugas. Las hormigas las cuidan día y noche, y a veces entierran la crisálida para protegerla.
+    de: Kaum ein Falter ist so strahlend blau wie dieses Männchen. Es lebt auf warmem, kurzem Rasen, wo Hufeisenklee für die Raupen wächst. Ameisen bewachen sie Tag und Nacht und vergraben manchmal sogar die Puppe zu ihrem Schutz.
+  look: brilliant sky-blue or brown butterfly with white fringes crossed by black lines
+
+Polyommatus coridon:
+  name:
+    fr: Argus bleu-nacré
+    es: Niña coridón
+    de: Silbergrüner Bläuling
+  colours: [blue, grey, brown]
+  regions: [europe]
+  danger: harmless
+  behaviour:
+    en: In high summer, chalky hillsides can shimmer with hundreds of these milky-blue butterflies. The males drink from flowers, damp earth and even dung. The caterpillars come out at dusk to eat horseshoe vetch, with an escort of ants.
+    fr: En plein été, les coteaux calcaires scintillent parfois de centaines de ces papillons bleu laiteux. Les mâles boivent sur les fleurs, la terre humide et même les crottes. Les chenilles sortent le soir manger l'hippocrépide, escortées de fourmis.
+    es: En pleno verano, las laderas calizas pueden brillar con cientos de estas mariposas de un azul lechoso. Los machos beben en flores, tierra húmeda y hasta estiércol. Las orugas salen al anochecer a comer hierba de herradura, escoltadas por hormigas.
+    de: Im Hochsommer flimmern Kalkhänge manchmal von Hunderten dieser milchig blauen Falter. Die Männchen saugen an Blüten, feuchter Erde und sogar an Kot. Die Raupen fressen in der Dämmerung Hufeisenklee, begleitet von Ameisen.
+  look: milky silver-blue or brown butterfly with dark borders and chequered fringes
+
+Polyommatus icarus:
+  name:
+    es: Ícaro
+  colours: [blue, brown, orange]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: The males flash sky blue over summer meadows, while the females are often brown. Their caterpillars eat clover and bird's-foot trefoil. In the evening, look for little groups asleep on grass stems, all with their heads pointing down.
+    fr: Les mâles brillent d'un bleu de ciel sur les prés d'été, tandis que les femelles sont souvent brunes. Leurs chenilles mangent du trèfle et du lotier. Le soir, cherche de petits groupes endormis sur les herbes, tous la tête en bas.
+    es: Los machos destellan azul cielo en los prados de verano, mientras que las hembras suelen ser marrones. Sus orugas comen trébol y cuernecillo. Al atardecer, busca grupitos dormidos en los tallos de hierba, todos cabeza abajo.
+    de: Die Männchen blitzen himmelblau über Sommerwiesen, die Weibchen sind oft braun. Ihre Raupen fressen Klee und Hornklee. Such am Abend kleine Gruppen, die an Grashalmen schlafen, alle mit dem Kopf nach unten.
+  look: violet-blue or brown butterfly with plain white fringes, ringed black spots and orange crescents underneath
+
+Prosotas dubiosa:
+  colours: [brown, grey, purple]
+  regions: [southern-asia, australia]
+  danger: harmless
+  look: tiny tailless blue with pale-edged bands on a grey-brown underside and one black eyespot
+
+Prosotas nora:
+  colours: [brown, grey, purple]
+  regions: [southern-asia, australia]
+  danger: harmless
+  look: tiny tailed blue with dark-edged bands on a yellowish-brown underside and an orange-rimmed eyespot
+
+Pseudozizeeria maha:
+  colours: [grey, blue]
+  regions: [north-africa-middle-east, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: Even the busiest Asian cities have room for this little blue. It flutters just above pavements, lawns and flowerpots. All that its caterpillars need is yellow wood sorrel, a weed that sprouts from cracks.
+    fr: Même les villes d'Asie les plus animées ont une place pour ce petit azuré. Il volette au ras des trottoirs, des pelouses et des pots de fleurs. Ses chenilles n'ont besoin que d'oxalis jaune, une herbe qui pousse dans les fissures.
+    es: Hasta las ciudades más bulliciosas de Asia tienen sitio para esta mariposita. Revolotea a ras de aceras, céspedes y macetas. Sus orugas solo necesitan acederilla amarilla, una hierba que brota en las grietas.
+    de: Selbst die vollsten Städte Asiens haben Platz für diesen kleinen Bläuling. Er flattert dicht über Gehwege, Rasen und Blumentöpfe. Seine Raupen brauchen nur gelben Sauerklee, der aus jeder Ritze sprießt.
+  look: small pale blue with a greyish underside dotted with pale-ringed dark spots and no tails
+
+Satyrium acadica:
+  name:
+    fr: Porte-queue d'Acadie
+  colours: [grey, orange, blue]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: silver-grey hairstreak with round black dots and an orange-capped blue tail spot
+
+Satyrium behrii:
+  colours: [grey, brown, orange]
+  regions: [western-north-america]
+  danger: harmless
+  look: tailless grey-brown hairstreak with white-edged black marks and tawny orange upperwings
+
+Satyrium calanus:
+  name:
+    fr: Porte-queue du chêne
+  colours: [brown, grey, orange]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: For a few weeks in early summer, the males spiral round each other in sunny gaps in the woods. They come down to drink from milkweed and dogbane. The eggs wait on oak and hickory twigs for about nine months before hatching.
+    fr: Pendant quelques semaines, au début de l'été, les mâles se poursuivent en spirale dans les trouées des bois. Ils descendent butiner l'asclépiade et l'apocyn. Les œufs attendent environ neuf mois sur les rameaux de chêne ou de caryer avant d'éclore.
+    es: Durante unas semanas, al empezar el verano, los machos se persiguen en espiral por los claros del bosque. Bajan a beber en algodoncillos y otras flores. Los huevos esperan unos nueve meses en ramitas de roble o nogal antes de abrirse.
+    de: Im Frühsommer umkreisen sich die Männchen ein paar Wochen lang in sonnigen Waldlücken. Zum Trinken kommen sie zu Seidenpflanzen und anderen Blüten herab. Die Eier warten etwa neun Monate an Eichen- und Hickoryzweigen, bis die Raupen schlüpfen.
+  look: grey-brown hairstreak with white-edged dark dashes and orange and blue spots by the tails
+
+Satyrium californica:
+  colours: [grey, brown, orange]
+  regions: [western-north-america]
+  danger: harmless
+  look: grey-brown hairstreak with a row of black dots and orange marginal crescents
+
+Satyrium edwardsii:
+  name:
+    fr: Porte-queue d'Edwards
+  colours: [brown, grey, orange]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: pale brown hairstreak with a band of separate white-ringed dark oval spots
+
+Satyrium favonius:
+  colours: [brown, grey, orange]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: grey-brown hairstreak with a white W-shaped line and orange patch by the tails
+
+Satyrium liparops:
+  name:
+    fr: Porte-queue rayé
+  colours: [brown, orange, blue]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: brown hairstreak with widely spaced white stripes and an orange-capped blue spot
+
+Satyrium saepium:
+  colours: [brown]
+  regions: [western-north-america]
+  danger: harmless
+  look: plain brown hairstreak with a thin jagged line, a faint blue spot and coppery upperwings
+
+Satyrium spini:
+  name:
+    es: Mancha azul
+  colours: [brown, blue, orange]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: grey-brown hairstreak with a bold white line and a big blue spot by the tail
+
+Satyrium sylvinus:
+  colours: [grey, white, orange]
+  regions: [western-north-america]
+  danger: harmless
+  look: pale grey hairstreak with small black dots and a little orange beside a blue spot
+
+Satyrium titus:
+  colours: [brown, orange, red]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: tailless grey-brown hairstreak with a row of coral-red spots along the hindwing edge
+
+Strymon istapa:
+  size: [21, 28]
+  colours: [grey, brown, orange]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Weedy, sunny corners are home to this small grey butterfly, whose caterpillars eat wild mallows. It often perches head down and rubs its hind wings together. That makes the tails wave, so its back end looks like its front.
+    fr: Ce petit papillon gris habite les friches ensoleillées, où ses chenilles mangent des mauves sauvages. Il se pose souvent la tête en bas et frotte ses ailes arrière. Ses queues remuent alors, et on prend l'arrière pour l'avant.
+    es: Esta mariposita gris vive en rincones soleados con maleza, donde sus orugas comen malvas silvestres. Suele posarse cabeza abajo y frotar las alas traseras. Así agita las colas, y su parte de atrás parece la de delante.
+    de: Sonnige, verwilderte Ecken sind das Zuhause dieses grauen Falters, dessen Raupen wilde Malven fressen. Oft sitzt er kopfunter und reibt die Hinterflügel aneinander. Dann winken die Schwänzchen, und hinten sieht aus wie vorn.
+  look: pale grey hairstreak with a curved row of dark spots and two dots near the hindwing base
+
+Strymon melinus:
+  name:
+    fr: Porte-queue gris
+  colours: [grey, orange]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: The tails and orange spots on this butterfly's wings look like a second head. It wiggles them while it feeds, so a hunting spider may pounce on the wrong end. It turns up in almost any sunny place, as its caterpillars eat the flowers of many plants.
+    fr: Les queues et les taches orange de ses ailes imitent une deuxième tête. Ce papillon les agite en butinant, et l'araignée qui le guette peut sauter du mauvais côté. Il vit presque partout au soleil, car ses chenilles mangent les fleurs de nombreuses plantes.
+    es: Las colitas y manchas naranjas de esta mariposa parecen una segunda cabeza. Las mueve mientras come, y así una araña puede saltar al extremo equivocado. Aparece en casi cualquier sitio soleado, pues sus orugas comen flores de muchas plantas.
+    de: Die Schwänzchen und orangen Flecken dieses Falters sehen wie ein zweiter Kopf aus. Beim Trinken wackelt er damit, sodass eine Spinne oft das falsche Ende anspringt. Er lebt fast überall, wo es sonnig ist, denn seine Raupen fressen die Blüten vieler Pflanzen.
+  look: grey hairstreak with a black and white line, orange hindwing spots and thin tails
+
+Talicada nyseus:
+  colours: [white, black, orange]
+  regions: [southern-asia]
+  danger: harmless
+  look: small black-spotted white butterfly with a broad orange-red hindwing border
+
+Thecla betulae:
+  name:
+    es: Topacio
+  colours: [orange, brown, white]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: tailed butterfly with a golden-orange underside crossed by two white lines, dark brown above
+
+Zizeeria karsandra:
+  colours: [grey, brown, blue]
+  regions: [north-africa-middle-east, southern-asia, australia]
+  danger: harmless
+  look: tiny tailless dull blue with a grey-brown underside and bold arc of black dots
+
+Zizeeria knysna:
+  name:
+    en: African Grass Blue
+    fr: Azuré de la surelle
+    es: Violetilla
+  colours: [grey, brown, blue]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  danger: harmless
+  look: tiny tailless violet blue with broad dark borders and a grey-brown dotted underside
+
+Zizina labradus:
+  size: [20, 25]
+  colours: [grey, blue, purple]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  look: small tailless lilac blue with a pale grey-brown, faintly spotted underside
+
+Zizina otis:
+  colours: [grey, blue]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: You could walk across a lawn and never notice this tiny blue beside your shoes. It bobs from one little flower to the next, hardly above the grass. Its caterpillars eat small relatives of clover, including the sensitive plant that folds up when touched.
+    fr: Tu pourrais traverser une pelouse sans remarquer ce minuscule azuré près de tes chaussures. Il sautille de fleurette en fleurette, juste au-dessus de l'herbe. Ses chenilles mangent de petits cousins du trèfle, dont la sensitive, qui se replie quand on la touche.
+    es: Podrías cruzar un césped sin notar a esta mariposita junto a tus zapatos. Va de florecita en florecita, apenas por encima de la hierba. Sus orugas comen pequeños parientes del trébol, como la mimosa que se cierra al tocarla.
+    de: Du könntest über einen Rasen gehen, ohne diesen Winzling neben deinen Schuhen zu bemerken. Knapp über dem Gras hüpft er von Blümchen zu Blümchen. Seine Raupen fressen kleine Verwandte des Klees, auch die Mimose, die bei Berührung zuklappt.
+  look: tiny lilac blue with a pale grey underside and a broken arc of small dark spots
+
+Zizula hylax:
+  size: [15, 22]
+  colours: [grey, blue]
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: minute long-winged blue with a pale grey finely dotted underside and slim abdomen
