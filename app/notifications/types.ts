@@ -1,0 +1,6 @@
+export interface Reminder {
+  id: string;
+  at: Date;
+  title: string;
+  body: string;
+}

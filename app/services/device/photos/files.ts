@@ -1,0 +1,51 @@
+import {Directory, File, Paths} from 'expo-file-system';
+
+function fileAt(path: string): File {
+  return new File(Paths.document, path);
+}
+
+function folderAt(path: string): Directory {
+  return new Directory(Paths.document, path);
+}
+
+export async function writeFile(
+  path: string,
+  bytes: Uint8Array<ArrayBuffer>,
+): Promise<void> {
+  const file = fileAt(path);
+  file.create({intermediates: true, overwrite: true});
+  file.write(bytes);
+}
+
+export async function formPartOf(path: string): Promise<Blob> {
+  const {exists, uri, name} = fileAt(path);
+  if (!exists) {
+    // The upload would otherwise fail as though the network were down.
+    throw new Error(`The photo ${path} is gone.`);
+  }
+  // React Native's FormData takes this in place of a blob, and streams it.
+  return {uri, name, type: 'image/jpeg'} as unknown as Blob;
+}
+
+export function useFileUri(path: string): string | undefined {
+  return fileAt(path).uri;
+}
+
+export async function deleteFile(path: string): Promise<void> {
+  const file = fileAt(path);
+  if (file.exists) {
+    file.delete();
+  }
+}
+
+export async function listFolder(path: string): Promise<string[]> {
+  const folder = folderAt(path);
+  return folder.exists ? folder.list().map(({name}) => `${path}/${name}`) : [];
+}
+
+export async function deleteFolder(path: string): Promise<void> {
+  const folder = folderAt(path);
+  if (folder.exists) {
+    folder.delete();
+  }
+}

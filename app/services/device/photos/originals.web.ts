@@ -1,0 +1,10 @@
+export async function readOriginal(
+  uri: string,
+): Promise<Uint8Array<ArrayBuffer>> {
+  const response = await fetch(uri);
+  return new Uint8Array(await response.arrayBuffer());
+}
+
+export function discardOriginal(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
