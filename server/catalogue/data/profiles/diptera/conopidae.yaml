@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Conopidae:
+  name:
+    en: Thick-headed flies
+    fr: Conopidés
+    es: Conópidos
+    de: Dickkopffliegen
+  phrase:
+    en: a thick-headed fly
+    fr: un conopidé
+    es: un conópido
+    de: eine Dickkopffliege
+  size: [7, 18]
+  colours: []
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  dangerNote:
+    en: This fly cannot sting. Some wasps look just like it, so watch without touching.
+    fr: Cette mouche ne pique pas. Certaines guêpes lui ressemblent beaucoup, alors regarde sans toucher.
+    es: Esta mosca no pica. Algunas avispas se le parecen mucho, así que mírala sin tocarla.
+    de: Diese Fliege kann nicht stechen. Manche Wespen sehen aber genauso aus, also schau lieber nur zu.
+  behaviour:
+    en: Many of these flies are disguised as wasps and sip nectar on summer flowers. Females pounce on a bee or another insect and lay an egg on it in a flash. The larva then grows inside its host.
+    fr: Souvent déguisées en guêpes, ces mouches butinent les fleurs d'été. Les femelles fondent sur une abeille ou un autre insecte et y pondent un œuf en un éclair. La larve grandit ensuite dans son hôte.
+    es: Muchas de estas moscas van disfrazadas de avispa y beben néctar en verano. Las hembras se lanzan sobre una abeja u otro insecto y le ponen un huevo en un instante. La larva crece luego en su interior.
+    de: Viele dieser Fliegen sind als Wespen verkleidet und trinken an Sommerblumen. Die Weibchen stürzen sich auf eine Biene oder ein anderes Insekt und legen blitzschnell ein Ei ab. Die Larve wächst dann in ihrem Wirt heran.
+  look: wasp-like fly with a broad swollen head, narrow waist and down-curled abdomen, on flowers

@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Dolichopodidae:
+  name:
+    en: Long-legged flies
+    fr: Dolichopodidés
+    es: Moscas de patas largas
+    de: Langbeinfliegen
+  phrase:
+    en: a long-legged fly
+    fr: un dolichopode
+    es: una mosca de patas largas
+    de: eine Langbeinfliege
+  size: [3, 8]
+  colours: [green]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: These glittering little hunters run about on leaves and wet mud. They snap up tiny soft creatures such as mites and aphids. Many males dance for the females, waving their wings or legs.
+    fr: Ces petites chasseuses scintillantes courent sur les feuilles et la boue. Elles happent de minuscules bêtes molles, comme les acariens et les pucerons. Beaucoup de mâles dansent pour les femelles en agitant ailes ou pattes.
+    es: Estas cazadoras relucientes corretean por las hojas y el barro. Atrapan animalitos blandos, como ácaros y pulgones. Muchos machos bailan para las hembras agitando las alas o las patas.
+    de: Diese glitzernden kleinen Jäger flitzen über Blätter und nassen Schlamm. Sie schnappen winzige weiche Tiere wie Milben und Blattläuse. Viele Männchen tanzen für die Weibchen und winken mit Flügeln oder Beinen.
+  look: small slender metallic green or bronze fly standing high on long thin legs on a leaf

@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Empididae:
+  name:
+    en: Dance flies
+    fr: Empididés
+    es: Moscas danzarinas
+    de: Tanzfliegen
+  phrase:
+    en: a dance fly
+    fr: un empis
+    es: una mosca danzarina
+    de: eine Tanzfliege
+  size: [6, 12]
+  colours: [grey, brown]
+  regions: [eastern-north-america, europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Swarms of them bob up and down along hedges and streams. They drink nectar and catch other flies. A male often brings the female a freshly caught insect as a present.
+    fr: Leurs essaims montent et descendent le long des haies et des ruisseaux. Ils boivent du nectar et attrapent d'autres mouches. Le mâle offre souvent à la femelle un insecte tout juste capturé.
+    es: Sus enjambres suben y bajan junto a setos y arroyos. Beben néctar y cazan otras moscas. El macho suele llevarle a la hembra un insecto recién cazado como regalo.
+    de: Ihre Schwärme tanzen an Hecken und Bächen auf und ab. Sie trinken Nektar und fangen andere Fliegen. Oft bringt das Männchen dem Weibchen ein frisch erbeutetes Insekt als Geschenk.
+  look: slender humpbacked fly with a small round head and long downward-pointing beak

@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Glossinidae:
+  name:
+    en: Tsetse flies
+    fr: Mouches tsé-tsé
+    es: Moscas tsetsé
+    de: Tsetsefliegen
+  phrase:
+    en: a tsetse fly
+    fr: une mouche tsé-tsé
+    es: una mosca tsetsé
+    de: eine Tsetsefliege
+  size: [7, 14]
+  colours: [brown, grey]
+  regions: [sub-saharan-africa]
+  danger: dangerous
+  dangerNote:
+    en: Its painful bite can pass on sleeping sickness. Tell an adult if bitten, and see a doctor if a sore or fever follows, even weeks later.
+    fr: Sa piqûre douloureuse peut transmettre la maladie du sommeil. Préviens un adulte, et vois un médecin si une plaie ou de la fièvre apparaît, même des semaines après.
+    es: Su dolorosa picadura puede transmitir la enfermedad del sueño. Avisa a un adulto y ve al médico si aparece una llaga o fiebre, aunque sea semanas después.
+    de: Ihr schmerzhafter Stich kann die Schlafkrankheit übertragen. Sag einem Erwachsenen Bescheid und geh zum Arzt, wenn eine Wunde oder Fieber folgt, auch Wochen später.
+  behaviour:
+    en: In Africa's bush and woodland, both males and females feed on blood by day. They are drawn to blue and black. A mother raises one larva at a time inside her body, on a kind of milk.
+    fr: Dans la brousse et les bois d'Afrique, mâles et femelles se nourrissent de sang pendant la journée. Le bleu et le noir les attirent. La mère élève une seule larve à la fois dans son corps, avec une sorte de lait.
+    es: En las sabanas y bosques de África, machos y hembras se alimentan de sangre de día. Les atraen el azul y el negro. La madre cría una sola larva cada vez dentro de su cuerpo, con una especie de leche.
+    de: In Afrikas Busch und Wäldern saugen Männchen und Weibchen tagsüber Blut. Blau und Schwarz locken sie an. Die Mutter zieht in ihrem Körper immer nur eine Larve groß, mit einer Art Milch.
+  look: brown fly with forward-pointing proboscis and wings folded flat one over the other like scissors

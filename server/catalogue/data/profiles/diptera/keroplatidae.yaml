@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Keroplatidae:
+  name:
+    en: Predatory fungus gnats
+    fr: Kéroplatidés
+    es: Queroplátidos
+    de: Langhornmücken
+  phrase:
+    en: a fungus gnat
+    fr: un kéroplatidé
+    es: un queroplátido
+    de: eine Langhornmücke
+  size: [4, 16]
+  colours: [brown]
+  regions: [new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: They live in damp, dark places such as forest banks and caves. The larvae spin sticky threads to trap small insects. A few kinds lure their prey with a blue-green glow.
+    fr: Ils vivent dans des endroits humides et sombres, talus forestiers ou grottes. Les larves tissent des fils collants pour piéger de petits insectes. Quelques espèces attirent leurs proies avec une lueur bleu-vert.
+    es: Viven en sitios húmedos y oscuros, como taludes del bosque y cuevas. Las larvas tejen hilos pegajosos para atrapar insectos pequeños. Unas pocas especies los atraen con una luz verde azulada.
+    de: Sie leben an feuchten, dunklen Orten wie Waldböschungen und Höhlen. Die Larven spinnen klebrige Fäden, um kleine Insekten zu fangen. Einige Arten locken ihre Beute mit blaugrünem Licht an.
+  look: delicate long-legged brown gnat with a humped thorax and slender abdomen

@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Limoniidae:
+  name:
+    en: Limoniid crane flies
+    fr: Limoniidés
+    es: Limónidos
+    de: Stelzmücken
+  phrase:
+    en: a small crane fly
+    fr: une petite tipule
+    es: una típula pequeña
+    de: eine Stelzmücke
+  size: [4, 18]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: These spindly flies rest in damp, shady places and cannot bite. Their larvae live in mud, fungi or rotten wood. Some adults bob up and down as if doing knee bends.
+    fr: Ces mouches toutes en pattes se reposent à l'ombre et à l'humidité, et ne piquent pas. Leurs larves vivent dans la boue, les champignons ou le bois pourri. Certains adultes se balancent comme s'ils faisaient des flexions.
+    es: Estas moscas zancudas descansan en lugares húmedos y sombríos, y no pican. Sus larvas viven en barro, hongos o madera podrida. Algunos adultos suben y bajan como si hicieran flexiones.
+    de: Diese dünnbeinigen Mücken ruhen an feuchten, schattigen Stellen und können nicht stechen. Ihre Larven leben in Schlamm, Pilzen oder morschem Holz. Manche Tiere wippen auf und ab, als machten sie Kniebeugen.
+  look: small slender crane fly with very long thin legs and often patterned wings

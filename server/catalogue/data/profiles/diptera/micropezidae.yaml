@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Micropezidae:
+  name:
+    en: Stilt-legged flies
+    fr: Micropézidés
+    es: Micropécidos
+    de: Stelzenfliegen
+  phrase:
+    en: a stilt-legged fly
+    fr: une mouche à échasses
+    es: un micropécido
+    de: eine Stelzenfliege
+  size: [5, 14]
+  colours: [black, brown]
+  regions: [western-north-america, eastern-north-america, central-america, europe, australia]
+  danger: harmless
+  behaviour:
+    en: They stalk over leaves and logs on legs like stilts, dabbing up rotting scraps. Many pretend to be ants or wasps. Some wave their white front feet as though they were a wasp's antennae.
+    fr: Perchées sur leurs échasses, ces mouches arpentent feuilles et troncs en léchant des débris. Beaucoup se font passer pour des fourmis ou des guêpes. Certaines agitent leurs pattes avant à bout blanc comme des antennes de guêpe.
+    es: Caminan por hojas y troncos sobre patas como zancos, lamiendo restos podridos. Muchos se hacen pasar por hormigas o avispas. Algunos agitan sus patas delanteras de punta blanca como antenas de avispa.
+    de: Wie auf Stelzen staksen sie über Blätter und Stämme und tupfen faulige Reste auf. Viele geben sich als Ameisen oder Wespen aus. Manche winken mit weißen Vorderfüßen, als wären es Wespenfühler.
+  look: slim ant-like fly on very long stilt legs, often waving white-tipped front feet

@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Ptychopteridae:
+  name:
+    en: Phantom crane flies
+    fr: Ptychoptéridés
+    es: Pticoptéridos
+    de: Faltenmücken
+  phrase:
+    en: a phantom crane fly
+    fr: un ptychoptère
+    es: una típula fantasma
+    de: eine Faltenmücke
+  size: [8, 16]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, europe]
+  danger: harmless
+  behaviour:
+    en: These leggy flies live along marshy edges and do not bite. Their larvae eat rotting scraps in the mud. They breathe through a long tail that works like a snorkel.
+    fr: Ces mouches à longues pattes vivent au bord des marais et ne piquent pas. Leurs larves mangent des débris dans la vase. Elles respirent par une longue queue qui sert de tuba.
+    es: Estas moscas de patas largas viven en orillas pantanosas y no pican. Sus larvas comen restos podridos en el fango. Respiran por una cola larga que funciona como un tubo de buceo.
+    de: Diese langbeinigen Mücken leben an sumpfigen Ufern und stechen nicht. Ihre Larven fressen Reste im Schlamm. Sie atmen durch einen langen Schwanz wie durch einen Schnorchel.
+  look: glossy black crane-fly-like insect with long legs, either white-banded legs or spotted wings

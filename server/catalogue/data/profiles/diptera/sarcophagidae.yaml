@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Sarcophagidae:
+  name:
+    en: Flesh flies
+    fr: Mouches à damier
+    es: Moscas de la carne
+    de: Fleischfliegen
+  phrase:
+    en: a flesh fly
+    fr: une mouche à damier
+    es: una mosca de la carne
+    de: eine Fleischfliege
+  size: [5, 10]
+  colours: [grey, black, yellow]
+  regions: [south-america, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: It cannot bite, but it may carry germs from dung. Cover food, and wash your hands if you touch it.
+    fr: Elle ne pique pas, mais peut porter des microbes venus des crottes. Couvre les aliments et lave-toi les mains si tu la touches.
+    es: No pica, pero puede llevar microbios del estiércol. Tapa la comida y lávate las manos si la tocas.
+    de: Sie sticht nicht, kann aber Keime aus Dung an sich tragen. Deck Essen ab und wasch dir die Hände, wenn du sie berührt hast.
+  behaviour:
+    en: These striped flies sun themselves on stones and drink from flowers. Their maggots clear away dung or dead animals. Mothers give birth to live maggots instead of laying eggs.
+    fr: Ces mouches rayées se chauffent sur les pierres et boivent aux fleurs. Leurs asticots font disparaître crottes et animaux morts. Les mères déposent des asticots vivants au lieu de pondre des œufs.
+    es: Estas moscas rayadas toman el sol en las piedras y beben en las flores. Sus larvas eliminan estiércol o animales muertos. Las madres paren larvas vivas en vez de poner huevos.
+    de: Diese gestreiften Fliegen sonnen sich auf Steinen und trinken an Blüten. Ihre Maden beseitigen Dung oder Aas. Die Mütter legen keine Eier, sondern bringen lebende Maden zur Welt.
+  look: grey or golden fly with three black thorax stripes, red eyes and a chequered abdomen

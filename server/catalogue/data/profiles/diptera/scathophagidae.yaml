@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Scathophagidae:
+  name:
+    en: Dung flies
+    fr: Scathophagidés
+    es: Moscas del estiércol
+    de: Dungfliegen
+  phrase:
+    en: a dung fly
+    fr: une scatophage
+    es: una mosca del estiércol
+    de: eine Dungfliege
+  size: [4, 11]
+  colours: [yellow, brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Despite their name, the adults are hunters that catch smaller insects in meadows and woods. Some lay their eggs in dung, which the larvae help recycle. Others grow up inside leaves.
+    fr: Les adultes sont des chasseurs qui attrapent de petits insectes dans les prés et les bois. Certaines espèces pondent dans les crottes, que les larves aident à recycler. D'autres grandissent dans des feuilles.
+    es: A pesar de su nombre, los adultos cazan insectos más pequeños en prados y bosques. Algunas ponen sus huevos en estiércol, que las larvas ayudan a reciclar. Otras crecen dentro de hojas.
+    de: Trotz ihres Namens sind sie Jäger, die auf Wiesen und in Wäldern kleinere Insekten fangen. Manche legen ihre Eier in Dung, den die Larven abbauen helfen. Andere wachsen in Blättern auf.
+  look: slender long-legged bristly or furry yellowish fly with red-brown eyes

@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Sciaridae:
+  name:
+    en: Dark-winged fungus gnats
+    fr: Sciarides
+    es: Esciáridos
+    de: Trauermücken
+  phrase:
+    en: a dark-winged fungus gnat
+    fr: une sciaride
+    es: un mosquito del mantillo
+    de: eine Trauermücke
+  size: [4, 7]
+  colours: [black, yellow]
+  regions: [europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: These sooty little gnats visit flowers or run over damp soil, and do not bite. Their larvae eat fungi and rotting leaves. You can tell them by their clear bodies and shiny black heads.
+    fr: Ces moucherons couleur de suie visitent les fleurs ou courent sur la terre humide, et ne piquent pas. Leurs larves mangent champignons et feuilles pourries. On les reconnaît à leur corps transparent et à leur tête noire brillante.
+    es: Estos mosquitos color hollín visitan flores o corren por la tierra húmeda, y no pican. Sus larvas comen hongos y hojas podridas. Se reconocen por su cuerpo transparente y su cabeza negra brillante.
+    de: Diese rußschwarzen Mücken besuchen Blüten oder laufen über feuchte Erde und stechen nicht. Ihre Larven fressen Pilze und faules Laub. Du erkennst sie am glasigen Körper und am glänzend schwarzen Kopf.
+  look: small black gnat with smoky black wings and yellow sides to the abdomen

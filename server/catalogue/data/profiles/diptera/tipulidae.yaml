@@ -1,0 +1,28 @@
+# Model-written. See docs/catalogue.md.
+Tipulidae:
+  name:
+    en: Crane flies
+    fr: Tipules
+    es: Típulas
+    de: Schnaken
+  phrase:
+    en: a crane fly
+    fr: une tipule
+    es: una típula
+    de: eine Schnake
+  size: [10, 40]
+  colours: []
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  dangerNote:
+    en: It may look like a giant mosquito, but it cannot bite or sting.
+    fr: On dirait un moustique géant, mais elle ne pique pas et ne mord pas.
+    es: Puede parecer un mosquito gigante, pero no pica ni muerde.
+    de: Sie sieht vielleicht aus wie eine riesige Stechmücke, kann aber weder stechen noch beißen.
+  behaviour:
+    en: Crane flies wobble over damp grass and bump around lamps at night. Their larvae eat roots, dead leaves or rotten wood. If a bird grabs one by a leg, the leg drops off and the fly escapes.
+    fr: Les tipules volent maladroitement sur l'herbe humide et se cognent aux lampes la nuit. Leurs larves mangent racines, feuilles mortes ou bois pourri. Si un oiseau en attrape une par la patte, la patte se détache et la tipule s'enfuit.
+    es: Las típulas vuelan con torpeza sobre la hierba húmeda y chocan de noche con las lámparas. Sus larvas comen raíces, hojas muertas o madera podrida. Si un ave atrapa a una por la pata, la pata se suelta y la típula escapa.
+    de: Schnaken taumeln über feuchtes Gras und nachts um Lampen. Ihre Larven fressen Wurzeln, Laub oder morsches Holz. Packt ein Vogel eine am Bein, fällt das Bein ab und die Schnake entkommt.
+  look: large slender fly with very long fragile legs and narrow wings, like a giant mosquito
+  larvaLook: plump legless grey-brown leathery grub with fleshy lobes at the blunt tail end

@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Ulidiidae:
+  name:
+    en: Picture-winged flies
+    fr: Ulidiidés
+    es: Ulídidos
+    de: Schmuckfliegen
+  phrase:
+    en: a picture-winged fly
+    fr: une mouche aux ailes peintes
+    es: una mosca de alas pintadas
+    de: eine Schmuckfliege
+  size: [3, 12]
+  colours: []
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Look for them on leaves, logs and fences, slowly rowing their patterned wings. Most larvae feed in rotting plants or under bark. One kind lifts its wings together like a peacock's tail.
+    fr: Cherche-les sur les feuilles, les troncs et les clôtures, où elles rament lentement de leurs ailes décorées. La plupart des larves mangent dans les plantes pourries ou sous l'écorce. Une espèce fait la roue avec ses ailes, comme un paon.
+    es: Búscalas en hojas, troncos y cercas, remando despacio con sus alas decoradas. Casi todas las larvas comen en plantas podridas o bajo la corteza. Una especie levanta las alas como la cola de un pavo real.
+    de: Du findest sie auf Blättern, Stämmen und Zäunen, wo sie langsam mit den gemusterten Flügeln rudern. Die meisten Larven fressen in faulen Pflanzen oder unter Rinde. Eine Art schlägt mit den Flügeln ein Rad wie ein Pfau.
+  look: small fly with boldly striped or spotted wings held out from the body

@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Andrenidae:
+  name:
+    en: Mining bees
+    fr: Andrènes
+    es: Abejas mineras
+    de: Sandbienen
+  phrase:
+    en: a mining bee
+    fr: une andrène
+    es: una abeja minera
+    de: eine Sandbiene
+  size: [5, 17]
+  colours: []
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  danger: caution
+  dangerNote:
+    en: It is gentle, but a female may give a weak sting if squeezed. If stung, tell an adult, and get help at once if breathing is hard.
+    fr: Elle est paisible, mais une femelle peut piquer légèrement si on la serre. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Es tranquila, pero la hembra puede dar una picadura leve si la aprietas. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
+    de: Sie ist friedlich, doch ein Weibchen kann leicht stechen, wenn man es drückt. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: Each female digs her own burrow and stocks it with balls of pollen for her young. Many fly in early spring. Little volcanoes of soil on a lawn or path show where they live.
+    fr: Chaque femelle creuse son propre terrier et le garnit de boulettes de pollen pour ses petits. Beaucoup volent dès le début du printemps. De petits volcans de terre sur une pelouse ou un chemin montrent où elles habitent.
+    es: Cada hembra cava su propio túnel y lo llena de bolitas de polen para sus crías. Muchas vuelan al empezar la primavera. Unos volcancitos de tierra en el césped o el camino señalan dónde viven.
+    de: Jedes Weibchen gräbt seinen eigenen Gang und füllt ihn mit Pollenkugeln für die Brut. Viele fliegen schon früh im Jahr. Kleine Erdvulkane auf Rasen oder Wegen zeigen, wo sie wohnen.
+  look: small to medium bee with furry thorax, flattish abdomen and pollen-laden hind legs

@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Braconidae:
+  name:
+    en: Braconid wasps
+    fr: Braconidés
+    es: Bracónidos
+    de: Brackwespen
+  phrase:
+    en: a braconid wasp
+    fr: une guêpe braconide
+    es: una avispa bracónida
+    de: eine Brackwespe
+  size: [2, 10]
+  colours: []
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: It has no interest in people, but a larger female may prick if squeezed. Let it go on its way.
+    fr: Elle ne s'intéresse pas aux gens, mais une grande femelle peut piquer un peu si on la serre. Laisse-la passer son chemin.
+    es: No le interesan las personas, pero una hembra grande puede pinchar si la aprietas. Déjala seguir su camino.
+    de: Menschen interessieren sie nicht, doch ein größeres Weibchen kann piksen, wenn man es drückt. Lass sie einfach ziehen.
+  behaviour:
+    en: These small wasps search plants for caterpillars or other insects and lay eggs inside them. The larvae feed there, then spin little silk cocoons. Farmers welcome them because they protect crops.
+    fr: Ces petites guêpes cherchent sur les plantes des chenilles ou d'autres insectes pour pondre dedans. Les larves s'y nourrissent, puis filent de petits cocons de soie. Les agriculteurs les apprécient, car elles protègent les cultures.
+    es: Estas avispitas buscan orugas u otros insectos en las plantas y ponen sus huevos dentro. Las larvas comen allí y luego tejen capullitos de seda. Los agricultores las aprecian porque protegen los cultivos.
+    de: Diese kleinen Wespen suchen auf Pflanzen Raupen oder andere Insekten und legen Eier in sie. Die Larven fressen darin und spinnen dann kleine Seidenkokons. Bauern mögen sie, weil sie die Ernte schützen.
+  look: tiny slender dark or orange wasp with long antennae, or clusters of small silk cocoons

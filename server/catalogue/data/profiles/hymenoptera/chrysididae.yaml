@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Chrysididae:
+  name:
+    en: Cuckoo wasps
+    fr: Guêpes-coucous
+    es: Avispas cuco
+    de: Goldwespen
+  phrase:
+    en: a cuckoo wasp
+    fr: une guêpe-coucou
+    es: una avispa cuco
+    de: eine Goldwespe
+  size: [3, 18]
+  colours: [green, blue]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: At most it gives a tiny prick if held. Some shiny green bees and wasps do sting, so just watch.
+    fr: Elle pique tout au plus très légèrement si on la tient. Certaines abeilles et guêpes vert brillant piquent vraiment, alors regarde seulement.
+    es: Como mucho da un pinchacito si la sujetas. Algunas abejas y avispas de color verde brillante sí pican, así que solo mira.
+    de: Sie pikst höchstens ganz leicht, wenn man sie festhält. Manche grün glänzenden Bienen und Wespen stechen aber richtig, also schau nur zu.
+  behaviour:
+    en: Sparkling like jewels, they run over sunny walls and dead wood. They slip their eggs into the nests of other wasps or bees. If caught by the owner, they roll up into an armoured ball.
+    fr: Étincelantes comme des bijoux, elles courent sur les murs et le bois mort au soleil. Elles glissent leurs œufs dans les nids d'autres guêpes ou d'abeilles. Surprises par la propriétaire, elles se roulent en boule dans leur armure.
+    es: Relucientes como joyas, corren por muros y madera muerta al sol. Cuelan sus huevos en nidos de otras avispas o de abejas. Si la dueña las sorprende, se hacen una bola acorazada.
+    de: Funkelnd wie Edelsteine laufen sie über sonnige Mauern und totes Holz. Sie schmuggeln ihre Eier in die Nester anderer Wespen oder Bienen. Werden sie erwischt, rollen sie sich zu einer gepanzerten Kugel ein.
+  look: small brilliantly metallic green, blue or red wasp with a pitted armoured body

@@ -1,0 +1,28 @@
+# Model-written. See docs/catalogue.md.
+Cimbicidae:
+  name:
+    en: Club-horned sawflies
+    fr: Cimbicidés
+    es: Cimbícidos
+    de: Keulhornblattwespen
+  phrase:
+    en: a club-horned sawfly
+    fr: un cimbex
+    es: un cimbícido
+    de: eine Keulhornblattwespe
+  size: [9, 28]
+  colours: []
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: mild
+  dangerNote:
+    en: It has no sting, but adults can nip and larvae may squirt liquid. Wash your hands after any contact.
+    fr: Cet insecte n'a pas de dard, mais l'adulte peut pincer et la larve projeter un liquide. Lave-toi les mains après tout contact.
+    es: No tiene aguijón, pero los adultos pueden morder y las larvas lanzar un líquido. Lávate las manos después de cualquier contacto.
+    de: Sie hat keinen Stachel, kann aber zwicken, und die Larven können Flüssigkeit verspritzen. Wasch dir nach einer Berührung die Hände.
+  behaviour:
+    en: Heavy and buzzing, these sawflies have a knob at the end of each antenna. Their plump larvae eat the leaves of trees and other plants. They rest curled up like a snail shell.
+    fr: Lourdes et bourdonnantes, ces tenthrèdes ont une boule au bout de chaque antenne. Leurs larves dodues mangent les feuilles des arbres et d'autres plantes. Elles se reposent enroulées comme une coquille d'escargot.
+    es: Pesadas y zumbonas, estas moscas de sierra tienen una bolita al final de cada antena. Sus larvas rollizas comen hojas de árboles y otras plantas. Descansan enroscadas como la concha de un caracol.
+    de: Diese schweren, brummenden Blattwespen haben an jedem Fühler eine Keule. Ihre dicken Larven fressen Blätter von Bäumen und anderen Pflanzen. Sie ruhen eingerollt wie ein Schneckenhaus.
+  look: large stout bee-like sawfly with clubbed antennae and no waist
+  larvaLook: plump pale green or yellow caterpillar-like larva, often coiled, with round head and dark back stripe

@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Evaniidae:
+  name:
+    en: Ensign wasps
+    fr: Évaniidés
+    es: Avispas bandera
+    de: Hungerwespen
+  phrase:
+    en: an ensign wasp
+    fr: une évanie
+    es: una avispa bandera
+    de: eine Hungerwespe
+  size: [6, 9]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  dangerNote:
+    en: This wasp does not sting or bite people.
+    fr: Cette guêpe ne pique pas et ne mord pas les gens.
+    es: Esta avispa no pica ni muerde a las personas.
+    de: Diese Wespe sticht und beißt Menschen nicht.
+  behaviour:
+    en: They bob their tiny abdomen up and down as though waving a flag. Females hunt for the egg cases of cockroaches. Their larvae eat the eggs inside.
+    fr: Elles agitent leur minuscule abdomen de haut en bas comme un drapeau. Les femelles recherchent les capsules d'œufs des blattes. Leurs larves mangent les œufs qui s'y trouvent.
+    es: Suben y bajan su diminuto abdomen como si agitaran una bandera. Las hembras buscan las cápsulas de huevos de las cucarachas. Sus larvas se comen los huevos de dentro.
+    de: Sie wippen mit ihrem winzigen Hinterleib, als schwenkten sie eine Fahne. Die Weibchen suchen die Eipakete von Schaben. Ihre Larven fressen die Eier darin.
+  look: black long-legged wasp with a tiny flat flag-like abdomen on a thin stalk

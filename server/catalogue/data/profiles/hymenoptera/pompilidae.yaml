@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Pompilidae:
+  name:
+    en: Spider wasps
+    fr: Pompiles
+    es: Avispas cazadoras de arañas
+    de: Wegwespen
+  phrase:
+    en: a spider wasp
+    fr: un pompile
+    es: una avispa cazadora de arañas
+    de: eine Wegwespe
+  size: [6, 45]
+  colours: []
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: caution
+  dangerNote:
+    en: Females have a very painful sting, though they use it on people only in defence. If stung, tell an adult, and get help at once if breathing is hard.
+    fr: La piqûre des femelles fait très mal, mais elles ne nous piquent que pour se défendre. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: La picadura de las hembras duele mucho, aunque solo pican a la gente para defenderse. Si te pican, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
+    de: Weibchen stechen sehr schmerzhaft, Menschen aber nur zur Abwehr. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: Flicking their wings, they dash over the ground in search of spiders. A female stings one so that it cannot move, and hides it as food for her larva. She may drag a spider much heavier than herself, walking backwards.
+    fr: Ailes frémissantes, les pompiles courent au sol à la recherche d'araignées. La femelle en paralyse une d'un coup de dard et la cache pour nourrir sa larve. Elle peut traîner à reculons une araignée bien plus lourde qu'elle.
+    es: Sacudiendo las alas, corren por el suelo en busca de arañas. La hembra paraliza una con el aguijón y la esconde como comida para su larva. Puede arrastrar marcha atrás una araña mucho más pesada que ella.
+    de: Mit zuckenden Flügeln rennen sie auf der Suche nach Spinnen über den Boden. Das Weibchen lähmt eine mit einem Stich und versteckt sie als Futter für die Larve. Rückwärts schleppt es Spinnen, die viel schwerer sind als es selbst.
+  look: long-legged black or orange wasp with curled antennae and dark or orange wings, running on the ground

@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Siricidae:
+  name:
+    en: Horntails
+    fr: Sirex
+    es: Avispas de la madera
+    de: Holzwespen
+  phrase:
+    en: a horntail
+    fr: un sirex
+    es: una avispa de la madera
+    de: eine Holzwespe
+  size: [12, 40]
+  colours: []
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
+  danger: mild
+  dangerNote:
+    en: The spike on its tail is not a sting, but its jaws can nip if it is held. It is easy to mistake for a hornet, so just watch.
+    fr: La pointe de sa queue n'est pas un dard, mais ses mandibules peuvent pincer. On le confond facilement avec un frelon, alors regarde seulement.
+    es: La punta de su cola no es un aguijón, pero puede morder si la sujetas. Es fácil confundirla con un avispón, así que solo mira.
+    de: Der Dorn am Hinterleib ist kein Giftstachel, doch sie kann zwicken. Man verwechselt sie leicht mit einer Hornisse, also schau nur zu.
+  behaviour:
+    en: Females drill into sick or fallen trees to lay their eggs. They add a fungus that softens the wood for their larvae. These tunnel for a year or more, and sometimes come out of planks in a new house.
+    fr: Les femelles percent les arbres malades ou tombés pour y pondre. Elles ajoutent un champignon qui ramollit le bois pour leurs larves. Celles-ci creusent un an ou plus, et l'adulte sort parfois des planches d'une maison neuve.
+    es: Las hembras taladran árboles enfermos o caídos para poner sus huevos. Añaden un hongo que ablanda la madera para sus larvas. Estas excavan un año o más, y a veces el adulto sale de las tablas de una casa nueva.
+    de: Die Weibchen bohren kranke oder gefällte Bäume an, um Eier zu legen. Sie geben einen Pilz dazu, der das Holz für die Larven mürbe macht. Diese nagen ein Jahr oder länger, und manchmal schlüpft eine Wespe aus den Brettern eines neuen Hauses.
+  look: large cylindrical wasp-like insect with no waist and a spike at the tail, on a trunk
