@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Anthribidae:
+  name:
+    en: Fungus weevils
+    fr: Anthribes
+    es: Antríbidos
+    de: Breitrüssler
+  phrase:
+    en: a fungus weevil
+    fr: un anthribe
+    es: un gorgojo de los hongos
+    de: ein Breitrüssler
+  size: [2, 15]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Most of these broad-nosed beetles live on dead wood and fungus, and a few eat seeds. Some hide in plain sight by looking like a bird dropping.
+    fr: La plupart de ces coléoptères à large museau vivent de bois mort et de champignons, quelques-uns de graines. Certains passent inaperçus en imitant une crotte d'oiseau.
+    es: Casi todos estos escarabajos de hocico ancho viven de madera muerta y hongos, y algunos comen semillas. Varios se ocultan imitando un excremento de ave.
+    de: Die meisten dieser breitnasigen Käfer leben von Totholz und Pilzen, einige von Samen. Manche tarnen sich als Vogelkot.
+  look: mottled brown and white beetle with a broad flat snout and straight antennae

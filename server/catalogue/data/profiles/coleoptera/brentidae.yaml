@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Brentidae:
+  name:
+    en: Straight-snouted weevils
+    fr: Brentes et apions
+    es: Bréntidos
+    de: Langkäfer und Spitzmausrüssler
+  phrase:
+    en: a straight-snouted weevil
+    fr: un charançon
+    es: un gorgojo
+    de: ein Rüsselkäfer
+  size: [1.5, 90]
+  colours: []
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: The long, thin kinds of these weevils grow up in wood, and the tiny pear-shaped ones in seeds, stems and roots. Females drill holes for their eggs with their snouts.
+    fr: Les espèces longues et fines grandissent dans le bois, les minuscules en forme de poire dans les graines, les tiges et les racines. Les femelles percent un trou pour leurs œufs avec leur museau.
+    es: Las especies largas y finas crecen en la madera, y las diminutas con forma de pera, en semillas, tallos y raíces. Las hembras taladran con el hocico un agujero para sus huevos.
+    de: Die langen, dünnen Arten wachsen im Holz heran, die winzigen birnenförmigen in Samen, Stängeln und Wurzeln. Die Weibchen bohren mit dem Rüssel Löcher für ihre Eier.
+  look: tiny pear-shaped or very long narrow weevil with a straight snout

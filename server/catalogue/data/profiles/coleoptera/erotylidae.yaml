@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Erotylidae:
+  name:
+    en: Pleasing fungus beetles
+    fr: Érotylidés
+    es: Erotílidos
+    de: Pilzkäfer
+  phrase:
+    en: a pleasing fungus beetle
+    fr: un érotyle
+    es: un escarabajo de los hongos
+    de: ein Pilzkäfer
+  size: [3, 23]
+  colours: []
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe]
+  danger: harmless
+  behaviour:
+    en: Most of these shiny beetles feed on fungi growing on logs and stumps, often in little groups. A few long, thin kinds grow up inside plant stems instead.
+    fr: La plupart de ces coléoptères brillants mangent les champignons des troncs et des souches, souvent en petits groupes. Quelques espèces longues et fines grandissent plutôt dans les tiges.
+    es: Casi todos estos escarabajos brillantes comen hongos de troncos y tocones, a menudo en grupitos. Unos pocos, largos y finos, crecen dentro de los tallos.
+    de: Die meisten dieser glänzenden Käfer fressen Pilze an Stämmen und Stümpfen, oft in kleinen Gruppen. Einige lange, dünne Arten wachsen stattdessen in Stängeln heran.
+  look: smooth glossy beetle with bold orange, red or blue and black pattern

@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Lycidae:
+  name:
+    en: Net-winged beetles
+    fr: Lycidés
+    es: Lícidos
+    de: Rotdeckenkäfer
+  phrase:
+    en: a net-winged beetle
+    fr: un lycide
+    es: un escarabajo de alas de red
+    de: ein Rotdeckenkäfer
+  size: [5, 25]
+  colours: [orange, red, black]
+  regions: [western-north-america, eastern-north-america, central-america, europe, sub-saharan-africa, northern-asia]
+  danger: mild
+  dangerNote:
+    en: It does not bite, but it is poisonous to eat. Wash your hands after touching it.
+    fr: Il ne mord pas, mais il est toxique si on l'avale. Lave-toi les mains après l'avoir touché.
+    es: No muerde, pero es tóxico si se come. Lávate las manos después de tocarlo.
+    de: Er beißt nicht, ist aber beim Verschlucken giftig. Wasch dir nach dem Anfassen die Hände.
+  behaviour:
+    en: These slow fliers rest openly on leaves and flowers, and their larvae live in rotting wood. They taste so bad that moths and other beetles copy their colours.
+    fr: Ces coléoptères au vol lent se posent bien en vue sur les feuilles et les fleurs, et leurs larves vivent dans le bois pourri. Ils ont si mauvais goût que d'autres insectes copient leurs couleurs.
+    es: Estos lentos voladores se posan a la vista en hojas y flores, y sus larvas viven en madera podrida. Saben tan mal que otros insectos copian sus colores.
+    de: Diese langsamen Flieger sitzen offen auf Blättern und Blüten, ihre Larven leben in morschem Holz. Sie schmecken so schlecht, dass andere Insekten ihre Farben nachahmen.
+  look: flat soft orange or red beetle with ridged, netted wing cases

@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Oedemeridae:
+  name:
+    en: False blister beetles
+    fr: Œdémères
+    es: Edeméridos
+    de: Scheinbockkäfer
+  phrase:
+    en: a false blister beetle
+    fr: un œdémère
+    es: un edemérido
+    de: ein Scheinbockkäfer
+  size: [5, 20]
+  colours: []
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: caution
+  dangerNote:
+    en: If squashed on skin, its juice can raise blisters, and it is poisonous to eat. Blow it off gently, wash the spot and tell an adult.
+    fr: Écrasé sur la peau, il peut donner des cloques, et il est toxique si on l'avale. Souffle dessus pour le chasser, lave l'endroit et préviens un adulte.
+    es: Aplastado sobre la piel puede causar ampollas, y es tóxico si se come. Sopla para apartarlo, lava la zona y avisa a un adulto.
+    de: Auf der Haut zerdrückt, kann er Blasen machen, und verschluckt ist er giftig. Puste ihn weg, wasch die Stelle und sag es einem Erwachsenen.
+  behaviour:
+    en: Most of these slim beetles eat pollen on open flowers. Their larvae live in dry stems or damp, rotten wood. In some kinds the males have bulging thighs, yet they do not jump.
+    fr: La plupart de ces minces coléoptères mangent le pollen des fleurs. Leurs larves vivent dans les tiges sèches ou le bois pourri humide. Certains mâles ont des cuisses énormes, mais ne sautent pas.
+    es: Casi todos estos esbeltos escarabajos comen polen en las flores. Sus larvas viven en tallos secos o en madera húmeda y podrida. Algunos machos tienen muslos enormes, pero no saltan.
+    de: Die meisten dieser schlanken Käfer fressen Pollen auf offenen Blüten. Ihre Larven leben in dürren Stängeln oder feuchtem, morschem Holz. Manche Männchen haben dicke Schenkel, springen aber nicht.
+  look: slender soft beetle with long antennae on flowers, some males with swollen thighs

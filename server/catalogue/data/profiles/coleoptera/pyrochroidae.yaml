@@ -1,0 +1,28 @@
+# Model-written. See docs/catalogue.md.
+Pyrochroidae:
+  name:
+    en: Cardinal beetles
+    fr: Cardinaux
+    es: Escarabajos cardenal
+    de: Feuerkäfer
+  phrase:
+    en: a cardinal beetle
+    fr: un cardinal
+    es: un escarabajo cardenal
+    de: ein Feuerkäfer
+  size: [7, 20]
+  colours: [red, black, orange]
+  regions: [eastern-north-america, europe, northern-asia]
+  danger: mild
+  dangerNote:
+    en: It does not sting, but it can carry a little poison. Do not squash it or put it in your mouth.
+    fr: Il ne pique pas, mais peut contenir un peu de poison. Ne l'écrase pas et ne le porte pas à la bouche.
+    es: No pica, pero puede llevar un poco de veneno. No lo aplastes ni te lo lleves a la boca.
+    de: Er sticht nicht, kann aber etwas Gift enthalten. Zerdrück ihn nicht und nimm ihn nicht in den Mund.
+  behaviour:
+    en: Cardinal beetles rest on leaves and logs at the edges of woods. Their very flat larvae live under dead bark. Some males collect a poison and give it to the female to protect her eggs.
+    fr: Les cardinaux se posent sur les feuilles et les troncs en lisière. Leurs larves très plates vivent sous l'écorce morte. Certains mâles récoltent un poison et l'offrent à la femelle pour protéger ses œufs.
+    es: Estos escarabajos se posan en hojas y troncos al borde del bosque. Sus larvas, muy planas, viven bajo la corteza muerta. Algunos machos recogen un veneno y se lo dan a la hembra para proteger los huevos.
+    de: Feuerkäfer sitzen am Waldrand auf Blättern und Stämmen. Ihre sehr flachen Larven leben unter toter Rinde. Manche Männchen sammeln ein Gift und schenken es dem Weibchen zum Schutz der Eier.
+  look: flattish red or orange and black beetle with toothed or comb-like antennae
+  larvaLook: very flat shiny yellow-brown larva with two tail prongs under bark

@@ -1,0 +1,23 @@
+# Model-written. See docs/catalogue.md.
+Agromyzidae:
+  name:
+    en: Leaf-miner flies
+    fr: Mouches mineuses
+    es: Moscas minadoras
+    de: Minierfliegen
+  phrase:
+    en: a leaf-miner fly
+    fr: une mouche mineuse
+    es: una mosca minadora
+    de: eine Minierfliege
+  size: [1.5, 4]
+  colours: [black, yellow, grey]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: The maggots of these flies live inside leaves and eat tunnels between the top and bottom skins. Look for pale scribbles or blotches on a leaf. A trail gets wider as its maker grows.
+    fr: Les asticots de ces mouches vivent dans l'épaisseur des feuilles et y creusent des galeries. Cherche des gribouillis ou des taches pâles sur une feuille. La galerie s'élargit à mesure que la larve grandit.
+    es: Las larvas de estas moscas viven dentro de las hojas y abren túneles al comer. Busca garabatos o manchas claras en una hoja. El camino se ensancha a medida que la larva crece.
+    de: Die Maden dieser Fliegen leben im Inneren von Blättern und fressen dort Gänge. Such nach hellen Kritzeleien oder Flecken auf einem Blatt. Der Gang wird breiter, je größer die Made wird.
+  look: tiny black or yellow and black fly on a leaf
+  larvaLook: pale winding trail or blotch mined inside a green leaf

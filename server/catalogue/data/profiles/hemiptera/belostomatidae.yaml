@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Belostomatidae:
+  name:
+    en: Giant water bugs
+    fr: Punaises d'eau géantes
+    es: Chinches acuáticas gigantes
+    de: Riesenwanzen
+  phrase:
+    en: a giant water bug
+    fr: une punaise d'eau géante
+    es: una chinche acuática gigante
+    de: eine Riesenwanze
+  size: [27, 65]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  dangerNote:
+    en: Its bite is very painful, so do not pick it up, even if it looks dead. Wash a bite and tell an adult; get help at once if breathing is hard.
+    fr: 'Sa piqûre est très douloureuse : ne la ramasse pas, même si elle semble morte. Lave la piqûre et préviens un adulte ; appelle vite les secours si tu respires mal.'
+    es: 'Su picadura duele mucho: no la levantes aunque parezca muerta. Lava la picadura y avisa a un adulto; pide ayuda enseguida si te cuesta respirar.'
+    de: Ihr Stich tut sehr weh, also heb sie nicht auf, auch wenn sie tot aussieht. Wasch den Stich und sag es einem Erwachsenen; hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: Giant water bugs lie in wait in ponds and streams for tadpoles, insects and even fish. The fathers look after the eggs, and some carry them on their backs.
+    fr: Ces punaises guettent têtards, insectes et même poissons dans les mares et les ruisseaux. Ce sont les pères qui veillent sur les œufs, et certains les portent sur leur dos.
+    es: Estas chinches acechan renacuajos, insectos y hasta peces en charcas y arroyos. Los padres cuidan los huevos, y algunos los llevan sobre la espalda.
+    de: Riesenwanzen lauern in Teichen und Bächen auf Kaulquappen, Insekten und sogar Fische. Um die Eier kümmern sich die Väter, manche tragen sie auf dem Rücken.
+  look: large flat brown oval water bug with thick grasping front legs

@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Cimicidae:
+  name:
+    en: Bed bugs
+    fr: Punaises de lit
+    es: Chinches de cama
+    de: Plattwanzen
+  phrase:
+    en: a bed bug
+    fr: une punaise de lit
+    es: una chinche de cama
+    de: eine Bettwanze
+  size: [4, 7]
+  colours: [brown, red]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: caution
+  dangerNote:
+    en: Its bites leave itchy bumps, but are not known to spread disease. Wash them and tell an adult, because more bugs may be hiding nearby.
+    fr: Ses piqûres font des boutons qui grattent, sans transmettre de maladie connue. Lave-les et préviens un adulte, car d'autres punaises se cachent peut-être.
+    es: Sus picaduras dejan ronchas que pican, pero no se sabe que transmitan enfermedades. Lávalas y avisa a un adulto, porque puede haber más chinches escondidas.
+    de: Ihre Stiche jucken, übertragen aber nach heutigem Wissen keine Krankheiten. Wasch sie und sag es einem Erwachsenen, denn es können noch mehr Wanzen da sein.
+  behaviour:
+    en: Bed bugs hide in cracks by day and come out at night to drink blood. They can neither fly nor jump, so they travel by hitching a lift.
+    fr: Les punaises de lit se cachent dans les fentes le jour et sortent la nuit pour boire du sang. Incapables de voler ou de sauter, elles voyagent en passagères clandestines.
+    es: Las chinches de cama se esconden en grietas de día y salen de noche a beber sangre. No vuelan ni saltan, así que viajan de polizones.
+    de: Plattwanzen verstecken sich tagsüber in Ritzen und saugen nachts Blut. Sie können weder fliegen noch springen und reisen darum als blinde Passagiere.
+  look: flat oval wingless reddish-brown bug with a banded abdomen

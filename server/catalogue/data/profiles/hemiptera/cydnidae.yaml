@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Cydnidae:
+  name:
+    en: Burrower bugs
+    fr: Punaises fouisseuses
+    es: Chinches excavadoras
+    de: Erdwanzen
+  phrase:
+    en: a burrower bug
+    fr: une punaise fouisseuse
+    es: una chinche excavadora
+    de: eine Erdwanze
+  size: [3, 12]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: It can smell bad and leave brown marks on skin if squashed. Wash your hands afterwards.
+    fr: Écrasée, elle peut sentir mauvais et tacher la peau en brun. Lave-toi les mains ensuite.
+    es: Si se aplasta, puede oler mal y dejar manchas marrones en la piel. Lávate las manos después.
+    de: Zerdrückt kann sie stinken und braune Flecken auf der Haut hinterlassen. Wasch dir danach die Hände.
+  behaviour:
+    en: Burrower bugs dig into the soil with spiny legs and suck roots or seeds. Some mothers guard their eggs and even bring food to their young.
+    fr: Ces punaises creusent le sol avec leurs pattes épineuses et sucent racines ou graines. Certaines mères gardent leurs œufs et apportent même à manger à leurs petits.
+    es: Estas chinches cavan con sus patas espinosas y chupan raíces o semillas. Algunas madres vigilan sus huevos y hasta llevan comida a sus crías.
+    de: Erdwanzen graben sich mit stacheligen Beinen ein und saugen an Wurzeln oder Samen. Manche Mütter bewachen ihre Eier und bringen den Jungen sogar Futter.
+  look: small oval shiny black bug with spiny legs, sometimes edged white

@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Dactylopiidae:
+  name:
+    en: Cochineal insects
+    fr: Cochenilles des cactus
+    es: Cochinillas del nopal
+    de: Cochenilleschildläuse
+  phrase:
+    en: a cochineal insect
+    fr: une cochenille du cactus
+    es: una cochinilla del nopal
+    de: eine Cochenilleschildlaus
+  size: [2, 6]
+  colours: [white, grey, red]
+  regions: [western-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+  danger: harmless
+  behaviour:
+    en: Cochineal insects suck cactus sap under a coat of white wax. Inside they are deep red, and people have made dye from them for many centuries.
+    fr: Ces cochenilles sucent la sève des cactus sous un manteau de cire blanche. Dedans, elles sont rouge vif, et on en tire une teinture depuis des siècles.
+    es: Estas cochinillas chupan la savia de los cactus bajo un abrigo de cera blanca. Por dentro son de un rojo intenso, y con ellas se hace tinte desde hace siglos.
+    de: Diese Schildläuse saugen unter einem weißen Wachsmantel an Kakteen. Innen sind sie tiefrot, und seit Jahrhunderten macht man Farbe aus ihnen.
+  look: white cottony or powdery clumps on a prickly pear cactus pad

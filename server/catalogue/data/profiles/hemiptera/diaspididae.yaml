@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Diaspididae:
+  name:
+    en: Armoured scales
+    fr: Cochenilles à bouclier
+    es: Escamas armadas
+    de: Deckelschildläuse
+  phrase:
+    en: a scale insect
+    fr: une cochenille
+    es: una cochinilla
+    de: eine Schildlaus
+  size: [1, 2]
+  colours: [white, brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Armoured scales suck plants from under a shield made of wax and their own old skins. They look like specks on leaves and twigs. Once settled, a female never walks again.
+    fr: Ces cochenilles sucent les plantes sous un bouclier fait de cire et de leurs vieilles peaux. On dirait des points sur les feuilles et les rameaux. Une fois installée, la femelle ne marche plus jamais.
+    es: Estas cochinillas chupan las plantas bajo un escudo de cera y de sus propias pieles viejas. Parecen motitas en hojas y ramas. Una vez instalada, la hembra no vuelve a caminar.
+    de: Deckelschildläuse saugen unter einem Schild aus Wachs und ihren alten Häuten. Sie sehen aus wie Krümel auf Blättern und Zweigen. Sitzt ein Weibchen erst fest, läuft es nie wieder.
+  look: tiny flat white and brown scales crusting leaves, needles or twigs

@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Nabidae:
+  name:
+    en: Damsel bugs
+    fr: Nabidés
+    es: Chinches damisela
+    de: Sichelwanzen
+  phrase:
+    en: a damsel bug
+    fr: une punaise demoiselle
+    es: una chinche damisela
+    de: eine Sichelwanze
+  size: [6, 13]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: It can give a sharp little prick if handled. Wash the spot.
+    fr: Elle peut faire une petite piqûre vive si on la prend. Lave l'endroit.
+    es: Puede dar un pinchazo si la tocas. Lava la zona.
+    de: Beim Anfassen kann sie spürbar piksen. Wasch die Stelle.
+  behaviour:
+    en: Damsel bugs prowl through grass and bushes for aphids and small caterpillars. They hold their catch with their front legs, like a tiny mantis.
+    fr: Ces punaises rôdent dans l'herbe et les buissons en quête de pucerons et de petites chenilles. Elles tiennent leur proie avec les pattes avant, comme une mante miniature.
+    es: Estas chinches rondan por hierbas y arbustos en busca de pulgones y oruguitas. Sujetan la presa con las patas delanteras, como una mantis en miniatura.
+    de: Sichelwanzen pirschen in Gras und Gebüsch nach Blattläusen und kleinen Raupen. Ihre Beute halten sie mit den Vorderbeinen fest wie eine winzige Gottesanbeterin.
+  look: slender dull brown bug with a curved beak and thickened front legs

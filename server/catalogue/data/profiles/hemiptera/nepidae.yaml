@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Nepidae:
+  name:
+    en: Water scorpions
+    fr: Nèpes et ranatres
+    es: Escorpiones de agua
+    de: Skorpionswanzen
+  phrase:
+    en: a water scorpion
+    fr: un scorpion d'eau
+    es: un escorpión de agua
+    de: eine Skorpionswanze
+  size: [17, 42]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
+  danger: mild
+  dangerNote:
+    en: The tail is not a sting, but the beak can give a sharp prick if you hold it. Wash the spot.
+    fr: Sa queue n'est pas un dard, mais son rostre peut piquer si tu la tiens. Lave l'endroit.
+    es: La cola no es un aguijón, pero el pico puede dar un buen pinchazo si lo sujetas. Lava la zona.
+    de: Der Schwanz ist kein Stachel, aber mit dem Rüssel kann sie stechen, wenn du sie festhältst. Wasch die Stelle.
+  behaviour:
+    en: Water scorpions wait in shallow ponds, looking like dead leaves or sticks, and snatch whatever swims past. Their long tail is a snorkel.
+    fr: Ces punaises attendent dans l'eau peu profonde, pareilles à des feuilles mortes ou à des brindilles, et saisissent ce qui passe. Leur longue queue est un tuba.
+    es: Los escorpiones de agua esperan en la orilla, como hojas secas o palitos, y atrapan lo que pasa nadando. Su larga cola es un tubo para respirar.
+    de: Skorpionswanzen lauern im flachen Wasser, getarnt als welkes Blatt oder Stöckchen, und packen, was vorbeischwimmt. Ihr langer Schwanz ist ein Schnorchel.
+  look: flat or stick-like brown water bug with grasping arms and a tail tube

@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Oxycarenidae:
+  name:
+    en: Oxycarenid seed bugs
+    fr: Oxycarénidés
+    es: Oxicarénidos
+    de: Oxycareniden
+  phrase:
+    en: a seed bug
+    fr: une punaise des graines
+    es: una chinche de las semillas
+    de: eine Bodenwanze
+  size: [3, 6]
+  colours: []
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: These little bugs suck the seeds of mallows, lime trees, daisies and other plants. Some huddle together in thousands to get through the winter.
+    fr: Ces petites punaises sucent les graines des mauves, des tilleuls, des camomilles et d'autres plantes. Certaines se serrent par milliers pour passer l'hiver.
+    es: Estas pequeñas chinches chupan semillas de malvas, tilos, margaritas y otras plantas. Algunas se apiñan por miles para pasar el invierno.
+    de: Diese kleinen Wanzen saugen an den Samen von Malven, Linden, Kamillen und anderen Pflanzen. Manche drängen sich im Winter zu Tausenden zusammen.
+  look: tiny flat bug with a pointed dark head and silvery wings, often massed

@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Plataspidae:
+  name:
+    en: Globular stink bugs
+    fr: Plataspidés
+    es: Chinches globosas
+    de: Kugelwanzen
+  phrase:
+    en: a globular stink bug
+    fr: une punaise globuleuse
+    es: una chinche globosa
+    de: eine Kugelwanze
+  size: [3, 6]
+  colours: [black, brown]
+  regions: [eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: mild
+  dangerNote:
+    en: Its smelly liquid can stain or irritate skin and eyes. Do not squash it, and wash your hands.
+    fr: Son liquide puant peut tacher ou irriter la peau et les yeux. Ne l'écrase pas et lave-toi les mains.
+    es: Su líquido maloliente puede manchar o irritar la piel y los ojos. No la aplastes y lávate las manos.
+    de: Ihre stinkende Flüssigkeit kann Haut und Augen reizen und Flecken machen. Zerdrück sie nicht und wasch dir die Hände.
+  behaviour:
+    en: These round bugs look like beetles and suck sap from plants of the pea family. Mothers leave little packets of helpful bacteria beside their eggs as the babies' first meal.
+    fr: 'Ces punaises rondes aux airs de coléoptères sucent la sève des plantes de la famille du pois. Près des œufs, la mère laisse des capsules de bonnes bactéries : le premier repas des petits.'
+    es: 'Estas chinches redondas parecen escarabajos y chupan la savia de las legumbres. Junto a los huevos, la madre deja cápsulas de bacterias útiles: la primera comida de las crías.'
+    de: Diese runden Wanzen sehen aus wie Käfer und saugen an Verwandten der Erbse. Neben die Eier legt die Mutter Päckchen mit nützlichen Bakterien, die erste Mahlzeit der Jungen.
+  look: small shiny squarish dome-shaped bug, widest at the rear

@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Scutelleridae:
+  name:
+    en: Jewel bugs
+    fr: Scutelléridés
+    es: Chinches escudo
+    de: Schildwanzen
+  phrase:
+    en: a shield-backed bug
+    fr: une punaise cuirassée
+    es: una chinche escudo
+    de: eine Schildwanze
+  size: [5, 28]
+  colours: []
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: It can give off a smelly liquid if handled. Keep it away from your mouth and wash your hands.
+    fr: Elle peut libérer un liquide puant si on la prend. Ne la porte pas à la bouche et lave-toi les mains.
+    es: Puede soltar un líquido maloliente si la tocas. No te la lleves a la boca y lávate las manos.
+    de: Beim Anfassen kann sie eine stinkende Flüssigkeit abgeben. Nimm sie nicht in den Mund und wasch dir die Hände.
+  behaviour:
+    en: One big shield covers the whole back of these bugs, with no line down the middle. They suck seeds and fruit. Some are as brown as dry grass, while others shine like jewels.
+    fr: Un seul grand bouclier, sans ligne au milieu, couvre le dos de ces punaises. Elles sucent graines et fruits. Certaines sont brunes comme l'herbe sèche, d'autres brillent comme des bijoux.
+    es: Un solo gran escudo, sin raya en medio, cubre la espalda de estas chinches. Chupan semillas y frutos. Unas son pardas como la hierba seca y otras brillan como joyas.
+    de: Ein einziger großer Schild ohne Mittelnaht bedeckt den Rücken dieser Wanzen. Sie saugen an Samen und Früchten. Manche sind braun wie Heu, andere funkeln wie Edelsteine.
+  look: domed beetle-like bug with one unbroken shield, brown or brilliantly metallic

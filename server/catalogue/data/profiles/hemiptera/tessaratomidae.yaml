@@ -1,0 +1,28 @@
+# Model-written. See docs/catalogue.md.
+Tessaratomidae:
+  name:
+    en: Giant shield bugs
+    fr: Tessaratomidés
+    es: Tesaratómidos
+    de: Riesenschildwanzen
+  phrase:
+    en: a giant shield bug
+    fr: une punaise géante
+    es: una chinche escudo gigante
+    de: eine Riesenschildwanze
+  size: [20, 35]
+  colours: []
+  regions: [northern-asia, southern-asia, australia]
+  danger: caution
+  dangerNote:
+    en: Adults and young can squirt a liquid that burns skin and eyes, so keep your face away. Rinse at once with plenty of water and tell an adult.
+    fr: 'Adultes et jeunes peuvent projeter un liquide qui brûle la peau et les yeux : n''approche pas ton visage. Rince aussitôt à grande eau et préviens un adulte.'
+    es: 'Adultos y crías pueden lanzar un líquido que quema la piel y los ojos: no acerques la cara. Enjuaga enseguida con mucha agua y avisa a un adulto.'
+    de: Alte und junge Tiere können eine Flüssigkeit spritzen, die Haut und Augen verätzt, also halte Abstand. Spül sofort mit viel Wasser und sag es einem Erwachsenen.
+  behaviour:
+    en: These big bugs suck sap from the shoots of trees such as lychee and orange. Their young are flat and often very brightly coloured.
+    fr: Ces grosses punaises sucent la sève des pousses d'arbres comme le litchi et l'oranger. Leurs larves sont plates et souvent de couleurs très vives.
+    es: Estas grandes chinches chupan la savia de los brotes de árboles como el lichi y el naranjo. Sus crías son planas y a menudo de colores muy vivos.
+    de: Diese großen Wanzen saugen an den Trieben von Bäumen wie Litschi und Orange. Ihre Larven sind flach und oft leuchtend bunt.
+  look: very large broad shield bug with a small head and short antennae
+  larvaLook: flat oval or rectangular wingless nymph, bright orange, red or green
