@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Eriocraniidae:
+  name:
+    en: Sparkling sun moths
+    fr: Ériocraniidés
+    es: Eriocránidos
+    de: Trugmotten
+  phrase:
+    en: a sparkling sun moth
+    fr: un petit papillon doré
+    es: una polillita dorada
+    de: eine Trugmotte
+  size: [9, 14]
+  colours: [yellow, purple]
+  regions: [eastern-north-america, europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: These glittering moths fly around oaks in spring, just as the leaves unfold. Their caterpillars have no legs and feed inside a leaf, making a pale blister.
+    fr: Ces papillons scintillants volent autour des chênes au printemps, quand les feuilles s'ouvrent. Leurs chenilles sans pattes mangent l'intérieur d'une feuille et y forment une cloque pâle.
+    es: Estas polillas relucientes vuelan entre los robles en primavera, cuando brotan las hojas. Sus orugas no tienen patas y comen dentro de la hoja, donde forman una ampolla clara.
+    de: Diese glitzernden Motten fliegen im Frühling um Eichen, wenn die Blätter austreiben. Ihre beinlosen Raupen fressen im Inneren eines Blattes und hinterlassen eine helle Blase.
+  look: tiny metallic gold moth flecked with purple, with tented wings and a shaggy head

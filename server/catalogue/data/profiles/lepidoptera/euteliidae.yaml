@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Euteliidae:
+  name:
+    en: Euteliid moths
+    fr: Eutéliidés
+    es: Eutélidos
+    de: Euteliiden
+  phrase:
+    en: a euteliid moth
+    fr: un papillon eutéliidé
+    es: una polilla eutélida
+    de: ein Euteliiden-Falter
+  size: [20, 40]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Many of these night-flying moths rest with crumpled wings and their tail curled up, like a scrap of dead leaf. Their caterpillars eat the leaves of trees and shrubs such as sumac and mango.
+    fr: Beaucoup de ces papillons de nuit se posent les ailes froissées et le ventre relevé, comme un bout de feuille morte. Leurs chenilles mangent les feuilles d'arbres et d'arbustes comme le sumac et le manguier.
+    es: Muchas de estas polillas nocturnas descansan con las alas arrugadas y la cola levantada, como un trozo de hoja seca. Sus orugas comen hojas de árboles y arbustos como el zumaque y el mango.
+    de: Viele dieser Nachtfalter ruhen mit zerknitterten Flügeln und hochgebogenem Hinterleib, wie ein Fetzen Laub. Ihre Raupen fressen an Bäumen und Sträuchern wie Sumach und Mango.
+  look: marbled brown moth resting with narrow creased wings and abdomen curled upward

@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Glyphipterigidae:
+  name:
+    en: Sedge moths
+    fr: Glyphiptérigidés
+    es: Glifipterígidos
+    de: Rundstirnmotten
+  phrase:
+    en: a sedge moth
+    fr: une minuscule teigne
+    es: una polilla diminuta
+    de: eine Rundstirnmotte
+  size: [6, 16]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, australia]
+  danger: harmless
+  behaviour:
+    en: Many of these tiny moths visit flowers in sunshine and slowly fan their wings while sitting. Their caterpillars live inside the seeds, stems or leaves of grasses, sedges and even leeks.
+    fr: Beaucoup de ces minuscules papillons visitent les fleurs au soleil et remuent doucement les ailes une fois posés. Leurs chenilles vivent dans les graines, les tiges ou les feuilles des herbes, des laîches et même des poireaux.
+    es: Muchas de estas polillitas visitan flores al sol y abanican despacio las alas al posarse. Sus orugas viven dentro de semillas, tallos u hojas de hierbas, juncias e incluso puerros.
+    de: Viele dieser winzigen Motten besuchen bei Sonne Blüten und wippen im Sitzen mit den Flügeln. Ihre Raupen leben in Samen, Halmen oder Blättern von Gräsern, Seggen und sogar Lauch.
+  look: tiny dark bronze moth with white or metallic streaks along the wing edges

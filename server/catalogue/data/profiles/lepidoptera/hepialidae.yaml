@@ -1,0 +1,23 @@
+# Model-written. See docs/catalogue.md.
+Hepialidae:
+  name:
+    en: Swift and ghost moths
+    fr: Hépiales
+    es: Hepiálidos
+    de: Wurzelbohrer
+  phrase:
+    en: a swift moth
+    fr: une hépiale
+    es: una polilla fantasma
+    de: ein Wurzelbohrer
+  size: [22, 170]
+  colours: []
+  regions: [western-north-america, eastern-north-america, europe, sub-saharan-africa, northern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: These moths fly at dusk or on damp nights and cannot eat at all. Females scatter their eggs, often in flight. The caterpillars live out of sight, in the soil or in tunnels in wood.
+    fr: Ces papillons volent au crépuscule ou par nuit humide et ne peuvent pas manger. Les femelles sèment leurs œufs, souvent en vol. Les chenilles vivent cachées dans le sol ou dans des galeries creusées dans le bois.
+    es: Estas polillas vuelan al anochecer o en noches húmedas y no pueden comer. Las hembras esparcen sus huevos, a menudo en vuelo. Las orugas viven ocultas en el suelo o en túneles en la madera.
+    de: Diese Falter fliegen in der Dämmerung oder in feuchten Nächten und können nichts fressen. Die Weibchen verstreuen ihre Eier, oft im Flug. Die Raupen leben verborgen im Boden oder in Gängen im Holz.
+  look: furry moth with very short antennae and long wings held in a steep roof
+  larvaLook: long whitish grub-like caterpillar with a shiny brown head, in soil or wood

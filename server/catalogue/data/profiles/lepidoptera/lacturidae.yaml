@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Lacturidae:
+  name:
+    en: Tropical burnet moths
+    fr: Lacturidés
+    es: Lactúridos
+    de: Lacturiden
+  phrase:
+    en: a tropical burnet moth
+    fr: un papillon lacturidé
+    es: una polilla lactúrida
+    de: ein Lacturiden-Falter
+  size: [16, 35]
+  colours: [white, red]
+  regions: [eastern-north-america, central-america, australia]
+  danger: mild
+  dangerNote:
+    en: The caterpillar can give off a sticky defensive fluid. Keep it away from your mouth and wash your hands after contact.
+    fr: La chenille peut produire un liquide collant pour se défendre. Ne la porte pas à la bouche et lave-toi les mains après un contact.
+    es: La oruga puede soltar un líquido pegajoso para defenderse. No te la lleves a la boca y lávate las manos si la tocas.
+    de: Die Raupe kann eine klebrige Abwehrflüssigkeit abgeben. Nimm sie nicht in den Mund und wasch dir nach einer Berührung die Hände.
+  behaviour:
+    en: These neatly patterned moths live in warm woods and come to lights. Many hide rosy red hindwings. Their sticky, slug-like caterpillars eat the leaves of trees with milky sap.
+    fr: Ces papillons aux jolis motifs vivent dans les bois chauds et viennent aux lumières. Beaucoup cachent des ailes arrière rouge rosé. Leurs chenilles collantes, aux airs de limace, mangent les feuilles d'arbres à sève laiteuse.
+    es: Estas polillas de bonitos dibujos viven en bosques cálidos y acuden a las luces. Muchas esconden unas alas traseras rojizas. Sus orugas, pegajosas como babosas, comen hojas de árboles de savia lechosa.
+    de: Diese hübsch gemusterten Falter leben in warmen Wäldern und kommen ans Licht. Viele verbergen rosarote Hinterflügel. Ihre klebrigen, schneckenartigen Raupen fressen an Bäumen mit Milchsaft.
+  look: small glossy moth with dotted or red-patterned forewings and pinkish red hindwings

@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Micropterigidae:
+  name:
+    en: Jawed moths
+    fr: Microptérigidés
+    es: Micropterígidos
+    de: Urmotten
+  phrase:
+    en: a jawed moth
+    fr: un papillon à mandibules
+    es: una polilla con mandíbulas
+    de: eine Urmotte
+  size: [6, 11]
+  colours: [yellow, purple]
+  regions: [europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: These golden specks gather on buttercups and other spring flowers. Instead of a drinking tube, they have jaws for chewing pollen. Moths like them lived alongside the dinosaurs.
+    fr: Ces paillettes dorées se rassemblent sur les boutons-d'or et d'autres fleurs du printemps. Au lieu d'une trompe, elles ont des mâchoires pour croquer le pollen. De tels papillons vivaient déjà au temps des dinosaures.
+    es: Estas motitas doradas se reúnen en los botones de oro y otras flores de primavera. En vez de trompa tienen mandíbulas para masticar polen. Polillas así ya vivían con los dinosaurios.
+    de: Diese goldenen Winzlinge sammeln sich auf Hahnenfuß und anderen Frühlingsblumen. Statt eines Rüssels haben sie Kiefer und kauen Pollen. Solche Motten lebten schon bei den Dinosauriern.
+  look: minute metallic gold or purple moth with a fuzzy head, grouped on flowers

@@ -1,0 +1,23 @@
+# Model-written. See docs/catalogue.md.
+Nepticulidae:
+  name:
+    en: Pygmy moths
+    fr: Nepticulidés
+    es: Nepticúlidos
+    de: Zwergminiermotten
+  phrase:
+    en: a pygmy moth
+    fr: une teigne pygmée
+    es: una polilla pigmea
+    de: eine Zwergminiermotte
+  size: [3, 9]
+  colours: [black, brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: This family holds some of the smallest moths on Earth. Most of the caterpillars spend their whole youth inside one leaf. Their wiggly tunnel gets wider as they grow.
+    fr: Cette famille compte certains des plus petits papillons du monde. La plupart des chenilles passent toute leur jeunesse dans une seule feuille. Leur galerie sinueuse s'élargit à mesure qu'elles grandissent.
+    es: En esta familia están algunas de las polillas más pequeñas del mundo. Casi todas las orugas pasan su juventud dentro de una sola hoja. Su túnel se ensancha a medida que crecen.
+    de: Zu dieser Familie gehören einige der kleinsten Falter der Welt. Die meisten Raupen verbringen ihre ganze Jugend in einem einzigen Blatt. Ihr Schlängelgang wird breiter, je mehr sie wachsen.
+  look: minute dark moth with a fuzzy head, pale eye caps and often one silvery band
+  larvaLook: thin winding pale tunnel in a leaf with a dark central line

@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Nolidae:
+  name:
+    en: Tuft moths
+    fr: Nolidés
+    es: Nólidos
+    de: Kahneulchen
+  phrase:
+    en: a tuft moth
+    fr: un papillon nolidé
+    es: una polilla nólida
+    de: ein Kahneulchen
+  size: [10, 75]
+  colours: []
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: Some caterpillars of this family have hairs that can make skin itch. Leave hairy ones alone, and wash your hands after contact.
+    fr: Certaines chenilles de cette famille ont des poils qui peuvent démanger. Laisse les poilues tranquilles et lave-toi les mains après un contact.
+    es: Algunas orugas de esta familia tienen pelos que pueden dar picor. Deja en paz a las peludas y lávate las manos si las tocas.
+    de: Manche Raupen dieser Familie haben Haare, die jucken können. Lass haarige Raupen in Ruhe und wasch dir nach einer Berührung die Hände.
+  behaviour:
+    en: These night-flying moths are often grey like bark or green like leaves. Their caterpillars feed on leaves, buds or seeds. Many spin a cocoon shaped like an upturned boat.
+    fr: Ces papillons de nuit sont souvent gris comme l'écorce ou verts comme les feuilles. Leurs chenilles mangent feuilles, bourgeons ou graines. Beaucoup filent un cocon en forme de barque retournée.
+    es: Estas polillas nocturnas suelen ser grises como la corteza o verdes como las hojas. Sus orugas comen hojas, brotes o semillas. Muchas tejen un capullo con forma de barca volcada.
+    de: Diese Nachtfalter sind oft grau wie Rinde oder grün wie Laub. Ihre Raupen fressen Blätter, Knospen oder Samen. Viele spinnen einen Kokon, der wie ein umgedrehter Kahn aussieht.
+  look: small triangular grey or white moth with raised scale tufts, or a plain green one

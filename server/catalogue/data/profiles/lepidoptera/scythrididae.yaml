@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Scythrididae:
+  name:
+    en: Flower moths
+    fr: Scythrididés
+    es: Escitrídidos
+    de: Ziermotten
+  phrase:
+    en: a flower moth
+    fr: un petit papillon scythrididé
+    es: una polillita de las flores
+    de: eine Ziermotte
+  size: [9, 18]
+  colours: []
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: Many of these narrow little moths sit on flowers in the daytime, in dry, sunny places. Their caterpillars feed under thin silk webs on low plants, mosses or lichens.
+    fr: Beaucoup de ces petits papillons étroits se posent de jour sur les fleurs, dans les lieux secs et ensoleillés. Leurs chenilles mangent sous de fines toiles, sur des plantes basses, des mousses ou des lichens.
+    es: Muchas de estas estrechas polillitas se posan de día en las flores, en sitios secos y soleados. Sus orugas comen bajo finas telas de seda en plantas bajas, musgos o líquenes.
+    de: Viele dieser schmalen Motten sitzen tagsüber an trockenen, sonnigen Orten auf Blüten. Ihre Raupen fressen unter dünnen Gespinsten an Kräutern, Moosen oder Flechten.
+  look: tiny teardrop-shaped moth with narrow dark or pale-marked wings wrapped round its body

@@ -1,0 +1,28 @@
+# Model-written. See docs/catalogue.md.
+Sesiidae:
+  name:
+    en: Clearwing moths
+    fr: Sésies
+    es: Sésidos
+    de: Glasflügler
+  phrase:
+    en: a clearwing moth
+    fr: une sésie
+    es: una polilla de alas transparentes
+    de: ein Glasflügler
+  size: [13, 48]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  dangerNote:
+    en: It looks like a wasp, but it cannot sting. Real wasps are easy to mix up with it, so just look.
+    fr: Ce papillon ressemble à une guêpe, mais il ne pique pas. On le confond vite avec une vraie, alors regarde seulement.
+    es: Parece una avispa, pero no puede picar. Es fácil confundirla con una de verdad, así que solo mírala.
+    de: Er sieht aus wie eine Wespe, kann aber nicht stechen. Man verwechselt ihn leicht mit einer echten, also schau nur hin.
+  behaviour:
+    en: With see-through wings and banded bodies, these moths fool birds into taking them for wasps. Most fly in sunshine. Their pale caterpillars tunnel in trunks, stems or roots.
+    fr: Avec leurs ailes transparentes et leur corps rayé, ces papillons se font passer pour des guêpes auprès des oiseaux. La plupart volent au soleil. Leurs chenilles pâles creusent troncs, tiges ou racines.
+    es: Con sus alas transparentes y su cuerpo a rayas, estas polillas hacen creer a las aves que son avispas. Casi todas vuelan al sol. Sus pálidas orugas excavan troncos, tallos o raíces.
+    de: Mit durchsichtigen Flügeln und geringeltem Körper gaukeln diese Falter Vögeln vor, sie seien Wespen. Die meisten fliegen bei Sonne. Ihre bleichen Raupen bohren in Stämmen, Stängeln oder Wurzeln.
+  look: wasp-like moth with narrow clear wings, banded abdomen, tail tuft and no narrow waist
+  larvaLook: creamy white grub-like caterpillar with a brown head inside a stem or wood

@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Thyrididae:
+  name:
+    en: Window-winged moths
+    fr: Thyrididés
+    es: Tirídidos
+    de: Fensterfleckchen
+  phrase:
+    en: a window-winged moth
+    fr: un papillon à fenêtres
+    es: una polilla de ventanas
+    de: ein Fensterfleckchen
+  size: [12, 35]
+  colours: []
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Some of these moths have little clear windows in their wings, and others look like dry leaves. Several visit flowers by day. Their caterpillars live in rolled leaves or inside stems.
+    fr: Certains de ces papillons ont de petites fenêtres dans les ailes, d'autres imitent des feuilles sèches. Plusieurs butinent de jour. Leurs chenilles vivent dans des feuilles roulées ou dans des tiges.
+    es: Algunas de estas polillas tienen ventanitas en las alas y otras parecen hojas secas. Varias visitan flores de día. Sus orugas viven en hojas enrolladas o dentro de tallos.
+    de: Manche dieser Falter haben kleine Fenster in den Flügeln, andere sehen aus wie trockenes Laub. Einige besuchen tagsüber Blüten. Ihre Raupen leben in Blattrollen oder Stängeln.
+  look: small stout moth with spread wings bearing clear window spots or a netted leaf pattern

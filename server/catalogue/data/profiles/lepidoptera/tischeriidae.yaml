@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Tischeriidae:
+  name:
+    en: Trumpet leaf miner moths
+    fr: Tischériidés
+    es: Tischéridos
+    de: Schopfstirnmotten
+  phrase:
+    en: a trumpet leaf miner moth
+    fr: une teigne mineuse à toupet
+    es: una minadora de trompeta
+    de: eine Schopfstirnmotte
+  size: [6, 11]
+  colours: [yellow, brown]
+  regions: [eastern-north-america, europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: The caterpillars live inside oak or bramble leaves, making pale blotches or trumpet shapes. They line their home with silk and push their droppings outside to keep it clean.
+    fr: Les chenilles vivent dans les feuilles de chêne ou de ronce, où elles dessinent des taches pâles ou des trompettes. Elles tapissent leur logis de soie et jettent leurs crottes dehors pour le garder propre.
+    es: Las orugas viven dentro de hojas de roble o zarza, donde forman manchas claras o figuras de trompeta. Forran su casa con seda y echan fuera sus excrementos para tenerla limpia.
+    de: Die Raupen leben in Eichen- oder Brombeerblättern und hinterlassen helle Flecken oder Trompetenformen. Sie kleiden ihr Heim mit Seide aus und schieben ihren Kot hinaus, damit es sauber bleibt.
+  look: minute plain ochre or bronze moth resting with its front end raised

@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Uraniidae:
+  name:
+    en: Swallowtail moths and scoopwings
+    fr: Uraniidés
+    es: Uránidos
+    de: Uraniafalter
+  phrase:
+    en: a swallowtail moth or scoopwing
+    fr: une uranie ou une de ses cousines
+    es: una urania o una pariente suya
+    de: ein Uraniafalter
+  size: [14, 160]
+  colours: []
+  regions: [western-north-america, eastern-north-america, central-america, south-america, northern-asia, southern-asia, australia]
+  danger: mild
+  dangerNote:
+    en: It cannot sting, but several moths of this family store poisons from the plants they ate as caterpillars. Never put one in your mouth.
+    fr: Il ne pique pas, mais plusieurs papillons de cette famille gardent le poison des plantes mangées par la chenille. Ne le mets jamais à la bouche.
+    es: No pica, pero varias polillas de esta familia guardan el veneno de las plantas que comieron de orugas. Nunca te la lleves a la boca.
+    de: Er sticht nicht, aber mehrere Falter dieser Familie speichern Gift aus ihren Raupenpflanzen. Nimm nie einen in den Mund.
+  behaviour:
+    en: Some of these moths have tails and shimmering stripes, and fly by day like butterflies. Others are white or brown night fliers that rest on leaves. Their caterpillars eat the leaves of shrubs, trees and vines.
+    fr: Certains de ces papillons ont des queues et des bandes chatoyantes, et volent en plein jour. D'autres, blancs ou bruns, volent la nuit et se posent sur les feuilles. Leurs chenilles mangent le feuillage d'arbustes, d'arbres et de lianes.
+    es: Algunas de estas polillas tienen colas y franjas brillantes, y vuelan de día como mariposas. Otras, blancas o pardas, son nocturnas y descansan en las hojas. Sus orugas comen hojas de arbustos, árboles y lianas.
+    de: Manche dieser Falter haben Schwänze und schillernde Streifen und fliegen am Tag. Andere sind weiß oder braun, fliegen nachts und ruhen auf Blättern. Ihre Raupen fressen an Sträuchern, Bäumen und Lianen.
+  look: tailed butterfly-like moth with green or white bands, or a small one with creased wings

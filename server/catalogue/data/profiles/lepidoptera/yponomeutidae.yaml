@@ -1,0 +1,28 @@
+# Model-written. See docs/catalogue.md.
+Yponomeutidae:
+  name:
+    en: Ermine moths
+    fr: Hyponomeutes
+    es: Polillas armiño
+    de: Gespinstmotten
+  phrase:
+    en: an ermine moth
+    fr: un hyponomeute
+    es: una polilla armiño
+    de: eine Gespinstmotte
+  size: [9, 28]
+  colours: [white, grey, black]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
+  danger: harmless
+  dangerNote:
+    en: 'The webs look alarming, but these smooth caterpillars do not sting. Hairy caterpillars in a web are another kind: leave those alone.'
+    fr: 'Les toiles impressionnent, mais ces chenilles lisses ne piquent pas. Des chenilles poilues dans une toile sont une autre espèce : n''y touche pas.'
+    es: 'Las telas asustan, pero estas orugas lisas no pican. Si ves orugas peludas en una tela, son de otra especie: no las toques.'
+    de: 'Die Gespinste wirken unheimlich, doch diese glatten Raupen brennen nicht. Haarige Raupen in einem Gespinst sind eine andere Art: Lass sie in Ruhe.'
+  behaviour:
+    en: Many of these slim moths are white with black dots, like a king's ermine cloak. Their caterpillars often feed together under silk. They can wrap a whole bush like a ghost, yet it usually grows new leaves.
+    fr: Beaucoup de ces fins papillons sont blancs à points noirs, comme un manteau d'hermine. Leurs chenilles mangent souvent en groupe sous de la soie. Elles peuvent changer tout un buisson en fantôme, mais il refait en général ses feuilles.
+    es: Muchas de estas finas polillas son blancas con puntos negros, como un manto de armiño. Sus orugas suelen comer juntas bajo la seda. Pueden envolver un arbusto entero como un fantasma, pero casi siempre rebrota.
+    de: Viele dieser schlanken Motten sind weiß mit schwarzen Punkten wie ein Hermelinmantel. Ihre Raupen fressen oft gemeinsam unter Gespinsten. Sie können einen ganzen Busch gespenstisch einhüllen, doch er treibt meist wieder aus.
+  look: slender white or grey moth with rolled wings, often with rows of black dots
+  larvaLook: hairless yellowish grey caterpillars with black dots, massed in sheets of white webbing

@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Ypsolophidae:
+  name:
+    en: Sickle-winged moths
+    fr: Ypsolophidés
+    es: Ipsolófidos
+    de: Ypsolophiden
+  phrase:
+    en: a sickle-winged moth
+    fr: une teigne aux ailes en faucille
+    es: una polillita de alas en hoz
+    de: eine Motte mit Sichelflügeln
+  size: [15, 33]
+  colours: []
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: These slim moths often have hooked wingtips and look like seeds or splinters. Their caterpillars eat leaves under a thin web on trees and shrubs, and thrash wildly if disturbed.
+    fr: Ces fins papillons ont souvent le bout des ailes crochu et ressemblent à des graines ou à des échardes. Leurs chenilles mangent sous une toile légère, sur les arbres et les arbustes, et gigotent vivement si on les dérange.
+    es: Estas finas polillas suelen tener la punta de las alas en gancho y parecen semillas o astillas. Sus orugas comen hojas bajo una tela ligera en árboles y arbustos, y se sacuden con fuerza si las molestan.
+    de: Diese schlanken Motten haben oft hakige Flügelspitzen und sehen aus wie Samen oder Splitter. Ihre Raupen fressen unter dünnem Gespinst an Bäumen und Sträuchern und zappeln bei Störung wild.
+  look: narrow moth with hooked or upturned wingtips and antennae held forward

@@ -1,0 +1,28 @@
+# Model-written. See docs/catalogue.md.
+Zygaenidae:
+  name:
+    en: Burnets and foresters
+    fr: Zygènes
+    es: Zigenas
+    de: Widderchen
+  phrase:
+    en: a burnet or forester moth
+    fr: une zygène
+    es: una zigena
+    de: ein Widderchen
+  size: [14, 85]
+  colours: []
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
+  danger: mild
+  dangerNote:
+    en: The moth and its caterpillar are poisonous to eat, and some caterpillars irritate the skin. Keep them away from your mouth and wash your hands after contact.
+    fr: Le papillon et sa chenille sont toxiques si on les avale, et certaines chenilles irritent la peau. Ne les porte pas à la bouche et lave-toi les mains après un contact.
+    es: La polilla y su oruga son tóxicas si se comen, y algunas orugas irritan la piel. No te las lleves a la boca y lávate las manos si las tocas.
+    de: Falter und Raupe sind beim Verschlucken giftig, und manche Raupen reizen die Haut. Nimm sie nicht in den Mund und wasch dir nach einer Berührung die Hände.
+  behaviour:
+    en: These shiny moths fly slowly by day and sit boldly on flowers. They have no need to hide, because they make their own poison and birds soon learn their colours. Their stubby caterpillars eat leaves.
+    fr: 'Ces papillons brillants volent lentement de jour et s''affichent sur les fleurs. Inutile de se cacher : ils fabriquent leur propre poison et les oiseaux retiennent vite leurs couleurs. Leurs chenilles trapues mangent des feuilles.'
+    es: 'Estas polillas brillantes vuelan despacio de día y se posan sin miedo en las flores. No necesitan esconderse: fabrican su propio veneno y las aves aprenden pronto sus colores. Sus orugas rechonchas comen hojas.'
+    de: Diese glänzenden Falter fliegen langsam am Tag und sitzen offen auf Blüten. Verstecken müssen sie sich nicht, denn sie bilden ihr eigenes Gift, und Vögel merken sich ihre Farben. Ihre gedrungenen Raupen fressen Blätter.
+  look: day-flying moth with glossy black red-spotted or metallic wings and thick antennae
+  larvaLook: short plump yellow or green caterpillar with rows of black spots and short bristles

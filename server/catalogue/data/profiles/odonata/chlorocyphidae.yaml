@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Chlorocyphidae:
+  name:
+    en: Jewel damselflies
+    fr: Chlorocyphidés
+    es: Clorocífidos
+    de: Juwelenlibellen
+  phrase:
+    en: a jewel damselfly
+    fr: une demoiselle joyau
+    es: un caballito joya
+    de: eine Juwelenlibelle
+  size: [19, 36]
+  colours: []
+  regions: [sub-saharan-africa, southern-asia]
+  danger: harmless
+  behaviour:
+    en: Jewels sit on rocks and twigs in tropical streams, watching for tiny insects. Rival males hover face to face in long flying duels. Many court a female by dangling their brightly coloured legs.
+    fr: Posées sur les pierres et les branches des ruisseaux tropicaux, ces demoiselles guettent de minuscules insectes. Les mâles rivaux s'affrontent en vol, face à face. Beaucoup séduisent la femelle en agitant leurs pattes éclatantes.
+    es: Posados en rocas y ramas de arroyos tropicales, estos caballitos acechan insectos diminutos. Los machos rivales se baten en el aire, cara a cara. Muchos cortejan a la hembra agitando sus vistosas patas.
+    de: Auf Steinen und Zweigen in tropischen Bächen lauern diese Libellen auf winzige Insekten. Rivalen schweben in langen Duellen voreinander. Viele Männchen werben, indem sie ihre leuchtenden Beine zeigen.
+  look: stubby brightly coloured damselfly with a snout and wings longer than its abdomen
