@@ -51,6 +51,13 @@ module.exports = {
       displayName: 'server',
       testMatch: ['<rootDir>/{server,contract,bench}/**/*.test.ts'],
     },
-    {...onNode, displayName: 'e2e', testMatch: ['<rootDir>/e2e/**/*.test.ts']},
+    {
+      ...onNode,
+      displayName: 'e2e',
+      testMatch: [
+        '<rootDir>/e2e/**/*.test.ts',
+        '<rootDir>/app/**/*.browser.ts',
+      ],
+    },
   ],
 };

@@ -10,7 +10,7 @@ config.cacheVersion = [
 ].join();
 
 // The server's photos and the build output are no source files.
-const root = (__dirname + path.sep).replace(/\W/g, '\\$&');
+const root = path.join(__dirname, path.sep).replace(/\W/g, '\\$&');
 config.resolver.blockList = [
   ...[config.resolver.blockList].flat(),
   new RegExp(`^${root}(data|dist)[\\\\/]`),

@@ -25,5 +25,11 @@ async function locate(): Promise<Place | null> {
 
 /** The first position to come within a short wait. Never prompts or rejects. */
 export function currentPlace(): Promise<Place | null> {
-  return locate().catch(() => null);
+  return new Promise(resolve => {
+    // A browser's own time limit does not run while the page is hidden.
+    const timer = setTimeout(() => resolve(null), WAIT_MS);
+    locate()
+      .then(resolve, () => resolve(null))
+      .finally(() => clearTimeout(timer));
+  });
 }

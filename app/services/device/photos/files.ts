@@ -1,4 +1,5 @@
 import {Directory, File, Paths} from 'expo-file-system';
+import FastImage from 'react-native-fast-image';
 
 function fileAt(path: string): File {
   return new File(Paths.document, path);
@@ -31,11 +32,16 @@ export function useFileUri(path: string): string | undefined {
   return fileAt(path).uri;
 }
 
-export async function deleteFile(path: string): Promise<void> {
-  const file = fileAt(path);
-  if (file.exists) {
-    file.delete();
+async function remove(entry: File | Directory): Promise<void> {
+  if (entry.exists) {
+    entry.delete();
+    // FastImage keeps a copy of each photo that it has shown.
+    await FastImage.clearDiskCache();
   }
+}
+
+export function deleteFile(path: string): Promise<void> {
+  return remove(fileAt(path));
 }
 
 export async function listFolder(path: string): Promise<string[]> {
@@ -43,9 +49,6 @@ export async function listFolder(path: string): Promise<string[]> {
   return folder.exists ? folder.list().map(({name}) => `${path}/${name}`) : [];
 }
 
-export async function deleteFolder(path: string): Promise<void> {
-  const folder = folderAt(path);
-  if (folder.exists) {
-    folder.delete();
-  }
+export function deleteFolder(path: string): Promise<void> {
+  return remove(folderAt(path));
 }

@@ -10,7 +10,10 @@ function tagsOf(bytes: Uint8Array<ArrayBuffer>): Partial<ExpandedTags> {
   try {
     return load(bytes.buffer, {
       expanded: true,
-      includeTags: {exif: true, gps: true},
+      includeTags: {
+        exif: ['DateTimeOriginal', 'OffsetTimeOriginal'],
+        gps: true,
+      },
     });
   } catch {
     // Missing or broken metadata says nothing about the picture itself.

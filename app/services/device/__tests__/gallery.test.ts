@@ -1,0 +1,43 @@
+import {launchImageLibrary} from 'react-native-image-picker';
+import {pickPhoto} from '../gallery';
+import {disk} from '../testing/fileSystem';
+import {TAKEN_AT, takenInSydney} from '../testing/photos';
+
+jest.mock('expo-file-system', () => require('../testing/fileSystem'));
+jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
+
+const picker = jest.mocked(launchImageLibrary);
+const uri = 'file:///cache/rn_image_picker_lib_temp_1.jpg';
+
+beforeEach(async () => {
+  disk.files = new Map([[uri, await takenInSydney().jpeg().toBuffer()]]);
+  picker.mockResolvedValue({assets: [{uri}]});
+});
+
+it("gives the photo's own date and place, asking for no permission", async () => {
+  expect(await pickPhoto()).toEqual({
+    uri,
+    takenAt: TAKEN_AT,
+    place: {lat: expect.closeTo(-33.865), lng: expect.closeTo(151.21)},
+  });
+  // `includeExtra` would ask for the whole library, and a size would drop EXIF.
+  expect(picker).toHaveBeenCalledWith({
+    mediaType: 'photo',
+    assetRepresentationMode: 'current',
+  });
+});
+
+it("removes the Android picker's spare copy and no other file", async () => {
+  const unrelated = 'file:///cache/other.jpg';
+  disk.files.set(uri.replace('_1', '_2'), new Uint8Array());
+  disk.files.set(unrelated, new Uint8Array());
+  await pickPhoto();
+  expect([...disk.files.keys()]).toEqual([uri, unrelated]);
+});
+
+it('tells cancelling from failing', async () => {
+  picker.mockResolvedValue({didCancel: true});
+  expect(await pickPhoto()).toBeNull();
+  picker.mockResolvedValue({errorCode: 'others', errorMessage: 'No picker'});
+  await expect(pickPhoto()).rejects.toThrow('No picker');
+});
