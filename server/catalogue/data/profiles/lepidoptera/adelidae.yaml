@@ -20,3 +20,22 @@ Adelidae:
     es: Estas pequeñas polillas suelen brillar como el metal y vuelan sobre todo de día. En primavera, los machos de muchas especies bailan en grupo junto a los arbustos. Sus antenas pueden ser varias veces más largas que el cuerpo.
     de: Diese kleinen Falter glitzern oft wie Metall und fliegen meist am Tag. Im Frühling tanzen die Männchen vieler Arten in Schwärmen an Büschen auf und ab. Ihre Fühler können mehrmals so lang sein wie ihr Körper.
   look: tiny metallic bronze or gold moth with hair-thin antennae far longer than its wings
+
+Adela reaumurella:
+  name:
+    fr: Adèle verdoyante
+  size: [14, 18]
+  colours: [green, black]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: tiny metallic bronze-green moth with a furry black head and very long white antennae
+
+Nemophora degeerella:
+  name:
+    fr: Coquille d'or
+    de: De Geers Langhornmotte
+  size: [16, 23]
+  colours: [yellow, brown]
+  regions: [europe]
+  danger: harmless
+  look: small golden streaked moth with a purple-edged yellow band and extremely long antennae

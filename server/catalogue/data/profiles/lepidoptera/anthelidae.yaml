@@ -4,12 +4,12 @@ Anthelidae:
     en: Australian Lappet Moths
     fr: Anthélidés
     es: Antélidos
-    de: Australische Wollspinner
+    de: Antheliden
   phrase:
     en: an Australian lappet moth
     fr: un papillon de nuit anthélidé
-    es: una polilla lanuda australiana
-    de: ein Australischer Wollspinner
+    es: una polilla antélida
+    de: ein Falter aus der Familie der Antheliden
   size: [30, 160]
   colours: [brown, grey, yellow]
   regions: [australia]
@@ -26,3 +26,29 @@ Anthelidae:
     de: Diese pelzigen Nachtfalter leben in Australien, und die meisten fressen als Falter nichts mehr. Ihre borstigen Raupen ernähren sich von Akazien, Eukalyptus oder Gräsern. Manche schieben ihre Borsten durch den Kokon und machen ihn zur stacheligen Festung.
   look: stout furry brown or yellowish moth with broad wings, cross lines and feathery antennae
   larvaLook: large brown or grey caterpillar densely covered in long stiff bristles, with a striped face
+
+Chelepteryx:
+  phrase:
+    en: a white-stemmed gum moth or its cousin
+    fr: un grand papillon de nuit australien
+    es: una polilla gigante australiana
+    de: ein großer australischer Nachtfalter
+  size: [90, 160]
+  colours: [brown, grey]
+  regions: [australia]
+  danger: dangerous
+  dangerNote:
+    en: The bristles of the big caterpillar and its cocoon break off in the skin, hurt badly and can cause a serious allergic reaction, so never touch either. If it happens, tell an adult, and get help at once if breathing is hard or an eye is hurt.
+    fr: 'Les poils de la grosse chenille et de son cocon se cassent dans la peau, font très mal et peuvent causer une grave allergie : n''y touche jamais. Si cela arrive, préviens un adulte, et appelle tout de suite les secours si tu respires mal ou si un œil est touché.'
+    es: 'Las cerdas de la gran oruga y de su capullo se rompen en la piel, duelen mucho y pueden causar una alergia grave: no los toques nunca. Si ocurre, avisa a un adulto, y pide ayuda enseguida si te cuesta respirar o te afecta a un ojo.'
+    de: Die Borsten der großen Raupe und ihres Kokons brechen in der Haut ab, tun sehr weh und können eine schwere Allergie auslösen, also fass beides nie an. Passiert es doch, sag einem Erwachsenen Bescheid und hol bei Atemnot oder verletztem Auge sofort Hilfe.
+  larvaLook: huge grey-brown banded caterpillar with yellow warts bearing tufts of stiff reddish bristles
+
+Chelepteryx collesi:
+  name:
+    en: White-stemmed Gum Moth
+  size: [120, 160]
+  colours: [brown, grey]
+  regions: [australia]
+  danger: dangerous
+  look: huge bat-like grey-brown moth with wavy bands and small translucent windows

@@ -4,12 +4,12 @@ Apatelodidae:
     en: American Silkworm Moths
     fr: Apatélodidés
     es: Apatelódidos
-    de: Amerikanische Seidenspinner
+    de: Apatelodiden
   phrase:
     en: an American silkworm moth
     fr: un papillon de nuit apatélodidé
     es: una polilla apatelódida
-    de: ein Amerikanischer Seidenspinner
+    de: ein Falter aus der Familie der Apatelodiden
   size: [28, 45]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -26,3 +26,16 @@ Apatelodidae:
     de: In Ruhe sehen diese amerikanischen Falter wie Stücke von trockenem Laub aus. Sie fliegen nachts und kommen in Waldnähe ans Licht. Ihre zottigen Raupen fressen die Blätter von Bäumen und Sträuchern.
   look: furry grey-brown moth with angular wings, dark patches and a raised, curled abdomen
   larvaLook: shaggy white, yellow or grey caterpillar with long soft hair and dark upright tufts
+
+Apatelodes torrefacta:
+  size: [32, 42]
+  colours: [grey, brown]
+  regions: [eastern-north-america]
+  danger: mild
+  behaviour:
+    en: At rest, this moth looks like a tiny jet plane cut from a dead leaf. Its caterpillar is a mop of white or yellow hair with a few dark tufts, and eats cherry, ash and maple leaves. Under all that fur it has bright red feet.
+    fr: Au repos, ce papillon ressemble à un petit avion découpé dans une feuille morte. Sa chenille, une touffe de poils blancs ou jaunes à mèches sombres, mange du cerisier, du frêne et de l'érable. Sous sa fourrure, elle a les pieds rouge vif.
+    es: En reposo, esta polilla parece un avioncito recortado en una hoja seca. Su oruga es una melena blanca o amarilla con mechones oscuros, y come cerezo, fresno y arce. Bajo tanto pelo tiene los pies de un rojo vivo.
+    de: In Ruhe gleicht dieser Falter einem kleinen Düsenjet aus welkem Laub. Seine Raupe ist ein weißer oder gelber Wuschel mit dunklen Strähnen und frisst an Kirsche, Esche und Ahorn. Unter all dem Pelz hat sie knallrote Füße.
+  look: grey moth with swept angular wings, dark brown patches near the base and an upturned abdomen
+  larvaLook: shaggy white or lemon-yellow caterpillar with a few long black tufts and red feet

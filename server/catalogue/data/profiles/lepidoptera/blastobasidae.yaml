@@ -20,3 +20,10 @@ Blastobasidae:
     es: Estas polillas pequeñas y apagadas vuelan de noche y suelen posarse junto a las luces. Sus orugas viven de sobras, como semillas caídas, frutos resecos y hojas muertas. Algunas pasan toda su juventud dentro de una sola bellota.
     de: Diese kleinen, schlichten Falter fliegen nachts und sitzen oft neben Lampen. Ihre Raupen leben von Resten wie abgefallenen Samen, trockenen Früchten und totem Laub. Manche verbringen ihre ganze Jugend in einer einzigen Eichel.
   look: small narrow grey-brown moth with a pale chevron and a few dark dots
+
+Blastobasis glandulella:
+  size: [15, 25]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, europe]
+  danger: harmless
+  look: narrow grey moth with a pale angled band edged dark and a few black dots

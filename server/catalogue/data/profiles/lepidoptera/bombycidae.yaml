@@ -21,3 +21,21 @@ Bombycidae:
     de: 'Diese rundlichen Falter fressen nie: Sie leben von den Vorräten aus ihrer Raupenzeit. Die Raupen fressen meist Maulbeer- oder Feigenblätter und spinnen dann einen Kokon. Eine davon, die Seidenraupe, liefert uns seit etwa fünftausend Jahren Seide.'
   look: plump furry white or brown moth with hooked wing tips and comb-like antennae
   larvaLook: smooth whitish or brown caterpillar with a humped front and a short tail horn
+
+Bombyx mori:
+  name:
+    en: Domestic Silk Moth
+    fr: Bombyx du mûrier
+    es: Mariposa de la seda
+    de: Seidenspinner
+  size: [35, 50]
+  colours: [white]
+  regions: [south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: People have raised this moth for about five thousand years, and it can no longer fly or live in the wild. Its caterpillar, the silkworm, eats mulberry leaves. It spins its cocoon from one thread that can be a kilometre long.
+    fr: On élève ce papillon depuis environ cinq mille ans, et il ne sait plus ni voler ni vivre dans la nature. Sa chenille, le ver à soie, mange des feuilles de mûrier. Elle file son cocon d'un seul fil, qui peut mesurer un kilomètre.
+    es: Se cría desde hace unos cinco mil años y ya no puede volar ni vivir en libertad. Su oruga, el gusano de seda, come hojas de morera. Teje su capullo con un solo hilo que puede medir un kilómetro.
+    de: Menschen züchten diesen Falter seit etwa fünftausend Jahren, und er kann weder fliegen noch in der Natur leben. Seine Raupe, die Seidenraupe, frisst Maulbeerblätter. Sie spinnt ihren Kokon aus einem einzigen Faden, der einen Kilometer lang sein kann.
+  look: plump furry cream-white moth with small faintly lined wings and dark comb-like antennae
+  larvaLook: smooth chalk-white caterpillar with a wrinkled humped front and short tail horn, on mulberry leaves

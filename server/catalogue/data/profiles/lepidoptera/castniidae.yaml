@@ -20,3 +20,20 @@ Castniidae:
     es: Estas potentes polillas vuelan veloces bajo el sol y tienen antenas en forma de maza, como las mariposas. Sus alas delanteras apagadas esconden un destello de color. Las orugas hacen túneles en palmeras y otras plantas duras.
     de: Diese kräftigen Falter sausen durch die pralle Sonne und haben keulige Fühler wie Tagfalter. Unter ihren matten Vorderflügeln blitzt Farbe hervor. Die Raupen bohren in Palmen und anderen zähen Pflanzen.
   look: big day-flying moth with clubbed antennae, olive-brown forewings and orange, black and white hindwings
+
+Paysandisia archon:
+  name:
+    en: Palm Moth
+    fr: Papillon du palmier
+    es: Barrenador de las palmeras
+    de: Palmenmotte
+  size: [80, 110]
+  colours: [brown, orange, black]
+  regions: [south-america, europe]
+  danger: harmless
+  behaviour:
+    en: This big South American moth reached the Mediterranean hidden in palm trees. It flies fast in the midday sun, flashing orange. Its fat white caterpillars tunnel in the heart of a palm and can kill it.
+    fr: Ce grand papillon d'Amérique du Sud est arrivé en Méditerranée caché dans des palmiers. Il vole vite sous le soleil de midi, dans un éclair orange. Ses grosses chenilles blanches creusent le cœur du palmier et peuvent le tuer.
+    es: Esta gran polilla sudamericana llegó al Mediterráneo escondida en palmeras. Vuela rápido bajo el sol del mediodía, con destellos naranjas. Sus gruesas orugas blancas taladran el corazón de la palmera y pueden matarla.
+    de: Dieser große Falter aus Südamerika kam in Palmen versteckt ans Mittelmeer. Er fliegt schnell durch die Mittagssonne und blitzt dabei orange. Seine dicken weißen Raupen bohren im Herzen einer Palme und können sie töten.
+  look: large olive-brown day-flying moth with orange hindwings bearing a black and white band

@@ -20,3 +20,12 @@ Cosmopterigidae:
     es: De cerca, muchas de estas polillas estrechas lucen bandas como de joya. Sus alas traseras son poco más que una tira con flecos largos. Casi todas las orugas comen ocultas en hojas, tallos o semillas.
     de: Aus der Nähe sind viele dieser schmalen Falter gebändert wie Schmuckstücke. Ihre Hinterflügel sind kaum mehr als ein Streifen mit langen Fransen. Die meisten Raupen fressen verborgen in Blättern, Stängeln oder Samenständen.
   look: tiny very narrow moth with long upcurved palps, often with metallic or coloured bands
+
+Limnaecia phragmitella:
+  name:
+    de: Rohrkolbenfalter
+  size: [15, 22]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: slender glossy straw-coloured moth with two white-ringed dark dots

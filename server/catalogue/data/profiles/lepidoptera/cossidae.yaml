@@ -26,3 +26,44 @@ Cossidae:
     de: Holzbohrer fliegen nachts und fressen als Falter nichts mehr. Die meisten ihrer Raupen nagen Gänge in Stämme, Stängel oder Wurzeln. Holz ist so karge Kost, dass manche mehrere Jahre zum Wachsen brauchen.
   look: heavy long-bodied grey or white moth with finely netted or spotted wings held roof-like
   larvaLook: big shiny nearly hairless red, pink or cream caterpillar with a dark head
+
+Cossus cossus:
+  name:
+    fr: Cossus gâte-bois
+    es: Taladro rojo
+    de: Weidenbohrer
+  size: [65, 95]
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  dangerNote:
+    en: The moth is harmless, but the big caterpillar can bite and give off a smelly liquid. Do not pick it up, and wash your skin if you touched it.
+    fr: Le papillon est inoffensif, mais la grosse chenille peut mordre et rejeter un liquide malodorant. Ne la prends pas, et lave-toi la peau si tu l'as touchée.
+    es: La polilla es inofensiva, pero la gran oruga puede morder y soltar un líquido maloliente. No la agarres, y lávate la piel si la tocaste.
+    de: Der Falter ist harmlos, aber die große Raupe kann beißen und eine stinkende Flüssigkeit abgeben. Heb sie nicht auf, und wasch die Haut, falls du sie berührt hast.
+  behaviour:
+    en: Its huge, wine-red caterpillar spends up to four years tunnelling inside a willow or another tree. It smells so strongly of goat and vinegar that you can sniff out its home. You may meet one crossing a path, looking for a place to become a moth.
+    fr: Son énorme chenille rouge vin creuse jusqu'à quatre ans dans un saule ou un autre arbre. Elle sent si fort le bouc et le vinaigre qu'on repère sa maison au nez. Tu en verras peut-être une traverser un chemin, en quête d'un endroit où se transformer.
+    es: Su enorme oruga color vino pasa hasta cuatro años excavando en un sauce u otro árbol. Huele tanto a cabra y vinagre que su casa se encuentra con la nariz. Quizá veas una cruzando un camino, en busca de un sitio donde transformarse.
+    de: Seine riesige weinrote Raupe bohrt bis zu vier Jahre lang in einer Weide oder einem anderen Baum. Sie riecht so stark nach Ziege und Essig, dass man ihr Zuhause erschnuppern kann. Manchmal kreuzt eine den Weg und sucht einen Platz zum Verpuppen.
+  look: very stout grey-brown moth with fine black cracks like bark and a pale collar
+  larvaLook: huge shiny caterpillar, dark wine-red above and orange-yellow at the sides, with a black head
+
+Prionoxystus robiniae:
+  size: [45, 85]
+  colours: [grey, black, orange]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: large stout moth with translucent grey, black-netted wings, the male with orange hindwing patches
+
+Zeuzera pyrina:
+  name:
+    fr: Zeuzère du poirier
+    es: Taladro amarillo
+    de: Blausieb
+  size: [38, 70]
+  colours: [white, black, blue]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  look: white moth covered in blue-black spots, with six large spots on its furry thorax
+  larvaLook: yellow caterpillar with black dots and a dark head shield, inside a branch

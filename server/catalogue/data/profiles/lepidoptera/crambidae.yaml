@@ -21,3 +21,888 @@ Crambidae:
     de: Viele dieser Falter scheinen eine spitze Nase zu haben, die in Wahrheit ein Paar Taster ist. Sie flattern aus Gras und Büschen auf, wenn du vorbeigehst, und kommen nachts ans Licht. Ihre Raupen verstecken sich in Stängeln, Blattrollen oder Seidenröhren, einige leben sogar unter Wasser.
   look: small long-legged moth with a snout, wings rolled narrow or spread in a triangle
   larvaLook: slender glossy green or cream caterpillar with dark dots, in webbed or rolled leaves
+
+Achyra affinitalis:
+  size: [18, 22]
+  colours: [brown]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  look: small triangular mottled brown moth with dark spots and a pale marginal line
+
+Achyra rantalis:
+  size: [17, 23]
+  colours: [brown, orange]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: In fields and vegetable gardens, this small brown moth darts up and quickly dives again. Its spotted caterpillars spin webs over alfalfa, beans and weeds. When disturbed, they wriggle backwards at top speed.
+    fr: Dans les champs et les potagers, ce petit papillon brun décolle et replonge aussitôt. Ses chenilles à points noirs tissent des toiles sur la luzerne, les haricots et les herbes folles. Dérangées, elles reculent en gigotant à toute vitesse.
+    es: En campos y huertos, esta polillita parda alza el vuelo y enseguida vuelve a caer. Sus orugas moteadas tejen telas sobre alfalfa, frijoles y malezas. Si las molestan, retroceden retorciéndose a toda velocidad.
+    de: Auf Feldern und in Gemüsegärten schießt dieser kleine braune Falter hoch und taucht gleich wieder ab. Seine gepunkteten Raupen überspinnen Luzerne, Bohnen und Wildkräuter. Bei Störung zappeln sie blitzschnell rückwärts.
+  look: small tan or orange-brown triangular moth with two dark spots and jagged pale lines
+
+Agriphila straminella:
+  size: [16, 20]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  look: small slim plain straw-coloured snouted moth with a shiny fringe and tiny edge dots
+
+Agriphila tristella:
+  name:
+    de: Gestreifter Graszünsler
+  size: [23, 30]
+  colours: [brown, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Late summer meadows are full of these slim moths, each hugging a grass stem. A pale streak along the wing splits at the end like fingers. The caterpillars live in silk tubes low down in the grass.
+    fr: En fin d'été, les prés sont pleins de ces fins papillons, chacun plaqué contre une tige. Une raie claire parcourt l'aile et se divise au bout comme des doigts. Les chenilles vivent dans des tubes de soie, au pied des herbes.
+    es: Al final del verano, los prados se llenan de estas finas polillas, cada una pegada a un tallo. Una raya clara recorre el ala y se abre al final como unos dedos. Las orugas viven en tubos de seda al pie de la hierba.
+    de: Im Spätsommer sind die Wiesen voll von diesen schlanken Faltern, jeder an einen Halm geschmiegt. Ein heller Streifen auf dem Flügel teilt sich am Ende wie Finger. Die Raupen leben in Seidenröhren tief unten im Gras.
+  look: slim ochre snouted moth with a cream lengthwise streak that splits into fingers
+
+Agriphila vulgivagellus:
+  size: [22, 34]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: slim long-snouted tan moth with dark streaks between the veins and a bronze fringe
+
+Anageshna primordialis:
+  size: [12, 16]
+  colours: [brown, yellow, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: tiny long-legged brown moth with angular cream patches and wavy lines
+
+Anania funebris:
+  size: [19, 23]
+  colours: [black, white]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  look: small black moth with two round white spots on each wing and yellow shoulders
+
+Anania hortulata:
+  name:
+    fr: Pyrale de l'ortie
+  size: [24, 32]
+  colours: [white, black, yellow]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Black and white wings and a yellow body make this moth easy to recognise. It flutters out of nettle beds by day and comes to windows at night. Its caterpillar rolls a nettle leaf around itself and spends the winter in a silk cocoon.
+    fr: Ses ailes noir et blanc et son corps jaune rendent ce papillon facile à reconnaître. Il s'envole des orties le jour et vient aux fenêtres la nuit. Sa chenille s'enroule dans une feuille d'ortie et passe l'hiver dans un cocon de soie.
+    es: Sus alas blancas y negras y su cuerpo amarillo la hacen fácil de reconocer. De día sale de entre las ortigas y de noche acude a las ventanas. Su oruga se envuelve en una hoja de ortiga y pasa el invierno en un capullo de seda.
+    de: An den schwarz-weißen Flügeln und dem gelben Körper erkennst du diesen Falter leicht. Tagsüber flattert er aus Brennnesseln auf, nachts kommt er ans Fenster. Seine Raupe rollt sich in ein Nesselblatt und überwintert in einem Seidenkokon.
+  look: white moth with grey-black spots and borders and a yellow and black body
+
+Apogeshna stenialis:
+  size: [13, 18]
+  colours: [white, brown]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: small long-legged moth with narrow wings chequered in white and brown
+
+Argyria lacteella:
+  size: [10, 14]
+  colours: [white, brown]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: tiny satin-white moth with small brown spots at the middle and a rusty edge
+
+Blepharomastix ranalis:
+  size: [16, 21]
+  colours: [brown, yellow]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: small pale tan moth with thin brown lines and hollow outlined spots
+
+Chalcoela iphitalis:
+  size: [15, 20]
+  colours: [orange, grey, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: small moth with orange inner wings, sooty grey outer wings and black hindwing spots
+
+Chrysoteuchia culmella:
+  name:
+    fr: Crambus des jardins
+  size: [18, 24]
+  colours: [brown, yellow]
+  regions: [europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: In midsummer, almost every step through a meadow sends one of these moths flying. It lands head down on a stem and seems to turn into straw. Its caterpillars live at the foot of grasses, and its wing tips shine like gold.
+    fr: En plein été, presque chaque pas dans un pré fait décoller un de ces papillons. Il se pose la tête en bas sur une tige et semble devenir un brin de paille. Ses chenilles vivent au pied des herbes, et le bout de ses ailes brille comme de l'or.
+    es: En pleno verano, casi cada paso por un prado levanta una de estas polillas. Se posa cabeza abajo en un tallo y parece volverse paja. Sus orugas viven al pie de las hierbas, y las puntas de sus alas brillan como el oro.
+    de: Im Hochsommer scheucht fast jeder Schritt durch eine Wiese einen dieser Falter auf. Er landet kopfunter am Halm und scheint zu Stroh zu werden. Seine Raupen leben am Fuß von Gräsern, und seine Flügelspitzen glänzen wie Gold.
+  look: slim straw-coloured snouted moth with an angled line near the tip and golden fringe
+
+Chrysoteuchia topiarius:
+  size: [16, 21]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: slim straw moth with dark-lined veins, an angled silver line and golden wing tip
+
+Cnaphalocrocis medinalis:
+  size: [15, 20]
+  colours: [yellow, brown]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: small golden-yellow moth with thin dark cross lines and dark outer borders
+
+Cnaphalocrocis poeyalis:
+  size: [15, 20]
+  colours: [brown, yellow]
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: small straw-coloured moth with brown cross lines and broad grey-brown borders
+
+Conchylodes ovulalis:
+  size: [23, 30]
+  colours: [white, black]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: white moth with black zebra lines, a hollow oval spot and an orange-tipped abdomen
+
+Crambus agitatellus:
+  size: [17, 22]
+  colours: [white, orange, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Walk across a summer lawn and this little moth may flutter up ahead of you. It lands on a stem and rolls its wings tight, so that it looks like a grass seed. Up close, it is striped with gold and satin white.
+    fr: Traverse une pelouse en été et ce petit papillon s'envolera peut-être devant toi. Il se pose sur une tige et roule ses ailes jusqu'à ressembler à une graine. De près, il est rayé d'or et de blanc satiné.
+    es: Cruza un césped en verano y quizá esta polillita salga volando delante de ti. Se posa en un tallo y enrolla las alas hasta parecer una semilla. De cerca tiene rayas doradas y de un blanco satinado.
+    de: Geh im Sommer über einen Rasen, dann flattert dieser kleine Falter vielleicht vor dir auf. Er landet am Halm und rollt die Flügel ein, bis er einem Grassamen gleicht. Aus der Nähe ist er golden und seidenweiß gestreift.
+  look: slim snouted golden moth with a broad white streak and a second white patch beyond
+
+Crambus perlella:
+  size: [21, 28]
+  colours: [white, yellow]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: slim snouted moth with glossy pearl-white wings, sometimes streaked grey
+
+Culladia cuneiferellus:
+  size: [11, 16]
+  colours: [grey, white, brown]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  look: tiny slim whitish-grey snouted moth with dark wedge marks and zigzag lines
+
+Cydalima:
+  danger: harmless
+
+Cydalima perspectalis:
+  name:
+    fr: Pyrale du buis
+    es: Polilla del boj
+    de: Buchsbaumzünsler
+  size: [36, 45]
+  colours: [white, brown]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: mild
+  dangerNote:
+    en: The caterpillar does not sting, but it stores poison from box leaves. Never put one in your mouth, and wash your hands after touching it.
+    fr: La chenille ne pique pas, mais elle garde en elle le poison du buis. Ne la mets jamais à la bouche, et lave-toi les mains après l'avoir touchée.
+    es: La oruga no pica, pero guarda el veneno de las hojas de boj. Nunca te la lleves a la boca, y lávate las manos después de tocarla.
+    de: Die Raupe brennt nicht, speichert aber Gift aus den Buchsblättern. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+  behaviour:
+    en: This pearly moth came from East Asia with garden plants and was first noticed in Europe around 2007. Its green and black caterpillars can strip a box hedge in days. Sparrows and tits have begun to learn to eat them.
+    fr: Ce papillon nacré, venu d'Asie avec des plantes de jardin, a été repéré en Europe vers 2007. Ses chenilles vert et noir peuvent dévorer une haie de buis en quelques jours. Moineaux et mésanges ont commencé à apprendre à les manger.
+    es: Esta polilla nacarada llegó de Asia con plantas de jardín y se detectó en Europa hacia 2007. Sus orugas verdes y negras pueden pelar un seto de boj en pocos días. Gorriones y carboneros han empezado a aprender a comérselas.
+    de: Dieser perlweiße Falter kam mit Gartenpflanzen aus Ostasien und fiel in Europa um 2007 auf. Seine grün-schwarzen Raupen können eine Buchshecke in Tagen kahl fressen. Spatzen und Meisen lernen inzwischen, sie zu fressen.
+  look: pearly white moth with broad dark brown borders and a white forewing comma, sometimes all brown
+  larvaLook: green caterpillar with black and white stripes, black dots and a shiny black head, on box
+
+Desmia funeralis:
+  size: [20, 28]
+  colours: [black, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: black moth with two white spots on each forewing and a white hindwing patch
+
+Diacme adipaloides:
+  size: [17, 23]
+  colours: [yellow, brown, orange]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small yellow-orange moth with brown wavy lines and broad dusky borders
+
+Diaphania hyalinata:
+  name:
+    fr: Pyrale du melon
+    es: Gusano del melón
+  size: [25, 31]
+  colours: [white, brown]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: pearly white triangular moth with dark brown borders and a bushy tail tuft
+
+Diaphania indica:
+  size: [22, 28]
+  colours: [white, brown]
+  regions: [eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: pearly white moth with broad dark brown borders and an orange-brown tail brush
+
+Diaphania nitidalis:
+  name:
+    en: Pickleworm Moth
+  size: [25, 32]
+  colours: [brown, yellow]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: This moth waves a brush of scales at the tip of its tail to spread its scent. It flies at night in warm parts of the Americas. Its caterpillars eat squash flowers and then bore into cucumbers and melons.
+    fr: Ce papillon agite un pinceau d'écailles au bout de son corps pour répandre son parfum. Il vole la nuit dans les régions chaudes d'Amérique. Ses chenilles mangent les fleurs de courge, puis percent concombres et melons.
+    es: Esta polilla agita un pincel de escamas en la punta del cuerpo para esparcir su olor. Vuela de noche en las zonas cálidas de América. Sus orugas comen flores de calabaza y luego perforan pepinos y melones.
+    de: Dieser Falter schwenkt einen Schuppenpinsel am Hinterende, um seinen Duft zu verbreiten. Er fliegt nachts in den warmen Teilen Amerikas. Seine Raupen fressen Kürbisblüten und bohren sich dann in Gurken und Melonen.
+  look: purplish-brown moth with translucent yellow patches and a bushy tail tuft
+
+Diastictis fracturalis:
+  size: [18, 24]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: small tan moth with clusters of dark-edged silvery white spots
+
+Dicymolomia julianalis:
+  size: [14, 19]
+  colours: [orange, brown, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small orange-tan moth with grey dusting, white lines and black metallic hindwing spots
+
+Elophila gyralis:
+  size: [17, 30]
+  colours: [brown, orange, grey]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: long-legged moth, grey-brown with white patches or plain orange-brown with a dark spot
+
+Elophila icciusalis:
+  size: [16, 25]
+  colours: [yellow, white, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: small yellow-ochre moth with dark-edged silvery white bands and patches
+
+Elophila obliteralis:
+  size: [10, 22]
+  colours: [brown, white, orange]
+  regions: [western-north-america, eastern-north-america, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Its caterpillar lives on ponds, in a boat of its own making. It cuts out two pieces of floating leaf, joins them with silk and drifts about inside, nibbling water plants. The small dark moths rest on lily pads and come to lamps.
+    fr: Sa chenille vit sur les mares, dans un bateau qu'elle fabrique. Elle découpe deux morceaux de feuille flottante, les coud avec de la soie et dérive en grignotant les plantes. Les petits papillons sombres se posent sur les nénuphars et viennent aux lampes.
+    es: Su oruga vive en las charcas, en un barco que ella misma fabrica. Recorta dos trozos de hoja flotante, los une con seda y navega dentro royendo plantas. Las polillas, pequeñas y oscuras, se posan en los nenúfares y acuden a las luces.
+    de: Seine Raupe lebt auf Teichen in einem selbst gebauten Boot. Sie schneidet zwei Stücke aus einem Schwimmblatt, verbindet sie mit Seide und treibt darin knabbernd umher. Die kleinen dunklen Falter ruhen auf Seerosen und kommen ans Licht.
+  look: small dark brown moth with blurred orange-brown bands and thin white marks
+
+Euchromius ocellea:
+  size: [16, 26]
+  colours: [brown, yellow, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: A row of glittering dots at the end of each wing looks like a tiny necklace. This slim moth rides warm winds, and has turned up on almost every continent. Its caterpillars feed on dry scraps of plants.
+    fr: Une rangée de points scintillants au bout de chaque aile forme un petit collier. Ce fin papillon se laisse porter par les vents chauds et a atteint presque tous les continents. Ses chenilles se nourrissent de débris de plantes sèches.
+    es: Una fila de puntos brillantes al final de cada ala parece un collarcito. Esta fina polilla viaja con los vientos cálidos y ha llegado a casi todos los continentes. Sus orugas comen restos secos de plantas.
+    de: Eine Reihe glitzernder Punkte am Flügelende sieht aus wie eine winzige Halskette. Der schlanke Falter reist mit warmen Winden und hat fast jeden Kontinent erreicht. Seine Raupen fressen trockene Pflanzenreste.
+  look: slim tan moth with two golden crossbands and a row of black and silver edge dots
+
+Eustixia pupula:
+  size: [14, 18]
+  colours: [white, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small white moth with evenly scattered black dots
+
+Evergestis forficalis:
+  name:
+    en: Garden Pebble
+    fr: Pyrale du chou
+    de: Kohlzünsler
+  size: [25, 29]
+  colours: [brown, yellow]
+  regions: [europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Vegetable gardens are home to this straw-coloured moth, which flies at dusk. Its caterpillars hide under silk in the hearts of cabbages and nibble the leaves. They spend the winter in cocoons in the soil.
+    fr: Ce papillon couleur paille habite les potagers et vole au crépuscule. Ses chenilles se cachent sous de la soie au cœur des choux et grignotent les feuilles. Elles passent l'hiver dans un cocon, sous terre.
+    es: Esta polilla color paja vive en los huertos y vuela al anochecer. Sus orugas se esconden bajo seda en el cogollo de las coles y roen las hojas. Pasan el invierno en capullos bajo tierra.
+    de: Dieser strohfarbene Falter lebt in Gemüsegärten und fliegt in der Dämmerung. Seine Raupen verstecken sich unter Seide im Herzen von Kohlköpfen und knabbern an den Blättern. Sie überwintern in Kokons im Boden.
+  look: straw-coloured moth with slanting brown lines and wings held in a steep roof
+
+Evergestis pallidata:
+  size: [24, 29]
+  colours: [yellow, brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  look: straw-yellow moth with brown veins, cross lines and linked rings forming a chequered pattern
+
+Glaphyria sesquistrialis:
+  size: [12, 17]
+  colours: [orange, brown, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: tiny tan-orange moth with two looping white lines and black edge dots
+
+Glyphodes onychinalis:
+  size: [16, 22]
+  colours: [white, brown]
+  regions: [western-north-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: white moth with an intricate pattern of dark brown double bands
+
+Hellula hydralis:
+  size: [16, 21]
+  colours: [brown, grey]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  look: small grey-brown moth with pale wavy lines and a dark kidney-shaped spot
+
+Herpetogramma bipunctalis:
+  size: [21, 27]
+  colours: [brown, yellow]
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia]
+  danger: harmless
+  look: pale tan moth with dark forewing dots, wavy lines and two black abdominal spots
+
+Herpetogramma licarsisalis:
+  size: [20, 26]
+  colours: [brown, grey]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: plain fawn triangular moth with faint wavy lines and small dark dots
+
+Herpetogramma phaeopteralis:
+  size: [17, 21]
+  colours: [brown]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: small dingy brown triangular moth with faint dark wavy lines and dots
+
+Hileithia magualis:
+  size: [14, 19]
+  colours: [white, brown]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: small cream moth with brown lines, ringed spots and dark marks along the front edge
+
+Hygraula nitens:
+  size: [13, 18]
+  colours: [brown, white]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  look: small narrow-winged tan moth with irregular white bands and streaks
+
+Hymenia perspectalis:
+  size: [16, 22]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia]
+  danger: harmless
+  behaviour:
+    en: White dashes and spots break up the brown of this small moth. It sips from flowers by day as well as by night, and often lands under a leaf. Its caterpillars eat beet, chard and amaranth in warm countries all round the world.
+    fr: Des traits et des points blancs égaient le brun de ce petit papillon. Il butine de jour comme de nuit et se pose souvent sous une feuille. Ses chenilles mangent betteraves, blettes et amarantes dans les pays chauds du monde entier.
+    es: Rayitas y puntos blancos salpican el marrón de esta pequeña polilla. Liba de día y de noche, y suele posarse debajo de una hoja. Sus orugas comen acelga, remolacha y amaranto en países cálidos de todo el mundo.
+    de: Weiße Striche und Punkte lockern das Braun dieses kleinen Falters auf. Er saugt bei Tag und Nacht an Blüten und landet oft unter einem Blatt. Seine Raupen fressen in warmen Ländern rund um die Welt Rüben, Mangold und Amarant.
+  look: small reddish-brown moth with narrow broken white forewing marks and an uneven white hindwing band
+
+Lamprosema victoriae:
+  size: [15, 21]
+  colours: [yellow, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small pale yellowish moth with dark wavy lines and outlined spots
+
+Leucinodes cordalis:
+  size: [22, 30]
+  colours: [brown, white]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  look: pale brown moth with hooked dark wing tips, clear patches and an upcurled abdomen
+
+Leucinodes orbonalis:
+  name:
+    en: Eggplant Fruit and Shoot Borer
+    de: Auberginenfruchtbohrer
+  size: [18, 24]
+  colours: [white, brown]
+  regions: [southern-asia]
+  danger: harmless
+  behaviour:
+    en: A small round hole in an aubergine often means that this moth's pink caterpillar has been inside. It also tunnels in the shoots, making them droop. The white adult rests under leaves with its tail curled upwards.
+    fr: Un petit trou rond dans une aubergine signale souvent le passage de sa chenille rose. Elle creuse aussi les pousses, qui se fanent. Le papillon blanc se repose sous les feuilles, le bout du corps recourbé vers le haut.
+    es: Un agujerito redondo en una berenjena suele indicar que su oruga rosada estuvo dentro. También perfora los brotes, que se marchitan. La polilla blanca descansa bajo las hojas con la cola curvada hacia arriba.
+    de: Ein kleines rundes Loch in einer Aubergine verrät oft seine rosa Raupe. Sie bohrt auch in den Trieben, die dann welken. Der weiße Falter ruht mit hochgebogenem Hinterleib unter Blättern.
+  look: white moth with brown and rusty patches and an upcurled abdomen
+
+Lineodes integra:
+  size: [18, 23]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: long-legged moth with very narrow swirled brown wings and an abdomen curled upwards
+
+Lygropia rivulalis:
+  size: [16, 20]
+  colours: [white, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small cream-white moth with a network of thick brown lines
+
+Maruca vitrata:
+  size: [22, 28]
+  colours: [brown, white]
+  regions: [central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: moth with outstretched brown forewings bearing clear windows and glassy brown-tipped hindwings
+
+Microcrambus biguttellus:
+  size: [13, 19]
+  colours: [white, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: tiny white snouted moth with thin golden lines and two black dots
+
+Microcrambus elegans:
+  size: [12, 15]
+  colours: [white, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Seen from above, the marks on this tiny white moth can look like a little face. It hides in grass by day and comes to lamps on summer nights. Its long snout is really a pair of furry feelers.
+    fr: Vus de dessus, les dessins de ce minuscule papillon blanc forment parfois un petit visage. Il se cache dans l'herbe le jour et vient aux lampes les nuits d'été. Son long museau est en fait une paire de palpes velus.
+    es: Vistas desde arriba, las marcas de esta diminuta polilla blanca pueden parecer una carita. De día se esconde en la hierba y en las noches de verano acude a las luces. Su largo hocico es en realidad un par de palpos peludos.
+    de: Von oben sieht die Zeichnung dieses winzigen weißen Falters oft wie ein Gesichtchen aus. Tagsüber steckt er im Gras, in Sommernächten kommt er ans Licht. Seine lange Schnauze ist eigentlich ein Paar pelziger Taster.
+  look: tiny white snouted moth with a brown crescent across the back and dotted wing edge
+
+Microtheoris ophionalis:
+  size: [10, 15]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: minute reddish-brown moth with yellowish veins and a pale wavy outer line
+
+Microtheoris vibicalis:
+  size: [9, 13]
+  colours: [yellow, red, purple]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: minute pale yellow moth with two slanting reddish-purple bands
+
+Mimoschinia rufofascialis:
+  size: [14, 19]
+  colours: [red, brown, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: small cream moth with slanting reddish-brown bands and patches
+
+Nacoleia rhoeoalis:
+  size: [14, 19]
+  colours: [brown, grey]
+  regions: [australia]
+  danger: harmless
+  look: small speckled grey-brown moth with dark wavy lines and outlined spots
+
+Nomophila nearctica:
+  size: [24, 35]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: It folds its long wings so tightly that it looks like a splinter on legs. This moth springs up from lawns and fields, where its caterpillars eat grass and clover. It is a traveller, and moves far north in summer.
+    fr: Il replie si bien ses longues ailes qu'on dirait une écharde sur pattes. Ce papillon jaillit des pelouses et des champs, où ses chenilles mangent l'herbe et le trèfle. C'est un voyageur, qui remonte loin au nord en été.
+    es: Pliega tanto sus largas alas que parece una astilla con patas. Esta polilla salta de céspedes y campos, donde sus orugas comen hierba y trébol. Es viajera, y en verano llega muy al norte.
+    de: Er faltet seine langen Flügel so eng, dass er wie ein Splitter auf Beinen aussieht. Er fliegt aus Rasen und Feldern auf, wo seine Raupen Gras und Klee fressen. Im Sommer wandert er weit nach Norden.
+  look: long narrow brown moth with overlapped wings and dark figure-of-eight blotches
+
+Nomophila noctuella:
+  name:
+    fr: Pyrale de la luzerne
+    de: Wanderzünsler
+  size: [26, 32]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  danger: harmless
+  look: long narrow brown moth with overlapping wings, dark kidney-shaped blotches and long legs
+
+Orocrambus flexuosellus:
+  size: [19, 26]
+  colours: [brown, white]
+  regions: [new-zealand-pacific]
+  danger: harmless
+  look: slim brown snouted moth with a white lengthwise stripe and zigzag line near the tip
+
+Ostrinia furnacalis:
+  size: [22, 32]
+  colours: [yellow, brown]
+  regions: [northern-asia, southern-asia, australia]
+  danger: harmless
+  behaviour:
+    en: In Asia, this moth's caterpillars bore into the stalks and cobs of maize. The adults hide in the fields by day. A courting male rubs his wings against his body to whisper a song too high for our ears.
+    fr: En Asie, les chenilles de ce papillon percent les tiges et les épis de maïs. Les adultes se cachent le jour dans les champs. Pour séduire, le mâle frotte ses ailes contre son corps et murmure un chant trop aigu pour nos oreilles.
+    es: En Asia, las orugas de esta polilla perforan los tallos y las mazorcas del maíz. Los adultos se esconden de día en los campos. Al cortejar, el macho frota las alas contra el cuerpo y susurra un canto demasiado agudo para nosotros.
+    de: In Asien bohren die Raupen dieses Falters in Stängeln und Kolben von Mais. Die Falter verstecken sich tagsüber im Feld. Beim Werben reibt das Männchen die Flügel am Körper und flüstert ein Lied, das für uns zu hoch ist.
+  look: yellowish triangular moth with brown zigzag lines
+
+Ostrinia nubilalis:
+  name:
+    fr: Pyrale du maïs
+    es: Taladro del maíz
+    de: Maiszünsler
+  size: [24, 33]
+  colours: [yellow, brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: The caterpillars of this plain moth tunnel inside maize stalks until they snap in the wind. They spend the winter in the stubble. Many farmers fight them with tiny wasps, which lay their own eggs inside the moth's eggs.
+    fr: Les chenilles de ce papillon discret creusent les tiges de maïs, qui finissent par casser au vent. Elles passent l'hiver dans les chaumes. Beaucoup d'agriculteurs les combattent avec de minuscules guêpes qui pondent dans les œufs du papillon.
+    es: Las orugas de esta discreta polilla taladran los tallos del maíz hasta que el viento los parte. Pasan el invierno en el rastrojo. Muchos agricultores las combaten con avispas diminutas que ponen sus huevos dentro de los de la polilla.
+    de: Die Raupen dieses schlichten Falters bohren in Maisstängeln, bis sie im Wind knicken. Sie überwintern in den Stoppeln. Viele Bauern bekämpfen sie mit winzigen Wespen, die ihre Eier in die Eier des Falters legen.
+  look: pale yellow or brown triangular moth with zigzag cross lines
+  larvaLook: pinkish-grey caterpillar with small brown spots and a dark head, inside a maize stalk
+
+Palpita magniferalis:
+  size: [22, 28]
+  colours: [grey, white, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: greyish-white moth heavily blotched with dark brown and black on spread wings
+
+Palpita quadristigmalis:
+  size: [25, 31]
+  colours: [white, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: translucent white moth with a rusty front edge and four tiny black dots
+
+Palpita vitrealis:
+  name:
+    fr: Pyrale du jasmin
+    es: Polilla del jazmín
+  size: [27, 31]
+  colours: [white, brown]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  danger: harmless
+  look: translucent satin-white moth with an orange-brown front edge and tiny black dots
+
+Pantographa limata:
+  size: [32, 40]
+  colours: [yellow, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: cream moth with olive-brown outlined blotches and a violet-brown patch on pointed wings
+
+Parapediasia teterrellus:
+  size: [15, 21]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, northern-asia]
+  danger: harmless
+  look: slim tan snouted moth with faint orange-brown cross lines and black edge dots
+
+Parapoynx allionealis:
+  size: [15, 23]
+  colours: [white, brown, orange]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small whitish moth with tan bands, thin dark lines and orange margins
+
+Parapoynx badiusalis:
+  size: [16, 23]
+  colours: [white, brown, orange]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: small white moth with brown bands and orange-yellow wing borders
+
+Parapoynx diminutalis:
+  size: [12, 19]
+  colours: [white, brown, orange]
+  regions: [eastern-north-america, sub-saharan-africa, southern-asia, australia]
+  danger: harmless
+  look: tiny white moth with wavy tan bands and fine black marks
+
+Parapoynx maculalis:
+  size: [18, 25]
+  colours: [white, grey, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: narrow-winged white moth with grey-black blotches, or plain grey-brown
+
+Patania ruralis:
+  name:
+    fr: Pyrale du houblon
+  size: [28, 40]
+  colours: [yellow, white, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: In the right light, its wings shimmer pink and gold like the inside of a shell. Its caterpillar lives in a rolled nettle leaf. To escape danger, it can curl into a wheel and roll away backwards.
+    fr: Sous une bonne lumière, ses ailes ont des reflets roses et dorés, comme l'intérieur d'un coquillage. Sa chenille vit dans une feuille d'ortie roulée. Pour fuir, elle peut se mettre en roue et rouler en arrière.
+    es: Con buena luz, sus alas brillan en rosa y oro como el interior de una concha. Su oruga vive en una hoja de ortiga enrollada. Para huir, puede hacerse una rueda y rodar hacia atrás.
+    de: Im richtigen Licht schimmern seine Flügel rosa und golden wie das Innere einer Muschel. Seine Raupe lebt in einem gerollten Nesselblatt. Auf der Flucht kann sie sich zum Rad krümmen und rückwärts davonrollen.
+  look: pale straw moth with a pearly sheen and wavy grey lines on spread wings
+
+Perispasta caeculalis:
+  size: [16, 21]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: small dark brown moth with white fringes, slightly hooked tips and a pale forewing patch
+
+Petrophila bifascialis:
+  size: [12, 22]
+  colours: [white, orange, brown]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: small white moth with orange-brown bands and black metallic spots lining the hindwing
+
+Petrophila jaliscalis:
+  size: [14, 22]
+  colours: [brown, grey, orange]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: small moth with reddish bands and a row of black metallic spots on the hindwing edge
+
+Pyrausta acrionalis:
+  size: [14, 18]
+  colours: [purple, red, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: tiny reddish-purple triangular moth with scattered yellow patches and a yellow fringe
+
+Pyrausta aurata:
+  name:
+    fr: Pyrale de la menthe
+    es: Polilla de la menta
+    de: Goldzünsler
+  size: [15, 20]
+  colours: [purple, yellow, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: A pot of mint or marjoram is enough to bring this purple and gold moth to your garden. It flits about in the sunshine and perches on the leaves. Its caterpillars happily eat the strong-smelling herbs that put most insects off.
+    fr: Un pot de menthe ou d'origan suffit à attirer ce papillon pourpre et or dans ton jardin. Il volette au soleil et se pose sur les feuilles. Ses chenilles mangent volontiers ces herbes dont l'odeur forte repousse la plupart des insectes.
+    es: Una maceta de menta u orégano basta para atraer a tu jardín a esta polilla púrpura y dorada. Revolotea al sol y se posa en las hojas. Sus orugas comen con gusto esas hierbas cuyo olor ahuyenta a casi todos los insectos.
+    de: Ein Topf Minze oder Dost genügt, um diesen purpur-goldenen Falter in deinen Garten zu locken. Er schwirrt in der Sonne umher und sitzt auf den Blättern. Seine Raupen fressen gern die duftenden Kräuter, die viele Insekten abschrecken.
+  look: tiny purple-brown moth with one main golden forewing spot and a golden hindwing band
+
+Pyrausta bicoloralis:
+  size: [14, 19]
+  colours: [orange, brown, purple]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: tiny moth with yellow-orange inner wings and purplish-brown outer wings
+
+Pyrausta despicata:
+  name:
+    fr: Pyrale du plantain
+  size: [14, 20]
+  colours: [brown, grey, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: This small brown moth whizzes over short, dry turf in the sunshine and is hard to follow. When it settles, look for straw-coloured bands on its hind wings. Its caterpillars live in silk tunnels at the foot of plantains.
+    fr: Ce petit papillon brun file au soleil sur les pelouses sèches, et il est dur à suivre. Quand il se pose, cherche les bandes couleur paille de ses ailes arrière. Ses chenilles vivent dans des tunnels de soie au pied du plantain.
+    es: Esta polillita parda zumba al sol sobre pastos cortos y secos, y cuesta seguirla. Cuando se pose, busca las bandas color paja de sus alas traseras. Sus orugas viven en túneles de seda al pie del llantén.
+    de: Dieser kleine braune Falter schwirrt in der Sonne über kurzen, trockenen Rasen und ist schwer zu verfolgen. Wenn er sitzt, achte auf die strohgelben Binden der Hinterflügel. Seine Raupen leben in Seidengängen am Fuß von Wegerich.
+  look: small mottled grey-brown moth with straw-coloured bands on dark hindwings
+
+Pyrausta inornatalis:
+  size: [12, 16]
+  colours: [red, purple]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: tiny triangular moth with unmarked deep pinkish-red forewings
+
+Pyrausta laticlavia:
+  size: [14, 19]
+  colours: [purple, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: tiny yellow moth with broad pinkish-purple bands and front edge
+
+Pyrausta orphisalis:
+  size: [14, 18]
+  colours: [brown, orange]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: tiny dark reddish-brown moth with an orange forewing spot and orange hindwing band
+
+Pyrausta purpuralis:
+  name:
+    fr: Pyrale pourprée
+    de: Purpurroter Zünsler
+  size: [16, 22]
+  colours: [purple, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: tiny crimson-purple moth with a forewing band of three golden spots
+
+Pyrausta signatalis:
+  size: [15, 20]
+  colours: [red, purple, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: small raspberry-pink moth with thin wavy cream lines and a cream spot
+
+Pyrausta tyralis:
+  size: [14, 18]
+  colours: [red, purple, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: tiny wine-red moth with wavy yellow-orange bands
+
+Pyrausta volupialis:
+  size: [17, 22]
+  colours: [red, purple, white]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  look: small deep pink moth with two thin white cross lines
+
+Samea baccatalis:
+  size: [20, 26]
+  colours: [brown, yellow, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: golden-brown moth with many dark-edged translucent pale spots
+
+Samea ecclesialis:
+  size: [18, 23]
+  colours: [brown, white]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: brown moth with many glassy white dark-edged patches and chequered fringes
+
+Samea multiplicalis:
+  size: [15, 21]
+  colours: [brown, white]
+  regions: [eastern-north-america, central-america, south-america, australia]
+  danger: harmless
+  look: small tan moth with dark lines and rows of pale translucent spots
+
+Sameodes cancellalis:
+  size: [19, 24]
+  colours: [brown, yellow, white]
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: ochre-brown moth with a lattice of dark-edged translucent white spots
+
+Scirpophaga incertulas:
+  name:
+    en: Yellow Stem Borer
+  size: [20, 34]
+  colours: [yellow, brown]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: Asian rice farmers know this pale moth well. Its caterpillar lives inside a rice stem and eats it hollow, so that the ear turns white and empty. The mother covers her eggs with a blanket of hair from her own tail.
+    fr: Les riziculteurs d'Asie connaissent bien ce papillon pâle. Sa chenille vit dans une tige de riz et la vide, si bien que l'épi reste blanc et creux. La mère couvre ses œufs d'une couverture faite de ses propres poils.
+    es: Los arroceros de Asia conocen bien a esta pálida polilla. Su oruga vive dentro de un tallo de arroz y lo vacía, y la espiga queda blanca y sin grano. La madre tapa sus huevos con una manta de sus propios pelos.
+    de: Asiens Reisbauern kennen diesen blassen Falter gut. Seine Raupe höhlt einen Reishalm aus, sodass die Rispe weiß und leer bleibt. Die Mutter deckt ihre Eier mit Haaren von ihrem eigenen Hinterleib zu.
+  look: pointed straw-yellow moth with one black dot on each forewing
+
+Scoparia biplagialis:
+  size: [13, 18]
+  colours: [grey, black, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: small narrow triangular grey moth with black dashes and a blotch near the front edge
+
+Sitochroa palealis:
+  name:
+    de: Möhrenzünsler
+  size: [26, 34]
+  colours: [white, yellow, green]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: This pale, greenish moth flies up from dry meadows where wild carrot grows. When the flower heads curl up like little birds' nests, its spotted caterpillars live inside. Each spins a silk tube there and eats the seeds.
+    fr: Ce papillon vert pâle s'envole des prés secs où pousse la carotte sauvage. Quand les fleurs se referment comme de petits nids, ses chenilles tachetées habitent dedans. Chacune y file un tube de soie et mange les graines.
+    es: Esta polilla verde pálido sale de los prados secos donde crece la zanahoria silvestre. Cuando las flores se cierran como niditos, sus orugas moteadas viven dentro. Cada una teje allí un tubo de seda y se come las semillas.
+    de: Dieser blassgrüne Falter fliegt aus trockenen Wiesen mit Wilder Möhre auf. Wenn sich die Dolden wie kleine Vogelnester schließen, wohnen seine gefleckten Raupen darin. Jede spinnt dort eine Seidenröhre und frisst die Samen.
+  look: pale sulphur or greenish-white triangular moth with faint dark veins
+
+Spoladea recurvalis:
+  size: [20, 24]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: A white stripe runs right across this small brown moth. It flits up from low plants by day and visits flowers, and its caterpillars web the leaves of beet and spinach. Tiny as it is, it can cross seas on the wind.
+    fr: Une rayure blanche traverse ce petit papillon brun. Il s'envole des plantes basses en journée et butine, et ses chenilles tissent sur les feuilles de betterave et d'épinard. Malgré sa taille, il peut franchir des mers avec le vent.
+    es: Una raya blanca cruza de lado a lado a esta polillita marrón. De día sale de las plantas bajas y visita flores, y sus orugas tejen en hojas de acelga y espinaca. Aunque es pequeña, puede cruzar mares con el viento.
+    de: Ein weißer Streifen läuft quer über diesen kleinen braunen Falter. Er fliegt tagsüber aus niedrigen Pflanzen auf, und seine Raupen verspinnen Rüben- und Spinatblätter. So klein er ist, kann er mit dem Wind Meere überqueren.
+  look: small dark brown triangular moth with a bold white band across all wings
+
+Syngamia florella:
+  size: [14, 19]
+  colours: [brown, orange, yellow]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: small dark moth with large yellow-orange spots and a red abdomen with silver rings
+
+Udea ferrugalis:
+  size: [18, 22]
+  colours: [orange, brown]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  danger: harmless
+  look: small rusty triangular moth with two dark forewing spots and a pointed snout
+
+Udea rubigalis:
+  size: [16, 21]
+  colours: [brown, orange]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: This little tan triangle is a regular at porch lights until late in autumn. Its see-through green caterpillars tie leaves together with silk and feed inside. They like celery, but will eat dozens of other plants, even in greenhouses.
+    fr: Ce petit triangle beige fréquente les lampes jusque tard en automne. Ses chenilles vertes et translucides attachent des feuilles avec de la soie et mangent dedans. Elles aiment le céleri et des dizaines d'autres plantes, même en serre.
+    es: Este triangulito pardo acude a las lámparas hasta bien entrado el otoño. Sus orugas, verdes y translúcidas, atan hojas con seda y comen dentro. Les gusta el apio, pero también decenas de plantas más, incluso en invernaderos.
+    de: Dieses kleine hellbraune Dreieck sitzt bis in den Spätherbst an Lampen. Seine durchscheinend grünen Raupen binden Blätter mit Seide zusammen und fressen darin. Sie mögen Sellerie, aber auch Dutzende andere Pflanzen, sogar im Gewächshaus.
+  look: small rusty-tan triangular moth with a snout and faint dark rings and lines
+
+Uresiphita:
+  phrase:
+    en: a broom moth
+    fr: une pyrale du genêt
+    es: una polilla de la retama
+    de: ein Ginsterzünsler
+  size: [25, 37]
+  colours: [brown, yellow, orange]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: The caterpillar does not sting, but it stores poison from the plants that it eats. Never put one in your mouth, and wash your hands after touching it.
+    fr: La chenille ne pique pas, mais elle garde en elle le poison de ses plantes. Ne la mets jamais à la bouche, et lave-toi les mains après l'avoir touchée.
+    es: La oruga no pica, pero guarda el veneno de las plantas que come. Nunca te la lleves a la boca, y lávate las manos después de tocarla.
+    de: Die Raupe brennt nicht, speichert aber das Gift ihrer Futterpflanzen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+  larvaLook: green or orange caterpillar with black and white warts and sparse long white hairs
+
+Uresiphita reversalis:
+  size: [27, 34]
+  colours: [brown, orange, yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: Plain brown at rest, this moth shows orange hind wings when it flies. Its spotty caterpillars feed in loose webs on broom, lupins and wild indigo. They need not hide, for they store the plants' bitter poison in their skin.
+    fr: Tout brun au repos, ce papillon montre en vol des ailes arrière orange. Ses chenilles tachetées mangent dans des toiles lâches, sur les genêts et les lupins. Elles n'ont pas à se cacher, car leur peau garde le poison amer de ces plantes.
+    es: Parda en reposo, esta polilla enseña al volar unas alas traseras naranjas. Sus orugas moteadas comen en telas flojas sobre retamas y lupinos. No necesitan esconderse, pues guardan en la piel el veneno amargo de esas plantas.
+    de: In Ruhe schlicht braun, zeigt dieser Falter im Flug orange Hinterflügel. Seine getupften Raupen fressen in lockeren Gespinsten an Ginster und Lupinen. Verstecken müssen sie sich nicht, denn sie speichern das bittere Gift der Pflanzen in ihrer Haut.
+  look: triangular rusty-brown moth with two dark dots and bright orange-yellow hindwings
+
+Urola nivalis:
+  size: [15, 23]
+  colours: [white]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This little moth gleams like white satin, with a thin golden hem. It rests among grasses and shrubs by day, holding its wings like a steep roof. Look for it beside a lamp on warm summer nights.
+    fr: Ce petit papillon luit comme du satin blanc, avec un fin ourlet doré. Le jour, il se repose dans les herbes et les buissons, les ailes en toit pointu. Cherche-le près d'une lampe par les chaudes nuits d'été.
+    es: Esta polillita reluce como el satén blanco, con un fino borde dorado. De día descansa entre hierbas y arbustos, con las alas en forma de tejado. Búscala junto a una lámpara en las noches cálidas de verano.
+    de: Dieser kleine Falter glänzt wie weißer Satin mit feinem Goldsaum. Tagsüber ruht er in Gras und Büschen, die Flügel wie ein steiles Dach. Such ihn in warmen Sommernächten neben einer Lampe.
+  look: shining satin-white moth with a golden-brown fringe and one tiny dark dot on the back

@@ -20,3 +20,32 @@ Depressariidae:
     es: Muchas de estas polillas son tan planas que caben en una grieta de la corteza, y algunas duermen allí todo el invierno. Salen de noche y acuden a las luces. Sus orugas suelen comer entre hojas o flores unidas con seda.
     de: Viele dieser Falter sind so flach, dass sie in eine Rindenritze passen, und manche verschlafen dort den Winter. Nachts kommen sie heraus und fliegen ans Licht. Ihre Raupen fressen meist in Blättern oder Blüten, die sie mit Seide zusammenbinden.
   look: small flat moth with rounded overlapping wings and long upcurved palps, often brown and speckled
+
+Agonopterix alstroemeriana:
+  size: [17, 20]
+  colours: [white, brown, grey]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, new-zealand-pacific]
+  danger: harmless
+  dangerNote:
+    en: The moth is harmless, but it lives on hemlock, a very poisonous plant. Leave the plant and its caterpillars alone, and never taste it.
+    fr: Le papillon est inoffensif, mais il vit sur la ciguë, une plante très toxique. Ne touche ni à la plante ni à ses chenilles, et n'y goûte jamais.
+    es: La polilla es inofensiva, pero vive en la cicuta, una planta muy venenosa. No toques la planta ni sus orugas, y nunca la pruebes.
+    de: Der Falter ist harmlos, lebt aber am Schierling, einer sehr giftigen Pflanze. Lass die Pflanze und ihre Raupen in Ruhe, und koste nie davon.
+  look: small flat whitish-tan moth with a dark square blotch touched with rusty red
+
+Carcina quercana:
+  name:
+    fr: Phibalocère du hêtre
+    de: Eichenfaulholzmotte
+  size: [16, 22]
+  colours: [purple, yellow, orange]
+  regions: [western-north-america, europe, north-africa-middle-east]
+  danger: harmless
+  look: small flat pinkish moth with yellow patches and fringe and long pale antennae
+
+Machimia tentoriferella:
+  size: [20, 27]
+  colours: [brown, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: flat pale tan moth with two black dots and a curved dotted line on each wing

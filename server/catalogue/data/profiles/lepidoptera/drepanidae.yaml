@@ -21,3 +21,91 @@ Drepanidae:
     de: Manche dieser Falter haben sichelförmige Flügelspitzen und gleichen welkem Laub, andere sind wie Rinde gemustert. Sie fliegen nachts in Wäldern und Hecken. Ihre Raupen fressen Blätter von Bäumen und Sträuchern, und viele ruhen mit erhobenem Hinterende.
   look: moth with hooked wing tips held flat, or a stout one with finely lined roof-like wings
   larvaLook: knobbly brown or green caterpillar with a pointed tail end held in the air
+
+Drepana arcuata:
+  size: [25, 40]
+  colours: [yellow, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: With its hooked wings spread flat, this moth looks like a fallen birch leaf. Its caterpillar builds a silk shelter on birch or alder. If another comes too close, it drums and scrapes on the leaf to tell it to go away.
+    fr: Avec ses ailes crochues à plat, ce papillon ressemble à une feuille de bouleau tombée. Sa chenille se bâtit un abri de soie sur le bouleau ou l'aulne. Si une autre approche, elle tambourine et gratte la feuille pour lui dire de partir.
+    es: Con sus alas ganchudas extendidas, parece una hoja de abedul caída. Su oruga construye un refugio de seda en abedules o alisos. Si otra se acerca demasiado, tamborilea y rasca la hoja para decirle que se vaya.
+    de: Mit flach ausgebreiteten Sichelflügeln gleicht dieser Falter einem abgefallenen Birkenblatt. Seine Raupe baut auf Birke oder Erle ein Seidenversteck. Kommt eine andere zu nah, trommelt und kratzt sie auf dem Blatt, um sie fortzuschicken.
+  look: pale tan flat moth with hooked wing tips and a rusty line curving into each hook
+
+Drepana bilineata:
+  size: [26, 35]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: tan moth with scalloped hooked wings and two parallel brown lines
+
+Drepana falcataria:
+  name:
+    fr: Faucille
+    de: Heller Sichelflügler
+  size: [28, 40]
+  colours: [brown, yellow]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: pale brown hook-tipped moth with wavy lines, a round grey spot and a dark curved stripe
+
+Habrosyne pyritoides:
+  name:
+    fr: Ratissée
+  size: [36, 44]
+  colours: [brown, grey, orange]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: moth with a smooth flint-grey base, white lines and fine orange zigzags
+
+Habrosyne scripta:
+  size: [30, 40]
+  colours: [brown, grey, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: grey-brown moth with a smooth basal patch, white lines and fine zigzag scribbles
+
+Oreta rosea:
+  size: [25, 35]
+  colours: [yellow, brown, purple]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: hook-tipped moth in pinkish brown with broad yellow bands, or all brown
+
+Pseudothyatira cymatophoroides:
+  size: [38, 46]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: grey-brown moth with roof-like wings, dark wavy basal bands and a dark corner patch
+
+Thyatira batis:
+  name:
+    fr: Batis
+  size: [34, 44]
+  colours: [brown, white]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: olive-brown moth with five large pink and white petal-like spots on each forewing
+
+Watsonalla binaria:
+  name:
+    fr: Hameçon
+    de: Zweipunkt-Sichelflügler
+  size: [20, 32]
+  colours: [orange, brown]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: small orange-brown hook-tipped moth with two pale lines and twin dark dots
+
+Watsonalla cultraria:
+  name:
+    fr: Serpette
+    de: Buchen-Sichelflügler
+  size: [22, 33]
+  colours: [orange, brown]
+  regions: [europe]
+  danger: harmless
+  look: small ochre hook-tipped moth with a darker brown central band

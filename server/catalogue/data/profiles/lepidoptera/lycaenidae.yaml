@@ -698,6 +698,21 @@ Parrhasius m-album:
   danger: harmless
   look: grey-brown hairstreak with a white M, a red spot and brilliant blue upperwings
 
+Phengaris arion:
+  name:
+    fr: Azuré du serpolet
+    es: Hormiguera de lunares
+    de: Thymian-Ameisenbläuling
+  colours: [blue, black, grey]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Its caterpillar starts life on wild thyme, then tricks red ants into carrying it home. It smells and even sounds like one of them. For ten months it lives in their nest, eating their young.
+    fr: Sa chenille commence sa vie sur le serpolet, puis trompe des fourmis rouges qui l'emportent chez elles. Elle imite leur odeur et même leurs sons. Pendant dix mois, elle vit dans leur nid en mangeant leurs larves.
+    es: Su oruga empieza la vida en el tomillo y luego engaña a unas hormigas rojas para que se la lleven a casa. Huele y hasta suena como ellas. Durante diez meses vive en su nido comiéndose a sus crías.
+    de: Seine Raupe lebt zuerst auf Thymian und bringt dann rote Ameisen dazu, sie heimzutragen. Sie riecht und klingt sogar wie eine von ihnen. Zehn Monate lang wohnt sie im Nest und frisst die Ameisenbrut.
+  look: large blue with black teardrop spots on the forewing and broad dark borders
+
 Plebejus argus:
   name:
     es: Niña hocecillas

@@ -21,3 +21,2844 @@ Nymphalidae:
     de: 'Die Falter dieser riesigen Familie saugen an Blüten, Fallobst oder Baumsaft. Viele sind oben bunt, sehen mit geschlossenen Flügeln aber wie Rinde oder ein welkes Blatt aus. Zähl ihre Beine: Sie stehen nur auf vieren, das vordere Paar ist eingeklappt.'
   look: boldly patterned or eyespotted butterfly with clubbed antennae, standing on only four legs
   larvaLook: caterpillar with rows of branched spines, or smooth with head horns and a forked tail
+
+Acraea:
+  phrase:
+    en: an acraea butterfly
+    fr: un acrée
+    es: una mariposa acrea
+    de: ein Acraea-Falter
+  size: [34, 75]
+  colours: []
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, and the caterpillar's spines may irritate sensitive skin. Look without touching, and wash your hands if you did touch one.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, et les épines de la chenille peuvent irriter les peaux sensibles. Regarde sans toucher, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, y las espinas de la oruga pueden irritar la piel sensible. Míralas sin tocarlas, y lávate las manos si las tocaste.
+    de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+  larvaLook: brown or yellowish caterpillar with rows of branched dark spines, feeding in groups
+
+Acraea horta:
+  colours: [orange, red, black]
+  regions: [sub-saharan-africa]
+  danger: mild
+  behaviour:
+    en: You can see right through the tips of this South African butterfly's wings. It floats slowly round gardens, where its caterpillars swarm on wild peach trees. Most birds find them disgusting, but cuckoos gobble them up.
+    fr: On voit à travers le bout des ailes de ce papillon d'Afrique du Sud. Il flotte lentement dans les jardins, où ses chenilles grouillent sur certains arbres. La plupart des oiseaux les trouvent infectes, mais les coucous s'en régalent.
+    es: Se puede ver a través de las puntas de las alas de esta mariposa sudafricana. Flota despacio por los jardines, donde sus orugas cubren ciertos árboles. A casi todas las aves les dan asco, pero los cucos las devoran.
+    de: Durch die Flügelspitzen dieses südafrikanischen Falters kannst du hindurchsehen. Langsam schwebt er durch Gärten, wo seine Raupen auf manchen Bäumen wimmeln. Die meisten Vögel finden sie eklig, doch Kuckucke verschlingen sie.
+  look: brick-orange butterfly with see-through forewing tips and black-spotted hindwings
+
+Acraea issoria:
+  colours: [yellow, orange, black]
+  regions: [northern-asia, southern-asia]
+  danger: mild
+  look: long-winged yellow-ochre butterfly with dark veins and a zigzag dark and orange border
+
+Acraea serena:
+  colours: [orange, black]
+  regions: [sub-saharan-africa]
+  danger: mild
+  look: small narrow-winged orange butterfly with orange-spotted black borders and a dotted cream underside
+
+Acraea terpsicore:
+  colours: [orange, black]
+  regions: [southern-asia, australia]
+  danger: mild
+  behaviour:
+    en: Slow and fearless, it drifts over grassy places, protected by an oily liquid that birds hate. Its caterpillars feed in groups on passion vines. In a few decades it has spread from India all the way to Australia.
+    fr: Lent et sans crainte, il flotte sur les herbes, protégé par un liquide huileux que les oiseaux détestent. Ses chenilles mangent en groupe sur les passiflores. En quelques dizaines d'années, il s'est répandu de l'Inde jusqu'en Australie.
+    es: Lenta y sin miedo, flota sobre los herbazales, protegida por un líquido aceitoso que las aves odian. Sus orugas comen en grupo sobre pasionarias. En pocas décadas se ha extendido desde la India hasta Australia.
+    de: Langsam und furchtlos treibt er über Grasland, geschützt durch eine ölige Flüssigkeit, die Vögel verabscheuen. Seine Raupen fressen in Gruppen an Passionsblumen. In wenigen Jahrzehnten hat er sich von Indien bis Australien ausgebreitet.
+  look: narrow-winged tawny butterfly with black spots and a white-spotted black hindwing border
+
+Actinote:
+  phrase:
+    en: an actinote butterfly
+    fr: un papillon du genre Actinote
+    es: una mariposa perezosa
+    de: ein Actinote-Falter
+  size: [45, 70]
+  colours: [orange, black]
+  regions: [central-america, south-america]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, and the caterpillar's spines may irritate sensitive skin. Look without touching, and wash your hands if you did touch one.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, et les épines de la chenille peuvent irriter les peaux sensibles. Regarde sans toucher, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, y las espinas de la oruga pueden irritar la piel sensible. Míralas sin tocarlas, y lávate las manos si las tocaste.
+    de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+
+Adelpha californica:
+  size: [62, 88]
+  colours: [brown, white, orange]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Gliding on flat wings, this butterfly patrols the oak canyons of California and Oregon. Its caterpillars eat oak leaves. It comes down to drink at stream edges and from fallen fruit, and its black and white coat reminded people of a nun's habit.
+    fr: Les ailes à plat, ce papillon plane dans les canyons à chênes de Californie et de l'Oregon. Ses chenilles mangent les feuilles de ces arbres. Il descend boire au bord des ruisseaux et sur les fruits tombés, dans un costume qui rappelle celui d'une religieuse.
+    es: Con las alas planas, planea por los cañones con robles de California y Oregón. Sus orugas comen las hojas de esos árboles. Baja a beber a los arroyos y a la fruta caída, con un traje que recuerda al hábito de una monja.
+    de: Auf flachen Flügeln gleitet dieser Falter durch die Eichenschluchten Kaliforniens und Oregons. Seine Raupen fressen Eichenlaub. Zum Trinken kommt er an Bäche und Fallobst, in einem Kleid, das an eine Nonnentracht erinnert.
+  look: dark brown butterfly with a white band and a big orange patch near each forewing tip
+
+Adelpha eulalia:
+  size: [70, 100]
+  colours: [brown, white, orange]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  look: large dark brown butterfly with a white band, orange forewing patches and bluish underside bars
+
+Adelpha fessonia:
+  colours: [brown, white, orange]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: brown butterfly with a white band reaching the front edge and an orange forewing patch
+
+Adelpha iphicleola:
+  colours: [brown, white, orange]
+  regions: [central-america, south-america]
+  danger: harmless
+  look: brown butterfly with a broad white band stopping short of a large orange forewing spot
+
+Aeria:
+  phrase:
+    en: a tigerwing butterfly
+    fr: un papillon tigré d'Amérique tropicale
+    es: una mariposa alas de tigre
+    de: ein getigerter Tropenfalter
+  size: [40, 52]
+  colours: [yellow, black]
+  regions: [central-america, south-america]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Aglais io:
+  name:
+    es: Mariposa pavo real
+  colours: [red, blue, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  dangerNote:
+    en: The spiny caterpillar looks fierce but cannot sting. The nettles that it sits on can.
+    fr: La chenille épineuse a l'air redoutable, mais elle ne pique pas. Les orties où elle vit, elles, piquent.
+    es: La oruga espinosa parece feroz, pero no pica. Las ortigas donde vive sí pican.
+    de: Die dornige Raupe sieht gefährlich aus, brennt aber nicht. Die Brennnesseln, auf denen sie sitzt, schon.
+  behaviour:
+    en: Closed, it looks like a dead leaf, but when alarmed it flashes four huge eyes and hisses by rubbing its wings. It visits garden flowers and sleeps through winter in sheds and hollow trees. Its black caterpillars live in crowds on nettles.
+    fr: Fermé, on dirait une feuille morte, mais en cas d'alerte il montre quatre yeux énormes et siffle en frottant ses ailes. Il butine au jardin et dort tout l'hiver dans les remises et les arbres creux. Ses chenilles noires vivent en bande sur les orties.
+    es: Cerrada parece una hoja seca, pero si se asusta enseña cuatro ojos enormes y sisea frotando las alas. Visita jardines y duerme todo el invierno en cobertizos y árboles huecos. Sus orugas negras viven en grupo sobre las ortigas.
+    de: Geschlossen gleicht es einem welken Blatt, doch bei Gefahr zeigt es vier riesige Augen und zischt mit den Flügeln. Es besucht Gartenblumen und verschläft den Winter in Schuppen und hohlen Bäumen. Seine schwarzen Raupen leben in Scharen auf Brennnesseln.
+  look: deep red butterfly with four large blue and yellow eyespots and a blackish underside
+  larvaLook: jet-black spiny caterpillar dotted with white, in groups on nettles
+
+Aglais milberti:
+  name:
+    fr: Petite vanesse
+  colours: [brown, orange, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: A band like a ring of fire runs round this butterfly's dark wings. It ranges from damp meadows to mountain tops and sleeps through winter in bark or barns. The female heaps hundreds of eggs under a nettle leaf.
+    fr: Une bande comme un cercle de feu entoure ses ailes sombres. Ce papillon va des prés humides aux sommets et dort l'hiver sous une écorce ou dans une grange. La femelle entasse des centaines d'œufs sous une feuille d'ortie.
+    es: Una banda como un aro de fuego rodea sus alas oscuras. Vive desde los prados húmedos hasta las cumbres y duerme en invierno bajo cortezas o en graneros. La hembra amontona cientos de huevos bajo una hoja de ortiga.
+    de: Ein Band wie ein Feuerring umläuft seine dunklen Flügel. Er lebt von der Feuchtwiese bis zum Gipfel und verschläft den Winter unter Rinde oder in Scheunen. Das Weibchen häuft Hunderte Eier unter ein Brennnesselblatt.
+  look: blackish-brown butterfly with a broad yellow to orange outer band and two orange forewing bars
+
+Aglais urticae:
+  name:
+    es: Ortiguera
+  colours: [orange, black, blue]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: One of the first butterflies of spring, it has often spent the winter asleep in a shed or attic. It visits flowers from gardens to mountain tops. Its young caterpillars share a silk web on nettles and all twitch together when disturbed.
+    fr: Parmi les premiers papillons du printemps, il a souvent dormi tout l'hiver dans une remise ou un grenier. Il butine des jardins jusqu'aux sommets. Ses jeunes chenilles partagent une toile sur les orties et sursautent toutes ensemble si on les dérange.
+    es: Es de las primeras mariposas de la primavera, y a menudo ha dormido todo el invierno en un desván. Visita flores desde los jardines hasta las cumbres. Sus orugas jóvenes comparten una tela en las ortigas y se sacuden a la vez si algo las molesta.
+    de: Er ist einer der ersten Falter im Frühling und hat den Winter oft im Schuppen oder auf dem Dachboden verschlafen. Er besucht Blüten vom Garten bis zum Berggipfel. Seine jungen Raupen teilen ein Gespinst auf Brennnesseln und zucken bei Störung alle zugleich.
+  look: orange butterfly with black and yellow forewing bars and a border of blue crescents
+  larvaLook: black spiny caterpillar with yellow stripes and speckles, in groups on nettles
+
+Agraulis:
+  phrase:
+    en: a Gulf fritillary
+    fr: un papillon des passiflores
+    es: una mariposa de espejitos
+    de: ein Passionsblumenfalter
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, and the caterpillar's spines may irritate sensitive skin. Look without touching, and wash your hands if you did touch one.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, et les épines de la chenille peuvent irriter les peaux sensibles. Regarde sans toucher, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, y las espinas de la oruga pueden irritar la piel sensible. Míralas sin tocarlas, y lávate las manos si las tocaste.
+    de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+
+Agraulis vanillae:
+  name:
+    es: Espejitos
+  colours: [orange, black, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  danger: mild
+  behaviour:
+    en: Long silver spots flash beneath this orange butterfly as it hurries between garden flowers. Plant a passion vine and its spiny orange caterpillars will soon appear. The chrysalis hangs nearby, looking just like a curled dead leaf.
+    fr: De longues taches d'argent brillent sous ce papillon orange quand il court de fleur en fleur. Plante une passiflore, et ses chenilles orange à épines arriveront vite. La chrysalide pend tout près, pareille à une feuille morte recroquevillée.
+    es: Largas manchas de plata destellan bajo esta mariposa naranja cuando va de flor en flor. Planta una pasionaria y pronto aparecerán sus orugas naranjas con espinas. La crisálida cuelga cerca, igual que una hoja seca enroscada.
+    de: Lange Silberflecken blitzen unter diesem orangen Falter, wenn er von Blüte zu Blüte eilt. Pflanz eine Passionsblume, und bald sind seine dornigen orangen Raupen da. Die Puppe hängt in der Nähe und gleicht einem eingerollten welken Blatt.
+  look: bright orange long-winged butterfly with three black-ringed white dots and long silver spots underneath
+  larvaLook: glossy orange caterpillar with grey stripes and rows of black branched spines, on passion vine
+
+Altinote:
+  phrase:
+    en: an altinote butterfly
+    fr: un papillon du genre Altinote
+    es: una mariposa del género Altinote
+    de: ein Altinote-Falter
+  size: [45, 65]
+  colours: [black, red, orange]
+  regions: [central-america, south-america]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, and the caterpillar's spines may irritate sensitive skin. Look without touching, and wash your hands if you did touch one.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, et les épines de la chenille peuvent irriter les peaux sensibles. Regarde sans toucher, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, y las espinas de la oruga pueden irritar la piel sensible. Míralas sin tocarlas, y lávate las manos si las tocaste.
+    de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+
+Amathusia:
+  phrase:
+    en: a palm king butterfly
+    fr: un papillon des palmiers
+    es: una mariposa de las palmeras
+    de: ein Palmenfalter
+  size: [90, 110]
+  colours: [brown]
+  regions: [southern-asia]
+  danger: mild
+  dangerNote:
+    en: The butterfly is harmless, but the caterpillar's hairs may irritate the skin. Look without touching, and wash your hands if you did touch it.
+    fr: Le papillon est inoffensif, mais les poils de la chenille peuvent irriter la peau. Regarde sans toucher, et lave-toi les mains si tu l'as touchée.
+    es: La mariposa es inofensiva, pero los pelos de la oruga pueden irritar la piel. Mírala sin tocarla, y lávate las manos si la tocaste.
+    de: Der Falter ist harmlos, aber die Haare der Raupe können die Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+
+Anaea aidea:
+  name:
+    en: Tropical Leafwing
+  colours: [orange, red, grey]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: red-orange butterfly with hooked tips, short tails and a grey dead-leaf underside
+
+Anaea andria:
+  colours: [orange, red, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: One moment it is a streak of orange, and the next it is just a dead leaf on a twig. This butterfly drinks sap and rotting fruit, and lives through the winter as an adult. Its caterpillar rolls a leaf of goatweed into a tube to live in.
+    fr: Un instant c'est un éclair orange, l'instant d'après une simple feuille morte. Ce papillon boit la sève et les fruits pourris, et passe l'hiver à l'état adulte. Sa chenille roule une feuille de croton en tube pour y habiter.
+    es: En un momento es un rayo naranja y al siguiente, solo una hoja seca en una rama. Bebe savia y fruta podrida, y pasa el invierno como adulta. Su oruga enrolla una hoja de crotón para vivir dentro.
+    de: Eben noch ein oranger Blitz, ist er im nächsten Moment nur ein welkes Blatt am Zweig. Er saugt Baumsaft und faules Obst und überwintert als Falter. Seine Raupe rollt sich ein Krotonblatt zur Wohnröhre.
+  look: red-orange butterfly with pointed forewings, short tails and a grey-brown dead-leaf underside
+
+Anartia amathea:
+  name:
+    en: Scarlet Peacock
+    es: Princesa roja
+  colours: [red, black, white]
+  regions: [central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Scarlet patches make the male easy to spot beside South American rivers and ditches. The female is a softer orange-brown. They flutter low from flower to flower, and their caterpillars eat weeds of damp ground.
+    fr: Ses taches écarlates rendent le mâle facile à repérer au bord des rivières et des fossés d'Amérique du Sud. La femelle est d'un brun orangé plus doux. Ils volettent bas de fleur en fleur, et leurs chenilles mangent des plantes des sols humides.
+    es: Sus manchas escarlatas hacen que el macho se vea enseguida junto a ríos y zanjas de Sudamérica. La hembra es de un pardo anaranjado más suave. Revolotean bajo de flor en flor, y sus orugas comen hierbas de suelos húmedos.
+    de: An seinen scharlachroten Flecken entdeckst du das Männchen an Südamerikas Flüssen und Gräben sofort. Das Weibchen ist sanfter orangebraun. Sie flattern niedrig von Blüte zu Blüte, und ihre Raupen fressen Kräuter feuchter Böden.
+  look: dark butterfly with broad scarlet patches and white spots on the outer wings
+
+Anartia fatima:
+  name:
+    es: Pavo real con bandas blancas
+  colours: [brown, white, red]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Along Central American roadsides, few butterflies are easier to find. It flutters low between flowers, near the wild petunias that feed its caterpillars. Its bands often start out creamy yellow and fade to white as it gets older.
+    fr: Au bord des routes d'Amérique centrale, peu de papillons sont plus faciles à trouver. Il volette bas entre les fleurs, près des ruellies que mangent ses chenilles. Ses bandes, souvent jaune crème au début, blanchissent avec l'âge.
+    es: En los caminos de Centroamérica hay pocas mariposas más fáciles de encontrar. Revolotea bajo entre las flores, cerca de las ruelias que comen sus orugas. Sus bandas suelen empezar de color crema y se vuelven blancas con la edad.
+    de: An Mittelamerikas Wegrändern ist kaum ein Falter leichter zu finden. Er flattert niedrig von Blüte zu Blüte, nahe den Ruellien, die seine Raupen fressen. Seine Binden sind anfangs oft cremegelb und werden mit dem Alter weiß.
+  look: dark brown butterfly with a white or cream band and red hindwing spots
+
+Anartia jatrophae:
+  name:
+    es: Pavo real blanca
+  colours: [white, brown, orange]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Pale as a ghost, this butterfly glides low beside ponds, ditches and damp lawns. Each male guards a patch of the creeping plants that the caterpillars eat. He chases off other insects and waits there for a female.
+    fr: Pâle comme un fantôme, ce papillon plane bas au bord des mares, des fossés et des pelouses humides. Chaque mâle garde un tapis des plantes rampantes que mangent les chenilles. Il en chasse les autres insectes et y attend une femelle.
+    es: Pálida como un fantasma, planea bajo junto a charcas, zanjas y céspedes húmedos. Cada macho vigila un rincón con las plantas rastreras que comen las orugas. Echa de allí a otros insectos y espera a una hembra.
+    de: Blass wie ein Gespenst gleitet dieser Falter niedrig an Teichen, Gräben und feuchten Wiesen entlang. Jedes Männchen bewacht ein Fleckchen der Kriechpflanzen, die die Raupen fressen. Dort verjagt es andere Insekten und wartet auf ein Weibchen.
+  look: whitish butterfly with brown scrawls, orange margins and three black dots on each side
+
+Anthanassa texana:
+  colours: [black, white, orange]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: The edge of each front wing looks as if someone had taken a small bite from it. This dark little butterfly flies low along gullies, streams and gardens. Males watch from stones or twigs and dart out at passers-by.
+    fr: Le bord de chaque aile avant semble avoir été un peu croqué. Ce petit papillon sombre vole bas le long des ravins, des ruisseaux et des jardins. Les mâles guettent depuis une pierre ou un rameau et foncent sur ce qui passe.
+    es: Al borde de cada ala delantera parece faltarle un mordisquito. Esta mariposita oscura vuela bajo por barrancos, arroyos y jardines. Los machos vigilan desde piedras o ramas y salen tras lo que pasa.
+    de: Der Rand jedes Vorderflügels sieht aus wie leicht angebissen. Der kleine dunkle Falter fliegt niedrig durch Schluchten, an Bächen und in Gärten. Die Männchen spähen von Steinen oder Zweigen und schießen auf alles los, was vorbeikommt.
+  look: small blackish butterfly with white spots, rusty wing bases and a notched forewing edge
+
+Anthanassa tulcis:
+  size: [28, 36]
+  colours: [brown, yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: small dark brown butterfly with cream spots and a cream hindwing band
+
+Apatura ilia:
+  name:
+    es: Tornasolada chica
+  colours: [brown, purple, orange]
+  regions: [europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: The male looks brown until he turns, and then his wings blaze violet. He lives high in poplars near rivers and comes down in the morning to drink from puddles and dung. The caterpillar looks like a green slug with two horns.
+    fr: Le mâle paraît brun, puis il tourne et ses ailes s'embrasent de violet. Il vit en haut des peupliers, près des rivières, et descend le matin boire sur les flaques et les crottes. Sa chenille ressemble à une limace verte à deux cornes.
+    es: El macho parece marrón hasta que gira, y entonces sus alas se encienden de violeta. Vive en lo alto de los álamos junto a los ríos y baja por la mañana a beber en charcos y estiércol. La oruga parece una babosa verde con dos cuernos.
+    de: Das Männchen wirkt braun, bis es sich dreht und seine Flügel violett aufleuchten. Es lebt hoch in Pappeln an Flüssen und saugt morgens unten an Pfützen und Kot. Die Raupe sieht aus wie eine grüne Nacktschnecke mit zwei Hörnern.
+  look: dark butterfly with violet sheen, white or orange bands and an orange-ringed forewing eyespot
+
+Apatura iris:
+  name:
+    fr: Grand Mars changeant
+    es: Tornasolada
+  colours: [purple, black, white]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: large dark butterfly with purple-blue sheen, a toothed white band and an orange-ringed hindwing eyespot
+  larvaLook: plump green slug-like caterpillar with two long head horns and slanting yellow lines
+
+Aphantopus hyperantus:
+  name:
+    es: Sortijitas
+  colours: [brown, yellow]
+  regions: [europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: A chain of little golden rings decorates the underside of this chocolate-brown butterfly. Its dark wings warm up quickly, so it flies under clouds and even in drizzle. Look on bramble flowers near damp, long grass, which its caterpillars eat.
+    fr: Une chaîne de petits anneaux dorés orne le dessous de ce papillon chocolat. Ses ailes sombres se réchauffent vite, si bien qu'il vole sous les nuages et même sous la bruine. Cherche-le sur les ronces, près des herbes humides que mangent ses chenilles.
+    es: Una cadena de anillitos dorados adorna el reverso de esta mariposa color chocolate. Sus alas oscuras se calientan pronto, así que vuela con nubes e incluso con llovizna. Búscala en las zarzas, cerca de la hierba húmeda que comen sus orugas.
+    de: Eine Kette goldener Ringe schmückt die Unterseite dieses schokoladenbraunen Falters. Seine dunklen Flügel werden schnell warm, darum fliegt er auch bei Wolken und Nieselregen. Such ihn auf Brombeerblüten nahe dem feuchten Gras, das seine Raupen fressen.
+  look: dark velvety brown butterfly with a chain of yellow-ringed eyespots underneath and white fringes
+
+Araschnia levana:
+  name:
+    fr: Carte géographique
+    es: Protea
+  colours: [orange, black, white]
+  regions: [europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Spring butterflies of this species are orange, but their summer children are black and white. The lines underneath look like roads on a map. The female hangs her eggs under nettle leaves in tiny strings, like green beads.
+    fr: Au printemps, ces papillons sont orange, mais leurs enfants d'été sont noir et blanc. Les lignes du dessous rappellent les routes d'une carte. La femelle suspend ses œufs sous les feuilles d'ortie, en petits chapelets verts.
+    es: En primavera estas mariposas son naranjas, pero sus hijas de verano son blancas y negras. Las líneas del reverso parecen caminos en un mapa. La hembra cuelga sus huevos bajo las hojas de ortiga, como collares de cuentas verdes.
+    de: Im Frühling sind diese Falter orange, ihre Sommerkinder aber schwarz-weiß. Die Linien auf der Unterseite sehen aus wie Straßen auf einer Karte. Das Weibchen hängt seine Eier wie grüne Perlenschnüre unter Brennnesselblätter.
+  look: small butterfly, orange with black spots or black with white band, map-like lines underneath
+
+Argynnis adippe:
+  name:
+    fr: Moyen Nacré
+    de: Feuriger Perlmutterfalter
+  colours: [orange, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Fast and fiery, this butterfly sweeps through sunny clearings and stops at thistles and brambles. Its eggs lie among dead leaves all winter, each with a tiny caterpillar ready inside. They hatch in spring and eat violets.
+    fr: Vif et flamboyant, ce papillon traverse les clairières et s'arrête sur les chardons et les ronces. Ses œufs passent l'hiver dans les feuilles mortes, chacun avec une petite chenille déjà prête. Elles éclosent au printemps et mangent des violettes.
+    es: Rápida y encendida, cruza los claros soleados y se para en cardos y zarzas. Sus huevos pasan el invierno entre hojas secas, cada uno con una oruguita ya lista. Nacen en primavera y comen violetas.
+    de: Schnell und feurig fegt dieser Falter über Lichtungen und hält an Disteln und Brombeeren. Seine Eier liegen den Winter über im Laub, jedes mit einem fertigen Räupchen darin. Im Frühling schlüpfen sie und fressen Veilchen.
+  look: orange black-spotted butterfly with silver spots and a row of rust-ringed dots underneath
+
+Argynnis hyperbius:
+  colours: [orange, black, white]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
+  danger: harmless
+  look: orange leopard-spotted butterfly with black hindwing edges, the female with white-barred blue-black tips
+  larvaLook: black spiny caterpillar with an orange-red back stripe and red spines, on violets
+
+Argynnis pandora:
+  name:
+    en: Cardinal
+    es: Pandora
+  colours: [orange, green, red]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: large greenish-orange black-spotted butterfly with a rose-red forewing and green hindwing underneath
+
+Argynnis paphia:
+  name:
+    es: Nacarada
+  colours: [orange, black, green]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: This big orange butterfly swoops along sunny forest tracks and stops at brambles and thistles. A courting male flies loops around the female. She lays her eggs on tree bark, so in spring the caterpillars must climb down to find violets.
+    fr: Ce grand papillon orange plane dans les allées forestières et s'arrête sur les ronces et les chardons. Le mâle fait des loopings autour de la femelle. Elle pond sur l'écorce des arbres, et au printemps les chenilles doivent descendre chercher des violettes.
+    es: Esta gran mariposa naranja planea por los caminos del bosque y se para en zarzas y cardos. El macho da vueltas en el aire alrededor de la hembra. Ella pone los huevos en la corteza, y en primavera las orugas deben bajar a buscar violetas.
+    de: Dieser große orange Falter segelt über sonnige Waldwege und rastet an Brombeeren und Disteln. Das Männchen fliegt beim Werben Schleifen um das Weibchen. Die Eier liegen an Baumrinde, sodass die Raupen im Frühling zu den Veilchen hinabklettern müssen.
+  look: large orange butterfly with black spots and streaks, green underneath with silver washes
+
+Ariadne ariadne:
+  colours: [orange, brown]
+  regions: [southern-asia]
+  danger: harmless
+  look: rusty butterfly with angular wings, thin wavy black lines and one white tip dot
+
+Asterocampa celtis:
+  colours: [brown, black, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: If a butterfly lands on your arm near a hackberry tree, it may well be this one, licking the salt from your skin. It flies fast and prefers sap and rotten fruit to flowers. Its green caterpillar wears a pair of tiny antlers.
+    fr: Si un papillon se pose sur ton bras près d'un micocoulier, c'est peut-être lui, venu lécher le sel de ta peau. Il vole vite et préfère la sève et les fruits pourris aux fleurs. Sa chenille verte porte deux minuscules bois de cerf.
+    es: Si una mariposa se posa en tu brazo cerca de un almez, quizá sea esta, que viene a lamer la sal de tu piel. Vuela rápido y prefiere la savia y la fruta podrida a las flores. Su oruga verde lleva dos diminutas astas de ciervo.
+    de: Landet bei einem Zürgelbaum ein Falter auf deinem Arm, ist es wohl dieser, der Salz von deiner Haut leckt. Er fliegt schnell und mag Baumsaft und faules Obst lieber als Blüten. Seine grüne Raupe trägt ein winziges Geweih.
+  look: olive-brown butterfly with white-spotted dark tips, one black forewing eyespot and a hindwing row
+
+Asterocampa clyton:
+  colours: [orange, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: This emperor holds court in hackberry trees and comes down for sap, mud and rotting fruit. The female stacks hundreds of eggs in one neat heap. Her caterpillars stay together, and spend the winter huddled in a curled dead leaf.
+    fr: Ce papillon fauve règne sur les micocouliers et en descend pour la sève, la boue et les fruits pourris. La femelle empile des centaines d'œufs en un tas bien net. Ses chenilles restent ensemble et passent l'hiver blotties dans une feuille morte.
+    es: Esta mariposa leonada reina en los almeces y baja en busca de savia, barro y fruta podrida. La hembra apila cientos de huevos en un montón ordenado. Sus orugas siguen juntas y pasan el invierno acurrucadas en una hoja seca.
+    de: Dieser gelbbraune Falter residiert in Zürgelbäumen und kommt für Baumsaft, Schlamm und faules Obst herab. Das Weibchen stapelt Hunderte Eier zu einem ordentlichen Haufen. Die Raupen bleiben zusammen und überwintern dicht gedrängt in einem welken Blatt.
+  look: tawny butterfly with two dark forewing bars, black hindwing spots and no forewing eyespot
+
+Asterocampa leilia:
+  colours: [orange, brown, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Dry desert streambeds are this butterfly's kingdom. In the morning each male guards a spot on the ground beside a spiny hackberry bush, where females will hatch. When the sand gets too hot, he moves up into the branches.
+    fr: Les ruisseaux à sec du désert sont le royaume de ce papillon. Le matin, chaque mâle garde une place au sol près d'un micocoulier épineux, où naîtront des femelles. Quand le sable devient brûlant, il monte dans les branches.
+    es: Los cauces secos del desierto son el reino de esta mariposa. Por la mañana, cada macho vigila un sitio en el suelo junto a un granjeno, donde nacerán las hembras. Cuando la arena quema, sube a las ramas.
+    de: Trockene Bachbetten in der Wüste sind das Reich dieses Falters. Morgens bewacht jedes Männchen einen Platz am Boden neben einem dornigen Zürgelstrauch, wo Weibchen schlüpfen werden. Wird der Sand zu heiß, zieht es in die Zweige um.
+  look: chestnut butterfly with two solid brown forewing bars, white spots and black eyespots
+
+Athyma selenophora:
+  colours: [black, white, brown]
+  regions: [southern-asia]
+  danger: harmless
+  look: black butterfly with one bluish-white band, or three white stripes, and a brown underside
+
+Biblis hyperia:
+  colours: [black, red]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: brownish-black butterfly with a bright red band along the scalloped hindwing edge
+
+Bicyclus safitza:
+  size: [40, 48]
+  colours: [brown]
+  regions: [sub-saharan-africa]
+  danger: harmless
+  look: plain brown butterfly with a pale straight line and a row of eyespots underneath
+
+Boloria bellona:
+  name:
+    fr: Boloria des prés
+  colours: [orange, black, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: The tips of its wings look snipped off with scissors. This little fritillary zigzags low over damp pastures and hayfields, stopping at yellow flowers. Its caterpillars eat violets, mostly after dark.
+    fr: Le bout de ses ailes semble coupé aux ciseaux. Ce petit papillon zigzague bas sur les pâturages humides et les prés de fauche, et s'arrête sur les fleurs jaunes. Ses chenilles mangent des violettes, surtout la nuit.
+    es: Las puntas de sus alas parecen cortadas con tijeras. Esta mariposita zigzaguea bajo sobre pastos húmedos y se detiene en las flores amarillas. Sus orugas comen violetas, sobre todo de noche.
+    de: Seine Flügelspitzen sehen aus wie mit der Schere gekappt. Der kleine Falter fliegt im Zickzack über feuchte Weiden und Heuwiesen und hält an gelben Blüten. Seine Raupen fressen Veilchen, meist im Dunkeln.
+  look: small orange black-spotted butterfly with squared wing tips and a purplish-brown underside without silver
+
+Boloria chariclea:
+  colours: [orange, black, purple]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  look: small orange black-marked butterfly with a purplish-rust underside and thin white marginal dashes
+
+Boloria dia:
+  name:
+    es: Perlada violeta
+  colours: [orange, black, purple]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: small orange black-spotted butterfly with an angular violet-brown hindwing underside and silver spots
+
+Boloria epithore:
+  colours: [orange, black]
+  regions: [western-north-america]
+  danger: harmless
+  look: small round-winged orange butterfly with black spots and a purple and yellow underside
+
+Boloria euphrosyne:
+  name:
+    fr: Grand Collier argenté
+    es: Perlada rojiza
+  colours: [orange, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: orange black-spotted butterfly with a reddish underside, silver border pearls and one central silver patch
+
+Boloria selene:
+  name:
+    es: Perlada castaña
+  colours: [orange, black]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: A row of silver pearls edges the underside of this butterfly's wings. It flutters and glides low over wet meadows and bogs. Its shy caterpillars eat violets and sleep through the winter in dead leaves.
+    fr: Un rang de perles d'argent borde le dessous de ses ailes. Ce papillon volette et plane bas sur les prés humides et les tourbières. Ses chenilles discrètes mangent des violettes et dorment tout l'hiver dans les feuilles mortes.
+    es: Una hilera de perlas de plata bordea el reverso de sus alas. Aletea y planea bajo sobre prados húmedos y turberas. Sus tímidas orugas comen violetas y duermen todo el invierno entre hojas secas.
+    de: Eine Reihe silberner Perlen säumt die Unterseite seiner Flügel. Der Falter flattert und gleitet niedrig über nasse Wiesen und Moore. Seine scheuen Raupen fressen Veilchen und verschlafen den Winter im welken Laub.
+  look: small orange black-spotted butterfly with many silver patches and a silver-spotted border underneath
+
+Brenthis daphne:
+  name:
+    es: Laurel
+  colours: [orange, black, purple]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: round-winged orange black-spotted butterfly with a half yellow, half violet-marbled hindwing underside
+
+Brenthis ino:
+  colours: [orange, black, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: small orange black-spotted butterfly with a solid dark margin and yellowish, violet-tinged underside
+
+Brintesia circe:
+  name:
+    es: Rey moro
+  colours: [black, white, brown]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: This big black and white butterfly glides over dry meadows and open woods. The moment it lands on a trunk, it seems to turn into bark. The female drops her eggs into the grass, sometimes while flying.
+    fr: Ce grand papillon noir et blanc plane sur les prés secs et les bois clairs. Dès qu'il se pose sur un tronc, il semble se changer en écorce. La femelle laisse tomber ses œufs dans l'herbe, parfois en plein vol.
+    es: Esta gran mariposa blanca y negra planea sobre prados secos y bosques abiertos. En cuanto se posa en un tronco, parece volverse corteza. La hembra deja caer sus huevos en la hierba, a veces en pleno vuelo.
+    de: Dieser große schwarz-weiße Falter gleitet über trockene Wiesen und durch lichte Wälder. Kaum landet er an einem Stamm, scheint er zu Rinde zu werden. Das Weibchen lässt seine Eier ins Gras fallen, manchmal im Flug.
+  look: large blackish butterfly with a broad white band and a bark-like underside
+
+Caligo telamonius:
+  name:
+    es: Mariposa búho
+  size: [120, 150]
+  colours: [brown, grey, yellow]
+  regions: [central-america, south-america]
+  danger: harmless
+  look: huge butterfly with a rippled brown underside and one big owl-like eye on the hindwing
+
+Cercyonis pegala:
+  name:
+    fr: Satyre des prés
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: With a bouncing flight, this brown butterfly bobs through tall meadows and drops out of sight when chased. Its caterpillars eat grass. It can hear with its wings, through tiny ears at the base of swollen veins.
+    fr: D'un vol sautillant, ce papillon brun traverse les hautes prairies et plonge dans l'herbe si on le poursuit. Ses chenilles mangent des graminées. Il entend avec ses ailes, grâce à de minuscules oreilles à la base de nervures gonflées.
+    es: Esta mariposa parda cruza los prados altos a saltitos y se deja caer si la persiguen. Sus orugas comen hierba. Oye con las alas, gracias a unos oídos diminutos en la base de unas venas hinchadas.
+    de: Hüpfend fliegt dieser braune Falter durch hohe Wiesen und taucht ab, wenn man ihn verfolgt. Seine Raupen fressen Gras. Er hört mit den Flügeln, denn am Ansatz verdickter Adern sitzen winzige Ohren.
+  look: brown butterfly with two large yellow-ringed forewing eyespots, often in a yellow patch
+
+Cethosia:
+  phrase:
+    en: a lacewing butterfly
+    fr: un papillon du genre Cethosia
+    es: una mariposa de encaje
+    de: ein Cethosia-Falter
+  size: [65, 95]
+  colours: [orange, black, white]
+  regions: [southern-asia]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, and the caterpillar's spines may irritate sensitive skin. Look without touching, and wash your hands if you did touch one.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, et les épines de la chenille peuvent irriter les peaux sensibles. Regarde sans toucher, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, y las espinas de la oruga pueden irritar la piel sensible. Míralas sin tocarlas, y lávate las manos si las tocaste.
+    de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+  larvaLook: red caterpillar banded yellow or white, with long thin black spines, in groups
+
+Charaxes bernardus:
+  colours: [orange, brown, black]
+  regions: [southern-asia]
+  danger: harmless
+  look: stout tawny butterfly with black forewing borders, often a white band, and short tails
+
+Charaxes jasius:
+  name:
+    fr: Pacha à deux queues
+    es: Mariposa del madroño
+    de: Erdbeerbaumfalter
+  colours: [brown, orange, white]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: large dark butterfly with orange borders, four tails and a maze-patterned white-banded underside
+  larvaLook: green caterpillar with four red-tipped head horns and two small eyespots on its back
+
+Chlosyne acastus:
+  colours: [orange, black, white]
+  regions: [western-north-america]
+  danger: harmless
+  look: pale orange chequered butterfly with glossy white and orange bands underneath
+
+Chlosyne ehrenbergii:
+  size: [42, 55]
+  colours: [black, white]
+  regions: [central-america]
+  danger: harmless
+  look: black butterfly with cream-white rays between the veins
+
+Chlosyne gabbii:
+  colours: [orange, black, white]
+  regions: [western-north-america]
+  danger: harmless
+  look: bright orange and black chequered butterfly with pearly white bands underneath
+
+Chlosyne gorgone:
+  colours: [orange, black, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: orange and black butterfly with a zigzag band of white arrowheads under the hindwing
+
+Chlosyne harrisii:
+  name:
+    fr: Damier de Harris
+  colours: [orange, black, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: orange black-bordered butterfly with complete bands of white and brick-red checks underneath
+
+Chlosyne janais:
+  colours: [black, red, white]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: black butterfly with small white forewing dots and a big red hindwing patch
+
+Chlosyne lacinia:
+  colours: [black, orange, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Hardly any two of these butterflies look alike, for their orange patches may be wide, thin or missing. They visit flowers in fields and along roads. Their caterpillars feed in crowds on sunflowers and can turn a leaf into lace.
+    fr: 'Il n''y en a presque pas deux pareils : leurs taches orange sont larges, fines ou absentes. Ces papillons butinent dans les champs et au bord des routes. Leurs chenilles mangent en foule sur les tournesols et changent une feuille en dentelle.'
+    es: Casi no hay dos iguales, pues sus parches naranjas pueden ser anchos, finos o faltar. Estas mariposas visitan flores en campos y caminos. Sus orugas comen en multitud sobre los girasoles y dejan las hojas como un encaje.
+    de: Kaum zwei dieser Falter sehen gleich aus, denn ihre orangen Flecken sind breit, schmal oder fehlen ganz. Sie besuchen Blüten auf Feldern und an Straßen. Ihre Raupen fressen in Scharen an Sonnenblumen und machen aus Blättern Spitzendeckchen.
+  look: black butterfly with a broad orange or cream band and rows of white dots
+
+Chlosyne nycteis:
+  name:
+    fr: Damier argenté
+  colours: [orange, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Silvery white checks pattern the underside of this butterfly of streamsides and damp clearings. Its caterpillars feed side by side on sunflowers and coneflowers. If something bumps their leaf, they curl up and tumble to the ground.
+    fr: Un damier blanc argenté orne le dessous de ce papillon des ruisseaux et des clairières humides. Ses chenilles mangent côte à côte sur les tournesols et les rudbeckies. Si on heurte leur feuille, elles s'enroulent et se laissent tomber.
+    es: Unos cuadros plateados adornan el reverso de esta mariposa de arroyos y claros húmedos. Sus orugas comen una junto a otra en girasoles y flores parecidas. Si algo golpea su hoja, se enroscan y se dejan caer.
+    de: Silberweiße Karos zieren die Unterseite dieses Falters der Bachufer und feuchten Lichtungen. Seine Raupen fressen Seite an Seite an Sonnenblumen und Sonnenhut. Stößt etwas an ihr Blatt, rollen sie sich ein und purzeln zu Boden.
+  look: orange butterfly with wide black borders and hindwing dots, some with pale centres
+
+Chlosyne palla:
+  colours: [orange, black, white]
+  regions: [western-north-america]
+  danger: harmless
+  look: orange and black chequered butterfly with cream and brick-red bands underneath
+
+Chlosyne theona:
+  colours: [orange, black, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: dark butterfly with bands of cream and orange rectangles, banded white and orange underneath
+
+Coenonympha arcania:
+  name:
+    es: Mancha leonada
+  colours: [orange, brown, white]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: A creamy band, a row of eyespots and a thread of silver decorate this small butterfly. It hops along bushes at sunny woodland edges and perches with its wings shut. Its green caterpillars eat grasses.
+    fr: Une bande crème, une rangée de faux yeux et un fil d'argent ornent ce petit papillon. Il sautille le long des buissons des lisières ensoleillées et se pose ailes fermées. Ses chenilles vertes mangent des herbes.
+    es: Una banda crema, una fila de ojos falsos y un hilo de plata adornan a esta mariposita. Va a saltitos entre los arbustos del borde del bosque y se posa con las alas cerradas. Sus orugas verdes comen hierbas.
+    de: Eine cremeweiße Binde, eine Reihe Augenflecken und ein Silberfaden schmücken diesen kleinen Falter. Er hüpft an sonnigen Waldrändern die Büsche entlang und sitzt mit geschlossenen Flügeln. Seine grünen Raupen fressen Gräser.
+  look: small butterfly with orange forewings and a broad cream band beside eyespots under the hindwing
+
+Coenonympha glycerion:
+  name:
+    es: Castaña morena
+  colours: [brown, orange, grey]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: small chestnut butterfly with a plain forewing and eyespots beside white patches under the hindwing
+
+Coenonympha pamphilus:
+  name:
+    es: Níspola
+  colours: [orange, grey, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: This little butterfly almost never opens its wings when it lands. It leans sideways to catch the sun, then tucks its eyespot away and melts into the dry grass. Look in short meadows, where its green caterpillars eat fine grasses.
+    fr: Ce petit papillon n'ouvre presque jamais les ailes une fois posé. Il se penche pour prendre le soleil, puis range son faux œil et se fond dans l'herbe sèche. Cherche-le dans les prés ras, où ses chenilles vertes mangent des herbes fines.
+    es: Esta mariposita casi nunca abre las alas al posarse. Se inclina para tomar el sol, y luego esconde su falso ojo y se confunde con la hierba seca. Búscala en prados bajos, donde sus orugas verdes comen hierbas finas.
+    de: Dieser kleine Falter öffnet im Sitzen fast nie die Flügel. Er neigt sich zur Sonne, versteckt dann seinen Augenfleck und verschwindet im trockenen Gras. Such ihn auf kurzen Wiesen, wo seine grünen Raupen feine Gräser fressen.
+  look: small closed-winged butterfly with an orange forewing, one eyespot and a grey-brown hindwing
+
+Coenonympha tullia:
+  colours: [orange, grey, brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  look: small closed-winged ochre and grey butterfly with a broken white band and small eyespots
+
+Colobura dirce:
+  colours: [white, black, yellow]
+  regions: [central-america, south-america]
+  danger: harmless
+  look: butterfly with a zebra-striped cream and dark underside, resting head down on trunks
+
+Cupha erymanthis:
+  colours: [orange, brown, yellow]
+  regions: [southern-asia]
+  danger: harmless
+  look: tawny butterfly with a broad yellow forewing band and black tips
+
+Cyllopsis gemma:
+  colours: [brown, grey]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: small soft brown butterfly with a silvery patch of tiny black gems at the hindwing edge
+
+Cyrestis thyodamas:
+  colours: [white, brown, orange]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: white flat-winged butterfly with fine map-like dark lines, short tails and orange corners
+
+Danaus:
+  phrase:
+    en: a monarch or tiger butterfly
+    fr: un monarque
+    es: una mariposa monarca o tigre
+    de: ein Monarchfalter
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+  larvaLook: smooth caterpillar banded black, white and yellow with pairs of soft black filaments
+
+Danaus chrysippus:
+  name:
+    en: Plain Tiger
+    es: Mariposa tigre
+    de: Kleiner Monarch
+  colours: [orange, black, white]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  danger: mild
+  behaviour:
+    en: It flies slowly over dry, open country, for birds have learnt that it makes them sick. Its caterpillars get their poison from milkweeds. An Egyptian artist painted this butterfly on the wall of a tomb more than 3,000 years ago.
+    fr: Il vole sans se presser sur les terrains secs, car les oiseaux savent qu'il les rend malades. Ses chenilles tirent leur poison des asclépiades. Un artiste égyptien a peint ce papillon dans un tombeau il y a plus de 3 000 ans.
+    es: Vuela sin prisa por terrenos secos y abiertos, pues las aves saben que les sienta mal. Sus orugas sacan el veneno de los algodoncillos. Un artista egipcio la pintó en una tumba hace más de 3000 años.
+    de: Gemächlich fliegt er über trockenes Land, denn Vögel haben gelernt, dass ihnen von ihm übel wird. Seine Raupen holen ihr Gift aus Seidenpflanzen. Ein ägyptischer Künstler malte ihn vor über 3000 Jahren an eine Grabwand.
+  look: tawny-orange butterfly with black forewing tips crossed by white, and a few black hindwing spots
+
+Danaus eresimus:
+  name:
+    en: Soldier
+    es: Mariposa soldado
+  colours: [orange, brown, white]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: mild
+  look: chestnut butterfly with thin dark veins, white-dotted borders and pale blotches under the hindwing
+
+Danaus erippus:
+  name:
+    es: Monarca del sur
+  colours: [orange, black, white]
+  regions: [south-america]
+  danger: mild
+  behaviour:
+    en: South America has its own monarch, almost the twin of the northern one. It also travels with the seasons, though much about its journeys is still a mystery. Its striped caterpillars eat milkweed and turn into jade-green chrysalises dotted with gold.
+    fr: L'Amérique du Sud a son propre monarque, presque jumeau de celui du Nord. Lui aussi voyage au fil des saisons, mais ses trajets restent mystérieux. Ses chenilles rayées mangent de l'asclépiade et deviennent des chrysalides vert jade à points d'or.
+    es: Sudamérica tiene su propia monarca, casi gemela de la del norte. También viaja con las estaciones, aunque sus rutas aún guardan misterios. Sus orugas rayadas comen asclepias y se vuelven crisálidas verde jade con puntos de oro.
+    de: Südamerika hat seinen eigenen Monarchfalter, fast ein Zwilling des nördlichen. Auch er wandert mit den Jahreszeiten, doch seine Wege sind noch rätselhaft. Seine gestreiften Raupen fressen Seidenpflanzen und werden zu jadegrünen Puppen mit Goldpunkten.
+  look: large orange black-veined butterfly with white-dotted borders and an orange rear forewing edge
+
+Danaus genutia:
+  colours: [orange, black, white]
+  regions: [southern-asia, australia]
+  danger: mild
+  behaviour:
+    en: Its tiger stripes warn birds to look for another meal. This Asian cousin of the monarch flies slowly through scrub and gardens, and its caterpillars eat climbing milkweeds. Males crowd onto withered plants to collect ingredients for their perfume.
+    fr: Ses rayures de tigre conseillent aux oiseaux de chercher un autre repas. Ce cousin asiatique du monarque vole lentement dans les jardins, et ses chenilles mangent des lianes toxiques. Les mâles se pressent sur des plantes fanées pour y récolter de quoi faire leur parfum.
+    es: Sus rayas de tigre aconsejan a las aves buscar otra comida. Esta prima asiática de la monarca vuela despacio por los jardines, y sus orugas comen enredaderas tóxicas. Los machos se apiñan en plantas marchitas para reunir los ingredientes de su perfume.
+    de: Seine Tigerstreifen raten Vögeln, sich anderes Futter zu suchen. Der asiatische Vetter des Monarchfalters fliegt langsam durch Gärten, und seine Raupen fressen giftige Kletterpflanzen. Die Männchen sammeln an welken Pflanzen Zutaten für ihren Duft.
+  look: orange butterfly with thick black veins and a white band across black forewing tips
+
+Danaus gilippus:
+  name:
+    es: Mariposa reina
+  colours: [orange, brown, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: mild
+  behaviour:
+    en: A darker cousin of the monarch, the queen sails over warm fields and deserts. Its caterpillars eat milkweed, which makes them taste horrible to birds. A courting male pushes out two little brushes and dusts the female with perfume.
+    fr: Ce cousin plus sombre du monarque plane sur les champs chauds et les déserts. Ses chenilles mangent de l'asclépiade, qui leur donne un goût affreux pour les oiseaux. Pour séduire, le mâle sort deux petits pinceaux et poudre la femelle de parfum.
+    es: Prima más oscura de la monarca, la reina planea sobre campos cálidos y desiertos. Sus orugas comen algodoncillo, que les da un sabor horrible para las aves. Al cortejar, el macho saca dos pincelitos y espolvorea perfume sobre la hembra.
+    de: Dieser dunklere Vetter des Monarchfalters segelt über warme Felder und Wüsten. Seine Raupen fressen Seidenpflanzen und schmecken Vögeln darum scheußlich. Beim Werben streckt das Männchen zwei Pinselchen aus und pudert das Weibchen mit Duft.
+  look: chestnut-orange butterfly with white forewing spots, black borders and no black veins above
+  larvaLook: black and white ringed caterpillar with yellow spots and three pairs of black filaments
+
+Danaus petilia:
+  size: [58, 72]
+  colours: [orange, black, white]
+  regions: [australia]
+  danger: mild
+  look: tawny butterfly with white-barred black forewing tips and a plain dark hindwing border
+
+Danaus plexippus:
+  name:
+    fr: Monarque
+    es: Mariposa monarca
+  colours: [orange, black, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
+  danger: mild
+  behaviour:
+    en: Each autumn, millions of monarchs fly up to 4,000 kilometres to spend the winter in Mexico's mountain forests. None of them has ever been there before. Look near milkweed, whose poison the striped caterpillars store to put birds off.
+    fr: Chaque automne, des millions de monarques parcourent jusqu'à 4 000 kilomètres pour hiverner dans les montagnes du Mexique. Aucun d'eux n'y est jamais allé. Cherche-les près de l'asclépiade, dont les chenilles rayées gardent le poison pour dégoûter les oiseaux.
+    es: Cada otoño, millones de monarcas vuelan hasta 4000 kilómetros para invernar en los bosques de montaña de México. Ninguna ha estado allí antes. Búscalas cerca del algodoncillo, cuyo veneno guardan las orugas rayadas para ahuyentar a las aves.
+    de: Jeden Herbst fliegen Millionen Monarchfalter bis zu 4000 Kilometer weit, um in Mexikos Bergwäldern zu überwintern. Keiner von ihnen war je zuvor dort. Such sie an Seidenpflanzen, deren Gift die gestreiften Raupen zum Schutz vor Vögeln speichern.
+  look: large orange butterfly with thick black veins and white-dotted black borders
+  larvaLook: smooth caterpillar ringed in yellow, black and white with two black filaments at each end
+
+Diaethria anna:
+  name:
+    en: Anna's Eighty-eight
+    es: Mariposa ochenta y ocho
+  colours: [white, black, red]
+  regions: [central-america]
+  danger: harmless
+  look: small butterfly with a black 88 on white hindwings and a red forewing patch underneath
+
+Dione:
+  phrase:
+    en: a silverspot butterfly
+    fr: un papillon des passiflores
+    es: una mariposa de espejitos
+    de: ein Passionsblumenfalter
+  size: [60, 82]
+  colours: [orange]
+  regions: [western-north-america, central-america, south-america]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, and the caterpillar's spines may irritate sensitive skin. Look without touching, and wash your hands if you did touch one.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, et les épines de la chenille peuvent irriter les peaux sensibles. Regarde sans toucher, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, y las espinas de la oruga pueden irritar la piel sensible. Míralas sin tocarlas, y lávate las manos si las tocaste.
+    de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+
+Dione juno:
+  colours: [orange, black, white]
+  regions: [central-america, south-america]
+  danger: mild
+  behaviour:
+    en: Orange above and splashed with silver below, this butterfly visits flowers in tropical gardens. Its caterpillars live in tight crowds and do everything together. A single troop can strip a passion fruit vine bare.
+    fr: Orange dessus et éclaboussé d'argent dessous, ce papillon butine dans les jardins tropicaux. Ses chenilles vivent serrées et font tout ensemble. Une seule troupe peut dévorer toutes les feuilles d'un pied de fruit de la passion.
+    es: Naranja por arriba y salpicada de plata por debajo, visita las flores de los jardines tropicales. Sus orugas viven muy juntas y lo hacen todo en grupo. Una sola tropa puede dejar sin hojas una planta de maracuyá.
+    de: Oben orange, unten silbern gefleckt, besucht dieser Falter Blüten in tropischen Gärten. Seine Raupen leben dicht gedrängt und tun alles gemeinsam. Ein einziger Trupp kann eine Maracujapflanze kahl fressen.
+  look: long-winged orange butterfly with black borders and elongated silver spots underneath
+  larvaLook: dark brown spiny caterpillars with small orange spots, massed on passion vine
+
+Dione moneta:
+  colours: [orange, brown, white]
+  regions: [western-north-america, central-america, south-america]
+  danger: mild
+  behaviour:
+    en: Under its wings lie big silver spots that flash like coins in the sun. This butterfly lives mainly in the mountains, from Mexico to the Andes, and visits roadside flowers. Its caterpillars eat passion vines.
+    fr: Sous ses ailes, de grandes taches d'argent brillent au soleil comme des pièces. Ce papillon vit surtout en montagne, du Mexique aux Andes, et butine au bord des routes. Ses chenilles mangent des passiflores.
+    es: Bajo sus alas hay grandes manchas de plata que relucen al sol como monedas. Vive sobre todo en las montañas, desde México hasta los Andes, y visita las flores de los caminos. Sus orugas comen pasionarias.
+    de: Unter seinen Flügeln blinken große Silberflecken wie Münzen in der Sonne. Er lebt vor allem im Gebirge, von Mexiko bis zu den Anden, und besucht Blumen am Wegrand. Seine Raupen fressen Passionsblumen.
+  look: long-winged orange butterfly with dark veins, brown wing bases and big silver spots underneath
+
+Dira clytus:
+  colours: [brown, orange]
+  regions: [sub-saharan-africa]
+  danger: harmless
+  look: velvety dark brown butterfly with blue-pupilled forewing eyespots and orange-ringed hindwing spots
+
+Dircenna:
+  phrase:
+    en: a glasswing butterfly
+    fr: un papillon aux ailes de verre
+    es: una mariposa de cristal
+    de: ein Glasflügelfalter
+  size: [60, 78]
+  regions: [central-america, south-america]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Discophora:
+  phrase:
+    en: a duffer butterfly
+    fr: un papillon des bambous
+    es: una mariposa del bambú
+    de: ein Bambusfalter
+  size: [70, 90]
+  colours: [brown]
+  regions: [southern-asia]
+  danger: mild
+  dangerNote:
+    en: The butterfly is harmless, but the caterpillar's hairs may irritate the skin. Look without touching, and wash your hands if you did touch it.
+    fr: Le papillon est inoffensif, mais les poils de la chenille peuvent irriter la peau. Regarde sans toucher, et lave-toi les mains si tu l'as touchée.
+    es: La mariposa es inofensiva, pero los pelos de la oruga pueden irritar la piel. Mírala sin tocarla, y lávate las manos si la tocaste.
+    de: Der Falter ist harmlos, aber die Haare der Raupe können die Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+
+Doleschallia bisaltide:
+  colours: [orange, brown, black]
+  regions: [southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: orange black-tipped butterfly with a short tail and dead-leaf underside with a midrib
+
+Doxocopa laure:
+  colours: [brown, white, orange]
+  regions: [central-america, south-america]
+  danger: harmless
+  look: dark butterfly with a white band turning orange on the forewing and a silvery underside
+
+Dryadula:
+  phrase:
+    en: a banded orange butterfly
+    fr: un papillon des passiflores
+    es: una mariposa de alas largas
+    de: ein Passionsblumenfalter
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, and the caterpillar's spines may irritate sensitive skin. Look without touching, and wash your hands if you did touch one.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, et les épines de la chenille peuvent irriter les peaux sensibles. Regarde sans toucher, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, y las espinas de la oruga pueden irritar la piel sensible. Míralas sin tocarlas, y lávate las manos si las tocaste.
+    de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+
+Dryadula phaetusa:
+  colours: [orange, black]
+  regions: [central-america, south-america]
+  danger: mild
+  look: bright orange butterfly with thick black tiger stripes across elongated wings
+
+Dryas:
+  phrase:
+    en: a Julia butterfly
+    fr: un papillon flambeau
+    es: una mariposa Julia
+    de: ein Passionsblumenfalter
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, and the caterpillar's spines may irritate sensitive skin. Look without touching, and wash your hands if you did touch one.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, et les épines de la chenille peuvent irriter les peaux sensibles. Regarde sans toucher, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, y las espinas de la oruga pueden irritar la piel sensible. Míralas sin tocarlas, y lávate las manos si las tocaste.
+    de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+  larvaLook: brown and cream caterpillar with long black spines, on passion vine
+
+Dryas iulia:
+  name:
+    fr: Flambeau
+    es: Mariposa Julia
+    de: Fackel
+  colours: [orange, black]
+  regions: [eastern-north-america, central-america, south-america, southern-asia]
+  danger: mild
+  behaviour:
+    en: Like a flying flame, this long-winged butterfly speeds along forest edges from flower to flower. Its caterpillars eat passion vines. In the Amazon it has been seen sipping salty tears from the eyes of turtles and caimans.
+    fr: Telle une flamme volante, ce papillon aux longues ailes file de fleur en fleur le long des lisières. Ses chenilles mangent des passiflores. En Amazonie, on l'a vu boire les larmes salées des tortues et des caïmans.
+    es: Como una llama voladora, esta mariposa de alas largas va de flor en flor por el borde de la selva. Sus orugas comen pasionarias. En la Amazonia se la ha visto beber las lágrimas saladas de tortugas y caimanes.
+    de: Wie eine fliegende Flamme eilt dieser langflügelige Falter am Waldrand von Blüte zu Blüte. Seine Raupen fressen Passionsblumen. Am Amazonas hat man ihn salzige Tränen aus den Augen von Schildkröten und Kaimanen trinken sehen.
+  look: bright orange butterfly with very long narrow wings and few dark marks
+
+Dymasia dymas:
+  colours: [orange, black, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: tiny narrow-winged orange butterfly with fine black lines and white marginal spots underneath
+
+Dynamine postverta:
+  colours: [green, black, white]
+  regions: [central-america, south-america]
+  danger: harmless
+  look: small metallic green or white-banded butterfly with two blue eyespots on a banded underside
+
+Elymnias hypermnestra:
+  colours: [brown, blue, orange]
+  regions: [southern-asia]
+  danger: harmless
+  behaviour:
+    en: Look in the shade of palm trees for this dark butterfly, which rests with its wings shut. Its horned green caterpillars eat palm leaves, even on potted ones. In some regions the female is orange and copies a poisonous tiger butterfly.
+    fr: Cherche ce papillon sombre à l'ombre des palmiers, posé ailes fermées. Ses chenilles vertes et cornues mangent les palmes, même en pot. Dans certaines régions, la femelle est orange et imite un papillon toxique.
+    es: Busca a esta mariposa oscura a la sombra de las palmeras, posada con las alas cerradas. Sus orugas verdes con cuernos comen hojas de palma, incluso en macetas. En algunas regiones, la hembra es naranja e imita a una mariposa tóxica.
+    de: Such diesen dunklen Falter im Schatten von Palmen, wo er zugeklappt ruht. Seine gehörnten grünen Raupen fressen Palmblätter, sogar an Topfpflanzen. In manchen Gegenden ist das Weibchen orange und ahmt einen giftigen Falter nach.
+  look: scalloped dark brown butterfly with blue forewing spots and a finely rippled reddish underside
+
+Episcada:
+  phrase:
+    en: a glasswing butterfly
+    fr: un papillon aux ailes de verre
+    es: una mariposa de cristal
+    de: ein Glasflügelfalter
+  size: [42, 55]
+  regions: [central-america]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Epityches:
+  phrase:
+    en: a glasswing butterfly
+    fr: un papillon aux ailes de verre
+    es: una mariposa de cristal
+    de: ein Glasflügelfalter
+  size: [48, 60]
+  regions: [south-america]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Erebia aethiops:
+  colours: [brown, orange, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: When the sun comes out, these velvety butterflies rise from the grass, and when a cloud passes they drop back in. They fly in late summer in hill meadows and open woods. They like salt, and may land on a sweaty hand.
+    fr: Quand le soleil paraît, ces papillons de velours sortent de l'herbe, et au premier nuage ils y replongent. Ils volent en fin d'été dans les prés de montagne et les bois clairs. Ils aiment le sel et se posent parfois sur une main en sueur.
+    es: Cuando sale el sol, estas mariposas aterciopeladas se alzan de la hierba, y con la primera nube vuelven a ella. Vuelan al final del verano en prados de montaña y bosques abiertos. Les gusta la sal y pueden posarse en una mano sudada.
+    de: Kommt die Sonne, steigen diese samtigen Falter aus dem Gras, und bei der ersten Wolke tauchen sie wieder ab. Sie fliegen im Spätsommer auf Bergwiesen und in lichten Wäldern. Sie mögen Salz und landen gern auf einer verschwitzten Hand.
+  look: velvety dark brown butterfly with rusty bands holding white-pupilled eyespots and a grey-banded underside
+
+Erebia epipsodea:
+  colours: [brown, orange]
+  regions: [western-north-america]
+  danger: harmless
+  look: dark brown butterfly with white-centred eyespots in orange patches on all wings
+
+Erebia euryale:
+  name:
+    fr: Moiré frange-pie
+    de: Weißbindiger Bergwald-Mohrenfalter
+  colours: [brown, orange]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: dark brown mountain butterfly with small dots in rusty bands and chequered fringes
+
+Erebia ligea:
+  colours: [brown, orange, white]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: dark brown butterfly with eyespots in red bands, chequered fringes and a white underside streak
+
+Erebia medusa:
+  colours: [brown, orange]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: dark brown butterfly with orange-ringed white-pupilled eyespots alike on both sides
+
+Eueides:
+  phrase:
+    en: a longwing butterfly
+    fr: un papillon des passiflores
+    es: una mariposa de alas largas
+    de: ein Passionsblumenfalter
+  size: [50, 86]
+  colours: [orange, black]
+  regions: [central-america, south-america]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, and the caterpillar's spines may irritate sensitive skin. Look without touching, and wash your hands if you did touch one.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, et les épines de la chenille peuvent irriter les peaux sensibles. Regarde sans toucher, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, y las espinas de la oruga pueden irritar la piel sensible. Míralas sin tocarlas, y lávate las manos si las tocaste.
+    de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+
+Eueides isabella:
+  colours: [orange, black, yellow]
+  regions: [central-america, south-america]
+  danger: mild
+  look: long-winged orange and black striped butterfly with yellow forewing patches and white marginal dots
+
+Eunica monima:
+  colours: [brown, purple, grey]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: dull brown butterfly with a faint purple gloss, blurred white spots and grey underside
+
+Euphydryas aurinia:
+  name:
+    es: Doncella de ondas rojas
+  colours: [orange, yellow, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: orange, cream and brown chequered butterfly with black dots in an orange hindwing band
+
+Euphydryas chalcedona:
+  colours: [black, white, red]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Some are mostly black and others mostly red, depending on where they live. They visit flowers on western hillsides, and their caterpillars eat monkeyflowers and similar plants. In a dry year a caterpillar can go back to sleep and wait for a better spring.
+    fr: Selon l'endroit, ces papillons sont surtout noirs ou surtout rouges. Ils butinent sur les collines de l'Ouest américain, et leurs chenilles mangent des mimules et des plantes voisines. Si l'année est sèche, une chenille peut se rendormir et attendre un meilleur printemps.
+    es: Según dónde vivan, unas son casi negras y otras casi rojas. Visitan flores en las laderas del oeste norteamericano, y sus orugas comen mímulos y plantas parecidas. En un año seco, la oruga puede volver a dormirse y esperar una primavera mejor.
+    de: Je nach Wohnort sind diese Falter eher schwarz oder eher rot. Sie besuchen Blüten an den Hängen des amerikanischen Westens, und ihre Raupen fressen Gauklerblumen und Ähnliches. In einem trockenen Jahr kann eine Raupe wieder einschlafen und auf einen besseren Frühling warten.
+  look: black butterfly chequered with cream and red spots, with yellow antenna clubs
+  larvaLook: black bristly caterpillar with white speckles and orange spots at the spine bases
+
+Euphydryas editha:
+  colours: [red, black, white]
+  regions: [western-north-america]
+  danger: harmless
+  look: round-winged butterfly chequered in bands of red, black and cream
+
+Euphydryas phaeton:
+  name:
+    fr: Baltimore
+  colours: [black, orange, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Black, orange and cream warn birds that this butterfly tastes bitter. It lives in wet meadows, where its caterpillars share a silk nest on a plant called turtlehead. They stop eating in summer and wait until spring to finish growing.
+    fr: Le noir, l'orange et le crème préviennent les oiseaux que ce papillon est amer. Il vit dans les prés humides, où ses chenilles partagent un nid de soie sur la galane. Elles cessent de manger en été et attendent le printemps pour finir de grandir.
+    es: El negro, el naranja y el crema avisan a las aves de que esta mariposa es amarga. Vive en prados húmedos, donde sus orugas comparten un nido de seda. Dejan de comer en verano y esperan a la primavera para terminar de crecer.
+    de: Schwarz, Orange und Creme warnen Vögel, dass dieser Falter bitter schmeckt. Er lebt auf nassen Wiesen, wo seine Raupen ein Seidennest auf der Schildblume teilen. Im Sommer hören sie auf zu fressen und wachsen erst im Frühling zu Ende.
+  look: black butterfly with rows of cream spots, an orange-red border and orange antenna clubs
+  larvaLook: orange caterpillar with thin black rings, black ends and bristly black spines
+
+Euploea:
+  phrase:
+    en: a crow butterfly
+    fr: un papillon du genre Euploea
+    es: una mariposa cuervo
+    de: ein Krähenfalter
+  size: [58, 120]
+  colours: [brown, black, white]
+  regions: [southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Euploea core:
+  colours: [brown, black, white]
+  regions: [southern-asia, australia]
+  danger: mild
+  behaviour:
+    en: This dark butterfly sails lazily through gardens, for birds know that it tastes foul. Its caterpillars eat oleander and fig leaves. The chrysalis shines like polished silver or gold, a tiny mirror hanging under a leaf.
+    fr: Ce papillon sombre plane sans hâte dans les jardins, car les oiseaux connaissent son mauvais goût. Ses chenilles mangent du laurier-rose et du figuier. Sa chrysalide brille comme de l'argent ou de l'or, petit miroir pendu sous une feuille.
+    es: Esta mariposa oscura planea sin prisa por los jardines, pues las aves saben que sabe muy mal. Sus orugas comen hojas de adelfa e higuera. La crisálida brilla como plata u oro, un espejito colgado bajo una hoja.
+    de: Träge segelt dieser dunkle Falter durch Gärten, denn Vögel wissen, wie übel er schmeckt. Seine Raupen fressen Oleander und Feigenblätter. Die Puppe glänzt wie Silber oder Gold, ein kleiner Spiegel unter einem Blatt.
+  look: glossy dark brown butterfly with rows of white marginal spots and a white-dotted body
+  larvaLook: orange-brown caterpillar with black and white rings and four pairs of long black filaments
+
+Euploea midamus:
+  name:
+    en: Blue-spotted Crow
+  colours: [brown, blue, white]
+  regions: [southern-asia]
+  danger: mild
+  look: dark brown butterfly with blue-glossed forewings and double rows of white marginal dots
+
+Euploea mulciber:
+  name:
+    en: Striped Blue Crow
+  colours: [black, blue, white]
+  regions: [southern-asia]
+  danger: mild
+  look: dark butterfly with white-dotted shining blue forewings, the female with white-streaked hindwings
+
+Euploea tulliolus:
+  name:
+    en: Purple Crow
+  colours: [brown, purple, white]
+  regions: [southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  look: smallish dark brown butterfly with purple-glossed forewings and white marginal spots
+
+Euptoieta claudia:
+  name:
+    fr: Fritillaire panachée
+  colours: [orange, brown, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Wary and quick, this butterfly darts low over fields and is hard to creep up on. Its caterpillars eat violets and passion flowers. The chrysalis looks like a jewel, pearly white with little golden spikes.
+    fr: Méfiant et rapide, ce papillon file au ras des champs et se laisse difficilement approcher. Ses chenilles mangent des violettes et des passiflores. Sa chrysalide ressemble à un bijou, blanc nacré avec de petites pointes dorées.
+    es: Desconfiada y veloz, esta mariposa vuela bajo por los campos y cuesta acercarse a ella. Sus orugas comen violetas y pasionarias. La crisálida parece una joya, blanca como una perla y con puntitas doradas.
+    de: Scheu und flink huscht dieser Falter über die Felder und lässt kaum jemanden heran. Seine Raupen fressen Veilchen und Passionsblumen. Die Puppe sieht aus wie ein Schmuckstück, perlweiß mit goldenen Spitzchen.
+  look: tawny butterfly with black zigzags, a pale middle band, black dots and no silver spots
+  larvaLook: red-orange caterpillar with white broken stripes and black spines, two long ones on the head
+
+Euptoieta hegesia:
+  colours: [orange, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Always in a hurry, this orange butterfly keeps its wings quivering even while it drinks. It flies low over sunny fields and gardens in the American tropics. Its shiny red caterpillars eat passion vines and yellow alder.
+    fr: Toujours pressé, ce papillon orange fait frémir ses ailes même en butinant. Il vole bas sur les champs et les jardins de l'Amérique tropicale. Ses chenilles rouges et luisantes mangent des passiflores et des turnéras.
+    es: Siempre con prisa, esta mariposa naranja agita las alas incluso mientras bebe. Vuela bajo por campos y jardines soleados de la América tropical. Sus orugas, rojas y brillantes, comen pasionarias y damianas.
+    de: Immer in Eile, zittert dieser orange Falter selbst beim Trinken mit den Flügeln. Er fliegt niedrig über sonnige Felder und Gärten im tropischen Amerika. Seine glänzend roten Raupen fressen Passionsblumen und Safranmalven.
+  look: orange butterfly with black-marked forewings and plain orange inner hindwings, without silver spots
+
+Euthalia aconthea:
+  colours: [brown, white, green]
+  regions: [southern-asia]
+  danger: harmless
+  look: stout olive-brown butterfly with a short arc of white forewing spots and a green tongue
+  larvaLook: green caterpillar with a pale back line and long feathery side spines, flat on a mango leaf
+
+Faunis:
+  phrase:
+    en: a faun butterfly
+    fr: un papillon du genre Faunis
+    es: una mariposa del género Faunis
+    de: ein Falter der Gattung Faunis
+  size: [55, 82]
+  colours: [brown]
+  regions: [southern-asia]
+  danger: mild
+  dangerNote:
+    en: The butterfly is harmless, but the caterpillar's hairs may irritate the skin. Look without touching, and wash your hands if you did touch it.
+    fr: Le papillon est inoffensif, mais les poils de la chenille peuvent irriter la peau. Regarde sans toucher, et lave-toi les mains si tu l'as touchée.
+    es: La mariposa es inofensiva, pero los pelos de la oruga pueden irritar la piel. Mírala sin tocarla, y lávate las manos si la tocaste.
+    de: Der Falter ist harmlos, aber die Haare der Raupe können die Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+
+Faunis eumeus:
+  colours: [brown, yellow]
+  regions: [southern-asia]
+  danger: mild
+  look: round-winged reddish-brown butterfly with a curved row of cream dots underneath
+
+Geitoneura klugii:
+  colours: [orange, brown, black]
+  regions: [australia]
+  danger: harmless
+  look: orange and black patterned butterfly with one eyespot per wing and marbled grey underside
+
+Greta:
+  phrase:
+    en: a glasswing butterfly
+    fr: un papillon aux ailes de verre
+    es: una mariposa de cristal
+    de: ein Glasflügelfalter
+  size: [48, 62]
+  regions: [central-america, south-america]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Hamadryas amphinome:
+  name:
+    es: Tronadora roja
+  colours: [blue, black, red]
+  regions: [central-america, south-america]
+  danger: harmless
+  look: blue-marbled black butterfly with a white forewing band and brick-red hindwing underside
+
+Hamadryas februa:
+  name:
+    es: Tronadora gris
+  colours: [grey, brown, white]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: 'Listen for a crackle in the air: the males snap their wings loudly as they chase each other. Then they land head down, flat against a tree trunk, and vanish into the bark. They feed on rotting fruit instead of flowers.'
+    fr: 'Écoute ce crépitement : les mâles font claquer leurs ailes en se poursuivant. Puis ils se posent la tête en bas, à plat sur un tronc, et disparaissent sur l''écorce. Ils se nourrissent de fruits pourris plutôt que de fleurs.'
+    es: 'Escucha ese chasquido: los machos hacen tronar las alas mientras se persiguen. Luego se posan cabeza abajo, pegados a un tronco, y desaparecen en la corteza. Se alimentan de fruta podrida en vez de flores.'
+    de: 'Horch auf ein Knattern in der Luft: Die Männchen knacken laut mit den Flügeln, wenn sie sich jagen. Dann landen sie kopfunter flach an einem Stamm und verschwinden auf der Rinde. Statt an Blüten saugen sie an faulem Obst.'
+  look: mottled grey butterfly flat on bark, with red crescents in its hindwing eyespots
+
+Hamadryas feronia:
+  colours: [grey, blue, white]
+  regions: [central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Its wings are a mosaic of grey and blue, just like lichen on a trunk. Males wait head down on trees and fly out with loud clicks. Charles Darwin heard them in Brazil and was amazed that a butterfly could make a noise.
+    fr: Ses ailes sont une mosaïque de gris et de bleu, comme du lichen sur un tronc. Les mâles attendent la tête en bas et s'élancent en claquant. Charles Darwin les a entendus au Brésil, étonné qu'un papillon puisse faire du bruit.
+    es: Sus alas son un mosaico gris y azul, igual que el liquen de un tronco. Los machos esperan cabeza abajo y salen volando con fuertes chasquidos. Charles Darwin los oyó en Brasil y se asombró de que una mariposa hiciera ruido.
+    de: Seine Flügel sind ein Mosaik aus Grau und Blau, wie Flechten am Stamm. Die Männchen warten kopfunter an Bäumen und fliegen laut klickend los. Charles Darwin hörte sie in Brasilien und staunte, dass ein Falter Lärm machen kann.
+  look: blue-grey, brown and white mosaic butterfly flat on bark, with a red forewing bar
+
+Hamadryas guatemalena:
+  colours: [grey, brown, blue]
+  regions: [central-america]
+  danger: harmless
+  look: large grey, brown and blue calico butterfly flat on bark, with ringed hindwing eyespots
+
+Heliconius:
+  phrase:
+    en: a longwing butterfly
+    fr: un héliconius
+    es: una mariposa de alas largas
+    de: ein Passionsblumenfalter
+  size: [55, 100]
+  colours: []
+  regions: [eastern-north-america, central-america, south-america]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, and the caterpillar's spines may irritate sensitive skin. Look without touching, and wash your hands if you did touch one.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, et les épines de la chenille peuvent irriter les peaux sensibles. Regarde sans toucher, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, y las espinas de la oruga pueden irritar la piel sensible. Míralas sin tocarlas, y lávate las manos si las tocaste.
+    de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+  larvaLook: white or yellowish caterpillar with long black spines, on passion vine
+
+Heliconius charithonia:
+  name:
+    es: Mariposa cebra
+    de: Zebrafalter
+  colours: [black, yellow]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: mild
+  behaviour:
+    en: Unlike most butterflies, this one eats pollen as well as nectar, and so lives for months. It floats slowly through shady gardens, near the passion vines that feed its caterpillars. Every evening a group returns to the same twig to sleep.
+    fr: Contrairement à la plupart des papillons, il mange du pollen en plus du nectar, et vit ainsi des mois. Il flotte lentement dans les jardins ombragés, près des passiflores de ses chenilles. Chaque soir, un groupe revient dormir sur le même rameau.
+    es: A diferencia de casi todas las mariposas, come polen además de néctar, y por eso vive meses. Flota despacio por jardines sombreados, cerca de las pasionarias de sus orugas. Cada tarde, un grupo vuelve a la misma ramita para dormir.
+    de: Anders als die meisten Falter frisst er neben Nektar auch Pollen und lebt darum monatelang. Langsam schwebt er durch schattige Gärten, nahe den Passionsblumen seiner Raupen. Jeden Abend kehrt eine Gruppe zum Schlafen an denselben Zweig zurück.
+  look: long narrow black wings with pale yellow zebra stripes
+  larvaLook: white caterpillar with black dots and long black spines, on passion vine
+
+Heliconius erato:
+  name:
+    es: Pequeño cartero
+    de: Kleiner Kurier
+  colours: [black, red, yellow]
+  regions: [central-america, south-america]
+  danger: mild
+  look: long-winged black butterfly with a red forewing band and often a yellow hindwing stripe
+
+Hermeuptychia hermes:
+  colours: [brown]
+  regions: [central-america, south-america]
+  danger: harmless
+  look: small grey-brown butterfly with two thin lines and a row of ringed eyespots underneath
+
+Hermeuptychia sosybius:
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Plain brown on top, this small butterfly keeps its row of tiny eyes underneath. It bobs slowly along shady paths and lawns, hardly higher than your ankles. It sips from sap and fallen fruit, and its caterpillars eat grass.
+    fr: Tout brun dessus, ce petit papillon cache dessous une rangée de petits yeux. Il sautille lentement sur les sentiers et les pelouses ombragés, à peine plus haut que tes chevilles. Il boit la sève et les fruits tombés, et ses chenilles mangent de l'herbe.
+    es: Toda marrón por arriba, esta mariposita guarda debajo una fila de ojitos. Avanza a saltos lentos por senderos y céspedes con sombra, apenas sobre tus tobillos. Bebe savia y jugo de fruta caída, y sus orugas comen hierba.
+    de: Oben schlicht braun, trägt dieser kleine Falter unten eine Reihe winziger Augen. Langsam hüpft er über schattige Wege und Rasen, kaum höher als deine Knöchel. Er saugt an Baumsaft und Fallobst, und seine Raupen fressen Gras.
+  look: small plain brown butterfly with two dark lines and a row of yellow-ringed eyespots underneath
+
+Hestina assimilis:
+  size: [70, 95]
+  colours: [black, white, red]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: black-veined greenish-white butterfly with red rings along the hindwing edge and a yellow tongue
+
+Heteronympha merope:
+  colours: [orange, brown, black]
+  regions: [australia]
+  danger: harmless
+  behaviour:
+    en: Males fill the grassy woods of southern Australia in late spring. The females doze in the shade through the summer heat and lay their eggs only in autumn. By then the rain is bringing fresh grass for the caterpillars.
+    fr: À la fin du printemps, les mâles envahissent les bois herbeux du sud de l'Australie. Les femelles somnolent à l'ombre pendant les chaleurs et ne pondent qu'en automne. La pluie fait alors pousser de l'herbe fraîche pour les chenilles.
+    es: A finales de la primavera, los machos llenan los bosques herbosos del sur de Australia. Las hembras dormitan a la sombra durante el calor y no ponen huevos hasta el otoño. Para entonces, la lluvia trae hierba fresca a las orugas.
+    de: Im späten Frühling bevölkern die Männchen die grasigen Wälder Südaustraliens. Die Weibchen verdösen die Sommerhitze im Schatten und legen erst im Herbst Eier. Dann bringt der Regen frisches Gras für die Raupen.
+  look: orange-brown butterfly with dark scrolls or black and cream tips and one eyespot per wing
+
+Hipparchia semele:
+  name:
+    es: Sátiro común
+  colours: [grey, brown, orange]
+  regions: [europe]
+  danger: harmless
+  look: closed-winged butterfly with a marbled grey hindwing and two eyespots on an orange forewing
+
+Hipparchia statilinus:
+  name:
+    es: Sátiro moreno
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: dusky grey-brown butterfly with two yellow-ringed eyespots and two white dots under the forewing
+
+Historis odius:
+  colours: [orange, brown, black]
+  regions: [central-america, south-america]
+  danger: harmless
+  look: very large butterfly with orange forewing bases, hooked black tips and a leaf-like underside
+
+Hypocysta metirius:
+  colours: [brown, orange]
+  regions: [australia]
+  danger: harmless
+  look: small brown butterfly with an orange hindwing patch and two silver-ringed eyespots underneath
+
+Hypolimnas bolina:
+  name:
+    de: Große Eierfliege
+  size: [70, 95]
+  colours: [black, white, blue]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: The male's white spots are ringed with a violet glow that shows only from certain angles. He guards the same sunny perch in a garden or clearing for days. Females look quite different, and in many places copy butterflies that taste bad.
+    fr: Les taches blanches du mâle sont cerclées d'un éclat violet, visible seulement sous certains angles. Il garde plusieurs jours le même perchoir, dans un jardin ou une clairière. Les femelles, très différentes, imitent souvent des papillons au mauvais goût.
+    es: Las manchas blancas del macho tienen un halo violeta que solo se ve desde ciertos ángulos. Vigila durante días el mismo sitio soleado de un jardín o un claro. Las hembras son muy distintas y a menudo imitan a mariposas de mal sabor.
+    de: Die weißen Flecken des Männchens umgibt ein violetter Schein, den man nur aus manchen Winkeln sieht. Tagelang bewacht es denselben Sonnenplatz im Garten oder auf einer Lichtung. Die Weibchen sehen ganz anders aus und ahmen vielerorts übel schmeckende Falter nach.
+  look: black butterfly with white oval patches ringed in shining violet-blue, or brown with white edging
+  larvaLook: black caterpillar with branched orange spines and an orange head with two black horns
+
+Hypolimnas misippus:
+  colours: [black, white, orange]
+  regions: [central-america, south-america, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+  danger: harmless
+  behaviour:
+    en: The male is black with white egg-shaped spots, but the female is orange. She is an almost perfect copy of a poisonous monarch, so birds leave her alone. Look in warm, open country, where the caterpillars eat purslane.
+    fr: Le mâle est noir avec des taches blanches en forme d'œuf, mais la femelle est orange. Elle copie presque parfaitement un monarque toxique, et les oiseaux la laissent tranquille. Cherche-les dans les lieux chauds et ouverts, où les chenilles mangent du pourpier.
+    es: El macho es negro con manchas blancas en forma de huevo, pero la hembra es naranja. Copia casi a la perfección a una monarca tóxica, y las aves la dejan en paz. Búscalos en terrenos cálidos y abiertos, donde las orugas comen verdolaga.
+    de: Das Männchen ist schwarz mit weißen Eiflecken, das Weibchen aber orange. Es gleicht fast perfekt einem giftigen Monarchfalter, darum lassen Vögel es in Ruhe. Such sie in warmem, offenem Land, wo die Raupen Portulak fressen.
+  look: black butterfly with violet-edged white ovals, or orange with black and white tips
+
+Hypothyris:
+  phrase:
+    en: a tigerwing butterfly
+    fr: un papillon tigré d'Amérique tropicale
+    es: una mariposa alas de tigre
+    de: ein getigerter Tropenfalter
+  size: [48, 60]
+  colours: [orange, black, yellow]
+  regions: [central-america, south-america]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Idea:
+  phrase:
+    en: a tree nymph butterfly
+    fr: un papillon planeur
+    es: una mariposa cometa de papel
+    de: eine Baumnymphe
+  size: [100, 155]
+  colours: [white, black]
+  regions: [southern-asia]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Idea leuconoe:
+  name:
+    fr: Grand planeur
+    es: Mariposa cometa de papel
+    de: Weiße Baumnymphe
+  colours: [white, black]
+  regions: [southern-asia]
+  danger: mild
+  behaviour:
+    en: Like a sheet of tissue paper, this huge butterfly floats slowly through coastal forests in Asia. It can afford to dawdle, because it tastes bad to birds. It is a favourite in butterfly houses, and its chrysalis shines like gold.
+    fr: Comme une feuille de papier de soie, cet immense papillon flotte dans les forêts côtières d'Asie. Il peut flâner, car les oiseaux le trouvent mauvais. C'est une vedette des serres à papillons, et sa chrysalide brille comme de l'or.
+    es: Como una hoja de papel de seda, esta enorme mariposa flota por los bosques costeros de Asia. Puede ir sin prisa porque sabe mal a las aves. Es una estrella de los mariposarios, y su crisálida brilla como el oro.
+    de: Wie ein Bogen Seidenpapier schwebt dieser riesige Falter durch Asiens Küstenwälder. Er darf trödeln, denn Vögeln schmeckt er nicht. In Schmetterlingshäusern ist er ein Liebling, und seine Puppe glänzt wie Gold.
+  look: very large translucent white butterfly with black veins and spots
+
+Ideopsis:
+  phrase:
+    en: a glassy tiger butterfly
+    fr: un cousin asiatique du monarque
+    es: una pariente asiática de la monarca
+    de: ein asiatischer Verwandter des Monarchfalters
+  size: [68, 100]
+  colours: [black, white, blue]
+  regions: [northern-asia, southern-asia, australia]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Ideopsis similis:
+  colours: [black, blue]
+  regions: [northern-asia, southern-asia]
+  danger: mild
+  look: dark brown butterfly with translucent pale blue streaks and a thin line along the forewing edge
+
+Issoria lathonia:
+  name:
+    es: Sofía
+  colours: [orange, black, white]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Big silver patches shine like mirrors under this butterfly's wings. It basks on bare tracks, dunes and stubble fields, and can wander a long way. Its caterpillars eat wild pansies.
+    fr: De grandes taches d'argent brillent comme des miroirs sous ses ailes. Ce papillon se chauffe sur les chemins, les dunes et les chaumes, et peut voyager loin. Ses chenilles mangent des pensées sauvages.
+    es: Grandes manchas de plata brillan como espejos bajo sus alas. Toma el sol en caminos, dunas y rastrojos, y puede viajar muy lejos. Sus orugas comen pensamientos silvestres.
+    de: Große Silberflecken glänzen wie Spiegel unter seinen Flügeln. Der Falter sonnt sich auf Feldwegen, Dünen und Stoppeläckern und kann weit wandern. Seine Raupen fressen wilde Stiefmütterchen.
+  look: orange butterfly with round black spots and very large silver mirrors under the hindwing
+
+Ithomia:
+  phrase:
+    en: a glasswing butterfly
+    fr: un papillon aux ailes de verre
+    es: una mariposa de cristal
+    de: ein Glasflügelfalter
+  size: [45, 60]
+  regions: [central-america]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Junonia almana:
+  size: [50, 62]
+  colours: [orange, brown]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: Two great eyes on its orange wings make this butterfly look like a watchful face. It basks beside rice fields, ponds and gardens. Those that grow up in the dry season have pointed wings that close into a perfect dead leaf.
+    fr: Deux grands yeux sur ses ailes orange lui font un visage attentif. Ce papillon se chauffe près des rizières, des mares et des jardins. Ceux qui grandissent à la saison sèche ont des ailes pointues qui se ferment en parfaite feuille morte.
+    es: Dos grandes ojos en sus alas naranjas le dan aspecto de cara vigilante. Toma el sol junto a arrozales, charcas y jardines. Las que crecen en la estación seca tienen alas puntiagudas que, cerradas, son una perfecta hoja muerta.
+    de: Zwei große Augen auf orangen Flügeln lassen ihn wie ein wachsames Gesicht aussehen. Er sonnt sich an Reisfeldern, Teichen und in Gärten. Wer in der Trockenzeit aufwächst, hat spitze Flügel, die sich zum perfekten welken Blatt schließen.
+  look: orange butterfly with large peacock eyespots on the hindwings and smaller ones on the forewings
+
+Junonia atlites:
+  colours: [grey, brown]
+  regions: [southern-asia]
+  danger: harmless
+  behaviour:
+    en: Soft grey with wavy lines, this butterfly looks as if it had been drawn in pencil. It glides low round rice fields and marshes. Its caterpillars eat waterside plants, so it is seldom far from wet ground.
+    fr: Gris tendre et parcouru de lignes ondulées, ce papillon semble dessiné au crayon. Il plane bas autour des rizières et des marais. Ses chenilles mangent des plantes des rives, et il s'éloigne donc peu de l'eau.
+    es: Gris suave y con líneas onduladas, parece dibujada a lápiz. Planea bajo en torno a arrozales y pantanos. Sus orugas comen plantas de la orilla, así que rara vez se aleja del agua.
+    de: Zartgrau mit Wellenlinien sieht dieser Falter aus wie mit Bleistift gezeichnet. Er gleitet niedrig um Reisfelder und Sümpfe. Seine Raupen fressen Uferpflanzen, darum ist er selten weit vom Wasser.
+  look: pale lavender-grey butterfly with wavy brown lines and a row of orange and black eyespots
+
+Junonia coenia:
+  name:
+    fr: Papillon ocellé
+    es: Ojo de venado común
+  colours: [brown, orange, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Big false eyes stare up from this butterfly's wings and may startle a hungry bird. Males sit on bare paths and dash at anything that flies by. The caterpillars eat plantain and snapdragons, and in autumn the adults stream south.
+    fr: De grands faux yeux te fixent depuis ses ailes et peuvent effrayer un oiseau affamé. Les mâles se postent sur les chemins et foncent sur tout ce qui vole. Les chenilles mangent du plantain et des mufliers, et en automne les adultes filent vers le sud.
+    es: Grandes ojos falsos miran desde sus alas y pueden asustar a un pájaro hambriento. Los machos se posan en los caminos y se lanzan contra todo lo que vuela. Las orugas comen llantén y boca de dragón, y en otoño los adultos viajan al sur.
+    de: Große falsche Augen starren von seinen Flügeln und können einen hungrigen Vogel erschrecken. Die Männchen sitzen auf Wegen und stürzen sich auf alles, was vorbeifliegt. Die Raupen fressen Wegerich und Löwenmäulchen, und im Herbst ziehen die Falter nach Süden.
+  look: brown butterfly with large multicoloured eyespots, two orange bars and a cream forewing band
+  larvaLook: black caterpillar with blue-based spines, orange and cream side spots and an orange head
+
+Junonia genoveva:
+  colours: [brown, orange]
+  regions: [south-america]
+  danger: harmless
+  look: brown butterfly with eyespots, orange bars and a pale orange-tinted forewing band
+
+Junonia hedonia:
+  colours: [brown, orange]
+  regions: [southern-asia, australia]
+  danger: harmless
+  behaviour:
+    en: Swampy ground and damp gardens suit this rust-coloured butterfly. A line of small eyespots runs round its wings like a row of buttons. Males defend a sunny leaf, and the caterpillars eat plants that grow with their roots in the wet.
+    fr: Les marais et les jardins humides plaisent à ce papillon couleur rouille. De petits faux yeux s'alignent sur ses ailes comme des boutons. Les mâles défendent une feuille au soleil, et les chenilles mangent des plantes qui poussent les pieds dans l'eau.
+    es: Los pantanos y jardines húmedos le gustan a esta mariposa color óxido. Unos ojitos falsos recorren sus alas como una fila de botones. Los machos defienden una hoja soleada, y las orugas comen plantas de suelo encharcado.
+    de: Sümpfe und feuchte Gärten gefallen diesem rostfarbenen Falter. Kleine Augenflecken reihen sich wie Knöpfe auf seinen Flügeln. Die Männchen verteidigen ein sonniges Blatt, und die Raupen fressen Pflanzen, die im Nassen wurzeln.
+  look: rusty-brown butterfly with a row of small reddish eyespots and a dark leaf-like underside
+
+Junonia hierta:
+  colours: [yellow, black, blue]
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
+  danger: harmless
+  look: butterfly with big yellow patches, black borders and a blue spot on each hindwing
+
+Junonia iphita:
+  colours: [brown]
+  regions: [southern-asia]
+  danger: harmless
+  behaviour:
+    en: Coloured like milk and dark chocolate, this butterfly likes damp paths and forest edges. It perches low down and returns to the same leaf after a chase. When it shuts its wings, a line across them looks like the rib of a leaf.
+    fr: Couleur chocolat au lait et chocolat noir, ce papillon aime les sentiers humides et les lisières. Il se perche bas et revient sur la même feuille après une poursuite. Quand il ferme les ailes, une ligne imite la nervure d'une feuille.
+    es: De color chocolate con leche y chocolate negro, prefiere senderos húmedos y bordes de bosque. Se posa bajo y vuelve a la misma hoja tras una persecución. Al cerrar las alas, una línea imita el nervio de una hoja.
+    de: Gefärbt wie helle und dunkle Schokolade, mag dieser Falter feuchte Wege und Waldränder. Er sitzt niedrig und kehrt nach einer Jagd aufs selbe Blatt zurück. Schließt er die Flügel, sieht eine Linie darauf wie eine Blattrippe aus.
+  look: chocolate-brown butterfly with darker wavy bands, tiny eyespots and a leaf-like underside
+
+Junonia lemonias:
+  colours: [brown, yellow, orange]
+  regions: [southern-asia]
+  danger: harmless
+  behaviour:
+    en: Pale lemon flecks and bright eyespots decorate this butterfly of Asian gardens. It basks low down with its wings wide open and chases others from its patch. In the dry season its underside turns plain, to match the dead leaves.
+    fr: Des mouchetures citron et de faux yeux vifs ornent ce papillon des jardins d'Asie. Il se chauffe près du sol, ailes grandes ouvertes, et chasse les intrus. Ceux de la saison sèche ont un dessous uni, couleur de feuille morte.
+    es: Motas color limón y vivos ojos falsos adornan a esta mariposa de los jardines asiáticos. Toma el sol cerca del suelo con las alas abiertas y echa a los intrusos. Las de la estación seca tienen el reverso liso, como una hoja muerta.
+    de: Zitronengelbe Tupfen und leuchtende Augenflecken schmücken diesen Falter asiatischer Gärten. Er sonnt sich weit geöffnet nah am Boden und verjagt Eindringlinge. Die Falter der Trockenzeit sind unten schlicht wie welkes Laub.
+  look: brown butterfly with lemon-yellow forewing spots and orange-ringed eyespots
+
+Junonia natalica:
+  colours: [brown, orange, white]
+  regions: [sub-saharan-africa]
+  danger: harmless
+  look: brown butterfly with white forewing spots, orange-red bars and small reddish eyespots
+
+Junonia oenone:
+  size: [42, 54]
+  colours: [black, blue, white]
+  regions: [sub-saharan-africa]
+  danger: harmless
+  look: black butterfly with a big blue hindwing patch, white forewing marks and red-ringed eyespots
+
+Junonia orithya:
+  name:
+    en: Blue Pansy
+  colours: [blue, black, brown]
+  regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  danger: harmless
+  behaviour:
+    en: The male spreads his vivid blue wings on the hottest, barest ground that he can find. If you come near, he skims off and lands a few steps ahead. This butterfly lives from Africa to Australia, and its caterpillars eat low weeds.
+    fr: Le mâle étale ses ailes bleu vif sur le sol le plus chaud et le plus nu qu'il trouve. Si tu approches, il file et se repose quelques pas plus loin. Ce papillon vit de l'Afrique à l'Australie, et ses chenilles mangent des plantes basses.
+    es: El macho extiende sus alas azul intenso en el suelo más caliente y pelado que encuentra. Si te acercas, se aleja y se posa unos pasos más allá. Vive desde África hasta Australia, y sus orugas comen hierbas bajas.
+    de: Das Männchen breitet seine leuchtend blauen Flügel auf dem heißesten, kahlsten Boden aus. Kommst du näher, huscht es ein paar Schritte weiter. Der Falter lebt von Afrika bis Australien, und seine Raupen fressen niedrige Kräuter.
+  look: butterfly with bright blue hindwings, black and cream forewings and orange-ringed eyespots
+
+Junonia terea:
+  colours: [brown, orange, yellow]
+  regions: [sub-saharan-africa]
+  danger: harmless
+  look: dark brown butterfly with a broad yellow-orange band and tiny hindwing eyespots
+
+Junonia villida:
+  colours: [brown, orange, blue]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Eight eyespots gaze up from this butterfly as it basks on lawns and paths across Australia. It skims away with a few flaps and a glide, then settles again. Its black caterpillars eat plantain and other low weeds.
+    fr: Huit faux yeux te regardent quand ce papillon se chauffe sur les pelouses et les chemins d'Australie. Il s'éloigne en quelques battements et un vol plané, puis se repose. Ses chenilles noires mangent du plantain et d'autres plantes basses.
+    es: Ocho ojos falsos te miran cuando toma el sol en céspedes y caminos de Australia. Se aleja con unos aleteos y un planeo, y vuelve a posarse. Sus orugas negras comen llantén y otras hierbas bajas.
+    de: Acht Augenflecken schauen dich an, wenn er sich auf Australiens Rasen und Wegen sonnt. Mit ein paar Schlägen gleitet er davon und setzt sich wieder. Seine schwarzen Raupen fressen Wegerich und andere niedrige Kräuter.
+  look: brown butterfly with two orange-ringed blue-centred eyespots on each wing
+
+Kallima inachus:
+  name:
+    fr: Papillon-feuille
+    es: Mariposa hoja seca
+    de: Indisches Blatt
+  colours: [brown, blue, orange]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: Open, it glows blue and orange, but closed it is a perfect dead leaf, with a stalk, veins and even spots of mould. No two are quite alike. It lives in Asian forests and drinks from sap and fallen fruit.
+    fr: Ouvert, il brille de bleu et d'orange, mais fermé c'est une parfaite feuille morte, avec tige, nervures et même taches de moisi. Il n'y en a pas deux pareils. Il vit dans les forêts d'Asie et boit la sève et les fruits tombés.
+    es: Abierta brilla en azul y naranja, pero cerrada es una hoja seca perfecta, con tallo, nervios y hasta manchas de moho. No hay dos iguales. Vive en los bosques de Asia y bebe savia y jugo de fruta caída.
+    de: Offen leuchtet er blau und orange, geschlossen ist er ein perfektes welkes Blatt mit Stiel, Adern und sogar Schimmelflecken. Keine zwei sind gleich. Er lebt in Asiens Wäldern und saugt an Baumsaft und Fallobst.
+  look: butterfly exactly like a dead leaf when closed, deep blue with an orange band above
+
+Kaniska canace:
+  colours: [black, blue]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: jagged blue-black butterfly with a pale blue outer band and a bark-like underside
+
+Lasiommata maera:
+  name:
+    es: Pedregosa
+  colours: [brown, orange, grey]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Rocky slopes and stony paths are the places to meet this butterfly, which shelters under overhangs when it rains. Its caterpillars eat grasses. Male and female look so different that in French each has its own name.
+    fr: 'Tu rencontreras ce papillon sur les pentes rocheuses et les chemins pierreux, où il s''abrite de la pluie sous les rochers. Ses chenilles mangent des herbes. Mâle et femelle ont chacun leur nom : lui, c''est le Némusien, et elle, l''Ariane.'
+    es: Encontrarás a esta mariposa en laderas rocosas y caminos de piedra, donde se resguarda de la lluvia bajo los salientes. Sus orugas comen hierbas. Macho y hembra son tan distintos que en francés cada uno tiene su nombre.
+    de: An Felshängen und Steinwegen triffst du diesen Falter, der bei Regen unter Vorsprüngen Schutz sucht. Seine Raupen fressen Gräser. Männchen und Weibchen sind so verschieden, dass sie auf Französisch je einen eigenen Namen haben.
+  look: brown butterfly with an orange patch around a large double-pupilled eyespot and grey ringed underside
+
+Lasiommata megera:
+  name:
+    en: Wall Brown
+    es: Saltacercas
+  colours: [orange, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Walls, rocks and stony paths are this butterfly's sunbeds. As you walk up, it flits ahead and lands again, over and over. With its wings shut it matches the stone, and its caterpillars hide in nearby tufts of grass.
+    fr: Murs, rochers et chemins pierreux servent de chaises longues à ce papillon. Quand tu arrives, il s'envole et se repose un peu plus loin, encore et encore. Ailes fermées, il se confond avec la pierre, et ses chenilles se cachent dans les touffes d'herbe.
+    es: Muros, rocas y caminos de piedra son el solárium de esta mariposa. Cuando te acercas, vuela un poco y se posa más adelante, una y otra vez. Con las alas cerradas parece piedra, y sus orugas se esconden en matas de hierba.
+    de: Mauern, Felsen und Steinwege sind die Sonnenliegen dieses Falters. Kommst du näher, fliegt er ein Stück voraus und landet wieder, immer aufs Neue. Zugeklappt gleicht er dem Stein, und seine Raupen verstecken sich in Grasbüscheln.
+  look: orange butterfly with a brown lattice pattern, eyespots and a finely marbled grey underside
+
+Lebadea martha:
+  colours: [brown, white, orange]
+  regions: [southern-asia]
+  danger: harmless
+  look: tawny-brown butterfly with a narrow white band, zigzag lines and white-tipped pointed forewings
+
+Lethe anthedon:
+  name:
+    fr: Satyre perlé
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Deep shade suits this butterfly, which perches on tree trunks and flies until dusk. It ignores flowers and drinks from sap, mud and droppings. Its caterpillars eat woodland grasses and have two red-tipped horns on their heads.
+    fr: Ce papillon aime l'ombre épaisse, se pose sur les troncs et vole jusqu'au crépuscule. Il ignore les fleurs et boit la sève, la boue et les crottes. Ses chenilles mangent les herbes des bois et portent sur la tête deux cornes à bout rouge.
+    es: A esta mariposa le gusta la sombra, se posa en los troncos y vuela hasta el anochecer. Ignora las flores y bebe de savia, barro y excrementos. Sus orugas comen hierbas del bosque y tienen dos cuernos de punta roja.
+    de: Dieser Falter mag tiefen Schatten, sitzt an Baumstämmen und fliegt bis zur Dämmerung. Blüten lässt er stehen und saugt an Baumsaft, Schlamm und Kot. Seine Raupen fressen Waldgräser und tragen zwei Hörner mit roten Spitzen.
+  look: lilac-brown scalloped butterfly with rows of pale-ringed eyespots and black-based orange antenna clubs
+
+Lethe appalachia:
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: You may need boots to find this butterfly, which lives in shady, wooded swamps. It makes short, hopping flights and feeds on sap instead of flowers. Its slim green caterpillars lie along the sedge leaves that they eat.
+    fr: Il te faudra peut-être des bottes pour trouver ce papillon des marécages boisés. Il fait de petits vols sautillants et boit de la sève plutôt que du nectar. Ses fines chenilles vertes s'allongent sur les laîches qu'elles mangent.
+    es: Quizá necesites botas para encontrar a esta mariposa de pantanos arbolados. Hace vuelos cortos a saltitos y bebe savia en vez de néctar. Sus finas orugas verdes se estiran sobre las juncias que comen.
+    de: Für diesen Falter brauchst du vielleicht Gummistiefel, denn er lebt in schattigen Sumpfwäldern. Er fliegt kurz und hüpfend und trinkt Baumsaft statt Nektar. Seine schlanken grünen Raupen liegen längs auf den Seggen, die sie fressen.
+  look: soft brown butterfly with white-ringed eyespots and gently wavy dark lines underneath
+
+Lethe confusa:
+  colours: [brown, white]
+  regions: [southern-asia]
+  danger: harmless
+  look: brown butterfly with a slanting white forewing band, lilac lines and ringed eyespots
+
+Lethe europa:
+  colours: [brown, white]
+  regions: [southern-asia]
+  danger: harmless
+  look: brown butterfly with a straight white line and a chain of large smeared eyespots underneath
+
+Lethe eurydice:
+  name:
+    fr: Satyre ocellé
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: pale brown marsh butterfly with rows of eyespots and a jagged dark line underneath
+
+Lethe portlandia:
+  colours: [brown, grey]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: pearly brown butterfly with rows of yellow-ringed eyespots and all-orange antenna clubs
+
+Lexias pardalis:
+  colours: [black, blue, yellow]
+  regions: [southern-asia]
+  danger: harmless
+  look: black butterfly with blue-green borders, or brown with many yellow spots, and orange antenna tips
+
+Libytheana carinenta:
+  name:
+    fr: Papillon longs-palpes
+    es: Mariposa pinocho
+  size: [35, 50]
+  colours: [brown, orange, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: 'Its long nose is part of a disguise: on a twig, the wings look like a dead leaf and the nose like its stalk. The caterpillars eat hackberry leaves. After good rains, millions may cross Texas and Mexico in clouds.'
+    fr: 'Son long nez fait partie d''un déguisement : sur un rameau, les ailes imitent une feuille morte et le nez sa tige. Ses chenilles mangent du micocoulier. Après de bonnes pluies, des millions traversent parfois le Texas et le Mexique en nuages.'
+    es: 'Su larga nariz es parte de un disfraz: en una rama, las alas parecen una hoja seca y la nariz, el tallo. Las orugas comen hojas de almez. Tras buenas lluvias, millones pueden cruzar Texas y México formando nubes.'
+    de: 'Seine lange Nase gehört zur Tarnung: Am Zweig sehen die Flügel wie ein welkes Blatt aus und die Nase wie der Stiel. Die Raupen fressen am Zürgelbaum. Nach reichem Regen ziehen manchmal Millionen in Wolken durch Texas und Mexiko.'
+  look: brown and orange butterfly with a very long snout and squared white-spotted wing tips
+
+Limenitis archippus:
+  name:
+    fr: Vice-roi
+    es: Mariposa virrey
+  colours: [orange, black, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: It looks just like a monarch, except for a black line across each hind wing. Both taste bad to birds, so sharing one warning coat helps them both. Look near willows by water, where its caterpillar poses as a bird dropping.
+    fr: Il ressemble au monarque, à part une ligne noire en travers de chaque aile arrière. Tous deux ont mauvais goût pour les oiseaux, et porter le même costume les protège mieux. Cherche-le près des saules, où sa chenille se fait passer pour une fiente.
+    es: Es igual que una monarca, salvo por una línea negra que cruza cada ala trasera. Las dos saben mal a las aves, y llevar el mismo traje las protege a ambas. Búscala cerca de los sauces, donde su oruga finge ser un excremento de pájaro.
+    de: Er sieht aus wie ein Monarchfalter, bis auf eine schwarze Linie quer über jedem Hinterflügel. Beide schmecken Vögeln schlecht, und dasselbe Warnkleid hilft beiden. Such ihn bei Weiden am Wasser, wo seine Raupe sich als Vogelkot ausgibt.
+  look: orange black-veined butterfly like a monarch, with a black line across each hindwing
+  larvaLook: humped olive-brown caterpillar with a white saddle and two knobbly horns, like a bird dropping
+
+Limenitis arthemis:
+  name:
+    fr: Amiral
+  colours: [black, blue, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: 'This woodland butterfly has two costumes: white-banded in the north and shimmering blue in the south. The blue form copies a swallowtail that birds dislike. Look on muddy tracks and fallen fruit, near the cherry and birch trees that feed its caterpillars.'
+    fr: 'Ce papillon des bois a deux costumes : à bande blanche au nord, bleu chatoyant au sud. La forme bleue imite un porte-queue que les oiseaux détestent. Cherche-le sur la boue et les fruits tombés, près des cerisiers et des bouleaux de ses chenilles.'
+    es: 'Esta mariposa del bosque tiene dos trajes: con banda blanca en el norte y azul brillante en el sur. La forma azul imita a otra mariposa que las aves detestan. Búscala en el barro y la fruta caída, cerca de los cerezos y abedules de sus orugas.'
+    de: 'Dieser Waldfalter hat zwei Kostüme: im Norden mit weißer Binde, im Süden schillernd blau. Die blaue Form ahmt einen Ritterfalter nach, den Vögel nicht mögen. Such ihn auf Matsch und Fallobst, nahe den Kirschen und Birken seiner Raupen.'
+  look: black butterfly with iridescent blue hindwings or a broad white band, and red spots underneath
+  larvaLook: humped brown and cream caterpillar with two long knobbly horns, like a bird dropping
+
+Limenitis camilla:
+  name:
+    es: Ninfa de bosque
+  colours: [black, white, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Few butterflies glide as gracefully as this one, slipping in and out of woodland shade. It drinks from bramble flowers. Its young caterpillar nibbles a honeysuckle leaf from the tip and rests on the bare middle rib, as if on a diving board.
+    fr: Peu de papillons planent avec autant de grâce entre l'ombre et la lumière des bois. Il butine les fleurs de ronce. Sa jeune chenille grignote une feuille de chèvrefeuille par le bout et se repose sur la nervure nue, comme sur un plongeoir.
+    es: Pocas mariposas planean con tanta gracia entre las luces y sombras del bosque. Bebe en las flores de zarza. Su oruga joven roe una hoja de madreselva desde la punta y descansa en el nervio pelado, como en un trampolín.
+    de: Kaum ein Falter gleitet so elegant durch Licht und Schatten des Waldes. Er saugt an Brombeerblüten. Seine junge Raupe benagt ein Geißblatt von der Spitze her und ruht auf der kahlen Mittelrippe wie auf einem Sprungbrett.
+  look: sooty-black butterfly with a white band and an orange-brown underside with two rows of dots
+
+Limenitis lorquini:
+  name:
+    fr: Amiral de Lorquin
+  colours: [black, white, orange]
+  regions: [western-north-america]
+  danger: harmless
+  behaviour:
+    en: The male guards his stretch of stream so fiercely that he will even fly at birds. Look for him on willows and poplars, which feed the caterpillars. Each young one spends the winter in a rolled leaf, tied to its twig with silk.
+    fr: Le mâle défend son bout de ruisseau avec tant d'ardeur qu'il fonce même sur les oiseaux. Cherche-le sur les saules et les peupliers, qui nourrissent les chenilles. Chacune passe l'hiver dans une feuille roulée, attachée au rameau par de la soie.
+    es: El macho defiende su tramo de arroyo con tal genio que se lanza hasta contra los pájaros. Búscalo en los sauces y álamos que alimentan a las orugas. Cada una pasa el invierno en una hoja enrollada, atada a la rama con seda.
+    de: Das Männchen verteidigt sein Stück Bach so heftig, dass es sogar Vögel anfliegt. Such es auf Weiden und Pappeln, an denen die Raupen fressen. Jede überwintert in einem gerollten Blatt, das sie mit Seide am Zweig festbindet.
+  look: black butterfly with a broad white band and narrow orange forewing tips
+
+Limenitis populi:
+  colours: [black, white, orange]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: very large dark butterfly with white spots, orange marginal crescents and an orange underside
+
+Limenitis reducta:
+  name:
+    fr: Sylvain azuré
+    es: Ninfa de los arroyos
+  colours: [black, white, blue]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: A steel-blue sheen slides over its black wings as it glides along warm woodland edges. Males keep returning to a favourite branch. The caterpillar eats honeysuckle and spends the winter in a tiny sleeping bag made from a leaf.
+    fr: Un reflet bleu acier glisse sur ses ailes noires quand il plane le long des lisières chaudes. Les mâles reviennent sans cesse à leur branche préférée. La chenille mange du chèvrefeuille et passe l'hiver dans un petit sac de couchage en feuille.
+    es: Un brillo azul acero recorre sus alas negras cuando planea por los bordes cálidos del bosque. Los machos vuelven una y otra vez a su rama favorita. La oruga come madreselva y pasa el invierno en un saquito de dormir hecho de hoja.
+    de: Stahlblau schimmern seine schwarzen Flügel, wenn er an warmen Waldrändern entlanggleitet. Die Männchen kehren immer wieder auf ihren Lieblingszweig zurück. Die Raupe frisst Heckenkirsche und überwintert in einem winzigen Schlafsack aus Blatt.
+  look: blue-black butterfly with a band of white spots and a brick-red and white underside
+
+Limenitis weidemeyerii:
+  colours: [black, white]
+  regions: [western-north-america]
+  danger: harmless
+  look: large black butterfly with a broad white band and small white marginal dots
+
+Lycorea:
+  phrase:
+    en: a tiger mimic-queen
+    fr: un cousin tigré du monarque
+    es: una pariente atigrada de la monarca
+    de: ein getigerter Verwandter des Monarchfalters
+  size: [80, 105]
+  colours: [orange, black, yellow]
+  regions: [central-america, south-america]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Maniola jurtina:
+  name:
+    es: Loba
+  colours: [brown, orange]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Even on dull days, when other butterflies hide, this one flops along over the long grass. It drinks from thistles and knapweed, and its caterpillars graze at night. If startled, it lifts its front wing to show a staring eye.
+    fr: Même par temps gris, quand les autres papillons se cachent, celui-ci volette sur les hautes herbes. Il butine chardons et centaurées, et ses chenilles broutent la nuit. Surpris, il lève son aile avant pour montrer un œil grand ouvert.
+    es: Incluso en días grises, cuando otras mariposas se esconden, esta aletea sobre la hierba alta. Bebe en cardos y centáureas, y sus orugas pastan de noche. Si se asusta, levanta el ala delantera y enseña un ojo muy abierto.
+    de: Selbst an trüben Tagen, wenn andere Falter sich verstecken, taumelt dieser über das hohe Gras. Er saugt an Disteln und Flockenblumen, und seine Raupen weiden nachts. Erschrickt er, hebt er den Vorderflügel und zeigt ein starrendes Auge.
+  look: brown butterfly with an orange forewing patch and one black eyespot with a white pupil
+
+Marpesia chiron:
+  colours: [brown, white]
+  regions: [central-america, south-america]
+  danger: harmless
+  look: long-tailed brown butterfly with dark lengthwise stripes and a whitish inner underside
+
+Marpesia petreus:
+  name:
+    es: Alas de daga naranja
+  colours: [orange, brown]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: With hooked wings and two dagger-shaped tails, this butterfly looks cut from orange paper. It flies round the tops of fig trees, where its caterpillars feed. It comes down for flowers and puddles, and folds up into a dead leaf.
+    fr: Avec ses ailes crochues et ses deux queues en poignard, il semble découpé dans du papier orange. Il vole autour de la cime des figuiers, où mangent ses chenilles. Il descend vers les fleurs et les flaques, et se replie en feuille morte.
+    es: Con alas ganchudas y dos colas como dagas, parece recortada en papel naranja. Vuela por las copas de las higueras, donde comen sus orugas. Baja a las flores y los charcos, y al cerrarse parece una hoja seca.
+    de: Mit Hakenflügeln und zwei dolchförmigen Schwänzen wirkt er wie aus orangem Papier geschnitten. Er umfliegt die Kronen der Feigenbäume, wo seine Raupen fressen. Zu Blüten und Pfützen kommt er herab und faltet sich zum welken Blatt.
+  look: orange butterfly with thin dark stripes, hooked forewings and long dagger-like tails
+
+Mechanitis:
+  phrase:
+    en: a tigerwing butterfly
+    fr: un papillon tigré d'Amérique tropicale
+    es: una mariposa alas de tigre
+    de: ein getigerter Tropenfalter
+  size: [55, 76]
+  colours: [orange, black, yellow]
+  regions: [central-america, south-america]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Mechanitis polymnia:
+  colours: [orange, black, yellow]
+  regions: [central-america, south-america]
+  danger: mild
+  look: slender long-winged butterfly with orange, black and yellow tiger stripes and yellowish antennae
+
+Megisto cymela:
+  name:
+    fr: Petit satyre des bois
+  colours: [brown, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: It seems to bounce along on a string, dodging through bushes at the edge of the woods. This butterfly seldom visits flowers and sips sap and honeydew instead. Its caterpillars come out at night to eat grass.
+    fr: On le dirait suspendu à un élastique quand il rebondit entre les buissons de la lisière. Ce papillon visite peu les fleurs et préfère la sève et le miellat. Ses chenilles sortent la nuit pour manger de l'herbe.
+    es: Parece colgada de un elástico cuando rebota entre los arbustos del borde del bosque. Visita pocas flores y prefiere la savia y el líquido dulce de los pulgones. Sus orugas salen de noche a comer hierba.
+    de: Wie an einem Gummiband hüpft dieser Falter durch die Büsche am Waldrand. Blüten besucht er selten, lieber saugt er Baumsaft und Honigtau. Seine Raupen kommen nachts hervor, um Gras zu fressen.
+  look: soft brown butterfly with two yellow-ringed eyespots on each wing and two dark lines
+
+Megisto rubricata:
+  colours: [brown, red, orange]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: brown butterfly with a coppery red flush and one eyespot on each wing
+
+Melanargia galathea:
+  name:
+    es: Medioluto norteña
+  colours: [white, black]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: Chequered like a chessboard, this butterfly drifts over tall summer meadows and loves purple flowers. The female does not glue her eggs to a plant. She simply lets them drop into the grass that her caterpillars will eat.
+    fr: Quadrillé comme un échiquier, ce papillon flotte sur les hautes prairies d'été et adore les fleurs violettes. La femelle ne colle pas ses œufs sur une plante. Elle les laisse simplement tomber dans l'herbe que mangeront ses chenilles.
+    es: Cuadriculada como un tablero de ajedrez, flota sobre los prados altos del verano y adora las flores moradas. La hembra no pega sus huevos a una planta. Simplemente los deja caer en la hierba que comerán sus orugas.
+    de: Schwarz-weiß kariert gaukelt dieser Falter über hohe Sommerwiesen und liebt lila Blüten. Das Weibchen klebt seine Eier nicht an eine Pflanze. Es lässt sie einfach ins Gras fallen, das seine Raupen fressen werden.
+  look: black and white chequered butterfly with small eyespots on a paler underside
+
+Melanargia lachesis:
+  name:
+    fr: Échiquier d'Ibérie
+    es: Medioluto ibérica
+  colours: [white, black]
+  regions: [europe]
+  danger: harmless
+  look: mostly white butterfly with black marbling concentrated towards the wing edges
+
+Melanitis leda:
+  colours: [brown, orange]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: This butterfly hides among fallen leaves by day and comes out at dusk to feed on rotting fruit. In the wet season it has eyespots, but in the dry season it looks just like a dead leaf. Its horned caterpillars eat grasses and rice.
+    fr: Ce papillon se cache le jour dans les feuilles mortes et sort au crépuscule pour boire les fruits pourris. À la saison des pluies il porte de faux yeux, à la saison sèche il imite une feuille. Ses chenilles cornues mangent des herbes et du riz.
+    es: Se esconde de día entre la hojarasca y sale al anochecer a beber de la fruta podrida. En la estación de lluvias tiene ojos falsos, y en la seca parece una hoja muerta. Sus orugas con cuernos comen hierbas y arroz.
+    de: Tagsüber versteckt sich dieser Falter im Laub, in der Dämmerung saugt er an faulem Obst. In der Regenzeit trägt er Augenflecken, in der Trockenzeit gleicht er einem welken Blatt. Seine gehörnten Raupen fressen Gräser und Reis.
+  look: angular brown butterfly resembling a dead leaf, or finely rippled with a row of eyespots
+
+Melanitis phedima:
+  colours: [brown]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: very dark brown angular butterfly with a dead-leaf underside and tiny eyespots
+
+Melitaea athalia:
+  name:
+    es: Doncella común
+  colours: [orange, brown, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: orange butterfly with an even dark brown grid and cream and orange bands underneath
+
+Melitaea cinxia:
+  name:
+    es: Doncella punteada
+  colours: [orange, black, white]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Its black, red-headed caterpillars spend the winter together in a silk tent and sunbathe in a heap in spring. They eat plantain in dry, flowery meadows. The butterfly's English name honours Eleanor Glanville, who studied insects 300 years ago.
+    fr: Ses chenilles noires à tête rouge passent l'hiver ensemble sous une tente de soie et prennent le soleil en tas au printemps. Elles mangent du plantain dans les prés secs. Son nom anglais honore Eleanor Glanville, qui étudiait les insectes il y a 300 ans.
+    es: Sus orugas negras de cabeza roja pasan el invierno juntas en una tienda de seda y en primavera toman el sol amontonadas. Comen llantén en prados secos. Su nombre inglés honra a Eleanor Glanville, que estudiaba insectos hace 300 años.
+    de: Seine schwarzen, rotköpfigen Raupen überwintern gemeinsam in einem Seidenzelt und sonnen sich im Frühling auf einem Haufen. Sie fressen Wegerich auf trockenen Wiesen. Sein englischer Name ehrt Eleanor Glanville, die vor 300 Jahren Insekten erforschte.
+  look: orange and black chequered butterfly with a row of black dots in orange hindwing spots
+  larvaLook: black bristly caterpillar with white dots and a red head, in groups on plantain
+
+Melitaea didyma:
+  name:
+    es: Doncella tímida
+  colours: [orange, black, white]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: The males glow fiery orange over hot, dry slopes, while the females are often dusted with grey. They sleep on flower heads, showing cream and orange stripes. Their caterpillars eat plantain and toadflax.
+    fr: Les mâles flamboient sur les pentes chaudes et sèches, tandis que les femelles sont souvent poudrées de gris. Ils dorment sur les fleurs en montrant leurs bandes crème et orange. Leurs chenilles mangent du plantain et de la linaire.
+    es: Los machos brillan como el fuego en laderas secas y calurosas, y las hembras suelen ir empolvadas de gris. Duermen sobre las flores mostrando franjas crema y naranja. Sus orugas comen llantén y linaria.
+    de: Die Männchen leuchten feuerrot über heißen, trockenen Hängen, die Weibchen sind oft grau bestäubt. Sie schlafen auf Blütenköpfen und zeigen dabei helle und orange Binden. Ihre Raupen fressen Wegerich und Leinkraut.
+  look: fiery orange butterfly with separate black spots and two orange bands on a cream underside
+
+Melitaea phoebe:
+  name:
+    fr: Mélitée des centaurées
+    es: Doncella mayor
+  colours: [orange, black, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Its wings are a patchwork of yellow, orange and black. Look on warm, flowery slopes where knapweed grows, for that plant feeds both butterfly and caterpillar. The young caterpillars live together under a silk web.
+    fr: Ses ailes sont un patchwork de jaune, d'orange et de noir. Cherche-la sur les pentes chaudes où pousse la centaurée, qui nourrit le papillon comme la chenille. Les jeunes chenilles vivent ensemble sous une toile de soie.
+    es: Sus alas son un mosaico de amarillo, naranja y negro. Búscala en laderas cálidas con centáureas, que alimentan tanto a la mariposa como a la oruga. Las orugas jóvenes viven juntas bajo una tela de seda.
+    de: Seine Flügel sind ein Flickenteppich aus Gelb, Orange und Schwarz. Such ihn an warmen Hängen mit Flockenblumen, denn sie ernähren Falter und Raupe. Die jungen Raupen leben gemeinsam unter einem Seidengespinst.
+  look: chequered butterfly in several shades of orange and yellow, with one enlarged forewing marginal crescent
+
+Mestra amymone:
+  size: [35, 46]
+  colours: [white, grey, orange]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: This pale butterfly drifts so gently that it seems to be carried by the breeze. Yet it sometimes strays hundreds of kilometres north from Mexico and Texas. Its caterpillars eat noseburn, a little plant that stings like a nettle.
+    fr: Ce papillon pâle flotte si doucement qu'il semble porté par la brise. Il s'égare pourtant parfois à des centaines de kilomètres au nord du Mexique et du Texas. Ses chenilles mangent une petite plante qui pique comme l'ortie.
+    es: Esta pálida mariposa flota con tal suavidad que parece llevada por la brisa. Aun así, a veces se aleja cientos de kilómetros al norte de México y Texas. Sus orugas comen una plantita que pica como la ortiga.
+    de: Dieser blasse Falter schwebt so sacht, als trüge ihn nur der Wind. Trotzdem gerät er manchmal von Mexiko und Texas Hunderte Kilometer nach Norden. Seine Raupen fressen ein Pflänzchen, das wie eine Nessel brennt.
+  look: delicate whitish-grey butterfly with an orange hindwing border and pale orange underside
+
+Methona:
+  phrase:
+    en: a glasswing butterfly
+    fr: un papillon aux ailes de verre
+    es: una mariposa de cristal
+    de: ein Glasflügelfalter
+  size: [72, 100]
+  colours: [yellow, black]
+  regions: [south-america]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Microtia elva:
+  name:
+    en: Elf
+  colours: [black, orange]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  look: tiny black butterfly with rounded wings crossed by broad yellow-orange bars
+
+Minois dryas:
+  colours: [brown, blue]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: large dark brown butterfly with two blue-centred eyespots on each forewing
+
+Moduza procris:
+  colours: [red, brown, white]
+  regions: [southern-asia]
+  danger: harmless
+  look: reddish-brown butterfly with a band of large white spots and black marginal marks
+
+Morpho:
+  phrase:
+    en: a morpho butterfly
+    fr: un morpho
+    es: una mariposa morfo
+    de: ein Morphofalter
+  size: [75, 160]
+  colours: []
+  regions: [central-america, south-america]
+  danger: mild
+  dangerNote:
+    en: The butterfly is harmless, but the caterpillar's hairs may irritate the skin. Look without touching, and wash your hands if you did touch it.
+    fr: Le papillon est inoffensif, mais les poils de la chenille peuvent irriter la peau. Regarde sans toucher, et lave-toi les mains si tu l'as touchée.
+    es: La mariposa es inofensiva, pero los pelos de la oruga pueden irritar la piel. Mírala sin tocarla, y lávate las manos si la tocaste.
+    de: Der Falter ist harmlos, aber die Haare der Raupe können die Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+  larvaLook: red-brown caterpillar with bright yellow-green patches and tufts of fine hair
+
+Morpho helenor:
+  name:
+    fr: Morpho bleu
+    es: Morfo azul
+    de: Blauer Morphofalter
+  colours: [blue, black, brown]
+  regions: [central-america, south-america]
+  danger: mild
+  behaviour:
+    en: 'Each wingbeat sends a flash of blue down the rainforest path. The colour is not paint: tiny ridges on the scales bounce blue light back to you. It lands on rotting fruit to drink, and shuts its wings to show only brown.'
+    fr: 'Chaque battement d''ailes lance un éclair bleu dans la forêt tropicale. Ce n''est pas un pigment : de minuscules stries sur les écailles te renvoient la lumière bleue. Il se pose sur les fruits pourris pour boire et ne montre alors que du brun.'
+    es: 'Cada aleteo lanza un destello azul por el sendero de la selva. El color no es pintura: unas estrías diminutas de las escamas te devuelven la luz azul. Se posa a beber en fruta podrida y, al cerrar las alas, solo muestra marrón.'
+    de: 'Jeder Flügelschlag schickt einen blauen Blitz durch den Regenwald. Das ist kein Farbstoff: Winzige Rillen auf den Schuppen werfen blaues Licht zurück. Er landet zum Trinken auf faulem Obst und zeigt zugeklappt nur Braun.'
+  look: huge shining blue butterfly with black borders and a brown underside with ringed eyespots
+
+Mycalesis mineus:
+  size: [40, 50]
+  colours: [brown, white]
+  regions: [southern-asia]
+  danger: harmless
+  look: brown butterfly with a straight white line and a row of ringed eyespots underneath
+
+Mycalesis mucianus:
+  size: [38, 48]
+  colours: [brown]
+  regions: [southern-asia]
+  danger: harmless
+  look: brown butterfly with slightly squared forewing tips, a pale line and eyespots underneath
+
+Myscelia ethusa:
+  colours: [blue, black, white]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: black butterfly with shining blue stripes and white spots near the squared wing tips
+
+Neptis hylas:
+  colours: [black, white, brown]
+  regions: [southern-asia]
+  danger: harmless
+  behaviour:
+    en: 'One flick of the wings, then a long, flat glide: this butterfly really does seem to sail. Look for its black and white stripes along sunny paths and forest edges. Its caterpillar hides among scraps of withered leaf that it has cut itself.'
+    fr: 'Un coup d''ailes, puis une longue glissade à plat : ce papillon semble naviguer. Cherche ses rayures noires et blanches le long des sentiers et des lisières. Sa chenille se cache parmi des bouts de feuille fanée qu''elle a découpés elle-même.'
+    es: 'Un golpe de alas y un largo planeo: esta mariposa parece navegar. Busca sus rayas blancas y negras por senderos soleados y bordes de bosque. Su oruga se esconde entre trocitos de hoja marchita que ella misma recorta.'
+    de: 'Ein Flügelschlag, dann ein langes, flaches Gleiten: Dieser Falter scheint zu segeln. Such seine schwarz-weißen Streifen an sonnigen Wegen und Waldrändern. Seine Raupe versteckt sich zwischen welken Blattstückchen, die sie selbst zuschneidet.'
+  look: black butterfly with three rows of white bars and a golden-brown underside
+
+Neptis sappho:
+  name:
+    fr: Sylvain de la gesse
+  colours: [black, white, brown]
+  regions: [europe, northern-asia, southern-asia]
+  danger: harmless
+  look: black butterfly with two white hindwing bands, a white forewing streak and a rusty underside
+
+Nymphalis:
+  phrase:
+    en: a tortoiseshell butterfly
+    fr: une vanesse
+    es: una mariposa ninfálida de orugas espinosas
+    de: ein Fuchsfalter
+  danger: mild
+  dangerNote:
+    en: The butterfly is harmless, but the caterpillar's spines can prick and irritate the skin. Look without touching, and wash the skin if you did touch it.
+    fr: Le papillon est inoffensif, mais les épines de la chenille peuvent piquer et irriter la peau. Regarde sans toucher, et lave la peau si tu l'as touchée.
+    es: La mariposa es inofensiva, pero las espinas de la oruga pueden pinchar e irritar la piel. Mírala sin tocarla, y lava la piel si la tocaste.
+    de: Der Falter ist harmlos, aber die Dornen der Raupe können piksen und die Haut reizen. Schau nur hin, und wasch die Haut, falls du sie berührt hast.
+  larvaLook: dark caterpillar with branched black or yellow spines, in groups on trees and shrubs
+
+Nymphalis antiopa:
+  name:
+    es: Antíope
+  colours: [brown, yellow, blue]
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
+  danger: mild
+  behaviour:
+    en: This butterfly can live for nearly a year, sleeping through the frost behind loose bark. It may fly on the first mild day, while snow still lies in the woods. It prefers tree sap to flowers, and its caterpillars eat willow, birch and elm.
+    fr: Ce papillon peut vivre près d'un an et dort pendant le gel derrière une écorce. Il vole parfois dès le premier redoux, quand la neige couvre encore les bois. Il préfère la sève aux fleurs, et ses chenilles mangent du saule, du bouleau et de l'orme.
+    es: Esta mariposa puede vivir casi un año y duerme durante las heladas tras una corteza suelta. A veces vuela el primer día templado, con nieve aún en el bosque. Prefiere la savia a las flores, y sus orugas comen sauce, abedul y olmo.
+    de: Dieser Falter kann fast ein Jahr alt werden und verschläft den Frost hinter loser Rinde. Oft fliegt er am ersten milden Tag, wenn im Wald noch Schnee liegt. Er mag Baumsaft lieber als Blüten, und seine Raupen fressen Weide, Birke und Ulme.
+  look: large dark maroon butterfly with cream-yellow borders and a row of blue spots
+  larvaLook: black spiny caterpillar with white speckles and a row of red spots along the back
+
+Nymphalis californica:
+  colours: [orange, black, brown]
+  regions: [western-north-america]
+  danger: mild
+  behaviour:
+    en: Some years you can hardly find one, and in others millions pour over the mountain passes. The caterpillars feed in crowds on wild lilac bushes. With its wings closed, the butterfly looks like a flake of bark.
+    fr: Certaines années on n'en voit presque pas, d'autres fois des millions déferlent sur les cols. Les chenilles mangent en foule sur les buissons de céanothe. Ailes fermées, le papillon ressemble à un éclat d'écorce.
+    es: Algunos años apenas se ve una, y otros, millones cruzan los pasos de montaña. Las orugas comen en multitud sobre arbustos de ceanoto. Con las alas cerradas, la mariposa parece un trozo de corteza.
+    de: In manchen Jahren findet man kaum einen, in anderen strömen Millionen über die Bergpässe. Die Raupen fressen in Scharen an Säckelblumen. Mit geschlossenen Flügeln sieht der Falter aus wie ein Stück Rinde.
+  look: jagged-winged orange butterfly with black spots and borders and a dark bark-like underside
+
+Nymphalis l-album:
+  name:
+    en: Compton Tortoiseshell
+    fr: Grande vanesse
+    de: Weißes L
+  colours: [orange, brown, black]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: mild
+  behaviour:
+    en: In northern forests this big butterfly lives for about ten months, much of it asleep in a hollow tree or cabin. It wakes to drink sap while the trees are still bare. Its caterpillars feed in groups on birch, willow and aspen.
+    fr: Dans les forêts du Nord, ce grand papillon vit environ dix mois, dont beaucoup à dormir dans un arbre creux ou une cabane. Il se réveille pour boire la sève quand les arbres sont encore nus. Ses chenilles mangent en groupe sur le bouleau, le saule et le tremble.
+    es: En los bosques del norte, esta gran mariposa vive unos diez meses, muchos de ellos dormida en un árbol hueco o una cabaña. Despierta para beber savia con los árboles aún desnudos. Sus orugas comen en grupo en abedules, sauces y álamos.
+    de: In nördlichen Wäldern lebt dieser große Falter etwa zehn Monate und verschläft viele davon in hohlen Bäumen oder Hütten. Er erwacht und trinkt Baumsaft, wenn die Bäume noch kahl sind. Seine Raupen fressen in Gruppen an Birken, Weiden und Espen.
+  look: large ragged rusty butterfly with black blotches and one white spot on each wing's front edge
+
+Nymphalis polychloros:
+  name:
+    es: Olmera
+  colours: [orange, black, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  look: large dull orange jagged butterfly with black blotches, dark legs and a bark-like underside
+
+Nymphalis xanthomelas:
+  colours: [orange, black, brown]
+  regions: [europe, northern-asia]
+  danger: mild
+  look: large jagged bright orange butterfly with black blotches, a white tip mark and pale legs
+
+Oleria:
+  phrase:
+    en: a glasswing butterfly
+    fr: un papillon aux ailes de verre
+    es: una mariposa de cristal
+    de: ein Glasflügelfalter
+  size: [42, 52]
+  regions: [central-america]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Orsotriaena medus:
+  colours: [brown, white]
+  regions: [southern-asia, australia]
+  danger: harmless
+  look: dark brown butterfly with one straight white stripe and five eyespots underneath
+
+Parantica:
+  phrase:
+    en: a glassy tiger butterfly
+    fr: un cousin asiatique du monarque
+    es: una pariente asiática de la monarca
+    de: ein asiatischer Verwandter des Monarchfalters
+  size: [60, 105]
+  colours: [black, blue, white]
+  regions: [northern-asia, southern-asia]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Parantica aglea:
+  colours: [black, white, blue]
+  regions: [southern-asia]
+  danger: mild
+  look: dark butterfly with translucent bluish-white streaks and rows of spots
+
+Pararge aegeria:
+  name:
+    en: Speckled Wood
+    es: Mariposa de los muros
+  colours: [brown, yellow, orange]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: Each male claims a patch of sunlight on the woodland floor. If another arrives, the two spiral upwards until one gives in, and the owner usually wins. They sip sweet honeydew from leaves, and the caterpillars eat grass.
+    fr: Chaque mâle s'approprie une tache de soleil dans le sous-bois. Si un autre arrive, tous deux montent en spirale jusqu'à ce que l'un cède, et le propriétaire gagne presque toujours. Ils lèchent le miellat des feuilles, et les chenilles mangent de l'herbe.
+    es: Cada macho se adueña de una mancha de sol en el bosque. Si llega otro, suben los dos en espiral hasta que uno se rinde, y suele ganar el dueño. Beben el líquido dulce que los pulgones dejan en las hojas, y las orugas comen hierba.
+    de: Jedes Männchen besetzt einen Sonnenfleck am Waldboden. Kommt ein anderes, schrauben sich beide in die Höhe, bis eines aufgibt, und meist gewinnt der Besitzer. Sie saugen Honigtau von Blättern, und die Raupen fressen Gras.
+  look: brown butterfly dappled with cream or orange spots and small black eyespots
+
+Parthenos sylvia:
+  name:
+    de: Blauer Segler
+  size: [90, 115]
+  colours: [brown, blue, white]
+  regions: [southern-asia, australia]
+  danger: harmless
+  look: large striped blue, green or bronze butterfly with big glassy white forewing spots
+
+Phaedyma columella:
+  colours: [black, white, brown]
+  regions: [southern-asia]
+  danger: harmless
+  look: black butterfly with rounded white spots and a white hindwing band stopping short of the edge
+
+Phalanta phalantha:
+  colours: [orange, black]
+  regions: [sub-saharan-africa, southern-asia, australia]
+  danger: harmless
+  behaviour:
+    en: Spotted like a leopard, this butterfly loves the hottest sunshine and is rarely still. It dashes between garden flowers and drinks at damp patches. Its pale green chrysalis is studded with shining silver and red.
+    fr: Tacheté comme un léopard, ce papillon aime le plein soleil et tient rarement en place. Il file entre les fleurs du jardin et boit sur le sol humide. Sa chrysalide vert pâle est cloutée d'argent et de rouge.
+    es: Moteada como un leopardo, adora el sol más fuerte y rara vez se está quieta. Corre entre las flores del jardín y bebe en el suelo húmedo. Su crisálida verde claro lleva adornos plateados y rojos.
+    de: Gefleckt wie ein Leopard, liebt dieser Falter die pralle Sonne und hält selten still. Er saust zwischen Gartenblumen umher und trinkt an feuchten Stellen. Seine hellgrüne Puppe ist silbern und rot besetzt.
+  look: tawny-orange butterfly with black leopard spots and wavy marginal lines
+
+Philaethria:
+  phrase:
+    en: a green longwing butterfly
+    fr: un papillon des passiflores
+    es: una mariposa de alas largas
+    de: ein Passionsblumenfalter
+  size: [80, 100]
+  colours: [green, black]
+  regions: [south-america]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, and the caterpillar's spines may irritate sensitive skin. Look without touching, and wash your hands if you did touch one.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, et les épines de la chenille peuvent irriter les peaux sensibles. Regarde sans toucher, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, y las espinas de la oruga pueden irritar la piel sensible. Míralas sin tocarlas, y lávate las manos si las tocaste.
+    de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+
+Phyciodes cocyta:
+  name:
+    fr: Croissant nordique
+  colours: [orange, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: In northern summers this small orange butterfly is everywhere along tracks and in clearings. Males patrol low down and gather at puddles. The caterpillars eat asters, pause for the winter, and finish growing in spring.
+    fr: Pendant l'été nordique, ce petit papillon orange est partout sur les chemins et dans les clairières. Les mâles patrouillent bas et se réunissent aux flaques. Les chenilles mangent des asters, font une pause en hiver et finissent de grandir au printemps.
+    es: En los veranos del norte, esta mariposita naranja abunda en caminos y claros. Los machos patrullan bajo y se reúnen en los charcos. Las orugas comen ásteres, descansan en invierno y terminan de crecer en primavera.
+    de: Im nordischen Sommer ist dieser kleine orange Falter überall auf Wegen und Lichtungen. Die Männchen fliegen niedrig Streife und sammeln sich an Pfützen. Die Raupen fressen Astern, machen Winterpause und wachsen im Frühling zu Ende.
+  look: small butterfly with wide open orange areas, black borders and orange antenna tips
+
+Phyciodes graphica:
+  colours: [orange, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: small orange butterfly with an even net of fine black lines and hindwing dots
+
+Phyciodes mylitta:
+  colours: [orange, black]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Prickly thistles are a nursery for this small orange butterfly, whose caterpillars eat their leaves. When weedy thistles arrived from Europe, it simply added them to the menu. Males glide up and down ditches and paths from early spring to autumn.
+    fr: Les chardons piquants servent de crèche à ce petit papillon orange, dont les chenilles mangent leurs feuilles. Quand des chardons sont arrivés d'Europe, il les a ajoutés au menu. Les mâles longent fossés et chemins du début du printemps à l'automne.
+    es: Los cardos son la guardería de esta mariposita naranja, cuyas orugas comen sus hojas. Cuando llegaron cardos de Europa, los añadió sin más al menú. Los machos recorren zanjas y senderos desde el inicio de la primavera hasta el otoño.
+    de: Stachelige Disteln sind die Kinderstube dieses kleinen orangen Falters. Als neue Distelarten aus Europa kamen, setzten seine Raupen sie einfach mit auf den Speiseplan. Die Männchen gleiten vom Vorfrühling bis zum Herbst an Gräben und Wegen entlang.
+  look: small bright orange butterfly with fine black lines and narrow dark borders
+
+Phyciodes phaon:
+  colours: [orange, black, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Wherever the creeping plant called frogfruit makes a mat, look for this tiny butterfly just above it. The adults sip from its flowers and the caterpillars eat its leaves. A cream stripe on the front wing tells it from its cousins.
+    fr: Là où la verveine rampante forme un tapis, cherche ce tout petit papillon juste au-dessus. Les adultes butinent ses fleurs et les chenilles mangent ses feuilles. Une bande crème sur l'aile avant le distingue de ses cousins.
+    es: Donde la verbena rastrera forma una alfombra, busca a esta mariposita justo encima. Los adultos beben de sus flores y las orugas comen sus hojas. Una franja crema en el ala delantera la distingue de sus primas.
+    de: Wo die Teppichverbene den Boden bedeckt, fliegt dieser winzige Falter dicht darüber. Die Falter saugen an ihren Blüten, die Raupen fressen ihre Blätter. Ein cremefarbener Streifen auf dem Vorderflügel unterscheidet ihn von seinen Verwandten.
+  look: small orange and black butterfly with a cream band across the forewing
+
+Phyciodes pulchella:
+  colours: [brown, orange, black]
+  regions: [western-north-america]
+  danger: harmless
+  behaviour:
+    en: Darker than most of its cousins, this small butterfly lives in western meadows from the coast to high mountains. Males cruise just above the grass all day, looking for females. The caterpillars eat asters and start life in a group.
+    fr: Plus sombre que ses cousins, ce petit papillon vit dans les prés de l'Ouest américain, de la côte aux montagnes. Les mâles rasent l'herbe toute la journée en quête de femelles. Les chenilles mangent des asters et commencent leur vie en groupe.
+    es: Más oscura que sus primas, vive en los prados del oeste norteamericano, de la costa a la alta montaña. Los machos vuelan todo el día a ras de la hierba buscando hembras. Las orugas comen ásteres y empiezan su vida en grupo.
+    de: Dunkler als seine Verwandten, lebt dieser kleine Falter auf Wiesen des amerikanischen Westens, von der Küste bis ins Gebirge. Die Männchen suchen den ganzen Tag dicht über dem Gras nach Weibchen. Die Raupen fressen Astern und leben anfangs in Gruppen.
+  look: small mostly dark butterfly with orange and pale yellow spot bands and a yellowish underside
+
+Phyciodes tharos:
+  name:
+    fr: Croissant perlé
+  colours: [orange, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Hidden under each hind wing is a small, pearly half-moon. This butterfly flaps and glides just above the grass in fields and on roadsides. Its caterpillars hatch in a crowd and feed together on asters.
+    fr: Sous chaque aile arrière se cache une petite lune nacrée. Ce papillon bat des ailes puis plane, juste au-dessus de l'herbe des champs et des talus. Ses chenilles éclosent en groupe et mangent ensemble des asters.
+    es: Bajo cada ala trasera se esconde una pequeña media luna de nácar. Esta mariposa aletea y planea a ras de la hierba en campos y caminos. Sus orugas nacen en grupo y comen juntas en los ásteres.
+    de: Unter jedem Hinterflügel versteckt sich ein kleiner Halbmond wie aus Perlmutt. Der Falter flattert und gleitet knapp über Wiesen und Wegränder. Seine Raupen schlüpfen in Scharen und fressen gemeinsam an Astern.
+  look: small orange butterfly with lacy black lines, dark borders and a row of hindwing dots
+
+Polygonia c-album:
+  name:
+    fr: Robert-le-Diable
+    es: C-blanca
+  colours: [orange, brown, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Its wings look torn, but they grow that way, to hide it among dead leaves in winter. Look for a small white C underneath as it feeds on blackberries or fallen fruit. Its caterpillar, on nettles and hops, is disguised as a bird dropping.
+    fr: 'Ses ailes semblent déchirées, mais c''est leur forme : elle le cache en hiver parmi les feuilles mortes. Cherche un petit C blanc dessous, quand il se régale de mûres ou de fruits tombés. Sur l''ortie et le houblon, sa chenille se déguise en fiente d''oiseau.'
+    es: Sus alas parecen rotas, pero son así para esconderla en invierno entre hojas secas. Busca una pequeña C blanca por debajo mientras bebe de moras o fruta caída. Su oruga, en ortigas y lúpulos, se disfraza de excremento de pájaro.
+    de: Seine Flügel wirken zerrissen, wachsen aber so und tarnen ihn im Winter zwischen welkem Laub. Such unten das kleine weiße C, wenn er an Brombeeren oder Fallobst saugt. Seine Raupe auf Brennnesseln und Hopfen ist als Vogelkot verkleidet.
+  look: ragged-edged orange butterfly with dark spots and a white C on its bark-like underside
+  larvaLook: spiny black and orange caterpillar with a white rear back, like a bird dropping
+
+Polygonia c-aureum:
+  colours: [orange, black, yellow]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: jagged yellow-orange butterfly with black spots, some dusted blue, and a pale C underneath
+
+Polygonia comma:
+  name:
+    fr: Polygone virgule
+  colours: [orange, brown, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: A small silver comma is printed under each of its ragged hind wings. It sleeps through winter in a woodland crevice and comes out on the first warm days to drink sap. Its caterpillars hide in folded leaves of nettle, hop and elm.
+    fr: Une petite virgule d'argent est imprimée sous chacune de ses ailes arrière découpées. Il dort tout l'hiver dans une fente d'arbre et sort aux premiers beaux jours boire de la sève. Ses chenilles se cachent dans des feuilles pliées d'ortie, de houblon ou d'orme.
+    es: Lleva una pequeña coma de plata bajo cada una de sus recortadas alas traseras. Duerme todo el invierno en una grieta y sale los primeros días cálidos a beber savia. Sus orugas se ocultan en hojas dobladas de ortiga, lúpulo y olmo.
+    de: Unter jedem seiner gezackten Hinterflügel steht ein kleines silbernes Komma. Er verschläft den Winter in einer Baumspalte und trinkt an den ersten warmen Tagen Baumsaft. Seine Raupen verstecken sich in gefalteten Blättern von Nesseln, Hopfen und Ulmen.
+  look: ragged orange butterfly with dark spots and a silver comma hooked at both ends underneath
+
+Polygonia faunus:
+  name:
+    fr: Polygone à taches vertes
+  colours: [orange, brown, green]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Specks of green under its tattered-looking wings copy the lichen on tree bark. This butterfly lives in cool forests and basks on dirt roads. It drinks sap and mud, and sleeps through the winter as an adult.
+    fr: Des touches de vert sous ses ailes déchiquetées imitent le lichen des écorces. Ce papillon vit dans les forêts fraîches et se chauffe sur les chemins de terre. Il boit la sève et la boue, et dort tout l'hiver à l'état adulte.
+    es: Unas motas verdes bajo sus alas recortadas imitan los líquenes de la corteza. Vive en bosques frescos y toma el sol en caminos de tierra. Bebe savia y barro, y duerme todo el invierno como adulta.
+    de: Grüne Sprenkel unter seinen zerzaust wirkenden Flügeln ahmen Flechten auf Rinde nach. Er lebt in kühlen Wäldern und sonnt sich auf Erdwegen. Er saugt Baumsaft und Schlamm und verschläft den Winter als Falter.
+  look: very ragged orange butterfly with dark borders and mossy green marks on a bark-like underside
+
+Polygonia gracilis:
+  colours: [orange, grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: ragged orange butterfly with a two-toned underside, frosty grey on the outer half
+
+Polygonia interrogationis:
+  name:
+    fr: Polygone à queue violacée
+    de: Fragezeichenfalter
+  colours: [orange, brown, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Under each hind wing is a tiny silver curve and a dot, just like a question mark. With its wings shut, this woodland butterfly becomes a dead leaf. It drinks tree sap and rotting fruit, and lays its eggs in little towers on elm and hackberry.
+    fr: Sous chaque aile arrière, une courbe et un point d'argent dessinent un point d'interrogation. Ailes fermées, ce papillon des bois devient une feuille morte. Il boit la sève et les fruits pourris, et empile ses œufs en petites tours sur l'orme et le micocoulier.
+    es: Bajo cada ala trasera, una curva y un punto de plata forman un signo de interrogación. Con las alas cerradas, esta mariposa del bosque parece una hoja seca. Bebe savia y fruta podrida, y apila sus huevos en torrecitas sobre olmos y almeces.
+    de: Unter jedem Hinterflügel bilden ein silberner Bogen und ein Punkt ein Fragezeichen. Mit geschlossenen Flügeln wird dieser Waldfalter zum welken Blatt. Er saugt Baumsaft und faules Obst und stapelt seine Eier zu Türmchen auf Ulmen und Zürgelbäumen.
+  look: ragged hook-winged orange butterfly with violet edges and a silver curve and dot underneath
+  larvaLook: dark white-speckled caterpillar with orange lines and branched orange or yellow spines
+
+Polygonia progne:
+  name:
+    fr: Polygone gris
+  colours: [orange, grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Fine grey streaks make its closed wings look like weathered wood, signed with a thin silver tick. It basks on forest tracks and sips sap in early spring. Its caterpillars eat the leaves of wild gooseberries and currants.
+    fr: De fines stries grises donnent à ses ailes fermées l'air d'un vieux bois, signé d'un trait d'argent. Il se chauffe sur les chemins forestiers et boit la sève au début du printemps. Ses chenilles mangent les feuilles des groseilliers sauvages.
+    es: Unas finas vetas grises hacen que sus alas cerradas parezcan madera vieja, firmada con un trazo de plata. Toma el sol en caminos del bosque y bebe savia al empezar la primavera. Sus orugas comen hojas de groselleros silvestres.
+    de: Feine graue Striche lassen seine geschlossenen Flügel wie verwittertes Holz mit einem Silberhäkchen aussehen. Er sonnt sich auf Waldwegen und trinkt im Vorfrühling Baumsaft. Seine Raupen fressen an wilden Stachel- und Johannisbeeren.
+  look: ragged orange butterfly with a finely streaked grey underside and a thin silver L
+
+Polygonia satyrus:
+  colours: [orange, yellow, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This golden butterfly with jagged wings darts through sunny gaps beside woodland streams. Closed, it looks like a chip of wood. Its caterpillar pulls the edges of a nettle leaf down around itself like an umbrella.
+    fr: Ce papillon doré aux ailes dentelées file dans les trouées de soleil, près des ruisseaux forestiers. Fermé, il ressemble à un copeau de bois. Sa chenille rabat autour d'elle les bords d'une feuille d'ortie, comme un parapluie.
+    es: Esta mariposa dorada de alas dentadas cruza los claros soleados junto a los arroyos del bosque. Cerrada parece una astilla de madera. Su oruga baja los bordes de una hoja de ortiga a su alrededor, como un paraguas.
+    de: Dieser goldene Falter mit gezackten Flügeln flitzt durch Sonnenlücken an Waldbächen. Zugeklappt sieht er aus wie ein Holzspan. Seine Raupe zieht die Ränder eines Nesselblatts wie einen Schirm um sich herab.
+  look: ragged golden-orange butterfly with black spots and a wood-brown underside with a silver comma
+
+Pyronia bathseba:
+  name:
+    fr: Ocellé rubané
+    es: Lobito listado
+    de: Spanisches Ochsenauge
+  colours: [orange, brown, yellow]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: orange and brown butterfly with a cream stripe and row of eyespots under the hindwing
+
+Pyronia cecilia:
+  name:
+    fr: Ocellé de la canche
+    es: Lobito jaspeado
+    de: Südliches Ochsenauge
+  colours: [orange, brown, grey]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: orange brown-bordered butterfly with a double-pupilled eyespot and marbled grey hindwing underside without spots
+
+Pyronia tithonus:
+  name:
+    es: Lobito agreste
+  colours: [orange, brown]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: In high summer this orange butterfly hangs about hedges and field gates, sipping from bramble and marjoram. Look closely at its eyespot, which has two white pupils. Its caterpillars eat the grass at the foot of the bushes.
+    fr: 'En plein été, ce papillon orange flâne le long des haies et butine les ronces et l''origan. Regarde bien son faux œil : il a deux pupilles blanches. Ses chenilles mangent l''herbe au pied des buissons.'
+    es: 'En pleno verano, esta mariposa naranja ronda los setos y bebe en zarzas y oréganos. Mira bien su falso ojo: tiene dos pupilas blancas. Sus orugas comen la hierba que crece al pie de los arbustos.'
+    de: 'Im Hochsommer bummelt dieser orange Falter an Hecken entlang und saugt an Brombeeren und Dost. Sieh dir seinen Augenfleck genau an: Er hat zwei weiße Pupillen. Seine Raupen fressen das Gras am Fuß der Büsche.'
+  look: orange butterfly with broad brown borders and a black forewing eyespot with two white pupils
+
+Siproeta epaphus:
+  colours: [black, orange, white]
+  regions: [central-america, south-america]
+  danger: harmless
+  look: large blackish butterfly with a white band and rusty-orange outer forewings
+
+Siproeta stelenes:
+  name:
+    fr: Malachite
+    es: Mariposa malaquita
+    de: Malachitfalter
+  colours: [green, black, brown]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Sunlight shines through its green patches as if through stained glass. Named after a green gemstone, it floats round orchards and forest edges. It drinks from flowers and rotten fruit, and sleeps hanging beneath a leaf.
+    fr: Le soleil traverse ses taches vertes comme un vitrail. Ce papillon au nom de pierre précieuse flotte dans les vergers et les lisières. Il boit sur les fleurs et les fruits pourris, et dort suspendu sous une feuille.
+    es: El sol atraviesa sus manchas verdes como si fueran de vidrio. Lleva el nombre de una piedra preciosa y flota por huertos y bordes de selva. Bebe de flores y fruta podrida, y duerme colgada bajo una hoja.
+    de: Die Sonne scheint durch seine grünen Flecken wie durch buntes Glas. Er heißt nach einem Edelstein und schwebt durch Obstgärten und an Waldrändern. Er saugt an Blüten und faulem Obst und schläft unter einem Blatt hängend.
+  look: large butterfly with translucent green patches on dark brown and a rusty, pearly underside
+
+Smyrna blomfildia:
+  colours: [orange, brown, black]
+  regions: [central-america, south-america]
+  danger: harmless
+  look: stout orange butterfly with black tips and a swirling marbled underside with eyespots
+
+Speyeria aglaja:
+  name:
+    es: Lunares de plata
+  size: [52, 66]
+  colours: [orange, black, green]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Even a stiff wind does not stop this powerful flier on hillsides, dunes and mountain meadows. It pauses on purple thistles, showing silver drops on mossy green. Its black caterpillars have red side spots and eat violets.
+    fr: Même un vent fort n'arrête pas ce puissant voilier des coteaux, des dunes et des alpages. Il fait halte sur les chardons et montre des gouttes d'argent sur fond vert mousse. Ses chenilles noires à points rouges mangent des violettes.
+    es: Ni el viento fuerte frena a esta gran voladora de laderas, dunas y prados de montaña. Se detiene en los cardos y muestra gotas de plata sobre verde musgo. Sus orugas, negras con puntos rojos, comen violetas.
+    de: Selbst steifer Wind hält diesen starken Flieger an Hängen, in Dünen und auf Bergwiesen nicht auf. Auf Disteln zeigt er Silbertropfen auf Moosgrün. Seine schwarzen Raupen haben rote Seitenflecken und fressen Veilchen.
+  look: orange black-spotted butterfly with round silver spots on a green-washed hindwing underside
+
+Speyeria aphrodite:
+  name:
+    fr: Argynne aphrodite
+  size: [55, 76]
+  colours: [orange, black, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Named after the Greek goddess of beauty, this butterfly wears silver spots on cinnamon brown. It visits milkweeds and thistles in prairies and clearings. The female can find where violets grow even after they have withered, and lays her eggs there.
+    fr: Ce papillon au nom de déesse grecque porte des taches d'argent sur fond cannelle. Il butine asclépiades et chardons dans les prairies et les clairières. La femelle retrouve l'endroit où poussent les violettes même quand elles sont fanées, et y pond.
+    es: Lleva el nombre de una diosa griega y luce manchas de plata sobre color canela. Visita algodoncillos y cardos en praderas y claros. La hembra encuentra dónde crecen las violetas aunque ya estén secas, y allí pone sus huevos.
+    de: Benannt nach einer griechischen Göttin, trägt dieser Falter Silberflecken auf Zimtbraun. Er besucht Seidenpflanzen und Disteln in Prärien und auf Lichtungen. Das Weibchen findet Veilchenplätze sogar, wenn alles verwelkt ist, und legt dort seine Eier.
+  look: orange black-spotted butterfly with silver spots on a cinnamon underside and a narrow pale band
+
+Speyeria atlantis:
+  name:
+    fr: Argynne de l'Atlantique
+  size: [50, 66]
+  colours: [orange, black, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Cool northern clearings and boggy meadows are home to this black-edged fritillary. Get a close look and you will see that its eyes are blue-grey. The female scatters her eggs near violets, and the caterpillars must find the leaves in spring.
+    fr: Les clairières fraîches et les prés tourbeux du Nord abritent ce papillon bordé de noir. De près, tu verras que ses yeux sont gris-bleu. La femelle sème ses œufs près des violettes, et les chenilles doivent trouver les feuilles au printemps.
+    es: Los claros frescos y los prados encharcados del norte son el hogar de esta mariposa de borde negro. De cerca verás que tiene los ojos gris azulado. La hembra reparte sus huevos cerca de violetas, y las orugas deben hallarlas en primavera.
+    de: Kühle Lichtungen und moorige Wiesen des Nordens sind die Heimat dieses schwarz gesäumten Falters. Aus der Nähe siehst du seine blaugrauen Augen. Das Weibchen verteilt die Eier bei Veilchen, und die Raupen müssen die Blätter im Frühling selbst finden.
+  look: orange black-spotted butterfly with solid black margins and silver spots on a chocolate underside
+
+Speyeria callippe:
+  size: [48, 64]
+  colours: [orange, brown, black]
+  regions: [western-north-america]
+  danger: harmless
+  look: tawny black-marked fritillary with long silver spots on a green or brown underside
+
+Speyeria cybele:
+  name:
+    fr: Argynne cybèle
+  size: [62, 88]
+  colours: [orange, brown, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Silver spots flash under this butterfly's wings as it feeds on milkweed and thistles. Its caterpillars hatch in autumn and go to sleep without eating a single leaf. They wake in spring, just as the violets sprout.
+    fr: Des taches d'argent brillent sous ses ailes quand il butine l'asclépiade et les chardons. Ses chenilles naissent en automne et s'endorment sans avoir mangé une seule feuille. Elles se réveillent au printemps, juste quand poussent les violettes.
+    es: Unas manchas de plata destellan bajo sus alas mientras bebe en algodoncillos y cardos. Sus orugas nacen en otoño y se duermen sin comer ni una hoja. Despiertan en primavera, justo cuando brotan las violetas.
+    de: Silberflecken blitzen unter seinen Flügeln, wenn er an Seidenpflanzen und Disteln saugt. Seine Raupen schlüpfen im Herbst und schlafen ein, ohne ein einziges Blatt zu fressen. Im Frühling erwachen sie, gerade wenn die Veilchen sprießen.
+  look: large orange butterfly with dark wing bases, silver spots and a wide cream band underneath
+
+Speyeria idalia:
+  size: [70, 102]
+  colours: [orange, black, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: large fritillary with orange forewings and blue-black hindwings bearing two rows of pale spots
+
+Speyeria mormonia:
+  size: [40, 56]
+  colours: [orange, black]
+  regions: [western-north-america]
+  danger: harmless
+  look: smallish orange fritillary with fine black marks and a pale greenish, silver-spotted underside
+
+Symbrenthia lilaea:
+  colours: [orange, black]
+  regions: [southern-asia]
+  danger: harmless
+  look: black butterfly with three orange bands, a short hindwing point and marbled orange underside
+
+Tanaecia pelea:
+  colours: [brown, grey, white]
+  regions: [southern-asia]
+  danger: harmless
+  look: pale brown flat-winged butterfly with a band of whitish arrowhead marks
+
+Tegosa claudina:
+  colours: [orange, brown]
+  regions: [south-america]
+  danger: harmless
+  look: small yellow-orange butterfly with dark brown borders and a dark forewing bar
+
+Texola elada:
+  colours: [orange, black, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: tiny orange butterfly with a dense black net and an orange outer edge underneath
+
+Thaumantis:
+  phrase:
+    en: a jungle glory butterfly
+    fr: un papillon du genre Thaumantis
+    es: una mariposa del género Thaumantis
+    de: ein Falter der Gattung Thaumantis
+  size: [90, 115]
+  colours: [brown, blue]
+  regions: [southern-asia]
+  danger: mild
+  dangerNote:
+    en: The butterfly is harmless, but the caterpillar's hairs may irritate the skin. Look without touching, and wash your hands if you did touch it.
+    fr: Le papillon est inoffensif, mais les poils de la chenille peuvent irriter la peau. Regarde sans toucher, et lave-toi les mains si tu l'as touchée.
+    es: La mariposa es inofensiva, pero los pelos de la oruga pueden irritar la piel. Mírala sin tocarla, y lávate las manos si la tocaste.
+    de: Der Falter ist harmlos, aber die Haare der Raupe können die Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+
+Tirumala:
+  phrase:
+    en: a blue tiger butterfly
+    fr: un cousin bleu du monarque
+    es: una mariposa tigre azul
+    de: ein blauer Verwandter des Monarchfalters
+  size: [70, 105]
+  colours: [black, blue]
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Tirumala limniace:
+  colours: [black, blue, white]
+  regions: [southern-asia]
+  danger: mild
+  look: large black butterfly with broad pale blue streaks and spots and a dotted thorax
+
+Tirumala septentrionis:
+  name:
+    en: Dark Blue Tiger
+  colours: [black, blue]
+  regions: [southern-asia]
+  danger: mild
+  look: large blackish butterfly with narrow blue streaks and small blue spots
+
+Tisiphone abeona:
+  colours: [brown, orange, black]
+  regions: [australia]
+  danger: harmless
+  look: dark brown butterfly with an orange or cream forewing band and blue-centred eyespots
+
+Tithorea:
+  phrase:
+    en: a tigerwing butterfly
+    fr: un papillon tigré d'Amérique tropicale
+    es: una mariposa alas de tigre
+    de: ein getigerter Tropenfalter
+  size: [60, 90]
+  colours: [orange, black, yellow]
+  regions: [central-america, south-america]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Vanessa annabella:
+  colours: [orange, black, white]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Four small blue spots line each hind wing of this western butterfly. In the afternoon, males wait on sunny paths and hilltops and whirl up after each other. The caterpillars live in leaf tents on mallows, even in city lots.
+    fr: Quatre petits points bleus bordent chaque aile arrière de ce papillon de l'Ouest américain. L'après-midi, les mâles attendent sur les chemins et les collines, puis se poursuivent en tourbillon. Les chenilles campent dans les feuilles de mauve, même en ville.
+    es: Cuatro puntitos azules bordean cada ala trasera de esta mariposa del oeste norteamericano. Por la tarde, los machos esperan en caminos y cimas y se persiguen en remolino. Las orugas acampan en hojas de malva, incluso en la ciudad.
+    de: Vier blaue Pünktchen säumen jeden Hinterflügel dieses Falters aus dem amerikanischen Westen. Nachmittags warten die Männchen auf Wegen und Hügeln und wirbeln einander nach. Die Raupen zelten in Malvenblättern, sogar mitten in der Stadt.
+  look: orange butterfly with squared black tips, an orange forewing bar and four blue hindwing spots
+
+Vanessa atalanta:
+  name:
+    es: Almirante rojo
+  colours: [black, red, white]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: This bold butterfly loves fallen fruit and ivy flowers, and may even land on your shoulder. Its caterpillar lives in a tent of nettle leaves. In autumn many fly south, some so high up that only radar can follow them.
+    fr: Ce papillon hardi adore les fruits tombés et les fleurs de lierre, et peut même se poser sur ton épaule. Sa chenille vit dans une tente en feuilles d'ortie. En automne, beaucoup partent vers le sud, parfois si haut que seul un radar peut les suivre.
+    es: A esta atrevida mariposa le encantan la fruta caída y las flores de hiedra, y hasta puede posarse en tu hombro. Su oruga vive en un refugio de hojas de ortiga. En otoño muchas vuelan al sur, algunas tan alto que solo un radar puede seguirlas.
+    de: Dieser kecke Falter liebt Fallobst und Efeublüten und landet vielleicht sogar auf deiner Schulter. Seine Raupe wohnt in einem Zelt aus Brennnesselblättern. Im Herbst ziehen viele nach Süden, manche so hoch, dass nur ein Radar ihnen folgen kann.
+  look: velvet-black butterfly with red-orange bands and white spots at the forewing tips
+  larvaLook: dark spiny caterpillar with a row of cream side spots, in a folded nettle leaf
+
+Vanessa braziliensis:
+  name:
+    es: Dama pintada
+  colours: [orange, red, black]
+  regions: [south-america]
+  danger: harmless
+  look: pinkish-orange butterfly with white-spotted black tips and two large eyespots under the hindwing
+
+Vanessa cardui:
+  name:
+    es: Vanesa de los cardos
+  colours: [orange, black, white]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: No butterfly is a greater traveller. In one year, several generations fly in relay from tropical Africa to northern Europe and back, crossing the Sahara on the way. Look on thistles, which feed both the adults and their caterpillars.
+    fr: Aucun papillon ne voyage plus loin. En un an, plusieurs générations se relaient de l'Afrique tropicale au nord de l'Europe et retour, en traversant le Sahara. Cherche-le sur les chardons, qui nourrissent les adultes comme les chenilles.
+    es: Ninguna mariposa viaja más lejos. En un año, varias generaciones se relevan desde el África tropical hasta el norte de Europa y de vuelta, cruzando el Sáhara. Búscala en los cardos, que alimentan a adultos y orugas.
+    de: Kein Falter reist weiter. In einem Jahr fliegen mehrere Generationen wie beim Staffellauf vom tropischen Afrika nach Nordeuropa und zurück, quer über die Sahara. Such ihn auf Disteln, die Falter und Raupen ernähren.
+  look: salmon-orange butterfly with white-spotted black tips and four or five small hindwing eyespots
+  larvaLook: grey-black caterpillar with pale branched spines and yellow lines, in a web on thistle
+
+Vanessa carye:
+  name:
+    es: Mariposa colorada
+  colours: [orange, black, white]
+  regions: [south-america, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: From city squares to high Andean slopes, this is one of South America's most familiar butterflies. It has even reached remote Easter Island. Males bask on the ground in the afternoon, and the caterpillars live in folded mallow and nettle leaves.
+    fr: Des places des villes aux pentes des Andes, c'est l'un des papillons les plus familiers d'Amérique du Sud. Il a même atteint la lointaine île de Pâques. Les mâles se chauffent au sol l'après-midi, et les chenilles vivent dans des feuilles pliées de mauve ou d'ortie.
+    es: De las plazas a las laderas de los Andes, es una de las mariposas más conocidas de Sudamérica. Ha llegado incluso a la lejana isla de Pascua. Los machos se asolean en el suelo por la tarde, y las orugas viven en hojas dobladas de malva y ortiga.
+    de: Vom Stadtplatz bis hoch in die Anden ist er einer der bekanntesten Falter Südamerikas. Sogar die ferne Osterinsel hat er erreicht. Nachmittags sonnen sich die Männchen am Boden, und die Raupen leben in gefalteten Malven- und Nesselblättern.
+  look: orange butterfly with squared black tips and four blue-centred spots on each hindwing
+
+Vanessa gonerilla:
+  colours: [black, red, blue]
+  regions: [new-zealand-pacific]
+  danger: harmless
+  look: black butterfly with red forewing bars and blue-centred rings in red hindwing patches
+
+Vanessa indica:
+  name:
+    de: Indischer Admiral
+  colours: [black, orange, red]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: dark butterfly with a broad irregular orange-red forewing band and white-spotted black tips
+
+Vanessa itea:
+  colours: [black, yellow, brown]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: This fast flier often rests head down on a sunny wall or trunk, flicking open its yellow patches. It lives in both Australia and New Zealand. The female seeks out stinging nettles, where each caterpillar folds a leaf into a hiding place.
+    fr: Ce papillon rapide se pose souvent la tête en bas sur un mur ou un tronc et dévoile ses taches jaunes. Il vit en Australie et en Nouvelle-Zélande. La femelle cherche des orties, où chaque chenille plie une feuille pour s'y cacher.
+    es: Esta veloz mariposa suele posarse cabeza abajo en un muro o un tronco y enseñar sus manchas amarillas. Vive en Australia y Nueva Zelanda. La hembra busca ortigas, donde cada oruga dobla una hoja para esconderse.
+    de: Dieser schnelle Flieger sitzt oft kopfunter an sonnigen Mauern oder Stämmen und zeigt seine gelben Flecken. Er lebt in Australien und Neuseeland. Das Weibchen sucht Brennnesseln, wo sich jede Raupe ein Blatt zum Versteck faltet.
+  look: dark butterfly with a big pale yellow forewing patch and rusty wing bases
+
+Vanessa kershawi:
+  name:
+    de: Australischer Distelfalter
+  colours: [orange, black, white]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: In spring, great numbers of these butterflies hurry south across Australia. Some are blown right over the sea to New Zealand, about 2,000 kilometres away. Look on everlasting daisies, which feed their caterpillars.
+    fr: Au printemps, ces papillons traversent l'Australie en grand nombre vers le sud. Le vent en emporte certains jusqu'en Nouvelle-Zélande, à environ 2 000 kilomètres. Cherche-les sur les immortelles, qui nourrissent leurs chenilles.
+    es: En primavera, muchísimas de estas mariposas cruzan Australia hacia el sur. El viento lleva a algunas sobre el mar hasta Nueva Zelanda, a unos 2000 kilómetros. Búscalas en las siemprevivas, que alimentan a sus orugas.
+    de: Im Frühling eilen diese Falter in großer Zahl südwärts durch Australien. Manche weht der Wind übers Meer bis ins rund 2000 Kilometer ferne Neuseeland. Such sie auf Strohblumen, an denen ihre Raupen fressen.
+  look: orange butterfly with white-spotted black tips and blue-centred spots on the hindwing
+
+Vanessa virginiensis:
+  name:
+    fr: Vanesse de Virginie
+    es: Vanesa americana
+    de: Amerikanischer Distelfalter
+  colours: [orange, black, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: 'Count the eyes under the hind wing: this lady has two big ones, where the painted lady has a row of small ones. It visits flowers in sunny, open places. Its caterpillar weaves a nest from silk and the fluff of everlasting plants.'
+    fr: 'Compte les yeux sous l''aile arrière : cette vanesse en a deux gros, la belle-dame une rangée de petits. Elle butine dans les lieux ouverts et ensoleillés. Sa chenille se tisse un nid avec de la soie et le duvet des immortelles.'
+    es: 'Cuenta los ojos bajo el ala trasera: esta vanesa tiene dos grandes, y la de los cardos, una fila de pequeños. Visita flores en sitios abiertos y soleados. Su oruga teje un nido con seda y la pelusa de las plantas que come.'
+    de: 'Zähl die Augen unter dem Hinterflügel: Dieser Falter hat zwei große, der Distelfalter eine Reihe kleiner. Er besucht Blüten an offenen, sonnigen Orten. Seine Raupe webt ein Nest aus Seide und dem Flaum von Ruhrkräutern.'
+  look: orange butterfly with black tips and two big eyespots under each cobweb-patterned hindwing
+  larvaLook: black spiny caterpillar with fine cream bands and paired white and red spots
+
+Ypthima baldus:
+  colours: [brown, grey, yellow]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: small finely rippled grey-brown butterfly with one big forewing eyespot and paired hindwing rings
+
+Ypthima huebneri:
+  colours: [grey, brown, yellow]
+  regions: [southern-asia]
+  danger: harmless
+  look: small rippled grey butterfly with one large forewing eyespot and four hindwing rings
+
+Zeuxidia:
+  phrase:
+    en: a saturn butterfly
+    fr: un papillon du genre Zeuxidia
+    es: una mariposa del género Zeuxidia
+    de: ein Falter der Gattung Zeuxidia
+  size: [85, 110]
+  colours: [brown, blue]
+  regions: [southern-asia]
+  danger: mild
+  dangerNote:
+    en: The butterfly is harmless, but the caterpillar's hairs may irritate the skin. Look without touching, and wash your hands if you did touch it.
+    fr: Le papillon est inoffensif, mais les poils de la chenille peuvent irriter la peau. Regarde sans toucher, et lave-toi les mains si tu l'as touchée.
+    es: La mariposa es inofensiva, pero los pelos de la oruga pueden irritar la piel. Mírala sin tocarla, y lávate las manos si la tocaste.
+    de: Der Falter ist harmlos, aber die Haare der Raupe können die Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.

@@ -21,3 +21,715 @@ Papilionidae:
     de: Ritterfalter sind prächtige Schmetterlinge, viele mit Schwänzchen an den Flügeln. Sie besuchen Blüten, und die Männchen trinken oft gemeinsam an nassem Schlamm. Eine erschreckte Raupe stülpt hinter dem Kopf eine weiche, stark riechende Gabel aus.
   look: large showy butterfly, often black with yellow or green markings and tails on the hindwings
   larvaLook: plump smooth green caterpillar with eyespots or bands, or one resembling a bird dropping
+
+Archon:
+  phrase:
+    en: a false apollo
+    fr: un faux apollon
+    es: una falsa apolo
+    de: ein Osterluzei-Apollo
+  size: [48, 60]
+  colours: [grey, red, black]
+  regions: [europe, north-africa-middle-east]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Battus:
+  phrase:
+    en: a pipevine swallowtail
+    fr: un papillon des aristoloches
+    es: una mariposa de las aristoloquias
+    de: ein Pfeifenwindenfalter
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+  larvaLook: dark purple-brown or red caterpillar with soft fleshy tentacles and orange spots
+
+Battus philenor:
+  name:
+    es: Cola de golondrina azul
+  colours: [black, blue, orange]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: Its caterpillars eat poisonous pipevines, and the butterfly keeps the poison for life. Birds avoid it so carefully that several other butterflies copy its black and blue coat. Watch at flowers, where its wings never stop fluttering.
+    fr: 'Ses chenilles mangent des aristoloches toxiques, et le papillon garde ce poison toute sa vie. Les oiseaux l''évitent si bien que plusieurs autres papillons copient son habit noir et bleu. Observe-le sur les fleurs : ses ailes ne cessent de battre.'
+    es: 'Sus orugas comen aristoloquias tóxicas, y la mariposa conserva el veneno toda la vida. Las aves la evitan tanto que otras mariposas copian su traje negro y azul. Obsérvala en las flores: nunca deja de aletear.'
+    de: Seine Raupen fressen giftige Pfeifenwinden, und der Falter behält das Gift sein Leben lang. Vögel meiden ihn so sehr, dass andere Falter sein schwarz-blaues Kleid nachahmen. Beobachte ihn an Blüten, wo seine Flügel nie stillstehen.
+  look: black swallowtail with shiny blue hindwings and one curved row of orange spots underneath
+
+Battus polydamas:
+  name:
+    es: Mariposa de borde de oro
+  size: [78, 110]
+  colours: [black, yellow, red]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: mild
+  behaviour:
+    en: A golden rim edges this black swallowtail, which has no tails at all. It flies quickly round tropical gardens. Its rubbery-looking caterpillars feed in groups on pipevines, whose poison protects them from birds.
+    fr: Un liseré d'or borde ce porte-queue noir, qui n'a justement pas de queues. Il vole vite dans les jardins tropicaux. Ses chenilles, qu'on dirait en caoutchouc, mangent en groupe des aristoloches dont le poison les protège des oiseaux.
+    es: Un borde de oro rodea a esta mariposa negra y sin colas. Vuela rápido por los jardines tropicales. Sus orugas, que parecen de goma, comen en grupo aristoloquias, cuyo veneno las protege de las aves.
+    de: Ein Goldrand säumt diesen schwarzen Ritterfalter, der gar keine Schwänze hat. Er fliegt rasch durch tropische Gärten. Seine gummiartig wirkenden Raupen fressen in Gruppen an Pfeifenwinden, deren Gift sie vor Vögeln schützt.
+  look: tailless black swallowtail with a yellow marginal band and red marks on body and underside
+
+Byasa:
+  phrase:
+    en: a windmill butterfly
+    fr: un papillon des aristoloches
+    es: una mariposa de las aristoloquias
+    de: ein rotleibiger Ritterfalter
+  size: [80, 135]
+  colours: [black, red]
+  regions: [northern-asia, southern-asia]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Cressida:
+  phrase:
+    en: a clearwing swallowtail
+    fr: un papillon des aristoloches
+    es: una mariposa de las aristoloquias
+    de: ein durchsichtiger Ritterfalter
+  size: [70, 85]
+  colours: [black, white, red]
+  regions: [australia]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Eurytides marcellus:
+  colours: [white, black, red]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Zebra stripes and sword-like tails make this butterfly unmistakable. It stays near pawpaw trees, the only food of its caterpillars. Those that hatch in summer are bigger and have longer tails than those of spring.
+    fr: Avec ses rayures de zèbre et ses queues en épée, impossible de le confondre. Il reste près des asiminiers, seule nourriture de ses chenilles. Les papillons d'été sont plus grands et ont des queues plus longues que ceux du printemps.
+    es: Sus rayas de cebra y sus colas como espadas la hacen inconfundible. Vive cerca de las asiminas, el único alimento de sus orugas. Las de verano son más grandes y tienen colas más largas que las de primavera.
+    de: Zebrastreifen und Schwänze wie Schwerter machen ihn unverwechselbar. Er bleibt bei Papau-Bäumen, dem einzigen Futter seiner Raupen. Die Sommerfalter sind größer und haben längere Schwänze als die des Frühlings.
+  look: greenish-white swallowtail with black zebra stripes, red hindwing spots and very long tails
+
+Graphium agamemnon:
+  colours: [black, green]
+  regions: [southern-asia, australia]
+  danger: harmless
+  behaviour:
+    en: Speckled with bright apple green, this butterfly never seems to rest. Its wings keep whirring even as it drinks from a flower. It is common in Asian cities, where its caterpillars eat the leaves of custard apples and street trees.
+    fr: Moucheté de vert pomme, ce papillon ne semble jamais se reposer. Ses ailes vibrent même quand il boit dans une fleur. Il est commun dans les villes d'Asie, où ses chenilles mangent les feuilles des corossoliers et d'arbres des rues.
+    es: Moteada de verde manzana, parece no descansar nunca. Sus alas siguen vibrando hasta cuando bebe de una flor. Es común en las ciudades de Asia, donde sus orugas comen hojas de anonas y de árboles de la calle.
+    de: Apfelgrün getupft, scheint dieser Falter nie zu ruhen. Selbst beim Trinken an einer Blüte schwirren seine Flügel weiter. Er ist in Asiens Städten häufig, wo seine Raupen an Zimtapfel- und Straßenbäumen fressen.
+  look: black butterfly covered in apple-green spots, with short tails
+
+Graphium doson:
+  colours: [black, blue]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: black tailless butterfly with a pale blue band, marginal blue spots and red underside marks
+
+Graphium sarpedon:
+  colours: [black, blue]
+  regions: [northern-asia, southern-asia, australia]
+  danger: harmless
+  behaviour:
+    en: A streak of turquoise racing round the treetops is often all that you see of it. Males hold still only when they drink from wet sand, squirting out the spare water behind them. The caterpillars eat camphor and cinnamon leaves.
+    fr: On n'en voit souvent qu'un éclair turquoise autour des cimes. Les mâles ne s'arrêtent que pour boire sur le sable mouillé, en rejetant l'eau en trop par l'arrière. Les chenilles mangent des feuilles de camphrier et de cannelier.
+    es: A menudo solo se ve un rayo turquesa entre las copas. Los machos solo se detienen para beber en la arena mojada, y expulsan por detrás el agua que sobra. Las orugas comen hojas de alcanforero y de canelo.
+    de: Oft siehst du von ihm nur einen türkisen Blitz um die Baumkronen. Die Männchen halten nur still, wenn sie an nassem Sand trinken, und spritzen das übrige Wasser hinten hinaus. Die Raupen fressen Kampfer- und Zimtblätter.
+  look: black triangular butterfly with one translucent turquoise band and red marks underneath
+
+Iphiclides feisthamelii:
+  name:
+    fr: Voilier blanc
+    es: Chupaleches
+    de: Iberischer Segelfalter
+  colours: [white, black]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: whitish swallowtail with heavy black stripes, a yellow front edge and very long tails
+
+Iphiclides podalirius:
+  name:
+    es: Podalirio
+  colours: [yellow, white, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Like a paper kite, it rides the warm air over sunny slopes with hardly a wingbeat. Its long tails draw a bird's beak away from its head. The plump green caterpillar eats blackthorn and fruit tree leaves, and rocks as it walks.
+    fr: Comme un cerf-volant, il se laisse porter par l'air chaud des coteaux, presque sans un battement. Ses longues queues détournent le bec des oiseaux de sa tête. Sa chenille verte et dodue mange du prunellier et se balance en marchant.
+    es: Como una cometa, se deja llevar por el aire cálido de las laderas casi sin aletear. Sus largas colas desvían de su cabeza el pico de las aves. La oruga, verde y rechoncha, come endrino y frutales, y se balancea al andar.
+    de: Wie ein Papierdrachen segelt er fast ohne Flügelschlag in der warmen Luft über Sonnenhängen. Seine langen Schwänze lenken Vogelschnäbel vom Kopf ab. Die dicke grüne Raupe frisst an Schlehen und Obstbäumen und schaukelt beim Gehen.
+  look: pale cream swallowtail with tapering black stripes, blue crescents and very long tails
+
+Luehdorfia:
+  phrase:
+    en: a Japanese luehdorfia
+    fr: un papillon du genre Luehdorfia
+    es: una mariposa del género Luehdorfia
+    de: ein Luehdorfia-Falter
+  size: [48, 62]
+  colours: [yellow, black, red]
+  regions: [northern-asia]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Ornithoptera:
+  phrase:
+    en: a birdwing butterfly
+    fr: un ornithoptère
+    es: una mariposa alas de pájaro
+    de: ein Vogelfalter
+  size: [100, 160]
+  colours: [black, green]
+  regions: [australia]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Pachliopta:
+  phrase:
+    en: a rose swallowtail
+    fr: un papillon des aristoloches
+    es: una mariposa de las aristoloquias
+    de: ein rotleibiger Ritterfalter
+  size: [80, 125]
+  colours: [black, red, white]
+  regions: [southern-asia]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+  larvaLook: velvety maroon caterpillar with fleshy red knobs and one white band
+
+Pachliopta aristolochiae:
+  name:
+    en: Common Rose
+  colours: [black, red, white]
+  regions: [southern-asia]
+  danger: mild
+  look: black swallowtail with a red body, white hindwing patches and red marginal spots
+
+Papilio aegeus:
+  colours: [black, white, red]
+  regions: [australia]
+  danger: harmless
+  behaviour:
+    en: A lemon tree in an Australian garden will sooner or later attract this big butterfly. Its young caterpillars look like bird droppings, and the older ones are green. When upset, they stick out red horns that smell of rotten oranges.
+    fr: Dans un jardin d'Australie, un citronnier attire tôt ou tard ce grand papillon. Ses jeunes chenilles ressemblent à des fientes, les plus âgées sont vertes. Fâchées, elles sortent des cornes rouges qui sentent l'orange pourrie.
+    es: Un limonero en un jardín australiano atrae tarde o temprano a esta gran mariposa. Sus orugas jóvenes parecen excrementos de pájaro, y las mayores son verdes. Si se molestan, sacan unos cuernos rojos que huelen a naranja podrida.
+    de: Ein Zitronenbaum in einem australischen Garten lockt früher oder später diesen großen Falter an. Seine jungen Raupen sehen wie Vogelkot aus, die älteren sind grün. Gereizt strecken sie rote Hörner aus, die nach faulen Orangen riechen.
+  look: large tailless black swallowtail with white patches, the female with red and blue hindwing crescents
+  larvaLook: green caterpillar with short fleshy spikes and slanting brown and white bands, on citrus
+
+Papilio anactus:
+  colours: [black, white, red]
+  regions: [australia]
+  danger: harmless
+  look: smallish tailless black swallowtail with grey-white patches and red and blue hindwing spots
+
+Papilio anchisiades:
+  size: [75, 105]
+  colours: [black, red]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: tailless black swallowtail with a cluster of pinkish-red spots on each hindwing
+
+Papilio bianor:
+  name:
+    en: Chinese Peacock
+  colours: [black, green, blue]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: black tailed swallowtail sprinkled with green and blue, with red hindwing crescents
+
+Papilio canadensis:
+  name:
+    fr: Papillon tigré du Canada
+  size: [65, 90]
+  colours: [yellow, black, blue]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: In early summer, dozens of males may crowd round one puddle on a northern forest road. The caterpillars eat birch and aspen leaves. The chrysalis makes its own antifreeze, and so survives even an Alaskan winter.
+    fr: Au début de l'été, des dizaines de mâles se serrent parfois autour d'une flaque, sur un chemin forestier du Nord. Les chenilles mangent du bouleau et du tremble. La chrysalide fabrique son propre antigel et survit même à l'hiver d'Alaska.
+    es: Al empezar el verano, decenas de machos pueden rodear un solo charco en un camino de los bosques del norte. Las orugas comen abedul y álamo. La crisálida fabrica su propio anticongelante y resiste hasta el invierno de Alaska.
+    de: Im Frühsommer drängen sich oft Dutzende Männchen um eine Pfütze auf einem nordischen Waldweg. Die Raupen fressen Birken- und Espenlaub. Die Puppe stellt ihr eigenes Frostschutzmittel her und übersteht sogar Alaskas Winter.
+  look: yellow tiger-striped swallowtail with a broad black inner hindwing edge and continuous yellow marginal band underneath
+
+Papilio clytia:
+  name:
+    en: Common Mime
+  colours: [black, white, brown]
+  regions: [southern-asia]
+  danger: harmless
+  look: tailless swallowtail streaked black and white or plain brown, with yellow hindwing marginal spots
+
+Papilio cresphontes:
+  name:
+    fr: Grand porte-queue
+    es: Cometa gigante
+  size: [100, 150]
+  colours: [black, yellow]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: This is one of the largest butterflies in North America. It glides through gardens and orange groves, where its caterpillars eat the leaves. They look exactly like fresh, shiny bird droppings.
+    fr: C'est l'un des plus grands papillons d'Amérique du Nord. Il plane dans les jardins et les orangeraies, dont ses chenilles mangent les feuilles. Elles ressemblent à s'y méprendre à des fientes d'oiseau toutes fraîches.
+    es: Es una de las mariposas más grandes de Norteamérica. Planea por jardines y naranjales, cuyas hojas comen sus orugas. Estas son idénticas a un excremento de pájaro fresco y brillante.
+    de: Er ist einer der größten Tagfalter Nordamerikas. Er gleitet durch Gärten und Orangenhaine, deren Blätter seine Raupen fressen. Sie sehen genau aus wie frischer, glänzender Vogelkot.
+  look: huge dark swallowtail with crossing yellow spot bands, yellow-centred tails and a yellow underside
+  larvaLook: glossy brown caterpillar with a cream saddle and tail, like a bird dropping, on citrus
+
+Papilio dardanus:
+  colours: [yellow, black, white]
+  regions: [sub-saharan-africa]
+  danger: harmless
+  look: cream tailed swallowtail with black borders, or tailless female in black with white or orange
+
+Papilio demodocus:
+  name:
+    fr: Voilier des citronniers
+    de: Zitrus-Schwalbenschwanz
+  colours: [black, yellow]
+  regions: [north-africa-middle-east, sub-saharan-africa]
+  danger: harmless
+  look: tailless black swallowtail with yellow spots and two blue and red eyespots per hindwing
+
+Papilio demoleus:
+  name:
+    en: Lime Swallowtail
+    de: Limetten-Schwalbenschwanz
+  colours: [black, yellow, red]
+  regions: [central-america, north-africa-middle-east, northern-asia, southern-asia, australia]
+  danger: harmless
+  behaviour:
+    en: This swallowtail has no tails, but it is a fast and far-ranging flier. It has spread from Asia to the Caribbean, following the lime and orange trees that its caterpillars eat. In hot weather it can grow from egg to butterfly in about a month.
+    fr: Ce porte-queue n'a pas de queues, mais il vole vite et loin. Il s'est répandu de l'Asie aux Caraïbes en suivant les citronniers et les orangers de ses chenilles. Par temps chaud, il passe de l'œuf au papillon en un mois environ.
+    es: No tiene colas como sus parientes, pero vuela rápido y lejos. Se ha extendido de Asia al Caribe siguiendo los limoneros y naranjos que comen sus orugas. Con calor, pasa de huevo a mariposa en cerca de un mes.
+    de: Dieser Schwalbenschwanz hat keine Schwänze, fliegt aber schnell und weit. Von Asien bis in die Karibik ist er den Limetten- und Orangenbäumen seiner Raupen gefolgt. Bei Hitze wird in etwa einem Monat aus dem Ei ein Falter.
+  look: tailless black swallowtail with many pale yellow spots and a red hindwing corner spot
+  larvaLook: green caterpillar with brown slanting bands, or dark with a white saddle, on citrus
+
+Papilio eurymedon:
+  size: [72, 98]
+  colours: [white, black]
+  regions: [western-north-america]
+  danger: harmless
+  behaviour:
+    en: It looks like a tiger swallowtail whose yellow has washed out. Males patrol hilltops and sip at muddy stream banks in the western mountains. The caterpillars eat wild lilac and other shrubs, and turn brown before becoming a chrysalis.
+    fr: On dirait un papillon tigré dont le jaune aurait déteint. Les mâles patrouillent les sommets et boivent sur les berges boueuses des montagnes de l'Ouest américain. Les chenilles mangent des céanothes et brunissent avant de devenir chrysalides.
+    es: Parece una mariposa tigre a la que se le destiñó el amarillo. Los machos patrullan cimas y beben en orillas con barro en las montañas del oeste norteamericano. Las orugas comen ceanotos y se vuelven marrones antes de hacerse crisálidas.
+    de: Er sieht aus wie ein Tigerschwalbenschwanz, dessen Gelb ausgewaschen ist. Die Männchen umfliegen Kuppen und trinken an Bachufern in den Bergen des amerikanischen Westens. Die Raupen fressen Säckelblumen und werden vor dem Verpuppen braun.
+  look: creamy-white swallowtail with thick black stripes and borders and slender tails
+
+Papilio garamas:
+  size: [95, 125]
+  colours: [black, yellow]
+  regions: [central-america]
+  danger: harmless
+  look: large black swallowtail with a bold cream band and a toothed band on tailed hindwings
+
+Papilio glaucus:
+  name:
+    fr: Papillon tigré de l'Est
+    es: Mariposa tigre oriental
+    de: Östlicher Tigerschwalbenschwanz
+  size: [85, 140]
+  colours: [yellow, black, blue]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This big striped butterfly soars round the treetops and comes down to flowers and puddles. Some females are black instead, copying a swallowtail that tastes bad. The green caterpillar has two false eyes that make it look like a small snake.
+    fr: Ce grand papillon rayé plane autour des cimes et descend vers les fleurs et les flaques. Certaines femelles sont noires et copient un cousin au mauvais goût. La chenille verte a deux faux yeux qui lui donnent l'air d'un petit serpent.
+    es: Esta gran mariposa rayada planea entre las copas y baja a flores y charcos. Algunas hembras son negras e imitan a una pariente de mal sabor. La oruga verde tiene dos ojos falsos que la hacen parecer una pequeña serpiente.
+    de: Dieser große gestreifte Falter segelt um die Baumkronen und kommt zu Blüten und Pfützen herab. Manche Weibchen sind schwarz und ahmen einen übel schmeckenden Verwandten nach. Die grüne Raupe sieht mit zwei falschen Augen wie eine kleine Schlange aus.
+  look: large yellow swallowtail with black tiger stripes, or all black with blue hindwings
+  larvaLook: plump green or brown caterpillar with a swollen front, two small eyespots and a yellow collar
+
+Papilio helenus:
+  name:
+    en: Red Helen
+  colours: [black, white, red]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: large black tailed swallowtail with a cream-white hindwing patch and red crescents underneath
+
+Papilio machaon:
+  name:
+    es: Macaón
+  colours: [yellow, black, blue]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: Males fly to the tops of hills and circle there, waiting for females. The eggs are laid one by one on fennel, wild carrot and their relatives. If the striped caterpillar is bothered, it shoots out an orange fork with a strong smell.
+    fr: Les mâles montent au sommet des collines et y tournoient en attendant les femelles. Les œufs sont pondus un à un sur le fenouil, la carotte et leurs cousins. Si on dérange la chenille rayée, elle sort une fourche orange à l'odeur forte.
+    es: Los machos suben a las cimas de las colinas y dan vueltas esperando a las hembras. Estas ponen los huevos de uno en uno en hinojos, zanahorias y rudas. Si algo molesta a la oruga rayada, saca una horquilla naranja de olor fuerte.
+    de: Die Männchen fliegen auf Hügelkuppen und kreisen dort, bis ein Weibchen kommt. Die Eier werden einzeln an Fenchel, Möhre und ihre Verwandten gelegt. Stört man die geringelte Raupe, stülpt sie eine orange, stark riechende Gabel aus.
+  look: yellow swallowtail with black veins, a blue-dusted hindwing band and a red corner spot
+  larvaLook: smooth green caterpillar with black bands dotted orange, on fennel or carrot
+
+Papilio memnon:
+  name:
+    en: Great Mormon
+    de: Großer Mormon
+  colours: [black, blue, red]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: The male is a huge, midnight-blue butterfly that sweeps through forests and gardens. Females come in many patterns, with or without tails, and most copy poisonous butterflies. The caterpillars eat the leaves of pomelo and orange trees.
+    fr: Le mâle, immense et bleu nuit, traverse forêts et jardins à grands coups d'ailes. Les femelles ont de nombreux dessins, avec ou sans queues, et imitent souvent des papillons toxiques. Les chenilles mangent les feuilles des pamplemoussiers et des orangers.
+    es: El macho, enorme y azul noche, cruza bosques y jardines con amplios aleteos. Las hembras tienen muchos diseños, con colas o sin ellas, y suelen imitar a mariposas tóxicas. Las orugas comen hojas de pomelo y naranjo.
+    de: Das riesige, nachtblaue Männchen streicht durch Wälder und Gärten. Die Weibchen gibt es in vielen Mustern, mit und ohne Schwänze, und meist ahmen sie giftige Falter nach. Die Raupen fressen an Pampelmusen- und Orangenbäumen.
+  look: very large blue-dusted black swallowtail with red wing bases, females with white hindwing patches
+
+Papilio multicaudata:
+  name:
+    es: Mariposa cometa xochiquetzal
+  size: [90, 140]
+  colours: [yellow, black, blue]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Most swallowtails have one tail on each hind wing, but this giant has two. It sails along canyons and city streets, near the ash and cherry trees that feed its caterpillars. Arizona chose it as its state butterfly.
+    fr: La plupart des porte-queues ont une queue par aile arrière, mais ce géant en a deux. Il plane dans les canyons et les rues, près des frênes et des cerisiers de ses chenilles. L'Arizona l'a choisi pour emblème.
+    es: Casi todas sus parientes tienen una cola en cada ala trasera, pero esta gigante tiene dos. Planea por cañones y calles, cerca de los fresnos y capulines que comen sus orugas. Arizona la eligió como mariposa del estado.
+    de: Die meisten Schwalbenschwänze haben einen Schwanz je Hinterflügel, dieser Riese hat zwei. Er segelt durch Schluchten und Straßen, nahe den Eschen und Kirschen seiner Raupen. Arizona hat ihn zu seinem Staatsfalter gewählt.
+  look: very large yellow swallowtail with narrow black stripes and two tails on each hindwing
+
+Papilio palamedes:
+  size: [95, 130]
+  colours: [black, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Steamy swamps in the south-eastern United States belong to this big, slow-flapping swallowtail. It visits thistles and waterside flowers. Its caterpillars, which have staring false eyes, depend on the leaves of redbay trees.
+    fr: Les marais moites du sud-est des États-Unis sont le domaine de ce grand porte-queue au vol lent. Il butine les chardons et les fleurs des rives. Ses chenilles aux faux yeux fixes dépendent des feuilles d'un laurier sauvage.
+    es: Los pantanos calurosos del sureste de Estados Unidos son el dominio de esta gran mariposa de aleteo lento. Visita cardos y flores de la orilla. Sus orugas, con ojos falsos muy abiertos, dependen de las hojas de un laurel silvestre.
+    de: Die schwülen Sümpfe im Südosten der USA gehören diesem großen, gemächlich flatternden Ritterfalter. Er besucht Disteln und Uferblumen. Seine Raupen mit den starren Scheinaugen brauchen die Blätter eines wilden Lorbeerbaums.
+  look: large blackish swallowtail with yellow bands, a striped body and a yellow line under the hindwing
+
+Papilio paris:
+  name:
+    en: Paris Peacock
+  colours: [black, green, blue]
+  regions: [southern-asia]
+  danger: harmless
+  look: black swallowtail dusted with green, with a shining blue-green patch on each hindwing
+
+Papilio polymnestor:
+  name:
+    en: Blue Mormon
+  colours: [black, blue]
+  regions: [southern-asia]
+  danger: harmless
+  look: huge tailless black swallowtail with pale blue, black-spotted hindwings
+
+Papilio polytes:
+  name:
+    en: Common Mormon
+    de: Kleiner Mormon
+  colours: [black, white, red]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: All the males look alike, but the females come in several different costumes. Some copy poisonous swallowtails so well that birds leave them alone. Look in gardens with lime or curry leaf trees, which the caterpillars eat.
+    fr: Tous les mâles se ressemblent, mais les femelles ont plusieurs costumes. Certaines copient si bien des porte-queues toxiques que les oiseaux les évitent. Cherche-les dans les jardins à citronniers, dont les chenilles mangent les feuilles.
+    es: Todos los machos son iguales, pero las hembras tienen varios trajes. Algunas copian tan bien a mariposas tóxicas que las aves las dejan en paz. Búscalas en jardines con limoneros, cuyas hojas comen las orugas.
+    de: Alle Männchen sehen gleich aus, doch die Weibchen gibt es in mehreren Kostümen. Manche ahmen giftige Ritterfalter so gut nach, dass Vögel sie meiden. Such sie in Gärten mit Limettenbäumen, deren Blätter die Raupen fressen.
+  look: black swallowtail with a row of white hindwing spots, or with red and white patches
+
+Papilio polyxenes:
+  name:
+    fr: Papillon du céleri
+    es: Cometa negra
+    de: Schwarzer Schwalbenschwanz
+  size: [70, 100]
+  colours: [black, yellow, blue]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Grow parsley, dill or carrots and this butterfly may lay its eggs in your garden. The caterpillar starts out looking like a bird dropping and ends up striped in green and black. When alarmed, it pops out smelly orange horns.
+    fr: Sème du persil, de l'aneth ou des carottes, et ce papillon pondra peut-être dans ton jardin. Sa chenille ressemble d'abord à une fiente, puis devient rayée de vert et de noir. Inquiète, elle sort des cornes orange qui sentent fort.
+    es: Siembra perejil, eneldo o zanahorias y quizá esta mariposa ponga huevos en tu jardín. La oruga empieza pareciendo un excremento de pájaro y acaba rayada de verde y negro. Si se asusta, saca unos cuernos naranjas malolientes.
+    de: Säe Petersilie, Dill oder Möhren, dann legt dieser Falter vielleicht Eier in deinen Garten. Die Raupe sieht erst wie Vogelkot aus und ist später grün-schwarz geringelt. Bei Gefahr stülpt sie stinkende orange Hörner aus.
+  look: black swallowtail with rows of yellow spots, blue hindwing dusting and a black-centred orange spot
+  larvaLook: smooth green caterpillar with black bands and yellow dots, on parsley, dill or fennel
+
+Papilio protenor:
+  name:
+    en: Spangle
+  colours: [black, blue, red]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: large velvety black swallowtail, usually tailless, with blue dusting and red hindwing rings
+
+Papilio rogeri:
+  size: [75, 100]
+  colours: [black, red]
+  regions: [central-america]
+  danger: harmless
+  look: black swallowtail with pink spots on the hindwing and very short or no tails
+
+Papilio rumiko:
+  size: [95, 130]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: This giant looks so like its eastern cousin that it was only named as a species in 2014. It floats round lemon and orange trees, even in big cities. Its blotchy caterpillars eat their leaves while posing as bird droppings.
+    fr: Ce géant ressemble tant à son cousin de l'Est qu'il n'a reçu son propre nom qu'en 2014. Il flotte autour des citronniers et des orangers, même en ville. Ses chenilles marbrées en mangent les feuilles, déguisées en fientes d'oiseau.
+    es: Esta gigante se parece tanto a su prima del este que no tuvo nombre propio hasta 2014. Flota entre limoneros y naranjos, incluso en grandes ciudades. Sus orugas manchadas comen sus hojas disfrazadas de excremento de pájaro.
+    de: Dieser Riese gleicht seinem östlichen Vetter so sehr, dass er erst 2014 einen eigenen Namen bekam. Er schwebt um Zitronen- und Orangenbäume, selbst in Großstädten. Seine fleckigen Raupen fressen deren Blätter, verkleidet als Vogelkot.
+  look: very large blackish swallowtail with crossing yellow bands and narrow yellow-spotted tails
+  larvaLook: mottled brown and cream caterpillar like a bird dropping, on citrus leaves
+
+Papilio rutulus:
+  size: [75, 105]
+  colours: [yellow, black, blue]
+  regions: [western-north-america]
+  danger: harmless
+  behaviour:
+    en: Rivers lined with willows are this butterfly's highways, and a leafy street will do just as well. Males cruise up and down, and gather on wet sand to drink. The caterpillar rests on a silk mat in a curled leaf, showing false eyes.
+    fr: Les rivières bordées de saules sont ses grandes routes, et une rue plantée d'arbres lui va aussi. Les mâles y vont et viennent, et se réunissent pour boire sur le sable humide. La chenille se repose sur un tapis de soie et montre de faux yeux.
+    es: Los ríos con sauces son sus carreteras, y una calle arbolada le sirve igual. Los machos van y vienen, y se juntan a beber en la arena mojada. La oruga descansa en una alfombra de seda sobre una hoja y enseña ojos falsos.
+    de: Flüsse mit Weiden sind die Straßen dieses Falters, doch eine Allee tut es auch. Die Männchen fliegen auf und ab und trinken gemeinsam an nassem Sand. Die Raupe ruht auf einer Seidenmatte im Blatt und zeigt falsche Augen.
+  look: large yellow swallowtail with black tiger stripes, one tail per wing and yellow marginal crescents
+
+Papilio thoas:
+  name:
+    es: Limonero grande
+    de: Königs-Schwalbenschwanz
+  size: [100, 135]
+  colours: [black, yellow]
+  regions: [central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: With long, spoon-shaped tails, this swallowtail sweeps along tropical forest edges and through gardens. It hovers on tiptoe at flowers. Its caterpillars eat wild pepper and citrus leaves, disguised as something that a bird left behind.
+    fr: Avec ses longues queues en cuillère, ce papillon parcourt les lisières et les jardins tropicaux. Il butine sur la pointe des pattes, en battant des ailes. Ses chenilles, déguisées en fientes, mangent des feuilles de poivrier sauvage et d'agrumes.
+    es: Con sus largas colas en forma de cuchara, recorre jardines y bordes de selva. Liba de puntillas, sin dejar de aletear. Sus orugas comen hojas de cítricos y de pimienta silvestre, disfrazadas de excremento de pájaro.
+    de: Mit langen, löffelförmigen Schwänzen streift dieser Falter durch tropische Gärten und an Waldrändern entlang. An Blüten steht er flatternd auf Zehenspitzen. Seine als Vogelkot getarnten Raupen fressen wilden Pfeffer und Zitrusblätter.
+  look: very large black swallowtail with a band of squarish yellow spots and long yellow-centred tails
+
+Papilio troilus:
+  size: [80, 110]
+  colours: [black, blue, green]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This dark swallowtail flutters low through woods and gardens, near spicebush and sassafras. Its caterpillar folds a leaf into a hideout. A bird that peeps in meets two huge false eyes, like those of a green snake.
+    fr: Ce porte-queue sombre vole bas dans les bois et les jardins, près du sassafras et du laurier benzoin. Sa chenille plie une feuille pour s'y cacher. L'oiseau qui y jette un œil tombe sur deux énormes faux yeux de serpent vert.
+    es: Esta oscura mariposa vuela bajo por bosques y jardines, cerca del sasafrás y otros laureles. Su oruga dobla una hoja para esconderse. El pájaro que se asoma se topa con dos enormes ojos falsos, como de serpiente verde.
+    de: Dieser dunkle Ritterfalter flattert niedrig durch Wälder und Gärten, nahe Fieberstrauch und Sassafras. Seine Raupe faltet ein Blatt zum Versteck. Späht ein Vogel hinein, blickt er in zwei riesige falsche Schlangenaugen.
+  look: black swallowtail with pale marginal spots, blue-green hindwings and two orange spot rows underneath
+  larvaLook: green or orange caterpillar with large black and yellow false eyes and small blue dots
+
+Papilio ulysses:
+  name:
+    en: Ulysses Butterfly
+    fr: Ulysse
+    es: Mariposa Ulises
+    de: Odysseusfalter
+  colours: [blue, black]
+  regions: [australia]
+  danger: harmless
+  behaviour:
+    en: Its electric-blue flashes can be seen from far across the rainforest of northern Australia and New Guinea. When it lands, it shuts its brown undersides and disappears. Males swoop down to inspect anything blue, even a hat.
+    fr: Ses éclairs bleu électrique se voient de loin dans les forêts du nord de l'Australie et de Nouvelle-Guinée. Posé, il ne montre que son dessous brun et disparaît. Les mâles plongent sur tout ce qui est bleu, même un chapeau.
+    es: Sus destellos azul eléctrico se ven de lejos en las selvas del norte de Australia y Nueva Guinea. Al posarse solo muestra su reverso marrón y desaparece. Los machos bajan a inspeccionar todo lo azul, hasta un sombrero.
+    de: Sein leuchtend blaues Blitzen sieht man weithin im Regenwald Nordaustraliens und Neuguineas. Gelandet zeigt er nur die braune Unterseite und verschwindet. Die Männchen stoßen auf alles Blaue herab, sogar auf einen Hut.
+  look: large black swallowtail with brilliant electric-blue inner wings and a brown underside
+
+Papilio xuthus:
+  name:
+    de: Japanischer Schwalbenschwanz
+  colours: [yellow, black]
+  regions: [northern-asia, southern-asia, new-zealand-pacific]
+  danger: harmless
+  look: pale yellow swallowtail with heavy black veins and streaked forewing bases
+
+Papilio zelicaon:
+  colours: [yellow, black, blue]
+  regions: [western-north-america]
+  danger: harmless
+  behaviour:
+    en: Wild fennel on a roadside is the best place to find this swallowtail's striped caterpillars. The adults meet on hilltops. In dry country a chrysalis may wait several years before the butterfly comes out.
+    fr: Le fenouil sauvage des talus est le meilleur endroit pour trouver ses chenilles rayées. Les adultes se donnent rendez-vous au sommet des collines. En pays sec, une chrysalide peut attendre plusieurs années avant que le papillon en sorte.
+    es: El hinojo silvestre de los caminos es el mejor sitio para hallar sus orugas rayadas. Los adultos se citan en las cimas de las colinas. En tierras secas, una crisálida puede esperar varios años antes de que salga la mariposa.
+    de: Wilder Fenchel am Straßenrand ist der beste Ort, um seine geringelten Raupen zu finden. Die Falter treffen sich auf Hügelkuppen. In trockenen Gegenden kann eine Puppe mehrere Jahre warten, bis der Falter schlüpft.
+  look: yellow swallowtail with black shoulders and borders, blue hindwing spots and a black-pupilled orange spot
+  larvaLook: green caterpillar with black bands and yellow-orange spots, on fennel
+
+Parides:
+  phrase:
+    en: a cattleheart butterfly
+    fr: un papillon des aristoloches
+    es: una mariposa de las aristoloquias
+    de: ein Parides-Falter
+  size: [65, 100]
+  colours: [black, red]
+  regions: [central-america, south-america]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Parnassius:
+  phrase:
+    en: an apollo butterfly
+    fr: un apollon
+    es: una mariposa apolo
+    de: ein Apollofalter
+  size: [48, 88]
+  colours: [white, black]
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+  larvaLook: velvety black caterpillar with rows of orange or yellow side spots
+
+Parnassius apollo:
+  name:
+    fr: Apollon
+    es: Apolo
+  colours: [white, black, red]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: High on sunny, rocky slopes, this big white butterfly flaps along with a rustle like paper. A furry body keeps it warm in the mountain air. Its caterpillars eat stonecrop, and it has become so rare that it is protected by law.
+    fr: Sur les pentes rocheuses et ensoleillées, ce grand papillon blanc vole avec un bruit de papier froissé. Son corps velu lui tient chaud en montagne. Ses chenilles mangent de l'orpin, et il est devenu si rare que la loi le protège.
+    es: En las laderas rocosas y soleadas, esta gran mariposa blanca aletea con un susurro de papel. Su cuerpo peludo la abriga en la montaña. Sus orugas comen uña de gato, y se ha vuelto tan rara que la ley la protege.
+    de: Hoch an sonnigen Felshängen flattert dieser große weiße Falter und raschelt dabei wie Papier. Sein Pelz hält ihn in der Bergluft warm. Seine Raupen fressen Mauerpfeffer, und er ist so selten geworden, dass ihn das Gesetz schützt.
+  look: large white butterfly with translucent edges, black forewing spots and red hindwing rings
+
+Parnassius clodius:
+  colours: [white, grey, red]
+  regions: [western-north-america]
+  danger: mild
+  look: translucent white butterfly with grey forewing bars, red hindwing spots and all-black antennae
+
+Parnassius mnemosyne:
+  name:
+    es: Blanca de Asso
+  colours: [white, black, grey]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  look: white black-veined butterfly with two black forewing spots, clear tips and no red
+
+Parnassius smintheus:
+  colours: [white, black, red]
+  regions: [western-north-america]
+  danger: mild
+  look: white butterfly with black and red spots, translucent tips and black and white ringed antennae
+
+Protographium epidaus:
+  size: [72, 92]
+  colours: [white, black, red]
+  regions: [central-america]
+  danger: harmless
+  look: white swallowtail with thin black stripes, clear forewing tips and very long tails
+
+Sericinus:
+  phrase:
+    en: a dragon swallowtail
+    fr: un papillon des aristoloches
+    es: una mariposa de las aristoloquias
+    de: ein langschwänziger Ritterfalter
+  size: [50, 70]
+  colours: [white, black, red]
+  regions: [northern-asia]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Trogonoptera:
+  phrase:
+    en: a birdwing butterfly
+    fr: un ornithoptère
+    es: una mariposa alas de pájaro
+    de: ein Vogelfalter
+  size: [150, 175]
+  colours: [black, green, red]
+  regions: [southern-asia]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Troides:
+  phrase:
+    en: a birdwing butterfly
+    fr: un ornithoptère
+    es: una mariposa alas de pájaro
+    de: ein Vogelfalter
+  size: [120, 180]
+  colours: [black, yellow]
+  regions: [southern-asia]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Zerynthia:
+  phrase:
+    en: a festoon butterfly
+    fr: une diane ou une proserpine
+    es: una mariposa arlequín
+    de: ein Osterluzeifalter
+  size: [42, 62]
+  colours: [yellow, black, red]
+  regions: [europe, north-africa-middle-east]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
+    es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
+    de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+  larvaLook: pale caterpillar with rows of fleshy orange cones, on birthwort
+
+Zerynthia polyxena:
+  colours: [yellow, black, red]
+  regions: [europe, north-africa-middle-east]
+  danger: mild
+  look: yellow butterfly with deeply looped black borders and red and blue hindwing dots
+
+Zerynthia rumina:
+  name:
+    es: Arlequín
+    de: Spanischer Osterluzeifalter
+  colours: [yellow, black, red]
+  regions: [europe, north-africa-middle-east]
+  danger: mild
+  look: yellow butterfly with black zigzag borders, red spots on all wings and a clear tip window

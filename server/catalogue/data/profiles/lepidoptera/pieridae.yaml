@@ -21,3 +21,578 @@ Pieridae:
     de: Die meisten dieser Falter sind weiß, gelb oder orange und lieben Sonne und Blüten. Manchmal trinken sie in Scharen am Rand einer Pfütze. Ihre Flügel tragen oft Muster in Ultraviolett, einer Farbe, die sie sehen können und wir nicht.
   look: white, yellow or orange butterfly with rounded wings and dark tips or borders
   larvaLook: slender velvety green caterpillar with a pale side stripe and no spines
+
+Abaeis nicippe:
+  size: [35, 52]
+  colours: [orange, yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: There is nothing sleepy about its dashing flight, but a small mark on its wing looks like a closed eye. It gathers at puddles, and its caterpillars eat senna. Summer butterflies are yellow underneath, and winter ones rusty like dead leaves.
+    fr: Son vol n'a rien d'endormi, mais une petite marque sur son aile ressemble à un œil fermé. Il se rassemble aux flaques, et ses chenilles mangent du séné. Les papillons d'été sont jaunes dessous, ceux d'hiver roux comme des feuilles mortes.
+    es: Su vuelo no tiene nada de dormilón, pero una marquita del ala parece un ojo cerrado. Se reúne en los charcos, y sus orugas comen senas. Las de verano son amarillas por debajo, y las de invierno, rojizas como hojas secas.
+    de: Sein Flug ist alles andere als schläfrig, doch ein Fleckchen am Flügel gleicht einem geschlossenen Auge. Er sammelt sich an Pfützen, und seine Raupen fressen Senna. Sommerfalter sind unten gelb, Winterfalter rostrot wie welkes Laub.
+  look: deep orange butterfly with uneven black borders and a brown smear on its yellow underside
+
+Anteos clorinde:
+  size: [72, 95]
+  colours: [white, yellow, green]
+  regions: [central-america, south-america]
+  danger: harmless
+  look: very large white leaf-shaped butterfly with a yellow-orange patch on each forewing
+
+Anteos maerula:
+  size: [80, 110]
+  colours: [yellow, green]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: very large yellow butterfly with hooked leaf-shaped wings and a veined green underside
+
+Anthocharis cardamines:
+  name:
+    es: Aurora
+  colours: [white, orange, green]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Only the male has orange tips, which flash along hedges and damp meadows in spring. With its mossy underside showing, it vanishes on a flower. Eggs are laid one to a plant, because the caterpillars would eat each other.
+    fr: Seul le mâle a le bout des ailes orange, qui brille au printemps le long des haies et des prés humides. Ailes fermées, couleur de mousse, il disparaît sur une fleur. La femelle pond un seul œuf par plante, car les chenilles se mangeraient entre elles.
+    es: Solo el macho tiene las puntas naranjas, que destellan en primavera por setos y prados húmedos. Al cerrar las alas, color de musgo, desaparece sobre una flor. La hembra pone un solo huevo por planta, porque las orugas se comerían entre sí.
+    de: Nur das Männchen hat orange Spitzen, die im Frühling an Hecken und auf feuchten Wiesen aufleuchten. Mit seiner moosigen Unterseite verschwindet es auf einer Blüte. Auf jede Pflanze kommt nur ein Ei, denn die Raupen würden einander fressen.
+  look: white butterfly with mossy green mottling underneath, the male with bright orange wing tips
+
+Anthocharis midea:
+  colours: [white, orange, grey]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small white butterfly with hooked, often orange forewing tips and a finely marbled underside
+
+Anthocharis sara:
+  colours: [white, orange, green]
+  regions: [western-north-america]
+  danger: harmless
+  behaviour:
+    en: Orange wing tips bobbing along a canyon are one of California's first signs of spring. The males follow the same route again and again, hardly stopping. The caterpillars eat wild mustard pods, and the chrysalis looks just like a thorn.
+    fr: 'Des bouts d''ailes orange qui dansent dans un canyon : voilà le printemps en Californie. Les mâles refont sans cesse le même trajet, presque sans halte. Les chenilles mangent les fruits des moutardes sauvages, et la chrysalide ressemble à une épine.'
+    es: Unas puntas naranjas bailando por un cañón anuncian la primavera en California. Los machos repiten la misma ruta una y otra vez, casi sin parar. Las orugas comen vainas de mostaza silvestre, y la crisálida parece una espina.
+    de: Orange Flügelspitzen, die durch eine Schlucht tanzen, künden in Kalifornien den Frühling an. Die Männchen fliegen fast ohne Halt immer dieselbe Strecke. Die Raupen fressen Schoten von wildem Senf, und die Puppe gleicht einem Dorn.
+  look: small white butterfly with black-edged orange-red wing tips and grey-green marbling underneath
+
+Aporia crataegi:
+  name:
+    es: Blanca del majuelo
+  colours: [white, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Black veins run through its white wings like the lead in a church window. Females lose their scales until they are almost see-through. The caterpillars spend the winter together in a silk nest on hawthorn or blackthorn.
+    fr: Des nervures noires parcourent ses ailes blanches comme le plomb d'un vitrail. Les femelles perdent leurs écailles jusqu'à devenir presque transparentes. Les chenilles passent l'hiver ensemble dans un nid de soie, sur l'aubépine ou le prunellier.
+    es: Unas venas negras recorren sus alas blancas como el plomo de una vidriera. Las hembras pierden escamas hasta quedar casi transparentes. Las orugas pasan el invierno juntas en un nido de seda, en majuelos o endrinos.
+    de: Schwarze Adern durchziehen seine weißen Flügel wie das Blei ein Kirchenfenster. Die Weibchen verlieren Schuppen, bis sie fast durchsichtig sind. Die Raupen überwintern gemeinsam in einem Seidennest an Weißdorn oder Schlehe.
+  look: large papery white butterfly with sharp black veins and no spots
+
+Appias libythea:
+  colours: [white, black, grey]
+  regions: [southern-asia]
+  danger: harmless
+  look: white butterfly with dark-streaked pointed tips, the female with broad dusky stripes
+
+Appias lyncida:
+  colours: [white, yellow, brown]
+  regions: [southern-asia]
+  danger: harmless
+  look: white butterfly with a bright yellow hindwing underside and broad chocolate border
+
+Ascia monuste:
+  name:
+    es: Pirpinto
+  size: [55, 75]
+  colours: [white, black]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: 'Look closely at its antennae: the tips are bright turquoise. This butterfly lives along warm coasts and in fields, and its caterpillars eat saltwort and cabbages. Sometimes thousands travel together in a stream, like blowing snow.'
+    fr: 'Regarde bien ses antennes : leur bout est turquoise. Ce papillon vit sur les côtes chaudes et dans les champs, et ses chenilles mangent des choux et des plantes du littoral. Parfois des milliers voyagent ensemble, comme une rafale de neige.'
+    es: 'Mira bien sus antenas: las puntas son turquesas. Vive en costas cálidas y campos, y sus orugas comen coles y plantas de la orilla. A veces viajan miles juntas, como una ráfaga de nieve.'
+    de: 'Sieh dir seine Fühler an: Die Spitzen sind türkis. Er lebt an warmen Küsten und auf Feldern, und seine Raupen fressen Kohl und Strandpflanzen. Manchmal ziehen Tausende gemeinsam dahin wie Schneegestöber.'
+  look: large white or smoky butterfly with zigzag black forewing edges and turquoise antenna tips
+
+Belenois aurota:
+  colours: [white, black, brown]
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
+  danger: harmless
+  look: white butterfly with white-spotted black tips and a net of brown veins underneath
+
+Belenois creona:
+  colours: [white, black, yellow]
+  regions: [sub-saharan-africa]
+  danger: harmless
+  look: white butterfly with spotted black borders and a yellowish, dark-veined underside
+
+Belenois java:
+  colours: [white, black, yellow]
+  regions: [southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: In some springs, so many of these butterflies cross eastern Australia that it seems to be snowing. They grow up inland on caper bushes, which the caterpillars can strip bare. Winds sometimes carry them far out to sea.
+    fr: Certains printemps, ils sont si nombreux à traverser l'est de l'Australie qu'on croirait qu'il neige. Ils grandissent dans l'intérieur sur des câpriers, que les chenilles dévorent parfois en entier. Le vent les emporte parfois loin en mer.
+    es: Algunas primaveras cruzan tantas el este de Australia que parece que nieva. Crecen tierra adentro sobre alcaparros, que las orugas pueden dejar pelados. A veces el viento las lleva mar adentro.
+    de: In manchem Frühling ziehen so viele durch Ostaustralien, dass es zu schneien scheint. Sie wachsen im Landesinneren an Kapernsträuchern auf, die die Raupen kahl fressen können. Manchmal trägt der Wind sie weit aufs Meer hinaus.
+  look: white black-bordered butterfly with thick black veins and yellow-orange spots underneath
+
+Catasticta nimbice:
+  colours: [brown, yellow, black]
+  regions: [central-america]
+  danger: harmless
+  look: dark butterfly with a veined cream band and small yellow marks along the underside edge
+
+Catopsilia florella:
+  colours: [white, yellow, green]
+  regions: [north-africa-middle-east, sub-saharan-africa]
+  danger: harmless
+  look: large greenish-white or yellow butterfly with faint mottling and small ringed spots underneath
+
+Catopsilia pomona:
+  colours: [yellow, green, white]
+  regions: [southern-asia, australia]
+  danger: harmless
+  behaviour:
+    en: After the rains, rivers of these pale yellow butterflies flow across the countryside. They fly in strong, bounding leaps and crowd together on damp sand. Their caterpillars eat the leaves of golden shower trees and other cassias.
+    fr: Après les pluies, des fleuves de ces papillons jaune pâle traversent la campagne. Ils volent par grands bonds et se serrent sur le sable humide. Leurs chenilles mangent les feuilles des cassias, des arbres à fleurs d'or.
+    es: Tras las lluvias, ríos de estas mariposas amarillo pálido cruzan el campo. Vuelan a grandes saltos y se apiñan en la arena húmeda. Sus orugas comen hojas del árbol lluvia de oro y otras casias.
+    de: Nach dem Regen fließen Ströme dieser blassgelben Falter übers Land. Sie fliegen in kräftigen Sprüngen und drängen sich auf feuchtem Sand. Ihre Raupen fressen die Blätter goldblühender Kassienbäume.
+  look: large lemon or greenish-white butterfly, sometimes with silver-centred spots or reddish blotches underneath
+
+Catopsilia pyranthe:
+  colours: [white, green]
+  regions: [southern-asia, australia]
+  danger: harmless
+  look: chalky greenish-white butterfly finely mottled with brown streaks underneath
+
+Cepora nerissa:
+  colours: [white, yellow, black]
+  regions: [southern-asia]
+  danger: harmless
+  look: white butterfly with a yellow underside and broad olive-brown veins
+
+Colias croceus:
+  name:
+    fr: Souci
+    es: Colias común
+    de: Postillon
+  colours: [yellow, orange, black]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: Each year this golden butterfly races north from the Mediterranean, and in some summers it arrives in thousands. Look over fields of clover and lucerne, which its caterpillars eat. It nearly always shuts its wings the instant it lands.
+    fr: Chaque année, ce papillon doré remonte de la Méditerranée, et certains étés il arrive par milliers. Cherche-le sur les champs de trèfle et de luzerne, que mangent ses chenilles. Il ferme presque toujours les ailes dès qu'il se pose.
+    es: Cada año, esta mariposa dorada viaja al norte desde el Mediterráneo, y algunos veranos llega a millares. Búscala en campos de trébol y alfalfa, que comen sus orugas. Casi siempre cierra las alas en cuanto se posa.
+    de: Jedes Jahr eilt dieser goldene Falter vom Mittelmeer nach Norden, in manchen Sommern zu Tausenden. Such ihn über Klee und Luzerne, die seine Raupen fressen. Beim Landen klappt er die Flügel fast immer sofort zu.
+  look: deep orange-yellow butterfly with black borders and a silver figure-of-eight spot underneath
+
+Colias eurytheme:
+  name:
+    fr: Coliade de la luzerne
+    es: Mariposa de la alfalfa
+  colours: [orange, yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Clouds of these butterflies can turn an alfalfa field orange. Their green caterpillars eat alfalfa and clover. The males' wings flash with ultraviolet light, a signal that the females can see and you cannot.
+    fr: Ces papillons sont parfois si nombreux qu'ils colorent d'orange un champ de luzerne. Leurs chenilles vertes mangent la luzerne et le trèfle. Les ailes des mâles lancent des éclairs ultraviolets, que les femelles voient et toi non.
+    es: Nubes de estas mariposas pueden teñir de naranja un campo de alfalfa. Sus orugas verdes comen alfalfa y trébol. Las alas de los machos lanzan destellos ultravioletas, una señal que las hembras ven y tú no.
+    de: Wolken dieser Falter können ein Luzernefeld orange färben. Ihre grünen Raupen fressen Luzerne und Klee. Die Flügel der Männchen blitzen ultraviolett, ein Signal, das die Weibchen sehen und du nicht.
+  look: yellow butterfly flushed orange with black borders and a red-ringed silver hindwing spot
+
+Colias interior:
+  name:
+    fr: Coliade intérieur
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: clean yellow butterfly with bright pink fringes and a single pink-ringed hindwing spot
+
+Colias philodice:
+  name:
+    fr: Coliade du trèfle
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: From spring until the frosts, this yellow butterfly skims over clover fields and lawns. Males sit in clubs round muddy puddles, drinking salts. Some females are not yellow at all, but greenish white.
+    fr: Du printemps aux gelées, ce papillon jaune rase les champs de trèfle et les pelouses. Les mâles s'attablent en groupe autour des flaques pour boire des sels. Certaines femelles ne sont pas jaunes du tout, mais blanc verdâtre.
+    es: Desde la primavera hasta las heladas, esta mariposa amarilla vuela a ras de tréboles y céspedes. Los machos forman corros en los charcos para beber sales. Algunas hembras no son amarillas, sino de un blanco verdoso.
+    de: Vom Frühling bis zum Frost streicht dieser gelbe Falter über Kleefelder und Rasen. Die Männchen sitzen in Runden um Pfützen und trinken Salze. Manche Weibchen sind gar nicht gelb, sondern grünlich weiß.
+  look: lemon-yellow butterfly with black borders, pink fringes and a double silver hindwing spot
+
+Delias eucharis:
+  colours: [white, yellow, red]
+  regions: [southern-asia]
+  danger: harmless
+  look: black-veined butterfly with a yellow hindwing underside edged by white-ringed red arrowheads
+
+Delias hyparete:
+  colours: [white, yellow, red]
+  regions: [southern-asia]
+  danger: harmless
+  look: black-veined white butterfly with a yellow hindwing underside bordered by red spots
+
+Delias pasithoe:
+  colours: [black, yellow, red]
+  regions: [southern-asia]
+  danger: harmless
+  behaviour:
+    en: Its brightest colours are on the underside, where red and yellow warn birds of a nasty taste. It floats round flowering trees, even in the cool months. The caterpillars feed side by side on mistletoe, high in the branches.
+    fr: 'Ses plus belles couleurs sont dessous : le rouge et le jaune annoncent aux oiseaux un mauvais goût. Il flotte autour des arbres en fleurs, même à la saison fraîche. Ses chenilles mangent côte à côte sur le gui, tout en haut des branches.'
+    es: Sus colores más vivos están por debajo, donde el rojo y el amarillo avisan a las aves de su mal sabor. Flota entre árboles en flor, incluso en los meses frescos. Las orugas comen muérdago una junto a otra, en lo alto de las ramas.
+    de: Seine buntesten Farben trägt er unten, wo Rot und Gelb Vögel vor üblem Geschmack warnen. Er schwebt um blühende Bäume, selbst in den kühlen Monaten. Die Raupen fressen Seite an Seite an Misteln hoch im Geäst.
+  look: black butterfly with red hindwing bases and large yellow patches underneath
+
+Euchloe ausonides:
+  colours: [white, green]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: cream-white butterfly with grey-patterned tips and yellow-green marbling under the hindwing
+
+Eurema blanda:
+  size: [38, 48]
+  colours: [yellow, black]
+  regions: [southern-asia, australia]
+  danger: harmless
+  look: small yellow black-bordered butterfly with three tiny spots near the forewing base underneath
+
+Eurema brigitta:
+  colours: [yellow, black]
+  regions: [sub-saharan-africa, southern-asia, australia]
+  danger: harmless
+  look: small yellow butterfly with broad smooth black borders and a speckled underside
+
+Eurema daira:
+  size: [28, 38]
+  colours: [yellow, white, black]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: This little butterfly changes its look with the seasons. Those of the wet summer are satin white underneath, and those of the dry winter are tan or brick red. It flutters low over pastures and roadsides, where its caterpillars eat small wild peas.
+    fr: Ce petit papillon change d'allure avec les saisons. Ceux de l'été humide sont blanc satiné dessous, ceux de l'hiver sec beiges ou rouge brique. Il volette bas sur les pâturages et les talus, où ses chenilles mangent de petits pois sauvages.
+    es: Esta mariposita cambia de aspecto con las estaciones. Las del verano lluvioso son blancas por debajo, y las del invierno seco, pardas o rojizas. Revolotea bajo por pastizales y caminos, donde sus orugas comen pequeñas leguminosas.
+    de: Dieser kleine Falter wechselt mit den Jahreszeiten sein Aussehen. Im feuchten Sommer ist er unten seidenweiß, im trockenen Winter hellbraun oder ziegelrot. Er flattert niedrig über Weiden, wo seine Raupen kleine wilde Erbsengewächse fressen.
+  look: small yellow or white butterfly with black tips and a dark bar along the forewing's rear edge
+
+Eurema hecabe:
+  colours: [yellow, black]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Like a petal in the wind, this small yellow butterfly tumbles along just above the grass. It lives from Africa to the Pacific and often drinks in groups at puddles. Its slim green caterpillars lie along the leaves of plants of the pea family.
+    fr: Comme un pétale au vent, ce petit papillon jaune virevolte juste au-dessus de l'herbe. Il vit de l'Afrique au Pacifique et boit souvent en groupe aux flaques. Ses fines chenilles vertes s'allongent sur des plantes de la famille du pois.
+    es: Como un pétalo al viento, esta mariposita amarilla da tumbos sobre la hierba. Vive desde África hasta el Pacífico y suele beber en grupo en los charcos. Sus finas orugas verdes se estiran sobre hojas de leguminosas.
+    de: Wie ein Blütenblatt im Wind taumelt dieser kleine gelbe Falter übers Gras. Er lebt von Afrika bis zum Pazifik und trinkt oft in Gruppen an Pfützen. Seine schlanken grünen Raupen liegen längs auf Blättern von Erbsengewächsen.
+  look: small bright yellow butterfly with notched black borders and brown squiggles underneath
+
+Eurema mexicana:
+  colours: [white, yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: cream butterfly with pointed hindwings and a black border outlining a long-nosed dog's face
+
+Ganyra josephina:
+  size: [70, 92]
+  colours: [white, black]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: very large white butterfly with one round black spot on each forewing
+
+Glutophrissa drusilla:
+  size: [52, 70]
+  colours: [white]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: satiny white butterfly with pointed forewings and a yellow touch at the wing base
+
+Gonepteryx cleopatra:
+  name:
+    en: Cleopatra
+    es: Cleopatra
+    de: Kleopatra-Falter
+  colours: [yellow, orange, green]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: leaf-shaped yellow butterfly, the male with a large orange flush on the forewing
+
+Gonepteryx rhamni:
+  name:
+    es: Limonera
+  colours: [yellow, green]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: It spends the winter outdoors, hanging in ivy like a pale leaf, with antifreeze in its blood. On the first warm day of the year the yellow males are out again. It can live for almost a year, and its caterpillars eat buckthorn.
+    fr: Il passe l'hiver dehors, pendu dans le lierre comme une feuille pâle, avec de l'antigel dans le sang. Dès le premier beau jour, les mâles jaunes ressortent. Il peut vivre près d'un an, et ses chenilles mangent de la bourdaine et du nerprun.
+    es: Pasa el invierno al aire libre, colgada en la hiedra como una hoja pálida, con anticongelante en la sangre. El primer día templado del año ya vuelan los machos amarillos. Puede vivir casi un año, y sus orugas comen arraclán y espino cerval.
+    de: Er überwintert im Freien, hängt wie ein blasses Blatt im Efeu und hat Frostschutz im Blut. Am ersten warmen Tag des Jahres fliegen die gelben Männchen wieder. Er kann fast ein Jahr alt werden, und seine Raupen fressen Faulbaum und Kreuzdorn.
+  look: sulphur-yellow or greenish-white butterfly with pointed leaf-shaped wings and a small brown spot
+
+Hebomoia glaucippe:
+  colours: [white, orange, black]
+  regions: [southern-asia]
+  danger: harmless
+  look: very large white butterfly with black-edged orange tips and a mottled dead-leaf underside
+
+Ixias pyrene:
+  colours: [yellow, orange, black]
+  regions: [southern-asia]
+  danger: harmless
+  look: yellow butterfly with a broad orange band inside black forewing tips
+
+Kricogonia lyside:
+  size: [38, 56]
+  colours: [yellow, green, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: pale greenish or cream butterfly with squared tips, yellow wing bases and a raised hindwing vein
+
+Leptophobia aripa:
+  colours: [white, black]
+  regions: [central-america, south-america]
+  danger: harmless
+  look: white butterfly with green eyes, black forewing tips and a pearly underside with one dot
+
+Leptosia nina:
+  colours: [white, black, green]
+  regions: [southern-asia, australia]
+  danger: harmless
+  look: small round-winged white butterfly with one black forewing spot and fine greenish streaks underneath
+
+Mylothris agathina:
+  size: [50, 64]
+  colours: [white, yellow, orange]
+  regions: [sub-saharan-africa]
+  danger: harmless
+  look: white or ochre butterfly with black marginal dots and an orange flush at the wing base
+
+Nathalis iole:
+  size: [20, 30]
+  colours: [yellow, black, green]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: This scrap of yellow flies just a hand's width above the ground. Tiny as it is, it spreads hundreds of kilometres north each summer. Those born in cool weather are darker, which helps them to soak up the sun.
+    fr: Ce confetti jaune vole à une main du sol. Tout petit qu'il est, il gagne chaque été des centaines de kilomètres vers le nord. Ceux qui naissent par temps frais sont plus sombres, ce qui les aide à capter le soleil.
+    es: Este confeti amarillo vuela a solo un palmo del suelo. Aunque es diminuta, cada verano avanza cientos de kilómetros al norte. Las que nacen con frío son más oscuras, y así aprovechan mejor el sol.
+    de: Dieser gelbe Schnipsel fliegt nur eine Handbreit über dem Boden. So winzig er ist, breitet er sich jeden Sommer Hunderte Kilometer nach Norden aus. Wer in kühler Zeit schlüpft, ist dunkler und fängt so mehr Sonne ein.
+  look: tiny yellow butterfly with black tips and bars and an olive hindwing underside
+
+Neophasia menapia:
+  colours: [white, black]
+  regions: [western-north-america]
+  danger: harmless
+  look: white butterfly with a black forewing edge curling inwards and black hindwing veins underneath
+
+Pareronia hippia:
+  size: [62, 80]
+  colours: [blue, black, white]
+  regions: [southern-asia]
+  danger: harmless
+  look: pale blue butterfly with black veins and borders
+
+Phoebis agarithe:
+  size: [56, 80]
+  colours: [orange, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: The male is as orange as a mango, while the female may be peach or nearly white. They fly high and fast, then drop suddenly onto hibiscus and other flowers. The caterpillars eat the tender new leaves of tropical trees of the pea family.
+    fr: Le mâle est orange comme une mangue, la femelle couleur pêche ou presque blanche. Ils volent haut et vite, puis plongent sur les hibiscus et d'autres fleurs. Les chenilles mangent les jeunes feuilles d'arbres tropicaux de la famille du pois.
+    es: El macho es naranja como un mango, y la hembra puede ser rosada o casi blanca. Vuelan alto y rápido, y de pronto bajan a los hibiscos y otras flores. Las orugas comen hojas tiernas de árboles como el guamúchil.
+    de: Das Männchen ist orange wie eine Mango, das Weibchen pfirsichfarben oder fast weiß. Sie fliegen hoch und schnell und lassen sich plötzlich auf Hibiskus und andere Blüten fallen. Die Raupen fressen junges Laub tropischer Bäume aus der Erbsenfamilie.
+  look: large bright orange butterfly with a straight diagonal brown line under the forewing
+
+Phoebis philea:
+  size: [70, 98]
+  colours: [yellow, orange]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: very large yellow butterfly with an orange forewing bar and orange hindwing border
+
+Phoebis sennae:
+  name:
+    es: Azufre sin nubes
+  size: [55, 78]
+  colours: [yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: In autumn these big lemon-yellow butterflies stream south, one after another. Their extra-long tongues reach into deep red flowers. The caterpillars feed on senna, and are usually green if they eat its leaves but yellow if they eat its petals.
+    fr: 'En automne, ces grands papillons jaune citron filent vers le sud, l''un après l''autre. Leur très longue trompe atteint le fond des fleurs rouges. Les chenilles vivent sur le séné : souvent vertes si elles mangent ses feuilles, jaunes si elles mangent ses pétales.'
+    es: En otoño, estas grandes mariposas amarillo limón pasan hacia el sur una tras otra. Su larguísima trompa llega al fondo de las flores rojas. Las orugas viven en las senas y suelen ser verdes si comen hojas y amarillas si comen pétalos.
+    de: Im Herbst ziehen diese großen zitronengelben Falter einer nach dem anderen südwärts. Ihr extralanger Rüssel reicht in tiefe rote Blüten. Die Raupen leben an Senna und sind meist grün, wenn sie Blätter fressen, und gelb, wenn sie Blüten fressen.
+  look: large clear lemon-yellow butterfly with a few small pink-edged spots underneath
+  larvaLook: green caterpillar with a yellow side stripe and blue dots, or yellow with dark bands
+
+Pieris:
+  danger: harmless
+
+Pieris brassicae:
+  name:
+    en: Large White
+    es: Mariposa de la col
+  colours: [white, black]
+  regions: [south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  danger: mild
+  dangerNote:
+    en: The butterfly is harmless, but the caterpillars can upset the stomach if they are swallowed. Wash your hands after touching them.
+    fr: Le papillon est inoffensif, mais les chenilles peuvent donner mal au ventre si on les avale. Lave-toi les mains après les avoir touchées.
+    es: La mariposa es inofensiva, pero las orugas pueden causar dolor de estómago si se tragan. Lávate las manos después de tocarlas.
+    de: Der Falter ist harmlos, aber verschluckte Raupen können Bauchweh machen. Wasch dir die Hände, wenn du sie angefasst hast.
+  behaviour:
+    en: This strong flier visits gardens everywhere and can even cross the sea. It lays batches of yellow eggs under cabbage and nasturtium leaves. The caterpillars feed openly in gangs, because the mustard oils in their food make them taste awful.
+    fr: Ce bon voilier visite tous les jardins et peut même traverser la mer. Il pond des plaques d'œufs jaunes sous les feuilles de chou et de capucine. Ses chenilles mangent en bande sans se cacher, car leur nourriture leur donne un affreux goût de moutarde.
+    es: Esta gran voladora visita todos los huertos y hasta puede cruzar el mar. Pone grupos de huevos amarillos bajo hojas de col y capuchina. Las orugas comen en pandilla sin esconderse, porque su comida les da un horrible sabor a mostaza.
+    de: Dieser starke Flieger besucht alle Gärten und kann sogar das Meer überqueren. Er legt gelbe Eigelege unter Kohl und Kapuzinerkresse. Die Raupen fressen offen in Trupps, denn die Senföle aus ihrem Futter lassen sie scheußlich schmecken.
+  look: large white butterfly with bold black tips running down the forewing edge
+  larvaLook: yellow-green caterpillars blotched with black and thinly hairy, in groups on cabbage
+
+Pieris canidia:
+  size: [42, 58]
+  colours: [white, black]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: white butterfly with toothed black tips and black dots along the hindwing edge
+
+Pieris marginalis:
+  colours: [white, grey]
+  regions: [western-north-america]
+  danger: harmless
+  behaviour:
+    en: Most white butterflies love open fields, but this one drifts through damp, shady western forests. Its caterpillars eat wild cresses beside streams. Spring butterflies have dark veins underneath, while summer ones are almost pure white.
+    fr: La plupart des piérides aiment les champs, mais celle-ci flotte dans les forêts humides de l'Ouest américain. Ses chenilles mangent des cressons sauvages près des ruisseaux. Celles du printemps ont des nervures sombres dessous, celles d'été sont presque toutes blanches.
+    es: Casi todas las mariposas blancas prefieren el campo abierto, pero esta flota por los bosques húmedos del oeste norteamericano. Sus orugas comen berros junto a los arroyos. Las de primavera tienen venas oscuras por debajo, y las de verano son casi blancas del todo.
+    de: Die meisten Weißlinge lieben offene Felder, dieser schwebt durch feuchte Wälder im amerikanischen Westen. Seine Raupen fressen wilde Kresse an Bächen. Frühlingsfalter haben unten dunkle Adern, Sommerfalter sind fast reinweiß.
+  look: nearly unmarked white butterfly with grey-green or faint yellowish veins underneath
+
+Pieris napi:
+  name:
+    es: Blanca verdinerviada
+  colours: [white, green, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: 'The green veins under its wings are a trick: they are made of tiny black and yellow scales. It likes damp meadows and hedges, where its caterpillars eat wild cresses. The males give off a scent of lemon.'
+    fr: 'Les nervures vertes sous ses ailes sont une illusion : elles sont faites d''écailles noires et jaunes. Elle aime les prés humides et les haies, où ses chenilles mangent des cardamines. Les mâles dégagent un parfum de citron.'
+    es: 'Las venas verdes bajo sus alas son un truco: están hechas de escamas negras y amarillas. Le gustan los prados húmedos y los setos, donde sus orugas comen berros silvestres. Los machos huelen a limón.'
+    de: 'Die grünen Adern unter seinen Flügeln sind ein Trick: Sie bestehen aus schwarzen und gelben Schuppen. Er mag feuchte Wiesen und Hecken, wo seine Raupen Schaumkraut fressen. Die Männchen duften nach Zitrone.'
+  look: white butterfly with grey-green shading along the veins of its yellowish underside
+
+Pieris oleracea:
+  name:
+    fr: Piéride des crucifères
+  colours: [white, grey, green]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: unspotted white butterfly, in spring with sharp dark green veins underneath
+
+Pieris rapae:
+  name:
+    es: Blanquita de la col
+  colours: [white, black]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Wherever people grow cabbages, this white butterfly has followed. The female tastes each leaf with her feet before laying an egg on it. Her velvety caterpillars are so exactly cabbage green that you often find the holes first.
+    fr: Partout où l'on cultive des choux, ce papillon blanc a suivi. La femelle goûte chaque feuille avec ses pattes avant d'y pondre un œuf. Ses chenilles veloutées sont d'un vert si parfait qu'on trouve souvent les trous avant elles.
+    es: Allí donde se cultivan coles ha llegado esta mariposa blanca. La hembra prueba cada hoja con las patas antes de poner un huevo. Sus orugas aterciopeladas son tan verdes como la col, y sueles ver antes los agujeros.
+    de: Wo Menschen Kohl anbauen, ist dieser weiße Falter gefolgt. Das Weibchen kostet jedes Blatt mit den Füßen, bevor es ein Ei darauf legt. Die samtigen Raupen sind so kohlgrün, dass du meist zuerst die Löcher findest.
+  look: white butterfly with small grey-black forewing tips, one or two dots and plain yellowish underside
+  larvaLook: velvety green caterpillar with a thin yellow back line, on cabbage leaves
+
+Pieris virginiensis:
+  name:
+    fr: Piéride de Virginie
+  colours: [white, grey]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: translucent unspotted white woodland butterfly with blurry grey-brown veins underneath
+
+Pontia daplidice:
+  name:
+    fr: Marbré-de-vert
+    es: Blanquiverdosa
+    de: Resedafalter
+  colours: [white, green, black]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: white butterfly with chequered black tips and mossy green patches under the hindwing
+
+Pontia edusa:
+  size: [36, 48]
+  colours: [white, green, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Green blotches under its wings hide this white butterfly as soon as it lands. It wanders widely over dry, stony ground, where its caterpillars eat wild mignonette. It has a western twin so alike that experts need a laboratory to tell them apart.
+    fr: Des marbrures vertes sous ses ailes cachent ce papillon blanc dès qu'il se pose. Il vagabonde sur les terrains secs et pierreux, où ses chenilles mangent du réséda. Son jumeau de l'Ouest lui ressemble tant qu'il faut un laboratoire pour les distinguer.
+    es: Las manchas verdes bajo sus alas ocultan a esta mariposa blanca en cuanto se posa. Vaga por terrenos secos y pedregosos, donde sus orugas comen reseda. Tiene una gemela occidental tan parecida que hace falta un laboratorio para distinguirlas.
+    de: Grüne Flecken unter den Flügeln tarnen diesen Weißling, sobald er landet. Er streift weit über trockenes, steiniges Land, wo seine Raupen Reseda fressen. Sein westlicher Zwilling ist ihm so ähnlich, dass man zum Unterscheiden ein Labor braucht.
+  look: white butterfly with black-spotted tips and broad olive-green blotches under the hindwing
+
+Pontia occidentalis:
+  colours: [white, grey, green]
+  regions: [western-north-america]
+  danger: harmless
+  look: white butterfly with charcoal forewing checks and grey-green veins underneath
+
+Pontia protodice:
+  name:
+    fr: Piéride damier
+  colours: [white, grey, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Dry, weedy, sun-baked places suit this fast white butterfly. Females have more dark checks than males. They lay orange eggs on wild mustards, and pass over plants that already carry one.
+    fr: Les friches sèches et brûlées de soleil plaisent à ce rapide papillon blanc. Les femelles ont plus de carreaux sombres que les mâles. Elles pondent des œufs orange sur les moutardes sauvages et évitent les plantes qui en portent déjà.
+    es: A esta veloz mariposa blanca le gustan los terrenos secos y soleados. Las hembras tienen más cuadros oscuros que los machos. Ponen huevos naranjas en mostazas silvestres y evitan las plantas que ya tienen uno.
+    de: Trockenes, sonnenverbranntes Brachland gefällt diesem schnellen Weißling. Die Weibchen haben mehr dunkle Karos als die Männchen. Sie legen orange Eier an wilden Senf und meiden Pflanzen, die schon eines tragen.
+  look: white butterfly with chequered charcoal forewing marks and tan-lined veins underneath
+
+Pyrisitia lisa:
+  name:
+    fr: Petit coliade
+  size: [28, 40]
+  colours: [yellow, black]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Low over dry fields and roadsides, this small yellow butterfly dances without a pause. Its caterpillars eat partridge pea. Huge swarms have sometimes flown out over the Atlantic and landed on Bermuda.
+    fr: Ce petit papillon jaune danse sans arrêt au ras des champs secs et des talus. Ses chenilles mangent des plantes de la famille du pois. D'immenses essaims se sont parfois envolés sur l'Atlantique jusqu'aux Bermudes.
+    es: Esta mariposita amarilla baila sin parar a ras de campos secos y caminos. Sus orugas comen leguminosas silvestres. A veces, enormes enjambres se han adentrado en el Atlántico hasta llegar a las Bermudas.
+    de: Ohne Pause tanzt dieser kleine gelbe Falter über trockene Felder und Wegränder. Seine Raupen fressen wilde Erbsengewächse. Riesige Schwärme sind schon auf den Atlantik hinausgeflogen und auf Bermuda gelandet.
+  look: small yellow butterfly with black tips, a rusty hindwing spot and two tiny basal dots
+
+Pyrisitia nise:
+  size: [28, 40]
+  colours: [yellow, black]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: small yellow butterfly with narrow black forewing tips and a rusty hindwing corner spot
+
+Pyrisitia proterpia:
+  size: [35, 52]
+  colours: [orange, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: deep orange butterfly with a black front edge and angular or pointed hindwings
+
+Zerene cesonia:
+  name:
+    es: Mariposa cara de perro
+  size: [48, 68]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: When the sun shines through its wing, you can see the head of a poodle, complete with an eye. This butterfly flies fast over dry, open country and stops briefly at flowers. Its caterpillars eat wild relatives of clover.
+    fr: Quand le soleil traverse son aile, on y voit une tête de caniche, avec son œil. Ce papillon vole vite sur les terrains secs et s'arrête à peine sur les fleurs. Ses chenilles mangent des cousins sauvages du trèfle.
+    es: Cuando el sol atraviesa su ala, se ve la cabeza de un perrito, con ojo y todo. Vuela rápido por terrenos secos y abiertos y se detiene poco en las flores. Sus orugas comen parientes silvestres del trébol.
+    de: Scheint die Sonne durch seinen Flügel, erkennst du einen Pudelkopf samt Auge. Er fliegt schnell über trockenes Land und hält nur kurz an Blüten. Seine Raupen fressen wilde Verwandte des Klees.
+  look: yellow butterfly with pointed forewings whose black border outlines a dog's head
