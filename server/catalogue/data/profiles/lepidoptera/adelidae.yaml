@@ -21,6 +21,10 @@ Adelidae:
     de: Diese kleinen Falter glitzern oft wie Metall und fliegen meist am Tag. Im Frühling tanzen die Männchen vieler Arten in Schwärmen an Büschen auf und ab. Ihre Fühler können mehrmals so lang sein wie ihr Körper.
   look: tiny metallic bronze or gold moth with hair-thin antennae far longer than its wings
 
+Adela:
+  size: [9, 18]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
 Adela reaumurella:
   name:
     fr: Adèle verdoyante
@@ -29,6 +33,19 @@ Adela reaumurella:
   regions: [europe, north-africa-middle-east]
   danger: harmless
   look: tiny metallic bronze-green moth with a furry black head and very long white antennae
+
+Cauchas:
+  size: [8, 12]
+  regions: [europe]
+
+Nematopogon:
+  size: [15, 22]
+  colours: [brown, yellow]
+  regions: [europe]
+
+Nemophora:
+  size: [15, 23]
+  regions: [europe]
 
 Nemophora degeerella:
   name:

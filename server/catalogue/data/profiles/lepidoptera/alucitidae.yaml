@@ -20,3 +20,11 @@ Alucitidae:
     es: Cada ala de estas polillas se divide en seis plumitas que se abren como un abanico. Acuden a las lámparas y suelen refugiarse en cobertizos. Sus orugas comen dentro de brotes y flores.
     de: Jeder Flügel dieser Falter ist in sechs Federchen geteilt, die sich wie ein Fächer öffnen. Sie kommen ans Licht und suchen oft in Schuppen Schutz. Ihre Raupen fressen in Knospen und Blüten.
   look: small banded brown moth with wings split into many feathery plumes, spread like a fan
+
+Alucita hexadactyla:
+  name:
+    fr: Ornéode du chèvrefeuille
+    de: Geißblatt-Geistchen
+  size: [14, 16]
+  colours: [brown, grey]
+  regions: [europe, north-africa-middle-east]

@@ -27,6 +27,10 @@ Anthelidae:
   look: stout furry brown or yellowish moth with broad wings, cross lines and feathery antennae
   larvaLook: large brown or grey caterpillar densely covered in long stiff bristles, with a striped face
 
+Anthela:
+  size: [30, 100]
+  regions: [australia]
+
 Chelepteryx:
   phrase:
     en: a white-stemmed gum moth or its cousin

@@ -27,6 +27,11 @@ Apatelodidae:
   look: furry grey-brown moth with angular wings, dark patches and a raised, curled abdomen
   larvaLook: shaggy white, yellow or grey caterpillar with long soft hair and dark upright tufts
 
+Apatelodes:
+  size: [30, 45]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Apatelodes torrefacta:
   size: [32, 42]
   colours: [grey, brown]
@@ -39,3 +44,8 @@ Apatelodes torrefacta:
     de: In Ruhe gleicht dieser Falter einem kleinen Düsenjet aus welkem Laub. Seine Raupe ist ein weißer oder gelber Wuschel mit dunklen Strähnen und frisst an Kirsche, Esche und Ahorn. Unter all dem Pelz hat sie knallrote Füße.
   look: grey moth with swept angular wings, dark brown patches near the base and an upturned abdomen
   larvaLook: shaggy white or lemon-yellow caterpillar with a few long black tufts and red feet
+
+Olceclostera:
+  size: [28, 42]
+  colours: [grey]
+  regions: [western-north-america, eastern-north-america, central-america]

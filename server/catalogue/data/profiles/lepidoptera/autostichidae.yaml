@@ -20,3 +20,13 @@ Autostichidae:
     es: Estas polillas pequeñas y discretas se esconden de día y acuden a las luces de noche. Muchas de sus orugas comen hojas muertas y otros restos secos de plantas. Así forman parte del equipo de limpieza de la naturaleza.
     de: Diese unauffälligen kleinen Falter verstecken sich am Tag und kommen nachts ans Licht. Viele ihrer Raupen fressen totes Laub und andere trockene Pflanzenreste. So gehören sie zum Putztrupp der Natur.
   look: small flat grey or brown moth with dark dots or cream bands and upcurved palps
+
+Glyphidocera:
+  size: [12, 20]
+  colours: [brown]
+  regions: [eastern-north-america]
+
+Oegoconia:
+  size: [11, 17]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, europe]

@@ -21,6 +21,11 @@ Blastobasidae:
     de: Diese kleinen, schlichten Falter fliegen nachts und sitzen oft neben Lampen. Ihre Raupen leben von Resten wie abgefallenen Samen, trockenen Früchten und totem Laub. Manche verbringen ihre ganze Jugend in einer einzigen Eichel.
   look: small narrow grey-brown moth with a pale chevron and a few dark dots
 
+Blastobasis:
+  size: [13, 25]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, europe, australia]
+
 Blastobasis glandulella:
   size: [15, 25]
   colours: [grey, brown]

@@ -22,6 +22,10 @@ Bombycidae:
   look: plump furry white or brown moth with hooked wing tips and comb-like antennae
   larvaLook: smooth whitish or brown caterpillar with a humped front and a short tail horn
 
+Bombyx:
+  size: [32, 50]
+  regions: [south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+
 Bombyx mori:
   name:
     en: Domestic Silk Moth
@@ -39,3 +43,8 @@ Bombyx mori:
     de: Menschen züchten diesen Falter seit etwa fünftausend Jahren, und er kann weder fliegen noch in der Natur leben. Seine Raupe, die Seidenraupe, frisst Maulbeerblätter. Sie spinnt ihren Kokon aus einem einzigen Faden, der einen Kilometer lang sein kann.
   look: plump furry cream-white moth with small faintly lined wings and dark comb-like antennae
   larvaLook: smooth chalk-white caterpillar with a wrinkled humped front and short tail horn, on mulberry leaves
+
+Trilocha:
+  size: [18, 28]
+  colours: [brown]
+  regions: [southern-asia]

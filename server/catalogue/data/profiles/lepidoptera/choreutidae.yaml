@@ -20,3 +20,22 @@ Choreutidae:
     es: Estas polillas diminutas caminan a tirones sobre hojas y flores durante el día. Sus orugas raspan las hojas bajo un velo de seda. Algunas especies tropicales imitan tan bien a las arañas saltarinas que engañan a las de verdad.
     de: Diese winzigen Falter stolzieren tagsüber ruckartig über Blätter und Blüten. Ihre Raupen schaben unter einem Seidenschleier an Blättern. Manche tropischen Arten ahmen Springspinnen so gut nach, dass echte Spinnen darauf hereinfallen.
   look: tiny broad-winged brown or orange moth with metallic flecks, holding its wings slightly raised
+
+Anthophila:
+  size: [10, 15]
+  colours: [brown]
+  regions: [europe, northern-asia]
+
+Choreutis:
+  size: [9, 20]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
+
+Saptha:
+  size: [14, 20]
+  colours: [black, green]
+  regions: [southern-asia]
+
+Tebenna:
+  size: [8, 14]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]

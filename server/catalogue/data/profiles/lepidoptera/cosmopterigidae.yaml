@@ -21,6 +21,10 @@ Cosmopterigidae:
     de: Aus der Nähe sind viele dieser schmalen Falter gebändert wie Schmuckstücke. Ihre Hinterflügel sind kaum mehr als ein Streifen mit langen Fransen. Die meisten Raupen fressen verborgen in Blättern, Stängeln oder Samenständen.
   look: tiny very narrow moth with long upcurved palps, often with metallic or coloured bands
 
+Labdia:
+  size: [9, 15]
+  regions: [australia]
+
 Limnaecia phragmitella:
   name:
     de: Rohrkolbenfalter
@@ -29,3 +33,11 @@ Limnaecia phragmitella:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
   danger: harmless
   look: slender glossy straw-coloured moth with two white-ringed dark dots
+
+Macrobathra:
+  size: [12, 20]
+  regions: [australia]
+
+Triclonella:
+  size: [9, 15]
+  regions: [western-north-america, eastern-north-america]

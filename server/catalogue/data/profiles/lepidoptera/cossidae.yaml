@@ -27,6 +27,11 @@ Cossidae:
   look: heavy long-bodied grey or white moth with finely netted or spotted wings held roof-like
   larvaLook: big shiny nearly hairless red, pink or cream caterpillar with a dark head
 
+Acossus:
+  size: [40, 70]
+  colours: [grey]
+  regions: [western-north-america, eastern-north-america]
+
 Cossus cossus:
   name:
     fr: Cossus gâte-bois
@@ -49,12 +54,35 @@ Cossus cossus:
   look: very stout grey-brown moth with fine black cracks like bark and a pale collar
   larvaLook: huge shiny caterpillar, dark wine-red above and orange-yellow at the sides, with a black head
 
+Culama:
+  size: [35, 65]
+  colours: [grey]
+  regions: [australia]
+
+Givira:
+  size: [22, 40]
+  regions: [western-north-america, eastern-north-america]
+
+Phragmataecia:
+  size: [28, 50]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Prionoxystus:
+  size: [45, 85]
+  colours: [grey]
+  regions: [western-north-america, eastern-north-america]
+
 Prionoxystus robiniae:
   size: [45, 85]
   colours: [grey, black, orange]
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: large stout moth with translucent grey, black-netted wings, the male with orange hindwing patches
+
+Xyleutes:
+  size: [90, 180]
+  regions: [southern-asia, australia]
 
 Zeuzera pyrina:
   name:

@@ -22,6 +22,11 @@ Crambidae:
   look: small long-legged moth with a snout, wings rolled narrow or spread in a triangle
   larvaLook: slender glossy green or cream caterpillar with dark dots, in webbed or rolled leaves
 
+Achyra:
+  size: [17, 26]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
 Achyra affinitalis:
   size: [18, 22]
   colours: [brown]
@@ -40,6 +45,19 @@ Achyra rantalis:
     es: En campos y huertos, esta polillita parda alza el vuelo y enseguida vuelve a caer. Sus orugas moteadas tejen telas sobre alfalfa, frijoles y malezas. Si las molestan, retroceden retorciéndose a toda velocidad.
     de: Auf Feldern und in Gemüsegärten schießt dieser kleine braune Falter hoch und taucht gleich wieder ab. Seine gepunkteten Raupen überspinnen Luzerne, Bohnen und Wildkräuter. Bei Störung zappeln sie blitzschnell rückwärts.
   look: small tan or orange-brown triangular moth with two dark spots and jagged pale lines
+
+Agathodes:
+  size: [28, 40]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, southern-asia, australia]
+
+Agrioglypta:
+  size: [18, 28]
+  regions: [southern-asia, australia]
+
+Agriphila:
+  size: [16, 34]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Agriphila straminella:
   size: [16, 20]
@@ -75,6 +93,10 @@ Anageshna primordialis:
   regions: [eastern-north-america]
   danger: harmless
   look: tiny long-legged brown moth with angular cream patches and wavy lines
+
+Anania:
+  size: [17, 34]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Anania funebris:
   size: [19, 23]
@@ -118,12 +140,36 @@ Blepharomastix ranalis:
   danger: harmless
   look: small pale tan moth with thin brown lines and hollow outlined spots
 
+Cataclysta:
+  size: [17, 24]
+  colours: [white]
+  regions: [europe]
+
+Catoptria:
+  size: [16, 25]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Chalcoela:
+  size: [14, 20]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Chalcoela iphitalis:
   size: [15, 20]
   colours: [orange, grey, black]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: small moth with orange inner wings, sooty grey outer wings and black hindwing spots
+
+Chrysendeton:
+  size: [11, 17]
+  colours: [brown, white]
+  regions: [eastern-north-america]
+
+Chrysocrambus:
+  size: [18, 26]
+  colours: [yellow, brown]
+  regions: [europe, north-africa-middle-east]
 
 Chrysoteuchia culmella:
   name:
@@ -146,6 +192,11 @@ Chrysoteuchia topiarius:
   danger: harmless
   look: slim straw moth with dark-lined veins, an angled silver line and golden wing tip
 
+Cirrhochrista:
+  size: [18, 30]
+  colours: [white, brown]
+  regions: [southern-asia, australia]
+
 Cnaphalocrocis medinalis:
   size: [15, 20]
   colours: [yellow, brown]
@@ -160,12 +211,30 @@ Cnaphalocrocis poeyalis:
   danger: harmless
   look: small straw-coloured moth with brown cross lines and broad grey-brown borders
 
+Conchylodes:
+  size: [18, 30]
+  colours: [white, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Conchylodes ovulalis:
   size: [23, 30]
   colours: [white, black]
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
   look: white moth with black zebra lines, a hollow oval spot and an orange-tipped abdomen
+
+Conogethes:
+  size: [18, 28]
+  colours: [yellow]
+  regions: [northern-asia, southern-asia, australia]
+
+Conogethes punctiferalis:
+  name:
+    en: Yellow Peach Moth
+
+Crambus:
+  size: [14, 32]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Crambus agitatellus:
   size: [17, 22]
@@ -186,6 +255,11 @@ Crambus perlella:
   danger: harmless
   look: slim snouted moth with glossy pearl-white wings, sometimes streaked grey
 
+Crocidolomia:
+  size: [20, 28]
+  colours: [brown]
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
 Culladia cuneiferellus:
   size: [11, 16]
   colours: [grey, white, brown]
@@ -194,6 +268,14 @@ Culladia cuneiferellus:
   look: tiny slim whitish-grey snouted moth with dark wedge marks and zigzag lines
 
 Cydalima:
+  phrase:
+    en: a box tree moth or its cousin
+    fr: une pyrale du buis ou sa cousine
+    es: una polilla del boj o una pariente
+    de: ein Buchsbaumzünsler oder ein Verwandter
+  size: [30, 45]
+  colours: [white, brown]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
   danger: harmless
 
 Cydalima perspectalis:
@@ -218,6 +300,11 @@ Cydalima perspectalis:
   look: pearly white moth with broad dark brown borders and a white forewing comma, sometimes all brown
   larvaLook: green caterpillar with black and white stripes, black dots and a shiny black head, on box
 
+Desmia:
+  size: [18, 28]
+  colours: [black, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Desmia funeralis:
   size: [20, 28]
   colours: [black, white]
@@ -225,12 +312,21 @@ Desmia funeralis:
   danger: harmless
   look: black moth with two white spots on each forewing and a white hindwing patch
 
+Diacme:
+  size: [17, 24]
+  colours: [yellow, brown]
+  regions: [eastern-north-america, central-america]
+
 Diacme adipaloides:
   size: [17, 23]
   colours: [yellow, brown, orange]
   regions: [eastern-north-america]
   danger: harmless
   look: small yellow-orange moth with brown wavy lines and broad dusky borders
+
+Diaphania:
+  size: [22, 32]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Diaphania hyalinata:
   name:
@@ -263,6 +359,16 @@ Diaphania nitidalis:
     de: Dieser Falter schwenkt einen Schuppenpinsel am Hinterende, um seinen Duft zu verbreiten. Er fliegt nachts in den warmen Teilen Amerikas. Seine Raupen fressen Kürbisblüten und bohren sich dann in Gurken und Melonen.
   look: purplish-brown moth with translucent yellow patches and a bushy tail tuft
 
+Diasemia:
+  size: [14, 22]
+  colours: [brown, white]
+  regions: [europe, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Diastictis:
+  size: [18, 25]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Diastictis fracturalis:
   size: [18, 24]
   colours: [brown, white]
@@ -270,12 +376,20 @@ Diastictis fracturalis:
   danger: harmless
   look: small tan moth with clusters of dark-edged silvery white spots
 
+Dicymolomia:
+  size: [13, 20]
+  regions: [western-north-america, eastern-north-america]
+
 Dicymolomia julianalis:
   size: [14, 19]
   colours: [orange, brown, white]
   regions: [eastern-north-america]
   danger: harmless
   look: small orange-tan moth with grey dusting, white lines and black metallic hindwing spots
+
+Elophila:
+  size: [10, 30]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, australia, new-zealand-pacific]
 
 Elophila gyralis:
   size: [17, 30]
@@ -303,6 +417,10 @@ Elophila obliteralis:
     de: Seine Raupe lebt auf Teichen in einem selbst gebauten Boot. Sie schneidet zwei Stücke aus einem Schwimmblatt, verbindet sie mit Seide und treibt darin knabbernd umher. Die kleinen dunklen Falter ruhen auf Seerosen und kommen ans Licht.
   look: small dark brown moth with blurred orange-brown bands and thin white marks
 
+Eoparargyractis:
+  size: [11, 16]
+  regions: [eastern-north-america]
+
 Euchromius ocellea:
   size: [16, 26]
   colours: [brown, yellow, white]
@@ -315,12 +433,26 @@ Euchromius ocellea:
     de: Eine Reihe glitzernder Punkte am Flügelende sieht aus wie eine winzige Halskette. Der schlanke Falter reist mit warmen Winden und hat fast jeden Kontinent erreicht. Seine Raupen fressen trockene Pflanzenreste.
   look: slim tan moth with two golden crossbands and a row of black and silver edge dots
 
+Eudonia:
+  size: [13, 27]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
+
+Eurrhyparodes:
+  size: [15, 22]
+  colours: [brown, yellow]
+  regions: [sub-saharan-africa, southern-asia, australia]
+
 Eustixia pupula:
   size: [14, 18]
   colours: [white, black]
   regions: [eastern-north-america]
   danger: harmless
   look: small white moth with evenly scattered black dots
+
+Evergestis:
+  size: [20, 33]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Evergestis forficalis:
   name:
@@ -345,12 +477,25 @@ Evergestis pallidata:
   danger: harmless
   look: straw-yellow moth with brown veins, cross lines and linked rings forming a chequered pattern
 
+Fissicrambus:
+  size: [15, 24]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Glaphyria:
+  size: [11, 18]
+  regions: [eastern-north-america]
+
 Glaphyria sesquistrialis:
   size: [12, 17]
   colours: [orange, brown, white]
   regions: [eastern-north-america]
   danger: harmless
   look: tiny tan-orange moth with two looping white lines and black edge dots
+
+Glyphodes:
+  size: [16, 38]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Glyphodes onychinalis:
   size: [16, 22]
@@ -359,12 +504,22 @@ Glyphodes onychinalis:
   danger: harmless
   look: white moth with an intricate pattern of dark brown double bands
 
+Hellula:
+  size: [14, 21]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
 Hellula hydralis:
   size: [16, 21]
   colours: [brown, grey]
   regions: [australia, new-zealand-pacific]
   danger: harmless
   look: small grey-brown moth with pale wavy lines and a dark kidney-shaped spot
+
+Herpetogramma:
+  size: [17, 36]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Herpetogramma bipunctalis:
   size: [21, 27]
@@ -442,12 +597,26 @@ Leucinodes orbonalis:
     de: Ein kleines rundes Loch in einer Aubergine verrät oft seine rosa Raupe. Sie bohrt auch in den Trieben, die dann welken. Der weiße Falter ruht mit hochgebogenem Hinterleib unter Blättern.
   look: white moth with brown and rusty patches and an upcurled abdomen
 
+Lineodes:
+  size: [16, 23]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Lineodes integra:
   size: [18, 23]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: long-legged moth with very narrow swirled brown wings and an abdomen curled upwards
+
+Lipocosma:
+  size: [12, 18]
+  colours: [white, brown]
+  regions: [western-north-america, eastern-north-america]
+
+Loxostege:
+  size: [20, 38]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Lygropia rivulalis:
   size: [16, 20]
@@ -462,6 +631,15 @@ Maruca vitrata:
   regions: [central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
   look: moth with outstretched brown forewings bearing clear windows and glassy brown-tipped hindwings
+
+Metasia:
+  size: [13, 20]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, australia]
+
+Microcrambus:
+  size: [10, 19]
+  regions: [western-north-america, eastern-north-america]
 
 Microcrambus biguttellus:
   size: [13, 19]
@@ -503,12 +681,32 @@ Mimoschinia rufofascialis:
   danger: harmless
   look: small cream moth with slanting reddish-brown bands and patches
 
+Musotima:
+  size: [13, 20]
+  colours: [brown]
+  regions: [europe, australia, new-zealand-pacific]
+
+Nacoleia:
+  size: [13, 22]
+  colours: [brown]
+  regions: [southern-asia, australia]
+
 Nacoleia rhoeoalis:
   size: [14, 19]
   colours: [brown, grey]
   regions: [australia]
   danger: harmless
   look: small speckled grey-brown moth with dark wavy lines and outlined spots
+
+Nausinoe:
+  size: [20, 32]
+  colours: [brown, yellow, white]
+  regions: [sub-saharan-africa, southern-asia, australia]
+
+Nomophila:
+  size: [22, 35]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Nomophila nearctica:
   size: [24, 35]
@@ -532,12 +730,27 @@ Nomophila noctuella:
   danger: harmless
   look: long narrow brown moth with overlapping wings, dark kidney-shaped blotches and long legs
 
+Omiodes:
+  size: [17, 26]
+  colours: [brown]
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia]
+
+Orocrambus:
+  size: [18, 45]
+  colours: [brown]
+  regions: [new-zealand-pacific]
+
 Orocrambus flexuosellus:
   size: [19, 26]
   colours: [brown, white]
   regions: [new-zealand-pacific]
   danger: harmless
   look: slim brown snouted moth with a white lengthwise stripe and zigzag line near the tip
+
+Ostrinia:
+  size: [20, 35]
+  colours: [yellow, brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
 
 Ostrinia furnacalis:
   size: [22, 32]
@@ -567,6 +780,10 @@ Ostrinia nubilalis:
     de: Die Raupen dieses schlichten Falters bohren in Maisstängeln, bis sie im Wind knicken. Sie überwintern in den Stoppeln. Viele Bauern bekämpfen sie mit winzigen Wespen, die ihre Eier in die Eier des Falters legen.
   look: pale yellow or brown triangular moth with zigzag cross lines
   larvaLook: pinkish-grey caterpillar with small brown spots and a dark head, inside a maize stalk
+
+Palpita:
+  size: [20, 45]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Palpita magniferalis:
   size: [22, 28]
@@ -605,6 +822,10 @@ Parapediasia teterrellus:
   regions: [western-north-america, eastern-north-america, northern-asia]
   danger: harmless
   look: slim tan snouted moth with faint orange-brown cross lines and black edge dots
+
+Parapoynx:
+  size: [12, 30]
+  regions: [western-north-america, eastern-north-america, europe, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Parapoynx allionealis:
   size: [15, 23]
@@ -648,12 +869,21 @@ Patania ruralis:
     de: Im richtigen Licht schimmern seine Flügel rosa und golden wie das Innere einer Muschel. Seine Raupe lebt in einem gerollten Nesselblatt. Auf der Flucht kann sie sich zum Rad krümmen und rückwärts davonrollen.
   look: pale straw moth with a pearly sheen and wavy grey lines on spread wings
 
+Pediasia:
+  size: [20, 33]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Perispasta caeculalis:
   size: [16, 21]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: small dark brown moth with white fringes, slightly hooked tips and a pale forewing patch
+
+Petrophila:
+  size: [11, 24]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Petrophila bifascialis:
   size: [12, 22]
@@ -668,6 +898,10 @@ Petrophila jaliscalis:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: small moth with reddish bands and a row of black metallic spots on the hindwing edge
+
+Pyrausta:
+  size: [11, 26]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Pyrausta acrionalis:
   size: [14, 18]
@@ -807,12 +1041,21 @@ Scirpophaga incertulas:
     de: Asiens Reisbauern kennen diesen blassen Falter gut. Seine Raupe höhlt einen Reishalm aus, sodass die Rispe weiß und leer bleibt. Die Mutter deckt ihre Eier mit Haaren von ihrem eigenen Hinterleib zu.
   look: pointed straw-yellow moth with one black dot on each forewing
 
+Scoparia:
+  size: [13, 26]
+  colours: [grey]
+  regions: [western-north-america, eastern-north-america, europe, new-zealand-pacific]
+
 Scoparia biplagialis:
   size: [13, 18]
   colours: [grey, black, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: small narrow triangular grey moth with black dashes and a blotch near the front edge
+
+Sitochroa:
+  size: [22, 34]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Sitochroa palealis:
   name:
@@ -846,6 +1089,10 @@ Syngamia florella:
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
   look: small dark moth with large yellow-orange spots and a red abdomen with silver rings
+
+Udea:
+  size: [16, 29]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Udea ferrugalis:
   size: [18, 22]

@@ -21,6 +21,11 @@ Depressariidae:
     de: Viele dieser Falter sind so flach, dass sie in eine Rindenritze passen, und manche verschlafen dort den Winter. Nachts kommen sie heraus und fliegen ans Licht. Ihre Raupen fressen meist in Blättern oder Blüten, die sie mit Seide zusammenbinden.
   look: small flat moth with rounded overlapping wings and long upcurved palps, often brown and speckled
 
+Agonopterix:
+  size: [15, 25]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+
 Agonopterix alstroemeriana:
   size: [17, 20]
   colours: [white, brown, grey]
@@ -33,6 +38,11 @@ Agonopterix alstroemeriana:
     de: Der Falter ist harmlos, lebt aber am Schierling, einer sehr giftigen Pflanze. Lass die Pflanze und ihre Raupen in Ruhe, und koste nie davon.
   look: small flat whitish-tan moth with a dark square blotch touched with rusty red
 
+Antaeotricha:
+  size: [13, 30]
+  colours: [white, grey]
+  regions: [western-north-america, eastern-north-america]
+
 Carcina quercana:
   name:
     fr: Phibalocère du hêtre
@@ -43,9 +53,23 @@ Carcina quercana:
   danger: harmless
   look: small flat pinkish moth with yellow patches and fringe and long pale antennae
 
+Depressaria:
+  size: [14, 28]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+
+Ethmia:
+  size: [14, 32]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, australia]
+
 Machimia tentoriferella:
   size: [20, 27]
   colours: [brown, yellow]
   regions: [eastern-north-america]
   danger: harmless
   look: flat pale tan moth with two black dots and a curved dotted line on each wing
+
+Semioscopis:
+  size: [18, 32]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]

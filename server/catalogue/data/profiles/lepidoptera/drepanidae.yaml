@@ -22,6 +22,26 @@ Drepanidae:
   look: moth with hooked wing tips held flat, or a stout one with finely lined roof-like wings
   larvaLook: knobbly brown or green caterpillar with a pointed tail end held in the air
 
+Achlya:
+  size: [35, 44]
+  colours: [grey]
+  regions: [europe, northern-asia]
+
+Cilix:
+  size: [18, 26]
+  colours: [white, grey]
+  regions: [europe, north-africa-middle-east]
+
+Cyclidia:
+  size: [55, 80]
+  colours: [white, grey]
+  regions: [northern-asia, southern-asia]
+
+Drepana:
+  size: [25, 42]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Drepana arcuata:
   size: [25, 40]
   colours: [yellow, brown]
@@ -51,6 +71,16 @@ Drepana falcataria:
   danger: harmless
   look: pale brown hook-tipped moth with wavy lines, a round grey spot and a dark curved stripe
 
+Falcaria:
+  size: [27, 38]
+  colours: [brown]
+  regions: [europe, northern-asia]
+
+Habrosyne:
+  size: [30, 44]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Habrosyne pyritoides:
   name:
     fr: Ratissée
@@ -67,6 +97,11 @@ Habrosyne scripta:
   danger: harmless
   look: grey-brown moth with a smooth basal patch, white lines and fine zigzag scribbles
 
+Macrocilix:
+  size: [35, 45]
+  colours: [white, brown]
+  regions: [northern-asia, southern-asia]
+
 Oreta rosea:
   size: [25, 35]
   colours: [yellow, brown, purple]
@@ -81,6 +116,11 @@ Pseudothyatira cymatophoroides:
   danger: harmless
   look: grey-brown moth with roof-like wings, dark wavy basal bands and a dark corner patch
 
+Tethea:
+  size: [32, 45]
+  colours: [grey, brown]
+  regions: [europe, northern-asia]
+
 Thyatira batis:
   name:
     fr: Batis
@@ -89,6 +129,11 @@ Thyatira batis:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: olive-brown moth with five large pink and white petal-like spots on each forewing
+
+Watsonalla:
+  size: [20, 33]
+  colours: [orange, brown]
+  regions: [europe, north-africa-middle-east]
 
 Watsonalla binaria:
   name:

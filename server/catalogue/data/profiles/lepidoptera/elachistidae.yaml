@@ -20,3 +20,7 @@ Elachistidae:
     es: Muchas orugas de esta familia son tan finas que viven dentro de una brizna de hierba, donde abren un túnel pálido. Otras excavan en cortezas o semillas. Las diminutas polillas se quedan cerca de las plantas donde crecieron.
     de: Viele Raupen dieser Familie sind so dünn, dass sie in einem Grasblatt leben und einen hellen Gang hineinfressen. Andere bohren in Rinde oder Samen. Die winzigen Falter bleiben nah bei den Pflanzen, an denen sie aufgewachsen sind.
   look: tiny narrow moth with long wing fringes, plain white or dark with bright spots
+
+Elachista:
+  size: [8, 13]
+  regions: [europe]

@@ -21,3 +21,8 @@ Endromidae:
     de: Diese pelzigen Falter erscheinen ganz früh im Jahr in Birkenwäldern. Die Männchen fliegen im Zickzack durch die Sonne und folgen mit gefiederten Fühlern dem Duft eines Weibchens. Die jungen Raupen sitzen dicht beisammen an Zweigen und fressen das frische Laub.
   look: large furry chestnut moth boldly marked with white patches and black cross lines
   larvaLook: plump smooth green caterpillar with slanting cream stripes and a pointed hump at the rear
+
+Endromis versicolora:
+  name:
+    fr: Versicolore
+    de: Birkenspinner

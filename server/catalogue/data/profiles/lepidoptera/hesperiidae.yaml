@@ -28,12 +28,27 @@ Achalarus lyciades:
   danger: harmless
   look: dark brown skipper with gold forewing spots and a frosty white outer hindwing patch
 
+Achlyodes:
+  size: [45, 62]
+  colours: [brown]
+  regions: [central-america, south-america]
+
 Achlyodes pallida:
   size: [48, 62]
   colours: [brown, yellow]
   regions: [central-america, south-america]
   danger: harmless
   look: large golden-brown flat-winged skipper with hooked forewings and darker mottled bands
+
+Aeromachus:
+  size: [20, 28]
+  colours: [brown]
+  regions: [southern-asia]
+
+Amblyscirtes:
+  size: [22, 32]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Amblyscirtes celia:
   colours: [brown, grey]
@@ -59,6 +74,11 @@ Anatrytone logan:
     de: Mit geschlossenen Flügeln ist dieser Dickkopf rein golden, ohne einen einzigen Fleck. Er fliegt schnell über Prärien und feuchte Wiesen und saugt an Seidenpflanzen und Disteln. Seine Raupen fressen hohe Gräser.
   look: skipper with unmarked bright golden undersides and black veins and borders above
 
+Ancyloxypha:
+  size: [18, 26]
+  colours: [orange]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Ancyloxypha numitor:
   name:
     fr: Hespérie délicate
@@ -71,6 +91,10 @@ Ancyloxypha numitor:
     es: Otras saltarinas van a toda prisa, pero esta, tan pequeña, pasea. Se cuela despacio entre la hierba junto a charcas y zanjas y se detiene en flores bajas. Sus orugas comen hierbas de la orilla, incluso arroz.
     de: Andere Dickköpfe rasen, dieser Winzling bummelt. Langsam schlängelt er sich an Teichen und Gräben durch die Halme und hält an niedrigen Blüten. Seine Raupen fressen Ufergräser, sogar Reis.
   look: tiny slender skipper with rounded wings, plain golden orange below and black-bordered above
+
+Antigonus:
+  size: [30, 42]
+  regions: [central-america, south-america]
 
 Antigonus erosus:
   colours: [brown, grey]
@@ -103,17 +127,45 @@ Atalopedes campestris:
     de: Parks, Weiden und Rasen sind diesem emsigen Dickkopf recht, denn seine Raupen fressen gewöhnliche Gräser. Jeden Sommer breitet er sich weit nach Norden aus. Das schwarze Viereck auf dem Flügel des Männchens verströmt Duft für die Weibchen.
   look: orange-brown skipper with a big black forewing square or a pale chevron of hindwing spots
 
+Atrytonopsis:
+  size: [30, 42]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Autochton:
+  size: [30, 50]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Autochton cellus:
   colours: [brown, yellow, black]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: blackish-brown skipper with a broad golden band across each forewing
 
+Autochton potrillo:
+  name:
+    en: Potrillo Skipper
+
+Badamia:
+  size: [50, 58]
+  colours: [brown]
+  regions: [southern-asia, australia, new-zealand-pacific]
+
+Bibasis:
+  size: [42, 65]
+  regions: [southern-asia]
+
 Borbo cinnara:
   colours: [brown]
   regions: [southern-asia, australia]
   danger: harmless
   look: olive-brown skipper with glassy forewing spots and a few small white hindwing dots
+
+Burnsius:
+  size: [22, 35]
+  colours: [grey, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Burnsius albescens:
   size: [25, 35]
@@ -176,6 +228,11 @@ Carcharodus alceae:
   danger: harmless
   look: marbled pinkish-brown spread-winged skipper with small glassy spots and scalloped hindwings
 
+Carterocephalus:
+  size: [22, 32]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Carterocephalus palaemon:
   name:
     fr: Hespérie échiquier
@@ -183,6 +240,21 @@ Carterocephalus palaemon:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
   look: dark brown skipper chequered with yellow-orange, and oval cream spots underneath
+
+Celaenorrhinus:
+  size: [40, 55]
+  colours: [brown, white]
+  regions: [southern-asia]
+
+Cephrenes:
+  size: [30, 45]
+  colours: [orange, brown]
+  regions: [southern-asia, australia]
+
+Chioides:
+  size: [42, 60]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Chioides albofasciatus:
   colours: [brown, white]
@@ -195,11 +267,38 @@ Chioides albofasciatus:
     de: Dieser Dickkopf zieht Schwänze hinter sich her, die länger sind als sein Körper. Mit geschlossenen Flügeln zeigt er einen Streifen wie ein Kreidestrich. Du findest ihn an Blüten im warmen Buschland, nahe den wilden Bohnen, die seine Raupen fressen.
   look: brown skipper with very long tails and a bold white stripe under the hindwing
 
+Chioides catillus:
+  name:
+    en: Blurry-striped Longtail
+
+Chiomara:
+  size: [28, 40]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Chiomara georgina:
   colours: [grey, white, brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: mottled grey-brown spread-winged skipper with large irregular white patches on the hindwings
+
+Choaspes:
+  size: [45, 55]
+  colours: [green, orange]
+  regions: [northern-asia, southern-asia]
+
+Choaspes benjaminii:
+  name:
+    en: Indian Awlking
+
+Coeliades:
+  size: [45, 70]
+  colours: [brown, white]
+  regions: [sub-saharan-africa]
+
+Cogia:
+  size: [28, 45]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Copaeodes aurantiaca:
   colours: [orange, yellow]
@@ -213,6 +312,11 @@ Copaeodes minima:
   danger: harmless
   look: tiny bright orange skipper with one thin white ray along the hindwing underside
 
+Cymaenes:
+  size: [24, 35]
+  colours: [brown]
+  regions: [eastern-north-america, central-america, south-america]
+
 Daimio tethys:
   name:
     en: White-banded Flat
@@ -221,12 +325,26 @@ Daimio tethys:
   danger: harmless
   look: black flat-winged skipper with white forewing spots and a white hindwing band
 
+Eantis:
+  size: [38, 50]
+  colours: [brown]
+  regions: [eastern-north-america, central-america, south-america]
+
 Eantis tamenund:
   size: [38, 48]
   colours: [brown, purple, grey]
   regions: [eastern-north-america, central-america]
   danger: harmless
   look: purplish-brown bat-like skipper with flat wings and hooked forewing tips
+
+Eantis thraso:
+  name:
+    en: Southern Sicklewing
+
+Epargyreus:
+  size: [43, 62]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Epargyreus clarus:
   name:
@@ -241,6 +359,16 @@ Epargyreus clarus:
     de: Ein Silberfleck verrät diesen Dickkopf, wenn er am Waldrand an Blüten saugt. Seine Raupe wohnt in einem gefalteten Blatt von Robinien oder wilden Bohnen. Sie schießt ihren Kot über einen Meter weit, damit Wespen ihr Versteck nicht erschnuppern.
   look: large chocolate skipper with a big silver-white hindwing patch and gold forewing band
   larvaLook: yellow-green caterpillar with a round dark red head bearing two orange eye-like spots
+
+Erionota:
+  size: [60, 80]
+  colours: [brown, yellow]
+  regions: [southern-asia, australia, new-zealand-pacific]
+
+Erynnis:
+  size: [25, 46]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
 
 Erynnis baptisiae:
   colours: [brown]
@@ -331,6 +459,10 @@ Erynnis tristis:
     de: Trotz seines Trauerkleids mit weißen Fransen fliegt dieser Dickkopf munter umher. Die Männchen treffen sich auf Hügelkuppen und jagen einander in der Sonne. Die Weibchen suchen Eichen und legen ihre Eier nur an die zartesten Triebe.
   look: dark brown spread-winged skipper with mottled forewings and a white hindwing fringe
 
+Euphyes:
+  size: [27, 50]
+  regions: [western-north-america, eastern-north-america]
+
 Euphyes dion:
   colours: [orange, brown]
   regions: [eastern-north-america]
@@ -350,6 +482,31 @@ Euphyes vestris:
     de: Dieser Dickkopf ist fast einfarbig braun, doch in der Sonne leuchtet sein Kopf oft golden. Er saugt an Seidenpflanzen und anderen Blumen bei Gräben und feuchten Wäldern. Seine Raupen fressen Seggen und binden die Blätter zu Röhren.
   look: plain dark brown skipper with almost no markings and often a golden head
 
+Euschemon:
+  size: [48, 62]
+  colours: [black, yellow, red]
+  regions: [australia]
+
+Gangara:
+  size: [70, 80]
+  colours: [brown, yellow]
+  regions: [southern-asia]
+
+Gegenes:
+  size: [28, 34]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, southern-asia]
+
+Hasora:
+  size: [40, 55]
+  colours: [brown]
+  regions: [southern-asia, australia, new-zealand-pacific]
+
+Heliopetes:
+  size: [25, 42]
+  colours: [white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Heliopetes ericetorum:
   colours: [white, grey, brown]
   regions: [western-north-america, central-america]
@@ -361,6 +518,11 @@ Heliopetes laviana:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: white spread-winged skipper with dark wing tips and an olive-brown patched underside
+
+Hesperia:
+  size: [23, 42]
+  colours: [orange, brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Hesperia colorado:
   colours: [orange, brown, green]
@@ -384,6 +546,21 @@ Hesperia leonardus:
   danger: harmless
   look: brick-red skipper with a curved row of cream spots under the hindwing
 
+Hesperilla:
+  size: [26, 38]
+  colours: [brown]
+  regions: [australia]
+
+Heteropterus:
+  size: [30, 38]
+  colours: [brown, yellow, white]
+  regions: [europe, northern-asia]
+
+Hylephila:
+  size: [24, 35]
+  colours: [orange, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+
 Hylephila phyleus:
   size: [25, 35]
   colours: [orange, yellow, brown]
@@ -395,6 +572,11 @@ Hylephila phyleus:
     es: Esta pequeña llama zumba sobre el césped, del que comen sus orugas. Suele posarse como un avión de papel, con las alas delanteras levantadas y las traseras planas. Sus orugas viven tan pegadas al suelo que la cortadora les pasa por encima.
     de: Wie ein Flämmchen flitzt dieser Falter über den Rasen, dessen Gras seine Raupen fressen. Oft sitzt er wie ein Papierflieger da, die Vorderflügel hoch, die Hinterflügel flach. Die Raupen leben so tief, dass der Rasenmäher über sie hinwegfährt.
   look: yellow-orange skipper with very short antennae and scattered small dark dots underneath
+
+Iambrix:
+  size: [24, 33]
+  colours: [brown]
+  regions: [southern-asia]
 
 Iambrix salsala:
   colours: [brown, orange]
@@ -412,6 +594,11 @@ Lerema accius:
     es: Unas manchas grises cruzan como nubes las alas de esta oscura saltarina. Vuela bajo por jardines y bordes de bosque, a menudo hasta finales del otoño. Su larga trompa llega al fondo de las flores, y sus orugas viven en hojas de hierba enrolladas.
     de: Graue Flecken ziehen wie Wolken über die Flügel dieses dunklen Dickkopfs. Er fliegt niedrig an Waldrändern und in Gärten, oft bis in den Spätherbst. Sein langer Rüssel reicht in tiefe Blüten, und seine Raupen leben in gerollten Grasblättern.
   look: dark brown skipper with violet-grey frosting underneath and tiny white forewing spots
+
+Lerodea:
+  size: [24, 33]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Lerodea eufala:
   colours: [grey, brown]
@@ -469,6 +656,36 @@ Lon zabulon:
     de: Das goldgelbe Männchen wählt ein sonniges Blatt am Waldweg und jagt allem nach, was vorbeifliegt. Es bewacht denselben Platz oft tagelang. Das Weibchen ist so dunkel, dass es wie eine andere Art aussieht, und legt seine Eier an Gräser.
   look: skipper with a yellow hindwing framed in brown, or dark purplish-brown with a white edge
 
+Megathymus:
+  size: [48, 78]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america]
+
+Muschampia:
+  size: [26, 36]
+  colours: [brown, grey]
+  regions: [europe, north-africa-middle-east]
+
+Mylon:
+  size: [34, 44]
+  colours: [white, brown]
+  regions: [central-america, south-america]
+
+Mysoria:
+  size: [45, 60]
+  colours: [black]
+  regions: [central-america, south-america]
+
+Nastra:
+  size: [22, 29]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Notocrypta:
+  size: [33, 50]
+  colours: [black, white]
+  regions: [northern-asia, southern-asia, australia]
+
 Notocrypta curvifascia:
   size: [38, 50]
   colours: [black, white, brown]
@@ -481,6 +698,16 @@ Notocrypta paralysos:
   regions: [southern-asia]
   danger: harmless
   look: blackish skipper with one broad curved white band across each forewing
+
+Oarisma:
+  size: [20, 28]
+  colours: [orange, brown]
+  regions: [western-north-america, eastern-north-america]
+
+Ochlodes:
+  size: [21, 38]
+  colours: [orange, brown]
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
 
 Ochlodes agricola:
   colours: [orange, brown]
@@ -524,6 +751,16 @@ Oligoria maculata:
   danger: harmless
   look: dark brown skipper with three white hindwing spots, two of them side by side
 
+Oriens:
+  size: [22, 30]
+  colours: [orange, brown]
+  regions: [southern-asia]
+
+Panoquina:
+  size: [26, 48]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Panoquina ocola:
   size: [33, 43]
   colours: [brown]
@@ -536,11 +773,25 @@ Panoquina ocola:
     de: Lange, schmale Flügel machen diesen Dickkopf zu einem guten Reisenden. Im Spätsommer wandert er Hunderte Kilometer nach Norden und tankt an Gartenblumen. Seine Raupen wachsen an Gräsern feuchter Orte auf, auch an Reis und Zuckerrohr.
   look: plain brown skipper with very long narrow forewings and a striped abdomen
 
+Parnara:
+  size: [28, 38]
+  colours: [brown]
+  regions: [northern-asia, southern-asia, australia]
+
+Pelopidas:
+  size: [30, 42]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+
 Pelopidas mathias:
   colours: [brown, grey]
   regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   danger: harmless
   look: grey-brown skipper with pointed forewings and an arc of tiny white hindwing dots
+
+Phocides:
+  size: [48, 70]
+  regions: [eastern-north-america, central-america, south-america]
 
 Phocides polybius:
   colours: [black, blue, red]
@@ -559,11 +810,26 @@ Pholisora catullus:
     de: Rußschwarz und weiß gesprenkelt, hat dieser Dickkopf sogar auf dem Kopf Pünktchen. Er fliegt im Zickzack dicht über Höfe, Gärten und Brachen. Seine Raupen fressen Wildkräuter wie Gänsefuß und Amarant.
   look: small glossy black spread-winged skipper with tiny white dots on forewings and head
 
+Piruna:
+  size: [20, 27]
+  colours: [brown]
+  regions: [western-north-america, central-america]
+
+Poanes:
+  size: [25, 48]
+  colours: [brown, orange]
+  regions: [eastern-north-america]
+
 Poanes viator:
   colours: [brown, orange]
   regions: [eastern-north-america]
   danger: harmless
   look: large round-winged marsh skipper with a long pale ray through spots under the hindwing
+
+Polites:
+  size: [20, 36]
+  colours: [orange, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Polites mystic:
   name:
@@ -626,11 +892,21 @@ Pompeius verna:
     de: Winzige durchsichtige Fenster glänzen in den Flügeln dieses dunklen Dickkopfs. Such ihn auf Blüten an feuchten Wäldern, wo seine Raupen Gras fressen. Er und zwei braune Verwandte sind so schwer zu unterscheiden, dass man sie die drei Hexen nennt.
   look: dark brown skipper with a square glassy forewing spot and white just below the antenna clubs
 
+Potanthus:
+  size: [20, 30]
+  colours: [orange, black]
+  regions: [southern-asia]
+
 Potanthus omaha:
   colours: [orange, black, yellow]
   regions: [southern-asia]
   danger: harmless
   look: small black skipper with yellow-orange bands crossed by dark veins
+
+Pyrgus:
+  size: [18, 36]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Pyrgus malvae:
   colours: [brown, white, black]
@@ -649,11 +925,54 @@ Pyrgus malvoides:
   danger: harmless
   look: tiny dark brown spread-winged skipper with bold white spots and chequered fringes
 
+Sarangesa:
+  size: [26, 38]
+  colours: [brown]
+  regions: [sub-saharan-africa, southern-asia]
+
+Spialia:
+  size: [20, 28]
+  colours: [brown, white]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+
+Spialia orbifer:
+  name:
+    en: Orbed Red-underwing Skipper
+
+Staphylus:
+  size: [22, 30]
+  colours: [brown, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Suastus gremius:
   colours: [brown, grey]
   regions: [southern-asia]
   danger: harmless
   look: grey-brown skipper with a cluster of small black dots under the hindwing
+
+Systasea:
+  size: [24, 38]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Tagiades:
+  size: [35, 50]
+  colours: [brown, white]
+  regions: [sub-saharan-africa, southern-asia, australia]
+
+Taractrocera:
+  size: [17, 28]
+  regions: [southern-asia, australia]
+
+Telicota:
+  size: [28, 36]
+  colours: [orange, brown]
+  regions: [southern-asia, australia]
+
+Thorybes:
+  size: [30, 48]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Thorybes bathyllus:
   colours: [brown, white]
@@ -671,6 +990,11 @@ Thorybes pylades:
     es: El macho de esta saltarina color chocolate vigila desde una ramita baja en un claro. Tras cada persecución suele volver al mismo sitio. Las orugas viven entre hojas de trébol y plantas parecidas, unidas con seda.
     de: Das Männchen dieses schokoladenbraunen Dickkopfs hält auf einem niedrigen Zweig in einer Lichtung Wache. Nach jeder Verfolgung kehrt es meist auf denselben Platz zurück. Die Raupen leben in versponnenen Blättern von Klee und seinen Verwandten.
   look: plain dark brown skipper with a few tiny unaligned white spots and a dark face
+
+Thymelicus:
+  size: [22, 32]
+  colours: [orange, brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Thymelicus lineola:
   name:
@@ -698,11 +1022,31 @@ Thymelicus sylvestris:
     de: Dieser goldene Dickkopf schwirrt durch hohes Sommergras und saugt an Disteln und Flockenblumen. Das Weibchen schiebt seine Eier in die Blattscheide eines Halms. Jede Raupe schlüpft, frisst ihre Eischale und schläft gleich bis zum Frühling.
   look: small plain orange skipper with thin dark borders and antenna tips orange underneath
 
+Timochares:
+  size: [36, 44]
+  colours: [brown]
+  regions: [eastern-north-america, central-america, south-america]
+
+Toxidia:
+  size: [24, 32]
+  colours: [brown]
+  regions: [australia]
+
+Trapezites:
+  size: [28, 50]
+  colours: [brown, orange]
+  regions: [australia]
+
 Udaspes folus:
   colours: [black, white, brown]
   regions: [southern-asia]
   danger: harmless
   look: blackish-brown skipper with large white forewing spots and one big white hindwing patch
+
+Urbanus:
+  size: [36, 56]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Urbanus dorantes:
   colours: [brown]

@@ -28,11 +28,32 @@ Acytolepis puspa:
   danger: harmless
   look: shiny blue butterfly with a white underside marked by irregular bold dark spots
 
+Agriades:
+  size: [18, 28]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Anthene:
+  size: [21, 34]
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+
 Anthene emolus:
   colours: [grey, brown, purple]
   regions: [southern-asia]
   danger: harmless
   look: purple blue with white-edged bands on a grey-brown underside and tiny hair tufts as tails
+
+Arawacus:
+  size: [24, 35]
+  regions: [central-america, south-america]
+
+Arhopala:
+  size: [28, 58]
+  colours: [brown, blue]
+  regions: [northern-asia, southern-asia, australia]
+
+Aricia:
+  size: [22, 31]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Aricia agestis:
   name:
@@ -66,6 +87,15 @@ Atlides halesus:
     de: Wenn dieser dunkle Falter auffliegt, blitzt er leuchtend blau. Er lebt hoch in den Bäumen, denn seine Raupen fressen nur die Misteln dort oben. Am ehesten siehst du ihn, wenn er zum Trinken zu den Blüten herabkommt.
   look: large black hairstreak with an orange abdomen, red wing-base spots and brilliant blue upperwings
 
+Azanus:
+  size: [16, 28]
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
+
+Brephidium:
+  size: [12, 20]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, new-zealand-pacific]
+
 Brephidium exilis:
   name:
     es: Mariposa azul pigmea
@@ -78,6 +108,11 @@ Brephidium exilis:
     es: Es una de las mariposas más pequeñas del mundo y cabría en tu uña. Revolotea por marismas, desiertos y terrenos baldíos. Sus orugas viven muy bien de plantas saladas que crecen allí.
     de: Er ist einer der kleinsten Tagfalter der Welt und hätte auf deinem Fingernagel Platz. Er flattert durch Salzwiesen, Wüsten und Brachland. Seine Raupen gedeihen an salzigen Pflanzen wie der Melde.
   look: minute copper-brown butterfly with blue wing bases and a row of metallic black hindwing spots
+
+Cacyreus:
+  size: [18, 28]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
 
 Cacyreus marshalli:
   name:
@@ -94,6 +129,15 @@ Cacyreus marshalli:
     de: Dieser Falter aus Südafrika reiste in den 1980er-Jahren in Topfpflanzen nach Europa. Heute flattert er in warmen Städten um Balkone und Blumenkästen. Seine Raupen bohren sich in Knospen und Stängel der Geranien.
   look: small bronze-brown tailed butterfly with chequered fringes and a marbled grey-brown underside
   larvaLook: small bristly green slug-shaped caterpillar with pink stripes, on geranium buds
+
+Caleta:
+  size: [24, 32]
+  colours: [black, white]
+  regions: [southern-asia]
+
+Callophrys:
+  size: [20, 32]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Callophrys augustinus:
   name:
@@ -159,6 +203,11 @@ Callophrys rubi:
     de: Beim Landen scheint dieser Falter zu verschwinden, denn seine geschlossenen Flügel sind grün wie junges Laub. Auf Heiden und buschigen Hängen kippt er zum Sonnen zur Seite. Seine Puppe kann so laut zirpen, dass man es hört.
   look: small butterfly with bright green closed wings and a faint row of white dots
 
+Calycopis:
+  size: [22, 30]
+  colours: [grey, red]
+  regions: [eastern-north-america, central-america, south-america]
+
 Calycopis cecrops:
   colours: [grey, red, brown]
   regions: [eastern-north-america]
@@ -176,17 +225,35 @@ Calycopis isobeon:
   danger: harmless
   look: grey-brown hairstreak with a thin red band widening into a W near the tails
 
+Candalides:
+  size: [24, 32]
+  regions: [australia]
+
 Castalius rosimon:
   colours: [white, black]
   regions: [southern-asia]
   danger: harmless
   look: small white tailed butterfly with bold black spots and blue-dusted wing bases
 
+Catochrysops:
+  size: [25, 35]
+  colours: [grey, blue]
+  regions: [southern-asia, australia, new-zealand-pacific]
+
 Catochrysops strabo:
   colours: [grey, blue, white]
   regions: [southern-asia]
   danger: harmless
   look: tailed lilac blue with a pale grey banded underside and an orange-capped eyespot
+
+Catopyrops:
+  size: [20, 28]
+  regions: [southern-asia, australia]
+
+Celastrina:
+  size: [22, 34]
+  colours: [blue, white]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Celastrina argiolus:
   name:
@@ -245,6 +312,11 @@ Celastrina neglecta:
     de: Dieser Bläuling ist so blass, dass er weiß wirken kann, und flattert den ganzen Sommer durch Gärten und an Waldrändern. Seine Raupen fressen Blüten von Hartriegel und anderen Pflanzen. Sein Blau zeigt er vor allem im Flug, denn beim Landen klappt er zu.
   look: powdery pale blue butterfly with a white underside, faint dark dashes and no tails
 
+Chilades:
+  size: [20, 32]
+  colours: [blue, grey]
+  regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
+
 Chilades lajus:
   colours: [grey, blue, brown]
   regions: [southern-asia]
@@ -257,6 +329,10 @@ Chilades pandava:
   danger: harmless
   look: tailed lavender blue with white-edged bands, black dots and orange-capped eyespots, near cycads
 
+Cigaritis:
+  size: [25, 40]
+  regions: [sub-saharan-africa, southern-asia]
+
 Cigaritis lohita:
   colours: [yellow, red, brown]
   regions: [southern-asia]
@@ -268,6 +344,10 @@ Cigaritis vulcanus:
   regions: [southern-asia]
   danger: harmless
   look: cream butterfly with silver-centred reddish bands and two pairs of thin tails
+
+Cupido:
+  size: [18, 30]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Cupido amyntula:
   name:
@@ -311,6 +391,11 @@ Cupido minimus:
   danger: harmless
   look: tiny sooty-brown butterfly with a silver-grey underside and a row of small black dots
 
+Curetis:
+  size: [35, 48]
+  colours: [white, orange, brown]
+  regions: [northern-asia, southern-asia]
+
 Cyaniris semiargus:
   name:
     es: Falsa limbada
@@ -324,6 +409,15 @@ Cyaniris semiargus:
     de: Die tintenblauen Männchen streifen über feuchte Wiesen und Bergweiden und drängen sich auf matschigen Wegen. Das braune Weibchen schiebt seine Eier in die Köpfchen des Rotklees. Die Raupen fressen die Blüte dann von innen.
   look: deep violet-blue or brown butterfly with a plain grey-brown underside, ringed dots and no orange
 
+Cyanophrys:
+  size: [22, 32]
+  colours: [green]
+  regions: [central-america, south-america]
+
+Deudorix:
+  size: [26, 42]
+  regions: [sub-saharan-africa, southern-asia, australia]
+
 Echinargus isola:
   colours: [grey, blue, brown]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -335,11 +429,24 @@ Echinargus isola:
     de: Eine schwarze Perlenkette unter dem Vorderflügel kennzeichnet diesen kleinen Bläuling. In manchen Sommern wandert er von Mexiko und Texas bis nach Kanada. Ameisen bewachen seine Raupen auf Klee und Mesquite und bekommen dafür süße Tropfen.
   look: small blue with a row of five bold white-ringed black spots under the forewing
 
+Electrostrymon:
+  size: [19, 27]
+  colours: [brown]
+  regions: [eastern-north-america, central-america, south-america]
+
 Eooxylides tharis:
   colours: [orange, white, black]
   regions: [southern-asia]
   danger: harmless
   look: orange butterfly with a black and white hindwing patch and long white tails
+
+Erina:
+  size: [20, 30]
+  regions: [australia]
+
+Euchrysops:
+  size: [22, 33]
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
 
 Euchrysops cnejus:
   colours: [grey, purple, orange]
@@ -353,6 +460,9 @@ Eumaeus:
     fr: un papillon des cycas
     es: una mariposa de las cícadas
     de: ein Palmfarn-Bläuling
+  size: [38, 65]
+  colours: [black, blue]
+  regions: [eastern-north-america, central-america, south-america]
   danger: mild
   dangerNote:
     en: The butterfly and its red caterpillar store poison from the plants that they eat. Never put one in your mouth, and wash your hands after touching it.
@@ -366,6 +476,11 @@ Eumaeus atala:
   regions: [eastern-north-america, central-america]
   danger: mild
   look: velvet-black butterfly with rows of shiny blue spots, a red hindwing patch and red abdomen
+
+Euphilotes:
+  size: [17, 26]
+  colours: [blue, grey, orange]
+  regions: [western-north-america, central-america]
 
 Euphilotes bernardino:
   colours: [blue, grey, orange]
@@ -394,6 +509,16 @@ Feniseca tarquinius:
     de: Er ist der einzige Tagfalter Nordamerikas, dessen Raupe Fleisch frisst. Sie jagt Wollläuse an Erlen, oft unter deren weißem Flaum versteckt. Der Falter meidet Blüten und trinkt stattdessen den süßen Honigtau der Läuse.
   look: small orange and black butterfly with fine silvery rings on a reddish-brown underside
 
+Freyeria:
+  size: [12, 20]
+  colours: [brown, grey]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+
+Glaucopsyche:
+  size: [22, 35]
+  colours: [blue, grey]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Glaucopsyche alexis:
   name:
     es: Manchas verdes
@@ -421,6 +546,10 @@ Habrodais grunus:
   danger: harmless
   look: golden-brown hairstreak with short tails and faint silvery crescents underneath
 
+Heliophorus:
+  size: [28, 35]
+  regions: [southern-asia]
+
 Heliophorus epicles:
   colours: [yellow, red, purple]
   regions: [southern-asia]
@@ -432,6 +561,11 @@ Heliophorus ila:
   regions: [southern-asia]
   danger: harmless
   look: tailed butterfly with a deep yellow underside and red marginal band edged in white
+
+Hemiargus:
+  size: [17, 27]
+  colours: [blue, grey]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Hemiargus ceraunus:
   size: [18, 27]
@@ -445,11 +579,20 @@ Hemiargus ceraunus:
     de: Diesen winzigen Bläuling suchst du am besten in Knöchelhöhe, über Rasen und sonnigen Wegrändern. Ein glitzernder Augenfleck lenkt Angreifer zum Flügelrand. Seine Raupen fressen Knospen wilder Erbsengewächse und sind dort kaum zu entdecken.
   look: tiny blue with a grey dashed underside, two black front dots and an orange-rimmed eyespot
 
+Hypolycaena:
+  size: [23, 36]
+  regions: [sub-saharan-africa, southern-asia, australia]
+
 Hypolycaena erylus:
   colours: [grey, orange, blue]
   regions: [southern-asia, australia]
   danger: harmless
   look: grey butterfly with a thin orange-brown line, eyespots and two pairs of white-tipped tails
+
+Icaricia:
+  size: [19, 35]
+  colours: [blue, grey]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Icaricia acmon:
   colours: [blue, orange, grey]
@@ -487,6 +630,20 @@ Icaricia saepiolus:
   danger: harmless
   look: silvery blue or brown butterfly with a grey black-spotted underside and greenish wing bases
 
+Iraota:
+  size: [34, 45]
+  regions: [southern-asia]
+
+Jalmenus:
+  size: [30, 38]
+  colours: [blue, black]
+  regions: [australia]
+
+Jamides:
+  size: [24, 44]
+  colours: [blue, grey]
+  regions: [southern-asia, australia, new-zealand-pacific]
+
 Jamides alecto:
   colours: [grey, blue, white]
   regions: [southern-asia]
@@ -519,6 +676,11 @@ Lampides boeticus:
     es: Pequeña pero incansable, cruza mares y montañas y vive desde Europa hasta Australia. Vuela rápido entre retamas y otras legumbres. Su oruga crece dentro de una vaina comiendo las semillas, así que a veces aparece en la cocina.
     de: Klein, aber unermüdlich überquert dieser Bläuling Berge und Meere und lebt von Europa bis Australien. Er saust um Erbsen, Bohnen und Ginster. Seine Raupe frisst in einer Hülse die Samen und landet so manchmal in der Küche.
   look: tailed blue with a fawn rippled underside, a white hindwing stripe and two eyespots
+
+Leptotes:
+  size: [18, 30]
+  colours: [blue, brown, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
 
 Leptotes cassius:
   colours: [white, blue, brown]
@@ -568,6 +730,14 @@ Loxura atymnus:
   regions: [southern-asia]
   danger: harmless
   look: orange butterfly with black forewing tips and very long white-tipped tails
+
+Lucia limbaria:
+  name:
+    en: Chequered Copper
+
+Lycaena:
+  size: [18, 44]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
 
 Lycaena alciphron:
   name:
@@ -686,17 +856,40 @@ Megisba malaya:
   danger: harmless
   look: tiny butterfly, white with black dots and grey dashes below, dark brown above
 
+Ministrymon:
+  size: [16, 25]
+  colours: [grey]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Nacaduba:
+  size: [17, 34]
+  regions: [southern-asia, australia]
+
 Nacaduba kurava:
   colours: [grey, brown, purple]
   regions: [southern-asia, australia]
   danger: harmless
   look: tailed violet blue with many fine white lines on a grey-brown underside
 
+Panthiades:
+  size: [28, 38]
+  regions: [central-america, south-america]
+
+Parrhasius:
+  size: [28, 40]
+  colours: [brown, blue]
+  regions: [eastern-north-america, central-america, south-america]
+
 Parrhasius m-album:
   colours: [grey, brown, blue]
   regions: [eastern-north-america]
   danger: harmless
   look: grey-brown hairstreak with a white M, a red spot and brilliant blue upperwings
+
+Phengaris:
+  size: [30, 44]
+  colours: [blue, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Phengaris arion:
   name:
@@ -712,6 +905,11 @@ Phengaris arion:
     es: Su oruga empieza la vida en el tomillo y luego engaña a unas hormigas rojas para que se la lleven a casa. Huele y hasta suena como ellas. Durante diez meses vive en su nido comiéndose a sus crías.
     de: Seine Raupe lebt zuerst auf Thymian und bringt dann rote Ameisen dazu, sie heimzutragen. Sie riecht und klingt sogar wie eine von ihnen. Zehn Monate lang wohnt sie im Nest und frisst die Ameisenbrut.
   look: large blue with black teardrop spots on the forewing and broad dark borders
+
+Plebejus:
+  size: [22, 33]
+  colours: [blue, brown, orange]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Plebejus argus:
   name:
@@ -746,6 +944,10 @@ Plebejus samuelis:
   regions: [eastern-north-america]
   danger: harmless
   look: small violet blue with orange crescents and metallic spots on a silver-grey underside
+
+Polyommatus:
+  size: [24, 38]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Polyommatus amandus:
   name:
@@ -810,6 +1012,16 @@ Prosotas nora:
   danger: harmless
   look: tiny tailed blue with dark-edged bands on a yellowish-brown underside and an orange-rimmed eyespot
 
+Pseudolycaena:
+  size: [42, 60]
+  colours: [blue, grey]
+  regions: [central-america, south-america]
+
+Pseudophilotes:
+  size: [18, 25]
+  colours: [blue, grey]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Pseudozizeeria maha:
   colours: [grey, blue]
   regions: [north-africa-middle-east, northern-asia, southern-asia]
@@ -820,6 +1032,19 @@ Pseudozizeeria maha:
     es: Hasta las ciudades más bulliciosas de Asia tienen sitio para esta mariposita. Revolotea a ras de aceras, céspedes y macetas. Sus orugas solo necesitan acederilla amarilla, una hierba que brota en las grietas.
     de: Selbst die vollsten Städte Asiens haben Platz für diesen kleinen Bläuling. Er flattert dicht über Gehwege, Rasen und Blumentöpfe. Seine Raupen brauchen nur gelben Sauerklee, der aus jeder Ritze sprießt.
   look: small pale blue with a greyish underside dotted with pale-ringed dark spots and no tails
+
+Rapala:
+  size: [28, 40]
+  regions: [southern-asia, australia]
+
+Rekoa:
+  size: [24, 38]
+  regions: [central-america, south-america]
+
+Satyrium:
+  size: [24, 36]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Satyrium acadica:
   name:
@@ -902,6 +1127,16 @@ Satyrium titus:
   danger: harmless
   look: tailless grey-brown hairstreak with a row of coral-red spots along the hindwing edge
 
+Scolitantides:
+  size: [24, 32]
+  colours: [blue, black, white]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Strymon:
+  size: [20, 34]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Strymon istapa:
   size: [21, 28]
   colours: [grey, brown, orange]
@@ -927,11 +1162,33 @@ Strymon melinus:
     de: Die Schwänzchen und orangen Flecken dieses Falters sehen wie ein zweiter Kopf aus. Beim Trinken wackelt er damit, sodass eine Spinne oft das falsche Ende anspringt. Er lebt fast überall, wo es sonnig ist, denn seine Raupen fressen die Blüten vieler Pflanzen.
   look: grey hairstreak with a black and white line, orange hindwing spots and thin tails
 
+Surendra:
+  size: [28, 36]
+  colours: [brown]
+  regions: [southern-asia]
+
 Talicada nyseus:
   colours: [white, black, orange]
   regions: [southern-asia]
   danger: harmless
   look: small black-spotted white butterfly with a broad orange-red hindwing border
+
+Tarucus:
+  size: [18, 28]
+  colours: [white, black, blue]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+
+Tharsalea:
+  size: [20, 42]
+  regions: [western-north-america, eastern-north-america]
+
+Tharsalea editha:
+  name:
+    en: Edith's Copper
+
+Tharsalea nivalis:
+  name:
+    en: Lilac-bordered Copper
 
 Thecla betulae:
   name:
@@ -940,6 +1197,16 @@ Thecla betulae:
   regions: [europe, northern-asia]
   danger: harmless
   look: tailed butterfly with a golden-orange underside crossed by two white lines, dark brown above
+
+Theclinesthes:
+  size: [17, 27]
+  colours: [brown, blue]
+  regions: [australia]
+
+Tongeia:
+  size: [20, 27]
+  colours: [brown, grey]
+  regions: [europe, northern-asia, southern-asia]
 
 Zizeeria karsandra:
   colours: [grey, brown, blue]
@@ -956,6 +1223,11 @@ Zizeeria knysna:
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
   danger: harmless
   look: tiny tailless violet blue with broad dark borders and a grey-brown dotted underside
+
+Zizina:
+  size: [17, 26]
+  colours: [blue, grey]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Zizina labradus:
   size: [20, 25]
@@ -974,6 +1246,11 @@ Zizina otis:
     es: Podrías cruzar un césped sin notar a esta mariposita junto a tus zapatos. Va de florecita en florecita, apenas por encima de la hierba. Sus orugas comen pequeños parientes del trébol, como la mimosa que se cierra al tocarla.
     de: Du könntest über einen Rasen gehen, ohne diesen Winzling neben deinen Schuhen zu bemerken. Knapp über dem Gras hüpft er von Blümchen zu Blümchen. Seine Raupen fressen kleine Verwandte des Klees, auch die Mimose, die bei Berührung zuklappt.
   look: tiny lilac blue with a pale grey underside and a broken arc of small dark spots
+
+Zizula:
+  size: [15, 22]
+  colours: [blue, grey]
+  regions: [western-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
 
 Zizula hylax:
   size: [15, 22]

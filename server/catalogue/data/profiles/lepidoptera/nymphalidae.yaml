@@ -89,6 +89,15 @@ Actinote:
     es: La mariposa y su oruga son tóxicas si se comen, y las espinas de la oruga pueden irritar la piel sensible. Míralas sin tocarlas, y lávate las manos si las tocaste.
     de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
 
+Adelpha:
+  size: [42, 100]
+  colours: [brown, white, orange]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Adelpha basiloides:
+  name:
+    en: Spot-celled Sister
+
 Adelpha californica:
   size: [62, 88]
   colours: [brown, white, orange]
@@ -135,6 +144,10 @@ Aeria:
     fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Aglais:
+  size: [42, 65]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Aglais io:
   name:
@@ -300,6 +313,11 @@ Anartia jatrophae:
     de: Blass wie ein Gespenst gleitet dieser Falter niedrig an Teichen, Gräben und feuchten Wiesen entlang. Jedes Männchen bewacht ein Fleckchen der Kriechpflanzen, die die Raupen fressen. Dort verjagt es andere Insekten und wartet auf ein Weibchen.
   look: whitish butterfly with brown scrawls, orange margins and three black dots on each side
 
+Anthanassa:
+  size: [26, 44]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Anthanassa texana:
   colours: [black, white, orange]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -317,6 +335,11 @@ Anthanassa tulcis:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: small dark brown butterfly with cream spots and a cream hindwing band
+
+Apatura:
+  size: [52, 85]
+  colours: [brown, purple]
+  regions: [europe, northern-asia]
 
 Apatura ilia:
   name:
@@ -354,6 +377,10 @@ Aphantopus hyperantus:
     de: Eine Kette goldener Ringe schmückt die Unterseite dieses schokoladenbraunen Falters. Seine dunklen Flügel werden schnell warm, darum fliegt er auch bei Wolken und Nieselregen. Such ihn auf Brombeerblüten nahe dem feuchten Gras, das seine Raupen fressen.
   look: dark velvety brown butterfly with a chain of yellow-ringed eyespots underneath and white fringes
 
+Araschnia:
+  size: [30, 48]
+  regions: [europe, northern-asia]
+
 Araschnia levana:
   name:
     fr: Carte géographique
@@ -367,6 +394,15 @@ Araschnia levana:
     es: En primavera estas mariposas son naranjas, pero sus hijas de verano son blancas y negras. Las líneas del reverso parecen caminos en un mapa. La hembra cuelga sus huevos bajo las hojas de ortiga, como collares de cuentas verdes.
     de: Im Frühling sind diese Falter orange, ihre Sommerkinder aber schwarz-weiß. Die Linien auf der Unterseite sehen aus wie Straßen auf einer Karte. Das Weibchen hängt seine Eier wie grüne Perlenschnüre unter Brennnesselblätter.
   look: small butterfly, orange with black spots or black with white band, map-like lines underneath
+
+Archaeoprepona:
+  size: [90, 120]
+  colours: [black, blue]
+  regions: [central-america, south-america]
+
+Argynnis:
+  size: [45, 85]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Argynnis adippe:
   name:
@@ -411,11 +447,26 @@ Argynnis paphia:
     de: Dieser große orange Falter segelt über sonnige Waldwege und rastet an Brombeeren und Disteln. Das Männchen fliegt beim Werben Schleifen um das Weibchen. Die Eier liegen an Baumrinde, sodass die Raupen im Frühling zu den Veilchen hinabklettern müssen.
   look: large orange butterfly with black spots and streaks, green underneath with silver washes
 
+Argyrophenga:
+  size: [35, 45]
+  colours: [brown, orange]
+  regions: [new-zealand-pacific]
+
+Ariadne:
+  size: [45, 60]
+  colours: [orange, brown]
+  regions: [southern-asia]
+
 Ariadne ariadne:
   colours: [orange, brown]
   regions: [southern-asia]
   danger: harmless
   look: rusty butterfly with angular wings, thin wavy black lines and one white tip dot
+
+Asterocampa:
+  size: [38, 72]
+  colours: [brown, orange]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Asterocampa celtis:
   colours: [brown, black, white]
@@ -450,11 +501,28 @@ Asterocampa leilia:
     de: Trockene Bachbetten in der Wüste sind das Reich dieses Falters. Morgens bewacht jedes Männchen einen Platz am Boden neben einem dornigen Zürgelstrauch, wo Weibchen schlüpfen werden. Wird der Sand zu heiß, zieht es in die Zweige um.
   look: chestnut butterfly with two solid brown forewing bars, white spots and black eyespots
 
+Athyma:
+  size: [48, 75]
+  regions: [southern-asia]
+
+Athyma perius:
+  name:
+    en: Common Sergeant
+
+Athyma ranga:
+  name:
+    en: Blackvein Sergeant
+
 Athyma selenophora:
   colours: [black, white, brown]
   regions: [southern-asia]
   danger: harmless
   look: black butterfly with one bluish-white band, or three white stripes, and a brown underside
+
+Biblis:
+  size: [52, 75]
+  colours: [black, red]
+  regions: [eastern-north-america, central-america, south-america]
 
 Biblis hyperia:
   colours: [black, red]
@@ -462,12 +530,22 @@ Biblis hyperia:
   danger: harmless
   look: brownish-black butterfly with a bright red band along the scalloped hindwing edge
 
+Bicyclus:
+  size: [36, 50]
+  colours: [brown]
+  regions: [sub-saharan-africa]
+
 Bicyclus safitza:
   size: [40, 48]
   colours: [brown]
   regions: [sub-saharan-africa]
   danger: harmless
   look: plain brown butterfly with a pale straight line and a row of eyespots underneath
+
+Boloria:
+  size: [28, 48]
+  colours: [orange, black]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Boloria bellona:
   name:
@@ -524,6 +602,16 @@ Boloria selene:
     de: Eine Reihe silberner Perlen säumt die Unterseite seiner Flügel. Der Falter flattert und gleitet niedrig über nasse Wiesen und Moore. Seine scheuen Raupen fressen Veilchen und verschlafen den Winter im welken Laub.
   look: small orange black-spotted butterfly with many silver patches and a silver-spotted border underneath
 
+Brassolis:
+  size: [70, 105]
+  colours: [brown, orange]
+  regions: [south-america]
+
+Brenthis:
+  size: [33, 52]
+  colours: [orange, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Brenthis daphne:
   name:
     es: Laurel
@@ -551,6 +639,11 @@ Brintesia circe:
     de: Dieser große schwarz-weiße Falter gleitet über trockene Wiesen und durch lichte Wälder. Kaum landet er an einem Stamm, scheint er zu Rinde zu werden. Das Weibchen lässt seine Eier ins Gras fallen, manchmal im Flug.
   look: large blackish butterfly with a broad white band and a bark-like underside
 
+Caligo:
+  size: [110, 170]
+  colours: [brown]
+  regions: [central-america, south-america]
+
 Caligo telamonius:
   name:
     es: Mariposa búho
@@ -559,6 +652,37 @@ Caligo telamonius:
   regions: [central-america, south-america]
   danger: harmless
   look: huge butterfly with a rippled brown underside and one big owl-like eye on the hindwing
+
+Calisto:
+  size: [28, 42]
+  colours: [brown]
+  regions: [central-america]
+
+Callerebia:
+  size: [45, 62]
+  colours: [brown]
+  regions: [southern-asia]
+
+Callicore:
+  size: [42, 62]
+  regions: [central-america, south-america]
+
+Castilia:
+  size: [30, 52]
+  regions: [central-america, south-america]
+
+Catagramma:
+  size: [40, 55]
+  regions: [south-america]
+
+Catonephele:
+  size: [55, 75]
+  regions: [central-america, south-america]
+
+Cercyonis:
+  size: [35, 70]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america]
 
 Cercyonis pegala:
   name:
@@ -590,6 +714,10 @@ Cethosia:
     de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
   larvaLook: red caterpillar banded yellow or white, with long thin black spines, in groups
 
+Charaxes:
+  size: [65, 100]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+
 Charaxes bernardus:
   colours: [orange, brown, black]
   regions: [southern-asia]
@@ -606,6 +734,20 @@ Charaxes jasius:
   danger: harmless
   look: large dark butterfly with orange borders, four tails and a maze-patterned white-banded underside
   larvaLook: green caterpillar with four red-tipped head horns and two small eyespots on its back
+
+Chazara:
+  size: [45, 65]
+  colours: [brown, white]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Chersonesia:
+  size: [32, 45]
+  colours: [orange, brown]
+  regions: [southern-asia]
+
+Chlosyne:
+  size: [28, 65]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Chlosyne acastus:
   colours: [orange, black, white]
@@ -682,6 +824,20 @@ Chlosyne theona:
   danger: harmless
   look: dark butterfly with bands of cream and orange rectangles, banded white and orange underneath
 
+Cirrochroa:
+  size: [55, 85]
+  colours: [orange, brown]
+  regions: [southern-asia]
+
+Cissia:
+  size: [30, 42]
+  colours: [brown]
+  regions: [central-america, south-america]
+
+Coenonympha:
+  size: [25, 42]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Coenonympha arcania:
   name:
     es: Mancha leonada
@@ -722,11 +878,21 @@ Coenonympha tullia:
   danger: harmless
   look: small closed-winged ochre and grey butterfly with a broken white band and small eyespots
 
+Colobura:
+  size: [62, 80]
+  colours: [white, black]
+  regions: [central-america, south-america]
+
 Colobura dirce:
   colours: [white, black, yellow]
   regions: [central-america, south-america]
   danger: harmless
   look: butterfly with a zebra-striped cream and dark underside, resting head down on trunks
+
+Cupha:
+  size: [48, 60]
+  colours: [orange, brown]
+  regions: [southern-asia, australia]
 
 Cupha erymanthis:
   colours: [orange, brown, yellow]
@@ -734,11 +900,20 @@ Cupha erymanthis:
   danger: harmless
   look: tawny butterfly with a broad yellow forewing band and black tips
 
+Cyllopsis:
+  size: [34, 46]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Cyllopsis gemma:
   colours: [brown, grey]
   regions: [eastern-north-america, central-america]
   danger: harmless
   look: small soft brown butterfly with a silvery patch of tiny black gems at the hindwing edge
+
+Cyrestis:
+  size: [42, 62]
+  regions: [northern-asia, southern-asia]
 
 Cyrestis thyodamas:
   colours: [white, brown, orange]
@@ -752,6 +927,8 @@ Danaus:
     fr: un monarque
     es: una mariposa monarca o tigre
     de: ein Monarchfalter
+  size: [55, 105]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -844,6 +1021,11 @@ Danaus plexippus:
   look: large orange butterfly with thick black veins and white-dotted black borders
   larvaLook: smooth caterpillar ringed in yellow, black and white with two black filaments at each end
 
+Diaethria:
+  size: [32, 46]
+  colours: [black, white, red]
+  regions: [central-america, south-america]
+
 Diaethria anna:
   name:
     en: Anna's Eighty-eight
@@ -935,6 +1117,10 @@ Doleschallia bisaltide:
   danger: harmless
   look: orange black-tipped butterfly with a short tail and dead-leaf underside with a midrib
 
+Doxocopa:
+  size: [48, 80]
+  regions: [eastern-north-america, central-america, south-america]
+
 Doxocopa laure:
   colours: [brown, white, orange]
   regions: [central-america, south-america]
@@ -995,11 +1181,19 @@ Dymasia dymas:
   danger: harmless
   look: tiny narrow-winged orange butterfly with fine black lines and white marginal spots underneath
 
+Dynamine:
+  size: [26, 46]
+  regions: [eastern-north-america, central-america, south-america]
+
 Dynamine postverta:
   colours: [green, black, white]
   regions: [central-america, south-america]
   danger: harmless
   look: small metallic green or white-banded butterfly with two blue eyespots on a banded underside
+
+Elymnias:
+  size: [58, 95]
+  regions: [southern-asia]
 
 Elymnias hypermnestra:
   colours: [brown, blue, orange]
@@ -1042,6 +1236,11 @@ Epityches:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
+Erebia:
+  size: [28, 52]
+  colours: [brown, orange]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Erebia aethiops:
   colours: [brown, orange, black]
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -1080,6 +1279,10 @@ Erebia medusa:
   danger: harmless
   look: dark brown butterfly with orange-ringed white-pupilled eyespots alike on both sides
 
+Eresia:
+  size: [38, 58]
+  regions: [central-america, south-america]
+
 Eueides:
   phrase:
     en: a longwing butterfly
@@ -1102,11 +1305,23 @@ Eueides isabella:
   danger: mild
   look: long-winged orange and black striped butterfly with yellow forewing patches and white marginal dots
 
+Eunica:
+  size: [38, 55]
+  regions: [eastern-north-america, central-america, south-america]
+
 Eunica monima:
   colours: [brown, purple, grey]
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
   look: dull brown butterfly with a faint purple gloss, blurred white spots and grey underside
+
+Euphaedra:
+  size: [55, 80]
+  regions: [sub-saharan-africa]
+
+Euphydryas:
+  size: [30, 68]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Euphydryas aurinia:
   name:
@@ -1200,6 +1415,11 @@ Euploea tulliolus:
   danger: mild
   look: smallish dark brown butterfly with purple-glossed forewings and white marginal spots
 
+Euptoieta:
+  size: [42, 72]
+  colours: [orange, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Euptoieta claudia:
   name:
     fr: Fritillaire panachée
@@ -1224,6 +1444,10 @@ Euptoieta hegesia:
     es: Siempre con prisa, esta mariposa naranja agita las alas incluso mientras bebe. Vuela bajo por campos y jardines soleados de la América tropical. Sus orugas, rojas y brillantes, comen pasionarias y damianas.
     de: Immer in Eile, zittert dieser orange Falter selbst beim Trinken mit den Flügeln. Er fliegt niedrig über sonnige Felder und Gärten im tropischen Amerika. Seine glänzend roten Raupen fressen Passionsblumen und Safranmalven.
   look: orange butterfly with black-marked forewings and plain orange inner hindwings, without silver spots
+
+Euthalia:
+  size: [52, 80]
+  regions: [southern-asia]
 
 Euthalia aconthea:
   colours: [brown, white, green]
@@ -1254,6 +1478,11 @@ Faunis eumeus:
   danger: mild
   look: round-winged reddish-brown butterfly with a curved row of cream dots underneath
 
+Geitoneura:
+  size: [36, 46]
+  colours: [orange, brown]
+  regions: [australia]
+
 Geitoneura klugii:
   colours: [orange, brown, black]
   regions: [australia]
@@ -1274,6 +1503,10 @@ Greta:
     fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Hamadryas:
+  size: [52, 95]
+  regions: [eastern-north-america, central-america, south-america]
 
 Hamadryas amphinome:
   name:
@@ -1354,6 +1587,11 @@ Heliconius erato:
   danger: mild
   look: long-winged black butterfly with a red forewing band and often a yellow hindwing stripe
 
+Hermeuptychia:
+  size: [28, 38]
+  colours: [brown]
+  regions: [eastern-north-america, central-america, south-america]
+
 Hermeuptychia hermes:
   colours: [brown]
   regions: [central-america, south-america]
@@ -1371,12 +1609,21 @@ Hermeuptychia sosybius:
     de: Oben schlicht braun, trägt dieser kleine Falter unten eine Reihe winziger Augen. Langsam hüpft er über schattige Wege und Rasen, kaum höher als deine Knöchel. Er saugt an Baumsaft und Fallobst, und seine Raupen fressen Gras.
   look: small plain brown butterfly with two dark lines and a row of yellow-ringed eyespots underneath
 
+Hestina:
+  size: [60, 95]
+  colours: [black, white]
+  regions: [northern-asia, southern-asia]
+
 Hestina assimilis:
   size: [70, 95]
   colours: [black, white, red]
   regions: [northern-asia, southern-asia]
   danger: harmless
   look: black-veined greenish-white butterfly with red rings along the hindwing edge and a yellow tongue
+
+Heteronympha:
+  size: [42, 72]
+  regions: [australia]
 
 Heteronympha merope:
   colours: [orange, brown, black]
@@ -1388,6 +1635,11 @@ Heteronympha merope:
     es: A finales de la primavera, los machos llenan los bosques herbosos del sur de Australia. Las hembras dormitan a la sombra durante el calor y no ponen huevos hasta el otoño. Para entonces, la lluvia trae hierba fresca a las orugas.
     de: Im späten Frühling bevölkern die Männchen die grasigen Wälder Südaustraliens. Die Weibchen verdösen die Sommerhitze im Schatten und legen erst im Herbst Eier. Dann bringt der Regen frisches Gras für die Raupen.
   look: orange-brown butterfly with dark scrolls or black and cream tips and one eyespot per wing
+
+Hipparchia:
+  size: [44, 76]
+  colours: [brown, grey]
+  regions: [europe, north-africa-middle-east]
 
 Hipparchia semele:
   name:
@@ -1405,17 +1657,35 @@ Hipparchia statilinus:
   danger: harmless
   look: dusky grey-brown butterfly with two yellow-ringed eyespots and two white dots under the forewing
 
+Historis:
+  size: [75, 130]
+  colours: [orange, brown]
+  regions: [central-america, south-america]
+
 Historis odius:
   colours: [orange, brown, black]
   regions: [central-america, south-america]
   danger: harmless
   look: very large butterfly with orange forewing bases, hooked black tips and a leaf-like underside
 
+Hypanartia:
+  size: [48, 65]
+  regions: [central-america, south-america]
+
+Hypocysta:
+  size: [28, 38]
+  colours: [orange, brown]
+  regions: [australia]
+
 Hypocysta metirius:
   colours: [brown, orange]
   regions: [australia]
   danger: harmless
   look: small brown butterfly with an orange hindwing patch and two silver-ringed eyespots underneath
+
+Hypolimnas:
+  size: [60, 95]
+  regions: [central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Hypolimnas bolina:
   name:
@@ -1442,6 +1712,11 @@ Hypolimnas misippus:
     es: El macho es negro con manchas blancas en forma de huevo, pero la hembra es naranja. Copia casi a la perfección a una monarca tóxica, y las aves la dejan en paz. Búscalos en terrenos cálidos y abiertos, donde las orugas comen verdolaga.
     de: Das Männchen ist schwarz mit weißen Eiflecken, das Weibchen aber orange. Es gleicht fast perfekt einem giftigen Monarchfalter, darum lassen Vögel es in Ruhe. Such sie in warmem, offenem Land, wo die Raupen Portulak fressen.
   look: black butterfly with violet-edged white ovals, or orange with black and white tips
+
+Hyponephele:
+  size: [36, 48]
+  colours: [brown, orange]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Hypothyris:
   phrase:
@@ -1539,6 +1814,10 @@ Ithomia:
     fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Junonia:
+  size: [38, 70]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Junonia almana:
   size: [50, 62]
@@ -1666,6 +1945,11 @@ Junonia villida:
     de: Acht Augenflecken schauen dich an, wenn er sich auf Australiens Rasen und Wegen sonnt. Mit ein paar Schlägen gleitet er davon und setzt sich wieder. Seine schwarzen Raupen fressen Wegerich und andere niedrige Kräuter.
   look: brown butterfly with two orange-ringed blue-centred eyespots on each wing
 
+Kallima:
+  size: [85, 120]
+  colours: [brown, blue]
+  regions: [northern-asia, southern-asia]
+
 Kallima inachus:
   name:
     fr: Papillon-feuille
@@ -1686,6 +1970,11 @@ Kaniska canace:
   regions: [northern-asia, southern-asia]
   danger: harmless
   look: jagged blue-black butterfly with a pale blue outer band and a bark-like underside
+
+Lasiommata:
+  size: [35, 56]
+  colours: [brown, orange]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Lasiommata maera:
   name:
@@ -1719,6 +2008,11 @@ Lebadea martha:
   regions: [southern-asia]
   danger: harmless
   look: tawny-brown butterfly with a narrow white band, zigzag lines and white-tipped pointed forewings
+
+Lethe:
+  size: [40, 76]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, northern-asia, southern-asia]
 
 Lethe anthedon:
   name:
@@ -1770,11 +2064,20 @@ Lethe portlandia:
   danger: harmless
   look: pearly brown butterfly with rows of yellow-ringed eyespots and all-orange antenna clubs
 
+Lexias:
+  size: [80, 110]
+  regions: [southern-asia]
+
 Lexias pardalis:
   colours: [black, blue, yellow]
   regions: [southern-asia]
   danger: harmless
   look: black butterfly with blue-green borders, or brown with many yellow spots, and orange antenna tips
+
+Libythea:
+  size: [38, 55]
+  colours: [brown, orange]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Libytheana carinenta:
   name:
@@ -1790,6 +2093,10 @@ Libytheana carinenta:
     es: 'Su larga nariz es parte de un disfraz: en una rama, las alas parecen una hoja seca y la nariz, el tallo. Las orugas comen hojas de almez. Tras buenas lluvias, millones pueden cruzar Texas y México formando nubes.'
     de: 'Seine lange Nase gehört zur Tarnung: Am Zweig sehen die Flügel wie ein welkes Blatt aus und die Nase wie der Stiel. Die Raupen fressen am Zürgelbaum. Nach reichem Regen ziehen manchmal Millionen in Wolken durch Texas und Mexiko.'
   look: brown and orange butterfly with a very long snout and squared white-spotted wing tips
+
+Limenitis:
+  size: [45, 90]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Limenitis archippus:
   name:
@@ -1808,6 +2115,7 @@ Limenitis archippus:
 
 Limenitis arthemis:
   name:
+    en: White Admiral or Red-spotted Purple
     fr: Amiral
   colours: [black, blue, white]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -1872,6 +2180,11 @@ Limenitis weidemeyerii:
   danger: harmless
   look: large black butterfly with a broad white band and small white marginal dots
 
+Lopinga:
+  size: [45, 56]
+  colours: [brown, yellow]
+  regions: [europe, northern-asia]
+
 Lycorea:
   phrase:
     en: a tiger mimic-queen
@@ -1888,6 +2201,11 @@ Lycorea:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
+Maniola:
+  size: [38, 55]
+  colours: [brown, orange]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Maniola jurtina:
   name:
     es: Loba
@@ -1900,6 +2218,10 @@ Maniola jurtina:
     es: Incluso en días grises, cuando otras mariposas se esconden, esta aletea sobre la hierba alta. Bebe en cardos y centáureas, y sus orugas pastan de noche. Si se asusta, levanta el ala delantera y enseña un ojo muy abierto.
     de: Selbst an trüben Tagen, wenn andere Falter sich verstecken, taumelt dieser über das hohe Gras. Er saugt an Disteln und Flockenblumen, und seine Raupen weiden nachts. Erschrickt er, hebt er den Vorderflügel und zeigt ein starrendes Auge.
   look: brown butterfly with an orange forewing patch and one black eyespot with a white pupil
+
+Marpesia:
+  size: [48, 92]
+  regions: [eastern-north-america, central-america, south-america]
 
 Marpesia chiron:
   colours: [brown, white]
@@ -1961,6 +2283,11 @@ Megisto rubricata:
   danger: harmless
   look: brown butterfly with a coppery red flush and one eyespot on each wing
 
+Melanargia:
+  size: [44, 60]
+  colours: [white, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Melanargia galathea:
   name:
     es: Medioluto norteña
@@ -1999,6 +2326,11 @@ Melanitis phedima:
   regions: [northern-asia, southern-asia]
   danger: harmless
   look: very dark brown angular butterfly with a dead-leaf underside and tiny eyespots
+
+Melitaea:
+  size: [28, 50]
+  colours: [orange, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Melitaea athalia:
   name:
@@ -2129,6 +2461,11 @@ Morpho helenor:
     de: 'Jeder Flügelschlag schickt einen blauen Blitz durch den Regenwald. Das ist kein Farbstoff: Winzige Rillen auf den Schuppen werfen blaues Licht zurück. Er landet zum Trinken auf faulem Obst und zeigt zugeklappt nur Braun.'
   look: huge shining blue butterfly with black borders and a brown underside with ringed eyespots
 
+Mycalesis:
+  size: [35, 55]
+  colours: [brown]
+  regions: [northern-asia, southern-asia, australia]
+
 Mycalesis mineus:
   size: [40, 50]
   colours: [brown, white]
@@ -2143,11 +2480,25 @@ Mycalesis mucianus:
   danger: harmless
   look: brown butterfly with slightly squared forewing tips, a pale line and eyespots underneath
 
+Myscelia:
+  size: [50, 76]
+  colours: [blue, black]
+  regions: [eastern-north-america, central-america, south-america]
+
 Myscelia ethusa:
   colours: [blue, black, white]
   regions: [eastern-north-america, central-america]
   danger: harmless
   look: black butterfly with shining blue stripes and white spots near the squared wing tips
+
+Neope:
+  size: [55, 75]
+  colours: [brown]
+  regions: [northern-asia, southern-asia]
+
+Neptis:
+  size: [40, 70]
+  regions: [europe, northern-asia, southern-asia]
 
 Neptis hylas:
   colours: [black, white, brown]
@@ -2236,6 +2587,11 @@ Nymphalis xanthomelas:
   danger: mild
   look: large jagged bright orange butterfly with black blotches, a white tip mark and pale legs
 
+Oeneis:
+  size: [38, 64]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Oleria:
   phrase:
     en: a glasswing butterfly
@@ -2251,11 +2607,24 @@ Oleria:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
+Opsiphanes:
+  size: [65, 95]
+  colours: [brown, orange]
+  regions: [central-america, south-america]
+
 Orsotriaena medus:
   colours: [brown, white]
   regions: [southern-asia, australia]
   danger: harmless
   look: dark brown butterfly with one straight white stripe and five eyespots underneath
+
+Ortilia:
+  size: [28, 40]
+  regions: [south-america]
+
+Pantoporia:
+  size: [35, 50]
+  regions: [southern-asia, australia]
 
 Parantica:
   phrase:
@@ -2279,6 +2648,11 @@ Parantica aglea:
   danger: mild
   look: dark butterfly with translucent bluish-white streaks and rows of spots
 
+Pararge:
+  size: [38, 50]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east]
+
 Pararge aegeria:
   name:
     en: Speckled Wood
@@ -2293,6 +2667,11 @@ Pararge aegeria:
     de: Jedes Männchen besetzt einen Sonnenfleck am Waldboden. Kommt ein anderes, schrauben sich beide in die Höhe, bis eines aufgibt, und meist gewinnt der Besitzer. Sie saugen Honigtau von Blättern, und die Raupen fressen Gras.
   look: brown butterfly dappled with cream or orange spots and small black eyespots
 
+Pareuptychia:
+  size: [32, 42]
+  colours: [white, brown]
+  regions: [central-america, south-america]
+
 Parthenos sylvia:
   name:
     de: Blauer Segler
@@ -2302,11 +2681,21 @@ Parthenos sylvia:
   danger: harmless
   look: large striped blue, green or bronze butterfly with big glassy white forewing spots
 
+Phaedyma:
+  size: [55, 72]
+  colours: [black, white]
+  regions: [southern-asia, australia]
+
 Phaedyma columella:
   colours: [black, white, brown]
   regions: [southern-asia]
   danger: harmless
   look: black butterfly with rounded white spots and a white hindwing band stopping short of the edge
+
+Phalanta:
+  size: [38, 60]
+  colours: [orange, black]
+  regions: [sub-saharan-africa, southern-asia, australia]
 
 Phalanta phalantha:
   colours: [orange, black]
@@ -2334,6 +2723,11 @@ Philaethria:
     fr: Le papillon et sa chenille sont toxiques si on les mange, et les épines de la chenille peuvent irriter les peaux sensibles. Regarde sans toucher, et lave-toi les mains si tu les as touchés.
     es: La mariposa y su oruga son tóxicas si se comen, y las espinas de la oruga pueden irritar la piel sensible. Míralas sin tocarlas, y lávate las manos si las tocaste.
     de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+
+Phyciodes:
+  size: [22, 42]
+  colours: [orange, black]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Phyciodes cocyta:
   name:
@@ -2399,6 +2793,16 @@ Phyciodes tharos:
     es: Bajo cada ala trasera se esconde una pequeña media luna de nácar. Esta mariposa aletea y planea a ras de la hierba en campos y caminos. Sus orugas nacen en grupo y comen juntas en los ásteres.
     de: Unter jedem Hinterflügel versteckt sich ein kleiner Halbmond wie aus Perlmutt. Der Falter flattert und gleitet knapp über Wiesen und Wegränder. Seine Raupen schlüpfen in Scharen und fressen gemeinsam an Astern.
   look: small orange butterfly with lacy black lines, dark borders and a row of hindwing dots
+
+Pierella:
+  size: [55, 80]
+  colours: [brown]
+  regions: [central-america, south-america]
+
+Polygonia:
+  size: [38, 72]
+  colours: [orange, brown]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Polygonia c-album:
   name:
@@ -2492,6 +2896,19 @@ Polygonia satyrus:
     de: Dieser goldene Falter mit gezackten Flügeln flitzt durch Sonnenlücken an Waldbächen. Zugeklappt sieht er aus wie ein Holzspan. Seine Raupe zieht die Ränder eines Nesselblatts wie einen Schirm um sich herab.
   look: ragged golden-orange butterfly with black spots and a wood-brown underside with a silver comma
 
+Polyura:
+  size: [58, 115]
+  regions: [southern-asia]
+
+Precis:
+  size: [45, 62]
+  regions: [sub-saharan-africa]
+
+Prepona:
+  size: [80, 105]
+  colours: [black, blue]
+  regions: [central-america, south-america]
+
 Pyronia bathseba:
   name:
     fr: Ocellé rubané
@@ -2525,6 +2942,15 @@ Pyronia tithonus:
     de: 'Im Hochsommer bummelt dieser orange Falter an Hecken entlang und saugt an Brombeeren und Dost. Sieh dir seinen Augenfleck genau an: Er hat zwei weiße Pupillen. Seine Raupen fressen das Gras am Fuß der Büsche.'
   look: orange butterfly with broad brown borders and a black forewing eyespot with two white pupils
 
+Satyrus:
+  size: [48, 62]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Sephisa:
+  size: [65, 90]
+  regions: [northern-asia, southern-asia]
+
 Siproeta epaphus:
   colours: [black, orange, white]
   regions: [central-america, south-america]
@@ -2551,6 +2977,10 @@ Smyrna blomfildia:
   regions: [central-america, south-america]
   danger: harmless
   look: stout orange butterfly with black tips and a swirling marbled underside with eyespots
+
+Speyeria:
+  size: [40, 110]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Speyeria aglaja:
   name:
@@ -2629,11 +3059,21 @@ Speyeria mormonia:
   danger: harmless
   look: smallish orange fritillary with fine black marks and a pale greenish, silver-spotted underside
 
+Symbrenthia:
+  size: [40, 55]
+  colours: [orange, black]
+  regions: [southern-asia]
+
 Symbrenthia lilaea:
   colours: [orange, black]
   regions: [southern-asia]
   danger: harmless
   look: black butterfly with three orange bands, a short hindwing point and marbled orange underside
+
+Tanaecia:
+  size: [52, 80]
+  colours: [brown]
+  regions: [southern-asia]
 
 Tanaecia pelea:
   colours: [brown, grey, white]
@@ -2641,11 +3081,26 @@ Tanaecia pelea:
   danger: harmless
   look: pale brown flat-winged butterfly with a band of whitish arrowhead marks
 
+Taygetis:
+  size: [55, 85]
+  colours: [brown]
+  regions: [central-america, south-america]
+
+Tegosa:
+  size: [27, 36]
+  colours: [orange, brown]
+  regions: [central-america, south-america]
+
 Tegosa claudina:
   colours: [orange, brown]
   regions: [south-america]
   danger: harmless
   look: small yellow-orange butterfly with dark brown borders and a dark forewing bar
+
+Texola:
+  size: [21, 30]
+  colours: [orange, black]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Texola elada:
   colours: [orange, black, white]
@@ -2685,6 +3140,10 @@ Tirumala:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
+Tirumala hamata:
+  name:
+    en: Blue Wanderer
+
 Tirumala limniace:
   colours: [black, blue, white]
   regions: [southern-asia]
@@ -2720,6 +3179,15 @@ Tithorea:
     fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Vagrans:
+  size: [52, 65]
+  colours: [orange, brown]
+  regions: [southern-asia, australia, new-zealand-pacific]
+
+Vanessa:
+  size: [40, 68]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Vanessa annabella:
   colours: [orange, black, white]
@@ -2834,6 +3302,20 @@ Vanessa virginiensis:
     de: 'Zähl die Augen unter dem Hinterflügel: Dieser Falter hat zwei große, der Distelfalter eine Reihe kleiner. Er besucht Blüten an offenen, sonnigen Orten. Seine Raupe webt ein Nest aus Seide und dem Flaum von Ruhrkräutern.'
   look: orange butterfly with black tips and two big eyespots under each cobweb-patterned hindwing
   larvaLook: black spiny caterpillar with fine cream bands and paired white and red spots
+
+Vindula:
+  size: [72, 110]
+  regions: [southern-asia, australia]
+
+Yphthimoides:
+  size: [32, 45]
+  colours: [brown]
+  regions: [south-america]
+
+Ypthima:
+  size: [26, 55]
+  colours: [brown, grey]
+  regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Ypthima baldus:
   colours: [brown, grey, yellow]

@@ -111,6 +111,11 @@ Cressida:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
+Eurytides:
+  size: [60, 100]
+  colours: [black, white]
+  regions: [eastern-north-america, central-america]
+
 Eurytides marcellus:
   colours: [white, black, red]
   regions: [eastern-north-america]
@@ -121,6 +126,10 @@ Eurytides marcellus:
     es: Sus rayas de cebra y sus colas como espadas la hacen inconfundible. Vive cerca de las asiminas, el único alimento de sus orugas. Las de verano son más grandes y tienen colas más largas que las de primavera.
     de: Zebrastreifen und Schwänze wie Schwerter machen ihn unverwechselbar. Er bleibt bei Papau-Bäumen, dem einzigen Futter seiner Raupen. Die Sommerfalter sind größer und haben längere Schwänze als die des Frühlings.
   look: greenish-white swallowtail with black zebra stripes, red hindwing spots and very long tails
+
+Graphium:
+  size: [55, 100]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Graphium agamemnon:
   colours: [black, green]
@@ -172,6 +181,11 @@ Iphiclides podalirius:
     es: Como una cometa, se deja llevar por el aire cálido de las laderas casi sin aletear. Sus largas colas desvían de su cabeza el pico de las aves. La oruga, verde y rechoncha, come endrino y frutales, y se balancea al andar.
     de: Wie ein Papierdrachen segelt er fast ohne Flügelschlag in der warmen Luft über Sonnenhängen. Seine langen Schwänze lenken Vogelschnäbel vom Kopf ab. Die dicke grüne Raupe frisst an Schlehen und Obstbäumen und schaukelt beim Gehen.
   look: pale cream swallowtail with tapering black stripes, blue crescents and very long tails
+
+Lamproptera:
+  size: [38, 55]
+  colours: [black]
+  regions: [southern-asia]
 
 Luehdorfia:
   phrase:
@@ -229,6 +243,10 @@ Pachliopta aristolochiae:
   regions: [southern-asia]
   danger: mild
   look: black swallowtail with a red body, white hindwing patches and red marginal spots
+
+Papilio:
+  size: [58, 150]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Papilio aegeus:
   colours: [black, white, red]
@@ -685,6 +703,10 @@ Trogonoptera:
     fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Trogonoptera brookiana:
+  name:
+    en: Rajah Brooke's Birdwing
 
 Troides:
   phrase:

@@ -22,6 +22,10 @@ Pieridae:
   look: white, yellow or orange butterfly with rounded wings and dark tips or borders
   larvaLook: slender velvety green caterpillar with a pale side stripe and no spines
 
+Abaeis:
+  size: [28, 52]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Abaeis nicippe:
   size: [35, 52]
   colours: [orange, yellow, black]
@@ -47,6 +51,10 @@ Anteos maerula:
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
   look: very large yellow butterfly with hooked leaf-shaped wings and a veined green underside
+
+Anthocharis:
+  size: [26, 48]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Anthocharis cardamines:
   name:
@@ -78,6 +86,11 @@ Anthocharis sara:
     de: Orange Flügelspitzen, die durch eine Schlucht tanzen, künden in Kalifornien den Frühling an. Die Männchen fliegen fast ohne Halt immer dieselbe Strecke. Die Raupen fressen Schoten von wildem Senf, und die Puppe gleicht einem Dorn.
   look: small white butterfly with black-edged orange-red wing tips and grey-green marbling underneath
 
+Aphrissa:
+  size: [58, 76]
+  colours: [yellow]
+  regions: [eastern-north-america, central-america, south-america]
+
 Aporia crataegi:
   name:
     es: Blanca del majuelo
@@ -90,6 +103,10 @@ Aporia crataegi:
     es: Unas venas negras recorren sus alas blancas como el plomo de una vidriera. Las hembras pierden escamas hasta quedar casi transparentes. Las orugas pasan el invierno juntas en un nido de seda, en majuelos o endrinos.
     de: Schwarze Adern durchziehen seine weißen Flügel wie das Blei ein Kirchenfenster. Die Weibchen verlieren Schuppen, bis sie fast durchsichtig sind. Die Raupen überwintern gemeinsam in einem Seidennest an Weißdorn oder Schlehe.
   look: large papery white butterfly with sharp black veins and no spots
+
+Appias:
+  size: [48, 78]
+  regions: [southern-asia, australia]
 
 Appias libythea:
   colours: [white, black, grey]
@@ -140,11 +157,19 @@ Belenois java:
     de: In manchem Frühling ziehen so viele durch Ostaustralien, dass es zu schneien scheint. Sie wachsen im Landesinneren an Kapernsträuchern auf, die die Raupen kahl fressen können. Manchmal trägt der Wind sie weit aufs Meer hinaus.
   look: white black-bordered butterfly with thick black veins and yellow-orange spots underneath
 
+Catasticta:
+  size: [40, 60]
+  regions: [central-america, south-america]
+
 Catasticta nimbice:
   colours: [brown, yellow, black]
   regions: [central-america]
   danger: harmless
   look: dark butterfly with a veined cream band and small yellow marks along the underside edge
+
+Catopsilia:
+  size: [50, 78]
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
 
 Catopsilia florella:
   colours: [white, yellow, green]
@@ -169,11 +194,19 @@ Catopsilia pyranthe:
   danger: harmless
   look: chalky greenish-white butterfly finely mottled with brown streaks underneath
 
+Cepora:
+  size: [42, 62]
+  regions: [southern-asia, australia]
+
 Cepora nerissa:
   colours: [white, yellow, black]
   regions: [southern-asia]
   danger: harmless
   look: white butterfly with a yellow underside and broad olive-brown veins
+
+Colias:
+  size: [32, 62]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Colias croceus:
   name:
@@ -225,6 +258,14 @@ Colias philodice:
     de: Vom Frühling bis zum Frost streicht dieser gelbe Falter über Kleefelder und Rasen. Die Männchen sitzen in Runden um Pfützen und trinken Salze. Manche Weibchen sind gar nicht gelb, sondern grünlich weiß.
   look: lemon-yellow butterfly with black borders, pink fringes and a double silver hindwing spot
 
+Colotis:
+  size: [25, 62]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+
+Delias:
+  size: [55, 90]
+  regions: [southern-asia, australia]
+
 Delias eucharis:
   colours: [white, yellow, red]
   regions: [southern-asia]
@@ -248,11 +289,20 @@ Delias pasithoe:
     de: Seine buntesten Farben trägt er unten, wo Rot und Gelb Vögel vor üblem Geschmack warnen. Er schwebt um blühende Bäume, selbst in den kühlen Monaten. Die Raupen fressen Seite an Seite an Misteln hoch im Geäst.
   look: black butterfly with red hindwing bases and large yellow patches underneath
 
+Euchloe:
+  size: [30, 48]
+  colours: [white, green]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Euchloe ausonides:
   colours: [white, green]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: cream-white butterfly with grey-patterned tips and yellow-green marbling under the hindwing
+
+Eurema:
+  size: [26, 52]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Eurema blanda:
   size: [38, 48]
@@ -339,6 +389,10 @@ Hebomoia glaucippe:
   danger: harmless
   look: very large white butterfly with black-edged orange tips and a mottled dead-leaf underside
 
+Ixias:
+  size: [48, 66]
+  regions: [southern-asia]
+
 Ixias pyrene:
   colours: [yellow, orange, black]
   regions: [southern-asia]
@@ -351,6 +405,22 @@ Kricogonia lyside:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: pale greenish or cream butterfly with squared tips, yellow wing bases and a raised hindwing vein
+
+Leptidea:
+  size: [32, 44]
+  colours: [white]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Leptidea sinapis:
+  name:
+    fr: Piéride de la moutarde
+    es: Blanca esbelta
+    de: Senfweißling
+
+Leptophobia:
+  size: [38, 52]
+  colours: [white, black]
+  regions: [central-america, south-america]
 
 Leptophobia aripa:
   colours: [white, black]
@@ -389,12 +459,22 @@ Neophasia menapia:
   danger: harmless
   look: white butterfly with a black forewing edge curling inwards and black hindwing veins underneath
 
+Pareronia:
+  size: [60, 80]
+  colours: [blue, black]
+  regions: [southern-asia]
+
 Pareronia hippia:
   size: [62, 80]
   colours: [blue, black, white]
   regions: [southern-asia]
   danger: harmless
   look: pale blue butterfly with black veins and borders
+
+Phoebis:
+  size: [55, 98]
+  colours: [yellow, orange]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Phoebis agarithe:
   size: [56, 80]
@@ -431,6 +511,14 @@ Phoebis sennae:
   larvaLook: green caterpillar with a yellow side stripe and blue dots, or yellow with dark bands
 
 Pieris:
+  phrase:
+    en: a cabbage white or its cousin
+    fr: une piéride blanche
+    es: una mariposa blanquita
+    de: ein Kohlweißling oder ein Verwandter
+  size: [34, 68]
+  colours: [white, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
 
 Pieris brassicae:
@@ -514,6 +602,15 @@ Pieris virginiensis:
   danger: harmless
   look: translucent unspotted white woodland butterfly with blurry grey-brown veins underneath
 
+Pontia:
+  size: [32, 52]
+  colours: [white]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Pontia beckerii:
+  name:
+    en: Becker's White
+
 Pontia daplidice:
   name:
     fr: Marbré-de-vert
@@ -555,6 +652,15 @@ Pontia protodice:
     de: Trockenes, sonnenverbranntes Brachland gefällt diesem schnellen Weißling. Die Weibchen haben mehr dunkle Karos als die Männchen. Sie legen orange Eier an wilden Senf und meiden Pflanzen, die schon eines tragen.
   look: white butterfly with chequered charcoal forewing marks and tan-lined veins underneath
 
+Pontia sisymbrii:
+  name:
+    en: Spring White
+
+Pyrisitia:
+  size: [28, 55]
+  colours: [yellow, orange]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Pyrisitia lisa:
   name:
     fr: Petit coliade
@@ -582,6 +688,16 @@ Pyrisitia proterpia:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: deep orange butterfly with a black front edge and angular or pointed hindwings
+
+Tatochila:
+  size: [42, 60]
+  colours: [white, black]
+  regions: [south-america]
+
+Zerene:
+  size: [48, 68]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Zerene cesonia:
   name:

@@ -21,11 +21,20 @@ Riodinidae:
     de: Viele Würfelfalter haben glänzende Tupfen auf den Flügeln, wie Tropfen aus Silberfarbe. Sie fliegen kurz und schnell und saugen an Blüten oder feuchtem Boden. Die meisten leben in warmen Ländern und ruhen dort oft flach unter einem Blatt.
   look: small butterfly with long antennae and metallic flecks or bright bands, resting with wings spread
 
+Abisara:
+  size: [38, 60]
+  colours: [brown]
+  regions: [southern-asia]
+
 Abisara echerius:
   colours: [brown, purple, red]
   regions: [southern-asia]
   danger: harmless
   look: plum-brown green-eyed butterfly with angled hindwings and small black spots, perching half open
+
+Apodemia:
+  size: [18, 36]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Apodemia virgulti:
   colours: [orange, black, white]
@@ -37,6 +46,11 @@ Apodemia virgulti:
     es: Naranja, negra y salpicada de blanco, esta mariposita toma el sol en laderas secas de California y México. Se aleja poco del alforfón silvestre, que alimenta a adultos y orugas. De cerca verás sus ojos verdes.
     de: Orange, schwarz und weiß getupft sonnt sich dieser kleine Falter an trockenen Hängen in Kalifornien und Mexiko. Er bleibt beim wilden Buchweizen, der Falter und Raupen ernährt. Aus der Nähe siehst du seine grünen Augen.
   look: small orange and dark brown butterfly with many white spots and green eyes
+
+Calephelis:
+  size: [14, 30]
+  colours: [brown, orange]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Calephelis nemesis:
   colours: [brown, orange]
@@ -56,6 +70,16 @@ Caria ino:
   danger: harmless
   look: small dark brown butterfly with reddish borders, metallic flecks and an orange underside
 
+Dodona:
+  size: [30, 48]
+  colours: [brown, orange]
+  regions: [southern-asia]
+
+Emesis:
+  size: [26, 42]
+  colours: [brown, orange]
+  regions: [eastern-north-america, central-america, south-america]
+
 Emesis emesia:
   colours: [brown, orange]
   regions: [central-america]
@@ -70,6 +94,16 @@ Hamearis lucina:
   danger: harmless
   look: small dark butterfly chequered orange, with two rows of white spots under the hindwing
 
+Lasaia:
+  size: [22, 32]
+  colours: [blue]
+  regions: [eastern-north-america, central-america, south-america]
+
+Melanis:
+  size: [32, 48]
+  colours: [black]
+  regions: [eastern-north-america, central-america, south-america]
+
 Melanis cephise:
   size: [36, 46]
   colours: [black, white, red]
@@ -83,11 +117,25 @@ Melanis pixe:
   danger: harmless
   look: black butterfly with yellow-orange tips, red basal dots and red spots along the hindwing
 
+Mesosemia:
+  size: [28, 42]
+  regions: [central-america, south-america]
+
+Rhetus:
+  size: [32, 45]
+  colours: [blue, black]
+  regions: [central-america, south-america]
+
 Rhetus arcius:
   colours: [black, blue, red]
   regions: [central-america, south-america]
   danger: harmless
   look: black butterfly with two white stripes, red spots and very long shining blue tails
+
+Riodina:
+  size: [28, 40]
+  colours: [black, orange]
+  regions: [south-america]
 
 Zemeros flegyas:
   colours: [brown, red, white]
