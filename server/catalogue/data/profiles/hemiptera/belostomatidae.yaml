@@ -25,3 +25,12 @@ Belostomatidae:
     es: Estas chinches acechan renacuajos, insectos y hasta peces en charcas y arroyos. Los padres cuidan los huevos, y algunos los llevan sobre la espalda.
     de: Riesenwanzen lauern in Teichen und Bächen auf Kaulquappen, Insekten und sogar Fische. Um die Eier kümmern sich die Väter, manche tragen sie auf dem Rücken.
   look: large flat brown oval water bug with thick grasping front legs
+
+Lethocerus americanus:
+  name:
+    fr: Léthocère d'Amérique
+  size: [47, 60]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  look: huge flat brown oval water bug with hooked front legs and flattened hind legs

@@ -20,3 +20,30 @@ Cercopidae:
     es: Los cercópidos chupan savia en hierbas y arbustos, y desaparecen de un gran salto. Sus crías se esconden en espuma, a menudo junto a las raíces. Los colores vivos de los adultos alejan a las aves.
     de: Blutzikaden saugen an Gräsern und Sträuchern und verschwinden mit einem gewaltigen Satz. Ihre Larven stecken in Schaum, oft an den Wurzeln. Die grellen Farben warnen Vögel.
   look: boldly marked red and black hopper with roof-like wings
+
+Cercopis vulnerata:
+  name:
+    en: Red-and-black Froghopper
+    fr: Cercope sanguin
+  size: [9, 11]
+  colours: [black, red]
+  regions: [europe]
+  danger: harmless
+  behaviour:
+    en: You can spot this bright hopper on tall grass along woodland edges in late spring. It sucks sap and jumps off with a click. Its young live underground, in froth around roots.
+    fr: À la fin du printemps, ce sauteur coloré se voit sur les hautes herbes des lisières. Il suce la sève et s'enfuit d'un bond sec. Ses larves vivent sous terre, dans de la mousse autour des racines.
+    es: A finales de primavera se ve en las hierbas altas del borde del bosque. Chupa savia y huye de un salto seco. Sus crías viven bajo tierra, en espuma alrededor de las raíces.
+    de: Im späten Frühling sitzt sie gut sichtbar im hohen Gras am Waldrand. Sie saugt Pflanzensaft und springt mit einem Knips davon. Ihre Larven leben unter der Erde in Schaum an Wurzeln.
+  look: glossy black hopper with red patches and a deeply curved red rear band
+
+Prosapia bicincta:
+  size: [8, 10]
+  colours: [black, red, orange]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: On lawns the young hide in froth at the foot of the grass. The adults also sip from holly leaves. If a bird grabs one, it leaks a bad-tasting liquid from its feet.
+    fr: Dans les pelouses, les larves se cachent dans la mousse au pied de l'herbe. Les adultes sucent aussi le houx. Saisi par un oiseau, il laisse couler de ses pattes un liquide au mauvais goût.
+    es: En el césped, las crías se esconden en espuma al pie de la hierba. Los adultos también chupan hojas de acebo. Si un ave lo atrapa, suelta por las patas un líquido de mal sabor.
+    de: Im Rasen verstecken sich die Larven in Schaum am Fuß der Gräser. Die erwachsenen Tiere saugen auch an Stechpalmen. Packt ein Vogel zu, tritt an den Füßen eine eklige Flüssigkeit aus.
+  look: black wedge-shaped hopper with two orange-red crossbands and red eyes

@@ -20,3 +20,149 @@ Cicadellidae:
     es: Las chicharritas chupan savia y se esconden de lado tras el tallo cuando te ven llegar. Viven en hierbas, arbustos y árboles. Se cantan unas a otras haciendo vibrar la planta.
     de: Zwergzikaden saugen Pflanzensaft und huschen seitwärts hinter den Stängel, wenn du kommst. Sie leben auf Gräsern, Büschen und Bäumen. Sie singen, indem sie die Pflanze ganz fein zittern lassen.
   look: small slim wedge-shaped hopper with rows of spines on the hind legs
+
+Cicadella viridis:
+  name:
+    fr: Cicadelle verte
+    es: Cigarrilla verde
+  size: [6, 9]
+  colours: [green, blue, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: In damp meadows these hoppers ping away from your feet. They suck the sap of rushes and sedges. Females are green, but the smaller males are often dark blue.
+    fr: Dans les prés humides, ces cicadelles jaillissent devant tes pas. Elles sucent la sève des joncs et des laîches. Les femelles sont vertes, mais les mâles, plus petits, sont souvent bleu foncé.
+    es: En los prados húmedos salen disparadas a tu paso. Chupan la savia de juncos y plantas parecidas. Las hembras son verdes, pero los machos, más pequeños, suelen ser azul oscuro.
+    de: Auf feuchten Wiesen spritzen diese Zikaden vor deinen Füßen davon. Sie saugen an Binsen und Seggen. Die Weibchen sind grün, die kleineren Männchen oft dunkelblau.
+  look: turquoise-green or dark blue leafhopper with two black spots on a yellow head
+
+Colladonus clitellarius:
+  size: [5, 6]
+  colours: [brown, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: dark brown leafhopper with a bright yellow oval saddle and yellow collar
+
+Cuerna costalis:
+  size: [7, 9]
+  colours: [red, black, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: dark red and black striped leafhopper with a white line along its side
+
+Excultanus excultus:
+  size: [5, 7]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: finely netted brown leafhopper with a yellowish head and pale back spots
+
+Graphocephala atropunctata:
+  size: [6, 7]
+  colours: [blue, green, yellow]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  look: blue-green leafhopper with black spots on a yellowish head and thorax
+
+Graphocephala coccinea:
+  name:
+    fr: Cicadelle multicolore
+  size: [7, 9]
+  colours: [red, blue, green]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Striped like a sweet, this leafhopper sits on bramble and garden shrubs. It drinks so much sap that it has to flick the spare drops away from its tail.
+    fr: Rayée comme un berlingot, cette cicadelle se pose sur les ronces et les arbustes des jardins. Elle boit tant de sève qu'elle doit catapulter les gouttes en trop.
+    es: Rayada como un caramelo, esta chicharrita se posa en zarzas y arbustos de jardín. Bebe tanta savia que tiene que disparar por la cola las gotas que le sobran.
+    de: Gestreift wie eine Zuckerstange sitzt diese Zikade auf Brombeeren und Gartensträuchern. Sie trinkt so viel Saft, dass sie die übrigen Tropfen hinten wegschleudern muss.
+  look: slim leafhopper striped red and blue-green with a yellow head and legs
+
+Graphocephala fennahi:
+  name:
+    fr: Cicadelle du rhododendron
+  size: [8, 10]
+  colours: [green, red, yellow]
+  regions: [western-north-america, eastern-north-america, europe]
+  danger: harmless
+  look: green leafhopper with thin red stripes and a yellow head on rhododendron
+
+Graphocephala versuta:
+  size: [5, 6]
+  colours: [green, yellow, blue]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Tiny but finely striped, it sips sap from brambles, vines and garden plants. It sidesteps to the far side of a leaf when watched. On summer nights it often comes to porch lights.
+    fr: Minuscule et finement rayée, elle boit la sève des ronces, des vignes et des plantes du jardin. Observée, elle glisse de l'autre côté de la feuille. Les nuits d'été, elle vient souvent aux lampes.
+    es: Diminuta y de rayas finas, bebe savia de zarzas, vides y plantas de jardín. Si la miras, se desliza al otro lado de la hoja. En las noches de verano suele acudir a las luces.
+    de: Winzig und fein gestreift saugt sie an Brombeeren, Reben und Gartenpflanzen. Fühlt sie sich beobachtet, rutscht sie auf die andere Blattseite. In Sommernächten kommt sie oft ans Licht.
+  look: small green leafhopper with thin blue and orange stripes and black-lined yellow head
+
+Homalodisca vitripennis:
+  name:
+    fr: Cicadelle pisseuse
+    es: Chicharrita de alas cristalinas
+  size: [11, 14]
+  colours: [brown, black]
+  regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Every day it drinks hundreds of times its weight in sap from vines, citrus and other plants. It catapults the extra water away in droplets. Under a busy tree, it feels like fine rain.
+    fr: Chaque jour, elle boit des centaines de fois son poids en sève de vigne, d'agrumes et d'autres plantes. Elle catapulte l'eau en trop en gouttelettes. Sous un arbre bien peuplé, on croirait qu'il bruine.
+    es: Cada día bebe cientos de veces su peso en savia de vides, cítricos y otras plantas. Catapulta en gotitas el agua que le sobra. Bajo un árbol con muchas, parece que llovizna.
+    de: Täglich trinkt sie das Hundertfache ihres Gewichts an Saft aus Reben, Zitrusbäumen und anderen Pflanzen. Übriges Wasser schleudert sie in Tröpfchen fort. Unter einem vollen Baum scheint es zu nieseln.
+  look: large dark leafhopper with an ivory-speckled flat head and glassy red-veined wings
+
+Jikradia olitoria:
+  size: [6, 8]
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Look on the leaves of shrubs at the edge of a wood for this sap-drinker. Males are plain, while females often wear pale bands. The young walk about with their tails curled up.
+    fr: Cherche cette buveuse de sève sur les arbustes des lisières. Les mâles sont unis, les femelles souvent barrées de clair. Les larves se promènent le derrière relevé.
+    es: Busca a esta bebedora de savia en los arbustos del borde del bosque. Los machos son lisos y las hembras suelen tener bandas claras. Las crías caminan con la cola levantada.
+    de: Diese Saftsaugerin findest du auf Sträuchern am Waldrand. Die Männchen sind einfarbig, die Weibchen oft hell gebändert. Die Larven laufen mit hochgebogenem Hinterleib herum.
+  look: coppery or dark brown leafhopper with a blunt head, females with pale bands
+
+Oncometopia orbona:
+  size: [11, 13]
+  colours: [blue, orange, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This big leafhopper taps the stems of sunflowers, shrubs and trees. Females often carry a chalky white blob on each wing. They brush the powder over their eggs to protect them.
+    fr: Cette grande cicadelle perce les tiges des tournesols, des arbustes et des arbres. Les femelles portent souvent une tache crayeuse sur chaque aile. Elles en poudrent leurs œufs pour les protéger.
+    es: Esta gran chicharrita chupa tallos de girasoles, arbustos y árboles. Las hembras suelen llevar una mancha como de tiza en cada ala. Con ese polvo cubren sus huevos para protegerlos.
+    de: Diese große Zikade zapft Sonnenblumen, Sträucher und Bäume an. Die Weibchen tragen oft einen kreideweißen Klecks auf jedem Flügel. Mit dem Puder bestäuben sie zum Schutz ihre Eier.
+  look: large speckled blue leafhopper with an orange-yellow head scribbled with black
+
+Orientus ishidae:
+  name:
+    en: Mosaic Leafhopper
+    de: Orientzikade
+  size: [4.5, 6.5]
+  colours: [brown, orange, white]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  look: small leafhopper with a mosaic of dark lines, orange and milky patches
+
+Paraulacizes irrorata:
+  size: [11, 14]
+  colours: [black, brown, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Dusted with pale dots, this leafhopper clings to the stems of thistles and other tall weeds to drink. It lays its eggs inside twigs and hard stems. The adults can live right through the winter.
+    fr: Saupoudrée de points clairs, cette cicadelle s'accroche aux chardons et aux grandes herbes pour boire. Elle pond dans les rameaux et les tiges dures. Les adultes peuvent passer tout l'hiver.
+    es: Salpicada de puntos claros, se agarra a cardos y otras hierbas altas para beber. Pone los huevos dentro de ramitas y tallos duros. Los adultos pueden sobrevivir todo el invierno.
+    de: Hell gesprenkelt klammert sich diese Zikade zum Trinken an Disteln und andere hohe Kräuter. Ihre Eier legt sie in Zweige und harte Stängel. Die erwachsenen Tiere können überwintern.
+  look: large dark leafhopper densely sprinkled with tiny pale yellow dots
+
+Tylozygus bifidus:
+  size: [5, 6]
+  colours: [green, black]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: small green leafhopper with black wing veins and black crossbands on the thorax

@@ -26,3 +26,151 @@ Cicadidae:
     de: Junge Singzikaden saugen jahrelang unter der Erde an Wurzeln. Dann klettern sie heraus und lassen ihre leere Haut an Stämmen und Halmen zurück. Die Männchen singen mit zwei kleinen Trommeln an den Seiten.
   look: stout insect with wide-set eyes and long veined wings held like a roof
   larvaLook: hunched brown nymph or split empty shell with digging claws, clinging to bark
+
+Amphipsalta zelandica:
+  size: [20, 28]
+  colours: [green, black]
+  regions: [new-zealand-pacific]
+  danger: harmless
+  look: green and black patterned cicada with long clear wings
+
+Cicada orni:
+  name:
+    fr: Cigale grise
+    es: Cigarra común
+    de: Mannazikade
+  size: [24, 30]
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: This is the sound of a Mediterranean summer. The males sing from pines and olive trees while drinking sap, but only when it is hot. They match the bark so well that you can hear one and never see it.
+    fr: C'est le son de l'été méditerranéen. Les mâles chantent sur les pins et les oliviers dont ils boivent la sève, mais seulement quand il fait chaud. Ils imitent si bien l'écorce qu'on les entend sans les voir.
+    es: Es el sonido del verano mediterráneo. Los machos cantan en pinos y olivos mientras beben savia, pero solo si hace calor. Se parecen tanto a la corteza que puedes oírlos sin llegar a verlos.
+    de: So klingt der Sommer am Mittelmeer. Die Männchen singen auf Pinien und Ölbäumen und trinken dabei Saft, aber nur bei Hitze. Sie gleichen der Rinde so sehr, dass du sie hörst und doch nicht siehst.
+  look: grey-brown cicada with black spots on clear wings, on tree bark
+
+Cyclochila australasiae:
+  size: [35, 45]
+  colours: [green, yellow]
+  regions: [australia]
+  danger: harmless
+  look: large leaf-green or yellow cicada with clear green-veined wings
+
+Graptopsaltria nigrofuscata:
+  size: [32, 40]
+  colours: [brown, black]
+  regions: [northern-asia]
+  danger: harmless
+  look: dark cicada with opaque mottled brown wings
+
+Magicicada septendecim:
+  size: [27, 35]
+  colours: [black, orange, red]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: For seventeen years it sips from tree roots in the dark. Then, one spring, millions climb out together and fill the woods with song. There are so many that the birds cannot eat them all.
+    fr: Pendant dix-sept ans, elle boit aux racines des arbres, dans le noir. Puis, un printemps, des millions sortent ensemble et font retentir les bois. Elles sont trop nombreuses pour que les oiseaux les mangent toutes.
+    es: Durante diecisiete años bebe de las raíces, a oscuras. Luego, una primavera, salen millones a la vez y llenan el bosque de cantos. Son tantas que las aves no pueden comérselas todas.
+    de: Siebzehn Jahre lang saugt sie im Dunkeln an Baumwurzeln. Dann klettern in einem Frühling Millionen zugleich heraus und erfüllen den Wald mit Gesang. Es sind so viele, dass die Vögel nie alle fressen können.
+  look: black cicada with red eyes, orange wing veins and orange-banded belly
+
+Megatibicen auletes:
+  size: [38, 45]
+  colours: [brown, green, grey]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: very large olive and brown cicada dusted with greyish-white powder
+
+Megatibicen dealbatus:
+  size: [33, 40]
+  colours: [brown, white, green]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: large tan or greenish cicada heavily marked with chalky white
+
+Megatibicen resh:
+  name:
+    en: Resh Cicada
+  size: [33, 40]
+  colours: [green, brown, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: At sunset the males roar together from oaks and other tall trees, where they drink sap. The cicada is named after a mark on its back, shaped like the Hebrew letter resh.
+    fr: Au coucher du soleil, les mâles vrombissent en chœur dans les chênes et les grands arbres dont ils boivent la sève. Cette cigale doit son nom à un dessin sur son dos, en forme de lettre hébraïque, le resh.
+    es: Al ponerse el sol, los machos rugen a coro en robles y otros árboles altos, donde beben savia. Debe su nombre a una marca del lomo con forma de la letra hebrea resh.
+    de: Bei Sonnenuntergang dröhnen die Männchen im Chor aus Eichen und anderen hohen Bäumen, an denen sie saugen. Benannt ist die Art nach einem Zeichen auf dem Rücken, das dem hebräischen Buchstaben Resch gleicht.
+  look: large olive-green and brown cicada with black hook-shaped marks on its back
+
+Neotibicen canicularis:
+  name:
+    fr: Cigale caniculaire
+  size: [27, 33]
+  colours: [black, green, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: On the hottest days of summer, its song whines from the treetops like an electric saw. It drinks sap from pines and other trees. You are more likely to find its empty skin than the singer.
+    fr: Aux jours les plus chauds, son chant siffle dans les cimes comme une scie électrique. Elle boit la sève des pins et d'autres arbres. Tu trouveras plus souvent sa peau vide que la chanteuse.
+    es: En los días más calurosos, su canto chilla en las copas como una sierra eléctrica. Bebe savia de pinos y otros árboles. Es más fácil encontrar su piel vacía que a la cantante.
+    de: An den heißesten Tagen sirrt ihr Lied aus den Wipfeln wie eine Kreissäge. Sie saugt an Kiefern und anderen Bäumen. Ihre leere Haut findest du eher als das Tier selbst.
+  look: black cicada with green and brown thorax marks and green-veined clear wings
+
+Neotibicen lyricen:
+  size: [30, 35]
+  colours: [black, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: dark cicada with a black collar and rusty brown thorax markings
+
+Neotibicen pruinosus:
+  size: [30, 37]
+  colours: [green, black, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Its song swells and fades, over and over, like a blade being sharpened on a wheel. Listen on late summer evenings in parks and gardens. The young spend years drinking from tree roots.
+    fr: Son chant monte et descend sans cesse, comme une lame qu'on aiguise sur une meule. Écoute-la les soirs de fin d'été dans les parcs et les jardins. Ses larves boivent des années aux racines des arbres.
+    es: Su canto sube y baja sin parar, como una cuchilla en la rueda del afilador. Escúchala al atardecer, a finales del verano, en parques y jardines. Las crías pasan años bebiendo de las raíces.
+    de: Ihr Lied schwillt immer wieder an und ab wie eine Klinge am Schleifstein. Du hörst es an Spätsommerabenden in Parks und Gärten. Die Larven saugen jahrelang an Baumwurzeln.
+  look: green, brown and black cicada with two white spots at the abdomen base
+
+Neotibicen superbus:
+  size: [28, 35]
+  colours: [green, brown, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Even the fiercest Texas heat does not silence this green cicada. It drinks sap in town trees and junipers. Its sputtering song sounds a little like a garden sprinkler.
+    fr: Même la pire chaleur du Texas ne fait pas taire cette cigale verte. Elle boit la sève des arbres des villes et des genévriers. Son chant saccadé rappelle un arroseur de jardin.
+    es: Ni el peor calor de Texas hace callar a esta cigarra verde. Bebe savia en árboles urbanos y enebros. Su canto entrecortado recuerda a un aspersor de jardín.
+    de: Selbst die größte Hitze in Texas bringt diese grüne Zikade nicht zum Schweigen. Sie saugt an Stadtbäumen und Wacholder. Ihr stotterndes Lied klingt ein wenig wie ein Rasensprenger.
+  look: cicada with a bright green thorax, black mask and tawny abdomen
+
+Neotibicen tibicen:
+  size: [30, 37]
+  colours: [black, green]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Unlike most of its cousins, this cicada sings in the morning. It sips sap in bushes and tall weeds, often low down near water. Its belly looks dipped in flour.
+    fr: Contrairement à la plupart de ses cousines, cette cigale chante le matin. Elle boit la sève des buissons et des hautes herbes, souvent près de l'eau. Son ventre semble trempé dans la farine.
+    es: A diferencia de casi todas sus primas, esta cigarra canta por la mañana. Bebe savia en arbustos y hierbas altas, a menudo cerca del agua. Su vientre parece enharinado.
+    de: Anders als die meisten Verwandten singt diese Zikade morgens. Sie saugt an Büschen und hohen Stauden, oft nah am Wasser. Ihr Bauch sieht aus wie in Mehl getaucht.
+  look: humped black cicada with green head patches, clear wings and white underside
+
+Pacarina puella:
+  size: [12, 16]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: tiny grey-brown cicada with a broad head and dark-spotted clear wings
+
+Psaltoda plaga:
+  size: [28, 38]
+  colours: [black, brown]
+  regions: [australia]
+  danger: harmless
+  look: black cicada with brown or green markings and silver patches on its sides

@@ -25,3 +25,20 @@ Cimicidae:
     es: Las chinches de cama se esconden en grietas de día y salen de noche a beber sangre. No vuelan ni saltan, así que viajan de polizones.
     de: Plattwanzen verstecken sich tagsüber in Ritzen und saugen nachts Blut. Sie können weder fliegen noch springen und reisen darum als blinde Passagiere.
   look: flat oval wingless reddish-brown bug with a banded abdomen
+
+Cimex lectularius:
+  name:
+    fr: Punaise de lit
+    es: Chinche de cama
+    de: Bettwanze
+  size: [4, 7]
+  colours: [brown, red]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: caution
+  behaviour:
+    en: By day it hides in mattress seams and bed frames, and by night it drinks blood. It can wait months between meals. It travels in luggage, so finding one does not mean that a home is dirty.
+    fr: 'Le jour, elle se cache dans les coutures du matelas et le sommier ; la nuit, elle boit du sang. Elle peut jeûner des mois. Elle voyage dans les bagages : en trouver ne veut pas dire qu''une maison est sale.'
+    es: De día se esconde en las costuras del colchón y en la cama, y de noche bebe sangre. Puede pasar meses sin comer. Viaja en las maletas, así que no es señal de una casa sucia.
+    de: Tagsüber steckt sie in Matratzennähten und Bettgestellen, nachts saugt sie Blut. Sie kann monatelang hungern. Sie reist im Gepäck und ist kein Zeichen für eine schmutzige Wohnung.
+  look: flat oval wingless reddish-brown bug like an apple seed, with banded abdomen
+  larvaLook: tiny flat translucent straw-coloured nymph, red inside after feeding

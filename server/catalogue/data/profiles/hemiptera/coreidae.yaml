@@ -25,3 +25,185 @@ Coreidae:
     es: Estas chinches robustas chupan el jugo de brotes, frutos y semillas. Muchas tienen las patas traseras gruesas o con forma de hoja, y algunos machos las usan para luchar.
     de: Diese kräftigen Wanzen saugen an Trieben, Früchten und Samen. Viele haben dicke oder blattförmige Hinterbeine, mit denen manche Männchen ringen.
   look: sturdy brown bug with a small head, often with thick or leaf-like hind legs
+
+Acanthocephala alata:
+  size: [27, 35]
+  colours: [brown]
+  regions: [central-america, south-america]
+  danger: mild
+  look: very large dark brown bug with wing-like shoulders and flared hind legs
+
+Acanthocephala declivis:
+  size: [28, 34]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: With its huge shoulders this bug looks fierce, but it only drinks from trees and shrubs. Males fight by squeezing each other with their thick, spiny back legs.
+    fr: Avec ses épaules énormes, cette punaise a l'air féroce, mais elle ne boit que la sève des arbres et des arbustes. Les mâles se battent en se serrant entre leurs grosses pattes épineuses.
+    es: Con sus enormes hombros parece feroz, pero solo bebe de árboles y arbustos. Los machos pelean apretándose con sus gruesas patas traseras llenas de espinas.
+    de: Mit ihren riesigen Schultern wirkt diese Wanze gefährlich, doch sie saugt nur an Bäumen und Sträuchern. Die Männchen kämpfen, indem sie sich mit den dicken, dornigen Hinterbeinen quetschen.
+  look: huge grey-brown bug with broad upswept shoulders and wide leaf-like hind legs
+
+Acanthocephala femorata:
+  size: [24, 28]
+  colours: [brown]
+  regions: [eastern-north-america, central-america]
+  danger: mild
+  look: large brown bug with orange antennae and hugely swollen spiny hind thighs
+
+Acanthocephala terminalis:
+  size: [18, 25]
+  colours: [brown, black, orange]
+  regions: [eastern-north-america]
+  danger: mild
+  behaviour:
+    en: Orange-tipped feelers give away this dark bug on shrubs at the edges of woods. It sucks sap and flies with a loud buzz. Its spiky young walk with their tails curled upwards.
+    fr: Le bout orange de ses antennes trahit cette punaise sombre sur les arbustes des lisières. Elle suce la sève et vole en bourdonnant fort. Ses larves épineuses marchent le derrière en l'air.
+    es: Las puntas naranjas de sus antenas delatan a esta chinche oscura en los arbustos del borde del bosque. Chupa savia y vuela con un fuerte zumbido. Sus crías espinosas caminan con la cola levantada.
+    de: Orange Fühlerspitzen verraten diese dunkle Wanze auf Sträuchern am Waldrand. Sie saugt Pflanzensaft und fliegt laut brummend. Ihre stacheligen Larven laufen mit hochgebogenem Hinterleib.
+  look: dark brown bug with orange antenna tips and flared hind legs
+
+Anasa tristis:
+  name:
+    fr: Punaise de la courge
+    es: Chinche de la calabaza
+  size: [13, 18]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  look: flat grey-brown oblong bug with orange-striped abdomen edges on squash
+  larvaLook: pale powdery grey nymphs with black legs clustered on squash leaves
+
+Chelinidea vittiger:
+  name:
+    en: Cactus Coreid
+  size: [10, 15]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  look: tan cactus bug with pale wing veins and a striped head, on prickly pear
+
+Coreus marginatus:
+  name:
+    fr: Corée marginée
+  size: [12, 15]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: Look for this leathery bug on docks, sorrel and rhubarb, where it sucks the seeds. It seems plain brown until it flies. Then it shows a bright orange-red back.
+    fr: Cherche cette punaise couleur de cuir sur l'oseille et la rhubarbe, dont elle suce les graines. Elle paraît toute brune, mais en vol elle dévoile un dos rouge orangé.
+    es: Busca esta chinche de color cuero en acederas y ruibarbos, cuyas semillas chupa. Parece toda marrón hasta que vuela. Entonces enseña un lomo rojo anaranjado.
+    de: Diese ledrige Wanze findest du auf Ampfer und Rhabarber, wo sie an den Samen saugt. Sie wirkt schlicht braun, bis sie fliegt. Dann zeigt sie einen leuchtend orangeroten Rücken.
+  look: leathery brown bug with a broad rounded abdomen and dark antenna tips
+
+Euthochtha galeator:
+  size: [13, 17]
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: mild
+  look: dull brown broad bug with square shoulders and thick spiny hind thighs
+
+Gonocerus acuteangulatus:
+  name:
+    fr: Gonocère du buis
+  size: [11, 15]
+  colours: [brown, orange]
+  regions: [europe, north-africa-middle-east]
+  danger: mild
+  behaviour:
+    en: It sucks the berries of hawthorn, rose and box in sunny hedges. In Britain it once lived on a single hill. Now it has spread across much of England.
+    fr: Dans les haies ensoleillées, elle suce les fruits de l'aubépine, de l'églantier et du buis. En Grande-Bretagne, elle ne vivait jadis que sur une seule colline. Elle a depuis gagné une bonne partie de l'Angleterre.
+    es: Chupa los frutos del espino, el rosal y el boj en setos soleados. En Gran Bretaña vivía antes en una sola colina. Hoy se ha extendido por buena parte de Inglaterra.
+    de: In sonnigen Hecken saugt sie an den Früchten von Weißdorn, Rose und Buchs. In Großbritannien lebte sie früher nur auf einem einzigen Hügel. Heute gibt es sie in weiten Teilen Englands.
+  look: slender reddish-brown bug with pointed shoulders and pale plain legs
+
+Hypselonotus interruptus:
+  size: [10, 14]
+  colours: [brown, orange]
+  regions: [central-america, south-america]
+  danger: mild
+  look: slim orange-brown bug with a pale broken crossband and long thin legs
+
+Hypselonotus punctiventris:
+  size: [11, 15]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  look: slim brown bug with a pale X, black-dotted white sides and speckled legs
+
+Leptoglossus clypealis:
+  size: [15, 20]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  look: brown leaf-footed bug with a bold pale zigzag and a spine on its nose
+
+Leptoglossus occidentalis:
+  name:
+    fr: Punaise américaine du pin
+    es: Chinche americana del pino
+  size: [15, 20]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: It sucks the seeds inside pine cones, and can sense the cones by their warmth. In autumn it buzzes into houses to spend the winter. From western North America it has spread far round the world.
+    fr: Elle suce les graines des pommes de pin, qu'elle sait repérer à leur chaleur. En automne, elle entre en bourdonnant dans les maisons pour hiverner. Partie de l'ouest américain, elle a conquis bien des pays.
+    es: Chupa las semillas de las piñas de los pinos, que detecta por su calor. En otoño entra zumbando en las casas para pasar el invierno. Desde el oeste de Norteamérica ha llegado a muchos países.
+    de: Sie saugt an den Samen in Kiefernzapfen und erkennt die Zapfen an ihrer Wärme. Im Herbst brummt sie zum Überwintern in Häuser. Aus dem Westen Nordamerikas hat sie sich weit über die Welt verbreitet.
+  look: reddish-brown bug with a fine white zigzag and leaf-like hind legs
+
+Leptoglossus oppositus:
+  size: [17, 21]
+  colours: [brown]
+  regions: [eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: This bug sips from catalpa pods, squashes and many fruits. Look for three tiny white dots on its back. It lays its eggs in a straight line, like a thin brown twig.
+    fr: Cette punaise boit aux gousses de catalpa, aux courges et à bien des fruits. Repère les trois petits points blancs de son dos. Elle pond en ligne droite, et ses œufs forment comme une brindille.
+    es: Esta chinche sorbe vainas de catalpa, calabazas y muchas frutas. Fíjate en los tres puntitos blancos de su espalda. Pone los huevos en línea recta, como una ramita marrón.
+    de: Diese Wanze saugt an den Schoten des Trompetenbaums, an Kürbissen und vielen Früchten. Achte auf drei weiße Pünktchen am Rücken. Ihre Eier legt sie in einer Reihe, die wie ein Zweiglein aussieht.
+  look: brown bug with three tiny white dots across its back and scalloped hind legs
+
+Leptoglossus phyllopus:
+  size: [16, 21]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: A straight white belt marks this visitor to thistles, tomatoes and fruit trees. It pokes its beak into fruit as you would a straw. Its orange-red young stay together in little gangs.
+    fr: Une ceinture blanche bien droite distingue cette habituée des chardons, des tomates et des vergers. Elle plante son rostre dans les fruits comme une paille. Ses larves rouge orangé restent en petites bandes.
+    es: Un cinturón blanco y recto distingue a esta visitante de cardos, tomates y frutales. Clava el pico en la fruta para sorberla. Sus crías, de color rojo anaranjado, van en pandilla.
+    de: Ein gerader weißer Gürtel kennzeichnet diesen Gast auf Disteln, Tomaten und Obstbäumen. Sie steckt ihren Rüssel wie einen Strohhalm in Früchte. Die orangeroten Larven bleiben in kleinen Banden zusammen.
+  look: brown bug with a straight white crossbar and leaf-like hind legs
+
+Leptoglossus zonatus:
+  size: [18, 22]
+  colours: [brown, yellow, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: mild
+  behaviour:
+    en: Pomegranates, tomatoes and nuts are its favourite drinks, and its long beak reaches right to the seeds. Two yellow spots sit behind its head. In winter, dozens huddle together in sheltered trees.
+    fr: Grenades, tomates et amandes sont ses boissons préférées, et son long rostre va jusqu'aux graines. Elle a deux taches jaunes derrière la tête. En hiver, des dizaines se serrent dans les arbres abrités.
+    es: Granadas, tomates y almendras son sus bebidas favoritas, y su largo pico llega hasta las semillas. Tiene dos manchas amarillas detrás de la cabeza. En invierno se apiñan por decenas en árboles resguardados.
+    de: Granatäpfel, Tomaten und Nüsse trinkt sie am liebsten, ihr langer Rüssel reicht bis zu den Samen. Hinter dem Kopf sitzen zwei gelbe Flecken. Im Winter drängen sich Dutzende in geschützten Bäumen.
+  look: brown leaf-footed bug with a pale zigzag band and two yellow thorax spots
+
+Thasus gigas:
+  name:
+    es: Xamue
+  size: [30, 42]
+  colours: [black, orange, brown]
+  regions: [central-america]
+  danger: mild
+  look: giant dark bug with yellow wing veins, orange-banded legs and antenna discs
+
+Thasus neocalifornicus:
+  size: [28, 40]
+  colours: [black, red, yellow]
+  regions: [western-north-america, central-america]
+  danger: mild
+  look: giant dark bug with yellow-veined wings, red-banded legs and antenna discs
+  larvaLook: bright red, white and black nymphs clustered on mesquite pods

@@ -25,3 +25,15 @@ Cydnidae:
     es: Estas chinches cavan con sus patas espinosas y chupan raíces o semillas. Algunas madres vigilan sus huevos y hasta llevan comida a sus crías.
     de: Erdwanzen graben sich mit stacheligen Beinen ein und saugen an Wurzeln oder Samen. Manche Mütter bewachen ihre Eier und bringen den Jungen sogar Futter.
   look: small oval shiny black bug with spiny legs, sometimes edged white
+
+Sehirus cinctus:
+  size: [4, 7]
+  colours: [black, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: This little bug feeds on the seeds of dead-nettles and mints in lawns and fields. The mother guards her eggs in a hollow in the soil. When they hatch, she fetches seeds for her young.
+    fr: Cette petite punaise se nourrit de graines de lamiers et de menthes, dans les pelouses et les champs. La mère garde ses œufs dans un creux du sol. Après l'éclosion, elle rapporte des graines à ses petits.
+    es: Esta chinchita come semillas de ortigas muertas y mentas en jardines y campos. La madre vigila sus huevos en un hueco del suelo. Cuando nacen las crías, les trae semillas.
+    de: Diese kleine Wanze saugt in Rasen und Feldern an den Samen von Taubnesseln und Minzen. Die Mutter bewacht ihre Eier in einer Erdmulde. Nach dem Schlüpfen holt sie Samen für die Jungen.
+  look: small glossy blue-black oval bug with a thin white rim

@@ -21,3 +21,44 @@ Flatidae:
     de: Diese Zikaden saugen aufgereiht an Stängeln und wirken wie Blättchen oder Blüten. Ihre Larven sind voll weißem Wachs und sehen aus wie wandelnde Watte.
   look: wedge-shaped planthopper with broad powdery wings held steeply like a tent
   larvaLook: flat white nymph with a fluffy wax tail on a woolly stem
+
+Flatormenis proxima:
+  size: [8, 10]
+  colours: [green, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Sitting still on a stem, it passes for a pale new leaf while it drinks sap. Look in hedges and on vines in late summer. Come too close and the leaf springs away.
+    fr: Immobile sur une tige, il passe pour une jeune feuille pâle pendant qu'il boit la sève. Cherche-le dans les haies et sur les lianes en fin d'été. Approche trop, et la feuille bondit.
+    es: Quieto en un tallo, pasa por una hojita pálida mientras bebe savia. Búscalo en setos y enredaderas a finales del verano. Si te acercas mucho, la hoja salta.
+    de: Reglos am Stängel wirkt sie beim Saugen wie ein blasses junges Blatt. Such sie im Spätsommer in Hecken und an Ranken. Kommst du zu nah, springt das Blatt davon.
+  look: pale powdery green planthopper with square-ended wings held like a tent
+
+Metcalfa pruinosa:
+  name:
+    fr: Cicadelle blanche
+    de: Bläulingszikade
+  size: [5.5, 8]
+  colours: [grey, white, brown]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: White fluff on a stem is often the work of this hopper's young. It sucks sap from hundreds of kinds of plants. Bees collect its sweet droplets and turn them into a dark honey.
+    fr: Un duvet blanc sur une tige est souvent l'œuvre de ses larves. Elle suce la sève de centaines de plantes. Les abeilles récoltent ses gouttes sucrées et en font un miel foncé.
+    es: La pelusa blanca de un tallo suele ser obra de sus crías. Chupa la savia de cientos de plantas distintas. Las abejas recogen sus gotas dulces y hacen con ellas una miel oscura.
+    de: Weißer Flaum an einem Stängel stammt oft von ihren Larven. Sie saugt an Hunderten Pflanzenarten. Bienen sammeln ihre süßen Tropfen und machen daraus dunklen Honig.
+  look: powdery grey wedge-shaped planthopper with orange eyes and dark wing spots
+
+Ormenoides venusta:
+  size: [6, 8]
+  colours: [green]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: pale green planthopper with rounded wings thinly edged in orange
+
+Siphanta acuta:
+  size: [8, 12]
+  colours: [green]
+  regions: [western-north-america, sub-saharan-africa, australia, new-zealand-pacific]
+  danger: harmless
+  look: bright green triangular leaf-like planthopper with a pointed head

@@ -20,3 +20,48 @@ Fulgoridae:
     es: Los fulgóridos chupan savia a través de la corteza, sobre todo en bosques cálidos. Muchos tienen un hocico extraño o alas traseras llamativas. Antes se creía que daban luz, pero no es así.
     de: Laternenträger saugen Saft durch die Baumrinde, meist in warmen Wäldern. Viele haben seltsame Nasen oder knallbunte Hinterflügel. Früher glaubte man, sie leuchten, doch das stimmt nicht.
   look: large patterned planthopper on a trunk, often with a long snout
+
+Fulgora laternaria:
+  name:
+    en: Peanut-headed Lanternfly
+    fr: Fulgore porte-lanterne
+    es: Machaca
+  size: [75, 95]
+  colours: [brown, yellow]
+  regions: [central-america, south-america]
+  danger: harmless
+  dangerNote:
+    en: Legends call its bite deadly, but it has no venom and no sting.
+    fr: Des légendes le disent mortel, mais il n'a ni venin ni dard.
+    es: Las leyendas dicen que su picadura mata, pero no tiene veneno ni aguijón.
+    de: Legenden nennen sie tödlich, doch sie hat weder Gift noch Stachel.
+  behaviour:
+    en: Its hollow head looks like a peanut, or a tiny alligator. It sucks sap on rainforest trunks. When startled, it opens its wings to show two big false eyes.
+    fr: Sa tête creuse ressemble à une cacahuète ou à un petit alligator. Il suce la sève sur les troncs de la forêt tropicale. Surpris, il ouvre les ailes et montre deux grands faux yeux.
+    es: Su cabeza hueca parece un maní o un pequeño caimán. Chupa savia en los troncos de la selva. Si se asusta, abre las alas y enseña dos grandes ojos falsos.
+    de: Ihr hohler Kopf sieht aus wie eine Erdnuss oder ein kleiner Alligator. Sie saugt an Stämmen im Regenwald. Erschrickt sie, zeigt sie auf den Flügeln zwei große falsche Augen.
+  look: huge mottled planthopper with a peanut-shaped head and eyespots on the hindwings
+
+Lycorma delicatula:
+  name:
+    fr: Fulgore tacheté
+    es: Mosca linterna con manchas
+    de: Gepunktete Laternenträgerzikade
+  size: [20, 27]
+  colours: [grey, red, black]
+  regions: [eastern-north-america, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: Crowds of them suck sap from vines and trees, above all the tree of heaven. It flashes red wings when it leaps. Its eggs look like smears of mud, and travel on cars and trains to new places.
+    fr: Ils sucent en foule la sève des vignes et des arbres, surtout de l'ailante. Leurs ailes rouges éclatent quand ils sautent. Leurs pontes ressemblent à de la boue et voyagent sur les voitures et les trains.
+    es: Chupan en multitud la savia de vides y árboles, sobre todo del ailanto. Al saltar enseñan sus alas rojas. Sus huevos parecen manchas de barro y viajan en autos y trenes a nuevos lugares.
+    de: In Scharen saugt sie an Reben und Bäumen, vor allem am Götterbaum. Beim Sprung blitzen rote Flügel auf. Ihre Gelege sehen aus wie Schlammspritzer und reisen auf Autos und Zügen mit.
+  look: planthopper with pinkish-grey black-spotted forewings and scarlet hindwings
+  larvaLook: long-legged wingless nymph, black or red and black, with white dots
+
+Pyrops candelaria:
+  size: [35, 45]
+  colours: [green, yellow, red]
+  regions: [southern-asia]
+  danger: harmless
+  look: planthopper with a long upturned red snout and green wings with yellow spots

@@ -25,3 +25,10 @@ Gelastocoridae:
     es: Estas chinches brincan por orillas de barro o arena y se lanzan sobre insectos pequeños. Con su lomo rugoso y sus ojos saltones, parecen sapitos.
     de: Krötenwanzen hüpfen über schlammige und sandige Ufer und stürzen sich auf kleine Insekten. Mit Warzenrücken und Glupschaugen sehen sie aus wie Krötenbabys.
   look: squat warty mottled bug with bulging eyes on wet sand
+
+Gelastocoris oculatus:
+  size: [6, 9]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  look: squat warty sand-coloured bug with bulging eyes on a shore

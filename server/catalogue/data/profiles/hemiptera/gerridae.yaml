@@ -20,3 +20,15 @@ Gerridae:
     es: Los zapateros se sostienen sobre el agua con patas de pelos impermeables y reman con las del medio. Notan las ondas de un insecto caído y corren a comérselo.
     de: Wasserläufer stehen mit wasserabweisenden Härchen auf dem Wasser und rudern mit den Mittelbeinen. Sie spüren die Wellen eines hineingefallenen Insekts und sausen hin, um es zu fressen.
   look: slim dark bug standing on water on four long splayed legs
+
+Aquarius remigis:
+  size: [12, 16]
+  colours: [brown, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Groups of these striders row against the current on quiet streams, waiting for insects to fall in. Their feet dent the water and cast round shadows on the bottom. They send each other messages in ripples.
+    fr: Sur les ruisseaux calmes, ces gerris rament en groupe à contre-courant en attendant qu'un insecte tombe. Leurs pattes creusent l'eau et font des ombres rondes sur le fond. Ils se parlent par vaguelettes.
+    es: En arroyos tranquilos reman en grupo contra la corriente, esperando que caiga un insecto. Sus patas hunden el agua y dibujan sombras redondas en el fondo. Se mandan mensajes con ondas.
+    de: Auf ruhigen Bächen rudern sie in Gruppen gegen die Strömung und warten auf hineinfallende Insekten. Ihre Füße dellen das Wasser ein und werfen runde Schatten auf den Grund. Mit Wellen schicken sie sich Botschaften.
+  look: dark, usually wingless water strider standing on a stream on long legs

@@ -20,3 +20,29 @@ Largidae:
     es: Estas chinches recorren el suelo y las plantas chupando semillas, frutos y savia. Muchas tienen un borde llamativo, y las crías no suelen parecerse a sus padres.
     de: Diese Wanzen wandern über Boden und Pflanzen und saugen an Samen, Früchten und Stängeln. Viele haben einen bunten Rand, und die Jungen sehen oft ganz anders aus als die Eltern.
   look: oval dark bug with an orange or red border round the body
+
+Largus californicus:
+  size: [12, 17]
+  colours: [black, orange]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  look: oval black bug with an orange border round thorax and abdomen
+  larvaLook: round metallic blue-black nymph with one red spot on its back
+
+Largus succinctus:
+  name:
+    en: Eastern Bordered Plant Bug
+  size: [13, 17]
+  colours: [black, orange]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: oval speckled brown-black bug edged with orange, with orange leg bases
+
+Stenomacra marginella:
+  name:
+    es: Chinche roja
+  size: [11, 15]
+  colours: [black, orange]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  look: narrow dark bug with orange margins and long orange and black legs

@@ -25,3 +25,109 @@ Lygaeidae:
     es: Estas chinches perforan semillas y beben su interior ablandado. Suelen juntarse al sol. Muchas guardan el veneno de sus plantas y avisan a las aves con su rojo y negro.
     de: Diese Wanzen bohren Samen an und trinken das aufgeweichte Innere. Oft sonnen sie sich in Gruppen. Viele speichern Gift aus ihren Futterpflanzen und warnen Vögel mit Rot und Schwarz.
   look: oblong bug with a bold red and black pattern, on seed heads
+
+Kleidocerys resedae:
+  name:
+    fr: Punaise du bouleau
+    de: Birkenwanze
+  size: [4, 6]
+  colours: [brown, red]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: mild
+  behaviour:
+    en: Hundreds of these tiny bugs can live on one birch, sucking the seeds in its catkins. In autumn they drift down onto benches and balconies. They call to each other with very faint chirps.
+    fr: Des centaines de ces petites punaises peuvent vivre sur un seul bouleau, à sucer les graines des chatons. En automne, elles tombent sur les bancs et les balcons. Elles s'appellent par de très faibles grincements.
+    es: Cientos de estas chinchitas pueden vivir en un solo abedul, chupando sus semillas. En otoño caen sobre bancos y balcones. Se llaman con chirridos muy débiles.
+    de: Hunderte dieser Winzlinge können auf einer Birke leben und an den Samen der Kätzchen saugen. Im Herbst landen sie auf Bänken und Balkonen. Sie rufen einander mit ganz leisem Zirpen.
+  look: tiny rusty-brown oval bug with clear wing tips on birch catkins
+
+Lygaeus equestris:
+  name:
+    fr: Punaise écuyère
+  size: [10, 13]
+  colours: [red, black, white]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: Its pattern looks like the cross on a knight's cloak. It sucks the seeds of poisonous swallow-wort on sunny slopes. In winter, crowds of them sleep together in cracks in rocks.
+    fr: Son dessin rappelle la croix d'une cape de chevalier. Elle suce les graines toxiques du dompte-venin sur les pentes ensoleillées. En hiver, elle dort en groupe dans les fentes des rochers.
+    es: Su dibujo recuerda la cruz de la capa de un caballero. Chupa las semillas venenosas del vencetósigo en laderas soleadas. En invierno duerme en grupo en las grietas de las rocas.
+    de: Ihr Muster erinnert an das Kreuz auf einem Rittermantel. An sonnigen Hängen saugt sie an den Samen der giftigen Schwalbenwurz. Im Winter schläft sie in Scharen in Felsspalten.
+  look: red bug with a black cross pattern and a round white wing spot
+
+Lygaeus kalmii:
+  name:
+    en: Small Milkweed Bug
+    fr: Petite punaise de l'asclépiade
+  size: [10, 12]
+  colours: [red, black, grey]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: Find the red X and the little black heart on its back. It sips milkweed seeds and nectar in fields and along roads. When seeds run short, it makes a meal of dead insects.
+    fr: Repère le X rouge et le petit cœur noir sur son dos. Elle boit les graines d'asclépiade et le nectar dans les champs et au bord des routes. Faute de graines, elle se contente d'insectes morts.
+    es: Busca la X roja y el corazoncito negro de su espalda. Sorbe semillas de algodoncillo y néctar en campos y caminos. Si faltan semillas, come insectos muertos.
+    de: Such das rote X und das kleine schwarze Herz auf ihrem Rücken. Auf Feldern und an Wegen saugt sie Nektar und Samen der Seidenpflanze. Werden Samen knapp, nimmt sie auch tote Insekten.
+  look: black and grey bug with a red X and a red head spot
+
+Lygaeus turcicus:
+  size: [9, 12]
+  colours: [red, black]
+  regions: [eastern-north-america]
+  danger: mild
+  behaviour:
+    en: It dresses like a milkweed bug, but feeds on the seeds of the false sunflower. Look on those yellow flowers in summer. A red Y on its head tells it from its double.
+    fr: Elle s'habille comme une punaise de l'asclépiade, mais se nourrit des graines de l'héliopsis. Cherche-la en été sur ces fleurs jaunes. Un Y rouge sur la tête la distingue de son sosie.
+    es: Se viste como una chinche del algodoncillo, pero come semillas del falso girasol. Búscala en verano sobre esas flores amarillas. Una Y roja en la cabeza la distingue de su doble.
+    de: Sie sieht aus wie eine Seidenpflanzenwanze, saugt aber an den Samen des Sonnenauges. Such sie im Sommer auf diesen gelben Blüten. Ein rotes Y auf dem Kopf unterscheidet sie von ihrer Doppelgängerin.
+  look: red and black bug with overlapping red Vs and a red Y on its head
+
+Melacoryphus lateralis:
+  size: [7, 10]
+  colours: [black, grey, red]
+  regions: [western-north-america, central-america]
+  danger: mild
+  look: charcoal-grey bug with thin red edges to wings and shoulders
+
+Neacoryphus bicrucis:
+  size: [7, 10]
+  colours: [red, black, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: mild
+  look: red bug with a thin white X and black head and wing tips
+
+Oncopeltus fasciatus:
+  name:
+    fr: Grande punaise de l'asclépiade
+    es: Chinche grande del algodoncillo
+    de: Große Milchkrautwanze
+  size: [10, 18]
+  colours: [orange, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: Whole families crowd onto milkweed pods to drink the seeds. They keep the plant's poison in their bodies, so birds leave them alone. Like monarch butterflies, the northern ones fly south for winter.
+    fr: Des familles entières se pressent sur les fruits de l'asclépiade pour en boire les graines. Le poison de la plante les protège des oiseaux. Comme les monarques, celles du nord migrent vers le sud en hiver.
+    es: Familias enteras se amontonan en las vainas del algodoncillo para sorber las semillas. Guardan el veneno de la planta, y las aves las evitan. Como las monarcas, las del norte vuelan al sur en invierno.
+    de: Ganze Familien drängen sich auf den Früchten der Seidenpflanze und saugen an den Samen. Das Gift der Pflanze schützt sie vor Vögeln. Wie Monarchfalter ziehen die Tiere aus dem Norden im Winter nach Süden.
+  look: orange-red bug with a broad black band and black wing tips, on milkweed
+  larvaLook: clusters of bright orange-red nymphs with black wing pads on milkweed pods
+
+Spilostethus pandurus:
+  colours: [red, black, grey]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  danger: mild
+  behaviour:
+    en: In hot, dry places this bug sucks the seeds of oleander and many other plants. It can feed on poisonous ones without harm. It saves their poison to put off its enemies.
+    fr: Dans les lieux chauds et secs, cette punaise suce les graines du laurier-rose et de bien d'autres plantes. Les plus toxiques ne lui font rien. Elle garde leur poison pour dégoûter ses ennemis.
+    es: En lugares cálidos y secos chupa las semillas de la adelfa y de muchas otras plantas. Las venenosas no le hacen daño. Guarda su veneno para espantar a sus enemigos.
+    de: An heißen, trockenen Orten saugt diese Wanze an den Samen von Oleander und vielen anderen Pflanzen. Giftige schaden ihr nicht. Sie speichert das Gift und verdirbt Feinden damit den Appetit.
+  look: red and grey-black bug with wavy thorax stripes and a white wing spot
+
+Spilostethus saxatilis:
+  name:
+    de: Knappe
+  colours: [red, black]
+  regions: [europe, north-africa-middle-east]
+  danger: mild
+  look: red and black chequered bug with plain black wing tips without white

@@ -20,3 +20,36 @@ Membracidae:
     es: Los membrácidos chupan la savia de los tallos, disfrazados con cascos en forma de espina, hoja o yema. Las hormigas suelen cuidarlos a cambio de gotas dulces.
     de: Buckelzikaden saugen an Stängeln, getarnt mit Helmen in Form von Dornen, Blättern oder Knospen. Oft bewachen Ameisen sie und bekommen dafür süße Tropfen.
   look: small hopper with a thorn-shaped, horned or crested hood over its back
+
+Entylia carinata:
+  size: [4, 6]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: A deep notch in its crest makes it look like a scrap of chewed leaf. It sucks sap under the leaves of thistles and sunflowers. Mothers sit on their eggs, and ants often help to guard the young.
+    fr: L'encoche de sa crête lui donne l'air d'un bout de feuille grignoté. Il suce la sève sous les feuilles des chardons et des tournesols. La mère couvre ses œufs, et des fourmis l'aident souvent à garder les petits.
+    es: La muesca de su cresta lo hace parecer un trocito de hoja mordida. Chupa savia bajo las hojas de cardos y girasoles. La madre se posa sobre sus huevos, y las hormigas suelen ayudar a cuidar las crías.
+    de: Mit der Kerbe im Kamm sieht sie aus wie ein angefressenes Blattstück. Sie saugt unter den Blättern von Disteln und Sonnenblumen. Die Mutter sitzt auf ihren Eiern, und oft bewachen Ameisen die Jungen mit.
+  look: tiny brown treehopper with a tall crest cut by a round notch
+
+Membracis mexicana:
+  name:
+    es: Periquito del nanche
+  size: [7, 10]
+  colours: [black, orange, yellow]
+  regions: [central-america]
+  danger: harmless
+  look: black treehopper with a tall rounded leaf-like crest spotted orange and yellow
+
+Umbonia crassicornis:
+  size: [9, 13]
+  colours: [green, red, yellow]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: mild
+  dangerNote:
+    en: It does not bite, but its horn is sharp enough to prick a finger or a bare foot.
+    fr: Il ne mord pas, mais sa corne est assez pointue pour piquer un doigt ou un pied nu.
+    es: No muerde, pero su cuerno es tan afilado que puede pinchar un dedo o un pie descalzo.
+    de: Sie beißt nicht, doch ihr Dorn ist spitz genug, um in Finger oder nackte Füße zu piksen.
+  look: green thorn-shaped treehopper with a tall sharp red-striped horn

@@ -25,3 +25,13 @@ Nepidae:
     es: Los escorpiones de agua esperan en la orilla, como hojas secas o palitos, y atrapan lo que pasa nadando. Su larga cola es un tubo para respirar.
     de: Skorpionswanzen lauern im flachen Wasser, getarnt als welkes Blatt oder Stöckchen, und packen, was vorbeischwimmt. Ihr langer Schwanz ist ein Schnorchel.
   look: flat or stick-like brown water bug with grasping arms and a tail tube
+
+Nepa cinerea:
+  name:
+    fr: Nèpe cendrée
+    es: Escorpión de agua
+  size: [17, 23]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  look: flat leaf-like dark brown water bug with pincer forelegs and a thin tail

@@ -20,3 +20,13 @@ Oxycarenidae:
     es: Estas pequeñas chinches chupan semillas de malvas, tilos, margaritas y otras plantas. Algunas se apiñan por miles para pasar el invierno.
     de: Diese kleinen Wanzen saugen an den Samen von Malven, Linden, Kamillen und anderen Pflanzen. Manche drängen sich im Winter zu Tausenden zusammen.
   look: tiny flat bug with a pointed dark head and silvery wings, often massed
+
+Oxycarenus lavaterae:
+  name:
+    fr: Punaise du tilleul
+    de: Lindenwanze
+  size: [4, 6]
+  colours: [red, black, white]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: small black and brick-red bug with silvery wings, massed on lime trunks

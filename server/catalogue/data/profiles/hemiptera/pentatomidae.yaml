@@ -26,3 +26,382 @@ Pentatomidae:
     de: Die meisten dieser schildförmigen Wanzen saugen an Früchten, Samen und Stängeln, einige jagen Raupen. Ihre Eier stehen ordentlich beisammen wie kleine Fässer. Starker Geruch schützt sie vor Vögeln.
   look: shield-shaped bug with a large triangle in the middle of its back
   larvaLook: round wingless nymph with dark plates down its back, often in clusters
+
+Aelia acuminata:
+  name:
+    fr: Punaise à tête allongée
+    es: Paulilla
+    de: Getreidespitzwanze
+  size: [7, 10]
+  colours: [yellow, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: Pointed and striped like a grain of wheat, it vanishes among dry grasses. It sucks their ripening seeds. Its shape reminds people of a bishop's tall hat.
+    fr: Pointue et rayée comme un grain de blé, elle disparaît dans les herbes sèches. Elle en suce les graines qui mûrissent. Sa forme rappelle le haut chapeau d'un évêque.
+    es: Puntiaguda y rayada como un grano de trigo, desaparece entre las hierbas secas. Chupa sus semillas mientras maduran. Su forma recuerda el gorro alto de un obispo.
+    de: Spitz und gestreift wie ein Getreidekorn verschwindet sie im trockenen Gras. Sie saugt an den reifenden Samen. Ihre Form erinnert an eine Bischofsmütze.
+  look: straw-coloured striped shield bug with a pointed head, on grass
+
+Bagrada hilaris:
+  name:
+    es: Chinche pintada
+  size: [5, 7]
+  colours: [black, orange, white]
+  regions: [western-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  danger: mild
+  look: small black shield bug with orange and white lines and spots
+
+Banasa dimidiata:
+  size: [8, 11]
+  colours: [green, brown, purple]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: glossy shield bug with a half green, half burgundy thorax and burgundy wings
+
+Banasa euchlora:
+  size: [9, 11]
+  colours: [green, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  look: jade-green shield bug with three pale spots at the triangle's corners
+
+Carpocoris fuscispinus:
+  size: [11, 14]
+  colours: [brown, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  look: ochre-brown shield bug with strongly pointed, upturned black shoulders
+
+Carpocoris mediterraneus:
+  size: [11, 14]
+  colours: [orange, red, black]
+  regions: [europe, north-africa-middle-east]
+  danger: mild
+  look: orange shield bug with black-tipped pointed shoulders and black streaks and spots
+
+Carpocoris purpureipennis:
+  size: [11, 14]
+  colours: [brown, purple, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: On summer meadows it clambers over thistles and flat flower heads, sucking unripe seeds. Its black-tipped shoulders stick out like armour. Some are golden, others nearly purple.
+    fr: Dans les prés d'été, elle grimpe sur les chardons et les ombelles pour sucer les graines vertes. Ses épaules à pointe noire dépassent comme une armure. Certaines sont dorées, d'autres presque pourpres.
+    es: En los prados de verano trepa por cardos y otras flores, chupando semillas verdes. Sus hombros de punta negra sobresalen como una armadura. Unas son doradas y otras casi moradas.
+    de: Auf Sommerwiesen klettert sie über Disteln und Dolden und saugt an unreifen Samen. Ihre schwarzen Schulterecken stehen ab wie bei einer Rüstung. Manche Tiere sind golden, andere fast purpurn.
+  look: ochre shield bug with purplish wings, black shoulder tips and orange legs
+
+Chinavia hilaris:
+  name:
+    en: Green Stink Bug
+    fr: Punaise verte
+  size: [13, 19]
+  colours: [green]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: Hard to see among leaves, this bug drinks from wild cherries, elderberries and bean pods. It often flies to lamps at night. Its eggs look like rows of tiny barrels with spiky crowns.
+    fr: Difficile à voir dans le feuillage, elle boit aux merises, aux baies de sureau et aux gousses. Elle vient souvent aux lampes la nuit. Ses œufs ressemblent à des rangées de tonnelets couronnés de pointes.
+    es: Difícil de ver entre las hojas, bebe de cerezas silvestres, bayas de saúco y vainas. De noche suele volar a las lámparas. Sus huevos parecen filas de barrilitos con corona de púas.
+    de: Im Laub kaum zu sehen, saugt sie an Wildkirschen, Holunderbeeren und Bohnen. Nachts fliegt sie oft ans Licht. Ihre Eier sehen aus wie Reihen winziger Fässer mit Stachelkrone.
+  look: bright green shield bug with a thin yellow rim and black-banded antennae
+
+Chlorochroa ligata:
+  name:
+    es: Conchuela
+  size: [13, 19]
+  colours: [black, green, orange]
+  regions: [western-north-america, central-america]
+  danger: mild
+  look: dark olive or black shield bug with an orange-red rim and spot
+
+Chlorochroa sayi:
+  size: [11, 15]
+  colours: [green, white, orange]
+  regions: [western-north-america, central-america]
+  danger: mild
+  look: green white-flecked shield bug with three pale spots and an orange-tipped triangle
+
+Cosmopepla lintneriana:
+  size: [4, 7]
+  colours: [black, red]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: Two red spots on its back gave this little bug its dramatic English name, twice-stabbed. It gathers on mints, thistles and columbines to suck the seeds.
+    fr: Deux taches rouges sur le dos lui valent son nom anglais de « deux fois poignardée ». Elle se rassemble sur les menthes, les chardons et les ancolies pour en sucer les graines.
+    es: Dos manchas rojas en la espalda le dan su nombre inglés, «dos veces apuñalada». Se reúne en mentas, cardos y aguileñas para chupar las semillas.
+    de: Zwei roten Flecken verdankt die kleine Wanze ihren englischen Namen, „die zweimal Gestochene“. Sie sammelt sich auf Minze, Disteln und Akelei und saugt an den Samen.
+  look: small black shield bug with a red cross and two red spots
+
+Dolycoris baccarum:
+  name:
+    fr: Punaise des baies
+    es: Chinche de las bayas
+  size: [10, 13]
+  colours: [purple, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: Look closely and you will see that this shield bug is furry. It visits flowers and berries in hedges and gardens. A raspberry that it has sat on can taste horrible.
+    fr: 'Regarde bien : cette punaise est toute poilue. Elle visite les fleurs et les baies des haies et des jardins. Une framboise sur laquelle elle est passée peut avoir un goût affreux.'
+    es: Si la miras de cerca, verás que es peluda. Visita flores y bayas en setos y jardines. Una frambuesa por la que ha pasado puede saber fatal.
+    de: 'Schau genau hin: Diese Wanze ist behaart. Sie besucht Blüten und Beeren in Hecken und Gärten. Eine Himbeere, auf der sie saß, kann scheußlich schmecken.'
+  look: hairy purple-brown shield bug with black and white antennae and chequered edges
+
+Erthesina fullo:
+  size: [18, 25]
+  colours: [black, grey, yellow]
+  regions: [northern-asia, southern-asia]
+  danger: mild
+  behaviour:
+    en: This big, speckled bug walks up and down tree trunks in Asian parks and streets. It can drink sap straight through the bark. Its hatchlings sit in a neat ring around their empty eggs.
+    fr: Cette grosse punaise mouchetée arpente les troncs des parcs et des rues d'Asie. Elle boit la sève à travers l'écorce. Ses nouveau-nés se rangent en cercle autour de leurs œufs vides.
+    es: Esta gran chinche moteada recorre los troncos de parques y calles de Asia. Bebe savia a través de la corteza. Sus recién nacidas forman un corro alrededor de los huevos vacíos.
+    de: Diese große, gesprenkelte Wanze läuft in Asiens Parks und Straßen die Stämme auf und ab. Sie saugt direkt durch die Rinde. Frisch geschlüpft sitzen die Jungen im Kreis um ihre leeren Eier.
+  look: large dark yellow-speckled shield bug with a long head and pale midline
+
+Eurydema oleracea:
+  name:
+    en: Brassica Bug
+    es: Chinche de la col
+  colours: [black, white, red]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: Wild mustards and garden cabbages feed this small, gleaming bug. Its spots can be white, yellow or red. Two that look quite different may be the very same kind.
+    fr: Moutardes sauvages et choux du jardin nourrissent cette petite punaise luisante. Ses taches peuvent être blanches, jaunes ou rouges. Deux punaises très différentes sont donc parfois de la même espèce.
+    es: Las mostazas silvestres y las coles alimentan a esta chinchita reluciente. Sus manchas pueden ser blancas, amarillas o rojas. Dos que parecen muy distintas pueden ser de la misma especie.
+    de: Wilder Senf und Gartenkohl ernähren diese kleine, schimmernde Wanze. Ihre Flecken können weiß, gelb oder rot sein. Zwei ganz verschiedene Tiere gehören also oft zur selben Art.
+  look: small metallic blue-black shield bug with white, yellow or red spots
+
+Eurydema ornata:
+  name:
+    en: Ornate Shieldbug
+    fr: Punaise ornée
+    es: Chinche roja de la col
+  size: [7, 9]
+  colours: [red, black, white]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: mild
+  behaviour:
+    en: Its back looks like a painted mask, in red and black or cream and black. It sucks cabbages and their wild relatives in sunny places, leaving pale spots on the leaves.
+    fr: Son dos ressemble à un masque peint, rouge et noir ou crème et noir. Elle suce les choux et leurs cousins sauvages au soleil, et laisse des taches pâles sur les feuilles.
+    es: Su espalda parece una máscara pintada, roja y negra o crema y negra. Chupa coles y sus parientes silvestres en sitios soleados, y deja manchas claras en las hojas.
+    de: Ihr Rücken gleicht einer bemalten Maske in Rot-Schwarz oder Creme-Schwarz. An sonnigen Stellen saugt sie an Kohl und seinen wilden Verwandten und hinterlässt helle Flecken.
+  look: shield bug intricately patterned in black on red or cream
+
+Euschistus servus:
+  name:
+    fr: Punaise brune
+    es: Chinche café
+  size: [10, 15]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  look: plain finely speckled brown shield bug with yellowish-orange antennae and legs
+
+Euschistus tristigmus:
+  size: [9, 12]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  look: dusky speckled brown shield bug with pointed shoulders and a pale-tipped triangle
+
+Euthyrhynchus floridanus:
+  size: [12, 17]
+  colours: [black, red, blue]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: mild
+  look: blue-black spiny-shouldered shield bug with three orange-red spots
+
+Graphosoma italicum:
+  name:
+    fr: Punaise arlequin
+    es: Chinche rayada
+  size: [8, 12]
+  colours: [red, black]
+  regions: [europe, north-africa-middle-east]
+  danger: mild
+  behaviour:
+    en: Striped like a football shirt, it sits in plain view on wild carrot and fennel, sucking the seeds. Birds soon learn that it tastes awful. Underneath, it has spots instead of stripes.
+    fr: Rayée comme un maillot de foot, elle suce bien en vue les graines de carotte sauvage et de fenouil. Les oiseaux apprennent vite qu'elle a très mauvais goût. Dessous, elle porte des pois au lieu de rayures.
+    es: Rayada como una camiseta de fútbol, chupa a plena vista semillas de zanahoria silvestre e hinojo. Las aves aprenden pronto que sabe fatal. Por debajo tiene puntos en vez de rayas.
+    de: Gestreift wie ein Fußballtrikot sitzt sie offen auf Wilder Möhre und Fenchel und saugt an den Samen. Vögel lernen schnell, wie eklig sie schmeckt. Unten ist sie gepunktet statt gestreift.
+  look: shield bug with lengthwise red and black stripes, on umbel flowers
+
+Graphosoma semipunctatum:
+  name:
+    es: Chinche punteada
+    de: Fleckige Streifenwanze
+  colours: [red, black]
+  regions: [europe, north-africa-middle-east]
+  danger: mild
+  look: red shield bug with black stripes, black dots on the thorax and red legs
+
+Halyomorpha halys:
+  name:
+    fr: Punaise diabolique
+    es: Chinche marrón marmolada
+  size: [12, 17]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: mild
+  behaviour:
+    en: This traveller from East Asia sucks apples, peaches and many other crops. In autumn it creeps into houses to sleep until spring. Some people think that its smell is just like coriander.
+    fr: Cette voyageuse venue d'Asie suce les pommes, les pêches et bien d'autres récoltes. En automne, elle se glisse dans les maisons pour dormir jusqu'au printemps. Certains trouvent qu'elle sent la coriandre.
+    es: Esta viajera de Asia oriental chupa manzanas, peras y muchos otros cultivos. En otoño se cuela en las casas para dormir hasta la primavera. Hay quien dice que huele a cilantro.
+    de: Diese Reisende aus Ostasien saugt an Äpfeln, Pfirsichen und vielen anderen Früchten. Im Herbst krabbelt sie in Häuser und schläft dort bis zum Frühling. Manche finden, sie riecht nach Koriander.
+  look: marbled brown shield bug with white-banded antennae and chequered abdomen edge
+  larvaLook: dark spiny-shouldered wingless nymph with white bands on legs and antennae
+
+Menecles insertus:
+  size: [12, 14]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: flat oval brown shield bug with a rounded collar and thin pale midline
+
+Mormidea lugens:
+  size: [5, 7]
+  colours: [brown, black, white]
+  regions: [eastern-north-america, central-america]
+  danger: mild
+  look: small bronze-black shield bug with its triangle outlined in cream
+
+Murgantia histrionica:
+  name:
+    es: Chinche arlequín
+  size: [8, 12]
+  colours: [black, orange, red]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: It sucks cabbages and mustards, and saves their hot flavour to put birds off. Its eggs look like little white barrels with black hoops, usually twelve in two rows.
+    fr: Elle suce les choux et les moutardes, et garde leur goût piquant pour dégoûter les oiseaux. Ses œufs sont de petits tonneaux blancs cerclés de noir, en général douze sur deux rangs.
+    es: Chupa coles y mostazas, y guarda su sabor picante para alejar a las aves. Sus huevos parecen barrilitos blancos con aros negros, normalmente doce en dos filas.
+    de: Sie saugt an Kohl und Senf und speichert deren Schärfe gegen Vögel. Ihre Eier sehen aus wie weiße Fässchen mit schwarzen Reifen, meist zwölf in zwei Reihen.
+  look: glossy black shield bug with bold orange, red and white patches
+
+Nezara viridula:
+  name:
+    fr: Punaise verte ponctuée
+    es: Chinche verde
+  size: [12, 17]
+  colours: [green]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  behaviour:
+    en: Beans and tomatoes attract this bug in warm gardens all over the world. It sings to its mate by making the plant tremble. Its young change costume as they grow, from black with white dots to green and pink.
+    fr: Haricots et tomates l'attirent dans les jardins chauds du monde entier. Elle chante pour son partenaire en faisant vibrer la plante. Ses larves changent de costume en grandissant, du noir à pois blancs au vert et rose.
+    es: Las legumbres y los tomates la atraen en huertos cálidos de todo el mundo. Le canta a su pareja haciendo vibrar la planta. Sus crías cambian de traje al crecer, del negro con puntos blancos al verde y rosa.
+    de: Bohnen und Tomaten locken sie in warme Gärten auf der ganzen Welt. Für ihren Partner singt sie, indem sie die Pflanze zittern lässt. Die Larven wechseln ihr Kostüm von Schwarz mit weißen Punkten zu Grün und Rosa.
+  look: green shield bug with pale wing tips and three white dots behind the thorax
+  larvaLook: round black or green nymph with rows of white dots and pink edges
+
+Oebalus pugnax:
+  name:
+    es: Chinche del arroz
+  size: [8, 12]
+  colours: [brown, yellow]
+  regions: [eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: The spikes on its shoulders point forwards like a bull's horns. It lives on wild grasses and moves into rice fields when the grain is soft. It can drink a grain quite empty.
+    fr: Les pointes de ses épaules sont tournées vers l'avant comme des cornes de taureau. Elle vit sur les herbes sauvages et gagne les rizières quand le grain est tendre. Elle peut vider un grain entier.
+    es: Las púas de sus hombros apuntan hacia delante como cuernos de toro. Vive en pastos silvestres y pasa a los arrozales cuando el grano está tierno. Puede dejar un grano vacío.
+    de: Ihre Schulterdornen zeigen nach vorn wie Stierhörner. Sie lebt auf Wildgräsern und zieht in Reisfelder, solange die Körner weich sind. Ein Korn kann sie ganz leer trinken.
+  look: narrow straw-coloured shield bug with sharp forward-pointing shoulder spines
+
+Palomena prasina:
+  name:
+    fr: Punaise verte
+    es: Chinche verde
+  size: [12, 14]
+  colours: [green, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: In summer it is as green as the hazel and bramble leaves where it sucks fruit and sap. Before winter it turns bronze-brown. When spring comes, it goes green again.
+    fr: En été, elle est aussi verte que les noisetiers et les ronces dont elle suce les fruits et la sève. Avant l'hiver, elle devient brun bronze. Au printemps, elle reverdit.
+    es: En verano es tan verde como los avellanos y las zarzas, cuyos frutos y savia chupa. Antes del invierno se vuelve de color bronce. En primavera reverdece.
+    de: Im Sommer ist sie so grün wie die Haseln und Brombeeren, an denen sie saugt. Vor dem Winter wird sie bronzebraun. Im Frühling ergrünt sie wieder.
+  look: plain green shield bug with dark brown wing tips
+  larvaLook: round wingless green nymph with black markings
+
+Pentatoma rufipes:
+  name:
+    fr: Punaise à pattes rousses
+  size: [11, 15]
+  colours: [brown, orange]
+  regions: [europe, northern-asia]
+  danger: mild
+  behaviour:
+    en: High in oaks and other trees, it drinks sap and sometimes a caterpillar. Wind often knocks it down onto paths. Unlike most shield bugs, it spends the winter as a youngster, pressed against the bark.
+    fr: En haut des chênes et d'autres arbres, elle boit la sève et parfois une chenille. Le vent la fait souvent tomber sur les chemins. Fait rare chez ces punaises, elle passe l'hiver à l'état de larve, plaquée sur l'écorce.
+    es: En lo alto de robles y otros árboles bebe savia y, a veces, alguna oruga. El viento suele tirarla a los caminos. A diferencia de casi todas sus parientes, pasa el invierno como cría, pegada a la corteza.
+    de: Hoch in Eichen und anderen Bäumen saugt sie Saft und manchmal eine Raupe aus. Oft weht der Wind sie auf Wege. Anders als die meisten Baumwanzen überwintert sie als Larve, dicht an die Rinde gedrückt.
+  look: bronze-brown shield bug with square hooked shoulders, orange legs and orange spot
+
+Peribalus strictus:
+  size: [8, 11]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  look: brown shield bug with a pale-tipped triangle, chequered edges and orange-banded antennae
+
+Picromerus bidens:
+  name:
+    fr: Punaise à deux dents
+    de: Zweizähnige Dornwanze
+  size: [10, 14]
+  colours: [brown, orange]
+  regions: [eastern-north-america, europe, northern-asia]
+  danger: mild
+  look: dark brown shield bug with thorn-like shoulders and reddish legs
+
+Piezodorus lituratus:
+  name:
+    fr: Punaise du genêt
+    de: Ginster-Baumwanze
+  size: [10, 13]
+  colours: [green, yellow, purple]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  look: yellow-edged green shield bug with red antennae, often with purplish wings
+
+Proxys punctulatus:
+  size: [11, 13]
+  colours: [black, white]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: mild
+  look: black shield bug with sharp shoulders, one white dot and pale legs
+
+Rhaphigaster nebulosa:
+  name:
+    fr: Punaise nébuleuse
+  size: [14, 16]
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: This bark-coloured bug sucks sap in trees and flies with a noisy buzz. In autumn it basks on walls and hides in ivy. Under its belly is a long spike that points forwards.
+    fr: Couleur d'écorce, elle suce la sève des arbres et vole en bourdonnant fort. En automne, elle se chauffe sur les murs et se cache dans le lierre. Sous son ventre, une longue pointe est dirigée vers l'avant.
+    es: De color corteza, chupa savia en los árboles y vuela con un zumbido ruidoso. En otoño toma el sol en los muros y se esconde en la hiedra. Bajo el vientre tiene una larga púa que apunta hacia delante.
+    de: Diese rindenfarbene Wanze saugt an Bäumen und fliegt laut brummend. Im Herbst sonnt sie sich an Mauern und versteckt sich im Efeu. Am Bauch trägt sie einen langen Dorn, der nach vorn zeigt.
+  look: mottled grey-brown shield bug with dark-speckled wing tips and banded antennae
+
+Stiretrus anchorago:
+  size: [7, 10]
+  colours: [black, red, white]
+  regions: [eastern-north-america, central-america]
+  danger: mild
+  look: domed shiny shield bug with a dark anchor pattern on red, orange or white
+
+Thyanta custator:
+  size: [9, 12]
+  colours: [green, red, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  look: green or tan shield bug, often with a red band across its shoulders

@@ -25,3 +25,18 @@ Plataspidae:
     es: 'Estas chinches redondas parecen escarabajos y chupan la savia de las legumbres. Junto a los huevos, la madre deja cápsulas de bacterias útiles: la primera comida de las crías.'
     de: Diese runden Wanzen sehen aus wie Käfer und saugen an Verwandten der Erbse. Neben die Eier legt die Mutter Päckchen mit nützlichen Bakterien, die erste Mahlzeit der Jungen.
   look: small shiny squarish dome-shaped bug, widest at the rear
+
+Megacopta cribraria:
+  name:
+    en: Kudzu Bug
+    es: Chinche del kudzu
+  size: [3.5, 6]
+  colours: [brown, green]
+  regions: [eastern-north-america, northern-asia, southern-asia]
+  danger: mild
+  behaviour:
+    en: These square little bugs pack the stems of kudzu and soya beans to drink sap. They love pale colours. In autumn they land in crowds on white walls, cars and shirts.
+    fr: Ces petites punaises carrées s'entassent sur les tiges du kudzu et du soja pour boire la sève. Elles adorent les couleurs claires. En automne, elles se posent en foule sur les murs, les voitures et les habits blancs.
+    es: Estas chinchitas cuadradas llenan los tallos del kudzu y la soja para beber savia. Les encantan los colores claros. En otoño se posan en masa en paredes, autos y camisas blancas.
+    de: Diese eckigen Wänzchen sitzen dicht an dicht an Kudzu und Soja und saugen. Sie lieben helle Farben. Im Herbst landen sie scharenweise auf weißen Wänden, Autos und Hemden.
+  look: small squarish glossy olive-brown speckled bug, clustered on stems

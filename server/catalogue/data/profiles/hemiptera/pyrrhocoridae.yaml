@@ -20,3 +20,38 @@ Pyrrhocoridae:
     es: Estas chinches llamativas viven en grupo, y casi todas chupan semillas de malvas, algodón y plantas afines. Las parejas pasean unidas por la cola.
     de: Diese bunten Wanzen leben in Scharen, und die meisten saugen an Samen von Malven, Baumwolle und deren Verwandten. Paare laufen am Hinterende verbunden umher.
   look: oblong red or orange bug with black spots or bands, often in groups
+
+Dindymus versicolor:
+  size: [10, 13]
+  colours: [red, black]
+  regions: [australia]
+  danger: harmless
+  look: orange-red and black bug with a black head and yellow-green underside
+
+Dysdercus cingulatus:
+  size: [12, 18]
+  colours: [red, black, white]
+  regions: [southern-asia, australia]
+  danger: harmless
+  look: red-orange bug with a white collar, two black spots and black wing tips
+
+Pyrrhocoris apterus:
+  name:
+    es: Zapatero
+  colours: [red, black]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
+  danger: harmless
+  behaviour:
+    en: On the first sunny days, crowds of them bask at the foot of lime trees. They suck fallen lime and mallow seeds, and most cannot fly. The pattern on each back looks like a painted mask.
+    fr: Aux premiers beaux jours, ils se chauffent en foule au pied des tilleuls. Ils sucent les graines tombées des tilleuls et des mauves, et la plupart ne volent pas. Le dessin de leur dos ressemble à un masque.
+    es: Con los primeros días de sol se amontonan al pie de los tilos. Chupan semillas caídas de tilo y malva, y casi ninguno vuela. El dibujo de su espalda parece una máscara pintada.
+    de: An den ersten warmen Tagen sonnen sie sich in Scharen am Fuß von Linden. Sie saugen an Linden- und Malvensamen, und die meisten können nicht fliegen. Das Muster auf dem Rücken sieht aus wie eine Maske.
+  look: red bug with two round black spots and a black head, in clusters
+  larvaLook: bright red wingless nymph with black wing pads and small black dots
+
+Scantius aegyptius:
+  size: [7, 9]
+  colours: [red, black]
+  regions: [western-north-america, europe, north-africa-middle-east]
+  danger: harmless
+  look: red and black fully winged bug with two small round black spots

@@ -26,3 +26,251 @@ Reduviidae:
     de: Die meisten Raubwanzen belauern andere Insekten und saugen sie mit ihrem krummen Rüssel aus. Sie jagen auf Blüten, Blättern und am Boden. Viele zirpen, indem sie den Rüssel über die Brust reiben.
   look: long-legged bug with a narrow head, a neck and a stout curved beak
   larvaLook: wingless long-legged nymph with a curved beak and often a raised abdomen
+
+Apiomerus californicus:
+  size: [12, 16]
+  colours: [red, black]
+  regions: [western-north-america, central-america]
+  danger: caution
+  look: stout hairy black and red assassin bug with pale-marked edges, on flowers
+
+Apiomerus spissipes:
+  name:
+    en: Plains Bee Assassin
+  size: [13, 18]
+  colours: [red, brown, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  look: stout hairy reddish-brown and black assassin bug with pale-chequered edges, on flowers
+
+Arilus cristatus:
+  name:
+    es: Chinche rueda
+  size: [28, 38]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  dangerNote:
+    en: Its bite can hurt more than a wasp sting and stay sore for days, so never pick it up. Wash a bite and tell an adult; get help at once if breathing is hard.
+    fr: 'Sa piqûre peut faire plus mal que celle d''une guêpe, et pendant des jours : ne le prends jamais. Lave la piqûre et préviens un adulte ; appelle vite les secours si tu respires mal.'
+    es: 'Su picadura puede doler más que la de una avispa y durar días: nunca la toques. Lávala y avisa a un adulto; pide ayuda enseguida si te cuesta respirar.'
+    de: Ihr Stich kann mehr wehtun als ein Wespenstich und tagelang schmerzen, also nie anfassen. Wasch ihn und sag es einem Erwachsenen; hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: No one is sure why this slow hunter wears half a cogwheel on its back. It stalks caterpillars and beetles on trees and flowers. Its young start life with bright red tails.
+    fr: Personne ne sait vraiment pourquoi ce lent chasseur porte une demi-roue dentée sur le dos. Il traque chenilles et coléoptères sur les arbres et les fleurs. Ses petits naissent avec un ventre rouge vif.
+    es: Nadie sabe bien por qué esta lenta cazadora lleva media rueda dentada en la espalda. Acecha orugas y escarabajos en árboles y flores. Sus crías empiezan la vida con la cola roja.
+    de: Niemand weiß genau, warum diese langsame Jägerin ein halbes Zahnrad auf dem Rücken trägt. Sie beschleicht Raupen und Käfer auf Bäumen und Blüten. Ihre Jungen haben anfangs einen knallroten Hinterleib.
+  look: large grey bug with a toothed cogwheel crest and a stout curved beak
+  larvaLook: spidery black or grey nymph with a raised red abdomen and orange-tipped antennae
+
+Melanolestes picipes:
+  size: [15, 20]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  look: sturdy black assassin bug with thick front legs, sometimes red-edged or short-winged
+
+Phymata americana:
+  size: [7, 11]
+  colours: [yellow, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  look: chunky jagged yellow and dark brown bug with thick grasping forelegs, in flowers
+
+Pselliopus barberi:
+  size: [12, 15]
+  colours: [orange, black]
+  regions: [eastern-north-america]
+  danger: caution
+  look: bright orange assassin bug with black-ringed legs and antennae
+
+Rasahus hamatus:
+  size: [16, 20]
+  colours: [black, orange, brown]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: caution
+  look: dark assassin bug with orange-brown wing bases and one round yellow spot
+
+Reduvius personatus:
+  name:
+    fr: Réduve masqué
+    es: Chinche enmascarada
+    de: Staubwanze
+  size: [15, 22]
+  colours: [black, brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  danger: caution
+  behaviour:
+    en: At night it hunts small insects, even bed bugs, in attics and sheds. Its young cover themselves in dust as a disguise. They look like bits of fluff with legs.
+    fr: La nuit, il chasse de petits insectes, même des punaises de lit, dans les greniers et les remises. Ses larves se déguisent en se couvrant de poussière. On dirait des moutons de poussière à pattes.
+    es: De noche caza insectos pequeños, incluso chinches de cama, en desvanes y cobertizos. Sus crías se disfrazan cubriéndose de polvo. Parecen pelusas con patas.
+    de: Nachts jagt sie auf Dachböden und in Schuppen kleine Insekten, sogar Bettwanzen. Ihre Larven tarnen sich mit Staub. Sie sehen aus wie Fusseln mit Beinen.
+  look: uniformly dark brown-black assassin bug with a small head and short beak
+  larvaLook: nymph completely coated in grey dust, lint or sand
+
+Repipta taurus:
+  size: [11, 14]
+  colours: [red, black]
+  regions: [eastern-north-america, central-america]
+  danger: caution
+  look: slender red assassin bug with black wings and legs, horns and long thorax spines
+
+Rhodnius:
+  phrase:
+    en: a kissing bug
+    fr: un triatome
+    es: una chinche besucona
+    de: eine Kusswanze
+  size: [17, 22]
+  colours: [brown]
+  regions: [central-america, south-america]
+  danger: dangerous
+  dangerNote:
+    en: It drinks blood, and its droppings can pass on Chagas disease. Do not touch it; wash a bite without scratching and tell an adult, who should call a doctor.
+    fr: Il boit du sang, et ses crottes peuvent transmettre la maladie de Chagas. N'y touche pas ; lave la piqûre sans gratter et préviens un adulte, qui appellera un médecin.
+    es: Bebe sangre, y sus heces pueden transmitir la enfermedad de Chagas. No la toques; lava la picadura sin rascarte y avisa a un adulto para que consulte al médico.
+    de: Sie saugt Blut, und ihr Kot kann die Chagas-Krankheit übertragen. Fass sie nicht an; wasch einen Stich, ohne zu kratzen, und sag es einem Erwachsenen, der einen Arzt fragt.
+  look: light brown bug with pale lines and a very long narrow head
+  larvaLook: flat pear-shaped mottled brown wingless nymph with a very long head
+
+Rhodnius prolixus:
+  name:
+    es: Chipo
+  size: [17, 22]
+  colours: [brown]
+  regions: [central-america, south-america]
+  danger: dangerous
+  behaviour:
+    en: This night-time blood drinker lives in palm trees and palm-leaf roofs. A young one can swallow up to ten times its own weight in one meal.
+    fr: Ce buveur de sang nocturne vit dans les palmiers et les toits de palmes. Un jeune peut avaler jusqu'à dix fois son poids en un seul repas.
+    es: Esta bebedora nocturna de sangre vive en palmeras y techos de palma. Una cría puede tragar hasta diez veces su peso en una sola comida.
+    de: Diese nächtliche Blutsaugerin lebt in Palmen und Palmblattdächern. Eine Larve kann bei einer Mahlzeit bis zum Zehnfachen ihres Gewichts trinken.
+  look: light brown kissing bug with pale lines and a very long narrow head
+
+Triatoma:
+  name:
+    en: Kissing bugs
+    fr: Triatomes
+    es: Chinches besuconas
+    de: Kusswanzen
+  phrase:
+    en: a kissing bug
+    fr: un triatome
+    es: una vinchuca o chinche besucona
+    de: eine Kusswanze
+  size: [13, 35]
+  colours: [black, brown, orange]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: dangerous
+  dangerNote:
+    en: Its droppings can pass on Chagas disease, so never touch or squash it. Wash a bite without scratching and tell an adult, who should call a doctor; get help at once if breathing is hard.
+    fr: 'Ses crottes peuvent transmettre la maladie de Chagas : ne le touche pas et ne l''écrase pas. Lave la piqûre sans gratter et préviens un adulte, qui appellera un médecin ; appelle vite les secours si tu respires mal.'
+    es: 'Sus heces pueden transmitir la enfermedad de Chagas: no la toques ni la aplastes. Lava la picadura sin rascarte y avisa a un adulto para que consulte al médico; pide ayuda enseguida si te cuesta respirar.'
+    de: Ihr Kot kann die Chagas-Krankheit übertragen, also nie anfassen oder zerdrücken. Wasch den Stich, ohne zu kratzen, und sag es einem Erwachsenen, der einen Arzt fragt; hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: Kissing bugs hide by day in animal nests and cracks in walls. At night they drink the blood of sleeping animals and people. They find them by their warmth and breath.
+    fr: Les triatomes se cachent le jour dans les nids d'animaux et les fissures des murs. La nuit, ils boivent le sang des animaux et des gens endormis. Ils les trouvent grâce à leur chaleur et à leur souffle.
+    es: Estas chinches se esconden de día en nidos de animales y grietas de las paredes. De noche beben la sangre de animales y personas dormidas. Los encuentran por su calor y su aliento.
+    de: Diese Wanzen verstecken sich tagsüber in Tiernestern und Mauerritzen. Nachts saugen sie Blut an schlafenden Tieren und Menschen. Sie finden sie durch deren Wärme und Atem.
+  look: flat dark bug with a cone-shaped head and orange or yellow striped edges
+  larvaLook: flat pear-shaped wingless brown nymph with a long cone-shaped head
+
+Triatoma dimidiata:
+  name:
+    en: null
+    es: Chinche picuda
+  size: [24, 35]
+  colours: [black, yellow, orange]
+  regions: [central-america, south-america]
+  danger: dangerous
+  look: large cone-headed bug with yellow-orange wings, black spots and barred edges
+
+Triatoma gerstaeckeri:
+  size: [23, 29]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: dangerous
+  look: long flat black cone-headed bug with narrow yellow bars on the abdomen edge
+
+Triatoma infestans:
+  name:
+    en: Vinchuca
+    es: Vinchuca
+  size: [21, 29]
+  colours: [black, yellow]
+  regions: [south-america]
+  danger: dangerous
+  behaviour:
+    en: It lives in the cracks of mud walls, thatched roofs and hen houses, and drinks blood at night. It is the main carrier of Chagas disease in southern South America. Smooth, plastered walls leave it nowhere to hide.
+    fr: Il vit dans les fissures des murs de terre, les toits de chaume et les poulaillers, et boit du sang la nuit. C'est le principal porteur de la maladie de Chagas dans le sud de l'Amérique du Sud. Des murs bien lisses le privent de cachettes.
+    es: Vive en grietas de paredes de adobe, techos de paja y gallineros, y bebe sangre de noche. Es la principal transmisora del Chagas en el sur de Sudamérica. Las paredes lisas la dejan sin escondites.
+    de: Sie lebt in Lehmwänden, Strohdächern und Hühnerställen und saugt nachts Blut. Im Süden Südamerikas ist sie die wichtigste Überträgerin der Chagas-Krankheit. Glatt verputzte Wände nehmen ihr die Verstecke.
+  look: dark cone-headed bug with yellow-barred abdomen edges and yellow leg bases
+
+Triatoma protracta:
+  size: [13, 23]
+  colours: [black, brown]
+  regions: [western-north-america, central-america]
+  danger: dangerous
+  look: flat plain brown-black bug with a cone-shaped head and thin straight beak
+
+Triatoma rubida:
+  size: [15, 23]
+  colours: [brown, black, red]
+  regions: [western-north-america, central-america]
+  danger: dangerous
+  look: dark brown cone-headed bug with a continuous reddish rim round the abdomen
+
+Triatoma sanguisuga:
+  name:
+    en: Eastern Bloodsucking Conenose
+  size: [16, 23]
+  colours: [black, orange, red]
+  regions: [eastern-north-america]
+  danger: dangerous
+  look: flat black cone-headed bug with red-orange bars round the abdomen edge
+
+Zelus longipes:
+  size: [14, 19]
+  colours: [orange, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: caution
+  behaviour:
+    en: 'Do not mix it up with the seed-eating milkweed bugs: this one is a hunter. It lurks in warm gardens and catches flies and caterpillars on its long, sticky front legs.'
+    fr: 'Ne le confonds pas avec les punaises de l''asclépiade, qui mangent des graines : lui est un chasseur. Tapi dans les jardins chauds, il prend mouches et chenilles avec ses longues pattes collantes.'
+    es: 'No la confundas con las chinches del algodoncillo, que comen semillas: esta es cazadora. Acecha en jardines cálidos y atrapa moscas y orugas con sus largas patas pegajosas.'
+    de: 'Verwechsle sie nicht mit den Seidenpflanzenwanzen, die Samen fressen: Sie ist eine Jägerin. In warmen Gärten fängt sie Fliegen und Raupen mit ihren langen, klebrigen Vorderbeinen.'
+  look: slender orange and black assassin bug with very long black legs
+  larvaLook: orange wingless nymph with very long black legs and white dots
+
+Zelus luridus:
+  size: [12, 18]
+  colours: [green, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  behaviour:
+    en: It waits on a tree leaf with its front legs held up. They are coated in a glue that it makes itself. Any small fly that brushes against them is stuck.
+    fr: Il attend sur une feuille d'arbre, les pattes avant levées. Elles sont enduites d'une colle qu'il fabrique lui-même. Le moucheron qui les frôle reste pris.
+    es: Espera en la hoja de un árbol con las patas delanteras en alto. Las lleva untadas de un pegamento que fabrica ella misma. La mosquita que las roza se queda pegada.
+    de: Mit erhobenen Vorderbeinen wartet sie auf einem Baumblatt. Die Beine sind mit selbst gemachtem Leim bestrichen. Jede kleine Fliege, die sie streift, klebt fest.
+  look: slender pale green assassin bug with brownish wings and small shoulder spines
+  larvaLook: very slender bright green nymph with red eyes and long thin legs
+
+Zelus renardii:
+  size: [10, 15]
+  colours: [green, brown, red]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, new-zealand-pacific]
+  danger: caution
+  behaviour:
+    en: Gardens and orchards are its hunting ground for leafhoppers and aphids. Its newly hatched young smear their legs with glue from their own egg cluster. From America it has travelled to the Mediterranean.
+    fr: Il chasse cicadelles et pucerons dans les jardins et les vergers. À peine nés, ses petits s'enduisent les pattes de la colle qui entoure leurs œufs. Parti d'Amérique, il a gagné la Méditerranée.
+    es: Caza chicharritas y pulgones en jardines y huertos. Sus crías recién nacidas se untan las patas con el pegamento que cubre los huevos. Desde América ha llegado al Mediterráneo.
+    de: In Gärten und Obsthainen jagt sie Zikaden und Blattläuse. Frisch geschlüpft bestreichen die Jungen ihre Beine mit Leim vom eigenen Gelege. Aus Amerika ist sie bis ans Mittelmeer gereist.
+  look: slender yellow-green assassin bug with reddish-brown wings and long legs
+
+Zelus tetracanthus:
+  size: [11, 16]
+  colours: [grey, brown, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: caution
+  look: slender grey-brown assassin bug with four small spines across the thorax

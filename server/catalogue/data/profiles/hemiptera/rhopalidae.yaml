@@ -20,3 +20,56 @@ Rhopalidae:
     es: Estas chinches chupan semillas en herbazales y bajo los árboles. Las pequeñas y pardas pasan inadvertidas, pero algunas rojas y negras se juntan por cientos al sol.
     de: Diese Wanzen saugen auf Brachen und unter Bäumen an Samen. Die kleinen braunen übersieht man leicht, doch manche rot-schwarzen sonnen sich zu Hunderten.
   look: oblong brown or red and black bug with many-veined wing tips
+
+Boisea rubrolineata:
+  size: [9, 13]
+  colours: [black, red]
+  regions: [western-north-america]
+  danger: harmless
+  behaviour:
+    en: West of the Rockies, this bug feeds on maple seeds and sometimes on ripe fruit. Fine red veins cross its wings. On warm winter days, whole heaps of them wake up to sunbathe.
+    fr: À l'ouest des Rocheuses, elle se nourrit de graines d'érable et parfois de fruits mûrs. De fines nervures rouges parcourent ses ailes. Par les douces journées d'hiver, des tas entiers se réveillent pour prendre le soleil.
+    es: Al oeste de las Rocosas come semillas de arce y, a veces, fruta madura. Unas finas venas rojas cruzan sus alas. En días templados de invierno despiertan a montones para tomar el sol.
+    de: Westlich der Rocky Mountains saugt sie an Ahornsamen und manchmal an reifem Obst. Feine rote Adern durchziehen ihre Flügel. An milden Wintertagen erwachen ganze Haufen zum Sonnenbad.
+  look: grey-black bug with fine red wing veins and three red thorax lines
+
+Boisea trivittata:
+  name:
+    fr: Punaise de l'érable négondo
+    es: Chinche del arce
+  size: [11, 14]
+  colours: [black, red]
+  regions: [western-north-america, eastern-north-america, south-america]
+  danger: harmless
+  behaviour:
+    en: It sucks the winged seeds of boxelder and other maples. In autumn, hundreds gather on sunny walls and slip indoors for the winter. They do not eat the house or breed in it.
+    fr: Elle suce les graines ailées du négondo et d'autres érables. En automne, des centaines se massent sur les murs ensoleillés et entrent pour l'hiver. Elles n'abîment pas la maison et n'y pondent pas.
+    es: Chupa las semillas aladas del negundo y otros arces. En otoño se juntan cientos en paredes soleadas y entran a pasar el invierno. No se comen la casa ni crían en ella.
+    de: Sie saugt an den geflügelten Samen von Eschenahorn und anderen Ahornen. Im Herbst sammeln sich Hunderte an sonnigen Wänden und schlüpfen zum Überwintern ins Haus. Dort fressen und brüten sie nicht.
+  look: dark grey-black bug with three red thorax stripes and red wing edges
+  larvaLook: bright red wingless nymphs with dark wing pads, in clusters
+
+Corizus hyoscyami:
+  name:
+    en: Cinnamon Bug
+  colours: [red, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: It looks like a firebug, but it has full wings and flies well. It sucks seeds on sunny banks and dunes, usually alone. It is said to smell faintly of cinnamon.
+    fr: Elle ressemble à un gendarme, mais ses ailes sont complètes et elle vole bien. Souvent seule, elle suce des graines sur les talus et les dunes. On dit qu'elle sent un peu la cannelle.
+    es: Se parece a un zapatero rojo, pero tiene alas completas y vuela bien. Chupa semillas en taludes y dunas soleadas, casi siempre sola. Dicen que huele un poco a canela.
+    de: Sie ähnelt der Feuerwanze, hat aber ganze Flügel und fliegt gut. Meist allein saugt sie an sonnigen Böschungen und Dünen an Samen. Sie soll leicht nach Zimt riechen.
+  look: hairy red and black bug with a red-centred head and full wings
+
+Jadera haematoloma:
+  size: [9, 14]
+  colours: [black, red]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, southern-asia]
+  danger: harmless
+  behaviour:
+    en: Crowds run about under golden rain trees and soapberries, drinking the fallen seeds. Where people planted new kinds of tree, its beak changed length to suit them in just a few decades.
+    fr: Elles courent en foule sous les savonniers pour boire les graines tombées. Là où l'on a planté de nouveaux arbres, la longueur de leur rostre s'y est adaptée en quelques dizaines d'années.
+    es: Corren en multitud bajo jaboncillos y árboles parecidos, sorbiendo las semillas caídas. Donde se plantaron árboles nuevos, el largo de su pico se adaptó a ellos en pocas décadas.
+    de: Scharenweise läuft sie unter Blasen- und Seifenbäumen umher und saugt an den Samen. Wo Menschen neue Baumarten pflanzten, passte sich ihre Rüssellänge in wenigen Jahrzehnten an.
+  look: slate-black bug with red eyes and red shoulder edges

@@ -20,3 +20,27 @@ Rhyparochromidae:
     es: Estas chinches de color tierra suelen correr entre la hojarasca buscando semillas caídas. Algunas se llevan una en la punta del pico para sorberla en paz.
     de: Diese erdfarbenen Wanzen suchen meist im Laub nach herabgefallenen Samen. Manche tragen einen Samen an der Rüsselspitze fort, um ihn in Ruhe auszusaugen.
   look: small oblong brown and black ground bug with thickened front thighs
+
+Myodocha serripes:
+  size: [8, 10]
+  colours: [brown, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Its head sits on a neck so long that it looks like a tiny giraffe. It hunts for seeds on the ground and is fond of those on strawberries. At night it comes to lights.
+    fr: Sa tête est perchée sur un cou si long qu'on dirait une girafe miniature. Elle cherche des graines au sol et raffole de celles des fraises. La nuit, elle vient aux lumières.
+    es: Tiene un cuello tan largo que parece una jirafa diminuta. Busca semillas por el suelo y le encantan las de las fresas. De noche acude a las luces.
+    de: Ihr Kopf sitzt auf einem so langen Hals, dass sie wie eine Minigiraffe aussieht. Sie sucht am Boden nach Samen und mag besonders die von Erdbeeren. Nachts kommt sie ans Licht.
+  look: slender brown bug with a tiny black head on a very long neck
+
+Rhyparochromus vulgaris:
+  size: [7, 8]
+  colours: [brown, black, white]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: This quick runner searches for fallen seeds at the edges of woods and gardens. It seldom sits still in the open. In autumn, groups squeeze under bark or into woodpiles for the winter.
+    fr: Cette coureuse cherche des graines tombées en lisière des bois et dans les jardins. Elle reste rarement à découvert. En automne, des groupes se glissent sous l'écorce ou dans les tas de bois pour l'hiver.
+    es: Esta veloz corredora busca semillas caídas en jardines y bordes de bosque. Rara vez se queda quieta al descubierto. En otoño se mete en grupo bajo la corteza o entre la leña para invernar.
+    de: Diese flinke Läuferin sucht an Waldrändern und in Gärten nach Samen. Im Freien sitzt sie selten still. Im Herbst zwängen sich Gruppen zum Überwintern unter Rinde oder in Holzstapel.
+  look: black and tan ground bug with black wing patches and a white tail spot

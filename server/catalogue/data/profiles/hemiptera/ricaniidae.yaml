@@ -20,3 +20,11 @@ Ricaniidae:
     es: Posados en los tallos para chupar savia, estos saltadores parecen pequeñas polillas. Sus crías llevan un abanico de hilos de cera, como una cola de pavo real.
     de: Diese Zikaden sehen aus wie kleine Falter, wenn sie an Stängeln saugen. Ihre Larven tragen einen Fächer aus Wachsfäden wie ein winziges Pfauenrad.
   look: moth-like planthopper with broad triangular wings, often with clear patches
+
+Scolypopa australis:
+  size: [5, 8]
+  colours: [brown]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  look: moth-like hopper with clear triangular wings bordered and barred in brown
+  larvaLook: small pale nymph with an upright fluffy fan of wax at its tail

@@ -25,3 +25,24 @@ Scutelleridae:
     es: Un solo gran escudo, sin raya en medio, cubre la espalda de estas chinches. Chupan semillas y frutos. Unas son pardas como la hierba seca y otras brillan como joyas.
     de: Ein einziger großer Schild ohne Mittelnaht bedeckt den Rücken dieser Wanzen. Sie saugen an Samen und Früchten. Manche sind braun wie Heu, andere funkeln wie Edelsteine.
   look: domed beetle-like bug with one unbroken shield, brown or brilliantly metallic
+
+Cantao ocellatus:
+  size: [20, 28]
+  colours: [orange, yellow, black]
+  regions: [northern-asia, southern-asia, australia]
+  danger: mild
+  look: long orange or cream shield-backed bug with pale-ringed black spots
+
+Poecilocoris lewisi:
+  size: [16, 20]
+  colours: [green, red]
+  regions: [northern-asia, southern-asia]
+  danger: mild
+  look: metallic green domed bug with looping pinkish-red lines
+
+Tectocoris diophthalmus:
+  size: [15, 20]
+  colours: [orange, blue, red]
+  regions: [australia, new-zealand-pacific]
+  danger: mild
+  look: domed orange bug, or red with metallic blue-green patches

@@ -26,3 +26,21 @@ Tessaratomidae:
     de: Diese großen Wanzen saugen an den Trieben von Bäumen wie Litschi und Orange. Ihre Larven sind flach und oft leuchtend bunt.
   look: very large broad shield bug with a small head and short antennae
   larvaLook: flat oval or rectangular wingless nymph, bright orange, red or green
+
+Musgraveia sulciventris:
+  name:
+    en: Bronze Orange Bug
+  size: [20, 25]
+  colours: [brown, black]
+  regions: [australia]
+  danger: caution
+  look: large bronze-black shield bug on a citrus shoot
+  larvaLook: flat oval green or orange nymph with a central black dot on citrus
+
+Tessaratoma papillosa:
+  size: [24, 30]
+  colours: [brown, white]
+  regions: [southern-asia]
+  danger: caution
+  look: large yellow-brown shield bug with a white powdery underside
+  larvaLook: flat rectangular orange-red nymph with grey-white and dark lines
