@@ -20,3 +20,12 @@ Brentidae:
     es: Las especies largas y finas crecen en la madera, y las diminutas con forma de pera, en semillas, tallos y raíces. Las hembras taladran con el hocico un agujero para sus huevos.
     de: Die langen, dünnen Arten wachsen im Holz heran, die winzigen birnenförmigen in Samen, Stängeln und Wurzeln. Die Weibchen bohren mit dem Rüssel Löcher für ihre Eier.
   look: tiny pear-shaped or very long narrow weevil with a straight snout
+
+Arrhenodes minutus:
+  name:
+    en: Oak Timberworm Weevil
+  size: [7, 25]
+  colours: [brown, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: long narrow glossy red-brown weevil with yellow dashes and a straight snout

@@ -20,3 +20,34 @@ Buprestidae:
     es: Los escarabajos joya adoran el sol y se posan en flores, hojas y troncos. Sus larvas excavan en madera, tallos u hojas. Su brillo viene de capas finísimas que juegan con la luz y casi nunca se apaga.
     de: Prachtkäfer lieben pralle Sonne und sitzen auf Blüten, Blättern und Stämmen. Ihre Larven bohren in Holz, Stängeln oder Blättern. Ihr Glanz entsteht durch feine Schichten, die das Licht brechen, und verblasst fast nie.
   look: bullet-shaped, often metallic beetle with short antennae and a tapered rear
+
+Agrilus planipennis:
+  name:
+    fr: Agrile du frêne
+    es: Barrenador esmeralda del fresno
+    de: Asiatischer Eschenprachtkäfer
+  size: [8, 14]
+  colours: [green]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Its grubs carve winding tunnels under the bark of ash trees. Each new beetle leaves by a hole shaped like a letter D. Carried from Asia by accident, it has killed millions of trees.
+    fr: Ses larves creusent des galeries sinueuses sous l'écorce des frênes. Chaque adulte sort par un trou en forme de D. Apporté d'Asie par accident, il a tué des millions d'arbres.
+    es: Sus larvas abren túneles sinuosos bajo la corteza de los fresnos. Cada adulto sale por un agujero con forma de D. Llegó de Asia por accidente y ha matado millones de árboles.
+    de: Seine Larven nagen gewundene Gänge unter die Rinde von Eschen. Jeder Käfer schlüpft durch ein Loch in Form eines D. Versehentlich aus Asien eingeschleppt, hat er Millionen Bäume getötet.
+  look: slim bullet-shaped metallic emerald beetle with a flat head, on ash
+  larvaLook: flat cream segmented grub in S-shaped tunnels under ash bark
+
+Buprestis aurulenta:
+  size: [13, 20]
+  colours: [green, orange]
+  regions: [western-north-america]
+  danger: harmless
+  look: iridescent green ridged beetle with coppery edges and midline
+
+Euchroma giganteum:
+  size: [50, 75]
+  colours: [green, red, purple]
+  regions: [central-america, south-america]
+  danger: harmless
+  look: huge wrinkled metallic green and copper beetle with two black thorax spots

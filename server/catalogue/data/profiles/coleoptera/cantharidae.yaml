@@ -21,3 +21,106 @@ Cantharidae:
     de: Weichkäfer suchen auf Blüten und Blättern nach Pollen, Nektar und kleinen Insekten. Ihre Flügeldecken sind weich wie Leder. Die samtigen Larven jagen am Boden.
   look: narrow soft-winged beetle, often red, orange or yellow with black, on flowers
   larvaLook: velvety dark brown segmented larva with a flat head on the ground
+
+Atalantycha bilineata:
+  size: [6, 8]
+  colours: [black, orange]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: One of the first beetles of spring, it appears on woodland leaves and early blossom. It takes nectar and tiny insects. Two black dashes on its orange collar give it its name.
+    fr: C'est l'un des premiers coléoptères du printemps, sur les feuilles des bois et les fleurs précoces. Il se nourrit de nectar et de petits insectes. Il doit son nom aux deux traits noirs de son col orange.
+    es: Es uno de los primeros escarabajos de la primavera, en hojas del bosque y flores tempranas. Toma néctar e insectos diminutos. Debe su nombre a las dos rayitas negras de su cuello naranja.
+    de: Als einer der ersten Frühlingskäfer zeigt er sich im Wald auf Blättern und frühen Blüten. Er frisst Nektar und winzige Insekten. Zwei schwarze Striche auf dem orangen Halsschild gaben ihm den Namen.
+  look: small black soldier beetle with two black bars on an orange thorax
+
+Cantharis fusca:
+  name:
+    fr: Téléphore sombre
+  size: [11, 15]
+  colours: [black, red]
+  regions: [europe]
+  danger: harmless
+  behaviour:
+    en: Meadows and hedges are where it hunts small insects in late spring. Its velvety black larvae stay awake in the cold. They sometimes crawl over snow, and so are called snow worms.
+    fr: À la fin du printemps, il chasse de petits insectes dans les prés et les haies. Ses larves de velours noir restent actives par temps froid. Elles rampent parfois sur la neige, d'où leur surnom de vers des neiges.
+    es: A finales de primavera caza insectos pequeños en prados y setos. Sus larvas de terciopelo negro siguen activas con el frío. A veces andan sobre la nieve, y las llaman gusanos de nieve.
+    de: Im späten Frühling jagt er auf Wiesen und Hecken kleine Insekten. Seine samtschwarzen Larven bleiben auch bei Kälte munter. Manchmal kriechen sie über Schnee und heißen darum Schneewürmer.
+  look: black soldier beetle with black legs and a dark spot at the red thorax's front
+
+Cantharis livida:
+  name:
+    fr: Téléphore livide
+  size: [10, 15]
+  colours: [orange, brown, black]
+  regions: [eastern-north-america, europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: It comes in two outfits, with wing cases of either honey-brown or black. In early summer it hunts aphids on bushes and flowers. Its larvae eat small snails and worms.
+    fr: Il existe en deux tenues, aux élytres couleur de miel ou noirs. Au début de l'été, il chasse les pucerons sur les buissons et les fleurs. Ses larves mangent de petits escargots et des vers.
+    es: 'Tiene dos trajes: con cubiertas de color miel o negras. A principios del verano caza pulgones en arbustos y flores. Sus larvas comen caracolitos y lombrices.'
+    de: Es gibt ihn in zwei Kleidern, mit honigbraunen oder schwarzen Flügeldecken. Im Frühsommer jagt er Blattläuse auf Büschen und Blüten. Seine Larven fressen kleine Schnecken und Würmer.
+  look: orange soldier beetle with tan or black wing cases and a dark head spot
+
+Cantharis rustica:
+  name:
+    fr: Téléphore moine
+  size: [11, 15]
+  colours: [black, red]
+  regions: [europe]
+  danger: harmless
+  behaviour:
+    en: In May and June it patrols long grass and flowers, catching small insects. Look for the dark spot, often heart-shaped, in the middle of its red collar.
+    fr: En mai et juin, il patrouille dans les hautes herbes et sur les fleurs pour attraper de petits insectes. Repère la tache sombre, souvent en cœur, au milieu de son col rouge.
+    es: En mayo y junio patrulla hierbas altas y flores, atrapando insectos pequeños. Fíjate en la mancha oscura, a menudo con forma de corazón, en el centro de su cuello rojo.
+    de: Im Mai und Juni streift er durch hohes Gras und über Blüten und fängt kleine Insekten. Achte auf den dunklen, oft herzförmigen Fleck mitten auf seinem roten Halsschild.
+  look: black soldier beetle with a central black spot on a red thorax and red thighs
+
+Chauliognathus basalis:
+  size: [9, 14]
+  colours: [orange, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: orange soldier beetle with a black triangle at the wing base and black tips
+
+Chauliognathus marginatus:
+  size: [8, 14]
+  colours: [orange, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This beetle visits hydrangeas, milkweeds and other flowers in early summer. It mops up nectar with soft, stretchy mouthparts. Some are nearly all orange, and others nearly all black.
+    fr: Au début de l'été, il visite hortensias, asclépiades et autres fleurs. Il éponge le nectar avec des pièces buccales souples et extensibles. Certains sont presque tout orange, d'autres presque tout noirs.
+    es: A principios del verano visita hortensias, algodoncillos y otras flores. Recoge el néctar con una boca blanda y extensible. Unos son casi todo naranjas y otros casi todo negros.
+    de: Im Frühsommer besucht er Hortensien, Seidenpflanzen und andere Blüten. Nektar tupft er mit weichen, dehnbaren Mundteilen auf. Manche sind fast ganz orange, andere fast ganz schwarz.
+  look: soft orange beetle with a lengthwise black thorax stripe and variable dark wings
+
+Chauliognathus pensylvanicus:
+  name:
+    fr: Cantharide de Pennsylvanie
+  size: [9, 14]
+  colours: [orange, yellow, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: When goldenrod blooms in late summer, these beetles arrive in crowds. They eat pollen and nectar, and carry pollen from plant to plant. In flight they can pass for wasps, but they have no sting.
+    fr: Quand la verge d'or fleurit en fin d'été, ils arrivent en foule. Ils mangent pollen et nectar, et pollinisent au passage. En vol, on les prend pour des guêpes, mais ils n'ont pas de dard.
+    es: Cuando florece la vara de oro, a finales del verano, llegan en multitud. Comen polen y néctar, y polinizan de paso. En vuelo parecen avispas, pero no tienen aguijón.
+    de: Wenn im Spätsommer die Goldrute blüht, kommen sie in Scharen. Sie fressen Pollen und Nektar und bestäuben dabei die Blüten. Im Flug wirken sie wie Wespen, haben aber keinen Stachel.
+  look: soft yellow-orange beetle with two long black wing spots, on goldenrod
+
+Rhagonycha fulva:
+  name:
+    fr: Téléphore fauve
+    es: Coracero
+    de: Roter Weichkäfer
+  size: [7, 11]
+  colours: [orange, red, black]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: In midsummer almost every hogweed flower has some, very often in pairs. They eat pollen, nectar and small insects. Their colour earned them the nickname bloodsucker, but they never drink blood.
+    fr: En plein été, presque chaque ombelle de berce en porte, très souvent en couples. Ils mangent pollen, nectar et petits insectes. Les Anglais les surnomment « suceurs de sang » pour leur couleur, mais ils n'en boivent jamais.
+    es: En pleno verano llenan las flores blancas de los caminos, muy a menudo en pareja. Comen polen, néctar e insectos pequeños. En inglés los apodan «chupasangres» por su color, pero nunca beben sangre.
+    de: Im Hochsommer sitzen sie auf fast jeder Bärenklaudolde, sehr oft paarweise. Sie fressen Pollen, Nektar und kleine Insekten. In England heißen sie wegen ihrer Farbe „Blutsauger“, doch Blut trinken sie nie.
+  look: soft orange-red beetle with black wing tips, often paired on white flowers

@@ -25,3 +25,328 @@ Carabidae:
     es: Estos veloces corredores cazan sobre todo babosas, lombrices e insectos, y algunos comen semillas. Muchos pasan el día bajo las piedras, pero los escarabajos tigre cazan a pleno sol.
     de: Diese schnellen Läufer jagen meist Schnecken, Würmer und Insekten, manche fressen Samen. Viele ruhen tagsüber unter Steinen, Sandlaufkäfer jagen dagegen in der prallen Sonne.
   look: long-legged running beetle with forward-pointing jaws and thread-like antennae
+
+Anthia:
+  phrase:
+    en: a sabre-toothed ground beetle
+    fr: un carabe cracheur d'acide
+    es: un escarabajo lanzaácido
+    de: ein Wüstenlaufkäfer
+  size: [25, 53]
+  colours: [black, white]
+  regions: [sub-saharan-africa, southern-asia]
+  danger: caution
+  dangerNote:
+    en: It bites hard and squirts acid that can injure eyes, so stay well back. Rinse at once with plenty of water and tell an adult.
+    fr: 'Il mord fort et projette un acide qui peut blesser les yeux : reste à distance. Rince aussitôt à grande eau et préviens un adulte.'
+    es: 'Muerde fuerte y lanza un ácido que puede dañar los ojos: mantente lejos. Enjuaga enseguida con mucha agua y avisa a un adulto.'
+    de: Er beißt kräftig und spritzt Säure, die die Augen verletzen kann, also halte Abstand. Spül sofort mit viel Wasser und sag es einem Erwachsenen.
+  look: very large black ground beetle with big jaws and white or yellow spots
+
+Brachinus:
+  phrase:
+    en: a bombardier beetle
+    fr: un bombardier
+    es: un escarabajo bombardero
+    de: ein Bombardierkäfer
+  size: [6, 10]
+  colours: [orange, blue]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: caution
+  dangerNote:
+    en: It fires a boiling-hot spray that stains skin and can hurt eyes. Keep your face away; if sprayed, rinse with water and tell an adult.
+    fr: Il tire un jet bouillant qui tache la peau et peut blesser les yeux. N'approche pas ton visage ; si tu es touché, rince à l'eau et préviens un adulte.
+    es: Dispara un chorro hirviente que mancha la piel y puede dañar los ojos. No acerques la cara; si te alcanza, enjuaga con agua y avisa a un adulto.
+    de: Er schießt einen kochend heißen Strahl, der die Haut färbt und den Augen schaden kann. Halte das Gesicht fern; wirst du getroffen, spül mit Wasser und sag es einem Erwachsenen.
+  look: small beetle with an orange head, thorax and legs and blue-green wing cases
+
+Brachinus crepitans:
+  name:
+    en: Common Bombardier Beetle
+    fr: Bombardier commun
+    es: Escarabajo bombardero
+    de: Großer Bombardierkäfer
+  size: [6, 10]
+  colours: [orange, blue]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: caution
+  behaviour:
+    en: It hides under stones on dry, sunny ground. When attacked, it mixes two chemicals in its tail and they explode with a pop and a puff. It can even aim between its legs.
+    fr: Il se cache sous les pierres des terrains secs et ensoleillés. Attaqué, il mélange deux produits dans son ventre, qui explosent avec un « pop » et un petit nuage. Il sait même viser entre ses pattes.
+    es: Se esconde bajo piedras en terrenos secos y soleados. Si lo atacan, mezcla dos sustancias en la cola, que estallan con un «pop» y una nubecita. Hasta puede apuntar entre sus patas.
+    de: Er versteckt sich an trockenen, sonnigen Stellen unter Steinen. Bei einem Angriff mischt er im Hinterleib zwei Stoffe, die mit Knall und Wölkchen explodieren. Er kann sogar zwischen den Beinen hindurch zielen.
+  look: small beetle with an orange head, thorax and legs and blue-green wing cases
+
+Calosoma scrutator:
+  size: [25, 35]
+  colours: [green, blue, red]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: This glittering beetle climbs trees at night to hunt caterpillars. By day it hides under leaves and bark. It can live for two or three years and eat hundreds of them.
+    fr: Ce coléoptère étincelant grimpe aux arbres la nuit pour chasser les chenilles. Le jour, il se cache sous les feuilles et l'écorce. Il peut vivre deux ou trois ans et en dévorer des centaines.
+    es: Este escarabajo reluciente trepa de noche a los árboles para cazar orugas. De día se esconde bajo hojas y cortezas. Puede vivir dos o tres años y comerse cientos.
+    de: Dieser funkelnde Käfer klettert nachts auf Bäume und jagt Raupen. Tagsüber steckt er unter Laub und Rinde. Er kann zwei bis drei Jahre alt werden und Hunderte davon fressen.
+  look: large beetle with metallic green red-rimmed wing cases and a blue gold-rimmed thorax
+
+Carabus:
+  phrase:
+    en: a large ground beetle
+    fr: un carabe
+    es: un cárabo
+    de: ein Großlaufkäfer
+  size: [14, 52]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  larvaLook: long shiny black armoured larva with strong jaws and two tail prongs
+
+Carabus coriaceus:
+  name:
+    en: Leather Ground Beetle
+    fr: Carabe chagriné
+  size: [30, 42]
+  colours: [black]
+  regions: [europe, north-africa-middle-east]
+  danger: mild
+  behaviour:
+    en: One of Europe's biggest ground beetles, it strides through damp woods at night after snails and worms. Its back is wrinkled like old leather. It turns its food to soup before swallowing it.
+    fr: C'est l'un des plus grands carabes d'Europe. La nuit, il arpente les bois humides après les escargots et les vers, le dos ridé comme du vieux cuir. Il change ses proies en soupe avant de les avaler.
+    es: Es uno de los carábidos más grandes de Europa y recorre de noche los bosques húmedos tras caracoles y lombrices. Tiene el lomo arrugado como cuero viejo. Convierte su comida en sopa antes de tragarla.
+    de: Als einer der größten Laufkäfer Europas stapft er nachts durch feuchte Wälder und jagt Schnecken und Würmer. Sein Rücken ist runzlig wie altes Leder. Seine Beute macht er vor dem Schlucken zu Suppe.
+  look: very large matt black ground beetle with wrinkled leathery wing cases
+
+Carabus granulatus:
+  name:
+    fr: Carabe granuleux
+    de: Gekörnter Laufkäfer
+  size: [16, 23]
+  colours: [brown, black]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: mild
+  behaviour:
+    en: Rows of bumps run down its back like little chains. It hunts worms and snails at night in damp fields and woods. In winter several often share a bedroom inside a rotten log.
+    fr: Des rangées de bosses courent sur son dos comme des chaînettes. La nuit, il chasse vers et escargots dans les prés et les bois humides. En hiver, plusieurs partagent souvent une chambre dans un tronc pourri.
+    es: Unas filas de bultitos recorren su lomo como cadenas. De noche caza lombrices y caracoles en campos y bosques húmedos. En invierno, varios suelen compartir dormitorio en un tronco podrido.
+    de: Über seinen Rücken laufen Körnerreihen wie kleine Ketten. Nachts jagt er auf feuchten Wiesen und in Wäldern Würmer und Schnecken. Im Winter teilen sich oft mehrere ein Schlafzimmer im morschen Holz.
+  look: dark bronze ground beetle with ridges and chain-like rows of bumps
+
+Carabus nemoralis:
+  name:
+    en: Bronze Ground Beetle
+    fr: Carabe des bois
+    de: Hainlaufkäfer
+  size: [20, 26]
+  colours: [brown, purple, black]
+  regions: [western-north-america, eastern-north-america, europe]
+  danger: mild
+  behaviour:
+    en: After dark it patrols gardens and woods for slugs and worms. By day it rests under logs and stones. It cannot fly, but it crossed the Atlantic by ship and now lives in America too.
+    fr: À la nuit, il parcourt jardins et bois en quête de limaces et de vers. Le jour, il dort sous les bûches et les pierres. Il ne vole pas, mais a traversé l'Atlantique en bateau et vit aussi en Amérique.
+    es: Al oscurecer recorre jardines y bosques en busca de babosas y lombrices. De día descansa bajo troncos y piedras. No vuela, pero cruzó el Atlántico en barco y ahora vive también en América.
+    de: Im Dunkeln sucht er Gärten und Wälder nach Schnecken und Würmern ab. Tagsüber ruht er unter Holz und Steinen. Fliegen kann er nicht, doch per Schiff kam er über den Atlantik bis nach Amerika.
+  look: large bronze ground beetle with purple edges and rows of tiny dimples
+
+Carabus scabrosus:
+  size: [40, 52]
+  colours: [blue, purple]
+  regions: [europe, north-africa-middle-east]
+  danger: caution
+  dangerNote:
+    en: It bites hard and can squirt a liquid that burns eyes. Keep your face away; rinse with plenty of water and tell an adult.
+    fr: Il mord fort et peut projeter un liquide qui brûle les yeux. N'approche pas ton visage ; rince à grande eau et préviens un adulte.
+    es: Muerde fuerte y puede lanzar un líquido que quema los ojos. No acerques la cara; enjuaga con mucha agua y avisa a un adulto.
+    de: Er beißt kräftig und kann eine Flüssigkeit spritzen, die in den Augen brennt. Halte das Gesicht fern; spül mit viel Wasser und sag es einem Erwachsenen.
+  look: huge violet-blue ground beetle with coarsely knobbled wing cases
+
+Cicindela aurulenta:
+  size: [15, 18]
+  colours: [blue, green, orange]
+  regions: [southern-asia]
+  danger: mild
+  look: dark blue-green tiger beetle with six large cream spots and an orange-red midline
+
+Cicindela campestris:
+  name:
+    fr: Cicindèle champêtre
+    es: Escarabajo tigre verde
+  size: [11, 15]
+  colours: [green, white]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: On sunny spring days it races over sandy paths and heaths after ants and spiders. It flies a short way when you come near. Small round holes in the path may be its larvae's traps.
+    fr: Aux beaux jours du printemps, elle court après fourmis et araignées sur les chemins de sable et les landes. À ton approche, elle s'envole un peu plus loin. Les petits trous ronds du chemin sont peut-être les pièges de ses larves.
+    es: En días soleados de primavera corre tras hormigas y arañas por caminos de arena y brezales. Vuela un trecho cuando te acercas. Los agujeritos redondos del camino pueden ser trampas de sus larvas.
+    de: An sonnigen Frühlingstagen rast er auf Sandwegen und Heiden hinter Ameisen und Spinnen her. Kommst du näher, fliegt er ein Stück. Kleine runde Löcher im Weg können die Fallen seiner Larven sein.
+  look: matt green tiger beetle with cream spots and coppery legs
+
+Cicindela duodecimguttata:
+  name:
+    fr: Cicindèle à douze points
+  size: [11, 14]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: dark bronze tiger beetle with cream bands broken into small spots
+
+Cicindela formosa:
+  name:
+    en: Big Sand Tiger Beetle
+  size: [15, 20]
+  colours: [red, brown, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: large coppery-red or brown tiger beetle with broad ivory borders and bands
+
+Cicindela hirticollis:
+  size: [11, 15]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  look: brown tiger beetle with white-haired thorax sides and hooked cream shoulder marks
+
+Cicindela hybrida:
+  name:
+    fr: Cicindèle hybride
+  size: [11, 16]
+  colours: [brown, white]
+  regions: [europe, northern-asia]
+  danger: mild
+  look: coppery-brown tiger beetle with bold cream crescents and a wavy band
+
+Cicindela longilabris:
+  size: [13, 17]
+  colours: [black, brown, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: blackish or bronze tiger beetle with thin marks and a long white upper lip
+
+Cicindela ocellata:
+  size: [9, 13]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  look: dark brown tiger beetle with eight round cream spots
+
+Cicindela oregona:
+  size: [11, 13]
+  colours: [brown, white, green]
+  regions: [western-north-america]
+  danger: mild
+  look: dark brown or greenish tiger beetle with broken cream marks and blue underside
+
+Cicindela punctulata:
+  size: [10, 13]
+  colours: [brown, black, grey]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: Pavements, car parks and dirt tracks suit this little sprinter, which runs down ants in the summer heat. It also hunts under lamps at night. When alarmed, it gives off a smell like apples.
+    fr: Trottoirs, parkings et chemins de terre conviennent à cette sprinteuse, qui rattrape les fourmis en pleine chaleur. Elle chasse aussi la nuit sous les lampes. Inquiète, elle dégage une odeur de pomme.
+    es: Las aceras y los caminos de tierra le van bien a este velocista, que alcanza hormigas en pleno calor. También caza de noche bajo las lámparas. Si se asusta, suelta un olor a manzana.
+    de: Gehwege, Parkplätze und Feldwege gefallen diesem Sprinter, der in der Sommerhitze Ameisen jagt. Auch nachts jagt er unter Lampen. Bei Gefahr riecht er nach Äpfeln.
+  look: dark olive-brown tiger beetle with tiny white flecks and rows of green pits
+
+Cicindela purpurea:
+  size: [12, 16]
+  colours: [purple, green]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: coppery-purple or green tiger beetle with green edges and a short cream dash
+
+Cicindela repanda:
+  name:
+    fr: Cicindèle commune
+  size: [11, 13]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  behaviour:
+    en: Dozens may dart about on one sandy riverbank, snapping up small insects. Each larva waits in a hole, using its flat head as a lid. Hooks on its back stop prey from pulling it out.
+    fr: Des dizaines peuvent filer sur une même berge de sable, happant de petits insectes. Chaque larve guette dans un trou, sa tête plate en guise de couvercle. Des crochets sur son dos empêchent ses proies de l'en sortir.
+    es: Puede haber decenas corriendo por una orilla de arena, atrapando insectos. Cada larva espera en un hoyo, con su cabeza plana como tapa. Unos ganchos en la espalda impiden que la presa la saque.
+    de: Auf einem sandigen Flussufer flitzen oft Dutzende umher und schnappen kleine Insekten. Jede Larve lauert in einem Loch, den flachen Kopf als Deckel. Haken am Rücken verhindern, dass die Beute sie herauszieht.
+  look: bronze-brown tiger beetle with cream C-shaped and elbowed marks, on sand
+
+Cicindela scutellaris:
+  size: [11, 14]
+  colours: [red, green, purple]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: metallic tiger beetle with red or purple wing cases, or all blue-green
+
+Cicindela sexguttata:
+  name:
+    fr: Cicindèle à six points
+  size: [10, 14]
+  colours: [green, blue]
+  regions: [eastern-north-america]
+  danger: mild
+  behaviour:
+    en: A green spark that keeps flying ahead of you on a woodland path is probably this hunter. It chases ants and spiders so fast that its sight blurs. It has to stop, look, and dash again.
+    fr: L'étincelle verte qui s'envole devant toi sur un sentier forestier, c'est sans doute elle. Elle poursuit fourmis et araignées si vite que sa vue se brouille. Elle doit s'arrêter, regarder, puis repartir.
+    es: Esa chispa verde que vuela delante de ti por un sendero del bosque suele ser este cazador. Persigue hormigas y arañas tan rápido que se le nubla la vista. Tiene que parar, mirar y volver a correr.
+    de: Der grüne Funke, der auf dem Waldweg immer vor dir auffliegt, ist wohl dieser Jäger. Er rennt Ameisen und Spinnen so schnell nach, dass er nichts mehr erkennt. Er muss anhalten, schauen und neu losflitzen.
+  look: brilliant metallic green long-legged beetle with small white edge spots and white jaws
+
+Cicindela tranquebarica:
+  size: [12, 16]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: dark brown tiger beetle with a long slanting cream shoulder line
+
+Cicindela trifasciata:
+  size: [10, 13]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: mild
+  look: olive-brown tiger beetle with thin S-shaped cream lines, on mud
+
+Galerita:
+  phrase:
+    en: a false bombardier beetle
+    fr: un faux bombardier
+    es: un falso escarabajo bombardero
+    de: ein Laufkäfer
+  size: [17, 23]
+  colours: [black, orange, blue]
+  regions: [eastern-north-america]
+  danger: caution
+  dangerNote:
+    en: It sprays an acid that stings skin and can hurt eyes. Do not pick it up; if sprayed, rinse with water and tell an adult.
+    fr: Il projette un acide qui pique la peau et peut blesser les yeux. Ne le ramasse pas ; si tu es touché, rince à l'eau et préviens un adulte.
+    es: Rocía un ácido que irrita la piel y puede dañar los ojos. No lo levantes; si te alcanza, enjuaga con agua y avisa a un adulto.
+    de: Er versprüht Säure, die auf der Haut brennt und den Augen schaden kann. Heb ihn nicht auf; wirst du getroffen, spül mit Wasser und sag es einem Erwachsenen.
+  look: long beetle with a narrow black head, orange thorax and legs and blue-black wings
+
+Harpalus rufipes:
+  name:
+    fr: Harpale à pattes rousses
+    de: Behaarter Schnellläufer
+  size: [11, 17]
+  colours: [black, orange]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  look: black ground beetle with reddish legs and fine golden down on its wing cases
+
+Scaphinotus angusticollis:
+  size: [17, 25]
+  colours: [black, purple, brown]
+  regions: [western-north-america]
+  danger: mild
+  look: long-legged ground beetle with a narrow head and thorax and oval purplish body
+
+Scarites subterraneus:
+  size: [15, 21]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  look: glossy black beetle with big jaws, digging forelegs and a narrow waist
+
+Tetracha carolina:
+  size: [12, 20]
+  colours: [green, purple, red]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  look: big-headed metallic green and purple tiger beetle with cream wing tips and legs

@@ -25,3 +25,419 @@ Chrysomelidae:
     es: Estos escarabajos mordisquean plantas, y casi todos tienen sus favoritas. Búscalos cerca de hojas llenas de agujeros. Muchos brillan como el metal y algunos saltan como pulgas.
     de: Blattkäfer knabbern an Pflanzen, und die meisten haben ihre Lieblingssorten. Such sie bei durchlöcherten Blättern. Viele glänzen wie Metall, und manche springen wie Flöhe.
   look: small rounded or oval, shiny or brightly patterned beetle on a leaf
+
+Acalymma vittatum:
+  name:
+    fr: Chrysomèle rayée du concombre
+    es: Escarabajo rayado del pepino
+  size: [5, 6]
+  colours: [yellow, black]
+  regions: [eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: Peep into a squash flower and you may find a party of these striped beetles. A male that finds a good plant sends out a scent to invite the others. The larvae nibble the roots.
+    fr: 'Regarde dans une fleur de courge : ces chrysomèles rayées y font peut-être la fête. Le mâle qui trouve une bonne plante émet un parfum pour inviter les autres. Les larves grignotent les racines.'
+    es: Asómate a una flor de calabaza y quizá encuentres una fiesta de estos escarabajos. El macho que halla una buena planta suelta un olor para invitar a los demás. Las larvas roen las raíces.
+    de: Schau in eine Kürbisblüte, vielleicht feiern dort diese gestreiften Käfer. Findet ein Männchen eine gute Pflanze, lädt es die anderen mit einem Duft ein. Die Larven knabbern an den Wurzeln.
+  look: small yellow beetle with three straight black stripes and a black head
+
+Agelastica alni:
+  name:
+    fr: Galéruque de l'aulne
+    es: Escarabajo del aliso
+  size: [6, 7]
+  colours: [blue, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: Alder leaves full of holes are the sign of this deep blue beetle. Its shiny black larvae graze side by side. A female can be so full of eggs that her wing cases no longer cover her.
+    fr: Des feuilles d'aulne criblées de trous signalent ce coléoptère bleu nuit. Ses larves noires broutent côte à côte. Une femelle peut être si pleine d'œufs que ses élytres ne la couvrent plus.
+    es: Las hojas de aliso llenas de agujeros delatan a este escarabajo azul oscuro. Sus larvas negras comen una junto a otra. La hembra puede ir tan llena de huevos que sus cubiertas ya no la tapan.
+    de: Durchlöcherte Erlenblätter verraten diesen tiefblauen Käfer. Seine schwarzen Larven weiden Seite an Seite. Ein Weibchen kann so voller Eier sein, dass die Flügeldecken nicht mehr reichen.
+  look: shiny deep blue oval beetle widening to the rear, on alder leaves
+  larvaLook: small shiny black grubs grazing in groups on alder leaves
+
+Anomoea laticlavia:
+  size: [6, 10]
+  colours: [orange, black]
+  regions: [eastern-north-america]
+  danger: mild
+  look: stout cylindrical clay-orange beetle with a black stripe down the middle
+
+Aspidimorpha miliaris:
+  size: [10, 15]
+  colours: [yellow, orange, black]
+  regions: [southern-asia]
+  danger: harmless
+  look: round yellow-orange tortoise beetle with black dots and a broad clear rim
+
+Cassida rubiginosa:
+  name:
+    fr: Casside du chardon
+    de: Distelschildkäfer
+  size: [6, 8]
+  colours: [green]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+  danger: harmless
+  look: flat green shield-like beetle hiding its head and legs, on thistle
+
+Cerotoma trifurcata:
+  name:
+    fr: Chrysomèle du haricot
+  size: [4, 6]
+  colours: [yellow, red, black]
+  regions: [eastern-north-america]
+  danger: mild
+  behaviour:
+    en: Neat round holes in bean leaves are its trademark. It may be yellow or red, with or without spots, but it always has a black triangle behind its neck. It drops to the ground if the leaf shakes.
+    fr: Des trous bien ronds dans les feuilles de haricot sont sa signature. Jaune ou rouge, tachetée ou non, elle a toujours un triangle noir derrière le cou. Si la feuille bouge, elle se laisse tomber.
+    es: Su firma son los agujeros redondos en las hojas de frijol. Amarillo o rojo, con manchas o sin ellas, siempre lleva un triángulo negro tras el cuello. Si la hoja se mueve, se deja caer.
+    de: Runde Löcher in Bohnenblättern sind sein Markenzeichen. Ob gelb oder rot, gefleckt oder nicht, immer trägt er ein schwarzes Dreieck hinter dem Hals. Wackelt das Blatt, lässt er sich fallen.
+  look: small yellow or red beetle with black squares and a black triangle behind the thorax
+
+Charidotella sexpunctata:
+  name:
+    fr: Casside dorée
+    es: Escarabajo tortuga dorado
+  size: [5, 7]
+  colours: [yellow, orange]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: It shines like a drop of gold on morning glory and sweet potato leaves. When upset, it turns reddish in a couple of minutes. It does this by draining liquid from tiny layers in its shell.
+    fr: Elle brille comme une goutte d'or sur les feuilles de liseron et de patate douce. Dérangée, elle devient rougeâtre en deux minutes. Pour cela, elle vide de leur liquide de fines couches de sa carapace.
+    es: Brilla como una gota de oro en las hojas de campanilla y batata. Si lo molestan, se vuelve rojizo en un par de minutos. Lo logra vaciando de líquido unas capas finísimas de su caparazón.
+    de: Wie ein Goldtropfen glänzt er auf Winden und Süßkartoffeln. Wird er gestört, färbt er sich in wenigen Minuten rötlich. Dazu lässt er Flüssigkeit aus feinen Schichten seines Panzers ab.
+  look: round shining gold or orange beetle with a transparent rim
+  larvaLook: flat spiny larva holding a dark shield of droppings over its back
+
+Chrysochus auratus:
+  name:
+    fr: Chrysomèle de l'apocyn
+  size: [8, 11]
+  colours: [green, orange, blue]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  behaviour:
+    en: Move your head and it changes from green to gold to copper. It feeds on poisonous dogbane along roads and fields. It wipes the sticky sap off its mouth by walking backwards.
+    fr: Bouge la tête, et elle passe du vert à l'or puis au cuivre. Elle mange l'apocyn, une plante toxique des bords de route. Pour essuyer le lait collant de sa bouche, elle marche à reculons.
+    es: Mueve la cabeza y lo verás pasar del verde al oro y al cobre. Come apocino, una planta venenosa de los caminos. Se limpia la savia pegajosa de la boca caminando hacia atrás.
+    de: Beweg den Kopf, und er wechselt von Grün zu Gold und Kupfer. An Wegrändern frisst er das giftige Hundsgift. Den klebrigen Saft wischt er sich vom Mund, indem er rückwärts läuft.
+  look: brilliant iridescent green, gold and copper oval beetle with blue legs
+
+Chrysochus cobaltinus:
+  size: [7, 11]
+  colours: [blue]
+  regions: [western-north-america]
+  danger: mild
+  look: domed brilliant metallic cobalt-blue beetle on milkweed or dogbane
+
+Chrysolina americana:
+  name:
+    fr: Chrysomèle du romarin
+    es: Escarabajo del romero
+    de: Rosmarinkäfer
+  colours: [green, purple]
+  regions: [europe, north-africa-middle-east]
+  danger: mild
+  behaviour:
+    en: Search rosemary and lavender for this rainbow-striped nibbler. It dozes through the hottest weeks and feeds in autumn and spring. Its scientific name says American, but it comes from the Mediterranean.
+    fr: Cherche cette grignoteuse aux rayures d'arc-en-ciel sur le romarin et la lavande. Elle somnole en plein été et mange en automne et au printemps. Son nom savant la dit américaine, mais elle vient de la Méditerranée.
+    es: Busca sus rayas de arcoíris en el romero y la lavanda. Dormita en las semanas de más calor y come en otoño y primavera. Su nombre científico dice que es americano, pero viene del Mediterráneo.
+    de: Such diesen regenbogengestreiften Knabberer auf Rosmarin und Lavendel. Die heißesten Wochen verdöst er, im Herbst und Frühling frisst er. Sein Fachname nennt ihn amerikanisch, doch er stammt vom Mittelmeer.
+  look: domed metallic green beetle with purple stripes, on rosemary or lavender
+
+Chrysolina bankii:
+  name:
+    fr: Chrysomèle de Banks
+  size: [8, 11]
+  colours: [brown]
+  regions: [western-north-america, europe, north-africa-middle-east]
+  danger: mild
+  behaviour:
+    en: Polished like a bronze bead, it plods over plantain and mint leaves, often near the sea. It likes mild, damp weather. You may meet it in autumn and winter, when most beetles are hiding.
+    fr: Polie comme une perle de bronze, elle chemine sur le plantain et la menthe, souvent près de la mer. Elle aime le temps doux et humide. Tu peux la voir en automne et en hiver, quand les autres se cachent.
+    es: Pulido como una cuenta de bronce, camina por hojas de llantén y menta, a menudo cerca del mar. Le gusta el tiempo suave y húmedo. Puedes verlo en otoño e invierno, cuando otros se esconden.
+    de: Blank wie eine Bronzeperle stapft er über Wegerich und Minze, oft nah am Meer. Er mag mildes, feuchtes Wetter. Du triffst ihn auch im Herbst und Winter, wenn sich die meisten Käfer verstecken.
+  look: domed glossy bronze beetle with coarse pits and red-brown legs
+
+Chrysolina fastuosa:
+  name:
+    fr: Chrysomèle fastueuse
+  size: [5, 7]
+  colours: [green, blue, red]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: A whole rainbow fits on the back of this little beetle. Look on dead-nettles and hemp-nettles beside damp paths, where it nibbles the leaves. Often several glitter on the same plant.
+    fr: Tout un arc-en-ciel tient sur le dos de cette petite chrysomèle. Cherche-la sur les lamiers et les galéopsis des chemins humides, dont elle grignote les feuilles. Souvent, plusieurs scintillent sur la même plante.
+    es: En el lomo de este escarabajito cabe todo un arcoíris. Búscalo en las ortigas muertas de los caminos húmedos, cuyas hojas mordisquea. A menudo brillan varios en la misma planta.
+    de: Auf den Rücken dieses Käferchens passt ein ganzer Regenbogen. Such ihn an feuchten Wegen auf Taubnessel und Hohlzahn, deren Blätter er frisst. Oft glitzern mehrere auf einer Pflanze.
+  look: small shining green beetle with blue and fiery gold lengthwise bands
+
+Chrysomela populi:
+  name:
+    fr: Chrysomèle du peuplier
+    es: Escarabajo del chopo
+  size: [9, 12]
+  colours: [red, black]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: mild
+  behaviour:
+    en: It looks like a big ladybird without spots and eats young poplar and willow leaves. Its larvae push out rows of smelly droplets when an ant comes near. Afterwards they suck them back in for next time.
+    fr: Pareille à une grosse coccinelle sans points, elle mange les jeunes feuilles de peuplier et de saule. Quand une fourmi approche, ses larves sortent des rangées de gouttes odorantes. Puis elles les ravalent pour la prochaine fois.
+    es: Parece una gran mariquita sin puntos y come hojas tiernas de álamo y sauce. Si se acerca una hormiga, sus larvas sacan filas de gotitas olorosas. Luego las reabsorben para la próxima vez.
+    de: Er sieht aus wie ein großer Marienkäfer ohne Punkte und frisst junge Pappel- und Weidenblätter. Naht eine Ameise, drücken die Larven stinkende Tröpfchen heraus. Danach saugen sie sie fürs nächste Mal wieder ein.
+  look: beetle with plain brick-red wing cases and a blue-black thorax, on poplar
+  larvaLook: cream grub with rows of black warts and a black head on poplar
+
+Chrysomela scripta:
+  size: [6, 10]
+  colours: [yellow, black, orange]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  look: yellowish beetle with long black dashes and an orange-edged black thorax
+
+Chrysomela vigintipunctata:
+  name:
+    fr: Chrysomèle à vingt points
+  size: [6, 9]
+  colours: [yellow, black, orange]
+  regions: [europe, northern-asia]
+  danger: mild
+  look: cream beetle with twenty elongated black spots and orange thorax sides
+
+Clytra laeviuscula:
+  name:
+    en: Ant Bag Beetle
+    fr: Clytre des saules
+  size: [7, 11]
+  colours: [orange, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: The adult eats willow and hawthorn leaves. The mother wraps each egg in droppings, and ants carry it into their nest. There the larva lives safely in a hard case of its own making.
+    fr: L'adulte mange des feuilles de saule et d'aubépine. La mère enrobe chaque œuf de crottes, et les fourmis l'emportent dans leur nid. La larve y vit à l'abri d'un étui dur qu'elle fabrique.
+    es: El adulto come hojas de sauce y espino. La madre envuelve cada huevo en excremento, y las hormigas lo llevan a su nido. Allí la larva vive a salvo en un estuche duro hecho por ella.
+    de: Der Käfer frisst Weiden- und Weißdornblätter. Die Mutter hüllt jedes Ei in Kot, und Ameisen tragen es in ihr Nest. Dort lebt die Larve sicher in einem harten, selbst gebauten Sack.
+  look: cylindrical black beetle with orange wing cases, two big and two small black spots
+
+Crioceris asparagi:
+  name:
+    fr: Criocère de l'asperge
+    es: Criócero del espárrago
+    de: Gemeines Spargelhähnchen
+  size: [5, 7]
+  colours: [black, yellow, red]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  danger: mild
+  behaviour:
+    en: This beetle eats only asparagus, and stands its dark eggs on end along the shoots. When you come near, it dodges round the stem like a squirrel.
+    fr: Ce criocère ne mange que l'asperge et plante ses œufs sombres debout sur les pousses. À ton approche, il tourne autour de la tige comme un écureuil.
+    es: Este escarabajo solo come espárragos y coloca sus huevos oscuros de pie en los brotes. Si te acercas, rodea el tallo como una ardilla.
+    de: Dieser Käfer frisst nur Spargel und stellt seine dunklen Eier aufrecht an die Triebe. Kommst du näher, huscht er wie ein Eichhörnchen hinter den Stängel.
+  look: narrow blue-black beetle with six cream squares, red edges and red thorax
+
+Deloyala guttata:
+  size: [5, 7]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: round tortoise beetle mottled black and gold, with a clear dark-shouldered rim
+
+Diabrotica balteata:
+  size: [4, 6]
+  colours: [green, yellow, red]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: mild
+  look: small green beetle with yellow crossbands and a red head
+
+Diabrotica undecimpunctata:
+  name:
+    fr: Chrysomèle maculée du concombre
+    es: Escarabajo moteado del pepino
+  size: [5, 8]
+  colours: [yellow, green, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: It looks like a green ladybird, but it eats the flowers and leaves of cucumbers and many other plants. It loves their most bitter parts. That makes it taste bitter too.
+    fr: On dirait une coccinelle verte, mais elle mange les fleurs et les feuilles des concombres et de bien d'autres plantes. Elle en adore les parties les plus amères, qui la rendent amère à son tour.
+    es: Parece una mariquita verde, pero come flores y hojas de pepino y de muchas otras plantas. Le encantan las partes más amargas. Así él también sabe amargo.
+    de: Er sieht aus wie ein grüner Marienkäfer, frisst aber Blüten und Blätter von Gurken und vielen anderen Pflanzen. Die bittersten Teile mag er am liebsten. So schmeckt er selbst bitter.
+  look: yellow-green oval beetle with twelve black spots and a black head
+
+Disonycha glabrata:
+  size: [5, 7]
+  colours: [black, white, red]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: mild
+  look: glossy flea beetle with black and cream stripes and a reddish thorax
+
+Galeruca tanaceti:
+  name:
+    fr: Galéruque de la tanaisie
+  size: [6, 12]
+  colours: [black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  look: dull black coarsely pitted beetle, females with a hugely swollen abdomen
+
+Gastrophysa viridula:
+  name:
+    fr: Chrysomèle de l'oseille
+  size: [4, 6]
+  colours: [green]
+  regions: [europe, northern-asia]
+  danger: mild
+  look: small golden-green beetle on dock, females with a swollen black abdomen
+
+Helocassis clavata:
+  size: [6, 8]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: bumpy tortoise beetle with a brown teddy-bear shape on a clear shell
+
+Labidomera clivicollis:
+  name:
+    fr: Chrysomèle de l'asclépiade
+  size: [8, 11]
+  colours: [orange, black, blue]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: Like an oversized ladybird, it sits on swamp milkweed in wet meadows. It nips the leaf veins first so that the gluey sap runs out. Then it can eat without its jaws sticking together.
+    fr: Pareille à une grosse coccinelle, elle vit sur l'asclépiade des prés humides. Elle entaille d'abord les nervures pour faire couler le lait gluant. Elle peut alors manger sans se coller les mâchoires.
+    es: Como una mariquita gigante, vive en el algodoncillo de los prados húmedos. Primero muerde las venas de la hoja para que salga la savia pegajosa. Así come sin que se le peguen las mandíbulas.
+    de: Wie ein zu großer Marienkäfer sitzt er in feuchten Wiesen auf Seidenpflanzen. Zuerst zwickt er die Blattadern an, damit der klebrige Saft abläuft. Dann frisst er, ohne dass die Kiefer verkleben.
+  look: large domed orange beetle with blue-black blotches and a dark thorax, on milkweed
+
+Lema daturaphila:
+  name:
+    fr: Chrysomèle trirayée de la pomme de terre
+  size: [6, 8]
+  colours: [yellow, orange, black]
+  regions: [western-north-america, eastern-north-america, central-america, sub-saharan-africa, australia]
+  danger: mild
+  look: orange-yellow beetle with three black stripes and two black thorax dots
+
+Leptinotarsa decemlineata:
+  name:
+    fr: Doryphore
+    es: Escarabajo de la patata
+  size: [7, 12]
+  colours: [yellow, black, orange]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: It once lived on wild prickly weeds in North America. When farmers brought potatoes, it changed its diet and followed them across the world. Its plump red larvae can strip a plant bare.
+    fr: Il vivait jadis sur des herbes épineuses d'Amérique du Nord. À l'arrivée de la pomme de terre, il a changé de menu et l'a suivie à travers le monde. Ses larves rouges et dodues peuvent dénuder un plant.
+    es: Antes vivía en hierbas espinosas de Norteamérica. Cuando llegó el cultivo de la papa, cambió de dieta y lo siguió por el mundo. Sus larvas rojas y gorditas pueden pelar una planta.
+    de: Früher lebte er in Nordamerika auf stacheligen Wildkräutern. Als Bauern Kartoffeln brachten, stieg er um und folgte ihnen um die Welt. Seine dicken roten Larven können eine Pflanze kahl fressen.
+  look: domed cream-yellow beetle with ten black stripes and a spotted orange thorax
+  larvaLook: plump humpbacked red-orange grub with two rows of black side spots
+
+Leptinotarsa juncta:
+  size: [9, 11]
+  colours: [white, black, orange]
+  regions: [eastern-north-america]
+  danger: mild
+  behaviour:
+    en: It is the potato beetle's double, but it prefers a prickly weed called horsenettle. To tell them apart, look for one light brown stripe on each side. Its larvae are pale instead of red.
+    fr: C'est le sosie du doryphore, mais il préfère une morelle sauvage et épineuse. Pour les distinguer, cherche une rayure brun clair de chaque côté. Ses larves sont pâles et non rouges.
+    es: Es el doble del escarabajo de la papa, pero prefiere una hierba silvestre con espinas. Para distinguirlos, busca una raya marrón clara a cada lado. Sus larvas son pálidas en vez de rojas.
+    de: Er ist der Doppelgänger des Kartoffelkäfers, frisst aber lieber einen stacheligen wilden Nachtschatten. Du erkennst ihn an einem hellbraunen Streifen auf jeder Seite. Seine Larven sind blass statt rot.
+  look: domed beetle with cream and black stripes and one brown stripe each side
+  larvaLook: plump whitish humpbacked grub with one row of black side spots
+
+Lilioceris lilii:
+  name:
+    fr: Criocère du lis
+    es: Escarabajo del lirio
+    de: Lilienhähnchen
+  size: [6, 8]
+  colours: [red, black]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: This scarlet beetle eats lily leaves and squeaks when it is frightened. It escapes by falling on its back, black side up, so that it vanishes on the soil. Its larvae hide under their own droppings.
+    fr: Ce coléoptère écarlate mange les feuilles de lis et couine quand il a peur. Pour fuir, il tombe sur le dos, ventre noir en l'air, invisible sur la terre. Ses larves se cachent sous leurs propres crottes.
+    es: Este escarabajo escarlata come hojas de lirio y chirría si se asusta. Para escapar cae de espaldas, con su lado negro arriba, y se pierde en la tierra. Sus larvas se esconden bajo su propia caca.
+    de: Dieser scharlachrote Käfer frisst Lilienblätter und zirpt, wenn er Angst hat. Er lässt sich auf den Rücken fallen und ist mit dem schwarzen Bauch auf der Erde unsichtbar. Die Larven verstecken sich unter ihrem eigenen Kot.
+  look: glossy scarlet beetle with a black head, legs and antennae, on lilies
+  larvaLook: orange grub hidden under a wet black blob of droppings on a lily
+
+Omophoita cyanipennis:
+  size: [5, 7]
+  colours: [blue, white, orange]
+  regions: [eastern-north-america, central-america]
+  danger: mild
+  look: glossy blue-black flea beetle with white spots and an orange thorax
+
+Ophraella communa:
+  name:
+    fr: Chrysomèle de l'ambroisie
+    de: Ambrosia-Blattkäfer
+  size: [3, 5]
+  colours: [brown, yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, southern-asia]
+  danger: mild
+  look: small downy yellow-brown beetle with thin dark stripes, on ragweed
+
+Plagiodera versicolora:
+  name:
+    fr: Chrysomèle versicolore
+    de: Breiter Weidenblattkäfer
+  size: [3, 5]
+  colours: [blue, green, black]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: mild
+  look: tiny round metallic blue or green beetle on willow leaves
+
+Timarcha tenebricosa:
+  name:
+    fr: Crache-sang
+    es: Escarabajo de nariz sangrante
+    de: Tatzenkäfer
+  size: [12, 19]
+  colours: [black, blue]
+  regions: [europe]
+  danger: mild
+  dangerNote:
+    en: When frightened, it spits a bitter red drop. It is not hurt, and nor are you, but wash your hands.
+    fr: Effrayé, il crache une goutte rouge et amère. Ni lui ni toi n'êtes blessés, mais lave-toi les mains.
+    es: Si se asusta, escupe una gota roja y amarga. No está herido ni te hace daño, pero lávate las manos.
+    de: Bei Gefahr spuckt er einen bitteren roten Tropfen. Das verletzt weder ihn noch dich, aber wasch dir die Hände.
+  look: large round matt blue-black flightless beetle with broad feet
+  larvaLook: fat wrinkled metallic blue-black grub on bedstraw
+
+Trachymela sloanei:
+  size: [6, 9]
+  colours: [brown, black]
+  regions: [western-north-america, europe, australia, new-zealand-pacific]
+  danger: mild
+  look: domed brown beetle with fine dark mottling, on eucalyptus
+
+Xanthogaleruca luteola:
+  name:
+    fr: Galéruque de l'orme
+    es: Galeruca del olmo
+    de: Ulmenblattkäfer
+  size: [6, 8]
+  colours: [yellow, green, black]
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, australia]
+  danger: mild
+  behaviour:
+    en: It chews holes in elm leaves, and its larvae scrape them to lace. The elm fights back with a scent that calls tiny wasps to attack the eggs. In autumn the beetles may shelter in attics.
+    fr: Elle troue les feuilles d'orme, et ses larves en font de la dentelle. L'orme se défend par un parfum qui appelle de minuscules guêpes contre ses œufs. En automne, elle s'abrite parfois dans les greniers.
+    es: Agujerea las hojas del olmo, y sus larvas las dejan como encaje. El olmo se defiende con un olor que llama a avispitas para que ataquen los huevos. En otoño puede refugiarse en desvanes.
+    de: Er frisst Löcher in Ulmenblätter, seine Larven schaben sie zu Spitze. Die Ulme wehrt sich mit einem Duft, der winzige Wespen zu den Eiern ruft. Im Herbst suchen die Käfer manchmal Schutz auf Dachböden.
+  look: olive-yellow beetle with a black stripe along each side and spotted thorax
+
+Zygogramma signatipennis:
+  size: [5, 8]
+  colours: [white, black]
+  regions: [central-america]
+  danger: mild
+  look: domed cream or silvery beetle with dark curved markings and a dark thorax

@@ -25,3 +25,38 @@ Cleridae:
     es: Estos escarabajos peludos y coloridos cazan en troncos y flores. Muchos comen insectos que perforan la madera, y algunos crecen en nidos de abejas silvestres.
     de: Diese haarigen, bunten Käfer jagen auf Stämmen und Blüten. Viele fressen holzbohrende Käfer, und manche wachsen in Wildbienennestern heran.
   look: narrow hairy beetle with bold bands and a wide head
+
+Trichodes alvearius:
+  name:
+    de: Zottiger Bienenkäfer
+  colours: [red, blue, black]
+  regions: [europe, north-africa-middle-east]
+  danger: mild
+  look: very hairy red and blue-black banded beetle with red wing tips
+
+Trichodes apiarius:
+  name:
+    en: Bee-eating Beetle
+  colours: [red, blue, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: On sunny flower heads it eats pollen and snaps up small insects. Its pink larvae grow up in the nests of wild bees, and now and then in a hive. They can go months without a meal.
+    fr: Sur les ombelles ensoleillées, il mange du pollen et croque de petits insectes. Ses larves roses grandissent dans les nids d'abeilles sauvages, parfois dans une ruche. Elles peuvent jeûner des mois.
+    es: En las flores soleadas come polen y atrapa insectos pequeños. Sus larvas rosadas crecen en nidos de abejas silvestres y, a veces, en colmenas. Pueden pasar meses sin comer.
+    de: Auf sonnigen Dolden frisst er Pollen und schnappt kleine Insekten. Seine rosa Larven wachsen in Wildbienennestern auf, ab und zu auch im Bienenstock. Sie können monatelang hungern.
+  look: hairy beetle banded red and blue-black, with dark wing tips
+
+Trichodes ornatus:
+  name:
+    en: Ornate Checkered Beetle
+  size: [6, 15]
+  colours: [yellow, blue, black]
+  regions: [western-north-america]
+  danger: mild
+  behaviour:
+    en: It eats pollen on flowers and lays its eggs there. The tiny larva grabs hold of a visiting bee and is flown to her nest. There it eats the bee's stores and her young.
+    fr: Il mange le pollen des fleurs et y pond. La minuscule larve s'agrippe à une abeille de passage, qui l'emporte dans son nid. Elle y dévore les provisions et les petits.
+    es: Come polen en las flores y pone allí sus huevos. La diminuta larva se agarra a una abeja y vuela con ella hasta el nido. Allí se come sus provisiones y sus crías.
+    de: Er frisst Pollen und legt seine Eier auf Blüten. Die winzige Larve klammert sich an eine Biene und fliegt mit in deren Nest. Dort frisst sie Vorräte und Brut.
+  look: hairy dark blue beetle with wavy yellow or red bands, on flowers

@@ -21,3 +21,414 @@ Coccinellidae:
     de: Die meisten Marienkäfer jagen Blatt- und Schildläuse, manche fressen Mehltau oder Blätter. Ihre Farben warnen Vögel vor dem bitteren Geschmack. Die Zahl der Punkte verrät nicht ihr Alter.
   look: small round domed shiny beetle, usually spotted, with short legs
   larvaLook: tapered warty dark larva with orange or yellow spots, like a tiny alligator
+
+Adalia bipunctata:
+  name:
+    en: Two-spot Ladybird
+    fr: Coccinelle à deux points
+    es: Mariquita de dos puntos
+  colours: [red, black]
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: It hunts aphids in town trees and often winters in window frames. Most are red with two black spots, but some are black with red ones. The black ones warm up faster in the sun.
+    fr: Elle chasse les pucerons dans les arbres des villes et hiverne souvent aux fenêtres. La plupart sont rouges à deux points noirs, certaines noires à points rouges. Les noires se réchauffent plus vite au soleil.
+    es: Caza pulgones en los árboles de la ciudad y suele invernar en los marcos de las ventanas. Casi todas son rojas con dos puntos negros, pero hay negras con puntos rojos. Las negras se calientan antes al sol.
+    de: Er jagt Blattläuse in Stadtbäumen und überwintert oft in Fensterrahmen. Die meisten sind rot mit zwei schwarzen Punkten, manche schwarz mit roten. Die schwarzen werden in der Sonne schneller warm.
+  look: small red ladybird with two black spots, or black with red spots
+
+Adalia decempunctata:
+  name:
+    en: Ten-spot Ladybird
+    fr: Coccinelle à dix points
+    es: Mariquita de diez puntos
+  colours: [orange, black, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: 'Do not trust its name: it can have many spots, none, or a chequered coat. Its orange-brown legs are a better clue. It hunts aphids in oaks, limes and hedges.'
+    fr: 'Ne te fie pas à son nom : elle peut avoir beaucoup de points, aucun, ou un habit à carreaux. Ses pattes brun orangé sont un meilleur indice. Elle chasse les pucerons des chênes, des tilleuls et des haies.'
+    es: 'No te fíes de su nombre: puede tener muchos puntos, ninguno o un traje a cuadros. Sus patas anaranjadas son mejor pista. Caza pulgones en robles, tilos y setos.'
+    de: 'Trau seinem Namen nicht: Er kann viele Punkte haben, gar keine oder ein Karomuster. Die orangebraunen Beine verraten ihn eher. Er jagt Blattläuse in Eichen, Linden und Hecken.'
+  look: small ladybird with orange legs, finely spotted, chequered or dark with shoulder marks
+
+Anatis ocellata:
+  name:
+    en: Eyed Ladybird
+    de: Augenmarienkäfer
+  colours: [red, black, white]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: large red ladybird with black spots ringed in cream
+
+Calvia quatuordecimguttata:
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: In Europe it looks like a chocolate drop with spots of cream. In North America it can also be black, or pink with dark spots. It hunts aphids and jumping plant lice in trees and hedges.
+    fr: En Europe, on dirait une pastille de chocolat à pois de crème. En Amérique du Nord, elle peut aussi être noire, ou rose à taches sombres. Elle chasse pucerons et psylles dans les arbres et les haies.
+    es: En Europa parece una gota de chocolate con lunares de crema. En Norteamérica también puede ser negra, o rosa con manchas oscuras. Caza pulgones y psílidos en árboles y setos.
+    de: In Europa sieht er aus wie eine Schokolinse mit Sahnetupfen. In Nordamerika kann er auch schwarz sein oder rosa mit dunklen Flecken. Er jagt Blattläuse und Blattflöhe in Bäumen und Hecken.
+  look: maroon-brown ladybird with fourteen cream spots, six in a row across
+
+Cheilomenes lunata:
+  size: [5, 8]
+  colours: [red, yellow, black]
+  regions: [sub-saharan-africa]
+  danger: harmless
+  look: round black ladybird with large red or yellow crescents and patches
+
+Cheilomenes sexmaculata:
+  name:
+    en: Six-spotted Zigzag Ladybird
+  size: [3.5, 6]
+  colours: [orange, red, black]
+  regions: [south-america, north-africa-middle-east, northern-asia, southern-asia, australia]
+  danger: harmless
+  behaviour:
+    en: Black zigzags cross its back like little lightning bolts. It clears aphids from beans and garden plants across warm Asia. In cooler places, many are almost all black.
+    fr: Des zigzags noirs traversent son dos comme de petits éclairs. Elle débarrasse haricots et plantes de jardin de leurs pucerons dans toute l'Asie chaude. Dans les régions plus fraîches, beaucoup sont presque noires.
+    es: Unos zigzags negros cruzan su lomo como pequeños rayos. Limpia de pulgones legumbres y plantas de jardín en el Asia cálida. En zonas más frescas, muchas son casi negras.
+    de: Schwarze Zickzacklinien laufen wie kleine Blitze über seinen Rücken. Im warmen Asien befreit er Bohnen und Gartenpflanzen von Blattläusen. In kühleren Gegenden sind viele fast ganz schwarz.
+  look: small orange or pinkish ladybird with black zigzag bands and two rear spots
+
+Chilocorus stigma:
+  size: [4, 5]
+  colours: [black, red]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Shiny black with two red dots, it patrols tree trunks for scale insects. It prises up their shields to eat what is underneath. Its larvae look like tiny black cactuses.
+    fr: Noire et brillante avec deux points rouges, elle parcourt les troncs en quête de cochenilles. Elle soulève leur bouclier pour manger ce qu'il cache. Ses larves ressemblent à de petits cactus noirs.
+    es: Negra y brillante, con dos puntos rojos, recorre los troncos buscando cochinillas. Les levanta el escudo para comer lo que hay debajo. Sus larvas parecen pequeños cactus negros.
+    de: Glänzend schwarz mit zwei roten Punkten sucht er Stämme nach Schildläusen ab. Er hebelt ihre Schilde hoch und frisst, was darunter ist. Seine Larven sehen aus wie winzige schwarze Kakteen.
+  look: round glossy black ladybird with two red spots and a flared rim
+  larvaLook: dark oval larva covered in long branched spines, with a pale band
+
+Coccinella californica:
+  size: [5, 7]
+  colours: [red, black]
+  regions: [western-north-america]
+  danger: harmless
+  look: spotless red ladybird with a thin dark seam and two white thorax corners
+
+Coccinella septempunctata:
+  name:
+    en: Seven-spot Ladybird
+    es: Mariquita de siete puntos
+  colours: [red, black]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: Gardeners love it, because it can eat dozens of aphids in a day. Look for it on roses, nettles and beans. When scared, it plays dead and leaks bitter yellow drops from its knees.
+    fr: Les jardiniers l'adorent, car elle mange des dizaines de pucerons par jour. Cherche-la sur les rosiers, les orties et les fèves. Effrayée, elle fait la morte et laisse perler de ses genoux des gouttes jaunes et amères.
+    es: Los jardineros la adoran, porque come decenas de pulgones al día. Búscala en rosales, ortigas y habas. Si se asusta, se hace la muerta y suelta gotas amarillas y amargas por las rodillas.
+    de: Gärtner lieben ihn, denn er frisst Dutzende Blattläuse am Tag. Such ihn auf Rosen, Brennnesseln und Bohnen. Bei Gefahr stellt er sich tot und lässt bittere gelbe Tropfen aus den Knien treten.
+  look: red domed ladybird with seven black spots and two white thorax corners
+  larvaLook: slate-grey warty larva with four pairs of orange spots
+
+Coccinella transversalis:
+  name:
+    en: Transverse Ladybird
+  size: [4, 7]
+  colours: [orange, red, black]
+  regions: [southern-asia, australia]
+  danger: harmless
+  behaviour:
+    en: In place of spots it wears wavy black bands, like brush strokes. It hunts aphids on low plants and crops from India to Australia. Its larvae are just as hungry as the adults.
+    fr: Au lieu de points, elle porte des bandes noires ondulées, comme des coups de pinceau. Elle chasse les pucerons des plantes basses et des cultures, de l'Inde à l'Australie. Ses larves sont aussi gourmandes qu'elle.
+    es: En lugar de puntos lleva bandas negras onduladas, como pinceladas. Caza pulgones en plantas bajas y cultivos, de la India a Australia. Sus larvas son tan glotonas como los adultos.
+    de: Statt Punkten trägt er wellige schwarze Bänder wie Pinselstriche. Von Indien bis Australien jagt er Blattläuse auf Kräutern und Feldern. Seine Larven sind so hungrig wie die Käfer.
+  look: orange-red ladybird with a black midline and wavy V-shaped black bands
+
+Coccinella trifasciata:
+  name:
+    fr: Coccinelle à trois bandes
+  colours: [orange, black]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  look: orange ladybird with three pale-edged black crossbands
+
+Coccinella undecimpunctata:
+  name:
+    en: Eleven-spot Ladybird
+    fr: Coccinelle à onze points
+    es: Mariquita de once puntos
+    de: Elfpunkt-Marienkäfer
+  colours: [red, black]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: small oblong red ladybird with eleven black spots
+
+Coelophora inaequalis:
+  name:
+    en: Variable Ladybird
+  size: [4, 6]
+  colours: [orange, yellow, black]
+  regions: [eastern-north-america, central-america, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: 'Spots, blotches or stripes: brothers and sisters can all look different. It eats aphids in warm gardens and fields. People shipped it to Hawaii to protect their sugar cane.'
+    fr: 'Points, taches ou rayures : frères et sœurs peuvent tous être différents. Elle mange les pucerons des jardins et des champs chauds. On l''a expédiée à Hawaï pour protéger la canne à sucre.'
+    es: 'Puntos, manchas o rayas: las hermanas pueden ser todas distintas. Come pulgones en jardines y campos cálidos. La llevaron a Hawái para proteger la caña de azúcar.'
+    de: 'Punkte, Kleckse oder Streifen: Geschwister können alle verschieden aussehen. Er frisst Blattläuse in warmen Gärten und Feldern. Man verschiffte ihn nach Hawaii, um das Zuckerrohr zu schützen.'
+  look: round orange-yellow ladybird with variable black blotches and often a black midline
+
+Coleomegilla maculata:
+  name:
+    en: Pink Spotted Lady Beetle
+    fr: Coccinelle maculée
+    es: Catarina rosada
+  size: [5, 7]
+  colours: [red, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: This pink ladybird likes pollen almost as much as aphids, so look in dandelions in spring. It also eats the eggs of crop pests. In winter, hundreds huddle under leaves at the foot of a tree.
+    fr: 'Cette coccinelle rose aime le pollen presque autant que les pucerons : regarde dans les pissenlits au printemps. Elle mange aussi les œufs des ravageurs. En hiver, des centaines se serrent sous les feuilles au pied d''un arbre.'
+    es: 'A esta mariquita rosada le gusta el polen casi tanto como los pulgones: búscala en los dientes de león. También come huevos de plagas. En invierno se apiñan cientos bajo las hojas al pie de un árbol.'
+    de: Dieser rosa Marienkäfer mag Pollen fast so gern wie Blattläuse, also schau im Frühling in den Löwenzahn. Er frisst auch Eier von Schädlingen. Im Winter drängen sich Hunderte im Laub am Fuß eines Baumes.
+  look: oblong pinkish-red ladybird with large black spots on wings and thorax
+
+Cryptolaemus montrouzieri:
+  name:
+    de: Australischer Marienkäfer
+  size: [3.5, 5]
+  colours: [black, orange]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: small downy blackish ladybird with an orange head, thorax and tail tip
+  larvaLook: larva covered in shaggy white wax curls, like a large mealybug
+
+Cycloneda munda:
+  size: [4, 6]
+  colours: [orange, red, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Its plain orange back shines as if it had just been polished. White curls behind its head look like a pair of spectacles. It hunts aphids on shrubs and meadow plants.
+    fr: Son dos orange uni brille comme s'il venait d'être ciré. Derrière sa tête, des boucles blanches font penser à des lunettes. Elle chasse les pucerons des arbustes et des prés.
+    es: Su lomo naranja y liso brilla como recién pulido. Unos rizos blancos tras la cabeza parecen unos anteojos. Caza pulgones en arbustos y plantas del prado.
+    de: Sein einfarbig oranger Rücken glänzt wie frisch poliert. Weiße Kringel hinter dem Kopf sehen aus wie eine Brille. Er jagt Blattläuse auf Sträuchern und Wiesenpflanzen.
+  look: spotless orange-red ladybird with white curls on a black thorax and pale legs
+
+Cycloneda polita:
+  size: [3.5, 6]
+  colours: [red, black, white]
+  regions: [western-north-america]
+  danger: harmless
+  look: spotless glossy red ladybird with white curls on a black thorax
+
+Cycloneda sanguinea:
+  name:
+    es: Catarina sin manchas
+  size: [4, 6.5]
+  colours: [red, black, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: There is not a single spot on its shiny red back. It hunts aphids in warm gardens, and often tackles the yellow ones on milkweed. It even lives on the Galápagos Islands.
+    fr: Pas un seul point sur son dos rouge et brillant. Elle chasse les pucerons dans les jardins chauds, souvent les jaunes de l'asclépiade. Elle vit même aux îles Galápagos.
+    es: No tiene ni un punto en su brillante lomo rojo. Caza pulgones en jardines cálidos, a menudo los amarillos del algodoncillo. Vive incluso en las islas Galápagos.
+    de: Auf seinem glänzend roten Rücken sitzt kein einziger Punkt. Er jagt in warmen Gärten Blattläuse, oft die gelben auf Seidenpflanzen. Er lebt sogar auf den Galápagosinseln.
+  look: round spotless red ladybird with two white dots on a white-edged black thorax
+
+Epilachna mexicana:
+  size: [7, 10]
+  colours: [black, yellow]
+  regions: [central-america]
+  danger: harmless
+  look: domed downy black ladybird with large pale yellow or orange spots
+
+Exochomus quadripustulatus:
+  name:
+    de: Vierfleckiger Kugelmarienkäfer
+  colours: [black, red]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: One of the first ladybirds to wake in spring, it hunts scale insects on pines and other trees. Its shell has a rim like a helmet. When ants attack, it clamps down flat on the bark.
+    fr: Parmi les premières éveillées au printemps, elle chasse les cochenilles des pins et d'autres arbres. Sa carapace a un rebord de casque. Si des fourmis attaquent, elle se plaque contre l'écorce.
+    es: Es de las primeras en despertar en primavera y caza cochinillas en pinos y otros árboles. Su caparazón tiene un reborde como un casco. Si atacan las hormigas, se pega a la corteza.
+    de: Als einer der ersten Marienkäfer im Frühling jagt er Schildläuse auf Kiefern und anderen Bäumen. Sein Panzer hat einen Rand wie ein Helm. Greifen Ameisen an, presst er sich fest an die Rinde.
+  look: round rimmed black ladybird with two red commas and two red dots
+
+Halmus chalybeus:
+  size: [3, 4]
+  colours: [blue, green]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: A blue ladybird sounds made up, but this one is real. It eats scale insects and mites on citrus trees and shrubs. It was brought from Australia to help New Zealand's orchards.
+    fr: Une coccinelle bleue, ça semble inventé, et pourtant elle existe. Elle mange cochenilles et acariens sur les agrumes et les arbustes. On l'a apportée d'Australie pour aider les vergers de Nouvelle-Zélande.
+    es: Una mariquita azul parece un invento, pero existe. Come cochinillas y ácaros en cítricos y arbustos. La llevaron de Australia para ayudar a los frutales de Nueva Zelanda.
+    de: Ein blauer Marienkäfer klingt erfunden, doch es gibt ihn. Er frisst Schildläuse und Milben auf Zitrusbäumen und Sträuchern. Man holte ihn aus Australien, um Neuseelands Obstgärten zu helfen.
+  look: tiny round metallic steel-blue ladybird without spots
+
+Halyzia sedecimguttata:
+  name:
+    en: Orange Ladybird
+    fr: Grande coccinelle orange
+    de: Sechzehnfleckiger Marienkäfer
+  colours: [orange, white]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: It grazes mildew from the leaves of sycamore and ash. The rim of its shell is see-through, so it can peep out as if under a visor. It often flies to lamps at night.
+    fr: 'Elle broute les moisissures des feuilles d''érable et de frêne. Le bord de sa carapace est transparent : elle regarde au travers comme sous une visière. La nuit, elle vient souvent aux lampes.'
+    es: Come el moho de las hojas de arces y fresnos. El borde de su caparazón es transparente, y mira a través de él como por una visera. De noche suele volar a las lámparas.
+    de: Er weidet Mehltau von Ahorn- und Eschenblättern. Der Rand seines Panzers ist durchsichtig, er schaut hindurch wie durch ein Visier. Nachts fliegt er oft ans Licht.
+  look: orange ladybird with sixteen white spots and a translucent rim
+
+Harmonia:
+  phrase:
+    en: a ladybird
+    fr: une coccinelle
+    es: una mariquita
+    de: ein Marienkäfer
+  size: [5, 10]
+  danger: harmless
+
+Harmonia axyridis:
+  name:
+    en: Harlequin Ladybird
+    es: Mariquita asiática
+  colours: [orange, red, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: It may give a tiny nip and leak a smelly yellow liquid, to which a few people are allergic. Wash your hands after touching it.
+    fr: Elle peut mordiller et libérer un liquide jaune odorant, auquel quelques personnes sont allergiques. Lave-toi les mains après l'avoir touchée.
+    es: Puede dar un mordisquito y soltar un líquido amarillo y oloroso, al que algunas personas son alérgicas. Lávate las manos después de tocarla.
+    de: Er kann leicht zwicken und eine stinkende gelbe Flüssigkeit abgeben, auf die manche allergisch sind. Wasch dir nach dem Anfassen die Hände.
+  behaviour:
+    en: It may be orange with many spots, plain red, or black with red patches. Brought from Asia to eat aphids, it now lives almost everywhere and eats other ladybirds too. In autumn, crowds move into houses.
+    fr: Elle peut être orange à nombreux points, toute rouge ou noire à taches rouges. Importée d'Asie contre les pucerons, elle vit presque partout et mange aussi d'autres coccinelles. En automne, elle entre en foule dans les maisons.
+    es: Puede ser naranja con muchos puntos, roja lisa o negra con manchas rojas. Traída de Asia para comer pulgones, ya vive casi en todas partes y también come otras mariquitas. En otoño entra en masa en las casas.
+    de: Er kann orange mit vielen Punkten, ganz rot oder schwarz mit roten Flecken sein. Gegen Blattläuse aus Asien geholt, lebt er heute fast überall und frisst auch andere Marienkäfer. Im Herbst zieht er scharenweise in Häuser.
+  look: orange, red or black ladybird, variably spotted, with a black M on white thorax
+  larvaLook: spiky black alligator-like larva with an orange stripe along each side
+
+Harmonia conformis:
+  name:
+    en: Large Spotted Ladybird
+  size: [6, 8]
+  colours: [orange, black]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: In Australian gardens it works its way over roses and wattles, eating aphids and other sap-suckers. Its yellow eggs stand upright in little clusters. It was taken to New Zealand to guard trees there.
+    fr: Dans les jardins d'Australie, elle inspecte rosiers et acacias pour manger pucerons et autres suceurs de sève. Ses œufs jaunes se dressent en petits groupes. On l'a emmenée en Nouvelle-Zélande pour y protéger les arbres.
+    es: En los jardines australianos recorre rosales y acacias comiendo pulgones y otros chupadores de savia. Sus huevos amarillos están de pie, en grupitos. La llevaron a Nueva Zelanda para proteger los árboles.
+    de: In Australiens Gärten sucht er Rosen und Akazien nach Blattläusen und anderen Saftsaugern ab. Seine gelben Eier stehen aufrecht in Grüppchen. Man brachte ihn nach Neuseeland, damit er dort Bäume schützt.
+  look: bright orange ladybird evenly covered with large black spots
+
+Henosepilachna vigintioctopunctata:
+  size: [5, 7]
+  colours: [orange, black]
+  regions: [south-america, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: downy dull orange ladybird with twenty-eight black spots, on nightshade leaves
+  larvaLook: oval yellow larva covered in branched dark spines
+
+Hippodamia convergens:
+  name:
+    fr: Coccinelle convergente
+    es: Catarina convergente
+  size: [4, 7]
+  colours: [orange, red, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Two white dashes behind its head lean towards each other. It hunts aphids in fields and gardens. In the west, millions fly to the mountains and spend the winter in huge red heaps.
+    fr: Derrière sa tête, deux traits blancs penchent l'un vers l'autre. Elle chasse les pucerons des champs et des jardins. Dans l'Ouest américain, des millions gagnent les montagnes et hivernent en énormes tas rouges.
+    es: Tras su cabeza, dos rayitas blancas se inclinan una hacia otra. Caza pulgones en campos y jardines. En el oeste de Norteamérica, millones vuelan a las montañas e invernan en enormes montones rojos.
+    de: Zwei weiße Striche hinter seinem Kopf laufen aufeinander zu. Er jagt Blattläuse in Feldern und Gärten. Im Westen Amerikas fliegen Millionen in die Berge und überwintern in riesigen roten Haufen.
+  look: oval orange ladybird with small black spots and two converging white thorax lines
+
+Hippodamia variegata:
+  name:
+    en: Adonis Ladybird
+  colours: [red, orange, black]
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  danger: harmless
+  behaviour:
+    en: Dry, weedy places suit this small aphid hunter. It may have just three spots or as many as fifteen, mostly near its tail. Farmers in many countries welcome it as a helper.
+    fr: Les friches sèches plaisent à cette petite chasseuse de pucerons. Elle a de trois à quinze points, surtout vers l'arrière. Dans bien des pays, les agriculteurs l'accueillent en alliée.
+    es: Los herbazales secos le van bien a esta pequeña cazadora de pulgones. Puede tener de tres a quince puntos, casi todos hacia atrás. Agricultores de muchos países la reciben como aliada.
+    de: Trockene Brachen gefallen diesem kleinen Blattlausjäger. Er hat drei bis fünfzehn Punkte, die meisten weit hinten. Bauern in vielen Ländern schätzen ihn als Helfer.
+  look: small oval red ladybird with black spots mostly at the rear
+
+Illeis galbula:
+  size: [4, 5]
+  colours: [yellow, black]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Turn over a mildewy pumpkin leaf and you may find this yellow ladybird grazing. It eats the white fungus, not the plant. It is quick to drop or fly when disturbed.
+    fr: 'Retourne une feuille de courge moisie : cette coccinelle jaune y broute peut-être. Elle mange le champignon blanc, pas la plante. Dérangée, elle tombe ou s''envole aussitôt.'
+    es: Mira bajo una hoja de calabaza con moho y quizá la encuentres pastando. Come el hongo blanco, no la planta. Si la molestan, se deja caer o vuela enseguida.
+    de: Dreh ein Kürbisblatt mit Mehltau um, vielleicht weidet dort dieser gelbe Marienkäfer. Er frisst den weißen Pilz, nicht die Pflanze. Bei Störung lässt er sich sofort fallen oder fliegt weg.
+  look: bright yellow ladybird with black zigzag bands and a pale thorax
+
+Olla v-nigrum:
+  name:
+    es: Catarina gris
+  size: [4, 6]
+  colours: [grey, black, red]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: 'This ladybird has two quite different looks: pale grey with black dots, or black with two red patches. Both hunt aphids and jumping plant lice in trees. They can be brother and sister.'
+    fr: 'Cette coccinelle a deux allures : gris pâle à points noirs, ou noire à deux taches rouges. Toutes deux chassent pucerons et psylles dans les arbres. Elles peuvent être frère et sœur.'
+    es: 'Esta mariquita tiene dos aspectos: gris claro con puntos negros, o negra con dos manchas rojas. Ambas cazan pulgones y psílidos en los árboles. Pueden ser hermanas.'
+    de: Diesen Marienkäfer gibt es hellgrau mit schwarzen Punkten oder schwarz mit zwei roten Flecken. Beide jagen in Bäumen Blattläuse und Blattflöhe. Sie können Geschwister sein.
+  look: ash-grey ladybird with black dots, or black with two red spots
+
+Propylea quatuordecimpunctata:
+  name:
+    en: Fourteen-spot Ladybird
+    fr: Coccinelle à damier
+    es: Mariquita de catorce puntos
+  size: [3.5, 5]
+  colours: [yellow, black]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Its spots are square and often join up like a chessboard. Sometimes they even make a smiling face. It runs briskly over nettles and meadow plants after aphids.
+    fr: Ses points sont carrés et se rejoignent souvent en damier. Parfois, ils dessinent même un visage souriant. Elle court après les pucerons sur les orties et les plantes des prés.
+    es: Sus manchas son cuadradas y suelen unirse como un tablero de ajedrez. A veces hasta forman una cara sonriente. Corre tras los pulgones por ortigas y plantas del prado.
+    de: Seine Flecken sind eckig und fließen oft zu einem Schachbrett zusammen. Manchmal ergeben sie sogar ein lachendes Gesicht. Flink jagt er auf Brennnesseln und Wiesenpflanzen Blattläuse.
+  look: small yellow ladybird with squarish black spots joined like a chessboard
+
+Psyllobora vigintiduopunctata:
+  name:
+    en: 22-spot Ladybird
+    fr: Coccinelle à vingt-deux points
+    es: Mariquita de veintidós puntos
+  colours: [yellow, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Instead of hunting, this lemon-yellow ladybird grazes the white mildew on leaves. It scrapes it up with tiny combs on its jaws. Its larvae are yellow with black spots too.
+    fr: Au lieu de chasser, cette coccinelle jaune citron broute la moisissure blanche des feuilles. Elle la racle avec les petits peignes de ses mâchoires. Ses larves aussi sont jaunes à points noirs.
+    es: En vez de cazar, esta mariquita amarillo limón pasta el moho blanco de las hojas. Lo raspa con unos peinecitos de sus mandíbulas. Sus larvas también son amarillas con puntos negros.
+    de: Statt zu jagen, weidet dieser zitronengelbe Marienkäfer Mehltau von Blättern. Er schabt ihn mit winzigen Kämmen an den Kiefern ab. Auch seine Larven sind gelb mit schwarzen Punkten.
+  look: tiny lemon-yellow ladybird with many round black spots
+  larvaLook: small yellow larva with rows of black dots
+
+Psyllobora vigintimaculata:
+  name:
+    en: Twenty-spotted Lady Beetle
+    fr: Coccinelle à vingt points
+  size: [2, 3]
+  colours: [white, black, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: You need sharp eyes for this pale speck of a ladybird. It grazes on mildew, so check leaves that look dusted with flour. It finds its food by the mouldy smell.
+    fr: 'Il faut de bons yeux pour voir cette coccinelle pâle et minuscule. Elle broute les moisissures : inspecte les feuilles qui semblent farinées. Elle trouve son repas à l''odeur de moisi.'
+    es: Hace falta buena vista para ver esta motita pálida de mariquita. Come moho, así que revisa las hojas que parecen enharinadas. Encuentra su comida por el olor.
+    de: Für diesen blassen Winzling brauchst du scharfe Augen. Er weidet Mehltau ab, also such auf Blättern, die wie bemehlt aussehen. Sein Futter findet er am Schimmelgeruch.
+  look: minute cream ladybird with merging black, brown and orange blotches

@@ -26,3 +26,35 @@ Dermestidae:
     de: Die borstigen Larven dieser Käfer fressen trockene Reste wie Haare, Federn, Wolle und tote Insekten. Oft leben sie in Nestern und Häusern. Museen lassen manche Arten Skelette säubern.
   look: small oval beetle patterned with tiny scales or hairs
   larvaLook: small brown banded bristly larva with tufts of hair at the tail
+
+Anthrenus verbasci:
+  name:
+    fr: Anthrène bigarré
+    es: Escarabajo de las alfombras
+  size: [2, 3.5]
+  colours: [brown, white, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  behaviour:
+    en: The adult eats pollen and often turns up on windowsills, trying to get out. Its bristly larva eats wool, feathers and dead insects. Museums dread it, because it can munch a whole collection.
+    fr: L'adulte mange du pollen et se retrouve souvent aux fenêtres, cherchant à sortir. Sa larve poilue mange laine, plumes et insectes morts. Les musées la redoutent, car elle peut dévorer toute une collection.
+    es: El adulto come polen y suele aparecer en las ventanas, intentando salir. Su larva peluda come lana, plumas e insectos muertos. Los museos la temen, porque puede devorar una colección entera.
+    de: Der Käfer frisst Pollen und sitzt oft am Fenster, weil er hinauswill. Seine borstige Larve frisst Wolle, Federn und tote Insekten. Museen fürchten sie, denn sie kann ganze Sammlungen zernagen.
+  look: tiny round beetle with wavy bands of white, yellow and brown scales
+
+Dermestes lardarius:
+  name:
+    fr: Dermeste du lard
+    es: Escarabajo del tocino
+    de: Gemeiner Speckkäfer
+  size: [7, 9]
+  colours: [black, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  behaviour:
+    en: Before there were fridges, it raided ham and bacon in larders. Today it makes do with pet food and dead flies. Its larvae can chew into wood to make a safe bed.
+    fr: Avant les réfrigérateurs, il pillait le jambon et le lard des garde-manger. Aujourd'hui, il se contente de croquettes et de mouches mortes. Ses larves peuvent creuser le bois pour s'y faire un lit.
+    es: Antes de los refrigeradores saqueaba el jamón y el tocino de las despensas. Hoy se conforma con comida de mascotas y moscas muertas. Sus larvas pueden roer madera para hacerse una cama.
+    de: Bevor es Kühlschränke gab, plünderte er Schinken und Speck. Heute begnügt er sich mit Tierfutter und toten Fliegen. Seine Larven können sich ein sicheres Bett ins Holz nagen.
+  look: oblong black beetle with a pale tan band bearing six dark spots
+  larvaLook: tapering dark brown bristly larva with two curved tail spines

@@ -21,3 +21,38 @@ Elateridae:
     de: Liegen sie auf dem Rücken, schnellen sich die meisten dieser Käfer mit einem Klick in die Luft. Du findest sie auf Blättern und Rinde. Ihre harten Larven leben meist im Boden oder in morschem Holz.
   look: long narrow flattened beetle with pointed rear corners on the thorax
   larvaLook: hard shiny orange-brown wire-like larva with tiny legs, in soil or wood
+
+Agrypnus murinus:
+  name:
+    fr: Lacon souris
+  size: [12, 17]
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Its mottled coat is as grey as a mouse. It climbs grasses and bushes in early summer, while its larvae live among roots. On its back it plays dead, then suddenly flips up with a click.
+    fr: Son habit marbré est gris comme une souris. Il grimpe sur les herbes et les buissons au début de l'été, et ses larves vivent parmi les racines. Sur le dos, il fait le mort, puis saute soudain avec un « clic ».
+    es: Su abrigo jaspeado es gris como un ratón. Trepa por hierbas y arbustos a principios del verano, y sus larvas viven entre raíces. De espaldas se hace el muerto y de pronto salta con un «clic».
+    de: Sein scheckiges Kleid ist grau wie eine Maus. Im Frühsommer klettert er auf Gräser und Büsche, seine Larven leben zwischen Wurzeln. Auf dem Rücken stellt er sich tot und schnellt dann plötzlich hoch.
+  look: broad click beetle marbled with grey and brown scales
+
+Alaus lusciosus:
+  size: [30, 48]
+  colours: [black, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: large black click beetle with white blotches and two round eyespots
+
+Alaus oculatus:
+  name:
+    fr: Taupin grand-ocelle
+  size: [25, 45]
+  colours: [black, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: The two huge eyes on its back are false, and may startle birds. If that fails, it snaps into the air with a loud click. Its larva hunts other grubs inside rotting logs.
+    fr: Les deux grands yeux de son dos sont faux et peuvent effrayer les oiseaux. Sinon, il se catapulte en l'air avec un grand « clic ». Sa larve chasse d'autres larves dans les troncs pourris.
+    es: Los dos ojazos de su espalda son falsos y pueden asustar a las aves. Si no basta, salta por el aire con un fuerte «clic». Su larva caza otras larvas en troncos podridos.
+    de: Die zwei riesigen Augen auf seinem Rücken sind unecht und können Vögel erschrecken. Hilft das nicht, schnellt er mit lautem Klick hoch. Seine Larve jagt in morschen Stämmen andere Larven.
+  look: long black white-speckled beetle with two big white-ringed eyespots on the thorax

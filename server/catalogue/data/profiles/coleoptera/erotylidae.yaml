@@ -20,3 +20,19 @@ Erotylidae:
     es: Casi todos estos escarabajos brillantes comen hongos de troncos y tocones, a menudo en grupitos. Unos pocos, largos y finos, crecen dentro de los tallos.
     de: Die meisten dieser glänzenden Käfer fressen Pilze an Stämmen und Stümpfen, oft in kleinen Gruppen. Einige lange, dünne Arten wachsen stattdessen in Stängeln heran.
   look: smooth glossy beetle with bold orange, red or blue and black pattern
+
+Cypherotylus californicus:
+  size: [12, 18]
+  colours: [blue, grey, black]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  look: humped pale blue or lilac-grey beetle with black dimples and a black thorax
+
+Megalodacne heros:
+  name:
+    en: null
+  size: [18, 22]
+  colours: [black, orange]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: glossy black oval beetle with two jagged orange bands, on bracket fungus

@@ -20,3 +20,27 @@ Geotrupidae:
     es: Estos fuertes excavadores abren túneles hondos, y casi todos los llenan de estiércol u hojas para sus crías. Puedes encontrarlos por los senderos. Su trabajo enriquece el suelo.
     de: Diese starken Gräber bauen tiefe Gänge, und die meisten füllen sie für ihre Jungen mit Mist oder Laub. Oft stapfen sie über Wege. Ihre Arbeit hält den Boden fruchtbar.
   look: stout domed shiny black beetle with spiny digging legs and a metallic sheen
+
+Anoplotrupes stercorosus:
+  name:
+    fr: Géotrupe des bois
+  size: [12, 19]
+  colours: [black, blue]
+  regions: [europe]
+  danger: harmless
+  behaviour:
+    en: You will often meet it trundling along a forest path. It buries dung and rotting leaves as food for its young. Its underside shines blue, and tiny mites often ride there.
+    fr: Tu le croiseras souvent sur un chemin forestier. Il enterre crottes et feuilles pourries pour nourrir ses larves. Son ventre brille en bleu, et de petits acariens y voyagent souvent.
+    es: Es fácil encontrarlo andando por un camino del bosque. Entierra estiércol y hojas podridas para sus crías. Su vientre brilla en azul, y a menudo viajan en él pequeños ácaros.
+    de: Oft siehst du ihn über einen Waldweg stapfen. Er vergräbt Kot und faules Laub als Futter für seine Jungen. Seine Unterseite glänzt blau, und häufig reisen dort winzige Milben mit.
+  look: domed black dung beetle with grooved wing cases and a metallic blue rim
+
+Trypocopris vernalis:
+  name:
+    fr: Géotrupe printanier
+    de: Frühlingsmistkäfer
+  size: [12, 20]
+  colours: [blue, black]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: round smooth glossy blue-black dung beetle without clear grooves

@@ -26,3 +26,49 @@ Lampyridae:
     de: Viele finden ihren Partner nachts mit kaltem Licht am Hinterleib, andere fliegen am Tag. Auch die Larven leuchten und jagen an feuchten Orten Schnecken und Würmer.
   look: soft dark beetle with its head hidden under a rounded shield
   larvaLook: flat dark armour-plated larva with overlapping segments and a tiny head
+
+Ellychnia corrusca:
+  name:
+    en: Winter Firefly
+  size: [10, 14]
+  colours: [black, red]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  behaviour:
+    en: This firefly has no lamp as an adult and finds its mate by scent. It spends the winter in the grooves of tree bark. In early spring it sips maple sap, and sometimes falls into the buckets.
+    fr: Adulte, cette luciole n'a pas de lampe et trouve son partenaire à l'odeur. Elle passe l'hiver dans les sillons de l'écorce. Au début du printemps, elle boit l'eau d'érable et tombe parfois dans les seaux.
+    es: De adulta, esta luciérnaga no tiene luz y encuentra pareja por el olor. Pasa el invierno en los surcos de la corteza. Al empezar la primavera bebe savia de arce, y a veces cae en los cubos.
+    de: Dieser Leuchtkäfer hat erwachsen kein Licht und findet seinen Partner am Duft. Den Winter verbringt er in Rindenfurchen. Im Vorfrühling nippt er Ahornsaft und fällt manchmal in die Sammeleimer.
+  look: dull black oval firefly with pink and yellow brackets on its head shield
+
+Lampyris noctiluca:
+  name:
+    en: Common Glow-worm
+    fr: Ver luisant
+    es: Luciérnaga común
+    de: Großer Leuchtkäfer
+  size: [10, 20]
+  colours: [brown, black]
+  regions: [europe, northern-asia]
+  danger: mild
+  look: wingless segmented dark female with a green-glowing tail, or brown winged male
+  larvaLook: flat black segmented larva with pale orange spots at each segment's corners
+
+Lucidota atra:
+  size: [8, 13]
+  colours: [black, red, yellow]
+  regions: [eastern-north-america]
+  danger: mild
+  look: black day-flying firefly with flat saw-like antennae and a red and yellow shield
+
+Photinus pyralis:
+  size: [10, 15]
+  colours: [black, yellow, red]
+  regions: [eastern-north-america]
+  danger: mild
+  behaviour:
+    en: At dusk the male swoops over lawns, drawing a letter J in yellow light. A female in the grass waits about two seconds, then blinks back. The larvae hunt earthworms underground.
+    fr: Au crépuscule, le mâle survole les pelouses en traçant un J de lumière jaune. Dans l'herbe, la femelle attend deux secondes, puis lui répond d'un éclair. Les larves chassent les vers de terre.
+    es: Al anochecer, el macho vuela sobre el césped dibujando una J de luz amarilla. En la hierba, la hembra espera unos dos segundos y responde con un destello. Las larvas cazan lombrices bajo tierra.
+    de: In der Dämmerung schwebt das Männchen über den Rasen und malt ein J aus gelbem Licht. Ein Weibchen im Gras wartet etwa zwei Sekunden und blinkt zurück. Die Larven jagen im Boden Regenwürmer.
+  look: dark firefly with yellow edges and a pink head shield with a black dot

@@ -26,3 +26,58 @@ Lucanidae:
     de: Die Larven fressen jahrelang morsches Holz. Die Käfer lecken Baumsaft, wenn sie überhaupt fressen. Viele Männchen ringen mit riesigen Kiefern gegen ihre Rivalen.
   look: sturdy beetle with elbowed comb-tipped antennae, males with antler-like jaws
   larvaLook: fat C-shaped cream grub with an orange head in rotten wood
+
+Dorcus parallelipipedus:
+  name:
+    es: Ciervo volante menor
+  size: [18, 32]
+  colours: [black]
+  regions: [europe, north-africa-middle-east]
+  danger: mild
+  behaviour:
+    en: Matt black all over, it looks like a stag beetle that forgot its antlers. It licks sap and hides in rotting stumps of ash and beech. Unlike its big cousin, the adult can live for more than a year.
+    fr: Toute noire et mate, elle a l'air d'un lucane qui aurait oublié ses bois. Elle lèche la sève et se cache dans les souches pourries de frêne et de hêtre. Contrairement à son grand cousin, l'adulte peut vivre plus d'un an.
+    es: Todo negro mate, parece un ciervo volante que olvidó sus astas. Lame savia y se esconde en tocones podridos de fresno y haya. A diferencia de su primo grande, el adulto puede vivir más de un año.
+    de: Ganz mattschwarz sieht er aus wie ein Hirschkäfer, der sein Geweih vergessen hat. Er leckt Baumsaft und versteckt sich in morschen Eschen- und Buchenstümpfen. Anders als sein großer Vetter kann er als Käfer über ein Jahr leben.
+  look: flat matt black stag beetle with a broad head and short curved jaws
+
+Lucanus capreolus:
+  size: [22, 36]
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: mild
+  behaviour:
+    en: On summer nights it flies to porch lights near old trees. It drinks sap, and males wrestle with their curved jaws. Look for the orange patch at the top of each leg.
+    fr: Les nuits d'été, il vient aux lampes près des vieux arbres. Il boit la sève, et les mâles luttent avec leurs mandibules courbes. Repère la tache orange en haut de chaque patte.
+    es: En las noches de verano vuela a las luces cerca de árboles viejos. Bebe savia, y los machos luchan con sus mandíbulas curvas. Fíjate en la mancha naranja en lo alto de cada pata.
+    de: In Sommernächten fliegt er nahe alter Bäume ans Licht. Er trinkt Baumsaft, und die Männchen ringen mit ihren krummen Kiefern. Achte auf den orangen Fleck oben an jedem Bein.
+  look: glossy reddish-brown stag beetle with sickle jaws and orange thigh patches
+
+Lucanus cervus:
+  name:
+    fr: Lucane cerf-volant
+    es: Ciervo volante
+  size: [30, 85]
+  colours: [brown, black]
+  regions: [europe, north-africa-middle-east]
+  danger: mild
+  behaviour:
+    en: Males use their antlers to lift rivals off a branch. They fly upright on warm summer evenings, buzzing loudly near old oaks. After up to six years as a grub in rotting roots, they live just a few weeks.
+    fr: Les mâles soulèvent leurs rivaux avec leurs « bois » pour les jeter de la branche. Les soirs d'été, ils volent dressés, en vrombissant près des vieux chênes. Après jusqu'à six ans de vie de larve dans les racines pourries, ils ne vivent que quelques semaines.
+    es: Los machos usan sus «astas» para tirar a los rivales de la rama. En las tardes de verano vuelan erguidos y zumbando cerca de robles viejos. Tras hasta seis años como larva en raíces podridas, viven solo unas semanas.
+    de: Mit dem Geweih heben die Männchen Rivalen vom Ast. An warmen Sommerabenden fliegen sie aufrecht und laut brummend um alte Eichen. Nach bis zu sechs Jahren als Larve in morschen Wurzeln leben sie nur wenige Wochen.
+  look: huge black beetle with chestnut wing cases, males with antler-like jaws
+
+Lucanus elaphus:
+  size: [28, 60]
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: mild
+  look: glossy chestnut stag beetle, males with very long forked jaws and crested head
+
+Serrognathus titanus:
+  size: [35, 105]
+  colours: [black]
+  regions: [northern-asia, southern-asia]
+  danger: mild
+  look: large flat black stag beetle with long straight toothed jaws

@@ -25,3 +25,17 @@ Lycidae:
     es: Estos lentos voladores se posan a la vista en hojas y flores, y sus larvas viven en madera podrida. Saben tan mal que otros insectos copian sus colores.
     de: Diese langsamen Flieger sitzen offen auf Blättern und Blüten, ihre Larven leben in morschem Holz. Sie schmecken so schlecht, dass andere Insekten ihre Farben nachahmen.
   look: flat soft orange or red beetle with ridged, netted wing cases
+
+Calopteron reticulatum:
+  size: [10, 18]
+  colours: [orange, black]
+  regions: [eastern-north-america]
+  danger: mild
+  look: flat fan-shaped orange beetle with netted wings and two black bands
+
+Calopteron terminale:
+  size: [9, 17]
+  colours: [orange, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: flat fan-shaped orange beetle with ridged wings and blue-black tips

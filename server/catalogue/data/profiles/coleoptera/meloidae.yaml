@@ -25,3 +25,62 @@ Meloidae:
     es: Protegidos por su veneno, estos escarabajos comen flores y hojas sin esconderse. Sus larvas devoran huevos de saltamontes o crecen en nidos de abejas silvestres. Algunas llegan montadas en una abeja.
     de: Durch Gift geschützt, fressen Ölkäfer ganz offen Blüten und Blätter. Ihre Larven fressen Heuschreckeneier oder wachsen in Wildbienennestern auf. Manche reisen auf einer Biene dorthin.
   look: soft-bodied beetle with a broad head, narrow neck and long or swollen abdomen
+
+Cysteodemus armatus:
+  size: [10, 18]
+  colours: [black, white, yellow]
+  regions: [western-north-america, central-america]
+  danger: caution
+  look: balloon-shaped pitted black beetle coated white or yellow, with a tiny head
+
+Epicauta pennsylvanica:
+  size: [7, 15]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  look: slim matt black soft beetle with a narrow neck, on goldenrod
+
+Lytta magister:
+  size: [16, 33]
+  colours: [black, orange]
+  regions: [western-north-america, central-america]
+  danger: caution
+  look: large beetle with an orange-red head, thorax and legs and black wing cases
+
+Lytta vesicatoria:
+  name:
+    fr: Cantharide officinale
+    es: Cantárida
+    de: Spanische Fliege
+  size: [12, 22]
+  colours: [green]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: caution
+  behaviour:
+    en: Despite its nickname of Spanish fly, it is a beetle. Swarms eat the leaves of ash, lilac and privet, and smell of mice. Long ago its poison was used as a medicine, with dangerous results.
+    fr: Malgré son surnom de mouche d'Espagne, c'est un coléoptère. Ses essaims mangent les feuilles de frêne, de lilas et de troène, et sentent la souris. Son poison servait jadis de remède, avec de graves dangers.
+    es: Aunque la llaman mosca española, es un escarabajo. Sus enjambres comen hojas de fresno, lila y aligustre, y huelen a ratón. Antiguamente su veneno se usó como medicina, con resultados peligrosos.
+    de: Trotz des Namens ist sie ein Käfer. Ihre Schwärme fressen an Esche, Flieder und Liguster und riechen nach Mäusen. Früher nahm man ihr Gift als Arznei, mit gefährlichen Folgen.
+  look: slender shining golden-green beetle with a heart-shaped head and soft wing cases
+
+Meloe proscarabaeus:
+  name:
+    fr: Méloé printanier
+    es: Aceitera negra
+  size: [11, 35]
+  colours: [black, blue]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: caution
+  look: black flightless beetle with a swollen abdomen and short gaping wing cases
+  larvaLook: tiny yellow-orange louse-like larvae clustered on flowers or stems
+
+Meloe violaceus:
+  name:
+    fr: Méloé violet
+    es: Aceitera violácea
+    de: Violetter Ölkäfer
+  size: [10, 32]
+  colours: [blue, purple, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: caution
+  look: violet-blue flightless beetle with a bloated abdomen and short overlapping wing cases

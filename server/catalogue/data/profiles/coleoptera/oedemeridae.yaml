@@ -25,3 +25,24 @@ Oedemeridae:
     es: Casi todos estos esbeltos escarabajos comen polen en las flores. Sus larvas viven en tallos secos o en madera húmeda y podrida. Algunos machos tienen muslos enormes, pero no saltan.
     de: Die meisten dieser schlanken Käfer fressen Pollen auf offenen Blüten. Ihre Larven leben in dürren Stängeln oder feuchtem, morschem Holz. Manche Männchen haben dicke Schenkel, springen aber nicht.
   look: slender soft beetle with long antennae on flowers, some males with swollen thighs
+
+Oedemera femorata:
+  size: [8, 10]
+  colours: [brown, black, yellow]
+  regions: [europe, northern-asia]
+  danger: caution
+  look: slim dark beetle with narrowing straw-yellow wing cases, males with swollen black thighs
+
+Oedemera nobilis:
+  name:
+    fr: Œdémère noble
+  size: [8, 11]
+  colours: [green]
+  regions: [europe, north-africa-middle-east]
+  danger: caution
+  behaviour:
+    en: The male has back legs like a bodybuilder's, but the female's are slim. Both eat pollen on daisies and other open flowers in the sun. Their wing cases never quite close, like a tailcoat.
+    fr: Le mâle a des cuisses de culturiste, la femelle des pattes fines. Tous deux mangent au soleil le pollen des marguerites et d'autres fleurs. Leurs élytres ne ferment jamais tout à fait, comme une queue-de-pie.
+    es: El macho tiene muslos de culturista, y la hembra, patas finas. Ambos comen polen al sol en margaritas y otras flores abiertas. Sus cubiertas nunca cierran del todo, como un frac.
+    de: Das Männchen hat Hinterbeine wie ein Bodybuilder, das Weibchen schlanke. Beide fressen in der Sonne Pollen auf Margeriten und anderen offenen Blüten. Ihre Flügeldecken klaffen wie ein Frack.
+  look: slim metallic green beetle with gaping wing cases, males with swollen hind thighs

@@ -20,3 +20,15 @@ Passalidae:
     es: Los pasálidos viven en familia, casi siempre dentro de troncos podridos. Los padres mastican la comida de las larvas, y todos se comunican con chirridos.
     de: Zuckerkäfer leben in Familien, meist in morschen Stämmen. Die Eltern kauen den Larven das Futter vor, und Jung und Alt verständigen sich durch Zirpen.
   look: long glossy black beetle with grooved wing cases and a distinct waist
+
+Odontotaenius disjunctus:
+  size: [28, 38]
+  colours: [black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Families live together in rotting logs, where the parents feed their grubs chewed wood. It can make more than a dozen different squeaks. One sounds just like a kiss.
+    fr: Il vit en famille dans les troncs pourris, où les parents donnent du bois mâché aux larves. Il sait faire plus de douze grincements différents. L'un d'eux ressemble à un bruit de baiser.
+    es: Vive en familia en troncos podridos, donde los padres dan madera masticada a las larvas. Sabe hacer más de doce chirridos distintos. Uno suena igual que un beso.
+    de: Er lebt als Familie in morschen Stämmen, wo die Eltern ihre Larven mit zerkautem Holz füttern. Er kennt mehr als ein Dutzend Zirplaute. Einer klingt wie ein Kuss.
+  look: long glossy black grooved beetle with a narrow waist and small head horn

@@ -20,3 +20,34 @@ Ptinidae:
     es: Estos escarabajitos viven de cosas secas, como madera muerta, semillas y migas, y casi no necesitan agua. Algunos se instalan en la despensa. Los redondos y patilargos parecen arañitas.
     de: Diese kleinen Käfer leben von Trockenem wie Totholz, Samen und Krümeln und brauchen kaum Wasser. Manche ziehen in Küchenschränke ein. Die runden, langbeinigen Arten sehen aus wie winzige Spinnen.
   look: tiny brown beetle with a hooded head, oval or round and spider-like
+
+Lasioderma serricorne:
+  name:
+    fr: Lasioderme du tabac
+    es: Escarabajo del tabaco
+    de: Tabakkäfer
+  size: [2, 3]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Dried tobacco poisons most insects, but this one thrives on it. In kitchens it prefers paprika, tea and pet food. It flies at dusk and tucks in its head when disturbed.
+    fr: Le tabac séché empoisonne la plupart des insectes, mais lui s'en régale. Dans les cuisines, il préfère paprika, thé et croquettes. Il vole le soir et rentre la tête quand on le dérange.
+    es: El tabaco seco envenena a casi todos los insectos, pero a este le sienta bien. En la cocina prefiere pimentón, té y comida de mascotas. Vuela al anochecer y esconde la cabeza si lo molestan.
+    de: Getrockneter Tabak vergiftet die meisten Insekten, doch er gedeiht darin. In Küchen mag er Paprikapulver, Tee und Tierfutter. Er fliegt in der Dämmerung und zieht bei Störung den Kopf ein.
+  look: tiny rounded smooth reddish-brown beetle with its head bent under
+
+Stegobium paniceum:
+  name:
+    fr: Vrillette du pain
+    es: Carcoma del pan
+  size: [2, 3.5]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: It chews into packets of biscuits, pasta and spices, and even eats old books and medicines. Helpful yeasts inside it make its vitamins. Tiny round holes in a packet give it away.
+    fr: Elle perce les paquets de biscuits, de pâtes et d'épices, et mange même vieux livres et médicaments. Des levures, dans son corps, fabriquent ses vitamines. De petits trous ronds dans un paquet la trahissent.
+    es: Perfora paquetes de galletas, pasta y especias, y hasta come libros viejos y medicinas. Unas levaduras de su cuerpo le fabrican vitaminas. La delatan unos agujeritos redondos en el paquete.
+    de: Er nagt sich in Kekse, Nudeln und Gewürze und frisst sogar alte Bücher und Arzneien. Hefen in seinem Körper liefern ihm Vitamine. Winzige runde Löcher in der Packung verraten ihn.
+  look: tiny oval reddish-brown beetle with a hooded head and finely grooved wing cases

@@ -26,3 +26,22 @@ Pyrochroidae:
     de: Feuerkäfer sitzen am Waldrand auf Blättern und Stämmen. Ihre sehr flachen Larven leben unter toter Rinde. Manche Männchen sammeln ein Gift und schenken es dem Weibchen zum Schutz der Eier.
   look: flattish red or orange and black beetle with toothed or comb-like antennae
   larvaLook: very flat shiny yellow-brown larva with two tail prongs under bark
+
+Pyrochroa coccinea:
+  colours: [red, black]
+  regions: [europe]
+  danger: mild
+  look: flat scarlet beetle with a black head, legs and comb-like antennae
+
+Pyrochroa serraticornis:
+  name:
+    en: Red-headed Cardinal Beetle
+  colours: [red, black]
+  regions: [europe]
+  danger: mild
+  behaviour:
+    en: Red from head to tail, it sunbathes on leaves along hedges in May and June. Gardeners mistake it for the lily beetle, but it leaves lilies alone. Its flat larvae live under dead bark.
+    fr: Rouge de la tête au bout des ailes, il prend le soleil sur les haies en mai et juin. Les jardiniers le confondent avec le criocère, mais il ne touche pas aux lis. Ses larves plates vivent sous l'écorce morte.
+    es: Rojo de la cabeza a la cola, toma el sol en los setos en mayo y junio. Lo confunden con el escarabajo del lirio, pero no toca los lirios. Sus larvas planas viven bajo la corteza muerta.
+    de: Rot von Kopf bis Ende sonnt er sich im Mai und Juni auf Hecken. Gärtner halten ihn für das Lilienhähnchen, doch Lilien lässt er in Ruhe. Seine flachen Larven leben unter toter Rinde.
+  look: flat scarlet beetle with a red head and black toothed antennae

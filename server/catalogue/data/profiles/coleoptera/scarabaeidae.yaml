@@ -21,3 +21,362 @@ Scarabaeidae:
     de: Blatthornkäfer fressen Blüten, Blätter, Obst oder Mist und riechen mit Fühlern, die sich wie Fächer öffnen. Ihre Engerlinge leben in Erde, Mist oder morschem Holz. Für ihre Größe gehören manche zu den stärksten Tieren.
   look: stout oval beetle with spiny legs and short antennae ending in a fan
   larvaLook: fat white C-shaped grub with a brown head and six legs
+
+Amphimallon solstitiale:
+  name:
+    fr: Hanneton de la Saint-Jean
+  size: [14, 18]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Around midsummer they swarm at dusk round trees and rooftops. They steer so badly that they may bump into you, but they mean no harm. Their grubs eat grass roots for two or three years.
+    fr: Vers la Saint-Jean, ils tournoient au crépuscule autour des arbres et des toits. Ils se dirigent si mal qu'ils peuvent te heurter, sans te vouloir de mal. Leurs larves mangent des racines d'herbe pendant deux ou trois ans.
+    es: Hacia San Juan revolotean al anochecer en torno a árboles y tejados. Vuelan tan mal que pueden chocar contigo, sin mala intención. Sus larvas comen raíces de hierba durante dos o tres años.
+    de: Um die Sommersonnenwende schwärmen sie abends um Bäume und Dächer. Sie lenken so schlecht, dass sie dich anrempeln können, tun dir aber nichts. Ihre Engerlinge fressen zwei bis drei Jahre lang Graswurzeln.
+  look: hairy pale amber-brown chafer with faintly ribbed wing cases
+
+Callistethus marginatus:
+  size: [11, 16]
+  colours: [brown, green]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: glossy brown chafer with a greenish sheen and pale-edged thorax
+
+Cetonia aurata:
+  name:
+    fr: Cétoine dorée
+    es: Cetonia dorada
+    de: Goldglänzender Rosenkäfer
+  size: [14, 21]
+  colours: [green]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: This flying jewel eats pollen on roses and elder blossom. It flies with its wing cases shut, sliding its wings out at the sides. Its grubs help to make compost, and crawl along on their backs.
+    fr: Ce bijou volant mange le pollen des roses et du sureau. Elle vole élytres fermés, en glissant ses ailes par les côtés. Ses larves aident à faire le compost et rampent sur le dos.
+    es: Esta joya voladora come polen en rosas y flores de saúco. Vuela con las cubiertas cerradas, sacando las alas por los lados. Sus larvas ayudan a hacer compost y se arrastran de espaldas.
+    de: Dieses fliegende Juwel frisst Pollen auf Rosen und Holunder. Es fliegt mit geschlossenen Deckeln und schiebt die Flügel seitlich heraus. Seine Engerlinge helfen im Kompost und kriechen auf dem Rücken.
+  look: broad metallic golden-green chafer with small white crosswise flecks
+
+Cotinis mutabilis:
+  name:
+    en: Figeater Beetle
+    es: Mayate verde
+  size: [20, 34]
+  colours: [green, brown]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: A loud, clumsy flier, it bumps into walls and sometimes people. It feasts on figs and peaches that are already soft or split. Its fat grubs live in compost heaps.
+    fr: Bruyant et maladroit en vol, il se cogne aux murs et parfois aux gens. Il se régale de figues et de pêches déjà molles ou fendues. Ses grosses larves vivent dans le compost.
+    es: Ruidoso y torpe al volar, choca con las paredes y a veces con la gente. Se da banquetes de higos y duraznos ya blandos o abiertos. Sus gordas larvas viven en el compost.
+    de: Laut und tollpatschig fliegt er gegen Wände und manchmal gegen Leute. Er schmaust an Feigen und Pfirsichen, die schon weich oder aufgeplatzt sind. Seine dicken Engerlinge leben im Kompost.
+  look: large velvety green chafer with tan edges and a brilliant green underside
+
+Cotinis nitida:
+  size: [15, 27]
+  colours: [green, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: It zooms low over lawns in summer, buzzing like a big bee. Soft, ripe fruit is its favourite meal. At night its grubs come out and travel on their backs, legs in the air.
+    fr: En été, il file au ras des pelouses en vrombissant comme un bourdon. Il adore les fruits bien mûrs. La nuit, ses larves sortent et avancent sur le dos, pattes en l'air.
+    es: En verano pasa zumbando sobre el césped como un abejorro. La fruta blanda y madura es su comida favorita. De noche sus larvas salen y avanzan de espaldas, con las patas al aire.
+    de: Im Sommer saust er brummend wie eine Hummel dicht über den Rasen. Weiches, reifes Obst mag er am liebsten. Nachts kommen seine Engerlinge heraus und robben auf dem Rücken, die Beine in der Luft.
+  look: velvety green chafer with tawny edges and a shiny metallic underside
+
+Digitonthophagus gazella:
+  size: [8, 13]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: stout dung beetle with a dark bronze thorax and lighter brown wing cases
+
+Dynastes tityus:
+  size: [40, 60]
+  colours: [green, yellow, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Males grip each other between their horns in wrestling matches. They sip sap, and their grubs live in hollow trees. The shell turns dark in damp air, then pale again as it dries.
+    fr: Les mâles luttent en se saisissant entre leurs cornes. Ils boivent la sève, et leurs larves vivent dans les arbres creux. Leur carapace fonce à l'humidité, puis pâlit en séchant.
+    es: Los machos luchan agarrándose con los cuernos. Beben savia, y sus larvas viven en árboles huecos. Su caparazón se oscurece con la humedad y se aclara al secarse.
+    de: Beim Ringkampf packen sich die Männchen mit den Hörnern. Sie trinken Baumsaft, ihre Engerlinge leben in hohlen Bäumen. Der Panzer wird in feuchter Luft dunkel und beim Trocknen wieder hell.
+  look: huge olive-tan beetle with black spots, males with two pincer-like horns
+
+Euphoria basalis:
+  name:
+    es: Mayate de la calabaza
+  size: [10, 15]
+  colours: [yellow, black]
+  regions: [central-america]
+  danger: harmless
+  look: black chafer with yellow wing cases crossed by black markings, in flowers
+
+Euphoria inda:
+  size: [12, 16]
+  colours: [brown, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: furry chafer with yellow-brown wing cases flecked with black
+
+Euphoria kernii:
+  size: [8, 12]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Peer into a prickly pear or prickly poppy flower and you may see a heap of them, covered in pollen. Some are black, some yellow and some patterned. The grubs have been found in the nests of pack rats.
+    fr: Dans une fleur de cactus ou de pavot épineux, tu en verras peut-être tout un tas, couverts de pollen. Ils sont noirs, jaunes ou bariolés. On a trouvé leurs larves dans des nids de rats des bois.
+    es: En una flor de nopal o de amapola espinosa puedes ver un montón, cubiertos de polen. Los hay negros, amarillos y con dibujos. Sus larvas se han hallado en nidos de ratas de campo.
+    de: In einer Kaktus- oder Stachelmohnblüte siehst du manchmal einen ganzen Haufen, voller Pollen. Es gibt schwarze, gelbe und gemusterte. Ihre Larven fand man in den Nestern von Buschratten.
+  look: small chafer patterned yellow and black or all black, in cactus flowers
+
+Euphoria sepulcralis:
+  size: [10, 14]
+  colours: [black, brown, white]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: This dark, bronze beetle burrows into flowers for pollen and also sips sap and ripe fruit. Its white marks look like flicks of paint. It takes off in an instant, buzzing like a bee.
+    fr: Ce scarabée bronze foncé s'enfonce dans les fleurs pour leur pollen et boit aussi la sève et le jus des fruits. Ses marques blanches ressemblent à des éclaboussures. Il décolle en un instant, en bourdonnant.
+    es: Este escarabajo de bronce oscuro se hunde en las flores por su polen y también sorbe savia y fruta madura. Sus marcas blancas parecen salpicaduras. Despega al instante, zumbando como una abeja.
+    de: Dieser dunkel bronzene Käfer wühlt in Blüten nach Pollen und nascht auch Baumsaft und Obst. Seine weißen Zeichen sehen aus wie Farbspritzer. Er startet blitzschnell und summt dabei wie eine Biene.
+  look: dark bronze chafer with small wavy white flecks, on flowers
+
+Exomala orientalis:
+  name:
+    fr: Scarabée oriental
+  size: [8, 12]
+  colours: [brown, black]
+  regions: [eastern-north-america, northern-asia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Some are straw-coloured, some blotchy and some all black. The adults nibble flowers a little, while the grubs eat grass roots. Males spread their fan-like feelers to sniff out females in the lawn.
+    fr: Certains sont couleur paille, d'autres tachetés ou tout noirs. Les adultes grignotent un peu les fleurs, et les larves mangent les racines du gazon. Les mâles ouvrent leurs antennes en éventail pour flairer les femelles.
+    es: Unos son de color paja, otros manchados y otros negros. Los adultos mordisquean alguna flor, y las larvas comen raíces de césped. Los machos abren sus antenas en abanico para olfatear a las hembras.
+    de: Manche sind strohgelb, manche gescheckt und manche ganz schwarz. Die Käfer knabbern ein wenig an Blüten, die Engerlinge fressen Graswurzeln. Die Männchen spreizen ihre Fächerfühler, um Weibchen im Rasen zu riechen.
+  look: small oval straw-coloured chafer with variable black blotches
+
+Macrodactylus:
+  phrase:
+    en: a rose chafer
+    fr: un scarabée du rosier
+    es: un frailecillo
+    de: ein Blatthornkäfer
+  danger: mild
+  dangerNote:
+    en: It does not bite, but it is poisonous to eat, above all for chickens and small pets.
+    fr: Il ne mord pas, mais il est toxique si on l'avale, surtout pour les poules et les petits animaux.
+    es: No muerde, pero es tóxico si se come, sobre todo para gallinas y mascotas pequeñas.
+    de: Er beißt nicht, ist aber beim Verschlucken giftig, vor allem für Hühner und kleine Haustiere.
+
+Macrodactylus subspinosus:
+  name:
+    fr: Scarabée du rosier
+  size: [8, 12]
+  colours: [brown, yellow]
+  regions: [eastern-north-america]
+  danger: mild
+  look: slender tan chafer with very long spiny orange legs
+
+Melolontha melolontha:
+  name:
+    fr: Hanneton commun
+    es: Escarabajo sanjuanero
+  size: [23, 30]
+  colours: [brown, black]
+  regions: [europe]
+  danger: harmless
+  behaviour:
+    en: 'On May evenings it drones round treetops, where it eats leaves. It has spent three or four years underground as a grub. Count the leaves of its feelers: males have seven and females six.'
+    fr: 'Les soirs de mai, il vrombit autour des arbres dont il mange les feuilles. Il a passé trois ou quatre ans sous terre, en ver blanc. Compte les lamelles de ses antennes : sept chez le mâle, six chez la femelle.'
+    es: 'En las tardes de mayo zumba entre las copas, donde come hojas. Ha pasado tres o cuatro años bajo tierra como larva. Cuenta las láminas de sus antenas: el macho tiene siete y la hembra, seis.'
+    de: 'An Maiabenden brummt er um Baumkronen und frisst dort Blätter. Drei bis vier Jahre hat er als Engerling im Boden gelebt. Zähl die Blättchen seiner Fühler: Männchen haben sieben, Weibchen sechs.'
+  look: large chafer with ribbed brown wing cases, white side triangles and fan antennae
+
+Oryctes nasicornis:
+  name:
+    fr: Scarabée rhinocéros européen
+    es: Escarabajo rinoceronte europeo
+  size: [22, 42]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: The male uses his curved horn to shove rivals aside. It flies on warm evenings and hardly eats as an adult. Its finger-sized grubs live for years in warm heaps of compost or wood chips.
+    fr: Le mâle écarte ses rivaux avec sa corne recourbée. Il vole les soirs chauds et ne mange presque plus une fois adulte. Ses larves, grosses comme un doigt, vivent des années dans le compost ou les copeaux.
+    es: El macho aparta a sus rivales con su cuerno curvo. Vuela en las noches cálidas y de adulto apenas come. Sus larvas, grandes como un dedo, viven años en montones de compost o virutas.
+    de: Mit dem krummen Horn schiebt das Männchen Rivalen beiseite. Er fliegt an warmen Abenden und frisst als Käfer kaum noch. Seine fingergroßen Engerlinge leben jahrelang in warmem Kompost oder Holzhäckseln.
+  look: large glossy chestnut beetle, males with a backward-curved head horn
+
+Osmoderma scabra:
+  name:
+    fr: Osmoderme rugueux
+  size: [18, 27]
+  colours: [black, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: broad flat-backed dark bronze beetle with roughly wrinkled wing cases
+
+Oxythyrea funesta:
+  name:
+    en: White-spotted Rose Beetle
+    es: Escarabajo del sudario
+  colours: [black, white]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: It pushes head first into thistles, daisies and roses to eat pollen. Young adults are hairy, but go bald and shiny with age. Warmer summers are helping it to spread north.
+    fr: Il plonge tête la première dans les chardons, les marguerites et les roses pour manger le pollen. Velu quand il est jeune, il devient chauve et brillant avec l'âge. Les étés plus chauds l'aident à gagner le nord.
+    es: Se mete de cabeza en cardos, margaritas y rosas para comer polen. De joven es peludo, pero con la edad queda calvo y brillante. Los veranos más cálidos lo ayudan a avanzar hacia el norte.
+    de: Kopfüber wühlt er in Disteln, Margeriten und Rosen nach Pollen. Jung ist er behaart, im Alter wird er kahl und glänzend. Wärmere Sommer helfen ihm, sich nach Norden auszubreiten.
+  look: black chafer with white spots and sparse hairs, in a flower
+
+Pelidnota punctata:
+  name:
+    en: Grapevine Beetle
+    fr: Scarabée ponctué de la vigne
+  size: [18, 28]
+  colours: [brown, yellow, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: It looks like a giant, caramel-coloured ladybird. It eats grapevine leaves and flies to lights on summer nights. Its grubs grow up in rotting stumps and roots.
+    fr: On dirait une coccinelle géante couleur caramel. Il mange les feuilles de vigne et vient aux lampes les nuits d'été. Ses larves grandissent dans les souches et les racines pourries.
+    es: Parece una mariquita gigante de color caramelo. Come hojas de vid y vuela a las luces en las noches de verano. Sus larvas crecen en tocones y raíces podridas.
+    de: Er sieht aus wie ein riesiger karamellfarbener Marienkäfer. Er frisst Weinblätter und fliegt in Sommernächten ans Licht. Seine Engerlinge wachsen in morschen Stümpfen und Wurzeln heran.
+  look: large glossy tan chafer with three black dots along each side
+
+Phanaeus vindex:
+  size: [11, 22]
+  colours: [green, red, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: One of America's most dazzling beetles spends its life in dung. Male and female dig a tunnel together beneath a dropping. Each egg gets its own ball of food, coated in soil.
+    fr: L'un des plus éclatants scarabées d'Amérique passe sa vie dans le crottin. Mâle et femelle creusent ensemble un tunnel sous une bouse. Chaque œuf reçoit sa boule de nourriture, enrobée de terre.
+    es: Uno de los escarabajos más deslumbrantes de América vive en el estiércol. Macho y hembra cavan juntos un túnel debajo. Cada huevo recibe su propia bola de comida, cubierta de tierra.
+    de: Einer der prächtigsten Käfer Amerikas verbringt sein Leben im Mist. Männchen und Weibchen graben gemeinsam einen Gang darunter. Jedes Ei bekommt eine eigene Futterkugel mit Erdmantel.
+  look: metallic green dung beetle with a coppery-red shield, males with a black horn
+
+Phyllopertha horticola:
+  name:
+    en: Garden Chafer
+    fr: Hanneton des jardins
+  size: [8, 12]
+  colours: [brown, green]
+  regions: [europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: On sunny June mornings they swarm low over lawns and meadows. They nibble leaves and flowers, and their grubs eat grass roots. Crows and badgers dig up the turf to find them.
+    fr: Les matins ensoleillés de juin, ils volent en nombre au ras des pelouses et des prés. Ils grignotent feuilles et fleurs, et leurs larves mangent les racines de l'herbe. Corneilles et blaireaux retournent le gazon pour les trouver.
+    es: En las mañanas soleadas de junio vuelan en masa a ras de los prados. Mordisquean hojas y flores, y sus larvas comen raíces de hierba. Cuervos y tejones levantan el césped para buscarlas.
+    de: An sonnigen Junivormittagen schwärmen sie dicht über Rasen und Wiesen. Sie knabbern Blätter und Blüten, ihre Engerlinge fressen Graswurzeln. Krähen und Dachse graben danach den Rasen um.
+  look: small hairy chafer with a metallic green thorax and chestnut wing cases
+
+Polyphylla decemlineata:
+  size: [20, 32]
+  colours: [brown, white]
+  regions: [western-north-america]
+  danger: harmless
+  behaviour:
+    en: When bothered, it hisses by squeezing air from under its wings, but it is only bluffing. Males open huge fan-like feelers to smell females. It eats pine needles and flies to lights.
+    fr: Dérangé, il siffle en chassant l'air de sous ses ailes, mais ce n'est que du bluff. Les mâles ouvrent d'énormes antennes en éventail pour sentir les femelles. Il mange des aiguilles de pin et vient aux lampes.
+    es: Si lo molestan, sisea expulsando aire bajo las alas, pero es puro teatro. Los machos abren enormes antenas de abanico para oler a las hembras. Come agujas de pino y vuela a las luces.
+    de: Wird er gestört, faucht er mit Luft unter den Flügeln, doch das ist nur Bluff. Die Männchen öffnen riesige Fächerfühler, um Weibchen zu riechen. Er frisst Kiefernnadeln und fliegt ans Licht.
+  look: large brown chafer with white stripes, males with big curved fan antennae
+
+Popillia japonica:
+  name:
+    fr: Scarabée japonais
+    es: Escarabajo japonés
+  size: [8, 12]
+  colours: [green, brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Groups of them chew rose, vine and lime leaves until only lace is left. When alarmed, it sticks its back legs in the air. In Europe, tell an adult if you see one, as it should be reported.
+    fr: En groupe, ils rongent les feuilles de rosier, de vigne et de tilleul jusqu'à la dentelle. Inquiet, il lève les pattes arrière. En Europe, préviens un adulte si tu en vois un, car il faut le signaler.
+    es: En grupo roen hojas de rosal, vid y tilo hasta dejarlas como encaje. Si se asusta, levanta las patas traseras. En Europa, avisa a un adulto si ves uno, porque hay que notificarlo.
+    de: In Gruppen fressen sie Rosen-, Wein- und Lindenblätter bis aufs Gerippe. Bei Gefahr streckt er die Hinterbeine in die Luft. Siehst du in Europa einen, sag es einem Erwachsenen, denn er muss gemeldet werden.
+  look: metallic green beetle with copper wing cases and white side tufts
+
+Protaetia cuprea:
+  name:
+    fr: Cétoine cuivrée
+    de: Kupfer-Rosenkäfer
+  size: [15, 24]
+  colours: [green, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: broad metallic olive-green or coppery chafer with a violet underside
+
+Strategus aloeus:
+  name:
+    en: Ox Beetle
+    es: Escarabajo torito
+  size: [30, 60]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: large glossy dark chestnut beetle, males with three horns on the thorax
+
+Trichiotinus assimilis:
+  size: [8, 12]
+  colours: [black, brown, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: furry bee-like scarab with brown and black wing cases and slanting white lines
+
+Trichiotinus texanus:
+  size: [9, 12]
+  colours: [black, brown, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: hairy flower scarab with short dark wing cases crossed by white lines
+
+Trichius fasciatus:
+  name:
+    fr: Trichie fasciée
+    es: Escarabajo abeja
+  size: [9, 13]
+  colours: [yellow, black]
+  regions: [europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Furry, striped and buzzing, it passes for a bumblebee, though it has no sting. It eats pollen on thistles and brambles in woodland clearings. Its grubs live in rotting birch.
+    fr: Velue, rayée et bourdonnante, elle passe pour un bourdon, mais n'a pas de dard. Elle mange le pollen des chardons et des ronces dans les clairières. Ses larves vivent dans le bouleau pourri.
+    es: Peludo, rayado y zumbón, pasa por un abejorro, aunque no tiene aguijón. Come polen en cardos y zarzas de los claros del bosque. Sus larvas viven en abedules podridos.
+    de: Pelzig, gestreift und brummend geht er als Hummel durch, hat aber keinen Stachel. Auf Lichtungen frisst er Pollen an Disteln und Brombeeren. Seine Larven leben in morschen Birken.
+  look: furry chafer with yellow wing cases barred in black, on flowers
+
+Trigonopeltastes delta:
+  size: [8, 11]
+  colours: [orange, black, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small scarab with a yellow triangle on a black thorax and orange wing cases
+
+Trypoxylus dichotomus:
+  name:
+    fr: Scarabée rhinocéros japonais
+    es: Escarabajo rinoceronte japonés
+    de: Japanischer Nashornkäfer
+  size: [35, 80]
+  colours: [brown, black]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: large dark brown beetle, males with a long double-forked head horn
+
+Valgus hemipterus:
+  colours: [black, white]
+  regions: [eastern-north-america, europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: It stumbles over spring flowers and dead wood with a jerky walk. The female has a long spike at her tail. It is not a sting, but a drill for laying eggs in rotten wood.
+    fr: Il avance par saccades sur les fleurs du printemps et le bois mort. La femelle porte une longue pointe à l'arrière. Ce n'est pas un dard, mais une tarière pour pondre dans le bois pourri.
+    es: Camina a tropezones por las flores de primavera y la madera muerta. La hembra tiene una larga púa en la cola. No es un aguijón, sino un taladro para poner huevos en madera podrida.
+    de: Ruckelnd stolpert er über Frühlingsblüten und Totholz. Das Weibchen trägt hinten einen langen Spieß. Das ist kein Giftstachel, sondern ein Bohrer, mit dem es Eier in morsches Holz legt.
+  look: small flat-backed black scarab with pale scaly patches and short wing cases

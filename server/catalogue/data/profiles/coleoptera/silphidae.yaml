@@ -26,3 +26,75 @@ Silphidae:
     de: Die meisten Aaskäfer räumen tote Tiere weg, die sie von Weitem riechen, einige jagen Schnecken oder Raupen. Manche Paare vergraben eine ganze Maus und füttern ihre Jungen wie Vögel.
   look: flat black beetle with clubbed antennae, sometimes with orange bands
   larvaLook: flat black tapering armoured larva resembling a woodlouse
+
+Necrodes surinamensis:
+  size: [15, 25]
+  colours: [black, red]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  dangerNote:
+    en: It can spray a stinking, irritating liquid from its tail, and it carries germs. Keep your face away and wash your hands.
+    fr: Il peut projeter par l'arrière un liquide puant et irritant, et porte des microbes. N'approche pas ton visage et lave-toi les mains.
+    es: Puede rociar por la cola un líquido apestoso e irritante, y lleva microbios. No acerques la cara y lávate las manos.
+    de: Er kann hinten eine stinkende, reizende Flüssigkeit versprühen und trägt Keime. Halte das Gesicht fern und wasch dir die Hände.
+  look: flat black ridged beetle with big eyes and red marks near the wing tips
+
+Necrophila americana:
+  name:
+    fr: Silphe d'Amérique
+  size: [13, 22]
+  colours: [black, yellow]
+  regions: [eastern-north-america]
+  danger: mild
+  behaviour:
+    en: In flight it looks like a bumblebee. It hurries to dead animals and smelly fungi, and eats the maggots there. Tiny mites ride on it and hop off to eat fly eggs.
+    fr: En vol, on dirait un bourdon. Il se presse vers les animaux morts et les champignons puants, et y mange les asticots. De petits acariens voyagent sur lui et descendent manger les œufs de mouches.
+    es: En vuelo parece un abejorro. Acude a animales muertos y hongos apestosos, y allí come larvas de mosca. Lleva de pasajeros unos ácaros que se bajan a comer huevos de mosca.
+    de: Im Flug sieht er aus wie eine Hummel. Er eilt zu toten Tieren und stinkenden Pilzen und frisst dort Maden. Winzige Milben reisen auf ihm mit und steigen ab, um Fliegeneier zu fressen.
+  look: broad flat black beetle with a yellow thorax bearing a black centre
+
+Nicrophorus orbicollis:
+  size: [15, 23]
+  colours: [black, orange]
+  regions: [eastern-north-america]
+  danger: mild
+  look: black burying beetle with orange wing patches, orange antenna clubs and round thorax
+
+Nicrophorus tomentosus:
+  size: [12, 19]
+  colours: [black, orange, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: black and orange banded burying beetle with golden fur on its thorax
+
+Nicrophorus vespilloides:
+  name:
+    de: Schwarzhörniger Totengräber
+  size: [12, 18]
+  colours: [black, orange]
+  regions: [western-north-america, europe, northern-asia]
+  danger: mild
+  look: black burying beetle with two orange bands and all-black antenna clubs
+
+Oiceoptoma thoracicum:
+  name:
+    fr: Silphe à corselet rouge
+  size: [11, 16]
+  colours: [black, orange]
+  regions: [europe, northern-asia]
+  danger: mild
+  look: flat matt black beetle with a silky orange-red thorax
+
+Phosphuga atrata:
+  name:
+    fr: Silphe des escargots
+  size: [10, 16]
+  colours: [black, brown]
+  regions: [europe, northern-asia]
+  danger: mild
+  behaviour:
+    en: Its long, narrow head is just right for reaching into a snail's shell. One bite, and its juices dissolve the slime. Look under bark and moss in damp woods.
+    fr: Sa tête longue et étroite est parfaite pour entrer dans une coquille d'escargot. Il mord, et ses sucs dissolvent la bave. Cherche-le sous l'écorce et la mousse des bois humides.
+    es: Su cabeza larga y estrecha es perfecta para entrar en la concha de un caracol. Muerde, y sus jugos disuelven la baba. Búscalo bajo la corteza y el musgo en bosques húmedos.
+    de: Sein langer, schmaler Kopf passt genau in ein Schneckenhaus. Ein Biss, und seine Säfte lösen den Schleim auf. Such ihn in feuchten Wäldern unter Rinde und Moos.
+  look: flat oval ridged black or brown beetle with a long narrow head

@@ -25,3 +25,47 @@ Staphylinidae:
     es: Casi todos cazan entre hojarasca, estiércol y compost. Su cuerpo flexible pasa por huecos estrechos. Muchos vuelan y pliegan las alas como un origami bajo cubiertas muy cortas.
     de: Die meisten Kurzflügler jagen in Laub, Mist und Kompost. Ihr biegsamer Körper passt durch enge Spalten. Viele können fliegen und falten die Flügel wie Origami unter ganz kurze Deckel.
   look: long narrow flexible beetle with very short wing cases and an exposed abdomen
+
+Ocypus olens:
+  name:
+    fr: Staphylin odorant
+    es: Asnillo
+    de: Schwarzer Moderkäfer
+  size: [20, 32]
+  colours: [black]
+  regions: [western-north-america, europe, north-africa-middle-east]
+  danger: mild
+  dangerNote:
+    en: Its jaws can give a sharp nip and it oozes a smelly liquid, so do not pick it up. Wash the spot if it nips.
+    fr: 'Il peut mordre vivement et libère un liquide puant : ne le ramasse pas. Lave l''endroit s''il t''a mordu.'
+    es: 'Puede dar un buen mordisco y suelta un líquido maloliente: no lo levantes. Lava la zona si te muerde.'
+    de: Er kann kräftig zwicken und gibt eine stinkende Flüssigkeit ab, also heb ihn nicht auf. Wasch die Stelle, wenn er gezwickt hat.
+  behaviour:
+    en: When threatened, it opens its jaws and curls up its tail like a scorpion. It has no sting, only a bad smell. At night it hunts slugs and woodlice in gardens.
+    fr: Menacé, il ouvre ses mandibules et relève la queue comme un scorpion. Il n'a pas de dard, juste une mauvaise odeur. La nuit, il chasse limaces et cloportes dans les jardins.
+    es: Si se ve amenazado, abre las mandíbulas y levanta la cola como un escorpión. No tiene aguijón, solo mal olor. De noche caza babosas y cochinillas en los jardines.
+    de: Bei Gefahr öffnet er die Kiefer und krümmt den Hinterleib hoch wie ein Skorpion. Einen Stachel hat er nicht, er stinkt nur. Nachts jagt er im Garten Schnecken und Asseln.
+  look: long matt black beetle with short wing cases, big jaws and a raised tail
+
+Paederus:
+  phrase:
+    en: a blistering rove beetle
+    fr: un staphylin pédère
+    es: un escarabajo del latigazo
+    de: ein Uferkurzflügler
+  size: [6, 10]
+  colours: [orange, black, blue]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  danger: dangerous
+  dangerNote:
+    en: 'Never squash it: its juice causes burning blisters hours later and can harm eyes. Blow it off, wash with soap, do not rub your eyes, and tell an adult.'
+    fr: 'Ne l''écrase jamais : son liquide donne des cloques brûlantes des heures après et peut abîmer les yeux. Souffle dessus, lave-toi au savon sans te frotter les yeux et préviens un adulte.'
+    es: 'Nunca lo aplastes: su líquido causa ampollas ardientes horas después y puede dañar los ojos. Sopla para quitarlo, lávate con jabón sin frotarte los ojos y avisa a un adulto.'
+    de: 'Zerdrück ihn nie: Sein Saft macht Stunden später brennende Blasen und kann den Augen schaden. Puste ihn weg, wasch dich mit Seife, reib nicht die Augen und sag es einem Erwachsenen.'
+  behaviour:
+    en: These bright little hunters run over damp ground by rivers and fields, catching tiny insects. In warm countries they fly to lamps at night. Their poison is made by bacteria that live inside them.
+    fr: Ces petits chasseurs colorés courent sur le sol humide des rives et des champs après de minuscules insectes. Dans les pays chauds, ils viennent aux lampes la nuit. Leur poison est fabriqué par des bactéries qui vivent en eux.
+    es: Estos pequeños cazadores corren por el suelo húmedo de orillas y campos tras insectos diminutos. En países cálidos vuelan a las lámparas de noche. Su veneno lo fabrican bacterias que viven en su interior.
+    de: Diese bunten kleinen Jäger laufen an Ufern und auf Feldern über feuchten Boden und fangen winzige Insekten. In warmen Ländern fliegen sie nachts ans Licht. Ihr Gift stammt von Bakterien in ihrem Körper.
+  look: slim ant-like beetle banded orange and black with short metallic blue wing cases
+  larvaLook: slim pale orange larva with a darker head and two tail bristles

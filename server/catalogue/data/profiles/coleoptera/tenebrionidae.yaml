@@ -25,3 +25,72 @@ Tenebrionidae:
     es: Los tenebriónidos comen sobre todo plantas muertas, madera podrida y hongos, y algunos visitan flores. Muchos salen de noche. Los del desierto viven casi sin beber.
     de: Schwarzkäfer fressen meist tote Pflanzen, morsches Holz und Pilze, einige besuchen Blüten. Viele kommen erst im Dunkeln hervor. Die Wüstenarten leben fast ohne zu trinken.
   look: hard, usually black or brown beetle with bead-like antennae, walking slowly
+
+Bolitotherus cornutus:
+  size: [10, 12]
+  colours: [brown, black]
+  regions: [eastern-north-america]
+  danger: mild
+  look: knobbly dull brown bark-like beetle, males with two hairy-tipped horns
+
+Eleodes:
+  phrase:
+    en: a desert stink beetle
+    fr: un ténébrion puant
+    es: un pinacate
+    de: ein Stinkkäfer
+  size: [12, 40]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  dangerNote:
+    en: When it stands on its head, it is about to spray a stinking liquid that burns eyes. Keep your face away; rinse with water and tell an adult if it hits you.
+    fr: Quand il fait le poirier, il va projeter un liquide puant qui brûle les yeux. N'approche pas ton visage ; si tu es touché, rince à l'eau et préviens un adulte.
+    es: Cuando se para de cabeza, va a rociar un líquido apestoso que arde en los ojos. No acerques la cara; si te alcanza, enjuaga con agua y avisa a un adulto.
+    de: Macht er Kopfstand, spritzt er gleich eine stinkende Flüssigkeit, die in den Augen brennt. Halte das Gesicht fern; wirst du getroffen, spül mit Wasser und sag es einem Erwachsenen.
+  look: black flightless beetle walking with its head down and tail raised
+
+Eleodes obscura:
+  size: [25, 35]
+  colours: [black]
+  regions: [western-north-america, central-america]
+  danger: mild
+  look: large black darkling beetle with grooved wing cases, often standing on its head
+
+Eleodes osculans:
+  name:
+    en: Woolly Darkling Beetle
+  size: [12, 16]
+  colours: [black, brown]
+  regions: [western-north-america]
+  danger: mild
+  look: stout black darkling beetle covered with reddish-brown hair
+
+Lagria hirta:
+  name:
+    en: null
+    fr: Lagrie hérissée
+    de: Gemeiner Wollkäfer
+  size: [7, 10]
+  colours: [brown, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: soft hairy beetle with tawny wing cases and a narrow black head and thorax
+
+Tenebrio molitor:
+  name:
+    en: Mealworm Beetle
+    fr: Ténébrion meunier
+    es: Escarabajo de la harina
+    de: Mehlkäfer
+  size: [12, 18]
+  colours: [black, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  behaviour:
+    en: Its larva is the mealworm that people feed to birds and lizards. It lives in flour, grain and old nests. A new beetle is white at first, then turns brown and finally black.
+    fr: Sa larve est le ver de farine qu'on donne aux oiseaux et aux lézards. Il vit dans la farine, le grain et les vieux nids. Le jeune adulte est d'abord blanc, puis brun, et enfin noir.
+    es: Su larva es el gusano de la harina que se da a aves y lagartos. Vive en harina, grano y nidos viejos. El adulto nuevo es blanco al principio, luego marrón y al final negro.
+    de: Seine Larve ist der Mehlwurm, den man an Vögel und Echsen verfüttert. Er lebt in Mehl, Getreide und alten Nestern. Ein frischer Käfer ist erst weiß, dann braun und schließlich schwarz.
+  look: oblong dark brown to black beetle with finely grooved wing cases
+  larvaLook: smooth shiny golden-yellow cylindrical larva with darker rings

@@ -20,3 +20,24 @@ Zopheridae:
     es: Estos escarabajos viven en la madera muerta, donde casi todos comen hongos. Los grandes se hacen los muertos y tienen una de las corazas más duras entre los insectos.
     de: Diese Käfer leben an Totholz, wo die meisten Pilze fressen. Die großen Arten stellen sich tot und tragen einen der härtesten Panzer aller Insekten.
   look: hard, flattened, knobbly or ridged beetle on dead wood
+
+Phloeodes diabolicus:
+  size: [15, 25]
+  colours: [black, grey, brown]
+  regions: [western-north-america]
+  danger: harmless
+  behaviour:
+    en: This beetle can survive being run over by a car. The two halves of its shell lock together like jigsaw pieces. It cannot fly, and lives quietly on fungus under oak bark.
+    fr: Ce coléoptère peut survivre au passage d'une voiture. Les deux moitiés de sa carapace s'emboîtent comme des pièces de puzzle. Il ne vole pas et vit tranquillement de champignons sous l'écorce des chênes.
+    es: Este escarabajo puede sobrevivir a que le pase un auto por encima. Las dos mitades de su coraza encajan como piezas de rompecabezas. No vuela y vive tranquilo, comiendo hongos bajo la corteza de los robles.
+    de: Dieser Käfer kann es überleben, von einem Auto überrollt zu werden. Die Hälften seines Panzers greifen ineinander wie Puzzleteile. Er kann nicht fliegen und lebt still von Pilzen unter Eichenrinde.
+  look: flat rough dull grey-black beetle that looks like a chip of bark
+
+Zopherus nodulosus:
+  name:
+    en: Texas Ironclad Beetle
+  size: [15, 30]
+  colours: [white, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: hard knobbly beetle splashed black on chalky white
