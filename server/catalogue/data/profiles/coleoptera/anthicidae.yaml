@@ -13,7 +13,12 @@ Anthicidae:
   size: [3, 6]
   colours: [brown, black]
   regions: [europe, north-africa-middle-east, northern-asia]
-  danger: harmless
+  danger: mild
+  dangerNote:
+    en: It does not bite, but it can carry a little poison. Keep it away from your mouth.
+    fr: Il ne mord pas, mais peut contenir un peu de poison. Ne le porte pas à la bouche.
+    es: No muerde, pero puede llevar un poco de veneno. No te lo lleves a la boca.
+    de: Er beißt nicht, kann aber etwas Gift enthalten. Nimm ihn nicht in den Mund.
   behaviour:
     en: These little beetles run about like ants on flowers, sand and rotting plants, eating scraps. Some have a horn that juts out over the head.
     fr: Ces petits coléoptères courent comme des fourmis sur les fleurs, le sable et les plantes pourries, et mangent des débris. Certains ont une corne qui avance au-dessus de la tête.

@@ -20,3 +20,7 @@ Anthribidae:
     es: Casi todos estos escarabajos de hocico ancho viven de madera muerta y hongos, y algunos comen semillas. Varios se ocultan imitando un excremento de ave.
     de: Die meisten dieser breitnasigen Käfer leben von Totholz und Pilzen, einige von Samen. Manche tarnen sich als Vogelkot.
   look: mottled brown and white beetle with a broad flat snout and straight antennae
+
+Platystomos albinus:
+  name:
+    en: null

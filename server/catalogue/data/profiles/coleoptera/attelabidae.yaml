@@ -20,3 +20,42 @@ Attelabidae:
     es: Muchos de estos gorgojos cortan una hoja y la enrollan como un paquetito alrededor de sus huevos. Las larvas se comen el envoltorio. Otros ponen en frutos tiernos.
     de: Viele dieser Käfer schneiden ein Blatt an und rollen es zu einem Päckchen um ihre Eier. Die Larven fressen ihre eigene Verpackung. Andere Arten legen die Eier in junge Früchte.
   look: shiny red, black or metallic weevil with square shoulders and straight antennae
+
+Apoderus:
+  size: [6, 8]
+  colours: [red, black]
+  regions: [europe, northern-asia]
+
+Attelabus:
+  size: [4, 6]
+  colours: [red, black]
+  regions: [europe, north-africa-middle-east]
+
+Byctiscus:
+  size: [4, 7]
+  regions: [europe, northern-asia]
+
+Byctiscus populi:
+  name:
+    en: Poplar Leaf-roller
+
+Rhynchites:
+  size: [4, 9]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Trachelophorus giraffa:
+  name:
+    en: Giraffe Weevil
+    fr: Charançon girafe
+    es: Gorgojo jirafa
+    de: Giraffenhalskäfer
+  size: [14, 25]
+  colours: [red, black]
+  regions: [sub-saharan-africa]
+  danger: harmless
+  behaviour:
+    en: It lives only in the forests of Madagascar. Males duel with their extraordinary necks. The female rolls a leaf into a tube and lays a single egg inside.
+    fr: Il ne vit que dans les forêts de Madagascar. Les mâles se battent en duel avec leur cou démesuré. La femelle roule une feuille en tube et y pond un seul œuf.
+    es: Solo vive en los bosques de Madagascar. Los machos se baten en duelo con su larguísimo cuello. La hembra enrolla una hoja y pone dentro un solo huevo.
+    de: Er lebt nur in den Wäldern Madagaskars. Die Männchen duellieren sich mit ihren langen Hälsen. Das Weibchen rollt ein Blatt zur Röhre und legt ein einziges Ei hinein.
+  look: black weevil with bright red wing cases and a very long neck

@@ -21,6 +21,11 @@ Brentidae:
     de: Die langen, dünnen Arten wachsen im Holz heran, die winzigen birnenförmigen in Samen, Stängeln und Wurzeln. Die Weibchen bohren mit dem Rüssel Löcher für ihre Eier.
   look: tiny pear-shaped or very long narrow weevil with a straight snout
 
+Apion:
+  size: [2.5, 4.5]
+  colours: [red]
+  regions: [europe, north-africa-middle-east]
+
 Arrhenodes minutus:
   name:
     en: Oak Timberworm Weevil
@@ -29,3 +34,48 @@ Arrhenodes minutus:
   regions: [eastern-north-america]
   danger: harmless
   look: long narrow glossy red-brown weevil with yellow dashes and a straight snout
+
+Betulapion:
+  size: [2, 2.5]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Betulapion simile:
+  name:
+    en: null
+
+Brentus:
+  size: [10, 50]
+  regions: [eastern-north-america, central-america, south-america]
+
+Cylas:
+  size: [5, 7]
+  regions: [eastern-north-america, central-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
+Exapion:
+  size: [2, 3]
+  colours: [grey]
+  regions: [western-north-america, europe, australia, new-zealand-pacific]
+
+Lasiorhynchus barbicornis:
+  size: [15, 90]
+  colours: [brown]
+  regions: [new-zealand-pacific]
+
+Malvapion:
+  size: [2, 2.5]
+  regions: [europe, north-africa-middle-east]
+
+Nanophyes:
+  size: [1.5, 2.5]
+  regions: [western-north-america, eastern-north-america, europe]
+
+Protapion:
+  size: [1.5, 2.5]
+  colours: [black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Rhopalapion:
+  size: [2.5, 3.5]
+  colours: [grey]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]

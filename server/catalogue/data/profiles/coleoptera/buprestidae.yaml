@@ -21,6 +21,14 @@ Buprestidae:
     de: Prachtkäfer lieben pralle Sonne und sitzen auf Blüten, Blättern und Stämmen. Ihre Larven bohren in Holz, Stängeln oder Blättern. Ihr Glanz entsteht durch feine Schichten, die das Licht brechen, und verblasst fast nie.
   look: bullet-shaped, often metallic beetle with short antennae and a tapered rear
 
+Acmaeodera:
+  size: [5, 15]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Agrilus:
+  size: [4, 14]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Agrilus planipennis:
   name:
     fr: Agrile du frêne
@@ -38,6 +46,18 @@ Agrilus planipennis:
   look: slim bullet-shaped metallic emerald beetle with a flat head, on ash
   larvaLook: flat cream segmented grub in S-shaped tunnels under ash bark
 
+Anthaxia:
+  size: [4, 15]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Brachys:
+  size: [3, 7]
+  regions: [western-north-america, eastern-north-america]
+
+Buprestis:
+  size: [10, 25]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Buprestis aurulenta:
   size: [13, 20]
   colours: [green, orange]
@@ -45,9 +65,42 @@ Buprestis aurulenta:
   danger: harmless
   look: iridescent green ridged beetle with coppery edges and midline
 
+Capnodis:
+  size: [12, 40]
+  regions: [europe, north-africa-middle-east]
+
+Castiarina:
+  size: [8, 18]
+  regions: [australia]
+
+Chalcophora:
+  size: [20, 33]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Chrysobothris:
+  size: [10, 17]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
+
+Chrysochroa:
+  size: [30, 41]
+  colours: [green, red]
+  regions: [northern-asia, southern-asia]
+
+Coraebus:
+  size: [5, 11]
+  regions: [europe, north-africa-middle-east]
+
+Dicerca:
+  size: [15, 23]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Euchroma giganteum:
   size: [50, 75]
   colours: [green, red, purple]
   regions: [central-america, south-america]
   danger: harmless
   look: huge wrinkled metallic green and copper beetle with two black thorax spots
+
+Trachys:
+  size: [2, 3.5]
+  regions: [europe, northern-asia]

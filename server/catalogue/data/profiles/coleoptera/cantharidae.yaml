@@ -34,6 +34,10 @@ Atalantycha bilineata:
     de: Als einer der ersten Frühlingskäfer zeigt er sich im Wald auf Blättern und frühen Blüten. Er frisst Nektar und winzige Insekten. Zwei schwarze Striche auf dem orangen Halsschild gaben ihm den Namen.
   look: small black soldier beetle with two black bars on an orange thorax
 
+Cantharis:
+  size: [5, 17]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Cantharis fusca:
   name:
     fr: Téléphore sombre
@@ -76,6 +80,10 @@ Cantharis rustica:
     de: Im Mai und Juni streift er durch hohes Gras und über Blüten und fängt kleine Insekten. Achte auf den dunklen, oft herzförmigen Fleck mitten auf seinem roten Halsschild.
   look: black soldier beetle with a central black spot on a red thorax and red thighs
 
+Chauliognathus:
+  size: [8, 20]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, australia]
+
 Chauliognathus basalis:
   size: [9, 14]
   colours: [orange, black]
@@ -108,6 +116,14 @@ Chauliognathus pensylvanicus:
     es: Cuando florece la vara de oro, a finales del verano, llegan en multitud. Comen polen y néctar, y polinizan de paso. En vuelo parecen avispas, pero no tienen aguijón.
     de: Wenn im Spätsommer die Goldrute blüht, kommen sie in Scharen. Sie fressen Pollen und Nektar und bestäuben dabei die Blüten. Im Flug wirken sie wie Wespen, haben aber keinen Stachel.
   look: soft yellow-orange beetle with two long black wing spots, on goldenrod
+
+Podabrus:
+  size: [7, 15]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Rhagonycha:
+  size: [5, 11]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Rhagonycha fulva:
   name:

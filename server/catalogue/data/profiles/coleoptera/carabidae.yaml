@@ -26,6 +26,19 @@ Carabidae:
     de: Diese schnellen Läufer jagen meist Schnecken, Würmer und Insekten, manche fressen Samen. Viele ruhen tagsüber unter Steinen, Sandlaufkäfer jagen dagegen in der prallen Sonne.
   look: long-legged running beetle with forward-pointing jaws and thread-like antennae
 
+Abax:
+  size: [11, 22]
+  colours: [black]
+  regions: [europe]
+
+Agonum:
+  size: [6, 10]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Amara:
+  size: [5, 9]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Anthia:
   phrase:
     en: a sabre-toothed ground beetle
@@ -42,6 +55,10 @@ Anthia:
     es: 'Muerde fuerte y lanza un ácido que puede dañar los ojos: mantente lejos. Enjuaga enseguida con mucha agua y avisa a un adulto.'
     de: Er beißt kräftig und spritzt Säure, die die Augen verletzen kann, also halte Abstand. Spül sofort mit viel Wasser und sag es einem Erwachsenen.
   look: very large black ground beetle with big jaws and white or yellow spots
+
+Bembidion:
+  size: [2.5, 4]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Brachinus:
   phrase:
@@ -77,6 +94,18 @@ Brachinus crepitans:
     de: Er versteckt sich an trockenen, sonnigen Stellen unter Steinen. Bei einem Angriff mischt er im Hinterleib zwei Stoffe, die mit Knall und Wölkchen explodieren. Er kann sogar zwischen den Beinen hindurch zielen.
   look: small beetle with an orange head, thorax and legs and blue-green wing cases
 
+Calathus:
+  size: [6, 14]
+  regions: [western-north-america, europe, north-africa-middle-east]
+
+Calathus ruficollis:
+  name:
+    en: null
+
+Calosoma:
+  size: [16, 35]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, australia]
+
 Calosoma scrutator:
   size: [25, 35]
   colours: [green, blue, red]
@@ -99,6 +128,22 @@ Carabus:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   danger: mild
   larvaLook: long shiny black armoured larva with strong jaws and two tail prongs
+
+Carabus auratus:
+  name:
+    fr: Carabe doré
+  size: [20, 27]
+  colours: [green, orange]
+  regions: [eastern-north-america, europe]
+
+Carabus auronitens:
+  name:
+    en: null
+    fr: Carabe à reflets dorés
+    de: Goldglänzender Laufkäfer
+  size: [18, 32]
+  colours: [green]
+  regions: [europe]
 
 Carabus coriaceus:
   name:
@@ -157,6 +202,22 @@ Carabus scabrosus:
     es: Muerde fuerte y puede lanzar un líquido que quema los ojos. No acerques la cara; enjuaga con mucha agua y avisa a un adulto.
     de: Er beißt kräftig und kann eine Flüssigkeit spritzen, die in den Augen brennt. Halte das Gesicht fern; spül mit viel Wasser und sag es einem Erwachsenen.
   look: huge violet-blue ground beetle with coarsely knobbled wing cases
+
+Carabus violaceus:
+  name:
+    fr: Carabe violet
+    de: Violetter Laufkäfer
+  size: [22, 35]
+  colours: [black, purple]
+  regions: [europe, northern-asia]
+
+Chlaenius:
+  size: [8, 17]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
+Cicindela:
+  size: [8, 21]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Cicindela aurulenta:
   size: [15, 18]
@@ -303,6 +364,26 @@ Cicindela trifasciata:
   danger: mild
   look: olive-brown tiger beetle with thin S-shaped cream lines, on mud
 
+Cychrus:
+  size: [12, 20]
+  regions: [europe]
+
+Cylindera:
+  size: [7, 11]
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, southern-asia]
+
+Elaphrus:
+  size: [6, 9]
+  regions: [europe, northern-asia]
+
+Ellipsoptera:
+  size: [9, 14]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Eunota:
+  size: [9, 16]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Galerita:
   phrase:
     en: a false bombardier beetle
@@ -320,6 +401,10 @@ Galerita:
     de: Er versprüht Säure, die auf der Haut brennt und den Augen schaden kann. Heb ihn nicht auf; wirst du getroffen, spül mit Wasser und sag es einem Erwachsenen.
   look: long beetle with a narrow black head, orange thorax and legs and blue-black wings
 
+Harpalus:
+  size: [8, 26]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Harpalus rufipes:
   name:
     fr: Harpale à pattes rousses
@@ -329,6 +414,53 @@ Harpalus rufipes:
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   danger: mild
   look: black ground beetle with reddish legs and fine golden down on its wing cases
+
+Lebia:
+  size: [4, 8]
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
+
+Leistus:
+  size: [6, 10]
+  regions: [europe]
+
+Megadromus:
+  size: [20, 35]
+  regions: [new-zealand-pacific]
+
+Nebria:
+  size: [10, 24]
+  regions: [western-north-america, europe, north-africa-middle-east]
+
+Neocicindela:
+  size: [9, 14]
+  regions: [new-zealand-pacific]
+
+Notiophilus:
+  size: [5, 6]
+  regions: [western-north-america, eastern-north-america, europe]
+
+Omus:
+  size: [12, 21]
+  colours: [black]
+  regions: [western-north-america]
+
+Pasimachus:
+  size: [20, 35]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america]
+
+Poecilus:
+  size: [9, 14]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Pterostichus:
+  size: [9, 30]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Scaphinotus:
+  size: [11, 25]
+  regions: [western-north-america]
 
 Scaphinotus angusticollis:
   size: [17, 25]
@@ -343,6 +475,14 @@ Scarites subterraneus:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
   look: glossy black beetle with big jaws, digging forelegs and a narrow waist
+
+Stenolophus:
+  size: [5, 9]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
+Tetracha:
+  size: [12, 25]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Tetracha carolina:
   size: [12, 20]

@@ -27,6 +27,33 @@ Cerambycidae:
   look: elongate beetle with very long antennae, on wood or flowers
   larvaLook: plump cream legless-looking ringed grub with small dark jaws, in wood
 
+Acanthocinus:
+  size: [8, 28]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Acrocinus longimanus:
+  name:
+    en: Harlequin Beetle
+    fr: Arlequin de Cayenne
+    es: Escarabajo arlequín
+    de: Harlekinbock
+  size: [43, 78]
+  colours: [black, red, grey]
+  regions: [central-america, south-america]
+
+Aegomorphus:
+  size: [7, 18]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia]
+
+Aegosoma:
+  size: [30, 55]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+
+Agapanthia:
+  size: [7, 23]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Agapanthia villosoviridescens:
   name:
     fr: Agapanthie à pilosité verdâtre
@@ -48,6 +75,38 @@ Analeptura lineola:
   danger: harmless
   look: small slender flower longhorn with black lines on tan wings and yellow legs
 
+Anastrangalia:
+  size: [8, 15]
+  regions: [western-north-america, europe, northern-asia]
+
+Anelaphus:
+  size: [7, 18]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Anoplophora:
+  size: [21, 45]
+  regions: [europe, northern-asia, southern-asia]
+
+Anoplophora chinensis:
+  name:
+    en: Citrus Longhorn Beetle
+    fr: Capricorne asiatique des agrumes
+    de: Citrusbockkäfer
+  size: [21, 37]
+  colours: [black, white]
+  regions: [europe, northern-asia, southern-asia]
+  danger: mild
+  behaviour:
+    en: Its grubs tunnel in the base of living trees, and sometimes travel abroad inside potted ones. It comes from East Asia. If you see one elsewhere, tell an adult, as it should be reported.
+    fr: Ses larves creusent le pied des arbres vivants et voyagent parfois dans des arbres en pot. Il vient d'Asie de l'Est. Si tu en vois un ailleurs, préviens un adulte, car il faut le signaler.
+    es: Sus larvas excavan en la base de árboles vivos, y a veces viajan dentro de arbolitos en maceta. Viene de Asia oriental. Si lo ves en otro lugar, avisa a un adulto, porque hay que notificarlo.
+    de: Seine Larven bohren im Fuß lebender Bäume und reisen manchmal in Topfbäumchen mit. Er stammt aus Ostasien. Siehst du ihn woanders, sag es einem Erwachsenen, denn er muss gemeldet werden.
+  look: glossy black longhorn with white spots and blue-white banded antennae
+
+Arhopalus:
+  size: [10, 30]
+  colours: [brown]
+
 Aromia moschata:
   name:
     es: Macuba
@@ -61,6 +120,32 @@ Aromia moschata:
     de: Dieser schillernde Käfer verströmt süßen Moschusduft. Er wächst in Weiden heran und besucht Blüten an Flüssen. Früher legte man ihn wegen seines Duftes in Tabakdosen.
   look: long metallic green or coppery longhorn, thorax red in the south
 
+Astylopsis:
+  size: [6, 10]
+  regions: [eastern-north-america]
+
+Batocera:
+  size: [25, 60]
+  regions: [central-america, north-africa-middle-east, sub-saharan-africa, southern-asia]
+
+Callipogon:
+  size: [50, 100]
+  colours: [brown]
+  regions: [central-america, south-america]
+
+Cerambyx:
+  size: [17, 58]
+  regions: [europe, north-africa-middle-east]
+
+Cerambyx cerdo:
+  name:
+    en: Great Capricorn Beetle
+    fr: Grand Capricorne
+    es: Gran capricornio
+  size: [25, 55]
+  colours: [black, brown]
+  regions: [europe, north-africa-middle-east]
+
 Cerambyx scopolii:
   name:
     en: Lesser Capricorn Beetle
@@ -70,6 +155,18 @@ Cerambyx scopolii:
   regions: [europe, north-africa-middle-east]
   danger: mild
   look: all-black wrinkled longhorn with long knobbly antennae, often on blossom
+
+Ceroplesis:
+  size: [20, 38]
+  regions: [sub-saharan-africa]
+
+Chlorophorus:
+  size: [6, 16]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+
+Clytus:
+  size: [6, 15]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Clytus arietis:
   name:
@@ -110,12 +207,25 @@ Dendrobias mandibularis:
   danger: mild
   look: glossy black and yellow longhorn with orange-banded antennae, males with large jaws
 
+Derobrachus:
+  size: [45, 85]
+  colours: [brown]
+  regions: [western-north-america, central-america]
+
 Desmocerus palliatus:
   size: [17, 26]
   colours: [blue, yellow]
   regions: [eastern-north-america]
   danger: mild
   look: metallic dark blue longhorn with a golden-yellow cloak over its shoulders
+
+Dorcadion:
+  size: [10, 22]
+  regions: [europe]
+
+Eburia:
+  size: [12, 30]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Eburia quadrigeminata:
   size: [12, 25]
@@ -130,6 +240,28 @@ Elaphidion mucronatum:
   regions: [eastern-north-america]
   danger: mild
   look: mottled brown longhorn with spines on its antennae and wing tips
+
+Enaphalodes:
+  size: [18, 35]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Ergates:
+  size: [27, 60]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east]
+
+Euderces:
+  size: [4, 9]
+  regions: [eastern-north-america]
+
+Exocentrus:
+  size: [4, 8]
+  regions: [europe]
+
+Grammoptera:
+  size: [4, 7]
+  regions: [western-north-america, eastern-north-america, europe]
 
 Graphisurus fasciatus:
   size: [8, 15]
@@ -154,12 +286,24 @@ Hylotrupes bajulus:
     de: Seine Larven bohren in Dachbalken aus Nadelholz, manchmal zehn Jahre lang. Auf einem stillen Dachboden hörst du sie schaben. Ovale Löcher zeigen, wo die Käfer geschlüpft sind.
   look: flat dark longhorn with grey wing patches and two shiny thorax bumps
 
+Judolia:
+  size: [7, 15]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Knulliana cincta:
   size: [15, 30]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
   look: grey-brown longhorn with two slanting orange shoulder marks and spined wing tips
+
+Leptostylus:
+  size: [6, 14]
+  regions: [eastern-north-america]
+
+Leptura:
+  size: [11, 23]
+  regions: [europe, northern-asia]
 
 Leptura quadrifasciata:
   name:
@@ -175,6 +319,10 @@ Leptura quadrifasciata:
     de: Zähl die vier gelben Binden, während er in feuchten Wäldern auf Blüten Pollen frisst. Bei Sonne fliegt er flink. Seine Larven mögen besonders alte, morsche Birken.
   look: tapering black longhorn with four jagged orange-yellow bands and black legs
 
+Lepturges:
+  size: [6, 9]
+  regions: [eastern-north-america]
+
 Lepturobosca chrysocoma:
   size: [10, 20]
   colours: [yellow]
@@ -182,12 +330,21 @@ Lepturobosca chrysocoma:
   danger: mild
   look: tapering flower longhorn covered in shining golden velvet hair
 
+Mallodon:
+  size: [25, 65]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa]
+
 Mallodon dasystomus:
   size: [25, 50]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: mild
   look: large flat glossy dark brown longhorn with big jaws and saw-edged thorax
+
+Megacyllene:
+  size: [10, 25]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Megacyllene robiniae:
   name:
@@ -202,6 +359,14 @@ Megacyllene robiniae:
     es: En otoño come polen de vara de oro, disfrazado de avispa. Busca la W amarilla de su espalda. Sus larvas solo crecen en la falsa acacia.
     de: Im Herbst frisst er als Wespe verkleidet Goldrutenpollen. Achte auf das gelbe W auf seinem Rücken. Seine Larven wachsen nur in Robinien heran.
   look: black longhorn with yellow bands, a yellow W and reddish legs, on goldenrod
+
+Mesosa:
+  size: [9, 17]
+  regions: [europe, northern-asia]
+
+Monochamus:
+  size: [13, 35]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
 
 Monochamus clamator:
   size: [14, 29]
@@ -233,6 +398,10 @@ Monochamus scutellatus:
     de: Der Duft frisch gefällter oder verbrannter Kiefern und Fichten lockt ihn an. Die Fühler des Männchens sind doppelt so lang wie sein Körper. Die Larven nagen so laut, dass du sie im Stamm hörst.
   look: bronze-black longhorn with one white spot behind the thorax and very long antennae
 
+Morimus:
+  size: [16, 38]
+  regions: [europe, north-africa-middle-east]
+
 Morimus asper:
   name:
     fr: Morime rugueux
@@ -243,12 +412,28 @@ Morimus asper:
   danger: mild
   look: stout grainy grey-black flightless longhorn with faint dark spots and long antennae
 
+Neoclytus:
+  size: [6, 20]
+  regions: [western-north-america, eastern-north-america, europe]
+
 Neoclytus acuminatus:
   size: [6, 18]
   colours: [red, brown, yellow]
   regions: [western-north-america, eastern-north-america, europe]
   danger: mild
   look: narrow reddish wasp-like longhorn with four yellow bands and very long hind legs
+
+Oberea:
+  size: [8, 21]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Obrium:
+  size: [4, 10]
+  regions: [eastern-north-america, europe]
+
+Oncideres:
+  size: [11, 28]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Orthosoma brunneum:
   name:
@@ -264,12 +449,33 @@ Orthosoma brunneum:
     de: In heißen Sommernächten prallt dieser große braune Käfer gegen helle Fenster. Jahrelang hat er als Larve an einem nassen, morschen Stamm gefressen. Trockenem Holz schadet er nie.
   look: long flat parallel-sided chestnut longhorn with toothed thorax edges
 
+Paracorymbia:
+  size: [8, 14]
+  regions: [europe]
+
+Phoracantha:
+  size: [14, 30]
+  regions: [western-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
+
+Phytoecia:
+  size: [5, 16]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Plagionotus:
+  size: [8, 20]
+  colours: [black, yellow]
+  regions: [europe, north-africa-middle-east]
+
 Plectrodera scalator:
   size: [25, 40]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: large glossy longhorn boldly chequered in black and white
+
+Pogonocherus:
+  size: [4, 8]
+  regions: [europe, northern-asia]
 
 Prionoplus reticularis:
   name:
@@ -279,6 +485,10 @@ Prionoplus reticularis:
   regions: [new-zealand-pacific]
   danger: mild
   look: large brown longhorn with a pale net pattern and a furry thorax
+
+Prionus:
+  size: [19, 57]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
 
 Prionus californicus:
   size: [25, 57]
@@ -325,6 +535,15 @@ Pseudovadonia livida:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: small stubby black flower longhorn with plain tawny wing cases
+
+Purpuricenus:
+  size: [10, 21]
+  colours: [red, black]
+  regions: [europe, north-africa-middle-east]
+
+Rhagium:
+  size: [10, 26]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Rhagium inquisitor:
   name:
@@ -380,12 +599,28 @@ Rutpela maculata:
     de: Wespenfarben schützen diesen stachellosen Käfer, wenn er auf Brombeere und Bärenklau Pollen frisst. Keine zwei haben dieselben Flecken. Er lebt jahrelang als Larve in morschem Holz und nur Wochen als Käfer.
   look: tapering yellow longhorn with black spots and bands and yellow-ringed antennae
 
+Saperda:
+  size: [8, 31]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Sphaenothecus bilineatus:
   size: [10, 20]
   colours: [black, brown, white]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
   look: tapering glossy dark longhorn with pale lengthwise stripes and very long antennae
+
+Stenocorus:
+  size: [10, 27]
+  regions: [eastern-north-america, europe, northern-asia]
+
+Stenopterus:
+  size: [8, 16]
+  regions: [europe, north-africa-middle-east]
+
+Stenurella:
+  size: [6, 12]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Stenurella melanura:
   colours: [red, brown, black]
@@ -397,6 +632,10 @@ Stenurella melanura:
     es: Al borde del bosque, varios suelen compartir una margarita o una flor de zarza para comer polen. A la hembra parece haberle caído una raya de tinta negra por la espalda. Las larvas viven en ramitas podridas.
     de: Am Waldrand teilen sich oft mehrere eine Margerite oder Brombeerblüte und fressen Pollen. Dem Weibchen scheint schwarze Tinte über den Rücken gelaufen zu sein. Die Larven leben in dünnen, morschen Ästen.
   look: small slim black longhorn with red-brown wing cases, dark seam and tip
+
+Stictoleptura:
+  size: [10, 22]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Stictoleptura canadensis:
   size: [10, 20]
@@ -424,6 +663,10 @@ Strangalepta abbreviata:
   regions: [eastern-north-america]
   danger: mild
   look: slim black flower longhorn with a tawny stripe along each wing case
+
+Strangalia:
+  size: [8, 19]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Strangalia luteicornis:
   size: [9, 14]
@@ -470,12 +713,20 @@ Tetraopes tetrophthalmus:
     de: Jeder Fühler teilt ein Auge in zwei, darum hat dieser Käfer vier Augen. Er lebt auf Seidenpflanzen. Bevor er ein Blatt frisst, beißt er die Ader durch und lässt den klebrigen Saft ab.
   look: red cylindrical beetle with black spots and long black antennae, on milkweed
 
+Trachyderes:
+  size: [15, 32]
+  regions: [central-america, south-america]
+
 Trichocnemis spiculatus:
   size: [40, 65]
   colours: [brown]
   regions: [western-north-america, central-america]
   danger: mild
   look: huge long reddish-brown longhorn with many tiny spines along the thorax
+
+Typocerus:
+  size: [9, 16]
+  regions: [western-north-america, eastern-north-america]
 
 Typocerus velutinus:
   size: [9, 16]
@@ -496,9 +747,21 @@ Typocerus zebra:
   danger: mild
   look: tapering black flower longhorn with bold yellow bands and orange legs
 
+Xylotrechus:
+  size: [7, 22]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+
 Xylotrechus colonus:
   size: [8, 15]
   colours: [grey, brown, black]
   regions: [eastern-north-america]
   danger: mild
   look: dark longhorn with wavy grey and yellowish bands and short antennae
+
+Xystrocera:
+  size: [15, 35]
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+
+Zorion:
+  size: [4, 7]
+  regions: [new-zealand-pacific]

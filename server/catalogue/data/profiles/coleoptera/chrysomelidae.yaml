@@ -26,6 +26,11 @@ Chrysomelidae:
     de: Blattkäfer knabbern an Pflanzen, und die meisten haben ihre Lieblingssorten. Such sie bei durchlöcherten Blättern. Viele glänzen wie Metall, und manche springen wie Flöhe.
   look: small rounded or oval, shiny or brightly patterned beetle on a leaf
 
+Acalymma:
+  size: [4, 6]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Acalymma vittatum:
   name:
     fr: Chrysomèle rayée du concombre
@@ -64,12 +69,32 @@ Anomoea laticlavia:
   danger: mild
   look: stout cylindrical clay-orange beetle with a black stripe down the middle
 
+Aspidimorpha:
+  size: [6, 15]
+  regions: [sub-saharan-africa, southern-asia, australia]
+
 Aspidimorpha miliaris:
   size: [10, 15]
   colours: [yellow, orange, black]
   regions: [southern-asia]
   danger: harmless
   look: round yellow-orange tortoise beetle with black dots and a broad clear rim
+
+Aulacophora:
+  size: [6, 8]
+  regions: [northern-asia, southern-asia, australia]
+
+Bruchidius:
+  size: [2, 4]
+  regions: [western-north-america, eastern-north-america, europe, new-zealand-pacific]
+
+Calligrapha:
+  size: [6, 12]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Cassida:
+  size: [4, 10]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Cassida rubiginosa:
   name:
@@ -95,6 +120,10 @@ Cerotoma trifurcata:
     de: Runde Löcher in Bohnenblättern sind sein Markenzeichen. Ob gelb oder rot, gefleckt oder nicht, immer trägt er ein schwarzes Dreieck hinter dem Hals. Wackelt das Blatt, lässt er sich fallen.
   look: small yellow or red beetle with black squares and a black triangle behind the thorax
 
+Charidotella:
+  size: [5, 7]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Charidotella sexpunctata:
   name:
     fr: Casside dorée
@@ -110,6 +139,14 @@ Charidotella sexpunctata:
     de: Wie ein Goldtropfen glänzt er auf Winden und Süßkartoffeln. Wird er gestört, färbt er sich in wenigen Minuten rötlich. Dazu lässt er Flüssigkeit aus feinen Schichten seines Panzers ab.
   look: round shining gold or orange beetle with a transparent rim
   larvaLook: flat spiny larva holding a dark shield of droppings over its back
+
+Chelymorpha:
+  size: [8, 12]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Chrysochus:
+  size: [7, 13]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Chrysochus auratus:
   name:
@@ -131,6 +168,10 @@ Chrysochus cobaltinus:
   regions: [western-north-america]
   danger: mild
   look: domed brilliant metallic cobalt-blue beetle on milkweed or dogbane
+
+Chrysolina:
+  size: [5, 12]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
 
 Chrysolina americana:
   name:
@@ -175,6 +216,10 @@ Chrysolina fastuosa:
     de: Auf den Rücken dieses Käferchens passt ein ganzer Regenbogen. Such ihn an feuchten Wegen auf Taubnessel und Hohlzahn, deren Blätter er frisst. Oft glitzern mehrere auf einer Pflanze.
   look: small shining green beetle with blue and fiery gold lengthwise bands
 
+Chrysomela:
+  size: [6, 12]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+
 Chrysomela populi:
   name:
     fr: Chrysomèle du peuplier
@@ -207,6 +252,11 @@ Chrysomela vigintipunctata:
   danger: mild
   look: cream beetle with twenty elongated black spots and orange thorax sides
 
+Clytra:
+  size: [7, 11]
+  colours: [orange, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Clytra laeviuscula:
   name:
     en: Ant Bag Beetle
@@ -221,6 +271,10 @@ Clytra laeviuscula:
     es: El adulto come hojas de sauce y espino. La madre envuelve cada huevo en excremento, y las hormigas lo llevan a su nido. Allí la larva vive a salvo en un estuche duro hecho por ella.
     de: Der Käfer frisst Weiden- und Weißdornblätter. Die Mutter hüllt jedes Ei in Kot, und Ameisen tragen es in ihr Nest. Dort lebt die Larve sicher in einem harten, selbst gebauten Sack.
   look: cylindrical black beetle with orange wing cases, two big and two small black spots
+
+Crioceris:
+  size: [4, 7]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Crioceris asparagi:
   name:
@@ -238,12 +292,20 @@ Crioceris asparagi:
     de: Dieser Käfer frisst nur Spargel und stellt seine dunklen Eier aufrecht an die Triebe. Kommst du näher, huscht er wie ein Eichhörnchen hinter den Stängel.
   look: narrow blue-black beetle with six cream squares, red edges and red thorax
 
+Cryptocephalus:
+  size: [3, 8]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Deloyala guttata:
   size: [5, 7]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: round tortoise beetle mottled black and gold, with a clear dark-shouldered rim
+
+Diabrotica:
+  size: [4, 8]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe]
 
 Diabrotica balteata:
   size: [4, 6]
@@ -267,12 +329,38 @@ Diabrotica undecimpunctata:
     de: Er sieht aus wie ein grüner Marienkäfer, frisst aber Blüten und Blätter von Gurken und vielen anderen Pflanzen. Die bittersten Teile mag er am liebsten. So schmeckt er selbst bitter.
   look: yellow-green oval beetle with twelve black spots and a black head
 
+Diabrotica virgifera:
+  name:
+    fr: Chrysomèle des racines du maïs
+  size: [4, 7]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america, europe]
+  danger: mild
+  behaviour:
+    en: Its larvae eat maize roots until the plants topple over, and the adults nibble the silky tassels on the cobs. It probably reached Europe by aeroplane.
+    fr: Ses larves mangent les racines du maïs jusqu'à faire tomber les plants, et les adultes grignotent les soies des épis. Elle est sans doute arrivée en Europe par avion.
+    es: Sus larvas comen raíces de maíz hasta tumbar las plantas, y los adultos roen los pelos de las mazorcas. Probablemente llegó a Europa en avión.
+    de: Seine Larven fressen Maiswurzeln, bis die Pflanzen umkippen, die Käfer knabbern an den Fäden der Kolben. Nach Europa kam er wohl mit dem Flugzeug.
+  look: small yellow beetle with three black stripes or mostly black wing cases
+
+Disonycha:
+  size: [5, 8]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Disonycha glabrata:
   size: [5, 7]
   colours: [black, white, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: mild
   look: glossy flea beetle with black and cream stripes and a reddish thorax
+
+Donacia:
+  size: [6, 13]
+  regions: [europe, northern-asia]
+
+Galeruca:
+  size: [6, 12]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Galeruca tanaceti:
   name:
@@ -283,6 +371,15 @@ Galeruca tanaceti:
   danger: mild
   look: dull black coarsely pitted beetle, females with a hugely swollen abdomen
 
+Galerucella:
+  size: [3.5, 8]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Gastrophysa:
+  size: [4, 6]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Gastrophysa viridula:
   name:
     fr: Chrysomèle de l'oseille
@@ -291,6 +388,10 @@ Gastrophysa viridula:
   regions: [europe, northern-asia]
   danger: mild
   look: small golden-green beetle on dock, females with a swollen black abdomen
+
+Gonioctena:
+  size: [5, 8]
+  regions: [europe, northern-asia]
 
 Helocassis clavata:
   size: [6, 8]
@@ -313,6 +414,10 @@ Labidomera clivicollis:
     de: Wie ein zu großer Marienkäfer sitzt er in feuchten Wiesen auf Seidenpflanzen. Zuerst zwickt er die Blattadern an, damit der klebrige Saft abläuft. Dann frisst er, ohne dass die Kiefer verkleben.
   look: large domed orange beetle with blue-black blotches and a dark thorax, on milkweed
 
+Lema:
+  size: [4, 8]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, australia]
+
 Lema daturaphila:
   name:
     fr: Chrysomèle trirayée de la pomme de terre
@@ -321,6 +426,10 @@ Lema daturaphila:
   regions: [western-north-america, eastern-north-america, central-america, sub-saharan-africa, australia]
   danger: mild
   look: orange-yellow beetle with three black stripes and two black thorax dots
+
+Leptinotarsa:
+  size: [7, 15]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Leptinotarsa decemlineata:
   name:
@@ -351,6 +460,11 @@ Leptinotarsa juncta:
   look: domed beetle with cream and black stripes and one brown stripe each side
   larvaLook: plump whitish humpbacked grub with one row of black side spots
 
+Lilioceris:
+  size: [6, 9]
+  colours: [red, black]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+
 Lilioceris lilii:
   name:
     fr: Criocère du lis
@@ -367,6 +481,26 @@ Lilioceris lilii:
     de: Dieser scharlachrote Käfer frisst Lilienblätter und zirpt, wenn er Angst hat. Er lässt sich auf den Rücken fallen und ist mit dem schwarzen Bauch auf der Erde unsichtbar. Die Larven verstecken sich unter ihrem eigenen Kot.
   look: glossy scarlet beetle with a black head, legs and antennae, on lilies
   larvaLook: orange grub hidden under a wet black blob of droppings on a lily
+
+Lochmaea:
+  size: [4, 6]
+  regions: [europe, northern-asia]
+
+Lochmaea capreae:
+  name:
+    en: null
+
+Microrhopala:
+  size: [4, 7]
+  regions: [western-north-america, eastern-north-america]
+
+Monolepta:
+  size: [3, 6]
+  regions: [sub-saharan-africa, southern-asia, australia]
+
+Omophoita:
+  size: [5, 10]
+  regions: [eastern-north-america, central-america, south-america]
 
 Omophoita cyanipennis:
   size: [5, 7]
@@ -385,6 +519,23 @@ Ophraella communa:
   danger: mild
   look: small downy yellow-brown beetle with thin dark stripes, on ragweed
 
+Oulema:
+  size: [3, 5]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Oulema melanopus:
+  name:
+    en: Cereal Leaf Beetle
+    fr: Criocère des céréales
+
+Paropsis:
+  size: [8, 14]
+  regions: [australia, new-zealand-pacific]
+
+Phyllotreta:
+  size: [1.5, 2.5]
+  colours: [black, yellow]
+
 Plagiodera versicolora:
   name:
     fr: Chrysomèle versicolore
@@ -394,6 +545,11 @@ Plagiodera versicolora:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
   danger: mild
   look: tiny round metallic blue or green beetle on willow leaves
+
+Timarcha:
+  size: [8, 19]
+  colours: [black]
+  regions: [europe]
 
 Timarcha tenebricosa:
   name:
@@ -419,6 +575,10 @@ Trachymela sloanei:
   danger: mild
   look: domed brown beetle with fine dark mottling, on eucalyptus
 
+Trirhabda:
+  size: [7, 12]
+  regions: [western-north-america, eastern-north-america]
+
 Xanthogaleruca luteola:
   name:
     fr: Galéruque de l'orme
@@ -434,6 +594,10 @@ Xanthogaleruca luteola:
     es: Agujerea las hojas del olmo, y sus larvas las dejan como encaje. El olmo se defiende con un olor que llama a avispitas para que ataquen los huevos. En otoño puede refugiarse en desvanes.
     de: Er frisst Löcher in Ulmenblätter, seine Larven schaben sie zu Spitze. Die Ulme wehrt sich mit einem Duft, der winzige Wespen zu den Eiern ruft. Im Herbst suchen die Käfer manchmal Schutz auf Dachböden.
   look: olive-yellow beetle with a black stripe along each side and spotted thorax
+
+Zygogramma:
+  size: [5, 8]
+  regions: [western-north-america, eastern-north-america, central-america, southern-asia]
 
 Zygogramma signatipennis:
   size: [5, 8]

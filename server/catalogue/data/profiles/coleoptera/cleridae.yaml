@@ -26,6 +26,18 @@ Cleridae:
     de: Diese haarigen, bunten Käfer jagen auf Stämmen und Blüten. Viele fressen holzbohrende Käfer, und manche wachsen in Wildbienennestern heran.
   look: narrow hairy beetle with bold bands and a wide head
 
+Enoclerus:
+  size: [6, 13]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Necrobia:
+  size: [4, 6]
+  colours: [blue]
+
+Trichodes:
+  size: [6, 18]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Trichodes alvearius:
   name:
     de: Zottiger Bienenkäfer

@@ -22,6 +22,9 @@ Coccinellidae:
   look: small round domed shiny beetle, usually spotted, with short legs
   larvaLook: tapered warty dark larva with orange or yellow spots, like a tiny alligator
 
+Adalia:
+  size: [3.5, 5.5]
+
 Adalia bipunctata:
   name:
     en: Two-spot Ladybird
@@ -52,6 +55,10 @@ Adalia decempunctata:
     de: 'Trau seinem Namen nicht: Er kann viele Punkte haben, gar keine oder ein Karomuster. Die orangebraunen Beine verraten ihn eher. Er jagt Blattläuse in Eichen, Linden und Hecken.'
   look: small ladybird with orange legs, finely spotted, chequered or dark with shoulder marks
 
+Anatis:
+  size: [7, 10]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Anatis ocellata:
   name:
     en: Eyed Ladybird
@@ -60,6 +67,18 @@ Anatis ocellata:
   regions: [europe, northern-asia]
   danger: harmless
   look: large red ladybird with black spots ringed in cream
+
+Anisosticta:
+  size: [3, 4]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Brachiacantha:
+  size: [2, 4]
+  regions: [eastern-north-america]
+
+Calvia:
+  size: [4, 7]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Calvia quatuordecimguttata:
   colours: [brown, white]
@@ -71,6 +90,14 @@ Calvia quatuordecimguttata:
     es: En Europa parece una gota de chocolate con lunares de crema. En Norteamérica también puede ser negra, o rosa con manchas oscuras. Caza pulgones y psílidos en árboles y setos.
     de: In Europa sieht er aus wie eine Schokolinse mit Sahnetupfen. In Nordamerika kann er auch schwarz sein oder rosa mit dunklen Flecken. Er jagt Blattläuse und Blattflöhe in Bäumen und Hecken.
   look: maroon-brown ladybird with fourteen cream spots, six in a row across
+
+Ceratomegilla:
+  size: [4, 7]
+  regions: [europe, northern-asia]
+
+Cheilomenes:
+  size: [3.5, 8]
+  regions: [south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Cheilomenes lunata:
   size: [5, 8]
@@ -93,6 +120,9 @@ Cheilomenes sexmaculata:
     de: Schwarze Zickzacklinien laufen wie kleine Blitze über seinen Rücken. Im warmen Asien befreit er Bohnen und Gartenpflanzen von Blattläusen. In kühleren Gegenden sind viele fast ganz schwarz.
   look: small orange or pinkish ladybird with black zigzag bands and two rear spots
 
+Chilocorus:
+  size: [3, 6]
+
 Chilocorus stigma:
   size: [4, 5]
   colours: [black, red]
@@ -105,6 +135,13 @@ Chilocorus stigma:
     de: Glänzend schwarz mit zwei roten Punkten sucht er Stämme nach Schildläusen ab. Er hebelt ihre Schilde hoch und frisst, was darunter ist. Seine Larven sehen aus wie winzige schwarze Kakteen.
   look: round glossy black ladybird with two red spots and a flared rim
   larvaLook: dark oval larva covered in long branched spines, with a pale band
+
+Coccidula:
+  size: [2.5, 3]
+  regions: [europe, northern-asia]
+
+Coccinella:
+  size: [4, 8]
 
 Coccinella californica:
   size: [5, 7]
@@ -201,6 +238,10 @@ Cryptolaemus montrouzieri:
   look: small downy blackish ladybird with an orange head, thorax and tail tip
   larvaLook: larva covered in shaggy white wax curls, like a large mealybug
 
+Cycloneda:
+  size: [3.5, 6.5]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Cycloneda munda:
   size: [4, 6]
   colours: [orange, red, black]
@@ -234,12 +275,32 @@ Cycloneda sanguinea:
     de: Auf seinem glänzend roten Rücken sitzt kein einziger Punkt. Er jagt in warmen Gärten Blattläuse, oft die gelben auf Seidenpflanzen. Er lebt sogar auf den Galápagosinseln.
   look: round spotless red ladybird with two white dots on a white-edged black thorax
 
+Epilachna:
+  size: [6, 10]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Epilachna mexicana:
   size: [7, 10]
   colours: [black, yellow]
   regions: [central-america]
   danger: harmless
   look: domed downy black ladybird with large pale yellow or orange spots
+
+Epilachna varivestis:
+  name:
+    fr: Coccinelle mexicaine des haricots
+    es: Conchuela del frijol
+  size: [6, 8]
+  colours: [orange, brown, black]
+  regions: [western-north-america, eastern-north-america, central-america, northern-asia]
+  danger: harmless
+  behaviour:
+    en: This ladybird is a vegetarian. With its spiny yellow larvae it scrapes bean leaves from below until they look like lace.
+    fr: Cette coccinelle est végétarienne. Avec ses larves jaunes et épineuses, elle racle le dessous des feuilles de haricot jusqu'à en faire de la dentelle.
+    es: Esta mariquita es vegetariana. Junto con sus larvas amarillas y espinosas, raspa las hojas de frijol por debajo hasta dejarlas como encaje.
+    de: Dieser Marienkäfer ist Vegetarier. Mit seinen stacheligen gelben Larven schabt er Bohnenblätter von unten ab, bis sie wie Spitze aussehen.
+  look: coppery-yellow ladybird with sixteen small black spots and a plain thorax
+  larvaLook: oval yellow larva covered in black-tipped branched spines
 
 Exochomus quadripustulatus:
   name:
@@ -332,6 +393,9 @@ Henosepilachna vigintioctopunctata:
   look: downy dull orange ladybird with twenty-eight black spots, on nightshade leaves
   larvaLook: oval yellow larva covered in branched dark spines
 
+Hippodamia:
+  size: [3, 8]
+
 Hippodamia convergens:
   name:
     fr: Coccinelle convergente
@@ -360,6 +424,10 @@ Hippodamia variegata:
     de: Trockene Brachen gefallen diesem kleinen Blattlausjäger. Er hat drei bis fünfzehn Punkte, die meisten weit hinten. Bauern in vielen Ländern schätzen ihn als Helfer.
   look: small oval red ladybird with black spots mostly at the rear
 
+Hyperaspis:
+  size: [2, 4]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Illeis galbula:
   size: [4, 5]
   colours: [yellow, black]
@@ -371,6 +439,25 @@ Illeis galbula:
     es: Mira bajo una hoja de calabaza con moho y quizá la encuentres pastando. Come el hongo blanco, no la planta. Si la molestan, se deja caer o vuela enseguida.
     de: Dreh ein Kürbisblatt mit Mehltau um, vielleicht weidet dort dieser gelbe Marienkäfer. Er frisst den weißen Pilz, nicht die Pflanze. Bei Störung lässt er sich sofort fallen oder fliegt weg.
   look: bright yellow ladybird with black zigzag bands and a pale thorax
+
+Mulsantina:
+  size: [3, 5]
+  regions: [western-north-america, eastern-north-america]
+
+Myzia:
+  size: [6, 9]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Novius cardinalis:
+  name:
+    en: Vedalia Beetle
+  size: [2.5, 4]
+  colours: [red, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Oenopia:
+  size: [3, 5]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Olla v-nigrum:
   name:
@@ -385,6 +472,10 @@ Olla v-nigrum:
     es: 'Esta mariquita tiene dos aspectos: gris claro con puntos negros, o negra con dos manchas rojas. Ambas cazan pulgones y psílidos en los árboles. Pueden ser hermanas.'
     de: Diesen Marienkäfer gibt es hellgrau mit schwarzen Punkten oder schwarz mit zwei roten Flecken. Beide jagen in Bäumen Blattläuse und Blattflöhe. Sie können Geschwister sein.
   look: ash-grey ladybird with black dots, or black with two red spots
+
+Propylea:
+  size: [3, 5]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Propylea quatuordecimpunctata:
   name:
@@ -401,6 +492,10 @@ Propylea quatuordecimpunctata:
     es: Sus manchas son cuadradas y suelen unirse como un tablero de ajedrez. A veces hasta forman una cara sonriente. Corre tras los pulgones por ortigas y plantas del prado.
     de: Seine Flecken sind eckig und fließen oft zu einem Schachbrett zusammen. Manchmal ergeben sie sogar ein lachendes Gesicht. Flink jagt er auf Brennnesseln und Wiesenpflanzen Blattläuse.
   look: small yellow ladybird with squarish black spots joined like a chessboard
+
+Psyllobora:
+  size: [2, 5]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
 
 Psyllobora vigintiduopunctata:
   name:
@@ -432,3 +527,10 @@ Psyllobora vigintimaculata:
     es: Hace falta buena vista para ver esta motita pálida de mariquita. Come moho, así que revisa las hojas que parecen enharinadas. Encuentra su comida por el olor.
     de: Für diesen blassen Winzling brauchst du scharfe Augen. Er weidet Mehltau ab, also such auf Blättern, die wie bemehlt aussehen. Sein Futter findet er am Schimmelgeruch.
   look: minute cream ladybird with merging black, brown and orange blotches
+
+Rhyzobius:
+  size: [2, 3.5]
+
+Scymnus:
+  size: [1.5, 2.5]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]

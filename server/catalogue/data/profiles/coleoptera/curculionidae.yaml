@@ -21,6 +21,10 @@ Curculionidae:
     de: Rüsselkäfer fressen Pflanzen, und bei den meisten sitzen die Kiefer an der Spitze eines Rüssels. Die beinlosen Larven leben in Samen, Stängeln, Holz oder Erde. Viele lassen sich bei Störung fallen und stellen sich tot.
   look: hard-bodied beetle with a snout and elbowed, clubbed antennae
 
+Anthonomus:
+  size: [2, 5]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Cactophagus spinolae:
   name:
     es: Picudo del nopal
@@ -29,6 +33,51 @@ Cactophagus spinolae:
   regions: [western-north-america, central-america]
   danger: harmless
   look: large black weevil, often with orange-red bands, on prickly pear
+
+Cionus:
+  size: [3.5, 5]
+  regions: [europe]
+
+Conotrachelus:
+  size: [3.5, 7]
+  regions: [western-north-america, eastern-north-america]
+
+Curculio:
+  size: [4, 10]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east]
+
+Curculio glandium:
+  name:
+    fr: Balanin des glands
+    de: Eichelbohrer
+  size: [4, 8]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east]
+
+Curculio nucum:
+  name:
+    en: Nut Weevil
+    fr: Balanin des noisettes
+    es: Gorgojo de la avellana
+    de: Haselnussbohrer
+  size: [6, 9]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: The female drills into a young hazelnut with her long snout and lays an egg. The grub eats the kernel, then chews its way out. That is who makes the neat round hole in an empty nut.
+    fr: La femelle perce une jeune noisette avec son long museau et y pond un œuf. La larve mange l'amande, puis sort en rongeant la coque. Voilà qui fait le petit trou rond des noisettes vides.
+    es: La hembra taladra una avellana tierna con su largo hocico y pone un huevo. La larva se come el fruto y sale royendo la cáscara. De ahí el agujerito redondo de las avellanas vacías.
+    de: Das Weibchen bohrt mit dem langen Rüssel eine junge Haselnuss an und legt ein Ei. Die Larve frisst den Kern und nagt sich hinaus. Daher stammt das runde Loch in leeren Nüssen.
+  look: tawny weevil with a very long thin curved snout, on hazel
+
+Curculio venosus:
+  name:
+    en: null
+  size: [6, 9]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east]
 
 Cyrtepistomus castaneus:
   size: [4.5, 6]
@@ -49,6 +98,34 @@ Diaprepes abbreviatus:
   danger: harmless
   look: large broad-nosed weevil with orange, yellow or white scales and black stripes
 
+Eudiagogus:
+  size: [5, 8]
+  regions: [eastern-north-america, central-america, south-america]
+
+Hylobius:
+  size: [8, 14]
+  colours: [brown]
+  regions: [europe, northern-asia]
+
+Hypera:
+  size: [3, 6]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Hypera postica:
+  name:
+    fr: Charançon de la luzerne
+    es: Gorgojo de la alfalfa
+  size: [4, 6]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Its green larvae look like little caterpillars and shred the tips of alfalfa plants. When fully grown, each spins a cocoon like a ball of white lace.
+    fr: Ses larves vertes, pareilles à de petites chenilles, déchiquettent les pousses de luzerne. Une fois grandes, elles filent un cocon en dentelle blanche.
+    es: Sus larvas verdes parecen oruguitas y destrozan los brotes de alfalfa. Al terminar de crecer, tejen un capullo como de encaje blanco.
+    de: Seine grünen Larven sehen aus wie Räupchen und zerfressen die Spitzen der Luzerne. Ausgewachsen spinnen sie einen Kokon wie aus weißer Spitze.
+  look: small brown weevil with a dark stripe down its back
+
 Ips typographus:
   name:
     fr: Bostryche typographe
@@ -64,12 +141,40 @@ Ips typographus:
     de: Er bohrt sich unter Fichtenrinde und ruft mit einem Duft andere herbei. Gemeinsam können sie einen ganzen Baum töten. Die Gänge einer Familie sehen aus wie die Zeilen eines offenen Buches.
   look: tiny hairy cylindrical brown beetle with a scooped, toothed rear end
 
+Larinus:
+  size: [3, 13]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Larinus carlinae:
   size: [5, 8]
   colours: [black, grey]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   danger: harmless
   look: oval dark weevil with patches of grey-yellow down, on thistle buds
+
+Liparus:
+  size: [10, 21]
+  colours: [black]
+  regions: [europe]
+
+Lixus:
+  size: [5, 22]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Metamasius:
+  size: [9, 16]
+  regions: [eastern-north-america, central-america, south-america]
+
+Naupactus:
+  size: [8, 20]
+  regions: [western-north-america, eastern-north-america, south-america, sub-saharan-africa, australia, new-zealand-pacific]
+
+Orchestes:
+  size: [2, 3.5]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Otiorhynchus:
+  size: [4, 13]
 
 Otiorhynchus sulcatus:
   name:
@@ -100,6 +205,10 @@ Pantomorus cervinus:
     de: Meist nachts zerfranst er die Blätter von Rosen und Zitrusbäumen. Fliegen kann er nicht. Trotzdem ist er, in Pflanzen versteckt, von Südamerika aus um die Welt gereist.
   look: grey-brown broad-nosed weevil with a short slanting white mark on each side
 
+Phyllobius:
+  size: [3, 12]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Phyllobius pomaceus:
   name:
     en: Green Nettle Weevil
@@ -114,6 +223,10 @@ Phyllobius pomaceus:
     es: A finales de primavera, las ortigas centellean con estos gorgojos. Se comen las hojas sin que parezca picarles. Mira sin tocar, porque a ti la ortiga sí te picará.
     de: Im späten Frühling glitzern Brennnesseln von diesen Käfern. Sie fressen die Blätter und scheinen sich nie zu brennen. Schau nur mit den Augen, denn dich brennt die Nessel schon.
   look: elongate black weevil dusted with metallic blue-green scales, on nettles
+
+Polydrusus:
+  size: [4, 9]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Polydrusus formosus:
   name:
@@ -130,12 +243,21 @@ Polydrusus formosus:
     de: Sein grüner Glitzer besteht aus Tausenden Schüppchen, darunter ist er schwarz. Er knabbert an Hasel, Birke und Obstbäumen. Ältere Käfer bekommen dunkle Stellen, wo die Schuppen abgerieben sind.
   look: short-snouted weevil with shining green scales, fine black lines and yellowish legs
 
+Rhodobaenus:
+  size: [6, 12]
+  colours: [red, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Rhodobaenus quinquepunctatus:
   size: [6, 10]
   colours: [red, black]
   regions: [eastern-north-america, central-america]
   danger: harmless
   look: red long-snouted weevil with five black thorax spots and a black rear patch
+
+Rhynchophorus:
+  size: [25, 50]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Rhynchophorus ferrugineus:
   name:
@@ -148,3 +270,27 @@ Rhynchophorus ferrugineus:
   danger: harmless
   look: large rusty-red weevil with black thorax spots and a long curved snout
   larvaLook: very fat legless cream grub with a dark brown head, inside a palm
+
+Sciaphilus asperatus:
+  name:
+    en: null
+
+Scolytus:
+  size: [2, 7]
+
+Scyphophorus:
+  size: [10, 19]
+  colours: [black]
+
+Sitona:
+  size: [3, 7]
+  colours: [brown, grey]
+
+Sphenophorus:
+  size: [5, 20]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Strophosoma:
+  size: [3, 6]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe]

@@ -27,6 +27,40 @@ Dermestidae:
   look: small oval beetle patterned with tiny scales or hairs
   larvaLook: small brown banded bristly larva with tufts of hair at the tail
 
+Anthrenus:
+  size: [1.5, 4.5]
+
+Anthrenus museorum:
+  name:
+    fr: Anthrène des musées
+    es: Escarabajo de los museos
+    de: Museumskäfer
+  size: [2, 3.5]
+  colours: [black, yellow, white]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: mild
+  behaviour:
+    en: Its larvae eat dried insects, whether in a spider's web or a museum drawer. The adults prefer fresh air and feed on flowers.
+    fr: Ses larves mangent les insectes secs, dans une toile d'araignée comme dans un tiroir de musée. Les adultes préfèrent le grand air et les fleurs.
+    es: Sus larvas comen insectos secos, ya sea en una telaraña o en el cajón de un museo. Los adultos prefieren el aire libre y las flores.
+    de: Seine Larven fressen trockene Insekten, ob im Spinnennetz oder in der Museumsschublade. Die Käfer mögen lieber frische Luft und Blüten.
+  look: tiny round dark beetle with thin wavy yellowish bands
+
+Anthrenus scrophulariae:
+  name:
+    fr: Anthrène de la scrofulaire
+    de: Teppichkäfer
+  size: [3, 4]
+  colours: [black, white, red]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: A red stripe runs down the back of this pollen-eater. Its shaggy larvae chew wool carpets and feathers in dark corners. Outdoors they tidy up old birds' nests.
+    fr: Une ligne rouge court sur le dos de ce mangeur de pollen. Ses larves hirsutes rongent tapis de laine et plumes dans les coins sombres. Dehors, elles nettoient les vieux nids.
+    es: Una raya roja recorre el lomo de este comedor de polen. Sus larvas greñudas roen alfombras de lana y plumas en rincones oscuros. Fuera de casa limpian nidos viejos.
+    de: Ein roter Streifen läuft über den Rücken dieses Pollenfressers. Seine zottigen Larven nagen in dunklen Ecken an Wollteppichen und Federn. Draußen räumen sie alte Vogelnester auf.
+  look: tiny round black beetle with white patches and a red midline
+
 Anthrenus verbasci:
   name:
     fr: Anthrène bigarré
@@ -41,6 +75,44 @@ Anthrenus verbasci:
     es: El adulto come polen y suele aparecer en las ventanas, intentando salir. Su larva peluda come lana, plumas e insectos muertos. Los museos la temen, porque puede devorar una colección entera.
     de: Der Käfer frisst Pollen und sitzt oft am Fenster, weil er hinauswill. Seine borstige Larve frisst Wolle, Federn und tote Insekten. Museen fürchten sie, denn sie kann ganze Sammlungen zernagen.
   look: tiny round beetle with wavy bands of white, yellow and brown scales
+
+Attagenus:
+  size: [2.5, 6]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  larvaLook: carrot-shaped golden-brown larva with a long tail tuft of hair
+
+Attagenus pellio:
+  name:
+    en: Two-spotted Carpet Beetle
+    fr: Attagène des pelleteries
+  size: [4, 6]
+  colours: [black, white]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: Two white dots mark this beetle of nests and old houses. Its golden larva eats fur and wool, and trails a long tuft of hair like a paintbrush.
+    fr: Deux points blancs distinguent cet habitant des nids et des vieilles maisons. Sa larve dorée mange fourrure et laine, et traîne une longue touffe de poils en pinceau.
+    es: Dos puntos blancos distinguen a este habitante de nidos y casas viejas. Su larva dorada come piel y lana, y arrastra un largo mechón como un pincel.
+    de: Zwei weiße Punkte kennzeichnen diesen Bewohner von Nestern und alten Häusern. Seine goldene Larve frisst Pelz und Wolle und zieht einen langen Haarpinsel hinter sich her.
+  look: oval black beetle with one white dot on each wing case
+
+Attagenus smirnovi:
+  name:
+    en: Brown Carpet Beetle
+    de: Brauner Pelzkäfer
+  size: [2.5, 4]
+  colours: [brown]
+  regions: [europe, sub-saharan-africa, northern-asia]
+  danger: mild
+  behaviour:
+    en: It probably came from Africa, and in the north it lives only in heated buildings. Its larvae eat the hair and fluff that collect along the edges of floors.
+    fr: Sans doute venu d'Afrique, il ne vit au nord que dans les bâtiments chauffés. Ses larves mangent les cheveux et les peluches qui s'amassent le long des plinthes.
+    es: Probablemente vino de África, y en el norte solo vive en edificios con calefacción. Sus larvas comen los pelos y pelusas que se juntan en los bordes del suelo.
+    de: Er stammt wohl aus Afrika und lebt im Norden nur in geheizten Häusern. Seine Larven fressen Haare und Flusen, die sich an Fußleisten sammeln.
+  look: small oval beetle with light brown wing cases and a dark thorax
+
+Dermestes:
+  size: [5, 9]
 
 Dermestes lardarius:
   name:

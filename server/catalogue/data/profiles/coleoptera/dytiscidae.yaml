@@ -26,3 +26,65 @@ Dytiscidae:
     de: Schwimmkäfer rudern durch Teiche und jagen Insekten und Kaulquappen. Mit dem Hinterende tanken sie Luft unter ihre Flügeldecken. Nachts können sie zu neuen Gewässern fliegen.
   look: smooth streamlined oval water beetle with fringed oar-like hind legs
   larvaLook: long tapering brown underwater larva with a flat head and sickle jaws
+
+Acilius:
+  size: [10, 18]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Cybister:
+  phrase:
+    en: a giant diving beetle
+    fr: un grand dytique
+    es: un gran escarabajo buceador
+    de: ein großer Schwimmkäfer
+  size: [26, 37]
+  colours: [green, black, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  danger: caution
+  dangerNote:
+    en: The big larva bites painfully, and the adult can nip. Do not hold either; wash a bite and tell an adult.
+    fr: La grande larve mord douloureusement, et l'adulte peut pincer. Ne les prends pas ; lave la morsure et préviens un adulte.
+    es: La gran larva da mordiscos dolorosos, y el adulto también puede morder. No los sujetes; lava la herida y avisa a un adulto.
+    de: Die große Larve beißt schmerzhaft, und der Käfer kann zwicken. Fass beide nicht an; wasch einen Biss und sag es einem Erwachsenen.
+  look: large flat olive-green water beetle, widest behind, with yellow sides
+  larvaLook: very long pale brown underwater larva with sickle jaws
+
+Dytiscus:
+  phrase:
+    en: a great diving beetle
+    fr: un grand dytique
+    es: un gran escarabajo buceador
+    de: ein Gelbrandkäfer
+  size: [22, 40]
+  colours: [black, green, yellow]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: caution
+  dangerNote:
+    en: The larva's bite is painful, and the adult can nip and jab with its leg spines. Do not hold either; wash a bite and tell an adult.
+    fr: La morsure de la larve est douloureuse, et l'adulte peut pincer ou piquer avec les épines de ses pattes. Ne les prends pas ; lave la morsure et préviens un adulte.
+    es: La mordedura de la larva duele, y el adulto puede morder o pinchar con las espinas de sus patas. No los sujetes; lava la herida y avisa a un adulto.
+    de: Der Biss der Larve tut weh, und der Käfer kann zwicken oder mit Beindornen piksen. Fass beide nicht an; wasch einen Biss und sag es einem Erwachsenen.
+  look: large dark olive streamlined water beetle with a yellow border
+  larvaLook: long curved brown underwater larva with a flat head and sickle jaws
+
+Dytiscus marginalis:
+  name:
+    fr: Dytique bordé
+    es: Escarabajo buceador
+    de: Gelbrandkäfer
+  size: [27, 35]
+  colours: [black, green, yellow]
+  regions: [europe, northern-asia]
+  behaviour:
+    en: This pond hunter catches tadpoles and even small fish. Males have suckers on their front feet. The larva is so fierce that it is called a water tiger.
+    fr: Ce chasseur des mares attrape des têtards et même de petits poissons. Les mâles ont des ventouses aux pattes avant. La larve est si vorace qu'on la surnomme tigre d'eau.
+    es: Este cazador de charcas atrapa renacuajos y hasta pececillos. Los machos tienen ventosas en las patas delanteras. La larva es tan feroz que la llaman tigre de agua.
+    de: Dieser Teichjäger fängt Kaulquappen und sogar kleine Fische. Die Männchen haben Saugnäpfe an den Vorderfüßen. Die Larve ist so gefräßig, dass man sie Wassertiger nennt.
+
+Hydaticus:
+  size: [11, 15]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Thermonectus:
+  size: [9, 15]
+  regions: [western-north-america, eastern-north-america, central-america]

@@ -22,6 +22,11 @@ Elateridae:
   look: long narrow flattened beetle with pointed rear corners on the thorax
   larvaLook: hard shiny orange-brown wire-like larva with tiny legs, in soil or wood
 
+Agriotes:
+  size: [7, 17]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Agrypnus murinus:
   name:
     fr: Lacon souris
@@ -35,6 +40,10 @@ Agrypnus murinus:
     es: Su abrigo jaspeado es gris como un ratón. Trepa por hierbas y arbustos a principios del verano, y sus larvas viven entre raíces. De espaldas se hace el muerto y de pronto salta con un «clic».
     de: Sein scheckiges Kleid ist grau wie eine Maus. Im Frühsommer klettert er auf Gräser und Büsche, seine Larven leben zwischen Wurzeln. Auf dem Rücken stellt er sich tot und schnellt dann plötzlich hoch.
   look: broad click beetle marbled with grey and brown scales
+
+Alaus:
+  size: [20, 48]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Alaus lusciosus:
   size: [30, 48]
@@ -56,3 +65,24 @@ Alaus oculatus:
     es: Los dos ojazos de su espalda son falsos y pueden asustar a las aves. Si no basta, salta por el aire con un fuerte «clic». Su larva caza otras larvas en troncos podridos.
     de: Die zwei riesigen Augen auf seinem Rücken sind unecht und können Vögel erschrecken. Hilft das nicht, schnellt er mit lautem Klick hoch. Seine Larve jagt in morschen Stämmen andere Larven.
   look: long black white-speckled beetle with two big white-ringed eyespots on the thorax
+
+Ampedus:
+  size: [4, 18]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Athous:
+  size: [8, 15]
+  colours: [brown]
+  regions: [europe, northern-asia]
+
+Conoderus:
+  size: [3, 17]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, australia, new-zealand-pacific]
+
+Ctenicera:
+  size: [11, 18]
+  regions: [europe, northern-asia]
+
+Selatosomus:
+  size: [9, 18]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]

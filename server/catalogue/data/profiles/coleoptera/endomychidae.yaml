@@ -20,3 +20,7 @@ Endomychidae:
     es: Estos escarabajos brillantes comen hongos en la madera muerta y bajo la corteza. Algunos parecen mariquitas, pero los delatan sus antenas más largas.
     de: Diese glänzenden Käfer weiden Pilze an Totholz und unter Rinde ab. Manche sehen aus wie Marienkäfer, doch ihre längeren Fühler verraten sie.
   look: small glossy red and black beetle with longish clubbed antennae, on fungus
+
+Endomychus biguttatus:
+  name:
+    en: null

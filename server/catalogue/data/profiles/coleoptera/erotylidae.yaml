@@ -28,6 +28,11 @@ Cypherotylus californicus:
   danger: harmless
   look: humped pale blue or lilac-grey beetle with black dimples and a black thorax
 
+Megalodacne:
+  size: [9, 22]
+  colours: [black, orange]
+  regions: [western-north-america, eastern-north-america]
+
 Megalodacne heros:
   name:
     en: null

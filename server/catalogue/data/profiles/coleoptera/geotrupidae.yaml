@@ -35,6 +35,31 @@ Anoplotrupes stercorosus:
     de: Oft siehst du ihn über einen Waldweg stapfen. Er vergräbt Kot und faules Laub als Futter für seine Jungen. Seine Unterseite glänzt blau, und häufig reisen dort winzige Milben mit.
   look: domed black dung beetle with grooved wing cases and a metallic blue rim
 
+Geotrupes:
+  size: [11, 26]
+  regions: [eastern-north-america, europe, north-africa-middle-east]
+
+Lethrus:
+  phrase:
+    en: a big-headed dor beetle
+    fr: un lèthre
+    es: un escarabajo cabezón
+    de: ein Rebschneider
+  size: [15, 25]
+  colours: [black]
+  regions: [europe]
+  danger: mild
+  dangerNote:
+    en: Its leaf-cutting jaws can give a hard pinch if you hold it.
+    fr: Ses mandibules coupe-feuilles peuvent pincer fort si tu le tiens.
+    es: Sus mandíbulas para cortar hojas pueden pellizcar fuerte si lo sujetas.
+    de: Mit seinen Blattscheren kann er kräftig kneifen, wenn du ihn festhältst.
+  look: round black flightless beetle with a huge head and big jaws
+
+Trypocopris:
+  size: [12, 20]
+  regions: [europe, north-africa-middle-east]
+
 Trypocopris vernalis:
   name:
     fr: Géotrupe printanier

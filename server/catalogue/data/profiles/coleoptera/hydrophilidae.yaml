@@ -26,3 +26,12 @@ Hydrophilidae:
     de: Die meisten paddeln in Teichen und fressen Pflanzen und Reste, einige leben in Kuhfladen. Die Schwimmer holen mit den Fühlern Luft und tragen sie als silberne Blase.
   look: domed glossy black oval water beetle with short clubbed antennae
   larvaLook: fat soft wrinkled grey-brown underwater larva with curved jaws
+
+Hydrophilus:
+  size: [27, 50]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Tropisternus:
+  size: [7, 11]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]

@@ -41,6 +41,10 @@ Ellychnia corrusca:
     de: Dieser Leuchtkäfer hat erwachsen kein Licht und findet seinen Partner am Duft. Den Winter verbringt er in Rindenfurchen. Im Vorfrühling nippt er Ahornsaft und fällt manchmal in die Sammeleimer.
   look: dull black oval firefly with pink and yellow brackets on its head shield
 
+Lamprohiza:
+  size: [8, 12]
+  regions: [europe]
+
 Lampyris noctiluca:
   name:
     en: Common Glow-worm

@@ -27,6 +27,16 @@ Lucanidae:
   look: sturdy beetle with elbowed comb-tipped antennae, males with antler-like jaws
   larvaLook: fat C-shaped cream grub with an orange head in rotten wood
 
+Ceruchus:
+  size: [10, 18]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america]
+
+Dorcus:
+  size: [15, 55]
+  colours: [black]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Dorcus parallelipipedus:
   name:
     es: Ciervo volante menor
@@ -40,6 +50,15 @@ Dorcus parallelipipedus:
     es: Todo negro mate, parece un ciervo volante que olvidó sus astas. Lame savia y se esconde en tocones podridos de fresno y haya. A diferencia de su primo grande, el adulto puede vivir más de un año.
     de: Ganz mattschwarz sieht er aus wie ein Hirschkäfer, der sein Geweih vergessen hat. Er leckt Baumsaft und versteckt sich in morschen Eschen- und Buchenstümpfen. Anders als sein großer Vetter kann er als Käfer über ein Jahr leben.
   look: flat matt black stag beetle with a broad head and short curved jaws
+
+Lamprima:
+  size: [15, 35]
+  colours: [green]
+  regions: [australia]
+
+Lucanus:
+  size: [22, 85]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
 Lucanus capreolus:
   size: [22, 36]
@@ -75,9 +94,22 @@ Lucanus elaphus:
   danger: mild
   look: glossy chestnut stag beetle, males with very long forked jaws and crested head
 
+Platycerus:
+  size: [8, 15]
+  regions: [western-north-america, eastern-north-america, europe]
+
+Prosopocoilus:
+  size: [20, 75]
+  regions: [northern-asia, southern-asia]
+
 Serrognathus titanus:
   size: [35, 105]
   colours: [black]
   regions: [northern-asia, southern-asia]
   danger: mild
   look: large flat black stag beetle with long straight toothed jaws
+
+Sinodendron:
+  size: [10, 18]
+  colours: [black]
+  regions: [western-north-america, europe, northern-asia]

@@ -26,6 +26,11 @@ Lycidae:
     de: Diese langsamen Flieger sitzen offen auf Blättern und Blüten, ihre Larven leben in morschem Holz. Sie schmecken so schlecht, dass andere Insekten ihre Farben nachahmen.
   look: flat soft orange or red beetle with ridged, netted wing cases
 
+Calopteron:
+  size: [9, 18]
+  colours: [orange, black]
+  regions: [western-north-america, eastern-north-america]
+
 Calopteron reticulatum:
   size: [10, 18]
   colours: [orange, black]
@@ -39,3 +44,8 @@ Calopteron terminale:
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: flat fan-shaped orange beetle with ridged wings and blue-black tips
+
+Lycus:
+  size: [8, 25]
+  colours: [orange, black]
+  regions: [western-north-america, central-america, sub-saharan-africa]

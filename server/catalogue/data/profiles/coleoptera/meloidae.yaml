@@ -26,6 +26,18 @@ Meloidae:
     de: Durch Gift geschützt, fressen Ölkäfer ganz offen Blüten und Blätter. Ihre Larven fressen Heuschreckeneier oder wachsen in Wildbienennestern auf. Manche reisen auf einer Biene dorthin.
   look: soft-bodied beetle with a broad head, narrow neck and long or swollen abdomen
 
+Berberomeloe:
+  size: [30, 70]
+  regions: [europe, north-africa-middle-east]
+
+Berberomeloe majalis:
+  name:
+    en: Red-striped Oil Beetle
+    es: Aceitera común
+  size: [30, 70]
+  colours: [black, red]
+  regions: [europe, north-africa-middle-east]
+
 Cysteodemus armatus:
   size: [10, 18]
   colours: [black, white, yellow]
@@ -33,12 +45,29 @@ Cysteodemus armatus:
   danger: caution
   look: balloon-shaped pitted black beetle coated white or yellow, with a tiny head
 
+Epicauta:
+  size: [6, 28]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, northern-asia, southern-asia]
+
 Epicauta pennsylvanica:
   size: [7, 15]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: caution
   look: slim matt black soft beetle with a narrow neck, on goldenrod
+
+Epicauta vittata:
+  name:
+    en: Striped Blister Beetle
+
+Hycleus:
+  size: [10, 35]
+  colours: [black, yellow, red]
+  regions: [europe, sub-saharan-africa, northern-asia]
+
+Lytta:
+  size: [8, 33]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Lytta magister:
   size: [16, 33]
@@ -63,6 +92,11 @@ Lytta vesicatoria:
     de: Trotz des Namens ist sie ein Käfer. Ihre Schwärme fressen an Esche, Flieder und Liguster und riechen nach Mäusen. Früher nahm man ihr Gift als Arznei, mit gefährlichen Folgen.
   look: slender shining golden-green beetle with a heart-shaped head and soft wing cases
 
+Meloe:
+  size: [7, 40]
+  colours: [black, blue]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
 Meloe proscarabaeus:
   name:
     fr: Méloé printanier
@@ -84,3 +118,17 @@ Meloe violaceus:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: caution
   look: violet-blue flightless beetle with a bloated abdomen and short overlapping wing cases
+
+Mylabris:
+  size: [8, 18]
+  colours: [black, orange]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Nemognatha:
+  size: [7, 14]
+  regions: [western-north-america, eastern-north-america]
+
+Pyrota:
+  size: [8, 22]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america]

@@ -21,6 +21,38 @@ Melyridae:
     de: Diese weichen Käferchen fressen auf Blüten und Gräsern Pollen und winzige Insekten. Bei Gefahr stülpen manche bunte Bläschen an den Seiten aus.
   look: small soft beetle, metallic or marked with red, on flowers or grass
 
+Anthocomus:
+  size: [3, 5]
+  regions: [western-north-america, eastern-north-america, europe]
+
+Astylus:
+  phrase:
+    en: a pollen beetle
+    fr: un mélyride
+    es: un astilo
+    de: ein Wollhaarkäfer
+  size: [7, 16]
+  regions: [south-america, sub-saharan-africa]
+  danger: mild
+  dangerNote:
+    en: It does not bite, but it can be poisonous to eat. Wash your hands after touching it.
+    fr: Il ne mord pas, mais peut être toxique si on l'avale. Lave-toi les mains après l'avoir touché.
+    es: No muerde, pero puede ser tóxico si se come. Lávate las manos después de tocarlo.
+    de: Er beißt nicht, kann aber beim Verschlucken giftig sein. Wasch dir nach dem Anfassen die Hände.
+
+Collops:
+  size: [4, 8]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Dasytes:
+  size: [3.5, 7]
+  regions: [europe]
+
+Malachius:
+  size: [5, 8]
+  colours: [green, red]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Malachius bipustulatus:
   name:
     en: Common Malachite Beetle

@@ -20,3 +20,27 @@ Nitidulidae:
     es: Estos escarabajos olfatean savia, fruta pasada, hongos o flores. Algunos se cuelan en las meriendas al aire libre, y otros confunden la ropa amarilla con flores.
     de: Glanzkäfer erschnuppern Baumsaft, überreifes Obst, Pilze oder Blüten. Manche kommen ungebeten zum Picknick, andere halten gelbe Kleidung für Blumen.
   look: small oval beetle with ball-tipped antennae, often with orange spots
+
+Brassicogethes aeneus:
+  name:
+    en: Common Pollen Beetle
+    fr: Méligèthe du colza
+    de: Rapsglanzkäfer
+  size: [2, 3]
+  colours: [black, green]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: It eats pollen and buds in fields of oilseed rape. Anything yellow attracts it. Wear a yellow shirt nearby in summer and you may be covered in harmless black dots.
+    fr: Il mange le pollen et les boutons du colza. Tout ce qui est jaune l'attire. Porte un tee-shirt jaune près d'un champ en été, et te voilà couvert de points noirs inoffensifs.
+    es: Come polen y capullos en los campos de colza. Lo atrae todo lo amarillo. Si llevas una camiseta amarilla cerca en verano, puede llenarse de puntitos negros inofensivos.
+    de: Er frisst Pollen und Knospen in Rapsfeldern. Alles Gelbe zieht ihn an. Trägst du im Sommer dort ein gelbes Shirt, ist es bald voller harmloser schwarzer Punkte.
+  look: tiny oval black beetle with a brassy green sheen, in yellow flowers
+
+Cychramus luteus:
+  name:
+    en: null
+
+Glischrochilus:
+  size: [3, 8]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]

@@ -26,6 +26,15 @@ Oedemeridae:
     de: Die meisten dieser schlanken Käfer fressen Pollen auf offenen Blüten. Ihre Larven leben in dürren Stängeln oder feuchtem, morschem Holz. Manche Männchen haben dicke Schenkel, springen aber nicht.
   look: slender soft beetle with long antennae on flowers, some males with swollen thighs
 
+Chrysanthia:
+  size: [5, 10]
+  colours: [green]
+  regions: [europe, northern-asia]
+
+Oedemera:
+  size: [5, 18]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Oedemera femorata:
   size: [8, 10]
   colours: [brown, black, yellow]

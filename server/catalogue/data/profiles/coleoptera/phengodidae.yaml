@@ -13,7 +13,12 @@ Phengodidae:
   size: [6, 50]
   colours: [brown, orange, black]
   regions: [western-north-america, eastern-north-america, central-america]
-  danger: harmless
+  danger: mild
+  dangerNote:
+    en: Larvae and females may ooze an irritating liquid if handled. Wash your hands afterwards.
+    fr: Les larves et les femelles peuvent libérer un liquide irritant si on les prend. Lave-toi les mains ensuite.
+    es: Las larvas y las hembras pueden soltar un líquido irritante si las tocas. Lávate las manos después.
+    de: Larven und Weibchen können beim Anfassen eine reizende Flüssigkeit abgeben. Wasch dir danach die Hände.
   behaviour:
     en: The larvae hunt millipedes at night, and the females look like larvae all their lives. Both glow with rows of lights, like a tiny train. Males fly about with feathery feelers.
     fr: Les larves chassent les mille-pattes la nuit, et les femelles gardent toute leur vie un air de larve. Leurs rangées de lumières font penser à un petit train. Les mâles volent, avec des antennes en plumes.

@@ -21,6 +21,20 @@ Ptinidae:
     de: Diese kleinen Käfer leben von Trockenem wie Totholz, Samen und Krümeln und brauchen kaum Wasser. Manche ziehen in Küchenschränke ein. Die runden, langbeinigen Arten sehen aus wie winzige Spinnen.
   look: tiny brown beetle with a hooded head, oval or round and spider-like
 
+Gibbium aequinoctiale:
+  name:
+    en: Smooth Spider Beetle
+  size: [2, 3.5]
+  colours: [brown, red]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: It looks like a shiny droplet on legs and is often mistaken for a tick, but it never bites. It lives on dry crumbs in old buildings and can go for months without water.
+    fr: On dirait une goutte brillante sur pattes. On le prend souvent pour une tique, mais il ne pique jamais. Il vit de miettes sèches dans les vieux bâtiments et peut se passer d'eau des mois.
+    es: Parece una gota brillante con patas y suele confundirse con una garrapata, pero nunca pica. Vive de migas secas en edificios viejos y aguanta meses sin agua.
+    de: Er sieht aus wie ein glänzender Tropfen mit Beinen und wird oft für eine Zecke gehalten, beißt aber nie. In alten Häusern lebt er von Krümeln und kommt monatelang ohne Wasser aus.
+  look: tiny glossy globe-shaped red-brown beetle with long golden legs
+
 Lasioderma serricorne:
   name:
     fr: Lasioderme du tabac
@@ -36,6 +50,22 @@ Lasioderma serricorne:
     es: El tabaco seco envenena a casi todos los insectos, pero a este le sienta bien. En la cocina prefiere pimentón, té y comida de mascotas. Vuela al anochecer y esconde la cabeza si lo molestan.
     de: Getrockneter Tabak vergiftet die meisten Insekten, doch er gedeiht darin. In Küchen mag er Paprikapulver, Tee und Tierfutter. Er fliegt in der Dämmerung und zieht bei Störung den Kopf ein.
   look: tiny rounded smooth reddish-brown beetle with its head bent under
+
+Ptinus fur:
+  name:
+    en: White-marked Spider Beetle
+    fr: Ptine voleur
+    de: Kräuterdieb
+  size: [2.5, 4.5]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: At night it tiptoes through attics and larders like a tiny spider, eating crumbs and dried herbs. Its scientific name means thief.
+    fr: La nuit, il parcourt greniers et garde-manger comme une petite araignée, mangeant miettes et herbes sèches. Son nom savant signifie « voleur ».
+    es: De noche recorre desvanes y despensas como una arañita, comiendo migas y hierbas secas. Su nombre científico significa «ladrón».
+    de: Nachts schleicht er wie eine winzige Spinne durch Dachböden und Speisekammern und frisst Krümel und Kräuter. Sein Fachname bedeutet „Dieb“.
+  look: tiny long-legged brown beetle with white patches and long antennae
 
 Stegobium paniceum:
   name:

@@ -10,7 +10,7 @@ Scarabaeidae:
     fr: un scarabée
     es: un escarabajo
     de: ein Blatthornkäfer
-  size: [3, 130]
+  size: [3, 150]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
@@ -21,6 +21,11 @@ Scarabaeidae:
     de: Blatthornkäfer fressen Blüten, Blätter, Obst oder Mist und riechen mit Fühlern, die sich wie Fächer öffnen. Ihre Engerlinge leben in Erde, Mist oder morschem Holz. Für ihre Größe gehören manche zu den stärksten Tieren.
   look: stout oval beetle with spiny legs and short antennae ending in a fan
   larvaLook: fat white C-shaped grub with a brown head and six legs
+
+Amphimallon:
+  size: [12, 18]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Amphimallon solstitiale:
   name:
@@ -35,6 +40,15 @@ Amphimallon solstitiale:
     es: Hacia San Juan revolotean al anochecer en torno a árboles y tejados. Vuelan tan mal que pueden chocar contigo, sin mala intención. Sus larvas comen raíces de hierba durante dos o tres años.
     de: Um die Sommersonnenwende schwärmen sie abends um Bäume und Dächer. Sie lenken so schlecht, dass sie dich anrempeln können, tun dir aber nichts. Ihre Engerlinge fressen zwei bis drei Jahre lang Graswurzeln.
   look: hairy pale amber-brown chafer with faintly ribbed wing cases
+
+Anomala:
+  size: [9, 25]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, southern-asia]
+
+Anoxia:
+  size: [20, 30]
+  colours: [brown]
+  regions: [europe]
 
 Callistethus marginatus:
   size: [11, 16]
@@ -58,6 +72,34 @@ Cetonia aurata:
     es: Esta joya voladora come polen en rosas y flores de saúco. Vuela con las cubiertas cerradas, sacando las alas por los lados. Sus larvas ayudan a hacer compost y se arrastran de espaldas.
     de: Dieses fliegende Juwel frisst Pollen auf Rosen und Holunder. Es fliegt mit geschlossenen Deckeln und schiebt die Flügel seitlich heraus. Seine Engerlinge helfen im Kompost und kriechen auf dem Rücken.
   look: broad metallic golden-green chafer with small white crosswise flecks
+
+Chalcosoma:
+  phrase:
+    en: a three-horned rhinoceros beetle
+    fr: un scarabée à trois cornes
+    es: un escarabajo de tres cuernos
+    de: ein Dreihorn-Riesenkäfer
+  size: [45, 110]
+  colours: [black]
+  regions: [southern-asia]
+  danger: mild
+  dangerNote:
+    en: It can pinch a finger hard between its armour plates, and its grub bites. Do not pick it up.
+    fr: Il peut pincer fort un doigt entre les plaques de sa carapace, et sa larve mord. Ne le prends pas.
+    es: Puede pellizcar fuerte un dedo entre las placas de su coraza, y su larva muerde. No lo levantes.
+    de: Er kann einen Finger fest zwischen seinen Panzerplatten einklemmen, und seine Larve beißt. Heb ihn nicht auf.
+  look: huge glossy black beetle, males with three long curved horns
+  larvaLook: huge cream C-shaped grub with a dark head and strong jaws
+
+Chrysina:
+  size: [22, 40]
+  colours: [green]
+  regions: [western-north-america, central-america]
+
+Copris:
+  size: [13, 45]
+  colours: [black]
+  regions: [eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
 
 Cotinis mutabilis:
   name:
@@ -86,12 +128,26 @@ Cotinis nitida:
     de: Im Sommer saust er brummend wie eine Hummel dicht über den Rasen. Weiches, reifes Obst mag er am liebsten. Nachts kommen seine Engerlinge heraus und robben auf dem Rücken, die Beine in der Luft.
   look: velvety green chafer with tawny edges and a shiny metallic underside
 
+Cyclocephala:
+  size: [9, 16]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, australia]
+
+Dichotomius:
+  size: [20, 30]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Digitonthophagus gazella:
   size: [8, 13]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   danger: harmless
   look: stout dung beetle with a dark bronze thorax and lighter brown wing cases
+
+Dynastes:
+  size: [40, 150]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Dynastes tityus:
   size: [40, 60]
@@ -104,6 +160,10 @@ Dynastes tityus:
     es: Los machos luchan agarrándose con los cuernos. Beben savia, y sus larvas viven en árboles huecos. Su caparazón se oscurece con la humedad y se aclara al secarse.
     de: Beim Ringkampf packen sich die Männchen mit den Hörnern. Sie trinken Baumsaft, ihre Engerlinge leben in hohlen Bäumen. Der Panzer wird in feuchter Luft dunkel und beim Trocknen wieder hell.
   look: huge olive-tan beetle with black spots, males with two pincer-like horns
+
+Euphoria:
+  size: [8, 18]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Euphoria basalis:
   name:
@@ -159,6 +219,18 @@ Exomala orientalis:
     de: Manche sind strohgelb, manche gescheckt und manche ganz schwarz. Die Käfer knabbern ein wenig an Blüten, die Engerlinge fressen Graswurzeln. Die Männchen spreizen ihre Fächerfühler, um Weibchen im Rasen zu riechen.
   look: small oval straw-coloured chafer with variable black blotches
 
+Gnorimus:
+  size: [15, 22]
+  regions: [europe]
+
+Gymnetis:
+  size: [17, 25]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Hoplia:
+  size: [7, 12]
+  regions: [europe]
+
 Macrodactylus:
   phrase:
     en: a rose chafer
@@ -181,6 +253,33 @@ Macrodactylus subspinosus:
   danger: mild
   look: slender tan chafer with very long spiny orange legs
 
+Maladera:
+  size: [7, 11]
+  colours: [brown]
+  regions: [eastern-north-america, europe, northern-asia]
+
+Megasoma:
+  phrase:
+    en: an elephant beetle
+    fr: un scarabée éléphant
+    es: un escarabajo elefante
+    de: ein Elefantenkäfer
+  size: [50, 135]
+  colours: [black, brown]
+  regions: [central-america, south-america]
+  danger: mild
+  dangerNote:
+    en: It does not bite, but its strong claws can scratch if it grips your skin.
+    fr: Il ne mord pas, mais ses fortes griffes peuvent égratigner s'il s'agrippe à ta peau.
+    es: No muerde, pero sus fuertes uñas pueden arañar si se agarra a tu piel.
+    de: Er beißt nicht, doch seine starken Krallen können kratzen, wenn er sich an dir festhält.
+  look: gigantic heavy beetle, black or with golden fuzz, males with long horns
+
+Melolontha:
+  size: [20, 30]
+  colours: [brown]
+  regions: [europe, northern-asia]
+
 Melolontha melolontha:
   name:
     fr: Hanneton commun
@@ -195,6 +294,14 @@ Melolontha melolontha:
     es: 'En las tardes de mayo zumba entre las copas, donde come hojas. Ha pasado tres o cuatro años bajo tierra como larva. Cuenta las láminas de sus antenas: el macho tiene siete y la hembra, seis.'
     de: 'An Maiabenden brummt er um Baumkronen und frisst dort Blätter. Drei bis vier Jahre hat er als Engerling im Boden gelebt. Zähl die Blättchen seiner Fühler: Männchen haben sieben, Weibchen sechs.'
   look: large chafer with ribbed brown wing cases, white side triangles and fan antennae
+
+Onthophagus:
+  size: [5, 11]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
+
+Oryctes:
+  size: [22, 55]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Oryctes nasicornis:
   name:
@@ -211,6 +318,18 @@ Oryctes nasicornis:
     de: Mit dem krummen Horn schiebt das Männchen Rivalen beiseite. Er fliegt an warmen Abenden und frisst als Käfer kaum noch. Seine fingergroßen Engerlinge leben jahrelang in warmem Kompost oder Holzhäckseln.
   look: large glossy chestnut beetle, males with a backward-curved head horn
 
+Oryctes rhinoceros:
+  name:
+    en: Coconut Rhinoceros Beetle
+  size: [30, 55]
+  colours: [black, brown]
+  regions: [southern-asia, australia, new-zealand-pacific]
+
+Osmoderma:
+  size: [18, 38]
+  colours: [brown, black]
+  regions: [eastern-north-america, europe]
+
 Osmoderma scabra:
   name:
     fr: Osmoderme rugueux
@@ -219,6 +338,11 @@ Osmoderma scabra:
   regions: [eastern-north-america]
   danger: harmless
   look: broad flat-backed dark bronze beetle with roughly wrinkled wing cases
+
+Oxythyrea:
+  size: [8, 13]
+  colours: [black, white]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
 
 Oxythyrea funesta:
   name:
@@ -233,6 +357,14 @@ Oxythyrea funesta:
     es: Se mete de cabeza en cardos, margaritas y rosas para comer polen. De joven es peludo, pero con la edad queda calvo y brillante. Los veranos más cálidos lo ayudan a avanzar hacia el norte.
     de: Kopfüber wühlt er in Disteln, Margeriten und Rosen nach Pollen. Jung ist er behaart, im Alter wird er kahl und glänzend. Wärmere Sommer helfen ihm, sich nach Norden auszubreiten.
   look: black chafer with white spots and sparse hairs, in a flower
+
+Paracotalpa:
+  size: [12, 22]
+  regions: [western-north-america]
+
+Pelidnota:
+  size: [18, 28]
+  regions: [eastern-north-america, central-america]
 
 Pelidnota punctata:
   name:
@@ -249,6 +381,15 @@ Pelidnota punctata:
     de: Er sieht aus wie ein riesiger karamellfarbener Marienkäfer. Er frisst Weinblätter und fliegt in Sommernächten ans Licht. Seine Engerlinge wachsen in morschen Stümpfen und Wurzeln heran.
   look: large glossy tan chafer with three black dots along each side
 
+Pentodon:
+  size: [15, 25]
+  colours: [black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Phanaeus:
+  size: [11, 25]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Phanaeus vindex:
   size: [11, 22]
   colours: [green, red, yellow]
@@ -260,6 +401,11 @@ Phanaeus vindex:
     es: Uno de los escarabajos más deslumbrantes de América vive en el estiércol. Macho y hembra cavan juntos un túnel debajo. Cada huevo recibe su propia bola de comida, cubierta de tierra.
     de: Einer der prächtigsten Käfer Amerikas verbringt sein Leben im Mist. Männchen und Weibchen graben gemeinsam einen Gang darunter. Jedes Ei bekommt eine eigene Futterkugel mit Erdmantel.
   look: metallic green dung beetle with a coppery-red shield, males with a black horn
+
+Phileurus:
+  size: [18, 38]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Phyllopertha horticola:
   name:
@@ -275,6 +421,11 @@ Phyllopertha horticola:
     es: En las mañanas soleadas de junio vuelan en masa a ras de los prados. Mordisquean hojas y flores, y sus larvas comen raíces de hierba. Cuervos y tejones levantan el césped para buscarlas.
     de: An sonnigen Junivormittagen schwärmen sie dicht über Rasen und Wiesen. Sie knabbern Blätter und Blüten, ihre Engerlinge fressen Graswurzeln. Krähen und Dachse graben danach den Rasen um.
   look: small hairy chafer with a metallic green thorax and chestnut wing cases
+
+Polyphylla:
+  size: [18, 38]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
 Polyphylla decemlineata:
   size: [20, 32]
@@ -303,6 +454,10 @@ Popillia japonica:
     de: In Gruppen fressen sie Rosen-, Wein- und Lindenblätter bis aufs Gerippe. Bei Gefahr streckt er die Hinterbeine in die Luft. Siehst du in Europa einen, sag es einem Erwachsenen, denn er muss gemeldet werden.
   look: metallic green beetle with copper wing cases and white side tufts
 
+Protaetia:
+  size: [13, 30]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
+
 Protaetia cuprea:
   name:
     fr: Cétoine cuivrée
@@ -313,6 +468,15 @@ Protaetia cuprea:
   danger: harmless
   look: broad metallic olive-green or coppery chafer with a violet underside
 
+Scarabaeus:
+  size: [15, 28]
+  colours: [black]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+
+Strategus:
+  size: [25, 60]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Strategus aloeus:
   name:
     en: Ox Beetle
@@ -322,6 +486,10 @@ Strategus aloeus:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: large glossy dark chestnut beetle, males with three horns on the thorax
+
+Trichiotinus:
+  size: [8, 13]
+  regions: [western-north-america, eastern-north-america]
 
 Trichiotinus assimilis:
   size: [8, 12]
@@ -336,6 +504,11 @@ Trichiotinus texanus:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: hairy flower scarab with short dark wing cases crossed by white lines
+
+Trichius:
+  size: [9, 13]
+  colours: [yellow, black]
+  regions: [europe, northern-asia]
 
 Trichius fasciatus:
   name:
@@ -359,6 +532,11 @@ Trigonopeltastes delta:
   danger: harmless
   look: small scarab with a yellow triangle on a black thorax and orange wing cases
 
+Tropinota:
+  size: [8, 14]
+  colours: [black]
+  regions: [europe, north-africa-middle-east]
+
 Trypoxylus dichotomus:
   name:
     fr: Scarabée rhinocéros japonais
@@ -370,6 +548,10 @@ Trypoxylus dichotomus:
   danger: harmless
   look: large dark brown beetle, males with a long double-forked head horn
 
+Valgus:
+  size: [4, 10]
+  regions: [eastern-north-america, europe, north-africa-middle-east]
+
 Valgus hemipterus:
   colours: [black, white]
   regions: [eastern-north-america, europe, north-africa-middle-east]
@@ -380,3 +562,13 @@ Valgus hemipterus:
     es: Camina a tropezones por las flores de primavera y la madera muerta. La hembra tiene una larga púa en la cola. No es un aguijón, sino un taladro para poner huevos en madera podrida.
     de: Ruckelnd stolpert er über Frühlingsblüten und Totholz. Das Weibchen trägt hinten einen langen Spieß. Das ist kein Giftstachel, sondern ein Bohrer, mit dem es Eier in morsches Holz legt.
   look: small flat-backed black scarab with pale scaly patches and short wing cases
+
+Xyloryctes:
+  size: [22, 38]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Xylotrupes:
+  size: [30, 70]
+  colours: [black]
+  regions: [southern-asia, australia]

@@ -27,6 +27,11 @@ Silphidae:
   look: flat black beetle with clubbed antennae, sometimes with orange bands
   larvaLook: flat black tapering armoured larva resembling a woodlouse
 
+Necrodes:
+  size: [15, 25]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Necrodes surinamensis:
   size: [15, 25]
   colours: [black, red]
@@ -53,6 +58,10 @@ Necrophila americana:
     de: Im Flug sieht er aus wie eine Hummel. Er eilt zu toten Tieren und stinkenden Pilzen und frisst dort Maden. Winzige Milben reisen auf ihm mit und steigen ab, um Fliegeneier zu fressen.
   look: broad flat black beetle with a yellow thorax bearing a black centre
 
+Nicrophorus:
+  size: [11, 28]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+
 Nicrophorus orbicollis:
   size: [15, 23]
   colours: [black, orange]
@@ -76,6 +85,10 @@ Nicrophorus vespilloides:
   danger: mild
   look: black burying beetle with two orange bands and all-black antenna clubs
 
+Oiceoptoma:
+  size: [8, 16]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Oiceoptoma thoracicum:
   name:
     fr: Silphe à corselet rouge
@@ -98,3 +111,13 @@ Phosphuga atrata:
     es: Su cabeza larga y estrecha es perfecta para entrar en la concha de un caracol. Muerde, y sus jugos disuelven la baba. Búscalo bajo la corteza y el musgo en bosques húmedos.
     de: Sein langer, schmaler Kopf passt genau in ein Schneckenhaus. Ein Biss, und seine Säfte lösen den Schleim auf. Such ihn in feuchten Wäldern unter Rinde und Moos.
   look: flat oval ridged black or brown beetle with a long narrow head
+
+Silpha:
+  size: [12, 23]
+  colours: [black]
+  regions: [europe, northern-asia]
+
+Thanatophilus:
+  size: [8, 14]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]

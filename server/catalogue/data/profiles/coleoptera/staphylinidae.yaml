@@ -26,6 +26,14 @@ Staphylinidae:
     de: Die meisten Kurzflügler jagen in Laub, Mist und Kompost. Ihr biegsamer Körper passt durch enge Spalten. Viele können fliegen und falten die Flügel wie Origami unter ganz kurze Deckel.
   look: long narrow flexible beetle with very short wing cases and an exposed abdomen
 
+Creophilus:
+  size: [12, 23]
+
+Ocypus:
+  size: [12, 32]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
 Ocypus olens:
   name:
     fr: Staphylin odorant
@@ -46,6 +54,10 @@ Ocypus olens:
     es: Si se ve amenazado, abre las mandíbulas y levanta la cola como un escorpión. No tiene aguijón, solo mal olor. De noche caza babosas y cochinillas en los jardines.
     de: Bei Gefahr öffnet er die Kiefer und krümmt den Hinterleib hoch wie ein Skorpion. Einen Stachel hat er nicht, er stinkt nur. Nachts jagt er im Garten Schnecken und Asseln.
   look: long matt black beetle with short wing cases, big jaws and a raised tail
+
+Ontholestes:
+  size: [10, 20]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Paederus:
   phrase:
@@ -69,3 +81,20 @@ Paederus:
     de: Diese bunten kleinen Jäger laufen an Ufern und auf Feldern über feuchten Boden und fangen winzige Insekten. In warmen Ländern fliegen sie nachts ans Licht. Ihr Gift stammt von Bakterien in ihrem Körper.
   look: slim ant-like beetle banded orange and black with short metallic blue wing cases
   larvaLook: slim pale orange larva with a darker head and two tail bristles
+
+Philonthus:
+  size: [8, 15]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Platydracus:
+  size: [12, 30]
+  regions: [western-north-america, eastern-north-america, europe]
+
+Staphylinus:
+  size: [14, 25]
+  colours: [black, brown]
+  regions: [europe, northern-asia]
+
+Tachyporus:
+  size: [3, 4]
+  regions: [europe, north-africa-middle-east, northern-asia]

@@ -33,6 +33,11 @@ Bolitotherus cornutus:
   danger: mild
   look: knobbly dull brown bark-like beetle, males with two hairy-tipped horns
 
+Diaperis:
+  size: [5, 8]
+  colours: [black, orange]
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
+
 Eleodes:
   phrase:
     en: a desert stink beetle
@@ -77,6 +82,15 @@ Lagria hirta:
   danger: harmless
   look: soft hairy beetle with tawny wing cases and a narrow black head and thorax
 
+Opatrum:
+  size: [7, 10]
+  colours: [black, grey]
+  regions: [europe, northern-asia]
+
+Platydema:
+  size: [4, 7]
+  regions: [eastern-north-america]
+
 Tenebrio molitor:
   name:
     en: Mealworm Beetle
@@ -94,3 +108,8 @@ Tenebrio molitor:
     de: Seine Larve ist der Mehlwurm, den man an Vögel und Echsen verfüttert. Er lebt in Mehl, Getreide und alten Nestern. Ein frischer Käfer ist erst weiß, dann braun und schließlich schwarz.
   look: oblong dark brown to black beetle with finely grooved wing cases
   larvaLook: smooth shiny golden-yellow cylindrical larva with darker rings
+
+Uloma:
+  size: [7, 12]
+  colours: [brown]
+  regions: [europe]

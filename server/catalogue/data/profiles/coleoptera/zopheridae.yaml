@@ -21,6 +21,15 @@ Zopheridae:
     de: Diese Käfer leben an Totholz, wo die meisten Pilze fressen. Die großen Arten stellen sich tot und tragen einen der härtesten Panzer aller Insekten.
   look: hard, flattened, knobbly or ridged beetle on dead wood
 
+Phellopsis:
+  size: [11, 16]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america]
+
+Phloeodes:
+  size: [12, 25]
+  regions: [western-north-america]
+
 Phloeodes diabolicus:
   size: [15, 25]
   colours: [black, grey, brown]
@@ -32,6 +41,11 @@ Phloeodes diabolicus:
     es: Este escarabajo puede sobrevivir a que le pase un auto por encima. Las dos mitades de su coraza encajan como piezas de rompecabezas. No vuela y vive tranquilo, comiendo hongos bajo la corteza de los robles.
     de: Dieser Käfer kann es überleben, von einem Auto überrollt zu werden. Die Hälften seines Panzers greifen ineinander wie Puzzleteile. Er kann nicht fliegen und lebt still von Pilzen unter Eichenrinde.
   look: flat rough dull grey-black beetle that looks like a chip of bark
+
+Zopherus:
+  size: [15, 45]
+  colours: [white, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Zopherus nodulosus:
   name:

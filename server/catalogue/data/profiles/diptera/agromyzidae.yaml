@@ -21,3 +21,11 @@ Agromyzidae:
     de: Die Maden dieser Fliegen leben im Inneren von Blättern und fressen dort Gänge. Such nach hellen Kritzeleien oder Flecken auf einem Blatt. Der Gang wird breiter, je größer die Made wird.
   look: tiny black or yellow and black fly on a leaf
   larvaLook: pale winding trail or blotch mined inside a green leaf
+
+Liriomyza:
+  size: [1, 2.5]
+  colours: [yellow, black]
+
+Phytomyza:
+  size: [1.5, 3]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]

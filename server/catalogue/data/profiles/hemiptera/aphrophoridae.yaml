@@ -22,6 +22,18 @@ Aphrophoridae:
   look: small brown hopper with a blunt head and wings held like a roof
   larvaLook: blob of white spit-like froth on a plant stem hiding a soft nymph
 
+Aphrophora:
+  size: [8, 12]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Aphrophora alni:
+  name:
+    en: European Alder Spittlebug
+
+Lepyronia:
+  size: [5, 9]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Philaenus spumarius:
   name:
     fr: Cercope des prés

@@ -26,6 +26,14 @@ Belostomatidae:
     de: Riesenwanzen lauern in Teichen und Bächen auf Kaulquappen, Insekten und sogar Fische. Um die Eier kümmern sich die Väter, manche tragen sie auf dem Rücken.
   look: large flat brown oval water bug with thick grasping front legs
 
+Abedus:
+  size: [27, 37]
+  regions: [western-north-america, central-america]
+
+Lethocerus:
+  size: [40, 65]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Lethocerus americanus:
   name:
     fr: Léthocère d'Amérique

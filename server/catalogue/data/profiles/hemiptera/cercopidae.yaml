@@ -21,6 +21,10 @@ Cercopidae:
     de: Blutzikaden saugen an Gräsern und Sträuchern und verschwinden mit einem gewaltigen Satz. Ihre Larven stecken in Schaum, oft an den Wurzeln. Die grellen Farben warnen Vögel.
   look: boldly marked red and black hopper with roof-like wings
 
+Cercopis:
+  size: [7, 11]
+  regions: [europe, north-africa-middle-east]
+
 Cercopis vulnerata:
   name:
     en: Red-and-black Froghopper
@@ -35,6 +39,10 @@ Cercopis vulnerata:
     es: A finales de primavera se ve en las hierbas altas del borde del bosque. Chupa savia y huye de un salto seco. Sus crías viven bajo tierra, en espuma alrededor de las raíces.
     de: Im späten Frühling sitzt sie gut sichtbar im hohen Gras am Waldrand. Sie saugt Pflanzensaft und springt mit einem Knips davon. Ihre Larven leben unter der Erde in Schaum an Wurzeln.
   look: glossy black hopper with red patches and a deeply curved red rear band
+
+Prosapia:
+  size: [7, 10]
+  regions: [eastern-north-america, central-america]
 
 Prosapia bicincta:
   size: [8, 10]

@@ -21,6 +21,22 @@ Cicadellidae:
     de: Zwergzikaden saugen Pflanzensaft und huschen seitwärts hinter den Stängel, wenn du kommst. Sie leben auf Gräsern, Büschen und Bäumen. Sie singen, indem sie die Pflanze ganz fein zittern lassen.
   look: small slim wedge-shaped hopper with rows of spines on the hind legs
 
+Acericerus:
+  size: [5, 7]
+  regions: [europe]
+
+Agallia:
+  size: [3, 4]
+  regions: [western-north-america, eastern-north-america]
+
+Agalliopsis:
+  size: [3, 5]
+  regions: [western-north-america, eastern-north-america]
+
+Bothrogonia:
+  size: [12, 18]
+  regions: [northern-asia, southern-asia]
+
 Cicadella viridis:
   name:
     fr: Cicadelle verte
@@ -43,6 +59,10 @@ Colladonus clitellarius:
   danger: harmless
   look: dark brown leafhopper with a bright yellow oval saddle and yellow collar
 
+Cuerna:
+  size: [6, 9]
+  regions: [western-north-america, eastern-north-america]
+
 Cuerna costalis:
   size: [7, 9]
   colours: [red, black, white]
@@ -50,12 +70,32 @@ Cuerna costalis:
   danger: harmless
   look: dark red and black striped leafhopper with a white line along its side
 
+Draeculacephala:
+  size: [5, 11]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Erythroneura:
+  size: [2.5, 3.5]
+  regions: [western-north-america, eastern-north-america]
+
+Eupteryx:
+  size: [2, 4.5]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
 Excultanus excultus:
   size: [5, 7]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: finely netted brown leafhopper with a yellowish head and pale back spots
+
+Graminella:
+  size: [3, 5]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Graphocephala:
+  size: [5, 10]
+  regions: [western-north-america, eastern-north-america, central-america, europe]
 
 Graphocephala atropunctata:
   size: [6, 7]
@@ -99,6 +139,14 @@ Graphocephala versuta:
     de: Winzig und fein gestreift saugt sie an Brombeeren, Reben und Gartenpflanzen. Fühlt sie sich beobachtet, rutscht sie auf die andere Blattseite. In Sommernächten kommt sie oft ans Licht.
   look: small green leafhopper with thin blue and orange stripes and black-lined yellow head
 
+Gyponana:
+  size: [7, 12]
+  regions: [western-north-america, eastern-north-america]
+
+Homalodisca:
+  size: [9, 14]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Homalodisca vitripennis:
   name:
     fr: Cicadelle pisseuse
@@ -114,6 +162,15 @@ Homalodisca vitripennis:
     de: Täglich trinkt sie das Hundertfache ihres Gewichts an Saft aus Reben, Zitrusbäumen und anderen Pflanzen. Übriges Wasser schleudert sie in Tröpfchen fort. Unter einem vollen Baum scheint es zu nieseln.
   look: large dark leafhopper with an ivory-speckled flat head and glassy red-veined wings
 
+Hymetta:
+  size: [3, 4]
+  regions: [eastern-north-america]
+
+Iassus:
+  size: [6, 9]
+  colours: [green, brown]
+  regions: [europe]
+
 Jikradia olitoria:
   size: [6, 8]
   colours: [brown]
@@ -125,6 +182,19 @@ Jikradia olitoria:
     es: Busca a esta bebedora de savia en los arbustos del borde del bosque. Los machos son lisos y las hembras suelen tener bandas claras. Las crías caminan con la cola levantada.
     de: Diese Saftsaugerin findest du auf Sträuchern am Waldrand. Die Männchen sind einfarbig, die Weibchen oft hell gebändert. Die Larven laufen mit hochgebogenem Hinterleib herum.
   look: coppery or dark brown leafhopper with a blunt head, females with pale bands
+
+Ledra:
+  size: [13, 18]
+  colours: [brown, grey]
+  regions: [europe, northern-asia]
+
+Norvellina:
+  size: [4, 6]
+  regions: [western-north-america, eastern-north-america]
+
+Oncometopia:
+  size: [10, 14]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Oncometopia orbona:
   size: [11, 13]
@@ -159,6 +229,18 @@ Paraulacizes irrorata:
     es: Salpicada de puntos claros, se agarra a cardos y otras hierbas altas para beber. Pone los huevos dentro de ramitas y tallos duros. Los adultos pueden sobrevivir todo el invierno.
     de: Hell gesprenkelt klammert sich diese Zikade zum Trinken an Disteln und andere hohe Kräuter. Ihre Eier legt sie in Zweige und harte Stängel. Die erwachsenen Tiere können überwintern.
   look: large dark leafhopper densely sprinkled with tiny pale yellow dots
+
+Penthimia:
+  size: [4, 6]
+  regions: [eastern-north-america, europe]
+
+Ponana:
+  size: [7, 10]
+  regions: [western-north-america, eastern-north-america]
+
+Tylozygus:
+  size: [4, 7]
+  regions: [eastern-north-america, central-america, south-america]
 
 Tylozygus bifidus:
   size: [5, 6]

@@ -27,12 +27,21 @@ Cicadidae:
   look: stout insect with wide-set eyes and long veined wings held like a roof
   larvaLook: hunched brown nymph or split empty shell with digging claws, clinging to bark
 
+Amphipsalta:
+  size: [20, 28]
+  regions: [new-zealand-pacific]
+
 Amphipsalta zelandica:
   size: [20, 28]
   colours: [green, black]
   regions: [new-zealand-pacific]
   danger: harmless
   look: green and black patterned cicada with long clear wings
+
+Cicada:
+  size: [23, 30]
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east]
 
 Cicada orni:
   name:
@@ -50,6 +59,11 @@ Cicada orni:
     de: So klingt der Sommer am Mittelmeer. Die Männchen singen auf Pinien und Ölbäumen und trinken dabei Saft, aber nur bei Hitze. Sie gleichen der Rinde so sehr, dass du sie hörst und doch nicht siehst.
   look: grey-brown cicada with black spots on clear wings, on tree bark
 
+Cryptotympana:
+  size: [38, 48]
+  colours: [black]
+  regions: [northern-asia, southern-asia]
+
 Cyclochila australasiae:
   size: [35, 45]
   colours: [green, yellow]
@@ -57,12 +71,61 @@ Cyclochila australasiae:
   danger: harmless
   look: large leaf-green or yellow cicada with clear green-veined wings
 
+Diceroprocta:
+  size: [17, 30]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Graptopsaltria nigrofuscata:
   size: [32, 40]
   colours: [brown, black]
   regions: [northern-asia]
   danger: harmless
   look: dark cicada with opaque mottled brown wings
+
+Hadoa:
+  size: [22, 32]
+  regions: [western-north-america, eastern-north-america]
+
+Huechys:
+  phrase:
+    en: a red and black cicada
+    fr: une cigale rouge et noire
+    es: una cigarra roja y negra
+    de: eine rot-schwarze Singzikade
+  size: [18, 25]
+  colours: [red, black]
+  regions: [southern-asia]
+  danger: mild
+  dangerNote:
+    en: It has no sting, but it may be poisonous to eat. Wash your hands after touching it.
+    fr: Elle n'a pas de dard, mais pourrait être toxique si on l'avale. Lave-toi les mains après l'avoir touchée.
+    es: No tiene aguijón, pero podría ser tóxica si se come. Lávate las manos después de tocarla.
+    de: Sie hat keinen Stachel, könnte aber beim Verschlucken giftig sein. Wasch dir nach dem Anfassen die Hände.
+  look: black-winged cicada with a blood-red face, thorax patches and abdomen
+
+Kikihia:
+  size: [13, 22]
+  colours: [green]
+  regions: [new-zealand-pacific]
+
+Lyristes plebejus:
+  name:
+    fr: Cigale plébéienne
+  size: [30, 37]
+  colours: [grey, black]
+  regions: [europe, north-africa-middle-east]
+
+Magicicada:
+  size: [22, 35]
+  colours: [black, red, orange]
+  regions: [eastern-north-america]
+
+Magicicada cassinii:
+  name:
+    en: Cassin's Periodical Cicada
+  size: [23, 28]
+  colours: [black, red, orange]
+  regions: [eastern-north-america]
 
 Magicicada septendecim:
   size: [27, 35]
@@ -75,6 +138,17 @@ Magicicada septendecim:
     es: Durante diecisiete años bebe de las raíces, a oscuras. Luego, una primavera, salen millones a la vez y llenan el bosque de cantos. Son tantas que las aves no pueden comérselas todas.
     de: Siebzehn Jahre lang saugt sie im Dunkeln an Baumwurzeln. Dann klettern in einem Frühling Millionen zugleich heraus und erfüllen den Wald mit Gesang. Es sind so viele, dass die Vögel nie alle fressen können.
   look: black cicada with red eyes, orange wing veins and orange-banded belly
+
+Magicicada septendecula:
+  name:
+    en: Little Seventeen-year Cicada
+  size: [22, 28]
+  colours: [black, red, orange]
+  regions: [eastern-north-america]
+
+Megatibicen:
+  size: [32, 45]
+  regions: [western-north-america, eastern-north-america]
 
 Megatibicen auletes:
   size: [38, 45]
@@ -103,6 +177,11 @@ Megatibicen resh:
     es: Al ponerse el sol, los machos rugen a coro en robles y otros árboles altos, donde beben savia. Debe su nombre a una marca del lomo con forma de la letra hebrea resh.
     de: Bei Sonnenuntergang dröhnen die Männchen im Chor aus Eichen und anderen hohen Bäumen, an denen sie saugen. Benannt ist die Art nach einem Zeichen auf dem Rücken, das dem hebräischen Buchstaben Resch gleicht.
   look: large olive-green and brown cicada with black hook-shaped marks on its back
+
+Neotibicen:
+  size: [25, 38]
+  colours: [green, black, brown]
+  regions: [western-north-america, eastern-north-america]
 
 Neotibicen canicularis:
   name:
@@ -161,6 +240,11 @@ Neotibicen tibicen:
     de: Anders als die meisten Verwandten singt diese Zikade morgens. Sie saugt an Büschen und hohen Stauden, oft nah am Wasser. Ihr Bauch sieht aus wie in Mehl getaucht.
   look: humped black cicada with green head patches, clear wings and white underside
 
+Okanagana:
+  size: [19, 35]
+  colours: [black, orange]
+  regions: [western-north-america, eastern-north-america]
+
 Pacarina puella:
   size: [12, 16]
   colours: [brown, grey]
@@ -168,9 +252,40 @@ Pacarina puella:
   danger: harmless
   look: tiny grey-brown cicada with a broad head and dark-spotted clear wings
 
+Platypedia:
+  size: [15, 25]
+  colours: [black, orange]
+  regions: [western-north-america]
+
+Platypleura:
+  size: [18, 26]
+  regions: [northern-asia, southern-asia]
+
+Psaltoda:
+  size: [25, 45]
+  regions: [australia]
+
 Psaltoda plaga:
   size: [28, 38]
   colours: [black, brown]
   regions: [australia]
   danger: harmless
   look: black cicada with brown or green markings and silver patches on its sides
+
+Quesada:
+  size: [35, 48]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Thopha:
+  size: [40, 50]
+  colours: [brown]
+  regions: [australia]
+
+Yoyetta:
+  size: [15, 27]
+  regions: [australia]
+
+Zammara:
+  size: [28, 40]
+  colours: [green, black]
+  regions: [central-america, south-america]

@@ -26,6 +26,10 @@ Coreidae:
     de: Diese kräftigen Wanzen saugen an Trieben, Früchten und Samen. Viele haben dicke oder blattförmige Hinterbeine, mit denen manche Männchen ringen.
   look: sturdy brown bug with a small head, often with thick or leaf-like hind legs
 
+Acanthocephala:
+  size: [18, 35]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Acanthocephala alata:
   size: [27, 35]
   colours: [brown]
@@ -64,6 +68,18 @@ Acanthocephala terminalis:
     de: Orange Fühlerspitzen verraten diese dunkle Wanze auf Sträuchern am Waldrand. Sie saugt Pflanzensaft und fliegt laut brummend. Ihre stacheligen Larven laufen mit hochgebogenem Hinterleib.
   look: dark brown bug with orange antenna tips and flared hind legs
 
+Acanthocoris:
+  size: [10, 14]
+  regions: [northern-asia, southern-asia]
+
+Amorbus:
+  size: [17, 25]
+  regions: [australia]
+
+Anasa:
+  size: [12, 18]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Anasa tristis:
   name:
     fr: Punaise de la courge
@@ -74,6 +90,30 @@ Anasa tristis:
   danger: mild
   look: flat grey-brown oblong bug with orange-striped abdomen edges on squash
   larvaLook: pale powdery grey nymphs with black legs clustered on squash leaves
+
+Anisoscelis:
+  size: [15, 22]
+  regions: [central-america, south-america]
+
+Anoplocnemis:
+  size: [22, 32]
+  regions: [sub-saharan-africa, southern-asia]
+
+Catorhintha:
+  size: [8, 13]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Centrocoris:
+  size: [8, 12]
+  regions: [europe, north-africa-middle-east]
+
+Ceraleptus:
+  size: [9, 12]
+  regions: [europe, north-africa-middle-east]
+
+Chariesterus antennator:
+  name:
+    en: Euphorbia Bug
 
 Chelinidea vittiger:
   name:
@@ -105,6 +145,10 @@ Euthochtha galeator:
   danger: mild
   look: dull brown broad bug with square shoulders and thick spiny hind thighs
 
+Gonocerus:
+  size: [11, 15]
+  regions: [europe, north-africa-middle-east]
+
 Gonocerus acuteangulatus:
   name:
     fr: Gonocère du buis
@@ -119,6 +163,15 @@ Gonocerus acuteangulatus:
     de: In sonnigen Hecken saugt sie an den Früchten von Weißdorn, Rose und Buchs. In Großbritannien lebte sie früher nur auf einem einzigen Hügel. Heute gibt es sie in weiten Teilen Englands.
   look: slender reddish-brown bug with pointed shoulders and pale plain legs
 
+Homoeocerus:
+  size: [11, 21]
+  regions: [northern-asia, southern-asia]
+
+Hypselonotus:
+  size: [10, 15]
+  colours: []
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Hypselonotus interruptus:
   size: [10, 14]
   colours: [brown, orange]
@@ -132,6 +185,9 @@ Hypselonotus punctiventris:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
   look: slim brown bug with a pale X, black-dotted white sides and speckled legs
+
+Leptoglossus:
+  size: [14, 25]
 
 Leptoglossus clypealis:
   size: [15, 20]
@@ -190,6 +246,22 @@ Leptoglossus zonatus:
     es: Granadas, tomates y almendras son sus bebidas favoritas, y su largo pico llega hasta las semillas. Tiene dos manchas amarillas detrás de la cabeza. En invierno se apiñan por decenas en árboles resguardados.
     de: Granatäpfel, Tomaten und Nüsse trinkt sie am liebsten, ihr langer Rüssel reicht bis zu den Samen. Hinter dem Kopf sitzen zwei gelbe Flecken. Im Winter drängen sich Dutzende in geschützten Bäumen.
   look: brown leaf-footed bug with a pale zigzag band and two yellow thorax spots
+
+Mictis:
+  size: [20, 30]
+  regions: [southern-asia, australia]
+
+Pachylis:
+  size: [25, 38]
+  regions: [central-america, south-america]
+
+Spartocera:
+  size: [17, 25]
+  regions: [eastern-north-america, central-america, south-america]
+
+Thasus:
+  size: [28, 43]
+  regions: [western-north-america, central-america, south-america]
 
 Thasus gigas:
   name:

@@ -26,6 +26,10 @@ Cydnidae:
     de: Erdwanzen graben sich mit stacheligen Beinen ein und saugen an Wurzeln oder Samen. Manche Mütter bewachen ihre Eier und bringen den Jungen sogar Futter.
   look: small oval shiny black bug with spiny legs, sometimes edged white
 
+Sehirus:
+  size: [4, 9]
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
+
 Sehirus cinctus:
   size: [4, 7]
   colours: [black, white]
@@ -37,3 +41,8 @@ Sehirus cinctus:
     es: Esta chinchita come semillas de ortigas muertas y mentas en jardines y campos. La madre vigila sus huevos en un hueco del suelo. Cuando nacen las crías, les trae semillas.
     de: Diese kleine Wanze saugt in Rasen und Feldern an den Samen von Taubnesseln und Minzen. Die Mutter bewacht ihre Eier in einer Erdmulde. Nach dem Schlüpfen holt sie Samen für die Jungen.
   look: small glossy blue-black oval bug with a thin white rim
+
+Tritomegas:
+  size: [5, 8]
+  colours: [black, white]
+  regions: [europe, north-africa-middle-east, northern-asia]

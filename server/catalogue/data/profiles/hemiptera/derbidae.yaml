@@ -20,3 +20,7 @@ Derbidae:
     es: Estos delicados saltadores descansan bajo las hojas y parecen polillas diminutas. Los adultos chupan savia, pero se cree que sus crías comen hongos en la madera podrida.
     de: Diese zarten Zikaden ruhen unter Blättern und sehen aus wie kleine Motten. Sie saugen Pflanzensaft, ihre Larven leben wohl von Pilzen in morschem Holz.
   look: delicate moth-like planthopper with very long wings and a narrow head
+
+Anotia:
+  size: [4, 7]
+  regions: [eastern-north-america]

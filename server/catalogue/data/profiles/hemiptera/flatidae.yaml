@@ -22,6 +22,10 @@ Flatidae:
   look: wedge-shaped planthopper with broad powdery wings held steeply like a tent
   larvaLook: flat white nymph with a fluffy wax tail on a woolly stem
 
+Flatormenis:
+  size: [7, 10]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Flatormenis proxima:
   size: [8, 10]
   colours: [green, white]

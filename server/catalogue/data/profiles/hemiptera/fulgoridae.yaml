@@ -59,6 +59,10 @@ Lycorma delicatula:
   look: planthopper with pinkish-grey black-spotted forewings and scarlet hindwings
   larvaLook: long-legged wingless nymph, black or red and black, with white dots
 
+Pyrops:
+  size: [30, 55]
+  regions: [southern-asia]
+
 Pyrops candelaria:
   size: [35, 45]
   colours: [green, yellow, red]

@@ -21,6 +21,10 @@ Gerridae:
     de: Wasserläufer stehen mit wasserabweisenden Härchen auf dem Wasser und rudern mit den Mittelbeinen. Sie spüren die Wellen eines hineingefallenen Insekts und sausen hin, um es zu fressen.
   look: slim dark bug standing on water on four long splayed legs
 
+Aquarius:
+  size: [12, 17]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
 Aquarius remigis:
   size: [12, 16]
   colours: [brown, black]
@@ -32,3 +36,20 @@ Aquarius remigis:
     es: En arroyos tranquilos reman en grupo contra la corriente, esperando que caiga un insecto. Sus patas hunden el agua y dibujan sombras redondas en el fondo. Se mandan mensajes con ondas.
     de: Auf ruhigen Bächen rudern sie in Gruppen gegen die Strömung und warten auf hineinfallende Insekten. Ihre Füße dellen das Wasser ein und werfen runde Schatten auf den Grund. Mit Wellen schicken sie sich Botschaften.
   look: dark, usually wingless water strider standing on a stream on long legs
+
+Gerris lacustris:
+  name:
+    fr: Gerris lacustre
+    es: Zapatero común
+  size: [8, 10]
+  colours: [brown, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  behaviour:
+    en: It is often the first insect to find a new garden pond. It rows with its middle legs, steers with the back ones and grabs fallen flies with the front pair. In winter it shelters on land.
+    fr: C'est souvent le premier insecte à trouver une nouvelle mare. Il rame avec les pattes du milieu, se dirige avec celles de derrière et saisit les mouches avec celles de devant. L'hiver, il s'abrite à terre.
+    es: Suele ser el primer insecto en encontrar un estanque nuevo. Rema con las patas del medio, gira con las traseras y atrapa moscas con las delanteras. En invierno se refugia en tierra.
+    de: Oft findet er als erstes Insekt einen neuen Gartenteich. Er rudert mit den Mittelbeinen, lenkt mit den hinteren und packt Fliegen mit den vorderen. Den Winter verbringt er an Land.
+
+Limnoporus:
+  size: [8, 20]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]

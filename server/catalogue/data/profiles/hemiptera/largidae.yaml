@@ -21,6 +21,10 @@ Largidae:
     de: Diese Wanzen wandern über Boden und Pflanzen und saugen an Samen, Früchten und Stängeln. Viele haben einen bunten Rand, und die Jungen sehen oft ganz anders aus als die Eltern.
   look: oval dark bug with an orange or red border round the body
 
+Largus:
+  size: [11, 17]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Largus californicus:
   size: [12, 17]
   colours: [black, orange]
@@ -37,6 +41,10 @@ Largus succinctus:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: oval speckled brown-black bug edged with orange, with orange leg bases
+
+Physopelta:
+  size: [11, 18]
+  regions: [northern-asia, southern-asia, australia]
 
 Stenomacra marginella:
   name:

@@ -26,6 +26,10 @@ Lygaeidae:
     de: Diese Wanzen bohren Samen an und trinken das aufgeweichte Innere. Oft sonnen sie sich in Gruppen. Viele speichern Gift aus ihren Futterpflanzen und warnen Vögel mit Rot und Schwarz.
   look: oblong bug with a bold red and black pattern, on seed heads
 
+Arocatus:
+  size: [5, 9]
+  regions: [europe, north-africa-middle-east, australia, new-zealand-pacific]
+
 Kleidocerys resedae:
   name:
     fr: Punaise du bouleau
@@ -40,6 +44,10 @@ Kleidocerys resedae:
     es: Cientos de estas chinchitas pueden vivir en un solo abedul, chupando sus semillas. En otoño caen sobre bancos y balcones. Se llaman con chirridos muy débiles.
     de: Hunderte dieser Winzlinge können auf einer Birke leben und an den Samen der Kätzchen saugen. Im Herbst landen sie auf Bänken und Balkonen. Sie rufen einander mit ganz leisem Zirpen.
   look: tiny rusty-brown oval bug with clear wing tips on birch catkins
+
+Lygaeus:
+  size: [7, 14]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
 
 Lygaeus equestris:
   name:
@@ -89,12 +97,20 @@ Melacoryphus lateralis:
   danger: mild
   look: charcoal-grey bug with thin red edges to wings and shoulders
 
+Melanocoryphus:
+  size: [6, 10]
+  regions: [europe, north-africa-middle-east]
+
 Neacoryphus bicrucis:
   size: [7, 10]
   colours: [red, black, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: mild
   look: red bug with a thin white X and black head and wing tips
+
+Oncopeltus:
+  size: [8, 18]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia]
 
 Oncopeltus fasciatus:
   name:
@@ -112,6 +128,10 @@ Oncopeltus fasciatus:
     de: Ganze Familien drängen sich auf den Früchten der Seidenpflanze und saugen an den Samen. Das Gift der Pflanze schützt sie vor Vögeln. Wie Monarchfalter ziehen die Tiere aus dem Norden im Winter nach Süden.
   look: orange-red bug with a broad black band and black wing tips, on milkweed
   larvaLook: clusters of bright orange-red nymphs with black wing pads on milkweed pods
+
+Spilostethus:
+  size: [9, 15]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
 
 Spilostethus pandurus:
   colours: [red, black, grey]
@@ -131,3 +151,7 @@ Spilostethus saxatilis:
   regions: [europe, north-africa-middle-east]
   danger: mild
   look: red and black chequered bug with plain black wing tips without white
+
+Tropidothorax:
+  size: [8, 12]
+  regions: [europe, north-africa-middle-east, northern-asia]

@@ -21,6 +21,20 @@ Membracidae:
     de: Buckelzikaden saugen an Stängeln, getarnt mit Helmen in Form von Dornen, Blättern oder Knospen. Oft bewachen Ameisen sie und bekommen dafür süße Tropfen.
   look: small hopper with a thorn-shaped, horned or crested hood over its back
 
+Archasia:
+  size: [8, 11]
+  colours: [green]
+  regions: [eastern-north-america]
+
+Centrotus:
+  size: [7, 10]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Enchenopa:
+  size: [4, 8]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Entylia carinata:
   size: [4, 6]
   colours: [brown]
@@ -33,6 +47,10 @@ Entylia carinata:
     de: Mit der Kerbe im Kamm sieht sie aus wie ein angefressenes Blattstück. Sie saugt unter den Blättern von Disteln und Sonnenblumen. Die Mutter sitzt auf ihren Eiern, und oft bewachen Ameisen die Jungen mit.
   look: tiny brown treehopper with a tall crest cut by a round notch
 
+Membracis:
+  size: [7, 14]
+  regions: [central-america, south-america]
+
 Membracis mexicana:
   name:
     es: Periquito del nanche
@@ -41,6 +59,18 @@ Membracis mexicana:
   regions: [central-america]
   danger: harmless
   look: black treehopper with a tall rounded leaf-like crest spotted orange and yellow
+
+Smilia:
+  size: [7, 10]
+  regions: [eastern-north-america]
+
+Stictocephala:
+  size: [6, 10]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
+Telamona:
+  size: [8, 12]
+  regions: [western-north-america, eastern-north-america]
 
 Umbonia crassicornis:
   size: [9, 13]

@@ -26,6 +26,10 @@ Miridae:
     de: Diese zarten, flinken Wanzen leben auf Blüten, Gräsern und Bäumen. Die meisten saugen Pflanzensaft, manche jagen auch Blattläuse. Keine andere Wanzenfamilie hat so viele Arten.
   look: small soft oblong bug with long thin antennae and down-bent wing tips
 
+Adelphocoris:
+  size: [6, 10]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Adelphocoris lineolatus:
   name:
     fr: Capside de la luzerne
@@ -41,6 +45,22 @@ Adelphocoris lineolatus:
     de: Diese blasse Wanze lebt in Klee- und Luzernefeldern und saugt an Knospen und jungen Samen. Beim kleinsten Wackeln fliegt sie auf. Ihre Eier überwintern im Inneren von Stängeln.
   look: pale grey-green bug with two fine brown lines on the triangle and speckled thighs
 
+Calocoris:
+  size: [6, 11]
+  regions: [western-north-america, europe, north-africa-middle-east]
+
+Calocoris affinis:
+  name:
+    en: null
+
+Capsodes:
+  size: [5, 8]
+  regions: [europe, north-africa-middle-east]
+
+Closterotomus:
+  size: [6, 8]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
+
 Closterotomus norwegicus:
   name:
     fr: Capside de la pomme de terre
@@ -49,6 +69,10 @@ Closterotomus norwegicus:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
   danger: mild
   look: dull green oblong bug with two tiny black dots behind the head
+
+Deraeocoris:
+  size: [3, 9]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Deraeocoris ruber:
   name:
@@ -66,12 +90,29 @@ Deraeocoris ruber:
     de: Diese glänzende Wanze jagt im Sommer Blattläuse auf Brennnesseln und Büschen. Sie kann orange, braun oder fast schwarz sein. Immer trägt sie hinten zwei rote Flecken.
   look: glossy oval bug, orange-brown to black, with red patches near the wing tips
 
+Grypocoris:
+  size: [6, 8]
+  regions: [europe]
+
+Helopeltis:
+  size: [5, 8]
+  regions: [southern-asia]
+
 Leptopterna dolabrata:
   size: [7, 10]
   colours: [yellow, black, orange]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: mild
   look: narrow hairy grass bug striped black and yellow or rusty orange
+
+Lopidea:
+  size: [5, 8]
+  colours: [red, black]
+  regions: [western-north-america, eastern-north-america]
+
+Lygus:
+  size: [4.5, 7]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Lygus lineolaris:
   name:
@@ -88,6 +129,14 @@ Lygus lineolaris:
     de: 'Kaum ein Insekt ist weniger wählerisch: Sie saugt an Knospen und Früchten Hunderter Pflanzen. Achte auf das kleine gelbe V am Rücken. Eine Erdbeere mit harter, knubbeliger Spitze kann ihr Werk sein.'
   look: small mottled bronze bug with a yellow V on its back
 
+Orthops:
+  size: [3.5, 5]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Plagiognathus:
+  size: [3, 5]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Poecilocapsus lineatus:
   name:
     fr: Punaise à quatre raies
@@ -101,6 +150,10 @@ Poecilocapsus lineatus:
     es: Unas manchitas redondas y marrones en la menta o la albahaca muestran dónde ha bebido. Es rápida y se mete bajo la hoja cuando la miras. Sus crías son de un rojo vivo.
     de: Kleine runde braune Flecken auf Minze oder Basilikum zeigen, wo sie gesaugt hat. Flink huscht sie unters Blatt, sobald du hinsiehst. Ihre Larven sind knallrot.
   look: lime-yellow bug with four black stripes and an orange head
+
+Stenodema:
+  size: [7, 10]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Stenotus binotatus:
   name:

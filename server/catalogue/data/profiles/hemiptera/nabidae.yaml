@@ -25,3 +25,10 @@ Nabidae:
     es: Estas chinches rondan por hierbas y arbustos en busca de pulgones y oruguitas. Sujetan la presa con las patas delanteras, como una mantis en miniatura.
     de: Sichelwanzen pirschen in Gras und Gebüsch nach Blattläusen und kleinen Raupen. Ihre Beute halten sie mit den Vorderbeinen fest wie eine winzige Gottesanbeterin.
   look: slender dull brown bug with a curved beak and thickened front legs
+
+Himacerus:
+  size: [7, 12]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Nabis:
+  size: [6, 10]

@@ -35,3 +35,17 @@ Nepa cinerea:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: mild
   look: flat leaf-like dark brown water bug with pincer forelegs and a thin tail
+
+Ranatra:
+  size: [30, 42]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Ranatra linearis:
+  name:
+    en: Water Stick Insect
+    fr: Ranatre linéaire
+    es: Insecto palo acuático
+    de: Stabwanze
+  size: [30, 38]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia]

@@ -25,3 +25,11 @@ Notonectidae:
     es: Estos insectos reman panza arriba justo bajo la superficie de las charcas. Cazan renacuajos e insectos caídos. Vuelan bien, así que pronto encuentran un estanque nuevo.
     de: Rückenschwimmer rudern mit dem Bauch nach oben dicht unter der Wasseroberfläche. Sie jagen Kaulquappen und hineingefallene Insekten. Weil sie gut fliegen, finden sie neue Teiche schnell.
   look: boat-shaped bug swimming upside down with long oar-like hind legs
+
+Notonecta glauca:
+  name:
+    en: Common Backswimmer
+    fr: Notonecte glauque
+  size: [13, 16]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia]

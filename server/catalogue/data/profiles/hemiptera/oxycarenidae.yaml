@@ -21,6 +21,9 @@ Oxycarenidae:
     de: Diese kleinen Wanzen saugen an den Samen von Malven, Linden, Kamillen und anderen Pflanzen. Manche drängen sich im Winter zu Tausenden zusammen.
   look: tiny flat bug with a pointed dark head and silvery wings, often massed
 
+Oxycarenus:
+  size: [3, 6]
+
 Oxycarenus lavaterae:
   name:
     fr: Punaise du tilleul

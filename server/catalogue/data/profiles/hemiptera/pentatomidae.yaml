@@ -27,6 +27,16 @@ Pentatomidae:
   look: shield-shaped bug with a large triangle in the middle of its back
   larvaLook: round wingless nymph with dark plates down its back, often in clusters
 
+Acrosternum:
+  size: [9, 13]
+  colours: [green]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+
+Aelia:
+  size: [7, 12]
+  colours: [yellow, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Aelia acuminata:
   name:
     fr: Punaise à tête allongée
@@ -43,6 +53,10 @@ Aelia acuminata:
     de: Spitz und gestreift wie ein Getreidekorn verschwindet sie im trockenen Gras. Sie saugt an den reifenden Samen. Ihre Form erinnert an eine Bischofsmütze.
   look: straw-coloured striped shield bug with a pointed head, on grass
 
+Agonoscelis:
+  size: [8, 13]
+  regions: [western-north-america, eastern-north-america, central-america, sub-saharan-africa, australia]
+
 Bagrada hilaris:
   name:
     es: Chinche pintada
@@ -51,6 +65,10 @@ Bagrada hilaris:
   regions: [western-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   danger: mild
   look: small black shield bug with orange and white lines and spots
+
+Banasa:
+  size: [8, 12]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Banasa dimidiata:
   size: [8, 11]
@@ -65,6 +83,15 @@ Banasa euchlora:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
   look: jade-green shield bug with three pale spots at the triangle's corners
+
+Brochymena:
+  size: [12, 19]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Carpocoris:
+  size: [10, 14]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Carpocoris fuscispinus:
   size: [11, 14]
@@ -92,6 +119,11 @@ Carpocoris purpureipennis:
     de: Auf Sommerwiesen klettert sie über Disteln und Dolden und saugt an unreifen Samen. Ihre schwarzen Schulterecken stehen ab wie bei einer Rüstung. Manche Tiere sind golden, andere fast purpurn.
   look: ochre shield bug with purplish wings, black shoulder tips and orange legs
 
+Chinavia:
+  size: [12, 19]
+  colours: [green]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Chinavia hilaris:
   name:
     en: Green Stink Bug
@@ -106,6 +138,10 @@ Chinavia hilaris:
     es: Difícil de ver entre las hojas, bebe de cerezas silvestres, bayas de saúco y vainas. De noche suele volar a las lámparas. Sus huevos parecen filas de barrilitos con corona de púas.
     de: Im Laub kaum zu sehen, saugt sie an Wildkirschen, Holunderbeeren und Bohnen. Nachts fliegt sie oft ans Licht. Ihre Eier sehen aus wie Reihen winziger Fässer mit Stachelkrone.
   look: bright green shield bug with a thin yellow rim and black-banded antennae
+
+Chlorochroa:
+  size: [9, 19]
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
 
 Chlorochroa ligata:
   name:
@@ -123,6 +159,10 @@ Chlorochroa sayi:
   danger: mild
   look: green white-flecked shield bug with three pale spots and an orange-tipped triangle
 
+Cosmopepla:
+  size: [4, 7]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Cosmopepla lintneriana:
   size: [4, 7]
   colours: [black, red]
@@ -134,6 +174,10 @@ Cosmopepla lintneriana:
     es: Dos manchas rojas en la espalda le dan su nombre inglés, «dos veces apuñalada». Se reúne en mentas, cardos y aguileñas para chupar las semillas.
     de: Zwei roten Flecken verdankt die kleine Wanze ihren englischen Namen, „die zweimal Gestochene“. Sie sammelt sich auf Minze, Disteln und Akelei und saugt an den Samen.
   look: small black shield bug with a red cross and two red spots
+
+Cuspicona:
+  size: [8, 12]
+  regions: [australia, new-zealand-pacific]
 
 Dolycoris baccarum:
   name:
@@ -150,6 +194,18 @@ Dolycoris baccarum:
     de: 'Schau genau hin: Diese Wanze ist behaart. Sie besucht Blüten und Beeren in Hecken und Gärten. Eine Himbeere, auf der sie saß, kann scheußlich schmecken.'
   look: hairy purple-brown shield bug with black and white antennae and chequered edges
 
+Edessa:
+  size: [11, 22]
+  regions: [central-america, south-america]
+
+Eocanthecona:
+  size: [11, 16]
+  regions: [southern-asia]
+
+Erthesina:
+  size: [18, 25]
+  regions: [northern-asia, southern-asia]
+
 Erthesina fullo:
   size: [18, 25]
   colours: [black, grey, yellow]
@@ -161,6 +217,14 @@ Erthesina fullo:
     es: Esta gran chinche moteada recorre los troncos de parques y calles de Asia. Bebe savia a través de la corteza. Sus recién nacidas forman un corro alrededor de los huevos vacíos.
     de: Diese große, gesprenkelte Wanze läuft in Asiens Parks und Straßen die Stämme auf und ab. Sie saugt direkt durch die Rinde. Frisch geschlüpft sitzen die Jungen im Kreis um ihre leeren Eier.
   look: large dark yellow-speckled shield bug with a long head and pale midline
+
+Eurydema:
+  size: [5, 11]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+
+Eurydema gebleri:
+  name:
+    en: null
 
 Eurydema oleracea:
   name:
@@ -192,6 +256,11 @@ Eurydema ornata:
     de: Ihr Rücken gleicht einer bemalten Maske in Rot-Schwarz oder Creme-Schwarz. An sonnigen Stellen saugt sie an Kohl und seinen wilden Verwandten und hinterlässt helle Flecken.
   look: shield bug intricately patterned in black on red or cream
 
+Euschistus:
+  size: [9, 15]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Euschistus servus:
   name:
     fr: Punaise brune
@@ -215,6 +284,15 @@ Euthyrhynchus floridanus:
   regions: [eastern-north-america, central-america, south-america]
   danger: mild
   look: blue-black spiny-shouldered shield bug with three orange-red spots
+
+Eysarcoris:
+  size: [4, 7]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+
+Graphosoma:
+  size: [8, 13]
+  colours: [red, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Graphosoma italicum:
   name:
@@ -256,12 +334,26 @@ Halyomorpha halys:
   look: marbled brown shield bug with white-banded antennae and chequered abdomen edge
   larvaLook: dark spiny-shouldered wingless nymph with white bands on legs and antennae
 
+Holcostethus:
+  size: [7, 10]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
+Loxa:
+  size: [18, 25]
+  colours: [green]
+  regions: [eastern-north-america, central-america, south-america]
+
 Menecles insertus:
   size: [12, 14]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: flat oval brown shield bug with a rounded collar and thin pale midline
+
+Mormidea:
+  size: [5, 10]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Mormidea lugens:
   size: [5, 7]
@@ -284,6 +376,15 @@ Murgantia histrionica:
     de: Sie saugt an Kohl und Senf und speichert deren Schärfe gegen Vögel. Ihre Eier sehen aus wie weiße Fässchen mit schwarzen Reifen, meist zwölf in zwei Reihen.
   look: glossy black shield bug with bold orange, red and white patches
 
+Neottiglossa:
+  size: [4, 7]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Nezara:
+  size: [11, 17]
+  colours: [green]
+
 Nezara viridula:
   name:
     fr: Punaise verte ponctuée
@@ -300,6 +401,10 @@ Nezara viridula:
   look: green shield bug with pale wing tips and three white dots behind the thorax
   larvaLook: round black or green nymph with rows of white dots and pink edges
 
+Oebalus:
+  size: [8, 12]
+  regions: [eastern-north-america, central-america, south-america]
+
 Oebalus pugnax:
   name:
     es: Chinche del arroz
@@ -313,6 +418,11 @@ Oebalus pugnax:
     es: Las púas de sus hombros apuntan hacia delante como cuernos de toro. Vive en pastos silvestres y pasa a los arrozales cuando el grano está tierno. Puede dejar un grano vacío.
     de: Ihre Schulterdornen zeigen nach vorn wie Stierhörner. Sie lebt auf Wildgräsern und zieht in Reisfelder, solange die Körner weich sind. Ein Korn kann sie ganz leer trinken.
   look: narrow straw-coloured shield bug with sharp forward-pointing shoulder spines
+
+Palomena:
+  size: [11, 16]
+  colours: [green, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Palomena prasina:
   name:
@@ -351,6 +461,10 @@ Peribalus strictus:
   danger: mild
   look: brown shield bug with a pale-tipped triangle, chequered edges and orange-banded antennae
 
+Perillus:
+  size: [8, 12]
+  regions: [western-north-america, eastern-north-america, central-america, europe]
+
 Picromerus bidens:
   name:
     fr: Punaise à deux dents
@@ -361,6 +475,10 @@ Picromerus bidens:
   danger: mild
   look: dark brown shield bug with thorn-like shoulders and reddish legs
 
+Piezodorus:
+  size: [8, 13]
+  regions: [eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
+
 Piezodorus lituratus:
   name:
     fr: Punaise du genêt
@@ -370,6 +488,20 @@ Piezodorus lituratus:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: mild
   look: yellow-edged green shield bug with red antennae, often with purplish wings
+
+Plautia:
+  size: [9, 12]
+  colours: [green, brown]
+  regions: [northern-asia, southern-asia]
+
+Podisus:
+  size: [8, 14]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Proxys:
+  size: [9, 13]
+  regions: [eastern-north-america, central-america, south-america]
 
 Proxys punctulatus:
   size: [11, 13]
@@ -392,6 +524,11 @@ Rhaphigaster nebulosa:
     de: Diese rindenfarbene Wanze saugt an Bäumen und fliegt laut brummend. Im Herbst sonnt sie sich an Mauern und versteckt sich im Efeu. Am Bauch trägt sie einen langen Dorn, der nach vorn zeigt.
   look: mottled grey-brown shield bug with dark-speckled wing tips and banded antennae
 
+Sciocoris:
+  size: [4, 9]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Stiretrus anchorago:
   size: [7, 10]
   colours: [black, red, white]
@@ -399,9 +536,18 @@ Stiretrus anchorago:
   danger: mild
   look: domed shiny shield bug with a dark anchor pattern on red, orange or white
 
+Thyanta:
+  size: [9, 13]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Thyanta custator:
   size: [9, 12]
   colours: [green, red, brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
   look: green or tan shield bug, often with a red band across its shoulders
+
+Zicrona:
+  size: [5, 8]
+  colours: [blue]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]

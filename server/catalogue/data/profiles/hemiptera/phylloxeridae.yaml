@@ -36,3 +36,7 @@ Daktulosphaira vitifoliae:
     es: Verás sus agallas en las hojas de la vid mucho antes que al insecto. También chupa las raíces, y llegó a destruir casi todos los viñedos de Francia. Las vides se salvaron injertándolas en raíces americanas.
     de: Ihre Gallen an Weinblättern siehst du lange vor dem Tier. Sie saugt auch an den Wurzeln und zerstörte einst die meisten Weinberge Frankreichs. Die Winzer retteten ihre Reben, indem sie sie auf amerikanische Wurzeln setzten.
   look: warty green or reddish galls covering the underside of a grape leaf
+
+Phylloxera:
+  size: [0.5, 1.5]
+  regions: [eastern-north-america]

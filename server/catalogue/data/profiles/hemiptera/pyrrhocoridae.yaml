@@ -21,12 +21,20 @@ Pyrrhocoridae:
     de: Diese bunten Wanzen leben in Scharen, und die meisten saugen an Samen von Malven, Baumwolle und deren Verwandten. Paare laufen am Hinterende verbunden umher.
   look: oblong red or orange bug with black spots or bands, often in groups
 
+Dindymus:
+  size: [10, 17]
+  regions: [southern-asia, australia]
+
 Dindymus versicolor:
   size: [10, 13]
   colours: [red, black]
   regions: [australia]
   danger: harmless
   look: orange-red and black bug with a black head and yellow-green underside
+
+Dysdercus:
+  size: [8, 20]
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia]
 
 Dysdercus cingulatus:
   size: [12, 18]
@@ -48,6 +56,10 @@ Pyrrhocoris apterus:
     de: An den ersten warmen Tagen sonnen sie sich in Scharen am Fuß von Linden. Sie saugen an Linden- und Malvensamen, und die meisten können nicht fliegen. Das Muster auf dem Rücken sieht aus wie eine Maske.
   look: red bug with two round black spots and a black head, in clusters
   larvaLook: bright red wingless nymph with black wing pads and small black dots
+
+Scantius:
+  size: [7, 10]
+  regions: [western-north-america, europe, north-africa-middle-east, sub-saharan-africa]
 
 Scantius aegyptius:
   size: [7, 9]

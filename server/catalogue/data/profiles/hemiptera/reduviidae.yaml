@@ -27,6 +27,10 @@ Reduviidae:
   look: long-legged bug with a narrow head, a neck and a stout curved beak
   larvaLook: wingless long-legged nymph with a curved beak and often a raised abdomen
 
+Apiomerus:
+  size: [12, 20]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Apiomerus californicus:
   size: [12, 16]
   colours: [red, black]
@@ -42,6 +46,10 @@ Apiomerus spissipes:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: caution
   look: stout hairy reddish-brown and black assassin bug with pale-chequered edges, on flowers
+
+Arilus:
+  size: [25, 38]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Arilus cristatus:
   name:
@@ -70,6 +78,15 @@ Melanolestes picipes:
   danger: caution
   look: sturdy black assassin bug with thick front legs, sometimes red-edged or short-winged
 
+Peirates:
+  size: [10, 14]
+  colours: [red, black]
+  regions: [europe, north-africa-middle-east]
+
+Phymata:
+  size: [6, 12]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
 Phymata americana:
   size: [7, 11]
   colours: [yellow, brown]
@@ -77,12 +94,21 @@ Phymata americana:
   danger: caution
   look: chunky jagged yellow and dark brown bug with thick grasping forelegs, in flowers
 
+Pselliopus:
+  size: [11, 15]
+  colours: [orange, black]
+  regions: [eastern-north-america]
+
 Pselliopus barberi:
   size: [12, 15]
   colours: [orange, black]
   regions: [eastern-north-america]
   danger: caution
   look: bright orange assassin bug with black-ringed legs and antennae
+
+Rasahus:
+  size: [16, 23]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Rasahus hamatus:
   size: [16, 20]
@@ -146,6 +172,15 @@ Rhodnius prolixus:
     es: Esta bebedora nocturna de sangre vive en palmeras y techos de palma. Una cría puede tragar hasta diez veces su peso en una sola comida.
     de: Diese nächtliche Blutsaugerin lebt in Palmen und Palmblattdächern. Eine Larve kann bei einer Mahlzeit bis zum Zehnfachen ihres Gewichts trinken.
   look: light brown kissing bug with pale lines and a very long narrow head
+
+Rhynocoris:
+  size: [10, 18]
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
+
+Sinea:
+  size: [11, 15]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Triatoma:
   name:
@@ -229,6 +264,10 @@ Triatoma sanguisuga:
   regions: [eastern-north-america]
   danger: dangerous
   look: flat black cone-headed bug with red-orange bars round the abdomen edge
+
+Zelus:
+  size: [10, 21]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, new-zealand-pacific]
 
 Zelus longipes:
   size: [14, 19]

@@ -62,6 +62,14 @@ Corizus hyoscyami:
     de: Sie ähnelt der Feuerwanze, hat aber ganze Flügel und fliegt gut. Meist allein saugt sie an sonnigen Böschungen und Dünen an Samen. Sie soll leicht nach Zimt riechen.
   look: hairy red and black bug with a red-centred head and full wings
 
+Harmostes:
+  size: [5, 9]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Jadera:
+  size: [8, 14]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, southern-asia]
+
 Jadera haematoloma:
   size: [9, 14]
   colours: [black, red]
@@ -73,3 +81,18 @@ Jadera haematoloma:
     es: Corren en multitud bajo jaboncillos y árboles parecidos, sorbiendo las semillas caídas. Donde se plantaron árboles nuevos, el largo de su pico se adaptó a ellos en pocas décadas.
     de: Scharenweise läuft sie unter Blasen- und Seifenbäumen umher und saugt an den Samen. Wo Menschen neue Baumarten pflanzten, passte sich ihre Rüssellänge in wenigen Jahrzehnten an.
   look: slate-black bug with red eyes and red shoulder edges
+
+Leptocoris:
+  size: [11, 16]
+  colours: [red, black]
+  regions: [southern-asia, australia]
+
+Rhopalus:
+  size: [6, 9]
+  colours: [brown, red]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Stictopleurus:
+  size: [6, 9]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia]

@@ -21,6 +21,26 @@ Rhyparochromidae:
     de: Diese erdfarbenen Wanzen suchen meist im Laub nach herabgefallenen Samen. Manche tragen einen Samen an der Rüsselspitze fort, um ihn in Ruhe auszusaugen.
   look: small oblong brown and black ground bug with thickened front thighs
 
+Beosus:
+  size: [6, 8]
+  regions: [europe, north-africa-middle-east]
+
+Drymus:
+  size: [3.5, 5.5]
+  regions: [europe, northern-asia]
+
+Eremocoris:
+  size: [5, 8]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Gastrodes:
+  size: [5, 8]
+  regions: [europe, northern-asia]
+
+Metochus:
+  size: [10, 13]
+  regions: [northern-asia, southern-asia]
+
 Myodocha serripes:
   size: [8, 10]
   colours: [brown, black]
@@ -33,6 +53,14 @@ Myodocha serripes:
     de: Ihr Kopf sitzt auf einem so langen Hals, dass sie wie eine Minigiraffe aussieht. Sie sucht am Boden nach Samen und mag besonders die von Erdbeeren. Nachts kommt sie ans Licht.
   look: slender brown bug with a tiny black head on a very long neck
 
+Neopamera:
+  size: [4, 7]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Raglius:
+  size: [5, 7]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
 Rhyparochromus vulgaris:
   size: [7, 8]
   colours: [brown, black, white]
@@ -44,3 +72,11 @@ Rhyparochromus vulgaris:
     es: Esta veloz corredora busca semillas caídas en jardines y bordes de bosque. Rara vez se queda quieta al descubierto. En otoño se mete en grupo bajo la corteza o entre la leña para invernar.
     de: Diese flinke Läuferin sucht an Waldrändern und in Gärten nach Samen. Im Freien sitzt sie selten still. Im Herbst zwängen sich Gruppen zum Überwintern unter Rinde oder in Holzstapel.
   look: black and tan ground bug with black wing patches and a white tail spot
+
+Scolopostethus:
+  size: [3, 5]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Xanthochilus:
+  size: [5, 8]
+  regions: [western-north-america, europe, north-africa-middle-east]

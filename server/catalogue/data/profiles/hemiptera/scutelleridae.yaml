@@ -26,12 +26,41 @@ Scutelleridae:
     de: Ein einziger großer Schild ohne Mittelnaht bedeckt den Rücken dieser Wanzen. Sie saugen an Samen und Früchten. Manche sind braun wie Heu, andere funkeln wie Edelsteine.
   look: domed beetle-like bug with one unbroken shield, brown or brilliantly metallic
 
+Cantao:
+  size: [18, 28]
+  regions: [northern-asia, southern-asia, australia]
+
 Cantao ocellatus:
   size: [20, 28]
   colours: [orange, yellow, black]
   regions: [northern-asia, southern-asia, australia]
   danger: mild
   look: long orange or cream shield-backed bug with pale-ringed black spots
+
+Eurygaster:
+  size: [8, 14]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Homaemus aeneifrons:
+  name:
+    en: null
+
+Lampromicra:
+  size: [9, 13]
+  regions: [australia]
+
+Odontotarsus:
+  size: [8, 12]
+  regions: [europe, north-africa-middle-east]
+
+Pachycoris:
+  size: [11, 16]
+  regions: [central-america, south-america]
+
+Poecilocoris:
+  size: [15, 22]
+  regions: [northern-asia, southern-asia]
 
 Poecilocoris lewisi:
   size: [16, 20]

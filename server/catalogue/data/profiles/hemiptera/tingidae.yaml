@@ -25,3 +25,19 @@ Tingidae:
     es: Estas chinches chupan las hojas, a menudo por debajo, y las llenan de pecas claras. De cerca, sus alas parecen un encaje finísimo.
     de: Netzwanzen saugen an Blättern, oft von unten, und hinterlassen helle Sprenkel. Aus der Nähe sehen ihre Flügel aus wie feinste Spitze.
   look: tiny flat bug with lace-like netted wings and hood
+
+Corythucha:
+  size: [3, 4]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Corythucha marmorata:
+  name:
+    en: Chrysanthemum Lace Bug
+
+Stephanitis:
+  size: [3, 4]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Tingis:
+  size: [3, 4.5]
+  regions: [europe, northern-asia]

@@ -20,3 +20,7 @@ Triozidae:
     es: Estos saltadores diminutos chupan savia, y sus crías planas llevan flecos de cera. Muchos hacen que las hojas se enrollen o se abulten, un refugio más fácil de ver que el insecto.
     de: Diese winzigen Springer saugen Pflanzensaft, ihre flachen Larven tragen Wachsfransen. Viele lassen Blätter sich rollen oder wölben, und dieses Versteck findet man leichter als das Tier.
   look: tiny clear-winged jumping plant louse, or rolled and pimpled leaves
+
+Bactericera cockerelli:
+  name:
+    en: Potato Psyllid

@@ -10,7 +10,7 @@ Coleoptera:
     fr: un coléoptère
     es: un escarabajo
     de: ein Käfer
-  size: [1, 130]
+  size: [1, 150]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: dangerous
