@@ -26,3 +26,137 @@ Limacodidae:
     de: Diese pummeligen Falter fliegen nachts um Bäume und Sträucher. Ihre seltsamen Raupen gleiten auf Saugnäpfen wie Schnecken über die Blätter. Jede spinnt einen harten kleinen Kokon mit Deckel.
   look: small stout furry moth with rounded tented wings, brown or green-patched, abdomen often raised
   larvaLook: squat slug-like green or brightly patterned caterpillar without visible legs, often with spiny horns
+
+Acharia stimulea:
+  phrase:
+    en: a saddleback caterpillar
+    fr: une chenille à selle
+    es: un gusano montura
+    de: eine Sattelraupe
+  size: [26, 43]
+  colours: [brown]
+  regions: [eastern-north-america, central-america]
+  danger: dangerous
+  dangerNote:
+    en: The caterpillar's spines give a fierce sting that sometimes needs a doctor. Never touch it; if stung, wash, tell an adult, and get help at once if breathing is hard.
+    fr: Les épines de la chenille causent une piqûre violente, qui nécessite parfois un médecin. N'y touche jamais ; sinon, lave, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Las espinas de la oruga causan una picadura intensa que a veces requiere un médico. Nunca la toques; si te pica, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
+    de: Die Stacheln der Raupe brennen heftig, manchmal ist ein Arzt nötig. Nie anfassen; nach einem Stich waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+  behaviour:
+    en: The caterpillar seems to wear a green blanket with a brown saddle. It feeds under the leaves of many trees and garden plants in late summer. Its bold outfit warns everyone to stay away.
+    fr: La chenille semble porter une couverture verte et une selle brune. En fin d'été, elle mange sous les feuilles de nombreux arbres et plantes de jardin. Ce costume prévient qu'il faut rester à distance.
+    es: La oruga parece llevar una manta verde con una silla de montar. A finales del verano come bajo las hojas de muchos árboles y plantas. Su traje avisa de que no hay que acercarse.
+    de: 'Die Raupe scheint eine grüne Decke mit braunem Sattel zu tragen. Im Spätsommer frisst sie unter Blättern vieler Bäume und Gartenpflanzen. Ihre Tracht warnt: Abstand halten!'
+  look: stout glossy dark chocolate moth with tiny white dots and furry legs
+  larvaLook: brown spiny-horned slug caterpillar with a green blanket and white-ringed brown saddle
+
+Apoda biguttata:
+  size: [19, 30]
+  colours: [grey, brown]
+  regions: [eastern-north-america]
+  danger: caution
+  look: grey-brown moth with a cream line and rusty spots near the wing edge
+  larvaLook: smooth oval blue-green slug caterpillar with two pale stripes
+
+Apoda limacodes:
+  name:
+    fr: Tortue
+  size: [20, 32]
+  colours: [brown, orange]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  larvaLook: smooth oval green slug caterpillar with two yellow lines dotted red
+
+Apoda y-inversum:
+  size: [21, 30]
+  colours: [yellow, brown]
+  regions: [eastern-north-america]
+  danger: caution
+  look: pale orange-tan moth with thin brown lines forming an upside-down Y
+  larvaLook: smooth oval pale green slug caterpillar with yellow stripes and collar
+
+Euclea delphinii:
+  size: [19, 31]
+  colours: [brown, green]
+  regions: [eastern-north-america]
+  danger: caution
+  behaviour:
+    en: This chubby moth wears mint-green patches. Its flat caterpillar glides over oak and other leaves like a tiny, spiny parade float, in green, orange or red.
+    fr: Ce papillon dodu porte des taches vert menthe. Sa chenille plate glisse sur les feuilles de chêne comme un petit char de carnaval épineux, vert, orange ou rouge.
+    es: Esta polilla rechoncha luce manchas verde menta. Su oruga plana se desliza por las hojas de roble como una carroza con espinas, verde, naranja o roja.
+    de: Dieser pummelige Falter trägt mintgrüne Flecken. Seine flache Raupe gleitet wie ein stacheliger kleiner Festwagen über Eichenblätter, in Grün, Orange oder Rot.
+  look: stout brown moth with mint green patches edged white
+  larvaLook: flattened green or orange slug caterpillar with rows of spiny lobes
+
+Euclea incisa:
+  size: [19, 27]
+  colours: [green, brown]
+  regions: [eastern-north-america]
+  danger: caution
+  look: stout moth with mostly bright green wings edged brown
+
+Isa textula:
+  size: [17, 25]
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: caution
+  look: small fuzzy pale orange-brown moth with silvery grey wavy sheen
+  larvaLook: flat pale green oval caterpillar fringed with feathery spiny lobes
+
+Isochaetes beutenmuelleri:
+  size: [19, 24]
+  colours: [yellow, brown]
+  regions: [eastern-north-america]
+  danger: caution
+  look: fuzzy yellowish moth with orange-brown blotches and tufted legs
+  larvaLook: translucent pale green caterpillar covered in glassy spiny arms
+
+Lithacodes fasciola:
+  size: [15, 25]
+  colours: [brown, orange]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  dangerNote:
+    en: The caterpillar has no big spines, but many of its relatives sting. Leave it on its leaf.
+    fr: La chenille n'a pas de grosses épines, mais beaucoup de ses cousines piquent. Laisse-la sur sa feuille.
+    es: La oruga no tiene grandes espinas, pero muchas parientes suyas pican. Déjala en su hoja.
+    de: Die Raupe hat keine großen Stacheln, doch viele Verwandte brennen. Lass sie auf ihrem Blatt.
+  look: small orange-brown moth with a jagged white band and raised abdomen
+  larvaLook: smooth oval yellow-green slug caterpillar with pitted back
+
+Parasa chloris:
+  size: [18, 27]
+  colours: [green, brown]
+  regions: [eastern-north-america]
+  danger: caution
+  look: stout brown moth with green thorax and broad green band
+  larvaLook: humped tan or pinkish slug caterpillar with spine clusters and a pointed tail
+
+Phobetron pithecium:
+  size: [20, 28]
+  colours: [brown, black]
+  regions: [eastern-north-america]
+  danger: caution
+  look: dark purplish brown moth with pale leg tufts, males with translucent wings
+  larvaLook: brown furry caterpillar with curling arms, like a dead leaf or spider
+
+Prolimacodes badia:
+  size: [24, 35]
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: mild
+  dangerNote:
+    en: The smooth caterpillar has no spines but can ooze a smelly liquid. Wash your hands after contact.
+    fr: La chenille lisse n'a pas d'épines, mais peut suinter un liquide malodorant. Lave-toi les mains après un contact.
+    es: La oruga lisa no tiene espinas, pero puede soltar un líquido maloliente. Lávate las manos si la tocas.
+    de: Die glatte Raupe hat keine Stacheln, kann aber stinkende Tropfen abgeben. Wasch dir danach die Hände.
+  look: pale brown moth with a large dark semicircle edged white on each wing
+  larvaLook: smooth green boat-shaped slug caterpillar with brown marks and a pointed tail
+
+Tortricidia testacea:
+  size: [15, 26]
+  colours: [orange, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  look: small pale orange moth with a diffuse rusty diagonal shade
+  larvaLook: smooth oval green slug caterpillar with a red patch on its back

@@ -26,3 +26,53 @@ Megalopygidae:
     de: Diese wolligen Falter fliegen nachts in Amerika. Ihre Raupen fressen Laub von Bäumen und Sträuchern. Viele sehen aus wie ein weiches Fellbüschel, doch darunter stecken Giftstacheln.
   look: stout woolly cream, white or orange-brown moth with wavy fur on wings and fluffy legs
   larvaLook: plump caterpillar hidden under long silky fur, or dotted with tufts of bristles
+
+Megalopyge:
+  size: [24, 75]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Megalopyge crispata:
+  size: [25, 40]
+  colours: [white, yellow]
+  regions: [eastern-north-america]
+  danger: dangerous
+  look: woolly cream moth with crinkled black and brown waves
+  larvaLook: oval caterpillar under wispy white or dense tan fur
+
+Megalopyge opercularis:
+  name:
+    es: Oruga peluche
+  phrase:
+    en: a puss caterpillar
+    fr: une chenille-peluche venimeuse
+    es: una oruga peluche
+    de: eine giftige Pelzraupe
+  size: [24, 40]
+  colours: [yellow, orange, brown]
+  regions: [eastern-north-america, central-america]
+  danger: dangerous
+  dangerNote:
+    en: Spines under the caterpillar's soft fur cause intense pain and can make you ill enough to need a doctor. Never touch it; if stung, wash, tell an adult, and get help at once if breathing is hard.
+    fr: Sous sa douce fourrure, les épines de la chenille causent une douleur intense et parfois un malaise à montrer au médecin. N'y touche jamais ; sinon, lave, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Bajo su suave pelo, las espinas de la oruga causan un dolor intenso y un malestar que puede requerir un médico. Nunca la toques; si te pica, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
+    de: Stacheln unter dem weichen Pelz der Raupe schmerzen heftig und können so krank machen, dass ein Arzt nötig ist. Nie anfassen; nach einem Stich waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+  behaviour:
+    en: Its caterpillar looks like a tiny wig lying on an oak or elm leaf. It is one of the most venomous in North America. Its tough cocoon has a little trapdoor for the moth.
+    fr: Sa chenille ressemble à une perruque miniature posée sur une feuille de chêne ou d'orme. C'est l'une des plus venimeuses d'Amérique du Nord. Son solide cocon a une petite trappe de sortie.
+    es: Su oruga parece una peluca diminuta sobre una hoja de roble u olmo. Es de las más venenosas de Norteamérica. Su duro capullo tiene una puertecita para la polilla.
+    de: Die Raupe sieht aus wie eine winzige Perücke auf einem Eichen- oder Ulmenblatt. Sie gehört zu den giftigsten Nordamerikas. Ihr fester Kokon hat eine kleine Falltür für den Falter.
+  look: very woolly orange and cream moth with wavy fur and black fluffy feet
+  larvaLook: teardrop-shaped caterpillar hidden under combed grey or tan fur with a tail
+
+Norape:
+  size: [22, 38]
+  colours: [white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Norape ovina:
+  size: [27, 33]
+  colours: [white]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: dangerous
+  look: pure white fluffy moth with orange feathery antennae
+  larvaLook: black and orange caterpillar with rows of yellow bristly spots

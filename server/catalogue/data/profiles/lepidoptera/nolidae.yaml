@@ -25,3 +25,16 @@ Nolidae:
     es: Estas polillas nocturnas suelen ser grises como la corteza o verdes como las hojas. Sus orugas comen hojas, brotes o semillas. Muchas tejen un capullo con forma de barca volcada.
     de: Diese Nachtfalter sind oft grau wie Rinde oder grün wie Laub. Ihre Raupen fressen Blätter, Knospen oder Samen. Viele spinnen einen Kokon, der wie ein umgedrehter Kahn aussieht.
   look: small triangular grey or white moth with raised scale tufts, or a plain green one
+
+Uraba lugens:
+  size: [20, 30]
+  colours: [grey]
+  regions: [australia, new-zealand-pacific]
+  danger: caution
+  dangerNote:
+    en: The caterpillar's bristles sting and raise itchy welts. Do not touch; if stung, wash and tell an adult.
+    fr: Les poils de la chenille piquent et causent des plaques. N'y touche pas ; sinon, lave-toi et préviens un adulte.
+    es: Las cerdas de la oruga pican y causan ronchas. No la toques; si te pica, lávate y avisa a un adulto.
+    de: Die Borsten der Raupe brennen und machen Quaddeln. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  look: small grey moth with fine wavy dark lines
+  larvaLook: hairy yellow and brown caterpillar wearing a stack of old head capsules

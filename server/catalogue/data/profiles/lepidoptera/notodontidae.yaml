@@ -26,3 +26,392 @@ Notodontidae:
     de: Die meisten dieser pelzigen Falter fliegen nachts und wirken tagsüber wie Rinde oder Zweigstücke. Ihre Raupen fressen Baumlaub. Viele haben Höcker, Hörner oder Schwänze und bäumen sich bei Gefahr auf.
   look: stout furry grey or brown moth with long roofed wings, often a tuft on its back
   larvaLook: green or striped caterpillar with humps or tails, resting with its rear end raised
+
+Anaphe:
+  phrase:
+    en: an African processionary moth
+    fr: une processionnaire africaine
+    es: una procesionaria africana
+    de: ein afrikanischer Prozessionsspinner
+  size: [35, 55]
+  colours: [white, brown]
+  regions: [sub-saharan-africa]
+  danger: caution
+  dangerNote:
+    en: Hairs from the caterpillars, nests and moths can cause a strong rash. Keep away; after contact, wash and tell an adult.
+    fr: Les poils des chenilles, des nids et des papillons irritent fortement. Reste à distance ; sinon, lave-toi et préviens un adulte.
+    es: Los pelos de orugas, nidos y polillas irritan mucho. Aléjate; si los tocas, lávate y avisa a un adulto.
+    de: Haare von Raupen, Nestern und Faltern reizen stark. Halte Abstand; nach Kontakt waschen und einem Erwachsenen Bescheid sagen.
+  larvaLook: long-haired pale caterpillars in dense clusters or processions
+
+Cerura:
+  size: [55, 80]
+  colours: [white, grey]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  dangerNote:
+    en: If teased, the caterpillar can squirt acid that stings the eyes. Keep your face away, and rinse with water if splashed.
+    fr: Agacée, la chenille peut projeter un acide qui brûle les yeux. Éloigne ton visage et rince à l'eau en cas d'éclaboussure.
+    es: Si la molestan, la oruga puede lanzar un ácido que irrita los ojos. Aparta la cara y enjuágate con agua si te salpica.
+    de: Gereizt kann die Raupe Säure spritzen, die in den Augen brennt. Halte das Gesicht fern und spül Spritzer mit Wasser ab.
+  larvaLook: fat green caterpillar with dark saddle, red-ringed face and two whip tails
+
+Cerura vinula:
+  name:
+    fr: Grande Queue fourchue
+    de: Großer Gabelschwanz
+  size: [58, 78]
+  colours: [white, grey]
+  regions: [europe, northern-asia]
+  behaviour:
+    en: This moth is as fluffy as a cat. Its caterpillar eats willow and poplar. When scared, it pulls a red false face and waves two pink whips from its tail.
+    fr: Ce papillon est doux comme un chat. Sa chenille mange saule et peuplier. Effrayée, elle montre un faux visage rouge et agite deux fouets roses au bout de sa queue.
+    es: Esta polilla es peluda como un gato. Su oruga come sauce y álamo. Si se asusta, muestra una falsa cara roja y agita dos látigos rosados con la cola.
+    de: Dieser Falter ist flauschig wie eine Katze. Seine Raupe frisst Weide und Pappel. Bei Angst zeigt sie eine rote Fratze und schwenkt zwei rosa Peitschen.
+
+Clostera albosigma:
+  size: [28, 38]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: grey-brown moth with chocolate wingtips bordered by a white S, tail raised
+
+Clostera apicalis:
+  size: [28, 33]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: grey-brown moth with crossing pale lines, rusty patch and raised tail
+
+Datana integerrima:
+  name:
+    en: Walnut Caterpillar Moth
+  size: [35, 55]
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: mild
+  look: rolled tan moth with thin cross lines and a dark rusty thorax
+  larvaLook: black caterpillars with long white hairs, clustered and arching both ends
+
+Datana ministra:
+  size: [40, 53]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: rolled reddish tan moth with scalloped edges, thin lines and rusty thorax
+  larvaLook: black and yellow striped caterpillars with orange neck, arching both ends
+
+Destolmia lineata:
+  size: [40, 55]
+  colours: [grey, brown]
+  regions: [australia]
+  danger: mild
+  look: furry grey moth with fine dark lines and a crested thorax
+
+Ellida caniplaga:
+  size: [34, 44]
+  colours: [grey]
+  regions: [eastern-north-america]
+  danger: mild
+  look: grey moth with three short black lines and a pale patch mid-wing
+
+Epicoma:
+  phrase:
+    en: an Australian processionary moth
+    fr: une processionnaire australienne
+    es: una procesionaria australiana
+    de: ein australischer Prozessionsspinner
+  size: [28, 45]
+  regions: [australia]
+  danger: caution
+  dangerNote:
+    en: The caterpillar's hairs can cause a rash. Do not touch; if you did, wash and tell an adult.
+    fr: Les poils de la chenille peuvent irriter. N'y touche pas ; sinon, lave-toi et préviens un adulte.
+    es: Los pelos de la oruga pueden irritar. No la toques; si ocurre, lávate y avisa a un adulto.
+    de: Die Haare der Raupe können reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  larvaLook: dark grey hairy tufted caterpillar, often in groups
+
+Furcula borealis:
+  size: [31, 42]
+  colours: [white, grey, black]
+  regions: [eastern-north-america]
+  danger: mild
+  look: white moth with dark grey orange-flecked band and black dots
+  larvaLook: green caterpillar with brown saddle and two long tails
+
+Gluphisia septentrionis:
+  size: [25, 33]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Males of this grey moth drink from puddles to collect salt. They gulp hundreds of times their own weight and squirt the water out behind. The caterpillar eats poplar.
+    fr: Les mâles boivent dans les flaques pour y trouver du sel. Ils avalent des centaines de fois leur poids et rejettent l'eau en jets. La chenille mange le peuplier.
+    es: Los machos beben en los charcos para conseguir sal. Tragan cientos de veces su peso y expulsan el agua a chorros. La oruga come álamo.
+    de: Die Männchen trinken an Pfützen, um Salz zu sammeln. Sie schlucken das Hundertfache ihres Gewichts und spritzen das Wasser hinten hinaus. Die Raupe frisst Pappel.
+  look: small furry grey moth with dark lines and a yellowish middle band
+
+Heterocampa biundata:
+  size: [38, 56]
+  colours: [green, grey]
+  regions: [eastern-north-america]
+  danger: mild
+  look: olive-green moth with doubled wavy rusty lines
+
+Heterocampa guttivitta:
+  size: [32, 45]
+  colours: [grey, green]
+  regions: [eastern-north-america]
+  danger: mild
+  look: mottled grey-olive moth with faint lines and a row of dark dots
+
+Heterocampa umbrata:
+  size: [42, 62]
+  colours: [grey, green]
+  regions: [eastern-north-america]
+  danger: mild
+  look: mossy grey-green moth with black arcs and a whitish patch near the tip
+
+Lochmaeus:
+  phrase:
+    en: an acid-spraying prominent
+    fr: un notodonte à chenille cracheuse
+    es: una polilla de oruga lanzaácido
+    de: ein Zahnspinner mit Säureraupe
+  size: [32, 50]
+  colours: [grey]
+  regions: [eastern-north-america]
+  danger: caution
+  dangerNote:
+    en: The caterpillar can spray an acid that blisters skin. Do not handle it; if sprayed, wash and tell an adult.
+    fr: La chenille peut projeter un acide qui donne des cloques. Ne la prends pas ; sinon, lave-toi et préviens un adulte.
+    es: La oruga puede lanzar un ácido que causa ampollas. No la toques; si te salpica, lávate y avisa a un adulto.
+    de: Die Raupe kann Säure spritzen, die Blasen macht. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  larvaLook: smooth green caterpillar with pale stripes, reddish back and dark-striped head
+
+Lochmaeus bilineata:
+  size: [32, 42]
+  colours: [grey, brown]
+  regions: [eastern-north-america]
+  danger: caution
+  look: grey moth with two doubled scalloped lines and a thin dark crescent
+
+Macrurocampa marthesia:
+  size: [38, 55]
+  colours: [grey, white]
+  regions: [eastern-north-america]
+  danger: mild
+  look: pale mottled grey moth with a dark greenish grey wing base
+
+Nadata gibbosa:
+  size: [38, 59]
+  colours: [yellow, orange]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This golden moth has a pointed furry crest. Its green caterpillar eats oak leaves. When alarmed, it curls up and shows yellow jaws that look like staring eyes.
+    fr: Ce papillon doré porte une crête de fourrure. Sa chenille verte mange le chêne. Inquiète, elle s'enroule et montre des mâchoires jaunes qui ressemblent à des yeux.
+    es: Esta polilla dorada lleva una cresta peluda. Su oruga verde come roble. Si se alarma, se enrosca y enseña unas mandíbulas amarillas que parecen ojos.
+    de: Dieser goldene Falter trägt einen spitzen Pelzschopf. Seine grüne Raupe frisst Eichenlaub. Bei Gefahr rollt sie sich ein und zeigt gelbe Kiefer, die wie Augen wirken.
+  look: yellow-orange moth with a pointed thorax crest and two small white dots
+  larvaLook: stout pale green caterpillar with big head, yellow jaws and faint side stripe
+
+Nerice bidentata:
+  size: [30, 40]
+  colours: [brown, grey]
+  regions: [eastern-north-america]
+  danger: mild
+  look: moth with brown front half and grey rear half meeting in two teeth
+
+Ochrogaster lunifer:
+  phrase:
+    en: a processionary moth
+    fr: une processionnaire
+    es: una procesionaria
+    de: ein Prozessionsspinner
+  size: [38, 60]
+  colours: [brown, white, orange]
+  regions: [australia]
+  danger: dangerous
+  dangerNote:
+    en: Hairs from the caterpillars, nests and moths can cause a severe rash and injure eyes. Keep well away; after contact, wash, tell an adult, and get help at once if breathing is hard.
+    fr: Les poils des chenilles, des nids et des papillons peuvent gravement irriter la peau et les yeux. Reste loin ; après un contact, lave-toi, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Los pelos de orugas, nidos y polillas pueden dañar mucho la piel y los ojos. Aléjate; si te tocan, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
+    de: Haare von Raupen, Nestern und Faltern können Haut und Augen schwer reizen. Bleib weit weg; nach Kontakt waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+  look: shaggy brown moth with white spot or streaks and an orange banded white-tipped abdomen
+  larvaLook: very hairy grey-brown caterpillars in a long head-to-tail line
+
+Paraeschra georgica:
+  size: [40, 50]
+  colours: [grey]
+  regions: [eastern-north-america]
+  danger: mild
+  look: grey moth with fine black streaks, jagged pale lines and a back tuft
+
+Peridea angulosa:
+  size: [35, 55]
+  colours: [grey]
+  regions: [eastern-north-america]
+  danger: mild
+  look: furry grey moth with orange-edged zigzag lines and a black back tuft
+
+Peridea basitriens:
+  size: [35, 50]
+  colours: [grey, brown]
+  regions: [eastern-north-america]
+  danger: mild
+  look: grey moth with a brown oval outlined at each wing base
+
+Peridea ferruginea:
+  size: [42, 55]
+  colours: [brown, grey]
+  regions: [eastern-north-america]
+  danger: mild
+  look: furry grey and rusty brown moth with pale patches and a back tuft
+
+Phalera bucephala:
+  name:
+    fr: Bucéphale
+    es: Pájaro luna
+  size: [45, 65]
+  colours: [grey, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: This moth looks exactly like a snapped birch twig, with pale wood at both ends. Its yellow and black caterpillars feed in crowds and strip one branch at a time.
+    fr: Ce papillon imite à la perfection une brindille de bouleau cassée, claire aux deux bouts. Ses chenilles jaune et noir mangent en troupe, une branche après l'autre.
+    es: Parece exactamente una ramita de abedul partida, clara por los dos extremos. Sus orugas amarillas y negras comen en grupo y pelan rama tras rama.
+    de: Dieser Falter sieht genau aus wie ein abgebrochener Birkenzweig mit hellen Enden. Seine gelb-schwarzen Raupen fressen in Scharen einen Ast nach dem anderen kahl.
+  look: silver-grey rolled moth with buff head and wingtips, like a broken birch twig
+  larvaLook: yellow and black chequered softly hairy caterpillars in clusters
+
+Pheosia rimosa:
+  size: [43, 62]
+  colours: [white, black, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: long whitish moth with dark brown and black wing edges
+
+Pheosidea elegans:
+  size: [45, 60]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: long smooth silver-grey moth with rusty wing bases and a dark tuft
+
+Phryganidia californica:
+  size: [25, 35]
+  colours: [brown, grey]
+  regions: [western-north-america]
+  danger: harmless
+  look: plain translucent tan moth with darker veins and feathery antennae
+  larvaLook: smooth black and yellow striped caterpillar with a large round brown head
+
+Schizura concinna:
+  name:
+    en: Red-humped Caterpillar Moth
+  size: [30, 35]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: tan moth with grey front edge, maroon inner edge and a black dot
+  larvaLook: yellow, black and white striped caterpillar with red head and red hump
+
+Schizura ipomaeae:
+  size: [36, 47]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: rolled grey-brown twig-like moth with fine streaks and a small crescent
+
+Schizura unicornis:
+  size: [24, 35]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  behaviour:
+    en: Its caterpillar has a horn on its back, like a unicorn. It sits in the gap it has eaten in a leaf and passes for the ragged brown edge.
+    fr: Sa chenille porte une corne sur le dos, comme une licorne. Elle s'installe dans le trou qu'elle a grignoté et passe pour le bord bruni de la feuille.
+    es: Su oruga tiene un cuerno en el lomo, como un unicornio. Se coloca en el hueco que ha comido y pasa por el borde seco de la hoja.
+    de: Seine Raupe trägt ein Horn auf dem Rücken wie ein Einhorn. Sie setzt sich in die selbst gefressene Lücke und spielt den braunen Blattrand.
+  look: rolled twig-like grey moth with greenish, rusty and black marks
+  larvaLook: brown caterpillar with a green collar section and a horn on its back
+
+Stauropus fagi:
+  name:
+    fr: Bombyx du hêtre
+    de: Buchen-Zahnspinner
+  size: [45, 65]
+  colours: [grey, brown]
+  regions: [europe, northern-asia]
+  danger: mild
+  look: furry grey-brown moth with hindwings jutting out from under the forewings
+  larvaLook: brown lobster-like caterpillar with very long front legs and swollen raised tail
+
+Thaumetopoea:
+  phrase:
+    en: a processionary moth
+    fr: une processionnaire
+    es: una procesionaria
+    de: ein Prozessionsspinner
+  size: [25, 48]
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east]
+  danger: dangerous
+  dangerNote:
+    en: Tiny hairs from the caterpillars and their nests can badly harm skin, eyes and airways, and dogs too. Keep well away; after contact, wash, tell an adult, and get help at once if breathing is hard.
+    fr: Les poils minuscules des chenilles et des nids peuvent gravement irriter la peau, les yeux et les bronches, et blesser les chiens. Reste loin ; après un contact, lave-toi, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Los pelitos de las orugas y sus nidos pueden dañar la piel, los ojos y las vías respiratorias, y también a los perros. Aléjate; si te tocan, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
+    de: Winzige Haare der Raupen und Nester können Haut, Augen und Atemwegen sehr schaden, auch Hunden. Bleib weit weg; nach Kontakt waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+  larvaLook: hairy grey caterpillars massed together or walking head to tail
+
+Thaumetopoea pityocampa:
+  name:
+    en: Pine Processionary
+    fr: Processionnaire du pin
+    es: Procesionaria del pino
+    de: Pinien-Prozessionsspinner
+  size: [31, 48]
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east]
+  danger: dangerous
+  behaviour:
+    en: The caterpillars spend the winter in white silk nests high in pine trees and eat needles at night. Towards spring they march down nose to tail to bury themselves in the soil.
+    fr: Les chenilles passent l'hiver dans des nids de soie blanche en haut des pins et mangent les aiguilles la nuit. Vers le printemps, elles descendent en file indienne pour s'enterrer.
+    es: Las orugas pasan el invierno en bolsones de seda en lo alto de los pinos y comen agujas de noche. Hacia la primavera bajan en fila india para enterrarse.
+    de: Die Raupen überwintern in weißen Nestern hoch in Kiefern und fressen nachts Nadeln. Zum Frühling hin ziehen sie im Gänsemarsch hinab und graben sich ein.
+  look: furry grey moth with dark cross lines and white hindwings with a dark spot
+  larvaLook: orange-backed grey hairy caterpillars in a single file, or white silk nest in pine
+
+Thaumetopoea processionea:
+  name:
+    fr: Processionnaire du chêne
+    es: Procesionaria del roble
+  size: [25, 36]
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east]
+  danger: dangerous
+  behaviour:
+    en: In late spring the caterpillars march along oak branches in long lines to feed. They rest in silk nests on the trunk. Even an old, empty nest stays full of stinging hairs for years.
+    fr: À la fin du printemps, les chenilles défilent sur les branches des chênes pour aller manger. Elles se reposent dans des nids de soie sur le tronc. Même vide, un nid reste urticant pendant des années.
+    es: A finales de la primavera, las orugas desfilan por las ramas de los robles para comer. Descansan en nidos de seda en el tronco. Incluso vacío, un nido sigue siendo urticante durante años.
+    de: Im späten Frühling ziehen die Raupen in langen Reihen zum Fressen über Eichenäste. Sie ruhen in Nestern am Stamm. Selbst ein leeres Nest bleibt jahrelang voller Brennhaare.
+  look: small furry grey-brown moth with blurred dark cross bands
+  larvaLook: grey dark-backed caterpillars with long white hairs, massed on an oak trunk
+
+Trichiocercus:
+  phrase:
+    en: a long-tailed bombyx
+    fr: une processionnaire australienne
+    es: una procesionaria australiana
+    de: ein australischer Prozessionsspinner
+  size: [35, 48]
+  colours: [white]
+  regions: [australia]
+  danger: caution
+  dangerNote:
+    en: The caterpillar's hairs can cause a rash. Do not touch; if you did, wash and tell an adult.
+    fr: Les poils de la chenille peuvent irriter. N'y touche pas ; sinon, lave-toi et préviens un adulte.
+    es: Los pelos de la oruga pueden irritar. No la toques; si ocurre, lávate y avisa a un adulto.
+    de: Die Haare der Raupe können reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  larvaLook: hairy dark caterpillar with a hump near the tail, on gum leaves

@@ -26,3 +26,396 @@ Saturniidae:
     de: Zu dieser Familie gehören einige der größten Falter der Welt. Die Raupen fressen Unmengen Laub, denn die Falter können nichts fressen. Mit seinen gefiederten Fühlern riecht ein Männchen ein Weibchen von Weitem.
   look: very large furry moth with broad wings, eyespots or clear windows, and feathery antennae
   larvaLook: very large plump caterpillar, often green, with coloured knobs, horns or branched spines
+
+Actias luna:
+  name:
+    en: Luna Moth
+    fr: Papillon lune
+    es: Mariposa luna
+    de: Luna-Motte
+  size: [75, 115]
+  colours: [green]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Its long tails spin as it flies and trick bats into biting the wrong end. The moth lives about a week and never eats. Its caterpillar grows on birch, walnut and other trees.
+    fr: Ses longues queues tournoient en vol et trompent les chauves-souris, qui visent le mauvais bout. Il vit environ une semaine sans manger. Sa chenille grandit sur le bouleau, le noyer et d'autres arbres.
+    es: Sus largas colas giran en vuelo y engañan a los murciélagos, que muerden donde no es. Vive cerca de una semana sin comer. Su oruga crece en abedules, nogales y otros árboles.
+    de: Seine langen Schwänze wirbeln im Flug, sodass Fledermäuse nach dem falschen Ende schnappen. Er lebt etwa eine Woche und frisst nie. Die Raupe wächst an Birke, Walnuss und anderen Bäumen.
+  look: large pale green moth with long twisted tails and purple front edges
+  larvaLook: plump lime caterpillar with small red dots and a yellow side line
+
+Actias ningpoana:
+  name:
+    en: Chinese Moon Moth
+  size: [110, 150]
+  colours: [green]
+  regions: [northern-asia, southern-asia]
+
+Anisota senatoria:
+  size: [30, 55]
+  colours: [orange, brown]
+  regions: [eastern-north-america]
+  danger: mild
+  look: orange speckled moth with a white spot and slanted line on each forewing
+  larvaLook: black caterpillar with orange stripes and two black horns
+
+Anisota stigma:
+  size: [40, 70]
+  colours: [orange, brown]
+  regions: [eastern-north-america]
+  danger: mild
+  look: heavily freckled orange-brown moth with a white spot and pinkish tint
+  larvaLook: reddish brown white-speckled caterpillar with spines and two curved horns
+
+Anisota virginiensis:
+  size: [42, 66]
+  colours: [orange, purple, brown]
+  regions: [eastern-north-america]
+  danger: mild
+  look: orange-brown moth with purplish margins and one white spot per forewing
+  larvaLook: grey-green caterpillar with pink stripes and two black horns
+
+Antheraea polyphemus:
+  name:
+    fr: Polyphème d'Amérique
+    es: Polilla Polifemo
+  size: [100, 150]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Named after a one-eyed giant, this moth startles birds by flashing huge eyespots. Its green caterpillar eats oak, birch and maple, and wraps its cocoon in a leaf.
+    fr: Ce papillon au nom de cyclope effraie les oiseaux en montrant d'énormes faux yeux. Sa chenille verte mange chêne, bouleau et érable, et enveloppe son cocon d'une feuille.
+    es: Con nombre de cíclope, asusta a las aves mostrando enormes ojos falsos. Su oruga verde come roble, abedul y arce, y envuelve su capullo en una hoja.
+    de: Der nach einem Zyklopen benannte Falter erschreckt Vögel mit riesigen Augenflecken. Seine grüne Raupe frisst Eiche, Birke und Ahorn und hüllt ihren Kokon in ein Blatt.
+  look: huge tan moth with clear yellow-ringed spots and large blue-black hindwing eyespots
+  larvaLook: fat bright green accordion-shaped caterpillar with brown head and thin yellow side lines
+
+Attacus atlas:
+  name:
+    fr: Atlas
+    es: Mariposa atlas
+    de: Atlasspinner
+  size: [200, 270]
+  colours: [brown, red, orange]
+  regions: [southern-asia]
+  danger: harmless
+  behaviour:
+    en: This giant is as wide as a dinner plate, and its wingtips look like snakes' heads. It cannot eat and lives only a week or two, on what it stored as a caterpillar.
+    fr: Ce géant est large comme une assiette, et le bout de ses ailes ressemble à une tête de serpent. Il ne mange pas et vit une ou deux semaines sur ses réserves de chenille.
+    es: Es tan ancha como un plato, y las puntas de sus alas parecen cabezas de serpiente. No puede comer y vive una o dos semanas de lo que guardó siendo oruga.
+    de: Dieser Riese ist breit wie ein Teller, und seine Flügelspitzen gleichen Schlangenköpfen. Er kann nicht fressen und lebt ein bis zwei Wochen von seinen Vorräten.
+  look: gigantic rusty moth with triangular clear windows and snake-head wingtips
+  larvaLook: huge pale green caterpillar with soft spines dusted in white wax
+
+Automeris:
+  phrase:
+    en: an io moth or a relative
+    fr: un automéris
+    es: una polilla de oruga quemadora
+    de: ein Automeris-Falter
+  size: [50, 130]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: dangerous
+  dangerNote:
+    en: The caterpillar's branched spines give a burning sting, and a strong reaction needs a doctor. Never touch it; if stung, wash, tell an adult, and get help at once if breathing is hard.
+    fr: Les épines ramifiées de la chenille brûlent, et une forte réaction nécessite un médecin. N'y touche jamais ; sinon, lave, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Las espinas ramificadas de la oruga queman, y una reacción fuerte requiere un médico. Nunca la toques; si te pica, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
+    de: Die verzweigten Stacheln der Raupe brennen, bei starker Reaktion ist ein Arzt nötig. Nie anfassen; nach einem Stich waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+  larvaLook: green or yellowish caterpillar covered in starbursts of branched spines
+
+Automeris io:
+  name:
+    fr: Automéris io
+  size: [50, 80]
+  colours: [yellow, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: dangerous
+  behaviour:
+    en: When startled, this moth flicks open its wings to show two staring eyes. Its spiny green caterpillars eat many trees and shrubs, and walk in single file when young.
+    fr: Surpris, ce papillon ouvre les ailes et montre deux gros yeux fixes. Ses chenilles vertes et épineuses mangent arbres et arbustes, et marchent en file quand elles sont jeunes.
+    es: Si se asusta, abre las alas y muestra dos grandes ojos. Sus orugas verdes y espinosas comen árboles y arbustos, y de jóvenes caminan en fila.
+    de: Erschreckt klappt er die Flügel auf und zeigt zwei starrende Augen. Seine grünen Stachelraupen fressen an Bäumen und Sträuchern und laufen jung im Gänsemarsch.
+  look: yellow or reddish brown moth with a big blue-black eyespot on each hindwing
+  larvaLook: lime caterpillar with green spine clusters and a red and white side stripe
+
+Callosamia angulifera:
+  size: [80, 110]
+  colours: [brown, orange]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: large brown or orange-tan moth with angular white marks and wingtip eyespots
+
+Callosamia promethea:
+  name:
+    fr: Saturnie du cerisier
+  size: [75, 100]
+  colours: [black, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: The dark male flies in the afternoon, looking like a bad-tasting swallowtail. The caterpillar ties a leaf to its twig with silk and spends the winter dangling inside it.
+    fr: Le mâle sombre vole l'après-midi et imite un papillon au mauvais goût. La chenille attache une feuille à sa branche avec de la soie et passe l'hiver suspendue dedans.
+    es: El oscuro macho vuela por la tarde e imita a una mariposa de mal sabor. La oruga ata una hoja a su rama con seda y pasa el invierno colgada dentro.
+    de: Das dunkle Männchen fliegt nachmittags und gleicht einem ungenießbaren Ritterfalter. Die Raupe bindet ein Blatt mit Seide am Zweig fest und baumelt darin den Winter über.
+  look: large blackish male or red-brown female with tan borders and wingtip eyespots
+  larvaLook: pale blue-green caterpillar with four red knobs and one yellow knob
+
+Citheronia regalis:
+  size: [95, 155]
+  colours: [orange, grey, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  dangerNote:
+    en: The caterpillar's huge horns look frightening, but they do not sting.
+    fr: Les énormes cornes de la chenille font peur, mais elles ne piquent pas.
+    es: Los enormes cuernos de la oruga asustan, pero no pican.
+    de: Die riesigen Hörner der Raupe wirken bedrohlich, brennen aber nicht.
+  look: huge grey moth with orange veins, cream spots and orange body
+  larvaLook: enormous blue-green caterpillar with long curved orange black-tipped horns
+
+Coloradia pandora:
+  size: [70, 100]
+  colours: [grey, brown]
+  regions: [western-north-america, central-america]
+  danger: caution
+  dangerNote:
+    en: The caterpillar's spines can sting. Do not touch; if stung, wash and tell an adult.
+    fr: Les épines de la chenille peuvent piquer. N'y touche pas ; sinon, lave-toi et préviens un adulte.
+    es: Las espinas de la oruga pueden picar. No la toques; si te pica, lávate y avisa a un adulto.
+    de: Die Stacheln der Raupe können brennen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  look: heavy grey-brown moth with jagged bands, black dots and pinkish hindwings
+  larvaLook: brownish striped caterpillar with short branched spines on pine
+
+Cricula:
+  phrase:
+    en: a cricula silk moth
+    fr: un bombyx à soie dorée
+    es: una polilla de seda dorada
+    de: ein Goldseidenspinner
+  size: [55, 85]
+  colours: [orange, brown]
+  regions: [southern-asia]
+  danger: caution
+  dangerNote:
+    en: The caterpillar's bristles can cause a rash. Do not touch; if you did, wash and tell an adult.
+    fr: Les poils de la chenille peuvent irriter. N'y touche pas ; sinon, lave-toi et préviens un adulte.
+    es: Las cerdas de la oruga pueden irritar. No la toques; si ocurre, lávate y avisa a un adulto.
+    de: Die Borsten der Raupe können reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  larvaLook: dark red-banded caterpillar with yellow dots and long white hairs
+
+Dryocampa rubicunda:
+  name:
+    fr: Anisote de l'érable
+  size: [32, 50]
+  colours: [yellow, purple]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Pink and yellow like a sweet, this fluffy moth comes to lights near maple trees. It never eats. Its striped green caterpillar does all the munching, on maple leaves.
+    fr: Rose et jaune comme un bonbon, ce papillon duveteux vient aux lampes près des érables. Il ne mange jamais. Sa chenille verte rayée s'en charge, sur les feuilles d'érable.
+    es: Rosa y amarilla como un caramelo, acude a las luces cerca de los arces. Nunca come. De eso se encarga su oruga verde a rayas, con hojas de arce.
+    de: Rosa und gelb wie ein Bonbon kommt dieser Flauschfalter nahe Ahornbäumen ans Licht. Er frisst nie. Das erledigt seine grün gestreifte Raupe an Ahornblättern.
+  look: fluffy yellow moth with bright pink wing bands and pink legs
+  larvaLook: green striped caterpillar with a reddish head and two black horns
+
+Eacles imperialis:
+  name:
+    fr: Papillon impérial
+    es: Polilla imperial
+  size: [80, 170]
+  colours: [yellow, purple, brown]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: mild
+  behaviour:
+    en: On the forest floor, this huge moth passes for a fallen yellow leaf. Its caterpillar eats pine, oak and maple, then burrows into the soil instead of spinning a cocoon.
+    fr: Sur le sol des bois, ce géant passe pour une feuille jaunie. Sa chenille mange pin, chêne et érable, puis s'enterre au lieu de filer un cocon.
+    es: En el suelo del bosque, esta gigante pasa por una hoja amarilla. Su oruga come pino, roble y arce, y luego se entierra en vez de tejer un capullo.
+    de: Am Waldboden geht dieser Riese als gelbes Herbstblatt durch. Seine Raupe frisst Kiefer, Eiche und Ahorn und gräbt sich dann ein, statt einen Kokon zu spinnen.
+  look: huge yellow moth blotched and freckled with purplish brown
+  larvaLook: huge green or brown caterpillar with fine hairs, short horns and white side spots
+
+Graellsia isabellae:
+  name:
+    fr: Isabelle
+    es: Mariposa isabelina
+    de: Isabellaspinner
+  size: [65, 100]
+  colours: [green, brown]
+  regions: [europe]
+  danger: harmless
+  look: large green moth with red-brown veins, four eyespots and tails
+
+Hemileuca:
+  phrase:
+    en: a buck moth
+    fr: un hémileuque
+    es: una polilla de oruga espinosa
+    de: ein Hemileuca-Falter
+  size: [45, 90]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: dangerous
+  dangerNote:
+    en: The caterpillar's spines cause burning pain and swelling that can need a doctor. Never touch it; if stung, wash, tell an adult, and get help at once if breathing is hard.
+    fr: Les épines de la chenille causent brûlure et gonflement, parfois à montrer au médecin. N'y touche jamais ; sinon, lave, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Las espinas de la oruga causan ardor e hinchazón que pueden requerir un médico. Nunca la toques; si te pica, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
+    de: Die Stacheln der Raupe machen Brennen und Schwellungen, manchmal ist ein Arzt nötig. Nie anfassen; nach einem Stich waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+  larvaLook: dark speckled caterpillar with rows of branched black or yellowish spines
+
+Hemileuca eglanterina:
+  size: [55, 87]
+  colours: [orange, black]
+  regions: [western-north-america]
+  danger: dangerous
+  look: day-flying pink and orange moth with bold black bands and wedges
+
+Hemileuca maia:
+  size: [50, 75]
+  colours: [black, white]
+  regions: [eastern-north-america]
+  danger: dangerous
+  look: black moth with a white band across the wings, males with a red tail
+
+Hyalophora cecropia:
+  name:
+    fr: Saturnie cécropia
+  size: [110, 160]
+  colours: [brown, red, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  behaviour:
+    en: This is one of North America's largest moths. Its caterpillar, studded with red, yellow and blue knobs, eats maple and cherry. It winters in a tough cocoon fixed along a twig.
+    fr: C'est l'un des plus grands papillons d'Amérique du Nord. Sa chenille à boutons rouges, jaunes et bleus mange érable et cerisier. Elle hiverne dans un solide cocon fixé à une branche.
+    es: Es una de las mayores polillas de Norteamérica. Su oruga, con botones rojos, amarillos y azules, come arce y cerezo. Inverna en un duro capullo pegado a una rama.
+    de: Er ist einer der größten Falter Nordamerikas. Seine Raupe mit roten, gelben und blauen Knöpfen frisst Ahorn und Kirsche. Sie überwintert in einem festen Kokon am Zweig.
+  look: huge grey-brown moth with red and white bands, crescents and a red striped body
+  larvaLook: huge blue-green caterpillar with red, yellow and blue spiky knobs
+
+Hyalophora columbia:
+  size: [80, 125]
+  colours: [brown, red, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: large dark or wine-brown moth with white bands and crescents, no red outer band
+
+Hyalophora euryalus:
+  size: [89, 127]
+  colours: [red, brown, white]
+  regions: [western-north-america, central-america]
+  danger: mild
+  look: large red-brown moth with white bands and long comma-shaped hindwing marks
+
+Hylesia:
+  phrase:
+    en: a Hylesia moth
+    fr: un papillon cendre
+    es: una palometa peluda
+    de: ein Hylesia-Falter
+  size: [35, 65]
+  colours: [brown, grey]
+  regions: [central-america, south-america]
+  danger: dangerous
+  dangerNote:
+    en: Female moths shed hairs that cause a severe rash, and the caterpillars sting. Keep away; after contact, wash, tell an adult, and get help at once if breathing is hard.
+    fr: Les femelles lâchent des poils très urticants, et les chenilles piquent. Reste loin ; après un contact, lave-toi, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Las hembras sueltan pelos que causan un fuerte sarpullido, y las orugas pican. Aléjate; si te tocan, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
+    de: Die Weibchen verlieren Haare, die schweren Ausschlag auslösen, und die Raupen brennen. Bleib weg; nach Kontakt waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+  larvaLook: dark or yellowish caterpillars with branched spines, massed on trunks
+
+Lonomia:
+  phrase:
+    en: a Lonomia caterpillar
+    fr: une chenille Lonomia
+    es: una taturana
+    de: eine Lonomia-Raupe
+  size: [60, 110]
+  colours: [brown, yellow]
+  regions: [south-america]
+  danger: dangerous
+  dangerNote:
+    en: The caterpillar's spines carry a venom that causes bleeding and can kill. Never touch it; after any contact, tell an adult and get medical help at once, even if you feel well.
+    fr: Les épines de la chenille ont un venin qui fait saigner et peut tuer. N'y touche jamais ; après tout contact, préviens un adulte et appelle aussitôt les secours, même si tu te sens bien.
+    es: Las espinas de la oruga tienen un veneno que causa hemorragias y puede matar. Nunca la toques; tras cualquier contacto, avisa a un adulto y busca ayuda médica enseguida, aunque te sientas bien.
+    de: Das Gift in den Stacheln der Raupe löst Blutungen aus und kann töten. Nie anfassen; nach jedem Kontakt Erwachsene rufen und sofort ärztliche Hilfe holen, auch wenn du dich gut fühlst.
+  larvaLook: brownish green caterpillars with fir-tree-shaped green spines, clustered on a trunk
+
+Lonomia obliqua:
+  name:
+    es: Taturana
+  danger: dangerous
+  behaviour:
+    en: The caterpillars rest in tight groups on tree trunks, where they are very hard to see. At night they climb up to eat leaves. The moth looks like a fallen leaf.
+    fr: Les chenilles se reposent en groupes serrés sur les troncs, où on les voit très mal. La nuit, elles montent manger des feuilles. Le papillon ressemble à une feuille morte.
+    es: Las orugas descansan apiñadas en los troncos, donde cuesta mucho verlas. De noche suben a comer hojas. La polilla parece una hoja caída.
+    de: Die Raupen ruhen dicht gedrängt an Stämmen und sind dort kaum zu sehen. Nachts klettern sie zum Fressen hinauf. Der Falter gleicht einem welken Blatt.
+  look: leaf-like yellow or brown moth with a straight dark line across the wings
+
+Opodiphthera eucalypti:
+  size: [100, 150]
+  colours: [brown, orange]
+  regions: [australia, new-zealand-pacific]
+  danger: mild
+  look: very large tan moth with four eyespots, the hind pair orange ringed black
+  larvaLook: large blue-green caterpillar with red and blue spiky knobs and a yellow stripe
+
+Ormiscodes:
+  phrase:
+    en: a moth with a stinging caterpillar
+    fr: un papillon à chenille urticante
+    es: una cuncuna espinosa
+    de: ein Falter mit Brennraupe
+  size: [60, 100]
+  colours: [brown]
+  regions: [south-america]
+  danger: caution
+  dangerNote:
+    en: The caterpillar's spines sting painfully. Do not touch; if stung, wash, tell an adult, and get help at once if breathing is hard.
+    fr: Les épines de la chenille font très mal. N'y touche pas ; sinon, lave, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Las espinas de la oruga duelen mucho. No la toques; si te pica, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
+    de: Die Stacheln der Raupe brennen stark. Nicht anfassen; sonst waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+  larvaLook: dark caterpillar with pale stripes and long branched spines, in groups
+
+Pseudodirphia:
+  phrase:
+    en: a moth with a stinging caterpillar
+    fr: un papillon à chenille urticante
+    es: una polilla de oruga urticante
+    de: ein Falter mit Brennraupe
+  regions: [central-america, south-america]
+  danger: caution
+  dangerNote:
+    en: The caterpillar's spines sting painfully. Do not touch; if stung, wash, tell an adult, and get help at once if breathing is hard.
+    fr: Les épines de la chenille font très mal. N'y touche pas ; sinon, lave, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Las espinas de la oruga duelen mucho. No la toques; si te pica, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
+    de: Die Stacheln der Raupe brennen stark. Nicht anfassen; sonst waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+  larvaLook: caterpillar covered in long branched spines, in groups
+
+Rhescyntis hippodamia:
+  name:
+    en: null
+
+Saturnia pavonia:
+  name:
+    fr: Petit Paon de nuit
+    es: Pequeño pavón
+    de: Kleines Nachtpfauenauge
+  size: [45, 80]
+  colours: [grey, brown, orange]
+  regions: [europe, northern-asia]
+  danger: mild
+  look: grey or brown moth with four eyespots, males with orange hindwings
+  larvaLook: green caterpillar with black hoops and yellow or pink bristly warts
+
+Saturnia pyri:
+  name:
+    fr: Grand Paon de nuit
+    es: Gran pavón
+    de: Wiener Nachtpfauenauge
+  size: [110, 160]
+  colours: [brown, grey, white]
+  regions: [europe, north-africa-middle-east]
+  danger: mild
+  look: huge grey-brown moth with four ringed eyespots and cream borders
+  larvaLook: huge green caterpillar with turquoise bristly knobs

@@ -26,3 +26,647 @@ Sphingidae:
     de: Schwärmer sind schnelle, kräftige Flieger, die man meist in der Dämmerung oder an Lampen sieht. Viele schwirren wie Kolibris vor Blüten und trinken mit einem sehr langen Rüssel. Ihre großen Raupen fressen Blätter und tragen meist ein Horn am Hinterende.
   look: large streamlined moth with a thick tapering body and long narrow swept-back wings
   larvaLook: big smooth caterpillar with a tail horn and slanted side stripes or eyespots
+
+Acherontia atropos:
+  name:
+    fr: Sphinx tête de mort
+    es: Esfinge de la calavera
+    de: Totenkopfschwärmer
+  size: [90, 130]
+  colours: [black, yellow, brown]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  danger: harmless
+  behaviour:
+    en: Marked with a skull, this moth sneaks into beehives to steal honey. It smells like the bees, so they let it pass. If disturbed, it squeaks like a mouse.
+    fr: Marqué d'une tête de mort, il se glisse dans les ruches pour voler du miel. Il sent comme les abeilles, qui le laissent passer. Dérangé, il couine comme une souris.
+    es: Marcada con una calavera, se cuela en las colmenas para robar miel. Huele como las abejas, que la dejan pasar. Si la molestan, chilla como un ratón.
+    de: Der Falter mit dem Totenkopf schleicht in Bienenstöcke und stiehlt Honig. Er riecht wie die Bienen, darum lassen sie ihn durch. Gestört quiekt er wie eine Maus.
+  look: huge dark hawk-moth with a skull mark and yellow banded abdomen
+  larvaLook: huge yellow or green caterpillar with blue diagonal stripes and a curly rough horn
+
+Acosmeryx anceus:
+  name:
+    en: null
+
+Agrius cingulata:
+  size: [95, 120]
+  colours: [grey, brown, red]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Pink bars show on its body as it hovers at night flowers. It is such a strong flier that it sometimes crosses the Atlantic. The caterpillar eats sweet potato leaves.
+    fr: Des barres roses ornent son corps quand il butine la nuit. Il vole si bien qu'il traverse parfois l'Atlantique. La chenille mange les feuilles de patate douce.
+    es: Al libar de noche muestra las barras rosadas de su cuerpo. Vuela tan bien que a veces cruza el Atlántico. La oruga come hojas de batata.
+    de: Beim nächtlichen Blütenbesuch zeigt er rosa Streifen am Körper. Er fliegt so gut, dass er manchmal den Atlantik überquert. Die Raupe frisst Süßkartoffellaub.
+  look: large grey-brown hawk-moth with bright pink bars along the abdomen
+
+Agrius convolvuli:
+  name:
+    es: Esfinge de la correhuela
+  colours: [grey]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: This great traveller crosses seas and deserts. At dusk it unrolls a tongue longer than its body to drink from deep flowers. Its caterpillar eats bindweed and sweet potato leaves.
+    fr: Ce grand voyageur traverse mers et déserts. Au crépuscule, il déroule une trompe plus longue que son corps dans les fleurs profondes. Sa chenille mange liseron et patate douce.
+    es: Esta gran viajera cruza mares y desiertos. Al anochecer desenrolla una trompa más larga que su cuerpo para beber de flores hondas. Su oruga come correhuela y batata.
+    de: Dieser Weitwanderer überquert Meere und Wüsten. Abends taucht er einen mehr als körperlangen Rüssel in tiefe Blüten. Seine Raupe frisst Winden und Süßkartoffellaub.
+  look: very large streaked grey hawk-moth with pink and black abdominal bars
+
+Amorpha juglandis:
+  name:
+    fr: Sphinx du noyer
+  size: [45, 75]
+  colours: [brown]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Its caterpillar can whistle! It squeezes air out of holes in its sides, and startled birds fly off. It feeds on walnut and hickory, while the adult eats nothing.
+    fr: Sa chenille sait siffler ! Elle chasse l'air par des trous de ses flancs, et les oiseaux surpris s'enfuient. Elle mange noyer et caryer ; l'adulte ne mange rien.
+    es: ¡Su oruga sabe silbar! Expulsa aire por unos agujeros de los costados y las aves huyen asustadas. Come hojas de nogal, mientras que el adulto no come nada.
+    de: Seine Raupe kann pfeifen! Sie presst Luft aus Löchern an den Seiten, und Vögel fliehen erschrocken. Sie frisst Walnuss und Hickory, der Falter gar nichts.
+  look: tan or grey-brown hawk-moth with wavy edges and darker bands
+
+Amphion floridensis:
+  size: [37, 55]
+  colours: [brown, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Two yellow belts make this moth look like a wasp as it hovers at lilac and phlox. It flies by day and at dusk. Its caterpillar eats grape leaves.
+    fr: Deux ceintures jaunes lui donnent un air de guêpe quand il butine lilas et phlox. Il vole de jour et au crépuscule. Sa chenille mange la vigne.
+    es: Dos cinturones amarillos la hacen parecer una avispa cuando liba en las lilas. Vuela de día y al atardecer. Su oruga come hojas de vid.
+    de: Mit zwei gelben Gürteln wirkt er wie eine Wespe, wenn er an Flieder und Phlox schwirrt. Er fliegt am Tag und abends. Seine Raupe frisst Weinlaub.
+  look: stout dark brown hovering moth with two yellow abdominal bands and a fan tail
+
+Ceratomia amyntor:
+  name:
+    fr: Sphinx de l'orme
+  size: [82, 115]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: tan hawk-moth with dark lengthwise streaks and a pale front edge
+
+Ceratomia catalpae:
+  size: [65, 95]
+  colours: [brown, grey]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Its black and yellow caterpillars eat only catalpa leaves and can strip a tree. Anglers prize them so much as bait that some plant catalpas just for them.
+    fr: Ses chenilles noir et jaune ne mangent que du catalpa et peuvent dépouiller un arbre. Les pêcheurs les aiment tant comme appât que certains plantent des catalpas pour elles.
+    es: Sus orugas negras y amarillas solo comen catalpa y pueden pelar un árbol. Los pescadores las aprecian tanto como cebo que algunos plantan catalpas para ellas.
+    de: Die schwarz-gelben Raupen fressen nur am Trompetenbaum und können ihn entlauben. Angler schätzen sie als Köder so sehr, dass manche den Baum eigens pflanzen.
+  look: dull brown hawk-moth with faint lines and a small pale spot
+  larvaLook: yellow hornworm with a broad black back and long black horn
+
+Ceratomia undulosa:
+  name:
+    fr: Sphinx ondulé
+  size: [78, 110]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Wavy lines melt this big moth into tree bark. Its green caterpillar eats ash and lilac, and often turns rosy just before it digs into the soil.
+    fr: Ses lignes ondulées le fondent dans l'écorce. Sa chenille verte mange frêne et lilas, et rosit souvent juste avant de s'enterrer.
+    es: Sus líneas onduladas la funden con la corteza. Su oruga verde come fresno y lila, y suele ponerse rosada justo antes de enterrarse.
+    de: Wellenlinien lassen ihn mit der Rinde verschmelzen. Seine grüne Raupe frisst Esche und Flieder und wird oft rosig, bevor sie sich eingräbt.
+  look: large grey-brown hawk-moth with wavy black lines and a small white spot
+
+Daphnis:
+  phrase:
+    en: an oleander hawk-moth or a relative
+    fr: un sphinx du laurier-rose ou un cousin
+    es: una esfinge de la adelfa o una pariente
+    de: ein Oleanderschwärmer oder ein Verwandter
+  size: [80, 120]
+  colours: [green]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: It cannot sting, but the caterpillar may be full of poisonous leaves. Never put it in your mouth, and wash your hands.
+    fr: Il ne pique pas, mais la chenille peut être pleine de feuilles toxiques. Ne la mets jamais à la bouche et lave-toi les mains.
+    es: No pica, pero la oruga puede estar llena de hojas venenosas. Nunca te la lleves a la boca y lávate las manos.
+    de: Er sticht nicht, doch die Raupe kann voller giftiger Blätter sein. Nimm sie nie in den Mund und wasch die Hände.
+
+Daphnis nerii:
+  name:
+    es: Esfinge de la adelfa
+    de: Oleanderschwärmer
+  colours: [green, purple]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, new-zealand-pacific]
+  danger: mild
+  look: large hawk-moth swirled with greens, pink and cream
+  larvaLook: large green caterpillar with blue eyespots, white side line and short yellow horn
+
+Darapsa choerilus:
+  size: [57, 75]
+  colours: [brown, orange]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: reddish brown hawk-moth with purplish bands and orange hindwings
+
+Darapsa myron:
+  name:
+    fr: Sphinx de la vigne vierge
+  size: [45, 65]
+  colours: [green, brown, orange]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: This olive moth sips nectar and ripe fruit after dark. Its caterpillar eats grape and Virginia creeper leaves, and can pull its small head into its swollen shoulders.
+    fr: Ce papillon olive boit nectar et fruits mûrs la nuit. Sa chenille mange vigne et vigne vierge, et peut rentrer sa petite tête dans ses épaules gonflées.
+    es: Esta polilla verde oliva bebe néctar y fruta madura de noche. Su oruga come vid y parra virgen, y puede meter la cabecita entre sus hombros hinchados.
+    de: Dieser olivgrüne Falter saugt nachts Nektar und reifes Obst. Seine Raupe frisst Weinlaub und kann den kleinen Kopf in die dicken Schultern einziehen.
+  look: olive-green or brown banded hawk-moth with orange hindwings
+
+Deidamia inscriptum:
+  size: [45, 70]
+  colours: [grey, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small grey-brown scalloped hawk-moth resting with abdomen curled upward
+
+Deilephila elpenor:
+  name:
+    es: Esfinge morada
+  colours: [green, purple]
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: This pink and olive moth can see colours by starlight. Its caterpillar eats willowherb and fuchsia and has a snout like an elephant's trunk. When scared, it puffs up like a snake.
+    fr: Ce sphinx rose et olive voit les couleurs à la lueur des étoiles. Sa chenille mange épilobe et fuchsia, et son avant évoque une trompe d'éléphant. Effrayée, elle se gonfle comme un serpent.
+    es: Esta esfinge rosa y oliva ve colores a la luz de las estrellas. Su oruga come epilobio y fucsia y tiene un morro como una trompa de elefante. Asustada, se hincha como una serpiente.
+    de: Dieser rosa-olive Falter sieht Farben sogar bei Sternenlicht. Seine Raupe frisst Weidenröschen und Fuchsien und hat ein Vorderende wie ein Elefantenrüssel. Bei Angst bläht sie sich auf wie eine Schlange.
+  look: olive and bright pink hawk-moth with white legs and antennae
+  larvaLook: large grey-brown or green caterpillar with four eyespots and a trunk-like front
+
+Deilephila porcellus:
+  name:
+    de: Kleiner Weinschwärmer
+  colours: [yellow, purple]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: small bright pink and ochre-yellow hawk-moth
+
+Dolba hyloeus:
+  size: [50, 68]
+  colours: [brown, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: dark brown hawk-moth with white zigzag bands and small white abdominal spots
+
+Enyo lugubris:
+  size: [50, 65]
+  colours: [brown]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Dressed in dark brown, it whirrs between flowers so fast that it is just a blur. It lives in warm places but wanders north in autumn. Its caterpillar eats grape vines.
+    fr: Vêtu de brun sombre, il file si vite entre les fleurs qu'on le voit flou. Il vit au chaud, mais s'aventure vers le nord en automne. Sa chenille mange la vigne.
+    es: Vestida de marrón oscuro, zumba tan rápido entre las flores que se ve borrosa. Vive en zonas cálidas, pero en otoño se aventura al norte. Su oruga come vid.
+    de: Dunkelbraun gekleidet schwirrt er so schnell um Blüten, dass er verschwimmt. Er lebt im Warmen, streift aber im Herbst nach Norden. Seine Raupe frisst Reben.
+  look: thick-bodied dark brown hawk-moth with ragged wing edges and a tufted tail
+
+Erinnyis ello:
+  name:
+    es: Gusano cachón de la yuca
+  size: [75, 85]
+  colours: [grey, orange]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: grey hawk-moth with black-banded abdomen and orange hindwings
+
+Erinnyis obscura:
+  size: [56, 65]
+  colours: [grey, orange]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: small streaked grey hawk-moth with unbanded abdomen and orange hindwings
+
+Eumorpha achemon:
+  size: [87, 97]
+  colours: [brown, red]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: pinkish tan hawk-moth with dark brown squares and pink hindwings
+
+Eumorpha fasciatus:
+  size: [87, 97]
+  colours: [brown, green, white]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Bold cream bands cross this night flier's wings. Its caterpillar eats water primrose in ditches and marshes, and may be plain green or striped like a rainbow sock.
+    fr: De larges bandes crème barrent les ailes de ce sphinx nocturne. Sa chenille mange la jussie des fossés et des marais ; elle est verte ou rayée comme une chaussette multicolore.
+    es: Anchas bandas crema cruzan las alas de esta esfinge nocturna. Su oruga come plantas de zanjas y pantanos, y puede ser verde o rayada como un calcetín de colores.
+    de: Cremefarbene Bänder kreuzen die Flügel dieses Nachtfliegers. Seine Raupe frisst Heusenkraut in Gräben und Sümpfen und ist grün oder bunt wie eine Ringelsocke.
+  look: dark olive hawk-moth with crossing cream bands and pink-edged hindwings
+  larvaLook: hornless green or red, black and yellow caterpillar with white diagonal stripes
+
+Eumorpha pandorus:
+  name:
+    fr: Sphinx pandore
+  size: [82, 115]
+  colours: [green]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: It wears green camouflage and flies at dusk. Its fat caterpillar eats grape and Virginia creeper, and swaps its curly tail horn for a shiny false eye as it grows.
+    fr: En tenue de camouflage verte, il vole au crépuscule. Sa grosse chenille mange vigne et vigne vierge, et troque en grandissant sa corne bouclée contre un faux œil.
+    es: Viste de camuflaje verde y vuela al anochecer. Su gruesa oruga come vid y parra virgen, y al crecer cambia su cuerno rizado por un ojo falso.
+    de: Er trägt grüne Tarnfarben und fliegt in der Dämmerung. Seine dicke Raupe frisst Weinlaub und tauscht beim Wachsen ihr Ringelhorn gegen ein Scheinauge.
+  look: large hawk-moth in green camouflage patches with pink streaks
+  larvaLook: fat orange, brown or green hornless caterpillar with five pale oval side spots
+
+Eumorpha satellitia:
+  size: [100, 135]
+  colours: [brown, green]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: large olive-brown hawk-moth with dark angular patches
+
+Eumorpha vitis:
+  size: [85, 105]
+  colours: [green, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: dark green hawk-moth with crossing cream bands and a pink inner hindwing patch
+
+Hemaris diffinis:
+  name:
+    fr: Sphinx du chèvrefeuille
+  size: [32, 50]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Dressed as a bumblebee, this moth hovers at flowers in full sun. Its wings turn clear when their scales drop off on its first flight. The caterpillar eats honeysuckle and snowberry.
+    fr: Déguisé en bourdon, il butine en vol en plein soleil. Ses ailes deviennent transparentes en perdant leurs écailles au premier envol. La chenille mange chèvrefeuille et symphorine.
+    es: Disfrazada de abejorro, liba a pleno sol. Sus alas se vuelven transparentes al perder las escamas en el primer vuelo. La oruga come madreselva.
+    de: Als Hummel verkleidet schwirrt er in der Sonne vor Blüten. Seine Flügel werden klar, weil die Schuppen beim ersten Flug abfallen. Die Raupe frisst Geißblatt und Schneebeere.
+  look: bumblebee-like moth with clear wings, black legs and yellow and black body
+
+Hemaris fuciformis:
+  name:
+    de: Hummelschwärmer
+  colours: [green, red, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: furry olive hovering moth with red belt and clear red-bordered wings
+
+Hemaris thysbe:
+  name:
+    fr: Sphinx colibri
+  size: [40, 55]
+  colours: [green, red, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: It hums, hovers and fans its tail just like a tiny hummingbird. Watch for it at bee balm and phlox on sunny days. Its caterpillar eats viburnum and honeysuckle.
+    fr: Il vrombit, fait du surplace et étale sa queue comme un minuscule colibri. Guette-le au soleil sur les monardes et les phlox. Sa chenille mange viorne et chèvrefeuille.
+    es: Zumba, se cierne y abre la cola como un colibrí diminuto. Búscala en las flores del jardín en días de sol. Su oruga come viburno y madreselva.
+    de: Er summt, steht in der Luft und fächert den Schwanz wie ein winziger Kolibri. Achte bei Sonne an Phlox auf ihn. Seine Raupe frisst Schneeball und Geißblatt.
+  look: olive and burgundy hovering moth with clear wings, pale legs and a fan tail
+
+Hippotion celerio:
+  name:
+    en: Silver-striped Hawk-moth
+    de: Großer Weinschwärmer
+  colours: [brown, white, red]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: sleek brown hawk-moth with a silver wing stripe and pink hindwings
+
+Hippotion scrofa:
+  size: [60, 72]
+  colours: [brown, orange]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  look: brown hawk-moth with darker band and orange-red hindwings
+
+Hyles:
+  size: [50, 90]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+
+Hyles euphorbiae:
+  name:
+    en: Spurge Hawk-moth
+    es: Esfinge de las lechetreznas
+    de: Wolfsmilchschwärmer
+  colours: [brown, green, red]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  dangerNote:
+    en: The caterpillar can spit up irritating spurge juice and is poisonous to eat. Wash your hands after contact, and do not rub your eyes.
+    fr: La chenille peut recracher du suc d'euphorbe irritant et elle est toxique si on l'avale. Lave-toi les mains et ne te frotte pas les yeux.
+    es: La oruga puede escupir un jugo irritante y es tóxica si se come. Lávate las manos y no te frotes los ojos.
+    de: Die Raupe kann reizenden Wolfsmilchsaft ausspucken und ist beim Verschlucken giftig. Wasch die Hände und reib dir nicht die Augen.
+  behaviour:
+    en: Its red, black and yellow caterpillar feeds in plain sight on poisonous spurge. People took it to North America to eat that weed. The moth visits flowers at dusk.
+    fr: Sa chenille rouge, noire et jaune mange à découvert l'euphorbe toxique. On l'a emmenée en Amérique du Nord pour lutter contre cette plante. Le papillon butine au crépuscule.
+    es: Su oruga roja, negra y amarilla come a la vista lechetreznas venenosas. La llevaron a Norteamérica para frenar esa hierba. La polilla visita flores al anochecer.
+    de: Seine rot-schwarz-gelbe Raupe frisst ganz offen giftige Wolfsmilch. Man brachte sie nach Nordamerika, um das Kraut zu bekämpfen. Der Falter besucht abends Blüten.
+  look: pinkish tan hawk-moth with olive patches and rose hindwings
+  larvaLook: black hornworm with white dots, large cream spots, red stripe, head and horn
+
+Hyles gallii:
+  name:
+    fr: Sphinx du gaillet
+    de: Labkrautschwärmer
+  colours: [brown, white, red]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: It hovers at flowers at dusk, and in daylight too in the far north. Its glossy caterpillar eats willowherb and bedstraw, and wears a row of pale portholes.
+    fr: Il butine en vol au crépuscule, et même de jour dans le Grand Nord. Sa chenille luisante mange épilobe et gaillet, et porte une rangée de hublots clairs.
+    es: Liba al anochecer, y también de día en el lejano norte. Su brillante oruga come epilobio y galio, y lleva una fila de ventanitas claras.
+    de: Er schwirrt in der Dämmerung vor Blüten, im hohen Norden auch am Tag. Seine glänzende Raupe frisst Weidenröschen und Labkraut und trägt eine Reihe heller Bullaugen.
+  look: olive-brown hawk-moth with a ragged cream stripe and pink hindwing patch
+  larvaLook: glossy black or olive hornworm with round cream spots and a red horn
+
+Hyles lineata:
+  name:
+    fr: Sphinx orangé
+    es: Esfinge rayada
+  size: [63, 90]
+  colours: [brown, white, red]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Often taken for a hummingbird, it hovers at flowers around dusk. In some years, armies of its striped caterpillars cross desert roads in search of fresh plants.
+    fr: Souvent pris pour un colibri, il butine en vol au crépuscule. Certaines années, des armées de ses chenilles rayées traversent les routes du désert en quête de plantes.
+    es: Suele confundirse con un colibrí cuando liba al atardecer. Algunos años, ejércitos de sus orugas cruzan las carreteras del desierto en busca de plantas.
+    de: Oft für einen Kolibri gehalten, schwirrt er abends vor Blüten. In manchen Jahren ziehen Heere seiner Raupen auf Futtersuche über Wüstenstraßen.
+  look: olive-brown hawk-moth with white veins, a cream stripe and pink hindwing band
+  larvaLook: green, yellow or black striped hornworm with rows of spots and an orange horn
+
+Laothoe populi:
+  name:
+    es: Esfinge del chopo
+    de: Pappelschwärmer
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: It rests with its back wings poking out ahead of the front ones, like a bunch of dead leaves. If bothered, it flashes rusty patches. The caterpillar eats poplar and willow.
+    fr: Au repos, ses ailes arrière dépassent devant les autres, comme un bouquet de feuilles mortes. Dérangé, il montre des taches rousses. La chenille mange peuplier et saule.
+    es: Posada, sus alas traseras asoman por delante de las otras, como hojas secas. Si la molestan, enseña manchas rojizas. La oruga come álamo y sauce.
+    de: In Ruhe ragen seine Hinterflügel vor die Vorderflügel, wie ein Büschel welker Blätter. Gestört zeigt er rostrote Flecken. Die Raupe frisst Pappel und Weide.
+  look: grey scalloped hawk-moth resting with hindwings jutting ahead of the forewings
+
+Lapara bombycoides:
+  size: [45, 60]
+  colours: [grey]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: small grey hawk-moth with jagged black lines and plain abdomen
+
+Macroglossum pyrrhosticta:
+  name:
+    en: Maile Pilau Hornworm
+
+Macroglossum stellatarum:
+  name:
+    es: Esfinge colibrí
+  colours: [grey, brown, orange]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: This is the little hummingbird that people think they see in European gardens. It hovers from flower to flower and remembers the best ones. Some fly right over the Alps.
+    fr: C'est le petit colibri que l'on croit voir dans les jardins d'Europe. Il butine en vol et se souvient des meilleures fleurs. Certains franchissent les Alpes.
+    es: Es el pequeño colibrí que mucha gente cree ver en los jardines de Europa. Liba en vuelo y recuerda las mejores flores. Algunas cruzan los Alpes.
+    de: Das ist der kleine Kolibri, den viele im Garten zu sehen glauben. Es schwirrt von Blüte zu Blüte und merkt sich die besten. Manche überqueren die Alpen.
+  look: hovering grey-brown moth with orange hindwings and a black and white tail
+
+Manduca quinquemaculata:
+  name:
+    en: Five-spotted Hawkmoth
+    fr: Sphinx de la tomate
+    es: Gusano del cuerno del tomate
+  size: [90, 135]
+  colours: [grey, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
+  danger: harmless
+  look: large grey hawk-moth with five pairs of yellow spots and zigzag hindwings
+  larvaLook: big green hornworm with eight white V marks and a dark horn
+
+Manduca rustica:
+  size: [87, 150]
+  colours: [brown, white, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Late at night, this big marbled moth drinks from moonflowers and petunias. Its caterpillar eats many shrubs, then digs a room underground in which to change.
+    fr: Tard dans la nuit, ce grand sphinx marbré boit dans les ipomées et les pétunias. Sa chenille mange divers arbustes, puis creuse une chambre sous terre pour se transformer.
+    es: Bien entrada la noche, esta gran esfinge jaspeada bebe de campanillas y petunias. Su oruga come muchos arbustos y luego cava un cuarto bajo tierra para transformarse.
+    de: Spät nachts trinkt dieser große marmorierte Falter an Mondwinden und Petunien. Seine Raupe frisst an vielen Sträuchern und gräbt sich zur Verwandlung eine Erdkammer.
+  look: large chocolate and white zigzag-marbled hawk-moth with three pairs of yellow spots
+
+Manduca sexta:
+  name:
+    fr: Sphinx du tabac
+    es: Gusano del tabaco
+    de: Tabakschwärmer
+  size: [95, 120]
+  colours: [grey, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Its big green caterpillar can strip a tomato plant while staying almost invisible. The moth visits pale flowers at night with a tongue longer than its body.
+    fr: Sa grosse chenille verte peut dépouiller un plant de tomate en restant presque invisible. La nuit, le papillon butine les fleurs pâles avec une trompe plus longue que son corps.
+    es: Su gran oruga verde puede pelar una planta de tomate sin dejarse ver. De noche, la polilla visita flores claras con una trompa más larga que su cuerpo.
+    de: Seine große grüne Raupe frisst fast unsichtbar ganze Tomatenpflanzen kahl. Der Falter besucht nachts helle Blüten mit einem Rüssel, der länger ist als sein Körper.
+  look: large grey hawk-moth with six pairs of yellow abdominal spots
+  larvaLook: big green hornworm with seven white diagonal stripes and a red horn
+
+Mimas tiliae:
+  name:
+    es: Esfinge del tilo
+    de: Lindenschwärmer
+  colours: [green, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: This camouflaged moth lives even in city streets lined with lime trees. In late summer its blue-horned caterpillar climbs down and crosses the pavement to find soil.
+    fr: Ce sphinx camouflé vit jusque dans les rues bordées de tilleuls. En fin d'été, sa chenille à corne bleue descend et traverse le trottoir pour trouver de la terre.
+    es: Esta esfinge camuflada vive hasta en calles con tilos. A finales del verano, su oruga de cuerno azul baja y cruza la acera en busca de tierra.
+    de: Dieser getarnte Falter lebt sogar in Lindenalleen der Stadt. Im Spätsommer steigt seine Raupe mit dem blauen Horn herab und sucht jenseits des Gehwegs nach Erde.
+  look: scalloped pinkish buff and green hawk-moth with dark olive central blotches
+
+Pachylia ficus:
+  size: [120, 140]
+  colours: [brown, orange]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: very large brown hawk-moth with a pale patch at each wingtip
+
+Pachysphinx modesta:
+  name:
+    fr: Sphinx du peuplier
+  size: [100, 120]
+  colours: [grey, brown, red]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This heavy moth hides crimson patches under a modest grey cloak. It never feeds. Its thick green caterpillar eats poplar and willow near rivers and lakes.
+    fr: Ce lourd sphinx cache des taches pourpres sous un modeste manteau gris. Il ne se nourrit jamais. Son épaisse chenille verte mange peuplier et saule près de l'eau.
+    es: Esta pesada esfinge oculta manchas carmesí bajo una modesta capa gris. Nunca se alimenta. Su gruesa oruga verde come álamo y sauce junto al agua.
+    de: Dieser schwere Falter verbirgt karminrote Flecken unter einem schlichten grauen Mantel. Er frisst nie. Seine dicke grüne Raupe lebt an Pappeln und Weiden am Wasser.
+  look: very large heavy grey hawk-moth with pale wing bases and crimson hindwings
+
+Paonias excaecata:
+  name:
+    fr: Sphinx aveugle
+  size: [55, 95]
+  colours: [brown, red, blue]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: 'It sees perfectly well: it is called blind because its blue false eyes have no pupils. At rest it looks like a withered leaf. The caterpillar eats birch, willow and cherry.'
+    fr: 'Il voit très bien : on le dit aveugle car ses faux yeux bleus n''ont pas de pupille. Au repos, il imite une feuille fanée. La chenille mange bouleau, saule et cerisier.'
+    es: Ve perfectamente, pero sus falsos ojos azules no tienen pupila y parecen ciegos. Posada, imita una hoja marchita. La oruga come abedul, sauce y cerezo.
+    de: Er sieht bestens, nur seine blauen Scheinaugen haben keine Pupille und wirken blind. In Ruhe gleicht er welkem Laub. Die Raupe frisst Birke, Weide und Kirsche.
+  look: brown scalloped hawk-moth with pink hindwings and a blue eyespot without pupil
+
+Paonias myops:
+  size: [45, 75]
+  colours: [brown, yellow, blue]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Hanging from a twig, it looks like a curled dead leaf. Two small blue false eyes hide on its hindwings. The caterpillar eats cherry leaves and often has red spots, just as they do.
+    fr: Pendu à un rameau, il imite une feuille morte. Deux petits faux yeux bleus se cachent sur ses ailes arrière. La chenille mange le cerisier et a souvent des taches rouges, comme ses feuilles.
+    es: Colgada de una ramita parece una hoja seca. En sus alas traseras esconde dos ojitos azules falsos. La oruga come cerezo y suele tener manchas rojas, como sus hojas.
+    de: Am Zweig hängend gleicht er einem welken Blatt. Auf den Hinterflügeln verbirgt er zwei kleine blaue Scheinaugen. Die Raupe frisst Kirschlaub und ist oft rot gefleckt wie dieses.
+  look: chocolate hawk-moth with orange marks and a small blue eyespot on yellow
+
+Pseudosphinx tetrio:
+  size: [125, 140]
+  colours: [grey, brown]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: mild
+  dangerNote:
+    en: The caterpillar eats poisonous leaves and may nip if held. Leave it alone and wash after contact.
+    fr: La chenille mange des feuilles toxiques et peut mordiller. Laisse-la tranquille et lave-toi après un contact.
+    es: La oruga come hojas venenosas y puede morder. Déjala en paz y lávate si la tocas.
+    de: Die Raupe frisst giftige Blätter und kann zwicken. Lass sie in Ruhe und wasch dich nach Kontakt.
+  look: very large grey and white hawk-moth with dark blotches
+  larvaLook: huge black caterpillar with yellow rings, red head and thin tail, on frangipani
+
+Smerinthus cerisyi:
+  name:
+    fr: Sphinx du saule
+  size: [62, 90]
+  colours: [grey, brown, red]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: grey-brown hawk-moth with pink hindwings and a black-centred blue eyespot
+
+Smerinthus jamaicensis:
+  name:
+    fr: Sphinx géminé
+  size: [45, 83]
+  colours: [grey, brown, red]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: grey scalloped hawk-moth with pink hindwings and a divided blue eyespot
+
+Smerinthus ocellata:
+  name:
+    es: Esfinge ocelada
+  colours: [brown, red, blue]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: pinkish brown hawk-moth with large blue eyespots on rosy hindwings
+
+Smerinthus ophthalmica:
+  name:
+    en: Western Eyed Sphinx
+  size: [65, 90]
+  colours: [brown, grey, red]
+  regions: [western-north-america]
+  danger: harmless
+  look: tan or grey scalloped hawk-moth with blue eyespots on pink hindwings
+
+Sphecodina abbottii:
+  size: [51, 70]
+  colours: [brown, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: dark bark-like scalloped hawk-moth with yellow hindwing bases and raised tufted tail
+  larvaLook: brown or green-blotched caterpillar with a glossy false eye instead of a horn
+
+Sphinx chersis:
+  size: [90, 130]
+  colours: [grey]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: large ash-grey hawk-moth with thin black dashes and banded abdomen
+
+Sphinx kalmiae:
+  size: [75, 103]
+  colours: [brown, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Streaked like a splinter of wood, this moth sips nectar at dusk. Its blue-horned caterpillar eats ash and lilac, and rests with its head raised like an Egyptian sphinx.
+    fr: Strié comme un éclat de bois, il butine au crépuscule. Sa chenille à corne bleue mange frêne et lilas, et se repose tête levée comme le sphinx d'Égypte.
+    es: Veteada como una astilla, bebe néctar al anochecer. Su oruga de cuerno azul come fresno y lila, y descansa con la cabeza alta como la esfinge de Egipto.
+    de: Gemasert wie ein Holzspan saugt er abends Nektar. Seine Raupe mit blauem Horn frisst Esche und Flieder und ruht aufgerichtet wie die ägyptische Sphinx.
+  look: streaked golden-brown hawk-moth with black thorax sides and dark inner wing edge
+
+Sphinx ligustri:
+  name:
+    es: Esfinge del aligustre
+    de: Ligusterschwärmer
+  colours: [brown, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: large brown hawk-moth with black thorax and pink and black barred abdomen
+  larvaLook: big green hornworm with purple and white diagonal stripes and black horn
+
+Sphinx pinastri:
+  name:
+    fr: Sphinx du pin
+    es: Esfinge del pino
+    de: Kiefernschwärmer
+  size: [70, 90]
+  colours: [grey]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: grey hawk-moth with short black streaks and dark thorax sides
+
+Sphinx poecila:
+  size: [68, 95]
+  colours: [grey, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: dark grey hawk-moth with black dashes, white dot and chequered fringe
+
+Theretra nessus:
+  size: [90, 130]
+  colours: [green, brown, yellow]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: large brown hawk-moth with green wing edges and golden abdominal sides
+
+Xylophanes ceratomioides:
+  name:
+    en: null
+
+Xylophanes tersa:
+  size: [60, 80]
+  colours: [brown, yellow]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Sleek as a jet carved from wood, it zooms between flowers at sunset. Its caterpillar eats pentas in gardens and has false eyes that make it look like a little snake.
+    fr: Profilé comme un avion en bois, il file de fleur en fleur au couchant. Sa chenille mange les pentas des jardins, et ses faux yeux lui donnent l'air d'un petit serpent.
+    es: Afilada como un avión de madera, vuela entre flores al ponerse el sol. Su oruga come pentas en los jardines, y sus ojos falsos la hacen parecer una culebrita.
+    de: Schnittig wie ein Düsenjet aus Holz saust er abends zwischen Blüten umher. Seine Raupe frisst Pentas und wirkt mit ihren Scheinaugen wie eine kleine Schlange.
+  look: sleek tan hawk-moth with a long pointed abdomen and yellow-toothed black hindwings
+  larvaLook: brown or green hornworm with one large and a row of smaller eyespots

@@ -26,3 +26,32 @@ Zygaenidae:
     de: Diese glänzenden Falter fliegen langsam am Tag und sitzen offen auf Blüten. Verstecken müssen sie sich nicht, denn sie bilden ihr eigenes Gift, und Vögel merken sich ihre Farben. Ihre gedrungenen Raupen fressen Blätter.
   look: day-flying moth with glossy black red-spotted or metallic wings and thick antennae
   larvaLook: short plump yellow or green caterpillar with rows of black spots and short bristles
+
+Artona:
+  phrase:
+    en: a bamboo moth
+    fr: une zygène du bambou
+    es: una zigena del bambú
+    de: ein Bambuswidderchen
+  size: [16, 24]
+  colours: [black]
+  regions: [europe, northern-asia, southern-asia, new-zealand-pacific]
+  danger: caution
+  dangerNote:
+    en: The caterpillar's bristles sting and leave an itchy rash. Do not touch; if you did, wash and tell an adult.
+    fr: Les poils de la chenille piquent et donnent des boutons. N'y touche pas ; sinon, lave-toi et préviens un adulte.
+    es: Las cerdas de la oruga pican y dejan sarpullido. No la toques; si ocurre, lávate y avisa a un adulto.
+    de: Die Borsten der Raupe brennen und machen Ausschlag. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  larvaLook: orange-yellow caterpillar with black bristly warts on bamboo
+
+Harrisina:
+  size: [18, 30]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  dangerNote:
+    en: The caterpillar's bristles can cause an itchy rash, and it is poisonous to eat. Do not handle it; wash after contact.
+    fr: Les poils de la chenille peuvent donner des boutons, et elle est toxique si on l'avale. Ne la prends pas ; lave-toi après un contact.
+    es: Las cerdas de la oruga pueden causar sarpullido, y es tóxica si se come. No la toques; lávate si hay contacto.
+    de: Die Borsten der Raupe können Ausschlag auslösen, und sie ist beim Verschlucken giftig. Nicht anfassen; sonst waschen.
+  larvaLook: yellow caterpillars with black or purple bands, lined up on a grape leaf

@@ -26,3 +26,262 @@ Aeshnidae:
     de: Diese kräftigen Libellen fliegen Teiche, Bäche und Waldränder ab und fangen Insekten in der Luft. Zum Ausruhen hängen sie sich an einen Zweig. Ihre Larven fliehen unter Wasser, indem sie hinten einen Wasserstrahl ausstoßen.
   look: large dragonfly with eyes meeting on top, striped thorax and long spotted abdomen, hanging vertically
   larvaLook: long torpedo-shaped brown or green aquatic nymph with large eyes and a pointed tail
+
+Adversaeschna brevistyla:
+  size: [60, 70]
+  colours: [brown, blue]
+  regions: [australia, new-zealand-pacific]
+  danger: mild
+  look: brown hawker with two pale thorax stripes and small blue spots
+
+Aeshna canadensis:
+  name:
+    fr: Aeschne du Canada
+  size: [64, 73]
+  colours: [brown, blue, green]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  behaviour:
+    en: Beaver ponds and marshy lakes are this darner's home. On late summer evenings, many gather over clearings to feast on flying insects.
+    fr: Cette aeschne habite les étangs de castors et les lacs marécageux. Les soirs de fin d'été, elle chasse en bande les insectes au-dessus des clairières.
+    es: Vive en estanques de castores y lagos pantanosos. En las tardes de finales del verano, muchas se juntan sobre los claros para cazar insectos.
+    de: Biberteiche und sumpfige Seen sind ihr Zuhause. An Spätsommerabenden sammeln sich viele über Lichtungen und jagen fliegende Insekten.
+  look: brown darner with blue spots and a deeply notched front thorax stripe
+
+Aeshna constricta:
+  name:
+    fr: Aeschne constrictor
+  colours: [brown, blue, green]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: darner with slightly notched green thorax stripes, blue spots and unlined face
+
+Aeshna cyanea:
+  name:
+    fr: Aeschne bleue
+  colours: [green, blue, black]
+  regions: [europe, north-africa-middle-east]
+  danger: mild
+  behaviour:
+    en: This curious dragonfly may hover right in front of you for a good look. It breeds in garden ponds and hunts flies along shady paths until dusk.
+    fr: Cette libellule curieuse vient parfois voler sur place juste devant toi. Elle pond dans les mares de jardin et chasse les mouches sur les chemins ombragés jusqu'au soir.
+    es: Esta curiosa libélula puede quedarse volando frente a ti para mirarte. Cría en estanques de jardín y caza moscas por senderos sombríos hasta el anochecer.
+    de: Diese neugierige Libelle bleibt manchmal direkt vor dir in der Luft stehen. Sie wächst in Gartenteichen auf und jagt bis zum Abend Fliegen an schattigen Wegen.
+  look: large dark dragonfly with broad apple-green patches and blue bands at the tail tip
+
+Aeshna eremita:
+  name:
+    fr: Aeschne porte-crosses
+  colours: [brown, blue]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  behaviour:
+    en: This hardy hunter patrols forest lakes as far north as trees grow. It keeps flying in cool weather and warms up by shivering its wing muscles.
+    fr: Cette robuste chasseuse survole les lacs forestiers jusqu'à la limite nord des arbres. Elle vole même par temps frais et se réchauffe en faisant vibrer ses muscles.
+    es: Esta resistente cazadora patrulla lagos hasta donde llegan los bosques del norte. Vuela aunque haga fresco y se calienta haciendo temblar sus músculos.
+    de: Diese zähe Jägerin fliegt an Waldseen bis zur nördlichen Baumgrenze. Sie ist auch bei Kühle unterwegs und wärmt sich durch Muskelzittern auf.
+  look: large blue-spotted darner with deeply notched thorax stripe and black face line
+
+Aeshna grandis:
+  name:
+    fr: Grande Aeschne
+    de: Braune Mosaikjungfer
+  colours: [brown, yellow]
+  regions: [europe, northern-asia]
+  danger: mild
+  look: large brown hawker with amber wings and yellow thorax stripes
+
+Aeshna interrupta:
+  name:
+    fr: Aeschne domino
+  colours: [brown, blue]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  behaviour:
+    en: The stripes on its sides are thin lines in some places and broken dots in others. It hunts mosquitoes around northern lakes and prairie ponds.
+    fr: Selon la région, ses flancs portent de fines lignes ou des points, comme un domino. Elle chasse les moustiques autour des lacs du Nord et des mares des prairies.
+    es: Según la región, sus costados llevan líneas finas o puntos sueltos. Caza mosquitos en lagos del norte y charcas de las praderas.
+    de: Ihre Seitenstreifen sind je nach Gegend dünne Linien oder einzelne Punkte. Sie jagt Mücken an nördlichen Seen und Prärieteichen.
+  look: dark blue-spotted darner with thorax stripes very thin or broken into spots
+
+Aeshna juncea:
+  name:
+    fr: Aeschne des joncs
+    de: Torf-Mosaikjungfer
+  colours: [black, blue, yellow]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: mild
+  behaviour:
+    en: It hunts over chilly bogs and mountain pools all around the north. To escape a pestering male, a female may drop from the sky and play dead.
+    fr: Elle chasse sur les tourbières et les mares de montagne de tout le Nord. Pour échapper à un mâle insistant, la femelle se laisse parfois tomber et fait la morte.
+    es: Caza en turberas frías y charcas de montaña de todo el norte. Para librarse de un macho pesado, la hembra puede dejarse caer y hacerse la muerta.
+    de: Sie jagt im ganzen Norden über kühlen Mooren und Bergtümpeln. Um ein aufdringliches Männchen loszuwerden, stürzt das Weibchen manchmal ab und stellt sich tot.
+  look: dark hawker with paired blue spots, yellow thorax stripes and yellow wing edge
+
+Aeshna mixta:
+  name:
+    fr: Aeschne mixte
+    de: Herbst-Mosaikjungfer
+  colours: [brown, blue, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: This hawker flies late into autumn and can travel a long way. It is more peaceful than its cousins, so dozens may hunt together along one sunny hedge.
+    fr: Cette aeschne vole tard en automne et peut voyager loin. Plus paisible que ses cousines, elle chasse parfois par dizaines le long d'une haie ensoleillée.
+    es: Vuela hasta bien entrado el otoño y puede viajar lejos. Es más pacífica que sus primas, y a veces cazan decenas juntas en un seto soleado.
+    de: Sie fliegt bis tief in den Herbst und kann weit wandern. Weil sie friedlicher ist als ihre Verwandten, jagen oft Dutzende an einer sonnigen Hecke.
+  look: smallish brown hawker with blue or yellow spots and a yellow golf-tee mark
+
+Aeshna palmata:
+  colours: [blue, brown, green]
+  regions: [western-north-america]
+  danger: mild
+  behaviour:
+    en: The male's tail ends in two tiny paddles, used to hold the female. He hovers along pond edges in western North America, even on cool autumn days.
+    fr: Le ventre du mâle finit par deux petites pagaies, qui servent à tenir la femelle. Il longe les étangs de l'Ouest américain, même par les frais jours d'automne.
+    es: La cola del macho acaba en dos remos diminutos con los que sujeta a la hembra. Recorre las orillas del oeste de Norteamérica, incluso en días frescos de otoño.
+    de: Das Männchen hat am Hinterende zwei winzige Paddel, mit denen es das Weibchen hält. Es fliegt im Westen Nordamerikas an Teichufern, selbst an kühlen Herbsttagen.
+  look: blue-spotted darner with straight yellow-green thorax stripes and a black face line
+
+Aeshna tuberculifera:
+  name:
+    fr: Aeschne à tubercules
+  colours: [brown, blue, green]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: slender darner with straight thorax stripes and an all-black last segment
+
+Aeshna umbrosa:
+  name:
+    fr: Aeschne des pénombres
+  colours: [brown, green, blue]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  behaviour:
+    en: Unlike most dragonflies, this one likes shade. It hunts along wooded streams until nearly dark, and is among the last still flying in autumn.
+    fr: Contrairement à la plupart des libellules, celle-ci aime l'ombre. Elle chasse le long des ruisseaux boisés presque jusqu'à la nuit, et vole encore tard en automne.
+    es: A diferencia de casi todas las libélulas, esta prefiere la sombra. Caza por arroyos del bosque casi hasta la noche y es de las últimas en volar en otoño.
+    de: Anders als die meisten Libellen mag sie Schatten. Sie jagt an Waldbächen fast bis zur Dunkelheit und fliegt im Herbst als eine der letzten.
+  look: dark brown darner with straight yellow-green thorax stripes and small abdominal spots
+
+Aeshna verticalis:
+  name:
+    fr: Aeschne verticale
+  colours: [brown, green, blue]
+  regions: [eastern-north-america]
+  danger: mild
+  look: brown darner with a notched green front thorax stripe and blue spots
+
+Anax imperator:
+  name:
+    fr: Anax empereur
+    es: Libélula emperador
+  colours: [blue, green]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  danger: mild
+  behaviour:
+    en: The male rules his pond for hours without landing and chases off every rival. He even eats in flight, catching butterflies and smaller dragonflies.
+    fr: Le mâle règne sur son étang des heures sans se poser et chasse tous ses rivaux. Il mange même en vol, attrapant papillons et petites libellules.
+    es: El macho reina en su estanque durante horas sin posarse y expulsa a todo rival. Hasta come en vuelo, cazando mariposas y libélulas más pequeñas.
+    de: Das Männchen beherrscht seinen Teich stundenlang ohne zu landen und verjagt jeden Rivalen. Es frisst sogar im Flug und fängt Schmetterlinge und kleinere Libellen.
+  look: large dragonfly with apple-green thorax and sky-blue abdomen with a black line
+
+Anax junius:
+  name:
+    fr: Anax de juin
+    de: Amerikanische Königslibelle
+  colours: [green, blue]
+  regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
+  danger: mild
+  behaviour:
+    en: This big dragonfly hunts over ponds and fields. In autumn, swarms fly south like birds, and their young make the trip back. It has a bullseye mark on its forehead.
+    fr: Cette grande libellule chasse sur les étangs et les champs. En automne, elle migre vers le sud comme les oiseaux, et ses descendants font le retour. Elle porte une cible sur le front.
+    es: Esta gran libélula caza sobre estanques y campos. En otoño migra al sur como las aves, y sus crías hacen el viaje de vuelta. Lleva una diana en la frente.
+    de: Diese große Libelle jagt über Teichen und Feldern. Im Herbst zieht sie wie die Vögel nach Süden, ihre Nachkommen fliegen zurück. Auf der Stirn trägt sie eine Zielscheibe.
+  look: large dragonfly with plain green thorax, blue or reddish abdomen and forehead bullseye
+
+Anax longipes:
+  name:
+    fr: Anax ardent
+  colours: [red, green]
+  regions: [eastern-north-america]
+  danger: mild
+  look: large long-legged darner with green thorax and brick-red abdomen
+
+Anax parthenope:
+  name:
+    fr: Anax napolitain
+  colours: [brown, blue, green]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: mild
+  look: brownish dragonfly with green eyes and a bright blue saddle
+
+Basiaeschna janata:
+  name:
+    fr: Aeschne printanière
+  colours: [brown, blue, yellow]
+  regions: [eastern-north-america]
+  danger: mild
+  look: small brown darner with straight pale thorax stripes and brown wing-base spots
+
+Boyeria vinosa:
+  name:
+    fr: Aeschne vineuse
+  colours: [brown, yellow]
+  regions: [eastern-north-america]
+  danger: mild
+  look: plain brown darner with two round yellow spots on the thorax side
+
+Epiaeschna heros:
+  name:
+    fr: Aeschne majestueuse
+  colours: [brown, green, blue]
+  regions: [eastern-north-america]
+  danger: mild
+  behaviour:
+    en: This giant of shady swamps can catch cicadas and other dragonflies. It sometimes blunders into buildings. The female lays her eggs in wet logs and mud.
+    fr: Cette géante des marais ombragés peut capturer cigales et libellules. Elle entre parfois par erreur dans les maisons. La femelle pond dans le bois mouillé et la boue.
+    es: Esta gigante de los pantanos sombríos puede cazar cigarras y otras libélulas. A veces se cuela en los edificios. La hembra pone en troncos mojados y barro.
+    de: Diese Riesin schattiger Sümpfe fängt sogar Zikaden und andere Libellen. Manchmal verirrt sie sich in Häuser. Das Weibchen legt Eier in nasses Holz und Schlamm.
+  look: huge brown darner with thin green rings and bright blue eyes
+
+Gomphaeschna furcillata:
+  name:
+    fr: Aeschne pygmée
+  colours: [black, green, orange]
+  regions: [eastern-north-america]
+  danger: mild
+  look: small slender dark darner with green eyes and mottled green or orange abdomen
+
+Nasiaeschna pentacantha:
+  name:
+    fr: Aeschne Cyrano
+  colours: [brown, green, blue]
+  regions: [eastern-north-america]
+  danger: mild
+  look: blue-eyed darner with projecting forehead and tapering green-striped abdomen
+
+Rhionaeschna californica:
+  colours: [brown, blue]
+  regions: [western-north-america, central-america]
+  danger: mild
+  look: small darner with blue eyes, thin pale thorax stripes and a black face line
+
+Rhionaeschna multicolor:
+  colours: [blue, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: The male's eyes are as blue as the sky. He patrols lakes and ponds, and also hunts midges over gardens and car parks far from water.
+    fr: Le mâle a les yeux bleu ciel. Il patrouille sur les lacs et les étangs, et chasse aussi les moucherons au-dessus des jardins et des parkings, loin de l'eau.
+    es: El macho tiene los ojos azules como el cielo. Patrulla lagos y estanques, y también caza mosquitas sobre jardines y calles, lejos del agua.
+    de: Die Augen des Männchens sind himmelblau. Es fliegt Seen und Teiche ab und jagt Mücken auch über Gärten und Parkplätzen, weit weg vom Wasser.
+  look: darner with brilliant blue eyes and face, blue thorax stripes and spots
+
+Rhionaeschna mutata:
+  name:
+    fr: Aeschne des nénuphars
+  colours: [blue, brown]
+  regions: [eastern-north-america]
+  danger: mild
+  look: darner with vivid blue eyes, blue thorax stripes and spotted abdomen

@@ -20,3 +20,15 @@ Argiolestidae:
     es: Estos caballitos se posan junto a arroyos y pantanos y se lanzan tras las mosquitas. Casi todos los caballitos pliegan las alas al descansar, pero estos las dejan bien abiertas.
     de: Diese Kleinlibellen lauern an Bächen und Sümpfen auf kleine Fliegen. Die meisten Kleinlibellen klappen ihre Flügel in Ruhe zusammen, doch diese halten sie weit offen.
   look: dark metallic damselfly with pale markings, perched with its stalked clear wings spread flat
+
+Austroargiolestes icteromelas:
+  size: [40, 48]
+  colours: [black, blue]
+  regions: [australia]
+  danger: harmless
+  behaviour:
+    en: This dark damselfly basks beside streams in eastern Australia with its wings held flat, like a little aeroplane. It darts after gnats and often visits gardens.
+    fr: Cette demoiselle sombre se chauffe près des ruisseaux de l'est australien, les ailes à plat comme un petit avion. Elle fonce sur les moucherons et visite souvent les jardins.
+    es: Este oscuro caballito toma el sol en arroyos del este de Australia con las alas planas, como un avioncito. Persigue mosquitas y suele visitar jardines.
+    de: Diese dunkle Kleinlibelle sonnt sich an Bächen Ostaustraliens mit flachen Flügeln wie ein kleines Flugzeug. Sie jagt Mücken und besucht oft Gärten.
+  look: metallic black damselfly with pale thorax markings, perched with wings spread flat

@@ -21,3 +21,91 @@ Calopterygidae:
     de: Diese schillernden Libellen flattern fast wie Schmetterlinge an Bächen und Flüssen entlang. Sie fangen kleine Insekten und kehren auf ihren Lieblingsplatz zurück. Die Männchen drohen Rivalen mit ihren Flügeln.
   look: large metallic damselfly with long legs and broad, often dark or red-patched wings held closed
   larvaLook: stick-like aquatic nymph with long legs, stout antennae and three narrow tail gills
+
+Calopteryx aequabilis:
+  name:
+    fr: Caloptéryx à taches apicales
+  colours: [green, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: metallic green damselfly with clear wings tipped black
+
+Calopteryx haemorrhoidalis:
+  name:
+    fr: Caloptéryx hémorroïdal
+    de: Bronzene Prachtlibelle
+  colours: [brown, purple, black]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: coppery purple-black damselfly with dark wings and pink under the tail tip
+
+Calopteryx maculata:
+  name:
+    fr: Caloptéryx bistré
+  colours: [black, green, blue]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: With velvet black wings, it flutters along shady streams hunting gnats. It claps its wings open and shut as it perches. Females have a white dot on each wingtip.
+    fr: Sur ses ailes de velours noir, il chasse les moucherons le long des ruisseaux ombragés. Posé, il ouvre et claque les ailes. La femelle a un point blanc au bout de chacune.
+    es: Con sus alas de terciopelo negro, caza mosquitas por arroyos sombríos. Posado, abre y cierra las alas como si aplaudiera. La hembra tiene un punto blanco en cada punta.
+    de: Auf samtschwarzen Flügeln jagt sie an schattigen Bächen Mücken. Im Sitzen klappt sie die Flügel auf und zu. Weibchen haben an jeder Flügelspitze einen weißen Punkt.
+  look: metallic green damselfly with solid black wings, females with white wing dots
+
+Calopteryx splendens:
+  name:
+    fr: Caloptéryx éclatant
+  colours: [blue, green]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: The male looks as if someone left an inky thumbprint on each wing. He dances over slow, sunny rivers to impress the green females. They can go right under water to lay eggs.
+    fr: Le mâle semble porter une empreinte de pouce à l'encre sur chaque aile. Il danse sur les rivières lentes pour séduire les femelles vertes. Elles peuvent plonger entièrement pour pondre.
+    es: El macho parece llevar una huella de tinta en cada ala. Baila sobre ríos lentos y soleados para impresionar a las hembras verdes. Ellas pueden sumergirse para poner los huevos.
+    de: Das Männchen scheint auf jedem Flügel einen Tintenabdruck zu tragen. Es tanzt über langsamen Flüssen für die grünen Weibchen. Diese können zur Eiablage ganz untertauchen.
+  look: metallic blue damselfly with a dark band across each wing, females green
+
+Calopteryx virgo:
+  name:
+    fr: Caloptéryx vierge
+    es: Caballito del diablo azul
+  colours: [blue, green, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: It needs cool, clean streams, so seeing one is good news for the water. The deep blue male guards a sunny leaf and courts the brown-winged female with a whirring dance.
+    fr: 'Il lui faut des ruisseaux frais et propres : le voir est bon signe. Le mâle bleu nuit garde une feuille au soleil et courtise la femelle aux ailes brunes par une danse vibrante.'
+    es: Necesita arroyos frescos y limpios, así que verlo es buena señal. El macho azul vigila una hoja soleada y corteja con un baile a la hembra de alas pardas.
+    de: Sie braucht kühle, saubere Bäche und ist darum ein gutes Zeichen. Das tiefblaue Männchen bewacht ein sonniges Blatt und umwirbt das braunflügelige Weibchen im Schwirrflug.
+  look: metallic blue-green damselfly with wholly dark blue wings, females with brown wings
+
+Hetaerina americana:
+  name:
+    fr: Courtisane d'Amérique
+  colours: [red, brown, green]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Males perch on river rocks and circle each other in flying contests. Those with the biggest ruby spots tend to win. At night they sleep in groups on plants.
+    fr: Les mâles se postent sur les rochers des rivières et se défient en tournoyant. Ceux qui ont les plus grosses taches rubis gagnent souvent. La nuit, ils dorment en groupe sur les plantes.
+    es: Los machos se posan en rocas del río y se retan volando en círculos. Suelen ganar los de manchas rubí más grandes. De noche duermen en grupo sobre las plantas.
+    de: Die Männchen sitzen auf Flusssteinen und umkreisen sich im Wettflug. Meist siegt, wer die größten Rubinflecken hat. Nachts schlafen sie in Gruppen an Pflanzen.
+  look: bronze-red damselfly with a ruby patch at the base of clear wings
+
+Hetaerina titia:
+  colours: [black, red, brown]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Its wings can be almost clear or nearly black, depending on the season. It watches for small insects from branches hanging over slow rivers.
+    fr: Ses ailes sont presque claires ou presque noires selon la saison. Elle guette les petits insectes depuis les branches qui surplombent les rivières lentes.
+    es: Sus alas pueden ser casi transparentes o casi negras, según la estación. Acecha pequeños insectos desde ramas que cuelgan sobre ríos lentos.
+    de: Ihre Flügel sind je nach Jahreszeit fast klar oder fast schwarz. Von Zweigen über langsamen Flüssen lauert sie auf kleine Insekten.
+  look: blackish damselfly with smoky to black wings, males with red at the base
+
+Matrona cyanoptera:
+  size: [60, 68]
+  colours: [green, blue, black]
+  regions: [southern-asia]
+  danger: harmless
+  look: large metallic green damselfly with dark wings flashing blue at the base

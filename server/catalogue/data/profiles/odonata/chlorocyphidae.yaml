@@ -20,3 +20,16 @@ Chlorocyphidae:
     es: Posados en rocas y ramas de arroyos tropicales, estos caballitos acechan insectos diminutos. Los machos rivales se baten en el aire, cara a cara. Muchos cortejan a la hembra agitando sus vistosas patas.
     de: Auf Steinen und Zweigen in tropischen Bächen lauern diese Libellen auf winzige Insekten. Rivalen schweben in langen Duellen voreinander. Viele Männchen werben, indem sie ihre leuchtenden Beine zeigen.
   look: stubby brightly coloured damselfly with a snout and wings longer than its abdomen
+
+Heliocypha perforata:
+  size: [25, 30]
+  colours: [black, blue, purple]
+  regions: [southern-asia]
+  danger: harmless
+  look: stubby black damselfly with blue side marks and iridescent purple wing patches
+
+Libellago lineata:
+  colours: [yellow, black]
+  regions: [southern-asia]
+  danger: harmless
+  look: tiny stubby damselfly with golden black-tipped abdomen and dark forewing tips
