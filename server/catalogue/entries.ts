@@ -70,12 +70,13 @@ function parseYaml(file: string, text: string): unknown {
 }
 
 export function parseEntries(file: string, text: string): [string, Entry][] {
-  const parsed = fileSchema.safeParse(parseYaml(file, text));
+  const parsed = fileSchema.safeParse(parseYaml(file, text) ?? {});
   if (!parsed.success) {
-    const [{path, message}] = parsed.error.issues;
+    const [issue] = parsed.error.issues;
+    const unknownKeys = issue.code === 'unrecognized_keys' ? issue.keys : [];
     throw new CatalogueError(
-      {file, line: lineOf(text, path)},
-      `${path.join(' > ')}: ${message}`,
+      {file, line: lineOf(text, [...issue.path, ...unknownKeys])},
+      `${issue.path.join(' > ') || 'the file'}: ${issue.message}`,
     );
   }
   return Object.entries(parsed.data).map(([taxon, entry]) => [

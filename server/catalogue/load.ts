@@ -36,6 +36,17 @@ function lookupKey(name: string): string {
     .replace(/[\s_]+/g, ' ');
 }
 
+/** The same text whatever line endings or byte-order mark an editor chose. */
+function decode(file: string, bytes: Uint8Array): string {
+  const text = new TextDecoder().decode(bytes).replaceAll('\r\n', '\n');
+  const undecodable = text.indexOf('\uFFFD');
+  if (undecodable >= 0) {
+    const line = text.slice(0, undecodable).split('\n').length;
+    throw new CatalogueError({file, line}, 'save this file as UTF-8');
+  }
+  return text;
+}
+
 function recordsOf(row: Row<typeof speciesRowSchema>): number | null {
   if (!row.photos && !row.observations) {
     return null;
@@ -52,9 +63,9 @@ export function loadCatalogue(
 ): Catalogue {
   const hash = createHash('sha256');
   const read = (file: string): string => {
-    const bytes = fs.readFileSync(path.join(folder, file));
-    hash.update(bytes);
-    return new TextDecoder().decode(bytes);
+    const text = decode(file, fs.readFileSync(path.join(folder, file)));
+    hash.update(text);
+    return text;
   };
   const table = <Schema extends z.ZodObject>(
     name: string,
@@ -106,10 +117,21 @@ export function loadCatalogue(
   };
 
   for (const row of table('names.tsv', nameRowSchema)) {
-    listed(row.species, () => row).sourced.names[row.language] = row.name;
+    const {names} = listed(row.species, () => row).sourced;
+    if (names[row.language]) {
+      throw new CatalogueError(
+        row,
+        `${row.species} already has a name in ${row.language}`,
+      );
+    }
+    names[row.language] = row.name;
   }
   for (const row of table('sizes.tsv', sizeRowSchema)) {
-    listed(row.species, () => row).sourced.size = [row.min_mm, row.max_mm];
+    const {sourced} = listed(row.species, () => row);
+    if (sourced.size) {
+      throw new CatalogueError(row, `${row.species} already has a size`);
+    }
+    sourced.size = [row.min_mm, row.max_mm];
   }
 
   const profileFiles = fs
@@ -117,7 +139,7 @@ export function loadCatalogue(
       recursive: true,
       encoding: 'utf8',
     })
-    .filter(file => file.endsWith('.yaml'))
+    .filter(file => /\.ya?ml$/.test(file))
     .sort()
     .map(file => path.join('profiles', file));
   for (const file of profileFiles) {

@@ -29,12 +29,17 @@ export const nameRowSchema = z.object({
   source,
 });
 
-export const sizeRowSchema = z.object({
-  species: speciesName,
-  min_mm: millimetres,
-  max_mm: millimetres,
-  source,
-});
+export const sizeRowSchema = z
+  .object({
+    species: speciesName,
+    min_mm: millimetres,
+    max_mm: millimetres,
+    source,
+  })
+  .refine(row => row.min_mm <= row.max_mm, {
+    path: ['min_mm'],
+    message: 'write the smaller size first',
+  });
 
 export const synonymRowSchema = z.object({
   synonym: z.string().min(1),
@@ -49,11 +54,16 @@ export function parseTable<Schema extends z.ZodObject>(
   text: string,
   schema: Schema,
 ): Row<Schema>[] {
-  const {data} = Papa.parse<unknown>(text.trimEnd(), {
+  const {data, errors} = Papa.parse<unknown>(text.replace(/[\r\n]+$/, ''), {
     delimiter: '\t',
     header: true,
     fastMode: true,
   });
+  const misshapen = errors.find(({type}) => type === 'FieldMismatch');
+  if (misshapen) {
+    const line = (misshapen.row ?? 0) + 2;
+    throw new CatalogueError({file, line}, misshapen.message);
+  }
   return data.map((cells, index) => {
     const position = {file, line: index + 2};
     const row = schema.safeParse(cells);

@@ -49,7 +49,8 @@ function* speciesFaults(species: Species, index: number): Generator<Fault> {
   if (index < SPECIES_WITH_OWN_BEHAVIOUR) {
     yield* missing(species, ['behaviour']);
   }
-  if (!species.family.entry || !species.order.entry) {
+  // Without these there is no profile to check, and the family is reported.
+  if (GROUP_FIELDS.some(field => !species.family.entry?.[field])) {
     return;
   }
   const {value: level, from} = nearest(species, 'danger');
@@ -86,6 +87,17 @@ function* unsettledGenera(all: Species[]): Generator<Fault> {
   }
 }
 
+/** An order stands for insects that nobody could name more closely. */
+function* understatedOrders(all: Species[]): Generator<Fault> {
+  for (const species of all.filter(({family}) => family.entry?.danger)) {
+    const level = dangerLevelOf(species);
+    const orderLevel = species.order.entry?.danger;
+    if (orderLevel && isWorse(level, orderLevel)) {
+      yield [species.order, `is ${orderLevel}, but has ${level} members`];
+    }
+  }
+}
+
 function* repeatedTexts(taxa: Taxon[]): Generator<Fault> {
   const owners = new Map<string, Taxon>();
   for (const taxon of taxa) {
@@ -109,6 +121,7 @@ export function findFaults({species, groups}: Catalogue): string[] {
     ...[...groups.values()].flatMap(group => [...groupFaults(group)]),
     ...species.flatMap((one, index) => [...speciesFaults(one, index)]),
     ...unsettledGenera(species),
+    ...understatedOrders(species),
     ...repeatedTexts([...groups.values(), ...species]),
   ];
   const messages = faults.map(
