@@ -25,3 +25,10 @@ Ampulicidae:
     es: Estas avispas veloces buscan cucarachas por muros y troncos. Un aguijonazo deja a la cucaracha tan aturdida que no huye. La avispa la lleva entonces de una antena hasta un agujero, como comida para su larva.
     de: Diese flinken Wespen suchen an Mauern und Stämmen nach Schaben. Nach einem Stich ist die Schabe zu benommen zum Fliehen. Die Wespe führt sie dann am Fühler in ein Loch, als Futter für ihre Larve.
   look: slender brilliant metallic blue-green wasp with red thighs and a long neck
+
+Ampulex compressa:
+  name:
+    fr: Guêpe émeraude
+    es: Avispa esmeralda
+    de: Juwelwespe
+  size: [15, 25]

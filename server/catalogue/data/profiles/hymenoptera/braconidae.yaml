@@ -25,3 +25,27 @@ Braconidae:
     es: Estas avispitas buscan orugas u otros insectos en las plantas y ponen sus huevos dentro. Las larvas comen allí y luego tejen capullitos de seda. Los agricultores las aprecian porque protegen los cultivos.
     de: Diese kleinen Wespen suchen auf Pflanzen Raupen oder andere Insekten und legen Eier in sie. Die Larven fressen darin und spinnen dann kleine Seidenkokons. Bauern mögen sie, weil sie die Ernte schützen.
   look: tiny slender dark or orange wasp with long antennae, or clusters of small silk cocoons
+
+Cotesia:
+  phrase:
+    en: a tiny caterpillar wasp
+    fr: une petite guêpe parasite
+    es: una avispita parásita
+    de: eine winzige Brackwespe
+  size: [2, 4]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  dangerNote:
+    en: This tiny wasp cannot sting people. Leave the caterpillar that carries its cocoons alone, as some have stinging spines.
+    fr: Cette guêpe minuscule ne pique pas les gens. Ne touche pas la chenille qui porte ses cocons, car certaines sont urticantes.
+    es: Esta avispita no pica a las personas. No toques la oruga que lleva sus capullos, porque algunas tienen espinas urticantes.
+    de: Diese winzige Wespe kann Menschen nicht stechen. Fass die Raupe mit den Kokons nicht an, denn manche haben Brennhaare.
+
+Cotesia congregata:
+  size: [2, 3]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: tiny black wasp with yellowish legs, or white rice-like cocoons covering a green hornworm
+  larvaLook: many small white oval cocoons standing on the back of a large green caterpillar

@@ -25,3 +25,15 @@ Chrysididae:
     es: Relucientes como joyas, corren por muros y madera muerta al sol. Cuelan sus huevos en nidos de otras avispas o de abejas. Si la dueña las sorprende, se hacen una bola acorazada.
     de: Funkelnd wie Edelsteine laufen sie über sonnige Mauern und totes Holz. Sie schmuggeln ihre Eier in die Nester anderer Wespen oder Bienen. Werden sie erwischt, rollen sie sich zu einer gepanzerten Kugel ein.
   look: small brilliantly metallic green, blue or red wasp with a pitted armoured body
+
+Chrysis angolensis:
+  size: [7, 12]
+  colours: [green, blue]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  behaviour:
+    en: This living jewel hangs around the mud nests of mud dauber wasps. She lays an egg inside, and her larva eats the stored spiders. Hidden in nests stuck to ships, her kind has travelled around the world.
+    fr: Ce bijou vivant rôde près des nids de boue des guêpes maçonnes. La femelle y pond un œuf, et sa larve mange les araignées en réserve. Cachée dans des nids collés aux bateaux, l'espèce a fait le tour du monde.
+    es: Esta joya viviente ronda los nidos de las avispas del barro. Pone un huevo dentro y su larva se come las arañas almacenadas. Oculta en nidos pegados a los barcos, la especie ha dado la vuelta al mundo.
+    de: Dieser lebende Edelstein treibt sich an den Lehmnestern von Mörtelwespen herum. Das Weibchen legt ein Ei hinein, und die Larve frisst die eingelagerten Spinnen. In Nestern an Schiffen ist die Art um die Welt gereist.
+  look: deeply pitted metallic green-blue wasp with dusky wings and a toothed abdomen tip

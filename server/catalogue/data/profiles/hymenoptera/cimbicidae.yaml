@@ -26,3 +26,13 @@ Cimbicidae:
     de: Diese schweren, brummenden Blattwespen haben an jedem Fühler eine Keule. Ihre dicken Larven fressen Blätter von Bäumen und anderen Pflanzen. Sie ruhen eingerollt wie ein Schneckenhaus.
   look: large stout bee-like sawfly with clubbed antennae and no waist
   larvaLook: plump pale green or yellow caterpillar-like larva, often coiled, with round head and dark back stripe
+
+Cimbex americanus:
+  name:
+    fr: Tenthrède de l'orme
+  size: [18, 28]
+  colours: [black, yellow, blue]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: very large blue-black sawfly with orange clubbed antennae, smoky wings and pale or red abdominal marks
+  larvaLook: large warty pale yellow, green or pink larva with a black back stripe, often coiled

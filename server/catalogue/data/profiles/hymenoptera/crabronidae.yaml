@@ -25,3 +25,70 @@ Crabronidae:
     es: Cada hembra anida sola, en arena, madera o barro, y bebe néctar para tener energía. Caza presas para sus larvas y las lleva al nido. Cada especie tiene sus favoritas, como moscas, escarabajos, abejas o arañas.
     de: Jedes Weibchen nistet für sich in Sand, Holz oder Lehm und stärkt sich mit Nektar. Es jagt Beute für seine Larven und trägt sie heim. Jede Art hat ihre Lieblingsbeute, etwa Fliegen, Käfer, Bienen oder Spinnen.
   look: sturdy big-headed wasp, often black with yellow bands, on flowers or sandy ground
+
+Bembix americana:
+  size: [13, 19]
+  colours: [black, white, yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  look: stout sand wasp with green eyes, yellow legs and wavy bluish-white abdominal bands
+
+Bicyrtes quadrifasciatus:
+  size: [16, 20]
+  colours: [black, white, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  behaviour:
+    en: She digs her burrow in loose sand, kicking it out behind her like a dog. Then she fills it with young stink bugs for her larva. Their smell does not put her off at all.
+    fr: Elle creuse son terrier dans le sable en le rejetant derrière elle comme un chien. Puis elle le remplit de jeunes punaises pour sa larve. Leur odeur ne la dérange pas du tout.
+    es: Cava su túnel en arena suelta, echándola hacia atrás como un perro. Luego lo llena de chinches apestosas jóvenes para su larva. El olor no le molesta nada.
+    de: Sie gräbt ihren Gang in lockeren Sand und scharrt ihn wie ein Hund nach hinten. Dann füllt sie ihn mit jungen Stinkwanzen für ihre Larve. Der Geruch stört sie kein bisschen.
+  look: black sand wasp with four pairs of pale bands broken in the middle and greenish eyes
+
+Philanthus gibbosus:
+  size: [8, 12]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: This little wasp hunts sweat bees on flowers and at their nests. She flies each one home, held under her body, to a burrow in the sand. Sisters sometimes share the burrow they grew up in.
+    fr: Cette petite guêpe chasse les halictes sur les fleurs et près de leurs nids. Elle les emporte sous son ventre jusqu'à un terrier dans le sable. Des sœurs partagent parfois le terrier où elles ont grandi.
+    es: Esta avispita caza abejas del sudor en las flores y junto a sus nidos. Las lleva volando bajo el cuerpo hasta un túnel en la arena. A veces las hermanas comparten el túnel donde crecieron.
+    de: Diese kleine Wespe jagt Furchenbienen auf Blüten und an deren Nestern. Unter dem Bauch fliegt sie jede zu ihrem Gang im Sand. Manchmal teilen sich Schwestern den Bau, in dem sie aufgewachsen sind.
+  look: small glossy deeply pitted black wasp with a broad head and yellow abdominal bands
+
+Philanthus triangulum:
+  name:
+    fr: Philanthe apivore
+    es: Lobo de las abejas
+  size: [10, 17]
+  colours: [yellow, black]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  danger: caution
+  behaviour:
+    en: The beewolf catches honey bees and carries them to her burrow in sunny sand. She grows helpful bacteria in her antennae and smears them on the nursery ceiling. They protect her young from mould.
+    fr: Le philanthe capture des abeilles à miel et les emporte dans son terrier, creusé dans le sable. La femelle cultive de bonnes bactéries dans ses antennes et en enduit le plafond des chambres. Elles protègent ses petits des moisissures.
+    es: Esta avispa caza abejas de la miel y las lleva a su túnel en la arena soleada. Cría bacterias útiles en las antenas y unta con ellas el techo de las cunas. Así protege del moho a sus crías.
+    de: Der Bienenwolf fängt Honigbienen und trägt sie in seinen Bau im sonnigen Sand. Das Weibchen züchtet in den Fühlern nützliche Bakterien und streicht sie an die Decke der Brutkammer. Sie schützen den Nachwuchs vor Schimmel.
+  look: big-headed wasp with yellow abdomen marked by black triangles, thick antennae and a pale face crown
+
+Sphecius speciosus:
+  name:
+    es: Avispa cazadora de cigarras
+  size: [28, 45]
+  colours: [black, yellow, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: This huge wasp catches cicadas in the treetops and hauls them to a burrow for her young. Her load can weigh twice as much as she does. The males that zoom around the burrows are all show and have no sting.
+    fr: 'Cette énorme guêpe capture des cigales dans les arbres et les traîne jusqu''à un terrier pour ses petits. Sa charge peut peser deux fois plus qu''elle. Les mâles qui foncent autour des terriers ne font que frimer : ils n''ont pas de dard.'
+    es: 'Esta avispa enorme caza cigarras en los árboles y las lleva a un túnel para sus crías. Su carga puede pesar el doble que ella. Los machos que zumban junto a los nidos solo presumen: no tienen aguijón.'
+    de: Diese riesige Wespe fängt Zikaden in den Bäumen und schleppt sie für ihre Brut in einen Erdgang. Die Last kann doppelt so schwer sein wie sie. Die Männchen, die um die Nester sausen, geben nur an und haben keinen Stachel.
+  look: huge wasp with rusty thorax, amber wings and black abdomen with three broken pale yellow bands
+
+Trypoxylon politum:
+  size: [18, 25]
+  colours: [black, white]
+  regions: [eastern-north-america]
+  danger: caution
+  look: long slim glossy black wasp with white hind feet, at parallel mud tubes

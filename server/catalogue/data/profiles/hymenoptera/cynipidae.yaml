@@ -25,3 +25,108 @@ Cynipidae:
     es: Estas avispas diminutas ponen sus huevos en plantas, sobre todo robles y rosales. La planta forma una agalla alrededor de la larva, que es a la vez su casa y su comida. Las agallas pueden parecer manzanas, botones, estrellas u ovillos de lana.
     de: Diese winzigen Wespen legen ihre Eier in Pflanzen, meist in Eichen oder Rosen. Um die Larve wächst eine Galle, die Haus und Futter zugleich ist. Gallen können wie Äpfel, Knöpfe, Sterne oder Wollknäuel aussehen.
   look: round, spiky or woolly gall on an oak or rose; rarely the tiny humpbacked wasp
+
+Amphibolips confluenta:
+  size: [4, 7]
+  colours: [black, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This wasp turns a young oak leaf into a green ball that later dries brown and papery. One larva lives right in the centre, wrapped in spongy padding. A neat round hole shows that the wasp has left.
+    fr: Cette guêpe change une jeune feuille de chêne en une boule verte, qui devient brune et sèche comme du papier. Une seule larve vit au centre, dans un rembourrage spongieux. Un petit trou rond montre que la guêpe est partie.
+    es: Esta avispa convierte una hoja tierna de roble en una bola verde, que luego se seca como papel. Una sola larva vive en el centro, envuelta en un relleno esponjoso. Un agujerito redondo indica que la avispa ya salió.
+    de: Diese Wespe verwandelt ein junges Eichenblatt in eine grüne Kugel, die später braun und papierartig wird. Genau in der Mitte lebt eine Larve, schwammig gepolstert. Ein rundes Loch zeigt, dass die Wespe ausgezogen ist.
+  look: round green or papery brown golf-ball-sized gall on a red oak leaf
+
+Amphibolips quercusjuglans:
+  size: [5, 8]
+  colours: [brown, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: round mottled red plum-like gall growing from an acorn cup or lying under an oak
+
+Amphibolips quercuspomiformis:
+  size: [3, 6]
+  colours: [brown, black]
+  regions: [western-north-america]
+  danger: harmless
+  behaviour:
+    en: On California's live oaks, this wasp makes round galls covered in little spikes. Its next generation makes quite different ones on the leaves, shaped like tiny mushrooms. So each wasp grows up in a home like its grandmother's.
+    fr: Sur les chênes verts de Californie, cette guêpe fait des galles rondes couvertes de picots. La génération suivante en fait de tout autres sur les feuilles, en forme de petits champignons. Chaque guêpe grandit donc dans la même sorte de maison que sa grand-mère.
+    es: En los encinos de California, esta avispa forma agallas redondas cubiertas de piquitos. La siguiente generación hace otras muy distintas en las hojas, como hongos diminutos. Así, cada avispa crece en una casa como la de su abuela.
+    de: An Kaliforniens immergrünen Eichen bildet diese Wespe runde Gallen voller kleiner Zacken. Die nächste Generation macht an den Blättern ganz andere, die wie Pilzchen aussehen. So wächst jede Wespe in einem Haus wie dem ihrer Großmutter auf.
+  look: round green to red gall covered in short spines on a coast live oak twig
+
+Andricus kingi:
+  size: [1.5, 3]
+  colours: [brown]
+  regions: [western-north-america]
+  danger: harmless
+  look: small red or pink cone-shaped galls on a valley oak leaf
+
+Andricus kollari:
+  name:
+    en: Oak Marble Gall Wasp
+  size: [4, 6]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east]
+
+Andricus quercuscalifornicus:
+  size: [3, 5]
+  colours: [brown]
+  regions: [western-north-america]
+  danger: harmless
+  behaviour:
+    en: The apples on California's valley oaks are not fruit, but this wasp's nurseries. Several larvae feed in the middle of each. Old ones turn black and can hang on the tree for years.
+    fr: Les pommes des chênes de Californie ne sont pas des fruits, mais les berceaux de cette guêpe. Plusieurs larves mangent au centre de chacune. Les vieilles noircissent et peuvent rester des années sur l'arbre.
+    es: Las manzanas de los robles de California no son frutas, sino las cunas de esta avispa. En el centro de cada una comen varias larvas. Las viejas se ponen negras y pueden seguir años en el árbol.
+    de: Die Äpfel an Kaliforniens Eichen sind keine Früchte, sondern die Kinderstuben dieser Wespe. In der Mitte fressen mehrere Larven. Alte Gallen werden schwarz und können jahrelang hängen bleiben.
+  look: large smooth apple-like green, red or tan gall on an oak twig
+
+Callirhytis seminator:
+  size: [2, 3]
+  colours: [brown, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: In spring its gall appears on white oak twigs, like a cotton ball with pink spots. The fluff hides a bunch of little capsules that look like seeds. A larva grows inside each one.
+    fr: Au printemps, sa galle apparaît sur les rameaux du chêne blanc, telle une boule de coton à pois roses. Le duvet cache de petites capsules semblables à des graines. Une larve grandit dans chacune.
+    es: En primavera su agalla aparece en las ramitas del roble blanco, como un algodón con lunares rosas. La pelusa esconde capsulitas que parecen semillas. En cada una crece una larva.
+    de: Im Frühling erscheint ihre Galle an Zweigen der Weißeiche, wie ein Wattebausch mit rosa Tupfen. Der Flaum verbirgt kleine Kapseln, die wie Samen aussehen. In jeder wächst eine Larve.
+  look: fluffy white ball with pink spots on a white oak twig
+
+Cynips douglasii:
+  size: [2, 4]
+  colours: [brown]
+  regions: [western-north-america]
+  danger: harmless
+  look: pink flat-topped galls with blunt spines under a valley oak leaf
+
+Diplolepis polita:
+  size: [2, 4]
+  colours: [black, red]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: small round spiny red or green galls clustered on wild rose leaves
+
+Diplolepis rosae:
+  name:
+    fr: Cynips du rosier
+    es: Avispa del bedegar
+    de: Gemeine Rosengallwespe
+  size: [3, 5]
+  colours: [black, orange]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: This tiny wasp makes wild roses grow a shaggy red and green pompom. Inside, dozens of larvae each have their own room for the winter. Almost all of them become females.
+    fr: Cette guêpe minuscule fait pousser sur les églantiers un pompon hirsute, rouge et vert. Dedans, des dizaines de larves ont chacune leur chambre pour l'hiver. Presque toutes deviendront des femelles.
+    es: Esta avispita hace que los rosales silvestres formen un pompón despeinado, rojo y verde. Dentro, decenas de larvas tienen cada una su cuarto para el invierno. Casi todas serán hembras.
+    de: Diese winzige Wespe lässt an Wildrosen einen struppigen rotgrünen Bommel wachsen. Darin haben Dutzende Larven je ein eigenes Zimmer für den Winter. Fast alle werden Weibchen.
+  look: mossy tangled red and green ball on a wild rose stem; tiny black and orange wasp
+
+Neuroterus saltatorius:
+  name:
+    en: Jumping Gall Wasp
+  size: [1, 2]
+  regions: [western-north-america]

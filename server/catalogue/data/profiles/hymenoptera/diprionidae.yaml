@@ -26,3 +26,13 @@ Diprionidae:
     de: Ihre Larven sehen aus wie Raupen und fressen in Scharen Kiefernnadeln. Kommt ein Vogel, schnellen alle zugleich hoch. Jede zeigt einen Tropfen klebriges Harz, den sie vom Fressen aufgespart hat.
   look: stout waistless sawfly on pine, males black with feathery antennae, females brown or yellowish
   larvaLook: hairless striped or spotted caterpillar-like larvae with shiny round heads, clustered on pine needles
+
+Diprion similis:
+  name:
+    fr: Diprion importé du pin
+  size: [7, 10]
+  colours: [black, yellow]
+  regions: [eastern-north-america, europe, northern-asia]
+  danger: mild
+  look: stout sawfly on pine; male black with feathery antennae, female yellow and black
+  larvaLook: black-headed larva with a double black back stripe and yellow and white mottled sides, on pine

@@ -25,3 +25,17 @@ Evaniidae:
     es: Suben y bajan su diminuto abdomen como si agitaran una bandera. Las hembras buscan las cápsulas de huevos de las cucarachas. Sus larvas se comen los huevos de dentro.
     de: Sie wippen mit ihrem winzigen Hinterleib, als schwenkten sie eine Fahne. Die Weibchen suchen die Eipakete von Schaben. Ihre Larven fressen die Eier darin.
   look: black long-legged wasp with a tiny flat flag-like abdomen on a thin stalk
+
+Evania appendigaster:
+  name:
+    en: Blue-eyed Ensign Wasp
+  size: [6, 9]
+  colours: [black, blue]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: If this blue-eyed wasp is walking on your wall, it is there to help. It searches buildings for cockroach egg cases and lays one egg in each. Out comes a single wasp instead of a dozen cockroaches.
+    fr: Si cette guêpe aux yeux bleus marche sur ton mur, elle vient t'aider. Elle cherche les capsules d'œufs de blattes et pond un œuf dans chacune. Il en sort une seule guêpe au lieu d'une douzaine de blattes.
+    es: Si esta avispa de ojos azules camina por tu pared, viene a ayudar. Busca cápsulas de huevos de cucaracha y pone un huevo en cada una. De ahí sale una sola avispa en vez de una docena de cucarachas.
+    de: Läuft diese blauäugige Wespe über deine Wand, kommt sie zum Helfen. Sie sucht Eipakete von Schaben und legt in jedes ein Ei. Heraus kommt eine einzige Wespe statt eines Dutzends Schaben.
+  look: black long-legged wasp with blue eyes and a tiny flag-like abdomen, on an indoor wall

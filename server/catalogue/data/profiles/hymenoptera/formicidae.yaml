@@ -25,3 +25,815 @@ Formicidae:
     es: Las hormigas viven en colonias donde las reinas ponen los huevos y sus hijas trabajan. Recogen insectos, semillas o jugos dulces, y muchas marcan el camino con olor. Las que tienen alas son reinas jóvenes y machos que dejan el nido.
     de: Ameisen leben in Völkern, in denen Königinnen die Eier legen und ihre Töchter arbeiten. Sie sammeln Insekten, Samen oder süße Säfte, und viele markieren den Weg mit Duft. Tiere mit Flügeln sind junge Königinnen und Männchen beim Auszug.
   look: ant with elbowed antennae and a narrow knobbed waist, usually wingless
+
+Anoplolepis gracilipes:
+  name:
+    fr: Fourmi folle jaune
+    es: Hormiga loca amarilla
+    de: Gelbe Spinnerameise
+  size: [4, 5]
+  colours: [yellow, orange]
+  regions: [central-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  danger: caution
+  dangerNote:
+    en: It has no sting, but sprays acid that can burn skin and eyes. Do not rub your eyes; rinse with water and tell an adult.
+    fr: Elle n'a pas de dard, mais projette un acide qui peut brûler la peau et les yeux. Ne te frotte pas les yeux, rince à l'eau et préviens un adulte.
+    es: No tiene aguijón, pero lanza un ácido que puede quemar piel y ojos. No te frotes los ojos, enjuaga con agua y avisa a un adulto.
+    de: Sie hat keinen Stachel, versprüht aber Säure, die auf Haut und Augen brennt. Reib nicht die Augen, spül mit Wasser und sag es einem Erwachsenen.
+  look: slender yellow-orange ant with extremely long legs and antennae and darker abdomen
+
+Atta:
+  phrase:
+    en: a leafcutter ant
+    fr: une fourmi coupe-feuille
+    es: una hormiga cortadora de hojas
+    de: eine Blattschneiderameise
+  size: [2, 25]
+  colours: [red, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: caution
+  dangerNote:
+    en: The big soldiers have jaws sharp enough to cut skin. Stay off the nest, wash any bite and tell an adult.
+    fr: Les gros soldats ont des mandibules capables d'entailler la peau. Ne marche pas sur le nid, lave toute morsure et préviens un adulte.
+    es: Los grandes soldados tienen mandíbulas capaces de cortar la piel. No pises el nido, lava cualquier mordedura y avisa a un adulto.
+    de: Die großen Soldatinnen können mit ihren Kiefern die Haut aufschneiden. Bleib vom Nest weg, wasch einen Biss und sag es einem Erwachsenen.
+  behaviour:
+    en: Long lines of these ants carry pieces of leaf like little green sails. They do not eat the leaves, but grow a fungus on them underground. One nest can hold millions of ants.
+    fr: De longues files de ces fourmis portent des bouts de feuille comme de petites voiles vertes. Elles ne les mangent pas, mais y cultivent un champignon sous terre. Un nid peut abriter des millions de fourmis.
+    es: 'Largas filas de estas hormigas cargan trozos de hoja como velitas verdes. No se los comen: cultivan con ellos un hongo bajo tierra. Un nido puede albergar millones de hormigas.'
+    de: In langen Reihen tragen diese Ameisen Blattstücke wie kleine grüne Segel. Sie fressen sie nicht, sondern züchten darauf unter der Erde einen Pilz. In einem Nest können Millionen leben.
+
+Atta cephalotes:
+  name:
+    en: Hairy-headed Leafcutter Ant
+  size: [2, 18]
+  colours: [red, brown, orange]
+  regions: [central-america, south-america]
+  danger: caution
+  look: reddish-brown spiny ant carrying a leaf piece; soldiers with huge woolly-fronted heads
+
+Atta mexicana:
+  name:
+    es: Hormiga chicatana
+  size: [3, 16]
+  colours: [brown, red]
+  regions: [western-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: Workers cut leaves and petals to grow the fungus that the colony eats. With the first summer rains, huge winged queens fly out. Each carries a pinch of fungus in her mouth to start a new garden.
+    fr: Les ouvrières coupent feuilles et pétales pour cultiver le champignon qui nourrit la colonie. Aux premières pluies d'été, d'énormes reines ailées s'envolent. Chacune emporte dans sa bouche un peu de champignon pour créer un nouveau jardin.
+    es: Las obreras cortan hojas y pétalos para cultivar el hongo del que vive la colonia. Con las primeras lluvias del verano salen volando enormes reinas. Cada una lleva en la boca una pizca de hongo para empezar un huerto nuevo.
+    de: Arbeiterinnen schneiden Blätter und Blüten, um den Pilz zu züchten, von dem das Volk lebt. Mit dem ersten Sommerregen fliegen riesige Königinnen aus. Jede trägt ein Stückchen Pilz im Mund, um einen neuen Garten anzulegen.
+  look: dark red-brown spiny ant with a large heart-shaped head, carrying leaves; huge winged queens
+
+Atta texana:
+  size: [2, 14]
+  colours: [red, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: These ants snip leaves and carry them home to feed their fungus gardens. In hot summers they work the night shift. Their underground town has hundreds of rooms and can be bigger than a house.
+    fr: Ces fourmis découpent des feuilles et les rapportent pour nourrir leurs jardins de champignons. Pendant les étés chauds, elles travaillent de nuit. Leur ville souterraine compte des centaines de salles et peut dépasser une maison.
+    es: Estas hormigas recortan hojas y las llevan a casa para alimentar sus huertos de hongos. En los veranos calurosos trabajan de noche. Su ciudad subterránea tiene cientos de cámaras y puede ser mayor que una casa.
+    de: Diese Ameisen schneiden Blätter und tragen sie als Futter in ihre Pilzgärten. In heißen Sommern arbeiten sie nachts. Ihre unterirdische Stadt hat Hunderte Kammern und kann größer als ein Haus sein.
+  look: dull rust-brown long-legged ant with spines on the thorax, carrying a leaf piece
+
+Brachymyrmex:
+  phrase:
+    en: a rover ant
+    fr: une fourmi minuscule
+    es: una hormiga diminuta
+    de: eine winzige Ameise
+  size: [1, 2.5]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, new-zealand-pacific]
+  danger: harmless
+  dangerNote:
+    en: This tiny ant has no sting and is too small to bite you. Other ants do sting, so just watch.
+    fr: Cette fourmi minuscule n'a pas de dard et est trop petite pour te mordre. D'autres fourmis piquent, alors regarde seulement.
+    es: Esta hormiga diminuta no tiene aguijón y es demasiado pequeña para morderte. Otras sí pican, así que solo mira.
+    de: Diese winzige Ameise hat keinen Stachel und ist zu klein zum Beißen. Andere Ameisen stechen aber, also schau nur zu.
+
+Camponotus:
+  phrase:
+    en: a carpenter or sugar ant
+    fr: une fourmi charpentière
+    es: una hormiga carpintera
+    de: eine Rossameise
+  size: [3, 20]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: caution
+  dangerNote:
+    en: It has no sting, but big workers can bite painfully and squirt acid on the spot. Wash the bite and tell an adult.
+    fr: Elle n'a pas de dard, mais les grandes ouvrières mordent fort et projettent de l'acide sur la morsure. Lave-la et préviens un adulte.
+    es: No tiene aguijón, pero las obreras grandes muerden fuerte y echan ácido en la herida. Lava la zona y avisa a un adulto.
+    de: Sie hat keinen Stachel, doch große Arbeiterinnen beißen schmerzhaft und spritzen Säure auf die Stelle. Wasch den Biss und sag es einem Erwachsenen.
+
+Camponotus castaneus:
+  size: [7, 16]
+  colours: [orange, brown]
+  regions: [eastern-north-america]
+  danger: caution
+  behaviour:
+    en: Glossy as a chestnut, this ant nests in soil and rotting logs in the woods. Workers come out mostly after dark for sweet juices and dead insects. They carry drinks home in a special stomach and share them mouth to mouth.
+    fr: Luisante comme une châtaigne, cette fourmi niche dans le sol et les troncs pourris des bois. Les ouvrières sortent surtout la nuit chercher jus sucrés et insectes morts. Elles rapportent à boire dans un estomac spécial et partagent de bouche à bouche.
+    es: Brillante como una castaña, anida en el suelo y en troncos podridos del bosque. Las obreras salen sobre todo de noche por jugos dulces e insectos muertos. Llevan la bebida en un estómago especial y la comparten de boca a boca.
+    de: Glänzend wie eine Kastanie nistet diese Ameise im Waldboden und in morschen Stämmen. Meist nachts holen die Arbeiterinnen süße Säfte und tote Insekten. Flüssiges tragen sie in einem Extramagen heim und teilen es von Mund zu Mund.
+  look: large glossy ant, evenly chestnut orange all over, with long legs
+
+Camponotus floridanus:
+  size: [6, 15]
+  colours: [orange, red, black]
+  regions: [eastern-north-america]
+  danger: caution
+  behaviour:
+    en: These ants live in stumps, logs and sometimes walls, and search for sweets and insects at night. They are surgeons too. When a sister's thigh is badly hurt, they bite off the leg, and she usually survives.
+    fr: Ces fourmis vivent dans les souches, les troncs et parfois les murs, et cherchent sucre et insectes la nuit. Elles sont aussi chirurgiennes. Si une sœur est gravement blessée à la cuisse, elles lui coupent la patte, et elle survit le plus souvent.
+    es: Viven en tocones, troncos y a veces paredes, y de noche buscan dulces e insectos. También son cirujanas. Si una hermana tiene el muslo malherido, le cortan la pata, y casi siempre sobrevive.
+    de: Diese Ameisen wohnen in Stümpfen, Stämmen und manchmal Wänden und suchen nachts Süßes und Insekten. Sie sind auch Chirurginnen. Ist eine Schwester am Schenkel schwer verletzt, beißen sie das Bein ab, und meist überlebt sie.
+  look: large bristly ant with rusty-orange head and thorax and a black abdomen
+
+Camponotus fulvopilosus:
+  size: [10, 18]
+  colours: [black, yellow, orange]
+  regions: [sub-saharan-africa]
+  danger: caution
+  look: large matt black ant with the abdomen covered in thick tawny-yellow hair
+
+Camponotus herculeanus:
+  name:
+    en: Hercules Ant
+    de: Schwarze Rossameise
+  size: [6, 18]
+  colours: [black, red]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Camponotus ligniperda:
+  name:
+    de: Braunschwarze Rossameise
+  size: [6, 18]
+  colours: [black, red]
+  regions: [europe]
+
+Camponotus modoc:
+  size: [7, 16]
+  colours: [black, red]
+  regions: [western-north-america]
+  danger: caution
+  look: large dull black ant with dark red legs and golden hairs on the abdomen
+
+Camponotus niveosetosus:
+  size: [5, 9]
+  colours: [black, white]
+  regions: [sub-saharan-africa]
+  danger: caution
+  look: matt black ant with stiff snow-white bristles on the abdomen and thorax
+
+Camponotus novaeboracensis:
+  size: [7, 16]
+  colours: [black, red]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  look: large ant with black head, deep red thorax and shiny black abdomen
+
+Camponotus pennsylvanicus:
+  name:
+    fr: Fourmi charpentière noire
+    es: Hormiga carpintera negra
+  size: [6, 18]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  behaviour:
+    en: These big ants carve smooth tunnels in dead trees and damp timber. They do not eat the wood, but drop it outside in heaps like sawdust. At night they go out for insects and the sweet honeydew of aphids.
+    fr: Ces grosses fourmis creusent des galeries lisses dans les arbres morts et les poutres humides. Elles ne mangent pas le bois, mais le jettent dehors en tas de sciure. La nuit, elles cherchent des insectes et le miellat sucré des pucerons.
+    es: 'Estas hormigas grandes tallan túneles lisos en árboles muertos y vigas húmedas. No se comen la madera: la tiran fuera en montoncitos de serrín. De noche salen por insectos y por el jugo dulce de los pulgones.'
+    de: Diese großen Ameisen nagen glatte Gänge in tote Bäume und feuchte Balken. Das Holz fressen sie nicht, sondern werfen es wie Sägemehl hinaus. Nachts holen sie Insekten und süßen Honigtau von Blattläusen.
+  look: large dull black ant with evenly arched thorax and pale golden hairs on the abdomen
+
+Camponotus planatus:
+  size: [3, 6]
+  colours: [red, brown, black]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: caution
+  look: small compact ant with red-brown head and thorax and dark abdomen covered in pale hairs
+
+Camponotus sericeiventris:
+  size: [10, 20]
+  colours: [yellow, black, grey]
+  regions: [central-america, south-america]
+  danger: caution
+  behaviour:
+    en: A coat of fine hairs makes this ant shine like gold or silver. It nests in big tropical trees and runs along the trunks by day, collecting nectar and insects. A beetle copies its looks so that enemies leave it alone.
+    fr: Un manteau de poils fins fait briller cette fourmi comme de l'or ou de l'argent. Elle niche dans les grands arbres tropicaux et court sur les troncs le jour, en quête de nectar et d'insectes. Un coléoptère l'imite pour avoir la paix.
+    es: Una capa de pelitos hace brillar a esta hormiga como oro o plata. Anida en grandes árboles tropicales y recorre los troncos de día buscando néctar e insectos. Un escarabajo imita su aspecto para que lo dejen en paz.
+    de: Ein Kleid aus feinen Haaren lässt diese Ameise wie Gold oder Silber schimmern. Sie nistet in großen Tropenbäumen und sammelt tagsüber an den Stämmen Nektar und Insekten. Ein Käfer ahmt sie nach, damit Feinde ihn in Ruhe lassen.
+  look: large black ant with thorax and abdomen covered in shimmering golden or silvery hair
+
+Crematogaster peringueyi:
+  size: [3, 6]
+  colours: [black, brown]
+  regions: [sub-saharan-africa]
+  danger: caution
+  look: small dark ant with a pointed heart-shaped abdomen cocked upward, near a carton nest
+
+Crematogaster scutellaris:
+  size: [3, 5]
+  colours: [red, black]
+  regions: [europe, north-africa-middle-east]
+  danger: caution
+  look: small glossy black ant with a bright red head and pointed heart-shaped abdomen
+
+Dorymyrmex:
+  phrase:
+    en: a pyramid ant
+    fr: une fourmi pyramide
+    es: una hormiga piramidal
+    de: eine Pyramidenameise
+  size: [2, 4]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  dangerNote:
+    en: It has no sting, but may nip near its nest. Fire ants can look similar, so leave it alone.
+    fr: Elle n'a pas de dard, mais peut mordiller près du nid. Les fourmis de feu lui ressemblent, alors laisse-la.
+    es: No tiene aguijón, pero puede morder cerca del nido. Las hormigas de fuego se le parecen, así que déjala en paz.
+    de: Sie hat keinen Stachel, kann am Nest aber zwicken. Feuerameisen sehen ähnlich aus, also lass sie in Ruhe.
+
+Eciton:
+  size: [3, 14]
+  regions: [central-america, south-america]
+  behaviour:
+    en: Army ants sweep across the rainforest floor in huge raids, catching insects. They build no nest, but hook their bodies together into a living shelter. They make bridges the same way.
+    fr: Les fourmis légionnaires ratissent le sol de la forêt tropicale en immenses raids pour attraper des insectes. Elles ne bâtissent pas de nid, mais s'accrochent entre elles pour former un abri vivant. Elles font des ponts de la même façon.
+    es: 'Las hormigas legionarias barren el suelo de la selva en enormes cacerías de insectos. No construyen nido: enganchan sus cuerpos y forman un refugio vivo. Hacen puentes de la misma manera.'
+    de: Wanderameisen ziehen in riesigen Raubzügen über den Regenwaldboden und fangen Insekten. Sie bauen kein Nest, sondern verhaken sich zu einem lebenden Zelt. Genauso bilden sie Brücken.
+
+Formica:
+  phrase:
+    en: a wood or field ant
+    fr: une fourmi des bois ou des prés
+    es: una hormiga de bosque o de campo
+    de: eine Waldameise
+  size: [4, 11]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  danger: caution
+  dangerNote:
+    en: It cannot sting, but it bites and sprays burning acid, so keep your face away from the nest. Rinse skin or eyes with water and tell an adult.
+    fr: 'Elle n''a pas de dard, mais mord et projette un acide qui brûle : n''approche pas ton visage du nid. Rince la peau ou les yeux à l''eau et préviens un adulte.'
+    es: 'No tiene aguijón, pero muerde y lanza un ácido que arde: no acerques la cara al nido. Enjuaga la piel o los ojos con agua y avisa a un adulto.'
+    de: Sie sticht nicht, beißt aber und spritzt brennende Säure, also halte dein Gesicht vom Nest fern. Spül Haut oder Augen mit Wasser und sag es einem Erwachsenen.
+
+Formica obscuripes:
+  size: [4, 8]
+  colours: [red, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  look: ant with red head, red or dark thorax and black abdomen, on a mound of twigs
+
+Formica rufa:
+  name:
+    fr: Fourmi rousse des bois
+    es: Hormiga roja de la madera
+  size: [5, 10]
+  colours: [red, black, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: caution
+  behaviour:
+    en: These forest ants heap needles and twigs into mounds that can be as tall as you. They hunt insects and milk aphids in the treetops. In spring they sunbathe, then carry the warmth down into the nest.
+    fr: Ces fourmis des forêts entassent aiguilles et brindilles en dômes parfois aussi hauts que toi. Elles chassent des insectes et traient les pucerons dans les arbres. Au printemps, elles prennent le soleil, puis portent la chaleur dans le nid.
+    es: Estas hormigas del bosque apilan agujas y ramitas en montículos que pueden ser tan altos como tú. Cazan insectos y ordeñan pulgones en los árboles. En primavera toman el sol y llevan ese calor al nido.
+    de: Diese Waldbewohner türmen Nadeln und Zweige zu Hügeln, die so hoch sein können wie du. Sie jagen Insekten und melken Läuse in den Baumkronen. Im Frühling sonnen sie sich und tragen die Wärme ins Nest.
+  look: large ant with red thorax, dark-topped head and black abdomen, on a mound of pine needles
+
+Iridomyrmex purpureus:
+  size: [6, 12]
+  colours: [red, purple, black]
+  regions: [australia]
+  danger: caution
+  look: long-legged ant with reddish head, purple sheen and dark abdomen, on a gravel mound
+
+Lasius:
+  phrase:
+    en: a garden or meadow ant
+    fr: une fourmi des jardins
+    es: una hormiga de jardín
+    de: eine Wegameise
+  size: [2, 9]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  dangerNote:
+    en: It has no sting, but may nip and leave a little acid that tingles. Wash the spot with water.
+    fr: Elle n'a pas de dard, mais peut mordiller et laisser un peu d'acide qui picote. Lave l'endroit à l'eau.
+    es: No tiene aguijón, pero puede morder y dejar un poco de ácido que molesta. Lava la zona con agua.
+    de: Sie hat keinen Stachel, kann aber zwicken und etwas kribbelnde Säure abgeben. Wasch die Stelle mit Wasser.
+
+Lasius flavus:
+  name:
+    fr: Fourmi jaune des prés
+  size: [2, 9]
+  colours: [yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Lasius niger:
+  name:
+    fr: Fourmi noire des jardins
+    es: Hormiga negra de jardín
+  size: [3, 9]
+  colours: [black, brown]
+  regions: [europe, northern-asia]
+  behaviour:
+    en: This ant nests under paving and lawns and farms aphids for their sweet honeydew. On sultry summer days, its winged queens and males all fly at once. One queen lived for almost 29 years.
+    fr: Cette fourmi niche sous les dalles et les pelouses et élève des pucerons pour leur miellat. Par les lourdes journées d'été, reines et mâles ailés s'envolent tous ensemble. Une reine a vécu près de 29 ans.
+    es: Anida bajo baldosas y céspedes y cría pulgones por su jugo dulce. En días bochornosos de verano, reinas y machos alados vuelan todos a la vez. Una reina vivió casi 29 años.
+    de: Diese Ameise nistet unter Platten und Rasen und hält Blattläuse wegen des Honigtaus. An schwülen Sommertagen fliegen Königinnen und Männchen alle zugleich aus. Eine Königin wurde fast 29 Jahre alt.
+  look: small matt dark brown-black ant with a single waist scale, on paving or among aphids
+
+Linepithema humile:
+  name:
+    fr: Fourmi d'Argentine
+    es: Hormiga argentina
+    de: Argentinische Ameise
+  size: [2, 3]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: It has no sting and gives only a tiny nip. Keep food covered.
+    fr: Elle n'a pas de dard et mordille à peine. Couvre les aliments.
+    es: No tiene aguijón y apenas da un mordisquito. Tapa la comida.
+    de: Sie hat keinen Stachel und zwickt nur ganz leicht. Deck Lebensmittel ab.
+  behaviour:
+    en: Ships carried this little ant from South America around the world. It marches in busy lines to anything sweet. Neighbouring nests cooperate, and one supercolony in Europe stretches for thousands of kilometres.
+    fr: Des bateaux ont transporté cette petite fourmi d'Amérique du Sud dans le monde entier. Elle file en colonnes vers tout ce qui est sucré. Les nids voisins s'entraident, et en Europe une supercolonie s'étend sur des milliers de kilomètres.
+    es: Los barcos llevaron a esta hormiguita de Sudamérica a todo el mundo. Marcha en fila hacia cualquier cosa dulce. Los nidos vecinos colaboran, y en Europa una supercolonia se extiende miles de kilómetros.
+    de: Schiffe brachten diese kleine Ameise aus Südamerika in alle Welt. In dichten Straßen zieht sie zu allem Süßen. Nachbarnester helfen einander, und in Europa reicht eine Superkolonie über Tausende Kilometer.
+  look: small slender evenly light brown ants running in dense trails
+
+Liometopum occidentale:
+  size: [3, 6]
+  colours: [orange, grey, black]
+  regions: [western-north-america, central-america]
+  danger: caution
+  look: ant with orange-red thorax, dark head and velvety grey abdomen, in trails on trees
+
+Monomorium:
+  phrase:
+    en: a tiny house ant
+    fr: une petite fourmi
+    es: una hormiga diminuta
+    de: eine winzige Knotenameise
+  size: [1.5, 4]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: It is too small to hurt much, but can carry germs into food. Cover food and tell an adult if you see it indoors.
+    fr: Elle est trop petite pour faire bien mal, mais peut apporter des microbes dans les aliments. Couvre-les et préviens un adulte si tu la vois dans la maison.
+    es: Es demasiado pequeña para hacer mucho daño, pero puede llevar microbios a la comida. Tápala y avisa a un adulto si la ves en casa.
+    de: Sie ist zu klein, um richtig wehzutun, kann aber Keime ins Essen tragen. Deck es ab und sag einem Erwachsenen Bescheid, wenn du sie im Haus siehst.
+
+Monomorium pharaonis:
+  name:
+    fr: Fourmi pharaon
+    es: Hormiga faraona
+    de: Pharaoameise
+  size: [1.5, 4]
+  colours: [yellow, orange]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  behaviour:
+    en: This tiny tropical ant lives in heated buildings around the world. It eats sweet and greasy scraps. A nest with several queens can fit between two sheets of paper.
+    fr: Cette minuscule fourmi tropicale vit dans les bâtiments chauffés du monde entier. Elle mange des restes sucrés ou gras. Un nid à plusieurs reines peut tenir entre deux feuilles de papier.
+    es: Esta diminuta hormiga tropical vive en edificios cálidos de todo el mundo. Come restos dulces y grasientos. Un nido con varias reinas cabe entre dos hojas de papel.
+    de: Diese winzige Tropenameise lebt weltweit in geheizten Gebäuden. Sie frisst süße und fettige Reste. Ein Nest mit mehreren Königinnen passt zwischen zwei Blatt Papier.
+  look: minute amber-yellow ant with a darker tip to the abdomen, trailing indoors
+
+Myrmecia:
+  phrase:
+    en: a bull ant
+    fr: une fourmi bouledogue
+    es: una hormiga bulldog
+    de: eine Bulldoggenameise
+  size: [10, 37]
+  colours: []
+  regions: [australia]
+  danger: dangerous
+  dangerNote:
+    en: It is quick to attack, and its very painful sting can cause a life-threatening allergy. Keep away, tell an adult if stung, and get help at once if breathing is hard.
+    fr: Elle attaque vite, et sa piqûre très douloureuse peut provoquer une allergie mortelle. Reste loin, préviens un adulte en cas de piqûre et appelle vite les secours si tu respires mal.
+    es: Ataca enseguida y su picadura, muy dolorosa, puede causar una alergia mortal. Aléjate, avisa a un adulto si te pica y pide ayuda de inmediato si te cuesta respirar.
+    de: Sie greift schnell an, und ihr sehr schmerzhafter Stich kann eine lebensgefährliche Allergie auslösen. Bleib weg, sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: Bull ants have huge eyes and long, toothed jaws. They hunt alone, catching insects for their larvae and drinking nectar themselves. They see so well that they turn to watch you go by.
+    fr: Les fourmis bouledogues ont des yeux énormes et de longues mandibules dentées. Elles chassent seules des insectes pour leurs larves et boivent du nectar. Elles voient si bien qu'elles se tournent pour te regarder passer.
+    es: Las hormigas bulldog tienen ojos enormes y largas mandíbulas dentadas. Cazan solas insectos para sus larvas y ellas beben néctar. Ven tan bien que se giran para mirarte pasar.
+    de: Bulldoggenameisen haben riesige Augen und lange, gezähnte Kiefer. Sie jagen allein Insekten für ihre Larven und trinken selbst Nektar. Sie sehen so gut, dass sie sich nach dir umdrehen.
+
+Myrmecia pilosula:
+  name:
+    en: Jack Jumper Ant
+  size: [10, 14]
+  colours: [black, orange]
+  regions: [australia]
+  danger: dangerous
+  look: black ant with large eyes, long yellow-orange jaws and orange lower legs
+
+Myrmica:
+  size: [4, 7]
+  colours: [red, brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  dangerNote:
+    en: This red ant has a sting that burns like a nettle. Wash the spot, tell an adult, and get help at once if breathing is hard.
+    fr: La piqûre de cette fourmi rouge brûle comme une ortie. Lave la peau, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: La picadura de esta hormiga roja arde como una ortiga. Lava la zona, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
+    de: Der Stich dieser roten Ameise brennt wie eine Brennnessel. Wasch die Stelle, sag es einem Erwachsenen und hol bei Atemnot sofort Hilfe.
+
+Myrmica rubra:
+  name:
+    en: European Fire Ant
+    fr: Fourmi rouge
+  behaviour:
+    en: These reddish ants nest in damp lawns and under stones. They catch small creatures and collect honeydew. Some blue butterflies trick them into raising their caterpillars.
+    fr: Ces fourmis rousses nichent dans les pelouses humides et sous les pierres. Elles attrapent de petites bêtes et récoltent du miellat. Certains papillons bleus les dupent pour qu'elles élèvent leurs chenilles.
+    es: Estas hormigas rojizas anidan en céspedes húmedos y bajo piedras. Cazan animalitos y recogen el jugo dulce de los pulgones. Algunas mariposas azules las engañan para que críen a sus orugas.
+    de: Diese rötlichen Ameisen nisten in feuchtem Rasen und unter Steinen. Sie fangen kleine Tiere und sammeln Honigtau. Manche Bläulinge bringen sie mit einem Trick dazu, ihre Raupen großzuziehen.
+
+Neoponera:
+  size: [10, 18]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  dangerNote:
+    en: Its sting is very painful, so never pick it up. If stung, tell an adult, and get help at once if breathing is hard.
+    fr: 'Sa piqûre fait très mal : ne la ramasse jamais. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.'
+    es: Su picadura duele mucho, así que nunca la toques. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
+    de: Ihr Stich tut sehr weh, also heb sie nie auf. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+
+Neoponera villosa:
+  size: [12, 18]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: caution
+  look: large long black ant with silky golden hair and reddish legs, on a tree trunk
+
+Oecophylla:
+  size: [6, 18]
+  colours: [orange, green]
+  regions: [sub-saharan-africa, southern-asia, australia]
+  dangerNote:
+    en: It has no sting, but swarms from its leaf nests to bite hard and spray acid. Step away, brush them off and wash your skin.
+    fr: Elle n'a pas de dard, mais sort en masse de ses nids de feuilles pour mordre et projeter de l'acide. Écarte-toi, enlève-les et lave ta peau.
+    es: No tiene aguijón, pero sale en masa de sus nidos de hojas para morder y lanzar ácido. Apártate, quítatelas y lávate la piel.
+    de: Sie hat keinen Stachel, stürmt aber aus ihren Blattnestern, beißt kräftig und spritzt Säure. Geh weg, streif sie ab und wasch deine Haut.
+
+Oecophylla smaragdina:
+  name:
+    en: Asian Weaver Ant
+    fr: Fourmi tisserande
+    es: Hormiga tejedora
+    de: Asiatische Weberameise
+  size: [6, 11]
+  colours: [orange, green]
+  regions: [southern-asia, australia]
+  danger: caution
+  behaviour:
+    en: Teams of workers link into chains to pull living leaves together high in a tree. Others stick the edges with silk, holding their own larvae like tubes of glue. They hunt so many insects that farmers use them to guard orchards.
+    fr: Des ouvrières forment des chaînes pour rapprocher les feuilles d'un arbre. D'autres collent les bords avec de la soie, en tenant leurs larves comme des tubes de colle. Elles chassent tant d'insectes qu'on leur confie la garde des vergers.
+    es: Las obreras forman cadenas para juntar hojas vivas en lo alto de un árbol. Otras pegan los bordes con seda, usando a sus larvas como tubos de pegamento. Cazan tantos insectos que los agricultores las usan para cuidar sus frutales.
+    de: Arbeiterinnen bilden Ketten und ziehen hoch im Baum Blätter zusammen. Andere verkleben die Ränder mit Seide und halten dazu ihre Larven wie Klebstofftuben. Sie jagen so viele Insekten, dass Bauern sie Obstgärten bewachen lassen.
+  look: long-legged orange ant with black eyes, green abdomen in Australia, on leaves or a leaf nest
+
+Paraponera clavata:
+  name:
+    fr: Fourmi balle de fusil
+    es: Hormiga bala
+    de: 24-Stunden-Ameise
+  phrase:
+    en: a bullet ant
+    fr: une fourmi balle de fusil
+    es: una hormiga bala
+    de: eine 24-Stunden-Ameise
+  size: [18, 30]
+  colours: [black, brown]
+  regions: [central-america, south-america]
+  danger: dangerous
+  dangerNote:
+    en: Its sting is among the most painful of all and can hurt for a whole day. Never touch it; if stung, tell an adult, and get help at once if breathing is hard.
+    fr: Sa piqûre est l'une des plus douloureuses et peut faire mal une journée entière. N'y touche jamais ; en cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Su picadura es de las más dolorosas que existen y puede doler un día entero. Nunca la toques; si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
+    de: Ihr Stich gehört zu den schmerzhaftesten überhaupt und kann einen ganzen Tag wehtun. Fass sie nie an; sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: This giant nests at the foot of rainforest trees and climbs to the top to feed. It catches insects and collects nectar. It carries the sweet drops home between its jaws.
+    fr: Cette géante niche au pied des arbres de la forêt tropicale et grimpe à leur cime pour se nourrir. Elle attrape des insectes et récolte du nectar. Elle rapporte les gouttes sucrées entre ses mandibules.
+    es: Esta gigante anida al pie de los árboles de la selva y sube a las copas a buscar comida. Caza insectos y recoge néctar. Lleva las gotas dulces a casa entre las mandíbulas.
+    de: Diese Riesin nistet am Fuß von Regenwaldbäumen und klettert zur Futtersuche in die Kronen. Sie fängt Insekten und sammelt Nektar. Die süßen Tropfen trägt sie zwischen den Kiefern heim.
+  look: huge hairy reddish-black ant with heavy jaws and a blocky waist node
+
+Paratrechina longicornis:
+  name:
+    fr: Fourmi folle noire
+    es: Hormiga loca
+  size: [2, 3]
+  colours: [black, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: It cannot sting and its bite is barely felt. Keep it out of food.
+    fr: Elle ne pique pas et sa morsure se sent à peine. Tiens-la à l'écart des aliments.
+    es: No pica y su mordisco apenas se nota. No dejes que llegue a la comida.
+    de: Sie kann nicht stechen, und ihr Biss ist kaum zu spüren. Halte sie von Lebensmitteln fern.
+  behaviour:
+    en: It zigzags about so wildly that it is called a crazy ant. It lives in warm towns all over the world, eating crumbs, insects and sweets. Teams work together to haul food far bigger than themselves.
+    fr: Elle zigzague tellement qu'on l'appelle fourmi folle. Elle vit dans les villes chaudes du monde entier et mange miettes, insectes et sucreries. En équipe, elle déplace des morceaux bien plus gros qu'elle.
+    es: Corre en zigzag de tal modo que la llaman hormiga loca. Vive en ciudades cálidas de todo el mundo y come migas, insectos y dulces. En equipo arrastra comida mucho más grande que ella.
+    de: Sie rennt so wild im Zickzack, dass man sie verrückt nennt. Sie lebt weltweit in warmen Städten und frisst Krümel, Insekten und Süßes. Im Team schleppt sie Brocken, die viel größer sind als sie selbst.
+  look: small slender dark ant with extremely long legs and antennae
+
+Pogonomyrmex:
+  phrase:
+    en: a harvester ant
+    fr: une fourmi moissonneuse
+    es: una hormiga cosechadora
+    de: eine Ernteameise
+  size: [5, 12]
+  colours: [red, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: dangerous
+  dangerNote:
+    en: Its venom is strong, and a sting can hurt for hours, so stay off the bare ground around the nest. If stung, tell an adult, and get help at once if breathing is hard.
+    fr: 'Son venin est puissant et la piqûre peut faire mal des heures : ne marche pas sur le sol nu autour du nid. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.'
+    es: 'Su veneno es fuerte y la picadura puede doler horas: no pises el suelo pelado que rodea el nido. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
+    de: Ihr Gift ist stark, und ein Stich kann stundenlang wehtun, also meide den kahlen Boden ums Nest. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+
+Pogonomyrmex barbatus:
+  name:
+    es: Hormiga roja cosechadora
+  size: [7, 11]
+  colours: [red, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: dangerous
+  behaviour:
+    en: These ants clear a wide, bare circle around their nest and store seeds in rooms below. Their queen can live for more than twenty years. They are the favourite food of horned lizards.
+    fr: Ces fourmis dégagent un grand cercle nu autour de leur nid et stockent des graines dans des salles souterraines. Leur reine peut vivre plus de vingt ans. Elles sont le plat préféré des lézards cornus.
+    es: Estas hormigas despejan un gran círculo alrededor del nido y guardan semillas en cámaras subterráneas. Su reina puede vivir más de veinte años. Son la comida favorita de los lagartos cornudos.
+    de: Diese Ameisen räumen einen weiten Kreis um ihr Nest kahl und lagern Samen in Kammern darunter. Ihre Königin kann über zwanzig Jahre alt werden. Sie sind das Lieblingsfutter der Krötenechsen.
+  look: large brick-red ant with a square head, on bare gravelly ground
+
+Pogonomyrmex californicus:
+  size: [6, 9]
+  colours: [red, orange]
+  regions: [western-north-america, central-america]
+  danger: dangerous
+  look: light rusty-red ant with a square head, running on sand with the abdomen raised
+
+Pogonomyrmex rugosus:
+  size: [7, 11]
+  colours: [black, brown, red]
+  regions: [western-north-america, central-america]
+  danger: dangerous
+  behaviour:
+    en: Long columns set out across the desert to gather seeds. The nest is marked by a flat disc of gravel. A beard of long hairs under the head works as a basket for carrying sand.
+    fr: De longues colonnes partent récolter des graines dans le désert. Un disque plat de gravier signale le nid. Sous la tête, une barbe de longs poils sert de panier pour porter le sable.
+    es: Largas columnas salen por el desierto a recoger semillas. Un disco plano de grava señala el nido. Una barba de pelos largos bajo la cabeza les sirve de cesta para llevar arena.
+    de: In langen Kolonnen ziehen sie durch die Wüste und sammeln Samen. Eine flache Scheibe aus Kies zeigt das Nest an. Ein Bart aus langen Haaren unter dem Kopf dient als Korb zum Sandtragen.
+  look: large dark brown to black ant with a square grooved head and often reddish abdomen
+
+Prenolepis imparis:
+  name:
+    en: Winter Ant
+  size: [2.5, 4.5]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  dangerNote:
+    en: It cannot sting, and at worst gives a faint nip. Wash your hands if it has walked on them.
+    fr: Elle ne pique pas et, au pire, mordille un peu. Lave-toi les mains si elle a marché dessus.
+    es: No pica y, como mucho, da un mordisco leve. Lávate las manos si ha caminado por ellas.
+    de: Sie kann nicht stechen und zwickt höchstens schwach. Wasch dir die Hände, wenn sie darüber gelaufen ist.
+  behaviour:
+    en: This ant goes out in chilly weather, when other ants stay at home. It sleeps through the summer heat in a nest that can be deeper than a room is high. Some workers swell up with food and act as living larders.
+    fr: Cette fourmi sort par temps froid, quand les autres restent chez elles. Elle passe l'été au repos dans un nid parfois plus profond qu'une pièce n'est haute. Certaines ouvrières gonflent et servent de garde-manger vivants.
+    es: Esta hormiga sale cuando hace frío y las demás se quedan en casa. Pasa el verano descansando en un nido que puede ser más hondo que alta una habitación. Algunas obreras se hinchan de comida y sirven de despensas vivas.
+    de: Diese Ameise ist bei Kälte unterwegs, wenn andere daheim bleiben. Die Sommerhitze verschläft sie in einem Nest, das tiefer sein kann, als ein Zimmer hoch ist. Manche Arbeiterinnen schwellen zu lebenden Vorratskammern an.
+  look: small very shiny brown ant with a pinched thorax and pointed, often swollen abdomen
+
+Pseudomyrmex gracilis:
+  size: [7, 10]
+  colours: [orange, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  danger: caution
+  dangerNote:
+    en: It stings sharply if it gets caught in clothes, so flick it off gently. If stung, tell an adult, and get help at once if breathing is hard.
+    fr: 'Elle pique vivement si elle se coince dans un vêtement : fais-la tomber doucement. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.'
+    es: Pica fuerte si queda atrapada en la ropa, así que sacúdela con suavidad. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
+    de: Sie sticht heftig, wenn sie in die Kleidung gerät, also schüttle sie sanft ab. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: Slim and big-eyed, this ant hunts alone on leaves and branches. It darts round to the back of a twig when it sees you. Its whole colony fits inside one hollow stem.
+    fr: Mince, avec de grands yeux, cette fourmi chasse seule sur les feuilles et les branches. Elle file derrière une brindille dès qu'elle te voit. Toute sa colonie tient dans une tige creuse.
+    es: Delgada y de ojos grandes, esta hormiga caza sola por hojas y ramas. Cuando te ve, corre a esconderse tras una ramita. Toda su colonia cabe en un tallo hueco.
+    de: Schlank und großäugig jagt diese Ameise allein auf Blättern und Ästen. Sieht sie dich, huscht sie hinter den Zweig. Ihr ganzes Volk passt in einen hohlen Stängel.
+  look: long slender wasp-like orange and black ant with very large oval eyes
+
+Rhytidoponera:
+  size: [4, 10]
+  regions: [australia, new-zealand-pacific]
+  dangerNote:
+    en: Its sting burns and can cause an allergic reaction, so look before you sit on grass. If stung, tell an adult, and get help at once if breathing is hard.
+    fr: 'Sa piqûre brûle et peut déclencher une allergie : regarde avant de t''asseoir dans l''herbe. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.'
+    es: 'Su picadura arde y puede causar alergia: mira antes de sentarte en la hierba. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
+    de: Ihr Stich brennt und kann eine Allergie auslösen, also schau, bevor du dich ins Gras setzt. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+
+Solenopsis:
+  phrase:
+    en: a fire ant
+    fr: une fourmi de feu
+    es: una hormiga de fuego
+    de: eine Feuerameise
+  size: [2, 8]
+  colours: [red, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: dangerous
+  dangerNote:
+    en: Fire ants swarm out and give burning stings that blister and can cause a serious allergy. Move away, brush them off, tell an adult, and get help at once if breathing is hard.
+    fr: Les fourmis de feu sortent en masse, et leurs piqûres brûlent, font des cloques et peuvent causer une allergie grave. Éloigne-toi, enlève-les, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Las hormigas de fuego salen en masa y sus picaduras arden, forman ampollas y pueden causar una alergia grave. Aléjate, quítatelas, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
+    de: Feuerameisen stürmen in Massen hervor, ihre Stiche brennen, bilden Bläschen und können schwere Allergien auslösen. Geh weg, streif sie ab, sag es einem Erwachsenen und hol bei Atemnot sofort Hilfe.
+
+Solenopsis fugax:
+  size: [1.5, 6]
+  colours: [yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  dangerNote:
+    en: This tiny relative of fire ants can give only a faint prick. Leave it alone, as stinging kinds look similar.
+    fr: Cette minuscule cousine des fourmis de feu pique à peine. Laisse-la, car des espèces qui piquent fort lui ressemblent.
+    es: Esta diminuta pariente de las hormigas de fuego apenas pincha. Déjala en paz, porque se parece a otras que pican fuerte.
+    de: Diese winzige Verwandte der Feuerameisen pikst nur schwach. Lass sie in Ruhe, denn stechende Arten sehen ähnlich aus.
+
+Solenopsis geminata:
+  size: [2, 8]
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
+Solenopsis invicta:
+  name:
+    fr: Fourmi de feu
+    es: Hormiga roja de fuego
+  size: [2, 7]
+  colours: [red, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia, southern-asia, australia]
+  danger: dangerous
+  behaviour:
+    en: These South American ants have spread to many warm countries, where they heap up mounds in sunny grass. They eat insects, seeds and almost anything else. In a flood they link legs and float as a living raft.
+    fr: Ces fourmis d'Amérique du Sud ont gagné de nombreux pays chauds, où elles élèvent des dômes de terre dans l'herbe. Elles mangent insectes, graines et presque tout le reste. Lors d'une inondation, elles s'accrochent entre elles et forment un radeau vivant.
+    es: Estas hormigas sudamericanas han llegado a muchos países cálidos, donde levantan montículos en prados soleados. Comen insectos, semillas y casi cualquier cosa. En una inundación enlazan las patas y flotan como una balsa viva.
+    de: Diese Ameisen aus Südamerika haben viele warme Länder erobert und häufen dort Erdhügel im Gras auf. Sie fressen Insekten, Samen und fast alles andere. Bei Hochwasser haken sie sich ein und treiben als lebendes Floß.
+  look: small shiny red-brown ants of mixed sizes with darker abdomens, on a loose soil mound
+
+Solenopsis molesta:
+  size: [1.5, 5]
+  colours: [yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  dangerNote:
+    en: Its sting is too small to hurt much, but it gets into food. Leave it alone, as young fire ant colonies look similar.
+    fr: Son dard est trop petit pour faire bien mal, mais elle entre dans les aliments. Laisse-la, car les petites fourmis de feu lui ressemblent.
+    es: Su aguijón es demasiado pequeño para doler mucho, pero se mete en la comida. Déjala, porque se parece a las hormigas de fuego pequeñas.
+    de: Ihr Stachel ist zu klein, um richtig wehzutun, doch sie geht an Lebensmittel. Lass sie in Ruhe, denn kleine Feuerameisen sehen ähnlich aus.
+
+Solenopsis punctaticeps:
+  size: [1.5, 4]
+  colours: [yellow, brown]
+  regions: [sub-saharan-africa]
+  danger: caution
+  dangerNote:
+    en: This small relative of fire ants can sting. If stung, tell an adult, and get help at once if breathing is hard.
+    fr: Cette petite cousine des fourmis de feu peut piquer. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Esta pequeña pariente de las hormigas de fuego puede picar. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
+    de: Diese kleine Verwandte der Feuerameisen kann stechen. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+
+Solenopsis richteri:
+  size: [3, 7]
+  colours: [black, brown]
+  regions: [eastern-north-america, south-america]
+
+Solenopsis xyloni:
+  size: [2, 6]
+  colours: [red, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Tapinoma:
+  phrase:
+    en: an odorous ant
+    fr: une fourmi odorante
+    es: una hormiga olorosa
+    de: eine Drüsenameise
+  size: [1.3, 3.5]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: It has no sting, but may nip and gives off an odd smell. Keep food covered and wash your hands.
+    fr: Elle n'a pas de dard, mais peut mordiller et dégage une drôle d'odeur. Couvre les aliments et lave-toi les mains.
+    es: No tiene aguijón, pero puede dar un mordisquito y suelta un olor raro. Tapa la comida y lávate las manos.
+    de: Sie hat keinen Stachel, kann aber zwicken und riecht seltsam. Deck Lebensmittel ab und wasch dir die Hände.
+
+Tapinoma melanocephalum:
+  name:
+    en: Ghost Ant
+    fr: Fourmi fantôme
+    es: Hormiga fantasma
+    de: Schwarzkopfameise
+  size: [1.3, 2]
+  colours: [black, white]
+  behaviour:
+    en: Its legs and abdomen are so pale that only the dark head seems to move. It nests in flowerpots and cracks in warm places. Sweet spills bring it running.
+    fr: Ses pattes et son abdomen sont si pâles que seule la tête sombre semble avancer. Elle niche au chaud, dans les pots de fleurs et les fissures. La moindre goutte sucrée la fait accourir.
+    es: Tiene las patas y el abdomen tan pálidos que solo parece moverse la cabeza oscura. Anida en macetas y grietas de lugares cálidos. Acude corriendo a cualquier gota dulce.
+    de: Beine und Hinterleib sind so blass, dass nur der dunkle Kopf zu laufen scheint. Sie nistet an warmen Orten in Blumentöpfen und Ritzen. Süße Kleckse locken sie sofort an.
+
+Tapinoma sessile:
+  size: [2, 3.5]
+  colours: [brown, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: These little ants often trail into kitchens after rain, looking for sugar. They nest under almost anything and move house every few weeks. When alarmed they smell like blue cheese.
+    fr: Ces petites fourmis entrent souvent dans les cuisines après la pluie, en quête de sucre. Elles nichent sous n'importe quoi et déménagent au bout de quelques semaines. Affolées, elles sentent le fromage bleu.
+    es: Estas hormiguitas suelen entrar en las cocinas tras la lluvia en busca de azúcar. Anidan debajo de casi cualquier cosa y se mudan cada pocas semanas. Cuando se alarman huelen a queso azul.
+    de: Diese kleinen Ameisen ziehen nach Regen oft in Küchen und suchen Zucker. Sie nisten unter fast allem und ziehen alle paar Wochen um. Bei Aufregung riechen sie nach Blauschimmelkäse.
+  look: small dark brown ant with the abdomen overhanging and hiding its flat waist node
+
+Technomyrmex:
+  phrase:
+    en: a white-footed ant
+    fr: une fourmi à pattes blanches
+    es: una hormiga de patas blancas
+    de: eine Weißfußameise
+  size: [2, 4]
+  colours: [black]
+  regions: [sub-saharan-africa, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: It cannot sting, and at most gives a tiny nip. Keep sweet food covered.
+    fr: Elle ne pique pas et mordille tout au plus. Couvre les aliments sucrés.
+    es: No pica y como mucho da un mordisquito. Tapa los alimentos dulces.
+    de: Sie kann nicht stechen und zwickt höchstens ganz leicht. Deck Süßes ab.
+
+Tetramorium immigrans:
+  name:
+    fr: Fourmi des pavés
+    es: Hormiga del pavimento
+  size: [2.5, 4]
+  colours: [brown, black]
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east]
+  danger: mild
+  dangerNote:
+    en: Its sting is usually too weak to feel, but may itch. Wash the spot if it does.
+    fr: Sa piqûre est en général trop faible pour être sentie, mais peut gratter. Dans ce cas, lave la peau.
+    es: Su picadura suele ser tan débil que no se nota, pero puede dar comezón. Si pasa, lava la zona.
+    de: Ihr Stich ist meist zu schwach, um ihn zu spüren, kann aber jucken. Wasch dann die Stelle.
+  behaviour:
+    en: Little heaps of sand between paving stones mark its front doors. It eats crumbs, seeds and dead insects. In spring, neighbouring colonies meet on the pavement for huge wrestling matches.
+    fr: De petits tas de sable entre les pavés marquent ses portes. Elle mange miettes, graines et insectes morts. Au printemps, les colonies voisines s'affrontent sur le trottoir en d'immenses mêlées.
+    es: Unos montoncitos de arena entre las baldosas señalan sus puertas. Come migas, semillas e insectos muertos. En primavera, las colonias vecinas se enfrentan en la acera en enormes luchas.
+    de: Sandhäufchen zwischen Pflastersteinen zeigen ihre Haustüren. Sie frisst Krümel, Samen und tote Insekten. Im Frühling treffen sich Nachbarvölker auf dem Gehweg zu riesigen Ringkämpfen.
+  look: small dark brown ant with finely grooved head, two waist nodes, at pavement cracks
+
+Tetraponera:
+  phrase:
+    en: a slender tree ant
+    fr: une fourmi arboricole
+    es: una hormiga arborícola
+    de: eine Baumameise
+  size: [10, 13]
+  colours: [black, orange]
+  regions: [southern-asia]
+  danger: dangerous
+  dangerNote:
+    en: This tree ant has a very painful sting that can cause a serious allergy. If stung, tell an adult, and get help at once if breathing is hard.
+    fr: La piqûre de cette fourmi des arbres fait très mal et peut causer une allergie grave. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: La picadura de esta hormiga de los árboles duele mucho y puede causar una alergia grave. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
+    de: Der Stich dieser Baumameise tut sehr weh und kann eine schwere Allergie auslösen. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+
+Veromessor pergandei:
+  size: [3, 8]
+  colours: [black]
+  regions: [western-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: These ants live in some of America's hottest deserts and march out for seeds in the cool of the morning. They pile the husks in a ring around the nest. If a sister is caught in a spider's web, they pull it apart to free her.
+    fr: Ces fourmis des déserts les plus chauds d'Amérique partent chercher des graines à la fraîche. Elles entassent les enveloppes en cercle autour du nid. Si une sœur est prise dans une toile d'araignée, elles la déchirent pour la libérer.
+    es: Viven en los desiertos más calurosos de América y salen por semillas con el fresco de la mañana. Amontonan las cáscaras en un anillo alrededor del nido. Si una hermana cae en una telaraña, la rompen para liberarla.
+    de: Diese Ameisen leben in Amerikas heißesten Wüsten und holen in der Morgenkühle Samen. Die Spelzen häufen sie als Ring ums Nest. Hängt eine Schwester im Spinnennetz, zerreißen sie es und befreien sie.
+  look: glossy jet-black ants of mixed sizes carrying seeds around a sandy crater
+
+Wasmannia:
+  phrase:
+    en: a little fire ant
+    fr: une fourmi électrique
+    es: una pequeña hormiga de fuego
+    de: eine Kleine Feuerameise
+  size: [1, 2]
+  colours: [orange, yellow]
+  regions: [eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  danger: dangerous
+  dangerNote:
+    en: These tiny ants drop from plants and give burning stings that can harm the eyes. Wash the skin and tell an adult, and get help at once for a sting in the eye or if breathing is hard.
+    fr: Ces fourmis minuscules tombent des plantes, et leurs piqûres brûlantes peuvent abîmer les yeux. Lave la peau, préviens un adulte et appelle vite les secours si l'œil est touché ou si tu respires mal.
+    es: Estas hormigas diminutas caen de las plantas y sus picaduras arden y pueden dañar los ojos. Lava la piel, avisa a un adulto y pide ayuda de inmediato si te pican en un ojo o te cuesta respirar.
+    de: Diese winzigen Ameisen fallen von Pflanzen, und ihre brennenden Stiche können den Augen schaden. Wasch die Haut, sag es einem Erwachsenen und hol bei einem Stich ins Auge oder Atemnot sofort Hilfe.

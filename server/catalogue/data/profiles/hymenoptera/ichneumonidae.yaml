@@ -25,3 +25,52 @@ Ichneumonidae:
     es: Con las antenas temblando, registran hojas y cortezas en busca de orugas, larvas o arañas. Sus crías crecen alimentándose de ellas. La larga cola de algunas hembras sirve para poner huevos en escondites.
     de: Mit zitternden Fühlern suchen sie Blätter und Rinde nach Raupen, Larven oder Spinnen ab. Davon ernährt sich ihr Nachwuchs. Der lange Schwanz mancher Weibchen dient dazu, Eier in Verstecke zu legen.
   look: slender wasp with very long antennae, narrow abdomen and sometimes a long thread-like ovipositor
+
+Enicospilus purgatus:
+  size: [15, 22]
+  colours: [orange]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: caution
+  look: slender orange wasp with long antennae and a flattened sickle-shaped abdomen, at a light
+
+Megarhyssa:
+  phrase:
+    en: a giant ichneumon wasp
+    fr: un ichneumon géant
+    es: un icneumónido gigante
+    de: eine Riesenschlupfwespe
+  size: [20, 50]
+  regions: [western-north-america, eastern-north-america, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: The very long tail is a drill for wood, not a sting. At most it pricks if she is held, so just watch.
+    fr: Sa très longue queue est une tarière pour le bois, pas un dard. Elle égratigne tout au plus si on la tient, alors regarde seulement.
+    es: La larguísima cola es un taladro para madera, no un aguijón. Como mucho pincha si la sujetas, así que solo mira.
+    de: Der lange Schwanz ist ein Holzbohrer und kein Giftstachel. Er pikst höchstens, wenn man sie festhält, also schau nur zu.
+  behaviour:
+    en: The female's tail is longer than her body, and she drills it deep into dead trees. There she lays an egg beside a horntail grub, which her larva will eat. The drill is hardly thicker than a hair.
+    fr: La queue de la femelle est plus longue que son corps, et elle l'enfonce profondément dans les arbres morts. Elle y pond près d'une larve de sirex, que son petit mangera. Cette tarière est à peine plus épaisse qu'un cheveu.
+    es: La cola de la hembra es más larga que su cuerpo y con ella taladra árboles muertos. Pone un huevo junto a una larva de avispa de la madera, que su cría se comerá. El taladro es apenas más grueso que un pelo.
+    de: Der Bohrer des Weibchens ist länger als sein Körper und dringt tief in tote Bäume. Dort legt es ein Ei an eine Holzwespenlarve, die sein Nachwuchs frisst. Der Bohrer ist kaum dicker als ein Haar.
+
+Megarhyssa atrata:
+  size: [30, 45]
+  colours: [black, yellow]
+  regions: [eastern-north-america]
+  danger: mild
+  look: large black ichneumon with yellow head and legs, dark wings and an extremely long ovipositor
+
+Megarhyssa macrurus:
+  size: [25, 45]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  look: large red-brown ichneumon with yellow chevrons, dark-spotted wings and extremely long ovipositor, on a trunk
+
+Rhyssa persuasoria:
+  name:
+    en: Sabre Wasp
+    fr: Rhysse persuasive
+  size: [20, 40]
+  colours: [black, white, red]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, australia, new-zealand-pacific]

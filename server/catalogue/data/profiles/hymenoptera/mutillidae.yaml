@@ -25,3 +25,29 @@ Mutillidae:
     es: Parecen hormigas peludas, pero son avispas, y solo los machos tienen alas. Las hembras corren por suelos arenosos buscando nidos de abejas y avispas donde poner sus huevos. Si se alarman, chirrían.
     de: Sie sehen aus wie pelzige Ameisen, sind aber Wespen, und nur die Männchen haben Flügel. Die Weibchen eilen über Sandboden und suchen Bienen- und Wespennester für ihre Eier. Bei Gefahr quietschen sie.
   look: furry wingless ant-like wasp with bright red, orange or white hair; males have dark wings
+
+Dasymutilla aureola:
+  name:
+    en: Pacific Velvet Ant
+  size: [10, 18]
+  colours: [orange, red, black]
+  regions: [western-north-america]
+  danger: caution
+  behaviour:
+    en: Like a scrap of orange fluff on legs, the female hurries along dry trails in California and nearby. She lays her eggs in the burrows of bees and wasps. Her armour is so hard that most hunters give up.
+    fr: Tel un flocon orange sur pattes, la femelle trotte sur les sentiers secs de Californie et des environs. Elle pond dans les terriers d'abeilles et de guêpes. Son armure est si dure que la plupart des prédateurs abandonnent.
+    es: Como una pelusa naranja con patas, la hembra corre por senderos secos de California y alrededores. Pone sus huevos en nidos de abejas y avispas. Su coraza es tan dura que casi todos los depredadores se rinden.
+    de: Wie ein oranger Flausch auf Beinen eilt das Weibchen über trockene Pfade in und um Kalifornien. Es legt seine Eier in die Erdnester von Bienen und Wespen. Sein Panzer ist so hart, dass die meisten Jäger aufgeben.
+  look: wingless ant-like wasp with a broad square head and long golden to red fur, black below
+
+Dasymutilla occidentalis:
+  size: [15, 25]
+  colours: [red, black]
+  regions: [eastern-north-america]
+  danger: caution
+  behaviour:
+    en: This scarlet runner is a wingless wasp, not an ant. She searches sandy fields for other wasps' burrows to lay her eggs in. Her nickname is cow killer, though she has never been known to kill a cow.
+    fr: Cette coureuse écarlate est une guêpe sans ailes, pas une fourmi. Elle cherche dans les champs sableux des terriers d'autres guêpes pour y pondre. On la surnomme tueuse de vaches, bien qu'elle n'en ait jamais tué.
+    es: Esta corredora escarlata es una avispa sin alas, no una hormiga. Busca en campos arenosos los nidos de otras avispas para poner sus huevos. La apodan matavacas, aunque no se sabe que haya matado ninguna.
+    de: Diese scharlachrote Läuferin ist eine flügellose Wespe, keine Ameise. Auf Sandflächen sucht sie Nester anderer Wespen für ihre Eier. Ihr Spitzname ist Kuhtöter, obwohl sie wohl nie eine Kuh getötet hat.
+  look: large wingless ant-like wasp in dense scarlet fur with a black band and black legs

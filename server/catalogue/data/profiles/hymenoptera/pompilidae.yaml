@@ -25,3 +25,24 @@ Pompilidae:
     es: Sacudiendo las alas, corren por el suelo en busca de arañas. La hembra paraliza una con el aguijón y la esconde como comida para su larva. Puede arrastrar marcha atrás una araña mucho más pesada que ella.
     de: Mit zuckenden Flügeln rennen sie auf der Suche nach Spinnen über den Boden. Das Weibchen lähmt eine mit einem Stich und versteckt sie als Futter für die Larve. Rückwärts schleppt es Spinnen, die viel schwerer sind als es selbst.
   look: long-legged black or orange wasp with curled antennae and dark or orange wings, running on the ground
+
+Pepsis:
+  phrase:
+    en: a tarantula hawk
+    fr: une guêpe pepsis
+    es: una avispa caza tarántulas
+    de: ein Tarantulafalke
+  size: [20, 50]
+  colours: [black, blue, orange]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: caution
+  dangerNote:
+    en: It rarely stings people, but for a few minutes the pain is among the worst of any insect, so never touch it. If stung, tell an adult, and get help at once if breathing is hard.
+    fr: 'Elle pique rarement les gens, mais pendant quelques minutes la douleur est l''une des pires qui soient : n''y touche jamais. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.'
+    es: 'Rara vez pica a la gente, pero durante unos minutos el dolor es de los peores que causa un insecto: nunca la toques. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
+    de: Sie sticht Menschen selten, doch einige Minuten lang ist der Schmerz kaum auszuhalten, also fass sie nie an. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: Tarantula hawks drink nectar in deserts and dry scrub. The female wrestles a tarantula, stings it and drags it into a burrow. That single spider feeds her larva until it is grown.
+    fr: Les pepsis butinent dans les déserts et les broussailles sèches. La femelle affronte une mygale, la pique et la traîne dans un terrier. Cette seule araignée nourrit sa larve jusqu'au bout.
+    es: Estas avispas beben néctar en desiertos y matorrales secos. La hembra lucha con una tarántula, la pica y la arrastra a una madriguera. Esa única araña alimenta a su larva hasta que crece.
+    de: Diese Wespen trinken in Wüsten und trockenem Buschland Nektar. Das Weibchen ringt mit einer Vogelspinne, sticht sie und zerrt sie in einen Bau. Diese eine Spinne ernährt die Larve, bis sie ausgewachsen ist.

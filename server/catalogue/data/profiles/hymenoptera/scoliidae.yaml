@@ -25,3 +25,60 @@ Scoliidae:
     es: Estas avispas robustas beben con calma en las flores o vuelan a ras del césped y del compost. Las hembras se meten bajo tierra para buscar larvas de escarabajo. Cada una alimentará a una cría de la avispa.
     de: Diese kräftigen Wespen trinken ruhig an Blüten oder kreisen tief über Rasen und Komposthaufen. Die Weibchen graben im Boden nach Engerlingen. Jeder Engerling ernährt eine Wespenlarve.
   look: large hairy black wasp with yellow or orange spots or bands, spiny legs and dark wings
+
+Megascolia maculata:
+  name:
+    es: Avispa mamut
+    de: Rotstirnige Dolchwespe
+  colours: [black, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: caution
+  look: enormous hairy black wasp with four yellow abdominal spots; female with yellow-orange head
+
+Scolia bicincta:
+  size: [18, 25]
+  colours: [black, white]
+  regions: [eastern-north-america]
+  danger: caution
+  behaviour:
+    en: Two creamy bands make this wasp easy to spot on late summer flowers. She builds no nest at all. She simply finds a beetle grub in the soil and leaves an egg on it.
+    fr: Deux bandes crème rendent cette guêpe facile à repérer sur les fleurs de fin d'été. Elle ne bâtit aucun nid. Elle trouve simplement une larve de scarabée dans le sol et pond un œuf dessus.
+    es: Dos bandas color crema hacen fácil reconocerla en las flores de finales del verano. No construye ningún nido. Simplemente encuentra una larva de escarabajo en el suelo y le pone un huevo encima.
+    de: An zwei cremeweißen Binden erkennst du diese Wespe auf Spätsommerblüten. Ein Nest baut sie gar nicht. Sie sucht einfach einen Engerling im Boden und legt ein Ei daran.
+  look: hairy black wasp with two broad ivory abdominal bands and blue-black wings
+
+Scolia dubia:
+  name:
+    en: Blue-winged Wasp
+  size: [18, 25]
+  colours: [black, orange, yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: In late summer, groups of these wasps loop low over lawns in figures of eight. Females dig down to June beetle grubs, which their larvae eat. They refuel on goldenrod and mint.
+    fr: À la fin de l'été, ces guêpes dessinent des huit en groupe au ras des pelouses. Les femelles creusent jusqu'aux larves de scarabées, que mangeront leurs petits. Elles font le plein sur la verge d'or et la menthe.
+    es: A finales del verano, estas avispas vuelan en grupo a ras del césped dibujando ochos. Las hembras cavan hasta las larvas de escarabajo que comerán sus crías. Recuperan fuerzas en la vara de oro y la menta.
+    de: Im Spätsommer fliegen diese Wespen in Gruppen Achterschleifen dicht über dem Rasen. Die Weibchen graben nach Engerlingen, die ihre Larven fressen. An Goldrute und Minze tanken sie auf.
+  look: hairy black wasp with blue-black wings and a rusty-red abdomen bearing two yellow spots
+
+Scolia hirta:
+  name:
+    fr: Scolie hirsute
+    de: Borstige Dolchwespe
+  size: [13, 25]
+  colours: [black, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: caution
+  look: bristly black wasp with two broad yellow abdominal bands and violet-brown wings
+
+Scolia nobilitata:
+  size: [10, 16]
+  colours: [black, orange, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  behaviour:
+    en: This small, spotted wasp visits flowers in sandy fields and pine woods. Her spiny legs work as shovels. She uses them to reach the buried beetle grubs that feed her young.
+    fr: Cette petite guêpe tachetée visite les fleurs des champs sableux et des pinèdes. Ses pattes épineuses lui servent de pelles. Elle atteint ainsi les larves de scarabées enterrées qui nourrissent ses petits.
+    es: Esta avispita moteada visita flores en campos arenosos y pinares. Sus patas espinosas funcionan como palas. Con ellas llega a las larvas de escarabajo enterradas que alimentan a sus crías.
+    de: Diese kleine gefleckte Wespe besucht Blüten auf Sandfeldern und in Kiefernwäldern. Ihre dornigen Beine dienen als Schaufeln. Damit erreicht sie die Engerlinge, von denen ihre Brut lebt.
+  look: small hairy dark wasp with four or six yellow-orange abdominal spots and smoky wings

@@ -25,3 +25,23 @@ Siricidae:
     es: Las hembras taladran árboles enfermos o caídos para poner sus huevos. Añaden un hongo que ablanda la madera para sus larvas. Estas excavan un año o más, y a veces el adulto sale de las tablas de una casa nueva.
     de: Die Weibchen bohren kranke oder gefällte Bäume an, um Eier zu legen. Sie geben einen Pilz dazu, der das Holz für die Larven mürbe macht. Diese nagen ein Jahr oder länger, und manchmal schlüpft eine Wespe aus den Brettern eines neuen Hauses.
   look: large cylindrical wasp-like insect with no waist and a spike at the tail, on a trunk
+
+Tremex columba:
+  size: [20, 40]
+  colours: [brown, yellow, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  behaviour:
+    en: The female drills into dying maples, elms and beeches to lay her eggs. Her larvae chew tunnels through wood softened by a fungus. Even there they are not safe, because giant ichneumon wasps drill down to them.
+    fr: 'La femelle perce les érables, ormes et hêtres mourants pour y pondre. Ses larves creusent le bois ramolli par un champignon. Même là, elles ne sont pas à l''abri : des ichneumons géants forent jusqu''à elles.'
+    es: La hembra taladra arces, olmos y hayas moribundos para poner sus huevos. Sus larvas excavan en la madera ablandada por un hongo. Ni allí están a salvo, porque unas avispas gigantes de larga cola taladran hasta ellas.
+    de: Das Weibchen bohrt sterbende Ahorne, Ulmen und Buchen an und legt Eier hinein. Die Larven nagen Gänge in Holz, das ein Pilz mürbe macht. Selbst dort sind sie nicht sicher, denn Riesenschlupfwespen bohren sich zu ihnen durch.
+  look: large cylindrical red-brown horntail with yellow and black banded abdomen, smoky wings and a tail spike
+
+Urocerus gigas:
+  name:
+    en: Giant Woodwasp
+    fr: Sirex géant
+  size: [12, 40]
+  colours: [yellow, black]
+  regions: [south-america, europe, north-africa-middle-east, northern-asia]

@@ -25,3 +25,100 @@ Sphecidae:
     es: Una cintura fina como un hilo distingue a estas avispas, que beben en las flores. Cada hembra cava un túnel, ocupa un tallo hueco o construye con barro. Llena el nido de orugas, grillos, arañas u otras presas para sus crías.
     de: Eine fadendünne Taille kennzeichnet diese Wespen, die an Blüten trinken. Jedes Weibchen gräbt einen Gang, füllt einen hohlen Stängel oder baut mit Lehm. Ins Nest trägt es Raupen, Grillen, Spinnen oder andere Beute für die Brut.
   look: long-legged wasp with a very thin stalk-like waist, on flowers, mud or bare ground
+
+Ammophila procera:
+  size: [22, 38]
+  colours: [black, orange]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  look: very long slim black wasp with orange abdominal band and silver stripes on the thorax sides
+
+Chalybion californicum:
+  size: [13, 22]
+  colours: [blue, black]
+  regions: [western-north-america, eastern-north-america, central-america, europe, new-zealand-pacific]
+  danger: caution
+  behaviour:
+    en: This blue wasp softens old mud nests with water and remodels them for her own young. She fills them with spiders, even black widows. To lure one out, she plucks its web like a trapped fly.
+    fr: Cette guêpe bleue ramollit de vieux nids de boue avec de l'eau et les rénove pour ses petits. Elle les remplit d'araignées, même de veuves noires. Pour en attirer une, elle secoue sa toile comme une mouche prise au piège.
+    es: Esta avispa azul ablanda con agua viejos nidos de barro y los reforma para sus crías. Los llena de arañas, incluso viudas negras. Para atraerlas, sacude la tela como una mosca atrapada.
+    de: Diese blaue Wespe weicht alte Lehmnester mit Wasser auf und baut sie für ihre Brut um. Sie füllt sie mit Spinnen, sogar mit Schwarzen Witwen. Um eine anzulocken, zupft sie am Netz wie eine gefangene Fliege.
+  look: metallic steel-blue wasp with a short thread waist and dark blue wings
+
+Chlorion aerarium:
+  size: [18, 30]
+  colours: [blue, purple, green]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  look: large brilliant metallic blue or blue-green wasp with a broad head and dark wings
+
+Eremnophila aureonotata:
+  name:
+    en: Gold-marked Thread-waisted Wasp
+  size: [20, 27]
+  colours: [black, white]
+  regions: [eastern-north-america]
+  danger: caution
+  behaviour:
+    en: Pairs of these slender wasps often fly from flower to flower joined together. The female buries one big caterpillar for each larva. Then she hides the entrance with bits of soil and leaf.
+    fr: Ces guêpes très fines volent souvent en couple de fleur en fleur, attachées l'une à l'autre. La femelle enterre une grosse chenille pour chaque larve. Puis elle cache l'entrée sous de la terre et des bouts de feuille.
+    es: Estas avispas finísimas suelen volar de flor en flor unidas en pareja. La hembra entierra una oruga grande para cada larva. Luego oculta la entrada con tierra y trocitos de hoja.
+    de: Diese schlanken Wespen fliegen oft als verbundenes Paar von Blüte zu Blüte. Das Weibchen vergräbt für jede Larve eine große Raupe. Dann tarnt es den Eingang mit Erde und Blattstückchen.
+  look: very slender black thread-waisted wasp with silvery-gold patches on the thorax sides
+
+Isodontia mexicana:
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, central-america, europe, new-zealand-pacific]
+  danger: caution
+  behaviour:
+    en: You may see her flying with a long blade of grass trailing behind. She stuffs it into a hollow stem or window frame, along with tree crickets for her young. A tuft sticking out gives the nest away.
+    fr: Tu la verras peut-être voler avec un long brin d'herbe à la traîne. Elle le fourre dans une tige creuse ou un cadre de fenêtre, avec des grillons pour ses petits. Une touffe qui dépasse trahit le nid.
+    es: Quizá la veas volar con una larga brizna de hierba colgando. La mete en un tallo hueco o en el marco de una ventana, junto con grillos para sus crías. Un mechón que asoma delata el nido.
+    de: Vielleicht siehst du sie mit einem langen Grashalm im Schlepp fliegen. Sie stopft ihn in einen hohlen Stängel oder Fensterrahmen, zusammen mit Grillen für ihre Brut. Ein herausragendes Büschel verrät das Nest.
+  look: black thread-waisted wasp with whitish hair on the thorax and smoky brown wings
+
+Sceliphron caementarium:
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia, australia, new-zealand-pacific]
+  danger: caution
+  behaviour:
+    en: She rolls mud into balls at the edge of a puddle and flies them to a sheltered wall. There she builds rooms and packs them with spiders for her young. She buzzes loudly as she spreads the mud.
+    fr: Elle roule des boulettes de boue au bord d'une flaque et les emporte vers un mur abrité. Elle y bâtit des loges qu'elle bourre d'araignées pour ses petits. Elle bourdonne fort en étalant la boue.
+    es: Hace bolitas de barro al borde de un charco y las lleva a una pared protegida. Allí construye celdas y las llena de arañas para sus crías. Zumba con fuerza mientras extiende el barro.
+    de: Am Pfützenrand rollt sie Lehmkugeln und fliegt sie zu einer geschützten Wand. Dort baut sie Kammern und stopft sie mit Spinnen für ihre Brut voll. Beim Verstreichen des Lehms summt sie laut.
+  look: black wasp with yellow-marked thorax and legs and a very long straight thread waist
+
+Sphex ichneumoneus:
+  name:
+    fr: Grand sphex doré
+  size: [18, 28]
+  colours: [orange, black, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: caution
+  behaviour:
+    en: She digs a shaft in sandy soil and stocks it with bush crickets. Before pulling one in, she always leaves it at the door and checks inside. If it has been moved meanwhile, she often starts the whole check again.
+    fr: Elle creuse un puits dans le sable et le remplit de sauterelles. Avant d'en rentrer une, elle la laisse à la porte et inspecte l'intérieur. Si la proie a été déplacée entre-temps, elle recommence souvent toute l'inspection.
+    es: Cava un pozo en suelo arenoso y lo llena de saltamontes verdes. Antes de meter uno, lo deja en la puerta y revisa el interior. Si mientras tanto alguien lo mueve, suele repetir toda la revisión.
+    de: Sie gräbt einen Schacht in Sandboden und füllt ihn mit Laubheuschrecken. Bevor sie eine hineinzieht, legt sie sie am Eingang ab und schaut drinnen nach. Wurde die Beute inzwischen verschoben, beginnt sie die Kontrolle oft von vorn.
+  look: large wasp with golden-haired thorax, orange legs and abdomen orange in front and black behind
+
+Sphex nudus:
+  size: [17, 25]
+  colours: [black, orange]
+  regions: [eastern-north-america]
+  danger: caution
+  look: black thread-waisted wasp with orange legs, silvery-haired thorax and clear amber wings
+
+Sphex pensylvanicus:
+  name:
+    fr: Grand sphex noir
+  size: [22, 35]
+  colours: [black, blue]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: Its dark wings flash blue as it feeds on milkweed and mint flowers. Females carry big green bush crickets to their underground nests. Sparrows sometimes wait nearby and steal the catch.
+    fr: Ses ailes sombres lancent des reflets bleus quand il butine l'asclépiade et la menthe. Les femelles portent de grosses sauterelles vertes à leur nid souterrain. Des moineaux les guettent parfois pour voler leur prise.
+    es: Sus alas oscuras lanzan destellos azules mientras bebe en el algodoncillo y la menta. Las hembras llevan grandes saltamontes verdes a sus nidos subterráneos. A veces los gorriones esperan cerca y les roban la presa.
+    de: Ihre dunklen Flügel blitzen blau, wenn sie an Seidenpflanzen und Minze trinkt. Die Weibchen tragen große grüne Laubheuschrecken in ihre Erdnester. Manchmal lauern Spatzen in der Nähe und stehlen die Beute.
+  look: large all-black thread-waisted wasp with smoky wings shining blue

@@ -26,3 +26,39 @@ Tenthredinidae:
     de: Blattwespen sind Verwandte der Wespen ohne Wespentaille. Das Weibchen ritzt mit einer winzigen Säge Pflanzen an und legt die Eier hinein. Die Larven fressen Blätter, und viele sehen aus wie Raupen mit zusätzlichen Beinen.
   look: soft-bodied wasp-like insect with no waist and thread-like antennae, black, green or orange
   larvaLook: smooth caterpillar-like larva with round head and many belly legs, curled on a leaf edge
+
+Caliroa cerasi:
+  name:
+    fr: Tenthrède limace
+    es: Babosita del peral
+    de: Schwarze Kirschblattwespe
+  size: [4, 6]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  behaviour:
+    en: Its larva covers itself in dark slime and looks just like a little slug. It scrapes the green from cherry and pear leaves, leaving brown lace. The adult is a small, glossy black sawfly.
+    fr: Sa larve s'enduit de bave sombre et ressemble à une petite limace. Elle racle les feuilles de cerisier et de poirier, ne laissant qu'une dentelle brune. L'adulte est une petite tenthrède noir brillant.
+    es: Su larva se cubre de baba oscura y parece una babosa pequeña. Raspa las hojas de cerezos y perales y deja un encaje pardo. El adulto es pequeño y de un negro brillante.
+    de: Ihre Larve hüllt sich in dunklen Schleim und sieht aus wie eine kleine Nacktschnecke. Sie schabt das Grün von Kirsch- und Birnblättern, bis braune Spitze bleibt. Die Blattwespe selbst ist klein und glänzend schwarz.
+  larvaLook: small slimy black or olive slug-like larva, swollen at the front, on a leaf
+
+Euura ribesii:
+  name:
+    fr: Tenthrède du groseillier
+    de: Gelbe Stachelbeerblattwespe
+  size: [5, 8]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  behaviour:
+    en: The spotted green larvae feed on gooseberry and currant leaves. They start deep inside the bush, where nobody notices. A few days later, only bare twigs and berries may be left.
+    fr: Ses larves vertes à points noirs mangent les feuilles des groseilliers. Elles commencent au cœur du buisson, où personne ne les voit. Quelques jours plus tard, il ne reste parfois que les branches et les baies.
+    es: Sus larvas verdes con puntos comen hojas de grosellero. Empiezan en el centro del arbusto, donde nadie las ve. A los pocos días pueden quedar solo ramas y bayas.
+    de: Die grünen, gepunkteten Larven fressen Stachel- und Johannisbeerblätter. Sie beginnen tief im Strauch, wo es niemand merkt. Wenige Tage später sind manchmal nur noch Zweige und Beeren übrig.
+  larvaLook: pale green black-spotted larva with a black head, on gooseberry leaves
+
+Pontania californica:
+  size: [4, 6]
+  colours: [black, brown]
+  regions: [western-north-america]
+  danger: harmless
+  look: round glossy red berry-like galls on willow leaves; small dark sawfly

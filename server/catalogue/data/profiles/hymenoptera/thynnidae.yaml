@@ -25,3 +25,15 @@ Thynnidae:
     es: A finales del verano, estas avispas llenan las flores de los prados. Las hembras, robustas, cavan en busca de larvas de escarabajo para sus crías. Los machos, delgados, tienen en la cola un gancho que solo imita un aguijón.
     de: Im Spätsommer drängen sich diese Wespen auf Wiesenblumen. Die kräftigen Weibchen graben nach Engerlingen für ihre Brut. Die dünnen Männchen tragen hinten einen Haken, der einen Stachel nur vortäuscht.
   look: long slender black wasp with narrow yellow bands, males with an upturned hook at the tail
+
+Myzinum quinquecinctum:
+  size: [14, 24]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: The thin males and stout females look like two different species. Both feed on late summer flowers, and females dig for beetle grubs for their young. In the evening, males gather on plants to sleep side by side.
+    fr: Mâles tout minces et femelles trapues semblent de deux espèces différentes. Tous butinent à la fin de l'été, et les femelles déterrent des larves de hannetons pour leurs petits. Le soir, les mâles se réunissent sur les plantes pour dormir côte à côte.
+    es: Los machos delgados y las hembras robustas parecen especies distintas. Ambos visitan flores a finales del verano, y ellas buscan larvas de escarabajo para sus crías. Al atardecer, los machos se juntan en las plantas para dormir.
+    de: Die dünnen Männchen und die kräftigen Weibchen wirken wie zwei Arten. Beide trinken an Spätsommerblüten, und die Weibchen graben nach Engerlingen für die Brut. Abends sammeln sich die Männchen auf Pflanzen und schlafen Seite an Seite.
+  look: black wasp with yellow bands; males very slender with upcurved tail hook, females stout with reddish legs

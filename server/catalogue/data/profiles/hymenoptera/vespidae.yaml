@@ -25,3 +25,626 @@ Vespidae:
     es: Estas avispas beben jugos dulces y casi todas cazan insectos para sus larvas. Unas viven en colonias, en nidos de papel que fabrican masticando madera. Otras trabajan solas y construyen con barro.
     de: Diese Wespen trinken süße Säfte, und fast alle jagen Insekten für ihre Larven. Manche leben als Volk in Nestern aus Papier, das sie aus zerkautem Holz machen. Andere arbeiten allein und bauen mit Lehm.
   look: narrow-waisted wasp with wings folded lengthwise, often banded yellow and black or reddish brown
+
+Agelaia:
+  phrase:
+    en: a swarming paper wasp
+    fr: une guêpe sociale tropicale
+    es: una avispa de enjambre
+    de: eine tropische Papierwespe
+  size: [8, 16]
+  regions: [central-america, south-america]
+  danger: dangerous
+  dangerNote:
+    en: Its huge, often hidden colonies attack together, and many stings need a doctor. Move away, tell an adult if stung, and get help at once if breathing is hard.
+    fr: Ses immenses colonies, souvent cachées, attaquent en groupe, et de nombreuses piqûres nécessitent un médecin. Éloigne-toi, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Sus enormes colonias, a menudo ocultas, atacan en grupo, y muchas picaduras requieren un médico. Aléjate, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
+    de: Ihre riesigen, oft versteckten Völker greifen gemeinsam an, und bei vielen Stichen ist ein Arzt nötig. Geh weg, sag einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+
+Ancistrocerus adiabatus:
+  size: [7, 12]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  look: small black mason wasp with narrow yellow bands and a smile-like mark on the abdomen base
+
+Ancistrocerus antilope:
+  size: [12, 18]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: caution
+  look: fairly large black mason wasp with narrow yellow bands and yellow shins
+
+Ancistrocerus gazella:
+  size: [8, 13]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, new-zealand-pacific]
+  danger: caution
+  look: small black mason wasp with several even yellow bands and yellow lower legs
+
+Brachygastra mellifica:
+  name:
+    es: Avispa mielera mexicana
+  size: [7, 9]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: Here is a wasp that makes honey! Thousands live together in a round paper nest among the branches. They gather nectar, catch small insects and help pollinate avocado trees.
+    fr: Voici une guêpe qui fait du miel ! Elles vivent par milliers dans un nid de papier rond, parmi les branches. Elles récoltent du nectar, attrapent de petits insectes et aident à polliniser les avocatiers.
+    es: ¡Esta avispa hace miel! Viven por miles en un nido redondo de papel entre las ramas. Recogen néctar, cazan insectos pequeños y ayudan a polinizar los aguacates.
+    de: Diese Wespe macht Honig! Tausende leben zusammen in einem runden Papiernest im Geäst. Sie sammeln Nektar, fangen kleine Insekten und helfen, Avocadobäume zu bestäuben.
+  look: small stocky dark wasp with a short blunt abdomen ringed with golden yellow
+
+Dolichovespula:
+  phrase:
+    en: an aerial yellowjacket
+    fr: une guêpe à longue tête
+    es: una avispa
+    de: eine Langkopfwespe
+  size: [11, 22]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: caution
+
+Dolichovespula arctica:
+  size: [14, 18]
+  colours: [black, white]
+  regions: [western-north-america, eastern-north-america]
+
+Dolichovespula arenaria:
+  size: [11, 17]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  behaviour:
+    en: These wasps hang their round paper nests in bushes and under roofs. They hunt live insects and seldom bother picnics. Each stripe in the nest wall is one mouthful of chewed wood.
+    fr: Ces guêpes suspendent leurs nids ronds en papier dans les buissons et sous les toits. Elles chassent des insectes vivants et dérangent peu les pique-niques. Chaque rayure du nid est une bouchée de bois mâché.
+    es: Estas avispas cuelgan sus nidos redondos de papel en arbustos y aleros. Cazan insectos vivos y rara vez molestan en las meriendas. Cada raya de la pared del nido es un bocado de madera masticada.
+    de: Diese Wespen hängen ihre runden Papiernester in Büsche und unter Dächer. Sie jagen lebende Insekten und stören selten beim Picknick. Jeder Streifen der Nesthülle ist ein Mundvoll zerkautes Holz.
+  look: yellow and black wasp with a long face and yellow bands notched by black points
+
+Dolichovespula maculata:
+  name:
+    fr: Guêpe à taches blanches
+    es: Avispón de cara blanca
+  size: [13, 20]
+  colours: [black, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: dangerous
+  dangerNote:
+    en: It defends its nest fiercely, stinging many times, and can spray venom at the eyes, so keep far away. If stung, tell an adult, and get help at once if breathing is hard.
+    fr: 'Elle défend farouchement son nid, pique plusieurs fois et peut projeter du venin vers les yeux : reste loin. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.'
+    es: 'Defiende el nido con fiereza, pica muchas veces y puede lanzar veneno a los ojos: quédate lejos. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
+    de: Sie verteidigt ihr Nest heftig, sticht mehrmals und kann Gift in die Augen spritzen, also bleib weit weg. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: Its grey paper nest hangs from a branch and can grow bigger than a football. Workers catch flies and even other wasps for the larvae. Each nest is used for just one summer.
+    fr: Son nid de papier gris pend à une branche et peut devenir plus gros qu'un ballon. Les ouvrières attrapent des mouches et même d'autres guêpes pour les larves. Chaque nid ne sert qu'un seul été.
+    es: Su nido de papel gris cuelga de una rama y puede hacerse más grande que un balón. Las obreras cazan moscas y hasta otras avispas para las larvas. Cada nido se usa un solo verano.
+    de: Ihr graues Papiernest hängt an einem Ast und kann größer als ein Fußball werden. Die Arbeiterinnen fangen Fliegen und sogar andere Wespen für die Larven. Jedes Nest dient nur einen Sommer lang.
+  look: large black wasp with an ivory-white face and white bands at the tip of the abdomen
+
+Dolichovespula media:
+  name:
+    fr: Guêpe des buissons
+    de: Mittlere Wespe
+  size: [15, 22]
+  regions: [europe, northern-asia]
+
+Dolichovespula saxonica:
+  name:
+    en: Saxon Wasp
+    fr: Guêpe saxonne
+  size: [11, 18]
+  regions: [europe, northern-asia]
+
+Eumenes fraternus:
+  size: [13, 20]
+  colours: [black, white]
+  regions: [eastern-north-america]
+  danger: caution
+  behaviour:
+    en: This wasp is a potter, shaping mud into a tiny round jug on a twig or wall. She hangs one egg inside on a thread. Then she fills the jug with caterpillars and seals it.
+    fr: Cette guêpe potière modèle la boue en une petite cruche ronde, sur une brindille ou un mur. Elle y suspend un œuf au bout d'un fil. Puis elle remplit la cruche de chenilles et la ferme.
+    es: Esta avispa alfarera modela con barro una vasijita redonda en una rama o un muro. Cuelga dentro un huevo de un hilo. Después llena la vasija de orugas y la sella.
+    de: Diese Wespe töpfert aus Lehm einen winzigen runden Krug an einen Zweig oder eine Wand. Darin hängt sie ein Ei an einem Faden auf. Dann füllt sie den Krug mit Raupen und verschließt ihn.
+  look: black wasp with ivory marks and a long narrow waist swelling into a bell-shaped abdomen
+
+Euodynerus foraminatus:
+  size: [9, 14]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  look: stocky pitted black mason wasp with yellow collar, thorax bar and abdominal bands
+
+Euodynerus hidalgo:
+  size: [11, 16]
+  colours: [red, black, yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  look: stocky rusty-red and black mason wasp with yellow bands and smoky wings
+
+Mischocyttarus flavitarsis:
+  size: [14, 20]
+  colours: [yellow, black, brown]
+  regions: [western-north-america, central-america]
+  danger: caution
+  look: slender yellow and black or rusty wasp with a long stalked waist and long legs
+
+Monobia quadridens:
+  size: [15, 20]
+  colours: [black, white]
+  regions: [eastern-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: She often moves into an old carpenter bee tunnel and divides it with mud walls. Each room gets an egg and a supply of caterpillars. She leaves some rooms empty, which may fool raiders.
+    fr: Elle s'installe souvent dans une vieille galerie d'abeille charpentière et la cloisonne avec de la boue. Chaque chambre reçoit un œuf et des chenilles. Elle en laisse certaines vides, peut-être pour tromper les pillards.
+    es: Suele ocupar un viejo túnel de abeja carpintera y lo divide con tabiques de barro. Cada cuarto recibe un huevo y una ración de orugas. Deja algunos vacíos, quizá para engañar a los intrusos.
+    de: Oft zieht sie in einen alten Holzbienengang und unterteilt ihn mit Lehmwänden. In jede Kammer kommen ein Ei und ein Vorrat an Raupen. Manche Kammern lässt sie leer, was Räuber täuschen könnte.
+  look: stout glossy black wasp with one broad ivory band on the abdomen and dark wings
+
+Pachodynerus erynnis:
+  size: [10, 14]
+  colours: [black, red]
+  regions: [eastern-north-america]
+  danger: caution
+  behaviour:
+    en: Common on flowers in Florida, this wasp works alone. She nests in ready-made holes and closes them with mud. Gardeners like her because she carries off leaf-eating caterpillars for her young.
+    fr: Commune sur les fleurs de Floride, cette guêpe travaille seule. Elle niche dans des trous tout faits, qu'elle bouche avec de la boue. Les jardiniers l'aiment bien, car elle emporte des chenilles pour ses petits.
+    es: Común en las flores de Florida, esta avispa trabaja sola. Anida en agujeros ya hechos y los tapa con barro. Los jardineros la aprecian porque se lleva orugas para sus crías.
+    de: Diese Wespe ist in Florida häufig auf Blüten und arbeitet allein. Sie nistet in fertigen Löchern und verschließt sie mit Lehm. Gärtner mögen sie, weil sie gefräßige Raupen für ihre Brut fortträgt.
+  look: stocky black wasp with brick-red markings on thorax and abdomen base, and dark wings
+
+Parachartergus:
+  size: [10, 14]
+  colours: [black, white]
+  regions: [central-america, south-america]
+  dangerNote:
+    en: It stings, and near its nest it can spray venom towards the eyes, so keep well back. Rinse with water, tell an adult, and get help at once if breathing is hard.
+    fr: 'Elle pique et, près du nid, peut projeter du venin vers les yeux : reste bien à l''écart. Rince à l''eau, préviens un adulte et appelle vite les secours si tu respires mal.'
+    es: 'Pica y, cerca del nido, puede lanzar veneno a los ojos: quédate lejos. Enjuaga con agua, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
+    de: Sie sticht und kann am Nest Gift in Richtung Augen spritzen, also halte großen Abstand. Spül mit Wasser, sag es einem Erwachsenen und hol bei Atemnot sofort Hilfe.
+
+Polistes:
+  phrase:
+    en: a paper wasp
+    fr: une guêpe poliste
+    es: una avispa papelera
+    de: eine Feldwespe
+  size: [10, 40]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: caution
+  behaviour:
+    en: Paper wasps build a small open comb that hangs from a stalk under a roof or branch. They chew up caterpillars for their larvae and drink nectar themselves. In flight their long legs dangle below them.
+    fr: Les polistes bâtissent un petit rayon sans enveloppe, fixé par une tige sous un toit ou une branche. Ils mâchent des chenilles pour leurs larves et boivent du nectar. En vol, leurs longues pattes pendent.
+    es: Las avispas papeleras hacen un pequeño panal abierto que cuelga de un tallito bajo un techo o una rama. Mastican orugas para sus larvas y ellas beben néctar. Al volar les cuelgan las largas patas.
+    de: Feldwespen bauen eine kleine offene Wabe, die an einem Stiel unter einem Dach oder Zweig hängt. Für ihre Larven zerkauen sie Raupen, sie selbst trinken Nektar. Im Flug baumeln ihre langen Beine herab.
+
+Polistes annularis:
+  name:
+    en: Ringed Paper Wasp
+  size: [18, 26]
+  colours: [brown, red, black]
+  regions: [eastern-north-america]
+  danger: caution
+  look: large rusty wasp with black abdomen bearing one narrow yellow ring, and dark wings
+
+Polistes apachus:
+  size: [18, 23]
+  colours: [yellow, brown, orange]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  look: golden-brown wasp with broad yellow bands and two yellow stripes along the thorax
+
+Polistes aurifer:
+  size: [15, 20]
+  colours: [yellow, brown, black]
+  regions: [western-north-america, central-america, new-zealand-pacific]
+  danger: caution
+  behaviour:
+    en: This western wasp hunts caterpillars and tucks its paper comb into sheltered corners. It often comes to puddles for water. Those in the north are mostly black, while those in hot deserts are golden and rusty.
+    fr: Cette guêpe de l'Ouest américain chasse les chenilles et loge son rayon de papier dans un coin abrité. Elle vient souvent boire aux flaques. Au nord, elle est surtout noire ; dans les déserts, dorée et rousse.
+    es: Esta avispa del oeste americano caza orugas y coloca su panal de papel en rincones protegidos. Suele ir a los charcos por agua. Las del norte son más bien negras y las de los desiertos, doradas y rojizas.
+    de: Diese Wespe aus Amerikas Westen jagt Raupen und baut ihre Papierwabe in geschützte Ecken. Oft holt sie Wasser an Pfützen. Im Norden ist sie überwiegend schwarz, in heißen Wüsten golden und rostrot.
+  look: slender wasp with mostly golden-yellow abdomen, black or rusty thorax and amber wings
+
+Polistes bellicosus:
+  size: [15, 21]
+  colours: [red, brown, yellow]
+  regions: [eastern-north-america, central-america]
+  danger: caution
+  look: rusty-red paper wasp with yellow bands and side marks on the abdomen
+
+Polistes canadensis:
+  size: [17, 25]
+  colours: [red, brown]
+  regions: [western-north-america, central-america, south-america]
+  danger: caution
+  look: large slender plain mahogany-red wasp with purplish-black wings
+
+Polistes carnifex:
+  size: [24, 33]
+  colours: [yellow, brown]
+  regions: [western-north-america, central-america, south-america]
+  danger: caution
+  look: very large yellow paper wasp with reddish-brown markings and amber wings
+
+Polistes chinensis:
+  size: [13, 20]
+  colours: [black, yellow]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: caution
+  look: slender black wasp with narrow wavy yellow bands, two yellow abdominal spots and orange legs
+
+Polistes comanchus:
+  size: [17, 23]
+  colours: [brown, yellow, orange]
+  regions: [western-north-america, central-america]
+  danger: caution
+  look: paper wasp with dark thorax, reddish head and abdomen shading to yellow at the rear
+
+Polistes dominula:
+  name:
+    fr: Poliste gaulois
+    es: Avispa papelera europea
+    de: Haus-Feldwespe
+  size: [12, 18]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, australia, new-zealand-pacific]
+  danger: caution
+  behaviour:
+    en: Its small, open paper comb hangs under roofs and inside sheds. It hunts caterpillars and flies with its long legs trailing. On hot days it brings water to the nest and fans it cool.
+    fr: Son petit rayon de papier, sans enveloppe, pend sous les toits et dans les cabanes. Cette guêpe chasse les chenilles et vole pattes pendantes. Par forte chaleur, elle apporte de l'eau au nid et le ventile.
+    es: Su pequeño panal de papel, sin cubierta, cuelga de aleros y cobertizos. Caza orugas y vuela con las largas patas colgando. En días de calor lleva agua al nido y lo abanica para enfriarlo.
+    de: Ihre kleine offene Papierwabe hängt unter Dächern und in Schuppen. Sie jagt Raupen und fliegt mit herabhängenden Beinen. An heißen Tagen trägt sie Wasser zum Nest und fächelt es kühl.
+  look: slender black and yellow wasp with orange antennae and long dangling yellow-orange legs
+
+Polistes dorsalis:
+  size: [12, 17]
+  colours: [brown, red, yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: One of the smaller paper wasps, it hides its comb low down in shrubs and other sheltered spots. It feeds caterpillars to its larvae. In autumn, many come to drink from goldenrod flowers.
+    fr: Ce petit poliste cache son rayon près du sol, dans les buissons et d'autres abris. Il nourrit ses larves de chenilles. En automne, beaucoup viennent boire aux fleurs de verge d'or.
+    es: Es una de las avispas papeleras más pequeñas y esconde su panal a poca altura, en arbustos y otros refugios. Alimenta a sus larvas con orugas. En otoño, muchas acuden a beber en la vara de oro.
+    de: Diese eher kleine Feldwespe versteckt ihre Wabe tief in Sträuchern und anderen Winkeln. Ihre Larven füttert sie mit Raupen. Im Herbst trinken viele an Goldruten.
+  look: small slender reddish-brown wasp with narrow yellow bands and a darker abdomen base
+
+Polistes exclamans:
+  name:
+    en: Guinea Paper Wasp
+  size: [13, 18]
+  colours: [brown, yellow, orange]
+  regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
+  danger: caution
+  behaviour:
+    en: This striped wasp often nests on buildings and hunts caterpillars in gardens. Some colonies start a spare nest nearby. If a bird wrecks the first one, the family still has a home.
+    fr: Cette guêpe rayée niche souvent sur les bâtiments et chasse les chenilles des jardins. Certaines colonies commencent un nid de secours à côté. Si un oiseau détruit le premier, la famille a encore un toit.
+    es: Esta avispa rayada suele anidar en edificios y caza orugas en los jardines. Algunas colonias empiezan cerca un nido de repuesto. Si un ave destroza el primero, la familia sigue teniendo casa.
+    de: Diese gestreifte Wespe nistet oft an Gebäuden und jagt in Gärten Raupen. Manche Völker legen in der Nähe ein Ersatznest an. Zerstört ein Vogel das erste, hat die Familie trotzdem ein Zuhause.
+  look: slender red-brown wasp with many yellow bands and dark-banded antennae with orange tips
+
+Polistes fuscatus:
+  name:
+    fr: Poliste brun
+  size: [15, 21]
+  colours: [brown, black, yellow]
+  regions: [eastern-north-america]
+  danger: caution
+  behaviour:
+    en: Several females may share a paper comb under a porch roof, feeding the larvae on caterpillars. Each wasp has her own face pattern. They recognise one another by their faces, just as you do with your friends.
+    fr: Plusieurs femelles peuvent partager un rayon de papier sous un auvent et nourrir les larves de chenilles. Chacune a son propre dessin sur la face. Elles se reconnaissent au visage, comme toi avec tes amis.
+    es: Varias hembras pueden compartir un panal de papel bajo un porche y alimentar a las larvas con orugas. Cada avispa tiene su propio dibujo en la cara. Se reconocen por el rostro, igual que tú a tus amigos.
+    de: Mehrere Weibchen können sich eine Papierwabe unterm Vordach teilen und füttern die Larven mit Raupen. Jede Wespe hat ihr eigenes Gesichtsmuster. Sie erkennen einander am Gesicht, so wie du deine Freunde.
+  look: slender dark brown wasp with thin yellow bands, reddish side spots and smoky wings
+
+Polistes humilis:
+  size: [10, 16]
+  colours: [brown, red, yellow]
+  regions: [australia, new-zealand-pacific]
+  danger: caution
+  look: slender reddish-brown and dark wasp with a yellow face and thin yellow bands
+
+Polistes instabilis:
+  size: [15, 22]
+  colours: [brown, yellow, red]
+  regions: [central-america, south-america]
+  danger: caution
+  behaviour:
+    en: In Mexico and Central America, its long paper comb hangs from twigs and roofs. Workers gather caterpillars, nectar and water. When the dry season comes, some fly up into cool mountains to rest until the rains.
+    fr: Au Mexique et en Amérique centrale, son long rayon de papier pend aux branches et aux toits. Les ouvrières rapportent chenilles, nectar et eau. À la saison sèche, certaines montent au frais dans les montagnes pour attendre les pluies.
+    es: En México y Centroamérica, su panal alargado cuelga de ramas y techos. Las obreras traen orugas, néctar y agua. En la estación seca, algunas suben a las montañas frescas a descansar hasta que llueve.
+    de: In Mexiko und Mittelamerika hängt ihre lange Papierwabe an Zweigen und Dächern. Die Arbeiterinnen holen Raupen, Nektar und Wasser. In der Trockenzeit fliegen manche in kühle Berge und ruhen dort bis zum Regen.
+  look: slender reddish-brown wasp with yellow-edged segments and dark-banded antennae
+
+Polistes major:
+  size: [17, 24]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: caution
+  look: large robust red-brown paper wasp with broad yellow abdominal bands and amber wings
+
+Polistes metricus:
+  size: [17, 25]
+  colours: [red, brown, black]
+  regions: [eastern-north-america]
+  danger: caution
+  behaviour:
+    en: Usually one queen starts the nest alone, in a barn or under the eaves. She scrapes wood from fences to make paper and catches caterpillars for her young. Her first daughters stay to raise their little sisters.
+    fr: En général, une reine fonde seule le nid, dans une grange ou sous un toit. Elle gratte le bois des clôtures pour faire du papier et chasse des chenilles pour ses petits. Ses premières filles restent pour élever leurs petites sœurs.
+    es: Por lo general, una reina empieza sola el nido en un granero o bajo un alero. Raspa madera de las cercas para hacer papel y caza orugas para sus crías. Sus primeras hijas se quedan a criar a sus hermanitas.
+    de: Meist gründet eine Königin das Nest allein, in einer Scheune oder unterm Dach. Sie schabt Holz von Zäunen, um Papier zu machen, und fängt Raupen für die Brut. Ihre ersten Töchter bleiben und ziehen die kleinen Schwestern groß.
+  look: slender wasp with rusty-red head and thorax, black abdomen, dark wings and yellow feet
+
+Polybia:
+  phrase:
+    en: a swarming paper wasp
+    fr: une guêpe sociale tropicale
+    es: una avispa de enjambre
+    de: eine tropische Papierwespe
+  size: [7, 17]
+  regions: [central-america, south-america]
+  danger: dangerous
+  dangerNote:
+    en: Hundreds can pour out of a disturbed nest, and many stings need a doctor. Keep away, tell an adult if stung, and get help at once if breathing is hard.
+    fr: Elles peuvent sortir par centaines d'un nid dérangé, et de nombreuses piqûres nécessitent un médecin. Reste loin, préviens un adulte en cas de piqûre et appelle vite les secours si tu respires mal.
+    es: Pueden salir cientos de un nido molestado, y muchas picaduras requieren un médico. Aléjate, avisa a un adulto si te pican y pide ayuda de inmediato si te cuesta respirar.
+    de: Aus einem gestörten Nest können Hunderte stürmen, und bei vielen Stichen ist ein Arzt nötig. Bleib weg, sag nach Stichen einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+
+Synoeca:
+  phrase:
+    en: a warrior wasp
+    fr: une guêpe tatou
+    es: una avispa guerrera
+    de: eine Synoeca-Wespe
+  size: [18, 25]
+  colours: [blue, black]
+  regions: [central-america, south-america]
+  danger: dangerous
+  dangerNote:
+    en: It drums on its nest as a warning, then attacks in numbers with extremely painful stings, so move well away. If stung, tell an adult, and get help at once if breathing is hard.
+    fr: 'Elle tambourine sur son nid pour avertir, puis attaque en groupe, et ses piqûres font extrêmement mal : éloigne-toi. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.'
+    es: 'Tamborilea en el nido como aviso y luego ataca en grupo con picaduras dolorosísimas: aléjate. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
+    de: Sie trommelt zur Warnung auf ihr Nest und greift dann in Scharen mit äußerst schmerzhaften Stichen an, also geh weit weg. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+
+Vespa:
+  phrase:
+    en: a hornet
+    fr: un frelon
+    es: un avispón
+    de: eine Hornisse
+  size: [17, 50]
+  colours: []
+  regions: [eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  danger: dangerous
+  dangerNote:
+    en: Hornet stings are very painful, and several can need a doctor, so keep far from the nest. If stung, tell an adult, and get help at once if breathing is hard.
+    fr: 'Les piqûres de frelon font très mal et, s''il y en a plusieurs, il faut voir un médecin : reste loin du nid. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.'
+    es: 'Las picaduras de avispón duelen mucho y varias pueden requerir un médico: aléjate del nido. Si te pican, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
+    de: Hornissenstiche tun sehr weh, und bei mehreren kann ein Arzt nötig sein, also bleib weit vom Nest weg. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: Hornets are the biggest of the wasps that live in colonies. They hunt other insects for their larvae and drink sap and fruit juice. Their paper nests may hang in a tree or be hidden in a hollow or underground.
+    fr: Les frelons sont les plus grandes des guêpes qui vivent en colonie. Ils chassent d'autres insectes pour leurs larves et boivent de la sève et du jus de fruit. Leur nid de papier pend dans un arbre ou se cache dans un creux ou sous terre.
+    es: Los avispones son las mayores avispas que viven en colonias. Cazan otros insectos para sus larvas y beben savia y jugo de frutas. Su nido de papel cuelga de un árbol o se oculta en un hueco o bajo tierra.
+    de: Hornissen sind die größten Wespen, die in Völkern leben. Sie jagen andere Insekten für ihre Larven und trinken Baum- und Obstsaft. Ihre Papiernester hängen in Bäumen oder liegen in Höhlen oder unter der Erde.
+
+Vespa affinis:
+  size: [20, 30]
+  colours: [black, orange, brown]
+  regions: [southern-asia, australia]
+  danger: dangerous
+  dangerNote:
+    en: It attacks in numbers near its nest, and many stings are an emergency. Keep far away, tell an adult about any sting, and get help at once if breathing is hard.
+    fr: Il attaque en groupe près de son nid, et de nombreuses piqûres sont une urgence. Reste loin, signale toute piqûre à un adulte et appelle vite les secours si tu respires mal.
+    es: Ataca en grupo cerca del nido, y muchas picaduras son una emergencia. Aléjate, avisa a un adulto de cualquier picadura y pide ayuda de inmediato si te cuesta respirar.
+    de: Am Nest greift sie in Scharen an, und viele Stiche sind ein Notfall. Bleib weit weg, melde jeden Stich einem Erwachsenen und hol bei Atemnot sofort Hilfe.
+  look: dark reddish-black hornet with the front half of the abdomen bright orange-yellow
+
+Vespa analis:
+  size: [22, 32]
+  regions: [northern-asia, southern-asia]
+
+Vespa basalis:
+  name:
+    en: Black-bellied Hornet
+  size: [16, 25]
+  regions: [northern-asia, southern-asia]
+
+Vespa bicolor:
+  size: [15, 25]
+  colours: [yellow, black]
+  regions: [europe, northern-asia, southern-asia]
+
+Vespa crabro:
+  name:
+    en: European Hornet
+    es: Avispón europeo
+  colours: [yellow, brown, red]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: dangerous
+  dangerNote:
+    en: It is calm away from its nest, but its sting is very painful and can cause an allergic reaction. If stung, tell an adult, and get help at once if breathing is hard.
+    fr: Il est calme loin de son nid, mais sa piqûre fait très mal et peut déclencher une allergie. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Lejos del nido es tranquilo, pero su picadura duele mucho y puede causar alergia. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
+    de: Abseits vom Nest ist sie friedlich, doch ihr Stich tut sehr weh und kann eine Allergie auslösen. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: This hornet builds its paper nest in hollow trees and attics. It catches flies and wasps for its larvae and drinks sap and fallen fruit. Unlike most wasps, it also flies at night.
+    fr: Ce frelon bâtit son nid de papier dans les arbres creux et les greniers. Il attrape mouches et guêpes pour ses larves et boit la sève et le jus des fruits tombés. Contrairement à la plupart des guêpes, il vole aussi la nuit.
+    es: Este avispón hace su nido de papel en árboles huecos y desvanes. Caza moscas y avispas para sus larvas y bebe savia y jugo de fruta caída. A diferencia de casi todas las avispas, también vuela de noche.
+    de: Diese Hornisse baut ihr Papiernest in hohlen Bäumen und auf Dachböden. Sie fängt Fliegen und Wespen für ihre Larven und trinkt an Baumwunden und Fallobst. Anders als die meisten Wespen fliegt sie auch nachts.
+  look: very large wasp with red-brown thorax and legs, yellow face and yellow abdomen with dark teardrops
+
+Vespa ducalis:
+  size: [24, 37]
+  regions: [northern-asia, southern-asia]
+
+Vespa mandarinia:
+  name:
+    fr: Frelon géant
+    es: Avispón gigante asiático
+    de: Asiatische Riesenhornisse
+  size: [30, 50]
+  colours: [orange, brown, black]
+  regions: [northern-asia, southern-asia]
+  danger: dangerous
+  dangerNote:
+    en: Its sting is extremely painful, and several can be life-threatening, so back away calmly. If stung, tell an adult and see a doctor, and get help at once if breathing is hard.
+    fr: 'Sa piqûre est extrêmement douloureuse, et plusieurs peuvent mettre la vie en danger : recule calmement. En cas de piqûre, préviens un adulte, vois un médecin et appelle vite les secours si tu respires mal.'
+    es: 'Su picadura duele muchísimo y varias pueden poner la vida en peligro: retírate con calma. Si te pica, avisa a un adulto, ve al médico y pide ayuda de inmediato si te cuesta respirar.'
+    de: Ihr Stich ist äußerst schmerzhaft, mehrere können lebensgefährlich sein, also zieh dich ruhig zurück. Sag nach einem Stich einem Erwachsenen Bescheid, geh zum Arzt und hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: The world's largest hornet nests underground in Asian forests. It hunts beetles and raids the nests of bees and wasps. Japanese honey bees fight back by crowding around it until it overheats.
+    fr: Le plus grand frelon du monde niche sous terre dans les forêts d'Asie. Il chasse des coléoptères et pille les nids d'abeilles et de guêpes. Les abeilles japonaises se défendent en l'entourant jusqu'à le faire surchauffer.
+    es: El avispón más grande del mundo anida bajo tierra en los bosques de Asia. Caza escarabajos y asalta nidos de abejas y avispas. Las abejas japonesas se defienden rodeándolo hasta sofocarlo de calor.
+    de: Die größte Hornisse der Welt nistet in Asiens Wäldern unter der Erde. Sie jagt Käfer und plündert Bienen- und Wespennester. Japanische Honigbienen wehren sich, indem sie sie umhüllen, bis sie überhitzt.
+  look: huge hornet with a broad plain orange head, dark thorax and evenly banded orange-brown abdomen
+
+Vespa orientalis:
+  name:
+    fr: Frelon oriental
+    es: Avispón oriental
+    de: Orientalische Hornisse
+  size: [20, 35]
+  colours: [brown, red, yellow]
+  regions: [south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  look: reddish-brown hornet with a yellow face and one broad yellow band across the abdomen
+
+Vespa soror:
+  size: [26, 46]
+  regions: [southern-asia]
+
+Vespa tropica:
+  size: [24, 35]
+  colours: [black, yellow]
+  regions: [southern-asia, australia, new-zealand-pacific]
+
+Vespa velutina:
+  name:
+    en: Yellow-legged Hornet
+    es: Avispa asiática
+    de: Asiatische Hornisse
+  colours: [black, orange, yellow]
+  regions: [europe, northern-asia, southern-asia]
+  danger: dangerous
+  dangerNote:
+    en: It defends its nest in numbers, and nests can be hidden in hedges, so move well away. If stung, tell an adult, and get help at once if breathing is hard.
+    fr: 'Il défend en groupe son nid, parfois caché dans une haie : éloigne-toi bien. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.'
+    es: 'Defiende en grupo su nido, que puede estar oculto en un seto: aléjate bien. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
+    de: Sie verteidigt ihr Nest in Scharen, und es kann in einer Hecke versteckt sein, also geh weit weg. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: This hornet hovers outside beehives and snatches bees as they come home. Its round paper nest, often high in a tree, can be bigger than a beach ball. It reached France from Asia around 2004, probably in a load of pottery.
+    fr: Ce frelon fait du surplace devant les ruches et capture les abeilles qui rentrent. Son nid de papier, souvent haut dans un arbre, peut dépasser un ballon de plage. Il est arrivé d'Asie en France vers 2004, sans doute dans des poteries.
+    es: Este avispón vuela quieto ante las colmenas y atrapa a las abejas que regresan. Su nido de papel, a menudo en lo alto de un árbol, puede ser mayor que una pelota de playa. Llegó de Asia a Francia hacia 2004, quizá en un envío de cerámica.
+    de: Diese Hornisse lauert im Flug vor Bienenstöcken und fängt heimkehrende Bienen. Ihr rundes Papiernest hängt oft hoch im Baum und kann größer als ein Wasserball sein. Um 2004 kam sie aus Asien nach Frankreich, wohl mit Töpferwaren.
+  look: dark hornet with velvety black thorax, orange face, one broad orange abdominal band and yellow-tipped legs
+
+Vespula:
+  phrase:
+    en: a yellowjacket wasp
+    fr: une guêpe
+    es: una avispa
+    de: eine Wespe
+  size: [10, 20]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, australia, new-zealand-pacific]
+  danger: caution
+  dangerNote:
+    en: It can sting again and again, and attacks in numbers near its hidden nest; check sweet drinks before you sip. If stung, tell an adult, and get help at once for a sting in the mouth or if breathing is hard.
+    fr: Elle peut piquer plusieurs fois et attaque en groupe près de son nid caché ; vérifie ta boisson avant de boire. Préviens un adulte, et appelle vite les secours si la piqûre est dans la bouche ou si tu respires mal.
+    es: Puede picar muchas veces y ataca en grupo cerca de su nido oculto; mira tu bebida antes de beber. Avisa a un adulto y pide ayuda de inmediato si te pica en la boca o te cuesta respirar.
+    de: Sie kann mehrmals stechen und greift am versteckten Nest in Scharen an; schau vor dem Trinken ins Glas. Sag einem Erwachsenen Bescheid und hol bei einem Stich im Mund oder bei Atemnot sofort Hilfe.
+
+Vespula alascensis:
+  size: [11, 18]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  behaviour:
+    en: This yellowjacket lives in northern and mountain forests, nesting in the ground or in rotten logs. It hunts insects and steals scraps from campers. For a long time scientists mistook it for Europe's common wasp.
+    fr: Cette guêpe des forêts du nord et des montagnes niche dans le sol ou les troncs pourris. Elle chasse des insectes et chipe des restes aux campeurs. Les scientifiques l'ont longtemps confondue avec la guêpe commune d'Europe.
+    es: Esta avispa de bosques norteños y de montaña anida en el suelo o en troncos podridos. Caza insectos y roba sobras a los campistas. Durante mucho tiempo los científicos la confundieron con la avispa común europea.
+    de: Diese Wespe lebt in Nord- und Bergwäldern und nistet im Boden oder in morschen Stämmen. Sie jagt Insekten und stibitzt Campern Essensreste. Lange hielten Forscher sie für die Gemeine Wespe Europas.
+  look: black and yellow wasp with wide black bands and black breaking the yellow behind the eye
+
+Vespula germanica:
+  name:
+    fr: Guêpe germanique
+    es: Avispa chaqueta amarilla
+  size: [12, 20]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, australia, new-zealand-pacific]
+  danger: caution
+  behaviour:
+    en: This is one of the wasps that visit outdoor meals, cutting off bits of meat for its larvae. It builds a grey paper nest underground or in a wall. Most have three little black dots on the face.
+    fr: C'est l'une des guêpes qui s'invitent à table et découpent des bouts de viande pour leurs larves. Elle bâtit un nid de papier gris sous terre ou dans un mur. Sa face porte le plus souvent trois petits points noirs.
+    es: Es una de las avispas que visitan las comidas al aire libre y cortan trocitos de carne para sus larvas. Hace un nido de papel gris bajo tierra o en un muro. Suele tener tres puntitos negros en la cara.
+    de: Sie gehört zu den Wespen, die am Gartentisch Fleischstückchen für ihre Larven abschneiden. Ihr graues Papiernest baut sie im Boden oder in einer Wand. Meist trägt sie drei schwarze Pünktchen im Gesicht.
+  look: yellow and black wasp with three black dots on the face and paired black abdominal spots
+
+Vespula maculifrons:
+  name:
+    fr: Guêpe de l'Est
+  size: [10, 18]
+  colours: [yellow, black]
+  regions: [eastern-north-america]
+  danger: caution
+  behaviour:
+    en: Thousands can share one paper nest hidden under a lawn or forest floor. They hunt insects all summer, then turn up at picnics for something sweet. Skunks dig up the nests at night to eat the grubs.
+    fr: Elles peuvent être des milliers dans un nid de papier caché sous une pelouse ou en forêt. Elles chassent des insectes tout l'été, puis s'invitent aux pique-niques pour le sucre. La nuit, les mouffettes déterrent les nids pour manger les larves.
+    es: Miles pueden compartir un nido de papel oculto bajo el césped o el suelo del bosque. Cazan insectos todo el verano y luego acuden a las meriendas por algo dulce. De noche, las mofetas desentierran los nidos para comerse las larvas.
+    de: Tausende können ein Papiernest unter dem Rasen oder im Waldboden bewohnen. Im Sommer jagen sie Insekten, später suchen sie beim Picknick Süßes. Stinktiere graben die Nester nachts aus und fressen die Larven.
+  look: compact yellow and black wasp with an anchor-shaped black mark on the first abdominal segment
+
+Vespula pensylvanica:
+  size: [11, 17]
+  colours: [yellow, black]
+  regions: [western-north-america, central-america, new-zealand-pacific]
+  danger: caution
+  behaviour:
+    en: In western North America, this is the wasp most likely to find your sandwich. It nests in old rodent burrows and also hunts insects. A yellow ring around each eye makes it look as if it wears glasses.
+    fr: Dans l'ouest de l'Amérique du Nord, c'est la guêpe qui trouvera le plus vite ton sandwich. Elle niche dans de vieux terriers de rongeurs et chasse aussi des insectes. Un cercle jaune autour de chaque œil lui fait des lunettes.
+    es: En el oeste de Norteamérica, es la avispa que antes encuentra tu sándwich. Anida en viejas madrigueras de roedores y también caza insectos. Un aro amarillo alrededor de cada ojo le dibuja unos anteojos.
+    de: Im Westen Nordamerikas findet meist diese Wespe dein Pausenbrot. Sie nistet in alten Nagerbauen und jagt auch Insekten. Mit dem gelben Ring um jedes Auge sieht sie aus, als trüge sie eine Brille.
+  look: yellow and black wasp with a complete yellow ring around each eye
+
+Vespula rufa:
+  name:
+    en: Red Wasp
+    de: Rote Wespe
+  regions: [europe, northern-asia]
+
+Vespula squamosa:
+  size: [12, 20]
+  colours: [yellow, black, orange]
+  regions: [eastern-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: The big orange queen often takes over another yellowjacket's nest instead of building her own. Her striped workers hunt insects and scavenge meat. Where winters are warm, a nest can grow for years and fill an old car.
+    fr: La grosse reine orange s'empare souvent du nid d'une autre guêpe au lieu de bâtir le sien. Ses ouvrières rayées chassent des insectes et récupèrent de la viande. Là où l'hiver est doux, un nid peut grandir des années et remplir une vieille voiture.
+    es: La gran reina naranja suele apoderarse del nido de otra avispa en vez de construir uno. Sus obreras rayadas cazan insectos y recogen carne. Donde el invierno es templado, un nido puede crecer años y llenar un auto viejo.
+    de: Die große orange Königin übernimmt oft das Nest einer anderen Wespenart, statt selbst zu bauen. Ihre gestreiften Arbeiterinnen jagen Insekten und sammeln Fleisch. Wo der Winter mild ist, kann ein Nest jahrelang wachsen und ein altes Auto füllen.
+  look: yellow and black wasp with two yellow stripes along the thorax; queens mostly orange
+
+Vespula vidua:
+  size: [12, 18]
+  colours: [black, yellow]
+  regions: [eastern-north-america]
+  danger: caution
+  look: black and yellow wasp with a very broad solid black band near the front of the abdomen
+
+Vespula vulgaris:
+  name:
+    en: Common Wasp
+    fr: Guêpe commune
+    es: Avispa común
+  size: [11, 19]
+  colours: [yellow, black]
+  regions: [south-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  danger: caution
+  behaviour:
+    en: A single queen starts the nest in spring, and by late summer it holds thousands of her daughters. They catch flies and caterpillars and love ripe fruit. Their tan paper is made from chewed rotten wood.
+    fr: Une reine seule fonde le nid au printemps, et à la fin de l'été il abrite des milliers de ses filles. Elles chassent mouches et chenilles et adorent les fruits mûrs. Leur papier beige est fait de bois pourri mâché.
+    es: Una sola reina empieza el nido en primavera, y al final del verano viven en él miles de hijas suyas. Cazan moscas y orugas y adoran la fruta madura. Su papel de color tostado es madera podrida masticada.
+    de: Eine einzige Königin gründet im Frühling das Nest, im Spätsommer leben darin Tausende ihrer Töchter. Sie fangen Fliegen und Raupen und lieben reifes Obst. Ihr hellbraunes Papier besteht aus zerkautem morschem Holz.
+  look: yellow and black wasp with a black anchor mark on the face and parallel yellow shoulder stripes
