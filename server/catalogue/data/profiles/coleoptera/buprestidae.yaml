@@ -50,6 +50,10 @@ Anthaxia:
   size: [4, 15]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Anthaxia nitidula:
+  name:
+    fr: null
+
 Brachys:
   size: [3, 7]
   regions: [western-north-america, eastern-north-america]

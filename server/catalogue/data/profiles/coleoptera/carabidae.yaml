@@ -81,7 +81,7 @@ Brachinus crepitans:
   name:
     en: Common Bombardier Beetle
     fr: Bombardier commun
-    es: Escarabajo bombardero
+    es: null
     de: Großer Bombardierkäfer
   size: [6, 10]
   colours: [orange, blue]
@@ -452,6 +452,10 @@ Pasimachus:
 Poecilus:
   size: [9, 14]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Poecilus lucublandus:
+  name:
+    en: null
 
 Pterostichus:
   size: [9, 30]

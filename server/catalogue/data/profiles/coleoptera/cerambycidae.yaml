@@ -164,6 +164,10 @@ Chlorophorus:
   size: [6, 16]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
 
+Chlorophorus herbstii:
+  name:
+    fr: null
+
 Clytus:
   size: [6, 15]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
@@ -218,6 +222,10 @@ Desmocerus palliatus:
   regions: [eastern-north-america]
   danger: mild
   look: metallic dark blue longhorn with a golden-yellow cloak over its shoulders
+
+Dinoptera collaris:
+  name:
+    fr: null
 
 Dorcadion:
   size: [10, 22]

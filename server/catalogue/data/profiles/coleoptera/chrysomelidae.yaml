@@ -605,3 +605,7 @@ Zygogramma signatipennis:
   regions: [central-america]
   danger: mild
   look: domed cream or silvery beetle with dark curved markings and a dark thorax
+
+Zygogramma suturalis:
+  name:
+    en: null

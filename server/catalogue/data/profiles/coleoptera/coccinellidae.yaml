@@ -72,6 +72,14 @@ Anisosticta:
   size: [3, 4]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Anisosticta novemdecimpunctata:
+  name:
+    fr: Coccinelle des roseaux
+
+Aphidecta obliterata:
+  name:
+    fr: Coccinelle brune
+
 Brachiacantha:
   size: [2, 4]
   regions: [eastern-north-america]
@@ -123,6 +131,10 @@ Cheilomenes sexmaculata:
 Chilocorus:
   size: [3, 6]
 
+Chilocorus bipustulatus:
+  name:
+    fr: Coccinelle des bruyères
+
 Chilocorus stigma:
   size: [4, 5]
   colours: [black, red]
@@ -149,6 +161,10 @@ Coccinella californica:
   regions: [western-north-america]
   danger: harmless
   look: spotless red ladybird with a thin dark seam and two white thorax corners
+
+Coccinella magnifica:
+  name:
+    fr: Coccinelle écarlate
 
 Coccinella septempunctata:
   name:
@@ -197,6 +213,10 @@ Coccinella undecimpunctata:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
   danger: harmless
   look: small oblong red ladybird with eleven black spots
+
+Coccinula quatuordecimpustulata:
+  name:
+    fr: null
 
 Coelophora inaequalis:
   name:
@@ -385,6 +405,14 @@ Harmonia conformis:
     de: In Australiens Gärten sucht er Rosen und Akazien nach Blattläusen und anderen Saftsaugern ab. Seine gelben Eier stehen aufrecht in Grüppchen. Man brachte ihn nach Neuseeland, damit er dort Bäume schützt.
   look: bright orange ladybird evenly covered with large black spots
 
+Harmonia quadripunctata:
+  name:
+    fr: Coccinelle à quatre points
+
+Henosepilachna argus:
+  name:
+    fr: Coccinelle des melons
+
 Henosepilachna vigintioctopunctata:
   size: [5, 7]
   colours: [orange, black]
@@ -444,6 +472,10 @@ Mulsantina:
   size: [3, 5]
   regions: [western-north-america, eastern-north-america]
 
+Myrrha octodecimguttata:
+  name:
+    fr: Coccinelle des pins
+
 Myzia:
   size: [6, 9]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
@@ -458,6 +490,10 @@ Novius cardinalis:
 Oenopia:
   size: [3, 5]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+
+Oenopia conglobata:
+  name:
+    fr: Coccinelle rosée
 
 Olla v-nigrum:
   name:
@@ -534,3 +570,15 @@ Rhyzobius:
 Scymnus:
   size: [1.5, 2.5]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
+
+Sospita vigintiguttata:
+  name:
+    fr: Coccinelle à 20 points
+
+Tytthaspis sedecimpunctata:
+  name:
+    fr: Coccinelle à 16 points
+
+Vibidia duodecimguttata:
+  name:
+    fr: Petite coccinelle orange

@@ -20,3 +20,7 @@ Dascillidae:
     es: Estos escarabajos vellosos se posan en flores y arbustos en primavera y a principios del verano. Sus larvas pasan mucho más tiempo bajo tierra, comiendo entre las raíces.
     de: Diese flaumigen Käfer sitzen im Frühling und Frühsommer auf Blüten und Büschen. Ihre Larven leben viel länger im Boden und fressen zwischen Wurzeln.
   look: oblong beetle covered in fine grey or tawny down
+
+Dascillus cervinus:
+  name:
+    fr: null

@@ -70,7 +70,7 @@ Dytiscus:
 Dytiscus marginalis:
   name:
     fr: Dytique bordé
-    es: Escarabajo buceador
+    es: null
     de: Gelbrandkäfer
   size: [27, 35]
   colours: [black, green, yellow]

@@ -27,6 +27,10 @@ Agriotes:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
+Agriotes obscurus:
+  name:
+    en: Dusky Click Beetle
+
 Agrypnus murinus:
   name:
     fr: Lacon souris

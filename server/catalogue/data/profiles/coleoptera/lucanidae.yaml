@@ -103,6 +103,8 @@ Prosopocoilus:
   regions: [northern-asia, southern-asia]
 
 Serrognathus titanus:
+  name:
+    en: null
   size: [35, 105]
   colours: [black]
   regions: [northern-asia, southern-asia]

@@ -231,6 +231,10 @@ Hoplia:
   size: [7, 12]
   regions: [europe]
 
+Hylamorpha elegans:
+  name:
+    en: null
+
 Macrodactylus:
   phrase:
     en: a rose chafer
@@ -329,6 +333,10 @@ Osmoderma:
   size: [18, 38]
   colours: [brown, black]
   regions: [eastern-north-america, europe]
+
+Osmoderma eremita:
+  name:
+    fr: Pique-prune
 
 Osmoderma scabra:
   name:

@@ -90,6 +90,10 @@ Platydracus:
   size: [12, 30]
   regions: [western-north-america, eastern-north-america, europe]
 
+Scaphidium quadrimaculatum:
+  name:
+    en: null
+
 Staphylinus:
   size: [14, 25]
   colours: [black, brown]

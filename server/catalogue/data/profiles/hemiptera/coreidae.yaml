@@ -236,6 +236,8 @@ Leptoglossus phyllopus:
   look: brown bug with a straight white crossbar and leaf-like hind legs
 
 Leptoglossus zonatus:
+  name:
+    en: null
   size: [18, 22]
   colours: [brown, yellow, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]

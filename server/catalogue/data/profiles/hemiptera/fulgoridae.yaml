@@ -64,6 +64,8 @@ Pyrops:
   regions: [southern-asia]
 
 Pyrops candelaria:
+  name:
+    en: null
   size: [35, 45]
   colours: [green, yellow, red]
   regions: [southern-asia]

@@ -26,6 +26,8 @@ Aquarius:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Aquarius remigis:
+  name:
+    en: North American Common Water Strider
   size: [12, 16]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america]

@@ -46,6 +46,10 @@ Physopelta:
   size: [11, 18]
   regions: [northern-asia, southern-asia, australia]
 
+Physopelta gutta:
+  name:
+    en: null
+
 Stenomacra marginella:
   name:
     es: Chinche roja

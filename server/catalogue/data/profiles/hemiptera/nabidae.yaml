@@ -30,5 +30,9 @@ Himacerus:
   size: [7, 12]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
+Himacerus mirmicoides:
+  name:
+    fr: null
+
 Nabis:
   size: [6, 10]

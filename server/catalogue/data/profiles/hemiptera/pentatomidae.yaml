@@ -57,6 +57,10 @@ Agonoscelis:
   size: [8, 13]
   regions: [western-north-america, eastern-north-america, central-america, sub-saharan-africa, australia]
 
+Ancyrosoma leucogrammes:
+  name:
+    fr: null
+
 Bagrada hilaris:
   name:
     es: Chinche pintada

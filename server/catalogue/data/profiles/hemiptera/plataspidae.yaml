@@ -26,6 +26,10 @@ Plataspidae:
     de: Diese runden Wanzen sehen aus wie Käfer und saugen an Verwandten der Erbse. Neben die Eier legt die Mutter Päckchen mit nützlichen Bakterien, die erste Mahlzeit der Jungen.
   look: small shiny squarish dome-shaped bug, widest at the rear
 
+Coptosoma scutellatum:
+  name:
+    fr: null
+
 Megacopta cribraria:
   name:
     en: Kudzu Bug

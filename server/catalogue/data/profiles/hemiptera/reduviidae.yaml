@@ -88,6 +88,8 @@ Phymata:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Phymata americana:
+  name:
+    en: null
   size: [7, 11]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america]

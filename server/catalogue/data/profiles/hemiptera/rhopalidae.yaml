@@ -49,6 +49,10 @@ Boisea trivittata:
   look: dark grey-black bug with three red thorax stripes and red wing edges
   larvaLook: bright red wingless nymphs with dark wing pads, in clusters
 
+Chorosoma schillingii:
+  name:
+    fr: null
+
 Corizus hyoscyami:
   name:
     en: Cinnamon Bug
@@ -86,6 +90,10 @@ Leptocoris:
   size: [11, 16]
   colours: [red, black]
   regions: [southern-asia, australia]
+
+Myrmus miriformis:
+  name:
+    fr: null
 
 Rhopalus:
   size: [6, 9]

@@ -20,3 +20,7 @@ Tettigarctidae:
     es: Estas cigarras chupan savia en los bosques frescos de las montañas australianas y salen al anochecer. En vez de cantar, hacen vibrar la planta. Sus parientes convivieron con los dinosaurios.
     de: Diese Zikaden saugen in kühlen Bergwäldern Australiens Pflanzensaft und werden abends munter. Statt laut zu singen, lassen sie die Pflanze zittern. Ihre Verwandten lebten schon zur Zeit der Dinosaurier.
   look: hairy brown cicada with a small head and mottled brownish wings
+
+Tettigarcta crinita:
+  name:
+    en: Alpine Hairy Cicada

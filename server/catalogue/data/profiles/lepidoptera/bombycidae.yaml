@@ -26,6 +26,10 @@ Bombyx:
   size: [32, 50]
   regions: [south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
+Bombyx mandarina:
+  name:
+    en: Wild Silk Moth
+
 Bombyx mori:
   name:
     en: Domestic Silk Moth

@@ -32,6 +32,10 @@ Acossus:
   colours: [grey]
   regions: [western-north-america, eastern-north-america]
 
+Acossus centerensis:
+  name:
+    en: Poplar Carpenterworm Moth
+
 Cossus cossus:
   name:
     fr: Cossus gâte-bois
@@ -72,6 +76,10 @@ Prionoxystus:
   size: [45, 85]
   colours: [grey]
   regions: [western-north-america, eastern-north-america]
+
+Prionoxystus macmurtrei:
+  name:
+    en: Little Carpenterworm Moth
 
 Prionoxystus robiniae:
   size: [45, 85]

@@ -471,6 +471,8 @@ Evergestis forficalis:
   look: straw-coloured moth with slanting brown lines and wings held in a steep roof
 
 Evergestis pallidata:
+  name:
+    en: Purple-backed Cabbageworm Moth
   size: [24, 29]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
@@ -529,6 +531,8 @@ Herpetogramma bipunctalis:
   look: pale tan moth with dark forewing dots, wavy lines and two black abdominal spots
 
 Herpetogramma licarsisalis:
+  name:
+    en: Grass Webworm Moth
   size: [20, 26]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
@@ -557,6 +561,8 @@ Hygraula nitens:
   look: small narrow-winged tan moth with irregular white bands and streaks
 
 Hymenia perspectalis:
+  name:
+    en: Spotted Beet Webworm Moth
   size: [16, 22]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia]
@@ -617,6 +623,10 @@ Lipocosma:
 Loxostege:
   size: [20, 38]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Loxostege sticticalis:
+  name:
+    en: Beet Webworm Moth
 
 Lygropia rivulalis:
   size: [16, 20]
@@ -709,6 +719,8 @@ Nomophila:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Nomophila nearctica:
+  name:
+    en: Lucerne Moth
   size: [24, 35]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -766,6 +778,7 @@ Ostrinia furnacalis:
 
 Ostrinia nubilalis:
   name:
+    en: European Corn Borer Moth
     fr: Pyrale du maïs
     es: Taladro del maíz
     de: Maiszünsler
@@ -1072,6 +1085,8 @@ Sitochroa palealis:
   look: pale sulphur or greenish-white triangular moth with faint dark veins
 
 Spoladea recurvalis:
+  name:
+    en: Hawaiian Beet Webworm Moth
   size: [20, 24]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]

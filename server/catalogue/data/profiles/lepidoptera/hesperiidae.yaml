@@ -45,6 +45,9 @@ Aeromachus:
   colours: [brown]
   regions: [southern-asia]
 
+Aeromachus jhora:
+  size: [20, 28]
+
 Amblyscirtes:
   size: [22, 32]
   colours: [brown, grey]
@@ -275,6 +278,11 @@ Chiomara:
   size: [28, 40]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Chiomara asychis:
+  name:
+    en: null
+  size: [29, 38]
+
 Chiomara georgina:
   colours: [grey, white, brown]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -320,6 +328,7 @@ Cymaenes:
 Daimio tethys:
   name:
     en: White-banded Flat
+  size: [32, 38]
   colours: [black, white]
   regions: [northern-asia, southern-asia]
   danger: harmless
@@ -364,6 +373,9 @@ Erionota:
   size: [60, 80]
   colours: [brown, yellow]
   regions: [southern-asia, australia, new-zealand-pacific]
+
+Erionota thrax:
+  size: [65, 77]
 
 Erynnis:
   size: [25, 46]
@@ -428,6 +440,9 @@ Erynnis juvenalis:
     es: Justo cuando brotan los robles, esta saltarina aparece en los caminos soleados del bosque. Sus orugas comen hojas de roble y pasan el invierno ya crecidas. De noche duerme con las alas plegadas sobre una ramita, como un trozo de corteza.
     de: Wenn die Eichen austreiben, erscheint dieser Dickkopf auf sonnigen Waldwegen. Seine Raupen fressen Eichenlaub und überwintern ausgewachsen. Nachts legt er die Flügel um einen Zweig und sieht aus wie ein Stück Rinde.
   look: brown spread-winged skipper frosted with grey, with glassy forewing spots and two pale hindwing spots
+
+Erynnis montanus:
+  size: [32, 42]
 
 Erynnis propertius:
   colours: [brown, grey]
@@ -538,6 +553,10 @@ Hesperia comma:
   danger: harmless
   look: orange-brown skipper with an olive-green underside marked by angular silver-white spots
 
+Hesperia juba:
+  name:
+    en: Juba Skipper
+
 Hesperia leonardus:
   name:
     fr: Hespérie de Léonard
@@ -583,6 +602,9 @@ Iambrix salsala:
   regions: [southern-asia]
   danger: harmless
   look: small chestnut skipper with a few black-edged silver-white dots under the hindwing
+
+Iambrix stellifer:
+  size: [24, 33]
 
 Lerema accius:
   colours: [brown, grey]
@@ -665,6 +687,10 @@ Muschampia:
   size: [26, 36]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east]
+
+Muschampia lavatherae:
+  name:
+    de: Bergziest-Dickkopffalter
 
 Mylon:
   size: [34, 44]
@@ -898,6 +924,7 @@ Potanthus:
   regions: [southern-asia]
 
 Potanthus omaha:
+  size: [20, 26]
   colours: [orange, black, yellow]
   regions: [southern-asia]
   danger: harmless
@@ -907,6 +934,14 @@ Pyrgus:
   size: [18, 36]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Pyrgus armoricanus:
+  name:
+    de: Zweibrütiger Würfel-Dickkopffalter
+
+Pyrgus carthami:
+  name:
+    de: Steppenheiden-Würfel-Dickkopffalter
 
 Pyrgus malvae:
   colours: [brown, white, black]
@@ -925,6 +960,10 @@ Pyrgus malvoides:
   danger: harmless
   look: tiny dark brown spread-winged skipper with bold white spots and chequered fringes
 
+Pyrgus onopordi:
+  name:
+    de: Amboßfleck-Würfel-Dickkopffalter
+
 Sarangesa:
   size: [26, 38]
   colours: [brown]
@@ -938,6 +977,11 @@ Spialia:
 Spialia orbifer:
   name:
     en: Orbed Red-underwing Skipper
+    de: Südöstlicher Würfel-Dickkopffalter
+
+Spialia sertorius:
+  name:
+    de: Roter Würfel-Dickkopffalter
 
 Staphylus:
   size: [22, 30]

@@ -32,6 +32,15 @@ Agriades:
   size: [18, 28]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Agriades glandon:
+  name:
+    fr: Azuré des soldanelles
+    de: Dunkler Alpen-Bläuling
+
+Agriades orbitulus:
+  name:
+    de: Heller Alpen-Bläuling
+
 Anthene:
   size: [21, 34]
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
@@ -390,6 +399,10 @@ Cupido minimus:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: tiny sooty-brown butterfly with a silver-grey underside and a row of small black dots
+
+Cupido osiris:
+  name:
+    de: Kleiner Alpen-Bläuling
 
 Curetis:
   size: [35, 48]
@@ -987,6 +1000,10 @@ Polyommatus coridon:
     de: Im Hochsommer flimmern Kalkhänge manchmal von Hunderten dieser milchig blauen Falter. Die Männchen saugen an Blüten, feuchter Erde und sogar an Kot. Die Raupen fressen in der Dämmerung Hufeisenklee, begleitet von Ameisen.
   look: milky silver-blue or brown butterfly with dark borders and chequered fringes
 
+Polyommatus damon:
+  name:
+    de: Weißdolch-Bläuling
+
 Polyommatus icarus:
   name:
     es: Ícaro
@@ -999,6 +1016,10 @@ Polyommatus icarus:
     es: Los machos destellan azul cielo en los prados de verano, mientras que las hembras suelen ser marrones. Sus orugas comen trébol y cuernecillo. Al atardecer, busca grupitos dormidos en los tallos de hierba, todos cabeza abajo.
     de: Die Männchen blitzen himmelblau über Sommerwiesen, die Weibchen sind oft braun. Ihre Raupen fressen Klee und Hornklee. Such am Abend kleine Gruppen, die an Grashalmen schlafen, alle mit dem Kopf nach unten.
   look: violet-blue or brown butterfly with plain white fringes, ringed black spots and orange crescents underneath
+
+Polyommatus thersites:
+  name:
+    de: Esparsetten-Bläuling
 
 Prosotas dubiosa:
   colours: [brown, grey, purple]
@@ -1045,6 +1066,10 @@ Satyrium:
   size: [24, 36]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Satyrium acaciae:
+  name:
+    de: Kleiner Schlehen-Zipfelfalter
 
 Satyrium acadica:
   name:

@@ -39,6 +39,10 @@ Acraea:
     de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
   larvaLook: brown or yellowish caterpillar with rows of branched dark spines, feeding in groups
 
+Acraea andromacha:
+  name:
+    en: Australian Glasswing
+
 Acraea horta:
   colours: [orange, red, black]
   regions: [sub-saharan-africa]
@@ -151,6 +155,7 @@ Aglais:
 
 Aglais io:
   name:
+    fr: Paon-du-jour
     es: Mariposa pavo real
   colours: [red, blue, black]
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -363,6 +368,10 @@ Apatura iris:
   danger: harmless
   look: large dark butterfly with purple-blue sheen, a toothed white band and an orange-ringed hindwing eyespot
   larvaLook: plump green slug-like caterpillar with two long head horns and slanting yellow lines
+
+Apatura metis:
+  name:
+    de: Donau-Schillerfalter
 
 Aphantopus hyperantus:
   name:
@@ -589,6 +598,10 @@ Boloria euphrosyne:
   danger: harmless
   look: orange black-spotted butterfly with a reddish underside, silver border pearls and one central silver patch
 
+Boloria pales:
+  name:
+    de: Hochalpen-Perlmutterfalter
+
 Boloria selene:
   name:
     es: Perlada castaña
@@ -601,6 +614,10 @@ Boloria selene:
     es: Una hilera de perlas de plata bordea el reverso de sus alas. Aletea y planea bajo sobre prados húmedos y turberas. Sus tímidas orugas comen violetas y duermen todo el invierno entre hojas secas.
     de: Eine Reihe silberner Perlen säumt die Unterseite seiner Flügel. Der Falter flattert und gleitet niedrig über nasse Wiesen und Moore. Seine scheuen Raupen fressen Veilchen und verschlafen den Winter im welken Laub.
   look: small orange black-spotted butterfly with many silver patches and a silver-spotted border underneath
+
+Boloria titania:
+  name:
+    de: Natterwurz-Perlmutterfalter
 
 Brassolis:
   size: [70, 105]
@@ -619,6 +636,10 @@ Brenthis daphne:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: round-winged orange black-spotted butterfly with a half yellow, half violet-marbled hindwing underside
+
+Brenthis hecate:
+  name:
+    de: Saumfleck-Perlmutterfalter
 
 Brenthis ino:
   colours: [orange, black, yellow]
@@ -646,7 +667,7 @@ Caligo:
 
 Caligo telamonius:
   name:
-    es: Mariposa búho
+    es: null
   size: [120, 150]
   colours: [brown, grey, yellow]
   regions: [central-america, south-america]
@@ -683,6 +704,10 @@ Cercyonis:
   size: [35, 70]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+
+Cercyonis oetus:
+  name:
+    en: Small Wood-Nymph
 
 Cercyonis pegala:
   name:
@@ -739,6 +764,10 @@ Chazara:
   size: [45, 65]
   colours: [brown, white]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Chazara briseis:
+  name:
+    en: Hermit
 
 Chersonesia:
   size: [32, 45]
@@ -850,6 +879,10 @@ Coenonympha arcania:
     es: Una banda crema, una fila de ojos falsos y un hilo de plata adornan a esta mariposita. Va a saltitos entre los arbustos del borde del bosque y se posa con las alas cerradas. Sus orugas verdes comen hierbas.
     de: Eine cremeweiße Binde, eine Reihe Augenflecken und ein Silberfaden schmücken diesen kleinen Falter. Er hüpft an sonnigen Waldrändern die Büsche entlang und sitzt mit geschlossenen Flügeln. Seine grünen Raupen fressen Gräser.
   look: small butterfly with orange forewings and a broad cream band beside eyespots under the hindwing
+
+Coenonympha gardetta:
+  name:
+    de: Alpen-Wiesenvögelchen
 
 Coenonympha glycerion:
   name:
@@ -1267,6 +1300,10 @@ Erebia euryale:
   danger: harmless
   look: dark brown mountain butterfly with small dots in rusty bands and chequered fringes
 
+Erebia gorge:
+  name:
+    de: Felsen-Mohrenfalter
+
 Erebia ligea:
   colours: [brown, orange, white]
   regions: [europe, northern-asia]
@@ -1278,6 +1315,22 @@ Erebia medusa:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: dark brown butterfly with orange-ringed white-pupilled eyespots alike on both sides
+
+Erebia meolans:
+  name:
+    de: Randaugen-Mohrenfalter
+
+Erebia mnestra:
+  name:
+    de: Blindpunkt-Mohrenfalter
+
+Erebia oeme:
+  name:
+    de: Doppelaugen-Mohrenfalter
+
+Erebia pronoe:
+  name:
+    de: Pronoe-Mohrenfalter
 
 Eresia:
   size: [38, 58]
@@ -1320,21 +1373,32 @@ Euphaedra:
   regions: [sub-saharan-africa]
 
 Euphydryas:
+  phrase:
+    en: a checkerspot butterfly
+    fr: un damier
+    es: una mariposa doncella
+    de: ein Scheckenfalter
   size: [30, 68]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  dangerNote:
+    en: The butterfly and its caterpillar cannot sting, but they can store bitter poisons from their food plants. Never put one in your mouth, and wash your hands after touching it.
+    fr: Le papillon et sa chenille ne piquent pas, mais ils peuvent garder les poisons amers de leurs plantes. Ne les mets jamais à la bouche et lave-toi les mains après les avoir touchés.
+    es: La mariposa y su oruga no pican, pero pueden guardar los venenos amargos de las plantas que comen. Nunca te las lleves a la boca y lávate las manos después de tocarlas.
+    de: Falter und Raupe stechen nicht, können aber bittere Gifte aus ihren Futterpflanzen speichern. Nimm sie nie in den Mund und wasch dir nach dem Anfassen die Hände.
 
 Euphydryas aurinia:
   name:
     es: Doncella de ondas rojas
   colours: [orange, yellow, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
-  danger: harmless
+  danger: mild
   look: orange, cream and brown chequered butterfly with black dots in an orange hindwing band
 
 Euphydryas chalcedona:
   colours: [black, white, red]
   regions: [western-north-america, central-america]
-  danger: harmless
+  danger: mild
   behaviour:
     en: Some are mostly black and others mostly red, depending on where they live. They visit flowers on western hillsides, and their caterpillars eat monkeyflowers and similar plants. In a dry year a caterpillar can go back to sleep and wait for a better spring.
     fr: Selon l'endroit, ces papillons sont surtout noirs ou surtout rouges. Ils butinent sur les collines de l'Ouest américain, et leurs chenilles mangent des mimules et des plantes voisines. Si l'année est sèche, une chenille peut se rendormir et attendre un meilleur printemps.
@@ -1343,18 +1407,26 @@ Euphydryas chalcedona:
   look: black butterfly chequered with cream and red spots, with yellow antenna clubs
   larvaLook: black bristly caterpillar with white speckles and orange spots at the spine bases
 
+Euphydryas cynthia:
+  name:
+    de: Veilchen-Scheckenfalter
+
 Euphydryas editha:
   colours: [red, black, white]
   regions: [western-north-america]
-  danger: harmless
+  danger: mild
   look: round-winged butterfly chequered in bands of red, black and cream
+
+Euphydryas intermedia:
+  name:
+    de: Alpen-Scheckenfalter
 
 Euphydryas phaeton:
   name:
     fr: Baltimore
   colours: [black, orange, white]
   regions: [eastern-north-america]
-  danger: harmless
+  danger: mild
   behaviour:
     en: Black, orange and cream warn birds that this butterfly tastes bitter. It lives in wet meadows, where its caterpillars share a silk nest on a plant called turtlehead. They stop eating in summer and wait until spring to finish growing.
     fr: Le noir, l'orange et le crème préviennent les oiseaux que ce papillon est amer. Il vit dans les prés humides, où ses chenilles partagent un nid de soie sur la galane. Elles cessent de manger en été et attendent le printemps pour finir de grandir.
@@ -1864,6 +1936,7 @@ Junonia genoveva:
   look: brown butterfly with eyespots, orange bars and a pale orange-tinted forewing band
 
 Junonia hedonia:
+  size: [50, 62]
   colours: [brown, orange]
   regions: [southern-asia, australia]
   danger: harmless
@@ -2078,6 +2151,11 @@ Libythea:
   size: [38, 55]
   colours: [brown, orange]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+
+Libythea celtis:
+  name:
+    fr: Échancré
+    de: Zürgelbaum-Schnauzenfalter
 
 Libytheana carinenta:
   name:
@@ -2310,6 +2388,14 @@ Melanargia lachesis:
   danger: harmless
   look: mostly white butterfly with black marbling concentrated towards the wing edges
 
+Melanargia occitanica:
+  name:
+    fr: Échiquier d'Occitanie
+
+Melanargia russiae:
+  name:
+    fr: Échiquier de Russie
+
 Melanitis leda:
   colours: [brown, orange]
   regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
@@ -2418,6 +2504,8 @@ Microtia elva:
   look: tiny black butterfly with rounded wings crossed by broad yellow-orange bars
 
 Minois dryas:
+  name:
+    fr: Dryade
   colours: [brown, blue]
   regions: [europe, northern-asia]
   danger: harmless
@@ -2501,6 +2589,8 @@ Neptis:
   regions: [europe, northern-asia, southern-asia]
 
 Neptis hylas:
+  name:
+    en: Common Sailer
   colours: [black, white, brown]
   regions: [southern-asia]
   danger: harmless
@@ -3306,6 +3396,10 @@ Vanessa virginiensis:
 Vindula:
   size: [72, 110]
   regions: [southern-asia, australia]
+
+Vindula arsinoe:
+  name:
+    en: Cruiser
 
 Yphthimoides:
   size: [32, 45]

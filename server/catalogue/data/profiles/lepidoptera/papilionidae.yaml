@@ -393,6 +393,10 @@ Papilio helenus:
   danger: harmless
   look: large black tailed swallowtail with a cream-white hindwing patch and red crescents underneath
 
+Papilio indra:
+  name:
+    en: Indra Swallowtail
+
 Papilio machaon:
   name:
     es: Macaón
@@ -614,6 +618,12 @@ Parides:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
+Parides montezuma:
+  size: [65, 80]
+
+Parides photinus:
+  size: [70, 90]
+
 Parnassius:
   phrase:
     en: an apollo butterfly
@@ -658,6 +668,10 @@ Parnassius mnemosyne:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: mild
   look: white black-veined butterfly with two black forewing spots, clear tips and no red
+
+Parnassius phoebus:
+  name:
+    de: Hochalpen-Apollofalter
 
 Parnassius smintheus:
   colours: [white, black, red]
@@ -751,6 +765,7 @@ Zerynthia rumina:
   name:
     es: Arlequín
     de: Spanischer Osterluzeifalter
+  size: [42, 50]
   colours: [yellow, black, red]
   regions: [europe, north-africa-middle-east]
   danger: mild

@@ -91,6 +91,9 @@ Aphrissa:
   colours: [yellow]
   regions: [eastern-north-america, central-america, south-america]
 
+Aphrissa statira:
+  size: [60, 76]
+
 Aporia crataegi:
   name:
     es: Blanca del majuelo
@@ -161,11 +164,17 @@ Catasticta:
   size: [40, 60]
   regions: [central-america, south-america]
 
+Catasticta flisa:
+  size: [45, 55]
+
 Catasticta nimbice:
   colours: [brown, yellow, black]
   regions: [central-america]
   danger: harmless
   look: dark butterfly with a veined cream band and small yellow marks along the underside edge
+
+Catasticta teutila:
+  size: [48, 60]
 
 Catopsilia:
   size: [50, 78]
@@ -223,6 +232,10 @@ Colias croceus:
     de: Jedes Jahr eilt dieser goldene Falter vom Mittelmeer nach Norden, in manchen Sommern zu Tausenden. Such ihn über Klee und Luzerne, die seine Raupen fressen. Beim Landen klappt er die Flügel fast immer sofort zu.
   look: deep orange-yellow butterfly with black borders and a silver figure-of-eight spot underneath
 
+Colias erate:
+  name:
+    de: Steppen-Gelbling
+
 Colias eurytheme:
   name:
     fr: Coliade de la luzerne
@@ -244,6 +257,10 @@ Colias interior:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: clean yellow butterfly with bright pink fringes and a single pink-ringed hindwing spot
+
+Colias phicomone:
+  name:
+    de: Alpen-Gelbling
 
 Colias philodice:
   name:
@@ -548,6 +565,10 @@ Pieris canidia:
   danger: harmless
   look: white butterfly with toothed black tips and black dots along the hindwing edge
 
+Pieris mannii:
+  name:
+    de: Karst-Weißling
+
 Pieris marginalis:
   colours: [white, grey]
   regions: [western-north-america]
@@ -610,6 +631,10 @@ Pontia:
 Pontia beckerii:
   name:
     en: Becker's White
+
+Pontia callidice:
+  name:
+    de: Alpen-Weißling
 
 Pontia daplidice:
   name:
