@@ -25,3 +25,23 @@ Muscidae:
     es: Casi todas estas moscas absorben líquidos con una boca como una esponja. Se ven en flores, cercas y ganado, y sus larvas suelen crecer en estiércol o compost. Prueban la comida con las patas.
     de: Die meisten dieser Fliegen tupfen flüssige Nahrung mit einem Schwammrüssel auf. Du triffst sie auf Blüten, Zäunen und Vieh, und ihre Larven wachsen oft in Mist oder Kompost. Sie schmecken mit den Füßen.
   look: medium-sized bristly grey or black fly with red-brown eyes and a striped thorax
+
+Stomoxys calcitrans:
+  name:
+    fr: Mouche charbonneuse
+    es: Mosca de los establos
+  size: [5, 8]
+  colours: [grey, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: caution
+  dangerNote:
+    en: It gives a sharp bite, often on the ankles. Wash the spot and tell an adult if it swells.
+    fr: Elle pique vivement, souvent aux chevilles. Lave la peau et préviens un adulte si cela enfle.
+    es: Da una picadura aguda, a menudo en los tobillos. Lava la zona y avisa a un adulto si se hincha.
+    de: Sie sticht schmerzhaft, oft in die Knöchel. Wasch die Stelle und sag einem Erwachsenen Bescheid, wenn sie anschwillt.
+  behaviour:
+    en: It looks like a house fly, but drinks the blood of cattle and horses through a stiff beak. Its larvae grow in damp straw and manure.
+    fr: Elle ressemble à une mouche domestique, mais boit le sang des vaches et des chevaux avec sa trompe rigide. Ses larves grandissent dans la paille humide et le fumier.
+    es: Parece una mosca doméstica, pero bebe sangre de vacas y caballos con su pico rígido. Sus larvas crecen en paja húmeda y estiércol.
+    de: Sie sieht aus wie eine Stubenfliege, saugt aber mit ihrem Stechrüssel Blut von Rindern und Pferden. Ihre Larven wachsen in feuchtem Stroh und Mist.
+  look: grey fly with a stiff forward-pointing proboscis, spread wings and spotted abdomen

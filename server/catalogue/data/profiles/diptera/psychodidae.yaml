@@ -20,3 +20,25 @@ Psychodidae:
     es: Casi todas parecen polillas diminutas y peludas, y avanzan a saltitos. Sus larvas comen el limo de desagües, zanjas y otros sitios mojados. Las gotas de agua resbalan por sus alas peludas.
     de: Die meisten sehen aus wie winzige pelzige Motten und bewegen sich in kurzen Hüpfern. Ihre Larven fressen den Schleim in Abflüssen, Gräben und an anderen nassen Orten. Wassertropfen perlen von ihren haarigen Flügeln ab.
   look: tiny furry moth-like fly with broad leaf-shaped hairy wings
+
+Phlebotomus:
+  phrase:
+    en: a sand fly
+    fr: un phlébotome
+    es: un flebótomo
+    de: eine Sandmücke
+  size: [2, 3]
+  colours: [yellow, brown]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  danger: dangerous
+  dangerNote:
+    en: Its bite can pass on leishmaniasis or a fever. Cover your skin at night, and see a doctor about fever or a sore that will not heal.
+    fr: Sa piqûre peut transmettre la leishmaniose ou une fièvre. Couvre ta peau la nuit et vois un médecin en cas de fièvre ou de plaie qui ne guérit pas.
+    es: Su picadura puede transmitir leishmaniasis o una fiebre. Cúbrete de noche y ve al médico si tienes fiebre o una llaga que no sana.
+    de: Ihr Stich kann Leishmaniose oder ein Fieber übertragen. Bedecke nachts deine Haut und geh bei Fieber oder einer Wunde, die nicht heilt, zum Arzt.
+  behaviour:
+    en: Sand flies hide in cracks and burrows by day, and females seek blood on warm, still nights. They fly silently, in little hops.
+    fr: Les phlébotomes se cachent le jour dans les fissures et les terriers, et les femelles cherchent du sang par les nuits chaudes et calmes. Ils volent sans bruit, par petits bonds.
+    es: Los flebótomos se ocultan de día en grietas y madrigueras, y las hembras buscan sangre en noches cálidas y sin viento. Vuelan en silencio, a saltitos.
+    de: Sandmücken verstecken sich tagsüber in Spalten und Tierbauen, und in warmen, stillen Nächten suchen die Weibchen Blut. Sie fliegen lautlos in kleinen Sprüngen.
+  look: tiny hairy straw-coloured long-legged fly with wings held up in a V

@@ -25,3 +25,37 @@ Andrenidae:
     es: Cada hembra cava su propio túnel y lo llena de bolitas de polen para sus crías. Muchas vuelan al empezar la primavera. Unos volcancitos de tierra en el césped o el camino señalan dónde viven.
     de: Jedes Weibchen gräbt seinen eigenen Gang und füllt ihn mit Pollenkugeln für die Brut. Viele fliegen schon früh im Jahr. Kleine Erdvulkane auf Rasen oder Wegen zeigen, wo sie wohnen.
   look: small to medium bee with furry thorax, flattish abdomen and pollen-laden hind legs
+
+Andrena cineraria:
+  name:
+    fr: Andrène cendrée
+  size: [10, 15]
+  colours: [black, grey]
+  regions: [europe, northern-asia]
+  danger: caution
+  behaviour:
+    en: This grey and black spring bee digs in sunny paths and lawns. She closes her front door with soil at night and when it rains.
+    fr: Cette abeille printanière grise et noire creuse les chemins et les pelouses ensoleillés. Elle ferme sa porte avec de la terre la nuit et quand il pleut.
+    es: Esta abeja primaveral, gris y negra, cava en caminos y céspedes soleados. Cierra su puerta con tierra de noche y cuando llueve.
+    de: Diese grauschwarze Frühlingsbiene gräbt in sonnigen Wegen und Rasenflächen. Nachts und bei Regen verschließt sie ihre Haustür mit Erde.
+  look: bee with two ash-grey bands on the thorax and a glossy blue-black abdomen
+
+Andrena fulva:
+  name:
+    de: Fuchsrote Sandbiene
+  colours: [red, orange, black]
+  regions: [europe]
+  danger: caution
+  behaviour:
+    en: Furry and red as a fox, she visits currant and fruit blossom in spring. Her burrow opens at the top of a tiny volcano of soil in the lawn.
+    fr: Rousse comme un renard, elle visite au printemps groseilliers et arbres fruitiers. Son terrier s'ouvre au sommet d'un petit volcan de terre dans la pelouse.
+    es: Peluda y roja como un zorro, visita groselleros y frutales en primavera. Su túnel se abre en lo alto de un volcancito de tierra en el césped.
+    de: Pelzig und rot wie ein Fuchs besucht sie im Frühling Johannisbeeren und Obstblüten. Ihr Gang öffnet sich auf einem winzigen Erdvulkan im Rasen.
+  look: bee with dense fox-red fur on thorax and abdomen, black head and legs
+
+Andrena wilkella:
+  size: [9, 12]
+  colours: [brown, black]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: caution
+  look: dark bee with tawny thorax hair, thin broken pale abdominal bands and orange hind shins

@@ -25,3 +25,704 @@ Apidae:
     es: Estas abejas van de flor en flor buscando néctar y llevan el polen que las plantas necesitan para dar semillas. Unas viven en colonias, muchas anidan solas y algunas cuelan sus huevos en nidos ajenos. Ven en los pétalos dibujos ultravioletas invisibles para ti.
     de: Diese Bienen fliegen für Nektar von Blüte zu Blüte und tragen dabei den Pollen weiter, den Pflanzen für ihre Samen brauchen. Manche leben in Völkern, viele nisten allein, einige schmuggeln ihre Eier in fremde Nester. Sie sehen auf Blüten ultraviolette Muster, die für dich unsichtbar sind.
   look: robust, often furry bee with elbowed antennae, visiting a flower
+
+Anthophora californica:
+  size: [11, 15]
+  colours: [grey, black, white]
+  regions: [western-north-america, central-america]
+  danger: caution
+  look: stocky buff-grey furry bee with smooth ivory bands on the abdomen and pale green eyes
+
+Anthophora urbana:
+  size: [10, 13]
+  colours: [grey, black, white]
+  regions: [western-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: With a high whine, this speedy bee zips and hovers between flowers. Each female digs her own burrow in dry soil, often with many neighbours.
+    fr: Avec un sifflement aigu, cette abeille rapide file et fait du surplace entre les fleurs. Chaque femelle creuse son terrier dans la terre sèche, souvent entourée de voisines.
+    es: Con un zumbido agudo, esta abeja veloz va y viene entre las flores. Cada hembra cava su túnel en tierra seca, a menudo con muchas vecinas.
+    de: Mit hohem Sirren saust und schwebt diese flinke Biene zwischen Blüten. Jedes Weibchen gräbt seinen Gang in trockene Erde, oft mit vielen Nachbarinnen.
+  look: stocky bee with grey furry thorax, crisp white bands on a black abdomen and greenish eyes
+
+Apis:
+  phrase:
+    en: a honey bee
+    fr: une abeille à miel
+    es: una abeja de la miel
+    de: eine Honigbiene
+  size: [7, 20]
+  danger: caution
+
+Apis cerana:
+  name:
+    fr: Abeille asiatique
+    es: Abeja melífera asiática
+  size: [9, 13]
+  colours: [brown, black, yellow]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: caution
+  behaviour:
+    en: Asia's own honey bee nests in hollow trees and hives. When a hornet attacks, hundreds of workers wrap it in a buzzing ball until it overheats.
+    fr: Cette abeille d'Asie niche dans les arbres creux et les ruches. Quand un frelon attaque, des centaines d'ouvrières l'enferment dans une boule vibrante jusqu'à ce qu'il surchauffe.
+    es: Esta abeja de Asia anida en árboles huecos y colmenas. Si ataca un avispón, cientos de obreras lo envuelven en una bola hasta sofocarlo de calor.
+    de: Asiens eigene Honigbiene nistet in hohlen Bäumen und Stöcken. Greift eine Hornisse an, hüllen Hunderte sie in eine summende Kugel, bis sie überhitzt.
+  look: small dark honey bee with even, distinct pale bands along the whole abdomen
+
+Apis dorsata:
+  name:
+    fr: Abeille géante
+    es: Abeja melífera gigante
+    de: Riesenhonigbiene
+  size: [17, 20]
+  colours: [orange, black]
+  regions: [southern-asia]
+  danger: dangerous
+  dangerNote:
+    en: A disturbed colony attacks in thousands and chases far, so never go near the hanging combs. If stung, tell an adult, and get help at once for many stings or if breathing is hard.
+    fr: 'Une colonie dérangée attaque par milliers et poursuit loin : n''approche jamais des rayons suspendus. Préviens un adulte et appelle vite les secours si les piqûres sont nombreuses ou si tu respires mal.'
+    es: 'Una colonia molestada ataca por miles y persigue lejos: nunca te acerques a sus panales. Avisa a un adulto y pide ayuda de inmediato si son muchas picaduras o te cuesta respirar.'
+    de: Ein gestörtes Volk greift zu Tausenden an und verfolgt weit, also geh nie zu den hängenden Waben. Sag einem Erwachsenen Bescheid und hol bei vielen Stichen oder Atemnot sofort Hilfe.
+  look: large long honey bee with smoky wings and abdomen orange in front, dark behind; huge open comb
+
+Apis florea:
+  name:
+    fr: Abeille naine
+    de: Zwerghonigbiene
+  size: [7, 10]
+  colours: [orange, black, white]
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
+  danger: caution
+  look: tiny honey bee with red-orange abdomen base followed by black and white bands
+
+Apis mellifera:
+  name:
+    es: Abeja melífera
+  colours: [brown, orange, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: caution
+  dangerNote:
+    en: It stings in defence and leaves its sting in the skin; keep away from hives and swarms, which in the warmer Americas and Africa can be fierce. If stung, tell an adult, and get help at once if breathing is hard.
+    fr: Elle pique pour se défendre et laisse son dard dans la peau ; reste loin des ruches et des essaims, parfois très agressifs en Afrique et dans les régions chaudes d'Amérique. Préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Pica para defenderse y deja el aguijón en la piel; aléjate de colmenas y enjambres, que en África y la América cálida pueden ser muy agresivos. Avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
+    de: Sie sticht zur Abwehr, und der Stachel bleibt stecken; meide Stöcke und Schwärme, die in Afrika und im warmen Amerika sehr wehrhaft sein können. Sag einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: Tens of thousands of honey bees share one nest of wax combs, where they turn nectar into honey for the winter. A worker who finds good flowers dances to show her sisters the way. In her whole life she makes less than a teaspoon of honey.
+    fr: Des dizaines de milliers d'abeilles partagent des rayons de cire, où elles changent le nectar en miel pour l'hiver. Une ouvrière qui trouve de bonnes fleurs danse pour montrer le chemin à ses sœurs. De toute sa vie, elle fait moins d'une cuillerée de miel.
+    es: Decenas de miles de abejas comparten panales de cera, donde convierten el néctar en miel para el invierno. La obrera que encuentra buenas flores baila para indicar el camino a sus hermanas. En toda su vida hace menos de una cucharadita de miel.
+    de: Zehntausende Honigbienen teilen sich Waben aus Wachs und machen dort aus Nektar Honig für den Winter. Findet eine Arbeiterin gute Blüten, zeigt sie ihren Schwestern tanzend den Weg. In ihrem ganzen Leben macht sie weniger als einen Teelöffel Honig.
+  look: slim golden-brown bee with fuzzy thorax, amber and dark banded abdomen and pollen baskets
+
+Bombus:
+  size: [8, 33]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, new-zealand-pacific]
+  behaviour:
+    en: Bumblebees live in small colonies and gather nectar and pollen even in cool weather, warming up by shivering. A few kinds, the cuckoo bumblebees, take over another's nest instead.
+    fr: Les bourdons vivent en petites colonies et butinent même par temps frais, car ils se réchauffent en frissonnant. Quelques espèces, les bourdons coucous, s'emparent plutôt du nid des autres.
+    es: Los abejorros viven en colonias pequeñas y visitan flores incluso con frío, porque se calientan tiritando. Unas pocas especies, los abejorros cuco, se apoderan de nidos ajenos.
+    de: Hummeln leben in kleinen Völkern und sammeln selbst bei Kühle, denn sie zittern sich warm. Einige Arten, die Kuckuckshummeln, übernehmen stattdessen fremde Nester.
+
+Bombus auricomus:
+  size: [17, 26]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  behaviour:
+    en: One of the prairie's biggest bees, it reaches deep into bee balm and clover. Its colonies are small, often with only a few dozen workers.
+    fr: C'est l'un des plus gros bourdons des prairies, et il plonge sa langue dans la monarde et le trèfle. Ses colonies ne comptent souvent que quelques dizaines d'ouvrières.
+    es: Es uno de los mayores abejorros de la pradera y bebe en la monarda y el trébol. Sus colonias suelen tener solo unas decenas de obreras.
+    de: Sie ist eine der größten Hummeln der Prärie und trinkt tief aus Indianernesseln und Klee. Ihre Völker haben oft nur wenige Dutzend Arbeiterinnen.
+  look: very large short-haired bumblebee with dark wings, yellow crown and broad yellow abdominal band
+
+Bombus bimaculatus:
+  size: [11, 22]
+  colours: [black, yellow]
+  regions: [eastern-north-america]
+  danger: caution
+  behaviour:
+    en: Its queens wake early in spring to feed on willows and woodland flowers. Look for two yellow spots on its back, often joined like a W.
+    fr: Ses reines s'éveillent tôt au printemps pour butiner les saules et les fleurs des bois. Cherche sur son dos deux taches jaunes, souvent réunies en W.
+    es: Sus reinas despiertan al empezar la primavera y comen en sauces y flores del bosque. Busca en su lomo dos manchas amarillas, a menudo unidas como una W.
+    de: Ihre Königinnen erwachen früh im Jahr und besuchen Weiden und Waldblumen. Achte auf zwei gelbe Flecken am Rücken, die oft ein W bilden.
+  look: bumblebee with yellow thorax and a small yellow W on the second segment of the black abdomen
+
+Bombus borealis:
+  name:
+    fr: Bourdon boréal
+  size: [12, 23]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  behaviour:
+    en: Dressed in amber fur, it visits vetch and thistles in northern meadows. Its queens sleep late and appear weeks after the first bumblebees of spring.
+    fr: Vêtu d'ambre, il visite vesces et chardons dans les prés du nord. Ses reines font la grasse matinée et sortent des semaines après les premiers bourdons.
+    es: Vestido de ámbar, visita vezas y cardos en los prados del norte. Sus reinas son dormilonas y salen semanas después que los primeros abejorros.
+    de: Im bernsteingelben Pelz besucht sie Wicken und Disteln auf nördlichen Wiesen. Ihre Königinnen sind Langschläfer und erscheinen Wochen nach den ersten Hummeln.
+  look: amber-yellow bumblebee with pale face, black band between the wings and dark thorax sides
+
+Bombus californicus:
+  size: [11, 23]
+  colours: [black, yellow]
+  regions: [western-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: Its long tongue suits sages and other deep flowers on western hills. It looks just like its yellow-faced neighbour, except that its face is black.
+    fr: Sa longue langue convient aux sauges et aux autres fleurs profondes des collines de l'Ouest. Il ressemble à son voisin à face jaune, mais sa face à lui est noire.
+    es: Su larga lengua es ideal para salvias y otras flores hondas de las colinas del oeste. Es igual que su vecino de cara amarilla, pero con la cara negra.
+    de: Ihre lange Zunge passt zu Salbei und anderen tiefen Blüten in Amerikas Westen. Sie gleicht ihrer gelbgesichtigen Nachbarin, hat aber ein schwarzes Gesicht.
+  look: black bumblebee with black face, yellow shoulders and one yellow band near the tail
+
+Bombus citrinus:
+  size: [13, 22]
+  colours: [yellow, black]
+  regions: [eastern-north-america]
+  danger: caution
+  behaviour:
+    en: This cuckoo bumblebee drinks nectar but never collects pollen. The female takes over another bumblebee's nest and makes the workers raise her young.
+    fr: Ce bourdon coucou boit du nectar, mais ne récolte jamais de pollen. La femelle s'empare du nid d'un autre bourdon et fait élever ses petits par les ouvrières.
+    es: Este abejorro cuco bebe néctar, pero nunca recoge polen. La hembra se apodera del nido de otro abejorro y hace que las obreras críen a sus hijos.
+    de: Diese Kuckuckshummel trinkt Nektar, sammelt aber nie Pollen. Das Weibchen erobert ein fremdes Hummelnest und lässt die Arbeiterinnen seine Brut aufziehen.
+  look: bumblebee with lemon-yellow thorax, sparsely haired shiny black abdomen and no pollen baskets
+
+Bombus fervidus:
+  size: [11, 22]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: Almost all yellow, it works the clover in grassy fields with its long tongue. It defends its nest by smearing intruding bees with sticky honey.
+    fr: Presque tout jaune, il butine le trèfle des prés avec sa longue langue. Il défend son nid en barbouillant de miel les bourdons intrus.
+    es: Casi todo amarillo, recorre el trébol de los prados con su larga lengua. Defiende el nido embadurnando de miel a los abejorros intrusos.
+    de: Fast ganz gelb besucht sie mit langer Zunge den Klee auf Wiesen. Ihr Nest verteidigt sie, indem sie fremde Hummeln mit Honig beschmiert.
+  look: mostly yellow bumblebee with a narrow black bar between the wings and a black tail tip
+
+Bombus flavifrons:
+  size: [9, 18]
+  colours: [yellow, black, orange]
+  regions: [western-north-america]
+  danger: caution
+  behaviour:
+    en: In mountain meadows it pushes its long tongue into larkspurs and bluebells. It often flies the same round of flowers again and again, like a postman.
+    fr: Dans les prés de montagne, il plonge sa longue langue dans les pieds-d'alouette et les clochettes. Il refait souvent la même tournée de fleurs, comme un facteur.
+    es: En los prados de montaña mete su larga lengua en espuelas de caballero y campanillas. Suele repetir la misma ruta de flores, como un cartero.
+    de: Auf Bergwiesen steckt sie ihre lange Zunge in Rittersporn und andere tiefe Blüten. Oft fliegt sie immer dieselbe Runde, wie ein Briefträger.
+  look: shaggy bumblebee with yellow face, cloudy thorax and yellow abdomen base with orange or black rear
+
+Bombus griseocollis:
+  size: [10, 25]
+  colours: [yellow, black, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  behaviour:
+    en: It loves milkweed and coneflowers in meadows and towns. The big-eyed males keep watch from tall stems and dash after anything that might be a queen.
+    fr: Il adore l'asclépiade et l'échinacée, dans les prés comme en ville. Les mâles aux gros yeux guettent du haut des tiges et foncent sur tout ce qui ressemble à une reine.
+    es: Le encantan el algodoncillo y la equinácea de prados y ciudades. Los machos, de ojos grandes, vigilan desde tallos altos y persiguen todo lo que parezca una reina.
+    de: Sie liebt Seidenpflanzen und Sonnenhut auf Wiesen und in Städten. Die großäugigen Männchen spähen von hohen Stängeln und jagen allem nach, was eine Königin sein könnte.
+  look: short-haired bumblebee with yellow thorax, a brown crescent on the black abdomen and dark wings
+
+Bombus huntii:
+  size: [10, 20]
+  colours: [yellow, orange, black]
+  regions: [western-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: This orange-belted bumblebee lives on the high plains and scrub of the American West. In autumn it crowds onto yellow rabbitbrush for the last nectar of the year.
+    fr: Ce bourdon à ceinture orange habite les hautes plaines et les broussailles de l'Ouest américain. En automne, il se presse sur les buissons jaunes pour le dernier nectar de l'année.
+    es: Este abejorro de cinturón naranja vive en altiplanos y matorrales del oeste americano. En otoño llena los arbustos amarillos buscando el último néctar del año.
+    de: Diese Hummel mit orangem Gürtel lebt auf den Hochebenen des amerikanischen Westens. Im Herbst holt sie an gelb blühenden Büschen den letzten Nektar des Jahres.
+  look: bumblebee with yellow face, neat black thorax band and a bright orange abdominal belt
+
+Bombus hypnorum:
+  name:
+    fr: Bourdon des arbres
+  size: [9, 20]
+  colours: [orange, black, white]
+  regions: [europe, northern-asia]
+  danger: caution
+  behaviour:
+    en: It nests up high, in tree holes, roofs and bird boxes, and loves raspberry flowers. In early summer, males dance outside the nest waiting for young queens.
+    fr: Il niche en hauteur, dans les arbres creux, les toits et les nichoirs, et adore les fleurs de framboisier. Au début de l'été, les mâles dansent devant le nid en attendant les jeunes reines.
+    es: Anida en alto, en huecos de árboles, tejados y cajas nido, y adora las flores del frambueso. Al empezar el verano, los machos bailan ante el nido esperando a las reinas jóvenes.
+    de: Sie nistet hoch oben in Baumhöhlen, Dächern und Nistkästen und liebt Himbeerblüten. Im Frühsommer tanzen Männchen vor dem Nest und warten auf junge Königinnen.
+  look: bumblebee with ginger thorax, black abdomen and white tail
+
+Bombus impatiens:
+  name:
+    fr: Bourdon fébrile
+  size: [9, 23]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  behaviour:
+    en: This bumblebee nests underground and visits gardens from spring to late autumn. It shakes pollen out of tomato flowers by buzzing, so growers keep it in greenhouses.
+    fr: Ce bourdon niche sous terre et visite les jardins du printemps à la fin de l'automne. Il fait tomber le pollen des tomates en vibrant, si bien qu'on l'élève dans les serres.
+    es: Este abejorro anida bajo tierra y visita jardines de primavera a finales de otoño. Sacude el polen del tomate con su zumbido, por eso lo crían en invernaderos.
+    de: Diese Hummel nistet im Boden und besucht Gärten vom Frühling bis zum Spätherbst. Sie schüttelt brummend den Pollen aus Tomatenblüten, darum hält man sie in Gewächshäusern.
+  look: bumblebee with pale yellow thorax and first abdominal segment, the rest of the abdomen black
+
+Bombus lapidarius:
+  name:
+    en: Red-tailed Bumblebee
+    fr: Bourdon des pierres
+  size: [12, 22]
+  colours: [black, red, orange]
+  regions: [europe, north-africa-middle-east]
+  danger: caution
+  behaviour:
+    en: Black with a fiery tail, it nests under stones and in old walls. It likes yellow flowers and flat ones that it can walk across.
+    fr: Noir au derrière de feu, il niche sous les pierres et dans les vieux murs. Il aime les fleurs jaunes et celles, bien plates, où il peut marcher.
+    es: Negro y con la cola de fuego, anida bajo piedras y en muros viejos. Le gustan las flores amarillas y las planas, por las que puede caminar.
+    de: Schwarz mit feuerrotem Ende nistet sie unter Steinen und in alten Mauern. Sie mag gelbe Blüten und flache, auf denen sie herumlaufen kann.
+  look: velvet-black bumblebee with an orange-red tail; males with yellow face and collar
+
+Bombus melanopygus:
+  size: [10, 19]
+  colours: [yellow, black, orange]
+  regions: [western-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: It starts flying in late winter and often moves into old bird boxes. In the north it wears an orange belt, but in most of California a black one.
+    fr: Il vole dès la fin de l'hiver et s'installe souvent dans de vieux nichoirs. Au nord, il porte une ceinture orange, mais en Californie elle est le plus souvent noire.
+    es: Vuela desde finales del invierno y suele instalarse en casitas de pájaros. En el norte lleva un cinturón naranja, pero en casi toda California lo lleva negro.
+    de: Sie fliegt schon im Spätwinter und zieht oft in alte Nistkästen. Im Norden trägt sie einen orangen Gürtel, in Kalifornien meist einen schwarzen.
+  look: bumblebee with cloudy yellow-grey thorax and an orange or black band across the mid abdomen
+
+Bombus mixtus:
+  size: [8, 17]
+  colours: [yellow, black, orange]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  behaviour:
+    en: Small and fluffy, it visits berry flowers in mountains and cool gardens. The males have tiny fringes of hair on their antennae.
+    fr: Petit et duveteux, il visite les fleurs des petits fruits en montagne et dans les jardins frais. Les mâles ont de minuscules franges de poils aux antennes.
+    es: Pequeño y esponjoso, visita flores de bayas en montañas y jardines frescos. Los machos tienen flequitos de pelo en las antenas.
+    de: Klein und flauschig besucht sie Beerenblüten in Bergen und kühlen Gärten. Die Männchen haben winzige Haarfransen an den Fühlern.
+  look: small fluffy bumblebee with cloudy yellow thorax, black mid abdomen and pale orange tail
+
+Bombus nevadensis:
+  size: [15, 26]
+  colours: [yellow, black]
+  regions: [western-north-america]
+  danger: caution
+  behaviour:
+    en: This big, velvety bumblebee drones over western grasslands, visiting vetches and thistles. The males have enormous eyes for spotting queens against the sky.
+    fr: Ce gros bourdon de velours vrombit sur les prairies de l'Ouest, entre vesces et chardons. Les mâles ont des yeux énormes pour repérer les reines dans le ciel.
+    es: Este gran abejorro aterciopelado zumba por las praderas del oeste entre vezas y cardos. Los machos tienen ojos enormes para distinguir a las reinas en el cielo.
+    de: Diese große, samtige Hummel brummt über Amerikas westliche Grasländer zu Wicken und Disteln. Die Männchen haben riesige Augen, um Königinnen am Himmel zu erspähen.
+  look: very large short-haired golden bumblebee with black head, dark wings and black tail
+
+Bombus pascuorum:
+  name:
+    en: Common Carder Bee
+    fr: Bourdon des champs
+  size: [9, 18]
+  colours: [orange, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: caution
+  behaviour:
+    en: This ginger bumblebee visits clover and dead-nettles until late autumn. It combs moss and dry grass into a cosy roof for its nest.
+    fr: Ce bourdon roux visite trèfles et lamiers jusqu'à la fin de l'automne. Il peigne mousse et herbe sèche pour faire un toit douillet à son nid.
+    es: Este abejorro pelirrojo visita tréboles y ortigas muertas hasta finales de otoño. Peina musgo y hierba seca para hacerle un techo abrigado al nido.
+    de: Diese fuchsrote Hummel besucht bis in den Spätherbst Klee und Taubnesseln. Aus Moos und trockenem Gras kämmt sie ein warmes Dach für ihr Nest.
+  look: shaggy bumblebee with ginger thorax and dull buff and dark abdomen without a white tail
+
+Bombus pensylvanicus:
+  size: [13, 27]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: It nests among tufts of long grass and reaches into deep flowers with its long tongue. Once common across the prairies and farms, it has vanished from many northern places.
+    fr: Il niche dans les touffes de hautes herbes et butine les fleurs profondes avec sa longue langue. Autrefois commun dans les prairies, il a disparu de bien des régions du nord.
+    es: Anida entre matas de hierba alta y alcanza flores profundas con su larga lengua. Antes era común en praderas y granjas, pero ha desaparecido de muchos lugares del norte.
+    de: Sie nistet in hohen Grasbüscheln und reicht mit ihrer langen Zunge in tiefe Blüten. Früher war sie in Prärien häufig, doch im Norden ist sie vielerorts verschwunden.
+  look: large dark-winged bumblebee with thorax yellow in front, black behind, and a broad yellow abdominal band
+
+Bombus perplexus:
+  size: [11, 21]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  behaviour:
+    en: This shaggy bumblebee visits brambles and other flowers near woods. Its coat varies so much that it puzzles even experts, which is how it got its name.
+    fr: Ce bourdon ébouriffé visite les ronces et d'autres fleurs près des bois. Sa robe varie tant qu'elle laisse même les experts perplexes.
+    es: Este abejorro despeinado visita zarzas y otras flores cerca del bosque. Su pelaje varía tanto que deja perplejos hasta a los expertos.
+    de: Diese zottelige Hummel besucht Brombeeren und andere Blüten am Wald. Ihr Pelz ist so wandelbar, dass selbst Fachleute rätseln.
+  look: shaggy bumblebee with bright yellow thorax top, dark sides and yellow front of abdomen
+
+Bombus pratorum:
+  name:
+    fr: Bourdon des prés
+  size: [9, 17]
+  colours: [black, yellow, orange]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: caution
+  behaviour:
+    en: This nimble little bumblebee is among the first to nest each spring. It hangs upside down from currant flowers, and many colonies are finished by midsummer.
+    fr: Ce petit bourdon agile est l'un des premiers à nicher au printemps. Il se suspend aux fleurs de groseillier, et bien des colonies s'éteignent dès le milieu de l'été.
+    es: Este abejorro pequeño y ágil es de los primeros en anidar en primavera. Se cuelga de las flores del grosellero, y muchas colonias terminan a mitad del verano.
+    de: Diese wendige kleine Hummel nistet im Frühling als eine der ersten. Sie hängt kopfüber an Johannisbeerblüten, und viele Völker enden schon im Hochsommer.
+  look: small fluffy bumblebee with lemon-yellow collar, often a yellow abdominal band, and orange tail tip
+
+Bombus rufocinctus:
+  size: [9, 18]
+  colours: [yellow, black, orange]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: This small bumblebee sips from shallow flowers such as clover and asters. It comes in dozens of colour patterns, and some have no red belt at all.
+    fr: Ce petit bourdon butine des fleurs peu profondes, comme le trèfle et les asters. Il existe en des dizaines de robes, parfois sans aucune ceinture rouge.
+    es: Este pequeño abejorro bebe en flores poco profundas, como tréboles y ásteres. Tiene decenas de combinaciones de color, algunas sin cinturón rojo.
+    de: Diese kleine Hummel trinkt an flachen Blüten wie Klee und Astern. Es gibt sie in Dutzenden Farbmustern, manche ganz ohne roten Gürtel.
+  look: small short-faced bumblebee with yellow thorax and variable red, yellow and black abdominal bands
+
+Bombus sonorus:
+  size: [13, 26]
+  colours: [yellow, black]
+  regions: [western-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: This golden bumblebee lives in deserts and dry valleys, visiting sunflowers and thistles. It nests in empty rodent burrows, out of the heat.
+    fr: Ce bourdon doré vit dans les déserts et les vallées sèches, où il visite tournesols et chardons. Il niche dans des terriers vides, à l'abri de la chaleur.
+    es: Este abejorro dorado vive en desiertos y valles secos, donde visita girasoles y cardos. Anida en madrigueras vacías, a salvo del calor.
+    de: Diese goldgelbe Hummel lebt in Wüsten und trockenen Tälern und besucht Sonnenblumen und Disteln. Sie nistet in leeren Nagerbauen, geschützt vor der Hitze.
+  look: large deep yellow bumblebee with a black band between dark wings and a black tail
+
+Bombus ternarius:
+  name:
+    fr: Bourdon tricolore
+  size: [8, 19]
+  colours: [yellow, orange, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  behaviour:
+    en: A bright orange belt marks this northern bumblebee on blueberry and goldenrod flowers. Only the young queens live through the winter, asleep in the soil.
+    fr: Une ceinture orange vif signale ce bourdon du nord sur les bleuets et les verges d'or. Seules les jeunes reines passent l'hiver, endormies dans le sol.
+    es: Un cinturón naranja distingue a este abejorro norteño en las flores de arándano y vara de oro. Solo las reinas jóvenes pasan el invierno, dormidas bajo tierra.
+    de: Ein leuchtend oranger Gürtel verrät diese Hummel des Nordens an Blaubeeren und Goldruten. Nur die jungen Königinnen überstehen den Winter, schlafend im Boden.
+  look: small bumblebee with a broad orange abdominal belt between yellow bands and a black thorax wedge
+
+Bombus terrestris:
+  name:
+    es: Abejorro común
+  size: [11, 23]
+  colours: [black, yellow, white]
+  regions: [south-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  danger: caution
+  behaviour:
+    en: Hundreds can live together in an old mouse hole. When a flower is too deep for its short tongue, this bumblebee bites a hole in the side and steals the nectar.
+    fr: Ils peuvent vivre par centaines dans un vieux trou de souris. Quand une fleur est trop profonde pour sa courte langue, ce bourdon la perce sur le côté et vole le nectar.
+    es: Cientos pueden vivir en una vieja madriguera de ratón. Si una flor es demasiado honda para su lengua corta, este abejorro la agujerea por un lado y roba el néctar.
+    de: Hunderte können in einem alten Mauseloch wohnen. Ist eine Blüte zu tief für ihre kurze Zunge, beißt diese Hummel seitlich ein Loch und stiehlt den Nektar.
+  look: black bumblebee with dark yellow collar, one yellow abdominal band and a white or buff tail
+
+Bombus terricola:
+  name:
+    fr: Bourdon terricole
+  size: [9, 21]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  behaviour:
+    en: It lives in cool northern woods and bogs, buzzing pollen out of blueberry flowers. It became much rarer in the 1990s, so every sighting is worth noting.
+    fr: 'Il vit dans les bois frais et les tourbières du nord, où il fait vibrer les fleurs de bleuet. Il s''est beaucoup raréfié dans les années 1990 : chaque observation compte.'
+    es: Vive en bosques frescos y turberas del norte, donde sacude el polen de los arándanos. Se volvió mucho más raro en los años noventa, así que cada observación cuenta.
+    de: Sie lebt in kühlen Wäldern und Mooren des Nordens und schüttelt Pollen aus Blaubeerblüten. Seit den 1990er-Jahren ist sie viel seltener, darum zählt jede Beobachtung.
+  look: stout bumblebee with yellow collar, wide yellow mid-abdomen band and a pale fringe at the tail
+
+Bombus vagans:
+  size: [9, 20]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  behaviour:
+    en: Yellow in front and black behind, it looks as if it had been dipped in ink. Unlike many bumblebees, it happily searches for flowers in shady woods.
+    fr: Jaune devant et noir derrière, il semble avoir été trempé dans l'encre. Contrairement à bien des bourdons, il butine volontiers à l'ombre des bois.
+    es: Amarillo por delante y negro por detrás, parece mojado en tinta. A diferencia de muchos abejorros, busca flores a gusto en el bosque sombrío.
+    de: Vorn gelb und hinten schwarz sieht sie aus wie in Tinte getaucht. Anders als viele Hummeln sucht sie gern im schattigen Wald nach Blüten.
+  look: small shaggy bumblebee with yellow thorax and first two abdominal segments, the rear half black
+
+Bombus vancouverensis:
+  size: [8, 19]
+  colours: [yellow, black, orange]
+  regions: [western-north-america]
+  danger: caution
+  look: small bumblebee with pale face, black V on the rear thorax and black or orange abdominal band
+
+Bombus vosnesenskii:
+  size: [9, 22]
+  colours: [black, yellow]
+  regions: [western-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: Along America's Pacific coast, this is the bumblebee you are most likely to meet on poppies and lupins. Its colonies live in old gopher burrows.
+    fr: Sur la côte pacifique de l'Amérique du Nord, c'est le bourdon le plus courant sur les pavots et les lupins. Ses colonies habitent de vieux terriers de rongeurs.
+    es: En la costa norteamericana del Pacífico es el abejorro más fácil de ver en amapolas y lupinos. Sus colonias viven en viejas madrigueras de roedores.
+    de: An Nordamerikas Pazifikküste triffst du auf Mohn und Lupinen meist diese Hummel. Ihre Völker wohnen in alten Bauen von Taschenratten.
+  look: black bumblebee with yellow face, yellow shoulders and one yellow band near the tail
+
+Cephalotrigona:
+  phrase:
+    en: a stingless bee
+    fr: une abeille sans dard
+    es: una abeja sin aguijón
+    de: eine Stachellose Biene
+  size: [8, 10]
+  regions: [central-america]
+  danger: mild
+  dangerNote:
+    en: It has no sting, but near its nest it may nip and get into your hair. Just walk away.
+    fr: Elle n'a pas de dard, mais près du nid elle peut mordiller et se prendre dans tes cheveux. Éloigne-toi simplement.
+    es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
+    de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
+
+Frieseomelitta:
+  phrase:
+    en: a stingless bee
+    fr: une abeille sans dard
+    es: una abeja sin aguijón
+    de: eine Stachellose Biene
+  size: [5, 7]
+  regions: [central-america]
+  danger: mild
+  dangerNote:
+    en: It has no sting, but near its nest it may nip and get into your hair. Just walk away.
+    fr: Elle n'a pas de dard, mais près du nid elle peut mordiller et se prendre dans tes cheveux. Éloigne-toi simplement.
+    es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
+    de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
+
+Melipona:
+  phrase:
+    en: a stingless bee
+    fr: une abeille sans dard
+    es: una abeja sin aguijón
+    de: eine Stachellose Biene
+  size: [9, 11]
+  regions: [central-america]
+  danger: mild
+  dangerNote:
+    en: It has no sting, but near its nest it may nip and get into your hair. Just walk away.
+    fr: Elle n'a pas de dard, mais près du nid elle peut mordiller et se prendre dans tes cheveux. Éloigne-toi simplement.
+    es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
+    de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
+
+Melissodes bimaculatus:
+  size: [11, 15]
+  colours: [black, white]
+  regions: [eastern-north-america]
+  danger: caution
+  behaviour:
+    en: This black bee nests in the ground and visits squash and many garden flowers. The long-horned males sleep in groups, gripping stems with their jaws.
+    fr: Cette abeille noire niche dans le sol et visite les courges et bien d'autres fleurs. Les mâles aux longues antennes dorment en groupe, accrochés aux tiges par les mandibules.
+    es: Esta abeja negra anida en el suelo y visita calabazas y muchas flores de jardín. Los machos, de antenas largas, duermen en grupo sujetos a los tallos con las mandíbulas.
+    de: Diese schwarze Biene nistet im Boden und besucht Kürbis und viele Gartenblumen. Die Männchen mit den langen Fühlern schlafen in Gruppen, an Stängeln festgebissen.
+  look: jet-black bee with two white spots near the tail and pale shaggy hind legs; male long-horned
+
+Nannotrigona:
+  phrase:
+    en: a stingless bee
+    fr: une abeille sans dard
+    es: una abeja sin aguijón
+    de: eine Stachellose Biene
+  size: [3, 5]
+  regions: [central-america, south-america]
+  danger: mild
+  dangerNote:
+    en: It has no sting, but near its nest it may nip and get into your hair. Just walk away.
+    fr: Elle n'a pas de dard, mais près du nid elle peut mordiller et se prendre dans tes cheveux. Éloigne-toi simplement.
+    es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
+    de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
+
+Plebeia:
+  phrase:
+    en: a stingless bee
+    fr: une abeille sans dard
+    es: una abeja sin aguijón
+    de: eine Stachellose Biene
+  size: [3, 5]
+  regions: [south-america]
+  danger: mild
+  dangerNote:
+    en: It has no sting, but near its nest it may nip and get into your hair. Just walk away.
+    fr: Elle n'a pas de dard, mais près du nid elle peut mordiller et se prendre dans tes cheveux. Éloigne-toi simplement.
+    es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
+    de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
+
+Scaptotrigona:
+  phrase:
+    en: a stingless bee
+    fr: une abeille sans dard
+    es: una abeja sin aguijón
+    de: eine Stachellose Biene
+  size: [5, 7]
+  regions: [central-america]
+  danger: mild
+  dangerNote:
+    en: It has no sting, but near its nest it may nip and get into your hair. Just walk away.
+    fr: Elle n'a pas de dard, mais près du nid elle peut mordiller et se prendre dans tes cheveux. Éloigne-toi simplement.
+    es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
+    de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
+
+Tetragona:
+  phrase:
+    en: a stingless bee
+    fr: une abeille sans dard
+    es: una abeja sin aguijón
+    de: eine Stachellose Biene
+  size: [6, 8]
+  regions: [south-america]
+  danger: mild
+  dangerNote:
+    en: It has no sting, but near its nest it may nip and get into your hair. Just walk away.
+    fr: Elle n'a pas de dard, mais près du nid elle peut mordiller et se prendre dans tes cheveux. Éloigne-toi simplement.
+    es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
+    de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
+
+Tetragonisca:
+  phrase:
+    en: a stingless bee
+    fr: une abeille sans dard
+    es: una abeja sin aguijón
+    de: eine Stachellose Biene
+  size: [4, 5]
+  colours: [yellow, black]
+  regions: [central-america, south-america]
+  danger: harmless
+  dangerNote:
+    en: This gentle little bee has no sting. Other bees do, so just watch.
+    fr: Cette petite abeille paisible n'a pas de dard. D'autres en ont un, alors regarde seulement.
+    es: Esta abejita mansa no tiene aguijón. Otras sí, así que solo mira.
+    de: Diese sanfte kleine Biene hat keinen Stachel. Andere Bienen schon, also schau nur zu.
+
+Tetragonisca angustula:
+  name:
+    es: Abeja angelita
+  size: [4, 5]
+  colours: [yellow, black]
+  regions: [central-america, south-america]
+  danger: harmless
+  look: tiny slender golden bee with dark thorax and dangling hind legs, at a wax entrance tube
+
+Tetragonula:
+  phrase:
+    en: a stingless bee
+    fr: une abeille sans dard
+    es: una abeja sin aguijón
+    de: eine Stachellose Biene
+  size: [3, 5]
+  regions: [southern-asia, australia]
+  danger: mild
+  dangerNote:
+    en: It has no sting, but near its nest it may nip and get into your hair. Just walk away.
+    fr: Elle n'a pas de dard, mais près du nid elle peut mordiller et se prendre dans tes cheveux. Éloigne-toi simplement.
+    es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
+    de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
+
+Tetrigona:
+  phrase:
+    en: a stingless bee
+    fr: une abeille sans dard
+    es: una abeja sin aguijón
+    de: eine Stachellose Biene
+  size: [5, 8]
+  regions: [southern-asia]
+  danger: mild
+  dangerNote:
+    en: It has no sting, but near its nest it may nip and get into your hair. Just walk away.
+    fr: Elle n'a pas de dard, mais près du nid elle peut mordiller et se prendre dans tes cheveux. Éloigne-toi simplement.
+    es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
+    de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
+
+Trigona:
+  phrase:
+    en: a stingless bee
+    fr: une abeille sans dard
+    es: una abeja sin aguijón
+    de: eine Stachellose Biene
+  size: [5, 8]
+  regions: [central-america, south-america]
+  danger: mild
+  dangerNote:
+    en: It has no sting, but near its nest it may nip and get into your hair. Just walk away.
+    fr: Elle n'a pas de dard, mais près du nid elle peut mordiller et se prendre dans tes cheveux. Éloigne-toi simplement.
+    es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
+    de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
+
+Trigona fulviventris:
+  size: [5, 7]
+  colours: [black, orange]
+  regions: [central-america, south-america]
+  danger: mild
+  look: small black bee with an orange abdomen and long dangling hind legs
+
+Xylocopa:
+  size: [12, 35]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  behaviour:
+    en: Most carpenter bees chew nest tunnels in dead wood or hollow stems. They do not eat the wood, but feed on nectar and pollen.
+    fr: La plupart des abeilles charpentières creusent leur nid dans le bois mort ou les tiges creuses. Elles ne mangent pas le bois, mais du nectar et du pollen.
+    es: Casi todas las abejas carpinteras excavan su nido en madera muerta o tallos huecos. No comen madera, sino néctar y polen.
+    de: Die meisten Holzbienen nagen Nistgänge in totes Holz oder hohle Stängel. Das Holz fressen sie nicht, sondern Nektar und Pollen.
+
+Xylocopa californica:
+  size: [20, 27]
+  colours: [black, blue]
+  regions: [western-north-america, central-america]
+  danger: caution
+  look: large nearly hairless black bee with a blue-green metallic sheen and dark wings
+
+Xylocopa micans:
+  size: [15, 21]
+  colours: [black, blue]
+  regions: [eastern-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: Sunlight turns this dark bee blue and purple. It nests in dead branches and shakes pollen from flowers with a loud buzz.
+    fr: Au soleil, cette abeille sombre devient bleue et violette. Elle niche dans les branches mortes et secoue le pollen des fleurs en vrombissant.
+    es: Con el sol, esta abeja oscura se vuelve azul y morada. Anida en ramas muertas y sacude el polen de las flores con un fuerte zumbido.
+    de: In der Sonne schimmert diese dunkle Biene blau und violett. Sie nistet in toten Ästen und schüttelt mit lautem Brummen Pollen aus Blüten.
+  look: large bee with blue-purple metallic black body; male with yellowish thorax and green eyes
+
+Xylocopa sonorina:
+  size: [18, 26]
+  colours: [black, orange]
+  regions: [western-north-america, central-america, new-zealand-pacific]
+  danger: caution
+  behaviour:
+    en: Females are shiny black and tunnel into dead branches. The males are golden and fluffy with green eyes, and give off a flowery perfume.
+    fr: Les femelles, noir brillant, creusent les branches mortes. Les mâles, dorés et pelucheux, ont les yeux verts et dégagent un parfum de fleur.
+    es: Las hembras, de un negro brillante, excavan en ramas muertas. Los machos son dorados y peludos, de ojos verdes, y despiden un perfume floral.
+    de: Die glänzend schwarzen Weibchen nagen Gänge in tote Äste. Die Männchen sind golden und flauschig, haben grüne Augen und duften nach Blumen.
+  look: large glossy all-black bee with bronze wings; male golden and furry with green eyes
+
+Xylocopa tabaniformis:
+  size: [13, 19]
+  colours: [black, grey]
+  regions: [western-north-america, central-america, south-america]
+  danger: caution
+  look: stocky black carpenter bee with pale tufts on the abdomen sides; male with grey-blue eyes
+
+Xylocopa violacea:
+  name:
+    es: Abejorro carpintero europeo
+  colours: [black, purple, blue]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: caution
+  behaviour:
+    en: One of Europe's biggest bees, it roars around wisteria on violet wings. The female tunnels into dead wood and builds walls of sawdust between her nurseries.
+    fr: C'est l'une des plus grosses abeilles d'Europe, et ses ailes violettes vrombissent autour des glycines. La femelle creuse le bois mort et sépare ses berceaux par des cloisons de sciure.
+    es: Es una de las mayores abejas de Europa y ronda las glicinias con sus alas violetas. La hembra perfora madera muerta y separa las cunas con tabiques de serrín.
+    de: Sie ist eine der größten Bienen Europas und brummt mit violetten Flügeln um den Blauregen. Das Weibchen nagt Gänge in totes Holz und trennt die Kinderzimmer mit Wänden aus Spänen.
+  look: very large glossy black bee with dark wings shining violet-blue
+
+Xylocopa virginica:
+  size: [19, 24]
+  colours: [black, yellow]
+  regions: [eastern-north-america]
+  danger: caution
+  behaviour:
+    en: The female chews a perfectly round doorway into wood and raises her young in the tunnel behind it. White-faced males hover nearby and stare at passers-by, but have no sting.
+    fr: La femelle ronge dans le bois une porte toute ronde et élève ses petits dans la galerie. Les mâles à face blanche font du surplace et dévisagent les passants, mais n'ont pas de dard.
+    es: La hembra roe en la madera una puerta perfectamente redonda y cría en el túnel. Los machos, de cara blanca, vuelan cerca y miran fijamente a quien pasa, pero no tienen aguijón.
+    de: Das Weibchen nagt eine kreisrunde Tür ins Holz und zieht im Gang dahinter die Brut auf. Die weißgesichtigen Männchen mustern im Schwebflug jeden Vorbeigehenden, haben aber keinen Stachel.
+  look: large bee with yellow furry thorax, central black spot and a bare shiny black abdomen

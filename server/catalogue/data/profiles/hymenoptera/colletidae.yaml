@@ -25,3 +25,22 @@ Colletidae:
     es: Cada hembra hace su propio nido en el suelo o en un tallo hueco. Pinta las paredes con un líquido que al secarse parece plástico transparente. Esa bolsa impermeable guarda una papilla de polen y néctar para su larva.
     de: Jedes Weibchen baut sein eigenes Nest im Boden oder in einem hohlen Stängel. Es bestreicht die Wände mit einer Flüssigkeit, die wie klare Folie trocknet. Dieser wasserdichte Beutel hält Pollenbrei für die Larve bereit.
   look: furry bee with pale abdominal bands, or tiny hairless black bee with a pale face mask
+
+Colletes inaequalis:
+  size: [10, 14]
+  colours: [black, brown, grey]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  behaviour:
+    en: One of spring's first bees, it visits maples and willows and nests in sandy ground. It lines each nursery with a clear, waterproof film like a sandwich bag.
+    fr: Parmi les premières du printemps, cette abeille visite érables et saules et niche dans le sable. Elle tapisse chaque berceau d'un film transparent et étanche, comme un sachet.
+    es: Es de las primeras abejas de la primavera, visita arces y sauces y anida en suelo arenoso. Forra cada cuna con una película transparente e impermeable, como una bolsita.
+    de: Als eine der ersten Frühlingsbienen besucht sie Ahorn und Weiden und nistet im Sand. Jede Brutkammer kleidet sie mit klarer, wasserdichter Folie aus.
+  look: bee with tan furry thorax, heart-shaped face and neat pale bands on a black abdomen
+
+Hylaeus modestus:
+  size: [5, 7]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  look: tiny hairless black wasp-like bee with yellow marks on the face, collar and legs

@@ -25,3 +25,105 @@ Halictidae:
     es: Casi todas estas abejitas anidan en suelo desnudo, solas o en familias pequeñas. Visitan toda clase de flores y algunas brillan como metal verde. Unas pocas se posan en la gente para lamer el sudor salado.
     de: Die meisten dieser kleinen Bienen nisten in kahlem Boden, allein oder in kleinen Familien. Sie besuchen allerlei Blüten, und manche glänzen wie grünes Metall. Einige landen auf Menschen, um salzigen Schweiß zu lecken.
   look: small slender bee, metallic green or dark with pale abdominal bands, on a flower
+
+Agapostemon splendens:
+  size: [10, 13]
+  colours: [green, yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: This bee digs deep burrows in sandy places. Females are green all over, while males seem to wear yellow and black striped trousers.
+    fr: Cette abeille creuse de profonds terriers dans le sable. Les femelles sont toutes vertes, et les mâles semblent porter un pantalon rayé jaune et noir.
+    es: Esta abeja cava túneles hondos en lugares arenosos. Las hembras son todas verdes y los machos parecen llevar pantalones de rayas amarillas y negras.
+    de: Diese Biene gräbt tiefe Gänge in Sandboden. Die Weibchen sind ganz grün, die Männchen tragen scheinbar gelb-schwarz gestreifte Hosen.
+  look: metallic green bee with brownish wings; male with yellow and black striped abdomen
+
+Agapostemon virescens:
+  size: [10, 12]
+  colours: [green, black, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: caution
+  behaviour:
+    en: Green in front and striped behind, it sparkles on summer flowers. Many females share one entrance in the ground, but each has her own rooms, as in a block of flats.
+    fr: Verte devant et rayée derrière, cette abeille étincelle sur les fleurs d'été. Plusieurs femelles partagent une entrée dans le sol, mais chacune a ses pièces, comme dans un immeuble.
+    es: Verde por delante y rayada por detrás, reluce en las flores de verano. Muchas hembras comparten una entrada en el suelo, pero cada una tiene sus cuartos, como en un edificio.
+    de: Vorn grün und hinten gestreift funkelt sie auf Sommerblumen. Viele Weibchen teilen sich einen Eingang im Boden, doch jedes hat eigene Zimmer wie in einem Wohnblock.
+  look: bee with brilliant metallic green head and thorax and a black and white striped abdomen
+
+Augochlora pura:
+  size: [7, 9]
+  colours: [green]
+  regions: [eastern-north-america]
+  danger: caution
+  behaviour:
+    en: Shining like an emerald, this bee visits flowers near woods. She builds her nurseries inside soft, rotting logs, and young females spend the winter there too.
+    fr: Brillante comme une émeraude, cette abeille visite les fleurs près des bois. Elle bâtit ses berceaux dans les troncs pourris, où les jeunes femelles passent aussi l'hiver.
+    es: Brillante como una esmeralda, visita flores cerca del bosque. Hace sus cunas en troncos podridos, donde también pasan el invierno las hembras jóvenes.
+    de: Glänzend wie ein Smaragd besucht diese Biene Blüten am Wald. Ihre Brutkammern baut sie in morschen Stämmen, wo auch die jungen Weibchen überwintern.
+  look: small bee, brilliant metallic green or coppery all over
+
+Augochloropsis metallica:
+  size: [8, 11]
+  colours: [green, blue]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  look: stocky brilliant green bee with metallic green wing bases and finely fringed abdomen
+
+Halictus ligatus:
+  size: [7, 10]
+  colours: [black, brown, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: Look for this big-headed bee on daisies and sunflowers, dusted with pollen. A mother and her daughters share a burrow in hard, bare ground.
+    fr: Cherche cette abeille à grosse tête sur les marguerites et les tournesols, poudrée de pollen. Une mère et ses filles partagent un terrier dans le sol nu et dur.
+    es: Busca a esta abeja cabezona en margaritas y girasoles, cubierta de polen. Una madre y sus hijas comparten un túnel en suelo duro y pelado.
+    de: Diese großköpfige Biene findest du pollenbestäubt auf Margeriten und Sonnenblumen. Mutter und Töchter teilen sich einen Bau in hartem, kahlem Boden.
+  look: small dark bee with a large square head and crisp pale bands, on daisy-like flowers
+
+Halictus poeyi:
+  size: [8, 11]
+  colours: [black, brown, white]
+  regions: [eastern-north-america, central-america]
+  danger: caution
+  look: small dark bee with a large head, toothed cheeks and pale abdominal bands
+
+Halictus rubicundus:
+  name:
+    de: Rotbeinige Furchenbiene
+  size: [9, 12]
+  colours: [black, brown, orange]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: caution
+  behaviour:
+    en: It nests in sunny banks right around the northern world. Where summers are long it lives in families, but where they are short each female works alone.
+    fr: Elle niche dans les talus ensoleillés de tout le nord du globe. Là où l'été est long, elle vit en famille ; là où il est court, chaque femelle travaille seule.
+    es: Anida en taludes soleados de todo el norte del planeta. Donde el verano es largo vive en familia, y donde es corto cada hembra trabaja sola.
+    de: Sie nistet rund um die Nordhalbkugel in sonnigen Böschungen. Wo der Sommer lang ist, lebt sie in Familien, wo er kurz ist, arbeitet jedes Weibchen allein.
+  look: dark bee with thin white abdominal bands and orange hind legs
+
+Halictus scabiosae:
+  name:
+    fr: Halicte de la scabieuse
+  size: [12, 15]
+  colours: [brown, yellow, black]
+  regions: [europe, north-africa-middle-east]
+  danger: caution
+  behaviour:
+    en: This long, striped bee loves thistles and knapweeds. Several females share a burrow in spring, and the biggest guards the door.
+    fr: Cette longue abeille rayée adore chardons et centaurées. Au printemps, plusieurs femelles partagent un terrier, et la plus grosse garde la porte.
+    es: A esta abeja alargada y rayada le encantan los cardos y las centáureas. En primavera varias hembras comparten un túnel, y la mayor vigila la puerta.
+    de: Diese lange, gestreifte Biene liebt Disteln und Flockenblumen. Im Frühling teilen sich mehrere Weibchen einen Bau, und das größte bewacht die Tür.
+  look: long slender bee with broad double ochre-yellow bands on the abdomen, on thistles
+
+Halictus tripartitus:
+  size: [6, 8]
+  colours: [brown, green, white]
+  regions: [western-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: This small bronze bee visits all kinds of flowers in the dry American West. Neighbouring nests can be joined by tunnels underground.
+    fr: Cette petite abeille bronze visite toutes sortes de fleurs dans l'Ouest américain. Des tunnels relient parfois les nids voisins sous terre.
+    es: Esta abejita bronceada visita toda clase de flores en el seco oeste americano. Los nidos vecinos pueden estar unidos por túneles.
+    de: Diese kleine bronzefarbene Biene besucht allerlei Blüten im trockenen Westen Amerikas. Nachbarnester können durch Tunnel verbunden sein.
+  look: small bee with a dull bronze-green sheen and pale bands on the abdomen

@@ -25,3 +25,88 @@ Megachilidae:
     es: Casi todas estas abejas hacen cunas con hojas cortadas, barro, resina o pelusa vegetal, a menudo en hoteles de insectos. Llevan el polen en un cepillo bajo el vientre. Unas pocas no construyen y ponen sus huevos en nidos ajenos.
     de: Die meisten dieser Bienen bauen Brutkammern aus Blattstücken, Lehm, Harz oder Pflanzenwolle, oft in Bienenhotels. Den Pollen tragen sie in einer Bürste am Bauch. Einige bauen nichts und legen ihre Eier in fremde Nester.
   look: stocky big-headed bee, often with a brush of pollen under the abdomen
+
+Anthidium manicatum:
+  name:
+    fr: Anthidie cotonnière
+    es: Abeja cardadora de lana
+  size: [10, 17]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+  danger: caution
+  behaviour:
+    en: The female shaves fluff from woolly leaves and rolls it into balls to line her nest. The male patrols a patch of flowers and rams any other bee that comes in.
+    fr: La femelle rase le duvet des feuilles laineuses et le roule en boule pour garnir son nid. Le mâle surveille un massif de fleurs et percute les abeilles qui s'y aventurent.
+    es: La hembra afeita la pelusa de hojas lanudas y hace bolitas para forrar el nido. El macho patrulla un grupo de flores y embiste a las abejas que entran.
+    de: Das Weibchen schabt Flaum von wolligen Blättern und rollt ihn zu Kugeln für sein Nest. Das Männchen bewacht ein Blumenbeet und rammt fremde Bienen.
+  look: stocky black bee with yellow spots along the abdomen sides and yellow-marked legs
+
+Anthidium oblongatum:
+  name:
+    de: Felsspalten-Wollbiene
+  size: [8, 11]
+  colours: [black, yellow, orange]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: caution
+  behaviour:
+    en: This green-eyed bee darts between trefoil and stonecrop flowers in dry, stony places. She tucks a sleeping bag of plant wool into a crack for each larva.
+    fr: Cette abeille aux yeux verts file entre lotiers et orpins dans les lieux secs et pierreux. Pour chaque larve, elle glisse dans une fente un sac de couchage en laine végétale.
+    es: Esta abeja de ojos verdes vuela entre flores de lugares secos y pedregosos. Para cada larva mete en una grieta un saco de dormir de lana vegetal.
+    de: Diese grünäugige Biene saust an trockenen, steinigen Orten zwischen Hornklee und Mauerpfeffer umher. Für jede Larve steckt sie einen Schlafsack aus Pflanzenwolle in eine Spalte.
+  look: small stocky black bee with paired yellow bars, green eyes and orange legs
+
+Megachile sculpturalis:
+  name:
+    fr: Mégachile géante
+    es: Abeja gigante de la resina
+    de: Asiatische Mörtelbiene
+  size: [14, 27]
+  colours: [black, orange]
+  regions: [eastern-north-america, europe, northern-asia, southern-asia]
+  danger: caution
+  behaviour:
+    en: This big Asian bee has spread to Europe and America. She nests in holes in wood and seals them with tree resin, sometimes throwing out the owner first.
+    fr: Cette grande abeille d'Asie a gagné l'Europe et l'Amérique. Elle niche dans des trous du bois qu'elle scelle à la résine, parfois après en avoir chassé la propriétaire.
+    es: Esta gran abeja asiática ha llegado a Europa y América. Anida en agujeros de la madera y los sella con resina, a veces tras echar a la dueña.
+    de: Diese große Biene aus Asien hat Europa und Amerika erreicht. Sie nistet in Holzlöchern und versiegelt sie mit Harz, manchmal nachdem sie die Besitzerin hinausgeworfen hat.
+  look: large long cylindrical black bee with tawny thorax, big jaws and dark-tipped wings
+
+Megachile xylocopoides:
+  size: [11, 15]
+  colours: [black, blue]
+  regions: [eastern-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: Glossy black, she looks like a small carpenter bee but is a leafcutter. She snips neat pieces from leaves and rolls them into cradles for her young.
+    fr: D'un noir luisant, elle ressemble à une petite abeille charpentière, mais c'est une découpeuse. Elle taille des morceaux de feuille et les roule en berceaux pour ses petits.
+    es: Negra y brillante, parece una pequeña abeja carpintera, pero es cortadora. Recorta trozos de hoja y los enrolla como cunas para sus crías.
+    de: Glänzend schwarz sieht sie aus wie eine kleine Holzbiene, ist aber eine Blattschneiderin. Sie schneidet Blattstücke aus und rollt sie zu Wiegen für ihre Brut.
+  look: shiny all-black bee with dark violet wings and a pollen brush under the abdomen
+
+Osmia bicornis:
+  name:
+    fr: Osmie rousse
+  size: [8, 13]
+  colours: [orange, brown, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: caution
+  behaviour:
+    en: A regular guest at bee hotels, she fills a tube with a row of rooms walled with mud. Daughters go at the back and sons at the front, because the sons come out first.
+    fr: Habituée des hôtels à insectes, elle aligne dans un tube des chambres aux murs de boue. Les filles sont au fond et les fils devant, car ils sortent les premiers.
+    es: Asidua de los hoteles de insectos, llena un tubo con una fila de cuartos de barro. Las hijas van al fondo y los hijos delante, porque salen primero.
+    de: Als Stammgast im Bienenhotel füllt sie ein Röhrchen mit Kammern aus Lehm. Die Töchter liegen hinten und die Söhne vorn, denn sie schlüpfen zuerst.
+  look: bee with dark head, grey-brown thorax and ginger-haired abdomen, at a bee hotel
+
+Osmia cornuta:
+  name:
+    fr: Osmie cornue
+  size: [10, 15]
+  colours: [black, orange, red]
+  regions: [europe, north-africa-middle-east]
+  danger: caution
+  behaviour:
+    en: She flies in the first mild days of spring and is a champion at pollinating fruit trees. Two tiny horns sit on her face, just above the jaws that carry mud to her nest.
+    fr: Elle vole dès les premiers jours doux et pollinise les arbres fruitiers comme une championne. Deux petites cornes ornent sa face, juste au-dessus des mandibules qui portent la boue au nid.
+    es: Vuela en los primeros días templados y es campeona polinizando frutales. Tiene dos cuernecitos en la cara, justo sobre las mandíbulas con que lleva barro al nido.
+    de: Sie fliegt an den ersten milden Tagen und ist eine Meisterin im Bestäuben von Obstbäumen. Zwei Hörnchen sitzen in ihrem Gesicht, gleich über den Kiefern, mit denen sie Lehm zum Nest trägt.
+  look: furry bee with black head and thorax and bright rust-red abdomen; male white-faced

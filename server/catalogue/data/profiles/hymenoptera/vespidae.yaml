@@ -205,6 +205,10 @@ Parachartergus:
     es: 'Pica y, cerca del nido, puede lanzar veneno a los ojos: quédate lejos. Enjuaga con agua, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
     de: Sie sticht und kann am Nest Gift in Richtung Augen spritzen, also halte großen Abstand. Spül mit Wasser, sag es einem Erwachsenen und hol bei Atemnot sofort Hilfe.
 
+Parancistrocerus:
+  size: [6, 11]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Polistes:
   phrase:
     en: a paper wasp
