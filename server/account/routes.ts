@@ -1,0 +1,32 @@
+import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
+import {bearerOf} from '../auth/bearer';
+import {ERROR_RESPONSES} from '../http/errorReplies';
+import {BEARER, noContentSchema} from '../http/openApi';
+import type {Services} from '../services';
+
+export const accountRoutes: FastifyPluginAsyncZod<Services> = async (
+  app,
+  {accountDeletion, sessions},
+) => {
+  app.delete(
+    '/account',
+    {
+      schema: {
+        summary: 'Delete all photos, then the account',
+        description:
+          'Takes an access token or the deletion token. Only the deletion ' +
+          'token can repeat it.',
+        security: BEARER,
+        response: {204: noContentSchema, ...ERROR_RESPONSES},
+      },
+    },
+    async (request, reply) => {
+      const token = bearerOf(request);
+      await accountDeletion.delete(
+        (await sessions.userOfDeletionToken(token)) ??
+          (await sessions.userOfAccessToken(token)),
+      );
+      return reply.code(204).send();
+    },
+  );
+};

@@ -1,0 +1,30 @@
+import {CamelCasePlugin, Kysely} from 'kysely';
+import type {Settings} from '../settings';
+import type {Engine} from './Engine';
+import {migrate} from './migrations';
+import {openPostgres} from './postgres';
+import {openSqlite} from './sqlite';
+import type {Db, Tables} from './tables';
+
+export type {Db};
+
+export interface Database extends Pick<Engine, 'eraseDeletedRows'> {
+  db: Db;
+}
+
+export async function openDatabase({
+  databaseUrl,
+  dataDir,
+}: Settings): Promise<Database> {
+  const {dialect, eraseDeletedRows} = databaseUrl
+    ? openPostgres(databaseUrl)
+    : openSqlite(dataDir);
+  const db = new Kysely<Tables>({dialect, plugins: [new CamelCasePlugin()]});
+  try {
+    await migrate(db.withoutPlugins());
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return {db, eraseDeletedRows};
+}

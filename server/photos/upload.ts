@@ -1,0 +1,81 @@
+import type {FastifyRequest} from 'fastify';
+import {MAX_UPLOAD_BYTES, PHOTO_FIELD} from '../../contract';
+import {HttpError} from '../http/HttpError';
+import {BusyError} from '../identification/Identifier';
+
+const MEBIBYTE = 1024 * 1024;
+const MAX_FORM_BYTES = MAX_UPLOAD_BYTES + 64 * 1024;
+/** Room for a class that sends the largest photos allowed, all at once. */
+const MAX_BYTES_IN_FLIGHT = 32 * MAX_FORM_BYTES;
+/** A tiny file can decode to a huge picture, so it counts for this much. */
+const LEAST_WEIGHT = 1.5 * MEBIBYTE;
+const RETRY_AFTER_SECONDS = 3;
+
+export const UPLOAD_LIMITS = {
+  fileSize: MAX_UPLOAD_BYTES,
+  fieldSize: 1024,
+  parts: 10,
+};
+
+function tooLarge(): HttpError {
+  const message = `A photo can be at most ${MAX_UPLOAD_BYTES / MEBIBYTE} MB.`;
+  return new HttpError(413, 'photo_too_large', message);
+}
+
+async function readPhotoField(request: FastifyRequest): Promise<Buffer> {
+  let photo: Buffer | undefined;
+  let truncated = false;
+  try {
+    for await (const {fieldname, file} of request.files()) {
+      if (fieldname === PHOTO_FIELD && !photo) {
+        photo = Buffer.concat(await file.toArray());
+        truncated = file.truncated;
+      } else {
+        file.resume();
+      }
+    }
+  } catch {
+    throw new HttpError(
+      400,
+      'malformed_request',
+      'The form is cut off or broken.',
+    );
+  }
+  if (truncated) {
+    throw tooLarge();
+  }
+  if (!photo) {
+    const message = `Send the photo as a file in the field "${PHOTO_FIELD}".`;
+    throw new HttpError(422, 'invalid_request', message);
+  }
+  return photo;
+}
+
+/** Bounds the memory of uploads, by refusing one before its body is read. */
+export class UploadGate {
+  private inFlight = 0;
+
+  async receive<Result>(
+    request: FastifyRequest,
+    use: (photo: Buffer) => Promise<Result>,
+  ): Promise<Result> {
+    if (!request.isMultipart()) {
+      const message = 'Send the photo as multipart/form-data.';
+      throw new HttpError(415, 'unsupported_media_type', message);
+    }
+    const size = Number(request.headers['content-length'] ?? MAX_FORM_BYTES);
+    if (size > MAX_FORM_BYTES) {
+      throw tooLarge();
+    }
+    const weight = Math.max(size, LEAST_WEIGHT);
+    if (this.inFlight + weight > MAX_BYTES_IN_FLIGHT) {
+      throw new BusyError(RETRY_AFTER_SECONDS);
+    }
+    this.inFlight += weight;
+    try {
+      return await use(await readPhotoField(request));
+    } finally {
+      this.inFlight -= weight;
+    }
+  }
+}

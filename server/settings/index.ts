@@ -1,0 +1,140 @@
+import path from 'node:path';
+import type {z} from 'zod';
+import {isLoopback} from './loopback';
+import {bucketVariables, providerVariables, serverVariables} from './variables';
+
+export {isLoopback};
+
+type Environment = Record<string, string | undefined>;
+
+export interface BucketSettings {
+  url: string;
+  region: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
+
+export interface ProviderSettings {
+  id: string;
+  name: string;
+  issuer: string;
+  clientId: string;
+  clientSecret?: string;
+}
+
+export interface MailSettings {
+  smtpUrl: string;
+  from: string;
+}
+
+export interface Settings {
+  host: string;
+  port: number;
+  /** Unset, it is the address that the server ends up listening on. */
+  publicUrl?: string;
+  trustedProxies?: string[];
+  dataDir: string;
+  databaseUrl?: string;
+  bucket?: BucketSettings;
+  mail?: MailSettings;
+  providers: ProviderSettings[];
+  signingSecret?: string;
+  photoQuota: number;
+  logLevel: string;
+}
+
+/** Never quotes a value: several of them hold passwords. */
+function read<Schema extends z.ZodObject>(
+  env: Environment,
+  schema: Schema,
+  prefix = '',
+): z.infer<Schema> {
+  const parsed = schema.safeParse(
+    Object.fromEntries(
+      Object.keys(schema.shape).map(name => [
+        name,
+        env[prefix + name]?.trim() || undefined,
+      ]),
+    ),
+  );
+  if (!parsed.success) {
+    throw new Error(
+      parsed.error.issues
+        .map(issue => `${prefix}${String(issue.path[0])}: ${issue.message}`)
+        .join('\n'),
+    );
+  }
+  return parsed.data;
+}
+
+function readBucket(env: Environment): BucketSettings | undefined {
+  if (!env.S3_BUCKET && !env.S3_ENDPOINT) {
+    return undefined;
+  }
+  const s3 = read(env, bucketVariables, 'S3_');
+  return {
+    url: `${s3.ENDPOINT.replace(/\/+$/, '')}/${s3.BUCKET}`,
+    region: s3.REGION,
+    accessKeyId: s3.ACCESS_KEY_ID,
+    secretAccessKey: s3.SECRET_ACCESS_KEY,
+  };
+}
+
+function readProviders(env: Environment): ProviderSettings[] {
+  const ids = Object.keys(env)
+    .filter(name => env[name])
+    .flatMap(name => /^OIDC_(\w+)_(?:ISSUER|CLIENT_ID)$/.exec(name)?.[1] ?? []);
+  return [...new Set(ids)].sort().map(id => {
+    const provider = read(env, providerVariables, `OIDC_${id}_`);
+    return {
+      id: id.toLowerCase(),
+      name: provider.NAME ?? id[0] + id.slice(1).toLowerCase(),
+      issuer: provider.ISSUER,
+      clientId: provider.CLIENT_ID,
+      clientSecret: provider.CLIENT_SECRET,
+    };
+  });
+}
+
+export function readSettings(env: Environment): Settings {
+  const server = read(env, serverVariables);
+  const publicHost = new URL(server.PUBLIC_URL ?? 'http://localhost').hostname;
+  const exposedBy = [
+    !isLoopback(server.HOST) && 'HOST',
+    !isLoopback(publicHost) && 'PUBLIC_URL',
+    server.TRUST_PROXY && 'TRUST_PROXY',
+  ].find(Boolean);
+  if (exposedBy && !server.SMTP_URL) {
+    throw new Error(
+      `SMTP_URL: must be set, because ${exposedBy} opens the server to other ` +
+        'machines. Without mail, sign-in codes go to this terminal, which is ' +
+        'safe only on loopback.',
+    );
+  }
+  if (exposedBy && !server.PUBLIC_URL) {
+    throw new Error(
+      'PUBLIC_URL: must be set to the address that people open, because ' +
+        'sign-in links are made from it.',
+    );
+  }
+  return {
+    host: server.HOST,
+    port: server.PORT,
+    publicUrl: server.PUBLIC_URL,
+    trustedProxies: server.TRUST_PROXY,
+    dataDir: path.resolve(server.DATA_DIR),
+    databaseUrl: server.DATABASE_URL,
+    bucket: readBucket(env),
+    mail: server.SMTP_URL
+      ? {
+          smtpUrl: server.SMTP_URL,
+          from:
+            server.MAIL_FROM ?? `Insect Encyclopedia <no-reply@${publicHost}>`,
+        }
+      : undefined,
+    providers: readProviders(env),
+    signingSecret: server.SIGNING_SECRET,
+    photoQuota: server.PHOTO_QUOTA,
+    logLevel: server.LOG_LEVEL,
+  };
+}
