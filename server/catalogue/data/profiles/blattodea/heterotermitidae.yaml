@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Heterotermitidae:
+  name:
+    en: Subterranean Termites
+    fr: Termites souterrains
+    es: Termitas subterráneas
+    de: Bodentermiten
+  phrase:
+    en: a subterranean termite
+    fr: un termite souterrain
+    es: una termita subterránea
+    de: eine Bodentermite
+  size: [3, 9]
+  colours: [white, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia, southern-asia, new-zealand-pacific]
+  danger: harmless
+  dangerNote:
+    en: It cannot hurt you, but it can damage a house. Tell an adult if you find it indoors.
+    fr: Il ne peut pas te faire de mal, mais peut abîmer une maison. Préviens un adulte si tu le trouves à l'intérieur.
+    es: No puede hacerte daño, pero sí estropear una casa. Avisa a un adulto si la encuentras dentro.
+    de: Dir tut sie nichts, aber sie kann ein Haus beschädigen. Sag es einem Erwachsenen, wenn du sie drinnen findest.
+  behaviour:
+    en: They nest in the ground and build mud tunnels to reach the wood that they eat, sometimes in houses. Tiny living helpers in their gut digest it for them.
+    fr: Ils nichent dans le sol et bâtissent des tunnels de terre pour atteindre le bois qu'ils mangent, parfois dans les maisons. De minuscules êtres vivants le digèrent dans leur ventre.
+    es: Anidan en el suelo y hacen túneles de barro para llegar a la madera que comen, a veces en las casas. Unos seres diminutos la digieren dentro de su intestino.
+    de: Sie nisten im Boden und bauen Lehmtunnel zu dem Holz, das sie fressen, manchmal auch in Häusern. Winzige Helfer in ihrem Darm verdauen es für sie.
+  look: small soft white termites in wood, or dark swarmers with four equal wings

@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Forficulidae:
+  name:
+    en: Common Earwigs
+    fr: Forficules
+    es: Forficúlidos
+    de: Eigentliche Ohrwürmer
+  phrase:
+    en: an earwig
+    fr: un perce-oreille
+    es: una tijereta
+    de: ein Ohrwurm
+  size: [6, 22]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: At most it gives a tiny pinch if squeezed. It has no venom and does not go looking for ears.
+    fr: Au pire, il pince un peu si tu le serres. Il n'a pas de venin et ne cherche pas les oreilles.
+    es: Como mucho da un pellizquito si la aprietas. No tiene veneno ni busca los oídos.
+    de: Er kneift höchstens ein wenig, wenn du ihn drückst. Er ist ungiftig und will nicht in deine Ohren.
+  behaviour:
+    en: After dark they climb plants to eat greenfly, pollen and petals. Males have more strongly curved pincers than females. Many keep large wings folded like origami under tiny covers.
+    fr: La nuit, ils grimpent aux plantes pour manger pucerons, pollen et pétales. Les pinces des mâles sont plus courbes que celles des femelles. Beaucoup cachent de grandes ailes pliées comme un origami.
+    es: De noche trepan a las plantas para comer pulgones, polen y pétalos. Los machos tienen pinzas más curvas que las hembras. Muchas guardan grandes alas plegadas como un origami.
+    de: Nachts klettern sie auf Pflanzen und fressen Blattläuse, Pollen und Blüten. Die Zangen der Männchen sind stärker gebogen als die der Weibchen. Viele tragen große Flügel, gefaltet wie Origami.
+  look: shiny reddish-brown earwig with pale legs and curved tail pincers

@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Baetidae:
+  name:
+    en: Small Minnow Mayflies
+    fr: Baétidés
+    es: Bétidos
+    de: Glashafte
+  phrase:
+    en: a small mayfly
+    fr: un petit éphémère
+    es: una efímera pequeña
+    de: eine kleine Eintagsfliege
+  size: [6, 12]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Their young dart through ponds like tiny fish and graze on algae. Adult males have extra eyes, shaped like turbans, for spotting females overhead.
+    fr: Leurs larves filent dans les mares comme de petits poissons et broutent des algues. Les mâles adultes ont des yeux en plus, en forme de turban, pour repérer les femelles au-dessus d'eux.
+    es: Sus crías nadan por las charcas como pececitos y comen algas. Los machos adultos tienen ojos extra, con forma de turbante, para ver pasar a las hembras por encima.
+    de: Ihre Larven flitzen wie Fischchen durch Teiche und weiden Algen ab. Die Männchen haben zusätzliche Turbanaugen, um Weibchen über sich zu entdecken.
+  look: small mayfly with two tails and tiny or missing hind wings

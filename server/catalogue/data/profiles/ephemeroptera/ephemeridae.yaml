@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Ephemeridae:
+  name:
+    en: Burrowing Mayflies
+    fr: Éphéméridés
+    es: Efeméridos
+    de: Große Eintagsfliegen
+  phrase:
+    en: a large mayfly
+    fr: un grand éphémère
+    es: una efímera grande
+    de: eine große Eintagsfliege
+  size: [12, 32]
+  colours: [yellow, brown]
+  regions: [western-north-america, eastern-north-america, europe]
+  danger: harmless
+  behaviour:
+    en: For a year or two the young tunnel in the beds of lakes and rivers, eating tiny scraps. Then they take to the air together and dance. Some swarms are big enough to show on weather radar.
+    fr: Pendant un an ou deux, les larves creusent le fond des lacs et des rivières et mangent des débris. Puis tous s'envolent ensemble et dansent. Certains essaims se voient sur les radars météo.
+    es: Durante uno o dos años, las crías cavan en el fondo de lagos y ríos y comen restos. Luego salen todas juntas a danzar en el aire. Algunos enjambres se ven en el radar del tiempo.
+    de: Ein, zwei Jahre graben die Larven im Grund von Seen und Flüssen und fressen feine Reste. Dann steigen alle zugleich auf und tanzen. Manche Schwärme sieht man sogar im Wetterradar.
+  look: large cream or yellow mayfly with dark markings and very long tails

@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Adelgidae:
+  name:
+    en: Adelgids
+    fr: Chermès
+    es: Adélgidos
+    de: Fichtengallenläuse
+  phrase:
+    en: an adelgid
+    fr: un chermès
+    es: un pulgón de las coníferas
+    de: eine Fichtengallenlaus
+  size: [1, 2]
+  colours: [white]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: These cousins of greenfly suck the sap of conifers only. Some hide under white wax wool. Others make a spruce shoot swell into a house like a tiny pineapple.
+    fr: Ces cousins des pucerons ne sucent que la sève des conifères. Certains se cachent sous une laine de cire blanche. D'autres font gonfler une pousse d'épicéa en une maison pareille à un petit ananas.
+    es: Estos primos de los pulgones solo chupan savia de coníferas. Unos se esconden bajo una lana de cera blanca. Otros hinchan un brote de pícea hasta formar una casa como una piña diminuta.
+    de: Diese Verwandten der Blattläuse saugen nur an Nadelbäumen. Manche stecken unter weißer Wachswolle. Andere lassen einen Fichtentrieb zu einem Haus anschwellen, das einer Mini-Ananas gleicht.
+  look: white woolly tufts or pineapple-shaped galls on conifer twigs

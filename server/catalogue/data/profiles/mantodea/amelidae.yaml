@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Amelidae:
+  name:
+    en: Dwarf and Ground Mantises
+    fr: Mantes naines
+    es: Mantis enanas
+    de: Kleine Fangschrecken
+  phrase:
+    en: a dwarf mantis
+    fr: une mante naine
+    es: una mantis enana
+    de: eine kleine Fangschrecke
+  size: [15, 35]
+  colours: [brown, grey, green]
+  regions: [western-north-america, central-america, europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: In dry grass and on stony ground, these little mantises stalk flies and other small prey. The females cannot fly, but they run and jump very well.
+    fr: Dans l'herbe sèche et la rocaille, ces petites mantes traquent mouches et autres proies menues. Les femelles ne volent pas, mais courent et sautent très bien.
+    es: En la hierba seca y entre piedras, estas pequeñas mantis acechan moscas y otras presas menudas. Las hembras no vuelan, pero corren y saltan muy bien.
+    de: In trockenem Gras und auf steinigem Boden pirschen sich diese kleinen Fangschrecken an Fliegen und andere Beute an. Die Weibchen fliegen nicht, laufen und springen aber sehr gut.
+  look: very small mantis with big eyes, females short-winged with a plump abdomen

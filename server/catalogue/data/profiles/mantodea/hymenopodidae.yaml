@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Hymenopodidae:
+  name:
+    en: Flower Mantises
+    fr: Mantes-fleurs
+    es: Mantis flor
+    de: Blütenmantiden
+  phrase:
+    en: a flower mantis
+    fr: une mante-fleur
+    es: una mantis flor
+    de: eine Blütenmantis
+  size: [14, 55]
+  colours: []
+  regions: [sub-saharan-africa, southern-asia]
+  danger: harmless
+  behaviour:
+    en: Masters of disguise, they pose as flowers or leaves and grab insects that come close. In several kinds the newly hatched young look just like ants.
+    fr: Reines du déguisement, elles imitent fleurs ou feuilles et saisissent les insectes qui approchent. Chez plusieurs espèces, les nouveau-nés ressemblent à des fourmis.
+    es: Maestras del disfraz, imitan flores u hojas y atrapan a los insectos que se acercan. En varias especies, las crías recién nacidas parecen hormigas.
+    de: Als Meister der Verkleidung spielen sie Blüte oder Blatt und packen Insekten, die näher kommen. Bei mehreren Arten sehen die frisch Geschlüpften wie Ameisen aus.
+  look: small ornate mantis resembling a flower or dead leaf, often with lobed legs

@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Miomantidae:
+  name:
+    en: African Garden Mantises
+    fr: Miomantidés
+    es: Miomántidos
+    de: Miomantiden
+  phrase:
+    en: an African mantis
+    fr: une mante africaine
+    es: una mantis africana
+    de: eine afrikanische Fangschrecke
+  size: [30, 55]
+  colours: [green, brown]
+  regions: [western-north-america, europe, sub-saharan-africa, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: It may give a small pinch if held, but has no venom. Leave it where it is.
+    fr: Elle peut pincer un peu si tu la tiens, mais n'a pas de venin. Laisse-la où elle est.
+    es: Puede pellizcar un poco si la sujetas, pero no tiene veneno. Déjala donde está.
+    de: Sie kann leicht kneifen, wenn du sie hältst, ist aber ungiftig. Lass sie, wo sie ist.
+  behaviour:
+    en: First found in Africa, these mantises hunt flies and moths in grass and gardens. Some females can lay eggs that hatch without any father.
+    fr: Originaires d'Afrique, ces mantes chassent mouches et papillons dans l'herbe et les jardins. Certaines femelles pondent des œufs qui éclosent sans père.
+    es: Originarias de África, estas mantis cazan moscas y polillas en hierbas y jardines. Algunas hembras ponen huevos que nacen sin padre.
+    de: Diese Fangschrecken stammen aus Afrika und jagen in Gras und Gärten Fliegen und Falter. Manche Weibchen legen Eier, aus denen auch ohne Vater Junge schlüpfen.
+  look: pale green or brown mantis with a narrow neck and plump abdomen

@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Thespidae:
+  name:
+    en: Grass Mantises
+    fr: Thespidés
+    es: Téspidos
+    de: Thespiden
+  phrase:
+    en: a grass mantis
+    fr: une mante des herbes
+    es: una mantis de la hierba
+    de: eine Grasmantis
+  size: [25, 60]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Thin as dry grass, these American mantises wait for small insects near the ground. Males fly to lamps at night, but the females have no wings.
+    fr: Fines comme des brins d'herbe sèche, ces mantes d'Amérique guettent de petits insectes près du sol. Les mâles volent vers les lampes, mais les femelles n'ont pas d'ailes.
+    es: Finas como hierba seca, estas mantis americanas esperan insectos cerca del suelo. Los machos vuelan a las luces de noche, pero las hembras no tienen alas.
+    de: Dünn wie dürres Gras warten diese amerikanischen Fangschrecken in Bodennähe auf Insekten. Die Männchen fliegen nachts ans Licht, die Weibchen sind flügellos.
+  look: extremely thin brown mantis like a dry grass stem

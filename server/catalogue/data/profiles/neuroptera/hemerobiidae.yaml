@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Hemerobiidae:
+  name:
+    en: Brown Lacewings
+    fr: Hémérobes
+    es: Hemeróbidos
+    de: Taghafte
+  phrase:
+    en: a brown lacewing
+    fr: un hémérobe
+    es: una crisopa parda
+    de: ein Taghaft
+  size: [4, 16]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Both young and adults hunt greenfly on trees and garden plants. They are busiest at dusk. When startled, they tuck in their heads, drop and play dead.
+    fr: Larves et adultes chassent les pucerons sur les arbres et les plantes du jardin, surtout le soir. Surpris, ils rentrent la tête, se laissent tomber et font le mort.
+    es: Larvas y adultos cazan pulgones en árboles y plantas de jardín, sobre todo al anochecer. Si se asustan, esconden la cabeza, se dejan caer y se hacen los muertos.
+    de: Larven und Erwachsene jagen Blattläuse auf Bäumen und Gartenpflanzen, vor allem abends. Erschrecken sie, ziehen sie den Kopf ein, lassen sich fallen und stellen sich tot.
+  look: small brown lacewing with hairy mottled wings held like a tent

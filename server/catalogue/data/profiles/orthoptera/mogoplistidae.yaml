@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Mogoplistidae:
+  name:
+    en: Scaly Crickets
+    fr: Grillons écailleux
+    es: Grillos escamosos
+    de: Schuppengrillen
+  phrase:
+    en: a scaly cricket
+    fr: un grillon écailleux
+    es: un grillo escamoso
+    de: eine Schuppengrille
+  size: [6, 16]
+  colours: [brown, grey]
+  regions: [western-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: These little crickets scuttle through bushes and dead leaves, nibbling scraps. They cannot fly. Their bodies are dusted with tiny scales, like a butterfly's wings.
+    fr: Ces petits grillons courent dans les buissons et les feuilles mortes et grignotent des débris. Ils ne volent pas. Leur corps est poudré d'écailles, comme une aile de papillon.
+    es: Estos grillitos corretean por arbustos y hojarasca comiendo restos. No vuelan. Su cuerpo está cubierto de escamas diminutas, como las alas de una mariposa.
+    de: Diese kleinen Grillen huschen durch Büsche und Laub und knabbern Reste. Fliegen können sie nicht. Ihr Körper ist fein beschuppt wie ein Schmetterlingsflügel.
+  look: small flat scaly cricket with tiny or no wings and long tails

@@ -1,0 +1,27 @@
+# Model-written. See docs/catalogue.md.
+Pseudophasmatidae:
+  name:
+    en: Striped Walkingsticks
+    fr: Pseudophasmatidés
+    es: Seudofasmátidos
+    de: Pseudophasmatiden
+  phrase:
+    en: a spraying stick insect
+    fr: un phasme cracheur
+    es: un insecto palo rociador
+    de: eine sprühende Stabschrecke
+  size: [38, 85]
+  colours: [brown, black]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: caution
+  dangerNote:
+    en: It can spray a liquid that burns the eyes and nose. Keep away, and if sprayed, rinse with plenty of water and tell an adult.
+    fr: Il peut projeter un liquide qui brûle les yeux et le nez. Reste à distance ; en cas de jet, rince à grande eau et préviens un adulte.
+    es: Puede rociar un líquido que quema los ojos y la nariz. Aléjate y, si te rocía, enjuaga con mucha agua y avisa a un adulto.
+    de: Sie kann eine Flüssigkeit versprühen, die in Augen und Nase brennt. Halte Abstand, spüle Spritzer mit viel Wasser ab und sag es einem Erwachsenen.
+  behaviour:
+    en: These American stick insects eat leaves at night. The small male often rides on the female's back. They drive off ants and birds with a smelly spray from behind the head.
+    fr: Ces phasmes d'Amérique mangent des feuilles la nuit. Le petit mâle voyage souvent sur le dos de la femelle. Ils repoussent fourmis et oiseaux d'un jet malodorant parti de derrière la tête.
+    es: Estos insectos palo americanos comen hojas de noche. El pequeño macho suele viajar sobre la hembra. Ahuyentan a hormigas y aves con un chorro maloliente que sale de detrás de la cabeza.
+    de: Diese amerikanischen Stabschrecken fressen nachts Blätter. Das kleine Männchen reitet oft auf dem Weibchen. Ameisen und Vögel vertreiben sie mit einem stinkenden Strahl aus dem Nacken.
+  look: stout dark or striped stick insect with long antennae, often in pairs

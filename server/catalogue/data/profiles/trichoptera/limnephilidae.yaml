@@ -1,0 +1,22 @@
+# Model-written. See docs/catalogue.md.
+Limnephilidae:
+  name:
+    en: Northern Caddisflies
+    fr: Limnéphilidés
+    es: Limnefílidos
+    de: Limnephiliden
+  phrase:
+    en: a northern caddisfly
+    fr: une phrygane
+    es: una frigánea
+    de: eine Köcherfliege
+  size: [8, 30]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: In ponds and streams their larvae trundle about, eating dead leaves. They build cases from sticks, leaves, stones or snail shells. Many adults sleep through summer and fly in autumn.
+    fr: Dans les mares et les ruisseaux, leurs larves mangent des feuilles mortes. Elles se font un fourreau de brindilles, de feuilles, de cailloux ou de coquilles. Beaucoup d'adultes dorment l'été et volent en automne.
+    es: En charcas y arroyos, sus larvas comen hojas muertas. Construyen estuches con palitos, hojas, piedras o conchas de caracol. Muchos adultos duermen en verano y vuelan en otoño.
+    de: In Teichen und Bächen krabbeln ihre Larven umher und fressen Laub. Ihre Köcher bauen sie aus Stöckchen, Blättern, Steinen oder Schneckenhäusern. Viele Erwachsene verschlafen den Sommer und fliegen im Herbst.
+  look: fairly large straw or brown caddisfly with patterned, parchment-like wings
