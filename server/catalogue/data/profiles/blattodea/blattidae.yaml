@@ -26,3 +26,19 @@ Blattidae:
     de: Diese nächtlichen Läufer fressen fast alles, draußen oder in warmen Gebäuden. Ihre Eier stecken in einer Kapsel wie in einem Täschchen. Härchen am Hinterende spüren jeden Lufthauch.
   look: large glossy brown or black cockroach with long antennae and spiny legs
   larvaLook: wingless glossy brown cockroach nymph with a segmented back and long antennae
+
+Eurycotis:
+  phrase:
+    en: a Florida woods cockroach
+    fr: une blatte de Floride
+    es: una cucaracha de Florida
+    de: eine Florida-Waldschabe
+  size: [30, 40]
+  colours: [brown, black]
+  regions: [eastern-north-america]
+  danger: caution
+  dangerNote:
+    en: It can spray a foul liquid that stings eyes and skin. Keep back, and rinse with water if sprayed.
+    fr: Elle peut projeter un liquide puant qui irrite les yeux et la peau. Recule, et rince à l'eau en cas de jet.
+    es: Puede rociar un líquido apestoso que irrita ojos y piel. Aléjate y enjuaga con agua si te rocía.
+    de: Sie kann eine stinkende Flüssigkeit versprühen, die Augen und Haut reizt. Halte Abstand und spüle Spritzer mit Wasser ab.

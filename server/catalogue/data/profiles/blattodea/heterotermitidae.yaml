@@ -25,3 +25,22 @@ Heterotermitidae:
     es: Anidan en el suelo y hacen túneles de barro para llegar a la madera que comen, a veces en las casas. Unos seres diminutos la digieren dentro de su intestino.
     de: Sie nisten im Boden und bauen Lehmtunnel zu dem Holz, das sie fressen, manchmal auch in Häusern. Winzige Helfer in ihrem Darm verdauen es für sie.
   look: small soft white termites in wood, or dark swarmers with four equal wings
+
+Coptotermes formosanus:
+  name:
+    fr: Termite de Formose
+  size: [4, 15]
+  colours: [white, orange]
+  regions: [western-north-america, eastern-north-america, northern-asia, southern-asia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: Soldiers may nip and ooze a white glue. Tell an adult if you find them indoors.
+    fr: Les soldats peuvent pincer et suinter une colle blanche. Préviens un adulte si tu en trouves dans la maison.
+    es: Los soldados pueden morder y soltar un pegamento blanco. Avisa a un adulto si los ves en casa.
+    de: Soldaten können zwicken und weißen Leim absondern. Sag es einem Erwachsenen, wenn du sie im Haus findest.
+  behaviour:
+    en: Millions may share one underground nest and eat their way through trees and houses. Winged ones swarm round lamps on warm evenings.
+    fr: Des millions peuvent partager un nid souterrain et ronger arbres et maisons. Les ailés tournent autour des lampes les soirs chauds.
+    es: Millones pueden compartir un nido subterráneo y devorar árboles y casas. Las aladas rodean las luces en las noches cálidas.
+    de: Millionen können ein Erdnest teilen und sich durch Bäume und Häuser fressen. An warmen Abenden umschwärmen die Geflügelten Lampen.
+  look: white termites with orange teardrop-headed soldiers, or yellowish-brown winged swarmers

@@ -25,3 +25,19 @@ Termitidae:
     es: Con tierra y saliva levantan duros montículos para sus enormes familias. Comen plantas muertas y algunas cultivan hongos. Una reina pone huevos allí durante años.
     de: Aus Erde und Speichel bauen sie harte Hügel für ihre riesigen Familien. Sie fressen tote Pflanzen, manche züchten Pilze. Eine Königin legt darin jahrelang Eier.
   look: pale or black termites with large-headed soldiers, near an earth mound
+
+Macrotermes:
+  phrase:
+    en: a giant termite
+    fr: un grand termite
+    es: una termita gigante
+    de: eine Riesentermite
+  size: [8, 18]
+  colours: [black]
+  regions: [southern-asia]
+  danger: caution
+  dangerNote:
+    en: The big soldiers bite hard enough to cut the skin. Keep clear of their trails, and wash any bite.
+    fr: Les gros soldats mordent au point de couper la peau. Évite leurs pistes et lave toute morsure.
+    es: Los grandes soldados muerden hasta cortar la piel. Evita sus caminos y lava cualquier mordedura.
+    de: Die großen Soldaten beißen so fest, dass die Haut aufreißt. Meide ihre Straßen und wasch einen Biss aus.

@@ -26,3 +26,23 @@ Corydalidae:
     de: Die Larven leben jahrelang in Bächen und Teichen und fressen kleine Tiere. Die Erwachsenen mit den großen, weichen Flügeln leben etwa eine Woche und kommen im Sommer ans Licht.
   look: large grey-brown insect with long net-veined wings, a neck and strong jaws
   larvaLook: long dark flattened aquatic larva with big jaws and pointed side filaments
+
+Corydalus:
+  phrase:
+    en: a dobsonfly
+    fr: une corydale
+    es: un coridálido gigante
+    de: eine Dobsonfliege
+  size: [40, 70]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  dangerNote:
+    en: Females and larvae can bite painfully, though without venom. Do not pick one up, and wash any bite.
+    fr: Les femelles et les larves mordent douloureusement, mais sans venin. Ne les prends pas et lave toute morsure.
+    es: Las hembras y las larvas dan mordiscos dolorosos, aunque sin veneno. No las agarres y lava cualquier mordedura.
+    de: Weibchen und Larven können schmerzhaft beißen, sind aber ungiftig. Heb sie nicht auf und wasch einen Biss aus.
+  larvaLook: large dark flattened larva with strong pincer jaws and pointed side filaments
+
+Nigronia serricornis:
+  name:
+    en: Saw-combed Fishfly

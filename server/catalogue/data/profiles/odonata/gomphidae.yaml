@@ -13,7 +13,12 @@ Gomphidae:
   size: [30, 90]
   colours: [black, yellow, green]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
-  danger: harmless
+  danger: mild
+  dangerNote:
+    en: It cannot sting, but a big one may nip if you hold it. Just watch it.
+    fr: Il ne pique pas, mais un gros peut mordiller si tu le tiens. Observe-le simplement.
+    es: No pica, pero una grande puede mordisquear si la sujetas. Solo obsérvala.
+    de: Sie sticht nicht, aber eine große kann zwicken, wenn du sie hältst. Schau nur zu.
   behaviour:
     en: They wait on stones, sand or leaves near rivers and lakes, then dash after flying insects. Most of their young burrow in the bottom. Unlike those of most dragonflies, their eyes do not touch.
     fr: Posés sur une pierre, du sable ou une feuille près des rivières et des lacs, ils foncent sur les insectes volants. La plupart des larves s'enfouissent au fond. Leurs yeux ne se touchent pas, ce qui est rare chez les libellules.

@@ -20,3 +20,9 @@ Idomacromiidae:
     es: Los machos van y vienen por tramos de ríos lentos con árboles en la orilla. Cazan insectos pequeños en los claros cercanos. Las crías crecen entre las raíces sumergidas.
     de: Die Männchen fliegen an langsamen, von Bäumen gesäumten Flüssen auf und ab. Auf nahen Lichtungen jagen sie kleine Insekten. Die Larven wachsen zwischen Baumwurzeln im Wasser auf.
   look: slim metallic green dragonfly with green eyes and orange spots down the abdomen
+
+Oxygastra curtisii:
+  name:
+    en: Orange-spotted Emerald
+    fr: Cordulie à corps fin
+    de: Gekielter Flussfalke

@@ -20,3 +20,22 @@ Gryllidae:
     es: Casi todos los machos cantan frotando las alas, en el suelo o en los arbustos. Comen plantas e insectos pequeños. Cuanto más cálida es la noche, más rápido cantan.
     de: Die meisten Männchen singen am Boden oder im Gebüsch, indem sie die Flügel aneinanderreiben. Sie fressen Pflanzen und kleine Insekten. Je wärmer die Nacht, desto schneller zirpen sie.
   look: black, brown or pale green cricket with long antennae, flat wings and two tails
+
+Oecanthus pellucens:
+  name:
+    en: Italian Tree Cricket
+
+Tarbinskiellus:
+  phrase:
+    en: a giant cricket
+    fr: un grillon géant
+    es: un grillo gigante
+    de: eine Riesengrille
+  size: [35, 45]
+  regions: [southern-asia]
+  danger: mild
+  dangerNote:
+    en: This big cricket can nip and kick if held. Leave it by its burrow.
+    fr: Ce gros grillon peut mordre et ruer si tu le tiens. Laisse-le près de son terrier.
+    es: Este gran grillo puede morder y patear si lo sujetas. Déjalo junto a su madriguera.
+    de: Diese große Grille kann zwicken und treten, wenn du sie hältst. Lass sie an ihrem Bau.

@@ -25,3 +25,62 @@ Pyrgomorphidae:
     es: Estos saltamontes de cabeza cónica comen hojas en países cálidos. Unos se camuflan de verde o pardo. Otros guardan el veneno de su comida y avisan a las aves con colores vivos.
     de: Diese Schrecken mit Kegelkopf fressen in warmen Ländern Blätter. Manche tarnen sich grün oder braun. Andere speichern Gift aus ihrer Nahrung und warnen Vögel mit grellen Farben.
   look: grasshopper with a cone-shaped head, either plain green or gaudily coloured and knobbly
+
+Aularches:
+  phrase:
+    en: a foam grasshopper
+    fr: un criquet toxique
+    es: un saltamontes venenoso
+    de: eine giftige Kegelkopfschrecke
+  size: [40, 70]
+  regions: [southern-asia]
+  danger: caution
+  dangerNote:
+    en: It oozes bitter foam and is very poisonous to eat. Do not touch it, and get help at once if anyone swallows one.
+    fr: Il produit une mousse amère et est très toxique si on l'avale. Ne le touche pas, et appelle vite les secours si quelqu'un en avale un.
+    es: Suelta espuma amarga y es muy venenoso si se come. No lo toques y pide ayuda enseguida si alguien se traga uno.
+    de: Sie bildet bitteren Schaum und ist beim Verschlucken sehr giftig. Fass sie nicht an und hol sofort Hilfe, wenn jemand eine verschluckt.
+
+Dictyophorus spumans:
+  size: [45, 80]
+  colours: [black, red]
+  regions: [sub-saharan-africa]
+  danger: dangerous
+  dangerNote:
+    en: Its foam and body hold a heart poison. Do not touch it, and get help at once if a child or pet puts one in their mouth.
+    fr: Sa mousse et son corps contiennent un poison pour le cœur. Ne le touche pas, et appelle vite les secours si un enfant ou un animal le met en bouche.
+    es: Su espuma y su cuerpo contienen un veneno para el corazón. No lo toques y pide ayuda enseguida si un niño o una mascota se lo mete en la boca.
+    de: Schaum und Körper enthalten ein Herzgift. Fass sie nicht an und hol sofort Hilfe, wenn ein Kind oder Haustier sie in den Mund nimmt.
+  look: heavy flightless black and red grasshopper with a warty neck shield and short wings
+
+Phymateus:
+  phrase:
+    en: a milkweed locust
+    fr: un criquet toxique
+    es: un saltamontes venenoso
+    de: eine giftige Kegelkopfschrecke
+  size: [45, 85]
+  regions: [sub-saharan-africa]
+  danger: dangerous
+  dangerNote:
+    en: It is very poisonous to eat, and its foam can irritate. Do not touch it, and get help at once if anyone puts one in their mouth.
+    fr: Il est très toxique si on l'avale, et sa mousse peut irriter. Ne le touche pas, et appelle vite les secours si quelqu'un le met en bouche.
+    es: Es muy venenoso si se come, y su espuma puede irritar. No lo toques y pide ayuda enseguida si alguien se lo mete en la boca.
+    de: Sie ist beim Verschlucken sehr giftig, und ihr Schaum kann reizen. Fass sie nicht an und hol sofort Hilfe, wenn jemand sie in den Mund nimmt.
+  larvaLook: clustered wingless grasshopper nymphs, brightly spotted in black and yellow or green
+
+Poekilocerus:
+  phrase:
+    en: a painted grasshopper
+    fr: un criquet toxique
+    es: un saltamontes venenoso
+    de: eine giftige Kegelkopfschrecke
+  size: [43, 65]
+  regions: [southern-asia]
+  danger: caution
+  dangerNote:
+    en: It is poisonous to eat, and the young can squirt an irritating liquid. Keep your face away, and rinse with water if splashed.
+    fr: Il est toxique si on l'avale, et les jeunes projettent un liquide irritant. Éloigne ton visage et rince à l'eau en cas d'éclaboussure.
+    es: Es venenoso si se come, y las crías lanzan un líquido irritante. Aleja la cara y enjuaga con agua si te salpica.
+    de: Sie ist beim Verschlucken giftig, und die Jungen verspritzen eine reizende Flüssigkeit. Halte das Gesicht fern und spüle Spritzer mit Wasser ab.
+  larvaLook: yellow wingless grasshopper nymph with black and orange speckles

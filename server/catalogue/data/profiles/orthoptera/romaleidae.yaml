@@ -26,3 +26,18 @@ Romaleidae:
     de: Diese großen amerikanischen Heuschrecken klettern gemächlich über Pflanzen und fressen allerlei Blätter. Viele zeigen Vögeln mit bunten Farben, dass sie scheußlich schmecken. Die Jungen ziehen oft in Gruppen umher.
   look: large heavy grasshopper, often boldly coloured, with spiny hind legs
   larvaLook: wingless black grasshopper nymphs with red or yellow stripes, often clustered
+
+Romalea microptera:
+  name:
+    en: Eastern Lubber Grasshopper
+    de: null
+  size: [43, 80]
+  colours: [yellow, orange, black]
+  regions: [eastern-north-america]
+  danger: mild
+  behaviour:
+    en: Too heavy to fly, it plods through gardens and roadsides eating leaves. Its bright colours warn that it is poisonous. When bothered, it hisses and froths.
+    fr: Trop lourd pour voler, il arpente jardins et talus en mangeant des feuilles. Ses couleurs annoncent qu'il est toxique. Dérangé, il siffle et mousse.
+    es: Demasiado pesado para volar, recorre jardines y cunetas comiendo hojas. Sus colores avisan de que es tóxico. Si lo molestan, sisea y echa espuma.
+    de: Zu schwer zum Fliegen stapft sie blätterfressend durch Gärten und an Wegen entlang. Ihre Farben warnen vor Gift. Bei Störung zischt und schäumt sie.
+  look: huge flightless yellow-orange or black grasshopper with short pink-tinted wings

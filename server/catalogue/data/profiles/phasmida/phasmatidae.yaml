@@ -25,3 +25,19 @@ Phasmatidae:
     es: Los insectos más largos del mundo son de esta familia. Comen hojas de árboles y arbustos, sobre todo de noche. Las hembras dejan caer o lanzan sus huevos, parecidos a semillas.
     de: Die längsten Insekten der Welt gehören zu dieser Familie. Sie fressen meist nachts Laub von Bäumen und Sträuchern. Die Weibchen lassen ihre samenartigen Eier fallen oder schleudern sie weg.
   look: very large green or brown stick insect, often with spiny legs and folded wings
+
+Megacrania:
+  phrase:
+    en: a peppermint stick insect
+    fr: un phasme cracheur
+    es: un insecto palo rociador
+    de: eine sprühende Stabschrecke
+  size: [70, 135]
+  colours: [green]
+  regions: [australia]
+  danger: caution
+  dangerNote:
+    en: It sprays a minty liquid that can sting the eyes. Keep your face away, and rinse with water if sprayed.
+    fr: Il projette un liquide à odeur de menthe qui peut brûler les yeux. Éloigne ton visage et rince à l'eau en cas de jet.
+    es: Rocía un líquido con olor a menta que puede irritar los ojos. Aleja la cara y enjuaga con agua si te rocía.
+    de: Sie versprüht eine minzige Flüssigkeit, die in den Augen brennen kann. Halte das Gesicht fern und spüle Spritzer mit Wasser ab.

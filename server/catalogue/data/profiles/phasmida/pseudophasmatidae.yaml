@@ -25,3 +25,16 @@ Pseudophasmatidae:
     es: Estos insectos palo americanos comen hojas de noche. El pequeño macho suele viajar sobre la hembra. Ahuyentan a hormigas y aves con un chorro maloliente que sale de detrás de la cabeza.
     de: Diese amerikanischen Stabschrecken fressen nachts Blätter. Das kleine Männchen reitet oft auf dem Weibchen. Ameisen und Vögel vertreiben sie mit einem stinkenden Strahl aus dem Nacken.
   look: stout dark or striped stick insect with long antennae, often in pairs
+
+Anisomorpha buprestoides:
+  size: [39, 78]
+  colours: [brown, black]
+  regions: [eastern-north-america]
+  danger: dangerous
+  dangerNote:
+    en: It aims a spray at the face that can badly hurt the eyes. Stay well back, and if it gets in an eye, rinse with lots of water and get help.
+    fr: Il vise le visage avec un jet qui peut blesser gravement les yeux. Reste loin ; si un œil est touché, rince à grande eau et demande de l'aide.
+    es: Apunta a la cara con un chorro que puede dañar mucho los ojos. Aléjate y, si te entra en un ojo, enjuaga con mucha agua y pide ayuda.
+    de: Sie zielt mit einem Strahl aufs Gesicht, der die Augen schwer verletzen kann. Bleib weit weg, spüle ein getroffenes Auge mit viel Wasser und hol Hilfe.
+  look: stout brown or black stick insect with two pale stripes, small male riding female
+  larvaLook: small slim greyish-brown striped wingless stick insect

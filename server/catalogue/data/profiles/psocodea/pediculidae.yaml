@@ -25,3 +25,19 @@ Pediculidae:
     es: Se aferran al pelo o a la ropa con sus garras y beben sorbitos de sangre. No saltan ni vuelan. Se han hallado sus huevos en momias egipcias.
     de: Mit Hakenkrallen halten sie sich an Haaren oder Kleidung fest und trinken winzige Schlucke Blut. Sie können weder springen noch fliegen. Ihre Eier fand man schon an ägyptischen Mumien.
   look: tiny flat wingless greyish insect with an elongated body and hooked claws
+
+Pediculus humanus:
+  name:
+    fr: Pou de l'homme
+    es: Piojo humano
+    de: Menschenlaus
+  size: [2, 4]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: caution
+  behaviour:
+    en: It walks from head to head when hair touches, sips blood and glues its eggs, called nits, to hairs. Having lice does not mean that you are dirty.
+    fr: Il passe de tête en tête quand les cheveux se touchent, boit du sang et colle ses œufs, les lentes, aux cheveux. Avoir des poux ne veut pas dire être sale.
+    es: Pasa de una cabeza a otra al tocarse el pelo, bebe sangre y pega sus huevos, las liendres, a los cabellos. Tener piojos no significa estar sucio.
+    de: Sie krabbelt von Kopf zu Kopf, saugt Blut und klebt ihre Eier, die Nissen, an Haare. Läuse zu haben heißt nicht, dass du schmutzig bist.
+  look: tiny flat greyish-tan wingless louse with hooked claws, in hair

@@ -25,3 +25,13 @@ Pthiridae:
     es: Con forma de cangrejos diminutos, estos piojos se agarran al vello grueso y se alimentan de sangre. Apenas se mueven y no saltan. Sus parientes más cercanos viven en los gorilas.
     de: Wie winzige Krabben klammern sich diese Läuse an kräftige Körperhaare und saugen Blut. Sie bewegen sich kaum und springen nicht. Ihre nächsten Verwandten leben auf Gorillas.
   look: minute broad crab-shaped wingless louse with large claws
+
+Pthirus pubis:
+  name:
+    fr: Morpion
+    es: Ladilla
+    de: Filzlaus
+  size: [1, 2]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: caution

@@ -3,7 +3,7 @@ Trogiidae:
   name:
     en: Granary Booklice
     fr: Trogiidés
-    es: Trógiidos
+    es: Piojos de los libros
     de: Trogiiden
   phrase:
     en: a booklouse
