@@ -20,3 +20,24 @@ Euteliidae:
     es: Muchas de estas polillas nocturnas descansan con las alas arrugadas y la cola levantada, como un trozo de hoja seca. Sus orugas comen hojas de árboles y arbustos como el zumaque y el mango.
     de: Viele dieser Nachtfalter ruhen mit zerknitterten Flügeln und hochgebogenem Hinterleib, wie ein Fetzen Laub. Ihre Raupen fressen an Bäumen und Sträuchern wie Sumach und Mango.
   look: marbled brown moth resting with narrow creased wings and abdomen curled upward
+
+Marathyssa inficita:
+  size: [24, 28]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: grey and rusty moth with rolled wings held out and abdomen curled up
+
+Paectes abrostoloides:
+  size: [27, 32]
+  colours: [grey, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: grey-brown moth with curved double lines and a pale basal crescent
+
+Paectes oculatrix:
+  size: [22, 27]
+  colours: [brown, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: brown moth with pale loops and a large eyespot near each wingtip

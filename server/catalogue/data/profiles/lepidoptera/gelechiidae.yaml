@@ -20,3 +20,24 @@ Gelechiidae:
     es: Estas polillas diminutas tienen junto a la boca dos piezas curvadas como cuernos. Sus orugas comen ocultas en hojas dobladas, semillas o tallos. Algunos adultos giran sobre una hoja como si bailaran.
     de: Diese winzigen Motten haben Mundtaster, die wie Hörner nach oben gebogen sind. Ihre Raupen fressen versteckt in gefalteten Blättern, Samen oder Stängeln. Manche Falter drehen sich auf einem Blatt im Kreis, als würden sie tanzen.
   look: tiny narrow-winged moth with long upcurved palps and fringed wings folded flat
+
+Chionodes mediofuscella:
+  size: [11, 17]
+  colours: [brown, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: tiny narrow moth with tan base and smudged blackish outer wing
+
+Dichomeris flavocostella:
+  size: [15, 18]
+  colours: [black, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small blackish moth with a cream front stripe bearing a tooth
+
+Stegasta bosqueella:
+  size: [10, 13]
+  colours: [black, orange]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: tiny blackish moth with an orange-cream back patch and white spot

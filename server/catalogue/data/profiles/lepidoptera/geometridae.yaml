@@ -39,6 +39,411 @@ Abraxas:
     de: Er sticht nicht, ist aber bitter und ungenießbar. Nimm ihn nicht in den Mund.
   larvaLook: white or yellow looper with black spots or stripes
 
+Abraxas grossulariata:
+  name:
+    fr: Zérène du groseillier
+    de: Stachelbeerspanner
+  colours: [white, black, orange]
+  regions: [europe, northern-asia]
+
+Abraxas sylvata:
+  name:
+    de: Ulmen-Harlekin
+  colours: [white, grey, brown]
+  regions: [europe, northern-asia]
+  danger: mild
+  look: white moth with grey blotches and rusty patches like bird droppings
+
+Alcis repandata:
+  name:
+    fr: Boarmie recourbée
+    de: Wellenlinien-Rindenspanner
+  size: [35, 48]
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: mottled grey-brown flat moth with wavy black lines and scalloped hindwings
+
+Alsophila pometaria:
+  name:
+    fr: Arpenteuse d'automne
+  size: [26, 32]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: glossy grey-brown moth with overlapping wings and jagged pale line, females wingless
+
+Anavitrinella pampinaria:
+  size: [23, 34]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Many grey moths look alike, but this one wears a pale belt. It comes to lights from spring to autumn. Its caterpillar eats everything from clover to apple leaves.
+    fr: Bien des papillons gris se ressemblent, mais celui-ci porte une ceinture claire. Il vient aux lampes du printemps à l'automne. Sa chenille mange de tout, du trèfle au pommier.
+    es: Muchas polillas grises se parecen, pero esta lleva un cinturón claro. Acude a las luces de primavera a otoño. Su oruga come de todo, de trébol a manzano.
+    de: Viele graue Falter ähneln sich, doch dieser trägt einen hellen Gürtel. Er kommt von Frühling bis Herbst ans Licht. Seine Raupe frisst alles von Klee bis Apfellaub.
+  look: mottled grey flat moth with black lines and a pale band on the abdomen
+
+Anticlea vasiliata:
+  size: [25, 32]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: brown triangular moth with dark lines and often a pale central band
+
+Aplocera plagiata:
+  name:
+    en: Treble-bar
+    fr: Triple Raie
+    de: Großer Johanniskrautspanner
+  size: [32, 43]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: pointed grey triangular moth with dark triple-lined bars
+
+Arhodia lasiocamparia:
+  size: [55, 72]
+  colours: [brown, grey]
+  regions: [australia]
+  danger: harmless
+  look: large furry pinkish fawn moth with a faint line and rosy hindwings
+
+Besma quercivoraria:
+  size: [27, 41]
+  colours: [yellow, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: straw angular moth with thin brown lines and veins
+
+Biston betularia:
+  name:
+    en: Peppered Moth
+    fr: Phalène du bouleau
+    es: Mariposa del abedul
+    de: Birkenspanner
+  size: [38, 60]
+  colours: [white, black, grey]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: When factory soot blackened the trees, black moths of this kind hid better and became common. With cleaner air, the speckled ones came back. The caterpillar changes colour to match its twig.
+    fr: Quand la suie des usines a noirci les arbres, les phalènes noires, mieux cachées, sont devenues communes. Avec l'air pur, les claires sont revenues. La chenille prend la couleur de sa branche.
+    es: Cuando el hollín de las fábricas ennegreció los árboles, las negras se ocultaban mejor y se hicieron comunes. Con el aire limpio volvieron las claras. La oruga toma el color de su rama.
+    de: Als Fabrikruß die Bäume schwärzte, waren schwarze Birkenspanner besser getarnt und wurden häufig. Mit sauberer Luft kehrten die hellen zurück. Die Raupe nimmt die Farbe ihres Zweiges an.
+  look: stout long-winged white moth peppered with black, or entirely sooty
+
+Cabera erythemaria:
+  size: [22, 29]
+  colours: [white, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: cream moth dusted yellowish with faint tan lines
+
+Cabera pusaria:
+  name:
+    fr: Cabère virginale
+    de: Weißstirn-Weißspanner
+  size: [25, 32]
+  colours: [white]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: white moth with three thin grey lines
+
+Campaea margaritaria:
+  name:
+    fr: Céladon
+    de: Perlglanzspanner
+  size: [32, 50]
+  colours: [green, white]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: Fresh from its pupa it is soft green, but within days it fades almost to white. It lives in leafy woods. In winter its caterpillar lies along twigs and nibbles bark.
+    fr: À sa naissance, il est vert tendre, mais il blanchit en quelques jours. Il vit dans les bois de feuillus. L'hiver, sa chenille s'allonge sur les rameaux et grignote l'écorce.
+    es: Nace de un verde suave, pero en pocos días queda casi blanca. Vive en bosques frondosos. En invierno, su oruga se tiende en las ramitas y roe la corteza.
+    de: Frisch geschlüpft ist er zartgrün, nach Tagen fast weiß. Er lebt in Laubwäldern. Im Winter liegt seine Raupe an Zweigen und knabbert Rinde.
+  look: pale green moth with straight white lines and tiny red wingtips
+
+Campaea perlata:
+  name:
+    fr: Arpenteuse perlée
+  size: [28, 51]
+  colours: [green, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This moth starts out pale green and fades to pearly white. Its fringed caterpillar eats many kinds of tree leaves and spends the winter pressed against bare bark.
+    fr: Ce papillon naît vert pâle, puis devient blanc perle. Sa chenille frangée mange les feuilles de nombreux arbres et passe l'hiver plaquée sur l'écorce.
+    es: Nace verde pálida y se va volviendo blanca como una perla. Su oruga con flecos come hojas de muchos árboles y pasa el invierno pegada a la corteza.
+    de: Dieser Falter ist erst blassgrün und bleicht dann perlweiß aus. Seine gefranste Raupe frisst an vielen Bäumen und überwintert flach an die Rinde gedrückt.
+  look: pale greenish white moth with two straight white-edged lines
+
+Camptogramma bilineata:
+  colours: [yellow, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Fine ripples cover its golden wings, like those on a seashell. It flits out of hedges as you pass and hides under a leaf. The caterpillar eats chickweed and bedstraw.
+    fr: De fines vagues couvrent ses ailes dorées, comme sur un coquillage. Elle jaillit des haies à ton passage et file sous une feuille. La chenille mange mouron et gaillet.
+    es: Finas ondas cubren sus alas doradas, como en una concha. Sale de los setos cuando pasas y se mete bajo una hoja. La oruga come pamplina y galio.
+    de: Feine Wellen überziehen die goldenen Flügel wie bei einer Muschel. Er huscht vor dir aus der Hecke und schlüpft unter ein Blatt. Die Raupe frisst Vogelmiere und Labkraut.
+  look: golden yellow moth with many fine wavy brown and white lines
+
+Caripeta divisata:
+  size: [27, 38]
+  colours: [grey, brown, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: speckled grey moth with white-edged brown band and white spot
+
+Caripeta piniata:
+  size: [30, 38]
+  colours: [orange, brown, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: orange-brown moth with silvery white lines and streaks
+
+Chiasmia clathrata:
+  colours: [brown, white, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Its wings look like a garden trellis. It flies in sunny meadows and often rests with them half raised, like a butterfly. The caterpillar eats clover and lucerne.
+    fr: Ses ailes ressemblent à un treillis de jardin. Il vole dans les prés ensoleillés et se pose souvent les ailes à demi levées. La chenille mange trèfle et luzerne.
+    es: Sus alas parecen una celosía. Vuela por prados soleados y suele posarse con ellas medio levantadas, como una mariposa. La oruga come trébol y alfalfa.
+    de: Seine Flügel sehen aus wie ein Rankgitter. Er fliegt auf sonnigen Wiesen und hält sie im Sitzen oft halb erhoben. Die Raupe frisst Klee und Luzerne.
+  look: cream or yellowish moth with a dark brown lattice and chequered fringe
+
+Chiasmia emersaria:
+  size: [25, 34]
+  colours: [brown, grey]
+  regions: [southern-asia]
+  danger: harmless
+  look: grey-brown speckled moth with a pale central band and angled hindwings
+
+Chloraspilates bicoloraria:
+  size: [19, 26]
+  colours: [green, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: small green moth with a brown line and dots and tan hindwings
+
+Chlorochlamys chloroleucaria:
+  size: [14, 23]
+  colours: [green]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: This small green moth lives at the edges of fields. Its slim caterpillar eats blackberries and flower petals, and sticks out from them like a stalk.
+    fr: Ce petit papillon vert vit au bord des champs. Sa fine chenille mange mûres et pétales, et s'y dresse comme une petite tige.
+    es: Esta polillita verde vive en los bordes de los campos. Su fina oruga come moras y pétalos, y se queda tiesa sobre ellos como un tallito.
+    de: Dieser kleine grüne Falter lebt an Feldrändern. Seine dünne Raupe frisst Brombeeren und Blütenblätter und steht davon ab wie ein Stiel.
+  look: small grey-green moth with two cream lines and a cream body stripe
+
+Chloroclysta siterata:
+  name:
+    fr: Cidarie à bandes vertes
+    de: Olivgrüner Bindenspanner
+  size: [26, 34]
+  colours: [green, red]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: dark green triangular moth streaked with reddish brown
+
+Chloroclystis filata:
+  size: [18, 24]
+  colours: [brown, grey]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  look: small brown moth with fine wavy lines and often a pale patch
+
+Chloroclystis inductata:
+  size: [15, 21]
+  colours: [brown, grey]
+  regions: [new-zealand-pacific]
+  danger: harmless
+  look: tiny brownish moth with fine wavy bands and spread narrow wings
+
+Cingilia catenaria:
+  size: [30, 40]
+  colours: [white, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: white moth with chains of black dots and an orange head
+
+Circopetes obtusata:
+  size: [50, 65]
+  colours: [grey, brown]
+  regions: [australia]
+  danger: harmless
+  look: grey-brown dry-leaf moth resting with its abdomen bent sideways
+
+Cladara atroliturata:
+  size: [23, 30]
+  colours: [green, white, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: pale green or whitish moth with scribbled black lines
+
+Cladara limitaria:
+  size: [22, 30]
+  colours: [grey, green, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: grey triangular moth mottled with green and brown bands
+
+Colostygia pectinataria:
+  name:
+    fr: Cidarie verdâtre
+    de: Prachtgrüner Bindenspanner
+  size: [22, 28]
+  colours: [green, black]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: mossy green triangular moth with black edge marks and white lines
+
+Colotois pennaria:
+  name:
+    fr: Himère plume
+    de: Federfühler-Herbstspanner
+  size: [35, 48]
+  colours: [orange, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: furry orange-brown moth with two lines, white tip dot and feathery antennae
+
+Comostola laesaria:
+  size: [12, 18]
+  colours: [green]
+  regions: [southern-asia, australia]
+  danger: harmless
+  look: tiny blue-green moth with red and cream spots on each wing
+
+Coryphista meadii:
+  size: [30, 38]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: brown scalloped moth with wavy lines and often an orange-tan band
+
+Costaconvexa centrostrigaria:
+  size: [17, 23]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: This little moth flies from early spring until the frosts. The female wears a darker band than the male. The caterpillar eats knotweed and smartweed.
+    fr: Ce petit papillon vole du début du printemps jusqu'aux gelées. La femelle porte une bande plus sombre que le mâle. La chenille mange les renouées.
+    es: Esta polillita vuela desde el inicio de la primavera hasta las heladas. La hembra lleva una banda más oscura que el macho. La oruga come hierbas silvestres.
+    de: Dieser kleine Falter fliegt vom Vorfrühling bis zum Frost. Das Weibchen trägt eine dunklere Binde als das Männchen. Die Raupe frisst Knöterich.
+  look: small grey moth with a dark bent band and tiny black dots
+
+Crocallis elinguaria:
+  name:
+    fr: Phalène de la mancienne
+    de: Heller Schmuckspanner
+  size: [32, 42]
+  colours: [yellow, brown]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: pale yellow moth with a broad brown band holding a black dot
+
+Crypsiphona ocultaria:
+  size: [38, 50]
+  colours: [grey, white, red]
+  regions: [australia]
+  danger: harmless
+  look: pale grey flat moth with toothed lines, red and black banded beneath
+
+Cyclophora linearia:
+  name:
+    fr: Éphyre trilignée
+    de: Rotbuchen-Gürtelpuppenspanner
+  size: [26, 33]
+  colours: [orange, brown]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: clay-orange moth with three thin dark lines
+
+Cyclophora nanaria:
+  size: [15, 20]
+  colours: [brown, orange]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  danger: harmless
+  look: small speckled tawny moth with a dark-ringed white dot on each wing
+
+Cyclophora packardi:
+  size: [17, 24]
+  colours: [orange, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: orange-tan moth with dotted lines and a ringed white dot on each wing
+
+Cyclophora pendulinaria:
+  size: [17, 26]
+  colours: [white, grey]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: speckled pale grey moth with a small ring on each wing
+
+Declana floccosa:
+  size: [27, 38]
+  colours: [grey, brown]
+  regions: [new-zealand-pacific]
+  danger: harmless
+  look: furry grey moth with variable dark speckles, lines and blotches
+
+Dichorda iridaria:
+  size: [20, 30]
+  colours: [green, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: green moth with bold straight white lines and a speckled front edge
+
+Didymoctenia exsuperata:
+  size: [30, 40]
+  colours: [grey, brown]
+  regions: [australia]
+  danger: harmless
+  look: speckled pale grey flat moth with thin wavy dark lines
+
+Digrammia atrofasciata:
+  size: [22, 28]
+  colours: [grey, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: grey moth with two thick black cross bands
+
+Digrammia continuata:
+  size: [22, 28]
+  colours: [grey, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: grey moth with two bold curved black lines
+
+Digrammia gnophosaria:
+  size: [20, 28]
+  colours: [grey, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: speckled grey-brown moth with dark lines and a small hollow spot
+
+Digrammia ocellinata:
+  size: [21, 27]
+  colours: [grey, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: grey-tan moth with a row of blurred dark spots across the wings
+
+Disclisioprocta stellata:
+  size: [25, 33]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  danger: harmless
+  look: dark brown moth with many fine scalloped lines
+
 Dysphania:
   phrase:
     en: a false tiger moth
@@ -55,6 +460,674 @@ Dysphania:
     de: Seine Farben warnen, dass er ungenießbar ist. Nimm ihn nicht in den Mund.
   larvaLook: bright yellow looper with rows of black or bluish spots
 
+Dysphania militaris:
+  size: [75, 95]
+  colours: [yellow, black, purple]
+  regions: [southern-asia]
+  danger: mild
+  look: large yellow day-flying moth with blue-black spots and dark white-spotted wingtips
+
+Dyspteris abortivaria:
+  size: [20, 28]
+  colours: [green]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: blue-green moth with two white lines and very small hindwings
+
+Dysstroma citrata:
+  name:
+    en: Dark Marbled Carpet
+  size: [26, 36]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  look: marbled triangular moth with jagged grey or black band and rusty edges
+
+Dysstroma hersiliata:
+  size: [24, 31]
+  colours: [grey, orange]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: grey triangular moth with an orange bar near the wing base
+
+Dysstroma truncata:
+  name:
+    en: Common Marbled Carpet
+    fr: Cidarie roussâtre
+  size: [28, 38]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  look: marbled dark triangular moth with a white, grey or orange central patch
+
+Ecliptopera silaceata:
+  name:
+    fr: Cidarie ochracée
+  size: [23, 30]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  look: dark brown triangular moth with white lines pinching the central band
+
+Ectropis crepuscularia:
+  name:
+    en: Engrailed
+    fr: Boarmie crépusculaire
+    de: Zackenbindiger Rindenspanner
+  size: [30, 42]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Fine toothed lines hide this moth on bark from early spring onwards. Its caterpillar is not fussy, and eats both broad leaves and conifer needles.
+    fr: 'De fines lignes dentées la cachent sur l''écorce dès le début du printemps. Sa chenille n''est pas difficile : elle mange feuilles et aiguilles.'
+    es: 'Finas líneas dentadas la ocultan en la corteza desde el inicio de la primavera. Su oruga no es exigente: come tanto hojas como agujas.'
+    de: Feine Zackenlinien tarnen ihn schon im Vorfrühling auf Rinde. Seine Raupe ist nicht wählerisch und frisst Laub ebenso wie Nadeln.
+  look: pale grey-brown flat moth with fine toothed lines and a dark double tooth
+
+Ematurga atomaria:
+  name:
+    fr: Phalène picotée
+  size: [22, 34]
+  colours: [brown, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: On sunny days, these freckled moths rise from heather and grass at every step. Males show off big feathery antennae. The caterpillar eats heather and clover.
+    fr: Par beau temps, ces papillons mouchetés s'envolent de la bruyère à chaque pas. Les mâles arborent de grandes antennes plumeuses. La chenille mange bruyère et trèfle.
+    es: En días de sol, estas polillas pecosas salen del brezo a cada paso. Los machos lucen grandes antenas plumosas. La oruga come brezo y trébol.
+    de: An Sonnentagen fliegen diese gesprenkelten Falter bei jedem Schritt aus der Heide auf. Die Männchen tragen große Federfühler. Die Raupe frisst Heidekraut und Klee.
+  look: speckled ochre or whitish day-flying moth with brown bands and chequered fringe
+
+Ennomos magnaria:
+  size: [43, 60]
+  colours: [orange, yellow, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: It flies in autumn and holds its ragged wings up like a curling maple leaf. Its caterpillar eats tree leaves and is one of the best twig copies in the woods.
+    fr: Il vole en automne et relève ses ailes découpées comme une feuille d'érable. Sa chenille mange les feuilles des arbres et compte parmi les meilleures imitatrices de brindilles.
+    es: Vuela en otoño y levanta sus alas recortadas como una hoja de arce. Su oruga come hojas de árboles y es de las mejores imitadoras de ramitas.
+    de: Er fliegt im Herbst und hebt die zackigen Flügel wie ein welkes Ahornblatt. Seine Raupe frisst Laub und ist eine der besten Zweigkopien im Wald.
+  look: orange-yellow freckled moth with ragged wings held raised like an autumn leaf
+
+Ennomos subsignaria:
+  name:
+    fr: Arpenteuse de l'orme
+  size: [35, 40]
+  colours: [white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: pure white angular moth holding its wings partly raised
+
+Epidesmia tryxaria:
+  size: [30, 38]
+  colours: [brown, grey]
+  regions: [australia]
+  danger: harmless
+  look: grey-tan triangular moth with a long snout and straight dark cross line
+
+Epimecis hortaria:
+  size: [43, 55]
+  colours: [brown, grey, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Big as it is, this zigzagged moth is very hard to spot on bark. Its caterpillar has swollen shoulders and eats tulip tree and sassafras leaves.
+    fr: Malgré sa taille, ce papillon à zigzags est presque invisible sur l'écorce. Sa chenille aux épaules gonflées mange tulipier et sassafras.
+    es: Pese a su tamaño, cuesta mucho ver sus zigzags sobre la corteza. Su oruga de hombros hinchados come tulípero y sasafrás.
+    de: Trotz seiner Größe ist dieser Zickzackfalter auf Rinde kaum zu sehen. Seine Raupe mit den dicken Schultern frisst Tulpenbaum und Sassafras.
+  look: large flat moth with zigzag brown and cream bands and scalloped hindwings
+
+Epirrhoe alternata:
+  name:
+    fr: Alternée
+    de: Graubinden-Labkrautspanner
+  size: [20, 27]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Its brown and white bands look like a patterned carpet. It is easily startled from hedges by day. The caterpillar eats bedstraws, including the sticky one that clings to socks.
+    fr: Ses bandes brunes et blanches rappellent un tapis. De jour, elle s'envole vite des haies. La chenille mange les gaillets, dont celui qui s'accroche aux chaussettes.
+    es: Sus bandas pardas y blancas recuerdan a una alfombra. De día sale fácilmente de los setos. La oruga come galios, incluido el que se pega a los calcetines.
+    de: Seine braun-weißen Binden erinnern an einen Teppich. Tagsüber fliegt er leicht aus Hecken auf. Die Raupe frisst Labkraut, auch das, das an Socken klebt.
+  look: white and grey-brown banded moth with a thin line through the white band
+
+Epirrita autumnata:
+  name:
+    fr: Épirrite automnale
+    de: Birken-Moorwald-Herbstspanner
+  size: [30, 40]
+  colours: [grey]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  look: silvery grey rounded moth with faint wavy darker bands
+
+Epyaxa rosearia:
+  size: [22, 30]
+  colours: [brown]
+  regions: [new-zealand-pacific]
+  danger: harmless
+  look: pinkish or olive-tan triangular moth with a darker wavy band
+
+Erannis defoliaria:
+  name:
+    fr: Hibernie défeuillante
+    de: Großer Frostspanner
+  size: [35, 45]
+  colours: [brown, yellow]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: Males fly on cold nights at the end of the year. The spotted female has no wings and climbs trunks like a spider. In spring the caterpillars eat tree leaves and dangle on threads.
+    fr: Les mâles volent par les nuits froides de fin d'année. La femelle, sans ailes, grimpe aux troncs comme une araignée. Au printemps, les chenilles mangent les feuilles et pendent à des fils.
+    es: Los machos vuelan en las noches frías de fin de año. La hembra no tiene alas y trepa por los troncos como una araña. En primavera, las orugas comen hojas y cuelgan de hilos.
+    de: Die Männchen fliegen in kalten Nächten am Jahresende. Das flügellose Weibchen klettert wie eine Spinne am Stamm hoch. Im Frühling fressen die Raupen Laub und baumeln an Fäden.
+  look: tan moth with dark brown bands, or wingless black-spotted female
+  larvaLook: red-brown looper with yellow side patches
+
+Eubaphe mendica:
+  size: [21, 30]
+  colours: [yellow, grey]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: translucent pale yellow moth with rows of grey blotches
+
+Euchlaena amoenaria:
+  size: [30, 48]
+  colours: [yellow, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: yellowish speckled moth with brown outer band and pale wingtip patch
+
+Euchlaena serrata:
+  size: [38, 52]
+  colours: [yellow, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: yellow moth with broad brown borders and saw-toothed hindwings
+
+Eulithis explanata:
+  size: [26, 35]
+  colours: [white, grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: whitish moth with dark grey-brown bands, abdomen curled up
+
+Euphyia intermediata:
+  size: [20, 27]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: dark brown moth with a sharply toothed central band followed by white
+
+Eupithecia miserulata:
+  size: [12, 20]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: tiny grey-brown moth with long narrow wings held straight out, black dots
+
+Eusarca confusaria:
+  size: [29, 41]
+  colours: [brown, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This straw-coloured moth rises from long grass as you walk by. It has so many look-alikes that it was named confusing. Its caterpillar eats asters and goldenrod.
+    fr: Ce papillon paille s'envole des hautes herbes à ton passage. Il a tant de sosies qu'on le confond souvent. Sa chenille mange asters et verge d'or.
+    es: Esta polilla color paja sale de la hierba alta cuando pasas. Tiene tantas dobles que es fácil confundirla. Su oruga come ásteres y vara de oro.
+    de: Dieser strohfarbene Falter fliegt vor dir aus hohem Gras auf. Er hat so viele Doppelgänger, dass man ihn leicht verwechselt. Seine Raupe frisst Astern und Goldrute.
+  look: pale tan moth with one thin straight brown line and small dots
+
+Eutrapela clemataria:
+  size: [38, 56]
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Hooked wingtips help this large moth pass for a dry leaf. Its caterpillar eats tree leaves and copies a twig, complete with bumps like buds.
+    fr: Le bout crochu de ses ailes le fait passer pour une feuille sèche. Sa chenille mange le feuillage des arbres et imite un rameau, faux bourgeons compris.
+    es: Las puntas curvas de sus alas la hacen pasar por una hoja seca. Su oruga come hojas de árboles e imita una ramita, con bultos como yemas.
+    de: Mit hakigen Flügelspitzen geht er als trockenes Blatt durch. Seine Raupe frisst Laub und ahmt einen Zweig nach, samt falschen Knospen.
+  look: large brown leaf-like moth with hooked tips and a thin straight pale line
+
+Fernaldella fimetaria:
+  size: [18, 25]
+  colours: [brown, yellow, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: small ochre moth holding wings upright, showing white-spotted undersides
+
+Gastrina cristaria:
+  size: [32, 42]
+  colours: [brown, grey]
+  regions: [australia]
+  danger: harmless
+  look: streaked grey-brown moth with zigzag black lines and a crested thorax
+
+Geometra papilionaria:
+  name:
+    fr: Grande Naïade
+  size: [45, 62]
+  colours: [green]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: large bright green moth with fine scalloped white lines
+
+Glena quinquelinearia:
+  size: [22, 30]
+  colours: [grey]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: pale grey flat moth with several thin slanted parallel lines
+
+Glenoides texanaria:
+  size: [16, 24]
+  colours: [grey, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Despite its link with Texas, this small speckled moth lives across much of the eastern United States. It comes to lights near woods until late in the year.
+    fr: Décrit du Texas, ce petit papillon moucheté habite une grande partie de l'est des États-Unis. Il vient aux lampes près des bois jusque tard dans l'année.
+    es: Aunque lleva el nombre de Texas, esta polillita moteada vive en gran parte del este de Estados Unidos. Acude a las luces cerca de bosques hasta fin de año.
+    de: Obwohl nach Texas benannt, lebt dieser kleine Sprenkelfalter in weiten Teilen der östlichen USA. Er kommt in Waldnähe bis spät im Jahr ans Licht.
+  look: small speckled grey flat moth with dark edge spots and a brown outer band
+
+Gymnoscelis rufifasciata:
+  name:
+    fr: Fausse-Eupithécie
+    de: Rotgebänderter Blütenspanner
+  size: [15, 19]
+  colours: [brown, red]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: This tiny moth rests with its wings straight out and can turn up in almost any month. Its caterpillar eats flowers and often matches their colour.
+    fr: Ce minuscule papillon se pose les ailes en croix et se montre presque toute l'année. Sa chenille mange des fleurs et en a souvent la couleur.
+    es: Esta polilla diminuta se posa con las alas en cruz y aparece casi cualquier mes. Su oruga come flores y suele tener su mismo color.
+    de: Dieser Winzling ruht mit gerade abgespreizten Flügeln und taucht fast in jedem Monat auf. Seine Raupe frisst Blüten und hat oft deren Farbe.
+  look: tiny narrow-winged moth with reddish and dark bands, wings held straight out
+
+Haematopis grataria:
+  size: [20, 26]
+  colours: [yellow, red]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Yellow with pink stripes, this moth flies by day over lawns and fields. Males have antennae like feathers. The caterpillar eats chickweed and clover.
+    fr: Jaune rayé de rose, il vole de jour sur les pelouses et les champs. Les mâles ont des antennes en plumes. La chenille mange mouron et trèfle.
+    es: Amarilla con rayas rosas, vuela de día sobre céspedes y campos. Los machos tienen antenas como plumas. La oruga come pamplina y trébol.
+    de: Gelb mit rosa Streifen fliegt er tagsüber über Rasen und Felder. Die Männchen haben Fühler wie Federn. Die Raupe frisst Vogelmiere und Klee.
+  look: yellow moth with two pink bands, pink dot and pink fringe
+
+Heliomata cycladata:
+  size: [17, 22]
+  colours: [black, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small blackish moth with large cream patches and an orange collar
+
+Hemithea aestivaria:
+  name:
+    fr: Phalène sillonnée
+    de: Gebüsch-Grünspanner
+  size: [24, 32]
+  colours: [green]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  look: dull green moth with pointed hindwings, white lines and chequered fringe
+
+Heterophleps triguttaria:
+  size: [18, 24]
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: pale tan moth with three black spots on each front edge
+
+Hethemia pistasciaria:
+  size: [17, 28]
+  colours: [green]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: dull green or orange-tan moth with faint lines and angled hindwings
+
+Horisme intestinata:
+  size: [24, 33]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: tan wood-grained flat moth with fine parallel lines and scalloped hindwings
+
+Hypagyrtis unipunctata:
+  size: [22, 45]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: mottled tan scalloped moth with a pale spot near each wingtip
+
+Hypomecis punctinalis:
+  name:
+    fr: Boarmie pointillée
+    de: Aschgrauer Rindenspanner
+  size: [40, 52]
+  colours: [grey, brown]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: pale grey flat moth with toothed lines and a small hindwing ring
+
+Hyposidra talaca:
+  size: [30, 55]
+  colours: [brown, grey]
+  regions: [southern-asia, australia]
+  danger: harmless
+  look: dark grey-brown moth with long hooked forewings and faint bands
+
+Idaea aversata:
+  name:
+    fr: Impolie
+    de: Breitgebänderter Staudenspanner
+  size: [23, 30]
+  colours: [brown, grey]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: 'It comes in two styles: with a dark ribbon across the wings, or with only thin lines. Both visit windows on summer nights. The caterpillar eats dandelion and dock.'
+    fr: 'Elle existe en deux modèles : avec un ruban sombre, ou avec de simples lignes. Tous deux viennent aux fenêtres les nuits d''été. La chenille mange pissenlit et oseille.'
+    es: 'Hay dos modelos: con una cinta oscura en las alas o solo con líneas finas. Ambos visitan las ventanas en verano. La oruga come diente de león y acedera.'
+    de: 'Es gibt ihn in zwei Ausführungen: mit dunklem Band oder nur mit dünnen Linien. Beide kommen in Sommernächten ans Fenster. Die Raupe frisst Löwenzahn und Ampfer.'
+  look: sandy moth with thin lines or a dark ribbon and small black dots
+
+Idaea biselata:
+  name:
+    fr: Truie
+    de: Breitgesäumter Zwergspanner
+  size: [16, 22]
+  colours: [white, brown]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: small cream moth with black dots and grey-brown clouded outer band
+
+Idaea degeneraria:
+  name:
+    fr: Acidalie dégénérée
+    de: Zweifarbiger Doppellinien-Zwergspanner
+  size: [22, 29]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: pale buff moth with reddish brown inner band and front edge
+
+Idaea demissaria:
+  size: [14, 19]
+  colours: [brown, red]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: tiny tan moth with reddish outer borders
+
+Idaea dimidiata:
+  name:
+    fr: Acidalie écussonnée
+    de: Braungewinkelter Zwergspanner
+  size: [13, 20]
+  colours: [white, brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: This little dotted moth likes damp hedges and ditches. Its caterpillar nibbles cow parsley and withered leaves, and sleeps through the winter while still small.
+    fr: Ce petit papillon pointillé aime les haies et les fossés humides. Sa chenille grignote cerfeuil sauvage et feuilles fanées, et hiverne encore toute petite.
+    es: Esta polillita punteada prefiere setos y zanjas húmedas. Su oruga come perifollo silvestre y hojas marchitas, y pasa el invierno siendo aún pequeña.
+    de: Dieser gepunktete Zwerg mag feuchte Hecken und Gräben. Seine Raupe knabbert Wiesenkerbel und welke Blätter und überwintert noch ganz klein.
+  look: small straw moth with black dots and a brown smudge at the wing corner
+
+Idaea rusticata:
+  name:
+    fr: Acidalie campagnarde
+    de: Südlicher Zwergspanner
+  size: [15, 20]
+  colours: [white, brown]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: tiny white moth with a dark brown central band
+
+Idaea seriata:
+  name:
+    fr: Vieillie
+    de: Grauer Zwergspanner
+  size: [15, 21]
+  colours: [grey, white]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: Looking like a smudge of dust, this tiny moth sits on house walls, even in big cities. Its caterpillar lives on ivy and dry leaves, sometimes in window boxes.
+    fr: Pareil à une trace de poussière, ce petit papillon se pose sur les murs, même en ville. Sa chenille vit de lierre et de feuilles sèches, parfois dans les jardinières.
+    es: Parece una mancha de polvo y se posa en las paredes, incluso en grandes ciudades. Su oruga vive de hiedra y hojas secas, a veces en macetas.
+    de: Wie ein Staubfleck sitzt dieser Winzling an Hauswänden, selbst in Großstädten. Seine Raupe lebt von Efeu und trockenem Laub, manchmal im Blumenkasten.
+  look: tiny dusty grey-white moth with dotted lines and black central dots
+
+Idaea tacturata:
+  size: [13, 20]
+  colours: [white, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: tiny whitish moth with dotted tan lines
+
+Idiodes apicata:
+  size: [38, 48]
+  colours: [brown]
+  regions: [australia]
+  danger: harmless
+  look: brown leaf-like moth with pointed tips and one straight line
+
+Ilexia intractata:
+  size: [21, 31]
+  colours: [brown, orange]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: ruddy tan moth with faint bands and a black dot on each wing
+
+Iridopsis defectaria:
+  size: [24, 36]
+  colours: [grey, brown]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Brown shadows along its wavy lines make it look like weathered wood. It flies nearly all year where winters are mild. The caterpillar eats oak, willow and cherry.
+    fr: Ses lignes ombrées de brun lui donnent l'air d'un vieux bois. Il vole presque toute l'année là où l'hiver est doux. La chenille mange chêne, saule et cerisier.
+    es: Sus líneas sombreadas de marrón la hacen parecer madera vieja. Vuela casi todo el año donde el invierno es suave. La oruga come roble, sauce y cerezo.
+    de: Braune Schatten an den Wellenlinien lassen ihn wie verwittertes Holz wirken. In milden Gegenden fliegt er fast ganzjährig. Die Raupe frisst Eiche, Weide und Kirsche.
+  look: pale grey flat moth with thin black lines shaded by warm brown bands
+
+Iridopsis larvaria:
+  size: [26, 36]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: pale grey flat moth with sharply bent black lines and brown shading
+
+Isturgia dislocaria:
+  size: [22, 30]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: grey-tan speckled moth with pale veins and dark broken lines
+
+Lambdina fiscellaria:
+  name:
+    fr: Arpenteuse de la pruche
+  size: [30, 45]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: These moths flutter through forests in autumn. Their caterpillars are wasteful eaters, taking one bite from a needle and moving on. In some years they turn whole fir forests brown.
+    fr: 'Ces papillons volettent en forêt à l''automne. Leurs chenilles gaspillent : une bouchée par aiguille, et elles passent à la suivante. Certaines années, des sapinières entières brunissent.'
+    es: 'Revolotean por los bosques en otoño. Sus orugas son derrochadoras: muerden una aguja y pasan a otra. Algunos años dejan pardos bosques enteros de abetos.'
+    de: Diese Falter flattern im Herbst durch den Wald. Ihre Raupen beißen jede Nadel nur an und ziehen weiter. In manchen Jahren werden so ganze Tannenwälder braun.
+  look: thin tan moth with angled wings and two dark lines edged orange
+
+Leptostales pannaria:
+  size: [13, 18]
+  colours: [red, yellow, brown]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: tiny reddish brown moth with wavy yellowish bands
+
+Ligdia adustata:
+  name:
+    fr: Phalène du fusain
+  size: [20, 26]
+  colours: [white, brown]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: cream moth with scorched brown and blue-black base and outer band
+
+Lobocleta ossularia:
+  size: [13, 19]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: tiny speckled tan moth with several wavy brown lines and black dots
+
+Lobophora nivigerata:
+  size: [21, 26]
+  colours: [grey, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: powdery whitish moth with broad forewings and grey bands
+
+Lomaspilis marginata:
+  name:
+    fr: Bordure entrecoupée
+    de: Schwarzrand-Harlekin
+  size: [22, 28]
+  colours: [white, black]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: white moth with irregular blackish brown blotched borders
+
+Lomographa glomeraria:
+  size: [22, 26]
+  colours: [grey, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: pale dusted grey moth with faint lines and small dark dots
+
+Lomographa vestaliata:
+  size: [17, 25]
+  colours: [white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: plain satiny translucent white moth with rounded wings
+
+Lytrosis unitaria:
+  size: [45, 60]
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: large flat wood-grained brown moth with black lines and scalloped hindwings
+
+Macaria aemulataria:
+  size: [20, 25]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: pale tan moth with a dark pawprint mark and notched wingtips
+
+Macaria alternata:
+  name:
+    fr: Philobie alternée
+    de: Dunkelgrauer Eckflügelspanner
+  size: [22, 30]
+  colours: [grey, brown]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: greyish moth with a dark pawprint, grey band and notched wingtips
+
+Macaria bisignata:
+  size: [21, 28]
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: tan moth with an orange-red head and a brown spot near the wingtip
+
+Macaria liturata:
+  name:
+    fr: Philobie effacée
+    de: Violettgrauer Eckflügelspanner
+  size: [24, 32]
+  colours: [grey, orange]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: violet-grey moth with a tawny orange band and head
+
+Macaria pustularia:
+  size: [18, 27]
+  colours: [white, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: In early summer, these white moths can gather at lights like snowflakes. Their green inchworms feed on maple leaves and drop on a thread when shaken.
+    fr: Au début de l'été, ces papillons blancs tourbillonnent aux lampes comme des flocons. Leurs chenilles vertes mangent l'érable et descendent sur un fil si on les secoue.
+    es: Al empezar el verano, estas polillas blancas llegan a las luces como copos de nieve. Sus orugas verdes comen arce y se descuelgan por un hilo si las sacuden.
+    de: Im Frühsommer wirbeln diese weißen Falter wie Schneeflocken um Lampen. Ihre grünen Raupen fressen Ahorn und seilen sich bei Erschütterung ab.
+  look: white moth with thin golden-brown lines starting from spots on the front edge
+
+Melanchroia chephise:
+  size: [28, 36]
+  colours: [black, white, orange]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Its black wings look dipped in white paint. It visits flowers by day in warm places. Its yellow and black caterpillars can strip a snowbush hedge bare.
+    fr: Ses ailes noires semblent trempées dans la peinture blanche. Il butine de jour dans les pays chauds. Ses chenilles jaune et noir peuvent dépouiller une haie entière.
+    es: Sus alas negras parecen mojadas en pintura blanca. Visita flores de día en zonas cálidas. Sus orugas amarillas y negras pueden pelar un seto entero.
+    de: Seine schwarzen Flügel wirken wie in weiße Farbe getaucht. In warmen Ländern besucht er tagsüber Blüten. Die gelb-schwarzen Raupen können ganze Hecken kahl fressen.
+  look: velvety blue-black day-flying moth with white wingtips and orange thorax
+
+Melanodes anthracitaria:
+  size: [42, 52]
+  colours: [black]
+  regions: [australia]
+  danger: harmless
+  look: sooty black flat moth with fine lines, sometimes blotched yellow
+
+Melanolophia canadaria:
+  size: [28, 36]
+  colours: [brown, grey]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: mottled grey-brown flat moth with rows of dark dots
+
+Melanolophia imitata:
+  size: [32, 42]
+  colours: [grey, brown]
+  regions: [western-north-america]
+  danger: harmless
+  look: mottled grey-brown flat moth with dotted scalloped lines
+
+Mellilla xanthometata:
+  size: [16, 22]
+  colours: [brown, orange]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small moth with grey-brown forewings and bright orange hindwings
+
+Mesoleuca ruficillata:
+  size: [22, 29]
+  colours: [white, brown, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: white moth with dark brown wing bases and dark tip patches
+
+Metanema inatomaria:
+  size: [26, 36]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: pale grey angular moth with yellowish lines and a chestnut spot near the tip
+
 Milionia zonea:
   size: [50, 60]
   colours: [black, orange, blue]
@@ -66,3 +1139,541 @@ Milionia zonea:
     es: Guarda el veneno de los árboles que comió de oruga. No te la lleves a la boca.
     de: Er speichert Gift aus seinen Raupenbäumen. Nimm ihn nicht in den Mund.
   look: velvety black moth with metallic blue streaks and orange bands
+
+Nematocampa resistaria:
+  size: [19, 25]
+  colours: [yellow, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: The moth looks like a half-rotted leaf. Its caterpillar, which feeds on many trees, has curly tentacles on its back that stretch out when it is alarmed.
+    fr: Le papillon ressemble à une feuille à demi décomposée. Sa chenille, qui vit sur de nombreux arbres, a sur le dos des tentacules qui se déroulent en cas d'alerte.
+    es: La polilla parece una hoja medio podrida. Su oruga, que come en muchos árboles, tiene en el lomo unos tentáculos que se estiran cuando se alarma.
+    de: Der Falter gleicht einem halb verrotteten Blatt. Seine Raupe frisst an vielen Bäumen und hat Tentakel auf dem Rücken, die sich bei Gefahr ausstrecken.
+  look: cream moth with brown netted veins and purplish brown outer patches
+  larvaLook: brown looper with four curled white-tipped filaments on its back
+
+Nemoria bistriaria:
+  size: [20, 27]
+  colours: [green, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: green or tan moth with white lines, pinkish fringe and ringed abdominal spots
+
+Nemoria lixaria:
+  size: [20, 30]
+  colours: [green, white, red]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: green moth with wavy white lines, red edging and ringed abdominal spots
+
+Nemoria mimosaria:
+  size: [20, 27]
+  colours: [green, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: pale green moth with two white lines and white fringe
+
+Neoalcis californiaria:
+  size: [28, 38]
+  colours: [brown, grey]
+  regions: [western-north-america]
+  danger: harmless
+  look: mottled brown flat moth with wavy black lines
+
+Nepytia canosaria:
+  size: [28, 35]
+  colours: [grey, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: pale grey moth with two toothed dark lines and a yellowish head
+
+Obeidia tigrata:
+  size: [55, 70]
+  colours: [orange, black, white]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: long-winged orange moth spotted with black, with white hindwing bases
+
+Odezia atrata:
+  name:
+    de: Schwarzspanner
+  colours: [black]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: sooty black day-flying moth with tiny white wingtips
+
+Operophtera bruceata:
+  name:
+    fr: Arpenteuse de Bruce
+  size: [25, 33]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: translucent grey-brown moth with fine scalloped lines and dotted veins
+
+Operophtera brumata:
+  name:
+    fr: Cheimatobie
+  size: [22, 30]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  look: thin grey-brown moth with faint bands, or female with stubby wings
+
+Opisthograptis luteolata:
+  name:
+    de: Gelbspanner
+  colours: [yellow, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Bright as a lemon, this moth flutters along hedges at dusk. Its caterpillar eats hawthorn and blackthorn, and has a bump on its back just like a thorn.
+    fr: Jaune citron, elle volette le long des haies au crépuscule. Sa chenille mange aubépine et prunellier, et porte sur le dos une bosse qui imite une épine.
+    es: Amarilla como un limón, revolotea por los setos al anochecer. Su oruga come espino y endrino, y tiene en el lomo un bulto igual que una espina.
+    de: Zitronengelb flattert er in der Dämmerung an Hecken entlang. Seine Raupe frisst Weißdorn und Schlehe und hat einen Höcker, der wie ein Dorn aussieht.
+  look: bright yellow moth with chestnut marks along the front edge
+
+Orthonama obstipata:
+  name:
+    fr: Escortée
+    de: Wandernder Blattspanner
+  size: [15, 22]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: Small as it is, this moth crosses seas on the wind. The darker female wears a white-ringed spot like a gem. The caterpillar eats many low plants.
+    fr: Tout petit, ce papillon traverse pourtant les mers avec le vent. La femelle, plus sombre, porte un point cerclé de blanc comme un bijou. La chenille mange des plantes basses.
+    es: Aunque es pequeña, cruza mares con el viento. La hembra, más oscura, lleva un punto con aro blanco, como una joya. La oruga come muchas plantas bajas.
+    de: So klein er ist, überquert er mit dem Wind Meere. Das dunklere Weibchen trägt einen weiß umringten Punkt wie ein Juwel. Die Raupe frisst niedrige Kräuter.
+  look: small tan moth with dark band, or maroon with a white-ringed dot
+
+Ourapteryx sambucaria:
+  name:
+    de: Nachtschwalbenschwanz
+  colours: [yellow, white]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: large pale lemon moth with thin lines and short pointed tails
+
+Paleacrita vernata:
+  name:
+    fr: Arpenteuse du printemps
+  size: [22, 35]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: silky grey moth with dark vein dashes, females wingless
+
+Pasiphila rectangulata:
+  name:
+    fr: Eupithécie rectangulaire
+    de: Obstbaum-Blütenspanner
+  size: [17, 21]
+  colours: [green, black]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  look: tiny green or blackish moth with wavy black lines and dark belt
+
+Patalene olyzonaria:
+  size: [21, 30]
+  colours: [brown, orange]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This rusty moth with hooked wings lives near junipers and cedars. Its caterpillar is patterned so like their scaly twigs that it is nearly impossible to find.
+    fr: Ce papillon roux aux ailes crochues vit près des genévriers et des thuyas. Sa chenille imite si bien leurs rameaux écailleux qu'elle est presque introuvable.
+    es: Esta polilla rojiza de alas ganchudas vive cerca de enebros y tuyas. Su oruga imita tan bien sus ramitas escamosas que es casi imposible hallarla.
+    de: Dieser rostbraune Falter mit Hakenflügeln lebt an Wacholder und Lebensbaum. Seine Raupe gleicht den schuppigen Zweigen so sehr, dass man sie kaum findet.
+  look: orange-brown moth with hooked wingtips and a straight line bent near the tip
+
+Peribatodes rhomboidaria:
+  name:
+    fr: Boarmie rhomboïdale
+    de: Rauten-Rindenspanner
+  size: [32, 45]
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: Spread flat on a trunk or fence, it almost disappears. It is common in gardens, where its twig-like caterpillar eats ivy, privet and hawthorn.
+    fr: À plat sur un tronc ou une clôture, elle disparaît presque. Elle est commune au jardin, où sa chenille en brindille mange lierre, troène et aubépine.
+    es: Extendida sobre un tronco o una cerca, casi desaparece. Es común en jardines, donde su oruga con forma de ramita come hiedra, aligustre y espino.
+    de: Flach an Stamm oder Zaun ist er fast unsichtbar. Er ist häufig in Gärten, wo seine Zweigraupe Efeu, Liguster und Weißdorn frisst.
+  look: speckled grey-brown flat moth with dark lines converging at the inner edge
+
+Perizoma alchemillata:
+  name:
+    fr: Périzome coupée
+    de: Hohlzahn-Kapselspanner
+  size: [14, 20]
+  colours: [brown, white]
+  regions: [eastern-north-america, europe, northern-asia]
+  danger: harmless
+  look: small grey-brown moth with a wavy double white band
+
+Phaeoura quernaria:
+  size: [37, 56]
+  colours: [brown, black, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: stout dark brown moth with black lines and irregular white patches
+
+Phigalia strigataria:
+  size: [28, 38]
+  colours: [grey]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: speckled olive-grey moth with thin dark lines and feathery antennae
+
+Phigalia titea:
+  size: [30, 40]
+  colours: [grey, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: pale speckled grey moth with black lines, females with stubby wings
+
+Pholodes sinistraria:
+  size: [45, 60]
+  colours: [brown, grey]
+  regions: [australia]
+  danger: harmless
+  look: large flat brown moth with fine wavy lines and scalloped edges
+
+Phrissogonus laticostata:
+  size: [14, 20]
+  colours: [grey, brown]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: The male has an odd tuft on the front of each wing, like a shoulder pad. The caterpillar eats flowers, including wattle, and sometimes nibbles young apples.
+    fr: Le mâle porte une drôle de touffe à l'avant de chaque aile, comme une épaulette. La chenille mange des fleurs, dont le mimosa, et grignote parfois les jeunes pommes.
+    es: El macho tiene un curioso mechón delante de cada ala, como una hombrera. La oruga come flores, como las de acacia, y a veces manzanas tiernas.
+    de: Das Männchen hat vorn an jedem Flügel ein Büschel wie ein Schulterpolster. Die Raupe frisst Blüten, etwa von Akazien, und benagt manchmal junge Äpfel.
+  look: tiny grey-brown moth with spread wings, males with a tuft on the front edge
+
+Plagodis alcoolaria:
+  size: [26, 35]
+  colours: [yellow, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: pale yellow moth with two brown bands and a hollow spot
+
+Plagodis phlogosaria:
+  size: [22, 35]
+  colours: [brown, orange, purple]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: tan moth with straight purplish lines and a scorched notched corner
+
+Plagodis pulveraria:
+  name:
+    fr: Numérie poudrée
+    de: Pulverspanner
+  size: [28, 36]
+  colours: [brown, orange]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  look: speckled reddish tan moth with a broad darker central band
+
+Plagodis serinaria:
+  size: [27, 36]
+  colours: [yellow, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: pale yellow moth with blurred pinkish brown bands
+
+Pleuroprucha insulsaria:
+  size: [14, 21]
+  colours: [brown, yellow]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: This tiny tan moth often sits on lit walls in late summer. Its caterpillar prefers flowers to leaves, and even nibbles the silky threads of corn cobs.
+    fr: Ce petit papillon beige se pose souvent sur les murs éclairés en fin d'été. Sa chenille préfère les fleurs aux feuilles et grignote même les soies du maïs.
+    es: Esta polillita canela suele posarse en paredes iluminadas a finales del verano. Su oruga prefiere las flores a las hojas y hasta come los pelos del maíz.
+    de: Dieser kleine beige Falter sitzt im Spätsommer oft an hellen Wänden. Seine Raupe mag Blüten lieber als Blätter und knabbert sogar Maisfäden.
+  look: small speckled tan moth with faint wavy lines and dotted margins
+
+Prasinocyma semicrocea:
+  size: [22, 30]
+  colours: [green]
+  regions: [australia]
+  danger: harmless
+  look: green moth with faint wavy white lines and a pale front edge
+
+Probole amicaria:
+  size: [23, 35]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: cream moth with reddish brown outer wing bounded by a pointed line
+
+Prochoerodes lineola:
+  size: [35, 50]
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: One straight line turns this moth into a dead leaf with a middle vein. Its caterpillar eats maple and many other plants, and poses as a stick by day.
+    fr: Une ligne droite change ce papillon en feuille morte avec sa nervure. Sa chenille mange l'érable et bien d'autres plantes, et joue au bâton le jour.
+    es: Una línea recta convierte a esta polilla en una hoja seca con su nervio. Su oruga come arce y muchas otras plantas, y de día se hace pasar por un palito.
+    de: Eine gerade Linie macht diesen Falter zum welken Blatt mit Mittelrippe. Seine Raupe frisst Ahorn und vieles mehr und spielt tagsüber Stöckchen.
+  look: tan leaf-like moth with pointed wings and one straight line across them
+
+Protoboarmia porcelaria:
+  size: [25, 32]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Speckled like old china, this moth rests on tree trunks in summer. Its caterpillar eats conifer needles and leaves, and sits out the winter half grown.
+    fr: Moucheté comme une vieille porcelaine, il se pose sur les troncs en été. Sa chenille mange aiguilles et feuilles, et hiverne à mi-croissance.
+    es: Moteada como porcelana antigua, descansa en los troncos en verano. Su oruga come agujas y hojas, y pasa el invierno a medio crecer.
+    de: Gesprenkelt wie altes Porzellan ruht er im Sommer an Stämmen. Seine Raupe frisst Nadeln und Blätter und überwintert halb erwachsen.
+  look: mottled grey flat moth with dotted scalloped lines and dark edge spots
+
+Psamatodes abydata:
+  size: [22, 28]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: This American moth has hopped from island to island right across the Pacific. Its green caterpillar eats the feathery leaves of acacias and their relatives.
+    fr: Ce papillon américain a traversé tout le Pacifique d'île en île. Sa chenille verte mange les fines feuilles des acacias et d'arbres voisins.
+    es: Esta polilla americana ha cruzado todo el Pacífico de isla en isla. Su oruga verde come las finas hojas de acacias y árboles parecidos.
+    de: Dieser amerikanische Falter ist von Insel zu Insel über den ganzen Pazifik gelangt. Seine grüne Raupe frisst die Fiederblätter von Akazien und Verwandten.
+  look: tan moth with darker outer band, dotted line and angled hindwings
+
+Pseudocoremia suavis:
+  size: [26, 35]
+  colours: [brown, grey]
+  regions: [new-zealand-pacific]
+  danger: harmless
+  look: mottled brown moth with wavy dark lines and yellowish hindwings
+
+Pseudopanthera macularia:
+  colours: [yellow, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: yellow day-flying moth with dark brown leopard blotches
+
+Rhodometra sacraria:
+  name:
+    fr: Phalène sacrée
+    de: Rotgestreifter Wanderspanner
+  size: [22, 28]
+  colours: [yellow, red]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: It folds its pink-striped wings into a steep tent on dry stalks. Warm winds carry it from Africa far into Europe. The caterpillar eats knotgrass.
+    fr: Elle replie en tente ses ailes rayées de rose sur les tiges sèches. Les vents chauds la portent d'Afrique jusqu'au nord de l'Europe. La chenille mange la renouée.
+    es: Pliega sus alas con raya rosa como una tienda sobre tallos secos. Los vientos cálidos la llevan de África al norte de Europa. La oruga come centinodia.
+    de: An dürren Halmen faltet er die rosa gestreiften Flügel zum steilen Zelt. Warme Winde tragen ihn von Afrika weit nach Europa. Die Raupe frisst Vogelknöterich.
+  look: pale yellow moth with a pink diagonal stripe, wings held in a steep tent
+
+Sabulodes aegrotata:
+  size: [35, 45]
+  colours: [yellow, brown]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  look: pale buff speckled moth with faint grey bands
+
+Scopula immorata:
+  name:
+    fr: Acidalie hardie
+    de: Marmorierter Kleinspanner
+  size: [22, 28]
+  colours: [grey, brown]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: speckled grey-brown moth with wavy dark bands and chequered fringe
+
+Scopula limboundata:
+  size: [20, 30]
+  colours: [white, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Its wings seem trimmed with lace. It rests flat on leaves in summer woods. The thread-thin caterpillar eats blueberry, clover and other plants.
+    fr: Ses ailes semblent bordées de dentelle. L'été, il se pose à plat sur les feuilles des bois. Sa chenille, fine comme un fil, mange myrtille, trèfle et autres plantes.
+    es: Sus alas parecen bordadas con encaje. En verano se posa plana en las hojas del bosque. Su oruga, fina como un hilo, come arándano, trébol y otras plantas.
+    de: Seine Flügel wirken wie mit Spitze besetzt. Im Sommerwald ruht er flach auf Blättern. Die fadendünne Raupe frisst Heidelbeere, Klee und anderes.
+  look: cream moth with wavy tan lines and often dark lacy border blotches
+
+Scopula rubraria:
+  size: [18, 23]
+  colours: [brown, orange]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: In Australia and New Zealand, clouds of these little moths rise from dry paddocks in late summer. Their thin caterpillars eat plantain leaves.
+    fr: En Australie et en Nouvelle-Zélande, ces petits papillons s'envolent en nuées des prés secs en fin d'été. Leurs fines chenilles mangent le plantain.
+    es: En Australia y Nueva Zelanda, nubes de estas polillitas salen de los pastos secos a finales del verano. Sus finas orugas comen llantén.
+    de: In Australien und Neuseeland fliegen im Spätsommer Wolken dieser kleinen Falter von trockenen Weiden auf. Ihre dünnen Raupen fressen Wegerich.
+  look: small reddish tan moth with wavy grey-brown lines and black dots
+
+Scotopteryx chenopodiata:
+  name:
+    fr: Phalène de l'ansérine
+    de: Braunbinden-Wellenstriemenspanner
+  size: [28, 36]
+  colours: [brown]
+  regions: [europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: A broad stripe in shades of toffee crosses its wings. It flutters up from long grass in high summer. The caterpillar eats vetch and clover.
+    fr: Une large bande aux tons caramel barre ses ailes. Elle s'envole des hautes herbes en plein été. La chenille mange vesce et trèfle.
+    es: Una ancha franja de tonos caramelo cruza sus alas. Sale de la hierba alta en pleno verano. La oruga come veza y trébol.
+    de: Ein breites Band in Karamelltönen quert seine Flügel. Im Hochsommer flattert er aus hohem Gras auf. Die Raupe frisst Wicken und Klee.
+  look: warm brown triangular moth with a broad shaded band and small tip streak
+
+Sicya macularia:
+  size: [26, 36]
+  colours: [yellow, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: bright yellow moth with pointed wings and pinkish brown outer patches
+
+Sigilliclystis insigillata:
+  size: [15, 20]
+  colours: [brown]
+  regions: [australia]
+  danger: harmless
+  look: tiny brown moth with curved fine lines and humped front wing edges
+
+Siona lineata:
+  name:
+    de: Hartheu-Spanner
+  colours: [white]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: white moth with dark veins, clearest on the underside
+
+Synchlora aerata:
+  size: [15, 24]
+  colours: [green, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Its caterpillar dresses up! It fixes bits of petal to its back to hide on the flower it is eating, and changes them when they wilt.
+    fr: Sa chenille se déguise ! Elle fixe des bouts de pétales sur son dos pour se cacher sur la fleur qu'elle mange, et les change quand ils fanent.
+    es: ¡Su oruga se disfraza! Se pega trocitos de pétalo en el lomo para ocultarse en la flor que come, y los cambia cuando se marchitan.
+    de: Seine Raupe verkleidet sich! Sie heftet sich Blütenstückchen auf den Rücken, um auf ihrer Futterblume nicht aufzufallen, und wechselt sie, wenn sie welken.
+  look: small green moth with wavy white lines and a white abdominal stripe
+  larvaLook: small looper covered in attached petal fragments on a flower head
+
+Synchlora frondaria:
+  size: [14, 22]
+  colours: [green, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: This little emerald of warm lands has white zigzags on its wings. Its caterpillar feeds on daisy-like flowers, hidden under a costume of chewed petals.
+    fr: Cette petite émeraude des pays chauds a des zigzags blancs sur les ailes. Sa chenille mange des fleurs, cachée sous un costume de pétales découpés.
+    es: Esta pequeña esmeralda de tierras cálidas tiene zigzags blancos en las alas. Su oruga come margaritas, oculta bajo un traje de pétalos recortados.
+    de: Dieser kleine Smaragd warmer Länder hat weiße Zacken auf den Flügeln. Seine Raupe frisst Korbblüten, versteckt unter einem Kostüm aus Blütenschnipseln.
+  look: small green moth with jagged white lines and a white abdominal stripe
+
+Tetracis cachexiata:
+  size: [34, 50]
+  colours: [white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: creamy white moth with one straight slanted orange-brown line
+
+Tetracis crocallata:
+  size: [28, 45]
+  colours: [yellow, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: yellow angular moth with a slanted brown line and small dot
+
+Timandra amaturaria:
+  size: [20, 28]
+  colours: [brown, red]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: tan pointed-winged moth with a straight red-brown line from tip to tip
+
+Timandra comae:
+  colours: [brown, red]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: A red line runs from one wingtip to the other, like a vein. Look for this moth in damp, weedy places. Its caterpillar eats dock and sorrel.
+    fr: Une ligne rouge court d'un bout à l'autre de ses ailes, comme une veine. Cherche-la dans les friches humides. Sa chenille mange patience et oseille.
+    es: Una línea roja va de punta a punta de sus alas, como una vena. Búscala en herbazales húmedos. Su oruga come acederas.
+    de: Eine rote Linie läuft wie eine Ader von Flügelspitze zu Flügelspitze. Suche ihn an feuchten, krautigen Stellen. Seine Raupe frisst Ampfer.
+  look: cream pointed-winged moth with a red diagonal line and pink fringes
+
+Traminda aventiaria:
+  size: [24, 32]
+  colours: [green, brown]
+  regions: [southern-asia, australia]
+  danger: harmless
+  look: green or tan moth with hooked wingtips, a straight line and ringed spot
+
+Trichodezia albovittata:
+  size: [20, 25]
+  colours: [black, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Its white stripes flicker as it flies by day through damp, shady woods. It is often taken for a butterfly. The caterpillar eats jewelweed.
+    fr: Ses bandes blanches clignotent quand il vole de jour dans les bois humides. On le prend souvent pour un papillon de jour. La chenille mange l'impatiente.
+    es: Sus franjas blancas parpadean cuando vuela de día por bosques húmedos. Suele confundirse con una mariposa. La oruga come balsaminas silvestres.
+    de: Seine weißen Streifen flackern, wenn er tagsüber durch feuchte Wälder fliegt. Oft hält man ihn für einen Tagfalter. Die Raupe frisst Springkraut.
+  look: small black day-flying moth with one white bar across each forewing
+
+Triphosa haesitata:
+  name:
+    en: American Tissue Moth
+  size: [34, 45]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: glossy grey-brown moth with many wavy lines and scalloped hindwings
+
+Xanthorhoe ferrugata:
+  name:
+    fr: Rouillée
+  size: [18, 25]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  look: small moth with dark or reddish central band and twin outer spots
+
+Xanthorhoe fluctuata:
+  name:
+    fr: Incertaine
+    de: Garten-Blattspanner
+  size: [22, 30]
+  colours: [white, grey, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: On a shed wall, this moth could be a splash of bird dropping. It likes gardens, where its caterpillar eats cabbage, wallflowers and their relatives.
+    fr: Sur le mur d'une cabane, elle passe pour une fiente d'oiseau. Elle aime les jardins, où sa chenille mange choux, giroflées et plantes voisines.
+    es: En una pared podría pasar por caca de pájaro. Le gustan los huertos, donde su oruga come coles, alhelíes y plantas parecidas.
+    de: An der Schuppenwand könnte er ein Vogelklecks sein. Er mag Gärten, wo seine Raupe Kohl, Goldlack und verwandte Pflanzen frisst.
+  look: greyish white triangular moth with three dark blotches along the front edge
+
+Xanthorhoe lacustrata:
+  size: [20, 26]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: pale triangular moth with a toothed brown central band
+
+Xanthorhoe montanata:
+  name:
+    fr: Mélanthie montagnarde
+    de: Schwarzbraunbinden-Blattspanner
+  size: [26, 33]
+  colours: [white, brown]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: white triangular moth with an irregular grey-brown central band

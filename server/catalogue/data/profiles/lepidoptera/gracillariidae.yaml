@@ -21,3 +21,27 @@ Gracillariidae:
     de: Die jungen Raupen sind so flach, dass sie in einem Blatt oder unter der dünnen Haut einer Pflanze leben. Achte auf helle Flecken und geschlängelte Spuren. Viele Falter sitzen hoch auf ihre Vorderbeine gestützt.
   look: minute slender moth with fringed banded wings, often propped up on its front legs
   larvaLook: pale blotch or winding silvery trail in a leaf, with a tiny flat larva inside
+
+Cameraria ohridella:
+  name:
+    fr: Mineuse du marronnier
+    es: Minador del castaño de Indias
+  size: [6, 9]
+  colours: [orange, brown, white]
+  regions: [europe]
+  danger: harmless
+  behaviour:
+    en: If horse chestnut leaves turn brown in midsummer, this tiny moth is often the cause. Hold a leaf up to the light to see the caterpillars living inside.
+    fr: Si les marronniers brunissent en plein été, c'est souvent à cause de ce minuscule papillon. Regarde une feuille à contre-jour pour voir les chenilles dedans.
+    es: Si los castaños de Indias se ponen pardos en pleno verano, suele ser por esta polillita. Mira una hoja al trasluz y verás las orugas dentro.
+    de: Werden Rosskastanien schon im Hochsommer braun, steckt oft diese winzige Motte dahinter. Halte ein Blatt gegen das Licht, dann siehst du die Raupen darin.
+  look: minute coppery moth with black-edged white bands
+  larvaLook: brown and pale blotches between the veins of horse chestnut leaves
+
+Phyllocnistis populiella:
+  size: [5, 7]
+  colours: [white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: minute shining white moth with faint dark lines near the fringed tips
+  larvaLook: silvery maze-like winding trail covering an aspen leaf

@@ -21,3 +21,35 @@ Hepialidae:
     de: Diese Falter fliegen in der Dämmerung oder in feuchten Nächten und können nichts fressen. Die Weibchen verstreuen ihre Eier, oft im Flug. Die Raupen leben verborgen im Boden oder in Gängen im Holz.
   look: furry moth with very short antennae and long wings held in a steep roof
   larvaLook: long whitish grub-like caterpillar with a shiny brown head, in soil or wood
+
+Aenetus virescens:
+  size: [90, 150]
+  colours: [green]
+  regions: [new-zealand-pacific]
+  danger: harmless
+  look: huge bright green moth with mossy white or brown patterns
+
+Korscheltellus lupulina:
+  name:
+    fr: Louvette
+    de: Kleiner Hopfen-Wurzelbohrer
+  size: [25, 40]
+  colours: [brown, white]
+  regions: [europe]
+  danger: harmless
+  look: brown tent-winged moth with broken white streaks and tiny antennae
+
+Triodia sylvina:
+  name:
+    fr: Sylvine
+    de: Ampfer-Wurzelbohrer
+  size: [30, 48]
+  colours: [orange, brown]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: This orange moth flies at dusk in late summer and never eats. Its pale caterpillar can spend two years underground, chewing roots of dock, dandelion and bracken.
+    fr: Ce papillon orange vole au crépuscule en fin d'été et ne mange jamais. Sa chenille pâle peut passer deux ans sous terre à ronger des racines d'oseille, de pissenlit et de fougère.
+    es: Esta polilla naranja vuela al anochecer a finales del verano y nunca come. Su pálida oruga puede pasar dos años bajo tierra royendo raíces.
+    de: Dieser orange Falter fliegt an Spätsommerabenden und frisst nie. Seine bleiche Raupe nagt bis zu zwei Jahre im Boden an Wurzeln von Ampfer, Löwenzahn und Farn.
+  look: orange or brown moth with tented wings and white lines forming a V

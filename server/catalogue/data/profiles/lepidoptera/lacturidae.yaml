@@ -25,3 +25,10 @@ Lacturidae:
     es: Estas polillas de bonitos dibujos viven en bosques cálidos y acuden a las luces. Muchas esconden unas alas traseras rojizas. Sus orugas, pegajosas como babosas, comen hojas de árboles de savia lechosa.
     de: Diese hübsch gemusterten Falter leben in warmen Wäldern und kommen ans Licht. Viele verbergen rosarote Hinterflügel. Ihre klebrigen, schneckenartigen Raupen fressen an Bäumen mit Milchsaft.
   look: small glossy moth with dotted or red-patterned forewings and pinkish red hindwings
+
+Lactura subfervens:
+  size: [18, 26]
+  colours: [white, red]
+  regions: [eastern-north-america, central-america]
+  danger: mild
+  look: white moth speckled and streaked red-brown, with pinkish red hindwings

@@ -26,6 +26,51 @@ Nolidae:
     de: Diese Nachtfalter sind oft grau wie Rinde oder grün wie Laub. Ihre Raupen fressen Blätter, Knospen oder Samen. Viele spinnen einen Kokon, der wie ein umgedrehter Kahn aussieht.
   look: small triangular grey or white moth with raised scale tufts, or a plain green one
 
+Baileya doubledayi:
+  size: [25, 32]
+  colours: [grey, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: grey moth with a whitish thorax and a pale patch on the front edge
+
+Baileya ophthalmica:
+  size: [25, 32]
+  colours: [grey, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: grey moth with a pale furry thorax, small eye ring and black tip mark
+
+Diphthera festiva:
+  size: [37, 48]
+  colours: [yellow, black]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: yellow-orange moth with blue-black scrolls and three rows of dots
+
+Nola cereella:
+  size: [12, 18]
+  colours: [white, brown]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: mild
+  look: tiny white triangular moth with tan bands and raised tufts
+
+Nola desmotes:
+  size: [14, 20]
+  colours: [white, grey]
+  regions: [australia]
+  danger: mild
+  look: tiny whitish triangular moth with dark bands and raised tufts
+
+Pseudoips prasinana:
+  name:
+    fr: Halias du hêtre
+    de: Buchen-Kahneulchen
+  size: [30, 40]
+  colours: [green, white]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: green tent-winged moth with slanted silvery lines and pink fringes
+
 Uraba lugens:
   size: [20, 30]
   colours: [grey]

@@ -20,3 +20,47 @@ Oecophoridae:
     es: Las orugas de estas polillitas se ocultan bajo la corteza, entre hojas secas o en tubos de seda. La mayoría recicla madera podrida y restos de plantas. En Australia hay miles de especies.
     de: Die Raupen dieser kleinen Motten verstecken sich unter Rinde, im Falllaub oder in Seidenröhren. Die meisten verwerten morsches Holz und Pflanzenreste. In Australien gibt es Tausende Arten.
   look: small moth with flat or roofed patterned wings and long sickle-shaped palps
+
+Endrosis sarcitrella:
+  name:
+    fr: Teigne de la colle
+    de: Kleistermotte
+  size: [14, 21]
+  colours: [grey, brown, white]
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: A snow-white head gives this house guest away, at any time of year. Its caterpillar lives on spilt grain, dust and scraps in quiet corners.
+    fr: Sa tête blanche comme neige trahit cette invitée des maisons, en toute saison. Sa chenille vit de grains, de poussière et de débris dans les coins tranquilles.
+    es: Su cabeza blanca delata a esta huésped de las casas en cualquier época. Su oruga vive de granos, polvo y restos en rincones tranquilos.
+    de: Ein schneeweißer Kopf verrät diesen Hausgast zu jeder Jahreszeit. Die Raupe lebt in stillen Ecken von Körnern, Staub und Resten.
+  look: mottled grey-brown moth with pure white head and shoulders
+
+Epicallima argenticinctella:
+  size: [10, 14]
+  colours: [orange, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: tiny orange and brown moth with silvery black-edged lines
+
+Hofmannophila pseudospretella:
+  name:
+    fr: Teigne des semences
+    de: Samenmotte
+  size: [15, 26]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, south-america, europe, northern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: This speckled moth lives in houses, sheds and birds' nests. Its caterpillar eats crumbs, seeds, wool and fluff, but only where the air is damp.
+    fr: Ce papillon moucheté vit dans les maisons, les remises et les nids. Sa chenille mange miettes, graines, laine et poussière, mais seulement si l'air est humide.
+    es: Esta polilla moteada vive en casas, cobertizos y nidos. Su oruga come migas, semillas, lana y pelusa, pero solo donde hay humedad.
+    de: Diese gesprenkelte Motte lebt in Häusern, Schuppen und Vogelnestern. Ihre Raupe frisst Krümel, Samen, Wolle und Flusen, aber nur bei feuchter Luft.
+  look: bronze-brown flat moth with dark flecks and three black spots
+
+Promalactis suzukiella:
+  size: [9, 13]
+  colours: [orange, brown, white]
+  regions: [eastern-north-america, northern-asia]
+  danger: harmless
+  look: tiny orange-brown moth with bright white slanted bands

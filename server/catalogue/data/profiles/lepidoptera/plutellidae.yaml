@@ -20,3 +20,19 @@ Plutellidae:
     es: Estas finas polillitas se posan con las antenas hacia delante. Sus orugas verdes comen plantas de la familia de la col. Cada una teje un capullo calado, como una red diminuta.
     de: Diese schlanken Motten strecken in Ruhe die Fühler gerade nach vorn. Ihre grünen Raupen fressen Kohl und verwandte Pflanzen. Jede spinnt einen durchsichtigen Kokon wie ein winziges Netz.
   look: tiny slender moth with upturned wingtips and antennae pointing straight forward
+
+Plutella xylostella:
+  name:
+    fr: Teigne des crucifères
+    es: Polilla de la col
+    de: Kohlmotte
+  size: [12, 16]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Its closed wings show a row of pale diamonds. Though a weak flier, it crosses whole seas on the wind. Its wriggly caterpillar nibbles windows in cabbage leaves.
+    fr: Ses ailes fermées dessinent une rangée de losanges. Elle vole mal, mais traverse des mers avec le vent. Sa chenille frétillante ronge des fenêtres dans les feuilles de chou.
+    es: Sus alas cerradas forman una fila de rombos. Vuela mal, pero cruza mares con el viento. Su inquieta oruga abre ventanitas en las hojas de col.
+    de: Ihre geschlossenen Flügel zeigen eine Reihe heller Rauten. Obwohl sie schwach fliegt, überquert sie mit dem Wind Meere. Die zappelige Raupe nagt Fenster in Kohlblätter.
+  look: tiny slender grey-brown moth with a pale diamond chain along its back

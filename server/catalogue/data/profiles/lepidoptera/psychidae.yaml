@@ -21,3 +21,24 @@ Psychidae:
     de: Jede Raupe baut einen Seidensack mit Zweigen, Blättern oder Sand darauf und schleppt ihn beim Fressen mit. Suche die Säcke an Pflanzen, Mauern und Zäunen. Bei vielen Arten bekommt das Weibchen nie Flügel.
   look: small dark furry moth with feathery antennae and smoky or clear wings
   larvaLook: hanging or crawling silk case covered in twigs, grass or leaf pieces
+
+Psyche casta:
+  name:
+    fr: Psyché lustrée
+  size: [12, 15]
+  colours: [brown, black]
+  regions: [eastern-north-america, europe, northern-asia]
+  danger: harmless
+  look: tiny glossy dark brown moth, or a small case of lengthwise grass stems
+
+Thyridopteryx ephemeraeformis:
+  size: [20, 36]
+  colours: [black, brown]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: What looks like a little cone on a cedar may be this caterpillar's bag. It decorates its home with bits of the tree it eats. The wingless female lays her eggs inside it.
+    fr: Ce qui ressemble à un petit cône sur un thuya est peut-être le sac de cette chenille. Elle le décore de morceaux de l'arbre qu'elle mange. La femelle, sans ailes, pond à l'intérieur.
+    es: Lo que parece una piñita en un ciprés puede ser el saco de esta oruga. Lo adorna con trozos del árbol que come. La hembra, sin alas, pone los huevos dentro.
+    de: Was wie ein Zäpfchen am Lebensbaum aussieht, kann der Sack dieser Raupe sein. Sie schmückt ihn mit Stücken ihres Futterbaums. Das flügellose Weibchen legt die Eier darin ab.
+  look: furry black moth with clear wings, or a hanging cone-like bag of foliage

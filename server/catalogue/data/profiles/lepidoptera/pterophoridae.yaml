@@ -20,3 +20,42 @@ Pterophoridae:
     es: Posadas en muros y plantas, las polillas pluma parecen una letra T. Sus alas se dividen en plumas, que casi todas enrollan. Las orugas comen hojas y flores o perforan tallos.
     de: Ruhende Federmotten sehen an Wänden und Pflanzen aus wie ein T. Ihre Flügel sind in Federn gespalten, die die meisten einrollen. Die Raupen fressen Blätter und Blüten oder bohren in Stängeln.
   look: thin T-shaped moth with narrow rolled or feathery wings and long spurred legs
+
+Emmelina monodactyla:
+  name:
+    fr: Ptérophore commun
+    de: Windenfedermotte
+  size: [18, 27]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: It rolls its feathery wings so tightly that it looks like a letter T on the wall. You can find it even in winter. Its caterpillar eats bindweed.
+    fr: Il roule si bien ses ailes plumeuses qu'il dessine un T sur le mur. On le trouve même en hiver. Sa chenille mange le liseron.
+    es: Enrolla tanto sus alas plumosas que parece una T en la pared. Se la encuentra hasta en invierno. Su oruga come correhuela.
+    de: Sie rollt ihre Federflügel so eng, dass sie wie ein T an der Wand sitzt. Du findest sie sogar im Winter. Ihre Raupe frisst Winden.
+  look: pale brown T-shaped moth with tightly rolled wings and long legs
+
+Hellinsia homodactylus:
+  size: [22, 28]
+  colours: [white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: white T-shaped plume moth with faint grey dusting
+
+Pterophorus pentadactyla:
+  name:
+    fr: Ptérophore blanc
+    de: Federgeistchen
+  size: [26, 34]
+  colours: [white]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: pure white moth with wings split into silky feathers
+
+Sphenarches anisodactylus:
+  size: [12, 17]
+  colours: [brown]
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: tiny tan plume moth with banded lobed wings and spiny legs

@@ -21,3 +21,226 @@ Pyralidae:
     de: Diese kleinen Falter scheinen oft eine spitze Nase zu haben. Ihre Raupen leben in Gespinsten an Blättern, Samen oder Früchten. Einige fressen Erstaunliches wie Mehl, Heu oder Bienenwachs.
   look: small moth with a snout, wings held in a triangle or wrapped narrowly round the body
   larvaLook: small nearly hairless pale caterpillar with a brown head, in silk webbing
+
+Aglossa pinguinalis:
+  name:
+    fr: Aglosse de la graisse
+    de: Fettzünsler
+  size: [28, 40]
+  colours: [brown, black]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: glossy dark-speckled brown moth with zigzag pale lines
+
+Aphomia sociella:
+  name:
+    fr: Pyrale du bourdon
+    de: Hummelnestmotte
+  size: [22, 40]
+  colours: [brown, grey, green]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: Its caterpillars grow up inside bumblebee and wasp nests, eating wax, scraps and even grubs. Very tough silk protects them from the owners. Males sing to females in sounds too high for us.
+    fr: Ses chenilles grandissent dans les nids de bourdons et de guêpes, où elles mangent cire, débris et larves. Une soie très solide les protège. Les mâles chantent trop aigu pour nos oreilles.
+    es: Sus orugas crecen en nidos de abejorros y avispas, comiendo cera, restos y hasta larvas. Una seda muy dura las protege. Los machos cantan demasiado agudo para nuestro oído.
+    de: Ihre Raupen wachsen in Hummel- und Wespennestern auf und fressen Wachs, Abfall und sogar Brut. Sehr zähe Seide schützt sie. Die Männchen singen so hoch, dass wir es nicht hören.
+  look: long pinkish grey moth with olive tints, zigzag lines and a black spot
+
+Arta olivalis:
+  size: [13, 17]
+  colours: [green, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: tiny olive triangular moth with two pale lines and pinkish fringe
+
+Arta statalis:
+  size: [13, 17]
+  colours: [red, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: tiny maroon triangular moth with two thin pale lines
+
+Clydonopteron sacculana:
+  size: [15, 25]
+  colours: [red, brown, orange]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: orange and purplish moth with deeply wavy wing edges and tufted legs
+
+Endotricha flammealis:
+  name:
+    fr: Flamme
+    de: Geflammter Kleinzünsler
+  size: [18, 23]
+  colours: [brown, purple, orange]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: This rosy moth props itself up on its front legs as if doing press-ups. It visits flowers on summer nights. The caterpillar ends up eating dead leaves on the ground.
+    fr: Ce papillon rosé se dresse sur ses pattes avant comme pour faire des pompes. Il butine les nuits d'été. La chenille finit sa croissance en mangeant des feuilles mortes.
+    es: Esta polilla rosada se apoya en las patas delanteras como si hiciera flexiones. Visita flores en noches de verano. La oruga acaba comiendo hojas secas en el suelo.
+    de: Dieser rosige Falter stemmt sich auf die Vorderbeine wie beim Liegestütz. In Sommernächten besucht er Blüten. Die Raupe frisst zuletzt Falllaub am Boden.
+  look: rosy brown moth propped on its forelegs with wingtips touching the surface
+
+Endotricha mesenterialis:
+  size: [15, 22]
+  colours: [brown, red]
+  regions: [southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: reddish brown moth with a pale band, propped up on its forelegs
+
+Endotricha pyrosalis:
+  size: [17, 22]
+  colours: [yellow, orange, red]
+  regions: [australia]
+  danger: harmless
+  look: yellow-orange moth with pinkish red bands, propped up on its forelegs
+
+Epipaschia superatalis:
+  size: [17, 25]
+  colours: [green, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: olive or tan triangular moth with a reddish brown outer band
+
+Eulogia ochrifrontella:
+  size: [11, 15]
+  colours: [brown, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: tiny narrow coppery moth with a broad blackish band
+
+Galasa nigrinodis:
+  size: [13, 20]
+  colours: [red, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This brick-red moth stands on legs with furry black pompoms, and its wings look dented. Its caterpillar ties boxwood leaves together with silk and feeds on them.
+    fr: Ce papillon rouge brique a des pompons noirs aux pattes et des ailes comme cabossées. Sa chenille lie les feuilles de buis avec de la soie et les mange.
+    es: Esta polilla color ladrillo tiene pompones negros en las patas y alas como abolladas. Su oruga ata hojas de boj con seda y se las come.
+    de: Dieser ziegelrote Falter hat schwarze Bommeln an den Beinen und eingedellte Flügel. Seine Raupe spinnt Buchsblätter zusammen und frisst daran.
+  look: small brick-red moth with dented wing edges and black-tufted legs
+
+Galleria mellonella:
+  name:
+    fr: Fausse teigne de la cire
+    es: Polilla de la cera
+    de: Große Wachsmotte
+  size: [28, 40]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Its caterpillars tunnel through honeycomb, eating the wax. The moth can hear higher sounds than any other animal tested, even higher than a bat's calls.
+    fr: Ses chenilles creusent les rayons des ruches et mangent la cire. Le papillon entend des sons plus aigus que tout autre animal étudié, au-delà des cris des chauves-souris.
+    es: Sus orugas excavan los panales y se comen la cera. La polilla oye sonidos más agudos que ningún otro animal estudiado, más que los de un murciélago.
+    de: Ihre Raupen fressen sich durch Bienenwaben. Der Falter hört höhere Töne als jedes andere untersuchte Tier, höher noch als Fledermausrufe.
+  look: stout grey-brown moth with roofed wings notched at the ends
+
+Hypsopygia binodulalis:
+  size: [18, 24]
+  colours: [brown, purple]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: olive-brown moth with pink tint and two lines ending in yellow marks
+
+Hypsopygia costalis:
+  name:
+    en: Gold Triangle
+    fr: Pyrale du foin
+    de: Heuzünsler
+  size: [16, 22]
+  colours: [purple, yellow]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  danger: harmless
+  look: rosy purple moth with golden fringes and two gold edge triangles
+
+Hypsopygia olinalis:
+  size: [16, 24]
+  colours: [purple, red, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Wine-red with a golden fringe, this small moth looks like a scrap of fancy curtain. It comes to lights near oak woods, where its caterpillar grows up.
+    fr: Lie-de-vin à frange dorée, ce petit papillon ressemble à un bout de rideau de théâtre. Il vient aux lampes près des chênaies, où grandit sa chenille.
+    es: Color vino y con fleco dorado, parece un retal de telón. Acude a las luces cerca de los robledales, donde crece su oruga.
+    de: Weinrot mit Goldfransen gleicht er einem Stückchen Theatervorhang. Er kommt nahe Eichenwäldern ans Licht, wo seine Raupe aufwächst.
+  look: wine-red triangular moth with yellow edge marks and yellow fringe
+
+Moodna ostrinella:
+  size: [12, 17]
+  colours: [brown, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: tiny narrow dark moth with wine-red base and grey-black middle
+
+Oncocera semirubella:
+  name:
+    fr: Phycide incarnat
+    de: Rhabarberzünsler
+  size: [24, 30]
+  colours: [purple, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: narrow rolled moth, pink with a yellow back and often a white edge
+
+Plodia interpunctella:
+  name:
+    en: Indian Meal Moth
+    fr: Pyrale indienne
+    es: Polilla india de la harina
+  size: [14, 20]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: This is the little moth that flutters out of kitchen cupboards. Its caterpillars spin threads through cereal, nuts and dried fruit. They can chew through bags, but not through glass jars.
+    fr: C'est la petite mite qui s'échappe des placards de cuisine. Ses chenilles tissent des fils dans les céréales, les noix et les fruits secs. Elles percent les sachets, mais pas les bocaux.
+    es: Es la polillita que sale de la despensa. Sus orugas tejen hilos entre cereales, nueces y fruta seca. Pueden agujerear bolsas, pero no frascos de vidrio.
+    de: Das ist die kleine Motte, die aus dem Küchenschrank flattert. Ihre Raupen spinnen Fäden durch Müsli, Nüsse und Trockenobst. Tüten nagen sie durch, Gläser nicht.
+  look: small narrow moth with pale grey front third and coppery banded rear
+
+Pococera asperatella:
+  size: [20, 27]
+  colours: [grey]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: grey moth with a paler middle band, dark lines and raised tufts
+
+Pyralis farinalis:
+  name:
+    fr: Pyrale de la farine
+    es: Polilla de la harina
+  size: [18, 30]
+  colours: [brown, purple]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: It sits on barn and pantry walls with its tail curled up. Its caterpillar lives in a silk tube in damp grain or flour. People have carried it all round the world.
+    fr: Elle se pose sur les murs des granges, le ventre relevé. Sa chenille vit dans un tube de soie, dans le grain ou la farine humides. On l'a transportée dans le monde entier.
+    es: Se posa en graneros y despensas con la cola levantada. Su oruga vive en un tubo de seda entre grano o harina húmedos. La hemos llevado por todo el mundo.
+    de: Er sitzt mit hochgebogenem Hinterleib an Scheunenwänden. Seine Raupe lebt in einer Seidenröhre in feuchtem Korn oder Mehl. Menschen haben ihn weltweit verschleppt.
+  look: triangular moth with maroon base and tips, tan middle and curled-up abdomen
+
+Spectrotrota fimbrialis:
+  size: [18, 24]
+  colours: [grey, brown]
+  regions: [australia]
+  danger: harmless
+  look: small grey-brown triangular moth with dark flecks and wavy lines
+
+Synaphe punctalis:
+  size: [22, 27]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: narrow triangular brown moth with long legs and a long snout
+
+Tosale oviplagalis:
+  size: [14, 19]
+  colours: [brown, grey]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small pinkish or grey moth with dark oval patch and tufted legs

@@ -20,3 +20,10 @@ Scythrididae:
     es: Muchas de estas estrechas polillitas se posan de día en las flores, en sitios secos y soleados. Sus orugas comen bajo finas telas de seda en plantas bajas, musgos o líquenes.
     de: Viele dieser schmalen Motten sitzen tagsüber an trockenen, sonnigen Orten auf Blüten. Ihre Raupen fressen unter dünnen Gespinsten an Kräutern, Moosen oder Flechten.
   look: tiny teardrop-shaped moth with narrow dark or pale-marked wings wrapped round its body
+
+Scythris trivinctella:
+  size: [10, 14]
+  colours: [brown, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: tiny narrow dark brown moth with three cream bands

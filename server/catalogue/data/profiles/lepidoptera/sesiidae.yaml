@@ -26,3 +26,37 @@ Sesiidae:
     de: Mit durchsichtigen Flügeln und geringeltem Körper gaukeln diese Falter Vögeln vor, sie seien Wespen. Die meisten fliegen bei Sonne. Ihre bleichen Raupen bohren in Stämmen, Stängeln oder Wurzeln.
   look: wasp-like moth with narrow clear wings, banded abdomen, tail tuft and no narrow waist
   larvaLook: creamy white grub-like caterpillar with a brown head inside a stem or wood
+
+Melittia cucurbitae:
+  name:
+    fr: Perceur de la courge
+    es: Barrenador de la calabaza
+  size: [25, 32]
+  colours: [orange, black]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: This moth buzzes round pumpkin plants by day in furry orange trousers. Its caterpillar tunnels inside the stem, and the whole plant may suddenly wilt.
+    fr: Ce papillon en pantalon de fourrure orange bourdonne de jour autour des courges. Sa chenille creuse la tige, et toute la plante peut faner d'un coup.
+    es: Con sus pantalones peludos naranjas, zumba de día entre las calabazas. Su oruga excava el tallo y toda la planta puede marchitarse de golpe.
+    de: In orangen Pelzhosen brummt dieser Falter tagsüber um Kürbisse. Seine Raupe bohrt im Stängel, und die ganze Pflanze kann plötzlich welken.
+  look: wasp-like moth with orange black-dotted abdomen, dark forewings and furry orange legs
+
+Sesia apiformis:
+  name:
+    fr: Sésie apiforme
+    de: Hornissen-Glasflügler
+  size: [33, 48]
+  colours: [yellow, black]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: hornet-like moth with yellow head and shoulders, banded abdomen and clear wings
+
+Synanthedon acerni:
+  name:
+    fr: Sésie de l'érable
+  size: [18, 27]
+  colours: [orange, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: slim clear-winged moth with black marks, orange head and red-orange tail tuft

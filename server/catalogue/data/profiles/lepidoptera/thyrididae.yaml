@@ -20,3 +20,17 @@ Thyrididae:
     es: Algunas de estas polillas tienen ventanitas en las alas y otras parecen hojas secas. Varias visitan flores de día. Sus orugas viven en hojas enrolladas o dentro de tallos.
     de: Manche dieser Falter haben kleine Fenster in den Flügeln, andere sehen aus wie trockenes Laub. Einige besuchen tagsüber Blüten. Ihre Raupen leben in Blattrollen oder Stängeln.
   look: small stout moth with spread wings bearing clear window spots or a netted leaf pattern
+
+Thyris maculata:
+  size: [12, 16]
+  colours: [black, orange, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: tiny stout dark moth with orange flecks and clear window spots
+
+Thyris sepulchralis:
+  size: [15, 23]
+  colours: [black, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small black day-flying moth with many white spots

@@ -25,3 +25,38 @@ Uraniidae:
     es: Algunas de estas polillas tienen colas y franjas brillantes, y vuelan de día como mariposas. Otras, blancas o pardas, son nocturnas y descansan en las hojas. Sus orugas comen hojas de arbustos, árboles y lianas.
     de: Manche dieser Falter haben Schwänze und schillernde Streifen und fliegen am Tag. Andere sind weiß oder braun, fliegen nachts und ruhen auf Blättern. Ihre Raupen fressen an Sträuchern, Bäumen und Lianen.
   look: tailed butterfly-like moth with green or white bands, or a small one with creased wings
+
+Calledapteryx dryopterata:
+  size: [18, 22]
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small orange-brown moth with scooped wing edges and a gap between wings
+
+Callizzia amorata:
+  size: [15, 22]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: small grey moth with dark lines and creased hindwings held apart
+
+Lyssa zampa:
+  size: [100, 160]
+  colours: [brown, white]
+  regions: [southern-asia]
+  danger: mild
+  look: huge grey-brown moth with a straight white band and white-tipped tails
+
+Micronia aculeata:
+  size: [38, 50]
+  colours: [white, grey]
+  regions: [southern-asia, australia]
+  danger: mild
+  look: white moth with fine grey ripples and pointed black-dotted hindwings
+
+Urania fulgens:
+  size: [70, 85]
+  colours: [black, green]
+  regions: [central-america, south-america]
+  danger: mild
+  look: black swallowtail-like moth with metallic green stripes and white tails

@@ -20,3 +20,12 @@ Ypsolophidae:
     es: Estas finas polillas suelen tener la punta de las alas en gancho y parecen semillas o astillas. Sus orugas comen hojas bajo una tela ligera en árboles y arbustos, y se sacuden con fuerza si las molestan.
     de: Diese schlanken Motten haben oft hakige Flügelspitzen und sehen aus wie Samen oder Splitter. Ihre Raupen fressen unter dünnem Gespinst an Bäumen und Sträuchern und zappeln bei Störung wild.
   look: narrow moth with hooked or upturned wingtips and antennae held forward
+
+Ypsolopha dentella:
+  name:
+    fr: Teigne du chèvrefeuille
+  size: [18, 23]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, europe]
+  danger: harmless
+  look: chestnut moth with a cream back stripe and hooked upturned wingtips

@@ -55,3 +55,58 @@ Harrisina:
     es: Las cerdas de la oruga pueden causar sarpullido, y es tóxica si se come. No la toques; lávate si hay contacto.
     de: Die Borsten der Raupe können Ausschlag auslösen, und sie ist beim Verschlucken giftig. Nicht anfassen; sonst waschen.
   larvaLook: yellow caterpillars with black or purple bands, lined up on a grape leaf
+
+Harrisina americana:
+  size: [18, 28]
+  colours: [black, orange]
+  regions: [eastern-north-america]
+  danger: mild
+  behaviour:
+    en: Its yellow caterpillars line up side by side on a grape leaf and eat until only the veins are left. The black moth with an orange collar flies by day.
+    fr: Ses chenilles jaunes s'alignent côte à côte sur une feuille de vigne et n'en laissent que les nervures. Le papillon noir à col orange vole de jour.
+    es: Sus orugas amarillas se alinean en una hoja de vid y comen hasta dejar solo los nervios. La polilla, negra con collar naranja, vuela de día.
+    de: Die gelben Raupen reihen sich auf einem Weinblatt auf und lassen nur die Adern übrig. Der schwarze Falter mit orangem Kragen fliegt am Tag.
+  look: narrow-winged blue-black moth with an orange collar and fan-tipped abdomen
+
+Pyromorpha dimidiata:
+  size: [18, 28]
+  colours: [black, orange]
+  regions: [eastern-north-america]
+  danger: mild
+  look: smoky translucent black moth with an orange patch on the front wing half
+
+Zygaena filipendulae:
+  name:
+    fr: Zygène de la filipendule
+    es: Zigena de seis puntos
+    de: Sechsfleck-Widderchen
+  size: [30, 40]
+  colours: [black, red]
+  regions: [europe, north-africa-middle-east]
+  danger: mild
+  behaviour:
+    en: Six red spots on each wing warn that it is poisonous, so it can laze on meadow flowers. The caterpillar eats bird's-foot trefoil. Look for its papery yellow cocoon on grass stems.
+    fr: 'Six taches rouges par aile annoncent son poison : elle peut donc paresser sur les fleurs. La chenille mange le lotier. Cherche son cocon jaune sur les tiges d''herbe.'
+    es: Seis manchas rojas por ala avisan de su veneno, así que descansa tranquila en las flores. La oruga come cuernecillo. Busca su capullo amarillo en los tallos de hierba.
+    de: Sechs rote Flecken je Flügel warnen vor seinem Gift, darum kann es auf Blüten faulenzen. Die Raupe frisst Hornklee. Such ihren gelben Kokon an Grashalmen.
+  look: glossy black moth with six red spots per forewing and clubbed antennae
+
+Zygaena lonicerae:
+  name:
+    fr: Zygène du chèvrefeuille
+    de: Klee-Widderchen
+  size: [30, 42]
+  colours: [black, red]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  look: glossy black moth with five red spots per forewing and red hindwings
+
+Zygaena transalpina:
+  name:
+    fr: Zygène transalpine
+    de: Hufeisenklee-Widderchen
+  size: [28, 36]
+  colours: [black, red]
+  regions: [europe]
+  danger: mild
+  look: blue-black moth with six small red spots and white-tipped clubbed antennae
