@@ -46,6 +46,8 @@ const STEPS = {
       'package-lock.json',
       'app.json',
       'index.web.js',
+      'metro.config.js',
+      'babel.config.js',
       'App.tsx',
       'app',
       'assets',

@@ -1,0 +1,46 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {openSystemSettings} from '../../services/device/systemSettings';
+import {Button} from '../../ui/Button';
+import {BackBar} from '../../ui/headers';
+import {Message} from '../../ui/Message';
+import {Notice} from '../../ui/Notice';
+import {Page, PageScroll} from '../../ui/Page';
+import type {PhotoIntake} from './usePhotoIntake';
+
+interface Props {
+  denied: boolean;
+  intake: PhotoIntake;
+}
+
+export function NoCamera({denied, intake}: Props): ReactElement {
+  const {t} = useTranslation();
+  const howToAllow = openSystemSettings
+    ? 'capture.denied'
+    : 'capture.deniedInBrowser';
+  return (
+    <Page header={<BackBar />}>
+      <PageScroll>
+        <Message
+          icon="camera-outline"
+          title={t(denied ? 'capture.deniedTitle' : 'capture.unavailableTitle')}
+          body={t(denied ? howToAllow : 'capture.unavailable')}>
+          {intake.problem && <Notice isError text={intake.problem} />}
+          <Button
+            icon="images-outline"
+            label={t('capture.gallery')}
+            busy={intake.busy}
+            onPress={intake.pick}
+          />
+          {denied && openSystemSettings && (
+            <Button
+              kind="secondary"
+              label={t('actions.openSettings')}
+              onPress={openSystemSettings}
+            />
+          )}
+        </Message>
+      </PageScroll>
+    </Page>
+  );
+}

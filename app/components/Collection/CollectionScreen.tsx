@@ -1,0 +1,110 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useStack} from '../../navigation/routes';
+import {countFilters} from '../../rules/collection';
+import {useStoreValue} from '../../store/hooks';
+import {selectIsCollectionRead} from '../../store/selectors';
+import {GUTTER} from '../../styles/theme';
+import {Button} from '../../ui/Button';
+import {ChipButton} from '../../ui/Chip';
+import {TitleBar} from '../../ui/headers';
+import {Spread, Stack, Wrap} from '../../ui/layout';
+import {Message} from '../../ui/Message';
+import {Notice} from '../../ui/Notice';
+import {Page, PageScroll, pageStyles} from '../../ui/Page';
+import {Skeleton} from '../../ui/Skeleton';
+import {Type} from '../../ui/Type';
+import {FilterSheet} from './FilterSheet';
+import {SearchField} from './SearchField';
+import {SortSheet} from './SortSheet';
+import {SpeciesGrid} from './SpeciesGrid';
+import {type CollectionView, useCollection} from './useCollection';
+
+function Browser({view}: {view: CollectionView}): ReactElement {
+  const {t} = useTranslation();
+  const [sheet, setSheet] = useState<'sort' | 'filter' | null>(null);
+  const close = (): void => setSheet(null);
+  const count = countFilters(view.filters);
+  return (
+    <>
+      <Stack gap={4} style={[pageStyles.column, styles.tools]}>
+        <SearchField value={view.search} onChange={view.setSearch} />
+        <Spread>
+          <Wrap>
+            <ChipButton
+              icon="swap-vertical"
+              label={t('collection.sort')}
+              onPress={() => setSheet('sort')}
+            />
+            <ChipButton
+              icon="options-outline"
+              chosen={count > 0}
+              label={t(
+                count > 0 ? 'collection.filterCount' : 'collection.filter',
+                {count},
+              )}
+              onPress={() => setSheet('filter')}
+            />
+          </Wrap>
+          <Type role="status" variant="caption" tone="secondary">
+            {t('collection.count', {count: view.shown.length})}
+          </Type>
+        </Spread>
+      </Stack>
+      {view.shown.length > 0 ? (
+        <SpeciesGrid entries={view.shown} />
+      ) : (
+        <PageScroll>
+          <Message icon="search-outline" title={t('collection.noMatch')}>
+            <Button
+              kind="secondary"
+              label={t('actions.clear')}
+              onPress={view.clear}
+            />
+          </Message>
+        </PageScroll>
+      )}
+      {sheet === 'sort' && <SortSheet view={view} onClose={close} />}
+      {sheet === 'filter' && <FilterSheet view={view} onClose={close} />}
+    </>
+  );
+}
+
+export function CollectionScreen(): ReactElement {
+  const {t} = useTranslation();
+  const stack = useStack();
+  const isRead = useStoreValue(selectIsCollectionRead);
+  const unreadable = useStoreValue(state => state.ledger.unreadable);
+  const view = useCollection();
+  return (
+    <Page inTabs header={<TitleBar title={t('tabs.Collection')} />}>
+      {unreadable > 0 && (
+        <Stack style={[pageStyles.column, styles.tools]}>
+          <Notice text={t('collection.unreadable', {count: unreadable})} />
+        </Stack>
+      )}
+      {view.all.length > 0 ? (
+        <Browser view={view} />
+      ) : (
+        <PageScroll>
+          {isRead ? (
+            <Message icon="bug-outline" title={t('home.empty')}>
+              <Button
+                icon="camera"
+                label={t('tabs.Identify')}
+                onPress={() => stack.navigate('Capture')}
+              />
+            </Message>
+          ) : (
+            <Skeleton of="tiles" />
+          )}
+        </PageScroll>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {paddingHorizontal: GUTTER, paddingTop: 12},
+});

@@ -1,0 +1,48 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, TextInput} from 'react-native';
+import {FONTS, TOUCH_TARGET} from '../../styles/theme';
+import {usePalette} from '../../styles/usePalette';
+import {Icon} from '../../ui/Icon';
+import {Row} from '../../ui/layout';
+
+interface Props {
+  value: string;
+  onChange(value: string): void;
+}
+
+export function SearchField({value, onChange}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {fill, text, secondary} = usePalette();
+  return (
+    <Row gap={8} style={[styles.field, {backgroundColor: fill}]}>
+      <Icon name="search" size={18} color={secondary} />
+      <TextInput
+        aria-label={t('collection.search')}
+        placeholder={t('collection.search')}
+        placeholderTextColor={secondary}
+        value={value}
+        onChangeText={onChange}
+        inputMode="search"
+        enterKeyHint="search"
+        autoCorrect={false}
+        autoCapitalize="none"
+        clearButtonMode="while-editing"
+        style={[styles.input, {color: text}]}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {borderRadius: 12, paddingLeft: 12},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    borderRadius: 12,
+    paddingHorizontal: 4,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+  },
+});

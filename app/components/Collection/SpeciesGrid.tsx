@@ -1,0 +1,103 @@
+import {memo, type ReactElement} from 'react';
+import {
+  FlatList,
+  type ListRenderItem,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import {useStack} from '../../navigation/routes';
+import type {CollectionEntry} from '../../rules/collection';
+import type {Species} from '../../rules/records';
+import {StoredPhoto} from '../../services/device/StoredPhoto';
+import {GUTTER, OVERLAY} from '../../styles/theme';
+import {usePalette} from '../../styles/usePalette';
+import {pageStyles} from '../../ui/Page';
+import {Tappable} from '../../ui/Tappable';
+import {Type} from '../../ui/Type';
+import {FavouriteStar} from '../Species/FavouriteStar';
+
+const TILE_PADDING = 4;
+const LARGE_TEXT = 1.4;
+
+interface TileProps {
+  species: Species;
+  localPhotoUri: string | undefined;
+  columns: number;
+}
+
+const Tile = memo(
+  ({species, localPhotoUri, columns}: TileProps): ReactElement => {
+    const stack = useStack();
+    const {fill} = usePalette();
+    return (
+      <View style={[styles.tile, {width: `${100 / columns}%`}]}>
+        <Tappable
+          onPress={() => stack.navigate('Species', {speciesId: species.id})}
+          style={styles.link}>
+          <View style={[styles.square, {backgroundColor: fill}]}>
+            {localPhotoUri && (
+              <StoredPhoto
+                localPhotoUri={localPhotoUri}
+                size="thumbnail"
+                fit="cover"
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+            <View style={styles.starPlate} />
+          </View>
+          <Type variant="label">{species.commonName}</Type>
+        </Tappable>
+        <FavouriteStar species={species} overPhoto style={styles.star} />
+      </View>
+    );
+  },
+);
+
+export function SpeciesGrid({
+  entries,
+}: {
+  entries: CollectionEntry[];
+}): ReactElement {
+  const columns = useWindowDimensions().fontScale < LARGE_TEXT ? 3 : 2;
+  const renderItem: ListRenderItem<CollectionEntry> = ({item}) => (
+    <Tile
+      species={item.species}
+      localPhotoUri={item.latest?.localPhotoUri}
+      columns={columns}
+    />
+  );
+  return (
+    <FlatList
+      key={columns}
+      data={entries}
+      renderItem={renderItem}
+      // By position, so that a search or a sort reuses the tiles on screen.
+      keyExtractor={(_, index) => String(index)}
+      numColumns={columns}
+      initialNumToRender={4}
+      maxToRenderPerBatch={2}
+      windowSize={3}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[pageStyles.column, styles.grid]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {paddingHorizontal: GUTTER - TILE_PADDING, paddingBottom: GUTTER},
+  tile: {padding: TILE_PADDING, paddingBottom: 10},
+  link: {gap: 6},
+  square: {aspectRatio: 1, borderRadius: 12, overflow: 'hidden'},
+  star: {position: 'absolute', top: TILE_PADDING, right: TILE_PADDING},
+  starPlate: {
+    position: 'absolute',
+    top: 5,
+    right: 5,
+    width: 34,
+    height: 34,
+    borderRadius: 17,
+    backgroundColor: OVERLAY.scrim,
+  },
+});

@@ -1,0 +1,97 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {LookedLike} from '../../../contract';
+import {useAction} from '../../common/useAction';
+import {useAnnouncement} from '../../common/useAnnouncement';
+import {useStack} from '../../navigation/routes';
+import type {WaitingObservation} from '../../rules/records';
+import {retryPhoto} from '../../store/finds';
+import {useStoreDispatch} from '../../store/hooks';
+import type {Obstacle} from '../../store/slices/queue';
+import {Button} from '../../ui/Button';
+import {Card, Stack} from '../../ui/layout';
+import {Heading, Type} from '../../ui/Type';
+import {useDiscard} from './useDiscard';
+
+interface OutcomeProps extends PropsWithChildren {
+  title: string;
+  body?: string;
+}
+
+function Outcome({title, body, children}: OutcomeProps): ReactElement {
+  useAnnouncement(`${title} ${body ?? ''}`);
+  return (
+    <Card>
+      <Stack role="alert" gap={6}>
+        <Heading variant="heading">{title}</Heading>
+        {body && <Type>{body}</Type>}
+      </Stack>
+      {children}
+    </Card>
+  );
+}
+
+export function Working(): ReactElement {
+  const {t} = useTranslation();
+  return <Outcome title={t('identifying.working')} />;
+}
+
+interface HeldUpProps {
+  photo: WaitingObservation;
+  obstacle: Obstacle;
+}
+
+export function HeldUp({photo, obstacle}: HeldUpProps): ReactElement {
+  const {t} = useTranslation();
+  const stack = useStack();
+  const {discard} = useDiscard(photo.id);
+  return (
+    <Outcome
+      title={t('home.status.pending')}
+      body={t(
+        obstacle === 'storage' ? 'errors.storage' : `identifying.${obstacle}`,
+      )}>
+      <Button
+        label={t('identifying.another')}
+        onPress={() => stack.replace('Capture')}
+      />
+      <Button kind="plain" label={t('actions.discard')} onPress={discard} />
+    </Outcome>
+  );
+}
+
+export function Failed({photo}: {photo: WaitingObservation}): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useStoreDispatch();
+  const retry = useAction(() => dispatch(retryPhoto(photo.id)));
+  const {discard} = useDiscard(photo.id);
+  return (
+    <Outcome
+      title={t('home.status.failed')}
+      body={t(`identifying.failure.${photo.failure ?? 'server'}`)}>
+      <Button label={t('actions.retry')} onPress={retry.run} />
+      <Button kind="plain" label={t('actions.discard')} onPress={discard} />
+    </Outcome>
+  );
+}
+
+export function Unrecognised({
+  lookedLike,
+}: {
+  lookedLike: LookedLike | null;
+}): ReactElement {
+  const {t} = useTranslation();
+  const stack = useStack();
+  return (
+    <Outcome
+      title={t('home.status.unrecognised')}
+      body={t(
+        lookedLike ? `identifying.lookedLike.${lookedLike}` : 'identifying.tip',
+      )}>
+      <Button
+        label={t('actions.retake')}
+        onPress={() => stack.replace('Capture')}
+      />
+    </Outcome>
+  );
+}

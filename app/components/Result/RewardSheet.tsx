@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStack} from '../../navigation/routes';
+import {NEW_SPECIES_POINTS, type Reward} from '../../rules/saving';
+import {Button} from '../../ui/Button';
+import {Spread} from '../../ui/layout';
+import {Sheet} from '../../ui/Sheet';
+import {Type} from '../../ui/Type';
+import {BadgeChips} from '../Stats/BadgeChips';
+
+export function RewardSheet({reward}: {reward: Reward}): ReactElement {
+  const {t} = useTranslation();
+  const stack = useStack();
+  const earnings = [
+    ...(reward.isNewSpecies
+      ? [{label: t('result.newSpecies'), points: NEW_SPECIES_POINTS}]
+      : []),
+    ...reward.challenges.map(({period, points}) => ({
+      label: t(`challenges.period.${period}`),
+      points,
+    })),
+  ];
+  const footer = (
+    <>
+      <Button label={t('actions.done')} onPress={stack.goBack} />
+      <Button
+        kind="plain"
+        label={t('result.viewSpecies')}
+        onPress={() => stack.replace('Species', {speciesId: reward.speciesId})}
+      />
+    </>
+  );
+  return (
+    <Sheet title={t('result.saved')} footer={footer} onClose={stack.goBack}>
+      {reward.points > 0 && (
+        <Type variant="title" tone="accentText">
+          {t('challenges.points', {count: reward.points})}
+        </Type>
+      )}
+      {earnings.map(({label, points}) => (
+        <Spread key={label}>
+          <Type>{label}</Type>
+          <Type variant="strong">+{points}</Type>
+        </Spread>
+      ))}
+      {reward.badges.length > 0 && (
+        <Spread>
+          <Type>{t('result.newBadge')}</Type>
+          <BadgeChips badges={reward.badges} />
+        </Spread>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,47 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAction} from '../../common/useAction';
+import {searchForm} from '../../rules/collection';
+import {deleteAccount} from '../../store/deletion';
+import {useStoreDispatch, useStoreValue} from '../../store/hooks';
+import {selectUser} from '../../store/selectors';
+import {Button} from '../../ui/Button';
+import {Field} from '../../ui/Field';
+import {FormScroll} from '../../ui/FormScroll';
+import {BackBar} from '../../ui/headers';
+import {Card} from '../../ui/layout';
+import {Page} from '../../ui/Page';
+import {Heading, Type} from '../../ui/Type';
+
+export function DeleteAccountScreen(): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useStoreDispatch();
+  const email = useStoreValue(state => selectUser(state)?.email);
+  const [typed, setTyped] = useState('');
+  const deletion = useAction(() => dispatch(deleteAccount()));
+  const word = t('deleteAccount.word');
+  return (
+    <Page header={<BackBar />}>
+      <FormScroll>
+        <Heading variant="title">{t('deleteAccount.title')}</Heading>
+        <Card gap={16}>
+          <Type>{t('deleteAccount.body', {email})}</Type>
+          <Field
+            label={t('deleteAccount.prompt', {word})}
+            value={typed}
+            onChangeText={setTyped}
+            autoCapitalize="characters"
+            autoComplete="off"
+          />
+          <Button
+            kind="destructive"
+            label={t('deleteAccount.confirm')}
+            disabled={searchForm(typed).trim() !== searchForm(word)}
+            busy={deletion.busy}
+            onPress={deletion.run}
+          />
+        </Card>
+      </FormScroll>
+    </Page>
+  );
+}

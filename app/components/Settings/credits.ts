@@ -1,0 +1,27 @@
+/** Names and licences, which stay the same in every language. */
+export const CREDITS = {
+  data: [
+    'iNaturalist and its observers; iNat2021 (Van Horn et al. 2021); InsectNet (Chiranjeevi et al.); SINR (Elijah Cole, MIT)',
+    'GBIF.org, doi:10.15468/dl.ljofvp (CC BY 4.0); UniProt',
+    'NCBI Taxonomy, US National Library of Medicine',
+    'Wikidata (CC0); Wikipedia; Taxoniq; WikiProject Biodiversity',
+    'LepTraits 1.0 (Shirey et al. 2022)',
+    'Odonate Phenotypic Database (Waller et al. 2019)',
+    'Cook et al. 2022; Butterfly Conservation; UKCEH',
+    'European Butterfly Monitoring Scheme; European Ladybirds',
+    'Spipoll (MNHN, Opie)',
+    'NABU Insektensommer; naturgucker.de',
+    'Ding (Frank Richter)',
+  ],
+  models: [
+    'BioCLIP 2, Imageomics Institute (MIT)',
+    'SigLIP 2, Google (Apache 2.0)',
+  ],
+  photos: [],
+  design: ['Inter, Rasmus Andersson (SIL OFL 1.1)', 'Ionicons, Ionic (MIT)'],
+  software: [
+    'React Native, Expo, ONNX Runtime, Fastify (MIT)',
+    'sharp (Apache 2.0), libvips (LGPL)',
+    'ExifReader, Mattias Wallander (MPL 2.0)',
+  ],
+};

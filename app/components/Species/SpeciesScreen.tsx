@@ -1,0 +1,77 @@
+import {type ReactElement, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList} from 'react-native';
+import type {ScreenProps} from '../../navigation/routes';
+import type {Observation} from '../../rules/records';
+import {Button} from '../../ui/Button';
+import {BackBar} from '../../ui/headers';
+import {Page, pageStyles} from '../../ui/Page';
+import {DeleteSheet} from './DeleteSheet';
+import {FavouriteStar} from './FavouriteStar';
+import {ObservationCard} from './ObservationCard';
+import {SpeciesProfile} from './SpeciesProfile';
+import {useSpecies} from './useSpecies';
+
+export function SpeciesScreen({route}: ScreenProps<'Species'>): ReactElement {
+  const {t} = useTranslation();
+  const {species, observations} = useSpecies(route.params.speciesId);
+  const list = useRef<FlatList<Observation>>(null);
+  const [shownId, setShownId] = useState<string>();
+  const [toDelete, setToDelete] = useState<Observation[] | null>(null);
+
+  if (!species) {
+    return <Page header={<BackBar />}>{null}</Page>;
+  }
+  const show = ({id}: Observation): void => {
+    setShownId(id);
+    list.current?.scrollToOffset({offset: 0});
+  };
+  return (
+    <Page
+      header={
+        <BackBar>
+          <FavouriteStar species={species} />
+        </BackBar>
+      }>
+      <FlatList
+        ref={list}
+        data={observations}
+        initialNumToRender={3}
+        contentContainerStyle={pageStyles.content}
+        ListHeaderComponent={
+          <SpeciesProfile
+            species={species}
+            shown={
+              observations.find(({id}) => id === shownId) ?? observations[0]
+            }
+            count={observations.length}
+          />
+        }
+        renderItem={({item}) => (
+          <ObservationCard
+            species={species}
+            observation={item}
+            onShow={() => show(item)}
+            onDelete={() => setToDelete([item])}
+          />
+        )}
+        ListFooterComponent={
+          <Button
+            kind="destructive"
+            icon="trash-outline"
+            label={t('species.deleteSpecies')}
+            onPress={() => setToDelete(observations)}
+          />
+        }
+      />
+      {toDelete && (
+        <DeleteSheet
+          species={species}
+          observations={toDelete}
+          isWholeSpecies={toDelete.length === observations.length}
+          onClose={() => setToDelete(null)}
+        />
+      )}
+    </Page>
+  );
+}

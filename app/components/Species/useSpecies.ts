@@ -1,0 +1,35 @@
+import {useEffect, useMemo} from 'react';
+import {useStack} from '../../navigation/routes';
+import {compareInstants} from '../../rules/calendar';
+import {observationsOf} from '../../rules/collection';
+import type {Observation, Species} from '../../rules/records';
+import {useStoreValue} from '../../store/hooks';
+import {selectObservations} from '../../store/selectors';
+
+interface SpeciesView {
+  species: Species | undefined;
+  /** Newest first. */
+  observations: Observation[];
+}
+
+/** Leaves the screen once the species has been deleted. */
+export function useSpecies(speciesId: string): SpeciesView {
+  const stack = useStack();
+  const species = useStoreValue(
+    (state): Species | undefined => state.ledger.records.species[speciesId],
+  );
+  const all = useStoreValue(selectObservations);
+  const observations = useMemo(
+    () =>
+      observationsOf(all, speciesId).sort((a, b) =>
+        compareInstants(b.savedAt, a.savedAt),
+      ),
+    [all, speciesId],
+  );
+  useEffect(() => {
+    if (!species && stack.isFocused()) {
+      stack.goBack();
+    }
+  }, [species, stack]);
+  return {species, observations};
+}

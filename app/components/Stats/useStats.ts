@@ -1,0 +1,60 @@
+import {useMemo} from 'react';
+import {useNow} from '../../common/useNow';
+import {type CollectionEntry, sortEntries} from '../../rules/collection';
+import type {Badge} from '../../rules/records';
+import {
+  countWithStatus,
+  observationsPerWeek,
+  successRate,
+  type Week,
+} from '../../rules/stats';
+import {currentStreak} from '../../rules/streak';
+import {useStoreValue} from '../../store/hooks';
+import {
+  selectChallenges,
+  selectCollection,
+  selectLanguage,
+  selectObservations,
+  selectStreak,
+} from '../../store/selectors';
+
+const RAREST_SHOWN = 5;
+
+interface Stats {
+  species: number;
+  observations: number;
+  completed: number;
+  successRate: number | null;
+  streak: number;
+  bestStreak: number;
+  weeks: Week[];
+  rarest: CollectionEntry[];
+  badges: Badge[];
+}
+
+export function useStats(): Stats {
+  const now = useNow();
+  const collection = useStoreValue(selectCollection);
+  const observations = useStoreValue(selectObservations);
+  const challenges = useStoreValue(selectChallenges);
+  const streak = useStoreValue(selectStreak);
+  const badges = useStoreValue(state => state.ledger.records.badges);
+  const language = useStoreValue(selectLanguage);
+  return useMemo(
+    () => ({
+      species: collection.length,
+      observations: Object.keys(observations).length,
+      completed: countWithStatus(challenges, 'completed'),
+      successRate: successRate(challenges),
+      streak: currentStreak(streak, now),
+      bestStreak: streak?.best ?? 0,
+      weeks: observationsPerWeek(observations, now),
+      rarest: sortEntries(collection, 'rarest', language).slice(
+        0,
+        RAREST_SHOWN,
+      ),
+      badges: Object.values(badges),
+    }),
+    [badges, challenges, collection, language, now, observations, streak],
+  );
+}

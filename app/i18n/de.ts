@@ -1,0 +1,381 @@
+import type {Messages} from './en';
+
+export const de: Messages = {
+  appName: 'Insektenlexikon',
+  actions: {
+    back: 'Zurück',
+    cancel: 'Abbrechen',
+    clear: 'Zurücksetzen',
+    close: 'Schließen',
+    continue: 'Weiter',
+    delete: 'Löschen',
+    discard: 'Verwerfen',
+    done: 'Fertig',
+    openSettings: 'Einstellungen öffnen',
+    retake: 'Neues Foto',
+    retry: 'Erneut versuchen',
+  },
+  errors: {
+    unreachable:
+      'Der Server ist nicht erreichbar. Prüfe deine Verbindung und versuche es noch einmal.',
+    busy: 'Gerade gab es zu viele Versuche. Warte etwas und versuche es noch einmal.',
+    server: 'Der Server hatte ein Problem. Versuche es gleich noch einmal.',
+    storage:
+      'Das Speichern hat nicht geklappt. Schaffe Platz auf diesem Gerät und versuche es noch einmal.',
+    unreadableTitle: 'Deine Funde ließen sich nicht öffnen',
+    unreadableBody:
+      'Nichts wurde geändert oder gelöscht. Prüfe, ob auf dem Gerät noch Platz ist, und versuche es noch einmal.',
+    link: 'Der Link ließ sich nicht öffnen.',
+  },
+  safety: {
+    noAnswer:
+      'Fass nichts an, was du nicht kennst. Fällt nach einem Stich oder Biss das Atmen schwer, hol sofort Hilfe.',
+    stung:
+      'Gestochen oder gebissen? Wasch die Stelle und sag einem Erwachsenen Bescheid. Fällt das Atmen schwer, hol sofort Hilfe.',
+  },
+  tabs: {
+    Home: 'Start',
+    Collection: 'Sammlung',
+    Identify: 'Bestimmen',
+    Challenges: 'Aufgaben',
+    Stats: 'Statistik',
+  },
+  welcome: {
+    tagline:
+      'Fotografiere ein Insekt. Erfahre, was es ist und ob du es anfassen kannst.',
+    chooseLanguage: 'Wähle deine Sprache',
+    email: 'E-Mail',
+    emailHint:
+      'Kinder können die Adresse ihrer Eltern oder ihrer Lehrkraft nehmen.',
+    emailInvalid: 'Gib eine Adresse wie name@example.com ein.',
+    sendLink: 'Anmeldelink senden',
+    continueWith: 'Weiter mit {{provider}}',
+    sentByEmail:
+      'Wir haben einen Link und einen Code an {{email}} geschickt. Öffne den Link oder gib den Code hier ein.',
+    sentToTerminal:
+      'Dieser Server verschickt keine E-Mails. Link und Code für {{email}} stehen im Terminal des Servers.',
+    code: 'Sechsstelliger Code',
+    codeInvalid: 'Der Code hat sechs Ziffern.',
+    codeRefused:
+      'Der Code ist falsch oder abgelaufen. Prüfe ihn oder fordere einen neuen an.',
+    signIn: 'Anmelden',
+    newCode: 'Neuen Code anfordern',
+    linkReady: 'Dein Anmeldelink ist bereit.',
+    signInHere: 'Hier anmelden',
+    openPhoneApp: 'Handy-App öffnen',
+    linkRefused:
+      'Der Link ist abgelaufen oder wurde schon benutzt. Fordere einen neuen an.',
+    socialRefused:
+      'Die Anmeldung hat nicht geklappt. Versuche es noch einmal oder nimm deine E-Mail.',
+    sessionEnded:
+      'Bitte melde dich neu an. Deine Funde sind noch auf diesem Gerät.',
+    accountDeleted: 'Dein Konto, deine Fotos und deine Funde wurden gelöscht.',
+    deletionUnfinished:
+      'Das Konto ist noch nicht ganz gelöscht. Die App versucht es beim nächsten Start oder mit der nächsten Verbindung wieder.',
+  },
+  home: {
+    headline: 'Welches Insekt ist das?',
+    empty: 'Noch keine Entdeckungen. Fotografiere dein erstes Insekt.',
+    waiting: 'Wartende Fotos ({{count, number}})',
+    showAll: 'Alle zeigen',
+    status: {
+      pending: 'Wartet auf Bestimmung',
+      identifying: 'Wird bestimmt…',
+      identified: 'Bereit zum Speichern',
+      failed: 'Bestimmung fehlgeschlagen',
+      unrecognised: 'Kein Insekt erkannt',
+    },
+  },
+  capture: {
+    hint: 'Nah heran, nur ein Insekt',
+    hintSafety: 'Könnte es stechen? Halte Abstand und zoome.',
+    shutter: 'Foto aufnehmen',
+    gallery: 'Aus der Galerie wählen',
+    torch: 'Licht',
+    zoom: 'Zoom {{zoom, number}}×',
+    deniedTitle: 'Die Kamera ist nicht erlaubt',
+    denied:
+      'Erlaube die Kamera in den Einstellungen des Geräts, um Insekten zu fotografieren. Du kannst auch ein Foto aus der Galerie wählen.',
+    deniedInBrowser:
+      'Erlaube die Kamera in den Website-Einstellungen des Browsers, um Insekten zu fotografieren. Du kannst auch ein Foto aus der Galerie wählen.',
+    unavailableTitle: 'Keine Kamera verfügbar',
+    unavailable:
+      'Vielleicht fehlt sie, oder eine andere App benutzt sie. Du kannst auch ein Foto aus der Galerie wählen.',
+    failed: 'Das Foto hat nicht geklappt. Versuche es noch einmal.',
+    unreadable:
+      'Diese Datei ist kein lesbares Foto. Wähle ein JPEG, PNG oder WebP.',
+    heic: 'Das ist ein HEIC-Foto, das dieses Gerät nicht lesen kann. Speichere es als JPEG und versuche es noch einmal.',
+  },
+  identifying: {
+    photo: 'Dein Foto',
+    working: 'Wird bestimmt…',
+    offline:
+      'Du bist offline. Das Foto ist gespeichert und wird bestimmt, sobald du wieder verbunden bist.',
+    busy: 'Der Server ist ausgelastet. Dein Foto ist gespeichert und wird gleich bestimmt.',
+    another: 'Noch ein Foto machen',
+    failure: {
+      server: 'Der Server hat keine Antwort gegeben. Dein Foto ist noch da.',
+      tooLarge: 'Das Foto ist zu groß für den Server.',
+      unreadable: 'Das Foto ließ sich nicht lesen.',
+      quota:
+        'Dieses Konto hat die Höchstzahl an Fotos erreicht. Lösche einige Funde und versuche es noch einmal.',
+    },
+    tip: 'Versuche es näher, bei gutem Licht und mit nur einem Insekt in der Bildmitte.',
+    lookedLike: {
+      'spider-or-tick':
+        'Das sieht aus wie eine Spinne oder Zecke. Sie sind keine Insekten, und manche beißen.',
+      scorpion:
+        'Das sieht aus wie ein Skorpion. Skorpione sind keine Insekten, und sie stechen.',
+      'centipede-or-millipede':
+        'Das sieht aus wie ein Hundert- oder Tausendfüßer. Sie sind keine Insekten, und manche beißen oder reizen die Haut.',
+    },
+  },
+  result: {
+    uncertain: 'Unsicherer Treffer',
+    bestGuess: 'Am ehesten: {{name}}',
+    yourChoice: 'Deine Wahl',
+    tipFromAfar:
+      'Für eine sicherere Antwort zoome aus sicherem Abstand und bei gutem Licht heran.',
+    larva:
+      'Das sieht aus wie eine Raupe oder Larve. Größe und Farben gelten für das erwachsene Tier.',
+    confidence: 'Treffsicherheit',
+    familyConfidence: 'Treffsicherheit bei der Familie: {{percent}}',
+    lookAlikes: 'Ähnliche Arten',
+    lookAlikesHint: 'Passt eine davon besser? Tippe sie an.',
+    save: 'In Sammlung speichern',
+    saved: 'In deiner Sammlung gespeichert',
+    newSpecies: 'Neue Art',
+    newBadge: 'Neues Abzeichen',
+    viewSpecies: 'In der Sammlung ansehen',
+  },
+  danger: {
+    label: 'Gefahrenstufe',
+    level: {
+      harmless: 'Harmlos',
+      mild: 'Geringe Gefahr',
+      caution: 'Vorsicht',
+      dangerous: 'Gefährlich',
+    },
+    advice: {
+      harmless: 'Sanft anfassen ist in Ordnung',
+      mild: 'Lieber nicht in die Hand nehmen',
+      caution: 'Nicht anfassen',
+      dangerous: 'Abstand halten',
+    },
+    probablyHarmless: 'Wohl ungefährlich, aber nur anschauen',
+    couldBe: 'Auch möglich: {{phrase}}.',
+    unclear:
+      'Das Foto ist nicht deutlich genug, um ein Insekt auszuschließen, das wehtun kann.',
+  },
+  profile: {
+    behaviour: 'Verhalten',
+    size: 'Größe',
+    habitat: 'Wo es lebt',
+    family: 'Familie',
+    order: 'Ordnung: {{name}} ({{latin}})',
+    colours: 'Farben',
+    rarity: 'Seltenheit',
+    bodyLength: 'Körperlänge',
+    wingspan: 'Spannweite',
+    mm: '{{mm, number}} mm',
+    mmRange: '{{min, number}}–{{max, number}} mm',
+    thisInsect: 'Dieses Insekt, im Schnitt',
+    inherited: {
+      genus: 'Typisch für die Gattung {{name}}',
+      family: 'Typisch für die Familie: {{name}}',
+      order: 'Typisch für die Ordnung: {{name}}',
+    },
+    rarityNote: 'Wie selten es gemeldet wird. Das ist kein Gefährdungsstatus.',
+    rarityEstimate:
+      'Eine Schätzung, wie selten es gemeldet wird. Das ist kein Gefährdungsstatus.',
+    map: 'Karte des Fundorts',
+  },
+  rarity: {
+    level1: 'Sehr häufig',
+    level2: 'Häufig',
+    level3: 'Eher selten',
+    level4: 'Selten',
+    level5: 'Sehr selten',
+  },
+  things: {
+    sandGrain: 'Ein Sandkorn',
+    sesameSeed: 'Ein Sesamkorn',
+    riceGrain: 'Ein Reiskorn',
+    pea: 'Eine Erbse',
+    fingernail: 'Ein Fingernagel',
+    coin: 'Eine Münze',
+    paperClip: 'Eine Büroklammer',
+    key: 'Ein Schlüssel',
+    bankCard: 'Eine Bankkarte',
+    pen: 'Ein Stift',
+    dinnerPlate: 'Ein Teller',
+  },
+  colours: {
+    red: 'Rot',
+    orange: 'Orange',
+    yellow: 'Gelb',
+    green: 'Grün',
+    blue: 'Blau',
+    purple: 'Lila',
+    brown: 'Braun',
+    black: 'Schwarz',
+    white: 'Weiß',
+    grey: 'Grau',
+  },
+  regions: {
+    worldwide: 'Fast weltweit',
+    'north-america': 'Nordamerika',
+    'western-north-america': 'Westliches Nordamerika',
+    'eastern-north-america': 'Östliches Nordamerika',
+    'central-america': 'Mexiko, Mittelamerika und Karibik',
+    'south-america': 'Südamerika',
+    europe: 'Europa',
+    'north-africa-middle-east': 'Nordafrika und Naher Osten',
+    'sub-saharan-africa': 'Afrika südlich der Sahara',
+    'northern-asia': 'Nord- und Ostasien',
+    'southern-asia': 'Süd- und Südostasien',
+    australia: 'Australien',
+    'new-zealand-pacific': 'Neuseeland und Pazifik',
+  },
+  collection: {
+    search: 'Nach Namen suchen',
+    sort: 'Sortieren',
+    filter: 'Filtern',
+    filterCount: 'Filtern ({{count}})',
+    count_one: '{{count, number}} Art',
+    count_other: '{{count, number}} Arten',
+    noMatch: 'Nichts passt zu diesen Filtern',
+    favourite: 'Favorit: {{name}}',
+    favouritesOnly: 'Nur Favoriten',
+    hasLocation: 'Mit Fundort',
+    minRarity: 'Mindestens so selten',
+    anyRarity: 'Alle',
+    loading: 'Deine Sammlung wird geöffnet',
+    unreadable_one:
+      '{{count, number}} beschädigter Eintrag wurde beiseitegelegt. Alles andere ist da.',
+    unreadable_other:
+      '{{count, number}} beschädigte Einträge wurden beiseitegelegt. Alles andere ist da.',
+    order: {
+      newest: 'Neueste zuerst',
+      oldest: 'Älteste zuerst',
+      nameAscending: 'Name, A–Z',
+      nameDescending: 'Name, Z–A',
+      rarest: 'Seltenste zuerst',
+      largest: 'Größte zuerst',
+      smallest: 'Kleinste zuerst',
+    },
+  },
+  species: {
+    learnMore: 'Mehr erfahren',
+    translate: 'Steckbrief übersetzen',
+    observations_one: '{{count, number}} Beobachtung',
+    observations_other: '{{count, number}} Beobachtungen',
+    noPlace: 'Kein Fundort',
+    deleteObservation: 'Beobachtung vom {{date}} löschen',
+    deleteObservationTitle: 'Diese Beobachtung löschen?',
+    deleteObservationBody:
+      'Auch das Foto wird gelöscht. Deine Punkte behältst du.',
+    deleteSpecies: 'Art löschen',
+    deleteSpeciesTitle: '{{name}} löschen?',
+    deleteSpeciesBody_one:
+      'Die Art verschwindet aus deiner Sammlung, mit ihrer einzigen Beobachtung und dem Foto. Deine Punkte behältst du.',
+    deleteSpeciesBody_other:
+      'Die Art verschwindet aus deiner Sammlung, mit allen {{count, number}} Beobachtungen und Fotos. Deine Punkte behältst du.',
+  },
+  challenges: {
+    period: {daily: 'Tagesaufgabe', weekly: 'Wochenaufgabe'},
+    status: {
+      active: 'Noch nicht gefunden',
+      completed: 'Geschafft',
+      expired: 'Abgelaufen',
+    },
+    points_one: '+{{count, number}} Punkt',
+    points_other: '+{{count, number}} Punkte',
+    daysLeft: 'Noch {{days}} T. {{hours}} Std.',
+    hoursLeft: 'Noch {{hours}} Std. {{minutes}} Min.',
+    lookOnly: 'Ein Foto genügt. Du musst nichts anfassen oder fangen.',
+    history: 'Verlauf',
+    noHistory: 'Hier erscheinen geschaffte und abgelaufene Aufgaben.',
+  },
+  challengeTitles: {
+    anyNew: 'Finde eine Art, die neu für dich ist',
+    red: 'Finde ein rotes Insekt',
+    green: 'Finde ein grünes Insekt',
+    brown: 'Finde ein braunes Insekt',
+    blue: 'Finde ein blaues Insekt',
+    white: 'Finde ein weißes Insekt',
+    Coleoptera: 'Finde einen Käfer',
+    Diptera: 'Finde eine Fliege',
+    Lepidoptera: 'Finde einen Tag- oder Nachtfalter',
+    Odonata: 'Finde eine Libelle',
+    Coccinellidae: 'Finde einen Marienkäfer',
+    Pieridae: 'Finde einen Weißling oder Zitronenfalter',
+    Acrididae: 'Finde einen Grashüpfer',
+  },
+  reminders: {
+    title: 'Eine Aufgabe wartet',
+    body: 'Findest du das Insekt des Tages?',
+  },
+  stats: {
+    points: 'Punkte',
+    species: 'Arten',
+    observations: 'Beobachtungen',
+    completed: 'Geschaffte Aufgaben',
+    successRate: 'Erfolgsquote',
+    streak: 'Aktuelle Serie',
+    bestStreak: 'Beste Serie',
+    days_one: '{{count, number}} Tag',
+    days_other: '{{count, number}} Tage',
+    perWeek: 'Beobachtungen pro Woche',
+    rarest: 'Seltenste Funde',
+    badges: 'Abzeichen',
+    noBadges: 'Speichere deine erste Art, um ein Abzeichen zu bekommen.',
+  },
+  badges: {
+    species_one: 'Erste Art',
+    species_other: '{{count}} Arten',
+    streak: '{{count}} Tage in Folge',
+    challenges: '{{count}} Aufgaben',
+  },
+  settings: {
+    title: 'Einstellungen',
+    language: 'Sprache',
+    theme: 'Design',
+    themes: {system: 'System', light: 'Hell', dark: 'Dunkel'},
+    location: 'Standort',
+    locationHint:
+      'Merkt sich jeden Fundort auf etwa 100 m genau und hilft, die richtige Art zu finden.',
+    locationDenied:
+      'Der Standort ist für diese App nicht erlaubt. Erlaube ihn in den Einstellungen des Geräts und schalte ihn dann hier ein.',
+    reminders: 'Erinnerung an Aufgaben',
+    remindersHint: 'Eine Mitteilung an jedem Nachmittag.',
+    remindersDenied:
+      'Mitteilungen sind für diese App nicht erlaubt. Erlaube sie in den Einstellungen des Geräts und schalte sie dann hier ein.',
+    remindersPhoneOnly: 'Erinnerungen gibt es nur in der Handy-App.',
+    account: 'Konto',
+    keptOnDevice:
+      'Deine Funde liegen nur auf diesem Gerät. Sie bleiben beim Abmelden erhalten, erscheinen aber nicht auf anderen Geräten und verschwinden, wenn du die App entfernst.',
+    signOut: 'Abmelden',
+    about: 'Über die App',
+    model: 'Die Fotos bestimmt {{model}}.',
+    standIn:
+      'Es vertritt das übliche Modell, das dieser Server nicht nutzen konnte, und irrt sich vermutlich öfter.',
+    disclaimer:
+      'Eine Bestimmung kann falsch sein. Die Steckbriefe hat ein Sprachmodell geschrieben; sie sind kein ärztlicher Rat.',
+  },
+  deleteAccount: {
+    title: 'Konto löschen',
+    body: 'Das löscht deine Funde, Punkte und Abzeichen auf diesem Gerät, deine Fotos auf dem Server und das Konto {{email}}. Es lässt sich nicht rückgängig machen.',
+    word: 'LÖSCHEN',
+    prompt: 'Tippe zum Bestätigen {{word}}',
+    confirm: 'Alles löschen',
+  },
+  credits: {
+    title: 'Quellen',
+    data: 'Namen, Größen und Fundzahlen',
+    models: 'Erkennungsmodelle',
+    photos: 'Beispielfotos',
+    design: 'Schrift und Symbole',
+    software: 'Software',
+  },
+};

@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+import {type Language, LANGUAGES, languageOf} from '../../contract';
+import {deviceLocales} from '../services/device/locale';
+
+export interface Formats {
+  number(value: number): string;
+  percent(share: number): string;
+  date(moment: string | Date): string;
+  dayAndMonth(moment: Date): string;
+}
+
+function formatsOf(language: Language): Formats {
+  // The device's region decides between "6 Jan" and "Jan 6".
+  const locale =
+    deviceLocales().find(tag => languageOf(tag) === language) ?? language;
+  const number = new Intl.NumberFormat(locale);
+  const percent = new Intl.NumberFormat(locale, {style: 'percent'});
+  const day = {day: 'numeric', month: 'short'} as const;
+  return {
+    number: value => number.format(value),
+    percent: share => percent.format(share),
+    // Not kept like the others, since a formatter holds on to its time zone.
+    date: moment =>
+      new Date(moment).toLocaleDateString(locale, {...day, year: 'numeric'}),
+    dayAndMonth: moment => moment.toLocaleDateString(locale, day),
+  };
+}
+
+const cache = new Map<Language, Formats>();
+
+export function useFormats(): Formats {
+  const language = languageOf(useTranslation().i18n.language) ?? LANGUAGES[0];
+  const formats = cache.get(language) ?? formatsOf(language);
+  cache.set(language, formats);
+  return formats;
+}

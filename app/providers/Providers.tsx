@@ -1,0 +1,31 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import type {AppStore} from '../store/createStore';
+import {Housekeeping} from './Housekeeping';
+import {Presentation} from './Presentation';
+import {ToastHost} from './ToastHost';
+
+interface Props extends PropsWithChildren {
+  store: AppStore;
+}
+
+export function Providers({store, children}: Props): ReactElement {
+  return (
+    <Provider store={store}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <Presentation>
+              <Housekeeping />
+              {children}
+              <ToastHost />
+            </Presentation>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Provider>
+  );
+}

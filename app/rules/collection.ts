@@ -1,0 +1,160 @@
+import type {Colour, DangerLevel, Language} from '../../contract';
+import {compareInstants} from './calendar';
+import type {Ledger} from './ledger';
+import type {Observation, Species} from './records';
+
+export interface CollectionEntry {
+  species: Species;
+  /** Absent only where the species' observations could not be read. */
+  latest: Observation | undefined;
+  hasLocation: boolean;
+}
+
+export interface Filters {
+  families: string[];
+  colours: Colour[];
+  dangerLevels: DangerLevel[];
+  favouritesOnly: boolean;
+  minRarity: number;
+  hasLocation: boolean;
+}
+
+export const NO_FILTERS: Filters = {
+  families: [],
+  colours: [],
+  dangerLevels: [],
+  favouritesOnly: false,
+  minRarity: 1,
+  hasLocation: false,
+};
+
+export const SORT_ORDERS = [
+  'newest',
+  'oldest',
+  'nameAscending',
+  'nameDescending',
+  'rarest',
+  'largest',
+  'smallest',
+] as const;
+export type SortOrder = (typeof SORT_ORDERS)[number];
+
+export function entriesOf(
+  species: Ledger['species'],
+  observations: Ledger['observations'],
+): CollectionEntry[] {
+  const entries = new Map<string, CollectionEntry>(
+    Object.values(species).map(one => [
+      one.id,
+      {species: one, latest: undefined, hasLocation: false},
+    ]),
+  );
+  for (const observation of Object.values(observations)) {
+    const entry = entries.get(observation.speciesId);
+    if (entry) {
+      entry.hasLocation ||= observation.lat !== null;
+      if (!entry.latest || observation.savedAt > entry.latest.savedAt) {
+        entry.latest = observation;
+      }
+    }
+  }
+  return [...entries.values()];
+}
+
+/** Blind to case, accents and punctuation: "Käfer" is found by "kafer". */
+export function searchForm(text: string): string {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/ß/g, 'ss')
+    .replace(/œ/g, 'oe')
+    .replace(/-/g, ' ');
+}
+
+const searchTexts = new WeakMap<Species, string>();
+
+function searchTextOf(species: Species): string {
+  const text =
+    searchTexts.get(species) ??
+    searchForm(`${species.commonName} ${species.scientificName}`);
+  searchTexts.set(species, text);
+  return text;
+}
+
+function allows<T>(wanted: T[], values: T[]): boolean {
+  return wanted.length === 0 || values.some(value => wanted.includes(value));
+}
+
+export function filterEntries(
+  entries: CollectionEntry[],
+  filters: Filters,
+  search: string,
+): CollectionEntry[] {
+  const words = searchForm(search).split(/\s+/).filter(Boolean);
+  return entries.filter(
+    ({species, hasLocation}) =>
+      allows(filters.families, [species.family]) &&
+      allows(filters.colours, species.colours) &&
+      allows(filters.dangerLevels, [species.dangerLevel]) &&
+      (species.favourite || !filters.favouritesOnly) &&
+      (hasLocation || !filters.hasLocation) &&
+      species.rarity >= filters.minRarity &&
+      words.every(word => searchTextOf(species).includes(word)),
+  );
+}
+
+export function countFilters(filters: Filters): number {
+  return [
+    filters.families.length > 0,
+    filters.colours.length > 0,
+    filters.dangerLevels.length > 0,
+    filters.favouritesOnly,
+    filters.hasLocation,
+    filters.minRarity > NO_FILTERS.minRarity,
+  ].filter(Boolean).length;
+}
+
+export function sortEntries(
+  entries: CollectionEntry[],
+  order: SortOrder,
+  language: Language,
+): CollectionEntry[] {
+  const collator = new Intl.Collator(language);
+  const comparisons: Record<SortOrder, (a: Species, b: Species) => number> = {
+    newest: (a, b) => compareInstants(b.firstSeenAt, a.firstSeenAt),
+    oldest: (a, b) => compareInstants(a.firstSeenAt, b.firstSeenAt),
+    nameAscending: (a, b) => collator.compare(a.commonName, b.commonName),
+    nameDescending: (a, b) => collator.compare(b.commonName, a.commonName),
+    rarest: (a, b) => b.rarity - a.rarity,
+    largest: (a, b) => b.avgSizeMm - a.avgSizeMm,
+    smallest: (a, b) => a.avgSizeMm - b.avgSizeMm,
+  };
+  return [...entries].sort(
+    ({species: a}, {species: b}) =>
+      comparisons[order](a, b) || comparisons.oldest(a, b),
+  );
+}
+
+/** The collection's families with their common names, the largest first. */
+export function familiesOf(entries: CollectionEntry[]): Map<string, string> {
+  const families = new Map<string, {name: string; size: number}>();
+  for (const {species} of entries) {
+    const size = (families.get(species.family)?.size ?? 0) + 1;
+    families.set(species.family, {name: species.familyCommonName, size});
+  }
+  return new Map(
+    [...families]
+      .sort(([, a], [, b]) => b.size - a.size)
+      .map(([family, {name}]) => [family, name]),
+  );
+}
+
+export function observationsOf(
+  observations: Ledger['observations'],
+  speciesId: string,
+): Observation[] {
+  return Object.values(observations).filter(
+    observation => observation.speciesId === speciesId,
+  );
+}

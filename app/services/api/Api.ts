@@ -1,0 +1,41 @@
+import type {
+  EmailLinkReply,
+  EmailLinkRequest,
+  Health,
+  IdentifyReply,
+  IdentifyRequest,
+  Language,
+  Profile,
+  Session,
+  SignInOptions,
+  SocialRequest,
+  SocialStartReply,
+  SocialStartRequest,
+  TranslateReply,
+  TranslateRequest,
+  UploadReply,
+  VerifyRequest,
+} from '../../../contract';
+
+/** Whose request it is. It is never sent with another account's token. */
+export interface Caller {
+  accountId: string;
+  signal: AbortSignal;
+}
+
+/** Every call that fails rejects with an ApiError. */
+export interface Api {
+  health(): Promise<Health>;
+  signInOptions(): Promise<SignInOptions>;
+  requestEmailLink(request: EmailLinkRequest): Promise<EmailLinkReply>;
+  verifyEmail(request: VerifyRequest): Promise<Session>;
+  startSocial(request: SocialStartRequest): Promise<SocialStartReply>;
+  finishSocial(request: SocialRequest): Promise<Session>;
+  signOut(refreshToken: string): Promise<void>;
+  deleteAccount(deletionToken: string): Promise<void>;
+  species(scientificName: string, language: Language): Promise<Profile>;
+  translate(request: TranslateRequest): Promise<TranslateReply>;
+  uploadPhoto(caller: Caller, photo: Blob): Promise<UploadReply>;
+  identify(caller: Caller, request: IdentifyRequest): Promise<IdentifyReply>;
+  deletePhoto(caller: Caller, photoKey: string): Promise<void>;
+}

@@ -1,0 +1,78 @@
+import type {AxiosRequestConfig} from 'axios';
+import {z} from 'zod';
+import {
+  emailLinkReplySchema,
+  healthSchema,
+  identifyReplySchema,
+  PHOTO_FIELD,
+  profileSchema,
+  sessionSchema,
+  signInOptionsSchema,
+  socialStartReplySchema,
+  translateReplySchema,
+  uploadReplySchema,
+} from '../../../contract';
+import type {Api} from './Api';
+import {withAuthorisation} from './authorisation';
+import {createTransport} from './transport';
+
+// A page of HTML with status 200, as from a hotel's Wi-Fi, is no success.
+const noContent = z.literal('').transform((): void => undefined);
+
+function post(url: string, data: unknown): AxiosRequestConfig {
+  return {method: 'POST', url, data};
+}
+
+export function createHttpApi(serverUrl: string): Api {
+  const send = createTransport(serverUrl);
+  const sendAs = withAuthorisation(send);
+
+  return {
+    health: () => send({url: '/health'}, healthSchema),
+    signInOptions: () => send({url: '/auth/options'}, signInOptionsSchema),
+    requestEmailLink: request =>
+      send(post('/auth/email-link', request), emailLinkReplySchema),
+    verifyEmail: request =>
+      send(post('/auth/email-link/verify', request), sessionSchema),
+    startSocial: request =>
+      send(post('/auth/social/start', request), socialStartReplySchema),
+    finishSocial: request => send(post('/auth/social', request), sessionSchema),
+    signOut: refreshToken =>
+      send(post('/auth/sign-out', {refreshToken}), noContent),
+    deleteAccount: deletionToken =>
+      send(
+        {
+          method: 'DELETE',
+          url: '/account',
+          headers: {Authorization: `Bearer ${deletionToken}`},
+        },
+        noContent,
+      ),
+    species: (scientificName, language) =>
+      send(
+        {
+          url: `/species/${encodeURIComponent(scientificName)}`,
+          params: {language},
+        },
+        profileSchema,
+      ),
+    translate: request =>
+      send(post('/translate', request), translateReplySchema),
+    uploadPhoto: (caller, photo) => {
+      const form = new FormData();
+      form.append(PHOTO_FIELD, photo);
+      return sendAs(caller)(
+        {
+          ...post('/photos', form),
+          // Left unset, axios calls it URL-encoded, which Android refuses.
+          headers: {'Content-Type': 'multipart/form-data'},
+        },
+        uploadReplySchema,
+      );
+    },
+    identify: (caller, request) =>
+      sendAs(caller)(post('/identify', request), identifyReplySchema),
+    deletePhoto: (caller, photoKey) =>
+      sendAs(caller)({method: 'DELETE', url: `/photos/${photoKey}`}, noContent),
+  };
+}

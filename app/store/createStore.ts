@@ -1,0 +1,29 @@
+import {configureStore, type Store} from '@reduxjs/toolkit';
+import {Mutex} from 'async-mutex';
+import type {Api} from '../services/api/Api';
+import {createQueueRunner} from './queue/runner';
+import {rootReducer} from './rootReducer';
+import type {Dispatch, Runtime, State} from './types';
+
+export type AppStore = Store<State> & {dispatch: Dispatch};
+
+export function createStore(api: Api): AppStore {
+  const runtime: Runtime = {
+    api,
+    account: null,
+    ledgerLock: new Mutex(),
+    deletionLock: new Mutex(),
+  };
+  return configureStore({
+    reducer: rootReducer,
+    // The state holds finds and places, which no browser extension should see.
+    devTools: __DEV__,
+    middleware: defaults =>
+      defaults({
+        thunk: {extraArgument: runtime},
+        // Both walk every record on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(createQueueRunner(runtime)),
+  });
+}

@@ -1,0 +1,108 @@
+import type {Place} from '../../contract';
+import {rollChallenges} from '../rules/challenges';
+import {byId, type Change, type Ledger, OWN} from '../rules/ledger';
+import type {Removal} from '../rules/records';
+import {type Reward, saveFind, type SaveRequest} from '../rules/saving';
+import {afterRetry, newWaiting} from '../rules/waiting';
+import {newId} from '../services/device/ids';
+import {currentPlace} from '../services/device/location';
+import {
+  deletePhoto,
+  keepPhoto,
+  listPhotos,
+} from '../services/device/photoFiles';
+import type {RawPhoto} from '../services/device/types';
+import {updateLedger} from './ledgerAccess';
+import {queueNudged} from './slices/queue';
+import type {OpenAccount, Thunk} from './types';
+
+export type PhotoSource = 'camera' | 'gallery';
+
+/** A gallery photo was taken elsewhere, so it has its own place or none. */
+async function placeOfPhoto(
+  photo: RawPhoto,
+  source: PhotoSource,
+): Promise<Place | null | undefined> {
+  return source === 'camera' ? currentPlace() : photo.place;
+}
+
+/** Keeps the photo on the device and queues it. Answers its id. */
+export const addPhoto =
+  (photo: RawPhoto, source: PhotoSource): Thunk<string> =>
+  async dispatch => {
+    const id = newId();
+    await dispatch(
+      updateLedger(async ({user}, {accountId}) => {
+        const [localPhotoUri, place] = await Promise.all([
+          keepPhoto(accountId, id, photo),
+          user[OWN].locationEnabled ? placeOfPhoto(photo, source) : null,
+        ]);
+        const kept = {id, localPhotoUri, place, takenAt: photo.takenAt};
+        return {waiting: {[id]: newWaiting(kept, new Date())}};
+      }),
+    );
+    dispatch(queueNudged());
+    return id;
+  };
+
+/**
+ * Deleted photos always leave a removal behind, so a file that no record names
+ * is from a capture that was cut short. It is queued rather than lost.
+ */
+export const adoptStrayPhotos = (account: OpenAccount): Thunk =>
+  updateLedger(async ({waiting, observations, removals}) => {
+    const strays = new Set(await listPhotos(account.accountId));
+    for (const records of [waiting, observations, removals]) {
+      for (const {localPhotoUri} of Object.values<Removal>(records)) {
+        strays.delete(localPhotoUri);
+      }
+    }
+    const adopted = [...strays].map(localPhotoUri =>
+      newWaiting({id: newId(), localPhotoUri}, new Date()),
+    );
+    return {waiting: byId(adopted)};
+  }, account);
+
+export const retryPhoto =
+  (id: string): Thunk =>
+  async dispatch => {
+    await dispatch(
+      updateLedger(({waiting}) =>
+        waiting[id] ? {waiting: {[id]: afterRetry(waiting[id])}} : {},
+      ),
+    );
+    dispatch(queueNudged());
+  };
+
+export const savePhoto =
+  (request: SaveRequest): Thunk<Reward | undefined> =>
+  async dispatch => {
+    let reward: Reward | undefined;
+    await dispatch(
+      updateLedger(ledger => {
+        const saved = saveFind(ledger, request, new Date(), Math.random);
+        reward = saved?.reward;
+        return saved?.change ?? {};
+      }),
+    );
+    return reward;
+  };
+
+/** Applies one of the rules of deleting, and frees the photos' space at once. */
+export const remove =
+  (rule: (ledger: Ledger, id: string) => Change, id: string): Thunk =>
+  async dispatch => {
+    let change: Change = {};
+    await dispatch(updateLedger(ledger => (change = rule(ledger, id))));
+    // The queue deletes any file that this misses.
+    await Promise.allSettled(
+      Object.values(change.removals ?? {}).map(
+        removal => removal && deletePhoto(removal.localPhotoUri),
+      ),
+    );
+  };
+
+export const keepChallengesCurrent = (): Thunk =>
+  updateLedger(({challenges}) => ({
+    challenges: byId(rollChallenges(challenges, new Date(), Math.random)),
+  }));

@@ -1,0 +1,5 @@
+import {useDispatch, useSelector} from 'react-redux';
+import type {Dispatch, State} from './types';
+
+export const useStoreDispatch = useDispatch.withTypes<Dispatch>();
+export const useStoreValue = useSelector.withTypes<State>();

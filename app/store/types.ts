@@ -1,0 +1,32 @@
+import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
+import type {Mutex} from 'async-mutex';
+import type {Api, Caller} from '../services/api/Api';
+import type {AccountStorage} from '../services/storage/AccountStorage';
+import type {rootReducer} from './rootReducer';
+
+export type State = ReturnType<typeof rootReducer>;
+
+/** One spell of being signed in. Its signal fires when that ends. */
+export interface OpenAccount extends Caller {
+  storage: AccountStorage;
+  /** Nothing is decided on records that were only partly read. */
+  isRead: boolean;
+  close(): void;
+}
+
+/** What thunks need that does not belong in the state. */
+export interface Runtime {
+  api: Api;
+  account: OpenAccount | null;
+  /** Held for each read, decide and write of an account's records. */
+  ledgerLock: Mutex;
+  deletionLock: Mutex;
+}
+
+export type Dispatch = ThunkDispatch<State, Runtime, UnknownAction>;
+export type Thunk<Result = void> = ThunkAction<
+  Promise<Result>,
+  State,
+  Runtime,
+  UnknownAction
+>;

@@ -1,0 +1,65 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {ActivityIndicator} from 'react-native-paper';
+import {usePalette} from '../styles/usePalette';
+import {Icon, type IconName} from './Icon';
+import {Tappable} from './Tappable';
+import {Type} from './Type';
+
+interface Props {
+  label: string;
+  onPress(): void;
+  kind?: 'main' | 'secondary' | 'destructive' | 'plain';
+  icon?: IconName;
+  busy?: boolean;
+  disabled?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  kind = 'main',
+  icon,
+  busy,
+  disabled,
+}: Props): ReactElement {
+  const palette = usePalette();
+  const {fill, ink} = {
+    main: {fill: palette.accent, ink: palette.onAccent},
+    secondary: {fill: palette.fill, ink: palette.text},
+    destructive: {fill: palette.fill, ink: palette.error},
+    plain: {fill: undefined, ink: palette.accentText},
+  }[kind];
+  return (
+    <Tappable
+      onPress={() => onPress()}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      style={[
+        styles.button,
+        kind !== 'plain' && styles.pill,
+        {backgroundColor: fill},
+      ]}>
+      {busy ? (
+        <ActivityIndicator aria-hidden size={20} color={ink} />
+      ) : (
+        icon && <Icon name={icon} color={ink} />
+      )}
+      <Type variant={kind === 'main' ? 'button' : 'strong'} color={ink} centred>
+        {label}
+      </Type>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 10,
+    paddingVertical: 8,
+  },
+  pill: {minHeight: 50, borderRadius: 25, paddingHorizontal: 20},
+});

@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {usePalette} from '../styles/usePalette';
+import {Wrap} from './layout';
+
+interface Props {
+  /** The shape of what is on its way. */
+  of: 'tiles' | 'figures';
+}
+
+export function Skeleton({of}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {fill} = usePalette();
+  return (
+    <Wrap accessible role="progressbar" aria-label={t('collection.loading')}>
+      {Array.from({length: 6}, (_, index) => (
+        <View
+          key={index}
+          style={[styles.block, styles[of], {backgroundColor: fill}]}
+        />
+      ))}
+    </Wrap>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {flexGrow: 1, borderRadius: 12},
+  tiles: {flexBasis: '30%', aspectRatio: 1},
+  figures: {flexBasis: '40%', height: 70},
+});
