@@ -20,3 +20,7 @@ Anisopodidae:
     es: Estos mosquitos beben néctar y savia, y nunca pican. Sus larvas crecen en materia húmeda y podrida, como el compost. Los adultos aparecen a menudo en las ventanas.
     de: Diese Mücken trinken Nektar und Baumsaft und stechen nie. Ihre Larven wachsen in Feuchtem und Fauligem heran, etwa im Kompost. Die erwachsenen Tiere sitzen oft an Fensterscheiben.
   look: small long-legged gnat with striped thorax and blotched wings folded flat
+
+Sylvicola:
+  size: [4, 8]
+  regions: [western-north-america, eastern-north-america, europe]

@@ -25,3 +25,150 @@ Asilidae:
     es: Las moscas asesinas esperan posadas al sol y se lanzan a atrapar otros insectos en el aire. Sorben a su presa con un pico rígido. Un bigote de cerdas les protege la cara de las patadas.
     de: Raubfliegen lauern an einem sonnigen Platz und packen andere Insekten mitten im Flug. Mit ihrem harten Rüssel saugen sie die Beute aus. Ein borstiger Bart schützt ihr Gesicht vor Tritten.
   look: bristly fly with bearded face, stout beak, spiny legs and long tapering abdomen, often holding prey
+
+Asilus:
+  size: [18, 28]
+  regions: [eastern-north-america, europe, north-africa-middle-east]
+
+Atomosia:
+  size: [5, 9]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Dioctria:
+  size: [8, 17]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Dioctria hyalipennis:
+  size: [9, 14]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america, europe]
+  danger: caution
+  behaviour:
+    en: This slim robber fly waits on sunlit leaves along hedges. It darts out at small wasps and flies, then eats them back on its perch.
+    fr: Cet asile élancé guette sur les feuilles ensoleillées des haies. Il fonce sur de petites guêpes et des mouches, puis revient les manger sur son perchoir.
+    es: Esta delgada cazadora espera en las hojas soleadas de los setos. Se lanza sobre avispitas y moscas y vuelve a su puesto para comérselas.
+    de: Diese schlanke Raubfliege wartet an Hecken auf sonnigen Blättern. Sie stürzt sich auf kleine Wespen und Fliegen und frisst sie auf ihrem Ansitz.
+  look: slim glossy black robber fly with orange-yellow front legs and clear wings, on a leaf
+
+Diogmites:
+  size: [17, 30]
+  regions: [western-north-america, eastern-north-america]
+
+Efferia:
+  size: [13, 26]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Efferia aestuans:
+  size: [14, 26]
+  colours: [grey, black, brown]
+  regions: [eastern-north-america]
+  danger: caution
+  behaviour:
+    en: It hunts flies and moths from fences, trunks and bare ground. The male's tail has a silver band, and the female's ends in a blade for tucking eggs into cracks.
+    fr: Cet asile chasse mouches et papillons depuis les clôtures, les troncs ou le sol. La queue du mâle a un anneau d'argent ; celle de la femelle finit en lame, pour glisser les œufs dans les fentes.
+    es: Caza moscas y polillas desde cercas, troncos o el suelo. La cola del macho tiene una banda plateada, y la de la hembra acaba en una hoja para meter huevos en grietas.
+    de: Von Zäunen, Stämmen und vom Boden aus jagt sie Fliegen und Falter. Das Männchen trägt hinten ein Silberband, das Weibchen eine Klinge, mit der es Eier in Ritzen schiebt.
+  look: grey robber fly; male with silver band and bulbous black tail, female with sword-like ovipositor
+
+Holcocephala:
+  size: [5, 9]
+  regions: [eastern-north-america]
+
+Laphria:
+  size: [11, 35]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Laphria macquarti:
+  size: [18, 25]
+  colours: [yellow, black]
+  regions: [eastern-north-america]
+  danger: caution
+  look: bumblebee-like robber fly with yellow thorax and abdomen base, black tail and yellow-tufted legs
+
+Laphria thoracica:
+  size: [15, 20]
+  colours: [black, yellow]
+  regions: [eastern-north-america]
+  danger: caution
+  look: bumblebee-like robber fly with yellow furry thorax, black beard and mostly black abdomen
+
+Leptogaster:
+  size: [8, 15]
+  regions: [europe, northern-asia]
+
+Machimus:
+  size: [13, 25]
+  regions: [eastern-north-america, europe]
+
+Mallophora:
+  size: [14, 35]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Mallophora fautrix:
+  size: [14, 20]
+  colours: [yellow, black]
+  regions: [western-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: It looks like a fuzzy bumblebee, but it is a fly that hunts bees. It waits on a stem tip, turning to follow everything that passes.
+    fr: On dirait un bourdon pelucheux, mais c'est une mouche qui chasse les abeilles. Elle guette au bout d'une tige et pivote pour suivre tout ce qui passe.
+    es: Parece un abejorro de peluche, pero es una mosca que caza abejas. Espera en la punta de un tallo y gira para seguir todo lo que pasa.
+    de: Sie sieht aus wie eine flauschige Hummel, ist aber eine Fliege, die Bienen jagt. Auf einer Stängelspitze wartet sie und dreht sich nach allem, was vorbeifliegt.
+  look: furry bumblebee-like robber fly with yellow beard, dark thorax and yellow abdomen
+
+Mallophora leschenaulti:
+  size: [25, 35]
+  colours: [black, yellow, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: caution
+  look: huge furry black robber fly with dark wings and a pale band across the body
+
+Microstylum morosum:
+  size: [35, 50]
+  colours: [black, brown, green]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  look: enormous long dark robber fly with emerald-green eyes and dark wings
+
+Neoitamus:
+  size: [12, 18]
+  regions: [eastern-north-america, europe, northern-asia]
+
+Promachus:
+  size: [20, 38]
+  regions: [western-north-america, eastern-north-america, central-america, northern-asia]
+
+Promachus hinei:
+  size: [25, 35]
+  colours: [brown, black, yellow]
+  regions: [eastern-north-america]
+  danger: caution
+  behaviour:
+    en: You may hear this tiger-striped hunter buzz from one stalk to the next in late summer. It is strong enough to catch bumblebees, wasps and even dragonflies.
+    fr: À la fin de l'été, on entend ce chasseur tigré vrombir d'une tige à l'autre. Il est assez fort pour capturer bourdons, guêpes et même libellules.
+    es: A finales del verano se oye a esta cazadora atigrada zumbar de un tallo a otro. Es tan fuerte que atrapa abejorros, avispas y hasta libélulas.
+    de: Im Spätsommer hörst du diese getigerte Jägerin von Halm zu Halm brummen. Sie ist stark genug, um Hummeln, Wespen und sogar Libellen zu fangen.
+  look: very large robber fly with tiger-banded tapering abdomen, dark eyes and reddish-brown legs
+
+Promachus rufipes:
+  size: [28, 35]
+  colours: [black, yellow, orange]
+  regions: [eastern-north-america]
+  danger: caution
+  behaviour:
+    en: Nicknamed the bee panther, it ambushes bees and wasps in meadows. Its long, bristly legs hold the prey so that the sting cannot reach.
+    fr: Surnommé la panthère des abeilles, cet asile surprend abeilles et guêpes dans les prés. Ses longues pattes hérissées tiennent la proie de façon que le dard ne l'atteigne pas.
+    es: Apodada pantera de las abejas, embosca a abejas y avispas en los prados. Sus largas patas con cerdas sujetan a la presa de modo que el aguijón no la alcance.
+    de: Man nennt sie Bienenpanther, denn sie lauert auf Wiesen Bienen und Wespen auf. Ihre langen Borstenbeine halten die Beute so, dass der Stachel sie nicht erreicht.
+  look: very large robber fly with tiger-banded abdomen, black thighs and orange shins
+
+Tolmerus:
+  size: [10, 16]
+  regions: [europe]
+
+Triorla interrupta:
+  size: [20, 28]
+  colours: [grey, brown, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  look: grey-brown robber fly with paired dark abdominal blocks and a pale band near the tip

@@ -20,3 +20,34 @@ Bibionidae:
     es: Estas moscas lentas salen todas a la vez y flotan sobre la hierba con las patas colgando. Sus larvas comen hojas muertas y raíces en el suelo. Los machos tienen ojos enormes y las hembras diminutos, así que parecen insectos distintos.
     de: Diese trägen Mücken erscheinen alle auf einmal und schweben mit baumelnden Beinen über dem Gras. Ihre Larven fressen im Boden Laub und Wurzeln. Die Männchen haben riesige Augen, die Weibchen winzige, als wären es zwei Arten.
   look: hairy black fly with short antennae and dangling legs, sometimes red or orange on the thorax
+
+Bibio:
+  size: [5, 14]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
+
+Bibio marci:
+  name:
+    fr: Mouche de Saint-Marc
+    es: Mosca de San Marcos
+    de: Märzfliege
+  size: [10, 14]
+  colours: [black]
+  regions: [europe, north-africa-middle-east]
+
+Dilophus:
+  size: [4, 8]
+  regions: [western-north-america, eastern-north-america, europe, new-zealand-pacific]
+
+Plecia nearctica:
+  name:
+    es: Mosca del amor
+  size: [6, 9]
+  colours: [black, red]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Lovebugs fly in pairs, joined tail to tail for days, and even sip nectar that way. They appear in clouds in late spring and late summer. Their larvae recycle dead grass.
+    fr: Ces mouches volent en couple, attachées par la queue pendant des jours, même pour butiner. Elles sortent en nuées à la fin du printemps et de l'été. Leurs larves recyclent l'herbe morte.
+    es: Vuelan en pareja, unidas por la cola durante días, incluso para beber néctar. Salen en nubes al final de la primavera y del verano. Sus larvas reciclan la hierba muerta.
+    de: Diese Mücken fliegen tagelang als Paar, am Hinterende verbunden, und trinken sogar so Nektar. Im späten Frühling und Spätsommer erscheinen sie in Wolken. Ihre Larven zersetzen totes Gras.
+  look: slender black fly with an orange-red thorax, usually in pairs joined tail to tail

@@ -25,3 +25,68 @@ Bombyliidae:
     es: Las peludas moscas abeja vuelan quietas ante las flores y toman el sol en el suelo desnudo. Muchas hembras lanzan sus huevos hacia los nidos de abejas u otros insectos. Sus larvas se comen luego a las crías.
     de: Die pelzigen Wollschweber stehen vor Blüten in der Luft und sonnen sich auf kahlem Boden. Viele Weibchen schleudern ihre Eier zu den Nestern von Bienen oder anderen Insekten. Die Larven fressen dann deren Brut.
   look: round furry fly with spread, often dark-patterned wings, sometimes with a long straight proboscis
+
+Anthrax:
+  size: [6, 14]
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
+
+Bombylius:
+  size: [6, 16]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Bombylius major:
+  name:
+    fr: Grand bombyle
+  size: [8, 14]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: In spring this ball of fluff hovers at primroses, drinking through a tongue like a straw. The female coats her eggs in dust and flicks them at the burrows of mining bees.
+    fr: Au printemps, cette boule de poils plane devant les primevères et boit avec sa trompe comme avec une paille. La femelle enrobe ses œufs de poussière et les lance vers les terriers d'abeilles.
+    es: En primavera, esta bolita de pelo flota ante las prímulas y bebe con su larga trompa. La hembra reboza sus huevos en polvo y los lanza a los túneles de las abejas mineras.
+    de: Im Frühling schwebt diese Fellkugel vor Schlüsselblumen und trinkt wie durch einen Strohhalm. Das Weibchen paniert seine Eier mit Staub und schleudert sie zu den Nestern von Sandbienen.
+  look: round furry brown fly with long straight proboscis and dark front edges to the wings
+
+Exoprosopa:
+  size: [9, 18]
+  regions: [western-north-america, eastern-north-america]
+
+Hemipenthes:
+  size: [6, 14]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Lepidophora:
+  size: [10, 16]
+  regions: [eastern-north-america, central-america]
+
+Ligyra:
+  size: [13, 22]
+  regions: [western-north-america, northern-asia, southern-asia]
+
+Poecilanthrax:
+  size: [9, 16]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Poecilanthrax lucifer:
+  size: [10, 16]
+  colours: [brown, orange, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: bee fly with orange and black banded abdomen and smoky brown wings held swept back
+
+Villa:
+  size: [9, 17]
+  regions: [western-north-america, eastern-north-america, central-america, europe]
+
+Xenox tigrinus:
+  size: [12, 19]
+  colours: [black, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Its wings look like stained glass in black and clear. It hovers around wooden porches looking for carpenter bee holes, where its larvae will eat the young bees.
+    fr: Ses ailes ressemblent à un vitrail noir et transparent. Cette mouche inspecte les vérandas en bois à la recherche de trous d'abeilles charpentières, dont ses larves mangeront les petits.
+    es: Sus alas parecen una vidriera negra y transparente. Ronda los porches de madera buscando agujeros de abeja carpintera, donde sus larvas se comerán a las crías.
+    de: Ihre Flügel sehen aus wie ein schwarz gemustertes Kirchenfenster. An Holzveranden sucht sie die Löcher von Holzbienen, deren Brut ihre Larven fressen.
+  look: large black fly with white abdominal spots and clear wings heavily patterned with black

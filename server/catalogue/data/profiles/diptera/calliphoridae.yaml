@@ -25,3 +25,60 @@ Calliphoridae:
     es: Los moscardones beben en las flores y toman el sol en los muros. Casi todos ponen sus huevos en animales muertos, que sus larvas hacen desaparecer enseguida. Tienen tan buen olfato que pueden llegar en minutos.
     de: Schmeißfliegen trinken an Blüten und sonnen sich an Mauern. Die meisten legen ihre Eier auf tote Tiere, die ihre Maden rasch beseitigen. Sie riechen so gut, dass sie oft schon nach Minuten da sind.
   look: stout bristly fly, usually shiny metallic green or blue, with large red eyes
+
+Calliphora:
+  size: [7, 15]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Calliphora vicina:
+  name:
+    fr: Mouche bleue
+    es: Moscardón azul
+  size: [9, 13]
+  colours: [blue, grey, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  behaviour:
+    en: This is the big fly that buzzes loudly at the window, even in cold weather. It lays its eggs on dead animals. Detectives can tell from its maggots how long ago something died.
+    fr: C'est la grosse mouche qui vrombit contre la vitre, même par temps froid. Elle pond sur les animaux morts. Ses asticots indiquent aux enquêteurs à quand remonte une mort.
+    es: Es la mosca grande que zumba fuerte en la ventana, incluso con frío. Pone sus huevos en animales muertos. Por sus larvas, los detectives saben cuándo ocurrió una muerte.
+    de: Das ist der dicke Brummer am Fenster, selbst bei kühlem Wetter. Er legt seine Eier auf Aas. An den Maden können Ermittler ablesen, wie lange etwas schon tot ist.
+  look: stout bristly fly with grey thorax, chequered metallic blue abdomen and orange cheeks
+
+Chrysomya:
+  size: [6, 13]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Chrysomya megacephala:
+  size: [8, 11]
+  colours: [green, blue, red]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  look: stout metallic blue-green fly with very large bright red eyes and orange cheeks
+
+Cynomya:
+  size: [9, 15]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Lucilia:
+  size: [6, 11]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Lucilia sericata:
+  name:
+    fr: Lucilie soyeuse
+    es: Mosca verde común
+  size: [7, 11]
+  colours: [green]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  behaviour:
+    en: This shining fly visits flowers, bins and dead animals. Its maggots are so good at eating dead flesh that doctors use specially clean ones to help wounds heal.
+    fr: Cette mouche brillante visite fleurs, poubelles et animaux morts. Ses asticots mangent si bien la chair morte que les médecins en utilisent, élevés très proprement, pour soigner des plaies.
+    es: Esta mosca reluciente visita flores, basura y animales muertos. Sus larvas comen tan bien la carne muerta que los médicos usan algunas, criadas muy limpias, para curar heridas.
+    de: Diese glänzende Fliege besucht Blüten, Mülltonnen und Aas. Ihre Maden fressen totes Gewebe so gründlich, dass Ärzte mit keimfrei gezüchteten Wunden säubern.
+  look: brilliant metallic green or coppery fly with red eyes, silvery cheeks and black bristles
+
+Stomorhina:
+  size: [5, 9]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]

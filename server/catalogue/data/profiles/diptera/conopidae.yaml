@@ -25,3 +25,23 @@ Conopidae:
     es: Muchas de estas moscas van disfrazadas de avispa y beben néctar en verano. Las hembras se lanzan sobre una abeja u otro insecto y le ponen un huevo en un instante. La larva crece luego en su interior.
     de: Viele dieser Fliegen sind als Wespen verkleidet und trinken an Sommerblumen. Die Weibchen stürzen sich auf eine Biene oder ein anderes Insekt und legen blitzschnell ein Ei ab. Die Larve wächst dann in ihrem Wirt heran.
   look: wasp-like fly with a broad swollen head, narrow waist and down-curled abdomen, on flowers
+
+Conops:
+  size: [9, 15]
+  regions: [europe]
+
+Physocephala:
+  size: [9, 18]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Physocephala tibialis:
+  size: [11, 16]
+  colours: [black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: It looks just like a potter wasp as it sips nectar. The female lays an egg in a bumblebee, and later the larva makes the bee dig itself into the soil.
+    fr: Quand elle butine, cette mouche a tout d'une guêpe potière. La femelle pond dans un bourdon, et plus tard la larve le pousse à s'enterrer.
+    es: Mientras bebe néctar parece una avispa alfarera. La hembra pone un huevo dentro de un abejorro, y más tarde la larva hace que este se entierre.
+    de: Beim Nektartrinken sieht sie genau wie eine Töpferwespe aus. Das Weibchen legt ein Ei in eine Hummel, und später bringt die Larve diese dazu, sich einzugraben.
+  look: black wasp-like fly with thin waist, pale face, dark wing fronts and narrow pale rings

@@ -160,6 +160,14 @@ Culex quinquefasciatus:
   danger: dangerous
   look: plain light brown mosquito with unbanded legs and a blunt pale-banded abdomen
 
+Culiseta:
+  size: [5, 9]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa]
+
+Psorophora:
+  size: [4, 12]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Psorophora ciliata:
   size: [7, 12]
   colours: [brown, yellow, black]

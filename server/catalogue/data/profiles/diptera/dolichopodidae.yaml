@@ -20,3 +20,7 @@ Dolichopodidae:
     es: Estas cazadoras relucientes corretean por las hojas y el barro. Atrapan animalitos blandos, como ácaros y pulgones. Muchos machos bailan para las hembras agitando las alas o las patas.
     de: Diese glitzernden kleinen Jäger flitzen über Blätter und nassen Schlamm. Sie schnappen winzige weiche Tiere wie Milben und Blattläuse. Viele Männchen tanzen für die Weibchen und winken mit Flügeln oder Beinen.
   look: small slender metallic green or bronze fly standing high on long thin legs on a leaf
+
+Condylostylus:
+  size: [4, 7]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]

@@ -20,3 +20,35 @@ Drosophilidae:
     es: El olor de la fruta pasada atrae a casi todas estas mosquitas. Ellas y sus larvas comen las levaduras que crecen allí. Los machos cantan a las hembras haciendo vibrar un ala.
     de: Der Duft von überreifem Obst lockt die meisten dieser kleinen Fliegen an. Sie und ihre Larven fressen die Hefen, die darauf wachsen. Die Männchen singen für die Weibchen, indem sie mit einem Flügel zittern.
   look: tiny tan or grey fly with bright red eyes, often on ripe fruit
+
+Drosophila:
+  size: [2, 4]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Drosophila melanogaster:
+  name:
+    en: Common Fruit Fly
+    fr: Mouche du vinaigre
+    es: Mosca del vinagre
+    de: Schwarzbäuchige Taufliege
+  size: [2, 3]
+  colours: [yellow, brown, red]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  behaviour:
+    en: This is the tiny fly around the fruit bowl, which grows from egg to adult in ten days. Scientists have learned much about genes from it. It was even the first animal sent into space.
+    fr: C'est le moucheron de la corbeille de fruits, qui passe de l'œuf à l'adulte en dix jours. Il a beaucoup appris aux scientifiques sur les gènes. Ce fut même le premier animal envoyé dans l'espace.
+    es: Es la mosquita del frutero, que pasa de huevo a adulto en diez días. Los científicos han aprendido mucho de genes gracias a ella. Fue incluso el primer animal enviado al espacio.
+    de: Das ist die winzige Fliege an der Obstschale, die in zehn Tagen vom Ei zum fertigen Tier wird. Forscher haben an ihr viel über Gene gelernt. Sie war sogar das erste Tier im Weltall.
+
+Drosophila suzukii:
+  name:
+    fr: Drosophile à ailes tachetées
+    es: Mosca de alas manchadas
+  size: [2, 3.5]
+  colours: [yellow, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
+  behaviour:
+    en: Unlike its cousins, it does not wait for fruit to rot. The female saws into fresh cherries and berries to lay her eggs. Males have a dark spot on each wing.
+    fr: Contrairement à ses cousines, elle n'attend pas que les fruits pourrissent. La femelle scie la peau des cerises et des baies pour y pondre. Les mâles ont une tache sombre sur chaque aile.
+    es: A diferencia de sus primas, no espera a que la fruta se pudra. La hembra sierra cerezas y bayas frescas para poner sus huevos. Los machos tienen una mancha en cada ala.
+    de: Anders als ihre Verwandten wartet sie nicht, bis Obst fault. Das Weibchen sägt frische Kirschen und Beeren an und legt Eier hinein. Die Männchen haben auf jedem Flügel einen dunklen Fleck.

@@ -20,3 +20,7 @@ Empididae:
     es: Sus enjambres suben y bajan junto a setos y arroyos. Beben néctar y cazan otras moscas. El macho suele llevarle a la hembra un insecto recién cazado como regalo.
     de: Ihre Schwärme tanzen an Hecken und Bächen auf und ab. Sie trinken Nektar und fangen andere Fliegen. Oft bringt das Männchen dem Weibchen ein frisch erbeutetes Insekt als Geschenk.
   look: slender humpbacked fly with a small round head and long downward-pointing beak
+
+Empis:
+  size: [7, 12]
+  regions: [europe]

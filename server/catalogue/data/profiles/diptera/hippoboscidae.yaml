@@ -25,3 +25,11 @@ Hippoboscidae:
     es: Planas y duras, corretean entre pelos o plumas y beben la sangre de ciervos, caballos o aves. Sus garras evitan que se caigan. Algunas se desprenden de las alas al encontrar un animal donde vivir.
     de: Flach und zäh krabbeln sie durch Fell oder Federn und saugen Blut von Hirschen, Pferden oder Vögeln. Mit Hakenkrallen halten sie sich fest. Manche werfen ihre Flügel ab, sobald sie einen Wirt gefunden haben.
   look: flat leathery brown fly with sprawling hooked legs, sometimes without wings
+
+Lipoptena cervi:
+  name:
+    en: Deer Ked
+    fr: Mouche du cerf
+    de: Hirschlausfliege
+  size: [4, 7]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]

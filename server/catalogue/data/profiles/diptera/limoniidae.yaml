@@ -20,3 +20,7 @@ Limoniidae:
     es: Estas moscas zancudas descansan en lugares húmedos y sombríos, y no pican. Sus larvas viven en barro, hongos o madera podrida. Algunos adultos suben y bajan como si hicieran flexiones.
     de: Diese dünnbeinigen Mücken ruhen an feuchten, schattigen Stellen und können nicht stechen. Ihre Larven leben in Schlamm, Pilzen oder morschem Holz. Manche Tiere wippen auf und ab, als machten sie Kniebeugen.
   look: small slender crane fly with very long thin legs and often patterned wings
+
+Epiphragma:
+  size: [9, 14]
+  regions: [western-north-america, eastern-north-america, europe]

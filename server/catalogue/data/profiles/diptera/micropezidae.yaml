@@ -20,3 +20,10 @@ Micropezidae:
     es: Caminan por hojas y troncos sobre patas como zancos, lamiendo restos podridos. Muchos se hacen pasar por hormigas o avispas. Algunos agitan sus patas delanteras de punta blanca como antenas de avispa.
     de: Wie auf Stelzen staksen sie über Blätter und Stämme und tupfen faulige Reste auf. Viele geben sich als Ameisen oder Wespen aus. Manche winken mit weißen Vorderfüßen, als wären es Wespenfühler.
   look: slim ant-like fly on very long stilt legs, often waving white-tipped front feet
+
+Rainieria antennaepes:
+  size: [8, 12]
+  colours: [black, brown, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: slender dark stilt-legged fly with banded legs, waving white-tipped front feet

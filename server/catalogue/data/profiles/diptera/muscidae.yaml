@@ -26,6 +26,51 @@ Muscidae:
     de: Die meisten dieser Fliegen tupfen flüssige Nahrung mit einem Schwammrüssel auf. Du triffst sie auf Blüten, Zäunen und Vieh, und ihre Larven wachsen oft in Mist oder Kompost. Sie schmecken mit den Füßen.
   look: medium-sized bristly grey or black fly with red-brown eyes and a striped thorax
 
+Eudasyphora:
+  size: [6, 9]
+  regions: [western-north-america, eastern-north-america, europe]
+
+Mesembrina:
+  size: [9, 18]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Mesembrina meridiana:
+  name:
+    fr: Mésembrine de midi
+    de: Rinderfliege
+  size: [9, 13]
+  colours: [black, orange]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  look: large glossy black fly with orange wing bases and golden cheeks
+
+Musca:
+  size: [5, 8]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Musca domestica:
+  name:
+    fr: Mouche domestique
+    es: Mosca doméstica
+  size: [6, 8]
+  colours: [grey, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  behaviour:
+    en: The house fly has followed people all over the world. It cannot chew, so it dribbles on food and mops it up. It sees so fast that your hand seems to move in slow motion.
+    fr: La mouche domestique a suivi les humains partout dans le monde. Incapable de mâcher, elle bave sur sa nourriture, puis l'éponge. Elle voit si vite que ta main lui semble bouger au ralenti.
+    es: La mosca doméstica ha seguido a la gente por todo el mundo. No puede masticar, así que moja la comida con saliva y la absorbe. Ve tan rápido que tu mano le parece ir a cámara lenta.
+    de: Die Stubenfliege ist den Menschen in alle Welt gefolgt. Kauen kann sie nicht, also speichelt sie ihr Futter ein und tupft es auf. Sie sieht so schnell, dass deine Hand für sie in Zeitlupe kommt.
+  look: grey fly with four dark thorax stripes, red eyes and yellowish abdomen sides
+
+Muscina:
+  size: [6, 10]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Phaonia:
+  size: [5, 11]
+  regions: [europe]
+
 Stomoxys calcitrans:
   name:
     fr: Mouche charbonneuse

@@ -25,3 +25,10 @@ Mydidae:
     es: A esta familia pertenecen las moscas más grandes del mundo. Muchas imitan a grandes avispas y visitan flores cuando hace calor. Sus larvas cazan larvas de escarabajo en el suelo y la madera podrida.
     de: Zu dieser Familie gehören die größten Fliegen der Welt. Viele ahmen große Wespen nach und besuchen bei Hitze Blüten. Ihre Larven jagen Käferlarven im Boden und in morschem Holz.
   look: very large wasp-like black fly with long clubbed antennae and often orange markings
+
+Mydas clavatus:
+  size: [25, 32]
+  colours: [black, orange]
+  regions: [eastern-north-america]
+  danger: mild
+  look: very large velvet-black fly with one orange abdominal band, dark wings and clubbed antennae

@@ -21,6 +21,22 @@ Psychodidae:
     de: Die meisten sehen aus wie winzige pelzige Motten und bewegen sich in kurzen Hüpfern. Ihre Larven fressen den Schleim in Abflüssen, Gräben und an anderen nassen Orten. Wassertropfen perlen von ihren haarigen Flügeln ab.
   look: tiny furry moth-like fly with broad leaf-shaped hairy wings
 
+Clogmia albipunctata:
+  name:
+    en: Bathroom Moth Fly
+    fr: Moucheron des éviers
+    es: Mosca del baño
+  size: [3, 5]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: This furry little heart on the bathroom wall is a fly that does not bite. It grew up in the drain, eating the slime inside the pipe.
+    fr: Ce petit cœur poilu sur le mur de la salle de bains est un moucheron qui ne pique pas. Il a grandi dans le siphon, en mangeant le dépôt du tuyau.
+    es: Ese corazoncito peludo en la pared del baño es una mosca que no pica. Creció en el desagüe, comiendo el limo de la tubería.
+    de: Das pelzige Herzchen an der Badezimmerwand ist eine Mücke, die nicht sticht. Aufgewachsen ist sie im Abfluss, wo sie den Schleim im Rohr gefressen hat.
+  look: tiny furry grey heart-shaped fly with white dots on the wing edges, on a wall
+
 Phlebotomus:
   phrase:
     en: a sand fly
@@ -42,3 +58,11 @@ Phlebotomus:
     es: Los flebótomos se ocultan de día en grietas y madrigueras, y las hembras buscan sangre en noches cálidas y sin viento. Vuelan en silencio, a saltitos.
     de: Sandmücken verstecken sich tagsüber in Spalten und Tierbauen, und in warmen, stillen Nächten suchen die Weibchen Blut. Sie fliegen lautlos in kleinen Sprüngen.
   look: tiny hairy straw-coloured long-legged fly with wings held up in a V
+
+Phlebotomus papatasi:
+  name:
+    en: null
+
+Psychoda:
+  size: [2, 4]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]

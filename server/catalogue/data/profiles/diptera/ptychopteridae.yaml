@@ -20,3 +20,10 @@ Ptychopteridae:
     es: Estas moscas de patas largas viven en orillas pantanosas y no pican. Sus larvas comen restos podridos en el fango. Respiran por una cola larga que funciona como un tubo de buceo.
     de: Diese langbeinigen Mücken leben an sumpfigen Ufern und stechen nicht. Ihre Larven fressen Reste im Schlamm. Sie atmen durch einen langen Schwanz wie durch einen Schnorchel.
   look: glossy black crane-fly-like insect with long legs, either white-banded legs or spotted wings
+
+Bittacomorpha clavipes:
+  size: [12, 16]
+  colours: [black, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: delicate crane fly with long black and white banded legs and swollen feet

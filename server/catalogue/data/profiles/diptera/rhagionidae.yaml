@@ -20,3 +20,23 @@ Rhagionidae:
     es: Estas moscas se posan en hojas y troncos de bosques y prados húmedos. Muchas se ponen cabeza abajo, como si vigilaran el suelo. Sus larvas cazan animalitos en la tierra húmeda.
     de: Schnepfenfliegen sitzen in feuchten Wäldern und Wiesen auf Blättern und Stämmen. Viele hocken kopfüber, als bewachten sie den Boden. Ihre Larven jagen kleine Tiere in feuchter Erde.
   look: slender long-legged fly with a round head and tapering abdomen, often resting head down
+
+Chrysopilus:
+  size: [5, 15]
+  regions: [eastern-north-america, europe]
+
+Chrysopilus thoracicus:
+  size: [10, 13]
+  colours: [black, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: In late spring it rests on low leaves in damp woods, easy to spot. The patch on its back looks like real gold, but is made of tiny hairs.
+    fr: À la fin du printemps, cette mouche se repose bien en vue sur les feuilles basses des bois humides. La tache de son dos semble en or, mais elle est faite de poils minuscules.
+    es: A finales de la primavera descansa bien visible en hojas bajas de bosques húmedos. La mancha de su lomo parece de oro, pero está hecha de pelitos.
+    de: Im späten Frühling sitzt sie gut sichtbar auf niedrigen Blättern in feuchten Wäldern. Der Fleck auf ihrem Rücken sieht aus wie echtes Gold, besteht aber aus Härchen.
+  look: black fly with a bright golden thorax patch, smoky wings and silver abdominal spots
+
+Rhagio:
+  size: [6, 16]
+  regions: [western-north-america, eastern-north-america, europe]

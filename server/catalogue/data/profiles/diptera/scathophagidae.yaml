@@ -20,3 +20,19 @@ Scathophagidae:
     es: A pesar de su nombre, los adultos cazan insectos más pequeños en prados y bosques. Algunas ponen sus huevos en estiércol, que las larvas ayudan a reciclar. Otras crecen dentro de hojas.
     de: Trotz ihres Namens sind sie Jäger, die auf Wiesen und in Wäldern kleinere Insekten fangen. Manche legen ihre Eier in Dung, den die Larven abbauen helfen. Andere wachsen in Blättern auf.
   look: slender long-legged bristly or furry yellowish fly with red-brown eyes
+
+Scathophaga stercoraria:
+  name:
+    fr: Scatophage du fumier
+    es: Mosca amarilla del estiércol
+    de: Gelbe Dungfliege
+  size: [6, 11]
+  colours: [yellow, green]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Golden males wait on fresh cowpats for the greener females, and catch other flies meanwhile. The eggs have little wings that keep them from drowning in the dung.
+    fr: Les mâles dorés attendent les femelles, plus vertes, sur les bouses fraîches, et attrapent d'autres mouches. Les œufs ont des ailerons qui les empêchent de se noyer dans la bouse.
+    es: Los machos dorados esperan a las hembras, más verdosas, en el estiércol fresco, y cazan otras moscas. Los huevos tienen unas aletas que evitan que se ahoguen.
+    de: Die goldgelben Männchen warten auf frischen Kuhfladen auf die grünlichen Weibchen und fangen andere Fliegen. Die Eier haben Flügelchen, damit sie im Dung nicht ersticken.
+  look: furry golden-yellow long-legged fly with red-brown eyes, often on dung; female greenish

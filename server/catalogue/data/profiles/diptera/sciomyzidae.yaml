@@ -20,3 +20,7 @@ Sciomyzidae:
     es: Se posan en hierbas de pantanos y prados con las antenas tiesas como cuernos. Los adultos beben rocío y néctar. Sus larvas cazan caracoles y babosas.
     de: Sie sitzen in Sümpfen und Wiesen an Gräsern und strecken die Fühler wie Hörner vor. Die Fliegen nippen Tau und Nektar. Ihre Larven jagen Schnecken.
   look: slender fly with forward-pointing antennae and often finely spotted or netted wings
+
+Trypetoptera punctulata:
+  name:
+    en: null

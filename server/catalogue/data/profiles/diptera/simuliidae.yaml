@@ -25,3 +25,7 @@ Simuliidae:
     es: Las hembras de estas mosquitas jorobadas beben sangre de día, cerca de los ríos. Sus larvas se aferran a las piedras en plena corriente. Filtran la comida con dos abanicos que llevan en la cabeza.
     de: Die Weibchen dieser buckligen kleinen Mücken saugen tagsüber an Flüssen Blut. Ihre Larven haften in der Strömung an Steinen. Mit zwei Fächern am Kopf sieben sie Futter aus dem Wasser.
   look: tiny stout humpbacked black fly with short legs and broad clear wings
+
+Simulium damnosum:
+  name:
+    en: null

@@ -25,3 +25,49 @@ Stratiomyidae:
     es: Las moscas soldado descansan en hojas y flores con las alas bien plegadas. Muchas lucen rayas vivas o brillan como un uniforme de gala. Sus larvas, de piel dura, viven en compost, tierra o agua poco profunda.
     de: Waffenfliegen ruhen mit ordentlich gefalteten Flügeln auf Blättern und Blüten. Viele sind bunt gestreift oder glänzen wie eine schicke Uniform. Ihre ledrigen Larven leben in Kompost, Erde oder flachem Wasser.
   look: smooth flat-bodied fly, metallic or wasp-patterned, with wings folded over each other on its back
+
+Exaireta spinigera:
+  size: [11, 15]
+  colours: [black]
+  regions: [western-north-america, australia, new-zealand-pacific]
+  danger: harmless
+  look: slender glossy black fly with dark-tipped wings, white leg bands and spines behind the thorax
+
+Hermetia illucens:
+  name:
+    fr: Mouche soldat noire
+    es: Mosca soldado negra
+  size: [14, 20]
+  colours: [black, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Its hungry larvae turn kitchen scraps into compost so fast that people farm them. The adults hardly eat at all. Two clear windows in their body make them seem to have a wasp's waist.
+    fr: Ses larves affamées changent si vite les épluchures en compost qu'on en fait l'élevage. Les adultes ne mangent presque rien. Deux fenêtres transparentes sur leur corps leur donnent une fausse taille de guêpe.
+    es: Sus larvas hambrientas convierten las sobras en abono tan rápido que se crían en granjas. Los adultos casi no comen. Dos ventanitas transparentes en el cuerpo les dan una falsa cintura de avispa.
+    de: Ihre hungrigen Larven machen aus Küchenabfall so schnell Kompost, dass man sie züchtet. Die Fliegen selbst fressen kaum. Zwei durchsichtige Fenster im Körper täuschen eine Wespentaille vor.
+  look: long black wasp-like fly with white feet, long antennae and two translucent abdominal windows
+  larvaLook: flattened leathery cream to dark brown segmented maggots in compost
+
+Microchrysa:
+  size: [4, 6]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, southern-asia]
+
+Ptecticus:
+  size: [10, 20]
+  regions: [eastern-north-america, central-america, south-america, northern-asia, southern-asia]
+
+Ptecticus trivittatus:
+  size: [10, 14]
+  colours: [yellow, green, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: slender yellowish fly with green eyes, faintly striped thorax and dark abdominal bars
+
+Sargus:
+  size: [7, 14]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe]
+
+Stratiomys:
+  size: [12, 17]
+  regions: [europe, north-africa-middle-east, northern-asia]

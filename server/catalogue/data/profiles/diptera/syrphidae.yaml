@@ -25,3 +25,599 @@ Syrphidae:
     es: Los sírfidos pueden quedarse quietos en el aire y salir disparados en cualquier dirección. Comen néctar y polen, y muchos engañan a las aves disfrazados de avispa o abeja. Unas larvas devoran pulgones y otras viven en agua, plantas o madera podrida.
     de: Schwebfliegen können in der Luft stehen und dann in jede Richtung davonflitzen. Sie fressen Nektar und Pollen, und viele täuschen Vögel mit einem Wespen- oder Bienenkostüm. Manche Larven vertilgen Blattläuse, andere leben in Wasser, Pflanzen oder morschem Holz.
   look: fly with big eyes, short antennae and often a yellow and black banded abdomen, on a flower
+
+Allograpta:
+  size: [6, 9]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+
+Allograpta obliqua:
+  size: [6, 9]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Males hover in sunbeams as though hanging from a thread. Females lay their eggs beside aphids, so the green larvae hatch next to their dinner.
+    fr: 'Les mâles flottent dans les rayons de soleil, comme pendus à un fil. Les femelles pondent près des pucerons : leurs larves vertes naissent à côté de leur dîner.'
+    es: Los machos flotan en los rayos de sol como colgados de un hilo. Las hembras ponen sus huevos entre pulgones, y las larvas verdes nacen junto a su cena.
+    de: Die Männchen stehen im Sonnenstrahl, als hingen sie an einem Faden. Die Weibchen legen ihre Eier zu Blattläusen, sodass die grünen Larven neben dem Essen schlüpfen.
+  look: slim yellow-banded hoverfly with two straight and two slanting yellow stripes at the tail
+
+Anasimyia:
+  size: [8, 12]
+  regions: [western-north-america, eastern-north-america]
+
+Chalcosyrphus:
+  size: [8, 17]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Cheilosia:
+  size: [5, 13]
+  regions: [europe, northern-asia]
+
+Chrysotoxum:
+  size: [9, 16]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Copestylum:
+  size: [6, 20]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Copestylum mexicanum:
+  size: [15, 20]
+  colours: [black, purple]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Big, black and shiny, it passes for a carpenter bee on desert flowers. Its larvae grow in the soggy insides of rotting cacti.
+    fr: Grosse, noire et luisante, elle passe pour une abeille charpentière sur les fleurs du désert. Ses larves grandissent dans la chair détrempée des cactus pourris.
+    es: Grande, negra y brillante, pasa por abeja carpintera en las flores del desierto. Sus larvas crecen en el interior blando de los cactus podridos.
+    de: Groß, schwarz und glänzend geht sie auf Wüstenblumen als Holzbiene durch. Ihre Larven wachsen im matschigen Inneren faulender Kakteen.
+  look: large glossy purplish-black fly with wings black at the base and clear at the tips
+
+Dasysyrphus:
+  size: [8, 12]
+  regions: [europe, northern-asia]
+
+Didea:
+  size: [10, 14]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Dioprosopa clavata:
+  size: [8, 12]
+  colours: [black, brown, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: With its thin waist, this fly passes for a small wasp as it hovers by flowers. Its larvae clear aphids from orange trees and milkweeds.
+    fr: Avec sa taille fine, cette mouche passe pour une petite guêpe quand elle plane près des fleurs. Ses larves débarrassent orangers et asclépiades de leurs pucerons.
+    es: Con su cintura fina, esta mosca pasa por una avispita cuando flota junto a las flores. Sus larvas limpian de pulgones los naranjos y los algodoncillos.
+    de: Mit ihrer dünnen Taille geht diese Fliege vor Blüten als kleine Wespe durch. Ihre Larven befreien Orangenbäume und Seidenpflanzen von Blattläusen.
+  look: dark wasp-waisted hoverfly with a club-shaped abdomen bearing four small white marks
+
+Epistrophe:
+  size: [9, 14]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Episyrphus balteatus:
+  name:
+    es: Mosca cernidora
+  colours: [orange, black]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: You can meet this hoverfly in gardens almost all year. Each larva eats hundreds of aphids. In autumn, millions of adults ride high winds south, even across seas and mountains.
+    fr: On croise ce syrphe au jardin presque toute l'année. Chaque larve mange des centaines de pucerons. En automne, des millions d'adultes filent vers le sud avec le vent, par-dessus mers et montagnes.
+    es: Este sírfido se ve en los jardines casi todo el año. Cada larva come cientos de pulgones. En otoño, millones de adultos viajan al sur con el viento, cruzando mares y montañas.
+    de: Diese Schwebfliege triffst du fast das ganze Jahr im Garten. Jede Larve frisst Hunderte Blattläuse. Im Herbst ziehen Millionen mit dem Wind nach Süden, sogar über Meere und Gebirge.
+  look: slim orange hoverfly with paired thick and thin black bands and red-brown eyes
+  larvaLook: translucent whitish slug-like maggot with visible dark gut, among aphids
+
+Eristalinus:
+  size: [7, 14]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Eristalinus aeneus:
+  name:
+    fr: Éristale bronzé
+    de: Glänzende Faulschlammschwebfliege
+  size: [9, 12]
+  colours: [black, brown, green]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Its body shines like bronze and its eyes are covered in freckles. It often lives by the sea, where its larvae grow in pools of rotting seaweed.
+    fr: Son corps brille comme du bronze et ses yeux sont couverts de taches de rousseur. Cette mouche vit souvent près de la mer, où ses larves grandissent dans les flaques d'algues pourries.
+    es: Su cuerpo brilla como el bronce y tiene los ojos llenos de pecas. Suele vivir junto al mar, donde sus larvas crecen en charcos de algas podridas.
+    de: Ihr Körper glänzt wie Bronze, und ihre Augen sind voller Sommersprossen. Oft lebt sie am Meer, wo ihre Larven in Tümpeln mit faulem Tang wachsen.
+  look: shiny bronze-black fly with yellowish eyes peppered with dark spots
+
+Eristalinus taeniops:
+  name:
+    es: Mosca tigre
+  colours: [orange, brown, yellow]
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  danger: harmless
+  behaviour:
+    en: Even its eyes are striped! It visits flowers in warm countries, disguised as a honey bee, and its larvae live in stagnant pools.
+    fr: Même ses yeux sont rayés ! Déguisée en abeille, cette mouche butine dans les pays chauds, et ses larves vivent dans l'eau stagnante.
+    es: ¡Tiene rayados hasta los ojos! Visita flores en países cálidos disfrazada de abeja, y sus larvas viven en aguas estancadas.
+    de: Sogar ihre Augen sind gestreift! Als Honigbiene verkleidet besucht sie Blüten in warmen Ländern, ihre Larven leben in Tümpeln.
+  look: bee-like orange fly with vertically striped eyes and dull lines on the thorax
+
+Eristalis:
+  size: [9, 17]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Eristalis arbustorum:
+  name:
+    fr: Éristale des arbustes
+    de: Kleine Keilfleckschwebfliege
+  size: [9, 12]
+  colours: [black, orange, brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: This small bee lookalike feeds on flat flower heads, and its larvae live in muddy water. Males wear a black hourglass between two orange patches.
+    fr: Cette petite imitatrice d'abeille butine les fleurs plates, et ses larves vivent dans l'eau boueuse. Les mâles portent un sablier noir entre deux taches orange.
+    es: Esta pequeña imitadora de abejas come en flores planas, y sus larvas viven en agua fangosa. Los machos lucen un reloj de arena negro entre dos manchas naranjas.
+    de: Diese kleine Bienen-Doppelgängerin besucht flache Blütenstände, ihre Larven leben in schlammigem Wasser. Die Männchen tragen eine schwarze Sanduhr zwischen zwei orangen Flecken.
+  look: small bee-like fly with an all-pale face and orange patches beside a black hourglass
+
+Eristalis dimidiata:
+  size: [10, 14]
+  colours: [black, brown, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This dark bee lookalike is out from the first willow catkins to the last asters. Its long-tailed larvae sieve their food from murky water.
+    fr: Cette sombre imitatrice d'abeille vole des premiers chatons de saule aux derniers asters. Ses larves à longue queue filtrent leur nourriture dans l'eau trouble.
+    es: Esta oscura imitadora de abejas vuela desde las primeras flores del sauce hasta los últimos ásteres. Sus larvas de cola larga filtran su comida del agua turbia.
+    de: Diese dunkle Bienen-Doppelgängerin fliegt von den ersten Weidenkätzchen bis zu den letzten Astern. Ihre langschwänzigen Larven sieben Futter aus trübem Wasser.
+  look: glossy dark bee-like fly with thin white abdominal rings and dull yellow side patches
+
+Eristalis flavipes:
+  size: [13, 17]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: furry bumblebee-like fly with yellow thorax, black abdomen and orange hind feet
+
+Eristalis pertinax:
+  name:
+    fr: Éristale opiniâtre
+    de: Gemeine Keilfleckschwebfliege
+  size: [11, 16]
+  colours: [brown, black, orange]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: From early spring, males hover at head height over sunny paths and chase off anything that flies by. The larvae live in ditches and puddles. Yellow front feet tell it from its bee-like cousins.
+    fr: Dès le début du printemps, les mâles planent au-dessus des chemins et chassent tout ce qui passe. Les larves vivent dans les fossés et les flaques. Ses pieds avant jaunes la distinguent de ses cousines.
+    es: Desde el inicio de la primavera, los machos flotan sobre los senderos y persiguen todo lo que pasa. Las larvas viven en zanjas y charcos. Sus pies delanteros amarillos la distinguen de sus primas.
+    de: Ab dem Vorfrühling stehen die Männchen über sonnigen Wegen und verjagen alles, was vorbeifliegt. Die Larven leben in Gräben und Pfützen. Gelbe Vorderfüße unterscheiden sie von ihren Verwandten.
+  look: dark bee-like fly with a tapering abdomen and yellow-orange front and middle feet
+
+Eristalis stipator:
+  size: [10, 14]
+  colours: [black, yellow, grey]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Sunflowers and asters in open country attract this stocky fly, which carries pollen just as bees do. It starts life in soggy mud, breathing through its tail.
+    fr: Tournesols et asters attirent cette mouche trapue, qui transporte le pollen comme une abeille. Elle commence sa vie dans la boue, en respirant par la queue.
+    es: Los girasoles y ásteres atraen a esta mosca robusta, que transporta polen igual que las abejas. Empieza su vida en el barro, respirando por la cola.
+    de: Sonnenblumen und Astern locken diese kräftige Fliege an, die Pollen trägt wie eine Biene. Ihr Leben beginnt im nassen Schlamm, wo sie durch den Schwanz atmet.
+  look: bee-like fly with yellowish-haired thorax and black abdomen with thin white rings and pale tip
+
+Eristalis tenax:
+  name:
+    en: Common Drone Fly
+    fr: Éristale gluante
+    es: Mosca zángano
+  size: [13, 16]
+  colours: [brown, orange, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: It looks so like a honey bee that birds and people are fooled as it feeds on flowers. Its larva lives in dirty water and breathes through a tail that stretches like a telescope.
+    fr: Cette mouche ressemble tant à une abeille qu'elle trompe oiseaux et humains quand elle butine. Sa larve vit dans l'eau sale et respire par une queue qui s'allonge comme un télescope.
+    es: Se parece tanto a una abeja que engaña a aves y personas mientras come en las flores. Su larva vive en agua sucia y respira por una cola que se estira como un telescopio.
+    de: Beim Blütenbesuch ähnelt sie einer Honigbiene so sehr, dass Vögel und Menschen darauf hereinfallen. Ihre Larve lebt in Schmutzwasser und atmet durch einen Schwanz, der sich wie ein Fernrohr ausziehen lässt.
+  look: stout brown honey-bee-like fly with orange abdominal patches, dark face stripe and thick dark hind legs
+  larvaLook: plump pale translucent maggot with a very long thin tail, in dirty water
+
+Eristalis transversa:
+  size: [9, 12]
+  colours: [yellow, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: It is fond of yellow, daisy-like flowers, which match its own colours. Before it could fly, it lived in stagnant water and breathed through a snorkel.
+    fr: Cette mouche aime les fleurs jaunes en forme de marguerite, assorties à ses couleurs. Avant de savoir voler, elle vivait dans l'eau stagnante et respirait avec un tuba.
+    es: Le gustan las flores amarillas tipo margarita, a juego con sus colores. Antes de poder volar, vivía en agua estancada y respiraba por un tubo.
+    de: Sie mag gelbe Korbblüten, die zu ihren Farben passen. Bevor sie fliegen konnte, lebte sie in stehendem Wasser und atmete durch einen Schnorchel.
+  look: bee-like fly with grey-banded thorax, bright yellow scutellum and yellow abdominal patches
+
+Eupeodes:
+  size: [7, 12]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+
+Eupeodes corollae:
+  name:
+    fr: Syrphe des corolles
+  size: [7, 10]
+  colours: [yellow, black]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: Small as it is, this hoverfly crosses seas on its migrations. Growers release it in greenhouses, where the adults pollinate flowers and the larvae eat aphids.
+    fr: Tout petit qu'il est, ce syrphe traverse des mers en migrant. On le lâche dans les serres, où les adultes pollinisent les fleurs et les larves mangent les pucerons.
+    es: Aunque es pequeño, este sírfido cruza mares al migrar. Lo sueltan en invernaderos, donde los adultos polinizan y las larvas comen pulgones.
+    de: So klein sie ist, überquert diese Schwebfliege auf Wanderungen ganze Meere. Gärtner setzen sie in Gewächshäusern aus, wo sie bestäubt und ihre Larven Blattläuse fressen.
+  look: oval hoverfly with three pairs of broad yellow crescents reaching the abdomen's edge
+
+Eupeodes volucris:
+  size: [7, 10]
+  colours: [black, white, yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: This hoverfly is at home in dry western fields and gardens, where its larvae feast on aphids. The male has a little black tube for a tail, which only looks like a sting.
+    fr: Ce syrphe vit dans les champs et jardins secs de l'Ouest américain, où ses larves se gavent de pucerons. Le mâle a pour queue un petit tube noir, qui n'a du dard que l'apparence.
+    es: Este sírfido vive en campos y jardines secos del oeste americano, donde sus larvas devoran pulgones. El macho tiene por cola un tubito negro que solo parece un aguijón.
+    de: Diese Schwebfliege lebt auf trockenen Feldern im Westen Amerikas, wo ihre Larven Blattläuse vertilgen. Das Männchen trägt hinten ein schwarzes Röhrchen, das nur wie ein Stachel aussieht.
+  look: black hoverfly with three pairs of curved whitish bars; male with a narrow projecting tail
+
+Ferdinandea:
+  size: [9, 14]
+  regions: [western-north-america, europe]
+
+Helophilus:
+  size: [10, 18]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+
+Helophilus fasciatus:
+  size: [11, 15]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Its stripes run lengthwise in front and crosswise behind. It visits flowers from early spring to late autumn, and its larvae live among rotting plants in ponds.
+    fr: Ses rayures sont en long à l'avant et en travers à l'arrière. Ce syrphe butine du début du printemps à la fin de l'automne, et ses larves vivent parmi les plantes pourries des mares.
+    es: Sus rayas van a lo largo por delante y a lo ancho por detrás. Visita flores de primavera a finales de otoño, y sus larvas viven entre plantas podridas de las charcas.
+    de: Ihre Streifen laufen vorn längs und hinten quer. Sie besucht Blüten vom Frühling bis zum Spätherbst, ihre Larven leben zwischen faulenden Pflanzen in Teichen.
+  look: hoverfly with pale lengthwise thorax stripes and bright lemon-yellow bands across the abdomen
+
+Helophilus pendulus:
+  name:
+    en: Footballer Hoverfly
+    fr: Hélophile suspendu
+  size: [11, 14]
+  colours: [yellow, black]
+  regions: [europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: It seems to be wearing a striped football shirt. Look for it sunbathing and buzzing on leaves beside ponds, where its larvae live in the mud.
+    fr: Ce syrphe semble porter un maillot de foot rayé. Cherche-le qui bourdonne au soleil sur les feuilles, près des mares où ses larves vivent dans la vase.
+    es: Parece llevar una camiseta de fútbol a rayas. Búscalo zumbando al sol en las hojas junto a las charcas, donde sus larvas viven en el fango.
+    de: Sie scheint ein gestreiftes Fußballtrikot zu tragen. Du findest sie summend beim Sonnenbad an Teichen, wo ihre Larven im Schlamm leben.
+  look: hoverfly with lengthwise yellow thorax stripes, black face stripe and yellow abdominal patches
+
+Helophilus trivittatus:
+  name:
+    en: Large Tiger Hoverfly
+    fr: Hélophile à bandes grises
+  size: [14, 18]
+  colours: [yellow, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: This lemon-striped hoverfly is a great traveller and turns up on flowers far from water. Its larvae need the wet mud of marshes and ditches.
+    fr: Ce syrphe rayé de jaune citron est un grand voyageur, qu'on trouve sur les fleurs loin de l'eau. Ses larves ont besoin de la vase des marais et des fossés.
+    es: Este sírfido de rayas limón es un gran viajero y aparece en flores lejos del agua. Sus larvas necesitan el fango de pantanos y zanjas.
+    de: Diese zitronengelb gestreifte Schwebfliege wandert weit und taucht auch fern vom Wasser auf Blüten auf. Ihre Larven brauchen den Schlamm von Sümpfen und Gräben.
+  look: large hoverfly with striped thorax, lemon-yellow patches, whitish rear markings and no black face stripe
+
+Ischiodon:
+  size: [8, 11]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Leucozona:
+  size: [9, 13]
+  regions: [europe, northern-asia]
+
+Mallota:
+  size: [12, 18]
+  regions: [western-north-america, eastern-north-america]
+
+Melangyna:
+  size: [8, 12]
+  regions: [australia, new-zealand-pacific]
+
+Melangyna novaezelandiae:
+  size: [9, 12]
+  colours: [black, yellow]
+  regions: [new-zealand-pacific]
+  danger: harmless
+  look: dark hoverfly with red-brown eyes and three pairs of narrow pale yellow bars
+
+Melanostoma:
+  size: [5, 9]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, new-zealand-pacific]
+
+Meliscaeva:
+  size: [8, 11]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Merodon equestris:
+  name:
+    fr: Mouche du narcisse
+    es: Mosca del narciso
+  size: [12, 15]
+  colours: [black, orange, yellow]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: This furry fly comes in several colour patterns, each copying a different bumblebee. Its larva spends the winter eating out the inside of a daffodil bulb.
+    fr: Cette mouche velue existe en plusieurs robes, chacune imitant un bourdon différent. Sa larve passe l'hiver à manger l'intérieur d'un bulbe de narcisse.
+    es: Esta mosca peluda tiene varias combinaciones de color, y cada una imita a un abejorro distinto. Su larva pasa el invierno comiéndose por dentro un bulbo de narciso.
+    de: Diese pelzige Fliege gibt es in mehreren Farben, und jede ahmt eine andere Hummel nach. Ihre Larve frisst im Winter eine Narzissenzwiebel von innen leer.
+  look: furry bumblebee-like fly with all-black legs and thick hind thighs, in ginger, buff or black
+
+Milesia:
+  size: [18, 28]
+  regions: [eastern-north-america, central-america, europe, north-africa-middle-east]
+
+Milesia virginiensis:
+  size: [18, 28]
+  colours: [yellow, black, brown]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: This big, loud fly hovers in front of people as if it had something to tell them. That is why some call it the good news bee. Its larvae live in wet, rotting tree holes.
+    fr: Cette grosse mouche bruyante fait du surplace devant les gens, comme pour leur parler. On dit qu'elle apporte de bonnes nouvelles. Ses larves vivent dans les creux humides des vieux arbres.
+    es: Esta mosca grande y ruidosa se queda flotando ante la gente como si quisiera contarle algo. Dicen que trae buenas noticias. Sus larvas viven en huecos húmedos de árboles viejos.
+    de: Diese große, laute Fliege schwebt vor Menschen, als hätte sie etwas zu erzählen. Darum heißt es, sie bringe gute Nachrichten. Ihre Larven leben in nassen, morschen Baumhöhlen.
+  look: very large hornet-like fly with bold yellow thorax markings, yellow bands and yellow legs
+
+Myathropa florea:
+  name:
+    en: Batman Hoverfly
+    fr: Éristale des fleurs
+  colours: [yellow, black]
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Look behind its head for a black mark like Batman's sign. It feeds on hogweed and ivy flowers, and its larvae grow in rainwater trapped in tree holes.
+    fr: Cherche derrière sa tête une marque noire qui rappelle le signe de Batman. Cette mouche butine la berce et le lierre, et ses larves grandissent dans l'eau des arbres creux.
+    es: Busca tras su cabeza una marca negra como el símbolo de Batman. Come en la hiedra y otras flores, y sus larvas crecen en el agua de lluvia de los huecos de los árboles.
+    de: Hinter ihrem Kopf siehst du einen schwarzen Fleck wie das Zeichen von Batman. Sie besucht Bärenklau und Efeu, ihre Larven wachsen im Regenwasser von Baumhöhlen.
+  look: yellow and black hoverfly with yellow hair fringe and a bat-shaped mark on the thorax
+
+Ocyptamus fuscipennis:
+  size: [8, 12]
+  colours: [brown, black, red]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: This slender fly with smoky wings drifts slowly among garden plants. The female is looking for aphids, which her larvae will suck dry one by one.
+    fr: Cette mouche élancée aux ailes fumées glisse lentement entre les plantes du jardin. La femelle cherche des pucerons, que ses larves videront un à un.
+    es: Esta mosca esbelta de alas ahumadas se desliza despacio entre las plantas del jardín. La hembra busca pulgones, que sus larvas sorberán uno a uno.
+    de: Diese schlanke Fliege mit rauchigen Flügeln gleitet langsam zwischen Gartenpflanzen umher. Das Weibchen sucht Blattläuse, die seine Larven einzeln aussaugen.
+  look: slender hoverfly with a long reddish-brown abdomen and mostly dark wings with clear tips
+
+Palpada:
+  size: [8, 15]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Palpada vinetorum:
+  size: [10, 14]
+  colours: [brown, yellow, orange]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: It buzzes between flowers in the warm parts of the Americas, looking much like a honey bee. Its thick hind legs even resemble a bee's pollen baskets.
+    fr: Cette mouche bourdonne de fleur en fleur dans les régions chaudes d'Amérique, pareille à une abeille. Ses grosses pattes arrière rappellent même des corbeilles à pollen.
+    es: Zumba de flor en flor en las zonas cálidas de América, muy parecida a una abeja. Sus gruesas patas traseras hasta recuerdan a las cestas de polen.
+    de: In Amerikas warmen Gegenden summt sie wie eine Honigbiene von Blüte zu Blüte. Ihre dicken Hinterbeine erinnern sogar an Pollenhöschen.
+  look: bee-like fly with grey bands across the thorax, orange abdominal patches and thick reddish hind legs
+
+Paragus haemorrhous:
+  size: [4, 6]
+  colours: [black, red]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  danger: harmless
+  look: tiny dark hoverfly with a pale face and often a red-tipped abdomen
+
+Parhelophilus:
+  size: [8, 12]
+  regions: [western-north-america, eastern-north-america]
+
+Platycheirus:
+  size: [6, 10]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Rhingia:
+  size: [7, 11]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Scaeva:
+  size: [11, 16]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+
+Scaeva affinis:
+  size: [11, 15]
+  colours: [black, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: large black hoverfly with three pairs of curved white bars and a swollen forehead
+
+Scaeva pyrastri:
+  name:
+    fr: Syrphe du poirier
+  size: [11, 15]
+  colours: [black, white]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: Six white commas decorate this strong flier, which migrates north in summer. Its green larva, with a white stripe down the back, eats hundreds of aphids.
+    fr: Six virgules blanches décorent ce bon voilier, qui migre vers le nord en été. Sa larve verte, rayée de blanc sur le dos, mange des centaines de pucerons.
+    es: Seis comas blancas adornan a este gran volador, que migra al norte en verano. Su larva verde, con una raya blanca en el lomo, come cientos de pulgones.
+    de: Sechs weiße Kommas schmücken diese starke Fliegerin, die im Sommer nach Norden wandert. Ihre grüne Larve mit weißem Rückenstreifen frisst Hunderte Blattläuse.
+  look: large black hoverfly with three pairs of slanting white commas and a bulging forehead
+
+Sericomyia:
+  size: [11, 18]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Sphaerophoria:
+  size: [5, 12]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
+
+Sphaerophoria scripta:
+  colours: [yellow, black]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: The male is as thin as a matchstick, with a body that sticks out beyond his wings. It flies low through flowery grass, where its larvae eat aphids.
+    fr: Le mâle est fin comme une allumette, et son corps dépasse de ses ailes. Ce syrphe vole bas dans les herbes fleuries, où ses larves mangent des pucerons.
+    es: El macho es fino como un fósforo y el cuerpo le sobresale de las alas. Vuela bajo entre la hierba florida, donde sus larvas comen pulgones.
+    de: Das Männchen ist dünn wie ein Streichholz, und sein Körper ragt über die Flügel hinaus. Es fliegt tief durch Blumenwiesen, wo die Larven Blattläuse fressen.
+  look: very slim hoverfly with yellow-banded stick-like abdomen longer than the wings and yellow-edged thorax
+
+Spilomyia:
+  size: [12, 19]
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
+
+Spilomyia longicornis:
+  size: [12, 16]
+  colours: [yellow, black]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: yellowjacket-like fly with blotch-patterned eyes, yellow V on the thorax and dark wing fronts
+
+Syritta pipiens:
+  name:
+    fr: Syritte piaulante
+  size: [7, 9]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: This slim flower visitor has hind thighs like a bodybuilder's, and its larvae live in compost. Males can fly sideways while keeping their eyes fixed on a female.
+    fr: Cette fine butineuse a des cuisses de culturiste, et ses larves vivent dans le compost. Les mâles savent voler de côté sans quitter une femelle des yeux.
+    es: Esta delgada visitante de las flores tiene muslos de culturista, y sus larvas viven en el compost. Los machos vuelan de lado sin perder de vista a la hembra.
+    de: Dieser schlanke Blütengast hat Schenkel wie ein Bodybuilder, und seine Larven leben im Kompost. Die Männchen können seitwärts fliegen, ohne ein Weibchen aus den Augen zu lassen.
+  look: small narrow dark hoverfly with hugely swollen hind thighs and pale paired abdominal spots
+
+Syrphus:
+  size: [8, 13]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Temnostoma:
+  size: [11, 18]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Toxomerus:
+  size: [4, 9]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, new-zealand-pacific]
+
+Toxomerus geminatus:
+  size: [6, 8]
+  colours: [yellow, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: The pattern on its back looks as if it had been drawn with a fine pen. It visits small flowers along woods and in gardens, while its larvae hunt aphids.
+    fr: Le dessin de son dos semble tracé à la plume. Ce syrphe visite les petites fleurs des lisières et des jardins, tandis que ses larves chassent les pucerons.
+    es: El dibujo de su lomo parece trazado con una pluma fina. Visita florecitas de jardines y bordes del bosque, mientras sus larvas cazan pulgones.
+    de: Das Muster auf ihrem Rücken sieht aus wie mit feiner Feder gezeichnet. Sie besucht kleine Blüten an Waldrändern und in Gärten, ihre Larven jagen Blattläuse.
+  look: small slim hoverfly with keyhole-like yellow and black abdominal markings and dark reaching the edges
+
+Toxomerus marginatus:
+  size: [5, 6]
+  colours: [yellow, black]
+  regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: This tiny hoverfly hangs over lawns and may land on you to taste your salty skin. Its larvae eat aphids. Those that grow up in cool weather become darker flies.
+    fr: Ce minuscule syrphe plane sur les pelouses et se pose parfois sur toi pour goûter ta peau salée. Ses larves mangent des pucerons. Celles qui grandissent au frais donnent des mouches plus foncées.
+    es: Este sírfido diminuto flota sobre el césped y puede posarse en ti para probar tu piel salada. Sus larvas comen pulgones. Las que crecen con frío dan moscas más oscuras.
+    de: Diese winzige Schwebfliege steht über Rasenflächen und landet manchmal auf dir, um Salz zu kosten. Ihre Larven fressen Blattläuse. Wachsen sie bei Kühle auf, werden dunklere Fliegen daraus.
+  look: tiny slim hoverfly with a fine dark pattern on an abdomen edged all round in yellow
+
+Toxomerus occidentalis:
+  size: [6, 8]
+  colours: [yellow, black]
+  regions: [western-north-america]
+  danger: harmless
+  look: small slim hoverfly with paired yellow abdominal marks split by a dark-edged central line
+
+Toxomerus politus:
+  size: [7, 9]
+  colours: [yellow, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: It can be very common in fields of maize. While most of its relatives grow up hunting aphids, its larvae are vegetarians and eat maize pollen.
+    fr: Ce syrphe abonde parfois dans les champs de maïs. Alors que ses cousins grandissent en chassant les pucerons, ses larves sont végétariennes et mangent le pollen du maïs.
+    es: Puede ser muy abundante en los maizales. Casi todos sus parientes crecen cazando pulgones, pero sus larvas son vegetarianas y comen polen de maíz.
+    de: In Maisfeldern kann sie sehr häufig sein. Während ihre Verwandten als Larven Blattläuse jagen, leben ihre Larven vegetarisch von Maispollen.
+  look: small slim hoverfly with thin yellow and brown lines across the abdomen, on maize or grass
+
+Tropidia:
+  size: [8, 12]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Volucella:
+  size: [12, 22]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Volucella bombylans:
+  name:
+    fr: Volucelle bourdon
+  size: [12, 16]
+  colours: [black, yellow, white]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: furry bumblebee-like fly with feathery antennae, dark wing cloud and a white or red tail
+
+Volucella inanis:
+  name:
+    de: Gebänderte Waldschwebfliege
+  colours: [yellow, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: large wasp-like fly with yellow abdomen crossed by black bands and a dull dark thorax
+
+Volucella pellucens:
+  name:
+    de: Gemeine Waldschwebfliege
+  colours: [black, white]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Males hover above woodland paths, and sunlight shines right through their white belt. The adults love bramble flowers, and the larvae live in wasps' nests.
+    fr: Les mâles planent au-dessus des chemins forestiers, et le soleil traverse leur ceinture blanche. Les adultes adorent les fleurs de ronce, et les larves vivent dans les nids de guêpes.
+    es: Los machos flotan sobre los senderos del bosque y el sol atraviesa su cinturón blanco. A los adultos les encanta la flor de la zarza, y las larvas viven en avisperos.
+    de: Die Männchen schweben über Waldwegen, und die Sonne scheint durch ihren weißen Gürtel hindurch. Die Fliegen lieben Brombeerblüten, die Larven leben in Wespennestern.
+  look: large glossy black fly with a broad ivory band and a dark spot on each wing
+
+Volucella zonaria:
+  colours: [orange, brown, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: This huge hoverfly is dressed as a hornet and drinks from ivy and buddleia. Its larvae live inside wasp and hornet nests, eating scraps without being attacked.
+    fr: Cet énorme syrphe déguisé en frelon butine le lierre et le buddleia. Ses larves vivent dans les nids de guêpes et de frelons, où elles mangent les déchets sans être attaquées.
+    es: Este enorme sírfido va disfrazado de avispón y bebe en la hiedra y la budelia. Sus larvas viven en nidos de avispas y avispones, comiendo restos sin que las ataquen.
+    de: Diese riesige Schwebfliege ist als Hornisse verkleidet und trinkt an Efeu und Sommerflieder. Ihre Larven leben unbehelligt in Wespen- und Hornissennestern und fressen Abfälle.
+  look: very large hornet-like fly with glossy chestnut thorax, yellow face and two black abdominal bands
+
+Xanthogramma:
+  size: [9, 13]
+  regions: [eastern-north-america, europe]
+
+Xylota:
+  size: [10, 16]
+  regions: [eastern-north-america, europe, northern-asia]

@@ -25,3 +25,31 @@ Tabanidae:
     es: En días de calor, estas moscas veloces recorren pastos, bosques y orillas. Los machos beben néctar y casi todas las hembras necesitan sangre para sus huevos. Muchos tienen ojos con rayas o manchas de arcoíris.
     de: An heißen Tagen streifen diese schnellen Fliegen über Weiden, durch Wälder und an Ufern entlang. Die Männchen trinken Nektar, die meisten Weibchen brauchen Blut für ihre Eier. Bei vielen schillern die Augen in Regenbogenfarben.
   look: stout fly with a broad head, huge often colourful eyes and clear or dark-banded wings
+
+Chrysops:
+  size: [6, 12]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Haematopota pluvialis:
+  colours: [grey, brown]
+  regions: [europe, northern-asia]
+
+Tabanus:
+  size: [10, 28]
+  regions: [western-north-america, eastern-north-america, central-america, europe, sub-saharan-africa]
+
+Tabanus atratus:
+  name:
+    fr: Taon noir
+    es: Tábano negro
+  size: [20, 28]
+  colours: [black, purple]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: caution
+  behaviour:
+    en: This huge black fly drones around cattle and horses, whose blood the females drink. Males sip nectar and have eyes that meet on top of the head. The larvae hunt in pond mud.
+    fr: Cette énorme mouche noire vrombit autour des vaches et des chevaux, dont les femelles boivent le sang. Les mâles butinent, et leurs yeux se touchent sur la tête. Les larves chassent dans la vase.
+    es: Esta enorme mosca negra zumba entre vacas y caballos, cuya sangre beben las hembras. Los machos toman néctar y sus ojos se juntan sobre la cabeza. Las larvas cazan en el fango.
+    de: Diese riesige schwarze Fliege umbrummt Rinder und Pferde, deren Blut die Weibchen trinken. Die Männchen nippen Nektar, und ihre Augen stoßen oben zusammen. Die Larven jagen im Teichschlamm.
+  look: very large all-black horse fly with dark wings and huge eyes
+  larvaLook: long whitish maggot with dark rings, tapered at both ends, in wet mud

@@ -20,3 +20,78 @@ Tephritidae:
     es: Se pasean por las plantas girando sus bonitas alas para hacerse señales. Las hembras meten los huevos en frutos, flores o tallos, donde comen las larvas. Algunas hacen que la planta se hinche y forme una cuna redonda.
     de: Sie stolzieren auf Pflanzen umher und geben sich mit den hübsch gemusterten Flügeln Zeichen. Die Weibchen bohren ihre Eier in Früchte, Blütenköpfe oder Stängel, wo die Larven fressen. Manche lassen die Pflanze zu einer runden Kinderstube anschwellen.
   look: small fly with boldly banded or spotted wings and often green eyes, on flower heads or fruit
+
+Aciurina:
+  size: [4, 6]
+  regions: [western-north-america]
+
+Bactrocera:
+  size: [4, 8]
+  regions: [western-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
+Bactrocera oleae:
+  name:
+    fr: Mouche de l'olive
+    es: Mosca del olivo
+    de: Olivenfruchtfliege
+  size: [4, 5]
+  colours: [brown, orange]
+  regions: [western-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  behaviour:
+    en: The female lays one egg in an olive, and the larva tunnels through the flesh. Helpful bacteria in its gut let it eat the bitter, unripe fruit.
+    fr: La femelle pond un œuf dans une olive, et la larve en creuse la chair. Des bactéries de son intestin lui permettent de manger ce fruit vert et amer.
+    es: La hembra pone un huevo en una aceituna y la larva perfora la pulpa. Unas bacterias de su intestino le permiten comer el fruto verde y amargo.
+    de: Das Weibchen legt ein Ei in eine Olive, und die Larve frisst Gänge ins Fruchtfleisch. Bakterien im Darm helfen ihr, die bittere, unreife Frucht zu verdauen.
+
+Ceratitis capitata:
+  name:
+    fr: Mouche méditerranéenne des fruits
+    es: Mosca del Mediterráneo
+    de: Mittelmeerfruchtfliege
+  size: [4, 5]
+  colours: [yellow, brown, black]
+  regions: [central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
+  behaviour:
+    en: This colourful little fly comes from Africa and has travelled widely in fruit. Its larvae feed in oranges, peaches and over two hundred other kinds.
+    fr: Cette petite mouche colorée vient d'Afrique et a beaucoup voyagé dans les fruits. Ses larves mangent oranges, pêches et plus de deux cents autres sortes de fruits.
+    es: Esta mosquita de colores viene de África y ha viajado mucho dentro de la fruta. Sus larvas comen naranjas, duraznos y más de doscientos frutos distintos.
+    de: Diese bunte kleine Fliege stammt aus Afrika und ist in Obst weit gereist. Ihre Larven fressen in Orangen, Pfirsichen und über zweihundert anderen Früchten.
+
+Euaresta:
+  size: [3, 6]
+  regions: [western-north-america, eastern-north-america]
+
+Eurosta solidaginis:
+  size: [6, 8]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Its larva lives in a round ball on a goldenrod stem. It can freeze solid in winter and wake up unharmed in spring, unless a woodpecker finds it first.
+    fr: Sa larve vit dans une boule sur une tige de verge d'or. Elle peut geler en hiver et se réveiller intacte au printemps, si un pic ne l'a pas trouvée avant.
+    es: Su larva vive en una bola en el tallo de la vara de oro. Puede congelarse en invierno y despertar ilesa en primavera, si antes no la encuentra un pájaro carpintero.
+    de: Ihre Larve lebt in einer Kugel an einem Goldrutenstängel. Im Winter kann sie durchfrieren und im Frühling unversehrt erwachen, falls kein Specht sie vorher findet.
+  look: round ball gall on a goldenrod stem; plump brown fly with mottled brown wings
+
+Rhagoletis cerasi:
+  name:
+    en: European Cherry Fruit Fly
+    fr: Mouche de la cerise
+    es: Mosca de la cereza
+    de: Kirschfruchtfliege
+  size: [3, 5]
+  colours: [black, yellow]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  behaviour:
+    en: The little white maggot in a cherry is usually this fly's larva. After laying an egg, the mother marks the fruit with a scent that tells others it is taken.
+    fr: Le petit ver blanc des cerises est souvent la larve de cette mouche. Après avoir pondu, la mère marque le fruit d'une odeur qui signale qu'il est occupé.
+    es: El gusanito blanco de las cerezas suele ser la larva de esta mosca. Tras poner un huevo, la madre marca el fruto con un olor que avisa de que está ocupado.
+    de: Die kleine weiße Made in der Kirsche ist meist die Larve dieser Fliege. Nach der Eiablage markiert die Mutter die Frucht mit einem Duft, der besetzt bedeutet.
+
+Tephritis:
+  size: [4, 6]
+  regions: [europe]
+
+Urophora:
+  size: [3, 7]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]

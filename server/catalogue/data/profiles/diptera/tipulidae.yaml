@@ -26,3 +26,41 @@ Tipulidae:
     de: Schnaken taumeln über feuchtes Gras und nachts um Lampen. Ihre Larven fressen Wurzeln, Laub oder morsches Holz. Packt ein Vogel eine am Bein, fällt das Bein ab und die Schnake entkommt.
   look: large slender fly with very long fragile legs and narrow wings, like a giant mosquito
   larvaLook: plump legless grey-brown leathery grub with fleshy lobes at the blunt tail end
+
+Ctenophora:
+  size: [14, 25]
+  regions: [europe]
+
+Leptotarsus:
+  size: [12, 35]
+  regions: [australia, new-zealand-pacific]
+
+Nephrotoma:
+  size: [11, 20]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, australia]
+
+Nephrotoma ferruginea:
+  name:
+    en: Ferruginous Tiger Crane Fly
+
+Tanyptera:
+  size: [14, 30]
+  regions: [eastern-north-america, europe, northern-asia]
+
+Tipula:
+  size: [12, 40]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
+Tipula abdominalis:
+  size: [25, 40]
+  colours: [grey, brown, orange]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: very large crane fly with black-spotted grey thorax, orange-striped abdomen and blotched wings
+
+Tipula paludosa:
+  name:
+    fr: Tipule des prairies
+  size: [16, 25]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, europe]

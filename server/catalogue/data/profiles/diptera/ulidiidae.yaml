@@ -20,3 +20,23 @@ Ulidiidae:
     es: Búscalas en hojas, troncos y cercas, remando despacio con sus alas decoradas. Casi todas las larvas comen en plantas podridas o bajo la corteza. Una especie levanta las alas como la cola de un pavo real.
     de: Du findest sie auf Blättern, Stämmen und Zäunen, wo sie langsam mit den gemusterten Flügeln rudern. Die meisten Larven fressen in faulen Pflanzen oder unter Rinde. Eine Art schlägt mit den Flügeln ein Rad wie ein Pfau.
   look: small fly with boldly striped or spotted wings held out from the body
+
+Callopistromyia:
+  size: [3, 6]
+  regions: [western-north-america, eastern-north-america, europe]
+
+Delphinia picta:
+  size: [7, 10]
+  colours: [brown, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: It strolls over leaves and compost, rowing its brown and white wings like oars. The larvae eat rotting plants. Courting flies sometimes blow bubbles from their mouths.
+    fr: Elle se promène sur les feuilles et le compost en ramant de ses ailes brunes et blanches. Ses larves mangent des plantes pourries. Pendant la parade, elle fait parfois des bulles avec la bouche.
+    es: Pasea por hojas y compost moviendo sus alas pardas y blancas como remos. Las larvas comen plantas podridas. Durante el cortejo, a veces hace burbujas con la boca.
+    de: Sie spaziert über Blätter und Kompost und rudert mit ihren braun-weißen Flügeln. Die Larven fressen faule Pflanzen. Bei der Balz macht sie manchmal Blasen mit dem Mund.
+  look: reddish-brown fly with a long snout and dark wings bearing two white triangles
+
+Tritoxa:
+  size: [6, 9]
+  regions: [western-north-america, eastern-north-america]

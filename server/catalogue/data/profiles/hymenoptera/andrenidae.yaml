@@ -26,6 +26,10 @@ Andrenidae:
     de: Jedes Weibchen gräbt seinen eigenen Gang und füllt ihn mit Pollenkugeln für die Brut. Viele fliegen schon früh im Jahr. Kleine Erdvulkane auf Rasen oder Wegen zeigen, wo sie wohnen.
   look: small to medium bee with furry thorax, flattish abdomen and pollen-laden hind legs
 
+Andrena:
+  size: [6, 17]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Andrena cineraria:
   name:
     fr: Andrène cendrée
@@ -59,3 +63,7 @@ Andrena wilkella:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: caution
   look: dark bee with tawny thorax hair, thin broken pale abdominal bands and orange hind shins
+
+Calliopsis:
+  size: [5, 10]
+  regions: [western-north-america, eastern-north-america, central-america]

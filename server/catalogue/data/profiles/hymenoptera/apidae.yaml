@@ -26,6 +26,14 @@ Apidae:
     de: Diese Bienen fliegen für Nektar von Blüte zu Blüte und tragen dabei den Pollen weiter, den Pflanzen für ihre Samen brauchen. Manche leben in Völkern, viele nisten allein, einige schmuggeln ihre Eier in fremde Nester. Sie sehen auf Blüten ultraviolette Muster, die für dich unsichtbar sind.
   look: robust, often furry bee with elbowed antennae, visiting a flower
 
+Amegilla:
+  size: [8, 18]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+
+Anthophora:
+  size: [7, 17]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
 Anthophora californica:
   size: [11, 15]
   colours: [grey, black, white]
@@ -461,6 +469,10 @@ Bombus vosnesenskii:
     de: An Nordamerikas Pazifikküste triffst du auf Mohn und Lupinen meist diese Hummel. Ihre Völker wohnen in alten Bauen von Taschenratten.
   look: black bumblebee with yellow face, yellow shoulders and one yellow band near the tail
 
+Centris:
+  size: [12, 17]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Cephalotrigona:
   phrase:
     en: a stingless bee
@@ -475,6 +487,30 @@ Cephalotrigona:
     fr: Elle n'a pas de dard, mais près du nid elle peut mordiller et se prendre dans tes cheveux. Éloigne-toi simplement.
     es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
+
+Ceratina:
+  size: [3, 9]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, southern-asia, new-zealand-pacific]
+
+Diadasia:
+  size: [7, 16]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Epeolus:
+  size: [6, 11]
+  regions: [western-north-america, eastern-north-america]
+
+Eucera:
+  size: [13, 16]
+  regions: [europe, northern-asia]
+
+Euglossa:
+  size: [10, 13]
+  regions: [eastern-north-america, central-america]
+
+Eulaema:
+  size: [18, 28]
+  regions: [central-america, south-america]
 
 Frieseomelitta:
   phrase:
@@ -491,6 +527,17 @@ Frieseomelitta:
     es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
 
+Habropoda:
+  size: [13, 17]
+  regions: [western-north-america, eastern-north-america]
+
+Melecta albifrons:
+  name:
+    en: Common Mourning Bee
+  size: [12, 15]
+  colours: [black, white]
+  regions: [europe, north-africa-middle-east]
+
 Melipona:
   phrase:
     en: a stingless bee
@@ -505,6 +552,10 @@ Melipona:
     fr: Elle n'a pas de dard, mais près du nid elle peut mordiller et se prendre dans tes cheveux. Éloigne-toi simplement.
     es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
+
+Melissodes:
+  size: [8, 15]
+  regions: [western-north-america, eastern-north-america]
 
 Melissodes bimaculatus:
   size: [11, 15]
@@ -532,6 +583,14 @@ Nannotrigona:
     fr: Elle n'a pas de dard, mais près du nid elle peut mordiller et se prendre dans tes cheveux. Éloigne-toi simplement.
     es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
+
+Nomada:
+  size: [7, 14]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Peponapis:
+  size: [11, 14]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Plebeia:
   phrase:
@@ -562,6 +621,10 @@ Scaptotrigona:
     fr: Elle n'a pas de dard, mais près du nid elle peut mordiller et se prendre dans tes cheveux. Éloigne-toi simplement.
     es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
+
+Svastra:
+  size: [12, 18]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Tetragona:
   phrase:
@@ -632,6 +695,14 @@ Tetrigona:
     fr: Elle n'a pas de dard, mais près du nid elle peut mordiller et se prendre dans tes cheveux. Éloigne-toi simplement.
     es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
+
+Thyreus:
+  size: [9, 14]
+  regions: [southern-asia, australia]
+
+Triepeolus:
+  size: [9, 17]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Trigona:
   phrase:

@@ -26,3 +26,7 @@ Argidae:
     de: Diese trägen, glänzenden Verwandten der Wespen besuchen Blüten in Gärten und Hecken. Ihre Larven sehen aus wie Raupen und fressen Blätter von Rosen und anderen Pflanzen. Bei Schreck krümmen sich viele zu einem S.
   look: plump shiny blue-black or orange sawfly without a waist, with smooth unjointed-looking antennae
   larvaLook: green or yellowish black-dotted caterpillar-like larva with a round head, on a leaf edge
+
+Arge:
+  size: [6, 12]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]

@@ -27,6 +27,14 @@ Cimbicidae:
   look: large stout bee-like sawfly with clubbed antennae and no waist
   larvaLook: plump pale green or yellow caterpillar-like larva, often coiled, with round head and dark back stripe
 
+Abia:
+  size: [9, 12]
+  regions: [europe]
+
+Cimbex:
+  size: [18, 28]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Cimbex americanus:
   name:
     fr: Tenthrède de l'orme

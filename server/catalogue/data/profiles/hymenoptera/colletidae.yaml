@@ -26,6 +26,10 @@ Colletidae:
     de: Jedes Weibchen baut sein eigenes Nest im Boden oder in einem hohlen Stängel. Es bestreicht die Wände mit einer Flüssigkeit, die wie klare Folie trocknet. Dieser wasserdichte Beutel hält Pollenbrei für die Larve bereit.
   look: furry bee with pale abdominal bands, or tiny hairless black bee with a pale face mask
 
+Colletes:
+  size: [9, 15]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Colletes inaequalis:
   size: [10, 14]
   colours: [black, brown, grey]
@@ -37,6 +41,14 @@ Colletes inaequalis:
     es: Es de las primeras abejas de la primavera, visita arces y sauces y anida en suelo arenoso. Forra cada cuna con una película transparente e impermeable, como una bolsita.
     de: Als eine der ersten Frühlingsbienen besucht sie Ahorn und Weiden und nistet im Sand. Jede Brutkammer kleidet sie mit klarer, wasserdichter Folie aus.
   look: bee with tan furry thorax, heart-shaped face and neat pale bands on a black abdomen
+
+Hylaeus:
+  size: [4, 9]
+  regions: [western-north-america, eastern-north-america, europe, australia, new-zealand-pacific]
+
+Hylaeus hyalinatus:
+  name:
+    en: Hairy Yellow-face Bee
 
 Hylaeus modestus:
   size: [5, 7]

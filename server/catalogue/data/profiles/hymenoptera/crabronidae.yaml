@@ -26,12 +26,20 @@ Crabronidae:
     de: Jedes Weibchen nistet für sich in Sand, Holz oder Lehm und stärkt sich mit Nektar. Es jagt Beute für seine Larven und trägt sie heim. Jede Art hat ihre Lieblingsbeute, etwa Fliegen, Käfer, Bienen oder Spinnen.
   look: sturdy big-headed wasp, often black with yellow bands, on flowers or sandy ground
 
+Bembix:
+  size: [13, 24]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
 Bembix americana:
   size: [13, 19]
   colours: [black, white, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: caution
   look: stout sand wasp with green eyes, yellow legs and wavy bluish-white abdominal bands
+
+Bicyrtes:
+  size: [11, 20]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Bicyrtes quadrifasciatus:
   size: [16, 20]
@@ -44,6 +52,18 @@ Bicyrtes quadrifasciatus:
     es: Cava su túnel en arena suelta, echándola hacia atrás como un perro. Luego lo llena de chinches apestosas jóvenes para su larva. El olor no le molesta nada.
     de: Sie gräbt ihren Gang in lockeren Sand und scharrt ihn wie ein Hund nach hinten. Dann füllt sie ihn mit jungen Stinkwanzen für ihre Larve. Der Geruch stört sie kein bisschen.
   look: black sand wasp with four pairs of pale bands broken in the middle and greenish eyes
+
+Cerceris:
+  size: [7, 22]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Ectemnius:
+  size: [7, 17]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Philanthus:
+  size: [7, 17]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
 
 Philanthus gibbosus:
   size: [8, 12]
@@ -72,6 +92,10 @@ Philanthus triangulum:
     de: Der Bienenwolf fängt Honigbienen und trägt sie in seinen Bau im sonnigen Sand. Das Weibchen züchtet in den Fühlern nützliche Bakterien und streicht sie an die Decke der Brutkammer. Sie schützen den Nachwuchs vor Schimmel.
   look: big-headed wasp with yellow abdomen marked by black triangles, thick antennae and a pale face crown
 
+Philanthus ventilabris:
+  name:
+    en: Flat-collared Beewolf
+
 Sphecius speciosus:
   name:
     es: Avispa cazadora de cigarras
@@ -85,6 +109,10 @@ Sphecius speciosus:
     es: 'Esta avispa enorme caza cigarras en los árboles y las lleva a un túnel para sus crías. Su carga puede pesar el doble que ella. Los machos que zumban junto a los nidos solo presumen: no tienen aguijón.'
     de: Diese riesige Wespe fängt Zikaden in den Bäumen und schleppt sie für ihre Brut in einen Erdgang. Die Last kann doppelt so schwer sein wie sie. Die Männchen, die um die Nester sausen, geben nur an und haben keinen Stachel.
   look: huge wasp with rusty thorax, amber wings and black abdomen with three broken pale yellow bands
+
+Stictia:
+  size: [22, 35]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Trypoxylon politum:
   size: [18, 25]

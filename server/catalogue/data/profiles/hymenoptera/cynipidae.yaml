@@ -26,6 +26,14 @@ Cynipidae:
     de: Diese winzigen Wespen legen ihre Eier in Pflanzen, meist in Eichen oder Rosen. Um die Larve wächst eine Galle, die Haus und Futter zugleich ist. Gallen können wie Äpfel, Knöpfe, Sterne oder Wollknäuel aussehen.
   look: round, spiky or woolly gall on an oak or rose; rarely the tiny humpbacked wasp
 
+Acraspis:
+  size: [2, 4]
+  regions: [western-north-america, eastern-north-america]
+
+Amphibolips:
+  size: [3, 8]
+  regions: [western-north-america, eastern-north-america]
+
 Amphibolips confluenta:
   size: [4, 7]
   colours: [black, brown]
@@ -57,6 +65,10 @@ Amphibolips quercuspomiformis:
     de: An Kaliforniens immergrünen Eichen bildet diese Wespe runde Gallen voller kleiner Zacken. Die nächste Generation macht an den Blättern ganz andere, die wie Pilzchen aussehen. So wächst jede Wespe in einem Haus wie dem ihrer Großmutter auf.
   look: round green to red gall covered in short spines on a coast live oak twig
 
+Andricus:
+  size: [1, 6]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
 Andricus kingi:
   size: [1.5, 3]
   colours: [brown]
@@ -83,6 +95,18 @@ Andricus quercuscalifornicus:
     de: Die Äpfel an Kaliforniens Eichen sind keine Früchte, sondern die Kinderstuben dieser Wespe. In der Mitte fressen mehrere Larven. Alte Gallen werden schwarz und können jahrelang hängen bleiben.
   look: large smooth apple-like green, red or tan gall on an oak twig
 
+Atrusca:
+  size: [2, 4]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Belonocnema:
+  size: [2, 4]
+  regions: [eastern-north-america]
+
+Callirhytis:
+  size: [1, 5]
+  regions: [western-north-america, eastern-north-america]
+
 Callirhytis seminator:
   size: [2, 3]
   colours: [brown, black]
@@ -95,12 +119,24 @@ Callirhytis seminator:
     de: Im Frühling erscheint ihre Galle an Zweigen der Weißeiche, wie ein Wattebausch mit rosa Tupfen. Der Flaum verbirgt kleine Kapseln, die wie Samen aussehen. In jeder wächst eine Larve.
   look: fluffy white ball with pink spots on a white oak twig
 
+Cynips:
+  size: [2, 5]
+  regions: [western-north-america, europe, north-africa-middle-east]
+
 Cynips douglasii:
   size: [2, 4]
   colours: [brown]
   regions: [western-north-america]
   danger: harmless
   look: pink flat-topped galls with blunt spines under a valley oak leaf
+
+Diastrophus:
+  size: [2, 3]
+  regions: [western-north-america, eastern-north-america, europe]
+
+Diplolepis:
+  size: [2, 5]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Diplolepis polita:
   size: [2, 4]
@@ -125,8 +161,36 @@ Diplolepis rosae:
     de: Diese winzige Wespe lässt an Wildrosen einen struppigen rotgrünen Bommel wachsen. Darin haben Dutzende Larven je ein eigenes Zimmer für den Winter. Fast alle werden Weibchen.
   look: mossy tangled red and green ball on a wild rose stem; tiny black and orange wasp
 
+Diplolepis spinosissimae:
+  name:
+    en: null
+
+Disholcaspis:
+  size: [2, 5]
+  regions: [western-north-america, eastern-north-america]
+
+Dryocosmus:
+  size: [1, 4]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Heteroecus:
+  size: [2, 4]
+  regions: [western-north-america]
+
+Neuroterus:
+  size: [1, 3]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
 Neuroterus saltatorius:
   name:
     en: Jumping Gall Wasp
   size: [1, 2]
   regions: [western-north-america]
+
+Phylloteras:
+  size: [1, 3]
+  regions: [western-north-america, eastern-north-america]
+
+Zopheroteras:
+  size: [1, 3]
+  regions: [eastern-north-america]

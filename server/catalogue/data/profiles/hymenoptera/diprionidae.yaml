@@ -36,3 +36,7 @@ Diprion similis:
   danger: mild
   look: stout sawfly on pine; male black with feathery antennae, female yellow and black
   larvaLook: black-headed larva with a double black back stripe and yellow and white mottled sides, on pine
+
+Neodiprion:
+  size: [5, 10]
+  regions: [eastern-north-america, europe, northern-asia]

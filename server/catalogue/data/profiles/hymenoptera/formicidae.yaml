@@ -26,6 +26,14 @@ Formicidae:
     de: Ameisen leben in Völkern, in denen Königinnen die Eier legen und ihre Töchter arbeiten. Sie sammeln Insekten, Samen oder süße Säfte, und viele markieren den Weg mit Duft. Tiere mit Flügeln sind junge Königinnen und Männchen beim Auszug.
   look: ant with elbowed antennae and a narrow knobbed waist, usually wingless
 
+Acromyrmex:
+  size: [3, 10]
+  regions: [western-north-america, central-america, south-america]
+
+Anoplolepis:
+  size: [3, 10]
+  regions: [central-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
 Anoplolepis gracilipes:
   name:
     fr: Fourmi folle jaune
@@ -41,6 +49,10 @@ Anoplolepis gracilipes:
     es: No tiene aguijón, pero lanza un ácido que puede quemar piel y ojos. No te frotes los ojos, enjuaga con agua y avisa a un adulto.
     de: Sie hat keinen Stachel, versprüht aber Säure, die auf Haut und Augen brennt. Reib nicht die Augen, spül mit Wasser und sag es einem Erwachsenen.
   look: slender yellow-orange ant with extremely long legs and antennae and darker abdomen
+
+Aphaenogaster:
+  size: [3, 8]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia]
 
 Atta:
   phrase:
@@ -140,6 +152,13 @@ Camponotus castaneus:
     de: Glänzend wie eine Kastanie nistet diese Ameise im Waldboden und in morschen Stämmen. Meist nachts holen die Arbeiterinnen süße Säfte und tote Insekten. Flüssiges tragen sie in einem Extramagen heim und teilen es von Mund zu Mund.
   look: large glossy ant, evenly chestnut orange all over, with long legs
 
+Camponotus consobrinus:
+  name:
+    en: Banded Sugar Ant
+  size: [5, 15]
+  colours: [orange, black]
+  regions: [australia]
+
 Camponotus floridanus:
   size: [6, 15]
   colours: [orange, red, black]
@@ -229,6 +248,18 @@ Camponotus sericeiventris:
     de: Ein Kleid aus feinen Haaren lässt diese Ameise wie Gold oder Silber schimmern. Sie nistet in großen Tropenbäumen und sammelt tagsüber an den Stämmen Nektar und Insekten. Ein Käfer ahmt sie nach, damit Feinde ihn in Ruhe lassen.
   look: large black ant with thorax and abdomen covered in shimmering golden or silvery hair
 
+Cephalotes:
+  size: [5, 14]
+  regions: [central-america, south-america]
+
+Colobopsis:
+  size: [3, 6]
+  regions: [europe, north-africa-middle-east, australia]
+
+Crematogaster:
+  size: [2, 6]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa]
+
 Crematogaster peringueyi:
   size: [3, 6]
   colours: [black, brown]
@@ -242,6 +273,10 @@ Crematogaster scutellaris:
   regions: [europe, north-africa-middle-east]
   danger: caution
   look: small glossy black ant with a bright red head and pointed heart-shaped abdomen
+
+Dolichoderus:
+  size: [3, 11]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia, southern-asia, australia]
 
 Dorymyrmex:
   phrase:
@@ -267,6 +302,10 @@ Eciton:
     es: 'Las hormigas legionarias barren el suelo de la selva en enormes cacerías de insectos. No construyen nido: enganchan sus cuerpos y forman un refugio vivo. Hacen puentes de la misma manera.'
     de: Wanderameisen ziehen in riesigen Raubzügen über den Regenwaldboden und fangen Insekten. Sie bauen kein Nest, sondern verhaken sich zu einem lebenden Zelt. Genauso bilden sie Brücken.
 
+Ectatomma:
+  size: [7, 12]
+  regions: [central-america, south-america]
+
 Formica:
   phrase:
     en: a wood or field ant
@@ -281,6 +320,12 @@ Formica:
     fr: 'Elle n''a pas de dard, mais mord et projette un acide qui brûle : n''approche pas ton visage du nid. Rince la peau ou les yeux à l''eau et préviens un adulte.'
     es: 'No tiene aguijón, pero muerde y lanza un ácido que arde: no acerques la cara al nido. Enjuaga la piel o los ojos con agua y avisa a un adulto.'
     de: Sie sticht nicht, beißt aber und spritzt brennende Säure, also halte dein Gesicht vom Nest fern. Spül Haut oder Augen mit Wasser und sag es einem Erwachsenen.
+
+Formica fusca:
+  name:
+    en: Silky Ant
+  size: [4, 8]
+  colours: [black]
 
 Formica obscuripes:
   size: [4, 8]
@@ -347,6 +392,10 @@ Lasius niger:
     de: Diese Ameise nistet unter Platten und Rasen und hält Blattläuse wegen des Honigtaus. An schwülen Sommertagen fliegen Königinnen und Männchen alle zugleich aus. Eine Königin wurde fast 29 Jahre alt.
   look: small matt dark brown-black ant with a single waist scale, on paving or among aphids
 
+Leptomyrmex:
+  size: [7, 12]
+  regions: [australia]
+
 Linepithema humile:
   name:
     fr: Fourmi d'Argentine
@@ -368,12 +417,24 @@ Linepithema humile:
     de: Schiffe brachten diese kleine Ameise aus Südamerika in alle Welt. In dichten Straßen zieht sie zu allem Süßen. Nachbarnester helfen einander, und in Europa reicht eine Superkolonie über Tausende Kilometer.
   look: small slender evenly light brown ants running in dense trails
 
+Liometopum:
+  size: [3, 7]
+  regions: [western-north-america, central-america, europe, north-africa-middle-east]
+
 Liometopum occidentale:
   size: [3, 6]
   colours: [orange, grey, black]
   regions: [western-north-america, central-america]
   danger: caution
   look: ant with orange-red thorax, dark head and velvety grey abdomen, in trails on trees
+
+Meranoplus:
+  size: [3, 5]
+  regions: [southern-asia, australia]
+
+Messor:
+  size: [3, 14]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
 
 Monomorium:
   phrase:
@@ -455,6 +516,10 @@ Myrmica rubra:
     es: Estas hormigas rojizas anidan en céspedes húmedos y bajo piedras. Cazan animalitos y recogen el jugo dulce de los pulgones. Algunas mariposas azules las engañan para que críen a sus orugas.
     de: Diese rötlichen Ameisen nisten in feuchtem Rasen und unter Steinen. Sie fangen kleine Tiere und sammeln Honigtau. Manche Bläulinge bringen sie mit einem Trick dazu, ihre Raupen großzuziehen.
 
+Myrmicaria:
+  size: [5, 8]
+  regions: [sub-saharan-africa]
+
 Neoponera:
   size: [10, 18]
   colours: [black]
@@ -471,6 +536,14 @@ Neoponera villosa:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: caution
   look: large long black ant with silky golden hair and reddish legs, on a tree trunk
+
+Notoncus:
+  size: [3, 7]
+  regions: [australia]
+
+Odontomachus:
+  size: [7, 14]
+  regions: [eastern-north-america, central-america, south-america]
 
 Oecophylla:
   size: [6, 18]
@@ -498,6 +571,10 @@ Oecophylla smaragdina:
     es: Las obreras forman cadenas para juntar hojas vivas en lo alto de un árbol. Otras pegan los bordes con seda, usando a sus larvas como tubos de pegamento. Cazan tantos insectos que los agricultores las usan para cuidar sus frutales.
     de: Arbeiterinnen bilden Ketten und ziehen hoch im Baum Blätter zusammen. Andere verkleben die Ränder mit Seide und halten dazu ihre Larven wie Klebstofftuben. Sie jagen so viele Insekten, dass Bauern sie Obstgärten bewachen lassen.
   look: long-legged orange ant with black eyes, green abdomen in Australia, on leaves or a leaf nest
+
+Opisthopsis:
+  size: [4, 7]
+  regions: [australia]
 
 Paraponera clavata:
   name:
@@ -544,6 +621,14 @@ Paratrechina longicornis:
     es: Corre en zigzag de tal modo que la llaman hormiga loca. Vive en ciudades cálidas de todo el mundo y come migas, insectos y dulces. En equipo arrastra comida mucho más grande que ella.
     de: Sie rennt so wild im Zickzack, dass man sie verrückt nennt. Sie lebt weltweit in warmen Städten und frisst Krümel, Insekten und Süßes. Im Team schleppt sie Brocken, die viel größer sind als sie selbst.
   look: small slender dark ant with extremely long legs and antennae
+
+Pheidole:
+  size: [1.5, 9]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Podomyrma:
+  size: [4, 9]
+  regions: [australia]
 
 Pogonomyrmex:
   phrase:
@@ -594,6 +679,10 @@ Pogonomyrmex rugosus:
     de: In langen Kolonnen ziehen sie durch die Wüste und sammeln Samen. Eine flache Scheibe aus Kies zeigt das Nest an. Ein Bart aus langen Haaren unter dem Kopf dient als Korb zum Sandtragen.
   look: large dark brown to black ant with a square grooved head and often reddish abdomen
 
+Polyrhachis:
+  size: [5, 14]
+  regions: [sub-saharan-africa, southern-asia, australia]
+
 Prenolepis imparis:
   name:
     en: Winter Ant
@@ -612,6 +701,10 @@ Prenolepis imparis:
     es: Esta hormiga sale cuando hace frío y las demás se quedan en casa. Pasa el verano descansando en un nido que puede ser más hondo que alta una habitación. Algunas obreras se hinchan de comida y sirven de despensas vivas.
     de: Diese Ameise ist bei Kälte unterwegs, wenn andere daheim bleiben. Die Sommerhitze verschläft sie in einem Nest, das tiefer sein kann, als ein Zimmer hoch ist. Manche Arbeiterinnen schwellen zu lebenden Vorratskammern an.
   look: small very shiny brown ant with a pinched thorax and pointed, often swollen abdomen
+
+Pseudomyrmex:
+  size: [3, 10]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
 
 Pseudomyrmex gracilis:
   size: [7, 10]
@@ -774,6 +867,14 @@ Technomyrmex:
     es: No pica y como mucho da un mordisquito. Tapa los alimentos dulces.
     de: Sie kann nicht stechen und zwickt höchstens ganz leicht. Deck Süßes ab.
 
+Temnothorax:
+  size: [2, 3]
+  regions: [eastern-north-america]
+
+Tetramorium:
+  size: [2, 5]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
 Tetramorium immigrans:
   name:
     fr: Fourmi des pavés
@@ -809,6 +910,10 @@ Tetraponera:
     fr: La piqûre de cette fourmi des arbres fait très mal et peut causer une allergie grave. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.
     es: La picadura de esta hormiga de los árboles duele mucho y puede causar una alergia grave. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
     de: Der Stich dieser Baumameise tut sehr weh und kann eine schwere Allergie auslösen. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+
+Veromessor:
+  size: [3, 8]
+  regions: [western-north-america, central-america]
 
 Veromessor pergandei:
   size: [3, 8]

@@ -26,6 +26,10 @@ Halictidae:
     de: Die meisten dieser kleinen Bienen nisten in kahlem Boden, allein oder in kleinen Familien. Sie besuchen allerlei Blüten, und manche glänzen wie grünes Metall. Einige landen auf Menschen, um salzigen Schweiß zu lecken.
   look: small slender bee, metallic green or dark with pale abdominal bands, on a flower
 
+Agapostemon:
+  size: [8, 13]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Agapostemon splendens:
   size: [10, 13]
   colours: [green, yellow, black]
@@ -62,12 +66,20 @@ Augochlora pura:
     de: Glänzend wie ein Smaragd besucht diese Biene Blüten am Wald. Ihre Brutkammern baut sie in morschen Stämmen, wo auch die jungen Weibchen überwintern.
   look: small bee, brilliant metallic green or coppery all over
 
+Augochlorella:
+  size: [5, 7]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Augochloropsis metallica:
   size: [8, 11]
   colours: [green, blue]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: caution
   look: stocky brilliant green bee with metallic green wing bases and finely fringed abdomen
+
+Halictus:
+  size: [6, 17]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Halictus ligatus:
   size: [7, 10]
@@ -127,3 +139,11 @@ Halictus tripartitus:
     es: Esta abejita bronceada visita toda clase de flores en el seco oeste americano. Los nidos vecinos pueden estar unidos por túneles.
     de: Diese kleine bronzefarbene Biene besucht allerlei Blüten im trockenen Westen Amerikas. Nachbarnester können durch Tunnel verbunden sein.
   look: small bee with a dull bronze-green sheen and pale bands on the abdomen
+
+Lasioglossum:
+  size: [3, 11]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, southern-asia, australia]
+
+Nomia:
+  size: [8, 20]
+  regions: [western-north-america, eastern-north-america, central-america, southern-asia]

@@ -33,6 +33,10 @@ Enicospilus purgatus:
   danger: caution
   look: slender orange wasp with long antennae and a flattened sickle-shaped abdomen, at a light
 
+Ichneumon:
+  size: [10, 20]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
+
 Megarhyssa:
   phrase:
     en: a giant ichneumon wasp
@@ -66,6 +70,14 @@ Megarhyssa macrurus:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
   look: large red-brown ichneumon with yellow chevrons, dark-spotted wings and extremely long ovipositor, on a trunk
+
+Netelia:
+  size: [12, 22]
+  regions: [australia, new-zealand-pacific]
+
+Pimpla:
+  size: [9, 22]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Rhyssa persuasoria:
   name:

@@ -26,6 +26,14 @@ Megachilidae:
     de: Die meisten dieser Bienen bauen Brutkammern aus Blattstücken, Lehm, Harz oder Pflanzenwolle, oft in Bienenhotels. Den Pollen tragen sie in einer Bürste am Bauch. Einige bauen nichts und legen ihre Eier in fremde Nester.
   look: stocky big-headed bee, often with a brush of pollen under the abdomen
 
+Anthidiellum:
+  size: [6, 8]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Anthidium:
+  size: [8, 18]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+
 Anthidium manicatum:
   name:
     fr: Anthidie cotonnière
@@ -55,6 +63,22 @@ Anthidium oblongatum:
     de: Diese grünäugige Biene saust an trockenen, steinigen Orten zwischen Hornklee und Mauerpfeffer umher. Für jede Larve steckt sie einen Schlafsack aus Pflanzenwolle in eine Spalte.
   look: small stocky black bee with paired yellow bars, green eyes and orange legs
 
+Chelostoma:
+  size: [7, 11]
+  regions: [eastern-north-america, europe]
+
+Coelioxys:
+  size: [8, 15]
+  regions: [western-north-america, eastern-north-america]
+
+Megachile:
+  size: [7, 27]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Megachile latimanus:
+  name:
+    en: Broad-handed Leafcutter Bee
+
 Megachile sculpturalis:
   name:
     fr: Mégachile géante
@@ -83,6 +107,10 @@ Megachile xylocopoides:
     de: Glänzend schwarz sieht sie aus wie eine kleine Holzbiene, ist aber eine Blattschneiderin. Sie schneidet Blattstücke aus und rollt sie zu Wiegen für ihre Brut.
   look: shiny all-black bee with dark violet wings and a pollen brush under the abdomen
 
+Osmia:
+  size: [8, 16]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
 Osmia bicornis:
   name:
     fr: Osmie rousse
@@ -110,3 +138,11 @@ Osmia cornuta:
     es: Vuela en los primeros días templados y es campeona polinizando frutales. Tiene dos cuernecitos en la cara, justo sobre las mandíbulas con que lleva barro al nido.
     de: Sie fliegt an den ersten milden Tagen und ist eine Meisterin im Bestäuben von Obstbäumen. Zwei Hörnchen sitzen in ihrem Gesicht, gleich über den Kiefern, mit denen sie Lehm zum Nest trägt.
   look: furry bee with black head and thorax and bright rust-red abdomen; male white-faced
+
+Rhodanthidium:
+  size: [10, 15]
+  regions: [europe, north-africa-middle-east]
+
+Stelis:
+  size: [7, 11]
+  regions: [eastern-north-america, europe]

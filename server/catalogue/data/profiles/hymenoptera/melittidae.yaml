@@ -25,3 +25,11 @@ Melittidae:
     es: 'Estas abejas anidan en el suelo y son exigentes: cada especie visita solo unas pocas flores. Algunas recogen aceite floral para impermeabilizar el nido. Otras tienen las patas tan peludas que parecen llevar pantalones anchos.'
     de: Diese im Boden nistenden Bienen sind wählerisch, jede Art besucht nur wenige Blumen. Manche sammeln Blütenöl, um ihr Nest abzudichten. Andere haben so lange Beinhaare, als trügen sie Pluderhosen.
   look: medium dark or golden-haired bee, females often with very bushy hind legs
+
+Macropis:
+  size: [8, 10]
+  regions: [europe, northern-asia]
+
+Melitta:
+  size: [10, 13]
+  regions: [europe]

@@ -26,6 +26,10 @@ Mutillidae:
     de: Sie sehen aus wie pelzige Ameisen, sind aber Wespen, und nur die Männchen haben Flügel. Die Weibchen eilen über Sandboden und suchen Bienen- und Wespennester für ihre Eier. Bei Gefahr quietschen sie.
   look: furry wingless ant-like wasp with bright red, orange or white hair; males have dark wings
 
+Dasymutilla:
+  size: [6, 25]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Dasymutilla aureola:
   name:
     en: Pacific Velvet Ant
@@ -51,3 +55,19 @@ Dasymutilla occidentalis:
     es: Esta corredora escarlata es una avispa sin alas, no una hormiga. Busca en campos arenosos los nidos de otras avispas para poner sus huevos. La apodan matavacas, aunque no se sabe que haya matado ninguna.
     de: Diese scharlachrote Läuferin ist eine flügellose Wespe, keine Ameise. Auf Sandflächen sucht sie Nester anderer Wespen für ihre Eier. Ihr Spitzname ist Kuhtöter, obwohl sie wohl nie eine Kuh getötet hat.
   look: large wingless ant-like wasp in dense scarlet fur with a black band and black legs
+
+Mutilla:
+  size: [10, 16]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Pseudomethoca:
+  size: [4, 15]
+  regions: [western-north-america, eastern-north-america]
+
+Ronisia:
+  size: [8, 16]
+  regions: [europe, north-africa-middle-east]
+
+Sphaeropthalma:
+  size: [7, 14]
+  regions: [western-north-america, eastern-north-america]

@@ -26,6 +26,10 @@ Pompilidae:
     de: Mit zuckenden Flügeln rennen sie auf der Suche nach Spinnen über den Boden. Das Weibchen lähmt eine mit einem Stich und versteckt sie als Futter für die Larve. Rückwärts schleppt es Spinnen, die viel schwerer sind als es selbst.
   look: long-legged black or orange wasp with curled antennae and dark or orange wings, running on the ground
 
+Cryptocheilus:
+  size: [15, 35]
+  regions: [europe, australia]
+
 Pepsis:
   phrase:
     en: a tarantula hawk
@@ -46,3 +50,7 @@ Pepsis:
     fr: Les pepsis butinent dans les déserts et les broussailles sèches. La femelle affronte une mygale, la pique et la traîne dans un terrier. Cette seule araignée nourrit sa larve jusqu'au bout.
     es: Estas avispas beben néctar en desiertos y matorrales secos. La hembra lucha con una tarántula, la pica y la arrastra a una madriguera. Esa única araña alimenta a su larva hasta que crece.
     de: Diese Wespen trinken in Wüsten und trockenem Buschland Nektar. Das Weibchen ringt mit einer Vogelspinne, sticht sie und zerrt sie in einen Bau. Diese eine Spinne ernährt die Larve, bis sie ausgewachsen ist.
+
+Tachypompilus:
+  size: [15, 28]
+  regions: [western-north-america, eastern-north-america, central-america, southern-asia, new-zealand-pacific]

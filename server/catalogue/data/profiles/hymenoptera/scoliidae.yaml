@@ -26,6 +26,14 @@ Scoliidae:
     de: Diese kräftigen Wespen trinken ruhig an Blüten oder kreisen tief über Rasen und Komposthaufen. Die Weibchen graben im Boden nach Engerlingen. Jeder Engerling ernährt eine Wespenlarve.
   look: large hairy black wasp with yellow or orange spots or bands, spiny legs and dark wings
 
+Colpa:
+  size: [12, 25]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
+Megascolia:
+  size: [20, 45]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+
 Megascolia maculata:
   name:
     es: Avispa mamut
@@ -34,6 +42,10 @@ Megascolia maculata:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: caution
   look: enormous hairy black wasp with four yellow abdominal spots; female with yellow-orange head
+
+Scolia:
+  size: [9, 27]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, australia]
 
 Scolia bicincta:
   size: [18, 25]

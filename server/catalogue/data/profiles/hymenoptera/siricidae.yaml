@@ -38,6 +38,10 @@ Tremex columba:
     de: Das Weibchen bohrt sterbende Ahorne, Ulmen und Buchen an und legt Eier hinein. Die Larven nagen Gänge in Holz, das ein Pilz mürbe macht. Selbst dort sind sie nicht sicher, denn Riesenschlupfwespen bohren sich zu ihnen durch.
   look: large cylindrical red-brown horntail with yellow and black banded abdomen, smoky wings and a tail spike
 
+Urocerus:
+  size: [12, 40]
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia]
+
 Urocerus gigas:
   name:
     en: Giant Woodwasp

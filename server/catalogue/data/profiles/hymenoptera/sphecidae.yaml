@@ -26,12 +26,20 @@ Sphecidae:
     de: Eine fadendünne Taille kennzeichnet diese Wespen, die an Blüten trinken. Jedes Weibchen gräbt einen Gang, füllt einen hohlen Stängel oder baut mit Lehm. Ins Nest trägt es Raupen, Grillen, Spinnen oder andere Beute für die Brut.
   look: long-legged wasp with a very thin stalk-like waist, on flowers, mud or bare ground
 
+Ammophila:
+  size: [14, 38]
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, australia]
+
 Ammophila procera:
   size: [22, 38]
   colours: [black, orange]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: caution
   look: very long slim black wasp with orange abdominal band and silver stripes on the thorax sides
+
+Chalybion:
+  size: [12, 22]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Chalybion californicum:
   size: [13, 22]
@@ -66,6 +74,10 @@ Eremnophila aureonotata:
     de: Diese schlanken Wespen fliegen oft als verbundenes Paar von Blüte zu Blüte. Das Weibchen vergräbt für jede Larve eine große Raupe. Dann tarnt es den Eingang mit Erde und Blattstückchen.
   look: very slender black thread-waisted wasp with silvery-gold patches on the thorax sides
 
+Isodontia:
+  size: [14, 22]
+  regions: [western-north-america, eastern-north-america, central-america, europe, new-zealand-pacific]
+
 Isodontia mexicana:
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america, europe, new-zealand-pacific]
@@ -77,6 +89,10 @@ Isodontia mexicana:
     de: Vielleicht siehst du sie mit einem langen Grashalm im Schlepp fliegen. Sie stopft ihn in einen hohlen Stängel oder Fensterrahmen, zusammen mit Grillen für ihre Brut. Ein herausragendes Büschel verrät das Nest.
   look: black thread-waisted wasp with whitish hair on the thorax and smoky brown wings
 
+Sceliphron:
+  size: [14, 30]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
 Sceliphron caementarium:
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia, australia, new-zealand-pacific]
@@ -87,6 +103,10 @@ Sceliphron caementarium:
     es: Hace bolitas de barro al borde de un charco y las lleva a una pared protegida. Allí construye celdas y las llena de arañas para sus crías. Zumba con fuerza mientras extiende el barro.
     de: Am Pfützenrand rollt sie Lehmkugeln und fliegt sie zu einer geschützten Wand. Dort baut sie Kammern und stopft sie mit Spinnen für ihre Brut voll. Beim Verstreichen des Lehms summt sie laut.
   look: black wasp with yellow-marked thorax and legs and a very long straight thread waist
+
+Sphex:
+  size: [16, 35]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
 
 Sphex ichneumoneus:
   name:

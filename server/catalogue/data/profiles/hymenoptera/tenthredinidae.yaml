@@ -42,6 +42,14 @@ Caliroa cerasi:
     de: Ihre Larve hüllt sich in dunklen Schleim und sieht aus wie eine kleine Nacktschnecke. Sie schabt das Grün von Kirsch- und Birnblättern, bis braune Spitze bleibt. Die Blattwespe selbst ist klein und glänzend schwarz.
   larvaLook: small slimy black or olive slug-like larva, swollen at the front, on a leaf
 
+Cladius:
+  size: [5, 9]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Euura:
+  size: [3, 10]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Euura ribesii:
   name:
     fr: Tenthrède du groseillier
@@ -56,9 +64,21 @@ Euura ribesii:
     de: Die grünen, gepunkteten Larven fressen Stachel- und Johannisbeerblätter. Sie beginnen tief im Strauch, wo es niemand merkt. Wenige Tage später sind manchmal nur noch Zweige und Beeren übrig.
   larvaLook: pale green black-spotted larva with a black head, on gooseberry leaves
 
+Macrophya:
+  size: [7, 13]
+  regions: [eastern-north-america, europe]
+
 Pontania californica:
   size: [4, 6]
   colours: [black, brown]
   regions: [western-north-america]
   danger: harmless
   look: round glossy red berry-like galls on willow leaves; small dark sawfly
+
+Rhogogaster:
+  size: [9, 13]
+  regions: [europe, northern-asia]
+
+Tenthredo:
+  size: [8, 15]
+  regions: [europe, northern-asia]

@@ -26,6 +26,10 @@ Thynnidae:
     de: Im Spätsommer drängen sich diese Wespen auf Wiesenblumen. Die kräftigen Weibchen graben nach Engerlingen für ihre Brut. Die dünnen Männchen tragen hinten einen Haken, der einen Stachel nur vortäuscht.
   look: long slender black wasp with narrow yellow bands, males with an upturned hook at the tail
 
+Myzinum:
+  size: [10, 25]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Myzinum quinquecinctum:
   size: [14, 24]
   colours: [black, yellow]

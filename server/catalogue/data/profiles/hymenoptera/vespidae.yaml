@@ -41,6 +41,10 @@ Agelaia:
     es: Sus enormes colonias, a menudo ocultas, atacan en grupo, y muchas picaduras requieren un médico. Aléjate, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
     de: Ihre riesigen, oft versteckten Völker greifen gemeinsam an, und bei vielen Stichen ist ein Arzt nötig. Geh weg, sag einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
 
+Ancistrocerus:
+  size: [7, 18]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+
 Ancistrocerus adiabatus:
   size: [7, 12]
   colours: [black, yellow]
@@ -62,6 +66,14 @@ Ancistrocerus gazella:
   danger: caution
   look: small black mason wasp with several even yellow bands and yellow lower legs
 
+Apoica:
+  size: [15, 22]
+  regions: [central-america, south-america]
+
+Brachygastra:
+  size: [6, 9]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Brachygastra mellifica:
   name:
     es: Avispa mielera mexicana
@@ -75,6 +87,14 @@ Brachygastra mellifica:
     es: ¡Esta avispa hace miel! Viven por miles en un nido redondo de papel entre las ramas. Recogen néctar, cazan insectos pequeños y ayudan a polinizar los aguacates.
     de: Diese Wespe macht Honig! Tausende leben zusammen in einem runden Papiernest im Geäst. Sie sammeln Nektar, fangen kleine Insekten und helfen, Avocadobäume zu bestäuben.
   look: small stocky dark wasp with a short blunt abdomen ringed with golden yellow
+
+Delta:
+  size: [15, 30]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
+Delta esuriens:
+  name:
+    en: null
 
 Dolichovespula:
   phrase:
@@ -138,6 +158,10 @@ Dolichovespula saxonica:
   size: [11, 18]
   regions: [europe, northern-asia]
 
+Eumenes:
+  size: [10, 20]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
+
 Eumenes fraternus:
   size: [13, 20]
   colours: [black, white]
@@ -149,6 +173,10 @@ Eumenes fraternus:
     es: Esta avispa alfarera modela con barro una vasijita redonda en una rama o un muro. Cuelga dentro un huevo de un hilo. Después llena la vasija de orugas y la sella.
     de: Diese Wespe töpfert aus Lehm einen winzigen runden Krug an einen Zweig oder eine Wand. Darin hängt sie ein Ei an einem Faden auf. Dann füllt sie den Krug mit Raupen und verschließt ihn.
   look: black wasp with ivory marks and a long narrow waist swelling into a bell-shaped abdomen
+
+Euodynerus:
+  size: [9, 20]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Euodynerus foraminatus:
   size: [9, 14]
@@ -164,12 +192,20 @@ Euodynerus hidalgo:
   danger: caution
   look: stocky rusty-red and black mason wasp with yellow bands and smoky wings
 
+Mischocyttarus:
+  size: [9, 20]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Mischocyttarus flavitarsis:
   size: [14, 20]
   colours: [yellow, black, brown]
   regions: [western-north-america, central-america]
   danger: caution
   look: slender yellow and black or rusty wasp with a long stalked waist and long legs
+
+Mischocyttarus mexicanus:
+  name:
+    en: Mexican Paper Wasp
 
 Monobia quadridens:
   size: [15, 20]
@@ -208,6 +244,14 @@ Parachartergus:
 Parancistrocerus:
   size: [6, 11]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Parapolybia:
+  size: [11, 18]
+  regions: [northern-asia, southern-asia]
+
+Phimenes:
+  size: [20, 30]
+  regions: [southern-asia, australia]
 
 Polistes:
   phrase:
@@ -395,6 +439,14 @@ Polybia:
     fr: Elles peuvent sortir par centaines d'un nid dérangé, et de nombreuses piqûres nécessitent un médecin. Reste loin, préviens un adulte en cas de piqûre et appelle vite les secours si tu respires mal.
     es: Pueden salir cientos de un nido molestado, y muchas picaduras requieren un médico. Aléjate, avisa a un adulto si te pican y pide ayuda de inmediato si te cuesta respirar.
     de: Aus einem gestörten Nest können Hunderte stürmen, und bei vielen Stichen ist ein Arzt nötig. Bleib weg, sag nach Stichen einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+
+Rhynchium:
+  size: [14, 22]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+
+Ropalidia:
+  size: [6, 14]
+  regions: [southern-asia, australia, new-zealand-pacific]
 
 Synoeca:
   phrase:
@@ -652,3 +704,7 @@ Vespula vulgaris:
     es: Una sola reina empieza el nido en primavera, y al final del verano viven en él miles de hijas suyas. Cazan moscas y orugas y adoran la fruta madura. Su papel de color tostado es madera podrida masticada.
     de: Eine einzige Königin gründet im Frühling das Nest, im Spätsommer leben darin Tausende ihrer Töchter. Sie fangen Fliegen und Raupen und lieben reifes Obst. Ihr hellbraunes Papier besteht aus zerkautem morschem Holz.
   look: yellow and black wasp with a black anchor mark on the face and parallel yellow shoulder stripes
+
+Zethus:
+  size: [13, 19]
+  regions: [eastern-north-america]
