@@ -82,6 +82,22 @@ Aedes albopictus:
     de: Diese gestreifte Mücke sticht tagsüber und ist in Altreifen um die Welt gereist. Ihren Larven genügt ein Flaschendeckel voll Wasser, darum hilft es, Untersetzer und Eimer zu leeren.
   look: black mosquito with white-banded legs and a single white stripe down the thorax
 
+Aedes alternans:
+  size: [7, 11]
+  regions: [australia, new-zealand-pacific]
+
+Aedes camptorhynchus:
+  regions: [australia]
+
+Aedes japonicus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, new-zealand-pacific]
+
+Aedes notoscriptus:
+  regions: [western-north-america, australia, new-zealand-pacific]
+
+Aedes triseriatus:
+  regions: [eastern-north-america]
+
 Aedes vexans:
   name:
     de: Rheinschnake
@@ -95,6 +111,9 @@ Aedes vexans:
     es: Sus picaduras dan mucha comezón y rara vez transmiten enfermedades. Cúbrete la piel y avisa a un adulto si luego te sientes mal.
     de: Ihre Stiche jucken stark, übertragen aber nur selten Krankheiten. Bedecke deine Haut und sag Bescheid, wenn du dich danach krank fühlst.
   look: brown mosquito with narrow pale leg rings and notched pale bands on the abdomen
+
+Aedes vigilax:
+  regions: [southern-asia, australia, new-zealand-pacific]
 
 Anopheles:
   phrase:
@@ -141,6 +160,9 @@ Culex:
     es: Casi siempre solo da comezón, pero puede transmitir el virus del Nilo Occidental y otras enfermedades. Cúbrete al anochecer y ve al médico si tienes fiebre o te duele mucho la cabeza.
     de: Meist juckt der Stich nur, doch er kann das West-Nil-Virus und andere Erreger übertragen. Bedecke abends deine Haut und geh bei Fieber oder starkem Kopfweh zum Arzt.
 
+Culex erraticus:
+  regions: [eastern-north-america, central-america, south-america]
+
 Culex pipiens:
   name:
     fr: Moustique commun
@@ -159,6 +181,9 @@ Culex quinquefasciatus:
   regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: dangerous
   look: plain light brown mosquito with unbanded legs and a blunt pale-banded abdomen
+
+Culex tarsalis:
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Culiseta:
   size: [5, 9]

@@ -25,3 +25,7 @@ Glossinidae:
     es: En las sabanas y bosques de África, machos y hembras se alimentan de sangre de día. Les atraen el azul y el negro. La madre cría una sola larva cada vez dentro de su cuerpo, con una especie de leche.
     de: In Afrikas Busch und Wäldern saugen Männchen und Weibchen tagsüber Blut. Blau und Schwarz locken sie an. Die Mutter zieht in ihrem Körper immer nur eine Larve groß, mit einer Art Milch.
   look: brown fly with forward-pointing proboscis and wings folded flat one over the other like scissors
+
+Glossina morsitans:
+  name:
+    en: Savannah Tsetse Fly

@@ -99,8 +99,6 @@ Epistrophe:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Episyrphus balteatus:
-  name:
-    es: Mosca cernidora
   colours: [orange, black]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   danger: harmless

@@ -30,6 +30,10 @@ Chrysops:
   size: [6, 12]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Chrysops vittatus:
+  name:
+    en: Striped Deer Fly
+
 Haematopota pluvialis:
   colours: [grey, brown]
   regions: [europe, northern-asia]

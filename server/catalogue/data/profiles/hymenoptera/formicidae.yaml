@@ -555,6 +555,11 @@ Oecophylla:
     es: No tiene aguijón, pero sale en masa de sus nidos de hojas para morder y lanzar ácido. Apártate, quítatelas y lávate la piel.
     de: Sie hat keinen Stachel, stürmt aber aus ihren Blattnestern, beißt kräftig und spritzt Säure. Geh weg, streif sie ab und wasch deine Haut.
 
+Oecophylla longinoda:
+  size: [6, 11]
+  colours: [orange, brown]
+  regions: [sub-saharan-africa]
+
 Oecophylla smaragdina:
   name:
     en: Asian Weaver Ant

@@ -505,6 +505,7 @@ Vespa basalis:
   name:
     en: Black-bellied Hornet
   size: [16, 25]
+  colours: [black, red]
   regions: [northern-asia, southern-asia]
 
 Vespa bicolor:
@@ -622,6 +623,10 @@ Vespula alascensis:
     es: Esta avispa de bosques norteños y de montaña anida en el suelo o en troncos podridos. Caza insectos y roba sobras a los campistas. Durante mucho tiempo los científicos la confundieron con la avispa común europea.
     de: Diese Wespe lebt in Nord- und Bergwäldern und nistet im Boden oder in morschen Stämmen. Sie jagt Insekten und stibitzt Campern Essensreste. Lange hielten Forscher sie für die Gemeine Wespe Europas.
   look: black and yellow wasp with wide black bands and black breaking the yellow behind the eye
+
+Vespula consobrina:
+  colours: [black, white]
+  regions: [western-north-america, eastern-north-america]
 
 Vespula germanica:
   name:
