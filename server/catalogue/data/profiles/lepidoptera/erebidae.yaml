@@ -27,6 +27,17 @@ Erebidae:
   look: moth with broad patterned triangular wings, either bark-coloured or boldly spotted and striped
   larvaLook: densely hairy or tufted caterpillar, or a long smooth twig-coloured one
 
+Achaea:
+  phrase:
+    en: a fruit-sucking moth
+    fr: un papillon suceur de fruits
+    es: una polilla chupadora de frutas
+    de: ein fruchtsaugender Nachtfalter
+  size: [45, 70]
+  colours: [brown]
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+
 Achaea janata:
   size: [50, 65]
   colours: [brown, black, white]
@@ -40,6 +51,11 @@ Allotria elonympha:
   regions: [eastern-north-america]
   danger: harmless
   look: mottled grey moth with yellow-orange hindwings broadly bordered black
+
+Amata:
+  size: [20, 45]
+  colours: [black]
+  regions: [europe, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Amata huebneri:
   size: [24, 32]
@@ -62,6 +78,21 @@ Amata phegea:
     es: Vuela despacio de flor en flor por laderas soleadas. Sus manchas blancas y su cinturón amarillo avisan de su mal sabor. Su oruga oscura y peluda come diente de león y otras hierbas.
     de: An warmen Hängen gleitet es langsam von Blüte zu Blüte. Weiße Flecken und ein gelber Gürtel warnen Vögel vor dem Geschmack. Die dunkle Pelzraupe frisst Löwenzahn und andere Kräuter.
   look: blue-black narrow-winged moth with white spots, yellow belt and white antenna tips
+
+Amerila:
+  size: [45, 72]
+  regions: [sub-saharan-africa, southern-asia, australia]
+
+Anomis:
+  phrase:
+    en: a scallop moth
+    fr: une noctuelle des mauves
+    es: una polilla de las malvas
+    de: ein Malven-Nachtfalter
+  size: [26, 40]
+  colours: [brown, orange]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
 
 Anticarsia gemmatalis:
   name:
@@ -230,6 +261,10 @@ Ascalapha odorata:
     de: Groß wie eine Fledermaus ruht dieser Falter unter Dächern und saugt nachts an überreifem Obst. Er wandert sehr weit. Manchen Sagen nach bringt er Unglück, anderen nach Geld.
   look: huge dark brown bat-like moth with comma eyespots, females with a pale lilac band
 
+Asota:
+  size: [48, 72]
+  regions: [sub-saharan-africa, southern-asia, australia]
+
 Asota caricae:
   size: [52, 70]
   colours: [orange, grey, black]
@@ -251,6 +286,17 @@ Atolmis rubricollis:
   regions: [europe, northern-asia]
   danger: mild
   look: narrow sooty black moth with a red collar and yellow abdomen tip
+
+Bastilla:
+  phrase:
+    en: a banded owlet moth
+    fr: une noctuelle à bandes
+    es: una polilla de bandas
+    de: ein gebänderter Nachtfalter
+  size: [35, 60]
+  colours: [brown]
+  regions: [northern-asia, southern-asia, australia]
+  danger: harmless
 
 Bleptina caradrinalis:
   size: [22, 32]
@@ -404,6 +450,14 @@ Catocala concumbens:
   danger: harmless
   look: smooth pale grey moth with pink black-banded hindwings fringed white
 
+Catocala fraxini:
+  name:
+    fr: Lichénée bleue
+    de: Blaues Ordensband
+  size: [80, 100]
+  colours: [grey, blue, black]
+  regions: [europe, northern-asia]
+
 Catocala grynea:
   size: [40, 50]
   colours: [grey, orange, brown]
@@ -515,6 +569,10 @@ Cisseps fulvicollis:
     de: Dieser Falter wird leicht für eine Wespe gehalten und saugt tagsüber an Goldrute und anderen Blumen. Nachts besucht er auch Lampen. Seine Raupe frisst Gräser.
   look: narrow smoky black moth with an orange collar and comb-like antennae, on flowers
 
+Cisthene:
+  size: [13, 22]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Cisthene plumbea:
   size: [17, 20]
   colours: [grey, yellow]
@@ -535,6 +593,10 @@ Clemensia albata:
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: small rounded whitish moth dusted grey-brown with a black spot
+
+Cosmosoma:
+  size: [26, 40]
+  regions: [eastern-north-america, central-america, south-america]
 
 Crambidia pallida:
   size: [19, 25]
@@ -557,6 +619,11 @@ Creatonotos transiens:
   danger: mild
   look: pale greyish white moth with a few black dots and a yellow abdomen
 
+Ctenucha:
+  size: [35, 52]
+  colours: [black, blue]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Ctenucha virginica:
   name:
     fr: Cténuche de Virginie
@@ -572,6 +639,11 @@ Ctenucha virginica:
   look: dark brown moth with metallic blue body, orange head and feathery antennae
   larvaLook: tufted black, cream and yellow caterpillar with reddish feet
 
+Cyana:
+  size: [22, 42]
+  colours: [white, red]
+  regions: [northern-asia, southern-asia]
+
 Cycnia collaris:
   size: [25, 35]
   colours: [white, grey, orange]
@@ -579,6 +651,10 @@ Cycnia collaris:
   danger: mild
   look: pale grey or white moth with orange-yellow head and short wing-edge stripe
   larvaLook: bright orange caterpillar with grey hair tufts on milkweed
+
+Cycnia oregonensis:
+  name:
+    en: Oregon Cycnia
 
 Cycnia tenera:
   size: [30, 40]
@@ -624,6 +700,17 @@ Dasychira chekiangensis:
   danger: caution
   look: furry mottled brown-grey moth with wavy lines and outstretched hairy forelegs
 
+Dasypodia:
+  phrase:
+    en: a wattle moth
+    fr: un papillon des acacias
+    es: una polilla de las acacias
+    de: ein Akazien-Nachtfalter
+  size: [70, 90]
+  colours: [brown]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+
 Dasypodia cymatodes:
   size: [70, 85]
   colours: [brown]
@@ -652,11 +739,31 @@ Drasteria:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   danger: harmless
 
+Dysauxes:
+  size: [20, 28]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east]
+
+Dysgonia:
+  phrase:
+    en: a banded owlet moth
+    fr: une noctuelle à bandes
+    es: una polilla de bandas
+    de: ein gebänderter Nachtfalter
+  size: [35, 50]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  danger: harmless
+
 Dysgonia algira:
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east]
   danger: harmless
   look: dark brown triangular moth with a pale hourglass band
+
+Dysschema:
+  size: [55, 95]
+  regions: [western-north-america, central-america, south-america]
 
 Dysschema howardi:
   size: [75, 95]
@@ -681,6 +788,10 @@ Eilema:
     es: Algunas de estas orugas, frecuentes en los muros, tienen pelos urticantes. No las toques; lávate si hay contacto.
     de: Die Raupen mancher Flechtenbärchen, oft an Mauern, haben Haare, die Ausschlag auslösen. Fass sie nicht an; wasch dich nach Kontakt.
   larvaLook: small dark grey bristly caterpillar with orange marks, on lichen or walls
+
+Eilema complana:
+  name:
+    en: Scarce Footman
 
 Eilema depressa:
   name:
@@ -804,6 +915,10 @@ Eudocima:
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
 
+Eudocima apta:
+  name:
+    en: null
+
 Eudocima phalonia:
   size: [80, 100]
   colours: [brown, orange, black]
@@ -884,6 +999,38 @@ Gnophaela vermiculata:
   danger: mild
   look: black day-flying moth with large white black-veined patches and an orange throat
 
+Grammodes:
+  phrase:
+    en: a banded owlet moth
+    fr: une noctuelle à bandes
+    es: una polilla de bandas
+    de: ein gebänderter Nachtfalter
+  size: [28, 45]
+  colours: [brown, white]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+  danger: harmless
+
+Gynaephora:
+  phrase:
+    en: a tussock moth
+    fr: un bombyx à brosses
+    es: una polilla de oruga con penachos
+    de: ein Bürstenspinner
+  size: [35, 50]
+  colours: [grey]
+  regions: [europe, northern-asia]
+  danger: caution
+  dangerNote:
+    en: The caterpillar's hairs can cause a rash. Do not touch; if you did, wash and tell an adult.
+    fr: Les poils de la chenille peuvent irriter. N'y touche pas ; sinon, lave-toi et préviens un adulte.
+    es: Los pelos de la oruga pueden irritar. No la toques; si ocurre, lávate y avisa a un adulto.
+    de: Die Haare der Raupe können reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  larvaLook: dark caterpillar with yellowish hair and five black and white brushes
+
+Halone:
+  size: [13, 22]
+  regions: [australia]
+
 Halone sejuncta:
   size: [15, 20]
   colours: [white, brown]
@@ -926,6 +1073,11 @@ Halysidota tessellaris:
   look: translucent pale tan moth with wavy bands and turquoise stripes on the thorax
   larvaLook: grey or yellowish furry caterpillar with long black and white hair pencils
 
+Haploa:
+  size: [33, 55]
+  colours: [white, brown]
+  regions: [western-north-america, eastern-north-america]
+
 Haploa clymene:
   size: [40, 55]
   colours: [white, brown, yellow]
@@ -951,6 +1103,17 @@ Haploa lecontei:
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: white triangular moth edged brown with a diagonal brown stripe
+
+Herminia:
+  phrase:
+    en: a fan-foot moth
+    fr: une herminie
+    es: una polilla de la hojarasca
+    de: eine Spannereule
+  size: [22, 35]
+  colours: [brown]
+  regions: [europe, northern-asia]
+  danger: harmless
 
 Hypena:
   phrase:
@@ -1042,6 +1205,11 @@ Hypena scabra:
     es: Esta polilla de largo hocico vuela hasta en las noches templadas de invierno. Su oruga verde come trébol y soja, y salta como un pez si la molestan.
     de: Dieser langnasige Falter fliegt sogar in milden Winternächten. Seine grüne Raupe frisst Klee und Bohnen und zappelt bei Störung wie ein Fisch.
   look: narrow dark grey-brown triangular moth with a long snout and small raised tufts
+
+Hypercompe:
+  size: [35, 91]
+  colours: [white, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Hypercompe oslari:
   size: [38, 55]
@@ -1314,6 +1482,10 @@ Lymantria dispar:
   look: brown male with feathery antennae, or heavy white female with dark zigzag lines
   larvaLook: hairy grey caterpillar with five pairs of blue warts then six pairs of red
 
+Lymantria mathura:
+  name:
+    en: Rosy Spongy Moth
+
 Lymantria monacha:
   name:
     fr: Nonne
@@ -1324,6 +1496,17 @@ Lymantria monacha:
   regions: [europe, northern-asia]
   danger: caution
   look: white moth with black zigzag lines and a pink-banded abdomen
+
+Macrochilo:
+  phrase:
+    en: a fan-foot moth
+    fr: une herminie
+    es: una polilla de la hojarasca
+    de: eine Spannereule
+  size: [20, 32]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe]
+  danger: harmless
 
 Melipotis:
   phrase:
@@ -1368,6 +1551,17 @@ Melipotis jucunda:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: streaky grey moth with a jagged pale patch and black and white hindwings
+
+Metalectra:
+  phrase:
+    en: a fungus moth
+    fr: une noctuelle des champignons
+    es: una polilla de los hongos
+    de: eine Pilzeule
+  size: [16, 32]
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: harmless
 
 Metalectra discalis:
   size: [20, 29]
@@ -1431,6 +1625,11 @@ Nigetia formosalis:
   regions: [eastern-north-america]
   danger: harmless
   look: small whitish moth with a broad black and grey middle band
+
+Nyctemera:
+  size: [35, 52]
+  colours: [black, white]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Nyctemera adversata:
   name:
@@ -1496,6 +1695,16 @@ Olene:
     es: Los pelos de la oruga pueden causar ronchas. No la toques; si ocurre, lávate y avisa a un adulto.
     de: Die Haare der Raupe können Quaddeln auslösen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
   larvaLook: hairy red-headed caterpillar with four pale brushes and black hair pencils
+
+Ophiusa:
+  phrase:
+    en: a fruit-sucking moth
+    fr: un papillon suceur de fruits
+    es: una polilla chupadora de frutas
+    de: ein fruchtsaugender Nachtfalter
+  size: [50, 80]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+  danger: harmless
 
 Orgyia:
   phrase:
@@ -1683,6 +1892,17 @@ Phalaenophana pyramusalis:
     de: 'Dieser kleine gebänderte Falter wohnt in feuchten Wäldern. Seine Raupe hat einen seltsamen Geschmack: Sie mag Blätter am liebsten tot, nass und schwarz.'
   look: small greyish tan triangular moth with pale-edged lines and dark shaded bands
 
+Phalaenostola:
+  phrase:
+    en: a litter moth
+    fr: une herminie
+    es: una polilla de la hojarasca
+    de: eine Spannereule
+  size: [17, 26]
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: harmless
+
 Phalaenostola larentioides:
   size: [17, 24]
   colours: [brown]
@@ -1759,6 +1979,17 @@ Pyrrharctia isabella:
   look: plain tawny yellow moth with faint lines and black spots along an orange abdomen
   larvaLook: bristly caterpillar, black at both ends with a rusty band in the middle
 
+Renia:
+  phrase:
+    en: a litter moth
+    fr: une herminie
+    es: una polilla de la hojarasca
+    de: eine Spannereule
+  size: [24, 45]
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: harmless
+
 Renia flavipunctalis:
   size: [26, 32]
   colours: [brown]
@@ -1823,6 +2054,11 @@ Selenisa sueroides:
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
   look: dark brown spread-winged moth with a broad cream stripe along the front edge
+
+Setina:
+  size: [24, 34]
+  colours: [yellow, black]
+  regions: [europe, northern-asia]
 
 Somena:
   phrase:
@@ -1944,6 +2180,10 @@ Tetanolita mynesalis:
     de: Dieser rauchgraue kleine Falter ist im Südosten der USA Stammgast an Lampen. Er gehört zu den Spannereulen, deren Raupen Falllaub verwerten.
   look: small smoky grey triangular moth with a pale yellowish spot and pale outer line
 
+Thallarcha:
+  size: [13, 22]
+  regions: [australia]
+
 Thysania:
   phrase:
     en: a witch moth
@@ -1995,6 +2235,11 @@ Tyria jacobaeae:
   look: charcoal moth with a red stripe and two red spots per forewing, red hindwings
   larvaLook: orange-yellow and black ringed caterpillar with sparse hairs on ragwort
 
+Utetheisa:
+  size: [29, 45]
+  colours: [white, red, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
 Utetheisa ornatrix:
   size: [30, 45]
   colours: [orange, white, red]
@@ -2016,6 +2261,10 @@ Utetheisa pulchella:
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   danger: mild
   look: narrow white moth speckled with red and black spots
+
+Virbia:
+  size: [14, 32]
+  regions: [western-north-america, eastern-north-america]
 
 Virbia aurantiaca:
   size: [18, 27]

@@ -21,12 +21,24 @@ Gelechiidae:
     de: Diese winzigen Motten haben Mundtaster, die wie Hörner nach oben gebogen sind. Ihre Raupen fressen versteckt in gefalteten Blättern, Samen oder Stängeln. Manche Falter drehen sich auf einem Blatt im Kreis, als würden sie tanzen.
   look: tiny narrow-winged moth with long upcurved palps and fringed wings folded flat
 
+Anacampsis:
+  size: [11, 20]
+  regions: [western-north-america, eastern-north-america, europe]
+
+Aristotelia:
+  size: [9, 15]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Chionodes mediofuscella:
   size: [11, 17]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: tiny narrow moth with tan base and smudged blackish outer wing
+
+Dichomeris:
+  size: [10, 22]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, australia]
 
 Dichomeris flavocostella:
   size: [15, 18]

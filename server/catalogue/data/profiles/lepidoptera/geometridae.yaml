@@ -54,6 +54,19 @@ Abraxas sylvata:
   danger: mild
   look: white moth with grey blotches and rusty patches like bird droppings
 
+Aeolochroma:
+  size: [30, 45]
+  regions: [australia]
+
+Agathia:
+  size: [28, 42]
+  colours: [green, brown]
+  regions: [northern-asia, southern-asia, australia]
+
+Agriopis:
+  size: [25, 40]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Alcis repandata:
   name:
     fr: Boarmie recourbée
@@ -84,6 +97,10 @@ Anavitrinella pampinaria:
     es: Muchas polillas grises se parecen, pero esta lleva un cinturón claro. Acude a las luces de primavera a otoño. Su oruga come de todo, de trébol a manzano.
     de: Viele graue Falter ähneln sich, doch dieser trägt einen hellen Gürtel. Er kommt von Frühling bis Herbst ans Licht. Seine Raupe frisst alles von Klee bis Apfellaub.
   look: mottled grey flat moth with black lines and a pale band on the abdomen
+
+Antepione thisoaria:
+  name:
+    en: Variable Antepione
 
 Anticlea vasiliata:
   size: [25, 32]
@@ -117,6 +134,10 @@ Besma quercivoraria:
   danger: harmless
   look: straw angular moth with thin brown lines and veins
 
+Biston:
+  size: [38, 75]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+
 Biston betularia:
   name:
     en: Peppered Moth
@@ -133,6 +154,11 @@ Biston betularia:
     es: Cuando el hollín de las fábricas ennegreció los árboles, las negras se ocultaban mejor y se hicieron comunes. Con el aire limpio volvieron las claras. La oruga toma el color de su rama.
     de: Als Fabrikruß die Bäume schwärzte, waren schwarze Birkenspanner besser getarnt und wurden häufig. Mit sauberer Luft kehrten die hellen zurück. Die Raupe nimmt die Farbe ihres Zweiges an.
   look: stout long-winged white moth peppered with black, or entirely sooty
+
+Cabera:
+  size: [22, 35]
+  colours: [white]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Cabera erythemaria:
   size: [22, 29]
@@ -191,6 +217,10 @@ Camptogramma bilineata:
     de: Feine Wellen überziehen die goldenen Flügel wie bei einer Muschel. Er huscht vor dir aus der Hecke und schlüpft unter ein Blatt. Die Raupe frisst Vogelmiere und Labkraut.
   look: golden yellow moth with many fine wavy brown and white lines
 
+Caripeta:
+  size: [27, 42]
+  regions: [western-north-america, eastern-north-america]
+
 Caripeta divisata:
   size: [27, 38]
   colours: [grey, brown, white]
@@ -204,6 +234,10 @@ Caripeta piniata:
   regions: [eastern-north-america]
   danger: harmless
   look: orange-brown moth with silvery white lines and streaks
+
+Chiasmia:
+  size: [20, 36]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Chiasmia clathrata:
   colours: [brown, white, yellow]
@@ -252,6 +286,10 @@ Chloroclysta siterata:
   danger: harmless
   look: dark green triangular moth streaked with reddish brown
 
+Chloroclystis:
+  size: [13, 24]
+  regions: [europe, northern-asia, australia, new-zealand-pacific]
+
 Chloroclystis filata:
   size: [18, 24]
   colours: [brown, grey]
@@ -265,6 +303,11 @@ Chloroclystis inductata:
   regions: [new-zealand-pacific]
   danger: harmless
   look: tiny brownish moth with fine wavy bands and spread narrow wings
+
+Chlorocoma:
+  size: [18, 32]
+  colours: [green]
+  regions: [australia]
 
 Cingilia catenaria:
   size: [30, 40]
@@ -294,6 +337,15 @@ Cladara limitaria:
   danger: harmless
   look: grey triangular moth mottled with green and brown bands
 
+Cleora:
+  size: [28, 48]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Colostygia:
+  size: [20, 32]
+  regions: [europe, northern-asia]
+
 Colostygia pectinataria:
   name:
     fr: Cidarie verdâtre
@@ -313,6 +365,11 @@ Colotois pennaria:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: furry orange-brown moth with two lines, white tip dot and feathery antennae
+
+Comostola:
+  size: [12, 24]
+  colours: [green]
+  regions: [southern-asia, australia]
 
 Comostola laesaria:
   size: [12, 18]
@@ -357,6 +414,10 @@ Crypsiphona ocultaria:
   danger: harmless
   look: pale grey flat moth with toothed lines, red and black banded beneath
 
+Cyclophora:
+  size: [15, 33]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
+
 Cyclophora linearia:
   name:
     fr: Éphyre trilignée
@@ -388,6 +449,10 @@ Cyclophora pendulinaria:
   danger: harmless
   look: speckled pale grey moth with a small ring on each wing
 
+Declana:
+  size: [27, 48]
+  regions: [new-zealand-pacific]
+
 Declana floccosa:
   size: [27, 38]
   colours: [grey, brown]
@@ -402,12 +467,22 @@ Dichorda iridaria:
   danger: harmless
   look: green moth with bold straight white lines and a speckled front edge
 
+Dichromodes:
+  size: [18, 30]
+  colours: [grey, brown]
+  regions: [australia]
+
 Didymoctenia exsuperata:
   size: [30, 40]
   colours: [grey, brown]
   regions: [australia]
   danger: harmless
   look: speckled pale grey flat moth with thin wavy dark lines
+
+Digrammia:
+  size: [20, 32]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Digrammia atrofasciata:
   size: [22, 28]
@@ -509,6 +584,11 @@ Ecliptopera silaceata:
   danger: harmless
   look: dark brown triangular moth with white lines pinching the central band
 
+Ectropis:
+  size: [25, 45]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, southern-asia, australia]
+
 Ectropis crepuscularia:
   name:
     en: Engrailed
@@ -538,6 +618,10 @@ Ematurga atomaria:
     es: En días de sol, estas polillas pecosas salen del brezo a cada paso. Los machos lucen grandes antenas plumosas. La oruga come brezo y trébol.
     de: An Sonnentagen fliegen diese gesprenkelten Falter bei jedem Schritt aus der Heide auf. Die Männchen tragen große Federfühler. Die Raupe frisst Heidekraut und Klee.
   look: speckled ochre or whitish day-flying moth with brown bands and chequered fringe
+
+Ennomos:
+  size: [30, 60]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Ennomos magnaria:
   size: [43, 60]
@@ -578,6 +662,10 @@ Epimecis hortaria:
     es: Pese a su tamaño, cuesta mucho ver sus zigzags sobre la corteza. Su oruga de hombros hinchados come tulípero y sasafrás.
     de: Trotz seiner Größe ist dieser Zickzackfalter auf Rinde kaum zu sehen. Seine Raupe mit den dicken Schultern frisst Tulpenbaum und Sassafras.
   look: large flat moth with zigzag brown and cream bands and scalloped hindwings
+
+Epirrhoe:
+  size: [20, 32]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Epirrhoe alternata:
   name:
@@ -634,6 +722,11 @@ Eubaphe mendica:
   danger: harmless
   look: translucent pale yellow moth with rows of grey blotches
 
+Euchlaena:
+  size: [28, 52]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america]
+
 Euchlaena amoenaria:
   size: [30, 48]
   colours: [yellow, brown]
@@ -647,6 +740,15 @@ Euchlaena serrata:
   regions: [eastern-north-america]
   danger: harmless
   look: yellow moth with broad brown borders and saw-toothed hindwings
+
+Eucyclodes:
+  size: [24, 36]
+  colours: [green]
+  regions: [southern-asia, australia]
+
+Eulithis:
+  size: [25, 38]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Eulithis explanata:
   size: [26, 35]
@@ -662,12 +764,29 @@ Euphyia intermediata:
   danger: harmless
   look: dark brown moth with a sharply toothed central band followed by white
 
+Eupithecia:
+  size: [12, 27]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, australia]
+
+Eupithecia absinthiata:
+  name:
+    en: Wormwood Pug
+
+Eupithecia intricata:
+  name:
+    en: Freyer's Pug
+
 Eupithecia miserulata:
   size: [12, 20]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: tiny grey-brown moth with long narrow wings held straight out, black dots
+
+Eupithecia ravocostaliata:
+  name:
+    en: Tawny Eupithecia
 
 Eusarca confusaria:
   size: [29, 41]
@@ -800,12 +919,29 @@ Horisme intestinata:
   danger: harmless
   look: tan wood-grained flat moth with fine parallel lines and scalloped hindwings
 
+Hydrelia:
+  size: [14, 24]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Hydriomena:
+  size: [24, 38]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, new-zealand-pacific]
+
 Hypagyrtis unipunctata:
   size: [22, 45]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: mottled tan scalloped moth with a pale spot near each wingtip
+
+Hypodoxa:
+  size: [32, 50]
+  regions: [australia]
+
+Hypomecis:
+  size: [30, 62]
+  colours: [grey, brown]
+  regions: [eastern-north-america, europe, northern-asia, southern-asia, australia]
 
 Hypomecis punctinalis:
   name:
@@ -823,6 +959,10 @@ Hyposidra talaca:
   regions: [southern-asia, australia]
   danger: harmless
   look: dark grey-brown moth with long hooked forewings and faint bands
+
+Idaea:
+  size: [10, 30]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
 
 Idaea aversata:
   name:
@@ -927,6 +1067,11 @@ Ilexia intractata:
   danger: harmless
   look: ruddy tan moth with faint bands and a black dot on each wing
 
+Iridopsis:
+  size: [22, 38]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Iridopsis defectaria:
   size: [24, 36]
   colours: [grey, brown]
@@ -945,6 +1090,10 @@ Iridopsis larvaria:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: pale grey flat moth with sharply bent black lines and brown shading
+
+Isturgia:
+  size: [20, 32]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, australia]
 
 Isturgia dislocaria:
   size: [22, 30]
@@ -966,6 +1115,10 @@ Lambdina fiscellaria:
     es: 'Revolotean por los bosques en otoño. Sus orugas son derrochadoras: muerden una aguja y pasan a otra. Algunos años dejan pardos bosques enteros de abetos.'
     de: Diese Falter flattern im Herbst durch den Wald. Ihre Raupen beißen jede Nadel nur an und ziehen weiter. In manchen Jahren werden so ganze Tannenwälder braun.
   look: thin tan moth with angled wings and two dark lines edged orange
+
+Leptostales:
+  size: [13, 22]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Leptostales pannaria:
   size: [13, 18]
@@ -1007,6 +1160,11 @@ Lomaspilis marginata:
   danger: harmless
   look: white moth with irregular blackish brown blotched borders
 
+Lomographa:
+  size: [17, 28]
+  colours: [white]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Lomographa glomeraria:
   size: [22, 26]
   colours: [grey, white]
@@ -1021,12 +1179,26 @@ Lomographa vestaliata:
   danger: harmless
   look: plain satiny translucent white moth with rounded wings
 
+Lycia:
+  size: [28, 48]
+  colours: [grey]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Lythria:
+  size: [18, 28]
+  colours: [yellow, purple]
+  regions: [europe, north-africa-middle-east]
+
 Lytrosis unitaria:
   size: [45, 60]
   colours: [brown]
   regions: [eastern-north-america]
   danger: harmless
   look: large flat wood-grained brown moth with black lines and scalloped hindwings
+
+Macaria:
+  size: [18, 33]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Macaria aemulataria:
   size: [20, 25]
@@ -1153,6 +1325,11 @@ Nematocampa resistaria:
   look: cream moth with brown netted veins and purplish brown outer patches
   larvaLook: brown looper with four curled white-tipped filaments on its back
 
+Nemoria:
+  size: [14, 32]
+  colours: [green]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Nemoria bistriaria:
   size: [20, 27]
   colours: [green, white]
@@ -1188,6 +1365,10 @@ Nepytia canosaria:
   danger: harmless
   look: pale grey moth with two toothed dark lines and a yellowish head
 
+Nepytia semiclusaria:
+  name:
+    en: Southern Nepytia
+
 Obeidia tigrata:
   size: [55, 70]
   colours: [orange, black, white]
@@ -1202,6 +1383,11 @@ Odezia atrata:
   regions: [europe, northern-asia]
   danger: harmless
   look: sooty black day-flying moth with tiny white wingtips
+
+Operophtera:
+  size: [22, 36]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Operophtera bruceata:
   name:
@@ -1288,6 +1474,11 @@ Patalene olyzonaria:
     de: Dieser rostbraune Falter mit Hakenflügeln lebt an Wacholder und Lebensbaum. Seine Raupe gleicht den schuppigen Zweigen so sehr, dass man sie kaum findet.
   look: orange-brown moth with hooked wingtips and a straight line bent near the tip
 
+Peribatodes:
+  size: [30, 45]
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east]
+
 Peribatodes rhomboidaria:
   name:
     fr: Boarmie rhomboïdale
@@ -1303,6 +1494,10 @@ Peribatodes rhomboidaria:
     de: Flach an Stamm oder Zaun ist er fast unsichtbar. Er ist häufig in Gärten, wo seine Zweigraupe Efeu, Liguster und Weißdorn frisst.
   look: speckled grey-brown flat moth with dark lines converging at the inner edge
 
+Perizoma:
+  size: [14, 30]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Perizoma alchemillata:
   name:
     fr: Périzome coupée
@@ -1313,12 +1508,22 @@ Perizoma alchemillata:
   danger: harmless
   look: small grey-brown moth with a wavy double white band
 
+Pero:
+  size: [28, 45]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Phaeoura quernaria:
   size: [37, 56]
   colours: [brown, black, white]
   regions: [eastern-north-america]
   danger: harmless
   look: stout dark brown moth with black lines and irregular white patches
+
+Phigalia:
+  size: [28, 45]
+  colours: [grey]
+  regions: [western-north-america, eastern-north-america, europe]
 
 Phigalia strigataria:
   size: [28, 38]
@@ -1352,6 +1557,15 @@ Phrissogonus laticostata:
     es: El macho tiene un curioso mechón delante de cada ala, como una hombrera. La oruga come flores, como las de acacia, y a veces manzanas tiernas.
     de: Das Männchen hat vorn an jedem Flügel ein Büschel wie ein Schulterpolster. Die Raupe frisst Blüten, etwa von Akazien, und benagt manchmal junge Äpfel.
   look: tiny grey-brown moth with spread wings, males with a tuft on the front edge
+
+Pingasa:
+  size: [35, 50]
+  regions: [southern-asia, australia]
+
+Plagodis:
+  size: [22, 38]
+  colours: [yellow, brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Plagodis alcoolaria:
   size: [26, 35]
@@ -1395,6 +1609,15 @@ Pleuroprucha insulsaria:
     es: Esta polillita canela suele posarse en paredes iluminadas a finales del verano. Su oruga prefiere las flores a las hojas y hasta come los pelos del maíz.
     de: Dieser kleine beige Falter sitzt im Spätsommer oft an hellen Wänden. Seine Raupe mag Blüten lieber als Blätter und knabbert sogar Maisfäden.
   look: small speckled tan moth with faint wavy lines and dotted margins
+
+Poecilasthena:
+  size: [18, 28]
+  regions: [australia, new-zealand-pacific]
+
+Prasinocyma:
+  size: [20, 32]
+  colours: [green]
+  regions: [australia]
 
 Prasinocyma semicrocea:
   size: [22, 30]
@@ -1446,6 +1669,10 @@ Psamatodes abydata:
     de: Dieser amerikanische Falter ist von Insel zu Insel über den ganzen Pazifik gelangt. Seine grüne Raupe frisst die Fiederblätter von Akazien und Verwandten.
   look: tan moth with darker outer band, dotted line and angled hindwings
 
+Pseudocoremia:
+  size: [24, 38]
+  regions: [new-zealand-pacific]
+
 Pseudocoremia suavis:
   size: [26, 35]
   colours: [brown, grey]
@@ -1458,6 +1685,10 @@ Pseudopanthera macularia:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: yellow day-flying moth with dark brown leopard blotches
+
+Rheumaptera:
+  size: [26, 38]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Rhodometra sacraria:
   name:
@@ -1480,6 +1711,10 @@ Sabulodes aegrotata:
   regions: [western-north-america, central-america]
   danger: harmless
   look: pale buff speckled moth with faint grey bands
+
+Scopula:
+  size: [14, 32]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Scopula immorata:
   name:
@@ -1515,6 +1750,10 @@ Scopula rubraria:
     de: In Australien und Neuseeland fliegen im Spätsommer Wolken dieser kleinen Falter von trockenen Weiden auf. Ihre dünnen Raupen fressen Wegerich.
   look: small reddish tan moth with wavy grey-brown lines and black dots
 
+Scotopteryx:
+  size: [28, 38]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Scotopteryx chenopodiata:
   name:
     fr: Phalène de l'ansérine
@@ -1529,6 +1768,11 @@ Scotopteryx chenopodiata:
     es: Una ancha franja de tonos caramelo cruza sus alas. Sale de la hierba alta en pleno verano. La oruga come veza y trébol.
     de: Ein breites Band in Karamelltönen quert seine Flügel. Im Hochsommer flattert er aus hohem Gras auf. Die Raupe frisst Wicken und Klee.
   look: warm brown triangular moth with a broad shaded band and small tip streak
+
+Selenia:
+  size: [28, 50]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Sicya macularia:
   size: [26, 36]
@@ -1577,6 +1821,15 @@ Synchlora frondaria:
     de: Dieser kleine Smaragd warmer Länder hat weiße Zacken auf den Flügeln. Seine Raupe frisst Korbblüten, versteckt unter einem Kostüm aus Blütenschnipseln.
   look: small green moth with jagged white lines and a white abdominal stripe
 
+Syneora:
+  size: [28, 42]
+  colours: [grey, brown]
+  regions: [australia]
+
+Tetracis:
+  size: [28, 50]
+  regions: [western-north-america, eastern-north-america]
+
 Tetracis cachexiata:
   size: [34, 50]
   colours: [white]
@@ -1590,6 +1843,16 @@ Tetracis crocallata:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: yellow angular moth with a slanted brown line and small dot
+
+Thalaina:
+  size: [38, 50]
+  colours: [white]
+  regions: [australia]
+
+Thera:
+  size: [18, 32]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Timandra amaturaria:
   size: [20, 28]
@@ -1636,6 +1899,10 @@ Triphosa haesitata:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: glossy grey-brown moth with many wavy lines and scalloped hindwings
+
+Xanthorhoe:
+  size: [18, 33]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
 
 Xanthorhoe ferrugata:
   name:

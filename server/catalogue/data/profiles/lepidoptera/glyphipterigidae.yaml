@@ -20,3 +20,19 @@ Glyphipterigidae:
     es: Muchas de estas polillitas visitan flores al sol y abanican despacio las alas al posarse. Sus orugas viven dentro de semillas, tallos u hojas de hierbas, juncias e incluso puerros.
     de: Viele dieser winzigen Motten besuchen bei Sonne Blüten und wippen im Sitzen mit den Flügeln. Ihre Raupen leben in Samen, Halmen oder Blättern von Gräsern, Seggen und sogar Lauch.
   look: tiny dark bronze moth with white or metallic streaks along the wing edges
+
+Acrolepiopsis assectella:
+  name:
+    fr: Teigne du poireau
+    es: Polilla del puerro
+    de: Lauchmotte
+  size: [12, 16]
+  colours: [brown, white]
+  regions: [eastern-north-america, europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Its small caterpillars tunnel through leeks and onions, leaving pale streaks. Each then spins a cocoon like a tiny string bag.
+    fr: Ses petites chenilles creusent poireaux et oignons en laissant des traînées claires. Chacune file ensuite un cocon en forme de filet à provisions.
+    es: Sus oruguitas excavan puerros y cebollas y dejan rayas claras. Luego cada una teje un capullo como una bolsita de red.
+    de: Die kleinen Raupen bohren in Lauch und Zwiebeln und hinterlassen helle Streifen. Dann spinnt jede einen Kokon wie ein winziges Einkaufsnetz.
+  look: tiny brown moth with a white triangle on its back

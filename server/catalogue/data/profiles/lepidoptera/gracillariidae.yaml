@@ -22,6 +22,15 @@ Gracillariidae:
   look: minute slender moth with fringed banded wings, often propped up on its front legs
   larvaLook: pale blotch or winding silvery trail in a leaf, with a tiny flat larva inside
 
+Caloptilia:
+  size: [9, 15]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, australia, new-zealand-pacific]
+
+Cameraria:
+  size: [6, 9]
+  colours: [orange, white]
+  regions: [western-north-america, eastern-north-america, europe]
+
 Cameraria ohridella:
   name:
     fr: Mineuse du marronnier
@@ -38,6 +47,28 @@ Cameraria ohridella:
   look: minute coppery moth with black-edged white bands
   larvaLook: brown and pale blotches between the veins of horse chestnut leaves
 
+Phyllocnistis:
+  size: [4, 8]
+  colours: [white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Phyllocnistis citrella:
+  name:
+    en: Citrus Leafminer
+    fr: Mineuse des agrumes
+    es: Minador de los cítricos
+    de: Zitrusminiermotte
+  size: [4, 5]
+  colours: [white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Silvery squiggles on a curled lemon or orange leaf are this caterpillar's work. It lives just under the leaf's skin, drinking sap.
+    fr: Les gribouillis argentés sur une feuille de citronnier ou d'oranger sont l'œuvre de cette chenille. Elle vit juste sous la peau de la feuille et boit la sève.
+    es: Los garabatos plateados en una hoja de limonero o naranjo son obra de esta oruga. Vive justo bajo la piel de la hoja y bebe su savia.
+    de: Silberne Schnörkel auf Zitronen- oder Orangenblättern stammen von dieser Raupe. Sie lebt direkt unter der Blatthaut und trinkt Saft.
+  look: minute silvery white moth with a black dot at each wingtip
+
 Phyllocnistis populiella:
   size: [5, 7]
   colours: [white]
@@ -45,3 +76,7 @@ Phyllocnistis populiella:
   danger: harmless
   look: minute shining white moth with faint dark lines near the fringed tips
   larvaLook: silvery maze-like winding trail covering an aspen leaf
+
+Phyllonorycter:
+  size: [6, 10]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, australia, new-zealand-pacific]

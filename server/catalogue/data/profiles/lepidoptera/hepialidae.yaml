@@ -22,12 +22,30 @@ Hepialidae:
   look: furry moth with very short antennae and long wings held in a steep roof
   larvaLook: long whitish grub-like caterpillar with a shiny brown head, in soil or wood
 
+Abantiades:
+  size: [60, 170]
+  colours: [grey, brown]
+  regions: [australia]
+
+Aenetus:
+  size: [50, 150]
+  colours: [green]
+  regions: [australia, new-zealand-pacific]
+
 Aenetus virescens:
   size: [90, 150]
   colours: [green]
   regions: [new-zealand-pacific]
   danger: harmless
   look: huge bright green moth with mossy white or brown patterns
+
+Hepialus humuli:
+  name:
+    fr: Hépiale du houblon
+    de: Großer Hopfen-Wurzelbohrer
+  size: [44, 70]
+  colours: [white, yellow]
+  regions: [europe]
 
 Korscheltellus lupulina:
   name:
@@ -38,6 +56,15 @@ Korscheltellus lupulina:
   regions: [europe]
   danger: harmless
   look: brown tent-winged moth with broken white streaks and tiny antennae
+
+Oxycanus:
+  size: [45, 95]
+  colours: [brown]
+  regions: [australia]
+
+Sthenopis:
+  size: [55, 100]
+  regions: [western-north-america, eastern-north-america]
 
 Triodia sylvina:
   name:
@@ -53,3 +80,8 @@ Triodia sylvina:
     es: Esta polilla naranja vuela al anochecer a finales del verano y nunca come. Su pálida oruga puede pasar dos años bajo tierra royendo raíces.
     de: Dieser orange Falter fliegt an Spätsommerabenden und frisst nie. Seine bleiche Raupe nagt bis zu zwei Jahre im Boden an Wurzeln von Ampfer, Löwenzahn und Farn.
   look: orange or brown moth with tented wings and white lines forming a V
+
+Wiseana:
+  size: [30, 60]
+  colours: [brown]
+  regions: [new-zealand-pacific]

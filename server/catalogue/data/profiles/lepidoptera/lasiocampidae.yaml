@@ -45,6 +45,11 @@ Dendrolimus:
     es: Los pelos de la oruga y del capullo pueden causar sarpullido y a veces dolor articular. No los toques; si ocurre, lávate y avisa a un adulto.
     de: Haare von Raupe und Kokon können Ausschlag und manchmal Gelenkschmerzen auslösen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
 
+Eriogaster:
+  size: [28, 45]
+  colours: [brown]
+  regions: [europe, northern-asia]
+
 Euthrix potatoria:
   name:
     fr: Buveuse
@@ -60,6 +65,16 @@ Euthrix potatoria:
     de: Ihre Raupe ist dafür bekannt, dass sie Tautropfen trinkt. Sie frisst hohe Gräser und Schilf an feuchten Orten und spinnt dann einen langen Kokon an einen Halm.
   look: furry ochre or rusty moth with a snout, diagonal line and two white spots
   larvaLook: dark hairy caterpillar with golden speckles, white side tufts and a tuft at each end
+
+Gastropacha:
+  size: [45, 90]
+  colours: [brown]
+  regions: [europe, northern-asia]
+
+Lasiocampa:
+  size: [40, 75]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Lasiocampa quercus:
   name:
@@ -174,6 +189,11 @@ Phyllodesma americana:
     de: In Ruhe gleicht er einem Häufchen Laub. Seine flache Raupe hat Fransen, die ihren Schatten am Zweig verbergen. Sie frisst Pappel, Birke und Eiche.
   look: rusty scalloped moth with hindwings jutting out below, like dead leaves
   larvaLook: flat grey fringed caterpillar with orange bands behind the head
+
+Tolype:
+  size: [26, 58]
+  colours: [grey, white]
+  regions: [western-north-america, eastern-north-america]
 
 Tolype laricis:
   size: [26, 38]

@@ -75,6 +75,12 @@ Apoda y-inversum:
   look: pale orange-tan moth with thin brown lines forming an upside-down Y
   larvaLook: smooth oval pale green slug caterpillar with yellow stripes and collar
 
+Doratifera:
+  size: [20, 50]
+  colours: [brown]
+  regions: [australia]
+  larvaLook: bright saddle-shaped slug caterpillar with rosettes of spines at the ends
+
 Euclea delphinii:
   size: [19, 31]
   colours: [brown, green]
@@ -124,6 +130,18 @@ Lithacodes fasciola:
   look: small orange-brown moth with a jagged white band and raised abdomen
   larvaLook: smooth oval yellow-green slug caterpillar with pitted back
 
+Monema:
+  size: [30, 38]
+  colours: [yellow, brown]
+  regions: [eastern-north-america, northern-asia, southern-asia]
+  larvaLook: green slug caterpillar with a purple-brown dumbbell mark and spiny horns
+
+Parasa:
+  size: [18, 45]
+  colours: [green, brown]
+  regions: [eastern-north-america, central-america, northern-asia, southern-asia]
+  larvaLook: green or orange striped slug caterpillar with spiny horns or tufts
+
 Parasa chloris:
   size: [18, 27]
   colours: [green, brown]
@@ -131,6 +149,12 @@ Parasa chloris:
   danger: caution
   look: stout brown moth with green thorax and broad green band
   larvaLook: humped tan or pinkish slug caterpillar with spine clusters and a pointed tail
+
+Phobetron:
+  size: [18, 35]
+  colours: [brown]
+  regions: [eastern-north-america, central-america, south-america]
+  larvaLook: furry brown caterpillar with curling arms, like a spider or dead leaf
 
 Phobetron pithecium:
   size: [20, 28]
@@ -152,6 +176,12 @@ Prolimacodes badia:
     de: Die glatte Raupe hat keine Stacheln, kann aber stinkende Tropfen abgeben. Wasch dir danach die Hände.
   look: pale brown moth with a large dark semicircle edged white on each wing
   larvaLook: smooth green boat-shaped slug caterpillar with brown marks and a pointed tail
+
+Thosea:
+  size: [28, 42]
+  colours: [brown, grey]
+  regions: [northern-asia, southern-asia]
+  larvaLook: flat oval green slug caterpillar with a pale stripe and spiny fringe
 
 Tortricidia testacea:
   size: [15, 26]

@@ -21,3 +21,7 @@ Nepticulidae:
     de: Zu dieser Familie gehören einige der kleinsten Falter der Welt. Die meisten Raupen verbringen ihre ganze Jugend in einem einzigen Blatt. Ihr Schlängelgang wird breiter, je mehr sie wachsen.
   look: minute dark moth with a fuzzy head, pale eye caps and often one silvery band
   larvaLook: thin winding pale tunnel in a leaf with a dark central line
+
+Stigmella:
+  size: [3, 7]
+  regions: [western-north-america, eastern-north-america, europe]

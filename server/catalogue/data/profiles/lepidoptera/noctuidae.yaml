@@ -22,6 +22,11 @@ Noctuidae:
   look: stout moth with narrow mottled forewings bearing a kidney mark and a round spot
   larvaLook: plump smooth green or brown caterpillar with lengthwise stripes, often curled into a C
 
+Abrostola:
+  size: [24, 36]
+  colours: [grey]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Achatia distincta:
   size: [30, 37]
   colours: [grey]
@@ -192,6 +197,16 @@ Agnorisma badinodis:
   danger: harmless
   look: smooth brown moth with straight lines, black spots and dark collar
 
+Agrochola:
+  size: [28, 40]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east]
+
+Agrotis:
+  size: [28, 52]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
 Agrotis exclamationis:
   name:
     fr: Point d'exclamation
@@ -281,6 +296,11 @@ Allagrapha aerea:
   danger: harmless
   look: coppery brown tufted moth with wavy dark lines and no silver mark
 
+Alypia:
+  size: [24, 37]
+  colours: [black, white]
+  regions: [western-north-america, eastern-north-america]
+
 Alypia octomaculata:
   size: [30, 37]
   colours: [black, white, yellow]
@@ -293,6 +313,11 @@ Alypia octomaculata:
     de: Zähl die acht hellen Flecken und such dann die orangen Stulpen. Er besucht Blüten am Tag. Seine Raupe frisst Reben und Wilden Wein.
   look: black moth with eight cream and white spots and orange leg tufts
   larvaLook: caterpillar with orange bands, thin black and white rings and black dots
+
+Amphipyra:
+  size: [32, 56]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Amphipyra pyramidoides:
   size: [38, 52]
@@ -353,6 +378,11 @@ Anicla infecta:
     de: Ein schwarzer Kragen kennzeichnet diesen grauen Falter. Seine grüne oder braune Raupe frisst nachts Rasengras und ringelt sich ein, wenn man sie entdeckt.
   look: pale grey moth with a black collar and reddish brown outer edge
 
+Apamea:
+  size: [30, 55]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Apamea amputatrix:
   size: [38, 46]
   colours: [brown, red, grey]
@@ -386,6 +416,10 @@ Apamea sordens:
   danger: harmless
   look: grey-brown moth with a black shoulder streak and pale-edged kidney spot
 
+Aporophyla:
+  size: [34, 46]
+  regions: [europe, north-africa-middle-east]
+
 Arcte:
   phrase:
     en: a ramie moth
@@ -409,6 +443,11 @@ Athetis tarda:
   regions: [eastern-north-america]
   danger: harmless
   look: dull grey-brown moth with fine lines and tiny pale dots
+
+Autographa:
+  size: [30, 46]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Autographa californica:
   size: [36, 42]
@@ -478,6 +517,11 @@ Brithys:
     de: Die Raupe frisst giftige Lilien. Nimm sie nie in den Mund.
   larvaLook: black caterpillar with cream spots and orange ends
 
+Callopistria:
+  size: [22, 36]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
 Callopistria cordata:
   size: [25, 28]
   colours: [brown, red, white]
@@ -510,12 +554,26 @@ Calophasia lunula:
   look: streaked grey-brown moth with a small white crescent
   larvaLook: yellow and blue-grey striped caterpillar with black spots on toadflax
 
+Caradrina:
+  size: [24, 36]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Cerastis:
+  size: [30, 38]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Cerma cerintha:
   size: [28, 33]
   colours: [white, brown, green]
   regions: [eastern-north-america]
   danger: harmless
   look: white moth with dark red-brown and mossy patches at base and tip
+
+Cerma cora:
+  name:
+    en: Owl-eyed Bird-dropping Moth
 
 Charadra:
   phrase:
@@ -554,6 +612,11 @@ Choephora fungorum:
   regions: [eastern-north-america]
   danger: harmless
   look: orange-brown moth with thin lines and a dark bent central shade
+
+Chrysodeixis:
+  size: [28, 42]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Chrysodeixis eriosoma:
   size: [32, 42]
@@ -618,6 +681,11 @@ Colocasia propinquilinea:
   danger: mild
   look: furry pale grey moth with close black lines and yellowish antennae
 
+Condica:
+  size: [24, 40]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
 Condica vecors:
   size: [29, 38]
   colours: [brown]
@@ -631,6 +699,11 @@ Condica videns:
   regions: [eastern-north-america]
   danger: harmless
   look: tan moth with a dark central streak holding a white dot
+
+Conistra:
+  size: [28, 38]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Copivaleria grotei:
   size: [35, 42]
@@ -690,6 +763,11 @@ Ctenoplusia oxygramma:
   danger: harmless
   look: dark grey tufted moth with a long slanted pale mark
 
+Cucullia:
+  size: [34, 56]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Cucullia asteroides:
   size: [42, 50]
   colours: [grey, brown]
@@ -719,6 +797,10 @@ Cucullia verbasci:
   regions: [europe, north-africa-middle-east]
   larvaLook: whitish caterpillar with yellow patches and black spots on mullein
 
+Deltote:
+  size: [18, 28]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Deltote pygarga:
   name:
     fr: Albule
@@ -728,6 +810,10 @@ Deltote pygarga:
   regions: [europe, northern-asia]
   danger: harmless
   look: small marbled dark brown moth with a white outer corner patch
+
+Diachrysia:
+  size: [28, 54]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Diachrysia aereoides:
   size: [28, 40]
@@ -763,12 +849,31 @@ Diaphone:
     es: La oruga come lirios venenosos. Nunca te la lleves a la boca.
     de: Die Raupe frisst giftige Lilien. Nimm sie nie in den Mund.
 
+Diarsia:
+  size: [28, 40]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, australia, new-zealand-pacific]
+
 Diastema tigris:
   size: [24, 30]
   colours: [brown, yellow]
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
   look: cream moth with blocks of orange-brown outlined in dark
+
+Dryobotodes:
+  size: [28, 38]
+  regions: [europe, north-africa-middle-east]
+
+Egira:
+  size: [32, 44]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, europe]
+
+Elaphria:
+  size: [18, 28]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia]
 
 Elaphria chalcedonia:
   size: [22, 28]
@@ -843,6 +948,11 @@ Euplexia benesimilis:
   danger: harmless
   look: creased dark brown moth with blackish band and pale kidney spot
 
+Eupsilia:
+  size: [32, 45]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Eurois occulta:
   name:
     fr: Occulte
@@ -852,6 +962,16 @@ Eurois occulta:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
   look: large marbled grey moth with pale spots and white-fringed hindwings
+
+Euxoa:
+  size: [28, 46]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Feltia:
+  size: [28, 44]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Feltia herilis:
   size: [34, 44]
@@ -874,6 +994,11 @@ Feltia subterranea:
   danger: harmless
   look: brown moth with a black bar joining two spots and white hindwings
 
+Feralia:
+  size: [30, 42]
+  colours: [green]
+  regions: [western-north-america, eastern-north-america]
+
 Feralia comstocki:
   size: [33, 39]
   colours: [green, black, white]
@@ -892,6 +1017,14 @@ Galgula partita:
     es: Esta cuñita brillante es canela si es macho y color vino si es hembra. Abunda en el césped, donde su oruga come acederilla.
     de: Dieser glänzende kleine Keil ist als Männchen hellbraun, als Weibchen weinrot. Er ist häufig auf Rasen, wo seine Raupe Sauerklee frisst.
   look: small glossy wedge-shaped tan or maroon moth with a dark edge spot
+
+Hadena:
+  size: [27, 40]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Hadena perplexa:
+  name:
+    en: Tawny Shears
 
 Harrisimemna trisignata:
   size: [30, 36]
@@ -931,6 +1064,11 @@ Helicoverpa zea:
     de: Steckt in Amerika eine Raupe in der Spitze eines Maiskolbens, ist es meist diese. Die Falter wandern hoch am Nachthimmel, wo Fledermausschwärme sie jagen.
   look: yellowish tan green-eyed moth with a dark spot and dark-bordered hindwings
 
+Heliothis:
+  size: [26, 40]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+
 Hemieuxoa rudens:
   size: [30, 36]
   colours: [brown]
@@ -944,6 +1082,11 @@ Homophoberia apicosa:
   regions: [eastern-north-america]
   danger: harmless
   look: glossy dark brown moth with a black wedge and paler outer part
+
+Hoplodrina:
+  size: [28, 36]
+  colours: [brown, grey]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Hoplodrina ambigua:
   name:
@@ -962,12 +1105,21 @@ Hyppa xylinoides:
   danger: harmless
   look: streaked grey and brown moth with black dashes and jagged lines
 
+Ichneutica:
+  size: [30, 48]
+  regions: [new-zealand-pacific]
+
 Ichneutica mutans:
   size: [30, 42]
   colours: [grey, brown]
   regions: [new-zealand-pacific]
   danger: harmless
   look: grey or reddish brown moth with a black basal streak and outlined spots
+
+Lacanobia:
+  size: [32, 44]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Lacanobia oleracea:
   name:
@@ -978,6 +1130,10 @@ Lacanobia oleracea:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: red-brown moth with an orange kidney spot and white W-marked outer line
+
+Lacinipolia:
+  size: [21, 35]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Lacinipolia laudabilis:
   size: [25, 30]
@@ -1013,6 +1169,11 @@ Lateroligia ophiogramma:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
   look: pale grey-brown moth with a large dark lobed front patch
+
+Leucania:
+  size: [28, 44]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Leucania adjuta:
   size: [32, 38]
@@ -1075,6 +1236,11 @@ Lithacodia musta:
   regions: [eastern-north-america]
   danger: harmless
   look: tiny red-brown moth with bright mossy green patches
+
+Lithophane:
+  size: [32, 48]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Magusa divaricata:
   size: [32, 42]
@@ -1192,6 +1358,11 @@ Morrisonia latex:
   danger: harmless
   look: pale grey moth with dark brown flowing smears and a black dash
 
+Mythimna:
+  size: [28, 48]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
 Mythimna albipuncta:
   name:
     fr: Point blanc
@@ -1249,6 +1420,11 @@ Nephelodes minians:
     es: Aparece al acabar el verano en prados y céspedes. Su oruga rayada come pasto y brilla como bronce pulido.
     de: Er erscheint zum Sommerende an Wiesen und Rasen. Seine gestreifte Raupe frisst Gras und glänzt wie polierte Bronze.
   look: stout rosy or bronze-brown moth with a darker central patch
+
+Noctua:
+  size: [30, 60]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Noctua comes:
   name:
@@ -1310,12 +1486,22 @@ Ogdoconta cinereola:
   danger: harmless
   look: small brown moth with a pale pinkish outer band
 
+Oligia:
+  size: [18, 30]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
 Orthodes majuscula:
   size: [28, 35]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: dark brown moth with thin pale lines and two large outlined spots
+
+Orthosia:
+  size: [26, 42]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Orthosia cerasi:
   name:
@@ -1393,6 +1579,11 @@ Panthea furcilla:
   danger: mild
   look: furry grey moth with several black cross lines
 
+Papaipema:
+  size: [26, 52]
+  colours: [brown, orange]
+  regions: [western-north-america, eastern-north-america]
+
 Papaipema inquaesita:
   size: [28, 38]
   colours: [orange, brown]
@@ -1464,6 +1655,16 @@ Phosphila turbulenta:
   look: brown moth with fine lines and black streaks near the inner corner
   larvaLook: black and white pinstriped caterpillars clustered under greenbrier leaves
 
+Plusia:
+  size: [30, 40]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Polia:
+  size: [40, 62]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Polia nimbosa:
   size: [45, 62]
   colours: [grey, white]
@@ -1477,6 +1678,11 @@ Polygrammate hebraeicum:
   regions: [eastern-north-america]
   danger: harmless
   look: white moth with bold broken black lines like lettering
+
+Polymixis:
+  size: [34, 50]
+  colours: [grey]
+  regions: [europe, north-africa-middle-east]
 
 Polytela:
   phrase:
@@ -1494,6 +1700,10 @@ Polytela:
     es: La oruga come lirios venenosos. Nunca te la lleves a la boca.
     de: Die Raupe frisst giftige Lilien. Nimm sie nie in den Mund.
   larvaLook: black caterpillar with white and orange spots
+
+Ponometia:
+  size: [14, 26]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Ponometia candefacta:
   size: [18, 22]
@@ -1515,6 +1725,11 @@ Ponometia semiflava:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: small moth with yellow front half and dark rear half
+
+Proteuxoa:
+  size: [26, 40]
+  colours: [brown]
+  regions: [australia, new-zealand-pacific]
 
 Proteuxoa hypochalchis:
   size: [28, 36]
@@ -1541,6 +1756,11 @@ Protodeltote muscosula:
     es: Esta polillita parece una escama de corteza con musgo. Vive en bosques húmedos y pantanos, donde su fina oruga come pastos y juncias.
     de: Dieser kleine Falter gleicht einem Stückchen bemooster Rinde. Er lebt in feuchten Wäldern und Sümpfen, wo seine schlanke Raupe Gräser und Seggen frisst.
   look: small mottled grey-brown moth with mossy tint and pale-outlined spots
+
+Psaphida:
+  size: [32, 44]
+  colours: [grey]
+  regions: [eastern-north-america]
 
 Pseudeustrotia carneola:
   size: [20, 24]
@@ -1587,6 +1807,10 @@ Raphia frater:
     de: Dieser graue Pelzfalter verschmilzt mit Pappelrinde. Seine pummelige grüne Raupe liegt flach unter Espenblättern und hält sich fest, auch wenn sie im Wind zittern.
   look: stout furry grey moth with curved black lines and white hindwings
 
+Schinia:
+  size: [16, 36]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Schinia arcigera:
   size: [22, 25]
   colours: [brown]
@@ -1607,6 +1831,15 @@ Schinia rivulosa:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: brown moth with curved white lines enclosing a pale hourglass band
+
+Sideridis:
+  size: [30, 44]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Spodoptera:
+  size: [24, 48]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Spodoptera exigua:
   name:
@@ -1662,6 +1895,10 @@ Spodoptera ornithogalli:
   look: brown moth with a slanted tan streak, fine white lines and white hindwings
   larvaLook: smooth dark caterpillar with yellow side stripes and paired black triangles
 
+Spragueia:
+  size: [12, 20]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Spragueia guttata:
   size: [15, 19]
   colours: [orange, black, yellow]
@@ -1694,6 +1931,16 @@ Sunira bicolorago:
     es: Vuela en las frías noches de otoño, a juego con las hojas que caen. Bebe de la fruta pasada. Sus huevos esperan a la primavera para abrirse.
     de: Er fliegt in kühlen Herbstnächten und passt zum fallenden Laub. Er saugt an Fallobst. Aus seinen Eiern schlüpfen erst im Frühling Raupen.
   look: orange-tan autumn moth with a dark dot, sometimes darker on the outer half
+
+Sympistis:
+  size: [26, 42]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america]
+
+Syngrapha:
+  size: [28, 40]
+  colours: [grey]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Syngrapha rectangula:
   size: [32, 36]
@@ -1743,6 +1990,11 @@ Trichordestra legitima:
   look: violet-grey moth with red-brown patches and a dark wedge
   larvaLook: caterpillar with bold yellow and dark brown lengthwise stripes
 
+Tripudia:
+  size: [10, 18]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Tripudia quadrifera:
   size: [11, 16]
   colours: [brown, grey]
@@ -1763,6 +2015,11 @@ Tyta luctuosa:
     es: Cuatro manchas blancas parpadean cuando vuela sobre terrenos secos y soleados. Su oruga solo come correhuela, así que es amiga de los jardineros.
     de: Vier weiße Flecken flackern, wenn sie über trockenes, sonniges Land fliegt. Ihre Raupe frisst nur Winden und ist darum eine Gärtnerfreundin.
   look: blackish moth with a large white spot on each forewing and white-banded hindwings
+
+Xanthia:
+  size: [28, 40]
+  colours: [yellow, orange]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Xanthopastis:
   phrase:
@@ -1787,6 +2044,11 @@ Xerociris wilsonii:
   regions: [eastern-north-america, central-america]
   danger: harmless
   look: white moth with olive and red-brown marbled patches
+
+Xestia:
+  size: [30, 46]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Xestia c-nigrum:
   name:
@@ -1824,3 +2086,8 @@ Xestia xanthographa:
     es: Una mancha clara casi cuadrada delata a esta polilla de finales del verano. De noche liba en brezos y otras flores. Su oruga pasta en las noches templadas de invierno.
     de: Ein fast eckiger heller Fleck verrät diesen Spätsommerfalter. Nachts saugt er an Heide und Kreuzkraut. Seine Raupe weidet in milden Winternächten Gras.
   look: brown moth with a pale squarish kidney spot and small round spot
+
+Xylena:
+  size: [42, 66]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]

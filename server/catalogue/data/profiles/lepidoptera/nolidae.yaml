@@ -26,6 +26,11 @@ Nolidae:
     de: Diese Nachtfalter sind oft grau wie Rinde oder grün wie Laub. Ihre Raupen fressen Blätter, Knospen oder Samen. Viele spinnen einen Kokon, der wie ein umgedrehter Kahn aussieht.
   look: small triangular grey or white moth with raised scale tufts, or a plain green one
 
+Baileya:
+  size: [22, 32]
+  colours: [grey]
+  regions: [eastern-north-america]
+
 Baileya doubledayi:
   size: [25, 32]
   colours: [grey, white]
@@ -46,6 +51,21 @@ Diphthera festiva:
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
   look: yellow-orange moth with blue-black scrolls and three rows of dots
+
+Earias:
+  size: [17, 26]
+  colours: [green]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+
+Meganola:
+  size: [16, 26]
+  colours: [grey, white]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, southern-asia]
+
+Nola:
+  size: [12, 24]
+  colours: [white, grey]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia, southern-asia, australia]
 
 Nola cereella:
   size: [12, 18]

@@ -69,6 +69,11 @@ Cerura vinula:
     es: Esta polilla es peluda como un gato. Su oruga come sauce y álamo. Si se asusta, muestra una falsa cara roja y agita dos látigos rosados con la cola.
     de: Dieser Falter ist flauschig wie eine Katze. Seine Raupe frisst Weide und Pappel. Bei Angst zeigt sie eine rote Fratze und schwenkt zwei rosa Peitschen.
 
+Clostera:
+  size: [24, 40]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Clostera albosigma:
   size: [28, 38]
   colours: [brown, grey]
@@ -82,6 +87,11 @@ Clostera apicalis:
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: grey-brown moth with crossing pale lines, rusty patch and raised tail
+
+Datana:
+  size: [35, 56]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america]
 
 Datana integerrima:
   name:
@@ -108,6 +118,11 @@ Destolmia lineata:
   danger: mild
   look: furry grey moth with fine dark lines and a crested thorax
 
+Drymonia:
+  size: [32, 42]
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east]
+
 Ellida caniplaga:
   size: [34, 44]
   colours: [grey]
@@ -131,6 +146,12 @@ Epicoma:
     de: Die Haare der Raupe können reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
   larvaLook: dark grey hairy tufted caterpillar, often in groups
 
+Furcula:
+  size: [30, 46]
+  colours: [white, grey]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  larvaLook: green caterpillar with a brown saddle and two long tails
+
 Furcula borealis:
   size: [31, 42]
   colours: [white, grey, black]
@@ -138,6 +159,11 @@ Furcula borealis:
   danger: mild
   look: white moth with dark grey orange-flecked band and black dots
   larvaLook: green caterpillar with brown saddle and two long tails
+
+Gluphisia:
+  size: [25, 42]
+  colours: [grey]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Gluphisia septentrionis:
   size: [25, 33]
@@ -150,6 +176,11 @@ Gluphisia septentrionis:
     es: Los machos beben en los charcos para conseguir sal. Tragan cientos de veces su peso y expulsan el agua a chorros. La oruga come álamo.
     de: Die Männchen trinken an Pfützen, um Salz zu sammeln. Sie schlucken das Hundertfache ihres Gewichts und spritzen das Wasser hinten hinaus. Die Raupe frisst Pappel.
   look: small furry grey moth with dark lines and a yellowish middle band
+
+Heterocampa:
+  size: [32, 62]
+  colours: [grey]
+  regions: [eastern-north-america]
 
 Heterocampa biundata:
   size: [38, 56]
@@ -223,6 +254,11 @@ Nerice bidentata:
   danger: mild
   look: moth with brown front half and grey rear half meeting in two teeth
 
+Notodonta:
+  size: [35, 55]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Ochrogaster lunifer:
   phrase:
     en: a processionary moth
@@ -247,6 +283,11 @@ Paraeschra georgica:
   regions: [eastern-north-america]
   danger: mild
   look: grey moth with fine black streaks, jagged pale lines and a back tuft
+
+Peridea:
+  size: [35, 68]
+  colours: [grey]
+  regions: [eastern-north-america, europe]
 
 Peridea angulosa:
   size: [35, 55]
@@ -284,6 +325,11 @@ Phalera bucephala:
     de: Dieser Falter sieht genau aus wie ein abgebrochener Birkenzweig mit hellen Enden. Seine gelb-schwarzen Raupen fressen in Scharen einen Ast nach dem anderen kahl.
   look: silver-grey rolled moth with buff head and wingtips, like a broken birch twig
   larvaLook: yellow and black chequered softly hairy caterpillars in clusters
+
+Pheosia:
+  size: [42, 62]
+  colours: [white, brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Pheosia rimosa:
   size: [43, 62]

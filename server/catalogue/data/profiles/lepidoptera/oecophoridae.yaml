@@ -21,6 +21,11 @@ Oecophoridae:
     de: Die Raupen dieser kleinen Motten verstecken sich unter Rinde, im Falllaub oder in Seidenröhren. Die meisten verwerten morsches Holz und Pflanzenreste. In Australien gibt es Tausende Arten.
   look: small moth with flat or roofed patterned wings and long sickle-shaped palps
 
+Barea:
+  size: [14, 26]
+  colours: [brown, grey]
+  regions: [australia, new-zealand-pacific]
+
 Endrosis sarcitrella:
   name:
     fr: Teigne de la colle
@@ -58,9 +63,25 @@ Hofmannophila pseudospretella:
     de: Diese gesprenkelte Motte lebt in Häusern, Schuppen und Vogelnestern. Ihre Raupe frisst Krümel, Samen, Wolle und Flusen, aber nur bei feuchter Luft.
   look: bronze-brown flat moth with dark flecks and three black spots
 
+Philobota:
+  size: [15, 30]
+  regions: [australia]
+
 Promalactis suzukiella:
   size: [9, 13]
   colours: [orange, brown, white]
   regions: [eastern-north-america, northern-asia]
   danger: harmless
   look: tiny orange-brown moth with bright white slanted bands
+
+Tachystola:
+  size: [12, 20]
+  regions: [europe, australia, new-zealand-pacific]
+
+Wingia:
+  size: [18, 40]
+  regions: [australia]
+
+Zonopetala:
+  size: [10, 18]
+  regions: [australia]

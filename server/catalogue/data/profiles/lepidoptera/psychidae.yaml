@@ -22,6 +22,10 @@ Psychidae:
   look: small dark furry moth with feathery antennae and smoky or clear wings
   larvaLook: hanging or crawling silk case covered in twigs, grass or leaf pieces
 
+Oiketicus kirbyi:
+  name:
+    en: null
+
 Psyche casta:
   name:
     fr: Psyché lustrée

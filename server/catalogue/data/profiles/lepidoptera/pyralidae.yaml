@@ -22,6 +22,32 @@ Pyralidae:
   look: small moth with a snout, wings held in a triangle or wrapped narrowly round the body
   larvaLook: small nearly hairless pale caterpillar with a brown head, in silk webbing
 
+Achroia grisella:
+  name:
+    fr: Petite Fausse Teigne
+    es: Polilla menor de la cera
+    de: Kleine Wachsmotte
+  size: [16, 24]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Its caterpillars eat old honeycomb in beehives. At night the males call to females with clicks too high for us to hear.
+    fr: Ses chenilles mangent les vieux rayons des ruches. La nuit, les mâles appellent les femelles par des clics trop aigus pour nous.
+    es: Sus orugas comen panales viejos en las colmenas. De noche, los machos llaman a las hembras con clics demasiado agudos para nosotros.
+    de: Ihre Raupen fressen alte Waben im Bienenstock. Nachts rufen die Männchen mit Klicklauten, die für uns zu hoch sind.
+  look: plain silvery grey-buff moth with a yellow head
+
+Acrobasis:
+  size: [14, 26]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
+Aglossa:
+  size: [18, 40]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
+
 Aglossa pinguinalis:
   name:
     fr: Aglosse de la graisse
@@ -67,6 +93,14 @@ Clydonopteron sacculana:
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
   look: orange and purplish moth with deeply wavy wing edges and tufted legs
+
+Dioryctria:
+  size: [20, 34]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Endotricha:
+  size: [15, 24]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Endotricha flammealis:
   name:
@@ -139,6 +173,10 @@ Galleria mellonella:
     de: Ihre Raupen fressen sich durch Bienenwaben. Der Falter hört höhere Töne als jedes andere untersuchte Tier, höher noch als Fledermausrufe.
   look: stout grey-brown moth with roofed wings notched at the ends
 
+Hypsopygia:
+  size: [16, 30]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
+
 Hypsopygia binodulalis:
   size: [18, 24]
   colours: [brown, purple]
@@ -202,6 +240,11 @@ Plodia interpunctella:
     de: Das ist die kleine Motte, die aus dem Küchenschrank flattert. Ihre Raupen spinnen Fäden durch Müsli, Nüsse und Trockenobst. Tüten nagen sie durch, Gläser nicht.
   look: small narrow moth with pale grey front third and coppery banded rear
 
+Pococera:
+  size: [18, 27]
+  colours: [grey]
+  regions: [western-north-america, eastern-north-america]
+
 Pococera asperatella:
   size: [20, 27]
   colours: [grey]
@@ -223,6 +266,11 @@ Pyralis farinalis:
     es: Se posa en graneros y despensas con la cola levantada. Su oruga vive en un tubo de seda entre grano o harina húmedos. La hemos llevado por todo el mundo.
     de: Er sitzt mit hochgebogenem Hinterleib an Scheunenwänden. Seine Raupe lebt in einer Seidenröhre in feuchtem Korn oder Mehl. Menschen haben ihn weltweit verschleppt.
   look: triangular moth with maroon base and tips, tan middle and curled-up abdomen
+
+Sciota:
+  size: [18, 28]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, europe]
 
 Spectrotrota fimbrialis:
   size: [18, 24]

@@ -27,6 +27,11 @@ Saturniidae:
   look: very large furry moth with broad wings, eyespots or clear windows, and feathery antennae
   larvaLook: very large plump caterpillar, often green, with coloured knobs, horns or branched spines
 
+Actias:
+  size: [75, 170]
+  colours: [green]
+  regions: [eastern-north-america, northern-asia, southern-asia]
+
 Actias luna:
   name:
     en: Luna Moth
@@ -52,6 +57,18 @@ Actias ningpoana:
   colours: [green]
   regions: [northern-asia, southern-asia]
 
+Aglia tau:
+  name:
+    fr: Hachette
+  size: [60, 85]
+  colours: [orange, brown]
+  regions: [europe, northern-asia]
+
+Anisota:
+  size: [30, 70]
+  colours: [orange, brown]
+  regions: [eastern-north-america]
+
 Anisota senatoria:
   size: [30, 55]
   colours: [orange, brown]
@@ -76,6 +93,10 @@ Anisota virginiensis:
   look: orange-brown moth with purplish margins and one white spot per forewing
   larvaLook: grey-green caterpillar with pink stripes and two black horns
 
+Antheraea:
+  size: [100, 170]
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, southern-asia]
+
 Antheraea polyphemus:
   name:
     fr: Polyphème d'Amérique
@@ -91,6 +112,11 @@ Antheraea polyphemus:
     de: Der nach einem Zyklopen benannte Falter erschreckt Vögel mit riesigen Augenflecken. Seine grüne Raupe frisst Eiche, Birke und Ahorn und hüllt ihren Kokon in ein Blatt.
   look: huge tan moth with clear yellow-ringed spots and large blue-black hindwing eyespots
   larvaLook: fat bright green accordion-shaped caterpillar with brown head and thin yellow side lines
+
+Attacus:
+  size: [180, 270]
+  colours: [brown, red]
+  regions: [southern-asia]
 
 Attacus atlas:
   name:
@@ -141,6 +167,12 @@ Automeris io:
   look: yellow or reddish brown moth with a big blue-black eyespot on each hindwing
   larvaLook: lime caterpillar with green spine clusters and a red and white side stripe
 
+Bunaea:
+  size: [100, 160]
+  colours: [brown]
+  regions: [sub-saharan-africa]
+  larvaLook: huge black caterpillar with white spines and orange side spots
+
 Callosamia angulifera:
   size: [80, 110]
   colours: [brown, orange]
@@ -162,6 +194,11 @@ Callosamia promethea:
     de: Das dunkle Männchen fliegt nachmittags und gleicht einem ungenießbaren Ritterfalter. Die Raupe bindet ein Blatt mit Seide am Zweig fest und baumelt darin den Winter über.
   look: large blackish male or red-brown female with tan borders and wingtip eyespots
   larvaLook: pale blue-green caterpillar with four red knobs and one yellow knob
+
+Citheronia:
+  size: [70, 160]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  larvaLook: enormous caterpillar with long curved horns behind the head
 
 Citheronia regalis:
   size: [95, 155]
@@ -236,6 +273,26 @@ Eacles imperialis:
     de: Am Waldboden geht dieser Riese als gelbes Herbstblatt durch. Seine Raupe frisst Kiefer, Eiche und Ahorn und gräbt sich dann ein, statt einen Kokon zu spinnen.
   look: huge yellow moth blotched and freckled with purplish brown
   larvaLook: huge green or brown caterpillar with fine hairs, short horns and white side spots
+
+Gonimbrasia:
+  size: [90, 130]
+  colours: [brown]
+  regions: [sub-saharan-africa]
+  larvaLook: large black caterpillar with coloured speckled bands and short thorns
+
+Gonimbrasia belina:
+  name:
+    en: Mopane Emperor Moth
+  size: [100, 125]
+  colours: [brown, orange]
+  regions: [sub-saharan-africa]
+  danger: mild
+  behaviour:
+    en: Its caterpillar, the mopane worm, munches mopane leaves in southern Africa. Cooked or dried, it is a favourite food for millions of people.
+    fr: Sa chenille, le ver mopane, dévore les feuilles du mopane en Afrique australe. Cuite ou séchée, elle régale des millions de personnes.
+    es: Su oruga, el gusano mopane, devora hojas de mopane en el sur de África. Cocinada o seca, es un manjar para millones de personas.
+    de: Seine Raupe, der Mopanewurm, frisst im südlichen Afrika Mopaneblätter. Gekocht oder getrocknet ist sie eine Leibspeise von Millionen Menschen.
+  look: large tan or reddish moth with big orange hindwing eyespots
 
 Graellsia isabellae:
   name:
@@ -352,6 +409,11 @@ Lonomia obliqua:
     de: Die Raupen ruhen dicht gedrängt an Stämmen und sind dort kaum zu sehen. Nachts klettern sie zum Fressen hinauf. Der Falter gleicht einem welken Blatt.
   look: leaf-like yellow or brown moth with a straight dark line across the wings
 
+Opodiphthera:
+  size: [80, 170]
+  colours: [brown]
+  regions: [australia, new-zealand-pacific]
+
 Opodiphthera eucalypti:
   size: [100, 150]
   colours: [brown, orange]
@@ -396,6 +458,37 @@ Rhescyntis hippodamia:
   name:
     en: null
 
+Rothschildia:
+  size: [95, 150]
+  colours: [brown, red]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Samia cynthia:
+  name:
+    fr: Bombyx de l'ailante
+    de: Götterbaum-Spinner
+  size: [110, 140]
+  colours: [brown, white]
+  regions: [eastern-north-america, europe, northern-asia]
+  danger: mild
+  behaviour:
+    en: People took this Chinese moth around the world for its silk. Some escaped, and now live in cities where their caterpillars eat tree of heaven leaves.
+    fr: On a transporté ce papillon chinois à travers le monde pour sa soie. Certains se sont échappés et vivent en ville, où leurs chenilles mangent l'ailante.
+    es: Esta polilla china fue llevada por el mundo por su seda. Algunas escaparon y viven en ciudades, donde sus orugas comen ailanto.
+    de: Dieser chinesische Falter wurde wegen seiner Seide um die Welt gebracht. Einige entkamen und leben in Städten, wo ihre Raupen am Götterbaum fressen.
+  look: huge olive-brown moth with pink-white bands and narrow crescents
+
+Saturnia:
+  phrase:
+    en: an emperor moth
+    fr: un paon de nuit
+    es: un pavón
+    de: ein Nachtpfauenauge
+  size: [45, 160]
+  colours: [brown, grey]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: mild
+
 Saturnia pavonia:
   name:
     fr: Petit Paon de nuit
@@ -408,6 +501,18 @@ Saturnia pavonia:
   look: grey or brown moth with four eyespots, males with orange hindwings
   larvaLook: green caterpillar with black hoops and yellow or pink bristly warts
 
+Saturnia pyretorum:
+  size: [80, 110]
+  colours: [grey, white]
+  regions: [northern-asia, southern-asia]
+  danger: caution
+  dangerNote:
+    en: The caterpillar's spines can sting. Do not touch; if stung, wash and tell an adult.
+    fr: Les épines de la chenille peuvent piquer. N'y touche pas ; sinon, lave-toi et préviens un adulte.
+    es: Las espinas de la oruga pueden picar. No la toques; si te pica, lávate y avisa a un adulto.
+    de: Die Stacheln der Raupe können brennen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  larvaLook: yellow and blue-green striped caterpillar with bristly knobs
+
 Saturnia pyri:
   name:
     fr: Grand Paon de nuit
@@ -419,3 +524,7 @@ Saturnia pyri:
   danger: mild
   look: huge grey-brown moth with four ringed eyespots and cream borders
   larvaLook: huge green caterpillar with turquoise bristly knobs
+
+Syssphinx:
+  size: [45, 100]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]

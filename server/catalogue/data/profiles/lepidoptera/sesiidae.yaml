@@ -27,6 +27,11 @@ Sesiidae:
   look: wasp-like moth with narrow clear wings, banded abdomen, tail tuft and no narrow waist
   larvaLook: creamy white grub-like caterpillar with a brown head inside a stem or wood
 
+Carmenta:
+  size: [13, 26]
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america]
+
 Melittia cucurbitae:
   name:
     fr: Perceur de la courge
@@ -51,6 +56,11 @@ Sesia apiformis:
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: hornet-like moth with yellow head and shoulders, banded abdomen and clear wings
+
+Synanthedon:
+  size: [13, 32]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
 
 Synanthedon acerni:
   name:

@@ -27,6 +27,11 @@ Sphingidae:
   look: large streamlined moth with a thick tapering body and long narrow swept-back wings
   larvaLook: big smooth caterpillar with a tail horn and slanted side stripes or eyespots
 
+Acherontia:
+  size: [90, 130]
+  colours: [black, yellow]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+
 Acherontia atropos:
   name:
     fr: Sphinx tête de mort
@@ -47,6 +52,16 @@ Acherontia atropos:
 Acosmeryx anceus:
   name:
     en: null
+
+Adhemarius:
+  size: [90, 130]
+  colours: [brown]
+  regions: [central-america, south-america]
+
+Aellopos:
+  size: [45, 68]
+  colours: [brown, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Agrius cingulata:
   size: [95, 120]
@@ -99,6 +114,11 @@ Amphion floridensis:
     de: Mit zwei gelben Gürteln wirkt er wie eine Wespe, wenn er an Flieder und Phlox schwirrt. Er fliegt am Tag und abends. Seine Raupe frisst Weinlaub.
   look: stout dark brown hovering moth with two yellow abdominal bands and a fan tail
 
+Cephonodes:
+  size: [45, 70]
+  colours: [green, yellow]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
+
 Ceratomia amyntor:
   name:
     fr: Sphinx de l'orme
@@ -135,6 +155,10 @@ Ceratomia undulosa:
     de: Wellenlinien lassen ihn mit der Rinde verschmelzen. Seine grüne Raupe frisst Esche und Flieder und wird oft rosig, bevor sie sich eingräbt.
   look: large grey-brown hawk-moth with wavy black lines and a small white spot
 
+Cocytius:
+  size: [110, 180]
+  regions: [eastern-north-america, central-america, south-america]
+
 Daphnis:
   phrase:
     en: an oleander hawk-moth or a relative
@@ -169,8 +193,6 @@ Darapsa choerilus:
   look: reddish brown hawk-moth with purplish bands and orange hindwings
 
 Darapsa myron:
-  name:
-    fr: Sphinx de la vigne vierge
   size: [45, 65]
   colours: [green, brown, orange]
   regions: [eastern-north-america, central-america]
@@ -230,6 +252,11 @@ Enyo lugubris:
     de: Dunkelbraun gekleidet schwirrt er so schnell um Blüten, dass er verschwimmt. Er lebt im Warmen, streift aber im Herbst nach Norden. Seine Raupe frisst Reben.
   look: thick-bodied dark brown hawk-moth with ragged wing edges and a tufted tail
 
+Erinnyis:
+  size: [56, 110]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Erinnyis ello:
   name:
     es: Gusano cachón de la yuca
@@ -245,6 +272,10 @@ Erinnyis obscura:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: small streaked grey hawk-moth with unbanded abdomen and orange hindwings
+
+Eumorpha:
+  size: [85, 135]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Eumorpha achemon:
   size: [87, 97]
@@ -295,6 +326,10 @@ Eumorpha vitis:
   danger: harmless
   look: dark green hawk-moth with crossing cream bands and a pink inner hindwing patch
 
+Hemaris:
+  size: [32, 55]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Hemaris diffinis:
   name:
     fr: Sphinx du chèvrefeuille
@@ -331,6 +366,11 @@ Hemaris thysbe:
     de: Er summt, steht in der Luft und fächert den Schwanz wie ein winziger Kolibri. Achte bei Sonne an Phlox auf ihn. Seine Raupe frisst Schneeball und Geißblatt.
   look: olive and burgundy hovering moth with clear wings, pale legs and a fan tail
 
+Hippotion:
+  size: [45, 85]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
 Hippotion celerio:
   name:
     en: Silver-striped Hawk-moth
@@ -339,6 +379,10 @@ Hippotion celerio:
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   danger: harmless
   look: sleek brown hawk-moth with a silver wing stripe and pink hindwings
+
+Hippotion rosetta:
+  name:
+    en: Swinhoe's Striped Hawkmoth
 
 Hippotion scrofa:
   size: [60, 72]
@@ -404,6 +448,23 @@ Hyles lineata:
   look: olive-brown hawk-moth with white veins, a cream stripe and pink hindwing band
   larvaLook: green, yellow or black striped hornworm with rows of spots and an orange horn
 
+Isognathus:
+  phrase:
+    en: a tropical hawk-moth
+    fr: un sphinx tropical
+    es: una esfinge tropical
+    de: ein Tropenschwärmer
+  size: [70, 120]
+  colours: [brown, grey]
+  regions: [central-america, south-america]
+  danger: mild
+  dangerNote:
+    en: The caterpillar eats poisonous leaves. Never put it in your mouth, and wash your hands after contact.
+    fr: La chenille mange des feuilles toxiques. Ne la mets jamais à la bouche et lave-toi les mains.
+    es: La oruga come hojas venenosas. Nunca te la lleves a la boca y lávate las manos.
+    de: Die Raupe frisst giftige Blätter. Nimm sie nie in den Mund und wasch dir die Hände.
+  larvaLook: boldly banded caterpillar with a very long thin tail horn
+
 Laothoe populi:
   name:
     es: Esfinge del chopo
@@ -425,6 +486,11 @@ Lapara bombycoides:
   danger: harmless
   look: small grey hawk-moth with jagged black lines and plain abdomen
 
+Macroglossum:
+  size: [36, 62]
+  colours: [brown, orange]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
 Macroglossum pyrrhosticta:
   name:
     en: Maile Pilau Hornworm
@@ -441,6 +507,11 @@ Macroglossum stellatarum:
     es: Es el pequeño colibrí que mucha gente cree ver en los jardines de Europa. Liba en vuelo y recuerda las mejores flores. Algunas cruzan los Alpes.
     de: Das ist der kleine Kolibri, den viele im Garten zu sehen glauben. Es schwirrt von Blüte zu Blüte und merkt sich die besten. Manche überqueren die Alpen.
   look: hovering grey-brown moth with orange hindwings and a black and white tail
+
+Manduca:
+  size: [84, 150]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Manduca quinquemaculata:
   name:
@@ -505,8 +576,6 @@ Pachylia ficus:
   look: very large brown hawk-moth with a pale patch at each wingtip
 
 Pachysphinx modesta:
-  name:
-    fr: Sphinx du peuplier
   size: [100, 120]
   colours: [grey, brown, red]
   regions: [western-north-america, eastern-north-america]
@@ -544,6 +613,15 @@ Paonias myops:
     de: Am Zweig hängend gleicht er einem welken Blatt. Auf den Hinterflügeln verbirgt er zwei kleine blaue Scheinaugen. Die Raupe frisst Kirschlaub und ist oft rot gefleckt wie dieses.
   look: chocolate hawk-moth with orange marks and a small blue eyespot on yellow
 
+Paratrea plebeja:
+  name:
+    en: Plebeian Sphinx
+
+Proserpinus:
+  size: [30, 55]
+  colours: [green]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
+
 Pseudosphinx tetrio:
   size: [125, 140]
   colours: [grey, brown]
@@ -556,6 +634,16 @@ Pseudosphinx tetrio:
     de: Die Raupe frisst giftige Blätter und kann zwicken. Lass sie in Ruhe und wasch dich nach Kontakt.
   look: very large grey and white hawk-moth with dark blotches
   larvaLook: huge black caterpillar with yellow rings, red head and thin tail, on frangipani
+
+Psilogramma:
+  size: [85, 135]
+  colours: [grey]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Smerinthus:
+  size: [45, 90]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Smerinthus cerisyi:
   name:
@@ -599,6 +687,11 @@ Sphecodina abbottii:
   danger: harmless
   look: dark bark-like scalloped hawk-moth with yellow hindwing bases and raised tufted tail
   larvaLook: brown or green-blotched caterpillar with a glossy false eye instead of a horn
+
+Sphinx:
+  size: [50, 130]
+  colours: [grey]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Sphinx chersis:
   size: [90, 130]
@@ -647,12 +740,21 @@ Sphinx poecila:
   danger: harmless
   look: dark grey hawk-moth with black dashes, white dot and chequered fringe
 
+Theretra:
+  size: [55, 130]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+
 Theretra nessus:
   size: [90, 130]
   colours: [green, brown, yellow]
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
   look: large brown hawk-moth with green wing edges and golden abdominal sides
+
+Xylophanes:
+  size: [55, 100]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Xylophanes ceratomioides:
   name:

@@ -22,6 +22,11 @@ Tineidae:
   look: small buff or mottled brown moth with a shaggy head and narrow roofed wings
   larvaLook: small whitish brown-headed caterpillar in a silk tube or flat portable case
 
+Acrolophus:
+  size: [12, 38]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Acrolophus arcanella:
   size: [22, 32]
   colours: [brown]
@@ -48,6 +53,10 @@ Acrolophus texanella:
   danger: harmless
   look: grey-brown moth with faint dark spots and furry recurved palps
 
+Monopis:
+  size: [10, 20]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
 Phereoeca uterella:
   name:
     en: Household Casebearer
@@ -62,6 +71,10 @@ Phereoeca uterella:
     de: Ein grauer Kürbiskern, der die Wand hochkriecht, ist der Köcher dieser Raupe. Er hat an jedem Ende eine Tür, und sie wendet darin. Sie frisst alte Spinnweben und Haare.
   look: tiny grey-buff moth with dark spots, or a flat seed-shaped case on a wall
   larvaLook: flat grey spindle-shaped case covered in dust, on an indoor wall
+
+Tinea:
+  size: [9, 22]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Tinea pellionella:
   name:

@@ -22,12 +22,29 @@ Tortricidae:
   look: small bell-shaped or oblong moth with square-ended banded or marbled wings
   larvaLook: small green or cream caterpillar with a dark head, in a rolled leaf or fruit
 
+Acleris:
+  size: [11, 25]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Acleris forsskaleana:
   size: [12, 17]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, europe]
   danger: harmless
   look: yellow moth finely netted with brown, often with a dark back smudge
+
+Aethes:
+  size: [9, 20]
+  regions: [western-north-america, eastern-north-america, europe]
+
+Ancylis:
+  size: [10, 20]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Archips:
+  size: [15, 28]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Archips argyrospila:
   size: [15, 24]
@@ -42,6 +59,10 @@ Archips purpurana:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: bell-shaped tan or purplish moth with wavy edges and fine netting
+
+Argyrotaenia:
+  size: [12, 25]
+  regions: [western-north-america, eastern-north-america, europe]
 
 Argyrotaenia quercifoliana:
   size: [15, 23]
@@ -64,6 +85,14 @@ Argyrotaenia velutinana:
     de: Dieser rot gebänderte Falter erscheint an den ersten warmen Tagen. Seine grüne Raupe faltet Blätter und klebt manchmal eines an einen Apfel, um heimlich zu naschen.
   look: small tan moth with a slanted red-brown band and pale outer patch
 
+Cacoecimorpha pronubana:
+  name:
+    en: Carnation Tortrix
+
+Celypha:
+  size: [12, 22]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Cenopis pettitana:
   size: [17, 28]
   colours: [yellow, white]
@@ -77,6 +106,11 @@ Cenopis reticulatana:
   regions: [eastern-north-america]
   danger: harmless
   look: yellow moth netted with orange and crossed by reddish bands
+
+Choristoneura:
+  size: [16, 34]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Choristoneura fumiferana:
   name:
@@ -100,6 +134,10 @@ Choristoneura rosaceana:
     es: Posada tiene forma de campana. Su oruga verde enrolla una hoja de rosal o manzano, la ata con seda y se come su propio dormitorio.
     de: In Ruhe hat er die Form einer Glocke. Seine grüne Raupe rollt ein Rosen- oder Apfelblatt ein, verschnürt es mit Seide und frisst ihr eigenes Schlafzimmer.
   look: bell-shaped tan moth with slanted darker bands
+
+Clepsis:
+  size: [10, 24]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia]
 
 Clepsis melaleucana:
   size: [18, 24]
@@ -147,6 +185,10 @@ Crocidosema plebejana:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
   look: small brown moth with a pale back patch and whitish wingtip mark
+
+Cydia:
+  size: [11, 22]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Cydia latiferreana:
   size: [12, 20]
@@ -204,6 +246,10 @@ Epiblema strenuana:
   danger: harmless
   look: dusty dark brown narrow moth with a pale patch near the tip
 
+Epinotia:
+  size: [10, 22]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Epiphyas postvittana:
   name:
     fr: Pyrale brun pâle de la pomme
@@ -225,6 +271,10 @@ Eucopina tocullionana:
   danger: harmless
   look: small moth chequered with rusty, tan and silvery bands
 
+Eucosma:
+  size: [10, 23]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Eucosma parmatana:
   size: [10, 15]
   colours: [brown, white]
@@ -239,12 +289,20 @@ Eumarozia malachitana:
   danger: harmless
   look: small pinkish brown moth with a large white-edged olive patch
 
+Grapholita:
+  size: [8, 15]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Gymnandrosoma punctidiscanum:
   size: [16, 24]
   colours: [brown, black, white]
   regions: [eastern-north-america]
   danger: harmless
   look: dark mottled moth with a tiny white dot and pale wing ends
+
+Hedya:
+  size: [12, 24]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Isotenes miserana:
   size: [15, 22]
@@ -269,12 +327,29 @@ Lobesia botrana:
     de: Seine Raupen fressen Rebblüten und später Trauben. Winzer verteilen überall den Duft des Weibchens, sodass die Männchen es nicht mehr finden.
   look: tiny moth marbled with tan, blue-grey and dark brown
 
+Notocelia:
+  size: [14, 22]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Olethreutes:
+  size: [12, 22]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Pandemis:
+  size: [16, 26]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Pandemis limitata:
   size: [16, 24]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: bell-shaped brown moth with darker slanted bands outlined by pale lines
+
+Pelochrista:
+  size: [12, 24]
+  regions: [western-north-america, eastern-north-america]
 
 Platynota exasperatana:
   size: [12, 18]
@@ -303,6 +378,14 @@ Platynota rostrana:
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
   look: long-snouted tan moth with slanted ridges of raised brown scales
+
+Proteoteras:
+  size: [11, 20]
+  regions: [western-north-america, eastern-north-america]
+
+Sparganothis:
+  size: [12, 25]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Sparganothis sulfureana:
   size: [12, 19]

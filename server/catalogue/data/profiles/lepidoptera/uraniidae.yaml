@@ -40,6 +40,11 @@ Callizzia amorata:
   danger: harmless
   look: small grey moth with dark lines and creased hindwings held apart
 
+Lyssa:
+  size: [100, 160]
+  colours: [brown, white]
+  regions: [southern-asia]
+
 Lyssa zampa:
   size: [100, 160]
   colours: [brown, white]
@@ -53,6 +58,15 @@ Micronia aculeata:
   regions: [southern-asia, australia]
   danger: mild
   look: white moth with fine grey ripples and pointed black-dotted hindwings
+
+Phazaca:
+  size: [14, 24]
+  regions: [southern-asia, australia]
+
+Urania:
+  size: [70, 95]
+  colours: [black, green]
+  regions: [central-america, south-america]
 
 Urania fulgens:
   size: [70, 85]

@@ -20,3 +20,11 @@ Xyloryctidae:
     es: Muchas de estas polillas crecen en túneles de ramas o madera muerta, o entre líquenes. Algunas orugas salen de noche, cortan una hoja y la arrastran a casa para comerla.
     de: Viele dieser Motten wachsen in Gängen in Ästen oder Totholz oder zwischen Flechten auf. Manche Raupen kommen nachts heraus, schneiden ein Blatt ab und ziehen es zum Fressen nach Hause.
   look: satiny white or lichen-patterned moth with long blunt wings and upcurved palps
+
+Cryptophasa:
+  size: [30, 70]
+  regions: [australia]
+
+Izatha:
+  size: [14, 30]
+  regions: [new-zealand-pacific]

@@ -26,3 +26,8 @@ Yponomeutidae:
     de: Viele dieser schlanken Motten sind weiß mit schwarzen Punkten wie ein Hermelinmantel. Ihre Raupen fressen oft gemeinsam unter Gespinsten. Sie können einen ganzen Busch gespenstisch einhüllen, doch er treibt meist wieder aus.
   look: slender white or grey moth with rolled wings, often with rows of black dots
   larvaLook: hairless yellowish grey caterpillars with black dots, massed in sheets of white webbing
+
+Yponomeuta:
+  size: [15, 26]
+  colours: [white, black]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]

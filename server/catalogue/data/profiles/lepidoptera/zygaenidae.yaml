@@ -75,6 +75,11 @@ Pyromorpha dimidiata:
   danger: mild
   look: smoky translucent black moth with an orange patch on the front wing half
 
+Zygaena:
+  size: [22, 42]
+  colours: [black, red]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Zygaena filipendulae:
   name:
     fr: Zygène de la filipendule

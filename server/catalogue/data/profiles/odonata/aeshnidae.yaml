@@ -34,6 +34,10 @@ Adversaeschna brevistyla:
   danger: mild
   look: brown hawker with two pale thorax stripes and small blue spots
 
+Aeshna:
+  size: [54, 86]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Aeshna canadensis:
   name:
     fr: Aeschne du Canada
@@ -104,6 +108,15 @@ Aeshna interrupta:
     de: Ihre Seitenstreifen sind je nach Gegend dünne Linien oder einzelne Punkte. Sie jagt Mücken an nördlichen Seen und Prärieteichen.
   look: dark blue-spotted darner with thorax stripes very thin or broken into spots
 
+Aeshna isoceles:
+  name:
+    en: Green-eyed Hawker
+    fr: Aeschne isocèle
+    de: Keilfleck-Mosaikjungfer
+  size: [62, 66]
+  colours: [brown, green]
+  regions: [europe, north-africa-middle-east]
+
 Aeshna juncea:
   name:
     fr: Aeschne des joncs
@@ -172,6 +185,18 @@ Aeshna verticalis:
   danger: mild
   look: brown darner with a notched green front thorax stripe and blue spots
 
+Anax:
+  size: [61, 115]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Anax ephippiger:
+  name:
+    en: Vagrant Emperor
+    fr: Anax porte-selle
+    de: Schabracken-Königslibelle
+  colours: [brown, blue]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+
 Anax imperator:
   name:
     fr: Anax empereur
@@ -208,6 +233,13 @@ Anax longipes:
   danger: mild
   look: large long-legged darner with green thorax and brick-red abdomen
 
+Anax papuensis:
+  name:
+    en: Australian Emperor
+  size: [63, 72]
+  colours: [brown, yellow]
+  regions: [australia, new-zealand-pacific]
+
 Anax parthenope:
   name:
     fr: Anax napolitain
@@ -216,6 +248,10 @@ Anax parthenope:
   danger: mild
   look: brownish dragonfly with green eyes and a bright blue saddle
 
+Austroaeschna:
+  size: [55, 75]
+  regions: [australia]
+
 Basiaeschna janata:
   name:
     fr: Aeschne printanière
@@ -223,6 +259,11 @@ Basiaeschna janata:
   regions: [eastern-north-america]
   danger: mild
   look: small brown darner with straight pale thorax stripes and brown wing-base spots
+
+Boyeria:
+  size: [60, 71]
+  colours: [brown]
+  regions: [eastern-north-america, europe, north-africa-middle-east]
 
 Boyeria vinosa:
   name:
@@ -253,6 +294,11 @@ Gomphaeschna furcillata:
   danger: mild
   look: small slender dark darner with green eyes and mottled green or orange abdomen
 
+Gynacantha:
+  size: [58, 85]
+  colours: [brown, green]
+  regions: [eastern-north-america, central-america, south-america, southern-asia]
+
 Nasiaeschna pentacantha:
   name:
     fr: Aeschne Cyrano
@@ -260,6 +306,10 @@ Nasiaeschna pentacantha:
   regions: [eastern-north-america]
   danger: mild
   look: blue-eyed darner with projecting forehead and tapering green-striped abdomen
+
+Rhionaeschna:
+  size: [52, 76]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Rhionaeschna californica:
   colours: [brown, blue]
@@ -285,3 +335,8 @@ Rhionaeschna mutata:
   regions: [eastern-north-america]
   danger: mild
   look: darner with vivid blue eyes, blue thorax stripes and spotted abdomen
+
+Triacanthagyna:
+  size: [58, 72]
+  colours: [brown, green]
+  regions: [eastern-north-america, central-america, south-america]

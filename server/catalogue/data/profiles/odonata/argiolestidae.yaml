@@ -21,6 +21,11 @@ Argiolestidae:
     de: Diese Kleinlibellen lauern an Bächen und Sümpfen auf kleine Fliegen. Die meisten Kleinlibellen klappen ihre Flügel in Ruhe zusammen, doch diese halten sie weit offen.
   look: dark metallic damselfly with pale markings, perched with its stalked clear wings spread flat
 
+Austroargiolestes:
+  size: [38, 50]
+  colours: [black]
+  regions: [australia]
+
 Austroargiolestes icteromelas:
   size: [40, 48]
   colours: [black, blue]

@@ -22,6 +22,10 @@ Calopterygidae:
   look: large metallic damselfly with long legs and broad, often dark or red-patched wings held closed
   larvaLook: stick-like aquatic nymph with long legs, stout antennae and three narrow tail gills
 
+Calopteryx:
+  size: [37, 62]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Calopteryx aequabilis:
   name:
     fr: Caloptéryx à taches apicales
@@ -79,6 +83,11 @@ Calopteryx virgo:
     de: Sie braucht kühle, saubere Bäche und ist darum ein gutes Zeichen. Das tiefblaue Männchen bewacht ein sonniges Blatt und umwirbt das braunflügelige Weibchen im Schwirrflug.
   look: metallic blue-green damselfly with wholly dark blue wings, females with brown wings
 
+Hetaerina:
+  size: [36, 51]
+  colours: [red, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Hetaerina americana:
   name:
     fr: Courtisane d'Amérique
@@ -109,3 +118,7 @@ Matrona cyanoptera:
   regions: [southern-asia]
   danger: harmless
   look: large metallic green damselfly with dark wings flashing blue at the base
+
+Vestalis:
+  size: [48, 66]
+  regions: [southern-asia]

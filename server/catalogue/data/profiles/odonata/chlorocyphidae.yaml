@@ -21,6 +21,11 @@ Chlorocyphidae:
     de: Auf Steinen und Zweigen in tropischen Bächen lauern diese Libellen auf winzige Insekten. Rivalen schweben in langen Duellen voreinander. Viele Männchen werben, indem sie ihre leuchtenden Beine zeigen.
   look: stubby brightly coloured damselfly with a snout and wings longer than its abdomen
 
+Heliocypha:
+  size: [24, 32]
+  colours: [black]
+  regions: [southern-asia]
+
 Heliocypha perforata:
   size: [25, 30]
   colours: [black, blue, purple]
@@ -33,3 +38,7 @@ Libellago lineata:
   regions: [southern-asia]
   danger: harmless
   look: tiny stubby damselfly with golden black-tipped abdomen and dark forewing tips
+
+Platycypha:
+  size: [28, 36]
+  regions: [sub-saharan-africa]
