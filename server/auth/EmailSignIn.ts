@@ -18,6 +18,7 @@ const LIMITS = {
   mailsToAddress: {name: 'mails-to', max: 60, window: LIFETIME},
   mailsFromClient: {name: 'mails-from', max: 600, window: LIFETIME},
   mailsToAddressFromClient: {name: 'mails-pair', max: 300, window: DAY},
+  codesFromClient: {name: 'codes-from', max: 2000, window: LIFETIME},
   // A guess is tried against every open code, so it costs one chance in a
   // million for each. These cap a guesser's odds however many codes there are.
   chancesAtAddress: {name: 'chances-at', max: 400, window: DAY},
@@ -88,6 +89,7 @@ export class EmailSignIn {
     const redeemed = await this.db.transaction().execute(async db => {
       // Costs nothing, but makes guesses at one address run one at a time.
       await this.limits.spend(db, LIMITS.chancesAtAddress, email, 0);
+      await this.limits.spend(db, LIMITS.codesFromClient, client);
       const requests = await db
         .selectFrom('signInRequests')
         .select(['tokenHash', 'codeHash', 'state'])

@@ -22,7 +22,19 @@ function tooLarge(): HttpError {
   return new HttpError(413, 'photo_too_large', message);
 }
 
+function brokenForm(): HttpError {
+  return new HttpError(
+    400,
+    'malformed_request',
+    'The form is cut off or broken.',
+  );
+}
+
 async function readPhotoField(request: FastifyRequest): Promise<Buffer> {
+  // The parser would wait for ever on a connection that has already dropped.
+  if (request.raw.destroyed) {
+    throw brokenForm();
+  }
   let photo: Buffer | undefined;
   let truncated = false;
   try {
@@ -35,11 +47,7 @@ async function readPhotoField(request: FastifyRequest): Promise<Buffer> {
       }
     }
   } catch {
-    throw new HttpError(
-      400,
-      'malformed_request',
-      'The form is cut off or broken.',
-    );
+    throw brokenForm();
   }
   if (truncated) {
     throw tooLarge();
@@ -57,7 +65,7 @@ export class UploadGate {
 
   async receive<Result>(
     request: FastifyRequest,
-    use: (photo: Buffer) => Promise<Result>,
+    keep: (photo: Buffer) => Promise<Result>,
   ): Promise<Result> {
     if (!request.isMultipart()) {
       const message = 'Send the photo as multipart/form-data.';
@@ -73,7 +81,7 @@ export class UploadGate {
     }
     this.inFlight += weight;
     try {
-      return await use(await readPhotoField(request));
+      return await keep(await readPhotoField(request));
     } finally {
       this.inFlight -= weight;
     }

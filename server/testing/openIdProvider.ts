@@ -46,6 +46,8 @@ export async function startOpenIdProvider(): Promise<OpenIdProvider> {
       }
       return url.href;
     },
-    stop: async () => void (await node.kill()),
+    async stop() {
+      await node.kill();
+    },
   };
 }

@@ -22,9 +22,11 @@ export interface ServerProcess
 function withoutServerSettings(): NodeJS.ProcessEnv {
   const isSetting = (name: string) =>
     name in serverVariables.shape || /^(S3|OIDC)_/.test(name);
-  return Object.fromEntries(
-    Object.entries(process.env).filter(([name]) => !isSetting(name)),
-  );
+  const env = {...process.env};
+  for (const name of Object.keys(env).filter(isSetting)) {
+    delete env[name];
+  }
+  return env;
 }
 
 /** Runs the built `dist/cli.js serve` on a free port, until it can identify. */
@@ -37,7 +39,7 @@ export async function spawnServer(
     [packagePath('dist', 'cli.js'), 'serve'],
     {
       ...withoutServerSettings(),
-      MODEL: process.env.MODEL ?? 'siglip2',
+      MODEL: process.env.MODEL ?? 'siglip-2',
       PORT: '0',
       ...storage.env,
       ...env,

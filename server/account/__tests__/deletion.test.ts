@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import {decodeJwt} from 'jose';
 import type {Session} from '../../../contract';
 import {DAY} from '../../durations';
 import type {PhotoStore} from '../../photos/PhotoStore';
@@ -59,6 +60,9 @@ test("photos, rows and every device's tokens go at once", async () => {
 test('the deletion token outlives the session', async () => {
   advanceClock(1000 * DAY);
   await sweep(server.services);
+  // An S3 store refuses a request that is signed with a wrong date.
+  jest.useRealTimers();
+  expect(decodeJwt(session.deletionToken).exp).toBeUndefined();
   expect(await remove(session.accessToken)).toBe(401);
   expect(await remove(session.deletionToken)).toBe(204);
   expect(await stored()).toEqual([]);

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {request} from 'node:http';
 import sharp from 'sharp';
 import {
   MAX_UPLOAD_BYTES,
@@ -16,6 +17,10 @@ import {
   stopTestServers,
   type TestServer,
 } from '../../testing/testServer';
+import {waitFor} from '../../testing/waitFor';
+
+const FORM_START =
+  '--x\r\nContent-Disposition: form-data; name="photo"; filename="a"\r\n\r\nab';
 
 let server: TestServer;
 let owner: Session;
@@ -129,13 +134,58 @@ test('a broken form gets its own 4xx', async () => {
         headers: type ? {'content-type': type} : {},
       })
     ).status;
-  const cutOff =
-    '--x\r\nContent-Disposition: form-data; name="photo"; filename="a"\r\n\r\nab';
   expect(await status(photoForm(await newPhoto(), 'picture'))).toBe(422);
-  expect(await status(cutOff, 'multipart/form-data; boundary=x')).toBe(400);
+  expect(await status(FORM_START, 'multipart/form-data; boundary=x')).toBe(400);
   expect(await status('ab', 'multipart/form-data')).toBe(400);
   expect(await status('{}', 'application/json')).toBe(415);
   expect(await status(undefined)).toBe(415);
+});
+
+/** Announces the largest photo, and stalls after its first bytes. */
+function stalledUpload() {
+  const stalled = request(`${server.url}/photos`, {
+    method: 'POST',
+    agent: false,
+    headers: {
+      authorization: `Bearer ${token}`,
+      'content-type': 'multipart/form-data; boundary=x',
+      'content-length': MAX_UPLOAD_BYTES + 64 * 1024,
+    },
+  });
+  stalled.on('error', () => {}).write(FORM_START);
+  return stalled;
+}
+
+test('uploads past the memory budget wait, and dropped ones free it', async () => {
+  const photo = await newPhoto();
+  const answers = (status: number) =>
+    waitFor(
+      `${status}`,
+      async () => (await upload(photo)).status === status,
+      1000,
+    );
+  for (let round = 0; round < 2; round++) {
+    const stalled = Array.from({length: 40}, stalledUpload);
+    await answers(429);
+    stalled.forEach(one => one.destroy());
+    await answers(200);
+  }
+  expect(await stored()).toHaveLength(1);
+});
+
+test('uploads dropped while their token is checked free it too', async () => {
+  const {sessions} = server.services;
+  const checks: ((userId: string) => void)[] = [];
+  const check = jest
+    .spyOn(sessions, 'userOfAccessToken')
+    .mockImplementation(() => new Promise(resolve => checks.push(resolve)));
+  const stalled = Array.from({length: 32}, stalledUpload);
+  await waitFor('the uploads', () => checks.length === stalled.length);
+  stalled.forEach(one => one.destroy());
+  check.mockRestore();
+  expect((await upload()).status).toBe(200);
+  checks.forEach(finish => finish(owner.user.id));
+  expect((await upload()).status).toBe(200);
 });
 
 test('the sweep removes an abandoned upload, but not one under way', async () => {
