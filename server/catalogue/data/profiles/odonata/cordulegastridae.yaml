@@ -8,20 +8,20 @@ Cordulegastridae:
   phrase:
     en: a spiketail dragonfly
     fr: un cordulégastre
-    es: una libélula de arroyo
+    es: una libélula tigre
     de: eine Quelljungfer
-  size: [55, 110]
+  size: [55, 105]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
   danger: mild
   dangerNote:
-    en: It cannot sting, but it may nip if you hold it. Just watch it.
-    fr: Cette libellule ne pique pas, mais peut mordiller si tu la tiens. Contente-toi de la regarder.
-    es: No pica, pero puede mordisquear si la sujetas. Solo obsérvala.
-    de: Sie kann nicht stechen, aber zwicken, wenn du sie festhältst. Schau sie nur an.
+    en: 'It cannot sting: the female''s spike only lays eggs. It may nip if you hold it, so just watch.'
+    fr: 'Il ne pique pas : la pointe de la femelle ne sert qu''à pondre. Il peut mordiller si tu le tiens, alors contente-toi de l''observer.'
+    es: 'No pica: la punta de la hembra solo sirve para poner huevos. Puede morder si la sujetas, así que solo mírala.'
+    de: 'Sie kann nicht stechen: Die Spitze des Weibchens dient nur zum Eierlegen. Festgehalten kann sie zwicken, also schau nur zu.'
   behaviour:
-    en: Males patrol low over small, clean streams and catch other insects in flight. The female jabs her eggs into the stream bed, bobbing like a sewing machine. The young lie buried there for years.
-    fr: Les mâles patrouillent au ras des ruisseaux propres et capturent des insectes en vol. La femelle plante ses œufs dans le fond, comme une machine à coudre. Les larves y restent enfouies des années.
-    es: Los machos patrullan a ras de arroyos limpios y cazan insectos al vuelo. La hembra clava sus huevos en el fondo, como una máquina de coser. Las crías viven años enterradas allí.
-    de: Die Männchen patrouillieren dicht über sauberen Bächen und fangen Insekten im Flug. Das Weibchen sticht seine Eier wie eine Nähmaschine in den Grund. Dort leben die Larven jahrelang eingegraben.
-  look: very large black dragonfly with yellow markings and green or blue eyes barely touching
+    en: Spiketails cruise low along small, clear streams and catch insects in flight. The female lays her eggs by bobbing upright over the shallows like a sewing machine. The young lie buried in the stream bed for years.
+    fr: Les cordulégastres longent les petits ruisseaux clairs et attrapent des insectes en vol. La femelle pond à la verticale dans l'eau peu profonde, comme une machine à coudre. Les larves restent enfouies dans le fond pendant des années.
+    es: Estas libélulas recorren arroyos pequeños y limpios y atrapan insectos al vuelo. La hembra pone los huevos subiendo y bajando sobre el agua como una máquina de coser. Las crías pasan años enterradas en el fondo.
+    de: Quelljungfern fliegen tief über kleinen, klaren Bächen und fangen Insekten im Flug. Bei der Eiablage wippt das Weibchen senkrecht auf und ab wie eine Nähmaschine. Die Larven leben jahrelang eingegraben im Bachgrund.
+  look: large black dragonfly with yellow rings or spots and green or blue eyes barely touching

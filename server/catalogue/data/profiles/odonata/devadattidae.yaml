@@ -8,15 +8,15 @@ Devadattidae:
   phrase:
     en: a grisette damselfly
     fr: une demoiselle des forêts d'Asie
-    es: un caballito de las selvas de Asia
-    de: eine asiatische Kleinlibelle
-  size: [35, 45]
+    es: un caballito del diablo de la selva asiática
+    de: eine asiatische Waldlibelle
+  size: [35, 48]
   colours: [brown, grey]
   regions: [southern-asia]
   danger: harmless
   behaviour:
-    en: In Asian rainforests, these damselflies sit quietly beside tiny streams and catch small flies. Their dull colours make them almost vanish in the shade.
-    fr: Dans les forêts tropicales d'Asie, ces demoiselles guettent les moucherons près des ruisselets. Leurs couleurs ternes les rendent presque invisibles à l'ombre.
-    es: En las selvas de Asia, estos caballitos acechan mosquitas junto a los arroyuelos. Sus colores apagados los hacen casi invisibles en la sombra.
-    de: In Asiens Regenwäldern lauern diese Kleinlibellen an Rinnsalen auf kleine Fliegen. Mit ihren matten Farben sind sie im Schatten fast unsichtbar.
-  look: drab grey-brown forest damselfly with narrow, dark-tipped wings held closed
+    en: These dull-coloured damselflies live by trickles and tiny streams in the rainforests of South-East Asia. They sit still on twigs in deep shade, waiting for small insects, and are very easy to miss.
+    fr: Ces demoiselles ternes vivent près des filets d'eau dans les forêts tropicales d'Asie du Sud-Est. Immobiles sur une brindille à l'ombre, elles guettent de petits insectes et passent facilement inaperçues.
+    es: Estos caballitos de colores apagados viven junto a hilos de agua en las selvas del sudeste asiático. Esperan insectos pequeños quietos en una ramita a la sombra, y es muy fácil no verlos.
+    de: Diese unscheinbaren Libellen leben an Rinnsalen in den Regenwäldern Südostasiens. Sie lauern reglos im tiefen Schatten auf kleine Insekten und sind leicht zu übersehen.
+  look: dull grey-brown damselfly with narrow clear dark-tipped wings, perched in forest shade

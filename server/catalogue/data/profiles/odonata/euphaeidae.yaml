@@ -2,21 +2,21 @@
 Euphaeidae:
   name:
     en: Gossamerwings
-    fr: Euphaéidés
-    es: Eufeidos
+    fr: Euphéidés
+    es: Euféidos
     de: Orientjungfern
   phrase:
     en: a gossamerwing damselfly
     fr: une demoiselle des torrents
-    es: un caballito de torrente
+    es: un caballito del diablo de torrente
     de: eine Orientjungfer
-  size: [35, 55]
+  size: [35, 58]
   colours: []
-  regions: [europe, north-africa-middle-east, southern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   danger: harmless
   behaviour:
-    en: Look for these sturdy damselflies on rocks and twigs by fast streams, where they dart after small insects. Their young breathe underwater with a row of gills along each side of the belly.
-    fr: Cherche ces robustes demoiselles sur les rochers et les brindilles des torrents, d'où elles fondent sur de petits insectes. Leurs larves respirent grâce à une rangée de branchies de chaque côté du ventre.
-    es: Busca estos robustos caballitos en rocas y ramitas de los torrentes, desde donde cazan insectos pequeños. Sus crías respiran con una fila de branquias a cada lado del vientre.
-    de: Diese kräftigen Kleinlibellen sitzen an schnellen Bächen auf Steinen und Zweigen und jagen kleine Insekten. Ihre Larven atmen mit einer Reihe Kiemen an jeder Bauchseite.
-  look: sturdy dark damselfly with banded or coloured wings, on a rock in a stream
+    en: Gossamerwings perch on rocks and twigs beside rushing streams and dart out after small insects. Many males have dark or gleaming patches on their wings. The young live under stones and have rows of gills along their bellies.
+    fr: Ces demoiselles se postent sur les rochers des torrents et s'élancent sur de petits insectes. Beaucoup de mâles ont des taches sombres ou brillantes sur les ailes. Les larves vivent sous les pierres et portent des rangées de branchies sous le ventre.
+    es: Estos caballitos se posan en las rocas de los torrentes y se lanzan tras insectos pequeños. Muchos machos tienen manchas oscuras o brillantes en las alas. Las crías viven bajo las piedras y tienen filas de branquias en el vientre.
+    de: Orientjungfern sitzen auf Steinen an rauschenden Bächen und jagen von dort kleine Insekten. Viele Männchen haben dunkle oder schillernde Flügelflecken. Die Larven leben unter Steinen und tragen Kiemenreihen am Bauch.
+  look: sturdy damselfly with dark-banded or tinted wings, perched on a rock in a stream

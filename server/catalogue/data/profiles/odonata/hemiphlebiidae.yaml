@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Hemiphlebiidae:
   name:
-    en: Greenlings
+    en: Ancient greenlings
     fr: Hémiphlébiidés
     es: Hemiflébidos
     de: Hemiphlebiiden
   phrase:
-    en: a greenling damselfly
-    fr: une demoiselle naine d'Australie
-    es: un caballito enano australiano
-    de: eine australische Kleinlibelle
+    en: an ancient greenling
+    fr: une petite demoiselle australienne
+    es: un caballito del diablo enano de Australia
+    de: eine australische Zwerglibelle
   size: [22, 25]
-  colours: [green]
+  colours: [green, white]
   regions: [australia]
   danger: harmless
   behaviour:
-    en: Hidden among reeds in south-eastern Australia, these tiny damselflies catch even tinier flies. They keep flicking their tails up. Their relatives flew in the days of the dinosaurs.
-    fr: Cachées dans les joncs du sud-est de l'Australie, ces demoiselles chassent de minuscules moucherons. Elles relèvent sans cesse la queue. Leurs cousines volaient déjà au temps des dinosaures.
-    es: Ocultos entre los juncos del sureste de Australia, estos caballitos cazan mosquitas diminutas. Levantan la cola una y otra vez. Sus parientes ya volaban en tiempos de los dinosaurios.
-    de: Versteckt im Röhricht Südostaustraliens fangen diese Kleinlibellen winzige Fliegen. Immer wieder wippen sie mit dem Hinterleib. Ihre Verwandten flogen schon zur Zeit der Dinosaurier.
-  look: tiny metallic green damselfly with white tail tips, among swamp reeds
+    en: These tiny green damselflies hunt midges in reedy swamps in south-eastern Australia. They signal by flicking their white-tipped tails. Their relatives flew among the dinosaurs, but only one species is left.
+    fr: Ces minuscules demoiselles vertes chassent les moucherons dans les marais du sud-est de l'Australie. Elles se font signe en agitant le bout blanc de leur corps. Leurs parentes côtoyaient les dinosaures, mais il ne reste qu'une espèce.
+    es: Estos diminutos caballitos verdes cazan mosquitas en pantanos del sureste de Australia. Se hacen señales agitando la punta blanca de la cola. Sus parientes volaron entre dinosaurios, pero solo queda una especie.
+    de: Diese winzigen grünen Libellen jagen Mücken in Sümpfen im Südosten Australiens. Sie winken einander mit der weißen Schwanzspitze zu. Ihre Verwandten flogen schon zur Zeit der Dinosaurier, doch nur eine Art ist übrig.
+  look: tiny metallic green damselfly with clear wings and white tail appendages, on a reed

@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Heteragrionidae:
   name:
-    en: Neotropical Flatwings
+    en: Tropical flatwings
     fr: Hétéragrionidés
     es: Heteragriónidos
     de: Heteragrioniden
   phrase:
-    en: a flatwing damselfly
+    en: a tropical flatwing damselfly
     fr: une demoiselle d'Amérique tropicale
-    es: un caballito de selva
-    de: eine tropische Kleinlibelle
-  size: [40, 55]
-  colours: [red, black]
+    es: un caballito del diablo de alas planas
+    de: eine tropische Flachflügellibelle
+  size: [38, 55]
+  colours: [red, black, yellow]
   regions: [central-america, south-america]
   danger: harmless
   behaviour:
-    en: Beside shady rainforest streams, these damselflies hang from twig tips and wait for small flies. They rest with their wings open, which most damselflies do not.
-    fr: Près des ruisseaux ombragés de la forêt tropicale, ces demoiselles guettent les moucherons au bout d'une brindille. Elles se reposent ailes ouvertes, contrairement à la plupart des autres.
-    es: Junto a los arroyos sombríos de la selva, estos caballitos esperan mosquitas colgados de una ramita. Descansan con las alas abiertas, a diferencia de la mayoría.
-    de: An schattigen Regenwaldbächen hängen diese Kleinlibellen an Zweigspitzen und warten auf kleine Fliegen. Anders als die meisten ruhen sie mit offenen Flügeln.
-  look: long slender forest damselfly with a red abdomen, hanging with wings spread
+    en: Shady streams in the rainforests of the Americas are home to these long, thin damselflies. They perch on twig tips with their wings spread, watching for tiny insects. The bright males often keep the same spot for days.
+    fr: Ces longues demoiselles habitent les ruisseaux ombragés des forêts tropicales d'Amérique. Elles guettent de minuscules insectes au bout d'une brindille, ailes ouvertes. Les mâles colorés gardent souvent la même place plusieurs jours.
+    es: Estos caballitos largos y finos viven en arroyos sombreados de las selvas americanas. Acechan insectos diminutos desde una ramita, con las alas abiertas. Los vistosos machos suelen ocupar el mismo sitio durante días.
+    de: An schattigen Bächen der Regenwälder Amerikas leben diese langen, dünnen Libellen. Mit offenen Flügeln lauern sie an Zweigspitzen auf winzige Insekten. Die bunten Männchen bleiben oft tagelang am selben Platz.
+  look: long slender forest damselfly with a red abdomen, dark thorax and clear spread wings

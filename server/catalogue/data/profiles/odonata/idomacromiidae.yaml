@@ -1,28 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Idomacromiidae:
   name:
-    en: Orange-spotted Emeralds and Relatives
+    en: Orange-spotted emeralds and relatives
     fr: Idomacromiidés
     es: Idomacrómidos
     de: Idomacromiiden
   phrase:
-    en: a river emerald dragonfly
-    fr: une cordulie des rivières
+    en: an orange-spotted emerald
+    fr: une cordulie à corps fin
     es: una libélula esmeralda de río
-    de: ein Flussfalke
+    de: eine Flussfalkenlibelle
   size: [47, 54]
-  colours: [green, orange]
+  colours: [green, orange, black]
   regions: [europe, north-africa-middle-east]
   danger: harmless
   behaviour:
-    en: Males fly up and down short stretches of slow, tree-lined river. They hunt small insects in nearby clearings. The young grow up among the underwater roots of the trees.
-    fr: Les mâles vont et viennent le long des rivières lentes bordées d'arbres. Ils chassent de petits insectes dans les clairières voisines. Les larves grandissent parmi les racines immergées.
-    es: Los machos van y vienen por tramos de ríos lentos con árboles en la orilla. Cazan insectos pequeños en los claros cercanos. Las crías crecen entre las raíces sumergidas.
-    de: Die Männchen fliegen an langsamen, von Bäumen gesäumten Flüssen auf und ab. Auf nahen Lichtungen jagen sie kleine Insekten. Die Larven wachsen zwischen Baumwurzeln im Wasser auf.
-  look: slim metallic green dragonfly with green eyes and orange spots down the abdomen
-
-Oxygastra curtisii:
-  name:
-    en: Orange-spotted Emerald
-    fr: Cordulie à corps fin
-    de: Gekielter Flussfalke
+    en: These green-eyed dragonflies patrol slow rivers lined with trees and hunt small insects in nearby clearings. Each male guards a short stretch of bank. The young hide among tree roots that dangle in the water.
+    fr: Ces libellules aux yeux verts longent les rivières lentes bordées d'arbres et chassent de petits insectes dans les clairières. Chaque mâle surveille un bout de berge. Les larves se cachent parmi les racines qui plongent dans l'eau.
+    es: Estas libélulas de ojos verdes patrullan ríos lentos con árboles y cazan insectos pequeños en los claros. Cada macho vigila un tramo de orilla. Las crías se esconden entre las raíces sumergidas.
+    de: Diese grünäugigen Libellen fliegen an ruhigen, von Bäumen gesäumten Flüssen und jagen auf Lichtungen kleine Insekten. Jedes Männchen bewacht ein Stück Ufer. Die Larven verstecken sich zwischen Baumwurzeln im Wasser.
+  look: slim dark metallic green dragonfly with green eyes and orange spots along the back

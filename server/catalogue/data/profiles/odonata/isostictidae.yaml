@@ -7,16 +7,16 @@ Isostictidae:
     de: Isostictiden
   phrase:
     en: a narrow-wing damselfly
-    fr: une demoiselle d'Australie
-    es: un caballito australiano
-    de: eine australische Kleinlibelle
-  size: [30, 50]
-  colours: [grey, brown, black]
+    fr: une fine demoiselle australienne
+    es: un caballito del diablo australiano
+    de: eine australische Schmalflügellibelle
+  size: [32, 48]
+  colours: [brown, grey, black]
   regions: [australia]
   danger: harmless
   behaviour:
-    en: Thin as wire, these Australian damselflies hang in the plants beside streams and rivers. They feed on tiny flies and are easy to miss until they move.
-    fr: Fines comme du fil de fer, ces demoiselles australiennes se suspendent aux plantes des rives. Elles mangent des moucherons et passent inaperçues tant qu'elles ne bougent pas.
-    es: Finos como un alambre, estos caballitos australianos cuelgan de las plantas de la ribera. Comen mosquitas y es difícil verlos hasta que se mueven.
-    de: Dünn wie Draht hängen diese australischen Kleinlibellen in den Uferpflanzen. Sie fressen winzige Fliegen und fallen erst auf, wenn sie sich bewegen.
-  look: very thin, dull bronze or greyish damselfly on streamside plants
+    en: Thin as wire, these damselflies hang from plants along Australian streams and rivers. They catch tiny flying insects, and their quiet colours make them almost vanish in the shade.
+    fr: Fines comme un fil de fer, ces demoiselles s'accrochent aux plantes le long des rivières australiennes. Elles attrapent de minuscules insectes, et leurs couleurs discrètes les rendent presque invisibles à l'ombre.
+    es: Finos como un alambre, estos caballitos se cuelgan de las plantas junto a los ríos australianos. Atrapan insectos diminutos, y sus colores discretos los hacen casi invisibles en la sombra.
+    de: Dünn wie Draht hängen diese Libellen an Pflanzen entlang australischer Bäche und Flüsse. Sie fangen winzige Insekten und sind mit ihren matten Farben im Schatten fast unsichtbar.
+  look: very thin dull bronze or grey damselfly with narrow clear wings, hanging from streamside plants

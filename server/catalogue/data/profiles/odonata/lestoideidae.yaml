@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Lestoideidae:
   name:
-    en: Rockmasters and Bluestreaks
-    fr: Lestoïdéidés
+    en: Rockmasters and bluestreaks
+    fr: Lestoidéidés
     es: Lestoideidos
     de: Lestoideiden
   phrase:
     en: a rockmaster damselfly
-    fr: une demoiselle bleue d'Australie
-    es: un caballito azul australiano
-    de: eine australische Kleinlibelle
-  size: [45, 55]
+    fr: une demoiselle des rochers
+    es: un caballito del diablo de las rocas
+    de: eine australische Felsenlibelle
+  size: [42, 55]
   colours: [blue, black]
   regions: [australia]
   danger: harmless
   behaviour:
-    en: Bright blue males guard sunny boulders in rushing Australian streams and chase flying insects. They are so sturdy, and hold their wings so flat, that people take them for dragonflies.
-    fr: Les mâles, bleu vif, gardent les rochers ensoleillés des torrents australiens et poursuivent les insectes. Trapus, les ailes à plat, ils passent souvent pour de grandes libellules.
-    es: Los machos, de un azul vivo, vigilan las rocas soleadas de los torrentes australianos y persiguen insectos. Robustos y con las alas extendidas, pasan por libélulas.
-    de: Leuchtend blaue Männchen bewachen sonnige Felsen in Australiens Wildbächen und jagen Insekten. Weil sie so kräftig sind und die Flügel ausbreiten, hält man sie oft für Großlibellen.
-  look: large sturdy bright blue and black damselfly on a rock with wings spread
+    en: Rockmasters sunbathe on boulders in the fast streams of eastern Australia and chase passing insects. The males are brilliant blue. They are so sturdy, and hold their wings so flat, that people take them for dragonflies.
+    fr: Ces demoiselles prennent le soleil sur les rochers des torrents de l'est de l'Australie et poursuivent les insectes de passage. Les mâles sont d'un bleu éclatant. Robustes, les ailes à plat, elles passent pour de vraies libellules.
+    es: Estos caballitos toman el sol en las rocas de los torrentes del este de Australia y persiguen a los insectos que pasan. Los machos son de un azul intenso. Tan robustos y con las alas tan planas, parecen libélulas.
+    de: Diese Kleinlibellen sonnen sich auf Felsen in schnellen Bächen Ostaustraliens und jagen vorbeifliegende Insekten. Die Männchen sind leuchtend blau. Kräftig gebaut und mit flach gehaltenen Flügeln sehen sie aus wie Großlibellen.
+  look: stout bright blue and black damselfly resting on a river rock with wings spread

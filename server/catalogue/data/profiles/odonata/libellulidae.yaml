@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Libellulidae:
   name:
-    en: Skimmers
+    en: Skimmers and darters
     fr: Libellulidés
     es: Libelúlidos
     de: Segellibellen
@@ -10,19 +10,19 @@ Libellulidae:
     fr: une libellule
     es: una libélula
     de: eine Segellibelle
-  size: [15, 65]
+  size: [16, 65]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
   dangerNote:
-    en: It looks fierce, but it cannot sting.
-    fr: Elle impressionne, mais elle ne peut pas piquer.
-    es: Impresiona, pero no puede picar.
-    de: Sie sieht wild aus, kann aber nicht stechen.
+    en: It has no sting and will not hurt you, even if it lands on you.
+    fr: Elle n'a pas de dard et ne te fera aucun mal, même si elle se pose sur toi.
+    es: No tiene aguijón y no te hará daño, aunque se pose sobre ti.
+    de: Sie hat keinen Stachel und tut dir nichts, auch wenn sie auf dir landet.
   behaviour:
-    en: Most pick a sunny perch near water, dart out to catch a fly and return to the same spot. Their young hunt underwater with a lip that shoots forward. On hot days, many point their tails at the sun to keep cool.
-    fr: La plupart choisissent un perchoir au soleil près de l'eau, attrapent une mouche et reviennent s'y poser. Leurs larves chassent sous l'eau en projetant leur lèvre. Par forte chaleur, beaucoup pointent la queue vers le soleil pour moins chauffer.
-    es: La mayoría elige un posadero soleado junto al agua, sale a cazar una mosca y vuelve al mismo sitio. Sus crías cazan bajo el agua disparando el labio. Con calor, muchas apuntan la cola al sol para no calentarse.
-    de: Die meisten wählen einen sonnigen Sitzplatz am Wasser, fangen eine Fliege und kehren zurück. Ihre Larven jagen unter Wasser mit einer vorschnellenden Lippe. Bei Hitze richten viele den Hinterleib zur Sonne, um kühl zu bleiben.
-  look: colourful dragonfly with touching eyes, perched on a stem with wings spread flat
-  larvaLook: squat brown underwater nymph with big eyes and a broad oval abdomen
+    en: Most of these dragonflies watch from a sunny perch near water, dart out to catch an insect and return to the same spot. Males are often brighter than females. The young hunt underwater with a lip that shoots out to grab prey.
+    fr: La plupart de ces libellules guettent depuis un perchoir ensoleillé près de l'eau, foncent sur un insecte et reviennent au même endroit. Les mâles sont souvent plus colorés que les femelles. Les larves chassent sous l'eau en dépliant d'un coup leur lèvre.
+    es: Casi todas estas libélulas vigilan desde un sitio soleado junto al agua, salen a atrapar un insecto y vuelven al mismo lugar. Los machos suelen ser más vistosos que las hembras. Las crías cazan bajo el agua con un labio que sale disparado.
+    de: Die meisten Segellibellen spähen von einem sonnigen Sitzplatz am Wasser, schnappen ein Insekt und kehren zurück. Die Männchen sind oft bunter als die Weibchen. Die Larven jagen unter Wasser mit einer Lippe, die blitzschnell vorschießt.
+  look: stout red, blue or brown dragonfly perched on a stick with wings held flat
+  larvaLook: squat brown underwater nymph or empty skin with big eyes, wing buds and long legs

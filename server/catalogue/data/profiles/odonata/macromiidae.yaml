@@ -10,18 +10,18 @@ Macromiidae:
     fr: une macromie
     es: una libélula patrullera
     de: ein Flussherrscher
-  size: [55, 92]
+  size: [55, 91]
   colours: [black, yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america, northern-asia, southern-asia]
   danger: mild
   dangerNote:
-    en: It has no sting, but its jaws can pinch if you catch it. Let it fly.
-    fr: Elle n'a pas de dard, mais ses mâchoires pincent si tu l'attrapes. Laisse-la voler.
-    es: No tiene aguijón, pero sus mandíbulas pellizcan si la atrapas. Déjala volar.
-    de: Einen Stachel hat diese Libelle nicht, aber sie kneift, wenn du sie fängst. Lass sie fliegen.
+    en: It cannot sting, but this big dragonfly may nip if you hold it. Just watch it.
+    fr: Cette grande libellule n'a pas de dard, mais peut mordiller si tu la tiens. Contente-toi de l'observer.
+    es: Esta gran libélula no tiene aguijón, pero puede morder si la sujetas. Solo mírala.
+    de: Diese große Libelle kann nicht stechen, aber zwicken, wenn du sie festhältst. Schau ihr einfach zu.
   behaviour:
-    en: They race along rivers, lake shores and even roads, catching insects as they go. To rest, they hang from a branch. Their long-legged young look like underwater spiders.
-    fr: Elles filent le long des rivières, des lacs et même des routes en happant des insectes. Pour se reposer, elles se suspendent à une branche. Leurs larves à longues pattes ressemblent à des araignées.
-    es: Recorren a toda velocidad ríos, lagos y hasta caminos, cazando insectos. Para descansar se cuelgan de una rama. Sus crías, de patas largas, parecen arañas acuáticas.
-    de: Sie rasen Flüsse, Seeufer und sogar Straßen entlang und fangen dabei Insekten. Zum Ruhen hängen sie sich an einen Ast. Ihre langbeinigen Larven sehen aus wie Unterwasserspinnen.
-  look: large long-legged dark dragonfly with green eyes and one pale stripe on the thorax
+    en: Cruisers speed along rivers, lake shores and country roads, catching insects without stopping. They rest hanging from a branch. Their young have such long legs that they look like underwater spiders.
+    fr: Les macromies filent le long des rivières, des lacs et des chemins en attrapant des insectes sans s'arrêter. Elles se reposent suspendues à une branche. Leurs larves ont de si longues pattes qu'on dirait des araignées aquatiques.
+    es: Estas libélulas recorren a toda velocidad ríos, lagos y caminos, atrapando insectos sin detenerse. Descansan colgadas de una rama. Sus crías tienen patas tan largas que parecen arañas acuáticas.
+    de: Flussherrscher sausen an Flüssen, Seeufern und Wegen entlang und fangen Insekten, ohne anzuhalten. Sie ruhen an einem Ast hängend. Ihre Larven haben so lange Beine, dass sie wie Unterwasserspinnen aussehen.
+  look: large long-legged dark dragonfly with green eyes and one pale stripe on the thorax side

@@ -7,21 +7,21 @@ Petaluridae:
     de: Petaluriden
   phrase:
     en: a petaltail dragonfly
-    fr: une libellule géante
-    es: una libélula gigante
-    de: eine urtümliche Großlibelle
-  size: [54, 110]
+    fr: une libellule géante des marais
+    es: una libélula de cola de pétalo
+    de: eine urtümliche Riesenlibelle
+  size: [54, 105]
   colours: [black, yellow, grey]
   regions: [western-north-america, eastern-north-america, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
-    en: It cannot sting, but may nip if you grab it. If it lands on you, let it rest.
-    fr: Elle ne pique pas, mais peut mordiller si tu la saisis. Si elle se pose sur toi, laisse-la tranquille.
-    es: No pica, pero puede mordisquear si la agarras. Si se posa en ti, déjala tranquila.
-    de: Sie sticht nicht, kann aber zwicken, wenn du sie packst. Landet sie auf dir, lass sie sitzen.
+    en: It may land on you, but it cannot sting. It can nip if grabbed, so let it fly off by itself.
+    fr: Elle peut se poser sur toi, mais n'a pas de dard. Elle peut mordre si tu la saisis, alors laisse-la repartir seule.
+    es: Puede posarse sobre ti, pero no tiene aguijón. Puede morder si la agarras, así que deja que se vaya sola.
+    de: Sie landet manchmal auf dir, kann aber nicht stechen. Gepackt kann sie zwicken, also lass sie von selbst wegfliegen.
   behaviour:
-    en: These ancient dragonflies bask near springs and bogs and catch large insects. Their young spend years in wet mud or soggy leaves, many in burrows. The family was already flying among the dinosaurs.
-    fr: Ces libellules très anciennes se chauffent près des sources et des tourbières et capturent de gros insectes. Leurs larves vivent des années dans la boue ou les feuilles mouillées, souvent dans un terrier. La famille côtoyait déjà les dinosaures.
-    es: Estas antiguas libélulas toman el sol junto a manantiales y turberas y cazan insectos grandes. Sus crías pasan años en barro u hojas empapadas, muchas en madrigueras. La familia ya volaba entre los dinosaurios.
-    de: Diese urtümlichen Libellen sonnen sich an Quellen und Mooren und fangen große Insekten. Ihre Larven leben jahrelang in Schlamm oder nassem Laub, viele in Höhlen. Die Familie flog schon zwischen den Dinosauriern.
-  look: large dark dragonfly with separated eyes and very long, narrow wing marks
+    en: Petaltails belong to a family as old as the dinosaurs. They bask on trunks and rocks near boggy springs and hunt large insects. Their young spend years in wet burrows or under soggy leaves instead of swimming.
+    fr: Ces libellules forment une famille aussi vieille que les dinosaures. Elles se chauffent sur les troncs et les rochers près des sources et chassent de gros insectes. Leurs larves passent des années dans un terrier humide ou sous des feuilles trempées.
+    es: Estas libélulas son de una familia tan antigua como los dinosaurios. Toman el sol en troncos y rocas cerca de manantiales y cazan insectos grandes. Sus crías pasan años en madrigueras húmedas o bajo hojas empapadas.
+    de: Diese Libellenfamilie ist so alt wie die Dinosaurier. Die Tiere sonnen sich an Stämmen und Felsen nahe sumpfigen Quellen und jagen große Insekten. Ihre Larven leben jahrelang in nassen Erdröhren oder unter feuchtem Laub.
+  look: very large dark dragonfly with separated eyes and very long wing spots, on a trunk

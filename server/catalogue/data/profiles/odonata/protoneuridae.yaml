@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Protoneuridae:
   name:
-    en: Threadtails
+    en: American threadtails
     fr: Protoneuridés
     es: Protonéuridos
     de: Protoneuriden
   phrase:
     en: a threadtail damselfly
     fr: une demoiselle filiforme
-    es: un caballito de cola de hilo
-    de: eine fadendünne Kleinlibelle
-  size: [29, 39]
+    es: un caballito del diablo de cola de hilo
+    de: eine Fadenlibelle
+  size: [29, 38]
   colours: [orange, black]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [eastern-north-america, central-america]
   danger: harmless
   behaviour:
-    en: They hover for ages just above shady streams and feed on tiny flies. Their tails are so thin that you may see only a spark of colour hanging in the air.
-    fr: Elles font longtemps du surplace au ras des ruisseaux ombragés et mangent des moucherons. Leur queue est si fine qu'on ne voit parfois qu'une étincelle de couleur.
-    es: Se quedan largo rato suspendidos sobre arroyos sombreados y comen mosquitas. Su cola es tan fina que a veces solo se ve una chispa de color en el aire.
-    de: Lange stehen sie über schattigen Bächen in der Luft und fressen winzige Fliegen. Ihr Hinterleib ist so dünn, dass du oft nur einen Farbfunken siehst.
-  look: needle-thin damselfly with an orange thorax, hovering over shaded water
+    en: Threadtails hover for ages just above shady streams and feed on tiny insects. Their bodies are so thin that you may see only a floating spot of orange. They lay their eggs in floating bits of wood and plants.
+    fr: Ces demoiselles font longuement du surplace au ras des ruisseaux ombragés et mangent de minuscules insectes. Elles sont si fines qu'on ne voit parfois qu'un point orange. Elles pondent dans des bouts de bois et de plantes qui flottent.
+    es: Estos caballitos pasan largo rato suspendidos sobre arroyos sombreados y comen insectos diminutos. Son tan finos que a veces solo ves un punto naranja. Ponen los huevos en trozos flotantes de madera y plantas.
+    de: Diese Libellen schweben lange dicht über schattigen Bächen und fressen winzige Insekten. Sie sind so dünn, dass du oft nur einen orangen Punkt siehst. Ihre Eier legen sie in treibende Holz- und Pflanzenstückchen.
+  look: thread-thin dark damselfly with an orange or red thorax, hovering over shaded water

@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Rhipidolestidae:
   name:
-    en: Shadeflies
+    en: Shadow flatwings
     fr: Rhipidolestidés
     es: Ripidoléstidos
     de: Rhipidolestiden
   phrase:
-    en: an Asian forest damselfly
-    fr: une demoiselle des forêts d'Asie
-    es: un caballito de los bosques de Asia
-    de: eine asiatische Kleinlibelle
-  size: [38, 55]
-  colours: [black]
+    en: an Asian flatwing damselfly
+    fr: une demoiselle des sous-bois d'Asie
+    es: un caballito del diablo del bosque asiático
+    de: eine asiatische Flachflügellibelle
+  size: [35, 55]
+  colours: [black, yellow]
   regions: [northern-asia, southern-asia]
   danger: harmless
   behaviour:
-    en: These damselflies keep to dim East Asian forests, where they catch small flies. A trickle of water over rocks and dead leaves is enough for their young.
-    fr: Ces demoiselles chassent les moucherons dans les forêts sombres d'Asie de l'Est. Un filet d'eau sur des pierres et des feuilles mortes suffit à leurs larves.
-    es: Estos caballitos cazan mosquitas en los bosques umbríos del este de Asia. A sus crías les basta un hilo de agua entre piedras y hojarasca.
-    de: Diese Kleinlibellen jagen in dämmrigen Wäldern Ostasiens kleine Fliegen. Ihren Larven genügt ein Rinnsal über Steinen und Laub.
-  look: slender dark forest damselfly with a coloured face, by a shaded trickle
+    en: Dripping rocks and tiny forest streams in East Asia are where these dark damselflies live. They fly little, waiting on low plants for small insects. Some have a bright face that stands out in the gloom.
+    fr: Ces demoiselles sombres vivent près des roches suintantes et des ruisselets forestiers d'Asie de l'Est. Elles volent peu et attendent de petits insectes sur les plantes basses. Certaines ont une face vive qui ressort dans la pénombre.
+    es: Estos caballitos oscuros viven junto a rocas que gotean y arroyitos de los bosques del este de Asia. Vuelan poco y esperan insectos pequeños en plantas bajas. Algunos tienen una cara de color vivo que destaca en la penumbra.
+    de: An tropfenden Felsen und winzigen Waldbächen Ostasiens leben diese dunklen Libellen. Sie fliegen wenig und warten auf niedrigen Pflanzen auf kleine Insekten. Bei manchen leuchtet das bunte Gesicht aus dem Dämmerlicht.
+  look: long dark forest damselfly with narrow clear wings and a brightly coloured face

@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Synlestidae:
   name:
-    en: Malachites and Needles
+    en: Malachites and needles
     fr: Synlestidés
     es: Sinléstidos
     de: Synlestiden
   phrase:
-    en: a malachite or needle damselfly
-    fr: une demoiselle métallique
-    es: un caballito metálico
-    de: eine metallische Kleinlibelle
+    en: a malachite damselfly
+    fr: une demoiselle malachite
+    es: un caballito del diablo malaquita
+    de: eine Malachitlibelle
   size: [38, 68]
   colours: [green, brown]
   regions: [sub-saharan-africa, australia]
   danger: harmless
   behaviour:
-    en: Gleaming like metal, they hang from plants over cool streams, usually with open wings. They stay still for long spells, then flutter out to seize a small insect.
-    fr: Brillantes comme du métal, elles se suspendent au-dessus des ruisseaux frais, souvent ailes ouvertes. Elles restent longtemps immobiles, puis s'envolent pour saisir un petit insecte.
-    es: Brillantes como el metal, cuelgan sobre arroyos frescos, casi siempre con las alas abiertas. Pasan mucho rato quietos y de pronto salen a atrapar un insecto.
-    de: Metallisch glänzend hängen sie über kühlen Bächen, meist mit offenen Flügeln. Lange halten sie still, dann flattern sie los und packen ein kleines Insekt.
+    en: These long, gleaming damselflies hang from plants over cool streams, usually with open wings, and catch small flies. Some African males wear black and white bands across their wings.
+    fr: Ces longues demoiselles brillantes se suspendent aux plantes au-dessus des ruisseaux frais, souvent ailes ouvertes, et attrapent des moucherons. Certains mâles africains ont les ailes barrées de noir et de blanc.
+    es: Estos caballitos largos y brillantes se cuelgan de las plantas sobre arroyos frescos, casi siempre con las alas abiertas, y atrapan mosquitas. Algunos machos africanos llevan bandas negras y blancas en las alas.
+    de: Diese langen, glänzenden Libellen hängen meist mit offenen Flügeln an Pflanzen über kühlen Bächen und fangen kleine Fliegen. Manche afrikanischen Männchen tragen schwarze und weiße Flügelbinden.
   look: long metallic green or bronze damselfly hanging over a stream with wings spread

@@ -7,16 +7,16 @@ Synthemistidae:
     de: Synthemistiden
   phrase:
     en: a tigertail dragonfly
-    fr: une libellule d'Australie
-    es: una libélula australiana
-    de: eine australische Großlibelle
-  size: [38, 58]
+    fr: une libellule tigrée d'Australie
+    es: una libélula atigrada de Australia
+    de: eine australische Tigerlibelle
+  size: [40, 60]
   colours: [black, yellow]
   regions: [australia]
   danger: harmless
   behaviour:
-    en: These slim dragonflies hunt small insects along Australian streams and swamps. Their hairy young hide in the silt, and some can survive there when the water dries up.
-    fr: Ces fines libellules chassent de petits insectes le long des ruisseaux et des marais d'Australie. Leurs larves poilues se cachent dans la vase, où certaines survivent même à la sécheresse.
-    es: Estas libélulas esbeltas cazan insectos por los arroyos y pantanos de Australia. Sus crías peludas se esconden en el fango, donde algunas sobreviven aunque se seque el agua.
-    de: Diese schlanken Libellen jagen an Australiens Bächen und Sümpfen kleine Insekten. Ihre haarigen Larven stecken im Schlamm, wo manche sogar das Austrocknen überstehen.
-  look: slim dark dragonfly with paired yellow spots along the abdomen
+    en: Tigertails are slim black and yellow dragonflies of Australian streams and swamps. They fly low over the plants after small insects. The young of some can survive a dry spell buried in the mud.
+    fr: Ces fines libellules noir et jaune habitent les ruisseaux et les marais d'Australie. Elles chassent de petits insectes au ras des plantes. Les larves de certaines survivent à la sécheresse, enfouies dans la vase.
+    es: Estas esbeltas libélulas negras y amarillas viven en arroyos y pantanos de Australia. Vuelan bajo sobre las plantas tras insectos pequeños. Las crías de algunas resisten la sequía enterradas en el lodo.
+    de: Diese schlanken schwarz-gelben Libellen leben an Bächen und Sümpfen Australiens. Sie jagen dicht über den Pflanzen kleine Insekten. Die Larven mancher Arten überstehen Trockenzeiten im Schlamm vergraben.
+  look: slim black dragonfly with paired yellow spots along the abdomen, hanging from a stem

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Orthoptera:
   name:
-    en: Grasshoppers and Crickets
+    en: Grasshoppers and crickets
     fr: Criquets, sauterelles et grillons
     es: Saltamontes y grillos
     de: Heuschrecken
@@ -10,18 +10,18 @@ Orthoptera:
     fr: un criquet, une sauterelle ou un grillon
     es: un saltamontes o un grillo
     de: eine Heuschrecke
-  size: [2, 120]
+  size: [4, 120]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: caution
   dangerNote:
-    en: Most are harmless, but big ones can bite hard and some colourful ones are poisonous to eat. Look without touching.
-    fr: La plupart sont inoffensifs, mais les gros peuvent mordre fort et certains, très colorés, sont toxiques si on les avale. Regarde sans toucher.
-    es: La mayoría son inofensivos, pero los grandes muerden fuerte y algunos muy coloridos son tóxicos si se comen. Mira sin tocar.
-    de: Die meisten sind harmlos, doch große können fest beißen und manche bunten sind beim Verschlucken giftig. Schau, ohne anzufassen.
+    en: None can sting and most are harmless, but big ones can bite hard and some colourful ones are poisonous to eat. Wash any bite, and tell an adult at once if one is swallowed.
+    fr: Aucun n'a de dard et la plupart sont inoffensifs, mais les gros peuvent mordre fort et certains, très colorés, sont toxiques à avaler. Lave toute morsure, et préviens vite un adulte si quelqu'un en avale un.
+    es: Ninguno tiene aguijón y casi todos son inofensivos, pero los grandes pueden morder fuerte y algunos muy coloridos son venenosos si se comen. Lava la mordedura y avisa enseguida a un adulto si alguien se traga uno.
+    de: Keine kann stechen und die meisten sind harmlos, doch große können kräftig beißen und manche bunten sind giftig, wenn man sie isst. Wasch einen Biss aus und sag sofort einem Erwachsenen Bescheid, wenn jemand eine verschluckt.
   behaviour:
-    en: Strong back legs catapult them out of danger. Most chew plants, and some hunt other insects. Many males sing by rubbing their wings or legs, and their ears are on their legs or belly.
-    fr: Leurs puissantes pattes arrière les catapultent loin du danger. La plupart mangent des plantes, certains chassent. Beaucoup de mâles chantent en frottant leurs ailes ou leurs pattes, et leurs oreilles sont sur les pattes ou le ventre.
-    es: Sus fuertes patas traseras los catapultan lejos del peligro. La mayoría come plantas y algunos cazan. Muchos machos cantan frotando las alas o las patas, y tienen los oídos en las patas o el vientre.
-    de: Kräftige Hinterbeine katapultieren sie aus der Gefahr. Die meisten fressen Pflanzen, manche jagen. Viele Männchen singen mit Flügeln oder Beinen, und ihre Ohren sitzen an den Beinen oder am Bauch.
-  look: insect with long, thick jumping hind legs and wings folded along the body
+    en: Grasshoppers and crickets leap on powerful back legs. Most eat plants, and some hunt other insects too. Many males sing by rubbing their wings or legs, and their ears are on their front legs or the sides of their body.
+    fr: Criquets, sauterelles et grillons bondissent grâce à leurs puissantes pattes arrière. La plupart mangent des plantes, et certains chassent aussi des insectes. Beaucoup de mâles chantent en frottant leurs ailes ou leurs pattes, et leurs oreilles sont sur les pattes avant ou les flancs.
+    es: Los saltamontes y los grillos brincan con sus fuertes patas traseras. Casi todos comen plantas, y algunos también cazan insectos. Muchos machos cantan frotando las alas o las patas, y tienen los oídos en las patas delanteras o en los costados.
+    de: Heuschrecken und Grillen springen mit kräftigen Hinterbeinen. Die meisten fressen Pflanzen, manche jagen auch Insekten. Viele Männchen singen, indem sie Flügel oder Beine reiben, und ihre Ohren sitzen an den Vorderbeinen oder den Körperseiten.
+  look: green or brown insect with big bent jumping hind legs and wings folded along the back

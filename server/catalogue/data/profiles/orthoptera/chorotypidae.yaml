@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Chorotypidae:
   name:
-    en: Asian Monkey Grasshoppers
+    en: Asian monkey grasshoppers
     fr: Chorotypidés
     es: Corotípidos
     de: Chorotypiden
   phrase:
-    en: a monkey grasshopper
-    fr: un criquet-singe
-    es: un saltamontes mono
-    de: eine Affenschrecke
-  size: [15, 30]
+    en: an Asian monkey grasshopper
+    fr: un criquet-singe d'Asie
+    es: un saltamontes mono asiático
+    de: eine asiatische Affenschrecke
+  size: [15, 32]
   colours: [green, brown]
   regions: [southern-asia]
   danger: harmless
   behaviour:
-    en: These odd grasshoppers nibble leaves in warm Asian forests. They have very short feelers and often sit with their back legs stuck out sideways.
-    fr: Ces drôles de criquets grignotent des feuilles dans les forêts chaudes d'Asie. Ils ont des antennes minuscules et se tiennent souvent les pattes arrière écartées.
-    es: Estos curiosos saltamontes mordisquean hojas en los bosques cálidos de Asia. Tienen antenas muy cortas y suelen posarse con las patas traseras abiertas.
-    de: Diese seltsamen Schrecken knabbern in Asiens warmen Wäldern an Blättern. Sie haben winzige Fühler und spreizen im Sitzen oft die Hinterbeine ab.
-  look: small grasshopper with a raised head, tiny antennae and sprawling hind legs
+    en: These odd little grasshoppers nibble leaves on bushes in warm Asian forests. They have a tall head with very short feelers, and often sit with their back legs stuck out sideways.
+    fr: Ces drôles de petits criquets grignotent les feuilles des buissons dans les forêts chaudes d'Asie. Ils ont une tête haute aux antennes très courtes et se tiennent souvent les pattes arrière écartées.
+    es: Estos curiosos saltamontes mordisquean hojas de arbustos en los bosques cálidos de Asia. Tienen la cabeza alta y antenas muy cortas, y suelen posarse con las patas traseras abiertas hacia los lados.
+    de: Diese seltsamen kleinen Schrecken knabbern an Büschen in warmen Wäldern Asiens. Sie haben einen hohen Kopf mit sehr kurzen Fühlern und spreizen im Sitzen oft die Hinterbeine seitlich ab.
+  look: small grasshopper with a tall pointed head, very short antennae and hind legs splayed sideways

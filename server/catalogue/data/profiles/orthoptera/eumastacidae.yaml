@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Eumastacidae:
   name:
-    en: Monkey Grasshoppers
+    en: Monkey grasshoppers
     fr: Eumastacidés
     es: Eumastácidos
     de: Eumastaciden
@@ -10,13 +10,13 @@ Eumastacidae:
     fr: un criquet-singe
     es: un saltamontes mono
     de: eine Affenschrecke
-  size: [8, 20]
+  size: [9, 22]
   colours: [brown, grey]
-  regions: [western-north-america]
+  regions: [western-north-america, central-america]
   danger: harmless
   behaviour:
-    en: Nimble as monkeys, they leap about in bushes and feed on the leaves. They cannot sing. At rest, their long back legs stick out like the wings of a plane.
-    fr: Agiles comme des singes, ils sautent dans les buissons et en mangent les feuilles. Ils ne chantent pas. Au repos, leurs longues pattes s'écartent comme des ailes d'avion.
-    es: Ágiles como monos, saltan por los arbustos y comen sus hojas. No cantan. En reposo, abren sus largas patas como las alas de un avión.
-    de: Flink wie Affen springen sie durchs Gebüsch und fressen Blätter. Singen können sie nicht. In Ruhe stehen ihre langen Hinterbeine ab wie Flugzeugflügel.
-  look: small wingless grasshopper with tiny antennae and thin hind legs splayed sideways
+    en: Monkey grasshoppers hop nimbly through bushes and feed on their leaves. Many have no wings and do not sing. They sit with their long back legs spread out, as if doing the splits.
+    fr: Les criquets-singes sautent avec agilité dans les buissons, dont ils mangent les feuilles. Beaucoup n'ont pas d'ailes et ne chantent pas. Ils se posent les pattes arrière écartées, comme pour faire le grand écart.
+    es: Los saltamontes mono brincan con agilidad por los arbustos y comen sus hojas. Muchos no tienen alas ni cantan. Se posan con las largas patas traseras muy abiertas, como gimnastas.
+    de: Affenschrecken hüpfen geschickt durchs Gebüsch und fressen dessen Blätter. Viele haben keine Flügel und singen nicht. Sie sitzen mit abgespreizten Hinterbeinen da, als machten sie Spagat.
+  look: small slim wingless grasshopper with bulging eyes, tiny antennae and long splayed hind legs

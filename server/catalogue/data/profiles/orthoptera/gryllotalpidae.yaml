@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Gryllotalpidae:
   name:
-    en: Mole Crickets
+    en: Mole crickets
     fr: Courtilières
     es: Grillos topo
     de: Maulwurfsgrillen
@@ -10,18 +10,18 @@ Gryllotalpidae:
     fr: une courtilière
     es: un grillo topo
     de: eine Maulwurfsgrille
-  size: [19, 50]
+  size: [20, 50]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
-    en: It may pinch or squirt a smelly liquid if held. Wash your hands afterwards.
-    fr: Elle peut pincer ou lâcher un liquide malodorant si tu la tiens. Lave-toi les mains ensuite.
-    es: Puede pellizcar o soltar un líquido maloliente si lo sujetas. Lávate las manos después.
-    de: In der Hand kann sie kneifen oder eine stinkende Flüssigkeit abgeben. Wasch dir danach die Hände.
+    en: It looks fierce but has no sting or venom. It may nip or squirt a smelly liquid if held, so wash your hands.
+    fr: 'Elle impressionne, mais n''a ni dard ni venin. Si tu la tiens, elle peut pincer ou lâcher un liquide malodorant : lave-toi les mains.'
+    es: Parece feroz, pero no tiene aguijón ni veneno. Si lo sujetas puede morder o soltar un líquido maloliente, así que lávate las manos.
+    de: Sie sieht wild aus, hat aber weder Stachel noch Gift. Festgehalten kann sie zwicken oder eine stinkende Flüssigkeit spritzen, also wasch dir die Hände.
   behaviour:
-    en: With front legs like shovels, they tunnel through damp soil and eat roots, worms and grubs. Males sing from a burrow shaped like a trumpet, which makes them much louder.
-    fr: Avec leurs pattes en forme de pelles, elles creusent la terre humide et mangent racines, vers et larves. Les mâles chantent dans un terrier en trompette qui amplifie le son.
-    es: Con sus patas como palas, cavan la tierra húmeda y comen raíces, lombrices y larvas. Los machos cantan desde un túnel con forma de trompeta que amplifica el sonido.
-    de: Mit Schaufelbeinen graben sie sich durch feuchte Erde und fressen Wurzeln, Würmer und Larven. Die Männchen singen in einer trompetenförmigen Höhle, die sie viel lauter macht.
-  look: velvety brown cylindrical cricket with shovel-like front legs and short wings
+    en: Mole crickets tunnel through damp soil with front legs like shovels, eating roots, worms and grubs. Males sing at dusk from a burrow that works like a trumpet. Many can fly, and come to lights at night.
+    fr: Les courtilières creusent la terre humide avec leurs pattes en forme de pelle et mangent racines, vers et larves. Le soir, les mâles chantent dans un terrier qui sert de trompette. Beaucoup savent voler et viennent aux lumières.
+    es: Los grillos topo excavan la tierra húmeda con patas como palas y comen raíces, lombrices y larvas. Al anochecer, los machos cantan desde un túnel que hace de trompeta. Muchos vuelan y acuden a las luces.
+    de: Maulwurfsgrillen graben sich mit Schaufelbeinen durch feuchte Erde und fressen Wurzeln, Würmer und Larven. Abends singen die Männchen in einer Höhle, die wie eine Trompete wirkt. Viele können fliegen und kommen nachts ans Licht.
+  look: velvety brown cylindrical cricket with a large shield and broad clawed digging front legs
