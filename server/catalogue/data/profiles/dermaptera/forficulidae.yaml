@@ -25,8 +25,3 @@ Forficulidae:
     es: De noche trepan a las plantas para comer pulgones, polen y pétalos. Los machos tienen pinzas más curvas que las hembras. Muchas guardan grandes alas plegadas como un origami.
     de: Nachts klettern sie auf Pflanzen und fressen Blattläuse, Pollen und Blüten. Die Zangen der Männchen sind stärker gebogen als die der Weibchen. Viele tragen große Flügel, gefaltet wie Origami.
   look: shiny reddish-brown earwig with pale legs and curved tail pincers
-
-Apterygida media:
-  name:
-    en: Short-winged Earwig
-    de: Gebüsch-Ohrwurm

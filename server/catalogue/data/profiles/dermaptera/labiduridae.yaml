@@ -25,9 +25,3 @@ Labiduridae:
     es: Cavan en arena y tierra húmedas, en orillas y campos. De noche cazan insectos y los sujetan curvando las pinzas sobre el cuerpo.
     de: Sie graben Gänge in feuchten Sand und Erde, an Ufern und auf Feldern. Nachts jagen sie Insekten und halten sie mit der vorgebogenen Zange fest.
   look: sandy or dark earwig with long, widely spaced, nearly straight pincers
-
-Labidura riparia:
-  name:
-    en: Tawny Earwig
-    fr: Perce-oreille des rivages
-    de: Sandohrwurm

@@ -42,7 +42,3 @@ Corydalus:
     es: Las hembras y las larvas dan mordiscos dolorosos, aunque sin veneno. No las agarres y lava cualquier mordedura.
     de: Weibchen und Larven können schmerzhaft beißen, sind aber ungiftig. Heb sie nicht auf und wasch einen Biss aus.
   larvaLook: large dark flattened larva with strong pincer jaws and pointed side filaments
-
-Nigronia serricornis:
-  name:
-    en: Saw-combed Fishfly

@@ -25,3 +25,18 @@ Gryllidae:
     es: Los grillos viven en el suelo o en arbustos y comen hojas, semillas e insectos pequeños. Casi todos los machos cantan frotando las alas, más rápido cuando hace calor. Oyen con las patas delanteras.
     de: Grillen leben am Boden oder im Gebüsch und fressen Blätter, Samen und kleine Insekten. Die meisten Männchen zirpen, indem sie die Flügel aneinanderreiben, bei Wärme schneller. Ihre Ohren sitzen an den Vorderbeinen.
   look: flat-backed black, brown or pale green cricket with long antennae and two tail feelers
+
+Tarbinskiellus:
+  phrase:
+    en: a giant cricket
+    fr: un grillon géant
+    es: un grillo gigante
+    de: eine Riesengrille
+  size: [35, 45]
+  regions: [southern-asia]
+  danger: mild
+  dangerNote:
+    en: This big cricket can nip and kick if held. Leave it by its burrow.
+    fr: Ce gros grillon peut mordre et ruer si tu le tiens. Laisse-le près de son terrier.
+    es: Este gran grillo puede morder y patear si lo sujetas. Déjalo junto a su madriguera.
+    de: Diese große Grille kann zwicken und treten, wenn du sie hältst. Lass sie an ihrem Bau.

@@ -72,10 +72,6 @@ Decticus:
     es: 'Sus fuertes mandíbulas dan un mordisco doloroso si lo sujetas. No tiene veneno: basta con lavar la zona.'
     de: Seine starken Kiefer können schmerzhaft beißen, wenn du ihn hältst. Er ist ungiftig, wasch die Stelle einfach.
 
-Mecopoda elongata:
-  name:
-    en: null
-
 Neobarrettia:
   phrase:
     en: a predatory katydid

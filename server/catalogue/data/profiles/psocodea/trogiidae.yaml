@@ -3,7 +3,7 @@ Trogiidae:
   name:
     en: Granary Booklice
     fr: Trogiidés
-    es: Piojos de los libros
+    es: Trógiidos
     de: Trogiiden
   phrase:
     en: a booklouse
