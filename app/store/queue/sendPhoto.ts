@@ -4,6 +4,7 @@ import {afterFailure, afterReply, placeOf} from '../../rules/waiting';
 import {ApiError, hasStatus} from '../../services/api/ApiError';
 import {photoFormPart} from '../../services/device/photoFiles';
 import {updateLedger} from '../ledgerAccess';
+import {selectUser} from '../selectors';
 import type {OpenAccount, Thunk} from '../types';
 
 /** Null where the photo is not to blame, which costs it none of its tries. */
@@ -62,7 +63,7 @@ export const sendPhoto =
         const reply = await api.identify(account, {
           photoKey,
           language: getState().appearance.languageCode,
-          ...placeOf(photo),
+          ...(selectUser(getState())?.locationEnabled && placeOf(photo)),
         });
         await record(waiting => afterReply(waiting, reply));
       }

@@ -1,0 +1,46 @@
+import {i18next} from '..';
+import {TEMPLATES} from '../../rules/challengeTemplates';
+import {de} from '../de';
+import {en} from '../en';
+import {es} from '../es';
+import {fr} from '../fr';
+
+function placeholders(messages: object | string): unknown {
+  return typeof messages === 'string'
+    ? (messages.match(/{{.*?}}/g) ?? []).sort()
+    : Object.fromEntries(
+        Object.entries(messages).map(([key, value]) => [
+          key,
+          placeholders(value),
+        ]),
+      );
+}
+
+test.each(Object.entries({fr, es, de}))(
+  '%s has every message, with the same placeholders',
+  (_, messages) => {
+    expect(placeholders(messages)).toEqual(placeholders(en));
+  },
+);
+
+test('every challenge has a title', () => {
+  const targets = Object.values(TEMPLATES)
+    .flat()
+    .map(({target}) => target);
+  expect(Object.keys(en.challengeTitles).sort()).toEqual(targets.sort());
+});
+
+test.each([
+  ['en', 0, '0 days'],
+  ['en', 1, '1 day'],
+  ['fr', 0, '0 jour'],
+  ['es', 2, '2 días'],
+  ['de', 1200, '1.200 Tage'],
+])('plurals and numbers in %s: %i', (lng, count, expected) => {
+  expect(i18next.t('stats.days', {lng, count})).toBe(expected);
+});
+
+test("users' text stays text", () => {
+  const email = '<b>$t(appName){{word}}</b>@example.com';
+  expect(i18next.t('deleteAccount.body', {email})).toContain(email);
+});

@@ -1,0 +1,135 @@
+import type {
+  IdentifyReply,
+  IdentifyRequest,
+  Language,
+  Profile,
+  Session,
+  TranslateRequest,
+  VerifyRequest,
+} from '../../../../contract';
+import {LADYBIRD, replyOf} from '../../../testing/fixtures';
+import type {Api, Caller} from '../Api';
+import {ApiError} from '../ApiError';
+
+/** Canned replies, with switches for delay, errors and being offline. */
+export class FakeApi implements Api {
+  delayMs = 0;
+  offline = false;
+  /** The next calls of a route reject with these, one each. */
+  errors: Partial<Record<keyof Api, ApiError[]>> = {};
+
+  reply: IdentifyReply = replyOf(LADYBIRD);
+  profile: Profile = LADYBIRD;
+  catalogueVersion = 'first';
+
+  /** The stored photos' keys, each `account:content`. */
+  photos = new Set<string>();
+  deletedAccounts: string[] = [];
+  identifyRequests: IdentifyRequest[] = [];
+  calls: (keyof Api)[] = [];
+  mostAtOnce = 0;
+  private inFlight = 0;
+
+  private async answer<T>(
+    route: keyof Api,
+    reply: () => T,
+    caller?: Caller,
+  ): Promise<T> {
+    this.calls.push(route);
+    this.mostAtOnce = Math.max(this.mostAtOnce, ++this.inFlight);
+    if (this.delayMs) {
+      await new Promise(resolve => {
+        setTimeout(resolve, this.delayMs);
+        if (caller) {
+          caller.signal.onabort = resolve;
+        }
+      });
+    }
+    this.inFlight--;
+    if (this.offline || caller?.signal.aborted) {
+      throw new ApiError('unreachable');
+    }
+    const error = this.errors[route]?.shift();
+    if (error) {
+      throw error;
+    }
+    return reply();
+  }
+
+  private sessionOf(email: string): Session {
+    const id = email.split('@')[0];
+    return {
+      accessToken: `access-${id}`,
+      refreshToken: `refresh-${id}`,
+      deletionToken: id,
+      user: {id, email, createdAt: '2027-01-01T00:00:00.000Z'},
+    };
+  }
+
+  health = () =>
+    this.answer('health', () => ({
+      model: 'fake',
+      standInReason: null,
+      catalogueVersion: this.catalogueVersion,
+    }));
+  signInOptions = () =>
+    this.answer('signInOptions', () => ({
+      emailDelivery: 'email' as const,
+      providers: [],
+    }));
+  requestEmailLink = () =>
+    this.answer('requestEmailLink', () => ({emailDelivery: 'email' as const}));
+  verifyEmail = (request: VerifyRequest) =>
+    this.answer('verifyEmail', () =>
+      this.sessionOf('email' in request ? request.email : request.token),
+    );
+  startSocial = () =>
+    this.answer('startSocial', () => ({
+      authorizationUrl: 'https://school.example',
+      attempt: 'attempt',
+    }));
+  finishSocial = () =>
+    this.answer('finishSocial', () => this.sessionOf('social@example.com'));
+  signOut = () => this.answer('signOut', () => undefined);
+  deleteAccount = (id: string) =>
+    this.answer('deleteAccount', () => {
+      this.deletedAccounts.push(id);
+    });
+  species = (_: string, profileLanguage: Language) =>
+    this.answer('species', () => ({...this.profile, profileLanguage}));
+  translate = ({language}: TranslateRequest) =>
+    this.answer('translate', () => ({
+      text: this.profile.description,
+      profile: {...this.profile, profileLanguage: language},
+    }));
+  uploadPhoto = (caller: Caller, photo: Blob) =>
+    this.answer(
+      'uploadPhoto',
+      () => {
+        const photoKey = `${caller.accountId}:${photo}`;
+        this.photos.add(photoKey);
+        return {photoKey};
+      },
+      caller,
+    );
+  identify = (caller: Caller, request: IdentifyRequest) =>
+    this.answer(
+      'identify',
+      () => {
+        if (!this.photos.has(request.photoKey)) {
+          throw new ApiError('refused', {status: 404});
+        }
+        this.identifyRequests.push(request);
+        return this.reply;
+      },
+      caller,
+    );
+  deletePhoto = (caller: Caller, photoKey: string) =>
+    this.answer(
+      'deletePhoto',
+      () => {
+        this.photos.delete(photoKey);
+      },
+      caller,
+    );
+}
