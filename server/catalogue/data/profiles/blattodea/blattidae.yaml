@@ -1,29 +1,29 @@
 # Model-written. See docs/catalogue.md.
 Blattidae:
   name:
-    en: Large Cockroaches
+    en: Large cockroaches
     fr: Blattidés
     es: Blátidos
     de: Großschaben
   phrase:
-    en: a cockroach
-    fr: une blatte
-    es: una cucaracha
-    de: eine Schabe
-  size: [15, 53]
+    en: a large cockroach
+    fr: une grande blatte
+    es: una cucaracha grande
+    de: eine Großschabe
+  size: [15, 45]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
-    en: It does not sting, but it can smell, carry germs or set off allergies. Wash your hands, and tell an adult if it is indoors.
-    fr: Elle ne pique pas, mais peut sentir mauvais, porter des microbes ou causer des allergies. Lave-toi les mains et préviens un adulte si elle est dans la maison.
-    es: No pica, pero puede oler mal, llevar microbios o causar alergias. Lávate las manos y avisa a un adulto si está en casa.
-    de: Sie sticht nicht, kann aber stinken, Keime tragen oder Allergien auslösen. Wasch dir die Hände und sag einem Erwachsenen, wenn sie im Haus ist.
+    en: It cannot sting, but may smell, carry germs or trigger allergies and asthma. Wash your hands, and tell an adult if it is indoors.
+    fr: Elle ne pique pas, mais peut sentir mauvais, porter des microbes ou déclencher allergies et asthme. Lave-toi les mains et préviens un adulte si elle est dans la maison.
+    es: No pica, pero puede oler mal, llevar microbios o provocar alergias y asma. Lávate las manos y avisa a un adulto si está en casa.
+    de: Sie sticht nicht, kann aber stinken, Keime tragen oder Allergien und Asthma auslösen. Wasch dir die Hände und sag einem Erwachsenen Bescheid, wenn sie im Haus ist.
   behaviour:
-    en: These night runners eat almost anything, outdoors or in warm buildings. Their eggs come in a case like a tiny purse. Hairs on their tails feel the slightest puff of air.
-    fr: Ces coureuses nocturnes mangent presque tout, dehors ou dans les bâtiments chauffés. Leurs œufs sont rangés dans un étui en forme de porte-monnaie. Les poils de leur queue sentent le moindre souffle.
-    es: Estas corredoras nocturnas comen casi de todo, al aire libre o en edificios cálidos. Sus huevos van en un estuche como un monedero. Los pelos de su cola notan el menor soplo de aire.
-    de: Diese nächtlichen Läufer fressen fast alles, draußen oder in warmen Gebäuden. Ihre Eier stecken in einer Kapsel wie in einem Täschchen. Härchen am Hinterende spüren jeden Lufthauch.
+    en: These fast runners come out at night to eat almost anything, in woods or in buildings. Hairs on their tail feel the slightest puff of air and warn them to flee.
+    fr: Ces coureuses sortent la nuit pour manger presque tout, dans les bois ou les bâtiments. Des poils de leur queue sentent le moindre souffle et les font fuir.
+    es: Estas corredoras salen de noche a comer casi de todo, en bosques o edificios. Unos pelos de la cola notan el menor soplo y las avisan para huir.
+    de: Diese schnellen Läufer fressen nachts fast alles, im Wald oder in Gebäuden. Härchen am Hinterende spüren den kleinsten Luftzug und warnen sie.
   look: large glossy brown or black cockroach with long antennae and spiny legs
   larvaLook: wingless glossy brown cockroach nymph with a segmented back and long antennae
 

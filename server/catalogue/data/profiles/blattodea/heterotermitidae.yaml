@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Heterotermitidae:
   name:
-    en: Subterranean Termites
+    en: Subterranean termites
     fr: Termites souterrains
     es: Termitas subterráneas
     de: Bodentermiten
@@ -10,9 +10,9 @@ Heterotermitidae:
     fr: un termite souterrain
     es: una termita subterránea
     de: eine Bodentermite
-  size: [3, 9]
+  size: [3, 10]
   colours: [white, brown]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia, southern-asia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, southern-asia, new-zealand-pacific]
   danger: harmless
   dangerNote:
     en: It cannot hurt you, but it can damage a house. Tell an adult if you find it indoors.
@@ -20,11 +20,11 @@ Heterotermitidae:
     es: No puede hacerte daño, pero sí estropear una casa. Avisa a un adulto si la encuentras dentro.
     de: Dir tut sie nichts, aber sie kann ein Haus beschädigen. Sag es einem Erwachsenen, wenn du sie drinnen findest.
   behaviour:
-    en: They nest in the ground and build mud tunnels to reach the wood that they eat, sometimes in houses. Tiny living helpers in their gut digest it for them.
-    fr: Ils nichent dans le sol et bâtissent des tunnels de terre pour atteindre le bois qu'ils mangent, parfois dans les maisons. De minuscules êtres vivants le digèrent dans leur ventre.
-    es: Anidan en el suelo y hacen túneles de barro para llegar a la madera que comen, a veces en las casas. Unos seres diminutos la digieren dentro de su intestino.
-    de: Sie nisten im Boden und bauen Lehmtunnel zu dem Holz, das sie fressen, manchmal auch in Häusern. Winzige Helfer in ihrem Darm verdauen es für sie.
-  look: small soft white termites in wood, or dark swarmers with four equal wings
+    en: They nest in the ground and build mud tunnels to reach wood, sometimes in houses. Microbes in their gut help them digest it.
+    fr: Ils nichent dans le sol et bâtissent des tunnels de terre pour atteindre le bois, parfois celui des maisons. Des microbes de leur ventre les aident à le digérer.
+    es: Anidan en el suelo y hacen túneles de barro para llegar a la madera, a veces en casas. Unos microbios de su intestino las ayudan a digerirla.
+    de: Sie nisten im Boden und bauen Lehmtunnel zum Holz, manchmal auch in Häusern. Mikroben im Darm helfen ihnen, es zu verdauen.
+  look: small soft creamy-white termite, or dark with four long equal wings
 
 Coptotermes formosanus:
   name:

@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Kalotermitidae:
   name:
-    en: Drywood Termites
+    en: Drywood termites
     fr: Termites du bois sec
-    es: Termitas de madera seca
+    es: Termitas de la madera seca
     de: Trockenholztermiten
   phrase:
     en: a drywood termite
     fr: un termite du bois sec
-    es: una termita de madera seca
+    es: una termita de la madera seca
     de: eine Trockenholztermite
   size: [5, 12]
-  colours: [white, brown]
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  colours: [brown, white]
+  regions: [western-north-america, central-america, europe, north-africa-middle-east]
   danger: harmless
   behaviour:
-    en: Small colonies live entirely inside dead branches, beams or furniture, eating the wood. Little heaps of droppings, like sand, give them away.
-    fr: Leurs petites colonies vivent dans les branches mortes, les poutres ou les meubles, dont elles mangent le bois. De petits tas de crottes, comme du sable, les trahissent.
-    es: Sus pequeñas colonias viven dentro de ramas secas, vigas o muebles y se comen la madera. Las delatan unos montoncitos de excrementos como arena.
-    de: Ihre kleinen Völker leben in toten Ästen, Balken oder Möbeln und fressen das Holz. Sandartige Kothäufchen verraten sie.
-  look: creamy termite in dry wood, or dark swarmer with an orange head or collar
+    en: A whole colony lives inside one dead branch or beam. Little heaps of six-sided droppings give it away.
+    fr: Toute une colonie vit dans une seule branche morte ou une poutre. De petits tas de crottes à six faces la trahissent.
+    es: Toda una colonia vive dentro de una rama muerta o una viga. La delatan unos montoncitos de excrementos de seis caras.
+    de: Ein ganzes Volk lebt in einem einzigen toten Ast oder Balken. Häufchen aus sechskantigen Kotkrümeln verraten es.
+  look: cylindrical pale termite, or dark and winged with an orange head or yellow neck

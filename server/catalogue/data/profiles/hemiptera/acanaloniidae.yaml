@@ -1,23 +1,23 @@
 # Model-written. See docs/catalogue.md.
 Acanaloniidae:
   name:
-    en: Acanaloniid Planthoppers
+    en: Acanaloniid planthoppers
     fr: Acanaloniidés
     es: Acanalónidos
     de: Acanaloniiden
   phrase:
-    en: a planthopper
-    fr: une cicadelle-feuille
-    es: una chicharrita hoja
-    de: eine Spitzkopfzikade
-  size: [6, 15]
+    en: a leaf-like planthopper
+    fr: un fulgore à allure de feuille
+    es: un fulgoroideo con aspecto de hoja
+    de: eine blattähnliche Zikade
+  size: [5, 15]
   colours: [green]
   regions: [western-north-america, eastern-north-america, central-america, europe]
   danger: harmless
   behaviour:
-    en: Looking like tiny leaves, they sit on stems and sip sap until a sudden leap carries them off. Their young wear a tuft of white wax as a tail.
-    fr: Pareils à de petites feuilles, ils sirotent la sève sur les tiges, puis disparaissent d'un bond. Leurs petits portent une touffe de cire blanche en guise de queue.
-    es: Como hojitas diminutas, sorben savia en los tallos hasta que desaparecen de un salto. Sus crías llevan un penacho de cera blanca a modo de cola.
-    de: Wie winzige Blätter sitzen sie an Stängeln und saugen Saft, bis ein Sprung sie fortträgt. Ihre Jungen tragen ein Büschel aus weißem Wachs als Schwanz.
-  look: small green hopper with broad leaf-veined wings held upright against the body
+    en: They sip sap from stems while looking just like a small leaf. Their young wear a fluffy tail of white wax.
+    fr: Ils boivent la sève des tiges en se faisant passer pour une petite feuille. Leurs jeunes portent un plumet de cire blanche.
+    es: Chupan savia de los tallos mientras pasan por una hojita. Sus crías llevan un penacho de cera blanca.
+    de: Sie saugen Saft an Stängeln und sehen dabei aus wie ein Blättchen. Ihre Jungen tragen einen flauschigen Schwanz aus weißem Wachs.
+  look: small green hopper with broad net-veined wings held upright like a leaf
   larvaLook: humpbacked mottled nymph with a brush of white wax filaments at the tail

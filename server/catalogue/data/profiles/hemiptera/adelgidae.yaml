@@ -8,15 +8,15 @@ Adelgidae:
   phrase:
     en: an adelgid
     fr: un chermès
-    es: un pulgón de las coníferas
+    es: un adélgido
     de: eine Fichtengallenlaus
-  size: [1, 2]
+  size: [0.5, 2.5]
   colours: [white]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
   behaviour:
-    en: These cousins of greenfly suck the sap of conifers only. Some hide under white wax wool. Others make a spruce shoot swell into a house like a tiny pineapple.
-    fr: Ces cousins des pucerons ne sucent que la sève des conifères. Certains se cachent sous une laine de cire blanche. D'autres font gonfler une pousse d'épicéa en une maison pareille à un petit ananas.
-    es: Estos primos de los pulgones solo chupan savia de coníferas. Unos se esconden bajo una lana de cera blanca. Otros hinchan un brote de pícea hasta formar una casa como una piña diminuta.
-    de: Diese Verwandten der Blattläuse saugen nur an Nadelbäumen. Manche stecken unter weißer Wachswolle. Andere lassen einen Fichtentrieb zu einem Haus anschwellen, das einer Mini-Ananas gleicht.
+    en: These relatives of aphids suck sap only from conifers. Some hide under white wool, and others make spruce shoots swell into little pineapples.
+    fr: Ces cousins des pucerons ne boivent que la sève des conifères. Certains se cachent sous une laine blanche, d'autres changent les pousses d'épicéa en petits ananas.
+    es: Estos parientes de los pulgones solo chupan savia de coníferas. Unos se ocultan bajo lana blanca y otros hinchan los brotes de las píceas como pequeñas piñas.
+    de: Diese Verwandten der Blattläuse saugen nur an Nadelbäumen. Manche stecken unter weißer Wolle, andere lassen Fichtentriebe zu kleinen Ananas anschwellen.
   look: white woolly tufts or pineapple-shaped galls on conifer twigs

@@ -1,18 +1,18 @@
 # Model-written. See docs/catalogue.md.
 Eremiaphilidae:
   name:
-    en: Desert and Iris Mantises
+    en: Desert and Iris mantises
     fr: Érémiaphilidés
     es: Eremiafílidos
     de: Eremiaphiliden
   phrase:
-    en: an iris mantis
-    fr: une mante ocellée
-    es: una mantis de ocelos
-    de: eine Mittelmeer-Fangschrecke
-  size: [28, 60]
+    en: a dryland mantis
+    fr: une mante des régions sèches
+    es: una mantis de zonas áridas
+    de: eine Fangschrecke trockener Gebiete
+  size: [28, 55]
   colours: [green, brown]
-  regions: [western-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
   danger: mild
   dangerNote:
     en: It has no venom, but may give a small pinch if held. Just watch it.
@@ -20,8 +20,8 @@ Eremiaphilidae:
     es: No tiene veneno, pero puede dar un pellizquito si la sujetas. Solo obsérvala.
     de: Sie ist ungiftig, kann aber leicht kneifen, wenn du sie hältst. Schau ihr einfach zu.
   behaviour:
-    en: These mantises hunt insects in hot, dry scrub and grass. When threatened, some rear up and flash colourful wings with spots like staring eyes.
-    fr: Ces mantes chassent les insectes dans les herbes et les broussailles sèches. Menacées, certaines se dressent et déploient des ailes colorées ornées de faux yeux.
-    es: Estas mantis cazan insectos en matorrales y pastos secos. Ante una amenaza, algunas se yerguen y muestran alas de colores con manchas como ojos.
-    de: Diese Fangschrecken jagen in heißem, trockenem Gestrüpp und Gras. Bei Gefahr richten sich manche auf und zeigen bunte Flügel mit starrenden Augenflecken.
-  look: slim green or brown mantis with dark eyespots on colourful hind wings
+    en: These mantises catch insects in hot, dry places. Some startle birds by suddenly opening brightly marked hind wings.
+    fr: Ces mantes capturent des insectes dans les lieux chauds et secs. Certaines effraient les oiseaux en ouvrant soudain leurs ailes colorées.
+    es: Estas mantis atrapan insectos en lugares cálidos y secos. Algunas asustan a las aves abriendo de golpe sus alas de colores.
+    de: Diese Fangschrecken erbeuten Insekten an heißen, trockenen Orten. Manche erschrecken Vögel, indem sie plötzlich ihre bunten Hinterflügel öffnen.
+  look: slender green or tan mantis with dark eyespots on its colourful hind wings

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Mantidae:
   name:
-    en: Praying Mantises
+    en: Praying mantises
     fr: Mantidés
     es: Mántidos
     de: Gottesanbeterinnen
@@ -20,9 +20,9 @@ Mantidae:
     es: No tiene veneno, pero puede pellizcar o morder si la agarras. Déjala en su planta.
     de: Sie ist ungiftig, kann aber kneifen oder zwicken, wenn du sie packst. Lass sie auf ihrer Pflanze.
   behaviour:
-    en: Motionless among leaves, they ambush insects with their spiny front legs. The female wraps her eggs in foam that sets hard. Dozens of tiny mantises later tumble out of it.
-    fr: Immobiles dans le feuillage, elles surprennent les insectes avec leurs pattes épineuses. La femelle enrobe ses œufs d'une mousse qui durcit. Des dizaines de mini-mantes en sortiront.
-    es: Inmóviles entre las hojas, sorprenden a los insectos con sus patas espinosas. La hembra envuelve sus huevos en una espuma que se endurece. De ahí saldrán decenas de mantis diminutas.
-    de: Reglos lauern sie im Laub und packen Insekten mit ihren Dornenbeinen. Das Weibchen hüllt seine Eier in Schaum, der hart wird. Später purzeln Dutzende Winzlinge heraus.
-  look: large green or brown mantis with a long neck and folded spiny front legs
+    en: With front legs folded as if in prayer, they lie in wait for insects on plants. Females wrap their eggs in a foam that sets hard.
+    fr: Les pattes avant repliées comme en prière, elles guettent les insectes sur les plantes. Les femelles enveloppent leurs œufs d'une mousse qui durcit.
+    es: Con las patas delanteras plegadas como si rezaran, acechan insectos en las plantas. Las hembras envuelven sus huevos en una espuma que se endurece.
+    de: Mit wie zum Gebet gefalteten Vorderbeinen lauern sie auf Pflanzen nach Insekten. Die Weibchen hüllen ihre Eier in Schaum, der hart wird.
+  look: large green or brown mantis with a long neck and raised spiny front legs
   larvaLook: tiny wingless mantis with a big triangular head and upcurled abdomen

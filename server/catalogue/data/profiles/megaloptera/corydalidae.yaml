@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Corydalidae:
   name:
-    en: Dobsonflies and Fishflies
+    en: Dobsonflies and fishflies
     fr: Corydalidés
     es: Coridálidos
     de: Corydaliden
@@ -10,22 +10,22 @@ Corydalidae:
     fr: une corydale
     es: un coridálido
     de: ein Großflügler
-  size: [20, 70]
+  size: [18, 70]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
-  danger: mild
+  danger: caution
   dangerNote:
-    en: The larva, and sometimes the adult, can nip if held. Watch without touching.
-    fr: La larve, et parfois l'adulte, peut mordre si tu la tiens. Observe sans toucher.
-    es: La larva, y a veces el adulto, puede morder si la sujetas. Observa sin tocar.
-    de: Die Larve und manchmal das erwachsene Tier zwicken, wenn du sie hältst. Schau nur zu.
+    en: The larvae and some adults can bite hard, though without venom. Don't pick one up, and wash any bite.
+    fr: Les larves et certains adultes peuvent mordre fort, mais sans venin. N'en ramasse pas et lave toute morsure.
+    es: Las larvas y algunos adultos pueden morder fuerte, aunque sin veneno. No los agarres y lava cualquier mordedura.
+    de: Die Larven und manche Erwachsene können kräftig beißen, allerdings ohne Gift. Heb sie nicht auf und wasch Bisse aus.
   behaviour:
-    en: The larvae live for years in streams and ponds, eating small creatures. The big, floppy-winged adults last about a week and often come to lights on summer nights.
-    fr: Les larves vivent des années dans les ruisseaux et les étangs et mangent de petites bêtes. Les adultes, aux grandes ailes molles, vivent environ une semaine et viennent aux lumières en été.
-    es: Las larvas viven años en arroyos y estanques comiendo animalitos. Los adultos, de grandes alas blandas, duran cerca de una semana y acuden a las luces en verano.
-    de: Die Larven leben jahrelang in Bächen und Teichen und fressen kleine Tiere. Die Erwachsenen mit den großen, weichen Flügeln leben etwa eine Woche und kommen im Sommer ans Licht.
-  look: large grey-brown insect with long net-veined wings, a neck and strong jaws
-  larvaLook: long dark flattened aquatic larva with big jaws and pointed side filaments
+    en: After years of feeding under water, the larvae crawl ashore to change into adults. These live only days and often blunder into lamps.
+    fr: Après des années à se nourrir sous l'eau, les larves gagnent la rive pour devenir adultes. Ceux-ci ne vivent que quelques jours et se cognent souvent aux lampes.
+    es: Tras años comiendo bajo el agua, las larvas salen a la orilla para hacerse adultas. Entonces viven pocos días y suelen chocar con las lámparas.
+    de: Nach Jahren im Wasser kriechen die Larven ans Ufer und verwandeln sich. Die Erwachsenen leben nur Tage und taumeln oft gegen Lampen.
+  look: very large grey-brown insect with long veined wings and strong jaws
+  larvaLook: long flat dark aquatic larva with strong jaws and filaments along its sides
 
 Corydalus:
   phrase:

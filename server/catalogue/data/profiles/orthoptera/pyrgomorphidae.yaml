@@ -1,30 +1,30 @@
 # Model-written. See docs/catalogue.md.
 Pyrgomorphidae:
   name:
-    en: Gaudy Grasshoppers
-    fr: Pyrgomorphes
+    en: Gaudy grasshoppers
+    fr: Pyrgomorphidés
     es: Pirgomórfidos
     de: Kegelkopfschrecken
   phrase:
     en: a gaudy grasshopper
     fr: un criquet pyrgomorphe
-    es: un saltamontes de cabeza cónica
+    es: un saltamontes pirgomórfido
     de: eine Kegelkopfschrecke
-  size: [15, 85]
+  size: [12, 85]
   colours: []
   regions: [central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
-    en: Some ooze a smelly liquid and are poisonous to eat. Never put one in your mouth, and wash your hands.
-    fr: Certains suintent un liquide malodorant et sont toxiques si on les avale. Ne les porte jamais à la bouche et lave-toi les mains.
-    es: Algunos sueltan un líquido maloliente y son tóxicos si se comen. Nunca te los lleves a la boca y lávate las manos.
-    de: Manche sondern eine stinkende Flüssigkeit ab und sind giftig. Nimm sie nie in den Mund und wasch dir die Hände.
+    en: Some ooze a smelly liquid and are poisonous to eat. Keep it away from mouths and pets, and wash your hands.
+    fr: Certains suintent un liquide malodorant et sont toxiques à avaler. Tiens-le loin de la bouche et des animaux, et lave-toi les mains.
+    es: Algunos sueltan un líquido maloliente y son tóxicos si se comen. Aléjalo de la boca y de las mascotas, y lávate las manos.
+    de: Manche sondern stinkenden Saft ab und sind giftig, wenn man sie isst. Halte sie von Mund und Haustieren fern und wasch dir die Hände.
   behaviour:
-    en: These cone-headed grasshoppers eat leaves in warm countries. Some hide by being green or brown. Others store poison from their food and warn birds off with bright colours.
-    fr: Ces criquets à tête conique mangent des feuilles dans les pays chauds. Certains, verts ou bruns, se camouflent. D'autres stockent le poison de leurs plantes et préviennent les oiseaux par des couleurs vives.
-    es: Estos saltamontes de cabeza cónica comen hojas en países cálidos. Unos se camuflan de verde o pardo. Otros guardan el veneno de su comida y avisan a las aves con colores vivos.
-    de: Diese Schrecken mit Kegelkopf fressen in warmen Ländern Blätter. Manche tarnen sich grün oder braun. Andere speichern Gift aus ihrer Nahrung und warnen Vögel mit grellen Farben.
-  look: grasshopper with a cone-shaped head, either plain green or gaudily coloured and knobbly
+    en: These cone-headed grasshoppers chew leaves in warm countries. The plain ones hide, while the bright ones often store plant poisons and stroll about in full view.
+    fr: Ces criquets à tête conique mangent des feuilles dans les pays chauds. Les plus ternes se cachent ; les plus colorés stockent souvent le poison des plantes et se promènent à découvert.
+    es: Estos saltamontes de cabeza cónica comen hojas en países cálidos. Los discretos se esconden; los vistosos suelen guardar veneno de las plantas y pasean a la vista.
+    de: Diese spitzköpfigen Heuschrecken fressen Blätter in warmen Ländern. Die schlichten verstecken sich, die bunten speichern oft Pflanzengift und zeigen sich offen.
+  look: grasshopper with a cone-shaped head, either slim and green or stout and gaudy
 
 Aularches:
   phrase:

@@ -1,30 +1,30 @@
 # Model-written. See docs/catalogue.md.
 Romaleidae:
   name:
-    en: Lubber Grasshoppers
+    en: Lubber grasshoppers
     fr: Romaléidés
     es: Romaleidos
     de: Romaleiden
   phrase:
     en: a lubber grasshopper
-    fr: un criquet géant d'Amérique
-    es: un saltamontes gigante americano
-    de: eine amerikanische Riesenheuschrecke
+    fr: un criquet romaléidé
+    es: un saltamontes romaleido
+    de: eine Romaleiden-Heuschrecke
   size: [20, 120]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: mild
   dangerNote:
-    en: Its spiny legs can scratch, and some kinds give off irritating foam and are poisonous to eat. Wash your hands if you touch one.
-    fr: Ses pattes épineuses griffent, et certains produisent une mousse irritante et sont toxiques si on les avale. Lave-toi les mains si tu en touches un.
-    es: Sus patas espinosas arañan, y algunos sueltan espuma irritante y son tóxicos si se comen. Lávate las manos si tocas uno.
-    de: Die Dornenbeine können kratzen, und manche Arten bilden reizenden Schaum und sind giftig. Wasch dir nach dem Anfassen die Hände.
+    en: It may kick with spiny legs or ooze an irritating foam, and some are poisonous to eat. Wash your hands after any contact.
+    fr: Il peut ruer avec ses pattes épineuses ou libérer une mousse irritante, et certains sont toxiques à avaler. Lave-toi les mains après tout contact.
+    es: Puede dar patadas con sus espinas o soltar espuma irritante, y algunos son tóxicos si se comen. Lávate las manos si lo tocas.
+    de: Sie kann mit Dornenbeinen treten oder reizenden Schaum abgeben, und manche sind beim Verschlucken giftig. Wasch dir nach einer Berührung die Hände.
   behaviour:
-    en: These big American grasshoppers clamber slowly over plants and eat all sorts of leaves. Many have bright colours that tell birds they taste awful. Their young often travel in groups.
-    fr: Ces gros criquets d'Amérique grimpent lentement sur les plantes et mangent toutes sortes de feuilles. Les couleurs vives de beaucoup annoncent leur mauvais goût aux oiseaux. Les jeunes se déplacent souvent en groupe.
-    es: Estos grandes saltamontes americanos trepan despacio por las plantas y comen todo tipo de hojas. Muchos avisan a las aves de su mal sabor con colores vivos. Las crías suelen ir en grupo.
-    de: Diese großen amerikanischen Heuschrecken klettern gemächlich über Pflanzen und fressen allerlei Blätter. Viele zeigen Vögeln mit bunten Farben, dass sie scheußlich schmecken. Die Jungen ziehen oft in Gruppen umher.
-  look: large heavy grasshopper, often boldly coloured, with spiny hind legs
+    en: These heavy American grasshoppers munch many kinds of leaves. Their young often march in groups, wearing bold colours that warn of a nasty taste.
+    fr: Ces lourds criquets d'Amérique mangent toutes sortes de feuilles. Les jeunes avancent souvent en bande, et leurs couleurs vives annoncent un goût infect.
+    es: Estos pesados saltamontes americanos comen hojas de muchas clases. Las crías suelen ir en grupo, con colores que avisan de su mal sabor.
+    de: Diese schweren amerikanischen Heuschrecken fressen vielerlei Blätter. Die Jungen ziehen oft in Gruppen umher und warnen mit grellen Farben vor ihrem üblen Geschmack.
+  look: very large heavy grasshopper with bold colours and a crested shield behind the head
   larvaLook: wingless black grasshopper nymphs with red or yellow stripes, often clustered
 
 Romalea microptera:

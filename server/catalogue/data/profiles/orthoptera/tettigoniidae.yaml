@@ -1,29 +1,29 @@
 # Model-written. See docs/catalogue.md.
 Tettigoniidae:
   name:
-    en: Bush-crickets and Katydids
+    en: Bush-crickets and katydids
     fr: Sauterelles
-    es: Esperanzas y grillos de matorral
+    es: Tetigónidos
     de: Laubheuschrecken
   phrase:
     en: a bush-cricket or katydid
     fr: une sauterelle
     es: un saltamontes de antenas largas
     de: eine Laubheuschrecke
-  size: [10, 105]
+  size: [9, 100]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
-    en: It may nip if you hold it, so just watch. The female's 'sword' is for laying eggs and cannot sting.
-    fr: Elle peut mordre si tu la tiens, alors observe-la seulement. Le « sabre » de la femelle sert à pondre et ne pique pas.
-    es: Puede morder si lo sujetas, así que solo míralo. La «espada» de la hembra sirve para poner huevos y no pica.
-    de: Sie kann zwicken, wenn du sie festhältst, also schau nur zu. Der „Säbel“ des Weibchens dient zum Eierlegen und sticht nicht.
+    en: It may nip if you hold it; wash the spot. The female's blade is for laying eggs and is not a sting.
+    fr: Elle peut mordre si tu la tiens ; lave alors l'endroit. Le sabre de la femelle sert à pondre, ce n'est pas un dard.
+    es: Puede morder si lo sujetas; lava la zona. El sable de la hembra sirve para poner huevos y no es un aguijón.
+    de: Sie kann zwicken, wenn du sie festhältst; wasch dann die Stelle. Der Säbel des Weibchens dient zum Eierlegen und ist kein Stachel.
   behaviour:
-    en: Hidden in grass, bushes and trees, they eat plants, and many hunt insects too. Males sing by rubbing their wings together. They listen with ears just below their front knees.
-    fr: Cachées dans l'herbe, les buissons et les arbres, elles mangent des plantes et souvent des insectes. Les mâles chantent en frottant leurs ailes. Leurs oreilles sont juste sous les genoux avant.
-    es: Ocultos en hierbas, arbustos y árboles, comen plantas y muchos también cazan insectos. Los machos cantan frotando las alas. Tienen los oídos justo bajo las rodillas delanteras.
-    de: Versteckt in Gras, Büschen und Bäumen fressen sie Pflanzen, viele auch Insekten. Die Männchen singen, indem sie die Flügel aneinanderreiben. Ihre Ohren sitzen unter den Vorderknien.
+    en: Hidden in grass and bushes, they eat leaves, seeds or other insects. Most males sing by rubbing their wings together. Their ears are on their front legs!
+    fr: Cachées dans l'herbe et les buissons, elles mangent feuilles, graines ou insectes. La plupart des mâles chantent en frottant leurs ailes. Leurs oreilles sont sur leurs pattes avant !
+    es: Ocultos en hierbas y arbustos, comen hojas, semillas o insectos. Casi todos los machos cantan frotando las alas. ¡Tienen los oídos en las patas delanteras!
+    de: Versteckt in Gras und Büschen fressen sie Blätter, Samen oder Insekten. Die meisten Männchen singen, indem sie die Flügel aneinanderreiben. Ihre Ohren sitzen an den Vorderbeinen!
   look: green or brown grasshopper-like insect with thread-like antennae longer than its body
   larvaLook: tiny wingless long-legged hopper with very long, often banded antennae
 

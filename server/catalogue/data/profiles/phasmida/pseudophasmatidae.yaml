@@ -1,30 +1,30 @@
 # Model-written. See docs/catalogue.md.
 Pseudophasmatidae:
   name:
-    en: Striped Walkingsticks
+    en: Striped walkingsticks
     fr: Pseudophasmatidés
-    es: Seudofasmátidos
+    es: Pseudofasmátidos
     de: Pseudophasmatiden
   phrase:
     en: a spraying stick insect
-    fr: un phasme cracheur
+    fr: un phasme à jet irritant
     es: un insecto palo rociador
     de: eine sprühende Stabschrecke
-  size: [38, 85]
+  size: [35, 85]
   colours: [brown, black]
   regions: [eastern-north-america, central-america, south-america]
   danger: caution
   dangerNote:
-    en: It can spray a liquid that burns the eyes and nose. Keep away, and if sprayed, rinse with plenty of water and tell an adult.
-    fr: Il peut projeter un liquide qui brûle les yeux et le nez. Reste à distance ; en cas de jet, rince à grande eau et préviens un adulte.
-    es: Puede rociar un líquido que quema los ojos y la nariz. Aléjate y, si te rocía, enjuaga con mucha agua y avisa a un adulto.
-    de: Sie kann eine Flüssigkeit versprühen, die in Augen und Nase brennt. Halte Abstand, spüle Spritzer mit viel Wasser ab und sag es einem Erwachsenen.
+    en: Its spray burns the eyes and nose. Keep your face away; if sprayed, rinse well and tell an adult.
+    fr: Son jet brûle les yeux et le nez. Éloigne ton visage ; s'il t'atteint, rince bien et préviens un adulte.
+    es: Su chorro irrita los ojos y la nariz. Aleja la cara; si te alcanza, enjuaga bien y avisa a un adulto.
+    de: Ihr Strahl brennt in Augen und Nase. Halte das Gesicht fern; spüle Spritzer gut ab und sag einem Erwachsenen Bescheid.
   behaviour:
-    en: These American stick insects eat leaves at night. The small male often rides on the female's back. They drive off ants and birds with a smelly spray from behind the head.
-    fr: Ces phasmes d'Amérique mangent des feuilles la nuit. Le petit mâle voyage souvent sur le dos de la femelle. Ils repoussent fourmis et oiseaux d'un jet malodorant parti de derrière la tête.
-    es: Estos insectos palo americanos comen hojas de noche. El pequeño macho suele viajar sobre la hembra. Ahuyentan a hormigas y aves con un chorro maloliente que sale de detrás de la cabeza.
-    de: Diese amerikanischen Stabschrecken fressen nachts Blätter. Das kleine Männchen reitet oft auf dem Weibchen. Ameisen und Vögel vertreiben sie mit einem stinkenden Strahl aus dem Nacken.
-  look: stout dark or striped stick insect with long antennae, often in pairs
+    en: These American stick insects feed on leaves at night. They drive off ants and birds with a smelly spray from behind the head.
+    fr: Ces phasmes d'Amérique mangent des feuilles la nuit. Ils repoussent fourmis et oiseaux par un jet odorant lancé de derrière la tête.
+    es: Estos insectos palo americanos comen hojas de noche. Ahuyentan a hormigas y aves con un chorro oloroso que sale de detrás de la cabeza.
+    de: Diese amerikanischen Stabschrecken fressen nachts Blätter. Ameisen und Vögel vertreiben sie mit einem stinkenden Strahl aus Drüsen hinter dem Kopf.
+  look: sturdy dark stick insect with long antennae, often striped or winged
 
 Anisomorpha buprestoides:
   size: [39, 78]

@@ -1,25 +1,25 @@
 # Model-written. See docs/catalogue.md.
 Lepismatidae:
   name:
-    en: Silverfish and Firebrats
+    en: Silverfish and firebrats
     fr: Lépismes
     es: Pececillos de plata
     de: Schuppenfischchen
   phrase:
     en: a silverfish
-    fr: un poisson d'argent
+    fr: un lépisme
     es: un pececillo de plata
-    de: ein Silberfischchen
-  size: [7, 18]
-  colours: [grey]
+    de: ein Fischchen
+  size: [7, 19]
+  colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
   behaviour:
-    en: Many share our homes, where they nibble crumbs, paper and glue in the dark. Their slippery scales rub off, which helps them to escape from spiders.
-    fr: Beaucoup partagent nos maisons et grignotent miettes, papier et colle dans le noir. Leurs écailles glissantes se détachent, ce qui les aide à échapper aux araignées.
-    es: Muchos comparten nuestras casas y roen migas, papel y pegamento a oscuras. Sus escamas resbaladizas se desprenden, y así escapan de las arañas.
-    de: Viele wohnen bei uns und knabbern im Dunkeln Krümel, Papier und Leim. Ihre glatten Schuppen lösen sich leicht, und so entwischen sie Spinnen.
-  look: flat tapering scaly grey insect with three tails, on a wall or floor
+    en: They slip out of cracks at night to nibble crumbs, paper and glue. They can last for months without a meal.
+    fr: Ils sortent des fissures la nuit pour grignoter miettes, papier et colle. Ils peuvent tenir des mois sans manger.
+    es: Salen de las rendijas de noche para roer migas, papel y pegamento. Aguantan meses sin comer.
+    de: Nachts schlüpfen sie aus Ritzen und knabbern Krümel, Papier und Leim. Sie halten monatelang ohne Futter durch.
+  look: flat carrot-shaped wingless insect with silvery or mottled scales and three tails
 
 Lepisma saccharina:
   name:
