@@ -27,6 +27,519 @@ Coenagrionidae:
   look: small needle-thin damselfly, often blue and black, with clear wings folded along its back
   larvaLook: slender green or brown underwater nymph with a wide head and three leaf-like tail gills
 
+Agriocnemis femina:
+  size: [20, 24]
+  colours: [green, white, black]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: minute damselfly with powdery white or green thorax and dark or orange-tipped abdomen; females red
+
+Agriocnemis pygmaea:
+  colours: [green, black, orange]
+  regions: [north-africa-middle-east, southern-asia, australia]
+  danger: harmless
+  look: minute green and black damselfly with an orange tail tip; young females red
+
+Amphiagrion saucium:
+  size: [22, 27]
+  colours: [red, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small stocky red damselfly with a black thorax and black marks near the tail tip
+
+Argia alberta:
+  colours: [blue, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: small dark damselfly with dull blue forked-striped thorax, black abdomen and blue tip
+
+Argia apicalis:
+  colours: [blue, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Muddy riverbanks and bare paths are this dancer's favourite seats. It bounces into the air to snatch small insects. Its sky-blue chest can fade to grey and turn blue again.
+    fr: Les berges boueuses et les sentiers nus sont les perchoirs favoris de cette demoiselle. Elle bondit en l'air pour saisir de petits insectes. Son thorax bleu ciel peut virer au gris, puis redevenir bleu.
+    es: Las orillas lodosas y los senderos son sus asientos preferidos. Salta al aire para atrapar insectos pequeños. Su tórax celeste puede ponerse gris y volver a ser azul.
+    de: Schlammige Flussufer und kahle Wege sind ihre Lieblingsplätze. Von dort hüpft sie in die Luft und schnappt kleine Insekten. Ihre himmelblaue Brust kann grau und dann wieder blau werden.
+  look: damselfly with almost unstriped sky-blue thorax, dark abdomen and blue tip, on bare ground
+
+Argia bipunctulata:
+  colours: [blue, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small bright blue damselfly with broad black shoulder stripes and no eyespots, on sedges
+
+Argia emma:
+  colours: [purple, black, blue]
+  regions: [western-north-america]
+  danger: harmless
+  look: lilac damselfly with thin black thorax stripes and blue tip, on river rocks; females tan
+
+Argia fumipennis:
+  name:
+    fr: Argie violacée
+  colours: [purple, black, blue]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: A violet damselfly bouncing along a stream path is probably this one. It takes off from stones and leaves to catch tiny flies. In the north its wings are clear, but in Florida they are nearly black.
+    fr: Une demoiselle violette qui sautille le long d'un ruisseau, c'est sans doute elle. Elle décolle des pierres et des feuilles pour attraper des moucherons. Ses ailes sont transparentes dans le Nord, mais presque noires en Floride.
+    es: Si ves un caballito violeta volando a saltitos junto a un arroyo, puede ser este. Despega de piedras y hojas para atrapar mosquitas. En el norte tiene las alas transparentes, pero en Florida son casi negras.
+    de: Eine violette Libelle, die am Bach entlanghüpft, ist oft diese hier. Sie startet von Steinen und Blättern zur Fliegenjagd. Im Norden sind ihre Flügel klar, in Florida dagegen fast schwarz.
+  look: violet damselfly with blue tail tip and clear or smoky black wings; females brown
+
+Argia immunda:
+  colours: [blue, purple, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Bands of violet-blue and black run down the male like beads on a string. He sits on bare stones by streams in Texas and Mexico, and springs up to grab small insects in mid-air.
+    fr: Le bleu violet et le noir alternent sur le mâle comme les perles d'un collier. Posé sur les pierres des ruisseaux du Texas et du Mexique, il bondit pour saisir de petits insectes en plein vol.
+    es: El azul violeta y el negro se alternan en el macho como cuentas de un collar. Se posa en las piedras de los arroyos de Texas y México y salta para atrapar insectos pequeños en el aire.
+    de: Violettblau und Schwarz wechseln sich beim Männchen ab wie Perlen auf einer Schnur. Es sitzt auf kahlen Steinen an Bächen in Texas und Mexiko und schnappt kleine Insekten aus der Luft.
+  look: violet-blue damselfly with alternating black and blue bands and a forked shoulder stripe
+
+Argia moesta:
+  colours: [white, grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Older males look as if they had been rolled in flour. They sit on sunny rocks in rivers and leap up to catch passing insects. Pairs can stay underwater for half an hour or more while the eggs are laid.
+    fr: Les vieux mâles semblent roulés dans la farine. Posés sur les rochers ensoleillés des rivières, ils bondissent sur les insectes qui passent. Les couples peuvent rester une demi-heure ou plus sous l'eau pendant la ponte.
+    es: Los machos mayores parecen rebozados en harina. Se posan en rocas soleadas de los ríos y saltan sobre los insectos que pasan. Las parejas pueden quedarse media hora o más bajo el agua durante la puesta.
+    de: Ältere Männchen sehen aus wie in Mehl gewälzt. Sie sitzen auf sonnigen Flusssteinen und schnappen vorbeifliegende Insekten. Bei der Eiablage können die Paare eine halbe Stunde oder länger unter Wasser bleiben.
+  look: chalky white damselfly with dark abdomen and pale tip on a rock; females blue or tan
+
+Argia nahuana:
+  colours: [blue, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: sky-blue damselfly with a forked black shoulder stripe and narrow black abdominal rings
+
+Argia plana:
+  colours: [blue, purple, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Wherever cool water bubbles out of the ground, this dancer may be waiting on a stone for small flies. Males are bright blue in the east of its range, but violet in Arizona.
+    fr: Là où une source fraîche sort de terre, cette demoiselle guette souvent les moucherons sur une pierre. Les mâles sont bleu vif dans l'est de son aire, mais violets en Arizona.
+    es: Donde brota un manantial fresco, este caballito suele esperar mosquitas sobre una piedra. Los machos son de un azul vivo en el este de su territorio, pero violetas en Arizona.
+    de: Wo kühles Wasser aus dem Boden sprudelt, wartet diese Libelle oft auf einem Stein auf kleine Fliegen. Im Osten ihres Gebiets sind die Männchen leuchtend blau, in Arizona dagegen violett.
+  look: vivid blue or violet damselfly with narrow black stripes, perched on stones by a spring
+
+Argia sedula:
+  colours: [black, blue]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: The male wears thin blue rings along his black body, like a row of bracelets. He hunts small flies from plants beside streams and rivers. The pale brown female is much harder to spot.
+    fr: Le mâle porte de fins anneaux bleus sur son corps noir, comme une rangée de bracelets. Il chasse les moucherons depuis les plantes des cours d'eau. La femelle, brun pâle, est bien plus difficile à repérer.
+    es: El macho lleva finos anillos azules en su cuerpo negro, como una fila de pulseras. Caza mosquitas desde las plantas de arroyos y ríos. La hembra, de color pardo claro, es mucho más difícil de ver.
+    de: Das Männchen trägt schmale blaue Ringe am schwarzen Körper, wie lauter Armreifen. Es jagt von Pflanzen an Bächen und Flüssen aus kleine Fliegen. Das blassbraune Weibchen ist viel schwerer zu entdecken.
+  look: dark damselfly with deep blue thorax stripes, thin blue abdominal rings and amber-tinted wings
+
+Argia tibialis:
+  colours: [black, purple, blue]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: In the shade of a woodland stream, you may notice only the male's pale blue tail tip dancing about. He waits in patches of sun and jumps at passing gnats. Females come in brown or blue.
+    fr: À l'ombre d'un ruisseau forestier, tu ne verras peut-être danser que le bout bleu pâle du mâle. Il attend dans une tache de soleil et saute sur les moucherons. Les femelles sont brunes ou bleues.
+    es: En la sombra de un arroyo del bosque quizá solo veas bailar la punta celeste de la cola del macho. Espera en los claros de sol y salta sobre las mosquitas. Las hembras son pardas o azules.
+    de: Im Schatten eines Waldbachs siehst du oft nur die hellblaue Schwanzspitze des Männchens tanzen. Es wartet in Sonnenflecken und springt Mücken an. Die Weibchen sind braun oder blau.
+  look: dark damselfly with purple and black thorax, cream sides and a pale blue tail tip
+
+Argia translata:
+  colours: [black, blue, purple]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: The male darkens with age until he is almost black, with deep violet eyes. He watches for small flies from rocks along rivers. This dancer lives all the way from Canada to Argentina.
+    fr: Le mâle fonce avec l'âge jusqu'à devenir presque noir, avec des yeux violet profond. Il guette les moucherons depuis les rochers des rivières. Cette demoiselle vit du Canada jusqu'en Argentine.
+    es: El macho se oscurece con la edad hasta quedar casi negro, con ojos de un violeta intenso. Acecha mosquitas desde las rocas de los ríos. Este caballito vive desde Canadá hasta Argentina.
+    de: Das Männchen wird mit dem Alter fast schwarz und hat tiefviolette Augen. Es lauert auf Flusssteinen auf kleine Fliegen. Diese Libelle lebt von Kanada bis nach Argentinien.
+  look: nearly black damselfly with deep violet-blue eyes and thin pale abdominal rings
+
+Argia vivida:
+  colours: [blue, black]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Springs and small streams in western North America sparkle with these blue fly catchers. They turn duller when cold and brighten in the sun. Their young can even grow up in the warm water of hot springs.
+    fr: Ces chasseuses de moucherons toutes bleues animent les sources et les ruisseaux de l'Ouest américain. Elles ternissent au froid et s'avivent au soleil. Leurs larves peuvent même grandir dans l'eau tiède des sources thermales.
+    es: Estos azules cazadores de mosquitas alegran los manantiales y arroyos del oeste de Norteamérica. Se apagan con el frío y brillan con el sol. Sus crías pueden crecer incluso en el agua tibia de las termas.
+    de: An Quellen und Bächen im Westen Nordamerikas funkeln diese blauen Fliegenjäger. Bei Kälte werden sie matt, in der Sonne leuchten sie wieder. Ihre Larven wachsen sogar im warmen Wasser von Thermalquellen auf.
+  look: intense blue damselfly with pinched black side stripe and small black triangles along the abdomen
+
+Austroagrion watsoni:
+  size: [23, 28]
+  colours: [blue, black]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  look: small blue and black damselfly with a blue bar behind the eyes and blue tail band
+
+Ceriagrion auranticum:
+  size: [35, 42]
+  colours: [orange, green]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: damselfly with a plain orange-red abdomen, green thorax and green eyes
+
+Ceriagrion cerinorubellum:
+  colours: [green, orange, black]
+  regions: [southern-asia]
+  danger: harmless
+  look: damselfly with blue-green thorax and dark abdomen, orange-red at both base and tip
+
+Ceriagrion coromandelianum:
+  size: [34, 40]
+  colours: [yellow, green]
+  regions: [southern-asia]
+  danger: harmless
+  look: damselfly with a plain bright yellow abdomen, olive-green thorax and green eyes
+
+Ceriagrion glabrum:
+  colours: [orange, red]
+  regions: [north-africa-middle-east, sub-saharan-africa]
+  danger: harmless
+  look: plain bright orange damselfly with greenish eyes and no black markings; females brownish
+
+Chromagrion conditum:
+  colours: [blue, black, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: blue and black damselfly with a yellow thorax side patch and wings partly spread
+
+Coenagrion puella:
+  name:
+    fr: Agrion jouvencelle
+  colours: [blue, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: This midge hunter loves garden ponds full of plants. The male has a little black horseshoe behind his wings. While the female lays her eggs, he holds her neck and stands bolt upright like a guard.
+    fr: Ce chasseur de moucherons adore les mares de jardin pleines de plantes. Le mâle a un petit fer à cheval noir derrière les ailes. Pendant la ponte, il tient la femelle par le cou, dressé comme une sentinelle.
+    es: A este cazador de mosquitas le encantan los estanques de jardín con muchas plantas. El macho tiene una pequeña herradura negra detrás de las alas. Durante la puesta sujeta a la hembra por el cuello, tieso como un centinela.
+    de: Diese Mückenjägerin liebt Gartenteiche voller Pflanzen. Das Männchen trägt hinter den Flügeln ein kleines schwarzes Hufeisen. Bei der Eiablage hält es das Weibchen im Nacken und steht kerzengerade wie ein Wächter.
+  look: sky-blue damselfly with black rings, narrow shoulder stripes and a U mark behind the wings
+
+Coenagrion pulchellum:
+  name:
+    fr: Agrion joli
+    de: Fledermaus-Azurjungfer
+  colours: [blue, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: The black mark behind the male's wings looks like a wineglass to some people and a bat to others. It differs from one male to the next. Look for him hunting midges along reedy ditches and marshes.
+    fr: Derrière les ailes du mâle, un dessin noir évoque un verre à pied ou une chauve-souris. Il change d'un mâle à l'autre. Cherche cet agrion dans les fossés et les marais à roseaux, où il chasse les moucherons.
+    es: La marca negra tras las alas del macho les parece a unos una copa y a otros un murciélago. Cambia de un macho a otro. Búscalo cazando mosquitas en zanjas y pantanos con juncos.
+    de: Im schwarzen Zeichen hinter den Flügeln des Männchens sehen manche ein Weinglas, andere eine Fledermaus. Es fällt bei jedem etwas anders aus. Du findest es auf Mückenjagd an schilfigen Gräben und Sümpfen.
+  look: dark blue and black damselfly with broken shoulder stripes and a wineglass or bat mark
+
+Coenagrion resolutum:
+  name:
+    fr: Agrion résolu
+  colours: [blue, black, green]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: pale blue and black damselfly with greenish thorax sides and a long black abdominal patch
+
+Enallagma aspersum:
+  colours: [blue, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Ponds without fish are best for this bluet, because its young swim about in the open. The adults catch midges near the shore. To lay her eggs, the female walks head first down a stem, deep underwater.
+    fr: Cet agrion préfère les mares sans poissons, car ses larves nagent à découvert. Les adultes attrapent des moucherons près du bord. Pour pondre, la femelle descend une tige la tête la première, loin sous l'eau.
+    es: Prefiere las charcas sin peces, porque sus crías nadan al descubierto. Los adultos atrapan mosquitas cerca de la orilla. Para poner los huevos, la hembra baja de cabeza por un tallo hasta quedar bien sumergida.
+    de: Teiche ohne Fische sind für sie am besten, denn ihre Larven schwimmen frei umher. Die Erwachsenen fangen Mücken am Ufer. Zur Eiablage läuft das Weibchen kopfüber an einem Stängel tief ins Wasser.
+  look: damselfly with blue thorax, mostly black abdomen, large eyespots and a long blue tip
+
+Enallagma basidens:
+  colours: [blue, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: A hair-thin blue line splits each black shoulder stripe of this tiny bluet in two. It hovers low over the edges of ponds and eats midges. In about a century it has spread from the dry south-west all the way to Canada.
+    fr: Un trait bleu fin comme un cheveu partage chaque bande noire de ses épaules. Ce minuscule agrion vole au ras des étangs et mange des moucherons. En un siècle environ, il s'est répandu du Sud-Ouest américain jusqu'au Canada.
+    es: Una línea azul fina como un pelo parte en dos cada franja negra de sus hombros. Este diminuto caballito vuela a ras de los estanques y come mosquitas. En cerca de un siglo se ha extendido desde Texas hasta Canadá.
+    de: Eine haarfeine blaue Linie teilt jeden ihrer schwarzen Schulterstreifen. Die winzige Libelle schwebt tief über Teichrändern und frisst Mücken. In etwa hundert Jahren hat sie sich von Texas bis nach Kanada ausgebreitet.
+  look: very small blue damselfly with black shoulder stripe split by a thin blue line
+
+Enallagma carunculatum:
+  colours: [blue, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Tall beds of bulrushes around lakes are home to this bluet. It catches midges between the stems and lays its eggs inside them. Its young can live in water too salty for many other damselflies.
+    fr: Cet agrion habite les grands joncs qui bordent les lacs. Il attrape des moucherons entre les tiges et y glisse ses œufs. Ses larves supportent une eau trop salée pour bien d'autres demoiselles.
+    es: Este caballito vive en los juncales altos, o tulares, de los lagos. Atrapa mosquitas entre los tallos y pone los huevos dentro de ellos. Sus crías soportan un agua demasiado salada para muchos otros caballitos.
+    de: Hohe Binsen an Seeufern sind das Zuhause dieser Libelle. Sie fängt Mücken zwischen den Halmen und legt ihre Eier hinein. Ihre Larven vertragen Wasser, das vielen anderen Libellen zu salzig ist.
+  look: blue damselfly with middle abdominal segments more than half black, on a bulrush
+
+Enallagma civile:
+  name:
+    fr: Agrion civil
+  colours: [blue, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Dig a new pond and this bluet may be the first damselfly to find it. It hunts small flies over open water and grass. The female sometimes climbs right underwater to lay her eggs in a stem.
+    fr: Creuse une mare, et cet agrion sera peut-être la première demoiselle à la trouver. Il chasse les moucherons au-dessus de l'eau et de l'herbe. La femelle descend parfois sous l'eau pour pondre dans une tige.
+    es: Si se excava un estanque nuevo, este caballito suele ser de los primeros en llegar. Caza mosquitas sobre el agua y la hierba. A veces la hembra se sumerge por completo para poner los huevos en un tallo.
+    de: Einen neuen Teich findet diese Libelle oft als eine der Ersten. Sie jagt kleine Fliegen über Wasser und Gras. Zur Eiablage klettert das Weibchen manchmal an einem Stängel ganz unter Wasser.
+  look: bright blue damselfly with narrow black abdominal rings and small blue eyespots
+
+Enallagma cyathigerum:
+  name:
+    fr: Agrion porte-coupe
+  colours: [blue, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Crowds of males skim far out over lakes, like a blue haze on the water. They eat midges and rest in rows on stems. Each wears a tiny black goblet mark just behind its wings.
+    fr: Des nuées de mâles rasent la surface des lacs, comme une brume bleue. Ils mangent des moucherons et se reposent en rang sur les tiges. Chacun porte une minuscule coupe noire dessinée juste derrière les ailes.
+    es: Multitudes de machos vuelan a ras de los lagos, como una neblina azul. Comen mosquitas y descansan en fila sobre los tallos. Cada uno lleva dibujada una copita negra justo detrás de las alas.
+    de: Scharen von Männchen schweben weit draußen über Seen wie ein blauer Dunst. Sie fressen Mücken und ruhen aufgereiht an Halmen. Jedes trägt gleich hinter den Flügeln ein winziges schwarzes Becherzeichen.
+  look: bright blue damselfly with black rings, broad blue shoulder stripes and a mushroom-shaped mark
+
+Enallagma divagans:
+  colours: [blue, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: slender damselfly with turquoise striped thorax, black abdomen and blue tip, by shaded streams
+
+Enallagma doubledayi:
+  colours: [blue, black]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: bright blue damselfly with narrow black rings and thin eyespots, by sandy ponds
+
+Enallagma durum:
+  colours: [blue, black]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: large blue damselfly with pointed black arrow marks along the abdomen, on coastal reeds
+
+Enallagma ebrium:
+  colours: [blue, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: small light blue damselfly with black rings and a long black patch before the blue tip
+
+Enallagma exsulans:
+  colours: [black, blue]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Most bluets like still water, but this dark one prefers streams and rivers. Males hover just above the current and feed on midges. The green female crawls below the surface to lay her eggs in plants.
+    fr: La plupart de ses cousins aiment l'eau calme, mais cet agrion sombre préfère les rivières. Les mâles font du surplace au ras du courant et mangent des moucherons. La femelle verte descend sous l'eau pour pondre dans les plantes.
+    es: Casi todos sus primos buscan agua quieta, pero este caballito oscuro prefiere arroyos y ríos. Los machos se ciernen sobre la corriente y comen mosquitas. La hembra, verde, se sumerge para poner los huevos en las plantas.
+    de: Ihre Verwandten mögen meist stilles Wasser, doch diese dunkle Libelle bevorzugt Bäche und Flüsse. Die Männchen schweben dicht über der Strömung und fressen Mücken. Das grüne Weibchen kriecht zur Eiablage an Pflanzen unter Wasser.
+  look: slender mostly black damselfly with thin blue rings and blue tip; females green-striped
+
+Enallagma geminatum:
+  colours: [black, blue]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This little bluet skims so low that it almost touches the pond. It hunts midges away from the bank and uses lily pads as landing strips, so binoculars help you to see it.
+    fr: 'Ce petit agrion vole si bas qu''il frôle l''étang. Il chasse les moucherons loin de la rive et atterrit sur les nénuphars : des jumelles t''aideront à le voir.'
+    es: Este pequeño caballito vuela tan bajo que casi roza el estanque. Caza mosquitas lejos de la orilla y aterriza en los nenúfares, así que unos binoculares te ayudarán a verlo.
+    de: Diese kleine Libelle fliegt so tief, dass sie den Teich fast berührt. Sie jagt Mücken fern vom Ufer und landet auf Seerosenblättern. Mit einem Fernglas siehst du sie besser.
+  look: small mostly black damselfly with blue thorax and tip, resting flat on a lily pad
+
+Enallagma hageni:
+  name:
+    fr: Agrion de Hagen
+  colours: [blue, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: small bright blue damselfly with black rings, narrow eyespots and black patch before the tip
+
+Enallagma praevarum:
+  colours: [blue, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: blue damselfly with long pointed black marks covering much of the middle abdomen
+
+Enallagma signatum:
+  colours: [orange, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: It is called a bluet, yet the grown male is bright orange! He comes out late in the afternoon to perch on lily pads and catch midges, and stays over the pond until dusk.
+    fr: La plupart de ses cousins sont bleus, mais ce mâle est orange vif ! Il sort en fin d'après-midi pour se poser sur les nénuphars et chasser les moucherons, et reste sur l'étang jusqu'au crépuscule.
+    es: Casi todos sus primos son azules, ¡pero este macho es naranja brillante! Sale al final de la tarde a posarse en los nenúfares y cazar mosquitas, y se queda en el estanque hasta el anochecer.
+    de: Die meisten ihrer Verwandten sind blau, doch dieses Männchen leuchtet orange! Es erscheint am späten Nachmittag, sitzt auf Seerosenblättern und jagt bis zur Dämmerung Mücken über dem Teich.
+  look: slim orange and black striped damselfly with orange eyes and an orange tail tip
+
+Enallagma traviatum:
+  name:
+    en: Slender Bluet
+  colours: [blue, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: very slender damselfly with pale blue thorax, big blue eyespots and black abdomen with blue tip
+
+Enallagma vesperum:
+  colours: [yellow, black, blue]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: slender damselfly with lemon-yellow thorax, dark abdomen and a pale blue tip
+
+Erythromma najas:
+  name:
+    fr: Naïade aux yeux rouges
+    de: Großes Granatauge
+  colours: [black, blue, red]
+  regions: [europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Each red-eyed male treats a lily pad as his own island and chases rivals off it. He eats small flies. When clouds cover the sun, he leaves the pond for the nearest trees.
+    fr: Chaque mâle aux yeux rouges fait d'un nénuphar son île et en chasse ses rivaux. Il mange des moucherons. Dès que les nuages cachent le soleil, il quitte l'étang pour les arbres voisins.
+    es: Cada macho de ojos rojos convierte un nenúfar en su isla y echa de allí a sus rivales. Come mosquitas. Cuando las nubes tapan el sol, deja el estanque y se va a los árboles cercanos.
+    de: Jedes rotäugige Männchen macht ein Seerosenblatt zu seiner Insel und vertreibt Rivalen. Es frisst kleine Fliegen. Schieben sich Wolken vor die Sonne, zieht es sich in die nächsten Bäume zurück.
+  look: sturdy dark damselfly with deep red eyes and blue tail tip on a lily pad
+
+Erythromma viridulum:
+  name:
+    fr: Naïade au corps vert
+  colours: [black, blue, red]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: small dark damselfly with tomato-red eyes and upcurved blue-tipped abdomen on floating weed
+
+Ischnura aurora:
+  colours: [orange, green, blue]
+  regions: [southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Green, orange and blue all fit on this tiny gnat hunter of grassy pond edges. It is so light that it rides the wind over the ocean, and has reached faraway Pacific islands.
+    fr: 'Vert, orange et bleu : tout tient sur ce minuscule chasseur de moucherons des bords de mare. Il est si léger que le vent le porte au-dessus de l''océan, jusqu''à de lointaines îles du Pacifique.'
+    es: 'Verde, naranja y azul: todo cabe en este diminuto cazador de mosquitas de las orillas con hierba. Es tan ligero que viaja con el viento sobre el océano y ha llegado a remotas islas del Pacífico.'
+    de: Grün, Orange und Blau passen alle auf diese winzige Mückenjägerin grasiger Teichufer. Sie ist so leicht, dass der Wind sie über den Ozean bis auf ferne Pazifikinseln getragen hat.
+  look: tiny damselfly with green and black thorax, orange-red abdomen and a blue tip
+
+Ischnura cervula:
+  colours: [black, blue]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Four blue dots on its back, like the four on a dice, mark the male. It hunts tiny insects among the reeds of ponds and ditches in western North America. It is one of the first damselflies of spring.
+    fr: Le mâle porte quatre points bleus sur le dos, comme sur un dé. Il chasse de minuscules insectes dans les roseaux des étangs et des fossés de l'Ouest américain. C'est l'une des premières demoiselles du printemps.
+    es: El macho tiene cuatro puntos azules en la espalda, como un dado. Caza insectos diminutos entre los juncos de estanques y zanjas del oeste de Norteamérica. Es uno de los primeros caballitos de la primavera.
+    de: Vier blaue Punkte auf dem Rücken, wie bei einem Würfel, verraten das Männchen. Es jagt winzige Insekten im Schilf von Teichen und Gräben im Westen Nordamerikas. Im Frühling gehört es zu den ersten Libellen.
+  look: small black damselfly with four blue dots on the thorax top and a blue tail tip
+
+Ischnura denticollis:
+  colours: [black, blue, green]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  look: tiny damselfly with solid black thorax top, blue-green sides and blue patch near the tip
+
+Ischnura elegans:
+  name:
+    fr: Agrion élégant
+  colours: [black, blue]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: With one bright patch near the tip of its dark body, it seems to carry a blue tail light. It hunts midges by ponds and ditches, even on cloudy days. Young females can be violet or salmon pink.
+    fr: Avec sa tache vive au bout d'un corps sombre, il semble porter un feu arrière bleu. Il chasse les moucherons près des mares et des fossés, même par temps gris. Les jeunes femelles peuvent être violettes ou rose saumon.
+    es: Con una mancha brillante al final del cuerpo oscuro, parece llevar una luz trasera azul. Caza mosquitas en charcas y acequias, incluso en días nublados. Las hembras jóvenes pueden ser violetas o rosa salmón.
+    de: Mit dem hellen Fleck am dunklen Hinterleib scheint sie ein blaues Rücklicht zu tragen. Sie jagt Mücken an Teichen und Gräben, sogar bei trübem Wetter. Junge Weibchen können violett oder lachsrosa sein.
+  look: black damselfly with a single bright blue band near the tail tip and two-toned wing spots
+
+Ischnura hastata:
+  colours: [yellow, green, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe]
+  danger: harmless
+  behaviour:
+    en: This tiny yellow damselfly hunts gnats deep in marsh grass, yet the wind can carry it across the sea. On the Azores islands there are only females, which have daughters without any males.
+    fr: Cette minuscule demoiselle jaune chasse les moucherons dans l'herbe des marais, mais le vent peut l'emporter par-delà la mer. Aux Açores, il n'y a que des femelles, qui ont des filles sans aucun mâle.
+    es: Este diminuto caballito amarillo caza mosquitas entre la hierba de los pantanos, pero el viento puede llevarlo al otro lado del mar. En las Azores solo hay hembras, que tienen hijas sin necesidad de machos.
+    de: Diese winzige gelbe Libelle jagt Mücken tief im Sumpfgras, doch der Wind kann sie übers Meer tragen. Auf den Azoren gibt es nur Weibchen, die ganz ohne Männchen Töchter bekommen.
+  look: tiny damselfly with a bright yellow abdomen and green striped thorax; females orange or grey
+
+Ischnura heterosticta:
+  name:
+    en: Australian Common Bluetail
+  size: [30, 35]
+  colours: [black, blue]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Farm dams, park ponds and slow creeks all over Australia suit this midge eater. Young females are often blue like the males, then turn a quiet grey-green when they are ready to lay eggs.
+    fr: Mares de ferme, bassins de parc et ruisseaux lents de toute l'Australie plaisent à ce mangeur de moucherons. Les jeunes femelles sont souvent bleues comme les mâles, puis deviennent gris-vert à l'âge de pondre.
+    es: Este comedor de mosquitas vive en charcas, estanques de parques y arroyos lentos de toda Australia. Las hembras jóvenes suelen ser azules como los machos, y se vuelven de un verde grisáceo cuando ya pueden poner huevos.
+    de: Viehtränken, Parkteiche und träge Bäche in ganz Australien gefallen dieser Mückenjägerin. Junge Weibchen sind oft blau wie die Männchen und werden graugrün, wenn sie Eier legen können.
+  look: black-backed damselfly with blue thorax stripes, round blue eyespots and a blue tail tip
+
+Ischnura kellicotti:
+  colours: [blue, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: blue or orange and black damselfly with large eyespots, tail bent down on a lily pad
+
+Ischnura perparva:
+  colours: [black, green, blue]
+  regions: [western-north-america]
+  danger: harmless
+  look: small black damselfly with green thorax stripes and blue tip; females powdery grey
+
+Ischnura posita:
+  colours: [black, green]
+  regions: [eastern-north-america, central-america, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: 'Look closely at its shoulders: each one carries a tiny exclamation mark! This damselfly creeps through the air among shady plants by ponds and ditches, catching the smallest insects.'
+    fr: 'Regarde bien ses épaules : chacune porte un minuscule point d''exclamation ! Cette demoiselle se faufile entre les plantes ombragées des mares et des fossés, où elle attrape de tout petits insectes.'
+    es: 'Fíjate en sus hombros: ¡cada uno lleva un diminuto signo de exclamación! Este caballito vuela despacio entre las plantas sombreadas de charcas y zanjas, atrapando insectos minúsculos.'
+    de: 'Schau dir ihre Schultern an: Auf jeder steht ein winziges Ausrufezeichen! Diese Libelle schwebt durch schattige Pflanzen an Teichen und Gräben und fängt kleinste Insekten.'
+  look: tiny dark damselfly with green or blue shoulder stripes broken like exclamation marks
+
+Ischnura ramburii:
+  colours: [green, black, blue]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Small but fierce, this forktail eats other damselflies as well as midges. It lives by sunny ponds and marshes, even slightly salty ones. Some females are orange, while others look just like males.
+    fr: Petite mais féroce, cette demoiselle mange ses cousines aussi bien que des moucherons. Elle vit près des étangs et des marais ensoleillés, même un peu salés. Certaines femelles sont orange, d'autres ressemblent tout à fait aux mâles.
+    es: Pequeño pero feroz, come otros caballitos además de mosquitas. Vive en estanques y marismas soleados, aunque sean algo salados. Algunas hembras son naranjas y otras son iguales a los machos.
+    de: 'Klein, aber wild: Sie frisst neben Mücken auch andere Kleinlibellen. Sie lebt an sonnigen Teichen und Sümpfen, selbst an leicht salzigen. Manche Weibchen sind orange, andere sehen genau wie Männchen aus.'
+  look: damselfly with green thorax, black-topped yellowish abdomen and blue tail band; females orange or olive
+
+Ischnura senegalensis:
+  name:
+    en: Tropical Bluetail
+    fr: Agrion du Sénégal
+    de: Senegal-Pechlibelle
+  colours: [green, black, blue]
+  regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: From Africa to Japan, this damselfly hunts small insects over ponds and rice fields. It copes with salty or dirty water. Its eggs travel on water plants, so one sometimes hatches from an aquarium far from home.
+    fr: De l'Afrique au Japon, cet agrion chasse de petits insectes sur les mares et les rizières. Il supporte l'eau salée ou sale. Ses œufs voyagent sur les plantes aquatiques, si bien qu'il sort parfois d'un aquarium, loin de chez lui.
+    es: De África a Japón, este caballito caza insectos pequeños en charcas y arrozales. Aguanta el agua salobre o sucia. Sus huevos viajan en plantas acuáticas, y a veces nace en un acuario muy lejos de casa.
+    de: Von Afrika bis Japan jagt sie kleine Insekten über Teichen und Reisfeldern. Salziges oder schmutziges Wasser stört sie kaum. Ihre Eier reisen mit Wasserpflanzen, darum schlüpft manchmal eine fern der Heimat aus einem Aquarium.
+  look: damselfly with green thorax, black-topped yellowish abdomen and blue tail band; females often orange
+
+Ischnura verticalis:
+  name:
+    fr: Agrion vertical
+  colours: [black, green, blue]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Almost any weedy pond in the north-east of North America has this little midge hunter. Young females are orange and turn powdery blue as they age. Most mate only once, then flutter their wings to send other males away.
+    fr: Ce petit chasseur de moucherons habite presque tous les étangs herbeux du nord-est de l'Amérique du Nord. Les jeunes femelles sont orange et deviennent bleu poudré avec l'âge. La plupart ne s'accouplent qu'une fois, puis repoussent les mâles en battant des ailes.
+    es: Este pequeño cazador de mosquitas vive en casi cualquier estanque con plantas del noreste de Norteamérica. Las hembras jóvenes son naranjas y con la edad se vuelven azuladas. Casi todas se aparean una sola vez y luego ahuyentan a los machos aleteando.
+    de: Fast jeder bewachsene Teich im Nordosten Nordamerikas beherbergt diesen kleinen Mückenjäger. Junge Weibchen sind orange und werden später puderblau. Die meisten paaren sich nur einmal und scheuchen dann die Männchen mit Flügelschlägen fort.
+  look: small black damselfly with green shoulder stripes and blue tail tip; females powdery grey-blue
+
 Mecistogaster:
   size: [70, 110]
   colours: [black, yellow]
@@ -36,3 +549,75 @@ Megaloprepus:
   size: [85, 120]
   colours: [blue, black, white]
   regions: [central-america, south-america]
+
+Nehalennia gracilis:
+  colours: [green, blue]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: hair-thin metallic green damselfly with a solid blue tail tip, in a bog
+
+Nehalennia irene:
+  name:
+    fr: Déesse paisible
+  colours: [green, blue]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: tiny thin metallic green damselfly with pale blue sides and dark-spotted blue tail tip
+
+Pseudagrion microcephalum:
+  colours: [blue, black]
+  regions: [southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: The sky-blue male perches on stems poking out of ponds and slow rivers, and darts after tiny flies. He looks too delicate to travel, yet on India's west coast great numbers have been seen migrating.
+    fr: Le mâle bleu ciel se pose sur les tiges qui dépassent des étangs et des rivières lentes et fonce sur les moucherons. Il paraît trop fragile pour voyager, pourtant on en a vu migrer en masse sur la côte ouest de l'Inde.
+    es: El macho celeste se posa en tallos que asoman de estanques y ríos lentos y persigue mosquitas. Parece muy delicado para viajar, pero en la costa oeste de la India se han visto grandes migraciones.
+    de: Das himmelblaue Männchen sitzt auf Halmen in Teichen und trägen Flüssen und jagt winzige Fliegen. Es wirkt zu zart zum Reisen, doch an Indiens Westküste wurden schon große Wanderzüge beobachtet.
+  look: bright blue damselfly with black thorax stripes, blue eyes and black-topped abdomen with blue tip
+
+Pseudagrion pilidorsum:
+  size: [38, 45]
+  colours: [red, black]
+  regions: [southern-asia]
+  danger: harmless
+  look: damselfly with a red face and thorax, black abdomen and red tail tip
+
+Pyrrhosoma nymphula:
+  name:
+    fr: Petite nymphe au corps de feu
+  colours: [red, black]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: When this red damselfly appears at the pond, spring has really come. It basks on leaves and picks small insects off plants. Its young defend their own little hunting spots underwater.
+    fr: Quand cette demoiselle rouge apparaît à la mare, le printemps est vraiment là. Elle se chauffe sur les feuilles et cueille de petits insectes sur les plantes. Sous l'eau, chaque larve défend son petit terrain de chasse.
+    es: Cuando este caballito rojo aparece en la charca, ya es primavera de verdad. Toma el sol en las hojas y atrapa insectos pequeños en las plantas. Bajo el agua, cada cría defiende su rincón de caza.
+    de: Taucht diese rote Libelle am Teich auf, ist wirklich Frühling. Sie sonnt sich auf Blättern und pflückt kleine Insekten von Pflanzen. Unter Wasser verteidigt jede Larve ihr eigenes kleines Jagdrevier.
+  look: deep red damselfly with black legs, red eyes and black bands near the tail tip
+
+Telebasis salva:
+  colours: [red]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Like a glowing red match, the male hovers over weedy pools in dry country. He feeds on tiny flies. Pairs settle together on floating mats of algae to lay their eggs.
+    fr: Tel une allumette rougeoyante, le mâle survole les mares herbeuses des régions sèches. Il se nourrit de moucherons. Les couples se posent sur les tapis d'algues flottantes pour pondre.
+    es: Como un fósforo encendido, el macho vuela sobre las charcas con plantas de las tierras secas. Se alimenta de mosquitas. Las parejas se posan en las algas flotantes para poner los huevos.
+    de: Wie ein glühendes Streichholz schwebt das Männchen über bewachsenen Tümpeln in trockenen Gegenden. Es frisst winzige Fliegen. Zur Eiablage landen die Paare auf treibenden Algenmatten.
+  look: small damselfly with an entirely bright red abdomen, red eyes and black-marked thorax
+
+Xanthagrion erythroneurum:
+  size: [27, 32]
+  colours: [red, blue, black]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  look: damselfly with red face and thorax, dark abdomen and blue bands at the tip
+
+Xanthocnemis zealandica:
+  name:
+    en: New Zealand Red Damselfly
+  size: [28, 35]
+  colours: [red, black]
+  regions: [new-zealand-pacific]
+  danger: harmless
+  look: red damselfly with black-striped thorax, thin black rings and dark marks near the tip

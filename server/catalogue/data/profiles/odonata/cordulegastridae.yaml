@@ -25,3 +25,40 @@ Cordulegastridae:
     es: Estas libélulas recorren arroyos pequeños y limpios y atrapan insectos al vuelo. La hembra pone los huevos subiendo y bajando sobre el agua como una máquina de coser. Las crías pasan años enterradas en el fondo.
     de: Quelljungfern fliegen tief über kleinen, klaren Bächen und fangen Insekten im Flug. Bei der Eiablage wippt das Weibchen senkrecht auf und ab wie eine Nähmaschine. Die Larven leben jahrelang eingegraben im Bachgrund.
   look: large black dragonfly with yellow rings or spots and green or blue eyes barely touching
+
+Cordulegaster boltonii:
+  name:
+    fr: Cordulégastre annelé
+    de: Zweigestreifte Quelljungfer
+  colours: [black, yellow]
+  regions: [europe, north-africa-middle-east]
+  danger: mild
+  look: very large black dragonfly with paired yellow rings and green eyes meeting at a point
+
+Cordulegaster diastatops:
+  colours: [black, yellow]
+  regions: [eastern-north-america]
+  danger: mild
+  look: black dragonfly with green eyes and yellow triangles along each side of the abdomen
+
+Cordulegaster dorsalis:
+  colours: [black, yellow]
+  regions: [western-north-america, central-america]
+  danger: mild
+  look: large dark dragonfly with blue eyes and yellow saddle spots along the abdomen
+
+Cordulegaster maculata:
+  name:
+    fr: Cordulégastre maculé
+  colours: [black, yellow]
+  regions: [eastern-north-america]
+  danger: mild
+  look: large dark dragonfly with blue-green eyes and pairs of rounded yellow spots down the abdomen
+
+Cordulegaster obliqua:
+  name:
+    fr: Cordulégastre oblique
+  colours: [black, yellow]
+  regions: [eastern-north-america]
+  danger: mild
+  look: large black dragonfly with a row of yellow arrowheads along the top of the abdomen

@@ -25,3 +25,124 @@ Corduliidae:
     es: Muchas de estas libélulas tienen ojos que brillan como joyas verdes. Patrullan lagos, turberas y caminos del bosque atrapando mosquitas. Para descansar suelen colgarse de una ramita.
     de: Bei vielen Falkenlibellen leuchten die Augen wie grüne Edelsteine. Sie fliegen Seen, Moore und Waldwege ab und schnappen dabei kleine Fliegen. Zum Ausruhen hängen sie sich meist an einen Zweig.
   look: dark dragonfly with shining green eyes and a hairy, often metallic green thorax
+
+Cordulia aenea:
+  name:
+    fr: Cordulie bronzée
+    de: Falkenlibelle
+  colours: [green, brown]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: bronze-green dragonfly with a downy thorax, bright green eyes and slightly clubbed abdomen
+
+Cordulia shurtleffii:
+  name:
+    en: American Emerald
+    fr: Cordulie de Shurtleff
+  colours: [green, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Bright green eyes give this dark dragonfly away at boggy ponds in northern forests. The male darts along the shore, hovers, then darts on again. A furry coat helps it to stay warm while it hunts flies.
+    fr: Ses yeux vert vif trahissent cette libellule sombre sur les étangs tourbeux des forêts du Nord. Le mâle file le long de la rive, s'arrête en l'air, puis repart. Sa fourrure l'aide à rester au chaud quand il chasse les mouches.
+    es: Sus ojos verde brillante delatan a esta libélula oscura en las charcas de los bosques del norte. El macho recorre la orilla, se detiene en el aire y sigue. Su pelusa lo ayuda a conservar el calor mientras caza moscas.
+    de: Leuchtend grüne Augen verraten diese dunkle Libelle an Moorteichen nördlicher Wälder. Das Männchen saust am Ufer entlang, steht in der Luft und saust weiter. Sein Pelz hilft ihm, bei der Fliegenjagd warm zu bleiben.
+  look: dark hairy dragonfly with brilliant green eyes and a thin pale ring at the abdomen base
+
+Dorocordulia libera:
+  colours: [green, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Its thin body ends in a wide, flat tip like a tennis racket. It lives by boggy ponds and rests on sunny leaves. It may circle around hikers to catch the biting flies that follow them.
+    fr: Son corps mince se termine par un bout large et plat, comme une raquette. Elle vit près des étangs tourbeux et se repose sur les feuilles au soleil. Elle tourne parfois autour des promeneurs pour attraper les mouches qui les suivent.
+    es: Su cuerpo fino acaba en una punta ancha y plana, como una raqueta. Vive junto a charcas de turbera y descansa en hojas soleadas. A veces ronda a los caminantes para atrapar las moscas que los siguen.
+    de: Ihr dünner Körper endet breit und flach wie ein Tennisschläger. Sie lebt an Moorteichen und ruht auf sonnigen Blättern. Manchmal umkreist sie Wanderer und fängt die Stechfliegen, die ihnen folgen.
+  look: small dark green-eyed dragonfly with a thin abdomen ending in a wide flat club
+
+Epitheca canis:
+  name:
+    fr: Épithèque canine
+  size: [42, 48]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: hairy brown dragonfly with blue-green eyes, orange side dashes and clear or brownish wings
+
+Epitheca cynosura:
+  name:
+    fr: Épithèque à queue de beagle
+  size: [36, 44]
+  colours: [brown, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: In spring, swarms of these brown dragonflies zigzag over clearings after midges. The female drags a ball of eggs through the pond, where it unrolls into a long string of jelly.
+    fr: Au printemps, des nuées de ces libellules brunes zigzaguent dans les clairières à la poursuite des moucherons. La femelle traîne dans l'étang une boule d'œufs, qui se déroule en un long cordon de gelée.
+    es: En primavera, enjambres de estas libélulas pardas zigzaguean por los claros tras las mosquitas. La hembra arrastra por el estanque una bola de huevos, que se desenrolla en un largo cordón de gelatina.
+    de: Im Frühling jagen Schwärme dieser braunen Libellen im Zickzack Mücken über Lichtungen. Das Weibchen zieht eine Eikugel durch den Teich, die sich zu einer langen Gallertschnur entrollt.
+  look: hairy brown dragonfly with yellow dashes along the abdomen sides and dark hindwing bases
+
+Epitheca petechialis:
+  size: [41, 44]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: slender brown dragonfly with yellow side dashes and often dark dots along the wing fronts
+
+Epitheca princeps:
+  name:
+    fr: Épithèque princière
+  size: [59, 75]
+  colours: [brown, green]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: It flies for hours over lakes and treetops, eating small insects as it goes. Its blotched wings can make it look like a butterfly. The female carries her eggs in a ball under her tail, as if in a basket.
+    fr: Elle vole pendant des heures au-dessus des lacs et des arbres en mangeant de petits insectes. Ses ailes tachées lui donnent un air de papillon. La femelle porte ses œufs en boule au bout du corps, comme dans un panier.
+    es: Vuela durante horas sobre lagos y copas de árboles, comiendo insectos por el camino. Con sus alas manchadas parece una mariposa. La hembra lleva los huevos en una bola bajo la cola, como en una cesta.
+    de: Stundenlang fliegt sie über Seen und Baumkronen und frisst dabei kleine Insekten. Mit den gefleckten Flügeln wirkt sie wie ein Falter. Das Weibchen trägt seine Eier als Kugel am Körperende wie in einem Korb.
+  look: long brown dragonfly with green eyes and three dark blotches on each wing
+
+Epitheca spinigera:
+  name:
+    fr: Épithèque épineuse
+  size: [43, 48]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: hairy dark brown dragonfly with yellow side spots and a black T on the forehead
+
+Hemicordulia australiae:
+  name:
+    en: Australian Emerald
+  size: [44, 52]
+  colours: [black, yellow, green]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: The male hangs in one spot above a pond like a guard on duty, then shoots off after a fly or a rival. This strong flier has crossed the sea from Australia and settled in New Zealand.
+    fr: Le mâle reste suspendu au-dessus de l'étang comme une sentinelle, puis fonce sur une mouche ou un rival. Cette libellule endurante a traversé la mer depuis l'Australie pour s'installer en Nouvelle-Zélande.
+    es: El macho se queda suspendido sobre el estanque como un centinela y sale disparado tras una mosca o un rival. Esta gran voladora cruzó el mar desde Australia y se instaló en Nueva Zelanda.
+    de: Das Männchen steht wie ein Wachposten über dem Teich und schießt dann einer Fliege oder einem Rivalen nach. Diese starke Fliegerin hat von Australien aus das Meer überquert und Neuseeland besiedelt.
+  look: slim black and yellow dragonfly with bright green eyes and a metallic blue-green forehead
+
+Hemicordulia tau:
+  size: [46, 53]
+  colours: [black, yellow, green]
+  regions: [australia]
+  danger: harmless
+  behaviour:
+    en: There is a dark letter T on this Australian dragonfly's forehead. It wanders far and quickly finds new ponds after rain. Swarms sometimes gather over lawns and fields to feast on midges.
+    fr: Cette libellule australienne porte un T sombre sur le front. Grande voyageuse, elle trouve vite les nouvelles mares après la pluie. Des essaims se rassemblent parfois sur les pelouses et les champs pour se gaver de moucherons.
+    es: Esta libélula australiana lleva una T oscura en la frente. Viaja lejos y encuentra enseguida las charcas nuevas tras la lluvia. A veces forma enjambres sobre prados y campos para darse un banquete de mosquitas.
+    de: Auf der Stirn dieser australischen Libelle steht ein dunkles T. Sie wandert weit und findet nach Regen rasch neue Tümpel. Manchmal sammeln sich Schwärme über Wiesen und Feldern zum Mückenschmaus.
+  look: black and yellow dragonfly with a dark T on the face and yellowish leading wing veins
+
+Somatochlora tenebrosa:
+  name:
+    fr: Cordulie ténébreuse
+  colours: [black, green]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: dark slender dragonfly with glowing green eyes and claspers forming a round clamp

@@ -20,3 +20,17 @@ Euphaeidae:
     es: Estos caballitos se posan en las rocas de los torrentes y se lanzan tras insectos pequeños. Muchos machos tienen manchas oscuras o brillantes en las alas. Las crías viven bajo las piedras y tienen filas de branquias en el vientre.
     de: Orientjungfern sitzen auf Steinen an rauschenden Bächen und jagen von dort kleine Insekten. Viele Männchen haben dunkle oder schillernde Flügelflecken. Die Larven leben unter Steinen und tragen Kiemenreihen am Bauch.
   look: sturdy damselfly with dark-banded or tinted wings, perched on a rock in a stream
+
+Euphaea decorata:
+  size: [37, 44]
+  colours: [black]
+  regions: [southern-asia]
+  danger: harmless
+  look: black damselfly with a broad black band near each hindwing tip, on a stream rock
+
+Euphaea formosa:
+  size: [45, 55]
+  colours: [black, red]
+  regions: [southern-asia]
+  danger: harmless
+  look: sturdy damselfly with red-striped black thorax, red abdomen base and broad dark hindwing band

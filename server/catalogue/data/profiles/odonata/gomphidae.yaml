@@ -26,3 +26,213 @@ Gomphidae:
     de: Flussjungfern lauern an Flüssen und Seen auf Steinen, Sand oder Blättern auf fliegende Insekten. Ihre Augen stehen weit auseinander, und oft endet der Hinterleib in einer Keule. Die Larven graben sich in Sand oder Schlamm ein.
   look: yellow or green and black dragonfly with widely separated eyes and a clubbed tail
   larvaLook: flat muddy brown nymph or empty skin with short thick antennae and stubby digging legs
+
+Aphylla angustifolia:
+  colours: [brown, yellow, orange]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: long slim reddish-brown clubtail with blue eyes, yellow thorax stripes and orange-brown tip
+
+Arigomphus furcifer:
+  name:
+    fr: Gomphe fourchu
+  colours: [green, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: grey-green and black clubtail with azure eyes and yellowish forked tip, on a lily pad
+
+Arigomphus submedianus:
+  colours: [green, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: pale jade-green clubtail with faint thorax stripes and a rusty brown tail end
+
+Arigomphus villosipes:
+  colours: [green, black, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: grey-green clubtail with turquoise eyes, dark abdomen and a yellow tail tip
+
+Dromogomphus spinosus:
+  name:
+    fr: Gomphe épineux
+  colours: [black, green, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Long, spiny back legs work like a trap for the insects that this clubtail catches in flight. It waits on rocks and leaves beside rivers and lakes. In hot sun it points its tail at the sky to keep cool.
+    fr: Ses longues pattes arrière épineuses piègent les insectes que ce gomphe attrape en vol. Il guette sur les rochers et les feuilles au bord des rivières et des lacs. En plein soleil, il pointe son corps vers le ciel pour rester au frais.
+    es: Sus largas patas traseras con espinas son una trampa para los insectos que caza al vuelo. Espera en rocas y hojas junto a ríos y lagos. A pleno sol apunta la cola al cielo para no calentarse.
+    de: Ihre langen, dornigen Hinterbeine sind eine Falle für die Insekten, die sie im Flug fängt. Sie wartet auf Steinen und Blättern an Flüssen und Seen. Bei Hitze reckt sie den Hinterleib zum Himmel, um kühl zu bleiben.
+  look: clubtail with green eyes, broad dark shoulders and very long spiny black hind legs
+
+Dromogomphus spoliatus:
+  colours: [yellow, orange, brown]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: pale yellow-green clubtail with blue eyes, long hind legs and a rusty yellow club
+
+Erpetogomphus designatus:
+  colours: [green, orange, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: clubtail with yellow-green thorax, pale-ringed brown abdomen, orange club and blue eyes
+
+Gomphurus externus:
+  size: [52, 60]
+  colours: [yellow, black, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: stout yellow-green clubtail with brown stripes and broad yellow marks atop the club
+
+Gomphurus fraternus:
+  name:
+    fr: Gomphe fraternel
+  size: [48, 55]
+  colours: [black, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: stocky black and yellow-green clubtail with large yellow spots on the club sides
+
+Gomphurus vastus:
+  name:
+    fr: Gomphe-cobra
+  size: [47, 57]
+  colours: [black, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: black and yellow-green clubtail with a thin abdomen and very wide yellow-sided club
+
+Gomphus vulgatissimus:
+  name:
+    fr: Gomphe vulgaire
+    de: Gemeine Keiljungfer
+  colours: [black, yellow, green]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: black and yellow-green dragonfly with separated eyes, all-black legs and a clubbed tail
+
+Hagenius brevistylus:
+  name:
+    fr: Hagénie
+  colours: [black, yellow]
+  regions: [eastern-north-america]
+  danger: mild
+  dangerNote:
+    en: It cannot sting, but its strong jaws can nip if you hold it. Just watch it.
+    fr: Il n'a pas de dard, mais ses fortes mâchoires peuvent pincer si tu le tiens. Contente-toi de l'observer.
+    es: No tiene aguijón, pero sus fuertes mandíbulas pueden morder si la sujetas. Solo mírala.
+    de: Sie kann nicht stechen, aber mit ihren kräftigen Kiefern zwicken, wenn du sie festhältst. Schau nur zu.
+  behaviour:
+    en: This giant of forest rivers hunts other dragonflies, some nearly as big as itself. It catches large butterflies too. Its young is flat and round, and looks just like a dead leaf on the river bed.
+    fr: Ce géant des rivières forestières chasse d'autres libellules, parfois presque aussi grosses que lui. Il attrape aussi de grands papillons. Sa larve, plate et ronde, ressemble à une feuille morte au fond de l'eau.
+    es: Este gigante de los ríos del bosque caza otras libélulas, algunas casi de su tamaño. También atrapa mariposas grandes. Su cría es plana y redonda, igual que una hoja seca en el fondo del río.
+    de: Dieser Riese der Waldflüsse jagt andere Libellen, manche fast so groß wie er selbst. Auch große Falter fängt er. Seine Larve ist flach und rund und sieht aus wie ein totes Blatt am Flussgrund.
+  look: huge black and yellow dragonfly with small head, long legs and down-curved tail tip
+  larvaLook: very flat round dark brown nymph shaped like a dead leaf, with long legs
+
+Ictinogomphus rapax:
+  name:
+    en: Indian Common Clubtail
+  size: [65, 75]
+  colours: [black, yellow]
+  regions: [southern-asia]
+  danger: harmless
+  look: large black and yellow ringed dragonfly with grey-blue eyes and flaps on the club
+
+Onychogomphus forcipatus:
+  name:
+    fr: Gomphe à pinces
+    de: Kleine Zangenlibelle
+  colours: [yellow, black]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: The male sits on a river pebble with his tail raised, showing a big pair of pincers. They look fierce, but are only for holding his mate. He dashes off after flies and often returns to the same stone.
+    fr: Le mâle se tient sur un galet de rivière, le corps relevé, montrant une grosse pince. Elle impressionne, mais ne sert qu'à tenir la femelle. Il s'élance sur les mouches et revient souvent à la même pierre.
+    es: El macho se posa en una piedra del río con la cola levantada y muestra unas grandes pinzas. Parecen temibles, pero solo sirven para sujetar a su pareja. Persigue moscas y suele volver a la misma piedra.
+    de: Das Männchen sitzt mit erhobenem Hinterleib auf einem Flusskiesel und zeigt seine große Zange. Sie sieht gefährlich aus, hält aber nur das Weibchen fest. Es jagt Fliegen und kehrt oft zum selben Stein zurück.
+  look: yellow and black dragonfly with separated green eyes and big tail pincers, on pebbles
+
+Phanogomphus exilis:
+  name:
+    fr: Gomphe exilé
+  size: [39, 48]
+  colours: [brown, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: A row of yellow daggers runs down the back of this small clubtail. It lies flat on sunny paths and jetties near lakes, waiting for insects. When startled, it swoops away up and down like a roller coaster.
+    fr: Une rangée de poignards jaunes orne le dos de ce petit gomphe. Il guette les insectes à plat sur les sentiers et les pontons ensoleillés près des lacs. Surpris, il s'enfuit en montant et descendant comme sur des montagnes russes.
+    es: Una fila de dagas amarillas recorre el dorso de esta pequeña libélula. Espera insectos aplastada sobre senderos y muelles soleados junto a los lagos. Si se asusta, huye subiendo y bajando como una montaña rusa.
+    de: Eine Reihe gelber Dolche zieht sich über den Rücken dieser kleinen Flussjungfer. Sie lauert flach auf sonnigen Wegen und Stegen an Seen auf Insekten. Aufgeschreckt fliegt sie auf und ab davon wie eine Achterbahn.
+  look: small slim brown clubtail with blue-grey eyes and yellow dagger marks down the back
+
+Phanogomphus lividus:
+  name:
+    fr: Gomphe livide
+  size: [48, 56]
+  colours: [brown, grey, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: drab brown clubtail with blurry grey-yellow stripes and a very slight club
+
+Phanogomphus militaris:
+  size: [47, 54]
+  colours: [yellow, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: yellow clubtail with brown stripes, blue eyes and a mostly yellow club
+
+Phanogomphus spicatus:
+  size: [46, 50]
+  colours: [brown, grey, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: dull brown and grey-green clubtail with blue eyes and barely any club, on the ground
+
+Phyllogomphoides albrighti:
+  colours: [black, yellow]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: slender dark clubtail with blue eyes, whitish rings and a wide leaf-like flanged club
+
+Phyllogomphoides stigmatus:
+  colours: [yellow, black, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: large clubtail with blue eyes, pale-ringed abdomen and a flanged orange-brown club
+
+Progomphus obscurus:
+  colours: [brown, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: brown and yellow clubtail with cream tail appendages and dark wing bases, on sand
+
+Sieboldius:
+  phrase:
+    en: a giant clubtail
+    fr: un gomphe géant
+    es: una libélula gigante de río
+    de: eine Riesenflussjungfer
+  size: [75, 90]
+  colours: [black, yellow]
+  regions: [northern-asia]
+  danger: mild
+  dangerNote:
+    en: This big hunter has no sting, but it can nip if you hold it. Just watch it.
+    fr: Ce grand chasseur n'a pas de dard, mais peut mordre si tu le tiens. Contente-toi de l'observer.
+    es: Esta gran cazadora no tiene aguijón, pero puede morder si la sujetas. Solo mírala.
+    de: Diese große Jägerin hat keinen Stachel, kann aber zwicken, wenn du sie festhältst. Schau nur zu.
+
+Stylogomphus albistylus:
+  colours: [black, green, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: tiny black clubtail with green eyes, thin pale rings and white tail appendages
+
+Stylurus plagiatus:
+  colours: [green, orange, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: long grey-green clubtail with blue eyes and a rusty orange club, hanging from a leaf

@@ -20,3 +20,210 @@ Lestidae:
     es: Muchos de estos caballitos descansan con las alas entreabiertas. Se cuelgan de los juncos en charcas y pantanos y atrapan mosquitas. Las hembras meten los huevos en los tallos, a menudo muy por encima del agua.
     de: Viele Teichjungfern ruhen mit halb geöffneten Flügeln. Sie hängen an Binsen rund um Teiche und Sümpfe und fangen kleine Fliegen. Die Weibchen stechen ihre Eier in Stängel, oft weit über dem Wasser.
   look: slender metallic green or bronze damselfly hanging on a stem with wings half open
+
+Archilestes californicus:
+  colours: [brown, white, blue]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  look: large brown spreadwing with blue eyes, white thorax stripe and pale wing spots
+
+Archilestes grandis:
+  colours: [brown, yellow, green]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: One of North America's biggest damselflies hangs from twigs over slow streams, watching for insects. The female cuts her eggs into branches high above the water, so the hatchlings begin life with a long drop.
+    fr: 'C''est l''une des plus grandes demoiselles d''Amérique du Nord. Elle guette les insectes, suspendue au-dessus des ruisseaux lents. La femelle pond dans des branches bien au-dessus de l''eau : les petits commencent leur vie par un grand plongeon.'
+    es: Es uno de los caballitos más grandes de Norteamérica y acecha insectos colgado sobre arroyos lentos. La hembra mete los huevos en ramas muy por encima del agua, así que las crías empiezan la vida con un gran chapuzón.
+    de: Eine der größten Kleinlibellen Nordamerikas hängt über trägen Bächen und lauert auf Insekten. Das Weibchen sticht seine Eier hoch über dem Wasser in Zweige. So beginnt das Leben der Larven mit einem tiefen Sprung.
+  look: very large damselfly with blue eyes, a bright yellow thorax stripe and spread wings
+
+Austrolestes analis:
+  size: [35, 42]
+  colours: [blue, black, brown]
+  regions: [australia]
+  danger: harmless
+  look: slender bronze-black and pale blue damselfly with thin pale rings and closed wings
+
+Austrolestes colensonis:
+  name:
+    en: New Zealand Blue Damselfly
+  size: [40, 47]
+  colours: [blue, black]
+  regions: [new-zealand-pacific]
+  danger: harmless
+  look: long blue and black ringed damselfly with dark blue eyes and closed wings
+
+Austrolestes leda:
+  size: [33, 38]
+  colours: [blue, black]
+  regions: [australia]
+  danger: harmless
+  behaviour:
+    en: True to its name, this Australian damselfly wanders far from water and turns up in gardens to hunt gnats. You can meet it even on sunny winter days. Unlike many of its relatives, it rests with its wings shut.
+    fr: Cette demoiselle australienne vagabonde loin de l'eau et vient chasser les moucherons dans les jardins. On la croise même par les belles journées d'hiver. Contrairement à beaucoup de lestes, elle se repose les ailes fermées.
+    es: Este caballito australiano vaga lejos del agua y aparece en los jardines cazando mosquitas. Puedes verlo hasta en días soleados de invierno. A diferencia de muchos parientes, descansa con las alas cerradas.
+    de: Diese australische Libelle streift weit vom Wasser umher und jagt Mücken in Gärten. Sogar an sonnigen Wintertagen kannst du ihr begegnen. Anders als viele Verwandte ruht sie mit geschlossenen Flügeln.
+  look: slim pale blue and black ringed damselfly with a blue tip and closed wings
+
+Chalcolestes viridis:
+  name:
+    fr: Leste vert
+  size: [39, 48]
+  colours: [green, brown]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: It hangs in trees beside ponds in late summer and catches small flies. The female lays her eggs under the bark of willow twigs, leaving neat rows of bumps. In spring the young drop into the water below.
+    fr: En fin d'été, il se suspend aux arbres des étangs et attrape des moucherons. La femelle pond sous l'écorce des rameaux de saule, où elle laisse des rangées de petites bosses. Au printemps, les larves se laissent tomber à l'eau.
+    es: A finales del verano se cuelga de los árboles junto a las charcas y atrapa mosquitas. La hembra pone los huevos bajo la corteza de las ramitas de sauce y deja filas de bultitos. En primavera, las crías caen al agua.
+    de: Im Spätsommer hängt sie in Bäumen am Teich und fängt kleine Fliegen. Das Weibchen legt seine Eier unter die Rinde von Weidenzweigen und hinterlässt Reihen kleiner Beulen. Im Frühling fallen die Larven ins Wasser.
+  look: long metallic green damselfly with brown eyes, pale wing spots and no blue powder
+
+Lestes alacer:
+  colours: [brown, blue, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: slender spreadwing with a black central thorax stripe and wide pale blue or tan shoulders
+
+Lestes australis:
+  colours: [brown, blue]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: dark bronze spreadwing with blue eyes, bluish shoulder stripes and a grey tail tip
+
+Lestes barbarus:
+  name:
+    fr: Leste sauvage
+    de: Südliche Binsenjungfer
+  colours: [green, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: pale metallic green spreadwing with cream sides and two-toned brown and white wing spots
+
+Lestes congener:
+  name:
+    fr: Leste tardif
+  colours: [brown, grey, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: When most damselflies have gone, this one still hunts midges around autumn ponds. Its eggs spend the winter inside dry stems under the snow, and survive bitter frost.
+    fr: Quand la plupart des demoiselles ont disparu, celle-ci chasse encore les moucherons autour des étangs d'automne. Ses œufs passent l'hiver dans des tiges sèches sous la neige et résistent aux grands gels.
+    es: Cuando casi todos los caballitos han desaparecido, este sigue cazando mosquitas en las charcas de otoño. Sus huevos pasan el invierno en tallos secos bajo la nieve y resisten fuertes heladas.
+    de: Wenn die meisten Kleinlibellen verschwunden sind, jagt diese noch Mücken an herbstlichen Teichen. Ihre Eier überwintern in trockenen Stängeln unter dem Schnee und überstehen bitteren Frost.
+  look: dark bronze spreadwing with blue eyes and small dark spots low on the pale thorax
+
+Lestes disjunctus:
+  name:
+    fr: Leste disjoint
+  colours: [black, blue, grey]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: dark spreadwing with blue eyes and a powdery grey-blue thorax and tail tip
+
+Lestes dryas:
+  name:
+    fr: Leste dryade
+    de: Glänzende Binsenjungfer
+  colours: [green, blue]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Pools that dry up in summer suit this glittering midge hunter, because no fish can live in them. Its eggs wait in rushes until the water returns. The young then race to grow up in just a few weeks.
+    fr: Les mares qui s'assèchent en été conviennent à ce brillant chasseur de moucherons, car aucun poisson n'y vit. Ses œufs attendent dans les joncs le retour de l'eau. Les larves se dépêchent alors de grandir en quelques semaines.
+    es: A este reluciente cazador de mosquitas le convienen las charcas que se secan en verano, porque no tienen peces. Sus huevos esperan en los juncos a que vuelva el agua. Luego las crías crecen a toda prisa en pocas semanas.
+    de: Tümpel, die im Sommer austrocknen, sind ideal für diese glitzernde Mückenjägerin, denn dort leben keine Fische. Ihre Eier warten in Binsen, bis das Wasser zurückkommt. Dann wachsen die Larven in wenigen Wochen heran.
+  look: stocky brilliant metallic green spreadwing with blue eyes and powdery blue base and tip
+
+Lestes eurinus:
+  colours: [green, blue, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: large sturdy metallic green spreadwing with amber-tinted wings and blue eyes
+
+Lestes forcipatus:
+  colours: [black, grey, blue]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: dark spreadwing with blue eyes and heavy blue-grey powder on the thorax and tip
+
+Lestes inaequalis:
+  name:
+    fr: Leste inégal
+  colours: [green, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: large bright metallic green spreadwing with plain yellow thorax sides and blue-green eyes
+
+Lestes rectangularis:
+  name:
+    fr: Leste élancé
+  colours: [brown, blue, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: The male's body is so long that his wings reach only about halfway down it. He hangs in shady plants near ponds and snaps up small flies. The female lays her eggs alone, in reed leaves above the water.
+    fr: Le corps du mâle est si long que ses ailes n'en atteignent guère que la moitié. Il se suspend à l'ombre près des étangs et happe des moucherons. La femelle pond seule, dans les feuilles des roseaux au-dessus de l'eau.
+    es: El cuerpo del macho es tan largo que las alas le llegan poco más allá de la mitad. Se cuelga a la sombra cerca de los estanques y atrapa mosquitas. La hembra pone los huevos sola, en hojas de junco sobre el agua.
+    de: Das Männchen ist so lang, dass seine Flügel nur etwa bis zur Körpermitte reichen. Es hängt im Schatten an Teichen und schnappt kleine Fliegen. Das Weibchen legt seine Eier allein in Schilfblätter über dem Wasser.
+  look: extremely long thin dark damselfly with blue eyes, yellow sides and short half-open wings
+
+Lestes sponsa:
+  name:
+    fr: Leste fiancé
+  colours: [green, blue]
+  regions: [europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: This shiny green damselfly flutters among rushes in high summer, feeding on small flies. Pairs sometimes climb down a stem together to lay eggs underwater, wrapped in a silvery film of air.
+    fr: En plein été, ce leste vert brillant volette parmi les joncs et mange des moucherons. Les couples descendent parfois ensemble le long d'une tige pour pondre sous l'eau, enveloppés d'un film d'air argenté.
+    es: En pleno verano, este caballito verde brillante revolotea entre los juncos comiendo mosquitas. A veces la pareja baja por un tallo para poner los huevos bajo el agua, envuelta en una capa de aire plateada.
+    de: Im Hochsommer flattert diese grün glänzende Libelle durch die Binsen und frisst kleine Fliegen. Manchmal steigen Paare zur Eiablage an einem Halm unter Wasser, umhüllt von einer silbrigen Luftschicht.
+  look: metallic green damselfly with blue eyes, powder-blue base and tip, and half-open wings
+
+Lestes unguiculatus:
+  name:
+    fr: Leste onguiculé
+  colours: [brown, green, blue]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: bronze-green spreadwing with blue eyes, pale-ended wing spots and a grey tail tip
+
+Lestes vigilax:
+  colours: [green, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: long thin metallic green spreadwing with reddish-brown shoulder stripe and grey tip
+
+Lestes virens:
+  name:
+    fr: Leste verdoyant
+    de: Kleine Binsenjungfer
+  colours: [green, blue]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: small metallic green spreadwing with yellow behind the head and a powder-blue tip
+
+Sympecma fusca:
+  name:
+    fr: Leste brun
+    de: Gemeine Winterlibelle
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: This damselfly spends the winter as an adult, clinging to a dry stem even when covered in frost. Its brown colours hide it perfectly. On the first warm days of spring it hunts gnats and heads for reedy ponds.
+    fr: Ce leste passe l'hiver à l'état adulte, accroché à une tige sèche, même couvert de givre. Sa couleur brune le cache à merveille. Dès les premiers beaux jours, il chasse les moucherons et gagne les étangs à roseaux.
+    es: Este caballito pasa el invierno como adulto, agarrado a un tallo seco aunque lo cubra la escarcha. Su color pardo lo oculta a la perfección. En los primeros días templados caza mosquitas y vuela a las charcas con juncos.
+    de: Diese Libelle überwintert ausgewachsen an einem trockenen Halm, selbst wenn Raureif sie bedeckt. Ihr Braun tarnt sie perfekt. An den ersten warmen Tagen jagt sie Mücken und fliegt zu schilfigen Teichen.
+  look: pale brown damselfly with bronze torpedo marks, wings closed to one side, on dry stems
+
+Sympecma paedisca:
+  name:
+    fr: Leste enfant
+    de: Sibirische Winterlibelle
+  colours: [brown]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: straw-brown damselfly with closed wings and a bulge on the dark thorax stripe

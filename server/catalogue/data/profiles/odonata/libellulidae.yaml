@@ -26,3 +26,859 @@ Libellulidae:
     de: Die meisten Segellibellen spähen von einem sonnigen Sitzplatz am Wasser, schnappen ein Insekt und kehren zurück. Die Männchen sind oft bunter als die Weibchen. Die Larven jagen unter Wasser mit einer Lippe, die blitzschnell vorschießt.
   look: stout red, blue or brown dragonfly perched on a stick with wings held flat
   larvaLook: squat brown underwater nymph or empty skin with big eyes, wing buds and long legs
+
+Brachymesia furcata:
+  colours: [red, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: The male picks a twig sticking out of a warm pond and perches at the very end, like a red flag. He makes fast, low flights over the water and feeds on small flying insects.
+    fr: Le mâle choisit une brindille qui dépasse d'un étang chaud et se pose tout au bout, comme un drapeau rouge. Il fait de rapides sorties au ras de l'eau et se nourrit de petits insectes volants.
+    es: El macho elige una ramita que asoma de un estanque cálido y se posa en la punta, como una bandera roja. Hace vuelos rápidos a ras del agua y come pequeños insectos voladores.
+    de: Das Männchen wählt einen Zweig, der aus einem warmen Teich ragt, und sitzt ganz vorn wie ein rotes Fähnchen. Es fliegt schnell und tief übers Wasser und frisst kleine Fluginsekten.
+  look: dragonfly with short bright red abdomen, plain olive-brown thorax and small amber hindwing bases
+
+Brachymesia gravida:
+  colours: [black, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Each wing has a dark smudge and a bright white dot near its tip. These dragonflies line up on wires and twig tips near lakes and coasts, all facing into the wind, and take off after midges.
+    fr: Chaque aile porte une tache sombre et un point blanc vif près du bout. Ces libellules s'alignent sur les fils et les brindilles près des lacs et des côtes, face au vent, et décollent après les moucherons.
+    es: Cada ala tiene un borrón oscuro y un punto blanco cerca de la punta. Estas libélulas se alinean en cables y ramitas cerca de lagos y costas, de cara al viento, y despegan tras las mosquitas.
+    de: Jeder Flügel hat einen dunklen Klecks und nahe der Spitze einen weißen Punkt. Diese Libellen reihen sich an Seen und Küsten auf Drähten und Zweigen auf, alle gegen den Wind, und starten zur Mückenjagd.
+  look: slender dark dragonfly with a black blotch and a bright white spot on each wing
+
+Brachythemis contaminata:
+  colours: [orange, brown]
+  regions: [southern-asia]
+  danger: harmless
+  behaviour:
+    en: This orange jewel lives even beside dirty drains, where few other dragonflies can. It flies just above the water in Asian towns and fields, and keeps hunting midges after sunset.
+    fr: Ce bijou orange vit même près des fossés sales, là où peu de libellules survivent. Il vole au ras de l'eau dans les villes et les campagnes d'Asie et chasse encore les moucherons après le coucher du soleil.
+    es: Esta joya naranja vive incluso junto a desagües sucios, donde pocas libélulas aguantan. Vuela a ras del agua en ciudades y campos de Asia, y sigue cazando mosquitas tras la puesta de sol.
+    de: Dieses orange Juwel lebt sogar an schmutzigen Gräben, wo es kaum andere Libellen aushalten. Es fliegt in Asiens Städten und Feldern dicht übers Wasser und jagt noch nach Sonnenuntergang Mücken.
+  look: small orange dragonfly with broad orange wing patches; females pale yellow with clear wings
+
+Celithemis elisa:
+  name:
+    fr: Célithème indienne
+  colours: [red, black, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: A row of little hearts runs down its back, red on males and yellow on females. It balances on grass tips in meadows near ponds, swinging in the breeze until a small insect flies by.
+    fr: Une rangée de petits cœurs orne son dos, rouges chez le mâle et jaunes chez la femelle. Elle se balance au bout des herbes, dans les prés proches des étangs, jusqu'à ce qu'un petit insecte passe.
+    es: Una fila de corazoncitos le recorre el dorso, rojos en el macho y amarillos en la hembra. Se mece en la punta de las hierbas, en prados cercanos a estanques, hasta que pasa un insecto pequeño.
+    de: Eine Reihe kleiner Herzen ziert ihren Rücken, rot beim Männchen und gelb beim Weibchen. Sie schaukelt auf Grasspitzen in Wiesen nahe Teichen, bis ein kleines Insekt vorbeifliegt.
+  look: small dragonfly with red or yellow hearts along the abdomen and dark-spotted wings
+
+Celithemis eponina:
+  colours: [orange, brown, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Dressed in Halloween orange and black, it clings to the very tip of a grass stem and waves in the wind like a flag. It flutters over marshes and fields like a butterfly, catching small insects.
+    fr: Vêtue d'orange et de noir comme pour Halloween, elle s'agrippe tout au bout d'une herbe et flotte au vent comme un fanion. Elle papillonne sur les marais et les champs en attrapant de petits insectes.
+    es: Vestida de naranja y negro como en Halloween, se agarra a la punta de una hierba y ondea al viento como un banderín. Revolotea como una mariposa por pantanos y campos, atrapando insectos pequeños.
+    de: In Halloween-Orange und Schwarz sitzt sie ganz oben auf einem Halm und weht im Wind wie ein Wimpel. Sie gaukelt wie ein Falter über Sümpfe und Felder und fängt kleine Insekten.
+  look: dragonfly with orange wings crossed by dark brown bands, on a tall stem tip
+
+Celithemis fasciata:
+  colours: [black, blue]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Black blots cover its wings, as if a pen had leaked on them. It perches on the tips of rushes around clear ponds and swivels in the breeze like a weathervane, watching for gnats.
+    fr: Ses ailes sont couvertes de taches noires, comme si un stylo avait fui dessus. Posée au bout des joncs des étangs clairs, elle tourne au vent comme une girouette en guettant les moucherons.
+    es: Tiene las alas llenas de manchas negras, como si les hubiera caído tinta. Se posa en la punta de los juncos de estanques limpios y gira con la brisa como una veleta, atenta a las mosquitas.
+    de: Schwarze Kleckse bedecken ihre Flügel, als wäre ein Füller ausgelaufen. Sie sitzt auf Binsenspitzen an klaren Teichen, dreht sich im Wind wie eine Wetterfahne und späht nach Mücken.
+  look: small blue-black dragonfly with bold black blotches and tips on clear wings
+
+Crocothemis erythraea:
+  name:
+    fr: Libellule écarlate
+    es: Libélula escarlata
+  colours: [red]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  danger: harmless
+  behaviour:
+    en: The male is scarlet all over, from his eyes to his legs, while the female is sandy brown. He hunts flies from stems by sunny ponds. As summers grow warmer, this lover of heat is spreading north through Europe.
+    fr: Le mâle est écarlate des yeux jusqu'aux pattes, tandis que la femelle est couleur sable. Il chasse les mouches depuis les tiges des mares ensoleillées. Avec les étés plus chauds, cette libellule gagne le nord de l'Europe.
+    es: El macho es escarlata de los ojos a las patas, y la hembra, de color arena. Caza moscas desde los tallos de las charcas soleadas. Con los veranos más cálidos, se está extendiendo hacia el norte de Europa.
+    de: Das Männchen ist von den Augen bis zu den Beinen feuerrot, das Weibchen sandbraun. Es jagt Fliegen von Halmen an sonnigen Teichen. Weil die Sommer wärmer werden, breitet sich die Art in Europa nach Norden aus.
+  look: entirely scarlet dragonfly with broad flat abdomen, red legs and amber hindwing bases
+
+Crocothemis servilia:
+  colours: [red]
+  regions: [eastern-north-america, central-america, north-africa-middle-east, northern-asia, southern-asia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: A thin black line runs down the back of this red hunter of small insects. It perches by rice fields and park ponds across Asia. People carried it by accident to Florida and Hawaii, probably on water plants.
+    fr: Un fin trait noir parcourt le dos de cette chasseuse d'insectes toute rouge. Elle se pose près des rizières et des bassins dans toute l'Asie. Elle est arrivée par accident en Floride et à Hawaï, sans doute avec des plantes aquatiques.
+    es: Una fina línea negra recorre el dorso de esta roja cazadora de insectos. Se posa junto a arrozales y estanques de Asia. Llegó por accidente a Florida y Hawái, probablemente con plantas acuáticas.
+    de: Eine dünne schwarze Linie läuft über den Rücken dieser roten Insektenjägerin. Sie sitzt an Reisfeldern und Parkteichen Asiens. Nach Florida und Hawaii kam sie aus Versehen, wohl mit Wasserpflanzen.
+  look: bright red dragonfly with a thin black line down the abdomen; females golden yellow
+
+Diplacodes bipunctata:
+  colours: [red, yellow, black]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Small as it is, this dragonfly has crossed the sea to many Pacific islands. It perches low on grass or bare ground near swamps and pops up after gnats. Two dark dots mark each side of its chest.
+    fr: Malgré sa petite taille, cette libellule a traversé la mer jusqu'à de nombreuses îles du Pacifique. Posée dans l'herbe ou au sol près des marais, elle bondit sur les moucherons. Deux points sombres marquent chaque côté de son thorax.
+    es: Aunque es pequeña, ha cruzado el mar hasta muchas islas del Pacífico. Se posa en la hierba baja o en el suelo cerca de los pantanos y salta tras las mosquitas. Tiene dos puntos oscuros a cada lado del tórax.
+    de: So klein sie ist, hat sie doch übers Meer viele Pazifikinseln erreicht. Sie sitzt tief im Gras oder am Boden nahe Sümpfen und schnellt Mücken nach. Zwei dunkle Punkte zieren jede Brustseite.
+  look: small orange-red or yellow dragonfly with black abdominal marks and two dark thorax spots
+
+Diplacodes haematodes:
+  size: [30, 36]
+  colours: [red]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Hot stones beside Australian creeks are this dragonfly's favourite seats. The male is pure scarlet, while the sandy female blends into the ground. Both zip up after tiny flies and settle straight back down.
+    fr: Les pierres brûlantes des ruisseaux australiens sont ses sièges préférés. Le mâle est tout écarlate, tandis que la femelle couleur sable se fond dans le sol. Tous deux jaillissent sur un moucheron et se reposent aussitôt.
+    es: Las piedras calientes de los arroyos australianos son su asiento favorito. El macho es todo escarlata, y la hembra, color arena, se confunde con el suelo. Ambos saltan tras las mosquitas y enseguida vuelven a posarse.
+    de: Heiße Steine an australischen Bächen sind ihre Lieblingssitze. Das Männchen ist rein scharlachrot, das sandfarbene Weibchen verschmilzt mit dem Boden. Beide flitzen winzigen Fliegen nach und landen sofort wieder.
+  look: small unmarked scarlet dragonfly with amber wing bases on rocks; females yellow with brown wingtips
+
+Diplacodes trivialis:
+  colours: [blue, green, black]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Look down to find this little dragonfly, for it hardly ever flies above your knees. It sits on paths, lawns and dry rice fields, hopping up after gnats. Males turn from yellow-green to chalky blue.
+    fr: 'Baisse les yeux pour trouver cette petite libellule : elle vole rarement plus haut que tes genoux. Posée sur les chemins, les pelouses et les rizières sèches, elle saute sur les moucherons. Les mâles passent du vert-jaune au bleu craie.'
+    es: Mira al suelo para encontrarla, porque rara vez vuela por encima de tus rodillas. Se posa en caminos, céspedes y arrozales secos y salta tras las mosquitas. Los machos pasan del verde amarillento al azul tiza.
+    de: Schau nach unten, denn diese kleine Libelle fliegt selten höher als deine Knie. Sie sitzt auf Wegen, Rasen und trockenen Reisfeldern und hüpft Mücken nach. Die Männchen färben sich von Gelbgrün zu Kreideblau.
+  look: small powder-blue or yellow-green and black dragonfly with pale tail appendages, on the ground
+
+Dythemis fugax:
+  colours: [black, white, red]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Its tail is chequered black and white like a racing flag. It balances on top of tall stalks near rivers and ponds in dry country, often tail up, and races off after small insects.
+    fr: Son corps est à damier noir et blanc, comme un drapeau de course. Elle se tient en équilibre au sommet des tiges, près des rivières et des étangs des régions sèches, et démarre en trombe après les petits insectes.
+    es: Su cola es a cuadros blancos y negros, como una bandera de carreras. Hace equilibrio en tallos altos cerca de ríos y estanques de tierras secas y arranca tras los insectos pequeños.
+    de: Ihr Hinterleib ist schwarz-weiß kariert wie eine Zielflagge. Sie balanciert auf hohen Stängeln an Flüssen und Teichen trockener Gegenden und rast kleinen Insekten nach.
+  look: dragonfly with black and white chequered abdomen, reddish face and large brown wing bases
+
+Dythemis velox:
+  colours: [black, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: It perches with its tail up and wings forward, like a sprinter waiting for the starting gun. Then off it goes after a passing fly. Look on twig tips along streams and lake shores.
+    fr: Elle se pose le corps levé et les ailes en avant, comme un coureur qui attend le départ. Puis elle s'élance sur une mouche de passage. Cherche-la au bout des brindilles, le long des ruisseaux et des lacs.
+    es: Se posa con la cola alta y las alas hacia delante, como un corredor que espera la salida. Y entonces arranca tras una mosca. Búscala en las puntas de las ramitas junto a arroyos y lagos.
+    de: Sie sitzt mit erhobenem Hinterleib und vorgestreckten Flügeln da wie ein Läufer vor dem Startschuss. Dann saust sie einer Fliege nach. Such sie auf Zweigspitzen an Bächen und Seeufern.
+  look: slim black dragonfly with pale streaks, a white tail spot and dark wingtips held forward
+
+Erythemis collocata:
+  colours: [blue, green]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Blue males and green females look like two different kinds of dragonfly. Both lie low on the bank or on floating leaves in western North America, then pounce on damselflies and other insects.
+    fr: Mâles bleus et femelles vertes semblent appartenir à deux espèces. Dans l'Ouest américain, tous se tapissent sur la berge ou les feuilles flottantes, puis bondissent sur des demoiselles et d'autres insectes.
+    es: Los machos azules y las hembras verdes parecen dos especies distintas. En el oeste de Norteamérica, ambos se agazapan en la orilla o en hojas flotantes y saltan sobre caballitos del diablo y otros insectos.
+    de: Blaue Männchen und grüne Weibchen wirken wie zwei verschiedene Arten. Beide ducken sich im Westen Nordamerikas ans Ufer oder auf Schwimmblätter und stürzen sich auf Kleinlibellen und andere Insekten.
+  look: stocky powder-blue dragonfly with green face and dark appendages; females green with a dark line
+
+Erythemis simplicicollis:
+  colours: [green, blue]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: This bold hunter waits on the ground near ponds and will tackle prey as big as itself. It may follow you to grab the insects that your feet stir up. Males start out grass green and slowly turn blue.
+    fr: Cette chasseuse hardie guette au sol près des étangs et s'attaque à des proies aussi grosses qu'elle. Elle te suit parfois pour saisir les insectes que tes pas dérangent. Les mâles, d'abord vert pré, deviennent peu à peu bleus.
+    es: Esta cazadora audaz espera en el suelo cerca de los estanques y se atreve con presas de su tamaño. Puede seguirte para atrapar los insectos que levantas al andar. Los machos empiezan siendo verdes y poco a poco se vuelven azules.
+    de: Diese kühne Jägerin lauert am Boden nahe Teichen und packt Beute, die so groß ist wie sie selbst. Manchmal folgt sie dir und fängt, was deine Füße aufscheuchen. Die Männchen sind erst grasgrün und werden langsam blau.
+  look: grass-green dragonfly with black-banded abdomen, or powder-blue male with green face and white tip
+
+Erythemis vesiculosa:
+  colours: [green, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Leaf green from its face to its banded tail, it vanishes in the grass by tropical ponds. From there it ambushes butterflies and other dragonflies. Unlike some close cousins, the male never turns blue.
+    fr: Vert feuille de la face jusqu'à son corps rayé, elle disparaît dans l'herbe des mares tropicales. De là, elle surprend papillons et libellules. Contrairement à certains proches cousins, le mâle ne devient jamais bleu.
+    es: Verde hoja desde la cara hasta la cola rayada, desaparece entre la hierba de las charcas tropicales. Desde allí embosca a mariposas y otras libélulas. A diferencia de algunos primos, el macho nunca se vuelve azul.
+    de: Blattgrün vom Gesicht bis zum gebänderten Hinterleib verschwindet sie im Gras tropischer Teiche. Von dort überfällt sie Falter und andere Libellen. Anders als bei nahen Verwandten wird das Männchen nie blau.
+  look: large bright green dragonfly with a slender black-banded abdomen and pale tip
+
+Erythrodiplax berenice:
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Hardly any dragonfly can grow up in seawater, but this one can. It lives in salt marshes and mangroves, catching small flies from low stems. Its young even survive in pools saltier than the ocean.
+    fr: Presque aucune libellule ne peut grandir dans l'eau de mer, mais celle-ci y parvient. Elle vit dans les marais salés et les mangroves, où elle attrape des moucherons. Ses larves survivent même dans des mares plus salées que l'océan.
+    es: Casi ninguna libélula puede crecer en agua de mar, pero esta sí. Vive en marismas y manglares, donde caza mosquitas desde tallos bajos. Sus crías sobreviven hasta en charcas más saladas que el océano.
+    de: Kaum eine Libelle kann in Meerwasser aufwachsen, diese aber schon. Sie lebt in Salzwiesen und Mangroven und fängt kleine Fliegen. Ihre Larven überleben sogar in Tümpeln, die salziger sind als der Ozean.
+  look: small slim blue-black dragonfly; females with tiger-striped thorax and orange-topped abdomen, in salt marsh
+
+Erythrodiplax minuscula:
+  colours: [blue, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: You could easily step past this midget in the grass beside a pond. It keeps close to the ground and makes short hops after gnats. Males start out yellow-brown and become dusted with blue.
+    fr: Tu pourrais passer sans voir cette naine dans l'herbe au bord d'un étang. Elle reste près du sol et fait de petits bonds après les moucherons. Les mâles, d'abord brun-jaune, se poudrent ensuite de bleu.
+    es: Es fácil pasar de largo junto a esta enanita entre la hierba de un estanque. Se queda cerca del suelo y da vuelos cortos tras las mosquitas. Los machos empiezan siendo amarillentos y luego se empolvan de azul.
+    de: An diesem Winzling im Gras am Teich läufst du leicht vorbei. Er bleibt dicht am Boden und macht kurze Hüpfer nach Mücken. Die Männchen sind erst gelbbraun und werden dann blau bepudert.
+  look: tiny powder-blue dragonfly with a black tail end and white appendages; females yellow-brown
+
+Erythrodiplax umbrata:
+  colours: [black, brown]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Each of the male's wings has a black band, as if painted with one stroke of a brush. It hunts small insects around rain pools in tropical America. Adults can wait out the dry season among trees until the rain returns.
+    fr: Chaque aile du mâle porte une bande noire, comme peinte d'un coup de pinceau. Il chasse de petits insectes autour des mares de pluie d'Amérique tropicale. Les adultes peuvent passer la saison sèche parmi les arbres en attendant la pluie.
+    es: Cada ala del macho lleva una banda negra, como pintada de un brochazo. Caza insectos pequeños en los charcos de lluvia de la América tropical. Los adultos pueden pasar la estación seca entre los árboles hasta que vuelve a llover.
+    de: Jeder Flügel des Männchens trägt ein schwarzes Band wie von einem Pinselstrich. Es jagt kleine Insekten an Regentümpeln im tropischen Amerika. Die Trockenzeit können die Tiere zwischen Bäumen abwarten, bis es wieder regnet.
+  look: dark olive dragonfly with a broad black band across each wing; females tan with dark tips
+
+Ladona deplanata:
+  colours: [blue, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: One of the first dragonflies of spring, it presses itself against sunny paths and tree trunks to warm up. It hunts small flies near sandy ponds. By the time summer is hot, it has gone.
+    fr: Parmi les premières libellules du printemps, elle se plaque sur les chemins et les troncs ensoleillés pour se réchauffer. Elle chasse les moucherons près des étangs sableux. Quand l'été devient chaud, elle a déjà disparu.
+    es: Es de las primeras libélulas de la primavera, y se pega a caminos y troncos soleados para calentarse. Caza mosquitas cerca de estanques arenosos. Cuando aprieta el verano, ya ha desaparecido.
+    de: Als eine der ersten Frühlingslibellen drückt sie sich zum Aufwärmen an sonnige Wege und Stämme. Sie jagt kleine Fliegen an sandigen Teichen. Wenn der Sommer heiß wird, ist sie schon verschwunden.
+  look: small stocky dark blue or brown dragonfly with dark streaks at wing bases, on ground
+
+Ladona julia:
+  name:
+    fr: Libellule julienne
+  colours: [white, black, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Two white bars on its shoulders look like a corporal's stripes. Dozens bask together on rocks and tracks by northern lakes. They often follow hikers, snapping up the mosquitoes and deer flies around them.
+    fr: Deux barres blanches sur ses épaules rappellent des galons de caporal. Par dizaines, ces libellules se chauffent sur les rochers et les chemins près des lacs du Nord. Elles suivent souvent les marcheurs pour happer moustiques et taons.
+    es: Dos barras blancas en los hombros parecen los galones de un cabo. Toman el sol por docenas en rocas y caminos junto a los lagos del norte. Suelen seguir a los caminantes para atrapar los mosquitos y tábanos que los rondan.
+    de: Zwei weiße Schulterbalken erinnern an die Streifen einer Uniform. Zu Dutzenden sonnen sich die Tiere auf Felsen und Wegen an nördlichen Seen. Oft folgen sie Wanderern und schnappen die Mücken und Bremsen um sie herum.
+  look: stocky dark dragonfly with two chalky white shoulder bars and a white abdomen base
+
+Leucorrhinia hudsonica:
+  name:
+    fr: Leucorrhine hudsonienne
+  colours: [black, red, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This little white-faced dragonfly lives in cold bogs as far north as Alaska. It appears soon after the ice melts. Between midge hunts it warms up on logs and pale stones, or on a light shirt.
+    fr: Cette petite libellule à face blanche vit dans les tourbières froides, jusqu'en Alaska. Elle apparaît peu après la fonte des glaces. Entre deux chasses aux moucherons, elle se réchauffe sur un tronc, une pierre ou une chemise claire.
+    es: Esta pequeña libélula de cara blanca vive en turberas frías, hasta en Alaska. Aparece poco después del deshielo. Entre cacerías de mosquitas se calienta en troncos, en piedras o en una camisa clara.
+    de: Diese kleine Libelle mit dem weißen Gesicht lebt in kalten Mooren bis hinauf nach Alaska. Sie erscheint bald nach der Eisschmelze. Zwischen Mückenjagden wärmt sie sich auf Stämmen, Steinen oder einem hellen Hemd.
+  look: small black dragonfly with white face and a row of red or yellow dorsal spots
+
+Leucorrhinia intacta:
+  name:
+    fr: Leucorrhine mouchetée
+  colours: [black, white, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: A snow-white face at one end and a yellow dot at the other make this one easy to name. In early summer it sits on lily pads and catches midges. Youngsters have a whole row of dots, which fade in males.
+    fr: 'Une face blanc neige à un bout, un point jaune à l''autre : elle est facile à reconnaître. En début d''été, elle guette les moucherons sur les nénuphars. Les jeunes ont toute une rangée de points, qui s''effacent chez les mâles.'
+    es: Una cara blanca en un extremo y un punto amarillo en el otro la hacen fácil de reconocer. A principios del verano caza mosquitas desde los nenúfares. Las jóvenes tienen toda una fila de puntos, que se borran en los machos.
+    de: 'Vorn ein schneeweißes Gesicht, hinten ein gelber Punkt: So ist sie leicht zu erkennen. Im Frühsommer fängt sie von Seerosenblättern aus Mücken. Junge Tiere haben eine ganze Punktreihe, die bei Männchen verblasst.'
+  look: small black dragonfly with a white face and one yellow dot near the tail
+
+Libellula croceipennis:
+  colours: [red, orange]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: The male is so red that he seems to be lit from inside. He guards a sunny patch on a shady creek and swoops on passing insects. Garden ponds sometimes get a visit too.
+    fr: Le mâle est si rouge qu'il semble éclairé de l'intérieur. Il garde un coin de soleil sur un ruisseau ombragé et fond sur les insectes de passage. Il visite parfois aussi les bassins de jardin.
+    es: El macho es tan rojo que parece encendido por dentro. Defiende un claro de sol en un arroyo sombreado y cae sobre los insectos que pasan. A veces visita también los estanques de jardín.
+    de: Das Männchen ist so rot, als leuchte es von innen. Es bewacht einen Sonnenfleck an einem schattigen Bach und stößt auf vorbeifliegende Insekten herab. Manchmal besucht es auch Gartenteiche.
+  look: large glowing red dragonfly with a broad abdomen and amber only at the wing bases
+
+Libellula cyanea:
+  colours: [blue, white, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: A bright white spot near each wing tip twinkles like a sequin when it flies. It hunts small insects around grassy ponds and marshes. Brown females have the same sparkles as the blue males.
+    fr: Près du bout de chaque aile, un point blanc scintille en vol comme une paillette. Elle chasse de petits insectes autour des étangs herbeux et des marais. Les femelles brunes ont les mêmes paillettes que les mâles bleus.
+    es: Un punto blanco cerca de la punta de cada ala centellea al volar como una lentejuela. Caza insectos pequeños en estanques con hierba y pantanos. Las hembras pardas brillan igual que los machos azules.
+    de: Ein weißer Fleck nahe jeder Flügelspitze glitzert im Flug wie eine Paillette. Sie jagt kleine Insekten an grasigen Teichen und Sümpfen. Die braunen Weibchen funkeln genauso wie die blauen Männchen.
+  look: blue or brown and yellow dragonfly with a white and black spot on each wing
+
+Libellula depressa:
+  name:
+    fr: Libellule déprimée
+  colours: [blue, yellow, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: This wide, flat dragonfly is often the first to move into a new garden pond. It chases insects from a stick and keeps coming back to it. The golden female can be mistaken for a hornet, but she has no sting.
+    fr: Large et plate, elle est souvent la première à s'installer dans une nouvelle mare de jardin. Elle poursuit les insectes depuis un bâton et y revient sans cesse. On peut prendre la femelle dorée pour un frelon, mais elle n'a pas de dard.
+    es: Ancha y plana, suele ser la primera en instalarse en un estanque nuevo. Persigue insectos desde un palo al que vuelve una y otra vez. La hembra dorada puede parecer un avispón, pero no tiene aguijón.
+    de: Diese breite, flache Libelle zieht oft als Erste an einem neuen Gartenteich ein. Sie jagt Insekten von einem Stock aus und kehrt immer wieder dorthin zurück. Das goldene Weibchen ähnelt einer Hornisse, hat aber keinen Stachel.
+  look: dragonfly with very broad flat blue or golden abdomen, yellow side spots and dark wing bases
+
+Libellula forensis:
+  colours: [black, white, brown]
+  regions: [western-north-america]
+  danger: harmless
+  behaviour:
+    en: Two black blotches on each wing make eight, with white ones added like splashes of paint. It hunts flying insects by muddy ponds and lakes in western North America. Its young lurk in the mud at the bottom.
+    fr: Deux taches noires par aile, cela fait huit, avec du blanc en plus comme des éclaboussures de peinture. Elle chasse les insectes près des étangs vaseux de l'Ouest américain. Ses larves se tapissent dans la vase du fond.
+    es: Dos manchas negras en cada ala suman ocho, con otras blancas como salpicaduras de pintura. Caza insectos junto a estanques y lagos lodosos del oeste de Norteamérica. Sus crías acechan en el lodo del fondo.
+    de: Zwei schwarze Flecken pro Flügel ergeben acht, dazu kommen weiße wie Farbspritzer. Sie jagt Insekten an schlammigen Teichen und Seen im Westen Nordamerikas. Ihre Larven lauern im Schlamm am Grund.
+  look: dragonfly with two black patches and white spots on each wing, wingtips clear
+
+Libellula fulva:
+  name:
+    fr: Libellule fauve
+  colours: [blue, orange, black]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: 'Bright orange when young, the male later turns powder blue. He hunts insects from reeds along slow rivers. Dark scuffs on his sides show that he has mated: the female''s feet rubbed the powder off.'
+    fr: 'Orange vif dans sa jeunesse, le mâle devient ensuite bleu poudré. Il chasse les insectes depuis les roseaux des rivières lentes. Des traces sombres sur ses flancs montrent qu''il s''est accouplé : les pattes de la femelle ont effacé la poudre.'
+    es: 'Naranja brillante de joven, el macho se vuelve después azul. Caza insectos desde los juncos de los ríos lentos. Unas rozaduras oscuras en sus costados indican que se ha apareado: las patas de la hembra le quitaron el polvillo azul.'
+    de: 'Jung ist das Männchen leuchtend orange, später puderblau. Es jagt vom Schilf träger Flüsse aus Insekten. Dunkle Kratzer an den Seiten verraten, dass es sich gepaart hat: Die Füße des Weibchens haben den Puder abgerieben.'
+  look: blue dragonfly with black tip and grey-blue eyes; young orange with black stripe and smoky wingtips
+
+Libellula incesta:
+  name:
+    fr: Libellule voluptueuse
+  colours: [blue, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: The old male looks as if he had been dipped in dark blue ink. He guards a twig at the edge of a woodland pond, rushing out at flies and rivals. Youngsters are brown with yellow stripes.
+    fr: Le vieux mâle semble trempé dans l'encre bleu nuit. Il garde une brindille au bord d'un étang forestier et se rue sur les mouches et les rivaux. Les jeunes sont bruns à rayures jaunes.
+    es: El macho adulto parece bañado en tinta azul oscura. Vigila desde una ramita en la orilla de un estanque del bosque y se lanza contra moscas y rivales. Los jóvenes son pardos con rayas amarillas.
+    de: Das alte Männchen sieht aus wie in dunkelblaue Tinte getaucht. Es bewacht einen Zweig am Waldteich und stürzt sich auf Fliegen und Rivalen. Junge Tiere sind braun mit gelben Streifen.
+  look: slender uniformly dark slate-blue dragonfly with dark eyes and clear wings; females brown
+
+Libellula luctuosa:
+  name:
+    fr: Libellule mélancolique
+  colours: [black, white, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Big black patches on its wings make it look as if it wore a cloak. It flaps slowly over ponds and summer meadows, catching small insects. Only the males add a frosty white band to each wing.
+    fr: Avec ses grandes taches noires sur les ailes, elle semble porter une cape. Elle vole lentement sur les étangs et les prés d'été en attrapant de petits insectes. Seuls les mâles ont en plus une bande blanc givré sur chaque aile.
+    es: Con sus grandes manchas negras en las alas parece llevar capa. Aletea despacio sobre estanques y prados en verano, atrapando insectos pequeños. Solo los machos añaden una banda blanca en cada ala.
+    de: Mit den großen schwarzen Flügelflecken sieht sie aus, als trüge sie einen Umhang. Sie flattert langsam über Teiche und Sommerwiesen und fängt kleine Insekten. Nur die Männchen haben dazu auf jedem Flügel ein reifweißes Band.
+  look: dragonfly with broad black wing bases, males with white bands beyond; females yellow-striped
+
+Libellula needhami:
+  colours: [orange, red]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Coastal marshes are the home of this fiery dragonfly, whose young can cope with slightly salty water. Adults hunt flying insects from reed tops. They start out golden yellow, and the males redden with age.
+    fr: Cette libellule flamboyante habite les marais côtiers, et ses larves supportent l'eau un peu salée. Les adultes guettent les insectes du haut des roseaux. Ils sont d'abord jaune d'or, puis les mâles rougissent avec l'âge.
+    es: Esta libélula color de fuego vive en marismas costeras, y sus crías soportan el agua algo salada. Los adultos cazan insectos desde lo alto de los juncos. Empiezan siendo dorados, y los machos enrojecen con la edad.
+    de: Küstensümpfe sind das Zuhause dieser feurigen Libelle, deren Larven leicht salziges Wasser vertragen. Die Erwachsenen jagen von Schilfspitzen aus Insekten. Anfangs sind sie goldgelb, später werden die Männchen rot.
+  look: red-orange or yellow dragonfly with black dorsal stripe and orange-tinted leading wing edges
+
+Libellula pulchella:
+  name:
+    fr: Libellule gracieuse
+  colours: [black, white, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: 'Count the dark spots: three on each wing make twelve. Males grow white ones in between, which flash as they chase each other in loops over a pond. They hunt flying insects from tall stems.'
+    fr: 'Compte les taches sombres : trois par aile, cela fait douze. Les mâles en ont aussi des blanches, qui brillent quand ils se poursuivent en boucles au-dessus de l''étang. Ils guettent les insectes depuis de hautes tiges.'
+    es: 'Cuenta las manchas oscuras: tres en cada ala suman doce. Los machos tienen además otras blancas, que destellan cuando se persiguen dando vueltas sobre el estanque. Cazan insectos desde tallos altos.'
+    de: 'Zähl die dunklen Flecken: Drei auf jedem Flügel ergeben zwölf. Die Männchen haben dazwischen weiße, die aufblitzen, wenn sie einander in Schleifen über den Teich jagen. Auf Insekten lauern sie an hohen Halmen.'
+  look: large dragonfly with three black spots on each wing, males with white spots between
+
+Libellula quadrimaculata:
+  name:
+    fr: Libellule à quatre taches
+    es: Libélula de cuatro manchas
+  colours: [brown, yellow, black]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: It guards a pond or bog pool from a favourite stick, zooming off after midges. In some years it has travelled in swarms of millions. It is also the state insect of Alaska.
+    fr: Elle surveille sa mare ou sa tourbière depuis un bâton favori et fonce sur les moucherons. Certaines années, elle a voyagé en essaims de plusieurs millions. C'est aussi l'insecte emblème de l'Alaska.
+    es: Vigila su charca o turbera desde un palo favorito y sale zumbando tras las mosquitas. Algunos años ha viajado en enjambres de millones. Además, es el insecto oficial de Alaska.
+    de: Von einem Lieblingsstock aus bewacht er seinen Teich oder Moortümpel und saust Mücken nach. In manchen Jahren zog er in Millionenschwärmen umher. Er ist auch das Wappeninsekt von Alaska.
+  look: golden-brown dragonfly with a dark spot midway along each wing and black tapering tip
+
+Libellula saturata:
+  colours: [orange, red]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Even its eyes and wing veins are the colour of fire. It hunts flies and moths from sticks beside warm ponds and streams. In Yellowstone, its young grow up in water heated by hot springs.
+    fr: Même ses yeux et les nervures de ses ailes sont couleur de feu. Elle chasse mouches et papillons depuis un bâton, près des eaux tièdes. À Yellowstone, ses larves grandissent dans l'eau chauffée par les sources thermales.
+    es: Hasta sus ojos y las venas de sus alas son del color del fuego. Caza moscas y polillas desde palos junto a estanques y arroyos cálidos. En Yellowstone, sus crías crecen en agua calentada por fuentes termales.
+    de: Sogar ihre Augen und Flügeladern sind feuerfarben. Von Stöcken an warmen Teichen und Bächen aus jagt sie Fliegen und Falter. Im Yellowstone-Park wachsen ihre Larven in Wasser auf, das heiße Quellen erwärmen.
+  look: large flame-orange dragonfly with the inner half of each wing washed orange
+
+Libellula semifasciata:
+  colours: [orange, brown, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Its wings look brushed with amber and brown watercolours. It hunts insects from tall stems near marshy woodland ponds. In spring it sometimes travels north along the coast and turns up in city parks.
+    fr: Ses ailes semblent peintes à l'aquarelle, d'ambre et de brun. Elle guette les insectes sur de hautes tiges près des mares forestières. Au printemps, elle remonte parfois la côte vers le nord et apparaît dans les parcs des villes.
+    es: Sus alas parecen pintadas con acuarela ámbar y marrón. Caza insectos desde tallos altos cerca de las charcas del bosque. En primavera a veces viaja al norte por la costa y aparece en los parques de las ciudades.
+    de: Ihre Flügel wirken wie mit Wasserfarben in Bernstein und Braun bemalt. Sie jagt Insekten von hohen Halmen an sumpfigen Waldteichen. Im Frühling zieht sie manchmal die Küste nach Norden und taucht in Stadtparks auf.
+  look: tawny dragonfly with amber-washed wings marked with brown spots and bands near the tips
+
+Libellula vibrans:
+  colours: [blue, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Shady swamps and forest pools belong to this big, white-faced insect hunter. It often sits still while you look. The female scoops up drops of water with her tail and flings them onto the bank with her eggs.
+    fr: Les marécages ombragés sont le domaine de cette grande chasseuse d'insectes à face blanche. Elle se laisse souvent observer. La femelle ramasse des gouttes d'eau du bout du corps et les lance sur la rive avec ses œufs.
+    es: Los pantanos sombreados son el reino de esta gran cazadora de insectos de cara blanca. Suele quedarse quieta mientras la miras. La hembra recoge gotas de agua con la cola y las lanza a la orilla con sus huevos.
+    de: Schattige Sümpfe und Waldtümpel gehören dieser großen Insektenjägerin mit dem weißen Gesicht. Oft lässt sie sich in Ruhe betrachten. Das Weibchen schöpft mit dem Hinterleib Wassertropfen und schleudert sie samt Eiern ans Ufer.
+  look: large pale blue dragonfly with white face, teal eyes and small dark wingtip marks
+
+Neurothemis fluctuans:
+  size: [28, 35]
+  colours: [red, brown]
+  regions: [southern-asia]
+  danger: harmless
+  behaviour:
+    en: With his wine-red wings spread, the male looks like a little parasol with see-through edges. He waits for gnats beside ponds, drains and rice fields in South-East Asia. Females usually have clear wings.
+    fr: Avec ses ailes lie-de-vin ouvertes, le mâle ressemble à une petite ombrelle aux bords transparents. Il guette les moucherons près des mares et des rizières d'Asie du Sud-Est. Les femelles ont en général les ailes claires.
+    es: Con sus alas color vino abiertas, el macho parece una sombrillita de bordes transparentes. Espera mosquitas junto a estanques, zanjas y arrozales del sudeste asiático. Las hembras suelen tener las alas claras.
+    de: Mit seinen weinroten Flügeln gleicht das Männchen einem Sonnenschirmchen mit durchsichtigem Rand. Es lauert an Teichen, Gräben und Reisfeldern Südostasiens auf Mücken. Die Weibchen haben meist klare Flügel.
+  look: small dragonfly with deep brownish-red wings clear only at the tips and hind edge
+
+Neurothemis tullia:
+  size: [25, 30]
+  colours: [black, white]
+  regions: [southern-asia]
+  danger: harmless
+  behaviour:
+    en: The male's black and white wings flicker as he flutters low over rice fields and marshes. Farmers are glad to see him, because he eats the little hoppers and flies that live on rice.
+    fr: Les ailes noir et blanc du mâle clignotent quand il volette au ras des rizières et des marais. Les paysans l'apprécient, car il mange les cicadelles et les moucherons qui vivent sur le riz.
+    es: Las alas blancas y negras del macho parpadean cuando revolotea bajo sobre arrozales y pantanos. Los campesinos se alegran de verlo, porque come las chicharritas y mosquitas que viven en el arroz.
+    de: Die schwarz-weißen Flügel des Männchens flimmern, wenn es tief über Reisfelder und Sümpfe flattert. Die Bauern freuen sich, denn es frisst die kleinen Zikaden und Fliegen, die am Reis leben.
+  look: small dragonfly with black inner wings edged milky white; females with brown bands and tips
+
+Orthemis ferruginea:
+  colours: [purple, red]
+  regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Few animals are as pink as this male dragonfly. He patrols ponds, ditches and even cattle troughs, and catches insects on the wing. While the brown female splashes her eggs ashore, he hovers nearby on guard.
+    fr: Peu d'animaux sont aussi roses que ce mâle. Il patrouille sur les mares, les fossés et même les abreuvoirs, et attrape des insectes en vol. Pendant que la femelle brune projette ses œufs vers la rive, il monte la garde.
+    es: Pocos animales son tan rosados como este macho. Patrulla charcas, zanjas y hasta abrevaderos, y atrapa insectos al vuelo. Mientras la hembra parda salpica sus huevos hacia la orilla, él monta guardia en el aire.
+    de: Kaum ein Tier ist so pink wie dieses Männchen. Es fliegt Teiche, Gräben und sogar Viehtränken ab und fängt Insekten im Flug. Während das braune Weibchen seine Eier ans Ufer spritzt, hält es in der Luft Wache.
+  look: dragonfly with rosy pink abdomen, violet thorax and clear wings; females orange-brown
+
+Orthetrum brunneum:
+  name:
+    fr: Orthétrum brun
+    de: Südlicher Blaupfeil
+  colours: [blue, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: 'Only the females and young are brown: the grown male is pale blue from shoulders to tail. It likes warm, shallow ditches and quarry pools with bare banks, where it sits on stones and hunts flies.'
+    fr: 'Seuls les femelles et les jeunes sont bruns : le mâle adulte est bleu pâle d''un bout à l''autre. Il aime les fossés tièdes et les mares de carrière aux rives nues, où il guette les mouches sur les pierres.'
+    es: 'Solo las hembras y los jóvenes son pardos: el macho adulto es celeste de los hombros a la cola. Le gustan las acequias templadas y las charcas de cantera con orillas desnudas, donde caza moscas desde las piedras.'
+    de: Nur Weibchen und Jungtiere sind braun, das reife Männchen ist von den Schultern bis zum Ende hellblau. Er mag warme, flache Gräben und Kiesgrubentümpel mit kahlen Ufern, wo er von Steinen aus Fliegen jagt.
+  look: dragonfly powder blue on both thorax and abdomen with pale face; females plain brown
+
+Orthetrum caledonicum:
+  size: [42, 48]
+  colours: [blue, black, yellow]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Nearly every pond in Australia has one, even waterholes in the desert. It chases flies from a rock or a twig. The male's blue is really a coat of wax that grows over his yellow and black skin.
+    fr: Presque chaque mare d'Australie a le sien, même en plein désert. Il poursuit les mouches depuis un rocher ou une brindille. Le bleu du mâle est en fait une couche de cire qui recouvre sa peau jaune et noire.
+    es: Casi todas las charcas de Australia tienen una, incluso en el desierto. Persigue moscas desde una roca o una ramita. El azul del macho es en realidad una capa de cera que cubre su piel amarilla y negra.
+    de: Fast jeder Teich Australiens hat einen, selbst Wasserlöcher in der Wüste. Er jagt Fliegen von einem Stein oder Zweig aus. Das Blau des Männchens ist eine Wachsschicht auf seiner gelb-schwarzen Haut.
+  look: powder-blue dragonfly with a dark tail tip and tinted wingtips; females yellow and black
+
+Orthetrum cancellatum:
+  name:
+    en: Black-tailed Skimmer
+    fr: Orthétrum réticulé
+  colours: [blue, black, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: It sunbathes on bare paths and stones by lakes, and often lands again just ahead of you. The blue male skims low over the water like an arrow. It eats flies, and even grasshoppers and damselflies.
+    fr: Il prend le soleil sur les chemins et les pierres près des lacs, et se repose souvent juste devant toi. Le mâle bleu rase l'eau comme une flèche. Il mange des mouches, et même des criquets et des demoiselles.
+    es: Toma el sol en caminos y piedras junto a los lagos, y suele volver a posarse justo delante de ti. El macho azul roza el agua como una flecha. Come moscas, e incluso saltamontes y caballitos del diablo.
+    de: Er sonnt sich auf kahlen Wegen und Steinen am See und landet oft gleich wieder vor dir. Das blaue Männchen schießt wie ein Pfeil übers Wasser. Er frisst Fliegen und sogar Grashüpfer und Kleinlibellen.
+  look: powder-blue dragonfly with black tail tip on bare ground; females yellow with black ladder pattern
+
+Orthetrum coerulescens:
+  name:
+    en: Keeled Skimmer
+    fr: Orthétrum bleuissant
+    de: Kleiner Blaupfeil
+  colours: [blue, brown]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: Tiny trickles through bogs and meadows are all the water that it needs. It sits low with its wings swept forward, then skips off after a fly. Its young hide in the soft mud.
+    fr: De minuscules filets d'eau dans les tourbières et les prés lui suffisent. Il se pose bas, les ailes rabattues vers l'avant, puis s'élance sur une mouche. Ses larves se cachent dans la vase molle.
+    es: Le bastan los hilos de agua que cruzan turberas y prados. Se posa bajo, con las alas echadas hacia delante, y sale de pronto tras una mosca. Sus crías se esconden en el lodo blando.
+    de: Winzige Rinnsale in Mooren und Wiesen reichen ihm völlig. Er sitzt tief mit nach vorn geklappten Flügeln und flitzt dann einer Fliege nach. Seine Larven verstecken sich im weichen Schlamm.
+  look: slim blue dragonfly with brown pale-striped thorax and orange wing spots; females ochre
+
+Orthetrum glaucum:
+  colours: [blue, black]
+  regions: [southern-asia]
+  danger: harmless
+  behaviour:
+    en: Hikers in the hills of tropical Asia often find this blue dragonfly sitting on the path. It catches small insects along streams and ditches. Even a trickle beside the road is enough for its young.
+    fr: Dans les collines d'Asie tropicale, les marcheurs trouvent souvent cette libellule bleue posée sur le sentier. Elle attrape de petits insectes le long des ruisseaux et des fossés. Un filet d'eau au bord de la route suffit à ses larves.
+    es: En las colinas del Asia tropical, los caminantes suelen encontrar esta libélula azul posada en el sendero. Atrapa insectos pequeños junto a arroyos y zanjas. A sus crías les basta un hilo de agua al borde del camino.
+    de: In den Hügeln des tropischen Asiens sitzt diese blaue Libelle oft mitten auf dem Wanderweg. Sie fängt kleine Insekten an Bächen und Gräben. Ihren Larven genügt schon ein Rinnsal am Straßenrand.
+  look: dragonfly with dark blue thorax, pale blue abdomen, dark tip and blue-green eyes
+
+Orthetrum sabina:
+  name:
+    de: Schlanker Blaupfeil
+  colours: [green, black, white]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Striped like a green tiger, it lurks in the grass by ponds and fields. It pounces on butterflies and other dragonflies, and even eats its own kind.
+    fr: Rayé comme un tigre vert, cet orthétrum se tapit dans l'herbe près des mares et des champs. Il bondit sur les papillons et les autres libellules, et dévore même ses semblables.
+    es: Rayada como un tigre verde, acecha en la hierba junto a charcas y campos. Se abalanza sobre mariposas y otras libélulas, y hasta se come a las de su especie.
+    de: Gestreift wie ein grüner Tiger lauert er im Gras an Teichen und Feldern. Er stürzt sich auf Falter und andere Libellen und frisst sogar Artgenossen.
+  look: green tiger-striped dragonfly with a thin black and white abdomen swollen at the base
+
+Orthetrum villosovittatum:
+  size: [40, 48]
+  colours: [red, brown]
+  regions: [australia]
+  danger: harmless
+  behaviour:
+    en: The male's fiery red tail stands out beside creeks and boggy pools in eastern Australia. He darts after flies from a sunny leaf and quickly drives other males away. The female is a quiet yellow-brown.
+    fr: Le corps rouge feu du mâle se remarque près des ruisseaux et des mares de l'est de l'Australie. Il fonce sur les mouches depuis une feuille au soleil et chasse vite les autres mâles. La femelle est d'un brun-jaune discret.
+    es: La cola rojo fuego del macho destaca junto a arroyos y charcas del este de Australia. Persigue moscas desde una hoja soleada y echa enseguida a otros machos. La hembra es de un discreto pardo amarillento.
+    de: Der feuerrote Hinterleib des Männchens fällt an Bächen und Sumpftümpeln Ostaustraliens auf. Es jagt von einem sonnigen Blatt aus Fliegen und vertreibt andere Männchen sofort. Das Weibchen ist schlicht gelbbraun.
+  look: dragonfly with bright red waisted abdomen, olive-brown thorax and amber wing bases
+
+Pachydiplax longipennis:
+  colours: [blue, green, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: From the tip of a stem by a pond, it dashes out to catch gnats and hardly ever misses. On hot days it does a handstand, pointing its tail at the sun to stay cool.
+    fr: Du bout d'une tige au bord d'un étang, elle fonce sur les moucherons et ne les rate presque jamais. Quand il fait chaud, elle fait le poirier, le corps pointé vers le soleil, pour rester au frais.
+    es: Desde la punta de un tallo junto al estanque se lanza sobre las mosquitas y casi nunca falla. En días de calor se pone de cabeza, con la cola hacia el sol, para mantenerse fresca.
+    de: Von einer Halmspitze am Teich stürzt sie sich auf Mücken und verfehlt sie fast nie. An heißen Tagen macht sie Handstand und zeigt mit dem Hinterleib zur Sonne, um kühl zu bleiben.
+  look: powder-blue dragonfly with green eyes, white face and striped thorax; females dark with yellow dashes
+
+Pantala flavescens:
+  name:
+    fr: Libellule globe-trotteur
+  colours: [yellow, orange]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: This world traveller rides the wind across the ocean from India to Africa, eating tiny insects high in the sky. It follows the rains and lays eggs in fresh puddles. Sometimes it mistakes a shiny car for one!
+    fr: Cette grande voyageuse traverse l'océan de l'Inde à l'Afrique, portée par le vent, en mangeant de minuscules insectes. Elle suit les pluies et pond dans les flaques toutes neuves. Parfois, elle prend une voiture brillante pour une mare !
+    es: Esta viajera cruza el océano de la India a África con el viento, comiendo insectos diminutos en lo alto. Sigue las lluvias y pone huevos en charcos recientes. ¡A veces confunde un auto brillante con uno!
+    de: Diese Weltreisende segelt mit dem Wind von Indien übers Meer nach Afrika und frisst hoch oben winzige Insekten. Sie folgt dem Regen und legt Eier in frische Pfützen. Manchmal hält sie ein glänzendes Auto für eine!
+  look: golden-yellow dragonfly with reddish eyes, tapered abdomen and very broad clear hindwings
+
+Pantala hymenaea:
+  name:
+    fr: Pantale bimaculée
+    de: null
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: It spends almost the whole day in the air, feeding on swarms of tiny insects. It travels long distances to find rain pools and even fountains. Its young grow up in a few weeks, before the water dries.
+    fr: Elle passe presque toute la journée en l'air à manger des nuées de minuscules insectes. Elle voyage loin pour trouver des flaques de pluie, et même des fontaines. Ses larves grandissent en quelques semaines, avant que l'eau s'évapore.
+    es: Pasa casi todo el día en el aire, comiendo nubes de insectos diminutos. Viaja muy lejos en busca de charcos de lluvia e incluso fuentes. Sus crías crecen en pocas semanas, antes de que el agua se seque.
+    de: Fast den ganzen Tag ist sie in der Luft und frisst aus Schwärmen winziger Insekten. Sie reist weit, um Regentümpel und sogar Brunnen zu finden. Ihre Larven wachsen in wenigen Wochen heran, bevor das Wasser verdunstet.
+  look: mottled brown dragonfly with reddish face and a round dark spot at each hindwing base
+
+Perithemis tenera:
+  colours: [orange, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: This tiny dragonfly pretends to be a wasp, twitching its wings and ringed body, but it has no sting. It eats gnats near ponds. The amber-winged male picks a good place for eggs and leads a female to see it.
+    fr: Cette minuscule libellule imite une guêpe en agitant ses ailes et son corps annelé, mais elle n'a pas de dard. Elle mange des moucherons près des étangs. Le mâle aux ailes d'ambre choisit un lieu de ponte et y conduit une femelle.
+    es: Esta libélula diminuta finge ser una avispa moviendo las alas y el cuerpo anillado, pero no tiene aguijón. Come mosquitas cerca de los estanques. El macho, de alas ámbar, elige un buen sitio para los huevos y guía hasta él a una hembra.
+    de: Diese winzige Libelle wippt mit Flügeln und geringeltem Körper wie eine Wespe, hat aber keinen Stachel. Sie frisst Mücken an Teichen. Das Männchen mit den Bernsteinflügeln sucht einen Platz für die Eier aus und führt ein Weibchen hin.
+  look: tiny stubby dragonfly with solid amber wings; females with brown-blotched wings
+
+Plathemis lydia:
+  name:
+    fr: Lydienne
+  colours: [white, brown, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: The male lifts his chalk-white body like a flag to warn rivals away from his bit of pond. The brown female has spotted wings. Both like to sit on paths and logs between chases after flies.
+    fr: Le mâle lève son corps blanc comme un drapeau pour éloigner ses rivaux de son coin d'étang. La femelle, brune, a les ailes tachetées. Tous deux aiment se poser sur les sentiers et les troncs entre deux chasses aux mouches.
+    es: El macho levanta su cuerpo blanco como una bandera para alejar a los rivales de su rincón del estanque. La hembra es parda, con alas manchadas. Entre una cacería de moscas y otra, ambos se posan en senderos y troncos.
+    de: Das Männchen hebt seinen kreideweißen Hinterleib wie eine Flagge, um Rivalen von seinem Teichstück fernzuhalten. Das braune Weibchen hat gefleckte Flügel. Zwischen ihren Fliegenjagden sitzen beide gern auf Wegen und Stämmen.
+  look: stout dragonfly with chalk-white abdomen and broad black wing bands; females brown with spotted wings
+
+Sympetrum ambiguum:
+  colours: [red, blue, grey]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: A turquoise face on a red-tailed dragonfly is a surprise in the autumn woods. It hunts small flies from twigs around shady pools. Its eggs are dropped on dry ground and wait for the pools to refill.
+    fr: Une face turquoise sur une libellule rouge, quelle surprise dans les bois d'automne ! Elle guette les moucherons autour des mares ombragées. Ses œufs, lâchés sur le sol sec, attendent que l'eau revienne.
+    es: Una cara turquesa en una libélula de cola roja es toda una sorpresa en el bosque otoñal. Caza mosquitas desde ramitas junto a charcas sombreadas. Suelta los huevos en suelo seco, donde esperan a que vuelva el agua.
+    de: Ein türkises Gesicht an einer roten Libelle ist eine Überraschung im Herbstwald. Sie jagt von Zweigen an schattigen Tümpeln kleine Fliegen. Ihre Eier fallen auf trockenen Boden und warten, bis das Wasser zurückkehrt.
+  look: dragonfly with turquoise face, grey-brown thorax and red abdomen with black rings
+
+Sympetrum corruptum:
+  colours: [red, grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: A great traveller, it turns up on beaches, in deserts and on mountain paths, hunting small flies from the ground. In autumn, thousands sometimes stream south along the Pacific coast.
+    fr: Grand voyageur, ce sympétrum apparaît sur les plages, dans les déserts et sur les sentiers de montagne, où il chasse les moucherons depuis le sol. En automne, des milliers filent parfois vers le sud le long du Pacifique.
+    es: Gran viajera, aparece en playas, desiertos y senderos de montaña, donde caza mosquitas desde el suelo. En otoño, a veces miles vuelan hacia el sur por la costa del Pacífico.
+    de: Diese große Wanderin taucht an Stränden, in Wüsten und auf Bergpfaden auf und jagt vom Boden aus kleine Fliegen. Im Herbst ziehen manchmal Tausende an der Pazifikküste nach Süden.
+  look: dragonfly with red and grey patterned abdomen, white side spots and two yellow thorax dots
+
+Sympetrum danae:
+  name:
+    fr: Sympétrum noir
+  colours: [black, yellow]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Its cousins are mostly red, but this little male turns coal black. The dark colour soaks up sunshine on chilly bogs and moors. It flits about after midges from late summer into autumn.
+    fr: Ses cousins sont presque tous rouges, mais ce petit mâle devient noir charbon. Cette couleur capte la chaleur du soleil dans les tourbières fraîches. Il volette après les moucherons de la fin de l'été à l'automne.
+    es: Casi todos sus primos son rojos, pero este pequeño macho se vuelve negro como el carbón. El color oscuro absorbe el sol en las frías turberas. Revolotea tras las mosquitas desde finales del verano hasta el otoño.
+    de: Ihre Verwandten sind meist rot, doch dieses kleine Männchen wird kohlschwarz. Die dunkle Farbe saugt im kühlen Moor die Sonnenwärme auf. Vom Spätsommer bis in den Herbst flitzt es Mücken nach.
+  look: small black dragonfly with waisted abdomen and black legs; females yellow with black thorax triangle
+
+Sympetrum flaveolum:
+  name:
+    fr: Sympétrum jaune d'or
+    de: Gefleckte Heidelibelle
+  colours: [red, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: 'Golden patches on its wings glow as it flutters after gnats in flooded meadows. It is a wanderer: one summer it may arrive in crowds, and a few years later be gone again.'
+    fr: 'Les taches dorées de ses ailes brillent quand il volette après les moucherons dans les prés inondés. C''est un vagabond : il peut arriver en foule un été, puis disparaître quelques années plus tard.'
+    es: 'Las manchas doradas de sus alas relucen cuando revolotea tras las mosquitas en los prados inundados. Es una vagabunda: un verano puede llegar en masa y, pocos años después, desaparecer.'
+    de: 'Goldene Flügelflecken leuchten, wenn sie auf überschwemmten Wiesen Mücken nachflattert. Sie ist eine Vagabundin: In einem Sommer kommt sie in Scharen, wenige Jahre später ist sie wieder fort.'
+  look: red or yellow dragonfly with large saffron-yellow patches at the wing bases
+
+Sympetrum fonscolombii:
+  name:
+    fr: Sympétrum de Fonscolombe
+    de: Frühe Heidelibelle
+  colours: [red, yellow]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: Its eyes are red-brown above and sky blue below. This nomad rides warm winds over seas and mountains to find shallow pools. Look for it on wire fences, where it waits for small flies.
+    fr: Ses yeux sont brun-rouge dessus et bleu ciel dessous. Ce nomade franchit mers et montagnes sur les vents chauds pour trouver des mares peu profondes. Cherche-le sur les fils des clôtures, où il guette les moucherons.
+    es: Tiene los ojos rojizos por arriba y celestes por abajo. Esta nómada cruza mares y montañas con los vientos cálidos en busca de charcas poco hondas. Búscala en las alambradas, donde espera mosquitas.
+    de: Ihre Augen sind oben rotbraun und unten himmelblau. Mit warmen Winden zieht diese Nomadin über Meere und Berge zu flachen Tümpeln. Such sie auf Drahtzäunen, wo sie auf kleine Fliegen wartet.
+  look: red or yellow dragonfly with red or yellow wing veins and blue-grey lower eyes
+
+Sympetrum illotum:
+  colours: [red]
+  regions: [western-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: Red as a cardinal bird, the male sits on a twig over a pond with his wings pulled forward. He leaves it only to grab an insect or chase a rival. Look for two white dots on each side of his chest.
+    fr: Rouge comme l'oiseau cardinal, le mâle se tient sur une brindille au-dessus de l'étang, les ailes en avant. Il ne la quitte que pour saisir un insecte ou chasser un rival. Cherche deux points blancs de chaque côté de son thorax.
+    es: Rojo como un cardenal, el macho se posa en una ramita sobre el estanque con las alas hacia delante. Solo la deja para atrapar un insecto o echar a un rival. Busca dos puntos blancos a cada lado de su tórax.
+    de: Rot wie ein Kardinalvogel sitzt das Männchen mit vorgezogenen Flügeln auf einem Zweig über dem Teich. Es startet nur, um ein Insekt zu packen oder Rivalen zu verjagen. Achte auf zwei weiße Punkte an jeder Brustseite.
+  look: stout brilliant red dragonfly with two white thorax spots and dark streaks at wing bases
+
+Sympetrum obtrusum:
+  name:
+    fr: Sympétrum éclaireur
+  colours: [red, white, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: A china-white face peers out from this small red dragonfly. It hunts gnats in marshy meadows. The female sprinkles her eggs over dried-up pools, where they hatch once melting snow fills them again.
+    fr: Une face blanche comme de la porcelaine éclaire cette petite libellule rouge. Elle chasse les moucherons dans les prés humides. La femelle sème ses œufs sur des mares à sec, où ils éclosent quand la fonte des neiges les remplit.
+    es: Esta pequeña libélula roja tiene la cara blanca como la porcelana. Caza mosquitas en prados pantanosos. La hembra esparce los huevos sobre charcas secas, y se abren cuando el deshielo vuelve a llenarlas.
+    de: Ein porzellanweißes Gesicht hat diese kleine rote Libelle. Sie jagt Mücken auf Sumpfwiesen. Das Weibchen streut seine Eier über trockene Tümpel, und die Larven schlüpfen, wenn Schmelzwasser sie wieder füllt.
+  look: small red dragonfly with a pure white face and black triangles along the abdomen sides
+
+Sympetrum pallipes:
+  colours: [red, brown, white]
+  regions: [western-north-america]
+  danger: harmless
+  behaviour:
+    en: Pale stripes on its chest tell it from the other red dragonflies of western North America. It hunts gnats from bushes in late summer. Pairs scatter their eggs over grass that will be flooded next spring.
+    fr: Les rayures pâles de son thorax le distinguent des autres libellules rouges de l'Ouest américain. Il chasse les moucherons depuis les buissons en fin d'été. Les couples sèment leurs œufs sur l'herbe qui sera inondée au printemps.
+    es: Las rayas claras del tórax la distinguen de otras libélulas rojas del oeste de Norteamérica. Caza mosquitas desde los arbustos a finales del verano. Las parejas esparcen los huevos sobre hierba que se inundará en primavera.
+    de: Helle Bruststreifen unterscheiden sie von anderen roten Libellen im Westen Nordamerikas. Im Spätsommer jagt sie von Büschen aus Mücken. Die Paare streuen ihre Eier über Gras, das im Frühling überflutet wird.
+  look: red dragonfly with a pale face and whitish stripes on the brown thorax
+
+Sympetrum sanguineum:
+  name:
+    fr: Sympétrum sanguin
+  colours: [red, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: The deep red male skips over weedy ponds and hunts small flies from a stem. Pairs often drop their eggs on dry ground near the water. The eggs wait there for the winter rains to cover them.
+    fr: Le mâle rouge sang sautille au-dessus des mares herbeuses et guette les moucherons depuis une tige. Les couples lâchent souvent leurs œufs sur la terre sèche près de l'eau. Ils y attendent que les pluies d'hiver les recouvrent.
+    es: El macho, rojo intenso, vuela a saltitos sobre charcas con plantas y caza mosquitas desde un tallo. Las parejas suelen soltar los huevos en tierra seca junto al agua. Allí esperan a que los cubran las lluvias del invierno.
+    de: Das tiefrote Männchen tänzelt über bewachsene Teiche und jagt von einem Halm aus kleine Fliegen. Die Paare werfen ihre Eier oft über trockenem Uferboden ab. Dort warten sie, bis der Winterregen sie überflutet.
+  look: blood-red dragonfly with a waisted abdomen, red face and all-black legs; females ochre
+
+Sympetrum semicinctum:
+  name:
+    fr: Sympétrum semi-ambré
+  colours: [red, brown, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: The inner half of its wings looks dipped in honey. It likes marshes where the water trickles slowly, and hunts small flies from the tops of meadow plants.
+    fr: La moitié de ses ailes semble trempée dans le miel. Il aime les marais où l'eau s'écoule doucement et guette les moucherons du haut des plantes des prés.
+    es: La mitad interior de sus alas parece mojada en miel. Le gustan los pantanos donde el agua corre despacio, y caza mosquitas desde lo alto de las plantas del prado.
+    de: Die innere Hälfte ihrer Flügel sieht aus wie in Honig getaucht. Sie mag Sümpfe, durch die das Wasser langsam sickert, und jagt von Wiesenpflanzen aus kleine Fliegen.
+  look: small red or yellow dragonfly with the inner half of the wings rusty amber
+
+Sympetrum striolatum:
+  colours: [red, brown, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: It darts at flies from fences and paths, and flies until late autumn. On cool days it seeks pale, sunny surfaces, perhaps your hat. Pairs fly joined together, dipping to flick their eggs into the water.
+    fr: Il fonce sur les mouches depuis les clôtures et les chemins, jusque tard en automne. Par temps frais, il cherche une surface claire au soleil, peut-être ton chapeau. Les couples volent attachés et jettent leurs œufs dans l'eau.
+    es: Se lanza sobre las moscas desde cercas y caminos, y vuela hasta bien entrado el otoño. En días frescos busca superficies claras al sol, quizá tu gorra. Las parejas vuelan unidas y bajan a soltar los huevos en el agua.
+    de: Von Zäunen und Wegen aus jagt sie Fliegen, bis in den Spätherbst. An kühlen Tagen sucht sie helle, sonnige Flächen, vielleicht deine Mütze. Die Paare fliegen aneinandergekoppelt und tippen ihre Eier ins Wasser.
+  look: orange-red or ochre dragonfly with yellow thorax side panels and yellow-striped legs
+
+Sympetrum vicinum:
+  name:
+    fr: Sympétrum tardif
+  colours: [red, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Often the last dragonfly of the year, it keeps hunting midges by ponds after the first frosts. It warms up on fallen leaves and stones. If you sit still in the sun, it may land on you.
+    fr: Souvent la dernière libellule de l'année, il chasse encore les moucherons près des étangs après les premières gelées. Il se réchauffe sur les feuilles mortes et les pierres. Si tu restes immobile au soleil, il se posera peut-être sur toi.
+    es: Suele ser la última libélula del año y sigue cazando mosquitas en los estanques tras las primeras heladas. Se calienta en hojas caídas y piedras. Si te sientas al sol sin moverte, quizá se pose sobre ti.
+    de: Oft ist sie die letzte Libelle des Jahres und jagt noch nach dem ersten Frost Mücken am Teich. Sie wärmt sich auf Laub und Steinen. Wenn du still in der Sonne sitzt, landet sie vielleicht auf dir.
+  look: small slim plain red dragonfly with yellowish-brown legs and almost no black markings
+
+Sympetrum vulgatum:
+  name:
+    fr: Sympétrum vulgaire
+  colours: [red, brown]
+  regions: [europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: A black line droops down each side of its face like a moustache. It basks on stones and benches near ponds in late summer and hunts small flies. Its eggs wait all winter before they hatch.
+    fr: Un trait noir descend de chaque côté de sa face comme une moustache. En fin d'été, il se chauffe sur les pierres et les bancs près des étangs et chasse les moucherons. Ses œufs attendent tout l'hiver avant d'éclore.
+    es: Una línea negra le baja por cada lado de la cara como un bigote. A finales del verano toma el sol en piedras y bancos cerca de los estanques y caza mosquitas. Sus huevos esperan todo el invierno para abrirse.
+    de: Eine schwarze Linie hängt wie ein Schnurrbart an beiden Seiten ihres Gesichts herab. Im Spätsommer sonnt sie sich auf Steinen und Bänken am Teich und jagt kleine Fliegen. Ihre Eier ruhen den ganzen Winter.
+  look: red or ochre dragonfly with brown thorax, yellow-striped legs and black line beside the eyes
+
+Tramea carolina:
+  colours: [red, brown, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: High over ponds and fields, this red glider catches insects with barely a wingbeat. On hot days it lets its tail hang down, into the shade of the dark patches on its wings.
+    fr: Haut au-dessus des étangs et des champs, ce planeur rouge attrape des insectes presque sans battre des ailes. Par forte chaleur, il laisse pendre son corps à l'ombre des taches sombres de ses ailes.
+    es: En lo alto, sobre estanques y campos, esta planeadora roja atrapa insectos casi sin aletear. En días de calor deja colgar la cola a la sombra de las manchas oscuras de sus alas.
+    de: Hoch über Teichen und Feldern fängt diese rote Seglerin Insekten fast ohne Flügelschlag. An heißen Tagen lässt sie den Hinterleib in den Schatten ihrer dunklen Flügelflecken hängen.
+  look: red dragonfly with large dark red hindwing saddles, violet forehead and black tail end
+
+Tramea lacerata:
+  name:
+    fr: Traméa lacérée
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Dark patches on its back wings look like bags slung over a horse. It glides for hours above fields and ponds, eating as it flies. In autumn, many migrate south like birds.
+    fr: Les taches sombres de ses ailes arrière ressemblent aux sacoches d'un cheval. Elle plane des heures au-dessus des champs et des étangs et mange en volant. En automne, beaucoup migrent vers le sud comme les oiseaux.
+    es: Las manchas oscuras de sus alas traseras parecen las alforjas de un caballo. Planea durante horas sobre campos y estanques, y come mientras vuela. En otoño, muchas migran al sur como las aves.
+    de: Die dunklen Flecken auf ihren Hinterflügeln sehen aus wie Satteltaschen. Stundenlang segelt sie über Feldern und Teichen und frisst im Flug. Im Herbst ziehen viele wie Vögel nach Süden.
+  look: black dragonfly with ragged black patches at the base of broad hindwings
+
+Tramea onusta:
+  colours: [red, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: 'It sails over ponds and fields on wide, red-patched wings, feeding as it goes. Laying eggs is like a trapeze act: the male lets go of the female, she taps the water, and he catches her again.'
+    fr: 'Elle plane sur les étangs et les champs avec ses larges ailes tachées de rouge et mange en vol. La ponte est un numéro de trapèze : le mâle lâche la femelle, elle touche l''eau, puis il la rattrape.'
+    es: 'Planea sobre estanques y campos con sus anchas alas manchadas de rojo, y come en vuelo. La puesta parece un número de trapecio: el macho suelta a la hembra, ella toca el agua y él la vuelve a sujetar.'
+    de: 'Auf breiten, rot gefleckten Flügeln segelt sie über Teiche und Felder und frisst unterwegs. Die Eiablage gleicht einer Trapeznummer: Das Männchen lässt das Weibchen los, es tippt aufs Wasser und wird wieder aufgefangen.'
+  look: red dragonfly with large red-brown hindwing saddles containing a clear window
+
+Trithemis annulata:
+  name:
+    fr: Trithémis annelé
+    de: Violetter Sonnenzeiger
+  colours: [purple, red]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  danger: harmless
+  behaviour:
+    en: The male's violet colour is really blue powder on a red body. He hunts from twigs by warm lakes and rivers, pointing his tail at the sun like a sundial. This African dragonfly has spread across southern Europe.
+    fr: Le violet du mâle vient d'une poudre bleue posée sur un corps rouge. Il chasse depuis une brindille près des eaux chaudes, le corps pointé vers le soleil. Cette libellule africaine a gagné le sud de l'Europe.
+    es: El violeta del macho es en realidad polvo azul sobre un cuerpo rojo. Caza desde ramitas junto a lagos y ríos cálidos, con la cola apuntando al sol. Esta libélula africana se ha extendido por el sur de Europa.
+    de: Das Violett des Männchens ist eigentlich blauer Puder auf einem roten Körper. Es jagt von Zweigen an warmen Seen und Flüssen und zeigt mit dem Hinterleib zur Sonne. Die afrikanische Art hat Südeuropa erobert.
+  look: violet-pink dragonfly with red wing veins and amber hindwing bases; females yellow-brown
+
+Trithemis arteriosa:
+  name:
+    de: Rotader-Sonnenzeiger
+  colours: [red, black]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  danger: harmless
+  behaviour:
+    en: At waterholes all over Africa, even in desert oases, this slim red dragonfly waits on a stick for small flies. As soon as it lands, it drops its wings down and forward.
+    fr: Aux points d'eau de toute l'Afrique, même dans les oasis, cette fine libellule rouge guette les moucherons sur un bâton. À peine posée, elle abaisse ses ailes vers l'avant.
+    es: En las charcas de toda África, incluso en los oasis, esta fina libélula roja espera mosquitas sobre un palo. En cuanto se posa, deja caer las alas hacia delante.
+    de: An Wasserlöchern in ganz Afrika, selbst in Oasen, wartet diese schlanke rote Libelle auf einem Stock auf kleine Fliegen. Kaum gelandet, klappt sie die Flügel nach vorn und unten.
+  look: slender red dragonfly with red wing veins and black marks along the tail sides
+
+Trithemis aurora:
+  colours: [red, purple]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  behaviour:
+    en: The male glows shocking pink beside ponds and streams in Asia, while the female is golden brown. Both hunt small flies. At midday they droop their wings and stand almost on their heads to catch less sun.
+    fr: Le mâle brille d'un rose éclatant près des mares et des ruisseaux d'Asie, tandis que la femelle est brun doré. Tous deux chassent les moucherons. À midi, ils baissent les ailes et font presque le poirier pour recevoir moins de soleil.
+    es: El macho luce un rosa chillón junto a estanques y arroyos de Asia, y la hembra es dorada. Ambos cazan mosquitas. A mediodía bajan las alas y se ponen casi de cabeza para recibir menos sol.
+    de: Das Männchen leuchtet knallpink an Teichen und Bächen Asiens, das Weibchen ist goldbraun. Beide jagen kleine Fliegen. Mittags senken sie die Flügel und stehen fast kopf, um weniger Sonne abzubekommen.
+  look: magenta-pink dragonfly with crimson wing veins and brown hindwing bases; females yellow-brown
+
+Trithemis festiva:
+  name:
+    de: Schwarzer Sonnenzeiger
+  colours: [blue, black]
+  regions: [europe, north-africa-middle-east, southern-asia]
+  danger: harmless
+  behaviour:
+    en: The inky blue male claims a boulder in the middle of a stream. From it he chases small flies and any rival that comes near. The yellow-brown female stays away from the water until it is time to lay.
+    fr: Le mâle bleu d'encre s'approprie un rocher au milieu d'un ruisseau. De là, il poursuit les moucherons et tout rival qui approche. La femelle brun-jaune reste loin de l'eau jusqu'au moment de pondre.
+    es: El macho, azul tinta, se adueña de una roca en medio del arroyo. Desde ella persigue mosquitas y a cualquier rival que se acerque. La hembra, amarillenta, se queda lejos del agua hasta la hora de poner.
+    de: Das tintenblaue Männchen besetzt einen Felsen mitten im Bach. Von dort jagt es kleine Fliegen und jeden Rivalen. Das gelbbraune Weibchen bleibt dem Wasser fern, bis es Eier legen will.
+  look: dark indigo dragonfly with orange abdominal streaks and dark hindwing bases, on stream rocks

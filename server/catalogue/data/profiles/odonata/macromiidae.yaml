@@ -25,3 +25,25 @@ Macromiidae:
     es: Estas libélulas recorren a toda velocidad ríos, lagos y caminos, atrapando insectos sin detenerse. Descansan colgadas de una rama. Sus crías tienen patas tan largas que parecen arañas acuáticas.
     de: Flussherrscher sausen an Flüssen, Seeufern und Wegen entlang und fangen Insekten, ohne anzuhalten. Sie ruhen an einem Ast hängend. Ihre Larven haben so lange Beine, dass sie wie Unterwasserspinnen aussehen.
   look: large long-legged dark dragonfly with green eyes and one pale stripe on the thorax side
+
+Didymops transversa:
+  name:
+    fr: Macromie brune
+  colours: [brown, white]
+  regions: [eastern-north-america]
+  danger: mild
+  look: long-legged brown dragonfly with one white thorax stripe and a pale-banded slightly clubbed abdomen
+
+Macromia illinoiensis:
+  name:
+    fr: Macromie noire
+  colours: [black, yellow, green]
+  regions: [eastern-north-america]
+  danger: mild
+  look: large black dragonfly with green eyes, one yellow thorax stripe and a yellow tail spot
+
+Macromia taeniolata:
+  colours: [black, yellow, green]
+  regions: [eastern-north-america]
+  danger: mild
+  look: very large unclubbed black dragonfly with green eyes and small paired yellow abdominal spots

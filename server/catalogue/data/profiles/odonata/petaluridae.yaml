@@ -25,3 +25,9 @@ Petaluridae:
     es: Estas libélulas son de una familia tan antigua como los dinosaurios. Toman el sol en troncos y rocas cerca de manantiales y cazan insectos grandes. Sus crías pasan años en madrigueras húmedas o bajo hojas empapadas.
     de: Diese Libellenfamilie ist so alt wie die Dinosaurier. Die Tiere sonnen sich an Stämmen und Felsen nahe sumpfigen Quellen und jagen große Insekten. Ihre Larven leben jahrelang in nassen Erdröhren oder unter feuchtem Laub.
   look: very large dark dragonfly with separated eyes and very long wing spots, on a trunk
+
+Tachopteryx thoreyi:
+  colours: [grey, black]
+  regions: [eastern-north-america]
+  danger: mild
+  look: large grey and black dragonfly with separated dark eyes, flat against a tree trunk

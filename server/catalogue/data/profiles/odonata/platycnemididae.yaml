@@ -20,3 +20,30 @@ Platycnemididae:
     es: Estos caballitos de cabeza ancha cazan insectos diminutos entre las plantas de arroyos y ríos. Algunos son finos como un hilo. En otros, los machos lucen al volar unas patas planas como plumitas.
     de: Diese breitköpfigen Libellen jagen winzige Insekten zwischen den Pflanzen an Bächen und Flüssen. Manche sind fadendünn. Bei anderen zeigen die Männchen im Flug ihre flachen Beine, die kleinen Federn ähneln.
   look: slender damselfly with a very wide head, often with pale flattened bristly legs
+
+Copera marginipes:
+  size: [34, 40]
+  colours: [black, yellow]
+  regions: [southern-asia]
+  danger: harmless
+  look: black damselfly with yellow thorax markings, yellow-orange legs and a white tail tip
+
+Nososticta solida:
+  size: [33, 38]
+  colours: [orange, black]
+  regions: [australia]
+  danger: harmless
+  look: thread-thin black damselfly with an orange-patterned thorax and yellow-tinted wing bases
+
+Platycnemis pennipes:
+  name:
+    fr: Agrion à larges pattes
+  colours: [blue, white, black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Its white legs are flat and fringed like tiny feathers. The male dangles them as he flies in a bouncy zigzag. Look for it catching small flies in long grass beside slow rivers and canals.
+    fr: Ses pattes blanches sont plates et frangées comme de petites plumes. Le mâle les laisse pendre en volant en zigzag. Cherche-le dans les hautes herbes des rivières lentes et des canaux, où il attrape des moucherons.
+    es: Sus patas blancas son planas y con flecos, como plumitas. El macho las deja colgar mientras vuela en zigzag. Búscalo cazando mosquitas en la hierba alta junto a ríos lentos y canales.
+    de: Ihre weißen Beine sind flach und gefranst wie winzige Federn. Das Männchen lässt sie im hüpfenden Zickzackflug baumeln. Du findest sie auf Fliegenjagd im hohen Gras an ruhigen Flüssen und Kanälen.
+  look: pale blue or cream damselfly with a wide head and flattened white bristly legs
