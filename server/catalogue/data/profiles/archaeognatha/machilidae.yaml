@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Machilidae:
   name:
-    en: Rock bristletails
+    en: Rock Bristletails
     fr: Machilidés
     es: Maquílidos
     de: Machiliden
   phrase:
     en: a rock bristletail
-    fr: un machilide
-    es: un maquílido
+    fr: un machile
+    es: un pececillo de cobre
     de: ein Felsenspringer
-  size: [8, 15]
-  colours: [brown, grey]
+  size: [8, 14]
+  colours: [grey, brown]
   regions: [eastern-north-america, europe]
   danger: harmless
   behaviour:
-    en: Shimmering scales hide them on the stones and bark where they nibble lichen. When alarmed, they flick their body and spring into the air.
-    fr: Leurs écailles chatoyantes les cachent sur les pierres et l'écorce, où ils grignotent du lichen. Alarmés, ils bondissent d'un coup de queue.
-    es: Sus escamas brillantes los ocultan en las piedras y cortezas donde comen liquen. Si se asustan, saltan de un coletazo.
-    de: Schimmernde Schuppen tarnen sie auf Steinen und Rinde, wo sie Flechten knabbern. Bei Gefahr schnellen sie mit einem Ruck in die Luft.
-  look: humped wingless insect with mottled metallic scales and three tails, the middle longest
+    en: Covered in shimmering scales, they blend in with the stones and bark where they nibble algae. They have three tails and no wings, and go on shedding their skin all their lives.
+    fr: Couverts d'écailles chatoyantes, ils se confondent avec les pierres et l'écorce où ils broutent des algues. Ils ont trois queues, pas d'ailes, et muent toute leur vie.
+    es: Cubiertos de escamas brillantes, se confunden con las piedras y cortezas donde comen algas. Tienen tres colas, carecen de alas y mudan la piel toda su vida.
+    de: Mit schimmernden Schuppen sind sie auf Steinen und Rinde getarnt, wo sie Algen fressen. Sie haben drei Schwanzfäden, keine Flügel und häuten sich ihr Leben lang.
+  look: mottled bronze wingless insect with an arched back and a long middle tail

@@ -1,27 +1,27 @@
 # Model-written. See docs/catalogue.md.
 Archotermopsidae:
   name:
-    en: Dampwood termites
+    en: Dampwood Termites
     fr: Termites du bois humide
-    es: Termitas de la madera húmeda
+    es: Termitas de madera húmeda
     de: Feuchtholztermiten
   phrase:
     en: a dampwood termite
     fr: un termite du bois humide
-    es: una termita de la madera húmeda
+    es: una termita de madera húmeda
     de: eine Feuchtholztermite
-  size: [10, 25]
-  colours: [brown, orange]
+  size: [10, 20]
+  colours: [brown, white]
   regions: [western-north-america]
   danger: mild
   dangerNote:
-    en: Soldiers can nip with their big jaws, but have no venom.
-    fr: Les soldats peuvent pincer avec leurs grosses mâchoires, mais n'ont pas de venin.
-    es: Los soldados pueden morder con sus grandes mandíbulas, pero no tienen veneno.
-    de: Soldaten können mit ihren großen Kiefern zwicken, haben aber kein Gift.
+    en: The big-headed soldiers can nip. Keep your fingers out of their log.
+    fr: Les soldats à grosse tête peuvent pincer. Ne mets pas les doigts dans leur tronc.
+    es: Los soldados cabezones pueden morder. No metas los dedos en su tronco.
+    de: Die großköpfigen Soldaten können zwicken. Steck die Finger nicht in ihren Stamm.
   behaviour:
-    en: These big termites eat their way through wet, rotting logs. Soldiers sound the alarm by banging their heads on the wood.
-    fr: Ces gros termites rongent les troncs humides et pourris. Les soldats donnent l'alerte en se cognant la tête contre le bois.
-    es: Estas grandes termitas se comen por dentro los troncos húmedos y podridos. Los soldados dan la alarma golpeando la madera con la cabeza.
-    de: Diese großen Termiten fressen sich durch nasse, morsche Stämme. Soldaten schlagen Alarm, indem sie mit dem Kopf aufs Holz klopfen.
-  look: large cream or reddish-brown termite, with long equal wings or big black jaws
+    en: Whole families live inside damp, rotting logs and eat the wood. Winged ones fly on late-summer evenings. Soldiers sound the alarm by banging their heads on the tunnel.
+    fr: Des familles entières vivent dans les troncs humides et en mangent le bois. Les ailés s'envolent les soirs de fin d'été. Les soldats donnent l'alerte en cognant leur tête contre la galerie.
+    es: Familias enteras viven en troncos húmedos y se comen la madera. Las aladas vuelan en las tardes del final del verano. Los soldados dan la alarma golpeando el túnel con la cabeza.
+    de: Ganze Familien leben in feuchten, morschen Stämmen und fressen das Holz. Die Geflügelten schwärmen an Spätsommerabenden. Soldaten schlagen Alarm, indem sie mit dem Kopf gegen den Gang klopfen.
+  look: large cream or cinnamon termite, with long brown wings or big dark jaws

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Blaberidae:
   name:
-    en: Giant cockroaches
+    en: Giant Cockroaches
     fr: Blabéridés
     es: Blabéridos
     de: Riesenschaben
@@ -9,19 +9,58 @@ Blaberidae:
     en: a tropical cockroach
     fr: une blatte tropicale
     es: una cucaracha tropical
-    de: eine tropische Schabe
+    de: eine Riesenschabe
   size: [12, 90]
   colours: []
-  regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
-    en: It cannot sting, but may give off a smelly or irritating liquid. Wash your hands after any contact.
-    fr: Elle ne pique pas, mais peut libérer un liquide malodorant ou irritant. Lave-toi les mains après tout contact.
-    es: No pica, pero puede soltar un líquido maloliente o irritante. Lávate las manos si la tocas.
-    de: Sie sticht nicht, kann aber stinkenden oder reizenden Saft abgeben. Wasch dir nach einer Berührung die Hände.
+    en: It does not sting, but some kinds give off a smelly or irritating liquid. Wash your hands if you touch one.
+    fr: Elle ne pique pas, mais certaines espèces libèrent un liquide malodorant ou irritant. Lave-toi les mains si tu en touches une.
+    es: No pica, pero algunas especies sueltan un líquido maloliente o irritante. Lávate las manos si tocas una.
+    de: Sie sticht nicht, aber manche Arten geben eine stinkende oder reizende Flüssigkeit ab. Wasch dir nach dem Anfassen die Hände.
   behaviour:
-    en: Most live outdoors in warm lands, eating rotting leaves, fruit or wood. Mothers carry their eggs inside them until the young hatch.
-    fr: La plupart vivent dehors dans les pays chauds et mangent feuilles, fruits ou bois pourris. Les mères gardent leurs œufs en elles jusqu'à l'éclosion.
-    es: Casi todas viven al aire libre en zonas cálidas y comen hojas, fruta o madera podridas. Las madres llevan los huevos dentro hasta que nacen las crías.
-    de: Die meisten leben in warmen Ländern im Freien und fressen faules Laub, Obst oder Holz. Die Mütter tragen die Eier im Körper, bis die Jungen schlüpfen.
-  look: broad sturdy cockroach with short legs and a large shield over its head
+    en: In warm lands they hide in soil, leaves or rotten wood and eat plant remains. Mothers keep their eggs inside their bodies, so the babies are born ready to run.
+    fr: Dans les pays chauds, elles se cachent dans la terre, les feuilles ou le bois pourri et mangent des restes de plantes. La mère garde ses œufs dans son corps, et les petits naissent prêts à courir.
+    es: En tierras cálidas se esconden en el suelo, las hojas o la madera podrida y comen restos de plantas. La madre guarda los huevos en su cuerpo, y las crías nacen listas para correr.
+    de: In warmen Ländern verstecken sie sich in Erde, Laub oder morschem Holz und fressen Pflanzenreste. Die Mütter tragen die Eier im Körper, und die Jungen laufen gleich nach der Geburt los.
+  look: broad flattened cockroach with a large shield covering its head
+
+Aptera fusca:
+  size: [29, 40]
+  colours: [brown, black]
+  regions: [sub-saharan-africa]
+  danger: mild
+  look: plump wingless dark cockroach with yellowish-edged bands and a reddish head
+
+Blaberus:
+  size: [45, 90]
+  regions: [eastern-north-america, central-america, south-america]
+
+Panchlora nivea:
+  name:
+    fr: Blatte verte de Cuba
+    es: Cucaracha verde
+    de: Grüne Bananenschabe
+  size: [12, 24]
+  colours: [green]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: flat pale lime-green cockroach with translucent wings and yellowish edges
+
+Pycnoscelus surinamensis:
+  name:
+    fr: Blatte de Surinam
+    es: Cucaracha de Surinam
+    de: Gewächshausschabe
+  size: [18, 25]
+  colours: [brown, black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  behaviour:
+    en: It burrows in warm soil and compost, nibbling plants, and travels the world in flowerpots. Almost all are females, whose young are copies of their mother.
+    fr: Elle creuse la terre tiède et le compost, grignote les plantes et voyage dans les pots de fleurs. Presque toutes sont des femelles, dont les petits sont des copies de leur mère.
+    es: Excava en tierra templada y compost, mordisquea plantas y viaja por el mundo en macetas. Casi todas son hembras, y sus crías son copias de la madre.
+    de: Sie wühlt in warmer Erde und Kompost, knabbert an Pflanzen und reist in Blumentöpfen um die Welt. Fast alle sind Weibchen, deren Junge Kopien der Mutter sind.
+  look: stout cockroach with a shiny black head shield and olive-brown wings
+  larvaLook: oval wingless dark brown nymph, glossy in front and dull at the rear

@@ -1,31 +1,50 @@
 # Model-written. See docs/catalogue.md.
 Blattidae:
   name:
-    en: Large cockroaches
+    en: Large Cockroaches
     fr: Blattidés
     es: Blátidos
     de: Großschaben
   phrase:
-    en: a large cockroach
-    fr: une grande blatte
-    es: una cucaracha grande
-    de: eine Großschabe
-  size: [15, 45]
+    en: a cockroach
+    fr: une blatte
+    es: una cucaracha
+    de: eine Schabe
+  size: [15, 53]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
-    en: It cannot sting, but may smell, carry germs or trigger allergies and asthma. Wash your hands, and tell an adult if it is indoors.
-    fr: Elle ne pique pas, mais peut sentir mauvais, porter des microbes ou déclencher allergies et asthme. Lave-toi les mains et préviens un adulte si elle est dans la maison.
-    es: No pica, pero puede oler mal, llevar microbios o provocar alergias y asma. Lávate las manos y avisa a un adulto si está en casa.
-    de: Sie sticht nicht, kann aber stinken, Keime tragen oder Allergien und Asthma auslösen. Wasch dir die Hände und sag einem Erwachsenen Bescheid, wenn sie im Haus ist.
+    en: It does not sting, but it can smell, carry germs or set off allergies. Wash your hands, and tell an adult if it is indoors.
+    fr: Elle ne pique pas, mais peut sentir mauvais, porter des microbes ou causer des allergies. Lave-toi les mains et préviens un adulte si elle est dans la maison.
+    es: No pica, pero puede oler mal, llevar microbios o causar alergias. Lávate las manos y avisa a un adulto si está en casa.
+    de: Sie sticht nicht, kann aber stinken, Keime tragen oder Allergien auslösen. Wasch dir die Hände und sag einem Erwachsenen, wenn sie im Haus ist.
   behaviour:
-    en: These fast runners come out at night to eat almost anything, in woods or in buildings. Hairs on their tail feel the slightest puff of air and warn them to flee.
-    fr: Ces coureuses sortent la nuit pour manger presque tout, dans les bois ou les bâtiments. Des poils de leur queue sentent le moindre souffle et les font fuir.
-    es: Estas corredoras salen de noche a comer casi de todo, en bosques o edificios. Unos pelos de la cola notan el menor soplo y las avisan para huir.
-    de: Diese schnellen Läufer fressen nachts fast alles, im Wald oder in Gebäuden. Härchen am Hinterende spüren den kleinsten Luftzug und warnen sie.
+    en: These night runners eat almost anything, outdoors or in warm buildings. Their eggs come in a case like a tiny purse. Hairs on their tails feel the slightest puff of air.
+    fr: Ces coureuses nocturnes mangent presque tout, dehors ou dans les bâtiments chauffés. Leurs œufs sont rangés dans un étui en forme de porte-monnaie. Les poils de leur queue sentent le moindre souffle.
+    es: Estas corredoras nocturnas comen casi de todo, al aire libre o en edificios cálidos. Sus huevos van en un estuche como un monedero. Los pelos de su cola notan el menor soplo de aire.
+    de: Diese nächtlichen Läufer fressen fast alles, draußen oder in warmen Gebäuden. Ihre Eier stecken in einer Kapsel wie in einem Täschchen. Härchen am Hinterende spüren jeden Lufthauch.
   look: large glossy brown or black cockroach with long antennae and spiny legs
   larvaLook: wingless glossy brown cockroach nymph with a segmented back and long antennae
+
+Blatta orientalis:
+  name:
+    fr: Blatte orientale
+    es: Cucaracha negra
+  size: [20, 30]
+  colours: [black, brown]
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, australia]
+  danger: mild
+  behaviour:
+    en: This slow cockroach prefers damp cellars and drains, where it feeds on rubbish. It cannot fly, and is poor at climbing smooth walls.
+    fr: Cette blatte plutôt lente préfère les caves et les égouts humides, où elle mange des déchets. Elle ne vole pas et grimpe mal aux parois lisses.
+    es: Esta cucaracha algo lenta prefiere sótanos y desagües húmedos, donde come basura. No vuela y trepa mal por paredes lisas.
+    de: Diese eher langsame Schabe mag feuchte Keller und Abflüsse, wo sie Abfälle frisst. Sie fliegt nicht und klettert an glatten Wänden schlecht.
+  look: shiny blackish cockroach with short wings in males and mere stubs in females
+
+Drymaplaneta:
+  size: [15, 35]
+  regions: [australia, new-zealand-pacific]
 
 Eurycotis:
   phrase:
@@ -42,3 +61,45 @@ Eurycotis:
     fr: Elle peut projeter un liquide puant qui irrite les yeux et la peau. Recule, et rince à l'eau en cas de jet.
     es: Puede rociar un líquido apestoso que irrita ojos y piel. Aléjate y enjuaga con agua si te rocía.
     de: Sie kann eine stinkende Flüssigkeit versprühen, die Augen und Haut reizt. Halte Abstand und spüle Spritzer mit Wasser ab.
+
+Periplaneta americana:
+  name:
+    es: Cucaracha americana
+  size: [30, 45]
+  colours: [brown, red]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  behaviour:
+    en: It lives in warm drains and cellars and eats nearly anything at night. One of the fastest insects on foot, it can cover fifty body lengths in a second. Despite its name, it reached America by ship.
+    fr: 'Elle vit dans les égouts et les caves chaudes et mange presque tout, la nuit. C''est l''un des insectes les plus rapides à la course : cinquante fois sa longueur en une seconde. Malgré son nom, elle est arrivée en Amérique par bateau.'
+    es: 'Vive en desagües y sótanos cálidos y de noche come casi de todo. Es uno de los insectos que más corren: cincuenta veces su longitud en un segundo. Pese a su nombre, llegó a América en barco.'
+    de: Sie lebt in warmen Kanälen und Kellern und frisst nachts fast alles. Als einer der schnellsten Insektenläufer schafft sie fünfzig Körperlängen pro Sekunde. Trotz ihres Namens kam sie per Schiff nach Amerika.
+  look: large glossy reddish-brown winged cockroach with a yellowish border on its head shield
+  larvaLook: wingless glossy reddish-brown cockroach nymph with a segmented back
+
+Periplaneta australasiae:
+  name:
+    fr: Blatte australienne
+    es: Cucaracha australiana
+    de: Australische Großschabe
+  size: [25, 35]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  look: reddish-brown cockroach with a yellow-ringed head shield and yellow streaks on wing edges
+
+Periplaneta fuliginosa:
+  name:
+    es: Cucaracha café ahumada
+    de: Rauchbraune Großschabe
+  size: [28, 38]
+  colours: [brown, black]
+  regions: [western-north-america, eastern-north-america, south-america, northern-asia, southern-asia, australia]
+  danger: mild
+  look: large uniformly dark mahogany glossy cockroach with long wings
+  larvaLook: small black cockroach nymph with a white band and white antenna tips
+
+Shelfordella lateralis:
+  size: [18, 30]
+  colours: [brown, red]
+  regions: [western-north-america, central-america, north-africa-middle-east, northern-asia]

@@ -1,27 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Corydiidae:
   name:
-    en: Sand cockroaches
-    fr: Corydiidés
-    es: Corídidos
+    en: Sand Cockroaches
+    fr: Blattes des sables
+    es: Cucarachas de arena
     de: Sandschaben
   phrase:
     en: a sand cockroach
     fr: une blatte des sables
-    es: una cucaracha de la arena
+    es: una cucaracha de arena
     de: eine Sandschabe
-  size: [12, 40]
+  size: [15, 40]
   colours: [brown, black]
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
-  danger: mild
-  dangerNote:
-    en: It does not sting, but some give off a smell or carry germs. Wash your hands after touching one.
-    fr: Elle ne pique pas, mais certaines sentent mauvais ou portent des microbes. Lave-toi les mains si tu en touches une.
-    es: No pica, pero algunas huelen mal o llevan microbios. Lávate las manos si tocas una.
-    de: Sie sticht nicht, doch manche riechen streng oder tragen Keime. Wasch dir nach dem Anfassen die Hände.
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, southern-asia]
+  danger: harmless
   behaviour:
-    en: They burrow through sand or loose soil and eat dead leaves. Some desert kinds can draw water straight from damp air.
-    fr: Elles s'enfouissent dans le sable ou la terre meuble et mangent des feuilles mortes. Certaines espèces du désert tirent leur eau de l'air humide.
-    es: Se entierran en arena o tierra suelta y comen hojas muertas. Algunas especies del desierto obtienen agua del aire húmedo.
-    de: Sie wühlen in Sand oder lockerer Erde und fressen totes Laub. Manche Wüstenarten gewinnen Wasser direkt aus feuchter Luft.
-  look: rounded hairy-edged cockroach, winged in males and woodlouse-like in many females
+    en: They burrow in sand, dust or dead leaves and eat plant scraps. In many kinds only the males have wings. Some desert ones can draw water straight from the air.
+    fr: Elles fouissent le sable, la poussière ou les feuilles mortes et mangent des débris végétaux. Souvent, seuls les mâles ont des ailes. Certaines, au désert, tirent leur eau de l'air.
+    es: Se entierran en arena, polvo u hojarasca y comen restos de plantas. En muchas, solo los machos tienen alas. Algunas del desierto sacan agua del propio aire.
+    de: Sie wühlen in Sand, Staub oder Laub und fressen Pflanzenreste. Bei vielen Arten haben nur die Männchen Flügel. Manche Wüstenbewohner ziehen Wasser direkt aus der Luft.
+  look: rounded, hairy-edged cockroach, sandy brown or black, sometimes with white spots

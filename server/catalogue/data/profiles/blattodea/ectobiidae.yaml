@@ -1,10 +1,10 @@
 # Model-written. See docs/catalogue.md.
 Ectobiidae:
   name:
-    en: Wood cockroaches
+    en: Wood Cockroaches and Relatives
     fr: Ectobiidés
     es: Ectóbidos
-    de: Waldschaben
+    de: Waldschaben und Verwandte
   phrase:
     en: a small cockroach
     fr: une petite blatte
@@ -15,27 +15,26 @@ Ectobiidae:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
   behaviour:
-    en: Most of these small cockroaches live among plants and fallen leaves, tidying up scraps. Only a few kinds settle in kitchens; the rest come indoors by mistake.
-    fr: La plupart de ces petites blattes vivent parmi les plantes et les feuilles mortes et mangent des débris. Peu d'espèces s'installent dans les cuisines ; les autres entrent par erreur.
-    es: Casi todas estas cucarachitas viven entre plantas y hojarasca y comen restos. Pocas especies se instalan en cocinas; las demás entran por error.
-    de: Die meisten dieser kleinen Schaben leben zwischen Pflanzen und Laub und fressen Reste. Nur wenige Arten nisten sich in Küchen ein, die übrigen verirren sich bloß ins Haus.
-  look: small slender tan or brown cockroach with long antennae and translucent shield edges
+    en: Most of these small cockroaches live outdoors, in dead leaves and bushes, and eat plant scraps. They sometimes fly to a lit window, but only a few kinds can live in a house.
+    fr: La plupart de ces petites blattes vivent dehors, dans les feuilles mortes et les buissons, et mangent des débris. Elles volent parfois vers une fenêtre éclairée, mais peu d'espèces peuvent vivre dans une maison.
+    es: Casi todas estas cucarachas viven al aire libre, en hojarasca y arbustos, y comen restos de plantas. A veces vuelan a una ventana iluminada, pero pocas especies pueden vivir en una casa.
+    de: Die meisten dieser kleinen Schaben leben draußen in Laub und Büschen und fressen Pflanzenreste. Manchmal fliegen sie an helle Fenster, doch nur wenige Arten können im Haus leben.
+  look: small slim tan or brown cockroach with long antennae and a pale-edged shield
 
 Blattella:
   phrase:
-    en: a German cockroach or relative
-    fr: une blatte germanique ou une proche parente
-    es: una cucaracha alemana o una pariente
-    de: eine Deutsche Schabe oder Verwandte
-  size: [10, 16]
+    en: a small cockroach
+    fr: une petite blatte
+    es: una cucaracha pequeña
+    de: eine kleine Schabe
+  size: [9, 16]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
-    en: Indoors it can spread germs and trigger allergies or asthma. Wash your hands and tell an adult.
+    en: Indoors it can spread germs and set off allergies or asthma. Wash your hands and tell an adult.
     fr: Dans la maison, elle peut répandre des microbes et déclencher allergies ou asthme. Lave-toi les mains et préviens un adulte.
-    es: En casa puede esparcir microbios y provocar alergias o asma. Lávate las manos y avisa a un adulto.
-    de: Im Haus kann sie Keime verbreiten und Allergien oder Asthma auslösen. Wasch dir die Hände und sag einem Erwachsenen Bescheid.
+    es: En casa puede propagar microbios y provocar alergias o asma. Lávate las manos y avisa a un adulto.
+    de: Im Haus kann sie Keime verbreiten und Allergien oder Asthma auslösen. Wasch dir die Hände und sag es einem Erwachsenen.
 
 Blattella germanica:
   name:
@@ -52,6 +51,49 @@ Blattella germanica:
     es: Se esconde en grietas cálidas de las cocinas y come migas de noche. La madre carga su estuche de huevos hasta que nacen. Pese a su nombre, viene de Asia.
     de: Sie steckt in warmen Küchenritzen und frisst nachts Krümel. Die Mutter trägt ihr Eipaket bis zum Schlüpfen. Trotz ihres Namens stammt sie aus Asien.
   look: small tan cockroach with two dark parallel stripes behind the head
+
+Ectobius:
+  size: [6, 14]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Ectobius vittiventris:
+  name:
+    en: Amber Wood Cockroach
+  size: [9, 14]
+  colours: [brown]
+  regions: [europe]
+
+Ellipsidion:
+  size: [10, 18]
+  regions: [australia]
+
+Loboptera:
+  size: [7, 12]
+  regions: [europe, north-africa-middle-east]
+
+Parcoblatta:
+  size: [10, 25]
+  regions: [western-north-america, eastern-north-america]
+
+Pseudomops septentrionalis:
+  size: [10, 15]
+  colours: [orange, brown, black]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: slim cockroach with an orange-red head shield and pale-bordered brown wings
+
+Supella:
+  phrase:
+    en: a brown-banded cockroach
+    fr: une blatte des meubles
+    es: una cucaracha de banda marrón
+    de: eine Braunbandschabe
+  danger: mild
+  dangerNote:
+    en: Indoors it can carry germs and set off allergies. Wash your hands and tell an adult.
+    fr: Dans la maison, elle peut porter des microbes et déclencher des allergies. Lave-toi les mains et préviens un adulte.
+    es: En casa puede llevar microbios y provocar alergias. Lávate las manos y avisa a un adulto.
+    de: Im Haus kann sie Keime tragen und Allergien auslösen. Wasch dir die Hände und sag einem Erwachsenen Bescheid.
 
 Supella longipalpa:
   name:

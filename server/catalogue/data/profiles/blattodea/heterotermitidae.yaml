@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Heterotermitidae:
   name:
-    en: Subterranean termites
+    en: Subterranean Termites
     fr: Termites souterrains
     es: Termitas subterráneas
     de: Bodentermiten
@@ -10,9 +10,9 @@ Heterotermitidae:
     fr: un termite souterrain
     es: una termita subterránea
     de: eine Bodentermite
-  size: [3, 10]
+  size: [3, 9]
   colours: [white, brown]
-  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, southern-asia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia, southern-asia, new-zealand-pacific]
   danger: harmless
   dangerNote:
     en: It cannot hurt you, but it can damage a house. Tell an adult if you find it indoors.
@@ -20,11 +20,11 @@ Heterotermitidae:
     es: No puede hacerte daño, pero sí estropear una casa. Avisa a un adulto si la encuentras dentro.
     de: Dir tut sie nichts, aber sie kann ein Haus beschädigen. Sag es einem Erwachsenen, wenn du sie drinnen findest.
   behaviour:
-    en: They nest in the ground and build mud tunnels to reach wood, sometimes in houses. Microbes in their gut help them digest it.
-    fr: Ils nichent dans le sol et bâtissent des tunnels de terre pour atteindre le bois, parfois celui des maisons. Des microbes de leur ventre les aident à le digérer.
-    es: Anidan en el suelo y hacen túneles de barro para llegar a la madera, a veces en casas. Unos microbios de su intestino las ayudan a digerirla.
-    de: Sie nisten im Boden und bauen Lehmtunnel zum Holz, manchmal auch in Häusern. Mikroben im Darm helfen ihnen, es zu verdauen.
-  look: small soft creamy-white termite, or dark with four long equal wings
+    en: They nest in the ground and build mud tunnels to reach the wood that they eat, sometimes in houses. Tiny living helpers in their gut digest it for them.
+    fr: Ils nichent dans le sol et bâtissent des tunnels de terre pour atteindre le bois qu'ils mangent, parfois dans les maisons. De minuscules êtres vivants le digèrent dans leur ventre.
+    es: Anidan en el suelo y hacen túneles de barro para llegar a la madera que comen, a veces en las casas. Unos seres diminutos la digieren dentro de su intestino.
+    de: Sie nisten im Boden und bauen Lehmtunnel zu dem Holz, das sie fressen, manchmal auch in Häusern. Winzige Helfer in ihrem Darm verdauen es für sie.
+  look: small soft white termites in wood, or dark swarmers with four equal wings
 
 Coptotermes formosanus:
   name:
@@ -44,3 +44,25 @@ Coptotermes formosanus:
     es: Millones pueden compartir un nido subterráneo y devorar árboles y casas. Las aladas rodean las luces en las noches cálidas.
     de: Millionen können ein Erdnest teilen und sich durch Bäume und Häuser fressen. An warmen Abenden umschwärmen die Geflügelten Lampen.
   look: white termites with orange teardrop-headed soldiers, or yellowish-brown winged swarmers
+
+Reticulitermes flavipes:
+  name:
+    fr: Termite à pattes jaunes
+    de: Gelbfüßige Bodentermite
+  size: [3, 6]
+  colours: [white, black]
+  regions: [western-north-america, eastern-north-america, south-america, europe]
+  danger: harmless
+  behaviour:
+    en: Its blind workers tunnel through the soil to eat stumps, and sometimes the beams of houses. In spring, winged kings and queens pour out, fly a little and snap off their wings.
+    fr: Ses ouvriers aveugles creusent le sol pour manger des souches, et parfois les poutres des maisons. Au printemps, rois et reines s'envolent en foule, puis se cassent les ailes.
+    es: Sus obreras ciegas cavan túneles para comer tocones y, a veces, vigas de casas. En primavera salen reyes y reinas alados, vuelan un poco y se desprenden de las alas.
+    de: Ihre blinden Arbeiter graben sich zu Baumstümpfen und manchmal zu Hausbalken vor. Im Frühling schwärmen Könige und Königinnen aus und werfen dann ihre Flügel ab.
+  look: small creamy-white termites, or black swarmers with four long equal wings
+
+Reticulitermes hesperus:
+  name:
+    en: Western Subterranean Termite
+  size: [4, 6]
+  colours: [white, black]
+  regions: [western-north-america, central-america]

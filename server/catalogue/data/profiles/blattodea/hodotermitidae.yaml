@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Hodotermitidae:
   name:
-    en: Harvester termites
+    en: Harvester Termites
     fr: Termites moissonneurs
     es: Termitas cosechadoras
     de: Erntetermiten
@@ -15,13 +15,13 @@ Hodotermitidae:
   regions: [sub-saharan-africa]
   danger: mild
   dangerNote:
-    en: Workers and soldiers can nip if handled, but cannot sting.
-    fr: Ouvriers et soldats peuvent pincer si tu les prends, mais ne piquent pas.
-    es: Obreras y soldados pueden morder si los agarras, pero no tienen aguijón.
-    de: Arbeiter und Soldaten können beim Anfassen zwicken, aber nicht stechen.
+    en: Its jaws can nip. Watch without touching.
+    fr: Ses mâchoires peuvent pincer. Observe sans toucher.
+    es: Sus mandíbulas pueden pellizcar. Observa sin tocar.
+    de: Ihre Kiefer können zwicken. Schau zu, ohne sie anzufassen.
   behaviour:
-    en: They snip dry grass and drag it down to their nest. Unlike most termites, the workers have eyes and go out in daylight.
-    fr: Ils coupent l'herbe sèche et la traînent jusqu'au nid. Contrairement à la plupart des termites, les ouvriers ont des yeux et sortent en plein jour.
-    es: Cortan hierba seca y la arrastran al nido. A diferencia de casi todas las termitas, las obreras tienen ojos y salen de día.
-    de: Sie schneiden trockenes Gras ab und ziehen es ins Nest. Anders als bei den meisten Termiten haben die Arbeiter Augen und sind bei Tageslicht unterwegs.
-  look: large brown-headed termite with eyes and a banded body, carrying grass
+    en: On African grasslands they snip dry grass and drag it down to deep nests. Unlike most termite workers, they have eyes and work in daylight.
+    fr: Dans les savanes d'Afrique, ils coupent l'herbe sèche et la traînent dans leurs nids profonds. Contrairement à la plupart des termites, les ouvriers ont des yeux et sortent en plein jour.
+    es: En las sabanas de África cortan hierba seca y la arrastran a nidos profundos. A diferencia de casi todas las termitas, las obreras tienen ojos y trabajan de día.
+    de: In Afrikas Grasland schneiden sie dürre Halme und schleppen sie in tiefe Nester. Anders als bei den meisten Termiten haben die Arbeiter Augen und schuften bei Tageslicht.
+  look: termite with a dark brown head, eyes and banded abdomen, carrying cut grass

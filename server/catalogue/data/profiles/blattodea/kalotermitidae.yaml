@@ -1,22 +1,46 @@
 # Model-written. See docs/catalogue.md.
 Kalotermitidae:
   name:
-    en: Drywood termites
+    en: Drywood Termites
     fr: Termites du bois sec
-    es: Termitas de la madera seca
+    es: Termitas de madera seca
     de: Trockenholztermiten
   phrase:
     en: a drywood termite
     fr: un termite du bois sec
-    es: una termita de la madera seca
+    es: una termita de madera seca
     de: eine Trockenholztermite
   size: [5, 12]
-  colours: [brown, white]
-  regions: [western-north-america, central-america, europe, north-africa-middle-east]
+  colours: [white, brown]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
   danger: harmless
   behaviour:
-    en: A whole colony lives inside one dead branch or beam. Little heaps of six-sided droppings give it away.
-    fr: Toute une colonie vit dans une seule branche morte ou une poutre. De petits tas de crottes à six faces la trahissent.
-    es: Toda una colonia vive dentro de una rama muerta o una viga. La delatan unos montoncitos de excrementos de seis caras.
-    de: Ein ganzes Volk lebt in einem einzigen toten Ast oder Balken. Häufchen aus sechskantigen Kotkrümeln verraten es.
-  look: cylindrical pale termite, or dark and winged with an orange head or yellow neck
+    en: Small colonies live entirely inside dead branches, beams or furniture, eating the wood. Little heaps of droppings, like sand, give them away.
+    fr: Leurs petites colonies vivent dans les branches mortes, les poutres ou les meubles, dont elles mangent le bois. De petits tas de crottes, comme du sable, les trahissent.
+    es: Sus pequeñas colonias viven dentro de ramas secas, vigas o muebles y se comen la madera. Las delatan unos montoncitos de excrementos como arena.
+    de: Ihre kleinen Völker leben in toten Ästen, Balken oder Möbeln und fressen das Holz. Sandartige Kothäufchen verraten sie.
+  look: creamy termite in dry wood, or dark swarmer with an orange head or collar
+
+Incisitermes minor:
+  name:
+    en: Western Drywood Termite
+  size: [7, 12]
+  colours: [brown, orange]
+  regions: [western-north-america, central-america, northern-asia]
+  danger: harmless
+  behaviour:
+    en: It lives entirely inside dry wood, even furniture, and never needs soil. Small heaps of sand-like droppings show where it is at work.
+    fr: Il vit entièrement dans le bois sec, même celui des meubles, sans jamais toucher le sol. De petits tas de crottes pareilles à du sable le trahissent.
+    es: Vive siempre dentro de madera seca, incluso en muebles, y no necesita tierra. La delatan montoncitos de excrementos que parecen arena.
+    de: Sie lebt ganz in trockenem Holz, sogar in Möbeln, und braucht keine Erde. Häufchen aus sandähnlichem Kot verraten sie.
+  look: winged termite with an orange head, dark abdomen and smoky wings
+
+Kalotermes flavicollis:
+  name:
+    en: Yellow-necked Drywood Termite
+    fr: Termite à cou jaune
+    es: Termita de cuello amarillo
+    de: Gelbhalstermite
+  size: [6, 10]
+  colours: [brown, yellow]
+  regions: [europe, north-africa-middle-east]

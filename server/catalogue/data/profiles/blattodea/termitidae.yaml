@@ -1,30 +1,30 @@
 # Model-written. See docs/catalogue.md.
 Termitidae:
   name:
-    en: Higher termites
-    fr: Termites supérieurs
-    es: Termitas superiores
+    en: Mound-building Termites
+    fr: Termitidés
+    es: Termítidos
     de: Höhere Termiten
   phrase:
     en: a mound-building termite
     fr: un termite bâtisseur
     es: una termita constructora
-    de: eine hügelbauende Termite
+    de: eine Hügeltermite
   size: [4, 18]
   colours: []
   regions: [sub-saharan-africa, southern-asia]
   danger: mild
   dangerNote:
-    en: Soldiers bite to defend the nest. Leave the mound alone and wash any bite.
-    fr: Les soldats mordent pour défendre le nid. Laisse la termitière tranquille et lave toute morsure.
-    es: Los soldados muerden para defender el nido. No toques el termitero y lava cualquier mordedura.
-    de: Soldaten beißen, um das Nest zu verteidigen. Lass den Hügel in Ruhe und wasch Bisse aus.
+    en: The soldiers may bite. Leave the mound and its trails alone.
+    fr: Les soldats peuvent mordre. Ne dérange ni la termitière ni ses pistes.
+    es: Los soldados pueden morder. No toques el termitero ni sus caminos.
+    de: Die Soldaten können beißen. Lass den Hügel und seine Straßen in Ruhe.
   behaviour:
-    en: Many build hard mounds of earth and feed on dead plants. Some grow fungus in underground gardens.
-    fr: Beaucoup bâtissent de dures termitières et mangent des plantes mortes. Certains cultivent des champignons dans des jardins souterrains.
-    es: Muchas levantan duros montículos de tierra y comen plantas muertas. Algunas cultivan hongos en huertos subterráneos.
-    de: Viele bauen harte Erdhügel und fressen tote Pflanzen. Manche züchten Pilze in unterirdischen Gärten.
-  look: soft-bodied termite with a large head, pale or blackish, near an earth mound
+    en: From soil and spit they build hard mounds for their enormous families. They feed on dead plants, and some grow fungus gardens indoors. One queen lays all the eggs for years.
+    fr: Avec de la terre et de la salive, ils bâtissent de solides termitières pour leurs immenses familles. Ils mangent des plantes mortes, et certains cultivent des champignons. Une reine y pond pendant des années.
+    es: Con tierra y saliva levantan duros montículos para sus enormes familias. Comen plantas muertas y algunas cultivan hongos. Una reina pone huevos allí durante años.
+    de: Aus Erde und Speichel bauen sie harte Hügel für ihre riesigen Familien. Sie fressen tote Pflanzen, manche züchten Pilze. Eine Königin legt darin jahrelang Eier.
+  look: pale or black termites with large-headed soldiers, near an earth mound
 
 Macrotermes:
   phrase:

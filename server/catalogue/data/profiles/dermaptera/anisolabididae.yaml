@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Anisolabididae:
   name:
-    en: Wingless earwigs
+    en: Seaside and Ring-legged Earwigs
     fr: Anisolabididés
     es: Anisolabídidos
     de: Anisolabididen
@@ -10,7 +10,7 @@ Anisolabididae:
     fr: un perce-oreille sans ailes
     es: una tijereta sin alas
     de: ein flügelloser Ohrwurm
-  size: [9, 35]
+  size: [10, 35]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
@@ -20,8 +20,19 @@ Anisolabididae:
     es: Puede pellizcar con la cola si la levantas. No tiene veneno.
     de: Er kann mit der Zange kneifen, wenn du ihn aufhebst. Gift hat er nicht.
   behaviour:
-    en: These dark earwigs shelter under stones, pots or seaweed. At night they hunt small creatures, sometimes seizing them with their pincers.
-    fr: Ces perce-oreilles sombres s'abritent sous les pierres, les pots ou les algues. La nuit, ils chassent de petites bêtes, parfois avec leurs pinces.
-    es: Estas tijeretas oscuras se refugian bajo piedras, macetas o algas. De noche cazan bichitos, a veces con las pinzas.
-    de: Diese dunklen Ohrwürmer verbergen sich unter Steinen, Töpfen oder Tang. Nachts jagen sie kleine Tiere und packen sie manchmal mit der Zange.
-  look: shiny dark usually wingless earwig with short thick pincers
+    en: Mostly wingless, these dark earwigs shelter under stones, pots or washed-up seaweed. At night they hunt small creatures, sometimes grabbing them with their pincers.
+    fr: Souvent sans ailes, ces perce-oreilles sombres s'abritent sous les pierres, les pots ou les algues échouées. La nuit, ils chassent de petites bêtes, parfois avec leurs pinces.
+    es: Casi siempre sin alas, estas tijeretas oscuras se refugian bajo piedras, macetas o algas varadas. De noche cazan bichitos, a veces con las pinzas.
+    de: Diese dunklen, meist flügellosen Ohrwürmer sitzen unter Steinen, Töpfen oder angespültem Tang. Nachts jagen sie kleine Tiere, manchmal mit der Zange.
+  look: shiny dark, usually wingless earwig with pale legs and stout pincers
+
+Anisolabis:
+  size: [18, 35]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+
+Euborellia annulipes:
+  size: [10, 18]
+  colours: [black, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  look: wingless dark earwig with dark-ringed pale legs and white segments near antenna tips

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Chelisochidae:
   name:
-    en: Black earwigs
+    en: Black Earwigs
     fr: Chélisochidés
     es: Quelisóquidos
     de: Chelisochiden
@@ -10,9 +10,9 @@ Chelisochidae:
     fr: un perce-oreille noir
     es: una tijereta negra
     de: ein schwarzer Ohrwurm
-  size: [14, 25]
+  size: [15, 25]
   colours: [black]
-  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
     en: It may pinch if held, but has no venom. Let it run.
@@ -20,8 +20,8 @@ Chelisochidae:
     es: Puede pellizcar si la sujetas, pero no tiene veneno. Déjala correr.
     de: Er kann kneifen, wenn du ihn hältst, ist aber ungiftig. Lass ihn laufen.
   behaviour:
-    en: These lively tropical earwigs climb over palms and banana plants. They help growers by eating insect pests.
-    fr: Ces vifs perce-oreilles tropicaux grimpent sur les palmiers et les bananiers. Ils aident les cultivateurs en mangeant des ravageurs.
-    es: Estas ágiles tijeretas tropicales trepan por palmeras y bananos. Ayudan a los agricultores comiendo plagas.
-    de: Diese lebhaften tropischen Ohrwürmer klettern auf Palmen und Bananenstauden. Sie helfen den Bauern, indem sie Schädlinge fressen.
-  look: glossy jet-black earwig with a pale band near each antenna tip
+    en: These lively tropical earwigs run over palms and banana plants and hide where the leaves join. They eat ripe fruit and many insects that harm crops.
+    fr: Ces vifs perce-oreilles tropicaux courent sur les palmiers et les bananiers et se cachent à la base des feuilles. Ils mangent des fruits mûrs et bien des insectes nuisibles aux cultures.
+    es: Estas vivaces tijeretas tropicales corren por palmeras y bananos y se esconden en la base de las hojas. Comen fruta madura y muchos insectos que dañan los cultivos.
+    de: Diese flinken Tropenohrwürmer laufen über Palmen und Bananenstauden und verstecken sich in den Blattachseln. Sie fressen reifes Obst und viele Schädlinge.
+  look: glossy jet-black earwig with a white band near each antenna tip

@@ -1,14 +1,14 @@
 # Model-written. See docs/catalogue.md.
 Forficulidae:
   name:
-    en: Common earwigs
+    en: Common Earwigs
     fr: Forficules
     es: Forficúlidos
     de: Eigentliche Ohrwürmer
   phrase:
-    en: a common earwig
-    fr: une forficule
-    es: una tijereta común
+    en: an earwig
+    fr: un perce-oreille
+    es: una tijereta
     de: ein Ohrwurm
   size: [6, 22]
   colours: [brown]
@@ -20,8 +20,32 @@ Forficulidae:
     es: Como mucho da un pellizquito si la aprietas. No tiene veneno ni busca los oídos.
     de: Er kneift höchstens ein wenig, wenn du ihn drückst. Er ist ungiftig und will nicht in deine Ohren.
   behaviour:
-    en: Tucked into flowers or under bark by day, they come out to eat aphids, pollen and petals. The mothers guard their eggs, which few insects do.
-    fr: Blottis le jour dans les fleurs ou sous l'écorce, ils sortent manger pucerons, pollen et pétales. Les mères veillent sur leurs œufs, chose rare chez les insectes.
-    es: Metidas de día en flores o bajo cortezas, salen a comer pulgones, polen y pétalos. Las madres cuidan sus huevos, algo raro en los insectos.
-    de: Tagsüber stecken sie in Blüten oder unter Rinde, später fressen sie Blattläuse, Pollen und Blütenblätter. Die Mütter bewachen ihre Eier, was nur wenige Insekten tun.
-  look: reddish-brown earwig with short paler wing cases and curved pincers
+    en: After dark they climb plants to eat greenfly, pollen and petals. Males have more strongly curved pincers than females. Many keep large wings folded like origami under tiny covers.
+    fr: La nuit, ils grimpent aux plantes pour manger pucerons, pollen et pétales. Les pinces des mâles sont plus courbes que celles des femelles. Beaucoup cachent de grandes ailes pliées comme un origami.
+    es: De noche trepan a las plantas para comer pulgones, polen y pétalos. Los machos tienen pinzas más curvas que las hembras. Muchas guardan grandes alas plegadas como un origami.
+    de: Nachts klettern sie auf Pflanzen und fressen Blattläuse, Pollen und Blüten. Die Zangen der Männchen sind stärker gebogen als die der Weibchen. Viele tragen große Flügel, gefaltet wie Origami.
+  look: shiny reddish-brown earwig with pale legs and curved tail pincers
+
+Apterygida:
+  size: [6, 12]
+  regions: [europe]
+
+Apterygida media:
+  name:
+    en: Short-winged Earwig
+    de: Gebüsch-Ohrwurm
+
+Forficula auricularia:
+  name:
+    fr: Perce-oreille commun
+    es: Tijereta común
+  size: [11, 18]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  danger: mild
+  behaviour:
+    en: By day it squeezes into flowers and cracks, and by night it eats aphids, petals and fruit. The mother spends the winter licking her eggs clean, then feeds her babies. Males have curved pincers, and females nearly straight ones.
+    fr: Le jour, il se glisse dans les fleurs et les fentes ; la nuit, il mange pucerons, pétales et fruits. La mère passe l'hiver à lécher ses œufs, puis nourrit ses petits. Les pinces du mâle sont courbes, celles de la femelle presque droites.
+    es: De día se mete en flores y grietas, y de noche come pulgones, pétalos y fruta. La madre pasa el invierno lamiendo sus huevos y luego alimenta a las crías. El macho tiene pinzas curvas, y la hembra, casi rectas.
+    de: Tagsüber zwängt er sich in Blüten und Ritzen, nachts frisst er Blattläuse, Blütenblätter und Obst. Die Mutter leckt im Winter ihre Eier sauber und füttert dann die Jungen. Männchen haben gebogene Zangen, Weibchen fast gerade.
+  look: shiny chestnut earwig with a reddish head, yellowish legs and curved pincers

@@ -1,14 +1,14 @@
 # Model-written. See docs/catalogue.md.
 Labiduridae:
   name:
-    en: Striped earwigs
+    en: Striped Earwigs
     fr: Labiduridés
     es: Labidúridos
     de: Sandohrwürmer
   phrase:
     en: a striped earwig
     fr: un perce-oreille des rivages
-    es: una tijereta rayada
+    es: una tijereta de ribera
     de: ein Sandohrwurm
   size: [7, 30]
   colours: [brown, yellow]
@@ -20,8 +20,17 @@ Labiduridae:
     es: Puede pellizcar y soltar mal olor. Déjala tranquila.
     de: Er kann kneifen und übel riechen. Lass ihn in Ruhe.
   behaviour:
-    en: They dig burrows in damp sand and soil and hunt insects after dark. When threatened, they raise their pincers like a scorpion's tail.
-    fr: Ils creusent le sable et la terre humides et chassent les insectes la nuit. Menacés, ils dressent leurs pinces comme une queue de scorpion.
-    es: Excavan en arena y tierra húmedas y cazan insectos de noche. Ante una amenaza, alzan las pinzas como la cola de un escorpión.
-    de: Sie graben Gänge in feuchtem Sand und Boden und jagen nachts Insekten. Bei Gefahr heben sie die Zange wie einen Skorpionschwanz.
-  look: sandy or dark earwig with striped wing cases and long nearly straight pincers
+    en: They dig burrows in damp sand and soil, on shores and in fields. At night they hunt insects, curling their pincers over their backs to hold the catch.
+    fr: Ils creusent le sable et la terre humides, sur les rives et dans les champs. La nuit, ils chassent des insectes, qu'ils tiennent en recourbant leurs pinces.
+    es: Cavan en arena y tierra húmedas, en orillas y campos. De noche cazan insectos y los sujetan curvando las pinzas sobre el cuerpo.
+    de: Sie graben Gänge in feuchten Sand und Erde, an Ufern und auf Feldern. Nachts jagen sie Insekten und halten sie mit der vorgebogenen Zange fest.
+  look: sandy or dark earwig with long, widely spaced, nearly straight pincers
+
+Labidura riparia:
+  name:
+    en: Tawny Earwig
+    fr: Perce-oreille des rivages
+    de: Sandohrwurm
+  size: [14, 30]
+  colours: [yellow, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Spongiphoridae:
   name:
-    en: Little earwigs
+    en: Little Earwigs
     fr: Spongiphoridés
     es: Espongifóridos
     de: Zwergohrwürmer
@@ -12,11 +12,11 @@ Spongiphoridae:
     de: ein Zwergohrwurm
   size: [4, 7]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
   behaviour:
-    en: These tiny earwigs feed in warm compost and other rotting things. They fly well, on wings that unfold like fans.
-    fr: Ces minuscules perce-oreilles se nourrissent dans le compost tiède et ce qui pourrit. Ils volent bien, avec des ailes qui s'ouvrent en éventail.
-    es: Estas tijeretas diminutas comen en el compost tibio y otros restos podridos. Vuelan bien, con alas que se abren como abanicos.
-    de: Diese winzigen Ohrwürmer fressen in warmem Kompost und anderem Moder. Sie fliegen gut, mit Flügeln, die sich wie Fächer entfalten.
-  look: tiny dull yellowish-brown earwig with a dark head and small pincers
+    en: These tiny earwigs live in warm compost and dung heaps and eat rotting scraps. Unlike their big cousins they love to fly, and often turn up at lamps.
+    fr: Ces minuscules perce-oreilles vivent dans le compost et le fumier tièdes et mangent des débris. Contrairement à leurs grands cousins, ils volent volontiers et viennent aux lampes.
+    es: Estas tijeretas diminutas viven en el compost y el estiércol tibios y comen restos. A diferencia de sus primas grandes, vuelan a menudo y acuden a las luces.
+    de: Diese winzigen Ohrwürmer leben in warmen Kompost- und Misthaufen und fressen Reste. Anders als ihre großen Verwandten fliegen sie gern und kommen ans Licht.
+  look: tiny dull brown earwig with a dark head and short pincers

@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Oligotomidae:
   name:
-    en: Oligotomid webspinners
+    en: Oligotomid Webspinners
     fr: Oligotomidés
     es: Oligotómidos
     de: Oligotomiden
   phrase:
     en: a webspinner
     fr: un embioptère
-    es: un tejedor
+    es: un insecto tejedor
     de: ein Tarsenspinner
-  size: [7, 11]
-  colours: [black, brown]
+  size: [7, 12]
+  colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america, north-africa-middle-east, southern-asia, australia]
   danger: harmless
   behaviour:
-    en: Females stay in their silk galleries, eating dead plants, while the winged males fly to lamps. They can run backwards very fast.
-    fr: Les femelles restent dans leurs galeries de soie et mangent des plantes mortes, tandis que les mâles volent vers les lampes. Ils courent très vite à reculons.
-    es: Las hembras se quedan en sus galerías de seda comiendo plantas muertas, y los machos vuelan a las lámparas. Corren muy rápido hacia atrás.
-    de: Die Weibchen bleiben in ihren Seidengängen und fressen tote Pflanzen, die Männchen fliegen zu Lampen. Sie können sehr schnell rückwärts laufen.
-  look: slender dark brown insect with smoky striped wings and swollen front feet
+    en: Wingless mothers raise their young in silk galleries and feed on dead plants. The males have wings and fly to lamps on warm nights, but never eat.
+    fr: Les mères, sans ailes, élèvent leurs petits dans des galeries de soie et mangent des plantes mortes. Les mâles, ailés, volent vers les lampes les nuits chaudes, mais ne mangent jamais.
+    es: Las madres, sin alas, crían en galerías de seda y comen plantas secas. Los machos tienen alas y vuelan a las luces en noches cálidas, pero nunca comen.
+    de: Die flügellosen Mütter ziehen ihre Jungen in Seidengängen auf und fressen Pflanzenreste. Die Männchen fliegen in warmen Nächten ans Licht, fressen aber nie.
+  look: narrow dark insect with smoky striped wings and swollen front feet

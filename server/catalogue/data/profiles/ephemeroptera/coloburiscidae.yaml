@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Coloburiscidae:
   name:
-    en: Spiny-gilled mayflies
+    en: Spiny-gilled Mayflies
     fr: Coloburiscidés
     es: Coloburíscidos
     de: Coloburisciden
   phrase:
     en: a spiny-gilled mayfly
-    fr: un éphémère à branchies épineuses
-    es: una efímera de branquias espinosas
-    de: eine Eintagsfliege mit Stachelkiemen
-  size: [10, 20]
+    fr: un éphémère des torrents
+    es: una efímera de torrente
+    de: eine Wildbach-Eintagsfliege
+  size: [12, 20]
   colours: [brown, yellow]
   regions: [new-zealand-pacific]
   danger: harmless
   behaviour:
-    en: The young wedge themselves under stones in fast, clean streams. They sieve food from the current with their hairy legs.
-    fr: Les larves se calent sous les pierres des torrents propres. Elles filtrent leur nourriture dans le courant avec leurs pattes poilues.
-    es: Las crías se encajan bajo las piedras de arroyos rápidos y limpios. Cuelan la comida de la corriente con sus patas peludas.
-    de: Die Larven klemmen sich in schnellen, sauberen Bächen unter Steine. Mit ihren haarigen Beinen sieben sie Futter aus der Strömung.
-  look: brown mayfly with upright wings tinted yellow at the base and long tails
+    en: The young wedge themselves under stones in cold, fast streams and sieve food with their hairy legs. Their gills look like tiny cactuses. Adults live just a few days.
+    fr: Les larves se calent sous les pierres des torrents et filtrent leur nourriture avec leurs pattes poilues. Leurs branchies ressemblent à de petits cactus. Les adultes ne vivent que quelques jours.
+    es: Las crías se encajan bajo las piedras de los torrentes y filtran su comida con las patas peludas. Sus branquias parecen pequeños cactus. Los adultos viven pocos días.
+    de: Die Larven klemmen sich in kalten Wildbächen unter Steine und sieben Futter mit ihren haarigen Beinen. Ihre Kiemen sehen aus wie Minikakteen. Die Erwachsenen leben nur wenige Tage.
+  look: brown mayfly with yellow-tinged wing bases and two long tails

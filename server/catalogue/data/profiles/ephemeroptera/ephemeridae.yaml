@@ -1,22 +1,45 @@
 # Model-written. See docs/catalogue.md.
 Ephemeridae:
   name:
-    en: Burrowing mayflies
+    en: Burrowing Mayflies
     fr: Éphéméridés
     es: Efeméridos
     de: Große Eintagsfliegen
   phrase:
-    en: a burrowing mayfly
+    en: a large mayfly
     fr: un grand éphémère
-    es: una efímera excavadora
+    es: una efímera grande
     de: eine große Eintagsfliege
   size: [12, 32]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, europe]
   danger: harmless
   behaviour:
-    en: The young dig tunnels in the beds of rivers and lakes. Adults hatch in crowds and dance up and down in the evening air.
-    fr: Les larves creusent des tunnels au fond des rivières et des lacs. Les adultes sortent en foule et dansent dans l'air du soir.
-    es: Las crías excavan túneles en el fondo de ríos y lagos. Los adultos salen en multitud y bailan en el aire al atardecer.
-    de: Die Larven graben Gänge im Grund von Flüssen und Seen. Die Erwachsenen schlüpfen in Scharen und tanzen abends auf und ab.
-  look: large cream or yellow-brown mayfly with upright wings and very long tails
+    en: For a year or two the young tunnel in the beds of lakes and rivers, eating tiny scraps. Then they take to the air together and dance. Some swarms are big enough to show on weather radar.
+    fr: Pendant un an ou deux, les larves creusent le fond des lacs et des rivières et mangent des débris. Puis tous s'envolent ensemble et dansent. Certains essaims se voient sur les radars météo.
+    es: Durante uno o dos años, las crías cavan en el fondo de lagos y ríos y comen restos. Luego salen todas juntas a danzar en el aire. Algunos enjambres se ven en el radar del tiempo.
+    de: Ein, zwei Jahre graben die Larven im Grund von Seen und Flüssen und fressen feine Reste. Dann steigen alle zugleich auf und tanzen. Manche Schwärme sieht man sogar im Wetterradar.
+  look: large cream or yellow mayfly with dark markings and very long tails
+
+Ephemera:
+  size: [12, 25]
+  regions: [europe]
+
+Ephemera danica:
+  name:
+    fr: Mouche de mai
+    de: Dänische Eintagsfliege
+  size: [15, 25]
+  colours: [yellow, brown]
+  regions: [europe]
+
+Hexagenia:
+  size: [14, 30]
+  regions: [western-north-america, eastern-north-america]
+
+Hexagenia limbata:
+  size: [16, 30]
+  colours: [yellow, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: large yellow and brown mayfly with upright wings and two very long tails

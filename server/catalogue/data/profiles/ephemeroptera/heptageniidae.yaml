@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Heptageniidae:
   name:
-    en: Flat-headed mayflies
+    en: Flat-headed Mayflies
     fr: Heptagéniidés
     es: Heptagénidos
     de: Aderhafte
@@ -9,14 +9,14 @@ Heptageniidae:
     en: a flat-headed mayfly
     fr: un éphémère à tête plate
     es: una efímera de cabeza plana
-    de: ein Aderhaft
+    de: eine Eintagsfliege
   size: [7, 16]
   colours: [yellow, brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   danger: harmless
   behaviour:
-    en: The young are so flat that the current slides over them as they scrape algae off stones. Adults often rest on walls near streams.
-    fr: Les larves sont si plates que le courant glisse sur elles quand elles raclent les algues des pierres. Les adultes se posent souvent sur les murs près des ruisseaux.
-    es: Las crías son tan planas que la corriente les pasa por encima mientras raspan algas de las piedras. Los adultos suelen posarse en muros cercanos al agua.
-    de: Die Larven sind so flach, dass die Strömung über sie hinweggleitet, während sie Algen von Steinen schaben. Erwachsene ruhen oft an Wänden in Bachnähe.
-  look: pale mayfly with a flat head, banded legs, cross-veined wings and two tails
+    en: The young scrape algae from stones in streams, and are so flat that the current slides over them. The adults, with two long tails, often come to lights.
+    fr: Les larves raclent les algues sur les pierres des ruisseaux, si plates que le courant glisse sur elles. Les adultes, à deux longues queues, viennent souvent aux lumières.
+    es: Las crías raspan algas de las piedras de los arroyos, y son tan planas que la corriente les resbala por encima. Los adultos, con dos largas colas, acuden a las luces.
+    de: Die Larven schaben Algen von Bachsteinen und sind so flach, dass die Strömung über sie hinweggleitet. Die Erwachsenen mit ihren zwei langen Schwanzfäden kommen oft ans Licht.
+  look: pale mayfly with a flat head, cross-veined wings and two long tails

@@ -1,23 +1,43 @@
 # Model-written. See docs/catalogue.md.
 Acanaloniidae:
   name:
-    en: Acanaloniid planthoppers
+    en: Acanaloniid Planthoppers
     fr: Acanaloniidés
     es: Acanalónidos
     de: Acanaloniiden
   phrase:
-    en: a leaf-like planthopper
-    fr: un fulgore à allure de feuille
-    es: un fulgoroideo con aspecto de hoja
-    de: eine blattähnliche Zikade
-  size: [5, 15]
+    en: a planthopper
+    fr: une cicadelle-feuille
+    es: una chicharrita hoja
+    de: eine Spitzkopfzikade
+  size: [6, 15]
   colours: [green]
   regions: [western-north-america, eastern-north-america, central-america, europe]
   danger: harmless
   behaviour:
-    en: They sip sap from stems while looking just like a small leaf. Their young wear a fluffy tail of white wax.
-    fr: Ils boivent la sève des tiges en se faisant passer pour une petite feuille. Leurs jeunes portent un plumet de cire blanche.
-    es: Chupan savia de los tallos mientras pasan por una hojita. Sus crías llevan un penacho de cera blanca.
-    de: Sie saugen Saft an Stängeln und sehen dabei aus wie ein Blättchen. Ihre Jungen tragen einen flauschigen Schwanz aus weißem Wachs.
-  look: small green hopper with broad net-veined wings held upright like a leaf
+    en: Looking like tiny leaves, they sit on stems and sip sap until a sudden leap carries them off. Their young wear a tuft of white wax as a tail.
+    fr: Pareils à de petites feuilles, ils sirotent la sève sur les tiges, puis disparaissent d'un bond. Leurs petits portent une touffe de cire blanche en guise de queue.
+    es: Como hojitas diminutas, sorben savia en los tallos hasta que desaparecen de un salto. Sus crías llevan un penacho de cera blanca a modo de cola.
+    de: Wie winzige Blätter sitzen sie an Stängeln und saugen Saft, bis ein Sprung sie fortträgt. Ihre Jungen tragen ein Büschel aus weißem Wachs als Schwanz.
+  look: small green hopper with broad leaf-veined wings held upright against the body
   larvaLook: humpbacked mottled nymph with a brush of white wax filaments at the tail
+
+Acanalonia bivittata:
+  size: [6, 9]
+  colours: [green, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: small green or pink leaf-like planthopper with two brown stripes along its back
+
+Acanalonia conica:
+  size: [8, 12]
+  colours: [green]
+  regions: [eastern-north-america, europe]
+  danger: harmless
+  behaviour:
+    en: It sits on a stem like a tiny pointed leaf, sipping sap from all sorts of shrubs. Come too close and it sidles round the back, then vanishes with one leap.
+    fr: Posé sur une tige comme une petite feuille pointue, il boit la sève de toutes sortes d'arbustes. Si tu approches, il passe derrière, puis disparaît d'un bond.
+    es: Se posa en un tallo como una hojita puntiaguda y chupa savia de muchos arbustos. Si te acercas, se desliza hacia atrás del tallo y desaparece de un salto.
+    de: Wie ein spitzes Blättchen sitzt sie am Stängel und saugt an allerlei Sträuchern. Kommst du zu nah, rückt sie auf die Rückseite und verschwindet mit einem Satz.
+  look: bright green leaf-like planthopper with a pointed head and net-veined upright wings
+  larvaLook: humped mottled grey-brown nymph with a tuft of white wax at its tail

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Acanthosomatidae:
   name:
-    en: Parent bugs and allies
+    en: Parent Bugs and Shield Bugs
     fr: Acanthosomatidés
     es: Acantosomátidos
     de: Stachelwanzen
@@ -12,16 +12,67 @@ Acanthosomatidae:
     de: eine Stachelwanze
   size: [6, 18]
   colours: [green, red, brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia, australia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
   danger: mild
   dangerNote:
-    en: It may give off a smelly liquid if handled. Wash your hands and don't rub your eyes.
-    fr: Elle peut libérer un liquide malodorant si tu la prends. Lave-toi les mains et ne te frotte pas les yeux.
-    es: Puede soltar un líquido maloliente si la agarras. Lávate las manos y no te frotes los ojos.
-    de: Beim Anfassen kann sie stinkenden Saft abgeben. Wasch dir die Hände und reib dir nicht die Augen.
+    en: It gives off a smelly liquid if bothered. Wash your hands and do not rub your eyes.
+    fr: Dérangée, elle libère un liquide malodorant. Lave-toi les mains et ne te frotte pas les yeux.
+    es: Si la molestas, suelta un líquido maloliente. Lávate las manos y no te frotes los ojos.
+    de: Bei Störung gibt sie eine stinkende Flüssigkeit ab. Wasch dir die Hände und reib dir nicht die Augen.
   behaviour:
-    en: These shield bugs suck berries and seeds on trees and shrubs. In several kinds the mother stands guard over her eggs and young.
-    fr: Ces punaises sucent baies et graines dans les arbres et les arbustes. Chez plusieurs espèces, la mère monte la garde sur ses œufs et ses petits.
-    es: Estas chinches chupan bayas y semillas en árboles y arbustos. En varias especies, la madre monta guardia sobre sus huevos y crías.
-    de: Diese Wanzen saugen an Beeren und Samen von Bäumen und Sträuchern. Bei mehreren Arten bewacht die Mutter ihre Eier und Jungen.
+    en: These shield-shaped bugs suck berries, seeds and catkins on trees and shrubs. In several kinds, the mother stands guard over her eggs and babies.
+    fr: Ces punaises en bouclier piquent baies, graines et chatons des arbres et des arbustes. Chez plusieurs espèces, la mère monte la garde sur ses œufs et ses petits.
+    es: Estas chinches con forma de escudo chupan bayas y semillas de árboles y arbustos. En varias especies, la madre monta guardia sobre sus huevos y crías.
+    de: Diese schildförmigen Wanzen saugen an Beeren, Samen und Kätzchen von Bäumen und Sträuchern. Bei mehreren Arten bewacht die Mutter ihre Eier und Jungen.
   look: shield-shaped green or brown bug with reddish markings and pointed shoulders
+
+Acanthosoma haemorrhoidale:
+  name:
+    fr: Punaise de l'aubépine
+    es: Chinche del espino
+    de: Wipfel-Stachelwanze
+  size: [13, 17]
+  colours: [green, red]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: Red and green like the hawthorn that it lives on, it sucks the juice from the berries. It sleeps through the winter in bark or grass, and sometimes flies to lit windows.
+    fr: Rouge et verte comme l'aubépine où elle vit, elle suce le jus des baies. Elle dort tout l'hiver dans l'écorce ou l'herbe, et vole parfois vers les fenêtres éclairées.
+    es: Roja y verde como el espino donde vive, chupa el jugo de sus bayas. Duerme todo el invierno en cortezas o hierbas, y a veces vuela a las ventanas iluminadas.
+    de: Rot und grün wie der Weißdorn, auf dem sie lebt, saugt sie an dessen Beeren. Den Winter verschläft sie in Rinde oder Gras, und manchmal fliegt sie an helle Fenster.
+  look: elongated glossy green shield bug with a dark red triangle and red-tipped shoulders
+
+Elasmostethus cruciatus:
+  size: [8, 12]
+  colours: [green, red]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  look: yellow-green shield bug with a reddish X across its back
+
+Elasmostethus interstinctus:
+  name:
+    fr: Punaise du bouleau
+  size: [8, 12]
+  colours: [green, red]
+  regions: [western-north-america, europe, northern-asia]
+  danger: mild
+  look: glossy yellow-green shield bug with red wing markings and blunt shoulders
+
+Elasmucha:
+  size: [6, 10]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Elasmucha grisea:
+  name:
+    fr: Punaise grise du bouleau
+  size: [6, 9]
+  colours: [brown, grey, red]
+  regions: [europe, northern-asia]
+  danger: mild
+  behaviour:
+    en: The mother sits over her eggs on a birch leaf for weeks, tilting her body like a shield at any attacker. After hatching, the young follow her to feed on catkins.
+    fr: La mère couvre ses œufs pendant des semaines sur une feuille de bouleau et s'incline comme un bouclier face aux ennemis. Une fois éclos, les petits la suivent pour se nourrir sur les chatons.
+    es: La madre cubre sus huevos durante semanas en una hoja de abedul y se inclina como un escudo ante cualquier atacante. Al nacer, las crías la siguen para comer de las semillas del árbol.
+    de: Die Mutter sitzt wochenlang auf einem Birkenblatt über ihrer Brut und kippt ihren Körper Angreifern wie einen Schild entgegen. Später folgen ihr die Jungen zum Saugen an die Kätzchen.
+  look: small grey to reddish-brown punctured shield bug with black and white chequered edges
+  larvaLook: huddle of small yellow-green nymphs with dark stripes on a birch leaf

@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Achilidae:
   name:
-    en: Achilid planthoppers
+    en: Achilid Planthoppers
     fr: Achilidés
     es: Aquílidos
     de: Rindenzikaden
   phrase:
-    en: an achilid planthopper
-    fr: un fulgore achilidé
-    es: un aquílido
+    en: a planthopper
+    fr: une petite cicadelle des bois
+    es: una chicharrita de bosque
     de: eine Rindenzikade
-  size: [5, 8]
+  size: [5, 7]
   colours: [brown, grey]
   regions: [eastern-north-america]
   danger: harmless
   behaviour:
-    en: The adults sip sap from trees and fold their wings flat, one tip over the other. Their young feed on fungus in rotting wood.
-    fr: Les adultes boivent la sève des arbres et replient leurs ailes à plat, un bout sur l'autre. Les jeunes se nourrissent de champignons dans le bois pourri.
-    es: Los adultos chupan savia de los árboles y pliegan las alas planas, una punta sobre otra. Las crías se alimentan de hongos en madera podrida.
-    de: Die Erwachsenen saugen Baumsaft und legen die Flügelspitzen flach übereinander. Ihre Jungen ernähren sich von Pilzen in morschem Holz.
-  look: small flat mottled brown hopper with wing tips overlapping
+    en: 'Flat and mottled like bark, the adults sip sap from woodland trees. Their young have an odd diet for hoppers: they suck fungus inside rotten logs.'
+    fr: 'Plats et marbrés comme l''écorce, les adultes sirotent la sève des arbres. Leurs petits ont un menu étonnant : ils sucent des champignons dans le bois pourri.'
+    es: 'Planos y jaspeados como la corteza, los adultos sorben savia de los árboles. Sus crías tienen un menú curioso: chupan hongos en troncos podridos.'
+    de: 'Flach und gescheckt wie Rinde saugen die Erwachsenen an Waldbäumen. Ihre Jungen haben einen seltsamen Speiseplan: Sie saugen in morschem Holz an Pilzen.'
+  look: small flat mottled planthopper with overlapping wing tips

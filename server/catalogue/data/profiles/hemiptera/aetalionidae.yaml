@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Aetalionidae:
   name:
-    en: Aetalionid treehoppers
+    en: Aetalionid Treehoppers
     fr: Aétalionidés
     es: Etaliónidos
     de: Aetalioniden
   phrase:
-    en: an aetalionid treehopper
-    fr: un aétalionidé
-    es: un etaliónido
-    de: eine Aetalioniden-Zikade
+    en: a tropical treehopper
+    fr: une cicadelle tropicale
+    es: una chicharrita tropical
+    de: eine tropische Zikade
   size: [8, 11]
   colours: [brown, orange]
   regions: [central-america, south-america]
   danger: harmless
   behaviour:
-    en: They sip sap in crowds on tropical trees, and mothers sit guard on their eggs. Ants and stingless bees come to drink their sweet droplets.
-    fr: Ils boivent la sève en groupe sur les arbres tropicaux, et les mères gardent leurs œufs. Fourmis et abeilles sans dard viennent lécher leurs gouttes sucrées.
-    es: Chupan savia en grupo en árboles tropicales, y las madres vigilan sus huevos. Hormigas y abejas sin aguijón acuden a beber sus gotitas dulces.
-    de: Sie saugen in Scharen an Tropenbäumen, und die Mütter bewachen ihre Eier. Ameisen und stachellose Bienen holen sich ihre süßen Tröpfchen.
-  look: brown hopper with pale net-veined wings, clustered on a twig
+    en: Families crowd together on tropical branches to drink sap, and mothers sit on their eggs. Ants and stingless bees visit them for drops of sugary honeydew.
+    fr: Leurs familles se serrent sur les branches tropicales pour boire la sève, et les mères couvrent leurs œufs. Fourmis et abeilles sans dard viennent récolter leur miellat sucré.
+    es: Sus familias se apiñan en ramas tropicales para beber savia, y las madres cubren sus huevos. Hormigas y abejas sin aguijón las visitan por sus gotas azucaradas.
+    de: Ganze Familien drängen sich auf tropischen Zweigen und trinken Saft, die Mütter sitzen auf ihren Eiern. Ameisen und stachellose Bienen holen sich ihren süßen Honigtau.
+  look: blunt-headed rusty hopper with pale net-veined wings, clustered on a twig

@@ -12,11 +12,11 @@ Aleyrodidae:
     de: eine Weiße Fliege
   size: [1, 2]
   colours: [white, black]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america]
   danger: harmless
   behaviour:
-    en: Dusted with white wax, they suck sap under leaves. The young stay stuck in one place, and some wear a wax fringe like a crown.
-    fr: Poudrés de cire blanche, ils boivent la sève sous les feuilles. Les jeunes restent collés sur place, et certains portent une frange de cire en couronne.
-    es: Empolvadas de cera blanca, chupan savia bajo las hojas. Las crías se quedan pegadas en un sitio, y algunas lucen una corona de cera.
-    de: Mit weißem Wachs bepudert, saugen sie unter Blättern. Die Jungen sitzen an einer Stelle fest, und manche tragen einen Wachssaum wie eine Krone.
-  look: tiny powdery white winged insect, or black scale fringed with white wax, under leaves
+    en: Dusted with white wax, they look like the tiniest moths and suck sap under leaves. Their young stay fixed to one spot, some inside a beautiful crown of wax.
+    fr: Poudrés de cire blanche, ils ressemblent à de minuscules papillons et sucent la sève sous les feuilles. Leurs larves restent fixées sur place, parfois dans une jolie couronne de cire.
+    es: Empolvadas de cera blanca, parecen polillas minúsculas y chupan savia bajo las hojas. Sus crías se quedan fijas en un sitio, algunas dentro de una bonita corona de cera.
+    de: Weiß bepudert sehen sie aus wie winzigste Motten und saugen unter Blättern Saft. Ihre Larven sitzen fest an einem Fleck, manche in einer hübschen Krone aus Wachs.
+  look: minute powdery white winged insect, or black scale with white wax, under a leaf

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Alydidae:
   name:
-    en: Broad-headed bugs
+    en: Broad-headed Bugs
     fr: Alydidés
     es: Alídidos
     de: Krummfühlerwanzen
@@ -10,19 +10,43 @@ Alydidae:
     fr: une punaise à tête large
     es: una chinche de cabeza ancha
     de: eine Krummfühlerwanze
-  size: [8, 20]
+  size: [9, 19]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
-    en: It gives off a strong stink if handled. Wash your hands afterwards.
-    fr: Elle dégage une forte puanteur si tu la prends. Lave-toi les mains ensuite.
-    es: Despide un fuerte mal olor si la agarras. Lávate las manos después.
-    de: Beim Anfassen stinkt sie kräftig. Wasch dir danach die Hände.
+    en: It can give off a strong smell if handled. Wash your hands afterwards.
+    fr: Elle peut dégager une forte odeur si tu la manipules. Lave-toi les mains ensuite.
+    es: Puede soltar un olor fuerte si la tocas. Lávate las manos después.
+    de: Sie kann stark riechen, wenn du sie anfasst. Wasch dir danach die Hände.
   behaviour:
-    en: These slim bugs suck the seeds of beans, clovers or grasses. Many of their young look and run exactly like ants.
-    fr: Ces punaises élancées sucent les graines des haricots, des trèfles ou des graminées. Beaucoup de leurs jeunes ont l'allure et la démarche des fourmis.
-    es: Estas chinches esbeltas chupan semillas de legumbres, tréboles o gramíneas. Muchas de sus crías parecen hormigas y corren como ellas.
-    de: Diese schlanken Wanzen saugen an Samen von Bohnen, Klee oder Gräsern. Viele ihrer Jungen sehen aus und laufen wie Ameisen.
-  look: slender brown bug with a broad head, long legs and often spiny hind thighs
+    en: Quick to fly, these slim bugs suck the seeds of beans, clover or grasses in sunny places. The young of many kinds look and run just like ants.
+    fr: Promptes à s'envoler, ces fines punaises piquent les graines de légumineuses ou de graminées au soleil. Chez beaucoup, les jeunes ont l'allure et la démarche des fourmis.
+    es: De vuelo rápido, estas chinches esbeltas chupan semillas de legumbres o gramíneas en sitios soleados. Las crías de muchas parecen hormigas y corren como ellas.
+    de: Diese schlanken Wanzen fliegen schnell auf und saugen an sonnigen Orten an Samen von Bohnen, Klee oder Gräsern. Bei vielen Arten sehen die Jungen aus wie Ameisen und laufen auch so.
+  look: slender brown bug with a wide head, long legs and often spiny hind thighs
+  larvaLook: dark wingless ant-like nymph with a narrow waist and a beak
+
+Alydus:
+  size: [9, 15]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Hyalymenus tarsatus:
+  size: [12, 17]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: mild
+  look: slender reddish-brown bug with spined shoulders and thick bowed hind legs
   larvaLook: dark ant-like nymph with a narrow waist, long antennae and a beak
+
+Riptortus:
+  size: [13, 18]
+  regions: [northern-asia, southern-asia, australia]
+
+Riptortus pedestris:
+  size: [14, 17]
+  colours: [brown]
+  regions: [northern-asia, southern-asia]
+  danger: mild
+  look: slim brown narrow-waisted bug with pointed shoulders and thick spiny hind thighs
+  larvaLook: dark brown ant-like nymph with long legs on a bean plant

@@ -1,27 +1,27 @@
 # Model-written. See docs/catalogue.md.
 Anthocoridae:
   name:
-    en: Minute pirate bugs
-    fr: Anthocorides
-    es: Antocóridos
+    en: Minute Pirate Bugs
+    fr: Anthocoridés
+    es: Chinches pirata
     de: Blumenwanzen
   phrase:
     en: a minute pirate bug
-    fr: une punaise anthocoride
+    fr: une petite punaise des fleurs
     es: una chinche pirata
     de: eine Blumenwanze
-  size: [1.5, 4.5]
+  size: [2, 4]
   colours: [black, brown, white]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
   danger: mild
   dangerNote:
-    en: It can give a surprisingly sharp prick that may itch. Brush it off and wash the spot.
-    fr: Elle peut faire une piqûre étonnamment vive, qui démange parfois. Chasse-la et lave l'endroit.
-    es: Puede dar un pinchazo sorprendente que a veces deja picor. Quítatela y lava la zona.
-    de: Sie kann überraschend spitz piksen, was manchmal juckt. Streif sie ab und wasch die Stelle.
+    en: It may give a surprisingly sharp little prick that itches. Brush it off and wash the spot.
+    fr: Sa petite piqûre surprend et peut démanger. Écarte-la et lave l'endroit.
+    es: Puede dar un pinchacito que sorprende y causa comezón. Apártala y lava la zona.
+    de: Sie kann überraschend spitz piksen, und das juckt. Streif sie ab und wasch die Stelle.
   behaviour:
-    en: These tiny hunters search flowers and leaves for aphids, mites and thrips. Growers release them in greenhouses to guard their crops.
-    fr: Ces minuscules chasseuses traquent pucerons, acariens et thrips sur les fleurs et les feuilles. Les maraîchers en lâchent dans les serres pour protéger leurs cultures.
-    es: Estas diminutas cazadoras buscan pulgones, ácaros y trips en flores y hojas. Los agricultores las sueltan en invernaderos para proteger sus cultivos.
-    de: Diese winzigen Jäger suchen auf Blüten und Blättern nach Blattläusen, Milben und Thripsen. Gärtner setzen sie im Gewächshaus als Pflanzenwächter aus.
-  look: tiny flat shiny bug with a pointed head and black and pale chequered wings
+    en: These tiny hunters search flowers and leaves for greenfly, mites and insect eggs. Growers release them in greenhouses as living pest control.
+    fr: Ces minuscules chasseuses fouillent fleurs et feuilles à la recherche de pucerons, d'acariens et d'œufs. Les maraîchers en lâchent dans les serres pour protéger leurs plantes.
+    es: Estas cazadoras diminutas buscan pulgones, ácaros y huevos de insectos en flores y hojas. Los agricultores las sueltan en los invernaderos para proteger sus plantas.
+    de: Diese winzigen Jäger suchen Blüten und Blätter nach Blattläusen, Milben und Insekteneiern ab. Gärtner setzen sie in Gewächshäusern gegen Schädlinge aus.
+  look: tiny flat shiny black bug with a pointed head and pale-patched wings

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Aphalaridae:
   name:
-    en: Gall and lerp psyllids
+    en: Gall and Lerp Psyllids
     fr: Aphalaridés
     es: Afaláridos
     de: Aphalariden
@@ -10,13 +10,53 @@ Aphalaridae:
     fr: un psylle
     es: un psílido
     de: ein Blattfloh
-  size: [1.5, 6]
+  size: [1, 6]
   colours: []
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
   behaviour:
-    en: They look like miniature cicadas, suck sap and jump when disturbed. Many grow up inside a leaf swelling or under a roof of sugar.
-    fr: Pareils à des cigales miniatures, ils boivent la sève et sautent au moindre dérangement. Beaucoup grandissent dans une galle ou sous un toit de sucre.
-    es: Parecen cigarras en miniatura, chupan savia y saltan si los molestan. Muchos crecen dentro de una agalla o bajo un techo de azúcar.
-    de: Sie ähneln Mini-Zikaden, saugen Pflanzensaft und springen bei Störung davon. Viele wachsen in einer Blattgalle oder unter einem Zuckerdach heran.
-  look: tiny cicada-like insect, or round galls or white caps on leaves
+    en: Like miniature cicadas that jump, they suck the sap of one kind of tree. Their young often hide inside a leaf bump or under a little roof made of sugar.
+    fr: Pareils à des mini-cigales sauteuses, ils sucent la sève d'une seule sorte d'arbre. Leurs larves se cachent souvent dans une bosse de la feuille ou sous un petit toit de sucre.
+    es: Como cigarras saltarinas en miniatura, chupan la savia de un solo tipo de árbol. Sus crías suelen esconderse en un bulto de la hoja o bajo un tejadito de azúcar.
+    de: Wie springende Minizikaden saugen sie an einer einzigen Sorte Baum. Ihre Larven stecken oft in einer Blattbeule oder unter einem kleinen Dach aus Zucker.
+  look: tiny cicada-like insect, or the galls and white caps it makes on leaves
+
+Glycaspis brimblecombei:
+  name:
+    fr: Psylle de l'eucalyptus rouge
+    es: Psílido del eucalipto rojo
+  size: [3, 5]
+  colours: [green, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
+  danger: harmless
+  look: small white sugary cones on eucalyptus leaves, or a slim pale green psyllid
+
+Pachypsylla:
+  size: [2, 6]
+  regions: [western-north-america, eastern-north-america]
+
+Pachypsylla celtidismamma:
+  name:
+    en: Hackberry Nipple Gall Psyllid
+  size: [3, 5]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Each little bump under a hackberry leaf is a nursery with a young one sipping sap inside. In autumn the adults come out, like miniature cicadas, and gather on windows looking for shelter.
+    fr: Chaque petite bosse sous une feuille de micocoulier est une chambre où un jeune boit la sève. En automne, les adultes sortent, pareils à des cigales miniatures, et cherchent un abri près des fenêtres.
+    es: Cada bultito bajo una hoja de almez es un cuarto donde una cría chupa savia. En otoño salen los adultos, como cigarras en miniatura, y se juntan en las ventanas buscando refugio.
+    de: Jeder kleine Höcker unter einem Zürgelbaumblatt ist ein Kinderzimmer, in dem ein Jungtier saugt. Im Herbst schlüpfen die Erwachsenen, winzigen Zikaden gleich, und suchen an Fenstern Unterschlupf.
+  look: nipple-shaped green galls under hackberry leaves, or a tiny mottled cicada-like insect
+
+Pachypsylla venusta:
+  size: [4, 6]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: Its young make the stalk of a hackberry leaf swell into a woody ball with several rooms. The ball stays on the tree all winter, and the adults climb out in spring.
+    fr: Ses jeunes font gonfler la queue d'une feuille de micocoulier en une boule dure à plusieurs chambres. La boule reste sur l'arbre tout l'hiver, et les adultes en sortent au printemps.
+    es: Sus crías hinchan el rabillo de una hoja de almez hasta formar una bola leñosa con varios cuartos. La bola sigue en el árbol todo el invierno, y los adultos salen en primavera.
+    de: Seine Jungen lassen den Stiel eines Zürgelbaumblatts zu einer holzigen Kugel mit mehreren Kammern anschwellen. Sie bleibt den Winter über am Baum, und im Frühling klettern die Erwachsenen heraus.
+  look: round woody gall on a hackberry leaf stalk, or a small mottled cicada-like insect

@@ -1,22 +1,39 @@
 # Model-written. See docs/catalogue.md.
 Amelidae:
   name:
-    en: Dwarf and ground mantises
-    fr: Amélidés
-    es: Amélidos
-    de: Kleinfangschrecken
+    en: Dwarf and Ground Mantises
+    fr: Mantes naines
+    es: Mantis enanas
+    de: Kleine Fangschrecken
   phrase:
     en: a dwarf mantis
     fr: une mante naine
     es: una mantis enana
-    de: eine Kleinfangschrecke
+    de: eine kleine Fangschrecke
   size: [15, 35]
   colours: [brown, grey, green]
   regions: [western-north-america, central-america, europe, north-africa-middle-east]
   danger: harmless
   behaviour:
-    en: These little mantises hunt on the ground and in low plants in dry country. The females cannot fly, but they run and hop nimbly.
-    fr: Ces petites mantes chassent au sol et dans les plantes basses des régions sèches. Les femelles ne volent pas, mais courent et sautent avec agilité.
-    es: Estas pequeñas mantis cazan en el suelo y en plantas bajas de zonas secas. Las hembras no vuelan, pero corren y saltan con agilidad.
-    de: Diese kleinen Fangschrecken jagen in trockenen Gegenden am Boden und auf niedrigen Pflanzen. Die Weibchen fliegen nicht, rennen und hüpfen aber flink.
-  look: small mantis with a short neck and large eyes, females with stubby wings
+    en: In dry grass and on stony ground, these little mantises stalk flies and other small prey. The females cannot fly, but they run and jump very well.
+    fr: Dans l'herbe sèche et la rocaille, ces petites mantes traquent mouches et autres proies menues. Les femelles ne volent pas, mais courent et sautent très bien.
+    es: En la hierba seca y entre piedras, estas pequeñas mantis acechan moscas y otras presas menudas. Las hembras no vuelan, pero corren y saltan muy bien.
+    de: In trockenem Gras und auf steinigem Boden pirschen sich diese kleinen Fangschrecken an Fliegen und andere Beute an. Die Weibchen fliegen nicht, laufen und springen aber sehr gut.
+  look: very small mantis with big eyes, females short-winged with a plump abdomen
+
+Ameles:
+  size: [18, 30]
+  regions: [europe, north-africa-middle-east]
+
+Ameles spallanzania:
+  name:
+    de: Kleine Fangschrecke
+  size: [18, 30]
+  colours: [green, brown]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: tiny mantis with conical eyes, the female with a fat upcurled abdomen
+
+Litaneutria:
+  size: [20, 35]
+  regions: [western-north-america, central-america]

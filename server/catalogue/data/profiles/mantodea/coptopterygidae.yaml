@@ -1,15 +1,15 @@
 # Model-written. See docs/catalogue.md.
 Coptopterygidae:
   name:
-    en: Coptopterygid mantises
+    en: American Stick Mantises
     fr: Coptoptérygidés
     es: Coptopterígidos
     de: Coptopterygiden
   phrase:
-    en: a short-winged mantis
-    fr: une mante à ailes courtes
-    es: una mantis de alas cortas
-    de: eine kurzflügelige Fangschrecke
+    en: a stick mantis
+    fr: une mante des herbes
+    es: una mantis de pastizal
+    de: eine Grasmantis
   size: [50, 95]
   colours: [green, brown]
   regions: [eastern-north-america, south-america]
@@ -20,8 +20,16 @@ Coptopterygidae:
     es: Sus patas espinosas pueden pellizcar si la sujetas. Déjala en la hierba.
     de: Ihre Dornenbeine können kneifen, wenn du sie hältst. Lass sie im Gras.
   behaviour:
-    en: These American mantises ambush insects in grass and shrubs. In one North American kind, every single one is a female.
-    fr: Ces mantes d'Amérique guettent les insectes dans l'herbe et les buissons. Chez une espèce d'Amérique du Nord, il n'existe que des femelles.
-    es: Estas mantis americanas acechan insectos entre hierbas y arbustos. En una especie de Norteamérica solo existen hembras.
-    de: Diese amerikanischen Fangschrecken lauern in Gras und Büschen auf Insekten. Bei einer nordamerikanischen Art gibt es nur Weibchen.
-  look: long slender green or brown mantis with very short wings in the female
+    en: These slim mantises ambush grasshoppers and other insects in American grasslands. The females cannot fly. One kind has no males at all, and every baby is a copy of its mother.
+    fr: 'Ces mantes élancées guettent criquets et autres insectes dans les prairies d''Amérique. Les femelles ne volent pas. Une espèce n''a aucun mâle : chaque petit est la copie de sa mère.'
+    es: 'Estas mantis esbeltas acechan saltamontes y otros insectos en los pastizales de América. Las hembras no vuelan. Una especie no tiene machos: cada cría es una copia de su madre.'
+    de: 'Diese schlanken Fangschrecken lauern in Amerikas Grasland auf Heuschrecken und andere Insekten. Die Weibchen fliegen nicht. Bei einer Art gibt es keine Männchen: Jedes Junge ist eine Kopie der Mutter.'
+  look: long, slender green or brown mantis, females with tiny wings
+
+Brunneria:
+  size: [65, 90]
+  regions: [eastern-north-america]
+
+Coptopteryx:
+  size: [50, 80]
+  regions: [south-america]

@@ -1,9 +1,9 @@
 # Model-written. See docs/catalogue.md.
 Deroplatyidae:
   name:
-    en: Twig and dead-leaf mantises
+    en: Twig and Dead-leaf Mantises
     fr: Déroplatyidés
-    es: Deroplátidos
+    es: Deroplatíidos
     de: Deroplatyiden
   phrase:
     en: a twig mantis
@@ -20,8 +20,8 @@ Deroplatyidae:
     es: Puede pellizcar con las patas delanteras si la agarras. Déjala en su rama.
     de: Sie kann mit den Vorderbeinen kneifen, wenn du sie packst. Lass sie auf ihrem Ast.
   behaviour:
-    en: Disguised as dry twigs or leaves, these mantises wait for insects to come close. They can hold the same pose for hours.
-    fr: Déguisées en brindilles ou en feuilles sèches, ces mantes attendent qu'un insecte approche. Elles gardent la pose pendant des heures.
-    es: Disfrazadas de ramitas u hojas secas, estas mantis esperan a que se acerque un insecto. Aguantan horas en la misma postura.
-    de: Als dürre Zweige oder Blätter getarnt, warten diese Fangschrecken auf Insekten. Sie halten stundenlang dieselbe Pose.
-  look: knobbly brown mantis resembling a broken twig, front legs held out straight
+    en: Disguised as dead wood, they wait in bushes for passing insects. When alarmed, they stretch out their front legs and freeze, just like a broken twig.
+    fr: Déguisées en bois mort, elles attendent les insectes dans les buissons. Inquiètes, elles tendent les pattes avant et se figent comme une brindille cassée.
+    es: Disfrazadas de madera seca, esperan insectos en los arbustos. Si se asustan, estiran las patas delanteras y se quedan como una ramita rota.
+    de: Als totes Holz getarnt warten sie im Gebüsch auf Insekten. Bei Gefahr strecken sie die Vorderbeine aus und erstarren wie ein abgebrochener Zweig.
+  look: knobbly brown mantis that looks like a broken twig

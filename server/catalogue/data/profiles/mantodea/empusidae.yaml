@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Empusidae:
   name:
-    en: Conehead mantises
+    en: Conehead Mantises
     fr: Empuses
     es: Empúsidos
     de: Haubenfangschrecken
@@ -13,10 +13,46 @@ Empusidae:
   size: [45, 100]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
-  danger: mild
+  danger: harmless
   behaviour:
-    en: Wearing a pointed crest like a hat, they hang in dry plants and catch flying insects. The males have feathery antennae to smell out females.
-    fr: Coiffées d'une crête pointue, elles s'accrochent aux plantes sèches et attrapent des insectes en vol. Les mâles flairent les femelles avec leurs antennes plumeuses.
-    es: Con una cresta puntiaguda como un gorro, cuelgan de plantas secas y atrapan insectos voladores. Los machos huelen a las hembras con sus antenas plumosas.
-    de: Mit einer spitzen Haube auf dem Kopf hängen sie in trockenen Pflanzen und fangen fliegende Insekten. Die Männchen erschnuppern Weibchen mit gefiederten Fühlern.
-  look: spindly mantis with a pointed cone on its head and leafy lobes on its legs
+    en: Swaying like dry plants in a breeze, they snatch flying insects in warm, scrubby places. They wear a pointed cap on their heads, and the males have feathery feelers.
+    fr: En se balançant comme des herbes sèches, elles happent les insectes volants dans les broussailles chaudes. Elles portent un bonnet pointu, et les mâles ont des antennes plumeuses.
+    es: Meciéndose como plantas secas, atrapan insectos voladores en matorrales cálidos. Llevan un gorro puntiagudo en la cabeza, y los machos tienen antenas plumosas.
+    de: Sie schaukeln wie dürre Pflanzen im Wind und fangen in warmem Buschland Fluginsekten. Auf dem Kopf tragen sie eine spitze Haube, die Männchen auch gefiederte Fühler.
+  look: spindly mantis with a cone on its head and leafy lobes on its legs
+
+Blepharopsis:
+  phrase:
+    en: a thistle mantis
+    fr: une mante des chardons
+    es: una mantis del cardo
+    de: eine Kleine Teufelsblume
+  size: [50, 65]
+  colours: [green, white]
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
+  danger: mild
+  dangerNote:
+    en: It has no venom, but may pinch with its spiny front legs if held.
+    fr: Elle n'a pas de venin, mais peut pincer avec ses pattes épineuses si tu la tiens.
+    es: No tiene veneno, pero puede pellizcar con sus patas espinosas si la sujetas.
+    de: Sie hat kein Gift, kann aber mit den Fangbeinen kneifen, wenn du sie festhältst.
+
+Empusa:
+  size: [48, 75]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+
+Empusa pennata:
+  name:
+    fr: Empuse pennée
+    es: Mantis palo
+    de: Haubenfangschrecke
+  size: [50, 70]
+  colours: [green, brown]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: spindly long-necked mantis with a tall head cone and lobed legs
+  larvaLook: twiggy grey-brown mantis nymph with a head cone and tightly curled spiky abdomen
+
+Gongylus:
+  size: [70, 100]
+  regions: [southern-asia]

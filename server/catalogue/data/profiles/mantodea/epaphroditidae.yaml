@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Epaphroditidae:
   name:
-    en: Caribbean mantises
+    en: Caribbean Mantises
     fr: Épaphroditidés
     es: Epafrodítidos
     de: Epaphroditiden
   phrase:
-    en: a Caribbean mantis
-    fr: une mante des Caraïbes
-    es: una mantis caribeña
-    de: eine karibische Fangschrecke
-  size: [35, 42]
+    en: a lichen mantis
+    fr: une mante des lichens
+    es: una mantis de liquen
+    de: eine Flechtenmantis
+  size: [35, 40]
   colours: [grey, green]
   regions: [eastern-north-america, central-america]
-  danger: mild
+  danger: harmless
   behaviour:
-    en: These mantises of Florida and the Caribbean hunt insects on trees. Some match lichen so well that you see them only when they run.
-    fr: Ces mantes de Floride et des Caraïbes chassent les insectes sur les arbres. Certaines imitent si bien le lichen qu'on ne les voit que quand elles courent.
-    es: Estas mantis de Florida y el Caribe cazan insectos en los árboles. Algunas imitan tan bien el liquen que solo las ves cuando corren.
-    de: Diese Fangschrecken aus Florida und der Karibik jagen Insekten auf Bäumen. Manche gleichen Flechten so sehr, dass du sie erst siehst, wenn sie losrennen.
-  look: flat mottled grey-green mantis pressed against lichen-covered bark
+    en: Pressed flat against tree trunks, they wait for insects to walk by. Their blotchy pattern matches lichen so well that you may notice one only when it runs.
+    fr: Plaquées contre les troncs, elles attendent le passage d'un insecte. Leurs taches imitent si bien le lichen qu'on ne les remarque que lorsqu'elles courent.
+    es: Pegadas a los troncos, esperan a que pase un insecto. Sus manchas imitan tan bien el liquen que solo se notan cuando corren.
+    de: Flach an Baumstämme gedrückt warten sie auf Insekten. Ihr Fleckenmuster gleicht Flechten so sehr, dass du sie oft erst bemerkst, wenn sie losrennen.
+  look: flat, lichen-mottled grey and green mantis on a tree trunk

@@ -1,18 +1,18 @@
 # Model-written. See docs/catalogue.md.
 Eremiaphilidae:
   name:
-    en: Desert and Iris mantises
+    en: Desert and Iris Mantises
     fr: Érémiaphilidés
     es: Eremiafílidos
     de: Eremiaphiliden
   phrase:
-    en: a dryland mantis
-    fr: une mante des régions sèches
-    es: una mantis de zonas áridas
-    de: eine Fangschrecke trockener Gebiete
-  size: [28, 55]
+    en: an iris mantis
+    fr: une mante ocellée
+    es: una mantis de ocelos
+    de: eine Mittelmeer-Fangschrecke
+  size: [28, 60]
   colours: [green, brown]
-  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, central-america, europe, north-africa-middle-east, northern-asia]
   danger: mild
   dangerNote:
     en: It has no venom, but may give a small pinch if held. Just watch it.
@@ -20,8 +20,28 @@ Eremiaphilidae:
     es: No tiene veneno, pero puede dar un pellizquito si la sujetas. Solo obsérvala.
     de: Sie ist ungiftig, kann aber leicht kneifen, wenn du sie hältst. Schau ihr einfach zu.
   behaviour:
-    en: These mantises catch insects in hot, dry places. Some startle birds by suddenly opening brightly marked hind wings.
-    fr: Ces mantes capturent des insectes dans les lieux chauds et secs. Certaines effraient les oiseaux en ouvrant soudain leurs ailes colorées.
-    es: Estas mantis atrapan insectos en lugares cálidos y secos. Algunas asustan a las aves abriendo de golpe sus alas de colores.
-    de: Diese Fangschrecken erbeuten Insekten an heißen, trockenen Orten. Manche erschrecken Vögel, indem sie plötzlich ihre bunten Hinterflügel öffnen.
-  look: slender green or tan mantis with dark eyespots on its colourful hind wings
+    en: These mantises hunt insects in hot, dry scrub and grass. When threatened, some rear up and flash colourful wings with spots like staring eyes.
+    fr: Ces mantes chassent les insectes dans les herbes et les broussailles sèches. Menacées, certaines se dressent et déploient des ailes colorées ornées de faux yeux.
+    es: Estas mantis cazan insectos en matorrales y pastos secos. Ante una amenaza, algunas se yerguen y muestran alas de colores con manchas como ojos.
+    de: Diese Fangschrecken jagen in heißem, trockenem Gestrüpp und Gras. Bei Gefahr richten sich manche auf und zeigen bunte Flügel mit starrenden Augenflecken.
+  look: slim green or brown mantis with dark eyespots on colourful hind wings
+
+Iris:
+  size: [28, 48]
+  regions: [western-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Iris oratoria:
+  name:
+    fr: Mante ocellée
+    es: Mantis mediterránea
+    de: Mittelmeer-Gottesanbeterin
+  size: [30, 48]
+  colours: [green, brown]
+  regions: [western-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: It waits for insects in dry grass and low bushes. When scared, it rears up and flashes two dark spots on its wings, like a pair of staring eyes.
+    fr: Elle guette les insectes dans l'herbe sèche et les buissons bas. Effrayée, elle se dresse et dévoile sur ses ailes deux taches sombres, comme de grands yeux.
+    es: Acecha insectos en la hierba seca y los matorrales. Si se asusta, se yergue y enseña dos manchas oscuras en las alas, como un par de ojos fijos.
+    de: Sie lauert in trockenem Gras und niedrigen Büschen auf Insekten. Erschrickt sie, richtet sie sich auf und zeigt zwei dunkle Flügelflecken wie starrende Augen.
+  look: slim green or tan mantis with violet-black eyespots on orange-edged hind wings

@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Galinthiadidae:
   name:
-    en: False flower mantises
+    en: African Flower Mantises
     fr: Galinthiadidés
     es: Galintiádidos
     de: Galinthiadiden
   phrase:
-    en: an African flower mantis
-    fr: une mante-fleur africaine
-    es: una mantis flor africana
-    de: eine afrikanische Blütenmantis
-  size: [18, 35]
+    en: a flower mantis
+    fr: une mante-fleur
+    es: una mantis flor
+    de: eine Blütenmantis
+  size: [18, 32]
   colours: [green, white]
   regions: [sub-saharan-africa]
   danger: harmless
   behaviour:
-    en: These small African mantises sit among blossoms and grab visiting insects. Their patchy colours make them vanish among the petals.
-    fr: Ces petites mantes d'Afrique se postent dans les fleurs et saisissent les visiteurs. Leurs taches les font disparaître parmi les pétales.
-    es: Estas pequeñas mantis africanas se posan en las flores y atrapan a los visitantes. Sus manchas las hacen desaparecer entre los pétalos.
-    de: Diese kleinen afrikanischen Fangschrecken sitzen in Blüten und packen deren Besucher. Ihr Fleckenmuster lässt sie zwischen den Blütenblättern verschwinden.
+    en: Small and brightly patterned, they hide among African flowers. Flies and bees that come for nectar often miss the pointed eyes watching them.
+    fr: Petites et bariolées, elles se cachent parmi les fleurs d'Afrique. Les mouches et les abeilles venues butiner ne voient pas les yeux pointus qui les guettent.
+    es: Pequeñas y vistosas, se esconden entre las flores de África. Las moscas y abejas que buscan néctar no ven los ojos puntiagudos que las vigilan.
+    de: Klein und bunt gemustert verstecken sie sich in Afrikas Blüten. Fliegen und Bienen auf Nektarsuche übersehen oft die spitzen Augen, die sie belauern.
   look: small green, white and pink banded mantis with pointed eyes, on a flower

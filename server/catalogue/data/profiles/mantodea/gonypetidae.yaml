@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Gonypetidae:
   name:
-    en: Gonypetid mantises
+    en: Asian Ground and Bark Mantises
     fr: Gonypétidés
     es: Gonipétidos
     de: Gonypetiden
   phrase:
-    en: a small Asian mantis
-    fr: une petite mante d'Asie
-    es: una pequeña mantis asiática
-    de: eine kleine asiatische Fangschrecke
+    en: a tiny ground mantis
+    fr: une petite mante du sol
+    es: una pequeña mantis de suelo
+    de: eine kleine Bodenmantis
   size: [12, 20]
   colours: [brown]
   regions: [northern-asia, southern-asia]
   danger: harmless
   behaviour:
-    en: Small and brown, these Asian mantises hunt on bark or the forest floor. They dart after prey as tiny as ants.
-    fr: Petites et brunes, ces mantes d'Asie chassent sur l'écorce ou le sol des forêts. Elles poursuivent des proies aussi menues que des fourmis.
-    es: Pequeñas y pardas, estas mantis asiáticas cazan en cortezas o en el suelo del bosque. Persiguen presas tan diminutas como hormigas.
-    de: Klein und braun jagen diese asiatischen Fangschrecken auf Rinde oder am Waldboden. Sie flitzen hinter Beute her, die so winzig ist wie Ameisen.
-  look: tiny mottled brown short-winged mantis on leaf litter
+    en: These tiny mantises dash about on the floor of Asian forests after very small insects. Speckled brown, they vanish among the dead leaves as soon as they stop.
+    fr: Ces mantes minuscules courent après de tout petits insectes sur le sol des forêts d'Asie. Mouchetées de brun, elles disparaissent parmi les feuilles dès qu'elles s'arrêtent.
+    es: Estas mantis diminutas corren tras insectos muy pequeños por el suelo de los bosques de Asia. Moteadas de pardo, desaparecen en la hojarasca al detenerse.
+    de: Diese winzigen Fangschrecken flitzen auf Asiens Waldböden kleinsten Insekten nach. Braun gesprenkelt verschwinden sie im Laub, sobald sie anhalten.
+  look: tiny mottled brown mantis with large eyes, on leaf litter

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Hymenopodidae:
   name:
-    en: Flower mantises
+    en: Flower Mantises
     fr: Mantes-fleurs
     es: Mantis flor
     de: Blütenmantiden
@@ -10,13 +10,38 @@ Hymenopodidae:
     fr: une mante-fleur
     es: una mantis flor
     de: eine Blütenmantis
-  size: [14, 60]
+  size: [14, 55]
   colours: []
   regions: [sub-saharan-africa, southern-asia]
-  danger: mild
+  danger: harmless
   behaviour:
-    en: Dressed up as flowers or leaves, these tropical mantises ambush insects. Many hatch out looking just like black ants.
-    fr: Déguisées en fleurs ou en feuilles, ces mantes tropicales surprennent les insectes. Beaucoup ressemblent à des fourmis noires à la naissance.
-    es: Disfrazadas de flores u hojas, estas mantis tropicales emboscan insectos. Muchas parecen hormigas negras al nacer.
-    de: Als Blüten oder Blätter verkleidet, lauern diese tropischen Fangschrecken Insekten auf. Viele sehen nach dem Schlüpfen wie schwarze Ameisen aus.
-  look: ornate mantis with lobed legs and flower-like or leaf-like markings
+    en: Masters of disguise, they pose as flowers or leaves and grab insects that come close. In several kinds the newly hatched young look just like ants.
+    fr: Reines du déguisement, elles imitent fleurs ou feuilles et saisissent les insectes qui approchent. Chez plusieurs espèces, les nouveau-nés ressemblent à des fourmis.
+    es: Maestras del disfraz, imitan flores u hojas y atrapan a los insectos que se acercan. En varias especies, las crías recién nacidas parecen hormigas.
+    de: Als Meister der Verkleidung spielen sie Blüte oder Blatt und packen Insekten, die näher kommen. Bei mehreren Arten sehen die frisch Geschlüpften wie Ameisen aus.
+  look: small ornate mantis resembling a flower or dead leaf, often with lobed legs
+
+Creobroter:
+  size: [28, 42]
+  regions: [southern-asia]
+
+Odontomantis:
+  size: [14, 24]
+  regions: [southern-asia]
+
+Phyllocrania paradoxa:
+  name:
+    en: Ghost Mantis
+    fr: Mante fantôme
+    es: Mantis fantasma
+    de: Geistermantis
+  size: [42, 52]
+  colours: [brown]
+  regions: [sub-saharan-africa]
+
+Pseudocreobotra wahlbergi:
+  name:
+    en: Spiny Flower Mantis
+  size: [30, 45]
+  colours: [white, green]
+  regions: [sub-saharan-africa]

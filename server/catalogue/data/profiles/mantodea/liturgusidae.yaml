@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Liturgusidae:
   name:
-    en: Lichen mantises
+    en: Bark Mantises
     fr: Liturgusidés
     es: Liturgúsidos
     de: Liturgusiden
   phrase:
-    en: a lichen mantis
+    en: a bark mantis
     fr: une mante des écorces
     es: una mantis de corteza
     de: eine Rindenmantis
-  size: [19, 35]
-  colours: [brown, grey, green]
+  size: [19, 33]
+  colours: [grey, green, brown]
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
   behaviour:
-    en: These flat mantises chase insects over tree trunks. If they spot you, they whisk round to the far side like a squirrel.
-    fr: Ces mantes aplaties poursuivent les insectes sur les troncs. Si elles te voient, elles filent de l'autre côté comme un écureuil.
-    es: Estas mantis aplanadas persiguen insectos por los troncos. Si te ven, corren al otro lado como una ardilla.
-    de: Diese flachen Fangschrecken jagen Insekten auf Baumstämmen. Entdecken sie dich, huschen sie wie ein Eichhörnchen auf die Rückseite.
-  look: flat mottled long-legged mantis facing downward on a tree trunk
+    en: They live on tropical tree trunks and chase small insects over the bark. If you come close, they sprint round to the far side like a squirrel.
+    fr: Elles vivent sur les troncs tropicaux et poursuivent de petits insectes sur l'écorce. À ton approche, elles filent de l'autre côté, comme un écureuil.
+    es: Viven en troncos tropicales y persiguen insectos por la corteza. Si te acercas, corren al otro lado del árbol como una ardilla.
+    de: Sie leben an tropischen Baumstämmen und jagen kleine Insekten über die Rinde. Kommst du näher, flitzen sie wie ein Eichhörnchen auf die Rückseite.
+  look: flattened mottled mantis with long legs, head down on tree bark

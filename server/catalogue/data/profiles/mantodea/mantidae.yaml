@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Mantidae:
   name:
-    en: Praying mantises
+    en: Praying Mantises
     fr: Mantidés
     es: Mántidos
     de: Gottesanbeterinnen
@@ -20,9 +20,143 @@ Mantidae:
     es: No tiene veneno, pero puede pellizcar o morder si la agarras. Déjala en su planta.
     de: Sie ist ungiftig, kann aber kneifen oder zwicken, wenn du sie packst. Lass sie auf ihrer Pflanze.
   behaviour:
-    en: With front legs folded as if in prayer, they lie in wait for insects on plants. Females wrap their eggs in a foam that sets hard.
-    fr: Les pattes avant repliées comme en prière, elles guettent les insectes sur les plantes. Les femelles enveloppent leurs œufs d'une mousse qui durcit.
-    es: Con las patas delanteras plegadas como si rezaran, acechan insectos en las plantas. Las hembras envuelven sus huevos en una espuma que se endurece.
-    de: Mit wie zum Gebet gefalteten Vorderbeinen lauern sie auf Pflanzen nach Insekten. Die Weibchen hüllen ihre Eier in Schaum, der hart wird.
-  look: large green or brown mantis with a long neck and raised spiny front legs
+    en: Motionless among leaves, they ambush insects with their spiny front legs. The female wraps her eggs in foam that sets hard. Dozens of tiny mantises later tumble out of it.
+    fr: Immobiles dans le feuillage, elles surprennent les insectes avec leurs pattes épineuses. La femelle enrobe ses œufs d'une mousse qui durcit. Des dizaines de mini-mantes en sortiront.
+    es: Inmóviles entre las hojas, sorprenden a los insectos con sus patas espinosas. La hembra envuelve sus huevos en una espuma que se endurece. De ahí saldrán decenas de mantis diminutas.
+    de: Reglos lauern sie im Laub und packen Insekten mit ihren Dornenbeinen. Das Weibchen hüllt seine Eier in Schaum, der hart wird. Später purzeln Dutzende Winzlinge heraus.
+  look: large green or brown mantis with a long neck and folded spiny front legs
   larvaLook: tiny wingless mantis with a big triangular head and upcurled abdomen
+
+Archimantis:
+  size: [70, 120]
+  regions: [australia]
+
+Archimantis latistyla:
+  name:
+    en: Large Brown Mantis
+  size: [90, 120]
+  colours: [brown]
+  regions: [australia]
+  danger: mild
+  look: very long straw-brown stick-like mantis with pale eyes, the female short-winged
+
+Hierodula:
+  size: [45, 110]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Hierodula patellifera:
+  name:
+    en: Giant Asian Mantis
+  size: [45, 75]
+  colours: [green]
+  regions: [europe, northern-asia, southern-asia, new-zealand-pacific]
+  danger: mild
+  behaviour:
+    en: This sturdy mantis lives up in trees and is strong enough to catch cicadas. The young walk about with their tail curled over their back.
+    fr: Cette mante robuste vit dans les arbres et a la force d'attraper des cigales. Les jeunes se promènent l'abdomen recourbé sur le dos.
+    es: Esta mantis robusta vive en los árboles y tiene fuerza para atrapar cigarras. Las crías caminan con el abdomen curvado sobre la espalda.
+    de: Diese kräftige Fangschrecke lebt auf Bäumen und ist stark genug, um Zikaden zu fangen. Die Jungen laufen mit über den Rücken gebogenem Hinterleib umher.
+  look: broad green mantis with a white spot on each wing and yellow foreleg knobs
+
+Mantis religiosa:
+  name:
+    en: European Mantis
+    fr: Mante religieuse
+  size: [42, 78]
+  colours: [green, brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  danger: mild
+  behaviour:
+    en: Motionless in sunny grass, it grabs a grasshopper faster than you can blink. The female sometimes eats the male. It has just one ear, in the middle of its chest, to listen for bats.
+    fr: Immobile dans l'herbe au soleil, elle saisit un criquet en moins d'un clin d'œil. La femelle mange parfois le mâle. Elle n'a qu'une oreille, au milieu de la poitrine, pour entendre les chauves-souris.
+    es: Inmóvil en la hierba soleada, atrapa un saltamontes en menos de un parpadeo. A veces la hembra se come al macho. Tiene un solo oído, en medio del pecho, para oír a los murciélagos.
+    de: Reglos sitzt sie im sonnigen Gras und packt eine Heuschrecke schneller, als du blinzelst. Manchmal frisst das Weibchen das Männchen. Sie hat nur ein Ohr, mitten auf der Brust, und hört damit Fledermäuse.
+  look: green or straw-coloured mantis with a black spot inside the base of each front leg
+
+Orthodera ministralis:
+  size: [30, 42]
+  colours: [green]
+  regions: [australia]
+  danger: mild
+  behaviour:
+    en: Flat and green, it passes for a leaf in Australian gardens while it waits for flies and moths. On the inside of each front leg it hides a bright blue spot.
+    fr: Plate et verte, elle passe pour une feuille dans les jardins d'Australie en guettant mouches et papillons. Elle cache une tache bleu vif à l'intérieur de chaque patte avant.
+    es: Plana y verde, pasa por una hoja en los jardines de Australia mientras espera moscas y polillas. Esconde una mancha azul brillante por dentro de cada pata delantera.
+    de: Flach und grün geht sie in Australiens Gärten als Blatt durch und wartet auf Fliegen und Falter. Innen an jedem Vorderbein verbirgt sie einen leuchtend blauen Fleck.
+  look: compact green mantis with a broad flat neck shield and blue spots inside forelegs
+
+Orthodera novaezealandiae:
+  size: [32, 45]
+  colours: [green]
+  regions: [new-zealand-pacific]
+  danger: mild
+  look: green mantis with a neck as wide as its head and blue foreleg spots
+
+Pseudomantis albofimbriata:
+  size: [40, 65]
+  colours: [green, brown]
+  regions: [australia]
+  danger: mild
+  look: narrow-necked green or brown mantis with a dark spot inside each front leg
+
+Sphodromantis:
+  size: [60, 90]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+
+Stagmatoptera:
+  size: [55, 90]
+  regions: [central-america, south-america]
+
+Stagmomantis:
+  size: [45, 75]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Stagmomantis carolina:
+  name:
+    fr: Mante de Caroline
+    es: Mantis de Carolina
+  size: [45, 60]
+  colours: [grey, green, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: mild
+  behaviour:
+    en: It stalks flies and moths in gardens and shrubs. Each time a youngster sheds its skin, it can shift towards green or grey to match its home. The males fly to porch lights at night.
+    fr: Elle traque mouches et papillons dans les jardins et les arbustes. À chaque mue, une jeune peut virer au vert ou au gris selon le décor. La nuit, les mâles volent vers les lampes.
+    es: Acecha moscas y polillas en jardines y arbustos. Con cada muda, la cría puede volverse más verde o más gris, según su entorno. De noche, los machos vuelan a las luces.
+    de: In Gärten und Sträuchern pirscht sie sich an Fliegen und Falter heran. Bei jeder Häutung kann ein Jungtier grüner oder grauer werden, passend zur Umgebung. Die Männchen fliegen nachts zu Lampen.
+  look: mottled grey or green mantis, the female's wings shorter than her broad abdomen
+
+Stagmomantis limbata:
+  size: [45, 75]
+  colours: [green, brown]
+  regions: [western-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: In desert gardens and streamside shrubs, it waits for bees, moths and crickets. The heavy female cannot fly, so the slim male follows her scent through the night. Many have a blue upper lip.
+    fr: Dans les jardins du désert et les buissons des rives, elle attend abeilles, papillons et grillons. La lourde femelle ne vole pas ; c'est le mâle qui suit son parfum dans la nuit. Beaucoup ont la lèvre bleue.
+    es: En jardines del desierto y arbustos de ribera espera abejas, polillas y grillos. La pesada hembra no vuela, así que el macho sigue su olor en la noche. Muchas tienen el labio azul.
+    de: In Wüstengärten und Uferbüschen wartet sie auf Bienen, Falter und Grillen. Das schwere Weibchen fliegt nicht, also folgt das schlanke Männchen nachts seinem Duft. Viele haben eine blaue Oberlippe.
+  look: stout green or tan mantis with a bluish upper lip and yellow-chequered hind wings
+
+Statilia:
+  size: [40, 60]
+  regions: [eastern-north-america, northern-asia, southern-asia]
+
+Tenodera:
+  size: [65, 110]
+  regions: [western-north-america, eastern-north-america, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Tenodera sinensis:
+  name:
+    es: Mantis china
+    de: Große Chinesen-Mantis
+  size: [70, 110]
+  colours: [brown, green]
+  regions: [western-north-america, eastern-north-america, northern-asia, southern-asia]
+  danger: mild
+  behaviour:
+    en: This giant reached America from Asia by accident, on garden plants. It ambushes big insects in tall weeds and has even caught hummingbirds. One egg case can release over a hundred babies.
+    fr: Cette géante d'Asie est arrivée en Amérique par hasard, sur des plantes de jardin. Elle guette de gros insectes dans les hautes herbes et a même déjà pris des colibris. Une seule ponte peut libérer plus de cent petits.
+    es: Esta gigante asiática llegó a América por accidente, en plantas de jardín. Acecha insectos grandes en la maleza y hasta ha cazado colibríes. De una sola puesta pueden salir más de cien crías.
+    de: Diese Riesin kam mit Gartenpflanzen zufällig aus Asien nach Amerika. Sie lauert in hohen Stauden auf große Insekten und hat sogar schon Kolibris erbeutet. Aus einem Eipaket können über hundert Junge schlüpfen.
+  look: very large tan or green mantis with a green wing edge and striped face

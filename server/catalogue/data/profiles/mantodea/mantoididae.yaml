@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Mantoididae:
   name:
-    en: Mantoidid mantises
+    en: Little Wasp Mantises
     fr: Mantoïdidés
     es: Mantoídidos
     de: Mantoididen
   phrase:
-    en: a wasp-like mantis
-    fr: une mante à allure de guêpe
-    es: una mantis con aspecto de avispa
-    de: eine wespenähnliche Fangschrecke
-  size: [13, 20]
+    en: a tiny mantis
+    fr: une mante minuscule
+    es: una mantis diminuta
+    de: eine winzige Fangschrecke
+  size: [14, 20]
   colours: [brown, black]
   regions: [eastern-north-america, central-america]
   danger: harmless
   behaviour:
-    en: These tiny, restless mantises run after small insects. The young look like ants and the adults like little wasps.
-    fr: Ces mantes minuscules et remuantes courent après de petits insectes. Les jeunes ressemblent à des fourmis, les adultes à de petites guêpes.
-    es: Estas mantis diminutas e inquietas corren tras insectos pequeños. Las crías parecen hormigas, y las adultas, avispitas.
-    de: Diese winzigen, rastlosen Fangschrecken rennen kleinen Insekten nach. Die Jungen ähneln Ameisen, die Erwachsenen kleinen Wespen.
-  look: tiny wasp-like mantis with a short neck, big eyes and clear wings
+    en: Instead of lying in wait, these tiny American mantises run after small insects. With their quick, jerky moves they can pass for ants or wasps.
+    fr: Au lieu de rester à l'affût, ces minuscules mantes d'Amérique courent après les petits insectes. Leurs gestes saccadés les font passer pour des fourmis ou des guêpes.
+    es: En vez de esperar, estas diminutas mantis americanas corren tras los insectos. Con sus movimientos bruscos pasan por hormigas o avispas.
+    de: Statt zu lauern, rennen diese winzigen amerikanischen Fangschrecken kleinen Insekten nach. Mit ihren ruckartigen Bewegungen wirken sie wie Ameisen oder Wespen.
+  look: tiny wasp-like mantis with a short neck, big eyes and glossy wings

@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Nanomantidae:
   name:
-    en: Nanomantid mantises
+    en: Miniature Mantises
     fr: Nanomantidés
     es: Nanomántidos
     de: Nanomantiden
   phrase:
-    en: a tiny mantis
+    en: a miniature mantis
     fr: une mante miniature
-    es: una mantis diminuta
-    de: eine winzige Fangschrecke
-  size: [12, 35]
-  colours: [green, brown]
+    es: una mantis en miniatura
+    de: eine Zwergfangschrecke
+  size: [12, 30]
+  colours: []
   regions: [southern-asia, australia]
   danger: harmless
   behaviour:
-    en: These dainty mantises catch small flies on leaves and bark. Some are almost see-through, and others wave their front legs like boxers.
-    fr: Ces mantes délicates attrapent des moucherons sur les feuilles et l'écorce. Certaines sont presque transparentes, d'autres agitent les pattes comme des boxeurs.
-    es: Estas delicadas mantis atrapan mosquitas en hojas y cortezas. Unas son casi transparentes y otras mueven las patas como boxeadores.
-    de: Diese zierlichen Fangschrecken erbeuten kleine Fliegen auf Blättern und Rinde. Manche sind fast durchsichtig, andere schwenken die Vorderbeine wie Boxer.
-  look: small delicate mantis, either translucent green or dark and bark-like
+    en: These miniature hunters catch small flies on leaves and bark. Some lie flat under a leaf, while others wave their front legs like boxers.
+    fr: Ces chasseuses miniatures attrapent des moucherons sur les feuilles et l'écorce. Certaines s'aplatissent sous une feuille, d'autres agitent les pattes comme des boxeuses.
+    es: Estas cazadoras en miniatura atrapan mosquitas en hojas y cortezas. Unas se aplanan bajo una hoja y otras mueven las patas como boxeadoras.
+    de: Diese Minijäger fangen auf Blättern und Rinde kleine Fliegen. Manche liegen flach unter einem Blatt, andere schwenken die Vorderbeine wie Boxer.
+  look: tiny delicate mantis, pale green with clear wings or dark like bark

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Rivetinidae:
   name:
-    en: Rivetinid mantises
+    en: Steppe Mantises
     fr: Rivétinidés
     es: Rivetínidos
     de: Rivetiniden
@@ -9,14 +9,14 @@ Rivetinidae:
     en: a ground mantis
     fr: une mante terrestre
     es: una mantis de suelo
-    de: eine Bodenfangschrecke
+    de: eine Bodenmantis
   size: [15, 55]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, northern-asia]
-  danger: mild
+  danger: harmless
   behaviour:
-    en: Coloured like dust and stones, these mantises live on dry, open ground. They often run down their prey instead of waiting for it.
-    fr: Couleur de poussière et de pierre, ces mantes vivent sur les sols secs et dégagés. Elles courent souvent après leurs proies au lieu de les attendre.
-    es: Del color del polvo y las piedras, estas mantis viven en suelos secos y abiertos. A menudo persiguen a sus presas en vez de esperarlas.
-    de: Gefärbt wie Staub und Steine leben diese Fangschrecken auf trockenem, offenem Boden. Oft laufen sie ihrer Beute nach, statt auf sie zu warten.
-  look: earth-coloured ground mantis with short wings or none and long running legs
+    en: Coloured like dust, they hunt insects on dry, open ground. Many have short wings or none, and escape by running.
+    fr: Couleur de poussière, elles chassent les insectes sur les sols secs et nus. Beaucoup ont des ailes courtes, ou pas d'ailes, et fuient en courant.
+    es: Del color del polvo, cazan insectos en suelos secos y abiertos. Muchas tienen alas cortas o ninguna, y huyen corriendo.
+    de: Staubfarben jagen sie auf trockenem, offenem Boden nach Insekten. Viele haben kurze oder keine Flügel und fliehen zu Fuß.
+  look: sandy grey-brown ground mantis with short wings or none

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Thespidae:
   name:
-    en: Grass mantises
+    en: Grass Mantises
     fr: Thespidés
     es: Téspidos
     de: Thespiden
@@ -10,13 +10,22 @@ Thespidae:
     fr: une mante des herbes
     es: una mantis de la hierba
     de: eine Grasmantis
-  size: [25, 56]
+  size: [25, 60]
   colours: [brown]
-  regions: [eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   behaviour:
-    en: Thin as dry stalks, these mantises catch small insects close to the ground. Only the males have wings.
-    fr: Fines comme des tiges sèches, ces mantes capturent de petits insectes près du sol. Seuls les mâles ont des ailes.
-    es: Finas como tallos secos, estas mantis atrapan insectos pequeños cerca del suelo. Solo los machos tienen alas.
-    de: Dünn wie trockene Halme fangen diese Fangschrecken kleine Insekten in Bodennähe. Nur die Männchen haben Flügel.
-  look: extremely thin brown mantis resembling a dry grass stem
+    en: Thin as dry grass, these American mantises wait for small insects near the ground. Males fly to lamps at night, but the females have no wings.
+    fr: Fines comme des brins d'herbe sèche, ces mantes d'Amérique guettent de petits insectes près du sol. Les mâles volent vers les lampes, mais les femelles n'ont pas d'ailes.
+    es: Finas como hierba seca, estas mantis americanas esperan insectos cerca del suelo. Los machos vuelan a las luces de noche, pero las hembras no tienen alas.
+    de: Dünn wie dürres Gras warten diese amerikanischen Fangschrecken in Bodennähe auf Insekten. Die Männchen fliegen nachts ans Licht, die Weibchen sind flügellos.
+  look: extremely thin brown mantis like a dry grass stem
+
+Thesprotia graminis:
+  name:
+    en: American Grass Mantis
+  size: [45, 58]
+  colours: [brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: extremely thin straw-brown mantis resembling a pine needle, front legs stretched forward

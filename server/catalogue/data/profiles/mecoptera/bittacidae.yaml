@@ -8,20 +8,31 @@ Bittacidae:
   phrase:
     en: a hangingfly
     fr: un bittaque
-    es: un bitácido
+    es: una mosca colgante
     de: ein Mückenhaft
-  size: [12, 28]
+  size: [14, 25]
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america, australia]
+  danger: harmless
+  behaviour:
+    en: They dangle from plants by their front legs and snatch insects with their back feet. A male offers his catch to a female, who prefers a big present.
+    fr: Suspendus aux plantes par les pattes avant, ils attrapent des insectes avec leurs pieds arrière. Le mâle offre sa prise à une femelle, qui préfère les gros cadeaux.
+    es: Cuelgan de las plantas con las patas delanteras y atrapan insectos con las traseras. El macho ofrece su presa a una hembra, que prefiere los regalos grandes.
+    de: Sie baumeln an den Vorderbeinen von Pflanzen und greifen Insekten mit den Hinterfüßen. Das Männchen bietet seinen Fang einem Weibchen an, das große Geschenke bevorzugt.
+  look: long-legged crane-fly-like insect with a beak, hanging by its front legs
+
+Harpobittacus:
+  phrase:
+    en: an Australian hangingfly
+    fr: un bittaque australien
+    es: un bitácido australiano
+    de: ein australischer Mückenhaft
+  size: [18, 28]
+  colours: [orange, black]
+  regions: [australia]
   danger: mild
   dangerNote:
-    en: It cannot sting, but a large one might prick with its beak if held.
-    fr: Il n'a pas de dard, mais un gros peut piquer un peu du bec si tu le tiens.
-    es: No tiene aguijón, pero uno grande podría pinchar con el pico si lo sujetas.
-    de: Er hat keinen Stachel, doch ein großer könnte mit dem Schnabel piksen, wenn du ihn festhältst.
-  behaviour:
-    en: They dangle from plants by their front legs and snatch insects with their hind feet. A male courts a female by bringing her a meal.
-    fr: Suspendus aux plantes par les pattes avant, ils saisissent les insectes avec celles de derrière. Le mâle séduit la femelle en lui offrant un repas.
-    es: Cuelgan de las plantas por las patas delanteras y atrapan insectos con las traseras. El macho corteja a la hembra llevándole comida.
-    de: Sie hängen mit den Vorderbeinen an Pflanzen und schnappen Insekten mit den Hinterfüßen. Das Männchen umwirbt ein Weibchen mit einer Mahlzeit.
-  look: crane-fly-like insect with a beak and four wings, hanging by its front legs
+    en: It has no sting, but might prick with its beak if held.
+    fr: Il n'a pas de dard, mais peut piquer un peu du bec si tu le tiens.
+    es: No tiene aguijón, pero podría pinchar con el pico si lo sujetas.
+    de: Er hat keinen Stachel, könnte aber mit dem Schnabel piksen, wenn du ihn festhältst.

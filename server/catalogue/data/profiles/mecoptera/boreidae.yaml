@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Boreidae:
   name:
-    en: Snow scorpionflies
+    en: Snow Scorpionflies
     fr: Boréidés
     es: Boreidos
     de: Winterhafte
   phrase:
     en: a snow scorpionfly
-    fr: un borée
-    es: una mosca escorpión de la nieve
+    fr: une puce des neiges
+    es: una mosca escorpión de las nieves
     de: ein Winterhaft
   size: [2, 5]
   colours: [black, brown]
   regions: [eastern-north-america, europe]
   danger: harmless
   behaviour:
-    en: These moss eaters are adults in the middle of winter. They cannot fly, but you may see them hopping over the snow.
-    fr: Ces mangeurs de mousse sont adultes en plein hiver. Ils ne volent pas, mais tu peux les voir sautiller sur la neige.
-    es: Comen musgo y son adultas en pleno invierno. No vuelan, pero puedes verlas brincar sobre la nieve.
-    de: Diese Moosfresser sind mitten im Winter erwachsen. Sie können nicht fliegen, aber du kannst sie über den Schnee hüpfen sehen.
-  look: tiny dark shiny flightless insect with a long beak, walking on snow
+    en: These tiny moss eaters come out in winter, when most insects are hiding. They cannot fly, but you may see them walking and hopping over the snow.
+    fr: Ces minuscules mangeurs de mousse sortent en hiver, quand les autres insectes se cachent. Ils ne volent pas, mais tu peux les voir marcher et sauter sur la neige.
+    es: Estos diminutos comedores de musgo salen en invierno, cuando casi todos los insectos se esconden. No vuelan, pero puedes verlos caminar y saltar por la nieve.
+    de: Diese winzigen Moosfresser kommen im Winter heraus, wenn sich die meisten Insekten verstecken. Fliegen können sie nicht, aber sie laufen und hüpfen über den Schnee.
+  look: tiny dark glossy flightless insect with a long beak, on snow or moss

@@ -7,16 +7,16 @@ Meropeidae:
     de: Meropeiden
   phrase:
     en: an earwigfly
-    fr: un méropéidé
-    es: un meropeido
-    de: eine Meropeide
+    fr: un mécoptère à pinces
+    es: un mecóptero de pinzas
+    de: eine Zangen-Schnabelfliege
   size: [8, 15]
-  colours: [brown]
+  colours: [brown, yellow]
   regions: [eastern-north-america]
   danger: harmless
   behaviour:
-    en: These secretive insects come out at night in damp woods. Males carry long tail pincers, and how the larvae live is still a mystery.
-    fr: Ces insectes discrets sortent la nuit dans les bois humides. Les mâles ont de longues pinces, et la vie des larves reste un mystère.
-    es: Estos discretos insectos salen de noche en bosques húmedos. Los machos tienen largas pinzas, y la vida de las larvas sigue siendo un misterio.
-    de: Diese heimlichen Insekten sind nachts in feuchten Wäldern unterwegs. Die Männchen tragen lange Zangen, und wie die Larven leben, ist noch ein Rätsel.
-  look: flat tan insect with broad net-veined wings, the male with long tail forceps
+    en: Flat and shy, they hide in woods near streams and sometimes come to lights. Males carry long pincers. Their young are still a mystery to scientists.
+    fr: Plats et discrets, ils se cachent dans les bois près des ruisseaux et viennent parfois aux lumières. Les mâles portent de longues pinces. Leurs larves restent un mystère pour la science.
+    es: Planos y tímidos, se esconden en bosques con arroyos y a veces acuden a las luces. Los machos llevan largas pinzas. Sus larvas siguen siendo un misterio para la ciencia.
+    de: Flach und scheu verstecken sie sich in Wäldern an Bächen und kommen manchmal ans Licht. Die Männchen tragen lange Zangen. Ihre Larven sind der Forschung noch ein Rätsel.
+  look: flat tan insect with broad net-veined wings, males with long tail forceps

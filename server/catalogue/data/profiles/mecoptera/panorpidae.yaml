@@ -7,21 +7,42 @@ Panorpidae:
     de: Skorpionsfliegen
   phrase:
     en: a scorpionfly
-    fr: une mouche scorpion
+    fr: une mouche-scorpion
     es: una mosca escorpión
     de: eine Skorpionsfliege
   size: [10, 25]
   colours: [black, yellow, red]
-  regions: [eastern-north-america, central-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
   danger: harmless
   dangerNote:
-    en: The male's tail looks like a scorpion's, but it cannot sting.
-    fr: La queue du mâle ressemble à celle d'un scorpion, mais elle ne pique pas.
-    es: La cola del macho parece la de un escorpión, pero no pica.
-    de: Der Hinterleib des Männchens sieht aus wie beim Skorpion, kann aber nicht stechen.
+    en: Its tail may look like a scorpion's, but it cannot sting.
+    fr: Sa queue rappelle celle d'un scorpion, mais elle ne pique pas.
+    es: Su cola recuerda a la de un escorpión, pero no pica.
+    de: Das Hinterende erinnert an einen Skorpion, kann aber nicht stechen.
   behaviour:
-    en: Look for them on leaves along hedges and field edges. They feed on dead insects and even steal them from spiders' webs.
-    fr: Cherche-les sur les feuilles, le long des haies et des champs. Elles mangent des insectes morts et en volent même dans les toiles d'araignée.
-    es: Búscalas sobre las hojas en setos y bordes de campos. Comen insectos muertos y hasta los roban de las telarañas.
-    de: Du findest sie auf Blättern an Hecken und Feldrändern. Sie fressen tote Insekten und stehlen sie sogar aus Spinnennetzen.
-  look: insect with a long beak, black-spotted wings and an upcurled red tail tip
+    en: On hedges and low plants they search for dead insects and ripe fruit. Some even steal meals from spiders' webs. The male's curled tail is only for holding his mate.
+    fr: Dans les haies et les plantes basses, elles cherchent insectes morts et fruits mûrs. Certaines chapardent même dans les toiles d'araignée. La queue recourbée du mâle ne sert qu'à tenir sa partenaire.
+    es: En setos y plantas bajas buscan insectos muertos y fruta madura. Algunas hasta roban comida de las telarañas. La cola curvada del macho solo sirve para sujetar a su pareja.
+    de: In Hecken und Stauden suchen sie tote Insekten und reife Früchte. Manche stehlen sogar aus Spinnennetzen. Mit dem gebogenen Hinterende hält das Männchen nur seine Partnerin fest.
+  look: beaked insect with black-spotted wings, males with an upcurled red scorpion-like tail
+
+Panorpa:
+  size: [10, 25]
+  regions: [eastern-north-america, central-america, europe, northern-asia]
+
+Panorpa communis:
+  name:
+    fr: Panorpe commune
+    es: Mosca escorpión común
+  size: [11, 18]
+  colours: [black, yellow, red]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: black and yellow long-beaked insect with black-banded wings and a red tail tip
+
+Panorpa nuptialis:
+  size: [18, 25]
+  colours: [orange, black, red]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: red-bodied scorpionfly with orange-yellow wings crossed by broad black bands

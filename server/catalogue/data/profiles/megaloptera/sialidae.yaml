@@ -2,7 +2,7 @@
 Sialidae:
   name:
     en: Alderflies
-    fr: Sialidés
+    fr: Sialis
     es: Siálidos
     de: Schlammfliegen
   phrase:
@@ -11,12 +11,21 @@ Sialidae:
     es: un siálido
     de: eine Schlammfliege
   size: [10, 20]
-  colours: [black, brown]
+  colours: [brown, black]
   regions: [europe, northern-asia]
   danger: harmless
   behaviour:
-    en: Alderflies sit on waterside plants in spring and lay neat patches of eggs. The hatchlings drop into the water and hunt in the mud.
-    fr: Au printemps, les sialis se posent sur les plantes des rives et y pondent des plaques d'œufs bien rangés. Les larves tombent à l'eau et chassent dans la vase.
-    es: En primavera se posan en plantas de la orilla y ponen huevos muy ordenados. Las larvas caen al agua y cazan en el lodo.
-    de: Im Frühling sitzen sie auf Uferpflanzen und legen ordentliche Eipolster ab. Die Larven fallen ins Wasser und jagen im Schlamm.
-  look: blackish insect with smoky thick-veined wings held like a roof, near water
+    en: In spring they sit on waterside plants with their wings folded like a roof. They lay neat patches of eggs above the water. The larvae drop in and hunt in the mud.
+    fr: Au printemps, ils se posent sur les plantes des rives, les ailes en toit. Ils pondent des plaques d'œufs bien rangés au-dessus de l'eau. Les larves y tombent et chassent dans la vase.
+    es: En primavera se posan en las plantas de la orilla con las alas en tejado. Ponen placas de huevos bien ordenados sobre el agua. Las larvas caen en ella y cazan en el fango.
+    de: Im Frühling sitzen sie mit dachförmig gefalteten Flügeln auf Uferpflanzen. Ihre Eier legen sie in ordentlichen Flecken über dem Wasser ab. Die Larven fallen hinein und jagen im Schlamm.
+  look: dark insect with smoky, thick-veined wings held like a roof, on waterside plants
+
+Sialis lutaria:
+  name:
+    en: Common Alderfly
+    fr: Sialis de la vase
+    de: Gemeine Wasserflorfliege
+  size: [10, 20]
+  colours: [black, brown]
+  regions: [europe, northern-asia]

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Chrysopidae:
   name:
-    en: Green lacewings
+    en: Green Lacewings
     fr: Chrysopes
     es: Crisopas
     de: Florfliegen
@@ -10,7 +10,7 @@ Chrysopidae:
     fr: une chrysope
     es: una crisopa
     de: eine Florfliege
-  size: [7, 25]
+  size: [7, 22]
   colours: [green]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
@@ -20,9 +20,38 @@ Chrysopidae:
     es: El adulto solo puede oler mal, pero la larva puede dar un mordisquito que pica. Apártala y lava la zona.
     de: Das erwachsene Tier kann höchstens stinken, aber die Larve zwickt manchmal, und das juckt. Streif sie ab und wasch die Stelle.
   behaviour:
-    en: Their larvae gobble up aphids, and some hide under a backpack of leftovers. Each egg is laid on top of its own hair-thin stalk.
-    fr: Leurs larves dévorent les pucerons, et certaines se cachent sous un sac à dos de restes. Chaque œuf est pondu au bout d'un fil fin comme un cheveu.
-    es: Sus larvas devoran pulgones, y algunas se ocultan bajo una mochila de sobras. Cada huevo se pone en la punta de un hilo fino como un pelo.
-    de: Ihre Larven vertilgen Blattläuse, und manche tarnen sich mit einem Rucksack aus Resten. Jedes Ei sitzt auf einem eigenen haardünnen Stiel.
-  look: delicate green insect with golden eyes and large clear net-veined wings
-  larvaLook: small tapered mottled larva with sickle jaws, sometimes under a heap of debris
+    en: They flutter through gardens and woods at dusk and lay each egg on a hair-thin stalk. Most of their larvae gobble greenfly. Some hide under a backpack of rubbish.
+    fr: Elles volettent au crépuscule dans les jardins et les bois et pondent chaque œuf au bout d'un fil. La plupart des larves dévorent des pucerons. Certaines se cachent sous un sac à dos de débris.
+    es: Revolotean al anochecer por jardines y bosques y ponen cada huevo en la punta de un hilo. Casi todas sus larvas devoran pulgones. Algunas se ocultan bajo una mochila de desechos.
+    de: In der Dämmerung flattern sie durch Gärten und Wälder und setzen jedes Ei auf einen haarfeinen Stiel. Die meisten Larven vertilgen Blattläuse. Manche tarnen sich mit einem Rucksack aus Abfall.
+  look: delicate green insect with clear net-veined wings, long antennae and golden eyes
+  larvaLook: small mottled alligator-shaped larva with sickle jaws, sometimes under a pile of debris
+
+Chrysopa:
+  size: [9, 16]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Chrysopa oculata:
+  name:
+    fr: Chrysope aux yeux d'or
+  size: [10, 15]
+  colours: [green]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: Its eyes shine like drops of gold. Both the adult and its larva hunt aphids in meadows and gardens. It can hear bats coming, and folds its wings to drop out of their way.
+    fr: Ses yeux brillent comme des gouttes d'or. L'adulte et sa larve chassent les pucerons dans les prés et les jardins. Elle entend venir les chauves-souris et replie ses ailes pour se laisser tomber.
+    es: Sus ojos brillan como gotas de oro. Tanto el adulto como la larva cazan pulgones en prados y jardines. Oye venir a los murciélagos y pliega las alas para dejarse caer.
+    de: Ihre Augen glänzen wie Goldtropfen. Sie und ihre Larve jagen Blattläuse auf Wiesen und in Gärten. Hört sie eine Fledermaus kommen, klappt sie die Flügel zu und lässt sich fallen.
+  look: pale green lacewing with golden eyes and black and red rings on its face
+
+Chrysopa perla:
+  name:
+    en: Pearly Green Lacewing
+  size: [10, 13]
+  colours: [green, black]
+  regions: [europe, northern-asia]
+
+Chrysoperla:
+  size: [8, 13]
+  regions: [western-north-america, eastern-north-america, central-america]

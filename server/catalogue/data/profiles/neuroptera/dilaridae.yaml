@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Dilaridae:
   name:
-    en: Pleasing lacewings
+    en: Pleasing Lacewings
     fr: Dilaridés
     es: Diláridos
     de: Dilariden
   phrase:
     en: a pleasing lacewing
-    fr: un dilaridé
-    es: un dilárido
-    de: eine Dilaride
+    fr: un petit névroptère
+    es: un pequeño neuróptero
+    de: ein kleiner Netzflügler
   size: [3, 5]
   colours: [brown]
   regions: [eastern-north-america]
   danger: harmless
   behaviour:
-    en: These rarely seen insects could pass for tiny moths, and the males have antennae like combs. The larvae hunt under the bark of dead trees.
-    fr: Ces insectes rarement vus passent pour de minuscules papillons de nuit, et les mâles ont des antennes en peigne. Les larves chassent sous l'écorce des arbres morts.
-    es: Rara vez vistos, parecen polillas diminutas, y los machos tienen antenas como peines. Las larvas cazan bajo la corteza de árboles muertos.
-    de: Diese selten gesehenen Insekten ähneln winzigen Motten, und die Männchen haben Kammfühler. Die Larven jagen unter der Rinde toter Bäume.
-  look: tiny moth-like insect with hairy speckled wings and comb-like antennae
+    en: These rarely seen woodland insects look like tiny moths. Their larvae hunt soft grubs under dead bark. The males have feelers like combs.
+    fr: Ces insectes forestiers, rarement vus, ressemblent à de minuscules papillons de nuit. Leurs larves chassent sous l'écorce morte. Les mâles ont des antennes en peigne.
+    es: Estos insectos de bosque, que rara vez se ven, parecen polillas diminutas. Sus larvas cazan bajo la corteza muerta. Los machos tienen antenas como peines.
+    de: Diese selten gesehenen Waldinsekten ähneln winzigen Motten. Ihre Larven jagen unter toter Rinde. Die Männchen haben Fühler wie Kämme.
+  look: tiny hairy moth-like lacewing with mottled wings, males with comb-like antennae

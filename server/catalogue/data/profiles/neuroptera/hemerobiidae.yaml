@@ -1,22 +1,33 @@
 # Model-written. See docs/catalogue.md.
 Hemerobiidae:
   name:
-    en: Brown lacewings
+    en: Brown Lacewings
     fr: Hémérobes
     es: Hemeróbidos
     de: Taghafte
   phrase:
     en: a brown lacewing
     fr: un hémérobe
-    es: un hemeróbido
+    es: una crisopa parda
     de: ein Taghaft
   size: [4, 16]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
   behaviour:
-    en: Both adults and larvae hunt aphids on trees and garden plants. When disturbed, adults often drop and play dead.
-    fr: Adultes et larves chassent les pucerons sur les arbres et au jardin. Dérangés, les adultes se laissent souvent tomber et font le mort.
-    es: Adultos y larvas cazan pulgones en árboles y jardines. Si los molestan, los adultos suelen dejarse caer y hacerse los muertos.
-    de: Erwachsene wie Larven jagen Blattläuse auf Bäumen und im Garten. Bei Störung lassen sich die Erwachsenen oft fallen und stellen sich tot.
-  look: small brown insect with finely hairy net-veined wings held like a tent
+    en: Both young and adults hunt greenfly on trees and garden plants. They are busiest at dusk. When startled, they tuck in their heads, drop and play dead.
+    fr: Larves et adultes chassent les pucerons sur les arbres et les plantes du jardin, surtout le soir. Surpris, ils rentrent la tête, se laissent tomber et font le mort.
+    es: Larvas y adultos cazan pulgones en árboles y plantas de jardín, sobre todo al anochecer. Si se asustan, esconden la cabeza, se dejan caer y se hacen los muertos.
+    de: Larven und Erwachsene jagen Blattläuse auf Bäumen und Gartenpflanzen, vor allem abends. Erschrecken sie, ziehen sie den Kopf ein, lassen sich fallen und stellen sich tot.
+  look: small brown lacewing with hairy mottled wings held like a tent
+
+Micromus:
+  size: [4, 10]
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, australia, new-zealand-pacific]
+
+Micromus tasmaniae:
+  size: [5, 9]
+  colours: [brown]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  look: small narrow pale brown lacewing with finely speckled hairy wings

@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Ithonidae:
   name:
-    en: Giant lacewings
+    en: Giant Lacewings
     fr: Ithonidés
     es: Itónidos
     de: Ithoniden
   phrase:
     en: a giant lacewing
-    fr: un ithonidé
-    es: un itónido
-    de: eine Ithonide
-  size: [15, 35]
+    fr: un grand névroptère
+    es: un neuróptero gigante
+    de: ein großer Netzflügler
+  size: [15, 30]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   behaviour:
-    en: These big, moth-like lacewings fly at night and come to lights. One kind was not seen in eastern North America for about fifty years.
-    fr: Ces grands névroptères à allure de papillon volent la nuit et viennent aux lumières. Une espèce n'a pas été vue dans l'est de l'Amérique du Nord pendant environ cinquante ans.
-    es: Estos grandes neurópteros con aspecto de polilla vuelan de noche y acuden a la luz. Una especie pasó unos cincuenta años sin verse en el este de Norteamérica.
-    de: Diese großen, falterähnlichen Netzflügler fliegen nachts ans Licht. Eine Art wurde im Osten Nordamerikas rund fünfzig Jahre lang nicht gesehen.
-  look: large moth-like lacewing with broad dark-speckled grey wings
+    en: These big, moth-like lacewings fly at night and come to lights and smoke. One kind was thought lost from eastern North America, until it turned up on a supermarket wall.
+    fr: Ces grands névroptères aux airs de papillon volent la nuit, attirés par la lumière et la fumée. On croyait l'un d'eux disparu de l'est de l'Amérique du Nord, avant de le retrouver sur un mur de supermarché.
+    es: Estos grandes neurópteros, parecidos a polillas, vuelan de noche hacia las luces y el humo. Uno se creía desaparecido del este de Norteamérica, hasta que apareció en la pared de un supermercado.
+    de: Diese großen, mottenartigen Netzflügler fliegen nachts zu Licht und Rauch. Eine Art galt im Osten Nordamerikas als verschollen, bis sie an einer Supermarktwand saß.
+  look: large stout lacewing with dark-speckled grey wings held like a roof

@@ -10,13 +10,46 @@ Mantispidae:
     fr: une mantispe
     es: una mantispa
     de: ein Fanghaft
-  size: [8, 30]
+  size: [7, 30]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, australia]
   danger: harmless
   behaviour:
-    en: They look half mantis and half lacewing, and grab small insects with their front legs. Many grow up inside a spider's egg sac, eating the eggs.
-    fr: Mi-mantes, mi-chrysopes en apparence, elles saisissent de petits insectes avec leurs pattes avant. Beaucoup grandissent dans un cocon d'araignée, dont elles mangent les œufs.
-    es: Parecen mitad mantis y mitad crisopa, y atrapan insectos con las patas delanteras. Muchas crecen dentro del saco de huevos de una araña y se los comen.
-    de: Sie wirken halb wie Gottesanbeterin, halb wie Florfliege und packen kleine Insekten mit den Vorderbeinen. Viele wachsen im Kokon einer Spinne auf und fressen deren Eier.
-  look: small insect with mantis-like grasping front legs, long neck and net-veined wings
+    en: They look like a mantis in front and a lacewing behind, and snatch small insects from leaves and flowers. Most grow up inside a spider's egg sac, and some ride on the spider to get there.
+    fr: Mantes à l'avant, chrysopes à l'arrière, elles saisissent de petits insectes sur les feuilles et les fleurs. La plupart grandissent dans un cocon d'araignée, où certaines arrivent à dos d'araignée.
+    es: Parecen mantis por delante y crisopas por detrás, y atrapan insectos en hojas y flores. La mayoría crece en el saco de huevos de una araña, y algunas llegan montadas en ella.
+    de: 'Vorn Gottesanbeterin, hinten Florfliege: So fangen sie kleine Insekten auf Blättern und Blüten. Die meisten wachsen im Eikokon einer Spinne auf, und manche reiten auf der Spinne dorthin.'
+  look: small insect with mantis-like front legs, a long neck and net-veined wings
+
+Climaciella brunnea:
+  size: [18, 30]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  dangerNote:
+    en: It looks just like a paper wasp, but cannot sting. Unless you are sure which it is, don't touch.
+    fr: Elle ressemble à une guêpe poliste, mais ne pique pas. Dans le doute, n'y touche pas.
+    es: Parece una avispa papelera, pero no pica. Si no sabes seguro cuál es, no la toques.
+    de: Er sieht aus wie eine Feldwespe, kann aber nicht stechen. Wenn du nicht sicher bist, fass ihn nicht an.
+  look: brown and yellow banded wasp mimic with mantis front legs and half-brown wings
+
+Dicromantispa interrupta:
+  size: [14, 25]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: brown mantis-like insect with clear wings bearing a dark edge and small brown spots
+
+Dicromantispa sayi:
+  size: [10, 20]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: small brown and yellowish mantis-like insect with clear dark-edged net-veined wings
+
+Zeugomantispa minuta:
+  size: [8, 14]
+  colours: [green]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: tiny pale green mantis-like insect with clear lacy wings and iridescent eyes

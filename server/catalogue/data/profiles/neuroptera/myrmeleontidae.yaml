@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Myrmeleontidae:
   name:
-    en: Antlions and owlflies
+    en: Antlions and Owlflies
     fr: Fourmilions et ascalaphes
     es: Hormigas león y ascaláfidos
     de: Ameisenjungfern und Schmetterlingshafte
@@ -10,7 +10,7 @@ Myrmeleontidae:
     fr: un fourmilion ou un ascalaphe
     es: una hormiga león o un ascaláfido
     de: eine Ameisenjungfer oder ein Schmetterlingshaft
-  size: [18, 60]
+  size: [18, 65]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
   danger: mild
@@ -20,9 +20,61 @@ Myrmeleontidae:
     es: El adulto no pica, pero la larva puede morder si la levantas. Si ocurre, lava la zona.
     de: Das erwachsene Tier sticht nicht, aber die Larve kann zwicken, wenn du sie aufhebst. Wasch dann die Stelle.
   behaviour:
-    en: The adults look like dragonflies with clubbed antennae. Their big-jawed larvae ambush insects, some from the bottom of a slippery pit dug in sand.
-    fr: Les adultes ressemblent à des libellules aux antennes en massue. Leurs larves à grandes mâchoires guettent les insectes, certaines au fond d'un entonnoir de sable.
-    es: Los adultos parecen libélulas con antenas en maza. Sus larvas, de grandes mandíbulas, acechan insectos, algunas en el fondo de un embudo de arena.
-    de: Die Erwachsenen ähneln Libellen mit Keulenfühlern. Ihre Larven lauern mit großen Kiefern auf Insekten, manche am Grund eines rutschigen Sandtrichters.
-  look: damselfly-like insect with four long net-veined wings and clubbed antennae
-  larvaLook: squat bristly sand-coloured larva with a flat head and huge toothed sickle jaws
+    en: The adults look like dragonflies with club-tipped feelers and like warm, dry places. Their larvae lie in wait for insects with huge open jaws. Some dig slippery pits in sand to trap ants.
+    fr: Les adultes, pareils à des libellules aux antennes en massue, aiment les lieux chauds et secs. Leurs larves guettent les insectes, mâchoires grandes ouvertes. Certaines creusent des entonnoirs de sable pour piéger les fourmis.
+    es: Los adultos parecen libélulas con antenas en maza y prefieren lugares cálidos y secos. Sus larvas acechan insectos con las enormes mandíbulas abiertas. Algunas cavan embudos en la arena para atrapar hormigas.
+    de: Die Erwachsenen ähneln Libellen mit Keulenfühlern und mögen warme, trockene Orte. Ihre Larven lauern mit riesigen offenen Kiefern auf Insekten. Manche graben Sandtrichter als Ameisenfallen.
+  look: damselfly-like insect with clubbed antennae and long net-veined, often spotted wings
+  larvaLook: plump bristly sand-coloured larva with a flat head and huge sickle jaws
+
+Euroleon nostras:
+  name:
+    en: Spotted-winged Antlion
+    fr: Fourmilion parisien
+    de: Geflecktflügelige Ameisenjungfer
+  size: [25, 32]
+  colours: [brown, grey]
+  regions: [europe]
+
+Libelloides:
+  size: [17, 25]
+  colours: [black, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Libelloides coccajus:
+  name:
+    fr: Ascalaphe soufré
+  size: [18, 25]
+  colours: [black, yellow]
+  regions: [europe]
+  danger: mild
+  look: furry black insect with yellow or white and black wings and long knobbed antennae
+
+Myrmeleon formicarius:
+  name:
+    en: Common Antlion
+    fr: Fourmilion commun
+    es: Hormiga león común
+  size: [28, 38]
+  colours: [grey, black]
+  regions: [europe, northern-asia]
+  behaviour:
+    en: The larva digs a pit in dry sand and flicks grains at ants until they slide into its jaws. It later becomes a gentle, gauzy-winged night flier.
+    fr: La larve creuse un entonnoir dans le sable sec et bombarde les fourmis jusqu'à ce qu'elles glissent dans ses mâchoires. Elle devient ensuite un frêle insecte nocturne aux ailes de gaze.
+    es: La larva cava un embudo en la arena seca y lanza granos a las hormigas hasta que resbalan a sus mandíbulas. Después se convierte en un frágil volador nocturno.
+    de: Die Larve gräbt einen Trichter in trockenen Sand und bewirft Ameisen, bis sie in ihre Zangen rutschen. Später wird sie zu einem zarten Nachtflieger.
+
+Palpares libelluloides:
+  name:
+    fr: Grand fourmilion
+  size: [45, 65]
+  colours: [yellow, brown]
+  regions: [europe, north-africa-middle-east]
+
+Ululodes:
+  size: [20, 32]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Vella:
+  size: [40, 60]
+  regions: [western-north-america, eastern-north-america, central-america]

@@ -8,15 +8,15 @@ Nemopteridae:
   phrase:
     en: a spoonwing
     fr: un némoptère
-    es: un nemóptero
+    es: un duende
     de: ein Fadenhaft
-  size: [12, 20]
+  size: [14, 20]
   colours: [yellow, black]
   regions: [europe, north-africa-middle-east]
   danger: harmless
   behaviour:
-    en: They flutter over dry, flowery slopes and feed on pollen. Their hind wings trail behind like the ribbons of a kite.
-    fr: Ils volettent sur les pentes sèches et fleuries et mangent du pollen. Leurs ailes arrière traînent comme les rubans d'un cerf-volant.
-    es: Revolotean por laderas secas y floridas y comen polen. Sus alas traseras ondean como las cintas de una cometa.
-    de: Sie flattern über trockene Blumenhänge und fressen Pollen. Ihre Hinterflügel wehen hinterher wie die Bänder eines Drachens.
-  look: yellow and dark marbled round front wings with very long ribbon-like hind wings
+    en: They float over dry, sunny hillsides and eat pollen from flowers. Their back wings are long ribbons that trail behind like the tails of a kite.
+    fr: Ils flottent au-dessus des collines sèches et ensoleillées et mangent le pollen des fleurs. Leurs ailes arrière sont de longs rubans, comme la queue d'un cerf-volant.
+    es: Flotan sobre laderas secas y soleadas y comen polen de las flores. Sus alas traseras son largas cintas que ondean como la cola de una cometa.
+    de: Sie schweben über trockene, sonnige Hänge und fressen Blütenpollen. Ihre Hinterflügel sind lange Bänder, die wie ein Drachenschwanz hinterherwehen.
+  look: yellow and black marbled lacewing with very long ribbon-like hind wings

@@ -1,16 +1,16 @@
 # Model-written. See docs/catalogue.md.
 Nymphidae:
   name:
-    en: Split-footed lacewings
+    en: Split-footed Lacewings
     fr: Nymphidés
     es: Nínfidos
     de: Nymphiden
   phrase:
     en: a split-footed lacewing
-    fr: un nymphidé
-    es: un nínfido
-    de: eine Nymphide
-  size: [20, 40]
+    fr: un névroptère d'Australie
+    es: un neuróptero australiano
+    de: ein australischer Netzflügler
+  size: [20, 35]
   colours: [orange, brown]
   regions: [australia]
   danger: mild
@@ -20,8 +20,8 @@ Nymphidae:
     es: El adulto puede oler mal y la larva puede mordisquear. Solo obsérvalos.
     de: Das erwachsene Tier kann stinken, die Larve zwicken. Schau sie nur an.
   behaviour:
-    en: These Australian lacewings flap weakly through woods and gardens, and their larvae ambush insects. Some lay their stalked eggs in a horseshoe shape.
-    fr: Ces névroptères d'Australie volent mollement dans les bois et les jardins, et leurs larves guettent les insectes. Certains pondent leurs œufs en fer à cheval.
-    es: Estos neurópteros australianos aletean por bosques y jardines, y sus larvas acechan insectos. Algunos ponen los huevos en forma de herradura.
-    de: Diese australischen Netzflügler flattern durch Wälder und Gärten, und ihre Larven lauern auf Insekten. Manche legen ihre gestielten Eier in Hufeisenform ab.
-  look: large orange-brown lacewing with long clear white-tipped wings and dark antennae
+    en: These large Australian lacewings flap slowly through bushes, and their larvae ambush insects in dead leaves. The stalked eggs are laid in the shape of a horseshoe.
+    fr: Ces grands névroptères australiens volent lentement dans les buissons, et leurs larves chassent à l'affût dans les feuilles mortes. Les œufs, perchés sur des fils, sont disposés en fer à cheval.
+    es: Estos grandes neurópteros australianos aletean despacio entre arbustos, y sus larvas acechan en la hojarasca. Ponen los huevos sobre hilos, en forma de herradura.
+    de: Diese großen australischen Netzflügler flattern langsam durchs Gebüsch, ihre Larven lauern im Laub. Die gestielten Eier werden in Hufeisenform abgelegt.
+  look: large orange lacewing with long antennae and clear wings tipped brown and white

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Osmylidae:
   name:
-    en: Lance lacewings
+    en: Lance Lacewings
     fr: Osmyles
     es: Osmílidos
     de: Bachhafte
@@ -10,13 +10,13 @@ Osmylidae:
     fr: un osmyle
     es: un osmílido
     de: ein Bachhaft
-  size: [12, 25]
+  size: [12, 20]
   colours: [brown, black]
   regions: [europe, australia]
   danger: harmless
   behaviour:
-    en: These spotted lacewings rest in the shade, often near streams. Their larvae spear small prey with long, straight jaws.
-    fr: Ces névroptères tachetés se reposent à l'ombre, souvent près des ruisseaux. Leurs larves embrochent de petites proies avec de longues mâchoires droites.
-    es: Estos neurópteros moteados descansan a la sombra, a menudo junto a arroyos. Sus larvas ensartan presas con mandíbulas largas y rectas.
-    de: Diese gefleckten Netzflügler ruhen im Schatten, oft an Bächen. Ihre Larven spießen kleine Beute mit langen, geraden Kiefern auf.
-  look: large lacewing with broad dark-spotted wings and an orange or red head
+    en: These spotted lacewings rest on trees and under leaves, often near streams. Their larvae hunt in wet moss or under bark, with long, straight jaws like spears.
+    fr: Ces névroptères tachetés se reposent sur les arbres et sous les feuilles, souvent près des ruisseaux. Leurs larves chassent dans la mousse ou sous l'écorce, avec des mâchoires droites comme des lances.
+    es: Estos neurópteros moteados descansan en árboles y bajo las hojas, a menudo junto a arroyos. Sus larvas cazan en el musgo o bajo la corteza, con mandíbulas rectas como lanzas.
+    de: Diese gefleckten Netzflügler ruhen an Bäumen und unter Blättern, oft an Bächen. Ihre Larven jagen in nassem Moos oder unter Rinde, mit Kiefern gerade wie Lanzen.
+  look: large lacewing with an orange head and broad, dark-spotted wings

@@ -15,8 +15,8 @@ Sisyridae:
   regions: [western-north-america, eastern-north-america, europe]
   danger: harmless
   behaviour:
-    en: These tiny lacewings stay close to lakes and slow rivers. Their larvae live under water and suck the juices of freshwater sponges.
-    fr: Ces minuscules névroptères restent près des lacs et des rivières lentes. Leurs larves vivent sous l'eau et sucent des éponges d'eau douce.
-    es: Estos neurópteros diminutos viven junto a lagos y ríos lentos. Sus larvas, acuáticas, chupan el jugo de esponjas de agua dulce.
-    de: Diese winzigen Netzflügler bleiben nah an Seen und langsamen Flüssen. Ihre Larven leben unter Wasser und saugen an Süßwasserschwämmen.
-  look: tiny brown lacewing with dark antennae and roof-like wings, near water
+    en: Look for these tiny lacewings beside lakes and rivers at dusk. Their larvae live underwater and sip the juices of freshwater sponges.
+    fr: Cherche ces minuscules névroptères au bord des lacs et des rivières, le soir. Leurs larves vivent sous l'eau et sirotent le jus des éponges d'eau douce.
+    es: Busca estos neurópteros diminutos junto a lagos y ríos al anochecer. Sus larvas viven bajo el agua y sorben el jugo de las esponjas de agua dulce.
+    de: Diese winzigen Netzflügler findest du abends an Seen und Flüssen. Ihre Larven leben unter Wasser und saugen an Süßwasserschwämmen.
+  look: tiny brown lacewing with dark antennae, near water

@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Archaeognatha:
   name:
-    en: Jumping bristletails
+    en: Jumping Bristletails
     fr: Archéognathes
     es: Arqueognatos
     de: Felsenspringer
   phrase:
     en: a jumping bristletail
-    fr: un machilis
-    es: un pececillo de bronce
+    fr: un machile
+    es: un pececillo de cobre
     de: ein Felsenspringer
-  size: [8, 15]
-  colours: [brown, grey]
+  size: [7, 20]
+  colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
   behaviour:
-    en: These wingless insects graze algae and lichen on rocks and bark. Their ancestors were around before the dinosaurs.
-    fr: Ces insectes sans ailes broutent algues et lichens sur les rochers et les écorces. Leurs ancêtres existaient avant les dinosaures.
-    es: Estos insectos sin alas comen algas y líquenes en rocas y cortezas. Sus antepasados ya existían antes que los dinosaurios.
-    de: Diese flügellosen Insekten weiden Algen und Flechten von Felsen und Rinde ab. Ihre Vorfahren lebten schon vor den Dinosauriern.
-  look: wingless humped scaly insect with large touching eyes and three long tails
+    en: They graze algae and lichen on rocks and bark, mostly at night. A flick of the body sends them leaping away. Their kind was here before any insect had wings.
+    fr: Ils broutent algues et lichens sur les rochers et l'écorce, surtout la nuit. D'un coup de reins, ils bondissent au loin. Leur lignée existait avant que les insectes aient des ailes.
+    es: Comen algas y líquenes en rocas y cortezas, sobre todo de noche. Con un latigazo del cuerpo escapan de un salto. Su linaje existía antes de que los insectos tuvieran alas.
+    de: Sie weiden meist nachts Algen und Flechten von Fels und Rinde. Mit einem Ruck des Körpers springen sie davon. Ihre Vorfahren gab es schon, bevor Insekten Flügel hatten.
+  look: wingless humped scaly insect with large touching eyes and three tail bristles

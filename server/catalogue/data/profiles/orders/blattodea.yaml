@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Blattodea:
   name:
-    en: Cockroaches and termites
+    en: Cockroaches and Termites
     fr: Blattes et termites
     es: Cucarachas y termitas
     de: Schaben und Termiten
@@ -15,13 +15,13 @@ Blattodea:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: caution
   dangerNote:
-    en: Some cockroaches carry germs, trigger asthma or spray a burning liquid, and termite soldiers can bite. Leave it alone and wash after any contact.
-    fr: Certaines blattes portent des microbes, déclenchent de l'asthme ou projettent un liquide irritant, et les soldats termites peuvent mordre. N'y touche pas et lave-toi après tout contact.
-    es: Algunas cucarachas llevan microbios, provocan asma o rocían un líquido irritante, y las termitas soldado pueden morder. No la toques y lávate tras cualquier contacto.
-    de: Manche Schaben tragen Keime, lösen Asthma aus oder versprühen brennenden Saft, und Termitensoldaten können beißen. Fass das Tier nicht an und wasch dich nach einer Berührung.
+    en: House cockroaches can carry germs and set off allergies, a few others spray, and big termite soldiers bite. Do not touch, and wash your hands.
+    fr: Les blattes des maisons portent des microbes et causent des allergies, d'autres projettent un liquide, et les gros soldats termites mordent. N'y touche pas et lave-toi les mains.
+    es: Las cucarachas caseras llevan microbios y causan alergias, otras rocían líquido y los grandes soldados de termita muerden. No las toques y lávate las manos.
+    de: Hausschaben können Keime tragen und Allergien auslösen, manche andere sprühen, und große Termitensoldaten beißen. Fass sie nicht an und wasch dir die Hände.
   behaviour:
-    en: Cockroaches and termites are close relatives that recycle dead leaves and wood. Of thousands of kinds, only a few ever move into houses.
-    fr: Blattes et termites sont de proches parents qui recyclent les feuilles et le bois morts. Sur des milliers d'espèces, très peu s'installent dans les maisons.
-    es: Cucarachas y termitas son parientes cercanas que reciclan hojas y madera muertas. De miles de especies, solo unas pocas se meten en las casas.
-    de: Schaben und Termiten sind nahe Verwandte, die totes Laub und Holz verwerten. Von Tausenden Arten ziehen nur wenige in Häuser ein.
-  look: flat oval insect with long antennae, spiny legs and head hidden under a shield
+    en: These recyclers eat dead leaves, wood and scraps, usually out of the light. Only a few kinds move into houses. Termites are really cockroach cousins that live in huge families.
+    fr: Ces recycleurs mangent feuilles mortes, bois et débris, souvent à l'abri de la lumière. Seules quelques espèces s'installent chez nous. Les termites sont des cousins des blattes qui vivent en immenses familles.
+    es: Estos recicladores comen hojas secas, madera y restos, casi siempre a oscuras. Solo unas pocas especies entran en las casas. Las termitas son primas de las cucarachas que viven en familias enormes.
+    de: Diese Wiederverwerter fressen Laub, Holz und Reste, meist im Dunkeln. Nur wenige Arten ziehen in Häuser. Termiten sind Verwandte der Schaben, die in riesigen Familien leben.
+  look: flat oval brown insect with long antennae, or a pale soft ant-like termite

@@ -10,18 +10,18 @@ Dermaptera:
     fr: un perce-oreille
     es: una tijereta
     de: ein Ohrwurm
-  size: [4, 30]
+  size: [4, 35]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
-    en: Its pincers can give a small pinch if you hold it. It has no sting and no venom.
-    fr: Ses pinces peuvent serrer un peu si tu le tiens. Il n'a ni dard ni venin.
-    es: Sus pinzas pueden darte un pellizco si la sujetas. No tiene aguijón ni veneno.
-    de: Mit seiner Zange kann er etwas kneifen, wenn du ihn festhältst. Er hat weder Stachel noch Gift.
+    en: Its pincers have no venom, but may give a small pinch. Do not squeeze it.
+    fr: Ses pinces n'ont pas de venin, mais peuvent serrer un peu. Ne le presse pas.
+    es: Sus pinzas no tienen veneno, pero pueden dar un pellizquito. No la aprietes.
+    de: Seine Zange ist ungiftig, kann aber leicht kneifen. Drück ihn nicht.
   behaviour:
-    en: Earwigs hide in cracks by day and eat plants and small creatures at night. Despite the old story, they have no interest in your ears.
-    fr: Les perce-oreilles se cachent le jour dans des fentes et mangent la nuit plantes et petites bêtes. Malgré leur nom, tes oreilles ne les intéressent pas.
-    es: Las tijeretas se esconden de día en grietas y de noche comen plantas y bichitos. Diga lo que diga la leyenda, tus oídos no les interesan.
-    de: Ohrwürmer verstecken sich tagsüber in Ritzen und fressen nachts Pflanzen und kleine Tiere. Trotz ihres Namens interessieren sie sich nicht für deine Ohren.
-  look: long flat shiny insect with short wing cases and pincers at the tail
+    en: They squeeze into cracks by day and eat plants, scraps and small insects at night. Mothers guard their eggs and lick them clean. The tale that they burrow into ears is not true.
+    fr: Ils se glissent dans les fentes le jour et mangent plantes, débris et petits insectes la nuit. Les mères gardent leurs œufs et les lèchent. Malgré leur nom, ils ne percent pas les oreilles.
+    es: De día se meten en grietas y de noche comen plantas, restos e insectos pequeños. Las madres cuidan sus huevos y los limpian lamiéndolos. No es cierto que perforen los oídos.
+    de: Tagsüber zwängen sie sich in Ritzen, nachts fressen sie Pflanzen, Reste und kleine Insekten. Die Mütter bewachen ihre Eier und lecken sie sauber. Dass sie sich in Ohren bohren, ist ein Märchen.
+  look: long flat brown insect with short wing cases and pincers on its tail

@@ -15,13 +15,13 @@ Mantodea:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
-    en: It has no venom, but may pinch with its spiny legs or nip if held. Wash any scratch.
-    fr: Elle n'a pas de venin, mais peut pincer avec ses pattes épineuses ou mordiller si tu la tiens. Lave toute égratignure.
-    es: No tiene veneno, pero puede pellizcar con sus patas espinosas o morder si la sujetas. Lava cualquier rasguño.
-    de: Sie hat kein Gift, kann aber mit den Dornenbeinen kneifen oder zubeißen, wenn du sie festhältst. Wasch Kratzer aus.
+    en: It has no venom, but a big one can pinch or nip if held. Let it be.
+    fr: Elle n'a pas de venin, mais une grosse peut pincer ou mordiller si tu la tiens. Laisse-la tranquille.
+    es: No tiene veneno, pero una grande puede pellizcar o morder si la sujetas. Déjala tranquila.
+    de: Sie ist ungiftig, aber eine große kann kneifen oder zwicken, wenn du sie hältst. Lass sie in Ruhe.
   behaviour:
-    en: Mantises wait without moving, then snatch an insect with their spiny front legs. They can turn their head to watch you go by.
-    fr: Les mantes attendent sans bouger, puis saisissent un insecte avec leurs pattes avant épineuses. Elles peuvent tourner la tête pour te regarder passer.
-    es: Las mantis esperan inmóviles y de pronto atrapan un insecto con sus patas delanteras espinosas. Pueden girar la cabeza para verte pasar.
-    de: Fangschrecken warten reglos und packen dann ein Insekt mit ihren dornigen Vorderbeinen. Sie können den Kopf drehen und dir nachschauen.
-  look: long insect with a triangular head, big eyes and folded spiny grasping front legs
+    en: They wait with folded front legs, then snatch an insect faster than you can blink. Look for them on plants in warm places. They can turn their heads to watch you.
+    fr: Elles attendent, pattes avant repliées, puis saisissent un insecte en moins d'un clin d'œil. Cherche-les sur les plantes des lieux chauds. Elles savent tourner la tête pour te regarder.
+    es: Esperan con las patas delanteras plegadas y atrapan un insecto en menos de un parpadeo. Búscalas en las plantas de lugares cálidos. Pueden girar la cabeza para mirarte.
+    de: Sie warten mit gefalteten Vorderbeinen und packen ein Insekt schneller, als du blinzelst. Du findest sie an warmen Orten auf Pflanzen. Sie können den Kopf drehen und dich ansehen.
+  look: long insect with a triangular head and spiny front legs folded as if praying

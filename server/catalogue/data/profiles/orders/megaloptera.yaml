@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Megaloptera:
   name:
-    en: Dobsonflies and alderflies
+    en: Dobsonflies and Alderflies
     fr: Mégaloptères
     es: Megalópteros
     de: Großflügler
@@ -10,18 +10,18 @@ Megaloptera:
     fr: un mégaloptère
     es: un megalóptero
     de: ein Großflügler
-  size: [10, 70]
+  size: [10, 80]
   colours: [brown, grey]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: caution
   dangerNote:
-    en: Large kinds and their larvae can bite hard, but have no venom. Don't pick it up, and wash any bite.
-    fr: Les grandes espèces et leurs larves peuvent mordre fort, mais sans venin. Ne le prends pas en main et lave toute morsure.
-    es: Las especies grandes y sus larvas pueden morder fuerte, aunque sin veneno. No lo agarres y lava cualquier mordedura.
-    de: Große Arten und ihre Larven können kräftig beißen, haben aber kein Gift. Nimm das Tier nicht in die Hand und wasch Bisse aus.
+    en: The big kinds and their larvae can bite painfully, though without venom. Do not pick them up.
+    fr: Les grandes espèces et leurs larves peuvent mordre douloureusement, mais sans venin. Ne les prends pas.
+    es: Las especies grandes y sus larvas dan mordiscos dolorosos, aunque sin veneno. No las agarres.
+    de: Die großen Arten und ihre Larven können schmerzhaft beißen, sind aber ungiftig. Heb sie nicht auf.
   behaviour:
-    en: The young hunt on the beds of streams and ponds, sometimes for years. The adults are clumsy fliers that stay near water and hardly eat.
-    fr: Les larves chassent au fond des ruisseaux et des étangs, parfois pendant des années. Les adultes volent maladroitement près de l'eau et mangent à peine.
-    es: Las larvas cazan en el fondo de arroyos y estanques, a veces durante años. Los adultos vuelan con torpeza cerca del agua y apenas comen.
-    de: Die Larven jagen am Grund von Bächen und Teichen, manchmal jahrelang. Die erwachsenen Tiere fliegen unbeholfen am Wasser umher und fressen kaum.
-  look: soft-bodied insect with large heavily veined dusky wings folded over its back
+    en: Their young hunt underwater for a year or more, then crawl ashore to change. The adults flutter clumsily near water, hardly eat and live only days.
+    fr: Leurs larves chassent sous l'eau un an ou plus, puis gagnent la rive pour se transformer. Les adultes volettent près de l'eau, mangent à peine et ne vivent que quelques jours.
+    es: Sus larvas cazan bajo el agua un año o más y luego salen a la orilla para transformarse. Los adultos revolotean torpes junto al agua, apenas comen y viven pocos días.
+    de: Ihre Larven jagen ein Jahr oder länger im Wasser und verwandeln sich dann an Land. Die Erwachsenen flattern unbeholfen am Ufer, fressen kaum und leben nur Tage.
+  look: large soft-bodied insect with long, heavily veined grey-brown wings

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Neuroptera:
   name:
-    en: Lacewings and antlions
+    en: Lacewings and Antlions
     fr: Névroptères
     es: Neurópteros
     de: Netzflügler
@@ -10,18 +10,18 @@ Neuroptera:
     fr: un névroptère
     es: un neuróptero
     de: ein Netzflügler
-  size: [3, 60]
+  size: [3, 65]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
-    en: The larva can give a prickly nip that may itch. Brush it off and wash the spot.
-    fr: La larve peut mordiller, ce qui démange parfois. Fais-la tomber et lave l'endroit.
-    es: La larva puede dar un mordisquito que a veces pica. Quítatela y lava la zona.
-    de: Die Larve kann zwicken, was manchmal juckt. Streif sie ab und wasch die Stelle.
+    en: The adults do no harm, but some larvae can give an itchy nip. Brush them off and wash the spot.
+    fr: Les adultes sont sans danger, mais certaines larves mordillent et cela démange. Écarte-les et lave l'endroit.
+    es: Los adultos no hacen daño, pero algunas larvas dan un mordisquito que pica. Apártalas y lava la zona.
+    de: Die Erwachsenen tun nichts, aber manche Larven zwicken, und das juckt. Streif sie ab und wasch die Stelle.
   behaviour:
-    en: Their wings are criss-crossed with veins like fine lace. The young are mostly fierce hunters that suck their prey dry through hollow jaws.
-    fr: Leurs ailes sont nervurées comme une fine dentelle. Les larves sont pour la plupart de redoutables chasseuses qui vident leurs proies avec des mâchoires creuses.
-    es: Sus alas tienen tantas venas que parecen de encaje. Casi todas las larvas son feroces cazadoras que sorben a sus presas con mandíbulas huecas.
-    de: Ihre Flügel sind geädert wie feine Spitze. Die Larven sind meist wilde Jäger, die ihre Beute mit hohlen Kiefern aussaugen.
-  look: slender insect with four large clear net-veined wings held like a roof
+    en: Their wings are criss-crossed with veins like fine lace, and many fly to lights at dusk. Most of their larvae are fierce hunters, with hollow jaws that work like drinking straws.
+    fr: Leurs ailes sont nervurées comme de la dentelle, et beaucoup viennent aux lumières le soir. La plupart des larves sont de redoutables chasseuses, aux mâchoires creuses comme des pailles.
+    es: Sus alas tienen venas como un encaje, y muchos acuden a las luces al anochecer. Casi todas sus larvas son cazadoras feroces, con mandíbulas huecas para sorber a sus presas.
+    de: Ihre Flügel sind geädert wie feine Spitze, und viele fliegen abends ans Licht. Die meisten Larven sind wilde Jäger mit hohlen Kiefern, die wie Strohhalme wirken.
+  look: delicate insect with four large, finely net-veined wings held like a roof

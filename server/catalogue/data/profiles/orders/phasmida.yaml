@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Phasmida:
   name:
-    en: Stick insects
+    en: Stick Insects
     fr: Phasmes
     es: Insectos palo
     de: Gespenstschrecken
@@ -20,8 +20,8 @@ Phasmida:
     es: Casi todos son inofensivos, pero algunos rocían un líquido que puede dañar los ojos. Aleja la cara; si te alcanza, enjuaga con mucha agua y avisa enseguida a un adulto.
     de: Die meisten sind harmlos, doch einige versprühen einen Saft, der die Augen verletzen kann. Halte das Gesicht fern; spüle Spritzer mit viel Wasser ab und sag sofort einem Erwachsenen Bescheid.
   behaviour:
-    en: By day, stick insects pretend to be twigs or leaves, and at night they feed on plants. A young one that loses a leg can grow it back.
-    fr: Le jour, les phasmes se font passer pour des brindilles ou des feuilles, et la nuit ils mangent des plantes. Un jeune qui perd une patte peut la faire repousser.
-    es: De día, los insectos palo fingen ser ramitas u hojas, y de noche comen plantas. Si un joven pierde una pata, puede volver a crecerle.
-    de: Tagsüber tarnen sich Gespenstschrecken als Zweig oder Blatt, nachts fressen sie Pflanzen. Verliert ein Jungtier ein Bein, kann es nachwachsen.
-  look: very long thin twig-like insect with long slender legs, on a plant
+    en: By day they pretend to be twigs or leaves, and at night they munch foliage. Even their eggs look like seeds. A young one can regrow a lost leg.
+    fr: Le jour, ils se font passer pour des brindilles ou des feuilles ; la nuit, ils mangent le feuillage. Même leurs œufs ressemblent à des graines. Chez un jeune, une patte perdue peut repousser.
+    es: De día fingen ser ramitas u hojas, y de noche comen follaje. Hasta sus huevos parecen semillas. A uno joven le puede volver a crecer una pata perdida.
+    de: Tagsüber spielen sie Zweig oder Blatt, nachts fressen sie Laub. Sogar ihre Eier sehen aus wie Samen. Jungtieren kann ein verlorenes Bein nachwachsen.
+  look: very long thin insect like a twig, with long thin legs

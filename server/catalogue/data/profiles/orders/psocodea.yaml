@@ -1,27 +1,27 @@
 # Model-written. See docs/catalogue.md.
 Psocodea:
   name:
-    en: Barklice and lice
+    en: Barklice and Lice
     fr: Psoques et poux
-    es: Psocos y piojos
+    es: Psocópteros y piojos
     de: Staubläuse und Tierläuse
   phrase:
     en: a barklouse or louse
     fr: un psoque ou un pou
-    es: un psoco o un piojo
-    de: eine Staub- oder Tierlaus
-  size: [1, 8]
-  colours: [brown, grey]
+    es: un piojo de la corteza o un piojo
+    de: eine Staublaus oder Laus
+  size: [1, 7]
+  colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: caution
   dangerNote:
-    en: Barklice are harmless, but lice bite and itch, and body lice can carry disease. Tell an adult if you find one in hair or clothes.
-    fr: Les psoques sont inoffensifs, mais les poux piquent et démangent, et ceux du corps peuvent transmettre des maladies. Préviens un adulte si tu en vois dans des cheveux ou des habits.
-    es: Los psocos son inofensivos, pero los piojos pican, y los del cuerpo pueden transmitir enfermedades. Avisa a un adulto si ves uno en el pelo o la ropa.
-    de: Staubläuse sind harmlos, doch Läusestiche jucken, und Kleiderläuse können Krankheiten übertragen. Sag einem Erwachsenen Bescheid, wenn du eine in Haar oder Kleidung findest.
+    en: Barklice are harmless, but human lice bite and itch. Tell an adult if you find one in hair or clothes.
+    fr: Les psoques sont inoffensifs, mais les poux piquent et démangent. Préviens un adulte si tu en trouves dans les cheveux ou les vêtements.
+    es: Los de la corteza son inofensivos, pero los piojos humanos pican. Avisa a un adulto si encuentras uno en el pelo o la ropa.
+    de: Staubläuse sind harmlos, aber Menschenläuse stechen, und das juckt. Sag es einem Erwachsenen, wenn du eine in Haaren oder Kleidung findest.
   behaviour:
-    en: Barklice graze on algae and mould on trees. Their wingless cousins, the true lice, spend their whole life in hair or feathers.
-    fr: Les psoques broutent algues et moisissures sur les arbres. Leurs cousins sans ailes, les poux, passent toute leur vie dans les poils ou les plumes.
-    es: Los psocos comen algas y moho en los árboles. Sus primos sin alas, los piojos, pasan toda la vida entre pelos o plumas.
-    de: Staubläuse weiden Algen und Schimmel an Bäumen ab. Ihre flügellosen Verwandten, die Tierläuse, verbringen ihr ganzes Leben in Haaren oder Federn.
-  look: tiny soft insect with a bulging face and long antennae, winged or wingless
+    en: Barklice graze algae and mould on trees and leaves. Their wingless relatives, the true lice, spend their whole lives among hairs or feathers. Most lice can live on only one kind of animal.
+    fr: Les psoques broutent algues et moisissures sur les arbres et les feuilles. Leurs cousins sans ailes, les poux, passent leur vie dans les poils ou les plumes. La plupart des poux ne vivent que sur une sorte d'animal.
+    es: Los piojos de la corteza comen algas y moho en árboles y hojas. Sus parientes sin alas, los piojos verdaderos, pasan la vida entre pelos o plumas. Casi todos estos viven en una sola clase de animal.
+    de: Staubläuse weiden Algen und Schimmel von Bäumen und Blättern. Ihre flügellosen Verwandten, die Tierläuse, leben immer in Haaren oder Federn. Die meisten davon kommen nur auf einer Tierart vor.
+  look: tiny soft insect with a bulging face and roof-like wings, or a flat wingless louse

@@ -2,7 +2,7 @@
 Raphidioptera:
   name:
     en: Snakeflies
-    fr: Raphidioptères
+    fr: Raphidies
     es: Moscas serpiente
     de: Kamelhalsfliegen
   phrase:
@@ -10,13 +10,13 @@ Raphidioptera:
     fr: une raphidie
     es: una mosca serpiente
     de: eine Kamelhalsfliege
-  size: [6, 20]
+  size: [8, 20]
   colours: [black, brown]
-  regions: [western-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  regions: [western-north-america, central-america, europe, north-africa-middle-east, northern-asia]
   danger: harmless
   behaviour:
-    en: Snakeflies hunt aphids on trees and bushes. They lift their head on a long neck, like a tiny snake about to strike.
-    fr: Les raphidies chassent les pucerons dans les arbres et les buissons. Elles dressent la tête sur un long cou, comme un minuscule serpent.
-    es: Las moscas serpiente cazan pulgones en árboles y arbustos. Alzan la cabeza sobre un largo cuello, como una culebra diminuta.
-    de: Kamelhalsfliegen jagen Blattläuse auf Bäumen und Büschen. Sie recken den Kopf auf langem Hals wie eine winzige Schlange.
-  look: dark slender insect with a very long neck and clear net-veined wings
+    en: They hunt greenfly on trees and bushes, raising their long necks like tiny snakes. Their larvae need a cold winter before they can grow up.
+    fr: Elles chassent les pucerons dans les arbres et les buissons, en dressant leur long cou comme de petits serpents. Leurs larves ont besoin d'un hiver froid pour devenir adultes.
+    es: Cazan pulgones en árboles y arbustos, alzando su largo cuello como pequeñas serpientes. Sus larvas necesitan un invierno frío para hacerse adultas.
+    de: Sie jagen Blattläuse auf Bäumen und Büschen und recken dabei den langen Hals wie kleine Schlangen. Ihre Larven brauchen einen kalten Winter, um erwachsen zu werden.
+  look: dark insect with a very long neck, flat head and clear veined wings

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Strepsiptera:
   name:
-    en: Twisted-wing insects
+    en: Twisted-wing Insects
     fr: Strepsiptères
     es: Estrepsípteros
     de: Fächerflügler
@@ -20,8 +20,8 @@ Strepsiptera:
     es: No puede hacerte daño, pero la avispa o abeja que lo lleva sí pica. No la toques.
     de: Er tut dir nichts, aber die Wespe oder Biene, in der er steckt, kann stechen. Fass sie nicht an.
   behaviour:
-    en: These odd insects grow inside wasps, bees and bugs. Most females never leave, while the winged males live only a few hours.
-    fr: Ces étranges insectes grandissent dans des guêpes, des abeilles ou des cicadelles. La plupart des femelles n'en sortent jamais, et les mâles ailés ne vivent que quelques heures.
-    es: Estos extraños insectos crecen dentro de avispas, abejas y chinches. Casi ninguna hembra sale jamás, y los machos alados viven solo unas horas.
-    de: Diese seltsamen Insekten wachsen in Wespen, Bienen und Zikaden heran. Die meisten Weibchen bleiben für immer dort, die geflügelten Männchen leben nur Stunden.
-  look: tiny dark insect with fan-shaped wings, or a lump between a wasp's abdominal segments
+    en: They grow up inside living bees, wasps and other insects, and most females never leave. Males have eyes like raspberries and only a few hours to find a mate.
+    fr: Ils grandissent dans des abeilles, des guêpes ou d'autres insectes vivants, que la plupart des femelles ne quittent jamais. Les mâles, aux yeux en framboise, n'ont que quelques heures pour trouver une partenaire.
+    es: Crecen dentro de abejas, avispas y otros insectos vivos, y casi ninguna hembra sale jamás. Los machos, con ojos como frambuesas, tienen pocas horas para encontrar pareja.
+    de: Sie wachsen in lebenden Bienen, Wespen und anderen Insekten auf, und die meisten Weibchen bleiben für immer dort. Die Männchen haben Augen wie Himbeeren und nur Stunden für die Partnersuche.
+  look: minute dark insect with fan-shaped wings, branched antennae and berry-like eyes

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Zygentoma:
   name:
-    en: Silverfish and relatives
+    en: Silverfish and Relatives
     fr: Zygentomes
     es: Zigentomos
     de: Fischchen
@@ -10,13 +10,13 @@ Zygentoma:
     fr: un poisson d'argent
     es: un pececillo de plata
     de: ein Fischchen
-  size: [7, 19]
+  size: [7, 18]
   colours: [grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
   behaviour:
-    en: Covered in slippery scales, these wingless insects wriggle away like little fish. Unlike most insects, they shed their skin all their life.
-    fr: Couverts d'écailles glissantes, ces insectes sans ailes filent comme de petits poissons. Contrairement à la plupart des insectes, ils muent toute leur vie.
-    es: Cubiertos de escamas resbaladizas, estos insectos sin alas huyen como pececitos. A diferencia de casi todos los insectos, mudan toda la vida.
-    de: Mit glatten Schuppen bedeckt, flitzen diese flügellosen Insekten davon wie kleine Fische. Anders als die meisten Insekten häuten sie sich ihr Leben lang.
-  look: flat tapering wingless silvery insect with long antennae and three tail bristles
+    en: Wingless and quick, they wriggle into cracks like little fish and come out at night to eat scraps. Insects much like them were around long before the dinosaurs.
+    fr: Vifs et sans ailes, ils se faufilent dans les fentes comme de petits poissons et sortent la nuit manger des miettes. Des insectes très semblables existaient bien avant les dinosaures.
+    es: Rápidos y sin alas, se cuelan por las grietas como pececitos y salen de noche a comer restos. Mucho antes de los dinosaurios ya había insectos muy parecidos.
+    de: Flink und flügellos schlängeln sie sich wie Fische in Ritzen und fressen nachts Krümel. Ganz ähnliche Insekten gab es schon lange vor den Dinosauriern.
+  look: wingless, carrot-shaped silvery insect with long antennae and three tail bristles

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Mogoplistidae:
   name:
-    en: Scaly crickets
+    en: Scaly Crickets
     fr: Grillons écailleux
     es: Grillos escamosos
     de: Schuppengrillen
@@ -10,13 +10,13 @@ Mogoplistidae:
     fr: un grillon écailleux
     es: un grillo escamoso
     de: eine Schuppengrille
-  size: [5, 14]
+  size: [6, 16]
   colours: [brown, grey]
   regions: [western-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
   behaviour:
-    en: Tiny scales cover these crickets like the dust on a moth's wing. They hide in bushes or fallen leaves, and none can fly.
-    fr: De fines écailles couvrent ces grillons, comme la poudre d'une aile de papillon. Ils se cachent dans les buissons ou les feuilles mortes et ne volent pas.
-    es: Unas escamitas cubren a estos grillos como el polvo del ala de una polilla. Se esconden en arbustos u hojarasca y no vuelan.
-    de: Winzige Schuppen bedecken diese Grillen wie Staub einen Falterflügel. Sie verstecken sich in Büschen oder im Laub und können nicht fliegen.
-  look: small flat scale-covered cricket with tiny or no wings and long tail feelers
+    en: These little crickets scuttle through bushes and dead leaves, nibbling scraps. They cannot fly. Their bodies are dusted with tiny scales, like a butterfly's wings.
+    fr: Ces petits grillons courent dans les buissons et les feuilles mortes et grignotent des débris. Ils ne volent pas. Leur corps est poudré d'écailles, comme une aile de papillon.
+    es: Estos grillitos corretean por arbustos y hojarasca comiendo restos. No vuelan. Su cuerpo está cubierto de escamas diminutas, como las alas de una mariposa.
+    de: Diese kleinen Grillen huschen durch Büsche und Laub und knabbern Reste. Fliegen können sie nicht. Ihr Körper ist fein beschuppt wie ein Schmetterlingsflügel.
+  look: small flat scaly cricket with tiny or no wings and long tails

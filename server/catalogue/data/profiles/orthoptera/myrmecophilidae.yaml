@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Myrmecophilidae:
   name:
-    en: Ant crickets
-    fr: Grillons fourmigrils
-    es: Grillos de los hormigueros
+    en: Ant Crickets
+    fr: Grillons des fourmilières
+    es: Grillos de hormiguero
     de: Ameisengrillen
   phrase:
     en: an ant cricket
-    fr: un fourmigril
-    es: un grillo de los hormigueros
+    fr: un grillon des fourmilières
+    es: un grillo de hormiguero
     de: eine Ameisengrille
   size: [2, 5]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   behaviour:
-    en: These tiny, silent crickets live in ant nests and steal food there. They get away with it by taking on the ants' smell.
-    fr: Ces minuscules grillons muets vivent dans les fourmilières et y volent leur repas. Pour passer inaperçus, ils prennent l'odeur des fourmis.
-    es: Estos grillos diminutos y mudos viven en hormigueros, donde roban comida. Para que no los descubran, adoptan el olor de las hormigas.
-    de: Diese winzigen, stummen Grillen leben in Ameisennestern und stehlen dort Futter. Damit es nicht auffällt, nehmen sie den Geruch der Ameisen an.
-  look: tiny round wingless brown cricket with very thick hind legs, among ants
+    en: The smallest of all crickets live inside ants' nests and steal food there. They pick up the smell of the ants, so that their hosts take them for family.
+    fr: Les plus petits des grillons vivent dans les fourmilières et y chapardent leur nourriture. Ils prennent l'odeur des fourmis, qui les croient de la famille.
+    es: Los grillos más pequeños viven en hormigueros y roban allí su comida. Se impregnan del olor de las hormigas, que los toman por parientes.
+    de: Die kleinsten aller Grillen leben in Ameisennestern und stibitzen dort Futter. Sie nehmen den Geruch der Ameisen an und gehen so als Familie durch.
+  look: minute oval wingless brown cricket with fat hind legs, among ants

@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Pamphagidae:
   name:
-    en: Stone grasshoppers
+    en: Stone Grasshoppers
     fr: Pamphagidés
     es: Panfágidos
     de: Steinschrecken
   phrase:
     en: a stone grasshopper
-    fr: un criquet pamphagidé
-    es: un saltamontes panfágido
+    fr: un criquet-pierre
+    es: un saltamontes de piedra
     de: eine Steinschrecke
-  size: [25, 60]
+  size: [25, 55]
   colours: [grey, brown]
   regions: [europe]
   danger: harmless
   behaviour:
-    en: Stout and slow, these grasshoppers nibble plants in dry, rocky places. Many cannot fly, and rely on looking like a pebble.
-    fr: Trapus et lents, ces criquets grignotent les plantes des lieux secs et rocheux. Beaucoup ne volent pas et comptent sur leur allure de caillou.
-    es: Robustos y lentos, estos saltamontes comen plantas en lugares secos y rocosos. Muchos no vuelan y confían en parecer una piedra.
-    de: Diese plumpen, langsamen Heuschrecken fressen Pflanzen an trockenen, felsigen Orten. Viele können nicht fliegen und tarnen sich als Kiesel.
-  look: heavy rough stone-coloured grasshopper with a ridged back and tiny wing stubs
+    en: Slow and heavy, they plod over dry, stony ground and eat low plants. Most cannot fly. They escape birds by keeping still and looking just like a pebble.
+    fr: Lents et lourds, ils marchent sur les sols secs et pierreux et broutent les plantes basses. La plupart ne volent pas. Immobiles, ils passent pour des cailloux aux yeux des oiseaux.
+    es: Lentos y pesados, caminan por terrenos secos y pedregosos comiendo plantas bajas. La mayoría no vuela. Engañan a las aves quedándose quietos como una piedra.
+    de: Langsam stapfen sie über trockenen, steinigen Boden und fressen niedrige Pflanzen. Die meisten können nicht fliegen. Halten sie still, sehen Vögel nur einen Kiesel.
+  look: stout, rough, flightless stone-coloured grasshopper with a ridged back

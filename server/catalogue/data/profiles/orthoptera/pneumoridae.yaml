@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Pneumoridae:
   name:
-    en: Bladder grasshoppers
+    en: Bladder Grasshoppers
     fr: Pneumoridés
     es: Neumóridos
     de: Blasenschrecken
   phrase:
     en: a bladder grasshopper
-    fr: un criquet pneumoridé
-    es: un saltamontes neumórido
+    fr: un criquet-ballon
+    es: un saltamontes globo
     de: eine Blasenschrecke
   size: [35, 55]
   colours: [green, white]
   regions: [sub-saharan-africa]
   danger: harmless
   behaviour:
-    en: The males are puffed up like balloons, which makes their night call carry very far. By day they hide in the African shrubs that they eat.
-    fr: Les mâles sont gonflés comme des ballons, ce qui fait porter très loin leur appel nocturne. Le jour, ils se cachent dans les arbustes d'Afrique qu'ils mangent.
-    es: Los machos están hinchados como globos, y por eso su llamada nocturna llega muy lejos. De día se ocultan en los arbustos africanos que comen.
-    de: Die Männchen sind aufgebläht wie Ballons, darum schallt ihr nächtlicher Ruf sehr weit. Tagsüber sitzen sie versteckt in den afrikanischen Sträuchern, die sie fressen.
-  look: green grasshopper with a swollen balloon-like body and silvery white spots
+    en: They feed on shrubs in southern Africa and call at night. The male's belly is a hollow balloon, which makes his song carry a very long way.
+    fr: Ils broutent les buissons d'Afrique australe et chantent la nuit. Le ventre du mâle est un ballon creux qui fait porter son chant très loin.
+    es: Comen arbustos en el sur de África y cantan de noche. El vientre del macho es un globo hueco que hace llegar su canto muy lejos.
+    de: Sie fressen an Sträuchern im südlichen Afrika und rufen nachts. Der Bauch des Männchens ist ein hohler Ballon, der seinen Gesang sehr weit trägt.
+  look: green grasshopper with silvery spots and a balloon-like inflated abdomen

@@ -7,21 +7,21 @@ Prophalangopsidae:
     de: Prophalangopsiden
   phrase:
     en: a grig
-    fr: un prophalangopsidé
-    es: un profalangópsido
-    de: eine Prophalangopside
+    fr: un grillon bossu
+    es: un grillo jorobado
+    de: eine Buckelschrecke
   size: [20, 30]
   colours: [brown, black]
   regions: [western-north-america]
   danger: mild
   dangerNote:
-    en: It may nip if you hold it, but has no venom.
-    fr: Il peut mordiller si tu le tiens, mais n'a pas de venin.
-    es: Puede morder si lo sujetas, pero no tiene veneno.
-    de: Das Tier kann zwicken, wenn du es festhältst, hat aber kein Gift.
+    en: Its strong jaws can nip. Watch it without picking it up.
+    fr: Ses fortes mâchoires peuvent pincer. Observe-le sans le prendre.
+    es: Sus fuertes mandíbulas pueden pellizcar. Obsérvalo sin agarrarlo.
+    de: Ihre starken Kiefer können zwicken. Beobachte sie, ohne sie aufzuheben.
   behaviour:
-    en: Grigs climb conifers at night to feed and trill, even when it is nearly freezing. Their relatives were singing in the age of the dinosaurs.
-    fr: Ces insectes grimpent la nuit dans les conifères pour manger et chanter, même quand il gèle presque. Leurs parents chantaient déjà au temps des dinosaures.
-    es: Trepan de noche a las coníferas para comer y cantar, incluso cuando casi hiela. Sus parientes ya cantaban en la época de los dinosaurios.
-    de: Sie klettern nachts auf Nadelbäume, um zu fressen und zu zirpen, sogar bei Eiseskälte. Ihre Verwandten sangen schon zur Zeit der Dinosaurier.
-  look: stout dark cricket-like insect with short humped wings and pale legs
+    en: After dark they climb conifers in mountain forests to feed and sing, even in the cold. During mating, the female nibbles the male's fleshy back wings.
+    fr: La nuit, ils grimpent aux conifères des montagnes pour manger et chanter, même par temps froid. Pendant l'accouplement, la femelle grignote les ailes charnues du mâle.
+    es: De noche trepan a las coníferas de montaña para comer y cantar, incluso con frío. Al aparearse, la hembra mordisquea las alas carnosas del macho.
+    de: Nachts klettern sie in Bergwäldern auf Nadelbäume, um zu fressen und zu singen, selbst bei Kälte. Bei der Paarung knabbert das Weibchen an den fleischigen Hinterflügeln des Männchens.
+  look: stout dark cricket-like insect with short humped wings, on a conifer trunk

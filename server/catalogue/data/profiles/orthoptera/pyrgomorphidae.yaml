@@ -1,30 +1,34 @@
 # Model-written. See docs/catalogue.md.
 Pyrgomorphidae:
   name:
-    en: Gaudy grasshoppers
-    fr: Pyrgomorphidés
+    en: Gaudy Grasshoppers
+    fr: Pyrgomorphes
     es: Pirgomórfidos
     de: Kegelkopfschrecken
   phrase:
     en: a gaudy grasshopper
     fr: un criquet pyrgomorphe
-    es: un saltamontes pirgomórfido
+    es: un saltamontes de cabeza cónica
     de: eine Kegelkopfschrecke
-  size: [12, 85]
+  size: [15, 85]
   colours: []
   regions: [central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
-    en: Some ooze a smelly liquid and are poisonous to eat. Keep it away from mouths and pets, and wash your hands.
-    fr: Certains suintent un liquide malodorant et sont toxiques à avaler. Tiens-le loin de la bouche et des animaux, et lave-toi les mains.
-    es: Algunos sueltan un líquido maloliente y son tóxicos si se comen. Aléjalo de la boca y de las mascotas, y lávate las manos.
-    de: Manche sondern stinkenden Saft ab und sind giftig, wenn man sie isst. Halte sie von Mund und Haustieren fern und wasch dir die Hände.
+    en: Some ooze a smelly liquid and are poisonous to eat. Never put one in your mouth, and wash your hands.
+    fr: Certains suintent un liquide malodorant et sont toxiques si on les avale. Ne les porte jamais à la bouche et lave-toi les mains.
+    es: Algunos sueltan un líquido maloliente y son tóxicos si se comen. Nunca te los lleves a la boca y lávate las manos.
+    de: Manche sondern eine stinkende Flüssigkeit ab und sind giftig. Nimm sie nie in den Mund und wasch dir die Hände.
   behaviour:
-    en: These cone-headed grasshoppers chew leaves in warm countries. The plain ones hide, while the bright ones often store plant poisons and stroll about in full view.
-    fr: Ces criquets à tête conique mangent des feuilles dans les pays chauds. Les plus ternes se cachent ; les plus colorés stockent souvent le poison des plantes et se promènent à découvert.
-    es: Estos saltamontes de cabeza cónica comen hojas en países cálidos. Los discretos se esconden; los vistosos suelen guardar veneno de las plantas y pasean a la vista.
-    de: Diese spitzköpfigen Heuschrecken fressen Blätter in warmen Ländern. Die schlichten verstecken sich, die bunten speichern oft Pflanzengift und zeigen sich offen.
-  look: grasshopper with a cone-shaped head, either slim and green or stout and gaudy
+    en: These cone-headed grasshoppers eat leaves in warm countries. Some hide by being green or brown. Others store poison from their food and warn birds off with bright colours.
+    fr: Ces criquets à tête conique mangent des feuilles dans les pays chauds. Certains, verts ou bruns, se camouflent. D'autres stockent le poison de leurs plantes et préviennent les oiseaux par des couleurs vives.
+    es: Estos saltamontes de cabeza cónica comen hojas en países cálidos. Unos se camuflan de verde o pardo. Otros guardan el veneno de su comida y avisan a las aves con colores vivos.
+    de: Diese Schrecken mit Kegelkopf fressen in warmen Ländern Blätter. Manche tarnen sich grün oder braun. Andere speichern Gift aus ihrer Nahrung und warnen Vögel mit grellen Farben.
+  look: grasshopper with a cone-shaped head, either plain green or gaudily coloured and knobbly
+
+Atractomorpha:
+  size: [18, 42]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Aularches:
   phrase:
@@ -51,7 +55,16 @@ Dictyophorus spumans:
     fr: Sa mousse et son corps contiennent un poison pour le cœur. Ne le touche pas, et appelle vite les secours si un enfant ou un animal le met en bouche.
     es: Su espuma y su cuerpo contienen un veneno para el corazón. No lo toques y pide ayuda enseguida si un niño o una mascota se lo mete en la boca.
     de: Schaum und Körper enthalten ein Herzgift. Fass sie nicht an und hol sofort Hilfe, wenn ein Kind oder Haustier sie in den Mund nimmt.
+  behaviour:
+    en: It plods over rocky hills in southern Africa, eating plants that are poisonous to other animals. When threatened, it blows a foul foam out of its sides.
+    fr: Il arpente les collines rocheuses d'Afrique australe et mange des plantes toxiques pour les autres animaux. Menacé, il fait sortir une mousse infecte de ses flancs.
+    es: Camina por colinas rocosas del sur de África y come plantas venenosas para otros animales. Ante una amenaza, echa una espuma apestosa por los costados.
+    de: Sie stapft über felsige Hügel im südlichen Afrika und frisst Pflanzen, die für andere Tiere giftig sind. Bei Gefahr quillt übler Schaum aus ihren Seiten.
   look: heavy flightless black and red grasshopper with a warty neck shield and short wings
+
+Monistria:
+  size: [18, 40]
+  regions: [australia]
 
 Phymateus:
   phrase:
@@ -69,6 +82,14 @@ Phymateus:
     de: Sie ist beim Verschlucken sehr giftig, und ihr Schaum kann reizen. Fass sie nicht an und hol sofort Hilfe, wenn jemand sie in den Mund nimmt.
   larvaLook: clustered wingless grasshopper nymphs, brightly spotted in black and yellow or green
 
+Phymateus morbillosus:
+  name:
+    en: Common Milkweed Locust
+
+Phymateus viridipes:
+  name:
+    en: Green Milkweed Locust
+
 Poekilocerus:
   phrase:
     en: a painted grasshopper
@@ -84,3 +105,29 @@ Poekilocerus:
     es: Es venenoso si se come, y las crías lanzan un líquido irritante. Aleja la cara y enjuaga con agua si te salpica.
     de: Sie ist beim Verschlucken giftig, und die Jungen verspritzen eine reizende Flüssigkeit. Halte das Gesicht fern und spüle Spritzer mit Wasser ab.
   larvaLook: yellow wingless grasshopper nymph with black and orange speckles
+
+Pyrgomorpha:
+  size: [14, 30]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+
+Sphenarium:
+  size: [18, 32]
+  regions: [central-america]
+
+Sphenarium purpurascens:
+  name:
+    es: Chapulín de la milpa
+
+Zonocerus:
+  size: [28, 52]
+  regions: [sub-saharan-africa]
+
+Zonocerus elegans:
+  name:
+    fr: Criquet élégant
+  size: [28, 50]
+  colours: [yellow, green, orange]
+  regions: [sub-saharan-africa]
+  danger: mild
+  look: gaudy yellow, blue-black and orange grasshopper with ringed antennae, often short-winged
+  larvaLook: black wingless grasshopper nymphs with yellow and white stripes, in clusters

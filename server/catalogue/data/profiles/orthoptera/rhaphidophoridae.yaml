@@ -1,22 +1,48 @@
 # Model-written. See docs/catalogue.md.
 Rhaphidophoridae:
   name:
-    en: Camel and cave crickets
+    en: Camel and Cave Crickets
     fr: Sauterelles cavernicoles
-    es: Grillos camello
+    es: Grillos de cueva
     de: Höhlenschrecken
   phrase:
     en: a camel cricket
     fr: une sauterelle cavernicole
-    es: un grillo camello
+    es: un grillo de cueva
     de: eine Höhlenschrecke
-  size: [10, 38]
+  size: [10, 40]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia, southern-asia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, new-zealand-pacific]
   danger: harmless
   behaviour:
-    en: Humpbacked and wingless, they live in caves, cellars and damp woods and eat scraps. Their very long antennae feel the way in the dark.
-    fr: Bossues et sans ailes, elles vivent dans les grottes, les caves et les bois humides et mangent des débris. Leurs très longues antennes les guident dans le noir.
-    es: Jorobados y sin alas, viven en cuevas, sótanos y bosques húmedos y comen restos. Con sus larguísimas antenas tantean el camino a oscuras.
-    de: Bucklig und flügellos leben sie in Höhlen, Kellern und feuchten Wäldern und fressen Reste. Mit sehr langen Fühlern ertasten sie im Dunkeln den Weg.
+    en: Most live in dark, damp places such as caves, cellars and hollow logs, and eat scraps. They have no wings and never chirp. Enormous feelers guide them through the dark.
+    fr: La plupart vivent dans les grottes, les caves et les troncs creux, et mangent des débris. Sans ailes, elles ne chantent pas. D'immenses antennes les guident dans le noir.
+    es: La mayoría vive en cuevas, sótanos y troncos huecos, y come restos. No tienen alas ni cantan. Sus enormes antenas los guían en la oscuridad.
+    de: Die meisten leben in Höhlen, Kellern und hohlen Stämmen und fressen Reste. Sie haben keine Flügel und zirpen nie. Riesige Fühler leiten sie durchs Dunkel.
   look: wingless humpbacked brown cricket with very long legs and antennae
+
+Pachyrhamma:
+  phrase:
+    en: a cave wētā
+    fr: un wéta des cavernes
+    es: un weta de las cuevas
+    de: eine Höhlenweta
+  size: [25, 40]
+  colours: [brown]
+  regions: [new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: It has no venom, but its spiny legs may scratch if you hold it.
+    fr: Il n'a pas de venin, mais ses pattes épineuses peuvent griffer si tu le tiens.
+    es: No tiene veneno, pero sus patas espinosas pueden arañar si lo sujetas.
+    de: Sie hat kein Gift, doch ihre dornigen Beine können kratzen, wenn du sie festhältst.
+
+Tachycines asynamorus:
+  name:
+    fr: Sauterelle des serres
+    de: Gewächshausschrecke
+  size: [13, 19]
+  colours: [brown]
+  regions: [eastern-north-america, europe, northern-asia]
+  danger: harmless
+  look: mottled tan wingless humpbacked cricket with very long banded legs and antennae

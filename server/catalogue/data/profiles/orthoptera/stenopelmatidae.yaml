@@ -1,27 +1,35 @@
 # Model-written. See docs/catalogue.md.
 Stenopelmatidae:
   name:
-    en: Jerusalem crickets
+    en: Jerusalem Crickets
     fr: Grillons de Jérusalem
-    es: Grillos de Jerusalén
+    es: Caras de niño
     de: Jerusalemgrillen
   phrase:
     en: a Jerusalem cricket
     fr: un grillon de Jérusalem
-    es: un grillo cara de niño
+    es: un cara de niño
     de: eine Jerusalemgrille
-  size: [20, 60]
+  size: [20, 55]
   colours: [orange, brown, black]
   regions: [western-north-america, central-america]
   danger: caution
   dangerNote:
-    en: It has no venom, whatever people say, but its bite is painful. Don't pick it up, and wash any bite.
-    fr: Quoi qu'on en dise, il n'a pas de venin, mais sa morsure fait mal. Ne le ramasse pas et lave toute morsure.
-    es: Aunque se diga lo contrario, no es venenoso, pero su mordedura duele. No lo agarres y lava cualquier mordedura.
-    de: Sie ist entgegen allen Gerüchten ungiftig, aber ihr Biss tut weh. Heb sie nicht auf und wasch Bisse aus.
+    en: It is not venomous, but its bite hurts. Do not pick it up, and wash any bite.
+    fr: Il n'est pas venimeux, mais sa morsure fait mal. Ne le ramasse pas, et lave toute morsure.
+    es: No es venenoso, pero su mordedura duele. No lo levantes y lava cualquier mordedura.
+    de: Sie ist nicht giftig, aber ihr Biss tut weh. Heb sie nicht auf und wasch einen Biss aus.
   behaviour:
-    en: These big-headed diggers live in the soil and eat roots and small creatures. Instead of chirping, they drum on the ground with their belly.
-    fr: Ces fouisseurs à grosse tête vivent dans le sol et mangent racines et petites bêtes. Au lieu de chanter, ils tambourinent par terre avec leur ventre.
-    es: Estos excavadores cabezones viven bajo tierra y comen raíces y bichitos. En vez de cantar, tamborilean en el suelo con el abdomen.
-    de: Diese dickköpfigen Gräber leben im Boden und fressen Wurzeln und kleine Tiere. Statt zu zirpen, trommeln sie mit dem Bauch auf die Erde.
-  look: wingless insect with a huge shiny round head and a fat banded abdomen
+    en: They dig through the soil, eating roots and insects, and come up at night. With no wings to sing with, they call each other by drumming their bellies on the ground.
+    fr: Ils creusent le sol, mangent racines et insectes, et sortent la nuit. Faute d'ailes pour chanter, ils s'appellent en tambourinant sur le sol avec leur ventre.
+    es: Cavan la tierra, comen raíces e insectos y salen de noche. Como no tienen alas para cantar, se llaman golpeando el suelo con el vientre.
+    de: Sie graben im Boden, fressen Wurzeln und Insekten und kommen nachts herauf. Weil ihnen Flügel zum Singen fehlen, trommeln sie mit dem Bauch auf die Erde.
+  look: stout wingless cricket with a huge round shiny head and a banded abdomen
+
+Ammopelmatus:
+  size: [25, 55]
+  regions: [western-north-america]
+
+Stenopelmatus:
+  size: [25, 50]
+  regions: [central-america]

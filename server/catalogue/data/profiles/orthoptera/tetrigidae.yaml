@@ -15,8 +15,33 @@ Tetrigidae:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
   danger: harmless
   behaviour:
-    en: Groundhoppers graze moss and algae on bare soil, often beside water. A long pointed shield covers their back, and many can swim.
-    fr: Les tétrix broutent mousses et algues sur le sol nu, souvent au bord de l'eau. Un long bouclier pointu couvre leur dos, et beaucoup savent nager.
-    es: Comen musgo y algas en el suelo desnudo, a menudo junto al agua. Un largo escudo puntiagudo les cubre el dorso, y muchos saben nadar.
-    de: Dornschrecken weiden Moos und Algen auf kahlem Boden ab, oft am Wasser. Ein langer, spitzer Schild bedeckt ihren Rücken, und viele können schwimmen.
-  look: tiny mud-coloured grasshopper whose back shield extends to a point over the abdomen
+    en: On bare, often damp ground, these tiny hoppers graze algae and moss. A long shield covers their back like a cape. Many can swim, even underwater.
+    fr: Sur la terre nue, souvent humide, ces minuscules criquets broutent algues et mousses. Un long bouclier couvre leur dos comme une cape. Beaucoup savent nager, même sous l'eau.
+    es: En el suelo desnudo, a menudo húmedo, estos saltamontes comen algas y musgo. Un largo escudo les cubre la espalda como una capa. Muchos saben nadar e incluso bucear.
+    de: Auf kahlem, oft feuchtem Boden weiden diese Winzlinge Algen und Moos ab. Ein langer Schild bedeckt ihren Rücken wie ein Umhang. Viele können schwimmen und sogar tauchen.
+  look: tiny mottled grasshopper whose pointed back shield covers the whole abdomen
+
+Paratettix:
+  size: [7, 13]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
+
+Tetrix:
+  size: [7, 15]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Tetrix ceperoi:
+  name:
+    en: Cepero's Groundhopper
+    fr: Tétrix des vasières
+    de: Westliche Dornschrecke
+
+Tetrix subulata:
+  name:
+    en: Slender Groundhopper
+    fr: Tétrix riverain
+    de: Säbel-Dornschrecke
+
+Tetrix undulata:
+  name:
+    fr: Tétrix forestier
+    de: Gemeine Dornschrecke

@@ -1,29 +1,29 @@
 # Model-written. See docs/catalogue.md.
 Tettigoniidae:
   name:
-    en: Bush-crickets and katydids
+    en: Bush-crickets and Katydids
     fr: Sauterelles
-    es: Tetigónidos
+    es: Esperanzas y grillos de matorral
     de: Laubheuschrecken
   phrase:
     en: a bush-cricket or katydid
     fr: une sauterelle
     es: un saltamontes de antenas largas
     de: eine Laubheuschrecke
-  size: [9, 100]
+  size: [10, 105]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
-    en: It may nip if you hold it; wash the spot. The female's blade is for laying eggs and is not a sting.
-    fr: Elle peut mordre si tu la tiens ; lave alors l'endroit. Le sabre de la femelle sert à pondre, ce n'est pas un dard.
-    es: Puede morder si lo sujetas; lava la zona. El sable de la hembra sirve para poner huevos y no es un aguijón.
-    de: Sie kann zwicken, wenn du sie festhältst; wasch dann die Stelle. Der Säbel des Weibchens dient zum Eierlegen und ist kein Stachel.
+    en: It may nip if you hold it, so just watch. The female's 'sword' is for laying eggs and cannot sting.
+    fr: Elle peut mordre si tu la tiens, alors observe-la seulement. Le « sabre » de la femelle sert à pondre et ne pique pas.
+    es: Puede morder si lo sujetas, así que solo míralo. La «espada» de la hembra sirve para poner huevos y no pica.
+    de: Sie kann zwicken, wenn du sie festhältst, also schau nur zu. Der „Säbel“ des Weibchens dient zum Eierlegen und sticht nicht.
   behaviour:
-    en: Hidden in grass and bushes, they eat leaves, seeds or other insects. Most males sing by rubbing their wings together. Their ears are on their front legs!
-    fr: Cachées dans l'herbe et les buissons, elles mangent feuilles, graines ou insectes. La plupart des mâles chantent en frottant leurs ailes. Leurs oreilles sont sur leurs pattes avant !
-    es: Ocultos en hierbas y arbustos, comen hojas, semillas o insectos. Casi todos los machos cantan frotando las alas. ¡Tienen los oídos en las patas delanteras!
-    de: Versteckt in Gras und Büschen fressen sie Blätter, Samen oder Insekten. Die meisten Männchen singen, indem sie die Flügel aneinanderreiben. Ihre Ohren sitzen an den Vorderbeinen!
+    en: Hidden in grass, bushes and trees, they eat plants, and many hunt insects too. Males sing by rubbing their wings together. They listen with ears just below their front knees.
+    fr: Cachées dans l'herbe, les buissons et les arbres, elles mangent des plantes et souvent des insectes. Les mâles chantent en frottant leurs ailes. Leurs oreilles sont juste sous les genoux avant.
+    es: Ocultos en hierbas, arbustos y árboles, comen plantas y muchos también cazan insectos. Los machos cantan frotando las alas. Tienen los oídos justo bajo las rodillas delanteras.
+    de: Versteckt in Gras, Büschen und Bäumen fressen sie Pflanzen, viele auch Insekten. Die Männchen singen, indem sie die Flügel aneinanderreiben. Ihre Ohren sitzen unter den Vorderknien.
   look: green or brown grasshopper-like insect with thread-like antennae longer than its body
   larvaLook: tiny wingless long-legged hopper with very long, often banded antennae
 
@@ -41,6 +41,104 @@ Acanthoplus:
     fr: Elle peut mordre fort et projeter un liquide âcre. Ne la touche pas, et lave-toi si elle t'éclabousse.
     es: Puede morder fuerte y lanzar un líquido amargo. No lo toques y lávate si te salpica.
     de: Sie kann fest beißen und eine bittere Flüssigkeit verspritzen. Fass sie nicht an und wasch Spritzer ab.
+
+Acripeza:
+  phrase:
+    en: a mountain katydid
+    fr: une sauterelle des montagnes australiennes
+    es: un saltamontes de montaña australiano
+    de: eine australische Bergschrecke
+  size: [20, 35]
+  colours: [black, brown]
+  regions: [australia]
+  danger: mild
+  dangerNote:
+    en: Its red and blue stripes warn that it is bad to eat. Wash your hands if you touch it.
+    fr: Ses rayures rouges et bleues préviennent qu'elle est mauvaise à manger. Lave-toi les mains si tu la touches.
+    es: Sus rayas rojas y azules avisan de que no se debe comer. Lávate las manos si lo tocas.
+    de: Ihre roten und blauen Streifen warnen, dass sie ungenießbar ist. Wasch dir nach dem Anfassen die Hände.
+
+Amblycorypha:
+  size: [22, 32]
+  regions: [eastern-north-america]
+
+Anabrus:
+  size: [25, 50]
+  regions: [western-north-america]
+
+Anabrus simplex:
+  name:
+    es: Grillo mormón
+  size: [28, 50]
+  colours: [brown, black]
+  regions: [western-north-america]
+  danger: mild
+  look: fat flightless dark brown, black or green katydid with a big saddle-like shield
+
+Antaxius:
+  size: [14, 24]
+  regions: [europe]
+
+Barbitistes:
+  size: [15, 25]
+  regions: [europe]
+
+Bicolorana:
+  size: [14, 18]
+  regions: [europe, northern-asia]
+
+Caedicia simplex:
+  size: [20, 35]
+  colours: [green]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  look: leaf-green katydid with narrow veined wings and long thin legs
+
+Conocephalus:
+  size: [10, 22]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Conocephalus brevipennis:
+  size: [11, 16]
+  colours: [green, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This little katydid eats grass flowers and seeds in damp fields. Its ticks and buzzes are so high that many grown-ups cannot hear them. To hide, it slides round to the back of a stem.
+    fr: Cette petite sauterelle mange fleurs et graines d'herbes dans les prés humides. Son chant est si aigu que beaucoup d'adultes ne l'entendent pas. Pour se cacher, elle glisse derrière une tige.
+    es: Come flores y semillas de hierbas en campos húmedos. Su canto es tan agudo que muchos adultos no lo oyen. Para esconderse, se desliza detrás de un tallo.
+    de: Diese kleine Schrecke frisst Grasblüten und Samen auf feuchten Wiesen. Ihr Ticken und Sirren ist so hoch, dass viele Erwachsene es nicht hören. Zum Verstecken rutscht sie hinter einen Halm.
+  look: small green katydid with a brown back, short wings and orange-yellow abdomen tip
+
+Conocephalus dorsalis:
+  name:
+    fr: Conocéphale des roseaux
+    de: Kurzflügelige Schwertschrecke
+
+Conocephalus fasciatus:
+  size: [12, 18]
+  colours: [green, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: very slim small green katydid with a brown back stripe and long narrow wings
+
+Conocephalus fuscus:
+  name:
+    fr: Conocéphale bigarré
+    de: Langflügelige Schwertschrecke
+  size: [12, 19]
+  colours: [green, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: slim green bush-cricket with a brown back stripe and long brown wings
+
+Conocephalus melaenus:
+  size: [14, 19]
+  colours: [green, black]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: small green katydid with black hind knees and dark brown wings
+  larvaLook: tiny bright red-orange and black nymph with extremely long antennae
 
 Copiphora:
   phrase:
@@ -72,6 +170,153 @@ Decticus:
     es: 'Sus fuertes mandíbulas dan un mordisco doloroso si lo sujetas. No tiene veneno: basta con lavar la zona.'
     de: Seine starken Kiefer können schmerzhaft beißen, wenn du ihn hältst. Er ist ungiftig, wasch die Stelle einfach.
 
+Decticus albifrons:
+  name:
+    fr: Dectique à front blanc
+    de: Südlicher Warzenbeißer
+  size: [32, 40]
+  colours: [brown, grey]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: caution
+  look: big mottled brown long-winged bush-cricket with a broad pale face
+
+Decticus verrucivorus:
+  name:
+    fr: Dectique verrucivore
+    de: Warzenbeißer
+  size: [24, 44]
+  colours: [green, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: caution
+  behaviour:
+    en: It clicks faster and faster in sunny meadows, where it eats insects and plants. Long ago, people in Sweden let it bite off their warts, which is how it got its name.
+    fr: Il cliquette de plus en plus vite dans les prés ensoleillés, où il mange insectes et plantes. Autrefois, en Suède, on lui faisait mordre les verrues, d'où son nom.
+    es: Chasquea cada vez más rápido en prados soleados, donde come insectos y plantas. Hace siglos, en Suecia lo usaban para arrancar verrugas a mordiscos.
+    de: Auf sonnigen Wiesen tickt er immer schneller und frisst Insekten und Pflanzen. Früher ließen sich Menschen in Schweden von ihm Warzen abbeißen, daher sein Name.
+  look: bulky green or brown bush-cricket with dark square blotches on its wings
+
+Ephippiger:
+  size: [20, 35]
+  regions: [europe]
+
+Ephippiger diurnus:
+  name:
+    en: Western Saddle Bush-cricket
+    fr: Éphippigère des vignes
+    de: Westliche Sattelschrecke
+
+Ephippiger ephippiger:
+  name:
+    en: Eastern Saddle Bush-cricket
+
+Eupholidoptera:
+  size: [18, 30]
+  regions: [europe, north-africa-middle-east]
+
+Gampsocleis:
+  size: [20, 40]
+  regions: [europe, northern-asia]
+
+Hetrodes:
+  phrase:
+    en: an armoured cricket
+    fr: une sauterelle cuirassée
+    es: un grillo acorazado
+    de: eine Panzerschrecke
+  size: [35, 55]
+  colours: [brown]
+  regions: [sub-saharan-africa]
+  danger: caution
+  dangerNote:
+    en: It is spiny, can bite hard and may squirt a bitter liquid. Don't touch it, and wash if it splashes you.
+    fr: Elle est épineuse, peut mordre fort et projeter un liquide amer. N'y touche pas et lave-toi si elle t'éclabousse.
+    es: Tiene espinas, puede morder fuerte y lanzar un líquido amargo. No lo toques y lávate si te salpica.
+    de: Sie ist stachelig, kann fest zubeißen und bitteren Saft spritzen. Fass sie nicht an und wasch Spritzer ab.
+
+Isophya:
+  size: [16, 26]
+  regions: [europe]
+
+Leptophyes:
+  size: [9, 22]
+  regions: [europe, north-africa-middle-east]
+
+Leptophyes punctatissima:
+  name:
+    fr: Leptophye ponctuée
+  size: [9, 18]
+  colours: [green]
+  regions: [europe]
+  danger: harmless
+  look: plump humped green nearly wingless bush-cricket covered in tiny black dots
+  larvaLook: tiny green black-speckled wingless nymph with long banded antennae
+
+Meconema meridionale:
+  name:
+    fr: Méconème fragile
+    de: Südliche Eichenschrecke
+  size: [11, 17]
+  colours: [green]
+  regions: [eastern-north-america, europe]
+  danger: harmless
+  behaviour:
+    en: Although it cannot fly, it has spread far north by hitching rides on cars and lorries. At night it hunts small insects in town trees and hedges.
+    fr: Incapable de voler, il a pourtant gagné le nord en s'accrochant aux voitures et aux camions. La nuit, il chasse de petits insectes dans les arbres et les haies des villes.
+    es: Aunque no vuela, ha llegado muy al norte viajando agarrado a coches y camiones. De noche caza insectos pequeños en árboles y setos de las ciudades.
+    de: Obwohl sie nicht fliegen kann, ist sie als Anhalterin auf Autos und Lastwagen weit nach Norden gereist. Nachts jagt sie kleine Insekten in Stadtbäumen und Hecken.
+  look: small pale green bush-cricket with tiny wing stubs and a yellow back stripe
+
+Meconema thalassinum:
+  name:
+    en: Oak Bush-cricket
+    fr: Méconème tambourinaire
+    de: Gemeine Eichenschrecke
+  size: [12, 17]
+  colours: [green]
+  regions: [western-north-america, eastern-north-america, europe]
+  danger: harmless
+  behaviour:
+    en: Instead of singing, the male drums on a leaf with his hind foot. It hunts aphids and small caterpillars in the treetops at night, and sometimes flies in through a lit window.
+    fr: Au lieu de chanter, le mâle tambourine sur une feuille avec sa patte arrière. Il chasse la nuit pucerons et petites chenilles dans les arbres, et entre parfois par une fenêtre éclairée.
+    es: En vez de cantar, el macho tamborilea sobre una hoja con la pata trasera. De noche caza pulgones y oruguitas en las copas, y a veces entra por una ventana iluminada.
+    de: Statt zu singen, trommelt das Männchen mit dem Hinterfuß auf ein Blatt. Nachts jagt sie in Baumkronen Blattläuse und kleine Raupen und fliegt manchmal durch helle Fenster herein.
+  look: small pale green fully winged bush-cricket with a yellow stripe along its back
+
+Mecopoda:
+  size: [30, 45]
+  regions: [northern-asia, southern-asia]
+
+Mecopoda elongata:
+  name:
+    en: null
+
+Metrioptera:
+  size: [12, 21]
+  regions: [europe, northern-asia]
+
+Microcentrum:
+  size: [20, 40]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Microcentrum retinerve:
+  size: [20, 32]
+  colours: [green]
+  regions: [eastern-north-america]
+  danger: mild
+  look: green leaf-shaped katydid with angled wings and a small brown patch behind the neck
+
+Microcentrum rhombifolium:
+  size: [25, 40]
+  colours: [green]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: Its wings copy a leaf right down to the veins. It feeds high in trees and ticks at night like two pebbles tapped together. Its flat eggs overlap on twigs like roof tiles.
+    fr: Ses ailes imitent une feuille jusqu'aux nervures. Elle mange en haut des arbres et cliquette la nuit comme deux cailloux qu'on entrechoque. Ses œufs plats se chevauchent sur les rameaux comme des tuiles.
+    es: Sus alas imitan una hoja hasta en los nervios. Come en lo alto de los árboles y de noche suena como dos piedritas al chocar. Sus huevos planos se solapan en las ramitas como tejas.
+    de: Ihre Flügel gleichen einem Blatt bis in die Adern. Sie frisst hoch in Bäumen und tickt nachts wie zwei aneinandergeschlagene Kiesel. Ihre flachen Eier liegen wie Dachziegel auf Zweigen.
+  look: large bright green katydid with broad angled wings veined like a leaf
+
 Neobarrettia:
   phrase:
     en: a predatory katydid
@@ -87,6 +332,128 @@ Neobarrettia:
     es: Se defiende con un mordisco doloroso que puede sangrar. Aleja los dedos y lava cualquier mordedura.
     de: Sie wehrt sich mit einem schmerzhaften Biss, der bluten kann. Halte die Finger fern und wasch einen Biss aus.
 
+Neoconocephalus:
+  size: [26, 45]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Neoconocephalus triops:
+  size: [30, 45]
+  colours: [green, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: mild
+  behaviour:
+    en: The male's loud buzz can fill a whole street, even on warm nights in early spring. It cracks grass seeds with its strong jaws. Those that live through the winter are often brown instead of green.
+    fr: Le puissant bourdonnement du mâle peut emplir toute une rue, dès les nuits douces du début du printemps. Ses fortes mâchoires croquent les graines d'herbes. Ceux qui passent l'hiver sont souvent bruns plutôt que verts.
+    es: El fuerte zumbido del macho puede llenar toda una calle, incluso en noches templadas al empezar la primavera. Parte semillas de hierba con sus potentes mandíbulas. Los que pasan el invierno suelen ser pardos en vez de verdes.
+    de: Das laute Surren des Männchens füllt eine ganze Straße, schon in milden Vorfrühlingsnächten. Mit starken Kiefern knackt sie Grassamen. Tiere, die überwintern, sind oft braun statt grün.
+  look: long green or brown katydid with a short rounded cone on its slanted head
+
+Orchelimum:
+  size: [14, 24]
+  regions: [eastern-north-america]
+
+Orchelimum nigripes:
+  size: [16, 22]
+  colours: [green, black, yellow]
+  regions: [eastern-north-america]
+  danger: mild
+  look: blue-green katydid with a pale face, red eyes and black lower legs
+
+Phaneroptera falcata:
+  name:
+    fr: Phanéroptère commun
+  size: [12, 18]
+  colours: [green]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: slender green dark-dotted bush-cricket with long hind wings projecting beyond the forewings
+
+Phaneroptera nana:
+  name:
+    fr: Phanéroptère méridional
+    de: Vierpunktige Sichelschrecke
+  size: [13, 18]
+  colours: [green]
+  regions: [western-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa]
+  danger: harmless
+  behaviour:
+    en: This dainty leaf eater lives in garden shrubs and gives soft ticks after dark. The female slips her flat eggs into the edge of a leaf, like letters into an envelope.
+    fr: Ce délicat mangeur de feuilles vit dans les arbustes des jardins et émet de petits clics la nuit. La femelle glisse ses œufs plats dans l'épaisseur d'une feuille, comme des lettres dans une enveloppe.
+    es: Este delicado comedor de hojas vive en arbustos de jardín y hace suaves chasquidos de noche. La hembra mete sus huevos planos en el borde de una hoja, como cartas en un sobre.
+    de: Diese zarte Blattfresserin lebt in Gartensträuchern und tickt nachts leise. Das Weibchen schiebt seine flachen Eier in den Rand eines Blattes wie Briefe in einen Umschlag.
+  look: slender finely speckled green katydid with hind wings sticking out past the forewings
+  larvaLook: tiny green black-speckled wingless nymph with very long legs and antennae
+
+Pholidoptera:
+  size: [13, 30]
+  regions: [europe, north-africa-middle-east]
+
+Pholidoptera griseoaptera:
+  name:
+    fr: Decticelle cendrée
+  size: [13, 20]
+  colours: [brown, grey]
+  regions: [europe, north-africa-middle-east]
+  danger: mild
+  behaviour:
+    en: Listen for short, sharp chirps in brambles and hedges, well into autumn nights. It eats leaves and small insects. Its dark, leggy young are often mistaken for spiders.
+    fr: Écoute ses petits cris brefs dans les ronces et les haies, jusque dans les nuits d'automne. Elle mange feuilles et petits insectes. Ses jeunes, sombres et tout en pattes, passent souvent pour des araignées.
+    es: Escucha sus chirridos breves en zarzas y setos, incluso en noches de otoño. Come hojas e insectos pequeños. A sus crías, oscuras y patilargas, las confunden a menudo con arañas.
+    de: Bis in die Herbstnächte hörst du ihr kurzes, scharfes Zirpen aus Brombeeren und Hecken. Sie frisst Blätter und kleine Insekten. Ihre dunklen, langbeinigen Jungen hält man oft für Spinnen.
+  look: stocky dark brown nearly wingless bush-cricket with a yellow belly
+  larvaLook: small dark spider-like bush-cricket nymph with a broad pale brown back
+
+Platycleis:
+  size: [16, 28]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Platycleis albopunctata:
+  name:
+    fr: Decticelle chagrinée
+
+Poecilimon:
+  size: [13, 22]
+  regions: [europe, northern-asia]
+
+Polysarcus:
+  size: [24, 47]
+  regions: [europe]
+
+Pterophylla camellifolia:
+  size: [25, 40]
+  colours: [green]
+  regions: [eastern-north-america]
+  danger: mild
+  look: big green katydid with bulging cupped leaf-like wings and a brown back patch
+
+Rhacocleis:
+  size: [14, 28]
+  regions: [europe, north-africa-middle-east]
+
+Roeseliana roeselii:
+  name:
+    fr: Decticelle bariolée
+  size: [14, 20]
+  colours: [brown, green, yellow]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: mild
+  behaviour:
+    en: Its song is a steady buzz, like a power line in the rain. It lives in long grass and eats grass, seeds and small insects. Most have short wings, but in hot summers some grow long ones and fly off.
+    fr: Son chant est un grésillement continu, comme une ligne électrique sous la pluie. Elle vit dans les hautes herbes et mange herbe, graines et petits insectes. La plupart ont des ailes courtes, mais les étés chauds, certaines en ont de longues et s'envolent.
+    es: Su canto es un zumbido continuo, como un cable eléctrico bajo la lluvia. Vive en la hierba alta y come hierba, semillas e insectos pequeños. Casi todos tienen alas cortas, pero en veranos calurosos a algunos les crecen largas y se van volando.
+    de: Ihr Gesang sirrt gleichmäßig wie eine Stromleitung im Regen. Sie lebt im hohen Gras und frisst Gras, Samen und kleine Insekten. Die meisten sind kurzflügelig, doch in heißen Sommern bekommen manche lange Flügel und fliegen davon.
+  look: brown or green short-winged bush-cricket with a cream U-shaped border behind the head
+
+Ruspolia nitidula:
+  name:
+    fr: Conocéphale gracieux
+    de: Große Schiefkopfschrecke
+  size: [20, 33]
+  colours: [green]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  danger: mild
+  look: long slender plain green bush-cricket with a pointed cone-shaped head
+
 Saga:
   phrase:
     en: a predatory bush-cricket
@@ -101,3 +468,111 @@ Saga:
     fr: Cette grande chasseuse n'a pas de venin, mais sa morsure fait mal et ses pattes sont épineuses. Ne la prends pas.
     es: Este gran cazador no tiene veneno, pero su mordedura duele y sus patas pinchan. No lo agarres.
     de: Diese große Jägerin ist ungiftig, aber ihr Biss tut weh und ihre Beine sind dornig. Heb sie nicht auf.
+
+Saga pedo:
+  name:
+    fr: Magicienne dentelée
+    de: Große Sägeschrecke
+  size: [55, 75]
+  colours: [green]
+  regions: [europe, northern-asia]
+
+Scudderia:
+  size: [15, 26]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Scudderia furcata:
+  size: [15, 25]
+  colours: [green]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: It nibbles leaves, flowers and young fruit in bushes and gardens. The male calls with a brief lisp, and the female answers with a tick. He is named for the tiny fork on his tail end.
+    fr: Elle grignote feuilles, fleurs et jeunes fruits dans les buissons et les jardins. Le mâle lance un bref chuintement, et la femelle répond par un clic. Il porte une minuscule fourche au bout du corps.
+    es: Mordisquea hojas, flores y frutos tiernos en arbustos y jardines. El macho llama con un breve siseo y la hembra contesta con un clic. Él lleva una horquilla diminuta al final del cuerpo.
+    de: Sie knabbert in Büschen und Gärten an Blättern, Blüten und jungen Früchten. Das Männchen ruft mit kurzem Zischen, das Weibchen antwortet mit einem Tick. Am Hinterende trägt das Männchen eine winzige Gabel.
+  look: slim leaf-green katydid with long narrow wings and long thin hind legs
+  larvaLook: small green speckled wingless nymph with black and white banded antennae
+
+Scudderia mexicana:
+  size: [16, 25]
+  colours: [green]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  look: slender green katydid with long narrow wings and very long hind legs
+
+Scudderia septentrionalis:
+  size: [16, 22]
+  colours: [green]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small green bush katydid with rather broad rounded wings and long legs
+
+Stilpnochlora couloniana:
+  size: [40, 60]
+  colours: [green]
+  regions: [eastern-north-america, central-america]
+  danger: mild
+  look: huge bright green katydid with tall glossy leaf-like wings
+
+Tessellana tessellata:
+  name:
+    fr: Decticelle carroyée
+    de: Braunfleckige Beißschrecke
+  size: [14, 17]
+  colours: [brown]
+  regions: [western-north-america, europe, north-africa-middle-east]
+  danger: harmless
+  look: small straw-brown bush-cricket with a row of dark diamonds along each wing
+
+Tettigonia:
+  size: [20, 42]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Tettigonia cantans:
+  name:
+    fr: Sauterelle cymbalière
+  size: [20, 35]
+  colours: [green]
+  regions: [europe, northern-asia]
+  danger: mild
+  behaviour:
+    en: From tall plants in damp hill meadows, the male whirrs from midday into the night. The colder it gets, the slower he sings. It eats both insects and leaves.
+    fr: Perché sur les hautes plantes des prés humides de montagne, le mâle chante de midi jusque dans la nuit. Plus il fait froid, plus il ralentit. Cette sauterelle mange insectes et feuilles.
+    es: Desde plantas altas de prados húmedos de montaña, el macho canta del mediodía a la noche. Cuanto más frío hace, más despacio canta. Come insectos y hojas.
+    de: Auf hohen Stauden feuchter Bergwiesen schwirrt das Männchen von Mittag bis in die Nacht. Je kälter es wird, desto langsamer singt es. Sie frisst Insekten und Blätter.
+  look: stout green bush-cricket with broad rounded wings barely longer than its abdomen
+
+Tettigonia viridissima:
+  name:
+    fr: Grande sauterelle verte
+    es: Saltamontes verde común
+    de: Grünes Heupferd
+  size: [28, 42]
+  colours: [green]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  dangerNote:
+    en: It can give a sharp nip if you hold it; wash the spot. The female's long blade is for laying eggs and cannot sting.
+    fr: Elle peut mordre vivement si tu la tiens ; lave alors l'endroit. Le long sabre de la femelle sert à pondre et ne pique pas.
+    es: Puede dar un buen mordisco si lo sujetas; lava la zona. El largo sable de la hembra sirve para poner huevos y no pica.
+    de: Es kann kräftig zwicken, wenn du es festhältst; wasch dann die Stelle. Der lange Säbel des Weibchens dient zum Eierlegen und sticht nicht.
+  behaviour:
+    en: On summer evenings the male rattles away from a bush or tree like a sewing machine. You can hear him from fifty metres away. This giant mostly hunts flies and caterpillars.
+    fr: Les soirs d'été, le mâle crépite dans un buisson ou un arbre comme une machine à coudre. Tu peux l'entendre à cinquante mètres. Cette géante chasse surtout mouches et chenilles.
+    es: En las noches de verano, el macho suena como una máquina de coser desde un arbusto o un árbol. Puedes oírlo a cincuenta metros. Este gigante caza sobre todo moscas y orugas.
+    de: An Sommerabenden rattert das Männchen in Busch oder Baum wie eine Nähmaschine. Du hörst es fünfzig Meter weit. Dieser Riese jagt vor allem Fliegen und Raupen.
+  look: large leaf-green bush-cricket with a brown back stripe and wings far beyond the abdomen
+  larvaLook: bright green wingless bush-cricket nymph with a brown line down its back
+
+Tylopsis:
+  size: [13, 23]
+  regions: [europe, north-africa-middle-east]
+
+Uromenus:
+  size: [24, 32]
+  regions: [europe]
+
+Yersinella:
+  size: [12, 17]
+  regions: [europe]

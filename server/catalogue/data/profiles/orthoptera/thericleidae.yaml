@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Thericleidae:
   name:
-    en: Bush hoppers
+    en: Bush Hoppers
     fr: Théricléidés
     es: Tericleidos
     de: Thericleiden
   phrase:
-    en: a bush hopper
-    fr: un criquet théricléidé
-    es: un saltamontes tericleido
-    de: eine Thericleiden-Heuschrecke
-  size: [10, 25]
+    en: an African bush hopper
+    fr: un petit criquet d'Afrique
+    es: un pequeño saltamontes africano
+    de: eine afrikanische Buschschrecke
+  size: [8, 20]
   colours: [green, brown]
   regions: [sub-saharan-africa]
   danger: harmless
   behaviour:
-    en: These small African grasshoppers nibble the leaves of shrubs. Most have no wings, and their antennae are mere stubs.
-    fr: Ces petits criquets d'Afrique grignotent les feuilles des arbustes. La plupart n'ont pas d'ailes, et leurs antennes sont toutes courtes.
-    es: Estos pequeños saltamontes africanos mordisquean hojas de arbustos. La mayoría no tiene alas, y sus antenas son cortísimas.
-    de: Diese kleinen afrikanischen Heuschrecken knabbern an Sträuchern. Die meisten sind flügellos, und ihre Fühler sind nur Stummel.
-  look: small wingless grasshopper with a tall head and very short antennae
+    en: These stubby African grasshoppers sit in shrubs and nibble leaves. Most have no wings, but they are wonderful jumpers.
+    fr: Ces criquets africains trapus grignotent les feuilles des arbustes. La plupart n'ont pas d'ailes, mais ils sautent à merveille.
+    es: Estos rechonchos saltamontes africanos mordisquean hojas en los arbustos. La mayoría no tiene alas, pero saltan de maravilla.
+    de: Diese gedrungenen afrikanischen Schrecken knabbern in Sträuchern an Blättern. Die meisten haben keine Flügel, springen aber großartig.
+  look: small stubby wingless grasshopper with a tall face and tiny antennae

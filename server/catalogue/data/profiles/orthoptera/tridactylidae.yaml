@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Tridactylidae:
   name:
-    en: Pygmy mole crickets
+    en: Pygmy Mole Crickets
     fr: Tridactyles
     es: Tridactílidos
     de: Grabschrecken
@@ -15,8 +15,8 @@ Tridactylidae:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   behaviour:
-    en: They burrow in wet sand beside ponds and rivers and eat algae. Paddles on their hind legs let them jump off the surface of water.
-    fr: Ils creusent le sable humide des rives et mangent des algues. Grâce aux palettes de leurs pattes arrière, ils peuvent sauter depuis la surface de l'eau.
-    es: Excavan en la arena húmeda de las orillas y comen algas. Con las paletas de sus patas traseras pueden saltar desde la superficie del agua.
-    de: Sie graben im nassen Ufersand und fressen Algen. Mit Paddeln an den Hinterbeinen können sie sogar von der Wasseroberfläche abspringen.
-  look: tiny shiny dark cricket-like insect with huge hind thighs, on wet sand
+    en: They burrow in wet sand beside ponds and rivers and graze on algae. Little paddles on their back legs let them jump straight off the surface of the water.
+    fr: Ils creusent le sable humide des rives et broutent des algues. De petites pagaies aux pattes arrière leur permettent de sauter depuis la surface de l'eau.
+    es: Cavan en la arena húmeda de las orillas y comen algas. Unos pequeños remos en las patas traseras les permiten saltar desde la superficie del agua.
+    de: Sie graben im nassen Ufersand und fressen Algen. Mit kleinen Paddeln an den Hinterbeinen können sie sogar von der Wasseroberfläche abspringen.
+  look: minute shiny dark cricket-like insect with huge hind thighs, on wet sand

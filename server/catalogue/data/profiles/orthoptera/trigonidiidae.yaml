@@ -1,22 +1,54 @@
 # Model-written. See docs/catalogue.md.
 Trigonidiidae:
   name:
-    en: Ground crickets and trigs
+    en: Trigs and Ground Crickets
     fr: Trigonidiidés
     es: Trigonídidos
     de: Zwerggrillen
   phrase:
-    en: a small cricket
+    en: a tiny cricket
     fr: un petit grillon
-    es: un grillo pequeño
-    de: eine kleine Grille
+    es: un grillo diminuto
+    de: eine Zwerggrille
   size: [4, 12]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
   danger: harmless
   behaviour:
-    en: These little crickets live in grass, shrubs and fallen leaves and eat all sorts of scraps. Many trill by day too, and are far easier to hear than to see.
-    fr: Ces petits grillons vivent dans l'herbe, les buissons et les feuilles mortes et mangent toutes sortes de débris. Beaucoup chantent aussi le jour, et on les entend plus qu'on ne les voit.
-    es: Estos grillitos viven en hierbas, arbustos y hojarasca y comen restos de todo tipo. Muchos cantan también de día, y es más fácil oírlos que verlos.
-    de: Diese kleinen Grillen leben in Gras, Büschen und Laub und fressen allerlei Reste. Viele zirpen auch am Tag und sind leichter zu hören als zu sehen.
-  look: very small cricket with long antennae and long spines on its hind legs
+    en: These tiny crickets live in grass, dead leaves and bushes and eat scraps of all kinds. Many sing a high, tinkling song even by day. They are far easier to hear than to see.
+    fr: Ces tout petits grillons vivent dans l'herbe, les feuilles mortes et les buissons, et mangent un peu de tout. Beaucoup lancent un chant aigu, même de jour. On les entend bien plus qu'on ne les voit.
+    es: Estos grillos diminutos viven en la hierba, la hojarasca y los arbustos, y comen de todo un poco. Muchos entonan un canto agudo incluso de día. Es más fácil oírlos que verlos.
+    de: Diese winzigen Grillen leben in Gras, Laub und Büschen und fressen allerlei Reste. Viele singen hell und fein, auch am Tag. Du hörst sie viel eher, als du sie siehst.
+  look: very small cricket with long antennae and long-spined hind legs
+
+Allonemobius:
+  size: [7, 12]
+  regions: [western-north-america, eastern-north-america]
+
+Anaxipha:
+  size: [5, 8]
+  regions: [eastern-north-america]
+
+Eunemobius:
+  size: [6, 10]
+  regions: [western-north-america, eastern-north-america]
+
+Nemobius sylvestris:
+  name:
+    fr: Grillon des bois
+    es: Grillo de bosque
+  size: [7, 11]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east]
+
+Phyllopalpus pulchellus:
+  size: [6, 9]
+  colours: [red, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: For such a tiny cricket, it has a very loud, crackling trill. It lives in shrubs, nibbling leaves and insect eggs. Two black paddles beside its mouth wave about almost nonstop.
+    fr: Pour un si petit grillon, son trille crépitant est étonnamment fort. Il vit dans les arbustes et grignote feuilles et œufs d'insectes. Deux palettes noires s'agitent presque sans arrêt près de sa bouche.
+    es: Para ser un grillo tan pequeño, su trino suena fortísimo. Vive en arbustos y come hojas y huevos de insectos. Junto a la boca agita casi sin parar dos paletas negras.
+    de: Für eine so winzige Grille trillert sie erstaunlich laut. Sie lebt in Sträuchern und knabbert Blätter und Insekteneier. Neben ihrem Mund wedeln fast pausenlos zwei schwarze Paddel.
+  look: tiny cricket with a red head and neck, glossy black wings and pale legs

@@ -1,22 +1,39 @@
 # Model-written. See docs/catalogue.md.
 Bacillidae:
   name:
-    en: Bacillid stick insects
+    en: Short-horned Stick Insects
     fr: Bacillidés
     es: Bacílidos
     de: Bacilliden
   phrase:
-    en: a short-horned stick insect
-    fr: un phasme à antennes courtes
-    es: un insecto palo de antenas cortas
-    de: eine Stabschrecke mit kurzen Fühlern
-  size: [45, 105]
+    en: a stick insect
+    fr: un phasme
+    es: un insecto palo
+    de: eine Stabschrecke
+  size: [50, 105]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
   danger: harmless
   behaviour:
-    en: These wingless stick insects browse on brambles and other shrubs at night. In several kinds, females have young without any male.
-    fr: Ces phasmes sans ailes broutent la nuit les ronces et d'autres arbustes. Chez plusieurs espèces, les femelles ont des petits sans aucun mâle.
-    es: Estos insectos palo sin alas comen zarzas y otros arbustos de noche. En varias especies, las hembras tienen crías sin ningún macho.
-    de: Diese flügellosen Stabschrecken fressen nachts an Brombeeren und anderen Sträuchern. Bei mehreren Arten bekommen Weibchen ganz ohne Männchen Nachwuchs.
-  look: smooth wingless green or brown stick insect with very short antennae
+    en: Wingless and twig-thin, they hide in brambles and other shrubs and eat the leaves after dark. In many places there are only females, whose eggs hatch without a father.
+    fr: Sans ailes et fins comme des brindilles, ils se cachent dans les ronces et les arbustes, qu'ils broutent la nuit. Souvent, il n'y a que des femelles, dont les œufs éclosent sans père.
+    es: Sin alas y finos como ramitas, se esconden en zarzas y otros arbustos y comen sus hojas de noche. En muchos sitios solo hay hembras, cuyos huevos nacen sin padre.
+    de: Flügellos und zweigdünn verstecken sie sich in Brombeeren und anderen Sträuchern und fressen nachts Blätter. Vielerorts gibt es nur Weibchen, deren Junge ohne Vater schlüpfen.
+  look: wingless green or brown stick insect with very short antennae
+
+Bacillus rossius:
+  name:
+    en: Mediterranean Stick Insect
+    fr: Phasme de Rossi
+    de: Mittelmeerstabschrecke
+  size: [55, 105]
+  colours: [green, brown]
+  regions: [europe, north-africa-middle-east]
+
+Clonopsis gallica:
+  name:
+    fr: Phasme gaulois
+    de: Gallische Stabschrecke
+  size: [60, 72]
+  colours: [green, brown]
+  regions: [europe, north-africa-middle-east]

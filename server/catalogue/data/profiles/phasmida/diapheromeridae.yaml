@@ -7,16 +7,55 @@ Diapheromeridae:
     de: Diapheromeriden
   phrase:
     en: a walkingstick
-    fr: un phasme bâton
-    es: un insecto palo delgado
+    fr: un phasme
+    es: un insecto palo
     de: eine Stabschrecke
-  size: [40, 180]
+  size: [45, 180]
   colours: [brown, green]
   regions: [western-north-america, eastern-north-america, central-america, europe]
   danger: harmless
   behaviour:
-    en: Walkingsticks eat the leaves of trees and low plants. They sway as they walk, like a twig moving in the breeze.
-    fr: Ces phasmes mangent les feuilles des arbres et des plantes basses. Ils se balancent en marchant, comme une brindille dans le vent.
-    es: Estos insectos palo comen hojas de árboles y plantas bajas. Se mecen al caminar, como una ramita con la brisa.
-    de: Diese Stabschrecken fressen Blätter von Bäumen und niedrigen Pflanzen. Beim Gehen schaukeln sie wie ein Zweig im Wind.
-  look: thin wingless twig-like insect with long thread-like legs
+    en: These walking twigs feed on the leaves of trees, shrubs and herbs. To hide, they stretch their front legs straight ahead and rock gently, as if in a breeze.
+    fr: Ces brindilles sur pattes mangent les feuilles des arbres, des buissons et des herbes. Pour se cacher, elles tendent les pattes avant et se balancent comme sous la brise.
+    es: Estas ramitas andantes comen hojas de árboles, arbustos y hierbas. Para esconderse, estiran las patas delanteras y se mecen como con la brisa.
+    de: Diese wandelnden Zweige fressen Blätter von Bäumen, Sträuchern und Kräutern. Zur Tarnung strecken sie die Vorderbeine aus und schaukeln wie im Wind.
+  look: long, thin, wingless brown or green stick insect
+
+Diapheromera femorata:
+  name:
+    fr: Bâtonnet ordinaire
+  size: [65, 100]
+  colours: [brown, green]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: It eats oak and hazel leaves at night and plays at being a twig by day. Females simply drop their eggs from the treetops. When there are many, it sounds like rain.
+    fr: Il mange la nuit des feuilles de chêne et de noisetier, et joue la brindille le jour. Les femelles laissent tomber leurs œufs du haut des arbres. Quand elles sont nombreuses, on croirait entendre la pluie.
+    es: De noche come hojas de roble y avellano, y de día se hace pasar por una ramita. Las hembras dejan caer los huevos desde las copas. Cuando hay muchas, suena como si lloviera.
+    de: Nachts frisst sie Eichen- und Haselblätter, tagsüber spielt sie Zweig. Die Weibchen lassen ihre Eier einfach aus den Baumkronen fallen. Sind es viele, klingt das wie Regen.
+  look: thin glossy wingless brown or green stick insect with very long antennae
+
+Megaphasma:
+  phrase:
+    en: a giant walkingstick
+    fr: un phasme géant d'Amérique
+    es: un insecto palo gigante americano
+    de: eine amerikanische Riesenstabschrecke
+  danger: mild
+  dangerNote:
+    en: Its spiny legs can prick if you hold it, but it has no venom.
+    fr: Ses pattes épineuses peuvent piquer si tu le tiens, mais il n'a pas de venin.
+    es: Sus patas espinosas pueden pinchar si lo sujetas, pero no tiene veneno.
+    de: Ihre dornigen Beine können piksen, wenn du sie festhältst, aber sie hat kein Gift.
+
+Megaphasma denticrus:
+  size: [90, 180]
+  colours: [green, brown, red]
+  regions: [eastern-north-america, central-america]
+  danger: mild
+  dangerNote:
+    en: It has no venom, but the spines on its legs can prick if you hold it.
+    fr: Il n'a pas de venin, mais les épines de ses pattes peuvent piquer si tu le tiens.
+    es: No tiene veneno, pero las espinas de sus patas pueden pinchar si lo sujetas.
+    de: Sie hat kein Gift, doch die Dornen an ihren Beinen können piksen, wenn du sie festhältst.
+  look: huge wingless green and reddish-brown stick insect with thick spined thighs

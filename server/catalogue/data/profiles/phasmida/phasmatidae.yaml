@@ -1,30 +1,61 @@
 # Model-written. See docs/catalogue.md.
 Phasmatidae:
   name:
-    en: Giant stick insects
+    en: Giant Stick Insects
     fr: Phasmatidés
     es: Fasmátidos
     de: Phasmatiden
   phrase:
     en: a giant stick insect
-    fr: un phasme géant
+    fr: un grand phasme
     es: un insecto palo gigante
-    de: eine Riesenstabschrecke
-  size: [60, 260]
+    de: eine große Stabschrecke
+  size: [65, 260]
   colours: [green, brown]
   regions: [south-america, europe, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
-    en: It has no venom, but spiny legs can scratch or pinch if you hold it.
-    fr: Il n'a pas de venin, mais ses pattes épineuses peuvent griffer ou pincer si tu le tiens.
-    es: No tiene veneno, pero sus patas espinosas pueden arañar o pellizcar si lo sujetas.
-    de: Sie hat kein Gift, doch dornige Beine können kratzen oder kneifen, wenn du sie festhältst.
+    en: Some have spiny legs that can prick or pinch. Leave it on its branch.
+    fr: Certains ont des pattes épineuses qui piquent ou pincent. Laisse-le sur sa branche.
+    es: Algunos tienen patas espinosas que pinchan o pellizcan. Déjalo en su rama.
+    de: Manche haben Dornen an den Beinen, die piksen oder kneifen. Lass das Tier auf seinem Ast.
   behaviour:
-    en: This family holds the longest insects in the world, yet they are hard to spot in the trees that they eat. Their eggs look just like seeds.
-    fr: Cette famille compte les plus longs insectes du monde, pourtant difficiles à voir dans les arbres qu'ils mangent. Leurs œufs ressemblent à des graines.
-    es: Esta familia incluye los insectos más largos del mundo, aunque cuesta verlos en los árboles que comen. Sus huevos parecen semillas.
-    de: Zu dieser Familie gehören die längsten Insekten der Welt, und doch sieht man sie in ihren Futterbäumen kaum. Ihre Eier gleichen Samen.
-  look: very large green or brown stick insect, often with spiny legs and small wings
+    en: The longest insects in the world belong to this family. They eat leaves in trees and shrubs, mostly at night. Females simply drop or flick their seed-like eggs to the ground.
+    fr: Les plus longs insectes du monde sont de cette famille. Ils mangent les feuilles des arbres et des arbustes, surtout la nuit. Les femelles laissent tomber ou lancent leurs œufs, pareils à des graines.
+    es: Los insectos más largos del mundo son de esta familia. Comen hojas de árboles y arbustos, sobre todo de noche. Las hembras dejan caer o lanzan sus huevos, parecidos a semillas.
+    de: Die längsten Insekten der Welt gehören zu dieser Familie. Sie fressen meist nachts Laub von Bäumen und Sträuchern. Die Weibchen lassen ihre samenartigen Eier fallen oder schleudern sie weg.
+  look: very large green or brown stick insect, often with spiny legs and folded wings
+
+Acrophylla:
+  size: [130, 260]
+  regions: [australia]
+
+Clitarchus hookeri:
+  size: [65, 105]
+  colours: [green, brown]
+  regions: [europe, new-zealand-pacific]
+  danger: harmless
+  look: smooth wingless bright green or brown stick insect with pinkish front leg bases
+
+Eurycnema:
+  size: [115, 230]
+  regions: [australia]
+
+Extatosoma tiaratum:
+  name:
+    fr: Phasme à tiare
+    es: Insecto palo espinoso australiano
+    de: Australische Gespenstschrecke
+  size: [75, 160]
+  colours: [brown]
+  regions: [australia]
+  danger: mild
+  behaviour:
+    en: It hangs in eucalyptus trees like a dry, curled leaf. Ants carry its seed-like eggs home, and the hatchlings look like ants themselves.
+    fr: Il pend dans les eucalyptus comme une feuille sèche. Les fourmis emportent ses œufs pareils à des graines, et les nouveau-nés ressemblent eux-mêmes à des fourmis.
+    es: Cuelga de los eucaliptos como una hoja seca. Las hormigas se llevan sus huevos, que parecen semillas, y las crías parecen hormigas al nacer.
+    de: Sie hängt wie ein welkes Blatt in Eukalyptusbäumen. Ameisen tragen ihre samenähnlichen Eier heim, und die Schlüpflinge sehen selbst wie Ameisen aus.
+  look: fat spiny tan insect with leafy legs and abdomen curled over its back
 
 Megacrania:
   phrase:
@@ -41,3 +72,7 @@ Megacrania:
     fr: Il projette un liquide à odeur de menthe qui peut brûler les yeux. Éloigne ton visage et rince à l'eau en cas de jet.
     es: Rocía un líquido con olor a menta que puede irritar los ojos. Aleja la cara y enjuaga con agua si te rocía.
     de: Sie versprüht eine minzige Flüssigkeit, die in den Augen brennen kann. Halte das Gesicht fern und spüle Spritzer mit Wasser ab.
+
+Ramulus:
+  size: [70, 130]
+  regions: [northern-asia, southern-asia]

@@ -1,30 +1,30 @@
 # Model-written. See docs/catalogue.md.
 Pseudophasmatidae:
   name:
-    en: Striped walkingsticks
+    en: Striped Walkingsticks
     fr: Pseudophasmatidés
-    es: Pseudofasmátidos
+    es: Seudofasmátidos
     de: Pseudophasmatiden
   phrase:
     en: a spraying stick insect
-    fr: un phasme à jet irritant
+    fr: un phasme cracheur
     es: un insecto palo rociador
     de: eine sprühende Stabschrecke
-  size: [35, 85]
+  size: [38, 85]
   colours: [brown, black]
   regions: [eastern-north-america, central-america, south-america]
   danger: caution
   dangerNote:
-    en: Its spray burns the eyes and nose. Keep your face away; if sprayed, rinse well and tell an adult.
-    fr: Son jet brûle les yeux et le nez. Éloigne ton visage ; s'il t'atteint, rince bien et préviens un adulte.
-    es: Su chorro irrita los ojos y la nariz. Aleja la cara; si te alcanza, enjuaga bien y avisa a un adulto.
-    de: Ihr Strahl brennt in Augen und Nase. Halte das Gesicht fern; spüle Spritzer gut ab und sag einem Erwachsenen Bescheid.
+    en: It can spray a liquid that burns the eyes and nose. Keep away, and if sprayed, rinse with plenty of water and tell an adult.
+    fr: Il peut projeter un liquide qui brûle les yeux et le nez. Reste à distance ; en cas de jet, rince à grande eau et préviens un adulte.
+    es: Puede rociar un líquido que quema los ojos y la nariz. Aléjate y, si te rocía, enjuaga con mucha agua y avisa a un adulto.
+    de: Sie kann eine Flüssigkeit versprühen, die in Augen und Nase brennt. Halte Abstand, spüle Spritzer mit viel Wasser ab und sag es einem Erwachsenen.
   behaviour:
-    en: These American stick insects feed on leaves at night. They drive off ants and birds with a smelly spray from behind the head.
-    fr: Ces phasmes d'Amérique mangent des feuilles la nuit. Ils repoussent fourmis et oiseaux par un jet odorant lancé de derrière la tête.
-    es: Estos insectos palo americanos comen hojas de noche. Ahuyentan a hormigas y aves con un chorro oloroso que sale de detrás de la cabeza.
-    de: Diese amerikanischen Stabschrecken fressen nachts Blätter. Ameisen und Vögel vertreiben sie mit einem stinkenden Strahl aus Drüsen hinter dem Kopf.
-  look: sturdy dark stick insect with long antennae, often striped or winged
+    en: These American stick insects eat leaves at night. The small male often rides on the female's back. They drive off ants and birds with a smelly spray from behind the head.
+    fr: Ces phasmes d'Amérique mangent des feuilles la nuit. Le petit mâle voyage souvent sur le dos de la femelle. Ils repoussent fourmis et oiseaux d'un jet malodorant parti de derrière la tête.
+    es: Estos insectos palo americanos comen hojas de noche. El pequeño macho suele viajar sobre la hembra. Ahuyentan a hormigas y aves con un chorro maloliente que sale de detrás de la cabeza.
+    de: Diese amerikanischen Stabschrecken fressen nachts Blätter. Das kleine Männchen reitet oft auf dem Weibchen. Ameisen und Vögel vertreiben sie mit einem stinkenden Strahl aus dem Nacken.
+  look: stout dark or striped stick insect with long antennae, often in pairs
 
 Anisomorpha buprestoides:
   size: [39, 78]
@@ -36,5 +36,10 @@ Anisomorpha buprestoides:
     fr: Il vise le visage avec un jet qui peut blesser gravement les yeux. Reste loin ; si un œil est touché, rince à grande eau et demande de l'aide.
     es: Apunta a la cara con un chorro que puede dañar mucho los ojos. Aléjate y, si te entra en un ojo, enjuaga con mucha agua y pide ayuda.
     de: Sie zielt mit einem Strahl aufs Gesicht, der die Augen schwer verletzen kann. Bleib weit weg, spüle ein getroffenes Auge mit viel Wasser und hol Hilfe.
+  behaviour:
+    en: It feeds on shrubs at night in the south-eastern United States. The small male rides on the female's back for days. Both can squirt a milky liquid at a bird's face with very good aim.
+    fr: Il mange les arbustes la nuit, dans le sud-est des États-Unis. Le petit mâle reste des jours sur le dos de la femelle. Tous deux savent viser la tête d'un oiseau avec un jet laiteux.
+    es: Come arbustos de noche en el sureste de Estados Unidos. El pequeño macho pasa días sobre la hembra. Ambos lanzan un líquido lechoso a la cara de un ave con muy buena puntería.
+    de: Im Südosten der USA frisst sie nachts an Sträuchern. Das kleine Männchen reitet tagelang auf dem Weibchen. Beide können einem Vogel zielsicher milchigen Saft ins Gesicht spritzen.
   look: stout brown or black stick insect with two pale stripes, small male riding female
   larvaLook: small slim greyish-brown striped wingless stick insect

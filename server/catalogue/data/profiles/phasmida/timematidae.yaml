@@ -7,16 +7,16 @@ Timematidae:
     de: Timematiden
   phrase:
     en: a timema
-    fr: un timéma
-    es: un timema
+    fr: un phasme timéma
+    es: un insecto palo timema
     de: eine Timema-Gespenstschrecke
   size: [12, 25]
-  colours: [green]
+  colours: [green, brown]
   regions: [western-north-america]
   danger: harmless
   behaviour:
-    en: These short stick insects match the shrubs that they eat in western North America. The male often rides on the female's back for days.
-    fr: Ces phasmes courts ont la couleur des arbustes qu'ils mangent, dans l'ouest de l'Amérique du Nord. Le mâle reste souvent des jours sur le dos de la femelle.
-    es: Estos insectos palo cortos tienen el color de los arbustos que comen en el oeste de Norteamérica. El macho suele pasar días sobre la hembra.
-    de: Diese kurzen Gespenstschrecken aus dem Westen Nordamerikas sind gefärbt wie ihre Futtersträucher. Das Männchen reitet oft tagelang auf dem Weibchen.
-  look: small stout wingless green insect with long antennae, on shrub leaves
+    en: These short, wingless stick insects eat leaves in the hills of western North America and match their plant's colour. A male may ride on a female's back for days.
+    fr: Ces phasmes courts et sans ailes broutent dans les collines de l'ouest américain, de la même couleur que leur plante. Un mâle peut rester des jours sur le dos d'une femelle.
+    es: Estos insectos palo, cortos y sin alas, comen hojas en las colinas del oeste de Norteamérica y tienen el color de su planta. El macho puede pasar días sobre la hembra.
+    de: Diese kurzen, flügellosen Gespenstschrecken fressen Laub in den Hügeln des westlichen Nordamerikas und sind gefärbt wie ihre Pflanze. Ein Männchen reitet oft tagelang auf einem Weibchen.
+  look: short, stout, wingless green insect with long antennae and tail claspers

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Pteronarcyidae:
   name:
-    en: Giant stoneflies
+    en: Giant Stoneflies
     fr: Ptéronarcyidés
     es: Pteronárcidos
     de: Riesensteinfliegen
@@ -15,9 +15,9 @@ Pteronarcyidae:
   regions: [western-north-america]
   danger: harmless
   behaviour:
-    en: The young spend several years shredding dead leaves in cold rivers. When they all come out together, trout and birds have a feast.
-    fr: Les larves passent plusieurs années à déchiqueter des feuilles mortes dans les rivières froides. Quand elles sortent toutes ensemble, truites et oiseaux se régalent.
-    es: Las crías pasan varios años triturando hojas muertas en ríos fríos. Cuando salen todas juntas, truchas y aves se dan un banquete.
-    de: Die Larven zerkleinern mehrere Jahre lang Laub in kalten Flüssen. Schlüpfen alle zugleich, ist das ein Festmahl für Forellen und Vögel.
-  look: very large dark stonefly with orange neck and belly and flat net-veined wings
+    en: The young spend about three years shredding dead leaves in rocky rivers. In early summer, crowds of adults clamber over the banks, and the trout have a feast.
+    fr: Les larves passent environ trois ans à déchiqueter des feuilles mortes dans les rivières. Au début de l'été, les adultes envahissent les rives, et les truites se régalent.
+    es: Las crías pasan unos tres años triturando hojas muertas en ríos pedregosos. A principios del verano los adultos llenan las orillas, y las truchas se dan un banquete.
+    de: Die Larven zerkleinern etwa drei Jahre lang Laub in steinigen Flüssen. Im Frühsommer krabbeln die Erwachsenen in Scharen am Ufer, und die Forellen haben ein Festmahl.
+  look: very large dark stonefly with net-veined wings and orange at the neck
   larvaLook: large dark armoured underwater nymph with two short tails

@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Amphipsocidae:
   name:
-    en: Hairy-winged barklice
+    en: Hairy-winged Barklice
     fr: Amphipsocidés
     es: Anfipsócidos
     de: Amphipsociden
   phrase:
-    en: a hairy-winged barklouse
-    fr: un psoque aux ailes velues
-    es: un psoco de alas peludas
-    de: eine haarflügelige Staublaus
+    en: a barklouse
+    fr: un psoque
+    es: un piojo de la corteza
+    de: eine Staublaus
   size: [3, 5]
-  colours: [brown, black]
+  colours: [brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   behaviour:
-    en: These barklice graze tiny fungi from the undersides of leaves. Fine hairs line their broad wings.
-    fr: Ces psoques broutent de minuscules champignons sous les feuilles. De fins poils bordent leurs larges ailes.
-    es: Estos psocos comen hongos diminutos en el envés de las hojas. Unos pelitos bordean sus anchas alas.
-    de: Diese Staubläuse weiden winzige Pilze von Blattunterseiten ab. Feine Härchen säumen ihre breiten Flügel.
-  look: tiny dark barklouse with broad hairy wings, pale-tipped in the female
+    en: Turn over a tree leaf to find these tiny grazers of mould and algae. Their broad wings are fringed with fine hairs. Despite their name, they never live on people.
+    fr: Retourne une feuille d'arbre pour trouver ces minuscules brouteurs de moisissures et d'algues. Leurs larges ailes sont bordées de poils fins. Ils ne vivent jamais sur les gens.
+    es: Mira bajo las hojas de los árboles para hallar a estos diminutos comedores de moho y algas. Sus anchas alas tienen finos pelos. Nunca viven en las personas.
+    de: Dreh ein Baumblatt um, und du findest diese winzigen Schimmel- und Algenfresser. Ihre breiten Flügel sind fein behaart. Auf Menschen leben sie nie.
+  look: tiny barklouse with broad, hairy, glossy dark brown wings, under a leaf

@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Caeciliusidae:
   name:
-    en: Lizard barklice
+    en: Lizard Barklice
     fr: Caeciliusidés
     es: Ceciliúsidos
     de: Caeciliusiden
   phrase:
-    en: a lizard barklouse
-    fr: un psoque des feuilles
-    es: un psoco de las hojas
-    de: eine blattbewohnende Staublaus
+    en: a barklouse
+    fr: un psoque
+    es: un piojo de la corteza
+    de: eine Staublaus
   size: [2, 4]
   colours: [yellow]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
   behaviour:
-    en: They live on tree leaves and eat the mould that grows there. Mothers cover their eggs with silk spun from the mouth.
-    fr: Ils vivent sur les feuilles des arbres et en mangent les moisissures. Les mères couvrent leurs œufs d'une soie filée par la bouche.
-    es: Viven en las hojas de los árboles y comen el moho que crece allí. Las madres cubren los huevos con seda que hilan por la boca.
-    de: Sie leben auf Baumblättern und fressen den Schimmel darauf. Die Mütter decken ihre Eier mit Seide aus dem Mund zu.
-  look: tiny yellow barklouse with clear yellowish wings held like a roof
+    en: They scurry over living leaves, cleaning off specks of fungus. The mother covers her eggs with a little sheet of silk from her mouth.
+    fr: Ils trottent sur les feuilles vivantes et y broutent des traces de champignons. La mère couvre ses œufs d'un petit drap de soie tiré de sa bouche.
+    es: Corretean por las hojas vivas limpiando motas de hongos. La madre tapa sus huevos con una sabanita de seda que sale de su boca.
+    de: Sie huschen über grüne Blätter und putzen Pilzspuren weg. Die Mutter deckt ihre Eier mit einem Tuch aus Seide zu, die aus ihrem Mund kommt.
+  look: tiny yellow barklouse with clear, dark-veined wings, on a leaf

@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Dasydemellidae:
   name:
-    en: Shaggy barklice
+    en: Shaggy Barklice
     fr: Dasydémellidés
     es: Dasidemélidos
     de: Dasydemelliden
   phrase:
-    en: a shaggy barklouse
-    fr: un psoque dasydémellidé
-    es: un psoco dasidemélido
-    de: eine Dasydemelliden-Staublaus
+    en: a barklouse
+    fr: un psoque
+    es: un piojo de la corteza
+    de: eine Staublaus
   size: [4, 6]
-  colours: [brown]
+  colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   behaviour:
-    en: These woodland barklice scrape algae and fungi from twigs and foliage. They do the trees no harm at all.
-    fr: Ces psoques des bois raclent algues et champignons sur les rameaux et le feuillage. Ils ne font aucun mal aux arbres.
-    es: Estos psocos del bosque raspan algas y hongos de ramitas y follaje. No hacen ningún daño a los árboles.
-    de: Diese Wald-Staubläuse schaben Algen und Pilze von Zweigen und Laub. Den Bäumen schaden sie kein bisschen.
-  look: small pale brown barklouse with long dark-veined clear wings
+    en: These gentle woodland insects live on branches and foliage, often on conifers. They eat only the film of algae and fungus there, and do the tree no harm.
+    fr: Ces paisibles insectes des bois vivent sur les branches et le feuillage, souvent de conifères. Ils n'y mangent que le film d'algues et de champignons, sans nuire à l'arbre.
+    es: Estos pacíficos insectos de bosque viven en ramas y follaje, a menudo de coníferas. Solo comen la capa de algas y hongos, sin dañar el árbol.
+    de: Diese friedlichen Waldinsekten leben auf Ästen und im Grün, oft von Nadelbäumen. Sie fressen nur den Belag aus Algen und Pilzen und schaden dem Baum nicht.
+  look: small pale barklouse with long, clear, brown-marked wings

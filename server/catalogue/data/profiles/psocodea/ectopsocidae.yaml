@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Ectopsocidae:
   name:
-    en: Outer barklice
+    en: Outer Barklice
     fr: Ectopsocidés
     es: Ectopsócidos
     de: Ectopsociden
   phrase:
-    en: an outer barklouse
-    fr: un psoque ectopsocidé
-    es: un psoco ectopsócido
-    de: eine Ectopsociden-Staublaus
+    en: a barklouse
+    fr: un psoque
+    es: un piojo de la corteza
+    de: eine Staublaus
   size: [2, 3]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, australia, new-zealand-pacific]
   danger: harmless
   behaviour:
-    en: Withered leaves are their home, and mould is their food. Some are out and about even in winter.
-    fr: Les feuilles flétries sont leur maison, et la moisissure leur repas. Certains sont actifs même en hiver.
-    es: Las hojas marchitas son su casa, y el moho, su comida. Algunos están activos incluso en invierno.
-    de: Welke Blätter sind ihr Zuhause, und Schimmel ist ihr Futter. Manche sind sogar im Winter unterwegs.
-  look: minute tan barklouse with clear wings dotted along the edge
+    en: Withered leaves are their favourite home, and mould is their food. They have travelled the world hidden in plants, and can be found even in winter.
+    fr: Les feuilles fanées sont leur maison préférée, et les moisissures leur repas. Cachés dans des plantes, ils ont fait le tour du monde, et on en trouve même en hiver.
+    es: Las hojas marchitas son su casa favorita, y el moho, su comida. Han recorrido el mundo ocultos en plantas y se encuentran incluso en invierno.
+    de: Welke Blätter sind ihr liebstes Zuhause, Schimmel ist ihr Futter. In Pflanzen versteckt sind sie um die Welt gereist, und du findest sie sogar im Winter.
+  look: minute tan barklouse with dark dots around the edge of clear wings

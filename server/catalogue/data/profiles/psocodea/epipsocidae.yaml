@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Epipsocidae:
   name:
-    en: Elliptical barklice
+    en: Elliptical Barklice
     fr: Épipsocidés
     es: Epipsócidos
     de: Epipsociden
   phrase:
-    en: an elliptical barklouse
-    fr: un psoque épipsocidé
-    es: un psoco epipsócido
-    de: eine Epipsociden-Staublaus
+    en: a barklouse
+    fr: un psoque
+    es: un piojo de la corteza
+    de: eine Staublaus
   size: [2, 3]
   colours: [brown]
   regions: [europe]
   danger: harmless
   behaviour:
-    en: These shy barklice graze in damp leaf litter and under stones. In some kinds the females have no wings and males are hardly ever found.
-    fr: Ces psoques timides broutent dans les feuilles mortes humides et sous les pierres. Chez certains, les femelles n'ont pas d'ailes et les mâles sont presque introuvables.
-    es: Estos tímidos psocos comen en la hojarasca húmeda y bajo piedras. En algunas especies las hembras no tienen alas y casi nunca se ven machos.
-    de: Diese scheuen Staubläuse weiden im feuchten Laub und unter Steinen. Bei manchen Arten sind die Weibchen flügellos, und Männchen findet man fast nie.
-  look: tiny wingless brown barklouse with a large head and long legs
+    en: They shun the light and graze algae and mould under stones and dead leaves. In Europe nearly all are wingless females, which breed without males.
+    fr: Ils fuient la lumière et broutent algues et moisissures sous les pierres et les feuilles mortes. En Europe, presque tous sont des femelles sans ailes, qui pondent sans mâle.
+    es: Huyen de la luz y comen algas y moho bajo piedras y hojarasca. En Europa casi todos son hembras sin alas, que se reproducen sin machos.
+    de: Sie meiden das Licht und weiden unter Steinen und Laub Algen und Schimmel ab. In Europa sind fast alle flügellose Weibchen, die sich ohne Männchen vermehren.
+  look: tiny dark wingless barklouse with a plump abdomen, under stones or leaves

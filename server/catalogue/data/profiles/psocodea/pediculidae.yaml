@@ -1,30 +1,30 @@
 # Model-written. See docs/catalogue.md.
 Pediculidae:
   name:
-    en: Head and body lice
-    fr: Poux de tête et de corps
-    es: Piojos de la cabeza y del cuerpo
+    en: Head and Body Lice
+    fr: Poux
+    es: Piojos
     de: Menschenläuse
   phrase:
-    en: a human louse
+    en: a louse
     fr: un pou
     es: un piojo
-    de: eine Menschenlaus
+    de: eine Laus
   size: [2, 4]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: caution
   dangerNote:
-    en: Head lice only itch, but body lice, which live in clothes, can carry disease. Tell an adult so that they can be dealt with.
-    fr: Les poux de tête ne font que démanger, mais ceux du corps, qui vivent dans les habits, peuvent transmettre des maladies. Préviens un adulte pour t'en débarrasser.
-    es: Los piojos de la cabeza solo causan picor, pero los del cuerpo, que viven en la ropa, pueden transmitir enfermedades. Avisa a un adulto para eliminarlos.
-    de: Kopfläuse jucken nur, doch Kleiderläuse können Krankheiten übertragen. Sag einem Erwachsenen Bescheid, damit ihr sie loswerdet.
+    en: Its bites itch, so tell an adult. Head lice spread no disease, but the body lice that live in clothes can.
+    fr: 'Ses piqûres démangent : préviens un adulte. Les poux de tête ne transmettent pas de maladie, mais ceux des vêtements le peuvent.'
+    es: 'Sus picaduras dan comezón: avisa a un adulto. Los piojos de la cabeza no transmiten enfermedades, pero los de la ropa sí pueden.'
+    de: Die Stiche jucken, also sag es einem Erwachsenen. Kopfläuse übertragen keine Krankheiten, Kleiderläuse können es.
   behaviour:
-    en: These lice cling to hair or clothes with hooked claws and sip blood. They can neither jump nor fly.
-    fr: Ces poux s'agrippent aux cheveux ou aux habits avec leurs griffes et boivent du sang. Ils ne savent ni sauter ni voler.
-    es: Estos piojos se agarran al pelo o a la ropa con sus garras y chupan sangre. No pueden saltar ni volar.
-    de: Diese Läuse klammern sich mit Hakenkrallen an Haare oder Kleidung und saugen Blut. Sie können weder springen noch fliegen.
-  look: tiny flat elongated greyish wingless insect with hooked legs, in hair
+    en: They cling to hair or clothing with hooked claws and drink tiny sips of blood. They can neither jump nor fly. Their eggs have been found on Egyptian mummies.
+    fr: Ils s'agrippent aux cheveux ou aux vêtements avec leurs griffes et boivent un peu de sang. Ils ne sautent pas et ne volent pas. On a trouvé leurs œufs sur des momies égyptiennes.
+    es: Se aferran al pelo o a la ropa con sus garras y beben sorbitos de sangre. No saltan ni vuelan. Se han hallado sus huevos en momias egipcias.
+    de: Mit Hakenkrallen halten sie sich an Haaren oder Kleidung fest und trinken winzige Schlucke Blut. Sie können weder springen noch fliegen. Ihre Eier fand man schon an ägyptischen Mumien.
+  look: tiny flat wingless greyish insect with an elongated body and hooked claws
 
 Pediculus humanus:
   name:

@@ -1,22 +1,35 @@
 # Model-written. See docs/catalogue.md.
 Psocidae:
   name:
-    en: Common barklice
+    en: Common Barklice
     fr: Psocidés
     es: Psócidos
     de: Rindenläuse
   phrase:
     en: a barklouse
     fr: un psoque
-    es: un psoco
+    es: un piojo de la corteza
     de: eine Rindenlaus
-  size: [4, 8]
+  size: [4, 7]
   colours: [brown, black]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
   danger: harmless
   behaviour:
-    en: They clean tree trunks by grazing on algae, lichen and fungi. Despite being related to lice, they never live on people.
-    fr: Ils nettoient les troncs en broutant algues, lichens et champignons. Bien que cousins des poux, ils ne vivent jamais sur les gens.
-    es: Limpian los troncos comiendo algas, líquenes y hongos. Aunque son parientes de los piojos, nunca viven en las personas.
-    de: Sie putzen Baumstämme, indem sie Algen, Flechten und Pilze abweiden. Obwohl sie mit Läusen verwandt sind, leben sie nie auf Menschen.
-  look: small dark barklouse with very long antennae and roof-like wings, on bark
+    en: On trunks and branches they graze lichen, algae and fungus without hurting the tree. Some gather in herds that scatter when startled and then drift back together.
+    fr: Sur les troncs et les branches, ils broutent lichens, algues et champignons sans nuire à l'arbre. Certains forment des troupeaux qui se dispersent à la moindre alerte, puis se reforment.
+    es: En troncos y ramas comen líquenes, algas y hongos sin dañar el árbol. Algunos forman rebaños que se dispersan al asustarse y luego se reúnen.
+    de: An Stämmen und Ästen weiden sie Flechten, Algen und Pilze ab, ohne dem Baum zu schaden. Manche bilden Herden, die bei Schreck auseinanderstieben und sich wieder sammeln.
+  look: small dark barklouse with long antennae and roof-like wings, on bark
+
+Cerastipsocus venosus:
+  size: [5, 8]
+  colours: [black, brown]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: They graze on lichen and algae in a tight herd on tree trunks, doing the tree no harm. When startled, the herd scatters, then slowly gathers again like cattle.
+    fr: Ils broutent lichens et algues en troupeau serré sur les troncs, sans nuire à l'arbre. À la moindre alerte, le troupeau se disperse, puis se reforme doucement comme des vaches au pré.
+    es: Pastan líquenes y algas en un rebaño apretado sobre los troncos, sin dañar el árbol. Si se asustan, se dispersan y luego vuelven a juntarse como el ganado.
+    de: Als dichte Herde weiden sie Flechten und Algen an Stämmen ab, ohne dem Baum zu schaden. Bei Schreck stieben sie auseinander und sammeln sich dann wieder wie Kühe.
+  look: dark barklice with blackish roof-like wings and long antennae, herded on bark
+  larvaLook: dense herd of tiny wingless nymphs with dark and yellow banded abdomens on bark

@@ -1,8 +1,8 @@
 # Model-written. See docs/catalogue.md.
 Pthiridae:
   name:
-    en: Crab lice
-    fr: Pthiridés
+    en: Crab Lice
+    fr: Morpions
     es: Ladillas
     de: Filzläuse
   phrase:
@@ -15,15 +15,15 @@ Pthiridae:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: caution
   dangerNote:
-    en: Its bites itch a lot, and it spreads by close contact. Tell an adult, who can ask a doctor.
-    fr: Ses piqûres démangent beaucoup, et il se transmet par contact étroit. Préviens un adulte, qui pourra consulter un médecin.
-    es: Sus picaduras molestan mucho y se contagia por contacto estrecho. Avisa a un adulto, que podrá consultar al médico.
-    de: Ihre Stiche jucken stark, und sie wird bei engem Kontakt übertragen. Sag einem Erwachsenen Bescheid, der ärztlichen Rat holen kann.
+    en: Its bites itch a lot, and it will not go away by itself. Tell an adult you trust.
+    fr: Ses piqûres démangent beaucoup, et il ne part pas tout seul. Parles-en à un adulte de confiance.
+    es: Sus picaduras dan mucha comezón y no se va sola. Díselo a un adulto de confianza.
+    de: Ihre Stiche jucken stark, und sie verschwindet nicht von selbst. Sag es einem Erwachsenen, dem du vertraust.
   behaviour:
-    en: Shaped like tiny crabs, these lice grip coarse body hair and sip blood. One kind lives on people and the other on gorillas.
-    fr: En forme de minuscules crabes, ces poux s'accrochent aux gros poils et boivent du sang. Une espèce vit sur l'humain, l'autre sur le gorille.
-    es: Con forma de cangrejos diminutos, se agarran al vello grueso y chupan sangre. Una especie vive en las personas y la otra en los gorilas.
-    de: Wie winzige Krebse geformt, klammern sie sich an dicke Körperhaare und saugen Blut. Eine Art lebt auf Menschen, die andere auf Gorillas.
+    en: Shaped like tiny crabs, these lice grip coarse body hair and feed on blood. They hardly move and cannot jump. Their closest relatives live on gorillas.
+    fr: En forme de crabes minuscules, ces poux s'accrochent aux gros poils et se nourrissent de sang. Ils bougent à peine et ne sautent pas. Leurs plus proches cousins vivent sur les gorilles.
+    es: Con forma de cangrejos diminutos, estos piojos se agarran al vello grueso y se alimentan de sangre. Apenas se mueven y no saltan. Sus parientes más cercanos viven en los gorilas.
+    de: Wie winzige Krabben klammern sich diese Läuse an kräftige Körperhaare und saugen Blut. Sie bewegen sich kaum und springen nicht. Ihre nächsten Verwandten leben auf Gorillas.
   look: minute broad crab-shaped wingless louse with large claws
 
 Pthirus pubis:

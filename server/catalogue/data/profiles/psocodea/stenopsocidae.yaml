@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Stenopsocidae:
   name:
-    en: Narrow barklice
+    en: Narrow Barklice
     fr: Sténopsocidés
     es: Estenopsócidos
     de: Stenopsociden
   phrase:
-    en: a narrow barklouse
-    fr: un psoque sténopsocidé
-    es: un psoco estenopsócido
-    de: eine Stenopsociden-Staublaus
-  size: [3, 6]
-  colours: [brown, yellow]
+    en: a barklouse
+    fr: un psoque
+    es: un piojo de la corteza
+    de: eine Staublaus
+  size: [3, 5]
+  colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
   behaviour:
-    en: Turn over a leaf in a hedge and you may find one grazing on algae and fungi. They shelter their eggs under a thin sheet of silk.
-    fr: 'Retourne une feuille dans une haie : tu en verras peut-être un brouter algues et champignons. Ils abritent leurs œufs sous un voile de soie.'
-    es: Mira bajo una hoja de un seto y quizá veas uno comiendo algas y hongos. Protegen sus huevos con un velo de seda.
-    de: Dreh in einer Hecke ein Blatt um, vielleicht weidet dort eine Algen und Pilze ab. Ihre Eier schützen sie mit einem dünnen Seidentuch.
-  look: tiny pale barklouse with clear wings, often with bold dark patches
+    en: These tiny insects graze algae and fungus on the leaves of trees and hedges. They would rather run than fly, and shelter their eggs under silk threads.
+    fr: Ces minuscules insectes broutent algues et champignons sur les feuilles des arbres et des haies. Ils préfèrent courir que voler et abritent leurs œufs sous des fils de soie.
+    es: Estos insectos diminutos comen algas y hongos en las hojas de árboles y setos. Prefieren correr a volar y protegen sus huevos bajo hilos de seda.
+    de: Diese Winzlinge weiden Algen und Pilze von den Blättern der Bäume und Hecken. Sie laufen lieber, als zu fliegen, und schützen ihre Eier mit Seidenfäden.
+  look: tiny pale barklouse with clear or dark-patched wings, on a leaf

@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Trichopsocidae:
   name:
-    en: Lash-faced barklice
+    en: Lash-faced Barklice
     fr: Trichopsocidés
     es: Tricopsócidos
     de: Trichopsociden
   phrase:
-    en: a lash-faced barklouse
-    fr: un psoque trichopsocidé
-    es: un psoco tricopsócido
-    de: eine Trichopsociden-Staublaus
+    en: a barklouse
+    fr: un psoque
+    es: un piojo de la corteza
+    de: eine Staublaus
   size: [2, 3]
   colours: [yellow]
   regions: [western-north-america, europe, australia, new-zealand-pacific]
   danger: harmless
   behaviour:
-    en: These pale barklice feed on the fungi on evergreen leaves. They have travelled the world on garden and greenhouse plants.
-    fr: Ces psoques pâles mangent les champignons des feuilles persistantes. Ils ont fait le tour du monde sur des plantes de jardin et de serre.
-    es: Estos pálidos psocos comen hongos de las hojas perennes. Han viajado por el mundo en plantas de jardín y de invernadero.
-    de: Diese blassen Staubläuse fressen Pilze auf immergrünen Blättern. Mit Garten- und Gewächshauspflanzen sind sie um die Welt gereist.
-  look: minute pale yellow barklouse with clear finely fringed wings
+    en: Pale and delicate, they feed on mould on evergreen leaves in mild, damp places. In colder countries they move into greenhouses.
+    fr: Pâles et délicats, ils mangent les moisissures des feuilles toujours vertes, là où il fait doux et humide. Dans les pays plus froids, ils s'installent dans les serres.
+    es: Pálidos y delicados, comen moho en hojas perennes de lugares templados y húmedos. En países más fríos se instalan en los invernaderos.
+    de: Blass und zart fressen sie an milden, feuchten Orten Schimmel von immergrünen Blättern. In kälteren Ländern ziehen sie in Gewächshäuser.
+  look: minute pale yellow barklouse with clear, hair-fringed, faintly dotted wings

@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Trogiidae:
   name:
-    en: Granary booklice
+    en: Granary Booklice
     fr: Trogiidés
-    es: Trógidos
+    es: Trógiidos
     de: Trogiiden
   phrase:
     en: a booklouse
-    fr: un psoque sans ailes
+    fr: un pou des livres
     es: un piojo de los libros
-    de: eine flügellose Staublaus
-  size: [1, 3]
+    de: eine Staublaus
+  size: [1, 2]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
   behaviour:
-    en: These flightless specks eat algae and mould on bark, fences and sometimes indoors. Some call a mate by tapping their belly, like a faint ticking clock.
-    fr: Ces bestioles incapables de voler mangent algues et moisissures sur l'écorce, les clôtures et parfois dans les maisons. Certaines s'appellent en tapant du ventre, comme un léger tic-tac.
-    es: Estos bichitos no vuelan y comen algas y moho en cortezas, cercas y a veces en casa. Algunos llaman a su pareja golpeando con el abdomen, como un leve tictac.
-    de: Diese flugunfähigen Winzlinge fressen Algen und Schimmel auf Rinde, an Zäunen und manchmal im Haus. Manche locken Partner durch Klopfen an, wie eine leise tickende Uhr.
-  look: minute speckled wingless barklouse with a broad head and long antennae
+    en: These flightless specks run over bark and walls, and sometimes indoors, nibbling algae and mould. Some call to each other by tapping their bellies, like a faint clock.
+    fr: Ces petits points qui ne volent pas courent sur l'écorce, les murs et parfois dans les maisons, et grignotent algues et moisissures. Certains s'appellent en tapotant du ventre, comme un faible tic-tac.
+    es: Estos puntitos que no vuelan corren por cortezas, muros y a veces casas, comiendo algas y moho. Algunos se llaman dando golpecitos con el vientre, como un leve tictac.
+    de: Diese flugunfähigen Pünktchen laufen über Rinde und Mauern, manchmal auch im Haus, und fressen Algen und Schimmel. Manche rufen einander mit Bauchklopfen, das wie leises Ticken klingt.
+  look: minute speckled wingless booklouse with long antennae

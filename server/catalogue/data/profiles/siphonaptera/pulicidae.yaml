@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Pulicidae:
   name:
-    en: Common fleas
+    en: Common Fleas
     fr: Pulicidés
     es: Pulícidos
     de: Puliciden
@@ -17,14 +17,14 @@ Pulicidae:
   dangerNote:
     en: Its bites itch and can sometimes pass on germs. Wash them, try not to scratch, and tell an adult.
     fr: Ses piqûres démangent et transmettent parfois des microbes. Lave-les, évite de te gratter et préviens un adulte.
-    es: Sus picaduras molestan y a veces transmiten microbios. Lávalas, procura no rascarte y avisa a un adulto.
-    de: Seine Stiche jucken und können manchmal Keime übertragen. Wasch sie, kratz möglichst nicht und sag einem Erwachsenen Bescheid.
+    es: Sus picaduras dan comezón y a veces transmiten microbios. Lávalas, intenta no rascarte y avisa a un adulto.
+    de: Seine Stiche jucken und übertragen manchmal Keime. Wasch sie, kratz möglichst nicht und sag es einem Erwachsenen.
   behaviour:
-    en: Their narrow bodies slip easily through fur as they look for blood to drink. The worm-like larvae grow up in bedding, nests and carpets.
-    fr: Leur corps étroit se glisse dans la fourrure en quête de sang. Les larves, pareilles à de petits vers, grandissent dans les paniers, les nids et les tapis.
-    es: Su cuerpo estrecho se desliza entre el pelo en busca de sangre. Las larvas, como gusanitos, crecen en camas de animales, nidos y alfombras.
-    de: Mit schmalem Körper schlüpfen sie durchs Fell, um Blut zu saugen. Die wurmförmigen Larven wachsen in Körbchen, Nestern und Teppichen heran.
-  look: tiny glossy reddish-brown wingless insect, flattened sideways, with long jumping legs
+    en: Adults drink the blood of mammals, while their worm-like young eat crumbs in bedding and dust. A flea can wait months in its cocoon, then pop out when it feels footsteps.
+    fr: Les adultes boivent le sang des mammifères, et leurs larves mangent des débris dans les litières et la poussière. Une puce peut attendre des mois dans son cocon et en jaillir en sentant des pas.
+    es: Los adultos beben sangre de mamíferos, y sus larvas comen restos en los lechos y el polvo. Una pulga puede esperar meses en su capullo y salir al notar pisadas.
+    de: Die Erwachsenen saugen Blut von Säugetieren, ihre Larven fressen Krümel in Schlafplätzen und Staub. Ein Floh kann monatelang im Kokon warten und schlüpft, wenn er Schritte spürt.
+  look: tiny glossy reddish-brown flea with a narrow bristly body and long hind legs
 
 Ctenocephalides felis:
   name:

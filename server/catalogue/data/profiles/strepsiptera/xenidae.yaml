@@ -1,27 +1,27 @@
 # Model-written. See docs/catalogue.md.
 Xenidae:
   name:
-    en: Xenid twisted-wing insects
+    en: Wasp Twisted-wing Insects
     fr: Xénidés
     es: Xénidos
     de: Xeniden
   phrase:
-    en: a wasp parasite
-    fr: un parasite de guêpe
-    es: un parásito de avispas
-    de: ein Wespen-Fächerflügler
+    en: a twisted-wing insect
+    fr: un strepsiptère
+    es: un estrepsíptero
+    de: ein Fächerflügler
   size: [3, 8]
-  colours: [black, brown]
+  colours: [brown, black]
   regions: [europe, north-africa-middle-east]
   danger: harmless
   dangerNote:
-    en: It cannot hurt you, but the wasp that carries it can sting. Don't touch the wasp.
-    fr: Il ne peut pas te faire de mal, mais la guêpe qui le porte peut piquer. Ne la touche pas.
-    es: No puede hacerte daño, pero la avispa que lo lleva sí pica. No la toques.
-    de: Er selbst tut dir nichts, aber die Wespe, die ihn trägt, kann stechen. Fass sie nicht an.
+    en: It is harmless, but the wasp that it lives in can sting. Keep your distance.
+    fr: Il est inoffensif, mais la guêpe où il vit peut piquer. Garde tes distances.
+    es: Es inofensivo, pero la avispa en la que vive puede picar. Mantén la distancia.
+    de: Er ist harmlos, aber die Wespe, in der er lebt, kann stechen. Halte Abstand.
   behaviour:
-    en: They live inside wasps, with one end peeping out between the wasp's stripes. A wasp that carries one often stops working and leaves its nest.
-    fr: Ils vivent dans des guêpes, un bout du corps dépassant entre les rayures. Une guêpe qui en porte un cesse souvent de travailler et quitte son nid.
-    es: Viven dentro de avispas y asoman un extremo entre sus rayas. La avispa que lleva uno suele dejar de trabajar y abandonar el nido.
-    de: Sie leben in Wespen und lugen mit einem Ende zwischen deren Streifen hervor. Eine befallene Wespe hört oft auf zu arbeiten und verlässt ihr Nest.
-  look: small dark lump protruding between the abdominal segments of a paper wasp
+    en: 'These parasites live inside wasps and peep out between the rings of the belly. They even change the wasp''s mind: it stops working and leaves its nest.'
+    fr: Ces parasites vivent dans des guêpes et dépassent entre les anneaux de leur ventre. Ils changent même le comportement de la guêpe, qui cesse de travailler et quitte son nid.
+    es: 'Estos parásitos viven dentro de avispas y asoman entre los anillos del vientre. Hasta cambian su conducta: la avispa deja de trabajar y abandona el nido.'
+    de: 'Diese Parasiten leben in Wespen und lugen zwischen den Hinterleibsringen hervor. Sie ändern sogar deren Verhalten: Die Wespe hört auf zu arbeiten und verlässt ihr Nest.'
+  look: small brown capsule poking out between the abdominal segments of a paper wasp

@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Calamoceratidae:
   name:
-    en: Comb-lipped caddisflies
+    en: Comb-lipped Caddisflies
     fr: Calamocératidés
     es: Calamocerátidos
     de: Calamoceratiden
   phrase:
-    en: a comb-lipped caddisfly
-    fr: une phrygane calamocératidée
-    es: un tricóptero calamocerátido
-    de: eine Calamoceratiden-Köcherfliege
+    en: a caddisfly
+    fr: une phrygane
+    es: una frigánea
+    de: eine Köcherfliege
   size: [8, 14]
   colours: [brown, orange]
   regions: [australia]
   danger: harmless
   behaviour:
-    en: The larvae eat sunken leaves in quiet water. Many hide between two cut pieces of leaf, like the filling in a sandwich.
-    fr: Les larves mangent les feuilles tombées dans l'eau calme. Beaucoup se cachent entre deux morceaux de feuille, comme dans un sandwich.
-    es: Las larvas comen hojas hundidas en aguas tranquilas. Muchas se esconden entre dos trozos de hoja, como en un sándwich.
-    de: Die Larven fressen versunkenes Laub in ruhigem Wasser. Viele stecken zwischen zwei Blattstücken wie der Belag im Butterbrot.
+    en: Adults rest on plants beside slow streams. The larvae eat sunken leaves and hide between two cut-out pieces, like the filling in a sandwich.
+    fr: Les adultes se posent près des ruisseaux lents. Les larves mangent des feuilles noyées et se cachent entre deux morceaux découpés, comme dans un sandwich.
+    es: Los adultos descansan junto a arroyos lentos. Las larvas comen hojas hundidas y se esconden entre dos trozos recortados, como en un sándwich.
+    de: Die Erwachsenen ruhen an langsamen Bächen. Die Larven fressen versunkenes Laub und stecken zwischen zwei ausgeschnittenen Stücken wie in einem Sandwich.
   look: caddisfly with broad triangular two-toned wings and very long antennae

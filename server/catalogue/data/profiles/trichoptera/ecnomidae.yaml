@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Ecnomidae:
   name:
-    en: Ecnomid caddisflies
+    en: Ecnomid Caddisflies
     fr: Ecnomidés
     es: Ecnómidos
     de: Ecnomiden
   phrase:
-    en: a small caddisfly
-    fr: une petite phrygane
-    es: una frigánea pequeña
-    de: eine kleine Köcherfliege
-  size: [4, 7]
-  colours: [brown, grey]
+    en: a caddisfly
+    fr: une phrygane
+    es: una frigánea
+    de: eine Köcherfliege
+  size: [4, 6]
+  colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   danger: harmless
   behaviour:
-    en: Their larvae live in silk tubes fixed to stones and plants in lakes and slow rivers. They catch tiny water animals there.
-    fr: Leurs larves vivent dans des tubes de soie fixés aux pierres et aux plantes des lacs et des rivières lentes. Elles y attrapent de minuscules animaux.
-    es: Sus larvas viven en tubos de seda pegados a piedras y plantas de lagos y ríos lentos. Allí atrapan animalitos acuáticos.
-    de: Ihre Larven wohnen in Seidenröhren an Steinen und Pflanzen in Seen und langsamen Flüssen. Dort fangen sie winzige Wassertiere.
-  look: tiny narrow caddisfly with mottled greyish-yellow wings
+    en: These small caddisflies come to lights near lakes and canals. Their larvae carry no case, but catch tiny animals from silk tubes fixed to stones and plants.
+    fr: 'Ces petites phryganes viennent aux lumières près des lacs et des canaux. Leurs larves n''ont pas de fourreau : elles chassent depuis des tubes de soie fixés aux pierres et aux plantes.'
+    es: 'Estas pequeñas frigáneas acuden a las luces cerca de lagos y canales. Sus larvas no llevan estuche: cazan desde tubos de seda pegados a piedras y plantas.'
+    de: Diese kleinen Köcherfliegen kommen an Seen und Kanälen ans Licht. Ihre Larven tragen keinen Köcher, sondern jagen aus Seidenröhren an Steinen und Pflanzen.
+  look: tiny narrow caddisfly with mottled yellowish-grey wings

@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Goeridae:
   name:
-    en: Weighted-case caddisflies
+    en: Weighted-case Caddisflies
     fr: Goéridés
     es: Goéridos
     de: Goeriden
   phrase:
-    en: a weighted-case caddisfly
-    fr: une phrygane à fourreau lesté
-    es: una frigánea de estuche lastrado
-    de: eine Goeriden-Köcherfliege
-  size: [8, 13]
+    en: a caddisfly
+    fr: une phrygane
+    es: una frigánea
+    de: eine Köcherfliege
+  size: [8, 12]
   colours: [brown, yellow]
   regions: [europe]
   danger: harmless
   behaviour:
-    en: The larvae scrape algae from stones in moving water. They glue pebbles to the sides of their case so that they are not swept away.
-    fr: Les larves raclent les algues des pierres dans l'eau agitée. Elles collent des cailloux sur les côtés de leur fourreau pour ne pas être emportées.
-    es: Las larvas raspan algas de las piedras en aguas movidas. Pegan piedritas a los lados de su estuche para que no se las lleve la corriente.
-    de: Die Larven schaben in bewegtem Wasser Algen von Steinen. Sie kleben Kiesel seitlich an ihren Köcher, um nicht weggespült zu werden.
-  look: stout very hairy yellowish-brown caddisfly with thick antenna bases
+    en: Their larvae scrape algae from stones in streams and lakes. Each glues heavy pebbles to the sides of its case, so that the water cannot roll it away.
+    fr: Leurs larves raclent les algues sur les pierres des ruisseaux et des lacs. Chacune colle de lourds cailloux sur les côtés de son fourreau pour ne pas être emportée.
+    es: Sus larvas raspan algas de las piedras de arroyos y lagos. Cada una pega guijarros pesados a los lados de su estuche para que el agua no la arrastre.
+    de: Ihre Larven schaben in Bächen und Seen Algen von Steinen. Jede klebt schwere Kiesel seitlich an ihren Köcher, damit das Wasser sie nicht fortrollt.
+  look: hairy yellowish-brown caddisfly with thick-based antennae held forward

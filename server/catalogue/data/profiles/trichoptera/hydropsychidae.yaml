@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Hydropsychidae:
   name:
-    en: Net-spinning caddisflies
+    en: Net-spinning Caddisflies
     fr: Hydropsychidés
     es: Hidropsíquidos
     de: Wassergeistchen
   phrase:
     en: a net-spinning caddisfly
-    fr: un hydropsyché
-    es: una frigánea tejedora
-    de: ein Wassergeistchen
+    fr: une phrygane
+    es: una frigánea
+    de: eine Köcherfliege
   size: [4, 18]
-  colours: []
+  colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   behaviour:
-    en: The larvae weave tiny fishing nets between river stones and eat what the current brings. Adults may swarm round riverside lamps.
-    fr: Les larves tissent de minuscules filets entre les pierres des rivières et mangent ce qu'apporte le courant. Les adultes tournent parfois en nuées autour des lampes.
-    es: Las larvas tejen pequeñas redes entre las piedras del río y comen lo que trae la corriente. Los adultos pueden formar nubes junto a las lámparas.
-    de: Die Larven weben winzige Fangnetze zwischen Flusssteinen und fressen, was die Strömung bringt. Die Erwachsenen umschwärmen manchmal Lampen am Ufer.
-  look: caddisfly with tent-like plain or boldly patterned wings and long thin antennae
+    en: 'The larvae go fishing: they weave tiny silk nets between river stones and eat what the current brings. On summer nights, the adults can swarm round riverside lamps.'
+    fr: 'Les larves pêchent : elles tissent de petits filets de soie entre les pierres et mangent ce qu''apporte le courant. Les nuits d''été, les adultes tournent en foule autour des lampes.'
+    es: 'Las larvas pescan: tejen pequeñas redes de seda entre las piedras del río y comen lo que trae la corriente. En las noches de verano, los adultos se agolpan en las luces.'
+    de: 'Die Larven gehen fischen: Sie weben winzige Seidennetze zwischen Flusssteinen und fressen, was die Strömung bringt. In Sommernächten umschwärmen die Erwachsenen die Uferlampen.'
+  look: caddisfly with tan or boldly patterned wings and long thin antennae

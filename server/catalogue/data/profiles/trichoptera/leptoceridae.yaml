@@ -1,22 +1,26 @@
 # Model-written. See docs/catalogue.md.
 Leptoceridae:
   name:
-    en: Long-horned caddisflies
+    en: Long-horned Caddisflies
     fr: Leptocéridés
     es: Leptocéridos
-    de: Langfühler-Köcherfliegen
+    de: Langhorn-Köcherfliegen
   phrase:
     en: a long-horned caddisfly
     fr: une phrygane à longues antennes
     es: una frigánea de antenas largas
-    de: eine Langfühler-Köcherfliege
+    de: eine Langhorn-Köcherfliege
   size: [6, 17]
   colours: []
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
   behaviour:
-    en: Waving antennae far longer than their body, they dance in swarms over lakes and rivers. The larvae live in slim cases, and some swim about in them.
-    fr: Avec leurs antennes bien plus longues que le corps, elles dansent en essaims sur les lacs et les rivières. Les larves vivent dans de fins fourreaux, et certaines nagent avec.
-    es: Con antenas mucho más largas que el cuerpo, bailan en enjambres sobre lagos y ríos. Las larvas viven en estuches finos, y algunas nadan con ellos.
-    de: Mit Fühlern, die viel länger sind als ihr Körper, tanzen sie in Schwärmen über Seen und Flüssen. Die Larven wohnen in schlanken Köchern, manche schwimmen damit.
-  look: slim narrow-winged caddisfly with antennae two or three times its length
+    en: With feelers far longer than their bodies, they dance in swarms over lakes and rivers. The larvae live in slim cases, and some can swim along with their house on.
+    fr: Avec leurs antennes bien plus longues que le corps, elles dansent en essaims sur les lacs et les rivières. Les larves habitent de fins fourreaux, et certaines nagent avec leur maison.
+    es: Con antenas mucho más largas que el cuerpo, danzan en enjambres sobre lagos y ríos. Las larvas viven en finos estuches, y algunas nadan con la casa puesta.
+    de: Mit Fühlern, viel länger als ihr Körper, tanzen sie in Schwärmen über Seen und Flüssen. Die Larven wohnen in schlanken Köchern, und manche schwimmen mitsamt ihrem Haus.
+  look: slender caddisfly with antennae two or three times as long as its wings
+
+Mystacides:
+  size: [6, 10]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]

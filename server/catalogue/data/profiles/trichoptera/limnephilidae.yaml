@@ -1,22 +1,26 @@
 # Model-written. See docs/catalogue.md.
 Limnephilidae:
   name:
-    en: Northern caddisflies
+    en: Northern Caddisflies
     fr: Limnéphilidés
     es: Limnefílidos
     de: Limnephiliden
   phrase:
     en: a northern caddisfly
-    fr: un limnéphile
-    es: una frigánea limnefílida
-    de: eine Limnephiliden-Köcherfliege
-  size: [8, 34]
+    fr: une phrygane
+    es: una frigánea
+    de: eine Köcherfliege
+  size: [8, 30]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
   behaviour:
-    en: Their larvae trundle through ponds and streams eating dead leaves. Each drags a case made of twigs, leaves, grit or even tiny snail shells.
-    fr: Leurs larves arpentent mares et ruisseaux en mangeant des feuilles mortes. Chacune traîne un fourreau de brindilles, de feuilles, de gravier ou même de petites coquilles.
-    es: Sus larvas recorren charcas y arroyos comiendo hojas muertas. Cada una arrastra un estuche de ramitas, hojas, arena o hasta caracolitos.
-    de: Ihre Larven wandern durch Teiche und Bäche und fressen totes Laub. Jede schleppt einen Köcher aus Zweigen, Blättern, Steinchen oder sogar Schneckenhäusern.
-  look: medium to large straw-brown caddisfly with blotched tent-like wings and spiny legs
+    en: In ponds and streams their larvae trundle about, eating dead leaves. They build cases from sticks, leaves, stones or snail shells. Many adults sleep through summer and fly in autumn.
+    fr: Dans les mares et les ruisseaux, leurs larves mangent des feuilles mortes. Elles se font un fourreau de brindilles, de feuilles, de cailloux ou de coquilles. Beaucoup d'adultes dorment l'été et volent en automne.
+    es: En charcas y arroyos, sus larvas comen hojas muertas. Construyen estuches con palitos, hojas, piedras o conchas de caracol. Muchos adultos duermen en verano y vuelan en otoño.
+    de: In Teichen und Bächen krabbeln ihre Larven umher und fressen Laub. Ihre Köcher bauen sie aus Stöckchen, Blättern, Steinen oder Schneckenhäusern. Viele Erwachsene verschlafen den Sommer und fliegen im Herbst.
+  look: fairly large straw or brown caddisfly with patterned, parchment-like wings
+
+Limnephilus:
+  size: [8, 20]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]

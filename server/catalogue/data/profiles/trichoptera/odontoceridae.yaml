@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Odontoceridae:
   name:
-    en: Mortarjoint caddisflies
+    en: Mortarjoint Caddisflies
     fr: Odontocéridés
     es: Odontocéridos
     de: Odontoceriden
   phrase:
-    en: a mortarjoint caddisfly
-    fr: un odontocère
-    es: una frigánea odontocérida
-    de: eine Odontoceriden-Köcherfliege
+    en: a caddisfly
+    fr: une phrygane
+    es: una frigánea
+    de: eine Köcherfliege
   size: [12, 18]
   colours: [grey]
   regions: [europe]
   danger: harmless
   behaviour:
-    en: The larvae live in clear, stony streams and eat plants and small animals. They cement sand grains into a very strong case, curved like a tusk.
-    fr: Les larves vivent dans les ruisseaux clairs et mangent plantes et petits animaux. Elles cimentent du sable en un fourreau très solide, courbé comme une défense.
-    es: Las larvas viven en arroyos claros y comen plantas y animalitos. Pegan granos de arena en un estuche muy fuerte, curvo como un colmillo.
-    de: Die Larven leben in klaren Bächen und fressen Pflanzen und kleine Tiere. Sie mauern aus Sandkörnern einen sehr festen Köcher, gebogen wie ein Stoßzahn.
-  look: silvery-grey caddisfly with long pale finely toothed antennae
+    en: They live by clear, stony streams, where their larvae eat plants and small animals. Each larva cements sand grains into a tough, curved case like a tiny tusk.
+    fr: Elles vivent près des ruisseaux clairs, où leurs larves mangent plantes et petites bêtes. Chaque larve cimente du sable en un solide fourreau courbé comme une petite défense d'éléphant.
+    es: Viven junto a arroyos claros, donde sus larvas comen plantas y animalitos. Cada larva une granos de arena en un estuche duro y curvo como un colmillito.
+    de: Sie leben an klaren, steinigen Bächen, wo ihre Larven Pflanzen und kleine Tiere fressen. Jede Larve mauert aus Sand einen festen Köcher, gebogen wie ein kleiner Stoßzahn.
+  look: silvery grey caddisfly with long, pale, finely toothed antennae

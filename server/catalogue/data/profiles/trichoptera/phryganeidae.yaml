@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Phryganeidae:
   name:
-    en: Giant casemakers
+    en: Giant Casemaker Caddisflies
     fr: Phryganéidés
     es: Friganeidos
     de: Phryganeiden
   phrase:
-    en: a giant casemaker
-    fr: une grande phrygane
-    es: una frigánea grande
-    de: eine große Köcherfliege
-  size: [11, 18]
-  colours: [brown, yellow]
-  regions: [eastern-north-america]
+    en: a casemaker caddisfly
+    fr: une phrygane
+    es: una frigánea
+    de: eine Köcherfliege
+  size: [10, 18]
+  colours: [yellow, brown]
+  regions: [western-north-america, eastern-north-america]
   danger: harmless
   behaviour:
-    en: Their lively larvae hunt and graze among pond plants. Many build their case from strips of leaf arranged in a neat spiral.
-    fr: Leurs larves vives chassent et broutent parmi les plantes des étangs. Beaucoup bâtissent leur fourreau avec des bandes de feuille rangées en spirale.
-    es: Sus inquietas larvas cazan y pastan entre las plantas de los estanques. Muchas hacen su estuche con tiras de hoja colocadas en espiral.
-    de: Ihre lebhaften Larven jagen und weiden zwischen Teichpflanzen. Viele bauen ihren Köcher aus Blattstreifen, sauber in einer Spirale angeordnet.
-  look: caddisfly with yellowish wings netted with dark brown markings
+    en: These patterned caddisflies fly at night near marshes and lakes. Their lively larvae eat plants and small animals, and wind strips of leaf into a spiral case.
+    fr: Ces phryganes à motifs volent la nuit près des marais et des lacs. Leurs larves vives mangent plantes et petites bêtes, et assemblent des bouts de feuille en un fourreau spiralé.
+    es: Estas frigáneas con dibujos vuelan de noche cerca de pantanos y lagos. Sus ágiles larvas comen plantas y animalitos, y hacen un estuche en espiral con tiras de hoja.
+    de: Diese gemusterten Köcherfliegen fliegen nachts an Sümpfen und Seen. Ihre lebhaften Larven fressen Pflanzen und kleine Tiere und wickeln Blattstreifen zu einem Spiralköcher.
+  look: caddisfly with yellowish wings covered in a dark brown network pattern

@@ -1,22 +1,22 @@
 # Model-written. See docs/catalogue.md.
 Polycentropodidae:
   name:
-    en: Trumpet-net caddisflies
+    en: Trumpet-net Caddisflies
     fr: Polycentropodidés
     es: Policentropódidos
     de: Polycentropodiden
   phrase:
     en: a trumpet-net caddisfly
-    fr: une phrygane à filet
-    es: una frigánea de red en embudo
-    de: eine netzbauende Köcherfliege
-  size: [6, 11]
+    fr: une phrygane
+    es: una frigánea
+    de: eine Köcherfliege
+  size: [6, 10]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
   behaviour:
-    en: Their larvae spin silk traps in gently flowing water, some shaped like trumpets. They wait inside for tiny animals, like underwater spiders.
-    fr: Leurs larves tissent dans l'eau lente des pièges de soie, parfois en forme de trompette. Elles y attendent de petites proies, comme des araignées aquatiques.
-    es: Sus larvas tejen trampas de seda en aguas lentas, algunas con forma de trompeta. Dentro esperan a sus presas, como arañas submarinas.
-    de: Ihre Larven spinnen in sanfter Strömung Seidenfallen, manche in Trompetenform. Darin warten sie wie Unterwasserspinnen auf winzige Tiere.
-  look: small brown caddisfly with rounded wings bearing two pale spots
+    en: In gently flowing water, the larvae spin silk nets shaped like trumpets. Each waits at the narrow end, like an underwater spider, for tiny animals to drift in.
+    fr: Dans les eaux lentes, les larves tissent des filets de soie en trompette. Chacune attend au fond, comme une araignée aquatique, que le courant lui apporte de petites proies.
+    es: En aguas de corriente suave, las larvas tejen redes de seda con forma de trompeta. Cada una espera al fondo, como una araña acuática, a que entren animalitos.
+    de: In sanft fließendem Wasser spinnen die Larven trompetenförmige Netze. Jede wartet wie eine Unterwasserspinne am engen Ende, bis winzige Tiere hineintreiben.
+  look: small brown caddisfly with two pale spots on each wing

@@ -1,25 +1,57 @@
 # Model-written. See docs/catalogue.md.
 Lepismatidae:
   name:
-    en: Silverfish and firebrats
+    en: Silverfish and Firebrats
     fr: Lépismes
     es: Pececillos de plata
     de: Schuppenfischchen
   phrase:
     en: a silverfish
-    fr: un lépisme
+    fr: un poisson d'argent
     es: un pececillo de plata
-    de: ein Fischchen
-  size: [7, 19]
-  colours: [grey, brown]
+    de: ein Silberfischchen
+  size: [7, 18]
+  colours: [grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
   behaviour:
-    en: They slip out of cracks at night to nibble crumbs, paper and glue. They can last for months without a meal.
-    fr: Ils sortent des fissures la nuit pour grignoter miettes, papier et colle. Ils peuvent tenir des mois sans manger.
-    es: Salen de las rendijas de noche para roer migas, papel y pegamento. Aguantan meses sin comer.
-    de: Nachts schlüpfen sie aus Ritzen und knabbern Krümel, Papier und Leim. Sie halten monatelang ohne Futter durch.
-  look: flat carrot-shaped wingless insect with silvery or mottled scales and three tails
+    en: Many share our homes, where they nibble crumbs, paper and glue in the dark. Their slippery scales rub off, which helps them to escape from spiders.
+    fr: Beaucoup partagent nos maisons et grignotent miettes, papier et colle dans le noir. Leurs écailles glissantes se détachent, ce qui les aide à échapper aux araignées.
+    es: Muchos comparten nuestras casas y roen migas, papel y pegamento a oscuras. Sus escamas resbaladizas se desprenden, y así escapan de las arañas.
+    de: Viele wohnen bei uns und knabbern im Dunkeln Krümel, Papier und Leim. Ihre glatten Schuppen lösen sich leicht, und so entwischen sie Spinnen.
+  look: flat tapering scaly grey insect with three tails, on a wall or floor
+
+Ctenolepisma lineata:
+  name:
+    fr: Lépisme rayé
+    de: Kammfischchen
+  size: [10, 15]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, australia]
+  danger: harmless
+  behaviour:
+    en: This striped silverfish lives under stones and bark, as well as in attics and sheds. It eats dry plant scraps after dark. Its loose scales help it slip out of a spider's grasp.
+    fr: Ce lépisme à rayures vit sous les pierres et les écorces, mais aussi dans les greniers et les remises. Il mange la nuit des débris de plantes sèches. Ses écailles se détachent et l'aident à échapper aux araignées.
+    es: Este pececillo rayado vive bajo piedras y cortezas, y también en desvanes y cobertizos. De noche come restos de plantas secas. Sus escamas sueltas lo ayudan a escurrirse de las arañas.
+    de: Dieses gestreifte Fischchen lebt unter Steinen und Rinde, aber auch auf Dachböden und in Schuppen. Nachts frisst es trockene Pflanzenreste. Dank lockerer Schuppen entgleitet es Spinnen.
+  look: brownish silverfish with dark and pale lengthwise stripes and three long tails
+
+Ctenolepisma longicaudata:
+  name:
+    en: Long-tailed Silverfish
+    fr: Poisson d'argent à longue queue
+    es: Pececillo de plata gris
+    de: Papierfischchen
+  size: [11, 18]
+  colours: [grey]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: Happy even in dry rooms, it comes out at night to nibble paper, cardboard and crumbs. It often moves house inside parcels. It can live for seven years, which is ancient for an insect.
+    fr: À l'aise même dans les pièces sèches, il sort la nuit grignoter papier, carton et miettes. Il déménage souvent dans les colis. Il peut vivre sept ans, un très grand âge pour un insecte.
+    es: Vive bien hasta en cuartos secos y sale de noche a roer papel, cartón y migas. Suele mudarse de casa dentro de paquetes. Puede vivir siete años, muchísimo para un insecto.
+    de: Es fühlt sich auch in trockenen Zimmern wohl und knabbert nachts Papier, Pappe und Krümel. Oft zieht es in Paketen um. Es kann sieben Jahre alt werden, uralt für ein Insekt.
+  look: speckled grey bristly silverfish with antennae and tails as long as its body
 
 Lepisma saccharina:
   name:
@@ -45,4 +77,9 @@ Thermobia domestica:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: It loves heat and lives beside ovens and boilers, eating flour and crumbs. It never needs to drink, because it takes water from the air.
+    fr: Elle adore la chaleur et vit près des fours et des chaudières, où elle mange farine et miettes. Elle n'a jamais besoin de boire, car elle tire l'eau de l'air.
+    es: Adora el calor y vive junto a hornos y calderas, donde come harina y migas. No necesita beber, porque toma el agua del aire.
+    de: Es liebt Hitze und lebt an Backöfen und Heizkesseln von Mehl und Krümeln. Trinken muss es nie, denn es holt sich Wasser aus der Luft.
   look: mottled grey-brown silverfish with very long antennae and three tails
