@@ -30,6 +30,10 @@ Anthrax:
   size: [6, 14]
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
 
+Bombylella atra:
+  name:
+    fr: null
+
 Bombylius:
   size: [6, 16]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
@@ -55,6 +59,14 @@ Exoprosopa:
 Hemipenthes:
   size: [6, 14]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Hemipenthes maura:
+  name:
+    fr: null
+
+Hemipenthes velutina:
+  name:
+    fr: null
 
 Lepidophora:
   size: [10, 16]

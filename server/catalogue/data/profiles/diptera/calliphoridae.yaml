@@ -34,6 +34,7 @@ Calliphora vicina:
   name:
     fr: Mouche bleue
     es: Moscardón azul
+    de: Blaue Schmeißfliege
   size: [9, 13]
   colours: [blue, grey, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
@@ -49,6 +50,10 @@ Chrysomya:
   size: [6, 13]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Chrysomya albiceps:
+  name:
+    en: null
+
 Chrysomya megacephala:
   size: [8, 11]
   colours: [green, blue, red]
@@ -59,6 +64,10 @@ Chrysomya megacephala:
 Cynomya:
   size: [9, 15]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Cynomya mortuorum:
+  name:
+    en: null
 
 Lucilia:
   size: [6, 11]
@@ -82,3 +91,8 @@ Lucilia sericata:
 Stomorhina:
   size: [5, 9]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+
+Stomorhina lunata:
+  name:
+    fr: null
+  size: [5, 9]

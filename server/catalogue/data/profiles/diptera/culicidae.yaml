@@ -28,24 +28,19 @@ Culicidae:
   larvaLook: wriggling aquatic larva with swollen thorax, hanging head down from the water surface
 
 Aedes:
-  phrase:
-    en: an Aedes mosquito
-    fr: un moustique Aedes
-    es: un mosquito Aedes
-    de: eine Aedes-Mücke
   size: [3, 9]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
-  danger: dangerous
-  dangerNote:
-    en: Its bites itch, and mosquitoes of this group can pass on serious viruses. Cover your skin, and see a doctor if fever follows a bite.
-    fr: Ses piqûres démangent, et les moustiques de ce groupe peuvent transmettre des virus graves. Couvre ta peau et vois un médecin en cas de fièvre après une piqûre.
-    es: Sus picaduras dan comezón, y los mosquitos de este grupo pueden transmitir virus graves. Cúbrete la piel y ve al médico si después tienes fiebre.
-    de: Ihre Stiche jucken, und Mücken dieser Gruppe können gefährliche Viren übertragen. Bedecke deine Haut und geh zum Arzt, wenn nach einem Stich Fieber kommt.
+  danger: caution
 
 Aedes aegypti:
   name:
     fr: Moustique de la fièvre jaune
     es: Mosquito de la fiebre amarilla
+  phrase:
+    en: an Aedes mosquito
+    fr: un moustique Aedes
+    es: un mosquito Aedes
+    de: eine Aedes-Mücke
   size: [3, 7]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
@@ -66,6 +61,11 @@ Aedes albopictus:
   name:
     fr: Moustique tigre
     es: Mosquito tigre
+  phrase:
+    en: an Aedes mosquito
+    fr: un moustique Aedes
+    es: un mosquito Aedes
+    de: eine Aedes-Mücke
   size: [3, 7]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
@@ -87,16 +87,60 @@ Aedes alternans:
   regions: [australia, new-zealand-pacific]
 
 Aedes camptorhynchus:
+  phrase:
+    en: an Aedes mosquito
+    fr: un moustique Aedes
+    es: un mosquito Aedes
+    de: eine Aedes-Mücke
   regions: [australia]
+  danger: dangerous
+  dangerNote:
+    en: Its bites itch, and mosquitoes of this group can pass on serious viruses. Cover your skin, and see a doctor if fever follows a bite.
+    fr: Ses piqûres démangent, et les moustiques de ce groupe peuvent transmettre des virus graves. Couvre ta peau et vois un médecin en cas de fièvre après une piqûre.
+    es: Sus picaduras dan comezón, y los mosquitos de este grupo pueden transmitir virus graves. Cúbrete la piel y ve al médico si después tienes fiebre.
+    de: Ihre Stiche jucken, und Mücken dieser Gruppe können gefährliche Viren übertragen. Bedecke deine Haut und geh zum Arzt, wenn nach einem Stich Fieber kommt.
 
 Aedes japonicus:
+  phrase:
+    en: an Aedes mosquito
+    fr: un moustique Aedes
+    es: un mosquito Aedes
+    de: eine Aedes-Mücke
   regions: [western-north-america, eastern-north-america, europe, northern-asia, new-zealand-pacific]
+  danger: dangerous
+  dangerNote:
+    en: Its bites itch, and mosquitoes of this group can pass on serious viruses. Cover your skin, and see a doctor if fever follows a bite.
+    fr: Ses piqûres démangent, et les moustiques de ce groupe peuvent transmettre des virus graves. Couvre ta peau et vois un médecin en cas de fièvre après une piqûre.
+    es: Sus picaduras dan comezón, y los mosquitos de este grupo pueden transmitir virus graves. Cúbrete la piel y ve al médico si después tienes fiebre.
+    de: Ihre Stiche jucken, und Mücken dieser Gruppe können gefährliche Viren übertragen. Bedecke deine Haut und geh zum Arzt, wenn nach einem Stich Fieber kommt.
 
 Aedes notoscriptus:
+  phrase:
+    en: an Aedes mosquito
+    fr: un moustique Aedes
+    es: un mosquito Aedes
+    de: eine Aedes-Mücke
   regions: [western-north-america, australia, new-zealand-pacific]
+  danger: dangerous
+  dangerNote:
+    en: Its bites itch, and mosquitoes of this group can pass on serious viruses. Cover your skin, and see a doctor if fever follows a bite.
+    fr: Ses piqûres démangent, et les moustiques de ce groupe peuvent transmettre des virus graves. Couvre ta peau et vois un médecin en cas de fièvre après une piqûre.
+    es: Sus picaduras dan comezón, y los mosquitos de este grupo pueden transmitir virus graves. Cúbrete la piel y ve al médico si después tienes fiebre.
+    de: Ihre Stiche jucken, und Mücken dieser Gruppe können gefährliche Viren übertragen. Bedecke deine Haut und geh zum Arzt, wenn nach einem Stich Fieber kommt.
 
 Aedes triseriatus:
+  phrase:
+    en: an Aedes mosquito
+    fr: un moustique Aedes
+    es: un mosquito Aedes
+    de: eine Aedes-Mücke
   regions: [eastern-north-america]
+  danger: dangerous
+  dangerNote:
+    en: Its bites itch, and mosquitoes of this group can pass on serious viruses. Cover your skin, and see a doctor if fever follows a bite.
+    fr: Ses piqûres démangent, et les moustiques de ce groupe peuvent transmettre des virus graves. Couvre ta peau et vois un médecin en cas de fièvre après une piqûre.
+    es: Sus picaduras dan comezón, y los mosquitos de este grupo pueden transmitir virus graves. Cúbrete la piel y ve al médico si después tienes fiebre.
+    de: Ihre Stiche jucken, und Mücken dieser Gruppe können gefährliche Viren übertragen. Bedecke deine Haut und geh zum Arzt, wenn nach einem Stich Fieber kommt.
 
 Aedes vexans:
   name:
@@ -113,7 +157,18 @@ Aedes vexans:
   look: brown mosquito with narrow pale leg rings and notched pale bands on the abdomen
 
 Aedes vigilax:
+  phrase:
+    en: an Aedes mosquito
+    fr: un moustique Aedes
+    es: un mosquito Aedes
+    de: eine Aedes-Mücke
   regions: [southern-asia, australia, new-zealand-pacific]
+  danger: dangerous
+  dangerNote:
+    en: Its bites itch, and mosquitoes of this group can pass on serious viruses. Cover your skin, and see a doctor if fever follows a bite.
+    fr: Ses piqûres démangent, et les moustiques de ce groupe peuvent transmettre des virus graves. Couvre ta peau et vois un médecin en cas de fièvre après une piqûre.
+    es: Sus picaduras dan comezón, y los mosquitos de este grupo pueden transmitir virus graves. Cúbrete la piel y ve al médico si después tienes fiebre.
+    de: Ihre Stiche jucken, und Mücken dieser Gruppe können gefährliche Viren übertragen. Bedecke deine Haut und geh zum Arzt, wenn nach einem Stich Fieber kommt.
 
 Anopheles:
   phrase:

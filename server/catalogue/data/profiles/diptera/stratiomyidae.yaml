@@ -26,6 +26,10 @@ Stratiomyidae:
     de: Waffenfliegen ruhen mit ordentlich gefalteten Flügeln auf Blättern und Blüten. Viele sind bunt gestreift oder glänzen wie eine schicke Uniform. Ihre ledrigen Larven leben in Kompost, Erde oder flachem Wasser.
   look: smooth flat-bodied fly, metallic or wasp-patterned, with wings folded over each other on its back
 
+Clitellaria ephippium:
+  name:
+    fr: null
+
 Exaireta spinigera:
   size: [11, 15]
   colours: [black]
@@ -71,3 +75,7 @@ Sargus:
 Stratiomys:
   size: [12, 17]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Stratiomys singularior:
+  name:
+    fr: null

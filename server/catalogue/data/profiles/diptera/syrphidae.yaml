@@ -131,6 +131,7 @@ Eristalinus aeneus:
 
 Eristalinus taeniops:
   name:
+    fr: null
     es: Mosca tigre
   colours: [orange, brown, yellow]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
@@ -323,6 +324,10 @@ Ischiodon:
 Leucozona:
   size: [9, 13]
   regions: [europe, northern-asia]
+
+Leucozona glaucia:
+  name:
+    fr: null
 
 Mallota:
   size: [12, 18]

@@ -59,6 +59,8 @@ Trichopoda:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, new-zealand-pacific]
 
 Trichopoda pennipes:
+  name:
+    fr: null
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, new-zealand-pacific]
   danger: harmless

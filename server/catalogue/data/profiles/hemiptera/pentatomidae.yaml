@@ -131,7 +131,7 @@ Chinavia:
 Chinavia hilaris:
   name:
     en: Green Stink Bug
-    fr: Punaise verte
+    fr: null
   size: [13, 19]
   colours: [green]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -431,7 +431,7 @@ Palomena:
 Palomena prasina:
   name:
     fr: Punaise verte
-    es: Chinche verde
+    es: null
   size: [12, 14]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east, northern-asia]

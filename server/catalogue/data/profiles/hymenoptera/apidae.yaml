@@ -154,6 +154,10 @@ Bombus bimaculatus:
     de: Ihre Königinnen erwachen früh im Jahr und besuchen Weiden und Waldblumen. Achte auf zwei gelbe Flecken am Rücken, die oft ein W bilden.
   look: bumblebee with yellow thorax and a small yellow W on the second segment of the black abdomen
 
+Bombus bohemicus:
+  name:
+    en: Bohemian Cuckoo Bumblebee
+
 Bombus borealis:
   name:
     fr: Bourdon boréal
@@ -268,6 +272,10 @@ Bombus impatiens:
     de: Diese Hummel nistet im Boden und besucht Gärten vom Frühling bis zum Spätherbst. Sie schüttelt brummend den Pollen aus Tomatenblüten, darum hält man sie in Gewächshäusern.
   look: bumblebee with pale yellow thorax and first abdominal segment, the rest of the abdomen black
 
+Bombus jonellus:
+  name:
+    en: Heath Bumblebee
+
 Bombus lapidarius:
   name:
     en: Red-tailed Bumblebee
@@ -306,6 +314,10 @@ Bombus mixtus:
     es: Pequeño y esponjoso, visita flores de bayas en montañas y jardines frescos. Los machos tienen flequitos de pelo en las antenas.
     de: Klein und flauschig besucht sie Beerenblüten in Bergen und kühlen Gärten. Die Männchen haben winzige Haarfransen an den Fühlern.
   look: small fluffy bumblebee with cloudy yellow thorax, black mid abdomen and pale orange tail
+
+Bombus monticola:
+  name:
+    en: Bilberry Bumblebee
 
 Bombus nevadensis:
   size: [15, 26]
@@ -395,6 +407,10 @@ Bombus sonorus:
     es: Este abejorro dorado vive en desiertos y valles secos, donde visita girasoles y cardos. Anida en madrigueras vacías, a salvo del calor.
     de: Diese goldgelbe Hummel lebt in Wüsten und trockenen Tälern und besucht Sonnenblumen und Disteln. Sie nistet in leeren Nagerbauen, geschützt vor der Hitze.
   look: large deep yellow bumblebee with a black band between dark wings and a black tail
+
+Bombus soroeensis:
+  name:
+    en: Broken-belted Bumblebee
 
 Bombus ternarius:
   name:
@@ -492,9 +508,17 @@ Ceratina:
   size: [3, 9]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, southern-asia, new-zealand-pacific]
 
+Ceratina cucurbitina:
+  name:
+    fr: null
+
 Diadasia:
   size: [7, 16]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Epeoloides coecutiens:
+  name:
+    fr: null
 
 Epeolus:
   size: [6, 11]
@@ -650,12 +674,12 @@ Tetragonisca:
   size: [4, 5]
   colours: [yellow, black]
   regions: [central-america, south-america]
-  danger: harmless
+  danger: mild
   dangerNote:
-    en: This gentle little bee has no sting. Other bees do, so just watch.
-    fr: Cette petite abeille paisible n'a pas de dard. D'autres en ont un, alors regarde seulement.
-    es: Esta abejita mansa no tiene aguijón. Otras sí, así que solo mira.
-    de: Diese sanfte kleine Biene hat keinen Stachel. Andere Bienen schon, also schau nur zu.
+    en: This gentle little bee has no sting, and at most gives a faint nip. Other bees do sting, so just watch.
+    fr: Cette petite abeille paisible n'a pas de dard et peut tout au plus mordiller. D'autres abeilles piquent, alors regarde seulement.
+    es: Esta abejita mansa no tiene aguijón y, como mucho, da un mordisquito. Otras abejas sí pican, así que solo mira.
+    de: Diese sanfte kleine Biene hat keinen Stachel und zwickt höchstens ganz leicht. Andere Bienen stechen, also schau nur zu.
 
 Tetragonisca angustula:
   name:
@@ -663,7 +687,7 @@ Tetragonisca angustula:
   size: [4, 5]
   colours: [yellow, black]
   regions: [central-america, south-america]
-  danger: harmless
+  danger: mild
   look: tiny slender golden bee with dark thorax and dangling hind legs, at a wax entrance tube
 
 Tetragonula:

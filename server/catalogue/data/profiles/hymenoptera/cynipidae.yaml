@@ -123,6 +123,10 @@ Cynips:
   size: [2, 5]
   regions: [western-north-america, europe, north-africa-middle-east]
 
+Cynips divisa:
+  name:
+    en: Red-pea Gall Wasp
+
 Cynips douglasii:
   size: [2, 4]
   colours: [brown]

@@ -118,12 +118,12 @@ Brachymyrmex:
     de: eine winzige Ameise
   size: [1, 2.5]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, new-zealand-pacific]
-  danger: harmless
+  danger: mild
   dangerNote:
-    en: This tiny ant has no sting and is too small to bite you. Other ants do sting, so just watch.
-    fr: Cette fourmi minuscule n'a pas de dard et est trop petite pour te mordre. D'autres fourmis piquent, alors regarde seulement.
-    es: Esta hormiga diminuta no tiene aguijón y es demasiado pequeña para morderte. Otras sí pican, así que solo mira.
-    de: Diese winzige Ameise hat keinen Stachel und ist zu klein zum Beißen. Andere Ameisen stechen aber, also schau nur zu.
+    en: It cannot sting, and at worst gives a faint nip. Wash your hands if it has walked on them.
+    fr: Elle ne pique pas et, au pire, mordille un peu. Lave-toi les mains si elle a marché dessus.
+    es: No pica y, como mucho, da un mordisco leve. Lávate las manos si ha caminado por ellas.
+    de: Sie kann nicht stechen und zwickt höchstens schwach. Wasch dir die Hände, wenn sie darüber gelaufen ist.
 
 Camponotus:
   phrase:
@@ -261,6 +261,8 @@ Crematogaster:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa]
 
 Crematogaster peringueyi:
+  name:
+    en: Black Cocktail Ant
   size: [3, 6]
   colours: [black, brown]
   regions: [sub-saharan-africa]
@@ -306,6 +308,10 @@ Ectatomma:
   size: [7, 12]
   regions: [central-america, south-america]
 
+Ectatomma tuberculatum:
+  name:
+    en: null
+
 Formica:
   phrase:
     en: a wood or field ant
@@ -333,6 +339,10 @@ Formica obscuripes:
   regions: [western-north-america, eastern-north-america]
   danger: caution
   look: ant with red head, red or dark thorax and black abdomen, on a mound of twigs
+
+Formica pratensis:
+  name:
+    en: Black-backed Meadow Ant
 
 Formica rufa:
   name:
@@ -515,6 +525,10 @@ Myrmica rubra:
     fr: Ces fourmis rousses nichent dans les pelouses humides et sous les pierres. Elles attrapent de petites bêtes et récoltent du miellat. Certains papillons bleus les dupent pour qu'elles élèvent leurs chenilles.
     es: Estas hormigas rojizas anidan en céspedes húmedos y bajo piedras. Cazan animalitos y recogen el jugo dulce de los pulgones. Algunas mariposas azules las engañan para que críen a sus orugas.
     de: Diese rötlichen Ameisen nisten in feuchtem Rasen und unter Steinen. Sie fangen kleine Tiere und sammeln Honigtau. Manche Bläulinge bringen sie mit einem Trick dazu, ihre Raupen großzuziehen.
+
+Myrmica ruginodis:
+  name:
+    en: null
 
 Myrmicaria:
   size: [5, 8]
@@ -784,6 +798,8 @@ Solenopsis invicta:
   look: small shiny red-brown ants of mixed sizes with darker abdomens, on a loose soil mound
 
 Solenopsis molesta:
+  name:
+    de: null
   size: [1.5, 5]
   colours: [yellow]
   regions: [western-north-america, eastern-north-america, central-america]

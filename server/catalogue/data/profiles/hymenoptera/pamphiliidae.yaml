@@ -21,3 +21,7 @@ Pamphiliidae:
     de: Diese flachen, stachellosen Verwandten der Wespen fliegen in der Frühlingssonne. Ihre Larven spinnen Gespinste an Kiefern oder Obstbäumen und fressen Nadeln oder Blätter. Später lassen sie sich fallen und warten im Boden, manchmal jahrelang.
   look: flattened broad-headed sawfly with long thread-like antennae and no waist
   larvaLook: smooth orange or grey-green larvae without belly legs, inside a silk web on twigs
+
+Acantholyda erythrocephala:
+  name:
+    en: null

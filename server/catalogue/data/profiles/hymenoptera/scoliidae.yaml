@@ -30,6 +30,14 @@ Colpa:
   size: [12, 25]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
+Colpa quinquecincta:
+  name:
+    fr: null
+
+Colpa sexmaculata:
+  name:
+    fr: null
+
 Megascolia:
   size: [20, 45]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
@@ -38,6 +46,7 @@ Megascolia maculata:
   name:
     es: Avispa mamut
     de: Rotstirnige Dolchwespe
+  size: [25, 45]
   colours: [black, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: caution

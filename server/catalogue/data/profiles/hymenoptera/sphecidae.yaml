@@ -79,6 +79,8 @@ Isodontia:
   regions: [western-north-america, eastern-north-america, central-america, europe, new-zealand-pacific]
 
 Isodontia mexicana:
+  name:
+    fr: Isodonte mexicaine
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america, europe, new-zealand-pacific]
   danger: caution
@@ -89,11 +91,17 @@ Isodontia mexicana:
     de: Vielleicht siehst du sie mit einem langen Grashalm im Schlepp fliegen. Sie stopft ihn in einen hohlen Stängel oder Fensterrahmen, zusammen mit Grillen für ihre Brut. Ein herausragendes Büschel verrät das Nest.
   look: black thread-waisted wasp with whitish hair on the thorax and smoky brown wings
 
+Prionyx kirbii:
+  name:
+    fr: null
+
 Sceliphron:
   size: [14, 30]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Sceliphron caementarium:
+  name:
+    fr: Pélopée maçonne
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia, australia, new-zealand-pacific]
   danger: caution
@@ -103,6 +111,10 @@ Sceliphron caementarium:
     es: Hace bolitas de barro al borde de un charco y las lleva a una pared protegida. Allí construye celdas y las llena de arañas para sus crías. Zumba con fuerza mientras extiende el barro.
     de: Am Pfützenrand rollt sie Lehmkugeln und fliegt sie zu einer geschützten Wand. Dort baut sie Kammern und stopft sie mit Spinnen für ihre Brut voll. Beim Verstreichen des Lehms summt sie laut.
   look: black wasp with yellow-marked thorax and legs and a very long straight thread waist
+
+Sceliphron curvatum:
+  name:
+    fr: Pélopée courbée
 
 Sphex:
   size: [16, 35]

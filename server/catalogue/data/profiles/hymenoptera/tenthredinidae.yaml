@@ -27,6 +27,11 @@ Tenthredinidae:
   look: soft-bodied wasp-like insect with no waist and thread-like antennae, black, green or orange
   larvaLook: smooth caterpillar-like larva with round head and many belly legs, curled on a leaf edge
 
+Athalia rosae:
+  name:
+    en: Turnip Sawfly
+    fr: Tenthrède de la rave
+
 Caliroa cerasi:
   name:
     fr: Tenthrède limace

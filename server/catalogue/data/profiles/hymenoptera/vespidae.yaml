@@ -440,6 +440,10 @@ Polybia:
     es: Pueden salir cientos de un nido molestado, y muchas picaduras requieren un médico. Aléjate, avisa a un adulto si te pican y pide ayuda de inmediato si te cuesta respirar.
     de: Aus einem gestörten Nest können Hunderte stürmen, und bei vielen Stichen ist ein Arzt nötig. Bleib weg, sag nach Stichen einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
 
+Polybia occidentalis:
+  name:
+    en: null
+
 Rhynchium:
   size: [14, 22]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
@@ -509,6 +513,8 @@ Vespa basalis:
   regions: [northern-asia, southern-asia]
 
 Vespa bicolor:
+  name:
+    en: Black Shield Hornet
   size: [15, 25]
   colours: [yellow, black]
   regions: [europe, northern-asia, southern-asia]

@@ -264,12 +264,23 @@ Ascalapha odorata:
 Asota:
   size: [48, 72]
   regions: [sub-saharan-africa, southern-asia, australia]
+  danger: mild
 
 Asota caricae:
+  phrase:
+    en: a tiger moth
+    fr: une écaille
+    es: una polilla tigre
+    de: ein Bärenspinner
   size: [52, 70]
   colours: [orange, grey, black]
   regions: [southern-asia, australia]
-  danger: mild
+  danger: caution
+  dangerNote:
+    en: Scales and fluids from this moth can cause a rash or even a fever, above all when many gather at lamps. Do not touch it; wash after contact and tell an adult if you feel ill.
+    fr: Les écailles et les liquides de ce papillon peuvent donner des boutons ou même de la fièvre, surtout quand il pullule près des lampes. N'y touche pas ; lave-toi après un contact et préviens un adulte si tu te sens mal.
+    es: Las escamas y los líquidos de esta polilla pueden causar sarpullido o incluso fiebre, sobre todo cuando se juntan muchas en las lámparas. No la toques; lávate tras el contacto y avisa a un adulto si te sientes mal.
+    de: Schuppen und Flüssigkeiten dieses Falters können Ausschlag oder sogar Fieber auslösen, vor allem wenn viele an Lampen sitzen. Fass ihn nicht an; wasch dich nach Kontakt und sag einem Erwachsenen Bescheid, wenn du dich krank fühlst.
   look: grey-brown pale-veined moth with orange black-dotted base and orange spotted hindwings
 
 Asota heliconia:
@@ -597,6 +608,10 @@ Clemensia albata:
 Cosmosoma:
   size: [26, 40]
   regions: [eastern-north-america, central-america, south-america]
+
+Cosmosoma auge:
+  name:
+    en: null
 
 Crambidia pallida:
   size: [19, 25]
@@ -1796,6 +1811,19 @@ Orvasca subnotata:
   look: small furry moth with speckled brown wings edged by yellow patches
   larvaLook: dark hairy caterpillar with a yellow back stripe and red spots
 
+Paidia:
+  phrase:
+    en: a footman moth
+    fr: une lithosie
+    es: una polilla de los líquenes
+    de: ein Flechtenbärchen
+  danger: caution
+  dangerNote:
+    en: The caterpillars of some footmen, often seen on walls, have hairs that cause an itchy rash. Do not touch them; wash after contact.
+    fr: Les chenilles de certaines lithosies, fréquentes sur les murs, ont des poils urticants. N'y touche pas ; lave-toi après un contact.
+    es: Algunas de estas orugas, frecuentes en los muros, tienen pelos urticantes. No las toques; lávate si hay contacto.
+    de: Die Raupen mancher Flechtenbärchen, oft an Mauern, haben Haare, die Ausschlag auslösen. Fass sie nicht an; wasch dich nach Kontakt.
+
 Palthis angulalis:
   size: [20, 26]
   colours: [brown]
@@ -2059,6 +2087,10 @@ Setina:
   size: [24, 34]
   colours: [yellow, black]
   regions: [europe, northern-asia]
+
+Setina aurita:
+  name:
+    fr: Écaille alpine
 
 Somena:
   phrase:

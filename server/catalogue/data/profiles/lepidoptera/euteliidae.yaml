@@ -41,3 +41,7 @@ Paectes oculatrix:
   regions: [eastern-north-america]
   danger: harmless
   look: brown moth with pale loops and a large eyespot near each wingtip
+
+Targalla delatrix:
+  name:
+    en: null

@@ -177,6 +177,10 @@ Cabera pusaria:
   danger: harmless
   look: white moth with three thin grey lines
 
+Cabera variolaria:
+  name:
+    en: Pink-striped Willow Spanworm Moth
+
 Campaea margaritaria:
   name:
     fr: Céladon
@@ -624,6 +628,8 @@ Ennomos:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Ennomos magnaria:
+  name:
+    en: Maple Spanworm Moth
   size: [43, 60]
   colours: [orange, yellow, brown]
   regions: [western-north-america, eastern-north-america]
@@ -637,6 +643,7 @@ Ennomos magnaria:
 
 Ennomos subsignaria:
   name:
+    en: Elm Spanworm Moth
     fr: Arpenteuse de l'orme
   size: [35, 40]
   colours: [white]
@@ -964,6 +971,9 @@ Idaea:
   size: [10, 30]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
 
+Idaea aureolaria:
+  size: [15, 20]
+
 Idaea aversata:
   name:
     fr: Impolie
@@ -1184,6 +1194,10 @@ Lycia:
   colours: [grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Lycia ursaria:
+  name:
+    en: Stout Spanworm Moth
+
 Lythria:
   size: [18, 28]
   colours: [yellow, purple]
@@ -1391,6 +1405,7 @@ Operophtera:
 
 Operophtera bruceata:
   name:
+    en: Bruce Spanworm Moth
     fr: Arpenteuse de Bruce
   size: [25, 33]
   colours: [grey, brown]
@@ -1442,6 +1457,10 @@ Ourapteryx sambucaria:
   regions: [europe, north-africa-middle-east]
   danger: harmless
   look: large pale lemon moth with thin lines and short pointed tails
+
+Paleacrita merriccata:
+  name:
+    en: White-Spotted Canker Worm Moth
 
 Paleacrita vernata:
   name:
@@ -1634,6 +1653,8 @@ Probole amicaria:
   look: cream moth with reddish brown outer wing bounded by a pointed line
 
 Prochoerodes lineola:
+  name:
+    en: Large Maple Spanworm Moth
   size: [35, 50]
   colours: [brown]
   regions: [eastern-north-america]
@@ -1791,6 +1812,7 @@ Sigilliclystis insigillata:
 Siona lineata:
   name:
     de: Hartheu-Spanner
+  size: [35, 45]
   colours: [white]
   regions: [europe, northern-asia]
   danger: harmless
@@ -1853,6 +1875,10 @@ Thera:
   size: [18, 32]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Thera contractata:
+  name:
+    en: Evergreen Spanworm Moth
 
 Timandra amaturaria:
   size: [20, 28]

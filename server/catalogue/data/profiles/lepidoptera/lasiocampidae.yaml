@@ -140,6 +140,8 @@ Malacosoma americana:
   larvaLook: hairy black caterpillar with a solid white back stripe and blue side spots
 
 Malacosoma californica:
+  name:
+    en: Western Tent Caterpillar Moth
   size: [25, 40]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, central-america]

@@ -222,6 +222,10 @@ Agrotis exclamationis:
     de: Jeder Flügel trägt Strich und Fleck, wie ein Ausrufezeichen. Im Frühsommer kommt der Falter sehr oft an Lampen. Die Raupe frisst nachts niedrige Pflanzen.
   look: grey-brown moth with black dart, heart-shaped spot and black collar bar
 
+Agrotis gladiaria:
+  name:
+    en: Claybacked Cutworm Moth
+
 Agrotis infusa:
   size: [40, 50]
   colours: [brown]
@@ -251,6 +255,8 @@ Agrotis ipsilon:
   look: long brown moth with a pale outer band and small black dagger marks
 
 Agrotis munda:
+  name:
+    en: Brown Cutworm Moth
   size: [32, 42]
   colours: [brown, grey]
   regions: [australia, new-zealand-pacific]
@@ -258,6 +264,8 @@ Agrotis munda:
   look: grey-brown moth with dark dart and kidney marks and white hindwings
 
 Agrotis porphyricollis:
+  name:
+    en: Variable Cutworm Moth
   size: [30, 38]
   colours: [brown, grey]
   regions: [australia]
@@ -390,6 +398,10 @@ Apamea amputatrix:
   danger: harmless
   look: moth with red-brown middle band, grey outer band and pale kidney spot
 
+Apamea devastator:
+  name:
+    en: Glassy Cutworm Moth
+
 Apamea monoglypha:
   name:
     fr: Monoglyphe
@@ -492,6 +504,10 @@ Axylia putris:
   regions: [europe, northern-asia]
   danger: harmless
   look: rolled straw moth with dark front edge, like a broken stalk
+
+Balsa malana:
+  name:
+    en: Many-dotted Appleworm Moth
 
 Balsa tristrigella:
   size: [24, 30]
@@ -746,6 +762,10 @@ Craniophora ligustri:
   danger: harmless
   look: dark olive moth with a whitish crown-shaped patch
 
+Crocigrapha normani:
+  name:
+    en: Climbing Cherry Cutworm Moth
+
 Cryphia algae:
   name:
     fr: Bryophile vert-mousse
@@ -787,6 +807,10 @@ Cucullia convexipennis:
     de: Mit seiner spitzen Kapuze gleicht der Falter einem Holzsplitter. Seine glänzende rot-gelb-schwarze Raupe frisst Blüten von Astern und Goldruten.
   look: narrow streaked tan moth with dark edges and a pointed hood
   larvaLook: glossy caterpillar with orange back stripe, black and white bars and red side stripe
+
+Cucullia intermedia:
+  name:
+    en: Goldenrod Cutworm Moth
 
 Cucullia verbasci:
   name:
@@ -968,6 +992,22 @@ Euxoa:
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
+Euxoa auxiliaris:
+  name:
+    en: Army Cutworm Moth
+
+Euxoa detersa:
+  name:
+    en: Sand Cutworm Moth
+
+Euxoa ochrogaster:
+  name:
+    en: Redbacked Cutworm Moth
+
+Euxoa tessellata:
+  name:
+    en: Striped Cutworm Moth
+
 Feltia:
   size: [28, 44]
   colours: [brown, grey]
@@ -981,6 +1021,8 @@ Feltia herilis:
   look: dark grey-brown moth with pale streaks, black wedges and orange kidney spot
 
 Feltia jaculifera:
+  name:
+    en: Dingy Cutworm Moth
   size: [30, 40]
   colours: [brown, grey, black]
   regions: [western-north-america, eastern-north-america]
@@ -988,6 +1030,8 @@ Feltia jaculifera:
   look: grey-brown moth with pale forked streaks and black wedges
 
 Feltia subterranea:
+  name:
+    en: Granulate Cutworm Moth
   size: [38, 44]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
@@ -1017,6 +1061,10 @@ Galgula partita:
     es: Esta cuñita brillante es canela si es macho y color vino si es hembra. Abunda en el césped, donde su oruga come acederilla.
     de: Dieser glänzende kleine Keil ist als Männchen hellbraun, als Weibchen weinrot. Er ist häufig auf Rasen, wo seine Raupe Sauerklee frisst.
   look: small glossy wedge-shaped tan or maroon moth with a dark edge spot
+
+Griposia aprilina:
+  name:
+    en: Merveille du Jour
 
 Hadena:
   size: [27, 40]
@@ -1110,6 +1158,8 @@ Ichneutica:
   regions: [new-zealand-pacific]
 
 Ichneutica mutans:
+  name:
+    en: New Zealand Cutworm Moth
   size: [30, 42]
   colours: [grey, brown]
   regions: [new-zealand-pacific]
@@ -1317,6 +1367,10 @@ Melanchra adjuncta:
   danger: harmless
   look: blackish mottled moth with white spots and a jagged white outer band
 
+Melanchra picta:
+  name:
+    en: Zebra Caterpillar Moth
+
 Mesoligia furuncula:
   name:
     fr: Noctuelle furoncle
@@ -1343,6 +1397,10 @@ Moma:
     es: Los pelos de la oruga pueden dar picor. Lávate si la tocas.
     de: Die Haare der Raupe können jucken. Wasch dich danach.
   larvaLook: hairy black caterpillar with three cream patches and red warts
+
+Moma alpium:
+  name:
+    en: Scarce Merveille du Jour
 
 Morrisonia confusa:
   size: [34, 42]
@@ -1374,6 +1432,8 @@ Mythimna albipuncta:
   look: smooth reddish tan moth with one clear white spot
 
 Mythimna convecta:
+  name:
+    en: Australian Armyworm Moth
   size: [35, 42]
   colours: [brown]
   regions: [australia]
@@ -1386,6 +1446,10 @@ Mythimna oxygala:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: straw moth with pale veins and a few tiny black dots
+
+Mythimna separata:
+  name:
+    en: Northern Armyworm Moth
 
 Mythimna unipuncta:
   name:
@@ -1408,6 +1472,10 @@ Nedra ramosula:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: streaked grey and brown moth with a pale half-moon spot
+
+Neogalea sunia:
+  name:
+    en: Lantana Stick Moth
 
 Nephelodes minians:
   size: [35, 50]
@@ -1547,6 +1615,10 @@ Orthosia incerta:
   regions: [europe, northern-asia]
   danger: harmless
   look: furry clouded grey or dark brown moth with a pale outer line
+
+Orthosia revicta:
+  name:
+    en: Subdued Quaker
 
 Panthea:
   phrase:
@@ -1841,8 +1913,13 @@ Spodoptera:
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Spodoptera eridania:
+  name:
+    en: Southern Armyworm Moth
+
 Spodoptera exigua:
   name:
+    en: Beet Armyworm Moth
     es: Rosquilla verde
     de: Zuckerrübeneule
   size: [25, 32]
@@ -1876,6 +1953,8 @@ Spodoptera litura:
   look: brown moth with criss-crossing cream lines and white hindwings
 
 Spodoptera mauritia:
+  name:
+    en: Lawn Armyworm Moth
   size: [30, 40]
   colours: [grey, brown]
   regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
@@ -1883,6 +1962,8 @@ Spodoptera mauritia:
   look: mottled grey-brown moth with a dark kidney spot and white hindwings
 
 Spodoptera ornithogalli:
+  name:
+    en: Yellow-striped Armyworm Moth
   size: [32, 44]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
@@ -1894,6 +1975,10 @@ Spodoptera ornithogalli:
     de: Die dunkle Raupe mit gelben Seitenstreifen frisst fast alles Grüne, von Tomaten bis Unkraut. Die Falter breiten sich jeden Sommer nach Norden aus.
   look: brown moth with a slanted tan streak, fine white lines and white hindwings
   larvaLook: smooth dark caterpillar with yellow side stripes and paired black triangles
+
+Spodoptera praefica:
+  name:
+    en: Western Yellowstriped Armyworm Moth
 
 Spragueia:
   size: [12, 20]

@@ -57,6 +57,10 @@ Earias:
   colours: [green]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
+Earias insulana:
+  name:
+    en: Egyptian Bollworm Moth
+
 Meganola:
   size: [16, 26]
   colours: [grey, white]

@@ -56,6 +56,10 @@ Cerura:
     de: Gereizt kann die Raupe Säure spritzen, die in den Augen brennt. Halte das Gesicht fern und spül Spritzer mit Wasser ab.
   larvaLook: fat green caterpillar with dark saddle, red-ringed face and two whip tails
 
+Cerura erminea:
+  name:
+    en: Lesser Puss Moth
+
 Cerura vinula:
   name:
     fr: Grande Queue fourchue
@@ -226,6 +230,10 @@ Lochmaeus bilineata:
   regions: [eastern-north-america]
   danger: caution
   look: grey moth with two doubled scalloped lines and a thin dark crescent
+
+Lochmaeus manteo:
+  name:
+    en: Variable Oakleaf Caterpillar Moth
 
 Macrurocampa marthesia:
   size: [38, 55]

@@ -22,6 +22,10 @@ Psychidae:
   look: small dark furry moth with feathery antennae and smoky or clear wings
   larvaLook: hanging or crawling silk case covered in twigs, grass or leaf pieces
 
+Clania ignobilis:
+  name:
+    en: null
+
 Oiketicus kirbyi:
   name:
     en: null
@@ -36,6 +40,8 @@ Psyche casta:
   look: tiny glossy dark brown moth, or a small case of lengthwise grass stems
 
 Thyridopteryx ephemeraeformis:
+  name:
+    en: Evergreen Bagworm Moth
   size: [20, 36]
   colours: [black, brown]
   regions: [eastern-north-america, central-america]

@@ -98,6 +98,10 @@ Dioryctria:
   size: [20, 34]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Dioryctria abietella:
+  name:
+    en: Spruce Coneworm Moth
+
 Endotricha:
   size: [15, 24]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]

@@ -381,6 +381,10 @@ Hylesia:
     de: Die Weibchen verlieren Haare, die schweren Ausschlag auslösen, und die Raupen brennen. Bleib weg; nach Kontakt waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
   larvaLook: dark or yellowish caterpillars with branched spines, massed on trunks
 
+Hylesia metabus:
+  name:
+    en: null
+
 Lonomia:
   phrase:
     en: a Lonomia caterpillar
@@ -431,12 +435,12 @@ Ormiscodes:
   size: [60, 100]
   colours: [brown]
   regions: [south-america]
-  danger: caution
+  danger: dangerous
   dangerNote:
-    en: The caterpillar's spines sting painfully. Do not touch; if stung, wash, tell an adult, and get help at once if breathing is hard.
-    fr: Les épines de la chenille font très mal. N'y touche pas ; sinon, lave, préviens un adulte et appelle vite les secours si tu respires mal.
-    es: Las espinas de la oruga duelen mucho. No la toques; si te pica, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
-    de: Die Stacheln der Raupe brennen stark. Nicht anfassen; sonst waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+    en: The caterpillar's spines cause burning pain and swelling that can need a doctor. Never touch it; if stung, wash, tell an adult, and get help at once if breathing is hard.
+    fr: Les épines de la chenille causent brûlure et gonflement, parfois à montrer au médecin. N'y touche jamais ; sinon, lave, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Las espinas de la oruga causan ardor e hinchazón que pueden requerir un médico. Nunca la toques; si te pica, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
+    de: Die Stacheln der Raupe machen Brennen und Schwellungen, manchmal ist ein Arzt nötig. Nie anfassen; nach einem Stich waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
   larvaLook: dark caterpillar with pale stripes and long branched spines, in groups
 
 Pseudodirphia:
@@ -446,12 +450,12 @@ Pseudodirphia:
     es: una polilla de oruga urticante
     de: ein Falter mit Brennraupe
   regions: [central-america, south-america]
-  danger: caution
+  danger: dangerous
   dangerNote:
-    en: The caterpillar's spines sting painfully. Do not touch; if stung, wash, tell an adult, and get help at once if breathing is hard.
-    fr: Les épines de la chenille font très mal. N'y touche pas ; sinon, lave, préviens un adulte et appelle vite les secours si tu respires mal.
-    es: Las espinas de la oruga duelen mucho. No la toques; si te pica, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
-    de: Die Stacheln der Raupe brennen stark. Nicht anfassen; sonst waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+    en: The caterpillar's spines cause burning pain and swelling that can need a doctor. Never touch it; if stung, wash, tell an adult, and get help at once if breathing is hard.
+    fr: Les épines de la chenille causent brûlure et gonflement, parfois à montrer au médecin. N'y touche jamais ; sinon, lave, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Las espinas de la oruga causan ardor e hinchazón que pueden requerir un médico. Nunca la toques; si te pica, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
+    de: Die Stacheln der Raupe machen Brennen und Schwellungen, manchmal ist ein Arzt nötig. Nie anfassen; nach einem Stich waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
   larvaLook: caterpillar covered in long branched spines, in groups
 
 Rhescyntis hippodamia:
@@ -488,6 +492,10 @@ Saturnia:
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   danger: mild
+
+Saturnia japonica:
+  name:
+    en: Japanese Giant Silk Moth
 
 Saturnia pavonia:
   name:

@@ -374,6 +374,7 @@ Hippotion:
 Hippotion celerio:
   name:
     en: Silver-striped Hawk-moth
+    fr: Sphinx phénix
     de: Großer Weinschwärmer
   colours: [brown, white, red]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
@@ -448,6 +449,9 @@ Hyles lineata:
   look: olive-brown hawk-moth with white veins, a cream stripe and pink hindwing band
   larvaLook: green, yellow or black striped hornworm with rows of spots and an orange horn
 
+Hyles livornica:
+  size: [60, 80]
+
 Isognathus:
   phrase:
     en: a tropical hawk-moth
@@ -493,7 +497,7 @@ Macroglossum:
 
 Macroglossum pyrrhosticta:
   name:
-    en: Maile Pilau Hornworm
+    en: Maile Pilau Hornworm Moth
 
 Macroglossum stellatarum:
   name:

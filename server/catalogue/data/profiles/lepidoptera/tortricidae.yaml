@@ -33,6 +33,10 @@ Acleris forsskaleana:
   danger: harmless
   look: yellow moth finely netted with brown, often with a dark back smudge
 
+Acleris variana:
+  name:
+    en: Eastern Blackheaded Budworm Moth
+
 Aethes:
   size: [9, 20]
   regions: [western-north-america, eastern-north-america, europe]
@@ -52,6 +56,10 @@ Archips argyrospila:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: mottled rusty moth with two cream patches on the front edge
+
+Archips cerasivorana:
+  name:
+    en: Uglynest Caterpillar Moth
 
 Archips purpurana:
   size: [18, 27]
@@ -114,12 +122,17 @@ Choristoneura:
 
 Choristoneura fumiferana:
   name:
+    en: Spruce Budworm Moth
     fr: Tordeuse des bourgeons de l'épinette
   size: [20, 28]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: mottled grey or rusty bell-shaped moth with darker blotches
+
+Choristoneura pinus:
+  name:
+    en: Jack Pine Budworm Moth
 
 Choristoneura rosaceana:
   name:
@@ -250,6 +263,10 @@ Epinotia:
   size: [10, 22]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Epinotia radicana:
+  name:
+    en: Red-striped Needleworm Moth
+
 Epiphyas postvittana:
   name:
     fr: Pyrale brun pâle de la pomme
@@ -292,6 +309,10 @@ Eumarozia malachitana:
 Grapholita:
   size: [8, 15]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Grapholita packardi:
+  name:
+    en: Cherry Fruitworm Moth
 
 Gymnandrosoma punctidiscanum:
   size: [16, 24]
@@ -388,6 +409,8 @@ Sparganothis:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Sparganothis sulfureana:
+  name:
+    en: Sparganothis Fruitworm Moth
   size: [12, 19]
   colours: [yellow, red]
   regions: [western-north-america, eastern-north-america]
