@@ -10,7 +10,7 @@ Coenagrionidae:
     fr: un agrion
     es: un caballito del diablo
     de: eine Schlanklibelle
-  size: [18, 47]
+  size: [17, 50]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
@@ -27,6 +27,24 @@ Coenagrionidae:
   look: small needle-thin damselfly, often blue and black, with clear wings folded along its back
   larvaLook: slender green or brown underwater nymph with a wide head and three leaf-like tail gills
 
+Acanthagrion:
+  size: [28, 36]
+  colours: [blue, black]
+  regions: [eastern-north-america, central-america, south-america]
+
+Aciagrion:
+  size: [26, 40]
+  regions: [southern-asia, australia]
+
+Africallagma:
+  size: [26, 31]
+  colours: [blue, black]
+  regions: [sub-saharan-africa]
+
+Agriocnemis:
+  size: [17, 26]
+  regions: [north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
+
 Agriocnemis femina:
   size: [20, 24]
   colours: [green, white, black]
@@ -40,12 +58,33 @@ Agriocnemis pygmaea:
   danger: harmless
   look: minute green and black damselfly with an orange tail tip; young females red
 
+Amphiagrion abbreviatum:
+  name:
+    en: Western Red Damsel
+  regions: [western-north-america]
+
 Amphiagrion saucium:
   size: [22, 27]
   colours: [red, black]
   regions: [eastern-north-america]
   danger: harmless
   look: small stocky red damselfly with a black thorax and black marks near the tail tip
+
+Amphicnemis:
+  regions: [southern-asia]
+
+Apanisagrion:
+  regions: [western-north-america, central-america]
+
+Archibasis:
+  regions: [southern-asia]
+
+Argentagrion:
+  regions: [south-america]
+
+Argia:
+  size: [23, 50]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Argia alberta:
   colours: [blue, black]
@@ -172,12 +211,32 @@ Argia vivida:
     de: An Quellen und Bächen im Westen Nordamerikas funkeln diese blauen Fliegenjäger. Bei Kälte werden sie matt, in der Sonne leuchten sie wieder. Ihre Larven wachsen sogar im warmen Wasser von Thermalquellen auf.
   look: intense blue damselfly with pinched black side stripe and small black triangles along the abdomen
 
+Argiocnemis:
+  regions: [southern-asia, australia]
+
+Austroagrion:
+  size: [22, 28]
+  colours: [blue, black]
+  regions: [australia, new-zealand-pacific]
+
 Austroagrion watsoni:
   size: [23, 28]
   colours: [blue, black]
   regions: [australia, new-zealand-pacific]
   danger: harmless
   look: small blue and black damselfly with a blue bar behind the eyes and blue tail band
+
+Austrocnemis:
+  regions: [australia]
+
+Azuragrion:
+  size: [24, 30]
+  colours: [blue, black]
+  regions: [north-africa-middle-east, sub-saharan-africa]
+
+Ceriagrion:
+  size: [25, 47]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Ceriagrion auranticum:
   size: [35, 42]
@@ -205,11 +264,35 @@ Ceriagrion glabrum:
   danger: harmless
   look: plain bright orange damselfly with greenish eyes and no black markings; females brownish
 
+Ceriagrion tenellum:
+  name:
+    fr: Agrion délicat
+    de: Scharlachlibelle
+  colours: [red]
+  regions: [europe, north-africa-middle-east]
+
 Chromagrion conditum:
   colours: [blue, black, yellow]
   regions: [eastern-north-america]
   danger: harmless
   look: blue and black damselfly with a yellow thorax side patch and wings partly spread
+
+Coenagrion:
+  size: [27, 38]
+  colours: [blue, black]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Coenagrion hastulatum:
+  name:
+    fr: Agrion hasté
+    de: Speer-Azurjungfer
+  regions: [europe, northern-asia]
+
+Coenagrion mercuriale:
+  name:
+    fr: Agrion de Mercure
+    de: Helm-Azurjungfer
+  regions: [europe, north-africa-middle-east]
 
 Coenagrion puella:
   name:
@@ -246,6 +329,19 @@ Coenagrion resolutum:
   danger: harmless
   look: pale blue and black damselfly with greenish thorax sides and a long black abdominal patch
 
+Coenagrion scitulum:
+  name:
+    fr: Agrion mignon
+    de: Gabel-Azurjungfer
+  regions: [europe, north-africa-middle-east]
+
+Cyanallagma:
+  regions: [south-america]
+
+Enallagma:
+  size: [19, 44]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
+
 Enallagma aspersum:
   colours: [blue, black]
   regions: [eastern-north-america]
@@ -267,6 +363,10 @@ Enallagma basidens:
     es: Una línea azul fina como un pelo parte en dos cada franja negra de sus hombros. Este diminuto caballito vuela a ras de los estanques y come mosquitas. En cerca de un siglo se ha extendido desde Texas hasta Canadá.
     de: Eine haarfeine blaue Linie teilt jeden ihrer schwarzen Schulterstreifen. Die winzige Libelle schwebt tief über Teichrändern und frisst Mücken. In etwa hundert Jahren hat sie sich von Texas bis nach Kanada ausgebreitet.
   look: very small blue damselfly with black shoulder stripe split by a thin blue line
+
+Enallagma boreale:
+  name:
+    en: Boreal Bluet
 
 Enallagma carunculatum:
   colours: [blue, black]
@@ -390,6 +490,13 @@ Enallagma vesperum:
   danger: harmless
   look: slender damselfly with lemon-yellow thorax, dark abdomen and a pale blue tip
 
+Erythromma lindenii:
+  name:
+    fr: Agrion de Vander Linden
+    de: Pokaljungfer
+  colours: [blue, black]
+  regions: [europe, north-africa-middle-east]
+
 Erythromma najas:
   name:
     fr: Naïade aux yeux rouges
@@ -411,6 +518,17 @@ Erythromma viridulum:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: small dark damselfly with tomato-red eyes and upcurved blue-tipped abdomen on floating weed
+
+Hesperagrion:
+  size: [27, 35]
+  regions: [western-north-america, central-america]
+
+Homeoura:
+  regions: [south-america]
+
+Ischnura:
+  size: [20, 37]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Ischnura aurora:
   colours: [orange, green, blue]
@@ -501,6 +619,13 @@ Ischnura posita:
     de: 'Schau dir ihre Schultern an: Auf jeder steht ein winziges Ausrufezeichen! Diese Libelle schwebt durch schattige Pflanzen an Teichen und Gräben und fängt kleinste Insekten.'
   look: tiny dark damselfly with green or blue shoulder stripes broken like exclamation marks
 
+Ischnura pumilio:
+  name:
+    fr: Agrion nain
+    de: Kleine Pechlibelle
+  colours: [black, blue]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Ischnura ramburii:
   colours: [green, black, blue]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
@@ -550,6 +675,28 @@ Megaloprepus:
   colours: [blue, black, white]
   regions: [central-america, south-america]
 
+Megaloprepus caerulatus:
+  colours: [blue, black, white]
+  regions: [central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: No living damselfly or dragonfly has wider wings. It whirls through the rainforest like a slow helicopter and plucks spiders from their webs. Its young grow up in puddles inside tree holes.
+    fr: Aucune libellule actuelle n'a une plus grande envergure. Elle traverse la forêt tropicale comme un lent hélicoptère et cueille les araignées sur leur toile. Ses larves grandissent dans l'eau des creux d'arbres.
+    es: Ninguna libélula actual tiene mayor envergadura. Cruza la selva como un lento helicóptero y arranca arañas de sus telas. Sus crías crecen en el agua de los huecos de los árboles.
+    de: Keine heutige Libelle hat eine größere Spannweite. Wie ein langsamer Hubschrauber schwebt sie durch den Regenwald und pflückt Spinnen aus ihren Netzen. Ihre Larven wachsen in wassergefüllten Baumhöhlen auf.
+  look: enormous thin damselfly with a dark blue band and white patch on each wing
+
+Mesamphiagrion:
+  regions: [south-america]
+
+Mortonagrion:
+  regions: [southern-asia]
+
+Nehalennia:
+  size: [21, 30]
+  colours: [green, blue]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Nehalennia gracilis:
   colours: [green, blue]
   regions: [eastern-north-america]
@@ -563,6 +710,28 @@ Nehalennia irene:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: tiny thin metallic green damselfly with pale blue sides and dark-spotted blue tail tip
+
+Neoerythromma:
+  size: [27, 31]
+  colours: [blue, black, yellow]
+  regions: [eastern-north-america, central-america, south-america]
+
+Oxyagrion:
+  size: [28, 38]
+  colours: [red]
+  regions: [south-america]
+
+Oxyallagma:
+  regions: [south-america]
+
+Paracercion:
+  size: [27, 38]
+  colours: [blue, black]
+  regions: [northern-asia, southern-asia]
+
+Pseudagrion:
+  size: [30, 46]
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
 
 Pseudagrion microcephalum:
   colours: [blue, black]
@@ -595,6 +764,15 @@ Pyrrhosoma nymphula:
     de: Taucht diese rote Libelle am Teich auf, ist wirklich Frühling. Sie sonnt sich auf Blättern und pflückt kleine Insekten von Pflanzen. Unter Wasser verteidigt jede Larve ihr eigenes kleines Jagdrevier.
   look: deep red damselfly with black legs, red eyes and black bands near the tail tip
 
+Teinobasis:
+  size: [36, 48]
+  regions: [southern-asia, australia]
+
+Telebasis:
+  size: [24, 35]
+  colours: [red]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Telebasis salva:
   colours: [red]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
@@ -621,3 +799,8 @@ Xanthocnemis zealandica:
   regions: [new-zealand-pacific]
   danger: harmless
   look: red damselfly with black-striped thorax, thin black rings and dark marks near the tip
+
+Zoniagrion:
+  size: [30, 35]
+  colours: [black, blue]
+  regions: [western-north-america]

@@ -10,7 +10,7 @@ Cordulegastridae:
     fr: un cordulégastre
     es: una libélula tigre
     de: eine Quelljungfer
-  size: [55, 105]
+  size: [55, 110]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
   danger: mild
@@ -25,6 +25,14 @@ Cordulegastridae:
     es: Estas libélulas recorren arroyos pequeños y limpios y atrapan insectos al vuelo. La hembra pone los huevos subiendo y bajando sobre el agua como una máquina de coser. Las crías pasan años enterradas en el fondo.
     de: Quelljungfern fliegen tief über kleinen, klaren Bächen und fangen Insekten im Flug. Bei der Eiablage wippt das Weibchen senkrecht auf und ab wie eine Nähmaschine. Die Larven leben jahrelang eingegraben im Bachgrund.
   look: large black dragonfly with yellow rings or spots and green or blue eyes barely touching
+
+Anotogaster:
+  size: [80, 110]
+  regions: [northern-asia, southern-asia]
+
+Cordulegaster:
+  size: [55, 88]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
 
 Cordulegaster boltonii:
   name:

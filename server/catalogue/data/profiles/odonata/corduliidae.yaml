@@ -10,7 +10,7 @@ Corduliidae:
     fr: une cordulie
     es: una libélula esmeralda
     de: eine Falkenlibelle
-  size: [30, 75]
+  size: [29, 75]
   colours: [green, brown, black]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
@@ -49,6 +49,10 @@ Cordulia shurtleffii:
     de: Leuchtend grüne Augen verraten diese dunkle Libelle an Moorteichen nördlicher Wälder. Das Männchen saust am Ufer entlang, steht in der Luft und saust weiter. Sein Pelz hilft ihm, bei der Fliegenjagd warm zu bleiben.
   look: dark hairy dragonfly with brilliant green eyes and a thin pale ring at the abdomen base
 
+Dorocordulia:
+  size: [35, 43]
+  regions: [eastern-north-america]
+
 Dorocordulia libera:
   colours: [green, black]
   regions: [eastern-north-america]
@@ -59,6 +63,11 @@ Dorocordulia libera:
     es: Su cuerpo fino acaba en una punta ancha y plana, como una raqueta. Vive junto a charcas de turbera y descansa en hojas soleadas. A veces ronda a los caminantes para atrapar las moscas que los siguen.
     de: Ihr dünner Körper endet breit und flach wie ein Tennisschläger. Sie lebt an Moorteichen und ruht auf sonnigen Blättern. Manchmal umkreist sie Wanderer und fängt die Stechfliegen, die ihnen folgen.
   look: small dark green-eyed dragonfly with a thin abdomen ending in a wide flat club
+
+Epitheca:
+  size: [32, 75]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Epitheca canis:
   name:
@@ -113,6 +122,15 @@ Epitheca spinigera:
   danger: harmless
   look: hairy dark brown dragonfly with yellow side spots and a black T on the forehead
 
+Helocordulia:
+  size: [38, 46]
+  colours: [brown, black]
+  regions: [eastern-north-america]
+
+Hemicordulia:
+  size: [40, 53]
+  regions: [australia, new-zealand-pacific]
+
 Hemicordulia australiae:
   name:
     en: Australian Emerald
@@ -139,6 +157,33 @@ Hemicordulia tau:
     de: Auf der Stirn dieser australischen Libelle steht ein dunkles T. Sie wandert weit und findet nach Regen rasch neue Tümpel. Manchmal sammeln sich Schwärme über Wiesen und Feldern zum Mückenschmaus.
   look: black and yellow dragonfly with a dark T on the face and yellowish leading wing veins
 
+Neurocordulia:
+  size: [45, 55]
+  colours: [brown]
+  regions: [eastern-north-america]
+
+Procordulia:
+  size: [45, 55]
+  regions: [new-zealand-pacific]
+
+Somatochlora:
+  size: [39, 68]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Somatochlora flavomaculata:
+  name:
+    en: Yellow-spotted Emerald
+    fr: Cordulie à taches jaunes
+    de: Gefleckte Smaragdlibelle
+  regions: [europe, northern-asia]
+
+Somatochlora metallica:
+  name:
+    fr: Cordulie métallique
+    de: Glänzende Smaragdlibelle
+  colours: [green]
+  regions: [europe, northern-asia]
+
 Somatochlora tenebrosa:
   name:
     fr: Cordulie ténébreuse
@@ -146,3 +191,8 @@ Somatochlora tenebrosa:
   regions: [eastern-north-america]
   danger: harmless
   look: dark slender dragonfly with glowing green eyes and claspers forming a round clamp
+
+Williamsonia:
+  size: [29, 35]
+  colours: [black]
+  regions: [eastern-north-america]

@@ -21,6 +21,18 @@ Euphaeidae:
     de: Orientjungfern sitzen auf Steinen an rauschenden Bächen und jagen von dort kleine Insekten. Viele Männchen haben dunkle oder schillernde Flügelflecken. Die Larven leben unter Steinen und tragen Kiemenreihen am Bauch.
   look: sturdy damselfly with dark-banded or tinted wings, perched on a rock in a stream
 
+Bayadera:
+  regions: [southern-asia]
+
+Epallage:
+  size: [40, 50]
+  colours: [blue, grey]
+  regions: [europe, north-africa-middle-east]
+
+Euphaea:
+  size: [36, 55]
+  regions: [southern-asia]
+
 Euphaea decorata:
   size: [37, 44]
   colours: [black]

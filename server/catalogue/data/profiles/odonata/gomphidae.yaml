@@ -10,15 +10,15 @@ Gomphidae:
     fr: un gomphe
     es: una libélula de cola de maza
     de: eine Flussjungfer
-  size: [30, 90]
+  size: [29, 90]
   colours: [black, yellow, green]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
-  danger: harmless
+  danger: mild
   dangerNote:
-    en: The club or pincers on its tail are not a sting. It does not attack people.
-    fr: La massue ou la pince au bout de son corps n'est pas un dard. Il n'attaque pas les gens.
-    es: La maza o las pinzas de su cola no son un aguijón. No ataca a las personas.
-    de: Die Keule oder Zange am Körperende ist kein Stachel. Sie greift keine Menschen an.
+    en: It cannot sting, but a big one may nip if you hold it. Just watch it.
+    fr: Il ne pique pas, mais un gros peut mordiller si tu le tiens. Observe-le simplement.
+    es: No pica, pero una grande puede mordisquear si la sujetas. Solo obsérvala.
+    de: Sie sticht nicht, aber eine große kann zwicken, wenn du sie hältst. Schau nur zu.
   behaviour:
     en: Clubtails wait on stones, sand or leaves near rivers and lakes, then dash after flying insects. Their eyes are set wide apart, and many have a tail that ends in a club. The young burrow in sand or mud underwater.
     fr: Les gomphes guettent les insectes volants depuis une pierre, le sable ou une feuille, près des rivières et des lacs. Leurs yeux sont bien écartés et leur corps finit souvent en massue. Les larves creusent dans le sable ou la vase.
@@ -27,11 +27,19 @@ Gomphidae:
   look: yellow or green and black dragonfly with widely separated eyes and a clubbed tail
   larvaLook: flat muddy brown nymph or empty skin with short thick antennae and stubby digging legs
 
+Aphylla:
+  size: [60, 76]
+  regions: [eastern-north-america, central-america, south-america]
+
 Aphylla angustifolia:
   colours: [brown, yellow, orange]
   regions: [eastern-north-america, central-america]
   danger: harmless
   look: long slim reddish-brown clubtail with blue eyes, yellow thorax stripes and orange-brown tip
+
+Arigomphus:
+  size: [46, 62]
+  regions: [eastern-north-america]
 
 Arigomphus furcifer:
   name:
@@ -53,6 +61,18 @@ Arigomphus villosipes:
   danger: harmless
   look: grey-green clubtail with turquoise eyes, dark abdomen and a yellow tail tip
 
+Austroepigomphus:
+  regions: [australia]
+
+Austrogomphus:
+  size: [36, 50]
+  colours: [yellow, black]
+  regions: [australia]
+
+Ceratogomphus:
+  size: [50, 57]
+  regions: [sub-saharan-africa]
+
 Dromogomphus spinosus:
   name:
     fr: Gomphe épineux
@@ -72,11 +92,22 @@ Dromogomphus spoliatus:
   danger: harmless
   look: pale yellow-green clubtail with blue eyes, long hind legs and a rusty yellow club
 
+Erpetogomphus:
+  size: [40, 56]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Erpetogomphus designatus:
   colours: [green, orange, brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: clubtail with yellow-green thorax, pale-ringed brown abdomen, orange club and blue eyes
+
+Gomphidia:
+  regions: [northern-asia, southern-asia]
+
+Gomphurus:
+  size: [46, 73]
+  regions: [western-north-america, eastern-north-america]
 
 Gomphurus externus:
   size: [52, 60]
@@ -102,6 +133,16 @@ Gomphurus vastus:
   regions: [eastern-north-america]
   danger: harmless
   look: black and yellow-green clubtail with a thin abdomen and very wide yellow-sided club
+
+Gomphus:
+  size: [40, 50]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Gomphus pulchellus:
+  name:
+    fr: Gomphe joli
+    de: Westliche Keiljungfer
+  regions: [europe]
 
 Gomphus vulgatissimus:
   name:
@@ -131,14 +172,41 @@ Hagenius brevistylus:
   look: huge black and yellow dragonfly with small head, long legs and down-curved tail tip
   larvaLook: very flat round dark brown nymph shaped like a dead leaf, with long legs
 
+Hemigomphus:
+  size: [42, 52]
+  colours: [black, yellow]
+  regions: [australia]
+
+Ictinogomphus:
+  size: [62, 80]
+  colours: [black, yellow]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
+
 Ictinogomphus rapax:
   name:
     en: Indian Common Clubtail
   size: [65, 75]
   colours: [black, yellow]
   regions: [southern-asia]
-  danger: harmless
+  danger: mild
   look: large black and yellow ringed dragonfly with grey-blue eyes and flaps on the club
+
+Lanthus:
+  size: [29, 40]
+  regions: [eastern-north-america]
+
+Lindenia:
+  size: [69, 80]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Octogomphus:
+  size: [49, 53]
+  regions: [western-north-america, central-america]
+
+Onychogomphus:
+  size: [46, 53]
+  colours: [yellow, black]
+  regions: [europe, north-africa-middle-east]
 
 Onychogomphus forcipatus:
   name:
@@ -153,6 +221,25 @@ Onychogomphus forcipatus:
     es: El macho se posa en una piedra del río con la cola levantada y muestra unas grandes pinzas. Parecen temibles, pero solo sirven para sujetar a su pareja. Persigue moscas y suele volver a la misma piedra.
     de: Das Männchen sitzt mit erhobenem Hinterleib auf einem Flusskiesel und zeigt seine große Zange. Sie sieht gefährlich aus, hält aber nur das Weibchen fest. Es jagt Fliegen und kehrt oft zum selben Stein zurück.
   look: yellow and black dragonfly with separated green eyes and big tail pincers, on pebbles
+
+Ophiogomphus:
+  size: [40, 60]
+  colours: [green, black]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Ophiogomphus cecilia:
+  name:
+    fr: Gomphe serpentin
+    de: Grüne Flussjungfer
+  regions: [europe, northern-asia]
+
+Paragomphus:
+  size: [37, 52]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+
+Phanogomphus:
+  size: [39, 57]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Phanogomphus exilis:
   name:
@@ -203,6 +290,10 @@ Phyllogomphoides stigmatus:
   danger: harmless
   look: large clubtail with blue eyes, pale-ringed abdomen and a flanged orange-brown club
 
+Progomphus:
+  size: [51, 62]
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Progomphus obscurus:
   colours: [brown, yellow]
   regions: [eastern-north-america]
@@ -225,11 +316,20 @@ Sieboldius:
     es: Esta gran cazadora no tiene aguijón, pero puede morder si la sujetas. Solo mírala.
     de: Diese große Jägerin hat keinen Stachel, kann aber zwicken, wenn du sie festhältst. Schau nur zu.
 
+Sinictinogomphus:
+  size: [70, 85]
+  colours: [black, yellow]
+  regions: [northern-asia, southern-asia]
+
 Stylogomphus albistylus:
   colours: [black, green, yellow]
   regions: [eastern-north-america]
   danger: harmless
   look: tiny black clubtail with green eyes, thin pale rings and white tail appendages
+
+Stylurus:
+  size: [45, 68]
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
 
 Stylurus plagiatus:
   colours: [green, orange, brown]

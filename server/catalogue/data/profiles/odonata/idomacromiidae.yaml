@@ -20,3 +20,9 @@ Idomacromiidae:
     es: Estas libélulas de ojos verdes patrullan ríos lentos con árboles y cazan insectos pequeños en los claros. Cada macho vigila un tramo de orilla. Las crías se esconden entre las raíces sumergidas.
     de: Diese grünäugigen Libellen fliegen an ruhigen, von Bäumen gesäumten Flüssen und jagen auf Lichtungen kleine Insekten. Jedes Männchen bewacht ein Stück Ufer. Die Larven verstecken sich zwischen Baumwurzeln im Wasser.
   look: slim dark metallic green dragonfly with green eyes and orange spots along the back
+
+Oxygastra curtisii:
+  name:
+    en: Orange-spotted Emerald
+    fr: Cordulie à corps fin
+    de: Gekielter Flussfalke

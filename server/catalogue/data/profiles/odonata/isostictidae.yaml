@@ -20,3 +20,7 @@ Isostictidae:
     es: Finos como un alambre, estos caballitos se cuelgan de las plantas junto a los ríos australianos. Atrapan insectos diminutos, y sus colores discretos los hacen casi invisibles en la sombra.
     de: Dünn wie Draht hängen diese Libellen an Pflanzen entlang australischer Bäche und Flüsse. Sie fangen winzige Insekten und sind mit ihren matten Farben im Schatten fast unsichtbar.
   look: very thin dull bronze or grey damselfly with narrow clear wings, hanging from streamside plants
+
+Rhadinosticta simplex:
+  name:
+    en: Powdered Wiretail

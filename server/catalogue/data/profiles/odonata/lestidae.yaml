@@ -38,6 +38,11 @@ Archilestes grandis:
     de: Eine der größten Kleinlibellen Nordamerikas hängt über trägen Bächen und lauert auf Insekten. Das Weibchen sticht seine Eier hoch über dem Wasser in Zweige. So beginnt das Leben der Larven mit einem tiefen Sprung.
   look: very large damselfly with blue eyes, a bright yellow thorax stripe and spread wings
 
+Austrolestes:
+  size: [29, 47]
+  colours: [blue, black]
+  regions: [australia, new-zealand-pacific]
+
 Austrolestes analis:
   size: [35, 42]
   colours: [blue, black, brown]
@@ -66,6 +71,11 @@ Austrolestes leda:
     de: Diese australische Libelle streift weit vom Wasser umher und jagt Mücken in Gärten. Sogar an sonnigen Wintertagen kannst du ihr begegnen. Anders als viele Verwandte ruht sie mit geschlossenen Flügeln.
   look: slim pale blue and black ringed damselfly with a blue tip and closed wings
 
+Chalcolestes:
+  size: [39, 50]
+  colours: [green, brown]
+  regions: [europe, north-africa-middle-east]
+
 Chalcolestes viridis:
   name:
     fr: Leste vert
@@ -79,6 +89,13 @@ Chalcolestes viridis:
     es: A finales del verano se cuelga de los árboles junto a las charcas y atrapa mosquitas. La hembra pone los huevos bajo la corteza de las ramitas de sauce y deja filas de bultitos. En primavera, las crías caen al agua.
     de: Im Spätsommer hängt sie in Bäumen am Teich und fängt kleine Fliegen. Das Weibchen legt seine Eier unter die Rinde von Weidenzweigen und hinterlässt Reihen kleiner Beulen. Im Frühling fallen die Larven ins Wasser.
   look: long metallic green damselfly with brown eyes, pale wing spots and no blue powder
+
+Indolestes:
+  regions: [australia]
+
+Lestes:
+  size: [30, 60]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Lestes alacer:
   colours: [brown, blue, black]

@@ -20,3 +20,7 @@ Lestoideidae:
     es: Estos caballitos toman el sol en las rocas de los torrentes del este de Australia y persiguen a los insectos que pasan. Los machos son de un azul intenso. Tan robustos y con las alas tan planas, parecen libélulas.
     de: Diese Kleinlibellen sonnen sich auf Felsen in schnellen Bächen Ostaustraliens und jagen vorbeifliegende Insekten. Die Männchen sind leuchtend blau. Kräftig gebaut und mit flach gehaltenen Flügeln sehen sie aus wie Großlibellen.
   look: stout bright blue and black damselfly resting on a river rock with wings spread
+
+Diphlebia coerulescens:
+  name:
+    en: Sapphire Rockmaster

@@ -10,7 +10,7 @@ Libellulidae:
     fr: une libellule
     es: una libélula
     de: eine Segellibelle
-  size: [16, 65]
+  size: [15, 65]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
@@ -26,6 +26,45 @@ Libellulidae:
     de: Die meisten Segellibellen spähen von einem sonnigen Sitzplatz am Wasser, schnappen ein Insekt und kehren zurück. Die Männchen sind oft bunter als die Weibchen. Die Larven jagen unter Wasser mit einer Lippe, die blitzschnell vorschießt.
   look: stout red, blue or brown dragonfly perched on a stick with wings held flat
   larvaLook: squat brown underwater nymph or empty skin with big eyes, wing buds and long legs
+
+Acisoma:
+  size: [24, 30]
+  regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+
+Acisoma panorpoides:
+  colours: [blue, black, white]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: tiny pale blue dragonfly with black scribbles and a bulbous abdomen narrowing to a pin
+
+Aethriamanta:
+  size: [25, 33]
+  regions: [southern-asia, australia]
+
+Agrionoptera insignis:
+  size: [36, 42]
+  colours: [red, black, yellow]
+  regions: [southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: slender dragonfly with thin red black-tipped abdomen and dark thorax mottled with yellow
+
+Anatya:
+  regions: [central-america, south-america]
+
+Brachydiplax:
+  size: [25, 38]
+  colours: [blue, black]
+  regions: [northern-asia, southern-asia, australia]
+
+Brachydiplax chalybea:
+  colours: [blue, brown, black]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: small powder-blue dragonfly with tawny thorax sides, black tail tip and amber wing bases
+
+Brachymesia:
+  size: [39, 55]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Brachymesia furcata:
   colours: [red, brown]
@@ -49,6 +88,10 @@ Brachymesia gravida:
     de: Jeder Flügel hat einen dunklen Klecks und nahe der Spitze einen weißen Punkt. Diese Libellen reihen sich an Seen und Küsten auf Drähten und Zweigen auf, alle gegen den Wind, und starten zur Mückenjagd.
   look: slender dark dragonfly with a black blotch and a bright white spot on each wing
 
+Brachythemis:
+  size: [25, 34]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+
 Brachythemis contaminata:
   colours: [orange, brown]
   regions: [southern-asia]
@@ -59,6 +102,36 @@ Brachythemis contaminata:
     es: Esta joya naranja vive incluso junto a desagües sucios, donde pocas libélulas aguantan. Vuela a ras del agua en ciudades y campos de Asia, y sigue cazando mosquitas tras la puesta de sol.
     de: Dieses orange Juwel lebt sogar an schmutzigen Gräben, wo es kaum andere Libellen aushalten. Es fliegt in Asiens Städten und Feldern dicht übers Wasser und jagt noch nach Sonnenuntergang Mücken.
   look: small orange dragonfly with broad orange wing patches; females pale yellow with clear wings
+
+Brachythemis leucosticta:
+  colours: [black]
+  regions: [sub-saharan-africa]
+  danger: harmless
+  look: small black dragonfly with a black band across each wing, on bare ground
+
+Bradinopyga:
+  size: [35, 45]
+  colours: [grey, black]
+  regions: [sub-saharan-africa, southern-asia]
+
+Brechmorhoga mendax:
+  colours: [grey, black, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: slender grey-striped dragonfly with two large pale spots on its clubbed black abdomen
+
+Camacinia:
+  size: [50, 62]
+  colours: [red, brown]
+  regions: [southern-asia, australia]
+
+Cannaphila:
+  size: [35, 40]
+  regions: [eastern-north-america, central-america]
+
+Celithemis:
+  size: [24, 42]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Celithemis elisa:
   name:
@@ -95,6 +168,23 @@ Celithemis fasciata:
     de: Schwarze Kleckse bedecken ihre Flügel, als wäre ein Füller ausgelaufen. Sie sitzt auf Binsenspitzen an klaren Teichen, dreht sich im Wind wie eine Wetterfahne und späht nach Mücken.
   look: small blue-black dragonfly with bold black blotches and tips on clear wings
 
+Celithemis martha:
+  colours: [black, blue, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small blue-black or yellow-marked dragonfly with a large dark patch at each hindwing base
+
+Chalcostephia:
+  regions: [sub-saharan-africa]
+
+Cratilla:
+  size: [44, 56]
+  regions: [southern-asia]
+
+Crocothemis:
+  size: [31, 46]
+  regions: [eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
 Crocothemis erythraea:
   name:
     fr: Libellule écarlate
@@ -120,6 +210,17 @@ Crocothemis servilia:
     de: Eine dünne schwarze Linie läuft über den Rücken dieser roten Insektenjägerin. Sie sitzt an Reisfeldern und Parkteichen Asiens. Nach Florida und Hawaii kam sie aus Versehen, wohl mit Wasserpflanzen.
   look: bright red dragonfly with a thin black line down the abdomen; females golden yellow
 
+Deielia:
+  size: [37, 44]
+  regions: [northern-asia, southern-asia]
+
+Diastatops:
+  regions: [south-america]
+
+Diplacodes:
+  size: [22, 40]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
 Diplacodes bipunctata:
   colours: [red, yellow, black]
   regions: [australia, new-zealand-pacific]
@@ -143,6 +244,11 @@ Diplacodes haematodes:
     de: Heiße Steine an australischen Bächen sind ihre Lieblingssitze. Das Männchen ist rein scharlachrot, das sandfarbene Weibchen verschmilzt mit dem Boden. Beide flitzen winzigen Fliegen nach und landen sofort wieder.
   look: small unmarked scarlet dragonfly with amber wing bases on rocks; females yellow with brown wingtips
 
+Diplacodes luminans:
+  name:
+    en: Barbet Percher
+  regions: [sub-saharan-africa]
+
 Diplacodes trivialis:
   colours: [blue, green, black]
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
@@ -153,6 +259,10 @@ Diplacodes trivialis:
     es: Mira al suelo para encontrarla, porque rara vez vuela por encima de tus rodillas. Se posa en caminos, céspedes y arrozales secos y salta tras las mosquitas. Los machos pasan del verde amarillento al azul tiza.
     de: Schau nach unten, denn diese kleine Libelle fliegt selten höher als deine Knie. Sie sitzt auf Wegen, Rasen und trockenen Reisfeldern und hüpft Mücken nach. Die Männchen färben sich von Gelbgrün zu Kreideblau.
   look: small powder-blue or yellow-green and black dragonfly with pale tail appendages, on the ground
+
+Dythemis:
+  size: [36, 50]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Dythemis fugax:
   colours: [black, white, red]
@@ -165,6 +275,12 @@ Dythemis fugax:
     de: Ihr Hinterleib ist schwarz-weiß kariert wie eine Zielflagge. Sie balanciert auf hohen Stängeln an Flüssen und Teichen trockener Gegenden und rast kleinen Insekten nach.
   look: dragonfly with black and white chequered abdomen, reddish face and large brown wing bases
 
+Dythemis nigrescens:
+  colours: [blue, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: slim dark slate-blue dragonfly with clear wings held forward and tail raised
+
 Dythemis velox:
   colours: [black, white]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -176,6 +292,10 @@ Dythemis velox:
     de: Sie sitzt mit erhobenem Hinterleib und vorgestreckten Flügeln da wie ein Läufer vor dem Startschuss. Dann saust sie einer Fliege nach. Such sie auf Zweigspitzen an Bächen und Seeufern.
   look: slim black dragonfly with pale streaks, a white tail spot and dark wingtips held forward
 
+Erythemis:
+  size: [36, 65]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Erythemis collocata:
   colours: [blue, green]
   regions: [western-north-america, central-america]
@@ -186,6 +306,12 @@ Erythemis collocata:
     es: Los machos azules y las hembras verdes parecen dos especies distintas. En el oeste de Norteamérica, ambos se agazapan en la orilla o en hojas flotantes y saltan sobre caballitos del diablo y otros insectos.
     de: Blaue Männchen und grüne Weibchen wirken wie zwei verschiedene Arten. Beide ducken sich im Westen Nordamerikas ans Ufer oder auf Schwimmblätter und stürzen sich auf Kleinlibellen und andere Insekten.
   look: stocky powder-blue dragonfly with green face and dark appendages; females green with a dark line
+
+Erythemis plebeja:
+  colours: [black, brown]
+  regions: [eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: black dragonfly with a pin-thin abdomen swollen at the base and dark hindwing spots
 
 Erythemis simplicicollis:
   colours: [green, blue]
@@ -209,6 +335,16 @@ Erythemis vesiculosa:
     de: Blattgrün vom Gesicht bis zum gebänderten Hinterleib verschwindet sie im Gras tropischer Teiche. Von dort überfällt sie Falter und andere Libellen. Anders als bei nahen Verwandten wird das Männchen nie blau.
   look: large bright green dragonfly with a slender black-banded abdomen and pale tip
 
+Erythrodiplax:
+  size: [22, 47]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Erythrodiplax basifusca:
+  colours: [blue, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: small dragonfly with black face and thorax and a powder-blue abdomen with dark tip
+
 Erythrodiplax berenice:
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
@@ -219,6 +355,12 @@ Erythrodiplax berenice:
     es: Casi ninguna libélula puede crecer en agua de mar, pero esta sí. Vive en marismas y manglares, donde caza mosquitas desde tallos bajos. Sus crías sobreviven hasta en charcas más saladas que el océano.
     de: Kaum eine Libelle kann in Meerwasser aufwachsen, diese aber schon. Sie lebt in Salzwiesen und Mangroven und fängt kleine Fliegen. Ihre Larven überleben sogar in Tümpeln, die salziger sind als der Ozean.
   look: small slim blue-black dragonfly; females with tiger-striped thorax and orange-topped abdomen, in salt marsh
+
+Erythrodiplax funerea:
+  colours: [black, brown]
+  regions: [western-north-america, central-america, south-america]
+  danger: harmless
+  look: black dragonfly with wings broadly black from near the base, clear at the tips
 
 Erythrodiplax minuscula:
   colours: [blue, black]
@@ -241,6 +383,24 @@ Erythrodiplax umbrata:
     es: Cada ala del macho lleva una banda negra, como pintada de un brochazo. Caza insectos pequeños en los charcos de lluvia de la América tropical. Los adultos pueden pasar la estación seca entre los árboles hasta que vuelve a llover.
     de: Jeder Flügel des Männchens trägt ein schwarzes Band wie von einem Pinselstrich. Es jagt kleine Insekten an Regentümpeln im tropischen Amerika. Die Trockenzeit können die Tiere zwischen Bäumen abwarten, bis es wieder regnet.
   look: dark olive dragonfly with a broad black band across each wing; females tan with dark tips
+
+Hemistigma:
+  regions: [sub-saharan-africa]
+
+Hydrobasileus:
+  size: [46, 55]
+  regions: [southern-asia, australia]
+
+Idiataphe:
+  size: [34, 42]
+  regions: [eastern-north-america, central-america, south-america]
+
+Indothemis:
+  regions: [southern-asia]
+
+Ladona:
+  size: [31, 46]
+  regions: [western-north-america, eastern-north-america]
 
 Ladona deplanata:
   colours: [blue, brown]
@@ -265,6 +425,37 @@ Ladona julia:
     es: Dos barras blancas en los hombros parecen los galones de un cabo. Toman el sol por docenas en rocas y caminos junto a los lagos del norte. Suelen seguir a los caminantes para atrapar los mosquitos y tábanos que los rondan.
     de: Zwei weiße Schulterbalken erinnern an die Streifen einer Uniform. Zu Dutzenden sonnen sich die Tiere auf Felsen und Wegen an nördlichen Seen. Oft folgen sie Wanderern und schnappen die Mücken und Bremsen um sie herum.
   look: stocky dark dragonfly with two chalky white shoulder bars and a white abdomen base
+
+Lathrecista asiatica:
+  colours: [red, brown, yellow]
+  regions: [southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: dragonfly with thin straight blood-red abdomen, black tip and yellow-striped dark thorax
+
+Leucorrhinia:
+  size: [27, 44]
+  colours: [black, white, red]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Leucorrhinia dubia:
+  name:
+    fr: Leucorrhine douteuse
+    de: Kleine Moosjungfer
+  regions: [europe, northern-asia]
+
+Leucorrhinia frigida:
+  name:
+    fr: Leucorrhine frigide
+  colours: [black, white]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: small dark dragonfly with a white face and a frosted white abdomen base
+
+Leucorrhinia glacialis:
+  colours: [black, red, white]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: black dragonfly with a white face and bright red on the thorax and abdomen base
 
 Leucorrhinia hudsonica:
   name:
@@ -291,6 +482,40 @@ Leucorrhinia intacta:
     es: Una cara blanca en un extremo y un punto amarillo en el otro la hacen fácil de reconocer. A principios del verano caza mosquitas desde los nenúfares. Las jóvenes tienen toda una fila de puntos, que se borran en los machos.
     de: 'Vorn ein schneeweißes Gesicht, hinten ein gelber Punkt: So ist sie leicht zu erkennen. Im Frühsommer fängt sie von Seerosenblättern aus Mücken. Junge Tiere haben eine ganze Punktreihe, die bei Männchen verblasst.'
   look: small black dragonfly with a white face and one yellow dot near the tail
+
+Leucorrhinia pectoralis:
+  name:
+    fr: Leucorrhine à gros thorax
+    de: Große Moosjungfer
+  regions: [europe, northern-asia]
+
+Leucorrhinia proxima:
+  colours: [black, white, red]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: slim black dragonfly with white face and red or chalky white abdomen base
+
+Libellula:
+  size: [39, 63]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
+
+Libellula auripennis:
+  colours: [orange, yellow]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: orange dragonfly with golden wing veins and a black stripe down the abdomen
+
+Libellula axilena:
+  colours: [blue, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: dark grey-blue dragonfly with a black face and thin black bars along the wing fronts
+
+Libellula comanche:
+  colours: [blue, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: powder-blue dragonfly with a white face and white spots near the wingtips
 
 Libellula croceipennis:
   colours: [red, orange]
@@ -326,6 +551,12 @@ Libellula depressa:
     es: Ancha y plana, suele ser la primera en instalarse en un estanque nuevo. Persigue insectos desde un palo al que vuelve una y otra vez. La hembra dorada puede parecer un avispón, pero no tiene aguijón.
     de: Diese breite, flache Libelle zieht oft als Erste an einem neuen Gartenteich ein. Sie jagt Insekten von einem Stock aus und kehrt immer wieder dorthin zurück. Das goldene Weibchen ähnelt einer Hornisse, hat aber keinen Stachel.
   look: dragonfly with very broad flat blue or golden abdomen, yellow side spots and dark wing bases
+
+Libellula flavida:
+  colours: [blue, yellow, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: blue or brown dragonfly with pale yellowish thorax sides and amber leading wing edges
 
 Libellula forensis:
   colours: [black, white, brown]
@@ -448,6 +679,72 @@ Libellula vibrans:
     de: Schattige Sümpfe und Waldtümpel gehören dieser großen Insektenjägerin mit dem weißen Gesicht. Oft lässt sie sich in Ruhe betrachten. Das Weibchen schöpft mit dem Hinterleib Wassertropfen und schleudert sie samt Eiern ans Ufer.
   look: large pale blue dragonfly with white face, teal eyes and small dark wingtip marks
 
+Lyriothemis:
+  size: [30, 50]
+  regions: [northern-asia, southern-asia]
+
+Macrodiplax balteata:
+  colours: [black, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: big-headed black or yellow-grey dragonfly with round dark patches at the hindwing bases
+
+Macrodiplax cora:
+  colours: [red, black, yellow]
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: big-headed red or yellow dragonfly with a broad broken black stripe along the abdomen
+
+Macrothemis:
+  size: [32, 50]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Miathyria:
+  size: [35, 41]
+  regions: [eastern-north-america, central-america, south-america]
+
+Micrathyria:
+  size: [24, 42]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Micrathyria hagenii:
+  colours: [black, green, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: small dark dragonfly with green eyes, white face and two large pale tail spots
+
+Nannodiplax rubra:
+  size: [20, 25]
+  colours: [red]
+  regions: [australia]
+  danger: harmless
+  look: tiny dragonfly with a bright red abdomen, reddish-brown thorax and clear wings
+
+Nannophlebia:
+  regions: [australia]
+
+Nannophya:
+  size: [15, 25]
+  colours: [red]
+  regions: [northern-asia, southern-asia, australia]
+
+Nannothemis bella:
+  colours: [blue, black, yellow]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: minute powder-blue dragonfly with a white face; females banded black and yellow like wasps
+
+Nesciothemis:
+  size: [39, 47]
+  regions: [north-africa-middle-east, sub-saharan-africa]
+
+Nesoxenia:
+  regions: [southern-asia]
+
+Neurothemis:
+  size: [25, 42]
+  regions: [southern-asia, australia]
+
 Neurothemis fluctuans:
   size: [28, 35]
   colours: [red, brown]
@@ -459,6 +756,20 @@ Neurothemis fluctuans:
     es: Con sus alas color vino abiertas, el macho parece una sombrillita de bordes transparentes. Espera mosquitas junto a estanques, zanjas y arrozales del sudeste asiático. Las hembras suelen tener las alas claras.
     de: Mit seinen weinroten Flügeln gleicht das Männchen einem Sonnenschirmchen mit durchsichtigem Rand. Es lauert an Teichen, Gräben und Reisfeldern Südostasiens auf Mücken. Die Weibchen haben meist klare Flügel.
   look: small dragonfly with deep brownish-red wings clear only at the tips and hind edge
+
+Neurothemis fulvia:
+  size: [33, 40]
+  colours: [red, brown]
+  regions: [southern-asia]
+  danger: harmless
+  look: rusty red dragonfly with dark red wings and a small clear window at each tip
+
+Neurothemis taiwanensis:
+  size: [34, 42]
+  colours: [red, brown]
+  regions: [southern-asia]
+  danger: harmless
+  look: dark red dragonfly with deep red wings that are clear at the tips
 
 Neurothemis tullia:
   size: [25, 30]
@@ -472,6 +783,25 @@ Neurothemis tullia:
     de: Die schwarz-weißen Flügel des Männchens flimmern, wenn es tief über Reisfelder und Sümpfe flattert. Die Bauern freuen sich, denn es frisst die kleinen Zikaden und Fliegen, die am Reis leben.
   look: small dragonfly with black inner wings edged milky white; females with brown bands and tips
 
+Olpogastra:
+  regions: [sub-saharan-africa]
+
+Onychothemis:
+  regions: [southern-asia]
+
+Orchithemis:
+  regions: [southern-asia]
+
+Orthemis:
+  size: [45, 56]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+
+Orthemis discolor:
+  colours: [red, purple]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  danger: harmless
+  look: dragonfly with carmine abdomen, plain purple thorax, red face and dark red eyes
+
 Orthemis ferruginea:
   colours: [purple, red]
   regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
@@ -482,6 +812,19 @@ Orthemis ferruginea:
     es: Pocos animales son tan rosados como este macho. Patrulla charcas, zanjas y hasta abrevaderos, y atrapa insectos al vuelo. Mientras la hembra parda salpica sus huevos hacia la orilla, él monta guardia en el aire.
     de: Kaum ein Tier ist so pink wie dieses Männchen. Es fliegt Teiche, Gräben und sogar Viehtränken ab und fängt Insekten im Flug. Während das braune Weibchen seine Eier ans Ufer spritzt, hält es in der Luft Wache.
   look: dragonfly with rosy pink abdomen, violet thorax and clear wings; females orange-brown
+
+Orthetrum:
+  size: [33, 65]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Orthetrum albistylum:
+  name:
+    fr: Orthétrum à stylets blancs
+    de: Östlicher Blaupfeil
+  colours: [blue, white, black]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  danger: harmless
+  look: pale blue-white dragonfly with black tail end and white appendages; females yellow with black curves
 
 Orthetrum brunneum:
   name:
@@ -523,6 +866,21 @@ Orthetrum cancellatum:
     de: Er sonnt sich auf kahlen Wegen und Steinen am See und landet oft gleich wieder vor dir. Das blaue Männchen schießt wie ein Pfeil übers Wasser. Er frisst Fliegen und sogar Grashüpfer und Kleinlibellen.
   look: powder-blue dragonfly with black tail tip on bare ground; females yellow with black ladder pattern
 
+Orthetrum chrysis:
+  size: [41, 48]
+  colours: [red, brown]
+  regions: [southern-asia]
+  danger: harmless
+  look: dragonfly with bright red abdomen, dark brown thorax, red face and dark grey eyes
+
+Orthetrum chrysostigma:
+  name:
+    de: Rahmstreif-Blaupfeil
+  colours: [blue, brown]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  danger: harmless
+  look: powder-blue dragonfly with a waisted abdomen; females brown with one white thorax stripe
+
 Orthetrum coerulescens:
   name:
     en: Keeled Skimmer
@@ -549,6 +907,24 @@ Orthetrum glaucum:
     de: In den Hügeln des tropischen Asiens sitzt diese blaue Libelle oft mitten auf dem Wanderweg. Sie fängt kleine Insekten an Bächen und Gräben. Ihren Larven genügt schon ein Rinnsal am Straßenrand.
   look: dragonfly with dark blue thorax, pale blue abdomen, dark tip and blue-green eyes
 
+Orthetrum julia:
+  colours: [blue, black, green]
+  regions: [sub-saharan-africa]
+  danger: harmless
+  look: slim dragonfly with blue abdomen, dark greenish or blue thorax and blue-green eyes
+
+Orthetrum luzonicum:
+  colours: [blue]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: slender pale blue dragonfly with blue-green eyes and pale face; females yellow-brown
+
+Orthetrum pruinosum:
+  colours: [red, purple, black]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: dragonfly with a crimson-pink abdomen and dark powdery purple-grey thorax
+
 Orthetrum sabina:
   name:
     de: Schlanker Blaupfeil
@@ -561,6 +937,21 @@ Orthetrum sabina:
     es: Rayada como un tigre verde, acecha en la hierba junto a charcas y campos. Se abalanza sobre mariposas y otras libélulas, y hasta se come a las de su especie.
     de: Gestreift wie ein grüner Tiger lauert er im Gras an Teichen und Feldern. Er stürzt sich auf Falter und andere Libellen und frisst sogar Artgenossen.
   look: green tiger-striped dragonfly with a thin black and white abdomen swollen at the base
+
+Orthetrum testaceum:
+  name:
+    en: Orange Skimmer
+  colours: [red, orange]
+  regions: [southern-asia]
+  danger: harmless
+  look: dragonfly with scarlet abdomen, orange-brown thorax, pale brown eyes and amber hindwing bases
+
+Orthetrum triangulare:
+  size: [44, 51]
+  colours: [black, blue]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: robust dragonfly with velvet black thorax, pale blue abdomen and a black tip
 
 Orthetrum villosovittatum:
   size: [40, 48]
@@ -584,6 +975,22 @@ Pachydiplax longipennis:
     es: Desde la punta de un tallo junto al estanque se lanza sobre las mosquitas y casi nunca falla. En días de calor se pone de cabeza, con la cola hacia el sol, para mantenerse fresca.
     de: Von einer Halmspitze am Teich stürzt sie sich auf Mücken und verfehlt sie fast nie. An heißen Tagen macht sie Handstand und zeigt mit dem Hinterleib zur Sonne, um kühl zu bleiben.
   look: powder-blue dragonfly with green eyes, white face and striped thorax; females dark with yellow dashes
+
+Palpopleura:
+  size: [21, 31]
+  regions: [sub-saharan-africa, southern-asia]
+
+Palpopleura lucia:
+  colours: [black, blue]
+  regions: [sub-saharan-africa]
+  danger: harmless
+  look: small stubby dragonfly with a pale blue abdomen and mostly black wings with clear tips
+
+Paltothemis lineatipes:
+  colours: [red, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: rusty red dragonfly with intricate black markings and red wing bases, flat on rocks
 
 Pantala flavescens:
   name:
@@ -612,6 +1019,17 @@ Pantala hymenaea:
     de: Fast den ganzen Tag ist sie in der Luft und frisst aus Schwärmen winziger Insekten. Sie reist weit, um Regentümpel und sogar Brunnen zu finden. Ihre Larven wachsen in wenigen Wochen heran, bevor das Wasser verdunstet.
   look: mottled brown dragonfly with reddish face and a round dark spot at each hindwing base
 
+Perithemis:
+  size: [19, 29]
+  colours: [orange, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Perithemis intensa:
+  colours: [orange]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  look: tiny stubby dragonfly with bright orange wings and an almost unmarked orange body
+
 Perithemis tenera:
   colours: [orange, brown]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -622,6 +1040,13 @@ Perithemis tenera:
     es: Esta libélula diminuta finge ser una avispa moviendo las alas y el cuerpo anillado, pero no tiene aguijón. Come mosquitas cerca de los estanques. El macho, de alas ámbar, elige un buen sitio para los huevos y guía hasta él a una hembra.
     de: Diese winzige Libelle wippt mit Flügeln und geringeltem Körper wie eine Wespe, hat aber keinen Stachel. Sie frisst Mücken an Teichen. Das Männchen mit den Bernsteinflügeln sucht einen Platz für die Eier aus und führt ein Weibchen hin.
   look: tiny stubby dragonfly with solid amber wings; females with brown-blotched wings
+
+Planiplax:
+  regions: [eastern-north-america, central-america, south-america]
+
+Plathemis:
+  size: [40, 51]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Plathemis lydia:
   name:
@@ -635,6 +1060,71 @@ Plathemis lydia:
     es: El macho levanta su cuerpo blanco como una bandera para alejar a los rivales de su rincón del estanque. La hembra es parda, con alas manchadas. Entre una cacería de moscas y otra, ambos se posan en senderos y troncos.
     de: Das Männchen hebt seinen kreideweißen Hinterleib wie eine Flagge, um Rivalen von seinem Teichstück fernzuhalten. Das braune Weibchen hat gefleckte Flügel. Zwischen ihren Fliegenjagden sitzen beide gern auf Wegen und Stämmen.
   look: stout dragonfly with chalk-white abdomen and broad black wing bands; females brown with spotted wings
+
+Potamarcha congener:
+  colours: [blue, yellow, black]
+  regions: [southern-asia, australia]
+  danger: harmless
+  look: dragonfly with powdery blue-grey thorax and abdomen base, rear half streaked yellow-orange
+
+Pseudoleon superbus:
+  size: [34, 45]
+  colours: [black, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: dark dragonfly with lacy black-patterned wings and striped eyes, on a rock
+
+Pseudothemis:
+  size: [36, 50]
+  colours: [black, white]
+  regions: [northern-asia, southern-asia]
+
+Pseudothemis zonata:
+  colours: [black, white, yellow]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: black dragonfly with a broad white or yellow belt at the abdomen base
+
+Raphismia:
+  regions: [southern-asia, australia]
+
+Rhodothemis:
+  size: [38, 45]
+  colours: [red]
+  regions: [southern-asia, australia]
+
+Rhyothemis:
+  size: [23, 42]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Rhyothemis graphiptera:
+  size: [30, 37]
+  colours: [brown, yellow]
+  regions: [australia]
+  danger: harmless
+  look: dark dragonfly with broad amber wings crossed by brown bands and blotches
+
+Rhyothemis phyllis:
+  size: [33, 41]
+  colours: [black, yellow]
+  regions: [southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: dark dragonfly with black and yellow bars at the broad hindwing bases and dark wingtips
+
+Rhyothemis variegata:
+  colours: [yellow, black]
+  regions: [southern-asia]
+  danger: harmless
+  look: dark dragonfly with broad butterfly-like wings boldly patterned in yellow and black
+
+Selysiothemis:
+  size: [30, 38]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+
+Sympetrum:
+  size: [26, 48]
+  colours: [red, brown, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Sympetrum ambiguum:
   colours: [red, blue, grey]
@@ -658,6 +1148,14 @@ Sympetrum corruptum:
     de: Diese große Wanderin taucht an Stränden, in Wüsten und auf Bergpfaden auf und jagt vom Boden aus kleine Fliegen. Im Herbst ziehen manchmal Tausende an der Pazifikküste nach Süden.
   look: dragonfly with red and grey patterned abdomen, white side spots and two yellow thorax dots
 
+Sympetrum costiferum:
+  name:
+    fr: Sympétrum rubigineux
+  colours: [red, yellow, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: dull red or golden dragonfly with a saffron stripe along the front of each wing
+
 Sympetrum danae:
   name:
     fr: Sympétrum noir
@@ -670,6 +1168,13 @@ Sympetrum danae:
     es: Casi todos sus primos son rojos, pero este pequeño macho se vuelve negro como el carbón. El color oscuro absorbe el sol en las frías turberas. Revolotea tras las mosquitas desde finales del verano hasta el otoño.
     de: Ihre Verwandten sind meist rot, doch dieses kleine Männchen wird kohlschwarz. Die dunkle Farbe saugt im kühlen Moor die Sonnenwärme auf. Vom Spätsommer bis in den Herbst flitzt es Mücken nach.
   look: small black dragonfly with waisted abdomen and black legs; females yellow with black thorax triangle
+
+Sympetrum depressiusculum:
+  name:
+    en: Spotted Darter
+    fr: Sympétrum déprimé
+    de: Sumpf-Heidelibelle
+  regions: [europe, northern-asia]
 
 Sympetrum flaveolum:
   name:
@@ -710,6 +1215,21 @@ Sympetrum illotum:
     de: Rot wie ein Kardinalvogel sitzt das Männchen mit vorgezogenen Flügeln auf einem Zweig über dem Teich. Es startet nur, um ein Insekt zu packen oder Rivalen zu verjagen. Achte auf zwei weiße Punkte an jeder Brustseite.
   look: stout brilliant red dragonfly with two white thorax spots and dark streaks at wing bases
 
+Sympetrum internum:
+  colours: [red, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: small red dragonfly with cherry-red face, reddish wing veins and black side triangles
+
+Sympetrum meridionale:
+  name:
+    fr: Sympétrum méridional
+    de: Südliche Heidelibelle
+  colours: [orange, red, yellow]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: pale red or sandy dragonfly with nearly unmarked thorax and mostly yellow legs
+
 Sympetrum obtrusum:
   name:
     fr: Sympétrum éclaireur
@@ -733,6 +1253,15 @@ Sympetrum pallipes:
     es: Las rayas claras del tórax la distinguen de otras libélulas rojas del oeste de Norteamérica. Caza mosquitas desde los arbustos a finales del verano. Las parejas esparcen los huevos sobre hierba que se inundará en primavera.
     de: Helle Bruststreifen unterscheiden sie von anderen roten Libellen im Westen Nordamerikas. Im Spätsommer jagt sie von Büschen aus Mücken. Die Paare streuen ihre Eier über Gras, das im Frühling überflutet wird.
   look: red dragonfly with a pale face and whitish stripes on the brown thorax
+
+Sympetrum pedemontanum:
+  name:
+    fr: Sympétrum du Piémont
+    de: Gebänderte Heidelibelle
+  colours: [red, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: small red or ochre dragonfly with a brown band near the tip of each wing
 
 Sympetrum sanguineum:
   name:
@@ -797,6 +1326,24 @@ Sympetrum vulgatum:
     de: Eine schwarze Linie hängt wie ein Schnurrbart an beiden Seiten ihres Gesichts herab. Im Spätsommer sonnt sie sich auf Steinen und Bänken am Teich und jagt kleine Fliegen. Ihre Eier ruhen den ganzen Winter.
   look: red or ochre dragonfly with brown thorax, yellow-striped legs and black line beside the eyes
 
+Tetrathemis:
+  size: [23, 32]
+  regions: [sub-saharan-africa, southern-asia]
+
+Tholymis:
+  size: [42, 53]
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
+Tholymis tillarga:
+  colours: [red, orange, white]
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  look: orange-red dragonfly with a brown and a milky white patch on each hindwing
+
+Tramea:
+  size: [41, 58]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
 Tramea carolina:
   colours: [red, brown, black]
   regions: [eastern-north-america]
@@ -831,6 +1378,10 @@ Tramea onusta:
     es: 'Planea sobre estanques y campos con sus anchas alas manchadas de rojo, y come en vuelo. La puesta parece un número de trapecio: el macho suelta a la hembra, ella toca el agua y él la vuelve a sujetar.'
     de: 'Auf breiten, rot gefleckten Flügeln segelt sie über Teiche und Felder und frisst unterwegs. Die Eiablage gleicht einer Trapeznummer: Das Männchen lässt das Weibchen los, es tippt aufs Wasser und wird wieder aufgefangen.'
   look: red dragonfly with large red-brown hindwing saddles containing a clear window
+
+Trithemis:
+  size: [30, 44]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Trithemis annulata:
   name:
@@ -882,3 +1433,42 @@ Trithemis festiva:
     es: El macho, azul tinta, se adueña de una roca en medio del arroyo. Desde ella persigue mosquitas y a cualquier rival que se acerque. La hembra, amarillenta, se queda lejos del agua hasta la hora de poner.
     de: Das tintenblaue Männchen besetzt einen Felsen mitten im Bach. Von dort jagt es kleine Fliegen und jeden Rivalen. Das gelbbraune Weibchen bleibt dem Wasser fern, bis es Eier legen will.
   look: dark indigo dragonfly with orange abdominal streaks and dark hindwing bases, on stream rocks
+
+Trithemis kirbyi:
+  name:
+    fr: Trithémis ambré
+  colours: [red, orange]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  danger: harmless
+  look: bright orange-red dragonfly with large orange patches on all wing bases, on rocks
+
+Trithemis pallidinervis:
+  colours: [brown, yellow, black]
+  regions: [north-africa-middle-east, southern-asia]
+  danger: harmless
+  look: yellow-brown and black dragonfly with very long legs and raised wings on a stem tip
+
+Tyriobapta:
+  regions: [southern-asia]
+
+Uracis:
+  size: [30, 42]
+  regions: [central-america, south-america]
+
+Urothemis:
+  size: [38, 46]
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
+
+Urothemis signata:
+  colours: [red]
+  regions: [southern-asia]
+  danger: harmless
+  look: red dragonfly with dark hindwing bases and two small black spots atop the tail
+
+Zygonyx:
+  size: [50, 62]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+
+Zyxomma:
+  size: [42, 55]
+  regions: [southern-asia, australia]

@@ -10,7 +10,7 @@ Macromiidae:
     fr: une macromie
     es: una libélula patrullera
     de: ein Flussherrscher
-  size: [55, 91]
+  size: [55, 92]
   colours: [black, yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america, northern-asia, southern-asia]
   danger: mild
@@ -33,6 +33,14 @@ Didymops transversa:
   regions: [eastern-north-america]
   danger: mild
   look: long-legged brown dragonfly with one white thorax stripe and a pale-banded slightly clubbed abdomen
+
+Epophthalmia:
+  size: [76, 92]
+  regions: [northern-asia, southern-asia]
+
+Macromia:
+  size: [65, 91]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Macromia illinoiensis:
   name:

@@ -10,7 +10,7 @@ Petaluridae:
     fr: une libellule géante des marais
     es: una libélula de cola de pétalo
     de: eine urtümliche Riesenlibelle
-  size: [54, 105]
+  size: [53, 110]
   colours: [black, yellow, grey]
   regions: [western-north-america, eastern-north-america, australia, new-zealand-pacific]
   danger: mild
@@ -26,8 +26,22 @@ Petaluridae:
     de: Diese Libellenfamilie ist so alt wie die Dinosaurier. Die Tiere sonnen sich an Stämmen und Felsen nahe sumpfigen Quellen und jagen große Insekten. Ihre Larven leben jahrelang in nassen Erdröhren oder unter feuchtem Laub.
   look: very large dark dragonfly with separated eyes and very long wing spots, on a trunk
 
+Petalura:
+  size: [85, 110]
+  regions: [australia]
+
 Tachopteryx thoreyi:
   colours: [grey, black]
   regions: [eastern-north-america]
   danger: mild
   look: large grey and black dragonfly with separated dark eyes, flat against a tree trunk
+
+Tanypteryx:
+  size: [53, 60]
+  colours: [black, yellow]
+  regions: [western-north-america]
+
+Uropetala:
+  size: [77, 90]
+  colours: [black, yellow]
+  regions: [new-zealand-pacific]

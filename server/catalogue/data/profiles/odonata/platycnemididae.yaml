@@ -21,6 +21,20 @@ Platycnemididae:
     de: Diese breitköpfigen Libellen jagen winzige Insekten zwischen den Pflanzen an Bächen und Flüssen. Manche sind fadendünn. Bei anderen zeigen die Männchen im Flug ihre flachen Beine, die kleinen Federn ähneln.
   look: slender damselfly with a very wide head, often with pale flattened bristly legs
 
+Allocnemis:
+  regions: [sub-saharan-africa]
+
+Calicnemia:
+  regions: [southern-asia]
+
+Coeliccia:
+  size: [40, 52]
+  regions: [northern-asia, southern-asia]
+
+Copera:
+  size: [33, 42]
+  regions: [southern-asia]
+
 Copera marginipes:
   size: [34, 40]
   colours: [black, yellow]
@@ -28,12 +42,30 @@ Copera marginipes:
   danger: harmless
   look: black damselfly with yellow thorax markings, yellow-orange legs and a white tail tip
 
+Disparoneura:
+  regions: [southern-asia]
+
+Elattoneura:
+  size: [30, 38]
+  regions: [sub-saharan-africa]
+
+Nososticta:
+  size: [30, 42]
+  regions: [southern-asia, australia]
+
 Nososticta solida:
   size: [33, 38]
   colours: [orange, black]
   regions: [australia]
   danger: harmless
   look: thread-thin black damselfly with an orange-patterned thorax and yellow-tinted wing bases
+
+Onychargia:
+  regions: [southern-asia]
+
+Platycnemis:
+  size: [32, 40]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Platycnemis pennipes:
   name:
@@ -47,3 +79,7 @@ Platycnemis pennipes:
     es: Sus patas blancas son planas y con flecos, como plumitas. El macho las deja colgar mientras vuela en zigzag. Búscalo cazando mosquitas en la hierba alta junto a ríos lentos y canales.
     de: Ihre weißen Beine sind flach und gefranst wie winzige Federn. Das Männchen lässt sie im hüpfenden Zickzackflug baumeln. Du findest sie auf Fliegenjagd im hohen Gras an ruhigen Flüssen und Kanälen.
   look: pale blue or cream damselfly with a wide head and flattened white bristly legs
+
+Prodasineura:
+  size: [32, 42]
+  regions: [southern-asia]

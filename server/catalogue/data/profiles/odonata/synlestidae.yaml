@@ -20,3 +20,13 @@ Synlestidae:
     es: Estos caballitos largos y brillantes se cuelgan de las plantas sobre arroyos frescos, casi siempre con las alas abiertas, y atrapan mosquitas. Algunos machos africanos llevan bandas negras y blancas en las alas.
     de: Diese langen, glänzenden Libellen hängen meist mit offenen Flügeln an Pflanzen über kühlen Bächen und fangen kleine Fliegen. Manche afrikanischen Männchen tragen schwarze und weiße Flügelbinden.
   look: long metallic green or bronze damselfly hanging over a stream with wings spread
+
+Chlorolestes:
+  size: [38, 66]
+  regions: [sub-saharan-africa]
+
+Episynlestes:
+  regions: [australia]
+
+Synlestes:
+  regions: [australia]

@@ -10,10 +10,10 @@ Acrididae:
     fr: un criquet
     es: un saltamontes
     de: eine Feldheuschrecke
-  size: [10, 90]
+  size: [9, 90]
   colours: [brown, green]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
-  danger: harmless
+  danger: mild
   dangerNote:
     en: It cannot sting, but may spit brown juice if held, and big ones kick with spiny legs or nip. Wash your hands afterwards.
     fr: Il ne pique pas, mais peut cracher un jus brun si tu le tiens, et les gros griffent ou mordillent. Lave-toi les mains ensuite.
@@ -27,15 +27,692 @@ Acrididae:
   look: brown or green grasshopper with short antennae, a saddle-shaped back and thick hind thighs
   larvaLook: tiny big-headed green or brown grasshopper nymph with short wing buds instead of wings
 
+Abisares:
+  regions: [sub-saharan-africa]
+
+Abracris flavolineata:
+  size: [18, 30]
+  colours: [brown, yellow]
+  regions: [central-america, south-america]
+  danger: harmless
+  look: small brown grasshopper with bulging eyes and a pale yellow line along the hind thigh
+
+Acanthacris:
+  phrase:
+    en: a garden locust
+    fr: un grand criquet africain
+    es: una langosta africana de jardín
+    de: eine afrikanische Gartenheuschrecke
+  size: [50, 80]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  danger: mild
+  dangerNote:
+    en: A kick from its spiny back legs can break the skin. Do not pick it up, and wash any scratch.
+    fr: Une ruade de ses pattes épineuses peut entailler la peau. Ne le prends pas, et lave toute égratignure.
+    es: Una patada de sus patas espinosas puede cortar la piel. No la agarres, y lava el arañazo.
+    de: Ein Tritt ihrer dornigen Hinterbeine kann die Haut ritzen. Nimm sie nicht in die Hand und wasch einen Kratzer aus.
+
+Acanthacris ruficornis:
+  size: [50, 80]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  danger: mild
+  look: large brown grasshopper with a pale back stripe, blotched wings and heavily spined shins
+
+Achurum:
+  size: [24, 42]
+  regions: [eastern-north-america]
+
+Acrida cinerea:
+  size: [40, 85]
+  colours: [green, brown]
+  regions: [northern-asia, southern-asia]
+  danger: harmless
+  look: very long green or tan grasshopper with a tall pointed head and stilt-like hind legs
+
+Acrida conica:
+  size: [40, 80]
+  colours: [green, brown]
+  regions: [australia]
+  danger: harmless
+  look: very long green or striped brown grasshopper with a pointed head and thin legs
+
+Acrida ungarica:
+  name:
+    fr: Truxale méditerranéenne
+    de: Gewöhnliche Nasenschrecke
+  size: [30, 70]
+  colours: [green, brown]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: stick-thin green or straw grasshopper with a long conical head and flat antennae
+
+Acrolophitus:
+  size: [25, 50]
+  colours: [green]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Acrotylus:
+  size: [12, 26]
+  colours: [brown, grey]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+
+Aeropedellus:
+  regions: [western-north-america, eastern-north-america]
+
+Ageneotettix:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Aidemona azteca:
+  size: [14, 24]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: small grey-brown grasshopper with black-patched thighs; nymphs black with yellow and red marks
+
+Aiolopus:
+  size: [15, 32]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+
+Aiolopus strepens:
+  name:
+    fr: Aïolope automnale
+    de: Braune Strandschrecke
+  size: [18, 31]
+  colours: [brown, green]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: stocky brown or green grasshopper with pale wing bands, thick thighs and red hind shins
+
+Amblytropidia:
+  size: [19, 35]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Amphitornus:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Anacridium:
+  phrase:
+    en: a tree locust
+    fr: un criquet arboricole
+    es: una langosta de los árboles
+    de: eine Baumheuschrecke
+  size: [32, 85]
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  danger: mild
+  dangerNote:
+    en: It cannot sting, but it may scratch with its spiny legs if you grab it. Wash any scratch.
+    fr: Il n'a pas de dard, mais peut griffer avec ses pattes épineuses si tu le saisis. Lave toute égratignure.
+    es: No pica, pero puede arañar con sus patas espinosas si la agarras. Lava el arañazo.
+    de: Sie kann nicht stechen, aber mit den Dornenbeinen kratzen, wenn du sie packst. Wasch einen Kratzer aus.
+
+Anacridium aegyptium:
+  name:
+    fr: Criquet égyptien
+    es: Langosta egipcia
+    de: Ägyptische Wanderheuschrecke
+  size: [32, 70]
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: mild
+  behaviour:
+    en: 'Look at its eyes: they are striped like pyjamas! This giant lives alone in Mediterranean bushes and gardens, eating leaves, and does not form swarms. It survives the winter and sunbathes on walls on mild days.'
+    fr: 'Regarde ses yeux : ils sont rayés comme un pyjama ! Ce géant vit seul dans les buissons et les jardins méditerranéens, mange des feuilles et ne forme pas d''essaims. Il passe l''hiver et se chauffe sur les murs par temps doux.'
+    es: 'Mira sus ojos: ¡tienen rayas como un pijama! Esta gigante vive sola en arbustos y jardines mediterráneos, come hojas y no forma enjambres. Sobrevive al invierno y toma el sol en los muros en días templados.'
+    de: 'Schau dir ihre Augen an: Sie sind gestreift wie ein Schlafanzug! Diese Riesin lebt einzeln in Büschen und Gärten am Mittelmeer, frisst Blätter und bildet keine Schwärme. An milden Wintertagen sonnt sie sich an Mauern.'
+  look: very large grey-brown grasshopper with vertically striped eyes and an orange-ridged back
+  larvaLook: stout bright green or orange grasshopper nymph with striped eyes and small wing pads
+
+Anapodisma:
+  regions: [northern-asia]
+
+Anconia:
+  regions: [western-north-america, central-america]
+
+Angaracris:
+  regions: [northern-asia]
+
+Apalacris:
+  regions: [southern-asia]
+
+Aptenopedes:
+  regions: [eastern-north-america]
+
+Arcyptera:
+  size: [20, 42]
+  regions: [europe, northern-asia]
+
+Arphia:
+  size: [20, 45]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Aulocara:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Austracris guttulosa:
+  size: [50, 80]
+  colours: [brown]
+  regions: [australia]
+  danger: mild
+  dangerNote:
+    en: The large spines on its back legs can prick if you hold it. Wash any scratch.
+    fr: Les grandes épines de ses pattes arrière peuvent piquer si tu le tiens. Lave toute égratignure.
+    es: Las grandes espinas de sus patas traseras pueden pinchar si la sujetas. Lava el arañazo.
+    de: Die großen Dornen an ihren Hinterbeinen können piksen, wenn du sie festhältst. Wasch einen Kratzer aus.
+
+Baeacris:
+  regions: [south-america]
+
+Barytettix:
+  regions: [western-north-america, central-america]
+
+Bohemanella:
+  regions: [western-north-america, europe, northern-asia]
+
+Booneacris:
+  regions: [eastern-north-america]
+
+Boopedon:
+  size: [22, 50]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Bootettix:
+  regions: [western-north-america, central-america]
+
+Brachaspis:
+  regions: [new-zealand-pacific]
+
+Bradynotes:
+  regions: [western-north-america]
+
+Calliptamus:
+  size: [12, 38]
+  colours: [brown, grey]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Calliptamus italicus:
+  name:
+    fr: Caloptène italien
+    es: Langosta italiana
+    de: Italienische Schönschrecke
+  size: [15, 34]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Camnula pellucida:
+  name:
+    fr: Criquet pellucide
+  size: [19, 30]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: tan grasshopper with dark wing blotches and two pale lines meeting along the back
+
+Campylacantha:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Ceracris:
+  size: [18, 38]
+  regions: [northern-asia, southern-asia]
+
+Chimarocephala pacifica:
+  size: [16, 28]
+  colours: [brown, green, grey]
+  regions: [western-north-america]
+  danger: harmless
+  look: small rough mottled brown or green grasshopper with a ridged back and short antennae
+
+Chloealtis:
+  regions: [western-north-america, eastern-north-america]
+
+Chondracris rosea:
+  size: [50, 85]
+  colours: [green]
+  regions: [northern-asia, southern-asia]
+  danger: mild
+  dangerNote:
+    en: This big grasshopper kicks with sharply spined legs if held. Wash any scratch.
+    fr: Si tu le tiens, ce gros criquet rue avec ses pattes aux épines pointues. Lave toute égratignure.
+    es: Si lo sujetas, este gran saltamontes patea con sus patas de espinas afiladas. Lava el arañazo.
+    de: Festgehalten tritt diese große Heuschrecke mit spitz bedornten Beinen. Wasch einen Kratzer aus.
+
 Chorthippus:
   phrase:
     en: a grasshopper
     fr: un criquet
     es: un saltamontes
     de: ein Grashüpfer
-  size: [12, 27]
+  size: [12, 26]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
+
+Chorthippus albomarginatus:
+  name:
+    fr: Criquet marginé
+    de: Weißrandiger Grashüpfer
+  size: [13, 21]
+  regions: [europe, northern-asia]
+
+Chorthippus biguttulus:
+  name:
+    fr: Criquet mélodieux
+  size: [13, 22]
+  regions: [europe, northern-asia]
+
+Chorthippus brunneus:
+  name:
+    fr: Criquet duettiste
+  size: [14, 25]
+  colours: [brown, grey]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: It loves dry, short grass, which it eats, and warm walls for sunbathing. The male's song is one short buzz, repeated every few seconds. Two rivals take turns, as if they were having an argument.
+    fr: Il aime l'herbe rase et sèche, qu'il mange, et les murs chauds pour prendre le soleil. Le chant du mâle est un bref grésillement répété. Deux rivaux chantent à tour de rôle, comme s'ils se disputaient.
+    es: Le encantan la hierba corta y seca, que come, y los muros calientes para tomar el sol. El canto del macho es un zumbido breve que se repite. Dos rivales cantan por turnos, como si discutieran.
+    de: Er liebt kurzes, trockenes Gras zum Fressen und warme Mauern zum Sonnen. Das Lied des Männchens ist ein kurzes Schwirren alle paar Sekunden. Zwei Rivalen singen abwechselnd, als würden sie streiten.
+  look: mottled brown long-winged grasshopper with pinched back markings and often an orange abdomen tip
+
+Chorthippus dorsatus:
+  name:
+    fr: Criquet verte-échine
+    de: Wiesengrashüpfer
+  size: [14, 25]
+  regions: [europe, northern-asia]
+
+Chortoicetes terminifera:
+  size: [22, 42]
+  colours: [brown, green]
+  regions: [australia]
+  danger: harmless
+  behaviour:
+    en: After rain in the Australian outback, its young march across the land in dense bands, eating grass. The adults take off at dusk and can ride the wind for hundreds of kilometres in a single night.
+    fr: Après la pluie dans l'intérieur de l'Australie, ses jeunes avancent en bandes serrées en mangeant l'herbe. Les adultes décollent au crépuscule et peuvent parcourir des centaines de kilomètres en une nuit, portés par le vent.
+    es: Tras la lluvia en el interior de Australia, sus crías avanzan en bandas apretadas comiendo hierba. Los adultos despegan al anochecer y pueden recorrer cientos de kilómetros con el viento en una sola noche.
+    de: Nach Regen im australischen Outback marschieren ihre Jungen in dichten Trupps übers Land und fressen Gras. Die Erwachsenen starten in der Dämmerung und können mit dem Wind in einer Nacht Hunderte Kilometer zurücklegen.
+  look: slim brown or green locust with black-tipped clear hindwings and red hind shins
+
+Chortophaga australior:
+  size: [20, 34]
+  colours: [green, brown]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: green or brown grasshopper with a ridged back, blotched wings and barred thighs
+
+Chortophaga viridifasciata:
+  size: [22, 38]
+  colours: [green, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: While most grasshoppers pass the winter as eggs, this one does so half grown. That makes it one of the first to fly in spring, crackling over the grass that it eats. Females are often green and males brown.
+    fr: La plupart des criquets passent l'hiver dans l'œuf, mais celui-ci est déjà à moitié grand. Il est donc parmi les premiers à voler au printemps, en crépitant sur l'herbe qu'il mange. Les femelles sont souvent vertes et les mâles bruns.
+    es: Casi todos los saltamontes pasan el invierno como huevos, pero este lo hace a medio crecer. Por eso es de los primeros en volar en primavera, chasqueando sobre la hierba que come. Las hembras suelen ser verdes y los machos, pardos.
+    de: Die meisten Heuschrecken überwintern als Ei, diese aber halb erwachsen. Darum fliegt sie im Frühling als eine der Ersten knisternd über das Gras, das sie frisst. Die Weibchen sind oft grün, die Männchen braun.
+  look: green or brown grasshopper with a ridged back and brown-edged wings, in short grass
+
+Chrysochraon dispar:
+  name:
+    fr: Criquet des clairières
+    de: Große Goldschrecke
+  size: [16, 30]
+  colours: [green, brown]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: glossy green male with black knees, or larger short-winged bronze female with red under thighs
+
+Cibolacris:
+  regions: [western-north-america, central-america]
+
+Conozoa:
+  regions: [western-north-america]
+
+Coryphistes:
+  regions: [australia]
+
+Cryptobothrus:
+  regions: [australia]
+
+Cyrtacanthacris tatarica:
+  size: [40, 65]
+  colours: [brown, yellow]
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
+  danger: mild
+  dangerNote:
+    en: Its spiny back legs can scratch if you pick it up. Wash any scratch.
+    fr: Ses pattes arrière épineuses peuvent griffer si tu le prends. Lave toute égratignure.
+    es: Sus patas traseras espinosas pueden arañar si lo agarras. Lava el arañazo.
+    de: Ihre dornigen Hinterbeine können kratzen, wenn du sie hochnimmst. Wasch einen Kratzer aus.
+
+Dactylotum bicolor:
+  name:
+    es: Chapulín arcoíris
+  size: [20, 35]
+  colours: [black, red, yellow]
+  regions: [western-north-america, central-america]
+  danger: harmless
+  look: short-winged grasshopper boldly patterned in black, red-orange, yellow and blue-green
+
+Dendrotettix:
+  regions: [eastern-north-america]
+
+Dichromorpha viridis:
+  size: [15, 28]
+  colours: [green, brown]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: The small male is usually green on top with brown sides, while the much bigger female is all green or all brown. They eat grass on lawns and woodland edges. With such short wings, most can only hop.
+    fr: Le petit mâle a en général le dos vert et les flancs bruns ; la femelle, bien plus grosse, est toute verte ou toute brune. Ils mangent l'herbe des pelouses et des lisières. Avec leurs ailes courtes, la plupart ne peuvent que sauter.
+    es: El macho, pequeño, suele ser verde por arriba y pardo por los lados; la hembra, mucho mayor, es toda verde o toda parda. Comen hierba en céspedes y bordes del bosque. Con alas tan cortas, casi todos solo pueden saltar.
+    de: Das kleine Männchen ist meist oben grün und seitlich braun, das viel größere Weibchen ganz grün oder ganz braun. Sie fressen Gras auf Rasen und an Waldrändern. Mit den kurzen Flügeln können die meisten nur hüpfen.
+  look: slant-faced green or brown grasshopper with short wings, males green above with brown sides
+
+Dichroplus:
+  regions: [south-america]
+
+Dissosteira:
+  size: [25, 55]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america]
+
+Dissosteira carolina:
+  name:
+    fr: Criquet de Caroline
+  size: [32, 55]
+  colours: [brown, grey, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: On a dusty track it is invisible, until it leaps up on black wings edged with yellow, like a butterfly. It eats grass and weeds. Males show off by hovering in one spot with a soft crackle.
+    fr: Sur un chemin poussiéreux, il est invisible, jusqu'à ce qu'il s'envole comme un papillon sur ses ailes noires bordées de jaune. Il mange des herbes. Les mâles paradent en faisant du surplace avec un léger crépitement.
+    es: En un camino polvoriento es invisible, hasta que alza el vuelo como una mariposa con sus alas negras de borde amarillo. Come pastos y hierbas. Los machos presumen quedándose quietos en el aire con un suave chasquido.
+    de: Auf staubigen Wegen ist sie unsichtbar, bis sie wie ein Falter mit schwarzen, gelb gesäumten Flügeln auffliegt. Sie frisst Gras und Kräuter. Die Männchen werben, indem sie leise knisternd in der Luft stehen.
+  look: dusty tan or grey grasshopper on bare ground, hindwings black with a pale yellow border
+
+Dociostaurus:
+  size: [10, 38]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Dociostaurus maroccanus:
+  name:
+    fr: Criquet marocain
+    es: Langosta mediterránea
+    de: Marokkanische Wanderheuschrecke
+  size: [20, 38]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Encoptolophus:
+  size: [17, 32]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Encoptolophus costalis:
+  name:
+    en: Western Clouded Grasshopper
+
+Epipodisma:
+  regions: [europe]
+
+Eritettix:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Euchorthippus:
+  size: [14, 27]
+  colours: [brown, yellow]
+  regions: [europe]
+
+Euthystira brachyptera:
+  name:
+    fr: Criquet des genévriers
+    de: Kleine Goldschrecke
+  size: [13, 26]
+  colours: [green, yellow]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: shiny yellow-green grasshopper with short wings, females with tiny pink wing flaps
+
+Eyprepocnemis:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+
+Gastrimargus:
+  size: [25, 50]
+  regions: [australia]
+
+Gomphocerippus rufus:
+  name:
+    fr: Gomphocère roux
+  size: [14, 24]
+  colours: [brown]
+  regions: [europe, northern-asia]
+  danger: harmless
+  look: brown grasshopper with clubbed black antennae ending in white tips
+
+Gomphocerus:
+  size: [17, 25]
+  regions: [europe, northern-asia]
+
+Goniaea:
+  size: [25, 55]
+  colours: [brown]
+  regions: [australia]
+
+Gonista:
+  regions: [northern-asia, southern-asia]
+
+Hadrotettix:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Hesperotettix:
+  size: [16, 35]
+  colours: [green]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Hesperotettix viridis:
+  size: [16, 30]
+  colours: [green, white, orange]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: bright green grasshopper with thin white stripes and pink-orange bands above the knees
+
+Hippiscus:
+  size: [28, 53]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Jivarus:
+  regions: [south-america]
+
+Kosciuscola:
+  regions: [australia]
+
+Lactista:
+  size: [16, 32]
+  colours: [brown, grey]
+  regions: [western-north-america, central-america]
+
+Laplatacris:
+  regions: [south-america]
+
+Leprus:
+  regions: [western-north-america, central-america]
+
+Leptysma marginicollis:
+  size: [28, 40]
+  colours: [brown, green]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: toothpick-thin tan or green grasshopper with a pointed head and pale side stripe, hugging stems
+
+Ligurotettix:
+  regions: [western-north-america, central-america]
+
+Locusta migratoria:
+  name:
+    fr: Criquet migrateur
+    es: Langosta migratoria
+  size: [33, 60]
+  colours: [green, brown]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: It cannot sting, but it may kick or nip if you hold it. Wash your hands afterwards.
+    fr: Il n'a pas de dard, mais peut ruer ou mordiller si tu le tiens. Lave-toi les mains ensuite.
+    es: No tiene aguijón, pero puede patear o morder si la sujetas. Lávate las manos después.
+    de: Sie kann nicht stechen, aber treten oder zwicken, wenn du sie festhältst. Wasch dir danach die Hände.
+  behaviour:
+    en: Alone, it is a quiet green or brown grass eater. When many are crowded together, their young change colour and start to march. As adults they fly in huge swarms that can eat whole fields.
+    fr: Seul, c'est un paisible mangeur d'herbe vert ou brun. Quand ils sont très nombreux, les jeunes changent de couleur et se mettent en marche. Adultes, ils volent en immenses essaims capables de dévorer des champs entiers.
+    es: Sola, es una tranquila comedora de hierba, verde o parda. Cuando se juntan muchas, las crías cambian de color y se ponen en marcha. De adultas vuelan en enormes enjambres que pueden devorar campos enteros.
+    de: Allein ist sie eine ruhige grüne oder braune Grasfresserin. Wird es eng, wechseln die Jungen die Farbe und marschieren los. Erwachsen fliegen sie in riesigen Schwärmen, die ganze Felder kahl fressen können.
+  look: large green or brown grasshopper with an arched back, long mottled wings and dark jaws
+  larvaLook: orange and black or green locust hopper with a large head and short wing pads
+
+Machaerocera:
+  regions: [western-north-america, central-america]
+
+Macrotona:
+  size: [15, 32]
+  colours: [brown]
+  regions: [australia]
+
+Mecostethus:
+  size: [17, 32]
+  regions: [europe, northern-asia]
+
+Melanoplus:
+  size: [15, 50]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Melanoplus bivittatus:
+  name:
+    fr: Criquet birayé
+  size: [28, 50]
+  colours: [green, yellow, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: mild
+  behaviour:
+    en: Two pale stripes run from its eyes and meet on its wings in a long V. It eats all sorts of weeds and garden plants. In the evening it climbs a tall stem to sleep, and sunbathes there at dawn.
+    fr: Deux rayures pâles partent de ses yeux et se rejoignent en V sur ses ailes. Il mange toutes sortes d'herbes et de plantes du jardin. Le soir, il grimpe dormir sur une haute tige, où il prend le soleil du matin.
+    es: Dos rayas claras salen de sus ojos y se juntan en las alas formando una V. Come todo tipo de hierbas y plantas de huerto. Al atardecer trepa a un tallo alto para dormir, y allí toma el sol al amanecer.
+    de: Zwei helle Streifen beginnen an ihren Augen und treffen sich auf den Flügeln zu einem V. Sie frisst allerlei Kräuter und Gartenpflanzen. Abends klettert sie zum Schlafen auf einen hohen Stängel und sonnt sich dort am Morgen.
+  look: stout olive or brown grasshopper with two pale stripes from eyes to wingtips
+
+Melanoplus differentialis:
+  name:
+    fr: Criquet différentiel
+    es: Chapulín diferencial
+  size: [28, 50]
+  colours: [yellow, green, black]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: Black arrowheads line its big back legs like a fishbone pattern. It munches ragweed, sunflowers and crops in late summer. The female pushes her tail into the soil and buries her eggs in a case of foam.
+    fr: Des chevrons noirs ornent ses grosses cuisses, comme des arêtes de poisson. En fin d'été, il grignote ambroisies, tournesols et cultures. La femelle enfonce son corps dans le sol et y enterre ses œufs dans un étui de mousse.
+    es: Unas flechas negras adornan sus grandes muslos como una espina de pescado. A finales del verano mastica hierbas, girasoles y cultivos. La hembra hunde el abdomen en la tierra y entierra sus huevos en un estuche de espuma.
+    de: Schwarze Winkel zieren ihre dicken Hinterschenkel wie ein Fischgrätmuster. Im Spätsommer frisst sie Wildkräuter, Sonnenblumen und Feldfrüchte. Das Weibchen bohrt den Hinterleib in die Erde und vergräbt seine Eier in einer Schaumhülle.
+  look: large glossy olive-yellow grasshopper with black herringbone marks on its hind thighs
+
+Melanoplus femurrubrum:
+  name:
+    fr: Criquet à pattes rouges
+  size: [17, 30]
+  colours: [brown, green, red]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Walk through a North American meadow in late summer and these grasshoppers spray out ahead of you. They seem to wear red socks. They eat clover and weeds, and are a favourite meal of wild turkeys and other birds.
+    fr: Traverse un pré d'Amérique du Nord en fin d'été, et ces criquets jaillissent devant toi. On dirait qu'ils portent des chaussettes rouges. Ils mangent du trèfle et des herbes, et les dindons sauvages en raffolent, comme d'autres oiseaux.
+    es: Cruza un prado de Norteamérica a finales del verano y saltarán a montones delante de ti. Parecen llevar calcetines rojos. Comen trébol y hierbas, y son un manjar para los pavos silvestres y otras aves.
+    de: Gehst du im Spätsommer über eine Wiese in Nordamerika, spritzen diese Heuschrecken vor dir auseinander. Sie scheinen rote Strümpfe zu tragen. Sie fressen Klee und Kräuter und sind ein Leckerbissen für Truthühner und andere Vögel.
+  look: small olive-brown grasshopper with a yellow belly and bright red hind shins
+
+Melanoplus punctulatus:
+  size: [20, 40]
+  colours: [grey, black]
+  regions: [eastern-north-america]
+  danger: harmless
+  behaviour:
+    en: This grasshopper lives in trees, where its speckled grey coat looks just like lichen on bark. It nibbles pine needles and leaves. Instead of laying eggs in soil, the female tucks them into holes in dead wood.
+    fr: Ce criquet vit dans les arbres, où son habit gris moucheté imite le lichen de l'écorce. Il grignote des aiguilles de pin et des feuilles. Au lieu de pondre dans le sol, la femelle glisse ses œufs dans les trous du bois mort.
+    es: Este saltamontes vive en los árboles, donde su traje gris moteado parece liquen de la corteza. Mordisquea agujas de pino y hojas. En vez de poner los huevos en el suelo, la hembra los mete en agujeros de la madera muerta.
+    de: Diese Heuschrecke lebt auf Bäumen, wo ihr graues Sprenkelkleid wie Flechte auf der Rinde aussieht. Sie knabbert Kiefernnadeln und Blätter. Das Weibchen legt seine Eier nicht in die Erde, sondern in Löcher in totem Holz.
+  look: grey grasshopper peppered with dark spots, with banded thighs red inside, on bark
+
+Mermiria:
+  size: [28, 58]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Mermiria bivittata:
+  size: [28, 56]
+  colours: [brown, yellow, green]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: long slender slant-faced straw grasshopper with dark side stripes and sword-shaped antennae
+
+Metaleptea:
+  size: [25, 50]
+  regions: [eastern-north-america, central-america, south-america]
+
+Miramella:
+  size: [16, 30]
+  colours: [green, black]
+  regions: [europe]
+
+Myrmeleotettix maculatus:
+  name:
+    fr: Gomphocère tacheté
+  size: [11, 17]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Nadigella:
+  regions: [europe]
+
+Oedaleonotus:
+  regions: [western-north-america]
+
+Oedaleus:
+  size: [18, 45]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Oedipoda:
+  size: [15, 32]
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Oedipoda caerulescens:
+  name:
+    fr: Œdipode turquoise
+    es: Saltamontes de alas azules
+  size: [15, 28]
+  colours: [grey, brown, blue]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: A pebble seems to jump up, flash turquoise and vanish again. This grasshopper nibbles plants on dry, stony ground. As it grows, its colour slowly changes to match the soil where it lives.
+    fr: Un caillou semble bondir, lancer un éclair turquoise et disparaître. Ce criquet grignote les plantes des terrains secs et pierreux. En grandissant, il prend peu à peu la couleur du sol où il vit.
+    es: Parece que una piedrita salta, lanza un destello turquesa y desaparece. Este saltamontes mordisquea plantas en terrenos secos y pedregosos. Al crecer, va tomando el color del suelo donde vive.
+    de: Ein Steinchen scheint aufzuspringen, türkis zu blitzen und wieder zu verschwinden. Diese Heuschrecke knabbert Pflanzen auf trockenem, steinigem Boden. Beim Heranwachsen nimmt sie langsam die Farbe ihres Untergrunds an.
+  look: stone-coloured grasshopper with dark crossbands on bare ground, hindwings blue with a black band
+
+Oedipoda germanica:
+  name:
+    en: Red-winged Grasshopper
+    fr: Œdipode rouge
+    de: Rotflügelige Ödlandschrecke
+  size: [17, 30]
+  colours: [grey, brown, red]
+  regions: [europe, north-africa-middle-east]
+
+Ognevia:
+  regions: [northern-asia]
+
+Ommatolampis:
+  regions: [south-america]
 
 Omocestus:
   phrase:
@@ -47,6 +724,104 @@ Omocestus:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
 
+Omocestus rufipes:
+  name:
+    fr: Criquet noir-ébène
+  size: [12, 21]
+  colours: [brown, black, red]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  look: dark grasshopper with white-tipped mouthparts and a red abdomen tip; females green-backed
+
+Omocestus viridulus:
+  name:
+    fr: Criquet verdelet
+  size: [13, 24]
+  colours: [green, brown]
+  regions: [europe, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Its song ticks on and on, growing louder, like the wheel of a coasting bicycle. It eats grass in damp meadows and on hills. It is one of the first grasshoppers that you hear in summer.
+    fr: Son chant cliquette longtemps, de plus en plus fort, comme un vélo en roue libre. Il mange l'herbe des prés humides et des montagnes. C'est l'un des premiers criquets que tu entends en été.
+    es: Su canto es un tictac largo y cada vez más fuerte, como una bicicleta que rueda sin pedalear. Come hierba en prados húmedos y montes. Es de los primeros saltamontes que se oyen en verano.
+    de: Sein Lied tickt lange und wird immer lauter, wie ein Fahrrad im Leerlauf. Er frisst Gras auf feuchten Wiesen und im Bergland. Im Sommer ist er einer der ersten Grashüpfer, die du hörst.
+  look: green-backed grasshopper with curved pale lines behind the head and no red on the abdomen
+
+Orphulella:
+  size: [14, 28]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Oxya:
+  size: [18, 40]
+  colours: [green, brown]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Paracinema:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+
+Pardalophora:
+  size: [30, 55]
+  regions: [western-north-america, eastern-north-america]
+
+Paroxya:
+  size: [18, 42]
+  regions: [eastern-north-america]
+
+Patanga japonica:
+  size: [38, 60]
+  colours: [brown]
+  regions: [northern-asia, southern-asia]
+  danger: mild
+  dangerNote:
+    en: It may kick with its prickly back legs if held. Wash any scratch.
+    fr: Il peut ruer avec ses pattes arrière piquantes si tu le tiens. Lave toute égratignure.
+    es: Puede patear con sus patas traseras llenas de púas si lo sujetas. Lava el arañazo.
+    de: Festgehalten kann sie mit den stacheligen Hinterbeinen treten. Wasch einen Kratzer aus.
+
+Percassa:
+  regions: [australia]
+
+Pezotettix giornae:
+  name:
+    fr: Criquet pansu
+  size: [11, 18]
+  colours: [brown, grey]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  look: tiny stocky brown grasshopper with small oval wing flaps, resembling a nymph
+
+Phaulacridium marginale:
+  size: [9, 18]
+  colours: [brown, grey]
+  regions: [new-zealand-pacific]
+  danger: harmless
+  look: small brown grasshopper with tiny wing flaps and often two pale lines along the back
+
+Phaulacridium vittatum:
+  size: [10, 20]
+  colours: [brown, grey, orange]
+  regions: [australia]
+  danger: harmless
+  look: small brown usually short-winged grasshopper with orange thighs and often two white stripes
+
+Phlaeoba:
+  size: [18, 35]
+  colours: [brown]
+  regions: [northern-asia, southern-asia]
+
+Phoetaliotes:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Podisma:
+  size: [17, 30]
+  regions: [europe, northern-asia]
+
+Poecilotettix:
+  regions: [western-north-america, central-america]
+
+Prumnacris:
+  regions: [western-north-america]
+
 Pseudochorthippus:
   phrase:
     en: a meadow grasshopper
@@ -54,8 +829,172 @@ Pseudochorthippus:
     es: un saltamontes de prado
     de: ein Grashüpfer
   size: [12, 25]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   danger: harmless
+
+Pseudochorthippus curtipennis:
+  size: [12, 24]
+  colours: [green, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: small slant-faced green or tan grasshopper with black hind knees and shortish wings
+
+Pseudochorthippus parallelus:
+  name:
+    fr: Criquet des pâtures
+  size: [13, 23]
+  colours: [green, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: Its wings are usually too short for flying, so it hops through the meadow, eating grass. The male makes a short, scratchy song with his back legs. Now and then a bright pink one turns up!
+    fr: Ses ailes sont en général trop courtes pour voler, alors il saute dans le pré, dont il mange l'herbe. Le mâle gratte un petit chant avec ses pattes arrière. De temps en temps, on en trouve un tout rose !
+    es: Sus alas suelen ser demasiado cortas para volar, así que salta por el prado comiendo hierba. El macho rasca un canto breve con las patas traseras. ¡De vez en cuando aparece uno de color rosa!
+    de: Seine Flügel sind meist zu kurz zum Fliegen, also hüpft er durch die Wiese und frisst Gras. Das Männchen kratzt mit den Hinterbeinen ein kurzes Lied. Ab und zu taucht ein knallrosa Exemplar auf!
+  look: small green grasshopper with short wings and dark hind knees, in meadow grass
+
+Pseudopomala:
+  regions: [western-north-america, eastern-north-america]
+
+Pseudoxya:
+  regions: [southern-asia]
+
+Psinidia:
+  regions: [eastern-north-america]
+
+Psoloessa:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Psophus stridulus:
+  name:
+    fr: Œdipode stridulante
+    de: Rotflügelige Schnarrschrecke
+  size: [20, 38]
+  colours: [brown, black, red]
+  regions: [europe, northern-asia]
+
+Pycnostictus:
+  regions: [australia]
+
+Ramburiella:
+  regions: [europe, north-africa-middle-east]
+
+Ronderosia:
+  regions: [south-america]
+
+Schistocerca:
+  phrase:
+    en: a bird grasshopper
+    fr: un grand criquet voyageur
+    es: una langosta
+    de: eine große Wanderheuschrecke
+  size: [30, 85]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  danger: mild
+  dangerNote:
+    en: It has no sting, but its spiny back legs can scratch if you hold it. Wash any scratch.
+    fr: Il n'a pas de dard, mais ses pattes arrière épineuses peuvent griffer si tu le tiens. Lave toute égratignure.
+    es: No tiene aguijón, pero sus patas traseras espinosas pueden arañar si lo sujetas. Lava el arañazo.
+    de: Sie hat keinen Stachel, doch ihre dornigen Hinterbeine können kratzen, wenn du sie festhältst. Wasch einen Kratzer aus.
+
+Schistocerca americana:
+  size: [39, 68]
+  colours: [brown, orange, yellow]
+  regions: [eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: Startle this big grasshopper and it flies right up into a tree, like a bird. It eats grass, crops and orange leaves. Its young are green when they grow up alone, but orange and black in a crowd.
+    fr: Surpris, ce grand criquet s'envole jusque dans un arbre, comme un oiseau. Il mange de l'herbe, des cultures et des feuilles d'oranger. Ses petits sont verts s'ils grandissent seuls, mais orange et noir en groupe.
+    es: Si se asusta, este gran saltamontes vuela hasta un árbol, como un pájaro. Come hierba, cultivos y hojas de naranjo. Sus crías son verdes si crecen solas, pero naranjas y negras si crecen en grupo.
+    de: Aufgeschreckt fliegt diese große Heuschrecke wie ein Vogel hinauf in einen Baum. Sie frisst Gras, Feldfrüchte und Orangenblätter. Ihre Jungen sind grün, wenn sie allein aufwachsen, im Gedränge aber orange und schwarz.
+  look: large orange-brown grasshopper with a cream back stripe and dark-spotted long wings
+
+Schistocerca gregaria:
+  name:
+    fr: Criquet pèlerin
+    es: Langosta del desierto
+  size: [45, 75]
+  colours: [yellow, brown]
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
+  danger: mild
+  behaviour:
+    en: Usually it lives alone in the desert. After good rains it multiplies, changes colour and gathers in swarms of billions that strip fields bare. Each one eats about its own weight in plants every day.
+    fr: D'ordinaire, il vit seul dans le désert. Après de bonnes pluies, il se multiplie, change de couleur et forme des essaims de milliards d'insectes qui dévorent les champs. Chacun mange environ son poids de plantes par jour.
+    es: Normalmente vive sola en el desierto. Tras buenas lluvias se multiplica, cambia de color y forma enormes enjambres que arrasan los campos. Cada una come al día más o menos su peso en plantas.
+    de: Meist lebt sie allein in der Wüste. Nach viel Regen vermehrt sie sich, wechselt die Farbe und bildet Milliardenschwärme, die Felder kahl fressen. Jede frisst täglich etwa ihr eigenes Gewicht an Pflanzen.
+  look: large yellow, pink or sandy locust with striped eyes and long dark-spotted wings
+  larvaLook: yellow and black patterned locust hopper with striped eyes and short wing pads
+
+Schistocerca lineata:
+  size: [32, 62]
+  colours: [yellow, brown, green]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  look: large yellowish, tan or olive grasshopper with a pale back stripe and yellow-dotted thorax
+
+Schistocerca nitens:
+  size: [40, 70]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  danger: mild
+  behaviour:
+    en: It bursts out of a garden bush with such a whirr that you might take it for a small bird. It eats the leaves of many shrubs and trees. In Hawaii, a swarm once stripped a small island almost bare.
+    fr: Il jaillit d'un buisson avec un tel bruit d'ailes qu'on le prend pour un petit oiseau. Il mange les feuilles de nombreux arbres et arbustes. À Hawaï, un essaim a un jour dévoré presque toute la verdure d'une petite île.
+    es: Sale de un arbusto con tal zumbido que parece un pajarito. Come hojas de muchos arbustos y árboles. En Hawái, una plaga dejó una vez casi pelada una pequeña isla.
+    de: Sie schwirrt so laut aus dem Gartenbusch, dass du sie für einen kleinen Vogel halten könntest. Sie frisst Blätter vieler Sträucher und Bäume. Auf Hawaii fraß ein Schwarm einmal eine kleine Insel fast kahl.
+  look: large mottled grey-brown grasshopper with long wings and a pale stripe down the back
+  larvaLook: plump bright green or tan grasshopper nymph with striped eyes and short wing pads
+
+Schistocerca obscura:
+  size: [36, 65]
+  colours: [green, brown, yellow]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: mild
+  behaviour:
+    en: A yellow stripe runs down the back of this big olive grasshopper. It eats the leaves of shrubs at the edges of fields and woods. When you come near, it shuffles round to hide behind its stem.
+    fr: Une ligne jaune parcourt le dos de ce grand criquet olive. Il mange les feuilles des arbustes en lisière des champs et des bois. À ton approche, il tourne autour de sa tige pour se cacher derrière.
+    es: Una raya amarilla recorre el dorso de este gran saltamontes oliva. Come hojas de arbustos en los bordes de campos y bosques. Cuando alguien pasa, gira alrededor de su tallo para esconderse detrás.
+    de: Ein gelber Streifen läuft über den Rücken dieser großen olivgrünen Heuschrecke. Sie frisst an Sträuchern am Feld- und Waldrand. Kommt jemand näher, rutscht sie um ihren Stängel herum und versteckt sich dahinter.
+  look: large olive-green grasshopper with brown wings, a yellow back stripe and blackish hind shins
+
+Schizobothrus:
+  regions: [australia]
+
+Scotussa:
+  regions: [south-america]
+
+Shirakiacris:
+  regions: [northern-asia, southern-asia]
+
+Spathosternum:
+  regions: [southern-asia]
+
+Spharagemon:
+  size: [22, 42]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america]
+
+Sphingonotus:
+  size: [14, 35]
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+
+Sphingonotus caerulans:
+  name:
+    en: Slender Blue-winged Grasshopper
+    fr: Œdipode aigue-marine
+    de: Blauflügelige Sandschrecke
+  size: [14, 31]
+  colours: [grey, blue]
+  regions: [europe, north-africa-middle-east]
+
+Stauroderus:
+  size: [18, 29]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Stenacris:
+  regions: [eastern-north-america, central-america]
 
 Stenobothrus:
   phrase:
@@ -64,5 +1003,148 @@ Stenobothrus:
     es: un saltamontes
     de: ein Grashüpfer
   size: [11, 27]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+
+Stenobothrus lineatus:
+  name:
+    fr: Sténobothre de la Palène
+  size: [15, 26]
+  regions: [europe, northern-asia]
+
+Stenocatantops:
+  regions: [southern-asia, australia]
+
+Stenopola:
+  regions: [central-america, south-america]
+
+Stethophyma:
+  size: [16, 39]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Stethophyma grossum:
+  name:
+    fr: Criquet ensanglanté
+    de: Sumpfschrecke
+  size: [16, 39]
+  colours: [green, yellow, red]
   regions: [europe, northern-asia]
   danger: harmless
+  look: olive-green grasshopper with a yellow wing streak, red thigh undersides and black knees
+
+Syrbula:
+  size: [20, 42]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Syrbula admirabilis:
+  size: [22, 42]
+  colours: [green, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  look: slender slant-faced green or brown grasshopper with long legs and wavy dark wing spots
+
+Tasmaniacris:
+  regions: [australia]
+
+Tetrataenia:
+  regions: [south-america]
+
+Trachyrhachys:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Traulia:
+  size: [18, 45]
+  regions: [southern-asia]
+
+Trilophidia:
+  size: [12, 26]
+  colours: [brown, grey]
+  regions: [northern-asia, southern-asia]
+
+Trimerotropis:
+  size: [18, 45]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Trimerotropis maritima:
+  size: [26, 42]
+  colours: [grey, white, brown]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: pale speckled sand-coloured grasshopper with yellow black-banded hindwings, on a beach
+
+Trimerotropis pallidipennis:
+  size: [28, 45]
+  colours: [grey, brown]
+  regions: [western-north-america, central-america, south-america]
+  danger: harmless
+  behaviour:
+    en: It blends into desert gravel, then flies off clicking on pale yellow wings. It eats grass and weeds, and multiplies after a wet winter. In 2019, millions were drawn to the bright lights of Las Vegas.
+    fr: Il se fond dans le gravier du désert, puis s'envole en cliquetant sur ses ailes jaune pâle. Il mange des herbes et pullule après un hiver pluvieux. En 2019, les lumières de Las Vegas en ont attiré des millions.
+    es: Se confunde con la grava del desierto y de pronto vuela chasqueando con sus alas amarillo pálido. Come hierbas y se multiplica tras un invierno lluvioso. En 2019, las luces de Las Vegas atrajeron a millones.
+    de: Sie verschmilzt mit dem Wüstenkies und fliegt dann klickend auf blassgelben Flügeln davon. Sie frisst Gras und Kräuter und vermehrt sich nach nassen Wintern stark. 2019 lockten die Lichter von Las Vegas Millionen an.
+  look: slender grey-tan grasshopper with two dark wing bands and pale yellow hindwings, on gravel
+
+Trimerotropis verruculata:
+  size: [22, 36]
+  colours: [black, grey]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: sooty grey speckled grasshopper with yellow black-bordered hindwings, on rock or gravel
+
+Tropidolophus:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Tropidopola:
+  regions: [europe, north-africa-middle-east]
+
+Truxalis:
+  size: [35, 72]
+  regions: [europe, north-africa-middle-east]
+
+Valanga:
+  phrase:
+    en: a giant grasshopper
+    fr: un criquet géant
+    es: un saltamontes gigante
+    de: eine Riesenheuschrecke
+  size: [45, 90]
+  colours: [brown, green]
+  regions: [southern-asia, australia, new-zealand-pacific]
+  danger: mild
+  dangerNote:
+    en: It kicks hard when held, and the spines on its legs can prick you. Wash any scratch.
+    fr: Il rue fort quand on le tient, et les épines de ses pattes peuvent te piquer. Lave toute égratignure.
+    es: Da fuertes patadas si lo sujetas, y las espinas de sus patas pueden pincharte. Lava el arañazo.
+    de: Festgehalten tritt sie kräftig aus, und die Dornen an ihren Beinen können piksen. Wasch einen Kratzer aus.
+
+Valanga irregularis:
+  size: [55, 90]
+  colours: [brown, grey]
+  regions: [australia]
+  danger: mild
+  look: huge grey-brown grasshopper with a ridged back, blotchy wings and red-tipped leg spines
+  larvaLook: large bright green or brown grasshopper nymph with a dark back stripe and wing pads
+
+Valanga nigricornis:
+  size: [45, 75]
+  colours: [yellow, green, brown]
+  regions: [southern-asia]
+  danger: mild
+  look: large yellowish-green or brown grasshopper with dark antennae and black-barred spiny hind legs
+
+Xanthippus:
+  size: [28, 60]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Xenocatantops:
+  size: [17, 34]
+  colours: [brown]
+  regions: [northern-asia, southern-asia]
+
+Xenocatantops humilis:
+  size: [20, 34]
+  colours: [brown, yellow, red]
+  regions: [southern-asia]
+  danger: harmless
+  look: brown grasshopper with two black bands on yellowish thighs and orange-red shins

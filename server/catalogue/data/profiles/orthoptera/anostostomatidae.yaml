@@ -10,7 +10,7 @@ Anostostomatidae:
     fr: un weta
     es: un weta
     de: eine Weta
-  size: [35, 80]
+  size: [35, 85]
   colours: [brown]
   regions: [australia, new-zealand-pacific]
   danger: caution
@@ -25,3 +25,43 @@ Anostostomatidae:
     es: Estos grillos pesados y sin alas se ocultan de día en huecos de árboles, madrigueras o bajo piedras. De noche salen a comer hojas, frutos o insectos. Los gigantes pueden pesar más que un ratón.
     de: Diese schweren, flügellosen Schrecken verstecken sich tagsüber in Baumlöchern, Erdhöhlen oder unter Steinen. Nachts fressen sie Blätter, Früchte oder Insekten. Die Riesen unter ihnen können mehr wiegen als eine Maus.
   look: huge wingless brown cricket with a banded abdomen, long antennae and thick spiny hind legs
+
+Anostostoma:
+  size: [50, 80]
+  regions: [australia]
+
+Deinacrida:
+  size: [45, 82]
+  regions: [new-zealand-pacific]
+
+Deinacrida heteracantha:
+  name:
+    en: Wētāpunga
+  size: [55, 82]
+  colours: [brown]
+  regions: [new-zealand-pacific]
+  danger: caution
+  behaviour:
+    en: One of the heaviest insects on Earth, it can outweigh a sparrow and is too heavy to jump well. It climbs trees at night to eat leaves. It survives only on New Zealand islands that are free of rats.
+    fr: 'C''est l''un des insectes les plus lourds du monde : il peut peser plus qu''un moineau et ne saute guère. La nuit, il grimpe aux arbres pour manger des feuilles. Il ne survit que sur des îles de Nouvelle-Zélande sans rats.'
+    es: 'Es uno de los insectos más pesados del mundo: puede pesar más que un gorrión y apenas salta. De noche trepa a los árboles para comer hojas. Solo sobrevive en islas de Nueva Zelanda libres de ratas.'
+    de: Sie ist eines der schwersten Insekten der Welt, kann mehr wiegen als ein Spatz und springt kaum. Nachts klettert sie auf Bäume und frisst Blätter. Sie überlebt nur auf rattenfreien Inseln Neuseelands.
+  look: enormous heavy wingless golden-brown cricket with an armoured back and thick spiny hind legs
+
+Hemideina:
+  size: [40, 70]
+  regions: [new-zealand-pacific]
+
+Hemideina crassidens:
+  size: [40, 70]
+  colours: [brown, black, yellow]
+  regions: [new-zealand-pacific]
+  danger: caution
+  look: big wingless cricket with dark and yellow banded abdomen, spiny legs and large red-brown head
+
+Hemideina thoracica:
+  size: [40, 60]
+  colours: [brown]
+  regions: [new-zealand-pacific]
+  danger: caution
+  look: big wingless brown cricket with a pale black-marked saddle, dark head and spiny hind legs

@@ -10,7 +10,7 @@ Gryllidae:
     fr: un grillon
     es: un grillo
     de: eine Grille
-  size: [10, 45]
+  size: [9, 45]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
@@ -26,6 +26,194 @@ Gryllidae:
     de: Grillen leben am Boden oder im Gebüsch und fressen Blätter, Samen und kleine Insekten. Die meisten Männchen zirpen, indem sie die Flügel aneinanderreiben, bei Wärme schneller. Ihre Ohren sitzen an den Vorderbeinen.
   look: flat-backed black, brown or pale green cricket with long antennae and two tail feelers
 
+Acheta domesticus:
+  name:
+    fr: Grillon domestique
+    es: Grillo doméstico
+  size: [16, 21]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  danger: harmless
+  behaviour:
+    en: It loves warmth, and once lived behind the ovens of bakeries and kitchens. At night it eats crumbs and scraps while the male chirps for hours. Many that you hear today have escaped from boxes of pet food.
+    fr: Il aime la chaleur et vivait autrefois derrière les fours des boulangeries et des cuisines. La nuit, il mange des miettes et le mâle chante pendant des heures. Aujourd'hui, beaucoup sont des évadés de boîtes de nourriture pour animaux.
+    es: Le encanta el calor y antes vivía tras los hornos de panaderías y cocinas. De noche come migas y restos, y el macho canta durante horas. Muchos de los que oyes hoy se han escapado de cajas de alimento para mascotas.
+    de: Es liebt Wärme und lebte früher hinter den Öfen von Backstuben und Küchen. Nachts frisst es Krümel, und das Männchen zirpt stundenlang. Viele, die du heute hörst, sind aus Futterdosen für Haustiere entwischt.
+  look: straw-brown cricket with dark bars across the head and long pointed wings
+
+Cardiodactylus:
+  regions: [northern-asia, southern-asia]
+
+Eneoptera:
+  regions: [central-america, south-america]
+
+Eumodicogryllus:
+  size: [11, 15]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Gryllodes sigillatus:
+  name:
+    fr: Grillon domestique tropical
+    de: Kurzflügelgrille
+  size: [13, 22]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
+  behaviour:
+    en: In warm towns it hides in cracks in walls and pavements, and comes out at night for crumbs and scraps. Only the male chirps, with his short wings. When they mate, he gives the female a blob of jelly to eat.
+    fr: Dans les villes chaudes, il se cache dans les fentes des murs et des trottoirs et sort la nuit manger des miettes. Seul le mâle chante, avec ses ailes courtes. Lors de l'accouplement, il offre à la femelle une boule de gelée à manger.
+    es: En las ciudades cálidas se esconde en grietas de muros y aceras, y sale de noche a comer migas y restos. Solo canta el macho, con sus alas cortas. Al aparearse, le regala a la hembra una bolita de gelatina para comer.
+    de: In warmen Städten versteckt sie sich in Mauer- und Pflasterritzen und sucht nachts Krümel und Reste. Nur das Männchen zirpt mit seinen kurzen Flügeln. Bei der Paarung schenkt es dem Weibchen einen essbaren Gallertklecks.
+  look: flat pale tan cricket with dark crossbands, short wings and long tail feelers
+
+Gryllomorpha:
+  size: [15, 20]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east]
+
+Gryllus:
+  size: [15, 33]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+
+Gryllus bimaculatus:
+  name:
+    en: Two-spotted Cricket
+    fr: Grillon provençal
+  size: [20, 33]
+  colours: [black, yellow]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  danger: harmless
+  look: glossy black long-winged cricket with two yellow spots at the wing bases
+
+Gryllus campestris:
+  name:
+    fr: Grillon champêtre
+    es: Grillo campestre
+  size: [19, 27]
+  colours: [black, yellow]
+  regions: [europe, north-africa-middle-east]
+  danger: harmless
+  behaviour:
+    en: The male digs a burrow in a sunny meadow and sings on a little stage at the door. At the first footstep he falls silent and dives inside. He eats mostly grass, and cannot fly.
+    fr: Le mâle creuse un terrier dans un pré ensoleillé et chante sur une petite scène devant l'entrée. Au moindre pas, il se tait et plonge à l'intérieur. Il mange surtout de l'herbe et ne sait pas voler.
+    es: El macho cava una madriguera en un prado soleado y canta en un pequeño escenario junto a la entrada. Al primer paso se calla y se mete dentro. Come sobre todo hierba y no puede volar.
+    de: Das Männchen gräbt eine Röhre in eine sonnige Wiese und singt auf einer kleinen Bühne vor dem Eingang. Beim ersten Schritt verstummt es und huscht hinein. Es frisst vor allem Gras und kann nicht fliegen.
+  look: stout shiny black cricket with a big round head and yellow wing bases
+  larvaLook: small round-headed black cricket nymph with a bare segmented abdomen and short wing pads
+
+Gryllus pennsylvanicus:
+  name:
+    fr: Grillon automnal
+  size: [15, 25]
+  colours: [black, brown]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: Its chirping fills late summer nights in North America. It hides under stones and eats seeds, leaves and dead insects. When autumn turns cold, one may slip indoors and sing from a corner.
+    fr: Son chant remplit les nuits de fin d'été en Amérique du Nord. Il se cache sous les pierres et mange des graines, des feuilles et des insectes morts. Quand l'automne fraîchit, il entre parfois chanter dans un coin de la maison.
+    es: Su canto llena las noches del final del verano en Norteamérica. Se esconde bajo las piedras y come semillas, hojas e insectos muertos. Cuando refresca en otoño, alguno se cuela en casa y canta desde un rincón.
+    de: Ihr Zirpen erfüllt die Spätsommernächte Nordamerikas. Sie versteckt sich unter Steinen und frisst Samen, Blätter und tote Insekten. Wird der Herbst kalt, schlüpft manchmal eine ins Haus und singt aus einer Ecke.
+  look: shiny black cricket with a round head, dark brownish wings and long antennae
+
+Hapithus agitator:
+  size: [9, 14]
+  colours: [brown, yellow]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: small stocky brown cricket with shortish wings edged by a pale yellow line
+
+Hapithus saltator:
+  size: [14, 20]
+  colours: [brown, grey]
+  regions: [eastern-north-america]
+  danger: harmless
+  look: flat mottled grey-brown cricket with long wings, dark side stripe and very long antennae
+
+Loxoblemmus:
+  regions: [northern-asia, southern-asia]
+
+Melanogryllus:
+  size: [12, 19]
+  colours: [black]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Modicogryllus:
+  size: [10, 13]
+  regions: [europe, northern-asia]
+
+Neoxabea bipunctata:
+  size: [14, 20]
+  colours: [brown, red]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: It lives among tree leaves, eating them and tiny insects. Only the female wears the two dark spots. The male chews a hole in a leaf and sings through it, so that the leaf works like a loudspeaker.
+    fr: 'Il vit dans le feuillage des arbres, où il mange des feuilles et de minuscules insectes. Seule la femelle porte les deux taches sombres. Le mâle ronge un trou dans une feuille et y chante : elle lui sert de haut-parleur.'
+    es: Vive en el follaje de los árboles, donde come hojas e insectos diminutos. Solo la hembra lleva las dos manchas oscuras. El macho roe un agujero en una hoja y canta por él, y así la hoja le sirve de altavoz.
+    de: Sie lebt im Laub der Bäume und frisst Blätter und winzige Insekten. Nur das Weibchen trägt die zwei dunklen Flecken. Das Männchen nagt ein Loch in ein Blatt und singt hindurch, sodass das Blatt wie ein Lautsprecher wirkt.
+  look: slender pinkish-tan tree cricket with reddish head, pale legs and two dark back blotches
+
+Nisitrus:
+  size: [13, 20]
+  regions: [southern-asia]
+
+Nisitrus vittatus:
+  size: [13, 20]
+  colours: [black, yellow]
+  regions: [southern-asia]
+  danger: harmless
+  look: slender black cricket with yellow stripes, big pale eyes and long legs, on a leaf
+
+Oecanthus:
+  phrase:
+    en: a tree cricket
+    fr: un grillon des arbres
+    es: un grillo de árbol
+    de: eine Blütengrille
+  size: [9, 20]
+  colours: [green, white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
+  behaviour:
+    en: These pale, delicate crickets live up in bushes and trees, eating aphids, petals and leaves. After dusk the males lift their see-through wings straight up and trill. The sound is very hard to trace.
+    fr: Ces grillons pâles et délicats vivent dans les buissons et les arbres et mangent pucerons, pétales et feuilles. À la nuit tombée, les mâles dressent leurs ailes transparentes et chantent. Il est très difficile de savoir d'où vient le son.
+    es: Estos grillos pálidos y delicados viven en arbustos y árboles y comen pulgones, pétalos y hojas. Al anochecer, los machos levantan sus alas transparentes y cantan. Es muy difícil saber de dónde viene el sonido.
+    de: Diese blassen, zarten Grillen leben in Büschen und Bäumen und fressen Blattläuse, Blüten und Blätter. Nach der Dämmerung stellen die Männchen ihre durchsichtigen Flügel auf und trillern. Woher der Ton kommt, ist schwer zu hören.
+
+Oecanthus fultoni:
+  size: [13, 18]
+  colours: [green, white]
+  regions: [western-north-america, eastern-north-america, central-america]
+  danger: harmless
+  behaviour:
+    en: 'This ghostly green cricket is a living thermometer: the warmer the night, the faster it chirps. It eats aphids and leaves in bushes and trees. Neighbouring males sing in time with each other.'
+    fr: 'Ce grillon vert très pâle est un thermomètre vivant : plus la nuit est chaude, plus il chante vite. Il mange des pucerons et des feuilles dans les buissons et les arbres. Les mâles voisins chantent en cadence.'
+    es: 'Este grillo verde pálido es un termómetro vivo: cuanto más cálida es la noche, más rápido canta. Come pulgones y hojas en arbustos y árboles. Los machos vecinos cantan al mismo compás.'
+    de: 'Diese blassgrüne Grille ist ein lebendes Thermometer: Je wärmer die Nacht, desto schneller zirpt sie. Sie frisst Blattläuse und Blätter in Büschen und Bäumen. Benachbarte Männchen singen im gleichen Takt.'
+  look: very pale green cricket with broad clear wings and an orange patch on the head
+
+Oecanthus nigricornis:
+  size: [12, 16]
+  colours: [green, black]
+  regions: [western-north-america, eastern-north-america]
+  danger: harmless
+  look: slender yellow-green cricket with clear wings and blackish head, antennae and legs
+
+Oecanthus niveus:
+  size: [13, 16]
+  colours: [green, white]
+  regions: [eastern-north-america, central-america]
+  danger: harmless
+  look: delicate pale green cricket with narrow clear wings and an orange cap on the head
+
+Oecanthus pellucens:
+  name:
+    en: Italian Tree Cricket
+    es: Grillo italiano
+  colours: [yellow, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Tarbinskiellus:
   phrase:
     en: a giant cricket
@@ -40,3 +228,38 @@ Tarbinskiellus:
     fr: Ce gros grillon peut mordre et ruer si tu le tiens. Laisse-le près de son terrier.
     es: Este gran grillo puede morder y patear si lo sujetas. Déjalo junto a su madriguera.
     de: Diese große Grille kann zwicken und treten, wenn du sie hältst. Lass sie an ihrem Bau.
+
+Tarbinskiellus portentosus:
+  size: [35, 45]
+  colours: [brown]
+  regions: [southern-asia]
+  danger: mild
+  dangerNote:
+    en: This very large cricket can nip if you hold it. It has no sting.
+    fr: Ce très gros grillon peut mordre si tu le tiens. Il n'a pas de dard.
+    es: Este grillo tan grande puede morder si lo sujetas. No tiene aguijón.
+    de: Diese sehr große Grille kann zwicken, wenn du sie festhältst. Einen Stachel hat sie nicht.
+
+Teleogryllus:
+  size: [18, 32]
+  colours: [black, brown]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Teleogryllus commodus:
+  size: [22, 30]
+  colours: [black, brown]
+  regions: [australia, new-zealand-pacific]
+  danger: harmless
+  look: black or dark brown cricket with a round head and long folded wing points
+
+Truljalia:
+  size: [18, 28]
+  colours: [green]
+  regions: [northern-asia, southern-asia]
+
+Velarifictorus micado:
+  size: [13, 19]
+  colours: [brown]
+  regions: [eastern-north-america, northern-asia, southern-asia]
+  danger: harmless
+  look: brown ground cricket with pale lines on its round head, pale palps and short wings

@@ -25,3 +25,30 @@ Gryllotalpidae:
     es: Los grillos topo excavan la tierra húmeda con patas como palas y comen raíces, lombrices y larvas. Al anochecer, los machos cantan desde un túnel que hace de trompeta. Muchos vuelan y acuden a las luces.
     de: Maulwurfsgrillen graben sich mit Schaufelbeinen durch feuchte Erde und fressen Wurzeln, Würmer und Larven. Abends singen die Männchen in einer Höhle, die wie eine Trompete wirkt. Viele können fliegen und kommen nachts ans Licht.
   look: velvety brown cylindrical cricket with a large shield and broad clawed digging front legs
+
+Gryllotalpa:
+  size: [25, 50]
+  regions: [eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Gryllotalpa gryllotalpa:
+  name:
+    fr: Courtilière commune
+    es: Grillo topo europeo
+  size: [35, 50]
+  colours: [brown]
+  regions: [eastern-north-america, europe, north-africa-middle-east]
+  danger: mild
+  behaviour:
+    en: It digs through damp gardens and meadows like a mole, eating worms, grubs and roots. On spring evenings the male purrs loudly from his tunnel. The mother guards her eggs underground and licks them clean.
+    fr: Elle creuse les jardins et les prés humides comme une taupe et mange vers, larves et racines. Les soirs de printemps, le mâle ronronne fort dans sa galerie. La mère garde ses œufs sous terre et les lèche pour les nettoyer.
+    es: Excava huertos y prados húmedos como un topo y come lombrices, larvas y raíces. En las noches de primavera, el macho zumba con fuerza desde su túnel. La madre cuida sus huevos bajo tierra y los lame para limpiarlos.
+    de: Wie ein Maulwurf gräbt sie sich durch feuchte Gärten und Wiesen und frisst Würmer, Larven und Wurzeln. An Frühlingsabenden surrt das Männchen laut aus seinem Gang. Die Mutter bewacht ihre Eier unter der Erde und leckt sie sauber.
+  look: large velvety brown cricket with short forewings and broad toothed digging front legs
+
+Neocurtilla:
+  size: [20, 35]
+  regions: [eastern-north-america, central-america, south-america]
+
+Neoscapteriscus:
+  size: [25, 35]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, australia]
