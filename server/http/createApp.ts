@@ -4,7 +4,7 @@ import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 import {MINUTE} from '../durations';
 import type {Settings} from '../settings';
 import {drainOnClose} from './drain';
-import {replyWithError} from './errorReplies';
+import {refuseOnSocket, replyWithError} from './errorReplies';
 import {HttpError} from './HttpError';
 import {refuseRelayed} from './localOnly';
 import {loggerOptions, logRequest, type LogStream} from './logging';
@@ -29,6 +29,7 @@ export async function createApp(
     forceCloseConnections: true,
     return503OnClosing: false,
     frameworkErrors: replyWithError,
+    clientErrorHandler: refuseOnSocket,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

@@ -1,4 +1,11 @@
-import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import {STATUS_CODES} from 'node:http';
+import type {Socket} from 'node:net';
+import type {
+  ConnectionError,
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+} from 'fastify';
 import {type ErrorReply, errorReplySchema} from '../../contract';
 import {BusyError} from '../identification/Identifier';
 import {UnreadablePhotoError} from '../images';
@@ -7,8 +14,15 @@ import {HttpError} from './HttpError';
 const FRAMEWORK_CODES: Record<number, string> = {
   403: 'forbidden',
   404: 'not_found',
+  408: 'request_timeout',
   413: 'request_too_large',
   415: 'unsupported_media_type',
+  431: 'request_too_large',
+};
+
+const PARSER_STATUSES: Record<string, number> = {
+  ERR_HTTP_REQUEST_TIMEOUT: 408,
+  HPE_HEADER_OVERFLOW: 431,
 };
 
 /** The part of a route's `response` schema that all routes share. */
@@ -16,6 +30,10 @@ export const ERROR_RESPONSES = {
   '4xx': errorReplySchema.describe('A refusal'),
   '5xx': errorReplySchema.describe('A failure, worth trying again'),
 };
+
+function codeOf(status: number): string {
+  return FRAMEWORK_CODES[status] ?? 'malformed_request';
+}
 
 function toHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) {
@@ -36,8 +54,7 @@ function toHttpError(error: FastifyError): HttpError {
     return new HttpError(422, 'unreadable_photo', message);
   }
   if (statusCode >= 400 && statusCode < 500) {
-    const code = FRAMEWORK_CODES[statusCode] ?? 'malformed_request';
-    return new HttpError(statusCode, code, message);
+    return new HttpError(statusCode, codeOf(statusCode), message);
   }
   return new HttpError(500, 'server_error', 'The server failed. Try again.', {
     cause: error,
@@ -60,4 +77,21 @@ export function replyWithError(
     reply.header('www-authenticate', 'Bearer');
   }
   reply.code(status).send({error: code, message} satisfies ErrorReply);
+}
+
+/** For a request that Node's parser gave up on, which has no reply object. */
+export function refuseOnSocket(error: ConnectionError, socket: Socket): void {
+  const status = PARSER_STATUSES[error.code] ?? 400;
+  const message = String(STATUS_CODES[status]);
+  const body = JSON.stringify({
+    error: codeOf(status),
+    message,
+  } satisfies ErrorReply);
+  if (socket.writable) {
+    socket.write(
+      `HTTP/1.1 ${status} ${message}\r\nContent-Type: application/json\r\n` +
+        `Content-Length: ${body.length}\r\nConnection: close\r\n\r\n${body}`,
+    );
+  }
+  socket.destroy();
 }

@@ -29,6 +29,7 @@ describe('bad input', () => {
     [415, 'POST /auth/email-link', {body: '{"email":"a@example.org"}'}],
     [422, 'POST /auth/email-link', {json: {email: 'a@example.org\r\nBcc: b'}}],
     [422, 'POST /auth/email-link/verify', {}],
+    [431, 'GET /health', {token: 'a'.repeat(20_000)}],
   ])('gets %d in the one shape', async (status, route, options) => {
     const reply = await server.api.call(route, options);
     expect(reply.status).toBe(status);
