@@ -24,6 +24,9 @@ const onNode = {
     'openid-client/',
     'oauth4webapi/',
     'p-queue/',
+    'p-retry/',
+    'is-network-error/',
+    '@rapideditor/country-coder/',
     'p-timeout/',
   ]),
 };

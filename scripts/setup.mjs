@@ -31,7 +31,10 @@ const STEPS = {
     async build() {
       const esbuild = await import('esbuild');
       await esbuild.build({
-        entryPoints: {cli: 'server/cli/main.ts'},
+        entryPoints: {
+          cli: 'server/cli/main.ts',
+          worker: 'server/recogniser/worker/main.ts',
+        },
         outdir: 'dist',
         bundle: true,
         packages: 'external',

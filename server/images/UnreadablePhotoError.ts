@@ -1,0 +1,14 @@
+/** Its message is written for the person who sent the photo. */
+export class UnreadablePhotoError extends Error {
+  constructor(message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.name = 'UnreadablePhotoError';
+  }
+}
+
+export function asDamagedPhoto(cause: unknown): never {
+  throw new UnreadablePhotoError(
+    'This photo is damaged or cut off. Try saving or sending it again.',
+    {cause},
+  );
+}
