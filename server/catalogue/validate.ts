@@ -1,7 +1,12 @@
 import {isWorse, LANGUAGES, profileSchema} from '../../contract';
 import {CatalogueError} from './CatalogueError';
 import type {Entry} from './entries';
-import {dangerLevelOf, dangerNoteOf, nearest} from './inheritance';
+import {
+  dangerLevelOf,
+  dangerNoteOf,
+  nearest,
+  warningPhraseOf,
+} from './inheritance';
 import type {Catalogue} from './load';
 import {profileOf} from './profile';
 import type {Group, Species, Taxon} from './taxonomy';
@@ -56,6 +61,12 @@ function* speciesFaults(species: Species, index: number): Generator<Fault> {
   const {value: level, from} = nearest(species, 'danger');
   if (level !== 'harmless' && !dangerNoteOf(species)) {
     yield [from, `is ${level}, but has no dangerNote for that level`];
+  }
+  if (
+    level !== 'harmless' &&
+    warningPhraseOf(species, 'en') === species.scientificName
+  ) {
+    yield [from, `is ${level}, but has no phrase for that level`];
   }
   for (const language of LANGUAGES) {
     const {error} = profileSchema.safeParse(profileOf(species, language));

@@ -56,6 +56,7 @@ test('a main species needs a written size where none is sourced', () => {
 const dangerous = {
   danger: 'dangerous',
   dangerNote: translated('mass attack'),
+  phrase: translated('a fierce bee'),
 } as const;
 
 test.each<[string, Entries]>([
@@ -66,7 +67,11 @@ test.each<[string, Entries]>([
   ['Hymenoptera has no dangerNote', {Hymenoptera: {dangerNote: undefined}}],
   [
     'Tetragonisca is mild, but has no dangerNote for that level',
-    {Tetragonisca: {danger: 'mild'}},
+    {Tetragonisca: {danger: 'mild', phrase: translated('a stingless bee')}},
+  ],
+  [
+    'Tetragonisca is mild, but has no phrase for that level',
+    {Tetragonisca: {danger: 'mild', dangerNote: translated('nips')}},
   ],
   [
     'Apis mellifera is worse than its family, so its genus needs a danger level too',

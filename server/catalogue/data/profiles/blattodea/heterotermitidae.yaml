@@ -29,6 +29,11 @@ Heterotermitidae:
 Coptotermes formosanus:
   name:
     fr: Termite de Formose
+  phrase:
+    en: a termite
+    fr: un termite
+    es: una termita
+    de: eine Termite
   size: [4, 15]
   colours: [white, orange]
   regions: [western-north-america, eastern-north-america, northern-asia, southern-asia, new-zealand-pacific]

@@ -192,6 +192,11 @@ Carabus nemoralis:
   look: large bronze ground beetle with purple edges and rows of tiny dimples
 
 Carabus scabrosus:
+  phrase:
+    en: a big ground beetle
+    fr: un grand carabe
+    es: un gran escarabajo de tierra
+    de: ein großer Laufkäfer
   size: [40, 52]
   colours: [blue, purple]
   regions: [europe, north-africa-middle-east]

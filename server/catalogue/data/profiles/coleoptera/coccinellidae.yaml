@@ -375,6 +375,11 @@ Harmonia axyridis:
   name:
     en: Harlequin Ladybird
     es: Mariquita asiática
+  phrase:
+    en: a harlequin ladybird
+    fr: une coccinelle asiatique
+    es: una mariquita asiática
+    de: ein Asiatischer Marienkäfer
   colours: [orange, red, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
   danger: mild

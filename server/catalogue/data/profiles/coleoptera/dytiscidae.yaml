@@ -75,6 +75,7 @@ Dytiscus marginalis:
   size: [27, 35]
   colours: [black, green, yellow]
   regions: [europe, northern-asia]
+  danger: caution
   behaviour:
     en: This pond hunter catches tadpoles and even small fish. Males have suckers on their front feet. The larva is so fierce that it is called a water tiger.
     fr: Ce chasseur des mares attrape des têtards et même de petits poissons. Les mâles ont des ventouses aux pattes avant. La larve est si vorace qu'on la surnomme tigre d'eau.

@@ -223,7 +223,9 @@ Culex pipiens:
     fr: Moustique commun
     es: Mosquito común
   size: [4, 7]
+  colours: [brown]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  danger: dangerous
   behaviour:
     en: This is the mosquito that whines in bedrooms at night, though it often prefers birds. It lays its eggs on still water in tiny floating rafts.
     fr: C'est le moustique qui siffle la nuit dans les chambres, même s'il préfère souvent les oiseaux. Il pond sur l'eau calme de minuscules radeaux d'œufs.

@@ -34,6 +34,7 @@ Drosophila melanogaster:
   size: [2, 3]
   colours: [yellow, brown, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
   behaviour:
     en: This is the tiny fly around the fruit bowl, which grows from egg to adult in ten days. Scientists have learned much about genes from it. It was even the first animal sent into space.
     fr: C'est le moucheron de la corbeille de fruits, qui passe de l'œuf à l'adulte en dix jours. Il a beaucoup appris aux scientifiques sur les gènes. Ce fut même le premier animal envoyé dans l'espace.
@@ -47,6 +48,7 @@ Drosophila suzukii:
   size: [2, 3.5]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
+  danger: harmless
   behaviour:
     en: Unlike its cousins, it does not wait for fruit to rot. The female saws into fresh cherries and berries to lay her eggs. Males have a dark spot on each wing.
     fr: Contrairement à ses cousines, elle n'attend pas que les fruits pourrissent. La femelle scie la peau des cerises et des baies pour y pondre. Les mâles ont une tache sombre sur chaque aile.

@@ -27,6 +27,7 @@ Arachnocampa luminosa:
   size: [9, 16]
   colours: [brown]
   regions: [new-zealand-pacific]
+  danger: harmless
   behaviour:
     en: Its larvae light up cave roofs in New Zealand like a starry sky. Each lowers sticky fishing lines to catch the insects drawn to its blue glow.
     fr: Ses larves illuminent le plafond des grottes de Nouvelle-Zélande comme un ciel étoilé. Chacune laisse pendre des fils collants pour pêcher les insectes attirés par sa lueur bleue.

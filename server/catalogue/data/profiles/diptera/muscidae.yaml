@@ -75,6 +75,11 @@ Stomoxys calcitrans:
   name:
     fr: Mouche charbonneuse
     es: Mosca de los establos
+  phrase:
+    en: a stable fly
+    fr: une mouche piqueuse
+    es: una mosca de los establos
+    de: ein Wadenstecher
   size: [5, 8]
   colours: [grey, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]

@@ -37,6 +37,7 @@ Bactrocera oleae:
   size: [4, 5]
   colours: [brown, orange]
   regions: [western-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  danger: harmless
   behaviour:
     en: The female lays one egg in an olive, and the larva tunnels through the flesh. Helpful bacteria in its gut let it eat the bitter, unripe fruit.
     fr: La femelle pond un œuf dans une olive, et la larve en creuse la chair. Des bactéries de son intestin lui permettent de manger ce fruit vert et amer.
@@ -51,6 +52,7 @@ Ceratitis capitata:
   size: [4, 5]
   colours: [yellow, brown, black]
   regions: [central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
+  danger: harmless
   behaviour:
     en: This colourful little fly comes from Africa and has travelled widely in fruit. Its larvae feed in oranges, peaches and over two hundred other kinds.
     fr: Cette petite mouche colorée vient d'Afrique et a beaucoup voyagé dans les fruits. Ses larves mangent oranges, pêches et plus de deux cents autres sortes de fruits.
@@ -82,6 +84,7 @@ Rhagoletis cerasi:
   size: [3, 5]
   colours: [black, yellow]
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  danger: harmless
   behaviour:
     en: The little white maggot in a cherry is usually this fly's larva. After laying an egg, the mother marks the fruit with a scent that tells others it is taken.
     fr: Le petit ver blanc des cerises est souvent la larve de cette mouche. Après avoir pondu, la mère marque le fruit d'une odeur qui signale qu'il est occupé.

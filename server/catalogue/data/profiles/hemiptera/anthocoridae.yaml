@@ -25,3 +25,7 @@ Anthocoridae:
     es: Estas cazadoras diminutas buscan pulgones, ácaros y huevos de insectos en flores y hojas. Los agricultores las sueltan en los invernaderos para proteger sus plantas.
     de: Diese winzigen Jäger suchen Blüten und Blätter nach Blattläusen, Milben und Insekteneiern ab. Gärtner setzen sie in Gewächshäusern gegen Schädlinge aus.
   look: tiny flat shiny black bug with a pointed head and pale-patched wings
+
+Orius insidiosus:
+  name:
+    de: null

@@ -79,6 +79,11 @@ Aphis nerii:
     fr: Puceron du laurier-rose
     es: Pulgón de la adelfa
     de: Oleanderblattlaus
+  phrase:
+    en: an oleander aphid
+    fr: un puceron du laurier-rose
+    es: un pulgón de la adelfa
+    de: eine Oleanderblattlaus
   size: [1.5, 2.6]
   colours: [yellow, orange, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]

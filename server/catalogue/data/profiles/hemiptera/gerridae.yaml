@@ -46,6 +46,7 @@ Gerris lacustris:
   size: [8, 10]
   colours: [brown, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  danger: harmless
   behaviour:
     en: It is often the first insect to find a new garden pond. It rows with its middle legs, steers with the back ones and grabs fallen flies with the front pair. In winter it shelters on land.
     fr: C'est souvent le premier insecte à trouver une nouvelle mare. Il rame avec les pattes du milieu, se dirige avec celles de derrière et saisit les mouches avec celles de devant. L'hiver, il s'abrite à terre.

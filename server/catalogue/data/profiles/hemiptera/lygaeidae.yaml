@@ -32,7 +32,7 @@ Arocatus:
 
 Kleidocerys resedae:
   name:
-    fr: Punaise du bouleau
+    fr: null
     de: Birkenwanze
   size: [4, 6]
   colours: [brown, red]

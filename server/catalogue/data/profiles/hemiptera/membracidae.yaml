@@ -73,6 +73,11 @@ Telamona:
   regions: [western-north-america, eastern-north-america]
 
 Umbonia crassicornis:
+  phrase:
+    en: a thorn bug
+    fr: un membracide épineux
+    es: un insecto espina
+    de: eine Dornzikade
   size: [9, 13]
   colours: [green, red, yellow]
   regions: [eastern-north-america, central-america, south-america]

@@ -82,6 +82,11 @@ Apis dorsata:
     fr: Abeille géante
     es: Abeja melífera gigante
     de: Riesenhonigbiene
+  phrase:
+    en: a giant honey bee
+    fr: une abeille géante
+    es: una abeja melífera gigante
+    de: eine Riesenhonigbiene
   size: [17, 20]
   colours: [orange, black]
   regions: [southern-asia]

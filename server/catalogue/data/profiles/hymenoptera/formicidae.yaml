@@ -395,6 +395,7 @@ Lasius niger:
   size: [3, 9]
   colours: [black, brown]
   regions: [europe, northern-asia]
+  danger: mild
   behaviour:
     en: This ant nests under paving and lawns and farms aphids for their sweet honeydew. On sultry summer days, its winged queens and males all fly at once. One queen lived for almost 29 years.
     fr: Cette fourmi niche sous les dalles et les pelouses et élève des pucerons pour leur miellat. Par les lourdes journées d'été, reines et mâles ailés s'envolent tous ensemble. Une reine a vécu près de 29 ans.
@@ -411,6 +412,11 @@ Linepithema humile:
     fr: Fourmi d'Argentine
     es: Hormiga argentina
     de: Argentinische Ameise
+  phrase:
+    en: an Argentine ant
+    fr: une fourmi d'Argentine
+    es: una hormiga argentina
+    de: eine Argentinische Ameise
   size: [2, 3]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, australia, new-zealand-pacific]
@@ -469,6 +475,7 @@ Monomorium pharaonis:
   size: [1.5, 4]
   colours: [yellow, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: mild
   behaviour:
     en: This tiny tropical ant lives in heated buildings around the world. It eats sweet and greasy scraps. A nest with several queens can fit between two sheets of paper.
     fr: Cette minuscule fourmi tropicale vit dans les bâtiments chauffés du monde entier. Elle mange des restes sucrés ou gras. Un nid à plusieurs reines peut tenir entre deux feuilles de papier.
@@ -520,6 +527,10 @@ Myrmica rubra:
   name:
     en: European Fire Ant
     fr: Fourmi rouge
+  size: [4, 6]
+  colours: [red, brown]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: caution
   behaviour:
     en: These reddish ants nest in damp lawns and under stones. They catch small creatures and collect honeydew. Some blue butterflies trick them into raising their caterpillars.
     fr: Ces fourmis rousses nichent dans les pelouses humides et sous les pierres. Elles attrapent de petites bêtes et récoltent du miellat. Certains papillons bleus les dupent pour qu'elles élèvent leurs chenilles.
@@ -625,6 +636,11 @@ Paratrechina longicornis:
   name:
     fr: Fourmi folle noire
     es: Hormiga loca
+  phrase:
+    en: a small ant
+    fr: une petite fourmi
+    es: una hormiga pequeña
+    de: eine kleine Ameise
   size: [2, 3]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
@@ -705,6 +721,11 @@ Polyrhachis:
 Prenolepis imparis:
   name:
     en: Winter Ant
+  phrase:
+    en: a small ant
+    fr: une petite fourmi
+    es: una hormiga pequeña
+    de: eine kleine Ameise
   size: [2.5, 4.5]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -768,6 +789,11 @@ Solenopsis:
     de: Feuerameisen stürmen in Massen hervor, ihre Stiche brennen, bilden Bläschen und können schwere Allergien auslösen. Geh weg, streif sie ab, sag es einem Erwachsenen und hol bei Atemnot sofort Hilfe.
 
 Solenopsis fugax:
+  phrase:
+    en: a small ant
+    fr: une petite fourmi
+    es: una hormiga pequeña
+    de: eine kleine Ameise
   size: [1.5, 6]
   colours: [yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -800,6 +826,11 @@ Solenopsis invicta:
 Solenopsis molesta:
   name:
     de: null
+  phrase:
+    en: a small ant
+    fr: une petite fourmi
+    es: una hormiga pequeña
+    de: eine kleine Ameise
   size: [1.5, 5]
   colours: [yellow]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -811,6 +842,11 @@ Solenopsis molesta:
     de: Ihr Stachel ist zu klein, um richtig wehzutun, doch sie geht an Lebensmittel. Lass sie in Ruhe, denn kleine Feuerameisen sehen ähnlich aus.
 
 Solenopsis punctaticeps:
+  phrase:
+    en: a stinging ant
+    fr: une fourmi qui pique
+    es: una hormiga que pica
+    de: eine stechende Ameise
   size: [1.5, 4]
   colours: [yellow, brown]
   regions: [sub-saharan-africa]
@@ -854,6 +890,8 @@ Tapinoma melanocephalum:
     de: Schwarzkopfameise
   size: [1.3, 2]
   colours: [black, white]
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  danger: mild
   behaviour:
     en: Its legs and abdomen are so pale that only the dark head seems to move. It nests in flowerpots and cracks in warm places. Sweet spills bring it running.
     fr: Ses pattes et son abdomen sont si pâles que seule la tête sombre semble avancer. Elle niche au chaud, dans les pots de fleurs et les fissures. La moindre goutte sucrée la fait accourir.
@@ -900,6 +938,11 @@ Tetramorium immigrans:
   name:
     fr: Fourmi des pavés
     es: Hormiga del pavimento
+  phrase:
+    en: a small ant
+    fr: une petite fourmi
+    es: una hormiga pequeña
+    de: eine kleine Ameise
   size: [2.5, 4]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east]

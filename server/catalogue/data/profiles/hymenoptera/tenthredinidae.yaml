@@ -40,6 +40,7 @@ Caliroa cerasi:
   size: [4, 6]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  danger: harmless
   behaviour:
     en: Its larva covers itself in dark slime and looks just like a little slug. It scrapes the green from cherry and pear leaves, leaving brown lace. The adult is a small, glossy black sawfly.
     fr: Sa larve s'enduit de bave sombre et ressemble à une petite limace. Elle racle les feuilles de cerisier et de poirier, ne laissant qu'une dentelle brune. L'adulte est une petite tenthrède noir brillant.
@@ -62,6 +63,7 @@ Euura ribesii:
   size: [5, 8]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
   behaviour:
     en: The spotted green larvae feed on gooseberry and currant leaves. They start deep inside the bush, where nobody notices. A few days later, only bare twigs and berries may be left.
     fr: Ses larves vertes à points noirs mangent les feuilles des groseilliers. Elles commencent au cœur du buisson, où personne ne les voit. Quelques jours plus tard, il ne reste parfois que les branches et les baies.

@@ -128,6 +128,11 @@ Dolichovespula maculata:
   name:
     fr: Guêpe à taches blanches
     es: Avispón de cara blanca
+  phrase:
+    en: a bald-faced hornet
+    fr: une guêpe à taches blanches
+    es: un avispón de cara blanca
+    de: eine große schwarz-weiße Wespe
   size: [13, 20]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america]

@@ -283,6 +283,11 @@ Cydalima perspectalis:
     fr: Pyrale du buis
     es: Polilla del boj
     de: Buchsbaumzünsler
+  phrase:
+    en: a box tree moth
+    fr: une pyrale du buis
+    es: una polilla del boj
+    de: ein Buchsbaumzünsler
   size: [36, 45]
   colours: [white, brown]
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]

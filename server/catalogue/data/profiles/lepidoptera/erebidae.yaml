@@ -1380,6 +1380,11 @@ Leucoma salicis:
 Lithosia quadra:
   name:
     de: Vierpunkt-Flechtenbärchen
+  phrase:
+    en: a moth with itchy caterpillars
+    fr: un papillon de nuit aux chenilles urticantes
+    es: una polilla de orugas urticantes
+    de: ein Nachtfalter mit hautreizenden Raupen
   colours: [yellow, grey, black]
   regions: [europe, northern-asia]
   danger: caution
@@ -1799,6 +1804,11 @@ Orgyia vetusta:
   look: brown moth with grey band, small white spot and feathery antennae
 
 Orvasca subnotata:
+  phrase:
+    en: a moth with itchy caterpillars
+    fr: un papillon de nuit aux chenilles urticantes
+    es: una polilla de orugas urticantes
+    de: ein Nachtfalter mit hautreizenden Raupen
   size: [18, 30]
   colours: [brown, yellow]
   regions: [southern-asia]
@@ -2114,6 +2124,11 @@ Sphrageidus similis:
     en: Yellow-tail
     fr: Bombyx cul-doré
     de: Schwan
+  phrase:
+    en: a moth with itchy caterpillars
+    fr: un papillon de nuit aux chenilles urticantes
+    es: una polilla de orugas urticantes
+    de: ein Nachtfalter mit hautreizenden Raupen
   size: [28, 42]
   colours: [white, yellow]
   regions: [europe, northern-asia]

@@ -1315,6 +1315,11 @@ Metanema inatomaria:
   look: pale grey angular moth with yellowish lines and a chestnut spot near the tip
 
 Milionia zonea:
+  phrase:
+    en: a moth that is poisonous to eat
+    fr: un papillon toxique si on le mange
+    es: una polilla tóxica si se come
+    de: ein ungenießbarer Falter
   size: [50, 60]
   colours: [black, orange, blue]
   regions: [northern-asia, southern-asia]

@@ -175,6 +175,11 @@ Malacosoma neustria:
   look: stout ochre or red-brown moth with two cross lines
 
 Phyllodesma americana:
+  phrase:
+    en: a moth with itchy caterpillars
+    fr: un papillon de nuit aux chenilles urticantes
+    es: una polilla de orugas urticantes
+    de: ein Nachtfalter mit hautreizenden Raupen
   size: [29, 49]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]

@@ -118,6 +118,11 @@ Isochaetes beutenmuelleri:
   larvaLook: translucent pale green caterpillar covered in glassy spiny arms
 
 Lithacodes fasciola:
+  phrase:
+    en: a slug moth
+    fr: un papillon à chenille-limace
+    es: una polilla de oruga babosa
+    de: ein Schneckenspinner
   size: [15, 25]
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america]
@@ -165,6 +170,11 @@ Phobetron pithecium:
   larvaLook: brown furry caterpillar with curling arms, like a dead leaf or spider
 
 Prolimacodes badia:
+  phrase:
+    en: a slug moth
+    fr: un papillon à chenille-limace
+    es: una polilla de oruga babosa
+    de: ein Schneckenspinner
   size: [24, 35]
   colours: [brown]
   regions: [eastern-north-america]

@@ -96,6 +96,11 @@ Pseudoips prasinana:
   look: green tent-winged moth with slanted silvery lines and pink fringes
 
 Uraba lugens:
+  phrase:
+    en: a moth with stinging caterpillars
+    fr: un papillon de nuit aux chenilles urticantes
+    es: una polilla de orugas urticantes
+    de: ein Nachtfalter mit nesselnden Raupen
   size: [20, 30]
   colours: [grey]
   regions: [australia, new-zealand-pacific]

@@ -67,6 +67,7 @@ Cerura vinula:
   size: [58, 78]
   colours: [white, grey]
   regions: [europe, northern-asia]
+  danger: mild
   behaviour:
     en: This moth is as fluffy as a cat. Its caterpillar eats willow and poplar. When scared, it pulls a red false face and waves two pink whips from its tail.
     fr: Ce papillon est doux comme un chat. Sa chenille mange saule et peuplier. Effrayée, elle montre un faux visage rouge et agite deux fouets roses au bout de sa queue.

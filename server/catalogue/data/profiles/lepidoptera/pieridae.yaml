@@ -542,6 +542,11 @@ Pieris brassicae:
   name:
     en: Large White
     es: Mariposa de la col
+  phrase:
+    en: a large white butterfly
+    fr: une piéride du chou
+    es: una mariposa de la col
+    de: ein Großer Kohlweißling
   colours: [white, black]
   regions: [south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   danger: mild

@@ -214,6 +214,11 @@ Citheronia regalis:
   larvaLook: enormous blue-green caterpillar with long curved orange black-tipped horns
 
 Coloradia pandora:
+  phrase:
+    en: a moth with stinging caterpillars
+    fr: un papillon de nuit aux chenilles urticantes
+    es: una polilla de orugas urticantes
+    de: ein Nachtfalter mit nesselnden Raupen
   size: [70, 100]
   colours: [grey, brown]
   regions: [western-north-america, central-america]
@@ -405,6 +410,9 @@ Lonomia:
 Lonomia obliqua:
   name:
     es: Taturana
+  size: [60, 110]
+  colours: [brown, yellow]
+  regions: [south-america]
   danger: dangerous
   behaviour:
     en: The caterpillars rest in tight groups on tree trunks, where they are very hard to see. At night they climb up to eat leaves. The moth looks like a fallen leaf.
@@ -510,6 +518,11 @@ Saturnia pavonia:
   larvaLook: green caterpillar with black hoops and yellow or pink bristly warts
 
 Saturnia pyretorum:
+  phrase:
+    en: a moth with stinging caterpillars
+    fr: un papillon de nuit aux chenilles urticantes
+    es: una polilla de orugas urticantes
+    de: ein Nachtfalter mit nesselnden Raupen
   size: [80, 110]
   colours: [grey, white]
   regions: [northern-asia, southern-asia]

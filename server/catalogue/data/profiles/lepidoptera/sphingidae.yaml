@@ -402,6 +402,11 @@ Hyles euphorbiae:
     en: Spurge Hawk-moth
     es: Esfinge de las lechetreznas
     de: Wolfsmilchschwärmer
+  phrase:
+    en: a spurge hawk-moth
+    fr: un sphinx de l'euphorbe
+    es: una esfinge de las lechetreznas
+    de: ein Wolfsmilchschwärmer
   colours: [brown, green, red]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   danger: mild
@@ -627,6 +632,11 @@ Proserpinus:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
 
 Pseudosphinx tetrio:
+  phrase:
+    en: a hawk-moth with poisonous caterpillars
+    fr: un sphinx aux chenilles toxiques
+    es: una esfinge de orugas tóxicas
+    de: ein Schwärmer mit giftigen Raupen
   size: [125, 140]
   colours: [grey, brown]
   regions: [eastern-north-america, central-america, south-america]

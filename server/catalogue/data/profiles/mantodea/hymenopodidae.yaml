@@ -13,7 +13,12 @@ Hymenopodidae:
   size: [14, 55]
   colours: []
   regions: [sub-saharan-africa, southern-asia]
-  danger: harmless
+  danger: mild
+  dangerNote:
+    en: It has no venom, but may give a small pinch if held. Just watch it.
+    fr: Elle n'a pas de venin, mais peut pincer un peu si tu la tiens. Observe-la simplement.
+    es: No tiene veneno, pero puede dar un pellizquito si la sujetas. Solo obsérvala.
+    de: Sie ist ungiftig, kann aber leicht kneifen, wenn du sie hältst. Schau ihr einfach zu.
   behaviour:
     en: Masters of disguise, they pose as flowers or leaves and grab insects that come close. In several kinds the newly hatched young look just like ants.
     fr: Reines du déguisement, elles imitent fleurs ou feuilles et saisissent les insectes qui approchent. Chez plusieurs espèces, les nouveau-nés ressemblent à des fourmis.

@@ -13,7 +13,12 @@ Rivetinidae:
   size: [15, 55]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, northern-asia]
-  danger: harmless
+  danger: mild
+  dangerNote:
+    en: It has no venom, but may give a small pinch if held. Just watch it.
+    fr: Elle n'a pas de venin, mais peut pincer un peu si tu la tiens. Observe-la simplement.
+    es: No tiene veneno, pero puede dar un pellizquito si la sujetas. Solo obsérvala.
+    de: Sie ist ungiftig, kann aber leicht kneifen, wenn du sie hältst. Schau ihr einfach zu.
   behaviour:
     en: Coloured like dust, they hunt insects on dry, open ground. Many have short wings or none, and escape by running.
     fr: Couleur de poussière, elles chassent les insectes sur les sols secs et nus. Beaucoup ont des ailes courtes, ou pas d'ailes, et fuient en courant.

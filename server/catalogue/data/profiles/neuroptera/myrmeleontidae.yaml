@@ -58,6 +58,7 @@ Myrmeleon formicarius:
   size: [28, 38]
   colours: [grey, black]
   regions: [europe, northern-asia]
+  danger: mild
   behaviour:
     en: The larva digs a pit in dry sand and flicks grains at ants until they slide into its jaws. It later becomes a gentle, gauzy-winged night flier.
     fr: La larve creuse un entonnoir dans le sable sec et bombarde les fourmis jusqu'à ce qu'elles glissent dans ses mâchoires. Elle devient ensuite un frêle insecte nocturne aux ailes de gaze.

@@ -387,13 +387,21 @@ Cyrtacanthacris tatarica:
     es: Sus patas traseras espinosas pueden arañar si lo agarras. Lava el arañazo.
     de: Ihre dornigen Hinterbeine können kratzen, wenn du sie hochnimmst. Wasch einen Kratzer aus.
 
+Dactylotum:
+  danger: mild
+  dangerNote:
+    en: It cannot sting, but its bright colours warn that it is bad to eat. Keep it out of your mouth, and wash your hands after touching it.
+    fr: Il ne pique pas, mais ses couleurs vives préviennent qu'il est mauvais à manger. Ne le mets pas à la bouche et lave-toi les mains après l'avoir touché.
+    es: No pica, pero sus colores vivos avisan de que sienta mal comerlo. No te lo lleves a la boca y lávate las manos después de tocarlo.
+    de: Sie sticht nicht, aber ihre bunten Farben warnen, dass sie ungenießbar ist. Nimm sie nicht in den Mund und wasch dir nach dem Anfassen die Hände.
+
 Dactylotum bicolor:
   name:
     es: Chapulín arcoíris
   size: [20, 35]
   colours: [black, red, yellow]
   regions: [western-north-america, central-america]
-  danger: harmless
+  danger: mild
   look: short-winged grasshopper boldly patterned in black, red-orange, yellow and blue-green
 
 Dendrotettix:

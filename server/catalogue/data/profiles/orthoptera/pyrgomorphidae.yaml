@@ -46,6 +46,11 @@ Aularches:
     de: Sie bildet bitteren Schaum und ist beim Verschlucken sehr giftig. Fass sie nicht an und hol sofort Hilfe, wenn jemand eine verschluckt.
 
 Dictyophorus spumans:
+  phrase:
+    en: a poisonous grasshopper
+    fr: un criquet toxique
+    es: un saltamontes tóxico
+    de: eine giftige Heuschrecke
   size: [45, 80]
   colours: [black, red]
   regions: [sub-saharan-africa]

@@ -27,6 +27,11 @@ Pseudophasmatidae:
   look: stout dark or striped stick insect with long antennae, often in pairs
 
 Anisomorpha buprestoides:
+  phrase:
+    en: a stick insect that sprays
+    fr: un phasme qui projette un liquide irritant
+    es: un insecto palo que rocía un líquido irritante
+    de: eine Reizstoff spritzende Stabschrecke
   size: [39, 78]
   colours: [brown, black]
   regions: [eastern-north-america]

@@ -63,6 +63,11 @@ Xenopsylla cheopis:
     fr: Puce du rat
     es: Pulga de la rata
     de: Rattenfloh
+  phrase:
+    en: a rat flea
+    fr: une puce du rat
+    es: una pulga de la rata
+    de: ein Rattenfloh
   size: [1.5, 3]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]

@@ -1,0 +1,157 @@
+import {type DangerLevel, isWorse, LANGUAGES} from '../../../contract';
+import {dangerLevelOf, loadCatalogue, profileOf} from '..';
+import {lineage, type Species} from '../taxonomy';
+import {speciesIn} from '../testing/smallCatalogue';
+import {createTranslator} from '../translate';
+import {findFaults} from '../validate';
+
+const catalogue = loadCatalogue();
+
+function membersOf(taxon: string): Species[] {
+  const members = catalogue.species.filter(species =>
+    lineage(species).some(({scientificName}) => scientificName === taxon),
+  );
+  expect(members).not.toEqual([]);
+  return members;
+}
+
+function namesWhere(
+  taxon: string,
+  holds: (level: DangerLevel) => boolean,
+): string[] {
+  return membersOf(taxon)
+    .filter(species => holds(dangerLevelOf(species)))
+    .map(({scientificName}) => scientificName);
+}
+
+test('the validator finds no fault', () => {
+  expect(findFaults(catalogue)).toEqual([]);
+});
+
+describe.each<[DangerLevel, string[]]>([
+  [
+    'dangerous',
+    [
+      'Vespa',
+      'Solenopsis invicta',
+      'Solenopsis geminata',
+      'Pogonomyrmex barbatus',
+      'Paraponera clavata',
+      'Myrmecia',
+      'Thaumetopoea',
+      'Ochrogaster lunifer',
+      'Megalopyge',
+      'Acharia stimulea',
+      'Automeris io',
+      'Lonomia',
+      'Paederus',
+      'Triatoma',
+      'Rhodnius',
+      'Glossina',
+      'Aedes albopictus',
+      'Aedes aegypti',
+      'Anopheles gambiae',
+      'Phlebotomus papatasi',
+      'Xenopsylla cheopis',
+    ],
+  ],
+  [
+    'caution',
+    [
+      'Apis mellifera',
+      'Bombus',
+      'Vespula vulgaris',
+      'Polistes dominula',
+      'Tabanus',
+      'Meloidae',
+      'Aedes vexans',
+      'Belostomatidae',
+      'Cimex lectularius',
+    ],
+  ],
+  ['mild', ['Lucanus cervus', 'Pentatomidae', 'Danaus plexippus']],
+  [
+    'harmless',
+    [
+      'Coccinella septempunctata',
+      'Syrphidae',
+      'Tipulidae',
+      'Vanessa',
+      'Macroglossum stellatarum',
+      'Lepisma saccharina',
+    ],
+  ],
+])('%s', (level, taxa) => {
+  test.each(taxa)('%s', taxon => {
+    expect(namesWhere(taxon, other => other !== level)).toEqual([]);
+  });
+});
+
+test.each([
+  'Ampulicidae',
+  'Andrenidae',
+  'Apidae',
+  'Colletidae',
+  'Crabronidae',
+  'Formicidae',
+  'Halictidae',
+  'Megachilidae',
+  'Melittidae',
+  'Mutillidae',
+  'Pompilidae',
+  'Sapygidae',
+  'Scoliidae',
+  'Sphecidae',
+  'Thynnidae',
+  'Tiphiidae',
+  'Vespidae',
+])('neither the stinging family %s nor any member is harmless', family => {
+  const level = catalogue.groups.get(family)?.entry?.danger ?? 'harmless';
+  expect(isWorse(level, 'harmless')).toBe(true);
+  expect(namesWhere(family, other => other === 'harmless')).toEqual([]);
+});
+
+test.each([
+  'Cimex lectularius',
+  'Pediculus humanus',
+  'Ctenocephalides felis',
+  'Tineola bisselliella',
+  'Plodia interpunctella',
+  'Lepisma saccharina',
+  'Reticulitermes flavipes',
+  'Blattella germanica',
+  'Anthrenus verbasci',
+  'Musca domestica',
+  'Drosophila melanogaster',
+  'Culex pipiens',
+  'Lasius niger',
+])('the household insect %s has a name and a profile of its own', name => {
+  const profile = profileOf(speciesIn(catalogue, name), 'en');
+  expect(profile.inherited).toEqual({});
+  expect(profile.commonName).not.toBe(name);
+});
+
+test('the European hornet is not called the giant hornet', () => {
+  expect(profileOf(speciesIn(catalogue, 'Vespa crabro'), 'en').commonName).toBe(
+    'European Hornet',
+  );
+});
+
+test('a shipped synonym finds its species', () => {
+  expect(catalogue.find('abaeis MEXICANA')?.scientificName).toBe(
+    'Eurema mexicana',
+  );
+});
+
+test('a description translates from any language to any other', () => {
+  const translate = createTranslator(catalogue);
+  const monarch = speciesIn(catalogue, 'Danaus plexippus');
+  for (const from of LANGUAGES) {
+    const text = profileOf(monarch, from).description;
+    for (const language of LANGUAGES) {
+      expect(translate({text, language})?.text).toBe(
+        profileOf(monarch, language).description,
+      );
+    }
+  }
+});
