@@ -63,6 +63,13 @@ module.exports = {
       excludedFiles: TESTS,
       rules: {
         'no-console': 'error',
+        'no-restricted-imports': [
+          'error',
+          {
+            name: 'date-fns',
+            message: "Import 'date-fns/name': Metro bundles all of the root.",
+          },
+        ],
         'no-restricted-properties': [
           'error',
           ...[

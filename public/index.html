@@ -18,6 +18,8 @@
       body {
         margin: 0;
         overflow: hidden;
+        hyphens: auto;
+        hyphenate-limit-chars: 14 4 4;
       }
       #root {
         display: flex;

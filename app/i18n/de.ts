@@ -367,7 +367,7 @@ export const de: Messages = {
     title: 'Konto löschen',
     body: 'Das löscht deine Funde, Punkte und Abzeichen auf diesem Gerät, deine Fotos auf dem Server und das Konto {{email}}. Es lässt sich nicht rückgängig machen.',
     word: 'LÖSCHEN',
-    prompt: 'Tippe zum Bestätigen {{word}}',
+    prompt: 'Gib zum Bestätigen {{word}} ein',
     confirm: 'Alles löschen',
   },
   credits: {

@@ -21,7 +21,7 @@ export function Tabs(): ReactElement {
     <Navigator
       tabBar={renderTabBar}
       detachInactiveScreens
-      screenOptions={{headerShown: false, freezeOnBlur: true}}>
+      screenOptions={{headerShown: false}}>
       <Screen name="Home" component={HomeScreen} />
       <Screen name="Collection" component={CollectionScreen} />
       <Screen name="Challenges" component={ChallengesScreen} />

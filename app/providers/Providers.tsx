@@ -1,8 +1,8 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import {KeyboardProvider} from '../services/device/keyboard';
 import type {AppStore} from '../store/createStore';
 import {Housekeeping} from './Housekeeping';
 import {Presentation} from './Presentation';

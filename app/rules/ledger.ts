@@ -56,5 +56,7 @@ export function applyChange(ledger: Ledger, change: Change): Ledger {
       }
       return [kind, merged];
     });
-  return {...ledger, ...Object.fromEntries(touched)};
+  return touched.length > 0
+    ? {...ledger, ...Object.fromEntries(touched)}
+    : ledger;
 }

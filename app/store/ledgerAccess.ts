@@ -34,9 +34,13 @@ export const readCollection =
 
 export const writeChange =
   (account: OpenAccount, change: Change): Thunk =>
-  async dispatch => {
+  async (dispatch, _, {ledgerLock}) => {
     await account.storage.write(change);
     assertOpen(account);
+    // Nobody needs to wait for this, and the journal outlives its failure.
+    ledgerLock
+      .runExclusive(() => account.storage.applyJournal())
+      .catch(() => undefined);
     dispatch(ledgerChanged(change));
   };
 

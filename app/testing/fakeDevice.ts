@@ -32,12 +32,19 @@ export const mockDevice = {
 jest.mock('../services/device/keyValue', () => ({
   keyValue: {
     keys: async () => [...mockDevice.values.keys()],
-    async getMany(keys: string[]) {
-      if (mockDevice.readsFail && keys.some(key => key.includes('/species/'))) {
+    async entriesUnder(prefixes: string[]) {
+      if (
+        mockDevice.readsFail &&
+        prefixes.some(key => key.includes('/species/'))
+      ) {
         throw new Error('I/O error');
       }
-      return keys.map(key => mockDevice.values.get(key) ?? null);
+      return [...mockDevice.values].filter(([key]) =>
+        prefixes.some(prefix => key.startsWith(prefix)),
+      );
     },
+    getMany: async (keys: string[]) =>
+      keys.map(key => mockDevice.values.get(key) ?? null),
     async setMany(entries: [string, string][]) {
       for (const [key, value] of entries) {
         mockDevice.write(() => mockDevice.values.set(key, value));

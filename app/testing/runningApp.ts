@@ -30,8 +30,13 @@ export async function launchApp(api = new FakeApi()) {
       await wait();
       return id;
     },
-    save: (observationId: string) =>
-      store.dispatch(savePhoto({observationId, choice: 0})),
+    async save(observationId: string) {
+      const reward = await store.dispatch(
+        savePhoto({observationId, choice: 0}),
+      );
+      await wait();
+      return reward;
+    },
   };
   await store.dispatch(launch());
   await wait();

@@ -1,5 +1,5 @@
 import type {PropsWithChildren, ReactElement} from 'react';
-import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {KeyboardAwareScrollView} from '../services/device/keyboard';
 import {pageStyles} from './Page';
 
 // Leaves room for the error and the button under the field.

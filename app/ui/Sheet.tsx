@@ -1,6 +1,20 @@
-import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Animated,
+  Easing,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER, OVERLAY} from '../styles/theme';
 import {usePalette} from '../styles/usePalette';
@@ -8,6 +22,9 @@ import {IconButton} from './IconButton';
 import {Row, Stack} from './layout';
 import {pageStyles} from './Page';
 import {Heading} from './Type';
+
+const SLIDE_DISTANCE = 120;
+const SLIDE_MS = 180;
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -20,6 +37,15 @@ export function Sheet({title, footer, onClose, children}: Props): ReactElement {
   const {t} = useTranslation();
   const {surface} = usePalette();
   const {bottom} = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+  useEffect(() => {
+    Animated.timing(translateY, {
+      toValue: 0,
+      duration: SLIDE_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    }).start();
+  }, [translateY]);
   return (
     <Modal
       aria-label={title}
@@ -34,12 +60,16 @@ export function Sheet({title, footer, onClose, children}: Props): ReactElement {
           onPress={onClose}
           style={styles.outside}
         />
-        <View
+        <Animated.View
           onAccessibilityEscape={onClose}
           style={[
             pageStyles.column,
             styles.sheet,
-            {backgroundColor: surface, paddingBottom: bottom + GUTTER},
+            {
+              backgroundColor: surface,
+              paddingBottom: bottom + GUTTER,
+              transform: [{translateY}],
+            },
           ]}>
           <Row style={styles.header}>
             <Heading variant="heading" style={styles.title}>
@@ -59,7 +89,7 @@ export function Sheet({title, footer, onClose, children}: Props): ReactElement {
               {footer}
             </Stack>
           )}
-        </View>
+        </Animated.View>
       </View>
     </Modal>
   );

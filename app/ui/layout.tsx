@@ -21,7 +21,12 @@ export function Row({gap = 12, style, ...view}: Props): ReactElement {
 }
 
 export function Wrap({gap = 8, style, ...view}: Props): ReactElement {
-  return <View {...view} style={[styles.row, styles.wrap, {gap}, style]} />;
+  return (
+    <View
+      {...view}
+      style={[styles.row, styles.wrap, {rowGap: gap, columnGap: gap}, style]}
+    />
+  );
 }
 
 /** Two things at the ends of a row, which stack when the text is large. */

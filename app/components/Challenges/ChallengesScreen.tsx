@@ -1,9 +1,9 @@
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
+import {useValueWhenShown} from '../../common/useValueWhenShown';
 import {useFormats} from '../../i18n/useFormats';
 import {compareInstants} from '../../rules/calendar';
-import {useStoreValue} from '../../store/hooks';
 import {selectChallenges} from '../../store/selectors';
 import {TitleBar} from '../../ui/headers';
 import {Stack} from '../../ui/layout';
@@ -16,7 +16,7 @@ import {CurrentChallenges} from './CurrentChallenges';
 export function ChallengesScreen(): ReactElement {
   const {t} = useTranslation();
   const formats = useFormats();
-  const challenges = useStoreValue(selectChallenges);
+  const challenges = useValueWhenShown(selectChallenges);
   const history = useMemo(
     () =>
       Object.values(challenges)

@@ -6,6 +6,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import {breakable} from '../../i18n/breakable';
 import {useStack} from '../../navigation/routes';
 import type {CollectionEntry} from '../../rules/collection';
 import type {Species} from '../../rules/records';
@@ -46,7 +47,7 @@ const Tile = memo(
             )}
             <View style={styles.starPlate} />
           </View>
-          <Type variant="label">{species.commonName}</Type>
+          <Type variant="label">{breakable(species.commonName)}</Type>
         </Tappable>
         <FavouriteStar species={species} overPhoto style={styles.star} />
       </View>

@@ -1,4 +1,5 @@
 import {useDeferredValue, useMemo, useState} from 'react';
+import {useValueWhenShown} from '../../common/useValueWhenShown';
 import {
   type CollectionEntry,
   filterEntries,
@@ -23,7 +24,7 @@ export interface CollectionView {
 }
 
 export function useCollection(): CollectionView {
-  const all = useStoreValue(selectCollection);
+  const all = useValueWhenShown(selectCollection);
   const language = useStoreValue(selectLanguage);
   const [search, setSearch] = useState('');
   const [order, setOrder] = useState<SortOrder>('newest');

@@ -11,7 +11,7 @@ export function RarityChip({rarity}: {rarity: number}): ReactElement {
   const {accentSoft, accentText} = usePalette();
   return (
     <Chip
-      icon="diamond-outline"
+      icon="binoculars-outline"
       label={t(`rarity.level${rarity as Rarity}`)}
       tint={{fill: accentSoft, ink: accentText}}
     />

@@ -8,6 +8,7 @@ import {
   UNCERTAIN_BELOW,
 } from '../../../contract';
 import {useAnnouncement} from '../../common/useAnnouncement';
+import {breakable} from '../../i18n/breakable';
 import {warningFor} from '../../rules/warning';
 import {Stack} from '../../ui/layout';
 import {Notice} from '../../ui/Notice';
@@ -51,7 +52,7 @@ export function Verdict({reply, chosen}: Props): ReactElement {
               {label}
             </Type>
           )}
-          <Heading variant="title">{title}</Heading>
+          <Heading variant="title">{breakable(title)}</Heading>
           {bestGuess && <Type variant="strong">{bestGuess}</Type>}
           <SecondName profile={chosen} />
         </Stack>

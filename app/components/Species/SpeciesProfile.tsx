@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {UNCERTAIN_BELOW} from '../../../contract';
 import {showProblem} from '../../common/errors';
 import {useAction} from '../../common/useAction';
+import {breakable} from '../../i18n/breakable';
 import {articleUrl} from '../../rules/article';
 import type {Observation, Species} from '../../rules/records';
 import {savedWarning} from '../../rules/warning';
@@ -45,7 +46,7 @@ export function SpeciesProfile({species, shown, count}: Props): ReactElement {
     <Stack>
       <HeroPhoto localPhotoUri={shown?.localPhotoUri} />
       <Stack gap={0}>
-        <Heading variant="title">{species.commonName}</Heading>
+        <Heading variant="title">{breakable(species.commonName)}</Heading>
         <SecondName profile={species} />
       </Stack>
       <DangerBanner {...danger} />

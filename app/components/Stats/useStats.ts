@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {useNow} from '../../common/useNow';
+import {useValueWhenShown} from '../../common/useValueWhenShown';
 import {type CollectionEntry, sortEntries} from '../../rules/collection';
 import type {Badge} from '../../rules/records';
 import {
@@ -9,7 +10,6 @@ import {
   type Week,
 } from '../../rules/stats';
 import {currentStreak} from '../../rules/streak';
-import {useStoreValue} from '../../store/hooks';
 import {
   selectChallenges,
   selectCollection,
@@ -34,12 +34,12 @@ interface Stats {
 
 export function useStats(): Stats {
   const now = useNow();
-  const collection = useStoreValue(selectCollection);
-  const observations = useStoreValue(selectObservations);
-  const challenges = useStoreValue(selectChallenges);
-  const streak = useStoreValue(selectStreak);
-  const badges = useStoreValue(state => state.ledger.records.badges);
-  const language = useStoreValue(selectLanguage);
+  const collection = useValueWhenShown(selectCollection);
+  const observations = useValueWhenShown(selectObservations);
+  const challenges = useValueWhenShown(selectChallenges);
+  const streak = useValueWhenShown(selectStreak);
+  const badges = useValueWhenShown(state => state.ledger.records.badges);
+  const language = useValueWhenShown(selectLanguage);
   return useMemo(
     () => ({
       species: collection.length,

@@ -1,5 +1,6 @@
 import {i18next} from '..';
 import {TEMPLATES} from '../../rules/challengeTemplates';
+import {breakable} from '../breakable';
 import {de} from '../de';
 import {en} from '../en';
 import {es} from '../es';
@@ -43,4 +44,9 @@ test.each([
 test("users' text stays text", () => {
   const email = '<b>$t(appName){{word}}</b>@example.com';
   expect(i18next.t('deleteAccount.body', {email})).toContain(email);
+});
+
+test('long German names break at their joints, and others stay whole', () => {
+  expect(breakable('Hainschwebfliege')).toBe('Hainschweb\u00adfliege');
+  expect(breakable('Seven-spot Ladybird')).toBe('Seven-spot Ladybird');
 });

@@ -12,6 +12,13 @@ function throwFirst(errors: Error | Error[]): never {
  */
 export const keyValue: KeyValueStore = {
   keys: () => AsyncStorage.getAllKeys(),
+  async entriesUnder(prefixes) {
+    const keys = (await keyValue.keys()).filter(key =>
+      prefixes.some(prefix => key.startsWith(prefix)),
+    );
+    const values = await keyValue.getMany(keys);
+    return keys.map((key, index) => [key, values[index]]);
+  },
   async getMany(keys) {
     const entries = await AsyncStorage.multiGet(keys);
     return entries.map(([, value]) => value ?? null);

@@ -1,7 +1,7 @@
 import {
   createStore,
+  promisifyRequest,
   delMany,
-  entries,
   getMany,
   keys,
   setMany,
@@ -15,21 +15,26 @@ const store = createStore('insect-encyclopedia', 'values');
 // Pages on plain HTTP have no storage manager.
 void navigator.storage?.persist();
 
-// From here on, one read of everything is quicker than a request for each key.
-const MANY_KEYS = 200;
-
-async function read(wanted: string[]): Promise<(string | undefined)[]> {
-  if (wanted.length < MANY_KEYS) {
-    return getMany(wanted, store);
-  }
-  const all = new Map(await entries<string, string>(store));
-  return wanted.map(key => all.get(key));
-}
-
 export const keyValue: KeyValueStore = {
   keys: () => keys<string>(store),
+  // By range, which is many times faster than a request for each key.
+  entriesUnder: prefixes =>
+    store('readonly', async values => {
+      const ranges = prefixes.map(async prefix => {
+        const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+        const [found, texts] = await Promise.all([
+          promisifyRequest(values.getAllKeys(range)),
+          promisifyRequest<string[]>(values.getAll(range)),
+        ]);
+        return found.map((key, index): [string, string] => [
+          String(key),
+          texts[index],
+        ]);
+      });
+      return (await Promise.all(ranges)).flat();
+    }),
   async getMany(wanted) {
-    const values = await read(wanted);
+    const values = await getMany<string | undefined>(wanted, store);
     return values.map(value => value ?? null);
   },
   setMany: pairs => setMany(pairs, store),

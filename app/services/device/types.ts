@@ -54,6 +54,8 @@ export interface PlaceMapProps {
 
 export interface KeyValueStore {
   keys(): Promise<readonly string[]>;
+  /** Every key that starts with one of the prefixes, with its value. */
+  entriesUnder(prefixes: string[]): Promise<[string, string | null][]>;
   getMany(keys: string[]): Promise<(string | null)[]>;
   setMany(entries: [string, string][]): Promise<void>;
   removeMany(keys: string[]): Promise<void>;

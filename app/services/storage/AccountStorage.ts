@@ -13,8 +13,8 @@ import {decode, encode} from './format';
 const writesSchema = z.record(z.string(), z.string().nullable());
 type Writes = z.infer<typeof writesSchema>;
 
-// Reading in batches lets the screen draw between them.
-const READ_BATCH = 500;
+// A large collection is checked in batches, between which the screen can draw.
+const DECODE_BATCH = 250;
 
 export interface ReadResult {
   records: Partial<Ledger>;
@@ -36,7 +36,6 @@ export class AccountStorage {
   private readonly revisionKey: string;
   private unapplied: Writes = {};
   private revision: string | null = null;
-  private keys: readonly string[] = [];
   private unreadableValues = new Map<string, string>();
 
   constructor(readonly accountId: string) {
@@ -53,9 +52,6 @@ export class AccountStorage {
     ]);
     this.revision = revision;
     this.unapplied = decode(journal, writesSchema) ?? {};
-    this.keys = [
-      ...new Set([...(await keyValue.keys()), ...Object.keys(this.unapplied)]),
-    ];
   }
 
   /** A browser can have the same account open in a second tab. */
@@ -65,33 +61,38 @@ export class AccountStorage {
   }
 
   async read(kinds: Kind[]): Promise<ReadResult> {
-    const result: ReadResult = {records: {}, unreadable: 0};
-    for (const kind of kinds) {
-      const start = `${this.prefix}${kind}/`;
-      const keys = this.keys.filter(
-        key => key.startsWith(start) && this.unapplied[key] !== null,
-      );
-      const records: Record<string, unknown> = {};
-      for (let from = 0; from < keys.length; from += READ_BATCH) {
-        const batch = keys.slice(from, from + READ_BATCH);
-        const stored = await keyValue.getMany(batch);
-        batch.forEach((key, index) => {
-          const text = this.unapplied[key] ?? stored[index];
-          const record = decode(text, RECORD_SCHEMAS[kind]);
-          if (record) {
-            records[key.slice(start.length)] = record;
-          } else {
-            result.unreadable += 1;
-            this.unreadableValues.set(key, text ?? '');
-          }
-        });
+    const prefixes = kinds.map(kind => `${this.prefix}${kind}/`);
+    const texts = new Map(await keyValue.entriesUnder(prefixes));
+    for (const [key, text] of Object.entries(this.unapplied)) {
+      if (text === null) {
+        texts.delete(key);
+      } else if (prefixes.some(prefix => key.startsWith(prefix))) {
+        texts.set(key, text);
       }
-      Object.assign(result.records, {[kind]: records});
     }
-    return result;
+
+    const records = Object.fromEntries(
+      kinds.map(kind => [kind, {} as Record<string, unknown>]),
+    );
+    let decoded = 0;
+    let unreadable = 0;
+    for (const [key, text] of texts) {
+      const [kind, ...id] = key.slice(this.prefix.length).split('/');
+      const record = decode(text, RECORD_SCHEMAS[kind as Kind]);
+      if (record) {
+        records[kind][id.join('/')] = record;
+      } else {
+        unreadable += 1;
+        this.unreadableValues.set(key, text ?? '');
+      }
+      if (++decoded % DECODE_BATCH === 0) {
+        await new Promise(resolve => setTimeout(resolve));
+      }
+    }
+    return {records, unreadable};
   }
 
-  /** Rejects only if nothing of the change was kept. */
+  /** Once this resolves the change is saved. Follow it with `applyJournal`. */
   async write(change: Change): Promise<void> {
     const writes = this.writesOf(change);
     if (Object.keys(writes).length === 0) {
@@ -106,8 +107,22 @@ export class AccountStorage {
     this.revision = revision;
     this.unapplied = journal;
     Object.keys(writes).forEach(key => this.unreadableValues.delete(key));
-    // The journal holds the change, and the next write applies it again.
-    await this.applyJournal().catch(() => undefined);
+  }
+
+  /** If this fails, the next write carries the journal along. */
+  async applyJournal(): Promise<void> {
+    const writes = Object.entries(this.unapplied);
+    if (writes.length === 0) {
+      return;
+    }
+    const puts = writes.filter(
+      (write): write is [string, string] => write[1] !== null,
+    );
+    const removals = writes.filter(([, value]) => !value).map(([key]) => key);
+    await keyValue.setMany(puts);
+    await keyValue.removeMany(removals);
+    await keyValue.removeMany([this.journalKey]);
+    this.unapplied = {};
   }
 
   async erase(): Promise<void> {
@@ -128,17 +143,5 @@ export class AccountStorage {
       }
     }
     return writes;
-  }
-
-  private async applyJournal(): Promise<void> {
-    const writes = Object.entries(this.unapplied);
-    const puts = writes.filter(
-      (write): write is [string, string] => write[1] !== null,
-    );
-    const removals = writes.filter(([, value]) => !value).map(([key]) => key);
-    await keyValue.setMany(puts);
-    await keyValue.removeMany(removals);
-    await keyValue.removeMany([this.journalKey]);
-    this.unapplied = {};
   }
 }

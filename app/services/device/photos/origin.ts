@@ -1,4 +1,4 @@
-import {parseISO} from 'date-fns';
+import {parseISO} from 'date-fns/parseISO';
 import {type ExpandedTags, load} from 'exifreader';
 import {type Place, placeSchema} from '../../../../contract';
 import type {RawPhoto} from '../types';
