@@ -1,7 +1,7 @@
 import type {Messages} from './en';
 
 export const de: Messages = {
-  appName: 'Insektenlexikon',
+  appName: 'Insekten\u00adlexikon',
   actions: {
     back: 'Zurück',
     cancel: 'Abbrechen',

@@ -47,7 +47,7 @@ export function Card({gap = 12, style, ...view}: Props): ReactElement {
 const styles = StyleSheet.create({
   fill: {flex: 1},
   row: {flexDirection: 'row', alignItems: 'center'},
-  wrap: {flexWrap: 'wrap'},
+  wrap: {flexWrap: 'wrap', maxWidth: '100%'},
   spread: {justifyContent: 'space-between'},
   card: {borderRadius: 16, padding: 16, boxShadow: SOFT_SHADOW},
 });

@@ -1,0 +1,118 @@
+import sharp from 'sharp';
+import {packagePath} from '../server/packageRoot';
+import {eventually, withRealServer} from './support/session';
+
+const {signedInPhone} = withRealServer();
+
+test('a double tap on the shutter and on Save acts once', async () => {
+  const phone = await signedInPhone();
+  await phone.tap('tabs.Identify', 'tab');
+  await phone.control('button', 'Take photo').dblclick();
+  await phone.control('button', 'Save to collection').dblclick({delay: 0});
+  await eventually(async () =>
+    expect(await phone.stored('observations')).toHaveLength(1),
+  );
+  expect(await phone.stored('waiting')).toEqual([]);
+
+  const [upload] = await phone.server.storedPhotos();
+  expect(await sharp(upload).metadata()).toMatchObject({
+    format: 'jpeg',
+    width: 1600,
+    height: 1000,
+  });
+});
+
+test('a look-alike can be saved in place of the first answer', async () => {
+  const phone = await signedInPhone();
+  await phone.pick('hornet');
+  await phone.sees('Look-alikes');
+  const [{reply}] = await phone.stored('waiting');
+  const other = reply?.isInsect ? reply.alternatives.at(-1)! : null!;
+
+  await phone.page.getByRole('button', {name: other.scientificName}).click();
+  await phone.control('heading', other.commonName).waitFor();
+  await phone.sees('Keep away');
+  await phone.save();
+  expect(await phone.stored('species')).toMatchObject([
+    {scientificName: other.scientificName},
+  ]);
+  expect(await phone.stored('observations')).toMatchObject([
+    {worstDangerLevel: 'dangerous'},
+  ]);
+});
+
+test('three failures offer Retry, which then identifies the photo', async () => {
+  const phone = await signedInPhone();
+  await phone.page.route('**/identify', route => route.fulfill({status: 500}), {
+    times: 3,
+  });
+  await phone.pick('ladybird');
+  await phone.tap('actions.retry');
+  await phone.tap('actions.discard');
+  await phone.sees(phone.t('home.empty'));
+  expect(await phone.stored('waiting')).toEqual([]);
+});
+
+test('a file that is no photo is named as such, and nothing is queued', async () => {
+  const phone = await signedInPhone();
+  await phone.tap('tabs.Identify', 'tab');
+  await phone.choose(packagePath('public', 'favicon.svg'));
+  await phone.sees(phone.t('capture.unreadable'));
+  expect(await phone.stored('waiting')).toEqual([]);
+});
+
+test('a failed save is shown, and the find stays saveable', async () => {
+  const phone = await signedInPhone();
+  await phone.pick('ladybird');
+  await phone.sees('Save to collection');
+  await phone.page.evaluate(() => {
+    const {put} = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      IDBObjectStore.prototype.put = put;
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await phone.tap('result.save');
+  await phone.sees(phone.t('errors.storage'));
+  await phone.save();
+  expect(await phone.stored('observations')).toHaveLength(1);
+});
+
+test('both deletions ask first, and free the server', async () => {
+  const phone = await signedInPhone();
+  const before = (await phone.server.storedPhotos()).length;
+  await phone.collect('ladybird', 'ladybird');
+  await phone.tap('tabs.Collection', 'tab');
+  await phone
+    .control('button', (await phone.stored('species'))[0].commonName)
+    .click();
+
+  await phone
+    .control('button', /^Delete the observation/)
+    .first()
+    .click();
+  await phone.tap('actions.delete');
+  await phone.sees('1 observation');
+  await phone.tap('species.deleteSpecies');
+  await phone.tap('actions.delete');
+  await phone.sees(phone.t('home.empty'));
+  await eventually(async () =>
+    expect(await phone.server.storedPhotos()).toHaveLength(before),
+  );
+});
+
+test("a shared device never shows one person's finds to another", async () => {
+  const phone = await signedInPhone();
+  await phone.collect('ladybird');
+  const switchTo = async (email: string) => {
+    await phone.openSettings();
+    await phone.tap('settings.signOut');
+    await phone.signIn(email);
+  };
+  await switchTo(`other-${phone.email}`);
+  await phone.sees(phone.t('home.empty'));
+  expect(await phone.figure('stats.points')).toBe('0');
+  await switchTo(phone.email);
+  await phone.tap('tabs.Collection', 'tab');
+  await phone.sees('1 species');
+});
