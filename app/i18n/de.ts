@@ -133,6 +133,7 @@ export const de: Messages = {
   result: {
     uncertain: 'Unsicherer Treffer',
     bestGuess: 'Am ehesten: {{name}}',
+    anInsect: 'Ein Insekt',
     yourChoice: 'Deine Wahl',
     tipFromAfar:
       'Für eine sicherere Antwort zoome aus sicherem Abstand und bei gutem Licht heran.',
@@ -238,7 +239,7 @@ export const de: Messages = {
     'new-zealand-pacific': 'Neuseeland und Pazifik',
   },
   collection: {
-    search: 'Nach Namen suchen',
+    search: 'Suchen',
     sort: 'Sortieren',
     filter: 'Filtern',
     filterCount: 'Filtern ({{count}})',

@@ -128,6 +128,7 @@ export const en = {
   result: {
     uncertain: 'Uncertain match',
     bestGuess: 'Best guess: {{name}}',
+    anInsect: 'An insect',
     yourChoice: 'Your choice',
     tipFromAfar:
       'For a surer answer, zoom in from a safe distance, in good light.',
@@ -234,7 +235,7 @@ export const en = {
     'new-zealand-pacific': 'New Zealand and the Pacific',
   },
   collection: {
-    search: 'Search by name',
+    search: 'Search',
     sort: 'Sort',
     filter: 'Filter',
     filterCount: 'Filter ({{count}})',

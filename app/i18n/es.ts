@@ -129,6 +129,7 @@ export const es: Messages = {
   result: {
     uncertain: 'Resultado dudoso',
     bestGuess: 'Lo más probable: {{name}}',
+    anInsect: 'Un insecto',
     yourChoice: 'Tu elección',
     tipFromAfar:
       'Para una respuesta más segura, usa el zoom desde lejos y con buena luz.',
@@ -235,7 +236,7 @@ export const es: Messages = {
     'new-zealand-pacific': 'Nueva Zelanda y el Pacífico',
   },
   collection: {
-    search: 'Buscar por nombre',
+    search: 'Buscar',
     sort: 'Ordenar',
     filter: 'Filtrar',
     filterCount: 'Filtrar ({{count}})',

@@ -133,6 +133,7 @@ export const fr: Messages = {
   result: {
     uncertain: 'Résultat incertain',
     bestGuess: 'Le plus probable : {{name}}',
+    anInsect: 'Un insecte',
     yourChoice: 'Ton choix',
     tipFromAfar:
       'Pour une réponse plus sûre, zoome en gardant tes distances, en pleine lumière.',
@@ -239,7 +240,7 @@ export const fr: Messages = {
     'new-zealand-pacific': 'Nouvelle-Zélande et Pacifique',
   },
   collection: {
-    search: 'Chercher par nom',
+    search: 'Rechercher',
     sort: 'Trier',
     filter: 'Filtrer',
     filterCount: 'Filtrer ({{count}})',

@@ -73,5 +73,11 @@ export function TabBar({
 const styles = StyleSheet.create({
   bar: {borderTopWidth: StyleSheet.hairlineWidth},
   tabs: {flexDirection: 'row'},
-  tab: {flex: 1, alignItems: 'center', gap: 2, paddingVertical: 8},
+  tab: {
+    flexGrow: 1,
+    minWidth: '18%',
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 8,
+  },
 });

@@ -49,7 +49,7 @@ export function entriesOf(
       {species: one, latest: undefined, hasLocation: false},
     ]),
   );
-  for (const observation of Object.values(observations)) {
+  for (const observation of observations) {
     const entry = entries.get(observation.speciesId);
     if (entry) {
       entry.hasLocation ||= observation.lat !== null;
@@ -154,7 +154,7 @@ export function observationsOf(
   observations: Ledger['observations'],
   speciesId: string,
 ): Observation[] {
-  return Object.values(observations).filter(
+  return observations.filter(
     observation => observation.speciesId === speciesId,
   );
 }

@@ -29,7 +29,7 @@ export function deleteSpecies(ledger: Ledger, speciesId: string): Change {
 }
 
 export function deleteObservation(ledger: Ledger, id: string): Change {
-  const observation = ledger.observations[id];
+  const observation = ledger.observations.find(saved => saved.id === id);
   if (!observation) {
     return {};
   }

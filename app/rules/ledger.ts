@@ -3,6 +3,7 @@ import {
   badgeSchema,
   challengeSchema,
   discoverySchema,
+  type Observation,
   observationSchema,
   removalSchema,
   speciesSchema,
@@ -30,32 +31,59 @@ export const KINDS = Object.keys(RECORD_SCHEMAS) as Kind[];
 /** The id of the user and of the streak, of which an account has one each. */
 export const OWN = 'own';
 
+type KeyedKind = Exclude<Kind, 'observations'>;
+
 /** Everything that one account keeps on the device, by kind and id. */
-export type Ledger = {[K in Kind]: Record<string, RecordOf<K>>};
+export type Ledger = {[K in KeyedKind]: Record<string, RecordOf<K>>} & {
+  /** A list, since copying an object of ten thousand keys would slow a save. */
+  observations: Observation[];
+};
 
 /** Records to write together, where null deletes one. Rules return these. */
 export type Change = {[K in Kind]?: Record<string, RecordOf<K> | null>};
 
-export const EMPTY_LEDGER = Object.fromEntries(
-  KINDS.map(kind => [kind, {}]),
-) as Ledger;
+export const EMPTY_LEDGER: Ledger = {
+  user: {},
+  streak: {},
+  challenges: {},
+  waiting: {},
+  removals: {},
+  species: {},
+  observations: [],
+  discoveries: {},
+  badges: {},
+};
 
 export function byId<T extends {id: string}>(records: T[]): Record<string, T> {
   return Object.fromEntries(records.map(record => [record.id, record]));
 }
 
+type Edits<T> = Record<string, T | null>;
+
+function editList<T extends {id: string}>(list: T[], edits: Edits<T>): T[] {
+  const edited = new Set(Object.keys(edits));
+  return list
+    .filter(({id}) => !edited.has(id))
+    .concat(Object.values(edits).filter(record => record !== null));
+}
+
+function editKeyed<T>(records: Record<string, T>, edits: Edits<T>): Edits<T> {
+  const merged = {...records, ...edits};
+  for (const id of Object.keys(edits).filter(key => edits[key] === null)) {
+    delete merged[id];
+  }
+  return merged;
+}
+
 export function applyChange(ledger: Ledger, change: Change): Ledger {
   const touched = Object.entries(change)
-    .filter(([, records]) => Object.keys(records).length > 0)
-    .map(([kind, records]) => {
-      const merged = {...ledger[kind as Kind], ...records};
-      for (const [id, record] of Object.entries(records)) {
-        if (record === null) {
-          delete merged[id];
-        }
-      }
-      return [kind, merged];
-    });
+    .filter(([, edits]) => Object.keys(edits).length > 0)
+    .map(([kind, edits]) => [
+      kind,
+      kind === 'observations'
+        ? editList(ledger.observations, edits as Edits<Observation>)
+        : editKeyed<unknown>(ledger[kind as KeyedKind], edits),
+    ]);
   return touched.length > 0
     ? {...ledger, ...Object.fromEntries(touched)}
     : ledger;

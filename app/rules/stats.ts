@@ -31,12 +31,16 @@ export function observationsPerWeek(
   observations: Ledger['observations'],
   now: Date,
 ): Week[] {
-  const saves = Object.values(observations).map(({savedAt}) => savedAt);
-  return Array.from({length: CHART_WEEKS}, (_, index) => {
-    const start = mondayOf(addWeeks(now, index + 1 - CHART_WEEKS));
-    const from = start.toISOString();
-    const until = mondayOf(addWeeks(start, 1)).toISOString();
-    const count = saves.filter(at => at >= from && at < until).length;
-    return {start, count};
-  });
+  const starts = Array.from({length: CHART_WEEKS + 1}, (_, index) =>
+    mondayOf(addWeeks(now, index + 1 - CHART_WEEKS)),
+  );
+  const limits = starts.map(start => start.toISOString());
+  const weeks = starts.slice(0, CHART_WEEKS).map(start => ({start, count: 0}));
+  for (const {savedAt} of observations) {
+    const index = limits.findIndex(limit => savedAt < limit) - 1;
+    if (index >= 0) {
+      weeks[index].count += 1;
+    }
+  }
+  return weeks;
 }

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 import {usePalette} from '../styles/usePalette';
 import {Icon, type IconName} from './Icon';
 import {Tappable} from './Tappable';
@@ -41,7 +40,7 @@ export function Button({
         {backgroundColor: fill},
       ]}>
       {busy ? (
-        <ActivityIndicator aria-hidden size={20} color={ink} />
+        <ActivityIndicator aria-hidden color={ink} />
       ) : (
         icon && <Icon name={icon} color={ink} />
       )}

@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: 7,
   },
-  target: {justifyContent: 'center', maxWidth: '100%'},
+  target: {justifyContent: 'center', paddingVertical: 3, maxWidth: '100%'},
 });

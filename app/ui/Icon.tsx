@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Ionicons, type IoniconsIconName} from '../services/device/Ionicons';
 import {usePalette} from '../styles/usePalette';
 
@@ -11,7 +11,7 @@ interface Props {
 }
 
 /** Always decoration: the text or label beside it carries the meaning. */
-export function Icon({name, size = 22, color}: Props): ReactElement {
+export const Icon = memo(({name, size = 22, color}: Props): ReactElement => {
   const {text} = usePalette();
   return <Ionicons aria-hidden name={name} size={size} color={color ?? text} />;
-}
+});

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useFormats} from '../../i18n/useFormats';
 import {OVERLAY} from '../../styles/theme';
 import {usePalette} from '../../styles/usePalette';

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Candidate, InsectReply} from '../../../contract';
 import {useFormats} from '../../i18n/useFormats';
@@ -11,7 +11,7 @@ interface Props {
   chosen: Candidate;
 }
 
-export function ConfidenceCard({reply, chosen}: Props): ReactElement {
+export const ConfidenceCard = memo(({reply, chosen}: Props): ReactElement => {
   const {t} = useTranslation();
   const formats = useFormats();
   return (
@@ -30,4 +30,4 @@ export function ConfidenceCard({reply, chosen}: Props): ReactElement {
       )}
     </Card>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Candidate, InsectReply} from '../../../contract';
@@ -53,36 +53,34 @@ interface Props {
   onChoose(choice: number): void;
 }
 
-export function LookAlikes({
-  reply,
-  choice,
-  onChoose,
-}: Props): ReactElement | null {
-  const {t} = useTranslation();
-  if (reply.alternatives.length === 0) {
-    return null;
-  }
-  return (
-    <Card gap={10}>
-      <Stack gap={2}>
-        <Heading>{t('result.lookAlikes')}</Heading>
-        <Type variant="caption" tone="secondary">
-          {t('result.lookAlikesHint')}
-        </Type>
-      </Stack>
-      {candidatesOf(reply).map(
-        (candidate, index) =>
-          index !== choice && (
-            <LookAlike
-              key={candidate.scientificName}
-              candidate={candidate}
-              onPress={() => onChoose(index)}
-            />
-          ),
-      )}
-    </Card>
-  );
-}
+export const LookAlikes = memo(
+  ({reply, choice, onChoose}: Props): ReactElement | null => {
+    const {t} = useTranslation();
+    if (reply.alternatives.length === 0) {
+      return null;
+    }
+    return (
+      <Card gap={10}>
+        <Stack gap={2}>
+          <Heading>{t('result.lookAlikes')}</Heading>
+          <Type variant="caption" tone="secondary">
+            {t('result.lookAlikesHint')}
+          </Type>
+        </Stack>
+        {candidatesOf(reply).map(
+          (candidate, index) =>
+            index !== choice && (
+              <LookAlike
+                key={candidate.scientificName}
+                candidate={candidate}
+                onPress={() => onChoose(index)}
+              />
+            ),
+        )}
+      </Card>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   option: {gap: 8, borderWidth: 1, borderRadius: 12, padding: 12},

@@ -1,6 +1,6 @@
-import {type ReactElement, useRef} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useLastDefined} from '../../common/useLastDefined';
 import type {ScreenProps} from '../../navigation/routes';
 import {placeOf} from '../../rules/waiting';
@@ -25,14 +25,13 @@ export function ResultScreen({route}: ScreenProps<'Result'>): ReactElement {
   const {observationId} = route.params;
   const {t} = useTranslation();
   const {dark} = usePalette();
-  const scroll = useRef<ScrollView>(null);
   const photo = useLastDefined(
     useStoreValue(state => selectWaitingById(state, observationId)),
   );
   const locationEnabled = useStoreValue(
     state => selectUser(state)?.locationEnabled,
   );
-  const {choice, setChoice, save, reward} = useResult(observationId);
+  const {scroll, choice, choose, save, reward} = useResult(observationId);
   const {discard, retake} = useDiscard(observationId);
 
   if (!photo?.reply?.isInsect) {
@@ -41,10 +40,6 @@ export function ResultScreen({route}: ScreenProps<'Result'>): ReactElement {
   const {reply} = photo;
   const chosen = candidatesOf(reply)[choice];
   const place = locationEnabled ? placeOf(photo) : null;
-  const choose = (index: number): void => {
-    setChoice(index);
-    scroll.current?.scrollTo({y: 0});
-  };
 
   return (
     <Page

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
@@ -26,15 +26,16 @@ function capitalised(phrase: string): string {
 }
 
 /** What it is and whether to touch it: the part that needs no scrolling. */
-export function Verdict({reply, chosen}: Props): ReactElement {
+export const Verdict = memo(({reply, chosen}: Props): ReactElement => {
   const {t} = useTranslation();
   const isOwnChoice = chosen !== reply;
   const uncertain = chosen.confidence < UNCERTAIN_BELOW;
   const danger = useDangerWords(chosen, warningFor(reply, chosen), uncertain);
 
-  const group = uncertain && !isOwnChoice ? reply.sureGroup : null;
-  const title = group ? capitalised(group.phrase) : chosen.commonName;
-  const bestGuess = group && t('result.bestGuess', {name: chosen.commonName});
+  const isGuess = uncertain && !isOwnChoice;
+  const surePart = capitalised(reply.sureGroup?.phrase ?? t('result.anInsect'));
+  const title = isGuess ? surePart : chosen.commonName;
+  const bestGuess = isGuess && t('result.bestGuess', {name: chosen.commonName});
   const label =
     uncertain && t(isOwnChoice ? 'result.yourChoice' : 'result.uncertain');
   useAnnouncement(
@@ -62,7 +63,7 @@ export function Verdict({reply, chosen}: Props): ReactElement {
         <Notice icon="medkit-outline" text={t('safety.stung')} />
       )}
       {reply.lifeStage === 'larva' && <Notice text={t('result.larva')} />}
-      {uncertain && !isOwnChoice && (
+      {isGuess && (
         <Notice
           icon="bulb-outline"
           text={t(
@@ -74,6 +75,6 @@ export function Verdict({reply, chosen}: Props): ReactElement {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({names: {paddingHorizontal: 4}});

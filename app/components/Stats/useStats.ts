@@ -43,7 +43,7 @@ export function useStats(): Stats {
   return useMemo(
     () => ({
       species: collection.length,
-      observations: Object.keys(observations).length,
+      observations: observations.length,
       completed: countWithStatus(challenges, 'completed'),
       successRate: successRate(challenges),
       streak: currentStreak(streak, now),

@@ -30,7 +30,7 @@ const ledger = [LADYBIRD, WASP, STAG, LADYBIRD].reduce(
   NEW_LEDGER,
 );
 ledger.species['vespula vulgaris'].favourite = true;
-Object.assign(ledger.observations.p0, {lat: 0, lng: 0});
+Object.assign(ledger.observations[0], {lat: 0, lng: 0});
 const entries = entriesOf(ledger.species, ledger.observations);
 
 const genera = (list: CollectionEntry[]) =>

@@ -46,7 +46,7 @@ test('a known species, in any letter case, only gains an observation', () => {
   };
   const second = afterSaving(first, 'b', shouted, new Date('2027-01-06T13:00'));
   expect(second.species).toEqual(first.species);
-  expect(Object.keys(second.observations)).toEqual(['a', 'b']);
+  expect(second.observations.map(({id}) => id)).toEqual(['a', 'b']);
   expect(second.user[OWN].points).toBe(first.user[OWN].points);
 });
 
@@ -122,13 +122,13 @@ test('choosing a harmless look-alike keeps the warning and says why', () => {
   const [species] = Object.values(saved.species);
 
   expect(species.scientificName).toBe(LADYBIRD.scientificName);
-  expect(saved.observations.a.confidence).toBe(0.1);
-  expect(savedWarning(species, saved.observations.a)).toEqual({
+  expect(saved.observations[0].confidence).toBe(0.1);
+  expect(savedWarning(species, saved.observations[0])).toEqual({
     level: 'caution',
     reason: {phrase: 'Common Wasp', note: 'It can sting.'},
   });
   expect(
-    savedWarning({...species, dangerLevel: 'dangerous'}, saved.observations.a)
+    savedWarning({...species, dangerLevel: 'dangerous'}, saved.observations[0])
       .level,
   ).toBe('dangerous');
 });

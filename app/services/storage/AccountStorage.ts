@@ -1,10 +1,5 @@
 import {z} from 'zod';
-import {
-  type Change,
-  type Kind,
-  type Ledger,
-  RECORD_SCHEMAS,
-} from '../../rules/ledger';
+import {type Change, type Kind, RECORD_SCHEMAS} from '../../rules/ledger';
 import {newId} from '../device/ids';
 import {keyValue} from '../device/keyValue';
 import {decode, encode} from './format';
@@ -17,7 +12,8 @@ type Writes = z.infer<typeof writesSchema>;
 const DECODE_BATCH = 250;
 
 export interface ReadResult {
-  records: Partial<Ledger>;
+  /** Every kind that was asked for, also where it has no records. */
+  records: Change;
   /** How many records could not be read. They stay in storage, untouched. */
   unreadable: number;
 }

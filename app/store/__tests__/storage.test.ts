@@ -1,5 +1,5 @@
 import {device, launchApp, signedInApp, wait} from '../../testing/runningApp';
-import {OWN} from '../../rules/ledger';
+import {byId, OWN} from '../../rules/ledger';
 import {LADYBIRD, replyOf, WASP} from '../../testing/fixtures';
 import {signOut} from '../account';
 import {changeAppearance} from '../preferences';
@@ -22,12 +22,16 @@ test('what format 1 stored opens whole', async () => {
   );
   const app = await launchApp();
   expect(app.state().ledger.unreadable).toBe(0);
+  const opened = {
+    ...app.records(),
+    observations: byId(app.records().observations),
+  };
   const stored = Object.entries(formatOne).filter(([key]) =>
     /^account\/ann\/(?!removals)\w+\//.test(key),
   );
   expect(stored.length).toBeGreaterThan(8);
   for (const [key, {data}] of stored) {
-    expect(app.records()).toHaveProperty(key.split('/').slice(2), data);
+    expect(opened).toHaveProperty(key.split('/').slice(2), data);
   }
   expect(app.api.calls).toContain('deletePhoto');
 });

@@ -44,7 +44,7 @@ export const sendPhoto =
             return {waiting: {[id]: edit({...waiting[id], photoKey})}};
           }
           // Discarded in mid-upload, perhaps before its key was known.
-          return observations[id]
+          return observations.some(saved => saved.id === id)
             ? {}
             : {removals: {[id]: {id, localPhotoUri, photoKey}}};
         }, account),

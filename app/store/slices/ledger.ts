@@ -3,6 +3,7 @@ import {
   applyChange,
   type Change,
   EMPTY_LEDGER,
+  type Kind,
   type Ledger,
 } from '../../rules/ledger';
 import type {ReadResult} from '../../services/storage/AccountStorage';
@@ -30,8 +31,11 @@ export const ledgerReducer: Reducer<LedgerState> = (state = EMPTY, action) => {
   if (essentialsRead.match(action) || collectionRead.match(action)) {
     const isSecondPart = collectionRead.match(action);
     const {records, unreadable} = action.payload;
+    const emptied = Object.fromEntries(
+      Object.keys(records).map(kind => [kind, EMPTY_LEDGER[kind as Kind]]),
+    );
     return {
-      records: {...state.records, ...records},
+      records: applyChange({...state.records, ...emptied}, records),
       complete: state.complete || isSecondPart,
       unreadable: unreadable + (isSecondPart ? state.unreadable : 0),
     };

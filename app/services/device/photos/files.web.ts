@@ -31,17 +31,19 @@ export function useFileUri(path: string): string | undefined {
   useEffect(() => {
     let wanted = true;
     let uri = '';
-    formPartOf(path).then(
-      blob => {
-        if (wanted) {
-          uri = URL.createObjectURL(blob);
-          setLoaded({path, uri});
-        }
-      },
-      () => {},
+    const show = (blob: Blob): void => {
+      if (wanted) {
+        uri = URL.createObjectURL(blob);
+        setLoaded({path, uri});
+      }
+    };
+    // Each blob is a blocking call to the browser, so the frame goes first.
+    const frame = requestAnimationFrame(() =>
+      formPartOf(path).then(show, () => {}),
     );
     return () => {
       wanted = false;
+      cancelAnimationFrame(frame);
       URL.revokeObjectURL(uri);
     };
   }, [path]);
