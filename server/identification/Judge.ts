@@ -17,12 +17,27 @@ export interface Assessment {
   /** As it would be without a place, which must never lower a warning. */
   placeless: Ranking;
   risks: Risk[];
+  /** That it is at caution or above, if it is an insect. */
+  stingerChance: number;
 }
 
 /** With less than this for the named order, we have no real idea. */
 const NO_IDEA_BELOW = 0.5;
 /** An animal that can hurt is mentioned from this share of the non-insects. */
 const MENTION_FROM = 0.25;
+
+/** A likely stinger is refused only on this much evidence, for it loses its warning. */
+const REFUSE_STINGER_ABOVE = 0.75;
+
+export function isRefused(
+  {noInsect, stingerChance}: Assessment,
+  {refuseAbove}: Calibration,
+): boolean {
+  return (
+    noInsect >
+    Math.max(refuseAbove, stingerChance > 0.5 ? REFUSE_STINGER_ABOVE : 0)
+  );
+}
 
 export function warningOf(
   {ranking, placeless, risks}: Assessment,
@@ -51,13 +66,12 @@ export class Judge {
 
   assess(
     similarities: Float32Array,
-    {weights, warningSharpness}: Calibration,
+    {weights, refusalWeights, warningSharpness}: Calibration,
     region?: Region,
   ): Assessment {
     const {insects} = this.labels;
     const columns = this.evidence.columns(similarities);
-    const logits = scores(columns, weights);
-    const ofInsects = logits.subarray(0, insects.length);
+    const ofInsects = scores(columns, weights).subarray(0, insects.length);
     const chances = softmax(ofInsects);
     const here = region && softmax(this.inRegion(ofInsects, region));
     // Rare species must not be weighted away when they can hurt.
@@ -71,16 +85,22 @@ export class Judge {
       warningSharpness,
     );
     const placeless = rank(insects, chances);
+    const risks = risksOf(insects, chances);
     return {
-      ...this.nonInsects(softmax(logits).subarray(insects.length)),
+      ...this.nonInsects(
+        softmax(scores(columns, refusalWeights)).subarray(insects.length),
+      ),
       bestSimilarity: columns.name
         .subarray(0, insects.length)
         .reduce((best, value) => (value > best ? value : best), -1),
       placeless,
       ranking: here ? rank(insects, here) : placeless,
-      risks: [...(here ? [here] : []), chances, unweighted].flatMap(view =>
-        risksOf(insects, view),
-      ),
+      risks: [
+        ...(here ? risksOf(insects, here) : []),
+        ...risks,
+        ...risksOf(insects, unweighted),
+      ],
+      stingerChance: risks.find(({level}) => level === 'caution')?.chance ?? 0,
     };
   }
 

@@ -6,6 +6,7 @@ import {ModelError, type ModelStore} from '../recogniser';
 import {FEATURES} from './Evidence';
 
 const probability = z.number().min(0).max(1);
+const weightsSchema = z.record(z.enum(FEATURES), z.number());
 const curveSchema = z.object({slope: z.number(), offset: z.number()});
 
 /** Turns a raw probability into the share of such answers that are right. */
@@ -13,7 +14,10 @@ export type Curve = z.infer<typeof curveSchema>;
 
 const calibrationSchema = z.object({
   version: z.literal(1),
-  weights: z.record(z.enum(FEATURES), z.number()),
+  /** For telling one insect from another. */
+  weights: weightsSchema,
+  /** For telling insects from everything else. */
+  refusalWeights: weightsSchema,
   speciesCurve: curveSchema,
   groupCurve: curveSchema,
   /** A photo is refused when non-insects hold more probability than this. */

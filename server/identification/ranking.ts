@@ -16,7 +16,7 @@ export interface Ranking {
   groups: Record<GroupRank, number>;
 }
 
-const NEGLIGIBLE = 1e-6;
+const NEGLIGIBLE = 2e-5;
 const ALTERNATIVES = 3;
 
 /** A species in a likely family beats a slightly likelier one that stands alone. */

@@ -9,7 +9,7 @@ import {
 import {dangerNoteOf, profileOf, warningPhraseOf} from '../catalogue';
 import {calibrated, type Calibration, type Curve} from './calibration';
 import type {Warning} from './danger';
-import {type Assessment, warningOf} from './Judge';
+import {type Assessment, isRefused, warningOf} from './Judge';
 import type {Match, Ranking} from './ranking';
 
 const SURE_FROM = 0.8;
@@ -50,8 +50,8 @@ export function replyTo(
   language: Language,
 ): IdentifyReply {
   const {noInsect, lookedLike, bestSimilarity, ranking} = assessment;
-  const {refuseAbove, speciesCurve, groupCurve} = calibration;
-  if (noInsect > refuseAbove) {
+  const {speciesCurve, groupCurve} = calibration;
+  if (isRefused(assessment, calibration)) {
     return {isInsect: false, confidence: rounded(noInsect), lookedLike};
   }
   if (bestSimilarity < floor) {

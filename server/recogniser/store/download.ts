@@ -73,7 +73,7 @@ async function fetchRest(
 
 /** fetch wraps what went wrong in a TypeError that says only that it failed. */
 function withCause(error: Error): never {
-  throw error.cause ?? error;
+  throw error.cause ? new Error((error.cause as Error).message) : error;
 }
 
 async function download(source: Source, file: ModelFile): Promise<void> {
