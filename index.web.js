@@ -1,5 +1,6 @@
 /* eslint-env browser */
 import {registerRootComponent} from 'expo';
+import './app/config/validation';
 import App from './App';
 
 // On phones, the native projects bundle these fonts.

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import {TYPE} from '../styles/theme';
 import {usePalette} from '../styles/usePalette';
@@ -13,29 +13,31 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
-export function Type({
-  variant = 'body',
-  tone = 'text',
-  color,
-  centred,
-  style,
-  ...text
-}: Props): ReactElement {
-  const palette = usePalette();
-  return (
-    <Text
-      android_hyphenationFrequency="normal"
-      {...text}
-      style={[
-        styles[variant],
-        styles.wraps,
-        centred && styles.centred,
-        {color: color ?? palette[tone]},
-        style,
-      ]}
-    />
-  );
-}
+export const Type = memo(
+  ({
+    variant = 'body',
+    tone = 'text',
+    color,
+    centred,
+    style,
+    ...text
+  }: Props): ReactElement => {
+    const palette = usePalette();
+    return (
+      <Text
+        android_hyphenationFrequency="normal"
+        {...text}
+        style={[
+          styles[variant],
+          styles.wraps,
+          centred && styles.centred,
+          {color: color ?? palette[tone]},
+          style,
+        ]}
+      />
+    );
+  },
+);
 
 /** Text that screen readers list as a heading. */
 export function Heading(props: Props): ReactElement {

@@ -53,7 +53,10 @@ function Browser({view}: {view: CollectionView}): ReactElement {
         </Spread>
       </Stack>
       {view.shown.length > 0 ? (
-        <SpeciesGrid entries={view.shown} />
+        <SpeciesGrid
+          entries={view.shown}
+          query={JSON.stringify([view.search, view.order, view.filters])}
+        />
       ) : (
         <PageScroll>
           <Message icon="search-outline" title={t('collection.noMatch')}>

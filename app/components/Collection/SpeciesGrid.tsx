@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import {memo, type ReactElement, useCallback, useEffect, useRef} from 'react';
 import {
   FlatList,
   type ListRenderItem,
@@ -55,36 +55,49 @@ const Tile = memo(
   },
 );
 
-export function SpeciesGrid({
-  entries,
-}: {
+// By position, so that a search or a sort reuses the tiles on screen.
+const positionOf = (_: CollectionEntry, index: number): string => String(index);
+
+interface Props {
   entries: CollectionEntry[];
-}): ReactElement {
+  /** Changes with the search, sort or filters, which start from the top. */
+  query: string;
+}
+
+export const SpeciesGrid = memo(({entries, query}: Props): ReactElement => {
   const columns = useWindowDimensions().fontScale < LARGE_TEXT ? 3 : 2;
-  const renderItem: ListRenderItem<CollectionEntry> = ({item}) => (
-    <Tile
-      species={item.species}
-      localPhotoUri={item.latest?.localPhotoUri}
-      columns={columns}
-    />
+  const list = useRef<FlatList<CollectionEntry>>(null);
+  useEffect(
+    () => list.current?.scrollToOffset({offset: 0, animated: false}),
+    [query],
+  );
+  const renderItem: ListRenderItem<CollectionEntry> = useCallback(
+    ({item}) => (
+      <Tile
+        species={item.species}
+        localPhotoUri={item.latest?.localPhotoUri}
+        columns={columns}
+      />
+    ),
+    [columns],
   );
   return (
     <FlatList
+      ref={list}
       key={columns}
       data={entries}
       renderItem={renderItem}
-      // By position, so that a search or a sort reuses the tiles on screen.
-      keyExtractor={(_, index) => String(index)}
+      keyExtractor={positionOf}
       numColumns={columns}
       initialNumToRender={4}
       maxToRenderPerBatch={2}
-      windowSize={3}
+      windowSize={2}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[pageStyles.column, styles.grid]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: {paddingHorizontal: GUTTER - TILE_PADDING, paddingBottom: GUTTER},

@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {type Dispatch, type SetStateAction, useMemo, useState} from 'react';
 import {useValueWhenShown} from '../../common/useValueWhenShown';
 import {
   type CollectionEntry,
@@ -19,7 +19,7 @@ export interface CollectionView {
   order: SortOrder;
   setOrder(order: SortOrder): void;
   filters: Filters;
-  setFilters(filters: Filters): void;
+  setFilters: Dispatch<SetStateAction<Filters>>;
   clear(): void;
 }
 
@@ -30,15 +30,13 @@ export function useCollection(): CollectionView {
   const [order, setOrder] = useState<SortOrder>('newest');
   const [filters, setFilters] = useState(NO_FILTERS);
 
-  // Typing never waits for the grid.
-  const searched = useDeferredValue(search);
   const sorted = useMemo(
     () => sortEntries(all, order, language),
     [all, order, language],
   );
   const shown = useMemo(
-    () => filterEntries(sorted, filters, searched),
-    [sorted, filters, searched],
+    () => filterEntries(sorted, filters, search),
+    [sorted, filters, search],
   );
   const clear = (): void => {
     setFilters(NO_FILTERS);
