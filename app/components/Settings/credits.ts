@@ -12,12 +12,19 @@ export const CREDITS = {
     'Spipoll (MNHN, Opie)',
     'NABU Insektensommer; naturgucker.de',
     'Ding (Frank Richter)',
+    'country-coder, Rapid Editor (ISC)',
   ],
   models: [
     'BioCLIP 2, Imageomics Institute (MIT)',
     'SigLIP 2, Google (Apache 2.0)',
   ],
-  photos: [],
+  photos: [
+    'Charles Barbin (GPL 2.0 or later)',
+    'Bolly (CC BY-SA 4.0)',
+    'Jakkub Mede (CC BY 4.0)',
+    'Bill Kendrick and the Tux Paint contributors (GPL 2.0 or later)',
+    'Art4Apps by Smart4Kids (CC BY-SA)',
+  ],
   design: ['Inter, Rasmus Andersson (SIL OFL 1.1)', 'Ionicons, Ionic (MIT)'],
   software: [
     'React Native, Expo, ONNX Runtime, Fastify (MIT)',
