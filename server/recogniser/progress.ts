@@ -12,7 +12,7 @@ export interface Progress {
 }
 
 export const TERMINAL_PROGRESS: Progress = {
-  note: message => void process.stderr.write(`${message}\n`),
+  note: message => console.error(message),
   async during(title, total, work) {
     const bar = new SingleBar(
       {
