@@ -52,6 +52,8 @@ export function Sheet({title, footer, onClose, children}: Props): ReactElement {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      // An iPhone would otherwise turn upright for the sheet.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}>
       <View style={styles.scrim}>
         <Pressable

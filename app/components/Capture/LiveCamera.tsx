@@ -36,7 +36,7 @@ export function LiveCamera({
   const {t} = useTranslation();
   const {accent} = usePalette();
   const stack = useStack();
-  const {top, bottom} = useSafeAreaInsets();
+  const {top, bottom, left, right} = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const [abilities, setAbilities] = useState<CameraAbilities | null>(null);
@@ -68,7 +68,16 @@ export function LiveCamera({
           )}
         </View>
       </GestureDetector>
-      <View style={[styles.controls, {marginTop: top, marginBottom: bottom}]}>
+      <View
+        style={[
+          styles.controls,
+          {
+            marginTop: top,
+            marginBottom: bottom,
+            marginLeft: left,
+            marginRight: right,
+          },
+        ]}>
         <View style={styles.topRow}>
           <IconButton
             icon="chevron-back"
