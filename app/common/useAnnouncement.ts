@@ -1,11 +1,15 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {announce} from '../services/device/announce';
+import type {Priority} from '../services/device/types';
 
-/** Has a phone's screen reader say the text. Browsers go by `role`. */
-export function useAnnouncement(text: string | null): void {
+/** Has a phone's screen reader say the text. */
+export function useAnnouncement(
+  text: string | null,
+  priority: Priority = 'default',
+): void {
   useEffect(() => {
     if (text) {
-      AccessibilityInfo.announceForAccessibility(text);
+      announce(text, priority);
     }
-  }, [text]);
+  }, [text, priority]);
 }

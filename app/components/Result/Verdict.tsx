@@ -42,6 +42,7 @@ export const Verdict = memo(({reply, chosen}: Props): ReactElement => {
     [label, title, danger.word, danger.advice, bestGuess, danger.why]
       .filter(Boolean)
       .join('. '),
+    'high',
   );
 
   return (

@@ -10,6 +10,7 @@ export type EveryTwinMatches = AllTrue<[
   Twins<typeof import('../../notifications/reminders'), typeof import('../../notifications/reminders.web')>,
   Twins<typeof import('./GoogleMap'), typeof import('./GoogleMap.web')>,
   Twins<typeof import('./Viewfinder'), typeof import('./Viewfinder.web')>,
+  Twins<typeof import('./announce'), typeof import('./announce.web')>,
   Twins<typeof import('./cameraAccess'), typeof import('./cameraAccess.web')>,
   Twins<typeof import('./keyValue'), typeof import('./keyValue.web')>,
   Twins<typeof import('./links'), typeof import('./links.web')>,

@@ -34,6 +34,9 @@ export interface ViewfinderProps {
   onError(): void;
 }
 
+/** Of what a screen reader is asked to say. */
+export type Priority = 'default' | 'high';
+
 export type PhotoSize = 'thumbnail' | 'full';
 
 export interface StoredPhotoProps {
