@@ -1,5 +1,7 @@
 import type {ReactElement} from 'react';
 import {SERVER_URL} from './app/config/settings';
+// Metro runs a module at its first use, which here is after the first render.
+import './app/i18n';
 import {RootNavigator} from './app/navigation/RootNavigator';
 import {Providers} from './app/providers/Providers';
 import {createHttpApi} from './app/services/api/httpApi';

@@ -6,6 +6,7 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {type ReactElement, useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
 import {enableScreens} from 'react-native-screens';
 import {UnreadableStorageScreen} from '../auth/UnreadableStorageScreen';
 import {WelcomeScreen} from '../auth/WelcomeScreen';
@@ -23,7 +24,9 @@ import {rootStack, type StackRoutes} from './routes';
 import {Tabs} from './Tabs';
 
 // Off by default in a browser, where a hidden tab would keep its focus stops.
-enableScreens();
+if (Platform.OS === 'web') {
+  enableScreens();
+}
 
 const {Navigator, Screen} = createNativeStackNavigator<StackRoutes>();
 
