@@ -33,6 +33,17 @@ it('gives values in the order asked, and null for a missing key', async () => {
   expect(await keyValue.getMany(['c', 'b', 'a'])).toEqual(['3', null, '1']);
 });
 
+it('gives the entries under any of the prefixes, each once', async () => {
+  await keyValue.setMany(
+    Object.entries({'ann/a': '1', 'anna/a': '2', 'bo/ann/a': '3', 'cy/a': '4'}),
+  );
+  expect(await keyValue.entriesUnder(['cy/', 'ann/', 'ann/a'])).toEqual([
+    ['ann/a', '1'],
+    ['cy/a', '4'],
+  ]);
+  expect(await keyValue.entriesUnder(['dee/'])).toEqual([]);
+});
+
 it('accepts empty lists', async () => {
   await keyValue.setMany([]);
   await keyValue.removeMany([]);
