@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Machilidae:
   name:
-    en: Rock Bristletails
+    en: Rock bristletails
     fr: Machilidés
     es: Maquílidos
     de: Machiliden

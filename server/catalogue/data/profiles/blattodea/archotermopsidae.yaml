@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Archotermopsidae:
   name:
-    en: Dampwood Termites
+    en: Dampwood termites
     fr: Termites du bois humide
     es: Termitas de madera húmeda
     de: Feuchtholztermiten

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Blaberidae:
   name:
-    en: Giant Cockroaches
+    en: Giant cockroaches
     fr: Blabéridés
     es: Blabéridos
     de: Riesenschaben

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Blattidae:
   name:
-    en: Large Cockroaches
+    en: Large cockroaches
     fr: Blattidés
     es: Blátidos
     de: Großschaben

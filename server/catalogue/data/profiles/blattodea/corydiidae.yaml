@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Corydiidae:
   name:
-    en: Sand Cockroaches
+    en: Sand cockroaches
     fr: Blattes des sables
     es: Cucarachas de arena
     de: Sandschaben

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Ectobiidae:
   name:
-    en: Wood Cockroaches and Relatives
+    en: Wood cockroaches and relatives
     fr: Ectobiidés
     es: Ectóbidos
     de: Waldschaben und Verwandte

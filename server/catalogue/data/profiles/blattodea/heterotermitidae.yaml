@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Heterotermitidae:
   name:
-    en: Subterranean Termites
+    en: Subterranean termites
     fr: Termites souterrains
     es: Termitas subterráneas
     de: Bodentermiten

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Hodotermitidae:
   name:
-    en: Harvester Termites
+    en: Harvester termites
     fr: Termites moissonneurs
     es: Termitas cosechadoras
     de: Erntetermiten

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Kalotermitidae:
   name:
-    en: Drywood Termites
+    en: Drywood termites
     fr: Termites du bois sec
     es: Termitas de madera seca
     de: Trockenholztermiten

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Termitidae:
   name:
-    en: Mound-building Termites
+    en: Mound-building termites
     fr: Termitidés
     es: Termítidos
     de: Höhere Termiten

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Anisolabididae:
   name:
-    en: Seaside and Ring-legged Earwigs
+    en: Seaside and ring-legged earwigs
     fr: Anisolabididés
     es: Anisolabídidos
     de: Anisolabididen

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Chelisochidae:
   name:
-    en: Black Earwigs
+    en: Black earwigs
     fr: Chélisochidés
     es: Quelisóquidos
     de: Chelisochiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Forficulidae:
   name:
-    en: Common Earwigs
+    en: Common earwigs
     fr: Forficules
     es: Forficúlidos
     de: Eigentliche Ohrwürmer

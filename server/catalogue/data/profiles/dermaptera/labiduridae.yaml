@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Labiduridae:
   name:
-    en: Striped Earwigs
+    en: Striped earwigs
     fr: Labiduridés
     es: Labidúridos
     de: Sandohrwürmer

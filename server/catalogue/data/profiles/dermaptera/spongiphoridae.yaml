@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Spongiphoridae:
   name:
-    en: Little Earwigs
+    en: Little earwigs
     fr: Spongiphoridés
     es: Espongifóridos
     de: Zwergohrwürmer

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Oligotomidae:
   name:
-    en: Oligotomid Webspinners
+    en: Oligotomid webspinners
     fr: Oligotomidés
     es: Oligotómidos
     de: Oligotomiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Baetidae:
   name:
-    en: Small Minnow Mayflies
+    en: Small minnow mayflies
     fr: Baétidés
     es: Bétidos
     de: Glashafte

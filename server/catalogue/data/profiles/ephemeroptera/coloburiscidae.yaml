@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Coloburiscidae:
   name:
-    en: Spiny-gilled Mayflies
+    en: Spiny-gilled mayflies
     fr: Coloburiscidés
     es: Coloburíscidos
     de: Coloburisciden

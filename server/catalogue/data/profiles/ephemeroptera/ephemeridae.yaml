@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Ephemeridae:
   name:
-    en: Burrowing Mayflies
+    en: Burrowing mayflies
     fr: Éphéméridés
     es: Efeméridos
     de: Große Eintagsfliegen

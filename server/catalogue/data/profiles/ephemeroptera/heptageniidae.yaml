@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Heptageniidae:
   name:
-    en: Flat-headed Mayflies
+    en: Flat-headed mayflies
     fr: Heptagéniidés
     es: Heptagénidos
     de: Aderhafte

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Acanaloniidae:
   name:
-    en: Acanaloniid Planthoppers
+    en: Acanaloniid planthoppers
     fr: Acanaloniidés
     es: Acanalónidos
     de: Acanaloniiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Acanthosomatidae:
   name:
-    en: Parent Bugs and Shield Bugs
+    en: Parent bugs and shield bugs
     fr: Acanthosomatidés
     es: Acantosomátidos
     de: Stachelwanzen

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Achilidae:
   name:
-    en: Achilid Planthoppers
+    en: Achilid planthoppers
     fr: Achilidés
     es: Aquílidos
     de: Rindenzikaden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Aetalionidae:
   name:
-    en: Aetalionid Treehoppers
+    en: Aetalionid treehoppers
     fr: Aétalionidés
     es: Etaliónidos
     de: Aetalioniden

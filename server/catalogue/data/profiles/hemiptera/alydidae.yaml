@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Alydidae:
   name:
-    en: Broad-headed Bugs
+    en: Broad-headed bugs
     fr: Alydidés
     es: Alídidos
     de: Krummfühlerwanzen

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Anthocoridae:
   name:
-    en: Minute Pirate Bugs
+    en: Minute pirate bugs
     fr: Anthocoridés
     es: Chinches pirata
     de: Blumenwanzen

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Aphalaridae:
   name:
-    en: Gall and Lerp Psyllids
+    en: Gall and lerp psyllids
     fr: Aphalaridés
     es: Afaláridos
     de: Aphalariden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Adelidae:
   name:
-    en: Fairy Longhorn Moths
+    en: Fairy longhorn moths
     fr: Adèles
     es: Adélidos
     de: Langhornmotten

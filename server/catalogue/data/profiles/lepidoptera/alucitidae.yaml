@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Alucitidae:
   name:
-    en: Many-plumed Moths
+    en: Many-plumed moths
     fr: Alucitidés
     es: Alucítidos
     de: Federgeistchen

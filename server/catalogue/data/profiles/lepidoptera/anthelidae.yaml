@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Anthelidae:
   name:
-    en: Australian Lappet Moths
+    en: Australian lappet moths
     fr: Anthélidés
     es: Antélidos
     de: Antheliden

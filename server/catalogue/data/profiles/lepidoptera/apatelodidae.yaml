@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Apatelodidae:
   name:
-    en: American Silkworm Moths
+    en: American silkworm moths
     fr: Apatélodidés
     es: Apatelódidos
     de: Apatelodiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Argyresthiidae:
   name:
-    en: Shiny Head-standing Moths
+    en: Shiny head-standing moths
     fr: Argyresthiidés
     es: Argiréstidos
     de: Knospenmotten

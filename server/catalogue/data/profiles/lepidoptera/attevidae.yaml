@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Attevidae:
   name:
-    en: Tropical Ermine Moths
+    en: Tropical ermine moths
     fr: Attévidés
     es: Atévidos
     de: Atteviden

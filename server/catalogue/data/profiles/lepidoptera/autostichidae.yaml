@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Autostichidae:
   name:
-    en: Autostichid Moths
+    en: Autostichid moths
     fr: Autostichidés
     es: Autostíquidos
     de: Autostichiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Batrachedridae:
   name:
-    en: Batrachedrid Moths
+    en: Batrachedrid moths
     fr: Batrachédridés
     es: Batraquédridos
     de: Batrachedriden

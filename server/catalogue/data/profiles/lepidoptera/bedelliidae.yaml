@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Bedelliidae:
   name:
-    en: Bedelliid Moths
+    en: Bedelliid moths
     fr: Bédelliidés
     es: Bedélidos
     de: Bedelliiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Blastobasidae:
   name:
-    en: Scavenger Moths
+    en: Scavenger moths
     fr: Blastobasidés
     es: Blastobásidos
     de: Welkfuttermotten

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Bombycidae:
   name:
-    en: Silkworm Moths
+    en: Silkworm moths
     fr: Bombycidés
     es: Bombícidos
     de: Echte Spinner

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Brachodidae:
   name:
-    en: Little Bear Moths
+    en: Little bear moths
     fr: Brachodidés
     es: Bracódidos
     de: Brachodiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Brahmaeidae:
   name:
-    en: Brahmin Moths
+    en: Brahmin moths
     fr: Brahmaéidés
     es: Bramaeidos
     de: Brahmaspinner

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Callidulidae:
   name:
-    en: Old World Butterfly-moths
+    en: Old World butterfly-moths
     fr: Callidulidés
     es: Calidúlidos
     de: Calliduliden

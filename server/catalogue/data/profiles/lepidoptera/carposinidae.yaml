@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Carposinidae:
   name:
-    en: Fruitworm Moths
+    en: Fruitworm moths
     fr: Carposinidés
     es: Carposínidos
     de: Fruchtwickler

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Castniidae:
   name:
-    en: Giant Butterfly-moths
+    en: Giant butterfly-moths
     fr: Castniidés
     es: Cástnidos
     de: Castniiden

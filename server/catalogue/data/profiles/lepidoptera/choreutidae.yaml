@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Choreutidae:
   name:
-    en: Metalmark Moths
+    en: Metalmark moths
     fr: Choreutidés
     es: Coréutidos
     de: Spreizflügelfalter

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Coleophoridae:
   name:
-    en: Case-bearer Moths
+    en: Case-bearer moths
     fr: Coléophores
     es: Coleofóridos
     de: Miniersackträger

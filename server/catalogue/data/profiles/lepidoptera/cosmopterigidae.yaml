@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Cosmopterigidae:
   name:
-    en: Cosmet Moths
+    en: Cosmet moths
     fr: Cosmoptérigidés
     es: Cosmopterígidos
     de: Prachtfalter

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Cossidae:
   name:
-    en: Carpenter Moths
+    en: Carpenter moths
     fr: Cossidés
     es: Cósidos
     de: Holzbohrer

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Crambidae:
   name:
-    en: Grass Moths and Pearls
+    en: Grass moths and pearls
     fr: Crambidés
     es: Crámbidos
     de: Rüsselzünsler

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Depressariidae:
   name:
-    en: Flat-bodied Moths
+    en: Flat-bodied moths
     fr: Dépressariidés
     es: Depresáridos
     de: Flachleibmotten

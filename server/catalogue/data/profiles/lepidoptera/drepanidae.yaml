@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Drepanidae:
   name:
-    en: Hook-tips and Lutestrings
+    en: Hook-tips and lutestrings
     fr: Drépanidés
     es: Drepánidos
     de: Sichelflügler und Eulenspinner

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Dryadaulidae:
   name:
-    en: Dancing Moths
+    en: Dancing moths
     fr: Dryadaulidés
     es: Driadáulidos
     de: Dryadauliden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Elachistidae:
   name:
-    en: Grass-miner Moths
+    en: Grass-miner moths
     fr: Élachistidés
     es: Elaquístidos
     de: Grasminiermotten

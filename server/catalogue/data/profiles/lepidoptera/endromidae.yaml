@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Endromidae:
   name:
-    en: Glory Moths
+    en: Glory moths
     fr: Endromidés
     es: Endrómidos
     de: Birkenspinner

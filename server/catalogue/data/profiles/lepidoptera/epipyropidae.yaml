@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Epipyropidae:
   name:
-    en: Planthopper Parasite Moths
+    en: Planthopper parasite moths
     fr: Épipyropidés
     es: Epipirópidos
     de: Epipyropiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Lycaenidae:
   name:
-    en: Blues, Coppers and Hairstreaks
+    en: Blues, coppers and hairstreaks
     fr: Azurés, cuivrés et thècles
     es: Licénidos
     de: Bläulinge

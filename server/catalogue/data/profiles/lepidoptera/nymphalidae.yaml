@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Nymphalidae:
   name:
-    en: Brush-footed Butterflies
+    en: Brush-footed butterflies
     fr: Nymphalidés
     es: Ninfálidos
     de: Edelfalter

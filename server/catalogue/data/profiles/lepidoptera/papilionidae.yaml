@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Papilionidae:
   name:
-    en: Swallowtails and Apollos
+    en: Swallowtails and apollos
     fr: Papilionidés
     es: Papiliónidos
     de: Ritterfalter

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Pieridae:
   name:
-    en: Whites and Yellows
+    en: Whites and yellows
     fr: Piérides
     es: Piéridos
     de: Weißlinge

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Amelidae:
   name:
-    en: Dwarf and Ground Mantises
+    en: Dwarf and ground mantises
     fr: Mantes naines
     es: Mantis enanas
     de: Kleine Fangschrecken

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Coptopterygidae:
   name:
-    en: American Stick Mantises
+    en: American stick mantises
     fr: Coptoptérygidés
     es: Coptopterígidos
     de: Coptopterygiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Deroplatyidae:
   name:
-    en: Twig and Dead-leaf Mantises
+    en: Twig and dead-leaf mantises
     fr: Déroplatyidés
     es: Deroplatíidos
     de: Deroplatyiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Empusidae:
   name:
-    en: Conehead Mantises
+    en: Conehead mantises
     fr: Empuses
     es: Empúsidos
     de: Haubenfangschrecken

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Epaphroditidae:
   name:
-    en: Caribbean Mantises
+    en: Caribbean mantises
     fr: Épaphroditidés
     es: Epafrodítidos
     de: Epaphroditiden

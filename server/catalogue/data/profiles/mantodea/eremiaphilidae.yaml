@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Eremiaphilidae:
   name:
-    en: Desert and Iris Mantises
+    en: Desert and iris mantises
     fr: Érémiaphilidés
     es: Eremiafílidos
     de: Eremiaphiliden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Galinthiadidae:
   name:
-    en: African Flower Mantises
+    en: African flower mantises
     fr: Galinthiadidés
     es: Galintiádidos
     de: Galinthiadiden

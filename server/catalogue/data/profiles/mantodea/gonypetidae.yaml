@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Gonypetidae:
   name:
-    en: Asian Ground and Bark Mantises
+    en: Asian ground and bark mantises
     fr: Gonypétidés
     es: Gonipétidos
     de: Gonypetiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Hymenopodidae:
   name:
-    en: Flower Mantises
+    en: Flower mantises
     fr: Mantes-fleurs
     es: Mantis flor
     de: Blütenmantiden

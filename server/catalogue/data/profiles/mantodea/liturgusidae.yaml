@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Liturgusidae:
   name:
-    en: Bark Mantises
+    en: Bark mantises
     fr: Liturgusidés
     es: Liturgúsidos
     de: Liturgusiden

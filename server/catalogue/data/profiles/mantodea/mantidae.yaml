@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Mantidae:
   name:
-    en: Praying Mantises
+    en: Praying mantises
     fr: Mantidés
     es: Mántidos
     de: Gottesanbeterinnen

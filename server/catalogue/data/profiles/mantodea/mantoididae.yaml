@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Mantoididae:
   name:
-    en: Little Wasp Mantises
+    en: Little wasp mantises
     fr: Mantoïdidés
     es: Mantoídidos
     de: Mantoididen

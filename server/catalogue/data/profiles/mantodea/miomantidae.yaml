@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Miomantidae:
   name:
-    en: African Garden Mantises
+    en: African garden mantises
     fr: Miomantidés
     es: Miomántidos
     de: Miomantiden

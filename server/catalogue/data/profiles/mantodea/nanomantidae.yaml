@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Nanomantidae:
   name:
-    en: Miniature Mantises
+    en: Miniature mantises
     fr: Nanomantidés
     es: Nanomántidos
     de: Nanomantiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Rivetinidae:
   name:
-    en: Steppe Mantises
+    en: Steppe mantises
     fr: Rivétinidés
     es: Rivetínidos
     de: Rivetiniden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Thespidae:
   name:
-    en: Grass Mantises
+    en: Grass mantises
     fr: Thespidés
     es: Téspidos
     de: Thespiden

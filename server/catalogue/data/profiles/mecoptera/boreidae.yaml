@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Boreidae:
   name:
-    en: Snow Scorpionflies
+    en: Snow scorpionflies
     fr: Boréidés
     es: Boreidos
     de: Winterhafte

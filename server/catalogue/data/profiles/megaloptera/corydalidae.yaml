@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Corydalidae:
   name:
-    en: Dobsonflies and Fishflies
+    en: Dobsonflies and fishflies
     fr: Corydalidés
     es: Coridálidos
     de: Corydaliden

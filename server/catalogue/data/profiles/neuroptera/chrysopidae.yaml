@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Chrysopidae:
   name:
-    en: Green Lacewings
+    en: Green lacewings
     fr: Chrysopes
     es: Crisopas
     de: Florfliegen

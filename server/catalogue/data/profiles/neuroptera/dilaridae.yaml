@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Dilaridae:
   name:
-    en: Pleasing Lacewings
+    en: Pleasing lacewings
     fr: Dilaridés
     es: Diláridos
     de: Dilariden

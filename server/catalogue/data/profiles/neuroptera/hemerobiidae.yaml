@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Hemerobiidae:
   name:
-    en: Brown Lacewings
+    en: Brown lacewings
     fr: Hémérobes
     es: Hemeróbidos
     de: Taghafte

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Ithonidae:
   name:
-    en: Giant Lacewings
+    en: Giant lacewings
     fr: Ithonidés
     es: Itónidos
     de: Ithoniden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Myrmeleontidae:
   name:
-    en: Antlions and Owlflies
+    en: Antlions and owlflies
     fr: Fourmilions et ascalaphes
     es: Hormigas león y ascaláfidos
     de: Ameisenjungfern und Schmetterlingshafte

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Nymphidae:
   name:
-    en: Split-footed Lacewings
+    en: Split-footed lacewings
     fr: Nymphidés
     es: Nínfidos
     de: Nymphiden

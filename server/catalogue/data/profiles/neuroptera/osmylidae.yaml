@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Osmylidae:
   name:
-    en: Lance Lacewings
+    en: Lance lacewings
     fr: Osmyles
     es: Osmílidos
     de: Bachhafte

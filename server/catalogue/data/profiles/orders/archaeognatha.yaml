@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Archaeognatha:
   name:
-    en: Jumping Bristletails
+    en: Jumping bristletails
     fr: Archéognathes
     es: Arqueognatos
     de: Felsenspringer

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Blattodea:
   name:
-    en: Cockroaches and Termites
+    en: Cockroaches and termites
     fr: Blattes et termites
     es: Cucarachas y termitas
     de: Schaben und Termiten

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Hemiptera:
   name:
-    en: True Bugs, Cicadas and Aphids
+    en: True bugs, cicadas and aphids
     fr: Punaises, cigales et pucerons
     es: Chinches, cigarras y pulgones
     de: Schnabelkerfe

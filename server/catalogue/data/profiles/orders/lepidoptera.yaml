@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Lepidoptera:
   name:
-    en: Butterflies and Moths
+    en: Butterflies and moths
     fr: Papillons
     es: Mariposas y polillas
     de: Schmetterlinge

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Mecoptera:
   name:
-    en: Scorpionflies and Relatives
+    en: Scorpionflies and relatives
     fr: Mécoptères
     es: Mecópteros
     de: Schnabelfliegen

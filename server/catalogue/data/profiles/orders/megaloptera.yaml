@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Megaloptera:
   name:
-    en: Dobsonflies and Alderflies
+    en: Dobsonflies and alderflies
     fr: Mégaloptères
     es: Megalópteros
     de: Großflügler

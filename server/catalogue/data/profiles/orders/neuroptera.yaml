@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Neuroptera:
   name:
-    en: Lacewings and Antlions
+    en: Lacewings and antlions
     fr: Névroptères
     es: Neurópteros
     de: Netzflügler

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Phasmida:
   name:
-    en: Stick Insects
+    en: Stick insects
     fr: Phasmes
     es: Insectos palo
     de: Gespenstschrecken

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Psocodea:
   name:
-    en: Barklice and Lice
+    en: Barklice and lice
     fr: Psoques et poux
     es: Psocópteros y piojos
     de: Staubläuse und Tierläuse

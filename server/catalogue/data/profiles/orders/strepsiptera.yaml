@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Strepsiptera:
   name:
-    en: Twisted-wing Insects
+    en: Twisted-wing insects
     fr: Strepsiptères
     es: Estrepsípteros
     de: Fächerflügler

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Zygentoma:
   name:
-    en: Silverfish and Relatives
+    en: Silverfish and relatives
     fr: Zygentomes
     es: Zigentomos
     de: Fischchen

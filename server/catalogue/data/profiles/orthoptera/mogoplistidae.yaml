@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Mogoplistidae:
   name:
-    en: Scaly Crickets
+    en: Scaly crickets
     fr: Grillons écailleux
     es: Grillos escamosos
     de: Schuppengrillen

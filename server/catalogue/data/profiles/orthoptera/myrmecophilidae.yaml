@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Myrmecophilidae:
   name:
-    en: Ant Crickets
+    en: Ant crickets
     fr: Grillons des fourmilières
     es: Grillos de hormiguero
     de: Ameisengrillen

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Pamphagidae:
   name:
-    en: Stone Grasshoppers
+    en: Stone grasshoppers
     fr: Pamphagidés
     es: Panfágidos
     de: Steinschrecken

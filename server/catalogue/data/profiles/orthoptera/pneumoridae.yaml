@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Pneumoridae:
   name:
-    en: Bladder Grasshoppers
+    en: Bladder grasshoppers
     fr: Pneumoridés
     es: Neumóridos
     de: Blasenschrecken

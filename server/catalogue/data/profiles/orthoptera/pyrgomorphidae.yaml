@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Pyrgomorphidae:
   name:
-    en: Gaudy Grasshoppers
+    en: Gaudy grasshoppers
     fr: Pyrgomorphes
     es: Pirgomórfidos
     de: Kegelkopfschrecken

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Rhaphidophoridae:
   name:
-    en: Camel and Cave Crickets
+    en: Camel and cave crickets
     fr: Sauterelles cavernicoles
     es: Grillos de cueva
     de: Höhlenschrecken

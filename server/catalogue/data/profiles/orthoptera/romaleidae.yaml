@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Romaleidae:
   name:
-    en: Lubber Grasshoppers
+    en: Lubber grasshoppers
     fr: Romaléidés
     es: Romaleidos
     de: Romaleiden

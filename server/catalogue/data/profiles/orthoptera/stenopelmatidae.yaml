@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Stenopelmatidae:
   name:
-    en: Jerusalem Crickets
+    en: Jerusalem crickets
     fr: Grillons de Jérusalem
     es: Caras de niño
     de: Jerusalemgrillen

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Tettigoniidae:
   name:
-    en: Bush-crickets and Katydids
+    en: Bush-crickets and katydids
     fr: Sauterelles
     es: Esperanzas y grillos de matorral
     de: Laubheuschrecken

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Thericleidae:
   name:
-    en: Bush Hoppers
+    en: Bush hoppers
     fr: Théricléidés
     es: Tericleidos
     de: Thericleiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Tridactylidae:
   name:
-    en: Pygmy Mole Crickets
+    en: Pygmy mole crickets
     fr: Tridactyles
     es: Tridactílidos
     de: Grabschrecken

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Trigonidiidae:
   name:
-    en: Trigs and Ground Crickets
+    en: Trigs and ground crickets
     fr: Trigonidiidés
     es: Trigonídidos
     de: Zwerggrillen

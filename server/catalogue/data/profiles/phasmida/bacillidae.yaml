@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Bacillidae:
   name:
-    en: Short-horned Stick Insects
+    en: Short-horned stick insects
     fr: Bacillidés
     es: Bacílidos
     de: Bacilliden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Lonchodidae:
   name:
-    en: Asian Stick Insects
+    en: Asian stick insects
     fr: Lonchodidés
     es: Loncódidos
     de: Lonchodiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Phasmatidae:
   name:
-    en: Giant Stick Insects
+    en: Giant stick insects
     fr: Phasmatidés
     es: Fasmátidos
     de: Phasmatiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Pseudophasmatidae:
   name:
-    en: Striped Walkingsticks
+    en: Striped walkingsticks
     fr: Pseudophasmatidés
     es: Seudofasmátidos
     de: Pseudophasmatiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Pteronarcyidae:
   name:
-    en: Giant Stoneflies
+    en: Giant stoneflies
     fr: Ptéronarcyidés
     es: Pteronárcidos
     de: Riesensteinfliegen

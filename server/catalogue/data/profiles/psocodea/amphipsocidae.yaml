@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Amphipsocidae:
   name:
-    en: Hairy-winged Barklice
+    en: Hairy-winged barklice
     fr: Amphipsocidés
     es: Anfipsócidos
     de: Amphipsociden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Caeciliusidae:
   name:
-    en: Lizard Barklice
+    en: Lizard barklice
     fr: Caeciliusidés
     es: Ceciliúsidos
     de: Caeciliusiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Dasydemellidae:
   name:
-    en: Shaggy Barklice
+    en: Shaggy barklice
     fr: Dasydémellidés
     es: Dasidemélidos
     de: Dasydemelliden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Ectopsocidae:
   name:
-    en: Outer Barklice
+    en: Outer barklice
     fr: Ectopsocidés
     es: Ectopsócidos
     de: Ectopsociden

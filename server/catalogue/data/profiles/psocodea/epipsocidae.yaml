@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Epipsocidae:
   name:
-    en: Elliptical Barklice
+    en: Elliptical barklice
     fr: Épipsocidés
     es: Epipsócidos
     de: Epipsociden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Pediculidae:
   name:
-    en: Head and Body Lice
+    en: Head and body lice
     fr: Poux
     es: Piojos
     de: Menschenläuse

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Psocidae:
   name:
-    en: Common Barklice
+    en: Common barklice
     fr: Psocidés
     es: Psócidos
     de: Rindenläuse

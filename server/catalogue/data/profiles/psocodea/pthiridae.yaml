@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Pthiridae:
   name:
-    en: Crab Lice
+    en: Crab lice
     fr: Morpions
     es: Ladillas
     de: Filzläuse

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Stenopsocidae:
   name:
-    en: Narrow Barklice
+    en: Narrow barklice
     fr: Sténopsocidés
     es: Estenopsócidos
     de: Stenopsociden

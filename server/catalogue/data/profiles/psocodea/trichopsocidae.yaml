@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Trichopsocidae:
   name:
-    en: Lash-faced Barklice
+    en: Lash-faced barklice
     fr: Trichopsocidés
     es: Tricopsócidos
     de: Trichopsociden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Trogiidae:
   name:
-    en: Granary Booklice
+    en: Granary booklice
     fr: Trogiidés
     es: Trógiidos
     de: Trogiiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Raphidiidae:
   name:
-    en: Common Snakeflies
+    en: Common snakeflies
     fr: Raphidiidés
     es: Rafídidos
     de: Raphidiiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Pulicidae:
   name:
-    en: Common Fleas
+    en: Common fleas
     fr: Pulicidés
     es: Pulícidos
     de: Puliciden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Xenidae:
   name:
-    en: Wasp Twisted-wing Insects
+    en: Wasp twisted-wing insects
     fr: Xénidés
     es: Xénidos
     de: Xeniden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Phlaeothripidae:
   name:
-    en: Tube-tailed Thrips
+    en: Tube-tailed thrips
     fr: Phléothripidés
     es: Fleotrípidos
     de: Röhrenthripse

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Calamoceratidae:
   name:
-    en: Comb-lipped Caddisflies
+    en: Comb-lipped caddisflies
     fr: Calamocératidés
     es: Calamocerátidos
     de: Calamoceratiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Ecnomidae:
   name:
-    en: Ecnomid Caddisflies
+    en: Ecnomid caddisflies
     fr: Ecnomidés
     es: Ecnómidos
     de: Ecnomiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Goeridae:
   name:
-    en: Weighted-case Caddisflies
+    en: Weighted-case caddisflies
     fr: Goéridés
     es: Goéridos
     de: Goeriden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Hydropsychidae:
   name:
-    en: Net-spinning Caddisflies
+    en: Net-spinning caddisflies
     fr: Hydropsychidés
     es: Hidropsíquidos
     de: Wassergeistchen

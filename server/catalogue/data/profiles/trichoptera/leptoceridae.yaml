@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Leptoceridae:
   name:
-    en: Long-horned Caddisflies
+    en: Long-horned caddisflies
     fr: Leptocéridés
     es: Leptocéridos
     de: Langhorn-Köcherfliegen

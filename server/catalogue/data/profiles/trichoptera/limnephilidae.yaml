@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Limnephilidae:
   name:
-    en: Northern Caddisflies
+    en: Northern caddisflies
     fr: Limnéphilidés
     es: Limnefílidos
     de: Limnephiliden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Odontoceridae:
   name:
-    en: Mortarjoint Caddisflies
+    en: Mortarjoint caddisflies
     fr: Odontocéridés
     es: Odontocéridos
     de: Odontoceriden

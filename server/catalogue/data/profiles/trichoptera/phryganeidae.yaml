@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Phryganeidae:
   name:
-    en: Giant Casemaker Caddisflies
+    en: Giant casemaker caddisflies
     fr: Phryganéidés
     es: Friganeidos
     de: Phryganeiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Polycentropodidae:
   name:
-    en: Trumpet-net Caddisflies
+    en: Trumpet-net caddisflies
     fr: Polycentropodidés
     es: Policentropódidos
     de: Polycentropodiden

@@ -1,7 +1,7 @@
 # Model-written. See docs/catalogue.md.
 Lepismatidae:
   name:
-    en: Silverfish and Firebrats
+    en: Silverfish and firebrats
     fr: Lépismes
     es: Pececillos de plata
     de: Schuppenfischchen
