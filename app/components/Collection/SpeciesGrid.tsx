@@ -91,7 +91,7 @@ export const SpeciesGrid = memo(({entries, query}: Props): ReactElement => {
       numColumns={columns}
       initialNumToRender={4}
       maxToRenderPerBatch={2}
-      windowSize={2}
+      windowSize={3}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[pageStyles.column, styles.grid]}
