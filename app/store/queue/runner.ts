@@ -99,6 +99,8 @@ export function createQueueRunner(runtime: Runtime): Middleware {
           account.signal.aborted ? undefined : waitOut(listener, error),
         );
       }
+      // Otherwise the next photo would be shown the last one's obstacle.
+      listener.dispatch(sendingEnded(null));
       listener.subscribe();
     },
   });
