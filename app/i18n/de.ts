@@ -29,9 +29,9 @@ export const de: Messages = {
   },
   safety: {
     noAnswer:
-      'Fass nichts an, was du nicht kennst. Fällt nach einem Stich oder Biss das Atmen schwer, hol sofort Hilfe.',
+      'Fass nichts an, was du nicht kennst. Wähle sofort den Notruf, wenn nach einem Stich oder Biss das Atmen schwerfällt oder Gesicht oder Hals anschwellen.',
     stung:
-      'Gestochen oder gebissen? Wasch die Stelle und sag einem Erwachsenen Bescheid. Fällt das Atmen schwer, hol sofort Hilfe.',
+      'Gestochen oder gebissen? Wähle sofort den Notruf, wenn das Atmen schwerfällt oder Gesicht oder Hals anschwellen. Sonst wasch und kühle die Stelle und sag einem Erwachsenen Bescheid.',
   },
   tabs: {
     Home: 'Start',
@@ -78,6 +78,7 @@ export const de: Messages = {
     empty: 'Noch keine Entdeckungen. Fotografiere dein erstes Insekt.',
     waiting: 'Wartende Fotos ({{count, number}})',
     showAll: 'Alle zeigen',
+    retryAll: 'Alle erneut versuchen',
     status: {
       pending: 'Wartet auf Bestimmung',
       identifying: 'Wird bestimmt…',
@@ -148,6 +149,7 @@ export const de: Messages = {
     newSpecies: 'Neue Art',
     newBadge: 'Neues Abzeichen',
     viewSpecies: 'In der Sammlung ansehen',
+    next: 'Nächstes Foto',
   },
   danger: {
     label: 'Gefahrenstufe',
@@ -366,7 +368,7 @@ export const de: Messages = {
   },
   deleteAccount: {
     title: 'Konto löschen',
-    body: 'Das löscht deine Funde, Punkte und Abzeichen auf diesem Gerät, deine Fotos auf dem Server und das Konto {{email}}. Es lässt sich nicht rückgängig machen.',
+    body: 'Das löscht deine Funde, Punkte und Abzeichen auf diesem Gerät, deine Fotos auf dem Server und das Konto {{email}}. Es lässt sich nicht rückgängig machen. Andere Geräte mit diesem Konto werden abgemeldet und behalten ihre Funde.',
     word: 'LÖSCHEN',
     prompt: 'Gib zum Bestätigen {{word}} ein',
     confirm: 'Alles löschen',

@@ -26,9 +26,9 @@ export const en = {
   },
   safety: {
     noAnswer:
-      'Don’t touch what you can’t name. If breathing is hard after a sting or bite, get help at once.',
+      'Don’t touch what you can’t name. After a sting or bite, call emergency services at once if breathing is hard or the face or throat swells.',
     stung:
-      'Stung or bitten? Wash it and tell an adult. If breathing is hard, get help at once.',
+      'Stung or bitten? Call emergency services at once if breathing is hard or the face or throat swells. Otherwise wash it, cool it and tell an adult.',
   },
   tabs: {
     Home: 'Home',
@@ -73,6 +73,7 @@ export const en = {
     empty: 'No discoveries yet. Photograph your first insect.',
     waiting: 'Waiting photos ({{count, number}})',
     showAll: 'Show all',
+    retryAll: 'Retry all',
     status: {
       pending: 'Waiting to be identified',
       identifying: 'Identifying…',
@@ -143,6 +144,7 @@ export const en = {
     newSpecies: 'New species',
     newBadge: 'New badge',
     viewSpecies: 'See it in the collection',
+    next: 'Next photo',
   },
   danger: {
     label: 'Danger level',
@@ -362,7 +364,7 @@ export const en = {
   },
   deleteAccount: {
     title: 'Delete account',
-    body: 'This deletes your finds, points and badges on this device, your photos on the server, and the account {{email}}. It cannot be undone.',
+    body: 'This deletes your finds, points and badges on this device, your photos on the server, and the account {{email}}. It cannot be undone. Other devices that use this account are signed out, and keep their own finds.',
     word: 'DELETE',
     prompt: 'Type {{word}} to confirm',
     confirm: 'Delete everything',

@@ -29,9 +29,9 @@ export const es: Messages = {
   },
   safety: {
     noAnswer:
-      'No toques lo que no conoces. Si cuesta respirar tras una picadura o mordedura, pide ayuda enseguida.',
+      'No toques lo que no conoces. Tras una picadura o mordedura, llama enseguida a emergencias si cuesta respirar o se hincha la cara o la garganta.',
     stung:
-      '¿Te picó o te mordió? Lava la piel y avisa a un adulto. Si cuesta respirar, pide ayuda enseguida.',
+      '¿Te picó o te mordió? Llama enseguida a emergencias si cuesta respirar o se hincha la cara o la garganta. Si no, lava la piel, aplica frío y avisa a un adulto.',
   },
   tabs: {
     Home: 'Inicio',
@@ -75,6 +75,7 @@ export const es: Messages = {
     empty: 'Aún no hay descubrimientos. Fotografía tu primer insecto.',
     waiting: 'Fotos en espera ({{count, number}})',
     showAll: 'Ver todas',
+    retryAll: 'Reintentar todas',
     status: {
       pending: 'Pendiente de identificar',
       identifying: 'Identificando…',
@@ -144,6 +145,7 @@ export const es: Messages = {
     newSpecies: 'Especie nueva',
     newBadge: 'Nueva insignia',
     viewSpecies: 'Ver en la colección',
+    next: 'Siguiente foto',
   },
   danger: {
     label: 'Nivel de peligro',
@@ -362,7 +364,7 @@ export const es: Messages = {
   },
   deleteAccount: {
     title: 'Eliminar la cuenta',
-    body: 'Se eliminan tus hallazgos, puntos e insignias de este dispositivo, tus fotos del servidor y la cuenta {{email}}. No se puede deshacer.',
+    body: 'Se eliminan tus hallazgos, puntos e insignias de este dispositivo, tus fotos del servidor y la cuenta {{email}}. No se puede deshacer. Los demás dispositivos que usan esta cuenta cierran la sesión y conservan sus hallazgos.',
     word: 'ELIMINAR',
     prompt: 'Escribe {{word}} para confirmar',
     confirm: 'Eliminar todo',

@@ -29,9 +29,9 @@ export const fr: Messages = {
   },
   safety: {
     noAnswer:
-      'Ne touche pas ce que tu ne connais pas. Si tu respires mal après une piqûre ou une morsure, appelle tout de suite les secours.',
+      'Ne touche pas ce que tu ne connais pas. Après une piqûre ou une morsure, appelle tout de suite les secours si tu respires mal ou si le visage ou la gorge gonfle.',
     stung:
-      'Piqûre ou morsure ? Lave la peau et préviens un adulte. Si tu respires mal, appelle tout de suite les secours.',
+      'Piqûre ou morsure ? Appelle tout de suite les secours si tu respires mal ou si le visage ou la gorge gonfle. Sinon, lave la peau, mets du froid et préviens un adulte.',
   },
   tabs: {
     Home: 'Accueil',
@@ -78,6 +78,7 @@ export const fr: Messages = {
     empty: 'Pas encore de découverte. Photographie ton premier insecte.',
     waiting: 'Photos en attente ({{count, number}})',
     showAll: 'Tout afficher',
+    retryAll: 'Tout réessayer',
     status: {
       pending: 'En attente d’identification',
       identifying: 'Identification…',
@@ -148,6 +149,7 @@ export const fr: Messages = {
     newSpecies: 'Nouvelle espèce',
     newBadge: 'Nouveau badge',
     viewSpecies: 'Voir dans la collection',
+    next: 'Photo suivante',
   },
   danger: {
     label: 'Niveau de danger',
@@ -368,7 +370,7 @@ export const fr: Messages = {
   },
   deleteAccount: {
     title: 'Supprimer le compte',
-    body: 'Cela supprime tes trouvailles, tes points et tes badges sur cet appareil, tes photos sur le serveur et le compte {{email}}. C’est définitif.',
+    body: 'Cela supprime tes trouvailles, tes points et tes badges sur cet appareil, tes photos sur le serveur et le compte {{email}}. C’est définitif. Les autres appareils qui utilisent ce compte sont déconnectés et gardent leurs trouvailles.',
     word: 'SUPPRIMER',
     prompt: 'Écris {{word}} pour confirmer',
     confirm: 'Tout supprimer',
