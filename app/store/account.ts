@@ -4,6 +4,7 @@ import {byId, OWN} from '../rules/ledger';
 import type {User} from '../rules/records';
 import {AccountStorage} from '../services/storage/AccountStorage';
 import {deviceStorage} from '../services/storage/deviceStorage';
+import {shelfOf} from '../services/storage/shelves';
 import {adoptStrayPhotos} from './finds';
 import {readCollection, readEssentials, writeChange} from './ledgerAccess';
 import {appearanceChanged} from './slices/appearance';
@@ -20,16 +21,17 @@ const showHome =
   async (dispatch, getState) => {
     await dispatch(readEssentials(account));
     const {appearance, ledger} = getState();
-    const known: User | undefined = ledger.records.user[OWN];
-    const user: User = known ?? {
-      ...session.user,
+    const known = ledger.records.user[OWN] as User | undefined;
+    const user: User = {
       languageCode: appearance.languageCode,
       theme: appearance.theme,
       locationEnabled: false,
       remindersEnabled: false,
       points: 0,
+      ...known,
+      ...session.user,
     };
-    if (!known) {
+    if (known?.id !== user.id) {
       await dispatch(writeChange(account, {user: {[OWN]: user}}));
     }
     const challenges = byId(
@@ -44,12 +46,14 @@ const showHome =
 export const openAccount =
   (session: Session): Thunk =>
   async (dispatch, _, runtime) => {
+    const shelfId = await shelfOf(session.user.id);
     runtime.account?.close();
     const controller = new AbortController();
     const account: OpenAccount = {
       accountId: session.user.id,
       signal: controller.signal,
-      storage: new AccountStorage(session.user.id),
+      shelfId,
+      storage: new AccountStorage(shelfId),
       isRead: false,
       close: () => controller.abort(),
     };

@@ -1,6 +1,7 @@
 import {deleteAllPhotos} from '../services/device/photoFiles';
 import {AccountStorage} from '../services/storage/AccountStorage';
 import {deviceStorage} from '../services/storage/deviceStorage';
+import {releaseShelf, shelfOf} from '../services/storage/shelves';
 import {closeAccount} from './account';
 import {deletionAttempted} from './slices/session';
 import type {Thunk} from './types';
@@ -23,8 +24,10 @@ export const finishDeletions =
       for (const [accountId, deletionToken] of deletions) {
         try {
           await ledgerLock.runExclusive(async () => {
-            await new AccountStorage(accountId).erase();
-            await deleteAllPhotos(accountId);
+            const shelfId = await shelfOf(accountId);
+            await new AccountStorage(shelfId).erase();
+            await deleteAllPhotos(shelfId);
+            await releaseShelf(accountId);
           });
           await api.deleteAccount(deletionToken);
           const remaining = await readDeletions();

@@ -32,9 +32,9 @@ export const addPhoto =
   async dispatch => {
     const id = newId();
     await dispatch(
-      updateLedger(async ({user}, {accountId}) => {
+      updateLedger(async ({user}, {shelfId}) => {
         const [localPhotoUri, place] = await Promise.all([
-          keepPhoto(accountId, id, photo),
+          keepPhoto(shelfId, id, photo),
           user[OWN].locationEnabled ? placeOfPhoto(photo, source) : null,
         ]);
         const kept = {id, localPhotoUri, place, takenAt: photo.takenAt};
@@ -51,7 +51,7 @@ export const addPhoto =
  */
 export const adoptStrayPhotos = (account: OpenAccount): Thunk =>
   updateLedger(async ({waiting, observations, removals}) => {
-    const strays = new Set(await listPhotos(account.accountId));
+    const strays = new Set(await listPhotos(account.shelfId));
     for (const records of [waiting, observations, removals]) {
       for (const {localPhotoUri} of Object.values<Removal>(records)) {
         strays.delete(localPhotoUri);
@@ -63,13 +63,13 @@ export const adoptStrayPhotos = (account: OpenAccount): Thunk =>
     return {waiting: byId(adopted)};
   }, account);
 
-export const retryPhoto =
-  (id: string): Thunk =>
+export const retryPhotos =
+  (ids: string[]): Thunk =>
   async dispatch => {
     await dispatch(
-      updateLedger(({waiting}) =>
-        waiting[id] ? {waiting: {[id]: afterRetry(waiting[id])}} : {},
-      ),
+      updateLedger(({waiting}) => ({
+        waiting: byId(ids.flatMap(id => waiting[id] ?? []).map(afterRetry)),
+      })),
     );
     dispatch(queueNudged());
   };

@@ -8,6 +8,7 @@ import {CLIENT} from '../config/settings';
 import {ApiError} from '../services/api/ApiError';
 import {openSignInPage} from '../services/device/links';
 import {deviceStorage} from '../services/storage/deviceStorage';
+import {claimShelf} from '../services/storage/shelves';
 import {openAccount} from './account';
 import {finishDeletions, isBeingDeleted} from './deletion';
 import type {Thunk} from './types';
@@ -21,6 +22,7 @@ const enter =
     if (await isBeingDeleted(session.user.id)) {
       throw new ApiError('fault');
     }
+    await claimShelf(session.user);
     await deviceStorage.session.write(session);
     await dispatch(openAccount(session));
   };

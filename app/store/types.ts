@@ -8,6 +8,7 @@ export type State = ReturnType<typeof rootReducer>;
 
 /** One spell of being signed in. Its signal fires when that ends. */
 export interface OpenAccount extends Caller {
+  shelfId: string;
   storage: AccountStorage;
   /** Nothing is decided on records that were only partly read. */
   isRead: boolean;

@@ -5,7 +5,7 @@ import {useAction} from '../../common/useAction';
 import {useAnnouncement} from '../../common/useAnnouncement';
 import {useStack} from '../../navigation/routes';
 import type {WaitingObservation} from '../../rules/records';
-import {retryPhoto} from '../../store/finds';
+import {retryPhotos} from '../../store/finds';
 import {useStoreDispatch} from '../../store/hooks';
 import type {Obstacle} from '../../store/slices/queue';
 import {Button} from '../../ui/Button';
@@ -63,7 +63,7 @@ export function HeldUp({photo, obstacle}: HeldUpProps): ReactElement {
 export function Failed({photo}: {photo: WaitingObservation}): ReactElement {
   const {t} = useTranslation();
   const dispatch = useStoreDispatch();
-  const retry = useAction(() => dispatch(retryPhoto(photo.id)));
+  const retry = useAction(() => dispatch(retryPhotos([photo.id])));
   const {discard} = useDiscard(photo.id);
   return (
     <Outcome

@@ -34,8 +34,8 @@ export class AccountStorage {
   private revision: string | null = null;
   private unreadableValues = new Map<string, string>();
 
-  constructor(readonly accountId: string) {
-    this.prefix = `account/${accountId}/`;
+  constructor(shelfId: string) {
+    this.prefix = `account/${shelfId}/`;
     this.journalKey = `${this.prefix}journal`;
     this.revisionKey = `${this.prefix}revision`;
   }

@@ -28,12 +28,20 @@ const appearanceSchema = z.object({
 });
 export type Appearance = z.infer<typeof appearanceSchema>;
 
+const shelvesSchema = z.record(
+  z.string(),
+  z.object({email: z.string(), shelfId: z.string()}),
+);
+export type Shelves = z.infer<typeof shelvesSchema>;
+
 /** What belongs to the device, whoever is signed in. */
 export const deviceStorage = {
   appearance: slot('appearance', appearanceSchema),
   session: slot('session', sessionSchema),
   /** Outlives the page that a browser leaves to visit the provider. */
   socialAttempt: slot('socialAttempt', z.string()),
+  /** By account id, for everyone who has signed in here. */
+  shelves: slot('shelves', shelvesSchema),
   /** Deletion tokens, by account id, of deletions that have not finished. */
   deletions: slot('deletions', z.record(z.string(), z.string())),
 };

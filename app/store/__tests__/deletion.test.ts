@@ -70,3 +70,26 @@ test('a half-deleted account cannot be opened again', async () => {
   await expect(app.signIn()).rejects.toThrow();
   expect(app.state().session.phase).toBe('signedOut');
 });
+
+test('finds outlive a deletion made on another device, until one is made here', async () => {
+  const app = await appWithFind();
+  const {observations, user} = app.records();
+  app.api.errors.uploadPhoto = [new ApiError('signedOut')];
+  const pending = await app.shoot('taken after the deletion');
+  expect(app.state().session.farewell).toBe('sessionEnded');
+
+  app.api.accountIds['ann@example.com'] = 'second';
+  await app.signIn();
+  const next = await launchApp(app.api);
+  expect(next.records()).toMatchObject({
+    observations,
+    user: {own: {id: 'second', points: user.own.points}},
+    waiting: {[pending]: {status: 'identified'}},
+  });
+
+  await next.shoot();
+  await next.dispatch(deleteAccount());
+  expect(app.api.deletedAccounts).toEqual(['second']);
+  expect([...tracesOf('ann'), ...tracesOf('second')]).toEqual([]);
+  expect([...device.values.values()].join()).not.toContain('ann@');
+});

@@ -2,7 +2,7 @@ import {device, launchApp, signedInApp, wait} from '../../testing/runningApp';
 import {deleteObservation, discardWaiting} from '../../rules/deleting';
 import {ApiError} from '../../services/api/ApiError';
 import {signOut} from '../account';
-import {addPhoto, remove, retryPhoto} from '../finds';
+import {addPhoto, remove, retryPhotos} from '../finds';
 import {updateUser} from '../ledgerAccess';
 import {connectionChanged} from '../slices/queue';
 
@@ -55,7 +55,7 @@ test('the third failure waits for a manual retry', async () => {
     failures: 3,
   });
 
-  await app.dispatch(retryPhoto(id));
+  await app.dispatch(retryPhotos([id]));
   await wait();
   expect(app.records().waiting[id].status).toBe('identified');
   expect(app.api.calls.filter(route => route === 'uploadPhoto')).toHaveLength(
@@ -215,4 +215,14 @@ test('a place is not sent once consent has been withdrawn', async () => {
   expect(app.api.identifyRequests).toEqual([
     {photoKey: 'ann:ladybird', language: 'fr'},
   ]);
+});
+
+test('a new photo is not called offline because a discarded one was', async () => {
+  const app = await signedInApp();
+  app.api.offline = true;
+  await app.dispatch(remove(discardWaiting, await app.shoot()));
+  await wait(60_000);
+  Object.assign(app.api, {offline: false, delayMs: 1000});
+  const id = await app.shoot();
+  expect(app.state().queue).toMatchObject({activeId: id, obstacle: null});
 });

@@ -21,6 +21,8 @@ export class FakeApi implements Api {
   reply: IdentifyReply = replyOf(LADYBIRD);
   profile: Profile = LADYBIRD;
   catalogueVersion = 'first';
+  /** An address not listed here has its first part for an id. */
+  accountIds: Record<string, string> = {};
 
   /** The stored photos' keys, each `account:content`. */
   photos = new Set<string>();
@@ -57,7 +59,7 @@ export class FakeApi implements Api {
   }
 
   private sessionOf(email: string): Session {
-    const id = email.split('@')[0];
+    const id = this.accountIds[email] ?? email.split('@')[0];
     return {
       accessToken: `access-${id}`,
       refreshToken: `refresh-${id}`,
