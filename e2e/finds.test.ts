@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import {packagePath} from '../server/packageRoot';
 import {eventually, withRealServer} from './support/session';
 
-const {signedInPhone} = withRealServer();
+const {newPhone, signedInPhone} = withRealServer();
 
 test('a double tap on the shutter and on Save acts once', async () => {
   const phone = await signedInPhone();
@@ -115,4 +115,62 @@ test("a shared device never shows one person's finds to another", async () => {
   await switchTo(phone.email);
   await phone.tap('tabs.Collection', 'tab');
   await phone.sees('1 species');
+});
+
+test('photos that all failed on a walk are retried together and saved in a row', async () => {
+  const phone = await signedInPhone();
+  await phone.page.route('**/photos', route => route.fulfill({status: 422}), {
+    times: 2,
+  });
+  for (const sample of ['ladybird', 'hornet']) {
+    await phone.pick(sample);
+    await phone.sees(phone.t('identifying.failure.unreadable'));
+    await phone.tap('actions.back');
+  }
+  await phone.tap('home.retryAll');
+  await phone.control('button', /^Ready to save.*Lady/i).waitFor();
+  await phone.control('button', /^Ready to save.*Dangerous/).click();
+  await phone.tap('result.save');
+  await phone.tap('result.next');
+  await phone.tap('result.save');
+  await phone.sees(phone.t('result.saved'));
+  expect(await phone.text(phone.t('result.next')).count()).toBe(0);
+  await phone.tap('actions.done');
+  await phone.tap('tabs.Collection', 'tab');
+  await phone.sees('2 species');
+});
+
+test('a guess is still called a guess once it is saved', async () => {
+  const phone = await signedInPhone();
+  await phone.pick('hornet');
+  await phone.sees('Look-alikes');
+  const [{reply}] = await phone.stored('waiting');
+  const other = reply?.isInsect ? reply.alternatives.at(-1)! : null!;
+  await phone.page.getByRole('button', {name: other.scientificName}).click();
+  await phone.tap('result.save');
+  await phone.tap('result.viewSpecies');
+  await phone.sees('1 observation');
+  const topOf = async (text: string) =>
+    (await phone.text(text).first().boundingBox())!.y;
+  expect(await topOf('Uncertain match')).toBeLessThan(await topOf('Keep away'));
+});
+
+test("one pupil deleting the class's account costs no other tablet its finds", async () => {
+  const tablet = await signedInPhone();
+  await tablet.collect('ladybird');
+  const other = await newPhone();
+  await other.signIn(tablet.email);
+  await other.openSettings();
+  await other.tap('deleteAccount.title');
+  await other.control('textbox', 'Type DELETE to confirm').fill('DELETE');
+  await other.tap('deleteAccount.confirm');
+  await other.sees(other.t('welcome.accountDeleted'));
+
+  await tablet.pick('hornet');
+  await tablet.sees(tablet.t('welcome.sessionEnded'));
+  await tablet.signIn();
+  await tablet.text('Ready to save').click();
+  await tablet.save();
+  await tablet.tap('tabs.Collection', 'tab');
+  await tablet.sees('2 species');
 });

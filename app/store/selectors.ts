@@ -40,6 +40,9 @@ export const selectWaiting = createSelector(
   newestFirst,
 );
 
+export const selectNextToSave = (state: State): string | undefined =>
+  selectWaiting(state).find(({status}) => status === 'identified')?.id;
+
 export const selectWaitingById = (
   state: State,
   id: string,

@@ -1,16 +1,37 @@
 import {memo, type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {type InsectReply, UNCERTAIN_BELOW} from '../../../contract';
+import {useAction} from '../../common/useAction';
+import {breakable} from '../../i18n/breakable';
 import {useFormats} from '../../i18n/useFormats';
 import {useStack} from '../../navigation/routes';
 import type {WaitingObservation} from '../../rules/records';
-import {useStoreValue} from '../../store/hooks';
+import {warningFor} from '../../rules/warning';
+import {retryPhotos} from '../../store/finds';
+import {useStoreDispatch, useStoreValue} from '../../store/hooks';
 import {selectStatus, selectWaiting} from '../../store/selectors';
 import {Button} from '../../ui/Button';
-import {Card} from '../../ui/layout';
+import {Card, Wrap} from '../../ui/layout';
 import {PhotoRow} from '../../ui/PhotoRow';
 import {Heading, Type} from '../../ui/Type';
+import {DangerChip} from '../Profile/danger';
 
 const SHOWN_AT_FIRST = 3;
+
+function Answer({reply}: {reply: InsectReply}): ReactElement {
+  const {t} = useTranslation();
+  const name = breakable(reply.commonName);
+  return (
+    <Wrap gap={6}>
+      <Type variant="small">
+        {reply.confidence < UNCERTAIN_BELOW
+          ? t('result.bestGuess', {name})
+          : name}
+      </Type>
+      <DangerChip level={warningFor(reply, reply).level} />
+    </Wrap>
+  );
+}
 
 const WaitingPhoto = memo(
   ({photo}: {photo: WaitingObservation}): ReactElement => {
@@ -28,6 +49,7 @@ const WaitingPhoto = memo(
           tone={status === 'identified' ? 'accentText' : 'text'}>
           {t(`home.status.${status}`)}
         </Type>
+        {photo.reply?.isInsect && <Answer reply={photo.reply} />}
         <Type variant="caption" tone="secondary">
           {formats.date(photo.takenAt)}
         </Type>
@@ -40,6 +62,11 @@ export function WaitingPhotos(): ReactElement | null {
   const {t} = useTranslation();
   const photos = useStoreValue(selectWaiting);
   const [showsAll, setShowsAll] = useState(false);
+  const dispatch = useStoreDispatch();
+  const failed = photos.filter(({status}) => status === 'failed');
+  const retryAll = useAction(() =>
+    dispatch(retryPhotos(failed.map(({id}) => id))),
+  );
   if (photos.length === 0) {
     return null;
   }
@@ -47,6 +74,13 @@ export function WaitingPhotos(): ReactElement | null {
   return (
     <Card>
       <Heading>{t('home.waiting', {count: photos.length})}</Heading>
+      {failed.length > 1 && (
+        <Button
+          kind="secondary"
+          label={t('home.retryAll')}
+          onPress={retryAll.run}
+        />
+      )}
       {shown.map(photo => (
         <WaitingPhoto key={photo.id} photo={photo} />
       ))}

@@ -2,6 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStack} from '../../navigation/routes';
 import {NEW_SPECIES_POINTS, type Reward} from '../../rules/saving';
+import {useStoreValue} from '../../store/hooks';
+import {selectNextToSave} from '../../store/selectors';
 import {Button} from '../../ui/Button';
 import {Spread} from '../../ui/layout';
 import {Sheet} from '../../ui/Sheet';
@@ -11,6 +13,7 @@ import {BadgeChips} from '../Stats/BadgeChips';
 export function RewardSheet({reward}: {reward: Reward}): ReactElement {
   const {t} = useTranslation();
   const stack = useStack();
+  const nextId = useStoreValue(selectNextToSave);
   const earnings = [
     ...(reward.isNewSpecies
       ? [{label: t('result.newSpecies'), points: NEW_SPECIES_POINTS}]
@@ -22,7 +25,17 @@ export function RewardSheet({reward}: {reward: Reward}): ReactElement {
   ];
   const footer = (
     <>
-      <Button label={t('actions.done')} onPress={stack.goBack} />
+      {nextId && (
+        <Button
+          label={t('result.next')}
+          onPress={() => stack.replace('Result', {observationId: nextId})}
+        />
+      )}
+      <Button
+        kind={nextId ? 'secondary' : 'main'}
+        label={t('actions.done')}
+        onPress={stack.goBack}
+      />
       <Button
         kind="plain"
         label={t('result.viewSpecies')}

@@ -14,7 +14,7 @@ import {translateSpecies} from '../../store/species';
 import {Button} from '../../ui/Button';
 import {HeroPhoto} from '../../ui/HeroPhoto';
 import {Stack} from '../../ui/layout';
-import {Heading} from '../../ui/Type';
+import {Heading, Type} from '../../ui/Type';
 import {DangerBanner, useDangerWords} from '../Profile/danger';
 import {ProfileFacts} from '../Profile/ProfileFacts';
 import {SecondName} from '../Profile/SecondName';
@@ -46,6 +46,11 @@ export function SpeciesProfile({species, shown, count}: Props): ReactElement {
     <Stack>
       <HeroPhoto localPhotoUri={shown?.localPhotoUri} />
       <Stack gap={0}>
+        {shown && uncertain && (
+          <Type variant="label" tone="accentText">
+            {t('result.uncertain')}
+          </Type>
+        )}
         <Heading variant="title">{breakable(species.commonName)}</Heading>
         <SecondName profile={species} />
       </Stack>
