@@ -1,10 +1,10 @@
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {StoredPhoto} from '../services/device/StoredPhoto';
+import {StyleSheet} from 'react-native';
 import {usePalette} from '../styles/usePalette';
 import {Icon} from './Icon';
 import {Fill, Row} from './layout';
 import {Tappable} from './Tappable';
+import {Thumbnail} from './Thumbnail';
 
 interface Props extends PropsWithChildren {
   localPhotoUri: string | undefined;
@@ -19,20 +19,11 @@ export function PhotoRow({
   onPress,
   children,
 }: Props): ReactElement {
-  const {fill, secondary} = usePalette();
+  const {secondary} = usePalette();
   return (
     <Row gap={0}>
       <Tappable onPress={onPress} style={styles.row}>
-        <View style={[styles.frame, {backgroundColor: fill}]}>
-          {localPhotoUri && (
-            <StoredPhoto
-              localPhotoUri={localPhotoUri}
-              size="thumbnail"
-              fit="cover"
-              style={StyleSheet.absoluteFill}
-            />
-          )}
-        </View>
+        <Thumbnail localPhotoUri={localPhotoUri} style={styles.photo} />
         <Fill>{children}</Fill>
         {!trailing && (
           <Icon name="chevron-forward" size={18} color={secondary} />
@@ -45,5 +36,5 @@ export function PhotoRow({
 
 const styles = StyleSheet.create({
   row: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12},
-  frame: {width: 56, height: 56, borderRadius: 12, overflow: 'hidden'},
+  photo: {width: 56},
 });

@@ -10,11 +10,10 @@ import {breakable} from '../../i18n/breakable';
 import {useStack} from '../../navigation/routes';
 import type {CollectionEntry} from '../../rules/collection';
 import type {Species} from '../../rules/records';
-import {StoredPhoto} from '../../services/device/StoredPhoto';
 import {GUTTER, OVERLAY} from '../../styles/theme';
-import {usePalette} from '../../styles/usePalette';
 import {pageStyles} from '../../ui/Page';
 import {Tappable} from '../../ui/Tappable';
+import {Thumbnail} from '../../ui/Thumbnail';
 import {Type} from '../../ui/Type';
 import {FavouriteStar} from '../Species/FavouriteStar';
 
@@ -30,23 +29,14 @@ interface TileProps {
 const Tile = memo(
   ({species, localPhotoUri, columns}: TileProps): ReactElement => {
     const stack = useStack();
-    const {fill} = usePalette();
     return (
       <View style={[styles.tile, {width: `${100 / columns}%`}]}>
         <Tappable
           onPress={() => stack.navigate('Species', {speciesId: species.id})}
           style={styles.link}>
-          <View style={[styles.square, {backgroundColor: fill}]}>
-            {localPhotoUri && (
-              <StoredPhoto
-                localPhotoUri={localPhotoUri}
-                size="thumbnail"
-                fit="cover"
-                style={StyleSheet.absoluteFill}
-              />
-            )}
+          <Thumbnail localPhotoUri={localPhotoUri}>
             <View style={styles.starPlate} />
-          </View>
+          </Thumbnail>
           <Type variant="label">{breakable(species.commonName)}</Type>
         </Tappable>
         <FavouriteStar species={species} overPhoto style={styles.star} />
@@ -103,7 +93,6 @@ const styles = StyleSheet.create({
   grid: {paddingHorizontal: GUTTER - TILE_PADDING, paddingBottom: GUTTER},
   tile: {padding: TILE_PADDING, paddingBottom: 10},
   link: {gap: 6},
-  square: {aspectRatio: 1, borderRadius: 12, overflow: 'hidden'},
   star: {position: 'absolute', top: TILE_PADDING, right: TILE_PADDING},
   starPlate: {
     position: 'absolute',
