@@ -28,7 +28,7 @@ export const en = {
     noAnswer:
       'Don’t touch what you can’t name. After a sting or bite, call emergency services at once if breathing is hard or the face or throat swells.',
     stung:
-      'Stung or bitten? Call emergency services at once if breathing is hard or the face or throat swells. Otherwise wash it, cool it and tell an adult.',
+      'Stung or bitten? If breathing is hard or the face or throat swells, call emergency services at once. Otherwise wash it, cool it and tell an adult.',
   },
   tabs: {
     Home: 'Home',

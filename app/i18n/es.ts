@@ -31,7 +31,7 @@ export const es: Messages = {
     noAnswer:
       'No toques lo que no conoces. Tras una picadura o mordedura, llama enseguida a emergencias si cuesta respirar o se hincha la cara o la garganta.',
     stung:
-      '¿Te picó o te mordió? Llama enseguida a emergencias si cuesta respirar o se hincha la cara o la garganta. Si no, lava la piel, aplica frío y avisa a un adulto.',
+      '¿Te picó o te mordió? Si cuesta respirar o se hincha la cara o la garganta, llama enseguida a emergencias. Si no, lava la piel, aplica frío y avisa a un adulto.',
   },
   tabs: {
     Home: 'Inicio',
