@@ -18,18 +18,14 @@ import {DangerChip} from '../Profile/danger';
 
 const SHOWN_AT_FIRST = 3;
 
-function Answer({reply}: {reply: InsectReply}): ReactElement {
+function Name({reply}: {reply: InsectReply}): ReactElement {
   const {t} = useTranslation();
   const name = breakable(reply.commonName);
+  const isGuess = reply.confidence < UNCERTAIN_BELOW;
   return (
-    <Wrap gap={6}>
-      <Type variant="small">
-        {reply.confidence < UNCERTAIN_BELOW
-          ? t('result.bestGuess', {name})
-          : name}
-      </Type>
-      <DangerChip level={warningFor(reply, reply).level} />
-    </Wrap>
+    <Type variant="small">
+      {isGuess ? t('result.bestGuess', {name}) : name}
+    </Type>
   );
 }
 
@@ -39,6 +35,7 @@ const WaitingPhoto = memo(
     const formats = useFormats();
     const stack = useStack();
     const status = useStoreValue(state => selectStatus(state, photo));
+    const reply = photo.reply?.isInsect ? photo.reply : null;
     const screen = status === 'identified' ? 'Result' : 'Identifying';
     return (
       <PhotoRow
@@ -49,10 +46,13 @@ const WaitingPhoto = memo(
           tone={status === 'identified' ? 'accentText' : 'text'}>
           {t(`home.status.${status}`)}
         </Type>
-        {photo.reply?.isInsect && <Answer reply={photo.reply} />}
-        <Type variant="caption" tone="secondary">
-          {formats.date(photo.takenAt)}
-        </Type>
+        {reply && <Name reply={reply} />}
+        <Wrap gap={6}>
+          {reply && <DangerChip level={warningFor(reply, reply).level} />}
+          <Type variant="caption" tone="secondary">
+            {formats.date(photo.takenAt)}
+          </Type>
+        </Wrap>
       </PhotoRow>
     );
   },
