@@ -31,7 +31,7 @@ export const de: Messages = {
     noAnswer:
       'Fass nichts an, was du nicht kennst. Wähle sofort den Notruf, wenn nach einem Stich oder Biss das Atmen schwerfällt oder Gesicht oder Hals anschwellen.',
     stung:
-      'Gestochen oder gebissen? Fällt das Atmen schwer oder schwellen Gesicht oder Hals an, wähle sofort den Notruf. Sonst wasch und kühle die Stelle und sag einem Erwachsenen Bescheid.',
+      'Gestochen oder gebissen? Fällt das Atmen schwer oder schwellen Gesicht oder Hals an, wähle sofort den Notruf. Sonst wasch die Stelle und sag einem Erwachsenen Bescheid.',
   },
   tabs: {
     Home: 'Start',

@@ -28,7 +28,7 @@ export const en = {
     noAnswer:
       'Don’t touch what you can’t name. After a sting or bite, call emergency services at once if breathing is hard or the face or throat swells.',
     stung:
-      'Stung or bitten? If breathing is hard or the face or throat swells, call emergency services at once. Otherwise wash it, cool it and tell an adult.',
+      'Stung or bitten? If breathing is hard or the face or throat swells, call emergency services at once. Otherwise wash it and tell an adult.',
   },
   tabs: {
     Home: 'Home',
@@ -161,7 +161,7 @@ export const en = {
       dangerous: 'Keep away',
     },
     probablyHarmless: 'Probably safe, but just look',
-    couldBe: 'It could also be: {{phrase}}.',
+    couldBe: 'It could also be {{phrase}}.',
     unclear:
       'The photo is not clear enough to rule out an insect that can hurt.',
   },

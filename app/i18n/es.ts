@@ -31,7 +31,7 @@ export const es: Messages = {
     noAnswer:
       'No toques lo que no conoces. Tras una picadura o mordedura, llama enseguida a emergencias si cuesta respirar o se hincha la cara o la garganta.',
     stung:
-      '¿Te picó o te mordió? Si cuesta respirar o se hincha la cara o la garganta, llama enseguida a emergencias. Si no, lava la piel, aplica frío y avisa a un adulto.',
+      '¿Te picó o te mordió? Si cuesta respirar o se hincha la cara o la garganta, llama enseguida a emergencias. Si no, lava la piel y avisa a un adulto.',
   },
   tabs: {
     Home: 'Inicio',
@@ -162,7 +162,7 @@ export const es: Messages = {
       dangerous: 'Mantente lejos',
     },
     probablyHarmless: 'Parece seguro, pero solo míralo',
-    couldBe: 'También podría ser: {{phrase}}.',
+    couldBe: 'También podría ser {{phrase}}.',
     unclear:
       'La foto no es lo bastante clara para descartar un insecto que haga daño.',
   },

@@ -31,7 +31,7 @@ export const fr: Messages = {
     noAnswer:
       'Ne touche pas ce que tu ne connais pas. Après une piqûre ou une morsure, appelle tout de suite les secours si tu respires mal ou si le visage ou la gorge gonfle.',
     stung:
-      'Piqûre ou morsure ? Si tu respires mal ou si le visage ou la gorge gonfle, appelle tout de suite les secours. Sinon, lave la peau, mets du froid et préviens un adulte.',
+      'Piqûre ou morsure ? Si tu respires mal ou si le visage ou la gorge gonfle, appelle tout de suite les secours. Sinon, lave la peau et préviens un adulte.',
   },
   tabs: {
     Home: 'Accueil',
@@ -166,7 +166,7 @@ export const fr: Messages = {
       dangerous: 'Reste à distance',
     },
     probablyHarmless: 'Sans doute sans risque, mais regarde seulement',
-    couldBe: 'Ce pourrait aussi être : {{phrase}}.',
+    couldBe: 'Ce pourrait aussi être {{phrase}}.',
     unclear:
       'La photo n’est pas assez claire pour exclure un insecte qui peut faire mal.',
   },
