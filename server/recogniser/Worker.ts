@@ -18,6 +18,7 @@ export class Worker {
       env: {...process.env, ORT_DISABLE_TELEMETRY: '1'},
     },
   });
+  private closing?: ReturnType<typeof this.pool.terminate>;
 
   /** For one job, whose memory should not outlast it. */
   static async during<Result>(
@@ -39,6 +40,7 @@ export class Worker {
   }
 
   async close(): Promise<void> {
-    await this.pool.terminate(true);
+    // Terminating twice at once would leave the first call waiting for ever.
+    await (this.closing ??= this.pool.terminate(true));
   }
 }
