@@ -58,6 +58,7 @@ const STEPS = {
         platform: 'node',
         target: 'node20',
       });
+      await run('npx tsx scripts/preparseProfiles.ts');
     },
   },
   web: {

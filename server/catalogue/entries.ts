@@ -26,6 +26,7 @@ const entrySchema = z
     dangerNote: translatedSchema,
     behaviour: translatedSchema,
     look: textSchema,
+    forms: z.record(textSchema, textSchema),
     larvaLook: textSchema,
     article: z.string().regex(/^Q\d+$/),
   })
@@ -38,6 +39,7 @@ export type Entry = z.infer<typeof entrySchema> & {
 };
 
 const fileSchema = z.record(z.string(), entrySchema);
+export type ProfileFile = z.infer<typeof fileSchema>;
 
 function lineOf(text: string, keys: PropertyKey[]): number {
   const lines = text.split('\n');
@@ -69,7 +71,7 @@ function parseYaml(file: string, text: string): unknown {
   }
 }
 
-export function parseEntries(file: string, text: string): [string, Entry][] {
+export function parseProfileFile(file: string, text: string): ProfileFile {
   const parsed = fileSchema.safeParse(parseYaml(file, text) ?? {});
   if (!parsed.success) {
     const [issue] = parsed.error.issues;
@@ -79,7 +81,15 @@ export function parseEntries(file: string, text: string): [string, Entry][] {
       `${issue.path.join(' > ') || 'the file'}: ${issue.message}`,
     );
   }
-  return Object.entries(parsed.data).map(([taxon, entry]) => [
+  return parsed.data;
+}
+
+export function parseEntries(
+  file: string,
+  text: string,
+  parsed = parseProfileFile(file, text),
+): [string, Entry][] {
+  return Object.entries(parsed).map(([taxon, entry]) => [
     taxon,
     {...entry, locate: () => ({file, line: lineOf(text, [taxon])})},
   ]);

@@ -1,11 +1,11 @@
 import {createHash} from 'node:crypto';
-import fs from 'node:fs';
 import path from 'node:path';
 import type {z} from 'zod';
 import type {GroupRank} from '../../contract';
-import {packagePath} from '../packageRoot';
 import {CatalogueError, type Position} from './CatalogueError';
 import {parseEntries} from './entries';
+import {profileFilesIn, readText, SHIPPED_FOLDER} from './files';
+import {loadPreparsed} from './preparsed';
 import {
   nameRowSchema,
   parseTable,
@@ -36,17 +36,6 @@ function lookupKey(name: string): string {
     .replace(/[\s_]+/g, ' ');
 }
 
-/** The same text whatever line endings or byte-order mark an editor chose. */
-function decode(file: string, bytes: Uint8Array): string {
-  const text = new TextDecoder().decode(bytes).replaceAll('\r\n', '\n');
-  const undecodable = text.indexOf('\uFFFD');
-  if (undecodable >= 0) {
-    const line = text.slice(0, undecodable).split('\n').length;
-    throw new CatalogueError({file, line}, 'save this file as UTF-8');
-  }
-  return text;
-}
-
 function recordsOf(row: Row<typeof speciesRowSchema>): number | null {
   if (!row.photos && !row.observations) {
     return null;
@@ -58,12 +47,10 @@ function recordsOf(row: Row<typeof speciesRowSchema>): number | null {
   );
 }
 
-export function loadCatalogue(
-  folder: string = packagePath('server', 'catalogue', 'data'),
-): Catalogue {
+export function loadCatalogue(folder: string = SHIPPED_FOLDER): Catalogue {
   const hash = createHash('sha256');
   const read = (file: string): string => {
-    const text = decode(file, fs.readFileSync(path.join(folder, file)));
+    const text = readText(folder, file);
     hash.update(text);
     return text;
   };
@@ -134,16 +121,10 @@ export function loadCatalogue(
     sourced.size = [row.min_mm, row.max_mm];
   }
 
-  const profileFiles = fs
-    .readdirSync(path.join(folder, 'profiles'), {
-      recursive: true,
-      encoding: 'utf8',
-    })
-    .filter(file => /\.ya?ml$/.test(file))
-    .sort()
-    .map(file => path.join('profiles', file));
-  for (const file of profileFiles) {
-    for (const [name, entry] of parseEntries(file, read(file))) {
+  const preparsed = loadPreparsed();
+  for (const file of profileFilesIn(folder)) {
+    const text = read(file);
+    for (const [name, entry] of parseEntries(file, text, preparsed(text))) {
       const taxon = groups.get(name) ?? listed(name, entry.locate);
       if (taxon.entry) {
         throw new CatalogueError(

@@ -14,6 +14,8 @@ export type Weights = Record<Feature, number>;
 /** A value for each label: the insects, then the others. */
 export type Columns = Record<Feature, Float32Array>;
 
+type SingleRow = Exclude<keyof Rows, 'looks'>;
+
 // The public counts of extended species cover one country's list alone, so
 // using them would favour that country.
 const EXTENDED_RECORDS = 300;
@@ -30,20 +32,23 @@ function fameOf(species: Species): number {
 
 /** Turns a photo's similarities into the features that a label is scored on. */
 export class Evidence {
-  private readonly rows: Record<keyof Rows, Int32Array>;
+  private readonly rows: Record<SingleRow, Int32Array>;
+  private readonly looks: [label: number, rows: number[]][];
   private readonly fixed: Omit<Columns, (typeof SEEN)[number]>;
   private readonly genera: number[][];
 
   constructor({insects, others}: Labels) {
     const all = [...insects, ...others];
-    const rowsOf = (view: keyof Rows): Int32Array =>
+    const rowsOf = (view: SingleRow): Int32Array =>
       Int32Array.from(all.map(({rows}) => rows[view] ?? rows.name));
     this.rows = {
       name: rowsOf('name'),
-      look: rowsOf('look'),
       family: rowsOf('family'),
       order: rowsOf('order'),
     };
+    this.looks = insects.flatMap(({rows: {looks}}, at) =>
+      looks?.length ? [[at, looks]] : [],
+    );
     const ofKind = (kind: string): Float32Array =>
       Float32Array.from(all.map(label => Number(label.kind === kind)));
     const ofInsects = (value: (label: InsectLabel) => number): Float32Array =>
@@ -79,6 +84,11 @@ export class Evidence {
       }
       return gaps;
     };
+    const look = new Float32Array(count);
+    for (const [at, rows] of this.looks) {
+      const closest = Math.max(...rows.map(row => similarities[row]));
+      look[at] = closest - name[at] || 0;
+    }
     const genus = new Float32Array(count);
     for (const members of this.genera) {
       const mean =
@@ -91,7 +101,7 @@ export class Evidence {
       ...this.fixed,
       name,
       genus,
-      look: beyondName(this.rows.look),
+      look,
       family: beyondName(this.rows.family),
       order: beyondName(this.rows.order),
     };

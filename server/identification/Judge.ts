@@ -1,10 +1,10 @@
 import type {LookedLike, Region} from '../../contract';
 import {dangerLevelOf} from '../catalogue';
 import type {Calibration} from './calibration';
-import {gravest, type Risk, risksOf, type Warning} from './danger';
+import {gravest, Hazards, type Risk, type Warning} from './danger';
 import {Evidence, scores, softmax} from './Evidence';
 import type {Labels} from './labels';
-import {rank, type Ranking} from './ranking';
+import {Ranker, type Ranking} from './ranking';
 import {presenceIn} from './regions';
 
 /** What the photo shows, before any threshold is applied. */
@@ -28,14 +28,20 @@ const MENTION_FROM = 0.25;
 
 /** A likely stinger is refused only on this much evidence, for it loses its warning. */
 const REFUSE_STINGER_ABOVE = 0.75;
+/** A flower in view says little against an insect that sits on it. */
+const REFUSE_AS_HARMLESS_ABOVE = 0.3;
 
 export function isRefused(
-  {noInsect, stingerChance}: Assessment,
+  {noInsect, lookedLike, stingerChance}: Assessment,
   {refuseAbove}: Calibration,
 ): boolean {
   return (
     noInsect >
-    Math.max(refuseAbove, stingerChance > 0.5 ? REFUSE_STINGER_ABOVE : 0)
+    Math.max(
+      refuseAbove,
+      lookedLike ? 0 : REFUSE_AS_HARMLESS_ABOVE,
+      stingerChance > 0.5 ? REFUSE_STINGER_ABOVE : 0,
+    )
   );
 }
 
@@ -58,10 +64,14 @@ export function warningOf(
 /** Weighs a photo's similarities. It is pure, so a benchmark can refit it. */
 export class Judge {
   readonly evidence: Evidence;
+  private readonly ranker: Ranker;
+  private readonly hazards: Hazards;
   private readonly logPresence = new Map<Region, number[]>();
 
   constructor(readonly labels: Labels) {
     this.evidence = new Evidence(labels);
+    this.ranker = new Ranker(labels.insects);
+    this.hazards = new Hazards(labels.insects);
   }
 
   assess(
@@ -69,6 +79,7 @@ export class Judge {
     {weights, refusalWeights, warningSharpness}: Calibration,
     region?: Region,
   ): Assessment {
+    const {ranker, hazards} = this;
     const {insects} = this.labels;
     const columns = this.evidence.columns(similarities);
     const ofInsects = scores(columns, weights).subarray(0, insects.length);
@@ -84,8 +95,8 @@ export class Judge {
       }).subarray(0, insects.length),
       warningSharpness,
     );
-    const placeless = rank(insects, chances);
-    const risks = risksOf(insects, chances);
+    const placeless = ranker.rank(chances);
+    const risks = hazards.risks(chances);
     return {
       ...this.nonInsects(
         softmax(scores(columns, refusalWeights)).subarray(insects.length),
@@ -94,11 +105,11 @@ export class Judge {
         .subarray(0, insects.length)
         .reduce((best, value) => (value > best ? value : best), -1),
       placeless,
-      ranking: here ? rank(insects, here) : placeless,
+      ranking: here ? ranker.rank(here) : placeless,
       risks: [
-        ...(here ? risksOf(insects, here) : []),
+        ...(here ? hazards.risks(here) : []),
         ...risks,
-        ...risksOf(insects, unweighted),
+        ...hazards.risks(unweighted),
       ],
       stingerChance: risks.find(({level}) => level === 'caution')?.chance ?? 0,
     };

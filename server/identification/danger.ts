@@ -13,23 +13,31 @@ export interface Risk extends Warning {
   chance: number;
 }
 
-/** From the highest level down. */
-export function risksOf(insects: InsectLabel[], chances: Float64Array): Risk[] {
-  let chance = 0;
-  return [...DANGER_LEVELS].reverse().map(level => {
-    let because: Species | undefined;
-    let likeliest = 0;
-    for (let at = 0; at < insects.length; at++) {
-      if (insects[at].danger === level) {
+/** Sums the labels' chances by danger level. */
+export class Hazards {
+  private readonly levels: {level: DangerLevel; labels: number[]}[];
+
+  constructor(private readonly insects: InsectLabel[]) {
+    this.levels = [...DANGER_LEVELS].reverse().map(level => ({
+      level,
+      labels: [...insects.keys()].filter(at => insects[at].danger === level),
+    }));
+  }
+
+  /** From the highest level down. */
+  risks(chances: Float64Array): Risk[] {
+    const risks: Risk[] = [];
+    let chance = 0;
+    for (const {level, labels} of this.levels) {
+      let likeliest = labels[0];
+      for (const at of labels) {
         chance += chances[at];
-        if (chances[at] > likeliest) {
-          likeliest = chances[at];
-          because = insects[at].species;
-        }
+        likeliest = chances[at] > chances[likeliest] ? at : likeliest;
       }
+      risks.push({level, because: this.insects[likeliest]?.species, chance});
     }
-    return {level, because, chance};
-  });
+    return risks;
+  }
 }
 
 /** The highest level. Of equals the first, so list the best reason first. */

@@ -55,9 +55,14 @@ async function open(model: Model, options: EngineOptions): Promise<Engine> {
       typeof catalogue === 'function' ? catalogue() : catalogue,
       WORDINGS[model.id],
     );
-    await recogniser.describe(labels.descriptions, labels.essential);
+    const names = await recogniser.describe(
+      labels.descriptions,
+      labels.essential,
+    );
     const judge = new Judge(labels);
-    let floor = store.recall<number>('floor');
+    // New names move the floor, and may fail the check.
+    const check = `floor-${names}`;
+    let floor = store.recall<number>(check);
     if (floor === undefined) {
       floor = await selfCheck(
         model.title,
@@ -65,7 +70,7 @@ async function open(model: Model, options: EngineOptions): Promise<Engine> {
           judge.assess(await recogniser.compare(photo), calibration),
         calibration,
       );
-      store.remember('floor', floor);
+      store.remember(check, floor);
     }
     store.forget('unusable');
     return {store, recogniser, judge, calibration, floor, standInReason: null};

@@ -13,7 +13,8 @@ import type {Facts, Wordings} from './wordings';
 /** Indices into the descriptions. Only `name` is always there. */
 export interface Rows {
   name: number;
-  look?: number;
+  /** One for each form that the adult takes. */
+  looks?: number[];
   family?: number;
   order?: number;
 }
@@ -29,6 +30,7 @@ export type NonInsectLabel = NonInsect & {rows: Rows};
 
 /** Everything that a photo can be taken for, and the texts that stand for it. */
 export interface Labels {
+  /** A species' adult comes before its larva. */
   insects: InsectLabel[];
   others: NonInsectLabel[];
   descriptions: Description[];
@@ -83,6 +85,9 @@ export function buildLabels(catalogue: Catalogue, wordings: Wordings): Labels {
 
   function adultOf(species: Species): InsectLabel {
     const facts = factsOf(species, species);
+    const forms = Object.entries(species.entry?.forms ?? {}).map(
+      ([form, look]) => ({...facts, form, look}),
+    );
     const groupRow = (group: Group): number | undefined =>
       addOnce('group', group, () => factsOf(group, species));
     return {
@@ -91,7 +96,9 @@ export function buildLabels(catalogue: Catalogue, wordings: Wordings): Labels {
       danger: dangerLevelOf(species),
       rows: {
         name: addName(species.list, facts),
-        look: facts.look ? add('look', facts) : undefined,
+        looks: (species.list === 'main' ? [facts, ...forms] : forms).flatMap(
+          one => add('look', one) ?? [],
+        ),
         family: groupRow(species.family),
         order: groupRow(species.order),
       },

@@ -19,44 +19,75 @@ export interface Ranking {
 const NEGLIGIBLE = 2e-5;
 const ALTERNATIVES = 3;
 
-/** A species in a likely family beats a slightly likelier one that stands alone. */
-const FAMILY_SAY = 1;
+/** Numbers the distinct values from 0, in their order. */
+function numbered(values: unknown[]): Int32Array {
+  const numbers = new Map([...new Set(values)].map((value, at) => [value, at]));
+  return Int32Array.from(values.map(value => numbers.get(value) ?? 0));
+}
 
-/** `chances` has one entry for each of `insects`, and sums to 1. */
-export function rank(insects: InsectLabel[], chances: Float64Array): Ranking {
-  const matches = new Map<Species, Match>();
-  const ofGroup = new Map<unknown, number>();
-  insects.forEach(({species, kind}, at) => {
-    const chance = chances[at];
-    if (chance > NEGLIGIBLE) {
-      const match = matches.get(species) ?? {species, chance: 0, asLarva: 0};
-      match.chance += chance;
-      match.asLarva += kind === 'larva' ? chance : 0;
-      matches.set(species, match);
-      for (const group of [species.genus, species.family, species.order]) {
-        ofGroup.set(group, (ofGroup.get(group) ?? 0) + chance);
-      }
+function sumsBy(groupOf: Int32Array, chances: Float64Array): Float64Array {
+  const sums = new Float64Array(chances.length);
+  for (let at = 0; at < chances.length; at++) {
+    sums[groupOf[at]] += chances[at];
+  }
+  return sums;
+}
+
+function indexOfLargest(values: Float64Array): number {
+  let largest = 0;
+  for (let at = 1; at < values.length; at++) {
+    largest = values[at] > values[largest] ? at : largest;
+  }
+  return largest;
+}
+
+/** Sums the labels' chances to species and groups. */
+export class Ranker {
+  /** For each label, the number of its taxon at that rank. */
+  private readonly taxa: Record<GroupRank | 'species', Int32Array>;
+
+  constructor(private readonly insects: InsectLabel[]) {
+    const all = insects.map(({species}) => species);
+    this.taxa = {
+      species: numbered(all),
+      genus: numbered(all.map(({genus}) => genus)),
+      family: numbered(all.map(({family}) => family)),
+      order: numbered(all.map(({order}) => order)),
+    };
+  }
+
+  /** `chances` has one entry for each label, and sums to 1. */
+  rank(chances: Float64Array): Ranking {
+    const {insects, taxa} = this;
+    const ofSpecies = sumsBy(taxa.species, chances);
+    const ofFamily = sumsBy(taxa.family, chances);
+    // A species in a likely family beats a slightly likelier one that stands alone.
+    const merits = new Float64Array(chances.length);
+    for (let at = 0; at < merits.length; at++) {
+      merits[at] = ofSpecies[taxa.species[at]] * ofFamily[taxa.family[at]];
     }
-  });
-  const chanceOf = (group: unknown): number => ofGroup.get(group) ?? 0;
-  const merit = ({species, chance}: Match): number =>
-    chance * chanceOf(species.family) ** FAMILY_SAY;
+    const best = indexOfLargest(merits);
 
-  const all = [...matches.values()];
-  const named = all.reduce((best, next) =>
-    merit(next) > merit(best) ? next : best,
-  );
-  const {genus, family, order} = named.species;
-  return {
-    named,
-    alternatives: all
-      .filter(match => match !== named)
-      .sort((a, b) => b.chance - a.chance)
-      .slice(0, ALTERNATIVES),
-    groups: {
-      genus: chanceOf(genus),
-      family: chanceOf(family),
-      order: chanceOf(order),
-    },
-  };
+    const take = (number: number): Match => {
+      const adult = taxa.species.indexOf(number);
+      const chance = ofSpecies[number];
+      ofSpecies[number] = 0;
+      return {
+        species: insects[adult].species,
+        chance,
+        asLarva: chance - chances[adult],
+      };
+    };
+    return {
+      named: take(taxa.species[best]),
+      alternatives: Array.from({length: ALTERNATIVES}, () =>
+        take(indexOfLargest(ofSpecies)),
+      ).filter(({chance}) => chance > NEGLIGIBLE),
+      groups: {
+        genus: sumsBy(taxa.genus, chances)[taxa.genus[best]],
+        family: ofFamily[taxa.family[best]],
+        order: sumsBy(taxa.order, chances)[taxa.order[best]],
+      },
+    };
+  }
 }

@@ -10,6 +10,8 @@ export interface Facts {
   /** What kind of thing it is: "a hoverfly". */
   phrase?: string;
   look?: string;
+  /** Which adults have that look: "female", "underside". */
+  form?: string;
   /** "caterpillar" or "larva". */
   young?: string;
 }
@@ -43,15 +45,27 @@ function caption({latin, name, phrase}: Facts): string {
   return `a photo of ${latin}${name ? ` (${name})` : ''}, ${phrase}.`;
 }
 
+/** As specimens and naturalists' photos are labelled. */
+function specimenLabel({latin, lineage = ''}: Facts): string {
+  const [order, family] = lineage.split(' ').slice(3);
+  return `${latin} - ${order}: ${family}`;
+}
+
+function portrait({latin, name, form, look}: Facts): string | undefined {
+  return look && `${name ?? latin}${form ? `, ${form}` : ''}: ${look}`;
+}
+
 const FOR_SIGLIP: Wordings = {
   main: facts => [
     facts.latin,
     caption(facts),
     facts.name && `a photo of a ${facts.name}.`,
+    specimenLabel(facts),
   ],
-  extended: facts => [caption(facts)],
-  animal: facts => [caption(facts)],
-  look: ({latin, name, look}) => [`${name ?? latin}: ${look}`],
+  // A vector of its own for each of their looks would cost memory, for no gain.
+  extended: facts => [caption(facts), specimenLabel(facts), portrait(facts)],
+  animal: facts => [caption(facts), specimenLabel(facts)],
+  look: facts => [portrait(facts)],
   group: ({latin, phrase, look}) => [
     latin,
     phrase && `a photo of ${phrase}.`,

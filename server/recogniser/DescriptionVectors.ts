@@ -27,6 +27,11 @@ export class DescriptionVectors {
     this.keys = descriptions.map(keyOf);
   }
 
+  /** Differs whenever any description does. */
+  fingerprint(): string {
+    return keyOf(this.keys);
+  }
+
   /** The indices that have no vector yet. */
   missing(): number[] {
     return [...this.keys.keys()].filter(at => !this.cache.get(this.keys[at]));

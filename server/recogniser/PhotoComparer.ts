@@ -10,7 +10,7 @@ interface Waiting {
 
 /** Feeds the worker: a photo at once when idle, and batches when they queue. */
 export class PhotoComparer {
-  private readonly worker = new Worker();
+  private readonly worker: Worker;
   private readonly waiting: Waiting[] = [];
   private running = false;
   private packed?: () => Buffer;
@@ -19,10 +19,8 @@ export class PhotoComparer {
   constructor(
     private readonly graphFile: string,
     private readonly vectorLength: number,
-  ) {}
-
-  async warmUp(): Promise<void> {
-    await this.worker.run('openImageTower', this.graphFile);
+  ) {
+    this.worker = new Worker(graphFile);
   }
 
   setDescriptions(packed: () => Buffer): void {

@@ -41,16 +41,17 @@ export class Recogniser {
       checkPhotos,
     );
     const comparer = new PhotoComparer(graphFile, vectorLength);
-    // The tower loads while the caller goes on. A fault shows at the first photo.
-    comparer.warmUp().catch(() => undefined);
     return new Recogniser(store, new VectorCache(store), comparer);
   }
 
-  /** Resolves once at least the first `essential` descriptions are encoded. */
+  /**
+   * Call it once. Resolves to a fingerprint of the descriptions when at least
+   * the first `essential` are encoded.
+   */
   async describe(
     descriptions: Description[],
     essential = descriptions.length,
-  ): Promise<void> {
+  ): Promise<string> {
     const {store, cache} = this;
     const reading = cache.refresh();
     const vectors = new DescriptionVectors(store, cache, descriptions);
@@ -59,6 +60,7 @@ export class Recogniser {
       await store.exclusively(() => this.encodeMissing(vectors, essential));
     }
     this.comparer.setDescriptions(() => vectors.packed());
+    return vectors.fingerprint();
   }
 
   /** A cosine for each description, which is NaN until that one is encoded. */

@@ -1,4 +1,4 @@
-import workerpool from 'workerpool';
+import workerpool, {type Pool} from 'workerpool';
 import {packagePath} from '../packageRoot';
 import type {TASKS} from './worker/tasks';
 
@@ -9,16 +9,22 @@ type Tasks = typeof TASKS;
  * thread, it returns all its memory at the end, and its crash is not ours.
  */
 export class Worker {
-  private readonly pool = workerpool.pool(packagePath('dist', 'worker.js'), {
-    workerType: 'process',
-    maxWorkers: 1,
-    forkOpts: {
-      serialization: 'advanced',
-      execArgv: [],
-      env: {...process.env, ORT_DISABLE_TELEMETRY: '1'},
-    },
-  });
-  private closing?: ReturnType<typeof this.pool.terminate>;
+  private readonly pool: Pool;
+  private closing?: ReturnType<Pool['terminate']>;
+
+  /** Given an image tower, it starts loading it, however busy the caller is. */
+  constructor(graphFile?: string) {
+    this.pool = workerpool.pool(packagePath('dist', 'worker.js'), {
+      workerType: 'process',
+      maxWorkers: 1,
+      ...(graphFile && {minWorkers: 1, forkArgs: [graphFile]}),
+      forkOpts: {
+        serialization: 'advanced',
+        execArgv: [],
+        env: {...process.env, ORT_DISABLE_TELEMETRY: '1'},
+      },
+    });
+  }
 
   /** For one job, whose memory should not outlast it. */
   static async during<Result>(

@@ -3,6 +3,7 @@ import {
   identifyReplySchema,
   type InsectReply,
   isWorse,
+  type LookedLike,
   type Region,
   REGIONS,
 } from '../../../contract';
@@ -10,7 +11,7 @@ import {loadCatalogue} from '../../catalogue';
 import type {Calibration} from '../calibration';
 import bioclip from '../calibrations/bioclip-2.json';
 import siglip from '../calibrations/siglip-2.json';
-import {Judge} from '../Judge';
+import {isRefused, Judge} from '../Judge';
 import {buildLabels} from '../labels';
 import {regionOf} from '../regions';
 import {replyTo} from '../reply';
@@ -41,7 +42,7 @@ describe.each([
         resemblance[scientificName] ?? ofGenus.get(genus.scientificName);
       if (cosine && label.kind === kind) {
         similarities[label.rows.name] = cosine;
-        similarities[label.rows.look ?? label.rows.name] = cosine;
+        label.rows.looks?.forEach(row => (similarities[row] = cosine));
       }
     }
     return similarities;
@@ -136,6 +137,19 @@ describe.each([
     });
   });
 
+  test('some doubt refuses a possible spider, but not an insect on a flower', () => {
+    const doubtful = {
+      ...judge.assess(photoOf({'Danaus plexippus': CLEAR}), calibration),
+      noInsect: 0.2,
+    };
+    const refusedAs = (lookedLike: LookedLike | null) =>
+      isRefused({...doubtful, lookedLike}, {...calibration, refuseAbove: 0.1});
+    expect([refusedAs('spider-or-tick'), refusedAs(null)]).toEqual([
+      true,
+      false,
+    ]);
+  });
+
   test('a photo under the floor is no insect', () => {
     const photo = photoOf({'Apis mellifera': CLEAR});
     expect(replyFor(photo, undefined, CLEAR + 0.01).isInsect).toBe(false);
@@ -177,6 +191,15 @@ describe.each([
       {seed: 1, numRuns: 60},
     );
   });
+});
+
+test('a species is as close as the closest of its forms', () => {
+  const labels = buildLabels(catalogue, WORDINGS['siglip-2']);
+  const photo = Float32Array.from(labels.descriptions, ([text]) =>
+    text.startsWith('Common Blue, female:') ? 0.3 : 0,
+  );
+  const {ranking} = new Judge(labels).assess(photo, siglip as Calibration);
+  expect(ranking.named.species.scientificName).toBe('Polyommatus icarus');
 });
 
 test.each([

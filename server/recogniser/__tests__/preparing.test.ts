@@ -8,7 +8,9 @@ import {
   UnusableModelError,
 } from '..';
 import {sample, sampleFile} from '../../images/testing/photos';
+import {cosine} from '../prepareImageTower';
 import {hubPerTest} from '../testing/mockHub';
+import expected from '../testing/openClip/expected.json';
 import {
   FIXTURE,
   folderPerTest,
@@ -105,6 +107,36 @@ describe('preparing', () => {
     expect((await compare([['a moth'], ['a bee']]))[1]).toBeCloseTo(bee, 5);
     expect(fs.readdirSync(names)).toHaveLength(2);
     expect(hub.requests).toEqual([]);
+  });
+
+  test('the fingerprint follows the descriptions', async () => {
+    const prints = [];
+    for (const name of ['a bee', 'a bee', 'a wasp']) {
+      const recogniser = await open();
+      prints.push(await recogniser.describe([['a moth'], [name]]));
+      await recogniser.close();
+    }
+    expect(prints.map(print => print === prints[0])).toEqual([
+      true,
+      true,
+      false,
+    ]);
+  });
+
+  test('a similarity is the cosine of the photo and the description', async () => {
+    const similarities = await compare([
+      [expected.texts[0]],
+      [expected.texts[2]],
+    ]);
+    const cosines = [0, 2].map(at =>
+      cosine(
+        Float32Array.from(expected.textVectors[at]),
+        Float32Array.from(expected.photoVector),
+      ),
+    );
+    expect(similarities).toEqual(
+      cosines.map(value => expect.closeTo(value, 1)),
+    );
   });
 
   test('trusts neither the graph nor the lock of a killed start', async () => {

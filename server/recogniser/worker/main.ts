@@ -1,5 +1,5 @@
 import workerpool from 'workerpool';
-import {TASKS} from './tasks';
+import {imageTower, TASKS} from './tasks';
 
 // Ctrl-C reaches the whole process group, but the server must finish the photos
 // that it holds. This process ends when its parent does.
@@ -9,3 +9,9 @@ for (const signal of ['SIGINT', 'SIGTERM']) {
 process.on('disconnect', () => process.exit());
 
 workerpool.worker(TASKS);
+
+const graphFile = process.argv[2];
+if (graphFile) {
+  // A fault shows at the first photo.
+  imageTower(graphFile).catch(() => undefined);
+}

@@ -9,8 +9,14 @@ export type Run = (
 export async function openGraph(graph: string | Uint8Array): Promise<Run> {
   const options: InferenceSession.SessionOptions = {
     intraOpNumThreads: os.availableParallelism(),
-    // Between photos the cores belong to decoding and to the other graph.
-    extra: {session: {force_spinning_stop: '1'}},
+    extra: {
+      session: {
+        // Between photos the cores belong to decoding and to the other graph.
+        force_spinning_stop: '1',
+        // Smaller shares of work, so that one busy core holds up the rest less.
+        dynamic_block_base: '4',
+      },
+    },
   };
   const session = await (typeof graph === 'string'
     ? InferenceSession.create(graph, options)

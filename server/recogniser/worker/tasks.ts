@@ -9,7 +9,7 @@ const imageTowers = new Map<string, Promise<Run>>();
 let textEncoder: Promise<TextEncoder> | undefined;
 let comparison: Run | undefined;
 
-function imageTower(graphFile: string): Promise<Run> {
+export function imageTower(graphFile: string): Promise<Run> {
   const tower = imageTowers.get(graphFile) ?? openGraph(graphFile);
   imageTowers.set(graphFile, tower);
   return tower;
@@ -48,10 +48,6 @@ export const TASKS = {
     photos: Uint8Array[],
   ): Promise<Float32Array[]> {
     return rowsOf(await embedPhotos(graphFile, photos), photos.length);
-  },
-
-  async openImageTower(graphFile: string): Promise<void> {
-    await imageTower(graphFile);
   },
 
   async setDescriptions(

@@ -20,3 +20,6 @@ Machilidae:
     es: Cubiertos de escamas brillantes, se confunden con las piedras y cortezas donde comen algas. Tienen tres colas, carecen de alas y mudan la piel toda su vida.
     de: Mit schimmernden Schuppen sind sie auf Steinen und Rinde getarnt, wo sie Algen fressen. Sie haben drei Schwanzfäden, keine Flügel und häuten sich ihr Leben lang.
   look: mottled bronze wingless insect with an arched back and a long middle tail
+
+Trigoniophthalmus alternatus:
+  look: humpbacked wingless bristletail with mottled grey-brown scales, long antennae and three tails

@@ -25,3 +25,6 @@ Archotermopsidae:
     es: Familias enteras viven en troncos húmedos y se comen la madera. Las aladas vuelan en las tardes del final del verano. Los soldados dan la alarma golpeando el túnel con la cabeza.
     de: Ganze Familien leben in feuchten, morschen Stämmen und fressen das Holz. Die Geflügelten schwärmen an Spätsommerabenden. Soldaten schlagen Alarm, indem sie mit dem Kopf gegen den Gang klopfen.
   look: large cream or cinnamon termite, with long brown wings or big dark jaws
+
+Zootermopsis angusticollis:
+  look: large reddish-brown termite with long smoky veined wings and beaded antennae

@@ -37,6 +37,15 @@ Blaberus:
   size: [45, 90]
   regions: [eastern-north-america, central-america, south-america]
 
+Blaberus craniifer:
+  look: large flat dark brown cockroach with a black skull mark on its tan shield
+
+Blaberus giganteus:
+  look: huge flat cockroach with translucent straw wings and a square black patch on its shield
+
+Diploptera punctata:
+  look: stout oval dark brown cockroach with hard glossy beetle-like wing cases
+
 Panchlora nivea:
   name:
     fr: Blatte verte de Cuba
@@ -47,6 +56,12 @@ Panchlora nivea:
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
   look: flat pale lime-green cockroach with translucent wings and yellowish edges
+
+Panesthia australis:
+  look: heavy glossy black armoured cockroach with short spiny legs and broken wing stubs
+
+Pycnoscelus indicus:
+  look: stocky cockroach with brown wings and a glossy black shield edged pale in front
 
 Pycnoscelus surinamensis:
   name:

@@ -41,6 +41,12 @@ Blatta orientalis:
     es: Esta cucaracha algo lenta prefiere sótanos y desagües húmedos, donde come basura. No vuela y trepa mal por paredes lisas.
     de: Diese eher langsame Schabe mag feuchte Keller und Abflüsse, wo sie Abfälle frisst. Sie fliegt nicht und klettert an glatten Wänden schlecht.
   look: shiny blackish cockroach with short wings in males and mere stubs in females
+  forms:
+    male: dark reddish-brown cockroach with leathery wings covering three quarters of the abdomen
+    female: broad glossy black cockroach with a bare segmented back and tiny wing stubs
+
+Deropeltis erythrocephala:
+  look: velvety black cockroach, often wingless, with reddish-orange head and legs
 
 Drymaplaneta:
   size: [15, 35]
@@ -61,6 +67,12 @@ Eurycotis:
     fr: Elle peut projeter un liquide puant qui irrite les yeux et la peau. Recule, et rince à l'eau en cas de jet.
     es: Puede rociar un líquido apestoso que irrita ojos y piel. Aléjate y enjuaga con agua si te rocía.
     de: Sie kann eine stinkende Flüssigkeit versprühen, die Augen und Haut reizt. Halte Abstand und spüle Spritzer mit Wasser ab.
+
+Eurycotis floridana:
+  look: large glossy dark mahogany cockroach with tiny wing pads and exposed segments
+
+Neostylopyga rhombifolia:
+  look: wingless glossy cockroach intricately marbled in black and creamy yellow
 
 Periplaneta americana:
   name:
@@ -103,3 +115,4 @@ Shelfordella lateralis:
   size: [18, 30]
   colours: [brown, red]
   regions: [western-north-america, central-america, north-africa-middle-east, northern-asia]
+  look: slender orange-tan winged cockroach, or dark red-brown with cream-edged wing stubs

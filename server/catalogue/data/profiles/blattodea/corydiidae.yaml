@@ -20,3 +20,12 @@ Corydiidae:
     es: Se entierran en arena, polvo u hojarasca y comen restos de plantas. En muchas, solo los machos tienen alas. Algunas del desierto sacan agua del propio aire.
     de: Sie wühlen in Sand, Staub oder Laub und fressen Pflanzenreste. Bei vielen Arten haben nur die Männchen Flügel. Manche Wüstenbewohner ziehen Wasser direkt aus der Luft.
   look: rounded, hairy-edged cockroach, sandy brown or black, sometimes with white spots
+
+Arenivaga bolliana:
+  look: flat oval cockroach with mottled grey-brown wings and a pale-fronted hairy shield
+
+Polyphaga aegyptiaca:
+  look: round domed wingless blackish cockroach, or dark-winged with a cream-edged shield
+
+Therea petiveriana:
+  look: round velvety black cockroach with seven bold white spots

@@ -36,6 +36,9 @@ Blattella:
     es: En casa puede propagar microbios y provocar alergias o asma. Lávate las manos y avisa a un adulto.
     de: Im Haus kann sie Keime verbreiten und Allergien oder Asthma auslösen. Wasch dir die Hände und sag es einem Erwachsenen.
 
+Blattella asahinai:
+  look: small slim long-winged tan cockroach with two dark stripes behind the head
+
 Blattella germanica:
   name:
     fr: Blatte germanique
@@ -52,9 +55,21 @@ Blattella germanica:
     de: Sie steckt in warmen Küchenritzen und frisst nachts Krümel. Die Mutter trägt ihr Eipaket bis zum Schlüpfen. Trotz ihres Namens stammt sie aus Asien.
   look: small tan cockroach with two dark parallel stripes behind the head
 
+Blattella vaga:
+  look: small greyish-tan cockroach with two black shield stripes and a black face
+
 Ectobius:
   size: [6, 14]
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Ectobius lapponicus:
+  look: small slender grey-brown cockroach with a smudgy dark centre to its pale-edged shield
+
+Ectobius pallidus:
+  look: small straw-yellow cockroach with finely speckled wings and an amber shield
+
+Ectobius sylvestris:
+  look: small brown cockroach with a black shield sharply rimmed in white
 
 Ectobius vittiventris:
   name:
@@ -62,18 +77,37 @@ Ectobius vittiventris:
   size: [9, 14]
   colours: [brown]
   regions: [europe]
+  look: slender pale amber cockroach with a plain orange shield with translucent edges
 
 Ellipsidion:
   size: [10, 18]
   regions: [australia]
 
+Ellipsidion australe:
+  look: small cockroach with orange netted wings and a black shield rimmed in cream
+
+Ischnoptera bilunata:
+  look: slim light brown cockroach with two dark blotches on its pale shield
+
+Ischnoptera deropeltiformis:
+  look: glossy black cockroach with contrasting orange legs
+
 Loboptera:
   size: [7, 12]
   regions: [europe, north-africa-middle-east]
 
+Luridiblatta trivittata:
+  look: tiny straw-coloured cockroach with three dark lines along its shield
+
 Parcoblatta:
   size: [10, 25]
   regions: [western-north-america, eastern-north-america]
+
+Parcoblatta americana:
+  look: small glossy cockroach, amber with long wings or reddish-brown and nearly wingless
+
+Parcoblatta pennsylvanica:
+  look: flat chestnut-brown cockroach with cream edges on its shield and wing bases
 
 Pseudomops septentrionalis:
   size: [10, 15]

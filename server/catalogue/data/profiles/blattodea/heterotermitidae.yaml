@@ -71,3 +71,4 @@ Reticulitermes hesperus:
   size: [4, 6]
   colours: [white, black]
   regions: [western-north-america, central-america]
+  look: small black termite with long smoky wings, or soft creamy white and wingless

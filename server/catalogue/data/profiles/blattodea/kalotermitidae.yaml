@@ -44,3 +44,4 @@ Kalotermes flavicollis:
   size: [6, 10]
   colours: [brown, yellow]
   regions: [europe, north-africa-middle-east]
+  look: dark brown termite with a yellow collar and long smoky wings

@@ -41,3 +41,6 @@ Macrotermes:
     fr: Les gros soldats mordent au point de couper la peau. Évite leurs pistes et lave toute morsure.
     es: Los grandes soldados muerden hasta cortar la piel. Evita sus caminos y lava cualquier mordedura.
     de: Die großen Soldaten beißen so fest, dass die Haut aufreißt. Meide ihre Straßen und wasch einen Biss aus.
+
+Macrotermes carbonarius:
+  look: large blackish termite with a massive glossy head and curved jaws

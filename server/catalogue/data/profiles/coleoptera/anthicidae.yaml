@@ -25,3 +25,6 @@ Anthicidae:
     es: Estos pequeños escarabajos corren como hormigas por flores, arena y plantas podridas, comiendo restos. Algunos tienen un cuerno que asoma sobre la cabeza.
     de: Diese kleinen Käfer laufen wie Ameisen über Blüten, Sand und faulende Pflanzen und fressen Reste. Manche haben ein Horn, das über den Kopf ragt.
   look: tiny ant-like beetle with a narrow neck and patterned wing cases
+
+Notoxus monoceros:
+  look: tiny hairy tan beetle with black patches and a horn jutting over its head

@@ -21,6 +21,19 @@ Anthribidae:
     de: Die meisten dieser breitnasigen Käfer leben von Totholz und Pilzen, einige von Samen. Manche tarnen sich als Vogelkot.
   look: mottled brown and white beetle with a broad flat snout and straight antennae
 
+Anthribus nebulosus:
+  look: tiny stubby black weevil chequered with grey flecks, with a short broad snout
+
+Araecerus fasciculatus:
+  look: small humped brown weevil mottled with pale flecks, snoutless with thin clubbed antennae
+
+Euparius marmoreus:
+  look: stout broad-snouted weevil marbled in brown, grey and black with banded legs
+
 Platystomos albinus:
   name:
     en: null
+  look: brown weevil with a broad white face, white tail patch and long antennae
+
+Toxonotus cornutus:
+  look: mottled brown broad-snouted weevil with a tufted thorax and white back patch

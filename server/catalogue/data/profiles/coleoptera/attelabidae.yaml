@@ -26,10 +26,16 @@ Apoderus:
   colours: [red, black]
   regions: [europe, northern-asia]
 
+Apoderus coryli:
+  look: bright red weevil with square wing cases and a black head on a narrow neck
+
 Attelabus:
   size: [4, 6]
   colours: [red, black]
   regions: [europe, north-africa-middle-east]
+
+Attelabus nitens:
+  look: stubby rounded shiny red weevil with black head and legs
 
 Byctiscus:
   size: [4, 7]
@@ -38,10 +44,20 @@ Byctiscus:
 Byctiscus populi:
   name:
     en: Poplar Leaf-roller
+  look: small square-backed weevil in brilliant metallic green or copper with dark blue underside
+
+Deporaus betulae:
+  look: small glossy black weevil with squarish pitted wing cases and swollen hind thighs
+
+Homoeolabus analis:
+  look: stubby glossy orange-red weevil with black head and black legs
 
 Rhynchites:
   size: [4, 9]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Rhynchites auratus:
+  look: hairy metallic coppery-purple and golden weevil with a long dark snout
 
 Trachelophorus giraffa:
   name:

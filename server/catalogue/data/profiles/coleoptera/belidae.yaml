@@ -20,3 +20,6 @@ Belidae:
     es: Estos gorgojos largos y finos viven en las acacias australianas, y sus larvas perforan las ramas. Algunos copian los colores de escarabajos que saben mal.
     de: Diese langen, dünnen Rüsselkäfer leben auf australischen Akazien, ihre Larven bohren in den Ästen. Manche ahmen die Farben übel schmeckender Käfer nach.
   look: very long narrow weevil with a slender snout and straight antennae
+
+Rhinotia haemoptera:
+  look: long narrow weevil with brick-red wing cases and a black head and snout

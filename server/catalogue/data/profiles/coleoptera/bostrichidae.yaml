@@ -25,3 +25,12 @@ Bostrichidae:
     es: Estos escarabajos taladran agujeros redondos en la madera seca, y sus larvas la convierten en polvo. Casi todos esconden la cabeza bajo una capucha rugosa.
     de: Bohrkäfer nagen runde Löcher in trockenes Holz, und ihre Larven zerkauen es zu Mehl. Die meisten tragen den Kopf unter einer höckerigen Kapuze.
   look: cylindrical dark beetle with its head usually hidden under a rough hood
+
+Apatides fortis:
+  look: cylindrical dark brown beetle with a rough hooded thorax bearing two small horns
+
+Polycaon stoutii:
+  look: long cylindrical dull black beetle with a large protruding head and narrow waist
+
+Xylobiops basilaris:
+  look: small cylindrical hooded black beetle with reddish shoulders and a spiny sloping rear

@@ -26,6 +26,9 @@ Apion:
   colours: [red]
   regions: [europe, north-africa-middle-east]
 
+Apion frumentarium:
+  look: tiny pear-shaped weevil, entirely orange-red with black eyes
+
 Arrhenodes minutus:
   name:
     en: Oak Timberworm Weevil
@@ -48,19 +51,29 @@ Brentus:
   size: [10, 50]
   regions: [eastern-north-america, central-america, south-america]
 
+Brentus anchorago:
+  look: extremely long thin glossy black weevil with yellow streaks and a straight snout
+
 Cylas:
   size: [5, 7]
   regions: [eastern-north-america, central-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
+Cylas formicarius:
+  look: ant-like weevil with blue-black wing cases, orange-red thorax and legs, black snout
 
 Exapion:
   size: [2, 3]
   colours: [grey]
   regions: [western-north-america, europe, australia, new-zealand-pacific]
 
+Exapion ulicis:
+  look: tiny pear-shaped grey weevil with a long thin dark snout
+
 Lasiorhynchus barbicornis:
   size: [15, 90]
   colours: [brown]
   regions: [new-zealand-pacific]
+  look: very long thin brown weevil with yellowish spots and a body-length straight snout
 
 Malvapion:
   size: [2, 2.5]

@@ -25,9 +25,39 @@ Acmaeodera:
   size: [5, 15]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Acmaeodera amplicollis:
+  look: wedge-shaped jewel beetle with yellow-edged black thorax and yellow wing cases marked black
+
+Acmaeodera diffusa:
+  look: small hairy bronze-black jewel beetle with scattered irregular yellow markings
+
+Acmaeodera gibbula:
+  look: bullet-shaped black jewel beetle with yellow spots and red spots along the rear edges
+
+Acmaeodera pulchella:
+  look: bullet-shaped bronze-black jewel beetle with yellow-orange side patches and rear bands
+
+Acmaeodera rubronotata:
+  look: dark bullet-shaped jewel beetle with small yellow flecks and red marks near the tip
+
+Acmaeodera tubulus:
+  look: tiny bronze-black bullet-shaped jewel beetle with two rows of small yellow spots
+
 Agrilus:
   size: [4, 14]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Agrilus bilineatus:
+  look: slender black jewel beetle with two thin golden lines down its back
+
+Agrilus cuprescens:
+  look: small slender tapering jewel beetle of plain coppery olive-bronze
+
+Agrilus cyanescens:
+  look: small narrow metallic deep blue jewel beetle with a broad blunt head
+
+Agrilus lecontei:
+  look: small narrow dark bronze jewel beetle with looping pale grey hair markings
 
 Agrilus planipennis:
   name:
@@ -46,6 +76,9 @@ Agrilus planipennis:
   look: slim bullet-shaped metallic emerald beetle with a flat head, on ash
   larvaLook: flat cream segmented grub in S-shaped tunnels under ash bark
 
+Agrilus ruficollis:
+  look: slender matt black jewel beetle with a coppery-red head and thorax
+
 Anthaxia:
   size: [4, 15]
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -53,10 +86,17 @@ Anthaxia:
 Anthaxia nitidula:
   name:
     fr: null
+  look: small flat brilliant green jewel beetle, often with a golden-red thorax
+
+Anthaxia quadripunctata:
+  look: small flat dull bronze-black jewel beetle with four dimples across its thorax
 
 Brachys:
   size: [3, 7]
   regions: [western-north-america, eastern-north-america]
+
+Brachys ovatus:
+  look: tiny broad oval dark jewel beetle with wavy bands of gold and white hair
 
 Buprestis:
   size: [10, 25]
@@ -68,6 +108,18 @@ Buprestis aurulenta:
   regions: [western-north-america]
   danger: harmless
   look: iridescent green ridged beetle with coppery edges and midline
+
+Buprestis lineata:
+  look: dark bronze bullet-shaped jewel beetle with four orange lengthwise stripes
+
+Buprestis maculativentris:
+  look: grooved dark bronze-green jewel beetle with orange spots along its belly
+
+Buprestis octoguttata:
+  look: metallic blue-black jewel beetle with paired squarish yellow spots down its back
+
+Buprestis striata:
+  look: coppery-brown to green metallic jewel beetle with strongly ribbed wing cases
 
 Capnodis:
   size: [12, 40]
@@ -81,22 +133,40 @@ Chalcophora:
   size: [20, 33]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Chalcophora angulicollis:
+  look: large bronze-black jewel beetle sculpted with shiny ridges and greyish hollows
+
 Chrysobothris:
   size: [10, 17]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
+
+Chrysobothris affinis:
+  look: flattened dark bronze jewel beetle with small golden dimples on its wing cases
 
 Chrysochroa:
   size: [30, 41]
   colours: [green, red]
   regions: [northern-asia, southern-asia]
 
+Chrysochroa fulgidissima:
+  look: large brilliant metallic green jewel beetle with two purple-red lengthwise stripes
+
 Coraebus:
   size: [5, 11]
   regions: [europe, north-africa-middle-east]
 
+Coraebus elatus:
+  look: small bullet-shaped jewel beetle in plain grainy metallic bronze-green
+
+Coraebus rubi:
+  look: blackish bullet-shaped jewel beetle with wavy grey bands across its wing cases
+
 Dicerca:
   size: [15, 23]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Dicerca divaricata:
+  look: speckled coppery-grey jewel beetle tapering to narrow splayed wing tips
 
 Euchroma giganteum:
   size: [50, 75]
@@ -105,6 +175,24 @@ Euchroma giganteum:
   danger: harmless
   look: huge wrinkled metallic green and copper beetle with two black thorax spots
 
+Melanophila consputa:
+  look: flattened black jewel beetle with small yellow spots and a pointed rear
+
+Ptosima gibbicollis:
+  look: small cylindrical blue-black jewel beetle with long yellow shoulder patches and yellow rear spots
+
+Ptosima undecimmaculata:
+  look: cylindrical glossy black jewel beetle with three pairs of bold yellow patches
+
+Stigmodera macularia:
+  look: large jewel beetle with black thorax and yellow wing cases covered in dark pits
+
 Trachys:
   size: [2, 3.5]
   regions: [europe, northern-asia]
+
+Trachys minutus:
+  look: tiny broad triangular glossy black jewel beetle with wavy white hair bands
+
+Trachys troglodytiformis:
+  look: tiny teardrop-shaped jewel beetle with metallic blue wing cases and coppery thorax

@@ -20,3 +20,9 @@ Byturidae:
     es: Estos escarabajos aterciopelados comen polen y capullos en primavera. Sus larvas crecen en los frutos, y el gusanito de una frambuesa suele ser una de ellas.
     de: Diese flaumigen Käfer knabbern im Frühling Pollen und Knospen. Ihre Larven wachsen in Früchten heran, und der kleine Wurm in der Himbeere ist oft eine davon.
   look: small oval downy yellow-brown beetle in a flower
+
+Byturus ochraceus:
+  look: small oval downy golden-ochre beetle with large black eyes
+
+Byturus tomentosus:
+  look: small oval light brown beetle clothed in fine yellowish-grey down

@@ -34,9 +34,18 @@ Atalantycha bilineata:
     de: Als einer der ersten Frühlingskäfer zeigt er sich im Wald auf Blättern und frühen Blüten. Er frisst Nektar und winzige Insekten. Zwei schwarze Striche auf dem orangen Halsschild gaben ihm den Namen.
   look: small black soldier beetle with two black bars on an orange thorax
 
+Atalantycha neglecta:
+  look: soft black soldier beetle with an orange-red thorax marked black in the centre
+
 Cantharis:
   size: [5, 17]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Cantharis cryptica:
+  look: small slender yellowish-orange soldier beetle with finely downy wing cases
+
+Cantharis figurata:
+  look: small tawny soldier beetle with an angular black mark on its orange thorax
 
 Cantharis fusca:
   name:
@@ -52,6 +61,9 @@ Cantharis fusca:
     de: Im späten Frühling jagt er auf Wiesen und Hecken kleine Insekten. Seine samtschwarzen Larven bleiben auch bei Kälte munter. Manchmal kriechen sie über Schnee und heißen darum Schneewürmer.
   look: black soldier beetle with black legs and a dark spot at the red thorax's front
 
+Cantharis lateralis:
+  look: small soldier beetle with red thorax and dark grey wing cases thinly edged yellow
+
 Cantharis livida:
   name:
     fr: Téléphore livide
@@ -65,6 +77,21 @@ Cantharis livida:
     es: 'Tiene dos trajes: con cubiertas de color miel o negras. A principios del verano caza pulgones en arbustos y flores. Sus larvas comen caracolitos y lombrices.'
     de: Es gibt ihn in zwei Kleidern, mit honigbraunen oder schwarzen Flügeldecken. Im Frühsommer jagt er Blattläuse auf Büschen und Blüten. Seine Larven fressen kleine Schnecken und Würmer.
   look: orange soldier beetle with tan or black wing cases and a dark head spot
+  forms:
+    pale form: long soft orange beetle with tan wing cases and a dark spot on the head
+    dark form: long soft beetle with black wing cases, plain orange thorax and orange head
+
+Cantharis nigricans:
+  look: soldier beetle with downy grey-black wing cases, orange thorax and dark hind knees
+
+Cantharis obscura:
+  look: black soldier beetle with black legs and orange side edges to its thorax
+
+Cantharis pellucida:
+  look: soldier beetle with black wing cases, plain orange-red thorax and orange legs
+
+Cantharis rufa:
+  look: long soft-bodied soldier beetle, orange-tawny all over with black eyes
 
 Cantharis rustica:
   name:
@@ -91,6 +118,9 @@ Chauliognathus basalis:
   danger: harmless
   look: orange soldier beetle with a black triangle at the wing base and black tips
 
+Chauliognathus lugubris:
+  look: soldier beetle with dark olive wing cases, yellow-orange collar and yellow abdomen
+
 Chauliognathus marginatus:
   size: [8, 14]
   colours: [orange, black]
@@ -102,6 +132,9 @@ Chauliognathus marginatus:
     es: A principios del verano visita hortensias, algodoncillos y otras flores. Recoge el néctar con una boca blanda y extensible. Unos son casi todo naranjas y otros casi todo negros.
     de: Im Frühsommer besucht er Hortensien, Seidenpflanzen und andere Blüten. Nektar tupft er mit weichen, dehnbaren Mundteilen auf. Manche sind fast ganz orange, andere fast ganz schwarz.
   look: soft orange beetle with a lengthwise black thorax stripe and variable dark wings
+  forms:
+    pale form: narrow orange soldier beetle with a black thorax stripe and two small dark rear spots
+    dark form: narrow soldier beetle with black wing cases thinly edged orange and a black thorax stripe
 
 Chauliognathus pensylvanicus:
   name:
@@ -117,9 +150,36 @@ Chauliognathus pensylvanicus:
     de: Wenn im Spätsommer die Goldrute blüht, kommen sie in Scharen. Sie fressen Pollen und Nektar und bestäuben dabei die Blüten. Im Flug wirken sie wie Wespen, haben aber keinen Stachel.
   look: soft yellow-orange beetle with two long black wing spots, on goldenrod
 
+Malthinus flaveolus:
+  look: tiny slender yellowish soldier beetle with short greyish wing cases tipped bright yellow
+
+Pacificanthia rotundicollis:
+  look: soldier beetle with grey wing cases and orange head, legs and rounded thorax
+
 Podabrus:
   size: [7, 15]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Podabrus alpinus:
+  look: long soldier beetle with tan wing cases, dark-centred thorax and narrow-necked black head
+
+Podabrus flavicollis:
+  look: slender dark soldier beetle with a broad yellow thorax and narrow neck
+
+Podabrus pruinosus:
+  look: soldier beetle with frosted grey wing cases and orange head and thorax
+
+Podabrus rugosulus:
+  look: slender black soldier beetle with yellow face and yellow sides to its thorax
+
+Podabrus tomentosus:
+  look: soldier beetle with downy blue-grey wing cases and yellow-orange head and thorax
+
+Podabrus tricostatus:
+  look: soldier beetle with broad ribbed blackish wing cases and a wide orange-sided thorax
+
+Polemius laticornis:
+  look: black soldier beetle with flattened antennae and orange-red stripes on its thorax
 
 Rhagonycha:
   size: [5, 11]
@@ -140,3 +200,12 @@ Rhagonycha fulva:
     es: En pleno verano llenan las flores blancas de los caminos, muy a menudo en pareja. Comen polen, néctar e insectos pequeños. En inglés los apodan «chupasangres» por su color, pero nunca beben sangre.
     de: Im Hochsommer sitzen sie auf fast jeder Bärenklaudolde, sehr oft paarweise. Sie fressen Pollen, Nektar und kleine Insekten. In England heißen sie wegen ihrer Farbe „Blutsauger“, doch Blut trinken sie nie.
   look: soft orange-red beetle with black wing tips, often paired on white flowers
+
+Rhagonycha lignosa:
+  look: slender soldier beetle with straw wing cases and legs, black head and thorax
+
+Rhagonycha lineola:
+  look: small black soldier beetle with an orange thorax split by a black stripe
+
+Rhaxonycha carolina:
+  look: dull black soldier beetle with a broad black-centred orange thorax

@@ -31,13 +31,49 @@ Abax:
   colours: [black]
   regions: [europe]
 
+Abax parallelepipedus:
+  look: broad flat parallel-sided black ground beetle with a wide square thorax and deep grooves
+
 Agonum:
   size: [6, 10]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Agonum decorum:
+  look: small ground beetle with green head, orange thorax and legs, and dark wing cases
+
+Agonum extensicolle:
+  look: slender metallic green ground beetle with a narrow thorax and yellowish legs
+
+Agonum muelleri:
+  look: small shiny ground beetle with a greenish thorax and bronze wing cases
+
+Agonum punctiforme:
+  look: small shiny black ground beetle with a rounded thorax and brownish legs
+
+Agonum sexpunctatum:
+  look: ground beetle with brilliant green thorax and coppery-red wing cases edged green
+
 Amara:
   size: [5, 9]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Amara aenea:
+  look: small smooth oval ground beetle in shiny brassy bronze with dark legs
+
+Amara familiaris:
+  look: small oval glossy bronze-black ground beetle with reddish legs
+
+Amphasia interstitialis:
+  look: ground beetle with orange head, thorax and legs and dusky downy wing cases
+
+Amphasia sericea:
+  look: dull black ground beetle with a fine silky coat of yellowish hair
+
+Anchomenus dorsalis:
+  look: slender ground beetle with green thorax and orange wing cases with a dark rear patch
+
+Anisodactylus binotatus:
+  look: stout black grooved ground beetle with reddish antenna bases and red forehead dots
 
 Anthia:
   phrase:
@@ -56,9 +92,21 @@ Anthia:
     de: Er beißt kräftig und spritzt Säure, die die Augen verletzen kann, also halte Abstand. Spül sofort mit viel Wasser und sag es einem Erwachsenen.
   look: very large black ground beetle with big jaws and white or yellow spots
 
+Anthia sexguttata:
+  look: large long-legged black ground beetle with six round white spots and big jaws
+
+Aspidoglossa subangulata:
+  look: small narrow-waisted glossy black ground beetle with globular thorax and reddish tail spots
+
+Badister neopulchellus:
+  look: small ground beetle with black head, orange thorax and black-patched orange wing cases
+
 Bembidion:
   size: [2.5, 4]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Bembidion quadrimaculatum:
+  look: tiny glossy bronze-black ground beetle with four cream spots and pale legs
 
 Brachinus:
   phrase:
@@ -94,17 +142,48 @@ Brachinus crepitans:
     de: Er versteckt sich an trockenen, sonnigen Stellen unter Steinen. Bei einem Angriff mischt er im Hinterleib zwei Stoffe, die mit Knall und Wölkchen explodieren. Er kann sogar zwischen den Beinen hindurch zielen.
   look: small beetle with an orange head, thorax and legs and blue-green wing cases
 
+Broscus cephalotes:
+  look: dull black ground beetle with a big head, strong jaws and pinched waist
+
 Calathus:
   size: [6, 14]
   regions: [western-north-america, europe, north-africa-middle-east]
 
+Calathus fuscipes:
+  look: oval black ground beetle with finely grooved wing cases and long reddish-brown legs
+
+Calathus melanocephalus:
+  look: small ground beetle with black head and wing cases, orange-red thorax and legs
+
 Calathus ruficollis:
   name:
     en: null
+  look: sleek ground beetle with reddish thorax, dark brown wing cases and amber legs
 
 Calosoma:
   size: [16, 35]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, australia]
+
+Calosoma alternans:
+  look: large broad dark bronze ground beetle with ridged wing cases and chain-like rows
+
+Calosoma frigidum:
+  look: large broad black ground beetle with rows of tiny greenish pits
+
+Calosoma inquisitor:
+  look: broad square-shouldered bronze ground beetle with greenish edges and fine grooves
+
+Calosoma marginale:
+  look: large smooth dull black ground beetle with faint blue margins
+
+Calosoma peregrinator:
+  look: large long-legged satin black ground beetle with smooth wing cases and big head
+
+Calosoma sayi:
+  look: large black ground beetle with grooved wing cases and rows of metallic pits
+
+Calosoma schayeri:
+  look: large broad metallic green ground beetle with fine grooves and dark legs
 
 Calosoma scrutator:
   size: [25, 35]
@@ -118,6 +197,9 @@ Calosoma scrutator:
     de: Dieser funkelnde Käfer klettert nachts auf Bäume und jagt Raupen. Tagsüber steckt er unter Laub und Rinde. Er kann zwei bis drei Jahre alt werden und Hunderte davon fressen.
   look: large beetle with metallic green red-rimmed wing cases and a blue gold-rimmed thorax
 
+Calosoma sycophanta:
+  look: large ground beetle with iridescent golden-green and red wing cases and dark blue thorax
+
 Carabus:
   phrase:
     en: a large ground beetle
@@ -129,12 +211,16 @@ Carabus:
   danger: mild
   larvaLook: long shiny black armoured larva with strong jaws and two tail prongs
 
+Carabus arvensis:
+  look: coppery or greenish ground beetle with fine ridges, chain-like rows and black legs
+
 Carabus auratus:
   name:
     fr: Carabe doré
   size: [20, 27]
   colours: [green, orange]
   regions: [eastern-north-america, europe]
+  look: large golden-green ground beetle with broad rounded green ribs and orange legs
 
 Carabus auronitens:
   name:
@@ -144,6 +230,13 @@ Carabus auronitens:
   size: [18, 32]
   colours: [green]
   regions: [europe]
+  look: large brilliant green ground beetle with black ribs, coppery thorax and red thighs
+
+Carabus cancellatus:
+  look: large coppery-bronze ground beetle with ribs alternating with rows of raised beads
+
+Carabus convexus:
+  look: short domed black ground beetle with very fine lines and faint bluish edges
 
 Carabus coriaceus:
   name:
@@ -160,6 +253,12 @@ Carabus coriaceus:
     de: Als einer der größten Laufkäfer Europas stapft er nachts durch feuchte Wälder und jagt Schnecken und Würmer. Sein Rücken ist runzlig wie altes Leder. Seine Beute macht er vor dem Schlucken zu Suppe.
   look: very large matt black ground beetle with wrinkled leathery wing cases
 
+Carabus glabratus:
+  look: large domed ground beetle with smooth unmarked satin black wing cases
+
+Carabus goryi:
+  look: large black ground beetle with finely lined dimpled wing cases and blue-violet edges
+
 Carabus granulatus:
   name:
     fr: Carabe granuleux
@@ -174,6 +273,21 @@ Carabus granulatus:
     es: Unas filas de bultitos recorren su lomo como cadenas. De noche caza lombrices y caracoles en campos y bosques húmedos. En invierno, varios suelen compartir dormitorio en un tronco podrido.
     de: Über seinen Rücken laufen Körnerreihen wie kleine Ketten. Nachts jagt er auf feuchten Wiesen und in Wäldern Würmer und Schnecken. Im Winter teilen sich oft mehrere ein Schlafzimmer im morschen Holz.
   look: dark bronze ground beetle with ridges and chain-like rows of bumps
+
+Carabus hispanus:
+  look: large ground beetle with blue thorax and pitted fiery copper wing cases edged violet
+
+Carabus hortensis:
+  look: large blackish ground beetle with fine lines and rows of golden pits
+
+Carabus intricatus:
+  look: large flat long-legged metallic blue ground beetle with roughly wrinkled wing cases
+
+Carabus maeander:
+  look: dark bronze ground beetle with bold ribs and chains of large oval bumps
+
+Carabus monilis:
+  look: large bronze, green or violet ground beetle with fine ridges and chain-like rows
 
 Carabus nemoralis:
   name:
@@ -190,6 +304,15 @@ Carabus nemoralis:
     es: Al oscurecer recorre jardines y bosques en busca de babosas y lombrices. De día descansa bajo troncos y piedras. No vuela, pero cruzó el Atlántico en barco y ahora vive también en América.
     de: Im Dunkeln sucht er Gärten und Wälder nach Schnecken und Würmern ab. Tagsüber ruht er unter Holz und Steinen. Fliegen kann er nicht, doch per Schiff kam er über den Atlantik bis nach Amerika.
   look: large bronze ground beetle with purple edges and rows of tiny dimples
+
+Carabus problematicus:
+  look: large black ground beetle with rough ridged wing cases and violet-blue margins
+
+Carabus regalis:
+  look: large metallic copper or purplish ground beetle with finely beaded ridges and green edges
+
+Carabus rugosus:
+  look: large black ground beetle with coarse bumpy sculpture and green or violet edges
 
 Carabus scabrosus:
   phrase:
@@ -208,6 +331,12 @@ Carabus scabrosus:
     de: Er beißt kräftig und kann eine Flüssigkeit spritzen, die in den Augen brennt. Halte das Gesicht fern; spül mit viel Wasser und sag es einem Erwachsenen.
   look: huge violet-blue ground beetle with coarsely knobbled wing cases
 
+Carabus smaragdinus:
+  look: large metallic copper-red or emerald ground beetle with rows of black bumps
+
+Carabus taedatus:
+  look: large brownish-black ground beetle with oval wing cases bearing rows of shallow dimples
+
 Carabus violaceus:
   name:
     fr: Carabe violet
@@ -215,14 +344,24 @@ Carabus violaceus:
   size: [22, 35]
   colours: [black, purple]
   regions: [europe, northern-asia]
+  look: large long black ground beetle with smooth wing cases edged in violet
 
 Chlaenius:
   size: [8, 17]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
+Chlaenius sericeus:
+  look: bright green ground beetle with velvety wing cases and orange legs
+
+Chlaenius tricolor:
+  look: ground beetle with metallic green thorax, velvety blue-black wing cases and orange legs
+
 Cicindela:
   size: [8, 21]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+
+Cicindela abdominalis:
+  look: small glossy black tiger beetle with a red abdomen and tiny white marks
 
 Cicindela aurulenta:
   size: [15, 18]
@@ -245,6 +384,18 @@ Cicindela campestris:
     es: En días soleados de primavera corre tras hormigas y arañas por caminos de arena y brezales. Vuela un trecho cuando te acercas. Los agujeritos redondos del camino pueden ser trampas de sus larvas.
     de: An sonnigen Frühlingstagen rast er auf Sandwegen und Heiden hinter Ameisen und Spinnen her. Kommst du näher, fliegt er ein Stück. Kleine runde Löcher im Weg können die Fallen seiner Larven sein.
   look: matt green tiger beetle with cream spots and coppery legs
+
+Cicindela chinensis:
+  look: iridescent red, green and blue tiger beetle with white bars on dark velvety patches
+
+Cicindela denikei:
+  look: brilliant emerald tiger beetle with long legs and few or no white spots
+
+Cicindela denverensis:
+  look: bright green tiger beetle with a hairy white face and much reduced markings
+
+Cicindela depressula:
+  look: brown or green tiger beetle with a thin elbowed white middle band
 
 Cicindela duodecimguttata:
   name:
@@ -280,12 +431,21 @@ Cicindela hybrida:
   danger: mild
   look: coppery-brown tiger beetle with bold cream crescents and a wavy band
 
+Cicindela latesignata:
+  look: dark brown tiger beetle with very broad cream bands merging along the sides
+
+Cicindela limbalis:
+  look: coppery-red tiger beetle with green edges and thin wavy white bands
+
 Cicindela longilabris:
   size: [13, 17]
   colours: [black, brown, white]
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: blackish or bronze tiger beetle with thin marks and a long white upper lip
+
+Cicindela nebraskana:
+  look: plain black long-legged tiger beetle with a pale upper lip
 
 Cicindela ocellata:
   size: [9, 13]
@@ -300,6 +460,12 @@ Cicindela oregona:
   regions: [western-north-america]
   danger: mild
   look: dark brown or greenish tiger beetle with broken cream marks and blue underside
+
+Cicindela patruela:
+  look: matt green tiger beetle with a complete white band across each wing case
+
+Cicindela politula:
+  look: small shiny blue-black almost unmarked tiger beetle with a red abdomen
 
 Cicindela punctulata:
   size: [10, 13]
@@ -334,12 +500,21 @@ Cicindela repanda:
     de: Auf einem sandigen Flussufer flitzen oft Dutzende umher und schnappen kleine Insekten. Jede Larve lauert in einem Loch, den flachen Kopf als Deckel. Haken am Rücken verhindern, dass die Beute sie herauszieht.
   look: bronze-brown tiger beetle with cream C-shaped and elbowed marks, on sand
 
+Cicindela rufiventris:
+  look: dark brown tiger beetle with small broken white marks and a red abdomen
+
+Cicindela schauppii:
+  look: small brown tiger beetle with broad cream margins, slanting bands and reddish abdomen
+
 Cicindela scutellaris:
   size: [11, 14]
   colours: [red, green, purple]
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: metallic tiger beetle with red or purple wing cases, or all blue-green
+
+Cicindela sedecimpunctata:
+  look: small brown tiger beetle with many small cream dots and an orange abdomen
 
 Cicindela sexguttata:
   name:
@@ -354,6 +529,15 @@ Cicindela sexguttata:
     es: Esa chispa verde que vuela delante de ti por un sendero del bosque suele ser este cazador. Persigue hormigas y arañas tan rápido que se le nubla la vista. Tiene que parar, mirar y volver a correr.
     de: Der grüne Funke, der auf dem Waldweg immer vor dir auffliegt, ist wohl dieser Jäger. Er rennt Ameisen und Spinnen so schnell nach, dass er nichts mehr erkennt. Er muss anhalten, schauen und neu losflitzen.
   look: brilliant metallic green long-legged beetle with small white edge spots and white jaws
+
+Cicindela splendida:
+  look: tiger beetle with coppery-red wing cases and a green or blue head and thorax
+
+Cicindela sylvatica:
+  look: bronze-black tiger beetle with pitted wing cases, wavy cream bands and black lip
+
+Cicindela sylvicola:
+  look: olive-bronze tiger beetle with bold cream crescents and a jagged middle band
 
 Cicindela tranquebarica:
   size: [12, 16]
@@ -373,21 +557,66 @@ Cychrus:
   size: [12, 20]
   regions: [europe]
 
+Cychrus attenuatus:
+  look: narrow-headed ground beetle with domed beaded bronze wing cases and yellowish shins
+
+Cychrus caraboides:
+  look: matt black ground beetle with a long narrow head and domed grainy wing cases
+
 Cylindera:
   size: [7, 11]
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, southern-asia]
+
+Cylindera germanica:
+  look: small narrow dull green tiger beetle with tiny white spots along the edges
+
+Cylindera lemniscata:
+  look: tiny shiny copper-red tiger beetle with a cream stripe along each wing case
+
+Diachromus germanus:
+  look: ground beetle with orange head, dark thorax and orange wing cases with blue rear patch
+
+Dromius quadrimaculatus:
+  look: small flat dark ground beetle with reddish thorax and four large cream patches
+
+Drypta dentata:
+  look: slender metallic blue-green ground beetle with a narrow thorax and orange legs
 
 Elaphrus:
   size: [6, 9]
   regions: [europe, northern-asia]
 
+Elaphrus cupreus:
+  look: dark bronze ground beetle with bulging eyes and rows of round purple pits
+
+Elaphrus riparius:
+  look: small grey-green ground beetle with bulging eyes, violet dimples and shiny mirror patches
+
 Ellipsoptera:
   size: [9, 14]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Ellipsoptera cuprascens:
+  look: shiny coppery long-legged tiger beetle with white borders and winding white bands
+
+Ellipsoptera hirtilabris:
+  look: small white tiger beetle with a branching bronze pattern and dense white hair
+
+Ellipsoptera lepida:
+  look: ivory-white tiger beetle with faint bronze scribbles and pale legs
+
+Ellipsoptera marginata:
+  look: olive-bronze tiger beetle with cream margins and a frayed winding middle band
+
 Eunota:
   size: [9, 16]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Eunota circumpicta:
+  look: green, blue or reddish tiger beetle with a broad lobed white border
+
+Eunota togata:
+  look: white-haired tiger beetle with mostly white wing cases and a bronze centre stripe
 
 Galerita:
   phrase:
@@ -406,9 +635,30 @@ Galerita:
     de: Er versprüht Säure, die auf der Haut brennt und den Augen schaden kann. Heb ihn nicht auf; wirst du getroffen, spül mit Wasser und sag es einem Erwachsenen.
   look: long beetle with a narrow black head, orange thorax and legs and blue-black wings
 
+Habroscelimorpha dorsalis:
+  look: long-legged tiger beetle with white wing cases finely scrolled in bronze
+
 Harpalus:
   size: [8, 26]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Harpalus affinis:
+  look: metallic green or bronze ground beetle with reddish legs and antennae
+
+Harpalus caliginosus:
+  look: large stout black ground beetle with broad thorax, big head and black legs
+
+Harpalus dimidiatus:
+  look: stocky shiny black ground beetle with grooved wing cases and a faint blue sheen
+
+Harpalus distinguendus:
+  look: brassy green ground beetle with grooved wing cases and dark thighs
+
+Harpalus pensylvanicus:
+  look: oblong black ground beetle with grooved wing cases and yellowish-tan legs
+
+Harpalus rubripes:
+  look: stocky black ground beetle with a blue-green sheen and red legs
 
 Harpalus rufipes:
   name:
@@ -420,52 +670,158 @@ Harpalus rufipes:
   danger: mild
   look: black ground beetle with reddish legs and fine golden down on its wing cases
 
+Laemostenus complanatus:
+  look: flat black ground beetle with bluish grooved wing cases and long dark legs
+
 Lebia:
   size: [4, 8]
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
+
+Lebia analis:
+  look: small ground beetle with orange thorax and grooved black wing cases with pale marks
+
+Lebia cruxminor:
+  look: small ground beetle with a bold black cross on broad orange wing cases
+
+Lebia fuscata:
+  look: small flat brown ground beetle with cream shoulder patches and pale wing tips
+
+Lebia pulchella:
+  look: small ground beetle with orange thorax and wing cases banded metallic blue and orange
+
+Lebia viridis:
+  look: tiny glossy green or blue ground beetle with narrow thorax and broad wing cases
+
+Lebia vittata:
+  look: small orange ground beetle with broad squared wing cases striped in black
 
 Leistus:
   size: [6, 10]
   regions: [europe]
 
+Leistus ferrugineus:
+  look: slender rusty-orange ground beetle with heart-shaped thorax and wide flat jaws
+
+Leistus rufomarginatus:
+  look: dark brown ground beetle with a broad red-rimmed thorax and long reddish legs
+
+Lophyra flexuosa:
+  look: coppery-bronze tiger beetle with curving cream bands and spots beside the seam
+
+Loricera pilicornis:
+  look: small bronze-black ground beetle with dimpled wing cases and long bristles on its antennae
+
 Megadromus:
   size: [20, 35]
   regions: [new-zealand-pacific]
+
+Megadromus antarcticus:
+  look: large heavy black ground beetle with metallic green sheen and ribbed wing cases
+
+Megadromus capito:
+  look: large big-headed black ground beetle with grooved wing cases and faint green sheen
 
 Nebria:
   size: [10, 24]
   regions: [western-north-america, europe, north-africa-middle-east]
 
+Nebria brevicollis:
+  look: black ground beetle with short heart-shaped thorax, dotted grooves and reddish-brown shins
+
+Nebria complanata:
+  look: flat sandy-cream ground beetle with two ragged bands of black streaks
+
 Neocicindela:
   size: [9, 14]
   regions: [new-zealand-pacific]
 
+Neocicindela tuberculata:
+  look: small bronze-brown tiger beetle with cream borders and angular cream bands
+
+Notagonum submetallicum:
+  look: slender bronze-green ground beetle with thin yellowish edges and pale legs
+
 Notiophilus:
   size: [5, 6]
   regions: [western-north-america, eastern-north-america, europe]
+
+Notiophilus biguttatus:
+  look: tiny shiny bronze ground beetle with huge eyes and pale wing tips
 
 Omus:
   size: [12, 21]
   colours: [black]
   regions: [western-north-america]
 
+Omus audouini:
+  look: dull black flightless tiger beetle with sickle jaws and finely pitted oval wing cases
+
+Omus californicus:
+  look: matt black flightless tiger beetle with a wrinkled thorax and long sickle jaws
+
+Omus dejeanii:
+  look: large matt black tiger beetle with huge jaws and irregularly dimpled wing cases
+
+Oxypselaphus obscurus:
+  look: small slender brown ground beetle with narrow dark thorax and pale yellow legs
+
+Panagaeus fasciatus:
+  look: hairy orange-red ground beetle with a black band and black wing tips
+
+Paranchus albipes:
+  look: slim dark brown ground beetle with heart-shaped thorax and very pale legs
+
 Pasimachus:
   size: [20, 35]
   colours: [black]
   regions: [western-north-america, eastern-north-america]
 
+Pasimachus californicus:
+  look: large broad smooth glossy black ground beetle with massive jaws
+
+Pasimachus elongatus:
+  look: large flat black ground beetle with massive jaws and blue-violet edges
+
+Platynus brunneomarginatus:
+  look: flat slender long-legged blackish ground beetle with narrow brown margins
+
 Poecilus:
   size: [9, 14]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Poecilus chalcites:
+  look: shiny green-bronze ground beetle with deeply grooved wing cases and black legs
+
+Poecilus cupreus:
+  look: metallic copper or green ground beetle with black legs and orange antenna bases
+
 Poecilus lucublandus:
   name:
     en: null
+  look: dark metallic green or bronze ground beetle with broad flat-edged thorax and reddish legs
+
+Poecilus versicolor:
+  look: glossy ground beetle with shifting copper, green and blue sheen and black legs
 
 Pterostichus:
   size: [9, 30]
   colours: [black]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Pterostichus lama:
+  look: very large long glossy black ground beetle with big head and grooved wing cases
+
+Pterostichus madidus:
+  look: shiny black ground beetle with a rounded thorax and often wine-red legs
+
+Pterostichus melanarius:
+  look: sturdy glossy all-black ground beetle with deeply grooved wing cases
+
+Pterostichus niger:
+  look: large flattish dull black ground beetle with square thorax, deep grooves and long legs
+
+Pterostichus oblongopunctatus:
+  look: bronze-black ground beetle with a few distinct dimples on its grooved wing cases
 
 Scaphinotus:
   size: [11, 25]
@@ -478,6 +834,15 @@ Scaphinotus angusticollis:
   danger: mild
   look: long-legged ground beetle with a narrow head and thorax and oval purplish body
 
+Scaphinotus interruptus:
+  look: long-legged black ground beetle with narrow snout-like head and domed oval wing cases
+
+Scaphinotus marginatus:
+  look: narrow-headed purplish-black ground beetle with beaded oval wing cases edged metallic green
+
+Scaphinotus velutinus:
+  look: matt black ground beetle with a very long narrow head and spidery legs
+
 Scarites subterraneus:
   size: [15, 21]
   colours: [black]
@@ -485,9 +850,24 @@ Scarites subterraneus:
   danger: mild
   look: glossy black beetle with big jaws, digging forelegs and a narrow waist
 
+Sphaeroderus stenostomus:
+  look: narrow-headed black ground beetle with violet sheen and domed beaded wing cases
+
 Stenolophus:
   size: [5, 9]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
+Stenolophus lecontei:
+  look: small amber-brown ground beetle with black head and darkly clouded wing cases
+
+Stenolophus lineola:
+  look: small tan ground beetle with two black thorax spots and dark wing stripes
+
+Stenolophus ochropezus:
+  look: small glossy black ground beetle with thin pale edges and yellowish legs
+
+Tanystoma maculicolle:
+  look: flat tan ground beetle with dark thorax centre and broad ragged dark back stripe
 
 Tetracha:
   size: [12, 25]
@@ -499,3 +879,9 @@ Tetracha carolina:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
   look: big-headed metallic green and purple tiger beetle with cream wing tips and legs
+
+Tetracha virginica:
+  look: big-headed dark metallic green tiger beetle with tan legs and no spots
+
+Zabrus tenebrioides:
+  look: stout convex black ground beetle with a thick head and short brown legs

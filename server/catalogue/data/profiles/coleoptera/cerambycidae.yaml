@@ -27,9 +27,24 @@ Cerambycidae:
   look: elongate beetle with very long antennae, on wood or flowers
   larvaLook: plump cream legless-looking ringed grub with small dark jaws, in wood
 
+Acalolepta rusticatrix:
+  look: dusty mottled grey-brown longhorn beetle with spined thorax and very long antennae
+
+Acanthinodera cumingii:
+  look: huge longhorn beetle with spiny thorax, either bulky black or furry tawny brown
+
 Acanthocinus:
   size: [8, 28]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Acanthocinus aedilis:
+  look: flat grey-brown longhorn beetle with four yellow thorax dots and enormously long banded antennae
+
+Acanthocinus griseus:
+  look: slim speckled grey longhorn beetle with two dark bands and very long ringed antennae
+
+Acanthocinus obsoletus:
+  look: grey longhorn beetle with dark speckles, broken zigzag bands and very long banded antennae
 
 Acrocinus longimanus:
   name:
@@ -40,19 +55,47 @@ Acrocinus longimanus:
   size: [43, 78]
   colours: [black, red, grey]
   regions: [central-america, south-america]
+  look: huge longhorn beetle patterned in black, coral and olive with extremely long front legs
 
 Aegomorphus:
   size: [7, 18]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia]
+
+Aegomorphus clavipes:
+  look: stout grey longhorn beetle with broken black bands, swollen thighs and ringed antennae
+
+Aegomorphus jaspideus:
+  look: broad bark-like grey-brown longhorn beetle with dark zigzags and a knobbly thorax
+
+Aegomorphus modestus:
+  look: stout speckled grey longhorn beetle with a black zigzag and clubbed thighs
+
+Aegomorphus quadrigibbus:
+  look: stout brown longhorn beetle with a jagged whitish band and knobbly thorax
 
 Aegosoma:
   size: [30, 55]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
 
+Aegosoma scabricorne:
+  look: large long matt reddish-brown longhorn beetle with faint ribs and rough antennae
+
 Agapanthia:
   size: [7, 23]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Agapanthia amurensis:
+  look: narrow metallic blue longhorn beetle with black tufts on its ringed antennae
+
+Agapanthia cardui:
+  look: narrow dark olive longhorn beetle with a pale centre stripe and ringed antennae
+
+Agapanthia intermedia:
+  look: small narrow metallic blue-green longhorn beetle with fine dark hairs
+
+Agapanthia suturalis:
+  look: slender dark longhorn beetle with yellowish centre and side stripes and banded antennae
 
 Agapanthia villosoviridescens:
   name:
@@ -68,6 +111,12 @@ Agapanthia villosoviridescens:
     de: Seine langen Fühler sind geringelt wie Ringelsocken. Im Frühsommer sitzt er auf Disteln, Brennnesseln und Bärenklau. Anders als die meisten Bockkäfer wächst er in deren Stängeln heran statt im Holz.
   look: longhorn mottled with golden down, with blue-grey and black ringed antennae
 
+Alosterna tabacicolor:
+  look: small slim longhorn beetle with tobacco-brown wing cases, black thorax and amber legs
+
+Anaglyptus mysticus:
+  look: black longhorn beetle with red-brown shoulders, thin white chevrons and grey tip
+
 Analeptura lineola:
   size: [6, 12]
   colours: [yellow, brown, black]
@@ -79,9 +128,24 @@ Anastrangalia:
   size: [8, 15]
   regions: [western-north-america, europe, northern-asia]
 
+Anastrangalia dubia:
+  look: tapering longhorn beetle with black thorax and black-edged tan or red wing cases
+
+Anastrangalia reyi:
+  look: tapered black longhorn beetle with ochre or dull red wing cases, darkened along the sides
+
+Anastrangalia sanguinolenta:
+  look: slim black longhorn beetle with wing cases blood-red or tan with black tips
+
 Anelaphus:
   size: [7, 18]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Anelaphus pumilus:
+  look: small narrow plain brown longhorn beetle with fine greyish down
+
+Anelaphus villosus:
+  look: long narrow brown longhorn beetle mottled with patches of greyish hair
 
 Anoplophora:
   size: [21, 45]
@@ -103,9 +167,33 @@ Anoplophora chinensis:
     de: Seine Larven bohren im Fuß lebender Bäume und reisen manchmal in Topfbäumchen mit. Er stammt aus Ostasien. Siehst du ihn woanders, sag es einem Erwachsenen, denn er muss gemeldet werden.
   look: glossy black longhorn with white spots and blue-white banded antennae
 
+Anthophylax attenuatus:
+  look: broad-shouldered longhorn beetle with brown wing cases marbled in grey and a dark thorax
+
+Anthophylax cyaneus:
+  look: brilliant metallic green or blue broad-shouldered longhorn beetle, often with orange legs
+
+Apriona rugicollis:
+  look: large olive-ochre longhorn beetle with black granules on its shoulders and banded antennae
+
 Arhopalus:
   size: [10, 30]
   colours: [brown]
+
+Arhopalus asperatus:
+  look: long dull dark brown longhorn beetle with a roughened dimpled thorax
+
+Arhopalus ferus:
+  look: long flattish matt blackish-brown longhorn beetle with rounded thorax and faint ribs
+
+Arhopalus foveicollis:
+  look: long sooty-brown longhorn beetle with ribbed wing cases and two thorax pits
+
+Arhopalus rusticus:
+  look: long flattish rusty-brown longhorn beetle with rounded thorax and finely ribbed wing cases
+
+Aridaeus thoracicus:
+  look: wasp-like orange longhorn beetle with black chevron bands and clubbed thighs
 
 Aromia moschata:
   name:
@@ -119,19 +207,58 @@ Aromia moschata:
     es: Este escarabajo reluciente despide un dulce perfume de almizcle. Crece dentro de los sauces y visita flores junto a los ríos. Antes lo metían en las cajas de tabaco para perfumarlas.
     de: Dieser schillernde Käfer verströmt süßen Moschusduft. Er wächst in Weiden heran und besucht Blüten an Flüssen. Früher legte man ihn wegen seines Duftes in Tabakdosen.
   look: long metallic green or coppery longhorn, thorax red in the south
+  forms:
+    green form: long slender longhorn beetle, metallic green or coppery all over, with bluish antennae
+    red-necked form: long metallic green longhorn beetle with a red thorax and long dark antennae
+
+Asemum striatum:
+  look: flattish dull black longhorn beetle with ribbed wing cases and short antennae
 
 Astylopsis:
   size: [6, 10]
   regions: [eastern-north-america]
 
+Astylopsis macula:
+  look: small stout speckled brown longhorn beetle with a chalky band and white-sided thorax
+
 Batocera:
   size: [25, 60]
   regions: [central-america, north-africa-middle-east, sub-saharan-africa, southern-asia]
+
+Batocera rubus:
+  look: large grey-brown longhorn beetle with white wing spots and two orange thorax marks
+
+Batocera rufomaculata:
+  look: huge greyish longhorn beetle with yellow-orange spots and two red kidney-shaped thorax marks
+
+Batyle ignicollis:
+  look: small black longhorn beetle with a rounded bright red-orange thorax
+
+Batyle suturalis:
+  look: small slim glossy red longhorn beetle with black antennae and a dark seam
+
+Brachyleptura rubrica:
+  look: short tapering longhorn beetle with reddish-brown wing cases and black thorax
+
+Brachyta interrogationis:
+  look: stout black longhorn beetle with yellow wing cases marked by black curves and spots
+
+Callidium violaceum:
+  look: flat metallic violet-blue longhorn beetle with rough wing cases and swollen thighs
 
 Callipogon:
   size: [50, 100]
   colours: [brown]
   regions: [central-america, south-america]
+
+Callipogon lemoinei:
+  look: huge brown longhorn beetle with white-patched thorax and large furry orange jaws
+
+Centrodera decolorata:
+  look: long tawny-brown longhorn beetle with broad shoulders and a narrow knobbed thorax
+
+Centrodera spurca:
+  look: large pale amber longhorn beetle with black eyes and a small dark side spot
 
 Cerambyx:
   size: [17, 58]
@@ -145,6 +272,7 @@ Cerambyx cerdo:
   size: [25, 55]
   colours: [black, brown]
   regions: [europe, north-africa-middle-east]
+  look: huge black longhorn beetle with wrinkled thorax, reddish wing tips and long knotted antennae
 
 Cerambyx scopolii:
   name:
@@ -156,17 +284,41 @@ Cerambyx scopolii:
   danger: mild
   look: all-black wrinkled longhorn with long knobbly antennae, often on blossom
 
+Cerambyx welensii:
+  look: huge dusty brown longhorn beetle with a wrinkled thorax and very long antennae
+
 Ceroplesis:
   size: [20, 38]
   regions: [sub-saharan-africa]
+
+Chlorida festiva:
+  look: longhorn beetle with green wing cases edged yellow and an orange head and thorax
 
 Chlorophorus:
   size: [6, 16]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
 
+Chlorophorus annularis:
+  look: yellow longhorn beetle with black loops on its shoulders and round black rear patches
+
+Chlorophorus figuratus:
+  look: black longhorn beetle with curved grey-white shoulder lines, a grey band and tip
+
 Chlorophorus herbstii:
   name:
     fr: null
+
+Chlorophorus sartor:
+  look: small black longhorn beetle with thin white slanting bands and a globular thorax
+
+Chlorophorus trifasciatus:
+  look: black longhorn beetle with a round red thorax and three whitish bands
+
+Chlorophorus varius:
+  look: greenish-yellow longhorn beetle with black bands and C-shaped black shoulder marks
+
+Chydarteres striatus:
+  look: glossy longhorn beetle with yellow and dark striped wing cases and banded antennae
 
 Clytus:
   size: [6, 15]
@@ -192,6 +344,9 @@ Clytus arietis:
     de: Er sieht nicht nur aus wie eine Wespe, er läuft auch so ruckartig und zuckt mit den Fühlern. Im Frühsommer findest du ihn auf Holz und Heckenblüten. Seine Larven leben in trockenem Totholz, sogar in Zaunpfählen.
   look: black longhorn with narrow yellow bands, orange legs and shortish antennae
 
+Clytus rhamni:
+  look: small wasp-like black longhorn beetle with thin yellow bands and reddish legs
+
 Clytus ruricola:
   size: [8, 14]
   colours: [black, yellow]
@@ -203,6 +358,18 @@ Clytus ruricola:
     es: Va vestido de avispa, pero no tiene aguijón.
     de: Er ist wie eine Wespe gefärbt, hat aber keinen Stachel.
   look: black wasp-like longhorn with looping yellow marks and reddish legs
+
+Compsocerus violaceus:
+  look: orange-red longhorn beetle with metallic blue-green wing cases and black antenna pompoms
+
+Coptops aedificator:
+  look: stout grey-brown longhorn beetle mottled with dark zigzags, with banded legs and antennae
+
+Cyrtophorus verrucosus:
+  look: ant-like black longhorn beetle with reddish shoulders and thin slanting white lines
+
+Dectes texanus:
+  look: small plain ash-grey longhorn beetle with long black-ringed antennae
 
 Dendrobias mandibularis:
   size: [17, 33]
@@ -226,10 +393,35 @@ Desmocerus palliatus:
 Dinoptera collaris:
   name:
     fr: null
+  look: small longhorn beetle with blue-black wing cases and a rounded red thorax
 
 Dorcadion:
   size: [10, 22]
   regions: [europe]
+
+Dorcadion aethiops:
+  look: plain black oval flightless longhorn beetle with short thick antennae
+
+Dorcadion equestre:
+  look: velvety black or brown oval longhorn beetle with a white cross on its back
+
+Dorcadion fulvum:
+  look: flightless longhorn beetle with oval tawny-brown wing cases and black head and thorax
+
+Dorcadion holosericeum:
+  look: velvety brown-black oval longhorn beetle with a white stripe down the middle
+
+Dorcadion pedestre:
+  look: shiny black oval longhorn beetle with a white seam and red legs
+
+Dorcaschema alternatum:
+  look: narrow grey-brown longhorn beetle with tawny flecks and very long thin antennae
+
+Dorcasta cinerea:
+  look: tiny twig-like grey longhorn beetle with bristly antennae held together in front
+
+Dryobius sexnotatus:
+  look: black longhorn beetle with bold bright yellow bands and long reddish antennae
 
 Eburia:
   size: [12, 30]
@@ -241,6 +433,9 @@ Eburia quadrigeminata:
   regions: [eastern-north-america]
   danger: mild
   look: tan longhorn with four pairs of raised ivory spots
+
+Ecyrus dasycerus:
+  look: small grey-brown longhorn beetle with a black arc across its shoulders and fringed antennae
 
 Elaphidion mucronatum:
   size: [13, 20]
@@ -254,22 +449,79 @@ Enaphalodes:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Enaphalodes atomarius:
+  look: large dark brown longhorn beetle dusted with fine greyish hair patches
+
+Enaphalodes rufulus:
+  look: large reddish-brown longhorn beetle mottled with patches of golden hair
+
+Enoplocerus armillatus:
+  look: giant longhorn beetle with black-edged cinnamon wing cases and a spiny grey thorax
+
 Ergates:
   size: [27, 60]
   colours: [brown]
   regions: [europe, north-africa-middle-east]
 
+Ergates faber:
+  look: very large dark brown longhorn beetle with a broad rough thorax
+
+Etorofus subhamatus:
+  look: tapering longhorn beetle with hooked yellow-and-black markings on its wing cases
+
 Euderces:
   size: [4, 9]
   regions: [eastern-north-america]
+
+Euderces picipes:
+  look: tiny glossy black ant-like longhorn beetle with a slanting white bar
+
+Euderces pini:
+  look: tiny ant-like reddish longhorn beetle with a white bar and black rear
+
+Eupogonius pauper:
+  look: small bristly reddish-brown longhorn beetle speckled with yellowish-grey hair
+
+Evodinus monticola:
+  look: longhorn beetle with dark thorax and pale yellow wing cases with black side spots
 
 Exocentrus:
   size: [4, 8]
   regions: [europe]
 
+Exocentrus adspersus:
+  look: tiny bristly brown longhorn beetle with rows of white flecks and a dark band
+
+Exocentrus lusitanus:
+  look: tiny bristly grey-tan longhorn beetle with dark brown side patches and spined thorax
+
+Exocentrus punctipennis:
+  look: tiny bristly grey longhorn beetle with dark dots and a dark rear band
+
+Gaurotes cyanipennis:
+  look: longhorn beetle with glossy green wing cases, narrow black thorax and amber legs
+
+Gaurotes virginea:
+  look: stubby longhorn beetle with metallic blue wing cases and a red or black thorax
+
+Glenea cantor:
+  look: longhorn beetle with black-spotted whitish thorax, tan wing cases and black-and-white tip
+
+Glycobius speciosus:
+  look: large black and yellow longhorn beetle with a W mark and yellow legs
+
+Goes tigrinus:
+  look: large longhorn beetle frosted with white hair and two dark brown bands
+
 Grammoptera:
   size: [4, 7]
   regions: [western-north-america, eastern-north-america, europe]
+
+Grammoptera ruficornis:
+  look: small slim black longhorn beetle with silky sheen and red-ringed antennae
+
+Grammoptera subargentata:
+  look: small narrow blackish longhorn beetle with fine silvery down
 
 Graphisurus fasciatus:
   size: [8, 15]
@@ -277,6 +529,12 @@ Graphisurus fasciatus:
   regions: [eastern-north-america]
   danger: mild
   look: speckled grey-brown longhorn with dark zigzag bands, females with a tail spike
+
+Herophila tristis:
+  look: stout flightless grey-brown longhorn beetle with four velvety black patches and shortish antennae
+
+Hippopsis lemniscata:
+  look: very thin brown longhorn beetle with pale lengthwise stripes and hair-thin antennae
 
 Hylotrupes bajulus:
   name:
@@ -298,6 +556,18 @@ Judolia:
   size: [7, 15]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Judolia cordifera:
+  look: stout tapering longhorn beetle with yellow wing cases, black spots and dark tips
+
+Judolia instabilis:
+  look: stout humped black longhorn beetle with yellow wing cases variably blotched in black
+
+Judolia montivagans:
+  look: tapering black longhorn beetle with irregular straw-yellow bands and patches
+
+Judolia sexmaculata:
+  look: small black longhorn beetle with three wavy pale yellow bands
+
 Knulliana cincta:
   size: [15, 30]
   colours: [grey, brown]
@@ -305,13 +575,37 @@ Knulliana cincta:
   danger: mild
   look: grey-brown longhorn with two slanting orange shoulder marks and spined wing tips
 
+Lagocheirus araneiformis:
+  look: broad grey-brown longhorn beetle with dark side patches, swollen thighs and long antennae
+
+Lamia textor:
+  look: heavy dull black longhorn beetle with grainy wing cases and short thick antennae
+
+Leiopus femoratus:
+  look: small mottled grey-brown longhorn beetle with swollen thighs and long ringed antennae
+
 Leptostylus:
   size: [6, 14]
   regions: [eastern-north-america]
 
+Leptostylus asperatus:
+  look: squat warty longhorn beetle mottled whitish-grey and brown like lichen
+
+Leptostylus transversus:
+  look: small squat bumpy grey-brown longhorn beetle with a pale and dark rear bar
+
 Leptura:
   size: [11, 23]
   regions: [europe, northern-asia]
+
+Leptura aethiops:
+  look: slender tapering all-black longhorn beetle with a bell-shaped thorax
+
+Leptura annularis:
+  look: tapering black longhorn beetle with yellow bands, the first arched like a horseshoe
+
+Leptura aurulenta:
+  look: orange-yellow and black banded longhorn beetle with reddish legs and golden-fringed thorax
 
 Leptura quadrifasciata:
   name:
@@ -331,12 +625,21 @@ Lepturges:
   size: [6, 9]
   regions: [eastern-north-america]
 
+Lepturges angulatus:
+  look: small flat pale grey longhorn beetle with angular dark patches and very long antennae
+
 Lepturobosca chrysocoma:
   size: [10, 20]
   colours: [yellow]
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: tapering flower longhorn covered in shining golden velvet hair
+
+Lepturobosca virens:
+  look: tapering longhorn beetle covered in grey-green fur with black and yellow ringed antennae
+
+Malacopterus tenellus:
+  look: slender pale straw-coloured longhorn beetle with dark eyes and long antennae
 
 Mallodon:
   size: [25, 65]
@@ -349,10 +652,16 @@ Mallodon dasystomus:
   danger: mild
   look: large flat glossy dark brown longhorn with big jaws and saw-edged thorax
 
+Mallodon downesii:
+  look: large flat glossy dark brown longhorn beetle with big jaws and saw-edged thorax
+
 Megacyllene:
   size: [10, 25]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Megacyllene caryae:
+  look: black longhorn beetle with narrow yellow bands, a W mark and reddish legs
 
 Megacyllene robiniae:
   name:
@@ -372,9 +681,33 @@ Mesosa:
   size: [9, 17]
   regions: [europe, northern-asia]
 
+Mesosa curculionoides:
+  look: stout grey longhorn beetle with yellow-ringed black eyespots on thorax and wing cases
+
+Mesosa myops:
+  look: stout grey longhorn beetle flecked ochre with four yellow-edged black thorax spots
+
+Mesosa nebulosa:
+  look: stout marbled brown longhorn beetle with a whitish cloudy band and ringed antennae
+
+Metacmaeops vittata:
+  look: small longhorn beetle with orange thorax and black and yellow striped wing cases
+
+Moechotypa diphysis:
+  look: stout blackish longhorn beetle mottled pinkish-brown with black shoulder tufts
+
+Molorchus bimaculatus:
+  look: small slender dark longhorn beetle with very short pale-patched wing cases and clubbed thighs
+
+Moneilema gigas:
+  look: bulky glossy black flightless longhorn beetle with a white band on its antennae
+
 Monochamus:
   size: [13, 35]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+
+Monochamus carolinensis:
+  look: reddish-brown longhorn beetle mottled black and white with very long antennae
 
 Monochamus clamator:
   size: [14, 29]
@@ -382,6 +715,12 @@ Monochamus clamator:
   regions: [western-north-america, central-america]
   danger: mild
   look: dark longhorn blotched with grey-white and brown, with very long antennae
+
+Monochamus galloprovincialis:
+  look: dark bronze longhorn beetle with ochre-grey patches and long reddish antennae
+
+Monochamus marmorator:
+  look: large brown longhorn beetle marbled with ochre and grey, with very long antennae
 
 Monochamus notatus:
   name:
@@ -391,6 +730,12 @@ Monochamus notatus:
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: large mottled grey-brown longhorn with extremely long antennae
+
+Monochamus obtusus:
+  look: stout reddish-brown longhorn beetle with greyish mottling and very long antennae
+
+Monochamus sartor:
+  look: large bronze-black longhorn beetle with a pale dot behind its thorax and huge antennae
 
 Monochamus scutellatus:
   name:
@@ -405,6 +750,12 @@ Monochamus scutellatus:
     es: El olor a pino o abeto recién cortado o quemado lo atrae desde lejos. Las antenas del macho miden el doble que su cuerpo. Sus larvas roen tan fuerte que se oyen dentro del tronco.
     de: Der Duft frisch gefällter oder verbrannter Kiefern und Fichten lockt ihn an. Die Fühler des Männchens sind doppelt so lang wie sein Körper. Die Larven nagen so laut, dass du sie im Stamm hörst.
   look: bronze-black longhorn with one white spot behind the thorax and very long antennae
+  forms:
+    male: glossy black longhorn beetle with one white dot and antennae twice its body length
+    female: bronze-black longhorn beetle flecked with white patches, with grey and black banded antennae
+
+Monochamus sutor:
+  look: black longhorn beetle with scattered yellowish flecks and very long antennae
 
 Morimus:
   size: [16, 38]
@@ -420,6 +771,12 @@ Morimus asper:
   danger: mild
   look: stout grainy grey-black flightless longhorn with faint dark spots and long antennae
 
+Morimus funereus:
+  look: heavy grainy blue-grey longhorn beetle with four velvety black spots
+
+Neandra brunnea:
+  look: glossy chestnut flattened beetle with short antennae and prominent jaws
+
 Neoclytus:
   size: [6, 20]
   regions: [western-north-america, eastern-north-america, europe]
@@ -431,17 +788,62 @@ Neoclytus acuminatus:
   danger: mild
   look: narrow reddish wasp-like longhorn with four yellow bands and very long hind legs
 
+Neoclytus caprea:
+  look: black longhorn beetle with white or yellow bands forming loops at the shoulders
+
+Neoclytus mucronatus:
+  look: long-legged reddish-brown longhorn beetle with yellow chevron bands and clubbed thighs
+
+Neoptychodes trilineatus:
+  look: long grey-brown longhorn beetle with three white stripes, orange dots and huge antennae
+
+Niphona picticornis:
+  look: mottled grey-brown longhorn beetle with a rough thorax and pale side patches
+
 Oberea:
   size: [8, 21]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Oberea oculata:
+  look: narrow longhorn beetle with grey wing cases and orange thorax with two black dots
+
+Oberea tripunctata:
+  look: very narrow longhorn beetle with black-dotted yellow thorax and dark-edged pale wing cases
 
 Obrium:
   size: [4, 10]
   regions: [eastern-north-america, europe]
 
+Obrium maculatum:
+  look: tiny slender tan longhorn beetle with brown bands and clubbed thighs
+
+Obrium rufulum:
+  look: tiny slender plain amber longhorn beetle with large black eyes
+
+Oeme rigida:
+  look: narrow plain reddish-tan longhorn beetle with long rough antennae
+
+Oemona hirta:
+  look: slender brown longhorn beetle with fine yellowish hair and a cross-wrinkled thorax
+
+Olenecamptus bilobus:
+  look: slender tan longhorn beetle with round white spots and extremely long antennae
+
 Oncideres:
   size: [11, 28]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Oncideres cingulata:
+  look: cylindrical brown longhorn beetle with a broad ash-grey band and tiny orange dots
+
+Oncideres pustulata:
+  look: stout cylindrical grey-brown longhorn beetle peppered with shiny black dots
+
+Oncideres rhodosticta:
+  look: cylindrical dark grey longhorn beetle with a pale band and rusty orange speckles
+
+Ortholeptura valida:
+  look: large straw-yellow tapering longhorn beetle with smudged brown blotches
 
 Orthosoma brunneum:
   name:
@@ -457,22 +859,61 @@ Orthosoma brunneum:
     de: In heißen Sommernächten prallt dieser große braune Käfer gegen helle Fenster. Jahrelang hat er als Larve an einem nassen, morschen Stamm gefressen. Trockenem Holz schadet er nie.
   look: long flat parallel-sided chestnut longhorn with toothed thorax edges
 
+Oxymirus cursor:
+  look: long-legged longhorn beetle with spined thorax, all black or striped reddish-brown and black
+
+Pachyta quadrimaculata:
+  look: broad-shouldered black longhorn beetle with four black patches on straw-yellow wing cases
+
 Paracorymbia:
   size: [8, 14]
   regions: [europe]
+
+Paracorymbia maculicornis:
+  look: small black longhorn beetle with tan wing cases and yellow-ringed antennae
+
+Paraglenea fortunei:
+  look: pale blue-green and black longhorn beetle with two round black thorax spots
 
 Phoracantha:
   size: [14, 30]
   regions: [western-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
 
+Phoracantha recurva:
+  look: brown longhorn beetle with mostly cream wing cases, small dark spots and dark rear band
+
+Phoracantha semipunctata:
+  look: glossy dark brown longhorn beetle with cream band split by a zigzag, cream tip spots
+
+Phymatodes testaceus:
+  look: flat longhorn beetle with orange thorax, tan or blue wing cases and swollen thighs
+
 Phytoecia:
   size: [5, 16]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Phytoecia affinis:
+  look: narrow black longhorn beetle with a black-dotted orange thorax and orange legs
+
+Phytoecia caerulescens:
+  look: narrow longhorn beetle evenly covered in grey-green or bluish down
+
+Phytoecia cylindrica:
+  look: narrow cylindrical grey-black longhorn beetle with orange front legs
+
+Phytoecia nigricornis:
+  look: narrow slate-grey longhorn beetle with a pale line down its thorax
+
+Phytoecia pustulata:
+  look: small narrow grey-black longhorn beetle with a red spot on its thorax
 
 Plagionotus:
   size: [8, 20]
   colours: [black, yellow]
   regions: [europe, north-africa-middle-east]
+
+Plagionotus arcuatus:
+  look: wasp-like black longhorn beetle with arched yellow bands, yellow spots and orange legs
 
 Plectrodera scalator:
   size: [25, 40]
@@ -481,9 +922,24 @@ Plectrodera scalator:
   danger: mild
   look: large glossy longhorn boldly chequered in black and white
 
+Plectrura spinicauda:
+  look: small knobbly brown flightless longhorn beetle with two spines at its tail
+
+Plinthocoelium suaveolens:
+  look: large brilliant metallic green longhorn beetle with red thighs and long black hind legs
+
 Pogonocherus:
   size: [4, 8]
   regions: [europe, northern-asia]
+
+Pogonocherus fasciculatus:
+  look: tiny grey-brown longhorn beetle with a slanting whitish band and black tufts
+
+Pogonocherus hispidulus:
+  look: tiny dark longhorn beetle with a broad white shoulder band and thorny wing tips
+
+Pogonocherus hispidus:
+  look: tiny brown longhorn beetle with a dirty pale slanting band and thorn-tipped wing cases
 
 Prionoplus reticularis:
   name:
@@ -534,6 +990,12 @@ Prionus laticollis:
     de: Seine riesigen Larven fressen etwa drei Jahre lang an Baumwurzeln. Die Männchen fliegen in der Dämmerung, die Weibchen sind zu schwer. Die Spitze an ihrem Hinterleib dient zum Eierlegen, nicht zum Stechen.
   look: broad heavy shiny black longhorn with saw-like antennae and a toothed thorax
 
+Psacothea hilaris:
+  look: grey-black longhorn beetle with many pale yellow spots and very long antennae
+
+Pseudogaurotina cressoni:
+  look: broad-shouldered longhorn beetle with shiny blue-green wing cases and red and black legs
+
 Pseudovadonia livida:
   name:
     fr: Lepture havane
@@ -544,14 +1006,26 @@ Pseudovadonia livida:
   danger: harmless
   look: small stubby black flower longhorn with plain tawny wing cases
 
+Psyrassa unicolor:
+  look: very narrow shiny longhorn beetle in uniform light reddish-brown
+
 Purpuricenus:
   size: [10, 21]
   colours: [red, black]
   regions: [europe, north-africa-middle-east]
 
+Pyrrhidium sanguineum:
+  look: flat velvety scarlet longhorn beetle with black legs and antennae
+
+Retrachydes thoracicus:
+  look: glossy dark longhorn beetle with a pale-banded knobbly thorax and orange-and-black antennae
+
 Rhagium:
   size: [10, 26]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Rhagium bifasciatum:
+  look: dark red-edged longhorn beetle with two pairs of slanting cream bars and short antennae
 
 Rhagium inquisitor:
   name:
@@ -572,6 +1046,12 @@ Rhagium mordax:
   regions: [europe, northern-asia]
   danger: mild
   look: mottled yellow-grey longhorn with short antennae and two black eye-like spots
+
+Rhagium sycophanta:
+  look: stout big-headed longhorn beetle mottled ochre with two reddish bands and short antennae
+
+Rhopalophora meeskei:
+  look: very slender grey-black longhorn beetle with red thorax and long clubbed thighs
 
 Rosalia alpina:
   name:
@@ -611,6 +1091,45 @@ Saperda:
   size: [8, 31]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Saperda calcarata:
+  look: large pale grey longhorn beetle with ochre-yellow patches and tiny black dots
+
+Saperda candida:
+  look: brown longhorn beetle with two bold white stripes running its full length
+
+Saperda carcharias:
+  look: large ochre or greyish downy longhorn beetle peppered with black dots
+
+Saperda imitans:
+  look: narrow dark grey longhorn beetle with orange side stripes and thin slanting crossbars
+
+Saperda lateralis:
+  look: narrow black longhorn beetle with a red-orange stripe along each side
+
+Saperda obliqua:
+  look: reddish-brown longhorn beetle with slanting darker bands and a striped thorax
+
+Saperda perforata:
+  look: pale grey-yellow longhorn beetle with two rows of black spots
+
+Saperda populnea:
+  look: narrow dark longhorn beetle with paired yellowish spots and ringed antennae
+
+Saperda punctata:
+  look: mint-green longhorn beetle with black dots on thorax and wing cases
+
+Saperda scalaris:
+  look: black longhorn beetle with a yellow-green ladder pattern down its back
+
+Saperda tridentata:
+  look: grey longhorn beetle with orange side stripes sending three teeth across each wing case
+
+Saperda vestita:
+  look: olive-yellow downy longhorn beetle with three small black dots on each wing case
+
+Smodicum cucujiforme:
+  look: small very flat narrow glossy yellow-brown longhorn beetle
+
 Sphaenothecus bilineatus:
   size: [10, 20]
   colours: [black, brown, white]
@@ -618,17 +1137,41 @@ Sphaenothecus bilineatus:
   danger: mild
   look: tapering glossy dark longhorn with pale lengthwise stripes and very long antennae
 
+Spondylis buprestoides:
+  look: cylindrical black beetle with a rounded thorax, strong jaws and short beaded antennae
+
+Stenaspis solitaria:
+  look: large smooth satin black longhorn beetle with a broad angular thorax
+
+Stenelytrana emarginata:
+  look: large black longhorn beetle with velvety orange-red wing cases tipped black
+
 Stenocorus:
   size: [10, 27]
   regions: [eastern-north-america, europe, northern-asia]
+
+Stenocorus cinnamopterus:
+  look: tapering long-legged longhorn beetle with silky cinnamon wing cases
+
+Stenocorus meridianus:
+  look: large long-legged tapering longhorn beetle, silky tawny or blackish with a knobbed thorax
 
 Stenopterus:
   size: [8, 16]
   regions: [europe, north-africa-middle-east]
 
+Stenopterus ater:
+  look: small black or tan longhorn beetle with narrowed wing cases and swollen black thighs
+
+Stenopterus rufus:
+  look: small longhorn beetle with narrowed orange wing cases, swollen thighs and yellow-banded abdomen
+
 Stenurella:
   size: [6, 12]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Stenurella bifasciata:
+  look: slim black longhorn beetle with red wing cases marked with black band and tip
 
 Stenurella melanura:
   colours: [red, brown, black]
@@ -640,6 +1183,9 @@ Stenurella melanura:
     es: Al borde del bosque, varios suelen compartir una margarita o una flor de zarza para comer polen. A la hembra parece haberle caído una raya de tinta negra por la espalda. Las larvas viven en ramitas podridas.
     de: Am Waldrand teilen sich oft mehrere eine Margerite oder Brombeerblüte und fressen Pollen. Dem Weibchen scheint schwarze Tinte über den Rücken gelaufen zu sein. Die Larven leben in dünnen, morschen Ästen.
   look: small slim black longhorn with red-brown wing cases, dark seam and tip
+  forms:
+    male: small slim black longhorn beetle with dull yellow-brown wing cases, darker at the tip
+    female: small black longhorn beetle with red wing cases, a broad black seam and black tip
 
 Stictoleptura:
   size: [10, 22]
@@ -652,6 +1198,12 @@ Stictoleptura canadensis:
   danger: mild
   look: black flower longhorn with red shoulders and often pale-ringed antennae
 
+Stictoleptura cordigera:
+  look: black longhorn beetle with red wing cases bearing a black heart and black tips
+
+Stictoleptura dichroa:
+  look: tapering longhorn beetle with brick-red wing cases and thorax often red, black head
+
 Stictoleptura rubra:
   colours: [red, brown, black]
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -662,6 +1214,12 @@ Stictoleptura rubra:
     es: 'La hembra es rojo ladrillo y el macho, ocre y negro: parecen dos especies. Ambos comen polen en los claros del bosque. Sus larvas convierten en tierra los viejos tocones de pino y abeto.'
     de: Das Weibchen ist ziegelrot, das Männchen ocker und schwarz, als wären es zwei Arten. Beide fressen auf Lichtungen Pollen. Ihre Larven machen aus alten Kiefern- und Fichtenstümpfen wieder Erde.
   look: tapering longhorn, brick-red in females, tan with a black thorax in males
+  forms:
+    male: slim tapering longhorn beetle with ochre wing cases, black thorax and saw-toothed antennae
+    female: stout longhorn beetle with brick-red wing cases and thorax and a black head
+
+Stictoleptura variicornis:
+  look: black longhorn beetle with red-brown wing cases and pale-banded antennae
 
 Strangalepta abbreviata:
   name:
@@ -683,6 +1241,15 @@ Strangalia luteicornis:
   danger: mild
   look: very slender tapering amber longhorn with black bands and yellow antennae
 
+Strophiona nitens:
+  look: tapering longhorn beetle with velvety golden and black bands and orange legs
+
+Synaphaeta guexi:
+  look: broad grey longhorn beetle with two black zigzag bands and orange flecks
+
+Taeniotes scalatus:
+  look: long dark longhorn beetle with a jagged yellow centre stripe and very long antennae
+
 Tetraopes:
   phrase:
     en: a milkweed longhorn
@@ -699,12 +1266,21 @@ Tetraopes:
     es: Puede morder y es tóxico si se come. Lávate las manos después de tocarlo o de tocar su planta.
     de: Er kann zwicken und ist beim Verschlucken giftig. Wasch dir die Hände, wenn du ihn oder seine Pflanze angefasst hast.
 
+Tetraopes annulatus:
+  look: grey-dusted red longhorn beetle with black dots and pale-ringed antennae
+
+Tetraopes basalis:
+  look: red longhorn beetle with small black dots, greyish down and ringed antennae
+
 Tetraopes femoratus:
   size: [8, 19]
   colours: [red, black]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
   look: red longhorn with small black spots and grey-ringed antennae, on milkweed
+
+Tetraopes melanurus:
+  look: red longhorn beetle with a black heart-shaped patch and black wing tips
 
 Tetraopes tetrophthalmus:
   name:
@@ -721,9 +1297,33 @@ Tetraopes tetrophthalmus:
     de: Jeder Fühler teilt ein Auge in zwei, darum hat dieser Käfer vier Augen. Er lebt auf Seidenpflanzen. Bevor er ein Blatt frisst, beißt er die Ader durch und lässt den klebrigen Saft ab.
   look: red cylindrical beetle with black spots and long black antennae, on milkweed
 
+Tetraopes texanus:
+  look: red longhorn beetle with four black thorax dots and black-patched, black-tipped wing cases
+
+Tetrops praeustus:
+  look: tiny hairy black longhorn beetle with tan wing cases tipped black
+
+Thyestilla gebleri:
+  look: black downy longhorn beetle with three grey-white lengthwise stripes
+
+Tithoes confinis:
+  look: huge brown longhorn beetle mottled with grey hair, with spiny thorax and big jaws
+
 Trachyderes:
   size: [15, 32]
   regions: [central-america, south-america]
+
+Trachyderes succinctus:
+  look: glossy chestnut longhorn beetle with one cream crossband and orange-and-black antennae
+
+Trachysida mutabilis:
+  look: slim black longhorn beetle with dull tan or black wing cases
+
+Tragidion coquus:
+  look: velvety black longhorn beetle with orange patches on corrugated wing cases
+
+Tragosoma harrisii:
+  look: large chestnut-brown longhorn beetle with ribbed wing cases and a furry thorax
 
 Trichocnemis spiculatus:
   size: [40, 65]
@@ -732,9 +1332,18 @@ Trichocnemis spiculatus:
   danger: mild
   look: huge long reddish-brown longhorn with many tiny spines along the thorax
 
+Trichoferus campestris:
+  look: long brown longhorn beetle with rounded thorax and faint patchy pale hair
+
+Tylonotus bimaculatus:
+  look: dark brown longhorn beetle with four pale tan patches and swollen thighs
+
 Typocerus:
   size: [9, 16]
   regions: [western-north-america, eastern-north-america]
+
+Typocerus sinuatus:
+  look: tapering yellow longhorn beetle with wavy black bands and spots
 
 Typocerus velutinus:
   size: [9, 16]
@@ -755,6 +1364,12 @@ Typocerus zebra:
   danger: mild
   look: tapering black flower longhorn with bold yellow bands and orange legs
 
+Urgleptes querci:
+  look: tiny grey longhorn beetle with dark brown blotches and long hair-thin antennae
+
+Xestoleptura crassipes:
+  look: tapering longhorn beetle with yellow and dark bands and orange legs and antennae
+
 Xylotrechus:
   size: [7, 22]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
@@ -766,9 +1381,21 @@ Xylotrechus colonus:
   danger: mild
   look: dark longhorn with wavy grey and yellowish bands and short antennae
 
+Xylotrechus nauticus:
+  look: grey-brown longhorn beetle with thin whitish zigzag bands and short antennae
+
+Xylotrechus sagittatus:
+  look: reddish-brown longhorn beetle with greyish-white streaks forming arrowheads along the seam
+
+Xylotrechus undulatus:
+  look: dark longhorn beetle with wavy cream bands, a round thorax and short antennae
+
 Xystrocera:
   size: [15, 35]
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+
+Xystrocera globosa:
+  look: amber-brown longhorn beetle with a dark metallic green stripe along each wing case
 
 Zorion:
   size: [4, 7]

@@ -31,6 +31,9 @@ Acalymma:
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Acalymma trivittatum:
+  look: small leaf beetle with orange thorax and three black stripes on pale yellow wing cases
+
 Acalymma vittatum:
   name:
     fr: Chrysomèle rayée du concombre
@@ -45,6 +48,9 @@ Acalymma vittatum:
     es: Asómate a una flor de calabaza y quizá encuentres una fiesta de estos escarabajos. El macho que halla una buena planta suelta un olor para invitar a los demás. Las larvas roen las raíces.
     de: Schau in eine Kürbisblüte, vielleicht feiern dort diese gestreiften Käfer. Findet ein Männchen eine gute Pflanze, lädt es die anderen mit einem Duft ein. Die Larven knabbern an den Wurzeln.
   look: small yellow beetle with three straight black stripes and a black head
+
+Agasicles hygrophila:
+  look: small flea beetle with black head and thorax and black and yellow striped wing cases
 
 Agelastica alni:
   name:
@@ -62,6 +68,15 @@ Agelastica alni:
   look: shiny deep blue oval beetle widening to the rear, on alder leaves
   larvaLook: small shiny black grubs grazing in groups on alder leaves
 
+Agroiconota bivittata:
+  look: small domed straw-yellow tortoise beetle with dark lengthwise stripes
+
+Altica ambiens:
+  look: small shiny dark metallic blue flea beetle with thick hind thighs
+
+Amblycerus robiniae:
+  look: oval reddish-brown seed beetle with small black spots and a narrow head
+
 Anomoea laticlavia:
   size: [6, 10]
   colours: [orange, black]
@@ -69,9 +84,21 @@ Anomoea laticlavia:
   danger: mild
   look: stout cylindrical clay-orange beetle with a black stripe down the middle
 
+Aphthona nonstriata:
+  look: tiny metallic blue flea beetle with yellowish legs
+
+Arima marginata:
+  look: black leaf beetle with orange-edged thorax and short wing cases over a swollen abdomen
+
+Asphaera lustrans:
+  look: glossy flea beetle with metallic blue-black wing cases and bright orange thorax
+
 Aspidimorpha:
   size: [6, 15]
   regions: [sub-saharan-africa, southern-asia, australia]
+
+Aspidimorpha furcata:
+  look: round golden tortoise beetle with a clear rim crossed by two dark shoulder bars
 
 Aspidimorpha miliaris:
   size: [10, 15]
@@ -80,21 +107,78 @@ Aspidimorpha miliaris:
   danger: harmless
   look: round yellow-orange tortoise beetle with black dots and a broad clear rim
 
+Aspidimorpha sanctaecrucis:
+  look: large shining gold tortoise beetle with a transparent rim bearing four golden-brown patches
+
 Aulacophora:
   size: [6, 8]
   regions: [northern-asia, southern-asia, australia]
+
+Aulacophora nigripennis:
+  look: leaf beetle with glossy blue-black wing cases, orange head and thorax, black legs
+
+Baliosus nervosus:
+  look: flat wedge-shaped orange-red leaf beetle with ribbed wing cases and darker blotches
+
+Blepharida rhois:
+  look: domed leaf beetle with orange thorax and cream wing cases streaked with red-brown
+
+Bromius obscurus:
+  look: small stocky downy black leaf beetle with narrow round thorax, wing cases sometimes brown
 
 Bruchidius:
   size: [2, 4]
   regions: [western-north-america, eastern-north-america, europe, new-zealand-pacific]
 
+Bruchidius villosus:
+  look: tiny stubby black seed beetle with grey down and an exposed tail
+
 Calligrapha:
   size: [6, 12]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Calligrapha alni:
+  look: domed leaf beetle with dark green thorax and rust-washed cream wing cases with dark scribbles
+
+Calligrapha bidenticola:
+  look: small domed leaf beetle with brown thorax and cream wing cases with notched brown stripes
+
+Calligrapha californica:
+  look: small oval leaf beetle with dark thorax and yellow wing cases striped black
+
+Calligrapha confluens:
+  look: domed leaf beetle with dark green thorax and rusty-cream wing cases with merging dark marks
+
+Calligrapha multipunctata:
+  look: domed cream leaf beetle with many small black marks and a brown-patched pale thorax
+
+Calligrapha pantherina:
+  look: domed leaf beetle with dark thorax and pale golden wing cases with black blotches
+
+Calligrapha philadelphica:
+  look: domed leaf beetle with dark green thorax and ivory wing cases with black dashes
+
+Calligrapha rowena:
+  look: domed leaf beetle with dark green thorax and bold dark marks on cream and orange
+
+Calligrapha scalaris:
+  look: domed ivory leaf beetle with dark green thorax, ladder-like seam stripe and inky spots
+
+Calligrapha serpentina:
+  look: domed metallic green or golden leaf beetle with winding black lines
+
 Cassida:
   size: [4, 10]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+
+Cassida circumdata:
+  look: round metallic green-gold tortoise beetle with a black U mark and clear rim
+
+Cassida nebulosa:
+  look: flat oval pale green or rusty tortoise beetle freckled with black
+
+Cassida piperata:
+  look: small yellowish-brown tortoise beetle peppered with black, with dark patches on its rear rim
 
 Cassida rubiginosa:
   name:
@@ -105,6 +189,15 @@ Cassida rubiginosa:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
   danger: harmless
   look: flat green shield-like beetle hiding its head and legs, on thistle
+
+Cassida viridis:
+  look: flat plain matt green tortoise beetle with rounded thorax corners
+
+Cassida vittata:
+  look: oval pale green tortoise beetle with two shining golden-green stripes
+
+Cerotoma atrofasciata:
+  look: small yellow to orange leaf beetle with black head and black bands
 
 Cerotoma trifurcata:
   name:
@@ -119,10 +212,17 @@ Cerotoma trifurcata:
     es: Su firma son los agujeros redondos en las hojas de frijol. Amarillo o rojo, con manchas o sin ellas, siempre lleva un triángulo negro tras el cuello. Si la hoja se mueve, se deja caer.
     de: Runde Löcher in Bohnenblättern sind sein Markenzeichen. Ob gelb oder rot, gefleckt oder nicht, immer trägt er ein schwarzes Dreieck hinter dem Hals. Wackelt das Blatt, lässt er sich fallen.
   look: small yellow or red beetle with black squares and a black triangle behind the thorax
+  forms:
+    yellow form: small yellow-tan beetle with four black squares, black side stripes and a black head
+    red form: small orange-red beetle with black squarish spots, black side stripes and a black head
+    plain form: small unspotted tan beetle with a black head and one black triangle behind the thorax
 
 Charidotella:
   size: [5, 7]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Charidotella purpurata:
+  look: round shiny red-purple tortoise beetle with clear rim and dark shoulder patches
 
 Charidotella sexpunctata:
   name:
@@ -139,6 +239,9 @@ Charidotella sexpunctata:
     de: Wie ein Goldtropfen glänzt er auf Winden und Süßkartoffeln. Wird er gestört, färbt er sich in wenigen Minuten rötlich. Dazu lässt er Flüssigkeit aus feinen Schichten seines Panzers ab.
   look: round shining gold or orange beetle with a transparent rim
   larvaLook: flat spiny larva holding a dark shield of droppings over its back
+  forms:
+    gold form: tiny round beetle like a drop of polished gold with a transparent rim
+    red form: round orange-red tortoise beetle with small black dots and a clear flat rim
 
 Chelymorpha:
   size: [8, 12]
@@ -147,6 +250,9 @@ Chelymorpha:
 Chrysochus:
   size: [7, 13]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Chrysochus asclepiadeus:
+  look: plump glossy metallic blue-violet leaf beetle with a rounded thorax
 
 Chrysochus auratus:
   name:
@@ -202,6 +308,9 @@ Chrysolina bankii:
     de: Blank wie eine Bronzeperle stapft er über Wegerich und Minze, oft nah am Meer. Er mag mildes, feuchtes Wetter. Du triffst ihn auch im Herbst und Winter, wenn sich die meisten Käfer verstecken.
   look: domed glossy bronze beetle with coarse pits and red-brown legs
 
+Chrysolina coerulans:
+  look: domed leaf beetle in brilliant metallic blue with violet tints
+
 Chrysolina fastuosa:
   name:
     fr: Chrysomèle fastueuse
@@ -216,9 +325,45 @@ Chrysolina fastuosa:
     de: Auf den Rücken dieses Käferchens passt ein ganzer Regenbogen. Such ihn an feuchten Wegen auf Taubnessel und Hohlzahn, deren Blätter er frisst. Oft glitzern mehrere auf einer Pflanze.
   look: small shining green beetle with blue and fiery gold lengthwise bands
 
+Chrysolina graminis:
+  look: domed iridescent green leaf beetle with red-gold sheen along its pitted wing cases
+
+Chrysolina grossa:
+  look: domed leaf beetle with glossy red wing cases and metallic blue-green thorax
+
+Chrysolina haemoptera:
+  look: very round domed blue-black leaf beetle with finely pitted wing cases
+
+Chrysolina herbacea:
+  look: oval domed leaf beetle in mirror-bright emerald green with green legs
+
+Chrysolina hyperici:
+  look: small domed bronze-green leaf beetle with paired rows of pits
+
+Chrysolina oricalcia:
+  look: round dark blue or bronze leaf beetle with neat widely spaced rows of pits
+
+Chrysolina polita:
+  look: domed leaf beetle with chestnut-red wing cases and metallic golden-green thorax
+
+Chrysolina sanguinolenta:
+  look: domed pitted black leaf beetle with a red-orange border along its wing cases
+
+Chrysolina staphylaea:
+  look: domed leaf beetle in uniform reddish-brown with a faint brassy gloss
+
+Chrysolina sturmi:
+  look: round domed dark violet leaf beetle with reddish-yellow feet
+
+Chrysolina varians:
+  look: small round densely pitted leaf beetle in metallic green, copper or blue
+
 Chrysomela:
   size: [6, 12]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+
+Chrysomela mainensis:
+  look: oval yellowish leaf beetle with linked black blotches and a dark-centred thorax
 
 Chrysomela populi:
   name:
@@ -252,6 +397,9 @@ Chrysomela vigintipunctata:
   danger: mild
   look: cream beetle with twenty elongated black spots and orange thorax sides
 
+Clitenella fulminans:
+  look: iridescent green and blue leaf beetle with fiery coppery-red patches
+
 Clytra:
   size: [7, 11]
   colours: [orange, black]
@@ -271,6 +419,15 @@ Clytra laeviuscula:
     es: El adulto come hojas de sauce y espino. La madre envuelve cada huevo en excremento, y las hormigas lo llevan a su nido. Allí la larva vive a salvo en un estuche duro hecho por ella.
     de: Der Käfer frisst Weiden- und Weißdornblätter. Die Mutter hüllt jedes Ei in Kot, und Ameisen tragen es in ihr Nest. Dort lebt die Larve sicher in einem harten, selbst gebauten Sack.
   look: cylindrical black beetle with orange wing cases, two big and two small black spots
+
+Clytra quadripunctata:
+  look: cylindrical leaf beetle with black thorax and orange wing cases with four black spots
+
+Colaspis brunnea:
+  look: small oval tan leaf beetle with pale ribs between rows of pits
+
+Crepidodera aurata:
+  look: tiny flea beetle with coppery-red thorax and metallic green wing cases
 
 Crioceris:
   size: [4, 7]
@@ -292,9 +449,21 @@ Crioceris asparagi:
     de: Dieser Käfer frisst nur Spargel und stellt seine dunklen Eier aufrecht an die Triebe. Kommst du näher, huscht er wie ein Eichhörnchen hinter den Stängel.
   look: narrow blue-black beetle with six cream squares, red edges and red thorax
 
+Crioceris duodecimpunctata:
+  look: glossy red-orange leaf beetle with twelve black dots and a narrow thorax
+
 Cryptocephalus:
   size: [3, 8]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Cryptocephalus moraei:
+  look: small stubby glossy black leaf beetle with yellow-orange spots on sides and tips
+
+Cryptocephalus notatus:
+  look: stubby glossy black leaf beetle with red patches at shoulders and tips
+
+Cryptocephalus sericeus:
+  look: stubby cylindrical silky metallic green or golden leaf beetle with hidden head
 
 Deloyala guttata:
   size: [5, 7]
@@ -307,12 +476,24 @@ Diabrotica:
   size: [4, 8]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe]
 
+Diabrotica adelpha:
+  look: yellowish leaf beetle with black head, dark shoulder marks and ring-shaped rear marks
+
 Diabrotica balteata:
   size: [4, 6]
   colours: [green, yellow, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: mild
   look: small green beetle with yellow crossbands and a red head
+
+Diabrotica barberi:
+  look: small plain pale green or yellowish leaf beetle with long brownish antennae
+
+Diabrotica cristata:
+  look: small black leaf beetle with ridged wing cases and sometimes an orange thorax
+
+Diabrotica speciosa:
+  look: bright green leaf beetle with six yellow spots and a reddish-brown head
 
 Diabrotica undecimpunctata:
   name:
@@ -343,9 +524,18 @@ Diabrotica virgifera:
     de: Seine Larven fressen Maiswurzeln, bis die Pflanzen umkippen, die Käfer knabbern an den Fäden der Kolben. Nach Europa kam er wohl mit dem Flugzeug.
   look: small yellow beetle with three black stripes or mostly black wing cases
 
+Diachus auratus:
+  look: tiny stubby bronze-green leaf beetle with a coppery thorax and yellowish legs
+
+Dibolia borealis:
+  look: tiny oval glossy blue-black flea beetle with head tucked under
+
 Disonycha:
   size: [5, 8]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Disonycha discoidea:
+  look: orange-red flea beetle with a large black oval covering most of its back
 
 Disonycha glabrata:
   size: [5, 7]
@@ -354,13 +544,40 @@ Disonycha glabrata:
   danger: mild
   look: glossy flea beetle with black and cream stripes and a reddish thorax
 
+Disonycha pensylvanica:
+  look: flea beetle with black and ivory stripes and a dark-marked orange thorax
+
+Disonycha xanthomelas:
+  look: small flea beetle with blue-black wing cases, black head and yellow-orange thorax
+
 Donacia:
   size: [6, 13]
   regions: [europe, northern-asia]
 
+Donacia aquatica:
+  look: slender metallic golden-green reed beetle with a red stripe along each wing case
+
+Donacia clavipes:
+  look: long pale metallic green-bronze reed beetle with reddish legs
+
+Donacia crassipes:
+  look: broad flat dark bronze-violet reed beetle with long thickened hind legs
+
+Donacia marginata:
+  look: slender coppery reed beetle with a purple-red stripe near each edge
+
+Donacia semicuprea:
+  look: slender greenish reed beetle with a broad coppery band down the middle
+
+Exosoma lusitanicum:
+  look: leaf beetle with glossy orange wing cases and black head, thorax and legs
+
 Galeruca:
   size: [6, 12]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Galeruca pomonae:
+  look: broad dull brownish-black leaf beetle with ribbed wing cases widening behind
 
 Galeruca tanaceti:
   name:
@@ -376,9 +593,24 @@ Galerucella:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Galerucella calmariensis:
+  look: small light brown leaf beetle with dark thorax mark and dark side stripes
+
+Galerucella lineola:
+  look: small downy yellow-brown leaf beetle with dark shoulders and a black thorax spot
+
+Galerucella nymphaeae:
+  look: small dark brown leaf beetle with yellowish edges and a blotched pale thorax
+
 Gastrophysa:
   size: [4, 6]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Gastrophysa cyanea:
+  look: small oval metallic green or blue leaf beetle, often with a swollen black abdomen
+
+Gastrophysa polygoni:
+  look: small leaf beetle with metallic blue-green wing cases and orange thorax and legs
 
 Gastrophysa viridula:
   name:
@@ -388,10 +620,16 @@ Gastrophysa viridula:
   regions: [europe, northern-asia]
   danger: mild
   look: small golden-green beetle on dock, females with a swollen black abdomen
+  forms:
+    typical: small oval beetle shining metallic golden green, on a dock leaf
+    gravid female: small beetle with metallic green wing cases perched on a hugely swollen glossy black abdomen
 
 Gonioctena:
   size: [5, 8]
   regions: [europe, northern-asia]
+
+Gonioctena fornicata:
+  look: domed brick-red leaf beetle with black spots on thorax and wing cases
 
 Helocassis clavata:
   size: [6, 8]
@@ -399,6 +637,18 @@ Helocassis clavata:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: bumpy tortoise beetle with a brown teddy-bear shape on a clear shell
+
+Hypocassida subferruginea:
+  look: flat oval rusty-brown tortoise beetle with faint raised ribs
+
+Ischnocodia annulus:
+  look: round tortoise beetle with a gold and black bullseye pattern and clear rim
+
+Kuschelina gibbitarsa:
+  look: flea beetle with metallic blue-green wing cases and a black-spotted yellow-orange thorax
+
+Kuschelina vians:
+  look: dull blue-black flea beetle with an orange thorax bearing a broad black patch
 
 Labidomera clivicollis:
   name:
@@ -413,6 +663,9 @@ Labidomera clivicollis:
     es: Como una mariquita gigante, vive en el algodoncillo de los prados húmedos. Primero muerde las venas de la hoja para que salga la savia pegajosa. Así come sin que se le peguen las mandíbulas.
     de: Wie ein zu großer Marienkäfer sitzt er in feuchten Wiesen auf Seidenpflanzen. Zuerst zwickt er die Blattadern an, damit der klebrige Saft abläuft. Dann frisst er, ohne dass die Kiefer verkleben.
   look: large domed orange beetle with blue-black blotches and a dark thorax, on milkweed
+
+Lachnaia italica:
+  look: cylindrical leaf beetle with hairy black thorax and orange wing cases with six black spots
 
 Lema:
   size: [4, 8]
@@ -447,6 +700,9 @@ Leptinotarsa decemlineata:
   look: domed cream-yellow beetle with ten black stripes and a spotted orange thorax
   larvaLook: plump humpbacked red-orange grub with two rows of black side spots
 
+Leptinotarsa haldemani:
+  look: domed leaf beetle with metallic green or blue wing cases and black thorax
+
 Leptinotarsa juncta:
   size: [9, 11]
   colours: [white, black, orange]
@@ -460,10 +716,19 @@ Leptinotarsa juncta:
   look: domed beetle with cream and black stripes and one brown stripe each side
   larvaLook: plump whitish humpbacked grub with one row of black side spots
 
+Leptinotarsa lineolata:
+  look: domed leaf beetle with dark bronze thorax and cream wing cases with broken black lines
+
+Leptinotarsa rubiginosa:
+  look: domed bright orange-red leaf beetle with black legs and antennae
+
 Lilioceris:
   size: [6, 9]
   colours: [red, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+
+Lilioceris cheni:
+  look: leaf beetle with glossy red wing cases and black head, legs and narrow thorax
 
 Lilioceris lilii:
   name:
@@ -482,6 +747,9 @@ Lilioceris lilii:
   look: glossy scarlet beetle with a black head, legs and antennae, on lilies
   larvaLook: orange grub hidden under a wet black blob of droppings on a lily
 
+Lilioceris merdigera:
+  look: glossy red leaf beetle with red head and red legs with black knees
+
 Lochmaea:
   size: [4, 6]
   regions: [europe, northern-asia]
@@ -489,14 +757,36 @@ Lochmaea:
 Lochmaea capreae:
   name:
     en: null
+  look: small dull yellow-brown leaf beetle with black head and dark-spotted thorax
+
+Lochmaea crataegi:
+  look: small brick-red leaf beetle, often with short black streaks on its wing cases
+
+Lochmaea suturalis:
+  look: small olive-brown leaf beetle with a black head and thin dark seam
 
 Microrhopala:
   size: [4, 7]
   regions: [western-north-america, eastern-north-america]
 
+Microrhopala excavata:
+  look: small oblong blue-black leaf beetle with deep coarse pits
+
+Microrhopala vittata:
+  look: small oblong black leaf beetle with red thorax and dull red stripes
+
+Microrhopala xerene:
+  look: small pitted black leaf beetle with orange stripes along thorax and wing cases
+
 Monolepta:
   size: [3, 6]
   regions: [sub-saharan-africa, southern-asia, australia]
+
+Neolema sexpunctata:
+  look: small orange leaf beetle with six black spots and a narrow pinched thorax
+
+Odontota dorsalis:
+  look: flat ridged orange leaf beetle with a black stripe widening down its back
 
 Omophoita:
   size: [5, 10]
@@ -519,6 +809,9 @@ Ophraella communa:
   danger: mild
   look: small downy yellow-brown beetle with thin dark stripes, on ragweed
 
+Ophraella conferta:
+  look: small downy yellow-brown leaf beetle with thin reddish-brown stripes
+
 Oulema:
   size: [3, 5]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
@@ -527,14 +820,33 @@ Oulema melanopus:
   name:
     en: Cereal Leaf Beetle
     fr: Criocère des céréales
+  look: narrow leaf beetle with metallic blue wing cases and orange-red thorax and legs
+
+Paranapiacaba tricincta:
+  look: small yellowish leaf beetle with black head and three black crossbands
 
 Paropsis:
   size: [8, 14]
   regions: [australia, new-zealand-pacific]
 
+Paropsis atomaria:
+  look: domed creamy-orange leaf beetle densely speckled with tiny darker dots
+
+Paropsis charybdis:
+  look: domed straw to pinkish leaf beetle with cloudy darker bands
+
+Phygasia fulvipennis:
+  look: small flea beetle with orange-brown wing cases and glossy black head and thorax
+
 Phyllotreta:
   size: [1.5, 2.5]
   colours: [black, yellow]
+
+Phyllotreta striolata:
+  look: tiny black flea beetle with a wavy yellow stripe on each wing case
+
+Physonota alutacea:
+  look: large oval pale greenish-gold tortoise beetle with a translucent rim
 
 Plagiodera versicolora:
   name:
@@ -546,10 +858,49 @@ Plagiodera versicolora:
   danger: mild
   look: tiny round metallic blue or green beetle on willow leaves
 
+Plateumaris sericea:
+  look: slender long-horned reed beetle in silky metallic copper, green, blue or red
+
+Platycorynus dejeani:
+  look: plump glossy metallic blue-green leaf beetle with a humped thorax
+
+Poneridia semipullata:
+  look: oblong dull brown leaf beetle with darker rear patches and black antennae
+
+Psylliodes chrysocephala:
+  look: small oval blue-black flea beetle with reddish head and thick hind thighs
+
+Pyrrhalta viburni:
+  look: small downy yellowish-brown leaf beetle with dark shoulders and thorax line
+
+Sagra femorata:
+  look: large iridescent red, green or blue beetle with huge frog-like hind legs
+
+Sphaeroderma testaceum:
+  look: tiny round glossy orange-red flea beetle with black eyes
+
+Stator limbatus:
+  look: tiny stubby blackish seed beetle with reddish-orange side patches
+
+Stethopachys formosa:
+  look: glossy orange leaf beetle with four large black patches and black antennae
+
+Sumitrosis inaequalis:
+  look: tiny flat ridged tan leaf beetle with irregular blackish markings
+
+Sumitrosis rosea:
+  look: tiny oblong ribbed leaf beetle, reddish or straw with scattered dark marks
+
+Systena frontalis:
+  look: small elongated shiny black flea beetle with a dark red head
+
 Timarcha:
   size: [8, 19]
   colours: [black]
   regions: [europe]
+
+Timarcha goettingensis:
+  look: round domed flightless blue-black leaf beetle with broad feet and beaded antennae
 
 Timarcha tenebricosa:
   name:
@@ -579,6 +930,18 @@ Trirhabda:
   size: [7, 12]
   regions: [western-north-america, eastern-north-america]
 
+Trirhabda bacharidis:
+  look: oblong yellow leaf beetle with broad black stripes and three thorax dots
+
+Trirhabda canadensis:
+  look: oblong dull yellow leaf beetle with three narrow black stripes and three thorax dots
+
+Trirhabda flavolimbata:
+  look: metallic blue-green leaf beetle with yellow edges and a three-spotted yellow thorax
+
+Trirhabda geminata:
+  look: oblong dark-striped leaf beetle with yellowish margins and a three-spotted yellow thorax
+
 Xanthogaleruca luteola:
   name:
     fr: Galéruque de l'orme
@@ -599,6 +962,12 @@ Zygogramma:
   size: [5, 8]
   regions: [western-north-america, eastern-north-america, central-america, southern-asia]
 
+Zygogramma bicolorata:
+  look: domed cream leaf beetle with wavy dark brown lines and a dark-centred thorax
+
+Zygogramma piceicollis:
+  look: domed leaf beetle with dark brown thorax and cream wing cases with dark lines and spots
+
 Zygogramma signatipennis:
   size: [5, 8]
   colours: [white, black]
@@ -609,3 +978,4 @@ Zygogramma signatipennis:
 Zygogramma suturalis:
   name:
     en: null
+  look: domed leaf beetle with brown thorax and cream wing cases with broad brown stripes

@@ -26,13 +26,52 @@ Cleridae:
     de: Diese haarigen, bunten Käfer jagen auf Stämmen und Blüten. Viele fressen holzbohrende Käfer, und manche wachsen in Wildbienennestern heran.
   look: narrow hairy beetle with bold bands and a wide head
 
+Chariessa pilosa:
+  look: velvety black beetle with two black stripes on its orange-red thorax and branched antennae
+
+Clerus mutillarius:
+  look: hairy black beetle with red shoulders and a bold white rear band
+
+Cymatodera undulata:
+  look: slender brown beetle with a wavy pale band and long cylindrical thorax
+
 Enoclerus:
   size: [6, 13]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Enoclerus eximius:
+  look: hairy black beetle with orange-red wing markings and a greyish tip
+
+Enoclerus ichneumoneus:
+  look: hairy red and black beetle with a broad orange band and whitish rear band
+
+Enoclerus nigripes:
+  look: small ant-like red beetle with black rear crossed by whitish bands, black legs
+
+Enoclerus rosmarus:
+  look: small hairy orange-red beetle with black and cream bands
+
 Necrobia:
   size: [4, 6]
   colours: [blue]
+
+Necrobia rufipes:
+  look: small bristly metallic blue-green beetle with orange-red legs
+
+Necrobia violacea:
+  look: small bristly metallic blue beetle with dark legs and clubbed antennae
+
+Opilo mollis:
+  look: slender hairy brown beetle with straw shoulder marks, middle band and tips
+
+Placopterus thoracicus:
+  look: small hairy blue-black beetle with an orange thorax marked in black
+
+Thanasimus formicarius:
+  look: ant-like beetle with red thorax and shoulders and two wavy white bands on black
+
+Tillus elongatus:
+  look: long narrow hairy blue-black beetle with saw-like antennae and often a red thorax
 
 Trichodes:
   size: [6, 18]
@@ -59,6 +98,15 @@ Trichodes apiarius:
     de: Auf sonnigen Dolden frisst er Pollen und schnappt kleine Insekten. Seine rosa Larven wachsen in Wildbienennestern auf, ab und zu auch im Bienenstock. Sie können monatelang hungern.
   look: hairy beetle banded red and blue-black, with dark wing tips
 
+Trichodes favarius:
+  look: very hairy beetle banded red and metallic blue, with dark wing tips
+
+Trichodes leucopsideus:
+  look: narrow hairy orange-red beetle with blue-black bands and a dark shoulder dot
+
+Trichodes octopunctatus:
+  look: hairy dark blue beetle with red wing cases bearing eight dark spots
+
 Trichodes ornatus:
   name:
     en: Ornate Checkered Beetle
@@ -72,3 +120,6 @@ Trichodes ornatus:
     es: Come polen en las flores y pone allí sus huevos. La diminuta larva se agarra a una abeja y vuela con ella hasta el nido. Allí se come sus provisiones y sus crías.
     de: Er frisst Pollen und legt seine Eier auf Blüten. Die winzige Larve klammert sich an eine Biene und fliegt mit in deren Nest. Dort frisst sie Vorräte und Brut.
   look: hairy dark blue beetle with wavy yellow or red bands, on flowers
+  forms:
+    yellow form: narrow hairy blue-black beetle with wavy bright yellow bands, on a flower
+    red form: narrow hairy blue-black beetle with wavy orange-red bands, on a flower

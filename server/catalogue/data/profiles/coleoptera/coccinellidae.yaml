@@ -39,6 +39,9 @@ Adalia bipunctata:
     es: Caza pulgones en los árboles de la ciudad y suele invernar en los marcos de las ventanas. Casi todas son rojas con dos puntos negros, pero hay negras con puntos rojos. Las negras se calientan antes al sol.
     de: Er jagt Blattläuse in Stadtbäumen und überwintert oft in Fensterrahmen. Die meisten sind rot mit zwei schwarzen Punkten, manche schwarz mit roten. Die schwarzen werden in der Sonne schneller warm.
   look: small red ladybird with two black spots, or black with red spots
+  forms:
+    typical: small red ladybird with one black spot on each wing case and black legs
+    dark form: small glossy black ladybird with four or six red spots, the largest covering the shoulders
 
 Adalia decempunctata:
   name:
@@ -54,10 +57,23 @@ Adalia decempunctata:
     es: 'No te fíes de su nombre: puede tener muchos puntos, ninguno o un traje a cuadros. Sus patas anaranjadas son mejor pista. Caza pulgones en robles, tilos y setos.'
     de: 'Trau seinem Namen nicht: Er kann viele Punkte haben, gar keine oder ein Karomuster. Die orangebraunen Beine verraten ihn eher. Er jagt Blattläuse in Eichen, Linden und Hecken.'
   look: small ladybird with orange legs, finely spotted, chequered or dark with shoulder marks
+  forms:
+    typical: small orange ladybird with fine black dots, a spotted white thorax and amber legs
+    chequered form: small ladybird with ten cream or orange patches set in a dark brown grid
+    dark form: small blackish ladybird with an orange crescent on each shoulder and amber legs
 
 Anatis:
   size: [7, 10]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Anatis labiculata:
+  look: large ladybird, ash-grey to dark purplish-red, with fifteen black spots
+
+Anatis lecontei:
+  look: large spotless orange-brown ladybird with a black thorax striped white at the sides
+
+Anatis mali:
+  look: large red-brown ladybird with black spots ringed in cream
 
 Anatis ocellata:
   name:
@@ -72,17 +88,34 @@ Anisosticta:
   size: [3, 4]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Anisosticta bitriangularis:
+  look: small elongated pale yellow ladybird with many partly joined black spots
+
 Anisosticta novemdecimpunctata:
   name:
     fr: Coccinelle des roseaux
+  look: elongated flattish buff or orange-red ladybird with nineteen black spots
 
 Aphidecta obliterata:
   name:
     fr: Coccinelle brune
+  look: small plain tan ladybird with a dark M on its thorax
+
+Axion plagiatum:
+  look: domed glossy black ladybird with two large red patches and a flared rim
+
+Azya orbigera:
+  look: round blue-grey downy ladybird with two round black patches
 
 Brachiacantha:
   size: [2, 4]
   regions: [eastern-north-america]
+
+Brachiacantha decempustulata:
+  look: tiny round black ladybird with ten yellow-orange spots
+
+Brachiacantha ursina:
+  look: small oval black ladybird with ten large yellow-orange spots and a yellow face
 
 Calvia:
   size: [4, 7]
@@ -98,6 +131,10 @@ Calvia quatuordecimguttata:
     es: En Europa parece una gota de chocolate con lunares de crema. En Norteamérica también puede ser negra, o rosa con manchas oscuras. Caza pulgones y psílidos en árboles y setos.
     de: In Europa sieht er aus wie eine Schokolinse mit Sahnetupfen. In Nordamerika kann er auch schwarz sein oder rosa mit dunklen Flecken. Er jagt Blattläuse und Blattflöhe in Bäumen und Hecken.
   look: maroon-brown ladybird with fourteen cream spots, six in a row across
+  forms:
+    typical: glossy chestnut-brown ladybird with fourteen round cream spots in neat crosswise rows
+    black form: glossy black ladybird with fourteen round white spots on its wing cases
+    pink form: pinkish-orange ladybird with about twelve large oval black blotches on its back
 
 Ceratomegilla:
   size: [4, 7]
@@ -127,6 +164,9 @@ Cheilomenes sexmaculata:
     es: Unos zigzags negros cruzan su lomo como pequeños rayos. Limpia de pulgones legumbres y plantas de jardín en el Asia cálida. En zonas más frescas, muchas son casi negras.
     de: Schwarze Zickzacklinien laufen wie kleine Blitze über seinen Rücken. Im warmen Asien befreit er Bohnen und Gartenpflanzen von Blattläusen. In kühleren Gegenden sind viele fast ganz schwarz.
   look: small orange or pinkish ladybird with black zigzag bands and two rear spots
+  forms:
+    typical: small round orange-red ladybird with black zigzag bands, black seam and two rear spots
+    dark form: small mostly black ladybird with red shoulder patches and a white-edged thorax
 
 Chilocorus:
   size: [3, 6]
@@ -134,6 +174,16 @@ Chilocorus:
 Chilocorus bipustulatus:
   name:
     fr: Coccinelle des bruyères
+  look: small domed glossy black ladybird with a line of tiny red spots across its middle
+
+Chilocorus cacti:
+  look: domed glossy black ladybird with two large round red-orange spots
+
+Chilocorus nigritus:
+  look: small round glossy unspotted black ladybird with an orange face
+
+Chilocorus renipustulatus:
+  look: round glossy black ladybird with two red kidney-shaped spots and a flared rim
 
 Chilocorus stigma:
   size: [4, 5]
@@ -148,9 +198,15 @@ Chilocorus stigma:
   look: round glossy black ladybird with two red spots and a flared rim
   larvaLook: dark oval larva covered in long branched spines, with a pale band
 
+Chnootriba elaterii:
+  look: downy orange ladybird with twelve pale-haloed black spots and a plain thorax
+
 Coccidula:
   size: [2.5, 3]
   regions: [europe, northern-asia]
+
+Coccidula rufa:
+  look: tiny elongated downy ladybird in plain rusty red
 
 Coccinella:
   size: [4, 8]
@@ -162,9 +218,19 @@ Coccinella californica:
   danger: harmless
   look: spotless red ladybird with a thin dark seam and two white thorax corners
 
+Coccinella hieroglyphica:
+  look: small tan ladybird with black streaks and blotches joined like script
+
 Coccinella magnifica:
   name:
     fr: Coccinelle écarlate
+  look: highly domed red ladybird with large central black spots and small front ones
+
+Coccinella novemnotata:
+  look: orange-red ladybird with nine small black spots and a thin dark seam
+
+Coccinella quinquepunctata:
+  look: small round red ladybird with five black spots
 
 Coccinella septempunctata:
   name:
@@ -194,6 +260,9 @@ Coccinella transversalis:
     es: En lugar de puntos lleva bandas negras onduladas, como pinceladas. Caza pulgones en plantas bajas y cultivos, de la India a Australia. Sus larvas son tan glotonas como los adultos.
     de: Statt Punkten trägt er wellige schwarze Bänder wie Pinselstriche. Von Indien bis Australien jagt er Blattläuse auf Kräutern und Feldern. Seine Larven sind so hungrig wie die Käfer.
   look: orange-red ladybird with a black midline and wavy V-shaped black bands
+
+Coccinella transversoguttata:
+  look: red-orange ladybird with a black shoulder band and elongated black spots
 
 Coccinella trifasciata:
   name:
@@ -295,9 +364,18 @@ Cycloneda sanguinea:
     de: Auf seinem glänzend roten Rücken sitzt kein einziger Punkt. Er jagt in warmen Gärten Blattläuse, oft die gelben auf Seidenpflanzen. Er lebt sogar auf den Galápagosinseln.
   look: round spotless red ladybird with two white dots on a white-edged black thorax
 
+Cynegetis impunctata:
+  look: small domed downy dull brown ladybird with a black head
+
+Diomus notescens:
+  look: tiny downy greenish-black ladybird with two orange-red patches
+
 Epilachna:
   size: [6, 10]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Epilachna borealis:
+  look: large downy yellow-orange ladybird with big black spots and a spotted thorax
 
 Epilachna mexicana:
   size: [7, 10]
@@ -305,6 +383,9 @@ Epilachna mexicana:
   regions: [central-america]
   danger: harmless
   look: domed downy black ladybird with large pale yellow or orange spots
+
+Epilachna tredecimnotata:
+  look: large domed downy orange-yellow ladybird with rows of round black spots
 
 Epilachna varivestis:
   name:
@@ -321,6 +402,9 @@ Epilachna varivestis:
     de: Dieser Marienkäfer ist Vegetarier. Mit seinen stacheligen gelben Larven schabt er Bohnenblätter von unten ab, bis sie wie Spitze aussehen.
   look: coppery-yellow ladybird with sixteen small black spots and a plain thorax
   larvaLook: oval yellow larva covered in black-tipped branched spines
+
+Exochomus childreni:
+  look: tiny round orange-red ladybird with black thorax and two black spots near the tip
 
 Exochomus quadripustulatus:
   name:
@@ -395,6 +479,10 @@ Harmonia axyridis:
     de: Er kann orange mit vielen Punkten, ganz rot oder schwarz mit roten Flecken sein. Gegen Blattläuse aus Asien geholt, lebt er heute fast überall und frisst auch andere Marienkäfer. Im Herbst zieht er scharenweise in Häuser.
   look: orange, red or black ladybird, variably spotted, with a black M on white thorax
   larvaLook: spiky black alligator-like larva with an orange stripe along each side
+  forms:
+    spotted form: domed orange ladybird with many black spots and a black M on its white thorax
+    dark form: glossy black ladybird with two or four large red spots and white cheeks
+    spotless form: plain orange or red ladybird with a black M mark on its white thorax
 
 Harmonia conformis:
   name:
@@ -410,13 +498,18 @@ Harmonia conformis:
     de: In Australiens Gärten sucht er Rosen und Akazien nach Blattläusen und anderen Saftsaugern ab. Seine gelben Eier stehen aufrecht in Grüppchen. Man brachte ihn nach Neuseeland, damit er dort Bäume schützt.
   look: bright orange ladybird evenly covered with large black spots
 
+Harmonia dimidiata:
+  look: large round orange ladybird with thirteen black spots or a black rear half
+
 Harmonia quadripunctata:
   name:
     fr: Coccinelle à quatre points
+  look: pinkish-orange ladybird with cream streaks, black spots and a black-dotted white thorax
 
 Henosepilachna argus:
   name:
     fr: Coccinelle des melons
+  look: downy amber-orange ladybird with eleven black spots and a plain orange thorax
 
 Henosepilachna vigintioctopunctata:
   size: [5, 7]
@@ -444,6 +537,18 @@ Hippodamia convergens:
     de: Zwei weiße Striche hinter seinem Kopf laufen aufeinander zu. Er jagt Blattläuse in Feldern und Gärten. Im Westen Amerikas fliegen Millionen in die Berge und überwintern in riesigen roten Haufen.
   look: oval orange ladybird with small black spots and two converging white thorax lines
 
+Hippodamia glacialis:
+  look: oval red-orange ladybird with a slanting black rear band and spots near the tips
+
+Hippodamia parenthesis:
+  look: small oval orange ladybird with curved black bracket marks at the rear
+
+Hippodamia quinquesignata:
+  look: oval orange-red ladybird with a black shoulder bar and thick rear patches
+
+Hippodamia tredecimpunctata:
+  look: elongated orange ladybird with thirteen black spots and a pale-sided thorax
+
 Hippodamia variegata:
   name:
     en: Adonis Ladybird
@@ -461,6 +566,9 @@ Hyperaspis:
   size: [2, 4]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Hyperaspis trifurcata:
+  look: tiny round ladybird with a black trident pattern on red or cream
+
 Illeis galbula:
   size: [4, 5]
   colours: [yellow, black]
@@ -473,17 +581,42 @@ Illeis galbula:
     de: Dreh ein Kürbisblatt mit Mehltau um, vielleicht weidet dort dieser gelbe Marienkäfer. Er frisst den weißen Pilz, nicht die Pflanze. Bei Störung lässt er sich sofort fallen oder fliegt weg.
   look: bright yellow ladybird with black zigzag bands and a pale thorax
 
+Illeis koebelei:
+  look: small lemon-yellow ladybird with two black dots on its white thorax
+
+Micraspis discolor:
+  look: round plain orange-red ladybird with a thin dark seam and black-marked pale thorax
+
 Mulsantina:
   size: [3, 5]
   regions: [western-north-america, eastern-north-america]
 
+Mulsantina hudsonica:
+  look: small tan ladybird with wavy black lengthwise streaks and a dark seam
+
+Mulsantina picta:
+  look: small cream to tan ladybird with a looping black or brown painted pattern
+
 Myrrha octodecimguttata:
   name:
     fr: Coccinelle des pins
+  look: maroon-brown ladybird with cream spots, the front ones forming a crown shape
 
 Myzia:
   size: [6, 9]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Myzia oblongoguttata:
+  look: large chestnut ladybird with cream lengthwise stripes and dashes
+
+Myzia pullata:
+  look: tan to reddish ladybird with faint streaks and a dark thorax with white sides
+
+Naemia seriata:
+  look: elongated orange-red ladybird with rows of large joined black spots
+
+Nephus quadrimaculatus:
+  look: tiny downy black ladybird with four orange-red spots
 
 Novius cardinalis:
   name:
@@ -491,6 +624,7 @@ Novius cardinalis:
   size: [2.5, 4]
   colours: [red, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  look: small downy crimson ladybird with curved black blotches and a black seam
 
 Oenopia:
   size: [3, 5]
@@ -499,6 +633,7 @@ Oenopia:
 Oenopia conglobata:
   name:
     fr: Coccinelle rosée
+  look: small pale pink ladybird with angular, partly joined black spots
 
 Olla v-nigrum:
   name:
@@ -513,6 +648,9 @@ Olla v-nigrum:
     es: 'Esta mariquita tiene dos aspectos: gris claro con puntos negros, o negra con dos manchas rojas. Ambas cazan pulgones y psílidos en los árboles. Pueden ser hermanas.'
     de: Diesen Marienkäfer gibt es hellgrau mit schwarzen Punkten oder schwarz mit zwei roten Flecken. Beide jagen in Bäumen Blattläuse und Blattflöhe. Sie können Geschwister sein.
   look: ash-grey ladybird with black dots, or black with two red spots
+  forms:
+    pale form: round ash-grey or cream ladybird with rows of small black spots
+    dark form: glossy black ladybird with two red-orange patches and a white-edged thorax
 
 Propylea:
   size: [3, 5]
@@ -533,10 +671,19 @@ Propylea quatuordecimpunctata:
     es: Sus manchas son cuadradas y suelen unirse como un tablero de ajedrez. A veces hasta forman una cara sonriente. Corre tras los pulgones por ortigas y plantas del prado.
     de: Seine Flecken sind eckig und fließen oft zu einem Schachbrett zusammen. Manchmal ergeben sie sogar ein lachendes Gesicht. Flink jagt er auf Brennnesseln und Wiesenpflanzen Blattläuse.
   look: small yellow ladybird with squarish black spots joined like a chessboard
+  forms:
+    typical: small yellow ladybird with squarish black spots joined into an anchor pattern
+    dark form: small mostly black ladybird chequered with pale yellow patches, with yellowish legs
 
 Psyllobora:
   size: [2, 5]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
+
+Psyllobora borealis:
+  look: tiny ivory ladybird with many dark brown spots and a dotted thorax
+
+Psyllobora renifer:
+  look: tiny cream ladybird with merged brown kidney-shaped blotches
 
 Psyllobora vigintiduopunctata:
   name:
@@ -572,18 +719,35 @@ Psyllobora vigintimaculata:
 Rhyzobius:
   size: [2, 3.5]
 
+Rhyzobius chrysomeloides:
+  look: tiny oval downy brown ladybird with dark streaks and long antennae
+
+Rhyzobius litura:
+  look: tiny downy tan ladybird with a dark U mark at the rear
+
+Rhyzobius lophanthae:
+  look: tiny bristly ladybird with blackish wing cases and reddish-brown head and thorax
+
 Scymnus:
   size: [1.5, 2.5]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
+
+Scymnus loewii:
+  look: tiny downy orange-brown ladybird with a black wedge down its back
 
 Sospita vigintiguttata:
   name:
     fr: Coccinelle à 20 points
 
+Subcoccinella vigintiquatuorpunctata:
+  look: small domed downy russet-red ladybird with many black spots and a red head
+
 Tytthaspis sedecimpunctata:
   name:
     fr: Coccinelle à 16 points
+  look: tiny beige ladybird with a black seam and side spots fused into a zigzag
 
 Vibidia duodecimguttata:
   name:
     fr: Petite coccinelle orange
+  look: small orange-brown ladybird with twelve round white spots

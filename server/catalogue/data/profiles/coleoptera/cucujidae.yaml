@@ -20,3 +20,9 @@ Cucujidae:
     es: Estos escarabajos son tan planos que buscan comida bajo la corteza de árboles muertos. Sus larvas fabrican su propio anticongelante para sobrevivir al invierno.
     de: Diese Käfer sind so flach, dass sie unter der Rinde toter Bäume auf Futtersuche gehen. Ihre Larven überstehen den Winter mit eigenem Frostschutzmittel.
   look: very flat bright red beetle with a triangular head
+
+Cucujus cinnaberinus:
+  look: very flat matt scarlet beetle with triangular head, black legs and black thorax edges
+
+Cucujus clavipes:
+  look: very flat bright red beetle with a triangular head and black beaded antennae

@@ -20,3 +20,6 @@ Cupedidae:
     es: Estos escarabajos crecen en madera podrida y tienen cubiertas como filas de ventanitas. Otros muy parecidos vivían ya en tiempos de los primeros dinosaurios.
     de: Diese Käfer wachsen in morschem Holz heran, ihre Flügeldecken gleichen Reihen winziger Fenster. Ganz ähnliche Käfer lebten schon zur Zeit der ersten Dinosaurier.
   look: narrow flat grey-brown beetle with latticed wing cases and long thick antennae
+
+Tenomerga cinerea:
+  look: long flat grey-brown beetle with latticed wing cases, dark dashes and thick antennae

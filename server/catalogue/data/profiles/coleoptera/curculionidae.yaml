@@ -25,6 +25,27 @@ Anthonomus:
   size: [2, 5]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Anthonomus pedicularius:
+  look: tiny reddish-brown weevil with a white crossband and slender snout
+
+Anthonomus pomorum:
+  look: small grey-brown weevil with a pale V across its wing cases
+
+Anthonomus quadrigibbus:
+  look: small humped reddish-brown weevil with four rear bumps and a long snout
+
+Anthonomus rubi:
+  look: tiny dull black weevil with a long thin snout and white dot behind the thorax
+
+Artipus floridanus:
+  look: small chalky grey-white weevil with a short broad snout and rows of pits
+
+Barynotus obscurus:
+  look: stout round-backed weevil mottled grey-brown with a short thick snout
+
+Barypeithes pellucidus:
+  look: tiny shiny brown short-snouted weevil with sparse upright hairs and amber legs
+
 Cactophagus spinolae:
   name:
     es: Picudo del nopal
@@ -34,18 +55,60 @@ Cactophagus spinolae:
   danger: harmless
   look: large black weevil, often with orange-red bands, on prickly pear
 
+Calomycterus setarius:
+  look: small plump grey-mottled weevil with short bristles and a stubby snout
+
+Ceutorhynchus pallidactylus:
+  look: tiny round mottled grey weevil with a white back spot and reddish feet
+
+Chrysolopus spectabilis:
+  look: large black weevil splashed with metallic green or turquoise patches
+
 Cionus:
   size: [3.5, 5]
   regions: [europe]
+
+Cionus scrophulariae:
+  look: small round chequered grey weevil with a cream thorax and black back spot
+
+Cionus tuberculosus:
+  look: small round dark weevil with a black back spot and ochre-sided thorax
+
+Cleonis pigra:
+  look: elongated grey weevil with dark V-shaped bands and a thick grooved snout
+
+Compsus auricephalus:
+  look: chalky white or pale green ridged weevil with a short golden-tinted snout
 
 Conotrachelus:
   size: [3.5, 7]
   regions: [western-north-america, eastern-north-america]
 
+Conotrachelus anaglypticus:
+  look: small ridged dark reddish-brown weevil with yellowish shoulder patches
+
+Conotrachelus naso:
+  look: small mottled reddish-brown weevil with a pale rear band and long curved snout
+
+Conotrachelus nenuphar:
+  look: small warty dark brown weevil with black humps and a whitish and ochre band
+
+Conotrachelus posticatus:
+  look: small rough brown weevil with fine ridges and a pale band near the rear
+
+Cosmopolites sordidus:
+  look: elongated black weevil with a long pitted thorax, grooved wing cases and curved snout
+
+Cryptorhynchus lapathi:
+  look: rough black weevil with a white rear end, like a bird dropping
+
 Curculio:
   size: [4, 10]
   colours: [brown]
   regions: [europe, north-africa-middle-east]
+
+Curculio elephas:
+  look: tawny golden weevil with an extremely long hair-thin curved snout
 
 Curculio glandium:
   name:
@@ -54,6 +117,7 @@ Curculio glandium:
   size: [4, 8]
   colours: [brown]
   regions: [europe, north-africa-middle-east]
+  look: mottled tan-brown weevil with big black eyes and a long thin reddish snout
 
 Curculio nucum:
   name:
@@ -79,6 +143,9 @@ Curculio venosus:
   colours: [brown]
   regions: [europe, north-africa-middle-east]
 
+Cyphocleonus achates:
+  look: large thick-snouted weevil marbled in grey, white and dark brown
+
 Cyrtepistomus castaneus:
   size: [4.5, 6]
   colours: [brown, green]
@@ -98,18 +165,36 @@ Diaprepes abbreviatus:
   danger: harmless
   look: large broad-nosed weevil with orange, yellow or white scales and black stripes
 
+Dryophthorus americanus:
+  look: tiny narrow dull blackish weevil with deeply grooved wing cases
+
 Eudiagogus:
   size: [5, 8]
   regions: [eastern-north-america, central-america, south-america]
+
+Eudiagogus rosenschoeldi:
+  look: small black short-snouted weevil with uneven pinkish-gold stripes
+
+Euplatypus compositus:
+  look: tiny long cylindrical reddish-brown beetle with a flat face and pointed wing tips
+
+Gonipterus platensis:
+  look: stout reddish-brown short-snouted weevil with a pale X across its back
 
 Hylobius:
   size: [8, 14]
   colours: [brown]
   regions: [europe, northern-asia]
 
+Hylobius abietis:
+  look: large dark brown weevil with broken bands of yellow flecks
+
 Hypera:
   size: [3, 6]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Hypera nigrirostris:
+  look: small green weevil with a slender black snout
 
 Hypera postica:
   name:
@@ -125,6 +210,12 @@ Hypera postica:
     es: Sus larvas verdes parecen oruguitas y destrozan los brotes de alfalfa. Al terminar de crecer, tejen un capullo como de encaje blanco.
     de: Seine grünen Larven sehen aus wie Räupchen und zerfressen die Spitzen der Luzerne. Ausgewachsen spinnen sie einen Kokon wie aus weißer Spitze.
   look: small brown weevil with a dark stripe down its back
+
+Hypera rumicis:
+  look: small mottled brown weevil with a pale-striped thorax and darker saddle
+
+Hypomeces pulviger:
+  look: broad-snouted weevil dusted in glittering green and golden-yellow powder
 
 Ips typographus:
   name:
@@ -152,29 +243,143 @@ Larinus carlinae:
   danger: harmless
   look: oval dark weevil with patches of grey-yellow down, on thistle buds
 
+Larinus minutus:
+  look: small oval mottled grey-brown weevil with a short thick snout
+
+Larinus obtusus:
+  look: plump dark weevil with yellowish hair patches and a short blunt snout
+
+Larinus sturnus:
+  look: stout oval black weevil dappled with yellow-grey patches, with a long curved snout
+
+Larinus turbinatus:
+  look: plump dark weevil dusted yellowish, with a short straight conical snout
+
+Lechriops oculatus:
+  look: tiny diamond-shaped brown weevil with white markings and huge eyes
+
+Lepyrus capucinus:
+  look: grey-brown weevil with a pale-edged thorax and tiny pale spots near the rear
+
+Lepyrus palustris:
+  look: grey-brown weevil with a white dot on each wing case and pale thorax stripes
+
+Liophloeus tessulatus:
+  look: plump grey-brown short-snouted weevil with faintly chequered wing cases
+
 Liparus:
   size: [10, 21]
   colours: [black]
   regions: [europe]
 
+Liparus coronatus:
+  look: large glossy black weevil with a yellow collar line and yellow thorax spots
+
+Liparus glabrirostris:
+  look: very large black weevil dappled with many small yellow hair patches
+
+Listroderes costirostris:
+  look: dull grey-brown weevil with a pale V near the rear and a stout snout
+
 Lixus:
   size: [5, 22]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Lixus concavus:
+  look: long cylindrical dark weevil dusted with rusty-yellow powder
+
+Lixus iridis:
+  look: long narrow yellow-green powdered weevil with two pointed tail tips
+
+Lixus juncii:
+  look: long narrow dark powdered weevil with a white stripe along its sides
+
+Lixus pulverulentus:
+  look: long cylindrical blackish weevil coated with yellow or rusty dust
+
+Madarellus undulatus:
+  look: tiny glossy black weevil with rippled wing cases and often a red thorax
+
+Mecinus pascuorum:
+  look: tiny oblong weevil with grey hair over dark or reddish wing cases
+
+Mecinus pyraster:
+  look: tiny narrow cylindrical black weevil with sparse grey hair
 
 Metamasius:
   size: [9, 16]
   regions: [eastern-north-america, central-america, south-america]
 
+Metamasius callizona:
+  look: black weevil with one yellow-orange band across its wing cases
+
+Metamasius hemipterus:
+  look: sleek weevil streaked and blotched in orange-red and black, with a curved snout
+
+Mononychus vulpeculus:
+  look: small round black weevil with pale yellowish underside and a slender snout
+
+Myllocerus undecimpustulatus:
+  look: whitish-grey short-snouted weevil with black mottling and a yellowish head
+
 Naupactus:
   size: [8, 20]
   regions: [western-north-america, eastern-north-america, south-america, sub-saharan-africa, australia, new-zealand-pacific]
+
+Naupactus leucoloma:
+  look: grey-brown short-snouted weevil with a white stripe along each side
+
+Naupactus xanthographus:
+  look: long-legged grey-brown weevil with yellow lengthwise stripes and a short snout
+
+Nedyus quadrimaculatus:
+  look: tiny round blackish weevil with white side patches and a long thin snout
+
+Odontopus calceatus:
+  look: tiny round glossy black weevil with grooved wing cases and thick front thighs
 
 Orchestes:
   size: [2, 3.5]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Orchestes fagi:
+  look: tiny black weevil with grey down, pale antennae and thick jumping hind legs
+
+Orchestes quercus:
+  look: tiny reddish-brown weevil with large black eyes and thick jumping hind legs
+
+Orthorhinus cylindrirostris:
+  look: knobbly brown and grey weevil with long front legs and a long straight snout
+
 Otiorhynchus:
   size: [4, 13]
+
+Otiorhynchus armadillo:
+  look: broad blackish short-snouted weevil with wrinkled wing cases and faint pale flecks
+
+Otiorhynchus crataegi:
+  look: small round-bodied mottled brown weevil with a short snout and long elbowed antennae
+
+Otiorhynchus cribricollis:
+  look: dark brown short-snouted weevil with pitted thorax and bristly grooved wing cases
+
+Otiorhynchus gemmatus:
+  look: black short-snouted weevil dotted with pale greenish scale patches
+
+Otiorhynchus ligustici:
+  look: large round-backed dusty grey weevil with grainy thorax and short snout
+
+Otiorhynchus ovatus:
+  look: small shiny blackish egg-shaped weevil with reddish legs and a short snout
+
+Otiorhynchus raucus:
+  look: short-snouted weevil with a black thorax and round grey-brown mottled wing cases
+
+Otiorhynchus rugosostriatus:
+  look: dark reddish-brown short-snouted weevil with rough beaded wing cases
+
+Otiorhynchus singularis:
+  look: clay-brown speckled short-snouted weevil with rows of tiny ringed pits
 
 Otiorhynchus sulcatus:
   name:
@@ -193,6 +398,18 @@ Otiorhynchus sulcatus:
   look: matt black grooved weevil with tiny yellowish tufts and a broad snout
   larvaLook: plump legless cream C-shaped grub with a brown head among roots
 
+Pachnaeus litus:
+  look: bright powdery blue-green weevil with a short broad snout
+
+Pachylobius picivorus:
+  look: robust dark brown weevil with small yellowish hair patches and thick legs
+
+Pachyrhinus lethierryi:
+  look: small shimmering green weevil with yellowish legs and a very short snout
+
+Pandeleteius hilaris:
+  look: small mottled grey-brown weevil with a short snout and enlarged front legs
+
 Pantomorus cervinus:
   size: [6, 9]
   colours: [brown, grey]
@@ -205,9 +422,30 @@ Pantomorus cervinus:
     de: Meist nachts zerfranst er die Blätter von Rosen und Zitrusbäumen. Fliegen kann er nicht. Trotzdem ist er, in Pflanzen versteckt, von Südamerika aus um die Welt gereist.
   look: grey-brown broad-nosed weevil with a short slanting white mark on each side
 
+Parethelcus pollinarius:
+  look: tiny squat dusty brown weevil with a long snout and knobbed thorax
+
+Philopedon plagiatum:
+  look: globular sandy-grey weevil with faint brown stripes and a short snout
+
 Phyllobius:
   size: [3, 12]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Phyllobius arborator:
+  look: slender metallic green weevil with upright dark hairs and brownish legs
+
+Phyllobius argentatus:
+  look: shining golden-green short-snouted weevil with yellowish antennae and swollen thighs
+
+Phyllobius glaucus:
+  look: long greenish-bronze short-snouted weevil with reddish-orange legs
+
+Phyllobius intrusus:
+  look: slender metallic green-dusted short-snouted weevil with yellowish-brown legs
+
+Phyllobius oblongus:
+  look: small short-snouted weevil with brown wing cases and black head and thorax
 
 Phyllobius pomaceus:
   name:
@@ -224,9 +462,18 @@ Phyllobius pomaceus:
     de: Im späten Frühling glitzern Brennnesseln von diesen Käfern. Sie fressen die Blätter und scheinen sich nie zu brennen. Schau nur mit den Augen, denn dich brennt die Nessel schon.
   look: elongate black weevil dusted with metallic blue-green scales, on nettles
 
+Phyllobius pyri:
+  look: coppery-bronze short-snouted weevil with a finely striped look and reddish legs
+
+Phyllobius virideaeris:
+  look: small pale green short-snouted weevil with yellowish legs and antennae
+
 Polydrusus:
   size: [4, 9]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Polydrusus cervinus:
+  look: small coppery-brown short-snouted weevil chequered with dark bare spots
 
 Polydrusus formosus:
   name:
@@ -242,6 +489,30 @@ Polydrusus formosus:
     es: Su brillo verde está hecho de miles de escamitas, y debajo es negro. Mordisquea hojas de avellanos, abedules y frutales. Con la edad pierde escamas y le salen manchas oscuras.
     de: Sein grüner Glitzer besteht aus Tausenden Schüppchen, darunter ist er schwarz. Er knabbert an Hasel, Birke und Obstbäumen. Ältere Käfer bekommen dunkle Stellen, wo die Schuppen abgerieben sind.
   look: short-snouted weevil with shining green scales, fine black lines and yellowish legs
+
+Polydrusus impressifrons:
+  look: slender pale metallic green weevil with fine dark grooves and yellowish legs
+
+Polydrusus mollis:
+  look: pear-shaped coppery-brown short-snouted weevil with finely lined wing cases
+
+Polydrusus pterygomalis:
+  look: glittering green short-snouted weevil with yellow legs and bulging temples
+
+Polydrusus tereticollis:
+  look: small brown short-snouted weevil with wavy pale grey bands
+
+Pseudocneorhinus bifasciatus:
+  look: plump pear-shaped grey-brown weevil with two darker bands and a stubby snout
+
+Rhinocyllus conicus:
+  look: oblong dark weevil mottled with ochre hair tufts, with a very short snout
+
+Rhinostomus barbirostris:
+  look: large long black weevil with long front legs and a golden brush on its snout
+
+Rhinusa tetra:
+  look: small plump weevil covered in yellowish-grey hair, with a thin snout
 
 Rhodobaenus:
   size: [6, 12]
@@ -259,6 +530,9 @@ Rhynchophorus:
   size: [25, 50]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
+Rhynchophorus cruentatus:
+  look: very large long-snouted weevil, black or boldly patterned in red and black
+
 Rhynchophorus ferrugineus:
   name:
     fr: Charançon rouge du palmier
@@ -271,26 +545,84 @@ Rhynchophorus ferrugineus:
   look: large rusty-red weevil with black thorax spots and a long curved snout
   larvaLook: very fat legless cream grub with a dark brown head, inside a palm
 
+Rhynchophorus palmarum:
+  look: very large velvety black weevil with short grooved wing cases and a long snout
+
+Rhyssomatus lineaticollis:
+  look: stout dull black weevil with ridged wing cases and finely furrowed thorax
+
+Romualdius scaber:
+  look: tiny bristly earth-brown weevil with an oval body and short snout
+
 Sciaphilus asperatus:
   name:
     en: null
+  look: small round-backed grey-brown weevil with upright bristles and a short snout
+
+Sciopithes obscurus:
+  look: grey-brown short-snouted weevil with a wavy dark band across its rear
 
 Scolytus:
   size: [2, 7]
+
+Scolytus multistriatus:
+  look: tiny stubby glossy bark beetle with black thorax and red-brown wing cases
 
 Scyphophorus:
   size: [10, 19]
   colours: [black]
 
+Scyphophorus acupunctatus:
+  look: matt black weevil with a long smooth thorax, grooved wing cases and curved snout
+
+Scyphophorus yuccae:
+  look: flat-backed black weevil with deeply grooved wing cases and a long snout
+
+Sipalinus gigas:
+  look: very large rough knobbly grey-brown weevil with black dashes and a long snout
+
 Sitona:
   size: [3, 7]
   colours: [brown, grey]
+
+Sitona cylindricollis:
+  look: small slim dark grey weevil with a short snout and faint thorax lines
+
+Sitona discoideus:
+  look: small grey-brown short-snouted weevil with three pale thorax stripes and pale sides
+
+Sitona hispidulus:
+  look: small dark brown short-snouted weevil with striped thorax and upright grey bristles
+
+Sitona lepidus:
+  look: small rusty-brown short-snouted weevil with tiny pale dots on its thorax
+
+Sitona lineatus:
+  look: small slim short-snouted weevil striped lengthwise in buff and brown
 
 Sphenophorus:
   size: [5, 20]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Sphenophorus coesifrons:
+  look: spindle-shaped dull black weevil with a long pitted thorax and curved snout
+
+Sphenophorus parvulus:
+  look: small narrow grey-black weevil with evenly pitted thorax and a curved snout
+
 Strophosoma:
   size: [3, 6]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe]
+
+Strophosoma capitatum:
+  look: small globular mottled grey-brown weevil with bulging eyes and a stubby snout
+
+Strophosoma melanogrammum:
+  look: small round brown weevil with bulging eyes and a short black seam stripe
+
+Tachyerges salicis:
+  look: tiny black weevil with two wavy white bands and an orange-tinged patch
+
+Tychius picirostris:
+  look: tiny oval grey-scaled weevil with a slender dark snout

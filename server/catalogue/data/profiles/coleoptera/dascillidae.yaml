@@ -24,3 +24,4 @@ Dascillidae:
 Dascillus cervinus:
   name:
     fr: null
+  look: oblong beetle covered in dense grey or tawny down, with thread-like antennae

@@ -30,6 +30,15 @@ Dermestidae:
 Anthrenus:
   size: [1.5, 4.5]
 
+Anthrenus angustefasciatus:
+  look: tiny round black and orange-flecked carpet beetle with a narrow white band
+
+Anthrenus fuscus:
+  look: tiny round blackish carpet beetle with thin yellowish bands and pale thorax corners
+
+Anthrenus lepidus:
+  look: tiny round carpet beetle with patchy white, orange and black scales
+
 Anthrenus museorum:
   name:
     fr: Anthrène des musées
@@ -45,6 +54,9 @@ Anthrenus museorum:
     es: Sus larvas comen insectos secos, ya sea en una telaraña o en el cajón de un museo. Los adultos prefieren el aire libre y las flores.
     de: Seine Larven fressen trockene Insekten, ob im Spinnennetz oder in der Museumsschublade. Die Käfer mögen lieber frische Luft und Blüten.
   look: tiny round dark beetle with thin wavy yellowish bands
+
+Anthrenus pimpinellae:
+  look: tiny round black carpet beetle with a broad white band and rusty flecks
 
 Anthrenus scrophulariae:
   name:
@@ -81,6 +93,9 @@ Attagenus:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   larvaLook: carrot-shaped golden-brown larva with a long tail tuft of hair
 
+Attagenus fasciatus:
+  look: small oval dark brown beetle with one pale tan band across its shoulders
+
 Attagenus pellio:
   name:
     en: Two-spotted Carpet Beetle
@@ -111,8 +126,14 @@ Attagenus smirnovi:
     de: Er stammt wohl aus Afrika und lebt im Norden nur in geheizten Häusern. Seine Larven fressen Haare und Flusen, die sich an Fußleisten sammeln.
   look: small oval beetle with light brown wing cases and a dark thorax
 
+Attagenus trifasciatus:
+  look: small oval black beetle with three wavy yellowish-grey hair bands
+
 Dermestes:
   size: [5, 9]
+
+Dermestes laniarius:
+  look: oval convex black beetle with sparse grey flecks and a white underside
 
 Dermestes lardarius:
   name:
@@ -130,3 +151,9 @@ Dermestes lardarius:
     de: Bevor es Kühlschränke gab, plünderte er Schinken und Speck. Heute begnügt er sich mit Tierfutter und toten Fliegen. Seine Larven können sich ein sicheres Bett ins Holz nagen.
   look: oblong black beetle with a pale tan band bearing six dark spots
   larvaLook: tapering dark brown bristly larva with two curved tail spines
+
+Dermestes undulatus:
+  look: oblong black beetle with grey-marbled wing cases and rusty-mottled thorax
+
+Trogoderma angustum:
+  look: tiny narrow dark brown beetle with three whitish crossbands

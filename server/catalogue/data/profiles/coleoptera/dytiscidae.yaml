@@ -31,6 +31,27 @@ Acilius:
   size: [10, 18]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Acilius mediatus:
+  look: oval brown diving beetle with a black-barred yellow thorax and pale rear band
+
+Acilius semisulcatus:
+  look: broad flat brown diving beetle with two black bars on its yellow thorax
+
+Acilius sulcatus:
+  look: broad flat grey-brown diving beetle with black-barred yellow thorax and black V on its head
+
+Agabus disintegratus:
+  look: small oval amber diving beetle with black lengthwise stripes
+
+Colymbetes fuscus:
+  look: long oval olive-brown diving beetle with yellowish edges and very fine cross lines
+
+Copelatus chevrolati:
+  look: small dark reddish-brown diving beetle with fine grooves and pale wing tips
+
+Copelatus glyphicus:
+  look: small flat brown diving beetle with many fine lengthwise grooves
+
 Cybister:
   phrase:
     en: a giant diving beetle
@@ -48,6 +69,12 @@ Cybister:
     de: Die große Larve beißt schmerzhaft, und der Käfer kann zwicken. Fass beide nicht an; wasch einen Biss und sag es einem Erwachsenen.
   look: large flat olive-green water beetle, widest behind, with yellow sides
   larvaLook: very long pale brown underwater larva with sickle jaws
+
+Cybister fimbriolatus:
+  look: large smooth dark green diving beetle with yellow sides and thick paddle hind legs
+
+Cybister lateralimarginalis:
+  look: large olive diving beetle, widest behind, with yellow side stripes and yellow underside
 
 Dytiscus:
   phrase:
@@ -67,6 +94,12 @@ Dytiscus:
   look: large dark olive streamlined water beetle with a yellow border
   larvaLook: long curved brown underwater larva with a flat head and sickle jaws
 
+Dytiscus fasciventris:
+  look: large dark brown diving beetle with yellow side margins and fringed hind legs
+
+Dytiscus harrisii:
+  look: very large blackish diving beetle with a broad yellow frame around its thorax
+
 Dytiscus marginalis:
   name:
     fr: Dytique bordé
@@ -81,11 +114,36 @@ Dytiscus marginalis:
     fr: Ce chasseur des mares attrape des têtards et même de petits poissons. Les mâles ont des ventouses aux pattes avant. La larve est si vorace qu'on la surnomme tigre d'eau.
     es: Este cazador de charcas atrapa renacuajos y hasta pececillos. Los machos tienen ventosas en las patas delanteras. La larva es tan feroz que la llaman tigre de agua.
     de: Dieser Teichjäger fängt Kaulquappen und sogar kleine Fische. Die Männchen haben Saugnäpfe an den Vorderfüßen. Die Larve ist so gefräßig, dass man sie Wassertiger nennt.
+  look: large olive-black diving beetle with yellow border around its thorax and along its sides
+
+Dytiscus verticalis:
+  look: large smooth greenish-black diving beetle with yellow sides and a faint rear band
 
 Hydaticus:
   size: [11, 15]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Hydaticus aruspex:
+  look: oval blackish diving beetle with a tawny thorax and yellowish side borders
+
+Laccophilus maculosus:
+  look: small teardrop-shaped olive-tan diving beetle with pale blotches along its edges
+
+Neoporus dimidiatus:
+  look: tiny oval orange-yellow diving beetle with irregular dark bands
+
+Rhantus suturalis:
+  look: oval finely speckled brown diving beetle with a dark spot on its yellow thorax
+
 Thermonectus:
   size: [9, 15]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Thermonectus basillaris:
+  look: glossy black diving beetle with mottled yellow sides and a yellow thorax line
+
+Thermonectus marmoratus:
+  look: oval glossy black diving beetle covered in bright yellow spots
+
+Thermonectus nigrofasciatus:
+  look: speckled yellowish diving beetle with a black band across its rear

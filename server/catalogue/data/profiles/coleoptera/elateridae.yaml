@@ -27,9 +27,13 @@ Agriotes:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
+Agriotes lineatus:
+  look: brown click beetle with alternating pale and dark lengthwise lines
+
 Agriotes obscurus:
   name:
     en: Dusky Click Beetle
+  look: stout dull dark brown click beetle with a broad domed thorax
 
 Agrypnus murinus:
   name:
@@ -56,6 +60,9 @@ Alaus lusciosus:
   danger: harmless
   look: large black click beetle with white blotches and two round eyespots
 
+Alaus myops:
+  look: large mottled grey-brown click beetle with two small black oval eyespots
+
 Alaus oculatus:
   name:
     fr: Taupin grand-ocelle
@@ -74,19 +81,70 @@ Ampedus:
   size: [4, 18]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Ampedus balteatus:
+  look: black click beetle with red-brown wing cases blackened on the rear third
+
+Anostirus purpureus:
+  look: scarlet click beetle with ribbed wing cases and black comb-like antennae
+
 Athous:
   size: [8, 15]
   colours: [brown]
   regions: [europe, northern-asia]
 
+Athous haemorrhoidalis:
+  look: long downy click beetle with brown wing cases and blackish head and thorax
+
+Athous subfuscus:
+  look: slender yellowish-brown click beetle with a darker head and thorax
+
+Cidnopus pilosus:
+  look: bronze-black click beetle with grey down and a convex thorax
+
 Conoderus:
   size: [3, 17]
   regions: [western-north-america, eastern-north-america, central-america, south-america, australia, new-zealand-pacific]
+
+Conoderus exsul:
+  look: plain dull brown click beetle with pale legs and sharp thorax corners
 
 Ctenicera:
   size: [11, 18]
   regions: [europe, northern-asia]
 
+Ctenicera cuprea:
+  look: metallic purple-copper click beetle with comb-like antennae and often straw wing cases
+
+Dalopius marginatus:
+  look: slender brown click beetle with a dark seam stripe and pale-edged thorax
+
+Denticollis linearis:
+  look: narrow click beetle with bulging eyes, orange-red thorax and straw or black wing cases
+
+Drilus flavescens:
+  look: small hairy black beetle with tawny wing cases and comb-like antennae
+
+Hemicrepidius niger:
+  look: long shiny black click beetle with fine grey hair
+
+Lacon punctatus:
+  look: flat matt black click beetle sprinkled with tiny white scales
+
+Melanotus castanipes:
+  look: long tapering blackish-brown click beetle with reddish legs
+
+Orthostethus infuscatus:
+  look: very large tapering dark brown click beetle with silky down and saw-like antennae
+
+Prosternon tessellatum:
+  look: stout dark click beetle with a shifting patchwork of golden hair
+
 Selatosomus:
   size: [9, 18]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Selatosomus aeneus:
+  look: broad shiny metallic bronze, green or blue click beetle, often red-legged
+
+Sylvanelater cylindriformis:
+  look: long narrow dark bronze-brown click beetle with fine grey down

@@ -21,6 +21,16 @@ Endomychidae:
     de: Diese glänzenden Käfer weiden Pilze an Totholz und unter Rinde ab. Manche sehen aus wie Marienkäfer, doch ihre längeren Fühler verraten sie.
   look: small glossy red and black beetle with longish clubbed antennae, on fungus
 
+Aphorista vittata:
+  look: small glossy orange beetle with a black centre stripe and black side stripes
+
 Endomychus biguttatus:
   name:
     en: null
+  look: glossy beetle with black thorax and red wing cases with four black spots
+
+Endomychus coccineus:
+  look: glossy scarlet beetle with four large black spots and a black thorax stripe
+
+Mycetina cruciata:
+  look: small glossy orange-red beetle with a black cross on its wing cases

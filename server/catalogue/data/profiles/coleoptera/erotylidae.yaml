@@ -21,6 +21,9 @@ Erotylidae:
     de: Die meisten dieser glänzenden Käfer fressen Pilze an Stämmen und Stümpfen, oft in kleinen Gruppen. Einige lange, dünne Arten wachsen stattdessen in Stängeln heran.
   look: smooth glossy beetle with bold orange, red or blue and black pattern
 
+Acropteroxys gracilis:
+  look: very narrow glossy black beetle with red on its thorax and clubbed antennae
+
 Cypherotylus californicus:
   size: [12, 18]
   colours: [blue, grey, black]
@@ -28,10 +31,16 @@ Cypherotylus californicus:
   danger: harmless
   look: humped pale blue or lilac-grey beetle with black dimples and a black thorax
 
+Ischyrus quadripunctatus:
+  look: oval orange beetle with jagged black bands and four black dots across its thorax
+
 Megalodacne:
   size: [9, 22]
   colours: [black, orange]
   regions: [western-north-america, eastern-north-america]
+
+Megalodacne fasciata:
+  look: oblong glossy black beetle with two jagged orange-red bands
 
 Megalodacne heros:
   name:
@@ -41,3 +50,9 @@ Megalodacne heros:
   regions: [eastern-north-america]
   danger: harmless
   look: glossy black oval beetle with two jagged orange bands, on bracket fungus
+
+Triplax festiva:
+  look: small glossy black beetle with an orange thorax and broad orange middle band
+
+Tritoma sanguinipennis:
+  look: small egg-shaped glossy beetle with red wing cases and black thorax

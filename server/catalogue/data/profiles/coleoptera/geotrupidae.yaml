@@ -39,6 +39,12 @@ Geotrupes:
   size: [11, 26]
   regions: [eastern-north-america, europe, north-africa-middle-east]
 
+Geotrupes balyi:
+  look: stout domed glossy black dung beetle with grooved wing cases
+
+Geotrupes spiniger:
+  look: large domed black dung beetle with grooved wing cases and metallic blue underside
+
 Lethrus:
   phrase:
     en: a big-headed dor beetle
@@ -56,9 +62,15 @@ Lethrus:
     de: Mit seinen Blattscheren kann er kräftig kneifen, wenn du ihn festhältst.
   look: round black flightless beetle with a huge head and big jaws
 
+Odonteus armiger:
+  look: small round glossy black or brown beetle with a long thin head horn
+
 Trypocopris:
   size: [12, 20]
   regions: [europe, north-africa-middle-east]
+
+Trypocopris pyrenaeus:
+  look: round mirror-smooth black dung beetle with blue, green or coppery reflections
 
 Trypocopris vernalis:
   name:
@@ -69,3 +81,6 @@ Trypocopris vernalis:
   regions: [europe, north-africa-middle-east]
   danger: harmless
   look: round smooth glossy blue-black dung beetle without clear grooves
+
+Typhaeus typhoeus:
+  look: glossy black grooved dung beetle with three forward-pointing horns on its thorax

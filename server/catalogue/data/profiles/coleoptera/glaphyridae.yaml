@@ -20,3 +20,6 @@ Glaphyridae:
     es: Estos escarabajos peludos zumban como abejas entre las flores de primavera y comen polen. A muchos les encantan las amapolas y anémonas rojas, y hasta duermen dentro.
     de: Diese pelzigen Käfer brummen im Frühling wie Bienen von Blüte zu Blüte und fressen Pollen. Viele lieben roten Mohn und Anemonen und schlafen sogar darin.
   look: very furry metallic scarab sitting in a red or yellow flower
+
+Pygopleurus vulpes:
+  look: bumblebee-like scarab beetle covered in long shaggy fox-orange hair

@@ -20,3 +20,6 @@ Haliplidae:
     es: Estos escarabajos diminutos patalean entre las plantas de las charcas y comen algas y animalitos. Guardan aire bajo unas grandes placas del vientre.
     de: Diese winzigen Käfer strampeln durch Wasserpflanzen und fressen Algen und kleine Tiere. Luft speichern sie unter großen Platten am Bauch.
   look: tiny boat-shaped yellowish water beetle with black spots and pits
+
+Peltodytes edentulus:
+  look: tiny teardrop-shaped yellowish water beetle with black blotches and two thorax dots

@@ -20,3 +20,6 @@ Heteroceridae:
     es: Estos escarabajos cavan en el barro de charcas y ríos, donde comen restos y algas. Sus galerías se ven como las de topos en miniatura.
     de: Diese Käfer schaufeln Gänge in den Uferschlamm und fressen winzige Reste und Algen. Von oben sehen ihre Tunnel aus wie die von Minimaulwürfen.
   look: small downy brown beetle with yellowish blotches and spiny front legs
+
+Heterocerus fenestratus:
+  look: small oblong downy dark beetle with wavy yellowish markings and spiny digging legs

@@ -20,3 +20,9 @@ Histeridae:
     es: Estos escarabajos cazan larvas de mosca en el estiércol o bajo la corteza. Ante el peligro esconden la cabeza y las patas como una tortuga.
     de: Stutzkäfer jagen Maden in Mist oder unter Rinde. Bei Gefahr ziehen sie Kopf und Beine ein wie eine Schildkröte.
   look: compact glossy black beetle with shortened wing cases and flat legs
+
+Hister quadrimaculatus:
+  look: squat glossy black beetle with red crescent patches on its shortened wing cases
+
+Hololepta plana:
+  look: extremely flat rectangular glossy black beetle with protruding jaws

@@ -27,11 +27,35 @@ Hydrophilidae:
   look: domed glossy black oval water beetle with short clubbed antennae
   larvaLook: fat soft wrinkled grey-brown underwater larva with curved jaws
 
+Hydrobius fuscipes:
+  look: small domed oval black water beetle with fine grooves and reddish legs
+
+Hydrochara caraboides:
+  look: oval domed glossy black water beetle with a faint greenish sheen
+
 Hydrophilus:
   size: [27, 50]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
+Hydrophilus ovatus:
+  look: very large broad highly domed glossy greenish-black water beetle
+
+Hydrophilus piceus:
+  look: huge glossy greenish-black water beetle with a pointed rear and reddish clubbed antennae
+
+Hydrophilus triangularis:
+  look: large long streamlined olive-black water beetle with yellowish spots along its belly
+
+Sphaeridium scarabaeoides:
+  look: small round glossy black beetle with dark red shoulder spots and yellowish tips
+
 Tropisternus:
   size: [7, 11]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Tropisternus collaris:
+  look: small streamlined water beetle striped in yellow and dark green
+
+Tropisternus lateralis:
+  look: small glossy olive-black water beetle with a thin yellow border

@@ -27,6 +27,9 @@ Lampyridae:
   look: soft dark beetle with its head hidden under a rounded shield
   larvaLook: flat dark armour-plated larva with overlapping segments and a tiny head
 
+Ellychnia californica:
+  look: flat matt black firefly with two rosy-red bars on its rounded shield
+
 Ellychnia corrusca:
   name:
     en: Winter Firefly
@@ -57,6 +60,10 @@ Lampyris noctiluca:
   danger: mild
   look: wingless segmented dark female with a green-glowing tail, or brown winged male
   larvaLook: flat black segmented larva with pale orange spots at each segment's corners
+  forms:
+    male: narrow dull brown beetle with soft long wing cases and a rounded shield hiding its head
+    female: flat wingless dark brown beetle with a long segmented body like a grub
+    glowing female: segmented beetle in dark grass with its curled tail tip glowing bright green
 
 Lucidota atra:
   size: [8, 13]
@@ -64,6 +71,15 @@ Lucidota atra:
   regions: [eastern-north-america]
   danger: mild
   look: black day-flying firefly with flat saw-like antennae and a red and yellow shield
+
+Microphotus angustus:
+  look: small grey-brown firefly with huge eyes, or pink, wingless and grub-like
+
+Nyctophila reichii:
+  look: firefly with grey-brown wing cases and a yellowish shield covering its head
+
+Phosphaenus hemipterus:
+  look: small blackish glow-worm beetle with stubby wing cases and thick antennae
 
 Photinus pyralis:
   size: [10, 15]
@@ -76,3 +92,12 @@ Photinus pyralis:
     es: Al anochecer, el macho vuela sobre el césped dibujando una J de luz amarilla. En la hierba, la hembra espera unos dos segundos y responde con un destello. Las larvas cazan lombrices bajo tierra.
     de: In der Dämmerung schwebt das Männchen über den Rasen und malt ein J aus gelbem Licht. Ein Weibchen im Gras wartet etwa zwei Sekunden und blinkt zurück. Die Larven jagen im Boden Regenwürmer.
   look: dark firefly with yellow edges and a pink head shield with a black dot
+
+Pterotus obscuripennis:
+  look: firefly with black wing cases, orange thorax and large comb-like antennae
+
+Pyractomena borealis:
+  look: dark firefly with thin pale edges and a pointed shield marked pink and black
+
+Pyropyga nigricans:
+  look: small black firefly with a black-rimmed shield bearing two pinkish-red patches

@@ -20,3 +20,6 @@ Latridiidae:
     es: Estos escarabajos como motas solo comen moho. Viven en el compost, la hojarasca y los rincones húmedos, y dejan una casa en cuanto se seca.
     de: Diese Käferkrümel fressen nur Schimmel. Sie leben in Kompost, Laub und feuchten Ecken und verschwinden aus einem Haus, sobald es trocken ist.
   look: minute brown beetle with a narrow thorax and ridged, pitted wing cases
+
+Cartodere nodifer:
+  look: minute dark brown beetle with narrow thorax and ridged bumpy wing cases

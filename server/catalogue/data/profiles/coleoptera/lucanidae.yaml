@@ -32,6 +32,12 @@ Ceruchus:
   colours: [black]
   regions: [western-north-america, eastern-north-america]
 
+Ceruchus piceus:
+  look: small glossy black stag beetle with a broad head and short toothed jaws
+
+Ceruchus striatus:
+  look: small shiny black stag beetle with deeply grooved wing cases and a big head
+
 Dorcus:
   size: [15, 55]
   colours: [black]
@@ -51,6 +57,15 @@ Dorcus parallelipipedus:
     de: Ganz mattschwarz sieht er aus wie ein Hirschkäfer, der sein Geweih vergessen hat. Er leckt Baumsaft und versteckt sich in morschen Eschen- und Buchenstümpfen. Anders als sein großer Vetter kann er als Käfer über ein Jahr leben.
   look: flat matt black stag beetle with a broad head and short curved jaws
 
+Dorcus parallelus:
+  look: parallel-sided dull black stag beetle with lined wing cases and short toothed jaws
+
+Dorcus rectus:
+  look: flat matt black stag beetle with slender jaws bearing one inner tooth
+
+Geodorcus helmsi:
+  look: stout black stag beetle with a very broad head and curved toothed jaws
+
 Lamprima:
   size: [15, 35]
   colours: [green]
@@ -59,6 +74,9 @@ Lamprima:
 Lucanus:
   size: [22, 85]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
+Lucanus barbarossa:
+  look: blackish-brown stag beetle with fairly short curved jaws and large comb-tipped antennae
 
 Lucanus capreolus:
   size: [22, 36]
@@ -71,6 +89,9 @@ Lucanus capreolus:
     es: En las noches de verano vuela a las luces cerca de árboles viejos. Bebe savia, y los machos luchan con sus mandíbulas curvas. Fíjate en la mancha naranja en lo alto de cada pata.
     de: In Sommernächten fliegt er nahe alter Bäume ans Licht. Er trinkt Baumsaft, und die Männchen ringen mit ihren krummen Kiefern. Achte auf den orangen Fleck oben an jedem Bein.
   look: glossy reddish-brown stag beetle with sickle jaws and orange thigh patches
+  forms:
+    male: large glossy reddish-brown beetle with long sickle-shaped jaws and orange thigh patches
+    female: large smooth dark reddish-brown beetle with a small head, short jaws and orange thigh patches
 
 Lucanus cervus:
   name:
@@ -86,6 +107,9 @@ Lucanus cervus:
     es: Los machos usan sus «astas» para tirar a los rivales de la rama. En las tardes de verano vuelan erguidos y zumbando cerca de robles viejos. Tras hasta seis años como larva en raíces podridas, viven solo unas semanas.
     de: Mit dem Geweih heben die Männchen Rivalen vom Ast. An warmen Sommerabenden fliegen sie aufrecht und laut brummend um alte Eichen. Nach bis zu sechs Jahren als Larve in morschen Wurzeln leben sie nur wenige Wochen.
   look: huge black beetle with chestnut wing cases, males with antler-like jaws
+  forms:
+    male: huge beetle with reddish antler-like jaws, a wide black head and chestnut wing cases
+    female: large glossy black beetle with dark chestnut wing cases and short pincer jaws
 
 Lucanus elaphus:
   size: [28, 60]
@@ -94,13 +118,34 @@ Lucanus elaphus:
   danger: mild
   look: glossy chestnut stag beetle, males with very long forked jaws and crested head
 
+Lucanus mazama:
+  look: dark brown-black stag beetle with short sickle-shaped jaws
+
+Lucanus placidus:
+  look: blackish satin stag beetle with dark legs and short many-toothed jaws
+
+Lucanus tetraodon:
+  look: dark chestnut stag beetle with evenly curved jaws toothed near the base
+
 Platycerus:
   size: [8, 15]
   regions: [western-north-america, eastern-north-america, europe]
 
+Platycerus caprea:
+  look: small flattish metallic blue-green stag beetle with short jaws
+
+Platycerus caraboides:
+  look: small shiny steel-blue or green stag beetle with stubby jaws and elbowed antennae
+
+Platycerus oregonensis:
+  look: small bluish-black stag beetle with pitted wing cases and short upcurved jaws
+
 Prosopocoilus:
   size: [20, 75]
   regions: [northern-asia, southern-asia]
+
+Prosopocoilus inclinatus:
+  look: reddish-brown stag beetle with long down-curved saw-toothed jaws
 
 Serrognathus titanus:
   name:
@@ -115,3 +160,9 @@ Sinodendron:
   size: [10, 18]
   colours: [black]
   regions: [western-north-america, europe, northern-asia]
+
+Sinodendron cylindricum:
+  look: cylindrical glossy black pitted beetle with a short rhinoceros horn and scooped thorax
+
+Sinodendron rugosum:
+  look: small cylindrical coarsely pitted black beetle with a single head horn

@@ -26,6 +26,9 @@ Lycidae:
     de: Diese langsamen Flieger sitzen offen auf Blättern und Blüten, ihre Larven leben in morschem Holz. Sie schmecken so schlecht, dass andere Insekten ihre Farben nachahmen.
   look: flat soft orange or red beetle with ridged, netted wing cases
 
+Caenia dimidiata:
+  look: orange net-winged beetle with a blue-black rear half and comb-like antennae
+
 Calopteron:
   size: [9, 18]
   colours: [orange, black]
@@ -45,7 +48,31 @@ Calopteron terminale:
   danger: mild
   look: flat fan-shaped orange beetle with ridged wings and blue-black tips
 
+Dictyoptera aurora:
+  look: flat scarlet net-winged beetle with a ridged dark-centred thorax and black antennae
+
+Dictyoptera simplicipes:
+  look: bright red net-winged beetle with latticed wing cases and black legs
+
+Leptoceletes basalis:
+  look: small black net-winged beetle with yellow-orange shoulders and saw-like antennae
+
 Lycus:
   size: [8, 25]
   colours: [orange, black]
   regions: [western-north-america, central-america, sub-saharan-africa]
+
+Lycus arizonensis:
+  look: flat orange net-winged beetle with small black wing tips
+
+Lycus fernandezi:
+  look: broad flared orange net-winged beetle with a black rear end
+
+Lycus sanguineus:
+  look: flat blood-red net-winged beetle with black antennae and dark wing tips
+
+Lygistopterus sanguineus:
+  look: soft velvety red beetle with a black head and black stripe on its thorax
+
+Pyropterus nigroruber:
+  look: net-winged beetle with scarlet latticed wing cases and black thorax

@@ -30,6 +30,9 @@ Berberomeloe:
   size: [30, 70]
   regions: [europe, north-africa-middle-east]
 
+Berberomeloe castuo:
+  look: huge black oil beetle with tiny wing cases and a long sausage-like abdomen
+
 Berberomeloe majalis:
   name:
     en: Red-striped Oil Beetle
@@ -37,6 +40,16 @@ Berberomeloe majalis:
   size: [30, 70]
   colours: [black, red]
   regions: [europe, north-africa-middle-east]
+  look: huge black oil beetle with a long swollen abdomen crossed by red lines
+
+Ceroctis capensis:
+  look: small black blister beetle with yellow spots and patches
+
+Cissites auriculata:
+  look: stout glossy orange-red blister beetle with black bands and a big jawed head
+
+Cissites maculata:
+  look: stout orange blister beetle with black patches and a broad triangular head
 
 Cysteodemus armatus:
   size: [10, 18]
@@ -45,9 +58,30 @@ Cysteodemus armatus:
   danger: caution
   look: balloon-shaped pitted black beetle coated white or yellow, with a tiny head
 
+Cysteodemus wislizeni:
+  look: metallic blue blister beetle with a pitted balloon-like body and tiny head
+
 Epicauta:
   size: [6, 28]
   regions: [western-north-america, eastern-north-america, central-america, south-america, northern-asia, southern-asia]
+
+Epicauta atrata:
+  look: slim black or grey blister beetle, often with a red head
+
+Epicauta atrivittata:
+  look: large grey blister beetle with bold black lengthwise stripes
+
+Epicauta fabricii:
+  look: slender ash-grey blister beetle with black antennae and dark shoulder marks
+
+Epicauta funebris:
+  look: matt black blister beetle with wing cases outlined in grey
+
+Epicauta hirticornis:
+  look: long black blister beetle with a bright red head
+
+Epicauta murina:
+  look: slender dark mouse-grey blister beetle with black antennae
 
 Epicauta pennsylvanica:
   size: [7, 15]
@@ -59,11 +93,15 @@ Epicauta pennsylvanica:
 Epicauta vittata:
   name:
     en: Striped Blister Beetle
+  look: slender orange-yellow blister beetle with black lengthwise stripes
 
 Hycleus:
   size: [10, 35]
   colours: [black, yellow, red]
   regions: [europe, sub-saharan-africa, northern-asia]
+
+Hycleus polymorphus:
+  look: hairy black blister beetle with wavy yellow bands and spots
 
 Lytta:
   size: [8, 33]
@@ -75,6 +113,12 @@ Lytta magister:
   regions: [western-north-america, central-america]
   danger: caution
   look: large beetle with an orange-red head, thorax and legs and black wing cases
+
+Lytta nuttalli:
+  look: large blister beetle in iridescent green and purple with dark legs
+
+Lytta sayi:
+  look: metallic green blister beetle with orange legs and black knees
 
 Lytta vesicatoria:
   name:
@@ -92,10 +136,19 @@ Lytta vesicatoria:
     de: Trotz des Namens ist sie ein Käfer. Ihre Schwärme fressen an Esche, Flieder und Liguster und riechen nach Mäusen. Früher nahm man ihr Gift als Arznei, mit gefährlichen Folgen.
   look: slender shining golden-green beetle with a heart-shaped head and soft wing cases
 
+Megetra cancellata:
+  look: humped black blister beetle with red-banded swollen abdomen and short red-netted wing cases
+
+Megetra punctata:
+  look: bloated black blister beetle with red abdominal bands and short pitted red-marked wing cases
+
 Meloe:
   size: [7, 40]
   colours: [black, blue]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Meloe laevis:
+  look: smooth matt black oil beetle with short wing cases and a bloated abdomen
 
 Meloe proscarabaeus:
   name:
@@ -124,11 +177,32 @@ Mylabris:
   colours: [black, orange]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Mylabris variabilis:
+  look: black blister beetle with wavy orange-yellow bands and black tips
+
 Nemognatha:
   size: [7, 14]
   regions: [western-north-america, eastern-north-america]
+
+Nemognatha nemorensis:
+  look: small downy blister beetle with dark wing cases and an orange head and thorax
+
+Physomeloe corallifer:
+  look: black oil beetle with coral-red knobs at the corners of its thorax
 
 Pyrota:
   size: [8, 22]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Pyrota akhurstiana:
+  look: long glossy yellow-orange blister beetle with black streaks and spots
+
+Sitaris muralis:
+  look: black beetle with narrow tapering gaping wing cases, orange-yellow at the base
+
+Tegrodera aloga:
+  look: large blister beetle with red head and netted yellow wing cases banded black
+
+Tricrania sanguinipennis:
+  look: stout blister beetle with blood-red wing cases and black head and thorax

@@ -25,6 +25,12 @@ Anthocomus:
   size: [3, 5]
   regions: [western-north-america, eastern-north-america, europe]
 
+Anthocomus equestris:
+  look: tiny soft dark beetle with red shoulders and tips split by a black band
+
+Anthocomus rufus:
+  look: small soft beetle with red wing cases and a dark green, red-edged thorax
+
 Astylus:
   phrase:
     en: a pollen beetle
@@ -40,18 +46,39 @@ Astylus:
     es: No muerde, pero puede ser tóxico si se come. Lávate las manos después de tocarlo.
     de: Er beißt nicht, kann aber beim Verschlucken giftig sein. Wasch dir nach dem Anfassen die Hände.
 
+Axinotarsus pulicarius:
+  look: tiny soft dark green beetle with orange thorax sides and orange wing tips
+
+Clanoptilus elegans:
+  look: small soft metallic green beetle with a yellow face and orange wing tips
+
 Collops:
   size: [4, 8]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Collops bipunctatus:
+  look: soft beetle with blue-green wing cases and two black dots on its orange thorax
+
+Collops vittatus:
+  look: small soft orange beetle with a broad metallic blue stripe on each wing case
 
 Dasytes:
   size: [3.5, 7]
   regions: [europe]
 
+Dasytes plumbeus:
+  look: small narrow hairy leaden-black beetle with long antennae and yellowish shins
+
+Divales bipustulatus:
+  look: small bristly glossy black beetle with two red shoulder patches
+
 Malachius:
   size: [5, 8]
   colours: [green, red]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Malachius aeneus:
+  look: soft scarlet beetle with a metallic green thorax and green wedge down its back
 
 Malachius bipustulatus:
   name:

@@ -25,3 +25,12 @@ Mordellidae:
     es: Estos escarabajos jorobados visitan flores y crecen en la madera muerta. Para escapar, patean y dan volteretas en todas direcciones.
     de: Diese buckligen Käfer besuchen Blüten und wachsen in Totholz heran. Auf der Flucht strampeln sie und schlagen wilde Purzelbäume.
   look: humpbacked wedge-shaped dark beetle with a pointed tail spike
+
+Hoshihananomia octopunctata:
+  look: humped black pin-tailed beetle with eight yellowish spots and a pale-lined thorax
+
+Mordellochroa abdominalis:
+  look: small humped black pin-tailed beetle with an orange abdomen and often orange thorax
+
+Tomoxia bucephala:
+  look: humped wedge-shaped black beetle with silky grey patches and a pointed tail

@@ -20,3 +20,6 @@ Mycetophagidae:
     es: Estos escarabajos vellosos viven en los hongos de los árboles y bajo la corteza mohosa. Adultos y larvas se comen el hongo que les sirve de casa.
     de: Diese flaumigen Käfer leben in Baumpilzen und unter schimmeliger Rinde. Käfer und Larven fressen den Pilz, in dem sie wohnen.
   look: small oval downy dark beetle with orange or yellow blotches
+
+Litargus connexus:
+  look: tiny oval downy black beetle with wavy yellow-orange bands

@@ -21,6 +21,9 @@ Nitidulidae:
     de: Glanzkäfer erschnuppern Baumsaft, überreifes Obst, Pilze oder Blüten. Manche kommen ungebeten zum Picknick, andere halten gelbe Kleidung für Blumen.
   look: small oval beetle with ball-tipped antennae, often with orange spots
 
+Amphicrossus ciliatus:
+  look: small broad oval brown sap beetle with fringed edges and faint orange patches
+
 Brassicogethes aeneus:
   name:
     en: Common Pollen Beetle
@@ -37,6 +40,12 @@ Brassicogethes aeneus:
     de: Er frisst Pollen und Knospen in Rapsfeldern. Alles Gelbe zieht ihn an. Trägst du im Sommer dort ein gelbes Shirt, ist es bald voller harmloser schwarzer Punkte.
   look: tiny oval black beetle with a brassy green sheen, in yellow flowers
 
+Carpophilus hemipterus:
+  look: tiny dark brown sap beetle with short wing cases patched with amber
+
+Cryptarcha ampla:
+  look: broad oval convex dull brown sap beetle with a wide head
+
 Cychramus luteus:
   name:
     en: null
@@ -44,3 +53,21 @@ Cychramus luteus:
 Glischrochilus:
   size: [3, 8]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Glischrochilus fasciatus:
+  look: glossy black sap beetle with large lobed orange shoulder patches and rear bars
+
+Glischrochilus hortensis:
+  look: small stout glossy black sap beetle with four orange-red spots
+
+Glischrochilus quadripunctatus:
+  look: narrow flat glossy black sap beetle with four orange spots
+
+Glischrochilus quadrisignatus:
+  look: oblong glossy black sap beetle with four cream-yellow spots and knobbed antennae
+
+Glischrochilus sanguinolentus:
+  look: glossy black sap beetle with red wing cases bearing black spots and tips
+
+Stelidota geminata:
+  look: tiny oval brown sap beetle with fine ridges and faint pale blotches

@@ -31,9 +31,18 @@ Chrysanthia:
   colours: [green]
   regions: [europe, northern-asia]
 
+Chrysanthia viridissima:
+  look: slender metallic golden-green beetle with finely ribbed soft wing cases
+
+Nacerdes melanura:
+  look: slender soft orange-tan beetle with black wing tips and long antennae
+
 Oedemera:
   size: [5, 18]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Oedemera croceicollis:
+  look: slender dark blue-green beetle with an orange thorax and often swollen hind thighs
 
 Oedemera femorata:
   size: [8, 10]
@@ -41,6 +50,12 @@ Oedemera femorata:
   regions: [europe, northern-asia]
   danger: caution
   look: slim dark beetle with narrowing straw-yellow wing cases, males with swollen black thighs
+
+Oedemera flavipes:
+  look: slender dark bronze-green beetle with yellow front legs and swollen hind thighs
+
+Oedemera lurida:
+  look: small slender dull sage-green beetle with thin legs and narrow wing cases
 
 Oedemera nobilis:
   name:
@@ -55,3 +70,9 @@ Oedemera nobilis:
     es: El macho tiene muslos de culturista, y la hembra, patas finas. Ambos comen polen al sol en margaritas y otras flores abiertas. Sus cubiertas nunca cierran del todo, como un frac.
     de: Das Männchen hat Hinterbeine wie ein Bodybuilder, das Weibchen schlanke. Beide fressen in der Sonne Pollen auf Margeriten und anderen offenen Blüten. Ihre Flügeldecken klaffen wie ein Frack.
   look: slim metallic green beetle with gaping wing cases, males with swollen hind thighs
+  forms:
+    male: slim metallic green beetle with hugely swollen hind thighs and gaping wing cases
+    female: slender metallic green or coppery beetle with thin legs and narrow gaping wing cases
+
+Oedemera podagrariae:
+  look: slender beetle with gaping straw-yellow wing cases and often swollen hind thighs

@@ -20,3 +20,6 @@ Omalisidae:
     es: Los machos se posan en las plantas del borde sombrío de los bosques. Las hembras no vuelan y viven ocultas en la hojarasca, así que casi nadie las ha visto.
     de: Die Männchen sitzen an schattigen Waldrändern auf Pflanzen. Die Weibchen können nicht fliegen und bleiben im Laub verborgen, kaum jemand hat je eines gesehen.
   look: small flat black beetle with pitted red-sided wing cases
+
+Omalisus fontisbellaquei:
+  look: small flat black beetle with red pitted wing cases and a broad black centre stripe

@@ -20,3 +20,9 @@ Orsodacnidae:
     es: Estos escarabajos se reúnen en las flores de primavera para comer polen. Su color varía mucho, incluso en una misma especie. La vida de sus larvas sigue siendo casi un misterio.
     de: Diese Käfer sammeln sich auf Frühlingsblüten und fressen Pollen. Selbst eine Art kommt in vielen Farben vor. Wie ihre Larven leben, ist noch fast ein Rätsel.
   look: small narrow tan or black beetle on spring blossom
+
+Orsodacne atra:
+  look: small elongated pitted beetle with narrow thorax, black or striped with yellow-orange
+
+Orsodacne cerasi:
+  look: small elongated straw-yellow beetle with a narrow orange thorax and black eyes

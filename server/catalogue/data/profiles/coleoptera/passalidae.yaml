@@ -32,3 +32,6 @@ Odontotaenius disjunctus:
     es: Vive en familia en troncos podridos, donde los padres dan madera masticada a las larvas. Sabe hacer más de doce chirridos distintos. Uno suena igual que un beso.
     de: Er lebt als Familie in morschen Stämmen, wo die Eltern ihre Larven mit zerkautem Holz füttern. Er kennt mehr als ein Dutzend Zirplaute. Einer klingt wie ein Kuss.
   look: long glossy black grooved beetle with a narrow waist and small head horn
+
+Ptichopus angulatus:
+  look: long glossy black beetle with grooved wing cases, narrow waist and broad front legs

@@ -20,3 +20,6 @@ Passandridae:
     es: Estos escarabajos planos viven bajo la corteza. Sus larvas se alimentan de crías de insectos de la madera, y cuanto mayor es la comida, mayor sale el adulto.
     de: Diese flachen Käfer leben unter Rinde. Ihre Larven fressen den Nachwuchs von Holzinsekten, und je größer die Mahlzeit, desto größer wird der Käfer.
   look: flat narrow shiny chestnut beetle with bead-like antennae
+
+Catogenus rufus:
+  look: long flat reddish-brown beetle with grooved wing cases and beaded antennae

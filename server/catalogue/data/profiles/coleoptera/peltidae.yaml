@@ -20,3 +20,6 @@ Peltidae:
     es: Estos escarabajos planos y ovalados comen hongos y madera deshecha bajo la corteza suelta. Indican que el bosque es viejo y tiene muchos árboles muertos.
     de: Diese flachen, ovalen Käfer fressen unter loser Rinde Pilze und mürbes Holz. Wo sie leben, ist der Wald alt und reich an toten Bäumen.
   look: broad flat oval brown beetle with a rim and ridged wing cases
+
+Peltis grossa:
+  look: broad flat oval dull brown-black beetle with ribbed wing cases and wide rims

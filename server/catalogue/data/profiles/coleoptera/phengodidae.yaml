@@ -26,3 +26,6 @@ Phengodidae:
     de: Die Larven jagen nachts Tausendfüßer, und die Weibchen sehen ihr Leben lang wie Larven aus. Mit ihren Lichterreihen gleichen sie einem winzigen Zug. Die Männchen fliegen und haben Federfühler.
   look: soft beetle with huge feathery antennae and short wing cases
   larvaLook: long worm-like larva banded cream or orange and black, with glowing spots
+
+Zarhipis integripennis:
+  look: orange beetle with black wing cases and large feathery antennae

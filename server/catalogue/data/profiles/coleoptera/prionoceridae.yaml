@@ -20,3 +20,6 @@ Prionoceridae:
     es: Estos escarabajos finos y blandos viven en países cálidos y visitan las flores por su polen. Es fácil confundirlos con escarabajos soldado.
     de: Diese schlanken, weichen Käfer leben in warmen Ländern und holen sich Pollen von Blüten. Man verwechselt sie leicht mit Weichkäfern.
   look: slender soft metallic or yellow and dark beetle on flowers
+
+Lobonyx aeneus:
+  look: slender soft metallic green beetle with upright black hairs and a narrow head

@@ -51,6 +51,12 @@ Lasioderma serricorne:
     de: Getrockneter Tabak vergiftet die meisten Insekten, doch er gedeiht darin. In Küchen mag er Paprikapulver, Tee und Tierfutter. Er fliegt in der Dämmerung und zieht bei Störung den Kopf ein.
   look: tiny rounded smooth reddish-brown beetle with its head bent under
 
+Ochina ptinoides:
+  look: tiny oval reddish-brown beetle with bands of greyish hair
+
+Ptinomorphus imperialis:
+  look: small hooded dark brown beetle with a white eagle-shaped mark on its back
+
 Ptinus fur:
   name:
     en: White-marked Spider Beetle
@@ -66,6 +72,9 @@ Ptinus fur:
     es: De noche recorre desvanes y despensas como una arañita, comiendo migas y hierbas secas. Su nombre científico significa «ladrón».
     de: Nachts schleicht er wie eine winzige Spinne durch Dachböden und Speisekammern und frisst Krümel und Kräuter. Sein Fachname bedeutet „Dieb“.
   look: tiny long-legged brown beetle with white patches and long antennae
+
+Ptinus sexpunctatus:
+  look: small dark brown spider beetle with white patches and long antennae
 
 Stegobium paniceum:
   name:

@@ -27,6 +27,9 @@ Pyrochroidae:
   look: flattish red or orange and black beetle with toothed or comb-like antennae
   larvaLook: very flat shiny yellow-brown larva with two tail prongs under bark
 
+Dendroides canadensis:
+  look: slender beetle with black wing cases, orange thorax and legs, and branched antennae
+
 Pyrochroa coccinea:
   colours: [red, black]
   regions: [europe]

@@ -20,3 +20,6 @@ Rhipiceridae:
     es: Los machos abren sus antenas como abanicos para captar el olor de una hembra. Búscalos en troncos y tallos. Las pocas larvas conocidas comían cigarras jóvenes bajo tierra.
     de: Die Männchen spreizen ihre Fühler wie Fächer, um den Duft eines Weibchens aufzufangen. Such sie an Stämmen und Halmen. Die wenigen bekannten Larven fraßen im Boden an jungen Zikaden.
   look: oblong dark beetle, the male with large fan-shaped antennae
+
+Sandalus niger:
+  look: stout black or brown beetle with a conical thorax and reddish fan-like antennae

@@ -20,3 +20,6 @@ Ripiphoridae:
     es: Las diminutas larvas de estos escarabajos se suben a una avispa para llegar a su nido. Allí se comen una de sus crías. Los adultos viven poco tiempo.
     de: Die winzigen Larven dieser Käfer reisen per Anhalter auf einer Wespe in deren Nest. Dort fressen sie eine Wespenlarve. Die Käfer leben nur kurz.
   look: humped wedge-shaped black and orange beetle with pointed, gaping wing cases
+
+Metoecus paradoxus:
+  look: humped black beetle with pointed gaping orange or black wing cases and fanned antennae

@@ -27,6 +27,9 @@ Amphimallon:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
+Amphimallon majale:
+  look: oval light tan chafer with a downy thorax and shallowly grooved wing cases
+
 Amphimallon solstitiale:
   name:
     fr: Hanneton de la Saint-Jean
@@ -41,14 +44,29 @@ Amphimallon solstitiale:
     de: Um die Sommersonnenwende schwärmen sie abends um Bäume und Dächer. Sie lenken so schlecht, dass sie dich anrempeln können, tun dir aber nichts. Ihre Engerlinge fressen zwei bis drei Jahre lang Graswurzeln.
   look: hairy pale amber-brown chafer with faintly ribbed wing cases
 
+Anisoplia austriaca:
+  look: chafer with greenish-black thorax and red-brown wing cases with a dark square patch
+
 Anomala:
   size: [9, 25]
   regions: [western-north-america, eastern-north-america, europe, northern-asia, southern-asia]
+
+Anomala albopilosa:
+  look: smooth oval glossy green chafer with a coppery white-haired underside
+
+Anomala dubia:
+  look: rounded chafer with metallic green thorax and tan or green wing cases
+
+Anoplognathus porosus:
+  look: glossy biscuit-brown scarab beetle with rows of dark speckled pits
 
 Anoxia:
   size: [20, 30]
   colours: [brown]
   regions: [europe]
+
+Aphodius fimetarius:
+  look: small oblong dung beetle with grooved red wing cases and glossy black thorax
 
 Callistethus marginatus:
   size: [11, 16]
@@ -91,15 +109,27 @@ Chalcosoma:
   look: huge glossy black beetle, males with three long curved horns
   larvaLook: huge cream C-shaped grub with a dark head and strong jaws
 
+Chondropyga dorsalis:
+  look: large glossy yellow-brown flower chafer with a black centre to its thorax and seam
+
 Chrysina:
   size: [22, 40]
   colours: [green]
   regions: [western-north-america, central-america]
 
+Circellium bacchus:
+  look: very large round domed smooth black dung beetle with a shovel-shaped head
+
 Copris:
   size: [13, 45]
   colours: [black]
   regions: [eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+
+Copris lunaris:
+  look: stout glossy black dung beetle with an upright head horn and grooved wing cases
+
+Cotalpa lanigera:
+  look: plump lemon-yellow scarab beetle with a golden thorax and white woolly underside
 
 Cotinis mutabilis:
   name:
@@ -133,10 +163,28 @@ Cyclocephala:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, australia]
 
+Cyclocephala lunulata:
+  look: tan chafer with dark wavy marks on its wing cases and thorax
+
+Cyclocephala lurida:
+  look: smooth yellowish-tan chafer with a dark mask across its head
+
+Cyclocephala melanocephala:
+  look: small chafer with black head, reddish thorax and pale straw wing cases
+
+Deltochilum gibbosum:
+  look: broad matt black dung beetle with humped wing cases and long curved hind legs
+
+Dichelonyx albicollis:
+  look: narrow long-legged chafer with green-glossed wing cases and a pale-haired thorax
+
 Dichotomius:
   size: [20, 30]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Dichotomius carolinus:
+  look: large bulky black dung beetle with soil-filled grooves and a steep thorax
 
 Digitonthophagus gazella:
   size: [8, 13]
@@ -149,6 +197,12 @@ Dynastes:
   size: [40, 150]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Dynastes grantii:
+  look: huge grey-white rhinoceros beetle with dark spots and long black pincer horns
+
+Dynastes hyllus:
+  look: huge olive-yellow rhinoceros beetle with dark blotches and black pincer horns
+
 Dynastes tityus:
   size: [40, 60]
   colours: [green, yellow, black]
@@ -160,6 +214,16 @@ Dynastes tityus:
     es: Los machos luchan agarrándose con los cuernos. Beben savia, y sus larvas viven en árboles huecos. Su caparazón se oscurece con la humedad y se aclara al secarse.
     de: Beim Ringkampf packen sich die Männchen mit den Hörnern. Sie trinken Baumsaft, ihre Engerlinge leben in hohlen Bäumen. Der Panzer wird in feuchter Luft dunkel und beim Trocknen wieder hell.
   look: huge olive-tan beetle with black spots, males with two pincer-like horns
+  forms:
+    male: huge black-spotted olive-tan beetle with two long black horns meeting like pincers
+    female: huge oval hornless beetle with olive-tan wing cases blotched with dark brown
+    dark form: huge glossy mahogany beetle with dark blotches barely showing on its wing cases
+
+Dyscinetus morator:
+  look: smooth oval hornless black scarab beetle with a faint green sheen
+
+Euetheola humilis:
+  look: small stout dull black scarab beetle with rows of fine pits
 
 Euphoria:
   size: [8, 18]
@@ -173,6 +237,9 @@ Euphoria basalis:
   regions: [central-america]
   danger: harmless
   look: black chafer with yellow wing cases crossed by black markings, in flowers
+
+Euphoria fulgida:
+  look: glossy emerald flower chafer with a yellow-edged thorax and small white flecks
 
 Euphoria inda:
   size: [12, 16]
@@ -192,6 +259,9 @@ Euphoria kernii:
     es: En una flor de nopal o de amapola espinosa puedes ver un montón, cubiertos de polen. Los hay negros, amarillos y con dibujos. Sus larvas se han hallado en nidos de ratas de campo.
     de: In einer Kaktus- oder Stachelmohnblüte siehst du manchmal einen ganzen Haufen, voller Pollen. Es gibt schwarze, gelbe und gemusterte. Ihre Larven fand man in den Nestern von Buschratten.
   look: small chafer patterned yellow and black or all black, in cactus flowers
+  forms:
+    patterned form: small stout chafer beetle with yellow and black blotched back, in a flower
+    black form: small stout all-black chafer beetle with ridged wing cases, dusted in pollen
 
 Euphoria sepulcralis:
   size: [10, 14]
@@ -204,6 +274,9 @@ Euphoria sepulcralis:
     es: Este escarabajo de bronce oscuro se hunde en las flores por su polen y también sorbe savia y fruta madura. Sus marcas blancas parecen salpicaduras. Despega al instante, zumbando como una abeja.
     de: Dieser dunkel bronzene Käfer wühlt in Blüten nach Pollen und nascht auch Baumsaft und Obst. Seine weißen Zeichen sehen aus wie Farbspritzer. Er startet blitzschnell und summt dabei wie eine Biene.
   look: dark bronze chafer with small wavy white flecks, on flowers
+
+Eupoecila australasiae:
+  look: glossy dark brown flower chafer with lime-green or yellow violin-like markings
 
 Exomala orientalis:
   name:
@@ -218,22 +291,48 @@ Exomala orientalis:
     es: Unos son de color paja, otros manchados y otros negros. Los adultos mordisquean alguna flor, y las larvas comen raíces de césped. Los machos abren sus antenas en abanico para olfatear a las hembras.
     de: Manche sind strohgelb, manche gescheckt und manche ganz schwarz. Die Käfer knabbern ein wenig an Blüten, die Engerlinge fressen Graswurzeln. Die Männchen spreizen ihre Fächerfühler, um Weibchen im Rasen zu riechen.
   look: small oval straw-coloured chafer with variable black blotches
+  forms:
+    typical: small oval straw-coloured chafer beetle with black blotches and grooved wing cases
+    dark form: small oval nearly black chafer beetle with grooved wing cases and spiny legs
+    pale form: small oval plain straw-tan chafer beetle with finely grooved wing cases
+
+Gametis jucunda:
+  look: small matt green flower chafer with scattered white spots
+
+Glycyphana stolata:
+  look: small flat-backed brown or green flower chafer with cream flecks
 
 Gnorimus:
   size: [15, 22]
   regions: [europe]
 
+Gnorimus nobilis:
+  look: metallic green chafer with wrinkled white-flecked wing cases and long legs
+
+Gnorimus variabilis:
+  look: black chafer with broad wrinkled wing cases and a few small cream dots
+
 Gymnetis:
   size: [17, 25]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Heteronychus arator:
+  look: small stout glossy black hornless scarab beetle with a reddish-brown underside
 
 Hoplia:
   size: [7, 12]
   regions: [europe]
 
+Hoplia argentea:
+  look: small chafer coated in pale yellow-green scales, with long hooked hind legs
+
+Hoplia philanthus:
+  look: small black chafer with reddish-brown wing cases and long single-clawed hind legs
+
 Hylamorpha elegans:
   name:
     en: null
+  look: bright leaf-green chafer with a white-haired underside and bronzy legs
 
 Macrodactylus:
   phrase:
@@ -262,6 +361,9 @@ Maladera:
   colours: [brown]
   regions: [eastern-north-america, europe, northern-asia]
 
+Maladera formosae:
+  look: small plump cinnamon-brown chafer with a velvety iridescent sheen
+
 Megasoma:
   phrase:
     en: an elephant beetle
@@ -279,10 +381,22 @@ Megasoma:
     de: Er beißt nicht, doch seine starken Krallen können kratzen, wenn er sich an dir festhält.
   look: gigantic heavy beetle, black or with golden fuzz, males with long horns
 
+Megasoma actaeon:
+  look: massive matt black rhinoceros beetle with a forked head horn and two thick thorax horns
+
+Megasoma elephas:
+  look: massive golden velvety rhinoceros beetle with a long upcurved forked black horn
+
+Melinopterus prodromus:
+  look: small dung beetle with black thorax and straw wing cases with smoky patches
+
 Melolontha:
   size: [20, 30]
   colours: [brown]
   regions: [europe, northern-asia]
+
+Melolontha hippocastani:
+  look: large chestnut chafer with black-edged wing cases, white side triangles and a short knobbed tail
 
 Melolontha melolontha:
   name:
@@ -299,9 +413,24 @@ Melolontha melolontha:
     de: 'An Maiabenden brummt er um Baumkronen und frisst dort Blätter. Drei bis vier Jahre hat er als Engerling im Boden gelebt. Zähl die Blättchen seiner Fühler: Männchen haben sieben, Weibchen sechs.'
   look: large chafer with ribbed brown wing cases, white side triangles and fan antennae
 
+Mimela junii:
+  look: oval chafer with a metallic green thorax and ribbed green-glossed tan wing cases
+
 Onthophagus:
   size: [5, 11]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
+
+Onthophagus coenobita:
+  look: small round dung beetle with coppery-green thorax and faintly mottled tan wing cases
+
+Onthophagus hecate:
+  look: small matt black bristly dung beetle with a forked shelf jutting over its head
+
+Onthophagus nuchicornis:
+  look: small dung beetle with black thorax and tan wing cases mottled black
+
+Onthophagus taurus:
+  look: small round black dung beetle with two long curved bull-like horns
 
 Oryctes:
   size: [22, 55]
@@ -321,6 +450,9 @@ Oryctes nasicornis:
     es: El macho aparta a sus rivales con su cuerno curvo. Vuela en las noches cálidas y de adulto apenas come. Sus larvas, grandes como un dedo, viven años en montones de compost o virutas.
     de: Mit dem krummen Horn schiebt das Männchen Rivalen beiseite. Er fliegt an warmen Abenden und frisst als Käfer kaum noch. Seine fingergroßen Engerlinge leben jahrelang in warmem Kompost oder Holzhäckseln.
   look: large glossy chestnut beetle, males with a backward-curved head horn
+  forms:
+    male: large glossy chestnut beetle with a long backward-curved horn and a raised thorax ridge
+    female: large glossy chestnut hornless beetle with a rounded thorax and ginger hair beneath
 
 Oryctes rhinoceros:
   name:
@@ -328,15 +460,23 @@ Oryctes rhinoceros:
   size: [30, 55]
   colours: [black, brown]
   regions: [southern-asia, australia, new-zealand-pacific]
+  look: large blackish rhinoceros beetle with one backward-curved horn and a scooped thorax
 
 Osmoderma:
   size: [18, 38]
   colours: [brown, black]
   regions: [eastern-north-america, europe]
 
+Osmoderma barnabita:
+  look: large broad leathery blackish-brown chafer with a furrow down its thorax
+
+Osmoderma eremicola:
+  look: large broad flat-backed chafer in smooth glossy dark mahogany
+
 Osmoderma eremita:
   name:
     fr: Pique-prune
+  look: large heavy dark bronze-brown chafer with a small head and grooved thorax
 
 Osmoderma scabra:
   name:
@@ -346,6 +486,9 @@ Osmoderma scabra:
   regions: [eastern-north-america]
   danger: harmless
   look: broad flat-backed dark bronze beetle with roughly wrinkled wing cases
+
+Oxysternon conspicillatum:
+  look: chunky glossy metallic green dung beetle with black markings and a curved horn
 
 Oxythyrea:
   size: [8, 13]
@@ -369,6 +512,9 @@ Oxythyrea funesta:
 Paracotalpa:
   size: [12, 22]
   regions: [western-north-america]
+
+Paracotalpa ursina:
+  look: plump very hairy scarab beetle with brick-red wing cases and dark metallic thorax
 
 Pelidnota:
   size: [18, 28]
@@ -398,6 +544,15 @@ Phanaeus:
   size: [11, 25]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Phanaeus amithaon:
+  look: chunky metallic green or blue dung beetle with a long black horn
+
+Phanaeus igneus:
+  look: chunky dung beetle with fiery copper thorax, ridged green wing cases and black horn
+
+Phanaeus triangularis:
+  look: chunky dung beetle with a flat coppery triangular shield and dark or green wing cases
+
 Phanaeus vindex:
   size: [11, 22]
   colours: [green, red, yellow]
@@ -409,11 +564,20 @@ Phanaeus vindex:
     es: Uno de los escarabajos más deslumbrantes de América vive en el estiércol. Macho y hembra cavan juntos un túnel debajo. Cada huevo recibe su propia bola de comida, cubierta de tierra.
     de: Einer der prächtigsten Käfer Amerikas verbringt sein Leben im Mist. Männchen und Weibchen graben gemeinsam einen Gang darunter. Jedes Ei bekommt eine eigene Futterkugel mit Erdmantel.
   look: metallic green dung beetle with a coppery-red shield, males with a black horn
+  forms:
+    male: metallic green dung beetle with a flat coppery-red shield and a long curved black horn
+    female: stout hornless dung beetle with ridged metallic green wing cases and a rounded coppery thorax
 
 Phileurus:
   size: [18, 38]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Phileurus truncatus:
+  look: large flattened glossy black scarab beetle with two curved head horns and furrowed thorax
+
+Phileurus valgus:
+  look: flattened glossy black scarab beetle with grooved wing cases and tiny head knobs
 
 Phyllopertha horticola:
   name:
@@ -429,6 +593,9 @@ Phyllopertha horticola:
     es: En las mañanas soleadas de junio vuelan en masa a ras de los prados. Mordisquean hojas y flores, y sus larvas comen raíces de hierba. Cuervos y tejones levantan el césped para buscarlas.
     de: An sonnigen Junivormittagen schwärmen sie dicht über Rasen und Wiesen. Sie knabbern Blätter und Blüten, ihre Engerlinge fressen Graswurzeln. Krähen und Dachse graben danach den Rasen um.
   look: small hairy chafer with a metallic green thorax and chestnut wing cases
+
+Phyllophaga cribrosa:
+  look: plump glossy black flightless chafer with pitted thorax and furrowed wing cases
 
 Polyphylla:
   size: [18, 38]
@@ -446,6 +613,12 @@ Polyphylla decemlineata:
     es: Si lo molestan, sisea expulsando aire bajo las alas, pero es puro teatro. Los machos abren enormes antenas de abanico para oler a las hembras. Come agujas de pino y vuela a las luces.
     de: Wird er gestört, faucht er mit Luft unter den Flügeln, doch das ist nur Bluff. Die Männchen öffnen riesige Fächerfühler, um Weibchen zu riechen. Er frisst Kiefernnadeln und fliegt ans Licht.
   look: large brown chafer with white stripes, males with big curved fan antennae
+
+Polyphylla fullo:
+  look: very large dark brown chafer marbled with white, with huge fan antennae
+
+Polyphylla variolosa:
+  look: large reddish-brown chafer with irregular white blotches and big fan antennae
 
 Popillia japonica:
   name:
@@ -466,6 +639,12 @@ Protaetia:
   size: [13, 30]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Protaetia affinis:
+  look: glossy golden-green flower chafer with few white flecks and white knee spots
+
+Protaetia aurichalcea:
+  look: glossy dark bronze flower chafer with bold white patches
+
 Protaetia cuprea:
   name:
     fr: Cétoine cuivrée
@@ -476,10 +655,22 @@ Protaetia cuprea:
   danger: harmless
   look: broad metallic olive-green or coppery chafer with a violet underside
 
+Protaetia fusca:
+  look: matt brown flower chafer with fine cream marbling and tiny tail spines
+
+Pseudotorynorrhina japonica:
+  look: flat-backed glossy bronze or olive flower chafer with a square snout
+
+Rhizotrogus aestivus:
+  look: yellowish-tan chafer with a darker seam and a furry chest
+
 Scarabaeus:
   size: [15, 28]
   colours: [black]
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
+
+Sisyphus schaefferi:
+  look: small matt black dung beetle with a tapered body and very long curved hind legs
 
 Strategus:
   size: [25, 60]
@@ -494,10 +685,16 @@ Strategus aloeus:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: large glossy dark chestnut beetle, males with three horns on the thorax
+  forms:
+    male: large glossy dark chestnut beetle with three horns rising from its thorax
+    female: large glossy dark chestnut hornless beetle with a shallow hollow in its thorax
 
 Trichiotinus:
   size: [8, 13]
   regions: [western-north-america, eastern-north-america]
+
+Trichiotinus affinis:
+  look: small furry bee-like chafer with dark wing cases marked brown with white slashes
 
 Trichiotinus assimilis:
   size: [8, 12]
@@ -505,6 +702,12 @@ Trichiotinus assimilis:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: furry bee-like scarab with brown and black wing cases and slanting white lines
+
+Trichiotinus lunulatus:
+  look: small metallic green or blue-green chafer with long legs and white rear patches
+
+Trichiotinus piger:
+  look: furry bee-like chafer with reddish-brown wing cases, white bars and white-sided rear
 
 Trichiotinus texanus:
   size: [9, 12]
@@ -545,6 +748,9 @@ Tropinota:
   colours: [black]
   regions: [europe, north-africa-middle-east]
 
+Tropinota squalida:
+  look: black flower chafer with shaggy tawny hair and small pale spots
+
 Trypoxylus dichotomus:
   name:
     fr: Scarabée rhinocéros japonais
@@ -559,6 +765,9 @@ Trypoxylus dichotomus:
 Valgus:
   size: [4, 10]
   regions: [eastern-north-america, europe, north-africa-middle-east]
+
+Valgus canaliculatus:
+  look: tiny flat squarish reddish-brown scarab beetle with short wing cases
 
 Valgus hemipterus:
   colours: [black, white]
@@ -580,3 +789,6 @@ Xylotrupes:
   size: [30, 70]
   colours: [black]
   regions: [southern-asia, australia]
+
+Xylotrupes socrates:
+  look: large glossy dark brown rhinoceros beetle with two forked horns forming a pincer

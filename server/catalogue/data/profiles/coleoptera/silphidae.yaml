@@ -27,10 +27,22 @@ Silphidae:
   look: flat black beetle with clubbed antennae, sometimes with orange bands
   larvaLook: flat black tapering armoured larva resembling a woodlouse
 
+Ablattaria laevigata:
+  look: smooth oval black carrion beetle without ribs, with a narrow head
+
+Dendroxena quadrimaculata:
+  look: flat straw-yellow beetle with four black spots and a black thorax centre
+
+Diamesus osculans:
+  look: large flat black carrion beetle with orange patches and a protruding abdomen
+
 Necrodes:
   size: [15, 25]
   colours: [black]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Necrodes littoralis:
+  look: large flat black carrion beetle with ribbed wing cases and orange antenna tips
 
 Necrodes surinamensis:
   size: [15, 25]
@@ -62,6 +74,30 @@ Nicrophorus:
   size: [11, 28]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
+Nicrophorus carolina:
+  look: black burying beetle with orange patches and a smooth domed thorax narrowing behind
+
+Nicrophorus defodiens:
+  look: black burying beetle with jagged orange markings and all-black antenna clubs
+
+Nicrophorus humator:
+  look: large all-black burying beetle with orange antenna clubs
+
+Nicrophorus interruptus:
+  look: black burying beetle with broken orange bands and golden fringes on its abdomen
+
+Nicrophorus investigator:
+  look: black burying beetle with two broad orange bands, bare thorax and orange antenna tips
+
+Nicrophorus marginatus:
+  look: black burying beetle with wide orange bands joined at the sides and orange clubs
+
+Nicrophorus nepalensis:
+  look: black burying beetle with black-dotted orange bands and a red forehead spot
+
+Nicrophorus nigrita:
+  look: glossy black unbanded burying beetle with red-orange antenna tips
+
 Nicrophorus orbicollis:
   size: [15, 23]
   colours: [black, orange]
@@ -69,12 +105,21 @@ Nicrophorus orbicollis:
   danger: mild
   look: black burying beetle with orange wing patches, orange antenna clubs and round thorax
 
+Nicrophorus pustulatus:
+  look: glossy black burying beetle with small orange spots at sides and rear
+
+Nicrophorus sayi:
+  look: black burying beetle with orange shoulder bands, rear spots and curved hind shins
+
 Nicrophorus tomentosus:
   size: [12, 19]
   colours: [black, orange, yellow]
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: black and orange banded burying beetle with golden fur on its thorax
+
+Nicrophorus vespillo:
+  look: black and orange banded burying beetle with a golden-fringed collar and bent hind legs
 
 Nicrophorus vespilloides:
   name:
@@ -89,6 +134,12 @@ Oiceoptoma:
   size: [8, 16]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Oiceoptoma inaequale:
+  look: flat oval matt black carrion beetle with ridged wing cases
+
+Oiceoptoma noveboracense:
+  look: flat dark brown carrion beetle with a pinkish-orange border around its thorax
+
 Oiceoptoma thoracicum:
   name:
     fr: Silphe à corselet rouge
@@ -97,6 +148,9 @@ Oiceoptoma thoracicum:
   regions: [europe, northern-asia]
   danger: mild
   look: flat matt black beetle with a silky orange-red thorax
+
+Oxelytrum discicolle:
+  look: flat black ribbed carrion beetle with an orange thorax with a black centre
 
 Phosphuga atrata:
   name:
@@ -111,13 +165,22 @@ Phosphuga atrata:
     es: Su cabeza larga y estrecha es perfecta para entrar en la concha de un caracol. Muerde, y sus jugos disuelven la baba. Búscalo bajo la corteza y el musgo en bosques húmedos.
     de: Sein langer, schmaler Kopf passt genau in ein Schneckenhaus. Ein Biss, und seine Säfte lösen den Schleim auf. Such ihn in feuchten Wäldern unter Rinde und Moos.
   look: flat oval ridged black or brown beetle with a long narrow head
+  forms:
+    black form: flat oval glossy black beetle with ridged wing cases and a long narrow head
+    brown form: flat oval reddish-brown beetle with ridged wing cases and a long narrow head
 
 Silpha:
   size: [12, 23]
   colours: [black]
   regions: [europe, northern-asia]
 
+Silpha tristis:
+  look: flat oval dull black carrion beetle with fine ribs and dense pits
+
 Thanatophilus:
   size: [8, 14]
   colours: [black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Thanatophilus lapponicus:
+  look: flat black carrion beetle with grey-haired thorax and rows of bumps

@@ -29,10 +29,22 @@ Staphylinidae:
 Creophilus:
   size: [12, 23]
 
+Creophilus maxillosus:
+  look: large black rove beetle with bands of grey fur and big jaws
+
+Deleaster dichrous:
+  look: small orange-brown rove beetle with black head and dark abdomen
+
+Drusilla canaliculata:
+  look: small slender ant-like reddish-brown rove beetle with dark head and dark abdominal band
+
 Ocypus:
   size: [12, 32]
   colours: [black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
+Ocypus nitens:
+  look: long narrow black rove beetle with shiny head and very short wing cases
 
 Ocypus olens:
   name:
@@ -55,9 +67,18 @@ Ocypus olens:
     de: Bei Gefahr öffnet er die Kiefer und krümmt den Hinterleib hoch wie ein Skorpion. Einen Stachel hat er nicht, er stinkt nur. Nachts jagt er im Garten Schnecken und Asseln.
   look: long matt black beetle with short wing cases, big jaws and a raised tail
 
+Ocypus ophthalmicus:
+  look: large black rove beetle with a metallic blue sheen on its front half
+
 Ontholestes:
   size: [10, 20]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Ontholestes cingulatus:
+  look: mottled brown furry rove beetle with big eyes and a shining golden tail
+
+Oxyporus rufus:
+  look: glossy orange rove beetle with big black head, long jaws and black tail
 
 Paederus:
   phrase:
@@ -86,6 +107,9 @@ Philonthus:
   size: [8, 15]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Philonthus cognatus:
+  look: slender black rove beetle with a polished thorax and bronze-green wing cases
+
 Platydracus:
   size: [12, 30]
   regions: [western-north-america, eastern-north-america, europe]
@@ -93,12 +117,22 @@ Platydracus:
 Scaphidium quadrimaculatum:
   name:
     en: null
+  look: small boat-shaped glossy black beetle with four red spots and a pointed tail
 
 Staphylinus:
   size: [14, 25]
   colours: [black, brown]
   regions: [europe, northern-asia]
 
+Staphylinus erythropterus:
+  look: black rove beetle with red wing cases and legs and golden abdominal spots
+
 Tachyporus:
   size: [3, 4]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Tasgius ater:
+  look: long black rove beetle with a glossy head and thorax and sickle jaws
+
+Thinopinus pictus:
+  look: pale sandy rove beetle with black ring markings and long curved jaws

@@ -20,3 +20,6 @@ Synchroidae:
     es: Estos escarabajos estrechos crecen bajo la corteza de árboles muertos y salen de noche. Parecen escarabajos de resorte, pero no saben hacer «clic».
     de: Diese schmalen Käfer wachsen unter der Rinde toter Bäume heran und kommen nachts hervor. Sie sehen aus wie Schnellkäfer, können aber nicht klicken.
   look: narrow tapering brown beetle with fine grey hair, like a click beetle
+
+Synchroa punctata:
+  look: slender tapering dark brown beetle with fine grey down and thin antennae

@@ -26,12 +26,18 @@ Tenebrionidae:
     de: Schwarzkäfer fressen meist tote Pflanzen, morsches Holz und Pilze, einige besuchen Blüten. Viele kommen erst im Dunkeln hervor. Die Wüstenarten leben fast ohne zu trinken.
   look: hard, usually black or brown beetle with bead-like antennae, walking slowly
 
+Accanthopus velikensis:
+  look: broad rounded black darkling beetle with long legs and toothed front thighs
+
 Bolitotherus cornutus:
   size: [10, 12]
   colours: [brown, black]
   regions: [eastern-north-america]
   danger: mild
   look: knobbly dull brown bark-like beetle, males with two hairy-tipped horns
+
+Cteniopus sulphureus:
+  look: sulphur-yellow oval beetle with black eyes and long darkening antennae
 
 Diaperis:
   size: [5, 8]
@@ -55,6 +61,33 @@ Eleodes:
     de: Macht er Kopfstand, spritzt er gleich eine stinkende Flüssigkeit, die in den Augen brennt. Halte das Gesicht fern; wirst du getroffen, spül mit Wasser und sag es einem Erwachsenen.
   look: black flightless beetle walking with its head down and tail raised
 
+Eleodes acuta:
+  look: large long black darkling beetle with a flattened sharp-edged back and reddish seam
+
+Eleodes acuticauda:
+  look: large smooth black darkling beetle with a rounded thorax and pointed tail
+
+Eleodes armata:
+  look: large smooth black darkling beetle with long legs and a spine on each thigh
+
+Eleodes caudifera:
+  look: dull black darkling beetle with roughened wing cases drawn into a short tail
+
+Eleodes fusiformis:
+  look: smooth black spindle-shaped darkling beetle tapering at both ends
+
+Eleodes goryi:
+  look: large black darkling beetle with rows of coarse dents on its wing cases
+
+Eleodes grandicollis:
+  look: large plump glossy black darkling beetle with a broad rounded thorax
+
+Eleodes hispilabris:
+  look: long black darkling beetle with deeply furrowed wing cases, often reddish along the middle
+
+Eleodes longicollis:
+  look: long narrow smooth black darkling beetle with an elongated thorax
+
 Eleodes obscura:
   size: [25, 35]
   colours: [black]
@@ -71,6 +104,15 @@ Eleodes osculans:
   danger: mild
   look: stout black darkling beetle covered with reddish-brown hair
 
+Eleodes suturalis:
+  look: flat-backed black darkling beetle with upturned thorax edges and a dark red stripe
+
+Eleodes tricostata:
+  look: dull black oval darkling beetle with rough raised ribs on its wing cases
+
+Iphthiminus serratus:
+  look: long matt black darkling beetle with a rough thorax with jagged edges
+
 Lagria hirta:
   name:
     en: null
@@ -82,6 +124,12 @@ Lagria hirta:
   danger: harmless
   look: soft hairy beetle with tawny wing cases and a narrow black head and thorax
 
+Neomida bicornis:
+  look: tiny glossy metallic green beetle with often red thorax and two small horns
+
+Omophlus lepturoides:
+  look: elongated beetle with orange-brown wing cases and black head, thorax and legs
+
 Opatrum:
   size: [7, 10]
   colours: [black, grey]
@@ -90,6 +138,9 @@ Opatrum:
 Platydema:
   size: [4, 7]
   regions: [eastern-north-america]
+
+Stenomax aeneus:
+  look: long-legged dark bronze darkling beetle with grooved wing cases ending in small points
 
 Tenebrio molitor:
   name:
@@ -113,3 +164,9 @@ Uloma:
   size: [7, 12]
   colours: [brown]
   regions: [europe]
+
+Uloma culinaris:
+  look: oblong glossy chestnut darkling beetle with grooved wing cases and short antennae
+
+Upis ceramboides:
+  look: long black darkling beetle with coarsely wrinkled wing cases and a narrow thorax

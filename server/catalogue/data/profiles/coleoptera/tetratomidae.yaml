@@ -20,3 +20,6 @@ Tetratomidae:
     es: Estos escarabajos oscuros pasan el día bajo la corteza suelta. De noche salen a comer los hongos con forma de repisa de los árboles muertos.
     de: Diese dunklen Käfer verstecken sich tagsüber unter loser Rinde. Nachts weiden sie an den Baumschwämmen toter Bäume.
   look: oval black beetle on bracket fungus or under bark
+
+Penthe pimelia:
+  look: broad oval velvety black beetle with rows of pits and thick antennae

@@ -20,3 +20,6 @@ Trogidae:
     es: Estos escarabajos comen pelo, plumas y piel seca, a menudo en nidos de búhos y otras aves. Quietos y cubiertos de polvo, parecen terroncitos.
     de: Erdkäfer fressen trockene Haare, Federn und Haut, oft in den Nestern von Eulen und anderen Vögeln. Dreckverkrustet und reglos sehen sie aus wie Erdkrümel.
   look: small domed rough grey-brown beetle crusted with dirt
+
+Trox scaber:
+  look: small domed dirt-crusted grey-brown beetle with rows of tiny bristle tufts

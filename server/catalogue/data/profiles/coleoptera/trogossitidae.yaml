@@ -25,3 +25,6 @@ Trogossitidae:
     es: Estos relucientes cazadores persiguen escarabajos de la madera por la corteza. Los encuentran siguiendo el olor que sus presas usan para llamarse.
     de: Diese schillernden Jäger verfolgen Borkenkäfer auf und unter der Rinde. Sie folgen dabei dem Duft, mit dem ihre Beutetiere einander anlocken.
   look: elongate metallic green or blue beetle with a big head and narrow waist
+
+Temnoscheila chlorodia:
+  look: long metallic green or blue beetle with a large head and narrow waist

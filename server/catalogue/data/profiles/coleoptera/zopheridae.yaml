@@ -21,10 +21,19 @@ Zopheridae:
     de: Diese Käfer leben an Totholz, wo die meisten Pilze fressen. Die großen Arten stellen sich tot und tragen einen der härtesten Panzer aller Insekten.
   look: hard, flattened, knobbly or ridged beetle on dead wood
 
+Bitoma crenata:
+  look: tiny flat narrow ridged black beetle with four large red patches
+
 Phellopsis:
   size: [11, 16]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+
+Phellopsis obcordata:
+  look: elongated rough brown beetle covered in bark-like knobs and ridges
+
+Phellopsis porcata:
+  look: flattened dull dark brown beetle with knobbly ridges like a chip of bark
 
 Phloeodes:
   size: [12, 25]
@@ -41,6 +50,9 @@ Phloeodes diabolicus:
     es: Este escarabajo puede sobrevivir a que le pase un auto por encima. Las dos mitades de su coraza encajan como piezas de rompecabezas. No vuela y vive tranquilo, comiendo hongos bajo la corteza de los robles.
     de: Dieser Käfer kann es überleben, von einem Auto überrollt zu werden. Die Hälften seines Panzers greifen ineinander wie Puzzleteile. Er kann nicht fliegen und lebt still von Pilzen unter Eichenrinde.
   look: flat rough dull grey-black beetle that looks like a chip of bark
+
+Phloeodes plicatus:
+  look: thick-armoured dull grey-black beetle with a lumpy folded rear
 
 Zopherus:
   size: [15, 45]

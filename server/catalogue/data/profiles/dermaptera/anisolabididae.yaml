@@ -30,9 +30,18 @@ Anisolabis:
   size: [18, 35]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
 
+Anisolabis littorea:
+  look: large wingless blackish-brown earwig with pale legs and stout uneven pincers
+
+Anisolabis maritima:
+  look: wingless glossy black earwig with plain yellow legs and thick curved pincers
+
 Euborellia annulipes:
   size: [10, 18]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
   look: wingless dark earwig with dark-ringed pale legs and white segments near antenna tips
+
+Euborellia moesta:
+  look: glossy black earwig with dark legs, tiny wing flaps and short stout pincers

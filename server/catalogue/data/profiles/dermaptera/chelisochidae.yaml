@@ -25,3 +25,6 @@ Chelisochidae:
     es: Estas vivaces tijeretas tropicales corren por palmeras y bananos y se esconden en la base de las hojas. Comen fruta madura y muchos insectos que dañan los cultivos.
     de: Diese flinken Tropenohrwürmer laufen über Palmen und Bananenstauden und verstecken sich in den Blattachseln. Sie fressen reifes Obst und viele Schädlinge.
   look: glossy jet-black earwig with a white band near each antenna tip
+
+Chelisoches morio:
+  look: glossy jet-black earwig with a white band near its antenna tips

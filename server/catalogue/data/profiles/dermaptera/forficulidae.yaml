@@ -26,6 +26,9 @@ Forficulidae:
     de: Nachts klettern sie auf Pflanzen und fressen Blattläuse, Pollen und Blüten. Die Zangen der Männchen sind stärker gebogen als die der Weibchen. Viele tragen große Flügel, gefaltet wie Origami.
   look: shiny reddish-brown earwig with pale legs and curved tail pincers
 
+Anechura bipunctata:
+  look: dark earwig with two yellow wing spots, reddish head and twisted pincers
+
 Apterygida:
   size: [6, 12]
   regions: [europe]
@@ -34,6 +37,10 @@ Apterygida media:
   name:
     en: Short-winged Earwig
     de: Gebüsch-Ohrwurm
+  look: small reddish-brown earwig with short yellowish wing cases and slender widely spaced pincers
+
+Chelidurella acanthopygia:
+  look: wingless reddish-brown earwig with a widening abdomen and thin bowed pincers
 
 Forficula auricularia:
   name:
@@ -49,3 +56,9 @@ Forficula auricularia:
     es: De día se mete en flores y grietas, y de noche come pulgones, pétalos y fruta. La madre pasa el invierno lamiendo sus huevos y luego alimenta a las crías. El macho tiene pinzas curvas, y la hembra, casi rectas.
     de: Tagsüber zwängt er sich in Blüten und Ritzen, nachts frisst er Blattläuse, Blütenblätter und Obst. Die Mutter leckt im Winter ihre Eier sauber und füttert dann die Jungen. Männchen haben gebogene Zangen, Weibchen fast gerade.
   look: shiny chestnut earwig with a reddish head, yellowish legs and curved pincers
+
+Forficula dentata:
+  look: chestnut earwig with reddish head, pale legs and curved pincers toothed at the base
+
+Timomenus komarowi:
+  look: slender black earwig with reddish-brown wing cases and very long toothed pincers

@@ -34,3 +34,4 @@ Labidura riparia:
   size: [14, 30]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  look: large pale sandy earwig with dark stripes and long nearly straight pincers

@@ -20,3 +20,6 @@ Spongiphoridae:
     es: Estas tijeretas diminutas viven en el compost y el estiércol tibios y comen restos. A diferencia de sus primas grandes, vuelan a menudo y acuden a las luces.
     de: Diese winzigen Ohrwürmer leben in warmen Kompost- und Misthaufen und fressen Reste. Anders als ihre großen Verwandten fliegen sie gern und kommen ans Licht.
   look: tiny dull brown earwig with a dark head and short pincers
+
+Labia minor:
+  look: tiny downy yellowish-brown earwig with a dark head and short pincers

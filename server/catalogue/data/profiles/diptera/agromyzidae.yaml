@@ -22,10 +22,58 @@ Agromyzidae:
   look: tiny black or yellow and black fly on a leaf
   larvaLook: pale winding trail or blotch mined inside a green leaf
 
+Amauromyza flavifrons:
+  look: tiny shiny black fly with a yellow forehead and clear wings
+
+Calycomyza flavinotum:
+  look: tiny black fly with a yellow forehead and yellow shoulder patches
+
+Calycomyza malvae:
+  look: tiny glossy black fly with pale yellow forehead and thorax sides
+
+Calycomyza promissa:
+  look: tiny shiny black fly with whitish-yellow forehead and shoulders
+
+Calycomyza solidaginis:
+  look: tiny black clear-winged fly with a yellow face and yellow shoulders
+
+Cerodontha dorsalis:
+  look: tiny slender yellow fly with a dark-striped back and black antennae
+
 Liriomyza:
   size: [1, 2.5]
   colours: [yellow, black]
 
+Liriomyza asclepiadis:
+  look: tiny black and yellow fly with a yellow head and yellow back spot
+
+Liriomyza brassicae:
+  look: tiny fly with shiny black back, yellow head, sides and back spot
+
+Liriomyza eupatorii:
+  look: tiny black-backed fly with yellow face, flanks and spot between the wings
+
+Liriomyza fricki:
+  look: tiny yellow and black fly with reddish eyes and a yellow back spot
+
+Nemorimyza posticata:
+  look: tiny stout shiny black fly, often with a whitish tip to its abdomen
+
+Ophiomyia maura:
+  look: tiny stocky all-black fly with clear wings
+
+Phytoliriomyza melampyga:
+  look: tiny yellow fly with dark stripes on its thorax
+
 Phytomyza:
   size: [1.5, 3]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Phytomyza ilicicola:
+  look: tiny grey-black bristly fly with clear rounded wings
+
+Phytomyza ilicis:
+  look: tiny dull blackish fly with clear wings and pale balancers
+
+Phytomyza ranunculi:
+  look: tiny grey and yellow fly with a yellow head and black antennae

@@ -24,3 +24,12 @@ Anisopodidae:
 Sylvicola:
   size: [4, 8]
   regions: [western-north-america, eastern-north-america, europe]
+
+Sylvicola alternatus:
+  look: small gnat with a striped thorax and wings boldly blotched with brown
+
+Sylvicola fenestralis:
+  look: small brown gnat with three thorax stripes and spotted wings smudged at the tip
+
+Sylvicola punctatus:
+  look: small gnat with a striped grey thorax and spotted wings with clear tips

@@ -20,3 +20,6 @@ Anthomyiidae:
     es: Parecen moscas domésticas pequeñas y delgadas, y descansan en las hojas o beben en las flores. Las larvas comen dentro de plantas, excrementos o restos podridos. Algunas crecen en nidos de aves.
     de: Sie sehen aus wie schlanke kleine Stubenfliegen und sitzen auf Blättern oder trinken an Blüten. Die Larven fressen in Pflanzen, Kot oder Fauligem. Manche wachsen in Vogelnestern auf.
   look: small bristly pale grey fly with velvet-black spots or bands and red eyes
+
+Anthomyia procellaris:
+  look: small pale grey fly with bold velvety black spots and red eyes

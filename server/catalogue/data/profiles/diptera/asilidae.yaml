@@ -26,17 +26,35 @@ Asilidae:
     de: Raubfliegen lauern an einem sonnigen Platz und packen andere Insekten mitten im Flug. Mit ihrem harten Rüssel saugen sie die Beute aus. Ein borstiger Bart schützt ihr Gesicht vor Tritten.
   look: bristly fly with bearded face, stout beak, spiny legs and long tapering abdomen, often holding prey
 
+Archilestris magnificus:
+  look: very large dark robber fly with orange-red wings and antennae
+
 Asilus:
   size: [18, 28]
   regions: [eastern-north-america, europe, north-africa-middle-east]
+
+Asilus crabroniformis:
+  look: large brown robber fly with amber wings and a black and bright yellow abdomen
+
+Asilus sericeus:
+  look: large silky golden-brown robber fly with brownish wings and reddish legs
 
 Atomosia:
   size: [5, 9]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Atomosia puella:
+  look: tiny shiny black robber fly with thin white abdominal bands and wide-set eyes
+
 Dioctria:
   size: [8, 17]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Dioctria atricapilla:
+  look: slim shiny black robber fly with all-black legs and greenish eyes
+
+Dioctria cothurnata:
+  look: slender glossy black robber fly with a pale face and mostly dark legs
 
 Dioctria hyalipennis:
   size: [9, 14]
@@ -50,9 +68,27 @@ Dioctria hyalipennis:
     de: Diese schlanke Raubfliege wartet an Hecken auf sonnigen Blättern. Sie stürzt sich auf kleine Wespen und Fliegen und frisst sie auf ihrem Ansitz.
   look: slim glossy black robber fly with orange-yellow front legs and clear wings, on a leaf
 
+Dioctria linearis:
+  look: slim robber fly with striped thorax, orange legs and yellow-banded abdomen
+
+Dioctria oelandica:
+  look: glossy black robber fly with blackish wings and orange legs
+
+Dioctria rufipes:
+  look: slim black robber fly with orange front legs and black hind legs
+
 Diogmites:
   size: [17, 30]
   regions: [western-north-america, eastern-north-america]
+
+Diogmites neoternatus:
+  look: long-legged orange-brown robber fly with green eyes and dark thorax stripes
+
+Dysmachus trigonus:
+  look: grey-brown robber fly with black legs and a bristly mane along its thorax
+
+Eccritosia zamon:
+  look: large robber fly with black thorax, pale beard and bright orange abdomen
 
 Efferia:
   size: [13, 26]
@@ -69,14 +105,47 @@ Efferia aestuans:
     es: Caza moscas y polillas desde cercas, troncos o el suelo. La cola del macho tiene una banda plateada, y la de la hembra acaba en una hoja para meter huevos en grietas.
     de: Von Zäunen, Stämmen und vom Boden aus jagt sie Fliegen und Falter. Das Männchen trägt hinten ein Silberband, das Weibchen eine Klinge, mit der es Eier in Ritzen schiebt.
   look: grey robber fly; male with silver band and bulbous black tail, female with sword-like ovipositor
+  forms:
+    male: bristly grey robber fly with a silver band before its bulbous black tail
+    female: bristly grey-brown robber fly with a tapering abdomen ending in a black sword-like point
+
+Efferia albibarbis:
+  look: sandy-grey robber fly with a white beard and white band near its tail
+
+Eudioctria sackeni:
+  look: small slender dark robber fly with golden face and orange-tinted wing bases
+
+Eutolmus rufibarbis:
+  look: large yellowish-grey robber fly with black legs and a tawny beard
 
 Holcocephala:
   size: [5, 9]
   regions: [eastern-north-america]
 
+Holcocephala calva:
+  look: tiny grey-brown robber fly with wide goggle eyes and a narrow-based abdomen
+
 Laphria:
   size: [11, 35]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Laphria divisor:
+  look: bumblebee-like robber fly with a furry yellow thorax and yellow-banded black abdomen
+
+Laphria flava:
+  look: stout black robber fly with shaggy golden-yellow fur and thick hairy legs
+
+Laphria flavicollis:
+  look: bumblebee-like robber fly with yellow beard and thorax and an all-black abdomen
+
+Laphria gibbosa:
+  look: large stout black robber fly with a whitish-yellow furry rear half
+
+Laphria grossa:
+  look: very large bumblebee-like robber fly with dense yellow fur and thick black legs
+
+Laphria janus:
+  look: furry robber fly with a yellow-haired thorax and orange-haired abdomen
 
 Laphria macquarti:
   size: [18, 25]
@@ -84,6 +153,9 @@ Laphria macquarti:
   regions: [eastern-north-america]
   danger: caution
   look: bumblebee-like robber fly with yellow thorax and abdomen base, black tail and yellow-tufted legs
+
+Laphria posticata:
+  look: bumblebee-like black robber fly with yellow fur on thorax and rear abdomen
 
 Laphria thoracica:
   size: [15, 20]
@@ -96,9 +168,21 @@ Leptogaster:
   size: [8, 15]
   regions: [europe, northern-asia]
 
+Leptogaster cylindrica:
+  look: very thin robber fly with a long stick-like abdomen, short wings and green eyes
+
 Machimus:
   size: [13, 25]
   regions: [eastern-north-america, europe]
+
+Machimus notatus:
+  look: slender grey robber fly with black thighs and orange-based shins
+
+Machimus rusticus:
+  look: large yellowish-grey robber fly with dark legs and a tapering abdomen
+
+Machimus sadyates:
+  look: bristly grey-brown robber fly with dark thorax stripes and a tapering abdomen
 
 Mallophora:
   size: [14, 35]
@@ -123,6 +207,12 @@ Mallophora leschenaulti:
   danger: caution
   look: huge furry black robber fly with dark wings and a pale band across the body
 
+Mallophora orcina:
+  look: stout furry bumblebee-like robber fly, black and yellow with smoky wings
+
+Microstylum galactodes:
+  look: large pale grey robber fly with milky wings and green eyes
+
 Microstylum morosum:
   size: [35, 50]
   colours: [black, brown, green]
@@ -134,9 +224,24 @@ Neoitamus:
   size: [12, 18]
   regions: [eastern-north-america, europe, northern-asia]
 
+Neoitamus cyanurus:
+  look: slender dark grey robber fly with orange shins and a steel-blue tail
+
+Neoitamus flavofemoratus:
+  look: slender dark robber fly with golden beard and yellow-orange on its legs
+
+Philonicus albiceps:
+  look: long pale sandy-grey robber fly with a white face and grey legs
+
+Prolepsis tristis:
+  look: stout wasp-like robber fly, black or reddish-brown, with dark smoky wings
+
 Promachus:
   size: [20, 38]
   regions: [western-north-america, eastern-north-america, central-america, northern-asia]
+
+Promachus bastardii:
+  look: large brown robber fly with pale-banded abdomen and a silvery-white tail tuft
 
 Promachus hinei:
   size: [25, 35]
@@ -162,9 +267,21 @@ Promachus rufipes:
     de: Man nennt sie Bienenpanther, denn sie lauert auf Wiesen Bienen und Wespen auf. Ihre langen Borstenbeine halten die Beute so, dass der Stachel sie nicht erreicht.
   look: very large robber fly with tiger-banded abdomen, black thighs and orange shins
 
+Stenopogon inquinatus:
+  look: large humped reddish-brown and black robber fly with a long narrow abdomen
+
+Stichopogon trifasciatus:
+  look: small silvery-grey robber fly with broad black bands on its abdomen
+
+Taracticus octopunctatus:
+  look: small slim robber fly with long antennae and white spots along its black abdomen
+
 Tolmerus:
   size: [10, 16]
   regions: [europe]
+
+Tolmerus cingulatus:
+  look: small grey-brown robber fly with legs ringed in orange and black
 
 Triorla interrupta:
   size: [20, 28]

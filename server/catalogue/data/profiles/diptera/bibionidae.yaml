@@ -25,6 +25,12 @@ Bibio:
   size: [5, 14]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
 
+Bibio imitator:
+  look: smoky-winged fly, orange with a small dark head or all black with big eyes
+
+Bibio longipes:
+  look: slender hairy black fly with long clubbed hind legs, females with reddish legs
+
 Bibio marci:
   name:
     fr: Mouche de Saint-Marc
@@ -33,10 +39,20 @@ Bibio marci:
   size: [10, 14]
   colours: [black]
   regions: [europe, north-africa-middle-east]
+  look: hairy glossy black fly with large round eyes and long dangling legs
+
+Bibio pomonae:
+  look: hairy black fly with bright red thighs
 
 Dilophus:
   size: [4, 8]
   regions: [western-north-america, eastern-north-america, europe, new-zealand-pacific]
+
+Dilophus febrilis:
+  look: small shiny black fly with spiny front legs and clear or blackish wings
+
+Penthetria heteroptera:
+  look: slender matt black fly with sooty wings and long legs
 
 Plecia nearctica:
   name:

@@ -30,6 +30,9 @@ Anthrax:
   size: [6, 14]
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
 
+Anthrax anthrax:
+  look: black bee fly with mostly black wings, clear tips and white abdominal flecks
+
 Bombylella atra:
   name:
     fr: null
@@ -37,6 +40,9 @@ Bombylella atra:
 Bombylius:
   size: [6, 16]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Bombylius discolor:
+  look: furry tawny bee fly with a black rear, spotted wings and long proboscis
 
 Bombylius major:
   name:
@@ -52,9 +58,15 @@ Bombylius major:
     de: Im Frühling schwebt diese Fellkugel vor Schlüsselblumen und trinkt wie durch einen Strohhalm. Das Weibchen paniert seine Eier mit Staub und schleudert sie zu den Nestern von Sandbienen.
   look: round furry brown fly with long straight proboscis and dark front edges to the wings
 
+Bombylius pygmaeus:
+  look: small furry bee fly with dark-based spotted wings and a long proboscis
+
 Exoprosopa:
   size: [9, 18]
   regions: [western-north-america, eastern-north-america]
+
+Exoprosopa decora:
+  look: brown bee fly with broad dark wing bands and a white-marked abdomen
 
 Hemipenthes:
   size: [6, 14]
@@ -64,6 +76,12 @@ Hemipenthes maura:
   name:
     fr: null
 
+Hemipenthes morio:
+  look: black bee fly with wings sharply divided into black base and clear tip
+
+Hemipenthes sinuosa:
+  look: dark bee fly with black wings ending in a wavy-edged clear border
+
 Hemipenthes velutina:
   name:
     fr: null
@@ -71,6 +89,9 @@ Hemipenthes velutina:
 Lepidophora:
   size: [10, 16]
   regions: [eastern-north-america, central-america]
+
+Lepidophora lutea:
+  look: hunchbacked bee fly with yellow-scaled abdomen, thick antennae and a fringed tail
 
 Ligyra:
   size: [13, 22]
@@ -87,9 +108,18 @@ Poecilanthrax lucifer:
   danger: harmless
   look: bee fly with orange and black banded abdomen and smoky brown wings held swept back
 
+Poecilanthrax tegminipennis:
+  look: large tawny bee fly with evenly smoky brown outspread wings
+
+Sparnopolius confusus:
+  look: small golden furry bee fly with clear wings and a straight proboscis
+
 Villa:
   size: [9, 17]
   regions: [western-north-america, eastern-north-america, central-america, europe]
+
+Villa lateralis:
+  look: blunt clear-winged bee fly with yellowish side fur and a pale-banded black abdomen
 
 Xenox tigrinus:
   size: [12, 19]

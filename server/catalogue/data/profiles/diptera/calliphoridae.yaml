@@ -30,6 +30,15 @@ Calliphora:
   size: [7, 15]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Calliphora hilli:
+  look: stout blowfly with grey thorax, golden-olive abdomen and orange-brown legs
+
+Calliphora quadrimaculata:
+  look: large blowfly with black thorax, violet-blue abdomen and orange spots on its sides
+
+Calliphora stygia:
+  look: stout blowfly with grey thorax, mottled golden-haired abdomen and tawny legs
+
 Calliphora vicina:
   name:
     fr: Mouche bleue
@@ -46,6 +55,9 @@ Calliphora vicina:
     de: Das ist der dicke Brummer am Fenster, selbst bei kühlem Wetter. Er legt seine Eier auf Aas. An den Maden können Ermittler ablesen, wie lange etwas schon tot ist.
   look: stout bristly fly with grey thorax, chequered metallic blue abdomen and orange cheeks
 
+Calliphora vomitoria:
+  look: large bristly blowfly with a metallic blue abdomen and ginger beard
+
 Chrysomya:
   size: [6, 13]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
@@ -53,6 +65,7 @@ Chrysomya:
 Chrysomya albiceps:
   name:
     en: null
+  look: metallic green blowfly with thin black abdominal bands and a white face
 
 Chrysomya megacephala:
   size: [8, 11]
@@ -61,17 +74,39 @@ Chrysomya megacephala:
   danger: mild
   look: stout metallic blue-green fly with very large bright red eyes and orange cheeks
 
+Chrysomya rufifacies:
+  look: stout shiny blue-green blowfly with dark-edged abdominal segments and silvery cheeks
+
+Cochliomyia macellaria:
+  look: metallic blue-green blowfly with three black thorax stripes and an orange face
+
+Compsomyiops callipes:
+  look: dark metallic blue blowfly with a striped thorax and yellow-orange cheeks
+
 Cynomya:
   size: [9, 15]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Cynomya cadaverina:
+  look: large blowfly with a dark striped thorax and polished blue abdomen
+
 Cynomya mortuorum:
   name:
     en: null
+  look: large bristly metallic blue-green blowfly with a bright yellow face
 
 Lucilia:
   size: [6, 11]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Lucilia coeruleiviridis:
+  look: brilliant metallic green to blue-green blowfly with red-brown eyes
+
+Lucilia cuprina:
+  look: slim coppery-green metallic blowfly with red eyes and silvery cheeks
+
+Lucilia illustris:
+  look: shiny blue-green blowfly with black legs, red eyes and a silver face
 
 Lucilia sericata:
   name:
@@ -88,6 +123,12 @@ Lucilia sericata:
     de: Diese glänzende Fliege besucht Blüten, Mülltonnen und Aas. Ihre Maden fressen totes Gewebe so gründlich, dass Ärzte mit keimfrei gezüchteten Wunden säubern.
   look: brilliant metallic green or coppery fly with red eyes, silvery cheeks and black bristles
 
+Phormia regina:
+  look: dark metallic olive-green blowfly with a small orange spot behind the head
+
+Protophormia terraenovae:
+  look: glossy very dark blue blowfly with black face and legs
+
 Stomorhina:
   size: [5, 9]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
@@ -96,3 +137,4 @@ Stomorhina lunata:
   name:
     fr: null
   size: [5, 9]
+  look: fly with striped eyes, jutting snout, grey-striped thorax and orange abdominal patches

@@ -37,6 +37,9 @@ Asphondylia auripila:
     de: Diese Wüstenmücke lässt an Kreosotbüschen blättrige Bommeln wachsen. Darin hat jede Larve eine Kammer, ausgekleidet mit einem Pilz, den sie frisst.
   look: round leafy green or brown pompom gall on a creosote bush stem
 
+Asphondylia solidaginis:
+  look: tiny grey-brown midge with long legs, smoky wings and straight antennae
+
 Asteromyia:
   size: [1, 3]
   regions: [western-north-america, eastern-north-america]
@@ -67,13 +70,22 @@ Iteomyia:
   size: [2, 3]
   regions: [europe]
 
+Lasioptera rubi:
+  look: tiny humped dark midge with silvery bands and a white wing-edge spot
+
 Macrodiplosis:
   size: [2, 4]
   regions: [western-north-america, eastern-north-america]
 
+Mikiola fagi:
+  look: tiny delicate midge with a dark thorax, reddish abdomen and greyish wings
+
 Neolasioptera:
   size: [1, 3]
   regions: [eastern-north-america]
+
+Obolodiplosis robiniae:
+  look: tiny orange-red midge with long thin legs and smoky wings
 
 Polystepha:
   size: [1, 3]

@@ -20,3 +20,6 @@ Chaoboridae:
     es: Forman nubes junto a los lagos y parecen mosquitos comunes, pero no pican. Sus larvas flotan en el agua, transparentes como el cristal. Atrapan pulgas de agua con las antenas.
     de: Sie schwärmen an Seen und ähneln Stechmücken, stechen aber nicht. Ihre Larven schweben glasklar im Wasser. Mit den Fühlern fangen sie Wasserflöhe.
   look: pale mosquito-like midge with speckled wings and legs, feathery antennae and no long proboscis
+
+Chaoborus punctipennis:
+  look: small pale midge with spotted wings, finely dotted legs and feathery antennae

@@ -20,3 +20,6 @@ Chloropidae:
     es: Los prados están llenos de estas moscas diminutas, que beben néctar entre la hierba. Muchas larvas viven dentro de los tallos. Otras cazan pulgones bajo tierra, en las raíces.
     de: Auf Wiesen wimmelt es von diesen winzigen Fliegen, die zwischen den Gräsern Nektar trinken. Viele Larven leben in Grashalmen. Andere jagen unter der Erde Läuse an Wurzeln.
   look: tiny shiny yellow fly with broad black stripes on the thorax
+
+Thaumatomyia glabra:
+  look: tiny glossy yellow fly with broad black stripes on its thorax

@@ -20,3 +20,6 @@ Coelopidae:
     es: Viven en los montones de algas que el mar deja en la playa, donde comen sus larvas. Las algas podridas guardan calor, así que hay moscas hasta en invierno. Las aves de la orilla se dan un festín con ellas.
     de: Sie leben in angespülten Tanghaufen am Strand, wo ihre Larven fressen. Der faulende Tang bleibt warm, darum gibt es sie sogar im Winter. Für Küstenvögel sind sie ein Festmahl.
   look: flattened dark fly with small eyes and very bristly legs, on seaweed
+
+Coelopa frigida:
+  look: flattened dark brown fly with a small head and stout bristly legs

@@ -30,9 +30,30 @@ Conops:
   size: [9, 15]
   regions: [europe]
 
+Conops flavipes:
+  look: wasp-like black fly with narrow yellow bands, yellow shoulders and black-and-yellow legs
+
+Conops quadrifasciatus:
+  look: wasp-like fly with yellow-banded black abdomen, big head and orange-yellow legs
+
 Physocephala:
   size: [9, 18]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Physocephala burgessi:
+  look: reddish-brown wasp-like fly with a thin waist and dark front wing edges
+
+Physocephala furcillata:
+  look: black wasp-like fly with a thin waist, yellow face and narrow pale bands
+
+Physocephala marginata:
+  look: dark thread-waisted fly with thin yellow bands and brown front halves to its wings
+
+Physocephala rufipes:
+  look: wasp-like fly with long reddish waist, clubbed dark abdomen and red legs
+
+Physocephala sagittaria:
+  look: blackish or reddish wasp-like fly with stalked abdomen, yellow face and dark-fronted wings
 
 Physocephala tibialis:
   size: [11, 16]
@@ -45,3 +66,9 @@ Physocephala tibialis:
     es: Mientras bebe néctar parece una avispa alfarera. La hembra pone un huevo dentro de un abejorro, y más tarde la larva hace que este se entierre.
     de: Beim Nektartrinken sieht sie genau wie eine Töpferwespe aus. Das Weibchen legt ein Ei in eine Hummel, und später bringt die Larve diese dazu, sich einzugraben.
   look: black wasp-like fly with thin waist, pale face, dark wing fronts and narrow pale rings
+
+Sicus ferrugineus:
+  look: rusty-brown fly with a broad yellow face and abdomen curled underneath
+
+Stylogaster neglecta:
+  look: slender yellowish fly with long banded legs, long proboscis and thin tail

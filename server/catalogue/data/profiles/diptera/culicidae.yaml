@@ -100,6 +100,9 @@ Aedes camptorhynchus:
     es: Sus picaduras dan comezón, y los mosquitos de este grupo pueden transmitir virus graves. Cúbrete la piel y ve al médico si después tienes fiebre.
     de: Ihre Stiche jucken, und Mücken dieser Gruppe können gefährliche Viren übertragen. Bedecke deine Haut und geh zum Arzt, wenn nach einem Stich Fieber kommt.
 
+Aedes geniculatus:
+  look: blackish mosquito with white knee spots, cream-striped thorax and white abdominal side patches
+
 Aedes japonicus:
   phrase:
     en: an Aedes mosquito
@@ -113,6 +116,7 @@ Aedes japonicus:
     fr: Ses piqûres démangent, et les moustiques de ce groupe peuvent transmettre des virus graves. Couvre ta peau et vois un médecin en cas de fièvre après une piqûre.
     es: Sus picaduras dan comezón, y los mosquitos de este grupo pueden transmitir virus graves. Cúbrete la piel y ve al médico si después tienes fiebre.
     de: Ihre Stiche jucken, und Mücken dieser Gruppe können gefährliche Viren übertragen. Bedecke deine Haut und geh zum Arzt, wenn nach einem Stich Fieber kommt.
+  look: dark mosquito with golden thorax stripes and white-banded legs
 
 Aedes notoscriptus:
   phrase:
@@ -127,6 +131,7 @@ Aedes notoscriptus:
     fr: Ses piqûres démangent, et les moustiques de ce groupe peuvent transmettre des virus graves. Couvre ta peau et vois un médecin en cas de fièvre après une piqûre.
     es: Sus picaduras dan comezón, y los mosquitos de este grupo pueden transmitir virus graves. Cúbrete la piel y ve al médico si después tienes fiebre.
     de: Ihre Stiche jucken, und Mücken dieser Gruppe können gefährliche Viren übertragen. Bedecke deine Haut und geh zum Arzt, wenn nach einem Stich Fieber kommt.
+  look: dark mosquito with a silvery lyre pattern, banded legs and white-ringed proboscis
 
 Aedes triseriatus:
   phrase:
@@ -141,6 +146,7 @@ Aedes triseriatus:
     fr: Ses piqûres démangent, et les moustiques de ce groupe peuvent transmettre des virus graves. Couvre ta peau et vois un médecin en cas de fièvre après une piqûre.
     es: Sus picaduras dan comezón, y los mosquitos de este grupo pueden transmitir virus graves. Cúbrete la piel y ve al médico si después tienes fiebre.
     de: Ihre Stiche jucken, und Mücken dieser Gruppe können gefährliche Viren übertragen. Bedecke deine Haut und geh zum Arzt, wenn nach einem Stich Fieber kommt.
+  look: dark mosquito with silvery-white thorax sides and plain dark legs
 
 Aedes vexans:
   name:
@@ -192,12 +198,21 @@ Anopheles:
 
 Anopheles gambiae:
   regions: [sub-saharan-africa]
+  look: pale brown mosquito with cream and black spotted wings, resting tail up
 
 Anopheles punctipennis:
   regions: [western-north-america, eastern-north-america, central-america]
+  look: brown long-legged mosquito with cream patches on dark wings, resting tail up
 
 Anopheles stephensi:
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
+  look: slender grey-brown mosquito with spotted wings, speckled legs and tilted stance
+
+Armigeres subalbatus:
+  look: large dark mosquito with white belly bands, pale-rimmed thorax and a drooping proboscis
+
+Coquillettidia perturbans:
+  look: salt-and-pepper speckled mosquito with banded legs and a pale-ringed proboscis
 
 Culex:
   phrase:
@@ -217,6 +232,7 @@ Culex:
 
 Culex erraticus:
   regions: [eastern-north-america, central-america, south-america]
+  look: small dark brown mosquito with plain dark legs and thin pale abdominal bands
 
 Culex pipiens:
   name:
@@ -231,6 +247,7 @@ Culex pipiens:
     fr: C'est le moustique qui siffle la nuit dans les chambres, même s'il préfère souvent les oiseaux. Il pond sur l'eau calme de minuscules radeaux d'œufs.
     es: Es el mosquito que zumba de noche en los dormitorios, aunque suele preferir a las aves. Pone sus huevos en agua quieta, en diminutas balsas flotantes.
     de: Diese Mücke sirrt nachts im Schlafzimmer, obwohl sie oft Vögel bevorzugt. Ihre Eier legt sie als winzige Schiffchen auf stilles Wasser.
+  look: plain light brown mosquito with a pale-banded blunt abdomen and unbanded legs
 
 Culex quinquefasciatus:
   size: [4, 6]
@@ -241,10 +258,26 @@ Culex quinquefasciatus:
 
 Culex tarsalis:
   regions: [western-north-america, eastern-north-america, central-america]
+  look: brown mosquito with a white-ringed proboscis and white-banded legs
 
 Culiseta:
   size: [5, 9]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa]
+
+Culiseta annulata:
+  look: large grey-brown mosquito with white-ringed legs and dark-spotted wings
+
+Culiseta incidens:
+  look: large dark mosquito with spotted wings, white abdominal bands and faintly ringed legs
+
+Culiseta inornata:
+  look: large dusty tan mosquito with unspotted wings and speckled unbanded legs
+
+Culiseta longiareolata:
+  look: large brown mosquito with white thorax lines and white-spotted legs
+
+Mansonia titillans:
+  look: dark brown mosquito with broad speckled wing scales, banded legs and blunt abdomen
 
 Psorophora:
   size: [4, 12]
@@ -256,6 +289,18 @@ Psorophora ciliata:
   regions: [eastern-north-america, central-america, south-america]
   danger: caution
   look: very large yellowish-brown mosquito with shaggy banded legs and a golden thorax stripe
+
+Psorophora columbiae:
+  look: dark mosquito peppered with white, with banded legs and a pale-banded proboscis
+
+Psorophora cyanescens:
+  look: mosquito with golden-dusted thorax, yellowish thighs and iridescent purple legs
+
+Psorophora ferox:
+  look: iridescent purple mosquito with gold-flecked thorax and white hind feet
+
+Psorophora howardii:
+  look: very large blue-black mosquito with white-sided thorax and long yellowish legs
 
 Toxorhynchites:
   phrase:
@@ -277,3 +322,15 @@ Toxorhynchites:
     fr: Ces moustiques géants et scintillants ne boivent que du nectar. Leurs larves vivent dans l'eau des arbres creux et mangent celles des moustiques piqueurs.
     es: Estos mosquitos gigantes y relucientes solo beben néctar. Sus larvas viven en huecos de árboles con agua y se comen las de los mosquitos que pican.
     de: Diese glitzernden Riesenmücken trinken nur Nektar. Ihre Larven leben in wassergefüllten Baumhöhlen und fressen die Larven stechender Mücken.
+
+Toxorhynchites rutilus:
+  look: giant metallic blue and gold mosquito with down-curved proboscis and white feet
+
+Toxorhynchites speciosus:
+  look: giant metallic blue-green mosquito with bent proboscis, white-banded legs and golden tail tufts
+
+Toxorhynchites splendens:
+  look: giant iridescent green and purple mosquito with bent proboscis and orange-black tail tufts
+
+Uranotaenia sapphirina:
+  look: tiny brown mosquito with lines of shining sapphire blue scales on its thorax

@@ -24,3 +24,21 @@ Dolichopodidae:
 Condylostylus:
   size: [4, 7]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+
+Condylostylus longicornis:
+  look: small metallic blue-green long-legged fly with clear wings, dark legs and long antennal bristles
+
+Condylostylus occidentalis:
+  look: slender metallic green and bronze long-legged fly with red eyes and tapering abdomen
+
+Condylostylus patibulatus:
+  look: metallic blue-green long-legged fly with black legs and joined dark wing bands
+
+Liancalus virens:
+  look: very long-legged metallic green fly with bronze-striped thorax and dark-banded abdomen
+
+Poecilobothrus nobilitatus:
+  look: shiny lime green long-legged fly with smoky wings tipped bright white
+
+Sciapus platypterus:
+  look: slender grey-green fly with very long pale yellow legs and broad clear wings

@@ -21,9 +21,21 @@ Drosophilidae:
     de: Der Duft von überreifem Obst lockt die meisten dieser kleinen Fliegen an. Sie und ihre Larven fressen die Hefen, die darauf wachsen. Die Männchen singen für die Weibchen, indem sie mit einem Flügel zittern.
   look: tiny tan or grey fly with bright red eyes, often on ripe fruit
 
+Cacoxenus indagator:
+  look: tiny grey fruit fly with brick red eyes and pale-ringed dark abdomen
+
+Chymomyza amoena:
+  look: tiny amber fly with red eyes, black abdomen and two dark wing bands
+
 Drosophila:
   size: [2, 4]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Drosophila busckii:
+  look: tiny yellow fruit fly with dark-striped thorax, spotted abdomen and red eyes
+
+Drosophila immigrans:
+  look: tan fruit fly with red eyes, broken abdominal bands and faintly clouded wing veins
 
 Drosophila melanogaster:
   name:
@@ -40,6 +52,10 @@ Drosophila melanogaster:
     fr: C'est le moucheron de la corbeille de fruits, qui passe de l'œuf à l'adulte en dix jours. Il a beaucoup appris aux scientifiques sur les gènes. Ce fut même le premier animal envoyé dans l'espace.
     es: Es la mosquita del frutero, que pasa de huevo a adulto en diez días. Los científicos han aprendido mucho de genes gracias a ella. Fue incluso el primer animal enviado al espacio.
     de: Das ist die winzige Fliege an der Obstschale, die in zehn Tagen vom Ei zum fertigen Tier wird. Forscher haben an ihr viel über Gene gelernt. Sie war sogar das erste Tier im Weltall.
+  look: tiny yellow-brown fruit fly with bright red eyes and black-ringed abdomen
+
+Drosophila repleta:
+  look: tiny grey-brown fruit fly with darkly speckled thorax and deep red eyes
 
 Drosophila suzukii:
   name:
@@ -54,3 +70,10 @@ Drosophila suzukii:
     fr: Contrairement à ses cousines, elle n'attend pas que les fruits pourrissent. La femelle scie la peau des cerises et des baies pour y pondre. Les mâles ont une tache sombre sur chaque aile.
     es: A diferencia de sus primas, no espera a que la fruta se pudra. La hembra sierra cerezas y bayas frescas para poner sus huevos. Los machos tienen una mancha en cada ala.
     de: Anders als ihre Verwandten wartet sie nicht, bis Obst fault. Das Weibchen sägt frische Kirschen und Beeren an und legt Eier hinein. Die Männchen haben auf jedem Flügel einen dunklen Fleck.
+  look: tiny amber fruit fly with red eyes and a black spot near each wingtip
+
+Scaptomyza pallida:
+  look: tiny slender greyish-tan fly with red eyes and a brown stripe along its thorax
+
+Zaprionus indianus:
+  look: tiny orange fruit fly with black-edged white stripes along head and thorax

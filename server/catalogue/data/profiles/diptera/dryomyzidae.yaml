@@ -20,3 +20,6 @@ Dryomyzidae:
     es: Habitan en bosques húmedos y sombríos. Se reúnen en hongos podridos, excrementos y animales muertos, donde comen las larvas. Cada macho defiende su rincón apestoso de todos los rivales.
     de: Feuchte, schattige Wälder sind ihr Zuhause. Sie sammeln sich auf faulen Pilzen, Kot und Aas, wo die Larven fressen. Ein Männchen verteidigt seinen stinkenden Platz gegen alle Rivalen.
   look: orange-brown fly with red eyes and long wings marked with small dark spots
+
+Dryomyza anilis:
+  look: orange-brown fly with red eyes and long wings with small dark spots

@@ -24,3 +24,12 @@ Empididae:
 Empis:
   size: [7, 12]
   regions: [europe]
+
+Empis livida:
+  look: slender brownish dance fly with striped thorax, orange legs and long downward proboscis
+
+Empis tessellata:
+  look: bristly grey dance fly with amber-brown wings, chequered abdomen and dagger-like proboscis
+
+Rhamphomyia longicauda:
+  look: black dance fly with orange-red eyes, broad dark wings and feathery fringed legs

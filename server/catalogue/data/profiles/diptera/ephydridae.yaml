@@ -20,3 +20,9 @@ Ephydridae:
     es: Casi todos viven en orillas o en hierba húmeda, donde muchos comen algas. Algunos prosperan en lagos mucho más salados que el mar. Una especie hasta camina bajo el agua dentro de una burbuja.
     de: Die meisten leben an Ufern oder in feuchtem Gras, wo viele Algen abweiden. Manche gedeihen in Seen, die viel salziger sind als das Meer. Eine Art läuft sogar in einer Luftblase unter Wasser.
   look: small dark fly with a bulging face, on mud, grass or a lake shore
+
+Discomyza incurva:
+  look: tiny glossy black fly with round flat abdomen and dark-edged down-curved wings
+
+Hydrellia tritici:
+  look: tiny shiny dark fly with a pale face and clear iridescent wings

@@ -29,3 +29,4 @@ Glossinidae:
 Glossina morsitans:
   name:
     en: Savannah Tsetse Fly
+  look: grey-brown biting fly with forward-pointing proboscis, banded abdomen and wings closed like scissors

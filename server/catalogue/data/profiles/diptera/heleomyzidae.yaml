@@ -20,3 +20,6 @@ Heleomyzidae:
     es: A estas moscas les gustan los bosques frescos y sombríos, y salen incluso en invierno. Muchas ponen sus huevos en hongos. Algunos buscadores de trufas las observan para saber dónde cavar.
     de: Diese Fliegen mögen kühle, schattige Wälder und sind selbst im Winter unterwegs. Viele legen ihre Eier in Pilze. Manche Trüffelsucher beobachten sie, um zu wissen, wo sie graben müssen.
   look: tawny fly with dark-clouded, pale-tipped wings that have a spiny front edge
+
+Suillia variegata:
+  look: rusty brown fly with pale sides and dark-clouded wings with whitish tip spots

@@ -26,6 +26,12 @@ Hippoboscidae:
     de: Flach und zäh krabbeln sie durch Fell oder Federn und saugen Blut von Hirschen, Pferden oder Vögeln. Mit Hakenkrallen halten sie sich fest. Manche werfen ihre Flügel ab, sobald sie einen Wirt gefunden haben.
   look: flat leathery brown fly with sprawling hooked legs, sometimes without wings
 
+Crataerina pallida:
+  look: flat brown louse fly with short narrow pointed wings and thick clawed legs
+
+Hippobosca equina:
+  look: flat glossy red-brown louse fly with yellow markings, splayed legs and long wings
+
 Lipoptena cervi:
   name:
     en: Deer Ked
@@ -33,3 +39,7 @@ Lipoptena cervi:
     de: Hirschlausfliege
   size: [4, 7]
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  look: flat shiny brown tick-like fly with stout clawed legs and clear or shed wings
+
+Pseudolynchia canariensis:
+  look: flat dark brown louse fly with long overlapping wings and sprawling clawed legs

@@ -20,3 +20,6 @@ Hybotidae:
     es: Estos cazadores diminutos atrapan insectos aún menores en hojas y troncos. Sujetan la presa con sus patas gruesas y espinosas. Algunos prefieren correr a volar.
     de: Diese winzigen Jäger fangen auf Blättern und Stämmen noch winzigere Insekten. Sie halten die Beute mit dicken, dornigen Beinen fest. Manche rennen lieber, als zu fliegen.
   look: tiny dark humpbacked fly with a round head and thickened spiny legs
+
+Hybos culiciformis:
+  look: small black humpbacked fly with red eyes and thick spiny hind legs

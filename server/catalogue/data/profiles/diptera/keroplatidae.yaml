@@ -34,3 +34,4 @@ Arachnocampa luminosa:
     es: Sus larvas iluminan los techos de las cuevas de Nueva Zelanda como un cielo estrellado. Cada una descuelga hilos pegajosos para pescar los insectos que atrae su luz azul.
     de: Ihre Larven lassen Höhlendecken in Neuseeland wie einen Sternenhimmel leuchten. Jede lässt klebrige Angelfäden herab und fängt Insekten, die ihr blaues Licht anlockt.
   larvaLook: glowing blue worm-like larva among hanging beaded silk threads on a cave roof
+  look: slender brown mosquito-like gnat with long thin legs and a banded abdomen

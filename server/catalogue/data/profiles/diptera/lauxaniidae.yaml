@@ -20,3 +20,12 @@ Lauxaniidae:
     es: Busca estas moscas posadas tranquilamente en hojas a la sombra. Comen mohos tan pequeños que no se ven. Sus larvas ayudan a convertir la hojarasca en tierra.
     de: Du findest sie still auf Blättern im Schatten sitzend. Sie weiden Pilze ab, die zu klein für deine Augen sind. Ihre Larven helfen, Laub in Erde zu verwandeln.
   look: small plump yellow or dark fly with reddish eyes, resting on a shaded leaf
+
+Minettia longipennis:
+  look: small stout black fly with red eyes and yellow wings dark at the base
+
+Neogriphoneura sordida:
+  look: small yellow-orange fly with iridescent eyes and plain yellowish wings
+
+Steganopsis melanogaster:
+  look: tiny fly with orange-brown thorax, black abdomen and dark wings bent down over it

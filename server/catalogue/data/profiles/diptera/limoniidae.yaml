@@ -24,3 +24,21 @@ Limoniidae:
 Epiphragma:
   size: [9, 14]
   regions: [western-north-america, eastern-north-america, europe]
+
+Epiphragma fasciapenne:
+  look: brown crane fly with wings crossed by dark-edged bands of joined brown circles
+
+Epiphragma ocellare:
+  look: crane fly with brown eye-like rings on its wings and dark-banded thighs
+
+Epiphragma solatrix:
+  look: crane fly with wings intricately marbled in brown and tan and banded thighs
+
+Gnophomyia tristissima:
+  look: small all-black crane fly with smoky wings and bright yellow balancing knobs
+
+Limonia nubeculosa:
+  look: brown crane fly with cloudy mottled wings and three dark rings on each thigh
+
+Symplecta pilipes:
+  look: small slender grey-brown crane fly with narrow clear wings folded over its back

@@ -20,3 +20,6 @@ Lonchopteridae:
     es: Con alas en punta de lanza, corretean por la hierba húmeda. Sus larvas planas comen entre la hojarasca. En la especie más extendida casi todas son hembras y ponen huevos sin necesitar un macho.
     de: Mit Flügeln wie Lanzenspitzen huschen sie durchs feuchte Gras. Die flachen Larven fressen im Laub. Bei der häufigsten Art gibt es fast nur Weibchen, die ohne Männchen Eier legen.
   look: tiny slender yellowish bristly fly with pointed spear-shaped wings
+
+Lonchoptera bifurcata:
+  look: tiny slender yellowish-brown bristly fly with pointed spear-shaped wings

@@ -21,9 +21,21 @@ Micropezidae:
     de: Wie auf Stelzen staksen sie über Blätter und Stämme und tupfen faulige Reste auf. Viele geben sich als Ameisen oder Wespen aus. Manche winken mit weißen Vorderfüßen, als wären es Wespenfühler.
   look: slim ant-like fly on very long stilt legs, often waving white-tipped front feet
 
+Compsobata univitta:
+  look: slender reddish-brown stilt-legged fly with very long pale yellow legs and clear wings
+
+Grallipeza nebulosa:
+  look: slender orange stilt-legged fly with clouded wings and white-tipped front legs
+
+Micropeza corrigiolata:
+  look: very thin black stilt-legged fly with pointed head and yellowish legs
+
 Rainieria antennaepes:
   size: [8, 12]
   colours: [black, brown, white]
   regions: [eastern-north-america]
   danger: harmless
   look: slender dark stilt-legged fly with banded legs, waving white-tipped front feet
+
+Taeniaptera trivittata:
+  look: dark ant-like stilt-legged fly with banded wings and white-tipped front legs held forward

@@ -26,13 +26,31 @@ Muscidae:
     de: Die meisten dieser Fliegen tupfen flüssige Nahrung mit einem Schwammrüssel auf. Du triffst sie auf Blüten, Zäunen und Vieh, und ihre Larven wachsen oft in Mist oder Kompost. Sie schmecken mit den Füßen.
   look: medium-sized bristly grey or black fly with red-brown eyes and a striped thorax
 
+Atherigona reversura:
+  look: tiny fly with angular head, grey thorax and yellow abdomen with paired dark spots
+
+Coenosia tigrina:
+  look: bristly grey fly with paired dark abdominal spots and reddish shins
+
 Eudasyphora:
   size: [6, 9]
   regions: [western-north-america, eastern-north-america, europe]
 
+Eudasyphora cyanella:
+  look: metallic green to bronze fly with two dark stripes on its white-dusted front thorax
+
+Eudasyphora cyanicolor:
+  look: dark metallic blue fly with a whitish dusted stripe behind its head
+
+Graphomya maculata:
+  look: fly with bold black and white thorax stripes and spotted grey or orange abdomen
+
 Mesembrina:
   size: [9, 18]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Mesembrina latreillii:
+  look: stout glossy black fly with bright orange wing bases
 
 Mesembrina meridiana:
   name:
@@ -44,9 +62,15 @@ Mesembrina meridiana:
   danger: mild
   look: large glossy black fly with orange wing bases and golden cheeks
 
+Mesembrina mystacea:
+  look: furry bumblebee-like black fly with golden thorax, whitish tail and orange wing bases
+
 Musca:
   size: [5, 8]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Musca autumnalis:
+  look: housefly with striped grey thorax and orange or grey abdomen with black centre line
 
 Musca domestica:
   name:
@@ -67,9 +91,27 @@ Muscina:
   size: [6, 10]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Muscina levida:
+  look: dark grey fly with striped thorax, black legs and a reddish-tipped scutellum
+
+Muscina stabulans:
+  look: stout grey fly with four thorax stripes, reddish legs and pale-tipped scutellum
+
+Neomyia cornicina:
+  look: brilliant metallic green fly with shiny green forehead and cheeks and dark red eyes
+
 Phaonia:
   size: [5, 11]
   regions: [europe]
+
+Phaonia angelicae:
+  look: bristly yellowish-grey fly with striped thorax, orange legs and yellow-tinged wing bases
+
+Phaonia pallida:
+  look: bristly orange-yellow fly with grey face, red eyes and dark feet
+
+Phaonia subventa:
+  look: bristly fly with grey striped thorax, orange scutellum and dark-lined orange abdomen
 
 Stomoxys calcitrans:
   name:
@@ -95,3 +137,6 @@ Stomoxys calcitrans:
     es: Parece una mosca doméstica, pero bebe sangre de vacas y caballos con su pico rígido. Sus larvas crecen en paja húmeda y estiércol.
     de: Sie sieht aus wie eine Stubenfliege, saugt aber mit ihrem Stechrüssel Blut von Rindern und Pferden. Ihre Larven wachsen in feuchtem Stroh und Mist.
   look: grey fly with a stiff forward-pointing proboscis, spread wings and spotted abdomen
+
+Thricops semicinereus:
+  look: small bristly fly with shiny black thorax, pale grey abdomen and black legs

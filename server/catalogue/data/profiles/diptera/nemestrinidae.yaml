@@ -20,3 +20,6 @@ Nemestrinidae:
     es: Un zumbido agudo delata a estas moscas cuando vuelan quietas en campos secos y floridos. Beben néctar con una trompa larga. Las larvas de muchas especies crecen dentro de saltamontes.
     de: Ein hohes Summen verrät sie, wenn sie über trockenen Blumenwiesen schweben. Mit langem Rüssel trinken sie Nektar. Die Larven vieler Arten wachsen in Heuschrecken heran.
   look: stout furry bee-like fly with pale abdominal bands, wide head and long proboscis
+
+Neorhynchocephalus volaticus:
+  look: furry tan bee-like fly with banded abdomen, long proboscis and narrow wings

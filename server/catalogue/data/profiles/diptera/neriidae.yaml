@@ -20,3 +20,12 @@ Neriidae:
     es: Estas moscas patilargas se juntan en cortezas, frutas o cactus podridos de países cálidos. Sus larvas comen esa papilla. Los machos se yerguen y luchan por los mejores sitios.
     de: Diese langbeinigen Fliegen sammeln sich in warmen Ländern auf fauler Rinde, Früchten oder Kakteen. Ihre Larven fressen den weichen Brei. Die Männchen richten sich hoch auf und ringen um die besten Plätze.
   look: slender striped brown fly with very long legs, elongated head and forward-pointing antennae
+
+Derocephalus angusticollis:
+  look: slender brown stilt-legged fly with elongated head, striped thorax and forward-pointing antennae
+
+Odontoloxozus longicornis:
+  look: slender speckled grey-brown stilt-legged fly with long head and dark side stripe
+
+Telostylinus lineolatus:
+  look: slender dark brown stilt-legged fly with cream lengthwise stripes and red eyes

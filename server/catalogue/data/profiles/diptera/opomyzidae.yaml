@@ -20,3 +20,6 @@ Opomyzidae:
     es: Unas alas estrechas y moteadas distinguen a estas mosquitas de los prados. Se quedan abajo, entre los tallos. Cada larva vive oculta en un brote de hierba y se lo come por dentro.
     de: Schmale, gefleckte Flügel kennzeichnen diese kleinen Fliegen. Sie bleiben tief unten zwischen den Halmen. Jede Larve lebt versteckt in einem Grastrieb und frisst ihn von innen.
   look: tiny slim glossy fly with three dark spots on each narrow wing
+
+Geomyza tripunctata:
+  look: tiny glossy dark and reddish fly with three black spots on each narrow wing

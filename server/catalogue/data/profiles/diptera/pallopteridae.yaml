@@ -20,3 +20,9 @@ Pallopteridae:
     es: Al caminar, estas mosquitas hacen temblar sus alas decoradas. Les gustan las hojas sombreadas y a veces llegan a las ventanas. Algunas larvas cazan larvas de escarabajo bajo la corteza.
     de: Beim Laufen zittern diese kleinen Fliegen mit ihren gemusterten Flügeln. Sie mögen schattiges Laub und kommen manchmal ans Fenster. Manche Larven jagen unter der Rinde Käferlarven.
   look: small yellowish fly holding out long wings with bold brown bands or loops
+
+Toxonevra muliebris:
+  look: small pale fly with outstretched wings bordered by a looping orange-brown band
+
+Toxonevra superba:
+  look: small yellowish fly with broad brown patches on long wings held outward

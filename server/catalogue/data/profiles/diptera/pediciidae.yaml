@@ -20,3 +20,9 @@ Pediciidae:
     es: Estas moscas de patas largas, que no pican, viven en manantiales y bosques encharcados. Sus larvas cazan gusanos en el barro. A los adultos les crecen pelitos en los ojos.
     de: An Quellen und in sumpfigen Wäldern findest du diese langbeinigen Mücken, die nicht stechen. Ihre Larven jagen Würmer im Schlamm. Auf den Augen der erwachsenen Tiere wachsen winzige Haare.
   look: large crane fly with a bold dark brown triangle pattern on each wing
+
+Pedicia albivitta:
+  look: large crane fly with a dark brown triangle outlined on each clear wing
+
+Pedicia rivosa:
+  look: large grey-brown crane fly with chestnut stripes forming a triangle on each wing

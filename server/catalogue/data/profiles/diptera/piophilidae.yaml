@@ -20,3 +20,6 @@ Piophilidae:
     es: Estas moscas brillantes ayudan a limpiar huesos viejos y cadáveres secos. ¡Sus larvas saltan! Se sujetan la cola, se tensan y se sueltan de golpe.
     de: Diese glänzenden Fliegen helfen, alte Knochen und trockenes Aas zu säubern. Ihre Maden können springen! Sie packen ihr eigenes Hinterende, spannen sich und lassen los.
   look: small slender shiny black fly with a long cone-shaped head and long antennae
+
+Prochyliza xanthostoma:
+  look: small slim glossy black fly with conical head, long antennae and yellow face

@@ -20,3 +20,6 @@ Platystomatidae:
     es: Muchos pasean por las hojas agitando sus alas decoradas como banderas. Lamen savia, néctar y excrementos. De cerca, algunos parecen llevar una máscara antigás.
     de: Viele spazieren über Blätter und schwenken ihre gemusterten Flügel wie Fahnen. Sie lecken Pflanzensaft, Nektar und Kot. Aus der Nähe sehen manche aus, als trügen sie eine Gasmaske.
   look: sturdy fly with banded, speckled or dark wings and a large snout-like mouth
+
+Platystoma seminationis:
+  look: squat grey speckled fly with dark white-dotted wings and a thick snout

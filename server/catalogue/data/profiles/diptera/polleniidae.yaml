@@ -20,3 +20,6 @@ Polleniidae:
     es: En otoño, estas moscas soñolientas se amontonan en desvanes y marcos de ventanas para pasar el invierno. Visitan flores y apenas les interesa tu comida. Las larvas de muchas especies comen lombrices.
     de: Im Herbst drängen sich diese schläfrigen Fliegen zum Überwintern auf Dachböden und in Fensterrahmen. Sie besuchen Blüten und kümmern sich kaum um dein Essen. Die Larven vieler Arten fressen Regenwürmer.
   look: dark grey fly with crinkly golden hairs on the thorax and a chequered abdomen
+
+Pollenia vagabunda:
+  look: dark grey fly with crinkly golden thorax hairs and a dark central stripe

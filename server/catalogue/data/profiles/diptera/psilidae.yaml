@@ -20,3 +20,6 @@ Psilidae:
     es: Lisas y casi calvas, descansan en hojas de rincones húmedos y sombríos. Sus larvas hacen túneles en raíces y tallos. La mosca de la zanahoria, famosa en los huertos, es de esta familia.
     de: Glatt und fast kahl sitzen sie auf Blättern an feuchten, schattigen Stellen. Ihre Larven bohren in Wurzeln und Stängeln. Auch die Möhrenfliege, die jeder Gärtner kennt, gehört zur Familie.
   look: slender shiny orange fly with few bristles and yellow-tinted wings
+
+Psila fimetaria:
+  look: slender shiny orange fly with dark eyes and long yellow-tinged wings

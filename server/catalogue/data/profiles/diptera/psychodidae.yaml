@@ -62,7 +62,14 @@ Phlebotomus:
 Phlebotomus papatasi:
   name:
     en: null
+  look: tiny hairy straw-coloured sand fly with black eyes and wings raised in a V
 
 Psychoda:
   size: [2, 4]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Psychoda alternata:
+  look: tiny fuzzy grey-tan moth fly with roof-like wings dotted dark along their edges
+
+Psychoda sigma:
+  look: tiny fuzzy cream moth fly with a wavy brown band across its wings

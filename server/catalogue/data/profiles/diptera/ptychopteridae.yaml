@@ -27,3 +27,6 @@ Bittacomorpha clavipes:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: delicate crane fly with long black and white banded legs and swollen feet
+
+Ptychoptera contaminata:
+  look: glossy black crane fly with dark-spotted wings and orange abdominal markings

@@ -20,3 +20,6 @@ Pyrgotidae:
     es: A diferencia de casi todas las moscas, salen de noche y acuden a las luces. Las hembras persiguen escarabajos en vuelo y les ponen un huevo en el lomo blando mientras tienen las alas abiertas. La larva crece dentro del escarabajo.
     de: Anders als die meisten Fliegen sind sie nachts unterwegs und kommen ans Licht. Die Weibchen verfolgen fliegende Käfer und legen ein Ei in den weichen Rücken, solange die Flügeldecken offen sind. Die Larve wächst im Käfer heran.
   look: brown wasp-like fly with a jutting head and long dark wavy-patterned wings
+
+Pyrgota undata:
+  look: large rusty brown fly with projecting head and long brown wings with pale wavy edges

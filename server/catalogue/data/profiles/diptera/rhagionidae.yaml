@@ -25,6 +25,15 @@ Chrysopilus:
   size: [5, 15]
   regions: [eastern-north-america, europe]
 
+Chrysopilus asiliformis:
+  look: small delicate golden-grey snipe fly with bright green eyes and long yellow legs
+
+Chrysopilus cristatus:
+  look: dark snipe fly dusted with golden hairs, with long legs and a dark wing spot
+
+Chrysopilus quadratus:
+  look: small golden-haired snipe fly with a squarish dark patch on each wing
+
 Chrysopilus thoracicus:
   size: [10, 13]
   colours: [black, yellow]
@@ -40,3 +49,15 @@ Chrysopilus thoracicus:
 Rhagio:
   size: [6, 16]
   regions: [western-north-america, eastern-north-america, europe]
+
+Rhagio lineola:
+  look: small slim yellow-brown snipe fly with grey thorax and one dark wing mark
+
+Rhagio mystaceus:
+  look: snipe fly with striped grey thorax, dark-blotched wings and black and yellow tapering abdomen
+
+Rhagio scolopaceus:
+  look: snipe fly with grey thorax, spotted wings and tapering orange abdomen with black spots
+
+Rhagio tringarius:
+  look: yellow-orange snipe fly with unspotted wings, long legs and black-dotted tapering abdomen

@@ -20,3 +20,6 @@ Rhinophoridae:
     es: Pequeñas y oscuras, estas moscas corren por muros, piedras y flores. Sus larvas esperan a que pase una cochinilla de humedad, se suben y crecen dentro de ella. Casi ningún otro insecto hace eso.
     de: Klein und dunkel laufen sie über Mauern, Steine und Blüten. Ihre Larven warten auf eine Assel, klettern auf sie und wachsen in ihr heran. Das tut kaum ein anderes Insekt.
   look: small slim bristly black fly, sometimes with smoky white-tipped wings
+
+Melanophora roralis:
+  look: small bristly black fly with sooty wings, often tipped white

@@ -25,3 +25,6 @@ Sarcophagidae:
     es: Estas moscas rayadas toman el sol en las piedras y beben en las flores. Sus larvas eliminan estiércol o animales muertos. Las madres paren larvas vivas en vez de poner huevos.
     de: Diese gestreiften Fliegen sonnen sich auf Steinen und trinken an Blüten. Ihre Maden beseitigen Dung oder Aas. Die Mütter legen keine Eier, sondern bringen lebende Maden zur Welt.
   look: grey or golden fly with three black thorax stripes, red eyes and a chequered abdomen
+
+Oxysarcodexia varia:
+  look: golden-grey flesh fly with three black thorax stripes, red eyes and chequered abdomen

@@ -21,6 +21,9 @@ Scathophagidae:
     de: Trotz ihres Namens sind sie Jäger, die auf Wiesen und in Wäldern kleinere Insekten fangen. Manche legen ihre Eier in Dung, den die Larven abbauen helfen. Andere wachsen in Blättern auf.
   look: slender long-legged bristly or furry yellowish fly with red-brown eyes
 
+Scathophaga furcata:
+  look: slender hairy yellow-brown dung fly with orange legs and darkened wing crossveins
+
 Scathophaga stercoraria:
   name:
     fr: Scatophage du fumier
@@ -36,3 +39,6 @@ Scathophaga stercoraria:
     es: Los machos dorados esperan a las hembras, más verdosas, en el estiércol fresco, y cazan otras moscas. Los huevos tienen unas aletas que evitan que se ahoguen.
     de: Die goldgelben Männchen warten auf frischen Kuhfladen auf die grünlichen Weibchen und fangen andere Fliegen. Die Eier haben Flügelchen, damit sie im Dung nicht ersticken.
   look: furry golden-yellow long-legged fly with red-brown eyes, often on dung; female greenish
+  forms:
+    male: furry bright golden-yellow fly with long bristly legs and red-brown eyes
+    female: dull olive-grey bristly fly with red-brown eyes and yellow-tinged wings

@@ -20,3 +20,6 @@ Sciaridae:
     es: Estos mosquitos color hollín visitan flores o corren por la tierra húmeda, y no pican. Sus larvas comen hongos y hojas podridas. Se reconocen por su cuerpo transparente y su cabeza negra brillante.
     de: Diese rußschwarzen Mücken besuchen Blüten oder laufen über feuchte Erde und stechen nicht. Ihre Larven fressen Pilze und faules Laub. Du erkennst sie am glasigen Körper und am glänzend schwarzen Kopf.
   look: small black gnat with smoky black wings and yellow sides to the abdomen
+
+Sciara hemerobioides:
+  look: black gnat with dark smoky wings and a bright yellow-sided abdomen

@@ -21,6 +21,19 @@ Sciomyzidae:
     de: Sie sitzen in Sümpfen und Wiesen an Gräsern und strecken die Fühler wie Hörner vor. Die Fliegen nippen Tau und Nektar. Ihre Larven jagen Schnecken.
   look: slender fly with forward-pointing antennae and often finely spotted or netted wings
 
+Coremacera marginata:
+  look: dark grey fly with finely white-spotted blackish wings and tufted forward-pointing antennae
+
+Pherbellia cinerella:
+  look: small grey-brown marsh fly with dark front legs and dark-edged wings
+
+Sepedon sphegea:
+  look: slender blue-black marsh fly with long red-orange legs and long forward-pointing antennae
+
+Trypetoptera canadensis:
+  look: small tan marsh fly with broad wings netted brown and white
+
 Trypetoptera punctulata:
   name:
     en: null
+  look: small yellow-brown speckled fly with striped eyes and densely dappled brown wings

@@ -26,9 +26,19 @@ Stratiomyidae:
     de: Waffenfliegen ruhen mit ordentlich gefalteten Flügeln auf Blättern und Blüten. Viele sind bunt gestreift oder glänzen wie eine schicke Uniform. Ihre ledrigen Larven leben in Kompost, Erde oder flachem Wasser.
   look: smooth flat-bodied fly, metallic or wasp-patterned, with wings folded over each other on its back
 
+Actina chalybea:
+  look: small slim soldier fly with hairy metallic green thorax and dark abdomen
+
+Beris chalybata:
+  look: small soldier fly with metallic green spined thorax, dark abdomen and yellow legs
+
+Chloromyia formosa:
+  look: soldier fly with metallic green thorax, flat bronze or blue abdomen and hairy eyes
+
 Clitellaria ephippium:
   name:
     fr: null
+  look: black soldier fly with velvety red spined thorax and dark wings
 
 Exaireta spinigera:
   size: [11, 15]
@@ -53,9 +63,33 @@ Hermetia illucens:
   look: long black wasp-like fly with white feet, long antennae and two translucent abdominal windows
   larvaLook: flattened leathery cream to dark brown segmented maggots in compost
 
+Hoplitimyia constans:
+  look: wasp-like black and yellow soldier fly with broad banded abdomen and dark-edged wings
+
+Inopus rubriceps:
+  look: black soldier fly with smoky wings and a small orange-red head in females
+
 Microchrysa:
   size: [4, 6]
   regions: [western-north-america, eastern-north-america, europe, northern-asia, southern-asia]
+
+Microchrysa flaviventris:
+  look: tiny soldier fly with metallic green thorax, big red eyes and yellow or dark abdomen
+
+Microchrysa polita:
+  look: tiny glossy metallic green soldier fly with red eyes and mostly dark legs
+
+Nemotelus kansensis:
+  look: tiny black and creamy white soldier fly with a pointed snout
+
+Odontomyia cincta:
+  look: bright green soldier fly with black-backed thorax and black marks on its flat abdomen
+
+Oplodontha viridula:
+  look: small soldier fly with dark thorax and flat green abdomen with black central stripe
+
+Pachygaster atra:
+  look: tiny round-bodied black soldier fly with pale legs and dark wing bases
 
 Ptecticus:
   size: [10, 20]
@@ -72,10 +106,23 @@ Sargus:
   size: [7, 14]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe]
 
+Sargus bipunctatus:
+  look: slender metallic green soldier fly with two white forehead spots and orange legs
+
+Sargus fasciatus:
+  look: slender soldier fly with metallic blue-green thorax and yellow and bronze banded abdomen
+
 Stratiomys:
   size: [12, 17]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Stratiomys longicornis:
+  look: broad flat dark soldier fly with tawny furry thorax and long elbowed antennae
+
+Stratiomys potamida:
+  look: large black soldier fly with broad flat abdomen narrowly banded bright yellow
+
 Stratiomys singularior:
   name:
     fr: null
+  look: large dark soldier fly with broad flat abdomen bearing narrow cream side spots

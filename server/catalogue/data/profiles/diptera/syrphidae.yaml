@@ -30,6 +30,9 @@ Allograpta:
   size: [6, 9]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
 
+Allograpta exotica:
+  look: small slim hoverfly with yellow bands and slanted yellow stripes at the tail
+
 Allograpta obliqua:
   size: [6, 9]
   colours: [yellow, black]
@@ -46,21 +49,75 @@ Anasimyia:
   size: [8, 12]
   regions: [western-north-america, eastern-north-america]
 
+Anasimyia chrysostoma:
+  look: narrow hoverfly with striped thorax and hooked yellow marks on its abdomen
+
+Baccha elongata:
+  look: delicate dark hoverfly with a very long thin club-shaped abdomen banded yellow
+
+Brachypalpus oarus:
+  look: dark bee-like hoverfly with tawny hair and thickened hind thighs
+
+Brachypalpus valgus:
+  look: dark furry bee-like hoverfly with swollen hind thighs and curved shins
+
 Chalcosyrphus:
   size: [8, 17]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Chalcosyrphus chalybeus:
+  look: wasp-like glossy blue-black hoverfly with dark wings and thick hind thighs
+
+Chalcosyrphus nemorum:
+  look: small dark hoverfly with paired dull orange spots and swollen hind thighs
+
+Chalcosyrphus piger:
+  look: black hoverfly with brick red abdomen and thick black hind legs
 
 Cheilosia:
   size: [5, 13]
   regions: [europe, northern-asia]
 
+Cheilosia fasciata:
+  look: small slim black hoverfly with paired grey bands on its abdomen
+
+Cheilosia grossa:
+  look: stout dark bee-like hoverfly covered in tawny fur, with black antennae
+
+Cheilosia illustrata:
+  look: furry hoverfly with whitish and black bands, orange tail and dark wing patches
+
+Cheilosia pagana:
+  look: small shiny black hoverfly with round orange antennae and clear wings
+
+Chrysogaster solstitialis:
+  look: small matt black hoverfly with bright red eyes and darkened wings
+
 Chrysotoxum:
   size: [9, 16]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Chrysotoxum arcuatum:
+  look: wasp-like hoverfly with rounded humped abdomen, arched yellow bars and long antennae
+
+Chrysotoxum bicinctum:
+  look: black wasp-like hoverfly with two yellow bands, brown wing patches and long antennae
+
+Chrysotoxum cautum:
+  look: large broad wasp-like hoverfly, heavily banded yellow, with long black antennae
+
+Chrysotoxum elegans:
+  look: wasp-like hoverfly with long antennae and alternating broken and narrow yellow bands
+
+Chrysotoxum festivum:
+  look: black wasp-like hoverfly with paired curved yellow bars, orange legs and long antennae
+
 Copestylum:
   size: [6, 20]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Copestylum marginatum:
+  look: stout black and pale yellow hoverfly with pointed face and thick projecting antennae
 
 Copestylum mexicanum:
   size: [15, 20]
@@ -74,13 +131,31 @@ Copestylum mexicanum:
     de: Groß, schwarz und glänzend geht sie auf Wüstenblumen als Holzbiene durch. Ihre Larven wachsen im matschigen Inneren faulender Kakteen.
   look: large glossy purplish-black fly with wings black at the base and clear at the tips
 
+Copestylum satur:
+  look: stout yellowish hoverfly with pointed face, dark-backed thorax and banded abdomen
+
+Copestylum vittatum:
+  look: stout yellow and dark brown hoverfly with pointed face and marked wings
+
 Dasysyrphus:
   size: [8, 12]
   regions: [europe, northern-asia]
 
+Dasysyrphus albostriatus:
+  look: hoverfly with two grey thorax stripes and slanting yellow bars on black abdomen
+
+Dasysyrphus tricinctus:
+  look: black hoverfly with one broad yellow band followed by a much thinner one
+
 Didea:
   size: [10, 14]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Didea fasciata:
+  look: broad flat hoverfly with wide slanting yellow bands on a black abdomen
+
+Didea fuscipes:
+  look: broad flat black hoverfly with slanted yellow spots and thick notched yellow bands
 
 Dioprosopa clavata:
   size: [8, 12]
@@ -98,6 +173,12 @@ Epistrophe:
   size: [9, 14]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Epistrophe eligans:
+  look: hoverfly with shiny bronze thorax and black abdomen marked yellow near the base
+
+Epistrophe grossulariae:
+  look: hoverfly with dull golden-green thorax and broad straight yellow and black bands
+
 Episyrphus balteatus:
   colours: [orange, black]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
@@ -109,6 +190,9 @@ Episyrphus balteatus:
     de: Diese Schwebfliege triffst du fast das ganze Jahr im Garten. Jede Larve frisst Hunderte Blattläuse. Im Herbst ziehen Millionen mit dem Wind nach Süden, sogar über Meere und Gebirge.
   look: slim orange hoverfly with paired thick and thin black bands and red-brown eyes
   larvaLook: translucent whitish slug-like maggot with visible dark gut, among aphids
+
+Episyrphus viridaureus:
+  look: slim orange hoverfly with alternating thick and thin black bands and bronze thorax
 
 Eristalinus:
   size: [7, 14]
@@ -129,6 +213,12 @@ Eristalinus aeneus:
     de: Ihr Körper glänzt wie Bronze, und ihre Augen sind voller Sommersprossen. Oft lebt sie am Meer, wo ihre Larven in Tümpeln mit faulem Tang wachsen.
   look: shiny bronze-black fly with yellowish eyes peppered with dark spots
 
+Eristalinus punctulatus:
+  look: stout hoverfly with speckled yellow eyes, striped thorax and black and orange banded abdomen
+
+Eristalinus sepulchralis:
+  look: small dumpy shiny black hoverfly with speckled eyes and faint grey thorax stripes
+
 Eristalinus taeniops:
   name:
     fr: null
@@ -147,6 +237,9 @@ Eristalis:
   size: [9, 17]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Eristalis anthophorina:
+  look: bumblebee-like hoverfly with dense yellow-orange fur and a brown smudge on each wing
+
 Eristalis arbustorum:
   name:
     fr: Éristale des arbustes
@@ -161,6 +254,9 @@ Eristalis arbustorum:
     es: Esta pequeña imitadora de abejas come en flores planas, y sus larvas viven en agua fangosa. Los machos lucen un reloj de arena negro entre dos manchas naranjas.
     de: Diese kleine Bienen-Doppelgängerin besucht flache Blütenstände, ihre Larven leben in schlammigem Wasser. Die Männchen tragen eine schwarze Sanduhr zwischen zwei orangen Flecken.
   look: small bee-like fly with an all-pale face and orange patches beside a black hourglass
+  forms:
+    male: small bee-like fly with broad orange abdomen patches beside a black hourglass
+    female: small bee-like fly with a pale face and blackish abdomen crossed by thin white rings
 
 Eristalis dimidiata:
   size: [10, 14]
@@ -181,6 +277,21 @@ Eristalis flavipes:
   danger: harmless
   look: furry bumblebee-like fly with yellow thorax, black abdomen and orange hind feet
 
+Eristalis hirta:
+  look: bee-like drone fly with tawny-haired thorax, orange side patches and thin pale rings
+
+Eristalis horticola:
+  look: bee-like drone fly with bright yellow side patches and a dark zigzag wing mark
+
+Eristalis intricaria:
+  look: furry bumblebee-like hoverfly, black with ginger patches and a white or tawny tail
+
+Eristalis nemorum:
+  look: small bee-like drone fly with yellow side triangles, thin white rings and clear wings
+
+Eristalis obscura:
+  look: dark bee-like drone fly with brown-haired thorax and narrow pale abdominal rings
+
 Eristalis pertinax:
   name:
     fr: Éristale opiniâtre
@@ -195,6 +306,12 @@ Eristalis pertinax:
     es: Desde el inicio de la primavera, los machos flotan sobre los senderos y persiguen todo lo que pasa. Las larvas viven en zanjas y charcos. Sus pies delanteros amarillos la distinguen de sus primas.
     de: Ab dem Vorfrühling stehen die Männchen über sonnigen Wegen und verjagen alles, was vorbeifliegt. Die Larven leben in Gräben und Pfützen. Gelbe Vorderfüße unterscheiden sie von ihren Verwandten.
   look: dark bee-like fly with a tapering abdomen and yellow-orange front and middle feet
+
+Eristalis rupium:
+  look: glossy dark drone fly with a strong brown wing patch and pale hind feet
+
+Eristalis similis:
+  look: large brown bee-like drone fly with dull orange side patches and dark feet
 
 Eristalis stipator:
   size: [10, 14]
@@ -224,6 +341,9 @@ Eristalis tenax:
     de: Beim Blütenbesuch ähnelt sie einer Honigbiene so sehr, dass Vögel und Menschen darauf hereinfallen. Ihre Larve lebt in Schmutzwasser und atmet durch einen Schwanz, der sich wie ein Fernrohr ausziehen lässt.
   look: stout brown honey-bee-like fly with orange abdominal patches, dark face stripe and thick dark hind legs
   larvaLook: plump pale translucent maggot with a very long thin tail, in dirty water
+  forms:
+    typical: stout honey-bee-like fly with big dark eyes and orange patches on a dark brown abdomen
+    dark form: stout bee-like fly with an almost wholly black glossy abdomen and brown furry thorax
 
 Eristalis transversa:
   size: [9, 12]
@@ -241,6 +361,9 @@ Eupeodes:
   size: [7, 12]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
+Eupeodes americanus:
+  look: hoverfly with shiny bronze thorax and black abdomen with yellow spots and broad bands
+
 Eupeodes corollae:
   name:
     fr: Syrphe des corolles
@@ -254,6 +377,18 @@ Eupeodes corollae:
     es: Aunque es pequeño, este sírfido cruza mares al migrar. Lo sueltan en invernaderos, donde los adultos polinizan y las larvas comen pulgones.
     de: So klein sie ist, überquert diese Schwebfliege auf Wanderungen ganze Meere. Gärtner setzen sie in Gewächshäusern aus, wo sie bestäubt und ihre Larven Blattläuse fressen.
   look: oval hoverfly with three pairs of broad yellow crescents reaching the abdomen's edge
+
+Eupeodes fumipennis:
+  look: black and yellow banded hoverfly with glossy dark thorax and lightly smoky wings
+
+Eupeodes latifasciatus:
+  look: shiny black hoverfly with broad wavy yellow bands and a yellow face
+
+Eupeodes luniger:
+  look: black hoverfly with three pairs of yellow crescents and a shiny bronze thorax
+
+Eupeodes pomus:
+  look: small hoverfly with glossy bronze thorax and gently wavy yellow bands on black
 
 Eupeodes volucris:
   size: [7, 10]
@@ -271,9 +406,18 @@ Ferdinandea:
   size: [9, 14]
   regions: [western-north-america, europe]
 
+Ferdinandea croesus:
+  look: hoverfly with shining golden abdomen, grey-striped bristly thorax and dark wing marks
+
+Ferdinandea cuprea:
+  look: hoverfly with metallic brassy abdomen, grey-striped thorax, yellow legs and dark wing marks
+
 Helophilus:
   size: [10, 18]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+
+Helophilus antipodus:
+  look: stout hoverfly with pale lengthwise thorax stripes and yellow patches on black abdomen
 
 Helophilus fasciatus:
   size: [11, 15]
@@ -286,6 +430,18 @@ Helophilus fasciatus:
     es: Sus rayas van a lo largo por delante y a lo ancho por detrás. Visita flores de primavera a finales de otoño, y sus larvas viven entre plantas podridas de las charcas.
     de: Ihre Streifen laufen vorn längs und hinten quer. Sie besucht Blüten vom Frühling bis zum Spätherbst, ihre Larven leben zwischen faulenden Pflanzen in Teichen.
   look: hoverfly with pale lengthwise thorax stripes and bright lemon-yellow bands across the abdomen
+
+Helophilus hybridus:
+  look: hoverfly with striped thorax, large merging yellow side patches and mostly black hind legs
+
+Helophilus lapponicus:
+  look: dark hoverfly with thin pale thorax stripes and narrow yellow and grey abdominal bars
+
+Helophilus latifrons:
+  look: large hoverfly with cream-striped thorax and broad lemon yellow abdominal bands
+
+Helophilus obscurus:
+  look: hoverfly with lengthwise yellowish thorax stripes and paired yellow patches on black abdomen
 
 Helophilus pendulus:
   name:
@@ -321,6 +477,12 @@ Ischiodon:
   size: [8, 11]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Ischiodon aegyptius:
+  look: small hoverfly with glossy black yellow-sided thorax, broad yellow bands and orange tail
+
+Lapposyrphus lapponicus:
+  look: glossy black hoverfly with three pairs of narrow arched yellow marks
+
 Leucozona:
   size: [9, 13]
   regions: [europe, northern-asia]
@@ -328,10 +490,26 @@ Leucozona:
 Leucozona glaucia:
   name:
     fr: null
+  look: black hoverfly with large pale blue-grey abdominal patches and a yellow scutellum
+
+Leucozona laternaria:
+  look: black hoverfly with whitish-grey abdominal patches and a black scutellum
+
+Leucozona lucorum:
+  look: furry hoverfly with tawny thorax, broad ivory belt and black wing patches
 
 Mallota:
   size: [12, 18]
   regions: [western-north-america, eastern-north-america]
+
+Mallota bautias:
+  look: bumblebee-like hoverfly with furry yellow thorax, black abdomen and swollen hind thighs
+
+Mallota posticata:
+  look: stout bumblebee-like hoverfly with dense yellow thorax fur and massive black hind thighs
+
+Megasyrphus laxus:
+  look: broad black hoverfly with yellow spots and bands and hairy eyes
 
 Melangyna:
   size: [8, 12]
@@ -348,9 +526,24 @@ Melanostoma:
   size: [5, 9]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, new-zealand-pacific]
 
+Melanostoma fasciatum:
+  look: small narrow glossy black hoverfly with paired orange patches on its abdomen
+
+Melanostoma mellinum:
+  look: small shiny black hoverfly with black face and paired yellow-orange abdominal spots
+
+Melanostoma scalare:
+  look: small long slim black hoverfly with paired yellow triangles or oblong spots
+
 Meliscaeva:
   size: [8, 11]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Meliscaeva auricollis:
+  look: slim hoverfly with bronze thorax, slanting oval yellow spots and notched bands
+
+Meliscaeva cinctella:
+  look: slim hoverfly with blunt yellow spots followed by two straight broad yellow bands
 
 Merodon equestris:
   name:
@@ -366,10 +559,20 @@ Merodon equestris:
     es: Esta mosca peluda tiene varias combinaciones de color, y cada una imita a un abejorro distinto. Su larva pasa el invierno comiéndose por dentro un bulbo de narciso.
     de: Diese pelzige Fliege gibt es in mehreren Farben, und jede ahmt eine andere Hummel nach. Ihre Larve frisst im Winter eine Narzissenzwiebel von innen leer.
   look: furry bumblebee-like fly with all-black legs and thick hind thighs, in ginger, buff or black
+  forms:
+    ginger form: stout bumblebee-like fly covered in tawny ginger fur, with big eyes and black legs
+    banded form: furry bumblebee-like fly with ginger shoulders, a black middle and a buff tail
+    dark form: furry black bumblebee-like fly with a greyish-buff tail and thick black hind legs
+
+Meromacrus acutus:
+  look: black hoverfly with thin bright yellow markings, reddish legs and dark leading wing edges
 
 Milesia:
   size: [18, 28]
   regions: [eastern-north-america, central-america, europe, north-africa-middle-east]
+
+Milesia crabroniformis:
+  look: huge hornet-like hoverfly with yellow face, yellow and red-brown body and amber wings
 
 Milesia virginiensis:
   size: [18, 28]
@@ -409,9 +612,27 @@ Ocyptamus fuscipennis:
     de: Diese schlanke Fliege mit rauchigen Flügeln gleitet langsam zwischen Gartenpflanzen umher. Das Weibchen sucht Blattläuse, die seine Larven einzeln aussaugen.
   look: slender hoverfly with a long reddish-brown abdomen and mostly dark wings with clear tips
 
+Ornidia obesa:
+  look: stout brilliant metallic green hoverfly with small black spots on its wings
+
+Orthonevra nitida:
+  look: tiny dark metallic hoverfly with zigzag-patterned eyes, striped thorax and speckled wings
+
 Palpada:
   size: [8, 15]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Palpada agrorum:
+  look: hoverfly with grey-barred black thorax, yellow-orange side patches and thin cream rings
+
+Palpada albifrons:
+  look: stout hoverfly with white face, grey-banded thorax and yellow-patched black abdomen
+
+Palpada furcata:
+  look: small stout hoverfly with lengthwise grey thorax stripes and orange abdominal side patches
+
+Palpada mexicana:
+  look: bee-like hoverfly with fuzzy yellowish thorax, black and yellow abdomen and thick hind legs
 
 Palpada vinetorum:
   size: [10, 14]
@@ -436,13 +657,46 @@ Parhelophilus:
   size: [8, 12]
   regions: [western-north-america, eastern-north-america]
 
+Parhelophilus laetus:
+  look: small hoverfly with yellow-striped thorax and orange-yellow patches on its abdomen
+
+Parhelophilus obsoletus:
+  look: small dark hoverfly with faintly striped thorax and dull yellow abdominal marks
+
+Parhelophilus rex:
+  look: small hoverfly with lengthwise pale thorax stripes and paired yellowish abdominal marks
+
+Pelecinobaccha costata:
+  look: slender black wasp-waisted hoverfly with a dark stripe along each wing's front edge
+
+Pipiza quadrimaculata:
+  look: small black hoverfly with four yellow spots on its oval abdomen
+
 Platycheirus:
   size: [6, 10]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Platycheirus albimanus:
+  look: small slim black hoverfly with paired silvery grey spots on its abdomen
+
+Platycheirus trichopus:
+  look: small slim dark bronze hoverfly with paired dull grey or coppery abdominal spots
+
+Pterallastes thoracicus:
+  look: hoverfly with a velvety mustard yellow thorax and plain black abdomen
+
 Rhingia:
   size: [7, 11]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Rhingia campestris:
+  look: hoverfly with long beak-like snout, dark thorax and black-edged orange abdomen
+
+Rhingia nasica:
+  look: long-snouted hoverfly with dark thorax and yellow-orange abdomen divided by black lines
+
+Rhingia rostrata:
+  look: snouted hoverfly with blue-grey thorax and plain bright orange abdomen and legs
 
 Scaeva:
   size: [11, 16]
@@ -469,13 +723,52 @@ Scaeva pyrastri:
     de: Sechs weiße Kommas schmücken diese starke Fliegerin, die im Sommer nach Norden wandert. Ihre grüne Larve mit weißem Rückenstreifen frisst Hunderte Blattläuse.
   look: large black hoverfly with three pairs of slanting white commas and a bulging forehead
 
+Scaeva selenitica:
+  look: large black hoverfly with bulging forehead and three pairs of thin pale yellow crescents
+
 Sericomyia:
   size: [11, 18]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Sericomyia chalcopyga:
+  look: stout black hoverfly with narrow paired yellow bars and a brassy tail
+
+Sericomyia chrysotoxoides:
+  look: stout black hoverfly with yellow face and narrow slanting broken yellow bands
+
+Sericomyia flagrans:
+  look: stout bumblebee-like hoverfly with dense yellow fur and dark wing patches
+
+Sericomyia lappona:
+  look: black hoverfly with thin paired whitish bars, reddish scutellum and reddish legs
+
+Sericomyia lata:
+  look: broad black hoverfly with slanted yellow bars pinched into rows of spots
+
+Sericomyia militaris:
+  look: stout black hoverfly with small paired spots and thin slanted pale yellow bars
+
+Sericomyia silentis:
+  look: large wasp-like black hoverfly with wedge-shaped yellow bands and orange legs
+
+Simosyrphus grandicornis:
+  look: slim hoverfly with glossy black thorax, yellow face and black and yellow-orange bands
+
+Somula decora:
+  look: hoverfly with projecting forehead, brassy thorax and large slanted yellow ovals on black
+
 Sphaerophoria:
   size: [5, 12]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
+
+Sphaerophoria contigua:
+  look: tiny slender hoverfly with yellow-edged thorax and yellow-banded abdomen ending in orange
+
+Sphaerophoria philanthus:
+  look: small narrow cylindrical hoverfly with yellow thorax sides and black and yellow bands
+
+Sphaerophoria rueppellii:
+  look: tiny yellow-banded hoverfly with slightly club-shaped abdomen and broken yellow thorax stripe
 
 Sphaerophoria scripta:
   colours: [yellow, black]
@@ -487,10 +780,25 @@ Sphaerophoria scripta:
     es: El macho es fino como un fósforo y el cuerpo le sobresale de las alas. Vuela bajo entre la hierba florida, donde sus larvas comen pulgones.
     de: Das Männchen ist dünn wie ein Streichholz, und sein Körper ragt über die Flügel hinaus. Es fliegt tief durch Blumenwiesen, wo die Larven Blattläuse fressen.
   look: very slim hoverfly with yellow-banded stick-like abdomen longer than the wings and yellow-edged thorax
+  forms:
+    male: very slim hoverfly with a yellow-banded stick-like abdomen reaching well beyond the wings
+    female: small hoverfly with a pointed black abdomen, narrow yellow bands and yellow-edged thorax
+
+Sphaerophoria sulphuripes:
+  look: small slender hoverfly with yellow legs, yellow scutellum and narrow banded abdomen
+
+Sphecomyia vittata:
+  look: long yellowjacket-like hoverfly with very long antennae and yellow-striped thorax
 
 Spilomyia:
   size: [12, 19]
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
+
+Spilomyia diophthalma:
+  look: wasp-like hoverfly with blotchy patterned eyes, thin yellow bands and brown-edged wings
+
+Spilomyia fusca:
+  look: large black and ivory hornet-like hoverfly with patterned eyes and brown-edged wings
 
 Spilomyia longicornis:
   size: [12, 16]
@@ -498,6 +806,12 @@ Spilomyia longicornis:
   regions: [eastern-north-america, central-america]
   danger: harmless
   look: yellowjacket-like fly with blotch-patterned eyes, yellow V on the thorax and dark wing fronts
+
+Spilomyia sayi:
+  look: wasp-like black hoverfly with mottled eyes, yellow bands and dark leading wing edges
+
+Syritta flaviventris:
+  look: small narrow hoverfly with swollen black hind thighs and pale yellow abdominal patches
 
 Syritta pipiens:
   name:
@@ -517,13 +831,43 @@ Syrphus:
   size: [8, 13]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
+Syrphus knabi:
+  look: yellow and black banded hoverfly with dull olive thorax edged yellowish
+
+Syrphus opinator:
+  look: hoverfly with dull olive thorax and yellow bands stopping short of the abdomen's edge
+
+Syrphus rectus:
+  look: hoverfly with dull bronze thorax, two yellow spots and fairly straight yellow bands
+
+Syrphus ribesii:
+  look: hoverfly with dull olive thorax, yellow legs, two yellow spots and moustache-shaped bands
+
+Syrphus torvus:
+  look: yellow-banded hoverfly with dull olive thorax, finely hairy eyes and dark thigh bases
+
+Syrphus vitripennis:
+  look: yellow-banded hoverfly with dull greenish thorax, clear wings and mostly black hind thighs
+
 Temnostoma:
   size: [11, 18]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Temnostoma alternans:
+  look: yellowjacket-like hoverfly with yellow-marked thorax and alternating broad and thin yellow bands
+
+Temnostoma daochus:
+  look: wasp-like black and yellow hoverfly with dark-edged wings and raised front legs
+
+Temnostoma vespiforme:
+  look: large wasp-like hoverfly with yellow bands, short antennae and black front legs
+
 Toxomerus:
   size: [4, 9]
   regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, new-zealand-pacific]
+
+Toxomerus floralis:
+  look: tiny slim hoverfly with yellow-edged thorax and orange abdomen with dark bands and lines
 
 Toxomerus geminatus:
   size: [6, 8]
@@ -572,6 +916,12 @@ Tropidia:
   size: [8, 12]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Tropidia quadrata:
+  look: narrow hoverfly with greyish striped thorax, orange abdominal patches and swollen toothed hind thighs
+
+Tropidia scita:
+  look: narrow black hoverfly with orange-sided tapering abdomen and swollen curved hind thighs
+
 Volucella:
   size: [12, 22]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
@@ -592,6 +942,9 @@ Volucella inanis:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: large wasp-like fly with yellow abdomen crossed by black bands and a dull dark thorax
+
+Volucella inflata:
+  look: plump black hoverfly with broad orange belt, yellow face and dark wing marks
 
 Volucella pellucens:
   name:
@@ -617,10 +970,25 @@ Volucella zonaria:
     de: Diese riesige Schwebfliege ist als Hornisse verkleidet und trinkt an Efeu und Sommerflieder. Ihre Larven leben unbehelligt in Wespen- und Hornissennestern und fressen Abfälle.
   look: very large hornet-like fly with glossy chestnut thorax, yellow face and two black abdominal bands
 
+Xanthandrus comtus:
+  look: flat black hoverfly with two round orange spots and broad joined orange patches
+
 Xanthogramma:
   size: [9, 13]
   regions: [eastern-north-america, europe]
 
+Xanthogramma flavipes:
+  look: black hoverfly with vivid yellow thorax side stripes, yellow bands and yellow legs
+
+Xanthogramma pedissequum:
+  look: velvet black hoverfly with vivid yellow thorax stripes and yellow abdominal triangles
+
 Xylota:
   size: [10, 16]
   regions: [eastern-north-america, europe, northern-asia]
+
+Xylota segnis:
+  look: long narrow black hoverfly with an orange belt and thick hind thighs
+
+Xylota sylvarum:
+  look: long black hoverfly with a golden-haired tail and partly yellow legs

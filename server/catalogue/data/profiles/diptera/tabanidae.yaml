@@ -30,13 +30,48 @@ Chrysops:
   size: [6, 12]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Chrysops aberrans:
+  look: yellow deer fly with greenish striped thorax, dark-striped abdomen and banded wings
+
+Chrysops brunneus:
+  look: brown deer fly with nearly plain abdomen, swollen antennae and broadly brown-banded wings
+
+Chrysops caecutiens:
+  look: dark deer fly with green-gold spotted eyes, black-banded wings and yellow abdomen base
+
+Chrysops excitans:
+  look: large dark deer fly with orange abdominal sides, pale triangles and black wing band
+
+Chrysops niger:
+  look: small black deer fly with black-banded wings and iridescent spotted eyes
+
+Chrysops relictus:
+  look: deer fly with green eyes, brown-patched wings and twin black lobes on yellow abdomen
+
+Chrysops univittatus:
+  look: dark deer fly with one yellow stripe down its abdomen and banded wings
+
+Chrysops viduatus:
+  look: deer fly with green eyes, banded wings and a square black spot on yellow abdomen
+
 Chrysops vittatus:
   name:
     en: Striped Deer Fly
+  look: yellow deer fly with dark lengthwise stripes on thorax and abdomen and brown-patched wings
 
 Haematopota pluvialis:
   colours: [grey, brown]
   regions: [europe, northern-asia]
+  look: narrow grey horse fly with mottled roof-like wings and zigzag rainbow eyes
+
+Philipomyia aprica:
+  look: stout brown horse fly with plain bright green eyes and amber-tinged wings
+
+Scaptia auriflua:
+  look: plump furry bee-like horse fly with golden hair tufts and pale-banded dark abdomen
+
+Stonemyia rasa:
+  look: dark grey-brown horse fly with thin pale abdominal rings and clear wings
 
 Tabanus:
   size: [10, 28]
@@ -57,3 +92,21 @@ Tabanus atratus:
     de: Diese riesige schwarze Fliege umbrummt Rinder und Pferde, deren Blut die Weibchen trinken. Die Männchen nippen Nektar, und ihre Augen stoßen oben zusammen. Die Larven jagen im Teichschlamm.
   look: very large all-black horse fly with dark wings and huge eyes
   larvaLook: long whitish maggot with dark rings, tapered at both ends, in wet mud
+
+Tabanus biguttatus:
+  look: large black horse fly with dark wings and pale thorax or two pale abdominal spots
+
+Tabanus calens:
+  look: very large dark brown horse fly with reddish thorax and yellow-tinged wings
+
+Tabanus lineola:
+  look: grey-brown horse fly with pale central abdominal stripe and green-striped purple eyes
+
+Tabanus sudeticus:
+  look: huge dark horse fly with brown eyes, pale bands and a row of cream triangles
+
+Tabanus sulcifrons:
+  look: large reddish-brown horse fly with whitish abdominal triangles and brown-spotted wings
+
+Tabanus trimaculatus:
+  look: blackish horse fly with grey thorax and three white triangles on its abdomen

@@ -21,9 +21,51 @@ Tachinidae:
     de: Viele dieser Blütengäste sind borstig wie ein Igel. Ihre Larven wachsen in Raupen, Wanzen oder Käfern heran. Damit sind sie gute Helfer für Gärtner und Bauern.
   look: stout fly with long stiff bristles on the abdomen, often on flowers
 
+Adejeania vexatrix:
+  look: plump orange fly with long black abdominal bristles and beak-like projecting mouthparts
+
+Archytas apicifer:
+  look: stout bristly fly with white face, grey-olive thorax and glossy blue-black abdomen
+
+Cholomyia inaequipes:
+  look: slender yellowish bristly fly with smoky wings and extraordinarily long middle legs
+
+Cistogaster globosa:
+  look: tiny round fly with golden thorax and dark-marked orange abdomen, or all black
+
+Cordyligaster septentrionalis:
+  look: slender black wasp-waisted fly with long legs and thin silvery bands
+
 Cylindromyia:
   size: [8, 14]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Cylindromyia bicolor:
+  look: narrow wasp-like fly with black thorax, red cylindrical abdomen and smoky wings
+
+Cylindromyia brassicaria:
+  look: narrow bristly fly with black-tipped red cylindrical abdomen and wings held apart
+
+Dexiosoma caninum:
+  look: long-legged bristly yellowish-grey fly with banded tapering abdomen and orange legs
+
+Dinera ferina:
+  look: long-legged bristly dark grey fly with striped thorax and chequered abdomen
+
+Ectophasia crassipennis:
+  look: fly with flat orange dark-striped abdomen, golden thorax and broad dark-blotched wings
+
+Epalpus signifer:
+  look: bristly fly with grey thorax and black abdomen with a cream patch near the tip
+
+Gonia picea:
+  look: stout dark bristly fly with swollen yellowish head and thin pale abdominal bands
+
+Gymnocheta viridis:
+  look: shiny metallic green fly with long black bristles and reddish-brown eyes
+
+Gymnosoma rotundatum:
+  look: small fly with ball-shaped orange abdomen bearing a row of black spots
 
 Hystricia abrupta:
   size: [10, 14]
@@ -32,9 +74,48 @@ Hystricia abrupta:
   danger: harmless
   look: stout fly with a round orange-red abdomen covered in long black spines
 
+Istocheta aldrichi:
+  look: small bristly grey fly with striped thorax and dark red eyes
+
+Linnaemya vulpina:
+  look: bristly fly with orange legs, greyish thorax and dark-striped orange abdomen
+
+Mintho rufiventris:
+  look: slender bristly black fly with narrow red-sided abdomen ringed silvery white
+
+Nemoraea pellucida:
+  look: large bristly fly with dark grey thorax and broad orange-sided or black abdomen
+
+Nowickia ferox:
+  look: bristly black fly with orange abdominal sides, black legs and yellow wing bases
+
+Paradejeania rutilioides:
+  look: very large fly with broad orange abdomen densely covered in black spines
+
+Peleteria rubescens:
+  look: bristly grey-black fly with white face and reddish-sided abdomen with black central stripe
+
+Phania funesta:
+  look: tiny shiny black bristly fly with white wing flaps and curled abdomen tip
+
 Phasia:
   size: [4, 13]
   regions: [europe, northern-asia]
+
+Phasia aurigera:
+  look: broad flat dark fly with golden thorax patch and wide brown-marked wings
+
+Phasia barbifrons:
+  look: tiny dark flat-bodied fly with large red-brown eyes and smoky wings
+
+Phasia hemiptera:
+  look: broad flat fly with ginger-furred sides and wide blue-black patterned wings
+
+Phasia obesa:
+  look: small dumpy grey-black fly with big red eyes and broad clouded wings
+
+Prosena siberita:
+  look: pale grey long-legged fly with a long thin forward-pointing proboscis
 
 Tachina:
   size: [9, 20]
@@ -54,9 +135,21 @@ Tachina fera:
     de: Stachelig wie ein Igel besucht sie Minze und andere Spätsommerblüten. Ihre winzigen Larven warten auf Blättern, bis eine Raupe vorbeikommt, und wachsen dann in ihr heran.
   look: stout spiny fly with orange abdomen bearing a black central stripe and yellowish wing bases
 
+Tachina grossa:
+  look: huge bristly black fly with a bright yellow head and orange wing bases
+
+Tachina lurida:
+  look: stout tawny-haired bristly fly with dull orange sides to its dark abdomen
+
+Tachina ursina:
+  look: plump furry brown bee-like fly with a whitish band near its tail
+
 Trichopoda:
   size: [7, 16]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, new-zealand-pacific]
+
+Trichopoda lanipes:
+  look: black fly with dark pale-edged wings and feathery fringes on its hind legs
 
 Trichopoda pennipes:
   name:
@@ -70,6 +163,12 @@ Trichopoda pennipes:
     es: Esta visitante de las flores lleva un fleco como una pluma en cada pata trasera. Pega sus huevos sobre chinches, a las que encuentra por el olor.
     de: Dieser Blütengast trägt an jedem Hinterbein eine Franse wie eine Feder. Seine Eier klebt er auf Wanzen, die er am Geruch findet.
   look: fly with orange abdomen, dark wings and a feather-like fringe on the hind legs
+  forms:
+    male: fly with a bright orange abdomen, amber-patched dark wings and feather-fringed hind legs
+    female: fly with a black-tipped orange abdomen, black wings and feather-fringed hind legs
+
+Trichopoda plumipes:
+  look: fly with gold-lined thorax, yellow-spotted dark abdomen, dark wings and feathered hind legs
 
 Trigonospila brevifacies:
   size: [5, 8]
@@ -77,3 +176,9 @@ Trigonospila brevifacies:
   regions: [australia, new-zealand-pacific]
   danger: harmless
   look: small slender fly with bold black and whitish bands across thorax and abdomen
+
+Voria ruralis:
+  look: bristly black fly with grey-striped thorax, silvery abdominal bands and silver face
+
+Zophomyia temula:
+  look: glossy black bristly fly with narrow abdomen and bright orange wing bases

@@ -21,13 +21,31 @@ Tephritidae:
     de: Sie stolzieren auf Pflanzen umher und geben sich mit den hübsch gemusterten Flügeln Zeichen. Die Weibchen bohren ihre Eier in Früchte, Blütenköpfe oder Stängel, wo die Larven fressen. Manche lassen die Pflanze zu einer runden Kinderstube anschwellen.
   look: small fly with boldly banded or spotted wings and often green eyes, on flower heads or fruit
 
+Acanthiophilus helianthi:
+  look: small ash grey fruit fly with green eyes, yellow legs and faintly marked wings
+
+Acidia cognata:
+  look: orange fruit fly with green eyes and broad amber and dark brown wing bands
+
 Aciurina:
   size: [4, 6]
   regions: [western-north-america]
 
+Aciurina bigeloviae:
+  look: small fruit fly with shiny reddish abdomen and dark wings cut by clear wedges
+
+Aciurina trixa:
+  look: small fruit fly with grey thorax, glossy orange abdomen and brown-patterned wings
+
+Anastrepha ludens:
+  look: yellow-brown fruit fly with green eyes, looping amber wing bands and long ovipositor
+
 Bactrocera:
   size: [4, 8]
   regions: [western-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
+Bactrocera dorsalis:
+  look: wasp-like fruit fly with yellow-marked dark thorax and black T on orange abdomen
 
 Bactrocera oleae:
   name:
@@ -43,6 +61,10 @@ Bactrocera oleae:
     fr: La femelle pond un œuf dans une olive, et la larve en creuse la chair. Des bactéries de son intestin lui permettent de manger ce fruit vert et amer.
     es: La hembra pone un huevo en una aceituna y la larva perfora la pulpa. Unas bacterias de su intestino le permiten comer el fruto verde y amargo.
     de: Das Weibchen legt ein Ei in eine Olive, und die Larve frisst Gänge ins Fruchtfleisch. Bakterien im Darm helfen ihr, die bittere, unreife Frucht zu verdauen.
+  look: small brown fruit fly with ivory scutellum and a dark dot at each wingtip
+
+Bactrocera tryoni:
+  look: reddish-brown wasp-like fruit fly with yellow thorax patches and dark-edged clear wings
 
 Ceratitis capitata:
   name:
@@ -58,10 +80,26 @@ Ceratitis capitata:
     fr: Cette petite mouche colorée vient d'Afrique et a beaucoup voyagé dans les fruits. Ses larves mangent oranges, pêches et plus de deux cents autres sortes de fruits.
     es: Esta mosquita de colores viene de África y ha viajado mucho dentro de la fruta. Sus larvas comen naranjas, duraznos y más de doscientos frutos distintos.
     de: Diese bunte kleine Fliege stammt aus Afrika und ist in Obst weit gereist. Ihre Larven fressen in Orangen, Pfirsichen und über zweihundert anderen Früchten.
+  look: small fruit fly with black and silver blotched thorax and drooping yellow-banded wings
+
+Dioxyna picciola:
+  look: tiny grey fruit fly with elongated head and faintly dappled wings
 
 Euaresta:
   size: [3, 6]
   regions: [western-north-america, eastern-north-america]
+
+Euaresta aequalis:
+  look: yellow-tan fruit fly with green eyes and brown wings covered in white spots
+
+Euaresta bella:
+  look: tiny greyish fruit fly with dark white-spotted wings rayed around the edges
+
+Euaresta festiva:
+  look: yellow-orange fruit fly with green eyes and dark brown wings with white spots and rays
+
+Euleia heraclei:
+  look: glossy amber or black fruit fly with green eyes and wavy brown wing bands
 
 Eurosta solidaginis:
   size: [6, 8]
@@ -74,6 +112,21 @@ Eurosta solidaginis:
     es: Su larva vive en una bola en el tallo de la vara de oro. Puede congelarse en invierno y despertar ilesa en primavera, si antes no la encuentra un pájaro carpintero.
     de: Ihre Larve lebt in einer Kugel an einem Goldrutenstängel. Im Winter kann sie durchfrieren und im Frühling unversehrt erwachen, falls kein Specht sie vorher findet.
   look: round ball gall on a goldenrod stem; plump brown fly with mottled brown wings
+
+Icterica seriata:
+  look: yellow-orange fruit fly with long dark-bordered wings finely speckled with amber
+
+Neotephritis finalis:
+  look: small grey-tan fruit fly with brown wings dappled with rounded clear spots
+
+Oxyna flavipennis:
+  look: small yellowish fruit fly with green eyes and yellow-brown netted wings
+
+Philophylla caesio:
+  look: glossy black fruit fly with green-red eyes and winding dark wing bands
+
+Procecidochares atra:
+  look: small glossy black fruit fly with yellow legs and bold dark wing bands
 
 Rhagoletis cerasi:
   name:
@@ -90,11 +143,39 @@ Rhagoletis cerasi:
     fr: Le petit ver blanc des cerises est souvent la larve de cette mouche. Après avoir pondu, la mère marque le fruit d'une odeur qui signale qu'il est occupé.
     es: El gusanito blanco de las cerezas suele ser la larva de esta mosca. Tras poner un huevo, la madre marca el fruto con un olor que avisa de que está ocupado.
     de: Die kleine weiße Made in der Kirsche ist meist die Larve dieser Fliege. Nach der Eiablage markiert die Mutter die Frucht mit einem Duft, der besetzt bedeutet.
+  look: small black fruit fly with yellow scutellum, green eyes and black-banded wings
+
+Rhagoletis suavis:
+  look: tawny fruit fly with cream scutellum and broad joined dark wing bands
+
+Sphenella marginata:
+  look: small grey-yellow fruit fly with one brown crossband and dark tip on each wing
 
 Tephritis:
   size: [4, 6]
   regions: [europe]
 
+Tephritis bardanae:
+  look: small yellowish-grey fruit fly with grey-brown wings dappled with clear spots
+
+Tephritis formosa:
+  look: small pale brown fruit fly with green eyes and large pale-dotted dark wing patches
+
+Terellia tussilaginis:
+  look: yellow fruit fly with green eyes and four yellow-brown bands across each wing
+
 Urophora:
   size: [3, 7]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
+Urophora cardui:
+  look: black fruit fly with pale head and a thick black zigzag on white wings
+
+Urophora quadrifasciata:
+  look: tiny black fruit fly with yellow scutellum and four black wing bands
+
+Urophora stylata:
+  look: dark grey fruit fly with yellow scutellum, thin dark wing bands and long ovipositor
+
+Xyphosia miliaria:
+  look: orange fruit fly with green eyes and dappled wings bearing three dark patches

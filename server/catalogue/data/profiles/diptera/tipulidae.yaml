@@ -31,6 +31,15 @@ Ctenophora:
   size: [14, 25]
   regions: [europe]
 
+Ctenophora ornata:
+  look: wasp-like yellow, chestnut and black crane fly with dark wingtip spots and combed antennae
+
+Dictenidia bimaculata:
+  look: glossy black and orange crane fly with two dark patches on each wing
+
+Holorusia hespera:
+  look: giant reddish-brown crane fly with white-striped thorax sides and plain amber wings
+
 Leptotarsus:
   size: [12, 35]
   regions: [australia, new-zealand-pacific]
@@ -39,9 +48,25 @@ Nephrotoma:
   size: [11, 20]
   regions: [western-north-america, eastern-north-america, europe, northern-asia, australia]
 
+Nephrotoma appendiculata:
+  look: yellow crane fly with black-striped thorax and broad dark stripe down its abdomen
+
+Nephrotoma crocata:
+  look: velvet black crane fly with bright yellow abdominal bands and an orange head
+
 Nephrotoma ferruginea:
   name:
     en: Ferruginous Tiger Crane Fly
+  look: orange crane fly with rusty-striped thorax and row of black abdominal spots
+
+Nephrotoma flavescens:
+  look: yellow crane fly with glossy black thorax stripes and dark spots along its abdomen
+
+Nephrotoma flavipalpis:
+  look: glossy yellow crane fly with black thorax stripes and dark triangular abdominal marks
+
+Nephrotoma quadrifaria:
+  look: yellow and black crane fly with a dark streak across each outer wing
 
 Tanyptera:
   size: [14, 30]
@@ -58,9 +83,22 @@ Tipula abdominalis:
   danger: harmless
   look: very large crane fly with black-spotted grey thorax, orange-striped abdomen and blotched wings
 
+Tipula furca:
+  look: grey-brown crane fly with dark-sided abdomen and faintly streaked wings
+
+Tipula maxima:
+  look: very large crane fly with bold chocolate brown patches along its wings
+
+Tipula oleracea:
+  look: grey-brown crane fly with long wings edged brown above a pale streak
+
 Tipula paludosa:
   name:
     fr: Tipule des prairies
   size: [16, 25]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe]
+  look: dull tan crane fly with grey thorax and plain brown-edged wings
+
+Tipula vernalis:
+  look: crane fly with green eyes, dark-striped yellowish abdomen and pale-streaked wings

@@ -25,6 +25,12 @@ Callopistromyia:
   size: [3, 6]
   regions: [western-north-america, eastern-north-america, europe]
 
+Callopistromyia annulipes:
+  look: small speckled grey fly raising its spotted wings upright like a peacock's tail
+
+Ceroxys urticae:
+  look: fly with grey thorax, grey-banded black abdomen and bold dark wing bands
+
 Delphinia picta:
   size: [7, 10]
   colours: [brown, white]
@@ -37,6 +43,30 @@ Delphinia picta:
     de: Sie spaziert über Blätter und Kompost und rudert mit ihren braun-weißen Flügeln. Die Larven fressen faule Pflanzen. Bei der Balz macht sie manchmal Blasen mit dem Mund.
   look: reddish-brown fly with a long snout and dark wings bearing two white triangles
 
+Diacrita costalis:
+  look: brownish picture-winged fly with a broad dark stripe along each wing's front edge
+
+Dorycera graminum:
+  look: grey fly with projecting yellow-orange head and smoky marks near its wingtips
+
+Idana marginata:
+  look: large picture-winged fly with striped grey thorax and broad brown wing markings
+
+Myennis octopunctata:
+  look: small grey fly with black-spotted thorax and dark brown wing bands
+
+Physiphora alceae:
+  look: small glossy green-black fly with rainbow-striped eyes, reddish face and clear wings
+
+Pseudotephritis vau:
+  look: small speckled grey-brown fly with brown-blotched wings and banded legs
+
+Seioptera vibrans:
+  look: slim glossy black fly with red forehead and a black spot at each wingtip
+
 Tritoxa:
   size: [6, 9]
   regions: [western-north-america, eastern-north-america]
+
+Tritoxa flexa:
+  look: slender black fly with black wings crossed by three thin curved white lines

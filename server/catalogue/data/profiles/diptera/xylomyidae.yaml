@@ -20,3 +20,9 @@ Xylomyidae:
     es: Estas moscas esbeltas viven cerca de árboles caídos y pilas de leña. Sus larvas planas comen bajo la corteza húmeda y suelta. Ya crecida, la larva se convierte en mosca dentro de su propia piel vieja.
     de: Diese schlanken Fliegen bleiben nahe bei umgestürzten Bäumen und Holzstapeln. Ihre flachen Larven fressen unter feuchter, loser Rinde. Ausgewachsen wird die Larve in ihrer eigenen alten Haut zur Fliege.
   look: slender dark wasp-like fly with yellow markings and pale legs, on bark or leaves
+
+Solva marginata:
+  look: slim black fly with yellow scutellum, yellow legs and thin pale abdominal rings
+
+Solva pallipes:
+  look: small slender black fly with yellow scutellum, pale legs and thickened hind thighs

@@ -20,3 +20,6 @@ Xylophagidae:
     es: Estas moscas tranquilas descansan en plantas de bosques húmedos. Sus larvas de cabeza puntiaguda cazan otras larvas en el suelo o la madera podrida. Una especie grande y rojiza huele a queso de hierbas.
     de: Sie ruhen in feuchten Wäldern auf Pflanzen und haben es selten eilig. Ihre spitzköpfigen Larven jagen andere Larven im Boden oder in morschem Holz. Eine große rostrote Art riecht nach Kräuterkäse.
   look: large heavy rusty-brown fly with a small head and amber wings
+
+Coenomyia ferruginea:
+  look: large heavy rusty brown fly with a small head and amber wings

@@ -20,3 +20,6 @@ Oligotomidae:
     es: Las madres, sin alas, crían en galerías de seda y comen plantas secas. Los machos tienen alas y vuelan a las luces en noches cálidas, pero nunca comen.
     de: Die flügellosen Mütter ziehen ihre Jungen in Seidengängen auf und fressen Pflanzenreste. Die Männchen fliegen in warmen Nächten ans Licht, fressen aber nie.
   look: narrow dark insect with smoky striped wings and swollen front feet
+
+Oligotoma nigra:
+  look: slender blackish-brown webspinner with swollen front feet and narrow smoky wings

@@ -20,3 +20,9 @@ Baetidae:
     es: Sus crías nadan por las charcas como pececitos y comen algas. Los machos adultos tienen ojos extra, con forma de turbante, para ver pasar a las hembras por encima.
     de: Ihre Larven flitzen wie Fischchen durch Teiche und weiden Algen ab. Die Männchen haben zusätzliche Turbanaugen, um Weibchen über sich zu entdecken.
   look: small mayfly with two tails and tiny or missing hind wings
+
+Callibaetis pictus:
+  look: small speckled brown mayfly with two tails and brown-marked leading wing edges
+
+Cloeon dipterum:
+  look: small brownish mayfly with two ringed tails and one pair of amber-edged wings

@@ -32,10 +32,17 @@ Ephemera danica:
   size: [15, 25]
   colours: [yellow, brown]
   regions: [europe]
+  look: large cream mayfly with dark-spotted wings, three tails and dark marks near the tail
+
+Ephemera vulgata:
+  look: large brown mayfly with dark-spotted wings, three tails and dark abdominal triangles
 
 Hexagenia:
   size: [14, 30]
   regions: [western-north-america, eastern-north-america]
+
+Hexagenia bilineata:
+  look: large dark brown mayfly with pale-striped body, brown-edged wings and two long tails
 
 Hexagenia limbata:
   size: [16, 30]

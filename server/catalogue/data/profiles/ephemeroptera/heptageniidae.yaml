@@ -20,3 +20,12 @@ Heptageniidae:
     es: Las crías raspan algas de las piedras de los arroyos, y son tan planas que la corriente les resbala por encima. Los adultos, con dos largas colas, acuden a las luces.
     de: Die Larven schaben Algen von Bachsteinen und sind so flach, dass die Strömung über sie hinweggleitet. Die Erwachsenen mit ihren zwei langen Schwanzfäden kommen oft ans Licht.
   look: pale mayfly with a flat head, cross-veined wings and two long tails
+
+Maccaffertium modestum:
+  look: pale cream flat-headed mayfly with banded legs and two long tails
+
+Maccaffertium vicarium:
+  look: brown mayfly with mottled upright wings, banded legs and two long tails
+
+Stenacron interpunctatum:
+  look: pale yellow mayfly with greenish eyes, black-flecked wing edges and two long tails

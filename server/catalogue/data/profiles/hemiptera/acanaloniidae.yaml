@@ -28,6 +28,9 @@ Acanalonia bivittata:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: small green or pink leaf-like planthopper with two brown stripes along its back
+  forms:
+    green form: small green leaf-like planthopper with a brown stripe along the top of each side
+    pink form: small bright pink leaf-shaped planthopper with net-veined wings and dark stripes along its back
 
 Acanalonia conica:
   size: [8, 12]

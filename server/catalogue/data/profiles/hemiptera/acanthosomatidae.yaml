@@ -42,6 +42,12 @@ Acanthosoma haemorrhoidale:
     de: Rot und grün wie der Weißdorn, auf dem sie lebt, saugt sie an dessen Beeren. Den Winter verschläft sie in Rinde oder Gras, und manchmal fliegt sie an helle Fenster.
   look: elongated glossy green shield bug with a dark red triangle and red-tipped shoulders
 
+Acanthosoma labiduroides:
+  look: bright green shield bug with red-tipped shoulders and long red tail pincers in males
+
+Cyphostethus tristriatus:
+  look: green shield bug with two curved pinkish-red boomerang marks on its wings
+
 Elasmostethus cruciatus:
   size: [8, 12]
   colours: [green, red]
@@ -76,3 +82,6 @@ Elasmucha grisea:
     de: Die Mutter sitzt wochenlang auf einem Birkenblatt über ihrer Brut und kippt ihren Körper Angreifern wie einen Schild entgegen. Später folgen ihr die Jungen zum Saugen an die Kätzchen.
   look: small grey to reddish-brown punctured shield bug with black and white chequered edges
   larvaLook: huddle of small yellow-green nymphs with dark stripes on a birch leaf
+
+Elasmucha lateralis:
+  look: small mottled reddish-brown and yellowish shield bug with angular shoulders and chequered edges

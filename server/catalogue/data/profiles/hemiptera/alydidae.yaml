@@ -31,6 +31,21 @@ Alydus:
   size: [9, 15]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Alydus calcaratus:
+  look: narrow blackish bug with broad head, spiny hind thighs and orange back under its wings
+
+Alydus eurinus:
+  look: slender hairy black bug with broad triangular head and spiny hind thighs
+
+Alydus pilosulus:
+  look: slender hairy brown broad-headed bug with pale edges and pointed shoulders
+
+Burtinus notatipennis:
+  look: narrow tan broad-headed bug with small dark marks and spiny hind thighs
+
+Camptopus lateralis:
+  look: narrow brown broad-headed bug with cream edges, thick spiny thighs and curved hind shins
+
 Hyalymenus tarsatus:
   size: [12, 17]
   colours: [brown]
@@ -39,9 +54,21 @@ Hyalymenus tarsatus:
   look: slender reddish-brown bug with spined shoulders and thick bowed hind legs
   larvaLook: dark ant-like nymph with a narrow waist, long antennae and a beak
 
+Leptocorisa acuta:
+  look: very slender green and brown bug with long thin legs and antennae
+
+Megalotomus quinquespinosus:
+  look: slender reddish-brown broad-headed bug with white-banded antennae and spiny hind thighs
+
+Protenor belfragei:
+  look: very narrow straw-coloured bug with pointed head and long reddish antennae
+
 Riptortus:
   size: [13, 18]
   regions: [northern-asia, southern-asia, australia]
+
+Riptortus linearis:
+  look: slender brown bug with yellow side stripe, spined shoulders and thick hind thighs
 
 Riptortus pedestris:
   size: [14, 17]

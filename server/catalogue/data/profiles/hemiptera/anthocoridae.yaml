@@ -26,6 +26,10 @@ Anthocoridae:
     de: Diese winzigen Jäger suchen Blüten und Blätter nach Blattläusen, Milben und Insekteneiern ab. Gärtner setzen sie in Gewächshäusern gegen Schädlinge aus.
   look: tiny flat shiny black bug with a pointed head and pale-patched wings
 
+Anthocoris nemorum:
+  look: tiny shiny bug with black head, glassy brown-marked wings and orange legs
+
 Orius insidiosus:
   name:
     de: null
+  look: minute oval black bug with pointed head and whitish patches on its wings

@@ -21,6 +21,9 @@ Aphalaridae:
     de: Wie springende Minizikaden saugen sie an einer einzigen Sorte Baum. Ihre Larven stecken oft in einer Blattbeule oder unter einem kleinen Dach aus Zucker.
   look: tiny cicada-like insect, or the galls and white caps it makes on leaves
 
+Ctenarytaina eucalypti:
+  look: tiny dark grey jumping plant louse with pale roof-like wings amid white waxy fluff
+
 Glycaspis brimblecombei:
   name:
     fr: Psylle de l'eucalyptus rouge

@@ -112,6 +112,9 @@ Aphis sambuci:
   danger: harmless
   look: thick sleeves of dark grey aphids around elder stems
 
+Aphis spiraecola:
+  look: small bright yellow-green aphid with black tail tubes and black tail
+
 Baizongia pistaciae:
   name:
     en: Pistachio Horn Gall Aphid
@@ -130,6 +133,12 @@ Brevicoryne brassicae:
     es: Cubierto de cera gris, se amontona en las coles y sus parientes. Guarda su sabor a mostaza para dar un disgusto a las mariquitas.
     de: Mit grauem Wachs bepudert, drängt sie sich an Kohl und dessen Verwandten. Sie speichert deren Senfschärfe als böse Überraschung für Marienkäfer.
   look: dense colonies of powdery grey-green aphids on cabbage leaves and stalks
+
+Cryptomyzus ribis:
+  look: delicate pale yellow-green aphid with long thin antennae and tail tubes
+
+Eucallipterus tiliae:
+  look: yellow aphid with black side stripes, rows of black spots and dark-edged wings
 
 Grylloprociphilus imbricator:
   size: [2, 5]
@@ -164,6 +173,10 @@ Hyalopterus pruni:
   colours: [green, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
+  look: elongate pale green aphid dusted with white mealy wax
+
+Longistigma caryae:
+  look: very large grey aphid with black spots and long reddish and black legs
 
 Macrosiphum euphorbiae:
   name:
@@ -218,6 +231,18 @@ Myzus cerasi:
 Pemphigus:
   size: [1.5, 3]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
+Phyllaphis fagi:
+  look: pale yellow-green aphid covered in fluffy bluish-white wax wool
+
+Prociphilus tessellatus:
+  look: plump grey aphid covered in white waxy squares and long woolly tufts
+
+Shivaphis celti:
+  look: tiny aphid covered in fluffy white wax, with banded antennae and dark-marked wings
+
+Sipha maydis:
+  look: tiny shiny dark brown to black pear-shaped aphid with pale bristles
 
 Tuberolachnus salignus:
   name:

@@ -29,10 +29,26 @@ Aphrophora:
 Aphrophora alni:
   name:
     en: European Alder Spittlebug
+  look: grey-brown froghopper with two whitish patches along the edge of each wing
+
+Aphrophora cribrata:
+  look: mottled brown and cream pitted spittlebug with a pointed flattened head
+
+Aphrophora saratogensis:
+  look: tan-brown spittlebug with a white arrow-like stripe on head and thorax
 
 Lepyronia:
   size: [5, 9]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Lepyronia coleoptrata:
+  look: rounded grey-tan froghopper with a dark brown V on each domed wing
+
+Lepyronia gibbosa:
+  look: squat humped grey-tan spittlebug with faint dark V-shaped wing markings
+
+Lepyronia quadrangularis:
+  look: squat brown spittlebug with dark diagonal bands forming a diamond on its back
 
 Philaenus spumarius:
   name:
@@ -48,3 +64,7 @@ Philaenus spumarius:
     de: Im „Kuckucksspeichel“ auf Frühlingswiesen stecken oft ihre Larven und trinken Pflanzensaft. Die erwachsene Zikade ist eine Meisterspringerin. Sie schafft das Hundertfache ihrer Länge.
   look: small blunt frog-faced hopper, mottled brown, straw or black and white
   larvaLook: blob of white froth on a meadow plant hiding a pale green nymph
+  forms:
+    mottled form: small blunt frog-faced hopper mottled brown with pale patches along the wing edges
+    pale form: small blunt plain straw-coloured hopper with a broad head and roof-like wings
+    dark form: small blunt blackish hopper with a cream head or whitish wing edge marks

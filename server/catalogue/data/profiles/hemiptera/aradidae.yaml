@@ -20,3 +20,6 @@ Aradidae:
     es: Estas chinches son tan delgadas que caben bajo la corteza de los árboles muertos. Allí chupan hongos con un tubo largo que se enrolla dentro de la cabeza.
     de: Rindenwanzen sind so flach, dass sie unter die Rinde toter Bäume passen. Dort saugen sie an Pilzen, mit langen Borsten, die sie im Kopf aufrollen.
   look: very flat, rough, dark brown oval bug on bark
+
+Aradus depressus:
+  look: very flat mottled brown bark bug with cream shoulder patches and thick antennae

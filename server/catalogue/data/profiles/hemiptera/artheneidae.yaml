@@ -20,3 +20,6 @@ Artheneidae:
     es: Estas pequeñas chinches chupan las semillas de las espadañas junto a los estanques. Incluso pasan el invierno metidas en la pelusa de las espigas.
     de: Diese kleinen Wanzen saugen am Teichufer an den Samen von Rohrkolben. Sogar den Winter verbringen sie in den flauschigen Kolben.
   look: small flat shiny straw-coloured bug on a cattail seed head
+
+Chilacis typhae:
+  look: small flat oval straw-brown seed bug with dark pits and pale lines

@@ -30,6 +30,9 @@ Abedus:
   size: [27, 37]
   regions: [western-north-america, central-america]
 
+Abedus indentatus:
+  look: broad flat oval dark brown water bug with grasping front legs, often carrying eggs
+
 Lethocerus:
   size: [40, 65]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -42,3 +45,9 @@ Lethocerus americanus:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: caution
   look: huge flat brown oval water bug with hooked front legs and flattened hind legs
+
+Lethocerus medius:
+  look: huge flat brown water bug with thick grasping front legs and paddle-like hind legs
+
+Lethocerus uhleri:
+  look: huge flat brown water bug with dark-banded legs and powerful grasping forelegs

@@ -20,3 +20,18 @@ Berytidae:
     es: Estas chinches andan por las plantas bajas con patas finas como cabellos. Chupan sobre todo savia. Algunas cruzan hojas pegajosas que atrapan a otros insectos.
     de: Stelzenwanzen staksen auf haarfeinen Beinen über niedrige Pflanzen. Meist saugen sie Pflanzensaft. Manche spazieren über klebrige Blätter, an denen andere Insekten hängen bleiben.
   look: very thin straw-coloured bug with thread-like legs and clubbed elbowed antennae
+
+Berytinus minor:
+  look: tiny narrow straw-coloured stilt bug with clubbed thighs and black-tipped antennae
+
+Metatropis rufescens:
+  look: slender reddish-brown stilt bug with dark-speckled thread-like legs and dark knees
+
+Neides tipularius:
+  look: very thin straw-coloured stilt bug with thread-like legs and dark-tipped elbowed antennae
+
+Neoneides muticus:
+  look: slender pale tan stilt bug with hair-thin legs and long dark-knobbed antennae
+
+Yemma exilis:
+  look: extremely thin yellowish stilt bug with hair-like legs and very long antennae

@@ -20,3 +20,6 @@ Blissidae:
     es: Estas chinches estrechas chupan la savia de hierbas y cañas, a menudo en multitud. Su cuerpo plano se desliza entre la hoja y el tallo.
     de: Diese schmalen Wanzen saugen an Gräsern und Schilf, oft in großen Scharen. Ihr flacher Körper passt genau zwischen Blatt und Halm.
   look: narrow flat black and straw bug, often short-winged, clustered on grass
+
+Ischnodemus sabuleti:
+  look: small narrow flat black bug with straw-coloured wings that are often short

@@ -20,3 +20,6 @@ Calophyidae:
     es: Estos saltadores diminutos chupan la savia de zumaques y falsos pimenteros. Las crías casi no se mueven, y algunas viven en un hoyito que la hoja forma a su alrededor.
     de: Diese winzigen Springer saugen an Sumach und Pfefferbäumen. Die Larven bewegen sich kaum, und manche sitzen in einer kleinen Grube, die das Blatt um sie bildet.
   look: tiny clear-winged jumping plant louse, or pits dotting a leaflet
+
+Calophya schini:
+  look: tiny yellow-green jumping plant louse with clear roof-like wings

@@ -40,6 +40,9 @@ Cercopis vulnerata:
     de: Im späten Frühling sitzt sie gut sichtbar im hohen Gras am Waldrand. Sie saugt Pflanzensaft und springt mit einem Knips davon. Ihre Larven leben unter der Erde in Schaum an Wurzeln.
   look: glossy black hopper with red patches and a deeply curved red rear band
 
+Deois flavopicta:
+  look: black froghopper with yellow crossbands and shoulder streaks, red legs and belly
+
 Prosapia:
   size: [7, 10]
   regions: [eastern-north-america, central-america]

@@ -51,6 +51,9 @@ Cicadella viridis:
     es: En los prados húmedos salen disparadas a tu paso. Chupan la savia de juncos y plantas parecidas. Las hembras son verdes, pero los machos, más pequeños, suelen ser azul oscuro.
     de: Auf feuchten Wiesen spritzen diese Zikaden vor deinen Füßen davon. Sie saugen an Binsen und Seggen. Die Weibchen sind grün, die kleineren Männchen oft dunkelblau.
   look: turquoise-green or dark blue leafhopper with two black spots on a yellow head
+  forms:
+    female: turquoise-green leafhopper with a yellow head bearing two black spots and pale legs
+    male: dark blue-black leafhopper with a yellow and green front and orange-yellow legs
 
 Colladonus clitellarius:
   size: [5, 6]
@@ -74,13 +77,40 @@ Draeculacephala:
   size: [5, 11]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Draeculacephala minerva:
+  look: slender grass green leafhopper with sharply pointed head and pale wing veins
+
+Empoasca fabae:
+  look: tiny wedge-shaped lime green leafhopper with white flecks behind its head
+
+Erasmoneura vulnerata:
+  look: tiny mottled reddish-brown leafhopper with pale midline and whitish wing patches
+
 Erythroneura:
   size: [2.5, 3.5]
   regions: [western-north-america, eastern-north-america]
 
+Erythroneura calycula:
+  look: tiny ivory leafhopper with yellow markings and three narrow dark crossbands
+
+Erythroneura elegans:
+  look: tiny pale leafhopper with intricate red and brown markings and dark wingtips
+
+Erythroneura tricincta:
+  look: tiny pale yellow leafhopper with three dark reddish-brown crossbands
+
+Erythroneura vitis:
+  look: tiny leafhopper with broad red-brown bands enclosing rounded pale yellow patches
+
 Eupteryx:
   size: [2, 4.5]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
+Eupteryx decemnotata:
+  look: tiny pale green leafhopper with many black head spots and brown-mottled wings
+
+Eupteryx melissae:
+  look: tiny pale blue-green leafhopper with black-spotted head and brown-dappled wings
 
 Excultanus excultus:
   size: [5, 7]
@@ -89,9 +119,18 @@ Excultanus excultus:
   danger: harmless
   look: finely netted brown leafhopper with a yellowish head and pale back spots
 
+Exitianus exitiosus:
+  look: grey-tan leafhopper with dark-veined translucent wings and two round black head spots
+
+Fieberiella florii:
+  look: tan-brown leafhopper finely peppered with black, with pointed head and darker wingtips
+
 Graminella:
   size: [3, 5]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Graminella nigrifrons:
+  look: tiny yellowish-green leafhopper with a row of black spots along its forehead
 
 Graphocephala:
   size: [5, 10]
@@ -143,9 +182,18 @@ Gyponana:
   size: [7, 12]
   regions: [western-north-america, eastern-north-america]
 
+Helochara communis:
+  look: small dull green leafhopper with long pitted thorax and bluntly pointed head
+
 Homalodisca:
   size: [9, 14]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Homalodisca insolita:
+  look: slender dark brown leafhopper with flat pointed head and pale side stripe
+
+Homalodisca liturata:
+  look: long brown leafhopper with wavy cream lines on its flat head and glassy wings
 
 Homalodisca vitripennis:
   name:
@@ -171,6 +219,12 @@ Iassus:
   colours: [green, brown]
   regions: [europe]
 
+Iassus lanio:
+  look: stout green leafhopper with broad rounded head and brown-mottled thorax
+
+Japananus hyalinus:
+  look: yellow-green leafhopper with pointed head and translucent wings with thin maroon bands
+
 Jikradia olitoria:
   size: [6, 8]
   colours: [brown]
@@ -182,19 +236,31 @@ Jikradia olitoria:
     es: Busca a esta bebedora de savia en los arbustos del borde del bosque. Los machos son lisos y las hembras suelen tener bandas claras. Las crías caminan con la cola levantada.
     de: Diese Saftsaugerin findest du auf Sträuchern am Waldrand. Die Männchen sind einfarbig, die Weibchen oft hell gebändert. Die Larven laufen mit hochgebogenem Hinterleib herum.
   look: coppery or dark brown leafhopper with a blunt head, females with pale bands
+  forms:
+    male: plain dark brown or slate leafhopper with a blunt pale head and large eyes
+    female: coppery-brown leafhopper with pale bands across dark-veined wings and a blunt head
 
 Ledra:
   size: [13, 18]
   colours: [brown, grey]
   regions: [europe, northern-asia]
 
+Ledra aurita:
+  look: large flat bark-coloured leafhopper with spade-shaped head and two ear-like thorax lobes
+
 Norvellina:
   size: [4, 6]
   regions: [western-north-america, eastern-north-america]
 
+Norvellina chenopodii:
+  look: small cream leafhopper with a broad brown saddle across finely netted wings
+
 Oncometopia:
   size: [10, 14]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Oncometopia clarior:
+  look: large leafhopper with blue-green wings and yellowish head scrawled with black
 
 Oncometopia orbona:
   size: [11, 13]
@@ -207,6 +273,9 @@ Oncometopia orbona:
     es: Esta gran chicharrita chupa tallos de girasoles, arbustos y árboles. Las hembras suelen llevar una mancha como de tiza en cada ala. Con ese polvo cubren sus huevos para protegerlos.
     de: Diese große Zikade zapft Sonnenblumen, Sträucher und Bäume an. Die Weibchen tragen oft einen kreideweißen Klecks auf jedem Flügel. Mit dem Puder bestäuben sie zum Schutz ihre Eier.
   look: large speckled blue leafhopper with an orange-yellow head scribbled with black
+
+Opsius stactogalus:
+  look: small green leafhopper with tiny white flecks and brownish wingtips
 
 Orientus ishidae:
   name:
@@ -234,9 +303,24 @@ Penthimia:
   size: [4, 6]
   regions: [eastern-north-america, europe]
 
+Penthimia americana:
+  look: squat oval beetle-like leafhopper, dark red to black, with blunt head
+
 Ponana:
   size: [7, 10]
   regions: [western-north-america, eastern-north-america]
+
+Protalebrella brasiliensis:
+  look: tiny yellowish leafhopper with a brown and white zigzag wing pattern
+
+Spangbergiella vulnerata:
+  look: green leafhopper with flat pointed head and slanting red-orange lines
+
+Stirellus bicolor:
+  look: tiny cone-headed leafhopper, iridescent yellow-green with dark stripes or plain tan
+
+Synophropsis lauri:
+  look: pale brown leafhopper with pointed head and glossy wings with small white marks
 
 Tylozygus:
   size: [4, 7]
@@ -248,3 +332,12 @@ Tylozygus bifidus:
   regions: [eastern-north-america, central-america]
   danger: harmless
   look: small green leafhopper with black wing veins and black crossbands on the thorax
+
+Tylozygus geometricus:
+  look: small slender leafhopper with bold dark lines on blue-green wings and yellow head
+
+Xerophloea viridis:
+  look: pitted green leafhopper with a broad flattened head and tapering wings
+
+Xyphon flaviceps:
+  look: green leafhopper with pointed yellow-orange head and net-veined wingtips

@@ -27,9 +27,15 @@ Cicadidae:
   look: stout insect with wide-set eyes and long veined wings held like a roof
   larvaLook: hunched brown nymph or split empty shell with digging claws, clinging to bark
 
+Aleeta curvicosta:
+  look: brown cicada dusted with flour-like white, with pale thorax stripe and spotted clear wings
+
 Amphipsalta:
   size: [20, 28]
   regions: [new-zealand-pacific]
+
+Amphipsalta cingulata:
+  look: olive green cicada with black markings, banded abdomen and clear wings
 
 Amphipsalta zelandica:
   size: [20, 28]
@@ -38,10 +44,25 @@ Amphipsalta zelandica:
   danger: harmless
   look: green and black patterned cicada with long clear wings
 
+Arunta perulata:
+  look: mottled brown and green cicada with big powdery white pouches on its sides
+
+Cacama valvata:
+  look: stout black cicada with white powdery patches and broad clear wings
+
+Carineta diardi:
+  look: colourful cicada with green and black thorax, reddish abdomen and clear wings
+
+Chremistica ochracea:
+  look: plain bright green to ochre cicada with broad head and clear wings
+
 Cicada:
   size: [23, 30]
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east]
+
+Cicada barbara:
+  look: grey-brown bark-coloured cicada with small black spots on its clear wings
 
 Cicada orni:
   name:
@@ -59,6 +80,9 @@ Cicada orni:
     de: So klingt der Sommer am Mittelmeer. Die Männchen singen auf Pinien und Ölbäumen und trinken dabei Saft, aber nur bei Hitze. Sie gleichen der Rinde so sehr, dass du sie hörst und doch nicht siehst.
   look: grey-brown cicada with black spots on clear wings, on tree bark
 
+Cicadetta montana:
+  look: small black cicada with thin orange abdominal rings and clear wings
+
 Cryptotympana:
   size: [38, 48]
   colours: [black]
@@ -71,9 +95,21 @@ Cyclochila australasiae:
   danger: harmless
   look: large leaf-green or yellow cicada with clear green-veined wings
 
+Cystosoma saundersii:
+  look: green cicada with opaque leaf-like wings and a huge inflated abdomen
+
 Diceroprocta:
   size: [17, 30]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Diceroprocta apache:
+  look: dark brown cicada with a pale tan collar and straw-veined clear wings
+
+Diceroprocta viridifascia:
+  look: small dark cicada with a green collar and green-edged clear wings
+
+Gaeana maculata:
+  look: black cicada with bold yellow spots on its body and opaque wings
 
 Graptopsaltria nigrofuscata:
   size: [32, 40]
@@ -103,10 +139,22 @@ Huechys:
     de: Sie hat keinen Stachel, könnte aber beim Verschlucken giftig sein. Wasch dir nach dem Anfassen die Hände.
   look: black-winged cicada with a blood-red face, thorax patches and abdomen
 
+Huechys sanguinea:
+  look: black cicada with scarlet face, thorax patches and abdomen and opaque dark wings
+
+Hyalessa maculaticollis:
+  look: stout green and black cicada with white powdery waist and long clear wings
+
 Kikihia:
   size: [13, 22]
   colours: [green]
   regions: [new-zealand-pacific]
+
+Kikihia ochrina:
+  look: small vivid leaf green cicada with few black marks and clear wings
+
+Kikihia scutellaris:
+  look: small olive green cicada with bronze and black thorax markings and clear wings
 
 Lyristes plebejus:
   name:
@@ -114,6 +162,10 @@ Lyristes plebejus:
   size: [30, 37]
   colours: [grey, black]
   regions: [europe, north-africa-middle-east]
+  look: large grey-black cicada with yellowish collar, powdery white sides and clear wings
+
+Macrotristria angularis:
+  look: large dark cicada with yellow-spotted head and thorax and dark zigzags on its wings
 
 Magicicada:
   size: [22, 35]
@@ -126,6 +178,7 @@ Magicicada cassinii:
   size: [23, 28]
   colours: [black, red, orange]
   regions: [eastern-north-america]
+  look: black cicada with red eyes, orange wing veins and an all-black belly
 
 Magicicada septendecim:
   size: [27, 35]
@@ -138,6 +191,9 @@ Magicicada septendecim:
     es: Durante diecisiete años bebe de las raíces, a oscuras. Luego, una primavera, salen millones a la vez y llenan el bosque de cantos. Son tantas que las aves no pueden comérselas todas.
     de: Siebzehn Jahre lang saugt sie im Dunkeln an Baumwurzeln. Dann klettern in einem Frühling Millionen zugleich heraus und erfüllen den Wald mit Gesang. Es sind so viele, dass die Vögel nie alle fressen können.
   look: black cicada with red eyes, orange wing veins and orange-banded belly
+  forms:
+    typical: black cicada with bright red eyes and clear wings with orange veins
+    freshly emerged: soft creamy white cicada with red eyes and two black patches behind the head
 
 Magicicada septendecula:
   name:
@@ -145,6 +201,7 @@ Magicicada septendecula:
   size: [22, 28]
   colours: [black, red, orange]
   regions: [eastern-north-america]
+  look: small black cicada with red eyes, orange wing veins and narrow orange belly bands
 
 Megatibicen:
   size: [32, 45]
@@ -164,6 +221,15 @@ Megatibicen dealbatus:
   danger: harmless
   look: large tan or greenish cicada heavily marked with chalky white
 
+Megatibicen dorsatus:
+  look: large brown cicada with bold white powdery markings and white dots down its back
+
+Megatibicen figuratus:
+  look: large reddish-brown and black patterned cicada with brown-veined clear wings
+
+Megatibicen pronotalis:
+  look: large green or tan cicada with black patterns and a black central thorax blotch
+
 Megatibicen resh:
   name:
     en: Resh Cicada
@@ -178,10 +244,19 @@ Megatibicen resh:
     de: Bei Sonnenuntergang dröhnen die Männchen im Chor aus Eichen und anderen hohen Bäumen, an denen sie saugen. Benannt ist die Art nach einem Zeichen auf dem Rücken, das dem hebräischen Buchstaben Resch gleicht.
   look: large olive-green and brown cicada with black hook-shaped marks on its back
 
+Meimuna opalifera:
+  look: slender black cicada with olive green markings, tapering abdomen and clear wings
+
+Neocicada hieroglyphica:
+  look: small pale green and tan cicada with black scribbles on head and thorax
+
 Neotibicen:
   size: [25, 38]
   colours: [green, black, brown]
   regions: [western-north-america, eastern-north-america]
+
+Neotibicen auriferus:
+  look: green, tan and black cicada with golden dusting and clear wings
 
 Neotibicen canicularis:
   name:
@@ -196,6 +271,18 @@ Neotibicen canicularis:
     es: En los días más calurosos, su canto chilla en las copas como una sierra eléctrica. Bebe savia de pinos y otros árboles. Es más fácil encontrar su piel vacía que a la cantante.
     de: An den heißesten Tagen sirrt ihr Lied aus den Wipfeln wie eine Kreissäge. Sie saugt an Kiefern und anderen Bäumen. Ihre leere Haut findest du eher als das Tier selbst.
   look: black cicada with green and brown thorax marks and green-veined clear wings
+  forms:
+    typical: stout black cicada with green and brown thorax marks and clear green-veined wings
+    freshly emerged: soft pale pinkish and green cicada with mint-green wings, hanging from its brown shell
+
+Neotibicen davisi:
+  look: smallish broad-headed cicada patterned brown, olive and black, with green-edged clear wings
+
+Neotibicen latifasciatus:
+  look: green, brown and black cicada with broad white bars on its abdominal sides
+
+Neotibicen linnei:
+  look: green and black cicada with glossy black abdomen and sharply bowed front wing edge
 
 Neotibicen lyricen:
   size: [30, 35]
@@ -215,6 +302,9 @@ Neotibicen pruinosus:
     es: Su canto sube y baja sin parar, como una cuchilla en la rueda del afilador. Escúchala al atardecer, a finales del verano, en parques y jardines. Las crías pasan años bebiendo de las raíces.
     de: Ihr Lied schwillt immer wieder an und ab wie eine Klinge am Schleifstein. Du hörst es an Spätsommerabenden in Parks und Gärten. Die Larven saugen jahrelang an Baumwurzeln.
   look: green, brown and black cicada with two white spots at the abdomen base
+
+Neotibicen robinsonianus:
+  look: dark cicada with black and dull green thorax and glossy black abdomen
 
 Neotibicen superbus:
   size: [28, 35]
@@ -239,11 +329,29 @@ Neotibicen tibicen:
     es: A diferencia de casi todas sus primas, esta cigarra canta por la mañana. Bebe savia en arbustos y hierbas altas, a menudo cerca del agua. Su vientre parece enharinado.
     de: Anders als die meisten Verwandten singt diese Zikade morgens. Sie saugt an Büschen und hohen Stauden, oft nah am Wasser. Ihr Bauch sieht aus wie in Mehl getaucht.
   look: humped black cicada with green head patches, clear wings and white underside
+  forms:
+    typical: humped black cicada with green patches behind the head and long clear wings
+    freshly emerged: soft pale green cicada with turquoise-veined wings, clinging to its empty brown shell
+
+Neotibicen winnemanna:
+  look: green and tawny cicada with black markings, brownish abdomen and white hip spots
 
 Okanagana:
   size: [19, 35]
   colours: [black, orange]
   regions: [western-north-america, eastern-north-america]
+
+Okanagana bella:
+  look: black cicada with orange-edged thorax and bright orange bases to its clear wings
+
+Okanagana canadensis:
+  look: hairy black cicada with thin tan markings, dark eyes and clear wings
+
+Okanagana magnifica:
+  look: large hairy black cicada with orange wing bases and orange leading wing edges
+
+Okanagana rimosa:
+  look: black cicada with orange thorax spots, thin orange abdominal rings and clear wings
 
 Pacarina puella:
   size: [12, 16]
@@ -257,6 +365,15 @@ Platypedia:
   colours: [black, orange]
   regions: [western-north-america]
 
+Platypedia areolata:
+  look: small hairy black cicada with narrow yellow-orange collar and broad clear wings
+
+Platypedia minor:
+  look: very small grey-haired bronze-black cicada with pale collar and clear wings
+
+Platypedia putnami:
+  look: small hairy blue-black cicada with orange collar line and orange wing bases
+
 Platypleura:
   size: [18, 26]
   regions: [northern-asia, southern-asia]
@@ -264,6 +381,9 @@ Platypleura:
 Psaltoda:
   size: [25, 45]
   regions: [australia]
+
+Psaltoda moerens:
+  look: large black cicada with red eyes and black-veined clear wings
 
 Psaltoda plaga:
   size: [28, 38]
@@ -276,14 +396,29 @@ Quesada:
   size: [35, 48]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Quesada gigas:
+  look: very large olive and brown cicada with black markings and long clear wings
+
+Tanna japonensis:
+  look: reddish-brown cicada with green and black thorax markings and dotted clear wings
+
 Thopha:
   size: [40, 50]
   colours: [brown]
   regions: [australia]
 
+Thopha saccata:
+  look: huge broad-headed red-brown and black cicada with bulging pouches at its sides
+
+Tibicina haematodes:
+  look: black cicada with blood red wing veins and thin red abdominal rings
+
 Yoyetta:
   size: [15, 27]
   regions: [australia]
+
+Yoyetta celis:
+  look: small slim dark cicada with orange-brown abdominal rings and silvery clear wings
 
 Zammara:
   size: [28, 40]

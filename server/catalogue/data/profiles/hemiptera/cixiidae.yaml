@@ -20,3 +20,9 @@ Cixiidae:
     es: Estos pequeños saltadores chupan la savia de arbustos y hierbas. Sus crías viven a oscuras en las raíces y llevan un penacho de cera blanca en la cola.
     de: Diese kleinen Zikaden saugen an Büschen und Gräsern. Ihre Larven leben im Dunkeln an Wurzeln und tragen ein weißes Wachsbüschel am Hinterende.
   look: small planthopper with clear or smoky wings and dotted veins
+
+Melanoliarus placitus:
+  look: small dark brown planthopper with flat clear wings with dotted veins and brown marks
+
+Pintalia vibex:
+  look: small brown planthopper with mottled translucent wings held steeply like a tent

@@ -20,3 +20,15 @@ Clastopteridae:
     es: Estos saltadores rechonchos chupan la savia de árboles y flores, y sus crías viven en espuma. Unas manchas oscuras pueden hacer que la cola parezca una cabeza.
     de: Diese rundlichen Hüpfer saugen an Bäumen und Blumen, ihre Larven leben in Schaum. Dunkle Flecken können das Hinterende wie einen Kopf aussehen lassen.
   look: tiny round blunt hopper with a dark spot near the wing tip
+
+Clastoptera achatina:
+  look: tiny rounded spittlebug, yellowish in front and reddish-brown behind
+
+Clastoptera obtusa:
+  look: tiny rounded brown spittlebug with cross-lined yellowish head and whitish wing band
+
+Clastoptera proteus:
+  look: tiny rounded glossy black spittlebug with bright yellow bands and patches
+
+Clastoptera xanthocephala:
+  look: tiny round shiny black or brown spittlebug with a yellow-banded face

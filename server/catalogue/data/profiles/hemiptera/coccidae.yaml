@@ -20,3 +20,6 @@ Coccidae:
     es: Las hembras se fijan a una planta para chupar savia y parecen más bultitos que insectos. Las hormigas las visitan por las gotas dulces que sueltan.
     de: Die Weibchen setzen sich an einer Pflanze fest, saugen Saft und sehen eher wie Pocken aus als wie Insekten. Ameisen holen sich ihre süßen Tropfen.
   look: waxy or shiny legless-looking bumps stuck to a stem or leaf
+
+Pulvinariella mesembryanthemi:
+  look: oval green to brown scale insect perched on a cottony white egg sac

@@ -20,3 +20,6 @@ Coelostomidiidae:
     es: Estos insectos de Nueva Zelanda crecen chupando savia dentro de cápsulas de cera, en la corteza o las raíces. Las hembras son gorditas y sin alas, pero los pequeños machos vuelan.
     de: Diese Insekten aus Neuseeland wachsen in Wachskapseln an Rinde oder Wurzeln heran und saugen Saft. Die Weibchen sind dick und flügellos, die kleinen Männchen können fliegen.
   look: plump segmented pinkish-red wingless insect dusted with wax
+
+Coelostomidia zealandica:
+  look: large soft pinkish-red oval scale insect, males with smoky purple wings

@@ -55,6 +55,9 @@ Acanthocephala femorata:
   regions: [eastern-north-america, central-america]
   danger: mild
   look: large brown bug with orange antennae and hugely swollen spiny hind thighs
+  forms:
+    male: large dark brown bug with hugely swollen curved spiny hind thighs and orange antennae
+    female: large brown bug with slimmer hind thighs, leaf-like flared hind shins and orange antennae
 
 Acanthocephala terminalis:
   size: [18, 25]
@@ -68,9 +71,18 @@ Acanthocephala terminalis:
     de: Orange Fühlerspitzen verraten diese dunkle Wanze auf Sträuchern am Waldrand. Sie saugt Pflanzensaft und fliegt laut brummend. Ihre stacheligen Larven laufen mit hochgebogenem Hinterleib.
   look: dark brown bug with orange antenna tips and flared hind legs
 
+Acanthocephala thomasi:
+  look: large blackish leaf-footed bug with orange antenna tips and feet and swollen hind thighs
+
 Acanthocoris:
   size: [10, 14]
   regions: [northern-asia, southern-asia]
+
+Acanthocoris scaber:
+  look: rough dark grey-brown bug with angular shoulders and thick hind thighs
+
+Acanthocoris sordidus:
+  look: small rough bristly dark brown bug with broad abdomen and swollen hind thighs
 
 Amorbus:
   size: [17, 25]
@@ -79,6 +91,12 @@ Amorbus:
 Anasa:
   size: [12, 18]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Anasa armigera:
+  look: brown squash bug with two head spines, white-barred edges and pale antenna tips
+
+Anasa scorbutica:
+  look: mottled brown squash bug with angular shoulders and pale-chequered abdomen edges
 
 Anasa tristis:
   name:
@@ -95,9 +113,15 @@ Anisoscelis:
   size: [15, 22]
   regions: [central-america, south-america]
 
+Anisoscelis alipes:
+  look: slender bug with huge red-orange leaf-like flags on its hind legs
+
 Anoplocnemis:
   size: [22, 32]
   regions: [sub-saharan-africa, southern-asia]
+
+Anoplocnemis curvipes:
+  look: large blackish bug with orange antenna tips and massive curved hind thighs
 
 Catorhintha:
   size: [8, 13]
@@ -107,6 +131,12 @@ Centrocoris:
   size: [8, 12]
   regions: [europe, north-africa-middle-east]
 
+Centrocoris spiniger:
+  look: mottled tan and brown bug with spiny head and broad toothed shoulders
+
+Centrocoris variegatus:
+  look: marbled brown and cream bug with spiny head and boldly chequered rounded sides
+
 Ceraleptus:
   size: [9, 12]
   regions: [europe, north-africa-middle-east]
@@ -114,6 +144,7 @@ Ceraleptus:
 Chariesterus antennator:
   name:
     en: Euphorbia Bug
+  look: slender dark brown bug with spiny shoulders and a leaf-like disc on each antenna
 
 Chelinidea vittiger:
   name:
@@ -123,6 +154,9 @@ Chelinidea vittiger:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
   look: tan cactus bug with pale wing veins and a striped head, on prickly pear
+
+Chondrocera laticornis:
+  look: orange-brown bug with flattened dark antennae and leaf-like hind legs
 
 Coreus marginatus:
   name:
@@ -137,6 +171,9 @@ Coreus marginatus:
     es: Busca esta chinche de color cuero en acederas y ruibarbos, cuyas semillas chupa. Parece toda marrón hasta que vuela. Entonces enseña un lomo rojo anaranjado.
     de: Diese ledrige Wanze findest du auf Ampfer und Rhabarber, wo sie an den Samen saugt. Sie wirkt schlicht braun, bis sie fliegt. Dann zeigt sie einen leuchtend orangeroten Rücken.
   look: leathery brown bug with a broad rounded abdomen and dark antenna tips
+
+Coriomeris denticulatus:
+  look: small bristly brown bug with white spines along its thorax edges
 
 Euthochtha galeator:
   size: [13, 17]
@@ -163,6 +200,12 @@ Gonocerus acuteangulatus:
     de: In sonnigen Hecken saugt sie an den Früchten von Weißdorn, Rose und Buchs. In Großbritannien lebte sie früher nur auf einem einzigen Hügel. Heute gibt es sie in weiten Teilen Englands.
   look: slender reddish-brown bug with pointed shoulders and pale plain legs
 
+Gonocerus insidiator:
+  look: reddish-brown bug with sharp raised shoulders and yellowish underside
+
+Gonocerus juniperi:
+  look: slender bug patterned reddish-brown and yellow-green, with angular shoulders
+
 Homoeocerus:
   size: [11, 21]
   regions: [northern-asia, southern-asia]
@@ -178,6 +221,9 @@ Hypselonotus interruptus:
   regions: [central-america, south-america]
   danger: mild
   look: slim orange-brown bug with a pale broken crossband and long thin legs
+
+Hypselonotus lineatus:
+  look: slender bug with pale and dark lengthwise lines and black-marked legs
 
 Hypselonotus punctiventris:
   size: [11, 15]
@@ -195,6 +241,15 @@ Leptoglossus clypealis:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
   look: brown leaf-footed bug with a bold pale zigzag and a spine on its nose
+
+Leptoglossus corculus:
+  look: dark reddish-brown bug with faint white zigzag and long leaf-like hind shins
+
+Leptoglossus fulvicornis:
+  look: dark brown leaf-footed bug with broad rounded shoulders and plain orange-brown antennae
+
+Leptoglossus gonagra:
+  look: black leaf-footed bug with curved orange thorax line and orange-spotted underside
 
 Leptoglossus occidentalis:
   name:
@@ -253,13 +308,46 @@ Mictis:
   size: [20, 30]
   regions: [southern-asia, australia]
 
+Mictis profana:
+  look: large brown bug with a pale yellow diagonal cross on its back
+
+Molipteryx fuliginosa:
+  look: large dark brown bug with broad forward-curving shoulder flanges and thick hind thighs
+
+Mozena lunata:
+  look: stout brown and yellowish bug with pointed crescent shoulders and banded abdomen edges
+
+Narnia femorata:
+  look: grey-brown long-headed bug with faint pale wing band and small leaf-like hind shins
+
 Pachylis:
   size: [25, 38]
   regions: [central-america, south-america]
 
+Phyllomorpha laciniata:
+  look: spiny straw and brown bug with lobed edges like a dried leaf
+
+Physomerus grossipes:
+  look: brown bug with thin orange lines and swollen dark-banded hind thighs
+
+Piezogaster calcarator:
+  look: dull dark brown oblong bug with thick antennae and stout spiny hind thighs
+
+Sephina gundlachii:
+  look: large bug boldly patterned orange-red and black, with black legs and barred edges
+
 Spartocera:
   size: [17, 25]
   regions: [eastern-north-america, central-america, south-america]
+
+Spartocera batatas:
+  look: large dull grey-brown bug with rounded shoulders and wide abdomen
+
+Spartocera fusca:
+  look: broad rusty orange to dark brown bug with rounded shoulders and barred abdomen edges
+
+Syromastus rhombeus:
+  look: flat tan-brown bug with a wide diamond-shaped abdomen and pale-edged thorax
 
 Thasus:
   size: [28, 43]

@@ -26,6 +26,12 @@ Cydnidae:
     de: Erdwanzen graben sich mit stacheligen Beinen ein und saugen an Wurzeln oder Samen. Manche Mütter bewachen ihre Eier und bringen den Jungen sogar Futter.
   look: small oval shiny black bug with spiny legs, sometimes edged white
 
+Cydnus aterrimus:
+  look: oval black burrowing bug with spiny legs and contrasting white wingtips
+
+Pangaeus bilineatus:
+  look: small glossy black oval burrowing bug with spiny legs and pale wingtips
+
 Sehirus:
   size: [4, 9]
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
@@ -42,7 +48,16 @@ Sehirus cinctus:
     de: Diese kleine Wanze saugt in Rasen und Feldern an den Samen von Taubnesseln und Minzen. Die Mutter bewacht ihre Eier in einer Erdmulde. Nach dem Schlüpfen holt sie Samen für die Jungen.
   look: small glossy blue-black oval bug with a thin white rim
 
+Sehirus luctuosus:
+  look: small oval finely pitted black shield bug with brownish wingtips
+
 Tritomegas:
   size: [5, 8]
   colours: [black, white]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Tritomegas bicolor:
+  look: glossy black shield bug with white wing blotches and short white shoulder patches
+
+Tritomegas sexmaculatus:
+  look: black shield bug with white wing blotches and long tapering white thorax edges

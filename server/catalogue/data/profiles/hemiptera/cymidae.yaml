@@ -20,3 +20,6 @@ Cymidae:
     es: Estas chinches chupan semillas de juncos y plantas parecidas en prados húmedos. Se parecen tanto a las semillas que cuesta verlas.
     de: Diese Wanzen saugen auf feuchten Wiesen an den Samen von Seggen und Binsen. Sie sehen den Samen so ähnlich, dass man sie kaum entdeckt.
   look: tiny pitted straw-coloured oval bug on a sedge head
+
+Cymus melanocephalus:
+  look: tiny pitted yellow-brown seed bug with darker head and teardrop shape

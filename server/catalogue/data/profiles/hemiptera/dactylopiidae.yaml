@@ -36,3 +36,6 @@ Dactylopius coccus:
     es: La hembra pasa la vida en un mismo punto del nopal, bebiendo savia. Los aztecas la criaban por su tinte rojo. Ese carmín todavía da color a alimentos y labiales.
     de: Das Weibchen sitzt sein Leben lang auf einem Feigenkaktus und saugt. Schon die Azteken züchteten es für roten Farbstoff. Dieses Karmin steckt noch heute in Lebensmitteln und Lippenstiften.
   look: plump grey scale insects dusted in white powder on prickly pear
+
+Dactylopius opuntiae:
+  look: crimson scale insect hidden under clumps of white cottony wax on cactus

@@ -24,3 +24,9 @@ Derbidae:
 Anotia:
   size: [4, 7]
   regions: [eastern-north-america]
+
+Otiocerus wolfii:
+  look: pale long-winged planthopper with flattened projecting head, dark streak and black dots
+
+Proutista moesta:
+  look: small dark planthopper with narrow white-spotted black wings raised in a V

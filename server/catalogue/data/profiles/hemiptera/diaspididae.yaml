@@ -20,3 +20,9 @@ Diaspididae:
     es: Estas cochinillas chupan las plantas bajo un escudo de cera y de sus propias pieles viejas. Parecen motitas en hojas y ramas. Una vez instalada, la hembra no vuelve a caminar.
     de: Deckelschildläuse saugen unter einem Schild aus Wachs und ihren alten Häuten. Sie sehen aus wie Krümel auf Blättern und Zweigen. Sitzt ein Weibchen erst fest, läuft es nie wieder.
   look: tiny flat white and brown scales crusting leaves, needles or twigs
+
+Fiorinia externa:
+  look: tiny elongate yellow-brown or white scale insect on the underside of needles
+
+Unaspis euonymi:
+  look: tiny brown oyster-shaped scale insects mixed with narrow white ones

@@ -20,3 +20,9 @@ Dictyopharidae:
     es: Estos saltadores chupan savia en herbazales soleados y brincan si se asustan. Muchos parecen tener una nariz larga, pero en realidad es la frente.
     de: Diese Zikaden saugen an sonnigen, krautigen Stellen und springen bei Störung davon. Viele scheinen eine lange Nase zu haben, doch das ist ihre Stirn.
   look: green or brown planthopper, usually with a pointed snout and net-veined wings
+
+Dictyophara europaea:
+  look: bright green planthopper with a long conical head and net-veined transparent wings
+
+Rhynchomitra microrhina:
+  look: green planthopper with pointed upturned snout and finely netted clear wings

@@ -20,3 +20,6 @@ Eriococcidae:
     es: Estas cochinillas chupan la corteza bajo una manta de cera lanosa. Cuando hay muchas, el tronco de un haya parece espolvoreado de nieve.
     de: Diese Schildläuse saugen unter einer Decke aus Wachswolle an der Rinde. Sind es viele, sieht ein Buchenstamm aus wie beschneit.
   look: specks of white woolly wax covering smooth beech bark
+
+Cryptococcus fagisuga:
+  look: minute scale insect forming white woolly specks on smooth grey bark

@@ -38,6 +38,9 @@ Flatormenis proxima:
     de: Reglos am Stängel wirkt sie beim Saugen wie ein blasses junges Blatt. Such sie im Spätsommer in Hecken und an Ranken. Kommst du zu nah, springt das Blatt davon.
   look: pale powdery green planthopper with square-ended wings held like a tent
 
+Geisha distinctissima:
+  look: pale green planthopper with broad square-ended upright wings thinly edged pink
+
 Metcalfa pruinosa:
   name:
     fr: Cicadelle blanche
@@ -52,6 +55,9 @@ Metcalfa pruinosa:
     es: La pelusa blanca de un tallo suele ser obra de sus crías. Chupa la savia de cientos de plantas distintas. Las abejas recogen sus gotas dulces y hacen con ellas una miel oscura.
     de: Weißer Flaum an einem Stängel stammt oft von ihren Larven. Sie saugt an Hunderten Pflanzenarten. Bienen sammeln ihre süßen Tropfen und machen daraus dunklen Honig.
   look: powdery grey wedge-shaped planthopper with orange eyes and dark wing spots
+
+Ormenaria rufifascia:
+  look: pale blue-green planthopper with orange-red stripes on head and thorax and yellow-edged wings
 
 Ormenoides venusta:
   size: [6, 8]

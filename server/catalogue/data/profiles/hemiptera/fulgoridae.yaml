@@ -21,6 +21,9 @@ Fulgoridae:
     de: Laternenträger saugen Saft durch die Baumrinde, meist in warmen Wäldern. Viele haben seltsame Nasen oder knallbunte Hinterflügel. Früher glaubte man, sie leuchten, doch das stimmt nicht.
   look: large patterned planthopper on a trunk, often with a long snout
 
+Calyptoproctus marmoratus:
+  look: flat-headed planthopper marbled grey, green and black like lichen
+
 Fulgora laternaria:
   name:
     en: Peanut-headed Lanternfly
@@ -42,6 +45,9 @@ Fulgora laternaria:
     de: Ihr hohler Kopf sieht aus wie eine Erdnuss oder ein kleiner Alligator. Sie saugt an Stämmen im Regenwald. Erschrickt sie, zeigt sie auf den Flügeln zwei große falsche Augen.
   look: huge mottled planthopper with a peanut-shaped head and eyespots on the hindwings
 
+Kalidasa lanata:
+  look: reddish dark-spotted lanternfly with thin upright head spike and white waxy tail
+
 Lycorma delicatula:
   name:
     fr: Fulgore tacheté
@@ -58,6 +64,15 @@ Lycorma delicatula:
     de: In Scharen saugt sie an Reben und Bäumen, vor allem am Götterbaum. Beim Sprung blitzen rote Flügel auf. Ihre Gelege sehen aus wie Schlammspritzer und reisen auf Autos und Zügen mit.
   look: planthopper with pinkish-grey black-spotted forewings and scarlet hindwings
   larvaLook: long-legged wingless nymph, black or red and black, with white dots
+  forms:
+    wings folded: large planthopper with tented pinkish-grey wings, black spots and finely speckled tips
+    wings spread: moth-like planthopper showing scarlet, white and black hindwings and a yellow-sided black abdomen
+
+Lystra lanata:
+  look: black planthopper with blue-white dots, red-sided head and long white wax plumes
+
+Poblicia fuliginosa:
+  look: blackish planthopper with fine pale speckles, broad blunt head and red abdomen
 
 Pyrops:
   size: [30, 55]
@@ -71,3 +86,6 @@ Pyrops candelaria:
   regions: [southern-asia]
   danger: harmless
   look: planthopper with a long upturned red snout and green wings with yellow spots
+
+Pyrops watanabei:
+  look: whitish spotted lanternfly with a long yellow snout ending in a bulb

@@ -25,6 +25,9 @@ Aquarius:
   size: [12, 17]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
+Aquarius najas:
+  look: large slender dark water strider, usually wingless, with very long legs
+
 Aquarius remigis:
   name:
     en: North American Common Water Strider
@@ -52,7 +55,26 @@ Gerris lacustris:
     fr: C'est souvent le premier insecte à trouver une nouvelle mare. Il rame avec les pattes du milieu, se dirige avec celles de derrière et saisit les mouches avec celles de devant. L'hiver, il s'abrite à terre.
     es: Suele ser el primer insecto en encontrar un estanque nuevo. Rema con las patas del medio, gira con las traseras y atrapa moscas con las delanteras. En invierno se refugia en tierra.
     de: Oft findet er als erstes Insekt einen neuen Gartenteich. Er rudert mit den Mittelbeinen, lenkt mit den hinteren und packt Fliegen mit den vorderen. Den Winter verbringt er an Land.
+  look: small dark brown pond skater with long splayed legs and pale black-lined forelegs
 
 Limnoporus:
   size: [8, 20]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Limnoporus canaliculatus:
+  look: small slender brown water strider with pale-edged body and spined abdomen tip
+
+Limnoporus dissortis:
+  look: long slim reddish-brown water strider with very long hind legs
+
+Limnoporus notabilis:
+  look: large slender russet water strider with pale thorax line and extremely long legs
+
+Metrobates hesperius:
+  look: small stubby velvety black and grey water strider with very long middle legs
+
+Neogerris hesione:
+  look: small dark water strider with an orange spot just behind its head
+
+Trepobates subnitidus:
+  look: tiny short-bodied water strider patterned in black and yellow stripes

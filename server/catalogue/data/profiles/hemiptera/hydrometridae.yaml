@@ -20,3 +20,6 @@ Hydrometridae:
     es: Estos insectos recorren despacio el borde de las charcas, como si las midieran. Ensartan animalitos a través de la superficie. Tienen los ojos a medio camino de una cabeza larguísima.
     de: Teichläufer schreiten langsam über das Wasser am Ufer, als wollten sie es ausmessen. Sie spießen winzige Tiere durch die Oberfläche auf. Ihre Augen sitzen mitten an einem sehr langen Kopf.
   look: needle-thin dark bug with a very long head walking on water
+
+Hydrometra stagnorum:
+  look: needle-thin blackish water bug with very long head and thread-like legs

@@ -20,3 +20,9 @@ Issidae:
     es: Estos saltadores rechonchos chupan la savia de arbustos, árboles y hiedra. En algunos, las crías tienen auténticos engranajes para que las dos patas traseras salten a la vez.
     de: Diese gedrungenen Zikaden saugen an Büschen, Bäumen und Efeu. Bei manchen haben die Larven echte Zahnräder, damit beide Hinterbeine genau gleichzeitig abspringen.
   look: dumpy brown planthopper with leathery, strongly veined wings
+
+Issus coleoptratus:
+  look: squat grey-brown planthopper with broad-shouldered leathery wings netted with raised veins
+
+Thionia bullata:
+  look: stocky tan-brown planthopper with blunt head and speckled leathery wings

@@ -30,6 +30,30 @@ Arocatus:
   size: [5, 9]
   regions: [europe, north-africa-middle-east, australia, new-zealand-pacific]
 
+Arocatus longiceps:
+  look: narrow dull orange-red and dark seed bug with long head and reddish legs
+
+Arocatus melanocephalus:
+  look: dark red seed bug with black head and black wing patches
+
+Arocatus roeselii:
+  look: red and black seed bug with black head, legs and triangular wing patches
+
+Arocatus rusticus:
+  look: slender seed bug with orange-red head and body marked with large dark patches
+
+Belonochilus numenius:
+  look: narrow flat tan and reddish seed bug with a long pointed head
+
+Caenocoris nerii:
+  look: elongate black seed bug with red shoulders, head marks and wing stripes
+
+Graptostethus servus:
+  look: dull red seed bug with black thorax spots and a dark cross-like wing pattern
+
+Horvathiolus superbus:
+  look: small red and black seed bug with two black dots and white-spotted wingtips
+
 Kleidocerys resedae:
   name:
     fr: null
@@ -48,6 +72,9 @@ Kleidocerys resedae:
 Lygaeus:
   size: [7, 14]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
+
+Lygaeus creticus:
+  look: red seed bug with black patches and white marks beside its dark wingtips
 
 Lygaeus equestris:
   name:
@@ -78,6 +105,12 @@ Lygaeus kalmii:
     de: Such das rote X und das kleine schwarze Herz auf ihrem Rücken. Auf Feldern und an Wegen saugt sie Nektar und Samen der Seidenpflanze. Werden Samen knapp, nimmt sie auch tote Insekten.
   look: black and grey bug with a red X and a red head spot
 
+Lygaeus reclivatus:
+  look: grey-black seed bug with red X-shaped pattern and white spots on its wingtips
+
+Lygaeus simulans:
+  look: red bug with a black cross band and round white spot on black wingtips
+
 Lygaeus turcicus:
   size: [9, 12]
   colours: [red, black]
@@ -101,6 +134,12 @@ Melanocoryphus:
   size: [6, 10]
   regions: [europe, north-africa-middle-east]
 
+Melanocoryphus albomaculatus:
+  look: red seed bug with black head, two black dots and a white wingtip spot
+
+Melanopleurus belfragei:
+  look: seed bug with black head and thorax, plain red wings and black wingtips
+
 Neacoryphus bicrucis:
   size: [7, 10]
   colours: [red, black, white]
@@ -108,9 +147,15 @@ Neacoryphus bicrucis:
   danger: mild
   look: red bug with a thin white X and black head and wing tips
 
+Nithecus jacobaeae:
+  look: small grey-brown seed bug with bulging eyes and very short wings
+
 Oncopeltus:
   size: [8, 18]
   regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia]
+
+Oncopeltus cingulifer:
+  look: orange seed bug with black thorax patch, black crossband and white-marked black wingtips
 
 Oncopeltus fasciatus:
   name:
@@ -129,9 +174,15 @@ Oncopeltus fasciatus:
   look: orange-red bug with a broad black band and black wing tips, on milkweed
   larvaLook: clusters of bright orange-red nymphs with black wing pads on milkweed pods
 
+Orsillus depressus:
+  look: flat mottled reddish-brown seed bug with pointed head and dark thorax line
+
 Spilostethus:
   size: [9, 15]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+
+Spilostethus hospes:
+  look: red-orange seed bug with two black thorax stripes, black wing spots and dark wingtips
 
 Spilostethus pandurus:
   colours: [red, black, grey]
@@ -155,3 +206,9 @@ Spilostethus saxatilis:
 Tropidothorax:
   size: [8, 12]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Tropidothorax cruciger:
+  look: orange-red seed bug with big paired black patches on thorax and wings
+
+Tropidothorax leucopterus:
+  look: red seed bug with black head, paired large black patches and black wingtips

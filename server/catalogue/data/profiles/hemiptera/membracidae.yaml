@@ -21,15 +21,36 @@ Membracidae:
     de: Buckelzikaden saugen an Stängeln, getarnt mit Helmen in Form von Dornen, Blättern oder Knospen. Oft bewachen Ameisen sie und bekommen dafür süße Tropfen.
   look: small hopper with a thorn-shaped, horned or crested hood over its back
 
+Antianthe expansa:
+  look: green treehopper with tall flat crest, tiny pale speckles and sharp side horns
+
 Archasia:
   size: [8, 11]
   colours: [green]
   regions: [eastern-north-america]
 
+Archasia belfragei:
+  look: green treehopper with a high rounded leaf-like crest edged brown
+
+Atymna querci:
+  look: small low-crested treehopper, plain green or dark brown with yellow back marks
+
+Carynota mera:
+  look: grey-tan treehopper with rounded back, dark brown crossband and dark tip
+
 Centrotus:
   size: [7, 10]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Centrotus cornutus:
+  look: dark brown treehopper with two side horns and a long wavy backward spine
+
+Cladonota apicalis:
+  look: dark treehopper with a huge C-shaped twig-like growth arching over its back
+
+Cyrtolobus tuberosus:
+  look: mottled brown treehopper with a rounded crest and translucent central patch
 
 Enchenopa:
   size: [4, 8]
@@ -60,17 +81,50 @@ Membracis mexicana:
   danger: harmless
   look: black treehopper with a tall rounded leaf-like crest spotted orange and yellow
 
+Micrutalis calva:
+  look: tiny smooth glossy treehopper with black back and pale tip and wings
+
+Platycotis vittata:
+  look: treehopper, pale blue with red stripes or speckled olive, often with a forward horn
+
 Smilia:
   size: [7, 10]
   regions: [eastern-north-america]
+
+Smilia camelus:
+  look: high-crested brown treehopper with a slanting green or cream band
+
+Smilia fasciata:
+  look: brown treehopper with tall rounded crest crossed by a broad yellow-green band
+
+Spissistilus festinus:
+  look: small green wedge-shaped treehopper with rounded shoulders thinly edged red
 
 Stictocephala:
   size: [6, 10]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
+Stictocephala bisonia:
+  look: bright green humpbacked triangular treehopper with two short sideways horns
+
+Stictocephala diceros:
+  look: horned treehopper with brown and cream bands across its humped back
+
 Telamona:
   size: [8, 12]
   regions: [western-north-america, eastern-north-america]
+
+Telamona ampelopsidis:
+  look: grey-brown treehopper with tall squarish crest and dark slanting bands
+
+Telamona monticola:
+  look: greenish to brown speckled treehopper with a tall blunt crest
+
+Telamona reclivata:
+  look: mottled brown treehopper with a broad backward-sloping crest and dark bands
+
+Thelia bimaculata:
+  look: thorn-like brown treehopper with long forward horn and yellow side patches in males
 
 Umbonia crassicornis:
   phrase:
@@ -88,3 +142,6 @@ Umbonia crassicornis:
     es: No muerde, pero su cuerno es tan afilado que puede pinchar un dedo o un pie descalzo.
     de: Sie beißt nicht, doch ihr Dorn ist spitz genug, um in Finger oder nackte Füße zu piksen.
   look: green thorn-shaped treehopper with a tall sharp red-striped horn
+
+Vanduzea arquata:
+  look: small rounded brown treehopper with curved cream band and white rear line

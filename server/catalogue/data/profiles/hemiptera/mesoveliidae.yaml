@@ -20,3 +20,6 @@ Mesoveliidae:
     es: Estas chinches corretean sobre lentejas de agua y nenúfares, y también saben correr sobre el agua. Comen animalitos atrapados en la superficie.
     de: Hüftwasserläufer huschen über Wasserlinsen und Seerosenblätter und können auch auf offenem Wasser rennen. Sie fressen winzige Tiere, die an der Oberfläche festhängen.
   look: tiny slender greenish bug on floating pond leaves
+
+Mesovelia mulsanti:
+  look: tiny slender yellow-green water bug with long legs, often wingless

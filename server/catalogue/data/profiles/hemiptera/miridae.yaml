@@ -45,6 +45,12 @@ Adelphocoris lineolatus:
     de: Diese blasse Wanze lebt in Klee- und Luzernefeldern und saugt an Knospen und jungen Samen. Beim kleinsten Wackeln fliegt sie auf. Ihre Eier überwintern im Inneren von Stängeln.
   look: pale grey-green bug with two fine brown lines on the triangle and speckled thighs
 
+Adelphocoris seticornis:
+  look: elongate blackish-brown plant bug with pale wing streaks and reddish spots near the tips
+
+Blepharidopterus angulatus:
+  look: slender green plant bug with black knees and long antennae
+
 Calocoris:
   size: [6, 11]
   regions: [western-north-america, europe, north-africa-middle-east]
@@ -52,14 +58,42 @@ Calocoris:
 Calocoris affinis:
   name:
     en: null
+  look: plain green plant bug with fine black hairs and smoky wingtips
+
+Calocoris alpestris:
+  look: large elongate bright green plant bug with long legs and brownish antennae
+
+Calocoris roseomaculatus:
+  look: greenish-straw plant bug with rose red wing streaks and black central line
+
+Campyloneura virgula:
+  look: delicate translucent plant bug with black head and yellow red-tipped wing spots
 
 Capsodes:
   size: [5, 8]
   regions: [europe, north-africa-middle-east]
 
+Capsodes flavomarginatus:
+  look: black plant bug with yellow edges and a yellow central line
+
+Capsodes gothicus:
+  look: hairy black plant bug with yellow-orange sides and orange scutellum
+
+Capsus ater:
+  look: oval black plant bug with clubbed antenna segment, sometimes with orange head and thorax
+
+Closterocoris amoenus:
+  look: slender long-legged plant bug patterned black and orange-brown with white marks
+
 Closterotomus:
   size: [6, 8]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
+
+Closterotomus biclavatus:
+  look: dark brown plant bug with club-thickened antennae and reddish spots near the wingtips
+
+Closterotomus fulvomaculatus:
+  look: brown to blackish plant bug with golden hairs and orange spots near the wingtips
 
 Closterotomus norwegicus:
   name:
@@ -70,9 +104,15 @@ Closterotomus norwegicus:
   danger: mild
   look: dull green oblong bug with two tiny black dots behind the head
 
+Closterotomus trivialis:
+  look: green or red-brown and black plant bug with red spots near the wingtips
+
 Deraeocoris:
   size: [3, 9]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Deraeocoris flavilinea:
+  look: glossy brown or orange plant bug with pale-edged thorax and banded legs
 
 Deraeocoris ruber:
   name:
@@ -89,14 +129,41 @@ Deraeocoris ruber:
     es: En verano, esta chinche brillante caza pulgones en ortigas y arbustos. Puede ser naranja, marrón o casi negra. Sea cual sea su color, tiene dos manchas rojas cerca de la cola.
     de: Diese glänzende Wanze jagt im Sommer Blattläuse auf Brennnesseln und Büschen. Sie kann orange, braun oder fast schwarz sein. Immer trägt sie hinten zwei rote Flecken.
   look: glossy oval bug, orange-brown to black, with red patches near the wing tips
+  forms:
+    pale form: small glossy orange-brown oval bug with red patches near the dark wing tips
+    dark form: small glossy black oval bug with two red patches near the wing tips
+
+Deraeocoris sayi:
+  look: glossy pitted black plant bug, often with reddish head or thorax, and banded legs
 
 Grypocoris:
   size: [6, 8]
   regions: [europe]
 
+Grypocoris sexguttatus:
+  look: black plant bug with bold yellow patches and orange spots near the wingtips
+
+Grypocoris stysi:
+  look: black plant bug chequered pale yellow, with two orange spots near the wingtips
+
+Harpocera thoracica:
+  look: brown or orange plant bug with pale thorax stripe and short knobbed antennae
+
 Helopeltis:
   size: [5, 8]
   regions: [southern-asia]
+
+Heterotoma planicornis:
+  look: small narrow dark plant bug with broad flattened antennae and pale green legs
+
+Horistus orientalis:
+  look: red-orange plant bug with black lengthwise stripes and black legs
+
+Hyaliodes harti:
+  look: delicate plant bug with glassy wings, a red crossband and red-marked antennae
+
+Keltonia tuckeri:
+  look: tiny pale plant bug with fine dark speckles and silvery hair tufts
 
 Leptopterna dolabrata:
   size: [7, 10]
@@ -104,11 +171,26 @@ Leptopterna dolabrata:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: mild
   look: narrow hairy grass bug striped black and yellow or rusty orange
+  forms:
+    male: narrow long-winged grass bug with rusty-orange wings and a black and yellow striped thorax
+    female: plump yellow-green grass bug with dark stripes and short wings exposing the abdomen
+
+Liocoris tripustulatus:
+  look: small glossy dark plant bug with yellow heart mark and two yellow wing spots
 
 Lopidea:
   size: [5, 8]
   colours: [red, black]
   regions: [western-north-america, eastern-north-america]
+
+Lopidea instabilis:
+  look: oblong red-orange plant bug with dusky centre and black legs and antennae
+
+Lopidea major:
+  look: scarlet plant bug with blackish back stripe and long black legs
+
+Lygocoris pabulinus:
+  look: slim plain bright green plant bug with long antennae and pale wingtips
 
 Lygus:
   size: [4.5, 7]
@@ -129,13 +211,70 @@ Lygus lineolaris:
     de: 'Kaum ein Insekt ist weniger wählerisch: Sie saugt an Knospen und Früchten Hunderter Pflanzen. Achte auf das kleine gelbe V am Rücken. Eine Erdbeere mit harter, knubbeliger Spitze kann ihr Werk sein.'
   look: small mottled bronze bug with a yellow V on its back
 
+Lygus pratensis:
+  look: oval reddish-brown to greenish plant bug with a yellow triangle on its back
+
+Lygus rugulipennis:
+  look: small dull grey-brown finely hairy plant bug with dark-marked pale scutellum
+
+Megaloceroea recticornis:
+  look: very slender pale green grass bug with extremely long antennae and legs
+
+Metriorrhynchomiris dislocatus:
+  look: oblong plant bug, usually orange-red with black stripes or patches, sometimes all black
+
+Microtechnites bractatus:
+  look: tiny black jumping plant bug with pale flecks and long thin antennae
+
+Miris striatus:
+  look: large long black plant bug with yellow-striped wings and orange spots near the tips
+
+Neurocolpus nubilus:
+  look: mottled brown plant bug with thick hairy antenna bases and banded legs
+
+Notostira elongata:
+  look: very narrow grass bug, pale green or straw, males with a black back
+
+Oncerometopus nigriclavus:
+  look: red plant bug with black central wing stripe and dark legs and antennae
+
+Oncotylus viridiflavus:
+  look: yellow-green plant bug with black spots on its head, thorax and legs
+
 Orthops:
   size: [3.5, 5]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
+Orthops basalis:
+  look: tiny oval brown and black plant bug with a yellow scutellum
+
+Orthops campestris:
+  look: tiny oval green plant bug with brown wing markings and yellow-green scutellum
+
+Pantilius tunicatus:
+  look: oblong green plant bug flushed red-brown and finely speckled black, with reddish antennae
+
+Phylus coryli:
+  look: small slim black or brown plant bug with pale yellow legs
+
+Phytocoris tiliae:
+  look: long-legged plant bug mottled pale grey-green and black like lichen
+
+Pinalitus cervinus:
+  look: small golden-brown plant bug with reddish spots near its wingtips
+
 Plagiognathus:
   size: [3, 5]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Plagiognathus arbustorum:
+  look: small olive to blackish plant bug with dark head and black-spotted pale legs
+
+Plagiognathus chrysanthemi:
+  look: small grey-green plant bug with black hairs and black-dotted legs
+
+Plagiognathus obscurus:
+  look: small blackish plant bug with pale shoulder streaks and pale spots near the wingtips
 
 Poecilocapsus lineatus:
   name:
@@ -151,9 +290,36 @@ Poecilocapsus lineatus:
     de: Kleine runde braune Flecken auf Minze oder Basilikum zeigen, wo sie gesaugt hat. Flink huscht sie unters Blatt, sobald du hinsiehst. Ihre Larven sind knallrot.
   look: lime-yellow bug with four black stripes and an orange head
 
+Polymerus basalis:
+  look: small brown and black plant bug with red spots near the wingtips
+
+Pseudatomoscelis seriatus:
+  look: tiny pale green plant bug peppered with dark specks
+
+Reuteroscopus ornatus:
+  look: small yellow-green plant bug with a dark cross-shaped pattern on its wings
+
+Rhabdomiris striatellus:
+  look: yellow-brown plant bug with fine dark wing streaks and black-tipped yellow spots
+
+Sidnia kinbergi:
+  look: small stout greenish-brown plant bug with pale scutellum and reddish wing marks
+
+Spanagonicus albofasciatus:
+  look: tiny black plant bug with a white band across its wings
+
 Stenodema:
   size: [7, 10]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Stenodema calcarata:
+  look: narrow straw or green grass bug with two spurs under each hind thigh
+
+Stenodema holsata:
+  look: fairly stout straw or green grass bug with dark lengthwise stripes
+
+Stenodema trispinosa:
+  look: narrow green or tan grass bug with three spines under each hind thigh
 
 Stenotus binotatus:
   name:
@@ -163,3 +329,9 @@ Stenotus binotatus:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
   danger: mild
   look: slim yellow-green grass bug with two black thorax spots and dark wing streaks
+
+Taylorilygus apicalis:
+  look: small oval pale green plant bug with faint brown markings
+
+Trigonotylus caelestialium:
+  look: very slender pale green grass bug with pinkish-red antennae

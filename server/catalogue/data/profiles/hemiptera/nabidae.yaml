@@ -30,9 +30,37 @@ Himacerus:
   size: [7, 12]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
+Himacerus apterus:
+  look: reddish-brown damsel bug with short wings, broad dark abdomen and very long antennae
+
+Himacerus major:
+  look: grey-brown long-winged damsel bug with pale-edged dark abdomen and mottled thighs
+
 Himacerus mirmicoides:
   name:
     fr: null
+  look: stocky brown damsel bug with shortened wings and orange-spotted abdomen edges
+
+Metatropiphorus belfragii:
+  look: slender grey-brown damsel bug with long narrow neck and thin legs
 
 Nabis:
   size: [6, 10]
+
+Nabis americoferus:
+  look: slender greyish-tan damsel bug with dark midline and thickened front legs
+
+Nabis capsiformis:
+  look: very slim pale straw damsel bug with long translucent wings
+
+Nabis flavomarginatus:
+  look: short-winged brown damsel bug with yellow-edged dark abdomen
+
+Nabis kinbergii:
+  look: slender pale grey-tan damsel bug with narrow head and grasping front legs
+
+Nabis limbatus:
+  look: straw-coloured damsel bug with tiny wing pads and dark-striped abdomen
+
+Nabis roseipennis:
+  look: mottled brown damsel bug with dark thorax stripe and dark-dotted legs

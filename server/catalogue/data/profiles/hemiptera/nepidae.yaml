@@ -40,6 +40,9 @@ Ranatra:
   size: [30, 42]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
+Ranatra fusca:
+  look: long brown stick-like water bug with mantis-like forelegs and a thin tail tube
+
 Ranatra linearis:
   name:
     en: Water Stick Insect
@@ -49,3 +52,4 @@ Ranatra linearis:
   size: [30, 38]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  look: yellow-brown stick-like water bug with grasping forelegs and a very long breathing tube

@@ -33,3 +33,13 @@ Notonecta glauca:
   size: [13, 16]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  look: boat-shaped backswimmer with pale tan wings, black triangle and oar-like hind legs
+
+Notonecta irrorata:
+  look: dark backswimmer with orange-mottled black wings and long oar-like hind legs
+
+Notonecta kirbyi:
+  look: large backswimmer with black triangle, dark-clouded tan wings and oar-like hind legs
+
+Notonecta maculata:
+  look: backswimmer with mottled orange-brown wings, red eyes and long oar-like hind legs

@@ -24,6 +24,9 @@ Oxycarenidae:
 Oxycarenus:
   size: [3, 6]
 
+Oxycarenus hyalinipennis:
+  look: tiny black seed bug with pointed head and glassy silvery white wings
+
 Oxycarenus lavaterae:
   name:
     fr: Punaise du tilleul

@@ -20,3 +20,9 @@ Pachygronthidae:
     es: Estas chinches de color paja chupan semillas de juncias y hierbas. Sus abultadas patas delanteras las hacen parecer pequeños levantadores de pesas.
     de: Diese strohfarbenen Wanzen saugen an den Samen von Seggen und Gräsern. Mit ihren dicken Vorderbeinen sehen sie aus wie winzige Gewichtheber.
   look: narrow straw-coloured bug with swollen spiny front thighs on sedge
+
+Oedancala dorsalis:
+  look: narrow tan seed bug with swollen front thighs and pale-lined dark scutellum
+
+Pachygrontha antennata:
+  look: slender brown seed bug with very long antennae and swollen front thighs

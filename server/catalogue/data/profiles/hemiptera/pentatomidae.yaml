@@ -57,9 +57,18 @@ Agonoscelis:
   size: [8, 13]
   regions: [western-north-america, eastern-north-america, central-america, sub-saharan-africa, australia]
 
+Agonoscelis puberula:
+  look: hairy yellowish-brown stink bug mottled with dark pits and reddish tints
+
+Alcaeorrhynchus grandis:
+  look: very large mottled brown stink bug with double-pointed shoulder spines
+
 Ancyrosoma leucogrammes:
   name:
     fr: null
+
+Apodiphus amygdali:
+  look: large dark grey-brown stink bug speckled yellow, with long head and chequered edges
 
 Bagrada hilaris:
   name:
@@ -73,6 +82,9 @@ Bagrada hilaris:
 Banasa:
   size: [8, 12]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Banasa calva:
+  look: stink bug with green front thorax and reddish-brown back and wings
 
 Banasa dimidiata:
   size: [8, 11]
@@ -88,10 +100,16 @@ Banasa euchlora:
   danger: mild
   look: jade-green shield bug with three pale spots at the triangle's corners
 
+Banasa sordida:
+  look: brown stink bug with olive tints, pale scutellum tip and dark-dotted edges
+
 Brochymena:
   size: [12, 19]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Brochymena quadripustulata:
+  look: flat rough grey bark-like stink bug with toothed shoulders and banded edges
 
 Carpocoris:
   size: [10, 14]
@@ -110,6 +128,9 @@ Carpocoris mediterraneus:
   regions: [europe, north-africa-middle-east]
   danger: mild
   look: orange shield bug with black-tipped pointed shoulders and black streaks and spots
+
+Carpocoris pudicus:
+  look: orange to reddish shield bug with black-marked blunt shoulders and chequered edges
 
 Carpocoris purpureipennis:
   size: [11, 14]
@@ -147,6 +168,9 @@ Chlorochroa:
   size: [9, 19]
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
 
+Chlorochroa juniperina:
+  look: rounded green shield bug with pale yellow border and pale scutellum tip
+
 Chlorochroa ligata:
   name:
     es: Conchuela
@@ -156,12 +180,30 @@ Chlorochroa ligata:
   danger: mild
   look: dark olive or black shield bug with an orange-red rim and spot
 
+Chlorochroa persimilis:
+  look: oval green stink bug with orange or pinkish rim and pale scutellum tip
+
+Chlorochroa pinicola:
+  look: dull olive-brown shield bug with pale edges and whitish scutellum tip
+
 Chlorochroa sayi:
   size: [11, 15]
   colours: [green, white, orange]
   regions: [western-north-america, central-america]
   danger: mild
   look: green white-flecked shield bug with three pale spots and an orange-tipped triangle
+
+Chlorochroa uhleri:
+  look: green stink bug with pale flecks, pale rim and three small back spots
+
+Chlorocoris distinctus:
+  look: flat green stink bug with long triangular head and pointed shoulders
+
+Codophila varia:
+  look: reddish or ochre shield bug with black-striped head, pale-marked scutellum and chequered edges
+
+Coenus delius:
+  look: oval yellowish-tan stink bug with rounded shoulders and dense dark pits
 
 Cosmopepla:
   size: [4, 7]
@@ -183,6 +225,12 @@ Cuspicona:
   size: [8, 12]
   regions: [australia, new-zealand-pacific]
 
+Dendrocoris humeralis:
+  look: small broad orange-tan stink bug with rounded head and darker shoulders
+
+Dictyotus caenosus:
+  look: small oval dull brown shield bug with chequered edges and net-veined wingtips
+
 Dolycoris baccarum:
   name:
     fr: Punaise des baies
@@ -201,6 +249,9 @@ Dolycoris baccarum:
 Edessa:
   size: [11, 22]
   regions: [central-america, south-america]
+
+Edessa rufomarginata:
+  look: large smooth green or brown stink bug with red-orange edges and legs
 
 Eocanthecona:
   size: [11, 16]
@@ -226,6 +277,9 @@ Eurydema:
   size: [5, 11]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
 
+Eurydema dominulus:
+  look: small red-orange shield bug with six black thorax spots and black wing patches
+
 Eurydema gebleri:
   name:
     en: null
@@ -243,6 +297,9 @@ Eurydema oleracea:
     es: Las mostazas silvestres y las coles alimentan a esta chinchita reluciente. Sus manchas pueden ser blancas, amarillas o rojas. Dos que parecen muy distintas pueden ser de la misma especie.
     de: Wilder Senf und Gartenkohl ernähren diese kleine, schimmernde Wanze. Ihre Flecken können weiß, gelb oder rot sein. Zwei ganz verschiedene Tiere gehören also oft zur selben Art.
   look: small metallic blue-black shield bug with white, yellow or red spots
+  forms:
+    white form: small glossy blue-black shield bug with a cream thorax stripe and three cream spots
+    red form: small metallic green-black shield bug with a red thorax stripe and three red spots
 
 Eurydema ornata:
   name:
@@ -259,11 +316,23 @@ Eurydema ornata:
     es: Su espalda parece una máscara pintada, roja y negra o crema y negra. Chupa coles y sus parientes silvestres en sitios soleados, y deja manchas claras en las hojas.
     de: Ihr Rücken gleicht einer bemalten Maske in Rot-Schwarz oder Creme-Schwarz. An sonnigen Stellen saugt sie an Kohl und seinen wilden Verwandten und hinterlässt helle Flecken.
   look: shield bug intricately patterned in black on red or cream
+  forms:
+    red form: bright red shield bug with an intricate pattern of black patches
+    pale form: cream-white shield bug patterned with black patches and flushed with yellow or orange
+
+Eurydema ventralis:
+  look: red or cream shield bug with bold black blotches and black head
 
 Euschistus:
   size: [9, 15]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Euschistus ictericus:
+  look: yellow-brown stink bug with sharp shoulders joined by a raised pale line
+
+Euschistus obscurus:
+  look: brown stink bug with darker front, pale line between shoulders and tiny pale spots
 
 Euschistus servus:
   name:
@@ -282,6 +351,9 @@ Euschistus tristigmus:
   danger: mild
   look: dusky speckled brown shield bug with pointed shoulders and a pale-tipped triangle
 
+Euschistus variolarius:
+  look: speckled yellowish-brown stink bug with pointed orange-tinged shoulders and dark antenna tips
+
 Euthyrhynchus floridanus:
   size: [12, 17]
   colours: [black, red, blue]
@@ -292,6 +364,9 @@ Euthyrhynchus floridanus:
 Eysarcoris:
   size: [4, 7]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+
+Glaucias amyoti:
+  look: smooth glossy bright green shield bug with a thin pale yellow rim
 
 Graphosoma:
   size: [8, 13]
@@ -343,10 +418,22 @@ Holcostethus:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
+Holcostethus abbreviatus:
+  look: small grey-brown stink bug with pale scutellum tip and chequered edges
+
+Holcostethus limbolarius:
+  look: small brown stink bug with thin ivory rim and white scutellum tip
+
+Hymenarcys nervosa:
+  look: broad oval dark-speckled brown stink bug with thin pale edges
+
 Loxa:
   size: [18, 25]
   colours: [green]
   regions: [eastern-north-america, central-america, south-america]
+
+Loxa viridis:
+  look: large green stink bug with sharp reddish shoulder spines and pointed head
 
 Menecles insertus:
   size: [12, 14]
@@ -354,6 +441,9 @@ Menecles insertus:
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: flat oval brown shield bug with a rounded collar and thin pale midline
+
+Monteithiella humeralis:
+  look: small glossy dark brown shield bug with pale mottling and greenish legs
 
 Mormidea:
   size: [5, 10]
@@ -379,6 +469,9 @@ Murgantia histrionica:
     es: Chupa coles y mostazas, y guarda su sabor picante para alejar a las aves. Sus huevos parecen barrilitos blancos con aros negros, normalmente doce en dos filas.
     de: Sie saugt an Kohl und Senf und speichert deren Schärfe gegen Vögel. Ihre Eier sehen aus wie weiße Fässchen mit schwarzen Reifen, meist zwölf in zwei Reihen.
   look: glossy black shield bug with bold orange, red and white patches
+  forms:
+    orange form: glossy shield bug boldly patterned in bright orange and black
+    dark form: mostly black glossy shield bug with narrow red markings and small white flecks
 
 Neottiglossa:
   size: [4, 7]
@@ -388,6 +481,9 @@ Neottiglossa:
 Nezara:
   size: [11, 17]
   colours: [green]
+
+Nezara antennata:
+  look: green stink bug with black-banded antennae and slightly projecting shoulders
 
 Nezara viridula:
   name:
@@ -404,6 +500,10 @@ Nezara viridula:
     de: Bohnen und Tomaten locken sie in warme Gärten auf der ganzen Welt. Für ihren Partner singt sie, indem sie die Pflanze zittern lässt. Die Larven wechseln ihr Kostüm von Schwarz mit weißen Punkten zu Grün und Rosa.
   look: green shield bug with pale wing tips and three white dots behind the thorax
   larvaLook: round black or green nymph with rows of white dots and pink edges
+  forms:
+    green form: plain green shield bug with three tiny white dots in a row behind the thorax
+    banded form: green shield bug with a cream band across its head and front of thorax
+    winter form: dull reddish-brown shield bug with a row of tiny pale dots behind the thorax
 
 Oebalus:
   size: [8, 12]
@@ -422,6 +522,12 @@ Oebalus pugnax:
     es: Las púas de sus hombros apuntan hacia delante como cuernos de toro. Vive en pastos silvestres y pasa a los arrozales cuando el grano está tierno. Puede dejar un grano vacío.
     de: Ihre Schulterdornen zeigen nach vorn wie Stierhörner. Sie lebt auf Wildgräsern und zieht in Reisfelder, solange die Körner weich sind. Ein Korn kann sie ganz leer trinken.
   look: narrow straw-coloured shield bug with sharp forward-pointing shoulder spines
+
+Oebalus ypsilongriseus:
+  look: narrow brown stink bug with a yellow Y-shaped mark and small shoulder spines
+
+Oechalia schellenbergii:
+  look: mottled grey-brown shield bug with sharp shoulder spines and pale scutellum tip
 
 Palomena:
   size: [11, 16]
@@ -443,6 +549,12 @@ Palomena prasina:
     de: Im Sommer ist sie so grün wie die Haseln und Brombeeren, an denen sie saugt. Vor dem Winter wird sie bronzebraun. Im Frühling ergrünt sie wieder.
   look: plain green shield bug with dark brown wing tips
   larvaLook: round wingless green nymph with black markings
+  forms:
+    green form: broad plain green shield bug with dark brown wing tips
+    winter form: broad bronze-brown shield bug, finely pitted, with darker wing tips and reddish legs
+
+Pellaea stictica:
+  look: dark stink bug densely marbled with cream and orange, with banded legs
 
 Pentatoma rufipes:
   name:
@@ -469,6 +581,9 @@ Perillus:
   size: [8, 12]
   regions: [western-north-america, eastern-north-america, central-america, europe]
 
+Perillus bioculatus:
+  look: black stink bug with red or cream keyhole pattern and two black thorax spots
+
 Picromerus bidens:
   name:
     fr: Punaise à deux dents
@@ -483,6 +598,9 @@ Piezodorus:
   size: [8, 13]
   regions: [eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
 
+Piezodorus guildinii:
+  look: small glossy pale green stink bug with a reddish band across its shoulders
+
 Piezodorus lituratus:
   name:
     fr: Punaise du genêt
@@ -492,16 +610,34 @@ Piezodorus lituratus:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: mild
   look: yellow-edged green shield bug with red antennae, often with purplish wings
+  forms:
+    spring form: yellow-green shield bug with a thin yellow rim and red antennae
+    autumn form: green shield bug with purplish-red wings and thorax band and a yellow rim
+
+Pinthaeus sanguinipes:
+  look: dark brown shield bug with blunt black shoulders, pale scutellum tip and red legs
 
 Plautia:
   size: [9, 12]
   colours: [green, brown]
   regions: [northern-asia, southern-asia]
 
+Plautia stali:
+  look: glossy bright green stink bug with contrasting brown wings
+
 Podisus:
   size: [8, 14]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Podisus maculiventris:
+  look: mottled brown stink bug with sharp shoulder spines and a dark wingtip streak
+
+Podisus placidus:
+  look: mottled tan stink bug with blunt shoulders and chequered abdomen edges
+
+Podisus serieventris:
+  look: mottled grey-brown stink bug with short pointed shoulders and boldly chequered edges
 
 Proxys:
   size: [9, 13]
@@ -513,6 +649,9 @@ Proxys punctulatus:
   regions: [eastern-north-america, central-america, south-america]
   danger: mild
   look: black shield bug with sharp shoulders, one white dot and pale legs
+
+Rhacognathus punctatus:
+  look: dark bronze shield bug with pale midline and pale-banded legs
 
 Rhaphigaster nebulosa:
   name:
@@ -533,6 +672,12 @@ Sciocoris:
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Sciocoris homalonotus:
+  look: small flat oval sandy brown shield bug with broad rounded head
+
+Staria lunata:
+  look: small hairy brown shield bug with three pale spots and pale scutellum tip
+
 Stiretrus anchorago:
   size: [7, 10]
   colours: [black, red, white]
@@ -551,7 +696,22 @@ Thyanta custator:
   danger: mild
   look: green or tan shield bug, often with a red band across its shoulders
 
+Thyanta perditor:
+  look: green stink bug with a red band between sharply spined shoulders
+
+Trichopepla semivittata:
+  look: small hairy brown stink bug with long head and pale central stripe
+
+Troilus luridus:
+  look: bronze-brown shield bug with rounded projecting shoulders and an orange antenna band
+
+Tylospilus acutissimus:
+  look: slim tan and brown stink bug with very sharp shoulders and ivory scutellum marks
+
 Zicrona:
   size: [5, 8]
   colours: [blue]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+
+Zicrona caerulea:
+  look: small shiny metallic dark blue shield bug with black wingtips

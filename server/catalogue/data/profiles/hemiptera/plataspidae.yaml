@@ -26,9 +26,13 @@ Plataspidae:
     de: Diese runden Wanzen sehen aus wie Käfer und saugen an Verwandten der Erbse. Neben die Eier legt die Mutter Päckchen mit nützlichen Bakterien, die erste Mahlzeit der Jungen.
   look: small shiny squarish dome-shaped bug, widest at the rear
 
+Brachyplatys subaeneus:
+  look: round glossy black beetle-like bug with thin yellow lines on head and edges
+
 Coptosoma scutellatum:
   name:
     fr: null
+  look: tiny glossy black globular bug, widest at its blunt rear
 
 Megacopta cribraria:
   name:
@@ -44,3 +48,6 @@ Megacopta cribraria:
     es: Estas chinchitas cuadradas llenan los tallos del kudzu y la soja para beber savia. Les encantan los colores claros. En otoño se posan en masa en paredes, autos y camisas blancas.
     de: Diese eckigen Wänzchen sitzen dicht an dicht an Kudzu und Soja und saugen. Sie lieben helle Farben. Im Herbst landen sie scharenweise auf weißen Wänden, Autos und Hemden.
   look: small squarish glossy olive-brown speckled bug, clustered on stems
+
+Megacopta punctatissima:
+  look: small squarish domed olive-brown bug densely dotted with dark pits

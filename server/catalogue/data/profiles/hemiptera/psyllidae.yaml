@@ -35,3 +35,9 @@ Diaphorina citri:
     es: Come cabeza abajo y con la cola en alto en los brotes de naranjos y limoneros. Los agricultores lo temen porque transmite una enfermedad que mata los cítricos, aunque no afecta a las personas.
     de: Er saugt kopfunter an jungen Orangen- und Zitronentrieben. Obstbauern fürchten ihn, denn er überträgt eine Krankheit, die Zitrusbäume tötet, Menschen aber nichts tut.
   look: tiny mottled brown psyllid feeding head down with its tail raised
+
+Psylla alni:
+  look: green jumping plant louse with long antennae and clear green-veined wings
+
+Psylla buxi:
+  look: tiny green jumping plant louse with yellowish translucent roof-like wings

@@ -21,6 +21,9 @@ Pyrrhocoridae:
     de: Diese bunten Wanzen leben in Scharen, und die meisten saugen an Samen von Malven, Baumwolle und deren Verwandten. Paare laufen am Hinterende verbunden umher.
   look: oblong red or orange bug with black spots or bands, often in groups
 
+Antilochus coquebertii:
+  look: bright red oval bug with black wingtips, antennae and lower legs
+
 Dindymus:
   size: [10, 17]
   regions: [southern-asia, australia]
@@ -36,12 +39,18 @@ Dysdercus:
   size: [8, 20]
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia]
 
+Dysdercus andreae:
+  look: red and black bug with a bold white diagonal cross on its back
+
 Dysdercus cingulatus:
   size: [12, 18]
   colours: [red, black, white]
   regions: [southern-asia, australia]
   danger: harmless
   look: red-orange bug with a white collar, two black spots and black wing tips
+
+Dysdercus suturellus:
+  look: bug with red head and thorax and dark wings crossed by thin cream lines
 
 Pyrrhocoris apterus:
   name:

@@ -38,6 +38,15 @@ Apiomerus californicus:
   danger: caution
   look: stout hairy black and red assassin bug with pale-marked edges, on flowers
 
+Apiomerus crassipes:
+  look: stout hairy black assassin bug with red-edged thorax and abdomen
+
+Apiomerus flaviventris:
+  look: stout red, black and yellow assassin bug with yellow belly and hairy forelegs
+
+Apiomerus longispinis:
+  look: stout hairy blackish assassin bug with thick front legs and pale-marked abdomen edges
+
 Apiomerus spissipes:
   name:
     en: Plains Bee Assassin
@@ -71,12 +80,18 @@ Arilus cristatus:
   look: large grey bug with a toothed cogwheel crest and a stout curved beak
   larvaLook: spidery black or grey nymph with a raised red abdomen and orange-tipped antennae
 
+Euagoras plagiatus:
+  look: slender orange assassin bug with black back stripe, shoulder spines and long legs
+
 Melanolestes picipes:
   size: [15, 20]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: caution
   look: sturdy black assassin bug with thick front legs, sometimes red-edged or short-winged
+
+Oncerotrachelus acuminatus:
+  look: small hairy yellowish assassin bug with a dark stripe down its back
 
 Peirates:
   size: [10, 14]
@@ -96,6 +111,21 @@ Phymata americana:
   danger: caution
   look: chunky jagged yellow and dark brown bug with thick grasping forelegs, in flowers
 
+Phymata crassipes:
+  look: small angular red-brown ambush bug with flared abdomen and thick grasping forelegs
+
+Phymata fasciata:
+  look: jagged yellow ambush bug with a brown band across its flared abdomen
+
+Phymata pacifica:
+  look: small angular cream and brown ambush bug with thick hooked forelegs
+
+Phymata pennsylvanica:
+  look: chunky jagged yellow and dark brown ambush bug with dark crossband and hooked forelegs
+
+Pristhesancus plagipennis:
+  look: large downy brown assassin bug with upturned abdomen edges and a curved beak
+
 Pselliopus:
   size: [11, 15]
   colours: [orange, black]
@@ -108,6 +138,12 @@ Pselliopus barberi:
   danger: caution
   look: bright orange assassin bug with black-ringed legs and antennae
 
+Pselliopus cinctus:
+  look: dull orange assassin bug with black and white ringed legs and antennae
+
+Pygolampis pectoralis:
+  look: long narrow dull brown assassin bug with thick forward-pointing antenna bases
+
 Rasahus:
   size: [16, 23]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
@@ -118,6 +154,9 @@ Rasahus hamatus:
   regions: [eastern-north-america, central-america, south-america]
   danger: caution
   look: dark assassin bug with orange-brown wing bases and one round yellow spot
+
+Rasahus thoracicus:
+  look: amber and black assassin bug with a round orange spot on its dark wings
 
 Reduvius personatus:
   name:
@@ -142,6 +181,12 @@ Repipta taurus:
   regions: [eastern-north-america, central-america]
   danger: caution
   look: slender red assassin bug with black wings and legs, horns and long thorax spines
+
+Rhiginia cinctiventris:
+  look: stout assassin bug with red head and thorax, black wings and red-edged abdomen
+
+Rhiginia cruciata:
+  look: stout red assassin bug with black wings and a dark cross-grooved thorax mark
 
 Rhodnius:
   phrase:
@@ -179,10 +224,25 @@ Rhynocoris:
   size: [10, 18]
   regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
 
+Rhynocoris iracundus:
+  look: red and black assassin bug with chequered abdomen edges and red-banded legs
+
+Rhynocoris ventralis:
+  look: black assassin bug with reddish wings and red-barred abdomen edges
+
+Rocconota annulicornis:
+  look: slender brown assassin bug with four thorax spines and long banded antennae
+
 Sinea:
   size: [11, 15]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Sinea diadema:
+  look: brown assassin bug with spiny head and forelegs and wavy-edged abdomen
+
+Sinea spinipes:
+  look: brown assassin bug with spiny front legs, bumpy thorax and pale-marked flared abdomen
 
 Triatoma:
   name:
@@ -270,6 +330,9 @@ Triatoma sanguisuga:
 Zelus:
   size: [10, 21]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, new-zealand-pacific]
+
+Zelus cervicalis:
+  look: very slender brown or reddish assassin bug with long thin legs and narrow head
 
 Zelus longipes:
   size: [14, 19]

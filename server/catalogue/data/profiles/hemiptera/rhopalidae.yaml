@@ -70,6 +70,9 @@ Harmostes:
   size: [5, 9]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Harmostes reflexulus:
+  look: small green or straw bug with reddish-brown wings and spiny hind thighs
+
 Jadera:
   size: [8, 14]
   regions: [western-north-america, eastern-north-america, central-america, south-america, southern-asia]
@@ -91,16 +94,28 @@ Leptocoris:
   colours: [red, black]
   regions: [southern-asia, australia]
 
+Liorhyssus hyalinus:
+  look: small yellowish to reddish dark-marked bug with glassy wings extending beyond its abdomen
+
 Myrmus miriformis:
   name:
     fr: null
+
+Niesthrea louisianica:
+  look: small hairy orange and cream bug with dark speckles and banded legs
 
 Rhopalus:
   size: [6, 9]
   colours: [brown, red]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Rhopalus subrufus:
+  look: hairy reddish-brown bug with glassy wings and black and cream banded edges
+
 Stictopleurus:
   size: [6, 9]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Stictopleurus punctatonervosus:
+  look: finely pitted grey-brown bug with clear dotted wings and banded abdomen edges

@@ -21,21 +21,54 @@ Rhyparochromidae:
     de: Diese erdfarbenen Wanzen suchen meist im Laub nach herabgefallenen Samen. Manche tragen einen Samen an der Rüsselspitze fort, um ihn in Ruhe auszusaugen.
   look: small oblong brown and black ground bug with thickened front thighs
 
+Aellopus atratus:
+  look: flat oval dull black ground bug with black legs and antennae
+
+Aphanus rolandri:
+  look: matt black ground bug with a single orange spot near its wingtips
+
 Beosus:
   size: [6, 8]
   regions: [europe, north-africa-middle-east]
+
+Beosus maritimus:
+  look: slim tan and black ground bug with white spots near its wingtips
+
+Cnemodus mavortius:
+  look: slender dark ant-like seed bug with pinched thorax and long orange legs
 
 Drymus:
   size: [3.5, 5.5]
   regions: [europe, northern-asia]
 
+Drymus brunneus:
+  look: small pear-shaped brown ground bug with dark head and a pale wing spot
+
 Eremocoris:
   size: [5, 8]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Eremocoris fenestratus:
+  look: dark brown ground bug with pale wing bases and two white wingtip spots
+
 Gastrodes:
   size: [5, 8]
   regions: [europe, northern-asia]
+
+Gastrodes abietum:
+  look: very flat pear-shaped brown bug with black head and pale-edged thorax
+
+Gastrodes grossipes:
+  look: flat pear-shaped chestnut bug with black head and swollen front thighs
+
+Heraeus plebejus:
+  look: small slender brown seed bug with necked dark head and pale legs
+
+Megalonotus praetextatus:
+  look: glossy black ground bug with pale dark-banded wings and orange legs
+
+Megalonotus sabulicola:
+  look: small bristly ground bug with black thorax, mottled brown wings and yellowish shins
 
 Metochus:
   size: [10, 13]
@@ -57,9 +90,33 @@ Neopamera:
   size: [4, 7]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Neopamera bilobata:
+  look: slender seed bug with dark pinched thorax and pale wings barred dark brown
+
+Ozophora picturata:
+  look: slim mottled brown seed bug with pale legs and white-banded antennae
+
+Paromius longulus:
+  look: long narrow tan seed bug with darker pinched thorax and thick front thighs
+
+Pseudopachybrachius basalis:
+  look: small seed bug with dark two-lobed thorax and speckled brown wings
+
+Pseudopachybrachius vinctus:
+  look: tiny seed bug with black head and thorax and pale straw wings
+
+Pterotmetus staphyliniformis:
+  look: narrow black ground bug with very short orange-brown wings, resembling a rove beetle
+
 Raglius:
   size: [5, 7]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
+Raglius alboacuminatus:
+  look: black and brown ground bug with three white spots at its rear
+
+Rhyparochromus pini:
+  look: black ground bug with grey-brown wings bearing two black diamond spots
 
 Rhyparochromus vulgaris:
   size: [7, 8]
@@ -76,6 +133,15 @@ Rhyparochromus vulgaris:
 Scolopostethus:
   size: [3, 5]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Scolopostethus pictus:
+  look: small black, cream and brown ground bug with entirely orange antennae
+
+Scolopostethus thomsoni:
+  look: tiny brown, black and cream ground bug with dark-tipped antennae and often short wings
+
+Sphragisticus nebulosus:
+  look: small ground bug with black head and pale tan wings clouded with dark specks
 
 Xanthochilus:
   size: [5, 8]

@@ -21,6 +21,9 @@ Ricaniidae:
     de: Diese Zikaden sehen aus wie kleine Falter, wenn sie an Stängeln saugen. Ihre Larven tragen einen Fächer aus Wachsfäden wie ein winziges Pfauenrad.
   look: moth-like planthopper with broad triangular wings, often with clear patches
 
+Ricania speculum:
+  look: dark brown moth-like planthopper with broad triangular wings with clear window patches
+
 Scolypopa australis:
   size: [5, 8]
   colours: [brown]

@@ -26,6 +26,9 @@ Scutelleridae:
     de: Ein einziger großer Schild ohne Mittelnaht bedeckt den Rücken dieser Wanzen. Sie saugen an Samen und Früchten. Manche sind braun wie Heu, andere funkeln wie Edelsteine.
   look: domed beetle-like bug with one unbroken shield, brown or brilliantly metallic
 
+Calliphara nobilis:
+  look: metallic green to coppery jewel bug with black spots and orange thighs
+
 Cantao:
   size: [18, 28]
   regions: [northern-asia, southern-asia, australia]
@@ -37,14 +40,27 @@ Cantao ocellatus:
   danger: mild
   look: long orange or cream shield-backed bug with pale-ringed black spots
 
+Chrysocoris stollii:
+  look: brilliant metallic green jewel bug with bold blue-black spots
+
 Eurygaster:
   size: [8, 14]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Eurygaster integriceps:
+  look: oval tan to brown tortoise bug with rounded head and long back shield
+
+Eurygaster maura:
+  look: small oval yellow-brown tortoise bug with two pale dots and rounded shoulders
+
+Eurygaster testudinaria:
+  look: domed brown tortoise bug, often streaked, with chequered edges and slightly angular shoulders
+
 Homaemus aeneifrons:
   name:
     en: null
+  look: small oval tan shield-backed bug with dark streaks and bronze-black head
 
 Lampromicra:
   size: [9, 13]
@@ -54,6 +70,9 @@ Odontotarsus:
   size: [8, 12]
   regions: [europe, north-africa-middle-east]
 
+Orsilochides guttata:
+  look: domed brown shield-backed bug mottled with small pale and dark spots
+
 Pachycoris:
   size: [11, 16]
   regions: [central-america, south-america]
@@ -62,6 +81,9 @@ Poecilocoris:
   size: [15, 22]
   regions: [northern-asia, southern-asia]
 
+Poecilocoris druraei:
+  look: domed red or orange jewel bug with large black spots and dark head
+
 Poecilocoris lewisi:
   size: [16, 20]
   colours: [green, red]
@@ -69,9 +91,18 @@ Poecilocoris lewisi:
   danger: mild
   look: metallic green domed bug with looping pinkish-red lines
 
+Poecilocoris splendidulus:
+  look: brilliant metallic green jewel bug with red-purple bands edged in dark blue
+
+Solenosthedium bilunatum:
+  look: domed reddish-brown shield bug with two cream spots near its rear
+
 Tectocoris diophthalmus:
   size: [15, 20]
   colours: [orange, blue, red]
   regions: [australia, new-zealand-pacific]
   danger: mild
   look: domed orange bug, or red with metallic blue-green patches
+
+Tetyra bipunctata:
+  look: large domed mottled grey-brown shield-backed bug with two dark spots

@@ -24,3 +24,4 @@ Tettigarctidae:
 Tettigarcta crinita:
   name:
     en: Alpine Hairy Cicada
+  look: hairy brown cicada with small head and mottled brownish wings

@@ -25,3 +25,6 @@ Thaumastocoridae:
     es: Estas diminutas chinches planas se alimentan en grupo en las hojas de eucalipto. Cuando hay muchas, el árbol entero puede pasar del verde al bronce.
     de: Diese winzigen flachen Wanzen saugen in Gruppen an Eukalyptusblättern. Sind es viele, kann sich ein ganzer Baum bronzebraun färben.
   look: tiny flat narrow light brown bug with stalked eyes on eucalyptus
+
+Thaumastocoris peregrinus:
+  look: tiny flat narrow light brown bug with broad head and protruding eyes

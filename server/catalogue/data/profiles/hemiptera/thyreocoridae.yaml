@@ -20,3 +20,6 @@ Thyreocoridae:
     es: Estas chinches son tan redondas y brillantes que parecen escarabajos. Viven en suelos secos y chupan violetas y otras plantas bajas.
     de: Diese Wanzen sind so rund und glänzend, dass man sie für Käfer hält. Sie leben auf trockenem Boden und saugen an Veilchen und anderen niedrigen Pflanzen.
   look: tiny round shiny bronze-black beetle-like bug
+
+Thyreocoris scarabaeoides:
+  look: tiny round pitted bronze-black bug with a domed beetle-like shield

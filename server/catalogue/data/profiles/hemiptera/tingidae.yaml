@@ -30,14 +30,36 @@ Corythucha:
   size: [3, 4]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
+Corythucha arcuata:
+  look: tiny flat rectangular lace bug with netted clear wings and a brown front band
+
+Corythucha ciliata:
+  look: tiny milky white lace bug with netted wings and two small brown spots
+
 Corythucha marmorata:
   name:
     en: Chrysanthemum Lace Bug
+  look: tiny whitish lace bug with netted wings marbled with brown bands
+
+Derephysia foliacea:
+  look: tiny oval pale brown lace bug with large clear wing cells
+
+Dictyla echii:
+  look: tiny oval grey-tan lace bug with black head and dark-flecked netted wings
 
 Stephanitis:
   size: [3, 4]
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
+Stephanitis pyri:
+  look: tiny lace bug with broad glassy netted wings crossed by two brown bands
+
+Stephanitis takeyai:
+  look: glassy lace bug with round black hood and bold black wing bands
+
 Tingis:
   size: [3, 4.5]
   regions: [europe, northern-asia]
+
+Tingis cardui:
+  look: small oval grey lace bug with powdery coating and dark flecks

@@ -24,3 +24,4 @@ Triozidae:
 Bactericera cockerelli:
   name:
     en: Potato Psyllid
+  look: tiny dark jumping plant louse with white abdominal band and clear roof-like wings

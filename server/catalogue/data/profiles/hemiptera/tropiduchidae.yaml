@@ -20,3 +20,6 @@ Tropiduchidae:
     es: Estos saltadores aplanados chupan la savia de árboles y arbustos en lugares cálidos. Se pegan a una hoja y brincan si los descubren.
     de: Diese recht flachen Zikaden saugen in warmen Gegenden an Bäumen und Sträuchern. Sie drücken sich an ein Blatt und springen weg, wenn man sie entdeckt.
   look: flattened pale planthopper with translucent dark-marked wings
+
+Pelitropis rotulata:
+  look: flat pale green planthopper with translucent wings and dark-marked head and thorax

@@ -32,3 +32,4 @@ Ampulex compressa:
     es: Avispa esmeralda
     de: Juwelwespe
   size: [15, 25]
+  look: slender metallic blue-green wasp with red thighs on its middle and hind legs

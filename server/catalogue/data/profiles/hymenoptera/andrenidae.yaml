@@ -30,6 +30,21 @@ Andrena:
   size: [6, 17]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
+Andrena agilissima:
+  look: glossy blue-black mining bee with white hair tufts and dark bluish wings
+
+Andrena asteris:
+  look: dark mining bee with pale tawny thorax hair and thin whitish abdominal bands
+
+Andrena bicolor:
+  look: small mining bee with ginger thorax, black-haired face and orange hind leg brushes
+
+Andrena carlini:
+  look: black mining bee with pale buff furry thorax and black-haired legs
+
+Andrena cerasifolii:
+  look: dark blue-black mining bee with pale thorax hair and smoky wingtips
+
 Andrena cineraria:
   name:
     fr: Andrène cendrée
@@ -43,6 +58,27 @@ Andrena cineraria:
     es: Esta abeja primaveral, gris y negra, cava en caminos y céspedes soleados. Cierra su puerta con tierra de noche y cuando llueve.
     de: Diese grauschwarze Frühlingsbiene gräbt in sonnigen Wegen und Rasenflächen. Nachts und bei Regen verschließt sie ihre Haustür mit Erde.
   look: bee with two ash-grey bands on the thorax and a glossy blue-black abdomen
+  forms:
+    female: black bee with two ash-grey furry thorax bands and a glossy blue-black abdomen
+    male: slim black bee with a white moustache and fluffy grey-white hair over the thorax
+
+Andrena clarkella:
+  look: furry mining bee with fox red thorax, black abdomen and orange hind legs
+
+Andrena crataegi:
+  look: shiny black mining bee with thin pale yellowish hair on its thorax
+
+Andrena denticulata:
+  look: mining bee with grey-fringed dark thorax, bold white bands and brown tail
+
+Andrena dunningi:
+  look: mining bee with rusty orange furry thorax and shiny black abdomen
+
+Andrena erigeniae:
+  look: small shiny black mining bee with sparse whitish hair, often carrying pink pollen
+
+Andrena frigida:
+  look: dark mining bee with long shaggy greyish-white hair on thorax and face
 
 Andrena fulva:
   name:
@@ -56,6 +92,48 @@ Andrena fulva:
     es: Peluda y roja como un zorro, visita groselleros y frutales en primavera. Su túnel se abre en lo alto de un volcancito de tierra en el césped.
     de: Pelzig und rot wie ein Fuchs besucht sie im Frühling Johannisbeeren und Obstblüten. Ihr Gang öffnet sich auf einem winzigen Erdvulkan im Rasen.
   look: bee with dense fox-red fur on thorax and abdomen, black head and legs
+  forms:
+    female: plump bee with dense fox-red fur on its back and black head and legs
+    male: slim brownish bee with thin tawny hair, a white moustache and long jaws
+
+Andrena haemorrhoa:
+  look: mining bee with neat fox red thorax and black abdomen tipped orange
+
+Andrena hattorfiana:
+  look: large dark mining bee, often red-belted, with golden tail and pink pollen loads
+
+Andrena helianthi:
+  look: dark mining bee with tawny thorax, golden leg brushes and amber wings
+
+Andrena hirticincta:
+  look: fuzzy mining bee with lemon yellow hair and thick yellow abdominal bands
+
+Andrena milwaukeensis:
+  look: black mining bee with bright orange fur on thorax and front of abdomen
+
+Andrena miserabilis:
+  look: small dark mining bee with pale thorax hair and thin whitish abdominal bands
+
+Andrena nigroaenea:
+  look: stout mining bee with brown fur, black face and tail and orange leg brushes
+
+Andrena nubecula:
+  look: small black mining bee with white abdominal bands and dark-clouded wingtips
+
+Andrena prunorum:
+  look: wasp-like mining bee with orange-red and black abdomen, reddish legs and dark wingtips
+
+Andrena rudbeckiae:
+  look: large black mining bee with short tawny thorax hair and smoky wings
+
+Andrena scotica:
+  look: dark chocolate brown mining bee with dull brown thorax fur and unbanded abdomen
+
+Andrena vaga:
+  look: large mining bee with pale grey furry thorax and glossy black abdomen
+
+Andrena vicina:
+  look: mining bee with buff furry thorax and shiny black unbanded abdomen
 
 Andrena wilkella:
   size: [9, 12]
@@ -67,3 +145,9 @@ Andrena wilkella:
 Calliopsis:
   size: [5, 10]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Calliopsis andreniformis:
+  look: tiny dark banded bee with greenish eyes, males with yellow face and legs
+
+Calliopsis subalpina:
+  look: small pale-haired bee with light eyes and cream bands on its abdomen

@@ -30,9 +30,24 @@ Amegilla:
   size: [8, 18]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
+Amegilla bombiformis:
+  look: plump bee covered in golden-orange fur like a teddy bear, with thin dark bands
+
+Amegilla cingulata:
+  look: stout bee with golden thorax, green eyes and pale blue bands on black abdomen
+
 Anthophora:
   size: [7, 17]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Anthophora abrupta:
+  look: stout bumblebee-like bee with pale tawny thorax and black abdomen
+
+Anthophora bimaculata:
+  look: small dumpy brown bee with big green eyes and thin pale bands
+
+Anthophora bomboides:
+  look: stout bumblebee-like bee with yellowish fur and black abdomen often banded orange or yellow
 
 Anthophora californica:
   size: [11, 15]
@@ -40,6 +55,18 @@ Anthophora californica:
   regions: [western-north-america, central-america]
   danger: caution
   look: stocky buff-grey furry bee with smooth ivory bands on the abdomen and pale green eyes
+
+Anthophora curta:
+  look: small stout grey bee with green eyes and broad white abdominal bands
+
+Anthophora plagiata:
+  look: stout furry bee, grey-brown or black with a rusty orange abdomen
+
+Anthophora plumipes:
+  look: plump furry bee, black with orange hind legs or ginger with a cream face
+
+Anthophora terminalis:
+  look: stocky greyish bee with thin pale bands and an orange tail tip
 
 Anthophora urbana:
   size: [10, 13]
@@ -53,6 +80,9 @@ Anthophora urbana:
     de: Mit hohem Sirren saust und schwebt diese flinke Biene zwischen Blüten. Jedes Weibchen gräbt seinen Gang in trockene Erde, oft mit vielen Nachbarinnen.
   look: stocky bee with grey furry thorax, crisp white bands on a black abdomen and greenish eyes
 
+Anthophora villosula:
+  look: plump densely furry grey-brown bee with long tongue and faint bands
+
 Apis:
   phrase:
     en: a honey bee
@@ -61,6 +91,9 @@ Apis:
     de: eine Honigbiene
   size: [7, 20]
   danger: caution
+
+Apis andreniformis:
+  look: very small blackish honey bee with narrow white abdominal bands
 
 Apis cerana:
   name:
@@ -125,6 +158,9 @@ Apis mellifera:
     es: Decenas de miles de abejas comparten panales de cera, donde convierten el néctar en miel para el invierno. La obrera que encuentra buenas flores baila para indicar el camino a sus hermanas. En toda su vida hace menos de una cucharadita de miel.
     de: Zehntausende Honigbienen teilen sich Waben aus Wachs und machen dort aus Nektar Honig für den Winter. Findet eine Arbeiterin gute Blüten, zeigt sie ihren Schwestern tanzend den Weg. In ihrem ganzen Leben macht sie weniger als einen Teelöffel Honig.
   look: slim golden-brown bee with fuzzy thorax, amber and dark banded abdomen and pollen baskets
+  forms:
+    golden form: slim bee with a fuzzy tan thorax and amber abdomen ringed with black
+    dark form: slim blackish-brown bee with a fuzzy thorax and narrow grey abdominal bands
 
 Bombus:
   size: [8, 33]
@@ -134,6 +170,15 @@ Bombus:
     fr: Les bourdons vivent en petites colonies et butinent même par temps frais, car ils se réchauffent en frissonnant. Quelques espèces, les bourdons coucous, s'emparent plutôt du nid des autres.
     es: Los abejorros viven en colonias pequeñas y visitan flores incluso con frío, porque se calientan tiritando. Unas pocas especies, los abejorros cuco, se apoderan de nidos ajenos.
     de: Hummeln leben in kleinen Völkern und sammeln selbst bei Kühle, denn sie zittern sich warm. Einige Arten, die Kuckuckshummeln, übernehmen stattdessen fremde Nester.
+
+Bombus affinis:
+  look: yellow bumblebee with black head and tail and a rusty patch on its abdomen
+
+Bombus appositus:
+  look: bumblebee with white shoulders, black thorax band and golden-yellow abdomen
+
+Bombus argillaceus:
+  look: large dark-winged bumblebee with two broad yellow thorax bands and black or white-tailed abdomen
 
 Bombus auricomus:
   size: [17, 26]
@@ -146,6 +191,9 @@ Bombus auricomus:
     es: Es uno de los mayores abejorros de la pradera y bebe en la monarda y el trébol. Sus colonias suelen tener solo unas decenas de obreras.
     de: Sie ist eine der größten Hummeln der Prärie und trinkt tief aus Indianernesseln und Klee. Ihre Völker haben oft nur wenige Dutzend Arbeiterinnen.
   look: very large short-haired bumblebee with dark wings, yellow crown and broad yellow abdominal band
+
+Bombus bifarius:
+  look: small yellow bumblebee with black thorax wedge and orange or black abdominal band
 
 Bombus bimaculatus:
   size: [11, 22]
@@ -162,6 +210,7 @@ Bombus bimaculatus:
 Bombus bohemicus:
   name:
     en: Bohemian Cuckoo Bumblebee
+  look: black bumblebee with pale yellow collar and white tail with faint yellow sides
 
 Bombus borealis:
   name:
@@ -189,6 +238,12 @@ Bombus californicus:
     de: Ihre lange Zunge passt zu Salbei und anderen tiefen Blüten in Amerikas Westen. Sie gleicht ihrer gelbgesichtigen Nachbarin, hat aber ein schwarzes Gesicht.
   look: black bumblebee with black face, yellow shoulders and one yellow band near the tail
 
+Bombus campestris:
+  look: sparsely haired shiny black bumblebee with dull yellow thorax bands and yellow-sided tail
+
+Bombus centralis:
+  look: yellow bumblebee with black thorax band and orange rear half of the abdomen
+
 Bombus citrinus:
   size: [13, 22]
   colours: [yellow, black]
@@ -200,6 +255,30 @@ Bombus citrinus:
     es: Este abejorro cuco bebe néctar, pero nunca recoge polen. La hembra se apodera del nido de otro abejorro y hace que las obreras críen a sus hijos.
     de: Diese Kuckuckshummel trinkt Nektar, sammelt aber nie Pollen. Das Weibchen erobert ein fremdes Hummelnest und lässt die Arbeiterinnen seine Brut aufziehen.
   look: bumblebee with lemon-yellow thorax, sparsely haired shiny black abdomen and no pollen baskets
+  forms:
+    female: bumblebee with a dense lemon-yellow thorax and a shiny sparsely haired black abdomen
+    male: shaggy bumblebee with lemon-yellow shoulders and front half of abdomen, and a black tail
+
+Bombus consobrinus:
+  look: long-faced shaggy bumblebee with orange-brown thorax, black abdominal band and greyish tail
+
+Bombus crotchii:
+  look: short-haired black bumblebee with yellow collar, yellow abdominal band and often rusty tail
+
+Bombus cryptarum:
+  look: black bumblebee with white tail, two yellow bands and a black notch in its collar
+
+Bombus dahlbomii:
+  look: huge bumblebee covered in bright ginger-orange fur, with black legs and underside
+
+Bombus distinguendus:
+  look: large mustard yellow bumblebee with a single black band between its wings
+
+Bombus ephippiatus:
+  look: black bumblebee with yellow sides and a yellow or rusty orange abdominal saddle
+
+Bombus eximius:
+  look: large black bumblebee with orange legs, orange tail and amber wings
 
 Bombus fervidus:
   size: [11, 22]
@@ -213,6 +292,9 @@ Bombus fervidus:
     de: Fast ganz gelb besucht sie mit langer Zunge den Klee auf Wiesen. Ihr Nest verteidigt sie, indem sie fremde Hummeln mit Honig beschmiert.
   look: mostly yellow bumblebee with a narrow black bar between the wings and a black tail tip
 
+Bombus flavidus:
+  look: bumblebee with yellow shoulders, sparse black abdomen and pale yellow tail
+
 Bombus flavifrons:
   size: [9, 18]
   colours: [yellow, black, orange]
@@ -224,6 +306,18 @@ Bombus flavifrons:
     es: En los prados de montaña mete su larga lengua en espuelas de caballero y campanillas. Suele repetir la misma ruta de flores, como un cartero.
     de: Auf Bergwiesen steckt sie ihre lange Zunge in Rittersporn und andere tiefe Blüten. Oft fliegt sie immer dieselbe Runde, wie ein Briefträger.
   look: shaggy bumblebee with yellow face, cloudy thorax and yellow abdomen base with orange or black rear
+  forms:
+    orange form: shaggy bumblebee with cloudy yellow thorax, yellow abdomen base and orange rear
+    black-tailed form: shaggy bumblebee with yellow face, yellow thorax and abdomen base, and black rear
+
+Bombus fraternus:
+  look: large sleek yellow bumblebee with black thorax band, black rear and dark wings
+
+Bombus frigidus:
+  look: small shaggy yellow bumblebee with two black bands and a pale orange tail
+
+Bombus funebris:
+  look: black bumblebee with a white patch on its thorax and a white tail
 
 Bombus griseocollis:
   size: [10, 25]
@@ -236,6 +330,15 @@ Bombus griseocollis:
     es: Le encantan el algodoncillo y la equinácea de prados y ciudades. Los machos, de ojos grandes, vigilan desde tallos altos y persiguen todo lo que parezca una reina.
     de: Sie liebt Seidenpflanzen und Sonnenhut auf Wiesen und in Städten. Die großäugigen Männchen spähen von hohen Stängeln und jagen allem nach, was eine Königin sein könnte.
   look: short-haired bumblebee with yellow thorax, a brown crescent on the black abdomen and dark wings
+  forms:
+    female: short-haired bumblebee with black head, yellow thorax and brown crescent on a black abdomen
+    male: bumblebee with very large eyes, yellow face and thorax and a brown abdominal belt
+
+Bombus hortorum:
+  look: long-faced black bumblebee with three yellow bands and a white tail
+
+Bombus humilis:
+  look: tawny bumblebee with chestnut thorax and a brown band on its buff abdomen
 
 Bombus huntii:
   size: [10, 20]
@@ -263,6 +366,9 @@ Bombus hypnorum:
     de: Sie nistet hoch oben in Baumhöhlen, Dächern und Nistkästen und liebt Himbeerblüten. Im Frühsommer tanzen Männchen vor dem Nest und warten auf junge Königinnen.
   look: bumblebee with ginger thorax, black abdomen and white tail
 
+Bombus ignitus:
+  look: velvety black bumblebee with orange tail, males with broad yellow bands
+
 Bombus impatiens:
   name:
     fr: Bourdon fébrile
@@ -277,9 +383,13 @@ Bombus impatiens:
     de: Diese Hummel nistet im Boden und besucht Gärten vom Frühling bis zum Spätherbst. Sie schüttelt brummend den Pollen aus Tomatenblüten, darum hält man sie in Gewächshäusern.
   look: bumblebee with pale yellow thorax and first abdominal segment, the rest of the abdomen black
 
+Bombus insularis:
+  look: bumblebee with yellow face tuft, yellow thorax and black abdomen with yellow rear sides
+
 Bombus jonellus:
   name:
     en: Heath Bumblebee
+  look: small shaggy round-faced bumblebee with three yellow bands and a white tail
 
 Bombus lapidarius:
   name:
@@ -295,6 +405,15 @@ Bombus lapidarius:
     es: Negro y con la cola de fuego, anida bajo piedras y en muros viejos. Le gustan las flores amarillas y las planas, por las que puede caminar.
     de: Schwarz mit feuerrotem Ende nistet sie unter Steinen und in alten Mauern. Sie mag gelbe Blüten und flache, auf denen sie herumlaufen kann.
   look: velvet-black bumblebee with an orange-red tail; males with yellow face and collar
+  forms:
+    female: velvety jet-black bumblebee with a bright orange-red tail and no yellow
+    male: black bumblebee with a yellow face, yellow collar and orange-red tail
+
+Bombus lucorum:
+  look: black bumblebee with two lemon yellow bands and a pure white tail
+
+Bombus medius:
+  look: black bumblebee with yellow collar, single yellow abdominal band and dark wings
 
 Bombus melanopygus:
   size: [10, 19]
@@ -307,6 +426,9 @@ Bombus melanopygus:
     es: Vuela desde finales del invierno y suele instalarse en casitas de pájaros. En el norte lleva un cinturón naranja, pero en casi toda California lo lleva negro.
     de: Sie fliegt schon im Spätwinter und zieht oft in alte Nistkästen. Im Norden trägt sie einen orangen Gürtel, in Kalifornien meist einen schwarzen.
   look: bumblebee with cloudy yellow-grey thorax and an orange or black band across the mid abdomen
+  forms:
+    orange form: bumblebee with cloudy yellow-grey thorax and a broad bright orange band across the abdomen
+    black form: yellow and black banded bumblebee with a yellow face and a black mid abdomen
 
 Bombus mixtus:
   size: [8, 17]
@@ -323,6 +445,13 @@ Bombus mixtus:
 Bombus monticola:
   name:
     en: Bilberry Bumblebee
+  look: small bumblebee with yellow collar and mostly fiery orange-red abdomen
+
+Bombus morrisoni:
+  look: large bumblebee with dense golden-yellow thorax and upper abdomen and black tail
+
+Bombus muscorum:
+  look: bumblebee with velvety bright ginger thorax and blond abdomen without black hairs
 
 Bombus nevadensis:
   size: [15, 26]
@@ -335,6 +464,12 @@ Bombus nevadensis:
     es: Este gran abejorro aterciopelado zumba por las praderas del oeste entre vezas y cardos. Los machos tienen ojos enormes para distinguir a las reinas en el cielo.
     de: Diese große, samtige Hummel brummt über Amerikas westliche Grasländer zu Wicken und Disteln. Die Männchen haben riesige Augen, um Königinnen am Himmel zu erspähen.
   look: very large short-haired golden bumblebee with black head, dark wings and black tail
+  forms:
+    female: very large golden bumblebee with an all-black head, dark wings and black tail
+    male: golden-yellow bumblebee with huge eyes, a yellow face and a rusty tail tip
+
+Bombus occidentalis:
+  look: black bumblebee with yellow shoulders and a white tail
 
 Bombus pascuorum:
   name:
@@ -362,6 +497,9 @@ Bombus pensylvanicus:
     es: Anida entre matas de hierba alta y alcanza flores profundas con su larga lengua. Antes era común en praderas y granjas, pero ha desaparecido de muchos lugares del norte.
     de: Sie nistet in hohen Grasbüscheln und reicht mit ihrer langen Zunge in tiefe Blüten. Früher war sie in Prärien häufig, doch im Norden ist sie vielerorts verschwunden.
   look: large dark-winged bumblebee with thorax yellow in front, black behind, and a broad yellow abdominal band
+  forms:
+    female: large dark-winged bumblebee with yellow collar, black rear thorax and broad yellow abdominal band
+    male: dark-winged bumblebee with a long almost wholly yellow abdomen, often tipped with orange
 
 Bombus perplexus:
   size: [11, 21]
@@ -374,6 +512,9 @@ Bombus perplexus:
     es: Este abejorro despeinado visita zarzas y otras flores cerca del bosque. Su pelaje varía tanto que deja perplejos hasta a los expertos.
     de: Diese zottelige Hummel besucht Brombeeren und andere Blüten am Wald. Ihr Pelz ist so wandelbar, dass selbst Fachleute rätseln.
   look: shaggy bumblebee with bright yellow thorax top, dark sides and yellow front of abdomen
+  forms:
+    female: bumblebee with a bright yellow thorax top, black sides and mostly black abdomen
+    male: fluffy bumblebee covered almost entirely in lemon-yellow hair, with long antennae
 
 Bombus pratorum:
   name:
@@ -388,6 +529,21 @@ Bombus pratorum:
     es: Este abejorro pequeño y ágil es de los primeros en anidar en primavera. Se cuelga de las flores del grosellero, y muchas colonias terminan a mitad del verano.
     de: Diese wendige kleine Hummel nistet im Frühling als eine der ersten. Sie hängt kopfüber an Johannisbeerblüten, und viele Völker enden schon im Hochsommer.
   look: small fluffy bumblebee with lemon-yellow collar, often a yellow abdominal band, and orange tail tip
+  forms:
+    female: small black bumblebee with a yellow collar, black face and dull orange tail tip
+    male: small shaggy bumblebee with a yellow face, broad yellow bands and an orange tail
+
+Bombus pullatus:
+  look: large short-haired entirely black bumblebee with dark smoky wings
+
+Bombus rubicundus:
+  look: bumblebee with rich rusty red fur over its back and black underside
+
+Bombus ruderarius:
+  look: small round black bumblebee with orange-red tail and red hairs on hind legs
+
+Bombus ruderatus:
+  look: large neat long-faced bumblebee with two mustard thorax bands and white tail
 
 Bombus rufocinctus:
   size: [9, 18]
@@ -400,6 +556,18 @@ Bombus rufocinctus:
     es: Este pequeño abejorro bebe en flores poco profundas, como tréboles y ásteres. Tiene decenas de combinaciones de color, algunas sin cinturón rojo.
     de: Diese kleine Hummel trinkt an flachen Blüten wie Klee und Astern. Es gibt sie in Dutzenden Farbmustern, manche ganz ohne roten Gürtel.
   look: small short-faced bumblebee with yellow thorax and variable red, yellow and black abdominal bands
+  forms:
+    red form: small bumblebee with yellow thorax, black central patch and a rusty-red abdominal belt
+    dark form: small short-faced bumblebee with yellow thorax and abdomen base and a black rear
+
+Bombus rupestris:
+  look: large shiny black bumblebee with red tail and very dark wings
+
+Bombus sichelii:
+  look: black bumblebee with pale greyish-yellow bands and a light orange tail
+
+Bombus sitkensis:
+  look: shaggy bumblebee with clouded yellow and black thorax and pale coppery tail
 
 Bombus sonorus:
   size: [13, 26]
@@ -416,6 +584,19 @@ Bombus sonorus:
 Bombus soroeensis:
   name:
     en: Broken-belted Bumblebee
+  look: small bumblebee with yellow collar, broken yellow belt and white or reddish tail
+
+Bombus subterraneus:
+  look: short-haired dark bumblebee with dull yellow thorax bands and off-white tail
+
+Bombus sylvarum:
+  look: greyish-straw bumblebee with black thorax band, thin dark stripes and pale orange tail
+
+Bombus sylvestris:
+  look: black bumblebee with yellow collar and curled white tail tipped black or ginger
+
+Bombus sylvicola:
+  look: small shaggy yellow bumblebee with black thorax band and broad red-orange abdominal band
 
 Bombus ternarius:
   name:
@@ -444,6 +625,9 @@ Bombus terrestris:
     es: Cientos pueden vivir en una vieja madriguera de ratón. Si una flor es demasiado honda para su lengua corta, este abejorro la agujerea por un lado y roba el néctar.
     de: Hunderte können in einem alten Mauseloch wohnen. Ist eine Blüte zu tief für ihre kurze Zunge, beißt diese Hummel seitlich ein Loch und stiehlt den Nektar.
   look: black bumblebee with dark yellow collar, one yellow abdominal band and a white or buff tail
+  forms:
+    worker: black bumblebee with two deep yellow bands and a whitish tail
+    queen: very large black bumblebee with two dark ochre bands and a buff-brown tail
 
 Bombus terricola:
   name:
@@ -478,6 +662,15 @@ Bombus vancouverensis:
   danger: caution
   look: small bumblebee with pale face, black V on the rear thorax and black or orange abdominal band
 
+Bombus vandykei:
+  look: black bumblebee with yellow face, shoulders and rear band, males almost all yellow
+
+Bombus vestalis:
+  look: large black bumblebee with deep yellow collar and white tail with bright yellow patches
+
+Bombus veteranus:
+  look: sandy grey bumblebee with black thorax band and faintly striped abdomen
+
 Bombus vosnesenskii:
   size: [9, 22]
   colours: [black, yellow]
@@ -490,9 +683,21 @@ Bombus vosnesenskii:
     de: An Nordamerikas Pazifikküste triffst du auf Mohn und Lupinen meist diese Hummel. Ihre Völker wohnen in alten Bauen von Taschenratten.
   look: black bumblebee with yellow face, yellow shoulders and one yellow band near the tail
 
+Bombus wurflenii:
+  look: shaggy black bumblebee with short face and a broad orange-red tail
+
+Brachymelecta californica:
+  look: dark bee with greyish thorax fur and broken cream bands on its abdomen
+
 Centris:
   size: [12, 17]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Centris nitida:
+  look: stout bee with bright yellow furry thorax and glossy black abdomen
+
+Centris rhodopus:
+  look: stout bee with pale tawny thorax, reddish eyes and red legs
 
 Cephalotrigona:
   phrase:
@@ -513,13 +718,34 @@ Ceratina:
   size: [3, 9]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, southern-asia, new-zealand-pacific]
 
+Ceratina arizonensis:
+  look: minute slender shiny black bee with pale face markings
+
+Ceratina calcarata:
+  look: small nearly hairless dark metallic blue-green bee with a blunt barrel-shaped abdomen
+
 Ceratina cucurbitina:
   name:
     fr: null
 
+Ceratina smaragdula:
+  look: small brilliant metallic emerald bee with paired black spots near its tail
+
+Ceratina strenua:
+  look: tiny shiny dark blue-green bee with white face mark and white leg stripes
+
 Diadasia:
   size: [7, 16]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Diadasia bituberculata:
+  look: stocky grey-brown furry bee with rounded head and pale abdominal bands
+
+Diadasia enavata:
+  look: stocky tawny bee with pale-banded abdomen and shaggy hind legs
+
+Diadasia ochracea:
+  look: small plump bee covered in velvety ochre hair, with pale grey-blue eyes
 
 Epeoloides coecutiens:
   name:
@@ -529,17 +755,35 @@ Epeolus:
   size: [6, 11]
   regions: [western-north-america, eastern-north-america]
 
+Epeolus bifasciatus:
+  look: small black wasp-like bee with two yellow abdominal bands and red legs
+
+Epeolus scutellaris:
+  look: small black bee with cream bands, red legs and rusty red rear thorax
+
 Eucera:
   size: [13, 16]
   regions: [europe, northern-asia]
+
+Eucera longicornis:
+  look: furry brown bee with yellow face and antennae as long as its body
 
 Euglossa:
   size: [10, 13]
   regions: [eastern-north-america, central-america]
 
+Euglossa dilemma:
+  look: brilliant metallic green bee with very long tongue and swollen hind legs
+
 Eulaema:
   size: [18, 28]
   regions: [central-america, south-america]
+
+Eulaema cingulata:
+  look: large bee with velvety black thorax and orange-yellow abdomen with a black band
+
+Eulaema nigrita:
+  look: large velvety black bee with dark wings and enlarged hind legs
 
 Frieseomelitta:
   phrase:
@@ -560,12 +804,22 @@ Habropoda:
   size: [13, 17]
   regions: [western-north-america, eastern-north-america]
 
+Habropoda depressa:
+  look: stout bee with grey-buff furry thorax and dark abdomen
+
+Habropoda laboriosa:
+  look: bumblebee-like bee with pale yellow furry thorax and black abdomen
+
+Holcopasites calliopsidis:
+  look: tiny bee with black head and thorax and red abdomen with white spots
+
 Melecta albifrons:
   name:
     en: Common Mourning Bee
   size: [12, 15]
   colours: [black, white]
   regions: [europe, north-africa-middle-east]
+  look: black bee with grey-brown fur and white spots along its pointed abdomen
 
 Melipona:
   phrase:
@@ -582,6 +836,9 @@ Melipona:
     es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
 
+Melipona beecheii:
+  look: stocky stingless bee with orange-fringed thorax and thin yellow bands on black abdomen
+
 Melissodes:
   size: [8, 15]
   regions: [western-north-america, eastern-north-america]
@@ -597,6 +854,21 @@ Melissodes bimaculatus:
     es: Esta abeja negra anida en el suelo y visita calabazas y muchas flores de jardín. Los machos, de antenas largas, duermen en grupo sujetos a los tallos con las mandíbulas.
     de: Diese schwarze Biene nistet im Boden und besucht Kürbis und viele Gartenblumen. Die Männchen mit den langen Fühlern schlafen in Gruppen, an Stängeln festgebissen.
   look: jet-black bee with two white spots near the tail and pale shaggy hind legs; male long-horned
+  forms:
+    female: stocky jet-black bee with shaggy white hind legs and two white spots near the tail
+    male: black bee with very long antennae, a pale yellow face and whitish leg hairs
+
+Melissodes dentiventris:
+  look: stocky dark bee with pale thorax fur and bushy hind legs, males long-horned
+
+Melissodes druriellus:
+  look: stocky buff-haired bee with pale bands and bushy hind legs, males long-horned
+
+Melissodes trinodis:
+  look: small bee with orange-tawny thorax and dark abdomen, males with very long antennae
+
+Melitoma taurea:
+  look: dark bee with grey and black patterned thorax and crisp white abdominal bands
 
 Nannotrigona:
   phrase:
@@ -613,13 +885,37 @@ Nannotrigona:
     es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
 
+Nannotrigona testaceicornis:
+  look: tiny black stingless bee with rough pitted thorax and orange-brown antennae
+
 Nomada:
   size: [7, 14]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Nomada fervida:
+  look: wasp-like black bee with yellow bands, reddish legs and dark wings
+
+Nomada fucata:
+  look: wasp-like bee with one yellow thorax spot and yellow-banded abdomen red at the base
+
+Nomada goodeniana:
+  look: wasp-like black bee with unbroken yellow bands and orange legs and antennae
+
+Nomada luteoloides:
+  look: slender wasp-like bee boldly marked black and yellow, with yellow-orange legs
+
+Nomada marshamella:
+  look: wasp-like black bee with orange antennae and yellow bands, the front ones broken
+
+Nomada texana:
+  look: small wasp-like black bee with pale yellow bands and red legs
+
 Peponapis:
   size: [11, 14]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Peponapis pruinosa:
+  look: stout bee with tawny furry thorax and neat whitish bands on dark abdomen
 
 Plebeia:
   phrase:
@@ -636,6 +932,9 @@ Plebeia:
     es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
 
+Ptilothrix bombiformis:
+  look: bumblebee-like bee with short pale yellow thorax fur, black abdomen and long legs
+
 Scaptotrigona:
   phrase:
     en: a stingless bee
@@ -651,9 +950,15 @@ Scaptotrigona:
     es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
 
+Scaptotrigona mexicana:
+  look: small stocky matt black stingless bee with amber-tinged wings
+
 Svastra:
   size: [12, 18]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Svastra obliqua:
+  look: large stout bee with tawny thorax, dark pale-banded abdomen and bushy hind legs
 
 Tetragona:
   phrase:
@@ -669,6 +974,9 @@ Tetragona:
     fr: Elle n'a pas de dard, mais près du nid elle peut mordiller et se prendre dans tes cheveux. Éloigne-toi simplement.
     es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
+
+Tetragona clavipes:
+  look: slender brown and yellow stingless bee with long club-shaped hind legs
 
 Tetragonisca:
   phrase:
@@ -710,6 +1018,9 @@ Tetragonula:
     es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
 
+Tetragonula carbonaria:
+  look: tiny black stingless bee with fine whitish hair on its face and sides
+
 Tetrigona:
   phrase:
     en: a stingless bee
@@ -728,6 +1039,9 @@ Tetrigona:
 Thyreus:
   size: [9, 14]
   regions: [southern-asia, australia]
+
+Thyreus nitidulus:
+  look: black bee with brilliant metallic blue patches and dark wings
 
 Triepeolus:
   size: [9, 17]
@@ -755,6 +1069,9 @@ Trigona fulviventris:
   danger: mild
   look: small black bee with an orange abdomen and long dangling hind legs
 
+Trigona spinipes:
+  look: small shiny black stingless bee with smoky wings and orange-brown hind legs
+
 Xylocopa:
   size: [12, 35]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
@@ -764,12 +1081,39 @@ Xylocopa:
     es: Casi todas las abejas carpinteras excavan su nido en madera muerta o tallos huecos. No comen madera, sino néctar y polen.
     de: Die meisten Holzbienen nagen Nistgänge in totes Holz oder hohle Stängel. Das Holz fressen sie nicht, sondern Nektar und Pollen.
 
+Xylocopa aestuans:
+  look: large black carpenter bee with bright yellow thorax and dark wings
+
+Xylocopa appendiculata:
+  look: large carpenter bee with yellow furry thorax, glossy black abdomen and smoky wings
+
+Xylocopa augusti:
+  look: large black carpenter bee with rusty fringes along its abdomen, males all tawny
+
+Xylocopa caffra:
+  look: black carpenter bee with two yellow or white bands, males all greenish-yellow
+
 Xylocopa californica:
   size: [20, 27]
   colours: [black, blue]
   regions: [western-north-america, central-america]
   danger: caution
   look: large nearly hairless black bee with a blue-green metallic sheen and dark wings
+
+Xylocopa darwini:
+  look: large glossy black carpenter bee with dark wings, males golden brown
+
+Xylocopa dejeanii:
+  look: large dark-winged carpenter bee with pale fur on its thorax and abdomen base
+
+Xylocopa fenestrata:
+  look: large glossy black carpenter bee with dark purple iridescent wings
+
+Xylocopa frontalis:
+  look: huge black carpenter bee often with red-brown abdominal bands, males golden orange
+
+Xylocopa latipes:
+  look: huge shiny black carpenter bee with metallic blue-green and purple wings
 
 Xylocopa micans:
   size: [15, 21]
@@ -782,6 +1126,15 @@ Xylocopa micans:
     es: Con el sol, esta abeja oscura se vuelve azul y morada. Anida en ramas muertas y sacude el polen de las flores con un fuerte zumbido.
     de: In der Sonne schimmert diese dunkle Biene blau und violett. Sie nistet in toten Ästen und schüttelt mit lautem Brummen Pollen aus Blüten.
   look: large bee with blue-purple metallic black body; male with yellowish thorax and green eyes
+  forms:
+    female: large glossy black bee with a blue-purple sheen and dark wings
+    male: large metallic blue bee with a yellowish furry thorax and big green eyes
+
+Xylocopa nasalis:
+  look: large black carpenter bee with dark wings shining purple, green and bronze
+
+Xylocopa pubescens:
+  look: large black carpenter bee with yellow furry thorax, males olive yellow all over
 
 Xylocopa sonorina:
   size: [18, 26]
@@ -794,6 +1147,9 @@ Xylocopa sonorina:
     es: Las hembras, de un negro brillante, excavan en ramas muertas. Los machos son dorados y peludos, de ojos verdes, y despiden un perfume floral.
     de: Die glänzend schwarzen Weibchen nagen Gänge in tote Äste. Die Männchen sind golden und flauschig, haben grüne Augen und duften nach Blumen.
   look: large glossy all-black bee with bronze wings; male golden and furry with green eyes
+  forms:
+    female: very large glossy all-black bee with smoky bronze wings
+    male: large plump bee covered in golden-ginger fur, with pale green eyes
 
 Xylocopa tabaniformis:
   size: [13, 19]
@@ -801,6 +1157,12 @@ Xylocopa tabaniformis:
   regions: [western-north-america, central-america, south-america]
   danger: caution
   look: stocky black carpenter bee with pale tufts on the abdomen sides; male with grey-blue eyes
+
+Xylocopa tenuiscapa:
+  look: huge glossy black carpenter bee with iridescent violet-green wings and large eyes
+
+Xylocopa valga:
+  look: large black carpenter bee with blue-violet wings and wholly black antennae
 
 Xylocopa violacea:
   name:
@@ -826,3 +1188,6 @@ Xylocopa virginica:
     es: La hembra roe en la madera una puerta perfectamente redonda y cría en el túnel. Los machos, de cara blanca, vuelan cerca y miran fijamente a quien pasa, pero no tienen aguijón.
     de: Das Weibchen nagt eine kreisrunde Tür ins Holz und zieht im Gang dahinter die Brut auf. Die weißgesichtigen Männchen mustern im Schwebflug jeden Vorbeigehenden, haben aber keinen Stachel.
   look: large bee with yellow furry thorax, central black spot and a bare shiny black abdomen
+  forms:
+    female: large bee with a broad black head, yellow furry thorax and shiny black abdomen
+    male: large bee with a white face patch, greenish eyes, yellow thorax and shiny black abdomen

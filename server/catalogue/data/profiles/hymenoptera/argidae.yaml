@@ -30,3 +30,27 @@ Argidae:
 Arge:
   size: [6, 12]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Arge berberidis:
+  look: stout glossy blue-black sawfly with dark smoky wings and black legs
+
+Arge cyanocrocea:
+  look: sawfly with blue-black head and thorax, orange abdomen and a dark wing band
+
+Arge humeralis:
+  look: blue-black sawfly with red-orange shoulders and abdomen and dark wings
+
+Arge melanochra:
+  look: sawfly with black head and thorax, yellow-orange abdomen and small dark wing spot
+
+Arge ochropus:
+  look: orange sawfly with black head, black-backed thorax, dark wing edges and ringed legs
+
+Arge pagana:
+  look: sawfly with black head, thorax, legs and wings and a plump yellow-orange abdomen
+
+Arge similis:
+  look: stout metallic dark blue sawfly with blackish wings and thick antennae
+
+Arge ustulata:
+  look: glossy blue-black sawfly with amber wings, dark wing spot and pale shins

@@ -49,3 +49,9 @@ Cotesia congregata:
   danger: harmless
   look: tiny black wasp with yellowish legs, or white rice-like cocoons covering a green hornworm
   larvaLook: many small white oval cocoons standing on the back of a large green caterpillar
+
+Cotesia glomerata:
+  look: tiny black wasp with yellow-brown legs, long antennae and clear wings
+
+Dinocampus coccinellae:
+  look: tiny black wasp with orange-brown head and a dark spot on each wing

@@ -37,3 +37,18 @@ Chrysis angolensis:
     es: Esta joya viviente ronda los nidos de las avispas del barro. Pone un huevo dentro y su larva se come las arañas almacenadas. Oculta en nidos pegados a los barcos, la especie ha dado la vuelta al mundo.
     de: Dieser lebende Edelstein treibt sich an den Lehmnestern von Mörtelwespen herum. Das Weibchen legt ein Ei hinein, und die Larve frisst die eingelagerten Spinnen. In Nestern an Schiffen ist die Art um die Welt gereist.
   look: deeply pitted metallic green-blue wasp with dusky wings and a toothed abdomen tip
+
+Chrysis fulgida:
+  look: metallic cuckoo wasp with blue-green thorax and abdomen base and crimson rear
+
+Hedychrum rutilans:
+  look: stout metallic cuckoo wasp with coppery red back and abdomen and green-blue sides
+
+Pseudomalus auratus:
+  look: tiny rounded cuckoo wasp with metallic blue-green thorax and gleaming red abdomen
+
+Stilbum cyanurum:
+  look: large coarsely pitted metallic green cuckoo wasp with violet-blue toothed tail
+
+Trichrysis cyanea:
+  look: small slim cuckoo wasp, entirely metallic blue and green

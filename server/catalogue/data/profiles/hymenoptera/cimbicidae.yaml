@@ -31,6 +31,9 @@ Abia:
   size: [9, 12]
   regions: [europe]
 
+Abia sericea:
+  look: plump metallic green-gold sawfly with yellow clubbed antennae and brown-marked wings
+
 Cimbex:
   size: [18, 28]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
@@ -44,3 +47,12 @@ Cimbex americanus:
   danger: mild
   look: very large blue-black sawfly with orange clubbed antennae, smoky wings and pale or red abdominal marks
   larvaLook: large warty pale yellow, green or pink larva with a black back stripe, often coiled
+  forms:
+    female: large stout dark sawfly with pale yellow abdominal side bars and orange clubbed antennae
+    male: large thick-legged sawfly with a long black or red abdomen and white spot behind the thorax
+
+Cimbex connatus:
+  look: very large hornet-like sawfly with brown thorax, yellow banded abdomen and clubbed antennae
+
+Cimbex femoratus:
+  look: very large glossy dark sawfly with pale waist patch and yellow clubbed antennae

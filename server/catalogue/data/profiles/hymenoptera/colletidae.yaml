@@ -30,6 +30,12 @@ Colletes:
   size: [9, 15]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Colletes cunicularius:
+  look: large dark bee with dense brown thorax fur and faintly banded hairy abdomen
+
+Colletes hederae:
+  look: bee with ginger furry thorax and broad crisp buff bands on black abdomen
+
 Colletes inaequalis:
   size: [10, 14]
   colours: [black, brown, grey]
@@ -42,13 +48,26 @@ Colletes inaequalis:
     de: Als eine der ersten Frühlingsbienen besucht sie Ahorn und Weiden und nistet im Sand. Jede Brutkammer kleidet sie mit klarer, wasserdichter Folie aus.
   look: bee with tan furry thorax, heart-shaped face and neat pale bands on a black abdomen
 
+Colletes thoracicus:
+  look: bee with bright rusty orange thorax fur and shiny black abdomen
+
 Hylaeus:
   size: [4, 9]
   regions: [western-north-america, eastern-north-america, europe, australia, new-zealand-pacific]
 
+Hylaeus communis:
+  look: tiny slender hairless black bee with small yellow face marks
+
+Hylaeus euxanthus:
+  look: tiny hairless black bee with bright yellow collar and yellow face marks
+
 Hylaeus hyalinatus:
   name:
     en: Hairy Yellow-face Bee
+  look: tiny shiny black bee with whitish-yellow face marks and pale-ringed legs
+
+Hylaeus leptocephalus:
+  look: tiny slender black bee with narrow ivory-marked face and white leg bands
 
 Hylaeus modestus:
   size: [5, 7]
@@ -56,3 +75,6 @@ Hylaeus modestus:
   regions: [western-north-america, eastern-north-america]
   danger: caution
   look: tiny hairless black wasp-like bee with yellow marks on the face, collar and legs
+
+Hylaeus punctatus:
+  look: tiny pitted black bee with ivory marks on face, collar and legs

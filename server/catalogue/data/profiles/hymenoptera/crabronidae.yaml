@@ -26,6 +26,12 @@ Crabronidae:
     de: Jedes Weibchen nistet für sich in Sand, Holz oder Lehm und stärkt sich mit Nektar. Es jagt Beute für seine Larven und trägt sie heim. Jede Art hat ihre Lieblingsbeute, etwa Fliegen, Käfer, Bienen oder Spinnen.
   look: sturdy big-headed wasp, often black with yellow bands, on flowers or sandy ground
 
+Anacrabro ocellatus:
+  look: small stocky black wasp with square head and paired yellow abdominal spots
+
+Aphilanthops frigidus:
+  look: black wasp with broad head, three yellow face stripes and yellow abdominal bands
+
 Bembix:
   size: [13, 24]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
@@ -36,6 +42,9 @@ Bembix americana:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: caution
   look: stout sand wasp with green eyes, yellow legs and wavy bluish-white abdominal bands
+
+Bembix rostrata:
+  look: large stout sand wasp with green eyes, wavy yellow bands and beak-like mouth
 
 Bicyrtes:
   size: [11, 20]
@@ -53,17 +62,50 @@ Bicyrtes quadrifasciatus:
     de: Sie gräbt ihren Gang in lockeren Sand und scharrt ihn wie ein Hund nach hinten. Dann füllt sie ihn mit jungen Stinkwanzen für ihre Larve. Der Geruch stört sie kein bisschen.
   look: black sand wasp with four pairs of pale bands broken in the middle and greenish eyes
 
+Bicyrtes ventralis:
+  look: black sand wasp with tapering abdomen crossed by broken pale yellow bands
+
 Cerceris:
   size: [7, 22]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Cerceris fumipennis:
+  look: black wasp with smoky dark wings and one cream abdominal band
+
+Cerceris nigrescens:
+  look: small pitted black wasp with narrow whitish bands on its ribbed abdomen
+
+Cerceris rybyensis:
+  look: black wasp with ribbed abdomen, uneven yellow bands and yellow legs
+
+Cerceris sextoides:
+  look: pitted black and yellow wasp with constricted abdominal segments and yellow legs
+
+Crabro latipes:
+  look: black and yellow square-headed wasp, males with shield-like plates on their forelegs
 
 Ectemnius:
   size: [7, 17]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Ectemnius cephalotes:
+  look: black wasp with large square head and yellow abdominal bands and legs
+
+Ectemnius continuus:
+  look: black square-headed wasp with silvery lip and unevenly spaced yellow abdominal marks
+
+Ectemnius maculosus:
+  look: black square-headed wasp with paired yellow spots along its abdomen
+
+Mellinus arvensis:
+  look: glossy black and yellow wasp with narrow stalked waist and yellow-orange legs
+
 Philanthus:
   size: [7, 17]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+
+Philanthus bilunatus:
+  look: small glossy black wasp with two yellow crescents and thin bands on its abdomen
 
 Philanthus gibbosus:
   size: [8, 12]
@@ -76,6 +118,12 @@ Philanthus gibbosus:
     es: Esta avispita caza abejas del sudor en las flores y junto a sus nidos. Las lleva volando bajo el cuerpo hasta un túnel en la arena. A veces las hermanas comparten el túnel donde crecieron.
     de: Diese kleine Wespe jagt Furchenbienen auf Blüten und an deren Nestern. Unter dem Bauch fliegt sie jede zu ihrem Gang im Sand. Manchmal teilen sich Schwestern den Bau, in dem sie aufgewachsen sind.
   look: small glossy deeply pitted black wasp with a broad head and yellow abdominal bands
+
+Philanthus multimaculatus:
+  look: small broad-headed black wasp with many pale yellow spots and bands
+
+Philanthus politus:
+  look: small shiny black broad-headed wasp with whitish spots and bands
 
 Philanthus triangulum:
   name:
@@ -95,6 +143,10 @@ Philanthus triangulum:
 Philanthus ventilabris:
   name:
     en: Flat-collared Beewolf
+  look: pitted black wasp with yellow collar, yellow bands and thick antennae
+
+Pison spinolae:
+  look: all-black wasp with faint silvery abdominal bands and smoky wings
 
 Sphecius speciosus:
   name:
@@ -113,6 +165,12 @@ Sphecius speciosus:
 Stictia:
   size: [22, 35]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Stictia signata:
+  look: large sand wasp with green eyes, yellow-lined thorax and wavy yellow abdominal marks
+
+Tachysphex nigerrimus:
+  look: small shiny all-black digger wasp with pointed abdomen and spiny legs
 
 Trypoxylon politum:
   size: [18, 25]

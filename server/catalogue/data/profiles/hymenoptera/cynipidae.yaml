@@ -30,6 +30,9 @@ Acraspis:
   size: [2, 4]
   regions: [western-north-america, eastern-north-america]
 
+Acraspis erinacei:
+  look: tiny ant-like gall wasp with reddish head, stunted wings and dark rounded abdomen
+
 Amphibolips:
   size: [3, 8]
   regions: [western-north-america, eastern-north-america]
@@ -82,6 +85,10 @@ Andricus kollari:
   size: [4, 6]
   colours: [brown]
   regions: [europe, north-africa-middle-east]
+  look: tiny amber-brown gall wasp with humped thorax, round abdomen and long clear wings
+
+Andricus quercuscalicis:
+  look: tiny brown gall wasp with humped thorax and glossy rounded abdomen
 
 Andricus quercuscalifornicus:
   size: [3, 5]
@@ -102,6 +109,12 @@ Atrusca:
 Belonocnema:
   size: [2, 4]
   regions: [eastern-north-america]
+
+Belonocnema treatae:
+  look: tiny orange-brown humpbacked gall wasp with dark-veined wings
+
+Biorhiza pallida:
+  look: tiny golden-brown gall wasp with glossy round abdomen, often wingless and ant-like
 
 Callirhytis:
   size: [1, 5]
@@ -133,6 +146,9 @@ Cynips douglasii:
   regions: [western-north-america]
   danger: harmless
   look: pink flat-topped galls with blunt spines under a valley oak leaf
+
+Cynips quercusfolii:
+  look: tiny dark humpbacked gall wasp with hairy legs, glossy abdomen and long wings
 
 Diastrophus:
   size: [2, 3]
@@ -176,6 +192,9 @@ Disholcaspis:
 Dryocosmus:
   size: [1, 4]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Dryocosmus kuriphilus:
+  look: tiny glossy black gall wasp with orange-yellow legs and clear wings
 
 Heteroecus:
   size: [2, 4]

@@ -36,7 +36,16 @@ Diprion similis:
   danger: mild
   look: stout sawfly on pine; male black with feathery antennae, female yellow and black
   larvaLook: black-headed larva with a double black back stripe and yellow and white mottled sides, on pine
+  forms:
+    male: small stout black sawfly with broad feathery antennae and clear wings
+    female: plump yellow and black sawfly with short saw-toothed antennae, on pine needles
 
 Neodiprion:
   size: [5, 10]
   regions: [eastern-north-america, europe, northern-asia]
+
+Neodiprion lecontei:
+  look: stout sawfly with reddish head and thorax, males black with feathery antennae
+
+Neodiprion sertifer:
+  look: stout orange-brown sawfly, males smaller and black with feathery antennae

@@ -20,3 +20,6 @@ Encyrtidae:
     es: Estas avispas, como motas de polvo, crecen dentro de otros insectos o de sus huevos. Un solo huevo de polilla les basta como cuna. Se han llevado por todo el mundo para proteger árboles y cultivos.
     de: Diese staubkorngroßen Wespen wachsen in anderen Insekten oder deren Eiern heran. Ein einziges Falterei reicht als Kinderstube. Menschen haben sie in alle Welt gebracht, um Bäume und Felder zu schützen.
   look: minute stocky black wasp on a felt-like moth egg mass
+
+Ooencyrtus kuvanae:
+  look: minute stocky black wasp with clear wings and elbowed antennae

@@ -20,3 +20,6 @@ Eulophidae:
     es: Casi todas estas avispas minúsculas crecen alimentándose de otros insectos. Unas pocas viven en plantas. Una cubre las hojas de eucalipto con cientos de ampollitas, cada una con una larva dentro.
     de: Die meisten dieser winzigen Wespen ernähren sich als Larven von anderen Insekten. Einige leben stattdessen in Pflanzen. Eine überzieht Eukalyptusblätter mit Hunderten kleiner Blasen, in denen je eine Larve sitzt.
   look: many small round green or reddish blister galls on a eucalyptus leaf; minute black wasp
+
+Ophelimus maskelli:
+  look: minute black wasp with faint metallic sheen and short clubbed antennae

@@ -20,3 +20,6 @@ Figitidae:
     es: Estas avispitas brillantes son primas de las avispas de las agallas, pero no hacen agallas. Buscan en las hojas larvas de moscas o de neurópteros. Sus crías crecen dentro de esas larvas.
     de: Diese glänzenden kleinen Wespen sind mit den Gallwespen verwandt, bilden aber keine Gallen. Sie suchen auf Blättern nach Larven von Fliegen oder Netzflüglern. Darin wächst ihr Nachwuchs heran.
   look: tiny glossy black wasp with a thin stalked abdomen and yellowish legs
+
+Anacharis zealandica:
+  look: tiny glossy black wasp with thin stalked abdomen and yellowish legs

@@ -30,9 +30,21 @@ Acromyrmex:
   size: [3, 10]
   regions: [western-north-america, central-america, south-america]
 
+Acromyrmex octospinosus:
+  look: reddish-brown leafcutter ant with spiny back, bumpy abdomen and long legs
+
+Acromyrmex versicolor:
+  look: dull red-brown leafcutter ant with spiny thorax and heart-shaped head
+
+Amblyopone australis:
+  look: long reddish-brown ant with tiny eyes, thick waist and long toothed jaws
+
 Anoplolepis:
   size: [3, 10]
   regions: [central-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
+Anoplolepis custodiens:
+  look: long-legged reddish-brown ant with a silky chequered sheen on its abdomen
 
 Anoplolepis gracilipes:
   name:
@@ -50,9 +62,24 @@ Anoplolepis gracilipes:
     de: Sie hat keinen Stachel, versprüht aber Säure, die auf Haut und Augen brennt. Reib nicht die Augen, spül mit Wasser und sag es einem Erwachsenen.
   look: slender yellow-orange ant with extremely long legs and antennae and darker abdomen
 
+Anoplolepis steingroeveri:
+  look: long-legged dark reddish-brown to black ant with shiny abdomen
+
 Aphaenogaster:
   size: [3, 8]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia]
+
+Aphaenogaster occidentalis:
+  look: slender reddish-brown ant with darker glossy abdomen and long legs
+
+Aphaenogaster picea:
+  look: slender blackish-brown ant with long paler legs and short thorax spines
+
+Aphaenogaster senilis:
+  look: slender long-legged matt black ant with bristly white hairs
+
+Aphaenogaster tennesseensis:
+  look: deep red ant with long thorax spines and smooth hairless orange abdomen
 
 Atta:
   phrase:
@@ -84,6 +111,9 @@ Atta cephalotes:
   danger: caution
   look: reddish-brown spiny ant carrying a leaf piece; soldiers with huge woolly-fronted heads
 
+Atta laevigata:
+  look: large red-brown leafcutter ant with spiny thorax and huge glossy heart-shaped head
+
 Atta mexicana:
   name:
     es: Hormiga chicatana
@@ -97,6 +127,12 @@ Atta mexicana:
     es: Las obreras cortan hojas y pétalos para cultivar el hongo del que vive la colonia. Con las primeras lluvias del verano salen volando enormes reinas. Cada una lleva en la boca una pizca de hongo para empezar un huerto nuevo.
     de: Arbeiterinnen schneiden Blätter und Blüten, um den Pilz zu züchten, von dem das Volk lebt. Mit dem ersten Sommerregen fliegen riesige Königinnen aus. Jede trägt ein Stückchen Pilz im Mund, um einen neuen Garten anzulegen.
   look: dark red-brown spiny ant with a large heart-shaped head, carrying leaves; huge winged queens
+  forms:
+    worker: dark red-brown spiny ant with a large heart-shaped head, carrying a leaf piece
+    queen: huge dark brown ant with a humped thorax, globular abdomen and long brown wings
+
+Atta sexdens:
+  look: dull reddish-brown leafcutter ant with big heart-shaped head and three pairs of spines
 
 Atta texana:
   size: [2, 14]
@@ -109,6 +145,9 @@ Atta texana:
     es: Estas hormigas recortan hojas y las llevan a casa para alimentar sus huertos de hongos. En los veranos calurosos trabajan de noche. Su ciudad subterránea tiene cientos de cámaras y puede ser mayor que una casa.
     de: Diese Ameisen schneiden Blätter und tragen sie als Futter in ihre Pilzgärten. In heißen Sommern arbeiten sie nachts. Ihre unterirdische Stadt hat Hunderte Kammern und kann größer als ein Haus sein.
   look: dull rust-brown long-legged ant with spines on the thorax, carrying a leaf piece
+  forms:
+    worker: rust-brown long-legged ant with a spiny thorax, carrying a leaf piece
+    queen: huge dark reddish-brown ant with a bulky thorax, round abdomen and long smoky wings
 
 Brachymyrmex:
   phrase:
@@ -125,6 +164,15 @@ Brachymyrmex:
     es: No pica y, como mucho, da un mordisco leve. Lávate las manos si ha caminado por ellas.
     de: Sie kann nicht stechen und zwickt höchstens schwach. Wasch dir die Hände, wenn sie darüber gelaufen ist.
 
+Brachymyrmex depilis:
+  look: minute soft-bodied pale yellow ant with short thorax and plump abdomen
+
+Brachymyrmex obscurior:
+  look: minute compact brown ant with finely downy plump abdomen
+
+Brachymyrmex patagonicus:
+  look: minute shiny dark brown ant with short thorax and oversized abdomen
+
 Camponotus:
   phrase:
     en: a carpenter or sugar ant
@@ -140,6 +188,15 @@ Camponotus:
     es: No tiene aguijón, pero las obreras grandes muerden fuerte y echan ácido en la herida. Lava la zona y avisa a un adulto.
     de: Sie hat keinen Stachel, doch große Arbeiterinnen beißen schmerzhaft und spritzen Säure auf die Stelle. Wasch den Biss und sag es einem Erwachsenen.
 
+Camponotus aeneopilosus:
+  look: black ant with a shimmering golden-haired abdomen and arched thorax
+
+Camponotus americanus:
+  look: large glossy honey-coloured carpenter ant with a dark brown head
+
+Camponotus atriceps:
+  look: large bristly amber-brown carpenter ant with dark head and long golden hairs
+
 Camponotus castaneus:
   size: [7, 16]
   colours: [orange, brown]
@@ -151,6 +208,19 @@ Camponotus castaneus:
     es: Brillante como una castaña, anida en el suelo y en troncos podridos del bosque. Las obreras salen sobre todo de noche por jugos dulces e insectos muertos. Llevan la bebida en un estómago especial y la comparten de boca a boca.
     de: Glänzend wie eine Kastanie nistet diese Ameise im Waldboden und in morschen Stämmen. Meist nachts holen die Arbeiterinnen süße Säfte und tote Insekten. Flüssiges tragen sie in einem Extramagen heim und teilen es von Mund zu Mund.
   look: large glossy ant, evenly chestnut orange all over, with long legs
+  forms:
+    worker: large glossy long-legged wingless ant, chestnut orange all over
+    male: slender orange winged ant with a small head, humped thorax and long antennae
+    queen: very large glossy reddish-orange ant with a bulky thorax and long amber wings
+
+Camponotus chromaiodes:
+  look: large black carpenter ant with red waist and legs and golden-haired abdomen
+
+Camponotus cinctellus:
+  look: matt black ant with silky golden-grey abdomen and reddish legs
+
+Camponotus compressus:
+  look: large matt black ant with massive head and long brownish legs
 
 Camponotus consobrinus:
   name:
@@ -158,6 +228,16 @@ Camponotus consobrinus:
   size: [5, 15]
   colours: [orange, black]
   regions: [australia]
+  look: large ant with black head, orange thorax and orange band on black abdomen
+
+Camponotus detritus:
+  look: long-legged dark reddish ant with white-haired abdomen marked by dark stripes
+
+Camponotus fallax:
+  look: small glossy carpenter ant with dark reddish-brown thorax and black abdomen
+
+Camponotus festinatus:
+  look: slender long-legged translucent yellow carpenter ant with black eyes
 
 Camponotus floridanus:
   size: [6, 15]
@@ -170,6 +250,9 @@ Camponotus floridanus:
     es: Viven en tocones, troncos y a veces paredes, y de noche buscan dulces e insectos. También son cirujanas. Si una hermana tiene el muslo malherido, le cortan la pata, y casi siempre sobrevive.
     de: Diese Ameisen wohnen in Stümpfen, Stämmen und manchmal Wänden und suchen nachts Süßes und Insekten. Sie sind auch Chirurginnen. Ist eine Schwester am Schenkel schwer verletzt, beißen sie das Bein ab, und meist überlebt sie.
   look: large bristly ant with rusty-orange head and thorax and a black abdomen
+  forms:
+    worker: large bristly ant with a rusty-orange head and thorax and a black abdomen
+    queen: large winged ant with a bulky reddish thorax, black abdomen and amber-tinted wings
 
 Camponotus fulvopilosus:
   size: [10, 18]
@@ -185,6 +268,16 @@ Camponotus herculeanus:
   size: [6, 18]
   colours: [black, red]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  look: large stout black ant with dull abdomen and dark red legs and waist
+
+Camponotus japonicus:
+  look: large matt black carpenter ant with fine golden hairs on its abdomen
+
+Camponotus laevissimus:
+  look: glossy blue-black carpenter ant covered in short bristly white hairs
+
+Camponotus lateralis:
+  look: small shiny ant with red head, notched reddish thorax and black abdomen
 
 Camponotus ligniperda:
   name:
@@ -192,6 +285,10 @@ Camponotus ligniperda:
   size: [6, 18]
   colours: [black, red]
   regions: [europe]
+  look: very large ant with black head, chestnut thorax and glossy red-based black abdomen
+
+Camponotus maculatus:
+  look: large ant with dark head, yellowish legs and pale spots along its abdomen
 
 Camponotus modoc:
   size: [7, 16]
@@ -199,6 +296,12 @@ Camponotus modoc:
   regions: [western-north-america]
   danger: caution
   look: large dull black ant with dark red legs and golden hairs on the abdomen
+
+Camponotus nearcticus:
+  look: small shiny black carpenter ant, sometimes with a reddish thorax
+
+Camponotus nigriceps:
+  look: large long-legged honey-orange ant with a contrasting black head
 
 Camponotus niveosetosus:
   size: [5, 9]
@@ -214,6 +317,9 @@ Camponotus novaeboracensis:
   danger: caution
   look: large ant with black head, deep red thorax and shiny black abdomen
 
+Camponotus ocreatus:
+  look: large slender yellow-orange carpenter ant with black head and dark shins
+
 Camponotus pennsylvanicus:
   name:
     fr: Fourmi charpentière noire
@@ -228,6 +334,9 @@ Camponotus pennsylvanicus:
     es: 'Estas hormigas grandes tallan túneles lisos en árboles muertos y vigas húmedas. No se comen la madera: la tiran fuera en montoncitos de serrín. De noche salen por insectos y por el jugo dulce de los pulgones.'
     de: Diese großen Ameisen nagen glatte Gänge in tote Bäume und feuchte Balken. Das Holz fressen sie nicht, sondern werfen es wie Sägemehl hinaus. Nachts holen sie Insekten und süßen Honigtau von Blattläusen.
   look: large dull black ant with evenly arched thorax and pale golden hairs on the abdomen
+  forms:
+    worker: large dull black wingless ant with fine golden hairs on the abdomen
+    queen: very large black ant with a bulky thorax and long amber-tinted wings
 
 Camponotus planatus:
   size: [3, 6]
@@ -235,6 +344,12 @@ Camponotus planatus:
   regions: [eastern-north-america, central-america, south-america]
   danger: caution
   look: small compact ant with red-brown head and thorax and dark abdomen covered in pale hairs
+
+Camponotus sansabeanus:
+  look: stocky shiny carpenter ant with black head and amber thorax and abdomen
+
+Camponotus semitestaceus:
+  look: large carpenter ant with dark head, reddish thorax and yellowish-brown abdomen
 
 Camponotus sericeiventris:
   size: [10, 20]
@@ -248,17 +363,59 @@ Camponotus sericeiventris:
     de: Ein Kleid aus feinen Haaren lässt diese Ameise wie Gold oder Silber schimmern. Sie nistet in großen Tropenbäumen und sammelt tagsüber an den Stämmen Nektar und Insekten. Ein Käfer ahmt sie nach, damit Feinde ihn in Ruhe lassen.
   look: large black ant with thorax and abdomen covered in shimmering golden or silvery hair
 
+Camponotus sexguttatus:
+  look: small shiny dark ant with reddish front and pale spots on its abdomen
+
+Camponotus singularis:
+  look: large velvety grey-black ant with a contrasting blood red head
+
+Camponotus socius:
+  look: large matt rusty red ant with golden and dark bands on its abdomen
+
+Camponotus subbarbatus:
+  look: small glossy reddish-brown carpenter ant with yellow and dark banded abdomen
+
+Camponotus vagus:
+  look: large entirely dull black carpenter ant with whitish hairs on its abdomen
+
+Camponotus vicinus:
+  look: large carpenter ant with black head, red thorax and legs and dark abdomen
+
 Cephalotes:
   size: [5, 14]
   regions: [central-america, south-america]
+
+Cephalotes atratus:
+  look: large black armoured ant with flat broad head, long spines and round glossy abdomen
+
+Cephalotes clypeatus:
+  look: flat golden amber ant with translucent flanges around its head and abdomen
 
 Colobopsis:
   size: [3, 6]
   regions: [europe, north-africa-middle-east, australia]
 
+Colobopsis truncata:
+  look: small reddish ant with pale-spotted dark abdomen, soldiers with flat plug-shaped heads
+
 Crematogaster:
   size: [2, 6]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa]
+
+Crematogaster ashmeadi:
+  look: small shiny dark ant with pointed heart-shaped abdomen and very short spines
+
+Crematogaster auberti:
+  look: small glossy brown ant with a darker pointed heart-shaped abdomen
+
+Crematogaster castanea:
+  look: small chestnut-orange ant with darker heart-shaped abdomen often cocked upward
+
+Crematogaster cerasi:
+  look: small dark reddish-brown ant with black heart-shaped abdomen and two thorax spines
+
+Crematogaster laeviuscula:
+  look: shiny orange-red ant with a black pointed heart-shaped abdomen
 
 Crematogaster peringueyi:
   name:
@@ -276,9 +433,36 @@ Crematogaster scutellaris:
   danger: caution
   look: small glossy black ant with a bright red head and pointed heart-shaped abdomen
 
+Cyphomyrmex rimosus:
+  look: tiny dull brown ant with knobbly thorax and broad lobes over its face
+
+Daceton armigerum:
+  look: large amber ant with heart-shaped head, long trap jaws and spiny thorax
+
 Dolichoderus:
   size: [3, 11]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia, southern-asia, australia]
+
+Dolichoderus attelaboides:
+  look: long-legged rough dark brown ant with necked head and two long back spines
+
+Dolichoderus bispinosus:
+  look: dark silky ant with broad heart-shaped head and two short thorax spines
+
+Dolichoderus quadripunctatus:
+  look: small ant with red thorax and four pale spots on glossy black abdomen
+
+Dolichoderus scabridus:
+  look: rough-pitted black ant with two back spines, glossy abdomen and often reddish legs
+
+Dolichoderus sibiricus:
+  look: small pitted reddish-brown ant with four yellowish spots on shiny black abdomen
+
+Dolichoderus taschenbergi:
+  look: small jet black ant with angular thorax and very glossy abdomen
+
+Dolichoderus thoracicus:
+  look: small blackish ant with humped rough thorax and brownish legs
 
 Dorymyrmex:
   phrase:
@@ -295,6 +479,15 @@ Dorymyrmex:
     es: No tiene aguijón, pero puede morder cerca del nido. Las hormigas de fuego se le parecen, así que déjala en paz.
     de: Sie hat keinen Stachel, kann am Nest aber zwicken. Feuerameisen sehen ähnlich aus, also lass sie in Ruhe.
 
+Dorymyrmex bicolor:
+  look: small slender long-legged ant with orange head and thorax and black abdomen
+
+Dorymyrmex bureni:
+  look: small slender yellow-orange ant with long legs and darker abdomen tip
+
+Dorymyrmex insanus:
+  look: small slender dark brown ant with long legs and a cone on its back
+
 Eciton:
   size: [3, 14]
   regions: [central-america, south-america]
@@ -304,13 +497,26 @@ Eciton:
     es: 'Las hormigas legionarias barren el suelo de la selva en enormes cacerías de insectos. No construyen nido: enganchan sus cuerpos y forman un refugio vivo. Hacen puentes de la misma manera.'
     de: Wanderameisen ziehen in riesigen Raubzügen über den Regenwaldboden und fangen Insekten. Sie bauen kein Nest, sondern verhaken sich zu einem lebenden Zelt. Genauso bilden sie Brücken.
 
+Eciton burchellii:
+  look: long-legged dark army ant with orange-brown abdomen, soldiers with pale heads and hooked jaws
+
+Eciton hamatum:
+  look: long-legged orange army ant, soldiers with glossy cream heads and sickle jaws
+
 Ectatomma:
   size: [7, 12]
   regions: [central-america, south-america]
 
+Ectatomma ruidum:
+  look: stocky dark reddish-black ant with wrinkled body and constricted abdomen
+
 Ectatomma tuberculatum:
   name:
     en: null
+  look: large orange-brown ant with wrinkled knobbed thorax and long triangular jaws
+
+Forelius pruinosus:
+  look: tiny slender brown to orange ant with a frosty grey sheen
 
 Formica:
   phrase:
@@ -327,11 +533,30 @@ Formica:
     es: 'No tiene aguijón, pero muerde y lanza un ácido que arde: no acerques la cara al nido. Enjuaga la piel o los ojos con agua y avisa a un adulto.'
     de: Sie sticht nicht, beißt aber und spritzt brennende Säure, also halte dein Gesicht vom Nest fern. Spül Haut oder Augen mit Wasser und sag es einem Erwachsenen.
 
+Formica cinerea:
+  look: large-eyed dark ant with dense silvery grey sheen over its body
+
+Formica cunicularia:
+  look: dull grey-black ant with reddish-brown patches on cheeks and thorax
+
+Formica exsectoides:
+  look: ant with rusty red thorax, red head notched behind and black abdomen
+
 Formica fusca:
   name:
     en: Silky Ant
   size: [4, 8]
   colours: [black]
+  look: long-legged black ant with a faint silky grey sheen
+
+Formica integroides:
+  look: wood ant with orange-red head and thorax and dull dark abdomen
+
+Formica japonica:
+  look: long-legged matt grey-black ant with faint silky bands on its abdomen
+
+Formica moki:
+  look: ant with dusky head, dull orange thorax and silvery grey abdomen
 
 Formica obscuripes:
   size: [4, 8]
@@ -340,9 +565,13 @@ Formica obscuripes:
   danger: caution
   look: ant with red head, red or dark thorax and black abdomen, on a mound of twigs
 
+Formica pallidefulva:
+  look: slender glossy golden to chestnut brown ant with long legs
+
 Formica pratensis:
   name:
     en: Black-backed Meadow Ant
+  look: red wood ant with sharply defined black thorax patch and matt black abdomen
 
 Formica rufa:
   name:
@@ -359,12 +588,33 @@ Formica rufa:
     de: Diese Waldbewohner türmen Nadeln und Zweige zu Hügeln, die so hoch sein können wie du. Sie jagen Insekten und melken Läuse in den Baumkronen. Im Frühling sonnen sie sich und tragen die Wärme ins Nest.
   look: large ant with red thorax, dark-topped head and black abdomen, on a mound of pine needles
 
+Formica rufibarbis:
+  look: ant with orange-red thorax and cheeks, dark crown and dull grey abdomen
+
+Formica sanguinea:
+  look: large ant with bright red head, thorax and legs and grey-black abdomen
+
+Formica subsericea:
+  look: black ant with silvery silky bands across its abdomen and long legs
+
+Formica ulkei:
+  look: ant with red thorax, dark-topped notched head and shiny black abdomen
+
+Gigantiops destructor:
+  look: black ant with enormous eyes, long hind legs and yellow-tipped antennae
+
+Harpegnathos venator:
+  look: slender dark ant with huge eyes, yellowish legs and very long upcurved jaws
+
 Iridomyrmex purpureus:
   size: [6, 12]
   colours: [red, purple, black]
   regions: [australia]
   danger: caution
   look: long-legged ant with reddish head, purple sheen and dark abdomen, on a gravel mound
+
+Labidus coecus:
+  look: glossy reddish-brown eyeless army ant, soldiers with massive heads
 
 Lasius:
   phrase:
@@ -381,12 +631,34 @@ Lasius:
     es: No tiene aguijón, pero puede morder y dejar un poco de ácido que molesta. Lava la zona con agua.
     de: Sie hat keinen Stachel, kann aber zwicken und etwas kribbelnde Säure abgeben. Wasch die Stelle mit Wasser.
 
+Lasius americanus:
+  look: small brown ant with finely downy plump abdomen and paler legs
+
+Lasius brunneus:
+  look: small ant with pale yellowish-brown thorax, broad head and dark brown abdomen
+
+Lasius claviger:
+  look: small shiny yellow-orange ant with tiny eyes and slightly clubbed antennae
+
+Lasius emarginatus:
+  look: small ant with reddish-orange thorax and dark brown head and abdomen
+
 Lasius flavus:
   name:
     fr: Fourmi jaune des prés
   size: [2, 9]
   colours: [yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  look: small soft yellow ant with tiny eyes and a plump abdomen
+
+Lasius fuliginosus:
+  look: very glossy jet black ant with a broad heart-shaped head
+
+Lasius interjectus:
+  look: shiny lemon yellow to orange ant with tiny eyes and long sparse hairs
+
+Lasius neoniger:
+  look: small light brown ant with a velvety sheen and short thorax
 
 Lasius niger:
   name:
@@ -403,9 +675,27 @@ Lasius niger:
     de: Diese Ameise nistet unter Platten und Rasen und hält Blattläuse wegen des Honigtaus. An schwülen Sommertagen fliegen Königinnen und Männchen alle zugleich aus. Eine Königin wurde fast 29 Jahre alt.
   look: small matt dark brown-black ant with a single waist scale, on paving or among aphids
 
+Leptogenys elongata:
+  look: slender shiny reddish-brown ant with narrow head and elongated abdomen
+
 Leptomyrmex:
   size: [7, 12]
   regions: [australia]
+
+Leptomyrmex cnemidatus:
+  look: slender orange and black ant with spidery legs and abdomen held over its back
+
+Leptomyrmex erythrocephalus:
+  look: spidery long-legged black ant with narrow orange-red head and raised abdomen
+
+Leptomyrmex ruficeps:
+  look: slender dark ant with red head, very long legs and upturned abdomen
+
+Leptomyrmex rufipes:
+  look: spidery orange ant with very long legs and a raised black abdomen
+
+Leptomyrmex tibialis:
+  look: very long-legged dark ant with narrow orange head and abdomen held high
 
 Linepithema humile:
   name:
@@ -437,6 +727,12 @@ Liometopum:
   size: [3, 7]
   regions: [western-north-america, central-america, europe, north-africa-middle-east]
 
+Liometopum luctuosum:
+  look: small shiny dark brown ant with heart-shaped head and smoothly arched thorax
+
+Liometopum microcephalum:
+  look: ant with orange-red thorax, heart-shaped head and velvety silver-grey abdomen
+
 Liometopum occidentale:
   size: [3, 6]
   colours: [orange, grey, black]
@@ -444,13 +740,25 @@ Liometopum occidentale:
   danger: caution
   look: ant with orange-red thorax, dark head and velvety grey abdomen, in trails on trees
 
+Manica rubida:
+  look: reddish-brown ant with two waist knobs, spineless thorax and glossy abdomen
+
 Meranoplus:
   size: [3, 5]
   regions: [southern-asia, australia]
 
+Meranoplus bicolor:
+  look: small very hairy ant with red shield-like spined thorax and black abdomen
+
 Messor:
   size: [3, 14]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+
+Messor barbarus:
+  look: glossy black harvester ant, large workers with big dark red heads
+
+Messor capitatus:
+  look: glossy all-black harvester ant, large workers with massive square heads
 
 Monomorium:
   phrase:
@@ -466,6 +774,15 @@ Monomorium:
     fr: Elle est trop petite pour faire bien mal, mais peut apporter des microbes dans les aliments. Couvre-les et préviens un adulte si tu la vois dans la maison.
     es: Es demasiado pequeña para hacer mucho daño, pero puede llevar microbios a la comida. Tápala y avisa a un adulto si la ves en casa.
     de: Sie ist zu klein, um richtig wehzutun, kann aber Keime ins Essen tragen. Deck es ab und sag einem Erwachsenen Bescheid, wenn du sie im Haus siehst.
+
+Monomorium ergatogyna:
+  look: minute slender glossy black ant with two waist knobs and clubbed antennae
+
+Monomorium floricola:
+  look: minute slender ant with dark head and abdomen and pale orange thorax
+
+Monomorium minimum:
+  look: minute smooth shiny jet black ant with a two-knobbed waist
 
 Monomorium pharaonis:
   name:
@@ -504,6 +821,33 @@ Myrmecia:
     es: Las hormigas bulldog tienen ojos enormes y largas mandíbulas dentadas. Cazan solas insectos para sus larvas y ellas beben néctar. Ven tan bien que se giran para mirarte pasar.
     de: Bulldoggenameisen haben riesige Augen und lange, gezähnte Kiefer. Sie jagen allein Insekten für ihre Larven und trinken selbst Nektar. Sie sehen so gut, dass sie sich nach dir umdrehen.
 
+Myrmecia brevinoda:
+  look: huge reddish-brown bull ant with black abdomen, large eyes and long toothed jaws
+
+Myrmecia forficata:
+  look: large dark red bull ant with glossy black abdomen and long serrated jaws
+
+Myrmecia fulvipes:
+  look: black bull ant with orange legs and a golden-haired abdomen
+
+Myrmecia gulosa:
+  look: large orange-red bull ant with black abdomen tip and long yellow jaws
+
+Myrmecia mandibularis:
+  look: black bull ant with long dark jaws and rusty golden-haired abdomen
+
+Myrmecia nigriceps:
+  look: large red bull ant with black head, black abdomen and yellowish jaws
+
+Myrmecia nigriscapa:
+  look: large red bull ant with black abdomen, dark antenna bases and yellowish jaws
+
+Myrmecia nigrocincta:
+  look: slender bull ant with alternating orange and black body and long yellow jaws
+
+Myrmecia piliventris:
+  look: black bull ant with long thin jaws and dense golden fur on its abdomen
+
 Myrmecia pilosula:
   name:
     en: Jack Jumper Ant
@@ -512,6 +856,18 @@ Myrmecia pilosula:
   regions: [australia]
   danger: dangerous
   look: black ant with large eyes, long yellow-orange jaws and orange lower legs
+
+Myrmecia pyriformis:
+  look: very large dark brown bull ant with black abdomen and long toothed jaws
+
+Myrmecia simillima:
+  look: large dark reddish-brown bull ant with black abdomen and big eyes
+
+Myrmecia tarsata:
+  look: large blue-black bull ant with yellow jaws and an orange abdomen tip
+
+Myrmecina graminicola:
+  look: tiny stocky wrinkled black ant with short reddish legs and small spines
 
 Myrmica:
   size: [4, 7]
@@ -536,14 +892,19 @@ Myrmica rubra:
     fr: Ces fourmis rousses nichent dans les pelouses humides et sous les pierres. Elles attrapent de petites bêtes et récoltent du miellat. Certains papillons bleus les dupent pour qu'elles élèvent leurs chenilles.
     es: Estas hormigas rojizas anidan en céspedes húmedos y bajo piedras. Cazan animalitos y recogen el jugo dulce de los pulgones. Algunas mariposas azules las engañan para que críen a sus orugas.
     de: Diese rötlichen Ameisen nisten in feuchtem Rasen und unter Steinen. Sie fangen kleine Tiere und sammeln Honigtau. Manche Bläulinge bringen sie mit einem Trick dazu, ihre Raupen großzuziehen.
+  look: small reddish-amber ant with two waist knobs and short thorax spines
 
 Myrmica ruginodis:
   name:
     en: null
+  look: reddish-brown ant with wrinkled thorax, two waist knobs and long spines
 
 Myrmicaria:
   size: [5, 8]
   regions: [sub-saharan-africa]
+
+Myrmicaria natalensis:
+  look: hairy red-brown ant with spined thorax and dark abdomen drooping downward
 
 Neoponera:
   size: [10, 18]
@@ -566,9 +927,21 @@ Notoncus:
   size: [3, 7]
   regions: [australia]
 
+Ochetellus glaber:
+  look: tiny compact glossy black ant with a faint iridescent sheen
+
 Odontomachus:
   size: [7, 14]
   regions: [eastern-north-america, central-america, south-america]
+
+Odontomachus brunneus:
+  look: dark brown trap-jaw ant with elongated head and long straight jaws
+
+Odontomachus hastatus:
+  look: large slender orange-brown trap-jaw ant with very long legs and jaws
+
+Odontomachus ruginodis:
+  look: dark reddish-brown trap-jaw ant with paler legs and straight jaws held wide open
 
 Oecophylla:
   size: [6, 18]
@@ -584,6 +957,7 @@ Oecophylla longinoda:
   size: [6, 11]
   colours: [orange, brown]
   regions: [sub-saharan-africa]
+  look: slender long-legged orange weaver ant with black eyes and long antennae
 
 Oecophylla smaragdina:
   name:
@@ -601,10 +975,17 @@ Oecophylla smaragdina:
     es: Las obreras forman cadenas para juntar hojas vivas en lo alto de un árbol. Otras pegan los bordes con seda, usando a sus larvas como tubos de pegamento. Cazan tantos insectos que los agricultores las usan para cuidar sus frutales.
     de: Arbeiterinnen bilden Ketten und ziehen hoch im Baum Blätter zusammen. Andere verkleben die Ränder mit Seide und halten dazu ihre Larven wie Klebstofftuben. Sie jagen so viele Insekten, dass Bauern sie Obstgärten bewachen lassen.
   look: long-legged orange ant with black eyes, green abdomen in Australia, on leaves or a leaf nest
+  forms:
+    orange worker: slender long-legged orange ant with black eyes and long antennae, on leaves
+    green worker: slender long-legged yellowish ant with a lime-green abdomen and greenish head
+    queen: large stout green or tan ant with a bulky thorax and plump banded abdomen
 
 Opisthopsis:
   size: [4, 7]
   regions: [australia]
+
+Pachycondyla harpax:
+  look: stout elongate black ant with block-shaped waist and constricted abdomen
 
 Paraponera clavata:
   name:
@@ -661,6 +1042,18 @@ Pheidole:
   size: [1.5, 9]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Pheidole megacephala:
+  look: tiny brown ant with glossy darker abdomen, soldiers with huge heart-shaped heads
+
+Pheidole pallidula:
+  look: tiny shiny amber ant with darker abdomen, soldiers with oversized heads
+
+Pheidole rhea:
+  look: dark reddish-brown ant with long spines, soldiers with enormous grooved heads
+
+Plectroctena mandibularis:
+  look: large glossy black ant with square head and long curved jaws
+
 Podomyrma:
   size: [4, 9]
   regions: [australia]
@@ -681,6 +1074,9 @@ Pogonomyrmex:
     es: 'Su veneno es fuerte y la picadura puede doler horas: no pises el suelo pelado que rodea el nido. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
     de: Ihr Gift ist stark, und ein Stich kann stundenlang wehtun, also meide den kahlen Boden ums Nest. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
 
+Pogonomyrmex badius:
+  look: rusty red harvester ant with square head, some workers with hugely enlarged heads
+
 Pogonomyrmex barbatus:
   name:
     es: Hormiga roja cosechadora
@@ -694,6 +1090,9 @@ Pogonomyrmex barbatus:
     es: Estas hormigas despejan un gran círculo alrededor del nido y guardan semillas en cámaras subterráneas. Su reina puede vivir más de veinte años. Son la comida favorita de los lagartos cornudos.
     de: Diese Ameisen räumen einen weiten Kreis um ihr Nest kahl und lagern Samen in Kammern darunter. Ihre Königin kann über zwanzig Jahre alt werden. Sie sind das Lieblingsfutter der Krötenechsen.
   look: large brick-red ant with a square head, on bare gravelly ground
+  forms:
+    worker: large brick-red wingless ant with a square head, on bare gravel
+    queen: large rusty-red ant with a square head, thick thorax and long clear wings
 
 Pogonomyrmex californicus:
   size: [6, 9]
@@ -701,6 +1100,12 @@ Pogonomyrmex californicus:
   regions: [western-north-america, central-america]
   danger: dangerous
   look: light rusty-red ant with a square head, running on sand with the abdomen raised
+
+Pogonomyrmex comanche:
+  look: deep red harvester ant with broad finely grooved head and short spines
+
+Pogonomyrmex occidentalis:
+  look: rusty red harvester ant with blocky bearded head and two thorax spines
 
 Pogonomyrmex rugosus:
   size: [7, 11]
@@ -714,9 +1119,18 @@ Pogonomyrmex rugosus:
     de: In langen Kolonnen ziehen sie durch die Wüste und sammeln Samen. Eine flache Scheibe aus Kies zeigt das Nest an. Ein Bart aus langen Haaren unter dem Kopf dient als Korb zum Sandtragen.
   look: large dark brown to black ant with a square grooved head and often reddish abdomen
 
+Polyergus rufescens:
+  look: shiny orange-red ant with narrow sickle-shaped jaws and a tall waist scale
+
 Polyrhachis:
   size: [5, 14]
   regions: [sub-saharan-africa, southern-asia, australia]
+
+Polyrhachis dives:
+  look: black ant with silky golden sheen and sharp spines on thorax and waist
+
+Ponera pennsylvanica:
+  look: tiny narrow dark brown ant with thick waist and pinched cylindrical abdomen
 
 Prenolepis imparis:
   name:
@@ -741,10 +1155,20 @@ Prenolepis imparis:
     es: Esta hormiga sale cuando hace frío y las demás se quedan en casa. Pasa el verano descansando en un nido que puede ser más hondo que alta una habitación. Algunas obreras se hinchan de comida y sirven de despensas vivas.
     de: Diese Ameise ist bei Kälte unterwegs, wenn andere daheim bleiben. Die Sommerhitze verschläft sie in einem Nest, das tiefer sein kann, als ein Zimmer hoch ist. Manche Arbeiterinnen schwellen zu lebenden Vorratskammern an.
   look: small very shiny brown ant with a pinched thorax and pointed, often swollen abdomen
+  forms:
+    worker: small very shiny brown ant with a pinched thorax and pointed abdomen
+    queen: stout orange-brown ant with a bulky thorax, long plump abdomen and tinted wings
+    male: tiny black winged ant with a small head and pale clear wings
 
 Pseudomyrmex:
   size: [3, 10]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+
+Pseudomyrmex apache:
+  look: slender golden-orange ant with large oval black eyes and short antennae
+
+Pseudomyrmex ejectus:
+  look: small very slender dark brown ant with big eyes and long waist
 
 Pseudomyrmex gracilis:
   size: [7, 10]
@@ -763,6 +1187,9 @@ Pseudomyrmex gracilis:
     de: Schlank und großäugig jagt diese Ameise allein auf Blättern und Ästen. Sieht sie dich, huscht sie hinter den Zweig. Ihr ganzes Volk passt in einen hohlen Stängel.
   look: long slender wasp-like orange and black ant with very large oval eyes
 
+Pseudomyrmex pallidus:
+  look: small slender glossy yellow-orange ant with large dark eyes
+
 Rhytidoponera:
   size: [4, 10]
   regions: [australia, new-zealand-pacific]
@@ -771,6 +1198,9 @@ Rhytidoponera:
     fr: 'Sa piqûre brûle et peut déclencher une allergie : regarde avant de t''asseoir dans l''herbe. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.'
     es: 'Su picadura arde y puede causar alergia: mira antes de sentarte en la hierba. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
     de: Ihr Stich brennt und kann eine Allergie auslösen, also schau, bevor du dich ins Gras setzt. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+
+Rhytidoponera metallica:
+  look: pitted ant with metallic green and purple sheen and constricted abdomen
 
 Solenopsis:
   phrase:
@@ -803,10 +1233,12 @@ Solenopsis fugax:
     fr: Cette minuscule cousine des fourmis de feu pique à peine. Laisse-la, car des espèces qui piquent fort lui ressemblent.
     es: Esta diminuta pariente de las hormigas de fuego apenas pincha. Déjala en paz, porque se parece a otras que pican fuerte.
     de: Diese winzige Verwandte der Feuerameisen pikst nur schwach. Lass sie in Ruhe, denn stechende Arten sehen ähnlich aus.
+  look: minute shiny yellow ant with tiny eyes and a two-knobbed waist
 
 Solenopsis geminata:
   size: [2, 8]
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  look: shiny orange-red to brown fire ant, large workers with oversized square heads
 
 Solenopsis invicta:
   name:
@@ -822,6 +1254,9 @@ Solenopsis invicta:
     es: Estas hormigas sudamericanas han llegado a muchos países cálidos, donde levantan montículos en prados soleados. Comen insectos, semillas y casi cualquier cosa. En una inundación enlazan las patas y flotan como una balsa viva.
     de: Diese Ameisen aus Südamerika haben viele warme Länder erobert und häufen dort Erdhügel im Gras auf. Sie fressen Insekten, Samen und fast alles andere. Bei Hochwasser haken sie sich ein und treiben als lebendes Floß.
   look: small shiny red-brown ants of mixed sizes with darker abdomens, on a loose soil mound
+  forms:
+    worker: small shiny red-brown ants with darker abdomens swarming over loose soil
+    queen: reddish-brown winged ant with a humped thorax and long dark abdomen
 
 Solenopsis molesta:
   name:
@@ -840,6 +1275,7 @@ Solenopsis molesta:
     fr: Son dard est trop petit pour faire bien mal, mais elle entre dans les aliments. Laisse-la, car les petites fourmis de feu lui ressemblent.
     es: Su aguijón es demasiado pequeño para doler mucho, pero se mete en la comida. Déjala, porque se parece a las hormigas de fuego pequeñas.
     de: Ihr Stachel ist zu klein, um richtig wehzutun, doch sie geht an Lebensmittel. Lass sie in Ruhe, denn kleine Feuerameisen sehen ähnlich aus.
+  look: minute smooth pale yellow ant with tiny eyes and clubbed antennae
 
 Solenopsis punctaticeps:
   phrase:
@@ -861,11 +1297,16 @@ Solenopsis richteri:
   size: [3, 7]
   colours: [black, brown]
   regions: [eastern-north-america, south-america]
+  look: shiny blackish-brown fire ant with an orange patch on its abdomen
 
 Solenopsis xyloni:
   size: [2, 6]
   colours: [red, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  look: small shiny fire ant with red head and thorax and black abdomen
+
+Stigmatomma pallipes:
+  look: elongate dark reddish-brown ant with thick waist and long saw-toothed jaws
 
 Tapinoma:
   phrase:
@@ -897,6 +1338,7 @@ Tapinoma melanocephalum:
     fr: Ses pattes et son abdomen sont si pâles que seule la tête sombre semble avancer. Elle niche au chaud, dans les pots de fleurs et les fissures. La moindre goutte sucrée la fait accourir.
     es: Tiene las patas y el abdomen tan pálidos que solo parece moverse la cabeza oscura. Anida en macetas y grietas de lugares cálidos. Acude corriendo a cualquier gota dulce.
     de: Beine und Hinterleib sind so blass, dass nur der dunkle Kopf zu laufen scheint. Sie nistet an warmen Orten in Blumentöpfen und Ritzen. Süße Kleckse locken sie sofort an.
+  look: minute ant with dark head and thorax and translucent whitish abdomen and legs
 
 Tapinoma sessile:
   size: [2, 3.5]
@@ -930,9 +1372,18 @@ Temnothorax:
   size: [2, 3]
   regions: [eastern-north-america]
 
+Temnothorax curvispinosus:
+  look: tiny yellow ant with curved spines and two dark abdominal spots
+
+Temnothorax longispinosus:
+  look: tiny blackish-brown ant with long straight thorax spines and paler legs
+
 Tetramorium:
   size: [2, 5]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Tetramorium bicarinatum:
+  look: small wrinkled orange ant with short spines and glossy dark brown abdomen
 
 Tetramorium immigrans:
   name:
@@ -958,6 +1409,12 @@ Tetramorium immigrans:
     es: Unos montoncitos de arena entre las baldosas señalan sus puertas. Come migas, semillas e insectos muertos. En primavera, las colonias vecinas se enfrentan en la acera en enormes luchas.
     de: Sandhäufchen zwischen Pflastersteinen zeigen ihre Haustüren. Sie frisst Krümel, Samen und tote Insekten. Im Frühling treffen sich Nachbarvölker auf dem Gehweg zu riesigen Ringkämpfen.
   look: small dark brown ant with finely grooved head, two waist nodes, at pavement cracks
+  forms:
+    worker: tiny dark brown ants with paler legs, massed together on pavement
+    queen: glossy blackish ant with a humped thorax, long abdomen and clear wings
+
+Tetramorium tsushimae:
+  look: small dark brown ant with finely grooved square head and two waist knobs
 
 Tetraponera:
   phrase:
@@ -975,9 +1432,18 @@ Tetraponera:
     es: La picadura de esta hormiga de los árboles duele mucho y puede causar una alergia grave. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
     de: Der Stich dieser Baumameise tut sehr weh und kann eine schwere Allergie auslösen. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
 
+Tetraponera rufonigra:
+  look: long slender ant with black head and abdomen and orange-red thorax
+
+Trachymyrmex septentrionalis:
+  look: small dull orange-brown ant covered in little spines and bumps
+
 Veromessor:
   size: [3, 8]
   regions: [western-north-america, central-america]
+
+Veromessor andrei:
+  look: hairy dark red to blackish harvester ant with square head and long spines
 
 Veromessor pergandei:
   size: [3, 8]
@@ -990,6 +1456,9 @@ Veromessor pergandei:
     es: Viven en los desiertos más calurosos de América y salen por semillas con el fresco de la mañana. Amontonan las cáscaras en un anillo alrededor del nido. Si una hermana cae en una telaraña, la rompen para liberarla.
     de: Diese Ameisen leben in Amerikas heißesten Wüsten und holen in der Morgenkühle Samen. Die Spelzen häufen sie als Ring ums Nest. Hängt eine Schwester im Spinnennetz, zerreißen sie es und befreien sie.
   look: glossy jet-black ants of mixed sizes carrying seeds around a sandy crater
+
+Vollenhovia emeryi:
+  look: tiny narrow reddish-brown ant with short legs and a dark forehead patch
 
 Wasmannia:
   phrase:
@@ -1006,3 +1475,6 @@ Wasmannia:
     fr: Ces fourmis minuscules tombent des plantes, et leurs piqûres brûlantes peuvent abîmer les yeux. Lave la peau, préviens un adulte et appelle vite les secours si l'œil est touché ou si tu respires mal.
     es: Estas hormigas diminutas caen de las plantas y sus picaduras arden y pueden dañar los ojos. Lava la piel, avisa a un adulto y pide ayuda de inmediato si te pican en un ojo o te cuesta respirar.
     de: Diese winzigen Ameisen fallen von Pflanzen, und ihre brennenden Stiche können den Augen schaden. Wasch die Haut, sag es einem Erwachsenen und hol bei einem Stich ins Auge oder Atemnot sofort Hilfe.
+
+Wasmannia auropunctata:
+  look: minute golden-orange ant with two thorax spines and clubbed antennae

@@ -30,6 +30,9 @@ Agapostemon:
   size: [8, 13]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Agapostemon sericeus:
+  look: bright metallic green bee, males with a black and yellow striped abdomen
+
 Agapostemon splendens:
   size: [10, 13]
   colours: [green, yellow, black]
@@ -41,6 +44,12 @@ Agapostemon splendens:
     es: Esta abeja cava túneles hondos en lugares arenosos. Las hembras son todas verdes y los machos parecen llevar pantalones de rayas amarillas y negras.
     de: Diese Biene gräbt tiefe Gänge in Sandboden. Die Weibchen sind ganz grün, die Männchen tragen scheinbar gelb-schwarz gestreifte Hosen.
   look: metallic green bee with brownish wings; male with yellow and black striped abdomen
+  forms:
+    female: bee shining metallic green all over, with brownish wings and hairy hind legs
+    male: bee with metallic green head and thorax, yellow legs and yellow and black striped abdomen
+
+Agapostemon texanus:
+  look: brilliant metallic green to blue-green bee, males with yellow-banded abdomen and yellow legs
 
 Agapostemon virescens:
   size: [10, 12]
@@ -53,6 +62,9 @@ Agapostemon virescens:
     es: Verde por delante y rayada por detrás, reluce en las flores de verano. Muchas hembras comparten una entrada en el suelo, pero cada una tiene sus cuartos, como en un edificio.
     de: Vorn grün und hinten gestreift funkelt sie auf Sommerblumen. Viele Weibchen teilen sich einen Eingang im Boden, doch jedes hat eigene Zimmer wie in einem Wohnblock.
   look: bee with brilliant metallic green head and thorax and a black and white striped abdomen
+  forms:
+    female: bee with metallic green head and thorax and a black abdomen with white bands
+    male: slim bee with metallic green thorax, long antennae and yellow and black striped abdomen
 
 Augochlora pura:
   size: [7, 9]
@@ -70,6 +82,12 @@ Augochlorella:
   size: [5, 7]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Augochlorella aurata:
+  look: small sweat bee, metallic golden-green all over, with brownish legs
+
+Augochlorella pomoniella:
+  look: small bright metallic green to blue-green sweat bee with dark legs
+
 Augochloropsis metallica:
   size: [8, 11]
   colours: [green, blue]
@@ -77,9 +95,18 @@ Augochloropsis metallica:
   danger: caution
   look: stocky brilliant green bee with metallic green wing bases and finely fringed abdomen
 
+Dieunomia heteropoda:
+  look: large blackish bee with dark smoky wings, males with oddly enlarged hind legs
+
 Halictus:
   size: [6, 17]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Halictus confusus:
+  look: small dull metallic bronze-green sweat bee with pale abdominal hair bands
+
+Halictus farinosus:
+  look: large black sweat bee with crisp cream bands and pale-haired legs
 
 Halictus ligatus:
   size: [7, 10]
@@ -92,6 +119,12 @@ Halictus ligatus:
     es: Busca a esta abeja cabezona en margaritas y girasoles, cubierta de polen. Una madre y sus hijas comparten un túnel en suelo duro y pelado.
     de: Diese großköpfige Biene findest du pollenbestäubt auf Margeriten und Sonnenblumen. Mutter und Töchter teilen sich einen Bau in hartem, kahlem Boden.
   look: small dark bee with a large square head and crisp pale bands, on daisy-like flowers
+  forms:
+    female: small dark bee with a big square head and crisp pale abdominal bands
+    male: small slender dark bee with long antennae, yellow legs and white abdominal bands
+
+Halictus parallelus:
+  look: large dark sweat bee with pale bands, amber wings and orange legs
 
 Halictus poeyi:
   size: [8, 11]
@@ -113,6 +146,9 @@ Halictus rubicundus:
     es: Anida en taludes soleados de todo el norte del planeta. Donde el verano es largo vive en familia, y donde es corto cada hembra trabaja sola.
     de: Sie nistet rund um die Nordhalbkugel in sonnigen Böschungen. Wo der Sommer lang ist, lebt sie in Familien, wo er kurz ist, arbeitet jedes Weibchen allein.
   look: dark bee with thin white abdominal bands and orange hind legs
+  forms:
+    female: dark bee with a rusty-haired thorax, thin white abdominal bands and orange hind legs
+    male: slender black bee with long antennae, yellow legs and thin white abdominal bands
 
 Halictus scabiosae:
   name:
@@ -127,6 +163,12 @@ Halictus scabiosae:
     es: A esta abeja alargada y rayada le encantan los cardos y las centáureas. En primavera varias hembras comparten un túnel, y la mayor vigila la puerta.
     de: Diese lange, gestreifte Biene liebt Disteln und Flockenblumen. Im Frühling teilen sich mehrere Weibchen einen Bau, und das größte bewacht die Tür.
   look: long slender bee with broad double ochre-yellow bands on the abdomen, on thistles
+  forms:
+    female: long bee with broad double ochre bands on the abdomen and golden hairy legs
+    male: very slender bee with long dark antennae, yellow legs and a narrow buff-banded abdomen
+
+Halictus sexcinctus:
+  look: large elongate dark bee with bold cream bands and yellowish legs
 
 Halictus tripartitus:
   size: [6, 8]
@@ -144,6 +186,30 @@ Lasioglossum:
   size: [3, 11]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, southern-asia, australia]
 
+Lasioglossum coriaceum:
+  look: slender black sweat bee with white hair bands at the abdominal segment bases
+
+Lasioglossum fuscipenne:
+  look: slim black sweat bee with white abdominal bands and smoky wings
+
+Lasioglossum imitatum:
+  look: minute dull metallic green sweat bee with dark brown abdomen
+
+Lasioglossum lanarium:
+  look: small dark bee with woolly greyish thorax and whitish abdominal bands
+
+Lasioglossum ovaliceps:
+  look: small slender sweat bee with long black head, black thorax and red abdomen
+
+Lasioglossum sisymbrii:
+  look: black sweat bee with bold white hair bands across its abdomen
+
+Lasioglossum vierecki:
+  look: tiny sweat bee with golden-haired thorax and pale orange abdomen and legs
+
 Nomia:
   size: [8, 20]
   regions: [western-north-america, eastern-north-america, central-america, southern-asia]
+
+Sphecodes albilabris:
+  look: large nearly hairless black bee with glossy blood red abdomen and smoky wings

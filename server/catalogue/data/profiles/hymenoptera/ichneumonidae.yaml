@@ -26,6 +26,21 @@ Ichneumonidae:
     de: Mit zitternden Fühlern suchen sie Blätter und Rinde nach Raupen, Larven oder Spinnen ab. Davon ernährt sich ihr Nachwuchs. Der lange Schwanz mancher Weibchen dient dazu, Eier in Verstecke zu legen.
   look: slender wasp with very long antennae, narrow abdomen and sometimes a long thread-like ovipositor
 
+Acrotaphus wiltii:
+  look: slender orange wasp with black head and yellow wings banded black
+
+Amblyteles armatorius:
+  look: black ichneumon wasp with yellow thorax spot, two broad yellow bands and yellow legs
+
+Ctenochares bicolorus:
+  look: orange ichneumon wasp with black rear, dark wingtips and white-banded antennae
+
+Diplazon laetatorius:
+  look: small black wasp with red belt and black, white and orange hind legs
+
+Echthromorpha intricatoria:
+  look: black ichneumon wasp with cream spots along its abdomen and orange legs and antennae
+
 Enicospilus purgatus:
   size: [15, 22]
   colours: [orange]
@@ -33,9 +48,30 @@ Enicospilus purgatus:
   danger: caution
   look: slender orange wasp with long antennae and a flattened sickle-shaped abdomen, at a light
 
+Glabridorsum stokesii:
+  look: small ichneumon wasp with white-marked black thorax, red abdomen and white-banded antennae
+
+Gnamptopelta obsidianator:
+  look: large black ichneumon wasp with black wings and bright orange antennae
+
 Ichneumon:
   size: [10, 20]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
+
+Ichneumon sarcitorius:
+  look: black ichneumon wasp with red bands and white tail, males banded pale yellow
+
+Ichneumon xanthorius:
+  look: black ichneumon wasp with yellow abdominal bands and yellow-orange legs and antennae
+
+Labena grallator:
+  look: slender reddish-brown ichneumon wasp with yellow markings and dark-tipped wings
+
+Limonethe maurator:
+  look: black ichneumon wasp with red abdomen, dark wings and white-banded antennae
+
+Lissopimpla excelsa:
+  look: orange-red ichneumon wasp with dark wings and white spots on black abdomen
 
 Megarhyssa:
   phrase:
@@ -63,6 +99,12 @@ Megarhyssa atrata:
   regions: [eastern-north-america]
   danger: mild
   look: large black ichneumon with yellow head and legs, dark wings and an extremely long ovipositor
+  forms:
+    female: large black wasp with a yellow head, dark wings and extremely long thread-like tail
+    male: very slender dark wasp with yellow thorax marks and a long stick-like abdomen without tail threads
+
+Megarhyssa greenei:
+  look: large slender orange-brown and yellow wasp with very long ovipositor and one wing spot
 
 Megarhyssa macrurus:
   size: [25, 45]
@@ -70,14 +112,32 @@ Megarhyssa macrurus:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
   look: large red-brown ichneumon with yellow chevrons, dark-spotted wings and extremely long ovipositor, on a trunk
+  forms:
+    female: large red-brown wasp with yellow chevrons, dark-spotted wings and extremely long tail threads
+    male: very slender brown and yellow wasp with a straight stick-like abdomen and no tail threads
+
+Megarhyssa nortoni:
+  look: large black and red-brown wasp with round yellow spots and extremely long ovipositor
 
 Netelia:
   size: [12, 22]
   regions: [australia, new-zealand-pacific]
 
+Netelia producta:
+  look: slender orange wasp with long antennae, dark eyes and curved flattened abdomen
+
+Opheltes glaucopterus:
+  look: large orange ichneumon wasp with amber wings, black thorax sides and black tail
+
 Pimpla:
   size: [9, 22]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Pimpla pedalis:
+  look: black ichneumon wasp with orange legs, black hind shins and short ovipositor
+
+Pimpla rufipes:
+  look: black ichneumon wasp with bright orange legs and a short stout ovipositor
 
 Rhyssa persuasoria:
   name:
@@ -86,3 +146,16 @@ Rhyssa persuasoria:
   size: [20, 40]
   colours: [black, white, red]
   regions: [western-north-america, eastern-north-america, europe, northern-asia, australia, new-zealand-pacific]
+  look: long slender black wasp with white spots, orange legs and very long ovipositor
+
+Therion circumflexum:
+  look: slender wasp with black thorax, thin arched orange abdomen and long hind legs
+
+Trogus pennator:
+  look: rusty orange ichneumon wasp with blue-black wings and deeply segmented abdomen
+
+Vulgichneumon brevicinctor:
+  look: black ichneumon wasp with white antenna bands, white thorax spot and white tail dot
+
+Xanthocryptus novozealandicus:
+  look: slender black wasp with white spots and bands, orange legs and white-ringed antennae

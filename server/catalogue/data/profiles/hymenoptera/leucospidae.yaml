@@ -25,3 +25,6 @@ Leucospidae:
     es: Se ven en las flores y junto a los hoteles de abejas. La hembra taladra el nido de una abeja solitaria, donde su larva se comerá a la cría. Lleva el taladro doblado sobre la espalda.
     de: Man sieht sie auf Blüten und an Bienenhotels. Das Weibchen bohrt das Nest einer Wildbiene an, wo seine Larve die Brut frisst. Den Bohrer trägt es nach vorn über den Rücken geklappt.
   look: humpbacked black and yellow wasp with swollen hind thighs and ovipositor curved over its back
+
+Leucospis affinis:
+  look: humped black and yellow wasp with swollen hind thighs and ovipositor curved over its back

@@ -30,9 +30,18 @@ Anthidiellum:
   size: [6, 8]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Anthidiellum notatum:
+  look: small round black bee with yellow spots, smoky wings and often reddish legs
+
+Anthidiellum strigatum:
+  look: small dumpy black bee with bright yellow bars and yellow legs
+
 Anthidium:
   size: [8, 18]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+
+Anthidium florentinum:
+  look: large stout black bee with paired yellow abdominal bars and reddish thorax hair
 
 Anthidium manicatum:
   name:
@@ -63,21 +72,94 @@ Anthidium oblongatum:
     de: Diese grünäugige Biene saust an trockenen, steinigen Orten zwischen Hornklee und Mauerpfeffer umher. Für jede Larve steckt sie einen Schlafsack aus Pflanzenwolle in eine Spalte.
   look: small stocky black bee with paired yellow bars, green eyes and orange legs
 
+Anthidium punctatum:
+  look: small stocky dark bee with rows of whitish abdominal spots and greenish eyes
+
+Anthidium septemspinosum:
+  look: stout black bee with paired yellow abdominal spots and dark wings
+
 Chelostoma:
   size: [7, 11]
   regions: [eastern-north-america, europe]
+
+Chelostoma florisomne:
+  look: narrow cylindrical black bee with thin white bands and long jaws
+
+Chelostoma rapunculi:
+  look: small slender black bee with large head and narrow white abdominal bands
 
 Coelioxys:
   size: [8, 15]
   regions: [western-north-america, eastern-north-america]
 
+Coelioxys rufitarsis:
+  look: black bee with pointed conical abdomen, white bands and reddish feet
+
+Coelioxys sayi:
+  look: black bee with sharply tapered white-banded abdomen, green eyes and reddish legs
+
 Megachile:
   size: [7, 27]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Megachile apicalis:
+  look: small black leafcutter bee with crisp white bands and a tapering abdomen
+
+Megachile campanulae:
+  look: narrow parallel-sided black bee with thin white bands and smoky wings
+
+Megachile centuncularis:
+  look: dark brown leafcutter bee with bright orange brush beneath its abdomen
+
+Megachile ericetorum:
+  look: dark leafcutter bee with buff thorax fur and crisp pale bands across the abdomen
+
+Megachile fidelis:
+  look: black leafcutter bee with yellowish hair bands and a golden brush beneath the abdomen
+
+Megachile frigida:
+  look: stout black leafcutter bee with pale yellow fur and an orange belly brush
+
+Megachile inermis:
+  look: large black leafcutter bee with a massive head and thin pale abdominal bands
+
+Megachile lanata:
+  look: bee with rusty orange fur on thorax and waist, black abdomen thinly banded white
+
 Megachile latimanus:
   name:
     en: Broad-handed Leafcutter Bee
+  look: stout tawny-haired leafcutter bee with pale bands, males with broad fringed front legs
+
+Megachile melanophaea:
+  look: furry leafcutter bee, pale yellowish in front with an unbanded black rear abdomen
+
+Megachile mendica:
+  look: black leafcutter bee with thin white bands and a yellow brush under its tapered abdomen
+
+Megachile montivaga:
+  look: black leafcutter bee with sparse whitish fur and narrow white abdominal bands
+
+Megachile parallela:
+  look: black leafcutter bee with a parallel-sided abdomen crossed by crisp white bands
+
+Megachile parietina:
+  look: stout velvety black bee with smoky violet wings, males furred in tawny brown
+
+Megachile perihirta:
+  look: furry golden-grey leafcutter bee with pale bands and a bright orange belly brush
+
+Megachile policaris:
+  look: broad-headed black leafcutter bee with whitish fur and bold white abdominal bands
+
+Megachile pugnata:
+  look: long black leafcutter bee with a big square head and narrow white bands
+
+Megachile relativa:
+  look: small black leafcutter bee with thin pale bands and a golden-orange belly brush
+
+Megachile rotundata:
+  look: small dark grey leafcutter bee with thin pale bands and a silvery belly brush
 
 Megachile sculpturalis:
   name:
@@ -95,6 +177,15 @@ Megachile sculpturalis:
     de: Diese große Biene aus Asien hat Europa und Amerika erreicht. Sie nistet in Holzlöchern und versiegelt sie mit Harz, manchmal nachdem sie die Besitzerin hinausgeworfen hat.
   look: large long cylindrical black bee with tawny thorax, big jaws and dark-tipped wings
 
+Megachile sicula:
+  look: stout velvety black bee with a vivid rust-red thorax and dark wings
+
+Megachile texana:
+  look: stocky black leafcutter bee with bold white bands and a white-fringed thorax
+
+Megachile umbripennis:
+  look: black bee with a bright orange furry thorax and smoky wings
+
 Megachile xylocopoides:
   size: [11, 15]
   colours: [black, blue]
@@ -111,6 +202,12 @@ Osmia:
   size: [8, 16]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
+Osmia aurulenta:
+  look: stocky mason bee with ginger-red fur and orange fringes on a dark abdomen
+
+Osmia bicolor:
+  look: mason bee with a black furry head and thorax and bright orange-red abdomen
+
 Osmia bicornis:
   name:
     fr: Osmie rousse
@@ -124,6 +221,21 @@ Osmia bicornis:
     es: Asidua de los hoteles de insectos, llena un tubo con una fila de cuartos de barro. Las hijas van al fondo y los hijos delante, porque salen primero.
     de: Als Stammgast im Bienenhotel füllt sie ein Röhrchen mit Kammern aus Lehm. Die Töchter liegen hinten und die Söhne vorn, denn sie schlüpfen zuerst.
   look: bee with dark head, grey-brown thorax and ginger-haired abdomen, at a bee hotel
+  forms:
+    female: stout bee with a big black head, grey-brown thorax and dense ginger abdomen
+    male: small gingery bee with long antennae and a tuft of white hair on the face
+
+Osmia bucephala:
+  look: large blue-black mason bee with a huge head and pale buff thorax fur
+
+Osmia caerulescens:
+  look: small steely blue mason bee with thin white hair bands, males bronze-green and ginger
+
+Osmia chalybea:
+  look: robust dark metallic blue mason bee with a big head and smoky wings
+
+Osmia cornifrons:
+  look: stocky bronze-black mason bee with shaggy tan fur and a faintly banded abdomen
 
 Osmia cornuta:
   name:
@@ -138,6 +250,24 @@ Osmia cornuta:
     es: Vuela en los primeros días templados y es campeona polinizando frutales. Tiene dos cuernecitos en la cara, justo sobre las mandíbulas con que lleva barro al nido.
     de: Sie fliegt an den ersten milden Tagen und ist eine Meisterin im Bestäuben von Obstbäumen. Zwei Hörnchen sitzen in ihrem Gesicht, gleich über den Kiefern, mit denen sie Lehm zum Nest trägt.
   look: furry bee with black head and thorax and bright rust-red abdomen; male white-faced
+  forms:
+    female: stout furry bee with jet-black head and thorax and a bright rust-red abdomen
+    male: furry bee with a white face tuft, long antennae, dark thorax and rust-red abdomen
+
+Osmia lignaria:
+  look: stocky metallic blue-black mason bee with greyish fur, males with a white moustache
+
+Osmia ribifloris:
+  look: shiny metallic blue-green mason bee with a round abdomen and sparse black hair
+
+Osmia taurus:
+  look: stocky dark mason bee thickly covered in long rusty ginger fur
+
+Paranthidium jugatorium:
+  look: stout black bee with broken yellow abdominal bands and smoky wings
+
+Protosmia rubifloris:
+  look: tiny compact black bee with thin white bands on the abdomen
 
 Rhodanthidium:
   size: [10, 15]
@@ -146,3 +276,6 @@ Rhodanthidium:
 Stelis:
   size: [7, 11]
   regions: [eastern-north-america, europe]
+
+Trachusa byssina:
+  look: stocky black bee with ginger-brown thorax fur and an unbanded rounded abdomen

@@ -20,3 +20,6 @@ Melanosomellidae:
     es: Estas avispitas ponen huevos en las yemas de las acacias australianas. En vez de flores, el árbol forma agallas redondas con larvas dentro. Se usan para frenar a las acacias donde son invasoras.
     de: Diese winzigen Wespen legen Eier in die Knospen australischer Akazien. Statt Blüten wachsen runde Gallen mit Larven darin. Man setzt sie ein, um Akazien zu bremsen, wo diese zur Plage geworden sind.
   look: round green or reddish apple-like galls on wattle twigs; rarely the tiny wasp
+
+Trichilogaster acaciaelongifoliae:
+  look: tiny stubby brownish wasp with a humped thorax and clear wings

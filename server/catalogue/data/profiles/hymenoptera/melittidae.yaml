@@ -26,9 +26,15 @@ Melittidae:
     de: Diese im Boden nistenden Bienen sind wählerisch, jede Art besucht nur wenige Blumen. Manche sammeln Blütenöl, um ihr Nest abzudichten. Andere haben so lange Beinhaare, als trügen sie Pluderhosen.
   look: medium dark or golden-haired bee, females often with very bushy hind legs
 
+Dasypoda hirtipes:
+  look: tawny bee with a white-banded black abdomen and huge golden brushes on its hind legs
+
 Macropis:
   size: [8, 10]
   regions: [europe, northern-asia]
+
+Macropis europaea:
+  look: small glossy black bee with white-haired hind shins and narrow white tail bands
 
 Melitta:
   size: [10, 13]

@@ -43,6 +43,21 @@ Dasymutilla aureola:
     es: Como una pelusa naranja con patas, la hembra corre por senderos secos de California y alrededores. Pone sus huevos en nidos de abejas y avispas. Su coraza es tan dura que casi todos los depredadores se rinden.
     de: Wie ein oranger Flausch auf Beinen eilt das Weibchen über trockene Pfade in und um Kalifornien. Es legt seine Eier in die Erdnester von Bienen und Wespen. Sein Panzer ist so hart, dass die meisten Jäger aufgeben.
   look: wingless ant-like wasp with a broad square head and long golden to red fur, black below
+  forms:
+    female: wingless ant-like wasp with a broad head and long golden to red fur
+    male: furry wasp with dark wings, black legs and golden to red hair on its back
+
+Dasymutilla bioculata:
+  look: wingless ant-like wasp with orange-red fuzz and large orange patches on its abdomen
+
+Dasymutilla gloriosa:
+  look: wingless ant-like wasp covered in long wispy white hair like a thistle seed
+
+Dasymutilla klugii:
+  look: large black velvet ant with a shaggy orange head, thorax and abdomen top
+
+Dasymutilla magnifica:
+  look: large velvet ant with a black head and thorax and furry red-orange abdomen
 
 Dasymutilla occidentalis:
   size: [15, 25]
@@ -55,10 +70,22 @@ Dasymutilla occidentalis:
     es: Esta corredora escarlata es una avispa sin alas, no una hormiga. Busca en campos arenosos los nidos de otras avispas para poner sus huevos. La apodan matavacas, aunque no se sabe que haya matado ninguna.
     de: Diese scharlachrote Läuferin ist eine flügellose Wespe, keine Ameise. Auf Sandflächen sucht sie Nester anderer Wespen für ihre Eier. Ihr Spitzname ist Kuhtöter, obwohl sie wohl nie eine Kuh getötet hat.
   look: large wingless ant-like wasp in dense scarlet fur with a black band and black legs
+  forms:
+    female: large wingless ant-like wasp in velvety scarlet fur with a black abdominal band
+    male: black-winged wasp with velvety red head, thorax and tail and a black abdomen base
+
+Dasymutilla quadriguttata:
+  look: rusty red wingless velvet ant with four orange spots and a dark-banded tail
+
+Dasymutilla sackenii:
+  look: velvet ant with shaggy creamy white fur above and black legs and underside
 
 Mutilla:
   size: [10, 16]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Mutilla europaea:
+  look: wingless velvet ant with a red thorax and black abdomen banded in silvery white
 
 Pseudomethoca:
   size: [4, 15]

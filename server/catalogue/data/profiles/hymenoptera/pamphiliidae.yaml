@@ -25,3 +25,4 @@ Pamphiliidae:
 Acantholyda erythrocephala:
   name:
     en: null
+  look: flat metallic blue-black sawfly with smoky wings, females with a bright red head

@@ -26,3 +26,6 @@ Pergidae:
     de: Die Larven drängen sich tagsüber an Eukalyptusbäumen zusammen und fressen nachts Blätter. Durch Klopfen mit dem Hinterende halten sie Kontakt. Bei Störung sabbern sie einen stinkenden Brei aus Eukalyptusöl.
   look: stout dark metallic sawfly with amber wings, short clubbed antennae and no waist
   larvaLook: tight cluster of fat black larvae with short white bristles and yellowish tails on eucalyptus
+
+Perga affinis:
+  look: stout dark blue-green sawfly with yellow-orange thorax marks, amber wings and short clubbed antennae

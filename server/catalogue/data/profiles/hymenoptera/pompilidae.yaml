@@ -26,9 +26,27 @@ Pompilidae:
     de: Mit zuckenden Flügeln rennen sie auf der Suche nach Spinnen über den Boden. Das Weibchen lähmt eine mit einem Stich und versteckt sie als Futter für die Larve. Rückwärts schleppt es Spinnen, die viel schwerer sind als es selbst.
   look: long-legged black or orange wasp with curled antennae and dark or orange wings, running on the ground
 
+Anoplius viaticus:
+  look: black spider wasp with three orange-red abdominal bands and smoky wings
+
+Auplopus carbonarius:
+  look: slim all-black spider wasp with long legs, curled antennae and clear wings
+
+Caliadurgus fasciatellus:
+  look: small black spider wasp with a red abdomen base and dark-banded wings
+
+Ceropales maculata:
+  look: black spider wasp with creamy white spots and very long reddish hind legs
+
 Cryptocheilus:
   size: [15, 35]
   regions: [europe, australia]
+
+Entypus unifasciatus:
+  look: large black spider wasp with yellow-orange antennae and an orange patch on dark wings
+
+Episyron rufipes:
+  look: black spider wasp with red legs and paired white spots on its abdomen
 
 Pepsis:
   phrase:
@@ -51,6 +69,18 @@ Pepsis:
     es: Estas avispas beben néctar en desiertos y matorrales secos. La hembra lucha con una tarántula, la pica y la arrastra a una madriguera. Esa única araña alimenta a su larva hasta que crece.
     de: Diese Wespen trinken in Wüsten und trockenem Buschland Nektar. Das Weibchen ringt mit einer Vogelspinne, sticht sie und zerrt sie in einen Bau. Diese eine Spinne ernährt die Larve, bis sie ausgewachsen ist.
 
+Priocnemis minorata:
+  look: slender glossy black spider wasp with smoky wings and long spiny legs
+
+Sphictostethus nitidus:
+  look: glossy red-brown spider wasp with golden-orange wings and long orange legs
+
 Tachypompilus:
   size: [15, 28]
   regions: [western-north-america, eastern-north-america, central-america, southern-asia, new-zealand-pacific]
+
+Tachypompilus analis:
+  look: large black spider wasp with dark wings and an orange-red abdomen tip
+
+Tachypompilus ferrugineus:
+  look: large rusty red spider wasp with dark violet-blue wings and long legs

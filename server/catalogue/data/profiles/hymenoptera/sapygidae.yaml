@@ -25,3 +25,9 @@ Sapygidae:
     es: Estas avispas delgadas rondan hoteles de abejas y postes viejos. Cuando la abeja sale, la hembra se cuela y pone un huevo. Su larva se come el huevo de la abeja y después su reserva de polen.
     de: Diese schlanken Wespen lungern an Bienenhotels und alten Pfählen herum. Fliegt eine Biene fort, schlüpft das Weibchen hinein und legt ein Ei. Seine Larve frisst das Bienenei und dann den Pollenvorrat.
   look: slender black wasp with white or yellow abdominal spots and slightly clubbed antennae, on dead wood
+
+Monosapyga clavicornis:
+  look: slender black wasp with narrow yellow bands and long club-tipped antennae
+
+Sapyga quinquepunctata:
+  look: slender black wasp with a red-belted abdomen and white spots near the tail

@@ -38,9 +38,15 @@ Colpa sexmaculata:
   name:
     fr: null
 
+Dasyscolia ciliata:
+  look: stout black wasp with thick reddish-brown fur and amber wings with dark tips
+
 Megascolia:
   size: [20, 45]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+
+Megascolia azurea:
+  look: huge hairy black wasp with violet-blue wings, orange head and red-orange abdominal marks
 
 Megascolia maculata:
   name:
@@ -81,6 +87,9 @@ Scolia dubia:
     es: A finales del verano, estas avispas vuelan en grupo a ras del césped dibujando ochos. Las hembras cavan hasta las larvas de escarabajo que comerán sus crías. Recuperan fuerzas en la vara de oro y la menta.
     de: Im Spätsommer fliegen diese Wespen in Gruppen Achterschleifen dicht über dem Rasen. Die Weibchen graben nach Engerlingen, die ihre Larven fressen. An Goldrute und Minze tanken sie auf.
   look: hairy black wasp with blue-black wings and a rusty-red abdomen bearing two yellow spots
+  forms:
+    spotted form: hairy black wasp with blue-black wings and two yellow spots on a rusty abdomen
+    unspotted form: hairy black wasp with blue-black wings and a plain rusty-red rear abdomen
 
 Scolia hirta:
   name:
@@ -103,3 +112,6 @@ Scolia nobilitata:
     es: Esta avispita moteada visita flores en campos arenosos y pinares. Sus patas espinosas funcionan como palas. Con ellas llega a las larvas de escarabajo enterradas que alimentan a sus crías.
     de: Diese kleine gefleckte Wespe besucht Blüten auf Sandfeldern und in Kiefernwäldern. Ihre dornigen Beine dienen als Schaufeln. Damit erreicht sie die Engerlinge, von denen ihre Brut lebt.
   look: small hairy dark wasp with four or six yellow-orange abdominal spots and smoky wings
+
+Triscolia ardens:
+  look: large hairy black wasp with a red-orange abdomen and blue-black wings

@@ -26,6 +26,9 @@ Siricidae:
     de: Die Weibchen bohren kranke oder gefällte Bäume an, um Eier zu legen. Sie geben einen Pilz dazu, der das Holz für die Larven mürbe macht. Diese nagen ein Jahr oder länger, und manchmal schlüpft eine Wespe aus den Brettern eines neuen Hauses.
   look: large cylindrical wasp-like insect with no waist and a spike at the tail, on a trunk
 
+Sirex juvencus:
+  look: cylindrical blue-black woodwasp with orange legs and tail spike, males with an orange belt
+
 Tremex columba:
   size: [20, 40]
   colours: [brown, yellow, black]
@@ -38,9 +41,15 @@ Tremex columba:
     de: Das Weibchen bohrt sterbende Ahorne, Ulmen und Buchen an und legt Eier hinein. Die Larven nagen Gänge in Holz, das ein Pilz mürbe macht. Selbst dort sind sie nicht sicher, denn Riesenschlupfwespen bohren sich zu ihnen durch.
   look: large cylindrical red-brown horntail with yellow and black banded abdomen, smoky wings and a tail spike
 
+Tremex fuscicornis:
+  look: cylindrical rusty brown woodwasp with a yellow and black banded abdomen and amber wings
+
 Urocerus:
   size: [12, 40]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia]
+
+Urocerus albicornis:
+  look: black woodwasp with white antennae, white cheeks, white-banded legs and smoky wings
 
 Urocerus gigas:
   name:
@@ -49,3 +58,4 @@ Urocerus gigas:
   size: [12, 40]
   colours: [yellow, black]
   regions: [south-america, europe, north-africa-middle-east, northern-asia]
+  look: large cylindrical black and yellow woodwasp with yellow antennae and a long tail spike

@@ -30,6 +30,15 @@ Ammophila:
   size: [14, 38]
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, australia]
 
+Ammophila aberti:
+  look: very slender silvery-grey thread-waisted wasp with a mostly orange abdomen
+
+Ammophila nigricans:
+  look: long blue-black thread-waisted wasp with dark wings and a red abdominal band
+
+Ammophila pictipennis:
+  look: black thread-waisted wasp with orange wings and an orange-red abdominal band
+
 Ammophila procera:
   size: [22, 38]
   colours: [black, orange]
@@ -37,9 +46,15 @@ Ammophila procera:
   danger: caution
   look: very long slim black wasp with orange abdominal band and silver stripes on the thorax sides
 
+Ammophila sabulosa:
+  look: slender black thread-waisted wasp with an orange abdominal band and short clear wings
+
 Chalybion:
   size: [12, 22]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Chalybion bengalense:
+  look: slender metallic blue thread-waisted wasp with lightly smoky wings
 
 Chalybion californicum:
   size: [13, 22]
@@ -52,6 +67,9 @@ Chalybion californicum:
     es: Esta avispa azul ablanda con agua viejos nidos de barro y los reforma para sus crías. Los llena de arañas, incluso viudas negras. Para atraerlas, sacude la tela como una mosca atrapada.
     de: Diese blaue Wespe weicht alte Lehmnester mit Wasser auf und baut sie für ihre Brut um. Sie füllt sie mit Spinnen, sogar mit Schwarzen Witwen. Um eine anzulocken, zupft sie am Netz wie eine gefangene Fliege.
   look: metallic steel-blue wasp with a short thread waist and dark blue wings
+
+Chalybion zimmermanni:
+  look: dark metallic blue thread-waisted wasp with dusky wings and whitish thorax hair
 
 Chlorion aerarium:
   size: [18, 30]
@@ -78,6 +96,12 @@ Isodontia:
   size: [14, 22]
   regions: [western-north-america, eastern-north-america, central-america, europe, new-zealand-pacific]
 
+Isodontia auripes:
+  look: black thread-waisted wasp with reddish-brown legs and dark violet wings
+
+Isodontia elegans:
+  look: thread-waisted wasp with golden-grey thorax fur, a reddish-brown abdomen and amber wings
+
 Isodontia mexicana:
   name:
     fr: Isodonte mexicaine
@@ -90,6 +114,9 @@ Isodontia mexicana:
     es: Quizá la veas volar con una larga brizna de hierba colgando. La mete en un tallo hueco o en el marco de una ventana, junto con grillos para sus crías. Un mechón que asoma delata el nido.
     de: Vielleicht siehst du sie mit einem langen Grashalm im Schlepp fliegen. Sie stopft ihn in einen hohlen Stängel oder Fensterrahmen, zusammen mit Grillen für ihre Brut. Ein herausragendes Büschel verrät das Nest.
   look: black thread-waisted wasp with whitish hair on the thorax and smoky brown wings
+
+Podium rufipes:
+  look: slim black long-necked wasp with a thread waist, red legs and banded wings
 
 Prionyx kirbii:
   name:
@@ -115,10 +142,23 @@ Sceliphron caementarium:
 Sceliphron curvatum:
   name:
     fr: Pélopée courbée
+  look: dark mud dauber wasp with a thread waist, yellow and rusty bands and brownish legs
+
+Sceliphron deforme:
+  look: black mud dauber wasp with a thread waist and narrow yellow and brown bands
+
+Sceliphron laetum:
+  look: black and bright yellow mud dauber wasp with a long yellow waist and banded abdomen
+
+Sceliphron spirifex:
+  look: black mud dauber wasp with a very long yellow waist and yellow-banded legs
 
 Sphex:
   size: [16, 35]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
+
+Sphex funerarius:
+  look: large black digger wasp with silvery hair and an orange-red, black-tipped abdomen
 
 Sphex ichneumoneus:
   name:
@@ -133,6 +173,12 @@ Sphex ichneumoneus:
     es: Cava un pozo en suelo arenoso y lo llena de saltamontes verdes. Antes de meter uno, lo deja en la puerta y revisa el interior. Si mientras tanto alguien lo mueve, suele repetir toda la revisión.
     de: Sie gräbt einen Schacht in Sandboden und füllt ihn mit Laubheuschrecken. Bevor sie eine hineinzieht, legt sie sie am Eingang ab und schaut drinnen nach. Wurde die Beute inzwischen verschoben, beginnt sie die Kontrolle oft von vorn.
   look: large wasp with golden-haired thorax, orange legs and abdomen orange in front and black behind
+
+Sphex jamaicensis:
+  look: large digger wasp with golden thorax hair, orange-red legs and abdomen and dusky wings
+
+Sphex lucae:
+  look: black digger wasp with a red abdomen and amber wings, males all black
 
 Sphex nudus:
   size: [17, 25]

@@ -25,3 +25,6 @@ Stephanidae:
     es: Llevan en la cabeza un aro de puntitas, como una corona. Avanzan despacio por la madera muerta para detectar larvas de escarabajo. La larga cola de la hembra hace llegar un huevo hasta ellas.
     de: Auf ihrem Kopf sitzt ein Kranz winziger Zacken wie eine Krone. Langsam schleichen sie über totes Holz und spüren Käferlarven darin auf. Mit dem langen Legebohrer schiebt das Weibchen ein Ei zu ihnen.
   look: very slender black and red wasp with round head, long neck, thick hind legs and long ovipositor
+
+Stephanus serrator:
+  look: slender black wasp with round head, red abdomen base, swollen thighs and very long ovipositor

@@ -27,10 +27,20 @@ Tenthredinidae:
   look: soft-bodied wasp-like insect with no waist and thread-like antennae, black, green or orange
   larvaLook: smooth caterpillar-like larva with round head and many belly legs, curled on a leaf edge
 
+Aglaostigma aucupariae:
+  look: small black sawfly with a red abdominal belt and pale collar edges
+
+Aglaostigma fulvipes:
+  look: slender black sawfly with a broad red belt and orange legs
+
+Allantus cinctus:
+  look: slim glossy black sawfly with a white abdominal band and reddish shins
+
 Athalia rosae:
   name:
     en: Turnip Sawfly
     fr: Tenthrède de la rave
+  look: plump orange sawfly with a black head, black shoulder patches and black wing edges
 
 Caliroa cerasi:
   name:
@@ -47,14 +57,27 @@ Caliroa cerasi:
     es: Su larva se cubre de baba oscura y parece una babosa pequeña. Raspa las hojas de cerezos y perales y deja un encaje pardo. El adulto es pequeño y de un negro brillante.
     de: Ihre Larve hüllt sich in dunklen Schleim und sieht aus wie eine kleine Nacktschnecke. Sie schabt das Grün von Kirsch- und Birnblättern, bis braune Spitze bleibt. Die Blattwespe selbst ist klein und glänzend schwarz.
   larvaLook: small slimy black or olive slug-like larva, swollen at the front, on a leaf
+  look: small stubby glossy black sawfly with lightly smoky wings
 
 Cladius:
   size: [5, 9]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Cladius pectinicornis:
+  look: small black sawfly with whitish shins, males with comb-like antennae
+
+Eriocampa ovata:
+  look: stout black sawfly with a bright red patch on top of the thorax
+
+Eutomostethus ephippium:
+  look: small stubby black sawfly with a red thorax and smoky wings
+
 Euura:
   size: [3, 10]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Euura pavida:
+  look: small sawfly with a black head and thorax and orange abdomen and legs
 
 Euura ribesii:
   name:
@@ -70,10 +93,32 @@ Euura ribesii:
     es: Sus larvas verdes con puntos comen hojas de grosellero. Empiezan en el centro del arbusto, donde nadie las ve. A los pocos días pueden quedar solo ramas y bayas.
     de: Die grünen, gepunkteten Larven fressen Stachel- und Johannisbeerblätter. Sie beginnen tief im Strauch, wo es niemand merkt. Wenige Tage später sind manchmal nur noch Zweige und Beeren übrig.
   larvaLook: pale green black-spotted larva with a black head, on gooseberry leaves
+  look: small yellow-orange sawfly with a black head, black thorax patches and clear wings
+
+Euura salicis:
+  look: plump yellow-orange sawfly with a black head and black-topped thorax
+
+Hemichroa crocea:
+  look: bright orange sawfly with black antennae and smoky tinted wings
 
 Macrophya:
   size: [7, 13]
   regions: [eastern-north-america, europe]
+
+Macrophya duodecimpunctata:
+  look: long-legged black sawfly with a cream thorax spot and white spots along its sides
+
+Macrophya montana:
+  look: black sawfly with yellow collar, broken yellow abdominal bands and yellow and black legs
+
+Macrophya punctumalbum:
+  look: black sawfly with bright red hind thighs and white side spots
+
+Nematus septentrionalis:
+  look: black sawfly with a red belt and flattened paddle-like hind legs with white bases
+
+Pachyprotasis rapae:
+  look: slender long-legged black sawfly with intricate white markings and a pale underside
 
 Pontania californica:
   size: [4, 6]
@@ -82,10 +127,49 @@ Pontania californica:
   danger: harmless
   look: round glossy red berry-like galls on willow leaves; small dark sawfly
 
+Profenusa thomsoni:
+  look: tiny stubby black sawfly with pale legs and faintly smoky wings
+
+Rhadinoceraea micans:
+  look: stout all-black sawfly with dark smoky wings folded flat
+
 Rhogogaster:
   size: [9, 13]
   regions: [europe, northern-asia]
 
+Rhogogaster chlorosoma:
+  look: pale green sawfly with fine black marks on its head and thorax
+
+Rhogogaster punctulata:
+  look: bright green sawfly with paired tiny black dots along the abdomen
+
+Selandria serva:
+  look: stubby sawfly with a black head and thorax and yellow-orange abdomen and legs
+
 Tenthredo:
   size: [8, 15]
   regions: [europe, northern-asia]
+
+Tenthredo amoena:
+  look: glossy black wasp-like sawfly with yellow bands, yellow legs and yellow antenna bases
+
+Tenthredo ferruginea:
+  look: slender black and rusty red sawfly with white-tipped antennae
+
+Tenthredo livida:
+  look: slender black sawfly with white-tipped antennae, white mouth and often a reddish abdomen
+
+Tenthredo mesomela:
+  look: sawfly with a black back and bright apple-green sides and underside
+
+Tenthredo notha:
+  look: black sawfly with narrow yellow bands, yellow sides and short black antennae
+
+Tenthredo scrophulariae:
+  look: wasp-like black and yellow banded sawfly with orange antennae and brown wing edges
+
+Tenthredo temula:
+  look: glossy black sawfly with a broad bright yellow belt across its abdomen
+
+Tenthredo vespa:
+  look: wasp-like black sawfly with yellow bands and a dark brown stripe along each wing

@@ -41,3 +41,6 @@ Myzinum quinquecinctum:
     es: Los machos delgados y las hembras robustas parecen especies distintas. Ambos visitan flores a finales del verano, y ellas buscan larvas de escarabajo para sus crías. Al atardecer, los machos se juntan en las plantas para dormir.
     de: Die dünnen Männchen und die kräftigen Weibchen wirken wie zwei Arten. Beide trinken an Spätsommerblüten, und die Weibchen graben nach Engerlingen für die Brut. Abends sammeln sich die Männchen auf Pflanzen und schlafen Seite an Seite.
   look: black wasp with yellow bands; males very slender with upcurved tail hook, females stout with reddish legs
+  forms:
+    male: very slender yellow-banded black wasp with long straight antennae and an upturned tail hook
+    female: stout yellow-banded black wasp with short curled antennae, thick reddish legs and amber wings

@@ -25,3 +25,6 @@ Tiphiidae:
     es: Estas avispas negras y brillantes comen en la zanahoria silvestre y flores parecidas de prados secos. Las hembras cavan hasta las larvas de escarabajo y ponen un huevo en cada una. La cría va montada en su presa mientras se la come.
     de: Diese glänzend schwarzen Wespen besuchen auf trockenen Wiesen Wilde Möhre und ähnliche Blüten. Die Weibchen graben sich zu Engerlingen hinab und legen an jeden ein Ei. Die Larve sitzt auf dem Engerling und frisst an ihm.
   look: shiny black ant-like winged wasp with reddish hind legs, on flat flower heads
+
+Tiphia femorata:
+  look: small shiny black wasp with red middle and hind legs

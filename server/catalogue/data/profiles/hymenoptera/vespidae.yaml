@@ -26,6 +26,9 @@ Vespidae:
     de: Diese Wespen trinken süße Säfte, und fast alle jagen Insekten für ihre Larven. Manche leben als Volk in Nestern aus Papier, das sie aus zerkautem Holz machen. Andere arbeiten allein und bauen mit Lehm.
   look: narrow-waisted wasp with wings folded lengthwise, often banded yellow and black or reddish brown
 
+Abispa ephippium:
+  look: large stout orange and black potter wasp with dark-tipped orange wings
+
 Agelaia:
   phrase:
     en: a swarming paper wasp
@@ -40,6 +43,9 @@ Agelaia:
     fr: Ses immenses colonies, souvent cachées, attaquent en groupe, et de nombreuses piqûres nécessitent un médecin. Éloigne-toi, préviens un adulte et appelle vite les secours si tu respires mal.
     es: Sus enormes colonias, a menudo ocultas, atacan en grupo, y muchas picaduras requieren un médico. Aléjate, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
     de: Ihre riesigen, oft versteckten Völker greifen gemeinsam an, und bei vielen Stichen ist ein Arzt nötig. Geh weg, sag einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+
+Agelaia pallipes:
+  look: slender yellow-orange social wasp with black thorax stripes and a dark abdomen
 
 Ancistrocerus:
   size: [7, 18]
@@ -59,6 +65,9 @@ Ancistrocerus antilope:
   danger: caution
   look: fairly large black mason wasp with narrow yellow bands and yellow shins
 
+Ancistrocerus campestris:
+  look: small black mason wasp with yellow bands, yellow thorax spots and smoky wings
+
 Ancistrocerus gazella:
   size: [8, 13]
   colours: [black, yellow]
@@ -70,9 +79,18 @@ Apoica:
   size: [15, 22]
   regions: [central-america, south-america]
 
+Apoica flavissima:
+  look: slender pale yellow wasp with large dark eyes and a long narrow abdomen
+
+Apoica pallens:
+  look: slender wasp with a brownish thorax, long creamy yellow abdomen and large eyes
+
 Brachygastra:
   size: [6, 9]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Brachygastra lecheguana:
+  look: small stubby black wasp with yellow rings on its short blunt abdomen
 
 Brachygastra mellifica:
   name:
@@ -92,9 +110,22 @@ Delta:
   size: [15, 30]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
 
+Delta conoideum:
+  look: large dark red potter wasp with a yellow face, long waist and black marks
+
+Delta dimidiatipenne:
+  look: large rusty red potter wasp with a long waist, black rear and dark-tipped wings
+
 Delta esuriens:
   name:
     en: null
+  look: slender potter wasp patterned rust, black and yellow with a long waist and yellow tail
+
+Delta pyriforme:
+  look: large red-brown potter wasp with a long waist, yellow collar and yellow rear abdomen
+
+Delta unguiculatum:
+  look: large potter wasp in black, rust and yellow with a long waist and bell-shaped abdomen
 
 Dolichovespula:
   phrase:
@@ -155,6 +186,13 @@ Dolichovespula media:
     de: Mittlere Wespe
   size: [15, 22]
   regions: [europe, northern-asia]
+  look: large black and yellow wasp with yellow tick-shaped shoulder marks, often reddish on the thorax
+
+Dolichovespula norvegicoides:
+  look: long-faced black yellowjacket wasp with narrow yellow bands on its abdomen
+
+Dolichovespula norwegica:
+  look: black and yellow banded wasp often with red patches at the abdomen base
 
 Dolichovespula saxonica:
   name:
@@ -162,10 +200,17 @@ Dolichovespula saxonica:
     fr: Guêpe saxonne
   size: [11, 18]
   regions: [europe, northern-asia]
+  look: long-faced black and yellow wasp with an anchor-like black mark on its face
+
+Dolichovespula sylvestris:
+  look: hairy black and yellow banded wasp with a yellow face bearing one tiny dot
 
 Eumenes:
   size: [10, 20]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
+
+Eumenes crucifera:
+  look: black and yellow potter wasp with a narrow stalked waist and bulbous abdomen
 
 Eumenes fraternus:
   size: [13, 20]
@@ -179,9 +224,15 @@ Eumenes fraternus:
     de: Diese Wespe töpfert aus Lehm einen winzigen runden Krug an einen Zweig oder eine Wand. Darin hängt sie ein Ei an einem Faden auf. Dann füllt sie den Krug mit Raupen und verschließt ihn.
   look: black wasp with ivory marks and a long narrow waist swelling into a bell-shaped abdomen
 
+Eumenes mediterraneus:
+  look: small richly yellow-marked black potter wasp with a stalked waist and bell-shaped abdomen
+
 Euodynerus:
   size: [9, 20]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Euodynerus annulatus:
+  look: stocky mason wasp patterned rust, yellow and black with amber wings
 
 Euodynerus foraminatus:
   size: [9, 14]
@@ -197,6 +248,12 @@ Euodynerus hidalgo:
   danger: caution
   look: stocky rusty-red and black mason wasp with yellow bands and smoky wings
 
+Euodynerus megaera:
+  look: stocky black mason wasp with ivory markings and dark violet wings
+
+Euodynerus schwarzi:
+  look: stocky black mason wasp with pale yellowish bands and smoky wings
+
 Mischocyttarus:
   size: [9, 20]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
@@ -211,6 +268,7 @@ Mischocyttarus flavitarsis:
 Mischocyttarus mexicanus:
   name:
     en: Mexican Paper Wasp
+  look: small slender reddish-brown and yellow paper wasp with a long stalked waist
 
 Monobia quadridens:
   size: [15, 20]
@@ -236,6 +294,9 @@ Pachodynerus erynnis:
     de: Diese Wespe ist in Florida häufig auf Blüten und arbeitet allein. Sie nistet in fertigen Löchern und verschließt sie mit Lehm. Gärtner mögen sie, weil sie gefräßige Raupen für ihre Brut fortträgt.
   look: stocky black wasp with brick-red markings on thorax and abdomen base, and dark wings
 
+Pachodynerus nasidens:
+  look: stocky dull black mason wasp with golden sheen and yellow bands toward the tail
+
 Parachartergus:
   size: [10, 14]
   colours: [black, white]
@@ -250,13 +311,25 @@ Parancistrocerus:
   size: [6, 11]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Parancistrocerus leionotus:
+  look: small black mason wasp with sparse ivory markings and smoky wings
+
+Parancistrocerus perennis:
+  look: small slim black mason wasp with narrow yellow bands and smoky wings
+
 Parapolybia:
   size: [11, 18]
   regions: [northern-asia, southern-asia]
 
+Parapolybia indica:
+  look: slender pale yellow-orange paper wasp with light brown markings and a long thin waist
+
 Phimenes:
   size: [20, 30]
   regions: [southern-asia, australia]
+
+Phimenes flavopictus:
+  look: large black potter wasp with many yellow spots and stripes and a very long waist
 
 Polistes:
   phrase:
@@ -301,12 +374,18 @@ Polistes aurifer:
     de: Diese Wespe aus Amerikas Westen jagt Raupen und baut ihre Papierwabe in geschützte Ecken. Oft holt sie Wasser an Pfützen. Im Norden ist sie überwiegend schwarz, in heißen Wüsten golden und rostrot.
   look: slender wasp with mostly golden-yellow abdomen, black or rusty thorax and amber wings
 
+Polistes bahamensis:
+  look: paper wasp boldly patterned in red-brown, black and yellow bands
+
 Polistes bellicosus:
   size: [15, 21]
   colours: [red, brown, yellow]
   regions: [eastern-north-america, central-america]
   danger: caution
   look: rusty-red paper wasp with yellow bands and side marks on the abdomen
+
+Polistes biglumis:
+  look: mostly black paper wasp with narrow yellow bands and antennae dark above
 
 Polistes canadensis:
   size: [17, 25]
@@ -322,6 +401,9 @@ Polistes carnifex:
   danger: caution
   look: very large yellow paper wasp with reddish-brown markings and amber wings
 
+Polistes carolina:
+  look: rusty red paper wasp with dark purplish-black wings and a slender waist
+
 Polistes chinensis:
   size: [13, 20]
   colours: [black, yellow]
@@ -335,6 +417,9 @@ Polistes comanchus:
   regions: [western-north-america, central-america]
   danger: caution
   look: paper wasp with dark thorax, reddish head and abdomen shading to yellow at the rear
+
+Polistes crinitus:
+  look: slender paper wasp with bold yellow, black and reddish-brown patches
 
 Polistes dominula:
   name:
@@ -351,6 +436,9 @@ Polistes dominula:
     es: Su pequeño panal de papel, sin cubierta, cuelga de aleros y cobertizos. Caza orugas y vuela con las largas patas colgando. En días de calor lleva agua al nido y lo abanica para enfriarlo.
     de: Ihre kleine offene Papierwabe hängt unter Dächern und in Schuppen. Sie jagt Raupen und fliegt mit herabhängenden Beinen. An heißen Tagen trägt sie Wasser zum Nest und fächelt es kühl.
   look: slender black and yellow wasp with orange antennae and long dangling yellow-orange legs
+  forms:
+    female: slender black and yellow wasp with orange antennae, dark eyes and long legs
+    male: slender black and yellow wasp with greenish eyes, all-yellow face and curled orange antennae
 
 Polistes dorsalis:
   size: [12, 17]
@@ -363,6 +451,9 @@ Polistes dorsalis:
     es: Es una de las avispas papeleras más pequeñas y esconde su panal a poca altura, en arbustos y otros refugios. Alimenta a sus larvas con orugas. En otoño, muchas acuden a beber en la vara de oro.
     de: Diese eher kleine Feldwespe versteckt ihre Wabe tief in Sträuchern und anderen Winkeln. Ihre Larven füttert sie mit Raupen. Im Herbst trinken viele an Goldruten.
   look: small slender reddish-brown wasp with narrow yellow bands and a darker abdomen base
+
+Polistes erythrocephalus:
+  look: large black paper wasp with a red-orange head and dark wings
 
 Polistes exclamans:
   name:
@@ -378,6 +469,9 @@ Polistes exclamans:
     de: Diese gestreifte Wespe nistet oft an Gebäuden und jagt in Gärten Raupen. Manche Völker legen in der Nähe ein Ersatznest an. Zerstört ein Vogel das erste, hat die Familie trotzdem ein Zuhause.
   look: slender red-brown wasp with many yellow bands and dark-banded antennae with orange tips
 
+Polistes flavus:
+  look: large almost entirely yellow paper wasp with amber wings
+
 Polistes fuscatus:
   name:
     fr: Poliste brun
@@ -391,6 +485,13 @@ Polistes fuscatus:
     es: Varias hembras pueden compartir un panal de papel bajo un porche y alimentar a las larvas con orugas. Cada avispa tiene su propio dibujo en la cara. Se reconocen por el rostro, igual que tú a tus amigos.
     de: Mehrere Weibchen können sich eine Papierwabe unterm Vordach teilen und füttern die Larven mit Raupen. Jede Wespe hat ihr eigenes Gesichtsmuster. Sie erkennen einander am Gesicht, so wie du deine Freunde.
   look: slender dark brown wasp with thin yellow bands, reddish side spots and smoky wings
+  forms:
+    dark form: slender blackish-brown wasp with thin yellow rings and smoky wings
+    red form: slender rusty-brown wasp with yellow bands and large reddish patches on the abdomen
+    male: slender dark wasp with a bright yellow face and curled antenna tips
+
+Polistes gallicus:
+  look: small slender black and bright yellow paper wasp with orange-yellow antennae
 
 Polistes humilis:
   size: [10, 16]
@@ -411,6 +512,15 @@ Polistes instabilis:
     de: In Mexiko und Mittelamerika hängt ihre lange Papierwabe an Zweigen und Dächern. Die Arbeiterinnen holen Raupen, Nektar und Wasser. In der Trockenzeit fliegen manche in kühle Berge und ruhen dort bis zum Regen.
   look: slender reddish-brown wasp with yellow-edged segments and dark-banded antennae
 
+Polistes japonicus:
+  look: yellow and reddish-brown banded paper wasp with yellow lines on a dark thorax
+
+Polistes jokahamae:
+  look: large paper wasp with wavy ochre-yellow and black bands and a black waist
+
+Polistes lanio:
+  look: large slender reddish-brown paper wasp with a darker abdomen and smoky wings
+
 Polistes major:
   size: [17, 24]
   colours: [brown, yellow]
@@ -430,6 +540,27 @@ Polistes metricus:
     de: Meist gründet eine Königin das Nest allein, in einer Scheune oder unterm Dach. Sie schabt Holz von Zäunen, um Papier zu machen, und fängt Raupen für die Brut. Ihre ersten Töchter bleiben und ziehen die kleinen Schwestern groß.
   look: slender wasp with rusty-red head and thorax, black abdomen, dark wings and yellow feet
 
+Polistes nimpha:
+  look: slender black and yellow paper wasp with orange antennae darkened on top
+
+Polistes olivaceus:
+  look: mustard-yellow paper wasp with fine wavy brown lines and amber wings
+
+Polistes pacificus:
+  look: small dark brown to black paper wasp with thin pale yellow lines
+
+Polistes rothneyi:
+  look: large paper wasp with yellow and rusty bands and yellow stripes on a black thorax
+
+Polistes rubiginosus:
+  look: large rusty orange-red paper wasp with a golden sheen and blackish wings
+
+Polistes stigma:
+  look: small red-brown paper wasp with yellow bands and a dark spot near each wingtip
+
+Polistes versicolor:
+  look: red-brown and black paper wasp with pairs of yellow spots on its abdomen
+
 Polybia:
   phrase:
     en: a swarming paper wasp
@@ -445,17 +576,45 @@ Polybia:
     es: Pueden salir cientos de un nido molestado, y muchas picaduras requieren un médico. Aléjate, avisa a un adulto si te pican y pide ayuda de inmediato si te cuesta respirar.
     de: Aus einem gestörten Nest können Hunderte stürmen, und bei vielen Stichen ist ein Arzt nötig. Bleib weg, sag nach Stichen einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
 
+Polybia emaciata:
+  look: small slender yellowish wasp with brown thorax stripes and a stalked banded abdomen
+
 Polybia occidentalis:
   name:
     en: null
+  look: small slim black wasp with thin yellow bands and a stalked waist
+
+Polybia paulista:
+  look: small slender blackish wasp with faint yellow marks and a stalked waist
+
+Polybia rejecta:
+  look: slender wasp with a black head and thorax and often a reddish abdomen
+
+Polybia sericea:
+  look: dark wasp with a silky golden-rust thorax, stalked waist and smoky wings
+
+Pseudodynerus quadrisectus:
+  look: elongate black mason wasp with ivory bands and thorax marks and dark violet wings
+
+Pseudomasaris vespoides:
+  look: black and yellow banded pollen wasp with clubbed antennae and amber wings
 
 Rhynchium:
   size: [14, 22]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
 
+Rhynchium brunneum:
+  look: stout brick-red mason wasp with black markings and amber wings
+
 Ropalidia:
   size: [6, 14]
   regions: [southern-asia, australia, new-zealand-pacific]
+
+Ropalidia marginata:
+  look: slim red-brown paper wasp with a stalked waist and one yellow abdominal band
+
+Ropalidia romandi:
+  look: tiny yellow paper wasp with dark brown markings on thorax and abdomen
 
 Synoeca:
   phrase:
@@ -472,6 +631,15 @@ Synoeca:
     fr: 'Elle tambourine sur son nid pour avertir, puis attaque en groupe, et ses piqûres font extrêmement mal : éloigne-toi. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.'
     es: 'Tamborilea en el nido como aviso y luego ataca en grupo con picaduras dolorosísimas: aléjate. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
     de: Sie trommelt zur Warnung auf ihr Nest und greift dann in Scharen mit äußerst schmerzhaften Stichen an, also geh weit weg. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+
+Synoeca cyanea:
+  look: large blue-black wasp with a reddish mouth, dark wings and stalked heart-shaped abdomen
+
+Synoeca septentrionalis:
+  look: large metallic blue-black wasp with dark wings and a stalked pointed abdomen
+
+Synoeca surinama:
+  look: shiny steel-blue wasp with blackish wings, a thin waist and pointed abdomen
 
 Vespa:
   phrase:
@@ -509,6 +677,7 @@ Vespa affinis:
 Vespa analis:
   size: [22, 32]
   regions: [northern-asia, southern-asia]
+  look: large hornet with an orange head, dark thorax and banded abdomen ending in yellow
 
 Vespa basalis:
   name:
@@ -516,6 +685,7 @@ Vespa basalis:
   size: [16, 25]
   colours: [black, red]
   regions: [northern-asia, southern-asia]
+  look: hornet with a reddish-brown head and thorax and solid black abdomen
 
 Vespa bicolor:
   name:
@@ -523,6 +693,7 @@ Vespa bicolor:
   size: [15, 25]
   colours: [yellow, black]
   regions: [europe, northern-asia, southern-asia]
+  look: bright yellow hornet with a black triangular shield on its thorax
 
 Vespa crabro:
   name:
@@ -546,6 +717,7 @@ Vespa crabro:
 Vespa ducalis:
   size: [24, 37]
   regions: [northern-asia, southern-asia]
+  look: large orange-headed hornet with yellow and reddish-brown bands and a black tail
 
 Vespa mandarinia:
   name:
@@ -581,11 +753,13 @@ Vespa orientalis:
 Vespa soror:
   size: [26, 46]
   regions: [southern-asia]
+  look: huge hornet with a broad orange head, yellow-orange midsection and black rear abdomen
 
 Vespa tropica:
   size: [24, 35]
   colours: [black, yellow]
   regions: [southern-asia, australia, new-zealand-pacific]
+  look: large black hornet with one broad yellow-orange band and often a dark red head
 
 Vespa velutina:
   name:
@@ -623,6 +797,9 @@ Vespula:
     es: Puede picar muchas veces y ataca en grupo cerca de su nido oculto; mira tu bebida antes de beber. Avisa a un adulto y pide ayuda de inmediato si te pica en la boca o te cuesta respirar.
     de: Sie kann mehrmals stechen und greift am versteckten Nest in Scharen an; schau vor dem Trinken ins Glas. Sag einem Erwachsenen Bescheid und hol bei einem Stich im Mund oder bei Atemnot sofort Hilfe.
 
+Vespula acadica:
+  look: black and yellow banded yellowjacket wasp, sometimes with rusty patches near the waist
+
 Vespula alascensis:
   size: [11, 18]
   colours: [black, yellow]
@@ -635,9 +812,19 @@ Vespula alascensis:
     de: Diese Wespe lebt in Nord- und Bergwäldern und nistet im Boden oder in morschen Stämmen. Sie jagt Insekten und stibitzt Campern Essensreste. Lange hielten Forscher sie für die Gemeine Wespe Europas.
   look: black and yellow wasp with wide black bands and black breaking the yellow behind the eye
 
+Vespula atropilosa:
+  look: bright yellow yellowjacket wasp with black points and dots along its abdomen
+
 Vespula consobrina:
   colours: [black, white]
   regions: [western-north-america, eastern-north-america]
+  look: black yellowjacket wasp with narrow ivory-white bands on its abdomen
+
+Vespula flaviceps:
+  look: small black wasp with thin creamy white bands and pale face markings
+
+Vespula flavopilosa:
+  look: yellow and black banded yellowjacket wasp with fuzzy yellowish hair on its sides
 
 Vespula germanica:
   name:
@@ -685,6 +872,7 @@ Vespula rufa:
     en: Red Wasp
     de: Rote Wespe
   regions: [europe, northern-asia]
+  look: black and yellow wasp with rusty red patches at the front of its abdomen
 
 Vespula squamosa:
   size: [12, 20]
@@ -697,6 +885,9 @@ Vespula squamosa:
     es: La gran reina naranja suele apoderarse del nido de otra avispa en vez de construir uno. Sus obreras rayadas cazan insectos y recogen carne. Donde el invierno es templado, un nido puede crecer años y llenar un auto viejo.
     de: Die große orange Königin übernimmt oft das Nest einer anderen Wespenart, statt selbst zu bauen. Ihre gestreiften Arbeiterinnen jagen Insekten und sammeln Fleisch. Wo der Winter mild ist, kann ein Nest jahrelang wachsen und ein altes Auto füllen.
   look: yellow and black wasp with two yellow stripes along the thorax; queens mostly orange
+  forms:
+    worker: yellow and black banded wasp with two yellow stripes along its black thorax
+    queen: large orange wasp with a striped thorax and only thin dark marks on the abdomen
 
 Vespula vidua:
   size: [12, 18]
@@ -724,3 +915,6 @@ Vespula vulgaris:
 Zethus:
   size: [13, 19]
   regions: [eastern-north-america]
+
+Zethus spinipes:
+  look: black wasp with a stalked waist, sparse ivory markings and dark violet wings

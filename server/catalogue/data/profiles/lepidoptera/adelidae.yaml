@@ -25,6 +25,15 @@ Adela:
   size: [9, 18]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
+Adela caeruleella:
+  look: tiny dark metallic bronze and purple moth with very long white antennae
+
+Adela croesella:
+  look: tiny purple-bronze moth with a golden-yellow crossband and very long antennae
+
+Adela flammeusella:
+  look: tiny shiny bronze moth with small pale spots and extremely long white antennae
+
 Adela reaumurella:
   name:
     fr: Adèle verdoyante
@@ -33,15 +42,39 @@ Adela reaumurella:
   regions: [europe, north-africa-middle-east]
   danger: harmless
   look: tiny metallic bronze-green moth with a furry black head and very long white antennae
+  forms:
+    male: tiny dark metallic bronze moth with white antennae three times its wing length
+    female: tiny metallic bronze-green moth with an orange-tufted head and shorter dark-based antennae
+
+Adela ridingsella:
+  look: tiny orange-brown moth with silver bands, black-spotted patch and very long antennae
+
+Adela septentrionella:
+  look: tiny blackish moth with two thin white crossbands and very long antennae
+
+Adela trigrapha:
+  look: tiny black moth with three white crossbands and extremely long antennae
+
+Adela violella:
+  look: tiny plain dark violet-bronze moth with very long white antennae
 
 Cauchas:
   size: [8, 12]
   regions: [europe]
 
+Cauchas fibulella:
+  look: tiny dark bronze moth with a creamy spot across the middle of its back
+
+Cauchas rufimitrella:
+  look: tiny metallic golden-green moth with a rusty head and longish antennae
+
 Nematopogon:
   size: [15, 22]
   colours: [brown, yellow]
   regions: [europe]
+
+Nematopogon adansoniella:
+  look: pale straw faintly netted moth with extremely long dark-ringed antennae
 
 Nemophora:
   size: [15, 23]
@@ -56,3 +89,6 @@ Nemophora degeerella:
   regions: [europe]
   danger: harmless
   look: small golden streaked moth with a purple-edged yellow band and extremely long antennae
+
+Nemophora metallica:
+  look: small shining brassy gold moth with a dark head and very long white antennae

@@ -28,3 +28,10 @@ Alucita hexadactyla:
   size: [14, 16]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east]
+  look: small grey-brown banded moth with wings split into a fan of feathery plumes
+
+Alucita montana:
+  look: small moth with fanned feather-like plumes crossed by grey and brown zigzag bands
+
+Alucita phricodes:
+  look: small fan-shaped moth with feathery plumes banded in white, ochre and dark brown

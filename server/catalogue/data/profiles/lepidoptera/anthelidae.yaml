@@ -31,6 +31,27 @@ Anthela:
   size: [30, 100]
   regions: [australia]
 
+Anthela acuta:
+  look: furry tan moth with pointed spread wings, a straight crossline and small dark dots
+
+Anthela excellens:
+  look: large furry orange-brown moth with a dark line across broad spread wings
+
+Anthela ferruginosa:
+  look: furry rusty to fawn moth with two small dark-ringed spots on each forewing
+
+Anthela nicothoe:
+  look: large furry yellowish to reddish-brown moth with wavy grey lines and two forewing spots
+
+Anthela ocellata:
+  look: furry pale buff moth with two black eyespots per forewing and dotted outer lines
+
+Anthela repleta:
+  look: furry brown moth with wavy dark crosslines and small pale forewing spots
+
+Anthela varia:
+  look: large furry yellow to pinkish-brown moth with a straight crossline and scalloped outer lines
+
 Chelepteryx:
   phrase:
     en: a white-stemmed gum moth or its cousin
@@ -48,6 +69,9 @@ Chelepteryx:
     de: Die Borsten der großen Raupe und ihres Kokons brechen in der Haut ab, tun sehr weh und können eine schwere Allergie auslösen, also fass beides nie an. Passiert es doch, sag einem Erwachsenen Bescheid und hol bei Atemnot oder verletztem Auge sofort Hilfe.
   larvaLook: huge grey-brown banded caterpillar with yellow warts bearing tufts of stiff reddish bristles
 
+Chelepteryx chalepteryx:
+  look: very large brown moth with wavy bands, hooked wingtips and red-flushed hindwings
+
 Chelepteryx collesi:
   name:
     en: White-stemmed Gum Moth
@@ -56,3 +80,6 @@ Chelepteryx collesi:
   regions: [australia]
   danger: dangerous
   look: huge bat-like grey-brown moth with wavy bands and small translucent windows
+
+Nataxa flavescens:
+  look: small reddish-brown moth with creamy yellow bands, females grey with white patches

@@ -32,6 +32,9 @@ Apatelodes:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Apatelodes pudefacta:
+  look: grey-brown moth with angular wings, dark basal patches and an upcurled abdomen
+
 Apatelodes torrefacta:
   size: [32, 42]
   colours: [grey, brown]

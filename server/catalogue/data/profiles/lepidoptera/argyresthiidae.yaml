@@ -20,3 +20,24 @@ Argyresthiidae:
     es: Estas polillas diminutas y brillantes descansan con la cabeza abajo y la cola levantada, como acróbatas. Búscalas en verano en las hojas de árboles y setos. Sus orugas hacen túneles en brotes, flores y frutos.
     de: Diese winzigen, glänzenden Falter ruhen mit erhobenem Hinterende, als übten sie Kopfstand. Such sie im Sommer auf den Blättern von Bäumen und Hecken. Ihre Raupen bohren sich in Knospen, Kätzchen und Früchte.
   look: tiny narrow white and gold moth resting head down with its tail raised
+
+Argyresthia alternatella:
+  look: tiny narrow golden moth with a lattice of brown bands and a white head
+
+Argyresthia brockeella:
+  look: tiny shiny coppery-gold moth with bold white blotches, resting head down
+
+Argyresthia conjugella:
+  look: tiny purplish-brown moth with a white back stripe broken by a dark spot
+
+Argyresthia goedartella:
+  look: tiny white moth with shiny golden bands forming a Y, resting head down
+
+Argyresthia oreasella:
+  look: tiny silvery white moth with golden-brown slanting bands, resting head down
+
+Argyresthia pruniella:
+  look: tiny rusty brown moth with a white back crossed by a dark bar, resting head down
+
+Argyresthia spinosella:
+  look: tiny head-down moth with orange-brown shoulders and a white back crossed by a brown bar

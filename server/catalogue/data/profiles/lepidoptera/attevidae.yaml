@@ -32,3 +32,6 @@ Atteva aurea:
     es: Su abrigo naranja parece estampado con florecitas blancas. Esta polilla visita flores de día, y sus orugas comparten una tela. Antes vivía solo en el cálido sur, pero avanzó al norte cuando se plantó el ailanto.
     de: Sein oranger Mantel scheint mit weißen Blümchen bedruckt. Der Falter besucht tagsüber Blüten, und seine Raupen teilen ein Gespinst. Früher lebte er nur im warmen Süden, zog aber nordwärts, als man dort Götterbäume pflanzte.
   look: slim rolled orange moth with bands of black-ringed white spots like tiny flowers
+
+Atteva pustulella:
+  look: slender rolled-wing orange moth with black bands filled with pale yellow spots

@@ -21,12 +21,36 @@ Autostichidae:
     de: Diese unauffälligen kleinen Falter verstecken sich am Tag und kommen nachts ans Licht. Viele ihrer Raupen fressen totes Laub und andere trockene Pflanzenreste. So gehören sie zum Putztrupp der Natur.
   look: small flat grey or brown moth with dark dots or cream bands and upcurved palps
 
+Gerdana caritella:
+  look: small yellowish-tan moth with diffuse brown bands and dark spots
+
 Glyphidocera:
   size: [12, 20]
   colours: [brown]
   regions: [eastern-north-america]
 
+Glyphidocera juniperella:
+  look: small flat grey-brown speckled moth with a few blackish dots
+
+Glyphidocera lactiflosella:
+  look: small creamy pale yellow moth with a few brown dots
+
+Glyphidocera lithodoxa:
+  look: small narrow dark grey-brown moth with faint darker spots
+
 Oegoconia:
   size: [11, 17]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, europe]
+
+Oegoconia deauratella:
+  look: small blackish-brown moth with irregular creamy yellow crossbands
+
+Oegoconia novimundi:
+  look: small narrow dark brown moth with a cream middle band and cream patches
+
+Symmoca signatella:
+  look: small narrow pale grey moth with dusting and short blackish marks
+
+Taygete attributella:
+  look: tiny whitish-grey moth with black spots along the wing edge

@@ -20,3 +20,6 @@ Batrachedridae:
     es: Estas polillas son tan finas que pasan por astillas de corteza. Se posan en los troncos con la parte delantera levantada. La especie más conocida crece en las flores colgantes de álamos y sauces.
     de: Diese Falter sind so dünn, dass man sie für Rindensplitter hält. Sie sitzen mit aufgerichtetem Vorderkörper an Baumstämmen. Die bekannteste Art wächst in den Kätzchen von Pappeln und Weiden heran.
   look: very slender mottled grey moth with wings rolled tight and front end raised
+
+Batrachedra praeangusta:
+  look: tiny very narrow moth mottled dark grey and whitish, resting with its front raised

@@ -20,3 +20,6 @@ Bedelliidae:
     es: Las orugas de estas polillas diminutas viven dentro de las hojas de la correhuela y la batata. Se comen lo verde y dejan ventanas transparentes. Después, cada una se transforma colgada en una hamaca de hilos de seda.
     de: Die Raupen dieser winzigen Falter leben in den Blättern von Winden und Süßkartoffeln. Sie fressen das grüne Innere und hinterlassen durchsichtige Fenster. Danach verwandelt sich jede in einer Hängematte aus Seidenfäden.
   look: tiny narrow speckled tan moth with a tufted head, resting with its front raised
+
+Bedellia somnulentella:
+  look: tiny slender speckled grey-tan moth resting propped up on its front legs

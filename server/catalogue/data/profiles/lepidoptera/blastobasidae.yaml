@@ -26,6 +26,9 @@ Blastobasis:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe, australia]
 
+Blastobasis adustella:
+  look: small narrow grey-brown moth with a pale angled band and dark dots
+
 Blastobasis glandulella:
   size: [15, 25]
   colours: [grey, brown]

@@ -29,6 +29,7 @@ Bombyx:
 Bombyx mandarina:
   name:
     en: Wild Silk Moth
+  look: stout brown moth with curved crosslines and dark-edged hooked wingtips
 
 Bombyx mori:
   name:
@@ -48,7 +49,16 @@ Bombyx mori:
   look: plump furry cream-white moth with small faintly lined wings and dark comb-like antennae
   larvaLook: smooth chalk-white caterpillar with a wrinkled humped front and short tail horn, on mulberry leaves
 
+Epia muscosa:
+  look: stout furry moth mottled moss green and brown, with its abdomen curled
+
+Ernolatia moorei:
+  look: furry white moth with faint grey wavy lines and wings held out sideways
+
 Trilocha:
   size: [18, 28]
   colours: [brown]
   regions: [southern-asia]
+
+Trilocha varians:
+  look: small stout reddish-tan moth with outstretched wings and an upcurled abdomen

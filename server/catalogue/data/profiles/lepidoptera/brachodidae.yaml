@@ -20,3 +20,6 @@ Brachodidae:
     es: A diferencia de casi todas las polillas, estas, pequeñas y robustas, vuelan a pleno sol. Algunas tienen brillo metálico y visitan flores. En Asia, ciertas especies crecen en las higueras, ocultas entre hojas unidas con seda.
     de: Anders als die meisten Nachtfalter fliegen diese kräftigen Winzlinge im hellen Sonnenschein. Manche schimmern metallisch und besuchen Blüten. In Asien wachsen einige Arten auf Feigenbäumen heran, versteckt zwischen versponnenen Blättern.
   look: small stout glossy grey moth with dark bands, active in daylight
+
+Phycodes minor:
+  look: small stout glossy grey moth with a black-edged orange crossband

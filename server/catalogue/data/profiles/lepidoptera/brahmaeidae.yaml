@@ -26,3 +26,6 @@ Brahmaeidae:
     de: Die europäischen Mitglieder dieser Familie sind pelzige Falter blütenreicher Wiesen. Sie fliegen spät im Jahr und fressen gar nichts. Ihre Eier überdauern den Winter, und im Frühling fressen die Raupen Löwenzahn und ähnliche Pflanzen.
   look: stout furry ochre-yellow moth with a small dark dot on each forewing
   larvaLook: dark velvety caterpillar with short brownish hair and rows of yellow-orange spots
+
+Lemonia taraxaci:
+  look: stout furry ochre-yellow moth with one small black dot on each forewing

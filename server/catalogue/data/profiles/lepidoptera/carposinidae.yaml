@@ -20,3 +20,6 @@ Carposinidae:
     es: Unos mechones de escamas hacen que estas polillas parezcan tan ásperas como la corteza donde descansan. Vuelan de noche. Sus orugas excavan a escondidas en frutos, brotes o bultos de las ramas.
     de: Kleine Schuppenbüschel lassen diese Falter so rau aussehen wie die Rinde, auf der sie ruhen. Sie fliegen nachts. Ihre Raupen bohren versteckt in Früchten, Knospen oder Wucherungen an Zweigen.
   look: small narrow grey moth with raised tufts of scales and a dark crescent mark
+
+Bondia crescentella:
+  look: small narrow dark grey moth with a pale-edged crescent and raised scale tufts

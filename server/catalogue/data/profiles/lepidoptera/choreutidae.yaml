@@ -26,16 +26,49 @@ Anthophila:
   colours: [brown]
   regions: [europe, northern-asia]
 
+Anthophila fabriciana:
+  look: tiny triangular mottled grey-brown moth with whitish zigzag lines and white-notched fringes
+
 Choreutis:
   size: [9, 20]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
+
+Choreutis amethystodes:
+  look: tiny broad-winged brown and orange moth with shimmering violet bands
+
+Choreutis diana:
+  look: tiny broad-winged grey-brown moth with frosty white and dark zigzag bands
+
+Choreutis nemorana:
+  look: small triangular tawny-brown moth with frosted pale lines and wavy wing edges
+
+Choreutis pariana:
+  look: tiny triangular reddish to grey-brown moth with dark wavy crosslines
+
+Choreutis sexfasciella:
+  look: tiny dark brown moth with several pale metallic crossbands on broad raised wings
+
+Prochoreutis inflatella:
+  look: tiny dark brown and orange moth frosted white and sprinkled with silver spots
 
 Saptha:
   size: [14, 20]
   colours: [black, green]
   regions: [southern-asia]
 
+Saptha beryllitis:
+  look: small black moth with glittering metallic green bands and coppery outer wings
+
+Saptha divitiosa:
+  look: small black moth with brilliant blue-green bands and a golden-purple sheen
+
 Tebenna:
   size: [8, 14]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
+Tebenna gnaphaliella:
+  look: tiny brown moth with orange shoulders, whitish bands and silver-centred black spots
+
+Tebenna micalis:
+  look: tiny brown moth with orange wing bases and black patches dotted with metallic silver

@@ -21,3 +21,12 @@ Coleophoridae:
     de: Die Raupen dieser schlanken Falter tragen ein Häuschen aus Seide und Pflanzenteilen mit sich herum. Sie strecken den Kopf heraus, um Samen oder Blätter zu fressen. Such die glänzenden Arten auf Kleewiesen, wo sie ihre Fühler gerade nach vorn halten.
   look: tiny slim metallic bronze-green moth with its antennae held straight forward
   larvaLook: tiny caterpillar poking out of a portable cigar-shaped brown case on a plant
+
+Coleophora deauratella:
+  look: tiny narrow metallic bronze moth with thick-based white-tipped antennae held forward
+
+Coleophora mayrella:
+  look: tiny narrow metallic bronze-green moth with black and white ringed antennae
+
+Coleophora trifolii:
+  look: tiny narrow shiny green-bronze moth with white-tipped antennae held straight forward

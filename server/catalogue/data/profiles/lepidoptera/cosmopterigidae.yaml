@@ -21,6 +21,12 @@ Cosmopterigidae:
     de: Aus der Nähe sind viele dieser schmalen Falter gebändert wie Schmuckstücke. Ihre Hinterflügel sind kaum mehr als ein Streifen mit langen Fransen. Die meisten Raupen fressen verborgen in Blättern, Stängeln oder Samenständen.
   look: tiny very narrow moth with long upcurved palps, often with metallic or coloured bands
 
+Cosmopterix pulchrimella:
+  look: tiny needle-thin black moth with a silver-edged orange band and fine white lines
+
+Euclemensia bassettella:
+  look: tiny narrow glossy black moth with bold red-orange stripes and crossband
+
 Labdia:
   size: [9, 15]
   regions: [australia]
@@ -38,6 +44,24 @@ Macrobathra:
   size: [12, 20]
   regions: [australia]
 
+Macrobathra chrysotoxa:
+  look: small narrow dark brown moth with a broad yellow band and pale spots
+
+Macrobathra desmotoma:
+  look: small narrow blackish moth with a slanting creamy white band and white patches
+
+Pancalia leuwenhoekella:
+  look: tiny black-edged orange moth with silver spots and white-banded antennae
+
+Pyroderces argyrogrammos:
+  look: tiny slender ochre-orange moth with silvery white streaks and red eyes
+
 Triclonella:
   size: [9, 15]
   regions: [western-north-america, eastern-north-america]
+
+Triclonella determinatella:
+  look: tiny moth, yellow-orange in front and blackish behind with white markings
+
+Walshia miscecolorella:
+  look: tiny narrow moth with a dark brown front, paler middle and raised scale tufts

@@ -35,6 +35,13 @@ Acossus:
 Acossus centerensis:
   name:
     en: Poplar Carpenterworm Moth
+  look: stout grey moth with fine black netting and a darker inner wing half
+
+Acossus populi:
+  look: large stout pale grey moth with a network of fine black lines
+
+Cossula magnifica:
+  look: stout silvery grey moth with a round brown patch at each wingtip
 
 Cossus cossus:
   name:
@@ -63,14 +70,29 @@ Culama:
   colours: [grey]
   regions: [australia]
 
+Culama australis:
+  look: stout grey bark-like moth with fine black crosslines on roofed wings
+
+Dyspessa ulula:
+  look: small furry grey-brown moth with blurred whitish patches on rounded wings
+
 Givira:
   size: [22, 40]
   regions: [western-north-america, eastern-north-america]
+
+Langsdorfia franckii:
+  look: stout furry brown moth with pale-outlined dark blotches and small silvery marks
+
+Parahypopta caestrum:
+  look: stout furry creamy white moth with a slanting brown smudged band
 
 Phragmataecia:
   size: [28, 50]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Phragmataecia castaneae:
+  look: buff moth with finely speckled rounded wings and a very long protruding abdomen
 
 Prionoxystus:
   size: [45, 85]
@@ -80,6 +102,7 @@ Prionoxystus:
 Prionoxystus macmurtrei:
   name:
     en: Little Carpenterworm Moth
+  look: large grey moth with thin translucent wings crossed by fine black lines
 
 Prionoxystus robiniae:
   size: [45, 85]
@@ -87,10 +110,19 @@ Prionoxystus robiniae:
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: large stout moth with translucent grey, black-netted wings, the male with orange hindwing patches
+  forms:
+    female: large heavy grey moth with long translucent wings finely netted with black
+    male: stout dark grey mottled moth with narrow forewings and orange and black hindwings
 
 Xyleutes:
   size: [90, 180]
   regions: [southern-asia, australia]
+
+Xyleutes persona:
+  look: large long-winged blackish-brown moth with a white thorax and white blotches
+
+Xyleutes strix:
+  look: huge heavy grey-brown moth with long wings netted and blotched in black
 
 Zeuzera pyrina:
   name:

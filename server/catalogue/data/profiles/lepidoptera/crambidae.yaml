@@ -22,6 +22,9 @@ Crambidae:
   look: small long-legged moth with a snout, wings rolled narrow or spread in a triangle
   larvaLook: slender glossy green or cream caterpillar with dark dots, in webbed or rolled leaves
 
+Acentria ephemerella:
+  look: tiny plain greyish-white moth with thin semi-translucent pointed wings
+
 Achyra:
   size: [17, 26]
   colours: [brown]
@@ -33,6 +36,15 @@ Achyra affinitalis:
   regions: [australia, new-zealand-pacific]
   danger: harmless
   look: small triangular mottled brown moth with dark spots and a pale marginal line
+
+Achyra bifidalis:
+  look: small triangular straw moth with slanting brown streaks and bands
+
+Achyra massalis:
+  look: small ochre-yellow moth with reddish-brown streaks and outer band
+
+Achyra nudalis:
+  look: small pale sandy yellow moth with a few dark brown spots
 
 Achyra rantalis:
   size: [17, 23]
@@ -46,18 +58,42 @@ Achyra rantalis:
     de: Auf Feldern und in Gemüsegärten schießt dieser kleine braune Falter hoch und taucht gleich wieder ab. Seine gepunkteten Raupen überspinnen Luzerne, Bohnen und Wildkräuter. Bei Störung zappeln sie blitzschnell rückwärts.
   look: small tan or orange-brown triangular moth with two dark spots and jagged pale lines
 
+Aethaloessa calidalis:
+  look: small bright orange moth with dark brown bands and borders enclosing orange patches
+
+Aetholix flavibasalis:
+  look: small purplish-brown moth with yellow-orange wing bases and translucent white patches
+
 Agathodes:
   size: [28, 40]
   regions: [western-north-america, eastern-north-america, central-america, south-america, southern-asia, australia]
+
+Agathodes ostentalis:
+  look: narrow-winged olive-buff moth with a white-edged pink diagonal band and upcurved abdomen
 
 Agrioglypta:
   size: [18, 28]
   regions: [southern-asia, australia]
 
+Agrioglypta itysalis:
+  look: brown and ochre moth with large pearly white translucent patches on spread wings
+
+Agrioglypta zelimalis:
+  look: small whitish moth with many slanting brown bands and ochre borders
+
 Agriphila:
   size: [16, 34]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Agriphila geniculea:
+  look: narrow greyish-buff snouted grass moth with two sharply elbowed dark crosslines
+
+Agriphila inquinatella:
+  look: narrow straw snouted grass moth with pale streak and dark brown smudges
+
+Agriphila selasella:
+  look: narrow ochre grass moth with a clean white lengthwise stripe forking at the end
 
 Agriphila straminella:
   size: [16, 20]
@@ -87,6 +123,9 @@ Agriphila vulgivagellus:
   danger: harmless
   look: slim long-snouted tan moth with dark streaks between the veins and a bronze fringe
 
+Agrotera nemoralis:
+  look: small purplish-brown moth with cream wing bases netted in orange
+
 Anageshna primordialis:
   size: [12, 16]
   colours: [brown, yellow, white]
@@ -98,12 +137,18 @@ Anania:
   size: [17, 34]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Anania coronata:
+  look: dusky grey-brown moth with large creamy white blotches and a toothed pale band
+
 Anania funebris:
   size: [19, 23]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
   look: small black moth with two round white spots on each wing and yellow shoulders
+
+Anania fuscalis:
+  look: plain grey-brown triangular moth with a faint pale-edged wavy line
 
 Anania hortulata:
   name:
@@ -119,12 +164,27 @@ Anania hortulata:
     de: An den schwarz-weißen Flügeln und dem gelben Körper erkennst du diesen Falter leicht. Tagsüber flattert er aus Brennnesseln auf, nachts kommt er ans Fenster. Seine Raupe rollt sich in ein Nesselblatt und überwintert in einem Seidenkokon.
   look: white moth with grey-black spots and borders and a yellow and black body
 
+Anania lancealis:
+  look: long-winged pale brown moth with creamy patches, jagged lines and a long abdomen
+
+Anania stachydalis:
+  look: dark brown moth with squarish pale yellow spots on rounded wings
+
+Anania verbascalis:
+  look: ochre-yellow moth dusted brown with looping dark crosslines
+
+Antigastra catalaunalis:
+  look: small long-legged buff moth with pointed wings and rusty red veins
+
 Apogeshna stenialis:
   size: [13, 18]
   colours: [white, brown]
   regions: [eastern-north-america, central-america]
   danger: harmless
   look: small long-legged moth with narrow wings chequered in white and brown
+
+Aporodes floralis:
+  look: small mottled brown moth with dark-banded orange hindwings
 
 Argyria lacteella:
   size: [10, 14]
@@ -133,6 +193,15 @@ Argyria lacteella:
   danger: harmless
   look: tiny satin-white moth with small brown spots at the middle and a rusty edge
 
+Arthroschista hilaralis:
+  look: leaf-green moth with thin brown edges and tiny dark dots on spread wings
+
+Asciodes gordialis:
+  look: grey-brown moth with jagged dark lines on narrow forewings and translucent pale hindwings
+
+Ategumia ebulealis:
+  look: small creamy white moth with brown lines and broad purplish-brown borders
+
 Blepharomastix ranalis:
   size: [16, 21]
   colours: [brown, yellow]
@@ -140,15 +209,51 @@ Blepharomastix ranalis:
   danger: harmless
   look: small pale tan moth with thin brown lines and hollow outlined spots
 
+Bocchoris inspersalis:
+  look: small black moth with large and small round white spots on spread wings
+
+Botyodes asialis:
+  look: large yellow moth with grey-brown ring spots and broad reddish-brown borders
+
+Bradina admixtalis:
+  look: pale straw-brown moth with a thin crossline, dark spots and long slender abdomen
+
+Bradina diagonalis:
+  look: grey-brown moth with a straight dark diagonal line and long thin abdomen
+
+Calamotropha paludella:
+  look: narrow plain buff-brown snouted moth with tiny dark dots and white hindwings
+
+Camptomastix hisbonalis:
+  look: small dark reddish-brown moth with narrow wings, a pale spot and long snout
+
+Carectocultus perstrialis:
+  look: narrow brown snouted moth with a bold white lengthwise stripe
+
 Cataclysta:
   size: [17, 24]
   colours: [white]
   regions: [europe]
 
+Cataclysta lemnata:
+  look: small white or brownish moth with a black hindwing band holding silvery blue dots
+
 Catoptria:
   size: [16, 25]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Catoptria falsella:
+  look: narrow brown-streaked grass moth with a widening white stripe and curved outer line
+
+Catoptria margaritella:
+  look: narrow chestnut grass moth with one unbroken widening pearly white stripe
+
+Catoptria pinella:
+  look: narrow orange-brown grass moth with a silvery white stripe cut into two patches
+
+Catoptria verellus:
+  look: small dark brown grass moth with a smudged broken whitish stripe
 
 Chalcoela:
   size: [14, 20]
@@ -160,6 +265,9 @@ Chalcoela iphitalis:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: small moth with orange inner wings, sooty grey outer wings and black hindwing spots
+
+Chilo phragmitella:
+  look: long narrow straw-brown moth with pointed wings and a very long snout
 
 Chrysendeton:
   size: [11, 17]
@@ -197,6 +305,12 @@ Cirrhochrista:
   colours: [white, brown]
   regions: [southern-asia, australia]
 
+Cirrhochrista arcusalis:
+  look: satin white snouted moth with thin orange-brown crosslines and brown edges
+
+Cirrhochrista brizoalis:
+  look: satin white snouted moth with brown borders and brown triangles along the leading edge
+
 Cnaphalocrocis medinalis:
   size: [15, 20]
   colours: [yellow, brown]
@@ -211,10 +325,22 @@ Cnaphalocrocis poeyalis:
   danger: harmless
   look: small straw-coloured moth with brown cross lines and broad grey-brown borders
 
+Colomychus talis:
+  look: small rosy purple moth with translucent yellowish-white spots
+
+Compacta hirtalis:
+  look: white moth with brown and grey blotches near the wingtips and fine dark lines
+
 Conchylodes:
   size: [18, 30]
   colours: [white, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Conchylodes concinnalis:
+  look: white moth with black lines and ring spots and an orange-marked abdomen
+
+Conchylodes octonalis:
+  look: small white moth with orange spots outlined in dark brown
 
 Conchylodes ovulalis:
   size: [23, 30]
@@ -223,14 +349,24 @@ Conchylodes ovulalis:
   danger: harmless
   look: white moth with black zebra lines, a hollow oval spot and an orange-tipped abdomen
 
+Conchylodes salamisalis:
+  look: pearly white moth with bold black crosslines and an orange-tipped abdomen
+
+Condylorrhiza vestigialis:
+  look: yellow to tan moth with thin wavy grey-brown lines across spread wings
+
 Conogethes:
   size: [18, 28]
   colours: [yellow]
   regions: [northern-asia, southern-asia, australia]
 
+Conogethes haemactalis:
+  look: small yellow moth with reddish spots, lines and blotches
+
 Conogethes punctiferalis:
   name:
     en: Yellow Peach Moth
+  look: bright orange-yellow moth peppered with black dots on wings and body
 
 Crambus:
   size: [14, 32]
@@ -248,6 +384,27 @@ Crambus agitatellus:
     de: Geh im Sommer über einen Rasen, dann flattert dieser kleine Falter vielleicht vor dir auf. Er landet am Halm und rollt die Flügel ein, bis er einem Grassamen gleicht. Aus der Nähe ist er golden und seidenweiß gestreift.
   look: slim snouted golden moth with a broad white streak and a second white patch beyond
 
+Crambus albellus:
+  look: tiny narrow white grass moth with fine ochre lines near the wingtips
+
+Crambus bidens:
+  look: narrow golden-brown grass moth with a very broad toothed silver stripe
+
+Crambus girardellus:
+  look: narrow satin white grass moth with an orange-yellow lengthwise streak
+
+Crambus laqueatellus:
+  look: narrow ochre grass moth with two silver stripes and fine dark outer streaks
+
+Crambus lathoniellus:
+  look: narrow brown grass moth with a thin white streak angled at its end
+
+Crambus leachellus:
+  look: narrow golden-brown grass moth with a broad pointed silver stripe along the edge
+
+Crambus pascuella:
+  look: narrow ochre grass moth with a broad pointed white stripe and white patch beyond
+
 Crambus perlella:
   size: [21, 28]
   colours: [white, yellow]
@@ -255,10 +412,40 @@ Crambus perlella:
   danger: harmless
   look: slim snouted moth with glossy pearl-white wings, sometimes streaked grey
 
+Crambus praefectellus:
+  look: narrow bronze-brown grass moth with a slim tapering silver stripe
+
+Crambus pratella:
+  look: narrow ochre-brown grass moth with a slender toothed white streak
+
+Crambus quinquareatus:
+  look: narrow golden grass moth with a pointed silver stripe and sharp wingtips
+
+Crambus saltuellus:
+  look: narrow golden-tan grass moth with a short silver stripe and fine dark streaks
+
+Crambus satrapellus:
+  look: narrow golden-orange grass moth with a long spurred silver stripe and pointed tips
+
+Crambus unistriatellus:
+  look: narrow golden-brown grass moth with one silver stripe running the full wing length
+
 Crocidolomia:
   size: [20, 28]
   colours: [brown]
   regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
+Crocidolomia pavonana:
+  look: straw and brown mottled triangular moth with two small white spots and dark tufts
+
+Crocidolomia suffusalis:
+  look: mottled grey-brown and ochre moth with wavy lines and dark tufts on its back
+
+Crocidophora serratissimalis:
+  look: glossy pale straw moth with strongly saw-toothed brown crosslines
+
+Crocidophora tuberculalis:
+  look: pale yellowish moth with wavy brown lines and a dusky outer band
 
 Culladia cuneiferellus:
   size: [11, 16]
@@ -266,6 +453,9 @@ Culladia cuneiferellus:
   regions: [australia, new-zealand-pacific]
   danger: harmless
   look: tiny slim whitish-grey snouted moth with dark wedge marks and zigzag lines
+
+Culladia hastiferalis:
+  look: small narrow pale grey-buff grass moth with dark streaks and zigzag lines
 
 Cydalima:
   phrase:
@@ -277,6 +467,9 @@ Cydalima:
   colours: [white, brown]
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
   danger: harmless
+
+Cydalima laticostalis:
+  look: pearly translucent white moth with a broad brown leading edge
 
 Cydalima perspectalis:
   name:
@@ -304,6 +497,12 @@ Cydalima perspectalis:
     de: Dieser perlweiße Falter kam mit Gartenpflanzen aus Ostasien und fiel in Europa um 2007 auf. Seine grün-schwarzen Raupen können eine Buchshecke in Tagen kahl fressen. Spatzen und Meisen lernen inzwischen, sie zu fressen.
   look: pearly white moth with broad dark brown borders and a white forewing comma, sometimes all brown
   larvaLook: green caterpillar with black and white stripes, black dots and a shiny black head, on box
+  forms:
+    typical: pearly white triangular moth with broad dark brown borders and a small white comma
+    dark form: glossy dark brown triangular moth with a purple sheen and two small white commas
+
+Cynaeda dentalis:
+  look: cream and tan moth with dramatic jagged saw-toothed bands
 
 Desmia:
   size: [18, 28]
@@ -317,6 +516,9 @@ Desmia funeralis:
   danger: harmless
   look: black moth with two white spots on each forewing and a white hindwing patch
 
+Desmia subdivisalis:
+  look: black moth with two white forewing spots and a pinched white hindwing patch
+
 Diacme:
   size: [17, 24]
   colours: [yellow, brown]
@@ -329,9 +531,15 @@ Diacme adipaloides:
   danger: harmless
   look: small yellow-orange moth with brown wavy lines and broad dusky borders
 
+Diacme elealis:
+  look: small yellow moth with wavy brown lines and broad brown borders
+
 Diaphania:
   size: [22, 32]
   regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Diaphania costata:
+  look: pearly white moth with a narrow brown stripe along the leading edge
 
 Diaphania hyalinata:
   name:
@@ -369,6 +577,18 @@ Diasemia:
   colours: [brown, white]
   regions: [europe, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Diasemia accalis:
+  look: small narrow-winged brown moth with dark patches and angular whitish lines
+
+Diasemia reticularis:
+  look: small dark brown moth with crisp white lines and triangles on spread wings
+
+Diasemiodes janassialis:
+  look: small blackish moth with a thin white band crossing both wings
+
+Diasemiopsis ramburialis:
+  look: small marbled grey-brown moth with irregular white bands on narrow spread wings
+
 Diastictis:
   size: [18, 25]
   colours: [brown, white]
@@ -381,6 +601,18 @@ Diastictis fracturalis:
   danger: harmless
   look: small tan moth with clusters of dark-edged silvery white spots
 
+Diastictis ventralis:
+  look: small brown moth with clusters of round silvery white spots
+
+Diathrausta harlequinalis:
+  look: small black moth with white spots and thin orange wavy lines
+
+Diatraea lisetta:
+  look: small whitish-tan snouted moth with two rows of brown spots
+
+Dichocrocis clytusalis:
+  look: orange-yellow moth with thin black crosslines on spread wings
+
 Dicymolomia:
   size: [13, 20]
   regions: [western-north-america, eastern-north-america]
@@ -392,9 +624,33 @@ Dicymolomia julianalis:
   danger: harmless
   look: small orange-tan moth with grey dusting, white lines and black metallic hindwing spots
 
+Dicymolomia metalliferalis:
+  look: small tan and grey moth with metallic-dotted black spots along the hindwing edge
+
+Diplopseustis perieresalis:
+  look: small grey-brown triangular moth with thin pale crosslines and a dark spot
+
+Dolicharthria bruguieralis:
+  look: small brown moth with dark lines, a white spot and wavy wing edges
+
+Dolicharthria punctalis:
+  look: long-legged brown moth with a small white crescent on each narrow wing
+
+Donacaula forficella:
+  look: ochre long-snouted moth with pointed wings and a dark streak slanting from the tip
+
+Duponchelia fovealis:
+  look: small grey-brown moth with thin white lines and a long upcurved abdomen
+
+Ecpyrrhorrhoe rubiginalis:
+  look: small orange-ochre moth with brown wavy lines, a dark blotch and dusky borders
+
 Elophila:
   size: [10, 30]
   regions: [western-north-america, eastern-north-america, europe, northern-asia, australia, new-zealand-pacific]
+
+Elophila ekthlipsis:
+  look: brown and ochre moth with bold dark-outlined white patches and bands
 
 Elophila gyralis:
   size: [17, 30]
@@ -409,6 +665,9 @@ Elophila icciusalis:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: small yellow-ochre moth with dark-edged silvery white bands and patches
+
+Elophila nymphaeata:
+  look: brown moth with intricate dark-outlined rounded white patches on spread wings
 
 Elophila obliteralis:
   size: [10, 22]
@@ -425,6 +684,9 @@ Elophila obliteralis:
 Eoparargyractis:
   size: [11, 16]
   regions: [eastern-north-america]
+
+Euchromius cambridgei:
+  look: narrow speckled buff moth with yellowish crossbands and black dots on the wing end
 
 Euchromius ocellea:
   size: [16, 26]
@@ -443,10 +705,49 @@ Eudonia:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
 
+Eudonia angustea:
+  look: small very narrow grey-brown moth with whitish crosslines and dark marks
+
+Eudonia delunella:
+  look: small white triangular moth with bold black blotches
+
+Eudonia heterosalis:
+  look: small narrow grey moth with black dashes and pale curved crosslines
+
+Eudonia lacustrata:
+  look: small chalky grey triangular moth with brownish mottling and a dark X mark
+
+Eudonia mercurella:
+  look: small dark grey-brown mottled moth with white crosslines forming an X near the tip
+
+Eudonia pallida:
+  look: small pale whitish-brown moth with a few dark dots and dashes
+
+Eudonia sabulosella:
+  look: narrow sandy buff moth with a few tiny dark dots
+
+Eudonia strigalis:
+  look: small pale grey moth with fine black lengthwise streaks
+
+Eudonia submarginalis:
+  look: narrow grey-brown moth with dark streaks and pale toothed crosslines
+
+Eudonia truncicolella:
+  look: small grey moth heavily peppered black with jagged pale crosslines
+
 Eurrhyparodes:
   size: [15, 22]
   colours: [brown, yellow]
   regions: [sub-saharan-africa, southern-asia, australia]
+
+Eurrhyparodes bracteolalis:
+  look: small purplish-brown moth with irregular pale yellow patches, largest on the hindwings
+
+Eurrhyparodes tricoloralis:
+  look: small moth with a patchwork of dark brown and pale yellow blotches
+
+Eurrhypis pollinalis:
+  look: small black moth with two bold white spots on each wing
 
 Eustixia pupula:
   size: [14, 18]
@@ -458,6 +759,9 @@ Eustixia pupula:
 Evergestis:
   size: [20, 33]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Evergestis extimalis:
+  look: pale straw-yellow moth with a rusty brown smudge on the outer edge
 
 Evergestis forficalis:
   name:
@@ -475,6 +779,15 @@ Evergestis forficalis:
     de: Dieser strohfarbene Falter lebt in Gemüsegärten und fliegt in der Dämmerung. Seine Raupen verstecken sich unter Seide im Herzen von Kohlköpfen und knabbern an den Blättern. Sie überwintern in Kokons im Boden.
   look: straw-coloured moth with slanting brown lines and wings held in a steep roof
 
+Evergestis frumentalis:
+  look: olive-buff moth marbled with slanting white and brown lines
+
+Evergestis isatidalis:
+  look: grey-brown moth with blurred slanting wavy lines on long wings
+
+Evergestis limbata:
+  look: bright yellow moth with fine brown lines and a broad purplish-brown border
+
 Evergestis pallidata:
   name:
     en: Purple-backed Cabbageworm Moth
@@ -489,9 +802,24 @@ Fissicrambus:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Fissicrambus haytiellus:
+  look: narrow tan grass moth with a thin white stripe, resting head down
+
+Fissicrambus mutabilis:
+  look: narrow grey-brown grass moth with a dark dot, resting head down
+
+Gesneria centuriella:
+  look: smoky grey triangular moth with faint crosslines and a dark spot
+
 Glaphyria:
   size: [11, 18]
   regions: [eastern-north-america]
+
+Glaphyria fulminalis:
+  look: tiny brown and ochre moth with white zigzag crosslines
+
+Glaphyria glaphyralis:
+  look: tiny pale yellow-orange moth with wavy white crosslines
 
 Glaphyria sesquistrialis:
   size: [12, 17]
@@ -504,12 +832,45 @@ Glyphodes:
   size: [16, 38]
   regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Glyphodes bicolor:
+  look: dark brown moth with large white forewing patches and dark-bordered white hindwings
+
+Glyphodes bivitralis:
+  look: chestnut moth with glassy white oval patches and brown-bordered translucent hindwings
+
+Glyphodes caesalis:
+  look: straw-yellow moth with an intricate pattern of dark-edged bands and ovals
+
+Glyphodes canthusalis:
+  look: pale orange-brown mottled moth with translucent whitish patches and fine dark lines
+
+Glyphodes cosmarcha:
+  look: ochre and brown moth with dark-edged translucent lilac-white bands
+
+Glyphodes microta:
+  look: small brown moth with translucent white spots and bands
+
 Glyphodes onychinalis:
   size: [16, 22]
   colours: [white, brown]
   regions: [western-north-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
   look: white moth with an intricate pattern of dark brown double bands
+
+Glyphodes pyloalis:
+  look: ochre-brown moth with translucent white bands and white hindwings broadly bordered brown
+
+Glyphodes sibillalis:
+  look: tan moth with dark-outlined translucent white patches and bordered pearly hindwings
+
+Glyphodes stolalis:
+  look: brown moth with many slanting iridescent pinkish-white stripes and patches
+
+Hahncappsia pergilvalis:
+  look: pale straw-yellow triangular moth with faint wavy brown lines
+
+Heliothela wulfeniana:
+  look: tiny blackish-brown moth with a small white spot on each wing
 
 Hellula:
   size: [14, 21]
@@ -523,10 +884,25 @@ Hellula hydralis:
   danger: harmless
   look: small grey-brown moth with pale wavy lines and a dark kidney-shaped spot
 
+Hellula rogatalis:
+  look: small yellowish-brown moth with wavy white lines and a dark kidney spot
+
+Hellula undalis:
+  look: small sandy grey moth with wavy pale lines and a dark kidney spot
+
+Helvibotys helvialis:
+  look: small ochre-yellow triangular moth with thin brown crosslines
+
+Heortia vitessoides:
+  look: pale yellow moth with black bands and streaks and a black-ringed orange abdomen
+
 Herpetogramma:
   size: [17, 36]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Herpetogramma aeglealis:
+  look: brown to buff moth with jagged pale-edged lines and dark veins
 
 Herpetogramma bipunctalis:
   size: [21, 27]
@@ -534,6 +910,9 @@ Herpetogramma bipunctalis:
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia]
   danger: harmless
   look: pale tan moth with dark forewing dots, wavy lines and two black abdominal spots
+
+Herpetogramma fluctuosalis:
+  look: pale yellowish-brown moth with wavy grey lines and small dark spots
 
 Herpetogramma licarsisalis:
   name:
@@ -544,6 +923,9 @@ Herpetogramma licarsisalis:
   danger: harmless
   look: plain fawn triangular moth with faint wavy lines and small dark dots
 
+Herpetogramma pertextalis:
+  look: glossy pale straw moth with many fine zigzag brown lines
+
 Herpetogramma phaeopteralis:
   size: [17, 21]
   colours: [brown]
@@ -551,12 +933,27 @@ Herpetogramma phaeopteralis:
   danger: harmless
   look: small dingy brown triangular moth with faint dark wavy lines and dots
 
+Herpetogramma thestealis:
+  look: whitish moth with bold grey-brown zigzag lines and shaded borders
+
 Hileithia magualis:
   size: [14, 19]
   colours: [white, brown]
   regions: [eastern-north-america, central-america]
   danger: harmless
   look: small cream moth with brown lines, ringed spots and dark marks along the front edge
+
+Hodebertia testalis:
+  look: pearly cream moth with thin wavy brown lines and small ring spots
+
+Hyalobathra crenulata:
+  look: small orange-brown moth with thin scalloped dark lines and pale fringes
+
+Hyalorista taeniolalis:
+  look: small yellow moth with purplish-pink crossbands and border
+
+Hydriris ornatalis:
+  look: small orange-brown moth with dark-ringed spots, paler hindwings and an upcurled abdomen
 
 Hygraula nitens:
   size: [13, 18]
@@ -578,6 +975,9 @@ Hymenia perspectalis:
     es: Rayitas y puntos blancos salpican el marrón de esta pequeña polilla. Liba de día y de noche, y suele posarse debajo de una hoja. Sus orugas comen acelga, remolacha y amaranto en países cálidos de todo el mundo.
     de: Weiße Striche und Punkte lockern das Braun dieses kleinen Falters auf. Er saugt bei Tag und Nacht an Blüten und landet oft unter einem Blatt. Seine Raupen fressen in warmen Ländern rund um die Welt Rüben, Mangold und Amarant.
   look: small reddish-brown moth with narrow broken white forewing marks and an uneven white hindwing band
+
+Lamprosema commixta:
+  look: small buff moth heavily mottled with dark brown lines and patches
 
 Lamprosema victoriae:
   size: [15, 21]
@@ -613,6 +1013,9 @@ Lineodes:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Lineodes fontella:
+  look: slender long-legged tan moth with narrow outstretched wings and an upcurled abdomen
+
 Lineodes integra:
   size: [18, 23]
   colours: [brown, white]
@@ -620,18 +1023,34 @@ Lineodes integra:
   danger: harmless
   look: long-legged moth with very narrow swirled brown wings and an abdomen curled upwards
 
+Lineodes interrupta:
+  look: long-legged brown moth with curved white streaks on narrow wings and an upcurled abdomen
+
 Lipocosma:
   size: [12, 18]
   colours: [white, brown]
   regions: [western-north-america, eastern-north-america]
 
+Lipocosma sicalis:
+  look: tiny whitish moth washed orange-brown with fine curved crosslines
+
 Loxostege:
   size: [20, 38]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
+Loxostege albiceralis:
+  look: grey streaked moth with a broad creamy patch along the leading edge
+
+Loxostege allectalis:
+  look: grey triangular moth with dark spots and a toothed pale outer line
+
+Loxostege cereralis:
+  look: grey-brown moth with black and buff streaks and a cream outer band
+
 Loxostege sticticalis:
   name:
     en: Beet Webworm Moth
+  look: brown triangular moth with a pale central spot and a yellow outer line
 
 Lygropia rivulalis:
   size: [16, 20]
@@ -640,6 +1059,12 @@ Lygropia rivulalis:
   danger: harmless
   look: small cream-white moth with a network of thick brown lines
 
+Mabra eryxalis:
+  look: tiny yellow-orange moth with purplish-grey outer patches and fine lines
+
+Margarosticha euprepialis:
+  look: small orange and white patterned moth with jewelled black dots edging its hindwings
+
 Maruca vitrata:
   size: [22, 28]
   colours: [brown, white]
@@ -647,10 +1072,28 @@ Maruca vitrata:
   danger: harmless
   look: moth with outstretched brown forewings bearing clear windows and glassy brown-tipped hindwings
 
+Mecyna asinalis:
+  look: long-winged grey moth with a dark brown blotch on each forewing
+
+Mecyna flavalis:
+  look: yellow moth with wavy grey-brown lines and ring spots
+
 Metasia:
   size: [13, 20]
   colours: [brown]
   regions: [europe, north-africa-middle-east, australia]
+
+Metasia capnochroa:
+  look: small smoky grey-brown moth with faint dark wavy lines
+
+Metasia ophialis:
+  look: tiny buff-grey moth with strongly looping dark lines
+
+Metasia suppandalis:
+  look: tiny ochre-orange moth with thin wavy brown lines
+
+Metaxmeste phrygialis:
+  look: small furry blackish moth with silvery blue-grey bands
 
 Microcrambus:
   size: [10, 19]
@@ -675,6 +1118,9 @@ Microcrambus elegans:
     de: Von oben sieht die Zeichnung dieses winzigen weißen Falters oft wie ein Gesichtchen aus. Tagsüber steckt er im Gras, in Sommernächten kommt er ans Licht. Seine lange Schnauze ist eigentlich ein Paar pelziger Taster.
   look: tiny white snouted moth with a brown crescent across the back and dotted wing edge
 
+Microcrambus minor:
+  look: tiny narrow whitish grass moth with brown patches and crosslines
+
 Microtheoris ophionalis:
   size: [10, 15]
   colours: [brown, yellow]
@@ -689,6 +1135,9 @@ Microtheoris vibicalis:
   danger: harmless
   look: minute pale yellow moth with two slanting reddish-purple bands
 
+Mimorista subcostalis:
+  look: small yellow moth with wavy brown lines and brown shading
+
 Mimoschinia rufofascialis:
   size: [14, 19]
   colours: [red, brown, white]
@@ -701,10 +1150,25 @@ Musotima:
   colours: [brown]
   regions: [europe, australia, new-zealand-pacific]
 
+Musotima nitidalis:
+  look: small brown moth with white spots, dark-edged white lines and scalloped wings
+
+Musotima ochropteralis:
+  look: small orange-ochre moth with fine crosslines and slightly hooked wings
+
 Nacoleia:
   size: [13, 22]
   colours: [brown]
   regions: [southern-asia, australia]
+
+Nacoleia amphicedalis:
+  look: small whitish moth heavily patterned with brown patches and wavy lines
+
+Nacoleia charesalis:
+  look: dull brown moth with dark wavy lines and small ring spots
+
+Nacoleia mesochlora:
+  look: small pale buff moth with brown mottling and wavy dark lines
 
 Nacoleia rhoeoalis:
   size: [14, 19]
@@ -718,10 +1182,22 @@ Nausinoe:
   colours: [brown, yellow, white]
   regions: [sub-saharan-africa, southern-asia, australia]
 
+Nausinoe geometralis:
+  look: yellow-brown finely lined moth with dark-edged translucent white patches
+
+Nephrogramma reniculalis:
+  look: small grey-brown moth with a white-outlined kidney mark on each forewing
+
+Nevrina procopia:
+  look: moth with orange dark-spotted wing bases and dark purplish outer wings rayed white
+
 Nomophila:
   size: [22, 35]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+
+Nomophila corticalis:
+  look: long narrow grey-brown moth with dark blotches, wings folded flat
 
 Nomophila nearctica:
   name:
@@ -747,15 +1223,27 @@ Nomophila noctuella:
   danger: harmless
   look: long narrow brown moth with overlapping wings, dark kidney-shaped blotches and long legs
 
+Nymphula nitidulata:
+  look: small shining white moth with looping brown bands and yellowish borders
+
 Omiodes:
   size: [17, 26]
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia]
 
+Omiodes diemenalis:
+  look: small orange-yellow moth with dark brown wavy bands and borders
+
+Omiodes indicata:
+  look: small orange-brown moth with thin wavy blackish lines across spread wings
+
 Orocrambus:
   size: [18, 45]
   colours: [brown]
   regions: [new-zealand-pacific]
+
+Orocrambus angustipennis:
+  look: long narrow pale ochre grass moth with whitish streaks and pointed wings
 
 Orocrambus flexuosellus:
   size: [19, 26]
@@ -798,10 +1286,25 @@ Ostrinia nubilalis:
     de: Die Raupen dieses schlichten Falters bohren in Maisstängeln, bis sie im Wind knicken. Sie überwintern in den Stoppeln. Viele Bauern bekämpfen sie mit winzigen Wespen, die ihre Eier in die Eier des Falters legen.
   look: pale yellow or brown triangular moth with zigzag cross lines
   larvaLook: pinkish-grey caterpillar with small brown spots and a dark head, inside a maize stalk
+  forms:
+    female: pale straw-yellow triangular moth with thin brown zigzag cross lines
+    male: grey-brown triangular moth with jagged yellow bands and a small yellow patch
+
+Ostrinia penitalis:
+  look: orange-brown triangular moth with zigzag darker lines and a dusky central smudge
 
 Palpita:
   size: [20, 45]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+
+Palpita flegia:
+  look: large satin white moth with a blue-grey leading edge
+
+Palpita freemanalis:
+  look: translucent white moth with an orange-brown leading edge
+
+Palpita illibalis:
+  look: translucent white moth lightly dusted with grey-brown specks
 
 Palpita magniferalis:
   size: [22, 28]
@@ -809,6 +1312,9 @@ Palpita magniferalis:
   regions: [eastern-north-america]
   danger: harmless
   look: greyish-white moth heavily blotched with dark brown and black on spread wings
+
+Palpita nigropunctalis:
+  look: translucent white moth with an ochre leading edge and small black dots
 
 Palpita quadristigmalis:
   size: [25, 31]
@@ -833,6 +1339,9 @@ Pantographa limata:
   regions: [eastern-north-america]
   danger: harmless
   look: cream moth with olive-brown outlined blotches and a violet-brown patch on pointed wings
+
+Parapediasia decorellus:
+  look: narrow pale grass moth with orange-brown crosslines and golden fringes
 
 Parapediasia teterrellus:
   size: [15, 21]
@@ -859,6 +1368,9 @@ Parapoynx badiusalis:
   danger: harmless
   look: small white moth with brown bands and orange-yellow wing borders
 
+Parapoynx crisonalis:
+  look: small pale ochre moth with wavy white and brown bands and dark dots
+
 Parapoynx diminutalis:
   size: [12, 19]
   colours: [white, brown, orange]
@@ -866,12 +1378,30 @@ Parapoynx diminutalis:
   danger: harmless
   look: tiny white moth with wavy tan bands and fine black marks
 
+Parapoynx fluctuosalis:
+  look: small narrow-winged white moth with slanting ochre bands edged in black
+
 Parapoynx maculalis:
   size: [18, 25]
   colours: [white, grey, brown]
   regions: [eastern-north-america]
   danger: harmless
   look: narrow-winged white moth with grey-black blotches, or plain grey-brown
+
+Parapoynx obscuralis:
+  look: small whitish moth dusted brown with black lines and orange-edged hindwings
+
+Parapoynx stagnalis:
+  look: tiny white moth with broken pale ochre bands and black specks
+
+Parapoynx stratiotata:
+  look: small tawny moth with a dark-ringed white dot and dark-lined white hindwings
+
+Paratalanta pandalis:
+  look: silky pale yellowish moth with wavy grey-brown lines and shaded borders
+
+Patania balteata:
+  look: ochre-yellow moth with faint wavy brown lines and a small dark spot
 
 Patania ruralis:
   name:
@@ -887,10 +1417,22 @@ Patania ruralis:
     de: Im richtigen Licht schimmern seine Flügel rosa und golden wie das Innere einer Muschel. Seine Raupe lebt in einem gerollten Nesselblatt. Auf der Flucht kann sie sich zum Rad krümmen und rückwärts davonrollen.
   look: pale straw moth with a pearly sheen and wavy grey lines on spread wings
 
+Patania silicalis:
+  look: plain yellowish-tan moth with faint crosslines and small dark marks
+
 Pediasia:
   size: [20, 33]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Pediasia contaminella:
+  look: narrow sandy brown grass moth with a tiny dot, resting head down
+
+Pediasia luteella:
+  look: narrow plain ochre-yellow grass moth with a long snout
+
+Pediasia trisecta:
+  look: narrow greyish-tan grass moth with pale veins and dark smudges
 
 Perispasta caeculalis:
   size: [16, 21]
@@ -910,12 +1452,42 @@ Petrophila bifascialis:
   danger: harmless
   look: small white moth with orange-brown bands and black metallic spots lining the hindwing
 
+Petrophila canadensis:
+  look: small grey-brown and white banded moth with jewelled black spots on its hindwing edges
+
+Petrophila confusalis:
+  look: small moth banded grey, tan and white with metallic black spots lining the hindwings
+
 Petrophila jaliscalis:
   size: [14, 22]
   colours: [brown, grey, orange]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: small moth with reddish bands and a row of black metallic spots on the hindwing edge
+
+Pilocrocis ramentalis:
+  look: dark grey-brown moth with thin white wavy lines across spread wings
+
+Platytes alpinella:
+  look: narrow brown grass moth with a white streak, zigzag lines and hooked tips
+
+Platytes cerussella:
+  look: tiny brown or whitish grass moth with two zigzag crosslines
+
+Polygrammodes flavidalis:
+  look: pale yellow moth with rows of wavy ochre-brown lines and spots
+
+Psammotis pulveralis:
+  look: small powdery ochre moth with faint darker crosslines
+
+Psara obscuralis:
+  look: dull grey-brown moth with faint wavy lines and small dark spots
+
+Pycnarmon cribrata:
+  look: small white moth with black dots and lines and a black-spotted abdomen
+
+Pygospila tyres:
+  look: black moth with many pearly white spots and a white-striped body
 
 Pyrausta:
   size: [11, 26]
@@ -927,6 +1499,9 @@ Pyrausta acrionalis:
   regions: [eastern-north-america]
   danger: harmless
   look: tiny reddish-purple triangular moth with scattered yellow patches and a yellow fringe
+
+Pyrausta aerealis:
+  look: small olive-grey moth with a faint pale outer band
 
 Pyrausta aurata:
   name:
@@ -951,6 +1526,12 @@ Pyrausta bicoloralis:
   danger: harmless
   look: tiny moth with yellow-orange inner wings and purplish-brown outer wings
 
+Pyrausta californicalis:
+  look: small orange-brown moth with darker wavy lines and black-banded orange hindwings
+
+Pyrausta dapalis:
+  look: small dark grey-brown moth with bright red black-bordered hindwings
+
 Pyrausta despicata:
   name:
     fr: Pyrale du plantain
@@ -964,6 +1545,9 @@ Pyrausta despicata:
     es: Esta polillita parda zumba al sol sobre pastos cortos y secos, y cuesta seguirla. Cuando se pose, busca las bandas color paja de sus alas traseras. Sus orugas viven en túneles de seda al pie del llantén.
     de: Dieser kleine braune Falter schwirrt in der Sonne über kurzen, trockenen Rasen und ist schwer zu verfolgen. Wenn er sitzt, achte auf die strohgelben Binden der Hinterflügel. Seine Raupen leben in Seidengängen am Fuß von Wegerich.
   look: small mottled grey-brown moth with straw-coloured bands on dark hindwings
+
+Pyrausta falcatalis:
+  look: small purplish-brown moth with golden-yellow spots and a curved hindwing band
 
 Pyrausta inornatalis:
   size: [12, 16]
@@ -979,12 +1563,30 @@ Pyrausta laticlavia:
   danger: harmless
   look: tiny yellow moth with broad pinkish-purple bands and front edge
 
+Pyrausta nigrata:
+  look: small black moth with a wavy white band across every wing
+
+Pyrausta niveicilialis:
+  look: small blackish moth with crisp snow-white fringes on its wings
+
 Pyrausta orphisalis:
   size: [14, 18]
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: tiny dark reddish-brown moth with an orange forewing spot and orange hindwing band
+
+Pyrausta ostrinalis:
+  look: small purple moth with a pale yellow band and yellow spots
+
+Pyrausta phoenicealis:
+  look: small orange-yellow moth with irregular purplish-red bands on its wings
+
+Pyrausta pseuderosnealis:
+  look: small dull reddish moth with faint yellowish crosslines
+
+Pyrausta pseudonythesalis:
+  look: small orange-yellow moth with reddish wavy lines and outer band
 
 Pyrausta purpuralis:
   name:
@@ -996,6 +1598,12 @@ Pyrausta purpuralis:
   danger: harmless
   look: tiny crimson-purple moth with a forewing band of three golden spots
 
+Pyrausta rubricalis:
+  look: small reddish-brown moth with a wavy yellowish outer line
+
+Pyrausta sanguinalis:
+  look: small yellow moth with two broad crimson-pink bands
+
 Pyrausta signatalis:
   size: [15, 20]
   colours: [red, purple, yellow]
@@ -1003,12 +1611,18 @@ Pyrausta signatalis:
   danger: harmless
   look: small raspberry-pink moth with thin wavy cream lines and a cream spot
 
+Pyrausta subsequalis:
+  look: small orange-brown moth with dark marks and black-banded orange hindwings
+
 Pyrausta tyralis:
   size: [14, 18]
   colours: [red, purple, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: tiny wine-red moth with wavy yellow-orange bands
+
+Pyrausta unifascialis:
+  look: small dark grey-brown moth with one pale band across each wing
 
 Pyrausta volupialis:
   size: [17, 22]
@@ -1045,6 +1659,12 @@ Sameodes cancellalis:
   danger: harmless
   look: ochre-brown moth with a lattice of dark-edged translucent white spots
 
+Saucrobotys futilalis:
+  look: dull orange-brown triangular moth with faint saw-toothed lines
+
+Schoenobius gigantella:
+  look: large long-snouted ochre-brown moth with dark dots or a dark lengthwise stripe
+
 Scirpophaga incertulas:
   name:
     en: Yellow Stem Borer
@@ -1064,6 +1684,12 @@ Scoparia:
   colours: [grey]
   regions: [western-north-america, eastern-north-america, europe, new-zealand-pacific]
 
+Scoparia ambigualis:
+  look: small grey-brown triangular moth with pale crosslines and a dark figure-eight mark
+
+Scoparia basalis:
+  look: small narrow pale grey moth with dark dashes and brownish spots
+
 Scoparia biplagialis:
   size: [13, 18]
   colours: [grey, black, white]
@@ -1071,9 +1697,24 @@ Scoparia biplagialis:
   danger: harmless
   look: small narrow triangular grey moth with black dashes and a blotch near the front edge
 
+Scoparia cinereomedia:
+  look: small grey moth with an ashy central band and blackish marks
+
+Scoparia pyralella:
+  look: small white and brown moth with ochre-filled dark spots
+
+Scoparia subfusca:
+  look: long-winged dusty grey-brown moth with faint markings on its wings
+
+Siga liris:
+  look: large stout pale turquoise-green moth with translucent white spots edged in dark red
+
 Sitochroa:
   size: [22, 34]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Sitochroa chortalis:
+  look: pale whitish-buff moth with fine wavy brown lines
 
 Sitochroa palealis:
   name:
@@ -1089,6 +1730,9 @@ Sitochroa palealis:
     de: Dieser blassgrüne Falter fliegt aus trockenen Wiesen mit Wilder Möhre auf. Wenn sich die Dolden wie kleine Vogelnester schließen, wohnen seine gefleckten Raupen darin. Jede spinnt dort eine Seidenröhre und frisst die Samen.
   look: pale sulphur or greenish-white triangular moth with faint dark veins
 
+Sitochroa verticalis:
+  look: yellow-ochre moth with wavy brown lines and dark veins beneath
+
 Spoladea recurvalis:
   name:
     en: Hawaiian Beet Webworm Moth
@@ -1103,6 +1747,12 @@ Spoladea recurvalis:
     de: Ein weißer Streifen läuft quer über diesen kleinen braunen Falter. Er fliegt tagsüber aus niedrigen Pflanzen auf, und seine Raupen verspinnen Rüben- und Spinatblätter. So klein er ist, kann er mit dem Wind Meere überqueren.
   look: small dark brown triangular moth with a bold white band across all wings
 
+Sufetula hemiophthalma:
+  look: tiny grey-brown moth with wavy whitish lines and dark marks along the leading edge
+
+Synclera jarbusalis:
+  look: translucent white moth with a lacework of ochre-brown bands
+
 Syngamia florella:
   size: [14, 19]
   colours: [brown, orange, yellow]
@@ -1110,9 +1760,24 @@ Syngamia florella:
   danger: harmless
   look: small dark moth with large yellow-orange spots and a red abdomen with silver rings
 
+Talanga sexpunctalis:
+  look: yellow moth with reddish forewing markings and black jewelled spots on whitish hindwings
+
+Talanga tolumnialis:
+  look: yellow moth with red-brown forewing patches and metallic black spots on the hindwing edge
+
+Terastia meticulosalis:
+  look: mottled brown moth with long narrow wings and a knobbly upcurled abdomen
+
+Thisanotia chrysonuchella:
+  look: brown peppered grass moth with white veins and two rusty crosslines
+
 Udea:
   size: [16, 29]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+
+Udea alpinalis:
+  look: grey-brown moth with a pale forewing patch and dark-bordered white hindwings
 
 Udea ferrugalis:
   size: [18, 22]
@@ -1120,6 +1785,21 @@ Udea ferrugalis:
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   danger: harmless
   look: small rusty triangular moth with two dark forewing spots and a pointed snout
+
+Udea fulvalis:
+  look: tawny orange-brown triangular moth with dark wavy lines and ring spots
+
+Udea lutealis:
+  look: pale creamy yellow triangular moth with faint ochre lines and rings
+
+Udea numeralis:
+  look: grey-buff triangular moth with two darker spots and a toothed crossline
+
+Udea olivalis:
+  look: olive grey-brown triangular moth with a squarish white spot and smaller white flecks
+
+Udea prunalis:
+  look: grey-brown triangular moth with dark kidney spots and a finely toothed line
 
 Udea rubigalis:
   size: [16, 21]
@@ -1149,6 +1829,12 @@ Uresiphita:
     es: La oruga no pica, pero guarda el veneno de las plantas que come. Nunca te la lleves a la boca, y lávate las manos después de tocarla.
     de: Die Raupe brennt nicht, speichert aber das Gift ihrer Futterpflanzen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
   larvaLook: green or orange caterpillar with black and white warts and sparse long white hairs
+
+Uresiphita gilvata:
+  look: a brown triangular moth with black-bordered yellow hindwings
+
+Uresiphita ornithopteralis:
+  look: dark grey-brown snouted moth with orange-yellow hindwings bordered in black
 
 Uresiphita reversalis:
   size: [27, 34]

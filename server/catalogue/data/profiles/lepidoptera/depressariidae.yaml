@@ -38,10 +38,58 @@ Agonopterix alstroemeriana:
     de: Der Falter ist harmlos, lebt aber am Schierling, einer sehr giftigen Pflanze. Lass die Pflanze und ihre Raupen in Ruhe, und koste nie davon.
   look: small flat whitish-tan moth with a dark square blotch touched with rusty red
 
+Agonopterix arenella:
+  look: flat oblong sandy moth with brown mottling, black dots and a dusky blotch
+
+Agonopterix atrodorsella:
+  look: flat pale tan moth with a blackish thorax and a rusty dark smudge
+
+Agonopterix canadensis:
+  look: flat grey-buff speckled moth with black dots and a dusky central blotch
+
+Agonopterix curvilineella:
+  look: flat grey-brown moth with a short curved black line on each wing
+
+Agonopterix heracliana:
+  look: flat oblong speckled grey-brown moth with tiny black and white dots
+
+Agonopterix nervosa:
+  look: flat pale ochre moth with reddish fringes, pointed tips and a dark spot
+
+Agonopterix ocellana:
+  look: flat sandy moth with a red streak, black marks and a small eyespot
+
+Agonopterix pulvipennella:
+  look: flat streaky tan moth with a dark smudge and a white dot
+
+Agonopterix robiniella:
+  look: flat yellow moth mottled brick red with a dusky slanting band
+
+Agonopterix umbellana:
+  look: flat straw moth with dark brown streaks along the veins
+
+Agriophara confertella:
+  look: flat pale grey moth with fine dark streaks and specks
+
+Agriophara plagiosema:
+  look: flat whitish-grey moth with slanting dark brown marks
+
 Antaeotricha:
   size: [13, 30]
   colours: [white, grey]
   regions: [western-north-america, eastern-north-america]
+
+Antaeotricha humilis:
+  look: small greyish-white moth with brown smudges, resembling a bird dropping
+
+Antaeotricha leucillana:
+  look: white bird-dropping moth with grey clouding and a dark thorax tuft
+
+Antaeotricha schlaegeri:
+  look: long white and grey bird-dropping moth with a blackish hump behind its head
+
+Bibarrambla allenella:
+  look: flat pale grey moth with small dark dots and raised tufts
 
 Carcina quercana:
   name:
@@ -58,9 +106,54 @@ Depressaria:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
 
+Depressaria daucella:
+  look: long flat brown moth with many fine dark dashes
+
+Depressaria depressana:
+  look: small flat dark reddish-brown moth with a cream head and thorax
+
+Depressaria radiella:
+  look: long flat greyish-buff moth with radiating dark streaks and a pale chevron
+
 Ethmia:
   size: [14, 32]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, australia]
+
+Ethmia bipunctella:
+  look: narrow moth split lengthwise into black and white with a yellow abdomen
+
+Ethmia clytodoxa:
+  look: narrow white moth with irregular black blotches and spots
+
+Ethmia delliella:
+  look: narrow satin white moth with black bars and golden-orange wing ends
+
+Ethmia discostrigella:
+  look: narrow moth with streaky dark grey sides and a whitish back
+
+Ethmia heptasema:
+  look: narrow whitish moth with scattered blackish spots on its wings
+
+Ethmia hodgesella:
+  look: narrow moth with dark grey-brown sides and a wavy-edged white back
+
+Ethmia longimaculella:
+  look: narrow white moth with long black dashes and dots
+
+Ethmia quadrillella:
+  look: small white moth with large merging black blotches
+
+Ethmia semilugens:
+  look: narrow moth with blackish sides and a white back marked with black dots
+
+Ethmia sphaerosticha:
+  look: narrow pale grey-white moth with round black spots
+
+Ethmia zelleriella:
+  look: narrow white moth with black dashes and dots and yellow-orange abdomen
+
+Hypertropha chlaenota:
+  look: small dark brown moth with metallic speckles and black-bordered yellow hindwings
 
 Machimia tentoriferella:
   size: [20, 27]
@@ -69,7 +162,31 @@ Machimia tentoriferella:
   danger: harmless
   look: flat pale tan moth with two black dots and a curved dotted line on each wing
 
+Psilocorsis reflexella:
+  look: flat square-winged tan moth finely rippled with dark brown
+
+Rectiostoma xanthobasis:
+  look: small dark moth with a bright lemon-yellow front third
+
 Semioscopis:
   size: [18, 32]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Semioscopis aurorella:
+  look: long-winged pale grey moth with small dark streaks and dots
+
+Semioscopis avellanella:
+  look: long-winged grey-buff moth with a bent dark basal streak and a chevron
+
+Semioscopis inornata:
+  look: long-winged plain grey moth with faint dark mottling
+
+Semioscopis megamicrella:
+  look: pale grey flat moth with small blackish marks and dotted edges
+
+Semioscopis packardella:
+  look: pale grey moth with a long curved black line on each wing
+
+Semioscopis steinkellneriana:
+  look: grey-brown moth with a curved black dash and a dark angled mark

@@ -27,15 +27,30 @@ Achlya:
   colours: [grey]
   regions: [europe, northern-asia]
 
+Achlya flavicornis:
+  look: furry grey moth with black crosslines, a pale greenish spot and orange antennae
+
+Ceranemota fasciata:
+  look: furry grey moth with wavy dark reddish-brown bands
+
 Cilix:
   size: [18, 26]
   colours: [white, grey]
   regions: [europe, north-africa-middle-east]
 
+Cilix glaucata:
+  look: small white moth with steeply roofed wings and a grey-brown blotch like a bird dropping
+
 Cyclidia:
   size: [55, 80]
   colours: [white, grey]
   regions: [northern-asia, southern-asia]
+
+Cyclidia substigmaria:
+  look: large broad-winged white moth with soft grey bands and a black head
+
+Cymatophorina diluta:
+  look: pale grey moth with two wavy brown crossbands
 
 Drepana:
   size: [25, 42]
@@ -61,6 +76,9 @@ Drepana bilineata:
   danger: harmless
   look: tan moth with scalloped hooked wings and two parallel brown lines
 
+Drepana curvatula:
+  look: purplish-brown moth with hooked wingtips and a strong dark line across both wings
+
 Drepana falcataria:
   name:
     fr: Faucille
@@ -71,15 +89,27 @@ Drepana falcataria:
   danger: harmless
   look: pale brown hook-tipped moth with wavy lines, a round grey spot and a dark curved stripe
 
+Eudeilinia herminiata:
+  look: small delicate white moth with two faint broken tan lines
+
+Euthyatira pudens:
+  look: grey moth with pinkish-white patches at the wing base, edge and tip
+
 Falcaria:
   size: [27, 38]
   colours: [brown]
   regions: [europe, northern-asia]
 
+Falcaria lacertinaria:
+  look: brown leaf-like moth with ragged hooked wings and two thin parallel lines
+
 Habrosyne:
   size: [30, 44]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Habrosyne gloriosa:
+  look: grey-brown moth with white angled lines, a smooth basal patch and fine zigzags
 
 Habrosyne pyritoides:
   name:
@@ -102,12 +132,27 @@ Macrocilix:
   colours: [white, brown]
   regions: [northern-asia, southern-asia]
 
+Macrocilix maia:
+  look: white moth with markings like two flies feeding at a brown bird dropping
+
+Nordstromia japonica:
+  look: greyish-tan moth with hooked wingtips and two straight brown lines
+
+Ochropacha duplaris:
+  look: slim grey-brown moth with a whitish band and two tiny black dots
+
 Oreta rosea:
   size: [25, 35]
   colours: [yellow, brown, purple]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: hook-tipped moth in pinkish brown with broad yellow bands, or all brown
+  forms:
+    yellow form: hook-tipped moth with pinkish-brown inner wings and a broad yellow outer band
+    brown form: hook-tipped moth, rusty or purplish brown all over, like a dead leaf
+
+Polyploca ridens:
+  look: furry moth mottled dark green and grey with frosty white wavy lines
 
 Pseudothyatira cymatophoroides:
   size: [38, 46]
@@ -116,10 +161,22 @@ Pseudothyatira cymatophoroides:
   danger: harmless
   look: grey-brown moth with roof-like wings, dark wavy basal bands and a dark corner patch
 
+Sabra harpagula:
+  look: tan moth with deeply hooked wingtips, gold-spotted brown patch and purplish-black edge
+
 Tethea:
   size: [32, 45]
   colours: [grey, brown]
   regions: [europe, northern-asia]
+
+Tethea ocularis:
+  look: grey-brown moth with a white mark like the number 80 on each wing
+
+Tethea or:
+  look: grey moth with bands of dark wavy lines and a small pale spot
+
+Tetheella fluctuosa:
+  look: silky whitish-grey moth with a broad brown central band
 
 Thyatira batis:
   name:
@@ -154,3 +211,6 @@ Watsonalla cultraria:
   regions: [europe]
   danger: harmless
   look: small ochre hook-tipped moth with a darker brown central band
+
+Watsonalla uncinula:
+  look: orange to lilac-brown moth with hooked tips, two pale lines and twin black dots

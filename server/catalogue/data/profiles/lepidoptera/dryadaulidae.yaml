@@ -20,3 +20,6 @@ Dryadaulidae:
     es: Estas polillas diminutas pasan inadvertidas entre las hojas muertas, donde viven sus orugas. A veces aparecen en paredes junto a las luces. La especie más conocida corre en pequeños círculos al posarse, como si bailara.
     de: Diese winzigen Falter übersieht man leicht zwischen totem Laub, wo ihre Raupen leben. Manchmal sitzen sie an Wänden neben Lampen. Die bekannteste Art läuft nach der Landung in kleinen Kreisen, als würde sie tanzen.
   look: tiny cream moth with brown and ochre patches and a tufted head
+
+Dryadaula terpsichorella:
+  look: tiny cream moth with slanting tan and blackish markings

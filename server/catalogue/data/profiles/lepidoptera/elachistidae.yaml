@@ -21,6 +21,15 @@ Elachistidae:
     de: Viele Raupen dieser Familie sind so dünn, dass sie in einem Grasblatt leben und einen hellen Gang hineinfressen. Andere bohren in Rinde oder Samen. Die winzigen Falter bleiben nah bei den Pflanzen, an denen sie aufgewachsen sind.
   look: tiny narrow moth with long wing fringes, plain white or dark with bright spots
 
+Chrysoclista linneella:
+  look: tiny black-bordered orange moth with three raised silver spots per wing
+
 Elachista:
   size: [8, 13]
   regions: [europe]
+
+Elachista argentella:
+  look: tiny narrow pure white moth with long fringes
+
+Elachista maculicerusella:
+  look: tiny whitish moth mottled with brown bands and spots

@@ -26,3 +26,4 @@ Endromis versicolora:
   name:
     fr: Versicolore
     de: Birkenspinner
+  look: large furry chestnut and white marbled moth with black crosslines and white wingtip spots

@@ -27,6 +27,12 @@ Erebidae:
   look: moth with broad patterned triangular wings, either bark-coloured or boldly spotted and striped
   larvaLook: densely hairy or tufted caterpillar, or a long smooth twig-coloured one
 
+Abablemma brimleyana:
+  look: tiny pale grey-brown moth with dark speckling and a blackish central mark
+
+Acantholipes trimeni:
+  look: small grey-brown moth with a dark reddish band edged by a pale line
+
 Achaea:
   phrase:
     en: a fruit-sucking moth
@@ -38,12 +44,30 @@ Achaea:
   regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   danger: harmless
 
+Achaea catella:
+  look: stout grey-brown moth with wavy lines and black hindwings banded and spotted white
+
 Achaea janata:
   size: [50, 65]
   colours: [brown, black, white]
   regions: [southern-asia, australia, new-zealand-pacific]
   danger: harmless
   look: stout brown triangular moth with black hindwings banded and spotted white
+
+Achaea lienardi:
+  look: stout banded brown moth with dark hindwings bearing white edge spots
+
+Achaea serva:
+  look: large reddish-brown moth with faint wavy lines and white-spotted black hindwings
+
+Aclytia heber:
+  look: dark brown wasp-like moth with a yellow forewing spot and metallic blue abdomen
+
+Adrapsa ablualis:
+  look: dark brown snouted moth with wavy pale lines and a white spot
+
+Agaraea semivitrea:
+  look: a narrow-winged grey-brown moth with semi-transparent wing centres
 
 Allotria elonympha:
   size: [33, 44]
@@ -57,12 +81,27 @@ Amata:
   colours: [black]
   regions: [europe, sub-saharan-africa, northern-asia, southern-asia, australia]
 
+Amata aperta:
+  look: wasp-like moth with large translucent orange wing panes and an orange and black ringed body
+
+Amata fortunei:
+  look: black wasp-like moth with clear wing windows and two yellow abdominal bands
+
 Amata huebneri:
   size: [24, 32]
   colours: [black, orange]
   regions: [southern-asia, australia]
   danger: mild
   look: wasp-like black moth with clear wing windows and orange abdominal bands
+
+Amata nigriceps:
+  look: black wasp-like moth with orange wing spots and an orange-ringed abdomen
+
+Amata nigricornis:
+  look: blue-black narrow-winged moth with white spots and two yellow body bands
+
+Amata passalis:
+  look: black wasp-like moth with clear wing spots and thin orange-red abdominal rings
 
 Amata phegea:
   name:
@@ -83,6 +122,24 @@ Amerila:
   size: [45, 72]
   regions: [sub-saharan-africa, southern-asia, australia]
 
+Amerila astreus:
+  look: whitish moth with glassy brown-tipped wings, black-dotted thorax and pink abdomen
+
+Amerila crokeri:
+  look: white moth with clear grey-brown-tipped wings, black thorax dots and pinkish-red legs
+
+Amerila rubripes:
+  look: white moth with translucent wing patches, black thorax dots and red legs
+
+Amerila timolis:
+  look: stout moth with translucent brown-tipped wings, a black-dotted thorax and reddish legs
+
+Ammalo helops:
+  look: large stout orange-brown tiger moth with dusky patches and a red, black-banded abdomen
+
+Amolita fessa:
+  look: pale straw moth with a brown lengthwise streak and another slanting from the tip
+
 Anomis:
   phrase:
     en: a scallop moth
@@ -93,6 +150,18 @@ Anomis:
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
+
+Anomis erosa:
+  look: yellow-orange moth with purplish-brown outer wings, angled edges and thin rusty lines
+
+Anomis flava:
+  look: orange-yellow moth with a darker brown outer half and angular wing edges
+
+Anomis illita:
+  look: reddish-brown moth with pointed wings, thin lines and a small dark kidney spot
+
+Anomis sabulifera:
+  look: mottled dull brown moth with angled wing edges and thin wavy lines
 
 Anticarsia gemmatalis:
   name:
@@ -107,6 +176,9 @@ Anticarsia gemmatalis:
     es: Una línea en sus alas imita el nervio de una hoja seca. Esta polilla tropical viaja muy al norte cada verano. Su oruga come soja y brinca si la molestan.
     de: Eine Linie über den Flügeln ahmt die Ader eines welken Blattes nach. Jeden Sommer wandert dieser Tropenfalter weit nach Norden. Seine Raupe frisst Soja und hüpft bei Störung.
   look: grey or brown moth with one straight line running from wingtip to wingtip
+  forms:
+    plain form: flat grey-tan moth with one straight rusty line running from wingtip to wingtip
+    mottled form: flat brown moth heavily blotched with black, with a diagonal line across all wings
 
 Apantesis:
   size: [28, 70]
@@ -115,12 +187,30 @@ Apantesis:
   danger: mild
   larvaLook: black densely bristly caterpillar, often with a pale back stripe and rusty sides
 
+Apantesis anna:
+  look: black tiger moth with a network of cream lines and black-bordered yellow hindwings
+
 Apantesis arge:
   size: [38, 50]
   colours: [white, black]
   regions: [eastern-north-america]
   danger: mild
   look: pinkish cream moth with thin black wedges and pale spotted hindwings
+
+Apantesis carlotta:
+  look: black tiger moth with cream stripes and edging and black-spotted yellowish hindwings
+
+Apantesis figurata:
+  look: black tiger moth with a few straight cream bars and red or black hindwings
+
+Apantesis incorrupta:
+  look: black tiger moth with a cream lattice and pink black-spotted hindwings
+
+Apantesis nais:
+  look: black tiger moth with branching cream stripes and yellow or red black-blotched hindwings
+
+Apantesis nevadensis:
+  look: black tiger moth with broad whitish crossbands and pinkish spotted hindwings
 
 Apantesis ornata:
   size: [30, 45]
@@ -143,6 +233,9 @@ Apantesis phalerata:
   danger: mild
   look: black moth with bold cream stripes and yellow to pinkish hindwings
 
+Apantesis phyllira:
+  look: black tiger moth with bold cream bars, an outer zigzag and pinkish-red hindwings
+
 Apantesis proxima:
   size: [32, 45]
   colours: [black, white, red]
@@ -156,6 +249,9 @@ Apantesis virgo:
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: black moth netted with cream lines, with pink-red black-spotted hindwings
+  forms:
+    wings folded: triangular black moth covered with a network of cream stripes and veins
+    wings spread: moth with cream-netted black forewings opened to show pink-red hindwings spotted with black
 
 Apantesis virguncula:
   size: [33, 45]
@@ -163,6 +259,15 @@ Apantesis virguncula:
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: black moth with fine cream veins and yellow black-spotted hindwings
+
+Apantesis vittata:
+  look: black tiger moth with few cream stripes and red hindwings broadly bordered black
+
+Apantesis williamsii:
+  look: dark brown tiger moth with thin cream lines and orange-pink spotted hindwings
+
+Apopestes spectrum:
+  look: large glossy yellowish-brown moth with dark wavy lines and plain brown hindwings
 
 Arachnis picta:
   size: [42, 58]
@@ -191,6 +296,15 @@ Arctia caja:
     es: No hay dos gitanas con el mismo dibujo. Si la amenazan, enseña sus alas naranjas para avisar de que es tóxica. Su oruga lanuda come ortigas y acederas.
     de: Kein Brauner Bär ist gemustert wie der andere. Bei Gefahr zeigt er seine orangen Hinterflügel und warnt so vor seinem Gift. Seine zottige Raupe frisst Brennnesseln und Ampfer.
   look: chocolate and cream giraffe-patterned moth with orange hindwings spotted blue-black
+  forms:
+    wings folded: stout furry moth with chocolate-brown patches divided by winding cream lines
+    wings spread: brown and cream patterned moth showing bright orange hindwings with round blue-black spots
+
+Arctia festiva:
+  look: white tiger moth with orange-edged black bands and red black-spotted hindwings
+
+Arctia flavia:
+  look: large black tiger moth with crossing cream lines and yellow hindwings
 
 Arctia parthenos:
   size: [50, 65]
@@ -208,6 +322,9 @@ Arctia plantaginis:
   danger: mild
   look: black moth with cream crossing stripes and yellow, white or red hindwings
 
+Arctia tigrina:
+  look: cream tiger moth with irregular black bands and orange-red black-spotted hindwings
+
 Arctia villica:
   name:
     fr: Écaille fermière
@@ -217,6 +334,9 @@ Arctia villica:
   regions: [europe, north-africa-middle-east]
   danger: mild
   look: black moth with large cream spots, yellow hindwings and red abdomen tip
+  forms:
+    wings folded: triangular velvety black moth with large rounded cream-white blotches
+    wings spread: cream-spotted black moth showing yellow hindwings with black marks and a red-tipped abdomen
 
 Arctia virginalis:
   size: [52, 68]
@@ -224,6 +344,21 @@ Arctia virginalis:
   regions: [western-north-america]
   danger: mild
   look: black moth with many large cream spots and orange banded hindwings
+
+Arctornis l-nigrum:
+  look: silky white moth with a small black V on each forewing
+
+Areas galactina:
+  look: large white tiger moth with a black vein network and orange spotted hindwings
+
+Argina astrea:
+  look: orange-yellow moth with rows of pale-ringed black spots
+
+Argyrostrotis anilis:
+  look: small chocolate-brown moth with crisp white crosslines on its wings
+
+Argyrostrotis quadrifilaris:
+  look: small blackish-brown moth with two thin straight white crosslines
 
 Arna:
   phrase:
@@ -241,6 +376,15 @@ Arna:
     es: Los pelos de la oruga o la polilla pueden irritar mucho. No las toques; si ocurre, lávate y avisa a un adulto.
     de: Haare von Raupe oder Falter können stark reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
   larvaLook: hairy dark and yellowish caterpillars feeding in dense groups
+
+Arna bipunctapex:
+  look: furry brown moth with yellow wing edges and two black dots near each tip
+
+Artena dotata:
+  look: large brown moth with two pale lines, paired ring spots and a greyish border
+
+Arugisa lutea:
+  look: small yellowish-tan moth with dotted dark crosslines and brown shading
 
 Ascalapha odorata:
   name:
@@ -260,6 +404,9 @@ Ascalapha odorata:
     es: Grande como un murciélago, descansa bajo los techos y de noche bebe fruta muy madura. Viaja distancias enormes. Unas leyendas dicen que trae mala suerte y otras, que trae dinero.
     de: Groß wie eine Fledermaus ruht dieser Falter unter Dächern und saugt nachts an überreifem Obst. Er wandert sehr weit. Manchen Sagen nach bringt er Unglück, anderen nach Geld.
   look: huge dark brown bat-like moth with comma eyespots, females with a pale lilac band
+  forms:
+    male: huge blackish-brown moth with pointed spread wings, fine wavy lines and comma-shaped eyespots
+    female: huge brown moth with a lacy white and lilac band across its spread wings
 
 Asota:
   size: [48, 72]
@@ -283,12 +430,48 @@ Asota caricae:
     de: Schuppen und Flüssigkeiten dieses Falters können Ausschlag oder sogar Fieber auslösen, vor allem wenn viele an Lampen sitzen. Fass ihn nicht an; wasch dich nach Kontakt und sag einem Erwachsenen Bescheid, wenn du dich krank fühlst.
   look: grey-brown pale-veined moth with orange black-dotted base and orange spotted hindwings
 
+Asota egens:
+  look: plain orange-yellow moth with small black dots at the wing bases
+
+Asota ficus:
+  look: grey-brown pale-veined moth with black-dotted yellow wing bases and yellow hindwings
+
 Asota heliconia:
   size: [50, 65]
   colours: [grey, white, orange]
   regions: [southern-asia, australia]
   danger: mild
   look: grey-brown moth with a white lengthwise streak and orange black-dotted thorax
+
+Asota iodamia:
+  look: pale greyish-buff moth with black-dotted orange shoulders and yellow hindwings
+
+Asota orbona:
+  look: ochre-yellow moth with orange body and small black dots near the wing bases
+
+Asota plagiata:
+  look: brown pale-veined moth with a white patch, orange body and black-spotted orange hindwings
+
+Asota plaginota:
+  look: grey-buff pale-veined moth with a white spot and black-dotted orange base and hindwings
+
+Asota plana:
+  look: grey-brown moth with a large white patch, orange thorax and black-spotted white hindwings
+
+Asota producta:
+  look: brownish-ochre pale-veined moth with black-dotted orange shoulders and spotted orange hindwings
+
+Asota speciosa:
+  look: grey-buff moth with white veins and orange wing bases dotted black
+
+Asota subsimilis:
+  look: grey-brown moth with pale veins, a whitish streak and black-dotted orange thorax
+
+Asura cervicalis:
+  look: small black moth with large orange spots and an orange collar
+
+Asura lydia:
+  look: small black moth with bands of orange-yellow patches and feathery antennae
 
 Atolmis rubricollis:
   name:
@@ -297,6 +480,9 @@ Atolmis rubricollis:
   regions: [europe, northern-asia]
   danger: mild
   look: narrow sooty black moth with a red collar and yellow abdomen tip
+
+Avatha discolor:
+  look: mottled brown moth with wavy lines and variable blackish patches
 
 Bastilla:
   phrase:
@@ -309,12 +495,27 @@ Bastilla:
   regions: [northern-asia, southern-asia, australia]
   danger: harmless
 
+Bastilla fulvotaenia:
+  look: dark brown moth with a broad pale central band and orange-striped hindwings
+
+Bastilla hamatilis:
+  look: purplish-brown triangular moth with dark pale-edged bands and a dark wingtip mark
+
+Bertholdia trigona:
+  look: grey-brown tiger moth with a large translucent yellowish triangle and pink abdomen
+
+Blasticorhinus rivulosa:
+  look: grey-buff moth with fine wavy lines and a dark line from the wingtip
+
 Bleptina caradrinalis:
   size: [22, 32]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: grey-brown triangular moth with concave wing edges, upcurved palps and orange or black spot
+
+Bocana manifestalis:
+  look: dark brown triangular moth with thin wavy lines and a small pale spot
 
 Brunia antica:
   size: [20, 30]
@@ -329,6 +530,9 @@ Bulia deducta:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: grey-brown moth with a pale slanted band and kidney patch
+
+Buzara onelia:
+  look: dark purplish-brown moth with a sharply bordered paler outer band
 
 Caenurgia chloropha:
   size: [27, 36]
@@ -356,6 +560,9 @@ Caenurgina erechtea:
     de: Geh über eine Wiese, und dieser Falter fliegt vielleicht vor deinen Füßen auf. Er ist Tag und Nacht munter. Seine Raupe buckelt über Gras und Klee.
   look: grey-brown triangular moth with two dark bands that do not touch
 
+Calamidia hirta:
+  look: long-winged buff-brown footman moth with darker smudges and pale yellow hindwings
+
 Callimorpha dominula:
   name:
     fr: Écaille marbrée
@@ -363,6 +570,12 @@ Callimorpha dominula:
   regions: [europe, north-africa-middle-east]
   danger: mild
   look: glossy green-black moth with white and yellow spots and scarlet hindwings
+  forms:
+    wings folded: glossy green-black moth with white and yellow-orange spots on its closed wings
+    wings spread: white-spotted black moth showing scarlet hindwings with black blotches and a red abdomen
+
+Callistege intercalaris:
+  look: brown moth with dark geometric patches sharply outlined in cream
 
 Callistege mi:
   name:
@@ -391,6 +604,9 @@ Calliteara:
     de: Die Haare der Raupe können Ausschlag auslösen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
   larvaLook: very hairy yellow or white caterpillar with four brushes and black gaps between segments
 
+Calliteara grotei:
+  look: furry grey-white moth with fine wavy dark lines and fluffy outstretched front legs
+
 Calliteara pudibunda:
   name:
     fr: Pudibonde
@@ -406,6 +622,9 @@ Calliteara pudibunda:
     de: Dieser Falter streckt seine pelzigen Vorderbeine aus wie eine Katze. Seine gelbe Raupe frisst Laub und zeigt bei Gefahr samtschwarze Ringe. Englische Hopfenpflücker nannten sie Hopfenhund.
   look: pale grey furry moth with darker band and very fluffy forelegs stretched forward
   larvaLook: yellow hairy caterpillar with four brushes, black bands and a red tail tuft
+  forms:
+    male: furry grey moth with a dark central band, orange feathery antennae and outstretched forelegs
+    female: large whitish-grey moth with thin brown cross lines and fluffy forelegs stretched forward
 
 Calyptra:
   phrase:
@@ -422,6 +641,21 @@ Calyptra:
     fr: Ces papillons percent les fruits et, très rarement, certains mâles percent la peau. Ne le laisse pas se poser sur toi ; lave toute piqûre.
     es: Estas polillas perforan frutas y, muy rara vez, algunos machos perforan la piel. No dejes que se pose en ti; lava cualquier pinchazo.
     de: Diese Falter stechen Früchte an, manche Männchen sehr selten auch Haut. Lass keinen auf dir sitzen; wasch einen Stich ab.
+
+Calyptra canadensis:
+  look: tan leaf-like snouted moth with a diagonal line and scooped inner wing edge
+
+Calyptra minuticornis:
+  look: grey-brown dead-leaf moth with fine ripples, a diagonal line and beaked snout
+
+Calyptra thalictri:
+  look: pinkish-tan dead-leaf moth with a rusty diagonal line, humped back and pointed snout
+
+Carales astur:
+  look: pale grey-white tiger moth with rows of dark wavy spots and a dotted thorax
+
+Catephia alchymista:
+  look: sooty black moth with brown wingtips and large white hindwing patches
 
 Catocala:
   phrase:
@@ -440,12 +674,39 @@ Catocala:
     de: Tagsüber verschwinden Ordensbänder auf der Rinde. Aufgeschreckt zeigen die meisten bunt gebänderte Hinterflügel und sausen davon. Nachts saugen sie Baumsaft und Fallobst, ihre Raupen fressen Laub.
   larvaLook: long flattened bark-coloured caterpillar lying along a twig
 
+Catocala agrippina:
+  look: large dark grey moth with rusty shading and white-fringed black hindwings
+
+Catocala aholibah:
+  look: large mottled grey-brown moth with rosy red hindwings banded black
+
 Catocala amatrix:
   size: [75, 95]
   colours: [grey, red, black]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: large grey-brown moth with a dark lengthwise streak and pink-red banded hindwings
+
+Catocala amestris:
+  look: grey moth with bold black looping lines and yellow-orange black-banded hindwings
+
+Catocala amica:
+  look: small grey moth with yellow hindwings bearing only an outer black patch
+
+Catocala andromedae:
+  look: small grey moth with dark inner wing edges and all-black hindwings
+
+Catocala antinympha:
+  look: sooty black moth with orange-yellow hindwings banded in black
+
+Catocala badia:
+  look: smooth chestnut and tan banded moth with orange black-banded hindwings
+
+Catocala blandula:
+  look: small pale grey moth with dark brown wing bases and yellow black-looped hindwings
+
+Catocala briseis:
+  look: blackish-grey moth with a pale rippled patch and scarlet black-banded hindwings
 
 Catocala cara:
   size: [70, 85]
@@ -454,12 +715,42 @@ Catocala cara:
   danger: harmless
   look: large dark violet-brown moth with bright pink black-banded hindwings
 
+Catocala carissima:
+  look: very large dark brown moth with pale wingtip patches and pink black-banded hindwings
+
+Catocala cerogama:
+  look: mottled grey moth with dark hindwings crossed by one golden-yellow band
+
+Catocala coccinata:
+  look: pale grey mottled moth with dark dashes and scarlet black-banded hindwings
+
 Catocala concumbens:
   size: [60, 75]
   colours: [grey, red, black]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: smooth pale grey moth with pink black-banded hindwings fringed white
+
+Catocala coniuncta:
+  look: grey-brown moth with jagged black lines and crimson hindwings with a narrow black band
+
+Catocala connubialis:
+  look: small whitish to dark grey moth with black lines and yellow black-banded hindwings
+
+Catocala crataegi:
+  look: grey moth with blackish wing bases and inner edges and orange black-banded hindwings
+
+Catocala electa:
+  look: large pale grey moth with sharp black zigzags and rosy black-banded hindwings
+
+Catocala elocata:
+  look: large dusty grey-brown moth with red hindwings crossed by a smoothly curved black band
+
+Catocala epione:
+  look: dark grey moth with a brown and white outer band and white-fringed black hindwings
+
+Catocala flebilis:
+  look: grey moth with a long black diagonal streak and white-fringed black hindwings
 
 Catocala fraxini:
   name:
@@ -468,6 +759,13 @@ Catocala fraxini:
   size: [80, 100]
   colours: [grey, blue, black]
   regions: [europe, northern-asia]
+  look: huge grey moth with black hindwings crossed by a pale violet-blue band
+
+Catocala fulminea:
+  look: violet-grey moth with sharply jagged black lines and yellow black-banded hindwings
+
+Catocala gracilis:
+  look: small pale grey moth with dark inner wing edges and orange black-banded hindwings
 
 Catocala grynea:
   size: [40, 50]
@@ -475,6 +773,9 @@ Catocala grynea:
   regions: [eastern-north-america]
   danger: harmless
   look: greenish grey underwing with rusty inner edge and orange banded hindwings
+
+Catocala habilis:
+  look: pale grey moth with thin black zigzags and orange black-banded hindwings
 
 Catocala ilia:
   size: [65, 82]
@@ -487,6 +788,27 @@ Catocala ilia:
     es: Oculta en un tronco de roble, asusta a las aves con un destello rojo. De noche bebe savia. Su oruga come roble y puede parecer una ramita con liquen.
     de: Am Eichenstamm getarnt, erschreckt er Vögel mit einem roten Blitz. Nachts trinkt er Baumsaft. Seine Raupe frisst Eichenlaub und kann wie ein Zweig voller Flechten aussehen.
   look: large bark-patterned moth with white-ringed spot and red-orange black-banded hindwings
+  forms:
+    wings folded: large triangular moth mottled grey-brown like bark, with a whitish spot on each wing
+    wings spread: large bark-patterned moth showing red-orange hindwings crossed by two wavy black bands
+
+Catocala illecta:
+  look: plain pale grey moth with fine lines and yellow black-banded hindwings
+
+Catocala innubens:
+  look: dark brown moth with a pale spot and wingtip and orange black-banded hindwings
+
+Catocala insolabilis:
+  look: grey moth with blackish inner wing edges and entirely black hindwings
+
+Catocala judith:
+  look: smallish plain pale grey moth with dark-fringed black hindwings
+
+Catocala junctura:
+  look: large dusty grey-brown moth with salmon hindwings crossed by a narrow black band
+
+Catocala lacrymosa:
+  look: dark mottled grey-brown moth with white crescents and black hindwings with chequered fringes
 
 Catocala lineella:
   size: [35, 43]
@@ -501,6 +823,9 @@ Catocala maestosa:
   regions: [eastern-north-america]
   danger: harmless
   look: large grey moth with brown shading and black hindwings fringed white
+  forms:
+    wings folded: large triangular grey moth with jagged lines, brown shading and a dark curved streak
+    wings spread: large grey moth showing plain black hindwings with a white scalloped fringe
 
 Catocala micronympha:
   size: [35, 50]
@@ -508,6 +833,15 @@ Catocala micronympha:
   regions: [eastern-north-america]
   danger: harmless
   look: small variable grey-brown underwing with curved dark band and yellow hindwings
+
+Catocala minuta:
+  look: small grey-brown moth with a whitish outer line and yellow black-banded hindwings
+
+Catocala muliercula:
+  look: deep reddish-brown moth with orange-yellow hindwings heavily banded black
+
+Catocala nebulosa:
+  look: large brown moth with very dark wing bases and orange black-banded hindwings
 
 Catocala neogama:
   size: [70, 85]
@@ -526,12 +860,36 @@ Catocala nupta:
   danger: harmless
   look: large mottled grey moth with red hindwings banded black
 
+Catocala nymphaea:
+  look: mottled grey-brown moth with yellow-orange hindwings crossed by a narrow angled black band
+
+Catocala nymphagoga:
+  look: small dark grey-brown mottled moth with yellow black-banded hindwings
+
+Catocala obscura:
+  look: plain dull grey moth with faint zigzags and white-fringed black hindwings
+
+Catocala palaeogama:
+  look: grey moth with heavy black jagged marks and deep orange black-banded hindwings
+
+Catocala parta:
+  look: large grey moth with black dashes, a pale patch and salmon black-banded hindwings
+
 Catocala piatrix:
   size: [68, 84]
   colours: [brown, orange, black]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: large grey-brown moth with a pale slanted band and orange banded hindwings
+
+Catocala praeclara:
+  look: silvery greenish-grey moth with a black basal dash and yellow black-banded hindwings
+
+Catocala promissa:
+  look: mottled grey and whitish moth with crimson hindwings crossed by a thin black band
+
+Catocala puerpera:
+  look: sandy grey moth with orange-red hindwings crossed by a short black band
 
 Catocala relicta:
   name:
@@ -541,6 +899,36 @@ Catocala relicta:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: large white and grey moth with black hindwings crossed by a white band
+  forms:
+    wings folded: large triangular white moth with grey and black cross bands like birch bark
+    wings spread: large white and grey moth showing black hindwings with a curved white band
+
+Catocala residua:
+  look: dark grey moth with a pale outer line and grey-fringed black hindwings
+
+Catocala retecta:
+  look: pale grey moth with black dashes and zigzags and white-fringed black hindwings
+
+Catocala robinsonii:
+  look: smooth pale grey moth with fine lines and white-fringed black hindwings
+
+Catocala semirelicta:
+  look: whitish-grey moth with dark lengthwise shading and orange-red black-banded hindwings
+
+Catocala serena:
+  look: even dusky grey moth with thin black lines and yellow-orange black-banded hindwings
+
+Catocala similis:
+  look: small grey moth with a pale triangular wingtip patch and yellow black-banded hindwings
+
+Catocala sordida:
+  look: small mottled grey moth with yellow-orange hindwings banded in black
+
+Catocala sponsa:
+  look: dark brown mottled moth with a pale patch and crimson hindwings with a black W
+
+Catocala subnata:
+  look: large pale grey moth with brown-tinged zigzags and yellow black-banded hindwings
 
 Catocala ultronia:
   size: [46, 63]
@@ -548,6 +936,15 @@ Catocala ultronia:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: grey moth with dark brown lower wing edge and red black-banded hindwings
+  forms:
+    wings folded: triangular grey moth with a dark brown stripe down the back and brown wingtip patches
+    wings spread: grey and brown moth showing bright red hindwings with two black bands
+
+Catocala umbrosa:
+  look: large mottled grey-brown moth with a pale-ringed spot and orange-red black-banded hindwings
+
+Catocala unijuga:
+  look: large grey moth with whitish bands and red black-banded hindwings fringed white
 
 Catocala vidua:
   size: [70, 80]
@@ -555,6 +952,18 @@ Catocala vidua:
   regions: [eastern-north-america]
   danger: harmless
   look: pale grey moth with heavy black arcs and black white-fringed hindwings
+
+Celiptera frustulum:
+  look: smooth grey moth with a straight ochre-edged line and small black triangular spots
+
+Chalciope alcyona:
+  look: triangular moth with dark brown wings edged buff and split by a cream diagonal stripe
+
+Chalciope mygdon:
+  look: dark chocolate triangular moth with a white diagonal stripe and pale grey-brown borders
+
+Chrysaeglia magnifica:
+  look: orange-yellow footman moth with metallic blue-black crossband and wing edges
 
 Chytolita morbidalis:
   size: [29, 35]
@@ -580,9 +989,33 @@ Cisseps fulvicollis:
     de: Dieser Falter wird leicht für eine Wespe gehalten und saugt tagsüber an Goldrute und anderen Blumen. Nachts besucht er auch Lampen. Seine Raupe frisst Gräser.
   look: narrow smoky black moth with an orange collar and comb-like antennae, on flowers
 
+Cissusa spadix:
+  look: tan to reddish-brown moth with thin crosslines and small black marks near the tip
+
 Cisthene:
   size: [13, 22]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Cisthene angelus:
+  look: small slate-grey moth with a broad yellow band and back stripe and pink abdomen
+
+Cisthene barnesii:
+  look: small dark grey moth with a narrow yellowish crossband and back stripe
+
+Cisthene faustinula:
+  look: small narrow grey moth with a pale creamy crossband
+
+Cisthene liberomacula:
+  look: small narrow grey moth with broken pale buff spots
+
+Cisthene martini:
+  look: small dark grey moth with orange patches and a pinkish-red abdomen
+
+Cisthene packardii:
+  look: small grey moth with a yellowish back stripe and pinkish spot at the wing edge
+
+Cisthene picta:
+  look: small dark grey moth with a broad yellow-orange band and back stripe and pink hindwings
 
 Cisthene plumbea:
   size: [17, 20]
@@ -591,12 +1024,18 @@ Cisthene plumbea:
   danger: mild
   look: tiny lead-grey moth with a yellow back stripe and triangular edge spot
 
+Cisthene subrufa:
+  look: tiny grey-brown moth with a yellow back stripe and yellow triangular spots
+
 Cisthene tenuifascia:
   size: [15, 20]
   colours: [black, orange]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
   look: tiny dark moth with a thin orange cross band and pink-red abdomen
+
+Cisthene unifascia:
+  look: small dark grey moth with one yellow-orange crossband joined to a back stripe
 
 Clemensia albata:
   size: [16, 24]
@@ -605,6 +1044,21 @@ Clemensia albata:
   danger: mild
   look: small rounded whitish moth dusted grey-brown with a black spot
 
+Clytie illunaris:
+  look: pale sandy grey moth with a faint kidney spot and dark-edged outer line
+
+Colobochyla interpuncta:
+  look: small grey-brown moth with three thin yellowish and brown crosslines
+
+Colobochyla salicalis:
+  look: grey triangular moth with three straight rusty crosslines
+
+Composia fidelissima:
+  look: blue-black moth with white spots and red marks at the leading edge
+
+Coscinia cribraria:
+  look: narrow whitish moth with black speckles and streaks, wings wrapped around its body
+
 Cosmosoma:
   size: [26, 40]
   regions: [eastern-north-america, central-america, south-america]
@@ -612,6 +1066,16 @@ Cosmosoma:
 Cosmosoma auge:
   name:
     en: null
+  look: wasp-like moth with clear black-edged wings and a scarlet body with metallic blue markings
+
+Cosmosoma myrodora:
+  look: scarlet wasp-like moth with clear black-bordered wings and a blue-spotted black abdomen stripe
+
+Cosmosoma teuthras:
+  look: wasp-like moth with clear dark-tipped wings, red wing marks and a blue-spotted reddish body
+
+Crambidia cephalica:
+  look: narrow satin white moth with a yellow head
 
 Crambidia pallida:
   size: [19, 25]
@@ -639,6 +1103,15 @@ Ctenucha:
   colours: [black, blue]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Ctenucha brunnea:
+  look: brown moth with black veins, white edges, red shoulders and a metallic blue body
+
+Ctenucha rubroscapus:
+  look: black moth with white wingtips, a red head and shoulders and metallic blue body
+
+Ctenucha venosa:
+  look: black moth with yellowish lengthwise stripes, an orange-red head and blue body
+
 Ctenucha virginica:
   name:
     fr: Cténuche de Virginie
@@ -654,10 +1127,34 @@ Ctenucha virginica:
   look: dark brown moth with metallic blue body, orange head and feathery antennae
   larvaLook: tufted black, cream and yellow caterpillar with reddish feet
 
+Cutina albopunctella:
+  look: small mottled grey-brown moth with dark streaks and a tiny white spot
+
+Cutina aluticolor:
+  look: small smooth tan moth with faint thin crosslines
+
+Cutina arcuata:
+  look: small grey-brown moth with curved dark crosslines on its wings
+
+Cutina distincta:
+  look: small grey moth with sharply marked black and whitish crosslines
+
 Cyana:
   size: [22, 42]
   colours: [white, red]
   regions: [northern-asia, southern-asia]
+
+Cyana hamata:
+  look: white moth with wavy red crosslines and black dots
+
+Cyana perornata:
+  look: white moth with bold orange-red bands and black central dots
+
+Cyana puella:
+  look: small white moth with thin red crosslines and three black dots
+
+Cybosia mesomella:
+  look: pale grey or yellow footman moth with yellow edges and four tiny black dots
 
 Cycnia collaris:
   size: [25, 35]
@@ -670,6 +1167,7 @@ Cycnia collaris:
 Cycnia oregonensis:
   name:
     en: Oregon Cycnia
+  look: greyish-cream moth with pale veins, a yellow head and black-dotted yellow abdomen
 
 Cycnia tenera:
   size: [30, 40]
@@ -690,6 +1188,15 @@ Cyligramma latona:
   regions: [north-africa-middle-east, sub-saharan-africa]
   danger: harmless
   look: large brown moth with big swirling eyespots and a cream stripe across the wings
+
+Cymbalophora pudica:
+  look: pinkish-cream tiger moth covered in black triangular patches
+
+Daddala lucilla:
+  look: brown bark-like moth with streaky mottling and jagged wing edges
+
+Dahana atripennis:
+  look: narrow black moth with a blue sheen and an orange abdomen
 
 Dasychira:
   phrase:
@@ -715,6 +1222,15 @@ Dasychira chekiangensis:
   danger: caution
   look: furry mottled brown-grey moth with wavy lines and outstretched hairy forelegs
 
+Dasychira meridionalis:
+  look: furry grey-brown moth with black crosslines, whitish patches and fluffy front legs
+
+Dasychira obliquata:
+  look: furry grey moth with dark wavy crosslines and fluffy outstretched legs
+
+Dasychira vagans:
+  look: furry mottled grey moth with black jagged lines and a pale central patch
+
 Dasypodia:
   phrase:
     en: a wattle moth
@@ -733,6 +1249,12 @@ Dasypodia cymatodes:
   danger: harmless
   look: large brown moth with wavy lines and a blue-black eyespot on each forewing
 
+Dasypodia selenophora:
+  look: large brown moth with a blue and black crescent eyespot on each forewing
+
+Diacrisia purpurata:
+  look: yellow tiger moth with grey-brown spots and red black-spotted hindwings
+
 Diacrisia sannio:
   name:
     fr: Bordure ensanglantée
@@ -742,6 +1264,33 @@ Diacrisia sannio:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: mild
   look: yellow or orange moth with pink fringes and a reddish central spot
+  forms:
+    male: pale yellow triangular moth with pink fringes and a red and grey central spot
+    female: deep orange moth with reddish veins and hindwings heavily marked with black
+
+Diaphora mendica:
+  look: furry sooty brown or translucent white moth with a few black dots
+
+Dichromia sagitta:
+  look: grey snouted moth with a black triangular patch and black-bordered yellow hindwings
+
+Dinia eagrus:
+  look: clear-winged wasp-like moth with a flat black abdomen fringed in bright red hair
+
+Dinumma deponens:
+  look: brown moth with a broad blackish wavy central band, wings folded flat
+
+Donuca castalia:
+  look: dark brown moth with white bands and a swirling eyespot on each forewing
+
+Donuca lanipes:
+  look: large brown moth with white bands, forewing eyespots and a reddish abdomen
+
+Donuca orbigera:
+  look: large dark brown moth with round forewing eyespots and pale bands
+
+Donuca rubropicta:
+  look: brown moth with swirled eyespots, white bands and a red abdomen
 
 Drasteria:
   phrase:
@@ -754,10 +1303,37 @@ Drasteria:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   danger: harmless
 
+Drasteria adumbrata:
+  look: grey-brown moth with a paler central band and black-marked dull yellowish hindwings
+
+Drasteria cailino:
+  look: brown moth with buff band and patch and white hindwings marked black
+
+Drasteria edwardsii:
+  look: banded grey-brown moth with orange hindwings marked in black
+
+Drasteria howlandii:
+  look: brown and grey banded moth with a pale patch and orange-red black-marked hindwings
+
+Drasteria ochracea:
+  look: grey-brown banded moth with ochre-orange hindwings crossed by thin dark bands
+
+Drasteria pallescens:
+  look: pale grey and tan banded moth with white hindwings blotched black
+
 Dysauxes:
   size: [20, 28]
   colours: [brown]
   regions: [europe, north-africa-middle-east]
+
+Dysauxes ancilla:
+  look: small brown moth with a few white spots and orange-yellow hindwings and abdomen
+
+Dysauxes famula:
+  look: small brown moth with translucent white spots and a yellow abdomen
+
+Dysauxes punctata:
+  look: small dark brown moth with five white spots and dark-bordered yellow hindwings
 
 Dysgonia:
   phrase:
@@ -776,6 +1352,15 @@ Dysgonia algira:
   danger: harmless
   look: dark brown triangular moth with a pale hourglass band
 
+Dysgonia torrida:
+  look: dark brown triangular moth with a whitish central band and grey outer border
+
+Dyspyralis illocata:
+  look: tiny grey moth with a blackish band across the wings
+
+Dyspyralis puncticosta:
+  look: tiny grey-brown moth with dark dots along the leading edge
+
 Dysschema:
   size: [55, 95]
   regions: [western-north-america, central-america, south-america]
@@ -786,6 +1371,18 @@ Dysschema howardi:
   regions: [western-north-america, central-america]
   danger: mild
   look: large moth with white-striped dark forewings and white or orange hindwings
+
+Dysschema sacrifica:
+  look: dark grey-brown moth with crossing whitish bands and red spots at the wing base
+
+Ectypia bivittata:
+  look: white moth with black-edged orange-yellow bands across its wings
+
+Ectypia clio:
+  look: white moth with thin black lengthwise lines and a yellow-orange abdomen
+
+Egybolis vaillantina:
+  look: metallic dark blue moth with orange band, spots and head
 
 Eilema:
   phrase:
@@ -804,9 +1401,13 @@ Eilema:
     de: Die Raupen mancher Flechtenbärchen, oft an Mauern, haben Haare, die Ausschlag auslösen. Fass sie nicht an; wasch dich nach Kontakt.
   larvaLook: small dark grey bristly caterpillar with orange marks, on lichen or walls
 
+Eilema caniola:
+  look: narrow silky pale grey footman moth with an orange-yellow head
+
 Eilema complana:
   name:
     en: Scarce Footman
+  look: grey footman moth with tightly rolled wings and an even yellow edge stripe
 
 Eilema depressa:
   name:
@@ -818,6 +1419,9 @@ Eilema depressa:
   danger: caution
   look: narrow flat buff or grey moth with yellowish edges
 
+Eilema griseola:
+  look: broad round-winged grey footman moth with a thin pale yellow edge
+
 Eilema lurideola:
   name:
     fr: Lithosie complanule
@@ -828,6 +1432,9 @@ Eilema lurideola:
   danger: caution
   look: narrow lead-grey moth with a tapering yellow front edge
 
+Eilema plana:
+  look: small narrow plain yellowish-buff footman moth with wings folded flat
+
 Eilema sororcula:
   name:
     fr: Manteau jaune
@@ -837,6 +1444,15 @@ Eilema sororcula:
   regions: [europe, northern-asia]
   danger: caution
   look: small plain orange-yellow moth with wings wrapped round the body
+
+Empyreuma pugione:
+  look: wasp-like moth with red wings, a blue-black white-dotted body and orange antenna tips
+
+Epidromia rotundata:
+  look: grey-brown moth with a pale-edged crossline and a dark kidney spot
+
+Ercheia cyllaria:
+  look: brown moth with pale-streaked forewings and white-spotted black hindwings
 
 Erebus:
   phrase:
@@ -856,6 +1472,21 @@ Erebus ephesperis:
   danger: harmless
   look: very large brown moth with swirling eyespots and a curved white band
 
+Erebus hieroglyphica:
+  look: large velvety black-brown moth with swirled eyespots and a cream bar near each tip
+
+Erebus macrops:
+  look: huge brown moth with wavy lines and a large owl-like eyespot on each forewing
+
+Erebus walkeri:
+  look: huge dark brown moth with rippled lines and big ringed forewing eyespots
+
+Eressa angustipenna:
+  look: small black wasp-like moth with translucent spots and an orange-red banded abdomen
+
+Erygia apicalis:
+  look: dark brown bark-like moth with fine wavy black lines
+
 Estigmene acrea:
   name:
     es: Gusano peludo
@@ -870,6 +1501,9 @@ Estigmene acrea:
     de: Dieser Falter lebt auf Feldern, in Gärten und Sümpfen. Seine pelzige Raupe rennt zwischen den Mahlzeiten über den Boden. Die Männchen locken Weibchen mit aufblasbaren Duftschläuchen.
   look: white moth peppered with black spots, with an orange black-spotted abdomen
   larvaLook: long-haired blond, rusty or black caterpillar with yellow mottled sides
+  forms:
+    wings folded: long white moth peppered with small black spots, with a furry thorax and banded legs
+    male spread: black-dotted white moth showing orange-yellow hindwings and an orange abdomen with black spots
 
 Eublemma:
   phrase:
@@ -881,12 +1515,36 @@ Eublemma:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
 
+Eublemma cochylioides:
+  look: tiny moth with a creamy yellow front and rosy pink-brown outer half
+
+Eublemma inconspicua:
+  look: tiny grey-brown moth with thin pale crosslines on its wings
+
+Eublemma minima:
+  look: tiny whitish moth with slanting olive-brown bands and small black dots
+
+Eublemma ostrina:
+  look: small creamy moth with purple-brown streaked outer wings and a dark basal streak
+
+Eublemma parva:
+  look: tiny pale buff moth with a white-edged orange-brown band
+
+Eublemma purpurina:
+  look: small moth with a creamy yellow base and rich pink-purple outer wings
+
+Eublemma recta:
+  look: tiny cream and reddish-brown moth with a straight slanting pale line
+
 Eubolina impartialis:
   size: [25, 33]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: grey-brown moth with fine wavy lines across its flat wings
+
+Euchaetes bolteri:
+  look: a fluffy white moth with a pinkish-red abdomen
 
 Euchaetes egle:
   size: [32, 43]
@@ -900,6 +1558,12 @@ Euchaetes egle:
     de: Die Raupen sehen aus wie bunte Wollreste und drängen sich auf Seidenpflanzen. Sie speichern deren Gift. Der Falter warnt Fledermäuse später mit Klicklauten vor seinem Geschmack.
   look: plain grey moth with a yellow abdomen bearing rows of black dots
   larvaLook: caterpillar with dense black, orange and white tufts on milkweed
+
+Euchromia polymena:
+  look: black wasp-like moth with orange wing patches and a red and blue banded body
+
+Euclidia ardita:
+  look: small grey-brown moth with dark bands and dull yellowish banded hindwings
 
 Euclidia cuspidea:
   size: [28, 35]
@@ -919,6 +1583,15 @@ Euclidia glyphica:
     de: Oft für einen Tagfalter gehalten, fliegt er auf sonnigen Wiesen aus dem Gras auf und landet ein paar Schritte weiter. Seine dünne Raupe frisst Klee.
   look: brown banded day-flying moth showing orange-yellow on the hindwings
 
+Eudesmeola lawsoni:
+  look: large grey-brown moth with rippled lines and a dark eyespot on each forewing
+
+Eudesmia arida:
+  look: small moth with broad alternating orange-yellow and black bands
+
+Eudesmia menea:
+  look: small orange-yellow moth with a broad black band and black wingtips
+
 Eudocima:
   phrase:
     en: a fruit-piercing moth
@@ -933,6 +1606,13 @@ Eudocima:
 Eudocima apta:
   name:
     en: null
+  look: large rippled grey-brown moth with orange hindwings bearing a black dot and border
+
+Eudocima hypermnestra:
+  look: large olive-green moth with whitish patches and black-spotted orange hindwings
+
+Eudocima materna:
+  look: large marbled grey-brown moth with black-bordered orange hindwings each with one black dot
 
 Eudocima phalonia:
   size: [80, 100]
@@ -941,6 +1621,18 @@ Eudocima phalonia:
   danger: harmless
   look: large leaf-like brown moth with orange hindwings bearing a black comma
   larvaLook: dark caterpillar with two large eyespots, resting with its front end curled
+
+Eudocima procus:
+  look: large mottled brown leaf-like moth with orange hindwings heavily banded black
+
+Eudocima salaminia:
+  look: large glossy green moth with a broad cream leading stripe and orange and black hindwings
+
+Euerythra phasma:
+  look: white moth with a crossing brown stripe pattern and a red abdomen
+
+Euerythra trimaculata:
+  look: white moth with separate dark brown patches and a reddish abdomen
 
 Euparthenos nubilis:
   size: [56, 70]
@@ -962,6 +1654,13 @@ Euplagia quadripunctaria:
     es: Esta polilla rayada visita flores al sol a finales del verano y destella en rojo al despegar. En la isla griega de Rodas se reúnen multitudes en un valle fresco.
     de: Dieser gestreifte Falter besucht im Spätsommer Blüten und blitzt beim Abflug rot auf. Auf der Insel Rhodos sammeln sich riesige Scharen in einem kühlen Tal.
   look: triangular black moth with cream stripes and red-orange black-spotted hindwings
+  forms:
+    wings folded: triangular black moth with bold slanting cream stripes like an arrowhead
+    wings spread: cream-striped black moth showing bright red-orange hindwings with black spots
+    yellow form: cream-striped black moth showing yellow hindwings with a few black spots
+
+Euplocia membliaria:
+  look: large grey-brown moth with white-rayed wing edges and an orange thorax
 
 Euproctis:
   phrase:
@@ -978,6 +1677,9 @@ Euproctis:
     es: Los pelitos de la oruga, el capullo o la polilla causan un fuerte sarpullido. Aléjate; si los tocas, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
     de: Winzige Haare von Raupe, Kokon oder Falter lösen heftigen Ausschlag aus. Halte Abstand; nach Kontakt waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
   larvaLook: dark hairy caterpillar with red, yellow or white markings and humps behind the head
+
+Euproctis baliolalis:
+  look: furry brown moth with pale yellowish wing edges and fluffy legs
 
 Euproctis chrysorrhoea:
   name:
@@ -1005,6 +1707,27 @@ Euproctis chrysorrhoea:
   look: pure white furry moth with a brown abdomen tipped by a thick brown tuft
   larvaLook: dark brown hairy caterpillar with white side dashes and two orange-red dots near the tail
 
+Euproctis lutea:
+  look: small furry yellow-orange moth with faint pale crosslines
+
+Euproctis marginalis:
+  look: furry dark brown moth with pale wing margins and an orange tail tuft
+
+Fodina contigua:
+  look: dark brown triangular moth with a cream diagonal band and yellow hindwings
+
+Forsebia cinis:
+  look: grey-brown moth with a pale band and patch and dark-bordered white hindwings
+
+Gesonia obeditalis:
+  look: small tan moth with a slanting brown line and small dark dots
+
+Gnamptonychia ventralis:
+  look: slate-grey narrow-winged moth with an orange head and abdomen
+
+Gnophaela latipennis:
+  look: black moth with clusters of pale yellowish-white patches and an orange throat
+
 Gnophaela vermiculata:
   name:
     en: Police Car Moth
@@ -1013,6 +1736,15 @@ Gnophaela vermiculata:
   regions: [western-north-america]
   danger: mild
   look: black day-flying moth with large white black-veined patches and an orange throat
+
+Goniapteryx servia:
+  look: brown moth with sharply angled wings and a pale patch on the leading edge
+
+Gonodonta pyrgo:
+  look: dark brown moth with a pale leading stripe, white face and yellow-patched black hindwings
+
+Gonodonta sinaldus:
+  look: banded purplish-brown moth with a white face and orange-patched dark hindwings
 
 Grammodes:
   phrase:
@@ -1024,6 +1756,24 @@ Grammodes:
   colours: [brown, white]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
   danger: harmless
+
+Grammodes bifasciata:
+  look: dark brown triangular moth with two nearly parallel creamy white bands
+
+Grammodes geometrica:
+  look: grey moth with a black patch crossed by two straight cream bands
+
+Grammodes justa:
+  look: dark brown triangular moth with two cream crossbands and a greyer border
+
+Grammodes ocellata:
+  look: dark brown moth with two white bands and an eyespot at the forewing corner
+
+Grammodes oculicola:
+  look: dark brown moth with two narrow creamy bands and a small corner eyespot
+
+Grammodes stolida:
+  look: dark brown moth with one straight and one bent cream band and white-banded hindwings
 
 Gynaephora:
   phrase:
@@ -1046,6 +1796,9 @@ Halone:
   size: [13, 22]
   regions: [australia]
 
+Halone consolatrix:
+  look: small mottled grey-brown moth with pale yellow hindwings
+
 Halone sejuncta:
   size: [15, 20]
   colours: [white, brown]
@@ -1060,6 +1813,12 @@ Halysidota:
   danger: mild
   larvaLook: densely hairy pale caterpillar with long hair pencils at both ends
 
+Halysidota cinctipes:
+  look: tan tiger moth with black-edged darker bands and turquoise thorax stripes
+
+Halysidota davisii:
+  look: pale yellow tiger moth with dark-edged ochre blotches and blue-green thorax stripes
+
 Halysidota harrisii:
   size: [40, 50]
   colours: [yellow, brown]
@@ -1072,6 +1831,9 @@ Halysidota harrisii:
     de: Die weiße Raupe mit orangen Pinseln frisst nur Platanenblätter. Der Falter gleicht einem Verwandten so sehr, dass selbst Fachleute sie auf Fotos nicht unterscheiden können.
   look: translucent straw moth with darker bands and blue-green lines on the thorax
   larvaLook: white or yellow furry caterpillar with orange hair pencils at the front
+
+Halysidota schausi:
+  look: translucent pale tan tiger moth with dark-outlined bands and turquoise-lined thorax
 
 Halysidota tessellaris:
   name:
@@ -1087,6 +1849,9 @@ Halysidota tessellaris:
     de: Achte auf die türkisen Streifen im Pelz dieses blassen Falters. Seine Raupe sitzt im Spätsommer offen auf Baumblättern, denn Vögel mögen ihren Geschmack nicht.
   look: translucent pale tan moth with wavy bands and turquoise stripes on the thorax
   larvaLook: grey or yellowish furry caterpillar with long black and white hair pencils
+
+Hamodes propitia:
+  look: ochre-orange moth with a straight dark line running from wingtip to wingtip
 
 Haploa:
   size: [33, 55]
@@ -1104,6 +1869,9 @@ Haploa clymene:
     es: Al cerrar las alas, sus marcas oscuras forman una cruz. En pleno verano se posa en hojas del bosque y suele volar de día. Su oruga duerme todo el invierno.
     de: Schließt dieser Falter die Flügel, bilden die dunklen Zeichen ein Kreuz. Im Hochsommer sitzt er auf Blättern im Wald und fliegt oft am Tag. Seine Raupe verschläft den Winter.
   look: cream triangular moth with a bold dark cross shape and orange-yellow hindwings
+  forms:
+    wings folded: cream triangular moth with an orange head and bold dark cross on its back
+    wings spread: moth with brown-edged cream forewings and orange-yellow hindwings each bearing a dark spot
 
 Haploa confusa:
   size: [35, 43]
@@ -1112,12 +1880,36 @@ Haploa confusa:
   danger: mild
   look: white triangular moth with a broken network of brown bands
 
+Haploa contigua:
+  look: white moth with black-brown edging and connected lines enclosing large white patches
+
 Haploa lecontei:
   size: [36, 50]
   colours: [white, brown]
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: white triangular moth edged brown with a diagonal brown stripe
+
+Haploa reversa:
+  look: white moth with brown bands enclosing a large white triangle and outer spots
+
+Heliosia jucunda:
+  look: tiny orange-yellow moth with black bands across its wings
+
+Hemeroblemma mexicana:
+  look: large brown moth with pointed wings, a straight crossline and mottled patches
+
+Hemeroplanis habitalis:
+  look: small grey-tan moth with dark marks along the leading edge and faint lines
+
+Hemeroplanis historialis:
+  look: small greyish-brown moth with two thin crosslines and a dark kidney spot
+
+Hemeroplanis incusalis:
+  look: small tan to reddish moth with thin pale lines starting from dark edge marks
+
+Hemeroplanis scopulepes:
+  look: yellowish to reddish-brown moth with a darker outer band and dark central spot
 
 Herminia:
   phrase:
@@ -1129,6 +1921,36 @@ Herminia:
   colours: [brown]
   regions: [europe, northern-asia]
   danger: harmless
+
+Herminia grisealis:
+  look: grey-buff triangular moth with three dark lines, the outer curving to the wingtip
+
+Herminia tarsicrinalis:
+  look: buff triangular snouted moth with three thin lines and a shaded middle band
+
+Herminia tarsipennalis:
+  look: plain brown triangular snouted moth with three thin dark lines
+
+Heteranassa mima:
+  look: small grey-brown moth with thin black wavy lines and a whitish spot
+
+Hipoepa biasalis:
+  look: small brown triangular moth with dark crosslines and upcurved snout
+
+Hipoepa fractalis:
+  look: small dull brown moth with a darker central band and wavy lines
+
+Horama panthalon:
+  look: wasp-like moth with narrow brown wings, a yellow-banded body and tufted hind legs
+
+Horama plumipes:
+  look: dark wasp-like moth with narrow wings, white body bands and feathery hind legs
+
+Hulodes caranea:
+  look: large brown moth with pointed wings and a straight line bounding a pale border
+
+Hydrillodes lentalis:
+  look: small flat dark brown moth with a paler central band
 
 Hypena:
   phrase:
@@ -1167,12 +1989,42 @@ Hypena bijugalis:
   danger: harmless
   look: snouted moth, sooty with a white spot or pale with a large dark patch
 
+Hypena californica:
+  look: narrow triangular brown snout moth with a darker patch and pale streaks
+
+Hypena conscitalis:
+  look: small grey-brown snout moth with a straight thin slanting line
+
+Hypena crassalis:
+  look: triangular snout moth with a large chocolate patch edged in whitish grey
+
 Hypena deceptalis:
   size: [28, 35]
   colours: [brown]
   regions: [eastern-north-america]
   danger: harmless
   look: snouted moth with dark brown inner wing bounded by a nearly straight pale line
+
+Hypena degesalis:
+  look: brown triangular snout moth with thin wavy crosslines
+
+Hypena edictalis:
+  look: large mottled brown snout moth with dark patches and a pale wingtip
+
+Hypena eductalis:
+  look: brown triangular snout moth with a sharply paler outer band
+
+Hypena gonospilalis:
+  look: brown triangular snout moth with a thin pale crossline and dark marks
+
+Hypena humuli:
+  look: narrow grey-brown snout moth with a dark patch at mid leading edge
+
+Hypena laceratalis:
+  look: small mottled brown snout moth with an irregular crossline and dark wingtip dash
+
+Hypena lividalis:
+  look: small snout moth with a white diagonal line dividing olive-brown from grey
 
 Hypena madefactalis:
   size: [25, 32]
@@ -1187,6 +2039,12 @@ Hypena manalis:
   regions: [eastern-north-america]
   danger: harmless
   look: snouted pale moth with a dark brown patch outlined by a flowing white line
+
+Hypena minualis:
+  look: small dark brown triangular snout moth with a faint crossline
+
+Hypena obsitalis:
+  look: mottled brown snout moth with pointed wings and an angular dark patch
 
 Hypena palparia:
   size: [27, 33]
@@ -1209,6 +2067,9 @@ Hypena proboscidalis:
     de: Dieser Falter hat eine Nase wie Pinocchio, gebildet aus zwei langen Tastern. In der Dämmerung flattert er um Brennnesseln. Seine Raupe frisst die Blätter unbeschadet.
   look: brown triangular moth with a very long snout, cross lines and hooked tips
 
+Hypena rostralis:
+  look: narrow grey-brown moth with a long snout and small raised button-like tufts
+
 Hypena scabra:
   size: [25, 35]
   colours: [brown, grey]
@@ -1220,11 +2081,26 @@ Hypena scabra:
     es: Esta polilla de largo hocico vuela hasta en las noches templadas de invierno. Su oruga verde come trébol y soja, y salta como un pez si la molestan.
     de: Dieser langnasige Falter fliegt sogar in milden Winternächten. Seine grüne Raupe frisst Klee und Bohnen und zappelt bei Störung wie ein Fisch.
   look: narrow dark grey-brown triangular moth with a long snout and small raised tufts
+  forms:
+    plain form: narrow triangular sooty brown moth with a long snout and tiny raised tufts
+    patterned form: narrow snouted brown moth with pale tan patches and black lengthwise dashes
+
+Hypenodes caducus:
+  look: tiny narrow grey-brown moth with slanting dark lines and a dark spot
+
+Hypenodes fractilinea:
+  look: tiny pale grey-brown moth with broken dark crosslines
+
+Hypenula cacuminalis:
+  look: sooty brown moth with a small white spot and long upcurved snout
 
 Hypercompe:
   size: [35, 91]
   colours: [white, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Hypercompe caudata:
+  look: white tiger moth covered in dark rings with short-tailed hindwings
 
 Hypercompe oslari:
   size: [38, 55]
@@ -1232,6 +2108,9 @@ Hypercompe oslari:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
   look: white moth with rows of dark-outlined rings
+
+Hypercompe permaculata:
+  look: white tiger moth with rows of many small black spots
 
 Hypercompe scribonia:
   size: [57, 91]
@@ -1245,6 +2124,21 @@ Hypercompe scribonia:
     de: Unter den Leopardenflügeln verbirgt dieser Falter einen blau-orangen Körper. Seine schwarze Raupe frisst Kräuter, rollt sich bei Angst ein und zeigt rote Ringe.
   look: large white moth covered in black rings, with blue and orange abdomen
   larvaLook: large glossy black bristly caterpillar with red rings between segments
+  forms:
+    wings folded: large white moth covered in hollow black rings and solid black spots
+    wings spread: black-ringed white moth showing a thick metallic blue abdomen marked with orange
+
+Hypercompe suffusa:
+  look: white tiger moth with rows of dark-outlined grey-brown spots
+
+Hyperstrotia nana:
+  look: tiny grey-brown moth with faint wavy lines and small dark dots
+
+Hyperstrotia pervertens:
+  look: tiny grey moth with darker mottling and wavy whitish lines
+
+Hyperstrotia secta:
+  look: tiny pale grey moth with a black patch across the inner wing
 
 Hyphantria cunea:
   name:
@@ -1262,6 +2156,18 @@ Hyphantria cunea:
     de: Im Spätsommer hüllen die Raupen Zweigenden in große Gespinste und fressen die Blätter darin. Bei Gefahr zucken alle im Takt.
   look: small furry white moth, plain or dotted with black, with orange on the front legs
   larvaLook: pale long-haired caterpillars with dark dots in a loose web over branch tips
+  forms:
+    white form: small furry pure white moth with unmarked wings held like a tent
+    spotted form: small furry white moth with rows of many dark grey-brown spots
+
+Hypocala andremona:
+  look: grey-brown snouted moth with black hindwings marked in orange-yellow
+
+Hypocala deflorata:
+  look: mottled grey-brown moth with yellow hindwings looped and bordered in black
+
+Hypocrisias minima:
+  look: small tan tiger moth with rows of cream spots
 
 Hypoprepia fucosa:
   size: [25, 35]
@@ -1282,12 +2188,21 @@ Hypoprepia miniata:
   danger: mild
   look: narrow scarlet moth with broad dark grey lengthwise stripes
 
+Hypopyra capensis:
+  look: large tan to rusty leaf-like moth with pointed wings and a straight crossline
+
+Hypospila bolinoides:
+  look: dark brown moth with a straight outer line and a small pale dot
+
 Hypsoropha hormos:
   size: [25, 34]
   colours: [brown, white]
   regions: [eastern-north-america]
   danger: harmless
   look: grey-brown moth with a short necklace of white spots across the back
+
+Hypsoropha monilis:
+  look: brown moth with a row of large white spots like a necklace
 
 Idia:
   phrase:
@@ -1324,6 +2239,18 @@ Idia americalis:
     de: Zickzacklinien tarnen diesen kleinen Falter an Stämmen. Er fliegt von Frühling bis Herbst. Seine Raupe knabbert Flechten und wurde sogar in Ameisennestern gefunden.
   look: pale grey triangular moth with jagged black lines and an orange-brown kidney spot
 
+Idia calvaria:
+  look: dark brown moth with white zigzag lines and ochre-yellow spots
+
+Idia diminuendis:
+  look: small dusky grey-brown moth with faint pale lines and spots
+
+Idia forbesii:
+  look: small dark brown moth with jagged whitish lines
+
+Idia julia:
+  look: small brown moth with faint wavy lines and a pale yellowish spot
+
 Idia lubricalis:
   size: [25, 36]
   colours: [black, brown]
@@ -1338,12 +2265,27 @@ Idia rotundalis:
   danger: harmless
   look: small shiny sooty brown moth with rounded wings and faint lines
 
+Idia scobialis:
+  look: blackish moth with broken white lines and white speckles
+
+Ischyja manlia:
+  look: large brown moth with pointed forewings and a bright violet-blue hindwing band
+
+Isogona scindens:
+  look: grey-tan moth with angled wings and thin pale crosslines
+
+Isogona snowi:
+  look: small tan moth with pointed angled wings and pale lines
+
 Isogona tenuis:
   size: [26, 32]
   colours: [brown]
   regions: [eastern-north-america]
   danger: harmless
   look: grey-brown moth with pointed wings, thin pale veins and lines, dark collar
+
+Isogona texana:
+  look: grey-brown moth with pale veins, straight pale lines and dark wingtip patches
 
 Lascoria ambigualis:
   size: [21, 25]
@@ -1364,6 +2306,30 @@ Laspeyria flexula:
   regions: [europe, northern-asia]
   danger: harmless
   look: lilac-grey moth with hooked rusty wingtips and two pale lines
+
+Latebraria amphipyroides:
+  look: large dark brown moth with scalloped lines and a kidney spot
+
+Ledaea perditalis:
+  look: pale grey-tan moth with pointed wings and a dark diagonal stripe
+
+Leptarctia californiae:
+  look: small furry grey-brown tiger moth with white marks and orange or red hindwings
+
+Lerina incarnata:
+  look: moth with dark metallic blue-green wings and a bright red body and wing bases
+
+Lesmone detrahens:
+  look: small dusky grey-brown moth with darker bands across spread wings
+
+Lesmone formularis:
+  look: grey-brown moth with broad dark bands running straight across pointed wings
+
+Lesmone hinna:
+  look: grey-brown moth with wavy dark lines and slightly pointed spread wings
+
+Leucanopsis longa:
+  look: pale yellowish-tan tiger moth with a brown streak and tiny specks
 
 Leucoma salicis:
   name:
@@ -1395,6 +2361,12 @@ Lithosia quadra:
     de: Die Haare der Raupe können Ausschlag auslösen. Fass sie nicht an; wasch dich nach Kontakt.
   look: long narrow moth, yellow with four dark spots or grey with a yellow shoulder
   larvaLook: grey and yellow hairy caterpillar with red warts and black saddles
+  forms:
+    male: long narrow grey moth with an orange-yellow thorax and blue-black shoulder edge
+    female: long narrow yellow moth with two blue-black spots on each forewing
+
+Litocala sexsignata:
+  look: small dark grey moth with three cream spots on each black hindwing
 
 Lophocampa:
   phrase:
@@ -1447,6 +2419,9 @@ Lophocampa caryae:
   look: golden tan moth with rows of translucent cream spots
   larvaLook: fluffy white caterpillar with black back tufts and four long black hair pencils
 
+Lophocampa ingens:
+  look: dark brown tiger moth with large white oval spots
+
 Lophocampa maculata:
   name:
     fr: Halysidote maculée
@@ -1462,12 +2437,24 @@ Lophocampa maculata:
   look: deep yellow moth with blotchy brown bands across pointed forewings
   larvaLook: furry caterpillar black at both ends, yellow-orange in the middle, with white lashes
 
+Lophocampa mixta:
+  look: tan-brown tiger moth with bands of pale cream spots
+
+Lophocampa roseata:
+  look: tiger moth with cream spots in brown bands and rosy orange veins
+
 Lycomorpha pholus:
   size: [25, 32]
   colours: [black, orange]
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: narrow beetle-like moth with orange front half and blue-black rear half
+
+Lygephila craccae:
+  look: grey-brown moth with a black collar and dark marks along the leading edge
+
+Lygephila pastinum:
+  look: pale grey moth with a velvety black collar and a black kidney mark
 
 Lymantria:
   phrase:
@@ -1501,10 +2488,14 @@ Lymantria dispar:
     de: Die Raupen können im Frühsommer ganze Eichenwälder kahl fressen. Frisch geschlüpft segeln sie an Seidenfäden im Wind. Das Gelege an der Rinde sieht aus wie ein beiger Schwamm.
   look: brown male with feathery antennae, or heavy white female with dark zigzag lines
   larvaLook: hairy grey caterpillar with five pairs of blue warts then six pairs of red
+  forms:
+    male: brown triangular moth with dark wavy lines and large feathery antennae
+    female: heavy creamy white moth with thin dark zigzags and a furry buff body
 
 Lymantria mathura:
   name:
     en: Rosy Spongy Moth
+  look: furry whitish moth with grey-brown zigzag bands and pink or yellowish hindwings and legs
 
 Lymantria monacha:
   name:
@@ -1517,6 +2508,12 @@ Lymantria monacha:
   danger: caution
   look: white moth with black zigzag lines and a pink-banded abdomen
 
+Lymantria xylina:
+  look: furry whitish moth with a brown crossline and pinkish-red collar
+
+Lymire edwardsii:
+  look: narrow-winged blue-grey moth with an orange-red collar and metallic blue abdomen
+
 Macrochilo:
   phrase:
     en: a fan-foot moth
@@ -1527,6 +2524,36 @@ Macrochilo:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe]
   danger: harmless
+
+Macrochilo absorptalis:
+  look: tan snouted moth with thin brown crosslines and a dark spot
+
+Macrochilo cribrumalis:
+  look: whitish-straw snouted moth with rows of small black dots
+
+Macrochilo hypocritalis:
+  look: small tan snouted moth with thin crosslines and black dots
+
+Macrochilo litophora:
+  look: pale brown snouted moth with three thin brown lines
+
+Macrochilo louisiana:
+  look: pale straw snouted moth with fine streaks and faint crosslines
+
+Macrochilo orciferalis:
+  look: narrow tan long-snouted moth with a dark streak and slanting wingtip dash
+
+Macrocneme chrysitis:
+  look: black wasp-like moth with metallic blue-green sheen and long white-tipped feathery hind legs
+
+Matigramma obscurior:
+  look: dusky grey moth with fine wavy lines across spread wings
+
+Mecodina praecipua:
+  look: purplish-brown moth with wavy lines and a dark triangle near each wingtip
+
+Melanomma auricinctaria:
+  look: small grey moth with a black yellow-ringed eyespot on each forewing
 
 Melipotis:
   phrase:
@@ -1546,12 +2573,21 @@ Melipotis acontioides:
   danger: harmless
   look: streaky grey moth with white hindwings bearing a black patch
 
+Melipotis agrotoides:
+  look: grey-brown moth with a pale patch and dark-bordered white hindwings
+
 Melipotis cellaris:
   size: [35, 44]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: brown moth with a narrow straight pale band and a dark triangular patch
+
+Melipotis famelica:
+  look: brown moth with a slanting pale band and a whitish outer patch
+
+Melipotis fasciolaris:
+  look: brown moth with a straight creamy diagonal band and a pale oval patch
 
 Melipotis indomita:
   size: [40, 55]
@@ -1572,6 +2608,12 @@ Melipotis jucunda:
   danger: harmless
   look: streaky grey moth with a jagged pale patch and black and white hindwings
 
+Melipotis novanda:
+  look: mottled grey-brown moth with a pale toothed patch and white-based hindwings
+
+Melipotis perpendicularis:
+  look: dark brown moth with an upright pale band and a whitish outer patch
+
 Metalectra:
   phrase:
     en: a fungus moth
@@ -1583,12 +2625,24 @@ Metalectra:
   regions: [eastern-north-america]
   danger: harmless
 
+Metalectra diabolica:
+  look: small dark brown mottled moth with jagged black lines
+
 Metalectra discalis:
   size: [20, 29]
   colours: [brown]
   regions: [eastern-north-america]
   danger: harmless
   look: mottled dark brown flat moth with a black squarish spot and wavy lines
+
+Metalectra quadrisignata:
+  look: mottled brown moth with a black spot on each spread wing
+
+Metalectra richardsi:
+  look: tiny purplish-brown moth with dark mottled bands across spread wings
+
+Metallata absumens:
+  look: reddish to grey-brown moth with a dark collar and a line across both wings
 
 Metria amella:
   size: [30, 40]
@@ -1605,6 +2659,9 @@ Miltochrista miniata:
   danger: mild
   look: small salmon-pink rounded moth with a thin looping black line
 
+Minucia lunaris:
+  look: large grey-brown moth with two pale crosslines and a dark crescent spot
+
 Mocis:
   phrase:
     en: a grass looper moth
@@ -1615,6 +2672,12 @@ Mocis:
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
+
+Mocis alterna:
+  look: grey-brown triangular moth with a dark-shaded straight outer line
+
+Mocis disseverans:
+  look: brown triangular moth with a straight outer line and faint ring marks
 
 Mocis frugalis:
   size: [34, 44]
@@ -1639,12 +2702,30 @@ Mocis marcida:
   danger: harmless
   look: greyish tan triangular moth with a straight pale outer line and small black dot
 
+Mocis texana:
+  look: greyish-tan moth with two straight crosslines and a small black dot
+
+Mocis trifasciata:
+  look: tan triangular moth with three darker brown crossbands
+
+Mocis undata:
+  look: purplish-tan moth with dark brown bands, looping lines and a small black dot
+
+Neochera dominia:
+  look: grey moth with white-rayed veins and an orange black-spotted body
+
 Nigetia formosalis:
   size: [15, 20]
   colours: [white, grey, black]
   regions: [eastern-north-america]
   danger: harmless
   look: small whitish moth with a broad black and grey middle band
+
+Nodaria nodosalis:
+  look: dull grey-brown triangular moth with a dark spot and pale dotted outer line
+
+Nudaria mundana:
+  look: tiny round-winged translucent whitish moth with faint brown wavy lines
 
 Nyctemera:
   size: [35, 52]
@@ -1684,6 +2765,15 @@ Nyctemera baulus:
   danger: mild
   look: dark brown moth with a broken white band and white dark-bordered hindwings
 
+Nyctemera coleta:
+  look: black-brown moth with white streaks, a band of white ovals and white hindwings
+
+Nyctemera formosana:
+  look: brown and white moth with a white forewing band and black-dotted yellowish body
+
+Nyctemera lacticinia:
+  look: dark brown moth with a white spotted band and dark-bordered white hindwings
+
 Nygmia:
   phrase:
     en: a tussock moth with itchy hairs
@@ -1716,6 +2806,21 @@ Olene:
     de: Die Haare der Raupe können Quaddeln auslösen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
   larvaLook: hairy red-headed caterpillar with four pale brushes and black hair pencils
 
+Olene dudgeoni:
+  look: furry dark brown moth with faint lines and fluffy outstretched front legs
+
+Olene mendosa:
+  look: furry brown moth with a pale basal patch or dark streak and fluffy legs
+
+Ommatochila mundula:
+  look: small brown moth with a pale line dividing dark inner from lighter outer wings
+
+Ophisma gravata:
+  look: pale tan moth with a straight crossline and black-banded yellowish hindwings
+
+Ophisma tropicalis:
+  look: stout brown moth with pointed wings, wavy lines and variable pale patches
+
 Ophiusa:
   phrase:
     en: a fruit-sucking moth
@@ -1725,6 +2830,18 @@ Ophiusa:
   size: [50, 80]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
   danger: harmless
+
+Ophiusa disjungens:
+  look: stout yellowish-tan moth with a greyer border and black-patched orange-yellow hindwings
+
+Ophiusa parcemacula:
+  look: stout tan moth with a dark kidney spot and a darker outer band
+
+Ophiusa tirhaca:
+  look: large pale green moth with a ragged brown border and black-banded yellow hindwings
+
+Oraesia emarginata:
+  look: brown dead-leaf moth with a beaked snout, diagonal streak and scooped wing edge
 
 Orgyia:
   phrase:
@@ -1757,6 +2874,9 @@ Orgyia antiqua:
     de: Die Männchen folgen tagsüber im Zickzack dem Duft eines Weibchens. Es hat fast keine Flügel und verlässt seinen Kokon nie. Die Bürstenraupen fressen an Bäumen und Sträuchern.
   look: rusty brown moth with one white spot per wing and feathery antennae
   larvaLook: grey caterpillar with red spots, four yellow brushes and black hair pencils
+  forms:
+    male: rusty brown moth with one white spot on each wing and feathery antennae
+    female: plump wingless grey-brown furry moth clinging to a cocoon covered in eggs
 
 Orgyia definita:
   size: [25, 32]
@@ -1788,6 +2908,9 @@ Orgyia leucostigma:
     de: Die rotköpfige Raupe trägt vier Büschel wie eine Zahnbürste und frisst an vielen Bäumen. Das Weibchen kann nicht fliegen. Es legt seine Eier in weißem Schaum auf den eigenen Kokon.
   look: grey-brown moth with a white spot near each wing corner and furry outstretched legs
   larvaLook: red-headed yellow and black caterpillar with four white brushes and long black pencils
+  forms:
+    male: grey-brown moth with small white corner spots, feathery antennae and furry outstretched legs
+    female: plump wingless whitish-grey moth on a hairy cocoon with a frothy white egg mass
 
 Orgyia postica:
   size: [20, 30]
@@ -1796,12 +2919,21 @@ Orgyia postica:
   danger: caution
   look: small brown moth with wavy dark lines, bluish grey band and feathery antennae
 
+Orgyia pseudotsugata:
+  look: grey-brown moth with dark wavy lines, a white spot and large feathery antennae
+
+Orgyia recens:
+  look: dark brown moth with orange and white wingtip marks and feathery antennae
+
 Orgyia vetusta:
   size: [20, 30]
   colours: [brown, grey]
   regions: [western-north-america]
   danger: caution
   look: brown moth with grey band, small white spot and feathery antennae
+
+Oruza albocostaliata:
+  look: small reddish-brown moth with a broad white leading edge and thin pale lines
 
 Orvasca subnotata:
   phrase:
@@ -1821,6 +2953,15 @@ Orvasca subnotata:
   look: small furry moth with speckled brown wings edged by yellow patches
   larvaLook: dark hairy caterpillar with a yellow back stripe and red spots
 
+Oxyodes scrobiculata:
+  look: ochre-yellow moth with pointed wings, wavy brown lines and a black hindwing streak
+
+Oxyodes tricolor:
+  look: brown moth with pointed forewings and yellow hindwings edged with black
+
+Pagara simplex:
+  look: small plain mouse-grey moth with semi-translucent wings and a yellowish collar
+
 Paidia:
   phrase:
     en: a footman moth
@@ -1833,6 +2974,12 @@ Paidia:
     fr: Les chenilles de certaines lithosies, fréquentes sur les murs, ont des poils urticants. N'y touche pas ; lave-toi après un contact.
     es: Algunas de estas orugas, frecuentes en los muros, tienen pelos urticantes. No las toques; lávate si hay contacto.
     de: Die Raupen mancher Flechtenbärchen, oft an Mauern, haben Haare, die Ausschlag auslösen. Fass sie nicht an; wasch dich nach Kontakt.
+
+Paidia rica:
+  look: round-winged pale grey-brown moth with dark dots and faint zigzag lines
+
+Palaeosia bicosta:
+  look: narrow grey-brown footman moth with a white leading stripe and pale yellow hindwings
 
 Palthis angulalis:
   size: [20, 26]
@@ -1858,6 +3005,9 @@ Palthis asopialis:
     de: In Ruhe sieht dieser Falter aus wie ein winziger Papierflieger. Er kommt an Wäldern und Gärten ans Licht. Seine Raupe frisst frische und welke Blätter.
   look: small brown jet-shaped moth with creased wings, long palps and dark wingtip patches
 
+Pandesma robusta:
+  look: dusty grey-brown moth with wavy lines and dark-bordered whitish hindwings
+
 Pangrapta decoralis:
   size: [20, 28]
   colours: [brown]
@@ -1872,6 +3022,9 @@ Panopoda carneicosta:
   danger: harmless
   look: violet-brown moth with thin dark lines, black dot and L-shaped mark
 
+Panopoda repanda:
+  look: grey-brown moth with thin yellowish lines and a small dark kidney spot
+
 Panopoda rufimargo:
   size: [40, 46]
   colours: [brown, red]
@@ -1884,12 +3037,21 @@ Panopoda rufimargo:
     de: Dünne rote Linien ziehen über diesen laubbraunen Falter. Er fliegt im Sommerwald und kommt ans Licht. Seine grüne Raupe frisst an Eiche und Buche.
   look: tan moth with two yellow-edged red lines and a dark collar
 
+Pantydia capistrata:
+  look: grey-brown moth with a black collar and a thin pale outer line
+
+Pantydia diemeni:
+  look: speckled grey-brown moth with a pale outer line edged by dark marks
+
 Pantydia sparsa:
   size: [34, 42]
   colours: [grey, brown]
   regions: [australia, new-zealand-pacific]
   danger: harmless
   look: speckled grey-brown moth with dark collar and pale outer line with black marks
+
+Paracolax tristalis:
+  look: clay-yellow snouted moth with two thin curved brown lines
 
 Parallelia bistriaris:
   size: [33, 43]
@@ -1903,12 +3065,30 @@ Parallelia bistriaris:
     de: Zwei Linien queren seine Flügel wie mit dem Lineal gezogen. Er lebt in feuchten Wäldern, wo seine Raupe Ahorn frisst und sich an Zweige schmiegt.
   look: plain brown moth with two thin parallel pale lines and frosted outer edges
 
+Parascotia fuliginaria:
+  look: sooty black moth with pale jagged lines across flat spread wings
+
 Pareuchaetes insulata:
   size: [26, 38]
   colours: [yellow]
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa]
   danger: mild
   look: plain pale yellow moth with black dots along an orange abdomen
+
+Pechipogo plumigeralis:
+  look: grey-brown triangular snouted moth with wavy lines and feathered antennae
+
+Pechipogo strigilata:
+  look: dusty grey-buff triangular snouted moth with three faint brown lines
+
+Pelosia muscerda:
+  look: grey-brown footman moth with a slanting row of small black dots
+
+Penthophera morio:
+  look: small moth with translucent smoky black wings and feathery antennae
+
+Pericyma cruegeri:
+  look: brown moth with many fine wavy dark lines across spread wings
 
 Perina nuda:
   size: [30, 48]
@@ -1941,12 +3121,24 @@ Phalaenostola:
   regions: [eastern-north-america]
   danger: harmless
 
+Phalaenostola eumelusalis:
+  look: tan snouted moth with thin brown lines and a straight pale outer line
+
+Phalaenostola hanhami:
+  look: grey-brown triangular snouted moth with faint dark crosslines
+
 Phalaenostola larentioides:
   size: [17, 24]
   colours: [brown]
   regions: [eastern-north-america]
   danger: harmless
   look: small grey-brown moth with a blackish band and scalloped lines across spread wings
+
+Phalaenostola metonalis:
+  look: small pale yellowish-brown snouted moth with thin curved brown lines
+
+Phaloesia saucia:
+  look: black moth with metallic blue sheen, white spots and red shoulder marks
 
 Philenora aspectalella:
   size: [12, 17]
@@ -1955,12 +3147,21 @@ Philenora aspectalella:
   danger: mild
   look: tiny whitish moth with dark brown patches and a pale head
 
+Philenora chionastis:
+  look: small white moth with dark brown blotches on its wings
+
 Phoberia atomaris:
   size: [35, 42]
   colours: [brown]
   regions: [eastern-north-america]
   danger: harmless
   look: grey-tan spring moth with pale-edged lines and a dark kidney spot
+
+Phoenicoprocta hampsonii:
+  look: dark wasp-like moth with metallic blue and red body marks and red tail tuft
+
+Phragmatobia assimilans:
+  look: furry reddish-brown moth with faint dark lines and pink hindwings
 
 Phragmatobia fuliginosa:
   name:
@@ -1985,6 +3186,21 @@ Phyprosopus callitrichoides:
   look: tan dead-leaf moth with tented pointed wings and a curved pale line
   larvaLook: contorted brown and white caterpillar with long curling tentacles, like a dead tendril
 
+Phytometra ernestinana:
+  look: small pale yellowish moth with slanting pink bands
+
+Phytometra orgiae:
+  look: small pale yellow moth with a pinkish-brown diagonal line and edge
+
+Phytometra rhodarialis:
+  look: small pink moth with a yellowish base and slanting yellow line
+
+Phytometra viridaria:
+  look: small olive-brown moth with two rosy purple outer bands
+
+Pindara illibata:
+  look: purplish-brown moth with a dark chestnut semicircle at each wingtip
+
 Plusiodonta compressipalpis:
   size: [25, 33]
   colours: [brown, yellow]
@@ -1996,6 +3212,33 @@ Plusiodonta compressipalpis:
     es: En sus alas relucen remolinos dorados. Su oruga come ciertas enredaderas y se salva de ser comida porque parece caca de pájaro.
     de: Goldene Wirbel glänzen auf seinen Flügeln. Die Raupe frisst an Mondsamen-Ranken und bleibt verschont, weil sie wie Vogelkot aussieht.
   look: tan moth with golden patches, lilac wavy lines and a tooth on its back
+
+Polydesma boarmoides:
+  look: grey-brown moth with many wavy lines and dark marks on the leading edge
+
+Praxis edwardsii:
+  look: dark grey-brown moth with fine scalloped lines across spread wings
+
+Praxis porphyretica:
+  look: dark purplish-brown moth with wavy black lines and scalloped spread wings
+
+Pseudohemihyalea edwardsii:
+  look: tan moth with translucent faintly banded wings and a pinkish-red abdomen
+
+Pseudohemihyalea labecula:
+  look: translucent grey-brown moth with faint bands and a reddish-orange abdomen
+
+Ptichodis herbarum:
+  look: pale grey-tan moth with two straight yellow and brown lines
+
+Ptichodis vinculum:
+  look: grey moth with two straight ochre-edged lines and a dark wingtip spot
+
+Pygarctia abdominalis:
+  look: slate-grey moth with yellow-orange leading edges and an orange abdomen
+
+Pygarctia roseicapitis:
+  look: satin white moth with a pinkish-red head and abdomen
 
 Pyrrharctia isabella:
   name:
@@ -2016,6 +3259,15 @@ Pyrrharctia isabella:
     de: Seine Bärenraupe eilt im Herbst über die Wege. Sie frisst Löwenzahn und andere Kräuter. Im Winter kann sie einfrieren, im Frühling auftauen und weiterlaufen.
   look: plain tawny yellow moth with faint lines and black spots along an orange abdomen
   larvaLook: bristly caterpillar, black at both ends with a rusty band in the middle
+  forms:
+    wings folded: furry tawny yellow moth with faint brown lines and scattered dark dots
+    wings spread: tawny moth showing pinkish-orange hindwings and an orange abdomen with black spots
+
+Redectis pygmaea:
+  look: tiny mottled brown snouted moth with jagged lines and a small pale spot
+
+Redectis vitrea:
+  look: small brown moth with notched wings and a glassy white spot
 
 Renia:
   phrase:
@@ -2028,6 +3280,15 @@ Renia:
   regions: [eastern-north-america]
   danger: harmless
 
+Renia adspergillus:
+  look: speckled grey-tan snouted moth with faint lines and a dark-dotted kidney spot
+
+Renia discoloralis:
+  look: large brown triangular snouted moth with variable dark bands and a kidney spot
+
+Renia factiosalis:
+  look: brown triangular snouted moth with a dark middle band and orange or black spots
+
 Renia flavipunctalis:
   size: [26, 32]
   colours: [brown]
@@ -2035,12 +3296,24 @@ Renia flavipunctalis:
   danger: harmless
   look: brown triangular moth with long palps and a yellowish kidney spot
 
+Renia salusalis:
+  look: yellowish-tan snouted moth with fine crosslines and an orange kidney spot
+
+Renia sobrialis:
+  look: dark grey-brown snouted moth with small orange spots and a pale dotted line
+
 Rhapsa scotosialis:
   size: [32, 40]
   colours: [brown]
   regions: [new-zealand-pacific]
   danger: harmless
   look: brown triangular moth with long palps, pale spots and dark front-edge marks
+
+Rhapsa suscitatalis:
+  look: brown triangular long-snouted moth with small pale spots and a slanting dark line
+
+Rhesala imparata:
+  look: small brown moth with fine wavy dark lines and a dark spot
 
 Rivula propinqualis:
   size: [15, 20]
@@ -2064,12 +3337,30 @@ Rivula sericealis:
   danger: harmless
   look: small straw-yellow triangular moth with a dark spot and brown fringe
 
+Saroba pustulifera:
+  look: rusty orange moth with whitish blister-like spots on spread wings
+
+Scaptesyle dichotoma:
+  look: small moth with a bright yellow front half and dark coppery outer half
+
+Schistophleps albida:
+  look: tiny translucent white moth with faint brownish bands on rounded wings
+
+Schrankia costaestrigalis:
+  look: tiny narrow brown snouted moth with a dark streak and pale wingtip patch
+
 Scolecocampa liburna:
   size: [35, 43]
   colours: [brown]
   regions: [eastern-north-america]
   danger: harmless
   look: pale tan moth with black dots, a dark kidney spot and dark edge patch
+
+Scoliacma bicolora:
+  look: small moth with red wing bases and broad black outer wings
+
+Scoliacma nana:
+  look: tiny plain grey-brown footman moth with wings wrapped around its body
 
 Scoliopteryx libatrix:
   name:
@@ -2093,6 +3384,9 @@ Selenisa sueroides:
   danger: harmless
   look: dark brown spread-winged moth with a broad cream stripe along the front edge
 
+Serrodes campana:
+  look: stout brown moth with a pale grey middle band and dark basal spots
+
 Setina:
   size: [24, 34]
   colours: [yellow, black]
@@ -2101,6 +3395,13 @@ Setina:
 Setina aurita:
   name:
     fr: Écaille alpine
+  look: orange-yellow moth with black lengthwise stripes and black dots at the edge
+
+Setina irrorella:
+  look: thin-winged yellow-orange moth with three rows of small black dots
+
+Sigela brauneata:
+  look: tiny pale grey moth with dark specks on narrow spread wings
 
 Somena:
   phrase:
@@ -2118,6 +3419,15 @@ Somena:
     es: Los pelos de la oruga pueden irritar mucho. No la toques; si ocurre, lávate y avisa a un adulto.
     de: Die Haare der Raupe können stark reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
   larvaLook: dark hairy caterpillar with a yellow back stripe and red line
+
+Somena scintillans:
+  look: furry reddish-brown moth with yellow patches along the outer edge and yellow legs
+
+Speiredonia spectans:
+  look: large dark brown moth with a purple sheen and eyespots on all four wings
+
+Sphingomorpha chlorea:
+  look: large hawkmoth-like dark brown moth with a broad cream stripe down its body
 
 Sphrageidus similis:
   name:
@@ -2141,6 +3451,9 @@ Sphrageidus similis:
   look: silky white furry moth with a golden yellow tail tuft and small dark wing spots
   larvaLook: black hairy caterpillar with a double red back stripe and white side spots
 
+Spiloloma lunilinea:
+  look: pale grey-brown moth with dark brown spots along the leading edge
+
 Spilosoma:
   size: [28, 52]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
@@ -2161,6 +3474,9 @@ Spilosoma curvata:
   danger: mild
   look: cream moth with variable black streaks and a crimson abdomen
 
+Spilosoma latipennis:
+  look: pure white furry moth with bright pink front legs
+
 Spilosoma lubricipeda:
   name:
     fr: Écaille tigrée
@@ -2175,6 +3491,9 @@ Spilosoma lubricipeda:
     es: Parece llevar un manto real, y las aves la dejan en paz porque es tóxica. Su oruga peluda come ortigas y acederas, y corre muchísimo.
     de: Er scheint einen Königsmantel zu tragen, und Vögel meiden ihn, weil er giftig ist. Seine haarige Raupe frisst Nesseln und Ampfer und rennt erstaunlich schnell.
   look: furry white moth dotted with black, with a yellow abdomen
+  forms:
+    wings folded: furry white moth with tented wings sprinkled with small black dots
+    wings spread: black-dotted white moth showing a yellow abdomen with a row of black spots
 
 Spilosoma lutea:
   name:
@@ -2185,6 +3504,15 @@ Spilosoma lutea:
   regions: [europe, northern-asia]
   danger: mild
   look: buff-yellow furry moth with a diagonal row of black dots
+
+Spilosoma urticae:
+  look: white furry moth with very few black dots and a yellow abdomen
+
+Spilosoma vagans:
+  look: furry tan to rusty moth with small dark specks and blackish hindwings
+
+Spilosoma vestalis:
+  look: white furry moth with sparse black dots and red front legs
 
 Spilosoma virginica:
   name:
@@ -2199,6 +3527,18 @@ Spilosoma virginica:
     es: Si la molestan, esta polilla nívea puede hacerse la muerta y mostrar sus marcas amarillas. Su oruga come muchas plantas del jardín y puede ser blanca, rubia o pelirroja.
     de: Bei Störung stellt sich dieser schneeweiße Falter oft tot und zeigt gelbe Flecken. Seine Raupe frisst viele Gartenpflanzen und kann weiß, blond oder fuchsrot sein.
   look: fluffy white moth with a few black dots and a yellow-marked abdomen
+  forms:
+    wings folded: fluffy snow-white moth with tented wings bearing just one or two tiny black dots
+    wings spread: white moth showing an abdomen with yellow-orange stripes and rows of black spots
+
+Spirama retorta:
+  look: brown banded moth with a large spiral comma-shaped eyespot on each forewing
+
+Spiris striata:
+  look: narrow pale yellow moth with black lengthwise lines and black-bordered orange hindwings
+
+Sympis rufibasis:
+  look: moth with orange-red wing bases divided from dark brown by a bluish-white line
 
 Syntomeida epilais:
   size: [40, 50]
@@ -2208,12 +3548,21 @@ Syntomeida epilais:
   look: iridescent blue-black wasp-like moth with white dots and a red abdomen tip
   larvaLook: orange caterpillar with tufts of long black hairs on oleander
 
+Syntomeida melanthus:
+  look: blue-black wasp-like moth with yellowish wing spots and an orange-banded abdomen
+
 Syntomoides imaon:
   size: [24, 34]
   colours: [black, yellow]
   regions: [southern-asia]
   danger: mild
   look: black wasp-like moth with large clear windows and two yellow abdominal bands
+
+Tathorhynchus exsiccata:
+  look: narrow grey-brown moth with a dark collar and short black central streak
+
+Tetanolita floridana:
+  look: small grey-brown snouted moth with a yellowish spot and pale wavy outer line
 
 Tetanolita mynesalis:
   size: [20, 25]
@@ -2227,9 +3576,39 @@ Tetanolita mynesalis:
     de: Dieser rauchgraue kleine Falter ist im Südosten der USA Stammgast an Lampen. Er gehört zu den Spannereulen, deren Raupen Falllaub verwerten.
   look: small smoky grey triangular moth with a pale yellowish spot and pale outer line
 
+Tetanolita palligera:
+  look: small glossy brown snouted moth with a pale kidney spot and faint lines
+
 Thallarcha:
   size: [13, 22]
   regions: [australia]
+
+Thallarcha albicollis:
+  look: tiny dark brown and white moth with a white collar and yellow hindwings
+
+Thallarcha chrysochares:
+  look: tiny orange-yellow moth with bold black crossbands on its wings
+
+Thallarcha macilenta:
+  look: tiny narrow whitish moth with dark grey-brown markings
+
+Thallarcha partita:
+  look: tiny whitish moth with blackish bands and yellowish hindwings
+
+Thallarcha phalarota:
+  look: tiny dark brown moth with white markings and yellow hindwings
+
+Thallarcha sparsana:
+  look: tiny whitish-grey moth with dark zigzag crosslines on its wings
+
+Thumatha senex:
+  look: tiny thin round-winged buff moth with a dark spot and dotted lines
+
+Thyas honesta:
+  look: large chestnut-orange moth with red hindwings each bearing a black patch
+
+Thyretes caffra:
+  look: brown narrow-winged moth with translucent white patches and an ochre body
 
 Thysania:
   phrase:
@@ -2258,12 +3637,27 @@ Thysania agrippina:
     de: Dieser Regenwaldriese hat eine der größten Spannweiten aller Insekten. Er ruht quer an hellen Stämmen. Seine Raupe gibt Forschern noch Rätsel auf.
   look: enormous whitish moth with dark zigzag lines, flat on a trunk
 
+Thysania zenobia:
+  look: huge pale grey moth with wavy brown lines and dark streaks across spread wings
+
+Tigrioides alterna:
+  look: narrow straw-yellow footman moth with brown lengthwise lines
+
+Toxonprucha crudelis:
+  look: small grey-brown moth with fine dark wavy lines across spread wings
+
+Toxonprucha volucris:
+  look: small mottled grey-brown moth with blackish bands and finely lined hindwings
+
 Trigonodes hyppasia:
   size: [30, 44]
   colours: [brown, black]
   regions: [sub-saharan-africa, southern-asia, australia]
   danger: harmless
   look: grey-tan moth with two white-edged dark triangles on each forewing
+
+Trisateles emortualis:
+  look: olive-ochre moth with two straight whitish lines and a small crescent
 
 Tyria jacobaeae:
   name:
@@ -2281,11 +3675,20 @@ Tyria jacobaeae:
     de: Die orange-schwarz geringelten Raupen fressen Jakobskreuzkraut und behalten dessen Gift. Vögel lernen schnell, sie zu meiden. Der rot-schwarze Falter flattert tagsüber über Wiesen.
   look: charcoal moth with a red stripe and two red spots per forewing, red hindwings
   larvaLook: orange-yellow and black ringed caterpillar with sparse hairs on ragwort
+  forms:
+    wings folded: triangular charcoal moth with a red edge stripe and two red spots on each wing
+    wings spread: moth with red-marked charcoal forewings, plain scarlet hindwings and a black body
+
+Tyrissa multilinea:
+  look: small brown moth with many fine parallel lines across spread wings
 
 Utetheisa:
   size: [29, 45]
   colours: [white, red, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Utetheisa lotrix:
+  look: narrow white moth with alternating rows of red patches and black dots
 
 Utetheisa ornatrix:
   size: [30, 45]
@@ -2298,6 +3701,9 @@ Utetheisa ornatrix:
     es: Esta polilla rosada vuela de día junto a las crotalarias, cuyo veneno acumula de oruga. Sabe tan mal que las arañas la sueltan de su tela.
     de: Dieser rosa Falter fliegt tagsüber um Klapperhülsen, deren Gift er als Raupe sammelt. Er schmeckt so übel, dass Spinnen ihn aus ihrem Netz schneiden.
   look: pink, orange or whitish moth with white-ringed black dots and pink hindwings
+  forms:
+    orange form: narrow orange or pink moth crossed by white bands dotted with black
+    pale form: narrow whitish moth with red and black dashes along the wing edges
 
 Utetheisa pulchella:
   name:
@@ -2308,6 +3714,9 @@ Utetheisa pulchella:
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   danger: mild
   look: narrow white moth speckled with red and black spots
+
+Utetheisa pulchelloides:
+  look: narrow creamy white moth speckled with small red and black spots
 
 Virbia:
   size: [14, 32]
@@ -2320,12 +3729,18 @@ Virbia aurantiaca:
   danger: mild
   look: small plain orange-brown moth with brighter dark-edged hindwings
 
+Virbia ferruginosa:
+  look: small rusty orange moth with orange hindwings marked by black spots
+
 Virbia laeta:
   size: [14, 22]
   colours: [black, red]
   regions: [eastern-north-america]
   danger: mild
   look: small dark grey moth with a red collar stripe and red hindwings
+
+Virbia opella:
+  look: small plain dark brown to reddish moth with black and red hindwings
 
 Zale:
   phrase:
@@ -2338,12 +3753,33 @@ Zale:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
 
+Zale aeruginosa:
+  look: blackish moth dusted with blue-green patches on spread wings
+
+Zale calycanthata:
+  look: brown moth with fine ripples and pale bands across spread wings
+
+Zale duplicata:
+  look: grey-brown moth with dark wavy bands and a pale grey inner band
+
+Zale edusina:
+  look: small brown moth with many fine wavy lines across spread wings
+
+Zale galbanata:
+  look: pale grey-brown moth with fine wood-grain lines and dark outer dashes
+
+Zale helata:
+  look: brown moth with a pale grey inner band and dark wavy lines
+
 Zale horrida:
   size: [35, 40]
   colours: [black, brown]
   regions: [eastern-north-america]
   danger: harmless
   look: blackish brown moth with pale wood-grained scalloped borders and tufted thorax
+
+Zale intenta:
+  look: brown moth with dense fine striations, dark wing bases and a paler middle
 
 Zale lunata:
   size: [40, 55]
@@ -2356,6 +3792,9 @@ Zale lunata:
     es: Con las alas extendidas parece madera pulida. De noche bebe savia y fruta pasada. La oruga come sauce, zarza y muchas otras plantas.
     de: Mit flach ausgebreiteten Flügeln sieht er aus wie poliertes Holz. Nachts saugt er Baumsaft und Fallobst. Die Raupe frisst Weide, Brombeere und vieles mehr.
   look: broad brown moth with fine wood-grain lines across all four spread wings
+  forms:
+    plain form: broad tawny brown moth with fine wavy wood-grain lines across spread wings
+    silver-marked form: broad dark brown moth with silvery white patches along the edges of its spread wings
 
 Zale minerea:
   size: [37, 50]
@@ -2363,6 +3802,12 @@ Zale minerea:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: broad moth marbled with dark brown and pale tan wood-grain bands
+
+Zale undularis:
+  look: sooty black moth with wavy black lines and small pale outer marks
+
+Zale unilineata:
+  look: tan-brown moth with one strong straight line across its spread wings
 
 Zanclognatha:
   phrase:
@@ -2375,6 +3820,15 @@ Zanclognatha:
   regions: [eastern-north-america, europe, northern-asia]
   danger: harmless
 
+Zanclognatha atrilineella:
+  look: small brown triangular snouted moth with dark crosslines
+
+Zanclognatha cruralis:
+  look: brown triangular snouted moth with a dark crescent and straight pale outer line
+
+Zanclognatha dentata:
+  look: brown triangular snouted moth with toothed dark lines and a dark spot
+
 Zanclognatha laevigata:
   size: [28, 34]
   colours: [brown]
@@ -2382,9 +3836,18 @@ Zanclognatha laevigata:
   danger: harmless
   look: tan triangular moth, often with a dark middle band and black outer spots
 
+Zanclognatha lituralis:
+  look: grey-tan triangular moth with three black marks along the leading edge
+
+Zanclognatha lunalis:
+  look: brown triangular snouted moth with thin wavy lines and a dark crescent
+
 Zanclognatha pedipilalis:
   size: [24, 30]
   colours: [grey, brown]
   regions: [eastern-north-america]
   danger: harmless
   look: greyish tan triangular moth with three thin lines, the outer one straight
+
+Zanclognatha protumnusalis:
+  look: tan triangular snouted moth with fine jagged lines and a dark spot

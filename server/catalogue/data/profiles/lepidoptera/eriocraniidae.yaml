@@ -20,3 +20,9 @@ Eriocraniidae:
     es: Estas polillas relucientes vuelan entre los robles en primavera, cuando brotan las hojas. Sus orugas no tienen patas y comen dentro de la hoja, donde forman una ampolla clara.
     de: Diese glitzernden Motten fliegen im Frühling um Eichen, wenn die Blätter austreiben. Ihre beinlosen Raupen fressen im Inneren eines Blattes und hinterlassen eine helle Blase.
   look: tiny metallic gold moth flecked with purple, with tented wings and a shaggy head
+
+Dyseriocrania griseocapitella:
+  look: tiny golden-bronze moth with dark speckles and a shaggy grey head
+
+Dyseriocrania subpurpurella:
+  look: tiny shiny pale gold moth flecked with purple, wings held like a tent

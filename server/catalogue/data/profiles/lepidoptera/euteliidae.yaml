@@ -21,6 +21,12 @@ Euteliidae:
     de: Viele dieser Nachtfalter ruhen mit zerknitterten Flügeln und hochgebogenem Hinterleib, wie ein Fetzen Laub. Ihre Raupen fressen an Bäumen und Sträuchern wie Sumach und Mango.
   look: marbled brown moth resting with narrow creased wings and abdomen curled upward
 
+Chlumetia transversa:
+  look: small dark grey-brown moth with wavy black crosslines and a raised abdomen
+
+Marathyssa basalis:
+  look: brown streaked moth with narrow rolled wings held sideways and an upcurled abdomen
+
 Marathyssa inficita:
   size: [24, 28]
   colours: [grey, brown]
@@ -42,6 +48,13 @@ Paectes oculatrix:
   danger: harmless
   look: brown moth with pale loops and a large eyespot near each wingtip
 
+Pataeta carbo:
+  look: small sooty black moth with faint lines and white-based hindwings
+
+Penicillaria jocosatrix:
+  look: dark purplish-brown moth with fine lines and dark-bordered white hindwings
+
 Targalla delatrix:
   name:
     en: null
+  look: stout dark reddish to grey-brown moth with fine crosslines

@@ -20,3 +20,6 @@ Galacticidae:
     es: Las orugas de estas polillitas unen con seda las hojas de albizias y acacias de tres espinas. Si algo las molesta, se retuercen y se descuelgan por un hilo.
     de: Die Raupen dieser kleinen Motten spinnen die Blätter von Seidenbäumen und Gleditschien zusammen. Bei Störung zappeln sie und seilen sich an einem Faden ab.
   look: small silvery grey moth sprinkled with black dots
+
+Homadaula anisocentra:
+  look: small silvery grey moth sprinkled with black dots

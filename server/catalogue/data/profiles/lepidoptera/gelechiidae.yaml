@@ -21,13 +21,61 @@ Gelechiidae:
     de: Diese winzigen Motten haben Mundtaster, die wie Hörner nach oben gebogen sind. Ihre Raupen fressen versteckt in gefalteten Blättern, Samen oder Stängeln. Manche Falter drehen sich auf einem Blatt im Kreis, als würden sie tanzen.
   look: tiny narrow-winged moth with long upcurved palps and fringed wings folded flat
 
+Acompsia cinerella:
+  look: small plain grey-brown moth with upcurved horn-like palps
+
 Anacampsis:
   size: [11, 20]
   regions: [western-north-america, eastern-north-america, europe]
 
+Anacampsis agrimoniella:
+  look: small dark grey-brown moth with a white line before its blackish wing ends
+
+Anacampsis blattariella:
+  look: small narrow moth mottled black and whitish grey with a pale angled line
+
+Anacampsis niveopulvella:
+  look: small blackish moth dusted white with a pale zigzag outer line
+
 Aristotelia:
   size: [9, 15]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Aristotelia corallina:
+  look: tiny narrow dark brown moth with a coral-pinkish stripe along its back
+
+Aristotelia elegantella:
+  look: tiny orange-brown moth with bright white bands and black marks
+
+Aristotelia roseosuffusella:
+  look: tiny narrow moth with slanting brown and white bands flushed pink
+
+Aroga compositella:
+  look: tiny black moth with a white head and white spots
+
+Arogalea cristifasciella:
+  look: tiny white moth with a slanting black band and black edge spots
+
+Athrips mouffetella:
+  look: small narrow ash-grey moth with several tiny black dots
+
+Battaristis vittella:
+  look: tiny orange-brown moth with silvery grey crossbands on its wings
+
+Brachmia blandella:
+  look: tiny ochre moth with brown clouding, dark dots and pointed wings
+
+Bryotropha affinis:
+  look: tiny dark speckled moth with black dots and pale yellowish spots
+
+Bryotropha terrella:
+  look: small narrow plain brown moth with faint dark dots
+
+Chionodes discoocellella:
+  look: small glossy dark purplish-brown moth with a pale-ringed spot
+
+Chionodes mariona:
+  look: tiny black moth with a creamy head and thorax and white spots
 
 Chionodes mediofuscella:
   size: [11, 17]
@@ -36,9 +84,27 @@ Chionodes mediofuscella:
   danger: harmless
   look: tiny narrow moth with tan base and smudged blackish outer wing
 
+Chrysoesthia drurella:
+  look: tiny bright orange-red moth with black and metallic silver markings
+
+Chrysoesthia sexguttella:
+  look: tiny dark grey moth with yellow-orange patches on its wings
+
+Deltophora glandiferella:
+  look: tiny pale grey moth with a bold dark saddle on its back
+
+Deltophora sella:
+  look: tiny grey moth with a black saddle patch and small black spots
+
 Dichomeris:
   size: [10, 22]
   regions: [western-north-america, eastern-north-america, europe, northern-asia, australia]
+
+Dichomeris bilobella:
+  look: small blue-grey moth with dark lobed patches and a brownish outer band
+
+Dichomeris capnites:
+  look: small plain smoky grey-brown moth with a pointed snout
 
 Dichomeris flavocostella:
   size: [15, 18]
@@ -47,9 +113,93 @@ Dichomeris flavocostella:
   danger: harmless
   look: small blackish moth with a cream front stripe bearing a tooth
 
+Dichomeris inserrata:
+  look: small blackish moth with a broad creamy stripe along the leading edge
+
+Dichomeris inversella:
+  look: small speckled grey-brown moth with a tufted snout and darker wing ends
+
+Dichomeris juncidella:
+  look: small dark brown moth with orange palps and faint dots
+
+Dichomeris ligulella:
+  look: small narrow brown snouted moth, often with a cream stripe along the leading edge
+
+Dichomeris marginella:
+  look: small brown snouted moth with white stripes along both wing edges
+
+Dichomeris nonstrigella:
+  look: a small plain blue-black moth with orange palps
+
+Dichomeris ochripalpella:
+  look: small dark moth with leaden blue sheen and bright orange palps
+
+Dichomeris punctipennella:
+  look: small pale grey-buff snouted moth with black dots and dark wing ends
+
+Fascista cercerisella:
+  look: tiny velvety black moth with a white head and bold white spots
+
+Friseria cockerelli:
+  look: tiny orange-tan moth with dark brown patches on its wings
+
+Gnorimoschema baccharisella:
+  look: small narrow grey and rusty moth with a paler tan head and shoulders
+
+Gnorimoschema gallaesolidaginis:
+  look: small long-winged grey moth with a large brown patch along the wing
+
+Helcystogramma hystricella:
+  look: small straw moth with many fine brown lengthwise streaks
+
+Helcystogramma rufescens:
+  look: small pale ochre moth with faintly lined veins and curved palps
+
+Helcystogramma triannulella:
+  look: small narrow dark brown moth with tiny pale-ringed spots
+
+Hypatima spathota:
+  look: small narrow pale brown moth with dark streaks and tufted palps
+
+Metzneria lappella:
+  look: small narrow straw moth with brown streaks, dark dots and long curved palps
+
+Palumbina guerinii:
+  look: tiny slender glossy grey moth with slanting white bands and bristly hind legs
+
+Pexicopia malvella:
+  look: small mottled ochre-grey moth with a darker outer band
+
+Platyedra subcinerea:
+  look: small narrow dusty grey-buff moth with small dark dots
+
+Polyhymno luteostrigella:
+  look: tiny white moth with golden-brown lengthwise stripes and tailed wingtips
+
+Recurvaria leucatella:
+  look: tiny black moth with a white head and broad white band
+
 Stegasta bosqueella:
   size: [10, 13]
   colours: [black, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: tiny blackish moth with an orange-cream back patch and white spot
+
+Stegasta variana:
+  look: tiny dark brown moth with a pale creamy-orange patch along its back
+
+Symmetrischema tangolias:
+  look: small narrow grey-brown moth with a dark triangular patch on each side
+
+Teleiodes luculella:
+  look: tiny blackish moth with a white and yellow semicircle on each wing edge
+
+Telphusa longifasciella:
+  look: small black moth with a white head and curving white back stripe
+
+Theisoa constrictella:
+  look: tiny ochre moth with a dark white-edged crossband
+
+Untomia albistrigella:
+  look: tiny grey-brown moth with a thin white angled line near the wingtip

@@ -45,6 +45,10 @@ Abraxas grossulariata:
     de: Stachelbeerspanner
   colours: [white, black, orange]
   regions: [europe, northern-asia]
+  look: white moth with bold black spots and an orange-yellow band
+
+Abraxas pantaria:
+  look: white moth with a row of tan spots and a spotted yellow body
 
 Abraxas sylvata:
   name:
@@ -54,18 +58,54 @@ Abraxas sylvata:
   danger: mild
   look: white moth with grey blotches and rusty patches like bird droppings
 
+Acasis viretata:
+  look: small olive-green to yellowish moth with a broad dark grey central band
+
+Acasis viridata:
+  look: small mossy green and grey moth with wavy blackish bands
+
 Aeolochroma:
   size: [30, 45]
   regions: [australia]
+
+Aeolochroma hypochromaria:
+  look: mottled grey-green and brown moth with jagged black lines on spread wings
+
+Aeolochroma metarhodata:
+  look: mossy green moth with dark wavy lines and pinkish-brown mottling
+
+Aeolochroma quadrilinea:
+  look: mottled green and brown moth with scalloped wings and dark toothed lines
+
+Aeolochroma viridicata:
+  look: moss-green moth with dark zigzag lines and brownish patches on spread wings
+
+Aethalura intertexta:
+  look: small grey moth with four broken dark crosslines
+
+Aethalura punctulata:
+  look: small ash-grey moth with faint crosslines darkening into spots at the leading edge
 
 Agathia:
   size: [28, 42]
   colours: [green, brown]
   regions: [northern-asia, southern-asia, australia]
 
+Agathia lycaenaria:
+  look: bright green moth with reddish-brown spots and edge blotches and short-tailed hindwings
+
 Agriopis:
   size: [25, 40]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Agriopis aurantiaria:
+  look: golden-orange speckled moth with thin purplish-brown crosslines on its wings
+
+Agriopis leucophaearia:
+  look: mottled brown triangular moth with a whitish central band between curved black lines
+
+Agriopis marginaria:
+  look: tawny brown moth with thin crosslines and a row of black edge dots
 
 Alcis repandata:
   name:
@@ -77,6 +117,15 @@ Alcis repandata:
   danger: harmless
   look: mottled grey-brown flat moth with wavy black lines and scalloped hindwings
 
+Aleucis distinctata:
+  look: small dark grey-brown moth with two wavy lines and white-dotted abdomen
+
+Alsophila aceraria:
+  look: pale ochre-brown moth with overlapping wings, faint toothed lines and a dark dot
+
+Alsophila aescularia:
+  look: grey-brown moth with tightly overlapping wings and toothed white-edged crosslines
+
 Alsophila pometaria:
   name:
     fr: Arpenteuse d'automne
@@ -85,6 +134,12 @@ Alsophila pometaria:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: glossy grey-brown moth with overlapping wings and jagged pale line, females wingless
+
+Amblychia angeronaria:
+  look: large ochre-brown leaf-like moth with pointed wings, a crossline and white spots
+
+Anavitrinella atristrigaria:
+  look: grey moth with thin slanting black lines across spread wings
 
 Anavitrinella pampinaria:
   size: [23, 34]
@@ -98,9 +153,16 @@ Anavitrinella pampinaria:
     de: Viele graue Falter ähneln sich, doch dieser trägt einen hellen Gürtel. Er kommt von Frühling bis Herbst ans Licht. Seine Raupe frisst alles von Klee bis Apfellaub.
   look: mottled grey flat moth with black lines and a pale band on the abdomen
 
+Angerona prunaria:
+  look: orange or pale yellow moth with fine dark flecks, sometimes broadly bordered brown
+
 Antepione thisoaria:
   name:
     en: Variable Antepione
+  look: yellow or tan moth with angled wings and a brown triangle near each tip
+
+Anticlea derivata:
+  look: violet-grey moth with dark bands and a black streamer mark from the leading edge
 
 Anticlea vasiliata:
   size: [25, 32]
@@ -108,6 +170,15 @@ Anticlea vasiliata:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: brown triangular moth with dark lines and often a pale central band
+
+Anticollix sparsata:
+  look: small grey-brown pug moth with long forewings and toothed hindwing edges
+
+Apeira syringaria:
+  look: lilac and orange-brown moth with creased leading edges like a crumpled dead leaf
+
+Aplasta ononaria:
+  look: small buff moth densely speckled brick red with a faint darker band
 
 Aplocera plagiata:
   name:
@@ -120,12 +191,48 @@ Aplocera plagiata:
   danger: harmless
   look: pointed grey triangular moth with dark triple-lined bars
 
+Aplocera praeformata:
+  look: grey triangular moth with dark triple-lined bands and reddish wingtip streaks
+
+Apocheima hispidaria:
+  look: stout furry brown moth with a pale outer band and orange feathery antennae
+
+Aporandria specularia:
+  look: large green moth with angled hindwings each bearing a pale brown-marked patch
+
+Archiearis infans:
+  look: furry dark brown moth with white marks and orange and black hindwings
+
+Archiearis parthenias:
+  look: dark brown moth with whitish blotches and orange hindwings marked black
+
+Archirhoe neomexicana:
+  look: grey-brown moth with many fine wavy lines and a darker central band
+
 Arhodia lasiocamparia:
   size: [55, 72]
   colours: [brown, grey]
   regions: [australia]
   danger: harmless
   look: large furry pinkish fawn moth with a faint line and rosy hindwings
+
+Arichanna melanaria:
+  look: moth with black-spotted whitish-grey forewings and black-spotted yellow hindwings
+
+Ascotis selenaria:
+  look: large whitish-grey moth with toothed lines and a dark-ringed moon spot on each wing
+
+Aspitates gilvaria:
+  look: pale straw moth with one brown diagonal stripe from the wingtip
+
+Aspitates ochrearia:
+  look: speckled yellow moth with two purplish-brown crosslines on its wings
+
+Asthena albulata:
+  look: small white moth with many fine wavy pale brown lines
+
+Besma endropiaria:
+  look: thin-winged pale straw moth with angled edges and fine brown lines
 
 Besma quercivoraria:
   size: [27, 41]
@@ -154,6 +261,28 @@ Biston betularia:
     es: Cuando el hollín de las fábricas ennegreció los árboles, las negras se ocultaban mejor y se hicieron comunes. Con el aire limpio volvieron las claras. La oruga toma el color de su rama.
     de: Als Fabrikruß die Bäume schwärzte, waren schwarze Birkenspanner besser getarnt und wurden häufig. Mit sauberer Luft kehrten die hellen zurück. Die Raupe nimmt die Farbe ihres Zweiges an.
   look: stout long-winged white moth peppered with black, or entirely sooty
+  forms:
+    typical: stout white moth with long spread wings densely peppered with black
+    dark form: stout sooty black moth with long plain wings spread flat
+    grey form: stout smoky grey moth with dense speckling and jagged black lines on long wings
+
+Biston panterinaria:
+  look: white moth with grey blotches and an outer band of orange-brown spots
+
+Biston perclara:
+  look: large stout whitish moth with thin wavy black lines and ochre shading
+
+Biston strataria:
+  look: stout furry speckled white moth with two broad black-edged chestnut bands
+
+Biston suppressaria:
+  look: stout grey-white moth peppered black with wavy yellowish bands
+
+Boudinotiana notha:
+  look: grey-brown moth with faint pale marks and orange hindwings marked black
+
+Bupalus piniaria:
+  look: dark-bordered white, yellow or orange moth resting with white-streaked wings closed upright
 
 Cabera:
   size: [22, 35]
@@ -166,6 +295,9 @@ Cabera erythemaria:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: cream moth dusted yellowish with faint tan lines
+
+Cabera exanthemata:
+  look: creamy white finely speckled moth with three curved sandy lines
 
 Cabera pusaria:
   name:
@@ -180,6 +312,7 @@ Cabera pusaria:
 Cabera variolaria:
   name:
     en: Pink-striped Willow Spanworm Moth
+  look: white moth lightly dusted grey with very faint crosslines
 
 Campaea margaritaria:
   name:
@@ -225,6 +358,12 @@ Caripeta:
   size: [27, 42]
   regions: [western-north-america, eastern-north-america]
 
+Caripeta aequaliaria:
+  look: reddish-tan moth with a darker pale-edged central band and pale spot
+
+Caripeta angustiorata:
+  look: orange-brown moth with irregular silvery white bands and a white spot
+
 Caripeta divisata:
   size: [27, 38]
   colours: [grey, brown, white]
@@ -239,9 +378,57 @@ Caripeta piniata:
   danger: harmless
   look: orange-brown moth with silvery white lines and streaks
 
+Carsia sororiata:
+  look: small grey moth with angular brown bands and a rusty flush near the tips
+
+Cataclysme riguata:
+  look: small grey-brown moth with many fine wavy crosslines
+
+Catarhoe basochesiata:
+  look: grey-brown carpet moth with a dark base and dark wavy central band
+
+Catarhoe cuculata:
+  look: white carpet moth with blackish and chestnut bands at the base and tips
+
+Catarhoe rubidata:
+  look: reddish-chestnut carpet moth with a greyer black-edged central band
+
+Cepphis advenaria:
+  look: small speckled cream moth with brown bands and scalloped hindwings held half raised
+
+Cepphis armataria:
+  look: small brown banded moth with deeply scalloped wing edges
+
+Ceratonyx satanaria:
+  look: stout grey-brown moth with narrow wings and slanting black lines
+
+Chaetolopha leucophragma:
+  look: small brown triangular moth with a dark white-edged central band
+
+Chaetolopha oxyntis:
+  look: small brown moth with pointed wings and a sharply angled dark band
+
+Charissa mucidaria:
+  look: speckled grey and ochre moth with wavy lines and tiny ring spots
+
+Charissa obscurata:
+  look: dusky grey moth with a small ring on each wing and scalloped hindwings
+
+Chesias isabella:
+  look: narrow-winged grey moth with rusty brown bands and a pale outer line
+
+Chesias legatella:
+  look: glossy brown moth with a long creamy streak on pointed tented wings
+
+Chesias rufata:
+  look: narrow-winged grey moth with a rusty orange band and pale outer line
+
 Chiasmia:
   size: [20, 36]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+
+Chiasmia aestimaria:
+  look: grey-brown moth with a pale-edged outer line, darker band and angled hindwings
 
 Chiasmia clathrata:
   colours: [brown, white, yellow]
@@ -253,6 +440,9 @@ Chiasmia clathrata:
     es: Sus alas parecen una celosía. Vuela por prados soleados y suele posarse con ellas medio levantadas, como una mariposa. La oruga come trébol y alfalfa.
     de: Seine Flügel sehen aus wie ein Rankgitter. Er fliegt auf sonnigen Wiesen und hält sie im Sitzen oft halb erhoben. Die Raupe frisst Klee und Luzerne.
   look: cream or yellowish moth with a dark brown lattice and chequered fringe
+  forms:
+    upperside: small cream or yellowish moth with a dark brown lattice across its spread wings
+    underside: small butterfly-like moth with raised whitish wings netted in brown and chequered fringes
 
 Chiasmia emersaria:
   size: [25, 34]
@@ -261,12 +451,24 @@ Chiasmia emersaria:
   danger: harmless
   look: grey-brown speckled moth with a pale central band and angled hindwings
 
+Chiasmia subcurvaria:
+  look: speckled grey-buff moth with dark crosslines and angled hindwings
+
 Chloraspilates bicoloraria:
   size: [19, 26]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: small green moth with a brown line and dots and tan hindwings
+
+Chlorissa cloraria:
+  look: small green moth with thin white lines and slightly angled hindwings
+
+Chlorissa viridata:
+  look: small dull green moth with white crosslines and a buff leading edge
+
+Chlorochlamys appellaria:
+  look: tiny olive-green or tan moth with two pale crosslines
 
 Chlorochlamys chloroleucaria:
   size: [14, 23]
@@ -279,6 +481,12 @@ Chlorochlamys chloroleucaria:
     es: Esta polillita verde vive en los bordes de los campos. Su fina oruga come moras y pétalos, y se queda tiesa sobre ellos como un tallito.
     de: Dieser kleine grüne Falter lebt an Feldrändern. Seine dünne Raupe frisst Brombeeren und Blütenblätter und steht davon ab wie ein Stiel.
   look: small grey-green moth with two cream lines and a cream body stripe
+
+Chlorochlamys phyllinaria:
+  look: tiny grey-green moth with two thin cream crosslines
+
+Chloroclysta miata:
+  look: triangular moth with dark green and whitish wavy bands
 
 Chloroclysta siterata:
   name:
@@ -294,6 +502,9 @@ Chloroclystis:
   size: [13, 24]
   regions: [europe, northern-asia, australia, new-zealand-pacific]
 
+Chloroclystis approximata:
+  look: small greenish-brown pug moth with a darker wavy central band
+
 Chloroclystis filata:
   size: [18, 24]
   colours: [brown, grey]
@@ -308,10 +519,37 @@ Chloroclystis inductata:
   danger: harmless
   look: tiny brownish moth with fine wavy bands and spread narrow wings
 
+Chloroclystis metallospora:
+  look: small grey-brown pug moth with fine wavy lines on outstretched wings
+
+Chloroclystis mniochroa:
+  look: small mossy green pug moth with dark wavy lines
+
+Chloroclystis v-ata:
+  look: small green pug moth with a black V on each forewing
+
 Chlorocoma:
   size: [18, 32]
   colours: [green]
   regions: [australia]
+
+Chlorocoma dichloraria:
+  look: green moth with faint zigzag white lines and a pale leading edge
+
+Chlorocoma stereota:
+  look: small green moth with faint pale lines on spread wings
+
+Chloropteryx nordicaria:
+  look: small grey-green moth with dotted white lines and pointed hindwings
+
+Chloropteryx tepperaria:
+  look: small olive-green moth with white dotted lines, chequered fringes and pointed hindwings
+
+Chorodna strixaria:
+  look: large brown moth with fine striations and dark lines across broad spread wings
+
+Cidaria fulvata:
+  look: small bright yellow moth with an angular orange-brown central band
 
 Cingilia catenaria:
   size: [30, 40]
@@ -346,9 +584,45 @@ Cleora:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Cleora alienaria:
+  look: mottled grey-brown moth with toothed black lines and variable whitish patches
+
+Cleora cinctaria:
+  look: mottled grey moth with dark double lines, oval ring spots and a white waistband
+
+Cleora fraterna:
+  look: whitish moth mottled brown with toothed lines and dark-ringed central spots
+
+Cleora injectaria:
+  look: grey-brown bark-like moth with thin wavy dark lines and central spots
+
+Cleora repetita:
+  look: speckled grey-brown moth with toothed black lines and a spot on each wing
+
+Cleora scriptaria:
+  look: mottled brown moth with scalloped lines and a pale or dark forewing spot
+
+Cleora sublunaria:
+  look: grey moth with a doubled black inner line and a pale oval spot
+
+Cleorodes lichenaria:
+  look: grey-green lichen-like moth with jagged black crosslines on its wings
+
+Coenotephria ablutaria:
+  look: small mottled grey carpet moth with ochre tints and a darker wavy band
+
 Colostygia:
   size: [20, 32]
   regions: [europe, northern-asia]
+
+Colostygia aptata:
+  look: whitish carpet moth with a dark olive-brown central band
+
+Colostygia multistrigaria:
+  look: pale grey moth with faint wavy bands and dark-dotted veins
+
+Colostygia olivata:
+  look: olive-green carpet moth with a darker central band edged in white
 
 Colostygia pectinataria:
   name:
@@ -370,6 +644,9 @@ Colotois pennaria:
   danger: harmless
   look: furry orange-brown moth with two lines, white tip dot and feathery antennae
 
+Comibaena bajularia:
+  look: bright green moth with cream and brown blotches at its wing corners
+
 Comostola:
   size: [12, 24]
   colours: [green]
@@ -382,12 +659,24 @@ Comostola laesaria:
   danger: harmless
   look: tiny blue-green moth with red and cream spots on each wing
 
+Comostola leucomerata:
+  look: small green moth with a whitish leading edge and small reddish dots
+
+Comostola pyrrhogona:
+  look: tiny pale blue-green moth with orange-red speckled borders around its wings
+
+Compsoptera opacaria:
+  look: speckled grey to reddish-brown moth with pale crosslines and pointed wings
+
 Coryphista meadii:
   size: [30, 38]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: brown scalloped moth with wavy lines and often an orange-tan band
+
+Cosmorhoe ocellata:
+  look: creamy white moth with a broad purplish-black central band and dark shoulders
 
 Costaconvexa centrostrigaria:
   size: [17, 23]
@@ -401,6 +690,9 @@ Costaconvexa centrostrigaria:
     de: Dieser kleine Falter fliegt vom Vorfrühling bis zum Frost. Das Weibchen trägt eine dunklere Binde als das Männchen. Die Raupe frisst Knöterich.
   look: small grey moth with a dark bent band and tiny black dots
 
+Costaconvexa polygrammata:
+  look: small pale brown moth with many fine parallel lines and a dark dot
+
 Crocallis elinguaria:
   name:
     fr: Phalène de la mancienne
@@ -411,16 +703,31 @@ Crocallis elinguaria:
   danger: harmless
   look: pale yellow moth with a broad brown band holding a black dot
 
+Crocallis tusciaria:
+  look: stout ochre-brown moth with a darker central band edged by wavy dark lines
+
 Crypsiphona ocultaria:
   size: [38, 50]
   colours: [grey, white, red]
   regions: [australia]
   danger: harmless
   look: pale grey flat moth with toothed lines, red and black banded beneath
+  forms:
+    upperside: pale grey moth lying flat with thin toothed dark lines across its wings
+    underside: white moth with bold crimson and black bands and a black forewing spot
 
 Cyclophora:
   size: [15, 33]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
+
+Cyclophora albipunctata:
+  look: pale grey speckled moth with a small white-centred ring on each wing
+
+Cyclophora annularia:
+  look: cream moth with a dark ring on each wing and smoky zigzag bands
+
+Cyclophora dataria:
+  look: speckled tan moth with a small dark-ringed white spot on each wing
 
 Cyclophora linearia:
   name:
@@ -431,6 +738,9 @@ Cyclophora linearia:
   regions: [europe, north-africa-middle-east]
   danger: harmless
   look: clay-orange moth with three thin dark lines
+
+Cyclophora myrtaria:
+  look: small reddish-tan moth with dotted lines and a tiny white eyespot on each wing
 
 Cyclophora nanaria:
   size: [15, 20]
@@ -446,6 +756,9 @@ Cyclophora packardi:
   danger: harmless
   look: orange-tan moth with dotted lines and a ringed white dot on each wing
 
+Cyclophora pendularia:
+  look: mottled grey moth flushed pink with a small white-centred ring on each wing
+
 Cyclophora pendulinaria:
   size: [17, 26]
   colours: [white, grey]
@@ -453,9 +766,27 @@ Cyclophora pendulinaria:
   danger: harmless
   look: speckled pale grey moth with a small ring on each wing
 
+Cyclophora punctaria:
+  look: buff moth with a reddish central line and blushing blotches on its pointed forewings
+
+Cyclophora puppillaria:
+  look: pinkish-orange moth with pointed forewings and a tiny ringed white dot on each wing
+
+Cyclophora ruficiliaria:
+  look: finely freckled pinkish-buff moth with a dusky central line and tiny white dots
+
+Cymatophora approximaria:
+  look: large grey-brown moth with scalloped spread wings crossed by thin wavy black lines
+
+Cyneoterpna wilsoni:
+  look: mottled silvery grey moth with long spread wings and fine jagged black lines
+
 Declana:
   size: [27, 48]
   regions: [new-zealand-pacific]
+
+Declana egregia:
+  look: white moth with bold chocolate-brown zebra bands and a row of dark edge bars
 
 Declana floccosa:
   size: [27, 38]
@@ -464,6 +795,15 @@ Declana floccosa:
   danger: harmless
   look: furry grey moth with variable dark speckles, lines and blotches
 
+Declana leptomera:
+  look: furry grey-brown moth with narrow streaked and speckled wings folded like bark
+
+Deileptenia ribeata:
+  look: dusty grey-brown moth with broad rounded spread wings and blurred dark cross lines
+
+Dichorda illustraria:
+  look: emerald green moth with straight white cross lines and a pinkish-speckled leading edge
+
 Dichorda iridaria:
   size: [20, 30]
   colours: [green, white]
@@ -471,10 +811,16 @@ Dichorda iridaria:
   danger: harmless
   look: green moth with bold straight white lines and a speckled front edge
 
+Dichorda rectaria:
+  look: green moth with two straight white lines across each forewing and tiny dark dots
+
 Dichromodes:
   size: [18, 30]
   colours: [grey, brown]
   regions: [australia]
+
+Dichromodes atrosignata:
+  look: triangular grey-brown moth with a snout and sharp black marks across its forewings
 
 Didymoctenia exsuperata:
   size: [30, 40]
@@ -509,6 +855,12 @@ Digrammia gnophosaria:
   danger: harmless
   look: speckled grey-brown moth with dark lines and a small hollow spot
 
+Digrammia mellistrigata:
+  look: grey moth with thin honey-orange edged lines across its spread wings
+
+Digrammia neptaria:
+  look: grey-tan moth with a nearly straight pale and brown line across each forewing
+
 Digrammia ocellinata:
   size: [21, 27]
   colours: [grey, brown]
@@ -522,6 +874,9 @@ Disclisioprocta stellata:
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
   danger: harmless
   look: dark brown moth with many fine scalloped lines
+
+Drepanulatrix unicalcararia:
+  look: pinkish-tan to orange moth with pointed forewings and faint dusky cross lines
 
 Dysphania:
   phrase:
@@ -545,6 +900,9 @@ Dysphania militaris:
   regions: [southern-asia]
   danger: mild
   look: large yellow day-flying moth with blue-black spots and dark white-spotted wingtips
+
+Dysphania percota:
+  look: large pale blue moth heavily spotted and banded with blue-black, with yellow hindwing marks
 
 Dyspteris abortivaria:
   size: [20, 28]
@@ -578,6 +936,13 @@ Dysstroma truncata:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
   look: marbled dark triangular moth with a white, grey or orange central patch
+  forms:
+    orange form: dark grey-brown triangular moth with a large tawny orange patch on each wing
+    pale form: marbled triangular moth with a whitish central band between rusty and dark bands
+    dark form: blackish-grey triangular moth with fine wavy lines and dull rusty bands
+
+Earophila badiata:
+  look: chestnut-brown triangular moth with a pale cream central band and small white edge mark
 
 Ecliptopera silaceata:
   name:
@@ -592,6 +957,9 @@ Ectropis:
   size: [25, 45]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia, southern-asia, australia]
+
+Ectropis bhurmitra:
+  look: pale buff speckled moth with spread wings and fine toothed brown lines
 
 Ectropis crepuscularia:
   name:
@@ -609,6 +977,18 @@ Ectropis crepuscularia:
     de: Feine Zackenlinien tarnen ihn schon im Vorfrühling auf Rinde. Seine Raupe ist nicht wählerisch und frisst Laub ebenso wie Nadeln.
   look: pale grey-brown flat moth with fine toothed lines and a dark double tooth
 
+Ectropis excursaria:
+  look: grey bark-patterned moth with flat spread wings and fine wavy dark lines
+
+Ectropis fractaria:
+  look: small mottled grey-brown moth with spread wings and broken dark cross lines
+
+Electrophaes corylata:
+  look: white and olive-brown marbled moth with a dark central band pinched or broken
+
+Ematurga amitaria:
+  look: small heavily speckled brown and ochre moth with dark bands and feathery antennae
+
 Ematurga atomaria:
   name:
     fr: Phalène picotée
@@ -622,10 +1002,28 @@ Ematurga atomaria:
     es: En días de sol, estas polillas pecosas salen del brezo a cada paso. Los machos lucen grandes antenas plumosas. La oruga come brezo y trébol.
     de: An Sonnentagen fliegen diese gesprenkelten Falter bei jedem Schritt aus der Heide auf. Die Männchen tragen große Federfühler. Die Raupe frisst Heidekraut und Klee.
   look: speckled ochre or whitish day-flying moth with brown bands and chequered fringe
+  forms:
+    male: speckled ochre-yellow moth with brown cross bands and large feathery antennae
+    female: whitish moth with dark grey-brown speckles and cross bands and thin antennae
+
+Enchoria lacteata:
+  look: small brown triangular moth with wavy dark bands and a milky pale patch
 
 Ennomos:
   size: [30, 60]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Ennomos alniaria:
+  look: orange moth with raised scalloped wings and a furry canary-yellow thorax
+
+Ennomos autumnaria:
+  look: large orange-yellow moth with ragged raised wings heavily freckled with brown
+
+Ennomos erosaria:
+  look: plain ochre-yellow moth with steeply raised scalloped wings and two thin brown lines
+
+Ennomos fuscantaria:
+  look: ochre moth with raised scalloped wings shaded mauve-grey on the outer part
 
 Ennomos magnaria:
   name:
@@ -641,6 +1039,9 @@ Ennomos magnaria:
     de: Er fliegt im Herbst und hebt die zackigen Flügel wie ein welkes Ahornblatt. Seine Raupe frisst Laub und ist eine der besten Zweigkopien im Wald.
   look: orange-yellow freckled moth with ragged wings held raised like an autumn leaf
 
+Ennomos quercinaria:
+  look: straw-yellow moth with half-raised scalloped wings and two kinked brown lines
+
 Ennomos subsignaria:
   name:
     en: Elm Spanworm Moth
@@ -650,6 +1051,18 @@ Ennomos subsignaria:
   regions: [eastern-north-america]
   danger: harmless
   look: pure white angular moth holding its wings partly raised
+
+Entephria caesiata:
+  look: granite-grey triangular moth with many wavy lines and a darker central band
+
+Epelis truncataria:
+  look: small orange moth with speckled blackish-brown bands across all its wings
+
+Epidesmia chilonaria:
+  look: triangular brown moth with a long snout, straight cross line and orange hindwings
+
+Epidesmia hypenaria:
+  look: flat triangular grey-brown moth with a long snout and one straight cross line
 
 Epidesmia tryxaria:
   size: [30, 38]
@@ -669,6 +1082,16 @@ Epimecis hortaria:
     es: Pese a su tamaño, cuesta mucho ver sus zigzags sobre la corteza. Su oruga de hombros hinchados come tulípero y sasafrás.
     de: Trotz seiner Größe ist dieser Zickzackfalter auf Rinde kaum zu sehen. Seine Raupe mit den dicken Schultern frisst Tulpenbaum und Sassafras.
   look: large flat moth with zigzag brown and cream bands and scalloped hindwings
+  forms:
+    typical: large flat whitish-grey moth with dark zigzag lines and scalloped hindwings
+    banded form: large flat cream and brown moth with heavy blackish bands and scalloped hindwings
+    dark form: large flat sooty blackish moth with faint pale zigzags and scalloped hindwings
+
+Epione repandaria:
+  look: orange moth with finely netted wings and a broad purplish border tapering to the tip
+
+Epiphryne verriculata:
+  look: straw-coloured moth with many fine parallel brown lines running across its spread wings
 
 Epirrhoe:
   size: [20, 32]
@@ -689,6 +1112,18 @@ Epirrhoe alternata:
     de: Seine braun-weißen Binden erinnern an einen Teppich. Tagsüber fliegt er leicht aus Hecken auf. Die Raupe frisst Labkraut, auch das, das an Socken klebt.
   look: white and grey-brown banded moth with a thin line through the white band
 
+Epirrhoe galiata:
+  look: chalky white triangular moth with a broad dark blue-grey central band
+
+Epirrhoe plebeculata:
+  look: small moth with brown and grey banded forewings and dull orange hindwings
+
+Epirrhoe rivata:
+  look: white moth with a dark brown central band and broad clean white outer stripe
+
+Epirrhoe tristata:
+  look: small black and white banded moth with dotted white stripes and chequered fringes
+
 Epirrita autumnata:
   name:
     fr: Épirrite automnale
@@ -699,12 +1134,21 @@ Epirrita autumnata:
   danger: harmless
   look: silvery grey rounded moth with faint wavy darker bands
 
+Epirrita dilutata:
+  look: dull grey moth with rounded wings crossed by faint darker wavy bands
+
 Epyaxa rosearia:
   size: [22, 30]
   colours: [brown]
   regions: [new-zealand-pacific]
   danger: harmless
   look: pinkish or olive-tan triangular moth with a darker wavy band
+
+Epyaxa sodaliata:
+  look: small triangular grey-brown moth with faint wavy lines and a darker central band
+
+Epyaxa subidaria:
+  look: small triangular brown moth with fine rippled lines and a dark central band
 
 Erannis defoliaria:
   name:
@@ -721,6 +1165,19 @@ Erannis defoliaria:
     de: Die Männchen fliegen in kalten Nächten am Jahresende. Das flügellose Weibchen klettert wie eine Spinne am Stamm hoch. Im Frühling fressen die Raupen Laub und baumeln an Fäden.
   look: tan moth with dark brown bands, or wingless black-spotted female
   larvaLook: red-brown looper with yellow side patches
+  forms:
+    banded male: triangular cream or tan moth with two wavy dark brown bands and a dark dot
+    plain male: triangular rusty brown moth evenly covered in fine dark freckles
+    female: wingless spider-like moth with long legs and a plump whitish body spotted with black
+
+Erannis tiliaria:
+  look: tan triangular moth with speckled forewings and two wavy brown bands
+
+Erannis vancouverensis:
+  look: freckled buff triangular moth with bold dark brown wavy cross bands
+
+Erastria decrepitaria:
+  look: yellow to olive-tan moth with pointed spread wings and brownish outer shading
 
 Eubaphe mendica:
   size: [21, 30]
@@ -728,6 +1185,12 @@ Eubaphe mendica:
   regions: [eastern-north-america]
   danger: harmless
   look: translucent pale yellow moth with rows of grey blotches
+
+Eubaphe unicolor:
+  look: small plain bright orange moth with rounded unmarked wings
+
+Eucaterva variaria:
+  look: white moth peppered with black specks that cluster into rough bands
 
 Euchlaena:
   size: [28, 52]
@@ -741,6 +1204,18 @@ Euchlaena amoenaria:
   danger: harmless
   look: yellowish speckled moth with brown outer band and pale wingtip patch
 
+Euchlaena irraria:
+  look: pale tan speckled moth with thin brown lines and darker shaded outer wings
+
+Euchlaena johnsonaria:
+  look: tan to rusty moth with thin dark lines and strongly scalloped hindwings
+
+Euchlaena muzaria:
+  look: pale tan moth with browner outer wings, pointed tips and toothed hindwings
+
+Euchlaena obtusaria:
+  look: pinkish-brown moth with serrated hindwings, tiny central dots and dark marks at the wingtips
+
 Euchlaena serrata:
   size: [38, 52]
   colours: [yellow, brown]
@@ -748,10 +1223,25 @@ Euchlaena serrata:
   danger: harmless
   look: yellow moth with broad brown borders and saw-toothed hindwings
 
+Euchlaena tigrinaria:
+  look: orange-tan moth finely flecked with brown, with thin lines and dark outer blotches
+
+Euchoeca nebulata:
+  look: small plain dusky ochre moth with chequered fringes, wings closed upright like a butterfly
+
+Eucrostes indigenata:
+  look: tiny bright green moth with reddish dots and red and yellow wing edges
+
 Eucyclodes:
   size: [24, 36]
   colours: [green]
   regions: [southern-asia, australia]
+
+Eufidonia notataria:
+  look: white moth densely powdered with brown specks and ragged brown bands
+
+Eugonobapta nivosaria:
+  look: plain satiny snow-white moth with broad unmarked slightly angled wings
 
 Eulithis:
   size: [25, 38]
@@ -764,6 +1254,42 @@ Eulithis explanata:
   danger: harmless
   look: whitish moth with dark grey-brown bands, abdomen curled up
 
+Eulithis mellinata:
+  look: yellow moth with outstretched forewings, thin angled brown lines and chequered fringes
+
+Eulithis molliculata:
+  look: pale tan moth with brown angled bands and a dark crescent below each wingtip
+
+Eulithis populata:
+  look: straw-yellow moth with a brown central band and a dark wedge below each wingtip
+
+Eulithis propulsata:
+  look: ochre-yellow moth with a slightly darker angled band and an upcurled abdomen
+
+Eulithis prunata:
+  look: dark chocolate moth with jagged white-edged bands and a dark crescent below each wingtip
+
+Eulithis testata:
+  look: orange-tan moth with V-shaped cross lines and a white-edged patch at the wingtip
+
+Eulithis xylina:
+  look: tan moth with a jagged white-edged brown central band and upcurled abdomen
+
+Eumacaria madopata:
+  look: small pale grey moth with thin brown lines and broad rusty-brown wing borders
+
+Eumelea ludovicata:
+  look: long-legged yellow moth with spread wings freckled and banded with orange-pink
+
+Eumelea rosalia:
+  look: long-legged moth with yellow wings densely speckled and banded with crimson-pink
+
+Euphyia biangulata:
+  look: mossy green and blackish moth with a white band beyond its double-toothed dark centre
+
+Euphyia frustata:
+  look: olive-green and grey triangular moth dusted yellow with wavy white lines
+
 Euphyia intermediata:
   size: [20, 27]
   colours: [brown, white]
@@ -771,18 +1297,56 @@ Euphyia intermediata:
   danger: harmless
   look: dark brown moth with a sharply toothed central band followed by white
 
+Euphyia unangulata:
+  look: brown and white moth with a dark central band bearing one sharp tooth
+
 Eupithecia:
   size: [12, 27]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, australia]
 
+Eupithecia abbreviata:
+  look: small brindled ochre-grey moth with narrow outstretched wings and short black vein streaks
+
 Eupithecia absinthiata:
   name:
     en: Wormwood Pug
+  look: small warm brown moth with narrow outstretched wings, black spots and white corner dots
+
+Eupithecia assimilata:
+  look: small grey-brown moth with outstretched wings, black central dashes and bold white corner spots
+
+Eupithecia breviculata:
+  look: tiny creamy white moth with outstretched wings bordered rusty brown and grey
+
+Eupithecia centaureata:
+  look: small white moth with narrow outstretched wings and a dark blotch on each leading edge
+
+Eupithecia cretaceata:
+  look: small chalky white moth with long outstretched wings and faint grey wavy lines
+
+Eupithecia dodoneata:
+  look: tiny pale grey moth with outstretched wings, fine dark bands and black central dots
+
+Eupithecia exiguata:
+  look: small grey-brown moth with narrow outstretched wings and rows of black wedge dashes
+
+Eupithecia haworthiata:
+  look: tiny grey moth with outstretched wings and an orange band on its abdomen
+
+Eupithecia icterata:
+  look: small grey moth with large tawny-orange patches on its narrow outstretched wings
 
 Eupithecia intricata:
   name:
     en: Freyer's Pug
+  look: small grey-brown moth with finely lined outstretched wings and a dark-belted abdomen
+
+Eupithecia inturbata:
+  look: tiny dull grey-brown moth with faintly rippled outstretched wings and chequered fringes
+
+Eupithecia linariata:
+  look: small orange-brown moth with a solid blackish white-edged band across its outstretched wings
 
 Eupithecia miserulata:
   size: [12, 20]
@@ -791,9 +1355,52 @@ Eupithecia miserulata:
   danger: harmless
   look: tiny grey-brown moth with long narrow wings held straight out, black dots
 
+Eupithecia nanata:
+  look: small grey moth with very narrow pointed wings crossed by slanting white lines
+
+Eupithecia oxycedrata:
+  look: small grey-brown moth with narrow pointed outstretched wings and oblique dark streaks
+
+Eupithecia phoeniceata:
+  look: small grey-brown moth with long pointed wings, sharply slanted black lines and dark belt
+
+Eupithecia pulchellata:
+  look: small moth with outstretched wings banded ginger, buff and mottled charcoal
+
+Eupithecia pusillata:
+  look: small grey-brown moth with outstretched wings, angled dark lines and pale central patches
+
 Eupithecia ravocostaliata:
   name:
     en: Tawny Eupithecia
+  look: small whitish moth with tawny-brown blotches along the front of its outstretched wings
+
+Eupithecia subfuscata:
+  look: small plain grey moth with narrow outstretched wings and faint rippled lines
+
+Eupithecia succenturiata:
+  look: small moth with a white thorax and white wing centres bordered smoky grey
+
+Eupithecia tantillaria:
+  look: tiny pale grey moth with dark bands and bold spots on its outstretched wings
+
+Eupithecia tripunctaria:
+  look: small dark grey moth with white dots near the edges of its outstretched wings
+
+Eupithecia ultimaria:
+  look: tiny grey-brown moth with narrow outstretched wings crossed by many fine lines
+
+Eupithecia venosata:
+  look: small pale grey-buff moth with a net of black lines on its outstretched wings
+
+Eupithecia virgaureata:
+  look: small grey moth with black central spots and speckled veins on its outstretched wings
+
+Eupithecia vulgata:
+  look: small dull brown moth with narrow outstretched wings and tiny white corner spots
+
+Eurranthis plummistaria:
+  look: cream and orange-yellow moth blotched with black, with huge feathery antennae
 
 Eusarca confusaria:
   size: [29, 41]
@@ -819,6 +1426,9 @@ Eutrapela clemataria:
     de: Mit hakigen Flügelspitzen geht er als trockenes Blatt durch. Seine Raupe frisst Laub und ahmt einen Zweig nach, samt falschen Knospen.
   look: large brown leaf-like moth with hooked tips and a thin straight pale line
 
+Fascellina chromataria:
+  look: dark purplish-chestnut moth with deeply notched wing edges and small pale spots
+
 Fernaldella fimetaria:
   size: [18, 25]
   colours: [brown, yellow, white]
@@ -826,12 +1436,21 @@ Fernaldella fimetaria:
   danger: harmless
   look: small ochre moth holding wings upright, showing white-spotted undersides
 
+Gabriola dyari:
+  look: stout mottled grey-brown moth with two curving black lines and whitish corner patches
+
+Gandaritis pyraliata:
+  look: straw-yellow moth with thin brown lines, its forewings held straight out hiding the hindwings
+
 Gastrina cristaria:
   size: [32, 42]
   colours: [brown, grey]
   regions: [australia]
   danger: harmless
   look: streaked grey-brown moth with zigzag black lines and a crested thorax
+
+Gastrophora henricaria:
+  look: stout grey-brown moth with a dark cross line and bright orange hindwings
 
 Geometra papilionaria:
   name:
@@ -841,6 +1460,12 @@ Geometra papilionaria:
   regions: [europe, northern-asia]
   danger: harmless
   look: large bright green moth with fine scalloped white lines
+
+Glena cribrataria:
+  look: pale grey moth with rows of black dots across its spread wings
+
+Glena plumosaria:
+  look: finely dusted pale grey moth with faint dotted lines and feathery antennae
 
 Glena quinquelinearia:
   size: [22, 30]
@@ -860,6 +1485,9 @@ Glenoides texanaria:
     es: Aunque lleva el nombre de Texas, esta polillita moteada vive en gran parte del este de Estados Unidos. Acude a las luces cerca de bosques hasta fin de año.
     de: Obwohl nach Texas benannt, lebt dieser kleine Sprenkelfalter in weiten Teilen der östlichen USA. Er kommt in Waldnähe bis spät im Jahr ans Licht.
   look: small speckled grey flat moth with dark edge spots and a brown outer band
+
+Gnophos obfuscata:
+  look: large dusty ash-grey moth with spread wings and faint toothed lines
 
 Gymnoscelis rufifasciata:
   name:
@@ -895,6 +1523,15 @@ Heliomata cycladata:
   danger: harmless
   look: small blackish moth with large cream patches and an orange collar
 
+Heliomata glarearia:
+  look: small pale yellow moth speckled and banded with grey-brown
+
+Heliomystis electrica:
+  look: stout mottled grey moth with jagged black lines and yellow dark-bordered hindwings
+
+Hemistola chrysoprasaria:
+  look: soft blue-green moth with thin smoothly curved white lines across its rounded wings
+
 Hemithea aestivaria:
   name:
     fr: Phalène sillonnée
@@ -904,6 +1541,12 @@ Hemithea aestivaria:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
   look: dull green moth with pointed hindwings, white lines and chequered fringe
+
+Hesperumia sulphuraria:
+  look: sulphur-yellow moth with a purplish-brown spot and variable brown bands on each forewing
+
+Heterophleps refusaria:
+  look: pale grey-tan moth with small dark brown marks along each leading edge
 
 Heterophleps triguttaria:
   size: [18, 24]
@@ -919,6 +1562,9 @@ Hethemia pistasciaria:
   danger: harmless
   look: dull green or orange-tan moth with faint lines and angled hindwings
 
+Homochlodes fritillaria:
+  look: mottled brown moth with a row of small white spots across its wings
+
 Horisme intestinata:
   size: [24, 33]
   colours: [brown]
@@ -926,13 +1572,58 @@ Horisme intestinata:
   danger: harmless
   look: tan wood-grained flat moth with fine parallel lines and scalloped hindwings
 
+Horisme tersata:
+  look: pale brown moth with many fine wavy lines across its flat spread wings
+
+Horisme vitalbata:
+  look: brown wood-grained moth with a broad cream stripe running across its outstretched forewings
+
 Hydrelia:
   size: [14, 24]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Hydrelia albifera:
+  look: small white moth with thin wavy tan lines and dark forewing marks
+
+Hydrelia flammeolaria:
+  look: small cream moth closely banded with wavy orange-yellow lines
+
+Hydrelia inornata:
+  look: small whitish moth with many faint wavy grey-brown lines
+
+Hydrelia sylvata:
+  look: small greyish-white moth freckled and crossed with wavy grey-brown lines
+
 Hydriomena:
   size: [24, 38]
   regions: [western-north-america, eastern-north-america, europe, northern-asia, new-zealand-pacific]
+
+Hydriomena albifasciata:
+  look: triangular grey-green moth with a whitish band between dark cross bands
+
+Hydriomena furcata:
+  look: broad-shouldered mossy green or brown moth with irregular dark bands
+
+Hydriomena impluviata:
+  look: triangular dark grey moth with a broad pale grey-green central band
+
+Hydriomena manzanita:
+  look: long-winged grey moth with faint oblique dark bands and fine streaks
+
+Hydriomena nubilofasciata:
+  look: triangular olive and reddish-brown banded moth with a dark clouded outer border
+
+Hydriomena perfracta:
+  look: triangular grey moth with pinkish-rust shading and blue-grey cross bands
+
+Hylaea fasciaria:
+  look: brick-red or green moth with two curved pale lines enclosing a central band
+
+Hypagyrtis esther:
+  look: purplish grey-brown moth with scalloped wings and a pale spot near each wingtip
+
+Hypagyrtis piniata:
+  look: speckled grey-brown moth with scalloped hindwings, wavy black lines and pale wingtip spots
 
 Hypagyrtis unipunctata:
   size: [22, 45]
@@ -941,14 +1632,38 @@ Hypagyrtis unipunctata:
   danger: harmless
   look: mottled tan scalloped moth with a pale spot near each wingtip
 
+Hyperythra lutea:
+  look: yellow moth with pinkish-brown lines and shading and scalloped hindwings
+
+Hypobapta barnardi:
+  look: grey moth with flat spread wings and fine wavy black cross lines
+
+Hypobapta diffundens:
+  look: mottled pale grey moth with spread wings and thin toothed dark lines
+
+Hypobapta tachyhalotaria:
+  look: stout grey bark-like moth with two thin black lines across its spread wings
+
 Hypodoxa:
   size: [32, 50]
   regions: [australia]
+
+Hypodoxa bryophylla:
+  look: moss-green moth with spread scalloped wings and fine zigzag black lines
+
+Hypodoxa emiliaria:
+  look: lichen-mottled grey-green or brown moth with spread wings and toothed black lines
+
+Hypodoxa muscosaria:
+  look: mottled mossy grey-brown moth with scalloped spread wings and jagged dark lines
 
 Hypomecis:
   size: [30, 62]
   colours: [grey, brown]
   regions: [eastern-north-america, europe, northern-asia, southern-asia, australia]
+
+Hypomecis cineracea:
+  look: ashy grey-brown moth with flat spread wings and faint toothed lines
 
 Hypomecis punctinalis:
   name:
@@ -960,6 +1675,15 @@ Hypomecis punctinalis:
   danger: harmless
   look: pale grey flat moth with toothed lines and a small hindwing ring
 
+Hypomecis roboraria:
+  look: large speckled grey moth with spread wings, wavy blackish lines and feathery antennae
+
+Hypomecis umbrosaria:
+  look: dusty grey moth with spread wings, scalloped dark lines and small oval hindwing spots
+
+Hyposidra infixaria:
+  look: buff-brown moth with hooked wingtips and a dark streak along each forewing
+
 Hyposidra talaca:
   size: [30, 55]
   colours: [brown, grey]
@@ -967,12 +1691,16 @@ Hyposidra talaca:
   danger: harmless
   look: dark grey-brown moth with long hooked forewings and faint bands
 
+Hypoxystis pluviaria:
+  look: speckled pale buff moth with pointed forewings and one slanting brown line
+
 Idaea:
   size: [10, 30]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
 
 Idaea aureolaria:
   size: [15, 20]
+  look: small golden-yellow moth with thin dark cross lines and blackish fringes
 
 Idaea aversata:
   name:
@@ -988,6 +1716,15 @@ Idaea aversata:
     es: 'Hay dos modelos: con una cinta oscura en las alas o solo con líneas finas. Ambos visitan las ventanas en verano. La oruga come diente de león y acedera.'
     de: 'Es gibt ihn in zwei Ausführungen: mit dunklem Band oder nur mit dünnen Linien. Beide kommen in Sommernächten ans Fenster. Die Raupe frisst Löwenzahn und Ampfer.'
   look: sandy moth with thin lines or a dark ribbon and small black dots
+  forms:
+    plain form: sandy moth with spread wings crossed by thin dark lines and tiny black dots
+    banded form: sandy moth with a broad dark grey-brown ribbon across all four spread wings
+
+Idaea basinta:
+  look: tiny straw-yellow moth with dark reddish-purple wing bases
+
+Idaea belemiata:
+  look: tiny sandy-buff moth with fine wavy brown lines and dark dots
 
 Idaea biselata:
   name:
@@ -998,6 +1735,15 @@ Idaea biselata:
   regions: [europe, northern-asia]
   danger: harmless
   look: small cream moth with black dots and grey-brown clouded outer band
+
+Idaea bonifata:
+  look: tiny glossy tan moth with wavy brown bands across its spread wings
+
+Idaea calunetaria:
+  look: small greyish-white moth with sharply slanted pencil-like dark lines
+
+Idaea contiguaria:
+  look: small speckled cream-grey moth with thin lines starting from dark leading-edge marks
 
 Idaea degeneraria:
   name:
@@ -1016,6 +1762,12 @@ Idaea demissaria:
   danger: harmless
   look: tiny tan moth with reddish outer borders
 
+Idaea deversaria:
+  look: small straw-coloured moth with thin brown cross lines and tiny black dots
+
+Idaea dilutaria:
+  look: small silky cream moth with faint wavy ochre lines
+
 Idaea dimidiata:
   name:
     fr: Acidalie écussonnée
@@ -1031,6 +1783,69 @@ Idaea dimidiata:
     de: Dieser gepunktete Zwerg mag feuchte Hecken und Gräben. Seine Raupe knabbert Wiesenkerbel und welke Blätter und überwintert noch ganz klein.
   look: small straw moth with black dots and a brown smudge at the wing corner
 
+Idaea elongaria:
+  look: small narrow-winged dirty white moth with dotted lines and black central dots
+
+Idaea emarginata:
+  look: small ochre moth with scalloped angular wings, thin brown lines and dark dots
+
+Idaea eugeniata:
+  look: small pinkish-ochre moth with rows of tiny dark dots across its spread wings
+
+Idaea filicata:
+  look: tiny creamy white moth with brown inner forewings and greyish outer marbling
+
+Idaea flaveolaria:
+  look: small plain orange-yellow moth with faint lines and dark fringes
+
+Idaea furciferata:
+  look: tiny pale yellowish moth with a forked purplish-brown band near the wing edges
+
+Idaea fuscovenosa:
+  look: small cream moth with black dots and a brown streak at each shoulder
+
+Idaea gemmata:
+  look: tiny pale yellow moth with wavy orange-brown bands across its spread wings
+
+Idaea humiliata:
+  look: small straw-yellow moth with a rusty red leading edge and faint wavy lines
+
+Idaea infirmaria:
+  look: tiny speckled grey and reddish moth with wavy lines and black dots
+
+Idaea inquinata:
+  look: tiny buff moth dusted and blotched with rusty brown wavy markings
+
+Idaea mediaria:
+  look: tiny whitish moth with faint sandy wavy lines and black dots
+
+Idaea moniliata:
+  look: small straw moth with a necklace of white spots along its outer wings
+
+Idaea muricata:
+  look: small pink-purple moth with golden-yellow patches and yellow fringes
+
+Idaea mustelata:
+  look: tiny white moth with a dark brown patch across each forewing
+
+Idaea obfusaria:
+  look: small whitish moth with black dots and smoky wavy outer bands
+
+Idaea ochrata:
+  look: small sandy orange moth with fine darker wavy cross lines
+
+Idaea ostrinaria:
+  look: small yellow moth with purplish-pink outer borders and a thin curved line
+
+Idaea pallidata:
+  look: small creamy moth with soft broad pale ochre wavy bands
+
+Idaea politaria:
+  look: tiny glossy straw moth with black dots and a dusky grey outer band
+
+Idaea rufaria:
+  look: small pale ochre moth with reddish wavy lines and a dot on each wing
+
 Idaea rusticata:
   name:
     fr: Acidalie campagnarde
@@ -1040,6 +1855,9 @@ Idaea rusticata:
   regions: [europe, north-africa-middle-east]
   danger: harmless
   look: tiny white moth with a dark brown central band
+
+Idaea scintillularia:
+  look: tiny orange-yellow and brown moth with glittering silvery lines
 
 Idaea seriata:
   name:
@@ -1056,6 +1874,15 @@ Idaea seriata:
     de: Wie ein Staubfleck sitzt dieser Winzling an Hauswänden, selbst in Großstädten. Seine Raupe lebt von Efeu und trockenem Laub, manchmal im Blumenkasten.
   look: tiny dusty grey-white moth with dotted lines and black central dots
 
+Idaea serpentata:
+  look: small bright ochre-orange moth with thin wavy brown lines and dark fringes
+
+Idaea straminata:
+  look: small plain greyish-cream moth with faint lines and a black dot on each wing
+
+Idaea subsericeata:
+  look: small satiny white moth with several faint grey parallel lines
+
 Idaea tacturata:
   size: [13, 20]
   colours: [white, brown]
@@ -1063,12 +1890,18 @@ Idaea tacturata:
   danger: harmless
   look: tiny whitish moth with dotted tan lines
 
+Idaea trigeminata:
+  look: small cream moth with paired dark brown blotches along its outer forewings
+
 Idiodes apicata:
   size: [38, 48]
   colours: [brown]
   regions: [australia]
   danger: harmless
   look: brown leaf-like moth with pointed tips and one straight line
+
+Idiodes siculoides:
+  look: tan-brown leaf-like moth with sickle-pointed tips and a straight line across its spread wings
 
 Ilexia intractata:
   size: [21, 31]
@@ -1094,6 +1927,9 @@ Iridopsis defectaria:
     de: Braune Schatten an den Wellenlinien lassen ihn wie verwittertes Holz wirken. In milden Gegenden fliegt er fast ganzjährig. Die Raupe frisst Eiche, Weide und Kirsche.
   look: pale grey flat moth with thin black lines shaded by warm brown bands
 
+Iridopsis ephyraria:
+  look: pale grey moth with thin black lines and a hollow oval spot on each wing
+
 Iridopsis larvaria:
   size: [26, 36]
   colours: [grey, brown]
@@ -1101,9 +1937,24 @@ Iridopsis larvaria:
   danger: harmless
   look: pale grey flat moth with sharply bent black lines and brown shading
 
+Iridopsis obliquaria:
+  look: grey-brown moth with long spread wings and strongly slanted black lines
+
+Iridopsis vellivolata:
+  look: purplish-grey moth with curving black lines edged in reddish brown
+
+Ischalis fortinata:
+  look: tan moth with ragged angular wings and bold dark zigzag lines
+
+Ischalis variabilis:
+  look: yellowish-brown leaf-like moth with pointed wings and a thin dark cross line
+
 Isturgia:
   size: [20, 32]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, australia]
+
+Isturgia arenacearia:
+  look: sandy yellow moth with a brown cross line and darker outer shading
 
 Isturgia dislocaria:
   size: [22, 30]
@@ -1111,6 +1962,30 @@ Isturgia dislocaria:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: grey-tan speckled moth with pale veins and dark broken lines
+
+Isturgia limbaria:
+  look: orange-yellow moth with blackish borders and a frosted white-streaked hindwing underside
+
+Isturgia miniosaria:
+  look: speckled pinkish-grey to brick moth with faint lines and small dark outer spots
+
+Itame vincularia:
+  look: soft grey moth with a dark chestnut band and spot on each forewing
+
+Jodis lactearia:
+  look: small delicate very pale green to white moth with thin white lines
+
+Jodis putata:
+  look: small whitish-green moth with toothed white lines and angled hindwings
+
+Krananda oliveomarginata:
+  look: pale tan moth with angular notched wings and broad olive-brown borders
+
+Krananda semihyalina:
+  look: ragged-edged brown moth with translucent inner wings and hooked tips
+
+Lambdina fervidaria:
+  look: dusty grey-tan moth with two thin dark lines across its slightly angled wings
 
 Lambdina fiscellaria:
   name:
@@ -1126,9 +2001,21 @@ Lambdina fiscellaria:
     de: Diese Falter flattern im Herbst durch den Wald. Ihre Raupen beißen jede Nadel nur an und ziehen weiter. In manchen Jahren werden so ganze Tannenwälder braun.
   look: thin tan moth with angled wings and two dark lines edged orange
 
+Lampropteryx suffumata:
+  look: glossy brown triangular moth with a jagged dark central band edged in white
+
+Larentia clavaria:
+  look: large warm brown triangular moth with darker bands finely edged in white
+
+Larentia malvata:
+  look: brown triangular moth with a dark wavy central band outlined in white
+
 Leptostales:
   size: [13, 22]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Leptostales ferruminaria:
+  look: tiny rusty reddish-brown moth with pointed wings and darker wavy bands
 
 Leptostales pannaria:
   size: [13, 18]
@@ -1136,6 +2023,9 @@ Leptostales pannaria:
   regions: [eastern-north-america, central-america]
   danger: harmless
   look: tiny reddish brown moth with wavy yellowish bands
+
+Leptostales rubromarginaria:
+  look: small reddish-orange moth with dark wavy lines and darker red borders
 
 Ligdia adustata:
   name:
@@ -1152,6 +2042,15 @@ Lobocleta ossularia:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: tiny speckled tan moth with several wavy brown lines and black dots
+
+Lobocleta peralbata:
+  look: tiny white moth with faint tan lines and fine black specks
+
+Lobocleta plemyraria:
+  look: tiny pale tan moth with straight slanting brown lines across its spread wings
+
+Lobophora halterata:
+  look: broad-winged whitish moth dusted grey with a darker band near the base
 
 Lobophora nivigerata:
   size: [21, 26]
@@ -1175,12 +2074,21 @@ Lomographa:
   colours: [white]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Lomographa bimaculata:
+  look: pure white moth with two dark brown spots on each leading edge
+
 Lomographa glomeraria:
   size: [22, 26]
   colours: [grey, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: pale dusted grey moth with faint lines and small dark dots
+
+Lomographa semiclarata:
+  look: small white moth with forewings dusted and banded smoky grey
+
+Lomographa temerata:
+  look: silky white moth with smoky dark clouding near the forewing edges
 
 Lomographa vestaliata:
   size: [17, 25]
@@ -1189,19 +2097,38 @@ Lomographa vestaliata:
   danger: harmless
   look: plain satiny translucent white moth with rounded wings
 
+Lychnosea intermicata:
+  look: pale yellowish speckled moth with two straight slanting brown lines
+
 Lycia:
   size: [28, 48]
   colours: [grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Lycia alpina:
+  look: very furry moth with translucent whitish-grey wings and dark wavy lines
+
+Lycia hirtaria:
+  look: stout furry grey-brown moth dusted yellow with blackish bands and feathery antennae
+
 Lycia ursaria:
   name:
     en: Stout Spanworm Moth
+  look: stout furry smoky grey moth with blackish cross lines and feathery antennae
+
+Lycia ypsilon:
+  look: woolly grey moth with curving black lines and brown-shaded bands
 
 Lythria:
   size: [18, 28]
   colours: [yellow, purple]
   regions: [europe, north-africa-middle-east]
+
+Lythria cruentaria:
+  look: small olive-yellow moth with bright magenta bands and orange hindwings
+
+Lythria purpuraria:
+  look: small ochre-yellow moth with two narrow purple-pink bands on each forewing
 
 Lytrosis unitaria:
   size: [45, 60]
@@ -1213,6 +2140,9 @@ Lytrosis unitaria:
 Macaria:
   size: [18, 33]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Macaria adonis:
+  look: grey moth with rusty-orange outer bands, dark leading-edge marks and angled hindwings
 
 Macaria aemulataria:
   size: [20, 25]
@@ -1231,12 +2161,24 @@ Macaria alternata:
   danger: harmless
   look: greyish moth with a dark pawprint, grey band and notched wingtips
 
+Macaria bicolorata:
+  look: grey-brown moth with an ochre head, dark leading-edge marks and angled hindwings
+
 Macaria bisignata:
   size: [21, 28]
   colours: [brown]
   regions: [eastern-north-america]
   danger: harmless
   look: tan moth with an orange-red head and a brown spot near the wingtip
+
+Macaria brunneata:
+  look: small rusty orange moth with thin brown lines, often with wings closed upright
+
+Macaria fissinotata:
+  look: speckled grey-tan moth with a split dark spot on each forewing and angled hindwings
+
+Macaria granitata:
+  look: granite-mottled grey moth with a chestnut patch near each wingtip
 
 Macaria liturata:
   name:
@@ -1247,6 +2189,18 @@ Macaria liturata:
   regions: [europe, northern-asia]
   danger: harmless
   look: violet-grey moth with a tawny orange band and head
+
+Macaria minorata:
+  look: small grey moth with an orange head and reddish patch near each notched wingtip
+
+Macaria multilineata:
+  look: grey-brown moth with many straight parallel lines and angled hindwings
+
+Macaria notata:
+  look: whitish moth with a dark paw-print mark, notched forewings and pointed hindwings
+
+Macaria oweni:
+  look: mottled grey moth with dark cross lines and a blackish outer forewing spot
 
 Macaria pustularia:
   size: [18, 27]
@@ -1259,6 +2213,21 @@ Macaria pustularia:
     es: Al empezar el verano, estas polillas blancas llegan a las luces como copos de nieve. Sus orugas verdes comen arce y se descuelgan por un hilo si las sacuden.
     de: Im Frühsommer wirbeln diese weißen Falter wie Schneeflocken um Lampen. Ihre grünen Raupen fressen Ahorn und seilen sich bei Erschütterung ab.
   look: white moth with thin golden-brown lines starting from spots on the front edge
+
+Macaria ribearia:
+  look: pale yellow moth with a broken row of grey-brown spots across its wings
+
+Macaria signaria:
+  look: dusky speckled grey moth with wavy lines and a dark smudge on each forewing
+
+Macaria transitaria:
+  look: grey moth with a blurred chocolate band across its wings and angled hindwings
+
+Macaria wauaria:
+  look: pale grey moth with a black V mark on each forewing
+
+Maxates centrophylla:
+  look: green moth with fine wavy pale lines and angled hindwings
 
 Melanchroia chephise:
   size: [28, 36]
@@ -1293,12 +2262,27 @@ Melanolophia imitata:
   danger: harmless
   look: mottled grey-brown flat moth with dotted scalloped lines
 
+Melanolophia signataria:
+  look: mottled grey-brown moth with faint scalloped lines and a row of dark outer spots
+
+Melanthia procellata:
+  look: white moth with dark brown shoulders, leading-edge blotch and white-spotted brown border
+
 Mellilla xanthometata:
   size: [16, 22]
   colours: [brown, orange]
   regions: [eastern-north-america]
   danger: harmless
   look: small moth with grey-brown forewings and bright orange hindwings
+
+Menophra abruptaria:
+  look: buff moth with dark brown wood-grain streaks across its scalloped spread wings
+
+Mesoleuca albicillata:
+  look: creamy white moth with chocolate wing bases, dark tip patches and grey borders
+
+Mesoleuca gratulata:
+  look: small moth with dark wing bases, a broad white middle and mottled dark tips
 
 Mesoleuca ruficillata:
   size: [22, 29]
@@ -1307,12 +2291,33 @@ Mesoleuca ruficillata:
   danger: harmless
   look: white moth with dark brown wing bases and dark tip patches
 
+Mesothea incertata:
+  look: small green moth fading to yellowish with faint thin white lines
+
+Mesotype didymata:
+  look: small grey-brown rippled moth with twin black spots near each wingtip
+
+Metanema determinata:
+  look: grey-brown moth with angular wings, two pale lines and a dark central dot
+
 Metanema inatomaria:
   size: [26, 36]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: pale grey angular moth with yellowish lines and a chestnut spot near the tip
+
+Metarranthis duaria:
+  look: speckled tan to pinkish-grey moth with two blurry dark lines and central dots
+
+Metarranthis obfirmaria:
+  look: dark reddish-brown moth with a broad orange-yellow wash across its hindwings
+
+Microdes squamulata:
+  look: small grey moth with narrow triangular wings and fine wavy dark lines
+
+Microloxia herbaria:
+  look: tiny green moth with a thin whitish line across its wings and pale fringes
 
 Milionia zonea:
   phrase:
@@ -1330,6 +2335,9 @@ Milionia zonea:
     es: Guarda el veneno de los árboles que comió de oruga. No te la lleves a la boca.
     de: Er speichert Gift aus seinen Raupenbäumen. Nimm ihn nicht in den Mund.
   look: velvety black moth with metallic blue streaks and orange bands
+
+Minoa murinata:
+  look: small plain silky mouse-brown moth with rounded unmarked wings
 
 Nematocampa resistaria:
   size: [19, 25]
@@ -1349,12 +2357,27 @@ Nemoria:
   colours: [green]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Nemoria bifilata:
+  look: green or brownish moth with white cross lines and a white stripe along its abdomen
+
 Nemoria bistriaria:
   size: [20, 27]
   colours: [green, white]
   regions: [eastern-north-america]
   danger: harmless
   look: green or tan moth with white lines, pinkish fringe and ringed abdominal spots
+  forms:
+    green form: green moth with two thin white lines, pink fringes and ringed spots on the abdomen
+    brown form: pinkish-tan moth with two thin lines across spread wings and reddish fringes
+
+Nemoria darwiniata:
+  look: green moth with thin white lines, tiny reddish dots and red-ringed abdominal spots
+
+Nemoria elfa:
+  look: tiny green or brown moth with faint white lines and reddish wing edges
+
+Nemoria leptalea:
+  look: green moth with straight white lines and pink-tinged fringes
 
 Nemoria lixaria:
   size: [20, 30]
@@ -1370,12 +2393,30 @@ Nemoria mimosaria:
   danger: harmless
   look: pale green moth with two white lines and white fringe
 
+Nemoria pulcherrima:
+  look: finely mottled green or reddish-brown moth with a dark dot on each wing
+
+Nemoria saturiba:
+  look: green moth with dark dots, red-chequered fringes and purplish-brown blotches on its abdomen
+
+Nemoria unitaria:
+  look: green moth with white lines, pale fringes and red-ringed white abdominal spots
+
+Nemoria zygotaria:
+  look: green moth with thin white lines and a plain green abdomen
+
 Neoalcis californiaria:
   size: [28, 38]
   colours: [brown, grey]
   regions: [western-north-america]
   danger: harmless
   look: mottled brown flat moth with wavy black lines
+
+Neoterpes trianguliferata:
+  look: yellow moth with brown triangles along the leading edge of its pointed forewings
+
+Nepheloleuca politia:
+  look: yellow moth with brown flecks, brown edge blotches and short pointed hindwing tails
 
 Nepytia canosaria:
   size: [28, 35]
@@ -1384,9 +2425,16 @@ Nepytia canosaria:
   danger: harmless
   look: pale grey moth with two toothed dark lines and a yellowish head
 
+Nepytia pellucidaria:
+  look: thin-winged smoky grey moth with toothed dark lines and a yellowish head
+
+Nepytia phantasmaria:
+  look: white moth with bold scalloped black lines and black central spots
+
 Nepytia semiclusaria:
   name:
     en: Southern Nepytia
+  look: translucent pale grey moth with scalloped dark lines and an orange-yellow head
 
 Obeidia tigrata:
   size: [55, 70]
@@ -1403,6 +2451,12 @@ Odezia atrata:
   danger: harmless
   look: sooty black day-flying moth with tiny white wingtips
 
+Odontopera bidentata:
+  look: furry brown moth with scalloped wing edges and a small dark ring on each wing
+
+Oenochroma vinaria:
+  look: stout wine-pink moth with hooked wingtips and a straight line across its spread wings
+
 Operophtera:
   size: [22, 36]
   colours: [grey, brown]
@@ -1417,6 +2471,9 @@ Operophtera bruceata:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: translucent grey-brown moth with fine scalloped lines and dotted veins
+  forms:
+    male: thin translucent grey-brown moth with rounded wings and fine scalloped lines
+    female: small plump wingless grey-brown moth with long thin legs, on tree bark
 
 Operophtera brumata:
   name:
@@ -1426,6 +2483,12 @@ Operophtera brumata:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
   look: thin grey-brown moth with faint bands, or female with stubby wings
+  forms:
+    male: thin dull grey-brown moth with rounded wings and faint darker bands
+    female: small plump grey-brown moth with tiny dark-banded wing stubs and long legs
+
+Operophtera fagata:
+  look: silky pale grey-brown moth with rounded wings and faint wavy bands
 
 Opisthograptis luteolata:
   name:
@@ -1439,6 +2502,12 @@ Opisthograptis luteolata:
     es: Amarilla como un limón, revolotea por los setos al anochecer. Su oruga come espino y endrino, y tiene en el lomo un bulto igual que una espina.
     de: Zitronengelb flattert er in der Dämmerung an Hecken entlang. Seine Raupe frisst Weißdorn und Schlehe und hat einen Höcker, der wie ein Dorn aussieht.
   look: bright yellow moth with chestnut marks along the front edge
+
+Orthoclydon praefectata:
+  look: silky white moth with pointed wings and thin straight pale brown lines
+
+Orthofidonia flavivenata:
+  look: mottled grey-brown and white moth with yellowish veins
 
 Orthonama obstipata:
   name:
@@ -1454,6 +2523,9 @@ Orthonama obstipata:
     es: Aunque es pequeña, cruza mares con el viento. La hembra, más oscura, lleva un punto con aro blanco, como una joya. La oruga come muchas plantas bajas.
     de: So klein er ist, überquert er mit dem Wind Meere. Das dunklere Weibchen trägt einen weiß umringten Punkt wie ein Juwel. Die Raupe frisst niedrige Kräuter.
   look: small tan moth with dark band, or maroon with a white-ringed dot
+  forms:
+    male: small tan moth with a dark grey central band and slanting wingtip streak
+    female: small dark reddish-brown moth with a white-ringed dot on each forewing
 
 Ourapteryx sambucaria:
   name:
@@ -1463,9 +2535,13 @@ Ourapteryx sambucaria:
   danger: harmless
   look: large pale lemon moth with thin lines and short pointed tails
 
+Pachycnemia hippocastanaria:
+  look: grey moth with narrow oval overlapping wings and a faint central band
+
 Paleacrita merriccata:
   name:
     en: White-Spotted Canker Worm Moth
+  look: thin grey moth with short black streaks and a small white forewing spot
 
 Paleacrita vernata:
   name:
@@ -1476,6 +2552,15 @@ Paleacrita vernata:
   danger: harmless
   look: silky grey moth with dark vein dashes, females wingless
 
+Paradarisa consonaria:
+  look: pale grey-brown moth with spread wings and a dark squarish spot on each forewing
+
+Parectropis similaria:
+  look: brindled olive-brown moth with a whitish patch near each outer forewing edge
+
+Pareulype berberata:
+  look: grey-brown triangular moth with dark bands, a toothed line and black wingtip streak
+
 Pasiphila rectangulata:
   name:
     fr: Eupithécie rectangulaire
@@ -1485,6 +2570,9 @@ Pasiphila rectangulata:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
   look: tiny green or blackish moth with wavy black lines and dark belt
+  forms:
+    green form: tiny green moth with wavy black lines on spread wings and a dark belt
+    dark form: tiny blackish-brown moth with faint wavy lines on wings spread flat
 
 Patalene olyzonaria:
   size: [21, 30]
@@ -1498,10 +2586,22 @@ Patalene olyzonaria:
     de: Dieser rostbraune Falter mit Hakenflügeln lebt an Wacholder und Lebensbaum. Seine Raupe gleicht den schuppigen Zweigen so sehr, dass man sie kaum findet.
   look: orange-brown moth with hooked wingtips and a straight line bent near the tip
 
+Pelurga comitata:
+  look: ochre-yellow triangular moth with a bulging brown central band and dark wingtip dash
+
+Pennithera firmata:
+  look: pale grey-brown moth with a reddish central band deeply notched on its inner edge
+
+Perconia strigillaria:
+  look: greyish-white speckled moth with several brown lines across its spread wings
+
 Peribatodes:
   size: [30, 45]
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east]
+
+Peribatodes ilicaria:
+  look: dusty grey-brown moth with spread wings and thin wavy black lines
 
 Peribatodes rhomboidaria:
   name:
@@ -1518,9 +2618,21 @@ Peribatodes rhomboidaria:
     de: Flach an Stamm oder Zaun ist er fast unsichtbar. Er ist häufig in Gärten, wo seine Zweigraupe Efeu, Liguster und Weißdorn frisst.
   look: speckled grey-brown flat moth with dark lines converging at the inner edge
 
+Peribatodes secundaria:
+  look: mottled grey and warm brown moth with black lines and strongly feathered antennae
+
+Peribatodes umbraria:
+  look: grey-buff moth with bold slanting black lines shaded brown and feathery antennae
+
 Perizoma:
   size: [14, 30]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Perizoma affinitata:
+  look: small dark brown moth with a wavy double white band across each forewing
+
+Perizoma albulata:
+  look: small whitish moth with soft pale grey-brown wavy bands
 
 Perizoma alchemillata:
   name:
@@ -1532,10 +2644,55 @@ Perizoma alchemillata:
   danger: harmless
   look: small grey-brown moth with a wavy double white band
 
+Perizoma basaliata:
+  look: small grey-brown moth with dark wing bases and a squarish dark leading-edge patch
+
+Perizoma bifaciata:
+  look: small grey-brown moth with a dark central band edged by wavy white lines
+
+Perizoma blandiata:
+  look: small white moth with a blackish leading-edge blotch and grey-brown borders
+
+Perizoma curvilinea:
+  look: small triangular tan moth with dark brown bands edged by curving pale lines
+
+Perizoma custodiata:
+  look: triangular grey-tan moth with fine lines and a darker angled central band
+
+Perizoma flavofasciata:
+  look: small white moth with wavy sandy-orange bands
+
 Pero:
   size: [28, 45]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Pero ancetaria:
+  look: stout brown moth with creased ragged wings, dark inner area and paler outer band
+
+Pero behrensaria:
+  look: speckled grey moth with creased scalloped wings and a broad rusty-brown central band
+
+Pero honestaria:
+  look: dark grey-brown moth with creased angular wings and a sinuous line before paler tips
+
+Pero meskaria:
+  look: stout grey-tan moth with creased angular wings and a darker middle band
+
+Pero mizon:
+  look: reddish-brown moth with creased ragged wings and a dark wavy-edged central band
+
+Pero morrisonaria:
+  look: mottled tan and dark brown moth with creased ragged wings and small white marks
+
+Petelia medardaria:
+  look: purplish-brown finely streaked moth with broad spread wings and blurred straight dark bands
+
+Petrophora chlorosata:
+  look: pale brown triangular moth with two straight silver-edged dark lines
+
+Petrophora subaequaria:
+  look: speckled tan triangular moth with two straight white-edged lines and a tiny dot
 
 Phaeoura quernaria:
   size: [37, 56]
@@ -1544,10 +2701,25 @@ Phaeoura quernaria:
   danger: harmless
   look: stout dark brown moth with black lines and irregular white patches
 
+Phaiogramma etruscaria:
+  look: small green moth with fine pale marbling and thin white cross lines
+
+Phibalapteryx virgata:
+  look: small pale grey-brown moth with straight oblique dark and white stripes
+
 Phigalia:
   size: [28, 45]
   colours: [grey]
   regions: [western-north-america, eastern-north-america, europe]
+
+Phigalia denticulata:
+  look: mottled grey triangular moth with toothed black cross lines and feathery antennae
+
+Phigalia pilosaria:
+  look: furry greenish-grey triangular moth with blurry dark lines and feathery antennae
+
+Phigalia plumogeraria:
+  look: dusty grey triangular moth with wavy dark lines and very large feathery antennae
 
 Phigalia strigataria:
   size: [28, 38]
@@ -1562,6 +2734,12 @@ Phigalia titea:
   regions: [eastern-north-america]
   danger: harmless
   look: pale speckled grey moth with black lines, females with stubby wings
+
+Philereme transversata:
+  look: brown moth with a jagged dark band, scalloped hindwings and upturned abdomen
+
+Philereme vetulata:
+  look: plain grey-brown moth with faint rippled lines and slightly scalloped hindwings
 
 Pholodes sinistraria:
   size: [45, 60]
@@ -1582,9 +2760,24 @@ Phrissogonus laticostata:
     de: Das Männchen hat vorn an jedem Flügel ein Büschel wie ein Schulterpolster. Die Raupe frisst Blüten, etwa von Akazien, und benagt manchmal junge Äpfel.
   look: tiny grey-brown moth with spread wings, males with a tuft on the front edge
 
+Phrygionis polita:
+  look: grey-tan moth with yellow and silver bands and a red spot at each hindwing point
+
+Phrygionis privignaria:
+  look: grey moth with silver-edged yellow bands and small eyespots on its pointed hindwings
+
 Pingasa:
   size: [35, 50]
   regions: [southern-asia, australia]
+
+Pingasa chlora:
+  look: whitish moth with flat spread wings, thin toothed lines and mottled grey-brown borders
+
+Pingasa ruginaria:
+  look: whitish moth with toothed black lines and broad reddish-brown outer borders
+
+Pityeja histrionaria:
+  look: white moth with converging orange-brown stripes and black spots on orange hindwing edges
 
 Plagodis:
   size: [22, 38]
@@ -1597,6 +2790,15 @@ Plagodis alcoolaria:
   regions: [eastern-north-america]
   danger: harmless
   look: pale yellow moth with two brown bands and a hollow spot
+
+Plagodis dolabraria:
+  look: tan moth covered in fine brown streaks with scorched-looking dark rear corners
+
+Plagodis fervidaria:
+  look: yellowish speckled moth with brown cross lines and notched purplish rear wing corners
+
+Plagodis kuetzingi:
+  look: finely streaked tan moth with dark purple-brown outer wings
 
 Plagodis phlogosaria:
   size: [22, 35]
@@ -1622,6 +2824,12 @@ Plagodis serinaria:
   danger: harmless
   look: pale yellow moth with blurred pinkish brown bands
 
+Plataea trilinearia:
+  look: pale grey moth with a white-edged brown tapering band on each pointed forewing
+
+Plemyria rubiginata:
+  look: small white moth with a brown leading-edge blotch and blue-grey borders
+
 Pleuroprucha insulsaria:
   size: [14, 21]
   colours: [brown, yellow]
@@ -1634,14 +2842,32 @@ Pleuroprucha insulsaria:
     de: Dieser kleine beige Falter sitzt im Spätsommer oft an hellen Wänden. Seine Raupe mag Blüten lieber als Blätter und knabbert sogar Maisfäden.
   look: small speckled tan moth with faint wavy lines and dotted margins
 
+Plutodes costatus:
+  look: rusty-brown moth with a toothed yellow leading edge and yellow wing margins
+
 Poecilasthena:
   size: [18, 28]
   regions: [australia, new-zealand-pacific]
+
+Poecilasthena anthodes:
+  look: small whitish moth with many fine wavy grey lines across its spread wings
+
+Poecilasthena pulchraria:
+  look: delicate blue-green moth rippled with many fine wavy white lines
+
+Poecilasthena thalassias:
+  look: small translucent sea-green moth with fine white ripples and a tan leading edge
+
+Pogonopygia nigralbata:
+  look: long-winged white moth with large black spots and densely black-spotted borders
 
 Prasinocyma:
   size: [20, 32]
   colours: [green]
   regions: [australia]
+
+Prasinocyma rhodocosma:
+  look: bright green moth with faint pale flecks and tiny reddish central dots
 
 Prasinocyma semicrocea:
   size: [22, 30]
@@ -1650,12 +2876,21 @@ Prasinocyma semicrocea:
   danger: harmless
   look: green moth with faint wavy white lines and a pale front edge
 
+Problepsis clemens:
+  look: white moth with silver-flecked olive-tan eyespots and grey-spotted borders
+
+Problepsis sancta:
+  look: white moth with a silvery brown eye-like mark on each wing
+
 Probole amicaria:
   size: [23, 35]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: cream moth with reddish brown outer wing bounded by a pointed line
+
+Prochoerodes forficaria:
+  look: tan to reddish moth with pointed wings crossed by straight pale-edged lines
 
 Prochoerodes lineola:
   name:
@@ -1670,6 +2905,12 @@ Prochoerodes lineola:
     es: Una línea recta convierte a esta polilla en una hoja seca con su nervio. Su oruga come arce y muchas otras plantas, y de día se hace pasar por un palito.
     de: Eine gerade Linie macht diesen Falter zum welken Blatt mit Mittelrippe. Seine Raupe frisst Ahorn und vieles mehr und spielt tagsüber Stöckchen.
   look: tan leaf-like moth with pointed wings and one straight line across them
+  forms:
+    plain form: tan leaf-like moth with pointed wings crossed by one straight dark line
+    dark form: brown leaf-like moth with pointed wings, a straight cross line and blotchy blackish shading
+
+Protitame virginalis:
+  look: small white moth lightly dusted grey with very faint cross lines
 
 Protoboarmia porcelaria:
   size: [25, 32]
@@ -1699,6 +2940,12 @@ Pseudocoremia:
   size: [24, 38]
   regions: [new-zealand-pacific]
 
+Pseudocoremia leucelaea:
+  look: narrow triangular dark brown moth with contrasting whitish bands
+
+Pseudocoremia productata:
+  look: mottled brown triangular moth with wavy pale bands and yellowish hindwings
+
 Pseudocoremia suavis:
   size: [26, 35]
   colours: [brown, grey]
@@ -1712,9 +2959,36 @@ Pseudopanthera macularia:
   danger: harmless
   look: yellow day-flying moth with dark brown leopard blotches
 
+Pseudoterpna coronillaria:
+  look: pale grey moth with spread wings and two toothed blackish lines
+
+Pseudoterpna pruinata:
+  look: frosted grey-green moth with two wavy darker green lines
+
+Psodos quadrifaria:
+  look: small sooty black moth with a broad orange-yellow patch on each wing
+
+Pterapherapteryx sexalata:
+  look: small round-winged moth banded with grey, brown and white
+
+Pungeleria capreolaria:
+  look: speckled grey-brown moth with a darker central band between two finely toothed lines
+
+Racotis boarmiaria:
+  look: mottled olive-brown moth with broad spread wings and rows of dark toothed marks
+
 Rheumaptera:
   size: [26, 38]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Rheumaptera hastata:
+  look: boldly black and white moth with a spearhead mark and chequered fringes
+
+Rheumaptera prunivorata:
+  look: tan moth covered in tightly packed scalloped brown and cream lines
+
+Rheumaptera undulata:
+  look: pale brown moth with dense scalloped lines and a white zigzag near the edge
 
 Rhodometra sacraria:
   name:
@@ -1730,6 +3004,15 @@ Rhodometra sacraria:
     es: Pliega sus alas con raya rosa como una tienda sobre tallos secos. Los vientos cálidos la llevan de África al norte de Europa. La oruga come centinodia.
     de: An dürren Halmen faltet er die rosa gestreiften Flügel zum steilen Zelt. Warme Winde tragen ihn von Afrika weit nach Europa. Die Raupe frisst Vogelknöterich.
   look: pale yellow moth with a pink diagonal stripe, wings held in a steep tent
+  forms:
+    pink-striped form: lemon-yellow moth with a crimson diagonal stripe on steeply tented wings
+    brown-striped form: straw-coloured moth with a brown diagonal stripe on steeply tented wings
+
+Rhodostrophia calabra:
+  look: olive-yellow moth with broad rose-pink bands and pink borders
+
+Rhodostrophia vibicaria:
+  look: buff moth with thin rose-pink cross lines and pink fringes
 
 Sabulodes aegrotata:
   size: [35, 45]
@@ -1742,6 +3025,24 @@ Scopula:
   size: [14, 32]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Scopula cacuminaria:
+  look: pale tan speckled moth with black dots, thin lines and pointed hindwings
+
+Scopula caricaria:
+  look: silky white moth with faint ochre lines and tiny black dots
+
+Scopula decorata:
+  look: white moth with a lacy border of blue-grey and brown blotches
+
+Scopula emissaria:
+  look: small buff moth with pointed wings, an oblique brown line and black dots
+
+Scopula floslactata:
+  look: creamy white moth with several wavy pale brown lines
+
+Scopula imitaria:
+  look: sandy moth with a reddish-brown line across its wings and pointed hindwings
+
 Scopula immorata:
   name:
     fr: Acidalie hardie
@@ -1751,6 +3052,21 @@ Scopula immorata:
   regions: [europe, northern-asia]
   danger: harmless
   look: speckled grey-brown moth with wavy dark bands and chequered fringe
+
+Scopula immutata:
+  look: small white moth with wavy yellowish lines and a black dot on each wing
+
+Scopula incanata:
+  look: dusty pale grey moth with fine wavy lines and tiny black dots
+
+Scopula inductata:
+  look: small dusty grey-tan moth with soft wavy lines and tiny dots
+
+Scopula junctaria:
+  look: plain white moth with very faint tan cross lines
+
+Scopula lautaria:
+  look: tiny frosted white moth with dark blotches near the outer forewing edges
 
 Scopula limboundata:
   size: [20, 30]
@@ -1763,6 +3079,33 @@ Scopula limboundata:
     es: Sus alas parecen bordadas con encaje. En verano se posa plana en las hojas del bosque. Su oruga, fina como un hilo, come arándano, trébol y otras plantas.
     de: Seine Flügel wirken wie mit Spitze besetzt. Im Sommerwald ruht er flach auf Blättern. Die fadendünne Raupe frisst Heidelbeere, Klee und anderes.
   look: cream moth with wavy tan lines and often dark lacy border blotches
+  forms:
+    blotched form: cream moth with dark lacy blotches along the outer borders of its spread wings
+    plain form: creamy white moth with faint wavy tan lines and tiny black dots
+
+Scopula marginepunctata:
+  look: speckled greyish-cream moth with black central dots and cloudy dotted margins
+
+Scopula minorata:
+  look: tiny pale buff moth with faint wavy lines and black dots
+
+Scopula nigropunctata:
+  look: dusty cream moth with grey-brown lines, black dots and slightly angled hindwings
+
+Scopula optivata:
+  look: small pale tan moth with wavy pinkish-grey bands and tiny black dots
+
+Scopula ornata:
+  look: bright white moth with a lacy grey border and ginger-brown blotches
+
+Scopula perlata:
+  look: small pearly whitish moth with wavy grey-green bands and black dots
+
+Scopula propinquaria:
+  look: small white moth with ochre wavy lines and grey clouded outer blotches
+
+Scopula rubiginata:
+  look: small tawny to purplish-red moth with three thin dark lines
 
 Scopula rubraria:
   size: [18, 23]
@@ -1776,9 +3119,21 @@ Scopula rubraria:
     de: In Australien und Neuseeland fliegen im Spätsommer Wolken dieser kleinen Falter von trockenen Weiden auf. Ihre dünnen Raupen fressen Wegerich.
   look: small reddish tan moth with wavy grey-brown lines and black dots
 
+Scopula submutata:
+  look: whitish moth with fine wavy lines and blue-grey clouded borders
+
+Scopula ternata:
+  look: smoky off-white moth finely dusted grey with faint lines and no dots
+
+Scopula virgulata:
+  look: small grey-dusted whitish moth with oblique brownish lines and tiny dots
+
 Scotopteryx:
   size: [28, 38]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Scotopteryx bipunctaria:
+  look: chalky grey triangular moth with fine bands and two tiny black dots per forewing
 
 Scotopteryx chenopodiata:
   name:
@@ -1795,10 +3150,34 @@ Scotopteryx chenopodiata:
     de: Ein breites Band in Karamelltönen quert seine Flügel. Im Hochsommer flattert er aus hohem Gras auf. Die Raupe frisst Wicken und Klee.
   look: warm brown triangular moth with a broad shaded band and small tip streak
 
+Scotopteryx moeniata:
+  look: grey triangular moth with a broad dark brown band jutting to a point
+
+Scotopteryx peribolata:
+  look: grey triangular moth with crisp dark brown and white lines around a pale centre
+
 Selenia:
   size: [28, 50]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Selenia alciphearia:
+  look: ochre-brown moth with raised angular wings, three brown lines and rusty tips
+
+Selenia dentaria:
+  look: tan moth with brown lines and scalloped wings closed upright like a butterfly
+
+Selenia kentaria:
+  look: orange-brown moth with raised ragged wings washed with pinkish-white bands
+
+Selenia lunularia:
+  look: ochre moth with deeply scalloped half-raised wings and small white crescents
+
+Selenia tetralunaria:
+  look: purple-brown and pinkish moth with half-raised scalloped wings and clear crescents
+
+Sericoptera mahometaria:
+  look: silky white moth with brown leading-edge markings and short pointed hindwing tails
 
 Sicya macularia:
   size: [26, 36]
@@ -1822,6 +3201,27 @@ Siona lineata:
   regions: [europe, northern-asia]
   danger: harmless
   look: white moth with dark veins, clearest on the underside
+  forms:
+    upperside: plain silky white moth with faint grey veins and a long slender abdomen
+    underside: white butterfly-like moth with bold black veins and a thin dark cross line
+
+Spargania luctuata:
+  look: blackish-grey moth with a broad white band across all its wings
+
+Spargania magnoliata:
+  look: grey triangular moth with many scalloped black lines and darker bands
+
+Sphacelodes vulneraria:
+  look: dark brown moth with an orange-tan triangle on each leading edge
+
+Stamnodes marmorata:
+  look: small moth with wings closed upright showing marbled brown and white undersides
+
+Stegania cararia:
+  look: small yellow moth freckled rusty with dark loops along its wing borders
+
+Stegania trimaculata:
+  look: small cream moth with thin lines and three brown marks on each leading edge
 
 Synchlora aerata:
   size: [15, 24]
@@ -1848,10 +3248,19 @@ Synchlora frondaria:
     de: Dieser kleine Smaragd warmer Länder hat weiße Zacken auf den Flügeln. Seine Raupe frisst Korbblüten, versteckt unter einem Kostüm aus Blütenschnipseln.
   look: small green moth with jagged white lines and a white abdominal stripe
 
+Synchlora gerularia:
+  look: small green moth with brown-edged wings, brown central spots and brown patches
+
 Syneora:
   size: [28, 42]
   colours: [grey, brown]
   regions: [australia]
+
+Synopsia sociaria:
+  look: dusty buff-brown moth with spread wings and thin slanting blackish lines
+
+Tacparia detersata:
+  look: dusty grey-tan moth with pointed forewings and a faint dotted cross line
 
 Tetracis:
   size: [28, 50]
@@ -1864,6 +3273,9 @@ Tetracis cachexiata:
   danger: harmless
   look: creamy white moth with one straight slanted orange-brown line
 
+Tetracis cervinaria:
+  look: fawn moth with angular pointed wings and two pale-edged cross lines
+
 Tetracis crocallata:
   size: [28, 45]
   colours: [yellow, brown]
@@ -1871,19 +3283,62 @@ Tetracis crocallata:
   danger: harmless
   look: yellow angular moth with a slanted brown line and small dot
 
+Tetracis jubararia:
+  look: orange-ochre moth with angular wings, two wavy brown lines and a dark dot
+
 Thalaina:
   size: [38, 50]
   colours: [white]
   regions: [australia]
+
+Thalaina clara:
+  look: satin white moth with dark-edged orange-brown stripes forming zigzag triangles
+
+Thalaina selenaea:
+  look: satin white moth with rusty-orange wing edging and a dark hindwing blotch
+
+Thalera fimbrialis:
+  look: green moth with white lines, red-chequered fringes and notched hindwings
+
+Thallophaga hyperborea:
+  look: tan to reddish moth with pointed wings, a shadowy band and dotted line
 
 Thera:
   size: [18, 32]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Thera britannica:
+  look: small grey triangular moth with a dark scalloped central band edged in white
+
+Thera cognata:
+  look: small purplish-chestnut moth with a darker central band finely edged in white
+
 Thera contractata:
   name:
     en: Evergreen Spanworm Moth
+  look: small grey moth with a black-edged brown band narrowing toward the inner margin
+
+Thera cupressata:
+  look: grey-brown moth with faint wavy bands and black dashes running to each wingtip
+
+Thera juniperata:
+  look: small pale grey moth with a jagged darker band and black wingtip streak
+
+Thera obeliscata:
+  look: small grey-brown triangular moth with a smooth-edged reddish or dark central band
+
+Thera variata:
+  look: small grey-brown moth with a darker wavy central band pinched toward the rear
+
+Theria primaria:
+  look: dull brown triangular moth with two dark lines and a dark central spot
+
+Thetidia smaragdaria:
+  look: bright green moth with wavy white lines and a white spot on each forewing
+
+Thyrinteina arnobia:
+  look: stout furry white or brownish moth with dark specks and thin wavy lines
 
 Timandra amaturaria:
   size: [20, 28]
@@ -1903,12 +3358,18 @@ Timandra comae:
     de: Eine rote Linie läuft wie eine Ader von Flügelspitze zu Flügelspitze. Suche ihn an feuchten, krautigen Stellen. Seine Raupe frisst Ampfer.
   look: cream pointed-winged moth with a red diagonal line and pink fringes
 
+Tornos scolopacinaria:
+  look: small brown moth with narrow outstretched wings and a dark tufted forewing spot
+
 Traminda aventiaria:
   size: [24, 32]
   colours: [green, brown]
   regions: [southern-asia, australia]
   danger: harmless
   look: green or tan moth with hooked wingtips, a straight line and ringed spot
+
+Traminda mundissima:
+  look: green or tan moth with pointed wings, an oblique line and small ringed spots
 
 Trichodezia albovittata:
   size: [20, 25]
@@ -1922,6 +3383,12 @@ Trichodezia albovittata:
     de: Seine weißen Streifen flackern, wenn er tagsüber durch feuchte Wälder fliegt. Oft hält man ihn für einen Tagfalter. Die Raupe frisst Springkraut.
   look: small black day-flying moth with one white bar across each forewing
 
+Trichopteryx carpinata:
+  look: pale grey moth with long rounded forewings and faint toothed cross lines
+
+Triphosa dubitata:
+  look: glossy brown moth flushed pink with rippled lines and scalloped hindwings
+
 Triphosa haesitata:
   name:
     en: American Tissue Moth
@@ -1931,9 +3398,30 @@ Triphosa haesitata:
   danger: harmless
   look: glossy grey-brown moth with many wavy lines and scalloped hindwings
 
+Venusia cambrica:
+  look: pale grey moth with fine wavy lines and two black spurs on each forewing
+
+Venusia comptaria:
+  look: small pale grey moth with fine wavy lines and a brown-shaded outer band
+
+Venusia pearsalli:
+  look: small whitish-grey moth with thin wavy black and brown lines
+
+Visiana brujata:
+  look: dark brown moth with many fine wavy lines across its flat spread wings
+
 Xanthorhoe:
   size: [18, 33]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+
+Xanthorhoe biriviata:
+  look: small triangular moth with a dark brown central band followed by a white stripe
+
+Xanthorhoe defensaria:
+  look: small grey-brown triangular moth with a darker reddish wavy central band
+
+Xanthorhoe designata:
+  look: small grey moth with a black-edged reddish band bearing two outer points
 
 Xanthorhoe ferrugata:
   name:
@@ -1943,6 +3431,9 @@ Xanthorhoe ferrugata:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
   look: small moth with dark or reddish central band and twin outer spots
+  forms:
+    red form: small triangular buff moth with a broad reddish central band and twin dark spots
+    dark form: small triangular pale moth with a broad blackish central band and twin dark spots
 
 Xanthorhoe fluctuata:
   name:
@@ -1958,6 +3449,9 @@ Xanthorhoe fluctuata:
     es: En una pared podría pasar por caca de pájaro. Le gustan los huertos, donde su oruga come coles, alhelíes y plantas parecidas.
     de: An der Schuppenwand könnte er ein Vogelklecks sein. Er mag Gärten, wo seine Raupe Kohl, Goldlack und verwandte Pflanzen frisst.
   look: greyish white triangular moth with three dark blotches along the front edge
+
+Xanthorhoe labradorensis:
+  look: small pale grey moth with a black-edged reddish-brown central band
 
 Xanthorhoe lacustrata:
   size: [20, 26]
@@ -1975,3 +3469,15 @@ Xanthorhoe montanata:
   regions: [europe, northern-asia]
   danger: harmless
   look: white triangular moth with an irregular grey-brown central band
+
+Xanthorhoe quadrifasiata:
+  look: grey-brown triangular moth with a broad blackish band and small twin outer spots
+
+Xanthorhoe saturata:
+  look: small grey-brown triangular moth with a broad dark band and pale wavy lines
+
+Xanthorhoe spadicearia:
+  look: small moth with a red-brown band, ochre shading and twin dark wingtip spots
+
+Zermizinga sinuata:
+  look: small speckled grey moth with sinuous dark lines and feathery antennae

@@ -36,3 +36,12 @@ Acrolepiopsis assectella:
     es: Sus oruguitas excavan puerros y cebollas y dejan rayas claras. Luego cada una teje un capullo como una bolsita de red.
     de: Die kleinen Raupen bohren in Lauch und Zwiebeln und hinterlassen helle Streifen. Dann spinnt jede einen Kokon wie ein winziges Einkaufsnetz.
   look: tiny brown moth with a white triangle on its back
+
+Diploschizia impigritella:
+  look: tiny dark bronze moth with a curved white mark and white dashes near the tip
+
+Glyphipterix chrysoplanetis:
+  look: tiny blackish moth with golden-yellow patches and metallic spots
+
+Glyphipterix simpliciella:
+  look: tiny dark bronze moth with slanting white streaks and a black wingtip spot

@@ -22,14 +22,50 @@ Gracillariidae:
   look: minute slender moth with fringed banded wings, often propped up on its front legs
   larvaLook: pale blotch or winding silvery trail in a leaf, with a tiny flat larva inside
 
+Acrocercops brongniardella:
+  look: tiny slender brown moth with slanting dark-edged white streaks, propped on its front legs
+
 Caloptilia:
   size: [9, 15]
   regions: [western-north-america, eastern-north-america, europe, northern-asia, australia, new-zealand-pacific]
+
+Caloptilia azaleella:
+  look: tiny slender purplish-brown moth with a long yellow edge patch, propped on its forelegs
+
+Caloptilia bimaculatella:
+  look: tiny slender purplish-brown moth with two yellow patches per wing, propped on its forelegs
+
+Caloptilia blandella:
+  look: tiny slender purplish moth with a long golden edge patch, standing on raised forelegs
+
+Caloptilia fraxinella:
+  look: tiny slender mottled grey-brown moth propped up on long tufted front legs
+
+Caloptilia packardella:
+  look: tiny slender orange moth with a pale golden triangle, propped on its forelegs
+
+Caloptilia rhoifoliella:
+  look: tiny slender dark brown moth with a speckled pale lower edge, propped on its forelegs
+
+Caloptilia stigmatella:
+  look: tiny slender chestnut moth with a hooked cream triangle, propped on its forelegs
 
 Cameraria:
   size: [6, 9]
   colours: [orange, white]
   regions: [western-north-america, eastern-north-america, europe]
+
+Cameraria aceriella:
+  look: tiny narrow orange-brown moth with slanting black-edged white bands
+
+Cameraria caryaefoliella:
+  look: tiny narrow reddish-orange moth with angled white bands edged in black
+
+Cameraria gaultheriella:
+  look: tiny narrow tawny moth with dark-edged white bars
+
+Cameraria guttifinitella:
+  look: tiny narrow coppery-orange moth with thin black-edged silvery bands
 
 Cameraria ohridella:
   name:
@@ -46,6 +82,21 @@ Cameraria ohridella:
     de: Werden Rosskastanien schon im Hochsommer braun, steckt oft diese winzige Motte dahinter. Halte ein Blatt gegen das Licht, dann siehst du die Raupen darin.
   look: minute coppery moth with black-edged white bands
   larvaLook: brown and pale blotches between the veins of horse chestnut leaves
+
+Dialectica scalariella:
+  look: tiny slender golden-brown moth with a jagged white stripe along its back
+
+Euspilapteryx auroguttella:
+  look: tiny slender dark grey moth with golden-yellow spots and white antenna tips
+
+Gracillaria syringella:
+  look: tiny slender moth marbled golden-brown and white, propped on tufted front legs
+
+Micrurapteryx salicifoliella:
+  look: tiny slender grey-brown moth with a white back and slanting white streaks
+
+Parectopa robiniella:
+  look: tiny slender dark brown moth with a white head and slanting white dashes
 
 Phyllocnistis:
   size: [4, 8]
@@ -69,6 +120,12 @@ Phyllocnistis citrella:
     de: Silberne Schnörkel auf Zitronen- oder Orangenblättern stammen von dieser Raupe. Sie lebt direkt unter der Blatthaut und trinkt Saft.
   look: minute silvery white moth with a black dot at each wingtip
 
+Phyllocnistis insignis:
+  look: minute silvery moth with orange patches, dark streaks and a black wingtip spot
+
+Phyllocnistis labyrinthella:
+  look: minute slender white moth with fine grey streaks and a black wingtip dot
+
 Phyllocnistis populiella:
   size: [5, 7]
   colours: [white]
@@ -77,6 +134,30 @@ Phyllocnistis populiella:
   look: minute shining white moth with faint dark lines near the fringed tips
   larvaLook: silvery maze-like winding trail covering an aspen leaf
 
+Phyllocnistis vitegenella:
+  look: minute silvery white moth with thin dark bars and a black wingtip dot
+
 Phyllonorycter:
   size: [6, 10]
   regions: [western-north-america, eastern-north-america, europe, northern-asia, australia, new-zealand-pacific]
+
+Phyllonorycter coryli:
+  look: tiny golden-brown moth with dark-edged white wedges and a white basal streak
+
+Phyllonorycter issikii:
+  look: tiny narrow ochre or grey-speckled moth with faint slanting white streaks
+
+Phyllonorycter leucographella:
+  look: tiny bright orange moth with a white head and white streaks
+
+Phyllonorycter lucetiella:
+  look: tiny moth with a silvery white front half and golden black-marked rear
+
+Phyllonorycter maestingella:
+  look: tiny ochre-brown moth with a white basal streak and curved white wedges
+
+Phyllonorycter messaniella:
+  look: tiny pale golden moth with dark-edged whitish wedges and a black tip dot
+
+Porphyrosela minuta:
+  look: minute orange moth with shining silver bars edged in black

@@ -20,3 +20,6 @@ Heliozelidae:
     es: Estas polillas diminutas y brillantes vuelan de día. Cada oruga come dentro de una hoja y luego recorta un óvalo que usa como saco de dormir. Deja un agujero perfecto.
     de: Diese glänzenden Winzlinge fliegen am Tag. Jede Raupe frisst in einem Blatt und schneidet dann ein ovales Stück als Schlafsack heraus. Zurück bleibt ein sauberes Loch.
   look: minute dark metallic moth with silvery bands and spots
+
+Antispila freemani:
+  look: tiny dark bronze moth with a silvery band and two triangular spots

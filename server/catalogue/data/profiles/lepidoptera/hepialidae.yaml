@@ -27,10 +27,31 @@ Abantiades:
   colours: [grey, brown]
   regions: [australia]
 
+Abantiades atripalpis:
+  look: very large grey-brown moth with two ragged silver-white streaks and fine swirling lines
+
+Abantiades hyalinatus:
+  look: large furry tan moth with silvery forewing streaks and pinkish-purple hindwings
+
+Abantiades labyrinthicus:
+  look: large brown moth with silver streaks and maze-like lines on its long wings
+
+Abantiades latipennis:
+  look: large furry brown moth with dark-edged silvery white bars on its long wings
+
+Abantiades marcidus:
+  look: large furry grey-brown moth with faint scrolling patterns and whitish streaks
+
 Aenetus:
   size: [50, 150]
   colours: [green]
   regions: [australia, new-zealand-pacific]
+
+Aenetus eximia:
+  look: large green moth with tent-like wings marked by faint silvery or brown spots
+
+Aenetus ligniveren:
+  look: bright green moth with silvery lines, or green patches on reddish-brown tented wings
 
 Aenetus virescens:
   size: [90, 150]
@@ -39,6 +60,12 @@ Aenetus virescens:
   danger: harmless
   look: huge bright green moth with mossy white or brown patterns
 
+Elhamma australasiae:
+  look: furry fawn to reddish moth with speckled tented wings and very short antennae
+
+Fraus simulans:
+  look: furry grey-brown moth with a white streak along each narrow forewing
+
 Hepialus humuli:
   name:
     fr: Hépiale du houblon
@@ -46,6 +73,13 @@ Hepialus humuli:
   size: [44, 70]
   colours: [white, yellow]
   regions: [europe]
+  look: long-winged moth with tiny antennae, either satin white or yellow with orange streaks
+
+Korscheltellus fusconebulosa:
+  look: brown moth with map-like white markings and chequered fringes on tented wings
+
+Korscheltellus gracilis:
+  look: mottled grey-brown moth with an irregular pale slanting band and very short antennae
 
 Korscheltellus lupulina:
   name:
@@ -56,15 +90,42 @@ Korscheltellus lupulina:
   regions: [europe]
   danger: harmless
   look: brown tent-winged moth with broken white streaks and tiny antennae
+  forms:
+    male: small brown moth with tented wings marked by bent white streaks and a furry head
+    female: plain dull grey-brown moth with long tented wings, a furry head and tiny antennae
 
 Oxycanus:
   size: [45, 95]
   colours: [brown]
   regions: [australia]
 
+Oxycanus antipoda:
+  look: furry grey-brown moth with small pale spots and streaks on long tented wings
+
+Oxycanus australis:
+  look: stout furry brown moth with scattered whitish spots on long tented wings
+
+Oxycanus beltista:
+  look: large furry ochre-brown moth with small forewing spots and reddish hindwings
+
+Oxycanus dirempta:
+  look: furry brown moth with long tented wings often bearing a white lengthwise stripe
+
+Phymatopus hecta:
+  look: small orange-brown moth with slanting rows of pale golden spots and tiny antennae
+
 Sthenopis:
   size: [55, 100]
   regions: [western-north-america, eastern-north-america]
+
+Sthenopis argenteomaculatus:
+  look: large grey-tan moth with darker slanting bands and small silver spots near the base
+
+Sthenopis pretiosus:
+  look: pinkish-tan moth with brassy gold patches on long tented wings
+
+Sthenopis purpurascens:
+  look: large purplish-grey or ochre moth with slanting dark bands and tiny silver spots
 
 Triodia sylvina:
   name:
@@ -80,8 +141,20 @@ Triodia sylvina:
     es: Esta polilla naranja vuela al anochecer a finales del verano y nunca come. Su pálida oruga puede pasar dos años bajo tierra royendo raíces.
     de: Dieser orange Falter fliegt an Spätsommerabenden und frisst nie. Seine bleiche Raupe nagt bis zu zwei Jahre im Boden an Wurzeln von Ampfer, Löwenzahn und Farn.
   look: orange or brown moth with tented wings and white lines forming a V
+  forms:
+    male: bright orange moth with tented wings crossed by two thin white lines forming a V
+    female: dull grey-brown moth with long tented wings, pale slanting lines and a furry head
 
 Wiseana:
   size: [30, 60]
   colours: [brown]
   regions: [new-zealand-pacific]
+
+Wiseana cervinata:
+  look: stout furry brown moth with irregular whitish streaks and spots on tented wings
+
+Wiseana signata:
+  look: furry tawny moth with a chain of dark-edged white marks along each forewing
+
+Wiseana umbraculata:
+  look: furry yellowish-tan moth with one dark-edged white stripe along each forewing

@@ -33,6 +33,9 @@ Achlyodes:
   colours: [brown]
   regions: [central-america, south-america]
 
+Achlyodes busirus:
+  look: large velvety blackish-brown skipper with hooked forewings and yellow-orange patches under the hindwings
+
 Achlyodes pallida:
   size: [48, 62]
   colours: [brown, yellow]
@@ -47,17 +50,42 @@ Aeromachus:
 
 Aeromachus jhora:
   size: [20, 28]
+  look: tiny olive-brown skipper with curved rows of faint pale spots
+
+Aguna asander:
+  look: stout brown skipper with golden forewing spots and a blurry white band underneath
 
 Amblyscirtes:
   size: [22, 32]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Amblyscirtes aesculapius:
+  look: small dark skipper with a lacy cobweb of cream veins and bands underneath
+
+Amblyscirtes belli:
+  look: small blackish skipper with faint greyish spots and chequered fringes
+
 Amblyscirtes celia:
   colours: [brown, grey]
   regions: [eastern-north-america, central-america]
   danger: harmless
   look: small dark grey-brown skipper with chequered fringes and faint whitish dots
+
+Amblyscirtes eos:
+  look: small grey-brown skipper with crisp dark-ringed white dots underneath
+
+Amblyscirtes fimbriata:
+  look: small dark skipper with an orange head and bright orange wing fringes
+
+Amblyscirtes hegon:
+  look: small skipper frosted greenish-grey underneath with a cream spot band and chequered fringes
+
+Amblyscirtes nysa:
+  look: small dark skipper with hindwings mottled brown, grey and black and chequered fringes
+
+Amblyscirtes vialis:
+  look: small blackish skipper with violet-grey frosting and tiny white marks near the wingtip
 
 Ampittia dioscorides:
   size: [20, 28]
@@ -76,11 +104,20 @@ Anatrytone logan:
     es: Con las alas cerradas, esta saltarina es de oro puro, sin una sola mancha. Vuela rápido por praderas y prados húmedos y bebe en algodoncillos y cardos. Sus orugas se alimentan de hierbas altas.
     de: Mit geschlossenen Flügeln ist dieser Dickkopf rein golden, ohne einen einzigen Fleck. Er fliegt schnell über Prärien und feuchte Wiesen und saugt an Seidenpflanzen und Disteln. Seine Raupen fressen hohe Gräser.
   look: skipper with unmarked bright golden undersides and black veins and borders above
+  forms:
+    underside: skipper butterfly with closed wings of plain unmarked bright golden orange
+    upperside: orange skipper butterfly with half-open wings showing black borders and thin black veins
+
+Ancistroides nigrita:
+  look: plain dark chocolate-brown skipper with rounded wings and slightly paler margins
 
 Ancyloxypha:
   size: [18, 26]
   colours: [orange]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Ancyloxypha arene:
+  look: tiny orange skipper with rounded wings and a pale ray along the hindwing
 
 Ancyloxypha numitor:
   name:
@@ -94,10 +131,19 @@ Ancyloxypha numitor:
     es: Otras saltarinas van a toda prisa, pero esta, tan pequeña, pasea. Se cuela despacio entre la hierba junto a charcas y zanjas y se detiene en flores bajas. Sus orugas comen hierbas de la orilla, incluso arroz.
     de: Andere Dickköpfe rasen, dieser Winzling bummelt. Langsam schlängelt er sich an Teichen und Gräben durch die Halme und hält an niedrigen Blüten. Seine Raupen fressen Ufergräser, sogar Reis.
   look: tiny slender skipper with rounded wings, plain golden orange below and black-bordered above
+  forms:
+    underside: tiny skipper butterfly with rounded plain golden-orange closed wings and a slim whitish body
+    upperside: tiny skipper butterfly with dusky forewings and orange hindwings broadly bordered in black
+
+Anthoptus epictetus:
+  look: small skipper with golden-yellow undersides and orange patches on dark brown uppersides
 
 Antigonus:
   size: [30, 42]
   regions: [central-america, south-america]
+
+Antigonus emorsa:
+  look: spread-winged skipper with a broad white band and angular brown borders
 
 Antigonus erosus:
   colours: [brown, grey]
@@ -105,12 +151,21 @@ Antigonus erosus:
   danger: harmless
   look: dusty grey-brown flat-winged skipper with jagged hindwings and thin dark lines
 
+Apyrrothrix araxes:
+  look: large brown skipper with white forewing spots, scalloped fringes and orange-yellow undersides
+
+Arteurotia tractipennis:
+  look: grey-brown spread-winged skipper with a black patch and white dots near each wingtip
+
 Asbolis capucinus:
   size: [42, 54]
   colours: [brown, black]
   regions: [eastern-north-america, central-america]
   danger: harmless
   look: large stout skipper with unmarked mahogany undersides and blackish upperwings
+
+Astictopterus jama:
+  look: plain dark brown skipper with broad rounded wings and a slender body
 
 Astraptes fulgerator:
   colours: [blue, black, white]
@@ -129,11 +184,21 @@ Atalopedes campestris:
     es: Parques, pastizales y jardines le sirven a esta inquieta saltarina, cuyas orugas comen hierbas comunes. Cada verano se extiende muy al norte. El cuadro negro del ala del macho es un parche de perfume para atraer a las hembras.
     de: Parks, Weiden und Rasen sind diesem emsigen Dickkopf recht, denn seine Raupen fressen gewöhnliche Gräser. Jeden Sommer breitet er sich weit nach Norden aus. Das schwarze Viereck auf dem Flügel des Männchens verströmt Duft für die Weibchen.
   look: orange-brown skipper with a big black forewing square or a pale chevron of hindwing spots
+  forms:
+    male upperside: orange skipper butterfly with brown borders and a big black square on each forewing
+    male underside: dull yellow-orange skipper butterfly with closed wings showing faint brownish patches
+    female underside: olive-brown skipper butterfly with a chevron of pale squarish spots on closed wings
 
 Atrytonopsis:
   size: [30, 42]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Atrytonopsis edwardsi:
+  look: grey-brown skipper with glassy white spots and chequered fringes
+
+Atrytonopsis hianna:
+  look: dark brown skipper dusted grey on the outer wings with a white eyebrow
 
 Autochton:
   size: [30, 50]
@@ -149,15 +214,31 @@ Autochton cellus:
 Autochton potrillo:
   name:
     en: Potrillo Skipper
+  look: brown skipper with small glassy white forewing spots and dark-banded hindwings
+
+Autochton zarex:
+  look: dark brown skipper with a straight white band across each forewing
 
 Badamia:
   size: [50, 58]
   colours: [brown]
   regions: [southern-asia, australia, new-zealand-pacific]
 
+Badamia exclamationis:
+  look: pale grey-brown skipper with long narrow forewings and a banded abdomen
+
+Baoris farri:
+  look: dark brown skipper with glassy forewing spots and plain unspotted hindwings
+
 Bibasis:
   size: [42, 65]
   regions: [southern-asia]
+
+Bibasis gomata:
+  look: stout skipper finely striped pale green and dark along the veins, with orange face
+
+Bibasis sena:
+  look: brown skipper with a broad white band underneath and orange hindwing fringes
 
 Borbo cinnara:
   colours: [brown]
@@ -176,6 +257,9 @@ Burnsius albescens:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: grey and white chequered spread-winged skipper with a bluish hairy body and banded white underside
+  forms:
+    upperside: small grey and white chequered skipper butterfly with spread wings and bluish body hair
+    underside: small whitish skipper butterfly with irregular olive-tan bands across closed wings
 
 Burnsius communis:
   size: [22, 34]
@@ -188,6 +272,10 @@ Burnsius communis:
     es: Sus alas parecen un tablero de ajedrez, pero al volar esta saltarina se vuelve un borrón gris azulado. Los machos van y vienen sobre terrenos soleados con maleza. Las orugas viven en hojas dobladas de malvas.
     de: Seine Flügel sind gemustert wie ein Schachbrett, doch im Flug verschwimmt dieser Dickkopf zu Blaugrau. Die Männchen fliegen über sonnigem Brachland Streife. Die Raupen leben in gefalteten Blättern von Malven und Stockrosen.
   look: black and white chequered spread-winged skipper with a blue-grey hairy body
+  forms:
+    male: small skipper butterfly with spread wings heavily chequered white and a blue-grey hairy body
+    female: small blackish-brown skipper butterfly with small white checks on its spread wings
+    underside: small white skipper butterfly with dark-edged olive bands across its closed wings
 
 Burnsius oileus:
   size: [25, 35]
@@ -200,6 +288,10 @@ Burnsius oileus:
     es: El macho de esta saltarina ajedrezada lleva una capa de largos pelos blanco azulados. Vuela bajo por caminos y pastizales soleados, todo el año en lugares cálidos. Sus orugas comen malvas silvestres.
     de: Das Männchen dieses karierten Dickkopfs trägt einen Umhang aus langen, bläulich weißen Haaren. Es fliegt niedrig über sonnige Wege und Weiden, in warmen Gegenden das ganze Jahr. Die Raupen fressen wilde Malven.
   look: chequered spread-winged skipper with long blue-white hair and a smudgy tan underside
+  forms:
+    male: chequered skipper butterfly with long blue-white hair over the body and inner wings
+    female: dark brown skipper butterfly with rows of small white spots on spread wings
+    underside: small cream skipper butterfly with smudgy tan bands and dark flecks on closed wings
 
 Burnsius orcus:
   size: [24, 32]
@@ -222,6 +314,12 @@ Calpodes ethlius:
   danger: harmless
   look: large warm brown skipper with long pointed forewings and three or four glassy hindwing spots
   larvaLook: translucent grey-green caterpillar with an orange head, in a rolled canna leaf
+  forms:
+    underside: large reddish-brown skipper butterfly with a row of three or four glassy spots
+    upperside: large dark brown skipper butterfly with long pointed forewings bearing big glassy white spots
+
+Caltoris cormasa:
+  look: dark rusty-brown skipper with small glassy forewing spots and plain hindwings
 
 Carcharodus alceae:
   name:
@@ -230,6 +328,9 @@ Carcharodus alceae:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: marbled pinkish-brown spread-winged skipper with small glassy spots and scalloped hindwings
+  forms:
+    upperside: small skipper butterfly with spread wings marbled pinkish brown and grey, with tiny glassy spots
+    underside: small dull brown skipper butterfly with scattered white flecks on scalloped closed wings
 
 Carterocephalus:
   size: [22, 32]
@@ -243,16 +344,37 @@ Carterocephalus palaemon:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
   look: dark brown skipper chequered with yellow-orange, and oval cream spots underneath
+  forms:
+    upperside: small dark brown skipper butterfly with open wings chequered in bold yellow-orange spots
+    underside: small ochre skipper butterfly with dark-ringed oval cream spots on closed wings
+
+Carterocephalus silvicola:
+  look: small golden-yellow skipper with black forewing spots and yellow-spotted brown hindwings
 
 Celaenorrhinus:
   size: [40, 55]
   colours: [brown, white]
   regions: [southern-asia]
 
+Celaenorrhinus ambareesa:
+  look: dark brown spread-winged skipper with scattered white and ochre spots and chequered fringes
+
+Celaenorrhinus leucocera:
+  look: dark spread-winged skipper with white forewing patches, yellow hindwing spots and white antennae
+
+Celotes nessus:
+  look: small skipper with radiating tan and dark brown streaks that look pleated
+
 Cephrenes:
   size: [30, 45]
   colours: [orange, brown]
   regions: [southern-asia, australia]
+
+Cephrenes augiades:
+  look: stout orange and dark brown skipper, females mostly plain purplish brown
+
+Cephrenes trichopepla:
+  look: bright yellow-orange skipper with black-edged bands and a black spot under the hindwing
 
 Chioides:
   size: [42, 60]
@@ -273,6 +395,10 @@ Chioides albofasciatus:
 Chioides catillus:
   name:
     en: Blurry-striped Longtail
+  look: brown skipper with very long tails and a blurry white stripe underneath
+
+Chioides zilpa:
+  look: long-tailed skipper with mottled brown undersides and a white hindwing patch
 
 Chiomara:
   size: [28, 40]
@@ -289,6 +415,9 @@ Chiomara georgina:
   danger: harmless
   look: mottled grey-brown spread-winged skipper with large irregular white patches on the hindwings
 
+Chiomara mithrax:
+  look: dark slaty-brown spread-winged skipper with blurred black bands and a purplish sheen
+
 Choaspes:
   size: [45, 55]
   colours: [green, orange]
@@ -297,16 +426,32 @@ Choaspes:
 Choaspes benjaminii:
   name:
     en: Indian Awlking
+  look: green skipper with black veins and a black-spotted orange patch on each hindwing lobe
+
+Codatractus arizonensis:
+  look: large brown skipper with glassy forewing spots and white-smudged dark-banded hindwing undersides
 
 Coeliades:
   size: [45, 70]
   colours: [brown, white]
   regions: [sub-saharan-africa]
 
+Coeliades forestan:
+  look: large grey-brown skipper with a broad white hindwing band and orange corner fringe
+
+Coeliades pisistratus:
+  look: large brown skipper with black spots beside a broad white hindwing band
+
 Cogia:
   size: [28, 45]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Cogia calchas:
+  look: dark brown skipper with wavy lilac-grey lines underneath and tiny wingtip dots
+
+Cogia hippalus:
+  look: brown skipper with white forewing spots, white fringes and lilac-grey banded undersides
 
 Copaeodes aurantiaca:
   colours: [orange, yellow]
@@ -319,11 +464,23 @@ Copaeodes minima:
   regions: [eastern-north-america, central-america]
   danger: harmless
   look: tiny bright orange skipper with one thin white ray along the hindwing underside
+  forms:
+    underside: tiny orange skipper butterfly with one thin white ray along its closed hindwing
+    upperside: tiny skipper butterfly with half-open bright orange wings, darker at the bases
+
+Corticea corticea:
+  look: small plain brown skipper with a faint ochre wash and indistinct spots
 
 Cymaenes:
   size: [24, 35]
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america]
+
+Cymaenes odilia:
+  look: small grey-brown skipper with a blurry band of fawn spots underneath
+
+Cymaenes tripunctus:
+  look: small dull brown skipper with tiny white forewing spots and faint hindwing dots
 
 Daimio tethys:
   name:
@@ -333,6 +490,12 @@ Daimio tethys:
   regions: [northern-asia, southern-asia]
   danger: harmless
   look: black flat-winged skipper with white forewing spots and a white hindwing band
+
+Decinea percosius:
+  look: dark brown skipper with glassy forewing spots and one or two tiny hindwing dots
+
+Dispar compacta:
+  look: small olive-brown skipper with pale forewing spots and a blotchy hindwing band
 
 Eantis:
   size: [38, 50]
@@ -345,10 +508,14 @@ Eantis tamenund:
   regions: [eastern-north-america, central-america]
   danger: harmless
   look: purplish-brown bat-like skipper with flat wings and hooked forewing tips
+  forms:
+    male: blackish-purple skipper butterfly with flat bat-like wings and hooked forewing tips
+    female: mottled olive-brown skipper butterfly with bluish-grey bands and hooked tips on flat wings
 
 Eantis thraso:
   name:
     en: Southern Sicklewing
+  look: dark purplish-brown spread-winged skipper with hooked wingtips and blue-grey mottling
 
 Epargyreus:
   size: [43, 62]
@@ -368,6 +535,12 @@ Epargyreus clarus:
     de: Ein Silberfleck verrät diesen Dickkopf, wenn er am Waldrand an Blüten saugt. Seine Raupe wohnt in einem gefalteten Blatt von Robinien oder wilden Bohnen. Sie schießt ihren Kot über einen Meter weit, damit Wespen ihr Versteck nicht erschnuppern.
   look: large chocolate skipper with a big silver-white hindwing patch and gold forewing band
   larvaLook: yellow-green caterpillar with a round dark red head bearing two orange eye-like spots
+  forms:
+    underside: large brown skipper butterfly with a big silver-white patch on its closed hindwing
+    upperside: large chocolate skipper butterfly with open pointed wings showing a band of golden spots
+
+Ephyriades brunnea:
+  look: glossy blackish-brown spread-winged skipper with a ring of tiny white forewing dots
 
 Erionota:
   size: [60, 80]
@@ -376,6 +549,10 @@ Erionota:
 
 Erionota thrax:
   size: [65, 77]
+  look: large brown skipper with red eyes and three pale yellow forewing patches
+
+Erionota torus:
+  look: large red-eyed brown skipper with rounded forewings bearing three yellowish spots
 
 Erynnis:
   size: [25, 46]
@@ -392,6 +569,9 @@ Erynnis baptisiae:
     es: Esta oscura saltarina era escasa porque sus orugas necesitaban índigo silvestre. Luego empezaron a comer coronilla, sembrada junto a las autopistas, y se extendió con las carreteras. Búscala tomando el sol en el suelo desnudo.
     de: Dieser dunkle Dickkopf war selten, weil seine Raupen wilden Indigo brauchten. Dann stiegen sie auf Kronwicken um, die man an Autobahnen säte, und er folgte den Straßen. Such ihn auf nacktem Boden, wo er sich flach sonnt.
   look: dark spread-winged skipper with oily-black forewing bases, a tan patch and tiny glassy spots
+  forms:
+    male: very dark brown skipper butterfly with spread wings, a tan patch and tiny glassy dots
+    female: mottled brown and grey skipper butterfly with spread wings and pale-spotted hindwing edges
 
 Erynnis brizo:
   colours: [brown, grey]
@@ -410,6 +590,9 @@ Erynnis funeralis:
     es: Vestida de negro con un borde blanco, esta saltarina cruza veloz desiertos, campos y jardines. Se detiene en flores y arena húmeda, y sus orugas comen leguminosas como la alfalfa. Puedes encontrarla desde California hasta Argentina.
     de: Schwarz gekleidet mit weißem Saum saust dieser Dickkopf über Wüsten, Felder und Gärten. Er hält an Blüten und feuchtem Sand, und seine Raupen fressen Verwandte der Erbse. Du kannst ihn von Kalifornien bis Argentinien treffen.
   look: blackish spread-winged skipper with narrow forewings and a bright white hindwing fringe
+  forms:
+    upperside: blackish skipper butterfly with spread wings, a tan forewing patch and white hindwing fringe
+    underside: dark brown skipper butterfly with raised wings and a bright white hindwing edge
 
 Erynnis horatius:
   colours: [brown]
@@ -421,6 +604,9 @@ Erynnis horatius:
     es: Esta saltarina parda, que muchos toman por polilla, toma el sol con las alas planas en caminos y flores. Vive cerca de los robles, cuyas hojas tiernas comen sus orugas. Como varias de sus primas, lleva el nombre de un poeta romano.
     de: Dieser braune Dickkopf wird oft für eine Motte gehalten und sonnt sich flach auf Wegen und Blüten. Er bleibt bei Eichen, deren zarte Blätter seine Raupen fressen. Wie mehrere seiner Verwandten ist er nach einem römischen Dichter benannt.
   look: dark brown spread-winged skipper with mottled forewings and small glassy spots, little grey frosting
+  forms:
+    male: almost plain dark brown skipper butterfly with tiny glassy dots on spread wings
+    female: light brown skipper butterfly with bold dark blotches and large glassy spots on spread wings
 
 Erynnis icelus:
   colours: [grey, brown]
@@ -440,9 +626,24 @@ Erynnis juvenalis:
     es: Justo cuando brotan los robles, esta saltarina aparece en los caminos soleados del bosque. Sus orugas comen hojas de roble y pasan el invierno ya crecidas. De noche duerme con las alas plegadas sobre una ramita, como un trozo de corteza.
     de: Wenn die Eichen austreiben, erscheint dieser Dickkopf auf sonnigen Waldwegen. Seine Raupen fressen Eichenlaub und überwintern ausgewachsen. Nachts legt er die Flügel um einen Zweig und sieht aus wie ein Stück Rinde.
   look: brown spread-winged skipper frosted with grey, with glassy forewing spots and two pale hindwing spots
+  forms:
+    male: dark brown skipper butterfly with grey-frosted spread forewings and tiny glassy dots
+    female: boldly mottled grey-brown skipper butterfly with large glassy spots on spread wings
+
+Erynnis lucilius:
+  look: small dark brown spread-winged skipper with grey mottling and tiny glassy dots
+
+Erynnis martialis:
+  look: brown spread-winged skipper with strongly contrasting dark blotches and a lilac sheen
 
 Erynnis montanus:
   size: [32, 42]
+
+Erynnis pacuvius:
+  look: dark spread-winged skipper with black and grey mottled forewings and often white hindwing fringes
+
+Erynnis persius:
+  look: dark brown spread-winged skipper with hairy grey forewings and tiny white dots
 
 Erynnis propertius:
   colours: [brown, grey]
@@ -462,6 +663,9 @@ Erynnis tages:
     es: En primavera, esta saltarina gris parduzca toma el sol en el suelo desnudo y cálido. Sus orugas comen cuernecillo. Al atardecer pliega las alas sobre una flor seca, como una polilla, y casi desaparece.
     de: An Frühlingstagen sonnt sich dieser graubraune Dickkopf auf nacktem, warmem Boden. Seine Raupen fressen Hornklee. Abends legt er die Flügel wie ein Nachtfalter um eine verdorrte Blüte und wird fast unsichtbar.
   look: moth-like grey-brown spread-winged skipper with blurred bands and tiny white marginal dots
+  forms:
+    upperside: moth-like grey-brown skipper butterfly with blurred bands and tiny white dots edging spread wings
+    underside: small plain pale brown skipper butterfly with rows of faint whitish dots on closed wings
 
 Erynnis tristis:
   colours: [brown, black, white]
@@ -474,15 +678,36 @@ Erynnis tristis:
     de: Trotz seines Trauerkleids mit weißen Fransen fliegt dieser Dickkopf munter umher. Die Männchen treffen sich auf Hügelkuppen und jagen einander in der Sonne. Die Weibchen suchen Eichen und legen ihre Eier nur an die zartesten Triebe.
   look: dark brown spread-winged skipper with mottled forewings and a white hindwing fringe
 
+Erynnis zarucco:
+  look: blackish spread-winged skipper with a reddish-brown patch on each pointed forewing
+
 Euphyes:
   size: [27, 50]
   regions: [western-north-america, eastern-north-america]
+
+Euphyes arpa:
+  look: large skipper with plain bright orange undersides and a golden-orange head
+
+Euphyes berryi:
+  look: dull orange-brown skipper with pale veins on its hindwing undersides
+
+Euphyes bimacula:
+  look: orange-brown skipper with pale veins and a white lower edge to the hindwing
+
+Euphyes conspicua:
+  look: rusty-brown skipper with a curved blurry yellow patch under the hindwing
 
 Euphyes dion:
   colours: [orange, brown]
   regions: [eastern-north-america]
   danger: harmless
   look: large rusty-orange marsh skipper with two pale rays along the hindwing underside
+
+Euphyes dukesi:
+  look: round-winged orange-brown skipper with a yellow ray under the hindwing and sooty uppersides
+
+Euphyes pilatka:
+  look: large skipper with dull rusty-brown undersides and black-bordered orange uppersides
 
 Euphyes vestris:
   name:
@@ -496,31 +721,79 @@ Euphyes vestris:
     es: Esta saltarina es casi toda marrón, pero el sol suele sacarle un brillo dorado en la cabeza. Liba en algodoncillos y otras flores cerca de zanjas y bosques húmedos. Sus orugas comen juncias y unen las hojas en forma de tubo.
     de: Dieser Dickkopf ist fast einfarbig braun, doch in der Sonne leuchtet sein Kopf oft golden. Er saugt an Seidenpflanzen und anderen Blumen bei Gräben und feuchten Wäldern. Seine Raupen fressen Seggen und binden die Blätter zu Röhren.
   look: plain dark brown skipper with almost no markings and often a golden head
+  forms:
+    underside: plain dark brown skipper butterfly with unmarked closed wings and a golden head
+    female upperside: dark brown skipper butterfly with half-open wings showing a few tiny white forewing spots
 
 Euschemon:
   size: [48, 62]
   colours: [black, yellow, red]
   regions: [australia]
 
+Euschemon rafflesia:
+  look: black skipper with bold yellow patches and a red abdomen tip
+
 Gangara:
   size: [70, 80]
   colours: [brown, yellow]
   regions: [southern-asia]
+
+Gangara thyrsis:
+  look: very large red-eyed brown skipper with yellow forewing patches and lilac-dusted undersides
 
 Gegenes:
   size: [28, 34]
   colours: [brown]
   regions: [europe, north-africa-middle-east, southern-asia]
 
+Gegenes nostrodamus:
+  look: small plain brown skipper with pale sandy-grey undersides and short antennae
+
+Gesta invisus:
+  look: small dark spread-winged skipper with blue-grey, brown and black banded forewings
+
+Gomalia elma:
+  look: small spread-winged skipper marbled olive and grey-brown with a white hindwing band
+
+Gorgythion begga:
+  look: small spread-winged skipper variegated purplish grey and dark brown with tiny wingtip dots
+
+Grais stigmaticus:
+  look: large brown spread-winged skipper with rows of dull dark spots and orange face
+
+Halpe porus:
+  look: small brown skipper with white forewing spots and a white band under the hindwing
+
 Hasora:
   size: [40, 55]
   colours: [brown]
   regions: [southern-asia, australia, new-zealand-pacific]
 
+Hasora badra:
+  look: large purplish-brown skipper with a small white spot under each lobed hindwing
+
+Hasora chromus:
+  look: dark brown skipper with pointed wings and a narrow whitish band underneath
+
+Hasora khoda:
+  look: stout purplish-brown skipper with a white band and black corner patch underneath
+
+Hasora schoenherr:
+  look: brown skipper with a broad yellow hindwing band and yellowish forewing spots
+
+Hasora vitta:
+  look: brown skipper with a greenish-purple gloss and a soft-edged white band underneath
+
 Heliopetes:
   size: [25, 42]
   colours: [white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Heliopetes arsalte:
+  look: white skipper with black veins and dark-streaked wingtips
+
+Heliopetes domicella:
+  look: dark grey-brown skipper with a broad white central band and white-spotted borders
 
 Heliopetes ericetorum:
   colours: [white, grey, brown]
@@ -534,6 +807,9 @@ Heliopetes laviana:
   danger: harmless
   look: white spread-winged skipper with dark wing tips and an olive-brown patched underside
 
+Heliopetes macaira:
+  look: white skipper with dark white-spotted wingtips and brown-smudged undersides
+
 Hesperia:
   size: [23, 42]
   colours: [orange, brown]
@@ -545,6 +821,9 @@ Hesperia colorado:
   danger: harmless
   look: tawny skipper with an olive-gold underside and a chevron of joined white spots
 
+Hesperia columbia:
+  look: orange skipper with a short shining white chevron under its golden-olive hindwing
+
 Hesperia comma:
   name:
     es: Dorada manchas blancas
@@ -552,10 +831,14 @@ Hesperia comma:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: orange-brown skipper with an olive-green underside marked by angular silver-white spots
+  forms:
+    underside: olive-green skipper butterfly with angular silver-white spots on its closed wings
+    upperside: orange skipper butterfly with half-open wings, broad brown borders and pale spots near the tips
 
 Hesperia juba:
   name:
     en: Juba Skipper
+  look: orange skipper with jagged dark borders and large white spots on olive undersides
 
 Hesperia leonardus:
   name:
@@ -565,15 +848,45 @@ Hesperia leonardus:
   danger: harmless
   look: brick-red skipper with a curved row of cream spots under the hindwing
 
+Hesperia metea:
+  look: small olive-brown skipper with a white chevron spreading along the veins like cobweb
+
+Hesperia sassacus:
+  look: orange skipper with toothed dark borders and a faint yellow chevron underneath
+
+Hesperia uncas:
+  look: olive-tan skipper with white veins, joined white spots and dark patches underneath
+
+Hesperia viridis:
+  look: orange skipper with golden-green undersides marked by a band of white spots
+
 Hesperilla:
   size: [26, 38]
   colours: [brown]
   regions: [australia]
 
+Hesperilla donnysa:
+  look: brown skipper with yellowish spots, an orange hindwing patch and dotted grey-brown undersides
+
+Hesperilla ornata:
+  look: dark skipper with cream hindwing undersides boldly spotted black and orange patches above
+
+Hesperopsis libya:
+  look: small blackish skipper with white forewing dots and pale white-spotted hindwing undersides
+
 Heteropterus:
   size: [30, 38]
   colours: [brown, yellow, white]
   regions: [europe, northern-asia]
+
+Heteropterus morpheus:
+  look: dark brown skipper with large black-ringed white ovals on yellow hindwing undersides
+
+Hidari irava:
+  look: large red-eyed brown skipper with yellow forewing patches and tiny dots underneath
+
+Hyarotis adrastus:
+  look: brown skipper with white forewing spots and a broken white band underneath
 
 Hylephila:
   size: [24, 35]
@@ -591,6 +904,13 @@ Hylephila phyleus:
     es: Esta pequeña llama zumba sobre el césped, del que comen sus orugas. Suele posarse como un avión de papel, con las alas delanteras levantadas y las traseras planas. Sus orugas viven tan pegadas al suelo que la cortadora les pasa por encima.
     de: Wie ein Flämmchen flitzt dieser Falter über den Rasen, dessen Gras seine Raupen fressen. Oft sitzt er wie ein Papierflieger da, die Vorderflügel hoch, die Hinterflügel flach. Die Raupen leben so tief, dass der Rasenmäher über sie hinwegfährt.
   look: yellow-orange skipper with very short antennae and scattered small dark dots underneath
+  forms:
+    male underside: bright yellow-orange skipper butterfly with small scattered dark dots on closed wings
+    male upperside: bright orange skipper butterfly with jagged black wing borders and a black forewing dash
+    female upperside: dark brown skipper butterfly with bands of long orange spots and very short antennae
+
+Hylephila signata:
+  look: small orange skipper with jagged dark borders and pale-banded ochre undersides
 
 Iambrix:
   size: [24, 33]
@@ -602,9 +922,15 @@ Iambrix salsala:
   regions: [southern-asia]
   danger: harmless
   look: small chestnut skipper with a few black-edged silver-white dots under the hindwing
+  forms:
+    underside: small chestnut skipper butterfly with a few black-edged white dots on closed wings
+    upperside: small dark brown skipper butterfly with a curved row of small spots on half-open wings
 
 Iambrix stellifer:
   size: [24, 33]
+
+Isoteinon lamprospilus:
+  look: ochre-brown skipper with a ring of dark-edged white spots under the hindwing
 
 Lerema accius:
   colours: [brown, grey]
@@ -616,11 +942,17 @@ Lerema accius:
     es: Unas manchas grises cruzan como nubes las alas de esta oscura saltarina. Vuela bajo por jardines y bordes de bosque, a menudo hasta finales del otoño. Su larga trompa llega al fondo de las flores, y sus orugas viven en hojas de hierba enrolladas.
     de: Graue Flecken ziehen wie Wolken über die Flügel dieses dunklen Dickkopfs. Er fliegt niedrig an Waldrändern und in Gärten, oft bis in den Spätherbst. Sein langer Rüssel reicht in tiefe Blüten, und seine Raupen leben in gerollten Grasblättern.
   look: dark brown skipper with violet-grey frosting underneath and tiny white forewing spots
+  forms:
+    underside: dark brown skipper butterfly with violet-grey frosting and a dark band on closed wings
+    upperside: blackish-brown skipper butterfly with half-open wings showing a few small white forewing spots
 
 Lerodea:
   size: [24, 33]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Lerodea arabus:
+  look: grey-brown skipper with a dark brown patch under its violet-tinged hindwing
 
 Lerodea eufala:
   colours: [grey, brown]
@@ -632,6 +964,12 @@ Lerodea eufala:
     es: Gris como un ratón, esta pequeña saltarina pasa inadvertida en las flores de los campos soleados. Sus orugas comen hierbas. Aunque es menuda, al final del verano viaja muy al norte, a lugares donde no resiste el invierno.
     de: Mausgrau, wie er ist, übersieht man diesen kleinen Dickkopf auf sonnigen Feldblumen leicht. Seine Raupen fressen Gräser. Trotz seiner Größe streift er im Spätsommer weit nach Norden, wo er den Winter nicht überstehen kann.
   look: small plain grey-brown skipper with a pale body and a few tiny white forewing spots
+  forms:
+    underside: small pale grey-tan skipper butterfly with plain closed wings and a whitish body
+    upperside: small grey-brown skipper butterfly with a few tiny white spots on half-open forewings
+
+Lobocla bifasciata:
+  look: dark brown skipper with a slanting band of white spots and grey-dusted undersides
 
 Lon hobomok:
   name:
@@ -646,6 +984,10 @@ Lon hobomok:
     es: 'A finales de la primavera, esta saltarina recorre el borde del bosque y visita las flores de zarzamora. Sus orugas comen hierbas. Las hembras tienen dos trajes: unas son naranjas como los machos y otras, de un marrón violáceo.'
     de: 'Im späten Frühling flitzt dieser Dickkopf an Waldrändern entlang und besucht Brombeerblüten. Seine Raupen fressen Gräser. Die Weibchen gibt es in zwei Kleidern: orange wie die Männchen oder dunkel violettbraun.'
   look: orange skipper with broad dark borders and one large yellow patch under the hindwing
+  forms:
+    upperside: orange skipper butterfly with broad irregular dark brown borders on half-open wings
+    underside: brown skipper butterfly with one large yellow patch and a violet-grey edge on closed wings
+    dark female: dark purplish-brown skipper butterfly with a few whitish spots on the forewings
 
 Lon melane:
   size: [28, 36]
@@ -658,6 +1000,9 @@ Lon melane:
     es: Esta saltarina de arroyos sombreados se ha mudado también a las ciudades de California. El césped regado da a sus orugas hierba verde todo el año. Búscala posada en una hoja, en un rincón soleado del jardín.
     de: Früher lebte dieser Dickkopf an schattigen Bächen, heute auch in den Städten Kaliforniens. Bewässerter Rasen bietet seinen Raupen das ganze Jahr grünes Gras. Halt im Garten Ausschau, wo er sich auf einem Blatt sonnt.
   look: warm dark brown skipper with golden spots and a blurry pale hindwing band
+  forms:
+    upperside: dark brown skipper butterfly with golden forewing spots and a diffuse orange hindwing band
+    underside: warm brown skipper butterfly with a lilac tinge and blurry tan band on closed wings
 
 Lon taxiles:
   size: [30, 40]
@@ -677,25 +1022,48 @@ Lon zabulon:
     es: El macho dorado elige una hoja soleada junto a un sendero del bosque y persigue todo lo que pasa. Puede vigilar el mismo sitio durante días. La hembra, tan oscura que parece de otra especie, pone sus huevos en hierbas.
     de: Das goldgelbe Männchen wählt ein sonniges Blatt am Waldweg und jagt allem nach, was vorbeifliegt. Es bewacht denselben Platz oft tagelang. Das Weibchen ist so dunkel, dass es wie eine andere Art aussieht, und legt seine Eier an Gräser.
   look: skipper with a yellow hindwing framed in brown, or dark purplish-brown with a white edge
+  forms:
+    male underside: yellow skipper butterfly with a brown wing base and scattered rusty spots on closed wings
+    male upperside: bright golden-orange skipper butterfly with dark brown borders on half-open wings
+    female: dark chestnut skipper butterfly with violet-grey frosting and a thin white hindwing edge
+
+Matapa aria:
+  look: plain rusty-brown skipper with bright red eyes and pale fringes
 
 Megathymus:
   size: [48, 78]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america]
 
+Megathymus yuccae:
+  look: large stout blackish skipper with yellow spots and grey-frosted undersides
+
 Muschampia:
   size: [26, 36]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east]
 
+Muschampia baeticus:
+  look: small grey-brown marbled skipper with a net of pale veins underneath
+
+Muschampia floccifera:
+  look: furry dark grey marbled skipper with glassy spots and scalloped white-spotted hindwings
+
 Muschampia lavatherae:
   name:
     de: Bergziest-Dickkopffalter
+  look: pale olive-brown marbled skipper with white spots and chalky whitish undersides
+
+Muschampia proto:
+  look: furry grey-brown skipper with cream spots, chequered fringes and sandy-orange undersides
 
 Mylon:
   size: [34, 44]
   colours: [white, brown]
   regions: [central-america, south-america]
+
+Mylon maimon:
+  look: whitish spread-winged skipper with fine dark veins and grey-brown marbled margins
 
 Mysoria:
   size: [45, 60]
@@ -706,6 +1074,12 @@ Nastra:
   size: [22, 29]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Nastra julia:
+  look: small plain yellowish-brown skipper with a few faint pale forewing spots
+
+Nastra lherminier:
+  look: small plain olive-brown skipper with faint yellowish veins underneath
 
 Notocrypta:
   size: [33, 50]
@@ -725,10 +1099,16 @@ Notocrypta paralysos:
   danger: harmless
   look: blackish skipper with one broad curved white band across each forewing
 
+Nyctelius nyctelius:
+  look: brown skipper with violet-grey bands and a dark spot under the hindwing
+
 Oarisma:
   size: [20, 28]
   colours: [orange, brown]
   regions: [western-north-america, eastern-north-america]
+
+Oarisma garita:
+  look: tiny dull orange-brown skipper with whitish veins underneath and pale fringes
 
 Ochlodes:
   size: [21, 38]
@@ -751,6 +1131,9 @@ Ochlodes sylvanoides:
     es: 'Esta saltarina del oeste norteamericano vive en bosques, jardines y matorrales. Al final del verano se amontona en lavandas y ásteres. Su oruga come hierba y duerme dos largas siestas: una en invierno y otra con el calor del verano.'
     de: Dieser Dickkopf aus dem Westen Nordamerikas lebt in Wäldern, Gärten und im Gebüsch. Im Spätsommer drängt er sich auf Lavendel und Astern. Seine Raupe frisst Gras und macht zwei lange Pausen, eine im Winter und eine in der Sommerhitze.
   look: orange skipper with toothed dark borders and a band of squarish cream spots underneath
+  forms:
+    upperside: orange skipper butterfly with toothed brown borders and a dark streak across half-open forewings
+    underside: tawny brown skipper butterfly with a band of squarish cream spots on closed wings
 
 Ochlodes sylvanus:
   name:
@@ -764,12 +1147,24 @@ Ochlodes sylvanus:
     es: A principios del verano, esta saltarina acecha a sus rivales desde zarzas y hierbas altas. Bebe de las flores con una trompa larguísima. Su oruga cose una hoja de hierba en forma de tubo y duerme dentro todo el invierno.
     de: Im Frühsommer lauert dieser Dickkopf auf Brombeerblättern und hohen Gräsern auf Rivalen. Er trinkt mit einem sehr langen Rüssel aus Blüten. Seine Raupe näht ein Grasblatt zu einer Röhre zusammen und verschläft darin den Winter.
   look: orange-brown skipper with faint pale checks on both sides and hooked antenna tips
+  forms:
+    upperside: orange skipper butterfly with half-open wings, brown borders and faint pale checks
+    underside: greenish-ochre skipper butterfly with faint yellow spots on closed wings and hooked antennae
+
+Ochlodes yuma:
+  look: plain pale yellow-orange skipper with narrow dark borders above
 
 Ocybadistes walkeri:
   colours: [orange, brown, yellow]
   regions: [australia]
   danger: harmless
   look: tiny dark brown skipper with orange bands and a greenish-yellow underside
+  forms:
+    upperside: tiny dark brown skipper with bright orange bands, forewings raised above flat hindwings
+    underside: tiny greenish-yellow skipper with closed wings and a faint paler band
+
+Odontoptilum angulata:
+  look: chestnut spread-winged skipper with thin white lines on its angular hindwings
 
 Oligoria maculata:
   colours: [brown, white]
@@ -782,10 +1177,25 @@ Oriens:
   colours: [orange, brown]
   regions: [southern-asia]
 
+Oriens gola:
+  look: small dark brown skipper with broad continuous orange bands and ochre undersides
+
+Oriens goloides:
+  look: small brown skipper with golden-orange bands and black-smudged ochre undersides
+
 Panoquina:
   size: [26, 48]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Panoquina errans:
+  look: small olive-brown skipper with yellowish veins and a row of small cream spots
+
+Panoquina evansi:
+  look: long-winged brown skipper with a purple wash and blurry white band underneath
+
+Panoquina lucas:
+  look: long-winged brown skipper with a straight row of bluish-white dots underneath
 
 Panoquina ocola:
   size: [33, 43]
@@ -799,15 +1209,36 @@ Panoquina ocola:
     de: Lange, schmale Flügel machen diesen Dickkopf zu einem guten Reisenden. Im Spätsommer wandert er Hunderte Kilometer nach Norden und tankt an Gartenblumen. Seine Raupen wachsen an Gräsern feuchter Orte auf, auch an Reis und Zuckerrohr.
   look: plain brown skipper with very long narrow forewings and a striped abdomen
 
+Panoquina panoquin:
+  look: long-winged tan skipper with yellow veins and a white dash under the hindwing
+
+Panoquina panoquinoides:
+  look: small dull brown skipper with pale veins and three tiny cream spots underneath
+
 Parnara:
   size: [28, 38]
   colours: [brown]
   regions: [northern-asia, southern-asia, australia]
 
+Parnara bada:
+  look: small ochre-brown skipper with short antennae and a few tiny white spots
+
+Parnara ganga:
+  look: small olive-brown skipper with short antennae and a row of small glassy spots
+
+Parnara guttata:
+  look: ochre-brown skipper with a straight row of four white hindwing spots
+
+Pellicia arina:
+  look: dark brown spread-winged skipper with blurry bands and a purplish glaze
+
 Pelopidas:
   size: [30, 42]
   colours: [brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+
+Pelopidas agna:
+  look: ochre-brown skipper with pointed forewings and an arc of tiny white dots underneath
 
 Pelopidas mathias:
   colours: [brown, grey]
@@ -815,9 +1246,18 @@ Pelopidas mathias:
   danger: harmless
   look: grey-brown skipper with pointed forewings and an arc of tiny white hindwing dots
 
+Pelopidas thrax:
+  look: grey-brown skipper with glassy forewing spots and faint white hindwing dots
+
 Phocides:
   size: [48, 70]
   regions: [eastern-north-america, central-america, south-america]
+
+Phocides belus:
+  look: large black skipper with radiating blue stripes and glassy white forewing bands
+
+Phocides pigmalion:
+  look: large blackish-brown skipper with iridescent blue streaks on its body and hindwings
 
 Phocides polybius:
   colours: [black, blue, red]
@@ -841,21 +1281,48 @@ Piruna:
   colours: [brown]
   regions: [western-north-america, central-america]
 
+Piruna pirus:
+  look: tiny dark skipper with plain reddish-brown undersides and minute white forewing dots
+
+Piruna polingii:
+  look: tiny dark skipper with bold silvery-white spots on reddish-brown hindwing undersides
+
+Plastingia naga:
+  look: skipper with black and white chequered undersides and a striped abdomen
+
 Poanes:
   size: [25, 48]
   colours: [brown, orange]
   regions: [eastern-north-america]
+
+Poanes aaroni:
+  look: dull orange-brown skipper with a pale streak along the hindwing underside
+
+Poanes massasoit:
+  look: small round-winged dark skipper with a yellow aeroplane-shaped patch under the hindwing
 
 Poanes viator:
   colours: [brown, orange]
   regions: [eastern-north-america]
   danger: harmless
   look: large round-winged marsh skipper with a long pale ray through spots under the hindwing
+  forms:
+    underside: round-winged tan skipper with a long pale ray cutting through faint hindwing spots
+    upperside: dark brown skipper with cream forewing spots and a large orange hindwing patch
+
+Poanes yehl:
+  look: rusty-orange skipper with three or four cream spots under the hindwing
 
 Polites:
   size: [20, 36]
   colours: [orange, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Polites baracoa:
+  look: tiny brown skipper with an orange forewing edge and faint pale hindwing band
+
+Polites draco:
+  look: small tawny skipper with a jagged cream lightning-bolt band on olive undersides
 
 Polites mystic:
   name:
@@ -864,6 +1331,13 @@ Polites mystic:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: orange-brown skipper with a curved band of equal yellow spots under the hindwing
+  forms:
+    underside: orange-brown skipper with closed wings showing a curved band of even yellow spots
+    male: orange skipper with open dark-bordered wings and a long black forewing dash
+    female: dark brown skipper with half-open wings banded with straw-orange spots
+
+Polites origenes:
+  look: olive-brown skipper with an orange forewing edge and faint row of hindwing spots
 
 Polites peckius:
   name:
@@ -878,12 +1352,18 @@ Polites peckius:
     es: Busca esta pequeña saltarina cerca del suelo, en tréboles y otras flores de prados y parques. Sus orugas comen hierbas. La mancha amarilla bajo su ala parece una mano que señala con un dedo.
     de: Such diesen kleinen Dickkopf nah am Boden, auf Klee und anderen Blumen in Wiesen und Parks. Seine Raupen fressen Gräser. Der gelbe Fleck unter seinem Flügel sieht aus wie eine Hand mit ausgestrecktem Finger.
   look: small brown skipper with large blocky yellow hindwing patches, the middle one jutting out
+  forms:
+    underside: small brown skipper with big blocky yellow patches on its closed wings
+    upperside: small dark brown skipper with orange forewing edges and a short orange hindwing band
 
 Polites sabuleti:
   colours: [orange, brown, yellow]
   regions: [western-north-america, central-america]
   danger: harmless
   look: small tawny skipper with pale veins and a jagged yellow band under the hindwing
+
+Polites sonora:
+  look: small tawny skipper with a neat curved band of cream spots on olive undersides
 
 Polites themistocles:
   colours: [brown, orange]
@@ -895,6 +1375,10 @@ Polites themistocles:
     es: Una franja naranja en el borde del ala alegra a esta pequeña saltarina color oliva. Vuela a ras de prados y céspedes y se para en los tréboles. Sus orugas comen hierbas, y pasa el invierno como crisálida cerca del suelo.
     de: Ein oranger Streifen am Flügelrand schmückt diesen kleinen olivbraunen Dickkopf. Er huscht über Rasen und Wiesen und rastet auf Klee. Seine Raupen fressen Gräser, und den Winter verbringt er als Puppe nah am Boden.
   look: small olive-brown skipper with plain hindwings and an orange front edge to the forewing
+  forms:
+    underside: small plain olive-brown skipper with closed wings and an orange front edge
+    male: olive-brown skipper with half-open wings, bright orange front edges and a thick black dash
+    female: dark brown skipper with half-open wings and a few pale yellow forewing spots
 
 Polites vibex:
   colours: [orange, yellow, brown]
@@ -906,6 +1390,16 @@ Polites vibex:
     es: Con sus despegues en remolino y sus persecuciones en círculo, cuesta seguir a esta saltarina. Vive en campos soleados y céspedes, donde sus orugas comen hierba de noche. Los machos son dorados y las hembras, de un pardo polvoriento.
     de: Mit wirbelnden Starts und kreisenden Verfolgungsjagden ist dieser Dickkopf kaum im Blick zu behalten. Er lebt auf sonnigen Feldern und Rasen, wo seine Raupen nachts Gras knabbern. Die Männchen sind golden, die Weibchen staubbraun.
   look: yellow-orange or olive-grey skipper with a few large squarish dark smudges underneath
+  forms:
+    male: yellow-orange skipper with large squarish brown smudges on its closed wings
+    female: olive-grey skipper with closed wings showing two rows of smudged dark blotches
+    upperside: orange skipper with half-open wings, black borders and a broad black forewing patch
+
+Polygonus leo:
+  look: dark brown skipper with large white forewing spots and violet-grey banded undersides
+
+Polytremis lubricans:
+  look: golden-brown skipper with yellowish glassy spots and ochre undersides
 
 Pompeius verna:
   colours: [brown, white]
@@ -923,12 +1417,27 @@ Potanthus:
   colours: [orange, black]
   regions: [southern-asia]
 
+Potanthus confucius:
+  look: small dark brown skipper with yellow-orange bands and blotched yellow undersides
+
 Potanthus omaha:
   size: [20, 26]
   colours: [orange, black, yellow]
   regions: [southern-asia]
   danger: harmless
   look: small black skipper with yellow-orange bands crossed by dark veins
+
+Problema byssus:
+  look: orange skipper with black borders and veins and a pale patch on rusty undersides
+
+Proteides mercurius:
+  look: large long-winged brown skipper with a golden-orange head and white-frosted chestnut undersides
+
+Pseudocoladenia dan:
+  look: reddish-brown spread-winged skipper with glassy golden forewing spots and dusky bands
+
+Psolos fuligo:
+  look: plain dark brown skipper with faint pale dots and forewing tips bent apart
 
 Pyrgus:
   size: [18, 36]
@@ -938,16 +1447,24 @@ Pyrgus:
 Pyrgus armoricanus:
   name:
     de: Zweibrütiger Würfel-Dickkopffalter
+  look: small grey-brown skipper chequered with white, with a pale smudged hindwing band
 
 Pyrgus carthami:
   name:
     de: Steppenheiden-Würfel-Dickkopffalter
+  look: furry grey skipper with bold white chequers and a white-rimmed hindwing underside
+
+Pyrgus centaureae:
+  look: dark grey skipper with white chequers, chequered fringes and white-veined undersides
 
 Pyrgus malvae:
   colours: [brown, white, black]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: tiny blackish-brown spread-winged skipper with crisp white spots and chequered fringes
+  forms:
+    upperside: tiny blackish skipper with spread wings, crisp white spots and chequered fringes
+    underside: tiny furry skipper with closed olive-brown wings blotched with white
 
 Pyrgus malvoides:
   name:
@@ -963,30 +1480,75 @@ Pyrgus malvoides:
 Pyrgus onopordi:
   name:
     de: Amboßfleck-Würfel-Dickkopffalter
+  look: brown white-chequered skipper with an anvil-shaped spot on its yellowish-brown underside
+
+Pyrgus ruralis:
+  look: small blackish skipper with two bands of white spots and reddish-tinged undersides
+
+Pyrgus scriptura:
+  look: tiny glossy dark grey skipper with small white spots and long white fringes
+
+Pyrgus serratulae:
+  look: dark brown skipper with tiny white spots and olive-green white-blotched undersides
+
+Pyrgus sidae:
+  look: grey chequered skipper with two black-edged orange-yellow bands under the hindwing
+
+Quadrus cerialis:
+  look: brown spread-winged skipper with glassy forewing spots and blue-banded hindwings
+
+Quasimellana eulogius:
+  look: orange and dark brown skipper with yellowish undersides and a faint spot band
 
 Sarangesa:
   size: [26, 38]
   colours: [brown]
   regions: [sub-saharan-africa, southern-asia]
 
+Sarangesa dasahara:
+  look: small dusky brown spread-winged skipper with dark mottling and minute glassy dots
+
+Sarangesa purendra:
+  look: small grey-brown spread-winged skipper with glassy white forewing spots and chequered fringes
+
+Spathilepia clonius:
+  look: dark brown skipper with a white forewing band and squared hooked wingtips
+
 Spialia:
   size: [20, 28]
   colours: [brown, white]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
+Spialia galba:
+  look: tiny blackish skipper with white spots, chequered fringes and white-banded olive undersides
+
 Spialia orbifer:
   name:
     en: Orbed Red-underwing Skipper
     de: Südöstlicher Würfel-Dickkopffalter
+  look: small dark white-dotted skipper with round white spots on olive undersides
 
 Spialia sertorius:
   name:
     de: Roter Würfel-Dickkopffalter
+  look: small dark white-dotted skipper with white patches on brick-red undersides
+
+Spialia spio:
+  look: tiny blackish-brown skipper with bold white spots and chequered fringes
 
 Staphylus:
   size: [22, 30]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Staphylus ceos:
+  look: small blackish spread-winged skipper with a golden-orange head
+
+Staphylus hayhurstii:
+  look: small dark brown spread-winged skipper with scalloped hindwings, darker bands and chequered fringes
+
+Staphylus mazans:
+  look: small blackish-brown spread-winged skipper with scalloped hindwings and tiny white dots
 
 Suastus gremius:
   colours: [brown, grey]
@@ -994,24 +1556,63 @@ Suastus gremius:
   danger: harmless
   look: grey-brown skipper with a cluster of small black dots under the hindwing
 
+Suniana sunias:
+  look: tiny dark brown skipper with bright orange bands and yellow-orange undersides
+
 Systasea:
   size: [24, 38]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Systasea pulverulenta:
+  look: orange-brown and olive spread-winged skipper with ragged hindwings and an unbroken glassy band
+
+Systasea zampa:
+  look: powdery grey and tan spread-winged skipper with ragged hindwings and a staggered glassy band
 
 Tagiades:
   size: [35, 50]
   colours: [brown, white]
   regions: [sub-saharan-africa, southern-asia, australia]
 
+Tagiades flesus:
+  look: grey-brown flat-winged skipper with glassy forewing spots and white hindwing undersides
+
+Tagiades gana:
+  look: brown flat-winged skipper with tiny wingtip dots and white-suffused hindwing edges
+
+Tagiades japetus:
+  look: brown flat-winged skipper with small glassy spots and greyish or white hindwing patches
+
+Tagiades litigiosa:
+  look: blackish flat-winged skipper with broad white hindwing patches edged by black spots
+
+Tagiades menaka:
+  look: blackish flat-winged skipper with black spots within and around its white hindwing patches
+
 Taractrocera:
   size: [17, 28]
   regions: [southern-asia, australia]
+
+Taractrocera ceramas:
+  look: tiny brown skipper with separate yellow-orange spots and ochre undersides
+
+Taractrocera maevius:
+  look: tiny olive-brown skipper with small white spots and pale-veined undersides
+
+Taractrocera papyria:
+  look: tiny brown skipper with orange markings above and a white band underneath
 
 Telicota:
   size: [28, 36]
   colours: [orange, brown]
   regions: [southern-asia, australia]
+
+Telicota augias:
+  look: bright orange and black skipper with pointed wings and orange running along the veins
+
+Telicota colon:
+  look: yellow-orange skipper with dark borders cut by orange veins and faintly banded undersides
 
 Thorybes:
   size: [30, 48]
@@ -1023,6 +1624,9 @@ Thorybes bathyllus:
   regions: [eastern-north-america]
   danger: harmless
   look: brown skipper with an aligned row of bold white forewing spots and a pale face
+
+Thorybes confusis:
+  look: dark brown skipper with thin white forewing dashes and dark-banded undersides
 
 Thorybes pylades:
   colours: [brown]
@@ -1040,6 +1644,9 @@ Thymelicus:
   colours: [orange, brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
+Thymelicus acteon:
+  look: small olive-orange skipper with a faint arc of golden rays on each forewing
+
 Thymelicus lineola:
   name:
     es: Dorada línea corta
@@ -1052,6 +1659,9 @@ Thymelicus lineola:
     es: En verano, los prados y los bordes de los caminos pueden llenarse de esta saltarina naranja. Las puntas de sus antenas parecen mojadas en tinta negra. Llegó de Europa a Canadá hacia 1910, y sus huevos siguieron viajando en el heno.
     de: Im Sommer wimmeln Heuwiesen und Wegränder oft von diesem kleinen orangen Dickkopf. Seine Fühlerspitzen sehen aus wie in schwarze Tinte getaucht. Um 1910 kam er aus Europa nach Kanada, und seine Eier reisten in Heuballen weiter.
   look: small plain orange skipper with thin dark borders and black-tipped antennae
+  forms:
+    upperside: small orange skipper with half-open wings, thin dark borders and black antenna tips
+    underside: small skipper with plain pale straw-orange closed wings and black-tipped antennae
 
 Thymelicus sylvestris:
   name:
@@ -1065,21 +1675,42 @@ Thymelicus sylvestris:
     es: Esta saltarina dorada zumba entre la hierba alta del verano y se para en cardos y centáureas. La hembra mete sus huevos en la vaina de una hierba. Cada oruga nace, se come la cáscara y se duerme hasta la primavera.
     de: Dieser goldene Dickkopf schwirrt durch hohes Sommergras und saugt an Disteln und Flockenblumen. Das Weibchen schiebt seine Eier in die Blattscheide eines Halms. Jede Raupe schlüpft, frisst ihre Eischale und schläft gleich bis zum Frühling.
   look: small plain orange skipper with thin dark borders and antenna tips orange underneath
+  forms:
+    upperside: small bright orange skipper with half-open wings, narrow dark borders and pale fringes
+    underside: small skipper with unmarked greyish-buff closed wings and orange beneath the antenna tips
 
 Timochares:
   size: [36, 44]
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america]
 
+Timochares ruptifasciata:
+  look: tan spread-winged skipper with broken dark brown bands and orange-tinged hindwings
+
+Timochares trifasciata:
+  look: tan spread-winged skipper with continuous dark brown bands across all its wings
+
 Toxidia:
   size: [24, 32]
   colours: [brown]
   regions: [australia]
 
+Toxidia doubledayi:
+  look: small brown skipper with glassy white forewing spots and lilac-grey tinged undersides
+
+Toxidia peron:
+  look: dingy olive-brown skipper with small pale spots and a black forewing streak
+
 Trapezites:
   size: [28, 50]
   colours: [brown, orange]
   regions: [australia]
+
+Trapezites phigalioides:
+  look: brown skipper with yellow-orange patches and small dark rings on greyish undersides
+
+Trapezites symmomus:
+  look: large brown skipper with orange patches and black-ringed white spots on ochre undersides
 
 Udaspes folus:
   colours: [black, white, brown]
@@ -1097,6 +1728,9 @@ Urbanus dorantes:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: long-tailed brown skipper with glassy spots, a mottled underside and no green
+
+Urbanus esmeraldus:
+  look: long-tailed brown skipper with an iridescent green body and glassy forewing spots
 
 Urbanus procne:
   colours: [brown]
@@ -1118,6 +1752,12 @@ Urbanus proteus:
     de: An zwei langen Schwänzen und dem blaugrün schimmernden Rücken erkennst du diesen Dickkopf leicht. Er besucht Gartenblumen, und im Herbst ziehen Scharen südwärts nach Florida. Seine Raupe rollt sich aus Bohnenblättern einen Schlafsack.
   look: brown skipper with two long tails, a shiny blue-green body and glassy forewing spots
   larvaLook: yellow-green speckled caterpillar with yellow side stripes and a big reddish-black head, on bean leaves
+  forms:
+    upperside: long-tailed brown skipper with shiny blue-green body and glassy spots on open wings
+    underside: grey-brown skipper with closed wings, dark brown bands and long thick tails
+
+Vettius fantasos:
+  look: dark white-spotted skipper with pale hindwing undersides divided by orange-brown veins
 
 Wallengrenia egeremet:
   colours: [brown]
@@ -1131,3 +1771,9 @@ Wallengrenia otho:
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
   look: reddish-brown skipper with a pale spot band shaped like a 3 under the hindwing
+  forms:
+    underside: reddish-brown skipper with a faint curved row of pale spots on closed wings
+    upperside: dark brown skipper with half-open wings, orange forewing marks and a broken black dash
+
+Xenophanes tryxus:
+  look: grey-blue spread-winged skipper with large glassy windows in all its wings

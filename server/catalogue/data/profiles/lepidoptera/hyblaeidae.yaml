@@ -20,3 +20,12 @@ Hyblaeidae:
     es: Estas robustas polillas tropicales esconden unas alas traseras vistosas bajo otras apagadas. Sus orugas doblan el borde de una hoja como refugio. Una especie puede dejar sin hojas bosques enteros de teca.
     de: Diese gedrungenen Tropenfalter verbergen bunte Hinterflügel unter matten Vorderflügeln. Ihre Raupen klappen einen Blattrand als Versteck um. Eine Art kann ganze Teakwälder kahl fressen.
   look: stout brown moth with pointed snout and black hindwings patched orange or yellow
+
+Hyblaea firmamentum:
+  look: stout triangular dark brown moth with yellow-spotted black hindwings
+
+Hyblaea ibidias:
+  look: stout triangular brown moth with a pointed head and orange-yellow marked dark hindwings
+
+Hyblaea puera:
+  look: stout triangular grey-brown moth with a pointed head and orange-banded black hindwings

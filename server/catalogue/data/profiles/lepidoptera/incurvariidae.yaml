@@ -20,3 +20,9 @@ Incurvariidae:
     es: Estas polillitas vuelan de día en primavera por bosques y setos. La oruga empieza su vida dentro de una hoja. Después recorta trozos redondos y los lleva a cuestas como casa.
     de: Diese winzigen Motten fliegen an Frühlingstagen in Wäldern und Hecken. Die Raupe lebt zuerst in einem Blatt. Später schneidet sie runde Stücke aus und trägt sie als Haus herum.
   look: tiny glossy brown or steel-blue moth with tented wings and a tufted yellowish head
+
+Incurvaria masculella:
+  look: small bronze-brown moth with two white marks along its back and comb-like antennae
+
+Paraclemensia acerifoliella:
+  look: tiny metallic steel-blue moth with a fuzzy orange head

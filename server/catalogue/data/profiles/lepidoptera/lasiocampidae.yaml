@@ -34,6 +34,9 @@ Artace cribrarius:
   danger: caution
   look: fluffy white moth with rows of black dots
 
+Chondrostega vandalicia:
+  look: small furry grey-buff moth with faint bands and feathery antennae
+
 Dendrolimus:
   size: [45, 80]
   colours: [brown, grey]
@@ -45,10 +48,19 @@ Dendrolimus:
     es: Los pelos de la oruga y del capullo pueden causar sarpullido y a veces dolor articular. No los toques; si ocurre, lávate y avisa a un adulto.
     de: Haare von Raupe und Kokon können Ausschlag und manchmal Gelenkschmerzen auslösen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
 
+Dendrolimus pini:
+  look: large furry grey moth with a jagged reddish-brown band and white forewing spot
+
 Eriogaster:
   size: [28, 45]
   colours: [brown]
   regions: [europe, northern-asia]
+
+Eriogaster catax:
+  look: furry golden-orange moth with purplish outer wings and a round white spot
+
+Eriogaster lanestris:
+  look: furry reddish-brown moth with two white spots and a thin white line per forewing
 
 Euthrix potatoria:
   name:
@@ -65,11 +77,26 @@ Euthrix potatoria:
     de: Ihre Raupe ist dafür bekannt, dass sie Tautropfen trinkt. Sie frisst hohe Gräser und Schilf an feuchten Orten und spinnt dann einen langen Kokon an einen Halm.
   look: furry ochre or rusty moth with a snout, diagonal line and two white spots
   larvaLook: dark hairy caterpillar with golden speckles, white side tufts and a tuft at each end
+  forms:
+    male: furry reddish-brown moth with feathery antennae, a diagonal line and two white spots
+    female: plump pale yellow moth with tented wings, a snout and a brown diagonal line
 
 Gastropacha:
   size: [45, 90]
   colours: [brown]
   regions: [europe, northern-asia]
+
+Gastropacha populifolia:
+  look: large pale orange-tan moth with scalloped wings and snout, resembling dead leaves
+
+Gastropacha quercifolia:
+  look: large purplish-brown snouted moth with scalloped wings held like a bundle of dead leaves
+
+Gloveria arizonensis:
+  look: large furry grey moth with jagged dark lines and a small white dot
+
+Heteropacha rileyana:
+  look: small furry grey-brown moth with faint pale bands and chequered fringes
 
 Lasiocampa:
   size: [40, 75]
@@ -91,6 +118,15 @@ Lasiocampa quercus:
     de: Die Männchen sausen bei Sonne im Zickzack dem Duft der Weibchen nach. Die Raupe frisst eher Brombeere und Heide als Eiche. Ihr Kokon aber gleicht einer Eichel.
   look: furry chestnut or buff moth with a yellow band and white spot
   larvaLook: large brown furry caterpillar with black rings and white side dashes
+  forms:
+    male: furry chocolate moth with a broad yellow band, white spot and feathery antennae
+    female: large furry sandy-buff moth with a paler band and a white forewing spot
+
+Lasiocampa trifolii:
+  look: stout furry reddish-brown moth with a white spot and curved pale line
+
+Lebeda nobilis:
+  look: very large furry brown moth with curving pale lines and a white forewing spot
 
 Macrothylacia rubi:
   name:
@@ -106,6 +142,9 @@ Macrothylacia rubi:
     de: Fuchsrote Männchen rasen an sonnigen Nachmittagen über die Heide. Die große Pelzraupe frisst Heidekraut und Brombeere. Sie verschläft den Winter und sonnt sich im Frühling, ohne noch zu fressen.
   look: furry fox-red or grey-brown moth with two thin pale lines
   larvaLook: large velvety black and tawny hairy caterpillar, orange-ringed when young
+  forms:
+    male: furry fox-red moth with two thin cream lines and feathery antennae
+    female: heavy grey-brown moth with long wings crossed by two faint pale lines
 
 Malacosoma:
   phrase:
@@ -148,6 +187,9 @@ Malacosoma californica:
   danger: mild
   look: stout furry rusty or straw moth with two cross lines
 
+Malacosoma castrense:
+  look: stout furry cream or reddish-brown moth with two curving cross lines
+
 Malacosoma disstria:
   name:
     fr: Livrée des forêts
@@ -174,6 +216,15 @@ Malacosoma neustria:
   danger: mild
   look: stout ochre or red-brown moth with two cross lines
 
+Odonestis pruni:
+  look: furry orange moth with scalloped wings, thin dark lines and a white spot
+
+Opsirhina lechriodes:
+  look: furry reddish grey-brown moth with a pointed snout and faint cross lines
+
+Pernattia pusilla:
+  look: small furry brown moth with fine pale lines and feathery antennae
+
 Phyllodesma americana:
   phrase:
     en: a moth with itchy caterpillars
@@ -196,6 +247,12 @@ Phyllodesma americana:
     de: In Ruhe gleicht er einem Häufchen Laub. Seine flache Raupe hat Fransen, die ihren Schatten am Zweig verbergen. Sie frisst Pappel, Birke und Eiche.
   look: rusty scalloped moth with hindwings jutting out below, like dead leaves
   larvaLook: flat grey fringed caterpillar with orange bands behind the head
+
+Poecilocampa populi:
+  look: furry charcoal moth with a cream collar and wavy cream cross lines
+
+Porela delineata:
+  look: furry grey-white moth with sharp dark brown lines and streaks
 
 Tolype:
   size: [26, 58]
@@ -222,3 +279,6 @@ Trabala vishnou:
   regions: [southern-asia]
   danger: caution
   look: furry pale green or yellow moth with thin lines and jutting hindwings
+
+Trichiura crataegi:
+  look: furry ash-grey moth with a darker black-edged central band

@@ -20,3 +20,12 @@ Lecithoceridae:
     es: Muchas de estas polillitas tienen las antenas más largas que las alas. Sus orugas mastican hojas secas en el suelo del bosque y ayudan a convertirlas en tierra.
     de: Viele dieser kleinen Motten haben Fühler, die länger sind als ihre Flügel. Ihre Raupen fressen Falllaub am Waldboden und helfen so, es in Erde zu verwandeln.
   look: small flat yellow or brown moth with very long antennae and upcurved palps
+
+Crocanthes glycina:
+  look: small yellow moth with brown markings and very long antennae
+
+Crocanthes micradelpha:
+  look: tiny yellow moth with a purplish-brown outer band and very long antennae
+
+Crocanthes prasinopis:
+  look: small yellow moth patterned with reddish-pink markings, with very long antennae

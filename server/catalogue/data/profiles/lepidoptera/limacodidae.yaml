@@ -50,6 +50,9 @@ Acharia stimulea:
   look: stout glossy dark chocolate moth with tiny white dots and furry legs
   larvaLook: brown spiny-horned slug caterpillar with a green blanket and white-ringed brown saddle
 
+Adoneta spinuloides:
+  look: small stout dark rusty-brown moth with whitish streaks and black dots
+
 Apoda biguttata:
   size: [19, 30]
   colours: [grey, brown]
@@ -66,6 +69,7 @@ Apoda limacodes:
   regions: [europe, north-africa-middle-east]
   danger: harmless
   larvaLook: smooth oval green slug caterpillar with two yellow lines dotted red
+  look: small stout orange-brown moth with two diverging dark lines on tented wings
 
 Apoda y-inversum:
   size: [21, 30]
@@ -80,6 +84,18 @@ Doratifera:
   colours: [brown]
   regions: [australia]
   larvaLook: bright saddle-shaped slug caterpillar with rosettes of spines at the ends
+
+Doratifera oxleyi:
+  look: stout furry moth, males with clear wings and orange tufts, females brown
+
+Doratifera pinguis:
+  look: stout furry pale brown moth with a short row of dark forewing dots
+
+Doratifera quadriguttata:
+  look: stout furry reddish-brown moth with wrinkled wings and small dark spots
+
+Doratifera vulnerans:
+  look: stout furry chestnut moth with glossy wrinkled wings and paler outer borders
 
 Euclea delphinii:
   size: [19, 31]
@@ -141,6 +157,15 @@ Monema:
   regions: [eastern-north-america, northern-asia, southern-asia]
   larvaLook: green slug caterpillar with a purple-brown dumbbell mark and spiny horns
 
+Monema flavescens:
+  look: stout moth with a yellow front half, tan rear and two thin slanting lines
+
+Natada nasoni:
+  look: small stout tan moth with furry legs and two converging dark lines
+
+Packardia elegans:
+  look: small grey-brown moth with curving white lines and dark spots at the wing corner
+
 Parasa:
   size: [18, 45]
   colours: [green, brown]
@@ -155,11 +180,20 @@ Parasa chloris:
   look: stout brown moth with green thorax and broad green band
   larvaLook: humped tan or pinkish slug caterpillar with spine clusters and a pointed tail
 
+Parasa indetermina:
+  look: stout green moth with brown shoulders and a brown border holding a dark spot
+
+Parasa lepida:
+  look: stout furry brown moth with a broad bright green band and green thorax sides
+
 Phobetron:
   size: [18, 35]
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america]
   larvaLook: furry brown caterpillar with curling arms, like a spider or dead leaf
+
+Phobetron hipparchia:
+  look: stout mottled brown and orange moth with tufted legs, males with translucent wings
 
 Phobetron pithecium:
   size: [20, 28]
@@ -192,6 +226,9 @@ Thosea:
   colours: [brown, grey]
   regions: [northern-asia, southern-asia]
   larvaLook: flat oval green slug caterpillar with a pale stripe and spiny fringe
+
+Tortricidia pallida:
+  look: small stout pale orange-tan moth with faint darker lines on tented wings
 
 Tortricidia testacea:
   size: [15, 26]

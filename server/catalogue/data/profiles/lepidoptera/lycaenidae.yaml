@@ -22,11 +22,17 @@ Lycaenidae:
   look: small delicate blue, copper or brown butterfly with spotted or streaked undersides and ringed antennae
   larvaLook: small plump green slug-shaped caterpillar with a hidden head, often attended by ants
 
+Actizera lucida:
+  look: tiny blue butterfly with a white streak across its black-spotted grey-buff underside
+
 Acytolepis puspa:
   colours: [white, blue, black]
   regions: [northern-asia, southern-asia]
   danger: harmless
   look: shiny blue butterfly with a white underside marked by irregular bold dark spots
+  forms:
+    underside: small whitish butterfly with irregular bold dark spots and dashes on closed wings
+    male: shiny violet-blue butterfly with black borders and pale patches on open wings
 
 Agriades:
   size: [18, 28]
@@ -36,14 +42,37 @@ Agriades glandon:
   name:
     fr: Azuré des soldanelles
     de: Dunkler Alpen-Bläuling
+  look: small grey-blue butterfly with white blotches on its grey-brown hindwing underside
+
+Agriades optilete:
+  look: small violet-blue butterfly with black-spotted grey undersides and one orange hindwing spot
 
 Agriades orbitulus:
   name:
     de: Heller Alpen-Bläuling
+  look: small blue butterfly with large plain white spots on its beige hindwing underside
+
+Ahlbergia frivaldszkyi:
+  look: small butterfly with scalloped bark-brown mottled undersides and steel-blue uppersides
+
+Allosmaitia strophius:
+  look: grey-brown tailed hairstreak butterfly with a broken line of dashes and orange spots
+
+Allotinus unicolor:
+  look: small long-bodied butterfly with whitish undersides finely freckled with brown
+
+Aloeides pierus:
+  look: small orange and dark brown butterfly with metallic-flecked grey-brown undersides
+
+Amblypodia anita:
+  look: purple-blue butterfly with dead-leaf brown undersides, a dark midline and stubby tail
 
 Anthene:
   size: [21, 34]
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+
+Anthene amarah:
+  look: small grey-brown butterfly with white-edged bands, black basal spots and an orange eyespot
 
 Anthene emolus:
   colours: [grey, brown, purple]
@@ -51,14 +80,38 @@ Anthene emolus:
   danger: harmless
   look: purple blue with white-edged bands on a grey-brown underside and tiny hair tufts as tails
 
+Anthene larydas:
+  look: small dark violet butterfly with brown undersides crossed by broken white lines
+
 Arawacus:
   size: [24, 35]
   regions: [central-america, south-america]
+
+Arawacus jada:
+  look: creamy hairstreak butterfly with converging yellow-orange stripes and thin tails
+
+Arawacus sito:
+  look: white hairstreak butterfly with converging dark stripes and an orange false head
 
 Arhopala:
   size: [28, 58]
   colours: [brown, blue]
   regions: [northern-asia, southern-asia, australia]
+
+Arhopala abseus:
+  look: small three-tailed butterfly with blotched purplish-brown undersides and a white edge spot
+
+Arhopala bazalus:
+  look: tailed butterfly with mottled purplish-brown undersides and dark purple uppersides
+
+Arhopala centaurus:
+  look: large tailed purple-blue butterfly with brown undersides and silvery-green forewing lines
+
+Arhopala madytus:
+  look: tailed purple-blue butterfly with brown-banded undersides washed with white
+
+Arhopala micale:
+  look: brilliant metallic blue tailed butterfly with darker chain-like bands on brown undersides
 
 Aricia:
   size: [22, 31]
@@ -76,6 +129,12 @@ Aricia agestis:
     es: 'Es de la familia de las azules, pero no tiene nada de azul: macho y hembra son marrones, con cuentas naranjas en el borde. Vuela bajo por prados secos y al sol parece plateada. Sus orugas comen jarillas y geranios silvestres.'
     de: 'Das ist ein Bläuling ganz ohne Blau: Männchen und Weibchen sind braun, mit orangen Perlen am Rand. Er fliegt niedrig über trockene Blumenwiesen und wirkt in der Sonne silbrig. Seine Raupen fressen Sonnenröschen und Storchschnabel.'
   look: dark brown butterfly with orange marginal crescents, white fringes and no blue
+  forms:
+    upperside: small dark brown butterfly with orange crescents and white fringes around open wings
+    underside: small grey-fawn butterfly with white-ringed black dots and a bright orange spot border
+
+Aricia artaxerxes:
+  look: small dark brown butterfly with orange edge crescents and often a white forewing dot
 
 Aricia cramera:
   name:
@@ -84,6 +143,12 @@ Aricia cramera:
   regions: [europe, north-africa-middle-east]
   danger: harmless
   look: small brown butterfly with a bold complete band of orange marginal spots
+
+Aricia nicias:
+  look: small silvery-blue or brown butterfly with a white streak on pale grey undersides
+
+Artipe eryx:
+  look: butterfly with bright green undersides, a thin white line and hindwing tails
 
 Atlides halesus:
   colours: [black, blue, orange]
@@ -96,9 +161,24 @@ Atlides halesus:
     de: Wenn dieser dunkle Falter auffliegt, blitzt er leuchtend blau. Er lebt hoch in den Bäumen, denn seine Raupen fressen nur die Misteln dort oben. Am ehesten siehst du ihn, wenn er zum Trinken zu den Blüten herabkommt.
   look: large black hairstreak with an orange abdomen, red wing-base spots and brilliant blue upperwings
 
+Axiocerses tjoane:
+  look: small red and black tailed butterfly with gold-spotted reddish-brown undersides
+
 Azanus:
   size: [16, 28]
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
+
+Azanus jesous:
+  look: small lilac butterfly with white-edged brown bars and black spots underneath
+
+Azanus mirza:
+  look: small violet-blue butterfly with dark bars and black spots on white undersides
+
+Azanus natalensis:
+  look: small blue butterfly with bold black spots and bars on whitish undersides
+
+Azanus ubaldus:
+  look: tiny blue butterfly with white-lined grey-brown undersides and two black corner spots
 
 Brephidium:
   size: [12, 20]
@@ -117,11 +197,20 @@ Brephidium exilis:
     es: Es una de las mariposas más pequeñas del mundo y cabría en tu uña. Revolotea por marismas, desiertos y terrenos baldíos. Sus orugas viven muy bien de plantas saladas que crecen allí.
     de: Er ist einer der kleinsten Tagfalter der Welt und hätte auf deinem Fingernagel Platz. Er flattert durch Salzwiesen, Wüsten und Brachland. Seine Raupen gedeihen an salzigen Pflanzen wie der Melde.
   look: minute copper-brown butterfly with blue wing bases and a row of metallic black hindwing spots
+  forms:
+    underside: minute copper and pale grey butterfly with a row of glittering black hindwing spots
+    upperside: minute copper-brown butterfly with blue at the base of its open wings
+
+Brephidium pseudofea:
+  look: tiny brown butterfly with white dashes and a row of metallic black hindwing spots
 
 Cacyreus:
   size: [18, 28]
   colours: [brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
+
+Cacyreus lingeus:
+  look: small tailed blue butterfly with brown and white marbled undersides
 
 Cacyreus marshalli:
   name:
@@ -138,15 +227,30 @@ Cacyreus marshalli:
     de: Dieser Falter aus Südafrika reiste in den 1980er-Jahren in Topfpflanzen nach Europa. Heute flattert er in warmen Städten um Balkone und Blumenkästen. Seine Raupen bohren sich in Knospen und Stängel der Geranien.
   look: small bronze-brown tailed butterfly with chequered fringes and a marbled grey-brown underside
   larvaLook: small bristly green slug-shaped caterpillar with pink stripes, on geranium buds
+  forms:
+    underside: small tailed butterfly with closed wings marbled in grey, brown and white bands
+    upperside: small plain bronze-brown butterfly with open wings, chequered white fringes and thin tails
 
 Caleta:
   size: [24, 32]
   colours: [black, white]
   regions: [southern-asia]
 
+Caleta decidia:
+  look: small tailed butterfly with white undersides and angular black blotches
+
+Caleta elna:
+  look: small white tailed butterfly with a black elbow-shaped band and joined black blotches
+
+Caleta roxus:
+  look: small white tailed butterfly with a straight black basal bar and black blotches
+
 Callophrys:
   size: [20, 32]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Callophrys affinis:
+  look: small tailless butterfly with apple-green undersides and few or no white marks
 
 Callophrys augustinus:
   name:
@@ -183,12 +287,24 @@ Callophrys gryneus:
     es: Esta mariposita pasa casi toda su vida en los enebros. Los machos se posan cerca de la copa y salen disparados si se acerca otro. La oruga, verde y blanca, es idéntica a las ramitas que come.
     de: Dieser kleine Falter verbringt fast sein ganzes Leben am Wacholder. Die Männchen sitzen nahe der Spitze und wirbeln los, wenn ein anderes vorbeikommt. Die grün-weiße Raupe sieht genauso aus wie die schuppigen Zweige, die sie frisst.
   look: green or rusty hairstreak with a jagged white hindwing line and short tails
+  forms:
+    green form: small green butterfly with rusty shading, a jagged white line and short tails
+    brown form: small rusty purplish-brown butterfly with an uneven white line and short tails
 
 Callophrys henrici:
   colours: [brown, grey]
   regions: [eastern-north-america]
   danger: harmless
   look: small two-toned brown butterfly with stubby tails and a frosted hindwing edge
+
+Callophrys irus:
+  look: small brown butterfly with frosted hindwings, stubby tails and a dark corner spot
+
+Callophrys mcfarlandi:
+  look: small butterfly with golden-green undersides crossed by a black-edged white line
+
+Callophrys mossii:
+  look: small tailless butterfly with dark brown wing bases, a white line and chestnut margins
 
 Callophrys niphon:
   name:
@@ -197,6 +313,9 @@ Callophrys niphon:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: small tailless brown butterfly with jagged dark, grey and white-edged bands underneath
+
+Callophrys polios:
+  look: small tailless brown butterfly with hoary grey frosting on its outer wings
 
 Callophrys rubi:
   name:
@@ -211,6 +330,15 @@ Callophrys rubi:
     es: Esta mariposa parece esfumarse al posarse, pues sus alas cerradas son verdes como una hoja nueva. Se inclina de lado para tomar el sol en brezales y matorrales. Su crisálida chirría tan fuerte que una persona puede oírla.
     de: Beim Landen scheint dieser Falter zu verschwinden, denn seine geschlossenen Flügel sind grün wie junges Laub. Auf Heiden und buschigen Hängen kippt er zum Sonnen zur Seite. Seine Puppe kann so laut zirpen, dass man es hört.
   look: small butterfly with bright green closed wings and a faint row of white dots
+
+Callophrys sheridanii:
+  look: small tailless butterfly with deep green undersides crossed by a white line
+
+Callophrys spinetorum:
+  look: reddish-brown tailed butterfly with a bold white line forming a W
+
+Callophrys xami:
+  look: yellow-green tailed butterfly with a white line forming a sharp W
 
 Calycopis:
   size: [22, 30]
@@ -238,6 +366,12 @@ Candalides:
   size: [24, 32]
   regions: [australia]
 
+Candalides heathi:
+  look: small butterfly with silvery-white undersides and a row of black marginal dots
+
+Candalides xanthospilos:
+  look: small dark butterfly with yellow forewing patches and black-dotted white undersides
+
 Castalius rosimon:
   colours: [white, black]
   regions: [southern-asia]
@@ -249,6 +383,9 @@ Catochrysops:
   colours: [grey, blue]
   regions: [southern-asia, australia, new-zealand-pacific]
 
+Catochrysops panormus:
+  look: silvery-blue tailed butterfly with pale grey banded undersides and an orange-capped eyespot
+
 Catochrysops strabo:
   colours: [grey, blue, white]
   regions: [southern-asia]
@@ -258,6 +395,12 @@ Catochrysops strabo:
 Catopyrops:
   size: [20, 28]
   regions: [southern-asia, australia]
+
+Catopyrops ancyra:
+  look: small tailed butterfly with white-lined grey undersides and two orange-crowned eyespots
+
+Catopyrops florinda:
+  look: small tailed lilac butterfly with speckled grey-brown bands and two orange eyespots
 
 Celastrina:
   size: [22, 34]
@@ -277,6 +420,10 @@ Celastrina argiolus:
     es: 'Si en primavera una mariposa azul vuela alto entre los arbustos del jardín, suele ser esta. Sus orugas comen capullos de flores y bayas tiernas. Cambian de menú según la estación: a menudo acebo en primavera y hiedra al final del verano.'
     de: 'Fliegt im Frühling ein blauer Falter hoch um die Gartenbüsche, ist es meist dieser. Seine Raupen fressen Blütenknospen und junge Beeren. Ihr Speiseplan wechselt mit der Jahreszeit: im Frühling oft Stechpalme, im Spätsommer Efeu.'
   look: pale blue butterfly with a silvery underside, tiny black flecks and no orange
+  forms:
+    underside: small silvery blue-white butterfly with tiny black flecks on its closed wings
+    male: small lilac-blue butterfly with open wings, thin black edges and chequered fringes
+    female: small pale blue butterfly with broad black tips on its open forewings
 
 Celastrina echo:
   colours: [blue, white]
@@ -288,12 +435,18 @@ Celastrina echo:
     es: Como un pedacito de cielo, esta mariposa recorre cañones y senderos al comenzar el año. Los machos se juntan en el barro para beber minerales. Las orugas comen capullos de ceanoto y otros arbustos, y suelen tener su mismo color.
     de: Wie ein Stückchen Himmel schwebt dieser Falter früh im Jahr durch Schluchten und über Waldwege. Die Männchen trinken Mineralien an nassem Schlamm. Die Raupen fressen Knospen von Säckelblumen und anderen Sträuchern und haben oft deren Farbe.
   look: violet-blue butterfly with a chalky white underside finely flecked with grey
+  forms:
+    underside: small chalky white butterfly with closed wings finely flecked with grey
+    upperside: small violet-blue butterfly with open wings, narrow dark edges and white fringes
 
 Celastrina ladon:
   colours: [blue, grey]
   regions: [eastern-north-america]
   danger: harmless
   look: small violet-blue spring butterfly with a pale grey, dark-flecked underside and no tails
+
+Celastrina lavendularis:
+  look: small lavender-blue butterfly with whitish undersides marked with fine dark dashes
 
 Celastrina lucia:
   name:
@@ -307,6 +460,9 @@ Celastrina lucia:
     es: En los bosques del norte, esta mariposita puede volar mientras aún se derrite la última nieve. Ha esperado todo el invierno como crisálida. Búscala en caminos con barro y cerca de arándanos y cerezos silvestres, cuyas flores comen sus orugas.
     de: In den Wäldern des Nordens fliegt dieser Bläuling oft schon, wenn der letzte Schnee noch taut. Er hat den ganzen Winter als Puppe gewartet. Such ihn auf matschigen Wegen und bei Blaubeeren und Wildkirschen, deren Blüten seine Raupen fressen.
   look: small blue with a grey underside, dark margins and often a dark central hindwing blotch
+  forms:
+    underside: small grey butterfly with dark margins and brown blotches on closed wings
+    upperside: small sky-blue butterfly with open wings and dark chequered fringes
 
 Celastrina neglecta:
   name:
@@ -320,6 +476,12 @@ Celastrina neglecta:
     es: Tan pálida que puede parecer blanca, revolotea todo el verano por jardines y bordes de bosque. Sus orugas comen flores de cornejo y otras plantas. Enseña su lado azul sobre todo al volar y se cierra en cuanto se posa.
     de: Dieser Bläuling ist so blass, dass er weiß wirken kann, und flattert den ganzen Sommer durch Gärten und an Waldrändern. Seine Raupen fressen Blüten von Hartriegel und anderen Pflanzen. Sein Blau zeigt er vor allem im Flug, denn beim Landen klappt er zu.
   look: powdery pale blue butterfly with a white underside, faint dark dashes and no tails
+  forms:
+    underside: small chalk-white butterfly with faint dark dashes and zigzags on closed wings
+    female: small pale blue butterfly with white-washed open wings and broad blackish forewing borders
+
+Cheritra freja:
+  look: butterfly with white undersides washed ochre and very long trailing white tails
 
 Chilades:
   size: [20, 32]
@@ -338,6 +500,12 @@ Chilades pandava:
   danger: harmless
   look: tailed lavender blue with white-edged bands, black dots and orange-capped eyespots, near cycads
 
+Chilades parrhasius:
+  look: small tailed blue butterfly with pale grey banded undersides and orange-capped black spots
+
+Chlorostrymon simaethis:
+  look: lime-green hairstreak butterfly with a silver band and frosted maroon hindwing border
+
 Cigaritis:
   size: [25, 40]
   regions: [sub-saharan-africa, southern-asia]
@@ -347,6 +515,12 @@ Cigaritis lohita:
   regions: [southern-asia]
   danger: harmless
   look: cream butterfly with long silver-centred dark red bands, an orange lobe and four tails
+
+Cigaritis natalensis:
+  look: twin-tailed butterfly with cream undersides crossed by silver-centred orange-brown bars
+
+Cigaritis syama:
+  look: twin-tailed cream butterfly with silver-centred black or red bars and an orange corner
 
 Cigaritis vulcanus:
   colours: [yellow, orange, brown]
@@ -358,6 +532,9 @@ Cupido:
   size: [18, 30]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
+Cupido alcetas:
+  look: small blue butterfly with tiny tails and finely dotted pale undersides without orange
+
 Cupido amyntula:
   name:
     fr: Bleu porte-queue de l'Ouest
@@ -365,6 +542,10 @@ Cupido amyntula:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: small tailed blue with a chalky white, faintly dotted underside and one small orange spot
+  forms:
+    underside: small chalky white tailed butterfly with faint dots and one little orange spot
+    male: small lavender-blue butterfly with open wings, white fringes and tiny tails
+    female: small dark brown butterfly with blue wing bases and tiny tails
 
 Cupido argiades:
   name:
@@ -378,6 +559,10 @@ Cupido argiades:
     es: Dos puntos naranjas y una colita adornan cada ala trasera de esta mariposita. Vive en prados, donde sus orugas comen flores de trébol y alfalfa. Los veranos más cálidos la han ayudado a extenderse hacia el norte de Europa.
     de: Zwei orange Punkte und ein zartes Schwänzchen schmücken jeden Hinterflügel dieses Bläulings. Er lebt auf Wiesen, wo seine Raupen Blüten von Klee und Luzerne fressen. Wärmere Sommer haben ihm geholfen, sich in Europa nach Norden auszubreiten.
   look: small violet blue with tiny tails and two orange spots on a silvery underside
+  forms:
+    underside: small silvery butterfly with black dots and two orange spots beside a tiny tail
+    male: small violet-blue butterfly with thin black borders and tiny tails on open wings
+    female: small blackish-brown butterfly with blue-dusted wing bases and tiny tails
 
 Cupido comyntas:
   name:
@@ -391,6 +576,10 @@ Cupido comyntas:
     es: Agáchate junto a los tréboles y quizá veas las colas de esta mariposa, finas como cabellos. Rara vez vuela más alto que tus rodillas. Sus orugas comen flores y semillas, y a veces pasan el invierno dentro de una vaina.
     de: Knie dich neben den Klee, dann siehst du vielleicht die haarfeinen Schwänzchen dieses Bläulings. Er fliegt selten höher als deine Knie. Die Raupen fressen Blüten und Samen und überwintern manchmal in einer Hülse.
   look: tiny blue with hair-like tails and a pale grey underside with orange hindwing spots
+  forms:
+    underside: tiny pale grey butterfly with black dots and orange spots beside a hair-like tail
+    male: tiny bright blue butterfly with open wings, narrow dark borders and thin tails
+    female: tiny charcoal butterfly with open wings, white fringes and orange spots by the tails
 
 Cupido minimus:
   name:
@@ -399,15 +588,25 @@ Cupido minimus:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: tiny sooty-brown butterfly with a silver-grey underside and a row of small black dots
+  forms:
+    underside: tiny silver-grey butterfly with one row of small black dots on closed wings
+    upperside: tiny sooty-brown butterfly with open wings, white fringes and faint blue dusting
 
 Cupido osiris:
   name:
     de: Kleiner Alpen-Bläuling
+  look: small violet-blue butterfly with pale grey undersides and a row of black dots
 
 Curetis:
   size: [35, 48]
   colours: [white, orange, brown]
   regions: [northern-asia, southern-asia]
+
+Curetis acuta:
+  look: butterfly with pointed wings, silvery-white undersides and orange or white patches above
+
+Curetis thetis:
+  look: butterfly with plain silky white undersides and gleaming coppery-red uppersides
 
 Cyaniris semiargus:
   name:
@@ -421,15 +620,40 @@ Cyaniris semiargus:
     es: Los machos, de un azul tinta, recorren prados húmedos y pastos de montaña y se juntan en los caminos con barro. La hembra, marrón, mete sus huevos en las flores del trébol rojo. Luego sus orugas se las comen por dentro.
     de: Die tintenblauen Männchen streifen über feuchte Wiesen und Bergweiden und drängen sich auf matschigen Wegen. Das braune Weibchen schiebt seine Eier in die Köpfchen des Rotklees. Die Raupen fressen die Blüte dann von innen.
   look: deep violet-blue or brown butterfly with a plain grey-brown underside, ringed dots and no orange
+  forms:
+    underside: small grey-brown butterfly with one row of white-ringed black dots and bluish wing bases
+    male: small deep violet-blue butterfly with dark veins, black borders and white fringes
+    female: small plain dark brown butterfly with open wings and pale fringes
 
 Cyanophrys:
   size: [22, 32]
   colours: [green]
   regions: [central-america, south-america]
 
+Cyanophrys herodotus:
+  look: small bright green hairstreak butterfly with thin tails and tiny white hindwing marks
+
+Cyanophrys longula:
+  look: green hairstreak butterfly with maroon hindwing edge spots and brilliant blue uppersides
+
+Cyclyrius webbianus:
+  look: small butterfly with a white band on mottled brown hindwings and chequered fringes
+
 Deudorix:
   size: [26, 42]
   regions: [sub-saharan-africa, southern-asia, australia]
+
+Deudorix antalus:
+  look: tailed grey-buff butterfly with thin white-edged bands and a coppery-blue sheen above
+
+Deudorix epijarbas:
+  look: red and black tailed butterfly with fine white lines on grey-brown undersides
+
+Discolampa ethion:
+  look: small tailed butterfly with white undersides boldly barred and spotted black
+
+Drupadia ravindra:
+  look: long-tailed butterfly with orange forewing undersides and black-barred white hindwings
 
 Echinargus isola:
   colours: [grey, blue, brown]
@@ -441,11 +665,20 @@ Echinargus isola:
     es: 'Un collar de cuentas negras bajo el ala delantera distingue a esta mariposita. Es muy viajera: algunos veranos llega desde México y Texas hasta Canadá. En tréboles y mezquites, las hormigas cuidan a sus orugas a cambio de gotas dulces.'
     de: Eine schwarze Perlenkette unter dem Vorderflügel kennzeichnet diesen kleinen Bläuling. In manchen Sommern wandert er von Mexiko und Texas bis nach Kanada. Ameisen bewachen seine Raupen auf Klee und Mesquite und bekommen dafür süße Tropfen.
   look: small blue with a row of five bold white-ringed black spots under the forewing
+  forms:
+    underside: small grey-tan butterfly with a row of bold white-ringed black forewing spots
+    upperside: small lilac-blue butterfly with dusky borders and black spots at the hindwing corner
+
+Eicochrysops hippocrates:
+  look: tiny tailed butterfly with finely marked white undersides and white-tipped dark forewings
 
 Electrostrymon:
   size: [19, 27]
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america]
+
+Electrostrymon angelia:
+  look: brown hairstreak butterfly with a broken white line, orange eyespot and coppery uppersides
 
 Eooxylides tharis:
   colours: [orange, white, black]
@@ -457,6 +690,15 @@ Erina:
   size: [20, 30]
   regions: [australia]
 
+Erina acasta:
+  look: small dusky butterfly with speckled grey undersides and a dark hindwing smudge
+
+Erora quaderna:
+  look: small tailless butterfly with pale green undersides, orange spots and orange fringes
+
+Erysichton lineata:
+  look: small tailed lilac butterfly with banded grey-brown undersides, females with white forewing patches
+
 Euchrysops:
   size: [22, 33]
   regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
@@ -466,6 +708,13 @@ Euchrysops cnejus:
   regions: [southern-asia, australia, new-zealand-pacific]
   danger: harmless
   look: tailed lilac blue with a pale buff underside and two orange-capped black spots
+  forms:
+    underside: small pale buff tailed butterfly with grey dashes and two orange-capped black spots
+    male: small lilac butterfly with open wings and two dark spots near thin tails
+    female: small brown butterfly with shiny blue wing centres and two orange-capped hindwing spots
+
+Euchrysops malathana:
+  look: small tailless butterfly with white-ringed spots on grey undersides and one orange eyespot
 
 Eumaeus:
   phrase:
@@ -490,16 +739,34 @@ Eumaeus atala:
   danger: mild
   look: velvet-black butterfly with rows of shiny blue spots, a red hindwing patch and red abdomen
 
+Eumaeus godartii:
+  look: black butterfly with rows of metallic blue-green hindwing spots and a red abdomen
+
+Eumaeus toxea:
+  look: velvety black butterfly with turquoise-dotted hindwings, a red spot and orange-red abdomen
+
+Eumedonia eumedon:
+  look: small dark brown butterfly with black spots, orange crescents and a white streak underneath
+
 Euphilotes:
   size: [17, 26]
   colours: [blue, grey, orange]
   regions: [western-north-america, central-america]
+
+Euphilotes ancilla:
+  look: small blue butterfly with black-spotted grey undersides and an orange hindwing band
 
 Euphilotes bernardino:
   colours: [blue, grey, orange]
   regions: [western-north-america, central-america]
   danger: harmless
   look: tiny blue with square black spots and an orange hindwing band, on wild buckwheat
+
+Euphilotes enoptes:
+  look: small blue butterfly with squarish black spots and separate orange hindwing dots underneath
+
+Evenus regalis:
+  look: glittering green long-tailed hairstreak butterfly with a crimson hindwing band
 
 Favonius quercus:
   name:
@@ -522,10 +789,16 @@ Feniseca tarquinius:
     de: Er ist der einzige Tagfalter Nordamerikas, dessen Raupe Fleisch frisst. Sie jagt Wollläuse an Erlen, oft unter deren weißem Flaum versteckt. Der Falter meidet Blüten und trinkt stattdessen den süßen Honigtau der Läuse.
   look: small orange and black butterfly with fine silvery rings on a reddish-brown underside
 
+Flos apidanus:
+  look: tailed purple-blue butterfly with blotchy brown and buff undersides and red wing bases
+
 Freyeria:
   size: [12, 20]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+
+Freyeria trochylus:
+  look: tiny brown butterfly with a row of orange-capped jewel-like black hindwing spots
 
 Glaucopsyche:
   size: [22, 35]
@@ -552,6 +825,16 @@ Glaucopsyche lygdamus:
     es: Es de las primeras mariposas de la primavera y reluce como metal pulido. Búscala cerca de lupinos y vezas, cuyas flores comen sus orugas. Estas pagan con gotas dulces a las hormigas, que espantan a avispas y moscas.
     de: Als einer der ersten Frühlingsfalter glänzt dieser Bläuling wie poliertes Metall. Such ihn bei Lupinen und Wicken, deren Blüten seine Raupen fressen. Sie bezahlen Ameisen mit Zuckertropfen, und die vertreiben Wespen und Fliegen.
   look: shining blue butterfly with a grey underside and one row of round white-ringed black spots
+  forms:
+    underside: small grey butterfly with a single row of round white-ringed black spots
+    male: small shining silvery-blue butterfly with narrow black edges and white fringes
+    female: small slate-brown butterfly with blue dusting at the base of open wings
+
+Glaucopsyche melanops:
+  look: small blue butterfly with large white-ringed black forewing spots on grey-brown undersides
+
+Glaucopsyche piasus:
+  look: blue butterfly with white arrowheads on its black-spotted grey underside and chequered fringes
 
 Habrodais grunus:
   colours: [brown, yellow, orange]
@@ -575,6 +858,9 @@ Heliophorus ila:
   danger: harmless
   look: tailed butterfly with a deep yellow underside and red marginal band edged in white
 
+Heliophorus sena:
+  look: tailed butterfly with yellow undersides and a white-edged red hindwing border
+
 Hemiargus:
   size: [17, 27]
   colours: [blue, grey]
@@ -591,6 +877,19 @@ Hemiargus ceraunus:
     es: Busca esta mariposita azul a la altura del tobillo, en céspedes y bordes de camino soleados. Un falso ojo brillante desvía los ataques hacia el borde del ala. Sus orugas comen capullos de leguminosas silvestres y se camuflan entre ellos.
     de: Diesen winzigen Bläuling suchst du am besten in Knöchelhöhe, über Rasen und sonnigen Wegrändern. Ein glitzernder Augenfleck lenkt Angreifer zum Flügelrand. Seine Raupen fressen Knospen wilder Erbsengewächse und sind dort kaum zu entdecken.
   look: tiny blue with a grey dashed underside, two black front dots and an orange-rimmed eyespot
+  forms:
+    underside: tiny grey butterfly with white-edged dashes, black dots and an orange-rimmed eyespot
+    male: tiny violet-blue butterfly with thin dark edges and a black dot on each hindwing
+    female: tiny dark brown butterfly with blue wing bases and a black hindwing spot
+
+Hemiargus hanno:
+  look: tiny blue butterfly with white-edged spots on grey undersides and one dark eyespot
+
+Horaga onyx:
+  look: small three-tailed butterfly with a white band across its ochre-brown undersides
+
+Hypaurotis crysalus:
+  look: deep purple tailed butterfly with black borders, orange spots and white-lined grey undersides
 
 Hypolycaena:
   size: [23, 36]
@@ -601,6 +900,12 @@ Hypolycaena erylus:
   regions: [southern-asia, australia]
   danger: harmless
   look: grey butterfly with a thin orange-brown line, eyespots and two pairs of white-tipped tails
+
+Hypolycaena philippus:
+  look: twin-tailed butterfly with thin orange-brown lines on pale grey undersides
+
+Hypolycaena phorbas:
+  look: twin-tailed butterfly with pale grey lined undersides and orange-capped black eyespots
 
 Icaricia:
   size: [19, 35]
@@ -617,6 +922,10 @@ Icaricia acmon:
     es: Esta mariposita del oeste norteamericano luce una banda naranja en las alas traseras, con destellos por debajo. Vuela de primavera a otoño por campos secos. Sus orugas comen alforfón silvestre y pequeñas leguminosas, con hormigas como guardaespaldas.
     de: Dieser Bläuling des amerikanischen Westens trägt ein oranges Band auf den Hinterflügeln, das unten funkelt. Er fliegt von Frühling bis Herbst über trockene Felder. Seine Raupen fressen wilden Buchweizen und kleine Erbsengewächse, mit Ameisen als Leibwache.
   look: small blue or brown butterfly with a pink-orange hindwing band and black-dotted whitish underside
+  forms:
+    underside: small whitish butterfly with black dots and an orange hindwing band with metallic flecks
+    male: small lilac-blue butterfly with a pinkish-orange band edging each open hindwing
+    female: small dark brown butterfly with a broad orange band on each open hindwing
 
 Icaricia icarioides:
   colours: [blue, grey, brown]
@@ -628,6 +937,10 @@ Icaricia icarioides:
     es: Donde haya lupinos en las colinas del oeste norteamericano, esta mariposa no andará lejos. Sus orugas no comen otra cosa. A medio crecer se esconden al pie de la planta y duermen desde el verano hasta la primavera siguiente.
     de: Wo in den Hügeln des amerikanischen Westens Lupinen wachsen, ist dieser Bläuling selten weit. Seine Raupen fressen nichts anderes. Halb erwachsen verstecken sie sich am Fuß der Pflanze und schlafen vom Sommer bis zum nächsten Frühling.
   look: largish blue with a grey underside, black forewing spots and mostly white hindwing spots
+  forms:
+    underside: small pale grey butterfly with black forewing spots and white-haloed hindwing dots
+    male: small lilac-blue butterfly with dark borders and white fringes on open wings
+    female: small grey-brown butterfly with white fringes and a little blue near the body
 
 Icaricia lupini:
   colours: [blue, orange, grey]
@@ -642,15 +955,31 @@ Icaricia saepiolus:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: silvery blue or brown butterfly with a grey black-spotted underside and greenish wing bases
+  forms:
+    underside: small grey butterfly with rows of black spots and blue-green wing bases
+    male: small silvery-blue butterfly with dark borders and a black dash on each forewing
+    female: small coppery-brown butterfly with open wings and faint orange hindwing marks
+
+Icaricia shasta:
+  look: small blue butterfly with brown-spotted grey undersides and metallic hindwing edge spots
+
+Ionolyce helicon:
+  look: small tailed purple butterfly with pointed forewings and white-lined grey-brown undersides
 
 Iraota:
   size: [34, 45]
   regions: [southern-asia]
 
+Iraota rochana:
+  look: twin-tailed butterfly with chestnut undersides boldly streaked and spotted silvery white
+
 Jalmenus:
   size: [30, 38]
   colours: [blue, black]
   regions: [australia]
+
+Jalmenus evagoras:
+  look: tailed butterfly with black-lined creamy undersides and metallic blue black-bordered uppersides
 
 Jamides:
   size: [24, 44]
@@ -675,6 +1004,12 @@ Jamides celeno:
   danger: harmless
   look: milky blue tailed butterfly with white lines on a grey-brown underside and an orange eyespot
 
+Jamides phaseli:
+  look: small tailed butterfly with faint pale lines on brown undersides and an orange eyespot
+
+Laeosopis roboris:
+  look: tailless butterfly with grey-buff undersides bordered by orange, black and silver-blue spots
+
 Lampides boeticus:
   name:
     fr: Azuré porte-queue
@@ -689,6 +1024,10 @@ Lampides boeticus:
     es: Pequeña pero incansable, cruza mares y montañas y vive desde Europa hasta Australia. Vuela rápido entre retamas y otras legumbres. Su oruga crece dentro de una vaina comiendo las semillas, así que a veces aparece en la cocina.
     de: Klein, aber unermüdlich überquert dieser Bläuling Berge und Meere und lebt von Europa bis Australien. Er saust um Erbsen, Bohnen und Ginster. Seine Raupe frisst in einer Hülse die Samen und landet so manchmal in der Küche.
   look: tailed blue with a fawn rippled underside, a white hindwing stripe and two eyespots
+  forms:
+    underside: small fawn butterfly with pale ripples, a white stripe and two eyespots by the tail
+    male: small hairy violet-blue butterfly with two black spots beside each thin tail
+    female: small brown butterfly with blue wing centres, black hindwing spots and thin tails
 
 Leptotes:
   size: [18, 30]
@@ -705,6 +1044,10 @@ Leptotes cassius:
     es: Esta mariposita rayada casi nunca se queda quieta. Baila todo el año junto a los setos de los jardines cálidos, sobre todo el plumbago azul. Sus orugas comen capullos y semillas, y entre ellos son casi invisibles.
     de: Dieser gestreifte kleine Bläuling sitzt fast nie still. In warmen Gärten tanzt er das ganze Jahr um Hecken, am liebsten um blaue Bleiwurz. Seine Raupen fressen Knospen und Samen und sind dazwischen fast unsichtbar.
   look: small blue with a white underside, broken brown zebra stripes and two hindwing eyespots
+  forms:
+    underside: small white butterfly with broken brown stripes and two blue-flecked black eyespots
+    male: small translucent violet-blue butterfly with open wings and thin dark edges
+    female: small whitish butterfly with blue wing bases, brown borders and dark spots
 
 Leptotes marina:
   colours: [brown, white, purple]
@@ -716,6 +1059,10 @@ Leptotes marina:
     es: Unas rayas ondulan como olas bajo las alas de esta inquieta mariposita. Ronda los mezquites del desierto y los setos de plumbago, cuyos capullos comen sus orugas. En verano, algunas viajan cientos de kilómetros al norte.
     de: Wellenstreifen ziehen über die Unterseite dieses rastlosen kleinen Bläulings. Er umkreist Mesquitesträucher in der Wüste und Bleiwurzhecken in der Stadt, deren Knospen seine Raupen fressen. Im Sommer wandern manche Hunderte Kilometer nach Norden.
   look: small violet blue with tan and white wavy stripes and two eyespots underneath
+  forms:
+    underside: small butterfly with tan and white wavy stripes and two hindwing eyespots
+    male: small lavender-purple butterfly with open wings, thin brown edges and white fringes
+    female: small brown butterfly with blue wing bases and faint darker mottling
 
 Leptotes pirithous:
   name:
@@ -731,12 +1078,20 @@ Leptotes pirithous:
     es: Común en África y en torno al Mediterráneo, esta mariposita jaspeada a veces cruza los Alpes. Búscala al final del verano en jardines y campos de alfalfa. Sus orugas comen flores, desde el romero hasta el plumbago.
     de: Dieser marmorierte Bläuling ist in Afrika und am Mittelmeer häufig und verirrt sich manchmal über die Alpen. Such ihn im Spätsommer in Gärten und Luzernefeldern. Seine Raupen fressen Blüten, von Rosmarin bis Bleiwurz.
   look: small tailed violet blue with a brown and white marbled underside and two eyespots
+  forms:
+    underside: small tailed butterfly marbled in brown and white with two shiny eyespots
+    male: small plain violet-blue butterfly with open wings and short thin tails
+    female: small brown tailed butterfly with blue wing bases and dark forewing blotches
 
 Leptotes plinius:
   colours: [brown, white, purple]
   regions: [southern-asia, australia]
   danger: harmless
   look: small tailed violet blue with irregular brown and white zebra bands underneath
+  forms:
+    underside: small tailed butterfly with irregular brown and white zebra bands on closed wings
+    male: small violet-blue butterfly with open wings, narrow dark edges and thin tails
+    female: small brown butterfly with blue bases and white forewing patches chequered with dark spots
 
 Loxura atymnus:
   colours: [orange, yellow]
@@ -747,6 +1102,7 @@ Loxura atymnus:
 Lucia limbaria:
   name:
     en: Chequered Copper
+  look: small butterfly with coppery forewings, chequered fringes and white-edged brown spots underneath
 
 Lycaena:
   size: [18, 44]
@@ -766,6 +1122,12 @@ Lycaena arota:
   danger: harmless
   look: tailed copper with a grey-brown underside marked by dark scrawls and a white band
 
+Lycaena bleusei:
+  look: small orange and brown butterfly with black-spotted yellow undersides and short tails
+
+Lycaena cupreus:
+  look: small shining red-orange butterfly with black spots and grey hindwing undersides
+
 Lycaena dispar:
   colours: [orange, grey, black]
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -776,12 +1138,19 @@ Lycaena dispar:
     es: Sobre pantanos y prados húmedos, el macho brilla como una chispa. Las orugas comen romazas y pueden sobrevivir semanas bajo las crecidas del invierno. Esta mariposa desapareció de Gran Bretaña en el siglo XIX, cuando secaron sus pantanos.
     de: Über Sümpfen und Feuchtwiesen leuchtet das Männchen wie ein Funke. Die Raupen fressen Ampfer und können im Winter wochenlang unter Hochwasser überleben. In Großbritannien starb der Falter im 19. Jahrhundert aus, als man seine Sümpfe trockenlegte.
   look: brilliant orange copper with a pale blue-grey hindwing underside, black dots and an orange band
+  forms:
+    male: brilliant orange butterfly with thin black edges and one small dash on each forewing
+    female: butterfly with black-spotted orange forewings and dark brown hindwings banded with orange
+    underside: butterfly with pale blue-grey hindwing, orange forewing, black dots and an orange border
 
 Lycaena gorgon:
   colours: [brown, orange, grey]
   regions: [western-north-america]
   danger: harmless
   look: purplish-brown or yellow-chequered copper with a pale underside, black dots and red marginal spots
+
+Lycaena helle:
+  look: small violet-sheened butterfly with black-spotted orange undersides and a red hindwing band
 
 Lycaena helloides:
   colours: [orange, brown, purple]
@@ -817,6 +1186,9 @@ Lycaena mariposa:
   danger: harmless
   look: small copper with a mottled ash-grey hindwing underside and chequered fringes
 
+Lycaena ottomanus:
+  look: fiery orange butterfly with black-dotted greyish undersides and a red hindwing band
+
 Lycaena phlaeas:
   name:
     es: Manto bicolor
@@ -829,6 +1201,15 @@ Lycaena phlaeas:
     es: Brillante como una moneda nueva, el macho se posa en una piedra caliente y se lanza contra todo insecto que pasa. Búscalo en herbazales secos y soleados. Las orugas raspan por debajo las hojas de acedera y dejan ventanitas.
     de: Blank wie eine neue Münze sitzt das Männchen auf einem warmen Stein und schießt auf jedes Insekt los. Such es an trockenen, sonnigen Grasplätzen. Die Raupen weiden Ampferblätter von unten ab und hinterlassen kleine Fenster.
   look: small butterfly with shiny black-spotted orange forewings and dark hindwings with an orange band
+  forms:
+    upperside: small butterfly with shiny black-spotted orange forewings and dark orange-banded hindwings
+    underside: small butterfly with a finely dotted grey-brown hindwing and black-spotted pale orange forewing
+
+Lycaena salustius:
+  look: small coppery-orange butterfly with black veins and borders and yellow hindwing undersides
+
+Lycaena thersamon:
+  look: orange butterfly with black-spotted grey hindwing undersides edged by an orange band
 
 Lycaena tityrus:
   name:
@@ -843,6 +1224,10 @@ Lycaena tityrus:
     es: El macho parece haber bajado por una chimenea, mientras que la hembra conserva algo de brillo cobrizo. Ambos visitan margaritas y tomillos en prados floridos. Sus orugas comen acedera y pasan el invierno al pie de la planta.
     de: Das Männchen sieht aus, als wäre es durch einen Kamin geflogen, das Weibchen hat noch etwas Kupferglanz. Beide besuchen Margeriten und Thymian auf Blumenwiesen. Ihre Raupen fressen Sauerampfer und überwintern am Fuß der Pflanze.
   look: sooty brown or orange-patched copper with a yellowish-grey underside covered in black dots
+  forms:
+    male: small sooty-brown butterfly with black spots, faint orange crescents and white fringes
+    female: small butterfly with dull orange black-spotted forewings and brown hindwings edged with orange spots
+    underside: small yellowish-grey butterfly with many black dots and orange marginal spots
 
 Lycaena virgaureae:
   name:
@@ -856,12 +1241,19 @@ Lycaena virgaureae:
     es: El macho arde como una brasa en claros floridos y prados de montaña. Búscalo en pleno verano sobre la vara de oro, el tomillo y la milenrama. Los huevos pasan el invierno en tallos secos, y las orugas comen acedera en primavera.
     de: Das Männchen leuchtet wie Glut auf blütenreichen Lichtungen und Bergwiesen. Such es im Hochsommer auf Goldrute, Thymian und Schafgarbe. Die Eier überwintern an trockenen Stängeln, und im Frühling fressen die Raupen Sauerampfer.
   look: fiery orange butterfly with black edges and white flecks on a yellowish hindwing underside
+  forms:
+    male: shining fiery orange butterfly with unspotted open wings and black edges
+    female: golden-orange butterfly with rows of dark spots and brown-shaded hindwings
+    underside: small ochre-yellow butterfly with sparse black dots and a row of white flecks
 
 Lycaena xanthoides:
   colours: [grey, brown, orange]
   regions: [western-north-america]
   danger: harmless
   look: large grey-brown copper with a pale black-dotted underside and thin orange hindwing scallops
+
+Mahathala ameria:
+  look: dark blue butterfly with mottled brown undersides, scooped hindwings and spoon-shaped tails
 
 Megisba malaya:
   colours: [white, brown, black]
@@ -874,9 +1266,30 @@ Ministrymon:
   colours: [grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Ministrymon azia:
+  look: tiny pale grey hairstreak butterfly with a red-orange band and thin tails
+
+Ministrymon clytie:
+  look: tiny whitish-grey hairstreak butterfly with many short orange dashes underneath
+
+Ministrymon leda:
+  look: tiny grey hairstreak butterfly with a jagged white-edged red or dark line
+
 Nacaduba:
   size: [17, 34]
   regions: [southern-asia, australia]
+
+Nacaduba berenice:
+  look: small tailed lilac butterfly with white-lined grey-brown undersides and an orange-ringed eyespot
+
+Nacaduba beroe:
+  look: small tailed violet butterfly with narrow pale-edged bands on brown undersides
+
+Nacaduba biocellata:
+  look: tiny tailless lilac butterfly with sandy undersides and two black hindwing eyespots
+
+Nacaduba cyanea:
+  look: tailed butterfly with a broad white band and metallic green-edged black hindwing spots
 
 Nacaduba kurava:
   colours: [grey, brown, purple]
@@ -884,9 +1297,33 @@ Nacaduba kurava:
   danger: harmless
   look: tailed violet blue with many fine white lines on a grey-brown underside
 
+Neolucia agricola:
+  look: small bronze-brown butterfly with chequered fringes and dark chevrons on mottled undersides
+
+Neopithecops zalmora:
+  look: tiny round-winged butterfly with white undersides and one prominent black hindwing spot
+
+Ocaria ocrisia:
+  look: blackish-brown hairstreak butterfly with mottled undersides and fine broken bluish-white lines
+
+Ogyris amaryllis:
+  look: brilliant satin-blue butterfly with bark-patterned grey-brown undersides and scalloped hindwings
+
 Panthiades:
   size: [28, 38]
   regions: [central-america, south-america]
+
+Panthiades bathildis:
+  look: hairstreak butterfly with black and white zebra stripes and red near its tails
+
+Panthiades bitias:
+  look: brown hairstreak butterfly with thin white lines underneath and shining blue uppersides
+
+Panthiades phaleros:
+  look: cream hairstreak butterfly with bold converging dark stripes and a tailed false head
+
+Paralucia aurifer:
+  look: small dark brown butterfly with bright copper patches and stubby hindwing points
 
 Parrhasius:
   size: [28, 40]
@@ -899,10 +1336,22 @@ Parrhasius m-album:
   danger: harmless
   look: grey-brown hairstreak with a white M, a red spot and brilliant blue upperwings
 
+Parrhasius polibetes:
+  look: grey-brown hairstreak butterfly with broken black and white dashes and brilliant blue uppersides
+
+Petrelaea dana:
+  look: small tailless butterfly with pale-lined grey-brown undersides and two tiny black corner spots
+
+Phaeostrymon alcestis:
+  look: grey-brown hairstreak butterfly with white central bars, a jagged line and orange band
+
 Phengaris:
   size: [30, 44]
   colours: [blue, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Phengaris alcon:
+  look: dull blue butterfly with pale-ringed black spots on grey-brown undersides and no orange
 
 Phengaris arion:
   name:
@@ -919,10 +1368,25 @@ Phengaris arion:
     de: Seine Raupe lebt zuerst auf Thymian und bringt dann rote Ameisen dazu, sie heimzutragen. Sie riecht und klingt sogar wie eine von ihnen. Zehn Monate lang wohnt sie im Nest und frisst die Ameisenbrut.
   look: large blue with black teardrop spots on the forewing and broad dark borders
 
+Phengaris nausithous:
+  look: butterfly with cinnamon-brown undersides bearing a single curved row of black dots
+
+Phengaris teleius:
+  look: silvery-blue dark-bordered butterfly with two rows of dark spots on pale grey-brown undersides
+
+Philotes sonorensis:
+  look: small shining sky-blue butterfly with red-orange patches, black spots and chequered fringes
+
+Pithecops corvus:
+  look: tiny round-winged butterfly with white undersides, a large black spot and thin orange lines
+
 Plebejus:
   size: [22, 33]
   colours: [blue, brown, orange]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Plebejus anna:
+  look: small blue butterfly with whitish undersides, tiny black dots and faint orange crescents
 
 Plebejus argus:
   name:
@@ -936,6 +1400,13 @@ Plebejus argus:
     es: Unos puntitos metálicos relucen bajo las alas de esta mariposa de brezales y prados secos. Pone sus huevos junto a nidos de hormigas negras, que alojan a las orugas. Incluso montan guardia mientras la nueva mariposa seca sus alas.
     de: Winzige Metallpunkte blinken unter den Flügeln dieses Bläulings der Heiden und Trockenrasen. Er legt seine Eier nahe bei schwarzen Ameisen ab, die die Raupen aufnehmen. Sie halten sogar Wache, während der frische Falter seine Flügel trocknet.
   look: small blue with wide dark borders and shiny blue studs in the orange underside band
+  forms:
+    male: small deep blue butterfly with wide black borders and white fringes
+    female: small brown butterfly with faint orange crescents along its open wings
+    underside: small silver-grey butterfly with black spots and an orange band with shiny blue studs
+
+Plebejus argyrognomon:
+  look: blue butterfly with pale spotted undersides, an orange band and silvery-blue studs
 
 Plebejus idas:
   colours: [blue, brown, orange]
@@ -950,6 +1421,10 @@ Plebejus melissa:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: blue or brown butterfly with a continuous orange band and metallic spots under both wings
+  forms:
+    male: small violet-blue butterfly with thin black edges and white fringes on open wings
+    female: small brown butterfly with a wavy orange band edging all four wings
+    underside: small pale grey butterfly with black dots and an orange band with metallic spots
 
 Plebejus samuelis:
   size: [22, 30]
@@ -984,6 +1459,13 @@ Polyommatus bellargus:
     es: Pocas mariposas tienen un azul tan deslumbrante como este macho. Vive en pastos cortos y cálidos donde crece la hierba de herradura que comen sus orugas. Las hormigas las cuidan día y noche, y a veces entierran la crisálida para protegerla.
     de: Kaum ein Falter ist so strahlend blau wie dieses Männchen. Es lebt auf warmem, kurzem Rasen, wo Hufeisenklee für die Raupen wächst. Ameisen bewachen sie Tag und Nacht und vergraben manchmal sogar die Puppe zu ihrem Schutz.
   look: brilliant sky-blue or brown butterfly with white fringes crossed by black lines
+  forms:
+    male: small electric sky-blue butterfly with white fringes crossed by black lines
+    female: small chocolate butterfly with orange crescents, blue dusting and chequered fringes
+    underside: small grey-brown butterfly with ringed black spots, orange crescents and chequered fringes
+
+Polyommatus celina:
+  look: small blue butterfly with thin black margins and spotted undersides with orange crescents
 
 Polyommatus coridon:
   name:
@@ -999,10 +1481,30 @@ Polyommatus coridon:
     es: En pleno verano, las laderas calizas pueden brillar con cientos de estas mariposas de un azul lechoso. Los machos beben en flores, tierra húmeda y hasta estiércol. Las orugas salen al anochecer a comer hierba de herradura, escoltadas por hormigas.
     de: Im Hochsommer flimmern Kalkhänge manchmal von Hunderten dieser milchig blauen Falter. Die Männchen saugen an Blüten, feuchter Erde und sogar an Kot. Die Raupen fressen in der Dämmerung Hufeisenklee, begleitet von Ameisen.
   look: milky silver-blue or brown butterfly with dark borders and chequered fringes
+  forms:
+    male: milky silver-blue butterfly with dusky borders and chequered fringes on open wings
+    female: small brown butterfly with chequered fringes and faint orange-edged hindwing spots
+    underside: small pale fawn butterfly with white-ringed black spots, orange crescents and chequered edges
 
 Polyommatus damon:
   name:
     de: Weißdolch-Bläuling
+  look: silvery turquoise butterfly with a long white stripe across its tan hindwing underside
+
+Polyommatus daphnis:
+  look: shining sky-blue butterfly with scalloped hindwings and pale spotted undersides
+
+Polyommatus dorylas:
+  look: bright turquoise butterfly with white-margined spotted undersides and heart-shaped orange marks
+
+Polyommatus eros:
+  look: small shining pale blue butterfly with dark borders and orange-edged spotted grey undersides
+
+Polyommatus escheri:
+  look: bright blue butterfly with bold black spots and orange crescents on greyish undersides
+
+Polyommatus hispana:
+  look: pale silvery grey-blue butterfly with dusky borders and chequered fringes
 
 Polyommatus icarus:
   name:
@@ -1016,10 +1518,21 @@ Polyommatus icarus:
     es: Los machos destellan azul cielo en los prados de verano, mientras que las hembras suelen ser marrones. Sus orugas comen trébol y cuernecillo. Al atardecer, busca grupitos dormidos en los tallos de hierba, todos cabeza abajo.
     de: Die Männchen blitzen himmelblau über Sommerwiesen, die Weibchen sind oft braun. Ihre Raupen fressen Klee und Hornklee. Such am Abend kleine Gruppen, die an Grashalmen schlafen, alle mit dem Kopf nach unten.
   look: violet-blue or brown butterfly with plain white fringes, ringed black spots and orange crescents underneath
+  forms:
+    male: small violet-blue butterfly with thin black edges and plain white fringes
+    female: small brown butterfly dusted with blue, with orange crescents around its open wings
+    underside: small grey-fawn butterfly with white-ringed black spots, orange crescents and bluish wing bases
+
+Polyommatus ripartii:
+  look: plain brown butterfly with a white stripe across its dotted beige underside
 
 Polyommatus thersites:
   name:
     de: Esparsetten-Bläuling
+  look: violet-blue butterfly with black-spotted grey-brown undersides and orange marginal crescents
+
+Poritia hewitsoni:
+  look: small black and iridescent blue butterfly with densely rippled grey and brown undersides
 
 Prosotas dubiosa:
   colours: [brown, grey, purple]
@@ -1038,10 +1551,22 @@ Pseudolycaena:
   colours: [blue, grey]
   regions: [central-america, south-america]
 
+Pseudolycaena marsyas:
+  look: large blue hairstreak butterfly with hooked forewings and black-spotted pale lilac-grey undersides
+
 Pseudophilotes:
   size: [18, 25]
   colours: [blue, grey]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Pseudophilotes baton:
+  look: tiny powder-blue butterfly with chequered fringes, bold black spots and orange hindwing dots
+
+Pseudophilotes panoptes:
+  look: tiny dusky blue butterfly with chequered fringes and black-spotted undersides lacking orange
+
+Pseudophilotes vicrama:
+  look: tiny pale blue butterfly with chequered fringes and grey undersides spotted black and orange
 
 Pseudozizeeria maha:
   colours: [grey, blue]
@@ -1053,14 +1578,39 @@ Pseudozizeeria maha:
     es: Hasta las ciudades más bulliciosas de Asia tienen sitio para esta mariposita. Revolotea a ras de aceras, céspedes y macetas. Sus orugas solo necesitan acederilla amarilla, una hierba que brota en las grietas.
     de: Selbst die vollsten Städte Asiens haben Platz für diesen kleinen Bläuling. Er flattert dicht über Gehwege, Rasen und Blumentöpfe. Seine Raupen brauchen nur gelben Sauerklee, der aus jeder Ritze sprießt.
   look: small pale blue with a greyish underside dotted with pale-ringed dark spots and no tails
+  forms:
+    underside: small pale grey-buff butterfly with arcs of pale-ringed dark spots on closed wings
+    male: small pale silvery-blue butterfly with dark borders on its open wings
+    female: small blackish-brown butterfly with faint blue dusting on its open wings
+
+Psychonotis caelius:
+  look: small butterfly with a broad white band, black borders and metallic green markings underneath
 
 Rapala:
   size: [28, 40]
   regions: [southern-asia, australia]
 
+Rapala iarbus:
+  look: red butterfly with dark borders, thin tails and finely lined pale grey undersides
+
+Rapala varuna:
+  look: tailed butterfly with broad white-edged bands on glossy purplish-brown undersides
+
+Rathinda amor:
+  look: small three-tailed butterfly with white and ochre undersides scribbled with dark marks
+
 Rekoa:
   size: [24, 38]
   regions: [central-america, south-america]
+
+Rekoa meton:
+  look: hairstreak butterfly with many brown and orange tiger stripes on pale undersides
+
+Rekoa palegon:
+  look: grey hairstreak butterfly with thin dark lines and golden-brown bands underneath
+
+Remelana jangala:
+  look: twin-tailed butterfly with ochre-brown undersides and black corner spots capped metallic green
 
 Satyrium:
   size: [24, 36]
@@ -1070,6 +1620,7 @@ Satyrium:
 Satyrium acaciae:
   name:
     de: Kleiner Schlehen-Zipfelfalter
+  look: small grey-brown hairstreak butterfly with a thin white line and orange hindwing crescents
 
 Satyrium acadica:
   name:
@@ -1078,6 +1629,9 @@ Satyrium acadica:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: silver-grey hairstreak with round black dots and an orange-capped blue tail spot
+
+Satyrium auretorum:
+  look: brown hairstreak butterfly with short tails, faint dark dashes and a small orange spot
 
 Satyrium behrii:
   colours: [grey, brown, orange]
@@ -1104,6 +1658,9 @@ Satyrium californica:
   danger: harmless
   look: grey-brown hairstreak with a row of black dots and orange marginal crescents
 
+Satyrium caryaevorus:
+  look: grey-brown hairstreak butterfly with offset white-edged bands and a long blue patch
+
 Satyrium edwardsii:
   name:
     fr: Porte-queue d'Edwards
@@ -1112,11 +1669,17 @@ Satyrium edwardsii:
   danger: harmless
   look: pale brown hairstreak with a band of separate white-ringed dark oval spots
 
+Satyrium esculi:
+  look: brown hairstreak butterfly with a faint white line and small red hindwing spots
+
 Satyrium favonius:
   colours: [brown, grey, orange]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: grey-brown hairstreak with a white W-shaped line and orange patch by the tails
+
+Satyrium ilicis:
+  look: dark brown hairstreak butterfly with a broken white line and black-edged orange crescents
 
 Satyrium liparops:
   name:
@@ -1126,11 +1689,17 @@ Satyrium liparops:
   danger: harmless
   look: brown hairstreak with widely spaced white stripes and an orange-capped blue spot
 
+Satyrium pruni:
+  look: golden-brown hairstreak butterfly with a broad orange band lined with black spots
+
 Satyrium saepium:
   colours: [brown]
   regions: [western-north-america]
   danger: harmless
   look: plain brown hairstreak with a thin jagged line, a faint blue spot and coppery upperwings
+
+Satyrium semiluna:
+  look: sooty grey-brown tailless butterfly with faint pale-ringed spots underneath
 
 Satyrium spini:
   name:
@@ -1152,15 +1721,45 @@ Satyrium titus:
   danger: harmless
   look: tailless grey-brown hairstreak with a row of coral-red spots along the hindwing edge
 
+Satyrium w-album:
+  look: dark brown hairstreak butterfly with a white W and an orange hindwing band
+
 Scolitantides:
   size: [24, 32]
   colours: [blue, black, white]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Scolitantides orion:
+  look: dark blue butterfly with chequered fringes and white undersides with heavy black spots, orange band
+
+Spalgis epius:
+  look: small grey butterfly with many fine wavy brown lines underneath and no tails
+
+Strephonota tephraeus:
+  look: pale grey hairstreak butterfly with a thin white line, red eyespots and blue uppersides
+
 Strymon:
   size: [20, 34]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Strymon albata:
+  look: whitish hairstreak butterfly with a thin broken line and dark-bordered white uppersides
+
+Strymon alea:
+  look: small grey hairstreak butterfly with a reddish-edged line and whitish mottled outer hindwing
+
+Strymon bazochii:
+  look: small tailless hairstreak butterfly with mottled brown undersides and a dark basal spot
+
+Strymon bebrycia:
+  look: grey hairstreak butterfly with a red and white line and orange eyespots
+
+Strymon bubastus:
+  look: small tailless grey hairstreak butterfly with white-ringed black spots and an orange eyespot
+
+Strymon cestri:
+  look: small tailless hairstreak butterfly marbled brown and white with a black hindwing spot
 
 Strymon istapa:
   size: [21, 28]
@@ -1174,6 +1773,9 @@ Strymon istapa:
     de: Sonnige, verwilderte Ecken sind das Zuhause dieses grauen Falters, dessen Raupen wilde Malven fressen. Oft sitzt er kopfunter und reibt die Hinterflügel aneinander. Dann winken die Schwänzchen, und hinten sieht aus wie vorn.
   look: pale grey hairstreak with a curved row of dark spots and two dots near the hindwing base
 
+Strymon martialis:
+  look: grey hairstreak butterfly with a bold white line, orange patch and long tails
+
 Strymon melinus:
   name:
     fr: Porte-queue gris
@@ -1186,11 +1788,32 @@ Strymon melinus:
     es: Las colitas y manchas naranjas de esta mariposa parecen una segunda cabeza. Las mueve mientras come, y así una araña puede saltar al extremo equivocado. Aparece en casi cualquier sitio soleado, pues sus orugas comen flores de muchas plantas.
     de: Die Schwänzchen und orangen Flecken dieses Falters sehen wie ein zweiter Kopf aus. Beim Trinken wackelt er damit, sodass eine Spinne oft das falsche Ende anspringt. Er lebt fast überall, wo es sonnig ist, denn seine Raupen fressen die Blüten vieler Pflanzen.
   look: grey hairstreak with a black and white line, orange hindwing spots and thin tails
+  forms:
+    underside: small pale grey tailed butterfly with a black and white line and orange spots
+    upperside: small slate-grey butterfly with open wings and an orange spot above each tail
+
+Strymon mulucha:
+  look: small tailed hairstreak butterfly with whitish undersides mottled and spotted grey-brown
+
+Strymon rufofusca:
+  look: small tan-grey hairstreak butterfly with a red-orange line and orange-capped eyespots
+
+Strymon yojoa:
+  look: grey-brown tailed hairstreak butterfly with a blurry white band across the hindwing
 
 Surendra:
   size: [28, 36]
   colours: [brown]
   regions: [southern-asia]
+
+Surendra quercetorum:
+  look: small tailed butterfly with dull brown undersides and a thin broken silvery-dark line
+
+Surendra vivarna:
+  look: small tailed butterfly with earthy brown undersides, faint zigzag lines and purple uppersides
+
+Tajuria cippus:
+  look: twin-tailed blue butterfly with black dashes and two orange eyespots on pale grey undersides
 
 Talicada nyseus:
   colours: [white, black, orange]
@@ -1198,22 +1821,51 @@ Talicada nyseus:
   danger: harmless
   look: small black-spotted white butterfly with a broad orange-red hindwing border
 
+Taraka hamada:
+  look: tiny butterfly with white undersides evenly covered in large black spots
+
 Tarucus:
   size: [18, 28]
   colours: [white, black, blue]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
 
+Tarucus balkanica:
+  look: tiny tailed butterfly with black tiger streaks underneath and dark-spotted blue uppersides
+
+Tarucus nara:
+  look: tiny tailed violet-blue butterfly with white undersides striped with dark streaks
+
+Tarucus rosacea:
+  look: tiny tailed lilac-blue butterfly with black dashes forming lines on white undersides
+
 Tharsalea:
   size: [20, 42]
   regions: [western-north-america, eastern-north-america]
 
+Tharsalea dione:
+  look: grey butterfly with black-dotted whitish undersides and an orange hindwing band
+
+Tharsalea dorcas:
+  look: small purple-sheened brown butterfly with black dots and orange-brown undersides
+
+Tharsalea dospassosi:
+  look: small purplish-brown butterfly with bold black dots on pale yellow-ochre undersides
+
 Tharsalea editha:
   name:
     en: Edith's Copper
+  look: grey-brown butterfly with large white-edged brown blotches on its hindwing undersides
+
+Tharsalea epixanthe:
+  look: tiny purplish-brown butterfly with black-dotted cream undersides and a thin orange zigzag
 
 Tharsalea nivalis:
   name:
     en: Lilac-bordered Copper
+  look: coppery butterfly with yellow undersides fading to lilac-pink on the outer hindwing
+
+Tharsalea rubidus:
+  look: brilliant red-orange butterfly with nearly plain whitish hindwing undersides
 
 Thecla betulae:
   name:
@@ -1228,10 +1880,31 @@ Theclinesthes:
   colours: [brown, blue]
   regions: [australia]
 
+Theclinesthes miskini:
+  look: small tailed lilac butterfly with pale-edged grey-brown bands and two hindwing eyespots
+
+Theclinesthes onycha:
+  look: small tailed lilac butterfly with white-edged brown bands and orange-capped black spots
+
+Theclinesthes serpentata:
+  look: tiny blue-centred brown butterfly with marbled undersides, chequered fringes and stubby tails
+
+Tmolus echion:
+  look: pale grey hairstreak butterfly with rows of orange-red spots underneath
+
+Tomares ballus:
+  look: small furry butterfly with green hindwing undersides and black-spotted orange forewings
+
 Tongeia:
   size: [20, 27]
   colours: [brown, grey]
   regions: [europe, northern-asia, southern-asia]
+
+Tongeia fischeri:
+  look: tiny blackish butterfly with black-spotted grey undersides, orange crescents and minute tails
+
+Zesius chrysomallus:
+  look: tailed coppery butterfly with rows of reddish spots on pale grey undersides
 
 Zizeeria karsandra:
   colours: [grey, brown, blue]
@@ -1271,11 +1944,18 @@ Zizina otis:
     es: Podrías cruzar un césped sin notar a esta mariposita junto a tus zapatos. Va de florecita en florecita, apenas por encima de la hierba. Sus orugas comen pequeños parientes del trébol, como la mimosa que se cierra al tocarla.
     de: Du könntest über einen Rasen gehen, ohne diesen Winzling neben deinen Schuhen zu bemerken. Knapp über dem Gras hüpft er von Blümchen zu Blümchen. Seine Raupen fressen kleine Verwandte des Klees, auch die Mimose, die bei Berührung zuklappt.
   look: tiny lilac blue with a pale grey underside and a broken arc of small dark spots
+  forms:
+    underside: tiny pale grey-buff butterfly with a broken arc of small dark spots
+    male: tiny lilac-blue butterfly with brown borders on its open wings
+    female: tiny brown butterfly with a blue sheen at the base of open wings
 
 Zizula:
   size: [15, 22]
   colours: [blue, grey]
   regions: [western-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
+Zizula cyna:
+  look: tiny slender lilac-blue butterfly with fine black dots on pale grey undersides
 
 Zizula hylax:
   size: [15, 22]
@@ -1283,3 +1963,6 @@ Zizula hylax:
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   danger: harmless
   look: minute long-winged blue with a pale grey finely dotted underside and slim abdomen
+  forms:
+    underside: minute pale grey butterfly with long closed wings marked with fine dark dots
+    upperside: minute dull blue butterfly with dusky borders and a long slim abdomen

@@ -20,3 +20,6 @@ Lyonetiidae:
     es: Sus diminutas orugas excavan largos túneles con curvas en las hojas de manzanos, cerezos y abedules. Luego cada una cuelga su capullo de hilos de seda, como una hamaca.
     de: Ihre winzigen Raupen fressen lange, gewundene Gänge in die Blätter von Apfel, Kirsche und Birke. Dann hängt jede ihren Kokon wie eine Hängematte an Seidenfäden auf.
   look: minute narrow shining white moth with brown streaks and a dark dot at the wingtip
+
+Lyonetia clerkella:
+  look: minute slender silvery-white moth with brown marks and a black dot at the wingtip

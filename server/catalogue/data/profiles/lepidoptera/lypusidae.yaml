@@ -20,3 +20,9 @@ Lypusidae:
     es: Busca estas polillas en los troncos al empezar la primavera o al final del otoño. Las hembras tienen alas cortas y no vuelan. Las orugas comen entre hojas unidas con seda.
     de: Diese Motten findest du im Vorfrühling oder Spätherbst an Baumstämmen. Die Weibchen haben kurze Flügel und können nicht fliegen. Die Raupen fressen zwischen zusammengesponnenen Blättern.
   look: long-winged speckled grey or brown moth on a trunk, females with short pointed wings
+
+Diurnea fagella:
+  look: long-winged pale grey moth peppered and marked with small black dashes
+
+Diurnea lipsiella:
+  look: long-winged plain brown moth with a faint whitish streak, females short-winged and grey

@@ -31,6 +31,9 @@ Megalopyge:
   size: [24, 75]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Megalopyge albicollis:
+  look: stout woolly brown moth with white streaks and a white collar
+
 Megalopyge crispata:
   size: [25, 40]
   colours: [white, yellow]
@@ -38,6 +41,9 @@ Megalopyge crispata:
   danger: dangerous
   look: woolly cream moth with crinkled black and brown waves
   larvaLook: oval caterpillar under wispy white or dense tan fur
+
+Megalopyge lanata:
+  look: large woolly moth with grey-streaked wings and a pink and black banded body
 
 Megalopyge opercularis:
   name:
@@ -76,3 +82,6 @@ Norape ovina:
   danger: dangerous
   look: pure white fluffy moth with orange feathery antennae
   larvaLook: black and orange caterpillar with rows of yellow bristly spots
+
+Norape tener:
+  look: furry white moth with a yellow-tinged abdomen and feathery antennae

@@ -20,3 +20,12 @@ Micropterigidae:
     es: Estas motitas doradas se reúnen en los botones de oro y otras flores de primavera. En vez de trompa tienen mandíbulas para masticar polen. Polillas así ya vivían con los dinosaurios.
     de: Diese goldenen Winzlinge sammeln sich auf Hahnenfuß und anderen Frühlingsblumen. Statt eines Rüssels haben sie Kiefer und kauen Pollen. Solche Motten lebten schon bei den Dinosauriern.
   look: minute metallic gold or purple moth with a fuzzy head, grouped on flowers
+
+Micropterix aruncella:
+  look: minute metallic golden moth with a tufted head, males with two silver bands
+
+Micropterix aureatella:
+  look: minute metallic purple moth with golden bands and a tufted yellow head
+
+Micropterix calthella:
+  look: minute shiny bronze-gold moth with purple wing bases and a tufted orange head

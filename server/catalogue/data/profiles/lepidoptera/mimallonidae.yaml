@@ -20,3 +20,6 @@ Mimallonidae:
     es: Estas polillas de color hoja seca vuelan de noche en los robledales. Cada oruga fabrica un saco de hojas y seda abierto por los dos extremos. Dentro pasa el invierno.
     de: Diese laubfarbenen Falter fliegen nachts in Eichenwäldern. Jede Raupe baut aus Blättern und Seide einen Sack, der an beiden Enden offen ist. Darin überwintert sie.
   look: stout tan or pinkish grey moth with hooked or scalloped wings and fine dark speckles
+
+Lacosoma chiridota:
+  look: stout orange-brown moth with scalloped hooked wings and small dark central spots

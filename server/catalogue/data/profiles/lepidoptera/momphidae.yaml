@@ -20,3 +20,18 @@ Momphidae:
     es: Estas polillas diminutas llevan pequeños mechones en sus alas estrechas. Casi todas sus orugas viven dentro de hojas, tallos o frutos de epilobios y onagras.
     de: Diese winzigen Motten tragen kleine Büschel auf ihren schmalen Flügeln. Ihre Raupen leben meist in Blättern, Stängeln oder Samenkapseln von Weidenröschen und Nachtkerzen.
   look: tiny narrow moth with raised scale tufts on dark or white patterned wings
+
+Mompha circumscriptella:
+  look: tiny narrow tan moth with a white head, thorax and white-outlined markings
+
+Mompha eloisella:
+  look: tiny white moth with black dots in front and bronze chevrons behind
+
+Mompha raschkiella:
+  look: tiny narrow blackish moth with orange patches, silvery marks and white spots
+
+Mompha sturnipennella:
+  look: tiny narrow mottled grey-brown moth with whitish bands and raised scale tufts
+
+Mompha subbistrigella:
+  look: tiny narrow dark grey-brown moth with two irregular whitish bands

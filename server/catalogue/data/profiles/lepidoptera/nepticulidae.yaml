@@ -22,6 +22,21 @@ Nepticulidae:
   look: minute dark moth with a fuzzy head, pale eye caps and often one silvery band
   larvaLook: thin winding pale tunnel in a leaf with a dark central line
 
+Ectoedemia argyropeza:
+  look: minute dark grey moth with an orange head and two whitish spots per wing
+
+Ectoedemia populella:
+  look: minute plain coppery-brown moth with a tufted orange head and pale eye caps
+
 Stigmella:
   size: [3, 7]
   regions: [western-north-america, eastern-north-america, europe]
+
+Stigmella aceris:
+  look: minute bronze and dark purple moth with a single silvery band
+
+Stigmella aurella:
+  look: minute coppery-purple moth with a pale golden band and orange head
+
+Stigmella microtheriella:
+  look: minute purplish-brown moth with a whitish band and yellowish tufted head

@@ -26,10 +26,19 @@ Nolidae:
     de: Diese Nachtfalter sind oft grau wie Rinde oder grün wie Laub. Ihre Raupen fressen Blätter, Knospen oder Samen. Viele spinnen einen Kokon, der wie ein umgedrehter Kahn aussieht.
   look: small triangular grey or white moth with raised scale tufts, or a plain green one
 
+Afrida ydatodes:
+  look: tiny whitish moth with grey-brown bands and fine black lines
+
 Baileya:
   size: [22, 32]
   colours: [grey]
   regions: [eastern-north-america]
+
+Baileya australis:
+  look: silvery-grey moth with a pale shoulder patch and black dash near the wingtip
+
+Baileya dormitans:
+  look: grey moth with wavy dark lines, a pale shoulder and small dark-centred spot
 
 Baileya doubledayi:
   size: [25, 32]
@@ -45,6 +54,12 @@ Baileya ophthalmica:
   danger: harmless
   look: grey moth with a pale furry thorax, small eye ring and black tip mark
 
+Bena bicolorana:
+  look: bright green moth with two thin parallel cream diagonal lines and white hindwings
+
+Carea angulata:
+  look: reddish-brown moth with squared pointed wingtips and two dark slanting lines
+
 Diphthera festiva:
   size: [37, 48]
   colours: [yellow, black]
@@ -57,19 +72,62 @@ Earias:
   colours: [green]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
+Earias clorana:
+  look: small pea-green moth with a creamy-white leading edge and white hindwings
+
+Earias cupreoviridis:
+  look: small yellow-green moth with a coppery-brown fringe and reddish central dots
+
+Earias flavida:
+  look: small bright yellow tent-shaped moth with faint reddish marks
+
 Earias insulana:
   name:
     en: Egyptian Bollworm Moth
+  look: small green or straw-yellow moth with three faint angled crosslines
+
+Earias luteolaria:
+  look: small yellow moth with faint rusty lines and a brown fringe
+
+Earias vernana:
+  look: small pale whitish-green moth with two thin darker green crosslines
+
+Eligma narcissus:
+  look: long grey moth with a white stripe, black dots and yellow hindwings tipped blue-black
+
+Garella nilotica:
+  look: tiny narrow grey-brown moth with fine wavy bands, resting flat
+
+Maceda mansueta:
+  look: mottled grey-brown moth with wavy lines and white-centred dark hindwings
 
 Meganola:
   size: [16, 26]
   colours: [grey, white]
   regions: [western-north-america, eastern-north-america, europe, northern-asia, southern-asia]
 
+Meganola albula:
+  look: small white triangular moth with a broad tan-brown central band
+
+Meganola minuscula:
+  look: small grey triangular moth with thin black lines and dark leading-edge patches
+
+Meganola phylla:
+  look: small silvery-grey moth with fine curved lines and a dark leading-edge spot
+
+Meganola strigula:
+  look: small grey and white triangular moth with toothed black crosslines
+
+Negeta contrariata:
+  look: tan moth with pointed wings, a slanting line and dark spot near the tip
+
 Nola:
   size: [12, 24]
   colours: [white, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia, southern-asia, australia]
+
+Nola aerugula:
+  look: tiny chalk-white moth with wavy tan-brown bands
 
 Nola cereella:
   size: [12, 18]
@@ -78,12 +136,42 @@ Nola cereella:
   danger: mild
   look: tiny white triangular moth with tan bands and raised tufts
 
+Nola cilicoides:
+  look: tiny white moth with a brown and grey patch, resembling a bird dropping
+
+Nola confusalis:
+  look: small whitish-grey triangular moth with fine arched black lines
+
+Nola cucullatella:
+  look: small grey moth with a dark cloak-like base edged by a curved black line
+
 Nola desmotes:
   size: [14, 20]
   colours: [white, grey]
   regions: [australia]
   danger: mild
   look: tiny whitish triangular moth with dark bands and raised tufts
+
+Nola fasciata:
+  look: tiny whitish triangular moth with a dark brown central band
+
+Nola minna:
+  look: small pale grey moth with dotted lines and raised dark tufts near the leading edge
+
+Nola pustulata:
+  look: small white moth with a broad black and silvery middle band
+
+Nola triquetrana:
+  look: small grey triangular moth with three dark spots along the leading edge
+
+Nycteola degenerana:
+  look: small square-shouldered moth marbled greenish-white, grey and black
+
+Nycteola metaspilella:
+  look: small flat grey moth with fine wavy lines and a dark leading-edge patch
+
+Nycteola revayana:
+  look: small flat square-shouldered grey-brown moth with a long snout and dark dots
 
 Pseudoips prasinana:
   name:

@@ -59,6 +59,7 @@ Cerura:
 Cerura erminea:
   name:
     en: Lesser Puss Moth
+  look: large furry white moth with fine black zigzags and a black-topped abdomen
 
 Cerura vinula:
   name:
@@ -73,6 +74,7 @@ Cerura vinula:
     fr: Ce papillon est doux comme un chat. Sa chenille mange saule et peuplier. Effrayée, elle montre un faux visage rouge et agite deux fouets roses au bout de sa queue.
     es: Esta polilla es peluda como un gato. Su oruga come sauce y álamo. Si se asusta, muestra una falsa cara roja y agita dos látigos rosados con la cola.
     de: Dieser Falter ist flauschig wie eine Katze. Seine Raupe frisst Weide und Pappel. Bei Angst zeigt sie eine rote Fratze und schwenkt zwei rosa Peitschen.
+  look: large fluffy greyish-white moth with looping grey zigzags and a black-spotted thorax
 
 Clostera:
   size: [24, 40]
@@ -86,12 +88,36 @@ Clostera albosigma:
   danger: mild
   look: grey-brown moth with chocolate wingtips bordered by a white S, tail raised
 
+Clostera anachoreta:
+  look: grey moth with a dark wingtip patch crossed by a white line and black spots
+
+Clostera anastomosis:
+  look: purplish-brown moth with thin pale lines, a dark thorax crest and raised tail
+
 Clostera apicalis:
   size: [28, 33]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: grey-brown moth with crossing pale lines, rusty patch and raised tail
+
+Clostera curtula:
+  look: pale grey-buff moth with sharply defined chocolate wingtips and a raised tail tuft
+
+Clostera inclusa:
+  look: tan-grey moth with crisscrossing pale lines, an orange wingtip patch and dark crest
+
+Clostera pigra:
+  look: small dark grey-brown moth with pale lines and a diffuse rusty wingtip patch
+
+Clostera strigosa:
+  look: streaky grey-brown moth with a short white wingtip mark and dark thorax stripe
+
+Dasylophia anguina:
+  look: streaked grey and tan moth with black spots near the rear wing corner
+
+Dasylophia thyatiroides:
+  look: wood-grained brown moth with a grey middle patch and curved dark lines
 
 Datana:
   size: [35, 56]
@@ -108,6 +134,9 @@ Datana integerrima:
   look: rolled tan moth with thin cross lines and a dark rusty thorax
   larvaLook: black caterpillars with long white hairs, clustered and arching both ends
 
+Datana major:
+  look: tawny moth with thin brown crosslines, a dark spot and furry rust-brown head
+
 Datana ministra:
   size: [40, 53]
   colours: [brown]
@@ -115,6 +144,9 @@ Datana ministra:
   danger: mild
   look: rolled reddish tan moth with scalloped edges, thin lines and rusty thorax
   larvaLook: black and yellow striped caterpillars with orange neck, arching both ends
+
+Datana perspicua:
+  look: yellow-tan moth with brown crosslines, a bold brown spot and ochre head patch
 
 Destolmia lineata:
   size: [40, 55]
@@ -127,6 +159,18 @@ Drymonia:
   size: [32, 42]
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east]
+
+Drymonia dodonaea:
+  look: furry grey-brown moth with a broad whitish band and no dark crescent
+
+Drymonia obliterata:
+  look: grey-brown moth with toothed double lines and a pale central patch
+
+Drymonia querna:
+  look: dark grey-brown moth with a white crescent, white leading-edge patch and white hindwings
+
+Drymonia ruficornis:
+  look: furry grey-brown moth with a white central band holding a black crescent
 
 Ellida caniplaga:
   size: [34, 44]
@@ -151,11 +195,26 @@ Epicoma:
     de: Die Haare der Raupe können reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
   larvaLook: dark grey hairy tufted caterpillar, often in groups
 
+Epicoma contristis:
+  look: shaggy moth with silvery-dusted dark wings edged by rows of orange-cream spots
+
+Epicoma melanospila:
+  look: fluffy white moth with a black central spot, dark band and golden-spotted edges
+
+Epicoma melanosticta:
+  look: shaggy silvery-white moth with a black spot, dark diagonal band and orange edge spots
+
 Furcula:
   size: [30, 46]
   colours: [white, grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   larvaLook: green caterpillar with a brown saddle and two long tails
+
+Furcula bicuspis:
+  look: furry white moth with a pinched charcoal band edged in orange
+
+Furcula bifida:
+  look: furry greyish-white moth with a broad grey band edged in black and orange
 
 Furcula borealis:
   size: [31, 42]
@@ -165,10 +224,34 @@ Furcula borealis:
   look: white moth with dark grey orange-flecked band and black dots
   larvaLook: green caterpillar with brown saddle and two long tails
 
+Furcula cinerea:
+  look: furry ash-grey moth with a faint darker band and black dots along the edge
+
+Furcula furcula:
+  look: small furry pale grey moth with an orange-edged grey band and scalloped lines
+
+Furcula modesta:
+  look: furry whitish moth with a dark grey band and dark patch near the tip
+
+Furcula occidentalis:
+  look: furry pale grey moth with a yellow-edged dark band and black marginal dots
+
+Furcula scolopendrina:
+  look: furry white moth with an hourglass-shaped dark band and fine zigzag lines
+
 Gluphisia:
   size: [25, 42]
   colours: [grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Gluphisia avimacula:
+  look: stout furry grey moth with black lines and a small ochre V-shaped spot
+
+Gluphisia crenata:
+  look: small furry dusky grey moth with wavy dark lines and a brownish middle band
+
+Gluphisia lintneri:
+  look: stout very furry grey moth with an orange-tinged middle band
 
 Gluphisia septentrionis:
   size: [25, 33]
@@ -182,10 +265,19 @@ Gluphisia septentrionis:
     de: Die Männchen trinken an Pfützen, um Salz zu sammeln. Sie schlucken das Hundertfache ihres Gewichts und spritzen das Wasser hinten hinaus. Die Raupe frisst Pappel.
   look: small furry grey moth with dark lines and a yellowish middle band
 
+Gluphisia severa:
+  look: stout furry dark grey moth with wavy black lines and small yellowish patches
+
+Harpyia milhauseri:
+  look: pale grey moth with blackish patches along the inner edge and a tawny streak
+
 Heterocampa:
   size: [32, 62]
   colours: [grey]
   regions: [eastern-north-america]
+
+Heterocampa astarte:
+  look: furry mossy green and grey moth with curved black lines and pale wingtip patches
 
 Heterocampa biundata:
   size: [38, 56]
@@ -201,12 +293,24 @@ Heterocampa guttivitta:
   danger: mild
   look: mottled grey-olive moth with faint lines and a row of dark dots
 
+Heterocampa obliqua:
+  look: furry grey-brown moth with curved black marks and a slanting white wingtip patch
+
 Heterocampa umbrata:
   size: [42, 62]
   colours: [grey, green]
   regions: [eastern-north-america]
   danger: mild
   look: mossy grey-green moth with black arcs and a whitish patch near the tip
+
+Hyparpax aurora:
+  look: furry yellow moth with pink lines and broad rosy-pink borders
+
+Leucodonta bicoloria:
+  look: pure white moth with an orange Y-shaped mark edged with black
+
+Litodonta hydromeli:
+  look: furry grey moth with scalloped dark lines and small orange flecks
 
 Lochmaeus:
   phrase:
@@ -235,6 +339,7 @@ Lochmaeus bilineata:
 Lochmaeus manteo:
   name:
     en: Variable Oakleaf Caterpillar Moth
+  look: ash-grey moth with scalloped double lines and a small pale-ringed central spot
 
 Macrurocampa marthesia:
   size: [38, 55]
@@ -242,6 +347,9 @@ Macrurocampa marthesia:
   regions: [eastern-north-america]
   danger: mild
   look: pale mottled grey moth with a dark greenish grey wing base
+
+Misogada unicolor:
+  look: plain pale greenish-grey to tan moth with faint dotted lines
 
 Nadata gibbosa:
   size: [38, 59]
@@ -256,6 +364,9 @@ Nadata gibbosa:
   look: yellow-orange moth with a pointed thorax crest and two small white dots
   larvaLook: stout pale green caterpillar with big head, yellow jaws and faint side stripe
 
+Neola semiaurata:
+  look: dark grey-brown mottled moth with golden-orange hindwings
+
 Nerice bidentata:
   size: [30, 40]
   colours: [brown, grey]
@@ -267,6 +378,21 @@ Notodonta:
   size: [35, 55]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Notodonta dromedarius:
+  look: dark purplish-grey moth with rusty and yellow patches and a tuft on its back
+
+Notodonta scitipennis:
+  look: furry grey moth with rusty streaks, a yellowish base and a back tuft
+
+Notodonta torva:
+  look: furry dark yellowish-grey moth with wavy lines and a pale-ringed central mark
+
+Notodonta tritophus:
+  look: dark grey and ochre moth with a pale-ringed spot and a back tuft
+
+Notodonta ziczac:
+  look: tan moth with a large pebble-like oval patch at each wingtip
 
 Ochrogaster lunifer:
   phrase:
@@ -297,6 +423,9 @@ Peridea:
   size: [35, 68]
   colours: [grey]
   regions: [eastern-north-america, europe]
+
+Peridea anceps:
+  look: large furry olive-grey moth with yellowish mottling and hindwings protruding at rest
 
 Peridea angulosa:
   size: [35, 55]
@@ -335,10 +464,16 @@ Phalera bucephala:
   look: silver-grey rolled moth with buff head and wingtips, like a broken birch twig
   larvaLook: yellow and black chequered softly hairy caterpillars in clusters
 
+Phalera flavescens:
+  look: cream moth with a round grey shoulder spot and a row of dark outer blotches
+
 Pheosia:
   size: [42, 62]
   colours: [white, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Pheosia gnoma:
+  look: white and dark brown moth with a bold white wedge at the rear corner
 
 Pheosia rimosa:
   size: [43, 62]
@@ -346,6 +481,9 @@ Pheosia rimosa:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: long whitish moth with dark brown and black wing edges
+
+Pheosia tremula:
+  look: long whitish and brown moth with thin white streaks at the rear corner
 
 Pheosidea elegans:
   size: [45, 60]
@@ -361,6 +499,21 @@ Phryganidia californica:
   danger: harmless
   look: plain translucent tan moth with darker veins and feathery antennae
   larvaLook: smooth black and yellow striped caterpillar with a large round brown head
+
+Pterostoma palpina:
+  look: straw moth like a wood chip, with long snout, toothed back and forked tail
+
+Ptilodon capucina:
+  look: reddish-brown moth with a cream crest, scalloped wings and dark back tuft
+
+Ptilodon cucullina:
+  look: brown moth with a cream crest and a whitish-grey patch on the outer wing
+
+Ptilophora plumigera:
+  look: furry thinly scaled tawny moth with pale lines and huge feathery antennae
+
+Schizura badia:
+  look: grey and chestnut moth with a blackish thorax and dark central smudge
 
 Schizura concinna:
   name:
@@ -392,6 +545,9 @@ Schizura unicornis:
   look: rolled twig-like grey moth with greenish, rusty and black marks
   larvaLook: brown caterpillar with a green collar section and a horn on its back
 
+Spatalia argentina:
+  look: olive-brown and orange moth with bright silver triangular spots and back tufts
+
 Stauropus fagi:
   name:
     fr: Bombyx du hêtre
@@ -402,6 +558,9 @@ Stauropus fagi:
   danger: mild
   look: furry grey-brown moth with hindwings jutting out from under the forewings
   larvaLook: brown lobster-like caterpillar with very long front legs and swollen raised tail
+
+Symmerista albifrons:
+  look: grey moth with a pale head and toothed white stripe along the leading edge
 
 Thaumetopoea:
   phrase:
@@ -470,3 +629,6 @@ Trichiocercus:
     es: Los pelos de la oruga pueden irritar. No la toques; si ocurre, lávate y avisa a un adulto.
     de: Die Haare der Raupe können reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
   larvaLook: hairy dark caterpillar with a hump near the tail, on gum leaves
+
+Trichiocercus sparshalli:
+  look: fluffy pure white moth with a dark thorax patch and long tail tuft

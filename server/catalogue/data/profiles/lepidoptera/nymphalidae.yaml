@@ -42,6 +42,16 @@ Acraea:
 Acraea andromacha:
   name:
     en: Australian Glasswing
+  look: butterfly with transparent forewings and cream hindwings with black spots and border
+
+Acraea cabira:
+  look: small blackish butterfly with broad pale yellow patches and a striped underside margin
+
+Acraea encedon:
+  look: tawny black-spotted butterfly with a white bar across black wingtips
+
+Acraea esebria:
+  look: long-winged dark brown butterfly with orange or cream patches and rayed hindwings
 
 Acraea horta:
   colours: [orange, red, black]
@@ -53,12 +63,21 @@ Acraea horta:
     es: Se puede ver a través de las puntas de las alas de esta mariposa sudafricana. Flota despacio por los jardines, donde sus orugas cubren ciertos árboles. A casi todas las aves les dan asco, pero los cucos las devoran.
     de: Durch die Flügelspitzen dieses südafrikanischen Falters kannst du hindurchsehen. Langsam schwebt er durch Gärten, wo seine Raupen auf manchen Bäumen wimmeln. Die meisten Vögel finden sie eklig, doch Kuckucke verschlingen sie.
   look: brick-orange butterfly with see-through forewing tips and black-spotted hindwings
+  forms:
+    male: brick-red butterfly with see-through forewing tips and black-spotted hindwings
+    female: dull straw-brown butterfly with mostly transparent forewings and black-spotted hindwings
 
 Acraea issoria:
   colours: [yellow, orange, black]
   regions: [northern-asia, southern-asia]
   danger: mild
   look: long-winged yellow-ochre butterfly with dark veins and a zigzag dark and orange border
+
+Acraea natalica:
+  look: pinkish-orange butterfly with black spots, dark wing bases and black hindwing borders
+
+Acraea oncaea:
+  look: dull orange butterfly with small black dots and fine dark streaks near the tips
 
 Acraea serena:
   colours: [orange, black]
@@ -76,6 +95,9 @@ Acraea terpsicore:
     es: Lenta y sin miedo, flota sobre los herbazales, protegida por un líquido aceitoso que las aves odian. Sus orugas comen en grupo sobre pasionarias. En pocas décadas se ha extendido desde la India hasta Australia.
     de: Langsam und furchtlos treibt er über Grasland, geschützt durch eine ölige Flüssigkeit, die Vögel verabscheuen. Seine Raupen fressen in Gruppen an Passionsblumen. In wenigen Jahrzehnten hat er sich von Indien bis Australien ausgebreitet.
   look: narrow-winged tawny butterfly with black spots and a white-spotted black hindwing border
+  forms:
+    upperside: narrow-winged tawny orange butterfly with black spots and a white-dotted black hindwing border
+    underside: pale yellowish-orange butterfly with closed wings, black spots and a white-spotted black rim
 
 Actinote:
   phrase:
@@ -93,14 +115,24 @@ Actinote:
     es: La mariposa y su oruga son tóxicas si se comen, y las espinas de la oruga pueden irritar la piel sensible. Míralas sin tocarlas, y lávate las manos si las tocaste.
     de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
 
+Actinote anteas:
+  look: long-winged butterfly with yellowish bands on dark forewings and black-rayed orange hindwings
+
+Actinote pellenea:
+  look: long-winged orange and black butterfly with a cream forewing band and dark-veined hindwings
+
 Adelpha:
   size: [42, 100]
   colours: [brown, white, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Adelpha alala:
+  look: dark brown butterfly with a white band and small rusty-orange marks
+
 Adelpha basiloides:
   name:
     en: Spot-celled Sister
+  look: brown butterfly with a white band, orange wingtip patch and extra white forewing spot
 
 Adelpha californica:
   size: [62, 88]
@@ -113,6 +145,12 @@ Adelpha californica:
     es: Con las alas planas, planea por los cañones con robles de California y Oregón. Sus orugas comen las hojas de esos árboles. Baja a beber a los arroyos y a la fruta caída, con un traje que recuerda al hábito de una monja.
     de: Auf flachen Flügeln gleitet dieser Falter durch die Eichenschluchten Kaliforniens und Oregons. Seine Raupen fressen Eichenlaub. Zum Trinken kommt er an Bäche und Fallobst, in einem Kleid, das an eine Nonnentracht erinnert.
   look: dark brown butterfly with a white band and a big orange patch near each forewing tip
+  forms:
+    upperside: dark brown butterfly with a white band and large orange forewing patches
+    underside: butterfly with closed wings banded in lavender-blue, white and orange-brown
+
+Adelpha cytherea:
+  look: brown butterfly with a white band and a long smooth orange forewing band
 
 Adelpha eulalia:
   size: [70, 100]
@@ -120,6 +158,9 @@ Adelpha eulalia:
   regions: [western-north-america, central-america]
   danger: harmless
   look: large dark brown butterfly with a white band, orange forewing patches and bluish underside bars
+  forms:
+    upperside: large blackish-brown butterfly with a white band and orange patches near the tips
+    underside: large butterfly with closed wings striped pale blue, white and golden brown
 
 Adelpha fessonia:
   colours: [brown, white, orange]
@@ -132,6 +173,18 @@ Adelpha iphicleola:
   regions: [central-america, south-america]
   danger: harmless
   look: brown butterfly with a broad white band stopping short of a large orange forewing spot
+
+Adelpha iphiclus:
+  look: dark brown butterfly with a broad white band and squarish orange wingtip patch
+
+Adelpha lycorias:
+  look: dark brown butterfly with a slanting pink-red or orange forewing band
+
+Adelpha melanthe:
+  look: dark brown butterfly with a broad orange forewing band and dark-rayed underside
+
+Adelpha syma:
+  look: small brown butterfly with a white band and an orange patch near the tip
 
 Aeria:
   phrase:
@@ -149,9 +202,15 @@ Aeria:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
+Aeria eurimedia:
+  look: slender long-winged black butterfly with broad lemon-yellow stripes
+
 Aglais:
   size: [42, 65]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+
+Aglais caschmirensis:
+  look: dull orange butterfly with black and yellow forewing bars and dusky brown borders
 
 Aglais io:
   name:
@@ -172,6 +231,9 @@ Aglais io:
     de: Geschlossen gleicht es einem welken Blatt, doch bei Gefahr zeigt es vier riesige Augen und zischt mit den Flügeln. Es besucht Gartenblumen und verschläft den Winter in Schuppen und hohlen Bäumen. Seine schwarzen Raupen leben in Scharen auf Brennnesseln.
   look: deep red butterfly with four large blue and yellow eyespots and a blackish underside
   larvaLook: jet-black spiny caterpillar dotted with white, in groups on nettles
+  forms:
+    upperside: deep red butterfly with a large blue and yellow eyespot on each wing
+    underside: almost black butterfly with jagged closed wings finely rippled like charred bark
 
 Aglais milberti:
   name:
@@ -185,6 +247,9 @@ Aglais milberti:
     es: Una banda como un aro de fuego rodea sus alas oscuras. Vive desde los prados húmedos hasta las cumbres y duerme en invierno bajo cortezas o en graneros. La hembra amontona cientos de huevos bajo una hoja de ortiga.
     de: Ein Band wie ein Feuerring umläuft seine dunklen Flügel. Er lebt von der Feuchtwiese bis zum Gipfel und verschläft den Winter unter Rinde oder in Scheunen. Das Weibchen häuft Hunderte Eier unter ein Brennnesselblatt.
   look: blackish-brown butterfly with a broad yellow to orange outer band and two orange forewing bars
+  forms:
+    upperside: blackish butterfly with a broad yellow and orange band around its open wings
+    underside: jagged butterfly with closed wings blackish inside and bark brown on the outer half
 
 Aglais urticae:
   name:
@@ -199,6 +264,9 @@ Aglais urticae:
     de: Er ist einer der ersten Falter im Frühling und hat den Winter oft im Schuppen oder auf dem Dachboden verschlafen. Er besucht Blüten vom Garten bis zum Berggipfel. Seine jungen Raupen teilen ein Gespinst auf Brennnesseln und zucken bei Störung alle zugleich.
   look: orange butterfly with black and yellow forewing bars and a border of blue crescents
   larvaLook: black spiny caterpillar with yellow stripes and speckles, in groups on nettles
+  forms:
+    upperside: orange butterfly with black and yellow bars and a border of blue crescents
+    underside: jagged dark brown butterfly with closed wings and a straw-coloured forewing patch
 
 Agraulis:
   phrase:
@@ -243,6 +311,12 @@ Altinote:
     es: La mariposa y su oruga son tóxicas si se comen, y las espinas de la oruga pueden irritar la piel sensible. Míralas sin tocarlas, y lávate las manos si las tocaste.
     de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
 
+Altinote ozomene:
+  look: long-winged velvety blue-black butterfly with crimson patches at the forewing bases
+
+Altinote stratonice:
+  look: long-winged black butterfly with a large orange forewing patch crossed by a black bar
+
 Amathusia:
   phrase:
     en: a palm king butterfly
@@ -258,6 +332,9 @@ Amathusia:
     fr: Le papillon est inoffensif, mais les poils de la chenille peuvent irriter la peau. Regarde sans toucher, et lave-toi les mains si tu l'as touchée.
     es: La mariposa es inofensiva, pero los pelos de la oruga pueden irritar la piel. Mírala sin tocarla, y lávate las manos si la tocaste.
     de: Der Falter ist harmlos, aber die Haare der Raupe können die Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+
+Amathusia phidippus:
+  look: large brown butterfly with pale-striped undersides, two eyespots and lobed hindwings
 
 Anaea aidea:
   name:
@@ -277,6 +354,10 @@ Anaea andria:
     es: En un momento es un rayo naranja y al siguiente, solo una hoja seca en una rama. Bebe savia y fruta podrida, y pasa el invierno como adulta. Su oruga enrolla una hoja de crotón para vivir dentro.
     de: Eben noch ein oranger Blitz, ist er im nächsten Moment nur ein welkes Blatt am Zweig. Er saugt Baumsaft und faules Obst und überwintert als Falter. Seine Raupe rollt sich ein Krotonblatt zur Wohnröhre.
   look: red-orange butterfly with pointed forewings, short tails and a grey-brown dead-leaf underside
+  forms:
+    underside: grey-brown butterfly with pointed closed wings and short tails, like a dead leaf
+    male: bright red-orange butterfly with hooked forewings, dusky edges and short tails
+    female: tawny orange butterfly with dark borders, a pale yellowish band and short tails
 
 Anartia amathea:
   name:
@@ -291,6 +372,9 @@ Anartia amathea:
     es: Sus manchas escarlatas hacen que el macho se vea enseguida junto a ríos y zanjas de Sudamérica. La hembra es de un pardo anaranjado más suave. Revolotean bajo de flor en flor, y sus orugas comen hierbas de suelos húmedos.
     de: An seinen scharlachroten Flecken entdeckst du das Männchen an Südamerikas Flüssen und Gräben sofort. Das Weibchen ist sanfter orangebraun. Sie flattern niedrig von Blüte zu Blüte, und ihre Raupen fressen Kräuter feuchter Böden.
   look: dark butterfly with broad scarlet patches and white spots on the outer wings
+  forms:
+    upperside: black butterfly with broad scarlet patches and white spots on open wings
+    underside: brown butterfly with dull reddish shading and white spot bands on closed wings
 
 Anartia fatima:
   name:
@@ -323,6 +407,12 @@ Anthanassa:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Anthanassa ardys:
+  look: small dark brown butterfly with cream spots and a thin pale hindwing band
+
+Anthanassa frisia:
+  look: small orange butterfly with blackish bands and borders and slightly indented forewings
+
 Anthanassa texana:
   colours: [black, white, orange]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -333,6 +423,9 @@ Anthanassa texana:
     es: Al borde de cada ala delantera parece faltarle un mordisquito. Esta mariposita oscura vuela bajo por barrancos, arroyos y jardines. Los machos vigilan desde piedras o ramas y salen tras lo que pasa.
     de: Der Rand jedes Vorderflügels sieht aus wie leicht angebissen. Der kleine dunkle Falter fliegt niedrig durch Schluchten, an Bächen und in Gärten. Die Männchen spähen von Steinen oder Zweigen und schießen auf alles los, was vorbeikommt.
   look: small blackish butterfly with white spots, rusty wing bases and a notched forewing edge
+  forms:
+    upperside: small blackish butterfly with white spots, rusty wing bases and notched forewings
+    underside: small buff butterfly with a white hindwing band and an orange forewing base
 
 Anthanassa tulcis:
   size: [28, 36]
@@ -340,6 +433,9 @@ Anthanassa tulcis:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: small dark brown butterfly with cream spots and a cream hindwing band
+
+Antillea pelops:
+  look: tiny orange butterfly with a network of black spots and dark borders
 
 Apatura:
   size: [52, 85]
@@ -358,6 +454,10 @@ Apatura ilia:
     es: El macho parece marrón hasta que gira, y entonces sus alas se encienden de violeta. Vive en lo alto de los álamos junto a los ríos y baja por la mañana a beber en charcos y estiércol. La oruga parece una babosa verde con dos cuernos.
     de: Das Männchen wirkt braun, bis es sich dreht und seine Flügel violett aufleuchten. Es lebt hoch in Pappeln an Flüssen und saugt morgens unten an Pfützen und Kot. Die Raupe sieht aus wie eine grüne Nacktschnecke mit zwei Hörnern.
   look: dark butterfly with violet sheen, white or orange bands and an orange-ringed forewing eyespot
+  forms:
+    typical form: dark butterfly with violet sheen, white bands and an orange-ringed eyespot on each wing
+    orange form: brown butterfly with broad orange-yellow bands, dark eyespots and a purple sheen
+    underside: soft olive-tan butterfly with a faint pale band and an orange-ringed forewing eyespot
 
 Apatura iris:
   name:
@@ -368,10 +468,15 @@ Apatura iris:
   danger: harmless
   look: large dark butterfly with purple-blue sheen, a toothed white band and an orange-ringed hindwing eyespot
   larvaLook: plump green slug-like caterpillar with two long head horns and slanting yellow lines
+  forms:
+    male: large butterfly with glowing purple-blue wings, white bands and small orange hindwing rings
+    female: large dark brown butterfly with broad white bands and small orange hindwing rings
+    underside: large chestnut and grey butterfly with a white wedge band and big forewing eyespot
 
 Apatura metis:
   name:
     de: Donau-Schillerfalter
+  look: brown butterfly with a purple sheen, orange bands and small eyespots
 
 Aphantopus hyperantus:
   name:
@@ -385,10 +490,16 @@ Aphantopus hyperantus:
     es: Una cadena de anillitos dorados adorna el reverso de esta mariposa color chocolate. Sus alas oscuras se calientan pronto, así que vuela con nubes e incluso con llovizna. Búscala en las zarzas, cerca de la hierba húmeda que comen sus orugas.
     de: Eine Kette goldener Ringe schmückt die Unterseite dieses schokoladenbraunen Falters. Seine dunklen Flügel werden schnell warm, darum fliegt er auch bei Wolken und Nieselregen. Such ihn auf Brombeerblüten nahe dem feuchten Gras, das seine Raupen fressen.
   look: dark velvety brown butterfly with a chain of yellow-ringed eyespots underneath and white fringes
+  forms:
+    underside: brown butterfly with a chain of yellow-ringed eyespots on its closed wings
+    upperside: sooty brown butterfly with open wings, faint black dots and thin white fringes
 
 Araschnia:
   size: [30, 48]
   regions: [europe, northern-asia]
+
+Araschnia burejana:
+  look: small dark butterfly with orange or white bands and a map-lined reddish underside
 
 Araschnia levana:
   name:
@@ -403,11 +514,21 @@ Araschnia levana:
     es: En primavera estas mariposas son naranjas, pero sus hijas de verano son blancas y negras. Las líneas del reverso parecen caminos en un mapa. La hembra cuelga sus huevos bajo las hojas de ortiga, como collares de cuentas verdes.
     de: Im Frühling sind diese Falter orange, ihre Sommerkinder aber schwarz-weiß. Die Linien auf der Unterseite sehen aus wie Straßen auf einer Karte. Das Weibchen hängt seine Eier wie grüne Perlenschnüre unter Brennnesselblätter.
   look: small butterfly, orange with black spots or black with white band, map-like lines underneath
+  forms:
+    spring form: small orange butterfly with black blotches and a few white forewing spots
+    summer form: small black butterfly with a broken white band and thin orange lines
+    underside: small reddish-brown butterfly with a cream band and a web of fine white lines
 
 Archaeoprepona:
   size: [90, 120]
   colours: [black, blue]
   regions: [central-america, south-america]
+
+Archaeoprepona demophon:
+  look: large stout black butterfly with a shining turquoise band and pale brown underside
+
+Arethusana arethusa:
+  look: brown butterfly with an orange spot band, single eyespot and mottled pale-banded underside
 
 Argynnis:
   size: [45, 85]
@@ -426,6 +547,9 @@ Argynnis adippe:
     es: Rápida y encendida, cruza los claros soleados y se para en cardos y zarzas. Sus huevos pasan el invierno entre hojas secas, cada uno con una oruguita ya lista. Nacen en primavera y comen violetas.
     de: Schnell und feurig fegt dieser Falter über Lichtungen und hält an Disteln und Brombeeren. Seine Eier liegen den Winter über im Laub, jedes mit einem fertigen Räupchen darin. Im Frühling schlüpfen sie und fressen Veilchen.
   look: orange black-spotted butterfly with silver spots and a row of rust-ringed dots underneath
+  forms:
+    upperside: golden-orange butterfly with black spots and marginal crescents on open wings
+    underside: buff butterfly with large silver spots and a row of small rust-ringed dots
 
 Argynnis hyperbius:
   colours: [orange, black, white]
@@ -433,6 +557,16 @@ Argynnis hyperbius:
   danger: harmless
   look: orange leopard-spotted butterfly with black hindwing edges, the female with white-barred blue-black tips
   larvaLook: black spiny caterpillar with an orange-red back stripe and red spines, on violets
+  forms:
+    male: orange butterfly with black leopard spots and dark blue-flecked hindwing edges
+    female: orange spotted butterfly with blue-black forewing tips crossed by a white band
+    underside: butterfly with an olive, buff and silver marbled hindwing and salmon-pink forewing base
+
+Argynnis laodice:
+  look: orange black-spotted butterfly with hindwing underside half yellow-green and half violet-brown
+
+Argynnis niobe:
+  look: orange black-spotted butterfly with pale underside spots and small silver-centred rusty dots
 
 Argynnis pandora:
   name:
@@ -442,6 +576,9 @@ Argynnis pandora:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: large greenish-orange black-spotted butterfly with a rose-red forewing and green hindwing underneath
+  forms:
+    upperside: large orange butterfly washed with olive-green and covered in black spots
+    underside: large butterfly with a green silver-streaked hindwing and rose-red black-spotted forewing
 
 Argynnis paphia:
   name:
@@ -455,11 +592,21 @@ Argynnis paphia:
     es: Esta gran mariposa naranja planea por los caminos del bosque y se para en zarzas y cardos. El macho da vueltas en el aire alrededor de la hembra. Ella pone los huevos en la corteza, y en primavera las orugas deben bajar a buscar violetas.
     de: Dieser große orange Falter segelt über sonnige Waldwege und rastet an Brombeeren und Disteln. Das Männchen fliegt beim Werben Schleifen um das Weibchen. Die Eier liegen an Baumrinde, sodass die Raupen im Frühling zu den Veilchen hinabklettern müssen.
   look: large orange butterfly with black spots and streaks, green underneath with silver washes
+  forms:
+    male: large bright orange butterfly with black spots and thick black streaks along forewing veins
+    dark female: large bronze grey-green butterfly with rows of bold black spots
+    underside: large butterfly with closed wings, the greenish hindwing washed with silver streaks
+
+Argynnis sagana:
+  look: large butterfly, orange with black spots in males, dark greenish with white bands in females
 
 Argyrophenga:
   size: [35, 45]
   colours: [brown, orange]
   regions: [new-zealand-pacific]
+
+Argyrophenga antipodum:
+  look: brown butterfly with orange eyespotted patches and silver streaks along its underside
 
 Ariadne:
   size: [45, 60]
@@ -471,6 +618,9 @@ Ariadne ariadne:
   regions: [southern-asia]
   danger: harmless
   look: rusty butterfly with angular wings, thin wavy black lines and one white tip dot
+
+Ariadne merione:
+  look: rusty-orange butterfly with many fine wavy dark lines and a tiny white wingtip dot
 
 Asterocampa:
   size: [38, 72]
@@ -487,6 +637,9 @@ Asterocampa celtis:
     es: Si una mariposa se posa en tu brazo cerca de un almez, quizá sea esta, que viene a lamer la sal de tu piel. Vuela rápido y prefiere la savia y la fruta podrida a las flores. Su oruga verde lleva dos diminutas astas de ciervo.
     de: Landet bei einem Zürgelbaum ein Falter auf deinem Arm, ist es wohl dieser, der Salz von deiner Haut leckt. Er fliegt schnell und mag Baumsaft und faules Obst lieber als Blüten. Seine grüne Raupe trägt ein winziges Geweih.
   look: olive-brown butterfly with white-spotted dark tips, one black forewing eyespot and a hindwing row
+  forms:
+    upperside: olive-brown butterfly with white-spotted dark tips and a black eyespot on each forewing
+    underside: pale grey-brown butterfly with wavy lines and a row of blue-centred yellow-ringed eyespots
 
 Asterocampa clyton:
   colours: [orange, brown]
@@ -498,6 +651,12 @@ Asterocampa clyton:
     es: Esta mariposa leonada reina en los almeces y baja en busca de savia, barro y fruta podrida. La hembra apila cientos de huevos en un montón ordenado. Sus orugas siguen juntas y pasan el invierno acurrucadas en una hoja seca.
     de: Dieser gelbbraune Falter residiert in Zürgelbäumen und kommt für Baumsaft, Schlamm und faules Obst herab. Das Weibchen stapelt Hunderte Eier zu einem ordentlichen Haufen. Die Raupen bleiben zusammen und überwintern dicht gedrängt in einem welken Blatt.
   look: tawny butterfly with two dark forewing bars, black hindwing spots and no forewing eyespot
+  forms:
+    upperside: tawny orange butterfly with dark forewing bars and a row of black hindwing spots
+    underside: soft grey-tan butterfly with wavy brown lines and small faint bluish eyespots
+
+Asterocampa idyja:
+  look: brown and tawny butterfly with a pale forewing band and row of hindwing spots
 
 Asterocampa leilia:
   colours: [orange, brown, white]
@@ -509,24 +668,50 @@ Asterocampa leilia:
     es: Los cauces secos del desierto son el reino de esta mariposa. Por la mañana, cada macho vigila un sitio en el suelo junto a un granjeno, donde nacerán las hembras. Cuando la arena quema, sube a las ramas.
     de: Trockene Bachbetten in der Wüste sind das Reich dieses Falters. Morgens bewacht jedes Männchen einen Platz am Boden neben einem dornigen Zürgelstrauch, wo Weibchen schlüpfen werden. Wird der Sand zu heiß, zieht es in die Zweige um.
   look: chestnut butterfly with two solid brown forewing bars, white spots and black eyespots
+  forms:
+    upperside: chestnut butterfly with two brown forewing bars, white spots and black eyespots
+    underside: pale grey butterfly with brown bars and a row of yellow-ringed eyespots
+
+Aterica galene:
+  look: black butterfly with cream forewing spots and a large oval hindwing patch
 
 Athyma:
   size: [48, 75]
   regions: [southern-asia]
 
+Athyma asura:
+  look: black butterfly with white bands, the outer hindwing band studded with black dots
+
+Athyma cama:
+  look: black butterfly with a white band and orange wingtip spot, females orange-striped
+
+Athyma kanwa:
+  look: blackish butterfly with white bands and a white streak ending in a separate triangle
+
+Athyma nefte:
+  look: black butterfly with bluish-white bands and orange wingtip marks, females orange-striped
+
 Athyma perius:
   name:
     en: Common Sergeant
+  look: black butterfly with white spot bands and ochre underside with a row of black dots
+
+Athyma pravara:
+  look: blackish butterfly with white bands and an unbroken club-shaped forewing streak
 
 Athyma ranga:
   name:
     en: Blackvein Sergeant
+  look: black butterfly with white bands broken into many spots by black veins
 
 Athyma selenophora:
   colours: [black, white, brown]
   regions: [southern-asia]
   danger: harmless
   look: black butterfly with one bluish-white band, or three white stripes, and a brown underside
+
+Auca coctei:
+  look: small brown butterfly with a rusty forewing patch and a dark wingtip eyespot
 
 Biblis:
   size: [52, 75]
@@ -551,10 +736,19 @@ Bicyclus safitza:
   danger: harmless
   look: plain brown butterfly with a pale straight line and a row of eyespots underneath
 
+Bicyclus vulgaris:
+  look: dull brown butterfly with a pale underside line and row of ringed eyespots
+
 Boloria:
   size: [28, 48]
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Boloria alaskensis:
+  look: small orange black-marked butterfly with angular hindwings and dusky wing bases
+
+Boloria aquilonaris:
+  look: small orange black-spotted butterfly with angular hindwings marbled brick-red and silver beneath
 
 Boloria bellona:
   name:
@@ -568,6 +762,9 @@ Boloria bellona:
     es: Las puntas de sus alas parecen cortadas con tijeras. Esta mariposita zigzaguea bajo sobre pastos húmedos y se detiene en las flores amarillas. Sus orugas comen violetas, sobre todo de noche.
     de: Seine Flügelspitzen sehen aus wie mit der Schere gekappt. Der kleine Falter fliegt im Zickzack über feuchte Weiden und Heuwiesen und hält an gelben Blüten. Seine Raupen fressen Veilchen, meist im Dunkeln.
   look: small orange black-spotted butterfly with squared wing tips and a purplish-brown underside without silver
+  forms:
+    upperside: small orange butterfly with black spots and squared tips on open wings
+    underside: small butterfly with closed wings mottled rusty brown and fading to purplish grey
 
 Boloria chariclea:
   colours: [orange, black, purple]
@@ -582,12 +779,18 @@ Boloria dia:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: small orange black-spotted butterfly with an angular violet-brown hindwing underside and silver spots
+  forms:
+    upperside: small orange butterfly with heavy round black spots on its open wings
+    underside: small butterfly with an angular violet-brown hindwing marked with silver spots and dark dots
 
 Boloria epithore:
   colours: [orange, black]
   regions: [western-north-america]
   danger: harmless
   look: small round-winged orange butterfly with black spots and a purple and yellow underside
+
+Boloria eunomia:
+  look: small orange butterfly with cream underside bands and a row of small pale rings
 
 Boloria euphrosyne:
   name:
@@ -597,10 +800,29 @@ Boloria euphrosyne:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: orange black-spotted butterfly with a reddish underside, silver border pearls and one central silver patch
+  forms:
+    upperside: small orange butterfly with black zigzags, dots and marginal triangles on open wings
+    underside: small brick-red and yellow butterfly with silver border pearls and one central silver patch
+
+Boloria freija:
+  look: small tawny butterfly with a black zigzag and white arrowhead on its underside
+
+Boloria frigga:
+  look: orange butterfly with dark wing bases and a lilac-grey outer hindwing underside
+
+Boloria kriemhild:
+  look: small orange butterfly with thin black marks and a yellowish banded underside
+
+Boloria napaea:
+  look: orange butterfly with fine black marks and a pale greenish-yellow angular underside
 
 Boloria pales:
   name:
     de: Hochalpen-Perlmutterfalter
+  look: small bright orange black-spotted butterfly with angular rusty and silver hindwing undersides
+
+Boloria polaris:
+  look: small dull orange butterfly with a rusty underside heavily flecked with white
 
 Boloria selene:
   name:
@@ -614,15 +836,25 @@ Boloria selene:
     es: Una hilera de perlas de plata bordea el reverso de sus alas. Aletea y planea bajo sobre prados húmedos y turberas. Sus tímidas orugas comen violetas y duermen todo el invierno entre hojas secas.
     de: Eine Reihe silberner Perlen säumt die Unterseite seiner Flügel. Der Falter flattert und gleitet niedrig über nasse Wiesen und Moore. Seine scheuen Raupen fressen Veilchen und verschlafen den Winter im welken Laub.
   look: small orange black-spotted butterfly with many silver patches and a silver-spotted border underneath
+  forms:
+    upperside: small orange butterfly with black dots and dark chevrons joined to the border
+    underside: small butterfly with a mosaic of silver, cream and chestnut cells on closed wings
+
+Boloria thore:
+  look: dusky orange butterfly with heavy smudged black markings and a yellow underside band
 
 Boloria titania:
   name:
     de: Natterwurz-Perlmutterfalter
+  look: orange black-spotted butterfly with purplish marbled undersides and sharp marginal chevrons
 
 Brassolis:
   size: [70, 105]
   colours: [brown, orange]
   regions: [south-america]
+
+Brassolis sophorae:
+  look: stout dark brown butterfly with a broad orange band across each forewing
 
 Brenthis:
   size: [33, 52]
@@ -640,12 +872,16 @@ Brenthis daphne:
 Brenthis hecate:
   name:
     de: Saumfleck-Perlmutterfalter
+  look: orange butterfly with two parallel rows of black dots along the wing margins
 
 Brenthis ino:
   colours: [orange, black, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: small orange black-spotted butterfly with a solid dark margin and yellowish, violet-tinged underside
+  forms:
+    upperside: small orange butterfly with black spots and a solid thin black margin
+    underside: small yellowish butterfly with a violet-brown smudged band and ringed dots on closed wings
 
 Brintesia circe:
   name:
@@ -659,11 +895,29 @@ Brintesia circe:
     es: Esta gran mariposa blanca y negra planea sobre prados secos y bosques abiertos. En cuanto se posa en un tronco, parece volverse corteza. La hembra deja caer sus huevos en la hierba, a veces en pleno vuelo.
     de: Dieser große schwarz-weiße Falter gleitet über trockene Wiesen und durch lichte Wälder. Kaum landet er an einem Stamm, scheint er zu Rinde zu werden. Das Weibchen lässt seine Eier ins Gras fallen, manchmal im Flug.
   look: large blackish butterfly with a broad white band and a bark-like underside
+  forms:
+    underside: large butterfly with closed wings mottled like grey bark, white bands and one eyespot
+    upperside: large blackish butterfly with a broad creamy white band across open wings
+
+Byblia ilithyia:
+  look: orange butterfly with black bands, small black dots and white-banded undersides
 
 Caligo:
   size: [110, 170]
   colours: [brown]
   regions: [central-america, south-america]
+
+Caligo atreus:
+  look: huge butterfly with owl eyespots, a cream-yellow band and deep purple-blue forewings
+
+Caligo brasiliensis:
+  look: huge butterfly with owl eyespots on finely rippled brown undersides and blue-grey uppersides
+
+Caligo eurilochus:
+  look: huge grey-brown rippled butterfly with a large yellow-ringed black eye on each hindwing
+
+Caligo illioneus:
+  look: huge butterfly with owl eyespots on marbled undersides and cream-lined blue uppersides
 
 Caligo telamonius:
   name:
@@ -679,14 +933,35 @@ Calisto:
   colours: [brown]
   regions: [central-america]
 
+Calisto herophile:
+  look: small brown butterfly with a red forewing patch, yellow-ringed eyespots and white dots
+
+Calisto nubila:
+  look: small dark brown butterfly with a rusty underside flush and ringed eyespots
+
 Callerebia:
   size: [45, 62]
   colours: [brown]
   regions: [southern-asia]
 
+Callerebia scanda:
+  look: dark brown butterfly with a twin-pupilled eyespot and white-frosted hindwing underside
+
 Callicore:
   size: [42, 62]
   regions: [central-america, south-america]
+
+Callicore astarte:
+  look: black butterfly with red bands above and yellow lines around blue spots beneath
+
+Callicore hydaspes:
+  look: small black butterfly with red and blue patches, yellow rings around blue spots beneath
+
+Callicore lyca:
+  look: black butterfly with an orange forewing band and yellow-striped undersides with blue dots
+
+Cassionympha cassius:
+  look: small brown butterfly with a rusty forewing patch and yellow-ringed twin-pupilled eyespot
 
 Castilia:
   size: [30, 52]
@@ -700,14 +975,27 @@ Catonephele:
   size: [55, 75]
   regions: [central-america, south-america]
 
+Catonephele acontius:
+  look: velvety black butterfly with one broad orange band, females striped with pale yellow
+
+Catonephele numilia:
+  look: velvety black butterfly with six bright orange spots, females with a cream band
+
+Catuna crithea:
+  look: dark brown butterfly with a web of tan lines and a pale hindwing band
+
 Cercyonis:
   size: [35, 70]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
 
+Cercyonis meadii:
+  look: brown butterfly with a reddish flush around two forewing eyespots
+
 Cercyonis oetus:
   name:
     en: Small Wood-Nymph
+  look: small dark brown butterfly with two unequal forewing eyespots and jagged underside lines
 
 Cercyonis pegala:
   name:
@@ -721,6 +1009,12 @@ Cercyonis pegala:
     es: Esta mariposa parda cruza los prados altos a saltitos y se deja caer si la persiguen. Sus orugas comen hierba. Oye con las alas, gracias a unos oídos diminutos en la base de unas venas hinchadas.
     de: Hüpfend fliegt dieser braune Falter durch hohe Wiesen und taucht ab, wenn man ihn verfolgt. Seine Raupen fressen Gras. Er hört mit den Flügeln, denn am Ansatz verdickter Adern sitzen winzige Ohren.
   look: brown butterfly with two large yellow-ringed forewing eyespots, often in a yellow patch
+  forms:
+    yellow-patched form: brown butterfly with two black eyespots inside a big yellow forewing patch
+    dark form: dark brown finely striated butterfly with two large pale-ringed forewing eyespots
+
+Cercyonis sthenele:
+  look: grey-brown butterfly with two similar forewing eyespots and a bark-like underside
 
 Cethosia:
   phrase:
@@ -739,6 +1033,15 @@ Cethosia:
     de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
   larvaLook: red caterpillar banded yellow or white, with long thin black spines, in groups
 
+Cethosia biblis:
+  look: red-orange butterfly with scalloped black borders, white crescents and lacy undersides
+
+Cethosia cyane:
+  look: orange butterfly with black spots, a white forewing band and lacy scalloped edges
+
+Cethosia hypsea:
+  look: orange-red butterfly with black forewings, a cream band and lacy scalloped borders
+
 Charaxes:
   size: [65, 100]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
@@ -748,6 +1051,9 @@ Charaxes bernardus:
   regions: [southern-asia]
   danger: harmless
   look: stout tawny butterfly with black forewing borders, often a white band, and short tails
+
+Charaxes candiope:
+  look: large orange-brown tailed butterfly with yellowish wing bases and green veins
 
 Charaxes jasius:
   name:
@@ -760,6 +1066,9 @@ Charaxes jasius:
   look: large dark butterfly with orange borders, four tails and a maze-patterned white-banded underside
   larvaLook: green caterpillar with four red-tipped head horns and two small eyespots on its back
 
+Charaxes solon:
+  look: blackish twin-tailed butterfly with a pale yellow spot band and silvery-grey underside
+
 Chazara:
   size: [45, 65]
   colours: [brown, white]
@@ -768,11 +1077,18 @@ Chazara:
 Chazara briseis:
   name:
     en: Hermit
+  look: grey-brown butterfly with a creamy band, two eyespots and blotched pale underside
 
 Chersonesia:
   size: [32, 45]
   colours: [orange, brown]
   regions: [southern-asia]
+
+Chersonesia rahria:
+  look: small orange butterfly with thin dark stripes and angular short-tailed hindwings
+
+Chersonesia risa:
+  look: small orange-yellow butterfly crossed by many straight thin dark lines
 
 Chlosyne:
   size: [28, 65]
@@ -784,12 +1100,18 @@ Chlosyne acastus:
   danger: harmless
   look: pale orange chequered butterfly with glossy white and orange bands underneath
 
+Chlosyne californica:
+  look: dark brown butterfly with a broad yellow-orange band and orange marginal spots
+
 Chlosyne ehrenbergii:
   size: [42, 55]
   colours: [black, white]
   regions: [central-america]
   danger: harmless
   look: black butterfly with cream-white rays between the veins
+
+Chlosyne fulvia:
+  look: orange butterfly with cream spots and a black-veined cream underside with a chain band
 
 Chlosyne gabbii:
   colours: [orange, black, white]
@@ -811,11 +1133,17 @@ Chlosyne harrisii:
   danger: harmless
   look: orange black-bordered butterfly with complete bands of white and brick-red checks underneath
 
+Chlosyne hoffmanni:
+  look: orange and black chequered butterfly with dark bases and a creamy middle band
+
 Chlosyne janais:
   colours: [black, red, white]
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
   look: black butterfly with small white forewing dots and a big red hindwing patch
+  forms:
+    upperside: black butterfly with white forewing dots and a large red patch on each hindwing
+    underside: black butterfly with a black-spotted yellow hindwing base, red band and white dots
 
 Chlosyne lacinia:
   colours: [black, orange, white]
@@ -827,6 +1155,12 @@ Chlosyne lacinia:
     es: Casi no hay dos iguales, pues sus parches naranjas pueden ser anchos, finos o faltar. Estas mariposas visitan flores en campos y caminos. Sus orugas comen en multitud sobre los girasoles y dejan las hojas como un encaje.
     de: Kaum zwei dieser Falter sehen gleich aus, denn ihre orangen Flecken sind breit, schmal oder fehlen ganz. Sie besuchen Blüten auf Feldern und an Straßen. Ihre Raupen fressen in Scharen an Sonnenblumen und machen aus Blättern Spitzendeckchen.
   look: black butterfly with a broad orange or cream band and rows of white dots
+  forms:
+    upperside: black butterfly with a broad orange band and rows of tiny white dots
+    underside: black butterfly with cream bands, white dots and an orange spot on closed wings
+
+Chlosyne leanira:
+  look: black and orange cream-spotted butterfly with a black chain across its cream underside
 
 Chlosyne nycteis:
   name:
@@ -840,32 +1174,69 @@ Chlosyne nycteis:
     es: Unos cuadros plateados adornan el reverso de esta mariposa de arroyos y claros húmedos. Sus orugas comen una junto a otra en girasoles y flores parecidas. Si algo golpea su hoja, se enroscan y se dejan caer.
     de: Silberweiße Karos zieren die Unterseite dieses Falters der Bachufer und feuchten Lichtungen. Seine Raupen fressen Seite an Seite an Sonnenblumen und Sonnenhut. Stößt etwas an ihr Blatt, rollen sie sich ein und purzeln zu Boden.
   look: orange butterfly with wide black borders and hindwing dots, some with pale centres
+  forms:
+    upperside: small orange butterfly with wide black borders and a row of black hindwing dots
+    underside: small tan butterfly with silvery white bands and a dark patch around a white crescent
 
 Chlosyne palla:
   colours: [orange, black, white]
   regions: [western-north-america]
   danger: harmless
   look: orange and black chequered butterfly with cream and brick-red bands underneath
+  forms:
+    upperside: small red-orange butterfly chequered with black lines and paler orange bands
+    dark female: small blackish butterfly with rows of cream spots and a few red marks
+    underside: small butterfly with closed wings banded in black-edged cream and brick-red spots
+
+Chlosyne rosita:
+  look: black butterfly with white forewing spots and a red-orange hindwing patch
 
 Chlosyne theona:
   colours: [orange, black, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: dark butterfly with bands of cream and orange rectangles, banded white and orange underneath
+  forms:
+    upperside: small dark butterfly with bands of cream and orange rectangles on open wings
+    underside: small butterfly with alternating white and orange bands crossed by black veins
 
 Cirrochroa:
   size: [55, 85]
   colours: [orange, brown]
   regions: [southern-asia]
 
+Cirrochroa aoris:
+  look: tawny butterfly with slightly hooked wingtips, wavy dark lines and a pale underside band
+
+Cirrochroa emalea:
+  look: orange-brown butterfly with dark forewing borders and an uneven whitish underside band
+
+Cirrochroa orissa:
+  look: orange-brown butterfly with a broad yellow forewing band and black tips
+
+Cirrochroa thais:
+  look: bright tawny butterfly with wavy black lines and a white spot on the hindwing edge
+
+Cirrochroa tyche:
+  look: orange butterfly with thin wavy marginal lines, black dots and a narrow underside band
+
 Cissia:
   size: [30, 42]
   colours: [brown]
   regions: [central-america, south-america]
 
+Cissia penelope:
+  look: small brown butterfly with two underside lines, ringed eyespots and a yellowish forewing patch
+
+Cithaerias pireta:
+  look: transparent butterfly with a rose-pink flush and small eyespot on each hindwing
+
 Coenonympha:
   size: [25, 42]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Coenonympha amaryllis:
+  look: small yellow-orange butterfly with rows of pale-ringed eyespots and a silvery line
 
 Coenonympha arcania:
   name:
@@ -880,9 +1251,19 @@ Coenonympha arcania:
     de: Eine cremeweiße Binde, eine Reihe Augenflecken und ein Silberfaden schmücken diesen kleinen Falter. Er hüpft an sonnigen Waldrändern die Büsche entlang und sitzt mit geschlossenen Flügeln. Seine grünen Raupen fressen Gräser.
   look: small butterfly with orange forewings and a broad cream band beside eyespots under the hindwing
 
+Coenonympha california:
+  look: small creamy-white to ochre butterfly with a broken pale band and tiny eyespots
+
+Coenonympha corinna:
+  look: small bright orange butterfly with a wingtip eyespot and irregular cream underside band
+
+Coenonympha dorus:
+  look: small sandy butterfly with a cream band, curved row of eyespots and silver line
+
 Coenonympha gardetta:
   name:
     de: Alpen-Wiesenvögelchen
+  look: small grey-brown butterfly with black eyespots set in a white underside band
 
 Coenonympha glycerion:
   name:
@@ -891,6 +1272,12 @@ Coenonympha glycerion:
   regions: [europe, northern-asia]
   danger: harmless
   look: small chestnut butterfly with a plain forewing and eyespots beside white patches under the hindwing
+
+Coenonympha hero:
+  look: small dark brown butterfly with orange-ringed eyespots beside a white band
+
+Coenonympha oedippus:
+  look: golden-brown butterfly with a row of yellow-ringed eyespots and a silver marginal line
 
 Coenonympha pamphilus:
   name:
@@ -916,11 +1303,17 @@ Colobura:
   colours: [white, black]
   regions: [central-america, south-america]
 
+Colobura annulata:
+  look: butterfly with zebra-striped cream and black undersides and a cream band above
+
 Colobura dirce:
   colours: [white, black, yellow]
   regions: [central-america, south-america]
   danger: harmless
   look: butterfly with a zebra-striped cream and dark underside, resting head down on trunks
+
+Consul fabius:
+  look: orange, yellow and black tailed butterfly with hooked wings and a dead-leaf underside
 
 Cupha:
   size: [48, 60]
@@ -932,6 +1325,9 @@ Cupha erymanthis:
   regions: [southern-asia]
   danger: harmless
   look: tawny butterfly with a broad yellow forewing band and black tips
+  forms:
+    upperside: tawny brown butterfly with a broad yellow forewing band and black tips
+    underside: pale ochre butterfly with a wavy lilac band and small dark spots on closed wings
 
 Cyllopsis:
   size: [34, 46]
@@ -944,9 +1340,27 @@ Cyllopsis gemma:
   danger: harmless
   look: small soft brown butterfly with a silvery patch of tiny black gems at the hindwing edge
 
+Cyllopsis pertepida:
+  look: reddish-brown butterfly with wavy lines and two dark spots in a silvery hindwing patch
+
+Cyllopsis pyracmon:
+  look: tan butterfly with jagged rusty lines and silver-edged black spots on the hindwing margin
+
+Cymothoe caenis:
+  look: creamy-white butterfly with dark zigzag borders, females brown with a white band
+
 Cyrestis:
   size: [42, 62]
   regions: [northern-asia, southern-asia]
+
+Cyrestis cocles:
+  look: pale grey-brown and white butterfly with fine map-like lines and short tails
+
+Cyrestis maenalis:
+  look: white butterfly with thin black stripes, dark borders and orange near its short tails
+
+Cyrestis themire:
+  look: small white butterfly with ochre-brown lines, grey-brown borders and short tails
 
 Cyrestis thyodamas:
   colours: [white, brown, orange]
@@ -970,6 +1384,9 @@ Danaus:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
   larvaLook: smooth caterpillar banded black, white and yellow with pairs of soft black filaments
 
+Danaus affinis:
+  look: dark brown butterfly with broad white patches, white dots and tawny underside marks
+
 Danaus chrysippus:
   name:
     en: Plain Tiger
@@ -984,6 +1401,9 @@ Danaus chrysippus:
     es: Vuela sin prisa por terrenos secos y abiertos, pues las aves saben que les sienta mal. Sus orugas sacan el veneno de los algodoncillos. Un artista egipcio la pintó en una tumba hace más de 3000 años.
     de: Gemächlich fliegt er über trockenes Land, denn Vögel haben gelernt, dass ihnen von ihm übel wird. Seine Raupen holen ihr Gift aus Seidenpflanzen. Ein ägyptischer Künstler malte ihn vor über 3000 Jahren an eine Grabwand.
   look: tawny-orange butterfly with black forewing tips crossed by white, and a few black hindwing spots
+  forms:
+    upperside: tawny orange butterfly with open wings and black tips crossed by a white band
+    underside: pale ochre butterfly with closed wings, white-dotted black borders and a few black spots
 
 Danaus eresimus:
   name:
@@ -1031,6 +1451,12 @@ Danaus gilippus:
     de: Dieser dunklere Vetter des Monarchfalters segelt über warme Felder und Wüsten. Seine Raupen fressen Seidenpflanzen und schmecken Vögeln darum scheußlich. Beim Werben streckt das Männchen zwei Pinselchen aus und pudert das Weibchen mit Duft.
   look: chestnut-orange butterfly with white forewing spots, black borders and no black veins above
   larvaLook: black and white ringed caterpillar with yellow spots and three pairs of black filaments
+  forms:
+    upperside: plain chestnut butterfly with white forewing spots and black borders on open wings
+    underside: chestnut butterfly with closed wings, black hindwing veins and white-dotted black borders
+
+Danaus melanippus:
+  look: butterfly with orange forewings, black-veined white hindwings and white-spotted black borders
 
 Danaus petilia:
   size: [58, 72]
@@ -1053,6 +1479,9 @@ Danaus plexippus:
     de: Jeden Herbst fliegen Millionen Monarchfalter bis zu 4000 Kilometer weit, um in Mexikos Bergwäldern zu überwintern. Keiner von ihnen war je zuvor dort. Such sie an Seidenpflanzen, deren Gift die gestreiften Raupen zum Schutz vor Vögeln speichern.
   look: large orange butterfly with thick black veins and white-dotted black borders
   larvaLook: smooth caterpillar ringed in yellow, black and white with two black filaments at each end
+  forms:
+    upperside: large bright orange butterfly with open wings, black veins and white-dotted black borders
+    underside: large butterfly with closed pale buff-orange wings, thick black veins and a white-dotted body
 
 Diaethria:
   size: [32, 46]
@@ -1067,6 +1496,21 @@ Diaethria anna:
   regions: [central-america]
   danger: harmless
   look: small butterfly with a black 88 on white hindwings and a red forewing patch underneath
+
+Diaethria astala:
+  look: black butterfly flashed blue, with red and a black 89 pattern on white beneath
+
+Diaethria candrena:
+  look: blue-glossed black butterfly with red forewings and an 80 pattern on white beneath
+
+Diaethria clymena:
+  look: butterfly with a bold black 88 on white hindwings and red forewing undersides
+
+Diaethria pandama:
+  look: small dark butterfly with red forewing undersides and thin looped lines on pale hindwings
+
+Dichorragia nesimachus:
+  look: dark blue-green butterfly with white speckles and white zigzags along the margins
 
 Dione:
   phrase:
@@ -1084,6 +1528,9 @@ Dione:
     es: La mariposa y su oruga son tóxicas si se comen, y las espinas de la oruga pueden irritar la piel sensible. Míralas sin tocarlas, y lávate las manos si las tocaste.
     de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
 
+Dione glycera:
+  look: long-winged orange butterfly with black veins and elongated silver spots beneath
+
 Dione juno:
   colours: [orange, black, white]
   regions: [central-america, south-america]
@@ -1095,6 +1542,9 @@ Dione juno:
     de: Oben orange, unten silbern gefleckt, besucht dieser Falter Blüten in tropischen Gärten. Seine Raupen leben dicht gedrängt und tun alles gemeinsam. Ein einziger Trupp kann eine Maracujapflanze kahl fressen.
   look: long-winged orange butterfly with black borders and elongated silver spots underneath
   larvaLook: dark brown spiny caterpillars with small orange spots, massed on passion vine
+  forms:
+    upperside: long-winged orange butterfly with black borders and two dark forewing bars
+    underside: ragged-edged brown butterfly with long silver spots on its closed wings
 
 Dione moneta:
   colours: [orange, brown, white]
@@ -1106,6 +1556,9 @@ Dione moneta:
     es: Bajo sus alas hay grandes manchas de plata que relucen al sol como monedas. Vive sobre todo en las montañas, desde México hasta los Andes, y visita las flores de los caminos. Sus orugas comen pasionarias.
     de: Unter seinen Flügeln blinken große Silberflecken wie Münzen in der Sonne. Er lebt vor allem im Gebirge, von Mexiko bis zu den Anden, und besucht Blumen am Wegrand. Seine Raupen fressen Passionsblumen.
   look: long-winged orange butterfly with dark veins, brown wing bases and big silver spots underneath
+  forms:
+    upperside: long-winged orange butterfly with black veins and chestnut brown wing bases
+    underside: olive-brown butterfly with closed wings crowded with large shining silver spots
 
 Dira clytus:
   colours: [brown, orange]
@@ -1144,6 +1597,9 @@ Discophora:
     es: La mariposa es inofensiva, pero los pelos de la oruga pueden irritar la piel. Mírala sin tocarla, y lávate las manos si la tocaste.
     de: Der Falter ist harmlos, aber die Haare der Raupe können die Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
 
+Discophora sondaica:
+  look: brown butterfly with pointed wings, rows of bluish spots and an ochre-brown underside
+
 Doleschallia bisaltide:
   colours: [orange, brown, black]
   regions: [southern-asia, australia, new-zealand-pacific]
@@ -1154,11 +1610,26 @@ Doxocopa:
   size: [48, 80]
   regions: [eastern-north-america, central-america, south-america]
 
+Doxocopa agathina:
+  look: dark butterfly glossed deep purple, females brown with an orange forewing band
+
+Doxocopa cyane:
+  look: black butterfly with a brilliant blue hindwing patch and angular wingtips
+
 Doxocopa laure:
   colours: [brown, white, orange]
   regions: [central-america, south-america]
   danger: harmless
   look: dark butterfly with a white band turning orange on the forewing and a silvery underside
+
+Doxocopa laurentia:
+  look: dark butterfly with a dazzling turquoise and blue band across angular wings
+
+Doxocopa linda:
+  look: brown butterfly with a white band turning orange on the forewing and silvery underside
+
+Doxocopa pavon:
+  look: purple-glossed butterfly with a faint white band and orange wingtip spots
 
 Dryadula:
   phrase:
@@ -1207,6 +1678,10 @@ Dryas iulia:
     es: Como una llama voladora, esta mariposa de alas largas va de flor en flor por el borde de la selva. Sus orugas comen pasionarias. En la Amazonia se la ha visto beber las lágrimas saladas de tortugas y caimanes.
     de: Wie eine fliegende Flamme eilt dieser langflügelige Falter am Waldrand von Blüte zu Blüte. Seine Raupen fressen Passionsblumen. Am Amazonas hat man ihn salzige Tränen aus den Augen von Schildkröten und Kaimanen trinken sehen.
   look: bright orange butterfly with very long narrow wings and few dark marks
+  forms:
+    male: vivid orange butterfly with long narrow open wings and few black marks
+    female: dull orange long-winged butterfly with dark borders and a black bar across each forewing
+    underside: pale tan butterfly with long closed wings and a whitish streak near the base
 
 Dymasia dymas:
   colours: [orange, black, white]
@@ -1218,15 +1693,24 @@ Dynamine:
   size: [26, 46]
   regions: [eastern-north-america, central-america, south-america]
 
+Dynamine dyonis:
+  look: small golden-green butterfly with two blue-centred eyespots on white and brown banded undersides
+
 Dynamine postverta:
   colours: [green, black, white]
   regions: [central-america, south-america]
   danger: harmless
   look: small metallic green or white-banded butterfly with two blue eyespots on a banded underside
 
+Ectima thecla:
+  look: small bark-patterned grey-brown butterfly with a white diagonal forewing band
+
 Elymnias:
   size: [58, 95]
   regions: [southern-asia]
+
+Elymnias caudata:
+  look: dark brown short-tailed butterfly with a white forewing band and tawny hindwings
 
 Elymnias hypermnestra:
   colours: [brown, blue, orange]
@@ -1238,6 +1722,22 @@ Elymnias hypermnestra:
     es: Busca a esta mariposa oscura a la sombra de las palmeras, posada con las alas cerradas. Sus orugas verdes con cuernos comen hojas de palma, incluso en macetas. En algunas regiones, la hembra es naranja e imita a una mariposa tóxica.
     de: Such diesen dunklen Falter im Schatten von Palmen, wo er zugeklappt ruht. Seine gehörnten grünen Raupen fressen Palmblätter, sogar an Topfpflanzen. In manchen Gegenden ist das Weibchen orange und ahmt einen giftigen Falter nach.
   look: scalloped dark brown butterfly with blue forewing spots and a finely rippled reddish underside
+  forms:
+    underside: scalloped reddish-brown butterfly with finely rippled closed wings and a pale tip patch
+    male: blackish butterfly with blue spots along the forewing edges and chestnut hindwing borders
+    orange female: tawny orange butterfly with white-spotted dark borders and a white forewing band
+
+Elymnias malelas:
+  look: dark brown butterfly with glossy blue forewings spotted with pale blue
+
+Elymnias nesaea:
+  look: scalloped butterfly streaked blue-green and black, with a rippled brown underside
+
+Elymnias panthera:
+  look: dark brown scalloped butterfly with a pale hindwing band holding dark spots
+
+Epiphile adrasta:
+  look: dark brown butterfly with broad diagonal orange bands and squared wingtips
 
 Episcada:
   phrase:
@@ -1284,6 +1784,24 @@ Erebia aethiops:
     es: Cuando sale el sol, estas mariposas aterciopeladas se alzan de la hierba, y con la primera nube vuelven a ella. Vuelan al final del verano en prados de montaña y bosques abiertos. Les gusta la sal y pueden posarse en una mano sudada.
     de: Kommt die Sonne, steigen diese samtigen Falter aus dem Gras, und bei der ersten Wolke tauchen sie wieder ab. Sie fliegen im Spätsommer auf Bergwiesen und in lichten Wäldern. Sie mögen Salz und landen gern auf einer verschwitzten Hand.
   look: velvety dark brown butterfly with rusty bands holding white-pupilled eyespots and a grey-banded underside
+  forms:
+    upperside: velvety dark brown butterfly with white-pupilled eyespots set in rusty orange bands
+    underside: reddish-brown butterfly with a pale grey hindwing band and eyespots on an orange patch
+
+Erebia alberganus:
+  look: dark brown butterfly with almond-shaped orange spots holding tiny eyespots
+
+Erebia callias:
+  look: brown butterfly with twin eyespots in a rusty patch and silvery-grey underside
+
+Erebia cassioides:
+  look: brassy brown butterfly with twin wingtip eyespots and a mottled silver-grey underside
+
+Erebia discoidalis:
+  look: blackish-brown butterfly with a large chestnut forewing patch and no eyespots
+
+Erebia epiphron:
+  look: small dark brown butterfly with a broken orange band holding small black dots
 
 Erebia epipsodea:
   colours: [brown, orange]
@@ -1303,12 +1821,19 @@ Erebia euryale:
 Erebia gorge:
   name:
     de: Felsen-Mohrenfalter
+  look: silky brown butterfly with a broad red forewing band and dark marbled underside
 
 Erebia ligea:
   colours: [brown, orange, white]
   regions: [europe, northern-asia]
   danger: harmless
   look: dark brown butterfly with eyespots in red bands, chequered fringes and a white underside streak
+  forms:
+    upperside: dark brown butterfly with eyespots in orange-red bands and chequered fringes
+    underside: dark brown butterfly with a jagged white streak and small eyespots on closed wings
+
+Erebia manto:
+  look: dark brown butterfly with small rusty marks above and yellowish blotches beneath
 
 Erebia medusa:
   colours: [brown, orange]
@@ -1316,25 +1841,62 @@ Erebia medusa:
   danger: harmless
   look: dark brown butterfly with orange-ringed white-pupilled eyespots alike on both sides
 
+Erebia melampus:
+  look: small dark brown butterfly with rounded wings and black-dotted orange spots
+
 Erebia meolans:
   name:
     de: Randaugen-Mohrenfalter
+  look: velvety blackish butterfly with orange-red bands holding white-pupilled eyespots
 
 Erebia mnestra:
   name:
     de: Blindpunkt-Mohrenfalter
+  look: brown butterfly with a broad rusty forewing band and almost no eyespots
+
+Erebia montanus:
+  look: dark brown butterfly with orange-banded eyespots and a marbled white-veined underside
+
+Erebia neoridas:
+  look: dark brown butterfly with a tapering orange band, eyespots and grey-banded underside
+
+Erebia niphonica:
+  look: dark brown butterfly with an orange forewing patch holding white-pupilled eyespots
 
 Erebia oeme:
   name:
     de: Doppelaugen-Mohrenfalter
+  look: dark brown butterfly with small orange-ringed eyespots with bright white pupils
+
+Erebia pandrose:
+  look: brown butterfly with four black dots on rusty forewings and a grey wavy-lined underside
+
+Erebia pawloskii:
+  look: dark brown butterfly with a row of small rusty dashes, cream spots beneath
+
+Erebia pharte:
+  look: small dark brown butterfly with narrow orange bands and no eyespots
 
 Erebia pronoe:
   name:
     de: Pronoe-Mohrenfalter
+  look: dark brown butterfly with twin eyespots and a violet-grey banded underside
+
+Erebia triarius:
+  look: dark brown butterfly with three joined wingtip eyespots in an orange band
+
+Erebia tyndarus:
+  look: small brassy brown butterfly with two tiny wingtip eyespots and a grey underside
 
 Eresia:
   size: [38, 58]
   regions: [central-america, south-america]
+
+Eresia clio:
+  look: small long-winged black butterfly with white forewing patches and a white hindwing band
+
+Eresia lansdorfi:
+  look: long-winged black butterfly with a rusty-red forewing patch and yellow hindwing stripe
 
 Eueides:
   phrase:
@@ -1352,6 +1914,9 @@ Eueides:
     es: La mariposa y su oruga son tóxicas si se comen, y las espinas de la oruga pueden irritar la piel sensible. Míralas sin tocarlas, y lávate las manos si las tocaste.
     de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
 
+Eueides aliphera:
+  look: small narrow-winged orange butterfly with black borders and thin dark veins
+
 Eueides isabella:
   colours: [orange, black, yellow]
   regions: [central-america, south-america]
@@ -1368,9 +1933,18 @@ Eunica monima:
   danger: harmless
   look: dull brown butterfly with a faint purple gloss, blurred white spots and grey underside
 
+Eunica tatila:
+  look: dark butterfly glossed purple-blue with white spots on notched forewing tips
+
 Euphaedra:
   size: [55, 80]
   regions: [sub-saharan-africa]
+
+Euphaedra medon:
+  look: metallic green butterfly with a yellow forewing bar, females purplish with a white bar
+
+Euphaedra neophron:
+  look: violet-blue butterfly with a broad golden-orange band across black forewing tips
 
 Euphydryas:
   phrase:
@@ -1387,6 +1961,9 @@ Euphydryas:
     es: La mariposa y su oruga no pican, pero pueden guardar los venenos amargos de las plantas que comen. Nunca te las lleves a la boca y lávate las manos después de tocarlas.
     de: Falter und Raupe stechen nicht, können aber bittere Gifte aus ihren Futterpflanzen speichern. Nimm sie nie in den Mund und wasch dir nach dem Anfassen die Hände.
 
+Euphydryas anicia:
+  look: red-orange, cream and black chequered butterfly with yellow antenna clubs
+
 Euphydryas aurinia:
   name:
     es: Doncella de ondas rojas
@@ -1394,6 +1971,9 @@ Euphydryas aurinia:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: mild
   look: orange, cream and brown chequered butterfly with black dots in an orange hindwing band
+  forms:
+    upperside: butterfly chequered orange, cream and brown with black dots in the hindwing band
+    underside: pale orange butterfly with cream bands and a row of ringed black dots
 
 Euphydryas chalcedona:
   colours: [black, white, red]
@@ -1406,10 +1986,18 @@ Euphydryas chalcedona:
     de: Je nach Wohnort sind diese Falter eher schwarz oder eher rot. Sie besuchen Blüten an den Hängen des amerikanischen Westens, und ihre Raupen fressen Gauklerblumen und Ähnliches. In einem trockenen Jahr kann eine Raupe wieder einschlafen und auf einen besseren Frühling warten.
   look: black butterfly chequered with cream and red spots, with yellow antenna clubs
   larvaLook: black bristly caterpillar with white speckles and orange spots at the spine bases
+  forms:
+    upperside: black butterfly with rows of cream spots, red edge marks and yellow antenna clubs
+    red form: brick-red butterfly chequered with cream and black, with yellow antenna clubs
+    underside: brick-red butterfly with bands of black-edged cream spots on its closed wings
+
+Euphydryas colon:
+  look: mostly black butterfly chequered with cream spots and edged with red
 
 Euphydryas cynthia:
   name:
     de: Veilchen-Scheckenfalter
+  look: chequered butterfly, males white, black and red, females dull orange
 
 Euphydryas editha:
   colours: [red, black, white]
@@ -1420,6 +2008,10 @@ Euphydryas editha:
 Euphydryas intermedia:
   name:
     de: Alpen-Scheckenfalter
+  look: orange-red butterfly with a dark grid and a thin line through its pale underside band
+
+Euphydryas maturna:
+  look: dark butterfly with a bold orange-red outer band and scattered cream spots
 
 Euphydryas phaeton:
   name:
@@ -1434,6 +2026,9 @@ Euphydryas phaeton:
     de: Schwarz, Orange und Creme warnen Vögel, dass dieser Falter bitter schmeckt. Er lebt auf nassen Wiesen, wo seine Raupen ein Seidennest auf der Schildblume teilen. Im Sommer hören sie auf zu fressen und wachsen erst im Frühling zu Ende.
   look: black butterfly with rows of cream spots, an orange-red border and orange antenna clubs
   larvaLook: orange caterpillar with thin black rings, black ends and bristly black spines
+  forms:
+    upperside: black butterfly with rows of small cream spots and an orange-red border
+    underside: black butterfly with closed wings densely chequered white, with orange blotches and border
 
 Euploea:
   phrase:
@@ -1463,6 +2058,12 @@ Euploea core:
   look: glossy dark brown butterfly with rows of white marginal spots and a white-dotted body
   larvaLook: orange-brown caterpillar with black and white rings and four pairs of long black filaments
 
+Euploea eunice:
+  look: dark brown blue-glossed butterfly with rows of small bluish-white spots
+
+Euploea klugii:
+  look: dark brown butterfly with rows of white marginal spots, sometimes glossed blue
+
 Euploea midamus:
   name:
     en: Blue-spotted Crow
@@ -1478,6 +2079,15 @@ Euploea mulciber:
   regions: [southern-asia]
   danger: mild
   look: dark butterfly with white-dotted shining blue forewings, the female with white-streaked hindwings
+
+Euploea phaenareta:
+  look: very large dark brown butterfly with pale violet-white spots near the wingtips
+
+Euploea radamanthus:
+  look: blue-black butterfly with a large white forewing patch and white hindwing streaks
+
+Euploea sylvester:
+  look: dark brown butterfly with white marginal spots and a white-dotted black body
 
 Euploea tulliolus:
   name:
@@ -1505,6 +2115,9 @@ Euptoieta claudia:
     de: Scheu und flink huscht dieser Falter über die Felder und lässt kaum jemanden heran. Seine Raupen fressen Veilchen und Passionsblumen. Die Puppe sieht aus wie ein Schmuckstück, perlweiß mit goldenen Spitzchen.
   look: tawny butterfly with black zigzags, a pale middle band, black dots and no silver spots
   larvaLook: red-orange caterpillar with white broken stripes and black spines, two long ones on the head
+  forms:
+    upperside: tawny butterfly with black zigzags, a pale middle band and a row of black dots
+    underside: butterfly with a mottled tan pale-veined hindwing, whitish band and orange forewing base
 
 Euptoieta hegesia:
   colours: [orange, black]
@@ -1516,6 +2129,12 @@ Euptoieta hegesia:
     es: Siempre con prisa, esta mariposa naranja agita las alas incluso mientras bebe. Vuela bajo por campos y jardines soleados de la América tropical. Sus orugas, rojas y brillantes, comen pasionarias y damianas.
     de: Immer in Eile, zittert dieser orange Falter selbst beim Trinken mit den Flügeln. Er fliegt niedrig über sonnige Felder und Gärten im tropischen Amerika. Seine glänzend roten Raupen fressen Passionsblumen und Safranmalven.
   look: orange butterfly with black-marked forewings and plain orange inner hindwings, without silver spots
+  forms:
+    upperside: orange butterfly with black-marked forewings and plain inner hindwings bordered by dots
+    underside: dull yellowish-brown butterfly with faintly mottled closed wings and an orange forewing base
+
+Euripus nyctelius:
+  look: yellow-eyed blue-black butterfly with white streaks and scalloped hindwings
 
 Euthalia:
   size: [52, 80]
@@ -1527,6 +2146,25 @@ Euthalia aconthea:
   danger: harmless
   look: stout olive-brown butterfly with a short arc of white forewing spots and a green tongue
   larvaLook: green caterpillar with a pale back line and long feathery side spines, flat on a mango leaf
+  forms:
+    male: stout dark olive-brown butterfly with a short arc of small white forewing spots
+    female: pale brown butterfly with a band of large white forewing spots and dark squiggles
+    underside: pale grey-buff butterfly with small dark loops on closed wings and a green tongue
+
+Euthalia adonia:
+  look: dark green butterfly with white spots and red hindwing dots, females white-banded
+
+Euthalia lubentina:
+  look: bronze-green butterfly with crimson spots and white forewing patches
+
+Euthalia monina:
+  look: dark brown butterfly with a pale grey or bluish outer band marked with zigzags
+
+Euthalia nais:
+  look: orange butterfly with black spots and bands and white underside markings
+
+Euthalia phemius:
+  look: dark brown butterfly with fine white forewing streaks and blue and white hindwing edges
 
 Faunis:
   phrase:
@@ -1544,6 +2182,9 @@ Faunis:
     es: La mariposa es inofensiva, pero los pelos de la oruga pueden irritar la piel. Mírala sin tocarla, y lávate las manos si la tocaste.
     de: Der Falter ist harmlos, aber die Haare der Raupe können die Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
 
+Faunis canens:
+  look: plain round-winged brown butterfly with a row of tiny white dots beneath
+
 Faunis eumeus:
   colours: [brown, yellow]
   regions: [southern-asia]
@@ -1554,6 +2195,9 @@ Geitoneura:
   size: [36, 46]
   colours: [orange, brown]
   regions: [australia]
+
+Geitoneura acantha:
+  look: orange and brown butterfly with a prominent ringed eyespot on each wing
 
 Geitoneura klugii:
   colours: [orange, brown, black]
@@ -1576,9 +2220,27 @@ Greta:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
+Greta andromica:
+  look: transparent butterfly with dark borders and a white bar across the forewing
+
+Greta morgane:
+  look: transparent butterfly with rusty-brown borders and a white band near the wingtip
+
+Gyrocheilus patrobas:
+  look: velvety dark brown butterfly with broad red hindwing borders and white forewing dots
+
+Haematera pyrame:
+  look: small black butterfly with large crimson patches and a violet sheen
+
+Haetera piera:
+  look: transparent round-winged butterfly with amber-tinted hindwings and two eyespots
+
 Hamadryas:
   size: [52, 95]
   regions: [eastern-north-america, central-america, south-america]
+
+Hamadryas amphichloe:
+  look: pale blue-grey calico butterfly with whitish forewing patches and hindwing eyespots
 
 Hamadryas amphinome:
   name:
@@ -1587,6 +2249,18 @@ Hamadryas amphinome:
   regions: [central-america, south-america]
   danger: harmless
   look: blue-marbled black butterfly with a white forewing band and brick-red hindwing underside
+
+Hamadryas arete:
+  look: velvety black butterfly spangled with blue spots, females with a white band
+
+Hamadryas atlantis:
+  look: grey-blue mottled butterfly with a blackish forewing patch and ringed hindwing spots
+
+Hamadryas chloe:
+  look: small dark blue-grey marbled butterfly with red marks near the wing bases
+
+Hamadryas epinome:
+  look: grey-brown calico butterfly with whitish forewing spots and a row of hindwing eyespots
 
 Hamadryas februa:
   name:
@@ -1612,11 +2286,20 @@ Hamadryas feronia:
     de: Seine Flügel sind ein Mosaik aus Grau und Blau, wie Flechten am Stamm. Die Männchen warten kopfunter an Bäumen und fliegen laut klickend los. Charles Darwin hörte sie in Brasilien und staunte, dass ein Falter Lärm machen kann.
   look: blue-grey, brown and white mosaic butterfly flat on bark, with a red forewing bar
 
+Hamadryas glauconome:
+  look: grey bark-patterned butterfly with chalky white outer forewings and hindwing eyespots
+
 Hamadryas guatemalena:
   colours: [grey, brown, blue]
   regions: [central-america]
   danger: harmless
   look: large grey, brown and blue calico butterfly flat on bark, with ringed hindwing eyespots
+
+Hamadryas laodamia:
+  look: velvety black butterfly covered in shining blue spots, females with a white diagonal band
+
+Hamanumida daedalus:
+  look: grey butterfly with black-edged white dots and an orange-brown underside
 
 Heliconius:
   phrase:
@@ -1650,6 +2333,12 @@ Heliconius charithonia:
   look: long narrow black wings with pale yellow zebra stripes
   larvaLook: white caterpillar with black dots and long black spines, on passion vine
 
+Heliconius clysonymus:
+  look: long-winged black butterfly with a yellow forewing band and broad red hindwing band
+
+Heliconius cydno:
+  look: long-winged blue-black butterfly with bold white or pale yellow bands
+
 Heliconius erato:
   name:
     es: Pequeño cartero
@@ -1658,6 +2347,27 @@ Heliconius erato:
   regions: [central-america, south-america]
   danger: mild
   look: long-winged black butterfly with a red forewing band and often a yellow hindwing stripe
+  forms:
+    upperside: long-winged black butterfly with a red forewing band and a yellow hindwing stripe
+    underside: dark brown long-winged butterfly with a pale pink band, cream stripe and red basal dots
+
+Heliconius ethilla:
+  look: long-winged orange and black striped butterfly with a yellow band and pale wingtip spot
+
+Heliconius hecale:
+  look: long-winged butterfly with cream-spotted black forewings and orange hindwings
+
+Heliconius hortense:
+  look: long-winged black butterfly with a yellow forewing band and scalloped red-banded hindwings
+
+Heliconius ismenius:
+  look: long-winged orange butterfly with black stripes and white or yellow spots on black tips
+
+Heliconius numata:
+  look: long-winged orange butterfly with black tiger blotches and often a yellow forewing band
+
+Heliconius sara:
+  look: long-winged black butterfly with two pale yellow bands and metallic blue wing bases
 
 Hermeuptychia:
   size: [28, 38]
@@ -1670,6 +2380,12 @@ Hermeuptychia hermes:
   danger: harmless
   look: small grey-brown butterfly with two thin lines and a row of ringed eyespots underneath
 
+Hermeuptychia hermybius:
+  look: small plain brown butterfly with two thin underside lines and small ringed eyespots
+
+Hermeuptychia intricata:
+  look: small grey-brown butterfly with fairly straight underside lines and yellow-ringed eyespots
+
 Hermeuptychia sosybius:
   colours: [brown]
   regions: [eastern-north-america]
@@ -1680,6 +2396,9 @@ Hermeuptychia sosybius:
     es: Toda marrón por arriba, esta mariposita guarda debajo una fila de ojitos. Avanza a saltos lentos por senderos y céspedes con sombra, apenas sobre tus tobillos. Bebe savia y jugo de fruta caída, y sus orugas comen hierba.
     de: Oben schlicht braun, trägt dieser kleine Falter unten eine Reihe winziger Augen. Langsam hüpft er über schattige Wege und Rasen, kaum höher als deine Knöchel. Er saugt an Baumsaft und Fallobst, und seine Raupen fressen Gras.
   look: small plain brown butterfly with two dark lines and a row of yellow-ringed eyespots underneath
+
+Herona marathus:
+  look: dark brown butterfly with broad slanting orange bands and angular wings
 
 Hestina:
   size: [60, 95]
@@ -1693,9 +2412,15 @@ Hestina assimilis:
   danger: harmless
   look: black-veined greenish-white butterfly with red rings along the hindwing edge and a yellow tongue
 
+Hestina persimilis:
+  look: black butterfly with greenish-white streaks and spots and a yellow proboscis
+
 Heteronympha:
   size: [42, 72]
   regions: [australia]
+
+Heteronympha banksii:
+  look: dark brown butterfly with orange patches, a hindwing eyespot and purplish underside
 
 Heteronympha merope:
   colours: [orange, brown, black]
@@ -1707,11 +2432,30 @@ Heteronympha merope:
     es: A finales de la primavera, los machos llenan los bosques herbosos del sur de Australia. Las hembras dormitan a la sombra durante el calor y no ponen huevos hasta el otoño. Para entonces, la lluvia trae hierba fresca a las orugas.
     de: Im späten Frühling bevölkern die Männchen die grasigen Wälder Südaustraliens. Die Weibchen verdösen die Sommerhitze im Schatten und legen erst im Herbst Eier. Dann bringt der Regen frisches Gras für die Raupen.
   look: orange-brown butterfly with dark scrolls or black and cream tips and one eyespot per wing
+  forms:
+    male: orange butterfly with dark brown scrolls and one small eyespot on each wing
+    female: orange butterfly with black outer forewings bearing pale yellow patches and an eyespot
+    underside: butterfly with a mottled leaf-brown hindwing and an orange forewing with one eyespot
 
 Hipparchia:
   size: [44, 76]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east]
+
+Hipparchia aristaeus:
+  look: butterfly with a marbled grey-brown underside and broadly orange eyespotted forewing
+
+Hipparchia cretica:
+  look: bark-patterned grey-brown butterfly with a whitish zigzag band and orange eyespotted forewing
+
+Hipparchia fagi:
+  look: large dark brown butterfly with a broad whitish band and bark-like underside
+
+Hipparchia fatua:
+  look: dark grey-brown butterfly with finely rippled undersides, black wavy lines and yellow-ringed eyespots
+
+Hipparchia fidia:
+  look: grey butterfly with bold black zigzags and white bands beneath and yellow-ringed eyespots
 
 Hipparchia semele:
   name:
@@ -1729,10 +2473,16 @@ Hipparchia statilinus:
   danger: harmless
   look: dusky grey-brown butterfly with two yellow-ringed eyespots and two white dots under the forewing
 
+Hipparchia syriaca:
+  look: large dusky butterfly with a narrow whitish band and one wingtip eyespot
+
 Historis:
   size: [75, 130]
   colours: [orange, brown]
   regions: [central-america, south-america]
+
+Historis acheronta:
+  look: large short-tailed butterfly with orange bases, white-spotted black tips and leaf-like underside
 
 Historis odius:
   colours: [orange, brown, black]
@@ -1744,10 +2494,19 @@ Hypanartia:
   size: [48, 65]
   regions: [central-america, south-america]
 
+Hypanartia lethe:
+  look: orange-brown butterfly with black forewing tips barred yellow-orange and short jagged tails
+
+Hypna clytemnestra:
+  look: large dark tailed butterfly with a cream forewing band and silver-spotted leaf-like underside
+
 Hypocysta:
   size: [28, 38]
   colours: [orange, brown]
   regions: [australia]
+
+Hypocysta irius:
+  look: small orange-brown butterfly with dusky borders and two silver-ringed hindwing eyespots
 
 Hypocysta metirius:
   colours: [brown, orange]
@@ -1758,6 +2517,15 @@ Hypocysta metirius:
 Hypolimnas:
   size: [60, 95]
   regions: [central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Hypolimnas alimena:
+  look: black butterfly with a blue band and rows of small white dots
+
+Hypolimnas anomala:
+  look: brown butterfly with rows of small white dots and a faint purple sheen
+
+Hypolimnas anthedon:
+  look: large black butterfly with big pearly white patches and a white-dotted head
 
 Hypolimnas bolina:
   name:
@@ -1773,6 +2541,11 @@ Hypolimnas bolina:
     de: Die weißen Flecken des Männchens umgibt ein violetter Schein, den man nur aus manchen Winkeln sieht. Tagelang bewacht es denselben Sonnenplatz im Garten oder auf einer Lichtung. Die Weibchen sehen ganz anders aus und ahmen vielerorts übel schmeckende Falter nach.
   look: black butterfly with white oval patches ringed in shining violet-blue, or brown with white edging
   larvaLook: black caterpillar with branched orange spines and an orange head with two black horns
+  forms:
+    male: black butterfly with large white ovals ringed in shining violet-blue
+    female: dark brown butterfly with cream-spotted wing borders and small blue forewing marks
+    orange-patched female: black butterfly with white bands and an orange patch on each forewing
+    underside: brown butterfly with a whitish band and rows of white marginal spots on closed wings
 
 Hypolimnas misippus:
   colours: [black, white, orange]
@@ -1784,11 +2557,21 @@ Hypolimnas misippus:
     es: El macho es negro con manchas blancas en forma de huevo, pero la hembra es naranja. Copia casi a la perfección a una monarca tóxica, y las aves la dejan en paz. Búscalos en terrenos cálidos y abiertos, donde las orugas comen verdolaga.
     de: Das Männchen ist schwarz mit weißen Eiflecken, das Weibchen aber orange. Es gleicht fast perfekt einem giftigen Monarchfalter, darum lassen Vögel es in Ruhe. Such sie in warmem, offenem Land, wo die Raupen Portulak fressen.
   look: black butterfly with violet-edged white ovals, or orange with black and white tips
+  forms:
+    male: black butterfly with big violet-edged white ovals on its open wings
+    female: orange butterfly with black borders and black forewing tips crossed by white
+    underside: golden-chestnut butterfly with a very broad white hindwing band and white forewing patch
 
 Hyponephele:
   size: [36, 48]
   colours: [brown, orange]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Hyponephele lupinus:
+  look: grey-brown butterfly with scalloped hindwings and an orange forewing underside with an eyespot
+
+Hyponephele lycaon:
+  look: small butterfly with mottled grey hindwings and orange forewings bearing one or two eyespots
 
 Hypothyris:
   phrase:
@@ -1837,6 +2620,9 @@ Idea leuconoe:
     de: Wie ein Bogen Seidenpapier schwebt dieser riesige Falter durch Asiens Küstenwälder. Er darf trödeln, denn Vögeln schmeckt er nicht. In Schmetterlingshäusern ist er ein Liebling, und seine Puppe glänzt wie Gold.
   look: very large translucent white butterfly with black veins and spots
 
+Idea malabarica:
+  look: very large translucent white butterfly with black veins and bold black spots
+
 Ideopsis:
   phrase:
     en: a glassy tiger butterfly
@@ -1853,11 +2639,20 @@ Ideopsis:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
+Ideopsis gaura:
+  look: translucent smoky-white butterfly with black veins and rounded black marginal spots
+
+Ideopsis juventa:
+  look: dark brown butterfly with translucent whitish streaks and rows of white marginal dots
+
 Ideopsis similis:
   colours: [black, blue]
   regions: [northern-asia, southern-asia]
   danger: mild
   look: dark brown butterfly with translucent pale blue streaks and a thin line along the forewing edge
+
+Ideopsis vulgaris:
+  look: blackish butterfly with narrow pale blue streaks and rows of small spots
 
 Issoria lathonia:
   name:
@@ -1871,6 +2666,9 @@ Issoria lathonia:
     es: Grandes manchas de plata brillan como espejos bajo sus alas. Toma el sol en caminos, dunas y rastrojos, y puede viajar muy lejos. Sus orugas comen pensamientos silvestres.
     de: Große Silberflecken glänzen wie Spiegel unter seinen Flügeln. Der Falter sonnt sich auf Feldwegen, Dünen und Stoppeläckern und kann weit wandern. Seine Raupen fressen wilde Stiefmütterchen.
   look: orange butterfly with round black spots and very large silver mirrors under the hindwing
+  forms:
+    upperside: angular orange butterfly with rows of round black spots and greenish wing bases
+    underside: buff-orange butterfly with very large silver mirror patches on its closed wings
 
 Ithomia:
   phrase:
@@ -1902,6 +2700,10 @@ Junonia almana:
     es: Dos grandes ojos en sus alas naranjas le dan aspecto de cara vigilante. Toma el sol junto a arrozales, charcas y jardines. Las que crecen en la estación seca tienen alas puntiagudas que, cerradas, son una perfecta hoja muerta.
     de: Zwei große Augen auf orangen Flügeln lassen ihn wie ein wachsames Gesicht aussehen. Er sonnt sich an Reisfeldern, Teichen und in Gärten. Wer in der Trockenzeit aufwächst, hat spitze Flügel, die sich zum perfekten welken Blatt schließen.
   look: orange butterfly with large peacock eyespots on the hindwings and smaller ones on the forewings
+  forms:
+    upperside: orange butterfly with large peacock eyespots and dark bars along the front edge
+    dry-season underside: angular brown butterfly with a straight midrib line, like a dead leaf
+    wet-season underside: pale ochre butterfly with a whitish stripe and several eyespots on closed wings
 
 Junonia atlites:
   colours: [grey, brown]
@@ -1913,6 +2715,12 @@ Junonia atlites:
     es: Gris suave y con líneas onduladas, parece dibujada a lápiz. Planea bajo en torno a arrozales y pantanos. Sus orugas comen plantas de la orilla, así que rara vez se aleja del agua.
     de: Zartgrau mit Wellenlinien sieht dieser Falter aus wie mit Bleistift gezeichnet. Er gleitet niedrig um Reisfelder und Sümpfe. Seine Raupen fressen Uferpflanzen, darum ist er selten weit vom Wasser.
   look: pale lavender-grey butterfly with wavy brown lines and a row of orange and black eyespots
+  forms:
+    upperside: lavender-grey butterfly with wavy brown lines and a row of orange and black eyespots
+    underside: very pale grey-buff butterfly with a thin straight line and faint eyespots
+
+Junonia chorimene:
+  look: orange-brown angular butterfly with dark wavy lines and a dead-leaf underside
 
 Junonia coenia:
   name:
@@ -1928,12 +2736,22 @@ Junonia coenia:
     de: Große falsche Augen starren von seinen Flügeln und können einen hungrigen Vogel erschrecken. Die Männchen sitzen auf Wegen und stürzen sich auf alles, was vorbeifliegt. Die Raupen fressen Wegerich und Löwenmäulchen, und im Herbst ziehen die Falter nach Süden.
   look: brown butterfly with large multicoloured eyespots, two orange bars and a cream forewing band
   larvaLook: black caterpillar with blue-based spines, orange and cream side spots and an orange head
+  forms:
+    upperside: brown butterfly with large multicoloured eyespots, orange bars and a cream forewing band
+    underside: sandy tan butterfly with closed wings, small hindwing spots and one large forewing eyespot
+    autumn underside: butterfly with closed rosy reddish-brown wings and a partly hidden forewing eyespot
+
+Junonia evarete:
+  look: brown butterfly with large eyespots, orange bars and a pale forewing band
 
 Junonia genoveva:
   colours: [brown, orange]
   regions: [south-america]
   danger: harmless
   look: brown butterfly with eyespots, orange bars and a pale orange-tinted forewing band
+
+Junonia grisea:
+  look: grey-brown butterfly with large eyespots, two orange bars and a cream forewing band
 
 Junonia hedonia:
   size: [50, 62]
@@ -1946,6 +2764,9 @@ Junonia hedonia:
     es: Los pantanos y jardines húmedos le gustan a esta mariposa color óxido. Unos ojitos falsos recorren sus alas como una fila de botones. Los machos defienden una hoja soleada, y las orugas comen plantas de suelo encharcado.
     de: Sümpfe und feuchte Gärten gefallen diesem rostfarbenen Falter. Kleine Augenflecken reihen sich wie Knöpfe auf seinen Flügeln. Die Männchen verteidigen ein sonniges Blatt, und die Raupen fressen Pflanzen, die im Nassen wurzeln.
   look: rusty-brown butterfly with a row of small reddish eyespots and a dark leaf-like underside
+  forms:
+    upperside: rusty orange-brown butterfly with dark lines and a row of small reddish eyespots
+    underside: dark purplish-brown butterfly with closed wings shaped and lined like a dead leaf
 
 Junonia hierta:
   colours: [yellow, black, blue]
@@ -1963,6 +2784,9 @@ Junonia iphita:
     es: De color chocolate con leche y chocolate negro, prefiere senderos húmedos y bordes de bosque. Se posa bajo y vuelve a la misma hoja tras una persecución. Al cerrar las alas, una línea imita el nervio de una hoja.
     de: Gefärbt wie helle und dunkle Schokolade, mag dieser Falter feuchte Wege und Waldränder. Er sitzt niedrig und kehrt nach einer Jagd aufs selbe Blatt zurück. Schließt er die Flügel, sieht eine Linie darauf wie eine Blattrippe aus.
   look: chocolate-brown butterfly with darker wavy bands, tiny eyespots and a leaf-like underside
+  forms:
+    upperside: chocolate-brown butterfly with darker wavy bands and tiny eyespots on open wings
+    underside: dark brown leaf-like butterfly with hooked closed wings and a midrib stripe
 
 Junonia lemonias:
   colours: [brown, yellow, orange]
@@ -1974,12 +2798,21 @@ Junonia lemonias:
     es: Motas color limón y vivos ojos falsos adornan a esta mariposa de los jardines asiáticos. Toma el sol cerca del suelo con las alas abiertas y echa a los intrusos. Las de la estación seca tienen el reverso liso, como una hoja muerta.
     de: Zitronengelbe Tupfen und leuchtende Augenflecken schmücken diesen Falter asiatischer Gärten. Er sonnt sich weit geöffnet nah am Boden und verjagt Eindringlinge. Die Falter der Trockenzeit sind unten schlicht wie welkes Laub.
   look: brown butterfly with lemon-yellow forewing spots and orange-ringed eyespots
+  forms:
+    upperside: brown butterfly with pale yellow forewing spots and orange-ringed eyespots
+    underside: sandy or pinkish-brown butterfly with faint wavy lines on its closed wings
 
 Junonia natalica:
   colours: [brown, orange, white]
   regions: [sub-saharan-africa]
   danger: harmless
   look: brown butterfly with white forewing spots, orange-red bars and small reddish eyespots
+
+Junonia neildi:
+  look: brown butterfly with an orange band around its forewing eyespot and smallish hindwing eyespots
+
+Junonia nigrosuffusa:
+  look: very dark brown butterfly with eyespots and orange bars but no white band
 
 Junonia oenone:
   size: [42, 54]
@@ -2000,6 +2833,19 @@ Junonia orithya:
     es: El macho extiende sus alas azul intenso en el suelo más caliente y pelado que encuentra. Si te acercas, se aleja y se posa unos pasos más allá. Vive desde África hasta Australia, y sus orugas comen hierbas bajas.
     de: Das Männchen breitet seine leuchtend blauen Flügel auf dem heißesten, kahlsten Boden aus. Kommst du näher, huscht es ein paar Schritte weiter. Der Falter lebt von Afrika bis Australien, und seine Raupen fressen niedrige Kräuter.
   look: butterfly with bright blue hindwings, black and cream forewings and orange-ringed eyespots
+  forms:
+    male: butterfly with brilliant blue hindwings and black forewings barred with cream
+    female: brown butterfly with cream forewing bars, large orange-ringed eyespots and little blue
+    underside: pale greyish-buff butterfly with wavy lines, orange forewing bars and faint eyespots
+
+Junonia rhadama:
+  look: brilliant blue butterfly with black bars, white wingtip marks and hindwing eyespots
+
+Junonia sophia:
+  look: small dark brown butterfly with broad orange or white patches
+
+Junonia stemosa:
+  look: blackish-brown butterfly with orange forewing bars, ringed eyespots and a dusky band
 
 Junonia terea:
   colours: [brown, orange, yellow]
@@ -2017,6 +2863,12 @@ Junonia villida:
     es: Ocho ojos falsos te miran cuando toma el sol en céspedes y caminos de Australia. Se aleja con unos aleteos y un planeo, y vuelve a posarse. Sus orugas negras comen llantén y otras hierbas bajas.
     de: Acht Augenflecken schauen dich an, wenn er sich auf Australiens Rasen und Wegen sonnt. Mit ein paar Schlägen gleitet er davon und setzt sich wieder. Seine schwarzen Raupen fressen Wegerich und andere niedrige Kräuter.
   look: brown butterfly with two orange-ringed blue-centred eyespots on each wing
+  forms:
+    upperside: brown butterfly with two blue-centred eyespots in orange patches on each wing
+    underside: grey-tan butterfly with a plain hindwing and orange-marked forewing with a black eyespot
+
+Junonia zonalis:
+  look: brown butterfly with eyespots, a pinkish-cream forewing band and orange margins
 
 Kallima:
   size: [85, 120]
@@ -2044,6 +2896,9 @@ Kaniska canace:
   danger: harmless
   look: jagged blue-black butterfly with a pale blue outer band and a bark-like underside
 
+Kirinia roxelana:
+  look: large grey-brown butterfly with orange forewings and a chain of yellow-ringed hindwing eyespots
+
 Lasiommata:
   size: [35, 56]
   colours: [brown, orange]
@@ -2061,6 +2916,9 @@ Lasiommata maera:
     es: Encontrarás a esta mariposa en laderas rocosas y caminos de piedra, donde se resguarda de la lluvia bajo los salientes. Sus orugas comen hierbas. Macho y hembra son tan distintos que en francés cada uno tiene su nombre.
     de: An Felshängen und Steinwegen triffst du diesen Falter, der bei Regen unter Vorsprüngen Schutz sucht. Seine Raupen fressen Gräser. Männchen und Weibchen sind so verschieden, dass sie auf Französisch je einen eigenen Namen haben.
   look: brown butterfly with an orange patch around a large double-pupilled eyespot and grey ringed underside
+  forms:
+    upperside: brown butterfly with a large eyespot in an orange forewing patch and small hindwing eyespots
+    underside: pale grey butterfly with a row of ringed eyespots and an orange forewing
 
 Lasiommata megera:
   name:
@@ -2075,6 +2933,18 @@ Lasiommata megera:
     es: Muros, rocas y caminos de piedra son el solárium de esta mariposa. Cuando te acercas, vuela un poco y se posa más adelante, una y otra vez. Con las alas cerradas parece piedra, y sus orugas se esconden en matas de hierba.
     de: Mauern, Felsen und Steinwege sind die Sonnenliegen dieses Falters. Kommst du näher, fliegt er ein Stück voraus und landet wieder, immer aufs Neue. Zugeklappt gleicht er dem Stein, und seine Raupen verstecken sich in Grasbüscheln.
   look: orange butterfly with a brown lattice pattern, eyespots and a finely marbled grey underside
+  forms:
+    upperside: orange butterfly with a dark brown lattice pattern and white-pupilled eyespots
+    underside: grey-brown butterfly with zigzag lines, small ringed eyespots and an orange forewing
+
+Lasiommata paramegaera:
+  look: small orange butterfly with thin incomplete brown lines and white-pupilled eyespots
+
+Lasiommata petropolitana:
+  look: dark brown butterfly with orange-ringed eyespots and a wavy dark line across the hindwing
+
+Lasippa tiga:
+  look: small butterfly with alternating horizontal orange and black stripes
 
 Lebadea martha:
   colours: [brown, white, orange]
@@ -2099,6 +2969,9 @@ Lethe anthedon:
     es: A esta mariposa le gusta la sombra, se posa en los troncos y vuela hasta el anochecer. Ignora las flores y bebe de savia, barro y excrementos. Sus orugas comen hierbas del bosque y tienen dos cuernos de punta roja.
     de: Dieser Falter mag tiefen Schatten, sitzt an Baumstämmen und fliegt bis zur Dämmerung. Blüten lässt er stehen und saugt an Baumsaft, Schlamm und Kot. Seine Raupen fressen Waldgräser und tragen zwei Hörner mit roten Spitzen.
   look: lilac-brown scalloped butterfly with rows of pale-ringed eyespots and black-based orange antenna clubs
+  forms:
+    underside: lilac-brown scalloped butterfly with rows of pale-ringed eyespots on closed wings
+    upperside: soft brown butterfly with a row of plain dark spots around its open wings
 
 Lethe appalachia:
   colours: [brown]
@@ -2111,11 +2984,20 @@ Lethe appalachia:
     de: Für diesen Falter brauchst du vielleicht Gummistiefel, denn er lebt in schattigen Sumpfwäldern. Er fliegt kurz und hüpfend und trinkt Baumsaft statt Nektar. Seine schlanken grünen Raupen liegen längs auf den Seggen, die sie fressen.
   look: soft brown butterfly with white-ringed eyespots and gently wavy dark lines underneath
 
+Lethe chandica:
+  look: brown butterfly with angled hindwings, jagged reddish underside lines and distorted eyespots
+
 Lethe confusa:
   colours: [brown, white]
   regions: [southern-asia]
   danger: harmless
   look: brown butterfly with a slanting white forewing band, lilac lines and ringed eyespots
+
+Lethe creola:
+  look: brown butterfly with pointed forewings and rows of yellow-ringed eyespots edged in white
+
+Lethe diana:
+  look: dark brown butterfly with violet-ringed eyespots on its underside
 
 Lethe europa:
   colours: [brown, white]
@@ -2131,15 +3013,27 @@ Lethe eurydice:
   danger: harmless
   look: pale brown marsh butterfly with rows of eyespots and a jagged dark line underneath
 
+Lethe mekara:
+  look: brown short-tailed butterfly with a straight pale underside line and row of eyespots
+
 Lethe portlandia:
   colours: [brown, grey]
   regions: [eastern-north-america]
   danger: harmless
   look: pearly brown butterfly with rows of yellow-ringed eyespots and all-orange antenna clubs
 
+Lethe rohria:
+  look: brown butterfly with whitish underside bands and one large eyespot above distorted smaller ones
+
+Lethe verma:
+  look: brown butterfly with a straight white forewing band and lilac-ringed eyespots
+
 Lexias:
   size: [80, 110]
   regions: [southern-asia]
+
+Lexias dirtea:
+  look: black butterfly with broad blue hindwing borders, females covered in yellow spots
 
 Lexias pardalis:
   colours: [black, blue, yellow]
@@ -2156,6 +3050,13 @@ Libythea celtis:
   name:
     fr: Échancré
     de: Zürgelbaum-Schnauzenfalter
+  look: long-snouted brown butterfly with orange patches and jagged wing edges
+
+Libythea lepita:
+  look: long-snouted dark brown butterfly with orange streaks and white spots on hooked tips
+
+Libythea myrrha:
+  look: long-snouted dark brown butterfly with a club-shaped orange streak and orange hindwing band
 
 Libytheana carinenta:
   name:
@@ -2171,6 +3072,9 @@ Libytheana carinenta:
     es: 'Su larga nariz es parte de un disfraz: en una rama, las alas parecen una hoja seca y la nariz, el tallo. Las orugas comen hojas de almez. Tras buenas lluvias, millones pueden cruzar Texas y México formando nubes.'
     de: 'Seine lange Nase gehört zur Tarnung: Am Zweig sehen die Flügel wie ein welkes Blatt aus und die Nase wie der Stiel. Die Raupen fressen am Zürgelbaum. Nach reichem Regen ziehen manchmal Millionen in Wolken durch Texas und Mexiko.'
   look: brown and orange butterfly with a very long snout and squared white-spotted wing tips
+  forms:
+    underside: mottled grey-brown butterfly like a dead leaf, with a long pointed snout
+    upperside: long-snouted dark brown butterfly with orange patches and white-spotted square wingtips
 
 Limenitis:
   size: [45, 90]
@@ -2190,6 +3094,9 @@ Limenitis archippus:
     de: Er sieht aus wie ein Monarchfalter, bis auf eine schwarze Linie quer über jedem Hinterflügel. Beide schmecken Vögeln schlecht, und dasselbe Warnkleid hilft beiden. Such ihn bei Weiden am Wasser, wo seine Raupe sich als Vogelkot ausgibt.
   look: orange black-veined butterfly like a monarch, with a black line across each hindwing
   larvaLook: humped olive-brown caterpillar with a white saddle and two knobbly horns, like a bird dropping
+  forms:
+    typical form: orange butterfly with black veins, white-dotted borders and a black line across each hindwing
+    dark form: deep mahogany butterfly with white-dotted black borders and a thin line across each hindwing
 
 Limenitis arthemis:
   name:
@@ -2205,6 +3112,10 @@ Limenitis arthemis:
     de: 'Dieser Waldfalter hat zwei Kostüme: im Norden mit weißer Binde, im Süden schillernd blau. Die blaue Form ahmt einen Ritterfalter nach, den Vögel nicht mögen. Such ihn auf Matsch und Fallobst, nahe den Kirschen und Birken seiner Raupen.'
   look: black butterfly with iridescent blue hindwings or a broad white band, and red spots underneath
   larvaLook: humped brown and cream caterpillar with two long knobbly horns, like a bird dropping
+  forms:
+    banded form: black butterfly with a broad white band and blue marks along the hindwing edge
+    blue form: tailless black butterfly with iridescent blue hindwings and no white band
+    underside: dark blue-sheened butterfly with orange-red spots at the base and edge of closed wings
 
 Limenitis camilla:
   name:
@@ -2218,6 +3129,12 @@ Limenitis camilla:
     es: Pocas mariposas planean con tanta gracia entre las luces y sombras del bosque. Bebe en las flores de zarza. Su oruga joven roe una hoja de madreselva desde la punta y descansa en el nervio pelado, como en un trampolín.
     de: Kaum ein Falter gleitet so elegant durch Licht und Schatten des Waldes. Er saugt an Brombeerblüten. Seine junge Raupe benagt ein Geißblatt von der Spitze her und ruht auf der kahlen Mittelrippe wie auf einem Sprungbrett.
   look: sooty-black butterfly with a white band and an orange-brown underside with two rows of dots
+  forms:
+    upperside: sooty black butterfly with a white band across its open wings
+    underside: orange-brown butterfly with a white band, rows of black dots and bluish wing bases
+
+Limenitis helmanni:
+  look: blackish butterfly with a white spot band, white forewing streak and orange-brown underside
 
 Limenitis lorquini:
   name:
@@ -2231,6 +3148,9 @@ Limenitis lorquini:
     es: El macho defiende su tramo de arroyo con tal genio que se lanza hasta contra los pájaros. Búscalo en los sauces y álamos que alimentan a las orugas. Cada una pasa el invierno en una hoja enrollada, atada a la rama con seda.
     de: Das Männchen verteidigt sein Stück Bach so heftig, dass es sogar Vögel anfliegt. Such es auf Weiden und Pappeln, an denen die Raupen fressen. Jede überwintert in einem gerollten Blatt, das sie mit Seide am Zweig festbindet.
   look: black butterfly with a broad white band and narrow orange forewing tips
+  forms:
+    upperside: black butterfly with a broad white band and orange forewing tips
+    underside: butterfly with closed wings banded in brick-red, white and blue-grey
 
 Limenitis populi:
   colours: [black, white, orange]
@@ -2251,17 +3171,26 @@ Limenitis reducta:
     es: Un brillo azul acero recorre sus alas negras cuando planea por los bordes cálidos del bosque. Los machos vuelven una y otra vez a su rama favorita. La oruga come madreselva y pasa el invierno en un saquito de dormir hecho de hoja.
     de: Stahlblau schimmern seine schwarzen Flügel, wenn er an warmen Waldrändern entlanggleitet. Die Männchen kehren immer wieder auf ihren Lieblingszweig zurück. Die Raupe frisst Heckenkirsche und überwintert in einem winzigen Schlafsack aus Blatt.
   look: blue-black butterfly with a band of white spots and a brick-red and white underside
+  forms:
+    upperside: blue-black butterfly with a band of white patches and tiny blue marginal dots
+    underside: brick-red butterfly with a white band, pearly wing bases and a row of black dots
 
 Limenitis weidemeyerii:
   colours: [black, white]
   regions: [western-north-america]
   danger: harmless
   look: large black butterfly with a broad white band and small white marginal dots
+  forms:
+    upperside: large black butterfly with a broad white band and small white marginal dots
+    underside: butterfly with black-lined blue-grey closed wings, a white band and dull red spots
 
 Lopinga:
   size: [45, 56]
   colours: [brown, yellow]
   regions: [europe, northern-asia]
+
+Lopinga achine:
+  look: brown butterfly with a chain of large yellow-ringed black spots along every wing
 
 Lycorea:
   phrase:
@@ -2278,6 +3207,9 @@ Lycorea:
     fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Lycorea halia:
+  look: long-winged orange, yellow and black striped butterfly with white-dotted hindwing borders
 
 Maniola:
   size: [38, 55]
@@ -2296,16 +3228,35 @@ Maniola jurtina:
     es: Incluso en días grises, cuando otras mariposas se esconden, esta aletea sobre la hierba alta. Bebe en cardos y centáureas, y sus orugas pastan de noche. Si se asusta, levanta el ala delantera y enseña un ojo muy abierto.
     de: Selbst an trüben Tagen, wenn andere Falter sich verstecken, taumelt dieser über das hohe Gras. Er saugt an Disteln und Flockenblumen, und seine Raupen weiden nachts. Erschrickt er, hebt er den Vorderflügel und zeigt ein starrendes Auge.
   look: brown butterfly with an orange forewing patch and one black eyespot with a white pupil
+  forms:
+    underside: butterfly with a grey-brown hindwing and an orange forewing bearing one black eyespot
+    male: plain dark brown butterfly with one small orange-ringed eyespot on each open forewing
+    female: brown butterfly with an orange patch and bold eyespot on each open forewing
+
+Maniola telmessia:
+  look: brown butterfly with orange-flushed forewings, one eyespot and a grey-brown hindwing underside
 
 Marpesia:
   size: [48, 92]
   regions: [eastern-north-america, central-america, south-america]
+
+Marpesia berania:
+  look: orange butterfly with thin dark stripes and long dagger tails
 
 Marpesia chiron:
   colours: [brown, white]
   regions: [central-america, south-america]
   danger: harmless
   look: long-tailed brown butterfly with dark lengthwise stripes and a whitish inner underside
+  forms:
+    upperside: long-tailed brown butterfly with dark lengthwise stripes on open wings
+    underside: long-tailed butterfly with closed wings silvery white inside and brown outside, finely lined orange
+
+Marpesia crethon:
+  look: dark brown butterfly with a broad white band and long dagger tails
+
+Marpesia furcula:
+  look: long-tailed butterfly with orange inner wings and dark borders often glossed purple
 
 Marpesia petreus:
   name:
@@ -2319,6 +3270,12 @@ Marpesia petreus:
     es: Con alas ganchudas y dos colas como dagas, parece recortada en papel naranja. Vuela por las copas de las higueras, donde comen sus orugas. Baja a las flores y los charcos, y al cerrarse parece una hoja seca.
     de: Mit Hakenflügeln und zwei dolchförmigen Schwänzen wirkt er wie aus orangem Papier geschnitten. Er umfliegt die Kronen der Feigenbäume, wo seine Raupen fressen. Zu Blüten und Pfützen kommt er herab und faltet sich zum welken Blatt.
   look: orange butterfly with thin dark stripes, hooked forewings and long dagger-like tails
+  forms:
+    upperside: orange butterfly with thin dark stripes, hooked forewings and long tails
+    underside: purplish-brown butterfly like a dead leaf, with a white body and long tails
+
+Marpesia zerynthia:
+  look: long-tailed dark brown butterfly with undersides half white and half brown
 
 Mechanitis:
   phrase:
@@ -2335,6 +3292,9 @@ Mechanitis:
     fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Mechanitis lysimnia:
+  look: slender orange, yellow and black butterfly with a white spot on black wingtips
 
 Mechanitis polymnia:
   colours: [orange, black, yellow]
@@ -2366,6 +3326,9 @@ Melanargia:
   colours: [white, black]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Melanargia arge:
+  look: white butterfly with sparse black markings and blue-centred hindwing eyespots
+
 Melanargia galathea:
   name:
     es: Medioluto norteña
@@ -2378,6 +3341,12 @@ Melanargia galathea:
     es: Cuadriculada como un tablero de ajedrez, flota sobre los prados altos del verano y adora las flores moradas. La hembra no pega sus huevos a una planta. Simplemente los deja caer en la hierba que comerán sus orugas.
     de: Schwarz-weiß kariert gaukelt dieser Falter über hohe Sommerwiesen und liebt lila Blüten. Das Weibchen klebt seine Eier nicht an eine Pflanze. Es lässt sie einfach ins Gras fallen, das seine Raupen fressen werden.
   look: black and white chequered butterfly with small eyespots on a paler underside
+  forms:
+    upperside: butterfly with open wings boldly chequered in black and white
+    underside: creamy white butterfly with thin dark lines and small eyespots in a grey-buff band
+
+Melanargia ines:
+  look: black and white chequered butterfly with a thick forewing bar and colourful eyespots
 
 Melanargia lachesis:
   name:
@@ -2387,14 +3356,25 @@ Melanargia lachesis:
   regions: [europe]
   danger: harmless
   look: mostly white butterfly with black marbling concentrated towards the wing edges
+  forms:
+    upperside: white butterfly with black marbling towards the edges of its open wings
+    underside: white butterfly with fine dark lines, pale grey bands and small ringed eyespots
+
+Melanargia larissa:
+  look: black and white chequered butterfly with heavily smoky wing bases
 
 Melanargia occitanica:
   name:
     fr: Échiquier d'Occitanie
+  look: black and white butterfly with rusty-brown underside veins and blue-centred eyespots
 
 Melanargia russiae:
   name:
     fr: Échiquier de Russie
+  look: white butterfly with fine black marbling and a zigzag line across the forewing cell
+
+Melanargia titea:
+  look: creamy-white butterfly with black marbling, dark borders and small hindwing eyespots
 
 Melanitis leda:
   colours: [brown, orange]
@@ -2406,6 +3386,10 @@ Melanitis leda:
     es: Se esconde de día entre la hojarasca y sale al anochecer a beber de la fruta podrida. En la estación de lluvias tiene ojos falsos, y en la seca parece una hoja muerta. Sus orugas con cuernos comen hierbas y arroz.
     de: Tagsüber versteckt sich dieser Falter im Laub, in der Dämmerung saugt er an faulem Obst. In der Regenzeit trägt er Augenflecken, in der Trockenzeit gleicht er einem welken Blatt. Seine gehörnten Raupen fressen Gräser und Reis.
   look: angular brown butterfly resembling a dead leaf, or finely rippled with a row of eyespots
+  forms:
+    dry-season form: angular mottled brown butterfly with closed wings like a dead leaf
+    wet-season form: finely rippled grey-brown butterfly with a row of yellow-ringed eyespots
+    upperside: brown butterfly with a white-pupilled black spot in an orange patch on each forewing
 
 Melanitis phedima:
   colours: [brown]
@@ -2418,6 +3402,9 @@ Melitaea:
   colours: [orange, black]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Melitaea arduinna:
+  look: orange butterfly with black zigzags and black dots within the orange hindwing band
+
 Melitaea athalia:
   name:
     es: Doncella común
@@ -2425,6 +3412,9 @@ Melitaea athalia:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: orange butterfly with an even dark brown grid and cream and orange bands underneath
+
+Melitaea celadussa:
+  look: orange butterfly with a dark brown grid and cream-banded underside
 
 Melitaea cinxia:
   name:
@@ -2439,6 +3429,15 @@ Melitaea cinxia:
     de: Seine schwarzen, rotköpfigen Raupen überwintern gemeinsam in einem Seidenzelt und sonnen sich im Frühling auf einem Haufen. Sie fressen Wegerich auf trockenen Wiesen. Sein englischer Name ehrt Eleanor Glanville, die vor 300 Jahren Insekten erforschte.
   look: orange and black chequered butterfly with a row of black dots in orange hindwing spots
   larvaLook: black bristly caterpillar with white dots and a red head, in groups on plantain
+  forms:
+    upperside: orange butterfly with a black lattice and a row of black hindwing dots
+    underside: cream-white butterfly with two black-edged orange bands and many small black dots
+
+Melitaea deione:
+  look: pale orange butterfly with a fine dark grid and slightly two-toned bands
+
+Melitaea diamina:
+  look: chequered orange butterfly with very dark hindwings and white fringes
 
 Melitaea didyma:
   name:
@@ -2452,6 +3451,13 @@ Melitaea didyma:
     es: Los machos brillan como el fuego en laderas secas y calurosas, y las hembras suelen ir empolvadas de gris. Duermen sobre las flores mostrando franjas crema y naranja. Sus orugas comen llantén y linaria.
     de: Die Männchen leuchten feuerrot über heißen, trockenen Hängen, die Weibchen sind oft grau bestäubt. Sie schlafen auf Blütenköpfen und zeigen dabei helle und orange Binden. Ihre Raupen fressen Wegerich und Leinkraut.
   look: fiery orange butterfly with separate black spots and two orange bands on a cream underside
+  forms:
+    male: fiery red-orange butterfly with scattered black spots and black edges
+    female: black-spotted butterfly with dusky grey-olive forewings and dull orange hindwings
+    underside: cream butterfly with two orange bands and rows of black spots on closed wings
+
+Melitaea parthenoides:
+  look: small orange butterfly with a thin black grid and slanting central forewing mark
 
 Melitaea phoebe:
   name:
@@ -2466,6 +3472,12 @@ Melitaea phoebe:
     es: Sus alas son un mosaico de amarillo, naranja y negro. Búscala en laderas cálidas con centáureas, que alimentan tanto a la mariposa como a la oruga. Las orugas jóvenes viven juntas bajo una tela de seda.
     de: Seine Flügel sind ein Flickenteppich aus Gelb, Orange und Schwarz. Such ihn an warmen Hängen mit Flockenblumen, denn sie ernähren Falter und Raupe. Die jungen Raupen leben gemeinsam unter einem Seidengespinst.
   look: chequered butterfly in several shades of orange and yellow, with one enlarged forewing marginal crescent
+  forms:
+    upperside: butterfly chequered in orange, yellow and black bands on open wings
+    underside: cream butterfly with fine black lines and a row of round orange spots
+
+Melitaea trivia:
+  look: small orange black-spotted butterfly with triangular marginal marks and orange-banded cream underside
 
 Mestra amymone:
   size: [35, 46]
@@ -2478,6 +3490,9 @@ Mestra amymone:
     es: Esta pálida mariposa flota con tal suavidad que parece llevada por la brisa. Aun así, a veces se aleja cientos de kilómetros al norte de México y Texas. Sus orugas comen una plantita que pica como la ortiga.
     de: Dieser blasse Falter schwebt so sacht, als trüge ihn nur der Wind. Trotzdem gerät er manchmal von Mexiko und Texas Hunderte Kilometer nach Norden. Seine Raupen fressen ein Pflänzchen, das wie eine Nessel brennt.
   look: delicate whitish-grey butterfly with an orange hindwing border and pale orange underside
+  forms:
+    upperside: delicate whitish butterfly with grey wing edges and an orange hindwing border
+    underside: small pale orange butterfly with bands of white spots on closed wings
 
 Methona:
   phrase:
@@ -2495,6 +3510,12 @@ Methona:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
+Methona confusa:
+  look: large long-winged translucent amber butterfly with black bars, borders and yellow antenna tips
+
+Methona themisto:
+  look: long-winged translucent yellowish butterfly with thick black veins, bars and borders
+
 Microtia elva:
   name:
     en: Elf
@@ -2502,6 +3523,9 @@ Microtia elva:
   regions: [western-north-america, central-america]
   danger: harmless
   look: tiny black butterfly with rounded wings crossed by broad yellow-orange bars
+
+Mimathyma ambica:
+  look: blue-flashed black butterfly with a white band and silvery underside striped orange-brown
 
 Minois dryas:
   name:
@@ -2534,6 +3558,12 @@ Morpho:
     de: Der Falter ist harmlos, aber die Haare der Raupe können die Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
   larvaLook: red-brown caterpillar with bright yellow-green patches and tufts of fine hair
 
+Morpho achilles:
+  look: large black butterfly with a shining blue band and ringed eyespots beneath
+
+Morpho epistrophus:
+  look: large pearly bluish-white butterfly with small dark marks and a row of eyespots
+
 Morpho helenor:
   name:
     fr: Morpho bleu
@@ -2549,10 +3579,25 @@ Morpho helenor:
     de: 'Jeder Flügelschlag schickt einen blauen Blitz durch den Regenwald. Das ist kein Farbstoff: Winzige Rillen auf den Schuppen werfen blaues Licht zurück. Er landet zum Trinken auf faulem Obst und zeigt zugeklappt nur Braun.'
   look: huge shining blue butterfly with black borders and a brown underside with ringed eyespots
 
+Morpho menelaus:
+  look: large brilliant metallic blue butterfly with a brown underside bearing small eyespots
+
+Morpho polyphemus:
+  look: very large pearly white butterfly with a row of small hindwing eyespots
+
 Mycalesis:
   size: [35, 55]
   colours: [brown]
   regions: [northern-asia, southern-asia, australia]
+
+Mycalesis anaxias:
+  look: dark brown butterfly with a white bar near the forewing tip and small eyespots
+
+Mycalesis francisca:
+  look: dark brown butterfly with a lilac underside line and unequal ringed eyespots
+
+Mycalesis gotama:
+  look: pale tan butterfly with a cream underside band and large ringed eyespots
 
 Mycalesis mineus:
   size: [40, 50]
@@ -2568,10 +3613,28 @@ Mycalesis mucianus:
   danger: harmless
   look: brown butterfly with slightly squared forewing tips, a pale line and eyespots underneath
 
+Mycalesis perseoides:
+  look: dull brown butterfly with a thin pale underside line and row of eyespots
+
+Mycalesis perseus:
+  look: small grey-brown butterfly with a thin white line and curved row of small eyespots
+
+Mycalesis visala:
+  look: brown butterfly with pointed forewings, a large forewing eyespot and pale underside line
+
+Mynes geoffroyi:
+  look: creamy-white black-edged butterfly with short tails and dark undersides marked red and yellow
+
 Myscelia:
   size: [50, 76]
   colours: [blue, black]
   regions: [eastern-north-america, central-america, south-america]
+
+Myscelia cyananthe:
+  look: black butterfly with iridescent blue stripes and squared wingtips
+
+Myscelia cyaniris:
+  look: dark butterfly with electric blue and whitish stripes and white forewing spots
 
 Myscelia ethusa:
   colours: [blue, black, white]
@@ -2579,14 +3642,32 @@ Myscelia ethusa:
   danger: harmless
   look: black butterfly with shining blue stripes and white spots near the squared wing tips
 
+Myscelia orsis:
+  look: intense violet-blue butterfly with hooked wingtips, females dark with white spots
+
+Neominois ridingsii:
+  look: grey-brown butterfly with a band of elongated cream patches and black forewing eyespots
+
+Neonympha areolatus:
+  look: brown butterfly with elongated eyespots enclosed by an orange oval beneath
+
 Neope:
   size: [55, 75]
   colours: [brown]
   regions: [northern-asia, southern-asia]
 
+Neope goschkevitschii:
+  look: brown butterfly with yellow-ochre spots and intricately marbled undersides with eyespots
+
+Neope muirheadii:
+  look: grey-brown butterfly with squiggly underside marks, a thin pale band and small eyespots
+
 Neptis:
   size: [40, 70]
   regions: [europe, northern-asia, southern-asia]
+
+Neptis clinia:
+  look: black butterfly with creamy-white stripes and a long pointed spot beyond its forewing streak
 
 Neptis hylas:
   name:
@@ -2600,6 +3681,24 @@ Neptis hylas:
     es: 'Un golpe de alas y un largo planeo: esta mariposa parece navegar. Busca sus rayas blancas y negras por senderos soleados y bordes de bosque. Su oruga se esconde entre trocitos de hoja marchita que ella misma recorta.'
     de: 'Ein Flügelschlag, dann ein langes, flaches Gleiten: Dieser Falter scheint zu segeln. Such seine schwarz-weißen Streifen an sonnigen Wegen und Waldrändern. Seine Raupe versteckt sich zwischen welken Blattstückchen, die sie selbst zuschneidet.'
   look: black butterfly with three rows of white bars and a golden-brown underside
+  forms:
+    upperside: black butterfly with three rows of white bars across its flat open wings
+    underside: golden-brown butterfly with black-edged white bands on its closed wings
+
+Neptis jumbah:
+  look: black butterfly with white stripes and chestnut streaks on its underside
+
+Neptis miah:
+  look: dark brown butterfly with narrow horizontal orange stripes
+
+Neptis nata:
+  look: blackish butterfly with narrow clear white stripes and a reddish-brown underside
+
+Neptis pryeri:
+  look: black butterfly with broken white bands and black dots at the hindwing base beneath
+
+Neptis rivularis:
+  look: blackish butterfly with a single broad white hindwing band and chestnut underside
 
 Neptis sappho:
   name:
@@ -2608,6 +3707,12 @@ Neptis sappho:
   regions: [europe, northern-asia, southern-asia]
   danger: harmless
   look: black butterfly with two white hindwing bands, a white forewing streak and a rusty underside
+
+Neptis soma:
+  look: black butterfly with dingy cream stripes and a red-brown underside
+
+Nessaea obrinus:
+  look: black butterfly with sky-blue bands, orange hindwing patches and a leaf-green underside
 
 Nymphalis:
   phrase:
@@ -2636,6 +3741,9 @@ Nymphalis antiopa:
     de: Dieser Falter kann fast ein Jahr alt werden und verschläft den Frost hinter loser Rinde. Oft fliegt er am ersten milden Tag, wenn im Wald noch Schnee liegt. Er mag Baumsaft lieber als Blüten, und seine Raupen fressen Weide, Birke und Ulme.
   look: large dark maroon butterfly with cream-yellow borders and a row of blue spots
   larvaLook: black spiny caterpillar with white speckles and a row of red spots along the back
+  forms:
+    upperside: large dark maroon butterfly with cream-yellow borders and a row of blue spots
+    underside: charcoal butterfly with bark-like closed wings and a ragged whitish border
 
 Nymphalis californica:
   colours: [orange, black, brown]
@@ -2647,6 +3755,9 @@ Nymphalis californica:
     es: Algunos años apenas se ve una, y otros, millones cruzan los pasos de montaña. Las orugas comen en multitud sobre arbustos de ceanoto. Con las alas cerradas, la mariposa parece un trozo de corteza.
     de: In manchen Jahren findet man kaum einen, in anderen strömen Millionen über die Bergpässe. Die Raupen fressen in Scharen an Säckelblumen. Mit geschlossenen Flügeln sieht der Falter aus wie ein Stück Rinde.
   look: jagged-winged orange butterfly with black spots and borders and a dark bark-like underside
+  forms:
+    upperside: jagged orange butterfly with black forewing spots and dark borders
+    underside: ragged grey-brown butterfly like bark, with a darker inner half to closed wings
 
 Nymphalis l-album:
   name:
@@ -2662,6 +3773,9 @@ Nymphalis l-album:
     es: En los bosques del norte, esta gran mariposa vive unos diez meses, muchos de ellos dormida en un árbol hueco o una cabaña. Despierta para beber savia con los árboles aún desnudos. Sus orugas comen en grupo en abedules, sauces y álamos.
     de: In nördlichen Wäldern lebt dieser große Falter etwa zehn Monate und verschläft viele davon in hohlen Bäumen oder Hütten. Er erwacht und trinkt Baumsaft, wenn die Bäume noch kahl sind. Seine Raupen fressen in Gruppen an Birken, Weiden und Espen.
   look: large ragged rusty butterfly with black blotches and one white spot on each wing's front edge
+  forms:
+    upperside: ragged rusty and gold butterfly with black blotches and a white spot on each wing
+    underside: ragged grey-brown butterfly with bark-like closed wings and a tiny white mark
 
 Nymphalis polychloros:
   name:
@@ -2670,17 +3784,47 @@ Nymphalis polychloros:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: mild
   look: large dull orange jagged butterfly with black blotches, dark legs and a bark-like underside
+  forms:
+    upperside: dull orange jagged butterfly with black blotches and dark borders with blue crescents
+    underside: jagged brown butterfly with bark-like closed wings, a slate-blue edge and dark legs
 
 Nymphalis xanthomelas:
   colours: [orange, black, brown]
   regions: [europe, northern-asia]
   danger: mild
   look: large jagged bright orange butterfly with black blotches, a white tip mark and pale legs
+  forms:
+    upperside: bright orange jagged butterfly with black blotches, broad dark borders and white tip marks
+    underside: jagged bark-brown butterfly with a paler outer band and light brown legs
 
 Oeneis:
   size: [38, 64]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Oeneis bore:
+  look: translucent grey-brown butterfly without eyespots, with a white-edged dark underside band
+
+Oeneis chryxus:
+  look: orange-brown butterfly with small eyespots and a bark-like striated underside
+
+Oeneis glacialis:
+  look: pale tawny butterfly with small eyespots and a dark mottled white-veined underside
+
+Oeneis jutta:
+  look: grey-brown butterfly with yellow-ringed eyespots and a mottled bark-like underside
+
+Oeneis macounii:
+  look: orange-brown dark-bordered butterfly with two forewing eyespots and a grey bark-like underside
+
+Oeneis melissa:
+  look: translucent smoky butterfly with finely mottled black and grey undersides and no eyespots
+
+Oeneis nevadensis:
+  look: large tawny butterfly with scalloped dark borders, small eyespots and bark-like underside
+
+Oeneis uhleri:
+  look: dull orange butterfly with many small eyespots and a dark-striated whitish underside
 
 Oleria:
   phrase:
@@ -2702,6 +3846,9 @@ Opsiphanes:
   colours: [brown, orange]
   regions: [central-america, south-america]
 
+Opsiphanes cassina:
+  look: stout brown butterfly with a forked orange forewing band and large underside eyespots
+
 Orsotriaena medus:
   colours: [brown, white]
   regions: [southern-asia, australia]
@@ -2712,9 +3859,18 @@ Ortilia:
   size: [28, 40]
   regions: [south-america]
 
+Ortilia ithra:
+  look: small blackish-brown butterfly with white forewing spots and a white hindwing band
+
+Panacea prola:
+  look: black butterfly with shimmering blue-green bands and bright red hindwing undersides
+
 Pantoporia:
   size: [35, 50]
   regions: [southern-asia, australia]
+
+Pantoporia hordonia:
+  look: small butterfly with broad orange and black stripes and a marbled underside
 
 Parantica:
   phrase:
@@ -2738,6 +3894,18 @@ Parantica aglea:
   danger: mild
   look: dark butterfly with translucent bluish-white streaks and rows of spots
 
+Parantica agleoides:
+  look: dark brown butterfly with narrow translucent grey-white streaks and dots
+
+Parantica aspasia:
+  look: black-veined bluish-grey butterfly with a bright yellow wash at the hindwing base
+
+Parantica melaneus:
+  look: butterfly with translucent pale blue streaks and chocolate-brown borders
+
+Parantica sita:
+  look: butterfly with translucent pale blue panels, black forewings and chestnut hindwings
+
 Pararge:
   size: [38, 50]
   colours: [brown]
@@ -2756,11 +3924,24 @@ Pararge aegeria:
     es: Cada macho se adueña de una mancha de sol en el bosque. Si llega otro, suben los dos en espiral hasta que uno se rinde, y suele ganar el dueño. Beben el líquido dulce que los pulgones dejan en las hojas, y las orugas comen hierba.
     de: Jedes Männchen besetzt einen Sonnenfleck am Waldboden. Kommt ein anderes, schrauben sich beide in die Höhe, bis eines aufgibt, und meist gewinnt der Besitzer. Sie saugen Honigtau von Blättern, und die Raupen fressen Gras.
   look: brown butterfly dappled with cream or orange spots and small black eyespots
+  forms:
+    northern form: dark brown butterfly dappled with cream spots and small black eyespots
+    southern form: brown butterfly chequered with orange patches and small black eyespots
+    underside: softly marbled brown butterfly with small pale hindwing dots and one forewing eyespot
+
+Pararge xiphioides:
+  look: dark brown butterfly with orange spots and a white streak on its rusty underside
 
 Pareuptychia:
   size: [32, 42]
   colours: [white, brown]
   regions: [central-america, south-america]
+
+Pareuptychia metaleuca:
+  look: small brown butterfly with a white underside band and a row of ringed eyespots
+
+Pareuptychia ocirrhoe:
+  look: small white butterfly with brown underside stripes and yellow-ringed eyespots
 
 Parthenos sylvia:
   name:
@@ -2782,10 +3963,16 @@ Phaedyma columella:
   danger: harmless
   look: black butterfly with rounded white spots and a white hindwing band stopping short of the edge
 
+Phaedyma shepherdi:
+  look: black butterfly with large white forewing spots and a broad white hindwing band
+
 Phalanta:
   size: [38, 60]
   colours: [orange, black]
   regions: [sub-saharan-africa, southern-asia, australia]
+
+Phalanta alcippe:
+  look: small bright orange butterfly with black spots, wavy borders and a faint violet sheen
 
 Phalanta phalantha:
   colours: [orange, black]
@@ -2797,6 +3984,9 @@ Phalanta phalantha:
     es: Moteada como un leopardo, adora el sol más fuerte y rara vez se está quieta. Corre entre las flores del jardín y bebe en el suelo húmedo. Su crisálida verde claro lleva adornos plateados y rojos.
     de: Gefleckt wie ein Leopard, liebt dieser Falter die pralle Sonne und hält selten still. Er saust zwischen Gartenblumen umher und trinkt an feuchten Stellen. Seine hellgrüne Puppe ist silbern und rot besetzt.
   look: tawny-orange butterfly with black leopard spots and wavy marginal lines
+  forms:
+    upperside: tawny orange butterfly with black leopard spots and wavy marginal lines
+    underside: pale ochre butterfly with a lilac sheen, faint rusty lines and small dark dots
 
 Philaethria:
   phrase:
@@ -2819,6 +4009,9 @@ Phyciodes:
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Phyciodes batesii:
+  look: small dark butterfly with orange bands and a nearly plain yellow hindwing underside
+
 Phyciodes cocyta:
   name:
     fr: Croissant nordique
@@ -2831,12 +4024,18 @@ Phyciodes cocyta:
     es: En los veranos del norte, esta mariposita naranja abunda en caminos y claros. Los machos patrullan bajo y se reúnen en los charcos. Las orugas comen ásteres, descansan en invierno y terminan de crecer en primavera.
     de: Im nordischen Sommer ist dieser kleine orange Falter überall auf Wegen und Lichtungen. Die Männchen fliegen niedrig Streife und sammeln sich an Pfützen. Die Raupen fressen Astern, machen Winterpause und wachsen im Frühling zu Ende.
   look: small butterfly with wide open orange areas, black borders and orange antenna tips
+  forms:
+    upperside: small butterfly with wide clear orange areas, black borders and orange antenna tips
+    underside: small yellow-orange butterfly with fine lines and a tan patch on the hindwing edge
 
 Phyciodes graphica:
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: small orange butterfly with an even net of fine black lines and hindwing dots
+  forms:
+    upperside: small orange butterfly evenly netted with fine black lines and hindwing dots
+    underside: small butterfly with a mottled cream and tan hindwing and black-marked orange forewing
 
 Phyciodes mylitta:
   colours: [orange, black]
@@ -2848,6 +4047,9 @@ Phyciodes mylitta:
     es: Los cardos son la guardería de esta mariposita naranja, cuyas orugas comen sus hojas. Cuando llegaron cardos de Europa, los añadió sin más al menú. Los machos recorren zanjas y senderos desde el inicio de la primavera hasta el otoño.
     de: Stachelige Disteln sind die Kinderstube dieses kleinen orangen Falters. Als neue Distelarten aus Europa kamen, setzten seine Raupen sie einfach mit auf den Speiseplan. Die Männchen gleiten vom Vorfrühling bis zum Herbst an Gräben und Wegen entlang.
   look: small bright orange butterfly with fine black lines and narrow dark borders
+  forms:
+    upperside: small bright orange butterfly with fine black lines and narrow dark borders
+    underside: small yellowish-brown butterfly with whitish bands and a pale crescent on closed wings
 
 Phyciodes phaon:
   colours: [orange, black, white]
@@ -2859,6 +4061,12 @@ Phyciodes phaon:
     es: Donde la verbena rastrera forma una alfombra, busca a esta mariposita justo encima. Los adultos beben de sus flores y las orugas comen sus hojas. Una franja crema en el ala delantera la distingue de sus primas.
     de: Wo die Teppichverbene den Boden bedeckt, fliegt dieser winzige Falter dicht darüber. Die Falter saugen an ihren Blüten, die Raupen fressen ihre Blätter. Ein cremefarbener Streifen auf dem Vorderflügel unterscheidet ihn von seinen Verwandten.
   look: small orange and black butterfly with a cream band across the forewing
+  forms:
+    upperside: small orange and black butterfly with a cream band across each forewing
+    underside: small butterfly with a brown-lined cream hindwing and an orange and black forewing
+
+Phyciodes picta:
+  look: small orange, cream and black butterfly with plain creamy hindwing undersides
 
 Phyciodes pulchella:
   colours: [brown, orange, black]
@@ -2870,6 +4078,9 @@ Phyciodes pulchella:
     es: Más oscura que sus primas, vive en los prados del oeste norteamericano, de la costa a la alta montaña. Los machos vuelan todo el día a ras de la hierba buscando hembras. Las orugas comen ásteres y empiezan su vida en grupo.
     de: Dunkler als seine Verwandten, lebt dieser kleine Falter auf Wiesen des amerikanischen Westens, von der Küste bis ins Gebirge. Die Männchen suchen den ganzen Tag dicht über dem Gras nach Weibchen. Die Raupen fressen Astern und leben anfangs in Gruppen.
   look: small mostly dark butterfly with orange and pale yellow spot bands and a yellowish underside
+  forms:
+    upperside: small blackish butterfly with bands of orange and pale yellow spots
+    underside: small pale yellow-orange butterfly with faint rusty lines on its closed wings
 
 Phyciodes tharos:
   name:
@@ -2883,11 +4094,26 @@ Phyciodes tharos:
     es: Bajo cada ala trasera se esconde una pequeña media luna de nácar. Esta mariposa aletea y planea a ras de la hierba en campos y caminos. Sus orugas nacen en grupo y comen juntas en los ásteres.
     de: Unter jedem Hinterflügel versteckt sich ein kleiner Halbmond wie aus Perlmutt. Der Falter flattert und gleitet knapp über Wiesen und Wegränder. Seine Raupen schlüpfen in Scharen und fressen gemeinsam an Astern.
   look: small orange butterfly with lacy black lines, dark borders and a row of hindwing dots
+  forms:
+    upperside: small orange butterfly with lacy black lines, dark borders and hindwing dots
+    underside: small straw-yellow butterfly with fine brown lines and a pearly crescent in a dark patch
 
 Pierella:
   size: [55, 80]
   colours: [brown]
   regions: [central-america, south-america]
+
+Pierella helvina:
+  look: brown butterfly with thin crosslines and bright red hindwing patches
+
+Pierella lena:
+  look: brown butterfly with broad dark hindwings spotted with blue and white
+
+Pierella luna:
+  look: brown butterfly with thin straight lines, broad hindwings and small dark eyespots
+
+Poladryas arachne:
+  look: orange chequered butterfly with black-dotted white and orange bands beneath
 
 Polygonia:
   size: [38, 72]
@@ -2908,6 +4134,9 @@ Polygonia c-album:
     de: Seine Flügel wirken zerrissen, wachsen aber so und tarnen ihn im Winter zwischen welkem Laub. Such unten das kleine weiße C, wenn er an Brombeeren oder Fallobst saugt. Seine Raupe auf Brennnesseln und Hopfen ist als Vogelkot verkleidet.
   look: ragged-edged orange butterfly with dark spots and a white C on its bark-like underside
   larvaLook: spiny black and orange caterpillar with a white rear back, like a bird dropping
+  forms:
+    upperside: ragged-edged orange butterfly with dark brown spots and borders on open wings
+    underside: ragged brown butterfly like a dead leaf, with a small white c-shaped mark
 
 Polygonia c-aureum:
   colours: [orange, black, yellow]
@@ -2927,6 +4156,13 @@ Polygonia comma:
     es: Lleva una pequeña coma de plata bajo cada una de sus recortadas alas traseras. Duerme todo el invierno en una grieta y sale los primeros días cálidos a beber savia. Sus orugas se ocultan en hojas dobladas de ortiga, lúpulo y olmo.
     de: Unter jedem seiner gezackten Hinterflügel steht ein kleines silbernes Komma. Er verschläft den Winter in einer Baumspalte und trinkt an den ersten warmen Tagen Baumsaft. Seine Raupen verstecken sich in gefalteten Blättern von Nesseln, Hopfen und Ulmen.
   look: ragged orange butterfly with dark spots and a silver comma hooked at both ends underneath
+  forms:
+    winter form: ragged orange butterfly with dark spots and brown borders dotted with yellow
+    summer form: ragged butterfly with dark-spotted orange forewings and nearly black hindwings
+    underside: ragged mottled brown butterfly with a hooked silver mark on its closed wings
+
+Polygonia egea:
+  look: ragged-edged pale orange butterfly with few dark spots and a small white underside mark
 
 Polygonia faunus:
   name:
@@ -2940,6 +4176,9 @@ Polygonia faunus:
     es: Unas motas verdes bajo sus alas recortadas imitan los líquenes de la corteza. Vive en bosques frescos y toma el sol en caminos de tierra. Bebe savia y barro, y duerme todo el invierno como adulta.
     de: Grüne Sprenkel unter seinen zerzaust wirkenden Flügeln ahmen Flechten auf Rinde nach. Er lebt in kühlen Wäldern und sonnt sich auf Erdwegen. Er saugt Baumsaft und Schlamm und verschläft den Winter als Falter.
   look: very ragged orange butterfly with dark borders and mossy green marks on a bark-like underside
+  forms:
+    upperside: very ragged orange butterfly with black blotches and wide dark borders holding yellow dots
+    underside: very ragged grey-brown butterfly with mossy green flecks and a small white mark
 
 Polygonia gracilis:
   colours: [orange, grey, brown]
@@ -2961,6 +4200,13 @@ Polygonia interrogationis:
     de: Unter jedem Hinterflügel bilden ein silberner Bogen und ein Punkt ein Fragezeichen. Mit geschlossenen Flügeln wird dieser Waldfalter zum welken Blatt. Er saugt Baumsaft und faules Obst und stapelt seine Eier zu Türmchen auf Ulmen und Zürgelbäumen.
   look: ragged hook-winged orange butterfly with violet edges and a silver curve and dot underneath
   larvaLook: dark white-speckled caterpillar with orange lines and branched orange or yellow spines
+  forms:
+    winter form: hook-winged orange butterfly with black spots, violet edges and short tails
+    summer form: hook-winged butterfly with black-spotted orange forewings and black tailed hindwings
+    underside: angular brown butterfly like a dead leaf, with a silver curve and dot
+
+Polygonia oreas:
+  look: ragged-edged orange butterfly with a blackish underside bearing a white L
 
 Polygonia progne:
   name:
@@ -2974,6 +4220,9 @@ Polygonia progne:
     es: Unas finas vetas grises hacen que sus alas cerradas parezcan madera vieja, firmada con un trazo de plata. Toma el sol en caminos del bosque y bebe savia al empezar la primavera. Sus orugas comen hojas de groselleros silvestres.
     de: Feine graue Striche lassen seine geschlossenen Flügel wie verwittertes Holz mit einem Silberhäkchen aussehen. Er sonnt sich auf Waldwegen und trinkt im Vorfrühling Baumsaft. Seine Raupen fressen an wilden Stachel- und Johannisbeeren.
   look: ragged orange butterfly with a finely streaked grey underside and a thin silver L
+  forms:
+    upperside: ragged orange butterfly with small black spots and wide dark hindwing borders
+    underside: ragged charcoal-grey butterfly with finely streaked closed wings and a thin silver tick
 
 Polygonia satyrus:
   colours: [orange, yellow, brown]
@@ -2985,19 +4234,58 @@ Polygonia satyrus:
     es: Esta mariposa dorada de alas dentadas cruza los claros soleados junto a los arroyos del bosque. Cerrada parece una astilla de madera. Su oruga baja los bordes de una hoja de ortiga a su alrededor, como un paraguas.
     de: Dieser goldene Falter mit gezackten Flügeln flitzt durch Sonnenlücken an Waldbächen. Zugeklappt sieht er aus wie ein Holzspan. Seine Raupe zieht die Ränder eines Nesselblatts wie einen Schirm um sich herab.
   look: ragged golden-orange butterfly with black spots and a wood-brown underside with a silver comma
+  forms:
+    upperside: ragged golden-orange butterfly with black spots and pale hindwing borders
+    underside: ragged butterfly with wood-grained brown closed wings and a silver hooked mark
 
 Polyura:
   size: [58, 115]
   regions: [southern-asia]
 
+Polyura athamas:
+  look: dark twin-tailed butterfly with a broad pale green-yellow band
+
+Polyura eudamippus:
+  look: large cream twin-tailed butterfly with spotted black borders and silvery undersides striped ochre
+
+Polyura hebe:
+  look: twin-tailed greenish-white butterfly with black tips and brown-bordered undersides
+
+Polyura nepenthes:
+  look: large white twin-tailed butterfly with ochre stripes and black spots beneath
+
 Precis:
   size: [45, 62]
   regions: [sub-saharan-africa]
+
+Precis antilope:
+  look: orange butterfly with black markings, hooked wingtips and a dead-leaf underside
+
+Precis cuama:
+  look: yellow-orange butterfly with black spots, white wingtip dots and a leaf-like underside
+
+Precis pelarga:
+  look: dark brown angular butterfly with a broad orange and pale band holding black dots
 
 Prepona:
   size: [80, 105]
   colours: [black, blue]
   regions: [central-america, south-america]
+
+Prepona laertes:
+  look: stout black butterfly with bright blue bands and two eyespots on pale undersides
+
+Proterebia afra:
+  look: dark brown butterfly with greyish wingtips, many ringed eyespots and pale underside veins
+
+Pseudergolis wedah:
+  look: chestnut-orange butterfly with thin dark lines, a row of dots and angular wings
+
+Pseudohaetera hypaesia:
+  look: transparent butterfly with dark brown hindwing borders enclosing clear windows and eyespots
+
+Pseudonympha magus:
+  look: small brown butterfly with an orange forewing patch, twin-pupilled eyespot and silvery underside
 
 Pyronia bathseba:
   name:
@@ -3018,6 +4306,9 @@ Pyronia cecilia:
   regions: [europe, north-africa-middle-east]
   danger: harmless
   look: orange brown-bordered butterfly with a double-pupilled eyespot and marbled grey hindwing underside without spots
+  forms:
+    upperside: orange butterfly with brown borders and a double-pupilled eyespot on each forewing
+    underside: butterfly with a marbled grey and white hindwing and orange forewing with one eyespot
 
 Pyronia tithonus:
   name:
@@ -3031,15 +4322,33 @@ Pyronia tithonus:
     es: 'En pleno verano, esta mariposa naranja ronda los setos y bebe en zarzas y oréganos. Mira bien su falso ojo: tiene dos pupilas blancas. Sus orugas comen la hierba que crece al pie de los arbustos.'
     de: 'Im Hochsommer bummelt dieser orange Falter an Hecken entlang und saugt an Brombeeren und Dost. Sieh dir seinen Augenfleck genau an: Er hat zwei weiße Pupillen. Seine Raupen fressen das Gras am Fuß der Büsche.'
   look: orange butterfly with broad brown borders and a black forewing eyespot with two white pupils
+  forms:
+    upperside: orange butterfly with broad brown borders and a twin-pupilled black forewing eyespot
+    underside: butterfly with a brown and buff white-dotted hindwing and orange forewing with an eyespot
 
 Satyrus:
   size: [48, 62]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Satyrus actaea:
+  look: blackish-brown butterfly with one forewing eyespot and whitish underside bands
+
+Satyrus ferula:
+  look: large sooty butterfly with two white-pupilled forewing eyespots, females paler with orange
+
 Sephisa:
   size: [65, 90]
   regions: [northern-asia, southern-asia]
+
+Sephisa chandra:
+  look: black butterfly with orange patches and white forewing spots, females blue-black
+
+Sephisa princeps:
+  look: orange butterfly with bold black veins, bands and spotted borders
+
+Siderone galanthis:
+  look: black butterfly with scarlet bands and a dark dead-leaf underside
 
 Siproeta epaphus:
   colours: [black, orange, white]
@@ -3061,6 +4370,9 @@ Siproeta stelenes:
     es: El sol atraviesa sus manchas verdes como si fueran de vidrio. Lleva el nombre de una piedra preciosa y flota por huertos y bordes de selva. Bebe de flores y fruta podrida, y duerme colgada bajo una hoja.
     de: Die Sonne scheint durch seine grünen Flecken wie durch buntes Glas. Er heißt nach einem Edelstein und schwebt durch Obstgärten und an Waldrändern. Er saugt an Blüten und faulem Obst und schläft unter einem Blatt hängend.
   look: large butterfly with translucent green patches on dark brown and a rusty, pearly underside
+  forms:
+    upperside: large blackish butterfly with bright lime-green bands and spots on open wings
+    underside: large butterfly with pearly pale green patches framed by orange-brown and white bands
 
 Smyrna blomfildia:
   colours: [orange, brown, black]
@@ -3085,6 +4397,9 @@ Speyeria aglaja:
     es: Ni el viento fuerte frena a esta gran voladora de laderas, dunas y prados de montaña. Se detiene en los cardos y muestra gotas de plata sobre verde musgo. Sus orugas, negras con puntos rojos, comen violetas.
     de: Selbst steifer Wind hält diesen starken Flieger an Hängen, in Dünen und auf Bergwiesen nicht auf. Auf Disteln zeigt er Silbertropfen auf Moosgrün. Seine schwarzen Raupen haben rote Seitenflecken und fressen Veilchen.
   look: orange black-spotted butterfly with round silver spots on a green-washed hindwing underside
+  forms:
+    upperside: orange butterfly with black spots and a chain of dark crescents along the edges
+    underside: yellowish butterfly with round silver spots on a green-washed closed hindwing
 
 Speyeria aphrodite:
   name:
@@ -3099,6 +4414,9 @@ Speyeria aphrodite:
     es: Lleva el nombre de una diosa griega y luce manchas de plata sobre color canela. Visita algodoncillos y cardos en praderas y claros. La hembra encuentra dónde crecen las violetas aunque ya estén secas, y allí pone sus huevos.
     de: Benannt nach einer griechischen Göttin, trägt dieser Falter Silberflecken auf Zimtbraun. Er besucht Seidenpflanzen und Disteln in Prärien und auf Lichtungen. Das Weibchen findet Veilchenplätze sogar, wenn alles verwelkt ist, und legt dort seine Eier.
   look: orange black-spotted butterfly with silver spots on a cinnamon underside and a narrow pale band
+  forms:
+    upperside: bright orange butterfly with black bars, dots and crescents on its open wings
+    underside: cinnamon-brown butterfly with large silver spots and a narrow pale band on closed wings
 
 Speyeria atlantis:
   name:
@@ -3113,6 +4431,9 @@ Speyeria atlantis:
     es: Los claros frescos y los prados encharcados del norte son el hogar de esta mariposa de borde negro. De cerca verás que tiene los ojos gris azulado. La hembra reparte sus huevos cerca de violetas, y las orugas deben hallarlas en primavera.
     de: Kühle Lichtungen und moorige Wiesen des Nordens sind die Heimat dieses schwarz gesäumten Falters. Aus der Nähe siehst du seine blaugrauen Augen. Das Weibchen verteilt die Eier bei Veilchen, und die Raupen müssen die Blätter im Frühling selbst finden.
   look: orange black-spotted butterfly with solid black margins and silver spots on a chocolate underside
+  forms:
+    upperside: orange butterfly with black spots and solid black margins on open wings
+    underside: chocolate-brown butterfly with silver spots and a narrow yellow band on closed wings
 
 Speyeria callippe:
   size: [48, 64]
@@ -3120,6 +4441,9 @@ Speyeria callippe:
   regions: [western-north-america]
   danger: harmless
   look: tawny black-marked fritillary with long silver spots on a green or brown underside
+
+Speyeria coronis:
+  look: orange black-marked butterfly with large oval silver spots on olive-brown undersides
 
 Speyeria cybele:
   name:
@@ -3134,6 +4458,25 @@ Speyeria cybele:
     es: Unas manchas de plata destellan bajo sus alas mientras bebe en algodoncillos y cardos. Sus orugas nacen en otoño y se duermen sin comer ni una hoja. Despiertan en primavera, justo cuando brotan las violetas.
     de: Silberflecken blitzen unter seinen Flügeln, wenn er an Seidenpflanzen und Disteln saugt. Seine Raupen schlüpfen im Herbst und schlafen ein, ohne ein einziges Blatt zu fressen. Im Frühling erwachen sie, gerade wenn die Veilchen sprießen.
   look: large orange butterfly with dark wing bases, silver spots and a wide cream band underneath
+  forms:
+    upperside: large orange butterfly with black spots and darker brown wing bases
+    underside: large tan-brown butterfly with silver spots and a wide cream band on closed wings
+    western female: large straw-white butterfly with blackish-brown inner wings and dark spots
+
+Speyeria diana:
+  look: large blackish butterfly with broad orange borders, females black and blue
+
+Speyeria edwardsii:
+  look: large orange black-bordered butterfly with elongated silver spots on grey-green undersides
+
+Speyeria egleis:
+  look: orange black-marked butterfly with dusky bases and small silver spots on brownish undersides
+
+Speyeria hesperis:
+  look: orange black-marked butterfly with cream or silver spots on red-brown undersides
+
+Speyeria hydaspe:
+  look: orange heavily black-marked butterfly with cream spots on maroon undersides
 
 Speyeria idalia:
   size: [70, 102]
@@ -3149,10 +4492,22 @@ Speyeria mormonia:
   danger: harmless
   look: smallish orange fritillary with fine black marks and a pale greenish, silver-spotted underside
 
+Speyeria zerene:
+  look: orange black-marked butterfly with silver spots on tan to reddish undersides
+
+Stibochiona nicea:
+  look: velvety black butterfly with white dots and blue and white rings edging the hindwings
+
+Stygionympha vigilans:
+  look: brown butterfly with rusty patches, a twin-pupilled eyespot and speckled grey underside
+
 Symbrenthia:
   size: [40, 55]
   colours: [orange, black]
   regions: [southern-asia]
+
+Symbrenthia hypselis:
+  look: orange and black striped butterfly with black-spotted undersides bearing metallic green cones
 
 Symbrenthia lilaea:
   colours: [orange, black]
@@ -3165,6 +4520,9 @@ Tanaecia:
   colours: [brown]
   regions: [southern-asia]
 
+Tanaecia julii:
+  look: brown butterfly with a bright blue hindwing border in males
+
 Tanaecia pelea:
   colours: [brown, grey, white]
   regions: [southern-asia]
@@ -3176,16 +4534,31 @@ Taygetis:
   colours: [brown]
   regions: [central-america, south-america]
 
+Taygetis laches:
+  look: large brown butterfly with scalloped hindwings, leaf-like banded undersides and small eyespots
+
+Taygetis thamyra:
+  look: large dead-leaf brown butterfly with a lilac-grey underside band and tiny eyespots
+
 Tegosa:
   size: [27, 36]
   colours: [orange, brown]
   regions: [central-america, south-america]
+
+Tegosa anieta:
+  look: small orange butterfly with dark brown borders and a dark forewing bar
 
 Tegosa claudina:
   colours: [orange, brown]
   regions: [south-america]
   danger: harmless
   look: small yellow-orange butterfly with dark brown borders and a dark forewing bar
+
+Temenis laothoe:
+  look: orange butterfly with dark squared wingtips and a rusty leaf-like underside
+
+Terinos terpander:
+  look: velvety purple butterfly with angular wings and pale orange or whitish hindwing patches
 
 Texola:
   size: [21, 30]
@@ -3214,6 +4587,12 @@ Thaumantis:
     es: La mariposa es inofensiva, pero los pelos de la oruga pueden irritar la piel. Mírala sin tocarla, y lávate las manos si la tocaste.
     de: Der Falter ist harmlos, aber die Haare der Raupe können die Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
 
+Thaumantis diores:
+  look: large round-winged dark brown butterfly with glowing blue patches
+
+Thaumantis klugius:
+  look: large butterfly flashing deep blue above, with dark brown undersides and two eyespots
+
 Tirumala:
   phrase:
     en: a blue tiger butterfly
@@ -3233,12 +4612,16 @@ Tirumala:
 Tirumala hamata:
   name:
     en: Blue Wanderer
+  look: black butterfly with narrow pale blue streaks and many small spots
 
 Tirumala limniace:
   colours: [black, blue, white]
   regions: [southern-asia]
   danger: mild
   look: large black butterfly with broad pale blue streaks and spots and a dotted thorax
+
+Tirumala petiverana:
+  look: black butterfly covered with pale blue-green spots, with a brownish underside
 
 Tirumala septentrionis:
   name:
@@ -3270,10 +4653,19 @@ Tithorea:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
+Tithorea harmonia:
+  look: long-winged orange and black striped butterfly with yellow forewing bars
+
+Tithorea tarricina:
+  look: butterfly with yellow-spotted black forewings and orange hindwings edged in black
+
 Vagrans:
   size: [52, 65]
   colours: [orange, brown]
   regions: [southern-asia, australia, new-zealand-pacific]
+
+Vagrans egista:
+  look: tawny-orange butterfly with dark brown forewing markings and short hindwing tails
 
 Vanessa:
   size: [40, 68]
@@ -3289,6 +4681,9 @@ Vanessa annabella:
     es: Cuatro puntitos azules bordean cada ala trasera de esta mariposa del oeste norteamericano. Por la tarde, los machos esperan en caminos y cimas y se persiguen en remolino. Las orugas acampan en hojas de malva, incluso en la ciudad.
     de: Vier blaue Pünktchen säumen jeden Hinterflügel dieses Falters aus dem amerikanischen Westen. Nachmittags warten die Männchen auf Wegen und Hügeln und wirbeln einander nach. Die Raupen zelten in Malvenblättern, sogar mitten in der Stadt.
   look: orange butterfly with squared black tips, an orange forewing bar and four blue hindwing spots
+  forms:
+    upperside: orange butterfly with squared black tips, orange forewing bars and blue hindwing spots
+    underside: butterfly with a marbled tan and cream hindwing, blurred eyespots and an orange forewing
 
 Vanessa atalanta:
   name:
@@ -3303,6 +4698,9 @@ Vanessa atalanta:
     de: Dieser kecke Falter liebt Fallobst und Efeublüten und landet vielleicht sogar auf deiner Schulter. Seine Raupe wohnt in einem Zelt aus Brennnesselblättern. Im Herbst ziehen viele nach Süden, manche so hoch, dass nur ein Radar ihnen folgen kann.
   look: velvet-black butterfly with red-orange bands and white spots at the forewing tips
   larvaLook: dark spiny caterpillar with a row of cream side spots, in a folded nettle leaf
+  forms:
+    upperside: velvet black butterfly with red-orange bands and white spots at the forewing tips
+    underside: dark bark-mottled butterfly with closed wings showing red, white and blue forewing marks
 
 Vanessa braziliensis:
   name:
@@ -3311,6 +4709,9 @@ Vanessa braziliensis:
   regions: [south-america]
   danger: harmless
   look: pinkish-orange butterfly with white-spotted black tips and two large eyespots under the hindwing
+  forms:
+    upperside: pinkish-orange butterfly with dark markings and white-spotted black wingtips
+    underside: brown white-webbed butterfly with two large hindwing eyespots and a pink forewing patch
 
 Vanessa cardui:
   name:
@@ -3325,6 +4726,9 @@ Vanessa cardui:
     de: Kein Falter reist weiter. In einem Jahr fliegen mehrere Generationen wie beim Staffellauf vom tropischen Afrika nach Nordeuropa und zurück, quer über die Sahara. Such ihn auf Disteln, die Falter und Raupen ernähren.
   look: salmon-orange butterfly with white-spotted black tips and four or five small hindwing eyespots
   larvaLook: grey-black caterpillar with pale branched spines and yellow lines, in a web on thistle
+  forms:
+    upperside: salmon-orange butterfly with black blotches and white-spotted black forewing tips
+    underside: marbled tan and white butterfly with a row of small eyespots and pinkish forewing
 
 Vanessa carye:
   name:
@@ -3338,6 +4742,9 @@ Vanessa carye:
     es: De las plazas a las laderas de los Andes, es una de las mariposas más conocidas de Sudamérica. Ha llegado incluso a la lejana isla de Pascua. Los machos se asolean en el suelo por la tarde, y las orugas viven en hojas dobladas de malva y ortiga.
     de: Vom Stadtplatz bis hoch in die Anden ist er einer der bekanntesten Falter Südamerikas. Sogar die ferne Osterinsel hat er erreicht. Nachmittags sonnen sich die Männchen am Boden, und die Raupen leben in gefalteten Malven- und Nesselblättern.
   look: orange butterfly with squared black tips and four blue-centred spots on each hindwing
+  forms:
+    upperside: orange butterfly with squared black tips and four blue-centred spots on each hindwing
+    underside: marbled grey-brown butterfly with pale veins, small eyespots and an orange forewing patch
 
 Vanessa gonerilla:
   colours: [black, red, blue]
@@ -3363,6 +4770,9 @@ Vanessa itea:
     es: Esta veloz mariposa suele posarse cabeza abajo en un muro o un tronco y enseñar sus manchas amarillas. Vive en Australia y Nueva Zelanda. La hembra busca ortigas, donde cada oruga dobla una hoja para esconderse.
     de: Dieser schnelle Flieger sitzt oft kopfunter an sonnigen Mauern oder Stämmen und zeigt seine gelben Flecken. Er lebt in Australien und Neuseeland. Das Weibchen sucht Brennnesseln, wo sich jede Raupe ein Blatt zum Versteck faltet.
   look: dark butterfly with a big pale yellow forewing patch and rusty wing bases
+  forms:
+    upperside: dark butterfly with large pale yellow forewing patches and rusty wing bases
+    underside: bark-brown butterfly with closed wings showing a cream patch and a blue ring
 
 Vanessa kershawi:
   name:
@@ -3376,6 +4786,15 @@ Vanessa kershawi:
     es: En primavera, muchísimas de estas mariposas cruzan Australia hacia el sur. El viento lleva a algunas sobre el mar hasta Nueva Zelanda, a unos 2000 kilómetros. Búscalas en las siemprevivas, que alimentan a sus orugas.
     de: Im Frühling eilen diese Falter in großer Zahl südwärts durch Australien. Manche weht der Wind übers Meer bis ins rund 2000 Kilometer ferne Neuseeland. Such sie auf Strohblumen, an denen ihre Raupen fressen.
   look: orange butterfly with white-spotted black tips and blue-centred spots on the hindwing
+  forms:
+    upperside: orange butterfly with white-spotted black tips and blue-centred hindwing spots
+    underside: marbled brown and cream butterfly with small eyespots and a reddish forewing patch
+
+Vanessa myrinna:
+  look: pinkish-orange butterfly with white-spotted black tips, dark hindwing bands and two large underside eyespots
+
+Vanessa terpsichore:
+  look: orange butterfly with white-spotted black wingtips and two eyespots on its cobwebbed underside
 
 Vanessa virginiensis:
   name:
@@ -3392,6 +4811,12 @@ Vanessa virginiensis:
     de: 'Zähl die Augen unter dem Hinterflügel: Dieser Falter hat zwei große, der Distelfalter eine Reihe kleiner. Er besucht Blüten an offenen, sonnigen Orten. Seine Raupe webt ein Nest aus Seide und dem Flaum von Ruhrkräutern.'
   look: orange butterfly with black tips and two big eyespots under each cobweb-patterned hindwing
   larvaLook: black spiny caterpillar with fine cream bands and paired white and red spots
+  forms:
+    upperside: orange butterfly with white-spotted black tips and a row of blue-centred hindwing spots
+    underside: brown butterfly with white cobweb lines, two big eyespots and a pink forewing patch
+
+Vanessa vulcania:
+  look: black butterfly with broad irregular red bands and small white wingtip spots
 
 Vindula:
   size: [72, 110]
@@ -3400,6 +4825,16 @@ Vindula:
 Vindula arsinoe:
   name:
     en: Cruiser
+  look: large orange butterfly with wavy black lines and hindwing eyespots, females white-banded
+
+Vindula dejone:
+  look: large orange butterfly with a paler band, hindwing eyespots and short pointed tails
+
+Vindula erota:
+  look: large tawny short-tailed butterfly with wavy lines, females grey-green with a white band
+
+Yoma sabina:
+  look: dark brown butterfly with a broad orange band and hooked wingtips
 
 Yphthimoides:
   size: [32, 45]
@@ -3411,17 +4846,29 @@ Ypthima:
   colours: [brown, grey]
   regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
+Ypthima asterope:
+  look: small grey-brown butterfly with one large yellow-ringed twin-pupilled eyespot and finely rippled underside
+
 Ypthima baldus:
   colours: [brown, grey, yellow]
   regions: [northern-asia, southern-asia]
   danger: harmless
   look: small finely rippled grey-brown butterfly with one big forewing eyespot and paired hindwing rings
+  forms:
+    underside: small rippled grey-brown butterfly with one big forewing eyespot and paired hindwing rings
+    upperside: small brown butterfly with large yellow-ringed forewing eyespots and two smaller on each hindwing
+
+Ypthima ceylonica:
+  look: small brown butterfly with white hindwings and yellow-ringed eyespots
 
 Ypthima huebneri:
   colours: [grey, brown, yellow]
   regions: [southern-asia]
   danger: harmless
   look: small rippled grey butterfly with one large forewing eyespot and four hindwing rings
+  forms:
+    underside: small finely rippled grey butterfly with one large eyespot and four hindwing rings
+    upperside: small plain brown butterfly with a big twin-pupilled eyespot on each open forewing
 
 Zeuxidia:
   phrase:
@@ -3438,3 +4885,6 @@ Zeuxidia:
     fr: Le papillon est inoffensif, mais les poils de la chenille peuvent irriter la peau. Regarde sans toucher, et lave-toi les mains si tu l'as touchée.
     es: La mariposa es inofensiva, pero los pelos de la oruga pueden irritar la piel. Mírala sin tocarla, y lávate las manos si la tocaste.
     de: Der Falter ist harmlos, aber die Haare der Raupe können die Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+
+Zeuxidia amethystus:
+  look: large pointed-winged dark butterfly with blue patches and a dead-leaf underside

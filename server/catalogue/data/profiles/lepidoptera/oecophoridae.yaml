@@ -21,10 +21,34 @@ Oecophoridae:
     de: Die Raupen dieser kleinen Motten verstecken sich unter Rinde, im Falllaub oder in Seidenröhren. Die meisten verwerten morsches Holz und Pflanzenreste. In Australien gibt es Tausende Arten.
   look: small moth with flat or roofed patterned wings and long sickle-shaped palps
 
+Alabonia geoffrella:
+  look: small orange and brown moth with metallic blue streaks, white wedges and long palps
+
 Barea:
   size: [14, 26]
   colours: [brown, grey]
   regions: [australia, new-zealand-pacific]
+
+Barea confusella:
+  look: small mottled grey-brown moth with a dark slanting band and upcurved palps
+
+Barea consignatella:
+  look: small pale brown moth with blackish blotches and upcurved palps
+
+Batia lunaris:
+  look: tiny ochre-orange moth with a dark triangle on its back
+
+Borkhausenia minutella:
+  look: tiny blackish moth with two cream spots on each wing
+
+Chrysonoma fascialis:
+  look: small yellow moth with broad purplish-brown crossbands
+
+Crassa tinctella:
+  look: small plain glossy ochre-brown moth with upcurved palps
+
+Crassa unitella:
+  look: small plain bronze-brown moth with a yellow-orange head
 
 Endrosis sarcitrella:
   name:
@@ -48,6 +72,12 @@ Epicallima argenticinctella:
   danger: harmless
   look: tiny orange and brown moth with silvery black-edged lines
 
+Esperia sulphurella:
+  look: small dark brown moth with yellow dusting, a yellow triangle and white-banded antennae
+
+Harpella forficella:
+  look: small brown moth with bold winding yellow markings and long curved palps
+
 Hofmannophila pseudospretella:
   name:
     fr: Teigne des semences
@@ -63,9 +93,27 @@ Hofmannophila pseudospretella:
     de: Diese gesprenkelte Motte lebt in Häusern, Schuppen und Vogelnestern. Ihre Raupe frisst Krümel, Samen, Wolle und Flusen, aber nur bei feuchter Luft.
   look: bronze-brown flat moth with dark flecks and three black spots
 
+Inga sparsiciliella:
+  look: small white moth with a black leading-edge patch and black shoulder marks
+
+Mathildana newmanella:
+  look: small narrow blackish moth with orange lengthwise streaks and white-tipped antennae
+
+Metalampra italica:
+  look: tiny coppery-orange moth with thin pale slanting lines and dark shading
+
+Oecophora bractella:
+  look: small moth with a bright yellow front half and black rear with metallic blue
+
 Philobota:
   size: [15, 30]
   regions: [australia]
+
+Philobota arabella:
+  look: small yellow moth with dark brown lengthwise and slanting stripes
+
+Pleurota aristella:
+  look: narrow ochre moth with silvery-white lengthwise stripes and long bristly palps
 
 Promalactis suzukiella:
   size: [9, 13]
@@ -78,10 +126,19 @@ Tachystola:
   size: [12, 20]
   regions: [europe, australia, new-zealand-pacific]
 
+Tachystola acroxantha:
+  look: small grey-brown moth with dark dots and a bright orange fringe
+
 Wingia:
   size: [18, 40]
   regions: [australia]
 
+Wingia aurata:
+  look: small golden-yellow to orange moth with hooked wingtips and a reddish edge
+
 Zonopetala:
   size: [10, 18]
   regions: [australia]
+
+Zonopetala clerota:
+  look: small white moth with broad dark brown patches and a rusty outer band

@@ -38,6 +38,9 @@ Archon:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
+Archon apollinus:
+  look: translucent grey finely rippled butterfly with black forewing spots and red and blue hindwing spots
+
 Battus:
   phrase:
     en: a pipevine swallowtail
@@ -64,6 +67,10 @@ Battus philenor:
     es: 'Sus orugas comen aristoloquias tóxicas, y la mariposa conserva el veneno toda la vida. Las aves la evitan tanto que otras mariposas copian su traje negro y azul. Obsérvala en las flores: nunca deja de aletear.'
     de: Seine Raupen fressen giftige Pfeifenwinden, und der Falter behält das Gift sein Leben lang. Vögel meiden ihn so sehr, dass andere Falter sein schwarz-blaues Kleid nachahmen. Beobachte ihn an Blüten, wo seine Flügel nie stillstehen.
   look: black swallowtail with shiny blue hindwings and one curved row of orange spots underneath
+  forms:
+    male: black swallowtail butterfly with shining blue-green hindwings and a row of small white spots
+    female: dull blackish-brown swallowtail butterfly with a row of white spots around open wings
+    underside: black swallowtail butterfly with a curve of large orange spots on iridescent blue
 
 Battus polydamas:
   name:
@@ -78,6 +85,9 @@ Battus polydamas:
     es: Un borde de oro rodea a esta mariposa negra y sin colas. Vuela rápido por los jardines tropicales. Sus orugas, que parecen de goma, comen en grupo aristoloquias, cuyo veneno las protege de las aves.
     de: Ein Goldrand säumt diesen schwarzen Ritterfalter, der gar keine Schwänze hat. Er fliegt rasch durch tropische Gärten. Seine gummiartig wirkenden Raupen fressen in Gruppen an Pfeifenwinden, deren Gift sie vor Vögeln schützt.
   look: tailless black swallowtail with a yellow marginal band and red marks on body and underside
+  forms:
+    upperside: tailless black butterfly with a band of yellow spots around its open wings
+    underside: tailless dark brown butterfly with red squiggles along the hindwing edge and red body spots
 
 Byasa:
   phrase:
@@ -95,6 +105,12 @@ Byasa:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
+Byasa alcinous:
+  look: black or smoky-tan swallowtail butterfly with long tails, red crescents and red-sided body
+
+Byasa polyeuctes:
+  look: black red-bodied swallowtail butterfly with white hindwing patches and red-tipped tails
+
 Cressida:
   phrase:
     en: a clearwing swallowtail
@@ -110,6 +126,9 @@ Cressida:
     fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Cressida cressida:
+  look: butterfly with transparent forewings bearing two black spots and red-spotted black and white hindwings
 
 Eurytides:
   size: [60, 100]
@@ -141,12 +160,48 @@ Graphium agamemnon:
     es: Moteada de verde manzana, parece no descansar nunca. Sus alas siguen vibrando hasta cuando bebe de una flor. Es común en las ciudades de Asia, donde sus orugas comen hojas de anonas y de árboles de la calle.
     de: Apfelgrün getupft, scheint dieser Falter nie zu ruhen. Selbst beim Trinken an einer Blüte schwirren seine Flügel weiter. Er ist in Asiens Städten häufig, wo seine Raupen an Zimtapfel- und Straßenbäumen fressen.
   look: black butterfly covered in apple-green spots, with short tails
+  forms:
+    upperside: black butterfly covered with apple-green spots, with short stubby tails
+    underside: purplish-brown butterfly with pale green blotches and small red marks on closed wings
+
+Graphium angolanus:
+  look: tailless black and white butterfly with red-brown and ochre undersides
+
+Graphium antheus:
+  look: black butterfly with wavy turquoise bars and long sword tails
+
+Graphium antiphates:
+  look: white butterfly with black forewing bars, green-washed underside and long sword tails
+
+Graphium chironides:
+  look: black butterfly with pale blue bands split by dark veins and orange underside spots
+
+Graphium cloanthus:
+  look: black tailed butterfly with large translucent pale green panels
 
 Graphium doson:
   colours: [black, blue]
   regions: [northern-asia, southern-asia]
   danger: harmless
   look: black tailless butterfly with a pale blue band, marginal blue spots and red underside marks
+  forms:
+    underside: brown butterfly with a silvery blue-green band, pale spots and small red marks
+    upperside: black tailless butterfly with a pale blue band and rows of blue spots
+
+Graphium eurypylus:
+  look: black butterfly with a pale blue-green band, marginal spots and red underside marks
+
+Graphium evemon:
+  look: tailless black butterfly with a pale blue band and a row of blue spots
+
+Graphium macleayanus:
+  look: tailed butterfly with green and white wing bases and brown-black borders
+
+Graphium nomius:
+  look: whitish butterfly with brown-black bars, round marginal spots and long sword tails
+
+Graphium policenes:
+  look: black butterfly with straight turquoise bars, green spots and long sword tails
 
 Graphium sarpedon:
   colours: [black, blue]
@@ -187,6 +242,12 @@ Lamproptera:
   colours: [black]
   regions: [southern-asia]
 
+Lamproptera curius:
+  look: small black butterfly with a white band, transparent wingtips and very long tails
+
+Lamproptera meges:
+  look: small black butterfly with a pale green band, transparent wingtips and trailing tails
+
 Luehdorfia:
   phrase:
     en: a Japanese luehdorfia
@@ -203,6 +264,9 @@ Luehdorfia:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
+Luehdorfia japonica:
+  look: furry yellow and black striped butterfly with short tails and red and blue hindwing spots
+
 Ornithoptera:
   phrase:
     en: a birdwing butterfly
@@ -218,6 +282,9 @@ Ornithoptera:
     fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Ornithoptera richmondia:
+  look: large emerald-green and black butterfly with a yellow abdomen, females brown with white patches
 
 Pachliopta:
   phrase:
@@ -243,6 +310,15 @@ Pachliopta aristolochiae:
   regions: [southern-asia]
   danger: mild
   look: black swallowtail with a red body, white hindwing patches and red marginal spots
+  forms:
+    underside: black swallowtail butterfly with a red body, white patches and bright red spots
+    upperside: black swallowtail butterfly with grey-streaked forewings, white hindwing patches and dull red crescents
+
+Pachliopta hector:
+  look: black swallowtail butterfly with white forewing bands, crimson hindwing spots and red body
+
+Pachliopta pandiyana:
+  look: red-bodied swallowtail butterfly with pale-streaked forewings and a large white hindwing patch
 
 Papilio:
   size: [58, 150]
@@ -259,6 +335,13 @@ Papilio aegeus:
     de: Ein Zitronenbaum in einem australischen Garten lockt früher oder später diesen großen Falter an. Seine jungen Raupen sehen wie Vogelkot aus, die älteren sind grün. Gereizt strecken sie rote Hörner aus, die nach faulen Orangen riechen.
   look: large tailless black swallowtail with white patches, the female with red and blue hindwing crescents
   larvaLook: green caterpillar with short fleshy spikes and slanting brown and white bands, on citrus
+  forms:
+    male: large tailless black butterfly with a white forewing spot band and greyish-white hindwing patches
+    female: large butterfly with smoky white forewings and black hindwings with white, blue and red marks
+    male underside: large black tailless butterfly with rows of red and blue crescents on closed wings
+
+Papilio alexanor:
+  look: yellow swallowtail butterfly with straight black stripes and a blue-dusted outer band
 
 Papilio anactus:
   colours: [black, white, red]
@@ -273,6 +356,15 @@ Papilio anchisiades:
   danger: harmless
   look: tailless black swallowtail with a cluster of pinkish-red spots on each hindwing
 
+Papilio androgeus:
+  look: large swallowtail butterfly with very broad yellow bands and thin tails, females blue-green and black
+
+Papilio appalachiensis:
+  look: very large pale yellow swallowtail butterfly with black tiger stripes
+
+Papilio astyalus:
+  look: swallowtail butterfly with a broad pale yellow band, large yellow crescents and black tails
+
 Papilio bianor:
   name:
     en: Chinese Peacock
@@ -280,6 +372,12 @@ Papilio bianor:
   regions: [northern-asia, southern-asia]
   danger: harmless
   look: black tailed swallowtail sprinkled with green and blue, with red hindwing crescents
+
+Papilio brevicauda:
+  look: black swallowtail butterfly with yellow-orange spot bands and stubby tails
+
+Papilio buddha:
+  look: black swallowtail butterfly with a very broad shining blue-green band
 
 Papilio canadensis:
   name:
@@ -302,6 +400,9 @@ Papilio clytia:
   regions: [southern-asia]
   danger: harmless
   look: tailless swallowtail streaked black and white or plain brown, with yellow hindwing marginal spots
+  forms:
+    striped form: tailless butterfly streaked black and white with yellow spots along the hindwing edge
+    brown form: tailless dark brown butterfly with cream marginal spots and chevrons on the hindwings
 
 Papilio cresphontes:
   name:
@@ -318,6 +419,12 @@ Papilio cresphontes:
     de: Er ist einer der größten Tagfalter Nordamerikas. Er gleitet durch Gärten und Orangenhaine, deren Blätter seine Raupen fressen. Sie sehen genau aus wie frischer, glänzender Vogelkot.
   look: huge dark swallowtail with crossing yellow spot bands, yellow-centred tails and a yellow underside
   larvaLook: glossy brown caterpillar with a cream saddle and tail, like a bird dropping, on citrus
+  forms:
+    upperside: huge blackish swallowtail butterfly with crossing bands of yellow spots and yellow-centred tails
+    underside: huge pale yellow swallowtail butterfly with black veins and a blue and rusty band
+
+Papilio crino:
+  look: green-dusted swallowtail butterfly with a narrow shining turquoise band and green-tipped tails
 
 Papilio dardanus:
   colours: [yellow, black, white]
@@ -348,6 +455,15 @@ Papilio demoleus:
     de: Dieser Schwalbenschwanz hat keine Schwänze, fliegt aber schnell und weit. Von Asien bis in die Karibik ist er den Limetten- und Orangenbäumen seiner Raupen gefolgt. Bei Hitze wird in etwa einem Monat aus dem Ei ein Falter.
   look: tailless black swallowtail with many pale yellow spots and a red hindwing corner spot
   larvaLook: green caterpillar with brown slanting bands, or dark with a white saddle, on citrus
+  forms:
+    upperside: tailless black butterfly with many pale yellow spots and a red hindwing spot
+    underside: tailless cream-yellow butterfly with black lines and blue-edged orange bars on closed wings
+
+Papilio demolion:
+  look: black swallowtail butterfly with a straight pale greenish-cream band across both wings
+
+Papilio dravidarum:
+  look: tailless dark brown butterfly with white marginal spots and a row of white arrowheads
 
 Papilio eurymedon:
   size: [72, 98]
@@ -360,6 +476,9 @@ Papilio eurymedon:
     es: Parece una mariposa tigre a la que se le destiñó el amarillo. Los machos patrullan cimas y beben en orillas con barro en las montañas del oeste norteamericano. Las orugas comen ceanotos y se vuelven marrones antes de hacerse crisálidas.
     de: Er sieht aus wie ein Tigerschwalbenschwanz, dessen Gelb ausgewaschen ist. Die Männchen umfliegen Kuppen und trinken an Bachufern in den Bergen des amerikanischen Westens. Die Raupen fressen Säckelblumen und werden vor dem Verpuppen braun.
   look: creamy-white swallowtail with thick black stripes and borders and slender tails
+
+Papilio fuscus:
+  look: dark brown swallowtail butterfly with a cream band and small orange and blue crescents
 
 Papilio garamas:
   size: [95, 125]
@@ -384,6 +503,13 @@ Papilio glaucus:
     de: Dieser große gestreifte Falter segelt um die Baumkronen und kommt zu Blüten und Pfützen herab. Manche Weibchen sind schwarz und ahmen einen übel schmeckenden Verwandten nach. Die grüne Raupe sieht mit zwei falschen Augen wie eine kleine Schlange aus.
   look: large yellow swallowtail with black tiger stripes, or all black with blue hindwings
   larvaLook: plump green or brown caterpillar with a swollen front, two small eyespots and a yellow collar
+  forms:
+    male: large yellow swallowtail butterfly with black tiger stripes and black borders
+    yellow female: large yellow tiger-striped swallowtail butterfly with a broad blue band on the hindwings
+    dark female: large black swallowtail butterfly with blue-washed hindwings, pale edge spots and faint shadow stripes
+
+Papilio hectorides:
+  look: black swallowtail butterfly with a yellow or white band and red hindwing crescents
 
 Papilio helenus:
   name:
@@ -396,6 +522,13 @@ Papilio helenus:
 Papilio indra:
   name:
     en: Indra Swallowtail
+  look: mostly black swallowtail butterfly with a narrow cream band and very short tails
+
+Papilio iswara:
+  look: very large black swallowtail butterfly with a big white hindwing patch and red eyespots
+
+Papilio maackii:
+  look: large black swallowtail butterfly glittering green and blue with a brighter outer band
 
 Papilio machaon:
   name:
@@ -411,6 +544,9 @@ Papilio machaon:
   look: yellow swallowtail with black veins, a blue-dusted hindwing band and a red corner spot
   larvaLook: smooth green caterpillar with black bands dotted orange, on fennel or carrot
 
+Papilio macilentus:
+  look: slender black swallowtail butterfly with narrow wings, very long tails and red crescents
+
 Papilio memnon:
   name:
     en: Great Mormon
@@ -424,6 +560,10 @@ Papilio memnon:
     es: El macho, enorme y azul noche, cruza bosques y jardines con amplios aleteos. Las hembras tienen muchos diseños, con colas o sin ellas, y suelen imitar a mariposas tóxicas. Las orugas comen hojas de pomelo y naranjo.
     de: Das riesige, nachtblaue Männchen streicht durch Wälder und Gärten. Die Weibchen gibt es in vielen Mustern, mit und ohne Schwänze, und meist ahmen sie giftige Falter nach. Die Raupen fressen an Pampelmusen- und Orangenbäumen.
   look: very large blue-dusted black swallowtail with red wing bases, females with white hindwing patches
+  forms:
+    male: very large tailless black butterfly with blue-grey streaks on its open wings
+    female: very large butterfly with grey streaked forewings, red shoulders and white hindwing patches
+    underside: large black tailless butterfly with red patches at the base of closed wings
 
 Papilio multicaudata:
   name:
@@ -439,6 +579,15 @@ Papilio multicaudata:
     de: Die meisten Schwalbenschwänze haben einen Schwanz je Hinterflügel, dieser Riese hat zwei. Er segelt durch Schluchten und Straßen, nahe den Eschen und Kirschen seiner Raupen. Arizona hat ihn zu seinem Staatsfalter gewählt.
   look: very large yellow swallowtail with narrow black stripes and two tails on each hindwing
 
+Papilio nephelus:
+  look: large black swallowtail butterfly with a cream hindwing patch and yellowish underside crescents
+
+Papilio nireus:
+  look: tailless black butterfly with a narrow shining blue-green band
+
+Papilio ornythion:
+  look: black swallowtail butterfly with a narrow yellow band, yellow crescents and plain black tails
+
 Papilio palamedes:
   size: [95, 130]
   colours: [black, yellow]
@@ -450,6 +599,9 @@ Papilio palamedes:
     es: Los pantanos calurosos del sureste de Estados Unidos son el dominio de esta gran mariposa de aleteo lento. Visita cardos y flores de la orilla. Sus orugas, con ojos falsos muy abiertos, dependen de las hojas de un laurel silvestre.
     de: Die schwülen Sümpfe im Südosten der USA gehören diesem großen, gemächlich flatternden Ritterfalter. Er besucht Disteln und Uferblumen. Seine Raupen mit den starren Scheinaugen brauchen die Blätter eines wilden Lorbeerbaums.
   look: large blackish swallowtail with yellow bands, a striped body and a yellow line under the hindwing
+  forms:
+    upperside: large blackish swallowtail butterfly with yellow forewing spots and a yellow hindwing band
+    underside: dark swallowtail butterfly with orange and blue hindwing bands and a striped body
 
 Papilio paris:
   name:
@@ -458,6 +610,12 @@ Papilio paris:
   regions: [southern-asia]
   danger: harmless
   look: black swallowtail dusted with green, with a shining blue-green patch on each hindwing
+
+Papilio phorcas:
+  look: black swallowtail butterfly with a broad apple-green band
+
+Papilio pilumnus:
+  look: yellow swallowtail butterfly with thick black stripes and three tails on each hindwing
 
 Papilio polymnestor:
   name:
@@ -480,6 +638,9 @@ Papilio polytes:
     es: Todos los machos son iguales, pero las hembras tienen varios trajes. Algunas copian tan bien a mariposas tóxicas que las aves las dejan en paz. Búscalas en jardines con limoneros, cuyas hojas comen las orugas.
     de: Alle Männchen sehen gleich aus, doch die Weibchen gibt es in mehreren Kostümen. Manche ahmen giftige Ritterfalter so gut nach, dass Vögel sie meiden. Such sie in Gärten mit Limettenbäumen, deren Blätter die Raupen fressen.
   look: black swallowtail with a row of white hindwing spots, or with red and white patches
+  forms:
+    male: black swallowtail butterfly with a band of creamy white spots across the hindwings
+    female: black-bodied swallowtail butterfly with grey-streaked forewings, white hindwing patches and red crescents
 
 Papilio polyxenes:
   name:
@@ -497,6 +658,10 @@ Papilio polyxenes:
     de: Säe Petersilie, Dill oder Möhren, dann legt dieser Falter vielleicht Eier in deinen Garten. Die Raupe sieht erst wie Vogelkot aus und ist später grün-schwarz geringelt. Bei Gefahr stülpt sie stinkende orange Hörner aus.
   look: black swallowtail with rows of yellow spots, blue hindwing dusting and a black-centred orange spot
   larvaLook: smooth green caterpillar with black bands and yellow dots, on parsley, dill or fennel
+  forms:
+    male: black swallowtail butterfly with a bold yellow spot band and a little blue
+    female: black swallowtail butterfly with small pale yellow spots and a wide blue hindwing band
+    underside: black swallowtail butterfly with two rows of orange spots and a yellow-dotted body
 
 Papilio protenor:
   name:
@@ -525,6 +690,9 @@ Papilio rumiko:
     de: Dieser Riese gleicht seinem östlichen Vetter so sehr, dass er erst 2014 einen eigenen Namen bekam. Er schwebt um Zitronen- und Orangenbäume, selbst in Großstädten. Seine fleckigen Raupen fressen deren Blätter, verkleidet als Vogelkot.
   look: very large blackish swallowtail with crossing yellow bands and narrow yellow-spotted tails
   larvaLook: mottled brown and cream caterpillar like a bird dropping, on citrus leaves
+  forms:
+    upperside: very large blackish swallowtail butterfly with crossing yellow bands and yellow-spotted tails
+    underside: large creamy yellow swallowtail butterfly with dark veins, blue crescents and a rusty patch
 
 Papilio rutulus:
   size: [75, 105]
@@ -537,6 +705,12 @@ Papilio rutulus:
     es: Los ríos con sauces son sus carreteras, y una calle arbolada le sirve igual. Los machos van y vienen, y se juntan a beber en la arena mojada. La oruga descansa en una alfombra de seda sobre una hoja y enseña ojos falsos.
     de: Flüsse mit Weiden sind die Straßen dieses Falters, doch eine Allee tut es auch. Die Männchen fliegen auf und ab und trinken gemeinsam an nassem Sand. Die Raupe ruht auf einer Seidenmatte im Blatt und zeigt falsche Augen.
   look: large yellow swallowtail with black tiger stripes, one tail per wing and yellow marginal crescents
+
+Papilio scamander:
+  look: black swallowtail butterfly with a curved band of cream spots and short tails
+
+Papilio thaiwanus:
+  look: tailless black butterfly with extensive red-ringed hindwing undersides, females with white patches
 
 Papilio thoas:
   name:
@@ -552,6 +726,12 @@ Papilio thoas:
     es: Con sus largas colas en forma de cuchara, recorre jardines y bordes de selva. Liba de puntillas, sin dejar de aletear. Sus orugas comen hojas de cítricos y de pimienta silvestre, disfrazadas de excremento de pájaro.
     de: Mit langen, löffelförmigen Schwänzen streift dieser Falter durch tropische Gärten und an Waldrändern entlang. An Blüten steht er flatternd auf Zehenspitzen. Seine als Vogelkot getarnten Raupen fressen wilden Pfeffer und Zitrusblätter.
   look: very large black swallowtail with a band of squarish yellow spots and long yellow-centred tails
+  forms:
+    upperside: very large black swallowtail butterfly with a band of squarish yellow spots
+    underside: large mostly yellow swallowtail butterfly with black veins, blue crescents and long tails
+
+Papilio torquatus:
+  look: black swallowtail butterfly with a broad yellow band and separate wingtip bar, females pink-patched
 
 Papilio troilus:
   size: [80, 110]
@@ -565,6 +745,10 @@ Papilio troilus:
     de: Dieser dunkle Ritterfalter flattert niedrig durch Wälder und Gärten, nahe Fieberstrauch und Sassafras. Seine Raupe faltet ein Blatt zum Versteck. Späht ein Vogel hinein, blickt er in zwei riesige falsche Schlangenaugen.
   look: black swallowtail with pale marginal spots, blue-green hindwings and two orange spot rows underneath
   larvaLook: green or orange caterpillar with large black and yellow false eyes and small blue dots
+  forms:
+    male: black swallowtail butterfly with pale marginal spots and a misty blue-green hindwing band
+    female: black swallowtail butterfly with cream marginal spots and blue-washed hindwings
+    underside: black swallowtail butterfly with two rows of orange spots separated by blue
 
 Papilio ulysses:
   name:
@@ -618,11 +802,22 @@ Parides:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
+Parides anchises:
+  look: tailless black butterfly with green or white forewing patches and crimson hindwing patches
+
+Parides bunichus:
+  look: black swallowtail butterfly with a narrow white band and pink-red hindwing spots
+
+Parides erithalion:
+  look: tailless black butterfly with a green or white forewing spot and pink-red hindwing band
+
 Parides montezuma:
   size: [65, 80]
+  look: black tailed butterfly with one row of red crescents on scalloped hindwings
 
 Parides photinus:
   size: [70, 90]
+  look: black butterfly with blue-glossed hindwings bearing two rows of pink-red spots
 
 Parnassius:
   phrase:
@@ -669,15 +864,22 @@ Parnassius mnemosyne:
   danger: mild
   look: white black-veined butterfly with two black forewing spots, clear tips and no red
 
+Parnassius nomion:
+  look: white butterfly with black spots, large red eyespots and chequered wing edges
+
 Parnassius phoebus:
   name:
     de: Hochalpen-Apollofalter
+  look: creamy-white butterfly with black spots, small red spots and ringed antennae
 
 Parnassius smintheus:
   colours: [white, black, red]
   regions: [western-north-america]
   danger: mild
   look: white butterfly with black and red spots, translucent tips and black and white ringed antennae
+
+Parnassius stubbendorfii:
+  look: translucent white butterfly with thin black veins, a hairy body and no red spots
 
 Protographium epidaus:
   size: [72, 92]
@@ -702,6 +904,9 @@ Sericinus:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
+Sericinus montela:
+  look: cream or dark-striped butterfly with red hindwing marks and very long thin tails
+
 Trogonoptera:
   phrase:
     en: a birdwing butterfly
@@ -721,6 +926,7 @@ Trogonoptera:
 Trogonoptera brookiana:
   name:
     en: Rajah Brooke's Birdwing
+  look: huge long-winged black butterfly with a row of electric green triangles and red collar
 
 Troides:
   phrase:
@@ -738,6 +944,15 @@ Troides:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
+Troides aeacus:
+  look: huge butterfly with grey-veined black forewings and golden hindwings edged in smoky black triangles
+
+Troides helena:
+  look: huge butterfly with black forewings and golden-yellow hindwings with scalloped black borders
+
+Troides minos:
+  look: huge butterfly with pale-streaked black forewings and black-veined yellow hindwings
+
 Zerynthia:
   phrase:
     en: a festoon butterfly
@@ -754,6 +969,12 @@ Zerynthia:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
   larvaLook: pale caterpillar with rows of fleshy orange cones, on birthwort
+
+Zerynthia cassandra:
+  look: yellow butterfly with black bars, looping zigzag borders and small red hindwing spots
+
+Zerynthia cerisy:
+  look: pale cream butterfly with black bars, red hindwing dots and short scalloped tails
 
 Zerynthia polyxena:
   colours: [yellow, black, red]

@@ -37,6 +37,10 @@ Abaeis nicippe:
     es: Su vuelo no tiene nada de dormilón, pero una marquita del ala parece un ojo cerrado. Se reúne en los charcos, y sus orugas comen senas. Las de verano son amarillas por debajo, y las de invierno, rojizas como hojas secas.
     de: Sein Flug ist alles andere als schläfrig, doch ein Fleckchen am Flügel gleicht einem geschlossenen Auge. Er sammelt sich an Pfützen, und seine Raupen fressen Senna. Sommerfalter sind unten gelb, Winterfalter rostrot wie welkes Laub.
   look: deep orange butterfly with uneven black borders and a brown smear on its yellow underside
+  forms:
+    summer underside: small yellow butterfly with a diagonal brown smear on its closed wings
+    winter underside: small rusty tan butterfly with darker brown smudges on its closed wings
+    upperside: deep orange butterfly with uneven black borders and a small black forewing dash
 
 Anteos clorinde:
   size: [72, 95]
@@ -68,12 +72,29 @@ Anthocharis cardamines:
     es: Solo el macho tiene las puntas naranjas, que destellan en primavera por setos y prados húmedos. Al cerrar las alas, color de musgo, desaparece sobre una flor. La hembra pone un solo huevo por planta, porque las orugas se comerían entre sí.
     de: Nur das Männchen hat orange Spitzen, die im Frühling an Hecken und auf feuchten Wiesen aufleuchten. Mit seiner moosigen Unterseite verschwindet es auf einer Blüte. Auf jede Pflanze kommt nur ein Ei, denn die Raupen würden einander fressen.
   look: white butterfly with mossy green mottling underneath, the male with bright orange wing tips
+  forms:
+    male: white butterfly with bright orange patches at the tips of its open forewings
+    female: white butterfly with grey-black tips and one black spot on each forewing
+    underside: small white butterfly with mossy green mottling over its closed wings
+
+Anthocharis cethura:
+  look: small white or yellowish butterfly with orange tips and green-banded undersides
+
+Anthocharis euphenoides:
+  look: small bright yellow butterfly with black-edged orange wingtips, females white
+
+Anthocharis julia:
+  look: small white butterfly with black-bordered orange tips and grey-green marbled undersides
 
 Anthocharis midea:
   colours: [white, orange, grey]
   regions: [eastern-north-america]
   danger: harmless
   look: small white butterfly with hooked, often orange forewing tips and a finely marbled underside
+  forms:
+    male: small white butterfly with hooked orange wingtips and a black forewing dot
+    female: small white butterfly with hooked tips and one black dot on each forewing
+    underside: small hook-winged white butterfly finely marbled with grey-brown on closed wings
 
 Anthocharis sara:
   colours: [white, orange, green]
@@ -85,6 +106,15 @@ Anthocharis sara:
     es: Unas puntas naranjas bailando por un cañón anuncian la primavera en California. Los machos repiten la misma ruta una y otra vez, casi sin parar. Las orugas comen vainas de mostaza silvestre, y la crisálida parece una espina.
     de: Orange Flügelspitzen, die durch eine Schlucht tanzen, künden in Kalifornien den Frühling an. Die Männchen fliegen fast ohne Halt immer dieselbe Strecke. Die Raupen fressen Schoten von wildem Senf, und die Puppe gleicht einem Dorn.
   look: small white butterfly with black-edged orange-red wing tips and grey-green marbling underneath
+  forms:
+    upperside: small white butterfly with black-edged orange-red tips on its open wings
+    underside: small white butterfly with grey-green marbling and a glimpse of orange on closed wings
+
+Anthocharis scolymus:
+  look: small white butterfly with hooked yellow-orange wingtips and green marbled undersides
+
+Anthocharis thoosa:
+  look: small white butterfly with deep orange tips, thick black bars and dark marbled undersides
 
 Aphrissa:
   size: [58, 76]
@@ -93,6 +123,7 @@ Aphrissa:
 
 Aphrissa statira:
   size: [60, 76]
+  look: pale butterfly with lemon-yellow inner wings and chalky whitish outer halves
 
 Aporia crataegi:
   name:
@@ -111,6 +142,12 @@ Appias:
   size: [48, 78]
   regions: [southern-asia, australia]
 
+Appias albina:
+  look: plain white butterfly with pointed forewings, females with dark spotted tips
+
+Appias indra:
+  look: white butterfly with white-spotted black tips and a speckled buff underside
+
 Appias libythea:
   colours: [white, black, grey]
   regions: [southern-asia]
@@ -122,6 +159,15 @@ Appias lyncida:
   regions: [southern-asia]
   danger: harmless
   look: white butterfly with a bright yellow hindwing underside and broad chocolate border
+
+Appias nero:
+  look: vivid orange-red butterfly with pointed forewings and thin dark veins
+
+Appias paulina:
+  look: white butterfly with dark wingtips and yellow or pearly hindwing undersides
+
+Archonias brassolis:
+  look: black butterfly with a white forewing patch and red hindwing patch, sometimes tiger-striped
 
 Ascia monuste:
   name:
@@ -136,6 +182,10 @@ Ascia monuste:
     es: 'Mira bien sus antenas: las puntas son turquesas. Vive en costas cálidas y campos, y sus orugas comen coles y plantas de la orilla. A veces viajan miles juntas, como una ráfaga de nieve.'
     de: 'Sieh dir seine Fühler an: Die Spitzen sind türkis. Er lebt an warmen Küsten und auf Feldern, und seine Raupen fressen Kohl und Strandpflanzen. Manchmal ziehen Tausende gemeinsam dahin wie Schneegestöber.'
   look: large white or smoky butterfly with zigzag black forewing edges and turquoise antenna tips
+  forms:
+    upperside: large white butterfly with zigzag black forewing edges and turquoise antenna tips
+    underside: creamy yellowish butterfly with plain closed wings and turquoise antenna tips
+    dark female: smoky grey-brown butterfly with darker wing edges and turquoise antenna tips
 
 Belenois aurota:
   colours: [white, black, brown]
@@ -159,6 +209,9 @@ Belenois java:
     es: Algunas primaveras cruzan tantas el este de Australia que parece que nieva. Crecen tierra adentro sobre alcaparros, que las orugas pueden dejar pelados. A veces el viento las lleva mar adentro.
     de: In manchem Frühling ziehen so viele durch Ostaustralien, dass es zu schneien scheint. Sie wachsen im Landesinneren an Kapernsträuchern auf, die die Raupen kahl fressen können. Manchmal trägt der Wind sie weit aufs Meer hinaus.
   look: white black-bordered butterfly with thick black veins and yellow-orange spots underneath
+  forms:
+    upperside: white butterfly with black wing borders containing a row of white spots
+    underside: butterfly with thick black veins, white cells and yellow-orange spots on closed wings
 
 Catasticta:
   size: [40, 60]
@@ -196,6 +249,9 @@ Catopsilia pomona:
     es: Tras las lluvias, ríos de estas mariposas amarillo pálido cruzan el campo. Vuelan a grandes saltos y se apiñan en la arena húmeda. Sus orugas comen hojas del árbol lluvia de oro y otras casias.
     de: Nach dem Regen fließen Ströme dieser blassgelben Falter übers Land. Sie fliegen in kräftigen Sprüngen und drängen sich auf feuchtem Sand. Ihre Raupen fressen die Blätter goldblühender Kassienbäume.
   look: large lemon or greenish-white butterfly, sometimes with silver-centred spots or reddish blotches underneath
+  forms:
+    pale form: large plain greenish-white butterfly with a lemon-yellow flush at the wing bases
+    yellow female: large deep yellow butterfly with silver-centred spots and reddish-brown blotches on closed wings
 
 Catopsilia pyranthe:
   colours: [white, green]
@@ -203,9 +259,15 @@ Catopsilia pyranthe:
   danger: harmless
   look: chalky greenish-white butterfly finely mottled with brown streaks underneath
 
+Catopsilia scylla:
+  look: butterfly with black-edged white forewings, golden hindwings and a deep yellow underside
+
 Cepora:
   size: [42, 62]
   regions: [southern-asia, australia]
+
+Cepora nadina:
+  look: white butterfly with dark borders and olive-yellow undersides with a whitish patch
 
 Cepora nerissa:
   colours: [white, yellow, black]
@@ -213,9 +275,24 @@ Cepora nerissa:
   danger: harmless
   look: white butterfly with a yellow underside and broad olive-brown veins
 
+Cepora perimale:
+  look: white butterfly with spotted black borders and yellow or brown hindwing undersides
+
 Colias:
   size: [32, 62]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+
+Colias alexandra:
+  look: lemon-yellow butterfly with pale grey-green undersides and a small unrimmed white spot
+
+Colias alfacariensis:
+  look: bright lemon-yellow butterfly with rounded black-tipped forewings and a vivid orange hindwing spot
+
+Colias behrii:
+  look: small dull green butterfly with dark borders and a pale hindwing dot
+
+Colias christina:
+  look: yellow butterfly with orange outer wings, black borders and a greenish underside
 
 Colias croceus:
   name:
@@ -231,10 +308,18 @@ Colias croceus:
     es: Cada año, esta mariposa dorada viaja al norte desde el Mediterráneo, y algunos veranos llega a millares. Búscala en campos de trébol y alfalfa, que comen sus orugas. Casi siempre cierra las alas en cuanto se posa.
     de: Jedes Jahr eilt dieser goldene Falter vom Mittelmeer nach Norden, in manchen Sommern zu Tausenden. Such ihn über Klee und Luzerne, die seine Raupen fressen. Beim Landen klappt er die Flügel fast immer sofort zu.
   look: deep orange-yellow butterfly with black borders and a silver figure-of-eight spot underneath
+  forms:
+    underside: yellow butterfly with a greenish hindwing, silver double spot and orange-flushed forewing
+    upperside: deep orange-yellow butterfly with broad black borders and a black forewing spot
+    pale female: creamy greenish-white butterfly with grey-black borders and a silver hindwing spot
+
+Colias dimera:
+  look: small butterfly with orange forewings, lemon hindwings, dark borders and pink fringes
 
 Colias erate:
   name:
     de: Steppen-Gelbling
+  look: lemon-yellow butterfly with black borders, a black forewing dot and orange hindwing spot
 
 Colias eurytheme:
   name:
@@ -249,6 +334,19 @@ Colias eurytheme:
     es: Nubes de estas mariposas pueden teñir de naranja un campo de alfalfa. Sus orugas verdes comen alfalfa y trébol. Las alas de los machos lanzan destellos ultravioletas, una señal que las hembras ven y tú no.
     de: Wolken dieser Falter können ein Luzernefeld orange färben. Ihre grünen Raupen fressen Luzerne und Klee. Die Flügel der Männchen blitzen ultraviolett, ein Signal, das die Weibchen sehen und du nicht.
   look: yellow butterfly flushed orange with black borders and a red-ringed silver hindwing spot
+  forms:
+    underside: yellow butterfly with an orange-flushed forewing, brown dots and a red-ringed silver spot
+    upperside: orange butterfly with black borders and a black spot on each open forewing
+    white female: greenish-white butterfly with pink fringes, a silver spot and shadowy dark borders
+
+Colias fieldii:
+  look: deep orange butterfly with broad black borders and pink-fringed yellow undersides
+
+Colias harfordii:
+  look: warm yellow butterfly with narrow black borders and a red-rimmed underside spot
+
+Colias hyale:
+  look: pale yellow butterfly with spotted black wingtips and a figure-eight underside spot
 
 Colias interior:
   name:
@@ -258,9 +356,22 @@ Colias interior:
   danger: harmless
   look: clean yellow butterfly with bright pink fringes and a single pink-ringed hindwing spot
 
+Colias lesbia:
+  look: orange butterfly with narrow dark borders and yellow undersides, females often greyish-white
+
+Colias meadii:
+  look: deep orange butterfly with wide black borders and pink-fringed green undersides
+
+Colias myrmidone:
+  look: rich reddish-orange butterfly with black borders and yellow undersides with a double spot
+
+Colias palaeno:
+  look: pale yellow butterfly with solid black borders, pink fringes and a tiny white spot
+
 Colias phicomone:
   name:
     de: Alpen-Gelbling
+  look: greenish-yellow butterfly heavily dusted with grey and fringed in pink
 
 Colias philodice:
   name:
@@ -274,14 +385,63 @@ Colias philodice:
     es: Desde la primavera hasta las heladas, esta mariposa amarilla vuela a ras de tréboles y céspedes. Los machos forman corros en los charcos para beber sales. Algunas hembras no son amarillas, sino de un blanco verdoso.
     de: Vom Frühling bis zum Frost streicht dieser gelbe Falter über Kleefelder und Rasen. Die Männchen sitzen in Runden um Pfützen und trinken Salze. Manche Weibchen sind gar nicht gelb, sondern grünlich weiß.
   look: lemon-yellow butterfly with black borders, pink fringes and a double silver hindwing spot
+  forms:
+    underside: lemon-yellow butterfly with pink fringes and a double silver spot on closed wings
+    upperside: clear yellow butterfly with sharp black borders and a black forewing spot
+    white female: pale greenish-white butterfly with pink edges and a ringed silver hindwing spot
 
 Colotis:
   size: [25, 62]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
 
+Colotis amata:
+  look: small salmon-pink butterfly with spotted black borders and yellowish undersides
+
+Colotis aurora:
+  look: small white or sulphur-yellow butterfly with dark-edged orange wingtips
+
+Colotis danae:
+  look: white butterfly with large crimson wingtips edged in black
+
+Colotis etrida:
+  look: small white butterfly with black-edged orange tips and black dots along the hindwings
+
+Colotis euippe:
+  look: small round-winged white butterfly with orange-red tips fully framed in black
+
+Colotis evagore:
+  look: tiny white butterfly with orange tips marked by a small black inner notch
+
+Colotis fausta:
+  look: salmon-orange butterfly with spotted black wingtips and a small dark forewing spot
+
+Colotis ione:
+  look: white butterfly with shining purple wingtips bordered in black
+
+Colotis phisadia:
+  look: small butterfly with salmon forewings, blue-grey bases, whitish hindwings and black borders
+
+Colotis regina:
+  look: white butterfly with thin black veins and large glossy violet wingtips
+
+Colotis vesta:
+  look: salmon-yellow butterfly with white bases, chequered black borders and brown-veined yellow undersides
+
 Delias:
   size: [55, 90]
   regions: [southern-asia, australia]
+
+Delias aganippe:
+  look: black and white butterfly with a row of red spots and yellow patches beneath
+
+Delias argenthona:
+  look: white butterfly with yellow underside bases and scarlet spots in a black border
+
+Delias belladonna:
+  look: black butterfly with whitish streaks and yellow spots on its hindwings
+
+Delias descombesi:
+  look: butterfly with yellow hindwing undersides, a red basal streak and dark forewings
 
 Delias eucharis:
   colours: [white, yellow, red]
@@ -289,11 +449,20 @@ Delias eucharis:
   danger: harmless
   look: black-veined butterfly with a yellow hindwing underside edged by white-ringed red arrowheads
 
+Delias harpalyce:
+  look: butterfly with grey and black undersides crossed by scarlet and yellow bands
+
 Delias hyparete:
   colours: [white, yellow, red]
   regions: [southern-asia]
   danger: harmless
   look: black-veined white butterfly with a yellow hindwing underside bordered by red spots
+
+Delias mysis:
+  look: white butterfly with yellow underside bases and a continuous red band in a black border
+
+Delias nigrina:
+  look: butterfly with black undersides bearing a thin wavy red line and yellow wingtip band
 
 Delias pasithoe:
   colours: [black, yellow, red]
@@ -305,11 +474,20 @@ Delias pasithoe:
     es: Sus colores más vivos están por debajo, donde el rojo y el amarillo avisan a las aves de su mal sabor. Flota entre árboles en flor, incluso en los meses frescos. Las orugas comen muérdago una junto a otra, en lo alto de las ramas.
     de: Seine buntesten Farben trägt er unten, wo Rot und Gelb Vögel vor üblem Geschmack warnen. Er schwebt um blühende Bäume, selbst in den kühlen Monaten. Die Raupen fressen Seite an Seite an Misteln hoch im Geäst.
   look: black butterfly with red hindwing bases and large yellow patches underneath
+  forms:
+    underside: black butterfly with red hindwing bases and large yellow patches on closed wings
+    upperside: black butterfly with blue-grey streaks and a yellow patch on each inner hindwing
+
+Eronia cleodora:
+  look: cream butterfly with black borders and yellow undersides edged with silvery brown
 
 Euchloe:
   size: [30, 48]
   colours: [white, green]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Euchloe ausonia:
+  look: white butterfly with spotted black tips and yellow-green undersides dappled with white
 
 Euchloe ausonides:
   colours: [white, green]
@@ -317,9 +495,24 @@ Euchloe ausonides:
   danger: harmless
   look: cream-white butterfly with grey-patterned tips and yellow-green marbling under the hindwing
 
+Euchloe belemia:
+  look: small white butterfly with green and white striped undersides
+
+Euchloe crameri:
+  look: white butterfly with dark tips and moss-green undersides with pearly white spots
+
+Euchloe lotta:
+  look: small white butterfly with a thick black forewing bar and heavy green marbling beneath
+
+Euchloe olympia:
+  look: small white butterfly with sparse yellow-green underside bands and a rosy flush
+
 Eurema:
   size: [26, 52]
   regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Eurema andersoni:
+  look: small yellow black-bordered butterfly with a single squiggle in the forewing cell beneath
 
 Eurema blanda:
   size: [38, 48]
@@ -345,6 +538,10 @@ Eurema daira:
     es: Esta mariposita cambia de aspecto con las estaciones. Las del verano lluvioso son blancas por debajo, y las del invierno seco, pardas o rojizas. Revolotea bajo por pastizales y caminos, donde sus orugas comen pequeñas leguminosas.
     de: Dieser kleine Falter wechselt mit den Jahreszeiten sein Aussehen. Im feuchten Sommer ist er unten seidenweiß, im trockenen Winter hellbraun oder ziegelrot. Er flattert niedrig über Weiden, wo seine Raupen kleine wilde Erbsengewächse fressen.
   look: small yellow or white butterfly with black tips and a dark bar along the forewing's rear edge
+  forms:
+    summer underside: small satin-white butterfly lightly dusted with grey on its closed wings
+    winter underside: small tan or brick-red butterfly with faint speckling on its closed wings
+    male upperside: small yellow butterfly with black tips and a dark bar along each forewing
 
 Eurema hecabe:
   colours: [yellow, black]
@@ -357,11 +554,32 @@ Eurema hecabe:
     de: Wie ein Blütenblatt im Wind taumelt dieser kleine gelbe Falter übers Gras. Er lebt von Afrika bis zum Pazifik und trinkt oft in Gruppen an Pfützen. Seine schlanken grünen Raupen liegen längs auf Blättern von Erbsengewächsen.
   look: small bright yellow butterfly with notched black borders and brown squiggles underneath
 
+Eurema laeta:
+  look: small yellow butterfly with pointed black-tipped forewings and straight streaks on dull undersides
+
+Eurema mandarina:
+  look: small lemon-yellow butterfly with black wingtips and finely brown-speckled undersides
+
 Eurema mexicana:
   colours: [white, yellow, black]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: cream butterfly with pointed hindwings and a black border outlining a long-nosed dog's face
+
+Eurema sari:
+  look: small yellow butterfly with a solid dark brown wingtip patch beneath
+
+Eurema senegalensis:
+  look: small bright yellow butterfly with scalloped black borders and faint brown underside marks
+
+Eurema simulatrix:
+  look: small yellow butterfly with a large split red-brown wingtip patch beneath
+
+Eurema smilax:
+  look: tiny yellow butterfly with black wingtips and brown flecks beneath
+
+Gandaca harina:
+  look: plain pale lemon butterfly with narrow black wingtips and unmarked undersides
 
 Ganyra josephina:
   size: [70, 92]
@@ -386,6 +604,9 @@ Gonepteryx cleopatra:
   regions: [europe, north-africa-middle-east]
   danger: harmless
   look: leaf-shaped yellow butterfly, the male with a large orange flush on the forewing
+  forms:
+    male: leaf-shaped lemon-yellow butterfly with a deep orange flush on the forewing
+    female: pale greenish-white butterfly with veined leaf-shaped wings and a small brown spot
 
 Gonepteryx rhamni:
   name:
@@ -399,6 +620,9 @@ Gonepteryx rhamni:
     es: Pasa el invierno al aire libre, colgada en la hiedra como una hoja pálida, con anticongelante en la sangre. El primer día templado del año ya vuelan los machos amarillos. Puede vivir casi un año, y sus orugas comen arraclán y espino cerval.
     de: Er überwintert im Freien, hängt wie ein blasses Blatt im Efeu und hat Frostschutz im Blut. Am ersten warmen Tag des Jahres fliegen die gelben Männchen wieder. Er kann fast ein Jahr alt werden, und seine Raupen fressen Faulbaum und Kreuzdorn.
   look: sulphur-yellow or greenish-white butterfly with pointed leaf-shaped wings and a small brown spot
+  forms:
+    male: sulphur-yellow butterfly with pointed leaf-shaped wings and a small brown spot
+    female: pale greenish-white butterfly with strongly veined pointed wings like a leaf
 
 Hebomoia glaucippe:
   colours: [white, orange, black]
@@ -406,9 +630,15 @@ Hebomoia glaucippe:
   danger: harmless
   look: very large white butterfly with black-edged orange tips and a mottled dead-leaf underside
 
+Itaballia demophile:
+  look: white butterfly with black tips, a slanting black forewing bar and dusky-bordered underside
+
 Ixias:
   size: [48, 66]
   regions: [southern-asia]
+
+Ixias marianne:
+  look: white butterfly with large black-framed orange tips and brown-spotted yellow undersides
 
 Ixias pyrene:
   colours: [yellow, orange, black]
@@ -422,6 +652,9 @@ Kricogonia lyside:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: pale greenish or cream butterfly with squared tips, yellow wing bases and a raised hindwing vein
+  forms:
+    green form: pale green butterfly with squared tips and a raised whitish hindwing vein
+    yellow form: creamy yellow butterfly with plain closed wings and a brighter yellow forewing base
 
 Leptidea:
   size: [32, 44]
@@ -433,6 +666,7 @@ Leptidea sinapis:
     fr: Piéride de la moutarde
     es: Blanca esbelta
     de: Senfweißling
+  look: small delicate white butterfly with rounded wings, grey tips and a long thin body
 
 Leptophobia:
   size: [38, 52]
@@ -445,11 +679,17 @@ Leptophobia aripa:
   danger: harmless
   look: white butterfly with green eyes, black forewing tips and a pearly underside with one dot
 
+Leptophobia eleone:
+  look: small yellow butterfly with jagged black forewing borders and a pearly underside
+
 Leptosia nina:
   colours: [white, black, green]
   regions: [southern-asia, australia]
   danger: harmless
   look: small round-winged white butterfly with one black forewing spot and fine greenish streaks underneath
+
+Melete lycimnia:
+  look: white or yellow butterfly with dark borders and a short dark forewing bar
 
 Mylothris agathina:
   size: [50, 64]
@@ -469,6 +709,9 @@ Nathalis iole:
     es: Este confeti amarillo vuela a solo un palmo del suelo. Aunque es diminuta, cada verano avanza cientos de kilómetros al norte. Las que nacen con frío son más oscuras, y así aprovechan mejor el sol.
     de: Dieser gelbe Schnipsel fliegt nur eine Handbreit über dem Boden. So winzig er ist, breitet er sich jeden Sommer Hunderte Kilometer nach Norden aus. Wer in kühler Zeit schlüpft, ist dunkler und fängt so mehr Sonne ein.
   look: tiny yellow butterfly with black tips and bars and an olive hindwing underside
+  forms:
+    underside: tiny olive-yellow butterfly with black spots and an orange flush on the forewing
+    upperside: tiny yellow butterfly with black tips and a black bar along the forewing's rear edge
 
 Neophasia menapia:
   colours: [white, black]
@@ -488,6 +731,12 @@ Pareronia hippia:
   danger: harmless
   look: pale blue butterfly with black veins and borders
 
+Pareronia valeria:
+  look: pale blue butterfly with bold black veins and borders
+
+Perrhybris pamela:
+  look: white black-tipped butterfly with orange and black underside stripes, females tiger-patterned
+
 Phoebis:
   size: [55, 98]
   colours: [yellow, orange]
@@ -504,6 +753,15 @@ Phoebis agarithe:
     es: El macho es naranja como un mango, y la hembra puede ser rosada o casi blanca. Vuelan alto y rápido, y de pronto bajan a los hibiscos y otras flores. Las orugas comen hojas tiernas de árboles como el guamúchil.
     de: Das Männchen ist orange wie eine Mango, das Weibchen pfirsichfarben oder fast weiß. Sie fliegen hoch und schnell und lassen sich plötzlich auf Hibiskus und andere Blüten fallen. Die Raupen fressen junges Laub tropischer Bäume aus der Erbsenfamilie.
   look: large bright orange butterfly with a straight diagonal brown line under the forewing
+  forms:
+    male: large bright orange-yellow butterfly with a straight diagonal brown line on the forewing
+    pale female: large creamy pinkish-white butterfly with brown mottling and a diagonal forewing line
+
+Phoebis argante:
+  look: bright apricot-orange butterfly with rusty speckles and a broken zigzag line beneath
+
+Phoebis neocypris:
+  look: yellow and orange butterfly with short pointed hindwing tails
 
 Phoebis philea:
   size: [70, 98]
@@ -511,6 +769,9 @@ Phoebis philea:
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
   look: very large yellow butterfly with an orange forewing bar and orange hindwing border
+  forms:
+    male: very large bright yellow butterfly with an orange forewing bar and orange hindwing edge
+    female: very large orange-yellow butterfly with rosy speckling and silver spots on closed wings
 
 Phoebis sennae:
   name:
@@ -526,6 +787,9 @@ Phoebis sennae:
     de: Im Herbst ziehen diese großen zitronengelben Falter einer nach dem anderen südwärts. Ihr extralanger Rüssel reicht in tiefe rote Blüten. Die Raupen leben an Senna und sind meist grün, wenn sie Blätter fressen, und gelb, wenn sie Blüten fressen.
   look: large clear lemon-yellow butterfly with a few small pink-edged spots underneath
   larvaLook: green caterpillar with a yellow side stripe and blue dots, or yellow with dark bands
+  forms:
+    male: large almost unmarked lemon to greenish-yellow butterfly with closed wings
+    female: large yellow butterfly with broken brown lines and pink-rimmed silver spots
 
 Pieris:
   phrase:
@@ -537,6 +801,9 @@ Pieris:
   colours: [white, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
+
+Pieris angelika:
+  look: white butterfly with dusky grey-green veins on a yellowish underside
 
 Pieris brassicae:
   name:
@@ -562,6 +829,13 @@ Pieris brassicae:
     de: Dieser starke Flieger besucht alle Gärten und kann sogar das Meer überqueren. Er legt gelbe Eigelege unter Kohl und Kapuzinerkresse. Die Raupen fressen offen in Trupps, denn die Senföle aus ihrem Futter lassen sie scheußlich schmecken.
   look: large white butterfly with bold black tips running down the forewing edge
   larvaLook: yellow-green caterpillars blotched with black and thinly hairy, in groups on cabbage
+  forms:
+    male: large white butterfly with bold black tips on otherwise unspotted open forewings
+    female: large white butterfly with bold black tips and two round black spots per forewing
+    underside: large butterfly with a grey-dusted pale yellow hindwing and black-spotted white forewing
+
+Pieris bryoniae:
+  look: white to yellowish butterfly with veins broadly smudged in grey-brown
 
 Pieris canidia:
   size: [42, 58]
@@ -569,10 +843,17 @@ Pieris canidia:
   regions: [northern-asia, southern-asia]
   danger: harmless
   look: white butterfly with toothed black tips and black dots along the hindwing edge
+  forms:
+    upperside: white butterfly with toothed black tips and black dots along the hindwing edge
+    underside: creamy white butterfly with grey dusting and a yellow streak at the hindwing base
+
+Pieris ergane:
+  look: small white butterfly with squarish grey tips and unspotted undersides
 
 Pieris mannii:
   name:
     de: Karst-Weißling
+  look: white butterfly with black tips extending down the edge and a squarish black spot
 
 Pieris marginalis:
   colours: [white, grey]
@@ -584,6 +865,9 @@ Pieris marginalis:
     es: Casi todas las mariposas blancas prefieren el campo abierto, pero esta flota por los bosques húmedos del oeste norteamericano. Sus orugas comen berros junto a los arroyos. Las de primavera tienen venas oscuras por debajo, y las de verano son casi blancas del todo.
     de: Die meisten Weißlinge lieben offene Felder, dieser schwebt durch feuchte Wälder im amerikanischen Westen. Seine Raupen fressen wilde Kresse an Bächen. Frühlingsfalter haben unten dunkle Adern, Sommerfalter sind fast reinweiß.
   look: nearly unmarked white butterfly with grey-green or faint yellowish veins underneath
+
+Pieris melete:
+  look: white butterfly with thin grey-black veins and a yellow dot at the hindwing base
 
 Pieris napi:
   name:
@@ -597,6 +881,9 @@ Pieris napi:
     es: 'Las venas verdes bajo sus alas son un truco: están hechas de escamas negras y amarillas. Le gustan los prados húmedos y los setos, donde sus orugas comen berros silvestres. Los machos huelen a limón.'
     de: 'Die grünen Adern unter seinen Flügeln sind ein Trick: Sie bestehen aus schwarzen und gelben Schuppen. Er mag feuchte Wiesen und Hecken, wo seine Raupen Schaumkraut fressen. Die Männchen duften nach Zitrone.'
   look: white butterfly with grey-green shading along the veins of its yellowish underside
+  forms:
+    underside: pale yellowish butterfly with grey-green shading along the veins of closed wings
+    upperside: white butterfly with thin grey veins, dusky tips and small black forewing spots
 
 Pieris oleracea:
   name:
@@ -619,6 +906,9 @@ Pieris rapae:
     de: Wo Menschen Kohl anbauen, ist dieser weiße Falter gefolgt. Das Weibchen kostet jedes Blatt mit den Füßen, bevor es ein Ei darauf legt. Die samtigen Raupen sind so kohlgrün, dass du meist zuerst die Löcher findest.
   look: white butterfly with small grey-black forewing tips, one or two dots and plain yellowish underside
   larvaLook: velvety green caterpillar with a thin yellow back line, on cabbage leaves
+  forms:
+    upperside: white butterfly with small charcoal tips and one or two black dots per forewing
+    underside: butterfly with plain pale creamy yellow closed wings lightly dusted with grey
 
 Pieris virginiensis:
   name:
@@ -636,10 +926,12 @@ Pontia:
 Pontia beckerii:
   name:
     en: Becker's White
+  look: white butterfly with a square black forewing spot and broad yellow-green underside veins
 
 Pontia callidice:
   name:
     de: Alpen-Weißling
+  look: white butterfly with black tip marks and green undersides with white arrowheads
 
 Pontia daplidice:
   name:
@@ -662,6 +954,9 @@ Pontia edusa:
     es: Las manchas verdes bajo sus alas ocultan a esta mariposa blanca en cuanto se posa. Vaga por terrenos secos y pedregosos, donde sus orugas comen reseda. Tiene una gemela occidental tan parecida que hace falta un laboratorio para distinguirlas.
     de: Grüne Flecken unter den Flügeln tarnen diesen Weißling, sobald er landet. Er streift weit über trockenes, steiniges Land, wo seine Raupen Reseda fressen. Sein westlicher Zwilling ist ihm so ähnlich, dass man zum Unterscheiden ein Labor braucht.
   look: white butterfly with black-spotted tips and broad olive-green blotches under the hindwing
+  forms:
+    underside: white butterfly with broad olive-green blotches on its closed wings
+    upperside: white butterfly with white-spotted black tips and a squarish black forewing patch
 
 Pontia occidentalis:
   colours: [white, grey, green]
@@ -681,15 +976,26 @@ Pontia protodice:
     es: A esta veloz mariposa blanca le gustan los terrenos secos y soleados. Las hembras tienen más cuadros oscuros que los machos. Ponen huevos naranjas en mostazas silvestres y evitan las plantas que ya tienen uno.
     de: Trockenes, sonnenverbranntes Brachland gefällt diesem schnellen Weißling. Die Weibchen haben mehr dunkle Karos als die Männchen. Sie legen orange Eier an wilden Senf und meiden Pflanzen, die schon eines tragen.
   look: white butterfly with chequered charcoal forewing marks and tan-lined veins underneath
+  forms:
+    male: white butterfly with a few scattered charcoal marks on the forewings
+    female: white butterfly heavily chequered with grey-brown patches and marginal zigzags
+    underside: white butterfly with yellowish-tan veins and chevrons on its closed wings
 
 Pontia sisymbrii:
   name:
     en: Spring White
+  look: small white butterfly with black wingtip dashes and olive-brown underside veins
+
+Prioneris thestylis:
+  look: large black and white butterfly with yellow hindwing undersides spotted and veined in black
 
 Pyrisitia:
   size: [28, 55]
   colours: [yellow, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Pyrisitia dina:
+  look: small orange-yellow butterfly with very narrow black borders and rusty underside marks
 
 Pyrisitia lisa:
   name:
@@ -704,6 +1010,9 @@ Pyrisitia lisa:
     es: Esta mariposita amarilla baila sin parar a ras de campos secos y caminos. Sus orugas comen leguminosas silvestres. A veces, enormes enjambres se han adentrado en el Atlántico hasta llegar a las Bermudas.
     de: Ohne Pause tanzt dieser kleine gelbe Falter über trockene Felder und Wegränder. Seine Raupen fressen wilde Erbsengewächse. Riesige Schwärme sind schon auf den Atlantik hinausgeflogen und auf Bermuda gelandet.
   look: small yellow butterfly with black tips, a rusty hindwing spot and two tiny basal dots
+  forms:
+    yellow form: small yellow butterfly with faint smudges and a rusty spot on closed wings
+    white female: small creamy white butterfly with dusky smudges and a rusty hindwing spot
 
 Pyrisitia nise:
   size: [28, 40]
@@ -718,6 +1027,9 @@ Pyrisitia proterpia:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: deep orange butterfly with a black front edge and angular or pointed hindwings
+  forms:
+    summer form: small plain deep orange butterfly with squared tips and angular hindwings
+    winter form: small tan-orange butterfly with brown leaf-like netting and a pointed hindwing tail
 
 Tatochila:
   size: [42, 60]
@@ -742,3 +1054,10 @@ Zerene cesonia:
     es: Cuando el sol atraviesa su ala, se ve la cabeza de un perrito, con ojo y todo. Vuela rápido por terrenos secos y abiertos y se detiene poco en las flores. Sus orugas comen parientes silvestres del trébol.
     de: Scheint die Sonne durch seinen Flügel, erkennst du einen Pudelkopf samt Auge. Er fliegt schnell über trockenes Land und hält nur kurz an Blüten. Seine Raupen fressen wilde Verwandte des Klees.
   look: yellow butterfly with pointed forewings whose black border outlines a dog's head
+  forms:
+    underside: yellow butterfly with pointed closed wings, a dark forewing eye and silver hindwing spots
+    winter underside: yellow butterfly with pointed closed wings heavily flushed with rosy pink
+    upperside: yellow butterfly with black borders outlining a dog's head on each forewing
+
+Zerene eurydice:
+  look: yellow butterfly with a pink-orange dog's head on black forewings, females plain yellow

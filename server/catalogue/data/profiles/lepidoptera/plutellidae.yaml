@@ -21,6 +21,9 @@ Plutellidae:
     de: Diese schlanken Motten strecken in Ruhe die Fühler gerade nach vorn. Ihre grünen Raupen fressen Kohl und verwandte Pflanzen. Jede spinnt einen durchsichtigen Kokon wie ein winziges Netz.
   look: tiny slender moth with upturned wingtips and antennae pointing straight forward
 
+Plutella porrectella:
+  look: small narrow cream moth with ochre streaks, dark fringe and forward-pointing antennae
+
 Plutella xylostella:
   name:
     fr: Teigne des crucifères

@@ -20,3 +20,6 @@ Praydidae:
     es: Estas polillitas vuelan entre los fresnos en las noches de verano. Sus orugas excavan hojas y después yemas y brotes. En primavera, un brote marchito puede delatarlas.
     de: Diese kleinen Motten fliegen in Sommernächten um Eschen. Ihre Raupen bohren sich in Blätter, später in Knospen und Triebe. Im Frühling kann eine welke Triebspitze sie verraten.
   look: small white moth with a dark brown blotch along the back and dusky tips
+
+Prays fraxinella:
+  look: tiny white moth with a large blackish patch and dark-mottled tips

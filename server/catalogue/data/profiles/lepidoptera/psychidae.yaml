@@ -22,13 +22,27 @@ Psychidae:
   look: small dark furry moth with feathery antennae and smoky or clear wings
   larvaLook: hanging or crawling silk case covered in twigs, grass or leaf pieces
 
+Cebysa leucotelus:
+  look: small moth, males dark with orange speckles, females metallic blue with short orange-tipped wings
+
 Clania ignobilis:
   name:
     en: null
+  look: hairy black moth with transparent wings and feathered antennae
+
+Cryptothelea gloverii:
+  look: small plain sooty-brown moth with rounded wings and feathered antennae
+
+Metura elongatus:
+  look: narrow-winged black moth with a furry orange head and long orange-banded abdomen
+
+Oiketicus abbotii:
+  look: stout brown moth with narrow wings, a small clear bar and long abdomen
 
 Oiketicus kirbyi:
   name:
     en: null
+  look: furry brown moth with long narrow dark-patched wings and a long tapering abdomen
 
 Psyche casta:
   name:
@@ -38,6 +52,9 @@ Psyche casta:
   regions: [eastern-north-america, europe, northern-asia]
   danger: harmless
   look: tiny glossy dark brown moth, or a small case of lengthwise grass stems
+
+Taleporia tubulosa:
+  look: small narrow glossy grey-brown moth with faint netting and a yellowish head
 
 Thyridopteryx ephemeraeformis:
   name:

@@ -21,6 +21,21 @@ Pterophoridae:
     de: Ruhende Federmotten sehen an Wänden und Pflanzen aus wie ein T. Ihre Flügel sind in Federn gespalten, die die meisten einrollen. Die Raupen fressen Blätter und Blüten oder bohren in Stängeln.
   look: thin T-shaped moth with narrow rolled or feathery wings and long spurred legs
 
+Adaina ambrosiae:
+  look: tiny T-shaped greyish-white plume moth with scattered brown specks
+
+Amblyptilia acanthadactyla:
+  look: T-shaped reddish-brown plume moth with dark triangles near hooked wingtips
+
+Amblyptilia pica:
+  look: T-shaped plume moth mottled grey, black and white with dark triangular patches
+
+Anstenoptilia marmarodactyla:
+  look: T-shaped grey-brown plume moth with a dark triangle and pale line near the tips
+
+Cnaemidophorus rhododactyla:
+  look: T-shaped rusty-orange plume moth with white bars and banded tufted legs
+
 Emmelina monodactyla:
   name:
     fr: Ptérophore commun
@@ -36,12 +51,27 @@ Emmelina monodactyla:
     de: Sie rollt ihre Federflügel so eng, dass sie wie ein T an der Wand sitzt. Du findest sie sogar im Winter. Ihre Raupe frisst Winden.
   look: pale brown T-shaped moth with tightly rolled wings and long legs
 
+Exelastis pumilio:
+  look: tiny T-shaped tan plume moth with small dark dots
+
+Gillmeria pallidactyla:
+  look: T-shaped pale straw plume moth with ochre clouding and hooked wingtips
+
 Hellinsia homodactylus:
   size: [22, 28]
   colours: [white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: white T-shaped plume moth with faint grey dusting
+
+Lantanophaga pusillidactylus:
+  look: tiny T-shaped mottled brown plume moth with a banded abdomen and spiny legs
+
+Platyptilia gonodactyla:
+  look: T-shaped pale grey-buff plume moth with a brown triangle on each wing
+
+Pselnophorus belfragei:
+  look: slender T-shaped pale grey plume moth with small dark dots
 
 Pterophorus pentadactyla:
   name:
@@ -59,3 +89,15 @@ Sphenarches anisodactylus:
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
   look: tiny tan plume moth with banded lobed wings and spiny legs
+
+Stangeia xerodes:
+  look: slender T-shaped brown plume moth with very narrow wings and faint pale bars
+
+Stenoptilia zophodactylus:
+  look: slender T-shaped grey-brown plume moth with a dark dot at the wing cleft
+
+Stenoptilodes taprobanes:
+  look: small T-shaped grey-brown plume moth with dark triangles and a thin pale crossline
+
+Wheeleria spilodactylus:
+  look: creamy-white plume moth with feathery wings banded in smoky grey

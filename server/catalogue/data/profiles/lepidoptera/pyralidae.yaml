@@ -43,10 +43,43 @@ Acrobasis:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
+Acrobasis advenella:
+  look: small grey and reddish-brown moth with pale wavy lines and a rusty head
+
+Acrobasis consociella:
+  look: small purplish-grey moth with a pale base and slanting dark-edged crossline
+
+Acrobasis indigenella:
+  look: small grey and white moth with black triangles and reddish-brown patches
+
+Acrobasis marmorea:
+  look: small reddish-brown and grey moth with a white mark on its back
+
+Acrobasis repandana:
+  look: small grey moth with a white crossline followed by a rusty-orange band
+
+Acrobasis suavella:
+  look: small purplish-red and grey moth with thin whitish crosslines
+
+Acrobasis tricolorella:
+  look: small grey moth with white, black and orange-red crossbands
+
+Acrobasis tumidana:
+  look: small grey moth with a raised ridge of reddish scales near the wing base
+
 Aglossa:
   size: [18, 40]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
+
+Aglossa caprealis:
+  look: glossy reddish-brown moth mottled with pale buff zigzags and spots
+
+Aglossa costiferalis:
+  look: small brown moth with dark leading-edge patches and pale jagged lines
+
+Aglossa cuprina:
+  look: coppery-brown triangular moth with blurry buff zigzag lines and spots
 
 Aglossa pinguinalis:
   name:
@@ -72,6 +105,15 @@ Aphomia sociella:
     es: Sus orugas crecen en nidos de abejorros y avispas, comiendo cera, restos y hasta larvas. Una seda muy dura las protege. Los machos cantan demasiado agudo para nuestro oído.
     de: Ihre Raupen wachsen in Hummel- und Wespennestern auf und fressen Wachs, Abfall und sogar Brut. Sehr zähe Seide schützt sie. Die Männchen singen so hoch, dass wir es nicht hören.
   look: long pinkish grey moth with olive tints, zigzag lines and a black spot
+  forms:
+    male: narrow moth with creamy white head and wing bases and brown zigzag bands
+    female: narrow olive and pinkish-grey moth with a bold black spot on each wing
+
+Apomyelois bistriatella:
+  look: small narrow dark grey moth with two thin whitish crosslines
+
+Arta epicoenalis:
+  look: tiny triangular pinkish-tan moth with two faint pale crosslines
 
 Arta olivalis:
   size: [13, 17]
@@ -87,6 +129,12 @@ Arta statalis:
   danger: harmless
   look: tiny maroon triangular moth with two thin pale lines
 
+Assara terebrella:
+  look: small narrow blackish moth with white crosslines and a white leading-edge patch
+
+Cardamyla carinentalis:
+  look: moth with black-marked grey-green forewings and orange hindwings with black borders
+
 Clydonopteron sacculana:
   size: [15, 25]
   colours: [red, brown, orange]
@@ -101,6 +149,28 @@ Dioryctria:
 Dioryctria abietella:
   name:
     en: Spruce Coneworm Moth
+  look: narrow mottled grey moth with white zigzag lines and a pale central spot
+
+Dioryctria amatella:
+  look: narrow dark brown moth with bold white zigzag bands and patches
+
+Dioryctria auranticella:
+  look: narrow bright orange moth with white crosslines and streaks
+
+Dioryctria disclusa:
+  look: narrow rusty-orange moth with a golden base and thin white zigzags
+
+Dioryctria reniculelloides:
+  look: narrow brownish-grey moth with sharp white zigzag lines and a white central spot
+
+Dioryctria zimmermani:
+  look: narrow grey moth with rusty shading, raised scales and pale zigzag lines
+
+Doloessa viridis:
+  look: small bright green moth with tiny dark marks and white hindwings
+
+Elegia similella:
+  look: small narrow blackish-grey moth with one clear white crossband
 
 Endotricha:
   size: [15, 24]
@@ -121,12 +191,18 @@ Endotricha flammealis:
     de: Dieser rosige Falter stemmt sich auf die Vorderbeine wie beim Liegestütz. In Sommernächten besucht er Blüten. Die Raupe frisst zuletzt Falllaub am Boden.
   look: rosy brown moth propped on its forelegs with wingtips touching the surface
 
+Endotricha ignealis:
+  look: small reddish-orange moth with thin pale lines, resting propped up on its legs
+
 Endotricha mesenterialis:
   size: [15, 22]
   colours: [brown, red]
   regions: [southern-asia, australia, new-zealand-pacific]
   danger: harmless
   look: reddish brown moth with a pale band, propped up on its forelegs
+
+Endotricha puncticostalis:
+  look: small pinkish-brown moth with a white-dotted leading edge and pale crosslines
 
 Endotricha pyrosalis:
   size: [17, 22]
@@ -142,12 +218,24 @@ Epipaschia superatalis:
   danger: harmless
   look: olive or tan triangular moth with a reddish brown outer band
 
+Etiella behrii:
+  look: narrow long-snouted grey-brown moth with a white edge stripe and raised orange crossband
+
+Etiella zinckenella:
+  look: slender grey moth with a long snout, white leading edge and ochre crossband
+
 Eulogia ochrifrontella:
   size: [11, 15]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: tiny narrow coppery moth with a broad blackish band
+
+Euzophera pinguis:
+  look: small pale brown moth with two broad blackish zigzag bands
+
+Euzophera semifuneralis:
+  look: narrow grey and reddish-brown moth with a blackish middle band
 
 Galasa nigrinodis:
   size: [13, 20]
@@ -177,6 +265,12 @@ Galleria mellonella:
     de: Ihre Raupen fressen sich durch Bienenwaben. Der Falter hört höhere Töne als jedes andere untersuchte Tier, höher noch als Fledermausrufe.
   look: stout grey-brown moth with roofed wings notched at the ends
 
+Homoeosoma sinuella:
+  look: small narrow sandy moth with wavy dark brown crossbands
+
+Hypochalcia ahenella:
+  look: long-snouted dull bronze-brown moth with faint darker crossbands
+
 Hypsopygia:
   size: [16, 30]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
@@ -199,6 +293,12 @@ Hypsopygia costalis:
   danger: harmless
   look: rosy purple moth with golden fringes and two gold edge triangles
 
+Hypsopygia glaucinalis:
+  look: glossy grey-brown triangular moth with two thin pale lines and a coppery leading edge
+
+Hypsopygia intermedialis:
+  look: reddish-brown triangular moth with two pale wavy lines widening into yellow edge spots
+
 Hypsopygia olinalis:
   size: [16, 24]
   colours: [purple, red, yellow]
@@ -211,12 +311,30 @@ Hypsopygia olinalis:
     de: Weinrot mit Goldfransen gleicht er einem Stückchen Theatervorhang. Er kommt nahe Eichenwäldern ans Licht, wo seine Raupe aufwächst.
   look: wine-red triangular moth with yellow edge marks and yellow fringe
 
+Laetilia coccidivora:
+  look: tiny narrow grey-brown moth with whitish shading and black-edged crosslines
+
+Lamoria anella:
+  look: elongated grey-brown moth with faint toothed lines and two dark spots
+
+Locastra muscosalis:
+  look: stout brown and mossy-olive moth with toothed black lines and grey hindwings
+
 Moodna ostrinella:
   size: [12, 17]
   colours: [brown, black]
   regions: [eastern-north-america]
   danger: harmless
   look: tiny narrow dark moth with wine-red base and grey-black middle
+
+Myelois circumvoluta:
+  look: narrow silky white moth scattered with black dots
+
+Nephopterix angustella:
+  look: very narrow grey and reddish moth with a black tufted crossbar
+
+Nyctegretis lineana:
+  look: small brown moth with two white lines converging across each wing
 
 Oncocera semirubella:
   name:
@@ -227,6 +345,24 @@ Oncocera semirubella:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: narrow rolled moth, pink with a yellow back and often a white edge
+
+Oneida lunulalis:
+  look: grey moth with a curved dark line enclosing a brown wingtip patch
+
+Parachma ochracealis:
+  look: small orange-ochre moth with two thin pale lines and tufted legs
+
+Pempelia palumbella:
+  look: narrow purplish-grey moth with two rusty dark-edged crossbands
+
+Peoria approximella:
+  look: small narrow rosy-red moth with a broad cream lengthwise stripe
+
+Phycita roborella:
+  look: narrow mottled grey and reddish-brown moth with pale jagged crosslines
+
+Phycitodes binaevella:
+  look: narrow whitish-grey moth with several bold black spots
 
 Plodia interpunctella:
   name:
@@ -256,6 +392,12 @@ Pococera asperatella:
   danger: harmless
   look: grey moth with a paler middle band, dark lines and raised tufts
 
+Pococera expandens:
+  look: grey-brown moth with a pale middle band and wavy dark crosslines
+
+Pyla fusca:
+  look: narrow sooty grey-black moth with very faint crosslines
+
 Pyralis farinalis:
   name:
     fr: Pyrale de la farine
@@ -271,10 +413,28 @@ Pyralis farinalis:
     de: Er sitzt mit hochgebogenem Hinterleib an Scheunenwänden. Seine Raupe lebt in einer Seidenröhre in feuchtem Korn oder Mehl. Menschen haben ihn weltweit verschleppt.
   look: triangular moth with maroon base and tips, tan middle and curled-up abdomen
 
+Pyralis manihotalis:
+  look: small dull brown triangular moth with a paler middle between wavy whitish lines
+
+Pyralis pictalis:
+  look: small triangular moth with a blackish base, pale brown middle and white lines
+
+Pyralis regalis:
+  look: purplish-pink and orange triangular moth with bright white leading-edge patches
+
+Salebriaria engeli:
+  look: small dark grey moth with a bright white patch on its back
+
 Sciota:
   size: [18, 28]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe]
+
+Sciota adelphella:
+  look: narrow grey moth with a reddish-orange base and scalloped pale lines
+
+Sciota rhenella:
+  look: narrow grey moth with a dull buff base and dark crossband
 
 Spectrotrota fimbrialis:
   size: [18, 24]
@@ -283,6 +443,12 @@ Spectrotrota fimbrialis:
   danger: harmless
   look: small grey-brown triangular moth with dark flecks and wavy lines
 
+Stemmatophora brunnealis:
+  look: small brown triangular moth with a darker middle between two pale lines
+
+Stericta carbonalis:
+  look: small sooty black moth with a paler grey mottled outer band
+
 Synaphe punctalis:
   size: [22, 27]
   colours: [brown]
@@ -290,9 +456,18 @@ Synaphe punctalis:
   danger: harmless
   look: narrow triangular brown moth with long legs and a long snout
 
+Tirathaba rufivena:
+  look: narrow greenish-brown moth with red veins and yellow-orange hindwings
+
 Tosale oviplagalis:
   size: [14, 19]
   colours: [brown, grey]
   regions: [eastern-north-america]
   danger: harmless
   look: small pinkish or grey moth with dark oval patch and tufted legs
+
+Vitula edmandsii:
+  look: small narrow grey moth with angled blackish crosslines
+
+Zophodia grossulariella:
+  look: long narrow grey moth with a whitish leading streak and dark toothed lines

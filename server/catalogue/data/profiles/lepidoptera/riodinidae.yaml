@@ -26,15 +26,39 @@ Abisara:
   colours: [brown]
   regions: [southern-asia]
 
+Abisara bifasciata:
+  look: plum-brown butterfly with two pale bands, green eyes and black spots on angled hindwings
+
 Abisara echerius:
   colours: [brown, purple, red]
   regions: [southern-asia]
   danger: harmless
   look: plum-brown green-eyed butterfly with angled hindwings and small black spots, perching half open
 
+Abisara fylla:
+  look: dark brown butterfly with a cream-yellow forewing band and small hindwing eyespots
+
+Abisara neophron:
+  look: brown butterfly with a white forewing band and white-tipped tails
+
+Abisara savitri:
+  look: tawny-brown butterfly with two pale forewing stripes and long white tails
+
 Apodemia:
   size: [18, 36]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Apodemia mejicanus:
+  look: small orange and dark brown butterfly chequered with black-edged white spots
+
+Apodemia mormo:
+  look: small dark butterfly with white square spots, rusty forewing patches and green eyes
+
+Apodemia nais:
+  look: small coppery-orange butterfly with black spots and chequered fringes
+
+Apodemia palmerii:
+  look: tiny grey-brown butterfly with white spots and copper-orange margins
 
 Apodemia virgulti:
   colours: [orange, black, white]
@@ -47,22 +71,43 @@ Apodemia virgulti:
     de: Orange, schwarz und weiß getupft sonnt sich dieser kleine Falter an trockenen Hängen in Kalifornien und Mexiko. Er bleibt beim wilden Buchweizen, der Falter und Raupen ernährt. Aus der Nähe siehst du seine grünen Augen.
   look: small orange and dark brown butterfly with many white spots and green eyes
 
+Apodemia walkeri:
+  look: tiny pale grey-brown butterfly with fine dark marks and whitish undersides
+
 Calephelis:
   size: [14, 30]
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Calephelis arizonensis:
+  look: small reddish-brown butterfly with two silver lines and rows of dark dashes
+
+Calephelis borealis:
+  look: small dark chestnut butterfly with a dusky middle band and two silver lines
+
+Calephelis muticum:
+  look: small bright red-brown butterfly with rows of black dots and two metallic lines
 
 Calephelis nemesis:
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: small flat-winged brown butterfly with a darker middle band and two thin metallic lines
+  forms:
+    upperside: small flat-winged brown butterfly with a darker band and two thin metallic lines
+    underside: small orange butterfly with rows of fine black dashes and silvery dots
+
+Calephelis perditalis:
+  look: tiny round-winged brown butterfly with thin silver lines and an orange underside
 
 Calephelis virginiensis:
   colours: [orange, brown]
   regions: [eastern-north-america]
   danger: harmless
   look: tiny flat-winged rusty-orange butterfly with dark dashes and two silver lines
+
+Calephelis wrighti:
+  look: small smooth reddish-grey butterfly with silver lines and white-chequered fringes
 
 Caria ino:
   colours: [brown, orange, red]
@@ -75,6 +120,12 @@ Dodona:
   colours: [brown, orange]
   regions: [southern-asia]
 
+Dodona durga:
+  look: small dark brown butterfly with ochre-orange spots and lobed hindwings
+
+Dodona egeon:
+  look: orange and black tailed butterfly with silver-white stripes on chestnut undersides
+
 Emesis:
   size: [26, 42]
   colours: [brown, orange]
@@ -86,6 +137,12 @@ Emesis emesia:
   danger: harmless
   look: small tawny flat-winged butterfly with curved, hooked forewings and a pale front patch
 
+Emesis tenedia:
+  look: small brown or ochre butterfly with fine dark dashes and slightly hooked forewings
+
+Eurybia lycisca:
+  look: dark butterfly with an orange-ringed forewing eyespot and brilliant blue hindwings
+
 Hamearis lucina:
   name:
     es: Perico
@@ -94,10 +151,19 @@ Hamearis lucina:
   danger: harmless
   look: small dark butterfly chequered orange, with two rows of white spots under the hindwing
 
+Helicopis cupido:
+  look: cream and orange butterfly with many thin tails and metallic silver hindwing spots
+
 Lasaia:
   size: [22, 32]
   colours: [blue]
   regions: [eastern-north-america, central-america, south-america]
+
+Lasaia agesilas:
+  look: small glittering turquoise-blue butterfly with short black dashes
+
+Lasaia sula:
+  look: small metallic blue-green butterfly with fine black marks and chequered fringes
 
 Melanis:
   size: [32, 48]
@@ -121,6 +187,12 @@ Mesosemia:
   size: [28, 42]
   regions: [central-america, south-america]
 
+Mesosemia lamachus:
+  look: small purple-washed brown butterfly with dark lines and a central forewing eyespot
+
+Necyria bellona:
+  look: black butterfly with iridescent blue rays and a red band
+
 Rhetus:
   size: [32, 45]
   colours: [blue, black]
@@ -132,10 +204,25 @@ Rhetus arcius:
   danger: harmless
   look: black butterfly with two white stripes, red spots and very long shining blue tails
 
+Rhetus periander:
+  look: brilliant blue and black butterfly with short broad tails and red hindwing spots
+
 Riodina:
   size: [28, 40]
   colours: [black, orange]
   regions: [south-america]
+
+Riodina lysippus:
+  look: small black butterfly with a narrow orange diagonal band and angled hindwings
+
+Stalachtis phlegia:
+  look: orange and black butterfly dotted all over with white spots
+
+Taxila haquinus:
+  look: small dark butterfly with red-brown undersides marked with black and silvery-blue spots
+
+Thisbe lycorias:
+  look: tailed black butterfly with white bands, white spots and red marks
 
 Zemeros flegyas:
   colours: [brown, red, white]

@@ -50,12 +50,19 @@ Actias luna:
   look: large pale green moth with long twisted tails and purple front edges
   larvaLook: plump lime caterpillar with small red dots and a yellow side line
 
+Actias maenas:
+  look: huge yellow moth with brown blotches, crescent spots and extremely long tails
+
 Actias ningpoana:
   name:
     en: Chinese Moon Moth
   size: [110, 150]
   colours: [green]
   regions: [northern-asia, southern-asia]
+  look: large pale green moth with long tails, small eyespots and a maroon leading edge
+
+Actias selene:
+  look: large pale green moth with pink-tinged long tails and moon-like eyespots
 
 Aglia tau:
   name:
@@ -63,11 +70,15 @@ Aglia tau:
   size: [60, 85]
   colours: [orange, brown]
   regions: [europe, northern-asia]
+  look: orange-tan moth with four blue-black eyespots each holding a white T
 
 Anisota:
   size: [30, 70]
   colours: [orange, brown]
   regions: [eastern-north-america]
+
+Anisota peigleri:
+  look: furry orange-brown moth with dark speckles and a white forewing dot
 
 Anisota senatoria:
   size: [30, 55]
@@ -92,10 +103,16 @@ Anisota virginiensis:
   danger: mild
   look: orange-brown moth with purplish margins and one white spot per forewing
   larvaLook: grey-green caterpillar with pink stripes and two black horns
+  forms:
+    male: small dark reddish-brown moth with narrow translucent forewings and a white spot
+    female: furry orange moth with pinkish-purple wing margins and one white spot per forewing
 
 Antheraea:
   size: [100, 170]
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, southern-asia]
+
+Antheraea paphia:
+  look: huge ochre or rusty moth with four round transparent eyespots and curved wingtips
 
 Antheraea polyphemus:
   name:
@@ -112,6 +129,15 @@ Antheraea polyphemus:
     de: Der nach einem Zyklopen benannte Falter erschreckt Vögel mit riesigen Augenflecken. Seine grüne Raupe frisst Eiche, Birke und Ahorn und hüllt ihren Kokon in ein Blatt.
   look: huge tan moth with clear yellow-ringed spots and large blue-black hindwing eyespots
   larvaLook: fat bright green accordion-shaped caterpillar with brown head and thin yellow side lines
+  forms:
+    wings spread: huge tan moth with yellow-ringed clear spots and large blue-black hindwing eyespots
+    underside: huge furry moth with raised wings banded brown and frosty tan like dead leaves
+
+Antheraea yamamai:
+  look: huge yellow to brown moth with four ringed eyespots and a dark outer line
+
+Arsenura armida:
+  look: very large grey-brown moth with dark scalloped outer lines and small crescent marks
 
 Attacus:
   size: [180, 270]
@@ -152,6 +178,9 @@ Automeris:
     de: Die verzweigten Stacheln der Raupe brennen, bei starker Reaktion ist ein Arzt nötig. Nie anfassen; nach einem Stich waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
   larvaLook: green or yellowish caterpillar covered in starbursts of branched spines
 
+Automeris cecrops:
+  look: pinkish-tan moth with a diagonal line and big black eyespots on yellow hindwings
+
 Automeris io:
   name:
     fr: Automéris io
@@ -166,6 +195,20 @@ Automeris io:
     de: Erschreckt klappt er die Flügel auf und zeigt zwei starrende Augen. Seine grünen Stachelraupen fressen an Bäumen und Sträuchern und laufen jung im Gänsemarsch.
   look: yellow or reddish brown moth with a big blue-black eyespot on each hindwing
   larvaLook: lime caterpillar with green spine clusters and a red and white side stripe
+  forms:
+    male wings spread: yellow moth with a big blue-black eyespot on each red-edged hindwing
+    female wings spread: moth with purplish-brown forewings and big black eyespots on yellow hindwings
+    male wings folded: furry yellow triangular moth with faint purplish-brown blotches and wavy lines
+    female wings folded: furry reddish-brown triangular moth with faint darker blotches and wavy lines
+
+Automeris metzli:
+  look: large leaf-like brown moth with pointed forewings and huge eyespots on orange hindwings
+
+Automeris naranja:
+  look: grey-brown leaf-like moth with large dark eyespots on orange hindwings
+
+Automeris zephyria:
+  look: dark grey-brown moth with a white diagonal stripe and eyespots on yellow hindwings
 
 Bunaea:
   size: [100, 160]
@@ -173,12 +216,18 @@ Bunaea:
   regions: [sub-saharan-africa]
   larvaLook: huge black caterpillar with white spines and orange side spots
 
+Bunaea alcinoe:
+  look: huge red-brown moth with white bands, clear forewing windows and orange hindwing eyespots
+
 Callosamia angulifera:
   size: [80, 110]
   colours: [brown, orange]
   regions: [eastern-north-america]
   danger: harmless
   look: large brown or orange-tan moth with angular white marks and wingtip eyespots
+  forms:
+    male: large dark brown moth with angular cream marks, a pale band and wingtip eyespots
+    female: large golden orange-brown moth with bold angular white marks and wingtip eyespots
 
 Callosamia promethea:
   name:
@@ -194,6 +243,12 @@ Callosamia promethea:
     de: Das dunkle Männchen fliegt nachmittags und gleicht einem ungenießbaren Ritterfalter. Die Raupe bindet ein Blatt mit Seide am Zweig fest und baumelt darin den Winter über.
   look: large blackish male or red-brown female with tan borders and wingtip eyespots
   larvaLook: pale blue-green caterpillar with four red knobs and one yellow knob
+  forms:
+    male: large blackish moth with tan borders and an eyespot at each wingtip
+    female: large reddish-brown moth with a wavy pale line, cream marks and tan borders
+
+Callosamia securifera:
+  look: large rusty-brown moth with golden outer bands, pale angular marks and wingtip eyespots
 
 Citheronia:
   size: [70, 160]
@@ -213,6 +268,12 @@ Citheronia regalis:
   look: huge grey moth with orange veins, cream spots and orange body
   larvaLook: enormous blue-green caterpillar with long curved orange black-tipped horns
 
+Citheronia sepulcralis:
+  look: stout dull grey-brown moth with faint rosy veins and pink hindwing bases
+
+Citheronia splendens:
+  look: large dark grey moth with red-orange veins, cream spots and a striped body
+
 Coloradia pandora:
   phrase:
     en: a moth with stinging caterpillars
@@ -231,6 +292,12 @@ Coloradia pandora:
   look: heavy grey-brown moth with jagged bands, black dots and pinkish hindwings
   larvaLook: brownish striped caterpillar with short branched spines on pine
 
+Copaxa lavendera:
+  look: large brown or orange moth with four yellow-and-black-ringed clear spots
+
+Coscinocera hercules:
+  look: gigantic brown moth with triangular clear windows, white lines and long hindwing tails
+
 Cricula:
   phrase:
     en: a cricula silk moth
@@ -248,6 +315,9 @@ Cricula:
     de: Die Borsten der Raupe können reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
   larvaLook: dark red-banded caterpillar with yellow dots and long white hairs
 
+Cricula trifenestrata:
+  look: orange-brown moth with hooked wingtips, a dark line and small clear windows
+
 Dryocampa rubicunda:
   name:
     fr: Anisote de l'érable
@@ -262,6 +332,12 @@ Dryocampa rubicunda:
     de: Rosa und gelb wie ein Bonbon kommt dieser Flauschfalter nahe Ahornbäumen ans Licht. Er frisst nie. Das erledigt seine grün gestreifte Raupe an Ahornblättern.
   look: fluffy yellow moth with bright pink wing bands and pink legs
   larvaLook: green striped caterpillar with a reddish head and two black horns
+  forms:
+    typical form: fluffy yellow moth with bright pink wing bands and pink legs
+    pale form: fluffy creamy white moth with only faint pink marks on its wings
+
+Dysdaemonia boreas:
+  look: large tan moth with scalloped wings, short tails and small clear forewing windows
 
 Eacles imperialis:
   name:
@@ -278,6 +354,18 @@ Eacles imperialis:
     de: Am Waldboden geht dieser Riese als gelbes Herbstblatt durch. Seine Raupe frisst Kiefer, Eiche und Ahorn und gräbt sich dann ein, statt einen Kokon zu spinnen.
   look: huge yellow moth blotched and freckled with purplish brown
   larvaLook: huge green or brown caterpillar with fine hairs, short horns and white side spots
+  forms:
+    male: huge yellow moth with broad purplish-brown patches at the wing bases and outer edges
+    female: huge mostly yellow moth with fine freckles, a purplish line and small round spots
+
+Eacles ormondei:
+  look: large yellow moth heavily speckled and clouded with purplish brown
+
+Eacles oslari:
+  look: large yellow or pinkish-brown moth with dark speckles and a purple diagonal line
+
+Eupackardia calleta:
+  look: large blackish moth with a white band, white triangles and a red collar
 
 Gonimbrasia:
   size: [90, 130]
@@ -299,6 +387,9 @@ Gonimbrasia belina:
     de: Seine Raupe, der Mopanewurm, frisst im südlichen Afrika Mopaneblätter. Gekocht oder getrocknet ist sie eine Leibspeise von Millionen Menschen.
   look: large tan or reddish moth with big orange hindwing eyespots
 
+Gonimbrasia tyrrhea:
+  look: large grey-brown moth with black and white zigzag bands and four ringed eyespots
+
 Graellsia isabellae:
   name:
     fr: Isabelle
@@ -309,6 +400,9 @@ Graellsia isabellae:
   regions: [europe]
   danger: harmless
   look: large green moth with red-brown veins, four eyespots and tails
+
+Gynanisa maja:
+  look: huge speckled grey-brown moth with zigzag bands and large red-ringed hindwing eyespots
 
 Hemileuca:
   phrase:
@@ -333,12 +427,39 @@ Hemileuca eglanterina:
   danger: dangerous
   look: day-flying pink and orange moth with bold black bands and wedges
 
+Hemileuca electra:
+  look: moth with black and white forewings, red-orange hindwings and a red abdomen
+
+Hemileuca grotei:
+  look: black moth with a narrow white band and a red tail tuft
+
+Hemileuca hera:
+  look: white moth with bold black crescents and wedges and a yellow-banded body
+
+Hemileuca juno:
+  look: black moth with a white forewing band, dark hindwings and a red tail tip
+
 Hemileuca maia:
   size: [50, 75]
   colours: [black, white]
   regions: [eastern-north-america]
   danger: dangerous
   look: black moth with a white band across the wings, males with a red tail
+
+Hemileuca nevadensis:
+  look: black-bordered moth with very broad creamy-white bands and a red tail tuft
+
+Hemileuca nuttalli:
+  look: moth with cream forewings and yellow-orange hindwings boldly marked with black
+
+Hemileuca peigleri:
+  look: translucent grey-black moth with a white band and a red-tipped abdomen
+
+Heniocha apollonia:
+  look: white moth with grey-brown bands, yellow-ringed eyespots and red wingtip marks
+
+Heniocha dyops:
+  look: white moth with wavy grey-brown marbling and a ringed eyespot on each forewing
 
 Hyalophora cecropia:
   name:
@@ -354,6 +475,9 @@ Hyalophora cecropia:
     de: Er ist einer der größten Falter Nordamerikas. Seine Raupe mit roten, gelben und blauen Knöpfen frisst Ahorn und Kirsche. Sie überwintert in einem festen Kokon am Zweig.
   look: huge grey-brown moth with red and white bands, crescents and a red striped body
   larvaLook: huge blue-green caterpillar with red, yellow and blue spiky knobs
+  forms:
+    wings spread: huge grey-brown moth with red and white bands, crescents and wingtip eyespots
+    underside: huge frosted brown moth with raised wings and a fat red and white striped body
 
 Hyalophora columbia:
   size: [80, 125]
@@ -389,6 +513,10 @@ Hylesia:
 Hylesia metabus:
   name:
     en: null
+  look: furry grey-brown moth with faint bands and an ochre hairy abdomen
+
+Hylesia nigricans:
+  look: furry sooty moth with faint bands and golden hairs on the abdomen
 
 Lonomia:
   phrase:
@@ -451,6 +579,9 @@ Ormiscodes:
     de: Die Stacheln der Raupe machen Brennen und Schwellungen, manchmal ist ein Arzt nötig. Nie anfassen; nach einem Stich waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
   larvaLook: dark caterpillar with pale stripes and long branched spines, in groups
 
+Pseudaphelia apollinaris:
+  look: translucent white moth with grey spotted borders and small yellow spots
+
 Pseudodirphia:
   phrase:
     en: a moth with a stinging caterpillar
@@ -469,11 +600,24 @@ Pseudodirphia:
 Rhescyntis hippodamia:
   name:
     en: null
+  look: huge brown moth with sickle-shaped wingtips and many fine curving lines
+
+Rhodinia fugax:
+  look: yellow or rusty moth with four oval clear windows and wavy dark lines
 
 Rothschildia:
   size: [95, 150]
   colours: [brown, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Rothschildia erycina:
+  look: large red-brown moth with elongated clear windows, white lines and pinkish bands
+
+Rothschildia lebeau:
+  look: huge rusty or olive-brown moth with four clear windows and jagged white lines
+
+Rothschildia orizaba:
+  look: huge reddish-brown moth with big triangular clear windows and white and pink bands
 
 Samia cynthia:
   name:
@@ -490,6 +634,9 @@ Samia cynthia:
     de: Dieser chinesische Falter wurde wegen seiner Seide um die Welt gebracht. Einige entkamen und leben in Städten, wo ihre Raupen am Götterbaum fressen.
   look: huge olive-brown moth with pink-white bands and narrow crescents
 
+Samia wangi:
+  look: large olive-brown moth with narrow crescent windows, white and lilac bands and wingtip eyespots
+
 Saturnia:
   phrase:
     en: an emperor moth
@@ -504,6 +651,7 @@ Saturnia:
 Saturnia japonica:
   name:
     en: Japanese Giant Silk Moth
+  look: large grey-brown to ochre moth with wavy lines and dark hindwing eyespots
 
 Saturnia pavonia:
   name:
@@ -516,6 +664,9 @@ Saturnia pavonia:
   danger: mild
   look: grey or brown moth with four eyespots, males with orange hindwings
   larvaLook: green caterpillar with black hoops and yellow or pink bristly warts
+
+Saturnia pavoniella:
+  look: furry grey-brown moth with four eyespots, males with orange hindwings
 
 Saturnia pyretorum:
   phrase:
@@ -546,6 +697,15 @@ Saturnia pyri:
   look: huge grey-brown moth with four ringed eyespots and cream borders
   larvaLook: huge green caterpillar with turquoise bristly knobs
 
+Syntherata janetta:
+  look: large yellow to reddish-brown moth with zigzag lines and tiny central spots
+
 Syssphinx:
   size: [45, 100]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Syssphinx bicolor:
+  look: furry speckled orange or grey moth with white dots and rosy-red hindwings
+
+Syssphinx hubbardi:
+  look: furry grey moth with a white dot and black-spotted rose-pink hindwings

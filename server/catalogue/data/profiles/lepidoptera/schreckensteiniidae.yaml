@@ -20,3 +20,6 @@ Schreckensteiniidae:
     es: Estas polillas diminutas se posan con sus espinosas patas traseras en alto. Sus orugas raspan hojas de zarzas y frambuesos y luego tejen un capullo de malla.
     de: Diese winzigen Motten strecken im Sitzen ihre borstigen Hinterbeine in die Luft. Ihre Raupen schaben an Brombeer- und Himbeerblättern und spinnen dann einen Netzkokon.
   look: tiny narrow bronze moth with dark streaks, resting with spiny hind legs raised
+
+Schreckensteinia festaliella:
+  look: tiny narrow bronze moth with dark streaks and raised spiny hind legs

@@ -21,6 +21,21 @@ Scythrididae:
     de: Viele dieser schmalen Motten sitzen tagsüber an trockenen, sonnigen Orten auf Blüten. Ihre Raupen fressen unter dünnen Gespinsten an Kräutern, Moosen oder Flechten.
   look: tiny teardrop-shaped moth with narrow dark or pale-marked wings wrapped round its body
 
+Enolmis acanthella:
+  look: small narrow white moth with grey-brown mottled crossbands
+
+Eretmocera impactella:
+  look: small narrow blackish moth with cream spots and a yellow-banded abdomen
+
+Scythris limbella:
+  look: small narrow grey-brown moth with cream blotches along its back
+
+Scythris scopolella:
+  look: small narrow dark bronze moth with whitish spots
+
+Scythris sinensis:
+  look: small black moth with a yellow abdomen and often yellow wing spots
+
 Scythris trivinctella:
   size: [10, 14]
   colours: [brown, white]

@@ -27,10 +27,31 @@ Sesiidae:
   look: wasp-like moth with narrow clear wings, banded abdomen, tail tuft and no narrow waist
   larvaLook: creamy white grub-like caterpillar with a brown head inside a stem or wood
 
+Albuna fraxini:
+  look: black wasp-like moth with dark forewings marked by a red bar and clear hindwings
+
+Albuna pyramidalis:
+  look: wasp-like moth with clear wings edged red-brown and a yellow-banded black body
+
+Bembecia ichneumoniformis:
+  look: clear-winged wasp-like moth with six yellow belts and orange wing markings
+
 Carmenta:
   size: [13, 26]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america]
+
+Carmenta bassiformis:
+  look: slender clear-winged moth with thin yellow bands, bronze edges and pale-tipped antennae
+
+Carmenta ithacae:
+  look: small dark clear-winged moth with thin pale bands on its abdomen
+
+Carmenta pyralidiformis:
+  look: small wasp-like moth with dark brown forewings and one broad yellow belt
+
+Chamaesphecia empiformis:
+  look: small black clear-winged moth with yellow dusting, yellow bands and a fan tail
 
 Melittia cucurbitae:
   name:
@@ -46,6 +67,21 @@ Melittia cucurbitae:
     es: Con sus pantalones peludos naranjas, zumba de día entre las calabazas. Su oruga excava el tallo y toda la planta puede marchitarse de golpe.
     de: In orangen Pelzhosen brummt dieser Falter tagsüber um Kürbisse. Seine Raupe bohrt im Stängel, und die ganze Pflanze kann plötzlich welken.
   look: wasp-like moth with orange black-dotted abdomen, dark forewings and furry orange legs
+
+Paranthrene robiniae:
+  look: wasp-like moth with orange-brown forewings and a mostly yellow abdomen
+
+Paranthrene tabaniformis:
+  look: black wasp-like moth with smoky brown forewings and narrow yellow belts
+
+Pennisetia hylaeiformis:
+  look: stout yellow-banded wasp-like moth with narrow brown-edged clear wings and short antennae
+
+Pyropteron chrysidiforme:
+  look: black clear-winged moth with fiery orange-red forewings and a red tail tuft
+
+Pyropteron triannuliformis:
+  look: slender dark clear-winged moth with three pale rings and a yellow-streaked tail tuft
 
 Sesia apiformis:
   name:
@@ -70,3 +106,30 @@ Synanthedon acerni:
   regions: [eastern-north-america]
   danger: harmless
   look: slim clear-winged moth with black marks, orange head and red-orange tail tuft
+
+Synanthedon acerrubri:
+  look: black clear-winged moth with thin yellow bands and a red-orange tail tuft
+
+Synanthedon bibionipennis:
+  look: small black clear-winged moth with yellow bands and golden-streaked wingtips
+
+Synanthedon exitiosa:
+  look: steel-blue wasp-like moth, males clear-winged, females dark-winged with an orange belt
+
+Synanthedon formicaeformis:
+  look: black clear-winged moth with red wingtips and a red belt
+
+Synanthedon myopaeformis:
+  look: slender black clear-winged moth with a single red belt
+
+Synanthedon rileyana:
+  look: yellow-banded wasp-like moth with dark-edged clear wings and a red-orange wing bar
+
+Synanthedon scitula:
+  look: small blue-black clear-winged moth with two yellow belts and yellow legs
+
+Synanthedon tipuliformis:
+  look: small blue-black clear-winged moth with thin yellow rings and coppery wingtips
+
+Synanthedon vespiformis:
+  look: black clear-winged moth with yellow bands, yellow legs and a red wing bar

@@ -48,20 +48,54 @@ Acherontia atropos:
     de: Der Falter mit dem Totenkopf schleicht in Bienenstöcke und stiehlt Honig. Er riecht wie die Bienen, darum lassen sie ihn durch. Gestört quiekt er wie eine Maus.
   look: huge dark hawk-moth with a skull mark and yellow banded abdomen
   larvaLook: huge yellow or green caterpillar with blue diagonal stripes and a curly rough horn
+  forms:
+    wings folded: huge mottled blackish-brown hawk-moth with a pale skull mark on its thorax
+    wings spread: huge dark hawk-moth showing yellow black-banded hindwings and a thick striped abdomen
+
+Acherontia lachesis:
+  look: huge dark hawkmoth with a red-edged skull mark and black-blotched yellow hindwings
+
+Acherontia styx:
+  look: large brown hawkmoth with a skull mark and yellow-banded abdomen striped blue
 
 Acosmeryx anceus:
   name:
     en: null
+  look: reddish-brown hawkmoth with darker slanting bands and notched wingtips
+
+Acosmeryx miskini:
+  look: grey-brown hawkmoth with wavy dark bands and rusty hindwings
 
 Adhemarius:
   size: [90, 130]
   colours: [brown]
   regions: [central-america, south-america]
 
+Adhemarius daphne:
+  look: long-winged grey-brown hawkmoth with dark olive patches and black-banded pink hindwings
+
+Adhemarius dariensis:
+  look: long-winged olive-brown hawkmoth with dark shoulder patches and rosy banded hindwings
+
+Adhemarius gannascus:
+  look: brown marbled hawkmoth with pointed wings, dark basal bars and black-barred pink hindwings
+
+Adhemarius sexoculata:
+  look: long-winged brown hawkmoth with dark patches and small eyespots on reddish hindwings
+
 Aellopos:
   size: [45, 68]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Aellopos clavipes:
+  look: dark brown hummingbird-like hawkmoth with a white belt and few white forewing spots
+
+Aellopos fadus:
+  look: dark olive-brown hummingbird-like hawkmoth with a white belt and double pale wing bands
+
+Aellopos titan:
+  look: dark hummingbird-like hawkmoth with a bright white belt, white-spotted wings and fan tail
 
 Agrius cingulata:
   size: [95, 120]
@@ -74,6 +108,9 @@ Agrius cingulata:
     es: Al libar de noche muestra las barras rosadas de su cuerpo. Vuela tan bien que a veces cruza el Atlántico. La oruga come hojas de batata.
     de: Beim nächtlichen Blütenbesuch zeigt er rosa Streifen am Körper. Er fliegt so gut, dass er manchmal den Atlantik überquert. Die Raupe frisst Süßkartoffellaub.
   look: large grey-brown hawk-moth with bright pink bars along the abdomen
+  forms:
+    wings folded: large streamlined hawk-moth with folded wings mottled grey-brown like bark
+    wings spread: large grey-brown hawk-moth showing bright pink bars on its abdomen and hindwings
 
 Agrius convolvuli:
   name:
@@ -87,6 +124,15 @@ Agrius convolvuli:
     es: Esta gran viajera cruza mares y desiertos. Al anochecer desenrolla una trompa más larga que su cuerpo para beber de flores hondas. Su oruga come correhuela y batata.
     de: Dieser Weitwanderer überquert Meere und Wüsten. Abends taucht er einen mehr als körperlangen Rüssel in tiefe Blüten. Seine Raupe frisst Winden und Süßkartoffellaub.
   look: very large streaked grey hawk-moth with pink and black abdominal bars
+  forms:
+    wings folded: very large grey hawk-moth with finely streaked wings held tight over its body
+    wings spread: large grey hawk-moth with a long tongue and pink and black barred abdomen
+
+Ambulyx dohertyi:
+  look: tan hawkmoth with pointed wings, round dark basal spots and dark thorax sides
+
+Ambulyx moorei:
+  look: orange-brown hawkmoth with faint wavy lines and small dark spots near the wing bases
 
 Amorpha juglandis:
   name:
@@ -102,6 +148,9 @@ Amorpha juglandis:
     de: Seine Raupe kann pfeifen! Sie presst Luft aus Löchern an den Seiten, und Vögel fliehen erschrocken. Sie frisst Walnuss und Hickory, der Falter gar nichts.
   look: tan or grey-brown hawk-moth with wavy edges and darker bands
 
+Ampelophaga rubiginosa:
+  look: reddish-brown hawkmoth with darker bands and a pale line down its back
+
 Amphion floridensis:
   size: [37, 55]
   colours: [brown, yellow]
@@ -114,10 +163,34 @@ Amphion floridensis:
     de: Mit zwei gelben Gürteln wirkt er wie eine Wespe, wenn er an Flieder und Phlox schwirrt. Er fliegt am Tag und abends. Seine Raupe frisst Weinlaub.
   look: stout dark brown hovering moth with two yellow abdominal bands and a fan tail
 
+Amplypterus panopus:
+  look: very large brown hawkmoth with a dark thorax, dark crossband and rear-corner eyespots
+
+Angonyx testacea:
+  look: stout green hawkmoth with a pale crossband and angular wing edges
+
+Basiothia medea:
+  look: small grass-green hawkmoth with orange hindwings
+
+Callambulyx tatarinovii:
+  look: green hawkmoth with darker green patches and crimson-pink hindwings
+
+Callionima falcifera:
+  look: orange-brown hawkmoth with sickle-shaped wingtips and a bright silver mark
+
+Callionima parce:
+  look: rusty-brown hawkmoth with a silver central mark and pale wingtip patch
+
 Cephonodes:
   size: [45, 70]
   colours: [green, yellow]
   regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
+
+Cephonodes hylas:
+  look: clear-winged hawkmoth with an olive-green body, dark red belt and black fan tail
+
+Cephonodes kingii:
+  look: clear-winged hawkmoth with dark wingtips and a green and yellow body barred black
 
 Ceratomia amyntor:
   name:
@@ -141,6 +214,9 @@ Ceratomia catalpae:
   look: dull brown hawk-moth with faint lines and a small pale spot
   larvaLook: yellow hornworm with a broad black back and long black horn
 
+Ceratomia hageni:
+  look: grey-green hawkmoth with wavy dark lines, a white dot and pale wingtip patches
+
 Ceratomia undulosa:
   name:
     fr: Sphinx ondulé
@@ -155,9 +231,24 @@ Ceratomia undulosa:
     de: Wellenlinien lassen ihn mit der Rinde verschmelzen. Seine grüne Raupe frisst Esche und Flieder und wird oft rosig, bevor sie sich eingräbt.
   look: large grey-brown hawk-moth with wavy black lines and a small white spot
 
+Clanis bilineata:
+  look: large ochre-brown hawkmoth with a pale leading-edge triangle and dark thorax line
+
 Cocytius:
   size: [110, 180]
   regions: [eastern-north-america, central-america, south-america]
+
+Cocytius antaeus:
+  look: huge mottled grey-brown hawkmoth with yellow abdominal spots and translucent yellow-based hindwings
+
+Cocytius duponchel:
+  look: huge mottled greenish-grey hawkmoth with yellow abdominal spots and clear hindwing windows
+
+Coelonia fulvinotata:
+  look: large brown hawkmoth with wavy lines, pink thorax tufts and yellow abdominal spots
+
+Coequosa australasiae:
+  look: very large tawny and brown hawkmoth with orange hindwings
 
 Daphnis:
   phrase:
@@ -175,6 +266,9 @@ Daphnis:
     es: No pica, pero la oruga puede estar llena de hojas venenosas. Nunca te la lleves a la boca y lávate las manos.
     de: Er sticht nicht, doch die Raupe kann voller giftiger Blätter sein. Nimm sie nie in den Mund und wasch die Hände.
 
+Daphnis hypothous:
+  look: dark olive and purplish marbled hawkmoth with a white dot at each wingtip
+
 Daphnis nerii:
   name:
     es: Esfinge de la adelfa
@@ -184,6 +278,12 @@ Daphnis nerii:
   danger: mild
   look: large hawk-moth swirled with greens, pink and cream
   larvaLook: large green caterpillar with blue eyespots, white side line and short yellow horn
+
+Daphnis placida:
+  look: brown and dark olive marbled hawkmoth with a pale band across its abdomen
+
+Daphnusa ocellaris:
+  look: brown round-winged hawkmoth with wavy lines and an eye-like patch at the rear corner
 
 Darapsa choerilus:
   size: [57, 75]
@@ -203,6 +303,12 @@ Darapsa myron:
     es: Esta polilla verde oliva bebe néctar y fruta madura de noche. Su oruga come vid y parra virgen, y puede meter la cabecita entre sus hombros hinchados.
     de: Dieser olivgrüne Falter saugt nachts Nektar und reifes Obst. Seine Raupe frisst Weinlaub und kann den kleinen Kopf in die dicken Schultern einziehen.
   look: olive-green or brown banded hawk-moth with orange hindwings
+  forms:
+    green form: olive-green hawk-moth with paler greyish bands on swept-back wings
+    brown form: tan-brown hawk-moth with darker bands and a glimpse of orange hindwings
+
+Darapsa versicolor:
+  look: green hawkmoth with curved pinkish-white bands, a pale back stripe and orange hindwings
 
 Deidamia inscriptum:
   size: [45, 70]
@@ -240,6 +346,12 @@ Dolba hyloeus:
   danger: harmless
   look: dark brown hawk-moth with white zigzag bands and small white abdominal spots
 
+Elibia dolichus:
+  look: large brown hawkmoth with slanting lines, a pale back stripe and bluish hindwing bases
+
+Enyo gorgon:
+  look: stout brown hawkmoth with scalloped wings, a humped thorax and large dark wing patch
+
 Enyo lugubris:
   size: [50, 65]
   colours: [brown]
@@ -252,10 +364,19 @@ Enyo lugubris:
     de: Dunkelbraun gekleidet schwirrt er so schnell um Blüten, dass er verschwimmt. Er lebt im Warmen, streift aber im Herbst nach Norden. Seine Raupe frisst Reben.
   look: thick-bodied dark brown hawk-moth with ragged wing edges and a tufted tail
 
+Enyo ocypete:
+  look: small dark brown hawkmoth with scalloped wings, a crested thorax and pale inner edges
+
 Erinnyis:
   size: [56, 110]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Erinnyis alope:
+  look: dark brown hawkmoth with yellow hindwing bases and a grey and black banded abdomen
+
+Erinnyis crameri:
+  look: streaked grey-brown hawkmoth with rusty-red hindwings and a faintly banded abdomen
 
 Erinnyis ello:
   name:
@@ -265,6 +386,12 @@ Erinnyis ello:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: grey hawk-moth with black-banded abdomen and orange hindwings
+  forms:
+    wings folded: narrow-winged grey hawk-moth with a black and grey banded abdomen
+    wings spread: grey hawk-moth showing dark-edged rusty orange hindwings and a banded abdomen
+
+Erinnyis lassauxii:
+  look: blackish-brown hawkmoth with scalloped wings and cinnamon hindwing bases
 
 Erinnyis obscura:
   size: [56, 65]
@@ -272,6 +399,9 @@ Erinnyis obscura:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: small streaked grey hawk-moth with unbanded abdomen and orange hindwings
+
+Euchloron megaera:
+  look: large deep green hawkmoth with orange-yellow hindwings marked in black
 
 Eumorpha:
   size: [85, 135]
@@ -283,6 +413,12 @@ Eumorpha achemon:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: pinkish tan hawk-moth with dark brown squares and pink hindwings
+
+Eumorpha analis:
+  look: large olive-brown hawkmoth with dark angular patches and dark shoulder triangles
+
+Eumorpha anchemolus:
+  look: very large grey-brown hawkmoth with dark squarish patches and yellowish wing fringes
 
 Eumorpha fasciatus:
   size: [87, 97]
@@ -296,6 +432,9 @@ Eumorpha fasciatus:
     de: Cremefarbene Bänder kreuzen die Flügel dieses Nachtfliegers. Seine Raupe frisst Heusenkraut in Gräben und Sümpfen und ist grün oder bunt wie eine Ringelsocke.
   look: dark olive hawk-moth with crossing cream bands and pink-edged hindwings
   larvaLook: hornless green or red, black and yellow caterpillar with white diagonal stripes
+
+Eumorpha labruscae:
+  look: large green hawkmoth with blue, red and yellow hindwings
 
 Eumorpha pandorus:
   name:
@@ -319,12 +458,18 @@ Eumorpha satellitia:
   danger: harmless
   look: large olive-brown hawk-moth with dark angular patches
 
+Eumorpha typhon:
+  look: dark brown hawkmoth with crossing pale bands and red-pink hindwing patches
+
 Eumorpha vitis:
   size: [85, 105]
   colours: [green, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: dark green hawk-moth with crossing cream bands and a pink inner hindwing patch
+
+Eupanacra splendens:
+  look: streamlined brown hawkmoth with streaked jagged-tipped forewings and orange-red hindwings
 
 Hemaris:
   size: [32, 55]
@@ -352,6 +497,12 @@ Hemaris fuciformis:
   danger: harmless
   look: furry olive hovering moth with red belt and clear red-bordered wings
 
+Hemaris gracilis:
+  look: clear-winged bee-like moth with olive thorax, red-brown waist band and reddish legs
+
+Hemaris thetis:
+  look: furry olive-yellow and black bumblebee-like moth with narrowly dark-edged transparent wings
+
 Hemaris thysbe:
   name:
     fr: Sphinx colibri
@@ -365,6 +516,12 @@ Hemaris thysbe:
     es: Zumba, se cierne y abre la cola como un colibrí diminuto. Búscala en las flores del jardín en días de sol. Su oruga come viburno y madreselva.
     de: Er summt, steht in der Luft und fächert den Schwanz wie ein winziger Kolibri. Achte bei Sonne an Phlox auf ihn. Seine Raupe frisst Schneeball und Geißblatt.
   look: olive and burgundy hovering moth with clear wings, pale legs and a fan tail
+
+Hemaris tityus:
+  look: furry tawny bumblebee-like moth with black belt, orange tail and thinly bordered clear wings
+
+Hemeroplanes triptolemus:
+  look: brown hawkmoth with ragged wing edges, a silver dash and yellow-ringed abdomen
 
 Hippotion:
   size: [45, 85]
@@ -381,9 +538,13 @@ Hippotion celerio:
   danger: harmless
   look: sleek brown hawk-moth with a silver wing stripe and pink hindwings
 
+Hippotion eson:
+  look: sleek tan hawkmoth with fine lengthwise brown stripes and rosy red hindwings
+
 Hippotion rosetta:
   name:
     en: Swinhoe's Striped Hawkmoth
+  look: small pale brown hawkmoth with faint oblique lines and orange-red hindwings
 
 Hippotion scrofa:
   size: [60, 72]
@@ -392,10 +553,16 @@ Hippotion scrofa:
   danger: harmless
   look: brown hawk-moth with darker band and orange-red hindwings
 
+Hippotion velox:
+  look: streamlined grey-brown hawkmoth with darker oblique streaks and dull brown hindwings
+
 Hyles:
   size: [50, 90]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
+
+Hyles annei:
+  look: olive-brown hawkmoth with cream wing stripe, pink hindwings and black and white flanks
 
 Hyles euphorbiae:
   name:
@@ -438,6 +605,9 @@ Hyles gallii:
   look: olive-brown hawk-moth with a ragged cream stripe and pink hindwing patch
   larvaLook: glossy black or olive hornworm with round cream spots and a red horn
 
+Hyles hippophaes:
+  look: pale grey hawkmoth with a tapering olive wing band, olive body and pink hindwings
+
 Hyles lineata:
   name:
     fr: Sphinx orangé
@@ -453,9 +623,19 @@ Hyles lineata:
     de: Oft für einen Kolibri gehalten, schwirrt er abends vor Blüten. In manchen Jahren ziehen Heere seiner Raupen auf Futtersuche über Wüstenstraßen.
   look: olive-brown hawk-moth with white veins, a cream stripe and pink hindwing band
   larvaLook: green, yellow or black striped hornworm with rows of spots and an orange horn
+  forms:
+    at rest: olive-brown hawk-moth with swept-back wings, white veins and a long cream stripe
+    hovering: stout striped moth hovering at flowers with a long tongue and pink-banded hindwings
 
 Hyles livornica:
   size: [60, 80]
+  look: olive-brown hawkmoth with white veins, cream diagonal stripe, chequered abdomen and pink hindwings
+
+Hyles livornicoides:
+  look: brown hawkmoth with a cream diagonal stripe, thin white veins and pink-banded hindwings
+
+Hyles vespertilio:
+  look: plain slate-grey hawkmoth with salmon-pink hindwings and black and white side patches
 
 Isognathus:
   phrase:
@@ -474,6 +654,18 @@ Isognathus:
     de: Die Raupe frisst giftige Blätter. Nimm sie nie in den Mund und wasch dir die Hände.
   larvaLook: boldly banded caterpillar with a very long thin tail horn
 
+Isognathus caricae:
+  look: dark streaky brown hawkmoth with grey-banded abdomen and black-veined yellow hindwings
+
+Isognathus rimosa:
+  look: bark-grey mottled hawkmoth with banded abdomen and dark-bordered yellow hindwings
+
+Isoparce cupressi:
+  look: small grey-brown hawkmoth with reddish shading and a broken black lengthwise streak
+
+Laothoe amurensis:
+  look: grey-brown hawkmoth with scalloped wings, plain hindwings jutting ahead of the forewings
+
 Laothoe populi:
   name:
     es: Esfinge del chopo
@@ -487,6 +679,9 @@ Laothoe populi:
     es: Posada, sus alas traseras asoman por delante de las otras, como hojas secas. Si la molestan, enseña manchas rojizas. La oruga come álamo y sauce.
     de: In Ruhe ragen seine Hinterflügel vor die Vorderflügel, wie ein Büschel welker Blätter. Gestört zeigt er rostrote Flecken. Die Raupe frisst Pappel und Weide.
   look: grey scalloped hawk-moth resting with hindwings jutting ahead of the forewings
+  forms:
+    grey form: grey scalloped hawk-moth with hindwings jutting ahead of its forewings
+    buff form: pale sandy-buff scalloped hawk-moth with hindwings pushed forward like dead leaves
 
 Lapara bombycoides:
   size: [45, 60]
@@ -495,14 +690,27 @@ Lapara bombycoides:
   danger: harmless
   look: small grey hawk-moth with jagged black lines and plain abdomen
 
+Lapara coniferarum:
+  look: small plain grey hawkmoth with two short black dashes and a jagged cross line
+
+Lophostethus dumolinii:
+  look: huge brown hawkmoth with scalloped wings and a cream arrow-shaped mark on each
+
 Macroglossum:
   size: [36, 62]
   colours: [brown, orange]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Macroglossum fritzei:
+  look: stout dark brown hummingbird hawkmoth with greyish wing bands and yellow-banded hindwings
+
 Macroglossum pyrrhosticta:
   name:
     en: Maile Pilau Hornworm Moth
+  look: brown hummingbird hawkmoth with broad orange hindwing band, orange flank spots and fan tail
+
+Macroglossum sitiene:
+  look: grey-brown hummingbird hawkmoth with a dark bent forewing band and yellow-banded hindwings
 
 Macroglossum stellatarum:
   name:
@@ -516,11 +724,26 @@ Macroglossum stellatarum:
     es: Es el pequeño colibrí que mucha gente cree ver en los jardines de Europa. Liba en vuelo y recuerda las mejores flores. Algunas cruzan los Alpes.
     de: Das ist der kleine Kolibri, den viele im Garten zu sehen glauben. Es schwirrt von Blüte zu Blüte und merkt sich die besten. Manche überqueren die Alpen.
   look: hovering grey-brown moth with orange hindwings and a black and white tail
+  forms:
+    hovering: stout moth hovering with a long tongue, blurred orange wings and black and white tail
+    at rest: stout grey-brown moth with folded wings crossed by two thin black lines
+
+Macroglossum trochilus:
+  look: olive hummingbird hawkmoth with brown-banded forewings, orange hindwings and yellowish abdomen band
 
 Manduca:
   size: [84, 150]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Manduca florestan:
+  look: large pale grey hawkmoth with greenish tinge, zigzag lines and short black dashes
+
+Manduca jasminearum:
+  look: grey hawkmoth with a black diagonal streak across each forewing and blackish hindwings
+
+Manduca muscosa:
+  look: large mossy olive-green hawkmoth with wavy dark lines and yellow abdominal spots
 
 Manduca quinquemaculata:
   name:
@@ -563,6 +786,15 @@ Manduca sexta:
   look: large grey hawk-moth with six pairs of yellow abdominal spots
   larvaLook: big green hornworm with seven white diagonal stripes and a red horn
 
+Marumba dyras:
+  look: pale brown hawkmoth with thin cross lines, scalloped edges and a dark corner spot
+
+Marumba quercus:
+  look: large buff hawkmoth with scalloped wings, brown cross lines and orange-tinged hindwings
+
+Meganoton nyctiphanes:
+  look: large dark brown hawkmoth with wavy grey bands and pale-spotted hindwings
+
 Mimas tiliae:
   name:
     es: Esfinge del tilo
@@ -576,6 +808,24 @@ Mimas tiliae:
     es: Esta esfinge camuflada vive hasta en calles con tilos. A finales del verano, su oruga de cuerno azul baja y cruza la acera en busca de tierra.
     de: Dieser getarnte Falter lebt sogar in Lindenalleen der Stadt. Im Spätsommer steigt seine Raupe mit dem blauen Horn herab und sucht jenseits des Gehwegs nach Erde.
   look: scalloped pinkish buff and green hawk-moth with dark olive central blotches
+  forms:
+    green form: scalloped pinkish-buff and green hawk-moth with dark olive central blotches
+    brown form: scalloped rusty orange-brown hawk-moth with dark reddish central blotches
+
+Neococytius cluentius:
+  look: huge blackish-brown hawkmoth with long tan-streaked wings and orange-yellow abdominal spots
+
+Nephele comma:
+  look: olive or reddish-brown hawkmoth with small white comma mark and black-barred abdomen
+
+Nephele hespera:
+  look: olive-brown hawkmoth with black-barred abdomen, often two silvery spots on each forewing
+
+Oryba kadeni:
+  look: very stout deep green hawkmoth with huge eyes, dark wing bands and orange underside
+
+Pachylia darceta:
+  look: large smooth tawny-brown hawkmoth with thin oblique lines on pointed wings
 
 Pachylia ficus:
   size: [120, 140]
@@ -583,6 +833,12 @@ Pachylia ficus:
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
   look: very large brown hawk-moth with a pale patch at each wingtip
+
+Pachylia syces:
+  look: large dark brown hawkmoth with pale patches at the leading edge and wingtip
+
+Pachylioides resumens:
+  look: stout tan-brown hawkmoth with wavy lines, dark wing dot and black-banded abdomen
 
 Pachysphinx modesta:
   size: [100, 120]
@@ -595,6 +851,12 @@ Pachysphinx modesta:
     es: Esta pesada esfinge oculta manchas carmesí bajo una modesta capa gris. Nunca se alimenta. Su gruesa oruga verde come álamo y sauce junto al agua.
     de: Dieser schwere Falter verbirgt karminrote Flecken unter einem schlichten grauen Mantel. Er frisst nie. Seine dicke grüne Raupe lebt an Pappeln und Weiden am Wasser.
   look: very large heavy grey hawk-moth with pale wing bases and crimson hindwings
+
+Pachysphinx occidentalis:
+  look: huge pale tan hawkmoth with darker banded scalloped forewings and crimson hindwings
+
+Paonias astylus:
+  look: orange-brown hawkmoth with lilac shading and a blue eyespot on yellowish hindwings
 
 Paonias excaecata:
   name:
@@ -609,6 +871,9 @@ Paonias excaecata:
     es: Ve perfectamente, pero sus falsos ojos azules no tienen pupila y parecen ciegos. Posada, imita una hoja marchita. La oruga come abedul, sauce y cerezo.
     de: Er sieht bestens, nur seine blauen Scheinaugen haben keine Pupille und wirken blind. In Ruhe gleicht er welkem Laub. Die Raupe frisst Birke, Weide und Kirsche.
   look: brown scalloped hawk-moth with pink hindwings and a blue eyespot without pupil
+  forms:
+    at rest: brown scalloped hawk-moth with dark patches, hindwings jutting forward and abdomen curled up
+    wings spread: brown scalloped hawk-moth showing pink hindwings with blue-centred black eyespots
 
 Paonias myops:
   size: [45, 75]
@@ -625,11 +890,42 @@ Paonias myops:
 Paratrea plebeja:
   name:
     en: Plebeian Sphinx
+  look: grey hawkmoth with black lengthwise dashes and a small white dot on each forewing
+
+Parum colligata:
+  look: olive-green and grey blotched hawkmoth with white wing spot and dark tip patch
+
+Pergesa acteus:
+  look: sleek purplish-grey hawkmoth with a green oblique wing band and green-sided body
+
+Phyllosphingia dissimilis:
+  look: dead-leaf brown hawkmoth with dark central patch and scalloped hindwings jutting forward
 
 Proserpinus:
   size: [30, 55]
   colours: [green]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
+
+Proserpinus clarkiae:
+  look: small olive-green hawkmoth with a darker central band and black-edged orange hindwings
+
+Proserpinus lucidus:
+  look: small stout olive hawkmoth with pinkish and golden bands and reddish hindwings
+
+Proserpinus proserpina:
+  look: small green hawkmoth with ragged wing edges, dark green band and yellow hindwings
+
+Proserpinus terlooii:
+  look: small olive-green hawkmoth with a darker wing band and red hindwings
+
+Protambulyx eurycles:
+  look: long narrow-winged tan hawkmoth with dark wing patches and lined yellow hindwings
+
+Protambulyx strigilis:
+  look: long narrow-winged yellowish-brown hawkmoth with a thin dark marginal line and orange hindwings
+
+Pseudoclanis postica:
+  look: sandy-brown hawkmoth with pointed forewings and yellow hindwings with black base
 
 Pseudosphinx tetrio:
   phrase:
@@ -654,10 +950,25 @@ Psilogramma:
   colours: [grey]
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Psilogramma casuarinae:
+  look: large bark-grey hawkmoth with black-edged thorax and dark wavy wing markings
+
+Psilogramma discistriga:
+  look: large mottled dark grey hawkmoth with black thorax border and black wing dashes
+
+Psilogramma increta:
+  look: ash-grey hawkmoth with black-edged thorax and two black dashes on each forewing
+
+Psilogramma menephron:
+  look: large grey-brown hawkmoth with black-framed thorax, black streaks and dark hindwings
+
 Smerinthus:
   size: [45, 90]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Smerinthus caecus:
+  look: marbled violet-brown hawkmoth with pink hindwings bearing a black and blue eyespot
 
 Smerinthus cerisyi:
   name:
@@ -667,6 +978,9 @@ Smerinthus cerisyi:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: grey-brown hawk-moth with pink hindwings and a black-centred blue eyespot
+  forms:
+    at rest: grey-brown hawk-moth with wavy-edged marbled wings and a dark thorax patch
+    wings spread: grey-brown hawk-moth showing rosy hindwings with blue-ringed black eyespots
 
 Smerinthus jamaicensis:
   name:
@@ -676,6 +990,9 @@ Smerinthus jamaicensis:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: grey scalloped hawk-moth with pink hindwings and a divided blue eyespot
+  forms:
+    at rest: grey scalloped hawk-moth with dark angular marks and a blackish thorax patch
+    wings spread: grey hawk-moth showing pink and yellow hindwings with divided blue eyespots
 
 Smerinthus ocellata:
   name:
@@ -707,12 +1024,21 @@ Sphinx:
   colours: [grey]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
+Sphinx canadensis:
+  look: grey-brown hawkmoth with thin black streaks and a whitish line near the wing edge
+
 Sphinx chersis:
   size: [90, 130]
   colours: [grey]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: large ash-grey hawk-moth with thin black dashes and banded abdomen
+
+Sphinx dollii:
+  look: small ash-grey hawkmoth with thin black dashes and dark shoulder stripes
+
+Sphinx drupiferarum:
+  look: blackish-brown hawkmoth with whitish leading edges and pale outer wing borders
 
 Sphinx kalmiae:
   size: [75, 103]
@@ -735,6 +1061,15 @@ Sphinx ligustri:
   danger: harmless
   look: large brown hawk-moth with black thorax and pink and black barred abdomen
   larvaLook: big green hornworm with purple and white diagonal stripes and black horn
+  forms:
+    wings folded: large streaked brown hawk-moth with a black thorax and tightly folded wings
+    wings spread: large brown hawk-moth showing pink and black bars on its abdomen and hindwings
+
+Sphinx maurorum:
+  look: grey hawkmoth with dark shoulder stripes, short black dashes and chequered fringes
+
+Sphinx perelegans:
+  look: large charcoal-grey hawkmoth with black thorax, pale wing border and white-barred abdomen
 
 Sphinx pinastri:
   name:
@@ -754,10 +1089,31 @@ Sphinx poecila:
   danger: harmless
   look: dark grey hawk-moth with black dashes, white dot and chequered fringe
 
+Sphinx vashti:
+  look: grey hawkmoth with pale leading edges, black dashes and a black line near the margin
+
 Theretra:
   size: [55, 130]
   colours: [brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+
+Theretra alecto:
+  look: sleek tan-brown hawkmoth with faint oblique lines and bright pinkish-red hindwings
+
+Theretra capensis:
+  look: stout olive-green or reddish hawkmoth with an oblique line and pink-red hindwings
+
+Theretra celata:
+  look: sleek olive-tan hawkmoth with one thin oblique line and blackish hindwings
+
+Theretra indistincta:
+  look: plain olive-brown hawkmoth with pointed wings, faint oblique line and tapering body
+
+Theretra japonica:
+  look: olive-brown hawkmoth with oblique wing stripes, golden flanks and pale thorax stripe
+
+Theretra latreillii:
+  look: plain olive-buff hawkmoth with faint oblique lines and dark smoky hindwings
 
 Theretra nessus:
   size: [90, 130]
@@ -766,6 +1122,12 @@ Theretra nessus:
   danger: harmless
   look: large brown hawk-moth with green wing edges and golden abdominal sides
 
+Theretra oldenlandiae:
+  look: brown hawkmoth with bold diagonal stripes and twin silver lines down its abdomen
+
+Theretra silhetensis:
+  look: pale brown hawkmoth with diagonal stripes and a single white line down its back
+
 Xylophanes:
   size: [55, 100]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
@@ -773,6 +1135,16 @@ Xylophanes:
 Xylophanes ceratomioides:
   name:
     en: null
+  look: wood-grained brown hawkmoth with dark streaks, scalloped edges and pale-spotted black hindwings
+
+Xylophanes chiron:
+  look: sleek bright green hawkmoth with a brown oblique stripe and cream-spotted hindwings
+
+Xylophanes falco:
+  look: tan hawkmoth with hooked wingtips and dark brown lines running to each tip
+
+Xylophanes pluto:
+  look: green hawkmoth with paler curved wing bands and orange-yellow hindwings
 
 Xylophanes tersa:
   size: [60, 80]

@@ -20,3 +20,12 @@ Stathmopodidae:
     es: Estas finas polillas se posan con sus erizadas patas traseras abiertas como remos. Sus orugas comen ocultas en frutos, semillas o restos secos, y unas pocas cazan cochinillas.
     de: Diese schlanken Motten spreizen im Sitzen ihre borstigen Hinterbeine wie Ruder ab. Ihre Raupen fressen versteckt in Früchten, Samen oder trockenen Pflanzenresten, einige jagen Schildläuse.
   look: tiny narrow yellow and brown moth holding its bristly hind legs out sideways
+
+Stathmopoda auriferella:
+  look: tiny narrow moth, yellow in front and brown behind, with raised bristly hind legs
+
+Stathmopoda melanochra:
+  look: tiny narrow whitish and dark bronze moth holding bristly hind legs out sideways
+
+Stathmopoda pedella:
+  look: tiny narrow yellow moth with brown bands and tufted hind legs held out sideways

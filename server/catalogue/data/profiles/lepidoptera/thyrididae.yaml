@@ -21,6 +21,15 @@ Thyrididae:
     de: Manche dieser Falter haben kleine Fenster in den Flügeln, andere sehen aus wie trockenes Laub. Einige besuchen tagsüber Blüten. Ihre Raupen leben in Blattrollen oder Stängeln.
   look: small stout moth with spread wings bearing clear window spots or a netted leaf pattern
 
+Aglaopus pyrrhata:
+  look: small reddish-brown leaf-like moth with finely netted spread wings and yellowish patches
+
+Morova subfasciata:
+  look: small orange-brown moth with net-patterned wavy-edged wings and a darker band
+
+Thyris fenestrella:
+  look: tiny blackish moth with orange speckles, translucent white windows and white-ringed abdomen
+
 Thyris maculata:
   size: [12, 16]
   colours: [black, orange, white]

@@ -34,6 +34,24 @@ Acrolophus arcanella:
   danger: harmless
   look: stout mottled brown moth with dark squarish patches and woolly thorax
 
+Acrolophus cressoni:
+  look: small furry grey-brown moth with dark speckles and rough raised scale tufts
+
+Acrolophus griseus:
+  look: furry grey moth with dark mottling and woolly palps curled over its head
+
+Acrolophus mora:
+  look: dark sooty-brown moth with furry thorax and faint blackish wing patches
+
+Acrolophus mycetophagus:
+  look: small shaggy white moth with dark brown patches and a frilly tufted head
+
+Acrolophus panamae:
+  look: small grey-brown moth with furry head and obscure dark angular markings
+
+Acrolophus plumifrontella:
+  look: stout reddish-brown moth with dark blotches and long woolly palps arched over its back
+
 Acrolophus popeanella:
   size: [24, 33]
   colours: [brown]
@@ -53,9 +71,57 @@ Acrolophus texanella:
   danger: harmless
   look: grey-brown moth with faint dark spots and furry recurved palps
 
+Acrolophus walsinghami:
+  look: small furry brown moth with darker triangular patches on tent-like wings
+
+Amydria effrentella:
+  look: small narrow tan moth with dark brown speckles and a tufted head
+
+Euplocamus anthracinalis:
+  look: black moth with bold white spots, orange head and feathery antennae
+
+Moerarchis inconcisella:
+  look: small narrow white moth with dark brown bands and a yellowish tufted head
+
 Monopis:
   size: [10, 20]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Monopis crocicapitella:
+  look: tiny speckled dark brown moth with cream back stripe, yellow head and pale wing spot
+
+Monopis dorsistrigella:
+  look: tiny blackish moth with white head, white back stripe and white side patch
+
+Monopis ethelella:
+  look: tiny dark brown moth with a broad cream stripe down its back
+
+Monopis icterogastra:
+  look: tiny purplish-black moth with a wavy-edged yellow stripe along its back
+
+Monopis longella:
+  look: tiny dark brown moth with white head and thorax and a large white side patch
+
+Monopis monachella:
+  look: tiny blackish moth with a white hood and a big white patch on each wing
+
+Monopis obviella:
+  look: tiny purple-black moth with yellow head and a bright yellow back stripe
+
+Monopis spilotella:
+  look: tiny dark speckled moth with a yellowish head and pale translucent wing spot
+
+Oinophila v-flava:
+  look: minute slender bronze-brown moth with a pale yellow chevron on each wing
+
+Opogona comptella:
+  look: tiny narrow moth with dark head, bright yellow middle and dark brown rear
+
+Opogona omoscopa:
+  look: small slender dark brown moth with flat head and pale marks along its back
+
+Opogona stereodyta:
+  look: tiny narrow moth with yellow front half and dark brown rear half
 
 Phereoeca uterella:
   name:
@@ -72,9 +138,18 @@ Phereoeca uterella:
   look: tiny grey-buff moth with dark spots, or a flat seed-shaped case on a wall
   larvaLook: flat grey spindle-shaped case covered in dust, on an indoor wall
 
+Philonome clemensella:
+  look: minute orange moth with white streaks and small dark scale tufts
+
 Tinea:
   size: [9, 22]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Tinea apicimaculella:
+  look: tiny brownish moth with yellow head, dark streaks and dotted wingtips
+
+Tinea occidentella:
+  look: small narrow grey moth with dark speckled streaks and a tufted head
 
 Tinea pellionella:
   name:
@@ -92,6 +167,12 @@ Tinea pellionella:
     de: Ihre Raupe frisst Wolle und Teppiche und webt aus den Fasern einen Schlafsack, den sie mitschleppt. Er hat die Farbe ihrer Mahlzeiten.
   look: tiny shiny grey-buff moth with three faint dark dots
 
+Tinea semifulvella:
+  look: small whitish moth shading to rusty orange at the rear, with an orange head
+
+Tinea trinotella:
+  look: small pale grey-buff moth with three black dots and a yellow tufted head
+
 Tineola bisselliella:
   name:
     fr: Mite des vêtements
@@ -107,3 +188,6 @@ Tineola bisselliella:
     es: Esta polillita dorada huye de la luz y prefiere correr a volar. No come nada. Los agujeros de la ropa los hace su oruga, que digiere lana, pelo y plumas.
     de: Diese kleine goldene Motte meidet Licht und läuft lieber, als zu fliegen. Sie frisst nichts. Die Löcher im Pullover macht ihre Raupe, die Wolle, Fell und Federn verdaut.
   look: tiny plain shiny golden moth with a rusty tuft on its head
+
+Xylesthia pruniramiella:
+  look: tiny mottled brown moth with raised scale tufts and a fluffy whitish head

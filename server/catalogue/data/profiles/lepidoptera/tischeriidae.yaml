@@ -20,3 +20,9 @@ Tischeriidae:
     es: Las orugas viven dentro de hojas de roble o zarza, donde forman manchas claras o figuras de trompeta. Forran su casa con seda y echan fuera sus excrementos para tenerla limpia.
     de: Die Raupen leben in Eichen- oder Brombeerblättern und hinterlassen helle Flecken oder Trompetenformen. Sie kleiden ihr Heim mit Seide aus und schieben ihren Kot hinaus, damit es sauber bleibt.
   look: minute plain ochre or bronze moth resting with its front end raised
+
+Coptotriche aenea:
+  look: minute glossy bronze-brown moth resting with its head end raised
+
+Tischeria ekebladella:
+  look: minute ochre-yellow moth with darker wingtips, resting with its front raised

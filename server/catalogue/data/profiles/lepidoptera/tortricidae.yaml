@@ -26,6 +26,24 @@ Acleris:
   size: [11, 25]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Acleris albicomana:
+  look: small lemon-yellow moth with rusty orange speckling and silvery cross lines
+
+Acleris bergmanniana:
+  look: small yellow moth netted with orange, with silver lines and a rusty border
+
+Acleris cristana:
+  look: small dark brown moth with a large raised scale tuft on each wing
+
+Acleris curvalana:
+  look: small yellow moth heavily clouded with rusty orange around a curved yellow patch
+
+Acleris effractana:
+  look: small grey-brown moth with a deep scooped notch in each wing's leading edge
+
+Acleris forbesana:
+  look: small grey-brown moth with a dark reddish triangle on each wing edge
+
 Acleris forsskaleana:
   size: [12, 17]
   colours: [yellow, brown]
@@ -33,22 +51,119 @@ Acleris forsskaleana:
   danger: harmless
   look: yellow moth finely netted with brown, often with a dark back smudge
 
+Acleris hastiana:
+  look: small dark brown square-shouldered moth, often with pale streaks or reddish bands
+
+Acleris holmiana:
+  look: small bright reddish-orange moth with a white triangle on each wing edge
+
+Acleris laterana:
+  look: small grey square-shouldered moth with a large red-brown patch on each wing edge
+
+Acleris logiana:
+  look: small chalky white moth with sparse black specks and a broken dark triangle
+
+Acleris maccana:
+  look: small grey moth with oblique reddish-brown bands across its wings
+
+Acleris nigrolinea:
+  look: small ash-grey moth with thin black lengthwise streaks on flat wings
+
+Acleris nivisellana:
+  look: small white moth with blackish side patches and a mottled rusty grey rear
+
+Acleris rhombana:
+  look: small ochre or rusty moth with dark netted pattern and pointed wingtips
+
+Acleris semipurpurana:
+  look: small pale yellow moth with a large purplish-brown patch across its back
+
+Acleris sparsana:
+  look: small flat pale grey moth with a faint rusty patch on each wing edge
+
+Acleris subnivana:
+  look: small white or tan moth with a dark triangle on slightly indented wing edges
+
 Acleris variana:
   name:
     en: Eastern Blackheaded Budworm Moth
+  look: small grey moth variably banded or streaked with black, white and orange
+
+Acleris variegana:
+  look: small moth with white front half, dark back spot and blue-brown marbled rear
+
+Adoxophyes negundana:
+  look: small pale yellow bell-shaped moth with narrow oblique golden-brown bands
+
+Adoxophyes orana:
+  look: small tan bell-shaped moth with fine netting and forked dark brown bands
 
 Aethes:
   size: [9, 20]
   regions: [western-north-america, eastern-north-america, europe]
 
+Aethes argentilimitana:
+  look: tiny white moth with tan-brown oblique bands and silvery edging
+
+Aethes biscana:
+  look: tiny straw-coloured moth with an oblique brown band and brown patches
+
+Aethes hartmanniana:
+  look: small ochre-brown moth with pearly white spotted bands on tent-like wings
+
+Aethes smeathmanniana:
+  look: small narrow pale yellow moth with two broken oblique rusty bars
+
+Aethes tesserana:
+  look: small moth chequered with yellow patches and silver-edged reddish-orange bands
+
+Agapeta hamana:
+  look: small pale yellow moth with a rusty brown hooked streak on each wing
+
+Agapeta zoegana:
+  look: small bright yellow moth with a brown dot and brown ring at the wingtip
+
+Aleimma loeflingiana:
+  look: small creamy buff moth with fine brown netting and dark marks along the edge
+
+Amorbia humerosana:
+  look: pale grey bell-shaped moth with black speckles and rusty shading along its back
+
 Ancylis:
   size: [10, 20]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Ancylis achatana:
+  look: small marbled red-brown moth with silvery grey bands and slightly hooked wingtips
+
+Ancylis badiana:
+  look: tiny cream and rusty moth with a dark brown saddle and hooked wingtips
+
+Ancylis comptana:
+  look: tiny reddish-brown moth with grey-white streaks, dark saddle and hooked wingtips
+
+Ancylis divisana:
+  look: tiny cream and orange-brown moth with a dark oblique band and hooked wingtips
+
+Ancylis laetana:
+  look: small white moth with black and grey patches and rusty hooked wingtips
+
+Ancylis mitterbacheriana:
+  look: tiny orange-brown moth with a pale-edged chestnut saddle and hooked wingtips
+
+Ancylis platanana:
+  look: tiny pale orange and cream moth with fine streaks and hooked wingtips
+
+Apotomis betuletana:
+  look: small bird-dropping moth, dark grey-brown with a clean white rear third
 
 Archips:
   size: [15, 28]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Archips alberta:
+  look: small grey bell-shaped moth with dark brown bands and fine netting
 
 Archips argyrospila:
   size: [15, 24]
@@ -60,6 +175,19 @@ Archips argyrospila:
 Archips cerasivorana:
   name:
     en: Uglynest Caterpillar Moth
+  look: small bright orange bell-shaped moth with rusty speckles and purplish-brown spots
+
+Archips grisea:
+  look: small grey bell-shaped moth with bold blackish patches along the wing edges
+
+Archips oporana:
+  look: purplish-brown bell-shaped moth with rich chestnut bands edged in silver
+
+Archips packardiana:
+  look: small grey and white moth with dark mottled bands and netting
+
+Archips podana:
+  look: chestnut bell-shaped moth with velvety purplish shading and flared pointed wingtips
 
 Archips purpurana:
   size: [18, 27]
@@ -68,9 +196,45 @@ Archips purpurana:
   danger: harmless
   look: bell-shaped tan or purplish moth with wavy edges and fine netting
 
+Archips rileyana:
+  look: small orange-tan bell-shaped moth with a few small brown spots
+
+Archips rosana:
+  look: small dull brown bell-shaped moth with fine netting and a darker oblique band
+
+Archips semiferanus:
+  look: small creamy tan bell-shaped moth with oblique rusty and grey-brown bands
+
+Archips xylosteana:
+  look: golden-buff bell-shaped moth with bold pale-edged red-brown patches
+
 Argyrotaenia:
   size: [12, 25]
   regions: [western-north-america, eastern-north-america, europe]
+
+Argyrotaenia alisellana:
+  look: small creamy white moth with brown triangular spots along the wing edges
+
+Argyrotaenia franciscana:
+  look: small tan or grey bell-shaped moth with a dark brown chevron band
+
+Argyrotaenia juglandana:
+  look: small brown bell-shaped moth with two thin dark oblique parallel lines
+
+Argyrotaenia kimballi:
+  look: small cream and tan moth with a reddish-brown oblique band and dark edge patch
+
+Argyrotaenia ljungiana:
+  look: small silvery grey moth with broad mottled reddish-brown bands
+
+Argyrotaenia mariana:
+  look: small pale grey moth with a dark triangular patch on each wing edge
+
+Argyrotaenia pinatubana:
+  look: small orange-brown moth with two pale oblique bands across its wings
+
+Argyrotaenia quadrifasciana:
+  look: small yellow moth netted with orange and crossed by two thin brown lines
 
 Argyrotaenia quercifoliana:
   size: [15, 23]
@@ -93,13 +257,41 @@ Argyrotaenia velutinana:
     de: Dieser rot gebänderte Falter erscheint an den ersten warmen Tagen. Seine grüne Raupe faltet Blätter und klebt manchmal eines an einen Apfel, um heimlich zu naschen.
   look: small tan moth with a slanted red-brown band and pale outer patch
 
+Arotrophora arcuatalis:
+  look: small rusty orange and grey moth with a long snout and curved dark mark
+
+Bactra furfurana:
+  look: small narrow straw-brown moth with darker chevron bands and tiny edge ticks
+
+Bactra verutana:
+  look: small narrow pale tan moth with fine streaks and dark central flecks
+
 Cacoecimorpha pronubana:
   name:
     en: Carnation Tortrix
+  look: small brown bell-shaped moth with a dark oblique band and bright orange hindwings
+
+Capua vulgana:
+  look: small pale buff moth with soft brown patches and rounded wings
+
+Catastega aceriella:
+  look: small narrow pale grey moth mottled with dark grey flecks
 
 Celypha:
   size: [12, 22]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Celypha cespitana:
+  look: small moth with reddish or olive-brown bands alternating with silvery cream
+
+Celypha rivulana:
+  look: small orange-brown moth with sharply defined silvery cream cross bands
+
+Celypha rufana:
+  look: small reddish-brown moth with a fine darker netted pattern
+
+Celypha striana:
+  look: small pale buff moth with a chestnut central band and brown wingtips
 
 Cenopis pettitana:
   size: [17, 28]
@@ -120,6 +312,12 @@ Choristoneura:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Choristoneura conflictana:
+  look: dull pale grey bell-shaped moth with faint darker grey bands
+
+Choristoneura fractivittana:
+  look: tan bell-shaped moth with a broken dark brown diagonal band
+
 Choristoneura fumiferana:
   name:
     en: Spruce Budworm Moth
@@ -130,9 +328,16 @@ Choristoneura fumiferana:
   danger: harmless
   look: mottled grey or rusty bell-shaped moth with darker blotches
 
+Choristoneura hebenstreitella:
+  look: broad pale brown bell-shaped moth with a darker base and oblique band
+
+Choristoneura parallela:
+  look: orange-tan bell-shaped moth with parallel darker brown diagonal bands
+
 Choristoneura pinus:
   name:
     en: Jack Pine Budworm Moth
+  look: small rusty orange moth mottled with silvery white patches
 
 Choristoneura rosaceana:
   name:
@@ -152,12 +357,24 @@ Clepsis:
   size: [10, 24]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia]
 
+Clepsis clemensiana:
+  look: small plain straw-yellow moth with faint veins and whitish hindwings
+
+Clepsis consimilana:
+  look: small ochre-brown moth with a faint reddish oblique band or paired dots
+
+Clepsis dumicolana:
+  look: small tan moth with broad dark chocolate and leaden bands outlined in cream
+
 Clepsis melaleucana:
   size: [18, 24]
   colours: [white, brown]
   regions: [eastern-north-america]
   danger: harmless
   look: cream bell-shaped moth with large dark brown patches
+
+Clepsis pallidana:
+  look: small straw-yellow moth with narrow oblique reddish-brown bands
 
 Clepsis peritana:
   size: [10, 15]
@@ -178,12 +395,24 @@ Clepsis persicana:
   danger: harmless
   look: orange moth with darker outer half and a white edge triangle
 
+Clepsis rurinana:
+  look: small pale buff bell-shaped moth with a brown diagonal band and edge spot
+
+Clepsis senecionana:
+  look: small plain greyish-ochre moth with pointed wings and faint rusty speckling
+
+Clepsis spectrana:
+  look: small straw-coloured speckled moth with a dark oblique band and edge spot
+
 Clepsis virescana:
   size: [14, 19]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: pale olive-tan moth with a slanted band and dark edge spot
+
+Cnephasia stephensiana:
+  look: small grey moth with irregular darker grey bands and black speckles
 
 Coelostathma discopunctana:
   size: [11, 15]
@@ -199,9 +428,21 @@ Crocidosema plebejana:
   danger: harmless
   look: small brown moth with a pale back patch and whitish wingtip mark
 
+Cryptophlebia ombrodelta:
+  look: small stout reddish-brown moth with a dark triangular spot near each wing corner
+
 Cydia:
   size: [11, 22]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Cydia amplana:
+  look: small orange-brown moth with a pale saddle bordered by dark brown
+
+Cydia caryana:
+  look: tiny smoky black moth with short pale ticks along the wing edges
+
+Cydia fagiglandana:
+  look: small dark grey-brown moth with fine pale herringbone lines
 
 Cydia latiferreana:
   size: [12, 20]
@@ -231,12 +472,57 @@ Cydia pomonella:
   look: finely rippled grey moth with a coppery patch at the wing end
   larvaLook: pinkish white caterpillar with a brown head inside an apple
 
+Cydia splendana:
+  look: small pale grey moth with a dark-bordered eye patch near each wingtip
+
+Cydia succedana:
+  look: small greyish-white moth with grey-brown bands and silvery wingtip marks
+
+Cydia toreuta:
+  look: small grey-brown moth with black-edged metallic silver cross bands
+
+Decodes basiplagana:
+  look: small pale grey moth with fine speckling and a dark patch near the base
+
+Dichelia histrionana:
+  look: small grey moth mottled with black, rusty and white patches
+
+Dichrorampha acuminatana:
+  look: small purplish-brown moth with pointed wings and a faint pale saddle
+
+Dichrorampha petiverella:
+  look: tiny dark brown moth with a curved yellow crescent across its back
+
+Ditula angustiorana:
+  look: small ochre-brown moth with a reddish oblique bar and dark wingtip marks
+
+Dudua aprobola:
+  look: small mottled grey-brown moth with tufted thorax and dark wingtip patch
+
+Eana argentana:
+  look: plain shining silvery white moth with long pointed wings
+
+Ecdytolopha insiticiana:
+  look: small moth with dark brown front half and pale pinkish-grey rear
+
+Enarmonia formosana:
+  look: small dark moth intricately marbled with orange and silver, with white edge ticks
+
 Endothenia hebesana:
   size: [11, 17]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: small mottled dark brown moth with bluish grey bands and a thorax tuft
+
+Endothenia quadrimaculana:
+  look: small pale brown moth with mottled darker bands and a dark central mark
+
+Epagoge grotiana:
+  look: small ochre-yellow moth with rusty netting and oblique red-brown bands
+
+Epiblema foenella:
+  look: small dark brown moth with a bold white hook-shaped mark on its back
 
 Epiblema otiosana:
   size: [12, 20]
@@ -263,9 +549,31 @@ Epinotia:
   size: [10, 22]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Epinotia bilunana:
+  look: small creamy white moth with black crescent marks on its back
+
+Epinotia lindana:
+  look: small moth with dark brown sides and a wavy pale grey back stripe
+
+Epinotia nisella:
+  look: small mottled grey moth, often with a rusty or black patch on its back
+
 Epinotia radicana:
   name:
     en: Red-striped Needleworm Moth
+  look: small grey moth with rusty red bands and a reddish wing base
+
+Epinotia ramella:
+  look: small whitish-grey moth with bold black triangular marks on its back
+
+Epinotia tedella:
+  look: tiny dark brown moth crossed by irregular silvery white bands
+
+Epinotia tenerana:
+  look: small orange-brown moth with a pale saddle and silvery streaks
+
+Epinotia trigonella:
+  look: small dark brown moth with two large white patches along its back
 
 Epiphyas postvittana:
   name:
@@ -280,6 +588,12 @@ Epiphyas postvittana:
     es: Esta polilla australiana ha viajado escondida en plantas. Su oruga come cientos de especies, no solo manzano, y se oculta entre hojas cosidas con seda.
     de: Dieser Australier reiste auf Pflanzen versteckt in andere Länder. Seine Raupe frisst Hunderte Arten, nicht nur Apfel, und sitzt zwischen zusammengenähten Blättern.
   look: bell-shaped pale tan moth, males often with a dark red-brown rear half
+  forms:
+    male: small bell-shaped moth with a pale tan front and dark red-brown rear half
+    female: small plain pale tan bell-shaped moth with faint speckles and a dark central dot
+
+Episimus tyrius:
+  look: small moth with maroon sides and a pale silvery streaked back
 
 Eucopina tocullionana:
   size: [13, 19]
@@ -292,12 +606,30 @@ Eucosma:
   size: [10, 23]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Eucosma campoliliana:
+  look: small white moth with black blotches and rusty wingtips
+
+Eucosma cana:
+  look: small grey-brown moth with pale lengthwise streaks and a silvery wingtip patch
+
+Eucosma conterminana:
+  look: small olive-brown moth with a large pale cream triangular saddle
+
 Eucosma parmatana:
   size: [10, 15]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: small dark brown moth with whitish back and wingtip patches
+
+Eugnosta bimaculana:
+  look: small pinkish-tan moth with two dark brown spots on each wing
+
+Eugnosta sartana:
+  look: small pale tan moth with a large dark brown saddle and wingtip spot
+
+Eulia ministrana:
+  look: small glossy golden-ochre moth with rich chestnut shading and wingtips
 
 Eumarozia malachitana:
   size: [11, 16]
@@ -306,13 +638,29 @@ Eumarozia malachitana:
   danger: harmless
   look: small pinkish brown moth with a large white-edged olive patch
 
+Eupoecilia angustana:
+  look: tiny cream and ochre moth with a dark central band and dark tips
+
+Evora hemidesma:
+  look: small dark reddish-brown moth with a broad darker central band
+
 Grapholita:
   size: [8, 15]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Grapholita compositella:
+  look: tiny blackish moth with a patch of fine white lines across its back
+
+Grapholita delineana:
+  look: tiny dark brown moth with four curved pale lines across its back
+
 Grapholita packardi:
   name:
     en: Cherry Fruitworm Moth
+  look: tiny dark grey-brown moth with faint silvery wavy bands
+
+Gretchena bolliana:
+  look: small narrow grey moth with fine mottling and jagged black streaks
 
 Gymnandrosoma punctidiscanum:
   size: [16, 24]
@@ -321,9 +669,27 @@ Gymnandrosoma punctidiscanum:
   danger: harmless
   look: dark mottled moth with a tiny white dot and pale wing ends
 
+Gypsonoma dealbana:
+  look: small grey-brown moth with dark base, broad white band and pale face
+
 Hedya:
   size: [12, 24]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Hedya nubiferana:
+  look: small bird-dropping moth marbled brown and blue-grey with a clouded white rear
+
+Hedya ochroleucana:
+  look: small bird-dropping moth, blackish-brown with a creamy pinkish rear third
+
+Hedya pruniana:
+  look: small bird-dropping moth marbled blue-black, with white rear and dark tips
+
+Hedya salicella:
+  look: small moth with white head and back and marbled grey-brown rear
+
+Homona magnanima:
+  look: tan bell-shaped moth with darker brown oblique markings and flared wingtips
 
 Isotenes miserana:
   size: [15, 22]
@@ -331,6 +697,9 @@ Isotenes miserana:
   regions: [australia, new-zealand-pacific]
   danger: harmless
   look: bell-shaped pale grey moth speckled and banded with brown
+
+Lathronympha strigana:
+  look: small reddish-orange moth with fine silvery streaks along the wing edges
 
 Lobesia botrana:
   name:
@@ -348,18 +717,84 @@ Lobesia botrana:
     de: Seine Raupen fressen Rebblüten und später Trauben. Winzer verteilen überall den Duft des Weibchens, sodass die Männchen es nicht mehr finden.
   look: tiny moth marbled with tan, blue-grey and dark brown
 
+Loboschiza koenigiana:
+  look: tiny moth with orange-patterned cream front and dark brown rear
+
+Lozotaenia forsterana:
+  look: broad grey-brown bell-shaped moth with fine netting and dark brown edge blotches
+
+Lozotaeniodes formosana:
+  look: small moth marbled with brick-red and rounded creamy orange patches
+
 Notocelia:
   size: [14, 22]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Notocelia culminana:
+  look: small bird-dropping moth with dark base, whitish middle and grey-brown tips
+
+Notocelia cynosbatella:
+  look: small bird-dropping moth with dark front, white rear and orange-yellow palps
+
+Notocelia rosaecolana:
+  look: small bird-dropping moth with brown base, white middle and rusty tips
+
+Notocelia uddmanniana:
+  look: small grey-brown moth with a bold chocolate-red patch on its back
 
 Olethreutes:
   size: [12, 22]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Olethreutes arcuella:
+  look: small bright orange moth with metallic blue-silver streaks and a black spotted patch
+
+Olethreutes astrologana:
+  look: small ochre-brown moth sprinkled with black and metallic silver spots
+
+Olethreutes fasciatana:
+  look: small dark brown moth with two creamy white cross bands
+
+Olethreutes ferriferana:
+  look: small pale grey moth with rich rusty brown base and side patches
+
+Olethreutes furfuranum:
+  look: small moth with reddish-brown bands separated by silvery pinkish lines
+
+Orthotaenia undulana:
+  look: small olive-brown marbled moth with a broad creamy cross band
+
+Pammene aurana:
+  look: tiny chocolate-brown moth with two large orange-yellow spots on its back
+
+Pammene fasciana:
+  look: small grey moth with a curved white saddle and black-dotted ochre tips
+
+Pammene regiana:
+  look: small blackish-brown moth with one large yellow blotch on its back
+
 Pandemis:
   size: [16, 26]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Pandemis canadana:
+  look: small brown bell-shaped moth with darker oblique bands thinly edged pale
+
+Pandemis cerasana:
+  look: ochre-yellow bell-shaped moth with a brown base and oblique brown band
+
+Pandemis corylana:
+  look: yellow bell-shaped moth chequered with reddish-brown netting and oblique lines
+
+Pandemis dumetana:
+  look: pale brown bell-shaped moth with fine netting and a dark oblique band
+
+Pandemis heparana:
+  look: reddish-brown bell-shaped moth with a darker angled band and prominent snout
+
+Pandemis lamprosana:
+  look: pale tan bell-shaped moth with pale-edged brown oblique bands
 
 Pandemis limitata:
   size: [16, 24]
@@ -368,9 +803,18 @@ Pandemis limitata:
   danger: harmless
   look: bell-shaped brown moth with darker slanted bands outlined by pale lines
 
+Paralobesia viteana:
+  look: tiny moth with blue-grey front and brown blotches on a cream rear
+
+Paramesia gnomana:
+  look: small pale yellow moth with a narrow brown oblique band and edge spot
+
 Pelochrista:
   size: [12, 24]
   regions: [western-north-america, eastern-north-america]
+
+Pelochrista scintillana:
+  look: small golden-brown moth with a sparkling black and silver patch near each wingtip
 
 Platynota exasperatana:
   size: [12, 18]
@@ -400,13 +844,55 @@ Platynota rostrana:
   danger: harmless
   look: long-snouted tan moth with slanted ridges of raised brown scales
 
+Platynota semiustana:
+  look: small moth with a long snout, blackish front and paler brown wingtips
+
+Platynota stultana:
+  look: small bell-shaped moth with long snout, dark brown front and golden rear
+
 Proteoteras:
   size: [11, 20]
   regions: [western-north-america, eastern-north-america]
 
+Proteoteras aesculana:
+  look: small olive-green mottled moth with black streaks and raised scale tufts
+
+Proteoteras moffatiana:
+  look: small bright moss-green moth with black markings and raised tufts
+
+Proteoteras naracana:
+  look: small pale greenish-grey tufted moth with a curved black wing mark
+
+Pseudargyrotoza conwagana:
+  look: tiny orange-brown moth with silver specks and a yellow spot on its back
+
+Pseudosciaphila duplex:
+  look: small grey and white mottled moth with dark base and central band
+
+Ptycholoma lecheana:
+  look: small dark brown moth dusted with gold and crossed by silvery lines
+
+Rhopobota naevana:
+  look: tiny grey-brown moth with dark bands and notched hooked wingtips
+
+Rhyacionia buoliana:
+  look: small bright orange moth with irregular silvery white cross lines
+
+Rhyacionia pinicolana:
+  look: small rusty orange moth with branching silver-grey bands and an orange head
+
+Rudenia leguminana:
+  look: tiny whitish moth with dark edge patch and mottled grey-brown rear
+
 Sparganothis:
   size: [12, 25]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Sparganothis pilleriana:
+  look: small glossy ochre moth with brown oblique bands and a long snout
+
+Sparganothis pulcherrimana:
+  look: small pointed-snouted moth with yellow patches on rich pinkish-orange wings
 
 Sparganothis sulfureana:
   name:
@@ -417,12 +903,24 @@ Sparganothis sulfureana:
   danger: harmless
   look: small yellow moth with a rusty X across its back
 
+Sparganothis tristriata:
+  look: small yellow moth with reddish-brown lengthwise stripes and a pointed snout
+
+Sparganothis unifasciana:
+  look: small golden-yellow moth with a reddish oblique band and long snout
+
+Sparganothis xanthoides:
+  look: small yellow-orange moth with rusty netting, oblique bands and a pointed snout
+
 Sparganothoides lentiginosana:
   size: [11, 17]
   colours: [brown, yellow]
   regions: [eastern-north-america, central-america]
   danger: harmless
   look: small snouted yellowish brown moth with fine dark freckles
+
+Spilonota ocellana:
+  look: small grey moth with a broad white middle band and black dashes
 
 Syndemis afflictana:
   size: [16, 22]
@@ -431,12 +929,21 @@ Syndemis afflictana:
   danger: harmless
   look: pale grey moth with a broad slanted charcoal band
 
+Syndemis musculana:
+  look: small ash-grey moth with a darker grey-brown oblique central band
+
 Syricoris lacunana:
   size: [14, 18]
   colours: [brown, grey]
   regions: [europe, northern-asia]
   danger: harmless
   look: small marbled olive-brown moth with a gap in its dark central band
+
+Thiodia citrana:
+  look: small pale lemon-yellow moth with rusty brown oblique markings
+
+Tortricodes alternella:
+  look: small long-winged grey-brown moth with a pale band and darker patches
 
 Tortrix viridana:
   name:
@@ -453,3 +960,6 @@ Tortrix viridana:
     es: En primavera sus orugas enrollan hojas de roble y cuelgan de hilos. Los herrerillos llevan miles a sus polluelos.
     de: Im Frühling rollen seine Raupen Eichenblätter ein und baumeln an Fäden. Meisen verfüttern sie zu Tausenden an ihre Küken.
   look: small plain pale green bell-shaped moth
+
+Zomaria interruptolineana:
+  look: small pinkish-grey moth with a broken dark red-brown stripe and raised tufts

@@ -26,6 +26,12 @@ Uraniidae:
     de: Manche dieser Falter haben Schwänze und schillernde Streifen und fliegen am Tag. Andere sind weiß oder braun, fliegen nachts und ruhen auf Blättern. Ihre Raupen fressen an Sträuchern, Bäumen und Lianen.
   look: tailed butterfly-like moth with green or white bands, or a small one with creased wings
 
+Acropteris iphiata:
+  look: white moth with slanting grey lines converging on a rusty wingtip spot
+
+Alcides metaurus:
+  look: large black butterfly-like moth with iridescent pinkish-green bands and pale scalloped tails
+
 Calledapteryx dryopterata:
   size: [18, 22]
   colours: [brown]
@@ -63,6 +69,9 @@ Phazaca:
   size: [14, 24]
   regions: [southern-asia, australia]
 
+Phazaca interrupta:
+  look: small grey-brown moth holding rolled forewings straight out, apart from its folded hindwings
+
 Urania:
   size: [70, 95]
   colours: [black, green]
@@ -74,3 +83,9 @@ Urania fulgens:
   regions: [central-america, south-america]
   danger: mild
   look: black swallowtail-like moth with metallic green stripes and white tails
+
+Urania leilus:
+  look: black swallowtail-like moth with iridescent green stripes and long white tails
+
+Urapteroides astheniata:
+  look: white moth with straight grey-brown stripes and short black-spotted tails

@@ -25,6 +25,39 @@ Cryptophasa:
   size: [30, 70]
   regions: [australia]
 
+Cryptophasa irrorata:
+  look: stout grey moth peppered with black, with a dark spot on each wing
+
+Cryptophasa pultenae:
+  look: satin-white moth with a few black dots and an orange-banded dark abdomen
+
+Cryptophasa rubescens:
+  look: stout reddish-tan moth with pale head and orange-yellow hindwings
+
+Gymnobathra flavidella:
+  look: small yellow moth with brown shading on pointed slightly hooked wingtips
+
 Izatha:
   size: [14, 30]
   regions: [new-zealand-pacific]
+
+Izatha convulsella:
+  look: small flat grey moth finely speckled and marked with black
+
+Izatha huttonii:
+  look: flat white lichen-like moth with brown smudges and small black marks
+
+Izatha katadiktya:
+  look: flat whitish lichen-like moth netted with grey-brown and black marks
+
+Izatha mesoschista:
+  look: flat grey-brown bark-like moth with a black lengthwise streak
+
+Izatha peroneanella:
+  look: pale mint-green lichen-like moth with bold angular black markings
+
+Plectophila discalis:
+  look: small shiny white moth with bold dark brown bands and streaks
+
+Telecrates laetiorella:
+  look: small glossy cream moth with broad dark brown cross bands

@@ -27,7 +27,37 @@ Yponomeutidae:
   look: slender white or grey moth with rolled wings, often with rows of black dots
   larvaLook: hairless yellowish grey caterpillars with black dots, massed in sheets of white webbing
 
+Scythropia crataegella:
+  look: small whitish moth speckled brown with two grey-brown cross bands
+
+Swammerdamia caesiella:
+  look: tiny slender speckled grey moth with whitish head and coppery wingtips
+
 Yponomeuta:
   size: [15, 26]
   colours: [white, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
+
+Yponomeuta cagnagella:
+  look: slender pure white moth with sparse rows of black dots and white fringes
+
+Yponomeuta evonymella:
+  look: slender white moth with five dense rows of tiny black dots
+
+Yponomeuta padella:
+  look: slender greyish-white moth with rows of black dots and grey fringes
+
+Yponomeuta paurodes:
+  look: slender whitish moth with rows of black dots on rolled wings
+
+Yponomeuta plumbella:
+  look: slender white black-dotted moth with a dark central smudge and wingtip mark
+
+Yponomeuta rorrella:
+  look: slender white black-dotted moth with a grey cloud along each wing
+
+Yponomeuta sedella:
+  look: slender lead-grey moth with small black dots and a dark wingtip spot
+
+Zelleria haimbachi:
+  look: tiny slender golden-tan moth with a white lengthwise stripe, resting head down

@@ -21,6 +21,9 @@ Ypsolophidae:
     de: Diese schlanken Motten haben oft hakige Flügelspitzen und sehen aus wie Samen oder Splitter. Ihre Raupen fressen unter dünnem Gespinst an Bäumen und Sträuchern und zappeln bei Störung wild.
   look: narrow moth with hooked or upturned wingtips and antennae held forward
 
+Ypsolopha canariella:
+  look: small yellow moth with brown shading and upturned hooked wingtips
+
 Ypsolopha dentella:
   name:
     fr: Teigne du chèvrefeuille
@@ -29,3 +32,21 @@ Ypsolopha dentella:
   regions: [western-north-america, eastern-north-america, europe]
   danger: harmless
   look: chestnut moth with a cream back stripe and hooked upturned wingtips
+
+Ypsolopha falciferella:
+  look: slender grey moth with two oblique dark bands and hooked wingtips
+
+Ypsolopha mucronella:
+  look: very slender streaky straw-brown moth with sharply pointed wings, like a grass seed
+
+Ypsolopha parenthesella:
+  look: small coppery brown moth with white head and a white shoulder streak
+
+Ypsolopha scabrella:
+  look: slender streaked grey-brown moth with raised tufts along its back and upturned tips
+
+Ypsolopha sequella:
+  look: small white moth with a black rabbit-shaped pattern along its back
+
+Ypsolopha ustella:
+  look: small narrow bronze-brown moth, often with a dark lengthwise streak

@@ -27,6 +27,15 @@ Zygaenidae:
   look: day-flying moth with glossy black red-spotted or metallic wings and thick antennae
   larvaLook: short plump yellow or green caterpillar with rows of black spots and short bristles
 
+Acoloithus falsarius:
+  look: tiny narrow-winged black moth with an orange collar split in the middle
+
+Adscita statices:
+  look: shiny metallic green moth with plain wings and thick comb-like antennae
+
+Aglaope infausta:
+  look: small smoky black moth with a red collar and red hindwing bases
+
 Artona:
   phrase:
     en: a bamboo moth
@@ -43,6 +52,15 @@ Artona:
     es: Las cerdas de la oruga pican y dejan sarpullido. No la toques; si ocurre, lávate y avisa a un adulto.
     de: Die Borsten der Raupe brennen und machen Ausschlag. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
   larvaLook: orange-yellow caterpillar with black bristly warts on bamboo
+
+Clelea formosana:
+  look: small black moth with shining metallic blue-green lines across its wings
+
+Cyclosia papilionaris:
+  look: butterfly-like moth, white with black veins or brown with white dashes, and bluish body
+
+Eterusia aedea:
+  look: dark green moth with white spots, blue-edged hindwings and yellow abdomen
 
 Harrisina:
   size: [18, 30]
@@ -68,6 +86,18 @@ Harrisina americana:
     de: Die gelben Raupen reihen sich auf einem Weinblatt auf und lassen nur die Adern übrig. Der schwarze Falter mit orangem Kragen fliegt am Tag.
   look: narrow-winged blue-black moth with an orange collar and fan-tipped abdomen
 
+Harrisina metallica:
+  look: narrow-winged metallic blue-black moth with comb-like antennae, sometimes an orange collar
+
+Histia flabellicornis:
+  look: black swallowtail-like moth with long blue-sheened hindwings and red head and underside
+
+Pollanisus viridipulverulenta:
+  look: small glittering metallic blue-green moth with dark grey hindwings
+
+Pryeria sinica:
+  look: furry black moth with clear yellow-based wings and an orange tufted abdomen
+
 Pyromorpha dimidiata:
   size: [18, 28]
   colours: [black, orange]
@@ -75,10 +105,31 @@ Pyromorpha dimidiata:
   danger: mild
   look: smoky translucent black moth with an orange patch on the front wing half
 
+Rhagades pruni:
+  look: small dark brownish moth with blue-green sheen and feathery antennae
+
+Trypanophora semihyalina:
+  look: wasp-like black moth with clear wing windows and an orange-banded abdomen
+
 Zygaena:
   size: [22, 42]
   colours: [black, red]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Zygaena carniolica:
+  look: black burnet moth with cream-ringed red spots and a red wingtip crescent
+
+Zygaena ephialtes:
+  look: blue-black burnet moth with white or red spots and a red or yellow belt
+
+Zygaena erythrus:
+  look: large dark burnet moth with broad merging red streaks covering most of each wing
+
+Zygaena exulans:
+  look: hairy burnet moth with translucent dark grey wings and five small red spots
+
+Zygaena fausta:
+  look: burnet moth with joined cream-edged orange-red patches, red collar and red belt
 
 Zygaena filipendulae:
   name:
@@ -96,6 +147,9 @@ Zygaena filipendulae:
     de: Sechs rote Flecken je Flügel warnen vor seinem Gift, darum kann es auf Blüten faulenzen. Die Raupe frisst Hornklee. Such ihren gelben Kokon an Grashalmen.
   look: glossy black moth with six red spots per forewing and clubbed antennae
 
+Zygaena lavandulae:
+  look: blue-black burnet moth with a white collar and five black-ringed red spots
+
 Zygaena lonicerae:
   name:
     fr: Zygène du chèvrefeuille
@@ -106,6 +160,33 @@ Zygaena lonicerae:
   danger: mild
   look: glossy black moth with five red spots per forewing and red hindwings
 
+Zygaena loti:
+  look: dark burnet moth with red spots, the outermost kidney-shaped, and pale legs
+
+Zygaena minos:
+  look: translucent dark burnet moth with three long blood-red streaks on each wing
+
+Zygaena occitanica:
+  look: black burnet moth with white-ringed red spots, white wingtip spot and red belt
+
+Zygaena osterodensis:
+  look: black burnet moth with long narrow red streaks and slender antennae
+
+Zygaena punctum:
+  look: small greyish burnet moth with a spreading red blotch and small red dot
+
+Zygaena purpuralis:
+  look: burnet moth with thinly scaled blackish wings and three elongated red streaks
+
+Zygaena rhadamanthus:
+  look: blue-grey burnet moth with red spots flanked by black marks
+
+Zygaena romeo:
+  look: black burnet moth with rounded wingtips and elongated partly joined red spots
+
+Zygaena sarpedon:
+  look: small translucent dark burnet moth with reduced red marks and a red belt
+
 Zygaena transalpina:
   name:
     fr: Zygène transalpine
@@ -115,3 +196,9 @@ Zygaena transalpina:
   regions: [europe]
   danger: mild
   look: blue-black moth with six small red spots and white-tipped clubbed antennae
+
+Zygaena trifolii:
+  look: glossy black burnet moth with five red spots, the middle pair often joined
+
+Zygaena viciae:
+  look: small dull black burnet moth with five small red spots and slender antennae

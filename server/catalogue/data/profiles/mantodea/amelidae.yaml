@@ -25,6 +25,9 @@ Ameles:
   size: [18, 30]
   regions: [europe, north-africa-middle-east]
 
+Ameles decolor:
+  look: small slender grey-brown mantis with rounded eyes, females with stubby wings
+
 Ameles spallanzania:
   name:
     de: Kleine Fangschrecke
@@ -37,3 +40,6 @@ Ameles spallanzania:
 Litaneutria:
   size: [20, 35]
   regions: [western-north-america, central-america]
+
+Litaneutria minor:
+  look: small grey-brown ground mantis with slightly pointed eyes and long thin legs

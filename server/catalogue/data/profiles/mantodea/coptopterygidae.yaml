@@ -30,6 +30,9 @@ Brunneria:
   size: [65, 90]
   regions: [eastern-north-america]
 
+Brunneria borealis:
+  look: very thin green stick-like mantis with tiny wings and thick-based antennae
+
 Coptopteryx:
   size: [50, 80]
   regions: [south-america]

@@ -25,3 +25,6 @@ Deroplatyidae:
     es: Disfrazadas de madera seca, esperan insectos en los arbustos. Si se asustan, estiran las patas delanteras y se quedan como una ramita rota.
     de: Als totes Holz getarnt warten sie im Gebüsch auf Insekten. Bei Gefahr strecken sie die Vorderbeine aus und erstarren wie ein abgebrochener Zweig.
   look: knobbly brown mantis that looks like a broken twig
+
+Popa spurca:
+  look: rough knobbly brown mantis resembling a broken twig, with forelegs held forward

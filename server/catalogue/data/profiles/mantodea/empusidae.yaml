@@ -37,6 +37,9 @@ Blepharopsis:
     es: No tiene veneno, pero puede pellizcar con sus patas espinosas si la sujetas.
     de: Sie hat kein Gift, kann aber mit den Fangbeinen kneifen, wenn du sie festhältst.
 
+Blepharopsis mendica:
+  look: green and white marbled mantis with a pointed crown and lobed legs
+
 Empusa:
   size: [48, 75]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
@@ -53,6 +56,12 @@ Empusa pennata:
   look: spindly long-necked mantis with a tall head cone and lobed legs
   larvaLook: twiggy grey-brown mantis nymph with a head cone and tightly curled spiky abdomen
 
+Empusa pennicornis:
+  look: slender pale green mantis with a tall cone on its head and lobed legs
+
 Gongylus:
   size: [70, 100]
   regions: [southern-asia]
+
+Gongylus gongylodes:
+  look: brown mantis with an extremely long thin neck and leaf-like flaps on its legs

@@ -20,3 +20,6 @@ Epaphroditidae:
     es: Pegadas a los troncos, esperan a que pase un insecto. Sus manchas imitan tan bien el liquen que solo se notan cuando corren.
     de: Flach an Baumstämme gedrückt warten sie auf Insekten. Ihr Fleckenmuster gleicht Flechten so sehr, dass du sie oft erst bemerkst, wenn sie losrennen.
   look: flat, lichen-mottled grey and green mantis on a tree trunk
+
+Gonatista grisea:
+  look: flattened grey-green mantis mottled like lichen, with banded sprawling legs

@@ -45,3 +45,10 @@ Iris oratoria:
     es: Acecha insectos en la hierba seca y los matorrales. Si se asusta, se yergue y enseña dos manchas oscuras en las alas, como un par de ojos fijos.
     de: Sie lauert in trockenem Gras und niedrigen Büschen auf Insekten. Erschrickt sie, richtet sie sich auf und zeigt zwei dunkle Flügelflecken wie starrende Augen.
   look: slim green or tan mantis with violet-black eyespots on orange-edged hind wings
+  forms:
+    green form: slim green mantis with wings ending short of the abdomen tip
+    brown form: slim straw-brown mantis with narrow folded wings and long thin legs
+    display: mantis with raised wings showing violet-black eyespots on orange-edged fans
+
+Iris polystictica:
+  look: slender green or straw mantis with dark blue-spotted hindwings

@@ -20,3 +20,6 @@ Gonypetidae:
     es: Estas mantis diminutas corren tras insectos muy pequeños por el suelo de los bosques de Asia. Moteadas de pardo, desaparecen en la hojarasca al detenerse.
     de: Diese winzigen Fangschrecken flitzen auf Asiens Waldböden kleinsten Insekten nach. Braun gesprenkelt verschwinden sie im Laub, sobald sie anhalten.
   look: tiny mottled brown mantis with large eyes, on leaf litter
+
+Amantis nawai:
+  look: tiny mottled brown mantis with short thorax, large eyes and stubby wings

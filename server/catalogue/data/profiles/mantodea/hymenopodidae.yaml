@@ -30,9 +30,15 @@ Creobroter:
   size: [28, 42]
   regions: [southern-asia]
 
+Creobroter gemmatus:
+  look: green and white flower mantis with banded legs and a cream eyespot on its wings
+
 Odontomantis:
   size: [14, 24]
   regions: [southern-asia]
+
+Odontomantis planiceps:
+  look: small green mantis with a flat broad head and brownish-green wings
 
 Phyllocrania paradoxa:
   name:
@@ -43,6 +49,7 @@ Phyllocrania paradoxa:
   size: [42, 52]
   colours: [brown]
   regions: [sub-saharan-africa]
+  look: brown dead-leaf mantis with a tall twisted head crest and leafy leg lobes
 
 Pseudocreobotra wahlbergi:
   name:
@@ -50,3 +57,7 @@ Pseudocreobotra wahlbergi:
   size: [30, 45]
   colours: [white, green]
   regions: [sub-saharan-africa]
+  look: white and green banded spiny mantis with a yellow and black spiral wing eyespot
+
+Sibylla pretiosa:
+  look: slender mottled brown mantis with green wings, head crest and long thin neck

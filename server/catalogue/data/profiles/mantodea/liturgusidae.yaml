@@ -20,3 +20,6 @@ Liturgusidae:
     es: Viven en troncos tropicales y persiguen insectos por la corteza. Si te acercas, corren al otro lado del árbol como una ardilla.
     de: Sie leben an tropischen Baumstämmen und jagen kleine Insekten über die Rinde. Kommst du näher, flitzen sie wie ein Eichhörnchen auf die Rückseite.
   look: flattened mottled mantis with long legs, head down on tree bark
+
+Liturgusa maya:
+  look: flat mottled olive and brown bark mantis with wide eyes and long banded legs

@@ -39,10 +39,28 @@ Archimantis latistyla:
   regions: [australia]
   danger: mild
   look: very long straw-brown stick-like mantis with pale eyes, the female short-winged
+  forms:
+    male: very long slender grey-brown mantis with narrow wings covering its abdomen
+    female: large straw-brown stick-like mantis with short wings covering half its abdomen
+
+Archimantis sobrina:
+  look: large elongated straw-brown mantis with a long thin stick-like thorax
+
+Choeradodis rhombicollis:
+  look: green leaf-like mantis with a wide flat diamond-shaped hood
 
 Hierodula:
   size: [45, 110]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Hierodula formosana:
+  look: large green mantis with a long thorax and a white spot on each wing
+
+Hierodula majuscula:
+  look: large robust green mantis with red and black inner forelegs
+
+Hierodula membranacea:
+  look: very large plain green or yellowish-brown mantis with stout forelegs
 
 Hierodula patellifera:
   name:
@@ -57,6 +75,9 @@ Hierodula patellifera:
     es: Esta mantis robusta vive en los árboles y tiene fuerza para atrapar cigarras. Las crías caminan con el abdomen curvado sobre la espalda.
     de: Diese kräftige Fangschrecke lebt auf Bäumen und ist stark genug, um Zikaden zu fangen. Die Jungen laufen mit über den Rücken gebogenem Hinterleib umher.
   look: broad green mantis with a white spot on each wing and yellow foreleg knobs
+  forms:
+    green form: broad green mantis with a white spot on each wing and yellow foreleg knobs
+    brown form: stocky mottled grey-brown mantis with a pale spot on each wing
 
 Mantis religiosa:
   name:
@@ -72,6 +93,12 @@ Mantis religiosa:
     es: Inmóvil en la hierba soleada, atrapa un saltamontes en menos de un parpadeo. A veces la hembra se come al macho. Tiene un solo oído, en medio del pecho, para oír a los murciélagos.
     de: Reglos sitzt sie im sonnigen Gras und packt eine Heuschrecke schneller, als du blinzelst. Manchmal frisst das Weibchen das Männchen. Sie hat nur ein Ohr, mitten auf der Brust, und hört damit Fledermäuse.
   look: green or straw-coloured mantis with a black spot inside the base of each front leg
+  forms:
+    green form: long-winged grass-green mantis with a black spot inside each front leg base
+    brown form: long-winged straw-brown mantis with a dark spot inside each front leg base
+
+Omomantis zebrata:
+  look: slender green mantis with diagonally striped wings and a black-edged pale wing spot
 
 Orthodera ministralis:
   size: [30, 42]
@@ -92,24 +119,45 @@ Orthodera novaezealandiae:
   danger: mild
   look: green mantis with a neck as wide as its head and blue foreleg spots
 
+Phasmomantis sumichrasti:
+  look: very large elongated green or brown mantis with a long slender thorax
+
+Polyspilota aeruginosa:
+  look: large mantis with brown marbled wings edged in green
+
 Pseudomantis albofimbriata:
   size: [40, 65]
   colours: [green, brown]
   regions: [australia]
   danger: mild
   look: narrow-necked green or brown mantis with a dark spot inside each front leg
+  forms:
+    female: green narrow-necked mantis with short wings and a dark spot inside each foreleg
+    male: slender brownish mantis with long pale-edged wings and long antennae
+
+Pseudovates chlorophaea:
+  look: brown-banded mantis with a horn on its head, leafy green wings and lobed legs
 
 Sphodromantis:
   size: [60, 90]
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
 
+Sphodromantis viridis:
+  look: large stout green or brown mantis with a white spot on each wing
+
 Stagmatoptera:
   size: [55, 90]
   regions: [central-america, south-america]
 
+Stagmatoptera hyaloptera:
+  look: large green mantis with a long thorax and a small eyespot on each wing
+
 Stagmomantis:
   size: [45, 75]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Stagmomantis californica:
+  look: green or brown mantis with dark bands on its abdomen and purplish-brown hindwings
 
 Stagmomantis carolina:
   name:
@@ -125,6 +173,10 @@ Stagmomantis carolina:
     es: Acecha moscas y polillas en jardines y arbustos. Con cada muda, la cría puede volverse más verde o más gris, según su entorno. De noche, los machos vuelan a las luces.
     de: In Gärten und Sträuchern pirscht sie sich an Fliegen und Falter heran. Bei jeder Häutung kann ein Jungtier grüner oder grauer werden, passend zur Umgebung. Die Männchen fliegen nachts zu Lampen.
   look: mottled grey or green mantis, the female's wings shorter than her broad abdomen
+  forms:
+    green female: green mantis with a broad abdomen and short wings bearing a dark spot
+    grey female: mottled grey-brown mantis with short wings and a wide flattened abdomen
+    male: slender mantis with long smoky mottled wings and often green legs
 
 Stagmomantis limbata:
   size: [45, 75]
@@ -137,14 +189,26 @@ Stagmomantis limbata:
     es: En jardines del desierto y arbustos de ribera espera abejas, polillas y grillos. La pesada hembra no vuela, así que el macho sigue su olor en la noche. Muchas tienen el labio azul.
     de: In Wüstengärten und Uferbüschen wartet sie auf Bienen, Falter und Grillen. Das schwere Weibchen fliegt nicht, also folgt das schlanke Männchen nachts seinem Duft. Viele haben eine blaue Oberlippe.
   look: stout green or tan mantis with a bluish upper lip and yellow-chequered hind wings
+  forms:
+    female: stout green mantis with a wide abdomen, shortened leafy wings and bluish upper lip
+    male: slim green mantis with long translucent brownish wings and long antennae
 
 Statilia:
   size: [40, 60]
   regions: [eastern-north-america, northern-asia, southern-asia]
 
+Statilia maculata:
+  look: slender brown mantis with black and white patches inside its forelegs
+
 Tenodera:
   size: [65, 110]
   regions: [western-north-america, eastern-north-america, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Tenodera angustipennis:
+  look: large slender green or tan mantis with narrow wings and an orange chest spot
+
+Tenodera australasiae:
+  look: long slender brown mantis with green wing edges and purplish chequered hindwings
 
 Tenodera sinensis:
   name:
@@ -160,3 +224,6 @@ Tenodera sinensis:
     es: Esta gigante asiática llegó a América por accidente, en plantas de jardín. Acecha insectos grandes en la maleza y hasta ha cazado colibríes. De una sola puesta pueden salir más de cien crías.
     de: Diese Riesin kam mit Gartenpflanzen zufällig aus Asien nach Amerika. Sie lauert in hohen Stauden auf große Insekten und hat sogar schon Kolibris erbeutet. Aus einem Eipaket können über hundert Junge schlüpfen.
   look: very large tan or green mantis with a green wing edge and striped face
+  forms:
+    brown form: very large tan mantis with a green stripe along its wing edge
+    green form: very large green mantis with long wings and a vertically striped face

@@ -37,3 +37,6 @@ Miomantis caffra:
     es: Desde el sur de África ha llegado hasta los jardines de Nueva Zelanda. Caza insectos oculta bajo las hojas. Las hembras pueden tener crías sin macho y a menudo se comen a sus pretendientes.
     de: Aus dem südlichen Afrika ist sie bis in die Gärten Neuseelands gelangt. Sie jagt von der Blattunterseite aus. Die Weibchen können ohne Männchen Junge bekommen und fressen ihre Verehrer oft auf.
   look: pale green or straw mantis with a narrow neck and small dots inside forelegs
+  forms:
+    female: plump pale green mantis with a narrow neck and wings shorter than its swollen abdomen
+    male: small slender green or straw mantis with long translucent wings and long antennae

@@ -20,3 +20,6 @@ Nanomantidae:
     es: Estas cazadoras en miniatura atrapan mosquitas en hojas y cortezas. Unas se aplanan bajo una hoja y otras mueven las patas como boxeadoras.
     de: Diese Minijäger fangen auf Blättern und Rinde kleine Fliegen. Manche liegen flach unter einem Blatt, andere schwenken die Vorderbeine wie Boxer.
   look: tiny delicate mantis, pale green with clear wings or dark like bark
+
+Kongobatha diademata:
+  look: small delicate flattened pale green mantis with translucent net-veined wings

@@ -21,6 +21,9 @@ Thespidae:
     de: Dünn wie dürres Gras warten diese amerikanischen Fangschrecken in Bodennähe auf Insekten. Die Männchen fliegen nachts ans Licht, die Weibchen sind flügellos.
   look: extremely thin brown mantis like a dry grass stem
 
+Oligonicella scudderi:
+  look: tiny very thin brown stick-like mantis with thread-like legs
+
 Thesprotia graminis:
   name:
     en: American Grass Mantis

@@ -21,6 +21,9 @@ Bittacidae:
     de: Sie baumeln an den Vorderbeinen von Pflanzen und greifen Insekten mit den Hinterfüßen. Das Männchen bietet seinen Fang einem Weibchen an, das große Geschenke bevorzugt.
   look: long-legged crane-fly-like insect with a beak, hanging by its front legs
 
+Apterobittacus apterus:
+  look: wingless greenish-brown hangingfly with long spindly legs and a beaked face
+
 Harpobittacus:
   phrase:
     en: an Australian hangingfly
@@ -36,3 +39,9 @@ Harpobittacus:
     fr: Il n'a pas de dard, mais peut piquer un peu du bec si tu le tiens.
     es: No tiene aguijón, pero podría pinchar con el pico si lo sujetas.
     de: Er hat keinen Stachel, könnte aber mit dem Schnabel piksen, wenn du ihn festhältst.
+
+Harpobittacus australis:
+  look: orange and black hangingfly with long legs, beaked face and narrow smoky wings
+
+Hylobittacus apicalis:
+  look: yellowish long-legged hangingfly with four outspread clear wings tipped in black

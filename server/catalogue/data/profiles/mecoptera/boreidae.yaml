@@ -20,3 +20,9 @@ Boreidae:
     es: Estos diminutos comedores de musgo salen en invierno, cuando casi todos los insectos se esconden. No vuelan, pero puedes verlos caminar y saltar por la nieve.
     de: Diese winzigen Moosfresser kommen im Winter heraus, wenn sich die meisten Insekten verstecken. Fliegen können sie nicht, aber sie laufen und hüpfen über den Schnee.
   look: tiny dark glossy flightless insect with a long beak, on snow or moss
+
+Boreus brumalis:
+  look: tiny shiny black flightless snow scorpionfly with long beak and long legs
+
+Boreus nivoriundus:
+  look: tiny bronze-brown flightless snow scorpionfly with a long downward beak

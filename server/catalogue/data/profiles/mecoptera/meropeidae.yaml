@@ -20,3 +20,6 @@ Meropeidae:
     es: Planos y tímidos, se esconden en bosques con arroyos y a veces acuden a las luces. Los machos llevan largas pinzas. Sus larvas siguen siendo un misterio para la ciencia.
     de: Flach und scheu verstecken sie sich in Wäldern an Bächen und kommen manchmal ans Licht. Die Männchen tragen lange Zangen. Ihre Larven sind der Forschung noch ein Rätsel.
   look: flat tan insect with broad net-veined wings, males with long tail forceps
+
+Merope tuber:
+  look: flat yellowish-brown earwigfly with broad net-veined wings, males with long tail forceps

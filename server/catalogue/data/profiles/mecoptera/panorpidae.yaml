@@ -30,6 +30,9 @@ Panorpa:
   size: [10, 25]
   regions: [eastern-north-america, central-america, europe, northern-asia]
 
+Panorpa cognata:
+  look: yellowish scorpionfly with reddish head, long beak and sparsely brown-spotted wings
+
 Panorpa communis:
   name:
     fr: Panorpe commune
@@ -40,9 +43,15 @@ Panorpa communis:
   danger: harmless
   look: black and yellow long-beaked insect with black-banded wings and a red tail tip
 
+Panorpa germanica:
+  look: black and yellow scorpionfly with lightly spotted wings, long beak and reddish tail
+
 Panorpa nuptialis:
   size: [18, 25]
   colours: [orange, black, red]
   regions: [eastern-north-america, central-america]
   danger: harmless
   look: red-bodied scorpionfly with orange-yellow wings crossed by broad black bands
+
+Panorpa vulgaris:
+  look: black and yellow scorpionfly with heavily black-banded spotted wings and a red tail

@@ -44,6 +44,9 @@ Archichauliodes:
     de: Die Larve unter Bachsteinen kann schmerzhaft beißen. Heb sie nicht auf und wasch Bisse aus.
   larvaLook: long dark aquatic larva with strong jaws and leg-like gills along its sides
 
+Archichauliodes diversus:
+  look: large grey-brown dobsonfly with long translucent dark-speckled wings folded over its back
+
 Chauliodes pectinicornis:
   size: [25, 45]
   colours: [grey, brown]
@@ -97,6 +100,15 @@ Corydalus cornutus:
     es: Los enormes colmillos del macho sirven para luchar con rivales; la que muerde fuerte es la hembra, de mandíbulas cortas. La larva caza hasta tres años bajo las piedras del río. Los adultos viven pocos días y acuden a la luz.
     de: Mit seinen riesigen Zangen kämpft das Männchen gegen Rivalen; kräftig beißt aber das Weibchen mit den kurzen Kiefern. Die Larve jagt bis zu drei Jahre unter Flusssteinen. Die Erwachsenen leben nur Tage und fliegen ans Licht.
   look: huge grey-brown insect with white-dotted veined wings, males with long crossed tusks
+  forms:
+    male: huge grey-brown insect with long veined wings and long curved crossing tusks
+    female: huge grey-brown insect with white-dotted veined wings, a flat head and short stout jaws
+
+Neohermes concolor:
+  look: large grey fishfly with finely speckled wings and long bead-like antennae
+
+Neohermes filicornis:
+  look: large grey fishfly with dark-flecked wings and very long bristly beaded antennae
 
 Nigronia:
   size: [18, 28]
@@ -106,3 +118,4 @@ Nigronia:
 Nigronia serricornis:
   name:
     en: Saw-combed Fishfly
+  look: blackish fishfly with a broken white band across broad wings and saw-toothed antennae

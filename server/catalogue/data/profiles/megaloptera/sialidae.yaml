@@ -29,3 +29,4 @@ Sialis lutaria:
   size: [10, 20]
   colours: [black, brown]
   regions: [europe, northern-asia]
+  look: black-bodied alderfly with smoky brown heavily veined wings held like a roof

@@ -27,9 +27,21 @@ Chrysopidae:
   look: delicate green insect with clear net-veined wings, long antennae and golden eyes
   larvaLook: small mottled alligator-shaped larva with sickle jaws, sometimes under a pile of debris
 
+Ceraeochrysa lineaticornis:
+  look: green lacewing with red thorax side stripes and dark-lined antenna bases
+
 Chrysopa:
   size: [9, 16]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Chrysopa chi:
+  look: green lacewing with black cross veins and a black X between its antennae
+
+Chrysopa coloradensis:
+  look: bright green lacewing with dark face marks and orange-brown thorax spots
+
+Chrysopa nigricornis:
+  look: large green lacewing with antennae blackened near the base
 
 Chrysopa oculata:
   name:
@@ -51,7 +63,29 @@ Chrysopa perla:
   size: [10, 13]
   colours: [green, black]
   regions: [europe, northern-asia]
+  look: blue-green lacewing with black cross veins and heavy black head and body markings
+
+Chrysopa quadripunctata:
+  look: pale green lacewing with paired orange spots on its thorax
 
 Chrysoperla:
   size: [8, 13]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Chrysoperla rufilabris:
+  look: slim green lacewing with a pale yellow back stripe and red cheeks
+
+Eremochrysa punctinervis:
+  look: small greyish-tan lacewing with dark dotted wing veins
+
+Leucochrysa insularis:
+  look: pale green lacewing with very long antennae and dark thorax and wing spots
+
+Mallada basalis:
+  look: small green lacewing with yellow back stripe and clear green-veined wings
+
+Mallada signatus:
+  look: green lacewing with a pale back stripe, metallic eyes and clear wings
+
+Nothochrysa californica:
+  look: blackish lacewing with orange-marked head and clear black-veined wings

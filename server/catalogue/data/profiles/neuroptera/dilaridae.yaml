@@ -20,3 +20,6 @@ Dilaridae:
     es: Estos insectos de bosque, que rara vez se ven, parecen polillas diminutas. Sus larvas cazan bajo la corteza muerta. Los machos tienen antenas como peines.
     de: Diese selten gesehenen Waldinsekten ähneln winzigen Motten. Ihre Larven jagen unter toter Rinde. Die Männchen haben Fühler wie Kämme.
   look: tiny hairy moth-like lacewing with mottled wings, males with comb-like antennae
+
+Nallachius americanus:
+  look: tiny moth-like lacewing with hairy brown-banded wings, males with comb-like antennae

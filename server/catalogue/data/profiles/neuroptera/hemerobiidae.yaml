@@ -21,9 +21,24 @@ Hemerobiidae:
     de: Larven und Erwachsene jagen Blattläuse auf Bäumen und Gartenpflanzen, vor allem abends. Erschrecken sie, ziehen sie den Kopf ein, lassen sich fallen und stellen sich tot.
   look: small brown lacewing with hairy mottled wings held like a tent
 
+Drepanacra binocula:
+  look: small brown lacewing with hooked wingtips, sometimes a dark round wing spot
+
+Hemerobius stigma:
+  look: small reddish-brown lacewing with dotted veins and a reddish wing-edge mark
+
 Micromus:
   size: [4, 10]
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, australia, new-zealand-pacific]
+
+Micromus angulatus:
+  look: small tawny lacewing with oval wings crossed by thin dark brown lines
+
+Micromus posticus:
+  look: small pale brown lacewing with mottled wings and stepped dark cross veins
+
+Micromus subanticus:
+  look: small brown lacewing with long narrow faintly streaked wings
 
 Micromus tasmaniae:
   size: [5, 9]
@@ -31,3 +46,9 @@ Micromus tasmaniae:
   regions: [australia, new-zealand-pacific]
   danger: harmless
   look: small narrow pale brown lacewing with finely speckled hairy wings
+
+Micromus variegatus:
+  look: tiny lacewing with narrow whitish wings blotched with dark brown
+
+Sympherobius barberi:
+  look: tiny lacewing with brown-mottled hairy wings and a yellowish back stripe

@@ -20,3 +20,6 @@ Ithonidae:
     es: Estos grandes neurópteros, parecidos a polillas, vuelan de noche hacia las luces y el humo. Uno se creía desaparecido del este de Norteamérica, hasta que apareció en la pared de un supermercado.
     de: Diese großen, mottenartigen Netzflügler fliegen nachts zu Licht und Rauch. Eine Art galt im Osten Nordamerikas als verschollen, bis sie an einer Supermarktwand saß.
   look: large stout lacewing with dark-speckled grey wings held like a roof
+
+Polystoechotes punctata:
+  look: large dark lacewing with grey speckled wings held roof-like and short antennae

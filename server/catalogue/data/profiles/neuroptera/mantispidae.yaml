@@ -47,6 +47,12 @@ Dicromantispa sayi:
   danger: harmless
   look: small brown and yellowish mantis-like insect with clear dark-edged net-veined wings
 
+Leptomantispa pulchella:
+  look: small slender yellow and reddish mantidfly with clear wings and mantis-like forelegs
+
+Mantispa styriaca:
+  look: yellowish-brown mantidfly with long neck, grasping forelegs and clear lacy wings
+
 Zeugomantispa minuta:
   size: [8, 14]
   colours: [green]

@@ -27,6 +27,21 @@ Myrmeleontidae:
   look: damselfly-like insect with clubbed antennae and long net-veined, often spotted wings
   larvaLook: plump bristly sand-coloured larva with a flat head and huge sickle jaws
 
+Ascaloptynx appendiculata:
+  look: slender brown owlfly with long knobbed antennae and dark-edged narrow wings
+
+Brachynemurus abdominalis:
+  look: slender yellowish-brown antlion with very long abdomen and finely speckled wings
+
+Dendroleon obsoletus:
+  look: antlion with clear wings boldly marked by dark brown round blotches
+
+Distoleon tetragrammicus:
+  look: large antlion with yellow-marked dark abdomen and scattered brown wing spots
+
+Euptilon ornatum:
+  look: grey hairy-legged antlion with dark lengthwise streaks on its wings
+
 Euroleon nostras:
   name:
     en: Spotted-winged Antlion
@@ -35,6 +50,10 @@ Euroleon nostras:
   size: [25, 32]
   colours: [brown, grey]
   regions: [europe]
+  look: grey-brown antlion with several dark spots on clear wings and short clubbed antennae
+
+Hagenomyia tristis:
+  look: slender dark antlion with long antennae and shimmering wings with white tip spots
 
 Libelloides:
   size: [17, 25]
@@ -50,6 +69,12 @@ Libelloides coccajus:
   danger: mild
   look: furry black insect with yellow or white and black wings and long knobbed antennae
 
+Libelloides longicornis:
+  look: furry black owlfly with yellow-veined wings, black hindwing crescents and long clubbed antennae
+
+Libelloides macaronius:
+  look: furry black owlfly with bright yellow black-blotched wings and long clubbed antennae
+
 Myrmeleon formicarius:
   name:
     en: Common Antlion
@@ -64,6 +89,7 @@ Myrmeleon formicarius:
     fr: La larve creuse un entonnoir dans le sable sec et bombarde les fourmis jusqu'à ce qu'elles glissent dans ses mâchoires. Elle devient ensuite un frêle insecte nocturne aux ailes de gaze.
     es: La larva cava un embudo en la arena seca y lanza granos a las hormigas hasta que resbalan a sus mandíbulas. Después se convierte en un frágil volador nocturno.
     de: Die Larve gräbt einen Trichter in trockenen Sand und bewirft Ameisen, bis sie in ihre Zangen rutschen. Später wird sie zu einem zarten Nachtflieger.
+  look: dark grey antlion with unspotted clear wings and short clubbed antennae
 
 Palpares libelluloides:
   name:
@@ -71,11 +97,18 @@ Palpares libelluloides:
   size: [45, 65]
   colours: [yellow, brown]
   regions: [europe, north-africa-middle-east]
+  look: huge antlion with broad yellowish wings heavily blotched brown and a striped yellow body
 
 Ululodes:
   size: [20, 32]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Ululodes quadripunctatus:
+  look: grey-brown owlfly with split eyes, long knobbed antennae and often dark hindwing spots
+
 Vella:
   size: [40, 60]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Vella fallax:
+  look: very large hairy grey antlion with long finely mottled wings

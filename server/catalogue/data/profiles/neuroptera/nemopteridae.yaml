@@ -20,3 +20,9 @@ Nemopteridae:
     es: Flotan sobre laderas secas y soleadas y comen polen de las flores. Sus alas traseras son largas cintas que ondean como la cola de una cometa.
     de: Sie schweben über trockene, sonnige Hänge und fressen Blütenpollen. Ihre Hinterflügel sind lange Bänder, die wie ein Drachenschwanz hinterherwehen.
   look: yellow and black marbled lacewing with very long ribbon-like hind wings
+
+Nemoptera bipennis:
+  look: pale yellow brown-marbled lacewing with rounded forewings and long twisted ribbon hindwings
+
+Nemoptera sinuata:
+  look: yellow lacewing with dark zigzag bands and very long ribbon-like hindwing streamers

@@ -25,3 +25,6 @@ Nymphidae:
     es: Estos grandes neurópteros australianos aletean despacio entre arbustos, y sus larvas acechan en la hojarasca. Ponen los huevos sobre hilos, en forma de herradura.
     de: Diese großen australischen Netzflügler flattern langsam durchs Gebüsch, ihre Larven lauern im Laub. Die gestielten Eier werden in Hufeisenform abgelegt.
   look: large orange lacewing with long antennae and clear wings tipped brown and white
+
+Nymphes myrmeleonoides:
+  look: large orange-brown lacewing with long clear wings tipped in brown and white

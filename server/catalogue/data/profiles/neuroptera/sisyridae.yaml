@@ -20,3 +20,9 @@ Sisyridae:
     es: Busca estos neurópteros diminutos junto a lagos y ríos al anochecer. Sus larvas viven bajo el agua y sorben el jugo de las esponjas de agua dulce.
     de: Diese winzigen Netzflügler findest du abends an Seen und Flüssen. Ihre Larven leben unter Wasser und saugen an Süßwasserschwämmen.
   look: tiny brown lacewing with dark antennae, near water
+
+Climacia areolaris:
+  look: tiny spongillafly with yellowish wings patched and streaked with brown
+
+Sisyra nigra:
+  look: tiny plain dark brown spongillafly with roofed wings and black antennae

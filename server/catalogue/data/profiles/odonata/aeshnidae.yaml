@@ -38,6 +38,12 @@ Aeshna:
   size: [54, 86]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
+Aeshna affinis:
+  look: hawker dragonfly with vivid blue eyes, blue-patterned abdomen and blue-green thorax sides
+
+Aeshna caerulea:
+  look: hawker dragonfly with extensively azure-spotted abdomen and thin wavy thorax stripes
+
 Aeshna canadensis:
   name:
     fr: Aeschne du Canada
@@ -51,6 +57,12 @@ Aeshna canadensis:
     es: Vive en estanques de castores y lagos pantanosos. En las tardes de finales del verano, muchas se juntan sobre los claros para cazar insectos.
     de: Biberteiche und sumpfige Seen sind ihr Zuhause. An Spätsommerabenden sammeln sich viele über Lichtungen und jagen fliegende Insekten.
   look: brown darner with blue spots and a deeply notched front thorax stripe
+  forms:
+    male: brown dragonfly with bright blue abdominal spots and a deeply notched thorax stripe
+    green female: brown dragonfly with yellow-green abdominal spots and notched green thorax stripes
+
+Aeshna clepsydra:
+  look: blue-spotted brown darner dragonfly with marbled pastel patches on its thorax sides
 
 Aeshna constricta:
   name:
@@ -59,6 +71,12 @@ Aeshna constricta:
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: darner with slightly notched green thorax stripes, blue spots and unlined face
+  forms:
+    male: dark dragonfly with blue eyes, large blue spots and blue-green thorax stripes
+    female: brown narrow-waisted dragonfly with yellow-green markings and long leaf-shaped tail appendages
+
+Aeshna crenata:
+  look: very large dark hawker dragonfly with blue spots and broad yellow-green thorax stripes
 
 Aeshna cyanea:
   name:
@@ -72,6 +90,9 @@ Aeshna cyanea:
     es: Esta curiosa libélula puede quedarse volando frente a ti para mirarte. Cría en estanques de jardín y caza moscas por senderos sombríos hasta el anochecer.
     de: Diese neugierige Libelle bleibt manchmal direkt vor dir in der Luft stehen. Sie wächst in Gartenteichen auf und jagt bis zum Abend Fliegen an schattigen Wegen.
   look: large dark dragonfly with broad apple-green patches and blue bands at the tail tip
+  forms:
+    male: large blackish dragonfly with apple-green spots turning blue at the tail tip
+    female: large stout chocolate-brown dragonfly with green spots and broad green thorax patches
 
 Aeshna eremita:
   name:
@@ -107,6 +128,9 @@ Aeshna interrupta:
     es: Según la región, sus costados llevan líneas finas o puntos sueltos. Caza mosquitos en lagos del norte y charcas de las praderas.
     de: Ihre Seitenstreifen sind je nach Gegend dünne Linien oder einzelne Punkte. Sie jagt Mücken an nördlichen Seen und Prärieteichen.
   look: dark blue-spotted darner with thorax stripes very thin or broken into spots
+  forms:
+    male: dark blue-spotted dragonfly with very thin or broken pale thorax stripes
+    green female: brown dragonfly with yellow-green abdominal spots and thin yellowish thorax stripes
 
 Aeshna isoceles:
   name:
@@ -116,6 +140,7 @@ Aeshna isoceles:
   size: [62, 66]
   colours: [brown, green]
   regions: [europe, north-africa-middle-east]
+  look: plain ginger-brown hawker dragonfly with green eyes and a yellow triangle on its abdomen
 
 Aeshna juncea:
   name:
@@ -130,6 +155,9 @@ Aeshna juncea:
     es: Caza en turberas frías y charcas de montaña de todo el norte. Para librarse de un macho pesado, la hembra puede dejarse caer y hacerse la muerta.
     de: Sie jagt im ganzen Norden über kühlen Mooren und Bergtümpeln. Um ein aufdringliches Männchen loszuwerden, stürzt das Weibchen manchmal ab und stellt sich tot.
   look: dark hawker with paired blue spots, yellow thorax stripes and yellow wing edge
+  forms:
+    male: large blackish dragonfly with paired blue spots, blue eyes and narrow yellow thorax stripes
+    female: large brown dragonfly with yellow-green spots and golden front edges to the wings
 
 Aeshna mixta:
   name:
@@ -144,6 +172,9 @@ Aeshna mixta:
     es: Vuela hasta bien entrado el otoño y puede viajar lejos. Es más pacífica que sus primas, y a veces cazan decenas juntas en un seto soleado.
     de: Sie fliegt bis tief in den Herbst und kann weit wandern. Weil sie friedlicher ist als ihre Verwandten, jagen oft Dutzende an einer sonnigen Hecke.
   look: smallish brown hawker with blue or yellow spots and a yellow golf-tee mark
+  forms:
+    male: dark dragonfly with blue eyes, paired blue spots and yellow thorax side stripes
+    female: brown dragonfly with small dull yellow spots, brown eyes and long tail appendages
 
 Aeshna palmata:
   colours: [blue, brown, green]
@@ -155,6 +186,21 @@ Aeshna palmata:
     es: La cola del macho acaba en dos remos diminutos con los que sujeta a la hembra. Recorre las orillas del oeste de Norteamérica, incluso en días frescos de otoño.
     de: Das Männchen hat am Hinterende zwei winzige Paddel, mit denen es das Weibchen hält. Es fliegt im Westen Nordamerikas an Teichufern, selbst an kühlen Herbsttagen.
   look: blue-spotted darner with straight yellow-green thorax stripes and a black face line
+  forms:
+    male: dark dragonfly with large blue spots and straight yellow-green thorax stripes
+    female: brown dragonfly with greenish-yellow spots, brownish eyes and straight yellow thorax stripes
+
+Aeshna septentrionalis:
+  look: small darner dragonfly with large blue abdominal spots and thin broken thorax stripes
+
+Aeshna serrata:
+  look: large hawker dragonfly with big blue spots and broad yellowish thorax stripes
+
+Aeshna sitchensis:
+  look: small brown darner dragonfly with blue spots and thin zigzag thorax stripes
+
+Aeshna subarctica:
+  look: dark hawker dragonfly with small dull blue spots and bent yellow-green thorax stripes
 
 Aeshna tuberculifera:
   name:
@@ -185,9 +231,21 @@ Aeshna verticalis:
   danger: mild
   look: brown darner with a notched green front thorax stripe and blue spots
 
+Aeshna viridis:
+  look: hawker dragonfly with plain green thorax sides and blue or green spotted abdomen
+
+Aeshna walkeri:
+  look: dark brown darner dragonfly with blue spots and straight whitish thorax stripes
+
+Anaciaeschna jaspidea:
+  look: reddish-brown hawker dragonfly with two broad green thorax stripes and amber-tinted wings
+
 Anax:
   size: [61, 115]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Anax amazili:
+  look: large dragonfly with green thorax and dark abdomen ringed with pale green spots
 
 Anax ephippiger:
   name:
@@ -196,6 +254,13 @@ Anax ephippiger:
     de: Schabracken-Königslibelle
   colours: [brown, blue]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  look: sandy-brown dragonfly with brown eyes and a bright blue saddle
+
+Anax guttatus:
+  look: large dragonfly with green thorax, blue waist and dark abdomen with pale side spots
+
+Anax immaculifrons:
+  look: large dragonfly with black-striped blue-green thorax and orange or pale banded abdomen
 
 Anax imperator:
   name:
@@ -210,6 +275,9 @@ Anax imperator:
     es: El macho reina en su estanque durante horas sin posarse y expulsa a todo rival. Hasta come en vuelo, cazando mariposas y libélulas más pequeñas.
     de: Das Männchen beherrscht seinen Teich stundenlang ohne zu landen und verjagt jeden Rivalen. Es frisst sogar im Flug und fängt Schmetterlinge und kleinere Libellen.
   look: large dragonfly with apple-green thorax and sky-blue abdomen with a black line
+  forms:
+    male: large dragonfly with apple-green thorax and sky-blue abdomen with a black line
+    female: large green dragonfly with a dark brown stripe down its thick abdomen
 
 Anax junius:
   name:
@@ -224,6 +292,9 @@ Anax junius:
     es: Esta gran libélula caza sobre estanques y campos. En otoño migra al sur como las aves, y sus crías hacen el viaje de vuelta. Lleva una diana en la frente.
     de: Diese große Libelle jagt über Teichen und Feldern. Im Herbst zieht sie wie die Vögel nach Süden, ihre Nachkommen fliegen zurück. Auf der Stirn trägt sie eine Zielscheibe.
   look: large dragonfly with plain green thorax, blue or reddish abdomen and forehead bullseye
+  forms:
+    male: large dragonfly with a plain green thorax and bright blue abdomen
+    female: large dragonfly with a green thorax, reddish-brown abdomen and amber-tinted wings
 
 Anax longipes:
   name:
@@ -233,12 +304,16 @@ Anax longipes:
   danger: mild
   look: large long-legged darner with green thorax and brick-red abdomen
 
+Anax panybeus:
+  look: large dragonfly with green thorax, pinched blue waist and long dark spotted abdomen
+
 Anax papuensis:
   name:
     en: Australian Emperor
   size: [63, 72]
   colours: [brown, yellow]
   regions: [australia, new-zealand-pacific]
+  look: large dragonfly with grey-green thorax, yellow and brown marbled abdomen and yellow wing edges
 
 Anax parthenope:
   name:
@@ -248,9 +323,27 @@ Anax parthenope:
   danger: mild
   look: brownish dragonfly with green eyes and a bright blue saddle
 
+Anax walsinghami:
+  look: huge dragonfly with green thorax and a very long drooping blue-patterned abdomen
+
 Austroaeschna:
   size: [55, 75]
   regions: [australia]
+
+Austroaeschna multipunctata:
+  look: blackish darner dragonfly dotted with many small pale blue spots
+
+Austroaeschna parvistigma:
+  look: blackish darner dragonfly with small greyish-white markings and tiny wingtip spots
+
+Austroaeschna pulchra:
+  look: dark reddish-brown darner dragonfly with bold pale thorax stripes and blue-green spots
+
+Austroaeschna unicornis:
+  look: long brown darner dragonfly with narrow pale thorax stripes and greenish spots
+
+Austrogynacantha heterogena:
+  look: hawker dragonfly with green thorax and brown abdomen boldly patterned with green
 
 Basiaeschna janata:
   name:
@@ -265,6 +358,12 @@ Boyeria:
   colours: [brown]
   regions: [eastern-north-america, europe, north-africa-middle-east]
 
+Boyeria grafiana:
+  look: grey-brown darner dragonfly with two round yellow spots on each thorax side
+
+Boyeria irene:
+  look: camouflaged grey-green and brown hawker dragonfly with green eyes and dusky wingtips
+
 Boyeria vinosa:
   name:
     fr: Aeschne vineuse
@@ -272,6 +371,18 @@ Boyeria vinosa:
   regions: [eastern-north-america]
   danger: mild
   look: plain brown darner with two round yellow spots on the thorax side
+
+Brachytron pratense:
+  look: small dark hawker dragonfly with downy thorax and paired blue or yellow teardrop spots
+
+Caliaeschna microstigma:
+  look: small blue-eyed hawker dragonfly with hooked thorax stripes and very short wingtip spots
+
+Coryphaeschna adnexa:
+  look: darner dragonfly with blue face, green thorax and dark abdomen finely lined green
+
+Coryphaeschna ingens:
+  look: very large darner dragonfly with brown-striped green thorax and thinly green-ringed dark abdomen
 
 Epiaeschna heros:
   name:
@@ -286,6 +397,9 @@ Epiaeschna heros:
     de: Diese Riesin schattiger Sümpfe fängt sogar Zikaden und andere Libellen. Manchmal verirrt sie sich in Häuser. Das Weibchen legt Eier in nasses Holz und Schlamm.
   look: huge brown darner with thin green rings and bright blue eyes
 
+Gomphaeschna antilope:
+  look: small slim dark darner dragonfly with dull greenish mottling and a tapering abdomen
+
 Gomphaeschna furcillata:
   name:
     fr: Aeschne pygmée
@@ -299,6 +413,18 @@ Gynacantha:
   colours: [brown, green]
   regions: [eastern-north-america, central-america, south-america, southern-asia]
 
+Gynacantha dravida:
+  look: dull olive-brown hawker dragonfly with huge eyes, pinched waist and smoky wings
+
+Gynacantha mexicana:
+  look: slender brown darner dragonfly with dark-barred greenish thorax and tinted wing edges
+
+Gynacantha nervosa:
+  look: plain dull brown darner dragonfly with big olive eyes and tiny green marks
+
+Gynacantha subinterrupta:
+  look: slender hawker dragonfly with green thorax, blue-marked pinched waist and long tail appendages
+
 Nasiaeschna pentacantha:
   name:
     fr: Aeschne Cyrano
@@ -306,6 +432,15 @@ Nasiaeschna pentacantha:
   regions: [eastern-north-america]
   danger: mild
   look: blue-eyed darner with projecting forehead and tapering green-striped abdomen
+
+Notoaeschna sagittata:
+  look: blackish darner dragonfly with yellow arrowhead marks along its abdomen
+
+Polycanthagyna erythromelas:
+  look: large dragonfly with green-striped dark thorax, females with a red black-tipped abdomen
+
+Remartinia luteipennis:
+  look: darner dragonfly with broad bright green thorax stripes and a finely marked dark abdomen
 
 Rhionaeschna:
   size: [52, 76]
@@ -316,6 +451,9 @@ Rhionaeschna californica:
   regions: [western-north-america, central-america]
   danger: mild
   look: small darner with blue eyes, thin pale thorax stripes and a black face line
+  forms:
+    male: small brown dragonfly with sky-blue eyes, blue spots and thin pale thorax stripes
+    female: brown dragonfly with brownish eyes, pale yellow spots and thin thorax stripes
 
 Rhionaeschna multicolor:
   colours: [blue, brown]
@@ -327,6 +465,9 @@ Rhionaeschna multicolor:
     es: El macho tiene los ojos azules como el cielo. Patrulla lagos y estanques, y también caza mosquitas sobre jardines y calles, lejos del agua.
     de: Die Augen des Männchens sind himmelblau. Es fliegt Seen und Teiche ab und jagt Mücken auch über Gärten und Parkplätzen, weit weg vom Wasser.
   look: darner with brilliant blue eyes and face, blue thorax stripes and spots
+  forms:
+    male: dragonfly with brilliant blue eyes, blue thorax stripes and blue abdominal spots
+    female: brown dragonfly with dull eyes, yellow-green thorax stripes and yellowish spots
 
 Rhionaeschna mutata:
   name:
@@ -336,7 +477,16 @@ Rhionaeschna mutata:
   danger: mild
   look: darner with vivid blue eyes, blue thorax stripes and spotted abdomen
 
+Rhionaeschna psilus:
+  look: small darner dragonfly with blue eyes, green thorax stripes and turquoise under its tail
+
 Triacanthagyna:
   size: [58, 72]
   colours: [brown, green]
   regions: [eastern-north-america, central-america, south-america]
+
+Triacanthagyna septima:
+  look: slender pale brown darner dragonfly with soft green thorax and pale legs
+
+Triacanthagyna trifida:
+  look: slender darner dragonfly with green and brown striped thorax, narrow waist and long appendages

@@ -26,6 +26,15 @@ Austroargiolestes:
   colours: [black]
   regions: [australia]
 
+Austroargiolestes aureus:
+  look: black damselfly with a bright orange thorax, resting with wings spread flat
+
+Austroargiolestes calcaris:
+  look: dark damselfly with a powdery whitish thorax, resting with wings spread flat
+
+Austroargiolestes chrysoides:
+  look: black damselfly with golden-yellow thorax patches and wings spread flat
+
 Austroargiolestes icteromelas:
   size: [40, 48]
   colours: [black, blue]
@@ -37,3 +46,6 @@ Austroargiolestes icteromelas:
     es: Este oscuro caballito toma el sol en arroyos del este de Australia con las alas planas, como un avioncito. Persigue mosquitas y suele visitar jardines.
     de: Diese dunkle Kleinlibelle sonnt sich an Bächen Ostaustraliens mit flachen Flügeln wie ein kleines Flugzeug. Sie jagt Mücken und besucht oft Gärten.
   look: metallic black damselfly with pale thorax markings, perched with wings spread flat
+
+Griseargiolestes albescens:
+  look: small dark damselfly dusted powdery white, resting with wings spread flat

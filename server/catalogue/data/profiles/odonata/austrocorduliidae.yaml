@@ -20,3 +20,6 @@ Austrocorduliidae:
     es: Estas libélulas cazan pequeños insectos en los arroyos de Australia, sobre todo en otoño. Toman el sol en rocas y troncos. Aunque son libélulas de verdad, cierran las alas como los caballitos del diablo.
     de: Diese Libellen jagen vor allem im Herbst an australischen Bächen kleine Insekten. Sie sonnen sich auf Felsen und Stämmen. Obwohl sie Großlibellen sind, schließen sie ihre Flügel wie Kleinlibellen.
   look: small black and yellow dragonfly resting on a trunk or rock with wings closed
+
+Cordulephya pygmaea:
+  look: small black and yellow banded dragonfly resting with its wings closed like a damselfly

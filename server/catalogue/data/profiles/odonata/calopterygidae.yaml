@@ -22,6 +22,9 @@ Calopterygidae:
   look: large metallic damselfly with long legs and broad, often dark or red-patched wings held closed
   larvaLook: stick-like aquatic nymph with long legs, stout antennae and three narrow tail gills
 
+Atrocalopteryx atrata:
+  look: large damselfly with all-black wings, long legs and a metallic green abdomen
+
 Calopteryx:
   size: [37, 62]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
@@ -33,6 +36,18 @@ Calopteryx aequabilis:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: metallic green damselfly with clear wings tipped black
+  forms:
+    male: metallic blue-green damselfly with clear wings ending in black tips
+    female: bronze-green damselfly with smoky dark-tipped wings, each with a white dot
+
+Calopteryx amata:
+  look: long metallic green damselfly with narrow clear wings and brown hindwing tips
+
+Calopteryx angustipennis:
+  look: long slim metallic green damselfly with narrow unmarked clear wings
+
+Calopteryx dimidiata:
+  look: metallic blue-green damselfly with clear wings sharply tipped in black
 
 Calopteryx haemorrhoidalis:
   name:
@@ -42,6 +57,12 @@ Calopteryx haemorrhoidalis:
   regions: [europe, north-africa-middle-east]
   danger: harmless
   look: coppery purple-black damselfly with dark wings and pink under the tail tip
+  forms:
+    male: coppery purple-black damselfly with dark wings and pink beneath the tail tip
+    female: bronze-green damselfly with amber wings, dark hindwing tips and white wing dots
+
+Calopteryx japonica:
+  look: metallic green damselfly with broad blue-black wings, females brown-winged with white spots
 
 Calopteryx maculata:
   name:
@@ -55,6 +76,9 @@ Calopteryx maculata:
     es: Con sus alas de terciopelo negro, caza mosquitas por arroyos sombríos. Posado, abre y cierra las alas como si aplaudiera. La hembra tiene un punto blanco en cada punta.
     de: Auf samtschwarzen Flügeln jagt sie an schattigen Bächen Mücken. Im Sitzen klappt sie die Flügel auf und zu. Weibchen haben an jeder Flügelspitze einen weißen Punkt.
   look: metallic green damselfly with solid black wings, females with white wing dots
+  forms:
+    male: brilliant metallic blue-green damselfly with broad solid black wings
+    female: dull bronze damselfly with smoky dark wings and bright white dots at the tips
 
 Calopteryx splendens:
   name:
@@ -68,6 +92,9 @@ Calopteryx splendens:
     es: El macho parece llevar una huella de tinta en cada ala. Baila sobre ríos lentos y soleados para impresionar a las hembras verdes. Ellas pueden sumergirse para poner los huevos.
     de: Das Männchen scheint auf jedem Flügel einen Tintenabdruck zu tragen. Es tanzt über langsamen Flüssen für die grünen Weibchen. Diese können zur Eiablage ganz untertauchen.
   look: metallic blue damselfly with a dark band across each wing, females green
+  forms:
+    male: metallic blue damselfly with a broad dark band across each wing
+    female: metallic green damselfly with translucent greenish wings and small white tip spots
 
 Calopteryx virgo:
   name:
@@ -82,6 +109,12 @@ Calopteryx virgo:
     es: Necesita arroyos frescos y limpios, así que verlo es buena señal. El macho azul vigila una hoja soleada y corteja con un baile a la hembra de alas pardas.
     de: Sie braucht kühle, saubere Bäche und ist darum ein gutes Zeichen. Das tiefblaue Männchen bewacht ein sonniges Blatt und umwirbt das braunflügelige Weibchen im Schwirrflug.
   look: metallic blue-green damselfly with wholly dark blue wings, females with brown wings
+  forms:
+    male: metallic blue-green damselfly with broad wholly dark blue wings
+    female: metallic green damselfly with a bronze tail and brown wings with white dots
+
+Calopteryx xanthostoma:
+  look: metallic blue-green damselfly with the whole outer half of its wings dark blue
 
 Hetaerina:
   size: [36, 51]
@@ -100,6 +133,12 @@ Hetaerina americana:
     es: Los machos se posan en rocas del río y se retan volando en círculos. Suelen ganar los de manchas rubí más grandes. De noche duermen en grupo sobre las plantas.
     de: Die Männchen sitzen auf Flusssteinen und umkreisen sich im Wettflug. Meist siegt, wer die größten Rubinflecken hat. Nachts schlafen sie in Gruppen an Pflanzen.
   look: bronze-red damselfly with a ruby patch at the base of clear wings
+  forms:
+    male: dark bronze damselfly with a red thorax and ruby patches at the wing bases
+    female: metallic green or coppery damselfly with pale thorax stripes and amber-washed wings
+
+Hetaerina cruentata:
+  look: dark damselfly with ruby-red wing bases, striped coppery thorax and dusky wingtips
 
 Hetaerina titia:
   colours: [black, red, brown]
@@ -111,6 +150,16 @@ Hetaerina titia:
     es: Sus alas pueden ser casi transparentes o casi negras, según la estación. Acecha pequeños insectos desde ramas que cuelgan sobre ríos lentos.
     de: Ihre Flügel sind je nach Jahreszeit fast klar oder fast schwarz. Von Zweigen über langsamen Flüssen lauert sie auf kleine Insekten.
   look: blackish damselfly with smoky to black wings, males with red at the base
+  forms:
+    dark male: slender black damselfly with wings almost entirely black and dark eyes
+    clear-winged male: blackish damselfly with dark-tipped clear wings and dark red patches at their bases
+    female: brown damselfly with metallic green thorax marks and smoky wings with pale dots
+
+Hetaerina vulnerata:
+  look: damselfly with red wing bases, dark coppery-red thorax and a blackish abdomen
+
+Matrona basilaris:
+  look: large metallic green damselfly with broad dark wings veined milky blue at the base
 
 Matrona cyanoptera:
   size: [60, 68]
@@ -119,6 +168,24 @@ Matrona cyanoptera:
   danger: harmless
   look: large metallic green damselfly with dark wings flashing blue at the base
 
+Mnais mneme:
+  look: robust metallic damselfly with coppery orange or clear wings and powdery white thorax
+
+Neurobasis chinensis:
+  look: long-legged metallic green damselfly with brilliant emerald dark-tipped hindwings
+
+Phaon iridipennis:
+  look: large dull brown and metallic green damselfly with clear iridescent wings
+
+Psolodesmus mandarinus:
+  look: large dark metallic green damselfly with black wingtips behind a milky white band
+
 Vestalis:
   size: [48, 66]
   regions: [southern-asia]
+
+Vestalis apicalis:
+  look: long slender metallic green damselfly with clear wings tipped blackish-brown
+
+Vestalis gracilis:
+  look: long slender metallic green damselfly with clear blue-glinting wings and thin yellow thorax lines

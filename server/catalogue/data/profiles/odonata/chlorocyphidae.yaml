@@ -26,12 +26,18 @@ Heliocypha:
   colours: [black]
   regions: [southern-asia]
 
+Heliocypha bisignata:
+  look: short black damselfly with pinkish-orange thorax marks and iridescent coppery dark wingtips
+
 Heliocypha perforata:
   size: [25, 30]
   colours: [black, blue, purple]
   regions: [southern-asia]
   danger: harmless
   look: stubby black damselfly with blue side marks and iridescent purple wing patches
+
+Libellago indica:
+  look: small stubby yellow and black damselfly with wings longer than its abdomen
 
 Libellago lineata:
   colours: [yellow, black]
@@ -42,3 +48,9 @@ Libellago lineata:
 Platycypha:
   size: [28, 36]
   regions: [sub-saharan-africa]
+
+Platycypha caligata:
+  look: stubby damselfly with sky-blue abdomen and flattened red and white legs
+
+Platycypha fitzsimonsi:
+  look: stubby damselfly with red, black and blue abdomen and flattened red and white legs

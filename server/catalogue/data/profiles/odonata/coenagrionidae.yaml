@@ -32,9 +32,18 @@ Acanthagrion:
   colours: [blue, black]
   regions: [eastern-north-america, central-america, south-america]
 
+Acanthagrion quadratum:
+  look: slim blue and black damselfly with a blue tail tip ending in a raised wedge
+
 Aciagrion:
   size: [26, 40]
   regions: [southern-asia, australia]
+
+Aciagrion fragile:
+  look: very slim pale blue damselfly with dark-topped abdomen and blue tip
+
+Aciagrion occidentale:
+  look: needle-thin blue and black damselfly with a black triangle on its blue tail
 
 Africallagma:
   size: [26, 31]
@@ -52,16 +61,30 @@ Agriocnemis femina:
   danger: harmless
   look: minute damselfly with powdery white or green thorax and dark or orange-tipped abdomen; females red
 
+Agriocnemis lacteola:
+  look: tiny damselfly with a milky white abdomen and black-topped thorax
+
+Agriocnemis minima:
+  look: tiny damselfly with green-striped black thorax and an orange tail tip
+
+Agriocnemis pieris:
+  look: tiny bluish-white damselfly with a black-topped thorax and black abdominal marks
+
 Agriocnemis pygmaea:
   colours: [green, black, orange]
   regions: [north-africa-middle-east, southern-asia, australia]
   danger: harmless
   look: minute green and black damselfly with an orange tail tip; young females red
+  forms:
+    male: minute black damselfly with pale green stripes and an orange tail tip
+    red female: minute cherry-red damselfly with a black stripe on top of the thorax
+    old male: minute dark damselfly with powdery white coating on its thorax and face
 
 Amphiagrion abbreviatum:
   name:
     en: Western Red Damsel
   regions: [western-north-america]
+  look: small stocky damselfly with hairy black thorax and bright red abdomen
 
 Amphiagrion saucium:
   size: [22, 27]
@@ -76,6 +99,9 @@ Amphicnemis:
 Apanisagrion:
   regions: [western-north-america, central-america]
 
+Apanisagrion lais:
+  look: blackish damselfly with pale thorax sides and a powdery white tail tip
+
 Archibasis:
   regions: [southern-asia]
 
@@ -86,11 +112,17 @@ Argia:
   size: [23, 50]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Argia agrioides:
+  look: bright blue damselfly with a forked black shoulder stripe and black abdominal rings
+
 Argia alberta:
   colours: [blue, black]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: small dark damselfly with dull blue forked-striped thorax, black abdomen and blue tip
+
+Argia anceps:
+  look: robust sky-blue damselfly with thin black shoulder stripe and narrow black rings
 
 Argia apicalis:
   colours: [blue, black]
@@ -102,6 +134,12 @@ Argia apicalis:
     es: Las orillas lodosas y los senderos son sus asientos preferidos. Salta al aire para atrapar insectos pequeños. Su tórax celeste puede ponerse gris y volver a ser azul.
     de: Schlammige Flussufer und kahle Wege sind ihre Lieblingsplätze. Von dort hüpft sie in die Luft und schnappt kleine Insekten. Ihre himmelblaue Brust kann grau und dann wieder blau werden.
   look: damselfly with almost unstriped sky-blue thorax, dark abdomen and blue tip, on bare ground
+  forms:
+    male: damselfly with an almost unstriped sky-blue thorax, black abdomen and blue tip
+    brown female: damselfly with a plain tan thorax, hairline black stripes and a dark abdomen
+
+Argia barretti:
+  look: large bright blue damselfly with straight black shoulder stripes and black-ringed abdomen
 
 Argia bipunctulata:
   colours: [blue, black]
@@ -109,11 +147,17 @@ Argia bipunctulata:
   danger: harmless
   look: small bright blue damselfly with broad black shoulder stripes and no eyespots, on sedges
 
+Argia cuprea:
+  look: damselfly with cherry-red eyes, metallic copper thorax and mostly black abdomen
+
 Argia emma:
   colours: [purple, black, blue]
   regions: [western-north-america]
   danger: harmless
   look: lilac damselfly with thin black thorax stripes and blue tip, on river rocks; females tan
+
+Argia extranea:
+  look: vivid blue damselfly with pinched black shoulder stripe and small black abdominal streaks
 
 Argia fumipennis:
   name:
@@ -127,6 +171,13 @@ Argia fumipennis:
     es: Si ves un caballito violeta volando a saltitos junto a un arroyo, puede ser este. Despega de piedras y hojas para atrapar mosquitas. En el norte tiene las alas transparentes, pero en Florida son casi negras.
     de: Eine violette Libelle, die am Bach entlanghüpft, ist oft diese hier. Sie startet von Steinen und Blättern zur Fliegenjagd. Im Norden sind ihre Flügel klar, in Florida dagegen fast schwarz.
   look: violet damselfly with blue tail tip and clear or smoky black wings; females brown
+  forms:
+    male: violet damselfly with clear wings, black marks and a blue tail tip
+    female: brown damselfly with a forked black shoulder stripe and dark streaks along the abdomen
+    dark-winged form: dusky violet and black damselfly with smoky brown-black wings held closed
+
+Argia hinei:
+  look: small lavender damselfly with whitish thorax sides and a blue tail tip
 
 Argia immunda:
   colours: [blue, purple, black]
@@ -138,6 +189,18 @@ Argia immunda:
     es: El azul violeta y el negro se alternan en el macho como cuentas de un collar. Se posa en las piedras de los arroyos de Texas y México y salta para atrapar insectos pequeños en el aire.
     de: Violettblau und Schwarz wechseln sich beim Männchen ab wie Perlen auf einer Schnur. Es sitzt auf kahlen Steinen an Bächen in Texas und Mexiko und schnappt kleine Insekten aus der Luft.
   look: violet-blue damselfly with alternating black and blue bands and a forked shoulder stripe
+  forms:
+    male: violet-blue damselfly with alternating black and pale bands along the abdomen
+    female: tan damselfly with a forked shoulder stripe and black dashes along the abdomen
+
+Argia lacrimans:
+  look: blue-violet damselfly with black shoulder stripes and black-banded abdomen, wings held raised
+
+Argia leonorae:
+  look: small sky-blue damselfly with thin forked shoulder stripes and black abdominal marks
+
+Argia lugens:
+  look: large sooty dark damselfly with thin pale abdominal rings and smoky wings
 
 Argia moesta:
   colours: [white, grey, brown]
@@ -149,12 +212,25 @@ Argia moesta:
     es: Los machos mayores parecen rebozados en harina. Se posan en rocas soleadas de los ríos y saltan sobre los insectos que pasan. Las parejas pueden quedarse media hora o más bajo el agua durante la puesta.
     de: Ältere Männchen sehen aus wie in Mehl gewälzt. Sie sitzen auf sonnigen Flusssteinen und schnappen vorbeifliegende Insekten. Bei der Eiablage können die Paare eine halbe Stunde oder länger unter Wasser bleiben.
   look: chalky white damselfly with dark abdomen and pale tip on a rock; females blue or tan
+  forms:
+    male: damselfly with a chalky white thorax, dark abdomen and pale grey tip
+    blue female: damselfly with a pale blue thorax and a dark stripe along its pale abdomen
+    brown female: sturdy damselfly with a plain tan thorax, brown eyes and dark-striped abdomen
+
+Argia munda:
+  look: blue-violet damselfly with a thin shoulder line and small black abdominal spots
 
 Argia nahuana:
   colours: [blue, black]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: sky-blue damselfly with a forked black shoulder stripe and narrow black abdominal rings
+
+Argia oenea:
+  look: damselfly with fiery red eyes, copper thorax and blue or violet abdomen
+
+Argia pallens:
+  look: almost entirely reddish-violet damselfly with very thin black markings
 
 Argia plana:
   colours: [blue, purple, black]
@@ -166,6 +242,12 @@ Argia plana:
     es: Donde brota un manantial fresco, este caballito suele esperar mosquitas sobre una piedra. Los machos son de un azul vivo en el este de su territorio, pero violetas en Arizona.
     de: Wo kühles Wasser aus dem Boden sprudelt, wartet diese Libelle oft auf einem Stein auf kleine Fliegen. Im Osten ihres Gebiets sind die Männchen leuchtend blau, in Arizona dagegen violett.
   look: vivid blue or violet damselfly with narrow black stripes, perched on stones by a spring
+  forms:
+    male: vivid blue or violet damselfly with narrow black stripes and rings
+    female: pale tan damselfly with thin black thorax stripes and small dark abdominal marks
+
+Argia rhoadsi:
+  look: bright blue damselfly with golden amber wings and black abdominal marks
 
 Argia sedula:
   colours: [black, blue]
@@ -177,6 +259,12 @@ Argia sedula:
     es: El macho lleva finos anillos azules en su cuerpo negro, como una fila de pulseras. Caza mosquitas desde las plantas de arroyos y ríos. La hembra, de color pardo claro, es mucho más difícil de ver.
     de: Das Männchen trägt schmale blaue Ringe am schwarzen Körper, wie lauter Armreifen. Es jagt von Pflanzen an Bächen und Flüssen aus kleine Fliegen. Das blassbraune Weibchen ist viel schwerer zu entdecken.
   look: dark damselfly with deep blue thorax stripes, thin blue abdominal rings and amber-tinted wings
+  forms:
+    male: black damselfly with deep blue thorax stripes, thin blue rings and a blue tip
+    female: plain pale olive-brown damselfly with faint rings and amber-tinted wings
+
+Argia tezpi:
+  look: large black damselfly with amber-tinted wings and thin pale abdominal rings
 
 Argia tibialis:
   colours: [black, purple, blue]
@@ -188,6 +276,13 @@ Argia tibialis:
     es: En la sombra de un arroyo del bosque quizá solo veas bailar la punta celeste de la cola del macho. Espera en los claros de sol y salta sobre las mosquitas. Las hembras son pardas o azules.
     de: Im Schatten eines Waldbachs siehst du oft nur die hellblaue Schwanzspitze des Männchens tanzen. Es wartet in Sonnenflecken und springt Mücken an. Die Weibchen sind braun oder blau.
   look: dark damselfly with purple and black thorax, cream sides and a pale blue tail tip
+  forms:
+    male: dark damselfly with a purple and black thorax and pale blue tail tip
+    brown female: damselfly with a tan thorax, wide black shoulder stripes and a black abdomen
+    blue female: damselfly with a pale blue black-striped thorax and a mostly black abdomen
+
+Argia tonto:
+  look: robust violet damselfly with black shoulder stripes and a darker rear abdomen
 
 Argia translata:
   colours: [black, blue, purple]
@@ -199,6 +294,9 @@ Argia translata:
     es: El macho se oscurece con la edad hasta quedar casi negro, con ojos de un violeta intenso. Acecha mosquitas desde las rocas de los ríos. Este caballito vive desde Canadá hasta Argentina.
     de: Das Männchen wird mit dem Alter fast schwarz und hat tiefviolette Augen. Es lauert auf Flusssteinen auf kleine Fliegen. Diese Libelle lebt von Kanada bis nach Argentinien.
   look: nearly black damselfly with deep violet-blue eyes and thin pale abdominal rings
+  forms:
+    male: nearly black damselfly with deep violet-blue eyes and thin pale abdominal rings
+    female: dark damselfly with tan thorax stripes, brown eyes and a pale-streaked tail tip
 
 Argia vivida:
   colours: [blue, black]
@@ -210,14 +308,23 @@ Argia vivida:
     es: Estos azules cazadores de mosquitas alegran los manantiales y arroyos del oeste de Norteamérica. Se apagan con el frío y brillan con el sol. Sus crías pueden crecer incluso en el agua tibia de las termas.
     de: An Quellen und Bächen im Westen Nordamerikas funkeln diese blauen Fliegenjäger. Bei Kälte werden sie matt, in der Sonne leuchten sie wieder. Ihre Larven wachsen sogar im warmen Wasser von Thermalquellen auf.
   look: intense blue damselfly with pinched black side stripe and small black triangles along the abdomen
+  forms:
+    male: intense blue damselfly with black rings and small black triangles along the abdomen
+    female: pale grey-tan damselfly with black thorax stripes and small black abdominal marks
 
 Argiocnemis:
   regions: [southern-asia, australia]
+
+Argiocnemis rubescens:
+  look: slim damselfly with green-striped black thorax and red-tipped dark abdomen
 
 Austroagrion:
   size: [22, 28]
   colours: [blue, black]
   regions: [australia, new-zealand-pacific]
+
+Austroagrion exclamationis:
+  look: small black and blue damselfly with exclamation-mark shoulder stripes and blue tail
 
 Austroagrion watsoni:
   size: [23, 28]
@@ -229,14 +336,23 @@ Austroagrion watsoni:
 Austrocnemis:
   regions: [australia]
 
+Austrocnemis splendida:
+  look: tiny metallic bronze-green damselfly with very long legs and pale blue markings
+
 Azuragrion:
   size: [24, 30]
   colours: [blue, black]
   regions: [north-africa-middle-east, sub-saharan-africa]
 
+Azuragrion nigridorsum:
+  look: small bright blue damselfly with a black line along its back and tail
+
 Ceriagrion:
   size: [25, 47]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+
+Ceriagrion aeruginosum:
+  look: damselfly with a green head and thorax and bright red abdomen
 
 Ceriagrion auranticum:
   size: [35, 42]
@@ -264,12 +380,16 @@ Ceriagrion glabrum:
   danger: harmless
   look: plain bright orange damselfly with greenish eyes and no black markings; females brownish
 
+Ceriagrion olivaceum:
+  look: plain damselfly with olive-green eyes and thorax and pale brown abdomen
+
 Ceriagrion tenellum:
   name:
     fr: Agrion délicat
     de: Scharlachlibelle
   colours: [red]
   regions: [europe, north-africa-middle-east]
+  look: small damselfly with all-red abdomen, reddish legs and a bronze-black thorax
 
 Chromagrion conditum:
   colours: [blue, black, yellow]
@@ -282,17 +402,34 @@ Coenagrion:
   colours: [blue, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
+Coenagrion armatum:
+  look: mostly black damselfly with blue-green abdomen base and tip and large claspers
+
 Coenagrion hastulatum:
   name:
     fr: Agrion hasté
     de: Speer-Azurjungfer
   regions: [europe, northern-asia]
+  look: pale blue and black damselfly with green under its eyes and a spearhead mark
+
+Coenagrion interrogatum:
+  look: blue and black damselfly with divided shoulder stripes and black rear abdomen tipped blue
+
+Coenagrion johanssoni:
+  look: small blue and black damselfly with black streaks along its lower abdomen sides
+
+Coenagrion lunulatum:
+  look: dark-backed blue damselfly with green underside and a black crescent behind the wings
 
 Coenagrion mercuriale:
   name:
     fr: Agrion de Mercure
     de: Helm-Azurjungfer
   regions: [europe, north-africa-middle-east]
+  look: small blue and black damselfly with a horned helmet mark at its abdomen base
+
+Coenagrion ornatum:
+  look: blue damselfly with spear-pointed black abdominal marks and toothed spots behind its eyes
 
 Coenagrion puella:
   name:
@@ -306,6 +443,9 @@ Coenagrion puella:
     es: A este cazador de mosquitas le encantan los estanques de jardín con muchas plantas. El macho tiene una pequeña herradura negra detrás de las alas. Durante la puesta sujeta a la hembra por el cuello, tieso como un centinela.
     de: Diese Mückenjägerin liebt Gartenteiche voller Pflanzen. Das Männchen trägt hinter den Flügeln ein kleines schwarzes Hufeisen. Bei der Eiablage hält es das Weibchen im Nacken und steht kerzengerade wie ein Wächter.
   look: sky-blue damselfly with black rings, narrow shoulder stripes and a U mark behind the wings
+  forms:
+    male: sky-blue damselfly with narrow black rings and a black u-shaped mark behind the wings
+    female: damselfly with a green black-striped thorax and an abdomen black along the top
 
 Coenagrion pulchellum:
   name:
@@ -334,6 +474,7 @@ Coenagrion scitulum:
     fr: Agrion mignon
     de: Gabel-Azurjungfer
   regions: [europe, north-africa-middle-east]
+  look: small blue damselfly with two black rear segments, blue tail and pale wingtip spots
 
 Cyanallagma:
   regions: [south-america]
@@ -341,6 +482,15 @@ Cyanallagma:
 Enallagma:
   size: [19, 44]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
+
+Enallagma anna:
+  look: robust blue and black damselfly with dark rear abdomen and long claspers
+
+Enallagma annexum:
+  look: bright blue damselfly with narrow black rings and large blue spots behind its eyes
+
+Enallagma antennatum:
+  look: slim damselfly with orange face, yellow-green thorax stripes and blue-tipped black abdomen
 
 Enallagma aspersum:
   colours: [blue, black]
@@ -352,6 +502,9 @@ Enallagma aspersum:
     es: Prefiere las charcas sin peces, porque sus crías nadan al descubierto. Los adultos atrapan mosquitas cerca de la orilla. Para poner los huevos, la hembra baja de cabeza por un tallo hasta quedar bien sumergida.
     de: Teiche ohne Fische sind für sie am besten, denn ihre Larven schwimmen frei umher. Die Erwachsenen fangen Mücken am Ufer. Zur Eiablage läuft das Weibchen kopfüber an einem Stängel tief ins Wasser.
   look: damselfly with blue thorax, mostly black abdomen, large eyespots and a long blue tip
+  forms:
+    male: damselfly with a blue thorax, mostly black abdomen and long blue tip
+    female: dark damselfly with pale thorax stripes and paired blue spots near the tail tip
 
 Enallagma basidens:
   colours: [blue, black]
@@ -363,10 +516,14 @@ Enallagma basidens:
     es: Una línea azul fina como un pelo parte en dos cada franja negra de sus hombros. Este diminuto caballito vuela a ras de los estanques y come mosquitas. En cerca de un siglo se ha extendido desde Texas hasta Canadá.
     de: Eine haarfeine blaue Linie teilt jeden ihrer schwarzen Schulterstreifen. Die winzige Libelle schwebt tief über Teichrändern und frisst Mücken. In etwa hundert Jahren hat sie sich von Texas bis nach Kanada ausgebreitet.
   look: very small blue damselfly with black shoulder stripe split by a thin blue line
+  forms:
+    male: tiny blue damselfly with black shoulder stripes split by a thin pale line
+    female: tiny tan damselfly with split shoulder stripes and a black-topped abdomen
 
 Enallagma boreale:
   name:
     en: Boreal Bluet
+  look: mostly sky-blue damselfly with black shoulder stripes, black rings and blue tail
 
 Enallagma carunculatum:
   colours: [blue, black]
@@ -378,6 +535,9 @@ Enallagma carunculatum:
     es: Este caballito vive en los juncales altos, o tulares, de los lagos. Atrapa mosquitas entre los tallos y pone los huevos dentro de ellos. Sus crías soportan un agua demasiado salada para muchos otros caballitos.
     de: Hohe Binsen an Seeufern sind das Zuhause dieser Libelle. Sie fängt Mücken zwischen den Halmen und legt ihre Eier hinein. Ihre Larven vertragen Wasser, das vielen anderen Libellen zu salzig ist.
   look: blue damselfly with middle abdominal segments more than half black, on a bulrush
+  forms:
+    male: blue damselfly with wide black abdominal bands and a blue tail tip
+    female: tan or olive damselfly with black thorax stripes and a black-topped abdomen
 
 Enallagma civile:
   name:
@@ -391,6 +551,12 @@ Enallagma civile:
     es: Si se excava un estanque nuevo, este caballito suele ser de los primeros en llegar. Caza mosquitas sobre el agua y la hierba. A veces la hembra se sumerge por completo para poner los huevos en un tallo.
     de: Einen neuen Teich findet diese Libelle oft als eine der Ersten. Sie jagt kleine Fliegen über Wasser und Gras. Zur Eiablage klettert das Weibchen manchmal an einem Stängel ganz unter Wasser.
   look: bright blue damselfly with narrow black abdominal rings and small blue eyespots
+  forms:
+    male: bright blue damselfly with narrow black rings and black thorax stripes
+    female: pale tan or olive damselfly with black torpedo marks along the abdomen
+
+Enallagma clausum:
+  look: pale blue damselfly with pointed black abdominal bands and thin shoulder stripes
 
 Enallagma cyathigerum:
   name:
@@ -404,6 +570,12 @@ Enallagma cyathigerum:
     es: Multitudes de machos vuelan a ras de los lagos, como una neblina azul. Comen mosquitas y descansan en fila sobre los tallos. Cada uno lleva dibujada una copita negra justo detrás de las alas.
     de: Scharen von Männchen schweben weit draußen über Seen wie ein blauer Dunst. Sie fressen Mücken und ruhen aufgereiht an Halmen. Jedes trägt gleich hinter den Flügeln ein winziges schwarzes Becherzeichen.
   look: bright blue damselfly with black rings, broad blue shoulder stripes and a mushroom-shaped mark
+  forms:
+    male: bright blue damselfly with black rings and broad blue shoulder stripes
+    female: straw or dull green damselfly with black rocket-shaped marks down the abdomen
+
+Enallagma daeckii:
+  look: extremely long thin damselfly with pale blue thorax and blue-tipped black abdomen
 
 Enallagma divagans:
   colours: [blue, black]
@@ -417,6 +589,9 @@ Enallagma doubledayi:
   danger: harmless
   look: bright blue damselfly with narrow black rings and thin eyespots, by sandy ponds
 
+Enallagma dubium:
+  look: tiny slim black damselfly with wine-red eyes and thorax stripes
+
 Enallagma durum:
   colours: [blue, black]
   regions: [eastern-north-america, central-america]
@@ -429,6 +604,9 @@ Enallagma ebrium:
   danger: harmless
   look: small light blue damselfly with black rings and a long black patch before the blue tip
 
+Enallagma eiseni:
+  look: blue damselfly with black bands along the whole abdomen and striped thorax
+
 Enallagma exsulans:
   colours: [black, blue]
   regions: [eastern-north-america, central-america]
@@ -439,6 +617,9 @@ Enallagma exsulans:
     es: Casi todos sus primos buscan agua quieta, pero este caballito oscuro prefiere arroyos y ríos. Los machos se ciernen sobre la corriente y comen mosquitas. La hembra, verde, se sumerge para poner los huevos en las plantas.
     de: Ihre Verwandten mögen meist stilles Wasser, doch diese dunkle Libelle bevorzugt Bäche und Flüsse. Die Männchen schweben dicht über der Strömung und fressen Mücken. Das grüne Weibchen kriecht zur Eiablage an Pflanzen unter Wasser.
   look: slender mostly black damselfly with thin blue rings and blue tip; females green-striped
+  forms:
+    male: slender black damselfly with blue thorax stripes, thin blue rings and a blue tip
+    female: slender damselfly with a lime-green thorax, brown-split shoulder stripes and a dark abdomen
 
 Enallagma geminatum:
   colours: [black, blue]
@@ -459,11 +640,26 @@ Enallagma hageni:
   danger: harmless
   look: small bright blue damselfly with black rings, narrow eyespots and black patch before the tip
 
+Enallagma laterale:
+  look: small blue and black damselfly with a black dash beside its blue tail
+
+Enallagma novaehispaniae:
+  look: slender violet-blue damselfly with black middle abdomen and long blue tail tip
+
+Enallagma pictum:
+  look: small damselfly with scarlet eyes and thorax stripes and black-topped abdomen
+
+Enallagma pollutum:
+  look: slender orange and black damselfly with orange eyes and orange tail tip
+
 Enallagma praevarum:
   colours: [blue, black]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: blue damselfly with long pointed black marks covering much of the middle abdomen
+
+Enallagma semicirculare:
+  look: slim violet-blue damselfly with black middle abdomen and bright blue tip
 
 Enallagma signatum:
   colours: [orange, black]
@@ -475,6 +671,10 @@ Enallagma signatum:
     es: Casi todos sus primos son azules, ¡pero este macho es naranja brillante! Sale al final de la tarde a posarse en los nenúfares y cazar mosquitas, y se queda en el estanque hasta el anochecer.
     de: Die meisten ihrer Verwandten sind blau, doch dieses Männchen leuchtet orange! Es erscheint am späten Nachmittag, sitzt auf Seerosenblättern und jagt bis zur Dämmerung Mücken über dem Teich.
   look: slim orange and black striped damselfly with orange eyes and an orange tail tip
+  forms:
+    male: slim orange and black damselfly with orange eyes and an orange tail tip
+    female: slim dull yellow-green damselfly with black thorax stripes and a black-topped abdomen
+    immature: slim pale powder-blue damselfly with black shoulder stripes and a dark abdomen
 
 Enallagma traviatum:
   name:
@@ -490,12 +690,16 @@ Enallagma vesperum:
   danger: harmless
   look: slender damselfly with lemon-yellow thorax, dark abdomen and a pale blue tip
 
+Enallagma weewa:
+  look: slender black damselfly with violet-grey thorax sides and a blue tail tip
+
 Erythromma lindenii:
   name:
     fr: Agrion de Vander Linden
     de: Pokaljungfer
   colours: [blue, black]
   regions: [europe, north-africa-middle-east]
+  look: blue damselfly with vivid blue eyes, broad shoulder stripes and black spear marks
 
 Erythromma najas:
   name:
@@ -510,6 +714,9 @@ Erythromma najas:
     es: Cada macho de ojos rojos convierte un nenúfar en su isla y echa de allí a sus rivales. Come mosquitas. Cuando las nubes tapan el sol, deja el estanque y se va a los árboles cercanos.
     de: Jedes rotäugige Männchen macht ein Seerosenblatt zu seiner Insel und vertreibt Rivalen. Es frisst kleine Fliegen. Schieben sich Wolken vor die Sonne, zieht es sich in die nächsten Bäume zurück.
   look: sturdy dark damselfly with deep red eyes and blue tail tip on a lily pad
+  forms:
+    male: dark damselfly with deep red eyes, blue thorax sides and a blue tail tip
+    female: sturdy black-backed damselfly with yellow-green sides and brownish-red eyes
 
 Erythromma viridulum:
   name:
@@ -523,12 +730,18 @@ Hesperagrion:
   size: [27, 35]
   regions: [western-north-america, central-america]
 
+Hesperagrion heterodoxum:
+  look: damselfly with red spots behind its eyes, blue-spotted black thorax and red-orange tail
+
 Homeoura:
   regions: [south-america]
 
 Ischnura:
   size: [20, 37]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Ischnura asiatica:
+  look: small slim damselfly with green-striped thorax, black-topped abdomen and blue tail spot
 
 Ischnura aurora:
   colours: [orange, green, blue]
@@ -540,6 +753,12 @@ Ischnura aurora:
     es: 'Verde, naranja y azul: todo cabe en este diminuto cazador de mosquitas de las orillas con hierba. Es tan ligero que viaja con el viento sobre el océano y ha llegado a remotas islas del Pacífico.'
     de: Grün, Orange und Blau passen alle auf diese winzige Mückenjägerin grasiger Teichufer. Sie ist so leicht, dass der Wind sie über den Ozean bis auf ferne Pazifikinseln getragen hat.
   look: tiny damselfly with green and black thorax, orange-red abdomen and a blue tip
+  forms:
+    male: tiny damselfly with a green and black thorax, orange-red abdomen and blue tip
+    female: tiny dull damselfly with pale yellowish-green sides and a black-topped abdomen
+
+Ischnura barberi:
+  look: damselfly with blue-green striped thorax, orange-sided black abdomen and blue tail
 
 Ischnura cervula:
   colours: [black, blue]
@@ -551,6 +770,16 @@ Ischnura cervula:
     es: El macho tiene cuatro puntos azules en la espalda, como un dado. Caza insectos diminutos entre los juncos de estanques y zanjas del oeste de Norteamérica. Es uno de los primeros caballitos de la primavera.
     de: Vier blaue Punkte auf dem Rücken, wie bei einem Würfel, verraten das Männchen. Es jagt winzige Insekten im Schilf von Teichen und Gräben im Westen Nordamerikas. Im Frühling gehört es zu den ersten Libellen.
   look: small black damselfly with four blue dots on the thorax top and a blue tail tip
+  forms:
+    male: small black damselfly with four blue dots on the thorax and a blue tip
+    mature female: small powdery slate-grey damselfly with greenish eyes and a dark abdomen
+    young female: small damselfly with a pinkish-orange striped thorax, black abdomen and blue tail band
+
+Ischnura damula:
+  look: small black damselfly with four blue dots on its thorax and blue tail
+
+Ischnura demorsa:
+  look: tiny damselfly with green-striped black thorax, dark abdomen and blue tail
 
 Ischnura denticollis:
   colours: [black, blue, green]
@@ -570,6 +799,19 @@ Ischnura elegans:
     es: Con una mancha brillante al final del cuerpo oscuro, parece llevar una luz trasera azul. Caza mosquitas en charcas y acequias, incluso en días nublados. Las hembras jóvenes pueden ser violetas o rosa salmón.
     de: Mit dem hellen Fleck am dunklen Hinterleib scheint sie ein blaues Rücklicht zu tragen. Sie jagt Mücken an Teichen und Gräben, sogar bei trübem Wetter. Junge Weibchen können violett oder lachsrosa sein.
   look: black damselfly with a single bright blue band near the tail tip and two-toned wing spots
+  forms:
+    male: black damselfly with a blue striped thorax and one bright blue tail band
+    young female: black damselfly with a salmon-pink or violet thorax and a blue tail band
+    brown female: dark damselfly with an olive-brown thorax and a dull brown tail band
+
+Ischnura erratica:
+  look: sturdy black damselfly with blue thorax stripes and a long blue tail patch
+
+Ischnura genei:
+  look: small black damselfly with green or turquoise thorax and a blue tail band
+
+Ischnura graellsii:
+  look: small black damselfly with thin shoulder stripes, blue-green sides and blue tail band
 
 Ischnura hastata:
   colours: [yellow, green, black]
@@ -581,6 +823,10 @@ Ischnura hastata:
     es: Este diminuto caballito amarillo caza mosquitas entre la hierba de los pantanos, pero el viento puede llevarlo al otro lado del mar. En las Azores solo hay hembras, que tienen hijas sin necesidad de machos.
     de: Diese winzige gelbe Libelle jagt Mücken tief im Sumpfgras, doch der Wind kann sie übers Meer tragen. Auf den Azoren gibt es nur Weibchen, die ganz ohne Männchen Töchter bekommen.
   look: tiny damselfly with a bright yellow abdomen and green striped thorax; females orange or grey
+  forms:
+    male: tiny damselfly with a bright yellow abdomen and green striped thorax
+    young female: tiny bright orange damselfly with black on the thorax top and tail end
+    mature female: tiny dusty grey damselfly with pale olive sides and a dark abdomen
 
 Ischnura heterosticta:
   name:
@@ -595,6 +841,9 @@ Ischnura heterosticta:
     es: Este comedor de mosquitas vive en charcas, estanques de parques y arroyos lentos de toda Australia. Las hembras jóvenes suelen ser azules como los machos, y se vuelven de un verde grisáceo cuando ya pueden poner huevos.
     de: Viehtränken, Parkteiche und träge Bäche in ganz Australien gefallen dieser Mückenjägerin. Junge Weibchen sind oft blau wie die Männchen und werden graugrün, wenn sie Eier legen können.
   look: black-backed damselfly with blue thorax stripes, round blue eyespots and a blue tail tip
+  forms:
+    male: black-backed damselfly with blue thorax stripes, blue eyespots and a blue tail tip
+    female: dull grey-olive damselfly with a dusty dark abdomen and no blue tip
 
 Ischnura kellicotti:
   colours: [blue, black]
@@ -618,6 +867,12 @@ Ischnura posita:
     es: 'Fíjate en sus hombros: ¡cada uno lleva un diminuto signo de exclamación! Este caballito vuela despacio entre las plantas sombreadas de charcas y zanjas, atrapando insectos minúsculos.'
     de: 'Schau dir ihre Schultern an: Auf jeder steht ein winziges Ausrufezeichen! Diese Libelle schwebt durch schattige Pflanzen an Teichen und Gräben und fängt kleinste Insekten.'
   look: tiny dark damselfly with green or blue shoulder stripes broken like exclamation marks
+  forms:
+    male: tiny black damselfly with green shoulder stripes broken like exclamation marks
+    female: tiny dusty blue-grey damselfly with faint broken shoulder stripes and a dark abdomen
+
+Ischnura prognata:
+  look: long slender damselfly with green-striped thorax, black abdomen and small blue tip
 
 Ischnura pumilio:
   name:
@@ -625,6 +880,7 @@ Ischnura pumilio:
     de: Kleine Pechlibelle
   colours: [black, blue]
   regions: [europe, north-africa-middle-east, northern-asia]
+  look: small black damselfly with blue-green thorax and blue at the very tail tip
 
 Ischnura ramburii:
   colours: [green, black, blue]
@@ -636,6 +892,13 @@ Ischnura ramburii:
     es: Pequeño pero feroz, come otros caballitos además de mosquitas. Vive en estanques y marismas soleados, aunque sean algo salados. Algunas hembras son naranjas y otras son iguales a los machos.
     de: 'Klein, aber wild: Sie frisst neben Mücken auch andere Kleinlibellen. Sie lebt an sonnigen Teichen und Sümpfen, selbst an leicht salzigen. Manche Weibchen sind orange, andere sehen genau wie Männchen aus.'
   look: damselfly with green thorax, black-topped yellowish abdomen and blue tail band; females orange or olive
+  forms:
+    male: damselfly with a green striped thorax, black-topped yellowish abdomen and blue tail band
+    orange female: damselfly with a bright orange-red thorax and black stripe along the whole back
+    olive female: dull olive-brown damselfly with a black stripe along the thorax and abdomen
+
+Ischnura rubilio:
+  look: tiny damselfly with green and black thorax, golden-orange abdomen and blue tip
 
 Ischnura senegalensis:
   name:
@@ -651,6 +914,10 @@ Ischnura senegalensis:
     es: De África a Japón, este caballito caza insectos pequeños en charcas y arrozales. Aguanta el agua salobre o sucia. Sus huevos viajan en plantas acuáticas, y a veces nace en un acuario muy lejos de casa.
     de: Von Afrika bis Japan jagt sie kleine Insekten über Teichen und Reisfeldern. Salziges oder schmutziges Wasser stört sie kaum. Ihre Eier reisen mit Wasserpflanzen, darum schlüpft manchmal eine fern der Heimat aus einem Aquarium.
   look: damselfly with green thorax, black-topped yellowish abdomen and blue tail band; females often orange
+  forms:
+    male: damselfly with a blue-green thorax, black-topped yellowish abdomen and blue tail band
+    orange female: damselfly with a bright orange thorax and a black-topped abdomen
+    olive female: drab olive-brown damselfly with a dark stripe along its back
 
 Ischnura verticalis:
   name:
@@ -664,11 +931,18 @@ Ischnura verticalis:
     es: Este pequeño cazador de mosquitas vive en casi cualquier estanque con plantas del noreste de Norteamérica. Las hembras jóvenes son naranjas y con la edad se vuelven azuladas. Casi todas se aparean una sola vez y luego ahuyentan a los machos aleteando.
     de: Fast jeder bewachsene Teich im Nordosten Nordamerikas beherbergt diesen kleinen Mückenjäger. Junge Weibchen sind orange und werden später puderblau. Die meisten paaren sich nur einmal und scheuchen dann die Männchen mit Flügelschlägen fort.
   look: small black damselfly with green shoulder stripes and blue tail tip; females powdery grey-blue
+  forms:
+    male: small black damselfly with green shoulder stripes and a blue tail tip
+    mature female: small powdery grey-blue damselfly with green eyes and thin dark rings
+    young female: small damselfly with an orange black-striped thorax and orange base to its black abdomen
 
 Mecistogaster:
   size: [70, 110]
   colours: [black, yellow]
   regions: [central-america, south-america]
+
+Mecistogaster ornata:
+  look: giant damselfly with an extremely long thin abdomen and yellow wingtips
 
 Megaloprepus:
   size: [85, 120]
@@ -703,6 +977,9 @@ Nehalennia gracilis:
   danger: harmless
   look: hair-thin metallic green damselfly with a solid blue tail tip, in a bog
 
+Nehalennia integricollis:
+  look: tiny thread-thin metallic green damselfly with blue sides and blue tail tip
+
 Nehalennia irene:
   name:
     fr: Déesse paisible
@@ -711,10 +988,19 @@ Nehalennia irene:
   danger: harmless
   look: tiny thin metallic green damselfly with pale blue sides and dark-spotted blue tail tip
 
+Nehalennia pallidula:
+  look: tiny thin dark bronze damselfly with pale blue sides and blue tail tip
+
+Nehalennia speciosa:
+  look: tiny needle-thin metallic green damselfly with short wings and pale blue tail
+
 Neoerythromma:
   size: [27, 31]
   colours: [blue, black, yellow]
   regions: [eastern-north-america, central-america, south-america]
+
+Neoerythromma cultellatum:
+  look: blue and black damselfly with bright yellow face and yellow-green shoulder stripes
 
 Oxyagrion:
   size: [28, 38]
@@ -729,9 +1015,36 @@ Paracercion:
   colours: [blue, black]
   regions: [northern-asia, southern-asia]
 
+Paracercion calamorum:
+  look: dark damselfly with powdery blue-grey thorax and a blue tail tip
+
+Paracercion melanotum:
+  look: blue damselfly with blue eyes, black-topped abdomen and blue tail tip
+
 Pseudagrion:
   size: [30, 46]
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
+Pseudagrion aureofrons:
+  look: damselfly with golden face and thorax front, blue sides and blue-tipped black abdomen
+
+Pseudagrion australasiae:
+  look: blue damselfly with black-striped thorax, black-topped abdomen and blue tail
+
+Pseudagrion decorum:
+  look: pale blue damselfly with three fine black lines on its blue-green thorax
+
+Pseudagrion hamoni:
+  look: dark damselfly with deep red face and eyes and a blue tail tip
+
+Pseudagrion ignifer:
+  look: dark damselfly with flame-orange face and powdery grey sides and tail
+
+Pseudagrion kersteni:
+  look: black damselfly with powdery pale blue forehead, thorax stripes and tail tip
+
+Pseudagrion massaicum:
+  look: damselfly with bright red head and thorax front, blue sides and blue tail
 
 Pseudagrion microcephalum:
   colours: [blue, black]
@@ -743,6 +1056,9 @@ Pseudagrion microcephalum:
     es: El macho celeste se posa en tallos que asoman de estanques y ríos lentos y persigue mosquitas. Parece muy delicado para viajar, pero en la costa oeste de la India se han visto grandes migraciones.
     de: Das himmelblaue Männchen sitzt auf Halmen in Teichen und trägen Flüssen und jagt winzige Fliegen. Es wirkt zu zart zum Reisen, doch an Indiens Westküste wurden schon große Wanderzüge beobachtet.
   look: bright blue damselfly with black thorax stripes, blue eyes and black-topped abdomen with blue tip
+  forms:
+    male: bright blue damselfly with black thorax stripes and a black-topped abdomen tipped blue
+    female: slim pale blue-green damselfly with orange-tan shoulders and a dark-topped abdomen
 
 Pseudagrion pilidorsum:
   size: [38, 45]
@@ -750,6 +1066,15 @@ Pseudagrion pilidorsum:
   regions: [southern-asia]
   danger: harmless
   look: damselfly with a red face and thorax, black abdomen and red tail tip
+
+Pseudagrion rubriceps:
+  look: blue damselfly with bright orange face and eyes and olive thorax top
+
+Pseudagrion salisburyense:
+  look: dark damselfly with black face and powdery slate-blue thorax and tail
+
+Pseudagrion sublacteum:
+  look: dark damselfly with cherry-red eyes, powdery whitish thorax sides and blue tail
 
 Pyrrhosoma nymphula:
   name:
@@ -763,15 +1088,24 @@ Pyrrhosoma nymphula:
     es: Cuando este caballito rojo aparece en la charca, ya es primavera de verdad. Toma el sol en las hojas y atrapa insectos pequeños en las plantas. Bajo el agua, cada cría defiende su rincón de caza.
     de: Taucht diese rote Libelle am Teich auf, ist wirklich Frühling. Sie sonnt sich auf Blättern und pflückt kleine Insekten von Pflanzen. Unter Wasser verteidigt jede Larve ihr eigenes kleines Jagdrevier.
   look: deep red damselfly with black legs, red eyes and black bands near the tail tip
+  forms:
+    male: deep red damselfly with black legs and black bands near the tail tip
+    dark female: mostly black damselfly with yellow shoulder stripes, thin yellow rings and reddish eyes
 
 Teinobasis:
   size: [36, 48]
   regions: [southern-asia, australia]
 
+Teinobasis rufithorax:
+  look: long thin damselfly with orange-red thorax and dark abdomen
+
 Telebasis:
   size: [24, 35]
   colours: [red]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Telebasis byersi:
+  look: small damselfly with bright red abdomen, red eyes and black-topped thorax
 
 Telebasis salva:
   colours: [red]
@@ -783,6 +1117,9 @@ Telebasis salva:
     es: Como un fósforo encendido, el macho vuela sobre las charcas con plantas de las tierras secas. Se alimenta de mosquitas. Las parejas se posan en las algas flotantes para poner los huevos.
     de: Wie ein glühendes Streichholz schwebt das Männchen über bewachsenen Tümpeln in trockenen Gegenden. Es frisst winzige Fliegen. Zur Eiablage landen die Paare auf treibenden Algenmatten.
   look: small damselfly with an entirely bright red abdomen, red eyes and black-marked thorax
+  forms:
+    male: small damselfly with red eyes and an entirely bright red abdomen
+    female: small plain tan damselfly with dark marks on top of the thorax
 
 Xanthagrion erythroneurum:
   size: [27, 32]
@@ -799,8 +1136,14 @@ Xanthocnemis zealandica:
   regions: [new-zealand-pacific]
   danger: harmless
   look: red damselfly with black-striped thorax, thin black rings and dark marks near the tip
+  forms:
+    male: red damselfly with a black-striped thorax and thin black abdominal rings
+    female: bronze-black damselfly with yellowish thorax stripes and thin pale abdominal rings
 
 Zoniagrion:
   size: [30, 35]
   colours: [black, blue]
   regions: [western-north-america]
+
+Zoniagrion exclamationis:
+  look: black damselfly with blue exclamation marks on its thorax and a blue tail patch

@@ -30,9 +30,18 @@ Anotogaster:
   size: [80, 110]
   regions: [northern-asia, southern-asia]
 
+Anotogaster sieboldii:
+  look: huge black dragonfly with narrow yellow rings and emerald green eyes
+
 Cordulegaster:
   size: [55, 88]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
+
+Cordulegaster bidentata:
+  look: large black dragonfly with green eyes and one yellow ring per abdominal segment
+
+Cordulegaster bilineata:
+  look: brown dragonfly with two yellow thorax stripes and paired yellow triangular abdominal spots
 
 Cordulegaster boltonii:
   name:
@@ -42,6 +51,9 @@ Cordulegaster boltonii:
   regions: [europe, north-africa-middle-east]
   danger: mild
   look: very large black dragonfly with paired yellow rings and green eyes meeting at a point
+
+Cordulegaster diadema:
+  look: large black dragonfly with yellow abdominal bands and pale blue-green eyes
 
 Cordulegaster diastatops:
   colours: [black, yellow]
@@ -54,6 +66,9 @@ Cordulegaster dorsalis:
   regions: [western-north-america, central-america]
   danger: mild
   look: large dark dragonfly with blue eyes and yellow saddle spots along the abdomen
+
+Cordulegaster erronea:
+  look: large black dragonfly with thin yellow rings, two yellow thorax stripes and green eyes
 
 Cordulegaster maculata:
   name:

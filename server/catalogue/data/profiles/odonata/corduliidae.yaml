@@ -53,6 +53,9 @@ Dorocordulia:
   size: [35, 43]
   regions: [eastern-north-america]
 
+Dorocordulia lepida:
+  look: small slim dark metallic dragonfly with glowing green eyes and slightly widened tail
+
 Dorocordulia libera:
   colours: [green, black]
   regions: [eastern-north-america]
@@ -69,6 +72,9 @@ Epitheca:
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Epitheca bimaculata:
+  look: tawny dragonfly with a black zigzag back stripe and dark hindwing base patches
+
 Epitheca canis:
   name:
     fr: Épithèque canine
@@ -77,6 +83,9 @@ Epitheca canis:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: hairy brown dragonfly with blue-green eyes, orange side dashes and clear or brownish wings
+
+Epitheca costalis:
+  look: slim brown dragonfly with hairy thorax and yellow dashes along its narrow-waisted abdomen
 
 Epitheca cynosura:
   name:
@@ -113,6 +122,9 @@ Epitheca princeps:
     de: Stundenlang fliegt sie über Seen und Baumkronen und frisst dabei kleine Insekten. Mit den gefleckten Flügeln wirkt sie wie ein Falter. Das Weibchen trägt seine Eier als Kugel am Körperende wie in einem Korb.
   look: long brown dragonfly with green eyes and three dark blotches on each wing
 
+Epitheca semiaquea:
+  look: small brown dragonfly with large dark brown patches on its hindwing bases
+
 Epitheca spinigera:
   name:
     fr: Épithèque épineuse
@@ -126,6 +138,12 @@ Helocordulia:
   size: [38, 46]
   colours: [brown, black]
   regions: [eastern-north-america]
+
+Helocordulia selysii:
+  look: small dark dragonfly with brown wing-base spots and an orange ring on its clubbed abdomen
+
+Helocordulia uhleri:
+  look: small dark dragonfly with amber and black wing-base spots and orange-marked clubbed abdomen
 
 Hemicordulia:
   size: [40, 53]
@@ -145,6 +163,9 @@ Hemicordulia australiae:
     de: Das Männchen steht wie ein Wachposten über dem Teich und schießt dann einer Fliege oder einem Rivalen nach. Diese starke Fliegerin hat von Australien aus das Meer überquert und Neuseeland besiedelt.
   look: slim black and yellow dragonfly with bright green eyes and a metallic blue-green forehead
 
+Hemicordulia continentalis:
+  look: green-eyed dark metallic dragonfly with yellow side patches on a swollen abdomen
+
 Hemicordulia tau:
   size: [46, 53]
   colours: [black, yellow, green]
@@ -162,13 +183,43 @@ Neurocordulia:
   colours: [brown]
   regions: [eastern-north-america]
 
+Neurocordulia xanthosoma:
+  look: orange-brown dragonfly with amber spots along the front of its wings
+
+Neurocordulia yamaskanensis:
+  look: dull brown dragonfly with olive eyes and amber-brown patches at the wing bases
+
 Procordulia:
   size: [45, 55]
   regions: [new-zealand-pacific]
 
+Procordulia grayi:
+  look: dark bronze dragonfly with green eyes and yellow spots along its abdomen sides
+
+Procordulia smithii:
+  look: dark metallic dragonfly with green eyes and dull orange-brown abdomen edges
+
 Somatochlora:
   size: [39, 68]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Somatochlora albicincta:
+  look: green-eyed dragonfly with brassy thorax and thin white rings on its black abdomen
+
+Somatochlora alpestris:
+  look: stocky blackish dragonfly with green eyes and two thin white abdominal rings
+
+Somatochlora arctica:
+  look: slim blackish green-eyed dragonfly with narrow waist and earwig-like claspers
+
+Somatochlora cingulata:
+  look: large dark green-eyed dragonfly with unmarked bronze thorax and white-ringed abdomen
+
+Somatochlora elongata:
+  look: long dark green-eyed dragonfly with a bright yellow stripe and spot on its thorax
+
+Somatochlora filosa:
+  look: slender dark green-eyed dragonfly with thin white lines on its thorax sides
 
 Somatochlora flavomaculata:
   name:
@@ -176,6 +227,22 @@ Somatochlora flavomaculata:
     fr: Cordulie à taches jaunes
     de: Gefleckte Smaragdlibelle
   regions: [europe, northern-asia]
+  look: dark metallic green dragonfly with yellow spots along its thorax and abdomen sides
+
+Somatochlora forcipata:
+  look: slender green-eyed dark dragonfly with two yellow thorax spots and arched claspers
+
+Somatochlora franklini:
+  look: green-eyed dark dragonfly with very long thin abdomen and brown hindwing bases
+
+Somatochlora incurvata:
+  look: long dark green-eyed dragonfly with bronze thorax and dull yellowish abdominal side spots
+
+Somatochlora kennedyi:
+  look: slender green-eyed dragonfly with hairy unmarked metallic thorax and black abdomen
+
+Somatochlora linearis:
+  look: large slim chocolate-brown dragonfly with green eyes, plain thorax and tinted wings
 
 Somatochlora metallica:
   name:
@@ -183,6 +250,13 @@ Somatochlora metallica:
     de: Glänzende Smaragdlibelle
   colours: [green]
   regions: [europe, northern-asia]
+  look: brilliant metallic green dragonfly with bright green eyes and yellow face marks
+
+Somatochlora minor:
+  look: small short dark dragonfly with green eyes and two round yellow thorax spots
+
+Somatochlora semicircularis:
+  look: green-eyed dragonfly with yellow-spotted metallic green thorax, black abdomen and pincer-like claspers
 
 Somatochlora tenebrosa:
   name:
@@ -192,7 +266,16 @@ Somatochlora tenebrosa:
   danger: harmless
   look: dark slender dragonfly with glowing green eyes and claspers forming a round clamp
 
+Somatochlora walshii:
+  look: green-eyed dragonfly with yellow thorax spots and short dark abdomen with a hairy tip
+
+Somatochlora williamsoni:
+  look: long dark dragonfly with green eyes and faint dull yellow thorax marks
+
 Williamsonia:
   size: [29, 35]
   colours: [black]
   regions: [eastern-north-america]
+
+Williamsonia fletcheri:
+  look: small black dragonfly with green eyes and white rings at the abdomen base

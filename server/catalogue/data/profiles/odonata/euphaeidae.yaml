@@ -29,6 +29,9 @@ Epallage:
   colours: [blue, grey]
   regions: [europe, north-africa-middle-east]
 
+Epallage fatime:
+  look: stout powdery blue-grey damselfly with dark eyes and dark-tipped wings
+
 Euphaea:
   size: [36, 55]
   regions: [southern-asia]
@@ -46,3 +49,9 @@ Euphaea formosa:
   regions: [southern-asia]
   danger: harmless
   look: sturdy damselfly with red-striped black thorax, red abdomen base and broad dark hindwing band
+
+Euphaea fraseri:
+  look: damselfly with red abdomen, blue and orange thorax stripes and black-tipped hindwings
+
+Euphaea masoni:
+  look: black damselfly with mostly black wings showing a coppery sheen

@@ -37,9 +37,18 @@ Aphylla angustifolia:
   danger: harmless
   look: long slim reddish-brown clubtail with blue eyes, yellow thorax stripes and orange-brown tip
 
+Aphylla protracta:
+  look: long brown clubtail dragonfly with blue eyes, narrow pale stripes and rusty flanged tail
+
+Aphylla williamsoni:
+  look: long dark clubtail dragonfly with yellow-green thorax stripes and orange flanges on its tail
+
 Arigomphus:
   size: [46, 62]
   regions: [eastern-north-america]
+
+Arigomphus cornutus:
+  look: blue-eyed clubtail dragonfly with yellow-green thorax, dark abdomen and horn-like claspers
 
 Arigomphus furcifer:
   name:
@@ -48,6 +57,12 @@ Arigomphus furcifer:
   regions: [eastern-north-america]
   danger: harmless
   look: grey-green and black clubtail with azure eyes and yellowish forked tip, on a lily pad
+
+Arigomphus lentulus:
+  look: pale grey-green clubtail dragonfly with thin brown shoulder stripes and rusty tail
+
+Arigomphus pallidus:
+  look: pale grey-green clubtail dragonfly with nearly unmarked thorax and brownish tail
 
 Arigomphus submedianus:
   colours: [green, brown]
@@ -69,9 +84,24 @@ Austrogomphus:
   colours: [yellow, black]
   regions: [australia]
 
+Austrogomphus amphiclitus:
+  look: slender black and pale yellow clubtail dragonfly with widely separated eyes
+
+Austrogomphus guerini:
+  look: black and yellow clubtail dragonfly with a yellow stripe down its abdomen
+
+Austrogomphus ochraceus:
+  look: small yellow and black clubtail dragonfly with separated green eyes
+
+Austrogomphus prasinus:
+  look: slender black clubtail dragonfly with green-marked thorax and a lemon-yellow tail tip
+
 Ceratogomphus:
   size: [50, 57]
   regions: [sub-saharan-africa]
+
+Ceratogomphus pictus:
+  look: yellow-green and black clubtail dragonfly with blue-grey eyes and flanged yellow tail club
 
 Dromogomphus spinosus:
   name:
@@ -96,11 +126,23 @@ Erpetogomphus:
   size: [40, 56]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Erpetogomphus compositus:
+  look: clubtail dragonfly with white-belted striped thorax, white-ringed abdomen and golden club
+
+Erpetogomphus crotalinus:
+  look: clubtail dragonfly with plain yellow-green thorax, yellowish legs and pale-ringed abdomen
+
 Erpetogomphus designatus:
   colours: [green, orange, brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: clubtail with yellow-green thorax, pale-ringed brown abdomen, orange club and blue eyes
+
+Erpetogomphus eutainia:
+  look: small clubtail dragonfly with blue face and eyes, striped turquoise thorax and orange club
+
+Erpetogomphus lampropeltis:
+  look: clubtail dragonfly with dark-striped grey or green thorax, pale rings and orange club
 
 Gomphidia:
   regions: [northern-asia, southern-asia]
@@ -143,6 +185,13 @@ Gomphus pulchellus:
     fr: Gomphe joli
     de: Westliche Keiljungfer
   regions: [europe]
+  look: pale yellow dragonfly with thin black lines, separated blue eyes and barely clubbed abdomen
+
+Gomphus schneiderii:
+  look: black and yellow clubtail dragonfly with separated bluish eyes and black legs
+
+Gomphus simillimus:
+  look: bright yellow and black clubtail dragonfly with blue eyes and yellow-striped legs
 
 Gomphus vulgatissimus:
   name:
@@ -152,6 +201,9 @@ Gomphus vulgatissimus:
   regions: [europe, northern-asia]
   danger: harmless
   look: black and yellow-green dragonfly with separated eyes, all-black legs and a clubbed tail
+  forms:
+    male: black and pale green dragonfly with separated eyes and a broad clubbed tail
+    female: stout black and bright yellow dragonfly with separated eyes and black legs
 
 Hagenius brevistylus:
   name:
@@ -177,10 +229,22 @@ Hemigomphus:
   colours: [black, yellow]
   regions: [australia]
 
+Hemigomphus gouldii:
+  look: slender black and yellow clubtail dragonfly with pale vice-like tail claspers
+
+Hemigomphus heteroclytus:
+  look: black and yellow clubtail dragonfly with separated eyes and stout pale pincers
+
 Ictinogomphus:
   size: [62, 80]
   colours: [black, yellow]
   regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
+
+Ictinogomphus australis:
+  look: large tiger-striped yellow and black dragonfly with a flanged tail club
+
+Ictinogomphus ferox:
+  look: large yellow and black dragonfly with separated eyes and leaf-like black tail flaps
 
 Ictinogomphus rapax:
   name:
@@ -195,13 +259,25 @@ Lanthus:
   size: [29, 40]
   regions: [eastern-north-america]
 
+Lanthus parvulus:
+  look: tiny black clubtail dragonfly with green eyes and two dark stripes on yellow sides
+
+Lanthus vernalis:
+  look: tiny black clubtail dragonfly with green eyes and one dark stripe on yellow sides
+
 Lindenia:
   size: [69, 80]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Lindenia tetraphylla:
+  look: large pale sandy and dark dragonfly with leaf-like flaps near its tail tip
+
 Octogomphus:
   size: [49, 53]
   regions: [western-north-america, central-america]
+
+Octogomphus specularis:
+  look: clubtail dragonfly with yellow urn mark on its thorax and thin black abdomen
 
 Onychogomphus:
   size: [46, 53]
@@ -221,25 +297,68 @@ Onychogomphus forcipatus:
     es: El macho se posa en una piedra del río con la cola levantada y muestra unas grandes pinzas. Parecen temibles, pero solo sirven para sujetar a su pareja. Persigue moscas y suele volver a la misma piedra.
     de: Das Männchen sitzt mit erhobenem Hinterleib auf einem Flusskiesel und zeigt seine große Zange. Sie sieht gefährlich aus, hält aber nur das Weibchen fest. Es jagt Fliegen und kehrt oft zum selben Stein zurück.
   look: yellow and black dragonfly with separated green eyes and big tail pincers, on pebbles
+  forms:
+    male: yellow and black dragonfly with separated green eyes and big tail pincers
+    female: black dragonfly with broad yellow patches down a straight abdomen without pincers
+
+Onychogomphus uncatus:
+  look: black and yellow dragonfly with blue-grey eyes and large yellow tail pincers
 
 Ophiogomphus:
   size: [40, 60]
   colours: [green, black]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Ophiogomphus aspersus:
+  look: clubtail dragonfly with bright green thorax and black abdomen with small yellow marks
+
+Ophiogomphus bison:
+  look: clubtail dragonfly with green thorax, broad dark shoulder stripe and yellow-marked black abdomen
+
+Ophiogomphus carolus:
+  look: clubtail dragonfly with green thorax, black legs and thinly yellow-marked dark abdomen
+
 Ophiogomphus cecilia:
   name:
     fr: Gomphe serpentin
     de: Grüne Flussjungfer
   regions: [europe, northern-asia]
+  look: clubtail dragonfly with grass-green eyes and thorax and a black and yellow abdomen
+
+Ophiogomphus colubrinus:
+  look: clubtail dragonfly with green thorax, black-lined green face and dark abdomen
+
+Ophiogomphus mainensis:
+  look: clubtail dragonfly with green thorax, dark shoulder stripes and mostly black abdomen
+
+Ophiogomphus occidentis:
+  look: clubtail dragonfly with green thorax, wavy double shoulder stripe and yellow-spotted abdomen
+
+Ophiogomphus rupinsulensis:
+  look: clubtail dragonfly with bright green thorax and a rusty brown mottled abdomen
+
+Ophiogomphus severus:
+  look: clubtail dragonfly with nearly unmarked pale green thorax, blue eyes and yellow-marked abdomen
 
 Paragomphus:
   size: [37, 52]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
 
+Paragomphus cognatus:
+  look: dull yellow and black clubtail dragonfly with striped thorax and hooked claspers
+
+Paragomphus genei:
+  look: small clubtail dragonfly with green thorax, mottled yellow-brown abdomen and hooked claspers
+
+Paragomphus lineatus:
+  look: sandy yellow clubtail dragonfly with brown lines, flanged tail and downcurved hooks
+
 Phanogomphus:
   size: [39, 57]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Phanogomphus descriptus:
+  look: slender dark clubtail dragonfly with grey-green striped thorax and almost black club
 
 Phanogomphus exilis:
   name:
@@ -254,6 +373,9 @@ Phanogomphus exilis:
     es: Una fila de dagas amarillas recorre el dorso de esta pequeña libélula. Espera insectos aplastada sobre senderos y muelles soleados junto a los lagos. Si se asusta, huye subiendo y bajando como una montaña rusa.
     de: Eine Reihe gelber Dolche zieht sich über den Rücken dieser kleinen Flussjungfer. Sie lauert flach auf sonnigen Wegen und Stegen an Seen auf Insekten. Aufgeschreckt fliegt sie auf und ab davon wie eine Achterbahn.
   look: small slim brown clubtail with blue-grey eyes and yellow dagger marks down the back
+
+Phanogomphus graslinellus:
+  look: blue-eyed clubtail dragonfly with brown-striped greenish thorax and bright yellow club markings
 
 Phanogomphus lividus:
   name:
@@ -270,6 +392,12 @@ Phanogomphus militaris:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: yellow clubtail with brown stripes, blue eyes and a mostly yellow club
+
+Phanogomphus minutus:
+  look: small slim brown and yellow-green clubtail dragonfly with blue eyes and yellowish club
+
+Phanogomphus quadricolor:
+  look: small clubtail dragonfly with blue-green eyes, striped thorax and slender black abdomen
 
 Phanogomphus spicatus:
   size: [46, 50]
@@ -293,6 +421,9 @@ Phyllogomphoides stigmatus:
 Progomphus:
   size: [51, 62]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Progomphus borealis:
+  look: clubtail dragonfly with grey thorax sides, cream-marked black abdomen and pale claspers
 
 Progomphus obscurus:
   colours: [brown, yellow]
@@ -321,6 +452,9 @@ Sinictinogomphus:
   colours: [black, yellow]
   regions: [northern-asia, southern-asia]
 
+Sinictinogomphus clavatus:
+  look: large black and yellow dragonfly with rounded yellow-centred flaps under its tail
+
 Stylogomphus albistylus:
   colours: [black, green, yellow]
   regions: [eastern-north-america]
@@ -331,8 +465,29 @@ Stylurus:
   size: [45, 68]
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
 
+Stylurus amnicola:
+  look: slim black clubtail dragonfly with yellow-green thorax, yellow thighs and yellow-spotted club
+
+Stylurus flavipes:
+  look: slender yellow and black clubtail dragonfly with mostly yellow legs and blue eyes
+
+Stylurus laurae:
+  look: slender clubtail dragonfly with green eyes, dark-striped thorax and rusty yellow club
+
+Stylurus notatus:
+  look: long blackish clubtail dragonfly with blue eyes and pale yellow spots on its club
+
+Stylurus olivaceus:
+  look: clubtail dragonfly with grey-olive thorax, blue eyes and pale-marked black abdomen
+
 Stylurus plagiatus:
   colours: [green, orange, brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: long grey-green clubtail with blue eyes and a rusty orange club, hanging from a leaf
+
+Stylurus scudderi:
+  look: black clubtail dragonfly with pale rings, green eyes and a wide club
+
+Stylurus spiniceps:
+  look: long blackish clubtail dragonfly with green eyes and an elongated narrow club

@@ -20,3 +20,6 @@ Hemiphlebiidae:
     es: Estos diminutos caballitos verdes cazan mosquitas en pantanos del sureste de Australia. Se hacen señales agitando la punta blanca de la cola. Sus parientes volaron entre dinosaurios, pero solo queda una especie.
     de: Diese winzigen grünen Libellen jagen Mücken in Sümpfen im Südosten Australiens. Sie winken einander mit der weißen Schwanzspitze zu. Ihre Verwandten flogen schon zur Zeit der Dinosaurier, doch nur eine Art ist übrig.
   look: tiny metallic green damselfly with clear wings and white tail appendages, on a reed
+
+Hemiphlebia mirabilis:
+  look: tiny metallic green damselfly with bright white appendages at its tail tip

@@ -26,3 +26,4 @@ Oxygastra curtisii:
     en: Orange-spotted Emerald
     fr: Cordulie à corps fin
     de: Gekielter Flussfalke
+  look: slim metallic green dragonfly with green eyes and orange-yellow dashes along its back

@@ -21,6 +21,10 @@ Isostictidae:
     de: Dünn wie Draht hängen diese Libellen an Pflanzen entlang australischer Bäche und Flüsse. Sie fangen winzige Insekten und sind mit ihren matten Farben im Schatten fast unsichtbar.
   look: very thin dull bronze or grey damselfly with narrow clear wings, hanging from streamside plants
 
+Oristicta filicicola:
+  look: very slender dull bronze-black damselfly with a long wire-thin abdomen
+
 Rhadinosticta simplex:
   name:
     en: Powdered Wiretail
+  look: thin dark damselfly with powdery grey-blue thorax and wire-like abdomen

@@ -50,6 +50,15 @@ Austrolestes analis:
   danger: harmless
   look: slender bronze-black and pale blue damselfly with thin pale rings and closed wings
 
+Austrolestes annulosus:
+  look: bright blue damselfly with black abdominal bands and black-striped thorax, wings closed
+
+Austrolestes aridus:
+  look: pale blue damselfly with dark bronze markings along its back, wings closed
+
+Austrolestes cingulatus:
+  look: metallic green-bronze damselfly with narrow pale rings along its abdomen
+
 Austrolestes colensonis:
   name:
     en: New Zealand Blue Damselfly
@@ -58,6 +67,9 @@ Austrolestes colensonis:
   regions: [new-zealand-pacific]
   danger: harmless
   look: long blue and black ringed damselfly with dark blue eyes and closed wings
+
+Austrolestes io:
+  look: slender blue and black damselfly with narrow blue rings and a blue tail tip
 
 Austrolestes leda:
   size: [33, 38]
@@ -70,11 +82,23 @@ Austrolestes leda:
     es: Este caballito australiano vaga lejos del agua y aparece en los jardines cazando mosquitas. Puedes verlo hasta en días soleados de invierno. A diferencia de muchos parientes, descansa con las alas cerradas.
     de: Diese australische Libelle streift weit vom Wasser umher und jagt Mücken in Gärten. Sogar an sonnigen Wintertagen kannst du ihr begegnen. Anders als viele Verwandte ruht sie mit geschlossenen Flügeln.
   look: slim pale blue and black ringed damselfly with a blue tip and closed wings
+  forms:
+    male: slim pale blue and black banded damselfly with blue eyes and closed wings
+    brown form: slim pale brown damselfly with dark bronze markings and closed wings
+
+Austrolestes minjerriba:
+  look: slender damselfly with blue-sided thorax and a dark narrowly ringed abdomen
+
+Austrolestes psyche:
+  look: slim blue and black damselfly with narrow rings and a cup-shaped abdominal base mark
 
 Chalcolestes:
   size: [39, 50]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east]
+
+Chalcolestes parvidens:
+  look: metallic green spreadwing damselfly with brown eyes and pale brown wingtip spots
 
 Chalcolestes viridis:
   name:
@@ -93,6 +117,9 @@ Chalcolestes viridis:
 Indolestes:
   regions: [australia]
 
+Indolestes tenuissimus:
+  look: blue and dark bronze damselfly with an extremely long thin abdomen
+
 Lestes:
   size: [30, 60]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
@@ -108,6 +135,9 @@ Lestes australis:
   regions: [eastern-north-america]
   danger: harmless
   look: dark bronze spreadwing with blue eyes, bluish shoulder stripes and a grey tail tip
+  forms:
+    male: dark spread-winged damselfly with blue eyes, bluish shoulder stripes and a grey tip
+    female: stout bronze-backed damselfly with tan shoulder stripes, pale sides and half-open wings
 
 Lestes barbarus:
   name:
@@ -117,6 +147,9 @@ Lestes barbarus:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: pale metallic green spreadwing with cream sides and two-toned brown and white wing spots
+
+Lestes concinnus:
+  look: plain pale sandy-brown damselfly resting with wings half spread
 
 Lestes congener:
   name:
@@ -130,6 +163,9 @@ Lestes congener:
     es: Cuando casi todos los caballitos han desaparecido, este sigue cazando mosquitas en las charcas de otoño. Sus huevos pasan el invierno en tallos secos bajo la nieve y resisten fuertes heladas.
     de: Wenn die meisten Kleinlibellen verschwunden sind, jagt diese noch Mücken an herbstlichen Teichen. Ihre Eier überwintern in trockenen Stängeln unter dem Schnee und überstehen bitteren Frost.
   look: dark bronze spreadwing with blue eyes and small dark spots low on the pale thorax
+  forms:
+    male: dark bronze damselfly with blue eyes, a grey tail tip and half-open wings
+    female: dull brown damselfly with brown eyes, pale sides and half-open wings
 
 Lestes disjunctus:
   name:
@@ -138,6 +174,9 @@ Lestes disjunctus:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: dark spreadwing with blue eyes and a powdery grey-blue thorax and tail tip
+  forms:
+    male: dark damselfly with blue eyes, powdery grey-blue thorax and tip, and spread wings
+    female: bronze-black damselfly with pale shoulder lines, creamy sides and half-open wings
 
 Lestes dryas:
   name:
@@ -152,6 +191,12 @@ Lestes dryas:
     es: A este reluciente cazador de mosquitas le convienen las charcas que se secan en verano, porque no tienen peces. Sus huevos esperan en los juncos a que vuelva el agua. Luego las crías crecen a toda prisa en pocas semanas.
     de: Tümpel, die im Sommer austrocknen, sind ideal für diese glitzernde Mückenjägerin, denn dort leben keine Fische. Ihre Eier warten in Binsen, bis das Wasser zurückkommt. Dann wachsen die Larven in wenigen Wochen heran.
   look: stocky brilliant metallic green spreadwing with blue eyes and powdery blue base and tip
+  forms:
+    male: stocky metallic green damselfly with blue eyes, powder-blue tip and spread wings
+    female: stout metallic green damselfly with cream sides, brownish eyes and spread wings
+
+Lestes elatus:
+  look: brownish spreadwing damselfly with blue eyes and metallic green hockey-stick thorax stripes
 
 Lestes eurinus:
   colours: [green, blue, yellow]
@@ -165,6 +210,9 @@ Lestes forcipatus:
   danger: harmless
   look: dark spreadwing with blue eyes and heavy blue-grey powder on the thorax and tip
 
+Lestes forficula:
+  look: blue spreadwing damselfly with thin metallic green thorax stripes and pale grey tail
+
 Lestes inaequalis:
   name:
     fr: Leste inégal
@@ -172,6 +220,15 @@ Lestes inaequalis:
   regions: [eastern-north-america]
   danger: harmless
   look: large bright metallic green spreadwing with plain yellow thorax sides and blue-green eyes
+
+Lestes macrostigma:
+  look: dark spreadwing damselfly with powdery violet-blue head and thorax and large black wingtip spots
+
+Lestes pallidus:
+  look: pale buff or bluish spreadwing damselfly with variable thin dark markings
+
+Lestes praemorsus:
+  look: powdery pale blue spreadwing damselfly with black-dotted thorax and blue eyes
 
 Lestes rectangularis:
   name:
@@ -185,6 +242,12 @@ Lestes rectangularis:
     es: El cuerpo del macho es tan largo que las alas le llegan poco más allá de la mitad. Se cuelga a la sombra cerca de los estanques y atrapa mosquitas. La hembra pone los huevos sola, en hojas de junco sobre el agua.
     de: Das Männchen ist so lang, dass seine Flügel nur etwa bis zur Körpermitte reichen. Es hängt im Schatten an Teichen und schnappt kleine Fliegen. Das Weibchen legt seine Eier allein in Schilfblätter über dem Wasser.
   look: extremely long thin dark damselfly with blue eyes, yellow sides and short half-open wings
+  forms:
+    male: extremely long thin dark damselfly with blue eyes and short half-open wings
+    female: long bronze-brown damselfly with pale yellow sides, a thicker tail and half-open wings
+
+Lestes sigma:
+  look: spreadwing damselfly with chalky blue-grey thorax, blue eyes and pale tail
 
 Lestes sponsa:
   name:
@@ -198,6 +261,18 @@ Lestes sponsa:
     es: En pleno verano, este caballito verde brillante revolotea entre los juncos comiendo mosquitas. A veces la pareja baja por un tallo para poner los huevos bajo el agua, envuelta en una capa de aire plateada.
     de: Im Hochsommer flattert diese grün glänzende Libelle durch die Binsen und frisst kleine Fliegen. Manchmal steigen Paare zur Eiablage an einem Halm unter Wasser, umhüllt von einer silbrigen Luftschicht.
   look: metallic green damselfly with blue eyes, powder-blue base and tip, and half-open wings
+  forms:
+    male: metallic green damselfly with blue eyes, powder-blue base and tip, and half-open wings
+    female: bronze-green damselfly with beige sides, brown eyes and half-open wings
+
+Lestes stultus:
+  look: bronze-black spreadwing damselfly with blue eyes and powdery grey tail tip
+
+Lestes tenuatus:
+  look: slender spreadwing damselfly with pale blue and metallic brown thorax stripes
+
+Lestes tridens:
+  look: pale blue spreadwing damselfly with dark thorax spots and a grey tail tip
 
 Lestes unguiculatus:
   name:
@@ -221,6 +296,9 @@ Lestes virens:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: small metallic green spreadwing with yellow behind the head and a powder-blue tip
+
+Lestes virgatus:
+  look: spreadwing damselfly with smoky amber wings and metallic green thorax stripes
 
 Sympecma fusca:
   name:

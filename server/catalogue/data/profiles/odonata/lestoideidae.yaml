@@ -24,3 +24,13 @@ Lestoideidae:
 Diphlebia coerulescens:
   name:
     en: Sapphire Rockmaster
+  look: stout spread-winged damselfly with sapphire thorax and abdomen base and smoky wings
+
+Diphlebia euphoeoides:
+  look: stout blue and black damselfly with broad blackish-brown wings held spread
+
+Diphlebia lestoides:
+  look: stout blue damselfly with a milky white band across its spread wings
+
+Diphlebia nymphoides:
+  look: stout bright blue damselfly with black abdominal marks and amber-tinted spread wings

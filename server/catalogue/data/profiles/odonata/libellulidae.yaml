@@ -31,6 +31,9 @@ Acisoma:
   size: [24, 30]
   regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
+Acisoma inflatum:
+  look: small pale blue dragonfly marbled black, with swollen abdomen narrowing to a thin tip
+
 Acisoma panorpoides:
   colours: [blue, black, white]
   regions: [northern-asia, southern-asia]
@@ -40,6 +43,12 @@ Acisoma panorpoides:
 Aethriamanta:
   size: [25, 33]
   regions: [southern-asia, australia]
+
+Aethriamanta brevipennis:
+  look: small stubby dragonfly with blackish thorax, scarlet abdomen and dark wing bases
+
+Aethriamanta nymphaeae:
+  look: small stocky dragonfly with dark-striped reddish abdomen and dark hindwing base marks
 
 Agrionoptera insignis:
   size: [36, 42]
@@ -62,6 +71,15 @@ Brachydiplax chalybea:
   danger: harmless
   look: small powder-blue dragonfly with tawny thorax sides, black tail tip and amber wing bases
 
+Brachydiplax denticauda:
+  look: small powder-blue dragonfly with dark tail tip, pale mouth and clear wings
+
+Brachydiplax duivenbodei:
+  look: small powder-blue dragonfly with dark tail, dark mouth and metallic forehead
+
+Brachydiplax sobrina:
+  look: small powder-blue dragonfly with black tail tip and yellow and black thorax sides
+
 Brachymesia:
   size: [39, 55]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
@@ -76,6 +94,9 @@ Brachymesia furcata:
     es: El macho elige una ramita que asoma de un estanque cálido y se posa en la punta, como una bandera roja. Hace vuelos rápidos a ras del agua y come pequeños insectos voladores.
     de: Das Männchen wählt einen Zweig, der aus einem warmen Teich ragt, und sitzt ganz vorn wie ein rotes Fähnchen. Es fliegt schnell und tief übers Wasser und frisst kleine Fluginsekten.
   look: dragonfly with short bright red abdomen, plain olive-brown thorax and small amber hindwing bases
+  forms:
+    male: dragonfly with a short bright red abdomen, red face and olive-brown thorax
+    female: plain yellowish-brown dragonfly with clear wings and black marks atop the tail tip
 
 Brachymesia gravida:
   colours: [black, white]
@@ -87,6 +108,12 @@ Brachymesia gravida:
     es: Cada ala tiene un borrón oscuro y un punto blanco cerca de la punta. Estas libélulas se alinean en cables y ramitas cerca de lagos y costas, de cara al viento, y despegan tras las mosquitas.
     de: Jeder Flügel hat einen dunklen Klecks und nahe der Spitze einen weißen Punkt. Diese Libellen reihen sich an Seen und Küsten auf Drähten und Zweigen auf, alle gegen den Wind, und starten zur Mückenjagd.
   look: slender dark dragonfly with a black blotch and a bright white spot on each wing
+  forms:
+    mature: slender blue-black dragonfly with a black blotch and white spot on each wing
+    immature: orange-brown dragonfly with a black abdominal stripe, faint wing smudges and white wing spots
+
+Brachymesia herbida:
+  look: tawny brown dragonfly with black stripe down its yellowish abdomen and tinted wings
 
 Brachythemis:
   size: [25, 34]
@@ -102,6 +129,15 @@ Brachythemis contaminata:
     es: Esta joya naranja vive incluso junto a desagües sucios, donde pocas libélulas aguantan. Vuela a ras del agua en ciudades y campos de Asia, y sigue cazando mosquitas tras la puesta de sol.
     de: Dieses orange Juwel lebt sogar an schmutzigen Gräben, wo es kaum andere Libellen aushalten. Es fliegt in Asiens Städten und Feldern dicht übers Wasser und jagt noch nach Sonnenuntergang Mücken.
   look: small orange dragonfly with broad orange wing patches; females pale yellow with clear wings
+  forms:
+    male: small orange dragonfly with broad deep orange patches across its wings
+    female: small pale straw dragonfly with thin dark lines and clear wings with yellow spots
+
+Brachythemis impartita:
+  look: small black dragonfly with a dark brown band across each wing
+
+Brachythemis lacustris:
+  look: small stocky red dragonfly with deep orange patches over the inner wings
 
 Brachythemis leucosticta:
   colours: [black]
@@ -113,6 +149,15 @@ Bradinopyga:
   size: [35, 45]
   colours: [grey, black]
   regions: [sub-saharan-africa, southern-asia]
+
+Bradinopyga cornuta:
+  look: mottled dark grey and brown rock-coloured dragonfly with smoky wingtips
+
+Bradinopyga geminata:
+  look: granite-speckled grey dragonfly with clear wings and black and white wingtip spots
+
+Bradinopyga strachani:
+  look: mottled grey rock-coloured dragonfly with dark brown patches at its wing bases
 
 Brechmorhoga mendax:
   colours: [grey, black, white]
@@ -129,9 +174,18 @@ Cannaphila:
   size: [35, 40]
   regions: [eastern-north-america, central-america]
 
+Cannaphila insularis:
+  look: slim dark dragonfly with blue-green eyes, white face and powdery grey waist
+
 Celithemis:
   size: [24, 42]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Celithemis amanda:
+  look: small red or yellow dragonfly with large amber black-marked hindwing base patches
+
+Celithemis bertha:
+  look: small red and black dragonfly with red veins on mostly clear wings
 
 Celithemis elisa:
   name:
@@ -145,6 +199,9 @@ Celithemis elisa:
     es: Una fila de corazoncitos le recorre el dorso, rojos en el macho y amarillos en la hembra. Se mece en la punta de las hierbas, en prados cercanos a estanques, hasta que pasa un insecto pequeño.
     de: Eine Reihe kleiner Herzen ziert ihren Rücken, rot beim Männchen und gelb beim Weibchen. Sie schaukelt auf Grasspitzen in Wiesen nahe Teichen, bis ein kleines Insekt vorbeifliegt.
   look: small dragonfly with red or yellow hearts along the abdomen and dark-spotted wings
+  forms:
+    male: small dragonfly with red hearts along a black abdomen and dark-spotted wings
+    female: small dragonfly with yellow hearts along a black abdomen and brown-spotted wings
 
 Celithemis eponina:
   colours: [orange, brown, black]
@@ -156,6 +213,9 @@ Celithemis eponina:
     es: Vestida de naranja y negro como en Halloween, se agarra a la punta de una hierba y ondea al viento como un banderín. Revolotea como una mariposa por pantanos y campos, atrapando insectos pequeños.
     de: In Halloween-Orange und Schwarz sitzt sie ganz oben auf einem Halm und weht im Wind wie ein Wimpel. Sie gaukelt wie ein Falter über Sümpfe und Felder und fängt kleine Insekten.
   look: dragonfly with orange wings crossed by dark brown bands, on a tall stem tip
+  forms:
+    male: dragonfly with red-veined orange wings crossed by dark brown bands
+    female: dragonfly with yellow wings banded dark brown and a yellow-striped abdomen
 
 Celithemis fasciata:
   colours: [black, blue]
@@ -167,6 +227,9 @@ Celithemis fasciata:
     es: Tiene las alas llenas de manchas negras, como si les hubiera caído tinta. Se posa en la punta de los juncos de estanques limpios y gira con la brisa como una veleta, atenta a las mosquitas.
     de: Schwarze Kleckse bedecken ihre Flügel, als wäre ein Füller ausgelaufen. Sie sitzt auf Binsenspitzen an klaren Teichen, dreht sich im Wind wie eine Wetterfahne und späht nach Mücken.
   look: small blue-black dragonfly with bold black blotches and tips on clear wings
+  forms:
+    male: small blue-black dragonfly with bold black blotches and tips on clear wings
+    female: small black and yellow dragonfly with black wing blotches enclosing amber patches
 
 Celithemis martha:
   colours: [black, blue, yellow]
@@ -174,16 +237,34 @@ Celithemis martha:
   danger: harmless
   look: small blue-black or yellow-marked dragonfly with a large dark patch at each hindwing base
 
+Celithemis ornata:
+  look: small dark dragonfly with red abdominal spots and striped amber hindwing base patches
+
+Celithemis verna:
+  look: small slim blackish dragonfly with a small black spot at each hindwing base
+
 Chalcostephia:
   regions: [sub-saharan-africa]
+
+Chalcostephia flavifrons:
+  look: small powdery grey-blue dragonfly with green eyes, yellow face and metallic forehead
 
 Cratilla:
   size: [44, 56]
   regions: [southern-asia]
 
+Cratilla lineata:
+  look: dark blue-grey forest dragonfly with thin yellow thorax stripes and back line
+
+Cratilla metallica:
+  look: dark metallic dragonfly with black wingtips and a powdery blue abdominal band
+
 Crocothemis:
   size: [31, 46]
   regions: [eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Crocothemis divisa:
+  look: slender dragonfly with a red abdomen, dull brown thorax and clear wings
 
 Crocothemis erythraea:
   name:
@@ -198,6 +279,15 @@ Crocothemis erythraea:
     es: El macho es escarlata de los ojos a las patas, y la hembra, de color arena. Caza moscas desde los tallos de las charcas soleadas. Con los veranos más cálidos, se está extendiendo hacia el norte de Europa.
     de: Das Männchen ist von den Augen bis zu den Beinen feuerrot, das Weibchen sandbraun. Es jagt Fliegen von Halmen an sonnigen Teichen. Weil die Sommer wärmer werden, breitet sich die Art in Europa nach Norden aus.
   look: entirely scarlet dragonfly with broad flat abdomen, red legs and amber hindwing bases
+  forms:
+    male: entirely scarlet dragonfly with a broad flat abdomen and amber hindwing bases
+    female: yellow-brown dragonfly with a broad abdomen and a white stripe between the wings
+
+Crocothemis nigrifrons:
+  look: dragonfly with black head and thorax and a broad powder-blue abdomen
+
+Crocothemis sanguinolenta:
+  look: small bright red dragonfly with black dashes along its abdomen sides
 
 Crocothemis servilia:
   colours: [red]
@@ -209,6 +299,9 @@ Crocothemis servilia:
     es: Una fina línea negra recorre el dorso de esta roja cazadora de insectos. Se posa junto a arrozales y estanques de Asia. Llegó por accidente a Florida y Hawái, probablemente con plantas acuáticas.
     de: Eine dünne schwarze Linie läuft über den Rücken dieser roten Insektenjägerin. Sie sitzt an Reisfeldern und Parkteichen Asiens. Nach Florida und Hawaii kam sie aus Versehen, wohl mit Wasserpflanzen.
   look: bright red dragonfly with a thin black line down the abdomen; females golden yellow
+  forms:
+    male: bright red dragonfly with a thin black line down its abdomen
+    female: golden-yellow dragonfly with a thin black abdominal line and amber wing bases
 
 Deielia:
   size: [37, 44]
@@ -231,6 +324,9 @@ Diplacodes bipunctata:
     es: Aunque es pequeña, ha cruzado el mar hasta muchas islas del Pacífico. Se posa en la hierba baja o en el suelo cerca de los pantanos y salta tras las mosquitas. Tiene dos puntos oscuros a cada lado del tórax.
     de: So klein sie ist, hat sie doch übers Meer viele Pazifikinseln erreicht. Sie sitzt tief im Gras oder am Boden nahe Sümpfen und schnellt Mücken nach. Zwei dunkle Punkte zieren jede Brustseite.
   look: small orange-red or yellow dragonfly with black abdominal marks and two dark thorax spots
+  forms:
+    male: small orange-red dragonfly with black abdominal marks and two dark thorax spots
+    female: small sandy yellow dragonfly with black marks along the abdomen and clear wings
 
 Diplacodes haematodes:
   size: [30, 36]
@@ -243,11 +339,24 @@ Diplacodes haematodes:
     es: Las piedras calientes de los arroyos australianos son su asiento favorito. El macho es todo escarlata, y la hembra, color arena, se confunde con el suelo. Ambos saltan tras las mosquitas y enseguida vuelven a posarse.
     de: Heiße Steine an australischen Bächen sind ihre Lieblingssitze. Das Männchen ist rein scharlachrot, das sandfarbene Weibchen verschmilzt mit dem Boden. Beide flitzen winzigen Fliegen nach und landen sofort wieder.
   look: small unmarked scarlet dragonfly with amber wing bases on rocks; females yellow with brown wingtips
+  forms:
+    male: small unmarked scarlet dragonfly with red eyes and amber wing bases
+    female: small ochre-yellow dragonfly with fine dark marks and brown-tinted wingtips
+
+Diplacodes lefebvrii:
+  look: small all-black dragonfly with a small dark patch at each hindwing base
 
 Diplacodes luminans:
   name:
     en: Barbet Percher
   regions: [sub-saharan-africa]
+  look: dragonfly with red face, thorax and abdomen base and a yellow-spotted black rear
+
+Diplacodes melanopsis:
+  look: small dragonfly with black face and thorax and black-marked red abdomen
+
+Diplacodes nebulosa:
+  look: tiny dark blue-grey dragonfly with sharply black-tipped wings
 
 Diplacodes trivialis:
   colours: [blue, green, black]
@@ -259,6 +368,9 @@ Diplacodes trivialis:
     es: Mira al suelo para encontrarla, porque rara vez vuela por encima de tus rodillas. Se posa en caminos, céspedes y arrozales secos y salta tras las mosquitas. Los machos pasan del verde amarillento al azul tiza.
     de: Schau nach unten, denn diese kleine Libelle fliegt selten höher als deine Knie. Sie sitzt auf Wegen, Rasen und trockenen Reisfeldern und hüpft Mücken nach. Die Männchen färben sich von Gelbgrün zu Kreideblau.
   look: small powder-blue or yellow-green and black dragonfly with pale tail appendages, on the ground
+  forms:
+    male: small powder-blue dragonfly with blue eyes, a darker tail and pale tip
+    female: small greenish-yellow dragonfly with black abdominal markings and a white tail tip
 
 Dythemis:
   size: [36, 50]
@@ -275,11 +387,17 @@ Dythemis fugax:
     de: Ihr Hinterleib ist schwarz-weiß kariert wie eine Zielflagge. Sie balanciert auf hohen Stängeln an Flüssen und Teichen trockener Gegenden und rast kleinen Insekten nach.
   look: dragonfly with black and white chequered abdomen, reddish face and large brown wing bases
 
+Dythemis maya:
+  look: bright red dragonfly with broad dark amber patches at its wing bases
+
 Dythemis nigrescens:
   colours: [blue, black]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: slim dark slate-blue dragonfly with clear wings held forward and tail raised
+  forms:
+    male: slim dark slate-blue dragonfly with clear wings held forward and tail raised
+    female: slim dark dragonfly with a cream-striped thorax, pale abdominal streaks and brown wingtips
 
 Dythemis velox:
   colours: [black, white]
@@ -296,6 +414,9 @@ Erythemis:
   size: [36, 65]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Erythemis attala:
+  look: black dragonfly with dark hindwing base spots, females with big yellow abdominal patches
+
 Erythemis collocata:
   colours: [blue, green]
   regions: [western-north-america, central-america]
@@ -306,6 +427,15 @@ Erythemis collocata:
     es: Los machos azules y las hembras verdes parecen dos especies distintas. En el oeste de Norteamérica, ambos se agazapan en la orilla o en hojas flotantes y saltan sobre caballitos del diablo y otros insectos.
     de: Blaue Männchen und grüne Weibchen wirken wie zwei verschiedene Arten. Beide ducken sich im Westen Nordamerikas ans Ufer oder auf Schwimmblätter und stürzen sich auf Kleinlibellen und andere Insekten.
   look: stocky powder-blue dragonfly with green face and dark appendages; females green with a dark line
+  forms:
+    male: stocky powder-blue dragonfly with a green face and dark tail appendages
+    female: grass-green dragonfly with a thin dark line down its yellowish-green abdomen
+
+Erythemis mithroides:
+  look: claret-red dragonfly with a broad abdomen and dark hindwing base spots
+
+Erythemis peruviana:
+  look: dragonfly with blue-black head and thorax and a flame-red abdomen
 
 Erythemis plebeja:
   colours: [black, brown]
@@ -323,6 +453,10 @@ Erythemis simplicicollis:
     es: Esta cazadora audaz espera en el suelo cerca de los estanques y se atreve con presas de su tamaño. Puede seguirte para atrapar los insectos que levantas al andar. Los machos empiezan siendo verdes y poco a poco se vuelven azules.
     de: Diese kühne Jägerin lauert am Boden nahe Teichen und packt Beute, die so groß ist wie sie selbst. Manchmal folgt sie dir und fängt, was deine Füße aufscheuchen. Die Männchen sind erst grasgrün und werden langsam blau.
   look: grass-green dragonfly with black-banded abdomen, or powder-blue male with green face and white tip
+  forms:
+    male: powder-blue dragonfly with a green face and white tail appendages
+    female: bright grass-green dragonfly with black bands on the rear of its abdomen
+    young male: dragonfly with a green thorax and a powdery pale blue abdomen
 
 Erythemis vesiculosa:
   colours: [green, black]
@@ -355,12 +489,18 @@ Erythrodiplax berenice:
     es: Casi ninguna libélula puede crecer en agua de mar, pero esta sí. Vive en marismas y manglares, donde caza mosquitas desde tallos bajos. Sus crías sobreviven hasta en charcas más saladas que el océano.
     de: Kaum eine Libelle kann in Meerwasser aufwachsen, diese aber schon. Sie lebt in Salzwiesen und Mangroven und fängt kleine Fliegen. Ihre Larven überleben sogar in Tümpeln, die salziger sind als der Ozean.
   look: small slim blue-black dragonfly; females with tiger-striped thorax and orange-topped abdomen, in salt marsh
+  forms:
+    male: small slim blue-black dragonfly with dark eyes and clear wings
+    female: small dragonfly with a black and yellow tiger-striped thorax and orange-topped abdomen
 
 Erythrodiplax funerea:
   colours: [black, brown]
   regions: [western-north-america, central-america, south-america]
   danger: harmless
   look: black dragonfly with wings broadly black from near the base, clear at the tips
+
+Erythrodiplax fusca:
+  look: small dragonfly with red face, red-brown thorax and wing bases, and blue abdomen
 
 Erythrodiplax minuscula:
   colours: [blue, black]
@@ -372,6 +512,9 @@ Erythrodiplax minuscula:
     es: Es fácil pasar de largo junto a esta enanita entre la hierba de un estanque. Se queda cerca del suelo y da vuelos cortos tras las mosquitas. Los machos empiezan siendo amarillentos y luego se empolvan de azul.
     de: An diesem Winzling im Gras am Teich läufst du leicht vorbei. Er bleibt dicht am Boden und macht kurze Hüpfer nach Mücken. Die Männchen sind erst gelbbraun und werden dann blau bepudert.
   look: tiny powder-blue dragonfly with a black tail end and white appendages; females yellow-brown
+  forms:
+    male: tiny powder-blue dragonfly with a black tail end and white appendages
+    female: tiny yellow-brown dragonfly with dark abdominal stripes and a pale tail tip
 
 Erythrodiplax umbrata:
   colours: [black, brown]
@@ -383,20 +526,38 @@ Erythrodiplax umbrata:
     es: Cada ala del macho lleva una banda negra, como pintada de un brochazo. Caza insectos pequeños en los charcos de lluvia de la América tropical. Los adultos pueden pasar la estación seca entre los árboles hasta que vuelve a llover.
     de: Jeder Flügel des Männchens trägt ein schwarzes Band wie von einem Pinselstrich. Es jagt kleine Insekten an Regentümpeln im tropischen Amerika. Die Trockenzeit können die Tiere zwischen Bäumen abwarten, bis es wieder regnet.
   look: dark olive dragonfly with a broad black band across each wing; females tan with dark tips
+  forms:
+    male: dark slate-olive dragonfly with a broad black band across each wing
+    female: olive-tan dragonfly with pale abdominal rectangles and clear wings tipped dusky
 
 Hemistigma:
   regions: [sub-saharan-africa]
+
+Hemistigma albipunctum:
+  look: slim blue-grey dragonfly with black and white wingtip spots and dark forewing streaks
 
 Hydrobasileus:
   size: [46, 55]
   regions: [southern-asia, australia]
 
+Hydrobasileus brevistylus:
+  look: large dark dragonfly with yellow abdominal spots and broad faintly tinted wings
+
+Hydrobasileus croceus:
+  look: golden-brown dragonfly with amber wings and a dark band along the hindwing rear edge
+
 Idiataphe:
   size: [34, 42]
   regions: [eastern-north-america, central-america, south-america]
 
+Idiataphe cubensis:
+  look: slim dark dragonfly with a metallic bronze thorax and narrow clear wings
+
 Indothemis:
   regions: [southern-asia]
+
+Indothemis carnatica:
+  look: small dark violet-blue dragonfly with clear wings and pale tail appendages
 
 Ladona:
   size: [31, 46]
@@ -412,6 +573,12 @@ Ladona deplanata:
     es: Es de las primeras libélulas de la primavera, y se pega a caminos y troncos soleados para calentarse. Caza mosquitas cerca de estanques arenosos. Cuando aprieta el verano, ya ha desaparecido.
     de: Als eine der ersten Frühlingslibellen drückt sie sich zum Aufwärmen an sonnige Wege und Stämme. Sie jagt kleine Fliegen an sandigen Teichen. Wenn der Sommer heiß wird, ist sie schon verschwunden.
   look: small stocky dark blue or brown dragonfly with dark streaks at wing bases, on ground
+  forms:
+    male: small stocky dark blue dragonfly with dark streaks at the wing bases
+    female: small brown dragonfly with pale shoulder stripes and a black line down the abdomen
+
+Ladona exusta:
+  look: small stocky dragonfly with chalk-white abdomen, brown thorax and dark wing bases
 
 Ladona julia:
   name:
@@ -425,23 +592,39 @@ Ladona julia:
     es: Dos barras blancas en los hombros parecen los galones de un cabo. Toman el sol por docenas en rocas y caminos junto a los lagos del norte. Suelen seguir a los caminantes para atrapar los mosquitos y tábanos que los rondan.
     de: Zwei weiße Schulterbalken erinnern an die Streifen einer Uniform. Zu Dutzenden sonnen sich die Tiere auf Felsen und Wegen an nördlichen Seen. Oft folgen sie Wanderern und schnappen die Mücken und Bremsen um sie herum.
   look: stocky dark dragonfly with two chalky white shoulder bars and a white abdomen base
+  forms:
+    mature: stocky dark dragonfly with chalky white shoulder bars and a white abdomen base
+    immature: stocky orange-brown dragonfly with pale shoulders and a black stripe down the abdomen
 
 Lathrecista asiatica:
   colours: [red, brown, yellow]
   regions: [southern-asia, australia, new-zealand-pacific]
   danger: harmless
   look: dragonfly with thin straight blood-red abdomen, black tip and yellow-striped dark thorax
+  forms:
+    male: dragonfly with a thin blood-red abdomen, black tip and dark striped thorax
+    female: slim brown dragonfly with yellow thorax stripes, a yellow back line and dusky wingtips
 
 Leucorrhinia:
   size: [27, 44]
   colours: [black, white, red]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Leucorrhinia albifrons:
+  look: dark white-faced dragonfly with powdery grey abdomen base and white tail appendages
+
+Leucorrhinia borealis:
+  look: white-faced black dragonfly with broad red spots running nearly to its tail tip
+
+Leucorrhinia caudalis:
+  look: white-faced dragonfly with powdery blue waist, black clubbed tail and white wingtip spots
+
 Leucorrhinia dubia:
   name:
     fr: Leucorrhine douteuse
     de: Kleine Moosjungfer
   regions: [europe, northern-asia]
+  look: small slim black dragonfly with white face and small red or yellow back spots
 
 Leucorrhinia frigida:
   name:
@@ -450,6 +633,9 @@ Leucorrhinia frigida:
   regions: [eastern-north-america]
   danger: harmless
   look: small dark dragonfly with a white face and a frosted white abdomen base
+  forms:
+    male: small dark dragonfly with a white face and frosted white abdomen base
+    female: small white-faced dark dragonfly with yellow abdominal marks and amber wing bases
 
 Leucorrhinia glacialis:
   colours: [black, red, white]
@@ -469,6 +655,9 @@ Leucorrhinia hudsonica:
     es: Esta pequeña libélula de cara blanca vive en turberas frías, hasta en Alaska. Aparece poco después del deshielo. Entre cacerías de mosquitas se calienta en troncos, en piedras o en una camisa clara.
     de: Diese kleine Libelle mit dem weißen Gesicht lebt in kalten Mooren bis hinauf nach Alaska. Sie erscheint bald nach der Eisschmelze. Zwischen Mückenjagden wärmt sie sich auf Stämmen, Steinen oder einem hellen Hemd.
   look: small black dragonfly with white face and a row of red or yellow dorsal spots
+  forms:
+    male: small black dragonfly with a white face and red spots down its back
+    female: small black dragonfly with a white face and broad yellow spots down its back
 
 Leucorrhinia intacta:
   name:
@@ -482,18 +671,32 @@ Leucorrhinia intacta:
     es: Una cara blanca en un extremo y un punto amarillo en el otro la hacen fácil de reconocer. A principios del verano caza mosquitas desde los nenúfares. Las jóvenes tienen toda una fila de puntos, que se borran en los machos.
     de: 'Vorn ein schneeweißes Gesicht, hinten ein gelber Punkt: So ist sie leicht zu erkennen. Im Frühsommer fängt sie von Seerosenblättern aus Mücken. Junge Tiere haben eine ganze Punktreihe, die bei Männchen verblasst.'
   look: small black dragonfly with a white face and one yellow dot near the tail
+  forms:
+    male: small black dragonfly with a white face and one yellow dot near the tail
+    female: small white-faced black dragonfly with a row of yellow spots along the abdomen
+
+Leucorrhinia patricia:
+  look: tiny white-faced dragonfly with red-marked thorax and a thin almost wholly black abdomen
 
 Leucorrhinia pectoralis:
   name:
     fr: Leucorrhine à gros thorax
     de: Große Moosjungfer
   regions: [europe, northern-asia]
+  look: white-faced dark dragonfly with brownish-red back spots and one lemon-yellow tail spot
 
 Leucorrhinia proxima:
   colours: [black, white, red]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: slim black dragonfly with white face and red or chalky white abdomen base
+  forms:
+    red male: slim black dragonfly with a white face and red between the wings
+    frosted male: slim white-faced black dragonfly with a chalky white belt at the abdomen base
+    female: white-faced black dragonfly with yellow thorax patches and narrow yellow abdominal streaks
+
+Leucorrhinia rubicunda:
+  look: white-faced black dragonfly with large ruby back spots and reddish wingtip spots
 
 Libellula:
   size: [39, 63]
@@ -517,6 +720,9 @@ Libellula comanche:
   danger: harmless
   look: powder-blue dragonfly with a white face and white spots near the wingtips
 
+Libellula composita:
+  look: pale powdery blue dragonfly with white face, pearly eyes and white wing edges
+
 Libellula croceipennis:
   colours: [red, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
@@ -527,6 +733,9 @@ Libellula croceipennis:
     es: El macho es tan rojo que parece encendido por dentro. Defiende un claro de sol en un arroyo sombreado y cae sobre los insectos que pasan. A veces visita también los estanques de jardín.
     de: Das Männchen ist so rot, als leuchte es von innen. Es bewacht einen Sonnenfleck an einem schattigen Bach und stößt auf vorbeifliegende Insekten herab. Manchmal besucht es auch Gartenteiche.
   look: large glowing red dragonfly with a broad abdomen and amber only at the wing bases
+  forms:
+    male: large glowing red dragonfly with a broad abdomen and amber wing bases
+    female: stout tawny brown dragonfly with clear wings and a pale stripe down the thorax
 
 Libellula cyanea:
   colours: [blue, white, black]
@@ -538,6 +747,9 @@ Libellula cyanea:
     es: Un punto blanco cerca de la punta de cada ala centellea al volar como una lentejuela. Caza insectos pequeños en estanques con hierba y pantanos. Las hembras pardas brillan igual que los machos azules.
     de: Ein weißer Fleck nahe jeder Flügelspitze glitzert im Flug wie eine Paillette. Sie jagt kleine Insekten an grasigen Teichen und Sümpfen. Die braunen Weibchen funkeln genauso wie die blauen Männchen.
   look: blue or brown and yellow dragonfly with a white and black spot on each wing
+  forms:
+    male: slate-blue dragonfly with a white and black spot near each wingtip
+    female: brown and yellow striped dragonfly with dark wingtips and white wing spots
 
 Libellula depressa:
   name:
@@ -551,6 +763,9 @@ Libellula depressa:
     es: Ancha y plana, suele ser la primera en instalarse en un estanque nuevo. Persigue insectos desde un palo al que vuelve una y otra vez. La hembra dorada puede parecer un avispón, pero no tiene aguijón.
     de: Diese breite, flache Libelle zieht oft als Erste an einem neuen Gartenteich ein. Sie jagt Insekten von einem Stock aus und kehrt immer wieder dorthin zurück. Das goldene Weibchen ähnelt einer Hornisse, hat aber keinen Stachel.
   look: dragonfly with very broad flat blue or golden abdomen, yellow side spots and dark wing bases
+  forms:
+    male: dragonfly with a very broad powder-blue abdomen, yellow side spots and dark wing bases
+    female: dragonfly with a very broad golden-brown abdomen, yellow edges and dark wing bases
 
 Libellula flavida:
   colours: [blue, yellow, brown]
@@ -568,6 +783,9 @@ Libellula forensis:
     es: Dos manchas negras en cada ala suman ocho, con otras blancas como salpicaduras de pintura. Caza insectos junto a estanques y lagos lodosos del oeste de Norteamérica. Sus crías acechan en el lodo del fondo.
     de: Zwei schwarze Flecken pro Flügel ergeben acht, dazu kommen weiße wie Farbspritzer. Sie jagt Insekten an schlammigen Teichen und Seen im Westen Nordamerikas. Ihre Larven lauern im Schlamm am Grund.
   look: dragonfly with two black patches and white spots on each wing, wingtips clear
+  forms:
+    male: dragonfly with a pale blue abdomen and black and white patches on clear-tipped wings
+    female: brown dragonfly with yellow side stripes and two dark patches on each wing
 
 Libellula fulva:
   name:
@@ -581,6 +799,9 @@ Libellula fulva:
     es: 'Naranja brillante de joven, el macho se vuelve después azul. Caza insectos desde los juncos de los ríos lentos. Unas rozaduras oscuras en sus costados indican que se ha apareado: las patas de la hembra le quitaron el polvillo azul.'
     de: 'Jung ist das Männchen leuchtend orange, später puderblau. Es jagt vom Schilf träger Flüsse aus Insekten. Dunkle Kratzer an den Seiten verraten, dass es sich gepaart hat: Die Füße des Weibchens haben den Puder abgerieben.'
   look: blue dragonfly with black tip and grey-blue eyes; young orange with black stripe and smoky wingtips
+  forms:
+    male: dragonfly with a powder-blue abdomen, black tip and grey-blue eyes
+    female: orange-brown dragonfly with a black back stripe, amber wing veins and smoky wingtips
 
 Libellula incesta:
   name:
@@ -594,6 +815,9 @@ Libellula incesta:
     es: El macho adulto parece bañado en tinta azul oscura. Vigila desde una ramita en la orilla de un estanque del bosque y se lanza contra moscas y rivales. Los jóvenes son pardos con rayas amarillas.
     de: Das alte Männchen sieht aus wie in dunkelblaue Tinte getaucht. Es bewacht einen Zweig am Waldteich und stürzt sich auf Fliegen und Rivalen. Junge Tiere sind braun mit gelben Streifen.
   look: slender uniformly dark slate-blue dragonfly with dark eyes and clear wings; females brown
+  forms:
+    male: slender uniformly dark slate-blue dragonfly with black eyes and clear wings
+    female: brown dragonfly with cream thorax sides, yellow abdominal stripes and dusky wingtips
 
 Libellula luctuosa:
   name:
@@ -607,6 +831,9 @@ Libellula luctuosa:
     es: Con sus grandes manchas negras en las alas parece llevar capa. Aletea despacio sobre estanques y prados en verano, atrapando insectos pequeños. Solo los machos añaden una banda blanca en cada ala.
     de: Mit den großen schwarzen Flügelflecken sieht sie aus, als trüge sie einen Umhang. Sie flattert langsam über Teiche und Sommerwiesen und fängt kleine Insekten. Nur die Männchen haben dazu auf jedem Flügel ein reifweißes Band.
   look: dragonfly with broad black wing bases, males with white bands beyond; females yellow-striped
+  forms:
+    male: powdery blue dragonfly with broad black wing bases and white bands beyond
+    female: dark dragonfly with two yellow abdominal stripes and broad brown-black wing bases
 
 Libellula needhami:
   colours: [orange, red]
@@ -618,6 +845,12 @@ Libellula needhami:
     es: Esta libélula color de fuego vive en marismas costeras, y sus crías soportan el agua algo salada. Los adultos cazan insectos desde lo alto de los juncos. Empiezan siendo dorados, y los machos enrojecen con la edad.
     de: Küstensümpfe sind das Zuhause dieser feurigen Libelle, deren Larven leicht salziges Wasser vertragen. Die Erwachsenen jagen von Schilfspitzen aus Insekten. Anfangs sind sie goldgelb, später werden die Männchen rot.
   look: red-orange or yellow dragonfly with black dorsal stripe and orange-tinted leading wing edges
+  forms:
+    male: red-orange dragonfly with a black abdominal stripe and orange-tinted wing edges
+    female: yellow-brown dragonfly with a black abdominal stripe and golden front wing edges
+
+Libellula nodisticta:
+  look: hoary grey-blue dragonfly with black wing bases and a small black midwing spot
 
 Libellula pulchella:
   name:
@@ -631,6 +864,9 @@ Libellula pulchella:
     es: 'Cuenta las manchas oscuras: tres en cada ala suman doce. Los machos tienen además otras blancas, que destellan cuando se persiguen dando vueltas sobre el estanque. Cazan insectos desde tallos altos.'
     de: 'Zähl die dunklen Flecken: Drei auf jedem Flügel ergeben zwölf. Die Männchen haben dazwischen weiße, die aufblitzen, wenn sie einander in Schleifen über den Teich jagen. Auf Insekten lauern sie an hohen Halmen.'
   look: large dragonfly with three black spots on each wing, males with white spots between
+  forms:
+    male: dragonfly with a pale blue abdomen and alternating black and white wing spots
+    female: brown dragonfly with straight yellow side stripes and three dark spots on each wing
 
 Libellula quadrimaculata:
   name:
@@ -656,6 +892,9 @@ Libellula saturata:
     es: Hasta sus ojos y las venas de sus alas son del color del fuego. Caza moscas y polillas desde palos junto a estanques y arroyos cálidos. En Yellowstone, sus crías crecen en agua calentada por fuentes termales.
     de: Sogar ihre Augen und Flügeladern sind feuerfarben. Von Stöcken an warmen Teichen und Bächen aus jagt sie Fliegen und Falter. Im Yellowstone-Park wachsen ihre Larven in Wasser auf, das heiße Quellen erwärmen.
   look: large flame-orange dragonfly with the inner half of each wing washed orange
+  forms:
+    male: large flame-orange dragonfly with the inner half of each wing washed orange
+    female: tawny brown dragonfly with an amber streak along the front of each wing
 
 Libellula semifasciata:
   colours: [orange, brown, yellow]
@@ -678,10 +917,16 @@ Libellula vibrans:
     es: Los pantanos sombreados son el reino de esta gran cazadora de insectos de cara blanca. Suele quedarse quieta mientras la miras. La hembra recoge gotas de agua con la cola y las lanza a la orilla con sus huevos.
     de: Schattige Sümpfe und Waldtümpel gehören dieser großen Insektenjägerin mit dem weißen Gesicht. Oft lässt sie sich in Ruhe betrachten. Das Weibchen schöpft mit dem Hinterleib Wassertropfen und schleudert sie samt Eiern ans Ufer.
   look: large pale blue dragonfly with white face, teal eyes and small dark wingtip marks
+  forms:
+    male: large pale blue dragonfly with a white face, teal eyes and dark wingtips
+    female: large dragonfly with white thorax sides, a black-striped yellowish abdomen and dark wingtips
 
 Lyriothemis:
   size: [30, 50]
   regions: [northern-asia, southern-asia]
+
+Lyriothemis elegantissima:
+  look: dragonfly with a broad red abdomen and yellow-striped black thorax
 
 Macrodiplax balteata:
   colours: [black, brown]
@@ -699,19 +944,43 @@ Macrothemis:
   size: [32, 50]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Macrothemis imitans:
+  look: small slim black dragonfly with blue eyes, ivory thorax marks and clubbed tail
+
+Macrothemis inacuta:
+  look: slender brown dragonfly with blue eyes, pale thorax marks and straw-streaked abdomen
+
+Macrothemis inequiunguis:
+  look: small very slim black dragonfly with blue-green eyes and jade thorax stripes
+
+Macrothemis pseudimitans:
+  look: slim black dragonfly with pale-spotted thorax and white spots on its tail club
+
 Miathyria:
   size: [35, 41]
   regions: [eastern-north-america, central-america, south-america]
 
+Miathyria marcella:
+  look: dragonfly with violet thorax, black-striped orange abdomen and narrow dark hindwing bands
+
 Micrathyria:
   size: [24, 42]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Micrathyria aequalis:
+  look: small powdery grey dragonfly with green eyes and two pale spots near its tail
+
+Micrathyria didyma:
+  look: slim black dragonfly with green eyes, three thorax stripes and square pale tail spots
 
 Micrathyria hagenii:
   colours: [black, green, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: small dark dragonfly with green eyes, white face and two large pale tail spots
+  forms:
+    male: small grey-black dragonfly with green eyes, white face and two pale tail spots
+    female: small brown dragonfly with a striped thorax and rows of yellowish abdominal spots
 
 Nannodiplax rubra:
   size: [20, 25]
@@ -723,10 +992,25 @@ Nannodiplax rubra:
 Nannophlebia:
   regions: [australia]
 
+Nannophlebia eludens:
+  look: tiny black and yellow dragonfly with a thin arched club-tipped abdomen
+
+Nannophlebia risi:
+  look: small green-eyed black and yellow dragonfly with a slender arched abdomen
+
 Nannophya:
   size: [15, 25]
   colours: [red]
   regions: [northern-asia, southern-asia, australia]
+
+Nannophya australis:
+  look: tiny black dragonfly with a bright red clubbed tail
+
+Nannophya dalei:
+  look: tiny dragonfly with a black thorax and mostly red abdomen
+
+Nannophya pygmaea:
+  look: tiny all-scarlet dragonfly with amber wing bases, females banded brown and cream
 
 Nannothemis bella:
   colours: [blue, black, yellow]
@@ -737,6 +1021,9 @@ Nannothemis bella:
 Nesciothemis:
   size: [39, 47]
   regions: [north-africa-middle-east, sub-saharan-africa]
+
+Nesciothemis farinosa:
+  look: dragonfly with whitish-blue thorax top and abdomen ending in a black tip
 
 Nesoxenia:
   regions: [southern-asia]
@@ -756,6 +1043,9 @@ Neurothemis fluctuans:
     es: Con sus alas color vino abiertas, el macho parece una sombrillita de bordes transparentes. Espera mosquitas junto a estanques, zanjas y arrozales del sudeste asiático. Las hembras suelen tener las alas claras.
     de: Mit seinen weinroten Flügeln gleicht das Männchen einem Sonnenschirmchen mit durchsichtigem Rand. Es lauert an Teichen, Gräben und Reisfeldern Südostasiens auf Mücken. Die Weibchen haben meist klare Flügel.
   look: small dragonfly with deep brownish-red wings clear only at the tips and hind edge
+  forms:
+    male: small dragonfly with deep brownish-red wings clear only at the tips
+    female: small yellowish-brown dragonfly with nearly clear wings and dark abdominal stripes
 
 Neurothemis fulvia:
   size: [33, 40]
@@ -763,6 +1053,15 @@ Neurothemis fulvia:
   regions: [southern-asia]
   danger: harmless
   look: rusty red dragonfly with dark red wings and a small clear window at each tip
+  forms:
+    male: rusty red dragonfly with dark red wings and small clear tips
+    female: ochre-brown dragonfly with amber-yellow wings and a dark streak along their front
+
+Neurothemis intermedia:
+  look: small reddish or straw dragonfly with amber wing bases and dark abdominal side stripe
+
+Neurothemis stigmatizans:
+  look: red dragonfly with deep red inner wings, females yellowish with brown wing patches
 
 Neurothemis taiwanensis:
   size: [34, 42]
@@ -770,6 +1069,9 @@ Neurothemis taiwanensis:
   regions: [southern-asia]
   danger: harmless
   look: dark red dragonfly with deep red wings that are clear at the tips
+
+Neurothemis terminata:
+  look: dragonfly with deep maroon wings ending in straight-edged clear tips
 
 Neurothemis tullia:
   size: [25, 30]
@@ -782,12 +1084,21 @@ Neurothemis tullia:
     es: Las alas blancas y negras del macho parpadean cuando revolotea bajo sobre arrozales y pantanos. Los campesinos se alegran de verlo, porque come las chicharritas y mosquitas que viven en el arroz.
     de: Die schwarz-weißen Flügel des Männchens flimmern, wenn es tief über Reisfelder und Sümpfe flattert. Die Bauern freuen sich, denn es frisst die kleinen Zikaden und Fliegen, die am Reis leben.
   look: small dragonfly with black inner wings edged milky white; females with brown bands and tips
+  forms:
+    male: small black dragonfly with black inner wings edged milky white
+    female: small yellowish dragonfly with amber wing bases, dark mid-wing patches and dark tips
 
 Olpogastra:
   regions: [sub-saharan-africa]
 
+Olpogastra lugubris:
+  look: large black yellow-spotted dragonfly with a bulbous base to its needle-thin abdomen
+
 Onychothemis:
   regions: [southern-asia]
+
+Onychothemis testacea:
+  look: stout black dragonfly with green eyes, thin yellow bands and long legs
 
 Orchithemis:
   regions: [southern-asia]
@@ -801,6 +1112,9 @@ Orthemis discolor:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: dragonfly with carmine abdomen, plain purple thorax, red face and dark red eyes
+  forms:
+    male: dragonfly with a carmine abdomen, purplish thorax, red face and dark red eyes
+    female: reddish-brown dragonfly with a pale stripe down the thorax and clear wings
 
 Orthemis ferruginea:
   colours: [purple, red]
@@ -812,6 +1126,12 @@ Orthemis ferruginea:
     es: Pocos animales son tan rosados como este macho. Patrulla charcas, zanjas y hasta abrevaderos, y atrapa insectos al vuelo. Mientras la hembra parda salpica sus huevos hacia la orilla, él monta guardia en el aire.
     de: Kaum ein Tier ist so pink wie dieses Männchen. Es fliegt Teiche, Gräben und sogar Viehtränken ab und fängt Insekten im Flug. Während das braune Weibchen seine Eier ans Ufer spritzt, hält es in der Luft Wache.
   look: dragonfly with rosy pink abdomen, violet thorax and clear wings; females orange-brown
+  forms:
+    male: dragonfly with a rosy pink abdomen, violet thorax and clear wings
+    female: orange-brown dragonfly with white thorax markings and small flaps near the tail tip
+
+Orthemis schmidti:
+  look: robust bright red dragonfly with purplish-red thorax and clear wings
 
 Orthetrum:
   size: [33, 65]
@@ -825,6 +1145,12 @@ Orthetrum albistylum:
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   danger: harmless
   look: pale blue-white dragonfly with black tail end and white appendages; females yellow with black curves
+  forms:
+    male: pale blue-white dragonfly with a black tail end and white appendages
+    female: straw-yellow dragonfly with curved black abdominal marks and a white tail tip
+
+Orthetrum brachiale:
+  look: powder-blue skimmer dragonfly with greenish dark-striped thorax and blue-green eyes
 
 Orthetrum brunneum:
   name:
@@ -839,6 +1165,12 @@ Orthetrum brunneum:
     es: 'Solo las hembras y los jóvenes son pardos: el macho adulto es celeste de los hombros a la cola. Le gustan las acequias templadas y las charcas de cantera con orillas desnudas, donde caza moscas desde las piedras.'
     de: Nur Weibchen und Jungtiere sind braun, das reife Männchen ist von den Schultern bis zum Ende hellblau. Er mag warme, flache Gräben und Kiesgrubentümpel mit kahlen Ufern, wo er von Steinen aus Fliegen jagt.
   look: dragonfly powder blue on both thorax and abdomen with pale face; females plain brown
+  forms:
+    male: dragonfly powder blue over both thorax and abdomen, with a pale face
+    female: plain sandy brown dragonfly with a thin dark line and paired abdominal dots
+
+Orthetrum caffrum:
+  look: powder-blue skimmer dragonfly with two white stripes on each brownish thorax side
 
 Orthetrum caledonicum:
   size: [42, 48]
@@ -851,6 +1183,9 @@ Orthetrum caledonicum:
     es: Casi todas las charcas de Australia tienen una, incluso en el desierto. Persigue moscas desde una roca o una ramita. El azul del macho es en realidad una capa de cera que cubre su piel amarilla y negra.
     de: Fast jeder Teich Australiens hat einen, selbst Wasserlöcher in der Wüste. Er jagt Fliegen von einem Stein oder Zweig aus. Das Blau des Männchens ist eine Wachsschicht auf seiner gelb-schwarzen Haut.
   look: powder-blue dragonfly with a dark tail tip and tinted wingtips; females yellow and black
+  forms:
+    male: powder-blue dragonfly with a dark tail tip and faintly tinted wingtips
+    female: yellowish-brown dragonfly with black markings along the abdomen and clear wings
 
 Orthetrum cancellatum:
   name:
@@ -865,6 +1200,9 @@ Orthetrum cancellatum:
     es: Toma el sol en caminos y piedras junto a los lagos, y suele volver a posarse justo delante de ti. El macho azul roza el agua como una flecha. Come moscas, e incluso saltamontes y caballitos del diablo.
     de: Er sonnt sich auf kahlen Wegen und Steinen am See und landet oft gleich wieder vor dir. Das blaue Männchen schießt wie ein Pfeil übers Wasser. Er frisst Fliegen und sogar Grashüpfer und Kleinlibellen.
   look: powder-blue dragonfly with black tail tip on bare ground; females yellow with black ladder pattern
+  forms:
+    male: dragonfly with a brown thorax and powder-blue abdomen ending in a black tip
+    female: yellow dragonfly with two black lengthwise stripes forming a ladder down the abdomen
 
 Orthetrum chrysis:
   size: [41, 48]
@@ -872,6 +1210,9 @@ Orthetrum chrysis:
   regions: [southern-asia]
   danger: harmless
   look: dragonfly with bright red abdomen, dark brown thorax, red face and dark grey eyes
+  forms:
+    male: dragonfly with a bright red abdomen, dark brown thorax and red face
+    female: dull orange-brown dragonfly with clear wings and dark flaps near the tail tip
 
 Orthetrum chrysostigma:
   name:
@@ -895,6 +1236,9 @@ Orthetrum coerulescens:
     es: Le bastan los hilos de agua que cruzan turberas y prados. Se posa bajo, con las alas echadas hacia delante, y sale de pronto tras una mosca. Sus crías se esconden en el lodo blando.
     de: Winzige Rinnsale in Mooren und Wiesen reichen ihm völlig. Er sitzt tief mit nach vorn geklappten Flügeln und flitzt dann einer Fliege nach. Seine Larven verstecken sich im weichen Schlamm.
   look: slim blue dragonfly with brown pale-striped thorax and orange wing spots; females ochre
+  forms:
+    male: slim dragonfly with a powder-blue abdomen, brown thorax and orange wing spots
+    female: ochre dragonfly with a thin black abdominal line and pale shoulder stripes
 
 Orthetrum glaucum:
   colours: [blue, black]
@@ -906,6 +1250,9 @@ Orthetrum glaucum:
     es: En las colinas del Asia tropical, los caminantes suelen encontrar esta libélula azul posada en el sendero. Atrapa insectos pequeños junto a arroyos y zanjas. A sus crías les basta un hilo de agua al borde del camino.
     de: In den Hügeln des tropischen Asiens sitzt diese blaue Libelle oft mitten auf dem Wanderweg. Sie fängt kleine Insekten an Bächen und Gräben. Ihren Larven genügt schon ein Rinnsal am Straßenrand.
   look: dragonfly with dark blue thorax, pale blue abdomen, dark tip and blue-green eyes
+  forms:
+    male: dragonfly with a dark blue thorax, pale blue abdomen and blue-green eyes
+    female: yellowish-brown dragonfly with dark thorax stripes and a dusky tail tip
 
 Orthetrum julia:
   colours: [blue, black, green]
@@ -919,11 +1266,17 @@ Orthetrum luzonicum:
   danger: harmless
   look: slender pale blue dragonfly with blue-green eyes and pale face; females yellow-brown
 
+Orthetrum melania:
+  look: robust blue-grey dragonfly with black head, black tail tip and dark wing bases
+
 Orthetrum pruinosum:
   colours: [red, purple, black]
   regions: [northern-asia, southern-asia]
   danger: harmless
   look: dragonfly with a crimson-pink abdomen and dark powdery purple-grey thorax
+  forms:
+    male: dragonfly with a crimson-pink abdomen and dark powdery purple-grey thorax
+    female: plain dull ochre-brown dragonfly with clear wings and brownish eyes
 
 Orthetrum sabina:
   name:
@@ -937,6 +1290,9 @@ Orthetrum sabina:
     es: Rayada como un tigre verde, acecha en la hierba junto a charcas y campos. Se abalanza sobre mariposas y otras libélulas, y hasta se come a las de su especie.
     de: Gestreift wie ein grüner Tiger lauert er im Gras an Teichen und Feldern. Er stürzt sich auf Falter und andere Libellen und frisst sogar Artgenossen.
   look: green tiger-striped dragonfly with a thin black and white abdomen swollen at the base
+
+Orthetrum taeniolatum:
+  look: small powder-blue dragonfly with brown-topped eyes, females striped brown and cream
 
 Orthetrum testaceum:
   name:
@@ -953,6 +1309,9 @@ Orthetrum triangulare:
   danger: harmless
   look: robust dragonfly with velvet black thorax, pale blue abdomen and a black tip
 
+Orthetrum trinacria:
+  look: long slender slate-dark dragonfly with blue eyes and a cylindrical yellow-streaked abdomen
+
 Orthetrum villosovittatum:
   size: [40, 48]
   colours: [red, brown]
@@ -964,6 +1323,9 @@ Orthetrum villosovittatum:
     es: La cola rojo fuego del macho destaca junto a arroyos y charcas del este de Australia. Persigue moscas desde una hoja soleada y echa enseguida a otros machos. La hembra es de un discreto pardo amarillento.
     de: Der feuerrote Hinterleib des Männchens fällt an Bächen und Sumpftümpeln Ostaustraliens auf. Es jagt von einem sonnigen Blatt aus Fliegen und vertreibt andere Männchen sofort. Das Weibchen ist schlicht gelbbraun.
   look: dragonfly with bright red waisted abdomen, olive-brown thorax and amber wing bases
+  forms:
+    male: dragonfly with a bright red waisted abdomen, olive-brown thorax and amber wing bases
+    female: ochre-brown dragonfly with an olive thorax and amber-tinted wing bases
 
 Pachydiplax longipennis:
   colours: [blue, green, black]
@@ -975,16 +1337,31 @@ Pachydiplax longipennis:
     es: Desde la punta de un tallo junto al estanque se lanza sobre las mosquitas y casi nunca falla. En días de calor se pone de cabeza, con la cola hacia el sol, para mantenerse fresca.
     de: Von einer Halmspitze am Teich stürzt sie sich auf Mücken und verfehlt sie fast nie. An heißen Tagen macht sie Handstand und zeigt mit dem Hinterleib zur Sonne, um kühl zu bleiben.
   look: powder-blue dragonfly with green eyes, white face and striped thorax; females dark with yellow dashes
+  forms:
+    male: powder-blue dragonfly with green eyes, white face, striped thorax and black tail tip
+    female: dark dragonfly with paired yellow dashes along a blunt abdomen and a striped thorax
 
 Palpopleura:
   size: [21, 31]
   regions: [sub-saharan-africa, southern-asia]
+
+Palpopleura jucunda:
+  look: tiny stubby blue-bodied dragonfly with amber wings, yellow veins and black blotches
 
 Palpopleura lucia:
   colours: [black, blue]
   regions: [sub-saharan-africa]
   danger: harmless
   look: small stubby dragonfly with a pale blue abdomen and mostly black wings with clear tips
+
+Palpopleura portia:
+  look: small pale blue dragonfly with wavy-edged black patches along the front of its wings
+
+Palpopleura sexmaculata:
+  look: tiny stubby dragonfly with pale blue abdomen and black-streaked yellow-tinted wings
+
+Palpopleura vestita:
+  look: small stubby pale blue dragonfly with glossy blue-black patches on its inner wings
 
 Paltothemis lineatipes:
   colours: [red, black]
@@ -1004,6 +1381,9 @@ Pantala flavescens:
     es: Esta viajera cruza el océano de la India a África con el viento, comiendo insectos diminutos en lo alto. Sigue las lluvias y pone huevos en charcos recientes. ¡A veces confunde un auto brillante con uno!
     de: Diese Weltreisende segelt mit dem Wind von Indien übers Meer nach Afrika und frisst hoch oben winzige Insekten. Sie folgt dem Regen und legt Eier in frische Pfützen. Manchmal hält sie ein glänzendes Auto für eine!
   look: golden-yellow dragonfly with reddish eyes, tapered abdomen and very broad clear hindwings
+  forms:
+    male: dragonfly with an orange-red topped tapering abdomen, reddish eyes and broad clear hindwings
+    female: straw-yellow dragonfly with a dark line down its tapering abdomen and broad clear wings
 
 Pantala hymenaea:
   name:
@@ -1024,11 +1404,17 @@ Perithemis:
   colours: [orange, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Perithemis domitia:
+  look: tiny dragonfly with orange wings, dark legs and a striped brown abdomen
+
 Perithemis intensa:
   colours: [orange]
   regions: [western-north-america, central-america]
   danger: harmless
   look: tiny stubby dragonfly with bright orange wings and an almost unmarked orange body
+  forms:
+    male: tiny stubby orange dragonfly with solid bright orange wings
+    female: tiny stubby yellowish dragonfly with orange bands and dark spots on clear wings
 
 Perithemis tenera:
   colours: [orange, brown]
@@ -1040,6 +1426,9 @@ Perithemis tenera:
     es: Esta libélula diminuta finge ser una avispa moviendo las alas y el cuerpo anillado, pero no tiene aguijón. Come mosquitas cerca de los estanques. El macho, de alas ámbar, elige un buen sitio para los huevos y guía hasta él a una hembra.
     de: Diese winzige Libelle wippt mit Flügeln und geringeltem Körper wie eine Wespe, hat aber keinen Stachel. Sie frisst Mücken an Teichen. Das Männchen mit den Bernsteinflügeln sucht einen Platz für die Eier aus und führt ein Weibchen hin.
   look: tiny stubby dragonfly with solid amber wings; females with brown-blotched wings
+  forms:
+    male: tiny stubby dragonfly with solid amber wings and a ringed brown abdomen
+    female: tiny stubby brown dragonfly with brown and amber blotches on clear wings
 
 Planiplax:
   regions: [eastern-north-america, central-america, south-america]
@@ -1060,12 +1449,22 @@ Plathemis lydia:
     es: El macho levanta su cuerpo blanco como una bandera para alejar a los rivales de su rincón del estanque. La hembra es parda, con alas manchadas. Entre una cacería de moscas y otra, ambos se posan en senderos y troncos.
     de: Das Männchen hebt seinen kreideweißen Hinterleib wie eine Flagge, um Rivalen von seinem Teichstück fernzuhalten. Das braune Weibchen hat gefleckte Flügel. Zwischen ihren Fliegenjagden sitzen beide gern auf Wegen und Stämmen.
   look: stout dragonfly with chalk-white abdomen and broad black wing bands; females brown with spotted wings
+  forms:
+    male: stout dragonfly with a chalk-white abdomen and broad black wing bands
+    female: stout brown dragonfly with slanted white side dashes and three dark patches per wing
+    young male: stout brown dragonfly with pale side dashes and broad black bands on clear-tipped wings
+
+Plathemis subornata:
+  look: stocky white-tailed dragonfly with double dark wing bands and white inner wings
 
 Potamarcha congener:
   colours: [blue, yellow, black]
   regions: [southern-asia, australia]
   danger: harmless
   look: dragonfly with powdery blue-grey thorax and abdomen base, rear half streaked yellow-orange
+  forms:
+    male: dragonfly with a powdery blue-grey front half and yellow-streaked rear abdomen
+    female: brown dragonfly with yellow thorax stripes, orange abdominal streaks and flaps near the tip
 
 Pseudoleon superbus:
   size: [34, 45]
@@ -1073,6 +1472,9 @@ Pseudoleon superbus:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: dark dragonfly with lacy black-patterned wings and striped eyes, on a rock
+  forms:
+    male: blackish dragonfly with dark eyes and wings heavily patched with black
+    female: mottled tan dragonfly with striped eyes, abdominal chevrons and lacy brown wing bands
 
 Pseudothemis:
   size: [36, 50]
@@ -1088,14 +1490,26 @@ Pseudothemis zonata:
 Raphismia:
   regions: [southern-asia, australia]
 
+Raphismia bispina:
+  look: small slim dark dragonfly with powdery blue-grey thorax and abdomen base
+
 Rhodothemis:
   size: [38, 45]
   colours: [red]
   regions: [southern-asia, australia]
 
+Rhodothemis lieftincki:
+  look: bright red dragonfly with tapering abdomen, reddish-brown thorax and dark legs
+
+Rhodothemis rufa:
+  look: scarlet dragonfly with reddish-brown thorax, females brown with a pale back stripe
+
 Rhyothemis:
   size: [23, 42]
   regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Rhyothemis fuliginosa:
+  look: dark dragonfly with broad iridescent blue-black wings and clear forewing tips
 
 Rhyothemis graphiptera:
   size: [30, 37]
@@ -1111,6 +1525,15 @@ Rhyothemis phyllis:
   danger: harmless
   look: dark dragonfly with black and yellow bars at the broad hindwing bases and dark wingtips
 
+Rhyothemis resplendens:
+  look: small dark dragonfly with brilliant metallic blue inner wings and clear tips
+
+Rhyothemis semihyalina:
+  look: small black dragonfly with a large metallic purple-black patch on each hindwing
+
+Rhyothemis triangularis:
+  look: small dark dragonfly with deep metallic blue bases on all four wings
+
 Rhyothemis variegata:
   colours: [yellow, black]
   regions: [southern-asia]
@@ -1120,6 +1543,9 @@ Rhyothemis variegata:
 Selysiothemis:
   size: [30, 38]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+
+Selysiothemis nigra:
+  look: small large-headed black dragonfly with very clear pale-veined wings, females sandy
 
 Sympetrum:
   size: [26, 48]
@@ -1136,6 +1562,9 @@ Sympetrum ambiguum:
     es: Una cara turquesa en una libélula de cola roja es toda una sorpresa en el bosque otoñal. Caza mosquitas desde ramitas junto a charcas sombreadas. Suelta los huevos en suelo seco, donde esperan a que vuelva el agua.
     de: Ein türkises Gesicht an einer roten Libelle ist eine Überraschung im Herbstwald. Sie jagt von Zweigen an schattigen Tümpeln kleine Fliegen. Ihre Eier fallen auf trockenen Boden und warten, bis das Wasser zurückkehrt.
   look: dragonfly with turquoise face, grey-brown thorax and red abdomen with black rings
+  forms:
+    male: dragonfly with a turquoise face, grey thorax and red abdomen ringed with black
+    female: grey-tan dragonfly with black abdominal rings, a pale face and tan legs
 
 Sympetrum corruptum:
   colours: [red, grey, brown]
@@ -1147,6 +1576,9 @@ Sympetrum corruptum:
     es: Gran viajera, aparece en playas, desiertos y senderos de montaña, donde caza mosquitas desde el suelo. En otoño, a veces miles vuelan hacia el sur por la costa del Pacífico.
     de: Diese große Wanderin taucht an Stränden, in Wüsten und auf Bergpfaden auf und jagt vom Boden aus kleine Fliegen. Im Herbst ziehen manchmal Tausende an der Pazifikküste nach Süden.
   look: dragonfly with red and grey patterned abdomen, white side spots and two yellow thorax dots
+  forms:
+    male: dragonfly with a red-ringed greyish abdomen, pinkish wing veins and yellow thorax dots
+    female: grey dragonfly with orange-yellow rings, white side spots and pale thorax stripes
 
 Sympetrum costiferum:
   name:
@@ -1155,6 +1587,9 @@ Sympetrum costiferum:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: dull red or golden dragonfly with a saffron stripe along the front of each wing
+  forms:
+    male: dull red dragonfly with a brown thorax and a black line along the abdomen side
+    female: golden-yellow dragonfly with a saffron stripe along the front of each wing
 
 Sympetrum danae:
   name:
@@ -1168,6 +1603,9 @@ Sympetrum danae:
     es: Casi todos sus primos son rojos, pero este pequeño macho se vuelve negro como el carbón. El color oscuro absorbe el sol en las frías turberas. Revolotea tras las mosquitas desde finales del verano hasta el otoño.
     de: Ihre Verwandten sind meist rot, doch dieses kleine Männchen wird kohlschwarz. Die dunkle Farbe saugt im kühlen Moor die Sonnenwärme auf. Vom Spätsommer bis in den Herbst flitzt es Mücken nach.
   look: small black dragonfly with waisted abdomen and black legs; females yellow with black thorax triangle
+  forms:
+    male: small black dragonfly with a waisted abdomen and black legs
+    female: small yellow dragonfly with black underparts and a black triangle atop the thorax
 
 Sympetrum depressiusculum:
   name:
@@ -1175,6 +1613,10 @@ Sympetrum depressiusculum:
     fr: Sympétrum déprimé
     de: Sumpf-Heidelibelle
   regions: [europe, northern-asia]
+  look: darter dragonfly with flattened orange-red abdomen bearing black teardrop side spots
+
+Sympetrum eroticum:
+  look: red darter dragonfly with two black face spots and upturned tail appendages
 
 Sympetrum flaveolum:
   name:
@@ -1189,6 +1631,9 @@ Sympetrum flaveolum:
     es: 'Las manchas doradas de sus alas relucen cuando revolotea tras las mosquitas en los prados inundados. Es una vagabunda: un verano puede llegar en masa y, pocos años después, desaparecer.'
     de: 'Goldene Flügelflecken leuchten, wenn sie auf überschwemmten Wiesen Mücken nachflattert. Sie ist eine Vagabundin: In einem Sommer kommt sie in Scharen, wenige Jahre später ist sie wieder fort.'
   look: red or yellow dragonfly with large saffron-yellow patches at the wing bases
+  forms:
+    male: red dragonfly with large saffron-yellow patches at the wing bases
+    female: yellow-ochre dragonfly with a black side line and saffron patches on the wings
 
 Sympetrum fonscolombii:
   name:
@@ -1203,6 +1648,12 @@ Sympetrum fonscolombii:
     es: Tiene los ojos rojizos por arriba y celestes por abajo. Esta nómada cruza mares y montañas con los vientos cálidos en busca de charcas poco hondas. Búscala en las alambradas, donde espera mosquitas.
     de: Ihre Augen sind oben rotbraun und unten himmelblau. Mit warmen Winden zieht diese Nomadin über Meere und Berge zu flachen Tümpeln. Such sie auf Drahtzäunen, wo sie auf kleine Fliegen wartet.
   look: red or yellow dragonfly with red or yellow wing veins and blue-grey lower eyes
+  forms:
+    male: red dragonfly with red wing veins and eyes blue-grey underneath
+    female: yellow dragonfly with black side lines, yellow wing veins and blue lower eyes
+
+Sympetrum frequens:
+  look: darter dragonfly with orange-red abdomen and brown thorax with bold black side stripes
 
 Sympetrum illotum:
   colours: [red]
@@ -1214,12 +1665,18 @@ Sympetrum illotum:
     es: Rojo como un cardenal, el macho se posa en una ramita sobre el estanque con las alas hacia delante. Solo la deja para atrapar un insecto o echar a un rival. Busca dos puntos blancos a cada lado de su tórax.
     de: Rot wie ein Kardinalvogel sitzt das Männchen mit vorgezogenen Flügeln auf einem Zweig über dem Teich. Es startet nur, um ein Insekt zu packen oder Rivalen zu verjagen. Achte auf zwei weiße Punkte an jeder Brustseite.
   look: stout brilliant red dragonfly with two white thorax spots and dark streaks at wing bases
+  forms:
+    male: stout brilliant red dragonfly with two white thorax spots and dark wing-base streaks
+    female: tawny brown dragonfly with two white thorax spots and amber wing bases
 
 Sympetrum internum:
   colours: [red, black]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: small red dragonfly with cherry-red face, reddish wing veins and black side triangles
+
+Sympetrum madidum:
+  look: deep red dragonfly with red-veined tinted wings and white thorax side marks
 
 Sympetrum meridionale:
   name:
@@ -1229,6 +1686,12 @@ Sympetrum meridionale:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: pale red or sandy dragonfly with nearly unmarked thorax and mostly yellow legs
+  forms:
+    male: pale red dragonfly with a nearly unmarked tan thorax and yellowish legs
+    female: sandy yellow dragonfly with hardly any black markings and pale legs
+
+Sympetrum nigrifemur:
+  look: red darter dragonfly with black legs and yellow panels on its dark thorax
 
 Sympetrum obtrusum:
   name:
@@ -1242,6 +1705,9 @@ Sympetrum obtrusum:
     es: Esta pequeña libélula roja tiene la cara blanca como la porcelana. Caza mosquitas en prados pantanosos. La hembra esparce los huevos sobre charcas secas, y se abren cuando el deshielo vuelve a llenarlas.
     de: Ein porzellanweißes Gesicht hat diese kleine rote Libelle. Sie jagt Mücken auf Sumpfwiesen. Das Weibchen streut seine Eier über trockene Tümpel, und die Larven schlüpfen, wenn Schmelzwasser sie wieder füllt.
   look: small red dragonfly with a pure white face and black triangles along the abdomen sides
+  forms:
+    male: small red dragonfly with a white face and black triangles along the abdomen
+    female: small olive-yellow dragonfly with a pale face and black triangles along its sides
 
 Sympetrum pallipes:
   colours: [red, brown, white]
@@ -1253,6 +1719,9 @@ Sympetrum pallipes:
     es: Las rayas claras del tórax la distinguen de otras libélulas rojas del oeste de Norteamérica. Caza mosquitas desde los arbustos a finales del verano. Las parejas esparcen los huevos sobre hierba que se inundará en primavera.
     de: Helle Bruststreifen unterscheiden sie von anderen roten Libellen im Westen Nordamerikas. Im Spätsommer jagt sie von Büschen aus Mücken. Die Paare streuen ihre Eier über Gras, das im Frühling überflutet wird.
   look: red dragonfly with a pale face and whitish stripes on the brown thorax
+  forms:
+    male: red dragonfly with a pale face and whitish stripes on its brown thorax
+    female: tan dragonfly with cream thorax stripes and dark marks along the abdomen sides
 
 Sympetrum pedemontanum:
   name:
@@ -1262,6 +1731,9 @@ Sympetrum pedemontanum:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
   look: small red or ochre dragonfly with a brown band near the tip of each wing
+
+Sympetrum rubicundulum:
+  look: red dragonfly with tan face and black triangles along its abdomen sides
 
 Sympetrum sanguineum:
   name:
@@ -1275,6 +1747,9 @@ Sympetrum sanguineum:
     es: El macho, rojo intenso, vuela a saltitos sobre charcas con plantas y caza mosquitas desde un tallo. Las parejas suelen soltar los huevos en tierra seca junto al agua. Allí esperan a que los cubran las lluvias del invierno.
     de: Das tiefrote Männchen tänzelt über bewachsene Teiche und jagt von einem Halm aus kleine Fliegen. Die Paare werfen ihre Eier oft über trockenem Uferboden ab. Dort warten sie, bis der Winterregen sie überflutet.
   look: blood-red dragonfly with a waisted abdomen, red face and all-black legs; females ochre
+  forms:
+    male: blood-red dragonfly with a waisted abdomen, red face and black legs
+    female: ochre-yellow dragonfly with thin black side marks and entirely black legs
 
 Sympetrum semicinctum:
   name:
@@ -1288,6 +1763,12 @@ Sympetrum semicinctum:
     es: La mitad interior de sus alas parece mojada en miel. Le gustan los pantanos donde el agua corre despacio, y caza mosquitas desde lo alto de las plantas del prado.
     de: Die innere Hälfte ihrer Flügel sieht aus wie in Honig getaucht. Sie mag Sümpfe, durch die das Wasser langsam sickert, und jagt von Wiesenpflanzen aus kleine Fliegen.
   look: small red or yellow dragonfly with the inner half of the wings rusty amber
+  forms:
+    male: small red dragonfly with the inner half of its wings rusty amber
+    female: small olive-yellow dragonfly with black side stripes and amber bands on the inner wings
+
+Sympetrum sinaiticum:
+  look: pale red darter dragonfly with greyish thorax and black bars on its abdomen base
 
 Sympetrum striolatum:
   colours: [red, brown, yellow]
@@ -1299,6 +1780,9 @@ Sympetrum striolatum:
     es: Se lanza sobre las moscas desde cercas y caminos, y vuela hasta bien entrado el otoño. En días frescos busca superficies claras al sol, quizá tu gorra. Las parejas vuelan unidas y bajan a soltar los huevos en el agua.
     de: Von Zäunen und Wegen aus jagt sie Fliegen, bis in den Spätherbst. An kühlen Tagen sucht sie helle, sonnige Flächen, vielleicht deine Mütze. Die Paare fliegen aneinandergekoppelt und tippen ihre Eier ins Wasser.
   look: orange-red or ochre dragonfly with yellow thorax side panels and yellow-striped legs
+  forms:
+    male: orange-red dragonfly with yellow panels on its brown thorax and pale-striped legs
+    female: ochre to grey-brown dragonfly with fine black side dashes and pale-striped legs
 
 Sympetrum vicinum:
   name:
@@ -1312,6 +1796,9 @@ Sympetrum vicinum:
     es: Suele ser la última libélula del año y sigue cazando mosquitas en los estanques tras las primeras heladas. Se calienta en hojas caídas y piedras. Si te sientas al sol sin moverte, quizá se pose sobre ti.
     de: Oft ist sie die letzte Libelle des Jahres und jagt noch nach dem ersten Frost Mücken am Teich. Sie wärmt sich auf Laub und Steinen. Wenn du still in der Sonne sitzt, landet sie vielleicht auf dir.
   look: small slim plain red dragonfly with yellowish-brown legs and almost no black markings
+  forms:
+    male: small slim plain red dragonfly with brownish legs and hardly any black
+    female: small yellowish-tan dragonfly with pale legs and a spout beneath the tail tip
 
 Sympetrum vulgatum:
   name:
@@ -1325,24 +1812,45 @@ Sympetrum vulgatum:
     es: Una línea negra le baja por cada lado de la cara como un bigote. A finales del verano toma el sol en piedras y bancos cerca de los estanques y caza mosquitas. Sus huevos esperan todo el invierno para abrirse.
     de: Eine schwarze Linie hängt wie ein Schnurrbart an beiden Seiten ihres Gesichts herab. Im Spätsommer sonnt sie sich auf Steinen und Bänken am Teich und jagt kleine Fliegen. Ihre Eier ruhen den ganzen Winter.
   look: red or ochre dragonfly with brown thorax, yellow-striped legs and black line beside the eyes
+  forms:
+    male: red dragonfly with a slightly clubbed abdomen, brown thorax and yellow-striped legs
+    female: ochre-brown dragonfly with dark side lines and a spike beneath the tail tip
 
 Tetrathemis:
   size: [23, 32]
   regions: [sub-saharan-africa, southern-asia]
 
+Tetrathemis platyptera:
+  look: tiny black and yellow dragonfly with blue-green eyes and yellow-tinted hindwings
+
+Tetrathemis polleni:
+  look: small dark dragonfly with blue-green eyes and broad black patches across its outer wings
+
 Tholymis:
   size: [42, 53]
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
+Tholymis citrina:
+  look: dull yellowish-brown dragonfly with a round amber spot on each hindwing
 
 Tholymis tillarga:
   colours: [red, orange, white]
   regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   danger: harmless
   look: orange-red dragonfly with a brown and a milky white patch on each hindwing
+  forms:
+    male: orange-red dragonfly with a brown and a milky white patch on each hindwing
+    female: plain yellowish-brown dragonfly with a faint amber-brown smudge on each hindwing
 
 Tramea:
   size: [41, 58]
   regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Tramea abdominalis:
+  look: red dragonfly with red face and a narrow dark band at each hindwing base
+
+Tramea basilaris:
+  look: reddish or yellowish dragonfly with amber-ringed dark keyhole patches on its hindwings
 
 Tramea carolina:
   colours: [red, brown, black]
@@ -1354,6 +1862,12 @@ Tramea carolina:
     es: En lo alto, sobre estanques y campos, esta planeadora roja atrapa insectos casi sin aletear. En días de calor deja colgar la cola a la sombra de las manchas oscuras de sus alas.
     de: Hoch über Teichen und Feldern fängt diese rote Seglerin Insekten fast ohne Flügelschlag. An heißen Tagen lässt sie den Hinterleib in den Schatten ihrer dunklen Flügelflecken hängen.
   look: red dragonfly with large dark red hindwing saddles, violet forehead and black tail end
+  forms:
+    male: red dragonfly with large dark red hindwing saddles and a black tail end
+    female: orange-brown dragonfly with broad brown hindwing saddles and a black tail end
+
+Tramea insularis:
+  look: red dragonfly with violet forehead, black-topped tail and narrow dark hindwing bands
 
 Tramea lacerata:
   name:
@@ -1368,6 +1882,12 @@ Tramea lacerata:
     de: Die dunklen Flecken auf ihren Hinterflügeln sehen aus wie Satteltaschen. Stundenlang segelt sie über Feldern und Teichen und frisst im Flug. Im Herbst ziehen viele wie Vögel nach Süden.
   look: black dragonfly with ragged black patches at the base of broad hindwings
 
+Tramea limbata:
+  look: dark red dragonfly with black tail tip and narrow dark hindwing base bands
+
+Tramea loewii:
+  look: red dragonfly with black tail marks and dark red saddles on its hindwings
+
 Tramea onusta:
   colours: [red, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
@@ -1378,6 +1898,15 @@ Tramea onusta:
     es: 'Planea sobre estanques y campos con sus anchas alas manchadas de rojo, y come en vuelo. La puesta parece un número de trapecio: el macho suelta a la hembra, ella toca el agua y él la vuelve a sujetar.'
     de: 'Auf breiten, rot gefleckten Flügeln segelt sie über Teiche und Felder und frisst unterwegs. Die Eiablage gleicht einer Trapeznummer: Das Männchen lässt das Weibchen los, es tippt aufs Wasser und wird wieder aufgefangen.'
   look: red dragonfly with large red-brown hindwing saddles containing a clear window
+  forms:
+    male: red dragonfly with large red-brown hindwing saddles containing a clear window
+    female: tawny dragonfly with brown hindwing saddles and small black marks atop the tail
+
+Tramea transmarina:
+  look: red dragonfly with dark thorax, black-tipped abdomen and small dark hindwing base patches
+
+Tramea virginia:
+  look: large red dragonfly with black tail tip and broad red-brown hindwing patches
 
 Trithemis:
   size: [30, 44]
@@ -1396,6 +1925,9 @@ Trithemis annulata:
     es: El violeta del macho es en realidad polvo azul sobre un cuerpo rojo. Caza desde ramitas junto a lagos y ríos cálidos, con la cola apuntando al sol. Esta libélula africana se ha extendido por el sur de Europa.
     de: Das Violett des Männchens ist eigentlich blauer Puder auf einem roten Körper. Es jagt von Zweigen an warmen Seen und Flüssen und zeigt mit dem Hinterleib zur Sonne. Die afrikanische Art hat Südeuropa erobert.
   look: violet-pink dragonfly with red wing veins and amber hindwing bases; females yellow-brown
+  forms:
+    male: violet-pink dragonfly with red eyes, red wing veins and amber hindwing bases
+    female: yellow-brown dragonfly with dark thorax lines, amber hindwing bases and a black tail streak
 
 Trithemis arteriosa:
   name:
@@ -1409,6 +1941,9 @@ Trithemis arteriosa:
     es: En las charcas de toda África, incluso en los oasis, esta fina libélula roja espera mosquitas sobre un palo. En cuanto se posa, deja caer las alas hacia delante.
     de: An Wasserlöchern in ganz Afrika, selbst in Oasen, wartet diese schlanke rote Libelle auf einem Stock auf kleine Fliegen. Kaum gelandet, klappt sie die Flügel nach vorn und unten.
   look: slender red dragonfly with red wing veins and black marks along the tail sides
+  forms:
+    male: slender red dragonfly with red wing veins and black marks along the tail
+    female: slender yellow-orange dragonfly with black side marks and a black tail end
 
 Trithemis aurora:
   colours: [red, purple]
@@ -1420,6 +1955,12 @@ Trithemis aurora:
     es: El macho luce un rosa chillón junto a estanques y arroyos de Asia, y la hembra es dorada. Ambos cazan mosquitas. A mediodía bajan las alas y se ponen casi de cabeza para recibir menos sol.
     de: Das Männchen leuchtet knallpink an Teichen und Bächen Asiens, das Weibchen ist goldbraun. Beide jagen kleine Fliegen. Mittags senken sie die Flügel und stehen fast kopf, um weniger Sonne abzubekommen.
   look: magenta-pink dragonfly with crimson wing veins and brown hindwing bases; females yellow-brown
+  forms:
+    male: magenta-pink dragonfly with crimson wing veins and brown hindwing bases
+    female: ochre dragonfly with black thorax stripes, black side marks and amber hindwing bases
+
+Trithemis dorsalis:
+  look: dark indigo-blue dragonfly with clear wings and a fairly stout abdomen
 
 Trithemis festiva:
   name:
@@ -1433,6 +1974,12 @@ Trithemis festiva:
     es: El macho, azul tinta, se adueña de una roca en medio del arroyo. Desde ella persigue mosquitas y a cualquier rival que se acerque. La hembra, amarillenta, se queda lejos del agua hasta la hora de poner.
     de: Das tintenblaue Männchen besetzt einen Felsen mitten im Bach. Von dort jagt es kleine Fliegen und jeden Rivalen. Das gelbbraune Weibchen bleibt dem Wasser fern, bis es Eier legen will.
   look: dark indigo dragonfly with orange abdominal streaks and dark hindwing bases, on stream rocks
+  forms:
+    male: dark indigo dragonfly with small orange abdominal streaks and dark hindwing bases
+    female: yellow-brown dragonfly with black thorax stripes and black lines along the abdomen
+
+Trithemis furva:
+  look: slender dark navy-blue dragonfly with clear wings, often held drooped forward
 
 Trithemis kirbyi:
   name:
@@ -1448,6 +1995,12 @@ Trithemis pallidinervis:
   danger: harmless
   look: yellow-brown and black dragonfly with very long legs and raised wings on a stem tip
 
+Trithemis pluvialis:
+  look: orange-red dragonfly with red veins, amber hindwing bases and black tail marks
+
+Trithemis stictica:
+  look: dragonfly with powder-blue thorax, slim yellow-streaked black abdomen and amber hindwing patch
+
 Tyriobapta:
   regions: [southern-asia]
 
@@ -1455,9 +2008,18 @@ Uracis:
   size: [30, 42]
   regions: [central-america, south-america]
 
+Uracis imbuta:
+  look: small slim grey-blue or brown dragonfly with dark brown wingtips
+
 Urothemis:
   size: [38, 46]
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
+
+Urothemis assignata:
+  look: robust red dragonfly with dark red hindwing base patches and black tail marks
+
+Urothemis edwardsii:
+  look: dark blue dragonfly with black back stripe and blackish hindwing base patches
 
 Urothemis signata:
   colours: [red]
@@ -1469,6 +2031,18 @@ Zygonyx:
   size: [50, 62]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
 
+Zygonyx iris:
+  look: long-winged dark metallic dragonfly with yellow thorax stripes and a yellow tail spot
+
+Zygonyx torridus:
+  look: large dark long-winged dragonfly with yellow patches forming rings along its abdomen
+
 Zyxomma:
   size: [42, 55]
   regions: [southern-asia, australia]
+
+Zyxomma elgneri:
+  look: dull brown dragonfly with large eyes and a very thin bulb-based abdomen
+
+Zyxomma petiolatum:
+  look: brown dragonfly with green eyes, needle-thin abdomen and smoky wingtips

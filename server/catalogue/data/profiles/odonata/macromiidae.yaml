@@ -38,9 +38,15 @@ Epophthalmia:
   size: [76, 92]
   regions: [northern-asia, southern-asia]
 
+Epophthalmia elegans:
+  look: very large green-eyed dragonfly with yellow-striped metallic thorax and yellow-banded black abdomen
+
 Macromia:
   size: [65, 91]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Macromia annulata:
+  look: large long-legged brown dragonfly with grey eyes and broad pale yellow bands
 
 Macromia illinoiensis:
   name:
@@ -49,6 +55,9 @@ Macromia illinoiensis:
   regions: [eastern-north-america]
   danger: mild
   look: large black dragonfly with green eyes, one yellow thorax stripe and a yellow tail spot
+
+Macromia magnifica:
+  look: large long-legged dark dragonfly with pearly grey eyes and yellow-banded clubbed abdomen
 
 Macromia taeniolata:
   colours: [black, yellow, green]

@@ -30,6 +30,9 @@ Petalura:
   size: [85, 110]
   regions: [australia]
 
+Petalura gigantea:
+  look: huge brown and yellow dragonfly with separated eyes and petal-shaped tail appendages
+
 Tachopteryx thoreyi:
   colours: [grey, black]
   regions: [eastern-north-america]
@@ -41,7 +44,13 @@ Tanypteryx:
   colours: [black, yellow]
   regions: [western-north-america]
 
+Tanypteryx hageni:
+  look: black dragonfly with yellow spots on thorax and abdomen and separated dark eyes
+
 Uropetala:
   size: [77, 90]
   colours: [black, yellow]
   regions: [new-zealand-pacific]
+
+Uropetala carovei:
+  look: huge blackish-brown dragonfly with yellow markings, separated eyes and leaf-shaped tail appendages

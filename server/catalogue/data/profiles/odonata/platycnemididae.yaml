@@ -24,12 +24,18 @@ Platycnemididae:
 Allocnemis:
   regions: [sub-saharan-africa]
 
+Allocnemis leucosticta:
+  look: dark damselfly with golden tail tip, amber wings and white wingtip spots
+
 Calicnemia:
   regions: [southern-asia]
 
 Coeliccia:
   size: [40, 52]
   regions: [northern-asia, southern-asia]
+
+Coeliccia cyanomelas:
+  look: slender black damselfly with four blue spots on its thorax and blue tail
 
 Copera:
   size: [33, 42]
@@ -41,17 +47,36 @@ Copera marginipes:
   regions: [southern-asia]
   danger: harmless
   look: black damselfly with yellow thorax markings, yellow-orange legs and a white tail tip
+  forms:
+    male: black damselfly with yellow thorax markings, yellow-orange legs and a white tail tip
+    female: dull brown damselfly with dark thorax stripes, pale rings and brownish legs
+    immature: ghostly white damselfly with fine black markings and pale legs
+
+Copera vittata:
+  look: slim black damselfly with yellow-striped thorax, orange legs and pale tail tip
 
 Disparoneura:
   regions: [southern-asia]
+
+Disparoneura quadrimaculata:
+  look: brick-red damselfly with a dark band across each wing
 
 Elattoneura:
   size: [30, 38]
   regions: [sub-saharan-africa]
 
+Elattoneura frenulata:
+  look: thin sooty black damselfly with a dull grey-dusted thorax
+
+Elattoneura glauca:
+  look: thin damselfly with turquoise eyes, powdery blue-grey thorax and dark abdomen
+
 Nososticta:
   size: [30, 42]
   regions: [southern-asia, australia]
+
+Nososticta coelestina:
+  look: thin black damselfly with bright green-blue thorax patches and tinted wings
 
 Nososticta solida:
   size: [33, 38]
@@ -60,12 +85,27 @@ Nososticta solida:
   danger: harmless
   look: thread-thin black damselfly with an orange-patterned thorax and yellow-tinted wing bases
 
+Nososticta solitaria:
+  look: thin black damselfly with blue-green thorax markings and a thread-like abdomen
+
 Onychargia:
   regions: [southern-asia]
+
+Onychargia atrocyana:
+  look: small blue-black damselfly with purplish thorax, young ones with yellow stripes
 
 Platycnemis:
   size: [32, 40]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Platycnemis acutipennis:
+  look: orange damselfly with blue eyes and slightly widened pale legs
+
+Platycnemis dealbata:
+  look: ivory-white damselfly with broad flattened unmarked white legs
+
+Platycnemis latipes:
+  look: porcelain-white damselfly with wide feather-like legs and black marks near the tail
 
 Platycnemis pennipes:
   name:
@@ -79,7 +119,19 @@ Platycnemis pennipes:
     es: Sus patas blancas son planas y con flecos, como plumitas. El macho las deja colgar mientras vuela en zigzag. Búscalo cazando mosquitas en la hierba alta junto a ríos lentos y canales.
     de: Ihre weißen Beine sind flach und gefranst wie winzige Federn. Das Männchen lässt sie im hüpfenden Zickzackflug baumeln. Du findest sie auf Fliegenjagd im hohen Gras an ruhigen Flüssen und Kanälen.
   look: pale blue or cream damselfly with a wide head and flattened white bristly legs
+  forms:
+    male: pale blue damselfly with thin black lines and flattened white bristly legs
+    female: cream or pale green damselfly with double black shoulder stripes and whitish legs
 
 Prodasineura:
   size: [32, 42]
   regions: [southern-asia]
+
+Prodasineura autumnalis:
+  look: almost entirely black damselfly with a long thread-thin abdomen
+
+Prodasineura croconota:
+  look: thin black damselfly with bright orange patches atop its thorax
+
+Prodasineura verticalis:
+  look: thin black damselfly with red-orange thorax stripes and dark red eyes

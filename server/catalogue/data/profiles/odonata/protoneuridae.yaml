@@ -20,3 +20,9 @@ Protoneuridae:
     es: Estos caballitos pasan largo rato suspendidos sobre arroyos sombreados y comen insectos diminutos. Son tan finos que a veces solo ves un punto naranja. Ponen los huevos en trozos flotantes de madera y plantas.
     de: Diese Libellen schweben lange dicht über schattigen Bächen und fressen winzige Insekten. Sie sind so dünn, dass du oft nur einen orangen Punkt siehst. Ihre Eier legen sie in treibende Holz- und Pflanzenstückchen.
   look: thread-thin dark damselfly with an orange or red thorax, hovering over shaded water
+
+Neoneura amelia:
+  look: slim damselfly with bright orange-red head, thorax and abdomen base and dark rear
+
+Protoneura cara:
+  look: damselfly with orange-striped black thorax and an extremely thin pale-ringed abdomen

@@ -20,3 +20,6 @@ Rhipidolestidae:
     es: Estos caballitos oscuros viven junto a rocas que gotean y arroyitos de los bosques del este de Asia. Vuelan poco y esperan insectos pequeños en plantas bajas. Algunos tienen una cara de color vivo que destaca en la penumbra.
     de: An tropfenden Felsen und winzigen Waldbächen Ostasiens leben diese dunklen Libellen. Sie fliegen wenig und warten auf niedrigen Pflanzen auf kleine Insekten. Bei manchen leuchtet das bunte Gesicht aus dem Dämmerlicht.
   look: long dark forest damselfly with narrow clear wings and a brightly coloured face
+
+Agriomorpha fusca:
+  look: dark damselfly with a bright yellow-orange face and pale-ringed slender abdomen

@@ -25,8 +25,23 @@ Chlorolestes:
   size: [38, 66]
   regions: [sub-saharan-africa]
 
+Chlorolestes conspicuus:
+  look: large metallic bronze-green damselfly with yellow thorax stripes and clear spread wings
+
+Chlorolestes fasciatus:
+  look: metallic green damselfly with spread wings banded white and black
+
+Chlorolestes tessellatus:
+  look: dark metallic green damselfly with yellow thorax stripes and often smoky-banded spread wings
+
+Chlorolestes umbratus:
+  look: small metallic damselfly with powdery white thorax and black and white banded wings
+
 Episynlestes:
   regions: [australia]
 
 Synlestes:
   regions: [australia]
+
+Synlestes weyersii:
+  look: long metallic bronze-green damselfly with yellow thorax marks, hanging with wings spread

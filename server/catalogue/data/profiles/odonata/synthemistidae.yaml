@@ -20,3 +20,18 @@ Synthemistidae:
     es: Estas esbeltas libélulas negras y amarillas viven en arroyos y pantanos de Australia. Vuelan bajo sobre las plantas tras insectos pequeños. Las crías de algunas resisten la sequía enterradas en el lodo.
     de: Diese schlanken schwarz-gelben Libellen leben an Bächen und Sümpfen Australiens. Sie jagen dicht über den Pflanzen kleine Insekten. Die Larven mancher Arten überstehen Trockenzeiten im Schlamm vergraben.
   look: slim black dragonfly with paired yellow spots along the abdomen, hanging from a stem
+
+Choristhemis flavoterminata:
+  look: very slender dark dragonfly with small yellow marks and a bright yellow tail tip
+
+Eusynthemis brevistyla:
+  look: small black dragonfly with yellow thorax stripes and paired yellow abdominal spots
+
+Eusynthemis guttata:
+  look: black dragonfly with blue-green eyes, pale thorax stripes and small yellow spots
+
+Eusynthemis nigra:
+  look: dragonfly with green eyes, yellow-striped thorax and an almost wholly black abdomen
+
+Synthemis eustalacta:
+  look: slim dark brown dragonfly with blue-grey eyes and paired yellow abdominal spots

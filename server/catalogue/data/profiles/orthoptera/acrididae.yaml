@@ -64,6 +64,9 @@ Achurum:
   size: [24, 42]
   regions: [eastern-north-america]
 
+Achurum carinatum:
+  look: extremely thin straw-brown grasshopper with long slanted head, sword-shaped antennae and tiny wings
+
 Acrida cinerea:
   size: [40, 85]
   colours: [green, brown]
@@ -93,16 +96,34 @@ Acrolophitus:
   colours: [green]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Acrolophitus hirtipes:
+  look: green grasshopper with pointed head, high crest, hairy legs and red antennae
+
 Acrotylus:
   size: [12, 26]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
 
+Acrotylus fischeri:
+  look: small stocky hairy mottled brown grasshopper with short thorax and red hindwings
+
+Acrotylus insubricus:
+  look: hairy mottled grey-brown grasshopper with red hindwings bearing a dark crescent
+
+Acrotylus patruelis:
+  look: slender hairy mottled grasshopper with long antennae and dark-banded red hindwings
+
 Aeropedellus:
   regions: [western-north-america, eastern-north-america]
 
+Aeropedellus clavatus:
+  look: small grey-green striped grasshopper with dark club-tipped antennae
+
 Ageneotettix:
   regions: [western-north-america, eastern-north-america, central-america]
+
+Ageneotettix deorum:
+  look: small speckled brown grasshopper with whitish antennae and orange-red hind shins
 
 Aidemona azteca:
   size: [14, 24]
@@ -115,6 +136,9 @@ Aiolopus:
   size: [15, 32]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
+Aiolopus puissanti:
+  look: slender long-winged green or brown grasshopper with dark and pale wing patches
+
 Aiolopus strepens:
   name:
     fr: Aïolope automnale
@@ -124,14 +148,29 @@ Aiolopus strepens:
   regions: [europe, north-africa-middle-east]
   danger: harmless
   look: stocky brown or green grasshopper with pale wing bands, thick thighs and red hind shins
+  forms:
+    brown form: stocky brown grasshopper with pale wing bands, thick thighs and red hind shins
+    green form: stocky grasshopper with a green head, back and thighs and dark banded wings
+
+Aiolopus thalassinus:
+  look: slim green or brown grasshopper with long blotched wings and reddish hind shins
 
 Amblytropidia:
   size: [19, 35]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Amblytropidia australis:
+  look: plain brown grasshopper with a rounded slanted face and short antennae
+
+Amblytropidia mysteca:
+  look: smooth plain brown grasshopper with slanted face, paler back and short antennae
+
 Amphitornus:
   regions: [western-north-america, eastern-north-america, central-america]
+
+Amphitornus coloradus:
+  look: tan slant-faced grasshopper with dark brown lengthwise stripes and blue hind shins
 
 Anacridium:
   phrase:
@@ -166,8 +205,14 @@ Anacridium aegyptium:
   look: very large grey-brown grasshopper with vertically striped eyes and an orange-ridged back
   larvaLook: stout bright green or orange grasshopper nymph with striped eyes and small wing pads
 
+Anacridium moestum:
+  look: large grey-brown locust with striped eyes, ridged thorax and long mottled wings
+
 Anapodisma:
   regions: [northern-asia]
+
+Anapodisma miramae:
+  look: bright green flightless grasshopper with tiny reddish wing pads and dark eye stripe
 
 Anconia:
   regions: [western-north-america, central-america]
@@ -181,17 +226,44 @@ Apalacris:
 Aptenopedes:
   regions: [eastern-north-america]
 
+Aptenopedes sphenarioides:
+  look: wingless green or brown grasshopper with tapering body and thin pale lengthwise stripes
+
 Arcyptera:
   size: [20, 42]
   regions: [europe, northern-asia]
+
+Arcyptera fusca:
+  look: large olive-yellow grasshopper with black markings, pale-ringed black knees and red hind shins
 
 Arphia:
   size: [20, 45]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Arphia conspersa:
+  look: speckled grey-brown grasshopper with pale back line and red or yellow hindwings
+
+Arphia granulata:
+  look: brown grasshopper with low thorax ridge and black-bordered bright yellow hindwings
+
+Arphia pseudonietana:
+  look: blackish speckled grasshopper with black-bordered bright red hindwings
+
+Arphia simplex:
+  look: large grey-brown grasshopper with pale back stripe and black-banded yellow hindwings
+
+Arphia sulphurea:
+  look: dark brown grasshopper with ridged thorax and black-bordered sulphur-yellow hindwings
+
+Arphia xanthoptera:
+  look: large dark brown grasshopper with a high arched thorax crest and yellow-orange hindwings
+
 Aulocara:
   regions: [western-north-america, eastern-north-america, central-america]
+
+Aulocara elliotti:
+  look: big-headed grey-brown grasshopper with pale X on its thorax and blue hind shins
 
 Austracris guttulosa:
   size: [50, 80]
@@ -203,6 +275,7 @@ Austracris guttulosa:
     fr: Les grandes épines de ses pattes arrière peuvent piquer si tu le tiens. Lave toute égratignure.
     es: Las grandes espinas de sus patas traseras pueden pinchar si la sujetas. Lava el arañazo.
     de: Die großen Dornen an ihren Hinterbeinen können piksen, wenn du sie festhältst. Wasch einen Kratzer aus.
+  look: large slender brown locust with pale back stripe and long spotted wings
 
 Baeacris:
   regions: [south-america]
@@ -216,23 +289,44 @@ Bohemanella:
 Booneacris:
   regions: [eastern-north-america]
 
+Booneacris glacialis:
+  look: wingless olive-green grasshopper with black side stripes and red beneath its thighs
+
 Boopedon:
   size: [22, 50]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Boopedon gracile:
+  look: large-headed green and brown grasshopper with dark-barred thighs, females short-winged
+
+Boopedon nubilum:
+  look: big-headed glossy black grasshopper with shortish wings, females stout and brown
+
 Bootettix:
   regions: [western-north-america, central-america]
+
+Bootettix argentatus:
+  look: olive-green slant-faced grasshopper with pearly silver patches and dark spots
 
 Brachaspis:
   regions: [new-zealand-pacific]
 
+Brachaspis nivalis:
+  look: stout flightless stone-grey grasshopper with mottled body and tiny wing pads
+
 Bradynotes:
   regions: [western-north-america]
+
+Bradynotes obesa:
+  look: fat wingless dark grey-brown grasshopper with pale markings and red hind shins
 
 Calliptamus:
   size: [12, 38]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Calliptamus barbarus:
+  look: stocky mottled brown grasshopper with pink hindwings, orange shins and black inner thigh patch
 
 Calliptamus italicus:
   name:
@@ -241,6 +335,13 @@ Calliptamus italicus:
     de: Italienische Schönschrecke
   size: [15, 34]
   regions: [europe, north-africa-middle-east, northern-asia]
+  look: stocky brown grasshopper with spotted wings, red hind shins and often pale back stripes
+
+Calliptamus siciliae:
+  look: small stocky grey-brown grasshopper with tapering wings and red hind shins
+
+Calliptamus wattenwylianus:
+  look: heavy mottled brown grasshopper with shortish tapering wings and orange-red hind shins
 
 Camnula pellucida:
   name:
@@ -258,6 +359,12 @@ Ceracris:
   size: [18, 38]
   regions: [northern-asia, southern-asia]
 
+Ceracris fasciata:
+  look: green grasshopper with black side stripe and white-tipped dark antennae
+
+Ceracris nigricornis:
+  look: green grasshopper with black antennae, black side stripes and black-kneed reddish thighs
+
 Chimarocephala pacifica:
   size: [16, 28]
   colours: [brown, green, grey]
@@ -267,6 +374,9 @@ Chimarocephala pacifica:
 
 Chloealtis:
   regions: [western-north-america, eastern-north-america]
+
+Chloealtis conspersa:
+  look: tan grasshopper with glossy black thorax sides and reddish hind shins
 
 Chondracris rosea:
   size: [50, 85]
@@ -278,6 +388,7 @@ Chondracris rosea:
     fr: Si tu le tiens, ce gros criquet rue avec ses pattes aux épines pointues. Lave toute égratignure.
     es: Si lo sujetas, este gran saltamontes patea con sus patas de espinas afiladas. Lava el arañazo.
     de: Festgehalten tritt diese große Heuschrecke mit spitz bedornten Beinen. Wasch einen Kratzer aus.
+  look: huge bright green grasshopper with a rough crested thorax and red hind shins
 
 Chorthippus:
   phrase:
@@ -295,12 +406,23 @@ Chorthippus albomarginatus:
     de: Weißrandiger Grashüpfer
   size: [13, 21]
   regions: [europe, northern-asia]
+  look: straw or pale green grasshopper with straight thorax ridges and a white wing streak
+
+Chorthippus apicalis:
+  look: small brown or greenish grasshopper with long wings and reddish abdomen tip
+
+Chorthippus apricarius:
+  look: small yellowish-brown grasshopper with broadened ladder-veined wings and angled thorax lines
 
 Chorthippus biguttulus:
   name:
     fr: Criquet mélodieux
   size: [13, 22]
   regions: [europe, northern-asia]
+  look: small brown or green grasshopper with bowed wing edges and reddish abdomen tip
+
+Chorthippus binotatus:
+  look: green and brown grasshopper with dark-barred thighs and bright red hind shins
 
 Chorthippus brunneus:
   name:
@@ -315,6 +437,12 @@ Chorthippus brunneus:
     es: Le encantan la hierba corta y seca, que come, y los muros calientes para tomar el sol. El canto del macho es un zumbido breve que se repite. Dos rivales cantan por turnos, como si discutieran.
     de: Er liebt kurzes, trockenes Gras zum Fressen und warme Mauern zum Sonnen. Das Lied des Männchens ist ein kurzes Schwirren alle paar Sekunden. Zwei Rivalen singen abwechselnd, als würden sie streiten.
   look: mottled brown long-winged grasshopper with pinched back markings and often an orange abdomen tip
+  forms:
+    brown form: mottled brown long-winged grasshopper with pinched pale lines behind the head
+    pink form: long-winged pinkish-purple grasshopper with dark wedge marks behind the head
+
+Chorthippus dichrous:
+  look: plain green or straw grasshopper with long wings and nearly straight thorax ridges
 
 Chorthippus dorsatus:
   name:
@@ -322,6 +450,13 @@ Chorthippus dorsatus:
     de: Wiesengrashüpfer
   size: [14, 25]
   regions: [europe, northern-asia]
+  look: plain brown or green-backed grasshopper with gently curved thorax ridges and reddish abdomen tip
+
+Chorthippus mollis:
+  look: small mottled brown grasshopper with angled pale thorax lines and narrow wings
+
+Chorthippus vagans:
+  look: small mottled grey-brown grasshopper with dark-banded thighs and orange abdomen tip
 
 Chortoicetes terminifera:
   size: [22, 42]
@@ -353,6 +488,9 @@ Chortophaga viridifasciata:
     es: Casi todos los saltamontes pasan el invierno como huevos, pero este lo hace a medio crecer. Por eso es de los primeros en volar en primavera, chasqueando sobre la hierba que come. Las hembras suelen ser verdes y los machos, pardos.
     de: Die meisten Heuschrecken überwintern als Ei, diese aber halb erwachsen. Darum fliegt sie im Frühling als eine der Ersten knisternd über das Gras, das sie frisst. Die Weibchen sind oft grün, die Männchen braun.
   look: green or brown grasshopper with a ridged back and brown-edged wings, in short grass
+  forms:
+    green form: bright green grasshopper with a ridged back and brown along the wings
+    brown form: grey-brown grasshopper with a ridged back, short antennae and faintly mottled wings
 
 Chrysochraon dispar:
   name:
@@ -367,14 +505,26 @@ Chrysochraon dispar:
 Cibolacris:
   regions: [western-north-america, central-america]
 
+Cibolacris parviceps:
+  look: pale gravel-coloured speckled grasshopper with a small head and pinched thorax
+
 Conozoa:
   regions: [western-north-america]
+
+Conozoa sulcifrons:
+  look: slender tan grasshopper with dark wing-edge patches and orange-red hind shins
 
 Coryphistes:
   regions: [australia]
 
+Coryphistes ruricola:
+  look: rough grey-brown bark-like grasshopper with a projecting head and flattened antennae
+
 Cryptobothrus:
   regions: [australia]
+
+Cryptobothrus chrysophorus:
+  look: small stocky brown grasshopper with dark-bordered golden hindwings
 
 Cyrtacanthacris tatarica:
   size: [40, 65]
@@ -386,6 +536,7 @@ Cyrtacanthacris tatarica:
     fr: Ses pattes arrière épineuses peuvent griffer si tu le prends. Lave toute égratignure.
     es: Sus patas traseras espinosas pueden arañar si lo agarras. Lava el arañazo.
     de: Ihre dornigen Hinterbeine können kratzen, wenn du sie hochnimmst. Wasch einen Kratzer aus.
+  look: large brown locust with cream back stripe, white thorax patches and dark-blotched wings
 
 Dactylotum:
   danger: mild
@@ -407,6 +558,9 @@ Dactylotum bicolor:
 Dendrotettix:
   regions: [eastern-north-america]
 
+Dendrotettix quercus:
+  look: yellowish and grey-green grasshopper with black side stripes, red-marked thighs and usually short wings
+
 Dichromorpha viridis:
   size: [15, 28]
   colours: [green, brown]
@@ -418,9 +572,16 @@ Dichromorpha viridis:
     es: El macho, pequeño, suele ser verde por arriba y pardo por los lados; la hembra, mucho mayor, es toda verde o toda parda. Comen hierba en céspedes y bordes del bosque. Con alas tan cortas, casi todos solo pueden saltar.
     de: Das kleine Männchen ist meist oben grün und seitlich braun, das viel größere Weibchen ganz grün oder ganz braun. Sie fressen Gras auf Rasen und an Waldrändern. Mit den kurzen Flügeln können die meisten nur hüpfen.
   look: slant-faced green or brown grasshopper with short wings, males green above with brown sides
+  forms:
+    male: small slant-faced grasshopper with a green back, brown sides and short wings
+    green female: stout all-green slant-faced grasshopper with short wings and a thin dark side line
+    brown female: stout speckled brown grasshopper with a slanted face and short wings
 
 Dichroplus:
   regions: [south-america]
+
+Dichroplus elongatus:
+  look: slim olive-brown grasshopper with a dark side stripe above a cream streak
 
 Dissosteira:
   size: [25, 55]
@@ -440,11 +601,20 @@ Dissosteira carolina:
     es: En un camino polvoriento es invisible, hasta que alza el vuelo como una mariposa con sus alas negras de borde amarillo. Come pastos y hierbas. Los machos presumen quedándose quietos en el aire con un suave chasquido.
     de: Auf staubigen Wegen ist sie unsichtbar, bis sie wie ein Falter mit schwarzen, gelb gesäumten Flügeln auffliegt. Sie frisst Gras und Kräuter. Die Männchen werben, indem sie leise knisternd in der Luft stehen.
   look: dusty tan or grey grasshopper on bare ground, hindwings black with a pale yellow border
+  forms:
+    at rest: plain dusty tan or grey grasshopper with long folded wings on bare ground
+    wings spread: tan grasshopper showing broad black hindwings with a pale yellow border
+
+Dissosteira pictipennis:
+  look: mottled brown grasshopper with crested thorax and black-banded rose-red hindwings
 
 Dociostaurus:
   size: [10, 38]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Dociostaurus jagoi:
+  look: small mottled tan grasshopper with pale cross on its thorax and bluish shins
 
 Dociostaurus maroccanus:
   name:
@@ -454,6 +624,7 @@ Dociostaurus maroccanus:
   size: [20, 38]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  look: sandy dark-spotted locust with a cream X on its thorax and red hind shins
 
 Encoptolophus:
   size: [17, 32]
@@ -463,6 +634,10 @@ Encoptolophus:
 Encoptolophus costalis:
   name:
     en: Western Clouded Grasshopper
+  look: small stocky brown or greenish grasshopper with dark wing bands and blue shins
+
+Encoptolophus sordidus:
+  look: dusky brown grasshopper with dark-banded wings and a pale X on its thorax
 
 Epipodisma:
   regions: [europe]
@@ -470,10 +645,19 @@ Epipodisma:
 Eritettix:
   regions: [western-north-america, eastern-north-america, central-america]
 
+Eritettix simplex:
+  look: small slant-faced tan or green grasshopper with velvety dark stripes along its back
+
 Euchorthippus:
   size: [14, 27]
   colours: [brown, yellow]
   regions: [europe]
+
+Euchorthippus declivus:
+  look: straw-coloured grasshopper with large head, fine lengthwise stripes and shortened wings
+
+Euchorthippus elegantulus:
+  look: slim pale straw grasshopper with large eyes, lengthwise stripes and white wing streak
 
 Euthystira brachyptera:
   name:
@@ -488,9 +672,15 @@ Euthystira brachyptera:
 Eyprepocnemis:
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
 
+Eyprepocnemis plorans:
+  look: brown grasshopper with striped eyes, black tear streak and blue and red hind shins
+
 Gastrimargus:
   size: [25, 50]
   regions: [australia]
+
+Gastrimargus musicus:
+  look: green and brown locust with arched thorax ridge and black-banded yellow hindwings
 
 Gomphocerippus rufus:
   name:
@@ -505,10 +695,22 @@ Gomphocerus:
   size: [17, 25]
   regions: [europe, northern-asia]
 
+Gomphocerus sibiricus:
+  look: brown-green grasshopper with clubbed antennae, males with balloon-like swollen forelegs
+
 Goniaea:
   size: [25, 55]
   colours: [brown]
   regions: [australia]
+
+Goniaea australasiae:
+  look: dead-leaf brown grasshopper with a tall arched crest on its thorax
+
+Goniaea opomaloides:
+  look: slender plain brown dead-leaf grasshopper with a low straight thorax ridge
+
+Goniaea vocans:
+  look: long-winged reddish or grey-brown dead-leaf grasshopper with a low thorax ridge
 
 Gonista:
   regions: [northern-asia, southern-asia]
@@ -516,10 +718,16 @@ Gonista:
 Hadrotettix:
   regions: [western-north-america, eastern-north-america, central-america]
 
+Hadrotettix trifasciatus:
+  look: stout tan grasshopper with three dark wing bands, long dark antennae and orange shins
+
 Hesperotettix:
   size: [16, 35]
   colours: [green]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Hesperotettix speciosus:
+  look: stout green grasshopper with a pinkish-purple back stripe, antennae and thigh edges
 
 Hesperotettix viridis:
   size: [16, 30]
@@ -528,26 +736,47 @@ Hesperotettix viridis:
   danger: harmless
   look: bright green grasshopper with thin white stripes and pink-orange bands above the knees
 
+Heteracris littoralis:
+  look: sandy grasshopper with dark-spotted wings, pale back stripes, striped eyes and red shins
+
 Hippiscus:
   size: [28, 53]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Hippiscus ocelote:
+  look: heavy brown grasshopper with leopard-spotted wings and pale X on its wrinkled thorax
+
 Jivarus:
   regions: [south-america]
 
+Jivarus antisanae:
+  look: small stubby flightless brown or green grasshopper with short antennae
+
 Kosciuscola:
   regions: [australia]
+
+Kosciuscola tristis:
+  look: small flightless grasshopper, turquoise-blue to nearly black, with tiny wing pads
 
 Lactista:
   size: [16, 32]
   colours: [brown, grey]
   regions: [western-north-america, central-america]
 
+Lactista azteca:
+  look: small grey-brown grasshopper with a dark wing bar and black-banded yellow hindwings
+
+Lactista gibbosus:
+  look: dark speckled brown grasshopper with ridged thorax and black-bordered yellow hindwings
+
 Laplatacris:
   regions: [south-america]
 
 Leprus:
   regions: [western-north-america, central-america]
+
+Leprus intermedius:
+  look: stout rough grey-brown grasshopper with dark-blotched forewings and blue hindwings
 
 Leptysma marginicollis:
   size: [28, 40]
@@ -558,6 +787,9 @@ Leptysma marginicollis:
 
 Ligurotettix:
   regions: [western-north-america, central-america]
+
+Ligurotettix coquilletti:
+  look: small slim grey-brown twig-coloured grasshopper with large eyes and short antennae
 
 Locusta migratoria:
   name:
@@ -579,6 +811,9 @@ Locusta migratoria:
     de: Allein ist sie eine ruhige grüne oder braune Grasfresserin. Wird es eng, wechseln die Jungen die Farbe und marschieren los. Erwachsen fliegen sie in riesigen Schwärmen, die ganze Felder kahl fressen können.
   look: large green or brown grasshopper with an arched back, long mottled wings and dark jaws
   larvaLook: orange and black or green locust hopper with a large head and short wing pads
+  forms:
+    green form: large green grasshopper with an arched back and long brown mottled wings
+    brown form: large grey-brown grasshopper with dark jaws, a dark neck stripe and long speckled wings
 
 Machaerocera:
   regions: [western-north-america, central-america]
@@ -587,6 +822,9 @@ Macrotona:
   size: [15, 32]
   colours: [brown]
   regions: [australia]
+
+Macrotona australis:
+  look: slim grey-brown grasshopper with dark-marked thorax sides and reddish hind legs
 
 Mecostethus:
   size: [17, 32]
@@ -610,6 +848,15 @@ Melanoplus bivittatus:
     de: Zwei helle Streifen beginnen an ihren Augen und treffen sich auf den Flügeln zu einem V. Sie frisst allerlei Kräuter und Gartenpflanzen. Abends klettert sie zum Schlafen auf einen hohen Stängel und sonnt sich dort am Morgen.
   look: stout olive or brown grasshopper with two pale stripes from eyes to wingtips
 
+Melanoplus borealis:
+  look: dark olive-brown grasshopper with plain shortish wings and red hind shins
+
+Melanoplus dawsoni:
+  look: small short-winged brown grasshopper with yellow belly, black-ringed abdomen and red shins
+
+Melanoplus devastator:
+  look: slim grey-tan grasshopper with a row of dark wing spots and barred thighs
+
 Melanoplus differentialis:
   name:
     fr: Criquet différentiel
@@ -625,6 +872,9 @@ Melanoplus differentialis:
     de: Schwarze Winkel zieren ihre dicken Hinterschenkel wie ein Fischgrätmuster. Im Spätsommer frisst sie Wildkräuter, Sonnenblumen und Feldfrüchte. Das Weibchen bohrt den Hinterleib in die Erde und vergräbt seine Eier in einer Schaumhülle.
   look: large glossy olive-yellow grasshopper with black herringbone marks on its hind thighs
 
+Melanoplus fasciatus:
+  look: dark grey-brown grasshopper with shortish wings, black-banded thighs and red shins
+
 Melanoplus femurrubrum:
   name:
     fr: Criquet à pattes rouges
@@ -639,6 +889,12 @@ Melanoplus femurrubrum:
     de: Gehst du im Spätsommer über eine Wiese in Nordamerika, spritzen diese Heuschrecken vor dir auseinander. Sie scheinen rote Strümpfe zu tragen. Sie fressen Klee und Kräuter und sind ein Leckerbissen für Truthühner und andere Vögel.
   look: small olive-brown grasshopper with a yellow belly and bright red hind shins
 
+Melanoplus keeleri:
+  look: grey-brown grasshopper with dark eye stripe, yellow under its thighs and red shins
+
+Melanoplus packardii:
+  look: yellowish-tan grasshopper with two pale stripes bordering a dark band behind its head
+
 Melanoplus punctulatus:
   size: [20, 40]
   colours: [grey, black]
@@ -651,6 +907,18 @@ Melanoplus punctulatus:
     de: Diese Heuschrecke lebt auf Bäumen, wo ihr graues Sprenkelkleid wie Flechte auf der Rinde aussieht. Sie knabbert Kiefernnadeln und Blätter. Das Weibchen legt seine Eier nicht in die Erde, sondern in Löcher in totem Holz.
   look: grey grasshopper peppered with dark spots, with banded thighs red inside, on bark
 
+Melanoplus sanguinipes:
+  look: grey-brown grasshopper with dark eye stripe, long spot-lined wings and barred thighs
+
+Melanoplus scudderi:
+  look: small brown grasshopper with short oval wing pads and red hind shins
+
+Melanoplus viridipes:
+  look: small short-winged grasshopper with green legs and black and white striped sides
+
+Melanoplus yarrowii:
+  look: yellowish-brown long-winged grasshopper with dark eye stripe and red hind shins
+
 Mermiria:
   size: [28, 58]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -662,30 +930,64 @@ Mermiria bivittata:
   danger: harmless
   look: long slender slant-faced straw grasshopper with dark side stripes and sword-shaped antennae
 
+Mermiria intertexta:
+  look: long slender yellowish slant-faced grasshopper with dark side stripes and sword-shaped antennae
+
+Mermiria picta:
+  look: long green slant-faced grasshopper with reddish-brown stripes and sword-shaped antennae
+
 Metaleptea:
   size: [25, 50]
   regions: [eastern-north-america, central-america, south-america]
+
+Metaleptea adspersa:
+  look: slender green and brown grasshopper with pointed head and obliquely cut wingtips
+
+Metaleptea brevicornis:
+  look: slant-faced green and brown grasshopper with flattened antennae and squarely clipped wingtips
 
 Miramella:
   size: [16, 30]
   colours: [green, black]
   regions: [europe]
 
+Miramella alpina:
+  look: shiny bright green grasshopper with black stripes and small brown wing pads
+
+Miramella irena:
+  look: shiny green grasshopper with black side stripes and short tan wings
+
+Morphacris fasciata:
+  look: brown grasshopper with finely ridged thorax, black and cream side stripe and red hindwings
+
 Myrmeleotettix maculatus:
   name:
     fr: Gomphocère tacheté
   size: [11, 17]
   regions: [europe, north-africa-middle-east, northern-asia]
+  look: tiny mottled grasshopper with sharply angled thorax lines and thickened antenna tips
 
 Nadigella:
   regions: [europe]
 
+Nebulatettix subgracilis:
+  look: small dull brown or green grasshopper with dusky wing patches and bluish shins
+
 Oedaleonotus:
   regions: [western-north-america]
+
+Oedaleonotus enigma:
+  look: stout tan grasshopper with a cream collar, usually short wings and blue shins
 
 Oedaleus:
   size: [18, 45]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Oedaleus decorus:
+  look: green or tan grasshopper with dark-banded wings and white X on its thorax
+
+Oedaleus infernalis:
+  look: brown grasshopper with dark-banded wings, faint thorax X and reddish hind shins
 
 Oedipoda:
   size: [15, 32]
@@ -706,6 +1008,15 @@ Oedipoda caerulescens:
     es: Parece que una piedrita salta, lanza un destello turquesa y desaparece. Este saltamontes mordisquea plantas en terrenos secos y pedregosos. Al crecer, va tomando el color del suelo donde vive.
     de: Ein Steinchen scheint aufzuspringen, türkis zu blitzen und wieder zu verschwinden. Diese Heuschrecke knabbert Pflanzen auf trockenem, steinigem Boden. Beim Heranwachsen nimmt sie langsam die Farbe ihres Untergrunds an.
   look: stone-coloured grasshopper with dark crossbands on bare ground, hindwings blue with a black band
+  forms:
+    at rest: stone-grey or sandy grasshopper with dark crossbands, camouflaged on bare ground
+    wings spread: mottled grasshopper showing bright turquoise-blue hindwings with a black band
+
+Oedipoda charpentieri:
+  look: sandy rough-backed grasshopper with dark forewing bands and black-banded blue hindwings
+
+Oedipoda coerulea:
+  look: stone-grey banded grasshopper with bright blue hindwings crossed by a broad black band
 
 Oedipoda germanica:
   name:
@@ -715,9 +1026,16 @@ Oedipoda germanica:
   size: [17, 30]
   colours: [grey, brown, red]
   regions: [europe, north-africa-middle-east]
+  look: stone-grey banded grasshopper with bright red hindwings bordered in black
+
+Oedipoda miniata:
+  look: rough sandy banded grasshopper with rose-red hindwings and a narrow black band
 
 Ognevia:
   regions: [northern-asia]
+
+Ognevia longipennis:
+  look: green grasshopper with a black side stripe and long brown wings
 
 Ommatolampis:
   regions: [south-america]
@@ -731,6 +1049,12 @@ Omocestus:
   size: [10, 24]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
+
+Omocestus haemorrhoidalis:
+  look: small grey-brown grasshopper with angled white thorax lines and orange-red abdomen tip
+
+Omocestus raymondi:
+  look: small slim grey-brown grasshopper with long dusky-tipped wings and orange abdomen
 
 Omocestus rufipes:
   name:
@@ -754,26 +1078,56 @@ Omocestus viridulus:
     es: Su canto es un tictac largo y cada vez más fuerte, como una bicicleta que rueda sin pedalear. Come hierba en prados húmedos y montes. Es de los primeros saltamontes que se oyen en verano.
     de: Sein Lied tickt lange und wird immer lauter, wie ein Fahrrad im Leerlauf. Er frisst Gras auf feuchten Wiesen und im Bergland. Im Sommer ist er einer der ersten Grashüpfer, die du hörst.
   look: green-backed grasshopper with curved pale lines behind the head and no red on the abdomen
+  forms:
+    female: green grasshopper with curved pale lines behind the head and a dark wing side
+    brown male: olive-brown grasshopper with dark wingtips and gently curved pale lines behind the head
 
 Orphulella:
   size: [14, 28]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Orphulella pelidna:
+  look: slim brown or green slant-faced grasshopper with a row of dark wing spots
+
+Orphulella speciosa:
+  look: small green or tan slant-faced grasshopper with pale thorax lines edged in black
 
 Oxya:
   size: [18, 40]
   colours: [green, brown]
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Oxya japonica:
+  look: shiny yellow-green grasshopper with a dark brown stripe running back from each eye
+
+Oxya sinuosa:
+  look: green rice grasshopper with tan back and a dark stripe behind each eye
+
 Paracinema:
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
+
+Paracinema tricolor:
+  look: green grasshopper with two dark thorax stripes and bright red hind shins
 
 Pardalophora:
   size: [30, 55]
   regions: [western-north-america, eastern-north-america]
 
+Pardalophora apiculata:
+  look: large brown grasshopper with dark-blotched forewings and coral-red hindwings
+
+Pardalophora phoenicoptera:
+  look: large leopard-spotted brown or green grasshopper with orange hindwings and blue inner thighs
+
 Paroxya:
   size: [18, 42]
   regions: [eastern-north-america]
+
+Paroxya atlantica:
+  look: glossy yellowish-brown grasshopper with a black side stripe and blue-green hind shins
+
+Paroxya clavuligera:
+  look: glossy olive-green grasshopper with very long antennae and a black side stripe
 
 Patanga japonica:
   size: [38, 60]
@@ -817,12 +1171,24 @@ Phlaeoba:
   colours: [brown]
   regions: [northern-asia, southern-asia]
 
+Phlaeoba antennata:
+  look: brown slant-faced grasshopper with long flattened white-tipped antennae
+
+Phlaeoba infumata:
+  look: plain dull brown slant-faced grasshopper with flattened sword-shaped antennae
+
 Phoetaliotes:
   regions: [western-north-america, eastern-north-america, central-america]
+
+Phoetaliotes nebrascensis:
+  look: grey-green grasshopper with an oversized head, dark eye stripe and short pointed wings
 
 Podisma:
   size: [17, 30]
   regions: [europe, northern-asia]
+
+Podisma pedestris:
+  look: flightless brown grasshopper with black and yellow banded abdomen and blue hind shins
 
 Poecilotettix:
   regions: [western-north-america, central-america]
@@ -847,6 +1213,9 @@ Pseudochorthippus curtipennis:
   danger: harmless
   look: small slant-faced green or tan grasshopper with black hind knees and shortish wings
 
+Pseudochorthippus montanus:
+  look: green grasshopper with dark hind knees, shortened wings and nearly straight thorax ridges
+
 Pseudochorthippus parallelus:
   name:
     fr: Criquet des pâtures
@@ -860,18 +1229,34 @@ Pseudochorthippus parallelus:
     es: Sus alas suelen ser demasiado cortas para volar, así que salta por el prado comiendo hierba. El macho rasca un canto breve con las patas traseras. ¡De vez en cuando aparece uno de color rosa!
     de: Seine Flügel sind meist zu kurz zum Fliegen, also hüpft er durch die Wiese und frisst Gras. Das Männchen kratzt mit den Hinterbeinen ein kurzes Lied. Ab und zu taucht ein knallrosa Exemplar auf!
   look: small green grasshopper with short wings and dark hind knees, in meadow grass
+  forms:
+    male: small green grasshopper with brownish wings nearly reaching the tail and black knees
+    female: plump green grasshopper with very short wing pads and dark hind knees
+    pink form: pinkish-purple grasshopper with short wing pads and darker hind knees
 
 Pseudopomala:
   regions: [western-north-america, eastern-north-america]
 
+Pseudopomala brachyptera:
+  look: slender pale brown grasshopper with steeply slanted face, sword-shaped antennae and short wings
+
 Pseudoxya:
   regions: [southern-asia]
+
+Pseudoxya diminuta:
+  look: small brown-backed yellow-green grasshopper with black side stripe and shortened wings
 
 Psinidia:
   regions: [eastern-north-america]
 
+Psinidia fenestralis:
+  look: small sand-coloured speckled grasshopper with long flattened antennae and orange-red hindwings
+
 Psoloessa:
   regions: [western-north-america, eastern-north-america, central-america]
+
+Psoloessa texana:
+  look: small mottled grey-brown grasshopper with pinched thorax and dark triangles on its thighs
 
 Psophus stridulus:
   name:
@@ -880,15 +1265,25 @@ Psophus stridulus:
   size: [20, 38]
   colours: [brown, black, red]
   regions: [europe, northern-asia]
+  look: stout blackish or brown grasshopper with ridged thorax and black-tipped red hindwings
 
 Pycnostictus:
   regions: [australia]
 
+Pycnostictus seriatus:
+  look: mottled earth-brown grasshopper with yellowish hindwings bordered in dark brown
+
 Ramburiella:
   regions: [europe, north-africa-middle-east]
 
+Ramburiella hispanica:
+  look: slim tan grasshopper with a cream stripe down its back and bluish shins
+
 Ronderosia:
   regions: [south-america]
+
+Ronderosia bergii:
+  look: brown grasshopper with a yellowish thorax side patch and red inside its hind thighs
 
 Schistocerca:
   phrase:
@@ -906,6 +1301,9 @@ Schistocerca:
     es: No tiene aguijón, pero sus patas traseras espinosas pueden arañar si lo sujetas. Lava el arañazo.
     de: Sie hat keinen Stachel, doch ihre dornigen Hinterbeine können kratzen, wenn du sie festhältst. Wasch einen Kratzer aus.
 
+Schistocerca albolineata:
+  look: large dark olive grasshopper with yellow back stripe, black-banded thighs and red shins
+
 Schistocerca americana:
   size: [39, 68]
   colours: [brown, orange, yellow]
@@ -917,6 +1315,15 @@ Schistocerca americana:
     es: Si se asusta, este gran saltamontes vuela hasta un árbol, como un pájaro. Come hierba, cultivos y hojas de naranjo. Sus crías son verdes si crecen solas, pero naranjas y negras si crecen en grupo.
     de: Aufgeschreckt fliegt diese große Heuschrecke wie ein Vogel hinauf in einen Baum. Sie frisst Gras, Feldfrüchte und Orangenblätter. Ihre Jungen sind grün, wenn sie allein aufwachsen, im Gedränge aber orange und schwarz.
   look: large orange-brown grasshopper with a cream back stripe and dark-spotted long wings
+
+Schistocerca cancellata:
+  look: large tan locust with pale back stripe and long brown-spotted wings
+
+Schistocerca damnifica:
+  look: stocky rusty-brown grasshopper with a ridged thorax and thin pale back line
+
+Schistocerca flavofasciata:
+  look: large olive-brown grasshopper with pale back stripe and yellow streak along its wing edge
 
 Schistocerca gregaria:
   name:
@@ -940,6 +1347,9 @@ Schistocerca lineata:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
   look: large yellowish, tan or olive grasshopper with a pale back stripe and yellow-dotted thorax
+
+Schistocerca melanocera:
+  look: large dark locust with bright yellow and red-orange markings and black antennae
 
 Schistocerca nitens:
   size: [40, 70]
@@ -966,6 +1376,15 @@ Schistocerca obscura:
     de: Ein gelber Streifen läuft über den Rücken dieser großen olivgrünen Heuschrecke. Sie frisst an Sträuchern am Feld- und Waldrand. Kommt jemand näher, rutscht sie um ihren Stängel herum und versteckt sich dahinter.
   look: large olive-green grasshopper with brown wings, a yellow back stripe and blackish hind shins
 
+Schistocerca piceifrons:
+  look: large yellowish or reddish-brown locust with striped thorax and dark-blotched long wings
+
+Schistocerca rubiginosa:
+  look: large rusty-brown grasshopper with faintly speckled long wings, usually without a back stripe
+
+Schistocerca shoshone:
+  look: large green grasshopper with red hind shins and often a yellow back stripe
+
 Schizobothrus:
   regions: [australia]
 
@@ -975,13 +1394,34 @@ Scotussa:
 Shirakiacris:
   regions: [northern-asia, southern-asia]
 
+Shirakiacris shirakii:
+  look: brown grasshopper with dark pale-edged thorax saddle, spotted wings and red shins
+
 Spathosternum:
   regions: [southern-asia]
+
+Spathosternum prasiniferum:
+  look: small green or brown grasshopper with dark eye stripe and white-streaked wing patch
 
 Spharagemon:
   size: [22, 42]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
+
+Spharagemon bolli:
+  look: grey or rusty grasshopper with faint wing bands and black and red hind shins
+
+Spharagemon collare:
+  look: speckled sandy grasshopper with notched thorax crest, pale collar and orange-red shins
+
+Spharagemon cristatum:
+  look: speckled sandy grasshopper with a very high notched thorax crest and red shins
+
+Spharagemon equale:
+  look: speckled grey-tan grasshopper with dark wing bands and orange hind shins
+
+Spharagemon marmorata:
+  look: grey and reddish grasshopper marbled with black, with dark-banded yellow hindwings
 
 Sphingonotus:
   size: [14, 35]
@@ -996,13 +1436,23 @@ Sphingonotus caerulans:
   size: [14, 31]
   colours: [grey, blue]
   regions: [europe, north-africa-middle-east]
+  look: slender stone-grey grasshopper with faint bands and unbanded pale blue hindwings
+
+Sphingonotus rubescens:
+  look: slender sandy grasshopper with very long dark-banded forewings and nearly clear hindwings
 
 Stauroderus:
   size: [18, 29]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Stauroderus scalaris:
+  look: brown or green grasshopper with broad dark ladder-veined wings and black knees
+
 Stenacris:
   regions: [eastern-north-america, central-america]
+
+Stenacris vitreipennis:
+  look: very slender green grasshopper with pointed head, pale side stripe and sword-shaped antennae
 
 Stenobothrus:
   phrase:
@@ -1019,9 +1469,22 @@ Stenobothrus lineatus:
     fr: Sténobothre de la Palène
   size: [15, 26]
   regions: [europe, northern-asia]
+  look: green grasshopper with white wing stripe, white comma mark and orange-red abdomen tip
+
+Stenobothrus nigromaculatus:
+  look: green grasshopper with a row of black wing spots and red abdomen tip
+
+Stenobothrus rubicundulus:
+  look: dark green or brown grasshopper with broad blackish wings and red abdomen
+
+Stenobothrus stigmaticus:
+  look: very small green grasshopper with pale thorax lines and narrow white-spotted wings
 
 Stenocatantops:
   regions: [southern-asia, australia]
+
+Stenocatantops angustifrons:
+  look: slender brown grasshopper with dark-streaked pale thighs and reddish hind shins
 
 Stenopola:
   regions: [central-america, south-america]
@@ -1029,6 +1492,9 @@ Stenopola:
 Stethophyma:
   size: [16, 39]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Stethophyma gracile:
+  look: yellow-green and brown grasshopper with black knees and red beneath its hind thighs
 
 Stethophyma grossum:
   name:
@@ -1050,6 +1516,12 @@ Syrbula admirabilis:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: slender slant-faced green or brown grasshopper with long legs and wavy dark wing spots
+  forms:
+    female: slender green slant-faced grasshopper with a row of wavy dark wing spots
+    male: thin dark brown slant-faced grasshopper with pale streaks and very long hind legs
+
+Syrbula montezuma:
+  look: slender slant-faced grasshopper, blackish with cream stripes or green with spotted wings
 
 Tasmaniacris:
   regions: [australia]
@@ -1060,19 +1532,31 @@ Tetrataenia:
 Trachyrhachys:
   regions: [western-north-america, eastern-north-america, central-america]
 
+Trachyrhachys kiowa:
+  look: small mottled grey-brown grasshopper with raised head, rough thorax and dark wing patches
+
 Traulia:
   size: [18, 45]
   regions: [southern-asia]
+
+Traulia ornata:
+  look: stout dark brown short-winged grasshopper with cream-marked thighs and orange-red shins
 
 Trilophidia:
   size: [12, 26]
   colours: [brown, grey]
   regions: [northern-asia, southern-asia]
 
+Trilophidia annulata:
+  look: small hairy mottled grey-brown grasshopper with toothed thorax ridge and ringed hind shins
+
 Trimerotropis:
   size: [18, 45]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Trimerotropis fontana:
+  look: grey-brown grasshopper with dark forewing bands, yellowish hindwings and blue shins
 
 Trimerotropis maritima:
   size: [26, 42]
@@ -1080,6 +1564,9 @@ Trimerotropis maritima:
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: pale speckled sand-coloured grasshopper with yellow black-banded hindwings, on a beach
+
+Trimerotropis occidentalis:
+  look: slender speckled grey-brown grasshopper with banded forewings and black-banded yellow hindwings
 
 Trimerotropis pallidipennis:
   size: [28, 45]
@@ -1092,6 +1579,9 @@ Trimerotropis pallidipennis:
     es: Se confunde con la grava del desierto y de pronto vuela chasqueando con sus alas amarillo pálido. Come hierbas y se multiplica tras un invierno lluvioso. En 2019, las luces de Las Vegas atrajeron a millones.
     de: Sie verschmilzt mit dem Wüstenkies und fliegt dann klickend auf blassgelben Flügeln davon. Sie frisst Gras und Kräuter und vermehrt sich nach nassen Wintern stark. 2019 lockten die Lichter von Las Vegas Millionen an.
   look: slender grey-tan grasshopper with two dark wing bands and pale yellow hindwings, on gravel
+
+Trimerotropis saxatilis:
+  look: lichen-patterned grasshopper mottled pale green, grey and black
 
 Trimerotropis verruculata:
   size: [22, 36]
@@ -1109,6 +1599,9 @@ Tropidopola:
 Truxalis:
   size: [35, 72]
   regions: [europe, north-africa-middle-east]
+
+Truxalis nasuta:
+  look: long stick-like green or brown streaked grasshopper with conical head and flattened antennae
 
 Valanga:
   phrase:
@@ -1144,6 +1637,9 @@ Valanga nigricornis:
 Xanthippus:
   size: [28, 60]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Xanthippus corallipes:
+  look: large heavy leopard-spotted grasshopper with rough thorax and bright red inner hind legs
 
 Xenocatantops:
   size: [17, 34]

@@ -48,6 +48,9 @@ Deinacrida heteracantha:
     de: Sie ist eines der schwersten Insekten der Welt, kann mehr wiegen als ein Spatz und springt kaum. Nachts klettert sie auf Bäume und frisst Blätter. Sie überlebt nur auf rattenfreien Inseln Neuseelands.
   look: enormous heavy wingless golden-brown cricket with an armoured back and thick spiny hind legs
 
+Deinacrida rugosa:
+  look: huge plump golden-brown wingless weta with wrinkled armour plates and spiny hind legs
+
 Hemideina:
   size: [40, 70]
   regions: [new-zealand-pacific]
@@ -58,6 +61,9 @@ Hemideina crassidens:
   regions: [new-zealand-pacific]
   danger: caution
   look: big wingless cricket with dark and yellow banded abdomen, spiny legs and large red-brown head
+
+Hemideina maori:
+  look: stout wingless weta with black and cream banded abdomen and large head
 
 Hemideina thoracica:
   size: [40, 60]

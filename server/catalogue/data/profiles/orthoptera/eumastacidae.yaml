@@ -20,3 +20,6 @@ Eumastacidae:
     es: Los saltamontes mono brincan con agilidad por los arbustos y comen sus hojas. Muchos no tienen alas ni cantan. Se posan con las largas patas traseras muy abiertas, como gimnastas.
     de: Affenschrecken hüpfen geschickt durchs Gebüsch und fressen dessen Blätter. Viele haben keine Flügel und singen nicht. Sie sitzen mit abgespreizten Hinterbeinen da, als machten sie Spagat.
   look: small slim wingless grasshopper with bulging eyes, tiny antennae and long splayed hind legs
+
+Morsea californica:
+  look: small wingless grey-brown grasshopper with very short antennae and long splayed hind legs

@@ -25,3 +25,6 @@ Gryllacrididae:
     es: De noche, estos grillos buscan pulgones y otras presas pequeñas en arbustos y árboles. De día duermen en una hoja enrollada, que cierran con seda de su propia boca.
     de: Nachts suchen diese Schrecken in Büschen und Bäumen nach Blattläusen und anderer kleiner Beute. Tagsüber schlafen sie in einem eingerollten Blatt, das sie mit Seide aus ihrem Mund verschließen.
   look: small glossy amber wingless cricket with a round head and extremely long antennae
+
+Camptonotus carolinensis:
+  look: wingless shiny honey-brown cricket with plump body and extremely long antennae

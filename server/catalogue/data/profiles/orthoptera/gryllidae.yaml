@@ -47,6 +47,9 @@ Cardiodactylus:
 Eneoptera:
   regions: [central-america, south-america]
 
+Eneoptera surinamensis:
+  look: slender brown cricket with bulging eyes, dark sides and long wings and tail bristles
+
 Eumodicogryllus:
   size: [11, 15]
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -70,6 +73,9 @@ Gryllomorpha:
   size: [15, 20]
   colours: [brown]
   regions: [europe, north-africa-middle-east]
+
+Gryllomorpha dalmatina:
+  look: wingless tan cricket mottled with dark brown, with long legs and antennae
 
 Gryllus:
   size: [15, 33]
@@ -116,6 +122,9 @@ Gryllus pennsylvanicus:
     de: Ihr Zirpen erfüllt die Spätsommernächte Nordamerikas. Sie versteckt sich unter Steinen und frisst Samen, Blätter und tote Insekten. Wird der Herbst kalt, schlüpft manchmal eine ins Haus und singt aus einer Ecke.
   look: shiny black cricket with a round head, dark brownish wings and long antennae
 
+Gryllus veletis:
+  look: stout shiny black field cricket with round head and dark wings
+
 Hapithus agitator:
   size: [9, 14]
   colours: [brown, yellow]
@@ -133,14 +142,23 @@ Hapithus saltator:
 Loxoblemmus:
   regions: [northern-asia, southern-asia]
 
+Loxoblemmus equestris:
+  look: small mottled brown cricket, males with a flat slanted face
+
 Melanogryllus:
   size: [12, 19]
   colours: [black]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Melanogryllus desertus:
+  look: small all-black cricket with a narrow head and shortened wings
+
 Modicogryllus:
   size: [10, 13]
   regions: [europe, northern-asia]
+
+Modicogryllus frontalis:
+  look: small blackish-brown cricket with short wings and a pale line between its eyes
 
 Neoxabea bipunctata:
   size: [14, 20]
@@ -153,6 +171,9 @@ Neoxabea bipunctata:
     es: Vive en el follaje de los árboles, donde come hojas e insectos diminutos. Solo la hembra lleva las dos manchas oscuras. El macho roe un agujero en una hoja y canta por él, y así la hoja le sirve de altavoz.
     de: Sie lebt im Laub der Bäume und frisst Blätter und winzige Insekten. Nur das Weibchen trägt die zwei dunklen Flecken. Das Männchen nagt ein Loch in ein Blatt und singt hindurch, sodass das Blatt wie ein Lautsprecher wirkt.
   look: slender pinkish-tan tree cricket with reddish head, pale legs and two dark back blotches
+  forms:
+    female: slender pinkish-tan cricket with a reddish head and two dark blotches on its back
+    male: slender pale cricket with a reddish head and unspotted translucent wings
 
 Nisitrus:
   size: [13, 20]
@@ -181,6 +202,15 @@ Oecanthus:
     es: Estos grillos pálidos y delicados viven en arbustos y árboles y comen pulgones, pétalos y hojas. Al anochecer, los machos levantan sus alas transparentes y cantan. Es muy difícil saber de dónde viene el sonido.
     de: Diese blassen, zarten Grillen leben in Büschen und Bäumen und fressen Blattläuse, Blüten und Blätter. Nach der Dämmerung stellen die Männchen ihre durchsichtigen Flügel auf und trillern. Woher der Ton kommt, ist schwer zu hören.
 
+Oecanthus argentinus:
+  look: slender pale green tree cricket with clear wings and thick black antenna-base marks
+
+Oecanthus exclamationis:
+  look: pale ivory-green tree cricket with a black exclamation mark at each antenna base
+
+Oecanthus forbesi:
+  look: yellow-green tree cricket with blackish antennae, legs and thorax stripe
+
 Oecanthus fultoni:
   size: [13, 18]
   colours: [green, white]
@@ -192,6 +222,9 @@ Oecanthus fultoni:
     es: 'Este grillo verde pálido es un termómetro vivo: cuanto más cálida es la noche, más rápido canta. Come pulgones y hojas en arbustos y árboles. Los machos vecinos cantan al mismo compás.'
     de: 'Diese blassgrüne Grille ist ein lebendes Thermometer: Je wärmer die Nacht, desto schneller zirpt sie. Sie frisst Blattläuse und Blätter in Büschen und Bäumen. Benachbarte Männchen singen im gleichen Takt.'
   look: very pale green cricket with broad clear wings and an orange patch on the head
+
+Oecanthus latipennis:
+  look: pale tree cricket with very broad clear wings and raspberry-red head and antenna bases
 
 Oecanthus nigricornis:
   size: [12, 16]
@@ -213,6 +246,19 @@ Oecanthus pellucens:
     es: Grillo italiano
   colours: [yellow, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  look: slender straw-coloured tree cricket with flat translucent wings and long antennae
+
+Oecanthus pini:
+  look: tree cricket with rusty-brown head, thorax and legs and green wings
+
+Oecanthus quadripunctatus:
+  look: slender pale green tree cricket with tiny black marks at its antenna bases
+
+Oecanthus rileyi:
+  look: whitish-green tree cricket with broad clear wings and an orange-tinged head
+
+Oecanthus varicornis:
+  look: pale green tree cricket with reddish head and dark-based antennae
 
 Tarbinskiellus:
   phrase:
@@ -239,6 +285,7 @@ Tarbinskiellus portentosus:
     fr: Ce très gros grillon peut mordre si tu le tiens. Il n'a pas de dard.
     es: Este grillo tan grande puede morder si lo sujetas. No tiene aguijón.
     de: Diese sehr große Grille kann zwicken, wenn du sie festhältst. Einen Stachel hat sie nicht.
+  look: very large stout brown cricket with big round head and thick hind legs
 
 Teleogryllus:
   size: [18, 32]
@@ -251,6 +298,9 @@ Teleogryllus commodus:
   regions: [australia, new-zealand-pacific]
   danger: harmless
   look: black or dark brown cricket with a round head and long folded wing points
+
+Teleogryllus emma:
+  look: large dark brown field cricket with pale eyebrow markings on a glossy head
 
 Truljalia:
   size: [18, 28]

@@ -30,6 +30,9 @@ Gryllotalpa:
   size: [25, 50]
   regions: [eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Gryllotalpa africana:
+  look: velvety tan-brown mole cricket with shovel-like forelegs and long folded hindwings
+
 Gryllotalpa gryllotalpa:
   name:
     fr: Courtilière commune
@@ -45,10 +48,22 @@ Gryllotalpa gryllotalpa:
     de: Wie ein Maulwurf gräbt sie sich durch feuchte Gärten und Wiesen und frisst Würmer, Larven und Wurzeln. An Frühlingsabenden surrt das Männchen laut aus seinem Gang. Die Mutter bewacht ihre Eier unter der Erde und leckt sie sauber.
   look: large velvety brown cricket with short forewings and broad toothed digging front legs
 
+Gryllotalpa orientalis:
+  look: velvety brown mole cricket with dark oval thorax, short forewings and digging claws
+
 Neocurtilla:
   size: [20, 35]
   regions: [eastern-north-america, central-america, south-america]
 
+Neocurtilla hexadactyla:
+  look: dark reddish-brown mole cricket with short wings and four-clawed digging forelegs
+
 Neoscapteriscus:
   size: [25, 35]
   regions: [western-north-america, eastern-north-america, central-america, south-america, australia]
+
+Neoscapteriscus borellii:
+  look: grey-brown mole cricket with four pale thorax dots and two-clawed digging forelegs
+
+Neoscapteriscus vicinus:
+  look: stout golden-tan mole cricket with mottled thorax and two-clawed digging forelegs

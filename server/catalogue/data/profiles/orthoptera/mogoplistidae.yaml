@@ -20,3 +20,9 @@ Mogoplistidae:
     es: Estos grillitos corretean por arbustos y hojarasca comiendo restos. No vuelan. Su cuerpo está cubierto de escamas diminutas, como las alas de una mariposa.
     de: Diese kleinen Grillen huschen durch Büsche und Laub und knabbern Reste. Fliegen können sie nicht. Ihr Körper ist fein beschuppt wie ein Schmetterlingsflügel.
   look: small flat scaly cricket with tiny or no wings and long tails
+
+Hoplosphyrum boreale:
+  look: small flat scaly grey-brown cricket with long tail bristles, males short-winged
+
+Mogoplistes brunneus:
+  look: small wingless dark brown cricket covered with fine shiny scales

@@ -20,3 +20,9 @@ Myrmecophilidae:
     es: Los grillos más pequeños viven en hormigueros y roban allí su comida. Se impregnan del olor de las hormigas, que los toman por parientes.
     de: Die kleinsten aller Grillen leben in Ameisennestern und stibitzen dort Futter. Sie nehmen den Geruch der Ameisen an und gehen so als Familie durch.
   look: minute oval wingless brown cricket with fat hind legs, among ants
+
+Myrmecophilus oregonensis:
+  look: minute oval wingless amber-brown cricket with thick hind thighs
+
+Myrmecophilus pergandei:
+  look: minute rounded wingless brown cricket with fat hind thighs and stout tail prongs

@@ -25,3 +25,6 @@ Prophalangopsidae:
     es: De noche trepan a las coníferas de montaña para comer y cantar, incluso con frío. Al aparearse, la hembra mordisquea las alas carnosas del macho.
     de: Nachts klettern sie in Bergwäldern auf Nadelbäume, um zu fressen und zu singen, selbst bei Kälte. Bei der Paarung knabbert das Weibchen an den fleischigen Hinterflügeln des Männchens.
   look: stout dark cricket-like insect with short humped wings, on a conifer trunk
+
+Cyphoderris monstrosa:
+  look: stout black and grey cricket with pinkish underside and short humped brown wings

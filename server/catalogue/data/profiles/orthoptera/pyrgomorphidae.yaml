@@ -30,6 +30,12 @@ Atractomorpha:
   size: [18, 42]
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Atractomorpha similis:
+  look: slender green or brown grasshopper with long conical head and pointed wings
+
+Atractomorpha sinensis:
+  look: tapering green grasshopper with a pointed cone head and pink hindwings
+
 Aularches:
   phrase:
     en: a foam grasshopper
@@ -71,6 +77,12 @@ Monistria:
   size: [18, 40]
   regions: [australia]
 
+Monistria concinna:
+  look: plump flightless dark grey grasshopper densely spotted with yellow or cream
+
+Omura congrua:
+  look: wingless brown twig-like grasshopper with a long pointed head and thick antennae
+
 Phymateus:
   phrase:
     en: a milkweed locust
@@ -90,10 +102,12 @@ Phymateus:
 Phymateus morbillosus:
   name:
     en: Common Milkweed Locust
+  look: large grasshopper with red head, warty red thorax and yellow-speckled dark blue wings
 
 Phymateus viridipes:
   name:
     en: Green Milkweed Locust
+  look: large green grasshopper with spiky warty thorax and red and blue hindwings
 
 Poekilocerus:
   phrase:
@@ -111,9 +125,18 @@ Poekilocerus:
     de: Sie ist beim Verschlucken giftig, und die Jungen verspritzen eine reizende Flüssigkeit. Halte das Gesicht fern und spüle Spritzer mit Wasser ab.
   larvaLook: yellow wingless grasshopper nymph with black and orange speckles
 
+Poekilocerus pictus:
+  look: large grasshopper striped bright yellow and blue-green, with ringed antennae
+
+Psednura pedestris:
+  look: extremely thin wingless green or brown grasshopper resembling a rush stem
+
 Pyrgomorpha:
   size: [14, 30]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+
+Pyrgomorpha conica:
+  look: small grey-brown or green grasshopper with conical head and short flattened antennae
 
 Sphenarium:
   size: [18, 32]
@@ -122,6 +145,7 @@ Sphenarium:
 Sphenarium purpurascens:
   name:
     es: Chapulín de la milpa
+  look: plump spindle-shaped flightless grasshopper, green or mottled brown, with a pointed head
 
 Zonocerus:
   size: [28, 52]
@@ -136,3 +160,6 @@ Zonocerus elegans:
   danger: mild
   look: gaudy yellow, blue-black and orange grasshopper with ringed antennae, often short-winged
   larvaLook: black wingless grasshopper nymphs with yellow and white stripes, in clusters
+
+Zonocerus variegatus:
+  look: yellow-green grasshopper with head and legs patterned in black, yellow and red

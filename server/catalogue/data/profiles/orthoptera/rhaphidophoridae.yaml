@@ -21,6 +21,15 @@ Rhaphidophoridae:
     de: Die meisten leben in Höhlen, Kellern und hohlen Stämmen und fressen Reste. Sie haben keine Flügel und zirpen nie. Riesige Fühler leiten sie durchs Dunkel.
   look: wingless humpbacked brown cricket with very long legs and antennae
 
+Ceuthophilus californianus:
+  look: shiny brown humpbacked wingless cricket with stout hind legs and long antennae
+
+Diestrammena japanica:
+  look: humpbacked wingless cricket boldly mottled black and tan, with very long banded legs
+
+Gammarotettix genitalis:
+  look: small mottled brown humpbacked wingless cricket with fairly short legs
+
 Pachyrhamma:
   phrase:
     en: a cave wētā
@@ -36,6 +45,9 @@ Pachyrhamma:
     fr: Il n'a pas de venin, mais ses pattes épineuses peuvent griffer si tu le tiens.
     es: No tiene veneno, pero sus patas espinosas pueden arañar si lo sujetas.
     de: Sie hat kein Gift, doch ihre dornigen Beine können kratzen, wenn du sie festhältst.
+
+Pachyrhamma edwardsii:
+  look: brown banded wingless cave weta with extremely long legs and antennae
 
 Tachycines asynamorus:
   name:

@@ -52,6 +52,9 @@ Chromacris:
   size: [22, 45]
   regions: [central-america, south-america]
 
+Prionolopha serrata:
+  look: large green or brown grasshopper with a long arched finely saw-edged thorax crest
+
 Romalea microptera:
   name:
     en: Eastern Lubber Grasshopper
@@ -67,6 +70,9 @@ Romalea microptera:
     de: Zu schwer zum Fliegen stapft sie blätterfressend durch Gärten und an Wegen entlang. Ihre Farben warnen vor Gift. Bei Störung zischt und schäumt sie.
   look: huge flightless yellow-orange or black grasshopper with short pink-tinted wings
   larvaLook: black wingless grasshopper nymph with a yellow or red stripe down its back
+  forms:
+    yellow form: huge yellow-orange grasshopper with black markings and short pink-tinted wings
+    black form: huge glossy black grasshopper with thin yellow or red stripes and short wings
 
 Taeniopoda:
   size: [35, 70]

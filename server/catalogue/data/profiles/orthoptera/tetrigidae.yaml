@@ -25,23 +25,44 @@ Paratettix:
   size: [7, 13]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
 
+Paratettix meridionalis:
+  look: tiny mottled grey-brown groundhopper with bulging close-set eyes and long tapering back shield
+
+Paratettix mexicanus:
+  look: tiny mud-coloured pygmy grasshopper with bulging eyes and a flat long-pointed back
+
 Tetrix:
   size: [7, 15]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Tetrix arenosa:
+  look: tiny rough grey-brown pygmy grasshopper with a flat elongated back shield
+
+Tetrix bipunctata:
+  look: tiny stocky groundhopper with arched back, two black spots and short antennae
 
 Tetrix ceperoi:
   name:
     en: Cepero's Groundhopper
     fr: Tétrix des vasières
     de: Westliche Dornschrecke
+  look: tiny mottled greenish-brown groundhopper with back shield extending well past its knees
 
 Tetrix subulata:
   name:
     en: Slender Groundhopper
     fr: Tétrix riverain
     de: Säbel-Dornschrecke
+  look: tiny slender brown groundhopper with a flat back shield drawn into a long point
+
+Tetrix tenuicornis:
+  look: tiny stocky grey-brown groundhopper with ridged back and thin antennae
 
 Tetrix undulata:
   name:
     fr: Tétrix forestier
     de: Gemeine Dornschrecke
+  look: tiny stout brown groundhopper with a short high-keeled back shield
+
+Tettigidea lateralis:
+  look: small pygmy grasshopper with brown back shield and black sides, males white-faced

@@ -58,13 +58,22 @@ Acripeza:
     es: Sus rayas rojas y azules avisan de que no se debe comer. Lávate las manos si lo tocas.
     de: Ihre roten und blauen Streifen warnen, dass sie ungenießbar ist. Wasch dir nach dem Anfassen die Hände.
 
+Acripeza reticulata:
+  look: round blackish katydid lifting shell-like wings to show red and blue abdominal bands
+
 Amblycorypha:
   size: [22, 32]
   regions: [eastern-north-america]
 
+Amblycorypha oblongifolia:
+  look: leaf-green katydid with oblong rounded wings and long thin hind legs
+
 Anabrus:
   size: [25, 50]
   regions: [western-north-america]
+
+Anabrus longipes:
+  look: large plump flightless brown or green shield-backed katydid with long hind legs
 
 Anabrus simplex:
   name:
@@ -79,13 +88,34 @@ Antaxius:
   size: [14, 24]
   regions: [europe]
 
+Antaxius pedestris:
+  look: mottled grey-brown bush-cricket with tiny pale-spotted wings and long hind legs
+
+Antaxius spinibrachius:
+  look: mottled brown flightless bush-cricket with dark-sided thorax and long spiny legs
+
 Barbitistes:
   size: [15, 25]
   regions: [europe]
 
+Barbitistes constrictus:
+  look: green and black speckled bush-cricket with yellow lines and tiny reddish wings
+
+Barbitistes fischeri:
+  look: plump speckled green or brown bush-cricket with pale stripes and tiny rusty wings
+
+Barbitistes obtusus:
+  look: green flightless bush-cricket with yellow lines, reddish legs and red-brown wing stubs
+
+Barbitistes serricauda:
+  look: green speckled bush-cricket with yellow side lines, chestnut wing stubs and red claspers
+
 Bicolorana:
   size: [14, 18]
   regions: [europe, northern-asia]
+
+Bicolorana bicolor:
+  look: bright green short-winged bush-cricket with a brown stripe along its back
 
 Caedicia simplex:
   size: [20, 35]
@@ -94,9 +124,15 @@ Caedicia simplex:
   danger: harmless
   look: leaf-green katydid with narrow veined wings and long thin legs
 
+Capnobotes fuliginosus:
+  look: large mottled grey-brown katydid with very long wings and sooty hindwings
+
 Conocephalus:
   size: [10, 22]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Conocephalus bilineatus:
+  look: small green or brown meadow katydid with pale-edged dark back stripe
 
 Conocephalus brevipennis:
   size: [11, 16]
@@ -110,10 +146,17 @@ Conocephalus brevipennis:
     de: Diese kleine Schrecke frisst Grasblüten und Samen auf feuchten Wiesen. Ihr Ticken und Sirren ist so hoch, dass viele Erwachsene es nicht hören. Zum Verstecken rutscht sie hinter einen Halm.
   look: small green katydid with a brown back, short wings and orange-yellow abdomen tip
 
+Conocephalus cinereus:
+  look: small slim green katydid with brown back stripe, long wings and yellowish abdomen tip
+
+Conocephalus conocephalus:
+  look: small slim pale green katydid with brown back stripe and long narrow wings
+
 Conocephalus dorsalis:
   name:
     fr: Conocéphale des roseaux
     de: Kurzflügelige Schwertschrecke
+  look: small green bush-cricket with brown back stripe and half-length brown wings
 
 Conocephalus fasciatus:
   size: [12, 18]
@@ -132,6 +175,9 @@ Conocephalus fuscus:
   danger: harmless
   look: slim green bush-cricket with a brown back stripe and long brown wings
 
+Conocephalus maculatus:
+  look: small green katydid with brown back stripe and dark-spotted long wings
+
 Conocephalus melaenus:
   size: [14, 19]
   colours: [green, black]
@@ -139,6 +185,12 @@ Conocephalus melaenus:
   danger: harmless
   look: small green katydid with black hind knees and dark brown wings
   larvaLook: tiny bright red-orange and black nymph with extremely long antennae
+
+Conocephalus nigropleurum:
+  look: small katydid with shiny black abdomen, brown head and bright green legs
+
+Conocephalus strictus:
+  look: small green short-winged katydid with brown back, females with a very long straight ovipositor
 
 Copiphora:
   phrase:
@@ -154,6 +206,9 @@ Copiphora:
     fr: Ses puissantes mâchoires mordent douloureusement. Ne la prends pas et lave toute morsure.
     es: Sus potentes mandíbulas dan mordiscos dolorosos. No la agarres y lava cualquier mordedura.
     de: Ihre kräftigen Kiefer können schmerzhaft beißen. Heb sie nicht auf und wasch einen Biss aus.
+
+Copiphora rhinoceros:
+  look: large green katydid with a sharp horn on its head and spiny legs
 
 Decticus:
   phrase:
@@ -194,28 +249,54 @@ Decticus verrucivorus:
     es: Chasquea cada vez más rápido en prados soleados, donde come insectos y plantas. Hace siglos, en Suecia lo usaban para arrancar verrugas a mordiscos.
     de: Auf sonnigen Wiesen tickt er immer schneller und frisst Insekten und Pflanzen. Früher ließen sich Menschen in Schweden von ihm Warzen abbeißen, daher sein Name.
   look: bulky green or brown bush-cricket with dark square blotches on its wings
+  forms:
+    green form: bulky green bush-cricket with dark eyes and dark square blotches on its wings
+    brown form: bulky mottled grey-brown bush-cricket with chequered wings and very long hind legs
+
+Ducetia japonica:
+  look: slim green or tan katydid with narrow wings and a brown line along its back
+
+Elimaea fallax:
+  look: slender green katydid with narrow finely dotted wings and reddish-brown back line
 
 Ephippiger:
   size: [20, 35]
   regions: [europe]
+
+Ephippiger discoidalis:
+  look: plump green bush-cricket with saddle-shaped thorax and black-rimmed white-spotted wing stubs
 
 Ephippiger diurnus:
   name:
     en: Western Saddle Bush-cricket
     fr: Éphippigère des vignes
     de: Westliche Sattelschrecke
+  look: plump green or brown bush-cricket with raised saddle, black nape and yellow-ringed abdomen
 
 Ephippiger ephippiger:
   name:
     en: Eastern Saddle Bush-cricket
+  look: plump green flightless bush-cricket with saddle-shaped thorax, black nape and rusty wing stubs
+
+Ephippiger terrestris:
+  look: plump green or brownish flightless bush-cricket with saddle-shaped thorax and tiny tan wings
 
 Eupholidoptera:
   size: [18, 30]
   regions: [europe, north-africa-middle-east]
 
+Eupholidoptera chabrieri:
+  look: bright green short-winged bush-cricket with yellow-edged black thorax sides and black knees
+
+Eupholidoptera megastyla:
+  look: stout short-winged bush-cricket with pale-bordered black thorax sides and black-marked face and thighs
+
 Gampsocleis:
   size: [20, 40]
   regions: [europe, northern-asia]
+
+Gampsocleis glabra:
+  look: green bush-cricket with brown-spotted wings and a pale rim around its thorax
 
 Hetrodes:
   phrase:
@@ -233,13 +314,34 @@ Hetrodes:
     es: Tiene espinas, puede morder fuerte y lanzar un líquido amargo. No lo toques y lávate si te salpica.
     de: Sie ist stachelig, kann fest zubeißen und bitteren Saft spritzen. Fass sie nicht an und wasch Spritzer ab.
 
+Holochlora japonica:
+  look: large bright green katydid with broad leaf-like wings and dark-veined wing bases
+
+Idiostatus aequalis:
+  look: brown or grey shield-backed katydid with very short wings and long hind legs
+
+Insara covilleae:
+  look: slender olive-green katydid with bold white and brown patches along its wings
+
+Insara elegans:
+  look: slender green katydid with white herringbone marks along narrow wings
+
 Isophya:
   size: [16, 26]
   regions: [europe]
 
+Isophya pyrenaea:
+  look: plump green finely speckled bush-cricket with tiny wings and pale lines behind its eyes
+
 Leptophyes:
   size: [9, 22]
   regions: [europe, north-africa-middle-east]
+
+Leptophyes albovittata:
+  look: small green speckled flightless bush-cricket with a white stripe along each side
+
+Leptophyes laticauda:
+  look: green speckled long-legged bush-cricket with tiny wings, females with a long broad ovipositor
 
 Leptophyes punctatissima:
   name:
@@ -289,14 +391,21 @@ Mecopoda:
 Mecopoda elongata:
   name:
     en: null
+  look: very large brown or green katydid with long leaf-like wings, often dark-blotched
 
 Metrioptera:
   size: [12, 21]
   regions: [europe, northern-asia]
 
+Metrioptera brachyptera:
+  look: dark brown short-winged bush-cricket with green underside and often a green back
+
 Microcentrum:
   size: [20, 40]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Microcentrum californicum:
+  look: green katydid with broad leaf-like wings angled into a hump above its back
 
 Microcentrum retinerve:
   size: [20, 32]
@@ -317,6 +426,12 @@ Microcentrum rhombifolium:
     de: Ihre Flügel gleichen einem Blatt bis in die Adern. Sie frisst hoch in Bäumen und tickt nachts wie zwei aneinandergeschlagene Kiesel. Ihre flachen Eier liegen wie Dachziegel auf Zweigen.
   look: large bright green katydid with broad angled wings veined like a leaf
 
+Montezumina modesta:
+  look: small green katydid with elongated oval eyes and narrow leaf-like wings
+
+Neduba steindachneri:
+  look: mottled brown flightless katydid with a large flared shield over its back
+
 Neobarrettia:
   phrase:
     en: a predatory katydid
@@ -332,9 +447,18 @@ Neobarrettia:
     es: Se defiende con un mordisco doloroso que puede sangrar. Aleja los dedos y lava cualquier mordedura.
     de: Sie wehrt sich mit einem schmerzhaften Biss, der bluten kann. Halte die Finger fern und wasch einen Biss aus.
 
+Neobarrettia spinosa:
+  look: large green katydid with red eyes, heavily spined legs and short spotted wings
+
 Neoconocephalus:
   size: [26, 45]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Neoconocephalus ensiger:
+  look: long slim green or tan katydid with a pointed head cone edged black beneath
+
+Neoconocephalus retusus:
+  look: slim green or brown katydid with a short rounded head cone and long wings
 
 Neoconocephalus triops:
   size: [30, 45]
@@ -347,10 +471,25 @@ Neoconocephalus triops:
     es: El fuerte zumbido del macho puede llenar toda una calle, incluso en noches templadas al empezar la primavera. Parte semillas de hierba con sus potentes mandíbulas. Los que pasan el invierno suelen ser pardos en vez de verdes.
     de: Das laute Surren des Männchens füllt eine ganze Straße, schon in milden Vorfrühlingsnächten. Mit starken Kiefern knackt sie Grassamen. Tiere, die überwintern, sind oft braun statt grün.
   look: long green or brown katydid with a short rounded cone on its slanted head
+  forms:
+    green form: long leaf-green katydid with a short rounded cone on its slanted head
+    brown form: long straw-brown katydid with narrow wings and a blunt cone-shaped head
+
+Obolopteryx brevihastata:
+  look: plump green katydid with tiny wings, white side stripes and very long legs
+
+Obolopteryx castanea:
+  look: plump green and chestnut katydid with tiny wings, pale stripes and long legs
+
+Odontoxiphidium apterum:
+  look: small nearly wingless green and brown katydid with a dark back stripe
 
 Orchelimum:
   size: [14, 24]
   regions: [eastern-north-america]
+
+Orchelimum minor:
+  look: small brown-backed meadow katydid with green on its sides and wings
 
 Orchelimum nigripes:
   size: [16, 22]
@@ -358,6 +497,15 @@ Orchelimum nigripes:
   regions: [eastern-north-america]
   danger: mild
   look: blue-green katydid with a pale face, red eyes and black lower legs
+
+Orchelimum pulchellum:
+  look: meadow katydid with blue eyes, reddish head and legs and turquoise-green wings
+
+Pachytrachis gracilis:
+  look: slim tan nearly wingless bush-cricket with dark side stripe and very long hind legs
+
+Paracyrtophyllus robustus:
+  look: stout green or pinkish-red katydid with broad convex leaf-like wings
 
 Phaneroptera falcata:
   name:
@@ -388,6 +536,12 @@ Pholidoptera:
   size: [13, 30]
   regions: [europe, north-africa-middle-east]
 
+Pholidoptera aptera:
+  look: dark brown flightless bush-cricket with a cream rear edge to its thorax
+
+Pholidoptera fallax:
+  look: brown flightless bush-cricket with dark thorax sides bordered by a white band
+
 Pholidoptera griseoaptera:
   name:
     fr: Decticelle cendrée
@@ -407,17 +561,30 @@ Platycleis:
   size: [16, 28]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Platycleis affinis:
+  look: large mottled grey-brown bush-cricket with long dark-spotted wings
+
 Platycleis albopunctata:
   name:
     fr: Decticelle chagrinée
+  look: grey-brown bush-cricket with long wings flecked dark and white
+
+Platylyra californica:
+  look: small green katydid with rounded leaf-like wings and a flat-topped thorax
 
 Poecilimon:
   size: [13, 22]
   regions: [europe, northern-asia]
 
+Poecilimon thoracicus:
+  look: plump speckled green flightless bush-cricket with red-marked thorax and tiny yellowish wings
+
 Polysarcus:
   size: [24, 47]
   regions: [europe]
+
+Polysarcus denticauda:
+  look: large fat green flightless bush-cricket with tiny yellow wings and shortish antennae
 
 Pterophylla camellifolia:
   size: [25, 40]
@@ -426,9 +593,15 @@ Pterophylla camellifolia:
   danger: mild
   look: big green katydid with bulging cupped leaf-like wings and a brown back patch
 
+Pyrgocorypha uncinata:
+  look: long green or brown katydid with a sharp hook-tipped cone on its head
+
 Rhacocleis:
   size: [14, 28]
   regions: [europe, north-africa-middle-east]
+
+Rhacocleis germanica:
+  look: brown flightless bush-cricket with dark flanks, pale-edged thorax and long hind legs
 
 Roeseliana roeselii:
   name:
@@ -443,6 +616,9 @@ Roeseliana roeselii:
     es: Su canto es un zumbido continuo, como un cable eléctrico bajo la lluvia. Vive en la hierba alta y come hierba, semillas e insectos pequeños. Casi todos tienen alas cortas, pero en veranos calurosos a algunos les crecen largas y se van volando.
     de: Ihr Gesang sirrt gleichmäßig wie eine Stromleitung im Regen. Sie lebt im hohen Gras und frisst Gras, Samen und kleine Insekten. Die meisten sind kurzflügelig, doch in heißen Sommern bekommen manche lange Flügel und fliegen davon.
   look: brown or green short-winged bush-cricket with a cream U-shaped border behind the head
+  forms:
+    short-winged form: brown and green short-winged bush-cricket with a cream u-shaped border behind the head
+    long-winged form: bush-cricket with long brown wings past its abdomen and a cream-edged neck shield
 
 Ruspolia nitidula:
   name:
@@ -476,10 +652,14 @@ Saga pedo:
   size: [55, 75]
   colours: [green]
   regions: [europe, northern-asia]
+  look: huge elongated wingless green bush-cricket with pale side stripe and spiny grasping forelegs
 
 Scudderia:
   size: [15, 26]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Scudderia fasciata:
+  look: dark green katydid with black and brown stripes along its narrow wings
 
 Scudderia furcata:
   size: [15, 25]
@@ -501,12 +681,18 @@ Scudderia mexicana:
   danger: harmless
   look: slender green katydid with long narrow wings and very long hind legs
 
+Scudderia pistillata:
+  look: green katydid with broad leaf-like wings and long slender hind legs
+
 Scudderia septentrionalis:
   size: [16, 22]
   colours: [green]
   regions: [eastern-north-america]
   danger: harmless
   look: small green bush katydid with rather broad rounded wings and long legs
+
+Sepiana sepium:
+  look: reddish-brown short-winged bush-cricket with pale-edged thorax and very long dark-streaked hind legs
 
 Stilpnochlora couloniana:
   size: [40, 60]
@@ -543,6 +729,9 @@ Tettigonia cantans:
     de: Auf hohen Stauden feuchter Bergwiesen schwirrt das Männchen von Mittag bis in die Nacht. Je kälter es wird, desto langsamer singt es. Sie frisst Insekten und Blätter.
   look: stout green bush-cricket with broad rounded wings barely longer than its abdomen
 
+Tettigonia caudata:
+  look: large green long-winged bush-cricket with black spines beneath its hind thighs
+
 Tettigonia viridissima:
   name:
     fr: Grande sauterelle verte
@@ -565,14 +754,29 @@ Tettigonia viridissima:
   look: large leaf-green bush-cricket with a brown back stripe and wings far beyond the abdomen
   larvaLook: bright green wingless bush-cricket nymph with a brown line down its back
 
+Turpilia rostrata:
+  look: bright green katydid with glossy leaf-like wings and flat-topped thorax
+
 Tylopsis:
   size: [13, 23]
   regions: [europe, north-africa-middle-east]
+
+Tylopsis lilifolia:
+  look: very slender green or straw bush-cricket with narrow wings and extremely long legs
 
 Uromenus:
   size: [24, 32]
   regions: [europe]
 
+Uromenus rugosicollis:
+  look: plump green flightless bush-cricket with a wrinkled sharp-edged saddle on its thorax
+
 Yersinella:
   size: [12, 17]
   regions: [europe]
+
+Yersinella raymondii:
+  look: tiny tan flightless bush-cricket with a broad dark stripe along each side
+
+Zabalius ophthalmicus:
+  look: large green katydid with broad veined leaf-like wings and a knobbly thorax

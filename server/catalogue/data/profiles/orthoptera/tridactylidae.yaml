@@ -20,3 +20,9 @@ Tridactylidae:
     es: Cavan en la arena húmeda de las orillas y comen algas. Unos pequeños remos en las patas traseras les permiten saltar desde la superficie del agua.
     de: Sie graben im nassen Ufersand und fressen Algen. Mit kleinen Paddeln an den Hinterbeinen können sie sogar von der Wasseroberfläche abspringen.
   look: minute shiny dark cricket-like insect with huge hind thighs, on wet sand
+
+Ellipes minuta:
+  look: minute shiny black pygmy mole cricket with pale markings and huge hind thighs
+
+Neotridactylus apicialis:
+  look: tiny glossy tan and brown pygmy mole cricket with swollen hind thighs

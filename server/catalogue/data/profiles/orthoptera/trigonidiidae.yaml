@@ -25,13 +25,25 @@ Allonemobius:
   size: [7, 12]
   regions: [western-north-america, eastern-north-america]
 
+Allonemobius fasciatus:
+  look: small bristly brown ground cricket with dark lengthwise stripes on its head
+
 Anaxipha:
   size: [5, 8]
   regions: [eastern-north-america]
 
+Anaxipha exigua:
+  look: tiny tan cricket with striped face and a dark line along its hind thighs
+
+Cyrtoxipha columbiana:
+  look: tiny pale green cricket with flat translucent wings and reddish eyes
+
 Eunemobius:
   size: [6, 10]
   regions: [western-north-america, eastern-north-america]
+
+Eunemobius carolinus:
+  look: small glossy brown ground cricket with white palps and paler legs
 
 Nemobius sylvestris:
   name:
@@ -40,6 +52,7 @@ Nemobius sylvestris:
   size: [7, 11]
   colours: [brown]
   regions: [europe, north-africa-middle-east]
+  look: small dark brown short-winged cricket with a pale Y on its head
 
 Phyllopalpus pulchellus:
   size: [6, 9]
@@ -52,3 +65,6 @@ Phyllopalpus pulchellus:
     es: Para ser un grillo tan pequeño, su trino suena fortísimo. Vive en arbustos y come hojas y huevos de insectos. Junto a la boca agita casi sin parar dos paletas negras.
     de: Für eine so winzige Grille trillert sie erstaunlich laut. Sie lebt in Sträuchern und knabbert Blätter und Insekteneier. Neben ihrem Mund wedeln fast pausenlos zwei schwarze Paddel.
   look: tiny cricket with a red head and neck, glossy black wings and pale legs
+
+Trigonidium cicindeloides:
+  look: tiny glossy black beetle-like cricket with orange-red hind legs

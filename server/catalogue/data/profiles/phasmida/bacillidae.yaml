@@ -29,6 +29,7 @@ Bacillus rossius:
   size: [55, 105]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east]
+  look: smooth wingless green or brown stick insect with short antennae and reddish foreleg bases
 
 Clonopsis gallica:
   name:
@@ -37,3 +38,7 @@ Clonopsis gallica:
   size: [60, 72]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east]
+  look: small wingless green or brown stick insect with very short antennae and pale side line
+
+Phalces brevis:
+  look: thin wingless brown or green stick insect with short antennae and a pointed tail

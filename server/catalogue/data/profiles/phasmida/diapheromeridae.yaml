@@ -34,6 +34,9 @@ Diapheromera femorata:
     es: De noche come hojas de roble y avellano, y de día se hace pasar por una ramita. Las hembras dejan caer los huevos desde las copas. Cuando hay muchas, suena como si lloviera.
     de: Nachts frisst sie Eichen- und Haselblätter, tagsüber spielt sie Zweig. Die Weibchen lassen ihre Eier einfach aus den Baumkronen fallen. Sind es viele, klingt das wie Regen.
   look: thin glossy wingless brown or green stick insect with very long antennae
+  forms:
+    male: very thin glossy brown stick insect with greenish legs and tail claspers
+    female: thicker plain green or grey-brown stick insect with long thread-like antennae
 
 Megaphasma:
   phrase:

@@ -36,3 +36,6 @@ Carausius morosus:
     es: Este insecto de la India, criado en muchas escuelas, come hiedra y zarza de noche. Casi todos son hembras, cuyos huevos se abren sin tener padre.
     de: Dieser Klassenzimmergast aus Indien frisst nachts Efeu und Brombeerlaub. Fast alle sind Weibchen, aus deren Eiern ohne Vater Junge schlüpfen.
   look: plain green or brown wingless stick insect with red at the front leg bases
+
+Sipyloidea sipylus:
+  look: slender straw-coloured stick insect with long antennae and pinkish folded wings

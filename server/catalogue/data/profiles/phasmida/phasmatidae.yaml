@@ -30,6 +30,21 @@ Acrophylla:
   size: [130, 260]
   regions: [australia]
 
+Acrophylla titan:
+  look: giant grey-brown stick insect with spiny thorax, chequered wings and wavy tail appendages
+
+Anchiale austrotessulata:
+  look: long grey-brown stick insect with small thorax spines and chequered wings
+
+Anchiale briareus:
+  look: large robust brown or green stick insect with spiny thorax and mottled wings
+
+Argosarchus horridus:
+  look: large wingless grey-brown stick insect with sharp spines on its thorax
+
+Cladomorphus phyllinus:
+  look: huge thick brown stick insect with rough bark-like body, males thin and winged
+
 Clitarchus hookeri:
   size: [65, 105]
   colours: [green, brown]
@@ -37,9 +52,18 @@ Clitarchus hookeri:
   danger: harmless
   look: smooth wingless bright green or brown stick insect with pinkish front leg bases
 
+Ctenomorpha marginipennis:
+  look: long brown twig-like stick insect with pale-edged wings and long tail appendages
+
+Didymuria violescens:
+  look: green or brown stick insect with violet wings, males with thick spurred hind thighs
+
 Eurycnema:
   size: [115, 230]
   regions: [australia]
+
+Eurycnema goliath:
+  look: huge green stick insect with yellow-banded thorax, spiny legs and red beneath its wings
 
 Extatosoma tiaratum:
   name:
@@ -73,6 +97,15 @@ Megacrania:
     es: Rocía un líquido con olor a menta que puede irritar los ojos. Aleja la cara y enjuaga con agua si te rocía.
     de: Sie versprüht eine minzige Flüssigkeit, die in den Augen brennen kann. Halte das Gesicht fern und spüle Spritzer mit Wasser ab.
 
+Megacrania batesii:
+  look: smooth glossy blue-green stick insect with stout body and short wings
+
+Podacanthus viridiroseus:
+  look: stout green stick insect with short spiny thorax and large rose-pink wings
+
 Ramulus:
   size: [70, 130]
   regions: [northern-asia, southern-asia]
+
+Tropidoderus childrenii:
+  look: large green stick insect with leaf-like wings and flattened serrated thighs

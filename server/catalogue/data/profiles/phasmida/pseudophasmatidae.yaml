@@ -48,3 +48,9 @@ Anisomorpha buprestoides:
     de: Im Südosten der USA frisst sie nachts an Sträuchern. Das kleine Männchen reitet tagelang auf dem Weibchen. Beide können einem Vogel zielsicher milchigen Saft ins Gesicht spritzen.
   look: stout brown or black stick insect with two pale stripes, small male riding female
   larvaLook: small slim greyish-brown striped wingless stick insect
+  forms:
+    brown form: stout brown stick insect with two tan stripes, small male riding the female
+    black and white form: stout glossy black stick insect with two bold white stripes along its back
+
+Pseudophasma bispinosum:
+  look: dark stick insect with long antennae, folded wings and two spines on its thorax

@@ -20,3 +20,6 @@ Timematidae:
     es: Estos insectos palo, cortos y sin alas, comen hojas en las colinas del oeste de Norteamérica y tienen el color de su planta. El macho puede pasar días sobre la hembra.
     de: Diese kurzen, flügellosen Gespenstschrecken fressen Laub in den Hügeln des westlichen Nordamerikas und sind gefärbt wie ihre Pflanze. Ein Männchen reitet oft tagelang auf einem Weibchen.
   look: short, stout, wingless green insect with long antennae and tail claspers
+
+Timema californicum:
+  look: small stubby wingless green stick insect with long antennae and short legs

@@ -21,3 +21,6 @@ Pteronarcyidae:
     de: Die Larven zerkleinern etwa drei Jahre lang Laub in steinigen Flüssen. Im Frühsommer krabbeln die Erwachsenen in Scharen am Ufer, und die Forellen haben ein Festmahl.
   look: very large dark stonefly with net-veined wings and orange at the neck
   larvaLook: large dark armoured underwater nymph with two short tails
+
+Pteronarcys californica:
+  look: large dark stonefly with orange collar and belly and flat heavily veined wings

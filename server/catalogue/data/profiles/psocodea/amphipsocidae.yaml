@@ -20,3 +20,6 @@ Amphipsocidae:
     es: Mira bajo las hojas de los árboles para hallar a estos diminutos comedores de moho y algas. Sus anchas alas tienen finos pelos. Nunca viven en las personas.
     de: Dreh ein Baumblatt um, und du findest diese winzigen Schimmel- und Algenfresser. Ihre breiten Flügel sind fein behaart. Auf Menschen leben sie nie.
   look: tiny barklouse with broad, hairy, glossy dark brown wings, under a leaf
+
+Polypsocus corruptus:
+  look: tiny barklouse with glossy dark brown wings, often pale-banded near the tip

@@ -20,3 +20,6 @@ Caeciliusidae:
     es: Corretean por las hojas vivas limpiando motas de hongos. La madre tapa sus huevos con una sabanita de seda que sale de su boca.
     de: Sie huschen über grüne Blätter und putzen Pilzspuren weg. Die Mutter deckt ihre Eier mit einem Tuch aus Seide zu, die aus ihrem Mund kommt.
   look: tiny yellow barklouse with clear, dark-veined wings, on a leaf
+
+Valenzuela flavidus:
+  look: tiny yellow barklouse with dark thorax top and yellowish clear wings

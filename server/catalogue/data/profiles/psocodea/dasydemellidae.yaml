@@ -20,3 +20,6 @@ Dasydemellidae:
     es: Estos pacíficos insectos de bosque viven en ramas y follaje, a menudo de coníferas. Solo comen la capa de algas y hongos, sin dañar el árbol.
     de: Diese friedlichen Waldinsekten leben auf Ästen und im Grün, oft von Nadelbäumen. Sie fressen nur den Belag aus Algen und Pilzen und schaden dem Baum nicht.
   look: small pale barklouse with long, clear, brown-marked wings
+
+Teliapsocus conterminus:
+  look: tiny pale brown barklouse with clear dark-veined wings held like a roof

@@ -20,3 +20,6 @@ Epipsocidae:
     es: Huyen de la luz y comen algas y moho bajo piedras y hojarasca. En Europa casi todos son hembras sin alas, que se reproducen sin machos.
     de: Sie meiden das Licht und weiden unter Steinen und Laub Algen und Schimmel ab. In Europa sind fast alle flügellose Weibchen, die sich ohne Männchen vermehren.
   look: tiny dark wingless barklouse with a plump abdomen, under stones or leaves
+
+Bertkauia lucifuga:
+  look: tiny plump wingless dark brown barklouse with long thin antennae

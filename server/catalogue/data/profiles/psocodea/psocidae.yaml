@@ -33,3 +33,9 @@ Cerastipsocus venosus:
     de: Als dichte Herde weiden sie Flechten und Algen an Stämmen ab, ohne dem Baum zu schaden. Bei Schreck stieben sie auseinander und sammeln sich dann wieder wie Kühe.
   look: dark barklice with blackish roof-like wings and long antennae, herded on bark
   larvaLook: dense herd of tiny wingless nymphs with dark and yellow banded abdomens on bark
+
+Metylophorus nebulosus:
+  look: dark barklouse with smoky brown roofed wings and very long antennae
+
+Metylophorus novaescotiae:
+  look: brown barklouse with dusky roofed wings, bulging face and long dark antennae

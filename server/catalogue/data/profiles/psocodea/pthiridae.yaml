@@ -35,3 +35,4 @@ Pthirus pubis:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: caution
+  look: tiny flat broad tan louse with thick crab-like clawed legs

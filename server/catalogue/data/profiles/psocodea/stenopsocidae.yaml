@@ -20,3 +20,9 @@ Stenopsocidae:
     es: Estos insectos diminutos comen algas y hongos en las hojas de árboles y setos. Prefieren correr a volar y protegen sus huevos bajo hilos de seda.
     de: Diese Winzlinge weiden Algen und Pilze von den Blättern der Bäume und Hecken. Sie laufen lieber, als zu fliegen, und schützen ihre Eier mit Seidenfäden.
   look: tiny pale barklouse with clear or dark-patched wings, on a leaf
+
+Graphopsocus cruciatus:
+  look: tiny barklouse with clear wings marked by dark basal spots and a smoky F
+
+Stenopsocus immaculatus:
+  look: tiny pale barklouse with dark thorax, long black antennae and unmarked clear wings

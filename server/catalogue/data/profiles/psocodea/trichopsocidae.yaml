@@ -20,3 +20,6 @@ Trichopsocidae:
     es: Pálidos y delicados, comen moho en hojas perennes de lugares templados y húmedos. En países más fríos se instalan en los invernaderos.
     de: Blass und zart fressen sie an milden, feuchten Orten Schimmel von immergrünen Blättern. In kälteren Ländern ziehen sie in Gewächshäuser.
   look: minute pale yellow barklouse with clear, hair-fringed, faintly dotted wings
+
+Trichopsocus clarus:
+  look: tiny pale yellow barklouse with clear wings dotted dark at the vein tips

@@ -20,3 +20,6 @@ Trogiidae:
     es: Estos puntitos que no vuelan corren por cortezas, muros y a veces casas, comiendo algas y moho. Algunos se llaman dando golpecitos con el vientre, como un leve tictac.
     de: Diese flugunfähigen Pünktchen laufen über Rinde und Mauern, manchmal auch im Haus, und fressen Algen und Schimmel. Manche rufen einander mit Bauchklopfen, das wie leises Ticken klingt.
   look: minute speckled wingless booklouse with long antennae
+
+Cerobasis guestfalica:
+  look: minute wingless pale barklouse speckled grey-brown, with bulging eyes

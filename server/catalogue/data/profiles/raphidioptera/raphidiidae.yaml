@@ -25,3 +25,6 @@ Raphidiidae:
     es: A principios del verano, estas cazadoras de cuello largo comen insectos en los bordes del bosque. Sus larvas planas viven bajo la corteza o en el suelo y saben correr hacia atrás.
     de: Im Frühsommer fressen diese langhalsigen Jäger am Waldrand kleine Insekten. Ihre flachen Larven leben unter Rinde oder im Boden und können rückwärts rennen.
   look: shiny black long-necked insect with clear wings, females with a needle-like tail
+
+Dichrostigma flavipes:
+  look: black snakefly with long neck, yellow legs and two-toned spots on clear wings

@@ -25,3 +25,6 @@ Xenidae:
     es: 'Estos parásitos viven dentro de avispas y asoman entre los anillos del vientre. Hasta cambian su conducta: la avispa deja de trabajar y abandona el nido.'
     de: 'Diese Parasiten leben in Wespen und lugen zwischen den Hinterleibsringen hervor. Sie ändern sogar deren Verhalten: Die Wespe hört auf zu arbeiten und verlässt ihr Nest.'
   look: small brown capsule poking out between the abdominal segments of a paper wasp
+
+Xenos vesparum:
+  look: tiny black insect with fan-shaped milky wings, berry-like eyes and forked antennae

@@ -20,3 +20,6 @@ Hydropsychidae:
     es: 'Las larvas pescan: tejen pequeñas redes de seda entre las piedras del río y comen lo que trae la corriente. En las noches de verano, los adultos se agolpan en las luces.'
     de: 'Die Larven gehen fischen: Sie weben winzige Seidennetze zwischen Flusssteinen und fressen, was die Strömung bringt. In Sommernächten umschwärmen die Erwachsenen die Uferlampen.'
   look: caddisfly with tan or boldly patterned wings and long thin antennae
+
+Potamyia flava:
+  look: small plain straw-yellow caddisfly with long thin antennae and dark eyes

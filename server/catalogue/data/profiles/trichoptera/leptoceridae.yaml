@@ -24,3 +24,9 @@ Leptoceridae:
 Mystacides:
   size: [6, 10]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Mystacides sepulchralis:
+  look: small glossy blue-black caddisfly with red eyes, bent wingtips and thick hairy palps
+
+Nectopsyche exquisita:
+  look: slender white caddisfly with tan bands, black rear spots and extremely long antennae

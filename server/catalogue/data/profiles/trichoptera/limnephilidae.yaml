@@ -21,6 +21,27 @@ Limnephilidae:
     de: In Teichen und Bächen krabbeln ihre Larven umher und fressen Laub. Ihre Köcher bauen sie aus Stöckchen, Blättern, Steinen oder Schneckenhäusern. Viele Erwachsene verschlafen den Sommer und fliegen im Herbst.
   look: fairly large straw or brown caddisfly with patterned, parchment-like wings
 
+Glyphopsyche irrorata:
+  look: mottled grey-brown caddisfly with pale window patches and scalloped wingtips
+
+Glyphotaelius pellucidus:
+  look: marbled brown and cream caddisfly with a notch in each wingtip
+
+Hydatophylax argus:
+  look: very large caddisfly with broad cream wings patterned in orange-brown and dark streaks
+
 Limnephilus:
   size: [8, 20]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Limnephilus ornatus:
+  look: yellowish-brown caddisfly with silvery white dark-edged streaks along its wings
+
+Limnephilus rhombicus:
+  look: tawny caddisfly with pale diamond-shaped windows on its narrow wings
+
+Nemotaulius hostilis:
+  look: large mottled tan caddisfly with scalloped wingtips and dark dashes
+
+Platycentropus radiatus:
+  look: golden-brown caddisfly with dark brown patches and pale streaks on its wings

@@ -20,3 +20,6 @@ Phryganeidae:
     es: Estas frigáneas con dibujos vuelan de noche cerca de pantanos y lagos. Sus ágiles larvas comen plantas y animalitos, y hacen un estuche en espiral con tiras de hoja.
     de: Diese gemusterten Köcherfliegen fliegen nachts an Sümpfen und Seen. Ihre lebhaften Larven fressen Pflanzen und kleine Tiere und wickeln Blattstreifen zu einem Spiralköcher.
   look: caddisfly with yellowish wings covered in a dark brown network pattern
+
+Banksiola dossuaria:
+  look: straw-yellow caddisfly with a bold dark brown network across its wings

@@ -20,3 +20,6 @@ Polycentropodidae:
     es: En aguas de corriente suave, las larvas tejen redes de seda con forma de trompeta. Cada una espera al fondo, como una araña acuática, a que entren animalitos.
     de: In sanft fließendem Wasser spinnen die Larven trompetenförmige Netze. Jede wartet wie eine Unterwasserspinne am engen Ende, bis winzige Tiere hineintreiben.
   look: small brown caddisfly with two pale spots on each wing
+
+Neureclipsis bimaculata:
+  look: small brown caddisfly with two pale yellowish spots on each wing
