@@ -1,3 +1,4 @@
+import os from 'node:os';
 import workerpool from 'workerpool';
 import {imageTower, TASKS} from './tasks';
 
@@ -7,6 +8,9 @@ for (const signal of ['SIGINT', 'SIGTERM']) {
   process.on(signal, () => undefined);
 }
 process.on('disconnect', () => process.exit());
+
+// The model fills every core, and the server's replies must not wait for it.
+os.setPriority(Math.min(os.getPriority() + 5, 19));
 
 workerpool.worker(TASKS);
 
