@@ -2,11 +2,8 @@
 import 'intl-pluralrules';
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
-import type {Language} from '../../contract';
-import {de} from './de';
-import {en, type Messages} from './en';
-import {es} from './es';
-import {fr} from './fr';
+import {type Language, LANGUAGES} from '../../contract';
+import {type Messages, messagesIn} from './messages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -23,12 +20,9 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 };
 
 void i18next.use(initReactI18next).init({
-  resources: {
-    en: {translation: en},
-    fr: {translation: fr},
-    es: {translation: es},
-    de: {translation: de},
-  },
+  resources: Object.fromEntries(
+    LANGUAGES.map(code => [code, {translation: messagesIn(code)}]),
+  ),
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,

@@ -1,10 +1,9 @@
 import {i18next} from '..';
 import {TEMPLATES} from '../../rules/challengeTemplates';
 import {breakable} from '../breakable';
-import {de} from '../de';
-import {en} from '../en';
-import {es} from '../es';
-import {fr} from '../fr';
+import {messagesIn} from '../messages';
+
+const en = messagesIn('en');
 
 function placeholders(messages: object | string): unknown {
   return typeof messages === 'string'
@@ -17,10 +16,10 @@ function placeholders(messages: object | string): unknown {
       );
 }
 
-test.each(Object.entries({fr, es, de}))(
+test.each(['fr', 'es', 'de'] as const)(
   '%s has every message, with the same placeholders',
-  (_, messages) => {
-    expect(placeholders(messages)).toEqual(placeholders(en));
+  language => {
+    expect(placeholders(messagesIn(language))).toEqual(placeholders(en));
   },
 );
 

@@ -1,0 +1,92 @@
+import {translated} from '../translated';
+
+export const result = translated({
+  en: {
+    result: {
+      uncertain: 'Uncertain match',
+      bestGuess: 'Best guess: {{name}}',
+      anInsect: 'An insect',
+      yourChoice: 'Your choice',
+      tipFromAfar:
+        'For a surer answer, zoom in from a safe distance, in good light.',
+      larva:
+        'This looks like a caterpillar or larva. Size and colours are the adult’s.',
+      confidence: 'Confidence',
+      familyConfidence: 'Sure of the family: {{percent}}',
+      lookAlikes: 'Look-alikes',
+      lookAlikesHint: 'Is one of these a better match? Tap it.',
+      save: 'Save to collection',
+      saved: 'Saved to your collection',
+      newSpecies: 'New species',
+      newBadge: 'New badge',
+      viewSpecies: 'See it in the collection',
+      next: 'Next photo',
+    },
+  },
+  fr: {
+    result: {
+      uncertain: 'Résultat incertain',
+      bestGuess: 'Le plus probable : {{name}}',
+      anInsect: 'Un insecte',
+      yourChoice: 'Ton choix',
+      tipFromAfar:
+        'Pour une réponse plus sûre, zoome en gardant tes distances, en pleine lumière.',
+      larva:
+        'On dirait une chenille ou une larve. La taille et les couleurs sont celles de l’adulte.',
+      confidence: 'Certitude',
+      familyConfidence: 'Certitude sur la famille : {{percent}}',
+      lookAlikes: 'Espèces semblables',
+      lookAlikesHint: 'L’une d’elles correspond mieux ? Sélectionne-la.',
+      save: 'Ajouter à la collection',
+      saved: 'Ajouté à ta collection',
+      newSpecies: 'Nouvelle espèce',
+      newBadge: 'Nouveau badge',
+      viewSpecies: 'Voir dans la collection',
+      next: 'Photo suivante',
+    },
+  },
+  es: {
+    result: {
+      uncertain: 'Resultado dudoso',
+      bestGuess: 'Lo más probable: {{name}}',
+      anInsect: 'Un insecto',
+      yourChoice: 'Tu elección',
+      tipFromAfar:
+        'Para una respuesta más segura, usa el zoom desde lejos y con buena luz.',
+      larva:
+        'Parece una oruga o una larva. El tamaño y los colores son los del adulto.',
+      confidence: 'Certeza',
+      familyConfidence: 'Certeza sobre la familia: {{percent}}',
+      lookAlikes: 'Especies parecidas',
+      lookAlikesHint: '¿Alguna encaja mejor? Selecciónala.',
+      save: 'Guardar en la colección',
+      saved: 'Guardado en tu colección',
+      newSpecies: 'Especie nueva',
+      newBadge: 'Nueva insignia',
+      viewSpecies: 'Ver en la colección',
+      next: 'Siguiente foto',
+    },
+  },
+  de: {
+    result: {
+      uncertain: 'Unsicherer Treffer',
+      bestGuess: 'Am ehesten: {{name}}',
+      anInsect: 'Ein Insekt',
+      yourChoice: 'Deine Wahl',
+      tipFromAfar:
+        'Für eine sicherere Antwort zoome aus sicherem Abstand und bei gutem Licht heran.',
+      larva:
+        'Das sieht aus wie eine Raupe oder Larve. Größe und Farben gelten für das erwachsene Tier.',
+      confidence: 'Treffsicherheit',
+      familyConfidence: 'Treffsicherheit bei der Familie: {{percent}}',
+      lookAlikes: 'Ähnliche Arten',
+      lookAlikesHint: 'Passt eine davon besser? Tippe sie an.',
+      save: 'In Sammlung speichern',
+      saved: 'In deiner Sammlung gespeichert',
+      newSpecies: 'Neue Art',
+      newBadge: 'Neues Abzeichen',
+      viewSpecies: 'In der Sammlung ansehen',
+      next: 'Nächstes Foto',
+    },
+  },
+});
