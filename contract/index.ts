@@ -6,3 +6,4 @@ export * from './identification';
 export * from './language';
 export * from './photos';
 export * from './profile';
+export * from './search';

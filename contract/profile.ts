@@ -33,6 +33,38 @@ export const REGIONS = [
 export const regionSchema = z.enum(REGIONS);
 export type Region = z.infer<typeof regionSchema>;
 
+export const HABITATS = [
+  'houses',
+  'kitchens',
+  'gardens',
+  'towns',
+  'fields',
+  'orchards',
+  'pastures',
+  'meadows',
+  'dry-grassland',
+  'heaths',
+  'hedges',
+  'scrub',
+  'woods',
+  'oak-woods',
+  'conifer-woods',
+  'tropical-forests',
+  'dead-wood',
+  'under-stones',
+  'ponds',
+  'streams',
+  'marshes',
+  'coasts',
+  'sandy-ground',
+  'deserts',
+  'mountains',
+  'caves',
+  'on-animals',
+] as const;
+export const habitatSchema = z.enum(HABITATS);
+export type Habitat = z.infer<typeof habitatSchema>;
+
 export const groupRankSchema = z.enum(['genus', 'family', 'order']);
 export type GroupRank = z.infer<typeof groupRankSchema>;
 
@@ -41,14 +73,34 @@ const inheritedSchema = z
     description: groupRankSchema,
     avgSizeMm: groupRankSchema,
     habitatRegions: groupRankSchema,
+    habitats: groupRankSchema,
     dangerLevel: groupRankSchema,
     colours: groupRankSchema,
   })
   .partial();
 export type Inherited = z.infer<typeof inheritedSchema>;
 
+const stageDangerSchema = z.object({
+  dangerLevel: dangerLevelSchema,
+  dangerNote: z
+    .string()
+    .min(1)
+    .nullable()
+    .describe('What can happen and what to do. Null only when harmless'),
+});
+export type StageDanger = z.infer<typeof stageDangerSchema>;
+
+/** The optional fields are absent from what older versions stored. */
 export const profileSchema = z.object({
   scientificName: z.string().min(1),
+  rank: groupRankSchema
+    .optional()
+    .describe('Set when the profile is of a whole group, not of a species'),
+  phrase: z
+    .string()
+    .min(1)
+    .optional()
+    .describe('What to call one inside a sentence: "a kissing bug"'),
   commonName: z
     .string()
     .min(1)
@@ -65,12 +117,20 @@ export const profileSchema = z.object({
   }),
   sizeMeasure: z.enum(['bodyLength', 'wingspan']),
   habitatRegions: z.array(regionSchema).min(1),
-  dangerLevel: dangerLevelSchema,
-  dangerNote: z
+  rangeIsUnknown: z
+    .boolean()
+    .optional()
+    .describe('Then `habitatRegions` only says where its relatives live'),
+  habitats: z.array(habitatSchema).optional().describe('Where to look for it'),
+  ...stageDangerSchema.shape,
+  adult: stageDangerSchema
+    .optional()
+    .describe('Set when the adult is milder. The rest is then about the larva'),
+  fieldMark: z
     .string()
     .min(1)
-    .nullable()
-    .describe('What can happen and what to do. Null only when harmless'),
+    .optional()
+    .describe('One thing to check in a photo: "Seven black spots"'),
   colours: z.array(colourSchema),
   rarity: z.int().min(1).max(5),
   rarityIsEstimate: z.boolean(),
@@ -85,6 +145,14 @@ export const profileSchema = z.object({
   ),
 });
 export type Profile = z.infer<typeof profileSchema>;
+
+/** The worst stage, unless the photo plainly shows an adult. */
+export function dangerAtStage(
+  {dangerLevel, dangerNote, adult}: Profile,
+  isPlainlyAdult: boolean | undefined,
+): StageDanger {
+  return isPlainlyAdult && adult ? adult : {dangerLevel, dangerNote};
+}
 
 const scientificNameSchema = z.string().min(1).max(100);
 

@@ -8,6 +8,7 @@ import {healthRoute} from './http/healthRoute';
 import type {LogStream} from './http/logging';
 import {webApp} from './http/webApp';
 import type {Identifier} from './identification/Identifier';
+import {identifyRoutes} from './identification/routes';
 import {photoRoutes} from './photos/routes';
 import {blame, openServices, type Services} from './services';
 import type {Settings} from './settings';
@@ -69,6 +70,7 @@ export async function startServer({
     authRoutes,
     accountRoutes,
     photoRoutes,
+    identifyRoutes,
     speciesRoutes,
   ]) {
     app.register(routes, services);

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {
   colourSchema,
   dangerLevelSchema,
+  habitatSchema,
   languageSchema,
   regionSchema,
 } from '../../contract';
@@ -22,9 +23,14 @@ const entrySchema = z
       .refine(([min, max]) => min <= max, 'write the smaller size first'),
     colours: z.array(colourSchema),
     regions: z.array(regionSchema).min(1),
+    habitats: z.array(habitatSchema).min(1),
+    rarity: z.int().min(1).max(5),
     danger: dangerLevelSchema,
     dangerNote: translatedSchema,
+    adultDanger: dangerLevelSchema,
+    adultDangerNote: translatedSchema,
     behaviour: translatedSchema,
+    mark: translatedSchema,
     look: textSchema,
     forms: z.record(textSchema, textSchema),
     larvaLook: textSchema,

@@ -1,8 +1,18 @@
-import type {Health, IdentifyReply, Language, Place} from '../../contract';
+import type {
+  Health,
+  IdentifyReply,
+  Language,
+  Place,
+  Point,
+  Region,
+} from '../../contract';
 
 export interface IdentifyOptions {
   language: Language;
   place?: Place;
+  /** Counts only without a place. */
+  region?: Region;
+  focus?: Point;
 }
 
 /** Joins the recogniser to the catalogue, for the route and the command. */
