@@ -95,6 +95,8 @@ Ampittia dioscorides:
   look: tiny golden-yellow and brown skipper with a finely chequered yellow underside
 
 Anatrytone logan:
+  name:
+    fr: Hespérie du Delaware
   colours: [orange, yellow, black]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
@@ -308,15 +310,17 @@ Burnsius philetas:
   look: grey and white chequered spread-winged skipper with a pale, faintly marked underside
 
 Calpodes ethlius:
+  name:
+    fr: Hespérie du canna
   size: [45, 60]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
   look: large warm brown skipper with long pointed forewings and three or four glassy hindwing spots
-  larvaLook: translucent grey-green caterpillar with an orange head, in a rolled canna leaf
   forms:
     underside: large reddish-brown skipper butterfly with a row of three or four glassy spots
     upperside: large dark brown skipper butterfly with long pointed forewings bearing big glassy white spots
+  larvaLook: translucent grey-green caterpillar with an orange head, in a rolled canna leaf
 
 Caltoris cormasa:
   look: dark rusty-brown skipper with small glassy forewing spots and plain hindwings
@@ -609,6 +613,8 @@ Erynnis horatius:
     female: light brown skipper butterfly with bold dark blotches and large glassy spots on spread wings
 
 Erynnis icelus:
+  name:
+    fr: Hespérie givrée
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
@@ -894,6 +900,8 @@ Hylephila:
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
 
 Hylephila phyleus:
+  name:
+    es: Saltarina leonada
   size: [25, 35]
   colours: [orange, yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
@@ -1044,6 +1052,9 @@ Muschampia:
   regions: [europe, north-africa-middle-east]
 
 Muschampia baeticus:
+  name:
+    en: Southern Marbled Skipper
+    fr: Hespérie de la Ballote
   look: small grey-brown marbled skipper with a net of pale veins underneath
 
 Muschampia floccifera:
@@ -1051,10 +1062,13 @@ Muschampia floccifera:
 
 Muschampia lavatherae:
   name:
+    fr: Hespérie de l'Épiaire
     de: Bergziest-Dickkopffalter
   look: pale olive-brown marbled skipper with white spots and chalky whitish undersides
 
 Muschampia proto:
+  name:
+    fr: Hespérie de l'Herbe-au-vent
   look: furry grey-brown skipper with cream spots, chequered fringes and sandy-orange undersides
 
 Mylon:
@@ -1266,6 +1280,8 @@ Phocides polybius:
   look: large black skipper with blue-green rays, white fringes and red spots on the forewing edge
 
 Pholisora catullus:
+  name:
+    fr: Hespérie fuligineuse
   colours: [black, white]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
@@ -1302,6 +1318,8 @@ Poanes massasoit:
   look: small round-winged dark skipper with a yellow aeroplane-shaped patch under the hindwing
 
 Poanes viator:
+  name:
+    fr: Hespérie voyageuse
   colours: [brown, orange]
   regions: [eastern-north-america]
   danger: harmless
@@ -1366,6 +1384,8 @@ Polites sonora:
   look: small tawny skipper with a neat curved band of cream spots on olive undersides
 
 Polites themistocles:
+  name:
+    fr: Hespérie à taches costales
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
@@ -1446,11 +1466,13 @@ Pyrgus:
 
 Pyrgus armoricanus:
   name:
+    fr: Hespérie des Potentilles
     de: Zweibrütiger Würfel-Dickkopffalter
   look: small grey-brown skipper chequered with white, with a pale smudged hindwing band
 
 Pyrgus carthami:
   name:
+    fr: Hespérie du Carthame
     de: Steppenheiden-Würfel-Dickkopffalter
   look: furry grey skipper with bold white chequers and a white-rimmed hindwing underside
 
@@ -1479,6 +1501,7 @@ Pyrgus malvoides:
 
 Pyrgus onopordi:
   name:
+    fr: Hespérie de la Malope
     de: Amboßfleck-Würfel-Dickkopffalter
   look: brown white-chequered skipper with an anvil-shaped spot on its yellowish-brown underside
 
@@ -1530,6 +1553,7 @@ Spialia orbifer:
 
 Spialia sertorius:
   name:
+    fr: Hespérie des Sanguisorbes
     de: Roter Würfel-Dickkopffalter
   look: small dark white-dotted skipper with white patches on brick-red undersides
 
@@ -1629,6 +1653,8 @@ Thorybes confusis:
   look: dark brown skipper with thin white forewing dashes and dark-banded undersides
 
 Thorybes pylades:
+  name:
+    fr: Hespérie nuageuse
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless

@@ -145,6 +145,8 @@ Aricia cramera:
   look: small brown butterfly with a bold complete band of orange marginal spots
 
 Aricia nicias:
+  name:
+    fr: Azuré des Géraniums
   look: small silvery-blue or brown butterfly with a white streak on pale grey undersides
 
 Artipe eryx:
@@ -272,12 +274,16 @@ Callophrys dumetorum:
   look: small tailless green hairstreak with a few white dots and a brownish forewing patch
 
 Callophrys eryphon:
+  name:
+    fr: Lutin du pin gris
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
   look: small tailless reddish-brown butterfly with sharp black zigzags under the hindwing
 
 Callophrys gryneus:
+  name:
+    fr: Porte-queue verdâtre
   colours: [green, brown, white]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
@@ -292,12 +298,17 @@ Callophrys gryneus:
     brown form: small rusty purplish-brown butterfly with an uneven white line and short tails
 
 Callophrys henrici:
+  name:
+    fr: Lutin des bleuets
   colours: [brown, grey]
   regions: [eastern-north-america]
   danger: harmless
   look: small two-toned brown butterfly with stubby tails and a frosted hindwing edge
 
 Callophrys irus:
+  name:
+    en: Frosted Elfin
+    fr: Lutin givré
   look: small brown butterfly with frosted hindwings, stubby tails and a dark corner spot
 
 Callophrys mcfarlandi:
@@ -315,6 +326,8 @@ Callophrys niphon:
   look: small tailless brown butterfly with jagged dark, grey and white-edged bands underneath
 
 Callophrys polios:
+  name:
+    fr: Lutin grisâtre
   look: small tailless brown butterfly with hoary grey frosting on its outer wings
 
 Callophrys rubi:
@@ -533,6 +546,8 @@ Cupido:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Cupido alcetas:
+  name:
+    fr: Azuré de la Faucille
   look: small blue butterfly with tiny tails and finely dotted pale undersides without orange
 
 Cupido amyntula:
@@ -594,6 +609,7 @@ Cupido minimus:
 
 Cupido osiris:
   name:
+    fr: Azuré de la Chevrette
     de: Kleiner Alpen-Bläuling
   look: small violet-blue butterfly with pale grey undersides and a row of black dots
 
@@ -1050,6 +1066,8 @@ Leptotes cassius:
     female: small whitish butterfly with blue wing bases, brown borders and dark spots
 
 Leptotes marina:
+  name:
+    es: Mariposa azul marina
   colours: [brown, white, purple]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
@@ -1409,6 +1427,8 @@ Plebejus argyrognomon:
   look: blue butterfly with pale spotted undersides, an orange band and silvery-blue studs
 
 Plebejus idas:
+  name:
+    es: Niña esmaltada
   colours: [blue, brown, orange]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   danger: harmless
@@ -1427,6 +1447,8 @@ Plebejus melissa:
     underside: small pale grey butterfly with black dots and an orange band with metallic spots
 
 Plebejus samuelis:
+  name:
+    fr: Bleu mélissa
   size: [22, 30]
   colours: [blue, orange, grey]
   regions: [eastern-north-america]
@@ -1488,6 +1510,7 @@ Polyommatus coridon:
 
 Polyommatus damon:
   name:
+    fr: Sablé du Sainfoin
     de: Weißdolch-Bläuling
   look: silvery turquoise butterfly with a long white stripe across its tan hindwing underside
 
@@ -1501,6 +1524,8 @@ Polyommatus eros:
   look: small shining pale blue butterfly with dark borders and orange-edged spotted grey undersides
 
 Polyommatus escheri:
+  name:
+    fr: Azuré de l'Adragant
   look: bright blue butterfly with bold black spots and orange crescents on greyish undersides
 
 Polyommatus hispana:
@@ -1524,10 +1549,13 @@ Polyommatus icarus:
     underside: small grey-fawn butterfly with white-ringed black spots, orange crescents and bluish wing bases
 
 Polyommatus ripartii:
+  name:
+    fr: Sablé provençal
   look: plain brown butterfly with a white stripe across its dotted beige underside
 
 Polyommatus thersites:
   name:
+    fr: Azuré de l'Esparcette
     de: Esparsetten-Bläuling
   look: violet-blue butterfly with black-spotted grey-brown undersides and orange marginal crescents
 
@@ -1619,6 +1647,7 @@ Satyrium:
 
 Satyrium acaciae:
   name:
+    fr: Thécla de l'Amarel
     de: Kleiner Schlehen-Zipfelfalter
   look: small grey-brown hairstreak butterfly with a thin white line and orange hindwing crescents
 
@@ -1670,6 +1699,8 @@ Satyrium edwardsii:
   look: pale brown hairstreak with a band of separate white-ringed dark oval spots
 
 Satyrium esculi:
+  name:
+    fr: Thécla du Kermès
   look: brown hairstreak butterfly with a faint white line and small red hindwing spots
 
 Satyrium favonius:
@@ -1716,6 +1747,8 @@ Satyrium sylvinus:
   look: pale grey hairstreak with small black dots and a little orange beside a blue spot
 
 Satyrium titus:
+  name:
+    fr: Porte-queue abrogé
   colours: [brown, orange, red]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
@@ -1779,6 +1812,7 @@ Strymon martialis:
 Strymon melinus:
   name:
     fr: Porte-queue gris
+    es: Mariposa sedosa gris
   colours: [grey, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless

@@ -332,6 +332,7 @@ Amathusia:
     fr: Le papillon est inoffensif, mais les poils de la chenille peuvent irriter la peau. Regarde sans toucher, et lave-toi les mains si tu l'as touchée.
     es: La mariposa es inofensiva, pero los pelos de la oruga pueden irritar la piel. Mírala sin tocarla, y lávate las manos si la tocaste.
     de: Der Falter ist harmlos, aber die Haare der Raupe können die Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+  adultDanger: harmless
 
 Amathusia phidippus:
   look: large brown butterfly with pale-striped undersides, two eyespots and lobed hindwings
@@ -391,6 +392,7 @@ Anartia fatima:
 
 Anartia jatrophae:
   name:
+    fr: Nymphale cendrée
     es: Pavo real blanca
   colours: [white, brown, orange]
   regions: [eastern-north-america, central-america, south-america]
@@ -414,6 +416,8 @@ Anthanassa frisia:
   look: small orange butterfly with blackish bands and borders and slightly indented forewings
 
 Anthanassa texana:
+  name:
+    es: Mariposa lunita tejana
   colours: [black, white, orange]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
@@ -528,6 +532,8 @@ Archaeoprepona demophon:
   look: large stout black butterfly with a shining turquoise band and pale brown underside
 
 Arethusana arethusa:
+  name:
+    fr: Mercure
   look: brown butterfly with an orange spot band, single eyespot and mottled pale-banded underside
 
 Argynnis:
@@ -537,6 +543,7 @@ Argynnis:
 Argynnis adippe:
   name:
     fr: Moyen Nacré
+    es: Adipe
     de: Feuriger Perlmutterfalter
   colours: [orange, black]
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -628,6 +635,8 @@ Asterocampa:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Asterocampa celtis:
+  name:
+    fr: Papillon du micocoulier
   colours: [brown, black, white]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
@@ -642,6 +651,8 @@ Asterocampa celtis:
     underside: pale grey-brown butterfly with wavy lines and a row of blue-centred yellow-ringed eyespots
 
 Asterocampa clyton:
+  name:
+    fr: Empereur fauve
   colours: [orange, brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
@@ -767,6 +778,8 @@ Boloria bellona:
     underside: small butterfly with closed wings mottled rusty brown and fading to purplish grey
 
 Boloria chariclea:
+  name:
+    fr: Boloria arctique
   colours: [orange, black, purple]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
@@ -814,10 +827,13 @@ Boloria kriemhild:
   look: small orange butterfly with thin black marks and a yellowish banded underside
 
 Boloria napaea:
+  name:
+    fr: Nacré des Renouées
   look: orange butterfly with fine black marks and a pale greenish-yellow angular underside
 
 Boloria pales:
   name:
+    fr: Nacré subalpin
     de: Hochalpen-Perlmutterfalter
   look: small bright orange black-spotted butterfly with angular rusty and silver hindwing undersides
 
@@ -845,6 +861,7 @@ Boloria thore:
 
 Boloria titania:
   name:
+    fr: Nacré porphyrin
     de: Natterwurz-Perlmutterfalter
   look: orange black-spotted butterfly with purplish marbled undersides and sharp marginal chevrons
 
@@ -871,10 +888,13 @@ Brenthis daphne:
 
 Brenthis hecate:
   name:
+    fr: Nacré de la Filipendule
     de: Saumfleck-Perlmutterfalter
   look: orange butterfly with two parallel rows of black dots along the wing margins
 
 Brenthis ino:
+  name:
+    es: Laurel menor
   colours: [orange, black, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
@@ -1077,6 +1097,7 @@ Chazara:
 Chazara briseis:
   name:
     en: Hermit
+    fr: Hermite
   look: grey-brown butterfly with a creamy band, two eyespots and blotched pale underside
 
 Chersonesia:
@@ -1104,6 +1125,8 @@ Chlosyne californica:
   look: dark brown butterfly with a broad yellow-orange band and orange marginal spots
 
 Chlosyne ehrenbergii:
+  name:
+    es: Mariposa parche negra
   size: [42, 55]
   colours: [black, white]
   regions: [central-america]
@@ -1137,6 +1160,8 @@ Chlosyne hoffmanni:
   look: orange and black chequered butterfly with dark bases and a creamy middle band
 
 Chlosyne janais:
+  name:
+    es: Mariposa parche carmesí
   colours: [black, red, white]
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
@@ -1146,6 +1171,8 @@ Chlosyne janais:
     underside: black butterfly with a black-spotted yellow hindwing base, red band and white dots
 
 Chlosyne lacinia:
+  name:
+    es: Mariposa parche bordeado
   colours: [black, orange, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
@@ -1262,6 +1289,7 @@ Coenonympha dorus:
 
 Coenonympha gardetta:
   name:
+    fr: Satyrion
     de: Alpen-Wiesenvögelchen
   look: small grey-brown butterfly with black eyespots set in a white underside band
 
@@ -1501,6 +1529,8 @@ Diaethria astala:
   look: black butterfly flashed blue, with red and a black 89 pattern on white beneath
 
 Diaethria candrena:
+  name:
+    es: Ochenta
   look: blue-glossed black butterfly with red forewings and an 80 pattern on white beneath
 
 Diaethria clymena:
@@ -1547,6 +1577,8 @@ Dione juno:
     underside: ragged-edged brown butterfly with long silver spots on its closed wings
 
 Dione moneta:
+  name:
+    es: Mariposa pasionaria mexicana
   colours: [orange, brown, white]
   regions: [western-north-america, central-america, south-america]
   danger: mild
@@ -1596,6 +1628,7 @@ Discophora:
     fr: Le papillon est inoffensif, mais les poils de la chenille peuvent irriter la peau. Regarde sans toucher, et lave-toi les mains si tu l'as touchée.
     es: La mariposa es inofensiva, pero los pelos de la oruga pueden irritar la piel. Mírala sin tocarla, y lávate las manos si la tocaste.
     de: Der Falter ist harmlos, aber die Haare der Raupe können die Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+  adultDanger: harmless
 
 Discophora sondaica:
   look: brown butterfly with pointed wings, rows of bluish spots and an ochre-brown underside
@@ -1789,6 +1822,8 @@ Erebia aethiops:
     underside: reddish-brown butterfly with a pale grey hindwing band and eyespots on an orange patch
 
 Erebia alberganus:
+  name:
+    fr: Moiré lancéolé
   look: dark brown butterfly with almond-shaped orange spots holding tiny eyespots
 
 Erebia callias:
@@ -1801,6 +1836,8 @@ Erebia discoidalis:
   look: blackish-brown butterfly with a large chestnut forewing patch and no eyespots
 
 Erebia epiphron:
+  name:
+    fr: Moiré de la Canche
   look: small dark brown butterfly with a broken orange band holding small black dots
 
 Erebia epipsodea:
@@ -1820,6 +1857,7 @@ Erebia euryale:
 
 Erebia gorge:
   name:
+    fr: Moiré chamoisé
     de: Felsen-Mohrenfalter
   look: silky brown butterfly with a broad red forewing band and dark marbled underside
 
@@ -1842,15 +1880,19 @@ Erebia medusa:
   look: dark brown butterfly with orange-ringed white-pupilled eyespots alike on both sides
 
 Erebia melampus:
+  name:
+    fr: Moiré des Pâturins
   look: small dark brown butterfly with rounded wings and black-dotted orange spots
 
 Erebia meolans:
   name:
+    fr: Moiré des Fétuques
     de: Randaugen-Mohrenfalter
   look: velvety blackish butterfly with orange-red bands holding white-pupilled eyespots
 
 Erebia mnestra:
   name:
+    fr: Moiré fauve
     de: Blindpunkt-Mohrenfalter
   look: brown butterfly with a broad rusty forewing band and almost no eyespots
 
@@ -1858,6 +1900,8 @@ Erebia montanus:
   look: dark brown butterfly with orange-banded eyespots and a marbled white-veined underside
 
 Erebia neoridas:
+  name:
+    fr: Moiré automnal
   look: dark brown butterfly with a tapering orange band, eyespots and grey-banded underside
 
 Erebia niphonica:
@@ -1865,16 +1909,21 @@ Erebia niphonica:
 
 Erebia oeme:
   name:
+    fr: Moiré des Luzules
     de: Doppelaugen-Mohrenfalter
   look: dark brown butterfly with small orange-ringed eyespots with bright white pupils
 
 Erebia pandrose:
+  name:
+    fr: Moiré cendré
   look: brown butterfly with four black dots on rusty forewings and a grey wavy-lined underside
 
 Erebia pawloskii:
   look: dark brown butterfly with a row of small rusty dashes, cream spots beneath
 
 Erebia pharte:
+  name:
+    fr: Moiré aveuglé
   look: small dark brown butterfly with narrow orange bands and no eyespots
 
 Erebia pronoe:
@@ -1883,6 +1932,8 @@ Erebia pronoe:
   look: dark brown butterfly with twin eyespots and a violet-grey banded underside
 
 Erebia triarius:
+  name:
+    fr: Moiré printanier
   look: dark brown butterfly with three joined wingtip eyespots in an orange band
 
 Erebia tyndarus:
@@ -2007,6 +2058,7 @@ Euphydryas editha:
 
 Euphydryas intermedia:
   name:
+    fr: Damier du Chèvrefeuille
     de: Alpen-Scheckenfalter
   look: orange-red butterfly with a dark grid and a thin line through its pale underside band
 
@@ -2105,6 +2157,7 @@ Euptoieta:
 Euptoieta claudia:
   name:
     fr: Fritillaire panachée
+    es: Mariposa organillo oscura
   colours: [orange, brown, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
@@ -2114,12 +2167,14 @@ Euptoieta claudia:
     es: Desconfiada y veloz, esta mariposa vuela bajo por los campos y cuesta acercarse a ella. Sus orugas comen violetas y pasionarias. La crisálida parece una joya, blanca como una perla y con puntitas doradas.
     de: Scheu und flink huscht dieser Falter über die Felder und lässt kaum jemanden heran. Seine Raupen fressen Veilchen und Passionsblumen. Die Puppe sieht aus wie ein Schmuckstück, perlweiß mit goldenen Spitzchen.
   look: tawny butterfly with black zigzags, a pale middle band, black dots and no silver spots
-  larvaLook: red-orange caterpillar with white broken stripes and black spines, two long ones on the head
   forms:
     upperside: tawny butterfly with black zigzags, a pale middle band and a row of black dots
     underside: butterfly with a mottled tan pale-veined hindwing, whitish band and orange forewing base
+  larvaLook: red-orange caterpillar with white broken stripes and black spines, two long ones on the head
 
 Euptoieta hegesia:
+  name:
+    es: Mariposa organillo clara
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
@@ -2181,6 +2236,7 @@ Faunis:
     fr: Le papillon est inoffensif, mais les poils de la chenille peuvent irriter la peau. Regarde sans toucher, et lave-toi les mains si tu l'as touchée.
     es: La mariposa es inofensiva, pero los pelos de la oruga pueden irritar la piel. Mírala sin tocarla, y lávate las manos si la tocaste.
     de: Der Falter ist harmlos, aber die Haare der Raupe können die Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+  adultDanger: harmless
 
 Faunis canens:
   look: plain round-winged brown butterfly with a row of tiny white dots beneath
@@ -2189,6 +2245,7 @@ Faunis eumeus:
   colours: [brown, yellow]
   regions: [southern-asia]
   danger: mild
+  adultDanger: harmless
   look: round-winged reddish-brown butterfly with a curved row of cream dots underneath
 
 Geitoneura:
@@ -2442,6 +2499,12 @@ Hipparchia:
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east]
 
+Hipparchia alcyone:
+  name:
+    en: Rock Grayling
+    fr: Petit Sylvandre
+    de: Kleiner Waldportier
+
 Hipparchia aristaeus:
   look: butterfly with a marbled grey-brown underside and broadly orange eyespotted forewing
 
@@ -2449,6 +2512,8 @@ Hipparchia cretica:
   look: bark-patterned grey-brown butterfly with a whitish zigzag band and orange eyespotted forewing
 
 Hipparchia fagi:
+  name:
+    fr: Sylvandre
   look: large dark brown butterfly with a broad whitish band and bark-like underside
 
 Hipparchia fatua:
@@ -2974,6 +3039,8 @@ Lethe anthedon:
     upperside: soft brown butterfly with a row of plain dark spots around its open wings
 
 Lethe appalachia:
+  name:
+    fr: Satyre des Appalaches
   colours: [brown]
   regions: [eastern-north-america]
   danger: harmless
@@ -3176,6 +3243,8 @@ Limenitis reducta:
     underside: brick-red butterfly with a white band, pearly wing bases and a row of black dots
 
 Limenitis weidemeyerii:
+  name:
+    fr: Amiral de Weidemeyer
   colours: [black, white]
   regions: [western-north-america]
   danger: harmless
@@ -3434,6 +3503,8 @@ Melitaea cinxia:
     underside: cream-white butterfly with two black-edged orange bands and many small black dots
 
 Melitaea deione:
+  name:
+    fr: Mélitée des Linaires
   look: pale orange butterfly with a fine dark grid and slightly two-toned bands
 
 Melitaea diamina:
@@ -3457,6 +3528,8 @@ Melitaea didyma:
     underside: cream butterfly with two orange bands and rows of black spots on closed wings
 
 Melitaea parthenoides:
+  name:
+    fr: Mélitée de la Lancéole
   look: small orange butterfly with a thin black grid and slanting central forewing mark
 
 Melitaea phoebe:
@@ -3519,6 +3592,7 @@ Methona themisto:
 Microtia elva:
   name:
     en: Elf
+    es: Mariposa duende
   colours: [black, orange]
   regions: [western-north-america, central-america]
   danger: harmless
@@ -3556,12 +3630,15 @@ Morpho:
     fr: Le papillon est inoffensif, mais les poils de la chenille peuvent irriter la peau. Regarde sans toucher, et lave-toi les mains si tu l'as touchée.
     es: La mariposa es inofensiva, pero los pelos de la oruga pueden irritar la piel. Mírala sin tocarla, y lávate las manos si la tocaste.
     de: Der Falter ist harmlos, aber die Haare der Raupe können die Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+  adultDanger: harmless
   larvaLook: red-brown caterpillar with bright yellow-green patches and tufts of fine hair
 
 Morpho achilles:
   look: large black butterfly with a shining blue band and ringed eyespots beneath
 
 Morpho epistrophus:
+  name:
+    es: Bandera argentina
   look: large pearly bluish-white butterfly with small dark marks and a row of eyespots
 
 Morpho helenor:
@@ -3572,6 +3649,7 @@ Morpho helenor:
   colours: [blue, black, brown]
   regions: [central-america, south-america]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: 'Each wingbeat sends a flash of blue down the rainforest path. The colour is not paint: tiny ridges on the scales bounce blue light back to you. It lands on rotting fruit to drink, and shuts its wings to show only brown.'
     fr: 'Chaque battement d''ailes lance un éclair bleu dans la forêt tropicale. Ce n''est pas un pigment : de minuscules stries sur les écailles te renvoient la lumière bleue. Il se pose sur les fruits pourris pour boire et ne montre alors que du brun.'
@@ -3726,6 +3804,7 @@ Nymphalis:
     fr: Le papillon est inoffensif, mais les épines de la chenille peuvent piquer et irriter la peau. Regarde sans toucher, et lave la peau si tu l'as touchée.
     es: La mariposa es inofensiva, pero las espinas de la oruga pueden pinchar e irritar la piel. Mírala sin tocarla, y lava la piel si la tocaste.
     de: Der Falter ist harmlos, aber die Dornen der Raupe können piksen und die Haut reizen. Schau nur hin, und wasch die Haut, falls du sie berührt hast.
+  adultDanger: harmless
   larvaLook: dark caterpillar with branched black or yellow spines, in groups on trees and shrubs
 
 Nymphalis antiopa:
@@ -3734,21 +3813,23 @@ Nymphalis antiopa:
   colours: [brown, yellow, blue]
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: This butterfly can live for nearly a year, sleeping through the frost behind loose bark. It may fly on the first mild day, while snow still lies in the woods. It prefers tree sap to flowers, and its caterpillars eat willow, birch and elm.
     fr: Ce papillon peut vivre près d'un an et dort pendant le gel derrière une écorce. Il vole parfois dès le premier redoux, quand la neige couvre encore les bois. Il préfère la sève aux fleurs, et ses chenilles mangent du saule, du bouleau et de l'orme.
     es: Esta mariposa puede vivir casi un año y duerme durante las heladas tras una corteza suelta. A veces vuela el primer día templado, con nieve aún en el bosque. Prefiere la savia a las flores, y sus orugas comen sauce, abedul y olmo.
     de: Dieser Falter kann fast ein Jahr alt werden und verschläft den Frost hinter loser Rinde. Oft fliegt er am ersten milden Tag, wenn im Wald noch Schnee liegt. Er mag Baumsaft lieber als Blüten, und seine Raupen fressen Weide, Birke und Ulme.
   look: large dark maroon butterfly with cream-yellow borders and a row of blue spots
-  larvaLook: black spiny caterpillar with white speckles and a row of red spots along the back
   forms:
     upperside: large dark maroon butterfly with cream-yellow borders and a row of blue spots
     underside: charcoal butterfly with bark-like closed wings and a ragged whitish border
+  larvaLook: black spiny caterpillar with white speckles and a row of red spots along the back
 
 Nymphalis californica:
   colours: [orange, black, brown]
   regions: [western-north-america]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: Some years you can hardly find one, and in others millions pour over the mountain passes. The caterpillars feed in crowds on wild lilac bushes. With its wings closed, the butterfly looks like a flake of bark.
     fr: Certaines années on n'en voit presque pas, d'autres fois des millions déferlent sur les cols. Les chenilles mangent en foule sur les buissons de céanothe. Ailes fermées, le papillon ressemble à un éclat d'écorce.
@@ -3767,6 +3848,7 @@ Nymphalis l-album:
   colours: [orange, brown, black]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: In northern forests this big butterfly lives for about ten months, much of it asleep in a hollow tree or cabin. It wakes to drink sap while the trees are still bare. Its caterpillars feed in groups on birch, willow and aspen.
     fr: Dans les forêts du Nord, ce grand papillon vit environ dix mois, dont beaucoup à dormir dans un arbre creux ou une cabane. Il se réveille pour boire la sève quand les arbres sont encore nus. Ses chenilles mangent en groupe sur le bouleau, le saule et le tremble.
@@ -3783,6 +3865,7 @@ Nymphalis polychloros:
   colours: [orange, black, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: mild
+  adultDanger: harmless
   look: large dull orange jagged butterfly with black blotches, dark legs and a bark-like underside
   forms:
     upperside: dull orange jagged butterfly with black blotches and dark borders with blue crescents
@@ -3792,6 +3875,7 @@ Nymphalis xanthomelas:
   colours: [orange, black, brown]
   regions: [europe, northern-asia]
   danger: mild
+  adultDanger: harmless
   look: large jagged bright orange butterfly with black blotches, a white tip mark and pale legs
   forms:
     upperside: bright orange jagged butterfly with black blotches, broad dark borders and white tip marks
@@ -3809,6 +3893,8 @@ Oeneis chryxus:
   look: orange-brown butterfly with small eyespots and a bark-like striated underside
 
 Oeneis glacialis:
+  name:
+    fr: Chamoisé des glaciers
   look: pale tawny butterfly with small eyespots and a dark mottled white-veined underside
 
 Oeneis jutta:
@@ -3860,6 +3946,8 @@ Ortilia:
   regions: [south-america]
 
 Ortilia ithra:
+  name:
+    es: Bataraza
   look: small blackish-brown butterfly with white forewing spots and a white hindwing band
 
 Panacea prola:
@@ -4162,6 +4250,8 @@ Polygonia comma:
     underside: ragged mottled brown butterfly with a hooked silver mark on its closed wings
 
 Polygonia egea:
+  name:
+    fr: Vanesse des Pariétaires
   look: ragged-edged pale orange butterfly with few dark spots and a small white underside mark
 
 Polygonia faunus:
@@ -4181,6 +4271,8 @@ Polygonia faunus:
     underside: very ragged grey-brown butterfly with mossy green flecks and a small white mark
 
 Polygonia gracilis:
+  name:
+    fr: Polygone gracile
   colours: [orange, grey, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
@@ -4225,6 +4317,8 @@ Polygonia progne:
     underside: ragged charcoal-grey butterfly with finely streaked closed wings and a thin silver tick
 
 Polygonia satyrus:
+  name:
+    fr: Polygone satyre
   colours: [orange, yellow, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
@@ -4332,9 +4426,13 @@ Satyrus:
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Satyrus actaea:
+  name:
+    fr: Petite Coronide
   look: blackish-brown butterfly with one forewing eyespot and whitish underside bands
 
 Satyrus ferula:
+  name:
+    fr: Grande Coronide
   look: large sooty butterfly with two white-pupilled forewing eyespots, females paler with orange
 
 Sephisa:
@@ -4549,6 +4647,8 @@ Tegosa anieta:
   look: small orange butterfly with dark brown borders and a dark forewing bar
 
 Tegosa claudina:
+  name:
+    es: Claudina
   colours: [orange, brown]
   regions: [south-america]
   danger: harmless
@@ -4586,6 +4686,7 @@ Thaumantis:
     fr: Le papillon est inoffensif, mais les poils de la chenille peuvent irriter la peau. Regarde sans toucher, et lave-toi les mains si tu l'as touchée.
     es: La mariposa es inofensiva, pero los pelos de la oruga pueden irritar la piel. Mírala sin tocarla, y lávate las manos si la tocaste.
     de: Der Falter ist harmlos, aber die Haare der Raupe können die Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+  adultDanger: harmless
 
 Thaumantis diores:
   look: large round-winged dark brown butterfly with glowing blue patches
@@ -4816,6 +4917,8 @@ Vanessa virginiensis:
     underside: brown butterfly with white cobweb lines, two big eyespots and a pink forewing patch
 
 Vanessa vulcania:
+  name:
+    de: Kanarischer Admiral
   look: black butterfly with broad irregular red bands and small white wingtip spots
 
 Vindula:
@@ -4885,6 +4988,7 @@ Zeuxidia:
     fr: Le papillon est inoffensif, mais les poils de la chenille peuvent irriter la peau. Regarde sans toucher, et lave-toi les mains si tu l'as touchée.
     es: La mariposa es inofensiva, pero los pelos de la oruga pueden irritar la piel. Mírala sin tocarla, y lávate las manos si la tocaste.
     de: Der Falter ist harmlos, aber die Haare der Raupe können die Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+  adultDanger: harmless
 
 Zeuxidia amethystus:
   look: large pointed-winged dark butterfly with blue patches and a dead-leaf underside

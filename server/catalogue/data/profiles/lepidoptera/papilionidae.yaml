@@ -481,6 +481,8 @@ Papilio fuscus:
   look: dark brown swallowtail butterfly with a cream band and small orange and blue crescents
 
 Papilio garamas:
+  name:
+    es: Mariposa cometa quexquémetl
   size: [95, 125]
   colours: [black, yellow]
   regions: [central-america]

@@ -171,6 +171,7 @@ Archonias brassolis:
 
 Ascia monuste:
   name:
+    fr: Piéride craie
     es: Pirpinto
   size: [55, 75]
   colours: [white, black]
@@ -221,6 +222,8 @@ Catasticta flisa:
   size: [45, 55]
 
 Catasticta nimbice:
+  name:
+    es: Mariposa dardo blanco mexicana
   colours: [brown, yellow, black]
   regions: [central-america]
   danger: harmless
@@ -357,6 +360,8 @@ Colias interior:
   look: clean yellow butterfly with bright pink fringes and a single pink-ringed hindwing spot
 
 Colias lesbia:
+  name:
+    es: Isoca de la alfalfa
   look: orange butterfly with narrow dark borders and yellow undersides, females often greyish-white
 
 Colias meadii:
@@ -370,6 +375,7 @@ Colias palaeno:
 
 Colias phicomone:
   name:
+    fr: Candide
     de: Alpen-Gelbling
   look: greenish-yellow butterfly heavily dusted with grey and fringed in pink
 
@@ -674,6 +680,8 @@ Leptophobia:
   regions: [central-america, south-america]
 
 Leptophobia aripa:
+  name:
+    es: Mariposa blanca de la col
   colours: [white, black]
   regions: [central-america, south-america]
   danger: harmless
@@ -699,6 +707,8 @@ Mylothris agathina:
   look: white or ochre butterfly with black marginal dots and an orange flush at the wing base
 
 Nathalis iole:
+  name:
+    es: Mariposa azufre elegante
   size: [20, 30]
   colours: [yellow, black, green]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -775,6 +785,7 @@ Phoebis philea:
 
 Phoebis sennae:
   name:
+    fr: Piéride des jardins
     es: Azufre sin nubes
   size: [55, 78]
   colours: [yellow]
@@ -786,10 +797,10 @@ Phoebis sennae:
     es: En otoño, estas grandes mariposas amarillo limón pasan hacia el sur una tras otra. Su larguísima trompa llega al fondo de las flores rojas. Las orugas viven en las senas y suelen ser verdes si comen hojas y amarillas si comen pétalos.
     de: Im Herbst ziehen diese großen zitronengelben Falter einer nach dem anderen südwärts. Ihr extralanger Rüssel reicht in tiefe rote Blüten. Die Raupen leben an Senna und sind meist grün, wenn sie Blätter fressen, und gelb, wenn sie Blüten fressen.
   look: large clear lemon-yellow butterfly with a few small pink-edged spots underneath
-  larvaLook: green caterpillar with a yellow side stripe and blue dots, or yellow with dark bands
   forms:
     male: large almost unmarked lemon to greenish-yellow butterfly with closed wings
     female: large yellow butterfly with broken brown lines and pink-rimmed silver spots
+  larvaLook: green caterpillar with a yellow side stripe and blue dots, or yellow with dark bands
 
 Pieris:
   phrase:
@@ -822,19 +833,22 @@ Pieris brassicae:
     fr: Le papillon est inoffensif, mais les chenilles peuvent donner mal au ventre si on les avale. Lave-toi les mains après les avoir touchées.
     es: La mariposa es inofensiva, pero las orugas pueden causar dolor de estómago si se tragan. Lávate las manos después de tocarlas.
     de: Der Falter ist harmlos, aber verschluckte Raupen können Bauchweh machen. Wasch dir die Hände, wenn du sie angefasst hast.
+  adultDanger: harmless
   behaviour:
     en: This strong flier visits gardens everywhere and can even cross the sea. It lays batches of yellow eggs under cabbage and nasturtium leaves. The caterpillars feed openly in gangs, because the mustard oils in their food make them taste awful.
     fr: Ce bon voilier visite tous les jardins et peut même traverser la mer. Il pond des plaques d'œufs jaunes sous les feuilles de chou et de capucine. Ses chenilles mangent en bande sans se cacher, car leur nourriture leur donne un affreux goût de moutarde.
     es: Esta gran voladora visita todos los huertos y hasta puede cruzar el mar. Pone grupos de huevos amarillos bajo hojas de col y capuchina. Las orugas comen en pandilla sin esconderse, porque su comida les da un horrible sabor a mostaza.
     de: Dieser starke Flieger besucht alle Gärten und kann sogar das Meer überqueren. Er legt gelbe Eigelege unter Kohl und Kapuzinerkresse. Die Raupen fressen offen in Trupps, denn die Senföle aus ihrem Futter lassen sie scheußlich schmecken.
   look: large white butterfly with bold black tips running down the forewing edge
-  larvaLook: yellow-green caterpillars blotched with black and thinly hairy, in groups on cabbage
   forms:
     male: large white butterfly with bold black tips on otherwise unspotted open forewings
     female: large white butterfly with bold black tips and two round black spots per forewing
     underside: large butterfly with a grey-dusted pale yellow hindwing and black-spotted white forewing
+  larvaLook: yellow-green caterpillars blotched with black and thinly hairy, in groups on cabbage
 
 Pieris bryoniae:
+  name:
+    fr: Piéride de l'Arabette
   look: white to yellowish butterfly with veins broadly smudged in grey-brown
 
 Pieris canidia:
@@ -848,10 +862,13 @@ Pieris canidia:
     underside: creamy white butterfly with grey dusting and a yellow streak at the hindwing base
 
 Pieris ergane:
+  name:
+    fr: Piéride de l'Aethionème
   look: small white butterfly with squarish grey tips and unspotted undersides
 
 Pieris mannii:
   name:
+    fr: Piéride de l'Ibéride
     de: Karst-Weißling
   look: white butterfly with black tips extending down the edge and a squarish black spot
 
@@ -930,6 +947,7 @@ Pontia beckerii:
 
 Pontia callidice:
   name:
+    fr: Piéride du Vélar
     de: Alpen-Weißling
   look: white butterfly with black tip marks and green undersides with white arrowheads
 

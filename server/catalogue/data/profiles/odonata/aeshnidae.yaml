@@ -39,9 +39,15 @@ Aeshna:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Aeshna affinis:
+  name:
+    fr: Aeschne affine
+    de: Südliche Mosaikjungfer
   look: hawker dragonfly with vivid blue eyes, blue-patterned abdomen and blue-green thorax sides
 
 Aeshna caerulea:
+  name:
+    fr: Aeschne azurée
+    de: Alpen-Mosaikjungfer
   look: hawker dragonfly with extensively azure-spotted abdomen and thin wavy thorax stripes
 
 Aeshna canadensis:
@@ -200,6 +206,9 @@ Aeshna sitchensis:
   look: small brown darner dragonfly with blue spots and thin zigzag thorax stripes
 
 Aeshna subarctica:
+  name:
+    fr: Aeschne subarctique
+    de: Hochmoor-Mosaikjungfer
   look: dark hawker dragonfly with small dull blue spots and bent yellow-green thorax stripes
 
 Aeshna tuberculifera:
@@ -318,6 +327,7 @@ Anax papuensis:
 Anax parthenope:
   name:
     fr: Anax napolitain
+    es: Emperador menor
   colours: [brown, blue, green]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   danger: mild
@@ -362,6 +372,9 @@ Boyeria grafiana:
   look: grey-brown darner dragonfly with two round yellow spots on each thorax side
 
 Boyeria irene:
+  name:
+    fr: Aeschne paisible
+    de: Westliche Geisterlibelle
   look: camouflaged grey-green and brown hawker dragonfly with green eyes and dusky wingtips
 
 Boyeria vinosa:
@@ -373,6 +386,9 @@ Boyeria vinosa:
   look: plain brown darner with two round yellow spots on the thorax side
 
 Brachytron pratense:
+  name:
+    fr: Aeschne printanière
+    de: Früher Schilfjäger
   look: small dark hawker dragonfly with downy thorax and paired blue or yellow teardrop spots
 
 Caliaeschna microstigma:

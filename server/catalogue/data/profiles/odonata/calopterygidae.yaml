@@ -114,6 +114,8 @@ Calopteryx virgo:
     female: metallic green damselfly with a bronze tail and brown wings with white dots
 
 Calopteryx xanthostoma:
+  name:
+    fr: Caloptéryx occitan
   look: metallic blue-green damselfly with the whole outer half of its wings dark blue
 
 Hetaerina:

@@ -87,6 +87,8 @@ Amphiagrion abbreviatum:
   look: small stocky damselfly with hairy black thorax and bright red abdomen
 
 Amphiagrion saucium:
+  name:
+    fr: Agrion rougeâtre
   size: [22, 27]
   colours: [red, black]
   regions: [eastern-north-america]
@@ -203,6 +205,8 @@ Argia lugens:
   look: large sooty dark damselfly with thin pale abdominal rings and smoky wings
 
 Argia moesta:
+  name:
+    fr: Argie svelte
   colours: [white, grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
@@ -392,6 +396,8 @@ Ceriagrion tenellum:
   look: small damselfly with all-red abdomen, reddish legs and a bronze-black thorax
 
 Chromagrion conditum:
+  name:
+    fr: Agrion à tache jaune
   colours: [blue, black, yellow]
   regions: [eastern-north-america]
   danger: harmless
@@ -419,6 +425,9 @@ Coenagrion johanssoni:
   look: small blue and black damselfly with black streaks along its lower abdomen sides
 
 Coenagrion lunulatum:
+  name:
+    fr: Agrion à lunules
+    de: Mond-Azurjungfer
   look: dark-backed blue damselfly with green underside and a black crescent behind the wings
 
 Coenagrion mercuriale:
@@ -429,6 +438,9 @@ Coenagrion mercuriale:
   look: small blue and black damselfly with a horned helmet mark at its abdomen base
 
 Coenagrion ornatum:
+  name:
+    fr: Agrion orné
+    de: Vogel-Azurjungfer
   look: blue damselfly with spear-pointed black abdominal marks and toothed spots behind its eyes
 
 Coenagrion puella:
@@ -493,6 +505,8 @@ Enallagma antennatum:
   look: slim damselfly with orange face, yellow-green thorax stripes and blue-tipped black abdomen
 
 Enallagma aspersum:
+  name:
+    fr: Agrion saupoudré
   colours: [blue, black]
   regions: [eastern-north-america]
   danger: harmless
@@ -526,6 +540,8 @@ Enallagma boreale:
   look: mostly sky-blue damselfly with black shoulder stripes, black rings and blue tail
 
 Enallagma carunculatum:
+  name:
+    fr: Agrion des scirpes
   colours: [blue, black]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
@@ -599,6 +615,8 @@ Enallagma durum:
   look: large blue damselfly with pointed black arrow marks along the abdomen, on coastal reeds
 
 Enallagma ebrium:
+  name:
+    fr: Agrion enivré
   colours: [blue, black]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
@@ -608,6 +626,8 @@ Enallagma eiseni:
   look: blue damselfly with black bands along the whole abdomen and striped thorax
 
 Enallagma exsulans:
+  name:
+    fr: Agrion exilé
   colours: [black, blue]
   regions: [eastern-north-america, central-america]
   danger: harmless
@@ -622,6 +642,8 @@ Enallagma exsulans:
     female: slender damselfly with a lime-green thorax, brown-split shoulder stripes and a dark abdomen
 
 Enallagma geminatum:
+  name:
+    fr: Agrion minuscule
   colours: [black, blue]
   regions: [eastern-north-america]
   danger: harmless
@@ -662,6 +684,8 @@ Enallagma semicirculare:
   look: slim violet-blue damselfly with black middle abdomen and bright blue tip
 
 Enallagma signatum:
+  name:
+    fr: Agrion orangé
   colours: [orange, black]
   regions: [eastern-north-america]
   danger: harmless
@@ -685,6 +709,8 @@ Enallagma traviatum:
   look: very slender damselfly with pale blue thorax, big blue eyespots and black abdomen with blue tip
 
 Enallagma vesperum:
+  name:
+    fr: Agrion vespéral
   colours: [yellow, black, blue]
   regions: [eastern-north-america]
   danger: harmless
@@ -808,9 +834,15 @@ Ischnura erratica:
   look: sturdy black damselfly with blue thorax stripes and a long blue tail patch
 
 Ischnura genei:
+  name:
+    fr: Agrion de Gené
+    de: Insel-Pechlibelle
   look: small black damselfly with green or turquoise thorax and a blue tail band
 
 Ischnura graellsii:
+  name:
+    fr: Agrion de Graells
+    de: Spanische Pechlibelle
   look: small black damselfly with thin shoulder stripes, blue-green sides and blue tail band
 
 Ischnura hastata:
@@ -858,6 +890,8 @@ Ischnura perparva:
   look: small black damselfly with green thorax stripes and blue tip; females powdery grey
 
 Ischnura posita:
+  name:
+    fr: Agrion posé
   colours: [black, green]
   regions: [eastern-north-america, central-america, new-zealand-pacific]
   danger: harmless
@@ -972,6 +1006,8 @@ Nehalennia:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Nehalennia gracilis:
+  name:
+    fr: Déesse gracieuse
   colours: [green, blue]
   regions: [eastern-north-america]
   danger: harmless
@@ -992,6 +1028,9 @@ Nehalennia pallidula:
   look: tiny thin dark bronze damselfly with pale blue sides and blue tail tip
 
 Nehalennia speciosa:
+  name:
+    fr: Déesse précieuse
+    de: Zwerglibelle
   look: tiny needle-thin metallic green damselfly with short wings and pale blue tail
 
 Neoerythromma:

@@ -38,6 +38,9 @@ Cordulegaster:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
 
 Cordulegaster bidentata:
+  name:
+    fr: Cordulégastre bidenté
+    de: Gestreifte Quelljungfer
   look: large black dragonfly with green eyes and one yellow ring per abdominal segment
 
 Cordulegaster bilineata:
@@ -46,6 +49,7 @@ Cordulegaster bilineata:
 Cordulegaster boltonii:
   name:
     fr: Cordulégastre annelé
+    es: Libélula tigre
     de: Zweigestreifte Quelljungfer
   colours: [black, yellow]
   regions: [europe, north-africa-middle-east]
@@ -56,6 +60,8 @@ Cordulegaster diadema:
   look: large black dragonfly with yellow abdominal bands and pale blue-green eyes
 
 Cordulegaster diastatops:
+  name:
+    fr: Cordulégastre aux yeux séparés
   colours: [black, yellow]
   regions: [eastern-north-america]
   danger: mild

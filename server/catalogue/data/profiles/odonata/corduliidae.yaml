@@ -57,6 +57,8 @@ Dorocordulia lepida:
   look: small slim dark metallic dragonfly with glowing green eyes and slightly widened tail
 
 Dorocordulia libera:
+  name:
+    fr: Cordulie écorcée
   colours: [green, black]
   regions: [eastern-north-america]
   danger: harmless
@@ -73,6 +75,9 @@ Epitheca:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Epitheca bimaculata:
+  name:
+    fr: Épithèque bimaculée
+    de: Zweifleck
   look: tawny dragonfly with a black zigzag back stripe and dark hindwing base patches
 
 Epitheca canis:
@@ -207,9 +212,15 @@ Somatochlora albicincta:
   look: green-eyed dragonfly with brassy thorax and thin white rings on its black abdomen
 
 Somatochlora alpestris:
+  name:
+    fr: Cordulie alpestre
+    de: Alpen-Smaragdlibelle
   look: stocky blackish dragonfly with green eyes and two thin white abdominal rings
 
 Somatochlora arctica:
+  name:
+    fr: Cordulie arctique
+    de: Arktische Smaragdlibelle
   look: slim blackish green-eyed dragonfly with narrow waist and earwig-like claspers
 
 Somatochlora cingulata:

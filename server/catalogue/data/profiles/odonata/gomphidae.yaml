@@ -191,6 +191,9 @@ Gomphus schneiderii:
   look: black and yellow clubtail dragonfly with separated bluish eyes and black legs
 
 Gomphus simillimus:
+  name:
+    fr: Gomphe semblable
+    de: Gelbe Keiljungfer
   look: bright yellow and black clubtail dragonfly with blue eyes and yellow-striped legs
 
 Gomphus vulgatissimus:
@@ -270,6 +273,8 @@ Lindenia:
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Lindenia tetraphylla:
+  name:
+    de: Seedrache
   look: large pale sandy and dark dragonfly with leaf-like flaps near its tail tip
 
 Octogomphus:
@@ -302,6 +307,9 @@ Onychogomphus forcipatus:
     female: black dragonfly with broad yellow patches down a straight abdomen without pincers
 
 Onychogomphus uncatus:
+  name:
+    fr: Gomphe à crochets
+    de: Große Zangenlibelle
   look: black and yellow dragonfly with blue-grey eyes and large yellow tail pincers
 
 Ophiogomphus:
@@ -400,6 +408,8 @@ Phanogomphus quadricolor:
   look: small clubtail dragonfly with blue-green eyes, striped thorax and slender black abdomen
 
 Phanogomphus spicatus:
+  name:
+    fr: Gomphe pointu
   size: [46, 50]
   colours: [brown, grey, yellow]
   regions: [eastern-north-america]
@@ -456,6 +466,8 @@ Sinictinogomphus clavatus:
   look: large black and yellow dragonfly with rounded yellow-centred flaps under its tail
 
 Stylogomphus albistylus:
+  name:
+    fr: Gomphe à styles blancs
   colours: [black, green, yellow]
   regions: [eastern-north-america]
   danger: harmless
@@ -469,6 +481,9 @@ Stylurus amnicola:
   look: slim black clubtail dragonfly with yellow-green thorax, yellow thighs and yellow-spotted club
 
 Stylurus flavipes:
+  name:
+    fr: Gomphe à pattes jaunes
+    de: Asiatische Keiljungfer
   look: slender yellow and black clubtail dragonfly with mostly yellow legs and blue eyes
 
 Stylurus laurae:

@@ -98,6 +98,9 @@ Chalcolestes:
   regions: [europe, north-africa-middle-east]
 
 Chalcolestes parvidens:
+  name:
+    en: Eastern Willow Spreadwing
+    de: Östliche Weidenjungfer
   look: metallic green spreadwing damselfly with brown eyes and pale brown wingtip spots
 
 Chalcolestes viridis:
@@ -199,12 +202,16 @@ Lestes elatus:
   look: brownish spreadwing damselfly with blue eyes and metallic green hockey-stick thorax stripes
 
 Lestes eurinus:
+  name:
+    fr: Leste flamboyant
   colours: [green, blue, yellow]
   regions: [eastern-north-america]
   danger: harmless
   look: large sturdy metallic green spreadwing with amber-tinted wings and blue eyes
 
 Lestes forcipatus:
+  name:
+    fr: Leste à forceps
   colours: [black, grey, blue]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
@@ -222,6 +229,9 @@ Lestes inaequalis:
   look: large bright metallic green spreadwing with plain yellow thorax sides and blue-green eyes
 
 Lestes macrostigma:
+  name:
+    fr: Leste à grands ptérostigmas
+    de: Dunkle Binsenjungfer
   look: dark spreadwing damselfly with powdery violet-blue head and thorax and large black wingtip spots
 
 Lestes pallidus:
@@ -283,6 +293,8 @@ Lestes unguiculatus:
   look: bronze-green spreadwing with blue eyes, pale-ended wing spots and a grey tail tip
 
 Lestes vigilax:
+  name:
+    fr: Leste matinal
   colours: [green, brown]
   regions: [eastern-north-america]
   danger: harmless

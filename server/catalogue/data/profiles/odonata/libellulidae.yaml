@@ -204,6 +204,8 @@ Celithemis elisa:
     female: small dragonfly with yellow hearts along a black abdomen and brown-spotted wings
 
 Celithemis eponina:
+  name:
+    fr: Célithème géante
   colours: [orange, brown, black]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
@@ -444,6 +446,8 @@ Erythemis plebeja:
   look: black dragonfly with a pin-thin abdomen swollen at the base and dark hindwing spots
 
 Erythemis simplicicollis:
+  name:
+    fr: Érythème des étangs
   colours: [green, blue]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
@@ -480,6 +484,8 @@ Erythrodiplax basifusca:
   look: small dragonfly with black face and thorax and a powder-blue abdomen with dark tip
 
 Erythrodiplax berenice:
+  name:
+    fr: Érythrodiplax côtier
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
@@ -611,12 +617,18 @@ Leucorrhinia:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Leucorrhinia albifrons:
+  name:
+    fr: Leucorrhine à front blanc
+    de: Östliche Moosjungfer
   look: dark white-faced dragonfly with powdery grey abdomen base and white tail appendages
 
 Leucorrhinia borealis:
   look: white-faced black dragonfly with broad red spots running nearly to its tail tip
 
 Leucorrhinia caudalis:
+  name:
+    fr: Leucorrhine à large queue
+    de: Zierliche Moosjungfer
   look: white-faced dragonfly with powdery blue waist, black clubbed tail and white wingtip spots
 
 Leucorrhinia dubia:
@@ -638,6 +650,8 @@ Leucorrhinia frigida:
     female: small white-faced dark dragonfly with yellow abdominal marks and amber wing bases
 
 Leucorrhinia glacialis:
+  name:
+    fr: Leucorrhine glaciale
   colours: [black, red, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
@@ -686,6 +700,8 @@ Leucorrhinia pectoralis:
   look: white-faced dark dragonfly with brownish-red back spots and one lemon-yellow tail spot
 
 Leucorrhinia proxima:
+  name:
+    fr: Leucorrhine apprivoisée
   colours: [black, white, red]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
@@ -696,6 +712,9 @@ Leucorrhinia proxima:
     female: white-faced black dragonfly with yellow thorax patches and narrow yellow abdominal streaks
 
 Leucorrhinia rubicunda:
+  name:
+    fr: Leucorrhine rubiconde
+    de: Nordische Moosjungfer
   look: white-faced black dragonfly with large ruby back spots and reddish wingtip spots
 
 Libellula:
@@ -724,6 +743,8 @@ Libellula composita:
   look: pale powdery blue dragonfly with white face, pearly eyes and white wing edges
 
 Libellula croceipennis:
+  name:
+    es: Rayadora neón
   colours: [red, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
@@ -754,6 +775,7 @@ Libellula cyanea:
 Libellula depressa:
   name:
     fr: Libellule déprimée
+    es: Libélula de vientre plano
   colours: [blue, yellow, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
@@ -883,6 +905,8 @@ Libellula quadrimaculata:
   look: golden-brown dragonfly with a dark spot midway along each wing and black tapering tip
 
 Libellula saturata:
+  name:
+    es: Rayadora flameada
   colours: [orange, red]
   regions: [western-north-america, central-america]
   danger: harmless
@@ -1013,6 +1037,8 @@ Nannophya pygmaea:
   look: tiny all-scarlet dragonfly with amber wing bases, females banded brown and cream
 
 Nannothemis bella:
+  name:
+    fr: Nannothème d'elfe
   colours: [blue, black, yellow]
   regions: [eastern-north-america]
   danger: harmless
@@ -1117,6 +1143,8 @@ Orthemis discolor:
     female: reddish-brown dragonfly with a pale stripe down the thorax and clear wings
 
 Orthemis ferruginea:
+  name:
+    es: Rayadora rosácea
   colours: [purple, red]
   regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
   danger: harmless
@@ -1310,6 +1338,8 @@ Orthetrum triangulare:
   look: robust dragonfly with velvet black thorax, pale blue abdomen and a black tip
 
 Orthetrum trinacria:
+  name:
+    de: Langer Blaupfeil
   look: long slender slate-dark dragonfly with blue eyes and a cylindrical yellow-streaked abdomen
 
 Orthetrum villosovittatum:
@@ -1417,6 +1447,8 @@ Perithemis intensa:
     female: tiny stubby yellowish dragonfly with orange bands and dark spots on clear wings
 
 Perithemis tenera:
+  name:
+    fr: Périthème délicate
   colours: [orange, brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
@@ -1567,6 +1599,8 @@ Sympetrum ambiguum:
     female: grey-tan dragonfly with black abdominal rings, a pale face and tan legs
 
 Sympetrum corruptum:
+  name:
+    fr: Sympétrum bagarreur
   colours: [red, grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
@@ -1638,6 +1672,7 @@ Sympetrum flaveolum:
 Sympetrum fonscolombii:
   name:
     fr: Sympétrum de Fonscolombe
+    es: Dardo de venas rojas
     de: Frühe Heidelibelle
   colours: [red, yellow]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
@@ -1670,6 +1705,8 @@ Sympetrum illotum:
     female: tawny brown dragonfly with two white thorax spots and amber wing bases
 
 Sympetrum internum:
+  name:
+    fr: Sympétrum intime
   colours: [red, black]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
@@ -1738,6 +1775,7 @@ Sympetrum rubicundulum:
 Sympetrum sanguineum:
   name:
     fr: Sympétrum sanguin
+    es: Libélula flecha roja
   colours: [red, black]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless

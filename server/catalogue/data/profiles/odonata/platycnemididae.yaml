@@ -99,12 +99,18 @@ Platycnemis:
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Platycnemis acutipennis:
+  name:
+    fr: Agrion orangé
+    de: Orangerote Federlibelle
   look: orange damselfly with blue eyes and slightly widened pale legs
 
 Platycnemis dealbata:
   look: ivory-white damselfly with broad flattened unmarked white legs
 
 Platycnemis latipes:
+  name:
+    fr: Agrion blanchâtre
+    de: Weiße Federlibelle
   look: porcelain-white damselfly with wide feather-like legs and black marks near the tail
 
 Platycnemis pennipes:
