@@ -19,6 +19,7 @@ Anthelidae:
     fr: 'Les poils des chenilles et des cocons peuvent se planter dans la peau, faire mal et donner des rougeurs : n''y touche pas. Si cela arrive, lave la peau, préviens un adulte et appelle tout de suite les secours si tu respires mal.'
     es: 'Las cerdas de las orugas y los capullos pueden clavarse en la piel y causar dolor y sarpullido: no los toques. Si ocurre, lava la piel, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.'
     de: Die Borsten der Raupen und Kokons können in der Haut stecken bleiben, wehtun und Ausschlag machen, also fass sie nicht an. Wenn es doch passiert, wasch die Haut, sag einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+  adultDanger: harmless
   behaviour:
     en: These furry Australian moths fly at night, and most never eat as adults. Their bristly caterpillars feed on wattles, gum trees or grasses. Some push their bristles through the wall of the cocoon, turning it into a prickly fortress.
     fr: Ces papillons velus d'Australie volent la nuit, et la plupart ne mangent plus une fois adultes. Leurs chenilles hérissées se nourrissent d'acacias, d'eucalyptus ou d'herbes. Certaines plantent leurs poils à travers leur cocon, qui devient une forteresse piquante.
@@ -30,8 +31,11 @@ Anthelidae:
 Anthela:
   size: [30, 100]
   regions: [australia]
+  larvaLook: very hairy brown or grey caterpillar with dense bristly tufts and a pale stripe down its face
 
 Anthela acuta:
+  name:
+    en: Common Anthelid
   look: furry tan moth with pointed spread wings, a straight crossline and small dark dots
 
 Anthela excellens:
@@ -41,15 +45,21 @@ Anthela ferruginosa:
   look: furry rusty to fawn moth with two small dark-ringed spots on each forewing
 
 Anthela nicothoe:
+  name:
+    en: Urticating Anthelid
   look: large furry yellowish to reddish-brown moth with wavy grey lines and two forewing spots
 
 Anthela ocellata:
+  name:
+    en: Eyespot Anthelid
   look: furry pale buff moth with two black eyespots per forewing and dotted outer lines
 
 Anthela repleta:
   look: furry brown moth with wavy dark crosslines and small pale forewing spots
 
 Anthela varia:
+  name:
+    en: Variable Anthelid
   look: large furry yellow to pinkish-brown moth with a straight crossline and scalloped outer lines
 
 Chelepteryx:
@@ -67,10 +77,14 @@ Chelepteryx:
     fr: 'Les poils de la grosse chenille et de son cocon se cassent dans la peau, font très mal et peuvent causer une grave allergie : n''y touche jamais. Si cela arrive, préviens un adulte, et appelle tout de suite les secours si tu respires mal ou si un œil est touché.'
     es: 'Las cerdas de la gran oruga y de su capullo se rompen en la piel, duelen mucho y pueden causar una alergia grave: no los toques nunca. Si ocurre, avisa a un adulto, y pide ayuda enseguida si te cuesta respirar o te afecta a un ojo.'
     de: Die Borsten der großen Raupe und ihres Kokons brechen in der Haut ab, tun sehr weh und können eine schwere Allergie auslösen, also fass beides nie an. Passiert es doch, sag einem Erwachsenen Bescheid und hol bei Atemnot oder verletztem Auge sofort Hilfe.
+  adultDanger: harmless
   larvaLook: huge grey-brown banded caterpillar with yellow warts bearing tufts of stiff reddish bristles
 
 Chelepteryx chalepteryx:
+  name:
+    en: White-stemmed Wattle Moth
   look: very large brown moth with wavy bands, hooked wingtips and red-flushed hindwings
+  larvaLook: big reddish brown bristly caterpillar with pairs of pale yellow spots along its back, on wattle
 
 Chelepteryx collesi:
   name:
@@ -79,7 +93,14 @@ Chelepteryx collesi:
   colours: [brown, grey]
   regions: [australia]
   danger: dangerous
+  adultDanger: harmless
   look: huge bat-like grey-brown moth with wavy bands and small translucent windows
+  larvaLook: huge thick grey and black banded caterpillar with yellow warts and stiff bristles, on a gum trunk
+
+Nataxa:
+  larvaLook: slender grey hairy caterpillar with dark tufts behind the head, on wattle
 
 Nataxa flavescens:
+  name:
+    en: Yellow-headed Anthelid
   look: small reddish-brown moth with creamy yellow bands, females grey with white patches

@@ -19,6 +19,7 @@ Apatelodidae:
     fr: Les poils de la chenille peuvent irriter les peaux sensibles, et on la confond facilement avec des chenilles velues qui piquent. Regarde sans toucher, et lave-toi les mains si tu l'as touchée.
     es: Los pelos de la oruga pueden irritar la piel sensible, y es fácil confundirla con orugas peludas que sí pican. Mírala sin tocarla, y lávate las manos si la tocaste.
     de: Die Haare der Raupe können empfindliche Haut reizen, und man verwechselt sie leicht mit pelzigen Raupen, die brennen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+  adultDanger: harmless
   behaviour:
     en: At rest, these American moths look like scraps of dried leaf. They fly at night and come to lamps near woods. Their shaggy caterpillars eat the leaves of trees and shrubs.
     fr: Au repos, ces papillons d'Amérique ressemblent à des bouts de feuille sèche. Ils volent la nuit et viennent aux lampes près des bois. Leurs chenilles ébouriffées mangent les feuilles des arbres et des arbustes.
@@ -40,6 +41,7 @@ Apatelodes torrefacta:
   colours: [grey, brown]
   regions: [eastern-north-america]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: At rest, this moth looks like a tiny jet plane cut from a dead leaf. Its caterpillar is a mop of white or yellow hair with a few dark tufts, and eats cherry, ash and maple leaves. Under all that fur it has bright red feet.
     fr: Au repos, ce papillon ressemble à un petit avion découpé dans une feuille morte. Sa chenille, une touffe de poils blancs ou jaunes à mèches sombres, mange du cerisier, du frêne et de l'érable. Sous sa fourrure, elle a les pieds rouge vif.

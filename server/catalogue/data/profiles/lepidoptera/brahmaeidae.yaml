@@ -19,6 +19,7 @@ Brahmaeidae:
     fr: La chenille poilue peut irriter les peaux sensibles. Regarde sans toucher, et lave-toi les mains si tu l'as touchée.
     es: La oruga peluda puede irritar la piel sensible. Mírala sin tocarla, y lávate las manos si la tocaste.
     de: Die haarige Raupe kann empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
+  adultDanger: harmless
   behaviour:
     en: The European members of this family are furry moths of flowery meadows. They fly late in the year and do not eat at all. Their eggs wait out the winter, and in spring the caterpillars feed on dandelions and similar plants.
     fr: En Europe, les membres de cette famille sont des papillons velus des prés fleuris. Ils volent tard dans l'année et ne mangent rien. Leurs œufs attendent la fin de l'hiver, puis les chenilles se nourrissent de pissenlits et de plantes voisines.

@@ -19,6 +19,7 @@ Cossidae:
     fr: Le papillon est inoffensif, mais la chenille a de fortes mâchoires et peut pincer si on la prend. Laisse-la où elle est, et lave la peau si elle te pince.
     es: La polilla es inofensiva, pero la oruga tiene mandíbulas fuertes y puede morder si la agarras. Déjala donde está, y lava la piel si te muerde.
     de: Der Falter ist harmlos, aber die Raupe hat starke Kiefer und kann zwicken, wenn man sie aufhebt. Lass sie, wo sie ist, und wasch die Haut, falls sie dich zwickt.
+  adultDanger: harmless
   behaviour:
     en: Carpenter moths fly at night and never eat as adults. Most of their caterpillars chew tunnels in trunks, stems or roots. Wood is such poor food that some take several years to grow up.
     fr: Ces papillons volent la nuit et ne mangent plus une fois adultes. La plupart de leurs chenilles rongent des galeries dans les troncs, les tiges ou les racines. Le bois nourrit si mal que certaines mettent plusieurs années à grandir.
@@ -57,6 +58,7 @@ Cossus cossus:
     fr: Le papillon est inoffensif, mais la grosse chenille peut mordre et rejeter un liquide malodorant. Ne la prends pas, et lave-toi la peau si tu l'as touchée.
     es: La polilla es inofensiva, pero la gran oruga puede morder y soltar un líquido maloliente. No la agarres, y lávate la piel si la tocaste.
     de: Der Falter ist harmlos, aber die große Raupe kann beißen und eine stinkende Flüssigkeit abgeben. Heb sie nicht auf, und wasch die Haut, falls du sie berührt hast.
+  adultDanger: harmless
   behaviour:
     en: Its huge, wine-red caterpillar spends up to four years tunnelling inside a willow or another tree. It smells so strongly of goat and vinegar that you can sniff out its home. You may meet one crossing a path, looking for a place to become a moth.
     fr: Son énorme chenille rouge vin creuse jusqu'à quatre ans dans un saule ou un autre arbre. Elle sent si fort le bouc et le vinaigre qu'on repère sa maison au nez. Tu en verras peut-être une traverser un chemin, en quête d'un endroit où se transformer.
@@ -105,10 +107,13 @@ Prionoxystus macmurtrei:
   look: large grey moth with thin translucent wings crossed by fine black lines
 
 Prionoxystus robiniae:
+  name:
+    fr: Charpentier des bois tendres
   size: [45, 85]
   colours: [grey, black, orange]
   regions: [western-north-america, eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: large stout moth with translucent grey, black-netted wings, the male with orange hindwing patches
   forms:
     female: large heavy grey moth with long translucent wings finely netted with black
@@ -133,5 +138,6 @@ Zeuzera pyrina:
   colours: [white, black, blue]
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   danger: mild
+  adultDanger: harmless
   look: white moth covered in blue-black spots, with six large spots on its furry thorax
   larvaLook: yellow caterpillar with black dots and a dark head shield, inside a branch

@@ -96,6 +96,8 @@ Agriphila selasella:
   look: narrow ochre grass moth with a clean white lengthwise stripe forking at the end
 
 Agriphila straminella:
+  name:
+    fr: Crambus des chaumes
   size: [16, 20]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
@@ -236,6 +238,9 @@ Cataclysta:
   regions: [europe]
 
 Cataclysta lemnata:
+  name:
+    en: Small China-mark
+    de: Wasserlinsenzünsler
   look: small white or brownish moth with a black hindwing band holding silvery blue dots
 
 Catoptria:
@@ -294,6 +299,8 @@ Chrysoteuchia culmella:
   look: slim straw-coloured snouted moth with an angled line near the tip and golden fringe
 
 Chrysoteuchia topiarius:
+  name:
+    fr: Anneleur de la canneberge
   size: [16, 21]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america]
@@ -406,6 +413,8 @@ Crambus pascuella:
   look: narrow ochre grass moth with a broad pointed white stripe and white patch beyond
 
 Crambus perlella:
+  name:
+    fr: Crambus perlé
   size: [21, 28]
   colours: [white, yellow]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
@@ -490,16 +499,17 @@ Cydalima perspectalis:
     fr: La chenille ne pique pas, mais elle garde en elle le poison du buis. Ne la mets jamais à la bouche, et lave-toi les mains après l'avoir touchée.
     es: La oruga no pica, pero guarda el veneno de las hojas de boj. Nunca te la lleves a la boca, y lávate las manos después de tocarla.
     de: Die Raupe brennt nicht, speichert aber Gift aus den Buchsblättern. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+  adultDanger: harmless
   behaviour:
     en: This pearly moth came from East Asia with garden plants and was first noticed in Europe around 2007. Its green and black caterpillars can strip a box hedge in days. Sparrows and tits have begun to learn to eat them.
     fr: Ce papillon nacré, venu d'Asie avec des plantes de jardin, a été repéré en Europe vers 2007. Ses chenilles vert et noir peuvent dévorer une haie de buis en quelques jours. Moineaux et mésanges ont commencé à apprendre à les manger.
     es: Esta polilla nacarada llegó de Asia con plantas de jardín y se detectó en Europa hacia 2007. Sus orugas verdes y negras pueden pelar un seto de boj en pocos días. Gorriones y carboneros han empezado a aprender a comérselas.
     de: Dieser perlweiße Falter kam mit Gartenpflanzen aus Ostasien und fiel in Europa um 2007 auf. Seine grün-schwarzen Raupen können eine Buchshecke in Tagen kahl fressen. Spatzen und Meisen lernen inzwischen, sie zu fressen.
   look: pearly white moth with broad dark brown borders and a white forewing comma, sometimes all brown
-  larvaLook: green caterpillar with black and white stripes, black dots and a shiny black head, on box
   forms:
     typical: pearly white triangular moth with broad dark brown borders and a small white comma
     dark form: glossy dark brown triangular moth with a purple sheen and two small white commas
+  larvaLook: green caterpillar with black and white stripes, black dots and a shiny black head, on box
 
 Cynaeda dentalis:
   look: cream and tan moth with dramatic jagged saw-toothed bands
@@ -552,6 +562,8 @@ Diaphania hyalinata:
   look: pearly white triangular moth with dark brown borders and a bushy tail tuft
 
 Diaphania indica:
+  name:
+    fr: Pyrale du concombre
   size: [22, 28]
   colours: [white, brown]
   regions: [eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
@@ -667,6 +679,9 @@ Elophila icciusalis:
   look: small yellow-ochre moth with dark-edged silvery white bands and patches
 
 Elophila nymphaeata:
+  name:
+    en: Brown China-mark
+    de: Seerosenzünsler
   look: brown moth with intricate dark-outlined rounded white patches on spread wings
 
 Elophila obliteralis:
@@ -1066,6 +1081,8 @@ Margarosticha euprepialis:
   look: small orange and white patterned moth with jewelled black dots edging its hindwings
 
 Maruca vitrata:
+  name:
+    es: Barrenador de la vaina
   size: [22, 28]
   colours: [brown, white]
   regions: [central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
@@ -1334,6 +1351,8 @@ Palpita vitrealis:
   look: translucent satin-white moth with an orange-brown front edge and tiny black dots
 
 Pantographa limata:
+  name:
+    fr: Enrouleuse du tilleul
   size: [32, 40]
   colours: [yellow, brown]
   regions: [eastern-north-america]
@@ -1780,6 +1799,8 @@ Udea alpinalis:
   look: grey-brown moth with a pale forewing patch and dark-bordered white hindwings
 
 Udea ferrugalis:
+  name:
+    fr: Botys ferrugineux
   size: [18, 22]
   colours: [orange, brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
@@ -1828,6 +1849,7 @@ Uresiphita:
     fr: La chenille ne pique pas, mais elle garde en elle le poison de ses plantes. Ne la mets jamais à la bouche, et lave-toi les mains après l'avoir touchée.
     es: La oruga no pica, pero guarda el veneno de las plantas que come. Nunca te la lleves a la boca, y lávate las manos después de tocarla.
     de: Die Raupe brennt nicht, speichert aber das Gift ihrer Futterpflanzen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+  adultDanger: harmless
   larvaLook: green or orange caterpillar with black and white warts and sparse long white hairs
 
 Uresiphita gilvata:
@@ -1841,6 +1863,7 @@ Uresiphita reversalis:
   colours: [brown, orange, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: Plain brown at rest, this moth shows orange hind wings when it flies. Its spotty caterpillars feed in loose webs on broom, lupins and wild indigo. They need not hide, for they store the plants' bitter poison in their skin.
     fr: Tout brun au repos, ce papillon montre en vol des ailes arrière orange. Ses chenilles tachetées mangent dans des toiles lâches, sur les genêts et les lupins. Elles n'ont pas à se cacher, car leur peau garde le poison amer de ces plantes.

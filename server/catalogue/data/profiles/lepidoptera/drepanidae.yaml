@@ -39,6 +39,9 @@ Cilix:
   regions: [europe, north-africa-middle-east]
 
 Cilix glaucata:
+  name:
+    fr: Petite Épine
+    de: Silberspinnerchen
   look: small white moth with steeply roofed wings and a grey-brown blotch like a bird dropping
 
 Cyclidia:

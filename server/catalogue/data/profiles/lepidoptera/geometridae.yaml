@@ -124,6 +124,9 @@ Alsophila aceraria:
   look: pale ochre-brown moth with overlapping wings, faint toothed lines and a dark dot
 
 Alsophila aescularia:
+  name:
+    fr: Phalène du marronnier
+    de: Frühlings-Kreuzflügel
   look: grey-brown moth with tightly overlapping wings and toothed white-edged crosslines
 
 Alsophila pometaria:
@@ -154,6 +157,8 @@ Anavitrinella pampinaria:
   look: mottled grey flat moth with black lines and a pale band on the abdomen
 
 Angerona prunaria:
+  name:
+    de: Schlehenspanner
   look: orange or pale yellow moth with fine dark flecks, sometimes broadly bordered brown
 
 Antepione thisoaria:
@@ -204,6 +209,9 @@ Archiearis infans:
   look: furry dark brown moth with white marks and orange and black hindwings
 
 Archiearis parthenias:
+  name:
+    fr: Intruse
+    de: Birken-Jungfernkind
   look: dark brown moth with whitish blotches and orange hindwings marked black
 
 Archirhoe neomexicana:
@@ -282,6 +290,9 @@ Boudinotiana notha:
   look: grey-brown moth with faint pale marks and orange hindwings marked black
 
 Bupalus piniaria:
+  name:
+    fr: Fidonie du pin
+    de: Kiefernspanner
   look: dark-bordered white, yellow or orange moth resting with white-streaked wings closed upright
 
 Cabera:
@@ -365,6 +376,8 @@ Caripeta angustiorata:
   look: orange-brown moth with irregular silvery white bands and a white spot
 
 Caripeta divisata:
+  name:
+    fr: Arpenteuse grise de l'épinette
   size: [27, 38]
   colours: [grey, brown, white]
   regions: [western-north-america, eastern-north-america]
@@ -552,6 +565,8 @@ Cidaria fulvata:
   look: small bright yellow moth with an angular orange-brown central band
 
 Cingilia catenaria:
+  name:
+    fr: Arpenteuse caténaire
   size: [30, 40]
   colours: [white, black]
   regions: [eastern-north-america]
@@ -931,6 +946,7 @@ Dysstroma truncata:
   name:
     en: Common Marbled Carpet
     fr: Cidarie roussâtre
+    de: Möndchenflecken-Bindenspanner
   size: [28, 38]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
@@ -947,6 +963,7 @@ Earophila badiata:
 Ecliptopera silaceata:
   name:
     fr: Cidarie ochracée
+    de: Braunleibiger Springkrautspanner
   size: [23, 30]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
@@ -1028,6 +1045,7 @@ Ennomos fuscantaria:
 Ennomos magnaria:
   name:
     en: Maple Spanworm Moth
+    fr: Arpenteuse nouée
   size: [43, 60]
   colours: [orange, yellow, brown]
   regions: [western-north-america, eastern-north-america]
@@ -1153,6 +1171,7 @@ Epyaxa subidaria:
 Erannis defoliaria:
   name:
     fr: Hibernie défeuillante
+    es: Falena deshojadora
     de: Großer Frostspanner
   size: [35, 45]
   colours: [brown, yellow]
@@ -1164,13 +1183,15 @@ Erannis defoliaria:
     es: Los machos vuelan en las noches frías de fin de año. La hembra no tiene alas y trepa por los troncos como una araña. En primavera, las orugas comen hojas y cuelgan de hilos.
     de: Die Männchen fliegen in kalten Nächten am Jahresende. Das flügellose Weibchen klettert wie eine Spinne am Stamm hoch. Im Frühling fressen die Raupen Laub und baumeln an Fäden.
   look: tan moth with dark brown bands, or wingless black-spotted female
-  larvaLook: red-brown looper with yellow side patches
   forms:
     banded male: triangular cream or tan moth with two wavy dark brown bands and a dark dot
     plain male: triangular rusty brown moth evenly covered in fine dark freckles
     female: wingless spider-like moth with long legs and a plump whitish body spotted with black
+  larvaLook: red-brown looper with yellow side patches
 
 Erannis tiliaria:
+  name:
+    fr: Arpenteuse du tilleul
   look: tan triangular moth with speckled forewings and two wavy brown bands
 
 Erannis vancouverensis:
@@ -1617,6 +1638,8 @@ Hydriomena perfracta:
   look: triangular grey moth with pinkish-rust shading and blue-grey cross bands
 
 Hylaea fasciaria:
+  name:
+    de: Zweibindiger Nadelwald-Spanner
   look: brick-red or green moth with two curved pale lines enclosing a central band
 
 Hypagyrtis esther:
@@ -2109,6 +2132,9 @@ Lycia alpina:
   look: very furry moth with translucent whitish-grey wings and dark wavy lines
 
 Lycia hirtaria:
+  name:
+    fr: Phalène hérissée
+    de: Schwarzfühler-Dickleibspanner
   look: stout furry grey-brown moth dusted yellow with blackish bands and feathery antennae
 
 Lycia ursaria:
@@ -2340,6 +2366,8 @@ Minoa murinata:
   look: small plain silky mouse-brown moth with rounded unmarked wings
 
 Nematocampa resistaria:
+  name:
+    fr: Arpenteuse cornue
   size: [19, 25]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america]
@@ -2419,6 +2447,8 @@ Nepheloleuca politia:
   look: yellow moth with brown flecks, brown edge blotches and short pointed hindwing tails
 
 Nepytia canosaria:
+  name:
+    fr: Fausse arpenteuse de la pruche
   size: [28, 35]
   colours: [grey, white]
   regions: [eastern-north-america]
@@ -2478,6 +2508,7 @@ Operophtera bruceata:
 Operophtera brumata:
   name:
     fr: Cheimatobie
+    es: Falena invernal
   size: [22, 30]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
@@ -2913,6 +2944,8 @@ Protitame virginalis:
   look: small white moth lightly dusted grey with very faint cross lines
 
 Protoboarmia porcelaria:
+  name:
+    fr: Arpenteuse à taches
   size: [25, 32]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
@@ -3165,6 +3198,9 @@ Selenia alciphearia:
   look: ochre-brown moth with raised angular wings, three brown lines and rusty tips
 
 Selenia dentaria:
+  name:
+    fr: Ennomos illunaire
+    de: Dreistreifiger Mondfleckspanner
   look: tan moth with brown lines and scalloped wings closed upright like a butterfly
 
 Selenia kentaria:
@@ -3174,6 +3210,9 @@ Selenia lunularia:
   look: ochre moth with deeply scalloped half-raised wings and small white crescents
 
 Selenia tetralunaria:
+  name:
+    fr: Ennomos illustre
+    de: Violettbrauner Mondfleckspanner
   look: purple-brown and pinkish moth with half-raised scalloped wings and clear crescents
 
 Sericoptera mahometaria:
@@ -3426,6 +3465,7 @@ Xanthorhoe designata:
 Xanthorhoe ferrugata:
   name:
     fr: Rouillée
+    de: Dunkler Rostfarben-Blattspanner
   size: [18, 25]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]

@@ -90,6 +90,10 @@ Euspilapteryx auroguttella:
   look: tiny slender dark grey moth with golden-yellow spots and white antenna tips
 
 Gracillaria syringella:
+  name:
+    en: Lilac Leafminer
+    fr: Teigne du lilas
+    de: Fliedermotte
   look: tiny slender moth marbled golden-brown and white, propped on tufted front legs
 
 Micrurapteryx salicifoliella:
@@ -127,6 +131,8 @@ Phyllocnistis labyrinthella:
   look: minute slender white moth with fine grey streaks and a black wingtip dot
 
 Phyllocnistis populiella:
+  name:
+    fr: Mineuse serpentine du tremble
   size: [5, 7]
   colours: [white]
   regions: [western-north-america, eastern-north-america]

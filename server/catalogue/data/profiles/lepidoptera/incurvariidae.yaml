@@ -25,4 +25,6 @@ Incurvaria masculella:
   look: small bronze-brown moth with two white marks along its back and comb-like antennae
 
 Paraclemensia acerifoliella:
+  name:
+    fr: Coupe-feuille de l'érable
   look: tiny metallic steel-blue moth with a fuzzy orange head

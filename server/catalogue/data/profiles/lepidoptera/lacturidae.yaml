@@ -19,6 +19,7 @@ Lacturidae:
     fr: La chenille peut produire un liquide collant pour se défendre. Ne la porte pas à la bouche et lave-toi les mains après un contact.
     es: La oruga puede soltar un líquido pegajoso para defenderse. No te la lleves a la boca y lávate las manos si la tocas.
     de: Die Raupe kann eine klebrige Abwehrflüssigkeit abgeben. Nimm sie nicht in den Mund und wasch dir nach einer Berührung die Hände.
+  adultDanger: harmless
   behaviour:
     en: These neatly patterned moths live in warm woods and come to lights. Many hide rosy red hindwings. Their sticky, slug-like caterpillars eat the leaves of trees with milky sap.
     fr: Ces papillons aux jolis motifs vivent dans les bois chauds et viennent aux lumières. Beaucoup cachent des ailes arrière rouge rosé. Leurs chenilles collantes, aux airs de limace, mangent les feuilles d'arbres à sève laiteuse.
@@ -31,4 +32,5 @@ Lactura subfervens:
   colours: [white, red]
   regions: [eastern-north-america, central-america]
   danger: mild
+  adultDanger: harmless
   look: white moth speckled and streaked red-brown, with pinkish red hindwings

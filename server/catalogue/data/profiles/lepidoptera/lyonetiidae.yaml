@@ -22,4 +22,7 @@ Lyonetiidae:
   look: minute narrow shining white moth with brown streaks and a dark dot at the wingtip
 
 Lyonetia clerkella:
+  name:
+    en: Apple Leaf Miner
+    de: Obstbaumminiermotte
   look: minute slender silvery-white moth with brown marks and a black dot at the wingtip

@@ -34,6 +34,8 @@ Cryptothelea gloverii:
   look: small plain sooty-brown moth with rounded wings and feathered antennae
 
 Metura elongatus:
+  name:
+    en: Saunders' Case Moth
   look: narrow-winged black moth with a furry orange head and long orange-banded abdomen
 
 Oiketicus abbotii:
@@ -43,6 +45,10 @@ Oiketicus kirbyi:
   name:
     en: null
   look: furry brown moth with long narrow dark-patched wings and a long tapering abdomen
+
+Oiketicus platensis:
+  name:
+    es: Bicho canasto
 
 Psyche casta:
   name:
@@ -59,6 +65,7 @@ Taleporia tubulosa:
 Thyridopteryx ephemeraeformis:
   name:
     en: Evergreen Bagworm Moth
+    fr: Chenille burcicole
   size: [20, 36]
   colours: [black, brown]
   regions: [eastern-north-america, central-america]

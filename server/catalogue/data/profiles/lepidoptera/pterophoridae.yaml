@@ -76,6 +76,7 @@ Pselnophorus belfragei:
 Pterophorus pentadactyla:
   name:
     fr: Ptérophore blanc
+    es: Polilla pluma blanca
     de: Federgeistchen
   size: [26, 34]
   colours: [white]

@@ -169,6 +169,11 @@ Dioryctria zimmermani:
 Doloessa viridis:
   look: small bright green moth with tiny dark marks and white hindwings
 
+Elasmopalpus lignosella:
+  name:
+    en: Lesser Cornstalk Borer
+    es: Barrenador menor del maíz
+
 Elegia similella:
   look: small narrow blackish-grey moth with one clear white crossband
 
@@ -386,6 +391,8 @@ Pococera:
   regions: [western-north-america, eastern-north-america]
 
 Pococera asperatella:
+  name:
+    fr: Pyrale tisseuse de l'érable
   size: [20, 27]
   colours: [grey]
   regions: [eastern-north-america]
@@ -450,6 +457,8 @@ Stericta carbonalis:
   look: small sooty black moth with a paler grey mottled outer band
 
 Synaphe punctalis:
+  name:
+    fr: Clédéobie étroite
   size: [22, 27]
   colours: [brown]
   regions: [europe, north-africa-middle-east]

@@ -77,6 +77,11 @@ Paranthrene tabaniformis:
 Pennisetia hylaeiformis:
   look: stout yellow-banded wasp-like moth with narrow brown-edged clear wings and short antennae
 
+Pennisetia marginatum:
+  name:
+    en: Raspberry Crown Borer
+    fr: Rhizophage du framboisier
+
 Pyropteron chrysidiforme:
   look: black clear-winged moth with fiery orange-red forewings and a red tail tuft
 
@@ -114,21 +119,31 @@ Synanthedon bibionipennis:
   look: small black clear-winged moth with yellow bands and golden-streaked wingtips
 
 Synanthedon exitiosa:
+  name:
+    fr: Perceur du pêcher
   look: steel-blue wasp-like moth, males clear-winged, females dark-winged with an orange belt
 
 Synanthedon formicaeformis:
   look: black clear-winged moth with red wingtips and a red belt
 
 Synanthedon myopaeformis:
+  name:
+    fr: Sésie du pommier
+    de: Apfelbaum-Glasflügler
   look: slender black clear-winged moth with a single red belt
 
 Synanthedon rileyana:
   look: yellow-banded wasp-like moth with dark-edged clear wings and a red-orange wing bar
 
 Synanthedon scitula:
+  name:
+    fr: Sésie du cornouiller
   look: small blue-black clear-winged moth with two yellow belts and yellow legs
 
 Synanthedon tipuliformis:
+  name:
+    fr: Sésie du groseillier
+    de: Johannisbeer-Glasflügler
   look: small blue-black clear-winged moth with thin yellow rings and coppery wingtips
 
 Synanthedon vespiformis:

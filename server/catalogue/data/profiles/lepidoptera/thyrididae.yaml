@@ -28,6 +28,8 @@ Morova subfasciata:
   look: small orange-brown moth with net-patterned wavy-edged wings and a darker band
 
 Thyris fenestrella:
+  name:
+    de: Waldreben-Fensterfleckchen
   look: tiny blackish moth with orange speckles, translucent white windows and white-ringed abdomen
 
 Thyris maculata:

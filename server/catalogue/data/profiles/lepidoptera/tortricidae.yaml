@@ -87,6 +87,7 @@ Acleris subnivana:
 Acleris variana:
   name:
     en: Eastern Blackheaded Budworm Moth
+    fr: Tordeuse à tête noire de l'épinette
   look: small grey moth variably banded or streaked with black, white and orange
 
 Acleris variegana:
@@ -166,6 +167,8 @@ Archips alberta:
   look: small grey bell-shaped moth with dark brown bands and fine netting
 
 Archips argyrospila:
+  name:
+    fr: Tordeuse du pommier
   size: [15, 24]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
@@ -175,6 +178,7 @@ Archips argyrospila:
 Archips cerasivorana:
   name:
     en: Uglynest Caterpillar Moth
+    fr: Tordeuse du cerisier
   look: small bright orange bell-shaped moth with rusty speckles and purplish-brown spots
 
 Archips grisea:
@@ -269,6 +273,8 @@ Bactra verutana:
 Cacoecimorpha pronubana:
   name:
     en: Carnation Tortrix
+    fr: Tordeuse de l'œillet
+    de: Mittelmeer-Nelkenwickler
   look: small brown bell-shaped moth with a dark oblique band and bright orange hindwings
 
 Capua vulgana:
@@ -313,6 +319,8 @@ Choristoneura:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Choristoneura conflictana:
+  name:
+    fr: Tordeuse du tremble
   look: dull pale grey bell-shaped moth with faint darker grey bands
 
 Choristoneura fractivittana:
@@ -337,6 +345,7 @@ Choristoneura parallela:
 Choristoneura pinus:
   name:
     en: Jack Pine Budworm Moth
+    fr: Tordeuse du pin gris
   look: small rusty orange moth mottled with silvery white patches
 
 Choristoneura rosaceana:
@@ -578,6 +587,7 @@ Epinotia trigonella:
 Epiphyas postvittana:
   name:
     fr: Pyrale brun pâle de la pomme
+    es: Palomilla marrón de la manzana
   size: [16, 25]
   colours: [brown, yellow]
   regions: [western-north-america, europe, australia, new-zealand-pacific]
@@ -797,6 +807,8 @@ Pandemis lamprosana:
   look: pale tan bell-shaped moth with pale-edged brown oblique bands
 
 Pandemis limitata:
+  name:
+    fr: Enrouleuse trilignée
   size: [16, 24]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
@@ -876,6 +888,11 @@ Rhopobota naevana:
   look: tiny grey-brown moth with dark bands and notched hooked wingtips
 
 Rhyacionia buoliana:
+  name:
+    en: European Pine Shoot Moth
+    fr: Tordeuse des pousses du pin
+    es: Polilla del brote del pino
+    de: Kiefernknospentriebwickler
   look: small bright orange moth with irregular silvery white cross lines
 
 Rhyacionia pinicolana:
@@ -897,6 +914,7 @@ Sparganothis pulcherrimana:
 Sparganothis sulfureana:
   name:
     en: Sparganothis Fruitworm Moth
+    fr: Tordeuse soufrée
   size: [12, 19]
   colours: [yellow, red]
   regions: [western-north-america, eastern-north-america]
@@ -920,6 +938,10 @@ Sparganothoides lentiginosana:
   look: small snouted yellowish brown moth with fine dark freckles
 
 Spilonota ocellana:
+  name:
+    en: Bud Moth
+    fr: Pique-bouton du pommier
+    de: Roter Knospenwickler
   look: small grey moth with a broad white middle band and black dashes
 
 Syndemis afflictana:

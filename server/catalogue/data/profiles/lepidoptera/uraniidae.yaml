@@ -30,6 +30,8 @@ Acropteris iphiata:
   look: white moth with slanting grey lines converging on a rusty wingtip spot
 
 Alcides metaurus:
+  name:
+    en: Zodiac Moth
   look: large black butterfly-like moth with iridescent pinkish-green bands and pale scalloped tails
 
 Calledapteryx dryopterata:
@@ -78,6 +80,8 @@ Urania:
   regions: [central-america, south-america]
 
 Urania fulgens:
+  name:
+    es: Colipato verde
   size: [70, 85]
   colours: [black, green]
   regions: [central-america, south-america]
@@ -85,6 +89,8 @@ Urania fulgens:
   look: black swallowtail-like moth with metallic green stripes and white tails
 
 Urania leilus:
+  name:
+    en: Green-banded Urania
   look: black swallowtail-like moth with iridescent green stripes and long white tails
 
 Urapteroides astheniata:

@@ -39,12 +39,17 @@ Yponomeuta:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
 
 Yponomeuta cagnagella:
+  name:
+    fr: Grand Hyponomeute du fusain
+    de: Pfaffenhütchen-Gespinstmotte
   look: slender pure white moth with sparse rows of black dots and white fringes
 
 Yponomeuta evonymella:
   look: slender white moth with five dense rows of tiny black dots
 
 Yponomeuta padella:
+  name:
+    de: Pflaumen-Gespinstmotte
   look: slender greyish-white moth with rows of black dots and grey fringes
 
 Yponomeuta paurodes:

@@ -31,6 +31,9 @@ Acoloithus falsarius:
   look: tiny narrow-winged black moth with an orange collar split in the middle
 
 Adscita statices:
+  name:
+    fr: Turquoise
+    de: Ampfer-Grünwidderchen
   look: shiny metallic green moth with plain wings and thick comb-like antennae
 
 Aglaope infausta:
@@ -51,6 +54,12 @@ Artona:
     fr: Les poils de la chenille piquent et donnent des boutons. N'y touche pas ; sinon, lave-toi et préviens un adulte.
     es: Las cerdas de la oruga pican y dejan sarpullido. No la toques; si ocurre, lávate y avisa a un adulto.
     de: Die Borsten der Raupe brennen und machen Ausschlag. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but it is poisonous to eat. Keep it away from your mouth.
+    fr: Le papillon ne pique pas, mais il est toxique si on l'avale. Ne le porte pas à la bouche.
+    es: La polilla no pica, pero es tóxica si se come. No te la lleves a la boca.
+    de: Der Falter sticht nicht, ist aber beim Verschlucken giftig. Nimm ihn nicht in den Mund.
   larvaLook: orange-yellow caterpillar with black bristly warts on bamboo
 
 Clelea formosana:
@@ -68,10 +77,10 @@ Harrisina:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
   dangerNote:
-    en: The caterpillar's bristles can cause an itchy rash, and it is poisonous to eat. Do not handle it; wash after contact.
-    fr: Les poils de la chenille peuvent donner des boutons, et elle est toxique si on l'avale. Ne la prends pas ; lave-toi après un contact.
-    es: Las cerdas de la oruga pueden causar sarpullido, y es tóxica si se come. No la toques; lávate si hay contacto.
-    de: Die Borsten der Raupe können Ausschlag auslösen, und sie ist beim Verschlucken giftig. Nicht anfassen; sonst waschen.
+    en: The moth and its caterpillar are poisonous to eat, and the caterpillar's bristles can cause an itchy rash. Do not handle them; wash after contact.
+    fr: Le papillon et sa chenille sont toxiques si on les avale, et les poils de la chenille peuvent donner des boutons. N'y touche pas ; sinon, lave-toi.
+    es: La polilla y su oruga son tóxicas si se comen, y las cerdas de la oruga pueden dar sarpullido. No las toques; si ocurre, lávate.
+    de: Falter und Raupe sind beim Verschlucken giftig, und die Borsten der Raupe können Ausschlag machen. Nicht anfassen; sonst die Haut waschen.
   larvaLook: yellow caterpillars with black or purple bands, lined up on a grape leaf
 
 Harrisina americana:
@@ -87,6 +96,8 @@ Harrisina americana:
   look: narrow-winged blue-black moth with an orange collar and fan-tipped abdomen
 
 Harrisina metallica:
+  name:
+    en: Western Grapeleaf Skeletonizer
   look: narrow-winged metallic blue-black moth with comb-like antennae, sometimes an orange collar
 
 Histia flabellicornis:
@@ -117,9 +128,15 @@ Zygaena:
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Zygaena carniolica:
+  name:
+    fr: Zygène du sainfoin
+    de: Esparsetten-Widderchen
   look: black burnet moth with cream-ringed red spots and a red wingtip crescent
 
 Zygaena ephialtes:
+  name:
+    fr: Zygène de la coronille
+    de: Veränderliches Widderchen
   look: blue-black burnet moth with white or red spots and a red or yellow belt
 
 Zygaena erythrus:
@@ -129,6 +146,9 @@ Zygaena exulans:
   look: hairy burnet moth with translucent dark grey wings and five small red spots
 
 Zygaena fausta:
+  name:
+    fr: Zygène de la petite coronille
+    de: Bergkronwicken-Widderchen
   look: burnet moth with joined cream-edged orange-red patches, red collar and red belt
 
 Zygaena filipendulae:
@@ -161,6 +181,9 @@ Zygaena lonicerae:
   look: glossy black moth with five red spots per forewing and red hindwings
 
 Zygaena loti:
+  name:
+    fr: Zygène du lotier
+    de: Beilfleck-Widderchen
   look: dark burnet moth with red spots, the outermost kidney-shaped, and pale legs
 
 Zygaena minos:
@@ -176,6 +199,9 @@ Zygaena punctum:
   look: small greyish burnet moth with a spreading red blotch and small red dot
 
 Zygaena purpuralis:
+  name:
+    fr: Zygène pourpre
+    de: Thymian-Widderchen
   look: burnet moth with thinly scaled blackish wings and three elongated red streaks
 
 Zygaena rhadamanthus:
@@ -198,6 +224,9 @@ Zygaena transalpina:
   look: blue-black moth with six small red spots and white-tipped clubbed antennae
 
 Zygaena trifolii:
+  name:
+    fr: Zygène des prés
+    de: Sumpfhornklee-Widderchen
   look: glossy black burnet moth with five red spots, the middle pair often joined
 
 Zygaena viciae:

@@ -26,10 +26,14 @@ Ameles:
   regions: [europe, north-africa-middle-east]
 
 Ameles decolor:
+  name:
+    fr: Mante décolorée
   look: small slender grey-brown mantis with rounded eyes, females with stubby wings
 
 Ameles spallanzania:
   name:
+    fr: Mante de Spallanzani
+    es: Mantis enana europea
     de: Kleine Fangschrecke
   size: [18, 30]
   colours: [green, brown]

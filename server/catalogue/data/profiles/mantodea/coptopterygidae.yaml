@@ -31,6 +31,8 @@ Brunneria:
   regions: [eastern-north-america]
 
 Brunneria borealis:
+  name:
+    en: Brunner's Mantis
   look: very thin green stick-like mantis with tiny wings and thick-based antennae
 
 Coptopteryx:

@@ -38,6 +38,8 @@ Blepharopsis:
     de: Sie hat kein Gift, kann aber mit den Fangbeinen kneifen, wenn du sie festhältst.
 
 Blepharopsis mendica:
+  name:
+    en: Thistle Mantis
   look: green and white marbled mantis with a pointed crown and lobed legs
 
 Empusa:
@@ -64,4 +66,6 @@ Gongylus:
   regions: [southern-asia]
 
 Gongylus gongylodes:
+  name:
+    de: Wandelnde Geige
   look: brown mantis with an extremely long thin neck and leaf-like flaps on its legs

@@ -22,4 +22,6 @@ Epaphroditidae:
   look: flat, lichen-mottled grey and green mantis on a tree trunk
 
 Gonatista grisea:
+  name:
+    en: Grizzled Mantis
   look: flattened grey-green mantis mottled like lichen, with banded sprawling legs

@@ -57,6 +57,8 @@ Hierodula formosana:
   look: large green mantis with a long thorax and a white spot on each wing
 
 Hierodula majuscula:
+  name:
+    en: Giant Rainforest Mantis
   look: large robust green mantis with red and black inner forelegs
 
 Hierodula membranacea:
@@ -83,6 +85,7 @@ Mantis religiosa:
   name:
     en: European Mantis
     fr: Mante religieuse
+    es: Santateresa
   size: [42, 78]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
@@ -136,6 +139,8 @@ Pseudomantis albofimbriata:
     male: slender brownish mantis with long pale-edged wings and long antennae
 
 Pseudovates chlorophaea:
+  name:
+    en: Texas Unicorn Mantis
   look: brown-banded mantis with a horn on its head, leafy green wings and lobed legs
 
 Sphodromantis:
@@ -143,6 +148,9 @@ Sphodromantis:
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
 
 Sphodromantis viridis:
+  name:
+    en: Giant African Mantis
+    es: Mantis africana
   look: large stout green or brown mantis with a white spot on each wing
 
 Stagmatoptera:
@@ -157,6 +165,8 @@ Stagmomantis:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Stagmomantis californica:
+  name:
+    en: California Mantis
   look: green or brown mantis with dark bands on its abdomen and purplish-brown hindwings
 
 Stagmomantis carolina:
@@ -179,6 +189,8 @@ Stagmomantis carolina:
     male: slender mantis with long smoky mottled wings and often green legs
 
 Stagmomantis limbata:
+  name:
+    es: Mantis bordeada
   size: [45, 75]
   colours: [green, brown]
   regions: [western-north-america, central-america]
@@ -205,9 +217,13 @@ Tenodera:
   regions: [western-north-america, eastern-north-america, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Tenodera angustipennis:
+  name:
+    en: Narrow-winged Mantis
   look: large slender green or tan mantis with narrow wings and an orange chest spot
 
 Tenodera australasiae:
+  name:
+    en: Purple-winged Mantis
   look: long slender brown mantis with green wing edges and purplish chequered hindwings
 
 Tenodera sinensis:

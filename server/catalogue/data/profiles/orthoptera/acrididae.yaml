@@ -84,6 +84,7 @@ Acrida conica:
 Acrida ungarica:
   name:
     fr: Truxale méditerranéenne
+    es: Saltamontes narigudo
     de: Gewöhnliche Nasenschrecke
   size: [30, 70]
   colours: [green, brown]
@@ -153,6 +154,9 @@ Aiolopus strepens:
     green form: stocky grasshopper with a green head, back and thighs and dark banded wings
 
 Aiolopus thalassinus:
+  name:
+    fr: Aïolope émeraudine
+    de: Grüne Strandschrecke
   look: slim green or brown grasshopper with long blotched wings and reddish hind shins
 
 Amblytropidia:
@@ -234,6 +238,10 @@ Arcyptera:
   regions: [europe, northern-asia]
 
 Arcyptera fusca:
+  name:
+    en: Large Banded Grasshopper
+    fr: Arcyptère bariolée
+    de: Große Höckerschrecke
   look: large olive-yellow grasshopper with black markings, pale-ringed black knees and red hind shins
 
 Arphia:
@@ -326,6 +334,8 @@ Calliptamus:
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Calliptamus barbarus:
+  name:
+    fr: Caloptène ochracé
   look: stocky mottled brown grasshopper with pink hindwings, orange shins and black inner thigh patch
 
 Calliptamus italicus:
@@ -412,6 +422,8 @@ Chorthippus apicalis:
   look: small brown or greenish grasshopper with long wings and reddish abdomen tip
 
 Chorthippus apricarius:
+  name:
+    fr: Criquet des adrets
   look: small yellowish-brown grasshopper with broadened ladder-veined wings and angled thorax lines
 
 Chorthippus biguttulus:
@@ -453,9 +465,14 @@ Chorthippus dorsatus:
   look: plain brown or green-backed grasshopper with gently curved thorax ridges and reddish abdomen tip
 
 Chorthippus mollis:
+  name:
+    fr: Criquet des jachères
+    de: Verkannter Grashüpfer
   look: small mottled brown grasshopper with angled pale thorax lines and narrow wings
 
 Chorthippus vagans:
+  name:
+    fr: Criquet des pins
   look: small mottled grey-brown grasshopper with dark-banded thighs and orange abdomen tip
 
 Chortoicetes terminifera:
@@ -654,6 +671,8 @@ Euchorthippus:
   regions: [europe]
 
 Euchorthippus declivus:
+  name:
+    fr: Criquet des mouillères
   look: straw-coloured grasshopper with large head, fine lengthwise stripes and shortened wings
 
 Euchorthippus elegantulus:
@@ -696,6 +715,9 @@ Gomphocerus:
   regions: [europe, northern-asia]
 
 Gomphocerus sibiricus:
+  name:
+    fr: Gomphocère des alpages
+    de: Sibirische Keulenschrecke
   look: brown-green grasshopper with clubbed antennae, males with balloon-like swollen forelegs
 
 Goniaea:
@@ -830,6 +852,11 @@ Mecostethus:
   size: [17, 32]
   regions: [europe, northern-asia]
 
+Mecostethus parapleurus:
+  name:
+    fr: Criquet des roseaux
+    de: Lauchschrecke
+
 Melanoplus:
   size: [15, 50]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -878,6 +905,7 @@ Melanoplus fasciatus:
 Melanoplus femurrubrum:
   name:
     fr: Criquet à pattes rouges
+    es: Chapulín de patas rojas
   size: [17, 30]
   colours: [brown, green, red]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -893,6 +921,8 @@ Melanoplus keeleri:
   look: grey-brown grasshopper with dark eye stripe, yellow under its thighs and red shins
 
 Melanoplus packardii:
+  name:
+    fr: Criquet de Packard
   look: yellowish-tan grasshopper with two pale stripes bordering a dark band behind its head
 
 Melanoplus punctulatus:
@@ -908,6 +938,8 @@ Melanoplus punctulatus:
   look: grey grasshopper peppered with dark spots, with banded thighs red inside, on bark
 
 Melanoplus sanguinipes:
+  name:
+    fr: Criquet voyageur
   look: grey-brown grasshopper with dark eye stripe, long spot-lined wings and barred thighs
 
 Melanoplus scudderi:
@@ -952,6 +984,8 @@ Miramella:
   regions: [europe]
 
 Miramella alpina:
+  name:
+    de: Alpine Gebirgsschrecke
   look: shiny bright green grasshopper with black stripes and small brown wing pads
 
 Miramella irena:
@@ -984,6 +1018,9 @@ Oedaleus:
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Oedaleus decorus:
+  name:
+    fr: Œdipode soufrée
+    de: Kreuzschrecke
   look: green or tan grasshopper with dark-banded wings and white X on its thorax
 
 Oedaleus infernalis:
@@ -1051,6 +1088,9 @@ Omocestus:
   danger: harmless
 
 Omocestus haemorrhoidalis:
+  name:
+    fr: Criquet rouge-queue
+    de: Rotleibiger Grashüpfer
   look: small grey-brown grasshopper with angled white thorax lines and orange-red abdomen tip
 
 Omocestus raymondi:
@@ -1146,6 +1186,7 @@ Percassa:
 Pezotettix giornae:
   name:
     fr: Criquet pansu
+    de: Kleine Knarrschrecke
   size: [11, 18]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east]
@@ -1188,6 +1229,9 @@ Podisma:
   regions: [europe, northern-asia]
 
 Podisma pedestris:
+  name:
+    en: Brown Mountain Grasshopper
+    de: Gewöhnliche Gebirgsschrecke
   look: flightless brown grasshopper with black and yellow banded abdomen and blue hind shins
 
 Poecilotettix:
@@ -1214,11 +1258,15 @@ Pseudochorthippus curtipennis:
   look: small slant-faced green or tan grasshopper with black hind knees and shortish wings
 
 Pseudochorthippus montanus:
+  name:
+    fr: Criquet palustre
+    de: Sumpfgrashüpfer
   look: green grasshopper with dark hind knees, shortened wings and nearly straight thorax ridges
 
 Pseudochorthippus parallelus:
   name:
     fr: Criquet des pâtures
+    es: Saltamontes de los prados
   size: [13, 23]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -1305,6 +1353,8 @@ Schistocerca albolineata:
   look: large dark olive grasshopper with yellow back stripe, black-banded thighs and red shins
 
 Schistocerca americana:
+  name:
+    es: Langosta americana
   size: [39, 68]
   colours: [brown, orange, yellow]
   regions: [eastern-north-america, central-america]
@@ -1317,6 +1367,8 @@ Schistocerca americana:
   look: large orange-brown grasshopper with a cream back stripe and dark-spotted long wings
 
 Schistocerca cancellata:
+  name:
+    es: Langosta sudamericana
   look: large tan locust with pale back stripe and long brown-spotted wings
 
 Schistocerca damnifica:
@@ -1377,6 +1429,8 @@ Schistocerca obscura:
   look: large olive-green grasshopper with brown wings, a yellow back stripe and blackish hind shins
 
 Schistocerca piceifrons:
+  name:
+    es: Langosta centroamericana
   look: large yellowish or reddish-brown locust with striped thorax and dark-blotched long wings
 
 Schistocerca rubiginosa:
@@ -1446,6 +1500,9 @@ Stauroderus:
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Stauroderus scalaris:
+  name:
+    fr: Criquet jacasseur
+    de: Gebirgsgrashüpfer
   look: brown or green grasshopper with broad dark ladder-veined wings and black knees
 
 Stenacris:
@@ -1478,6 +1535,8 @@ Stenobothrus rubicundulus:
   look: dark green or brown grasshopper with broad blackish wings and red abdomen
 
 Stenobothrus stigmaticus:
+  name:
+    fr: Sténobothre nain
   look: very small green grasshopper with pale thorax lines and narrow white-spotted wings
 
 Stenocatantops:

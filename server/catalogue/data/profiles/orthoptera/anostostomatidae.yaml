@@ -30,6 +30,10 @@ Anostostoma:
   size: [50, 80]
   regions: [australia]
 
+Anostostoma australasiae:
+  name:
+    en: Giant King Cricket
+
 Deinacrida:
   size: [45, 82]
   regions: [new-zealand-pacific]
@@ -49,6 +53,8 @@ Deinacrida heteracantha:
   look: enormous heavy wingless golden-brown cricket with an armoured back and thick spiny hind legs
 
 Deinacrida rugosa:
+  name:
+    en: Cook Strait Giant Weta
   look: huge plump golden-brown wingless weta with wrinkled armour plates and spiny hind legs
 
 Hemideina:

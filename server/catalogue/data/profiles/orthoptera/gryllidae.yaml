@@ -54,9 +54,15 @@ Eumodicogryllus:
   size: [11, 15]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Eumodicogryllus bordigalensis:
+  name:
+    fr: Grillon bordelais
+    de: Südliche Grille
+
 Gryllodes sigillatus:
   name:
     fr: Grillon domestique tropical
+    es: Grillo doméstico tropical
     de: Kurzflügelgrille
   size: [13, 22]
   colours: [brown, yellow]
@@ -86,6 +92,7 @@ Gryllus bimaculatus:
   name:
     en: Two-spotted Cricket
     fr: Grillon provençal
+    es: Grillo de dos manchas
   size: [20, 33]
   colours: [black, yellow]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
@@ -123,6 +130,9 @@ Gryllus pennsylvanicus:
   look: shiny black cricket with a round head, dark brownish wings and long antennae
 
 Gryllus veletis:
+  name:
+    en: Spring Field Cricket
+    fr: Grillon printanier
   look: stout shiny black field cricket with round head and dark wings
 
 Hapithus agitator:

@@ -51,6 +51,10 @@ Aularches:
     es: Suelta espuma amarga y es muy venenoso si se come. No lo toques y pide ayuda enseguida si alguien se traga uno.
     de: Sie bildet bitteren Schaum und ist beim Verschlucken sehr giftig. Fass sie nicht an und hol sofort Hilfe, wenn jemand eine verschluckt.
 
+Aularches miliaris:
+  name:
+    en: Coffee Locust
+
 Dictyophorus spumans:
   phrase:
     en: a poisonous grasshopper
@@ -99,10 +103,18 @@ Phymateus:
     de: Sie ist beim Verschlucken sehr giftig, und ihr Schaum kann reizen. Fass sie nicht an und hol sofort Hilfe, wenn jemand sie in den Mund nimmt.
   larvaLook: clustered wingless grasshopper nymphs, brightly spotted in black and yellow or green
 
+Phymateus leprosus:
+  name:
+    en: Leprous Milkweed Locust
+
 Phymateus morbillosus:
   name:
     en: Common Milkweed Locust
   look: large grasshopper with red head, warty red thorax and yellow-speckled dark blue wings
+
+Phymateus saxosus:
+  name:
+    en: Rainbow Milkweed Locust
 
 Phymateus viridipes:
   name:
@@ -126,6 +138,8 @@ Poekilocerus:
   larvaLook: yellow wingless grasshopper nymph with black and orange speckles
 
 Poekilocerus pictus:
+  name:
+    en: Painted Grasshopper
   look: large grasshopper striped bright yellow and blue-green, with ringed antennae
 
 Psednura pedestris:
@@ -162,4 +176,6 @@ Zonocerus elegans:
   larvaLook: black wingless grasshopper nymphs with yellow and white stripes, in clusters
 
 Zonocerus variegatus:
+  name:
+    fr: Criquet puant
   look: yellow-green grasshopper with head and legs patterned in black, yellow and red

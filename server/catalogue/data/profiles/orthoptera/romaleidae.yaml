@@ -32,6 +32,8 @@ Brachystola:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Brachystola magna:
+  name:
+    es: Chapulín gordinflón
   size: [40, 65]
   colours: [brown, green]
   regions: [western-north-america, eastern-north-america, central-america]

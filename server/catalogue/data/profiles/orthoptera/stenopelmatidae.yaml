@@ -30,6 +30,10 @@ Ammopelmatus:
   size: [25, 55]
   regions: [western-north-america]
 
+Ammopelmatus mahogany:
+  name:
+    en: Mahogany Jerusalem Cricket
+
 Stenopelmatus:
   size: [25, 50]
   regions: [central-america]

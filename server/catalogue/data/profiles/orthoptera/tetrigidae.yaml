@@ -56,6 +56,9 @@ Tetrix subulata:
   look: tiny slender brown groundhopper with a flat back shield drawn into a long point
 
 Tetrix tenuicornis:
+  name:
+    fr: Tétrix des carrières
+    de: Langfühler-Dornschrecke
   look: tiny stocky grey-brown groundhopper with ridged back and thin antennae
 
 Tetrix undulata:

@@ -42,6 +42,10 @@ Acanthoplus:
     es: Puede morder fuerte y lanzar un líquido amargo. No lo toques y lávate si te salpica.
     de: Sie kann fest beißen und eine bittere Flüssigkeit verspritzen. Fass sie nicht an und wasch Spritzer ab.
 
+Acanthoplus discoidalis:
+  name:
+    en: Armoured Katydid
+
 Acripeza:
   phrase:
     en: a mountain katydid
@@ -108,6 +112,9 @@ Barbitistes obtusus:
   look: green flightless bush-cricket with yellow lines, reddish legs and red-brown wing stubs
 
 Barbitistes serricauda:
+  name:
+    fr: Barbitiste des bois
+    de: Laubholz-Säbelschrecke
   look: green speckled bush-cricket with yellow side lines, chestnut wing stubs and red claspers
 
 Bicolorana:
@@ -115,6 +122,9 @@ Bicolorana:
   regions: [europe, northern-asia]
 
 Bicolorana bicolor:
+  name:
+    fr: Decticelle bicolore
+    de: Zweifarbige Beißschrecke
   look: bright green short-winged bush-cricket with a brown stripe along its back
 
 Caedicia simplex:
@@ -208,6 +218,8 @@ Copiphora:
     de: Ihre kräftigen Kiefer können schmerzhaft beißen. Heb sie nicht auf und wasch einen Biss aus.
 
 Copiphora rhinoceros:
+  name:
+    en: Rhinoceros Katydid
   look: large green katydid with a sharp horn on its head and spiny legs
 
 Decticus:
@@ -228,6 +240,7 @@ Decticus:
 Decticus albifrons:
   name:
     fr: Dectique à front blanc
+    es: Grillo de matorral
     de: Südlicher Warzenbeißer
   size: [32, 40]
   colours: [brown, grey]
@@ -338,6 +351,8 @@ Leptophyes:
   regions: [europe, north-africa-middle-east]
 
 Leptophyes albovittata:
+  name:
+    de: Gestreifte Zartschrecke
   look: small green speckled flightless bush-cricket with a white stripe along each side
 
 Leptophyes laticauda:
@@ -398,6 +413,8 @@ Metrioptera:
   regions: [europe, northern-asia]
 
 Metrioptera brachyptera:
+  name:
+    fr: Decticelle des bruyères
   look: dark brown short-winged bush-cricket with green underside and often a green back
 
 Microcentrum:
@@ -537,6 +554,8 @@ Pholidoptera:
   regions: [europe, north-africa-middle-east]
 
 Pholidoptera aptera:
+  name:
+    de: Alpen-Strauchschrecke
   look: dark brown flightless bush-cricket with a cream rear edge to its thorax
 
 Pholidoptera fallax:
@@ -584,6 +603,9 @@ Polysarcus:
   regions: [europe]
 
 Polysarcus denticauda:
+  name:
+    fr: Barbitiste ventru
+    de: Wanstschrecke
   look: large fat green flightless bush-cricket with tiny yellow wings and shortish antennae
 
 Pterophylla camellifolia:
@@ -730,6 +752,8 @@ Tettigonia cantans:
   look: stout green bush-cricket with broad rounded wings barely longer than its abdomen
 
 Tettigonia caudata:
+  name:
+    de: Östliches Heupferd
   look: large green long-winged bush-cricket with black spines beneath its hind thighs
 
 Tettigonia viridissima:
@@ -762,6 +786,8 @@ Tylopsis:
   regions: [europe, north-africa-middle-east]
 
 Tylopsis lilifolia:
+  name:
+    fr: Phanéroptère liliacé
   look: very slender green or straw bush-cricket with narrow wings and extremely long legs
 
 Uromenus:

@@ -66,5 +66,11 @@ Phyllopalpus pulchellus:
     de: Für eine so winzige Grille trillert sie erstaunlich laut. Sie lebt in Sträuchern und knabbert Blätter und Insekteneier. Neben ihrem Mund wedeln fast pausenlos zwei schwarze Paddel.
   look: tiny cricket with a red head and neck, glossy black wings and pale legs
 
+Pteronemobius heydenii:
+  name:
+    en: Marsh Cricket
+    fr: Grillon des marais
+    de: Sumpfgrille
+
 Trigonidium cicindeloides:
   look: tiny glossy black beetle-like cricket with orange-red hind legs

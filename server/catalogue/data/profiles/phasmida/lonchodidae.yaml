@@ -38,4 +38,6 @@ Carausius morosus:
   look: plain green or brown wingless stick insect with red at the front leg bases
 
 Sipyloidea sipylus:
+  name:
+    de: Rosa Geflügelte Stabschrecke
   look: slender straw-coloured stick insect with long antennae and pinkish folded wings
