@@ -27,8 +27,14 @@ Erebidae:
   look: moth with broad patterned triangular wings, either bark-coloured or boldly spotted and striped
   larvaLook: densely hairy or tufted caterpillar, or a long smooth twig-coloured one
 
+Abablemma:
+  danger: harmless
+
 Abablemma brimleyana:
   look: tiny pale grey-brown moth with dark speckling and a blackish central mark
+
+Acantholipes:
+  danger: harmless
 
 Acantholipes trimeni:
   look: small grey-brown moth with a dark reddish band edged by a pale line
@@ -62,6 +68,9 @@ Achaea serva:
 
 Aclytia heber:
   look: dark brown wasp-like moth with a yellow forewing spot and metallic blue abdomen
+
+Adrapsa:
+  danger: harmless
 
 Adrapsa ablualis:
   look: dark brown snouted moth with wavy pale lines and a white spot
@@ -137,8 +146,17 @@ Amerila timolis:
 Ammalo helops:
   look: large stout orange-brown tiger moth with dusky patches and a red, black-banded abdomen
 
+Amolita:
+  danger: harmless
+
 Amolita fessa:
   look: pale straw moth with a brown lengthwise streak and another slanting from the tip
+
+Amphiongia:
+  danger: harmless
+
+Anisoneura:
+  danger: harmless
 
 Anomis:
   phrase:
@@ -163,6 +181,9 @@ Anomis illita:
 Anomis sabulifera:
   look: mottled dull brown moth with angled wing edges and thin wavy lines
 
+Anticarsia:
+  danger: harmless
+
 Anticarsia gemmatalis:
   name:
     es: Oruga de las leguminosas
@@ -179,6 +200,9 @@ Anticarsia gemmatalis:
   forms:
     plain form: flat grey-tan moth with one straight rusty line running from wingtip to wingtip
     mottled form: flat brown moth heavily blotched with black, with a diagonal line across all wings
+
+Aon:
+  danger: harmless
 
 Apantesis:
   size: [28, 70]
@@ -276,6 +300,9 @@ Arachnis picta:
   danger: mild
   look: white moth with wavy black-edged grey bands and pink-red hindwings
 
+Araeopteron:
+  danger: harmless
+
 Arctia:
   size: [32, 85]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
@@ -345,7 +372,19 @@ Arctia virginalis:
   danger: mild
   look: black moth with many large cream spots and orange banded hindwings
 
+Arctornis:
+  danger: mild
+  dangerNote:
+    en: The caterpillar's hairs may make skin itch. Wash after contact.
+    fr: Les poils de la chenille peuvent gratter. Lave-toi après un contact.
+    es: Los pelos de la oruga pueden dar picor. Lávate si la tocas.
+    de: Die Haare der Raupe können jucken. Wasch dich danach.
+  adultDanger: harmless
+
 Arctornis l-nigrum:
+  name:
+    fr: L noir
+    de: Schwarzes L
   look: silky white moth with a small black V on each forewing
 
 Areas galactina:
@@ -353,6 +392,9 @@ Areas galactina:
 
 Argina astrea:
   look: orange-yellow moth with rows of pale-ringed black spots
+
+Argyrostrotis:
+  danger: harmless
 
 Argyrostrotis anilis:
   look: small chocolate-brown moth with crisp white crosslines on its wings
@@ -380,15 +422,26 @@ Arna:
 Arna bipunctapex:
   look: furry brown moth with yellow wing edges and two black dots near each tip
 
+Arrade:
+  danger: harmless
+
+Artena:
+  danger: harmless
+
 Artena dotata:
   look: large brown moth with two pale lines, paired ring spots and a greyish border
+
+Arugisa:
+  danger: harmless
 
 Arugisa lutea:
   look: small yellowish-tan moth with dotted dark crosslines and brown shading
 
 Ascalapha odorata:
   name:
+    fr: Sorcière noire
     es: Bruja negra
+    de: Schwarze Hexe
   size: [110, 170]
   colours: [brown, purple]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
@@ -481,8 +534,17 @@ Atolmis rubricollis:
   danger: mild
   look: narrow sooty black moth with a red collar and yellow abdomen tip
 
+Avatha:
+  danger: harmless
+
 Avatha discolor:
   look: mottled brown moth with wavy lines and variable blackish patches
+
+Axiocteta:
+  danger: harmless
+
+Azeta:
+  danger: harmless
 
 Bastilla:
   phrase:
@@ -501,8 +563,17 @@ Bastilla fulvotaenia:
 Bastilla hamatilis:
   look: purplish-brown triangular moth with dark pale-edged bands and a dark wingtip mark
 
+Bendisodes:
+  danger: harmless
+
 Bertholdia trigona:
   look: grey-brown tiger moth with a large translucent yellowish triangle and pink abdomen
+
+Bertula:
+  danger: harmless
+
+Blasticorhinus:
+  danger: harmless
 
 Blasticorhinus rivulosa:
   look: grey-buff moth with fine wavy lines and a dark line from the wingtip
@@ -513,6 +584,9 @@ Bleptina caradrinalis:
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   look: grey-brown triangular moth with concave wing edges, upcurved palps and orange or black spot
+
+Bocana:
+  danger: harmless
 
 Bocana manifestalis:
   look: dark brown triangular moth with thin wavy lines and a small pale spot
@@ -531,8 +605,14 @@ Bulia deducta:
   danger: harmless
   look: grey-brown moth with a pale slanted band and kidney patch
 
+Buzara:
+  danger: harmless
+
 Buzara onelia:
   look: dark purplish-brown moth with a sharply bordered paler outer band
+
+Caenurgia:
+  danger: harmless
 
 Caenurgia chloropha:
   size: [27, 36]
@@ -574,6 +654,9 @@ Callimorpha dominula:
     wings folded: glossy green-black moth with white and yellow-orange spots on its closed wings
     wings spread: white-spotted black moth showing scarlet hindwings with black blotches and a red abdomen
 
+Callistege:
+  danger: harmless
+
 Callistege intercalaris:
   look: brown moth with dark geometric patches sharply outlined in cream
 
@@ -602,6 +685,7 @@ Calliteara:
     fr: Les poils de la chenille peuvent irriter la peau. N'y touche pas ; sinon, lave-toi et préviens un adulte.
     es: Los pelos de la oruga pueden causar sarpullido. No la toques; si ocurre, lávate y avisa a un adulto.
     de: Die Haare der Raupe können Ausschlag auslösen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  adultDanger: harmless
   larvaLook: very hairy yellow or white caterpillar with four brushes and black gaps between segments
 
 Calliteara grotei:
@@ -615,16 +699,17 @@ Calliteara pudibunda:
   colours: [grey, white]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: caution
+  adultDanger: harmless
   behaviour:
     en: This moth rests with its furry front legs stretched out like a cat's. Its yellow caterpillar eats tree leaves and shows velvet black bands when alarmed. Hop pickers used to call it the hop dog.
     fr: Ce papillon se repose en étirant ses pattes velues comme un chat. Sa chenille jaune mange les feuilles des arbres et montre des bandes de velours noir en cas d'alerte. Les cueilleurs de houblon anglais la surnommaient « chien du houblon ».
     es: Descansa con las patas peludas estiradas como un gato. Su oruga amarilla come hojas de árboles y muestra bandas negras si se alarma. Los recolectores ingleses la llamaban «perro del lúpulo».
     de: Dieser Falter streckt seine pelzigen Vorderbeine aus wie eine Katze. Seine gelbe Raupe frisst Laub und zeigt bei Gefahr samtschwarze Ringe. Englische Hopfenpflücker nannten sie Hopfenhund.
   look: pale grey furry moth with darker band and very fluffy forelegs stretched forward
-  larvaLook: yellow hairy caterpillar with four brushes, black bands and a red tail tuft
   forms:
     male: furry grey moth with a dark central band, orange feathery antennae and outstretched forelegs
     female: large whitish-grey moth with thin brown cross lines and fluffy forelegs stretched forward
+  larvaLook: yellow hairy caterpillar with four brushes, black bands and a red tail tuft
 
 Calyptra:
   phrase:
@@ -653,6 +738,9 @@ Calyptra thalictri:
 
 Carales astur:
   look: pale grey-white tiger moth with rows of dark wavy spots and a dotted thorax
+
+Catephia:
+  danger: harmless
 
 Catephia alchymista:
   look: sooty black moth with brown wingtips and large white hindwing patches
@@ -886,6 +974,9 @@ Catocala praeclara:
   look: silvery greenish-grey moth with a black basal dash and yellow black-banded hindwings
 
 Catocala promissa:
+  name:
+    fr: Promise
+    de: Kleines Eichenkarmin
   look: mottled grey and whitish moth with crimson hindwings crossed by a thin black band
 
 Catocala puerpera:
@@ -925,6 +1016,8 @@ Catocala sordida:
   look: small mottled grey moth with yellow-orange hindwings banded in black
 
 Catocala sponsa:
+  name:
+    de: Großes Eichenkarmin
   look: dark brown mottled moth with a pale patch and crimson hindwings with a black W
 
 Catocala subnata:
@@ -953,8 +1046,17 @@ Catocala vidua:
   danger: harmless
   look: pale grey moth with heavy black arcs and black white-fringed hindwings
 
+Celiptera:
+  danger: harmless
+
 Celiptera frustulum:
   look: smooth grey moth with a straight ochre-edged line and small black triangular spots
+
+Cerynea:
+  danger: harmless
+
+Chalciope:
+  danger: harmless
 
 Chalciope alcyona:
   look: triangular moth with dark brown wings edged buff and split by a cream diagonal stripe
@@ -988,6 +1090,9 @@ Cisseps fulvicollis:
     es: Fácil de confundir con una avispa, bebe de día en la vara de oro y otras flores. De noche vuelve a volar y visita las luces. Su oruga come pastos.
     de: Dieser Falter wird leicht für eine Wespe gehalten und saugt tagsüber an Goldrute und anderen Blumen. Nachts besucht er auch Lampen. Seine Raupe frisst Gräser.
   look: narrow smoky black moth with an orange collar and comb-like antennae, on flowers
+
+Cissusa:
+  danger: harmless
 
 Cissusa spadix:
   look: tan to reddish-brown moth with thin crosslines and small black marks near the tip
@@ -1044,8 +1149,14 @@ Clemensia albata:
   danger: mild
   look: small rounded whitish moth dusted grey-brown with a black spot
 
+Clytie:
+  danger: harmless
+
 Clytie illunaris:
   look: pale sandy grey moth with a faint kidney spot and dark-edged outer line
+
+Colobochyla:
+  danger: harmless
 
 Colobochyla interpuncta:
   look: small grey-brown moth with three thin yellowish and brown crosslines
@@ -1055,6 +1166,9 @@ Colobochyla salicalis:
 
 Composia fidelissima:
   look: blue-black moth with white spots and red marks at the leading edge
+
+Corgatha:
+  danger: harmless
 
 Coscinia cribraria:
   look: narrow whitish moth with black speckles and streaks, wings wrapped around its body
@@ -1098,6 +1212,9 @@ Creatonotos transiens:
   danger: mild
   look: pale greyish white moth with a few black dots and a yellow abdomen
 
+Crithote:
+  danger: harmless
+
 Ctenucha:
   size: [35, 52]
   colours: [black, blue]
@@ -1127,6 +1244,9 @@ Ctenucha virginica:
   look: dark brown moth with metallic blue body, orange head and feathery antennae
   larvaLook: tufted black, cream and yellow caterpillar with reddish feet
 
+Cutina:
+  danger: harmless
+
 Cutina albopunctella:
   look: small mottled grey-brown moth with dark streaks and a tiny white spot
 
@@ -1155,6 +1275,9 @@ Cyana puella:
 
 Cybosia mesomella:
   look: pale grey or yellow footman moth with yellow edges and four tiny black dots
+
+Cyclopis:
+  danger: harmless
 
 Cycnia collaris:
   size: [25, 35]
@@ -1190,7 +1313,12 @@ Cyligramma latona:
   look: large brown moth with big swirling eyespots and a cream stripe across the wings
 
 Cymbalophora pudica:
+  name:
+    fr: Écaille pudique
   look: pinkish-cream tiger moth covered in black triangular patches
+
+Daddala:
+  danger: harmless
 
 Daddala lucilla:
   look: brown bark-like moth with streaky mottling and jagged wing edges
@@ -1213,6 +1341,7 @@ Dasychira:
     fr: Les poils de la chenille et du cocon peuvent irriter. N'y touche pas ; sinon, lave-toi et préviens un adulte.
     es: Los pelos de la oruga y del capullo pueden irritar. No los toques; si ocurre, lávate y avisa a un adulto.
     de: Haare von Raupe und Kokon können reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  adultDanger: harmless
   larvaLook: shaggy grey or brown caterpillar with dense back tufts and black plumes
 
 Dasychira chekiangensis:
@@ -1220,6 +1349,7 @@ Dasychira chekiangensis:
   colours: [brown, grey]
   regions: [northern-asia, southern-asia]
   danger: caution
+  adultDanger: harmless
   look: furry mottled brown-grey moth with wavy lines and outstretched hairy forelegs
 
 Dasychira meridionalis:
@@ -1253,6 +1383,10 @@ Dasypodia selenophora:
   look: large brown moth with a blue and black crescent eyespot on each forewing
 
 Diacrisia purpurata:
+  name:
+    en: Purple Tiger
+    fr: Écaille pourprée
+    de: Purpurbär
   look: yellow tiger moth with grey-brown spots and red black-spotted hindwings
 
 Diacrisia sannio:
@@ -1269,7 +1403,13 @@ Diacrisia sannio:
     female: deep orange moth with reddish veins and hindwings heavily marked with black
 
 Diaphora mendica:
+  name:
+    fr: Écaille mendiante
+    de: Graubär
   look: furry sooty brown or translucent white moth with a few black dots
+
+Dichromia:
+  danger: harmless
 
 Dichromia sagitta:
   look: grey snouted moth with a black triangular patch and black-bordered yellow hindwings
@@ -1277,8 +1417,14 @@ Dichromia sagitta:
 Dinia eagrus:
   look: clear-winged wasp-like moth with a flat black abdomen fringed in bright red hair
 
+Dinumma:
+  danger: harmless
+
 Dinumma deponens:
   look: brown moth with a broad blackish wavy central band, wings folded flat
+
+Donuca:
+  danger: harmless
 
 Donuca castalia:
   look: dark brown moth with white bands and a swirling eyespot on each forewing
@@ -1347,6 +1493,8 @@ Dysgonia:
   danger: harmless
 
 Dysgonia algira:
+  name:
+    de: Brombeereule
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east]
   danger: harmless
@@ -1354,6 +1502,9 @@ Dysgonia algira:
 
 Dysgonia torrida:
   look: dark brown triangular moth with a whitish central band and grey outer border
+
+Dyspyralis:
+  danger: harmless
 
 Dyspyralis illocata:
   look: tiny grey moth with a blackish band across the wings
@@ -1381,6 +1532,9 @@ Ectypia bivittata:
 Ectypia clio:
   look: white moth with thin black lengthwise lines and a yellow-orange abdomen
 
+Egnasia:
+  danger: harmless
+
 Egybolis vaillantina:
   look: metallic dark blue moth with orange band, spots and head
 
@@ -1399,14 +1553,25 @@ Eilema:
     fr: Les chenilles de certaines lithosies, fréquentes sur les murs, ont des poils urticants. N'y touche pas ; lave-toi après un contact.
     es: Algunas de estas orugas, frecuentes en los muros, tienen pelos urticantes. No las toques; lávate si hay contacto.
     de: Die Raupen mancher Flechtenbärchen, oft an Mauern, haben Haare, die Ausschlag auslösen. Fass sie nicht an; wasch dich nach Kontakt.
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but it may be poisonous to eat. Never put it in your mouth, and wash your hands after contact.
+    fr: Le papillon ne pique pas, mais il peut être toxique si on l'avale. Ne le mets jamais à la bouche et lave-toi les mains après un contact.
+    es: La polilla no pica, pero puede ser tóxica si se come. Nunca te la lleves a la boca y lávate las manos si hubo contacto.
+    de: Der Falter sticht nicht, kann aber beim Verschlucken giftig sein. Nimm ihn nie in den Mund und wasch dir nach Kontakt die Hände.
   larvaLook: small dark grey bristly caterpillar with orange marks, on lichen or walls
 
 Eilema caniola:
+  name:
+    fr: Manteau pâle
+    de: Weißgraues Flechtenbärchen
   look: narrow silky pale grey footman moth with an orange-yellow head
 
 Eilema complana:
   name:
     en: Scarce Footman
+    fr: Manteau à tête jaune
+    de: Gelbleib-Flechtenbärchen
   look: grey footman moth with tightly rolled wings and an even yellow edge stripe
 
 Eilema depressa:
@@ -1417,6 +1582,12 @@ Eilema depressa:
   colours: [grey, yellow]
   regions: [europe, northern-asia]
   danger: caution
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but it may be poisonous to eat. Never put it in your mouth, and wash your hands after contact.
+    fr: Le papillon ne pique pas, mais il peut être toxique si on l'avale. Ne le mets jamais à la bouche et lave-toi les mains après un contact.
+    es: La polilla no pica, pero puede ser tóxica si se come. Nunca te la lleves a la boca y lávate las manos si hubo contacto.
+    de: Der Falter sticht nicht, kann aber beim Verschlucken giftig sein. Nimm ihn nie in den Mund und wasch dir nach Kontakt die Hände.
   look: narrow flat buff or grey moth with yellowish edges
 
 Eilema griseola:
@@ -1430,6 +1601,12 @@ Eilema lurideola:
   colours: [grey, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: caution
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but it may be poisonous to eat. Never put it in your mouth, and wash your hands after contact.
+    fr: Le papillon ne pique pas, mais il peut être toxique si on l'avale. Ne le mets jamais à la bouche et lave-toi les mains après un contact.
+    es: La polilla no pica, pero puede ser tóxica si se come. Nunca te la lleves a la boca y lávate las manos si hubo contacto.
+    de: Der Falter sticht nicht, kann aber beim Verschlucken giftig sein. Nimm ihn nie in den Mund und wasch dir nach Kontakt die Hände.
   look: narrow lead-grey moth with a tapering yellow front edge
 
 Eilema plana:
@@ -1443,13 +1620,28 @@ Eilema sororcula:
   colours: [yellow, orange]
   regions: [europe, northern-asia]
   danger: caution
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but it may be poisonous to eat. Never put it in your mouth, and wash your hands after contact.
+    fr: Le papillon ne pique pas, mais il peut être toxique si on l'avale. Ne le mets jamais à la bouche et lave-toi les mains après un contact.
+    es: La polilla no pica, pero puede ser tóxica si se come. Nunca te la lleves a la boca y lávate las manos si hubo contacto.
+    de: Der Falter sticht nicht, kann aber beim Verschlucken giftig sein. Nimm ihn nie in den Mund und wasch dir nach Kontakt die Hände.
   look: small plain orange-yellow moth with wings wrapped round the body
 
 Empyreuma pugione:
   look: wasp-like moth with red wings, a blue-black white-dotted body and orange antenna tips
 
+Enispa:
+  danger: harmless
+
+Epidromia:
+  danger: harmless
+
 Epidromia rotundata:
   look: grey-brown moth with a pale-edged crossline and a dark kidney spot
+
+Ercheia:
+  danger: harmless
 
 Ercheia cyllaria:
   look: brown moth with pale-streaked forewings and white-spotted black hindwings
@@ -1483,6 +1675,9 @@ Erebus walkeri:
 
 Eressa angustipenna:
   look: small black wasp-like moth with translucent spots and an orange-red banded abdomen
+
+Erygia:
+  danger: harmless
 
 Erygia apicalis:
   look: dark brown bark-like moth with fine wavy black lines
@@ -1562,6 +1757,9 @@ Euchaetes egle:
 Euchromia polymena:
   look: black wasp-like moth with orange wing patches and a red and blue banded body
 
+Euclidia:
+  danger: harmless
+
 Euclidia ardita:
   look: small grey-brown moth with dark bands and dull yellowish banded hindwings
 
@@ -1582,6 +1780,9 @@ Euclidia glyphica:
     es: 'Suele confundirse con una mariposa diurna: salta de la hierba en prados soleados y se posa unos pasos más allá. Su delgada oruga come trébol.'
     de: Oft für einen Tagfalter gehalten, fliegt er auf sonnigen Wiesen aus dem Gras auf und landet ein paar Schritte weiter. Seine dünne Raupe frisst Klee.
   look: brown banded day-flying moth showing orange-yellow on the hindwings
+
+Eudesmeola:
+  danger: harmless
 
 Eudesmeola lawsoni:
   look: large grey-brown moth with rippled lines and a dark eyespot on each forewing
@@ -1699,6 +1900,12 @@ Euproctis chrysorrhoea:
     fr: Les poils de la chenille et du nid s'envolent et peuvent irriter gravement la peau, les yeux et les bronches. Reste loin ; après un contact, lave-toi, préviens un adulte et appelle vite les secours si tu respires mal.
     es: Los pelos de la oruga y del nido vuelan y pueden irritar mucho la piel, los ojos y los bronquios. Aléjate; si te tocan, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
     de: Die Haare von Raupe und Nest verwehen und können Haut, Augen und Atemwege stark reizen. Bleib weit weg; nach Kontakt waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+  adultDanger: caution
+  adultDangerNote:
+    en: Hairs from the moth's tail can cause a rash and sore eyes. Do not touch; if you did, wash and tell an adult.
+    fr: Les poils de l'abdomen du papillon peuvent irriter la peau et les yeux. N'y touche pas ; sinon, lave-toi et préviens un adulte.
+    es: Los pelos del abdomen de la polilla pueden causar sarpullido e irritar los ojos. No la toques; si lo hiciste, lávate y avisa a un adulto.
+    de: Haare vom Hinterleib des Falters können Ausschlag auslösen und die Augen reizen. Nicht anfassen; nach Kontakt waschen und Erwachsenen Bescheid sagen.
   behaviour:
     en: The caterpillars spend the winter together in tough white silk nests at the tips of branches. In spring they strip hedges and fruit trees. The female covers her eggs with brown hairs from her tail.
     fr: Les chenilles passent l'hiver ensemble dans de solides nids de soie blanche, au bout des branches. Au printemps, elles dépouillent haies et arbres fruitiers. La femelle couvre ses œufs des poils bruns de son ventre.
@@ -1713,11 +1920,20 @@ Euproctis lutea:
 Euproctis marginalis:
   look: furry dark brown moth with pale wing margins and an orange tail tuft
 
+Fodina:
+  danger: harmless
+
 Fodina contigua:
   look: dark brown triangular moth with a cream diagonal band and yellow hindwings
 
+Forsebia:
+  danger: harmless
+
 Forsebia cinis:
   look: grey-brown moth with a pale band and patch and dark-bordered white hindwings
+
+Gesonia:
+  danger: harmless
 
 Gesonia obeditalis:
   look: small tan moth with a slanting brown line and small dark dots
@@ -1737,14 +1953,26 @@ Gnophaela vermiculata:
   danger: mild
   look: black day-flying moth with large white black-veined patches and an orange throat
 
+Goniapteryx:
+  danger: harmless
+
 Goniapteryx servia:
   look: brown moth with sharply angled wings and a pale patch on the leading edge
+
+Gonitis:
+  danger: harmless
+
+Gonodonta:
+  danger: harmless
 
 Gonodonta pyrgo:
   look: dark brown moth with a pale leading stripe, white face and yellow-patched black hindwings
 
 Gonodonta sinaldus:
   look: banded purplish-brown moth with a white face and orange-patched dark hindwings
+
+Gracilodes:
+  danger: harmless
 
 Grammodes:
   phrase:
@@ -1790,6 +2018,7 @@ Gynaephora:
     fr: Les poils de la chenille peuvent irriter. N'y touche pas ; sinon, lave-toi et préviens un adulte.
     es: Los pelos de la oruga pueden irritar. No la toques; si ocurre, lávate y avisa a un adulto.
     de: Die Haare der Raupe können reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  adultDanger: harmless
   larvaLook: dark caterpillar with yellowish hair and five black and white brushes
 
 Halone:
@@ -1850,6 +2079,9 @@ Halysidota tessellaris:
   look: translucent pale tan moth with wavy bands and turquoise stripes on the thorax
   larvaLook: grey or yellowish furry caterpillar with long black and white hair pencils
 
+Hamodes:
+  danger: harmless
+
 Hamodes propitia:
   look: ochre-orange moth with a straight dark line running from wingtip to wingtip
 
@@ -1896,8 +2128,14 @@ Haploa reversa:
 Heliosia jucunda:
   look: tiny orange-yellow moth with black bands across its wings
 
+Hemeroblemma:
+  danger: harmless
+
 Hemeroblemma mexicana:
   look: large brown moth with pointed wings, a straight crossline and mottled patches
+
+Hemeroplanis:
+  danger: harmless
 
 Hemeroplanis habitalis:
   look: small grey-tan moth with dark marks along the leading edge and faint lines
@@ -1931,8 +2169,14 @@ Herminia tarsicrinalis:
 Herminia tarsipennalis:
   look: plain brown triangular snouted moth with three thin dark lines
 
+Heteranassa:
+  danger: harmless
+
 Heteranassa mima:
   look: small grey-brown moth with thin black wavy lines and a whitish spot
+
+Hipoepa:
+  danger: harmless
 
 Hipoepa biasalis:
   look: small brown triangular moth with dark crosslines and upcurved snout
@@ -1946,8 +2190,17 @@ Horama panthalon:
 Horama plumipes:
   look: dark wasp-like moth with narrow wings, white body bands and feathery hind legs
 
+Hormoschista:
+  danger: harmless
+
+Hulodes:
+  danger: harmless
+
 Hulodes caranea:
   look: large brown moth with pointed wings and a straight line bounding a pale border
+
+Hydrillodes:
+  danger: harmless
 
 Hydrillodes lentalis:
   look: small flat dark brown moth with a paler central band
@@ -2071,6 +2324,8 @@ Hypena rostralis:
   look: narrow grey-brown moth with a long snout and small raised button-like tufts
 
 Hypena scabra:
+  name:
+    fr: Noctuelle des légumineuses
   size: [25, 35]
   colours: [brown, grey]
   regions: [eastern-north-america]
@@ -2085,11 +2340,17 @@ Hypena scabra:
     plain form: narrow triangular sooty brown moth with a long snout and tiny raised tufts
     patterned form: narrow snouted brown moth with pale tan patches and black lengthwise dashes
 
+Hypenodes:
+  danger: harmless
+
 Hypenodes caducus:
   look: tiny narrow grey-brown moth with slanting dark lines and a dark spot
 
 Hypenodes fractilinea:
   look: tiny pale grey-brown moth with broken dark crosslines
+
+Hypenula:
+  danger: harmless
 
 Hypenula cacuminalis:
   look: sooty brown moth with a small white spot and long upcurved snout
@@ -2131,6 +2392,9 @@ Hypercompe scribonia:
 Hypercompe suffusa:
   look: white tiger moth with rows of dark-outlined grey-brown spots
 
+Hyperstrotia:
+  danger: harmless
+
 Hyperstrotia nana:
   look: tiny grey-brown moth with faint wavy lines and small dark dots
 
@@ -2144,21 +2408,31 @@ Hyphantria cunea:
   name:
     en: Fall Webworm Moth
     fr: Écaille fileuse
+    es: Gusano telarañero
     de: Amerikanischer Webebär
   size: [25, 42]
   colours: [white]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
   danger: mild
+  dangerNote:
+    en: The caterpillar's hairs may make skin itch. Wash after contact.
+    fr: Les poils de la chenille peuvent gratter. Lave-toi après un contact.
+    es: Los pelos de la oruga pueden dar picor. Lávate si la tocas.
+    de: Die Haare der Raupe können jucken. Wasch dich danach.
+  adultDanger: harmless
   behaviour:
     en: In late summer, the caterpillars wrap the ends of branches in big silk webs and eat the leaves inside. When danger comes, they all twitch together.
     fr: En fin d'été, les chenilles enveloppent le bout des branches de grandes toiles et mangent les feuilles à l'abri. En cas de danger, elles s'agitent toutes en même temps.
     es: A finales del verano, las orugas envuelven las puntas de las ramas en grandes telas y se comen las hojas de dentro. Ante un peligro, se sacuden todas a la vez.
     de: Im Spätsommer hüllen die Raupen Zweigenden in große Gespinste und fressen die Blätter darin. Bei Gefahr zucken alle im Takt.
   look: small furry white moth, plain or dotted with black, with orange on the front legs
-  larvaLook: pale long-haired caterpillars with dark dots in a loose web over branch tips
   forms:
     white form: small furry pure white moth with unmarked wings held like a tent
     spotted form: small furry white moth with rows of many dark grey-brown spots
+  larvaLook: pale long-haired caterpillars with dark dots in a loose web over branch tips
+
+Hypocala:
+  danger: harmless
 
 Hypocala andremona:
   look: grey-brown snouted moth with black hindwings marked in orange-yellow
@@ -2188,11 +2462,20 @@ Hypoprepia miniata:
   danger: mild
   look: narrow scarlet moth with broad dark grey lengthwise stripes
 
+Hypopyra:
+  danger: harmless
+
 Hypopyra capensis:
   look: large tan to rusty leaf-like moth with pointed wings and a straight crossline
 
+Hypospila:
+  danger: harmless
+
 Hypospila bolinoides:
   look: dark brown moth with a straight outer line and a small pale dot
+
+Hypsoropha:
+  danger: harmless
 
 Hypsoropha hormos:
   size: [25, 34]
@@ -2268,8 +2551,14 @@ Idia rotundalis:
 Idia scobialis:
   look: blackish moth with broken white lines and white speckles
 
+Ischyja:
+  danger: harmless
+
 Ischyja manlia:
   look: large brown moth with pointed forewings and a bright violet-blue hindwing band
+
+Isogona:
+  danger: harmless
 
 Isogona scindens:
   look: grey-tan moth with angled wings and thin pale crosslines
@@ -2299,6 +2588,9 @@ Lascoria ambigualis:
     de: Das Männchen hat in jedem Flügel eine Kerbe, als hätte jemand abgebissen. Suche es an Lampen nahe Brachen. Die Raupe frisst niedrige Pflanzen.
   look: small purplish brown triangular moth with a straight dark band and notched wing edge
 
+Laspeyria:
+  danger: harmless
+
 Laspeyria flexula:
   name:
     de: Sicheleule
@@ -2307,8 +2599,14 @@ Laspeyria flexula:
   danger: harmless
   look: lilac-grey moth with hooked rusty wingtips and two pale lines
 
+Latebraria:
+  danger: harmless
+
 Latebraria amphipyroides:
   look: large dark brown moth with scalloped lines and a kidney spot
+
+Ledaea:
+  danger: harmless
 
 Ledaea perditalis:
   look: pale grey-tan moth with pointed wings and a dark diagonal stripe
@@ -2318,6 +2616,9 @@ Leptarctia californiae:
 
 Lerina incarnata:
   look: moth with dark metallic blue-green wings and a bright red body and wing bases
+
+Lesmone:
+  danger: harmless
 
 Lesmone detrahens:
   look: small dusky grey-brown moth with darker bands across spread wings
@@ -2340,6 +2641,12 @@ Leucoma salicis:
   colours: [white]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   danger: mild
+  dangerNote:
+    en: The caterpillar's hairs may make skin itch. Wash after contact.
+    fr: Les poils de la chenille peuvent gratter. Lave-toi après un contact.
+    es: Los pelos de la oruga pueden dar picor. Lávate si la tocas.
+    de: Die Haare der Raupe können jucken. Wasch dich danach.
+  adultDanger: harmless
   look: satin white moth with black and white ringed legs
   larvaLook: hairy black caterpillar with a row of large white blotches and red warts
 
@@ -2359,14 +2666,26 @@ Lithosia quadra:
     fr: Les poils de la chenille peuvent donner des boutons. N'y touche pas ; lave-toi après un contact.
     es: Los pelos de la oruga pueden causar sarpullido. No la toques; lávate si hay contacto.
     de: Die Haare der Raupe können Ausschlag auslösen. Fass sie nicht an; wasch dich nach Kontakt.
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but it may be poisonous to eat. Never put it in your mouth, and wash your hands after contact.
+    fr: Le papillon ne pique pas, mais il peut être toxique si on l'avale. Ne le mets jamais à la bouche et lave-toi les mains après un contact.
+    es: La polilla no pica, pero puede ser tóxica si se come. Nunca te la lleves a la boca y lávate las manos si hubo contacto.
+    de: Der Falter sticht nicht, kann aber beim Verschlucken giftig sein. Nimm ihn nie in den Mund und wasch dir nach Kontakt die Hände.
   look: long narrow moth, yellow with four dark spots or grey with a yellow shoulder
-  larvaLook: grey and yellow hairy caterpillar with red warts and black saddles
   forms:
     male: long narrow grey moth with an orange-yellow thorax and blue-black shoulder edge
     female: long narrow yellow moth with two blue-black spots on each forewing
+  larvaLook: grey and yellow hairy caterpillar with red warts and black saddles
+
+Litocala:
+  danger: harmless
 
 Litocala sexsignata:
   look: small dark grey moth with three cream spots on each black hindwing
+
+Lopharthrum:
+  danger: harmless
 
 Lophocampa:
   phrase:
@@ -2382,6 +2701,12 @@ Lophocampa:
     fr: Les poils barbelés de la chenille et du cocon peuvent brûler la peau. Évite tout contact, surtout avec la bouche ; sinon, lave-toi et préviens un adulte.
     es: Los pelos de la oruga y del capullo pueden causar un sarpullido que arde. Evita que toquen la piel o la boca; si ocurre, lávate y avisa a un adulto.
     de: Die Haare von Raupe und Kokon können brennenden Ausschlag auslösen. Halte sie von Haut und Mund fern; sonst waschen und einem Erwachsenen Bescheid sagen.
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but it may be poisonous to eat. Never put it in your mouth, and wash your hands after contact.
+    fr: Le papillon ne pique pas, mais il peut être toxique si on l'avale. Ne le mets jamais à la bouche et lave-toi les mains après un contact.
+    es: La polilla no pica, pero puede ser tóxica si se come. Nunca te la lleves a la boca y lávate las manos si hubo contacto.
+    de: Der Falter sticht nicht, kann aber beim Verschlucken giftig sein. Nimm ihn nie in den Mund und wasch dir nach Kontakt die Hände.
   larvaLook: densely tufted caterpillar with longer hair pencils at both ends
 
 Lophocampa annulosa:
@@ -2389,6 +2714,12 @@ Lophocampa annulosa:
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: caution
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but it may be poisonous to eat. Never put it in your mouth, and wash your hands after contact.
+    fr: Le papillon ne pique pas, mais il peut être toxique si on l'avale. Ne le mets jamais à la bouche et lave-toi les mains après un contact.
+    es: La polilla no pica, pero puede ser tóxica si se come. Nunca te la lleves a la boca y lávate las manos si hubo contacto.
+    de: Der Falter sticht nicht, kann aber beim Verschlucken giftig sein. Nimm ihn nie in den Mund und wasch dir nach Kontakt die Hände.
   look: pale tan moth with fine brown chain-like bands
 
 Lophocampa argentata:
@@ -2396,6 +2727,12 @@ Lophocampa argentata:
   colours: [brown, white]
   regions: [western-north-america, central-america]
   danger: caution
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but it may be poisonous to eat. Never put it in your mouth, and wash your hands after contact.
+    fr: Le papillon ne pique pas, mais il peut être toxique si on l'avale. Ne le mets jamais à la bouche et lave-toi les mains après un contact.
+    es: La polilla no pica, pero puede ser tóxica si se come. Nunca te la lleves a la boca y lávate las manos si hubo contacto.
+    de: Der Falter sticht nicht, kann aber beim Verschlucken giftig sein. Nimm ihn nie in den Mund und wasch dir nach Kontakt die Hände.
   behaviour:
     en: The young caterpillars share a web on Douglas fir and other conifers. They nibble needles even on mild winter days. The silver-spotted moths fly in summer.
     fr: Les jeunes chenilles partagent une toile sur le douglas et d'autres conifères. Elles grignotent des aiguilles même par les jours doux d'hiver. Les papillons tachés d'argent volent en été.
@@ -2411,6 +2748,12 @@ Lophocampa caryae:
   colours: [brown, yellow, white]
   regions: [eastern-north-america]
   danger: caution
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but it may be poisonous to eat. Never put it in your mouth, and wash your hands after contact.
+    fr: Le papillon ne pique pas, mais il peut être toxique si on l'avale. Ne le mets jamais à la bouche et lave-toi les mains après un contact.
+    es: La polilla no pica, pero puede ser tóxica si se come. Nunca te la lleves a la boca y lávate las manos si hubo contacto.
+    de: Der Falter sticht nicht, kann aber beim Verschlucken giftig sein. Nimm ihn nie in den Mund und wasch dir nach Kontakt die Hände.
   behaviour:
     en: In late summer, its black and white caterpillars feed on hickory, walnut and other trees. Each weaves its own hairs into its cocoon and waits for spring under fallen leaves.
     fr: En fin d'été, ses chenilles noir et blanc mangent caryers, noyers et autres arbres. Chacune tisse ses propres poils dans son cocon et attend le printemps sous les feuilles mortes.
@@ -2429,6 +2772,12 @@ Lophocampa maculata:
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america]
   danger: caution
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but it may be poisonous to eat. Never put it in your mouth, and wash your hands after contact.
+    fr: Le papillon ne pique pas, mais il peut être toxique si on l'avale. Ne le mets jamais à la bouche et lave-toi les mains après un contact.
+    es: La polilla no pica, pero puede ser tóxica si se come. Nunca te la lleves a la boca y lávate las manos si hubo contacto.
+    de: Der Falter sticht nicht, kann aber beim Verschlucken giftig sein. Nimm ihn nie in den Mund und wasch dir nach Kontakt die Hände.
   behaviour:
     en: Its caterpillar wears a yellow belt and long white whiskers. It feeds on willow, alder and maple, then wanders off in autumn to spin a hairy cocoon.
     fr: Sa chenille porte une ceinture jaune et de longues moustaches blanches. Elle mange saule, aulne et érable, puis part en automne filer un cocon poilu.
@@ -2443,12 +2792,21 @@ Lophocampa mixta:
 Lophocampa roseata:
   look: tiger moth with cream spots in brown bands and rosy orange veins
 
+Loxioda:
+  danger: harmless
+
+Luceria:
+  danger: harmless
+
 Lycomorpha pholus:
   size: [25, 32]
   colours: [black, orange]
   regions: [western-north-america, eastern-north-america]
   danger: mild
   look: narrow beetle-like moth with orange front half and blue-black rear half
+
+Lygephila:
+  danger: harmless
 
 Lygephila craccae:
   look: grey-brown moth with a black collar and dark marks along the leading edge
@@ -2470,6 +2828,12 @@ Lymantria:
     fr: Les poils de la chenille et des pontes peuvent causer des boutons qui démangent. N'y touche pas ; sinon, lave-toi et préviens un adulte.
     es: Los pelos de la oruga y de las puestas pueden causar sarpullido. No los toques; si ocurre, lávate y avisa a un adulto.
     de: Die Haare von Raupe und Gelege können juckenden Ausschlag auslösen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but loose hairs from the female's body can make skin itch. Leave it alone, and wash after contact.
+    fr: Le papillon ne pique pas, mais les poils que perd la femelle peuvent démanger. Laisse-le tranquille et lave-toi après un contact.
+    es: La polilla no pica, pero los pelos que suelta la hembra pueden dar picor. Déjala tranquila y lávate si hubo contacto.
+    de: Der Falter sticht nicht, doch lose Haare des Weibchens können jucken. Lass ihn in Ruhe und wasch dich nach Kontakt.
   larvaLook: grey bristly caterpillar with a large head and rows of hairy warts
 
 Lymantria dispar:
@@ -2481,16 +2845,22 @@ Lymantria dispar:
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   danger: caution
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but loose hairs from the female's body can make skin itch. Leave it alone, and wash after contact.
+    fr: Le papillon ne pique pas, mais les poils que perd la femelle peuvent démanger. Laisse-le tranquille et lave-toi après un contact.
+    es: La polilla no pica, pero los pelos que suelta la hembra pueden dar picor. Déjala tranquila y lávate si hubo contacto.
+    de: Der Falter sticht nicht, doch lose Haare des Weibchens können jucken. Lass ihn in Ruhe und wasch dich nach Kontakt.
   behaviour:
     en: The caterpillars can strip whole oak woods in early summer. Newly hatched, they sail away on the wind on silk threads. The female lays her eggs on bark, in a patch like a beige sponge.
     fr: Les chenilles peuvent dépouiller des chênaies entières au début de l'été. À peine nées, elles s'envolent au bout d'un fil de soie. La femelle pond sur l'écorce un amas qui ressemble à une éponge beige.
     es: Las orugas pueden pelar robledales enteros a comienzos del verano. Recién nacidas, viajan con el viento colgadas de un hilo. La hembra pone en la corteza una masa de huevos como una esponja.
     de: Die Raupen können im Frühsommer ganze Eichenwälder kahl fressen. Frisch geschlüpft segeln sie an Seidenfäden im Wind. Das Gelege an der Rinde sieht aus wie ein beiger Schwamm.
   look: brown male with feathery antennae, or heavy white female with dark zigzag lines
-  larvaLook: hairy grey caterpillar with five pairs of blue warts then six pairs of red
   forms:
     male: brown triangular moth with dark wavy lines and large feathery antennae
     female: heavy creamy white moth with thin dark zigzags and a furry buff body
+  larvaLook: hairy grey caterpillar with five pairs of blue warts then six pairs of red
 
 Lymantria mathura:
   name:
@@ -2506,7 +2876,9 @@ Lymantria monacha:
   colours: [white, black]
   regions: [europe, northern-asia]
   danger: caution
+  adultDanger: harmless
   look: white moth with black zigzag lines and a pink-banded abdomen
+  larvaLook: grey bristly caterpillar with a dark back stripe broken by a pale saddle
 
 Lymantria xylina:
   look: furry whitish moth with a brown crossline and pinkish-red collar
@@ -2546,11 +2918,20 @@ Macrochilo orciferalis:
 Macrocneme chrysitis:
   look: black wasp-like moth with metallic blue-green sheen and long white-tipped feathery hind legs
 
+Maguda:
+  danger: harmless
+
+Matigramma:
+  danger: harmless
+
 Matigramma obscurior:
   look: dusky grey moth with fine wavy lines across spread wings
 
 Mecodina praecipua:
   look: purplish-brown moth with wavy lines and a dark triangle near each wingtip
+
+Melanomma:
+  danger: harmless
 
 Melanomma auricinctaria:
   look: small grey moth with a black yellow-ringed eyespot on each forewing
@@ -2614,6 +2995,9 @@ Melipotis novanda:
 Melipotis perpendicularis:
   look: dark brown moth with an upright pale band and a whitish outer patch
 
+Metachrostis:
+  danger: harmless
+
 Metalectra:
   phrase:
     en: a fungus moth
@@ -2641,6 +3025,9 @@ Metalectra quadrisignata:
 Metalectra richardsi:
   look: tiny purplish-brown moth with dark mottled bands across spread wings
 
+Metallata:
+  danger: harmless
+
 Metallata absumens:
   look: reddish to grey-brown moth with a dark collar and a line across both wings
 
@@ -2658,6 +3045,9 @@ Miltochrista miniata:
   regions: [europe, northern-asia]
   danger: mild
   look: small salmon-pink rounded moth with a thin looping black line
+
+Minucia:
+  danger: harmless
 
 Minucia lunaris:
   look: large grey-brown moth with two pale crosslines and a dark crescent spot
@@ -2720,6 +3110,9 @@ Nigetia formosalis:
   regions: [eastern-north-america]
   danger: harmless
   look: small whitish moth with a broad black and grey middle band
+
+Nodaria:
+  danger: harmless
 
 Nodaria nodosalis:
   look: dull grey-brown triangular moth with a dark spot and pale dotted outer line
@@ -2789,6 +3182,19 @@ Nygmia:
     de: Haare von Raupe oder Falter können stark reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
   larvaLook: dark densely hairy caterpillar with velvety humps
 
+Ocneria:
+  danger: mild
+  dangerNote:
+    en: The caterpillar's hairs may make skin itch. Wash after contact.
+    fr: Les poils de la chenille peuvent gratter. Lave-toi après un contact.
+    es: Los pelos de la oruga pueden dar picor. Lávate si la tocas.
+    de: Die Haare der Raupe können jucken. Wasch dich danach.
+  adultDanger: harmless
+
+Ocnogyna boeticum:
+  name:
+    es: Oruga peluda de los prados
+
 Olene:
   phrase:
     en: a tussock moth
@@ -2804,6 +3210,7 @@ Olene:
     fr: Les poils de la chenille peuvent causer des plaques. N'y touche pas ; sinon, lave-toi et préviens un adulte.
     es: Los pelos de la oruga pueden causar ronchas. No la toques; si ocurre, lávate y avisa a un adulto.
     de: Die Haare der Raupe können Quaddeln auslösen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  adultDanger: harmless
   larvaLook: hairy red-headed caterpillar with four pale brushes and black hair pencils
 
 Olene dudgeoni:
@@ -2812,8 +3219,14 @@ Olene dudgeoni:
 Olene mendosa:
   look: furry brown moth with a pale basal patch or dark streak and fluffy legs
 
+Ommatochila:
+  danger: harmless
+
 Ommatochila mundula:
   look: small brown moth with a pale line dividing dark inner from lighter outer wings
+
+Ophisma:
+  danger: harmless
 
 Ophisma gravata:
   look: pale tan moth with a straight crossline and black-banded yellowish hindwings
@@ -2840,6 +3253,9 @@ Ophiusa parcemacula:
 Ophiusa tirhaca:
   look: large pale green moth with a ragged brown border and black-banded yellow hindwings
 
+Oraesia:
+  danger: harmless
+
 Oraesia emarginata:
   look: brown dead-leaf moth with a beaked snout, diagonal streak and scooped wing edge
 
@@ -2858,6 +3274,7 @@ Orgyia:
     fr: Les poils de la chenille et du cocon peuvent causer des plaques qui démangent. N'y touche pas ; sinon, lave-toi et préviens un adulte.
     es: Los pelos de la oruga y del capullo pueden causar ronchas. No los toques; si ocurre, lávate y avisa a un adulto.
     de: Die Haare von Raupe und Kokon können juckende Quaddeln auslösen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  adultDanger: harmless
   larvaLook: hairy caterpillar with four toothbrush tufts on its back and long black hair pencils
 
 Orgyia antiqua:
@@ -2867,22 +3284,24 @@ Orgyia antiqua:
   colours: [brown, orange, white]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia]
   danger: caution
+  adultDanger: harmless
   behaviour:
     en: Males zigzag through parks by day, following a female's scent. She has almost no wings and never leaves her cocoon. The tufted caterpillars eat leaves of trees and shrubs.
     fr: Les mâles zigzaguent de jour dans les parcs, sur la piste d'une femelle. Elle n'a presque pas d'ailes et ne quitte jamais son cocon. Les chenilles à brosses mangent les feuilles des arbres et arbustes.
     es: Los machos zigzaguean de día por los parques tras el olor de una hembra. Ella casi no tiene alas y nunca deja su capullo. Las orugas comen hojas de árboles y arbustos.
     de: Die Männchen folgen tagsüber im Zickzack dem Duft eines Weibchens. Es hat fast keine Flügel und verlässt seinen Kokon nie. Die Bürstenraupen fressen an Bäumen und Sträuchern.
   look: rusty brown moth with one white spot per wing and feathery antennae
-  larvaLook: grey caterpillar with red spots, four yellow brushes and black hair pencils
   forms:
     male: rusty brown moth with one white spot on each wing and feathery antennae
     female: plump wingless grey-brown furry moth clinging to a cocoon covered in eggs
+  larvaLook: grey caterpillar with red spots, four yellow brushes and black hair pencils
 
 Orgyia definita:
   size: [25, 32]
   colours: [brown, grey]
   regions: [eastern-north-america]
   danger: caution
+  adultDanger: harmless
   look: brown moth with fine black streaks, a white spot and feathery antennae
   larvaLook: yellow-headed pale caterpillar with four yellowish brushes and black pencils
 
@@ -2891,6 +3310,7 @@ Orgyia detrita:
   colours: [brown, grey]
   regions: [eastern-north-america]
   danger: caution
+  adultDanger: harmless
   look: small dull grey-brown moth with dark curved lines and feathery antennae
   larvaLook: grey-sided red-headed caterpillar with orange spots and four pale brushes
 
@@ -2901,26 +3321,38 @@ Orgyia leucostigma:
   colours: [grey, brown]
   regions: [eastern-north-america]
   danger: caution
+  adultDanger: harmless
   behaviour:
     en: The red-headed caterpillar carries four tufts like a toothbrush and eats many kinds of tree leaves. The adult female cannot fly. She lays her eggs in white froth on her own cocoon.
     fr: La chenille à tête rouge porte quatre touffes en brosse à dents et mange les feuilles de nombreux arbres. La femelle ne vole pas. Elle pond dans une mousse blanche, sur son propre cocon.
     es: La oruga, de cabeza roja, lleva cuatro penachos como un cepillo y come hojas de muchos árboles. La hembra no vuela. Pone los huevos en una espuma blanca sobre su propio capullo.
     de: Die rotköpfige Raupe trägt vier Büschel wie eine Zahnbürste und frisst an vielen Bäumen. Das Weibchen kann nicht fliegen. Es legt seine Eier in weißem Schaum auf den eigenen Kokon.
   look: grey-brown moth with a white spot near each wing corner and furry outstretched legs
-  larvaLook: red-headed yellow and black caterpillar with four white brushes and long black pencils
   forms:
     male: grey-brown moth with small white corner spots, feathery antennae and furry outstretched legs
     female: plump wingless whitish-grey moth on a hairy cocoon with a frothy white egg mass
+  larvaLook: red-headed yellow and black caterpillar with four white brushes and long black pencils
 
 Orgyia postica:
   size: [20, 30]
   colours: [brown]
   regions: [northern-asia, southern-asia, australia]
   danger: caution
+  adultDanger: harmless
   look: small brown moth with wavy dark lines, bluish grey band and feathery antennae
 
 Orgyia pseudotsugata:
+  name:
+    fr: Chenille à houppes du douglas
+  danger: caution
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but loose hairs from the female's body can make skin itch. Leave it alone, and wash after contact.
+    fr: Le papillon ne pique pas, mais les poils que perd la femelle peuvent démanger. Laisse-le tranquille et lave-toi après un contact.
+    es: La polilla no pica, pero los pelos que suelta la hembra pueden dar picor. Déjala tranquila y lávate si hubo contacto.
+    de: Der Falter sticht nicht, doch lose Haare des Weibchens können jucken. Lass ihn in Ruhe und wasch dich nach Kontakt.
   look: grey-brown moth with dark wavy lines, a white spot and large feathery antennae
+  larvaLook: grey hairy caterpillar with four rusty-tipped brushes, red spots and black pencils, on fir
 
 Orgyia recens:
   look: dark brown moth with orange and white wingtip marks and feathery antennae
@@ -2930,7 +3362,11 @@ Orgyia vetusta:
   colours: [brown, grey]
   regions: [western-north-america]
   danger: caution
+  adultDanger: harmless
   look: brown moth with grey band, small white spot and feathery antennae
+
+Oruza:
+  danger: harmless
 
 Oruza albocostaliata:
   look: small reddish-brown moth with a broad white leading edge and thin pale lines
@@ -2946,12 +3382,15 @@ Orvasca subnotata:
   regions: [southern-asia]
   danger: caution
   dangerNote:
-    en: The caterpillar's fine hairs can cause a strong rash. Do not touch; if you did, wash and tell an adult.
-    fr: Les poils fins de la chenille peuvent fortement irriter la peau. N'y touche pas ; sinon, lave-toi et préviens un adulte.
-    es: Los finos pelos de la oruga pueden causar un fuerte sarpullido. No la toques; si ocurre, lávate y avisa a un adulto.
-    de: Die feinen Haare der Raupe können starken Ausschlag auslösen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+    en: Hairs from the caterpillar or moth can cause a strong rash. Do not touch; if you did, wash and tell an adult.
+    fr: Les poils de la chenille ou du papillon peuvent fortement irriter. N'y touche pas ; sinon, lave-toi et préviens un adulte.
+    es: Los pelos de la oruga o la polilla pueden irritar mucho. No las toques; si ocurre, lávate y avisa a un adulto.
+    de: Haare von Raupe oder Falter können stark reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
   look: small furry moth with speckled brown wings edged by yellow patches
   larvaLook: dark hairy caterpillar with a yellow back stripe and red spots
+
+Oxyodes:
+  danger: harmless
 
 Oxyodes scrobiculata:
   look: ochre-yellow moth with pointed wings, wavy brown lines and a black hindwing streak
@@ -2974,6 +3413,13 @@ Paidia:
     fr: Les chenilles de certaines lithosies, fréquentes sur les murs, ont des poils urticants. N'y touche pas ; lave-toi après un contact.
     es: Algunas de estas orugas, frecuentes en los muros, tienen pelos urticantes. No las toques; lávate si hay contacto.
     de: Die Raupen mancher Flechtenbärchen, oft an Mauern, haben Haare, die Ausschlag auslösen. Fass sie nicht an; wasch dich nach Kontakt.
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but it may be poisonous to eat. Never put it in your mouth, and wash your hands after contact.
+    fr: Le papillon ne pique pas, mais il peut être toxique si on l'avale. Ne le mets jamais à la bouche et lave-toi les mains après un contact.
+    es: La polilla no pica, pero puede ser tóxica si se come. Nunca te la lleves a la boca y lávate las manos si hubo contacto.
+    de: Der Falter sticht nicht, kann aber beim Verschlucken giftig sein. Nimm ihn nie in den Mund und wasch dir nach Kontakt die Hände.
+  larvaLook: small grey caterpillar with tufts of fine long hair, on a mossy wall
 
 Paidia rica:
   look: round-winged pale grey-brown moth with dark dots and faint zigzag lines
@@ -3005,6 +3451,9 @@ Palthis asopialis:
     de: In Ruhe sieht dieser Falter aus wie ein winziger Papierflieger. Er kommt an Wäldern und Gärten ans Licht. Seine Raupe frisst frische und welke Blätter.
   look: small brown jet-shaped moth with creased wings, long palps and dark wingtip patches
 
+Pandesma:
+  danger: harmless
+
 Pandesma robusta:
   look: dusty grey-brown moth with wavy lines and dark-bordered whitish hindwings
 
@@ -3014,6 +3463,9 @@ Pangrapta decoralis:
   regions: [eastern-north-america]
   danger: harmless
   look: mottled violet-brown moth holding scalloped wings spread and slightly raised
+
+Panopoda:
+  danger: harmless
 
 Panopoda carneicosta:
   size: [38, 46]
@@ -3037,6 +3489,9 @@ Panopoda rufimargo:
     de: Dünne rote Linien ziehen über diesen laubbraunen Falter. Er fliegt im Sommerwald und kommt ans Licht. Seine grüne Raupe frisst an Eiche und Buche.
   look: tan moth with two yellow-edged red lines and a dark collar
 
+Pantydia:
+  danger: harmless
+
 Pantydia capistrata:
   look: grey-brown moth with a black collar and a thin pale outer line
 
@@ -3049,6 +3504,12 @@ Pantydia sparsa:
   regions: [australia, new-zealand-pacific]
   danger: harmless
   look: speckled grey-brown moth with dark collar and pale outer line with black marks
+
+Panula:
+  danger: harmless
+
+Paracolax:
+  danger: harmless
 
 Paracolax tristalis:
   look: clay-yellow snouted moth with two thin curved brown lines
@@ -3065,6 +3526,9 @@ Parallelia bistriaris:
     de: Zwei Linien queren seine Flügel wie mit dem Lineal gezogen. Er lebt in feuchten Wäldern, wo seine Raupe Ahorn frisst und sich an Zweige schmiegt.
   look: plain brown moth with two thin parallel pale lines and frosted outer edges
 
+Parascotia:
+  danger: harmless
+
 Parascotia fuliginaria:
   look: sooty black moth with pale jagged lines across flat spread wings
 
@@ -3075,6 +3539,9 @@ Pareuchaetes insulata:
   danger: mild
   look: plain pale yellow moth with black dots along an orange abdomen
 
+Pechipogo:
+  danger: harmless
+
 Pechipogo plumigeralis:
   look: grey-brown triangular snouted moth with wavy lines and feathered antennae
 
@@ -3084,8 +3551,20 @@ Pechipogo strigilata:
 Pelosia muscerda:
   look: grey-brown footman moth with a slanting row of small black dots
 
+Penthophera:
+  danger: mild
+  dangerNote:
+    en: The caterpillar's hairs may make skin itch. Wash after contact.
+    fr: Les poils de la chenille peuvent gratter. Lave-toi après un contact.
+    es: Los pelos de la oruga pueden dar picor. Lávate si la tocas.
+    de: Die Haare der Raupe können jucken. Wasch dich danach.
+  adultDanger: harmless
+
 Penthophera morio:
   look: small moth with translucent smoky black wings and feathery antennae
+
+Pericyma:
+  danger: harmless
 
 Pericyma cruegeri:
   look: brown moth with many fine wavy dark lines across spread wings
@@ -3095,6 +3574,12 @@ Perina nuda:
   colours: [black, white]
   regions: [southern-asia]
   danger: mild
+  dangerNote:
+    en: The caterpillar's hairs may make skin itch. Wash after contact.
+    fr: Les poils de la chenille peuvent gratter. Lave-toi après un contact.
+    es: Los pelos de la oruga pueden dar picor. Lávate si la tocas.
+    de: Die Haare der Raupe können jucken. Wasch dich danach.
+  adultDanger: harmless
   look: dark male with clear wings and orange tail, or plain cream female
   larvaLook: hairy grey caterpillar with red and blue warts and dark tufts on fig leaves
 
@@ -3186,6 +3671,9 @@ Phyprosopus callitrichoides:
   look: tan dead-leaf moth with tented pointed wings and a curved pale line
   larvaLook: contorted brown and white caterpillar with long curling tentacles, like a dead tendril
 
+Phytometra:
+  danger: harmless
+
 Phytometra ernestinana:
   look: small pale yellowish moth with slanting pink bands
 
@@ -3198,8 +3686,14 @@ Phytometra rhodarialis:
 Phytometra viridaria:
   look: small olive-brown moth with two rosy purple outer bands
 
+Pindara:
+  danger: harmless
+
 Pindara illibata:
   look: purplish-brown moth with a dark chestnut semicircle at each wingtip
+
+Plusiodonta:
+  danger: harmless
 
 Plusiodonta compressipalpis:
   size: [25, 33]
@@ -3213,8 +3707,17 @@ Plusiodonta compressipalpis:
     de: Goldene Wirbel glänzen auf seinen Flügeln. Die Raupe frisst an Mondsamen-Ranken und bleibt verschont, weil sie wie Vogelkot aussieht.
   look: tan moth with golden patches, lilac wavy lines and a tooth on its back
 
+Polydesma:
+  danger: harmless
+
 Polydesma boarmoides:
   look: grey-brown moth with many wavy lines and dark marks on the leading edge
+
+Polypogon:
+  danger: harmless
+
+Praxis:
+  danger: harmless
 
 Praxis edwardsii:
   look: dark grey-brown moth with fine scalloped lines across spread wings
@@ -3227,6 +3730,9 @@ Pseudohemihyalea edwardsii:
 
 Pseudohemihyalea labecula:
   look: translucent grey-brown moth with faint bands and a reddish-orange abdomen
+
+Ptichodis:
+  danger: harmless
 
 Ptichodis herbarum:
   look: pale grey-tan moth with two straight yellow and brown lines
@@ -3252,22 +3758,29 @@ Pyrrharctia isabella:
     fr: La chenille n'a pas de venin, mais ses poils raides peuvent irriter les peaux sensibles. Lave-toi les mains après un contact.
     es: La oruga no tiene veneno, pero sus cerdas pueden irritar la piel sensible. Lávate las manos si la tocas.
     de: Die Raupe hat kein Gift, doch ihre Borsten können empfindliche Haut reizen. Wasch dir danach die Hände.
+  adultDanger: harmless
   behaviour:
     en: Its caterpillar is the woolly bear, seen hurrying across paths in autumn. It eats dandelions and other weeds. It can freeze in winter, thaw in spring and walk away.
     fr: Sa chenille rousse et noire traverse les chemins à toute allure en automne. Elle mange pissenlits et autres herbes. Elle peut geler en hiver, dégeler au printemps et repartir.
     es: Su oruga, el osito lanudo, cruza los caminos a toda prisa en otoño. Come diente de león y otras hierbas. Puede congelarse en invierno, descongelarse en primavera y seguir andando.
     de: Seine Bärenraupe eilt im Herbst über die Wege. Sie frisst Löwenzahn und andere Kräuter. Im Winter kann sie einfrieren, im Frühling auftauen und weiterlaufen.
   look: plain tawny yellow moth with faint lines and black spots along an orange abdomen
-  larvaLook: bristly caterpillar, black at both ends with a rusty band in the middle
   forms:
     wings folded: furry tawny yellow moth with faint brown lines and scattered dark dots
     wings spread: tawny moth showing pinkish-orange hindwings and an orange abdomen with black spots
+  larvaLook: bristly caterpillar, black at both ends with a rusty band in the middle
+
+Redectis:
+  danger: harmless
 
 Redectis pygmaea:
   look: tiny mottled brown snouted moth with jagged lines and a small pale spot
 
 Redectis vitrea:
   look: small brown moth with notched wings and a glassy white spot
+
+Rema:
+  danger: harmless
 
 Renia:
   phrase:
@@ -3302,6 +3815,9 @@ Renia salusalis:
 Renia sobrialis:
   look: dark grey-brown snouted moth with small orange spots and a pale dotted line
 
+Rhapsa:
+  danger: harmless
+
 Rhapsa scotosialis:
   size: [32, 40]
   colours: [brown]
@@ -3311,6 +3827,9 @@ Rhapsa scotosialis:
 
 Rhapsa suscitatalis:
   look: brown triangular long-snouted moth with small pale spots and a slanting dark line
+
+Rhesala:
+  danger: harmless
 
 Rhesala imparata:
   look: small brown moth with fine wavy dark lines and a dark spot
@@ -3337,14 +3856,23 @@ Rivula sericealis:
   danger: harmless
   look: small straw-yellow triangular moth with a dark spot and brown fringe
 
+Saroba:
+  danger: harmless
+
 Saroba pustulifera:
   look: rusty orange moth with whitish blister-like spots on spread wings
+
+Sarobides:
+  danger: harmless
 
 Scaptesyle dichotoma:
   look: small moth with a bright yellow front half and dark coppery outer half
 
 Schistophleps albida:
   look: tiny translucent white moth with faint brownish bands on rounded wings
+
+Schrankia:
+  danger: harmless
 
 Schrankia costaestrigalis:
   look: tiny narrow brown snouted moth with a dark streak and pale wingtip patch
@@ -3384,6 +3912,9 @@ Selenisa sueroides:
   danger: harmless
   look: dark brown spread-winged moth with a broad cream stripe along the front edge
 
+Serrodes:
+  danger: harmless
+
 Serrodes campana:
   look: stout brown moth with a pale grey middle band and dark basal spots
 
@@ -3400,8 +3931,14 @@ Setina aurita:
 Setina irrorella:
   look: thin-winged yellow-orange moth with three rows of small black dots
 
+Sigela:
+  danger: harmless
+
 Sigela brauneata:
   look: tiny pale grey moth with dark specks on narrow spread wings
+
+Singara:
+  danger: harmless
 
 Somena:
   phrase:
@@ -3414,17 +3951,26 @@ Somena:
   regions: [southern-asia]
   danger: caution
   dangerNote:
-    en: The caterpillar's hairs can cause a strong rash. Do not touch; if you did, wash and tell an adult.
-    fr: Les poils de la chenille peuvent fortement irriter. N'y touche pas ; sinon, lave-toi et préviens un adulte.
-    es: Los pelos de la oruga pueden irritar mucho. No la toques; si ocurre, lávate y avisa a un adulto.
-    de: Die Haare der Raupe können stark reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+    en: Hairs from the caterpillar or moth can cause a strong rash. Do not touch; if you did, wash and tell an adult.
+    fr: Les poils de la chenille ou du papillon peuvent fortement irriter. N'y touche pas ; sinon, lave-toi et préviens un adulte.
+    es: Los pelos de la oruga o la polilla pueden irritar mucho. No las toques; si ocurre, lávate y avisa a un adulto.
+    de: Haare von Raupe oder Falter können stark reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
   larvaLook: dark hairy caterpillar with a yellow back stripe and red line
 
 Somena scintillans:
   look: furry reddish-brown moth with yellow patches along the outer edge and yellow legs
 
+Spargaloma:
+  danger: harmless
+
+Speiredonia:
+  danger: harmless
+
 Speiredonia spectans:
   look: large dark brown moth with a purple sheen and eyespots on all four wings
+
+Sphingomorpha:
+  danger: harmless
 
 Sphingomorpha chlorea:
   look: large hawkmoth-like dark brown moth with a broad cream stripe down its body
@@ -3450,6 +3996,9 @@ Sphrageidus similis:
     de: Haare von Raupe, Kokon oder Falter können Haut und Augen stark reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
   look: silky white furry moth with a golden yellow tail tuft and small dark wing spots
   larvaLook: black hairy caterpillar with a double red back stripe and white side spots
+
+Spiloloma:
+  danger: harmless
 
 Spiloloma lunilinea:
   look: pale grey-brown moth with dark brown spots along the leading edge
@@ -3531,11 +4080,21 @@ Spilosoma virginica:
     wings folded: fluffy snow-white moth with tented wings bearing just one or two tiny black dots
     wings spread: white moth showing an abdomen with yellow-orange stripes and rows of black spots
 
+Spirama:
+  danger: harmless
+
 Spirama retorta:
   look: brown banded moth with a large spiral comma-shaped eyespot on each forewing
 
 Spiris striata:
+  name:
+    en: Feathered Footman
+    fr: Écaille striée
+    de: Gestreifter Grasbär
   look: narrow pale yellow moth with black lengthwise lines and black-bordered orange hindwings
+
+Sympis:
+  danger: harmless
 
 Sympis rufibasis:
   look: moth with orange-red wing bases divided from dark brown by a bluish-white line
@@ -3558,8 +4117,14 @@ Syntomoides imaon:
   danger: mild
   look: black wasp-like moth with large clear windows and two yellow abdominal bands
 
+Tathorhynchus:
+  danger: harmless
+
 Tathorhynchus exsiccata:
   look: narrow grey-brown moth with a dark collar and short black central streak
+
+Tetanolita:
+  danger: harmless
 
 Tetanolita floridana:
   look: small grey-brown snouted moth with a yellowish spot and pale wavy outer line
@@ -3601,8 +4166,14 @@ Thallarcha phalarota:
 Thallarcha sparsana:
   look: tiny whitish-grey moth with dark zigzag crosslines on its wings
 
+Throana:
+  danger: harmless
+
 Thumatha senex:
   look: tiny thin round-winged buff moth with a dark spot and dotted lines
+
+Thyas:
+  danger: harmless
 
 Thyas honesta:
   look: large chestnut-orange moth with red hindwings each bearing a black patch
@@ -3643,6 +4214,9 @@ Thysania zenobia:
 Tigrioides alterna:
   look: narrow straw-yellow footman moth with brown lengthwise lines
 
+Toxonprucha:
+  danger: harmless
+
 Toxonprucha crudelis:
   look: small grey-brown moth with fine dark wavy lines across spread wings
 
@@ -3655,6 +4229,9 @@ Trigonodes hyppasia:
   regions: [sub-saharan-africa, southern-asia, australia]
   danger: harmless
   look: grey-tan moth with two white-edged dark triangles on each forewing
+
+Trisateles:
+  danger: harmless
 
 Trisateles emortualis:
   look: olive-ochre moth with two straight whitish lines and a small crescent
@@ -3679,8 +4256,14 @@ Tyria jacobaeae:
     wings folded: triangular charcoal moth with a red edge stripe and two red spots on each wing
     wings spread: moth with red-marked charcoal forewings, plain scarlet hindwings and a black body
 
+Tyrissa:
+  danger: harmless
+
 Tyrissa multilinea:
   look: small brown moth with many fine parallel lines across spread wings
+
+Ugia:
+  danger: harmless
 
 Utetheisa:
   size: [29, 45]
@@ -3809,6 +4392,9 @@ Zale undularis:
 Zale unilineata:
   look: tan-brown moth with one strong straight line across its spread wings
 
+Zaleops:
+  danger: harmless
+
 Zanclognatha:
   phrase:
     en: a fan-foot moth
@@ -3851,3 +4437,9 @@ Zanclognatha pedipilalis:
 
 Zanclognatha protumnusalis:
   look: tan triangular snouted moth with fine jagged lines and a dark spot
+
+Zebeeba:
+  danger: harmless
+
+Zurobata:
+  danger: harmless

@@ -19,6 +19,7 @@ Lasiocampidae:
     fr: Les poils de la chenille et du cocon peuvent causer des rougeurs et blesser les yeux. N'y touche pas ; en cas de contact, lave ta peau et préviens un adulte.
     es: Los pelos de la oruga y del capullo pueden causar sarpullido y dañar los ojos. No los toques; si ocurre, lávate y avisa a un adulto.
     de: Die Haare von Raupe und Kokon können Ausschlag auslösen und den Augen schaden. Fass sie nicht an; falls doch, wasch die Haut und sag es einem Erwachsenen.
+  adultDanger: harmless
   behaviour:
     en: 'These plump, furry moths never eat: they live on what they stored as caterpillars. The hairy caterpillars feed on leaves, and some share a silk tent. Males find females by smell, using their feathery antennae.'
     fr: 'Ces papillons dodus et velus ne mangent jamais : ils vivent sur leurs réserves de chenille. Les chenilles poilues se nourrissent de feuilles, et certaines partagent une tente de soie. Les mâles trouvent les femelles à l''odeur, grâce à leurs antennes plumeuses.'
@@ -27,12 +28,19 @@ Lasiocampidae:
   look: stout very furry brown or grey moth with roofed wings and comb-like antennae
   larvaLook: long furry caterpillar with hair fringes along the sides, sometimes grouped on a silk tent
 
+Artace:
+  larvaLook: flattened mottled grey caterpillar pressed to a twig, with a fringe of pale hairs
+
 Artace cribrarius:
   size: [25, 62]
   colours: [white, black]
   regions: [eastern-north-america, central-america, south-america]
   danger: caution
+  adultDanger: harmless
   look: fluffy white moth with rows of black dots
+
+Chondrostega:
+  larvaLook: dark hairy caterpillar with orange-red and yellow marks, on the ground in short grass
 
 Chondrostega vandalicia:
   look: small furry grey-buff moth with faint bands and feathery antennae
@@ -47,20 +55,44 @@ Dendrolimus:
     fr: Les poils de la chenille et du cocon peuvent irriter la peau et parfois les articulations. N'y touche pas ; sinon, lave-toi et préviens un adulte.
     es: Los pelos de la oruga y del capullo pueden causar sarpullido y a veces dolor articular. No los toques; si ocurre, lávate y avisa a un adulto.
     de: Haare von Raupe und Kokon können Ausschlag und manchmal Gelenkschmerzen auslösen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  adultDanger: harmless
+  larvaLook: long grey-brown hairy caterpillar with two dark blue bands behind the head, on pine
 
 Dendrolimus pini:
+  name:
+    fr: Bombyx du pin
+    de: Kiefernspinner
   look: large furry grey moth with a jagged reddish-brown band and white forewing spot
 
 Eriogaster:
   size: [28, 45]
   colours: [brown]
   regions: [europe, northern-asia]
+  danger: caution
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but loose hairs from the female's body can make skin itch. Leave it alone, and wash after contact.
+    fr: Le papillon ne pique pas, mais les poils que perd la femelle peuvent démanger. Laisse-le tranquille et lave-toi après un contact.
+    es: La polilla no pica, pero los pelos que suelta la hembra pueden dar picor. Déjala tranquila y lávate si hubo contacto.
+    de: Der Falter sticht nicht, doch lose Haare des Weibchens können jucken. Lass ihn in Ruhe und wasch dich nach Kontakt.
 
 Eriogaster catax:
+  name:
+    en: Eastern Eggar
+    fr: Laineuse du prunellier
+    de: Hecken-Wollafter
   look: furry golden-orange moth with purplish outer wings and a round white spot
+  larvaLook: dark caterpillar with long tawny hairs and blue and yellow side flecks, on blackthorn
 
 Eriogaster lanestris:
+  name:
+    fr: Laineuse du cerisier
+    de: Frühlings-Wollafter
   look: furry reddish-brown moth with two white spots and a thin white line per forewing
+  larvaLook: black hairy caterpillars with paired ginger patches ringed in cream, on a silk tent
+
+Euthrix:
+  larvaLook: grey-brown hairy caterpillar with white side tufts and an upright tuft at each end
 
 Euthrix potatoria:
   name:
@@ -70,33 +102,51 @@ Euthrix potatoria:
   colours: [yellow, brown]
   regions: [europe, northern-asia]
   danger: caution
+  adultDanger: harmless
   behaviour:
     en: This moth is named after its caterpillar, which drinks drops of dew. It eats tall grasses and reeds in damp places, then spins a long papery cocoon on a stem.
     fr: La buveuse doit son nom à sa chenille, qui boit les gouttes de rosée. Elle mange hautes herbes et roseaux des lieux humides, puis file un long cocon sur une tige.
     es: Su oruga es famosa por beber gotas de rocío. Come hierbas altas y carrizos en sitios húmedos, y luego teje un largo capullo en un tallo.
     de: Ihre Raupe ist dafür bekannt, dass sie Tautropfen trinkt. Sie frisst hohe Gräser und Schilf an feuchten Orten und spinnt dann einen langen Kokon an einen Halm.
   look: furry ochre or rusty moth with a snout, diagonal line and two white spots
-  larvaLook: dark hairy caterpillar with golden speckles, white side tufts and a tuft at each end
   forms:
     male: furry reddish-brown moth with feathery antennae, a diagonal line and two white spots
     female: plump pale yellow moth with tented wings, a snout and a brown diagonal line
+  larvaLook: dark hairy caterpillar with golden speckles, white side tufts and a tuft at each end
 
 Gastropacha:
   size: [45, 90]
   colours: [brown]
   regions: [europe, northern-asia]
+  larvaLook: large flat grey caterpillar with hairy side flaps and blue slits behind the head
 
 Gastropacha populifolia:
+  name:
+    en: Poplar Lappet
+    fr: Feuille-morte du peuplier
+    de: Pappelglucke
   look: large pale orange-tan moth with scalloped wings and snout, resembling dead leaves
 
 Gastropacha quercifolia:
+  name:
+    fr: Feuille-morte du chêne
+    de: Kupferglucke
   look: large purplish-brown snouted moth with scalloped wings held like a bundle of dead leaves
+
+Gloveria:
+  larvaLook: large dark grey-brown caterpillar with pale lengthwise lines and a coat of fine hair
 
 Gloveria arizonensis:
   look: large furry grey moth with jagged dark lines and a small white dot
 
+Heteropacha:
+  larvaLook: flattened grey-brown mottled caterpillar with a hairy fringe, lying along a honey locust twig
+
 Heteropacha rileyana:
   look: small furry grey-brown moth with faint pale bands and chequered fringes
+
+Kunugia:
+  larvaLook: large mottled brown hairy caterpillar with dark bristle bands behind the head
 
 Lasiocampa:
   size: [40, 75]
@@ -111,19 +161,27 @@ Lasiocampa quercus:
   colours: [brown, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: caution
+  adultDanger: harmless
   behaviour:
     en: Males zigzag wildly in the sunshine, sniffing for females. The caterpillar eats bramble and heather rather than oak. It is the cocoon that looks like an acorn.
     fr: Les mâles zigzaguent follement au soleil, à la recherche de l'odeur des femelles. La chenille mange plutôt ronce et bruyère que chêne. C'est son cocon qui ressemble à un gland.
     es: Los machos zigzaguean al sol tras el olor de las hembras. La oruga come zarza y brezo más que roble. Su capullo parece una bellota.
     de: Die Männchen sausen bei Sonne im Zickzack dem Duft der Weibchen nach. Die Raupe frisst eher Brombeere und Heide als Eiche. Ihr Kokon aber gleicht einer Eichel.
   look: furry chestnut or buff moth with a yellow band and white spot
-  larvaLook: large brown furry caterpillar with black rings and white side dashes
   forms:
     male: furry chocolate moth with a broad yellow band, white spot and feathery antennae
     female: large furry sandy-buff moth with a paler band and a white forewing spot
+  larvaLook: large brown furry caterpillar with black rings and white side dashes
 
 Lasiocampa trifolii:
+  name:
+    fr: Bombyx du trèfle
+    de: Kleespinner
   look: stout furry reddish-brown moth with a white spot and curved pale line
+  larvaLook: velvety caterpillar with golden-orange fur, black rings and small white dots, in grass
+
+Lebeda:
+  larvaLook: very large grey-brown caterpillar with dark bristle patches and long tufts along its sides
 
 Lebeda nobilis:
   look: very large furry brown moth with curving pale lines and a white forewing spot
@@ -135,16 +193,17 @@ Macrothylacia rubi:
   colours: [brown, grey]
   regions: [europe, northern-asia]
   danger: caution
+  adultDanger: harmless
   behaviour:
     en: Fox-red males race over heaths on sunny afternoons. The big furry caterpillar eats heather and bramble. It sleeps all winter, then sunbathes in spring without eating again.
     fr: Les mâles roux filent sur les landes les après-midi de soleil. La grosse chenille velue mange bruyère et ronce. Elle dort tout l'hiver, puis se chauffe au printemps sans plus manger.
     es: Los machos, rojizos como zorros, recorren los brezales en tardes de sol. La gran oruga peluda come brezo y zarza. Duerme todo el invierno y en primavera toma el sol sin volver a comer.
     de: Fuchsrote Männchen rasen an sonnigen Nachmittagen über die Heide. Die große Pelzraupe frisst Heidekraut und Brombeere. Sie verschläft den Winter und sonnt sich im Frühling, ohne noch zu fressen.
   look: furry fox-red or grey-brown moth with two thin pale lines
-  larvaLook: large velvety black and tawny hairy caterpillar, orange-ringed when young
   forms:
     male: furry fox-red moth with two thin cream lines and feathery antennae
     female: heavy grey-brown moth with long wings crossed by two faint pale lines
+  larvaLook: large velvety black and tawny hairy caterpillar, orange-ringed when young
 
 Malacosoma:
   phrase:
@@ -161,6 +220,7 @@ Malacosoma:
     fr: Les poils de la chenille peuvent irriter les peaux sensibles. Tiens-la loin des yeux et de la bouche, et lave-toi après un contact.
     es: Los pelos de la oruga pueden irritar la piel sensible. Mantenla lejos de los ojos y la boca, y lávate si la tocas.
     de: Die Haare der Raupe können empfindliche Haut reizen. Halte sie von Augen und Mund fern und wasch dich danach.
+  adultDanger: harmless
   larvaLook: softly hairy caterpillar with blue, orange and white stripes, in groups on silk
 
 Malacosoma americana:
@@ -170,6 +230,7 @@ Malacosoma americana:
   colours: [brown]
   regions: [eastern-north-america]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: In spring, the caterpillars build a silk tent in the fork of a cherry or apple tree. It warms them like a greenhouse. They lay scent trails to lead each other to the best leaves.
     fr: Au printemps, les chenilles tissent une tente dans la fourche d'un cerisier ou d'un pommier. Elle les chauffe comme une serre. Des pistes odorantes les guident vers les meilleures feuilles.
@@ -181,13 +242,18 @@ Malacosoma americana:
 Malacosoma californica:
   name:
     en: Western Tent Caterpillar Moth
+    fr: Livrée de l'Ouest
   size: [25, 40]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
+  adultDanger: harmless
   look: stout furry rusty or straw moth with two cross lines
 
 Malacosoma castrense:
+  name:
+    fr: Livrée des prés
+    de: Wolfsmilch-Ringelspinner
   look: stout furry cream or reddish-brown moth with two curving cross lines
 
 Malacosoma disstria:
@@ -197,6 +263,7 @@ Malacosoma disstria:
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: Despite their name, the caterpillars make no tent, but huddle on silk mats on trunks. They eat aspen, oak and maple. Each has a row of white footprints down its back.
     fr: 'Ces chenilles ne font pas de tente : elles se serrent sur des tapis de soie, sur les troncs. Elles mangent tremble, chêne et érable. Chacune porte sur le dos une file d''empreintes blanches.'
@@ -214,16 +281,39 @@ Malacosoma neustria:
   colours: [brown, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: mild
+  adultDanger: harmless
   look: stout ochre or red-brown moth with two cross lines
 
+Mesocelis:
+  larvaLook: dark caterpillar thickly covered with long ginger and whitish hairs, on a low shrub
+
+Metanastria:
+  larvaLook: grey-brown caterpillars with long side fringes and dark spots, resting together on bark
+
+Odonestis:
+  larvaLook: flattened blue-grey caterpillar with fine yellow lines and a reddish bar behind the head
+
 Odonestis pruni:
+  name:
+    en: Plum Lappet
+    fr: Feuille-morte du prunier
+    de: Pflaumenglucke
   look: furry orange moth with scalloped wings, thin dark lines and a white spot
+
+Opsirhina:
+  larvaLook: grey-brown caterpillar with a fringe of hair, lying flat along a eucalyptus twig
 
 Opsirhina lechriodes:
   look: furry reddish grey-brown moth with a pointed snout and faint cross lines
 
+Pernattia:
+  larvaLook: slim hairy brown and cream striped caterpillar with dark tufts, on she-oak needles
+
 Pernattia pusilla:
   look: small furry brown moth with fine pale lines and feathery antennae
+
+Phyllodesma:
+  larvaLook: flat grey caterpillar with hairy side flaps and two orange bars behind the head
 
 Phyllodesma americana:
   phrase:
@@ -240,6 +330,7 @@ Phyllodesma americana:
     fr: Les poils de la chenille peuvent gratter. Lave-toi après un contact.
     es: Los pelos de la oruga pueden dar picor. Lávate si la tocas.
     de: Die Haare der Raupe können jucken. Wasch dich danach.
+  adultDanger: harmless
   behaviour:
     en: At rest, this moth looks like a little pile of dead leaves. Its flat caterpillar has a fringe that hides its shadow on twigs. It eats poplar, birch and oak.
     fr: Au repos, ce papillon imite un petit tas de feuilles mortes. Sa chenille plate a une frange qui efface son ombre sur les rameaux. Elle mange peuplier, bouleau et chêne.
@@ -248,22 +339,45 @@ Phyllodesma americana:
   look: rusty scalloped moth with hindwings jutting out below, like dead leaves
   larvaLook: flat grey fringed caterpillar with orange bands behind the head
 
+Phyllodesma tremulifolia:
+  name:
+    en: Aspen Lappet
+    fr: Petite Feuille-morte
+    de: Eichenglucke
+
+Poecilocampa:
+  larvaLook: flattened grey mottled caterpillar with dark diamonds, orange dots and a short hairy fringe
+
 Poecilocampa populi:
+  name:
+    fr: Bombyx du peuplier
+    de: Kleine Pappelglucke
   look: furry charcoal moth with a cream collar and wavy cream cross lines
+
+Porela:
+  larvaLook: hairy mottled grey-brown caterpillar with tufts beside the head, stretched along a twig
 
 Porela delineata:
   look: furry grey-white moth with sharp dark brown lines and streaks
+
+Psilogaster:
+  larvaLook: dark hairy caterpillar with orange cross marks and pale spots, on a rockrose bush
+
+Streblote:
+  larvaLook: flattened grey-brown caterpillar with hairy side lobes and coloured bristle slits behind the head
 
 Tolype:
   size: [26, 58]
   colours: [grey, white]
   regions: [western-north-america, eastern-north-america]
+  larvaLook: flat grey bark-like caterpillar with hairy side flaps and two raised warts behind the head
 
 Tolype laricis:
   size: [26, 38]
   colours: [grey, white]
   regions: [eastern-north-america]
   danger: caution
+  adultDanger: harmless
   look: fluffy charcoal or white and grey moth with pale wavy lines
 
 Tolype velleda:
@@ -271,14 +385,25 @@ Tolype velleda:
   colours: [white, grey]
   regions: [eastern-north-america]
   danger: caution
+  adultDanger: harmless
   look: very fluffy white and grey moth with a dark curly stripe on the thorax
+
+Trabala:
+  larvaLook: furry yellow or grey caterpillar with blue dots and two long tufts beside the head
 
 Trabala vishnou:
   size: [45, 80]
   colours: [green, yellow]
   regions: [southern-asia]
   danger: caution
+  adultDanger: harmless
   look: furry pale green or yellow moth with thin lines and jutting hindwings
 
+Trichiura:
+  larvaLook: blackish sparsely hairy caterpillar with orange-red spots and white or yellow side marks
+
 Trichiura crataegi:
+  name:
+    fr: Bombyx de l'aubépine
+    de: Weißdornspinner
   look: furry ash-grey moth with a darker black-edged central band

@@ -19,6 +19,7 @@ Limacodidae:
     fr: Beaucoup de chenilles de cette famille ont des épines très douloureuses. N'y touche pas ; en cas de piqûre, lave, préviens un adulte et appelle vite les secours si tu respires mal.
     es: Muchas orugas de esta familia tienen espinas que causan mucho dolor. No las toques; si te pican, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
     de: Viele Raupen dieser Familie haben schmerzhaft brennende Stacheln. Fass sie nicht an; wasch einen Stich ab, sag es einem Erwachsenen und hol bei Atemnot sofort Hilfe.
+  adultDanger: harmless
   behaviour:
     en: These chubby moths fly at night near trees and shrubs. Their strange caterpillars glide over leaves on suckers, like slugs. Each spins a hard little cocoon that opens with a lid.
     fr: Ces papillons trapus volent la nuit près des arbres et des arbustes. Leurs étranges chenilles glissent sur les feuilles grâce à des ventouses, comme des limaces. Chacune file un petit cocon dur qui s'ouvre par un couvercle.
@@ -42,6 +43,7 @@ Acharia stimulea:
     fr: Les épines de la chenille causent une piqûre violente, qui nécessite parfois un médecin. N'y touche jamais ; sinon, lave, préviens un adulte et appelle vite les secours si tu respires mal.
     es: Las espinas de la oruga causan una picadura intensa que a veces requiere un médico. Nunca la toques; si te pica, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
     de: Die Stacheln der Raupe brennen heftig, manchmal ist ein Arzt nötig. Nie anfassen; nach einem Stich waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+  adultDanger: harmless
   behaviour:
     en: The caterpillar seems to wear a green blanket with a brown saddle. It feeds under the leaves of many trees and garden plants in late summer. Its bold outfit warns everyone to stay away.
     fr: La chenille semble porter une couverture verte et une selle brune. En fin d'été, elle mange sous les feuilles de nombreux arbres et plantes de jardin. Ce costume prévient qu'il faut rester à distance.
@@ -49,6 +51,9 @@ Acharia stimulea:
     de: 'Die Raupe scheint eine grüne Decke mit braunem Sattel zu tragen. Im Spätsommer frisst sie unter Blättern vieler Bäume und Gartenpflanzen. Ihre Tracht warnt: Abstand halten!'
   look: stout glossy dark chocolate moth with tiny white dots and furry legs
   larvaLook: brown spiny-horned slug caterpillar with a green blanket and white-ringed brown saddle
+
+Adoneta:
+  larvaLook: small green slug caterpillar with a wavy purple-red back edged in yellow and spiny knobs
 
 Adoneta spinuloides:
   look: small stout dark rusty-brown moth with whitish streaks and black dots
@@ -58,6 +63,7 @@ Apoda biguttata:
   colours: [grey, brown]
   regions: [eastern-north-america]
   danger: caution
+  adultDanger: harmless
   look: grey-brown moth with a cream line and rusty spots near the wing edge
   larvaLook: smooth oval blue-green slug caterpillar with two pale stripes
 
@@ -76,8 +82,15 @@ Apoda y-inversum:
   colours: [yellow, brown]
   regions: [eastern-north-america]
   danger: caution
+  adultDanger: harmless
   look: pale orange-tan moth with thin brown lines forming an upside-down Y
   larvaLook: smooth oval pale green slug caterpillar with yellow stripes and collar
+
+Birthamula:
+  larvaLook: oval legless green slug caterpillar with rows of short spiny knobs
+
+Cania:
+  larvaLook: flat oval green slug caterpillar rimmed with short spiny lobes
 
 Doratifera:
   size: [20, 50]
@@ -95,13 +108,20 @@ Doratifera quadriguttata:
   look: stout furry reddish-brown moth with wrinkled wings and small dark spots
 
 Doratifera vulnerans:
+  name:
+    en: Mottled Cup Moth
   look: stout furry chestnut moth with glossy wrinkled wings and paler outer borders
+  larvaLook: stout slug caterpillar with a yellow-green saddle and rosettes of spines at both ends
+
+Euclea:
+  larvaLook: oval green slug caterpillar with two ridges of spiny knobs and red or yellow marks
 
 Euclea delphinii:
   size: [19, 31]
   colours: [brown, green]
   regions: [eastern-north-america]
   danger: caution
+  adultDanger: harmless
   behaviour:
     en: This chubby moth wears mint-green patches. Its flat caterpillar glides over oak and other leaves like a tiny, spiny parade float, in green, orange or red.
     fr: Ce papillon dodu porte des taches vert menthe. Sa chenille plate glisse sur les feuilles de chêne comme un petit char de carnaval épineux, vert, orange ou rouge.
@@ -115,13 +135,21 @@ Euclea incisa:
   colours: [green, brown]
   regions: [eastern-north-america]
   danger: caution
+  adultDanger: harmless
   look: stout moth with mostly bright green wings edged brown
+
+Heterogenea:
+  larvaLook: tiny smooth green slug caterpillar with a red and yellow cross on its back
+
+Hoyosia:
+  larvaLook: small oval green slug caterpillar with pale ridges along its back, on oak
 
 Isa textula:
   size: [17, 25]
   colours: [brown]
   regions: [eastern-north-america]
   danger: caution
+  adultDanger: harmless
   look: small fuzzy pale orange-brown moth with silvery grey wavy sheen
   larvaLook: flat pale green oval caterpillar fringed with feathery spiny lobes
 
@@ -130,6 +158,7 @@ Isochaetes beutenmuelleri:
   colours: [yellow, brown]
   regions: [eastern-north-america]
   danger: caution
+  adultDanger: harmless
   look: fuzzy yellowish moth with orange-brown blotches and tufted legs
   larvaLook: translucent pale green caterpillar covered in glassy spiny arms
 
@@ -148,6 +177,7 @@ Lithacodes fasciola:
     fr: La chenille n'a pas de grosses épines, mais beaucoup de ses cousines piquent. Laisse-la sur sa feuille.
     es: La oruga no tiene grandes espinas, pero muchas parientes suyas pican. Déjala en su hoja.
     de: Die Raupe hat keine großen Stacheln, doch viele Verwandte brennen. Lass sie auf ihrem Blatt.
+  adultDanger: harmless
   look: small orange-brown moth with a jagged white band and raised abdomen
   larvaLook: smooth oval yellow-green slug caterpillar with pitted back
 
@@ -160,8 +190,17 @@ Monema:
 Monema flavescens:
   look: stout moth with a yellow front half, tan rear and two thin slanting lines
 
+Monoleuca:
+  larvaLook: orange-red slug caterpillar with dark lengthwise stripes and rows of short spiny knobs
+
+Natada:
+  larvaLook: squarish green slug caterpillar with yellow lines and small red-orange spiny warts
+
 Natada nasoni:
   look: small stout tan moth with furry legs and two converging dark lines
+
+Packardia:
+  larvaLook: pale green slug caterpillar with whitish ridges and a short pointed tail
 
 Packardia elegans:
   look: small grey-brown moth with curving white lines and dark spots at the wing corner
@@ -177,14 +216,21 @@ Parasa chloris:
   colours: [green, brown]
   regions: [eastern-north-america]
   danger: caution
+  adultDanger: harmless
   look: stout brown moth with green thorax and broad green band
   larvaLook: humped tan or pinkish slug caterpillar with spine clusters and a pointed tail
 
 Parasa indetermina:
+  name:
+    en: Stinging Rose Caterpillar Moth
   look: stout green moth with brown shoulders and a brown border holding a dark spot
+  larvaLook: red, orange or yellow slug caterpillar with purple pinstripes and long spiny horns
 
 Parasa lepida:
+  name:
+    en: Blue-striped Nettle Grub
   look: stout furry brown moth with a broad bright green band and green thorax sides
+  larvaLook: yellow-green slug caterpillar with a blue back stripe and clusters of green spines
 
 Phobetron:
   size: [18, 35]
@@ -200,8 +246,12 @@ Phobetron pithecium:
   colours: [brown, black]
   regions: [eastern-north-america]
   danger: caution
+  adultDanger: harmless
   look: dark purplish brown moth with pale leg tufts, males with translucent wings
   larvaLook: brown furry caterpillar with curling arms, like a dead leaf or spider
+
+Prolimacodes:
+  larvaLook: smooth green boat-shaped slug caterpillar with a flat ridged back and pointed tail
 
 Prolimacodes badia:
   phrase:
@@ -218,6 +268,7 @@ Prolimacodes badia:
     fr: La chenille lisse n'a pas d'épines, mais peut suinter un liquide malodorant. Lave-toi les mains après un contact.
     es: La oruga lisa no tiene espinas, pero puede soltar un líquido maloliente. Lávate las manos si la tocas.
     de: Die glatte Raupe hat keine Stacheln, kann aber stinkende Tropfen abgeben. Wasch dir danach die Hände.
+  adultDanger: harmless
   look: pale brown moth with a large dark semicircle edged white on each wing
   larvaLook: smooth green boat-shaped slug caterpillar with brown marks and a pointed tail
 
@@ -227,6 +278,9 @@ Thosea:
   regions: [northern-asia, southern-asia]
   larvaLook: flat oval green slug caterpillar with a pale stripe and spiny fringe
 
+Tortricidia:
+  larvaLook: smooth oval green slug caterpillar with a yellow-edged red patch on its back
+
 Tortricidia pallida:
   look: small stout pale orange-tan moth with faint darker lines on tented wings
 
@@ -235,5 +289,6 @@ Tortricidia testacea:
   colours: [orange, brown]
   regions: [western-north-america, eastern-north-america]
   danger: caution
+  adultDanger: harmless
   look: small pale orange moth with a diffuse rusty diagonal shade
   larvaLook: smooth oval green slug caterpillar with a red patch on its back

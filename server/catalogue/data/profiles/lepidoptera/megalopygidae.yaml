@@ -19,6 +19,7 @@ Megalopygidae:
     fr: Les épines cachées de la chenille causent une piqûre très douloureuse, qui peut nécessiter un médecin. N'y touche jamais ; en cas de piqûre, lave, préviens un adulte et appelle vite les secours si tu respires mal.
     es: Las espinas ocultas de la oruga causan una picadura muy dolorosa que puede requerir un médico. Nunca la toques; si te pica, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
     de: Die versteckten Stacheln der Raupe stechen sehr schmerzhaft, manchmal ist ein Arzt nötig. Fass sie nie an; wasch einen Stich ab, sag es einem Erwachsenen und hol bei Atemnot sofort Hilfe.
+  adultDanger: harmless
   behaviour:
     en: These woolly moths fly at night in the Americas. Their caterpillars eat the leaves of trees and shrubs. Many look like a tuft of soft fur, but venomous spines hide underneath.
     fr: Ces papillons laineux volent la nuit en Amérique. Leurs chenilles mangent les feuilles des arbres et des arbustes. Beaucoup ressemblent à une touffe de fourrure douce, mais des épines venimeuses se cachent dessous.
@@ -33,17 +34,23 @@ Megalopyge:
 
 Megalopyge albicollis:
   look: stout woolly brown moth with white streaks and a white collar
+  larvaLook: plump caterpillar wholly hidden under a shaggy coat of long silky fur
 
 Megalopyge crispata:
   size: [25, 40]
   colours: [white, yellow]
   regions: [eastern-north-america]
   danger: dangerous
+  adultDanger: harmless
   look: woolly cream moth with crinkled black and brown waves
   larvaLook: oval caterpillar under wispy white or dense tan fur
 
+Megalopyge lacyi:
+  larvaLook: small oval caterpillar covered in dense soft tan or greyish fur, on a twig
+
 Megalopyge lanata:
   look: large woolly moth with grey-streaked wings and a pink and black banded body
+  larvaLook: fat white caterpillar with dark rings, red warts and sparse tufts of long dark hair
 
 Megalopyge opercularis:
   name:
@@ -62,6 +69,7 @@ Megalopyge opercularis:
     fr: Sous sa douce fourrure, les épines de la chenille causent une douleur intense et parfois un malaise à montrer au médecin. N'y touche jamais ; sinon, lave, préviens un adulte et appelle vite les secours si tu respires mal.
     es: Bajo su suave pelo, las espinas de la oruga causan un dolor intenso y un malestar que puede requerir un médico. Nunca la toques; si te pica, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
     de: Stacheln unter dem weichen Pelz der Raupe schmerzen heftig und können so krank machen, dass ein Arzt nötig ist. Nie anfassen; nach einem Stich waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+  adultDanger: harmless
   behaviour:
     en: Its caterpillar looks like a tiny wig lying on an oak or elm leaf. It is one of the most venomous in North America. Its tough cocoon has a little trapdoor for the moth.
     fr: Sa chenille ressemble à une perruque miniature posée sur une feuille de chêne ou d'orme. C'est l'une des plus venimeuses d'Amérique du Nord. Son solide cocon a une petite trappe de sortie.
@@ -75,13 +83,26 @@ Norape:
   colours: [white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Norape cretata:
+  larvaLook: stubby dark-backed caterpillar with rows of yellow warts bearing short bristles and long hairs
+
 Norape ovina:
   size: [27, 33]
   colours: [white]
   regions: [eastern-north-america, central-america, south-america]
   danger: dangerous
+  adultDanger: harmless
   look: pure white fluffy moth with orange feathery antennae
   larvaLook: black and orange caterpillar with rows of yellow bristly spots
 
 Norape tener:
+  name:
+    en: Mesquite Stinger Moth
   look: furry white moth with a yellow-tinged abdomen and feathery antennae
+  larvaLook: stubby yellowish caterpillar with reddish markings and tufts of pale bristles, on mesquite
+
+Norape virgo:
+  larvaLook: short black and yellow caterpillar with orange ends and small tufts of bristles
+
+Podalia orsilochus:
+  larvaLook: plump caterpillar like a little wig of long wavy brown, ginger or grey hair

@@ -93,6 +93,7 @@ Acronicta:
     fr: Le papillon est inoffensif, mais beaucoup de chenilles d'acronictes ont des poils urticants. N'y touche pas ; sinon, lave-toi et préviens un adulte.
     es: La polilla es inofensiva, pero muchas orugas de este grupo tienen pelos urticantes. No las toques; si ocurre, lávate y avisa a un adulto.
     de: Der Falter ist harmlos, doch viele Rindeneulen-Raupen haben Haare, die brennen oder jucken. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  adultDanger: harmless
   larvaLook: hairy or tufted caterpillar, often boldly coloured, resting with its head curled sideways
 
 Acronicta aceris:
@@ -103,6 +104,7 @@ Acronicta aceris:
   colours: [grey]
   regions: [europe, north-africa-middle-east]
   danger: caution
+  adultDanger: harmless
   look: pale peppery grey moth with fine dark lines and white hindwings
   larvaLook: caterpillar with long yellow and orange tufts and black-edged white diamonds
 
@@ -110,7 +112,11 @@ Acronicta afflicta:
   look: charcoal mottled moth with a round pale spot on each forewing
 
 Acronicta alni:
+  name:
+    fr: Aunette
+    de: Erlen-Rindeneule
   look: pale grey moth with broad black shading along and across its forewings
+  larvaLook: black caterpillar with yellow bars on its back and long paddle-tipped hairs
 
 Acronicta americana:
   name:
@@ -119,6 +125,7 @@ Acronicta americana:
   colours: [grey]
   regions: [western-north-america, eastern-north-america]
   danger: caution
+  adultDanger: harmless
   behaviour:
     en: The grey moth is named after little dagger marks on its wings. Its shaggy yellow caterpillar eats maple and other leaves, and often crosses paths in autumn.
     fr: Ce papillon gris porte de petits poignards dessinés sur les ailes. Sa chenille jaune hirsute mange l'érable et d'autres arbres, et traverse souvent les sentiers en automne.
@@ -147,6 +154,7 @@ Acronicta fallax:
   colours: [green, black]
   regions: [eastern-north-america]
   danger: caution
+  adultDanger: harmless
   look: pale green moth with scattered bold black marks
 
 Acronicta fragilis:
@@ -154,6 +162,7 @@ Acronicta fragilis:
 
 Acronicta funeralis:
   look: whitish-grey moth with broad black blotches along its inner wings
+  larvaLook: black caterpillar with white bars on its back and long paddle-tipped hairs
 
 Acronicta grisea:
   look: ash-grey moth with thin black dagger dashes and a curved outer line
@@ -166,6 +175,7 @@ Acronicta impleta:
   colours: [grey, black]
   regions: [western-north-america, eastern-north-america]
   danger: caution
+  adultDanger: harmless
   look: grey moth heavily mottled with black zigzag lines and a ringed spot
 
 Acronicta impressa:
@@ -179,6 +189,7 @@ Acronicta innotata:
   colours: [white, grey]
   regions: [eastern-north-america]
   danger: caution
+  adultDanger: harmless
   look: whitish grey moth with sparse black marks and no dagger dashes
 
 Acronicta insita:
@@ -186,6 +197,7 @@ Acronicta insita:
   colours: [grey]
   regions: [western-north-america, eastern-north-america]
   danger: caution
+  adultDanger: harmless
   behaviour:
     en: This powdery grey moth rests on trunks in northern woods. Its caterpillar wears an orange fur coat with a few black spikes of hair, and eats alder and birch.
     fr: Ce papillon gris poudré se repose sur les troncs des forêts du Nord. Sa chenille porte un manteau orange à mèches noires et mange aulne et bouleau.
@@ -201,6 +213,7 @@ Acronicta insularis:
   colours: [white, brown]
   regions: [western-north-america, eastern-north-america]
   danger: caution
+  adultDanger: harmless
   look: whitish straw moth with pointed wings and fine brown lengthwise streaks
   larvaLook: black and cream caterpillar with orange bristly warts on cattails
 
@@ -208,7 +221,11 @@ Acronicta interrupta:
   look: pale grey moth with slender black dagger marks and faint outlined spots
 
 Acronicta leporina:
+  name:
+    fr: Noctuelle-lièvre
+    de: Woll-Rindeneule
   look: floury white to pale grey moth with a few scattered black marks
+  larvaLook: green caterpillar under long silky white or yellow hair combed to the sides
 
 Acronicta lepusculina:
   look: powdery pale grey moth with small black dashes and three dark leading-edge marks
@@ -239,6 +256,7 @@ Acronicta oblinita:
   colours: [grey, white]
   regions: [western-north-america, eastern-north-america]
   danger: caution
+  adultDanger: harmless
   behaviour:
     en: The moth's grey markings look smudged by a thumb. Its black and yellow caterpillar feeds openly in marshes, on smartweed, willow and cattails.
     fr: Ses dessins gris semblent étalés avec le pouce. Sa chenille noir et jaune mange à découvert dans les marais, sur la renouée, le saule et les massettes.
@@ -251,7 +269,11 @@ Acronicta ovata:
   look: small grey moth with a dark-edged oval near the base and tawny spots
 
 Acronicta psi:
+  name:
+    fr: Psi
+    de: Pfeileule
   look: pale grey moth with sharp black dagger-shaped marks
+  larvaLook: hairy dark caterpillar with a yellow back stripe, red spots and a tall black peg
 
 Acronicta radcliffei:
   look: smooth blue-grey moth with thin straight black dashes and pale-edged lines
@@ -264,6 +286,7 @@ Acronicta rubricoma:
   colours: [grey]
   regions: [eastern-north-america]
   danger: caution
+  adultDanger: harmless
   look: grey moth with doubled scalloped lines and a dark-centred kidney spot
 
 Acronicta rumicis:
@@ -273,6 +296,7 @@ Acronicta rumicis:
   colours: [grey]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: caution
+  adultDanger: harmless
   behaviour:
     en: The moth is as grey as an old fence, but its caterpillar is showy, with red and white spots. It feeds in full view on dock, bramble and garden plants.
     fr: Le papillon est gris comme une vieille clôture, mais sa chenille s'affiche en rouge et blanc. Elle mange à découvert oseille, ronce et plantes du jardin.
@@ -289,6 +313,7 @@ Acronicta superans:
   colours: [grey, black, white]
   regions: [western-north-america, eastern-north-america]
   danger: caution
+  adultDanger: harmless
   look: marbled whitish and charcoal moth with an orange patch at the base
 
 Acronicta tridens:
@@ -302,6 +327,7 @@ Acronicta vinnula:
   colours: [grey, green, white]
   regions: [eastern-north-america]
   danger: caution
+  adultDanger: harmless
   look: small whitish moth with olive-grey shading and black dashes
 
 Acronicta vulpina:
@@ -393,6 +419,8 @@ Agrotis gladiaria:
   look: grey-brown moth with pale veins, black wedge streaks and feathered antennae
 
 Agrotis infusa:
+  name:
+    de: Bogong-Falter
   size: [40, 50]
   colours: [brown]
   regions: [australia]
@@ -445,6 +473,9 @@ Agrotis porphyricollis:
   look: grey or reddish brown moth with a dark streak linking pale spots
 
 Agrotis puta:
+  name:
+    fr: Noctuelle des renouées
+    de: Schmalflügelige Erdeule
   size: [30, 34]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east]
@@ -506,6 +537,8 @@ Alypia:
   regions: [western-north-america, eastern-north-america]
 
 Alypia octomaculata:
+  name:
+    fr: Alypie à huit points
   size: [30, 37]
   colours: [black, white, yellow]
   regions: [western-north-america, eastern-north-america]
@@ -548,6 +581,9 @@ Amphipyra perflua:
   look: large dark brown moth with a pale outer third beyond a jagged line
 
 Amphipyra pyramidea:
+  name:
+    fr: Pyramide
+    de: Pyramideneule
   look: broad brown moth with a pale eyespot, contrasting zigzag band and copper hindwings
 
 Amphipyra pyramidoides:
@@ -586,6 +622,8 @@ Amyna stricta:
   look: small dull brown moth with a pale figure-eight spot
 
 Anagrapha falcifera:
+  name:
+    fr: Fausse-arpenteuse du céleri
   size: [30, 40]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
@@ -660,6 +698,8 @@ Apamea alia:
   look: grey-tan moth with soft reddish-brown streaks and patches
 
 Apamea amputatrix:
+  name:
+    fr: Ver-gris à tête jaune
   size: [38, 46]
   colours: [brown, red, grey]
   regions: [western-north-america, eastern-north-america]
@@ -785,6 +825,7 @@ Arcte:
     fr: Dérangée, la chenille se débat et crache, et ses poils peuvent gratter. Lave-toi après un contact.
     es: Si la molestan, la oruga se sacude y escupe, y sus pelos pueden picar. Lávate si la tocas.
     de: Gestört schlägt die Raupe um sich und spuckt, ihre Haare können jucken. Wasch dich danach.
+  adultDanger: harmless
   larvaLook: black and yellow banded caterpillar with red spots and sparse white hairs
 
 Arcte coerula:
@@ -839,6 +880,9 @@ Autographa bractea:
   look: rich brown tufted moth with one large metallic gold patch on each forewing
 
 Autographa californica:
+  name:
+    fr: Autographe de la luzerne
+    es: Falso medidor de la alfalfa
   size: [36, 42]
   colours: [grey, brown]
   regions: [western-north-america, central-america]
@@ -960,6 +1004,7 @@ Brithys:
     fr: La chenille mange des lis toxiques. Ne la mets jamais à la bouche.
     es: La oruga come lirios venenosos. Nunca te la lleves a la boca.
     de: Die Raupe frisst giftige Lilien. Nimm sie nie in den Mund.
+  adultDanger: harmless
   larvaLook: black caterpillar with cream spots and orange ends
 
 Brithys crini:
@@ -1056,6 +1101,9 @@ Celaena haworthii:
   look: small reddish-brown moth with a white kidney spot and forked white veins
 
 Ceramica pisi:
+  name:
+    fr: Noctuelle du pois
+    de: Erbseneule
   look: reddish-brown moth with a wavy cream outer line widening into a corner blotch
 
 Cerapteryx graminis:
@@ -1111,6 +1159,7 @@ Charadra:
     fr: Les longs poils de la chenille peuvent gratter. Lave-toi après un contact.
     es: Los largos pelos de la oruga pueden dar picor. Lávate si la tocas.
     de: Die langen Haare der Raupe können jucken. Wasch dich danach.
+  adultDanger: harmless
   larvaLook: caterpillar with long silky white hair and a black and yellow face
 
 Charadra deridens:
@@ -1118,6 +1167,7 @@ Charadra deridens:
   colours: [grey, white, black]
   regions: [eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: furry grey moth with black lines and spots like a laughing face
 
 Charadra dispulsa:
@@ -1125,6 +1175,7 @@ Charadra dispulsa:
   colours: [grey, white]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
+  adultDanger: harmless
   look: furry pale grey moth with thin black lines and a whitish spot
 
 Charanyca trigrammica:
@@ -1161,6 +1212,8 @@ Chrysodeixis argentifera:
   look: bronze-brown tufted moth with bright silver loop, spot and small streaks
 
 Chrysodeixis chalcites:
+  name:
+    de: Tomaten-Goldeule
   look: golden-bronze tufted moth with two silver droplets on each forewing
 
 Chrysodeixis eriosoma:
@@ -1231,6 +1284,7 @@ Colocasia:
     fr: Les poils de la chenille peuvent gratter. Lave-toi après un contact.
     es: Los pelos de la oruga pueden dar picor. Lávate si la tocas.
     de: Die Haare der Raupe können jucken. Wasch dich danach.
+  adultDanger: harmless
   larvaLook: pale hairy caterpillar with reddish or black tufts
 
 Colocasia coryli:
@@ -1241,6 +1295,7 @@ Colocasia coryli:
   colours: [grey, brown]
   regions: [europe, northern-asia]
   danger: mild
+  adultDanger: harmless
   look: furry moth with brown inner half, grey outer half and a ringed spot
 
 Colocasia flavicornis:
@@ -1251,6 +1306,7 @@ Colocasia propinquilinea:
   colours: [grey]
   regions: [eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: furry pale grey moth with close black lines and yellowish antennae
 
 Comocrus behri:
@@ -1542,6 +1598,9 @@ Diachrysia balluca:
   look: large tufted moth with metallic green sheen and hooked wingtips
 
 Diachrysia chrysitis:
+  name:
+    fr: Vert-doré
+    de: Messingeule
   look: brown moth with two broad shining brassy-green bands and an orange tuft
 
 Diachrysia chryson:
@@ -1608,6 +1667,9 @@ Dicycla oo:
   look: pale yellow moth with rusty veins, lines and heart-shaped rings
 
 Diloba caeruleocephala:
+  name:
+    fr: Double-Oméga
+    de: Blaukopf
   look: furry grey-brown moth with cream marks shaped like the number eight
 
 Dryobota labecula:
@@ -1820,6 +1882,9 @@ Eupsilia morrisoni:
   look: plain tawny-brown moth with thin pale lines and a faint kidney spot
 
 Eupsilia transversa:
+  name:
+    fr: Satellite
+    de: Satellit-Wintereule
   look: reddish-brown moth with a white or orange spot flanked by two tiny dots
 
 Eupsilia tristigmata:
@@ -1917,6 +1982,7 @@ Feltia subgothica:
 Feltia subterranea:
   name:
     en: Granulate Cutworm Moth
+    es: Gusano cortador granulado
   size: [38, 44]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
@@ -1980,6 +2046,7 @@ Graphiphora augur:
 Griposia aprilina:
   name:
     en: Merveille du Jour
+    de: Grüne Eicheneule
   look: lichen-green moth boldly patterned with black marks edged in white
 
 Hada plebeja:
@@ -2263,6 +2330,9 @@ Lasionycta proxima:
   look: ash-grey moth with a darker middle, toothed black lines and pale outlined spots
 
 Lateroligia ophiogramma:
+  name:
+    fr: Noctuelle du rubanier
+    de: Schlangenlinien-Grasbüscheleule
   size: [30, 35]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
@@ -2358,6 +2428,7 @@ Lichnoptera:
     fr: Les poils de la chenille peuvent gratter. Lave-toi après un contact.
     es: Los pelos de la oruga pueden dar picor. Lávate si la tocas.
     de: Die Haare der Raupe können jucken. Wasch dich danach.
+  adultDanger: harmless
 
 Lithacodia musta:
   size: [16, 20]
@@ -2441,6 +2512,9 @@ Lycophotia porphyrea:
   look: small red-brown moth with an intricate network of white streaks and black dashes
 
 Macdunnoughia confusa:
+  name:
+    fr: Goutte d'argent
+    de: Schafgarben-Silbereule
   look: tufted grey-brown moth with a rusty patch and a solid bent silver mark
 
 Macronoctua onusta:
@@ -2528,6 +2602,9 @@ Melanchra assimilis:
   look: sooty black moth with a white blotch at the rear corner of each forewing
 
 Melanchra persicariae:
+  name:
+    fr: Noctuelle de la persicaire
+    de: Flohkraut-Eule
   look: blue-black moth with one bold white kidney spot on each wing
 
 Melanchra picta:
@@ -2590,14 +2667,19 @@ Moma:
     fr: Les poils de la chenille peuvent gratter. Lave-toi après un contact.
     es: Los pelos de la oruga pueden dar picor. Lávate si la tocas.
     de: Die Haare der Raupe können jucken. Wasch dich danach.
+  adultDanger: harmless
   larvaLook: hairy black caterpillar with three cream patches and red warts
 
 Moma alpium:
   name:
     en: Scarce Merveille du Jour
+    de: Seladoneule
   look: mint-green moth with white lengthwise stripes and bold jagged black bands
 
 Mormo maura:
+  name:
+    fr: Maure
+    de: Schwarzes Ordensband
   look: very large broad-winged sooty-brown moth with a blackish band and pale wingtips
 
 Morrisonia confusa:
@@ -2667,6 +2749,9 @@ Mythimna oxygala:
   look: straw moth with pale veins and a few tiny black dots
 
 Mythimna pallens:
+  name:
+    fr: Leucanie blafarde
+    de: Bleiche Graseule
   look: plain pale straw moth with fine whitish veins and white hindwings
 
 Mythimna pudorina:
@@ -2732,6 +2817,8 @@ Neoligia subjuncta:
   look: small grey and reddish-brown moth with a black bar joining two crosslines
 
 Nephelodes minians:
+  name:
+    fr: Ver-gris bronzé
   size: [35, 50]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
@@ -2970,6 +3057,9 @@ Panemeria tenebrata:
   look: tiny dark chestnut moth with a yellow band across black hindwings
 
 Panolis flammea:
+  name:
+    fr: Noctuelle du pin
+    de: Kieferneule
   look: furry orange-red and grey marbled moth with two creamy-white spots
 
 Panthea:
@@ -2987,6 +3077,7 @@ Panthea:
     fr: Les touffes de la chenille peuvent gratter. Lave-toi après un contact.
     es: Los mechones de la oruga pueden dar picor. Lávate si la tocas.
     de: Die Haarbüschel der Raupe können jucken. Wasch dich danach.
+  adultDanger: harmless
   larvaLook: dark tufted caterpillar with white side marks on conifers
 
 Panthea acronyctoides:
@@ -2994,6 +3085,7 @@ Panthea acronyctoides:
   colours: [white, grey, black]
   regions: [western-north-america, eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: furry whitish or grey moth with heavy black zigzag lines
 
 Panthea coenobita:
@@ -3004,6 +3096,7 @@ Panthea furcilla:
   colours: [grey, black]
   regions: [western-north-america, eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: furry grey moth with several black cross lines
 
 Panthea virginarius:
@@ -3569,9 +3662,15 @@ Spodoptera latifascia:
   look: grey and orange-brown moth with pale streaks, a slanting spot and white hindwings
 
 Spodoptera littoralis:
+  name:
+    fr: Noctuelle méditerranéenne
+    es: Rosquilla negra
+    de: Afrikanische Baumwolleule
   look: brown moth crisscrossed with cream lines and a forked pale central mark
 
 Spodoptera litura:
+  name:
+    de: Asiatische Baumwolleule
   size: [30, 40]
   colours: [brown, white]
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
@@ -3590,6 +3689,8 @@ Spodoptera mauritia:
 Spodoptera ornithogalli:
   name:
     en: Yellow-striped Armyworm Moth
+    fr: Légionnaire à bandes jaunes
+    es: Gusano soldado de franjas amarillas
   size: [32, 44]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
@@ -3653,6 +3754,9 @@ Stiria rugifrons:
   look: yellow moth with a brown thorax, brown border and square brown inner patch
 
 Striacosta albicosta:
+  name:
+    fr: Ver-gris occidental des haricots
+    es: Gusano cortador occidental del frijol
   size: [35, 42]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -3770,6 +3874,9 @@ Tiracola plagiata:
   look: large long-winged grey-buff moth often with a dark triangle on the leading edge
 
 Trachea atriplicis:
+  name:
+    fr: Noctuelle de l'arroche
+    de: Meldeneule
   look: dark brown and moss-green moth with a pale pinkish diagonal slash
 
 Tricholita signata:

@@ -19,6 +19,7 @@ Nolidae:
     fr: Certaines chenilles de cette famille ont des poils qui peuvent démanger. Laisse les poilues tranquilles et lave-toi les mains après un contact.
     es: Algunas orugas de esta familia tienen pelos que pueden dar picor. Deja en paz a las peludas y lávate las manos si las tocas.
     de: Manche Raupen dieser Familie haben Haare, die jucken können. Lass haarige Raupen in Ruhe und wasch dir nach einer Berührung die Hände.
+  adultDanger: harmless
   behaviour:
     en: These night-flying moths are often grey like bark or green like leaves. Their caterpillars feed on leaves, buds or seeds. Many spin a cocoon shaped like an upturned boat.
     fr: Ces papillons de nuit sont souvent gris comme l'écorce ou verts comme les feuilles. Leurs chenilles mangent feuilles, bourgeons ou graines. Beaucoup filent un cocon en forme de barque retournée.
@@ -33,6 +34,7 @@ Baileya:
   size: [22, 32]
   colours: [grey]
   regions: [eastern-north-america]
+  danger: harmless
 
 Baileya australis:
   look: silvery-grey moth with a pale shoulder patch and black dash near the wingtip
@@ -53,6 +55,9 @@ Baileya ophthalmica:
   regions: [eastern-north-america]
   danger: harmless
   look: grey moth with a pale furry thorax, small eye ring and black tip mark
+
+Bena:
+  danger: harmless
 
 Bena bicolorana:
   look: bright green moth with two thin parallel cream diagonal lines and white hindwings
@@ -84,6 +89,7 @@ Earias flavida:
 Earias insulana:
   name:
     en: Egyptian Bollworm Moth
+    es: Oruga espinosa del algodón
   look: small green or straw-yellow moth with three faint angled crosslines
 
 Earias luteolaria:
@@ -134,6 +140,7 @@ Nola cereella:
   colours: [white, brown]
   regions: [eastern-north-america, central-america, south-america]
   danger: mild
+  adultDanger: harmless
   look: tiny white triangular moth with tan bands and raised tufts
 
 Nola cilicoides:
@@ -150,6 +157,7 @@ Nola desmotes:
   colours: [white, grey]
   regions: [australia]
   danger: mild
+  adultDanger: harmless
   look: tiny whitish triangular moth with dark bands and raised tufts
 
 Nola fasciata:
@@ -198,5 +206,6 @@ Uraba lugens:
     fr: Les poils de la chenille piquent et causent des plaques. N'y touche pas ; sinon, lave-toi et préviens un adulte.
     es: Las cerdas de la oruga pican y causan ronchas. No la toques; si te pica, lávate y avisa a un adulto.
     de: Die Borsten der Raupe brennen und machen Quaddeln. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  adultDanger: harmless
   look: small grey moth with fine wavy dark lines
   larvaLook: hairy yellow and brown caterpillar wearing a stack of old head capsules

@@ -19,6 +19,7 @@ Notodontidae:
     fr: Certaines chenilles de cette famille projettent de l'acide ou ont des poils qui démangent. Tiens-les loin de ton visage et lave ta peau après un contact.
     es: Algunas orugas de esta familia lanzan ácido o tienen pelos que dan picor. Mantenlas lejos de la cara y lávate si las tocas.
     de: Manche Raupen dieser Familie verspritzen Säure oder haben juckende Haare. Halte sie vom Gesicht fern und wasch die Haut nach einer Berührung.
+  adultDanger: harmless
   behaviour:
     en: Most of these furry moths fly at night and pass for bark or broken twigs by day. Their caterpillars eat tree leaves. Many have humps, horns or tails and rear up when alarmed.
     fr: La plupart de ces papillons velus volent la nuit et passent le jour pour de l'écorce ou du bois cassé. Leurs chenilles mangent les feuilles des arbres. Beaucoup ont des bosses, des cornes ou des queues et se cabrent en cas d'alerte.
@@ -54,21 +55,26 @@ Cerura:
     fr: Agacée, la chenille peut projeter un acide qui brûle les yeux. Éloigne ton visage et rince à l'eau en cas d'éclaboussure.
     es: Si la molestan, la oruga puede lanzar un ácido que irrita los ojos. Aparta la cara y enjuágate con agua si te salpica.
     de: Gereizt kann die Raupe Säure spritzen, die in den Augen brennt. Halte das Gesicht fern und spül Spritzer mit Wasser ab.
+  adultDanger: harmless
   larvaLook: fat green caterpillar with dark saddle, red-ringed face and two whip tails
 
 Cerura erminea:
   name:
     en: Lesser Puss Moth
+    fr: Hermine
+    de: Weißer Gabelschwanz
   look: large furry white moth with fine black zigzags and a black-topped abdomen
 
 Cerura vinula:
   name:
     fr: Grande Queue fourchue
+    es: Harpía
     de: Großer Gabelschwanz
   size: [58, 78]
   colours: [white, grey]
   regions: [europe, northern-asia]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: This moth is as fluffy as a cat. Its caterpillar eats willow and poplar. When scared, it pulls a red false face and waves two pink whips from its tail.
     fr: Ce papillon est doux comme un chat. Sa chenille mange saule et peuplier. Effrayée, elle montre un faux visage rouge et agite deux fouets roses au bout de sa queue.
@@ -86,6 +92,7 @@ Clostera albosigma:
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: grey-brown moth with chocolate wingtips bordered by a white S, tail raised
 
 Clostera anachoreta:
@@ -99,9 +106,13 @@ Clostera apicalis:
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: grey-brown moth with crossing pale lines, rusty patch and raised tail
 
 Clostera curtula:
+  name:
+    fr: Courtaud
+    de: Erpelschwanz-Raufußspinner
   look: pale grey-buff moth with sharply defined chocolate wingtips and a raised tail tuft
 
 Clostera inclusa:
@@ -127,10 +138,12 @@ Datana:
 Datana integerrima:
   name:
     en: Walnut Caterpillar Moth
+    fr: Chenille du noyer
   size: [35, 55]
   colours: [brown]
   regions: [eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: rolled tan moth with thin cross lines and a dark rusty thorax
   larvaLook: black caterpillars with long white hairs, clustered and arching both ends
 
@@ -138,10 +151,13 @@ Datana major:
   look: tawny moth with thin brown crosslines, a dark spot and furry rust-brown head
 
 Datana ministra:
+  name:
+    fr: Chenille à col jaune
   size: [40, 53]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: rolled reddish tan moth with scalloped edges, thin lines and rusty thorax
   larvaLook: black and yellow striped caterpillars with orange neck, arching both ends
 
@@ -153,6 +169,7 @@ Destolmia lineata:
   colours: [grey, brown]
   regions: [australia]
   danger: mild
+  adultDanger: harmless
   look: furry grey moth with fine dark lines and a crested thorax
 
 Drymonia:
@@ -177,6 +194,7 @@ Ellida caniplaga:
   colours: [grey]
   regions: [eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: grey moth with three short black lines and a pale patch mid-wing
 
 Epicoma:
@@ -193,6 +211,12 @@ Epicoma:
     fr: Les poils de la chenille peuvent irriter. N'y touche pas ; sinon, lave-toi et préviens un adulte.
     es: Los pelos de la oruga pueden irritar. No la toques; si ocurre, lávate y avisa a un adulto.
     de: Die Haare der Raupe können reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but loose hairs from the female's body can make skin itch. Leave it alone, and wash after contact.
+    fr: Le papillon ne pique pas, mais les poils que perd la femelle peuvent démanger. Laisse-le tranquille et lave-toi après un contact.
+    es: La polilla no pica, pero los pelos que suelta la hembra pueden dar picor. Déjala tranquila y lávate si hubo contacto.
+    de: Der Falter sticht nicht, doch lose Haare des Weibchens können jucken. Lass ihn in Ruhe und wasch dich nach Kontakt.
   larvaLook: dark grey hairy tufted caterpillar, often in groups
 
 Epicoma contristis:
@@ -214,6 +238,9 @@ Furcula bicuspis:
   look: furry white moth with a pinched charcoal band edged in orange
 
 Furcula bifida:
+  name:
+    fr: Petite Queue fourchue
+    de: Kleiner Gabelschwanz
   look: furry greyish-white moth with a broad grey band edged in black and orange
 
 Furcula borealis:
@@ -221,6 +248,7 @@ Furcula borealis:
   colours: [white, grey, black]
   regions: [eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: white moth with dark grey orange-flecked band and black dots
   larvaLook: green caterpillar with brown saddle and two long tails
 
@@ -228,6 +256,9 @@ Furcula cinerea:
   look: furry ash-grey moth with a faint darker band and black dots along the edge
 
 Furcula furcula:
+  name:
+    fr: Harpye fourchue
+    de: Buchen-Gabelschwanz
   look: small furry pale grey moth with an orange-edged grey band and scalloped lines
 
 Furcula modesta:
@@ -243,6 +274,7 @@ Gluphisia:
   size: [25, 42]
   colours: [grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
 
 Gluphisia avimacula:
   look: stout furry grey moth with black lines and a small ochre V-shaped spot
@@ -269,6 +301,9 @@ Gluphisia severa:
   look: stout furry dark grey moth with wavy black lines and small yellowish patches
 
 Harpyia milhauseri:
+  name:
+    fr: Dragon
+    de: Pergament-Zahnspinner
   look: pale grey moth with blackish patches along the inner edge and a tawny streak
 
 Heterocampa:
@@ -284,13 +319,17 @@ Heterocampa biundata:
   colours: [green, grey]
   regions: [eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: olive-green moth with doubled wavy rusty lines
 
 Heterocampa guttivitta:
+  name:
+    fr: Hétérocampe de l'érable
   size: [32, 45]
   colours: [grey, green]
   regions: [eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: mottled grey-olive moth with faint lines and a row of dark dots
 
 Heterocampa obliqua:
@@ -301,6 +340,7 @@ Heterocampa umbrata:
   colours: [grey, green]
   regions: [eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: mossy grey-green moth with black arcs and a whitish patch near the tip
 
 Hyparpax aurora:
@@ -327,6 +367,7 @@ Lochmaeus:
     fr: La chenille peut projeter un acide qui donne des cloques. Ne la prends pas ; sinon, lave-toi et préviens un adulte.
     es: La oruga puede lanzar un ácido que causa ampollas. No la toques; si te salpica, lávate y avisa a un adulto.
     de: Die Raupe kann Säure spritzen, die Blasen macht. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  adultDanger: harmless
   larvaLook: smooth green caterpillar with pale stripes, reddish back and dark-striped head
 
 Lochmaeus bilineata:
@@ -334,6 +375,7 @@ Lochmaeus bilineata:
   colours: [grey, brown]
   regions: [eastern-north-america]
   danger: caution
+  adultDanger: harmless
   look: grey moth with two doubled scalloped lines and a thin dark crescent
 
 Lochmaeus manteo:
@@ -346,6 +388,7 @@ Macrurocampa marthesia:
   colours: [grey, white]
   regions: [eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: pale mottled grey moth with a dark greenish grey wing base
 
 Misogada unicolor:
@@ -372,6 +415,7 @@ Nerice bidentata:
   colours: [brown, grey]
   regions: [eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: moth with brown front half and grey rear half meeting in two teeth
 
 Notodonta:
@@ -380,6 +424,9 @@ Notodonta:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Notodonta dromedarius:
+  name:
+    fr: Chameau
+    de: Dromedar-Zahnspinner
   look: dark purplish-grey moth with rusty and yellow patches and a tuft on its back
 
 Notodonta scitipennis:
@@ -392,6 +439,9 @@ Notodonta tritophus:
   look: dark grey and ochre moth with a pale-ringed spot and a back tuft
 
 Notodonta ziczac:
+  name:
+    fr: Bois-veiné
+    de: Zickzack-Zahnspinner
   look: tan moth with a large pebble-like oval patch at each wingtip
 
 Ochrogaster lunifer:
@@ -409,6 +459,12 @@ Ochrogaster lunifer:
     fr: Les poils des chenilles, des nids et des papillons peuvent gravement irriter la peau et les yeux. Reste loin ; après un contact, lave-toi, préviens un adulte et appelle vite les secours si tu respires mal.
     es: Los pelos de orugas, nidos y polillas pueden dañar mucho la piel y los ojos. Aléjate; si te tocan, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
     de: Haare von Raupen, Nestern und Faltern können Haut und Augen schwer reizen. Bleib weit weg; nach Kontakt waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+  adultDanger: caution
+  adultDangerNote:
+    en: Hairs from the moth's tail can cause a rash and sore eyes. Do not touch; if you did, wash and tell an adult.
+    fr: Les poils de l'abdomen du papillon peuvent irriter la peau et les yeux. N'y touche pas ; sinon, lave-toi et préviens un adulte.
+    es: Los pelos del abdomen de la polilla pueden causar sarpullido e irritar los ojos. No la toques; si lo hiciste, lávate y avisa a un adulto.
+    de: Haare vom Hinterleib des Falters können Ausschlag auslösen und die Augen reizen. Nicht anfassen; nach Kontakt waschen und Erwachsenen Bescheid sagen.
   look: shaggy brown moth with white spot or streaks and an orange banded white-tipped abdomen
   larvaLook: very hairy grey-brown caterpillars in a long head-to-tail line
 
@@ -417,6 +473,7 @@ Paraeschra georgica:
   colours: [grey]
   regions: [eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: grey moth with fine black streaks, jagged pale lines and a back tuft
 
 Peridea:
@@ -425,6 +482,9 @@ Peridea:
   regions: [eastern-north-america, europe]
 
 Peridea anceps:
+  name:
+    fr: Timide
+    de: Eichen-Zahnspinner
   look: large furry olive-grey moth with yellowish mottling and hindwings protruding at rest
 
 Peridea angulosa:
@@ -432,6 +492,7 @@ Peridea angulosa:
   colours: [grey]
   regions: [eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: furry grey moth with orange-edged zigzag lines and a black back tuft
 
 Peridea basitriens:
@@ -439,6 +500,7 @@ Peridea basitriens:
   colours: [grey, brown]
   regions: [eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: grey moth with a brown oval outlined at each wing base
 
 Peridea ferruginea:
@@ -446,6 +508,7 @@ Peridea ferruginea:
   colours: [brown, grey]
   regions: [eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: furry grey and rusty brown moth with pale patches and a back tuft
 
 Phalera bucephala:
@@ -456,6 +519,7 @@ Phalera bucephala:
   colours: [grey, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: This moth looks exactly like a snapped birch twig, with pale wood at both ends. Its yellow and black caterpillars feed in crowds and strip one branch at a time.
     fr: Ce papillon imite à la perfection une brindille de bouleau cassée, claire aux deux bouts. Ses chenilles jaune et noir mangent en troupe, une branche après l'autre.
@@ -471,8 +535,12 @@ Pheosia:
   size: [42, 62]
   colours: [white, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  danger: harmless
 
 Pheosia gnoma:
+  name:
+    fr: Faïence
+    de: Birken-Zahnspinner
   look: white and dark brown moth with a bold white wedge at the rear corner
 
 Pheosia rimosa:
@@ -483,6 +551,9 @@ Pheosia rimosa:
   look: long whitish moth with dark brown and black wing edges
 
 Pheosia tremula:
+  name:
+    fr: Porcelaine
+    de: Pappel-Zahnspinner
   look: long whitish and brown moth with thin white streaks at the rear corner
 
 Pheosidea elegans:
@@ -490,6 +561,7 @@ Pheosidea elegans:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: long smooth silver-grey moth with rusty wing bases and a dark tuft
 
 Phryganidia californica:
@@ -501,9 +573,15 @@ Phryganidia californica:
   larvaLook: smooth black and yellow striped caterpillar with a large round brown head
 
 Pterostoma palpina:
+  name:
+    fr: Museau
+    de: Palpen-Zahnspinner
   look: straw moth like a wood chip, with long snout, toothed back and forked tail
 
 Ptilodon capucina:
+  name:
+    fr: Crête-de-coq
+    de: Kamel-Zahnspinner
   look: reddish-brown moth with a cream crest, scalloped wings and dark back tuft
 
 Ptilodon cucullina:
@@ -518,10 +596,12 @@ Schizura badia:
 Schizura concinna:
   name:
     en: Red-humped Caterpillar Moth
+    fr: Chenille à bosse rouge
   size: [30, 35]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: tan moth with grey front edge, maroon inner edge and a black dot
   larvaLook: yellow, black and white striped caterpillar with red head and red hump
 
@@ -530,13 +610,17 @@ Schizura ipomaeae:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: rolled grey-brown twig-like moth with fine streaks and a small crescent
 
 Schizura unicornis:
+  name:
+    fr: Chenille licorne
   size: [24, 35]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: Its caterpillar has a horn on its back, like a unicorn. It sits in the gap it has eaten in a leaf and passes for the ragged brown edge.
     fr: Sa chenille porte une corne sur le dos, comme une licorne. Elle s'installe dans le trou qu'elle a grignoté et passe pour le bord bruni de la feuille.
@@ -546,16 +630,21 @@ Schizura unicornis:
   larvaLook: brown caterpillar with a green collar section and a horn on its back
 
 Spatalia argentina:
+  name:
+    fr: Argentine
+    de: Silberfleck-Zahnspinner
   look: olive-brown and orange moth with bright silver triangular spots and back tufts
 
 Stauropus fagi:
   name:
     fr: Bombyx du hêtre
+    es: Guerrero del haya
     de: Buchen-Zahnspinner
   size: [45, 65]
   colours: [grey, brown]
   regions: [europe, northern-asia]
   danger: mild
+  adultDanger: harmless
   look: furry grey-brown moth with hindwings jutting out from under the forewings
   larvaLook: brown lobster-like caterpillar with very long front legs and swollen raised tail
 
@@ -577,7 +666,16 @@ Thaumetopoea:
     fr: Les poils minuscules des chenilles et des nids peuvent gravement irriter la peau, les yeux et les bronches, et blesser les chiens. Reste loin ; après un contact, lave-toi, préviens un adulte et appelle vite les secours si tu respires mal.
     es: Los pelitos de las orugas y sus nidos pueden dañar la piel, los ojos y las vías respiratorias, y también a los perros. Aléjate; si te tocan, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
     de: Winzige Haare der Raupen und Nester können Haut, Augen und Atemwegen sehr schaden, auch Hunden. Bleib weit weg; nach Kontakt waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but it may carry itchy hairs from its cocoon. Leave it alone, keep away from its caterpillars and their nests, and wash after contact.
+    fr: Le papillon ne pique pas, mais il peut porter des poils urticants de son cocon. Laisse-le, reste loin des chenilles et de leurs nids, et lave-toi après un contact.
+    es: La polilla no pica, pero puede llevar pelos urticantes de su capullo. Déjala, aléjate de sus orugas y sus nidos, y lávate si hubo contacto.
+    de: Der Falter sticht nicht, kann aber Brennhaare aus dem Kokon tragen. Lass ihn in Ruhe, bleib von Raupen und Nestern weg und wasch dich nach Kontakt.
   larvaLook: hairy grey caterpillars massed together or walking head to tail
+
+Thaumetopoea herculeana:
+  larvaLook: grey caterpillars with yellowish and white hair tufts, heaped together on low plants
 
 Thaumetopoea pityocampa:
   name:
@@ -589,6 +687,12 @@ Thaumetopoea pityocampa:
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east]
   danger: dangerous
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but it may carry itchy hairs from its cocoon. Leave it alone, keep away from its caterpillars and their nests, and wash after contact.
+    fr: Le papillon ne pique pas, mais il peut porter des poils urticants de son cocon. Laisse-le, reste loin des chenilles et de leurs nids, et lave-toi après un contact.
+    es: La polilla no pica, pero puede llevar pelos urticantes de su capullo. Déjala, aléjate de sus orugas y sus nidos, y lávate si hubo contacto.
+    de: Der Falter sticht nicht, kann aber Brennhaare aus dem Kokon tragen. Lass ihn in Ruhe, bleib von Raupen und Nestern weg und wasch dich nach Kontakt.
   behaviour:
     en: The caterpillars spend the winter in white silk nests high in pine trees and eat needles at night. Towards spring they march down nose to tail to bury themselves in the soil.
     fr: Les chenilles passent l'hiver dans des nids de soie blanche en haut des pins et mangent les aiguilles la nuit. Vers le printemps, elles descendent en file indienne pour s'enterrer.
@@ -605,6 +709,12 @@ Thaumetopoea processionea:
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east]
   danger: dangerous
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but it may carry itchy hairs from its cocoon. Leave it alone, keep away from its caterpillars and their nests, and wash after contact.
+    fr: Le papillon ne pique pas, mais il peut porter des poils urticants de son cocon. Laisse-le, reste loin des chenilles et de leurs nids, et lave-toi après un contact.
+    es: La polilla no pica, pero puede llevar pelos urticantes de su capullo. Déjala, aléjate de sus orugas y sus nidos, y lávate si hubo contacto.
+    de: Der Falter sticht nicht, kann aber Brennhaare aus dem Kokon tragen. Lass ihn in Ruhe, bleib von Raupen und Nestern weg und wasch dich nach Kontakt.
   behaviour:
     en: In late spring the caterpillars march along oak branches in long lines to feed. They rest in silk nests on the trunk. Even an old, empty nest stays full of stinging hairs for years.
     fr: À la fin du printemps, les chenilles défilent sur les branches des chênes pour aller manger. Elles se reposent dans des nids de soie sur le tronc. Même vide, un nid reste urticant pendant des années.
@@ -628,6 +738,12 @@ Trichiocercus:
     fr: Les poils de la chenille peuvent irriter. N'y touche pas ; sinon, lave-toi et préviens un adulte.
     es: Los pelos de la oruga pueden irritar. No la toques; si ocurre, lávate y avisa a un adulto.
     de: Die Haare der Raupe können reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but loose hairs from the female's body can make skin itch. Leave it alone, and wash after contact.
+    fr: Le papillon ne pique pas, mais les poils que perd la femelle peuvent démanger. Laisse-le tranquille et lave-toi après un contact.
+    es: La polilla no pica, pero los pelos que suelta la hembra pueden dar picor. Déjala tranquila y lávate si hubo contacto.
+    de: Der Falter sticht nicht, doch lose Haare des Weibchens können jucken. Lass ihn in Ruhe und wasch dich nach Kontakt.
   larvaLook: hairy dark caterpillar with a hump near the tail, on gum leaves
 
 Trichiocercus sparshalli:

@@ -19,6 +19,7 @@ Saturniidae:
     fr: Les soies ou les épines de la chenille peuvent piquer ou irriter, et certains sosies font très mal. Laisse les chenilles épineuses tranquilles et lave-toi après un contact.
     es: Las cerdas o espinas de la oruga pueden pinchar o irritar, y otras parecidas pican muy fuerte. Deja en paz a las orugas con espinas y lávate si las tocas.
     de: Borsten oder Dornen der Raupe können piksen oder die Haut reizen, und manche ähnliche Raupen brennen heftig. Lass stachelige Raupen in Ruhe und wasch dich nach einer Berührung.
+  adultDanger: harmless
   behaviour:
     en: This family holds some of the biggest moths in the world. The caterpillars eat huge amounts of leaves, because the adults cannot eat at all. A male's feathery antennae can smell a female from far away.
     fr: Cette famille compte certains des plus grands papillons du monde. Les chenilles dévorent des masses de feuilles, car les adultes ne peuvent pas manger. Avec ses antennes plumeuses, le mâle sent une femelle de très loin.
@@ -67,6 +68,7 @@ Actias selene:
 Aglia tau:
   name:
     fr: Hachette
+    es: Cuatrotés
   size: [60, 85]
   colours: [orange, brown]
   regions: [europe, northern-asia]
@@ -81,10 +83,13 @@ Anisota peigleri:
   look: furry orange-brown moth with dark speckles and a white forewing dot
 
 Anisota senatoria:
+  name:
+    fr: Anisote à lignes orangées
   size: [30, 55]
   colours: [orange, brown]
   regions: [eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: orange speckled moth with a white spot and slanted line on each forewing
   larvaLook: black caterpillar with orange stripes and two black horns
 
@@ -93,19 +98,23 @@ Anisota stigma:
   colours: [orange, brown]
   regions: [eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: heavily freckled orange-brown moth with a white spot and pinkish tint
   larvaLook: reddish brown white-speckled caterpillar with spines and two curved horns
 
 Anisota virginiensis:
+  name:
+    fr: Anisote rose du chêne
   size: [42, 66]
   colours: [orange, purple, brown]
   regions: [eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: orange-brown moth with purplish margins and one white spot per forewing
-  larvaLook: grey-green caterpillar with pink stripes and two black horns
   forms:
     male: small dark reddish-brown moth with narrow translucent forewings and a white spot
     female: furry orange moth with pinkish-purple wing margins and one white spot per forewing
+  larvaLook: grey-green caterpillar with pink stripes and two black horns
 
 Antheraea:
   size: [100, 170]
@@ -134,6 +143,8 @@ Antheraea polyphemus:
     underside: huge furry moth with raised wings banded brown and frosty tan like dead leaves
 
 Antheraea yamamai:
+  name:
+    de: Japanischer Eichenseidenspinner
   look: huge yellow to brown moth with four ringed eyespots and a dark outer line
 
 Arsenura armida:
@@ -176,10 +187,15 @@ Automeris:
     fr: Les épines ramifiées de la chenille brûlent, et une forte réaction nécessite un médecin. N'y touche jamais ; sinon, lave, préviens un adulte et appelle vite les secours si tu respires mal.
     es: Las espinas ramificadas de la oruga queman, y una reacción fuerte requiere un médico. Nunca la toques; si te pica, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
     de: Die verzweigten Stacheln der Raupe brennen, bei starker Reaktion ist ein Arzt nötig. Nie anfassen; nach einem Stich waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+  adultDanger: harmless
   larvaLook: green or yellowish caterpillar covered in starbursts of branched spines
 
 Automeris cecrops:
   look: pinkish-tan moth with a diagonal line and big black eyespots on yellow hindwings
+  larvaLook: pale grey-green caterpillar with white, yellow and black stripes and tall branched spines
+
+Automeris illustris:
+  larvaLook: large green caterpillar with long bushy yellow-green spines and a pale side stripe
 
 Automeris io:
   name:
@@ -188,27 +204,31 @@ Automeris io:
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: dangerous
+  adultDanger: harmless
   behaviour:
     en: When startled, this moth flicks open its wings to show two staring eyes. Its spiny green caterpillars eat many trees and shrubs, and walk in single file when young.
     fr: Surpris, ce papillon ouvre les ailes et montre deux gros yeux fixes. Ses chenilles vertes et épineuses mangent arbres et arbustes, et marchent en file quand elles sont jeunes.
     es: Si se asusta, abre las alas y muestra dos grandes ojos. Sus orugas verdes y espinosas comen árboles y arbustos, y de jóvenes caminan en fila.
     de: Erschreckt klappt er die Flügel auf und zeigt zwei starrende Augen. Seine grünen Stachelraupen fressen an Bäumen und Sträuchern und laufen jung im Gänsemarsch.
   look: yellow or reddish brown moth with a big blue-black eyespot on each hindwing
-  larvaLook: lime caterpillar with green spine clusters and a red and white side stripe
   forms:
     male wings spread: yellow moth with a big blue-black eyespot on each red-edged hindwing
     female wings spread: moth with purplish-brown forewings and big black eyespots on yellow hindwings
     male wings folded: furry yellow triangular moth with faint purplish-brown blotches and wavy lines
     female wings folded: furry reddish-brown triangular moth with faint darker blotches and wavy lines
+  larvaLook: lime caterpillar with green spine clusters and a red and white side stripe
 
 Automeris metzli:
   look: large leaf-like brown moth with pointed forewings and huge eyespots on orange hindwings
+  larvaLook: large green caterpillar with very long branched spines and white patches on its sides
 
 Automeris naranja:
   look: grey-brown leaf-like moth with large dark eyespots on orange hindwings
+  larvaLook: bright green caterpillar with fir-tree-shaped green spines and a dark-edged white side band
 
 Automeris zephyria:
   look: dark grey-brown moth with a white diagonal stripe and eyespots on yellow hindwings
+  larvaLook: yellow caterpillar with black and white lengthwise stripes and yellow spine clusters, on willow
 
 Bunaea:
   size: [100, 160]
@@ -289,6 +309,7 @@ Coloradia pandora:
     fr: Les épines de la chenille peuvent piquer. N'y touche pas ; sinon, lave-toi et préviens un adulte.
     es: Las espinas de la oruga pueden picar. No la toques; si te pica, lávate y avisa a un adulto.
     de: Die Stacheln der Raupe können brennen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  adultDanger: harmless
   look: heavy grey-brown moth with jagged bands, black dots and pinkish hindwings
   larvaLook: brownish striped caterpillar with short branched spines on pine
 
@@ -313,6 +334,7 @@ Cricula:
     fr: Les poils de la chenille peuvent irriter. N'y touche pas ; sinon, lave-toi et préviens un adulte.
     es: Las cerdas de la oruga pueden irritar. No la toques; si ocurre, lávate y avisa a un adulto.
     de: Die Borsten der Raupe können reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  adultDanger: harmless
   larvaLook: dark red-banded caterpillar with yellow dots and long white hairs
 
 Cricula trifenestrata:
@@ -347,16 +369,17 @@ Eacles imperialis:
   colours: [yellow, purple, brown]
   regions: [eastern-north-america, central-america, south-america]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: On the forest floor, this huge moth passes for a fallen yellow leaf. Its caterpillar eats pine, oak and maple, then burrows into the soil instead of spinning a cocoon.
     fr: Sur le sol des bois, ce géant passe pour une feuille jaunie. Sa chenille mange pin, chêne et érable, puis s'enterre au lieu de filer un cocon.
     es: En el suelo del bosque, esta gigante pasa por una hoja amarilla. Su oruga come pino, roble y arce, y luego se entierra en vez de tejer un capullo.
     de: Am Waldboden geht dieser Riese als gelbes Herbstblatt durch. Seine Raupe frisst Kiefer, Eiche und Ahorn und gräbt sich dann ein, statt einen Kokon zu spinnen.
   look: huge yellow moth blotched and freckled with purplish brown
-  larvaLook: huge green or brown caterpillar with fine hairs, short horns and white side spots
   forms:
     male: huge yellow moth with broad purplish-brown patches at the wing bases and outer edges
     female: huge mostly yellow moth with fine freckles, a purplish line and small round spots
+  larvaLook: huge green or brown caterpillar with fine hairs, short horns and white side spots
 
 Eacles ormondei:
   look: large yellow moth heavily speckled and clouded with purplish brown
@@ -380,6 +403,7 @@ Gonimbrasia belina:
   colours: [brown, orange]
   regions: [sub-saharan-africa]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: Its caterpillar, the mopane worm, munches mopane leaves in southern Africa. Cooked or dried, it is a favourite food for millions of people.
     fr: Sa chenille, le ver mopane, dévore les feuilles du mopane en Afrique australe. Cuite ou séchée, elle régale des millions de personnes.
@@ -418,6 +442,7 @@ Hemileuca:
     fr: Les épines de la chenille causent brûlure et gonflement, parfois à montrer au médecin. N'y touche jamais ; sinon, lave, préviens un adulte et appelle vite les secours si tu respires mal.
     es: Las espinas de la oruga causan ardor e hinchazón que pueden requerir un médico. Nunca la toques; si te pica, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
     de: Die Stacheln der Raupe machen Brennen und Schwellungen, manchmal ist ein Arzt nötig. Nie anfassen; nach einem Stich waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+  adultDanger: harmless
   larvaLook: dark speckled caterpillar with rows of branched black or yellowish spines
 
 Hemileuca eglanterina:
@@ -425,35 +450,48 @@ Hemileuca eglanterina:
   colours: [orange, black]
   regions: [western-north-america]
   danger: dangerous
+  adultDanger: harmless
   look: day-flying pink and orange moth with bold black bands and wedges
+  larvaLook: black caterpillar with rosettes of orange-tan spines on its back and thin white side lines
 
 Hemileuca electra:
   look: moth with black and white forewings, red-orange hindwings and a red abdomen
+  larvaLook: grey-black white-speckled caterpillar with wavy white side lines and spine tufts, on wild buckwheat
 
 Hemileuca grotei:
   look: black moth with a narrow white band and a red tail tuft
+  larvaLook: dark maroon caterpillar peppered with white, with short rosettes of spines, on oak
 
 Hemileuca hera:
   look: white moth with bold black crescents and wedges and a yellow-banded body
+  larvaLook: black caterpillar with thin pale lines and black and yellowish spine tufts, on sagebrush
 
 Hemileuca juno:
   look: black moth with a white forewing band, dark hindwings and a red tail tip
+  larvaLook: dark caterpillar densely speckled white, with reddish tufts of branched spines, on mesquite
 
 Hemileuca maia:
   size: [50, 75]
   colours: [black, white]
   regions: [eastern-north-america]
   danger: dangerous
+  adultDanger: harmless
   look: black moth with a white band across the wings, males with a red tail
+  larvaLook: dark caterpillar finely dotted with white, with a reddish head and tan branched spines
 
 Hemileuca nevadensis:
   look: black-bordered moth with very broad creamy-white bands and a red tail tuft
+  larvaLook: yellow caterpillar mottled with black, with a red-brown head and branched spines, on willow
 
 Hemileuca nuttalli:
+  name:
+    en: Nuttall's Sheepmoth
   look: moth with cream forewings and yellow-orange hindwings boldly marked with black
+  larvaLook: blackish caterpillar with yellowish spine rosettes on top and black side spines, on a shrub
 
 Hemileuca peigleri:
   look: translucent grey-black moth with a white band and a red-tipped abdomen
+  larvaLook: dark red-brown caterpillar dotted with cream, with rows of branched spines, on live oak
 
 Heniocha apollonia:
   look: white moth with grey-brown bands, yellow-ringed eyespots and red wingtip marks
@@ -468,22 +506,26 @@ Hyalophora cecropia:
   colours: [brown, red, white]
   regions: [western-north-america, eastern-north-america]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: This is one of North America's largest moths. Its caterpillar, studded with red, yellow and blue knobs, eats maple and cherry. It winters in a tough cocoon fixed along a twig.
     fr: C'est l'un des plus grands papillons d'Amérique du Nord. Sa chenille à boutons rouges, jaunes et bleus mange érable et cerisier. Elle hiverne dans un solide cocon fixé à une branche.
     es: Es una de las mayores polillas de Norteamérica. Su oruga, con botones rojos, amarillos y azules, come arce y cerezo. Inverna en un duro capullo pegado a una rama.
     de: Er ist einer der größten Falter Nordamerikas. Seine Raupe mit roten, gelben und blauen Knöpfen frisst Ahorn und Kirsche. Sie überwintert in einem festen Kokon am Zweig.
   look: huge grey-brown moth with red and white bands, crescents and a red striped body
-  larvaLook: huge blue-green caterpillar with red, yellow and blue spiky knobs
   forms:
     wings spread: huge grey-brown moth with red and white bands, crescents and wingtip eyespots
     underside: huge frosted brown moth with raised wings and a fat red and white striped body
+  larvaLook: huge blue-green caterpillar with red, yellow and blue spiky knobs
 
 Hyalophora columbia:
+  name:
+    fr: Saturnie du mélèze
   size: [80, 125]
   colours: [brown, red, white]
   regions: [western-north-america, eastern-north-america]
   danger: mild
+  adultDanger: harmless
   look: large dark or wine-brown moth with white bands and crescents, no red outer band
 
 Hyalophora euryalus:
@@ -491,6 +533,7 @@ Hyalophora euryalus:
   colours: [red, brown, white]
   regions: [western-north-america, central-america]
   danger: mild
+  adultDanger: harmless
   look: large red-brown moth with white bands and long comma-shaped hindwing marks
 
 Hylesia:
@@ -513,10 +556,16 @@ Hylesia:
 Hylesia metabus:
   name:
     en: null
+    fr: Papillon cendre
+    es: Palometa peluda
   look: furry grey-brown moth with faint bands and an ochre hairy abdomen
+  larvaLook: yellowish grey caterpillars with pale branched spines, packed together on a mangrove trunk
 
 Hylesia nigricans:
+  name:
+    es: Bicho quemador
   look: furry sooty moth with faint bands and golden hairs on the abdomen
+  larvaLook: blackish caterpillars with yellow-orange branched spines, packed in a patch on a tree trunk
 
 Lonomia:
   phrase:
@@ -529,10 +578,11 @@ Lonomia:
   regions: [south-america]
   danger: dangerous
   dangerNote:
-    en: The caterpillar's spines carry a venom that causes bleeding and can kill. Never touch it; after any contact, tell an adult and get medical help at once, even if you feel well.
-    fr: Les épines de la chenille ont un venin qui fait saigner et peut tuer. N'y touche jamais ; après tout contact, préviens un adulte et appelle aussitôt les secours, même si tu te sens bien.
-    es: Las espinas de la oruga tienen un veneno que causa hemorragias y puede matar. Nunca la toques; tras cualquier contacto, avisa a un adulto y busca ayuda médica enseguida, aunque te sientas bien.
-    de: Das Gift in den Stacheln der Raupe löst Blutungen aus und kann töten. Nie anfassen; nach jedem Kontakt Erwachsene rufen und sofort ärztliche Hilfe holen, auch wenn du dich gut fühlst.
+    en: The caterpillar's spines carry a venom that causes bleeding and can kill. Never touch it; after any contact, tell an adult and go to a hospital at once, even if you feel well.
+    fr: Les épines de la chenille ont un venin qui fait saigner et peut tuer. N'y touche jamais ; après tout contact, préviens un adulte et va tout de suite à l'hôpital, même si tu te sens bien.
+    es: Las espinas de la oruga tienen un veneno que causa hemorragias y puede matar. Nunca la toques; tras cualquier contacto, avisa a un adulto y ve al hospital de inmediato, aunque te sientas bien.
+    de: Das Gift in den Stacheln der Raupe löst Blutungen aus und kann töten. Nie anfassen; nach jedem Kontakt Erwachsene rufen und sofort ins Krankenhaus, auch wenn du dich gut fühlst.
+  adultDanger: harmless
   larvaLook: brownish green caterpillars with fir-tree-shaped green spines, clustered on a trunk
 
 Lonomia obliqua:
@@ -542,12 +592,14 @@ Lonomia obliqua:
   colours: [brown, yellow]
   regions: [south-america]
   danger: dangerous
+  adultDanger: harmless
   behaviour:
     en: The caterpillars rest in tight groups on tree trunks, where they are very hard to see. At night they climb up to eat leaves. The moth looks like a fallen leaf.
     fr: Les chenilles se reposent en groupes serrés sur les troncs, où on les voit très mal. La nuit, elles montent manger des feuilles. Le papillon ressemble à une feuille morte.
     es: Las orugas descansan apiñadas en los troncos, donde cuesta mucho verlas. De noche suben a comer hojas. La polilla parece una hoja caída.
     de: Die Raupen ruhen dicht gedrängt an Stämmen und sind dort kaum zu sehen. Nachts klettern sie zum Fressen hinauf. Der Falter gleicht einem welken Blatt.
   look: leaf-like yellow or brown moth with a straight dark line across the wings
+  larvaLook: striped brown caterpillars with green fir-tree spines and a white mark, massed on bark
 
 Opodiphthera:
   size: [80, 170]
@@ -559,6 +611,7 @@ Opodiphthera eucalypti:
   colours: [brown, orange]
   regions: [australia, new-zealand-pacific]
   danger: mild
+  adultDanger: harmless
   look: very large tan moth with four eyespots, the hind pair orange ringed black
   larvaLook: large blue-green caterpillar with red and blue spiky knobs and a yellow stripe
 
@@ -577,7 +630,14 @@ Ormiscodes:
     fr: Les épines de la chenille causent brûlure et gonflement, parfois à montrer au médecin. N'y touche jamais ; sinon, lave, préviens un adulte et appelle vite les secours si tu respires mal.
     es: Las espinas de la oruga causan ardor e hinchazón que pueden requerir un médico. Nunca la toques; si te pica, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
     de: Die Stacheln der Raupe machen Brennen und Schwellungen, manchmal ist ein Arzt nötig. Nie anfassen; nach einem Stich waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+  adultDanger: harmless
   larvaLook: dark caterpillar with pale stripes and long branched spines, in groups
+
+Ormiscodes amphinome:
+  larvaLook: dark caterpillars with rows of orange-yellow branched spines, clustered on southern beech twigs
+
+Ormiscodes cinnamomea:
+  larvaLook: large blackish caterpillar with thin pale lines and dense tan branched bristly spines
 
 Pseudaphelia apollinaris:
   look: translucent white moth with grey spotted borders and small yellow spots
@@ -595,7 +655,11 @@ Pseudodirphia:
     fr: Les épines de la chenille causent brûlure et gonflement, parfois à montrer au médecin. N'y touche jamais ; sinon, lave, préviens un adulte et appelle vite les secours si tu respires mal.
     es: Las espinas de la oruga causan ardor e hinchazón que pueden requerir un médico. Nunca la toques; si te pica, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
     de: Die Stacheln der Raupe machen Brennen und Schwellungen, manchmal ist ein Arzt nötig. Nie anfassen; nach einem Stich waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+  adultDanger: harmless
   larvaLook: caterpillar covered in long branched spines, in groups
+
+Pseudodirphia menander:
+  larvaLook: greyish caterpillar with dark markings and branched spines, longest at the head and tail
 
 Rhescyntis hippodamia:
   name:
@@ -617,6 +681,9 @@ Rothschildia lebeau:
   look: huge rusty or olive-brown moth with four clear windows and jagged white lines
 
 Rothschildia orizaba:
+  name:
+    en: Orizaba Silkmoth
+    es: Mariposa cuatro espejos
   look: huge reddish-brown moth with big triangular clear windows and white and pink bands
 
 Samia cynthia:
@@ -627,6 +694,7 @@ Samia cynthia:
   colours: [brown, white]
   regions: [eastern-north-america, europe, northern-asia]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: People took this Chinese moth around the world for its silk. Some escaped, and now live in cities where their caterpillars eat tree of heaven leaves.
     fr: On a transporté ce papillon chinois à travers le monde pour sa soie. Certains se sont échappés et vivent en ville, où leurs chenilles mangent l'ailante.
@@ -647,6 +715,7 @@ Saturnia:
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   danger: mild
+  adultDanger: harmless
 
 Saturnia japonica:
   name:
@@ -662,10 +731,13 @@ Saturnia pavonia:
   colours: [grey, brown, orange]
   regions: [europe, northern-asia]
   danger: mild
+  adultDanger: harmless
   look: grey or brown moth with four eyespots, males with orange hindwings
   larvaLook: green caterpillar with black hoops and yellow or pink bristly warts
 
 Saturnia pavoniella:
+  name:
+    de: Ligurisches Nachtpfauenauge
   look: furry grey-brown moth with four eyespots, males with orange hindwings
 
 Saturnia pyretorum:
@@ -683,6 +755,7 @@ Saturnia pyretorum:
     fr: Les épines de la chenille peuvent piquer. N'y touche pas ; sinon, lave-toi et préviens un adulte.
     es: Las espinas de la oruga pueden picar. No la toques; si te pica, lávate y avisa a un adulto.
     de: Die Stacheln der Raupe können brennen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  adultDanger: harmless
   larvaLook: yellow and blue-green striped caterpillar with bristly knobs
 
 Saturnia pyri:
@@ -694,6 +767,7 @@ Saturnia pyri:
   colours: [brown, grey, white]
   regions: [europe, north-africa-middle-east]
   danger: mild
+  adultDanger: harmless
   look: huge grey-brown moth with four ringed eyespots and cream borders
   larvaLook: huge green caterpillar with turquoise bristly knobs
 

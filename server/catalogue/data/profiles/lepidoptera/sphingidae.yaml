@@ -98,6 +98,8 @@ Aellopos titan:
   look: dark hummingbird-like hawkmoth with a bright white belt, white-spotted wings and fan tail
 
 Agrius cingulata:
+  name:
+    es: Gusano cachón del camote
   size: [95, 120]
   colours: [grey, brown, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
@@ -202,6 +204,8 @@ Ceratomia amyntor:
   look: tan hawk-moth with dark lengthwise streaks and a pale front edge
 
 Ceratomia catalpae:
+  name:
+    fr: Sphinx du catalpa
   size: [65, 95]
   colours: [brown, grey]
   regions: [eastern-north-america]
@@ -265,6 +269,7 @@ Daphnis:
     fr: Il ne pique pas, mais la chenille peut être pleine de feuilles toxiques. Ne la mets jamais à la bouche et lave-toi les mains.
     es: No pica, pero la oruga puede estar llena de hojas venenosas. Nunca te la lleves a la boca y lávate las manos.
     de: Er sticht nicht, doch die Raupe kann voller giftiger Blätter sein. Nimm sie nie in den Mund und wasch die Hände.
+  adultDanger: harmless
 
 Daphnis hypothous:
   look: dark olive and purplish marbled hawkmoth with a white dot at each wingtip
@@ -276,6 +281,7 @@ Daphnis nerii:
   colours: [green, purple]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, new-zealand-pacific]
   danger: mild
+  adultDanger: harmless
   look: large hawk-moth swirled with greens, pink and cream
   larvaLook: large green caterpillar with blue eyespots, white side line and short yellow horn
 
@@ -491,6 +497,7 @@ Hemaris diffinis:
 
 Hemaris fuciformis:
   name:
+    es: Esfinge abejorro de orla ancha
     de: Hummelschwärmer
   colours: [green, red, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -518,6 +525,8 @@ Hemaris thysbe:
   look: olive and burgundy hovering moth with clear wings, pale legs and a fan tail
 
 Hemaris tityus:
+  name:
+    de: Skabiosenschwärmer
   look: furry tawny bumblebee-like moth with black belt, orange tail and thinly bordered clear wings
 
 Hemeroplanes triptolemus:
@@ -532,6 +541,7 @@ Hippotion celerio:
   name:
     en: Silver-striped Hawk-moth
     fr: Sphinx phénix
+    es: Esfinge de banda plateada
     de: Großer Weinschwärmer
   colours: [brown, white, red]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
@@ -582,6 +592,7 @@ Hyles euphorbiae:
     fr: La chenille peut recracher du suc d'euphorbe irritant et elle est toxique si on l'avale. Lave-toi les mains et ne te frotte pas les yeux.
     es: La oruga puede escupir un jugo irritante y es tóxica si se come. Lávate las manos y no te frotes los ojos.
     de: Die Raupe kann reizenden Wolfsmilchsaft ausspucken und ist beim Verschlucken giftig. Wasch die Hände und reib dir nicht die Augen.
+  adultDanger: harmless
   behaviour:
     en: Its red, black and yellow caterpillar feeds in plain sight on poisonous spurge. People took it to North America to eat that weed. The moth visits flowers at dusk.
     fr: Sa chenille rouge, noire et jaune mange à découvert l'euphorbe toxique. On l'a emmenée en Amérique du Nord pour lutter contre cette plante. Le papillon butine au crépuscule.
@@ -628,6 +639,9 @@ Hyles lineata:
     hovering: stout striped moth hovering at flowers with a long tongue and pink-banded hindwings
 
 Hyles livornica:
+  name:
+    es: Esfinge rayada
+    de: Linienschwärmer
   size: [60, 80]
   look: olive-brown hawkmoth with white veins, cream diagonal stripe, chequered abdomen and pink hindwings
 
@@ -652,6 +666,7 @@ Isognathus:
     fr: La chenille mange des feuilles toxiques. Ne la mets jamais à la bouche et lave-toi les mains.
     es: La oruga come hojas venenosas. Nunca te la lleves a la boca y lávate las manos.
     de: Die Raupe frisst giftige Blätter. Nimm sie nie in den Mund und wasch dir die Hände.
+  adultDanger: harmless
   larvaLook: boldly banded caterpillar with a very long thin tail horn
 
 Isognathus caricae:
@@ -790,6 +805,10 @@ Marumba dyras:
   look: pale brown hawkmoth with thin cross lines, scalloped edges and a dark corner spot
 
 Marumba quercus:
+  name:
+    en: Oak Hawk-moth
+    es: Esfinge del roble
+    de: Eichenschwärmer
   look: large buff hawkmoth with scalloped wings, brown cross lines and orange-tinged hindwings
 
 Meganoton nyctiphanes:
@@ -841,6 +860,8 @@ Pachylioides resumens:
   look: stout tan-brown hawkmoth with wavy lines, dark wing dot and black-banded abdomen
 
 Pachysphinx modesta:
+  name:
+    fr: Sphinx du peuplier
   size: [100, 120]
   colours: [grey, brown, red]
   regions: [western-north-america, eastern-north-america]
@@ -913,6 +934,8 @@ Proserpinus lucidus:
   look: small stout olive hawkmoth with pinkish and golden bands and reddish hindwings
 
 Proserpinus proserpina:
+  name:
+    de: Nachtkerzenschwärmer
   look: small green hawkmoth with ragged wing edges, dark green band and yellow hindwings
 
 Proserpinus terlooii:
@@ -928,6 +951,8 @@ Pseudoclanis postica:
   look: sandy-brown hawkmoth with pointed forewings and yellow hindwings with black base
 
 Pseudosphinx tetrio:
+  name:
+    fr: Sphinx du frangipanier
   phrase:
     en: a hawk-moth with poisonous caterpillars
     fr: un sphinx aux chenilles toxiques
@@ -942,6 +967,7 @@ Pseudosphinx tetrio:
     fr: La chenille mange des feuilles toxiques et peut mordiller. Laisse-la tranquille et lave-toi après un contact.
     es: La oruga come hojas venenosas y puede morder. Déjala en paz y lávate si la tocas.
     de: Die Raupe frisst giftige Blätter und kann zwicken. Lass sie in Ruhe und wasch dich nach Kontakt.
+  adultDanger: harmless
   look: very large grey and white hawk-moth with dark blotches
   larvaLook: huge black caterpillar with yellow rings, red head and thin tail, on frangipani
 
@@ -1012,6 +1038,8 @@ Smerinthus ophthalmica:
   look: tan or grey scalloped hawk-moth with blue eyespots on pink hindwings
 
 Sphecodina abbottii:
+  name:
+    fr: Sphinx d'Abbott
   size: [51, 70]
   colours: [brown, yellow]
   regions: [eastern-north-america]
@@ -1028,6 +1056,8 @@ Sphinx canadensis:
   look: grey-brown hawkmoth with thin black streaks and a whitish line near the wing edge
 
 Sphinx chersis:
+  name:
+    fr: Sphinx du frêne
   size: [90, 130]
   colours: [grey]
   regions: [western-north-america, eastern-north-america, central-america]
