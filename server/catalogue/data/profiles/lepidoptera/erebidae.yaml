@@ -422,6 +422,16 @@ Arna:
 Arna bipunctapex:
   look: furry brown moth with yellow wing edges and two black dots near each tip
 
+Arna pseudoconspersa:
+  name:
+    en: Tea Tussock Moth
+  size: [20, 35]
+  colours: [yellow, brown]
+  regions: [northern-asia, southern-asia]
+  habitats: [gardens, fields]
+  look: small furry yellow or brown moth with two black dots near each wing tip
+  larvaLook: orange-yellow caterpillars with black warts and white hairs, side by side on camellia leaves
+
 Arrade:
   danger: harmless
 
@@ -3724,6 +3734,31 @@ Praxis edwardsii:
 
 Praxis porphyretica:
   look: dark purplish-brown moth with wavy black lines and scalloped spread wings
+
+Premolis semirufa:
+  phrase:
+    en: a pararama caterpillar
+    fr: une chenille pararama
+    es: una oruga pararama
+    de: eine Pararama-Raupe
+  size: [40, 55]
+  colours: [yellow, red]
+  regions: [south-america]
+  habitats: [tropical-forests]
+  danger: dangerous
+  dangerNote:
+    en: Bristles on the caterpillar and cocoon cause pain and swelling, and repeated contact can damage finger joints for good. Never touch them; after contact, wash, tell an adult and see a doctor.
+    fr: Les soies de la chenille et du cocon causent douleur et gonflement, et des contacts répétés peuvent abîmer les articulations des doigts pour toujours. N'y touche jamais ; sinon, lave, préviens un adulte et consulte un médecin.
+    es: Las cerdas de la oruga y del capullo causan dolor e hinchazón, y el contacto repetido puede dañar para siempre las articulaciones de los dedos. Nunca los toques; si pasa, lávate, avisa a un adulto y ve al médico.
+    de: Borsten an Raupe und Kokon lösen Schmerzen und Schwellungen aus, wiederholter Kontakt kann die Fingergelenke dauerhaft schädigen. Nie anfassen; nach Kontakt waschen, Erwachsene rufen und zum Arzt gehen.
+  adultDanger: mild
+  adultDangerNote:
+    en: The moth cannot sting, but it may be poisonous to eat. Never put it in your mouth, and wash your hands after contact.
+    fr: Le papillon ne pique pas, mais il peut être toxique si on l'avale. Ne le mets jamais à la bouche et lave-toi les mains après un contact.
+    es: La polilla no pica, pero puede ser tóxica si se come. Nunca te la lleves a la boca y lávate las manos si hubo contacto.
+    de: Der Falter sticht nicht, kann aber beim Verschlucken giftig sein. Nimm ihn nie in den Mund und wasch dir nach Kontakt die Hände.
+  look: yellow moth with faint brown marks on the forewings and a reddish abdomen
+  larvaLook: mottled bristly caterpillar with short red-brown brushes and long pale tufts at both ends
 
 Pseudohemihyalea edwardsii:
   look: tan moth with translucent faintly banded wings and a pinkish-red abdomen

@@ -64,6 +64,16 @@ Dendrolimus pini:
     de: Kiefernspinner
   look: large furry grey moth with a jagged reddish-brown band and white forewing spot
 
+Dendrolimus punctatus:
+  name:
+    en: Masson Pine Moth
+  size: [40, 75]
+  colours: [brown, grey]
+  regions: [northern-asia, southern-asia]
+  habitats: [conifer-woods]
+  look: stout furry brown moth with wavy lines and a row of dark dots
+  larvaLook: long grey or red-brown caterpillar with white side hairs and dark bristle bands, on pine
+
 Eriogaster:
   size: [28, 45]
   colours: [brown]

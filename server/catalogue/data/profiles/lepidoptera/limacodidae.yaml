@@ -92,6 +92,16 @@ Birthamula:
 Cania:
   larvaLook: flat oval green slug caterpillar rimmed with short spiny lobes
 
+Darna pallivitta:
+  name:
+    en: Nettle Caterpillar Moth
+  size: [18, 26]
+  colours: [brown]
+  regions: [northern-asia, southern-asia, new-zealand-pacific]
+  habitats: [gardens, fields]
+  look: small stout rusty brown moth with a pale diagonal line across each forewing
+  larvaLook: grey-white slug caterpillar with a dark back stripe and rows of bristly spines
+
 Doratifera:
   size: [20, 50]
   colours: [brown]

@@ -677,6 +677,17 @@ Thaumetopoea:
 Thaumetopoea herculeana:
   larvaLook: grey caterpillars with yellowish and white hair tufts, heaped together on low plants
 
+Thaumetopoea pinivora:
+  name:
+    en: Northern Pine Processionary
+    de: Kiefern-Prozessionsspinner
+  size: [27, 38]
+  colours: [grey]
+  regions: [europe]
+  habitats: [conifer-woods, coasts]
+  look: furry grey moth with yellowish-edged dark cross lines and whitish hindwings
+  larvaLook: grey-green hairy caterpillars with orange-ringed black back spots, in file on sandy ground
+
 Thaumetopoea pityocampa:
   name:
     en: Pine Processionary
@@ -722,6 +733,16 @@ Thaumetopoea processionea:
     de: Im späten Frühling ziehen die Raupen in langen Reihen zum Fressen über Eichenäste. Sie ruhen in Nestern am Stamm. Selbst ein leeres Nest bleibt jahrelang voller Brennhaare.
   look: small furry grey-brown moth with blurred dark cross bands
   larvaLook: grey dark-backed caterpillars with long white hairs, massed on an oak trunk
+
+Thaumetopoea wilkinsoni:
+  name:
+    en: Eastern Pine Processionary
+  size: [30, 45]
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east]
+  habitats: [conifer-woods]
+  look: furry pale grey moth with dark cross lines and white hindwings
+  larvaLook: dark caterpillars with orange back tufts and white side hairs, in file under pines
 
 Trichiocercus:
   phrase:

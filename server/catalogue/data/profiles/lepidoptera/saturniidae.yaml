@@ -567,6 +567,29 @@ Hylesia nigricans:
   look: furry sooty moth with faint bands and golden hairs on the abdomen
   larvaLook: blackish caterpillars with yellow-orange branched spines, packed in a patch on a tree trunk
 
+Leucanella:
+  phrase:
+    en: a stinging spiny caterpillar
+    fr: une chenille à épines venimeuses
+    es: una oruga de espinas venenosas
+    de: eine giftige Stachelraupe
+  regions: [central-america, south-america]
+  danger: dangerous
+  dangerNote:
+    en: The caterpillar's branched spines give a burning sting, and a strong reaction needs a doctor. Never touch it; if stung, wash, tell an adult, and get help at once if breathing is hard.
+    fr: Les épines ramifiées de la chenille brûlent, et une forte réaction demande un médecin. N'y touche jamais ; en cas de piqûre, lave, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Las espinas ramificadas de la oruga queman, y una reacción fuerte requiere un médico. Nunca la toques; si te pica, lávate, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
+    de: Die verzweigten Stacheln der Raupe brennen, und bei starker Reaktion ist ein Arzt nötig. Nie anfassen; nach einem Stich waschen, Erwachsene rufen und bei Atemnot sofort Hilfe holen.
+  adultDanger: harmless
+
+Leucanella viridescens:
+  size: [60, 90]
+  colours: [brown, grey]
+  regions: [south-america]
+  habitats: [gardens, scrub]
+  look: dark olive-brown moth with pointed forewings and a large yellow-ringed eyespot on each hindwing
+  larvaLook: black caterpillar covered in long bright yellow branched spines
+
 Lonomia:
   phrase:
     en: a Lonomia caterpillar
@@ -584,6 +607,14 @@ Lonomia:
     de: Das Gift in den Stacheln der Raupe löst Blutungen aus und kann töten. Nie anfassen; nach jedem Kontakt Erwachsene rufen und sofort ins Krankenhaus, auch wenn du dich gut fühlst.
   adultDanger: harmless
   larvaLook: brownish green caterpillars with fir-tree-shaped green spines, clustered on a trunk
+
+Lonomia achelous:
+  size: [70, 120]
+  colours: [brown]
+  regions: [south-america]
+  habitats: [tropical-forests]
+  look: large brown leaf-like moth with one straight dark line across its spread wings
+  larvaLook: dark brown caterpillars with rows of branched greenish spines, massed on a rainforest trunk
 
 Lonomia obliqua:
   name:
