@@ -90,13 +90,17 @@ export function parseProfileFile(file: string, text: string): ProfileFile {
   return parsed.data;
 }
 
-export function parseEntries(
+export function positionOf(
+  taxon: string,
   file: string,
   text: string,
-  parsed = parseProfileFile(file, text),
-): [string, Entry][] {
-  return Object.entries(parsed).map(([taxon, entry]) => [
+): Position {
+  return {file, line: lineOf(text, [taxon])};
+}
+
+export function parseEntries(file: string, text: string): [string, Entry][] {
+  return Object.entries(parseProfileFile(file, text)).map(([taxon, entry]) => [
     taxon,
-    {...entry, locate: () => ({file, line: lineOf(text, [taxon])})},
+    {...entry, locate: () => positionOf(taxon, file, text)},
   ]);
 }

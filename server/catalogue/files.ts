@@ -1,3 +1,4 @@
+import {hash} from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import {packagePath} from '../packageRoot';
@@ -5,9 +6,17 @@ import {CatalogueError} from './CatalogueError';
 
 export const SHIPPED_FOLDER = packagePath('server', 'catalogue', 'data');
 
+export function readBytes(folder: string, file: string): Buffer {
+  return fs.readFileSync(path.join(folder, file));
+}
+
+export function digestOf(text: string): string {
+  return hash('sha1', text);
+}
+
 /** The same text whatever line endings or byte-order mark an editor chose. */
 export function readText(folder: string, file: string): string {
-  const bytes = fs.readFileSync(path.join(folder, file));
+  const bytes = readBytes(folder, file);
   const text = new TextDecoder().decode(bytes).replaceAll('\r\n', '\n');
   const undecodable = text.indexOf('\uFFFD');
   if (undecodable >= 0) {

@@ -1,10 +1,12 @@
 export {
+  adultDangerNoteOf,
+  adultDangerOf,
   dangerLevelOf,
   dangerNoteOf,
-  nearest,
   warningPhraseOf,
-} from './inheritance';
+} from './danger';
+export {nearest, rangeOf} from './inheritance';
 export {type Catalogue, loadCatalogue} from './load';
 export {profileOf} from './profile';
-export {commonNameOf, type Group, type Species} from './taxonomy';
+export {commonNameOf, type Group, type Species, type Taxon} from './taxonomy';
 export {createTranslator, type Translator} from './translate';

@@ -1,64 +1,60 @@
-import type {DangerLevel, Language} from '../../contract';
+import type {Region} from '../../contract';
 import {CatalogueError} from './CatalogueError';
-import type {Entry, Translated} from './entries';
-import {lineage, type Species, type Taxon} from './taxonomy';
+import type {Entry} from './entries';
+import {lineage, type Taxon} from './taxonomy';
 
-type InheritableField = 'size' | 'colours' | 'regions' | 'danger' | 'behaviour';
+type InheritableField =
+  'size' | 'colours' | 'regions' | 'habitats' | 'danger' | 'behaviour';
+
+/** A wider genus says too little about where any one of its species lives. */
+const MOST_INHERITED_REGIONS = 3;
 
 export interface Fact<Value> {
   value: Value;
   from: Taxon;
 }
 
-/** A field of the species, or else of its nearest ancestor that has it. */
-export function nearest<Field extends InheritableField>(
-  species: Species,
+/** A field of the taxon, or else of its nearest ancestor that has it. */
+export function nearestIfAny<Field extends InheritableField>(
+  taxon: Taxon,
   field: Field,
-): Fact<NonNullable<Entry[Field]>> {
-  for (const taxon of lineage(species)) {
-    const value = taxon.entry?.[field];
+): Fact<NonNullable<Entry[Field]>> | undefined {
+  for (const from of lineage(taxon)) {
+    const value = from.entry?.[field];
     if (value !== undefined) {
-      return {value, from: taxon};
+      return {value, from};
     }
   }
-  throw new CatalogueError(
-    species.listedAt,
-    `${species.scientificName} has no ${field}, nor has any group it is in`,
-  );
 }
 
-export function sizeOf(species: Species): Fact<[number, number]> {
-  const own = species.entry?.size ?? species.sourced.size;
-  return own ? {value: own, from: species} : nearest(species, 'size');
+export function nearest<Field extends InheritableField>(
+  taxon: Taxon,
+  field: Field,
+): Fact<NonNullable<Entry[Field]>> {
+  const fact = nearestIfAny(taxon, field);
+  if (!fact) {
+    throw new CatalogueError(
+      taxon.listedAt,
+      `${taxon.scientificName} has no ${field}, nor has any group it is in`,
+    );
+  }
+  return fact;
 }
 
-export function dangerLevelOf(species: Species): DangerLevel {
-  return nearest(species, 'danger').value;
+export function sizeOf(taxon: Taxon): Fact<[number, number]> {
+  const own = taxon.entry?.size ?? taxon.sourced.size;
+  return own ? {value: own, from: taxon} : nearest(taxon, 'size');
 }
 
-/**
- * The taxa, nearest first, that share the species' level. Only their words
- * may speak for it: a stingless bee must not get its family's sting.
- */
-function taxaOfSameLevel(species: Species): Taxon[] {
-  const level = dangerLevelOf(species);
-  const taxa = lineage(species);
-  const firstOther = taxa.findIndex(
-    ({entry}) => (entry?.danger ?? level) !== level,
-  );
-  return firstOther < 0 ? taxa : taxa.slice(0, firstOther);
+export interface Range {
+  /** Never empty. Of an unknown range: where the nearest relatives live. */
+  regions: Region[];
+  isKnown: boolean;
 }
 
-export function dangerNoteOf(species: Species): Translated | undefined {
-  return taxaOfSameLevel(species).find(({entry}) => entry?.dangerNote)?.entry
-    ?.dangerNote;
-}
-
-/** What to call a species in a warning about a look-alike: "a hornet". */
-export function warningPhraseOf(species: Species, language: Language): string {
-  return (
-    taxaOfSameLevel(species).find(({entry}) => entry?.phrase)?.entry?.phrase?.[
-      language
-    ] ?? species.scientificName
-  );
+export function rangeOf(taxon: Taxon): Range {
+  const {value: regions, from} = nearest(taxon, 'regions');
+  const isNarrowGenus =
+    from.rank === 'genus' && regions.length <= MOST_INHERITED_REGIONS;
+  return {regions, isKnown: from === taxon || isNarrowGenus};
 }

@@ -4,8 +4,8 @@ import type {z} from 'zod';
 import type {GroupRank} from '../../contract';
 import {CatalogueError, type Position} from './CatalogueError';
 import {parseEntries} from './entries';
-import {profileFilesIn, readText, SHIPPED_FOLDER} from './files';
-import {loadPreparsed} from './preparsed';
+import {digestOf, profileFilesIn, readText, SHIPPED_FOLDER} from './files';
+import {loadPreparsed, type ParsedFile} from './preparsed';
 import {
   nameRowSchema,
   parseTable,
@@ -14,7 +14,7 @@ import {
   speciesRowSchema,
   synonymRowSchema,
 } from './tables';
-import type {Group, Species} from './taxonomy';
+import type {Group, Species, Taxon} from './taxonomy';
 
 // The median ratio among the species that have both counts.
 const OBSERVATIONS_PER_PHOTO = 2.2;
@@ -27,6 +27,9 @@ export interface Catalogue {
   groups: ReadonlyMap<string, Group>;
   /** By scientific name or synonym, in any letter case. */
   find(name: string): Species | undefined;
+  /** The same, and genera, families and orders too. */
+  findTaxon(name: string): Taxon | undefined;
+  synonyms: ReadonlyMap<string, Species>;
 }
 
 function lookupKey(name: string): string {
@@ -34,6 +37,10 @@ function lookupKey(name: string): string {
     .trim()
     .toLowerCase()
     .replace(/[\s_]+/g, ' ');
+}
+
+function asGroupName(name: string): string {
+  return lookupKey(name).replace(/^./, initial => initial.toUpperCase());
 }
 
 function recordsOf(row: Row<typeof speciesRowSchema>): number | null {
@@ -47,19 +54,21 @@ function recordsOf(row: Row<typeof speciesRowSchema>): number | null {
   );
 }
 
+function parseAnew(folder: string, file: string): ParsedFile {
+  const text = readText(folder, file);
+  return {digest: digestOf(text), entries: parseEntries(file, text)};
+}
+
 export function loadCatalogue(folder: string = SHIPPED_FOLDER): Catalogue {
   const hash = createHash('sha256');
-  const read = (file: string): string => {
-    const text = readText(folder, file);
-    hash.update(text);
-    return text;
-  };
   const table = <Schema extends z.ZodObject>(
     name: string,
     schema: Schema,
   ): Row<Schema>[] => {
     const file = path.join('sourced', name);
-    return parseTable(file, read(file), schema);
+    const text = readText(folder, file);
+    hash.update(digestOf(text));
+    return parseTable(file, text, schema);
   };
 
   const groups = new Map<string, Group>();
@@ -68,6 +77,8 @@ export function loadCatalogue(folder: string = SHIPPED_FOLDER): Catalogue {
       scientificName: name,
       rank,
       listedAt: at,
+      sourced: {names: {}},
+      members: [],
     };
     groups.set(name, known);
     return known;
@@ -93,6 +104,11 @@ export function loadCatalogue(folder: string = SHIPPED_FOLDER): Catalogue {
     });
   }
   const species = [...byName.values()];
+  for (const member of species) {
+    for (const {members} of [member.genus, member.family, member.order]) {
+      members.push(member);
+    }
+  }
   const find = (name: string): Species | undefined =>
     byName.get(lookupKey(name));
   const listed = (name: string, locate: () => Position): Species => {
@@ -121,10 +137,11 @@ export function loadCatalogue(folder: string = SHIPPED_FOLDER): Catalogue {
     sourced.size = [row.min_mm, row.max_mm];
   }
 
-  const preparsed = loadPreparsed();
+  const preparsed = loadPreparsed(folder);
   for (const file of profileFilesIn(folder)) {
-    const text = read(file);
-    for (const [name, entry] of parseEntries(file, text, preparsed(text))) {
+    const {digest, entries} = preparsed(file) ?? parseAnew(folder, file);
+    hash.update(digest);
+    for (const [name, entry] of entries) {
       const taxon = groups.get(name) ?? listed(name, entry.locate);
       if (taxon.entry) {
         throw new CatalogueError(
@@ -136,15 +153,22 @@ export function loadCatalogue(folder: string = SHIPPED_FOLDER): Catalogue {
     }
   }
 
+  const synonyms = new Map<string, Species>();
   for (const row of table('synonyms.tsv', synonymRowSchema)) {
     if (find(row.synonym)) {
       throw new CatalogueError(row, `${row.synonym} already names a species`);
     }
-    byName.set(
-      lookupKey(row.synonym),
-      listed(row.species, () => row),
-    );
+    const named = listed(row.species, () => row);
+    byName.set(lookupKey(row.synonym), named);
+    synonyms.set(row.synonym, named);
   }
 
-  return {version: hash.digest('hex').slice(0, 16), species, groups, find};
+  return {
+    version: hash.digest('hex').slice(0, 16),
+    species,
+    groups,
+    synonyms,
+    find,
+    findTaxon: name => find(name) ?? groups.get(asGroupName(name)),
+  };
 }

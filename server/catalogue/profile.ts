@@ -1,7 +1,19 @@
 import type {Inherited, Language, Profile} from '../../contract';
-import {dangerNoteOf, nearest, sizeOf} from './inheritance';
+import {
+  adultDangerNoteOf,
+  adultDangerOf,
+  dangerLevelOf,
+  dangerNoteOf,
+  phraseOf,
+} from './danger';
+import {type Fact, nearest, nearestIfAny, rangeOf, sizeOf} from './inheritance';
 import {rarityOf} from './rarity';
-import {commonNameOf, type Species, type Taxon} from './taxonomy';
+import {
+  articleOf,
+  displayNameOf,
+  familyAndOrderOf,
+  type Taxon,
+} from './taxonomy';
 
 function typicalSize([min, max]: [number, number], of: Taxon): number {
   // A group has many small members and a few giants, so its midpoint is high.
@@ -9,46 +21,67 @@ function typicalSize([min, max]: [number, number], of: Taxon): number {
   return Math.round(size * 10) / 10;
 }
 
-export function profileOf(species: Species, language: Language): Profile {
-  const facts = {
-    description: nearest(species, 'behaviour'),
-    avgSizeMm: sizeOf(species),
-    habitatRegions: nearest(species, 'regions'),
-    dangerLevel: nearest(species, 'danger'),
-    colours: nearest(species, 'colours'),
-  };
+function inheritedOf(
+  taxon: Taxon,
+  facts: Record<keyof Inherited, Fact<unknown> | undefined>,
+): Inherited {
   const inherited: Inherited = {};
-  for (const [field, {from}] of Object.entries(facts)) {
-    if (from.rank !== 'species') {
-      inherited[field as keyof Inherited] = from.rank;
+  for (const [field, fact] of Object.entries(facts)) {
+    if (fact && fact.from !== taxon && fact.from.rank !== 'species') {
+      inherited[field as keyof Inherited] = fact.from.rank;
     }
   }
-  const displayName = (taxon: Taxon): string =>
-    commonNameOf(taxon, language) ?? taxon.scientificName;
+  return inherited;
+}
+
+export function profileOf(taxon: Taxon, language: Language): Profile {
+  const dangerLevel = dangerLevelOf(taxon);
+  const adultLevel = adultDangerOf(taxon);
+  const writtenDanger = nearest(taxon, 'danger');
+  const facts = {
+    description: nearest(taxon, 'behaviour'),
+    avgSizeMm: sizeOf(taxon),
+    habitatRegions: nearest(taxon, 'regions'),
+    habitats: nearestIfAny(taxon, 'habitats'),
+    dangerLevel:
+      writtenDanger.value === dangerLevel ? writtenDanger : undefined,
+    colours: nearest(taxon, 'colours'),
+  };
+  const {family, order} = familyAndOrderOf(taxon);
   const [min, max] = facts.avgSizeMm.value;
+  const phrase = phraseOf(taxon)?.[language];
+  const fieldMark = taxon.entry?.mark?.[language];
 
   return {
-    scientificName: species.scientificName,
-    commonName: displayName(species),
-    family: species.family.scientificName,
-    familyCommonName: displayName(species.family),
-    order: species.order.scientificName,
-    orderCommonName: displayName(species.order),
+    scientificName: taxon.scientificName,
+    ...(taxon.rank !== 'species' && {rank: taxon.rank}),
+    ...(phrase && {phrase}),
+    commonName: displayNameOf(taxon, language),
+    family: family.scientificName,
+    familyCommonName: displayNameOf(family, language),
+    order: order.scientificName,
+    orderCommonName: displayNameOf(order, language),
     description: facts.description.value[language],
     avgSizeMm: typicalSize(facts.avgSizeMm.value, facts.avgSizeMm.from),
     sizeRangeMm: {min, max},
     sizeMeasure:
-      species.order.scientificName === 'Lepidoptera'
-        ? 'wingspan'
-        : 'bodyLength',
+      order.scientificName === 'Lepidoptera' ? 'wingspan' : 'bodyLength',
     habitatRegions: facts.habitatRegions.value,
-    dangerLevel: facts.dangerLevel.value,
-    dangerNote: dangerNoteOf(species)?.[language] ?? null,
+    ...(!rangeOf(taxon).isKnown && {rangeIsUnknown: true}),
+    ...(facts.habitats && {habitats: facts.habitats.value}),
+    dangerLevel,
+    dangerNote: dangerNoteOf(taxon)?.[language] ?? null,
+    ...(adultLevel !== dangerLevel && {
+      adult: {
+        dangerLevel: adultLevel,
+        dangerNote: adultDangerNoteOf(taxon)?.[language] ?? null,
+      },
+    }),
+    ...(fieldMark && {fieldMark}),
     colours: facts.colours.value,
-    rarity: rarityOf(species.records),
-    rarityIsEstimate: species.records === null,
-    encyclopediaId: species.entry?.article ?? species.sourced.article ?? null,
+    ...rarityOf(taxon),
+    encyclopediaId: articleOf(taxon),
     profileLanguage: language,
-    inherited,
+    inherited: inheritedOf(taxon, facts),
   };
 }

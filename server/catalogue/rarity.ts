@@ -1,12 +1,24 @@
+import type {Profile} from '../../contract';
+import type {Taxon} from './taxonomy';
+
 /** The fewest public records for rarity 1, 2, 3 and 4. Under the last is 5. */
-const RECORD_THRESHOLDS = [15_000, 4_000, 1_200, 300];
+const RECORD_THRESHOLDS = [8_000, 2_000, 250, 120];
 
-// A species without a count is listed for being often observed, yet missed
-// the main list, whose least photographed members have rarity 4.
-const ESTIMATED_RARITY = 4;
+// The middle, so that an app which ignores the flag makes no prize of it.
+const UNKNOWN_RARITY = 3;
 
-export function rarityOf(records: number | null): number {
-  return records === null
-    ? ESTIMATED_RARITY
-    : 1 + RECORD_THRESHOLDS.filter(threshold => records < threshold).length;
+export function rarityOf(
+  taxon: Taxon,
+): Pick<Profile, 'rarity' | 'rarityIsEstimate'> {
+  if (taxon.rank === 'species') {
+    const {entry, records} = taxon;
+    if (entry?.rarity) {
+      return {rarity: entry.rarity, rarityIsEstimate: false};
+    }
+    if (records !== null) {
+      const missed = RECORD_THRESHOLDS.filter(threshold => records < threshold);
+      return {rarity: 1 + missed.length, rarityIsEstimate: false};
+    }
+  }
+  return {rarity: UNKNOWN_RARITY, rarityIsEstimate: true};
 }

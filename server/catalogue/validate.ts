@@ -1,18 +1,17 @@
 import {isWorse, LANGUAGES, profileSchema} from '../../contract';
 import {CatalogueError} from './CatalogueError';
+import {dangerLevelOf, dangerNoteOf, phraseOf} from './danger';
 import type {Entry} from './entries';
-import {
-  dangerLevelOf,
-  dangerNoteOf,
-  nearest,
-  warningPhraseOf,
-} from './inheritance';
+import {nearest} from './inheritance';
 import type {Catalogue} from './load';
 import {profileOf} from './profile';
 import type {Group, Species, Taxon} from './taxonomy';
 
 /** This many of the most photographed species have their own behaviour text. */
 const SPECIES_WITH_OWN_BEHAVIOUR = 1000;
+
+/** A mark is read at a glance, on two lines of a small phone. */
+const LONGEST_MARK = 90;
 
 const GROUP_FIELDS: (keyof Entry)[] = [
   'name',
@@ -62,10 +61,7 @@ function* speciesFaults(species: Species, index: number): Generator<Fault> {
   if (level !== 'harmless' && !dangerNoteOf(species)) {
     yield [from, `is ${level}, but has no dangerNote for that level`];
   }
-  if (
-    level !== 'harmless' &&
-    warningPhraseOf(species, 'en') === species.scientificName
-  ) {
+  if (level !== 'harmless' && !phraseOf(species)) {
     yield [from, `is ${level}, but has no phrase for that level`];
   }
   for (const language of LANGUAGES) {
@@ -73,6 +69,31 @@ function* speciesFaults(species: Species, index: number): Generator<Fault> {
     for (const {path, message} of error?.issues ?? []) {
       yield [species, `breaks the contract: ${path.join('.')}: ${message}`];
     }
+  }
+}
+
+/** Fields that would be ignored where they stand, or that lack a partner. */
+function* misplacedFields(taxon: Taxon): Generator<Fault> {
+  const {danger, adultDanger, adultDangerNote, rarity, mark} =
+    taxon.entry ?? {};
+  if (adultDanger && !danger) {
+    yield [taxon, 'has an adultDanger, but no danger beside it'];
+  }
+  if (adultDanger && danger && isWorse(adultDanger, danger)) {
+    yield [taxon, 'has an adultDanger above its danger'];
+  }
+  const isMilder = adultDanger && danger && isWorse(danger, adultDanger);
+  if (isMilder && adultDanger !== 'harmless') {
+    yield* missing(taxon, ['adultDangerNote']);
+  }
+  if (adultDangerNote && !isMilder) {
+    yield [taxon, 'has an adultDangerNote, but no milder adultDanger'];
+  }
+  if (taxon.rank !== 'species' && rarity) {
+    yield [taxon, 'has a rarity, which only a species can have'];
+  }
+  if (Object.values(mark ?? {}).some(({length}) => length > LONGEST_MARK)) {
+    yield [taxon, `has a mark of over ${LONGEST_MARK} characters`];
   }
 }
 
@@ -119,21 +140,25 @@ function* repeatedTexts(taxa: Taxon[]): Generator<Fault> {
       }
       owners.set(text, taxon);
     }
-    const notes = Object.values(taxon.entry?.dangerNote ?? {});
-    if (new Set(notes).size < notes.length) {
-      yield [taxon, 'has an untranslated dangerNote'];
+    for (const field of ['dangerNote', 'adultDangerNote'] as const) {
+      const notes = Object.values(taxon.entry?.[field] ?? {});
+      if (new Set(notes).size < notes.length) {
+        yield [taxon, `has an untranslated ${field}`];
+      }
     }
   }
 }
 
 /** Every gap or contradiction, each as `file:line: cause`. */
 export function findFaults({species, groups}: Catalogue): string[] {
+  const taxa = [...groups.values(), ...species];
   const faults = [
     ...[...groups.values()].flatMap(group => [...groupFaults(group)]),
     ...species.flatMap((one, index) => [...speciesFaults(one, index)]),
     ...unsettledGenera(species),
     ...understatedOrders(species),
-    ...repeatedTexts([...groups.values(), ...species]),
+    ...taxa.flatMap(taxon => [...misplacedFields(taxon)]),
+    ...repeatedTexts(taxa),
   ];
   const messages = faults.map(
     ([taxon, cause]) =>

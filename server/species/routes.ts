@@ -21,22 +21,23 @@ export const speciesRoutes: FastifyPluginAsyncZod<Services> = async (
     '/species/:scientificName',
     {
       schema: {
-        summary: 'The profile of a species, by its name or a synonym',
+        summary:
+          'The profile of a species or a group, by its name or a synonym',
         params: speciesParamsSchema,
         querystring: speciesQuerySchema,
         response: {200: profileSchema, ...ERROR_RESPONSES},
       },
     },
     async ({params, query}) => {
-      const species = catalogue.find(params.scientificName);
-      if (!species) {
+      const taxon = catalogue.findTaxon(params.scientificName);
+      if (!taxon) {
         throw new HttpError(
           404,
           'unknown_species',
           'No such species is known.',
         );
       }
-      return profileOf(species, query.language);
+      return profileOf(taxon, query.language);
     },
   );
 
@@ -51,7 +52,7 @@ export const speciesRoutes: FastifyPluginAsyncZod<Services> = async (
       },
     },
     async ({body}) => {
-      const translation = translate(body);
+      const translation = await translate(body);
       if (!translation) {
         throw new HttpError(
           422,

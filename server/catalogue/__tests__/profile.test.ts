@@ -1,10 +1,12 @@
-import {dangerNoteOf, warningPhraseOf} from '../inheritance';
+import {REGIONS} from '../../../contract';
+import {dangerNoteOf, warningPhraseOf} from '../danger';
 import {profileOf} from '../profile';
 import {rarityOf} from '../rarity';
 import {
   type Entries,
   smallCatalogue,
   speciesIn,
+  taxonIn,
   translated,
 } from '../testing/smallCatalogue';
 
@@ -16,6 +18,7 @@ describe('inheritance', () => {
     expect(profileOf(species('Apis mellifera'), 'de')).toEqual({
       scientificName: 'Apis mellifera',
       commonName: 'Apis mellifera',
+      phrase: 'some bee (de)',
       family: 'Apidae',
       familyCommonName: 'bees (de)',
       order: 'Hymenoptera',
@@ -119,22 +122,137 @@ describe('written facts against sourced ones', () => {
   });
 });
 
-describe('rarity', () => {
-  test.each([
-    [15_000, 1],
-    [14_999, 2],
-    [4_000, 2],
-    [1_200, 3],
-    [300, 4],
-    [299, 5],
-  ])('%d records give %d', (records, rarity) => {
-    expect(rarityOf(records)).toBe(rarity);
+const profile = (name: string, changes?: Entries) =>
+  profileOf(taxonIn(smallCatalogue(changes), name), 'en');
+
+describe('life stages', () => {
+  const milderAdults: Entries = {
+    Apidae: {adultDanger: 'mild', adultDangerNote: translated('adult nips')},
+  };
+
+  test('a milder adult is inherited with the level', () => {
+    expect(profile('Apis dorsata', milderAdults)).toMatchObject({
+      dangerLevel: 'caution',
+      dangerNote: 'bee warning (en)',
+      adult: {dangerLevel: 'mild', dangerNote: 'adult nips (en)'},
+    });
   });
 
-  test('without a count it is marked as an estimate', () => {
-    expect(profileOf(species('Bombus sylvarum'), 'en')).toMatchObject({
-      rarity: 4,
+  test("a species with its own level does not take its family's adult", () => {
+    expect(profile('Apis mellifera', milderAdults).adult).toBeUndefined();
+  });
+
+  test.each(['caution', 'dangerous'] as const)(
+    'an adult at %s is not milder',
+    adultDanger => {
+      expect(
+        profile('Apis dorsata', {Apidae: {adultDanger}}).adult,
+      ).toBeUndefined();
+    },
+  );
+
+  test("one member whose adult hurts keeps up the group's adult level", () => {
+    expect(profile('Apidae', milderAdults).adult).toBeUndefined();
+    expect(profile('Bombus', milderAdults).adult?.dangerLevel).toBe('mild');
+  });
+});
+
+describe('groups', () => {
+  test('a genus takes what it lacks from its family', () => {
+    expect(profile('Bombus')).toMatchObject({
+      rank: 'genus',
+      commonName: 'Bombus',
+      family: 'Apidae',
+      sizeRangeMm: {min: 10, max: 22},
+      rarityIsEstimate: true,
+      inherited: {description: 'family', dangerLevel: 'family'},
+    });
+  });
+
+  test('an order stands for its own family', () => {
+    expect(profile('Hymenoptera')).toMatchObject({
+      rank: 'order',
+      family: 'Hymenoptera',
+      familyCommonName: 'hymenopterans (en)',
+      dangerNote: 'hymenopteran warning (en)',
+    });
+  });
+
+  test("a group takes its worst member's level, and says whose it is", () => {
+    const changes: Entries = {
+      'Apis dorsata': {
+        danger: 'dangerous',
+        dangerNote: translated('mass attack'),
+        phrase: translated('a giant bee'),
+      },
+    };
+    expect(profile('Apidae', changes)).toMatchObject({
+      phrase: 'some bee (en)',
+      dangerLevel: 'dangerous',
+      dangerNote:
+        'Take care with this whole group: it could be a giant bee (en). mass attack (en)',
+    });
+    expect(profile('Apis', changes).phrase).toBeUndefined();
+    expect(profile('Apis', changes).inherited.dangerLevel).toBeUndefined();
+  });
+});
+
+describe('where it lives', () => {
+  test.each([
+    [3, undefined],
+    [4, true],
+  ])('a genus of %d regions: rangeIsUnknown is %s', (count, isUnknown) => {
+    const regions = REGIONS.slice(0, count);
+    const carder = profile('Bombus sylvarum', {Bombus: {regions}});
+    expect(carder.rangeIsUnknown).toBe(isUnknown);
+    expect(carder.habitatRegions).toEqual(regions);
+  });
+
+  test("a family's range is its own, and no member's", () => {
+    expect(profile('Apidae').rangeIsUnknown).toBeUndefined();
+    expect(profile('Apis dorsata').rangeIsUnknown).toBe(true);
+  });
+
+  test('habitats are inherited, and a mark is not', () => {
+    const changes: Entries = {
+      Bombus: {habitats: ['heaths'], mark: translated('furry')},
+    };
+    expect(profile('Bombus', changes).fieldMark).toBe('furry (en)');
+    const carder = profile('Bombus sylvarum', changes);
+    expect(carder).toMatchObject({
+      habitats: ['heaths'],
+      inherited: {habitats: 'genus'},
+    });
+    expect(carder.fieldMark).toBeUndefined();
+  });
+});
+
+describe('rarity', () => {
+  test.each([
+    [8_000, 1],
+    [7_999, 2],
+    [2_000, 2],
+    [250, 3],
+    [120, 4],
+    [119, 5],
+  ])('%d records give %d', (records, rarity) => {
+    expect(rarityOf({...species('Apis dorsata'), records}).rarity).toBe(rarity);
+  });
+
+  test('without a count it is an estimate, and never rare', () => {
+    expect(profile('Bombus sylvarum')).toMatchObject({
+      rarity: 3,
       rarityIsEstimate: true,
     });
   });
+
+  test.each(['Bombus sylvarum', 'Apis dorsata'])(
+    'a written one wins for %s',
+    name => {
+      expect(profile(name, {[name]: {rarity: 1}})).toMatchObject({
+        rarity: 1,
+        rarityIsEstimate: false,
+      });
+    },
+  );
 });

@@ -1,5 +1,11 @@
-import {type DangerLevel, isWorse, LANGUAGES} from '../../../contract';
-import {dangerLevelOf, loadCatalogue, profileOf} from '..';
+import {
+  type DangerLevel,
+  isWorse,
+  LANGUAGES,
+  profileSchema,
+  worstOf,
+} from '../../../contract';
+import {adultDangerOf, dangerLevelOf, loadCatalogue, profileOf} from '..';
 import {lineage, type Species} from '../taxonomy';
 import {speciesIn} from '../testing/smallCatalogue';
 import {createTranslator} from '../translate';
@@ -26,6 +32,27 @@ function namesWhere(
 
 test('the validator finds no fault', () => {
   expect(findFaults(catalogue)).toEqual([]);
+});
+
+test('every group has a profile that is safe for its worst member', () => {
+  const unsafe = [...catalogue.groups.values()].filter(group => {
+    const profile = profileSchema.parse(profileOf(group, 'de'));
+    const adult = profile.adult ?? profile;
+    return (
+      isWorse(
+        worstOf(...group.members.map(dangerLevelOf)),
+        profile.dangerLevel,
+      ) ||
+      isWorse(
+        worstOf(...group.members.map(adultDangerOf)),
+        adult.dangerLevel,
+      ) ||
+      [profile, adult].some(
+        stage => stage.dangerLevel !== 'harmless' && !stage.dangerNote,
+      )
+    );
+  });
+  expect(unsafe.map(({scientificName}) => scientificName)).toEqual([]);
 });
 
 describe.each<[DangerLevel, string[]]>([
@@ -127,7 +154,7 @@ test.each([
   'Lasius niger',
 ])('the household insect %s has a name and a profile of its own', name => {
   const profile = profileOf(speciesIn(catalogue, name), 'en');
-  expect(profile.inherited).toEqual({});
+  expect({...profile.inherited, habitats: undefined}).toEqual({});
   expect(profile.commonName).not.toBe(name);
 });
 
@@ -143,13 +170,13 @@ test('a shipped synonym finds its species', () => {
   );
 });
 
-test('a description translates from any language to any other', () => {
+test('a description translates from any language to any other', async () => {
   const translate = createTranslator(catalogue);
   const monarch = speciesIn(catalogue, 'Danaus plexippus');
   for (const from of LANGUAGES) {
     const text = profileOf(monarch, from).description;
     for (const language of LANGUAGES) {
-      expect(translate({text, language})?.text).toBe(
+      expect((await translate({text, language}))?.text).toBe(
         profileOf(monarch, language).description,
       );
     }

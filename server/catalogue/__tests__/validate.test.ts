@@ -64,6 +64,24 @@ test.each<[string, Entries]>([
     'Apidae has no name in es',
     {Apidae: {name: {...translated('bees'), es: null}}},
   ],
+  [
+    'Bombus has an adultDanger, but no danger beside it',
+    {Bombus: {adultDanger: 'harmless'}},
+  ],
+  [
+    'Apidae has an adultDanger above its danger',
+    {Apidae: {adultDanger: 'dangerous'}},
+  ],
+  ['Apidae has no adultDangerNote', {Apidae: {adultDanger: 'mild'}}],
+  [
+    'Apidae has an adultDangerNote, but no milder adultDanger',
+    {Apidae: {adultDangerNote: translated('nips')}},
+  ],
+  ['Bombus has a rarity, which only a species can have', {Bombus: {rarity: 1}}],
+  [
+    'Bombus has a mark of over 90 characters',
+    {Bombus: {mark: translated('furry '.repeat(15))}},
+  ],
   ['Hymenoptera has no dangerNote', {Hymenoptera: {dangerNote: undefined}}],
   [
     'Tetragonisca is mild, but has no dangerNote for that level',

@@ -5,7 +5,7 @@ import {dump} from 'js-yaml';
 import {type DangerLevel, LANGUAGES} from '../../../contract';
 import type {Entry, Translated} from '../entries';
 import {type Catalogue, loadCatalogue} from '../load';
-import type {Species} from '../taxonomy';
+import type {Species, Taxon} from '../taxonomy';
 
 export type Files = Record<string, string | Buffer>;
 export type Entries = Record<string, Omit<Entry, 'locate'>>;
@@ -87,7 +87,10 @@ export function filesWith(
   };
 }
 
-export function loadFiles(files: Files): Catalogue {
+export function inFolder<Value>(
+  files: Files,
+  use: (folder: string) => Value,
+): Value {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'catalogue-'));
   try {
     for (const [file, content] of Object.entries(files)) {
@@ -95,10 +98,14 @@ export function loadFiles(files: Files): Catalogue {
       fs.mkdirSync(path.dirname(target), {recursive: true});
       fs.writeFileSync(target, content);
     }
-    return loadCatalogue(folder);
+    return use(folder);
   } finally {
     fs.rmSync(folder, {recursive: true});
   }
+}
+
+export function loadFiles(files: Files): Catalogue {
+  return inFolder(files, loadCatalogue);
 }
 
 /** The sound catalogue with some fields replaced, or removed by `undefined`. */
@@ -116,4 +123,8 @@ export function speciesIn(catalogue: Catalogue, name: string): Species {
     throw new Error(`${name} is not in the catalogue`);
   }
   return species;
+}
+
+export function taxonIn(catalogue: Catalogue, name: string): Taxon {
+  return catalogue.groups.get(name) ?? speciesIn(catalogue, name);
 }
