@@ -13,6 +13,7 @@ Hesperiidae:
   size: [15, 80]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, woods, scrub]
   danger: harmless
   behaviour:
     en: Skippers are sturdy butterflies with big heads, and they dart so fast that they seem to skip. Look for them on flowers and grasses in sunny places. Their caterpillars hide in tents that they make from leaves and silk.
@@ -22,9 +23,19 @@ Hesperiidae:
   look: small stout brown or orange butterfly with a big head and hooked antennae
   larvaLook: smooth green caterpillar with a big dark head and narrow neck, in a folded leaf
 
+Abraximorpha:
+  habitats: [woods]
+
+Abraximorpha davidii:
+  regions: [northern-asia, southern-asia]
+
+Acada biseriata:
+  regions: [sub-saharan-africa]
+
 Achalarus lyciades:
   colours: [brown, white, orange]
   regions: [eastern-north-america]
+  habitats: [woods, scrub]
   danger: harmless
   look: dark brown skipper with gold forewing spots and a frosty white outer hindwing patch
 
@@ -32,27 +43,35 @@ Achlyodes:
   size: [45, 62]
   colours: [brown]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
 
 Achlyodes busirus:
+  regions: [central-america, south-america]
   look: large velvety blackish-brown skipper with hooked forewings and yellow-orange patches under the hindwings
 
 Achlyodes pallida:
   size: [48, 62]
   colours: [brown, yellow]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: large golden-brown flat-winged skipper with hooked forewings and darker mottled bands
 
 Aeromachus:
   size: [20, 28]
   colours: [brown]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
 
 Aeromachus jhora:
   size: [20, 28]
+  regions: [southern-asia]
   look: tiny olive-brown skipper with curved rows of faint pale spots
 
+Aeromachus pygmaeus:
+  regions: [southern-asia]
+
 Aguna asander:
+  regions: [central-america, south-america]
   look: stout brown skipper with golden forewing spots and a blurry white band underneath
 
 Amblyscirtes:
@@ -61,36 +80,45 @@ Amblyscirtes:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Amblyscirtes aesculapius:
+  regions: [eastern-north-america]
   look: small dark skipper with a lacy cobweb of cream veins and bands underneath
 
 Amblyscirtes belli:
+  regions: [eastern-north-america]
   look: small blackish skipper with faint greyish spots and chequered fringes
 
 Amblyscirtes celia:
   colours: [brown, grey]
   regions: [eastern-north-america, central-america]
+  habitats: [woods]
   danger: harmless
   look: small dark grey-brown skipper with chequered fringes and faint whitish dots
 
 Amblyscirtes eos:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small grey-brown skipper with crisp dark-ringed white dots underneath
 
 Amblyscirtes fimbriata:
+  regions: [western-north-america, central-america]
   look: small dark skipper with an orange head and bright orange wing fringes
 
 Amblyscirtes hegon:
+  regions: [eastern-north-america]
   look: small skipper frosted greenish-grey underneath with a cream spot band and chequered fringes
 
 Amblyscirtes nysa:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small dark skipper with hindwings mottled brown, grey and black and chequered fringes
 
 Amblyscirtes vialis:
+  regions: [western-north-america, eastern-north-america]
   look: small blackish skipper with violet-grey frosting and tiny white marks near the wingtip
 
 Ampittia dioscorides:
   size: [20, 28]
   colours: [yellow, brown, orange]
   regions: [southern-asia]
+  habitats: [meadows, fields]
   danger: harmless
   look: tiny golden-yellow and brown skipper with a finely chequered yellow underside
 
@@ -99,6 +127,7 @@ Anatrytone logan:
     fr: Hespérie du Delaware
   colours: [orange, yellow, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, marshes]
   danger: harmless
   behaviour:
     en: With its wings closed, this skipper is pure gold, without a single spot. It flies fast over prairies and damp meadows and drinks from milkweeds and thistles. Its caterpillars feed on tall grasses.
@@ -110,15 +139,21 @@ Anatrytone logan:
     underside: skipper butterfly with closed wings of plain unmarked bright golden orange
     upperside: orange skipper butterfly with half-open wings showing black borders and thin black veins
 
+Ancistroides:
+  habitats: [tropical-forests]
+
 Ancistroides nigrita:
+  regions: [southern-asia]
   look: plain dark chocolate-brown skipper with rounded wings and slightly paler margins
 
 Ancyloxypha:
   size: [18, 26]
   colours: [orange]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [marshes]
 
 Ancyloxypha arene:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: tiny orange skipper with rounded wings and a pale ray along the hindwing
 
 Ancyloxypha numitor:
@@ -126,6 +161,7 @@ Ancyloxypha numitor:
     fr: Hespérie délicate
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [marshes, meadows]
   danger: harmless
   behaviour:
     en: While other skippers dash, this tiny one dawdles. It weaves slowly between the grass stems beside ponds and ditches, stopping at small, low flowers. Its caterpillars eat waterside grasses, even rice.
@@ -138,6 +174,7 @@ Ancyloxypha numitor:
     upperside: tiny skipper butterfly with dusky forewings and orange hindwings broadly bordered in black
 
 Anthoptus epictetus:
+  regions: [central-america, south-america]
   look: small skipper with golden-yellow undersides and orange patches on dark brown uppersides
 
 Antigonus:
@@ -145,33 +182,49 @@ Antigonus:
   regions: [central-america, south-america]
 
 Antigonus emorsa:
+  regions: [central-america]
   look: spread-winged skipper with a broad white band and angular brown borders
 
 Antigonus erosus:
   colours: [brown, grey]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: dusty grey-brown flat-winged skipper with jagged hindwings and thin dark lines
 
+Apyrrothrix:
+  habitats: [oak-woods, mountains]
+
 Apyrrothrix araxes:
+  regions: [western-north-america, central-america]
   look: large brown skipper with white forewing spots, scalloped fringes and orange-yellow undersides
 
+Arnetta:
+  habitats: [tropical-forests]
+
+Arnetta vindhiana:
+  regions: [southern-asia]
+
 Arteurotia tractipennis:
+  regions: [central-america, south-america]
   look: grey-brown spread-winged skipper with a black patch and white dots near each wingtip
 
 Asbolis capucinus:
   size: [42, 54]
   colours: [brown, black]
   regions: [eastern-north-america, central-america]
+  habitats: [gardens, towns]
   danger: harmless
   look: large stout skipper with unmarked mahogany undersides and blackish upperwings
 
 Astictopterus jama:
+  regions: [southern-asia]
   look: plain dark brown skipper with broad rounded wings and a slender body
 
 Astraptes fulgerator:
   colours: [blue, black, white]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: large black skipper with shining blue body and wing bases and glassy white forewing bars
   larvaLook: black caterpillar with narrow yellow rings and a hairy reddish head
@@ -179,6 +232,7 @@ Astraptes fulgerator:
 Atalopedes campestris:
   colours: [orange, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, pastures, fields]
   danger: harmless
   behaviour:
     en: Parks, pastures and lawns all suit this busy skipper, whose caterpillars eat common grasses. Each summer it spreads far to the north. The black square on the male's wing is a patch of perfume for attracting females.
@@ -191,16 +245,24 @@ Atalopedes campestris:
     male underside: dull yellow-orange skipper butterfly with closed wings showing faint brownish patches
     female underside: olive-brown skipper butterfly with a chevron of pale squarish spots on closed wings
 
+Atarnes sallei:
+  regions: [central-america, south-america]
+
 Atrytonopsis:
   size: [30, 42]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
 
 Atrytonopsis edwardsi:
+  regions: [western-north-america, central-america]
   look: grey-brown skipper with glassy white spots and chequered fringes
 
 Atrytonopsis hianna:
+  regions: [western-north-america, eastern-north-america]
   look: dark brown skipper dusted grey on the outer wings with a white eyebrow
+
+Atrytonopsis loammi:
+  regions: [eastern-north-america]
 
 Autochton:
   size: [30, 50]
@@ -210,41 +272,57 @@ Autochton:
 Autochton cellus:
   colours: [brown, yellow, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, streams]
   danger: harmless
   look: blackish-brown skipper with a broad golden band across each forewing
+
+Autochton neis:
+  regions: [central-america, south-america]
 
 Autochton potrillo:
   name:
     en: Potrillo Skipper
+  regions: [eastern-north-america, central-america, south-america]
   look: brown skipper with small glassy white forewing spots and dark-banded hindwings
 
 Autochton zarex:
+  regions: [central-america, south-america]
   look: dark brown skipper with a straight white band across each forewing
 
 Badamia:
   size: [50, 58]
   colours: [brown]
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests]
 
 Badamia exclamationis:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: pale grey-brown skipper with long narrow forewings and a banded abdomen
 
 Baoris farri:
+  regions: [southern-asia]
   look: dark brown skipper with glassy forewing spots and plain unspotted hindwings
 
 Bibasis:
   size: [42, 65]
+  regions: [northern-asia, southern-asia]
+  habitats: [tropical-forests]
+
+Bibasis etelka:
   regions: [southern-asia]
 
 Bibasis gomata:
+  regions: [northern-asia, southern-asia]
   look: stout skipper finely striped pale green and dark along the veins, with orange face
 
 Bibasis sena:
+  regions: [southern-asia]
   look: brown skipper with a broad white band underneath and orange hindwing fringes
 
 Borbo cinnara:
   colours: [brown]
   regions: [southern-asia, australia]
+  habitats: [meadows, fields]
   danger: harmless
   look: olive-brown skipper with glassy forewing spots and a few small white hindwing dots
 
@@ -253,10 +331,14 @@ Burnsius:
   colours: [grey, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Burnsius adepta:
+  regions: [central-america, south-america]
+
 Burnsius albescens:
   size: [25, 35]
   colours: [grey, white, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, fields, gardens]
   danger: harmless
   look: grey and white chequered spread-winged skipper with a bluish hairy body and banded white underside
   forms:
@@ -267,6 +349,7 @@ Burnsius communis:
   size: [22, 34]
   colours: [grey, white, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [fields, pastures, gardens]
   danger: harmless
   behaviour:
     en: Its wings are marked like a chessboard, yet in flight this skipper blurs to a bluish grey. Males patrol back and forth over sunny, weedy ground. The caterpillars live in folded leaves of mallows and hollyhocks.
@@ -283,6 +366,7 @@ Burnsius oileus:
   size: [25, 35]
   colours: [grey, white, brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [fields, pastures, gardens]
   danger: harmless
   behaviour:
     en: The male of this chequered skipper wears a cloak of long, bluish-white hair. It flies low over sunny tracks and pastures, all year round in warm places. Its caterpillars eat wild mallows.
@@ -299,15 +383,23 @@ Burnsius orcus:
   size: [24, 32]
   colours: [grey, white, black]
   regions: [central-america, south-america]
+  habitats: [pastures, gardens]
   danger: harmless
   look: dark grey and white chequered spread-winged skipper with dense bluish-white hair
+
+Burnsius orcynoides:
+  regions: [south-america]
 
 Burnsius philetas:
   size: [23, 30]
   colours: [grey, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [deserts, scrub]
   danger: harmless
   look: grey and white chequered spread-winged skipper with a pale, faintly marked underside
+
+Callimormus saturnus:
+  regions: [central-america, south-america]
 
 Calpodes ethlius:
   name:
@@ -315,6 +407,7 @@ Calpodes ethlius:
   size: [45, 60]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, marshes]
   danger: harmless
   look: large warm brown skipper with long pointed forewings and three or four glassy hindwing spots
   forms:
@@ -323,13 +416,18 @@ Calpodes ethlius:
   larvaLook: translucent grey-green caterpillar with an orange head, in a rolled canna leaf
 
 Caltoris cormasa:
+  regions: [southern-asia]
   look: dark rusty-brown skipper with small glassy forewing spots and plain hindwings
+
+Caprona ransonnettii:
+  regions: [southern-asia]
 
 Carcharodus alceae:
   name:
     es: Piquitos castaña
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, gardens]
   danger: harmless
   look: marbled pinkish-brown spread-winged skipper with small glassy spots and scalloped hindwings
   forms:
@@ -340,12 +438,17 @@ Carterocephalus:
   size: [22, 32]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods, meadows]
+
+Carterocephalus mandan:
+  regions: [western-north-america, eastern-north-america]
 
 Carterocephalus palaemon:
   name:
     fr: Hespérie échiquier
   colours: [brown, orange, yellow]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods, meadows]
   danger: harmless
   look: dark brown skipper chequered with yellow-orange, and oval cream spots underneath
   forms:
@@ -353,31 +456,48 @@ Carterocephalus palaemon:
     underside: small ochre skipper butterfly with dark-ringed oval cream spots on closed wings
 
 Carterocephalus silvicola:
+  regions: [europe, northern-asia]
   look: small golden-yellow skipper with black forewing spots and yellow-spotted brown hindwings
+
+Carterocephalus skada:
+  regions: [western-north-america]
 
 Celaenorrhinus:
   size: [40, 55]
   colours: [brown, white]
-  regions: [southern-asia]
+  regions: [central-america, south-america, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [tropical-forests]
 
 Celaenorrhinus ambareesa:
+  regions: [southern-asia]
   look: dark brown spread-winged skipper with scattered white and ochre spots and chequered fringes
 
 Celaenorrhinus leucocera:
+  regions: [southern-asia]
   look: dark spread-winged skipper with white forewing patches, yellow hindwing spots and white antennae
 
+Celotes:
+  habitats: [scrub, deserts]
+
 Celotes nessus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small skipper with radiating tan and dark brown streaks that look pleated
 
 Cephrenes:
   size: [30, 45]
   colours: [orange, brown]
   regions: [southern-asia, australia]
+  habitats: [gardens, tropical-forests]
+
+Cephrenes acalle:
+  regions: [southern-asia]
 
 Cephrenes augiades:
+  regions: [southern-asia, australia]
   look: stout orange and dark brown skipper, females mostly plain purplish brown
 
 Cephrenes trichopepla:
+  regions: [southern-asia, australia]
   look: bright yellow-orange skipper with black-edged bands and a black spot under the hindwing
 
 Chioides:
@@ -388,6 +508,7 @@ Chioides:
 Chioides albofasciatus:
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub]
   danger: harmless
   behaviour:
     en: This skipper trails tails that are longer than its body. It perches with its wings shut, showing a stripe like a line of chalk. Find it at flowers in warm scrub, near the wild beans that its caterpillars eat.
@@ -399,9 +520,11 @@ Chioides albofasciatus:
 Chioides catillus:
   name:
     en: Blurry-striped Longtail
+  regions: [central-america, south-america]
   look: brown skipper with very long tails and a blurry white stripe underneath
 
 Chioides zilpa:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: long-tailed skipper with mottled brown undersides and a white hindwing patch
 
 Chiomara:
@@ -412,38 +535,46 @@ Chiomara asychis:
   name:
     en: null
   size: [29, 38]
+  regions: [central-america, south-america]
 
 Chiomara georgina:
   colours: [grey, white, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, woods]
   danger: harmless
   look: mottled grey-brown spread-winged skipper with large irregular white patches on the hindwings
 
 Chiomara mithrax:
+  regions: [central-america, south-america]
   look: dark slaty-brown spread-winged skipper with blurred black bands and a purplish sheen
 
 Choaspes:
   size: [45, 55]
   colours: [green, orange]
-  regions: [northern-asia, southern-asia]
+  regions: [northern-asia, southern-asia, australia]
+  habitats: [woods]
 
 Choaspes benjaminii:
   name:
     en: Indian Awlking
+  regions: [northern-asia, southern-asia]
   look: green skipper with black veins and a black-spotted orange patch on each hindwing lobe
 
 Codatractus arizonensis:
+  regions: [western-north-america, central-america]
   look: large brown skipper with glassy forewing spots and white-smudged dark-banded hindwing undersides
 
 Coeliades:
   size: [45, 70]
   colours: [brown, white]
-  regions: [sub-saharan-africa]
+  regions: [north-africa-middle-east, sub-saharan-africa]
 
 Coeliades forestan:
+  regions: [sub-saharan-africa]
   look: large grey-brown skipper with a broad white hindwing band and orange corner fringe
 
 Coeliades pisistratus:
+  regions: [sub-saharan-africa]
   look: large brown skipper with black spots beside a broad white hindwing band
 
 Cogia:
@@ -452,20 +583,30 @@ Cogia:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Cogia calchas:
+  regions: [eastern-north-america, central-america, south-america]
   look: dark brown skipper with wavy lilac-grey lines underneath and tiny wingtip dots
 
 Cogia hippalus:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: brown skipper with white forewing spots, white fringes and lilac-grey banded undersides
+
+Cogia undulatus:
+  regions: [central-america, south-america]
+
+Coladenia indrani:
+  regions: [southern-asia]
 
 Copaeodes aurantiaca:
   colours: [orange, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [dry-grassland, deserts]
   danger: harmless
   look: tiny angular skipper, bright orange above and unmarked yellow-orange below
 
 Copaeodes minima:
   colours: [orange, yellow]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, pastures]
   danger: harmless
   look: tiny bright orange skipper with one thin white ray along the hindwing underside
   forms:
@@ -473,6 +614,7 @@ Copaeodes minima:
     upperside: tiny skipper butterfly with half-open bright orange wings, darker at the bases
 
 Corticea corticea:
+  regions: [central-america, south-america]
   look: small plain brown skipper with a faint ochre wash and indistinct spots
 
 Cymaenes:
@@ -480,10 +622,17 @@ Cymaenes:
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america]
 
+Cymaenes gisca:
+  regions: [south-america]
+
 Cymaenes odilia:
   look: small grey-brown skipper with a blurry band of fawn spots underneath
 
+Cymaenes trebius:
+  regions: [eastern-north-america, central-america, south-america]
+
 Cymaenes tripunctus:
+  regions: [eastern-north-america, central-america, south-america]
   look: small dull brown skipper with tiny white forewing spots and faint hindwing dots
 
 Daimio tethys:
@@ -492,13 +641,16 @@ Daimio tethys:
   size: [32, 38]
   colours: [black, white]
   regions: [northern-asia, southern-asia]
+  habitats: [woods]
   danger: harmless
   look: black flat-winged skipper with white forewing spots and a white hindwing band
 
 Decinea percosius:
+  regions: [eastern-north-america, central-america]
   look: dark brown skipper with glassy forewing spots and one or two tiny hindwing dots
 
 Dispar compacta:
+  regions: [australia]
   look: small olive-brown skipper with pale forewing spots and a blotchy hindwing band
 
 Eantis:
@@ -510,6 +662,7 @@ Eantis tamenund:
   size: [38, 48]
   colours: [brown, purple, grey]
   regions: [eastern-north-america, central-america]
+  habitats: [scrub, woods]
   danger: harmless
   look: purplish-brown bat-like skipper with flat wings and hooked forewing tips
   forms:
@@ -519,7 +672,11 @@ Eantis tamenund:
 Eantis thraso:
   name:
     en: Southern Sicklewing
+  regions: [central-america, south-america]
   look: dark purplish-brown spread-winged skipper with hooked wingtips and blue-grey mottling
+
+Ectomis asine:
+  regions: [central-america]
 
 Epargyreus:
   size: [43, 62]
@@ -531,6 +688,7 @@ Epargyreus clarus:
     fr: Hespérie à taches argentées
   colours: [brown, white, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, gardens, meadows]
   danger: harmless
   behaviour:
     en: A splash of silver gives this skipper away as it feeds on flowers along woodland edges. Its caterpillar lives in a folded leaf on locust trees and wild beans. It fires its droppings more than a metre away, so that wasps cannot sniff out its home.
@@ -538,34 +696,42 @@ Epargyreus clarus:
     es: Una mancha de plata delata a esta saltarina cuando liba en el borde del bosque. Su oruga vive en una hoja doblada de robinia u otra leguminosa. Dispara sus excrementos a más de un metro para que las avispas no huelan su casa.
     de: Ein Silberfleck verrät diesen Dickkopf, wenn er am Waldrand an Blüten saugt. Seine Raupe wohnt in einem gefalteten Blatt von Robinien oder wilden Bohnen. Sie schießt ihren Kot über einen Meter weit, damit Wespen ihr Versteck nicht erschnuppern.
   look: large chocolate skipper with a big silver-white hindwing patch and gold forewing band
-  larvaLook: yellow-green caterpillar with a round dark red head bearing two orange eye-like spots
   forms:
     underside: large brown skipper butterfly with a big silver-white patch on its closed hindwing
     upperside: large chocolate skipper butterfly with open pointed wings showing a band of golden spots
+  larvaLook: yellow-green caterpillar with a round dark red head bearing two orange eye-like spots
+
+Epargyreus tmolis:
+  regions: [south-america]
 
 Ephyriades brunnea:
+  regions: [eastern-north-america, central-america]
   look: glossy blackish-brown spread-winged skipper with a ring of tiny white forewing dots
 
 Erionota:
   size: [60, 80]
   colours: [brown, yellow]
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, orchards, tropical-forests]
 
 Erionota thrax:
   size: [65, 77]
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: large brown skipper with red eyes and three pale yellow forewing patches
 
 Erionota torus:
+  regions: [southern-asia]
   look: large red-eyed brown skipper with rounded forewings bearing three yellowish spots
 
 Erynnis:
   size: [25, 46]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Erynnis baptisiae:
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: This dark skipper used to be scarce, because its caterpillars needed wild indigo. Then they took to crown vetch, which people had sown along highways, and it spread with the roads. Look for it basking flat on bare ground.
@@ -580,6 +746,7 @@ Erynnis baptisiae:
 Erynnis brizo:
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [oak-woods, scrub]
   danger: harmless
   look: grey-brown spread-winged skipper with two chain-like forewing bands and no glassy spots
 
@@ -587,6 +754,7 @@ Erynnis funeralis:
   size: [32, 44]
   colours: [black, brown, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [scrub, deserts, gardens]
   danger: harmless
   behaviour:
     en: Dressed in black with a crisp white hem, this skipper races over deserts, fields and gardens. It stops at flowers and damp sand, and its caterpillars eat plants of the pea family. You could meet it anywhere from California to Argentina.
@@ -601,6 +769,7 @@ Erynnis funeralis:
 Erynnis horatius:
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [oak-woods, gardens]
   danger: harmless
   behaviour:
     en: Often mistaken for a moth, this brown skipper basks with its wings flat on paths and flowers. It stays near oaks, whose tender new leaves feed its caterpillars. Like several of its cousins, it is named after a Roman poet.
@@ -617,6 +786,7 @@ Erynnis icelus:
     fr: Hespérie givrée
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   look: small frosted grey-brown spread-winged skipper with chain-like bands, long palps and no glassy spots
 
@@ -625,6 +795,7 @@ Erynnis juvenalis:
     fr: Hespérie de Juvénal
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [oak-woods]
   danger: harmless
   behaviour:
     en: Just as the oaks come into leaf, this skipper appears on sunny woodland tracks. Its caterpillars eat oak leaves and spend the winter fully grown. At night it sleeps with its wings wrapped round a twig, looking like a bit of bark.
@@ -637,23 +808,29 @@ Erynnis juvenalis:
     female: boldly mottled grey-brown skipper butterfly with large glassy spots on spread wings
 
 Erynnis lucilius:
+  regions: [eastern-north-america]
   look: small dark brown spread-winged skipper with grey mottling and tiny glassy dots
 
 Erynnis martialis:
+  regions: [western-north-america, eastern-north-america]
   look: brown spread-winged skipper with strongly contrasting dark blotches and a lilac sheen
 
 Erynnis montanus:
   size: [32, 42]
+  regions: [northern-asia, southern-asia]
 
 Erynnis pacuvius:
+  regions: [western-north-america, central-america]
   look: dark spread-winged skipper with black and grey mottled forewings and often white hindwing fringes
 
 Erynnis persius:
+  regions: [western-north-america, eastern-north-america]
   look: dark brown spread-winged skipper with hairy grey forewings and tiny white dots
 
 Erynnis propertius:
   colours: [brown, grey]
   regions: [western-north-america]
+  habitats: [oak-woods]
   danger: harmless
   look: large hairy grey-frosted brown spread-winged skipper with glassy forewing spots
 
@@ -662,6 +839,7 @@ Erynnis tages:
     es: Cervantes
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, heaths]
   danger: harmless
   behaviour:
     en: On spring days this grey-brown skipper sunbathes on bare, warm ground. Its caterpillars eat bird's-foot trefoil. At dusk it folds its wings round a dead flower head, like a moth, and all but disappears.
@@ -676,6 +854,7 @@ Erynnis tages:
 Erynnis tristis:
   colours: [brown, black, white]
   regions: [western-north-america, central-america, south-america]
+  habitats: [oak-woods, gardens]
   danger: harmless
   behaviour:
     en: Despite its white-fringed mourning dress, this skipper is a lively flier. Males gather on hilltops and chase each other in the sun. The females seek out oaks and lay their eggs only on the softest young growth.
@@ -685,34 +864,43 @@ Erynnis tristis:
   look: dark brown spread-winged skipper with mottled forewings and a white hindwing fringe
 
 Erynnis zarucco:
+  regions: [eastern-north-america, central-america]
   look: blackish spread-winged skipper with a reddish-brown patch on each pointed forewing
 
 Euphyes:
   size: [27, 50]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [marshes]
 
 Euphyes arpa:
+  regions: [eastern-north-america]
   look: large skipper with plain bright orange undersides and a golden-orange head
 
 Euphyes berryi:
+  regions: [eastern-north-america]
   look: dull orange-brown skipper with pale veins on its hindwing undersides
 
 Euphyes bimacula:
+  regions: [western-north-america, eastern-north-america]
   look: orange-brown skipper with pale veins and a white lower edge to the hindwing
 
 Euphyes conspicua:
+  regions: [eastern-north-america]
   look: rusty-brown skipper with a curved blurry yellow patch under the hindwing
 
 Euphyes dion:
   colours: [orange, brown]
   regions: [eastern-north-america]
+  habitats: [marshes]
   danger: harmless
   look: large rusty-orange marsh skipper with two pale rays along the hindwing underside
 
 Euphyes dukesi:
+  regions: [eastern-north-america]
   look: round-winged orange-brown skipper with a yellow ray under the hindwing and sooty uppersides
 
 Euphyes pilatka:
+  regions: [eastern-north-america]
   look: large skipper with dull rusty-brown undersides and black-bordered orange uppersides
 
 Euphyes vestris:
@@ -720,6 +908,7 @@ Euphyes vestris:
     fr: Hespérie rurale
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, marshes]
   danger: harmless
   behaviour:
     en: This skipper is almost plain brown, but the sun often picks out a golden glow on its head. It sips from milkweed and other flowers near damp woods and ditches. Its caterpillars eat sedges and tie the leaves into tubes.
@@ -735,59 +924,76 @@ Euschemon:
   size: [48, 62]
   colours: [black, yellow, red]
   regions: [australia]
+  habitats: [tropical-forests]
 
 Euschemon rafflesia:
+  regions: [australia]
   look: black skipper with bold yellow patches and a red abdomen tip
 
 Gangara:
   size: [70, 80]
   colours: [brown, yellow]
   regions: [southern-asia]
+  habitats: [gardens, tropical-forests]
 
 Gangara thyrsis:
+  regions: [southern-asia]
   look: very large red-eyed brown skipper with yellow forewing patches and lilac-dusted undersides
 
 Gegenes:
   size: [28, 34]
   colours: [brown]
-  regions: [europe, north-africa-middle-east, southern-asia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [dry-grassland]
 
 Gegenes nostrodamus:
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   look: small plain brown skipper with pale sandy-grey undersides and short antennae
 
 Gesta invisus:
+  regions: [eastern-north-america, central-america]
   look: small dark spread-winged skipper with blue-grey, brown and black banded forewings
 
 Gomalia elma:
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: small spread-winged skipper marbled olive and grey-brown with a white hindwing band
 
 Gorgythion begga:
+  regions: [central-america, south-america]
   look: small spread-winged skipper variegated purplish grey and dark brown with tiny wingtip dots
 
 Grais stigmaticus:
+  regions: [central-america, south-america]
   look: large brown spread-winged skipper with rows of dull dark spots and orange face
 
 Halpe porus:
+  regions: [southern-asia]
   look: small brown skipper with white forewing spots and a white band under the hindwing
 
 Hasora:
   size: [40, 55]
   colours: [brown]
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests]
 
 Hasora badra:
+  regions: [southern-asia]
   look: large purplish-brown skipper with a small white spot under each lobed hindwing
 
 Hasora chromus:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: dark brown skipper with pointed wings and a narrow whitish band underneath
 
 Hasora khoda:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: stout purplish-brown skipper with a white band and black corner patch underneath
 
 Hasora schoenherr:
+  regions: [southern-asia]
   look: brown skipper with a broad yellow hindwing band and yellowish forewing spots
 
 Hasora vitta:
+  regions: [southern-asia]
   look: brown skipper with a greenish-purple gloss and a soft-edged white band underneath
 
 Heliopetes:
@@ -795,39 +1001,56 @@ Heliopetes:
   colours: [white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Heliopetes alana:
+  regions: [central-america, south-america]
+
+Heliopetes americanus:
+  regions: [south-america]
+
 Heliopetes arsalte:
+  regions: [central-america, south-america]
   look: white skipper with black veins and dark-streaked wingtips
 
 Heliopetes domicella:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: dark grey-brown skipper with a broad white central band and white-spotted borders
 
 Heliopetes ericetorum:
   colours: [white, grey, brown]
   regions: [western-north-america, central-america]
+  habitats: [scrub, deserts]
   danger: harmless
   look: white spread-winged skipper with dark zigzag margins and pale tan bands underneath
 
 Heliopetes laviana:
   colours: [white, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [scrub]
   danger: harmless
   look: white spread-winged skipper with dark wing tips and an olive-brown patched underside
 
 Heliopetes macaira:
+  regions: [eastern-north-america, central-america, south-america]
   look: white skipper with dark white-spotted wingtips and brown-smudged undersides
+
+Heliopetes omrina:
+  regions: [central-america, south-america]
 
 Hesperia:
   size: [23, 42]
   colours: [orange, brown]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
 
 Hesperia colorado:
   colours: [orange, brown, green]
   regions: [western-north-america]
+  habitats: [dry-grassland, mountains]
   danger: harmless
   look: tawny skipper with an olive-gold underside and a chevron of joined white spots
 
 Hesperia columbia:
+  regions: [western-north-america]
   look: orange skipper with a short shining white chevron under its golden-olive hindwing
 
 Hesperia comma:
@@ -835,6 +1058,7 @@ Hesperia comma:
     es: Dorada manchas blancas
   colours: [orange, brown, green]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, mountains]
   danger: harmless
   look: orange-brown skipper with an olive-green underside marked by angular silver-white spots
   forms:
@@ -844,6 +1068,7 @@ Hesperia comma:
 Hesperia juba:
   name:
     en: Juba Skipper
+  regions: [western-north-america]
   look: orange skipper with jagged dark borders and large white spots on olive undersides
 
 Hesperia leonardus:
@@ -851,19 +1076,24 @@ Hesperia leonardus:
     fr: Hespérie de Léonard
   colours: [brown, orange, red]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, dry-grassland]
   danger: harmless
   look: brick-red skipper with a curved row of cream spots under the hindwing
 
 Hesperia metea:
+  regions: [eastern-north-america]
   look: small olive-brown skipper with a white chevron spreading along the veins like cobweb
 
 Hesperia sassacus:
+  regions: [eastern-north-america]
   look: orange skipper with toothed dark borders and a faint yellow chevron underneath
 
 Hesperia uncas:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: olive-tan skipper with white veins, joined white spots and dark patches underneath
 
 Hesperia viridis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: orange skipper with golden-green undersides marked by a band of white spots
 
 Hesperilla:
@@ -872,26 +1102,36 @@ Hesperilla:
   regions: [australia]
 
 Hesperilla donnysa:
+  regions: [australia]
   look: brown skipper with yellowish spots, an orange hindwing patch and dotted grey-brown undersides
 
 Hesperilla ornata:
+  regions: [australia]
   look: dark skipper with cream hindwing undersides boldly spotted black and orange patches above
 
+Hesperopsis:
+  habitats: [deserts]
+
 Hesperopsis libya:
+  regions: [western-north-america, central-america]
   look: small blackish skipper with white forewing dots and pale white-spotted hindwing undersides
 
 Heteropterus:
   size: [30, 38]
   colours: [brown, yellow, white]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [marshes, meadows]
 
 Heteropterus morpheus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dark brown skipper with large black-ringed white ovals on yellow hindwing undersides
 
 Hidari irava:
+  regions: [southern-asia]
   look: large red-eyed brown skipper with yellow forewing patches and tiny dots underneath
 
 Hyarotis adrastus:
+  regions: [southern-asia]
   look: brown skipper with white forewing spots and a broken white band underneath
 
 Hylephila:
@@ -899,12 +1139,16 @@ Hylephila:
   colours: [orange, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
 
+Hylephila fasciolata:
+  regions: [south-america]
+
 Hylephila phyleus:
   name:
     es: Saltarina leonada
   size: [25, 35]
   colours: [orange, yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  habitats: [gardens, towns, fields]
   danger: harmless
   behaviour:
     en: This little flame of a butterfly zips over lawns, where its caterpillars eat the grass. It often rests like a paper jet, with its front wings up and its back wings flat. The caterpillars lie so low that lawnmowers pass right over them.
@@ -918,6 +1162,7 @@ Hylephila phyleus:
     female upperside: dark brown skipper butterfly with bands of long orange spots and very short antennae
 
 Hylephila signata:
+  regions: [south-america]
   look: small orange skipper with jagged dark borders and pale-banded ochre undersides
 
 Iambrix:
@@ -928,6 +1173,7 @@ Iambrix:
 Iambrix salsala:
   colours: [brown, orange]
   regions: [southern-asia]
+  habitats: [tropical-forests, gardens]
   danger: harmless
   look: small chestnut skipper with a few black-edged silver-white dots under the hindwing
   forms:
@@ -936,13 +1182,22 @@ Iambrix salsala:
 
 Iambrix stellifer:
   size: [24, 33]
+  regions: [southern-asia]
 
 Isoteinon lamprospilus:
+  regions: [northern-asia, southern-asia]
   look: ochre-brown skipper with a ring of dark-edged white spots under the hindwing
+
+Koruthaialos:
+  habitats: [tropical-forests]
+
+Koruthaialos sindu:
+  regions: [southern-asia]
 
 Lerema accius:
   colours: [brown, grey]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: Frosty grey patches drift across this dark skipper's wings like clouds. It stays low along woodland edges and in gardens, often until late autumn. Its long tongue reaches into deep flowers, and its caterpillars live in rolled grass leaves.
@@ -960,11 +1215,13 @@ Lerodea:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Lerodea arabus:
+  regions: [western-north-america, central-america]
   look: grey-brown skipper with a dark brown patch under its violet-tinged hindwing
 
 Lerodea eufala:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: Plain as a mouse, this little skipper is easily overlooked on flowers in sunny fields. Its caterpillars eat grasses. Small as it is, it roams far north in late summer, to places where it cannot survive the winter.
@@ -977,6 +1234,7 @@ Lerodea eufala:
     upperside: small grey-brown skipper butterfly with a few tiny white spots on half-open forewings
 
 Lobocla bifasciata:
+  regions: [northern-asia, southern-asia]
   look: dark brown skipper with a slanting band of white spots and grey-dusted undersides
 
 Lon hobomok:
@@ -985,6 +1243,7 @@ Lon hobomok:
   size: [26, 38]
   colours: [orange, brown, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, meadows]
   danger: harmless
   behaviour:
     en: 'In late spring this skipper darts along woodland edges, visiting blackberry blossom. Its caterpillars feed on grasses. The females come in two outfits: some are orange like the males, and others are dark purplish brown.'
@@ -1001,6 +1260,7 @@ Lon melane:
   size: [28, 36]
   colours: [brown, orange]
   regions: [western-north-america, central-america]
+  habitats: [gardens, oak-woods]
   danger: harmless
   behaviour:
     en: Once a butterfly of shady streamsides, this skipper has moved into California's towns. Watered lawns give its caterpillars green grass all year. Watch for it basking on a leaf in a patch of garden sunshine.
@@ -1016,6 +1276,7 @@ Lon taxiles:
   size: [30, 40]
   colours: [orange, yellow, brown]
   regions: [western-north-america, central-america]
+  habitats: [woods, mountains]
   danger: harmless
   look: bright orange skipper with narrow dark borders, or purplish-brown with faint spots underneath
 
@@ -1023,6 +1284,7 @@ Lon zabulon:
   size: [28, 38]
   colours: [yellow, brown, orange]
   regions: [eastern-north-america, central-america]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: The golden male picks a sunny leaf beside a woodland path and chases whatever flies past. He may guard the same spot for days. The female is so dark that she looks like another species, and lays her eggs on grasses.
@@ -1035,64 +1297,103 @@ Lon zabulon:
     male upperside: bright golden-orange skipper butterfly with dark brown borders on half-open wings
     female: dark chestnut skipper butterfly with violet-grey frosting and a thin white hindwing edge
 
+Lycas:
+  habitats: [tropical-forests]
+
+Lycas argentea:
+  regions: [central-america, south-america]
+
 Matapa aria:
+  regions: [southern-asia]
   look: plain rusty-brown skipper with bright red eyes and pale fringes
 
 Megathymus:
   size: [48, 78]
   colours: [brown, yellow]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, deserts]
 
 Megathymus yuccae:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large stout blackish skipper with yellow spots and grey-frosted undersides
+
+Metardaris:
+  habitats: [mountains]
+
+Metardaris cosinga:
+  regions: [south-america]
+
+Monca crispinus:
+  regions: [eastern-north-america, central-america]
 
 Muschampia:
   size: [26, 36]
   colours: [brown, grey]
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland]
 
 Muschampia baeticus:
   name:
     en: Southern Marbled Skipper
     fr: Hespérie de la Ballote
+  regions: [europe]
   look: small grey-brown marbled skipper with a net of pale veins underneath
 
 Muschampia floccifera:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: furry dark grey marbled skipper with glassy spots and scalloped white-spotted hindwings
 
 Muschampia lavatherae:
   name:
     fr: Hespérie de l'Épiaire
     de: Bergziest-Dickkopffalter
+  regions: [europe, north-africa-middle-east]
   look: pale olive-brown marbled skipper with white spots and chalky whitish undersides
 
 Muschampia proto:
   name:
     fr: Hespérie de l'Herbe-au-vent
+  regions: [europe, north-africa-middle-east]
   look: furry grey-brown skipper with cream spots, chequered fringes and sandy-orange undersides
 
 Mylon:
   size: [34, 44]
   colours: [white, brown]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
 
 Mylon maimon:
+  regions: [central-america, south-america]
   look: whitish spread-winged skipper with fine dark veins and grey-brown marbled margins
+
+Mylon pelopidas:
+  regions: [central-america, south-america]
 
 Mysoria:
   size: [45, 60]
   colours: [black]
   regions: [central-america, south-america]
 
+Mysoria affinis:
+  regions: [central-america]
+
+Mysoria amra:
+  regions: [central-america]
+
+Mysoria barcastus:
+  regions: [central-america, south-america]
+
 Nastra:
   size: [22, 29]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Nastra julia:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small plain yellowish-brown skipper with a few faint pale forewing spots
 
 Nastra lherminier:
+  regions: [eastern-north-america]
   look: small plain olive-brown skipper with faint yellowish veins underneath
 
 Notocrypta:
@@ -1104,24 +1405,31 @@ Notocrypta curvifascia:
   size: [38, 50]
   colours: [black, white, brown]
   regions: [northern-asia, southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: blackish skipper with a white forewing band and small white dots near the tip
 
 Notocrypta paralysos:
   colours: [black, white, brown]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: blackish skipper with one broad curved white band across each forewing
 
+Notocrypta waigensis:
+  regions: [southern-asia, australia]
+
 Nyctelius nyctelius:
+  regions: [central-america, south-america]
   look: brown skipper with violet-grey bands and a dark spot under the hindwing
 
 Oarisma:
   size: [20, 28]
   colours: [orange, brown]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Oarisma garita:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: tiny dull orange-brown skipper with whitish veins underneath and pale fringes
 
 Ochlodes:
@@ -1132,12 +1440,14 @@ Ochlodes:
 Ochlodes agricola:
   colours: [orange, brown]
   regions: [western-north-america]
+  habitats: [woods, scrub]
   danger: harmless
   look: small orange skipper with wide dark borders and a nearly plain rusty underside
 
 Ochlodes sylvanoides:
   colours: [orange, brown]
   regions: [western-north-america]
+  habitats: [scrub, gardens, woods]
   danger: harmless
   behaviour:
     en: This skipper of the American West is at home in woods, gardens and scrub. It crowds onto lavender and asters at the end of summer. Its grass-eating caterpillar takes two long naps, one in winter and one in the summer heat.
@@ -1154,6 +1464,7 @@ Ochlodes sylvanus:
     es: Dorada orla ancha
   colours: [orange, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, hedges, woods]
   danger: harmless
   behaviour:
     en: In early summer this skipper sits on bramble leaves and tall grasses, ready to dash after rivals. It drinks from flowers with a very long tongue. Its caterpillar stitches a grass blade into a tube and sleeps through the winter inside.
@@ -1166,11 +1477,13 @@ Ochlodes sylvanus:
     underside: greenish-ochre skipper butterfly with faint yellow spots on closed wings and hooked antennae
 
 Ochlodes yuma:
+  regions: [western-north-america]
   look: plain pale yellow-orange skipper with narrow dark borders above
 
 Ocybadistes walkeri:
   colours: [orange, brown, yellow]
   regions: [australia]
+  habitats: [gardens, meadows]
   danger: harmless
   look: tiny dark brown skipper with orange bands and a greenish-yellow underside
   forms:
@@ -1178,11 +1491,13 @@ Ocybadistes walkeri:
     underside: tiny greenish-yellow skipper with closed wings and a faint paler band
 
 Odontoptilum angulata:
+  regions: [southern-asia]
   look: chestnut spread-winged skipper with thin white lines on its angular hindwings
 
 Oligoria maculata:
   colours: [brown, white]
   regions: [eastern-north-america]
+  habitats: [conifer-woods, marshes]
   danger: harmless
   look: dark brown skipper with three white hindwing spots, two of them side by side
 
@@ -1192,10 +1507,21 @@ Oriens:
   regions: [southern-asia]
 
 Oriens gola:
+  regions: [southern-asia]
   look: small dark brown skipper with broad continuous orange bands and ochre undersides
 
 Oriens goloides:
+  regions: [southern-asia]
   look: small brown skipper with golden-orange bands and black-smudged ochre undersides
+
+Oriens paragola:
+  regions: [southern-asia]
+
+Paches:
+  habitats: [tropical-forests]
+
+Paches loxus:
+  regions: [central-america, south-america]
 
 Panoquina:
   size: [26, 48]
@@ -1203,18 +1529,22 @@ Panoquina:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Panoquina errans:
+  regions: [western-north-america, central-america]
   look: small olive-brown skipper with yellowish veins and a row of small cream spots
 
 Panoquina evansi:
+  regions: [central-america, south-america]
   look: long-winged brown skipper with a purple wash and blurry white band underneath
 
 Panoquina lucas:
+  regions: [central-america, south-america]
   look: long-winged brown skipper with a straight row of bluish-white dots underneath
 
 Panoquina ocola:
   size: [33, 43]
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [marshes, fields, gardens]
   danger: harmless
   behaviour:
     en: Long, narrow wings make this skipper a fine traveller. Late in summer it wanders hundreds of kilometres north, refuelling at garden flowers. Its caterpillars grow up on grasses in wet places, including rice and sugar cane.
@@ -1224,23 +1554,29 @@ Panoquina ocola:
   look: plain brown skipper with very long narrow forewings and a striped abdomen
 
 Panoquina panoquin:
+  regions: [eastern-north-america]
   look: long-winged tan skipper with yellow veins and a white dash under the hindwing
 
 Panoquina panoquinoides:
+  regions: [eastern-north-america, central-america, south-america]
   look: small dull brown skipper with pale veins and three tiny cream spots underneath
 
 Parnara:
   size: [28, 38]
   colours: [brown]
-  regions: [northern-asia, southern-asia, australia]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [fields, meadows]
 
 Parnara bada:
+  regions: [southern-asia, australia]
   look: small ochre-brown skipper with short antennae and a few tiny white spots
 
 Parnara ganga:
+  regions: [southern-asia]
   look: small olive-brown skipper with short antennae and a row of small glassy spots
 
 Parnara guttata:
+  regions: [northern-asia, southern-asia]
   look: ochre-brown skipper with a straight row of four white hindwing spots
 
 Pellicia arina:
@@ -1252,30 +1588,42 @@ Pelopidas:
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Pelopidas agna:
+  regions: [southern-asia, australia]
   look: ochre-brown skipper with pointed forewings and an arc of tiny white dots underneath
 
 Pelopidas mathias:
   colours: [brown, grey]
   regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [meadows, fields]
   danger: harmless
   look: grey-brown skipper with pointed forewings and an arc of tiny white hindwing dots
 
 Pelopidas thrax:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: grey-brown skipper with glassy forewing spots and faint white hindwing dots
+
+Perichares adela:
+  regions: [central-america, south-america]
 
 Phocides:
   size: [48, 70]
   regions: [eastern-north-america, central-america, south-america]
 
 Phocides belus:
+  regions: [central-america]
   look: large black skipper with radiating blue stripes and glassy white forewing bands
 
+Phocides lilea:
+  regions: [eastern-north-america, central-america]
+
 Phocides pigmalion:
+  regions: [eastern-north-america, central-america, south-america]
   look: large blackish-brown skipper with iridescent blue streaks on its body and hindwings
 
 Phocides polybius:
   colours: [black, blue, red]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [gardens, tropical-forests]
   danger: harmless
   look: large black skipper with blue-green rays, white fringes and red spots on the forewing edge
 
@@ -1284,6 +1632,7 @@ Pholisora catullus:
     fr: Hespérie fuligineuse
   colours: [black, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: Black as soot and sprinkled with white dots, this skipper even has freckles on its head. It zigzags just above the ground in farmyards, gardens and empty lots. Its caterpillars eat weeds such as goosefoot and pigweed.
@@ -1298,23 +1647,32 @@ Piruna:
   regions: [western-north-america, central-america]
 
 Piruna pirus:
+  regions: [western-north-america]
   look: tiny dark skipper with plain reddish-brown undersides and minute white forewing dots
 
 Piruna polingii:
+  regions: [western-north-america, central-america]
   look: tiny dark skipper with bold silvery-white spots on reddish-brown hindwing undersides
 
+Plastingia:
+  habitats: [tropical-forests]
+
 Plastingia naga:
+  regions: [southern-asia]
   look: skipper with black and white chequered undersides and a striped abdomen
 
 Poanes:
   size: [25, 48]
   colours: [brown, orange]
   regions: [eastern-north-america]
+  habitats: [marshes]
 
 Poanes aaroni:
+  regions: [eastern-north-america]
   look: dull orange-brown skipper with a pale streak along the hindwing underside
 
 Poanes massasoit:
+  regions: [eastern-north-america]
   look: small round-winged dark skipper with a yellow aeroplane-shaped patch under the hindwing
 
 Poanes viator:
@@ -1322,6 +1680,7 @@ Poanes viator:
     fr: Hespérie voyageuse
   colours: [brown, orange]
   regions: [eastern-north-america]
+  habitats: [marshes]
   danger: harmless
   look: large round-winged marsh skipper with a long pale ray through spots under the hindwing
   forms:
@@ -1329,6 +1688,7 @@ Poanes viator:
     upperside: dark brown skipper with cream forewing spots and a large orange hindwing patch
 
 Poanes yehl:
+  regions: [eastern-north-america]
   look: rusty-orange skipper with three or four cream spots under the hindwing
 
 Polites:
@@ -1337,9 +1697,11 @@ Polites:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Polites baracoa:
+  regions: [eastern-north-america, central-america]
   look: tiny brown skipper with an orange forewing edge and faint pale hindwing band
 
 Polites draco:
+  regions: [western-north-america]
   look: small tawny skipper with a jagged cream lightning-bolt band on olive undersides
 
 Polites mystic:
@@ -1347,6 +1709,7 @@ Polites mystic:
     fr: Hespérie mystique
   colours: [orange, brown, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, marshes]
   danger: harmless
   look: orange-brown skipper with a curved band of equal yellow spots under the hindwing
   forms:
@@ -1355,6 +1718,7 @@ Polites mystic:
     female: dark brown skipper with half-open wings banded with straw-orange spots
 
 Polites origenes:
+  regions: [western-north-america, eastern-north-america]
   look: olive-brown skipper with an orange forewing edge and faint row of hindwing spots
 
 Polites peckius:
@@ -1363,6 +1727,7 @@ Polites peckius:
   size: [22, 30]
   colours: [brown, yellow, orange]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: Look low down on clover and other flowers in meadows and parks for this little skipper. Its caterpillars feed on grasses. The yellow patch under its wing looks like a hand with one finger pointing.
@@ -1377,10 +1742,12 @@ Polites peckius:
 Polites sabuleti:
   colours: [orange, brown, yellow]
   regions: [western-north-america, central-america]
+  habitats: [dry-grassland, marshes, gardens]
   danger: harmless
   look: small tawny skipper with pale veins and a jagged yellow band under the hindwing
 
 Polites sonora:
+  regions: [western-north-america]
   look: small tawny skipper with a neat curved band of cream spots on olive undersides
 
 Polites themistocles:
@@ -1388,6 +1755,7 @@ Polites themistocles:
     fr: Hespérie à taches costales
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: An orange stripe along the front of the wing brightens this small olive skipper. It skims over lawns and meadows and stops at clover. Its caterpillars eat grasses, and it spends the winter as a chrysalis close to the ground.
@@ -1403,6 +1771,7 @@ Polites themistocles:
 Polites vibex:
   colours: [orange, yellow, brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: With its whirling take-offs and looping chases, this skipper is hard to follow. It lives in sunny fields and on lawns, where its caterpillars nibble grass at night. Males are golden, while females are a dusty brown.
@@ -1416,14 +1785,20 @@ Polites vibex:
     upperside: orange skipper with half-open wings, black borders and a broad black forewing patch
 
 Polygonus leo:
+  regions: [eastern-north-america, central-america, south-america]
   look: dark brown skipper with large white forewing spots and violet-grey banded undersides
 
 Polytremis lubricans:
+  regions: [southern-asia]
   look: golden-brown skipper with yellowish glassy spots and ochre undersides
+
+Pompeius pompeius:
+  regions: [central-america, south-america]
 
 Pompeius verna:
   colours: [brown, white]
   regions: [eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: Tiny see-through windows shine in this dark skipper's wings. Look for it on milkweed and other flowers near damp woods, where its caterpillars eat grass. It is one of three brown skippers so hard to tell apart that butterfly watchers call them the witches.
@@ -1435,53 +1810,64 @@ Pompeius verna:
 Potanthus:
   size: [20, 30]
   colours: [orange, black]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
 
 Potanthus confucius:
+  regions: [northern-asia, southern-asia]
   look: small dark brown skipper with yellow-orange bands and blotched yellow undersides
 
 Potanthus omaha:
   size: [20, 26]
   colours: [orange, black, yellow]
   regions: [southern-asia]
+  habitats: [meadows, gardens]
   danger: harmless
   look: small black skipper with yellow-orange bands crossed by dark veins
 
 Problema byssus:
+  regions: [eastern-north-america]
   look: orange skipper with black borders and veins and a pale patch on rusty undersides
 
 Proteides mercurius:
+  regions: [central-america, south-america]
   look: large long-winged brown skipper with a golden-orange head and white-frosted chestnut undersides
 
 Pseudocoladenia dan:
+  regions: [southern-asia]
   look: reddish-brown spread-winged skipper with glassy golden forewing spots and dusky bands
 
 Psolos fuligo:
+  regions: [southern-asia]
   look: plain dark brown skipper with faint pale dots and forewing tips bent apart
 
 Pyrgus:
   size: [18, 36]
   colours: [brown, white]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
 
 Pyrgus armoricanus:
   name:
     fr: Hespérie des Potentilles
     de: Zweibrütiger Würfel-Dickkopffalter
+  regions: [europe, north-africa-middle-east]
   look: small grey-brown skipper chequered with white, with a pale smudged hindwing band
 
 Pyrgus carthami:
   name:
     fr: Hespérie du Carthame
     de: Steppenheiden-Würfel-Dickkopffalter
+  regions: [europe, north-africa-middle-east]
   look: furry grey skipper with bold white chequers and a white-rimmed hindwing underside
 
 Pyrgus centaureae:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: dark grey skipper with white chequers, chequered fringes and white-veined undersides
 
 Pyrgus malvae:
   colours: [brown, white, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, woods]
   danger: harmless
   look: tiny blackish-brown spread-winged skipper with crisp white spots and chequered fringes
   forms:
@@ -1496,6 +1882,7 @@ Pyrgus malvoides:
   size: [20, 26]
   colours: [brown, white, black]
   regions: [europe]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   look: tiny dark brown spread-winged skipper with bold white spots and chequered fringes
 
@@ -1503,85 +1890,141 @@ Pyrgus onopordi:
   name:
     fr: Hespérie de la Malope
     de: Amboßfleck-Würfel-Dickkopffalter
+  regions: [europe, north-africa-middle-east]
   look: brown white-chequered skipper with an anvil-shaped spot on its yellowish-brown underside
 
 Pyrgus ruralis:
+  regions: [western-north-america]
   look: small blackish skipper with two bands of white spots and reddish-tinged undersides
 
 Pyrgus scriptura:
+  regions: [western-north-america, central-america]
   look: tiny glossy dark grey skipper with small white spots and long white fringes
 
 Pyrgus serratulae:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dark brown skipper with tiny white spots and olive-green white-blotched undersides
 
 Pyrgus sidae:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: grey chequered skipper with two black-edged orange-yellow bands under the hindwing
 
+Pyroneura:
+  habitats: [tropical-forests]
+
+Pyroneura latoia:
+  regions: [southern-asia]
+
+Pythonides:
+  habitats: [tropical-forests]
+
+Pythonides jovianus:
+  regions: [central-america, south-america]
+
+Quadrus:
+  habitats: [tropical-forests]
+
 Quadrus cerialis:
+  regions: [central-america, south-america]
   look: brown spread-winged skipper with glassy forewing spots and blue-banded hindwings
 
 Quasimellana eulogius:
+  regions: [eastern-north-america, central-america]
   look: orange and dark brown skipper with yellowish undersides and a faint spot band
+
+Quinta cannae:
+  regions: [central-america, south-america]
 
 Sarangesa:
   size: [26, 38]
   colours: [brown]
-  regions: [sub-saharan-africa, southern-asia]
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
 
 Sarangesa dasahara:
+  regions: [southern-asia]
   look: small dusky brown spread-winged skipper with dark mottling and minute glassy dots
 
+Sarangesa motozi:
+  regions: [sub-saharan-africa]
+
+Sarangesa phidyle:
+  regions: [north-africa-middle-east, sub-saharan-africa]
+
 Sarangesa purendra:
+  regions: [southern-asia]
   look: small grey-brown spread-winged skipper with glassy white forewing spots and chequered fringes
 
+Seseria formosana:
+  regions: [southern-asia]
+
+Sostrata nordica:
+  regions: [central-america]
+
 Spathilepia clonius:
+  regions: [eastern-north-america, central-america, south-america]
   look: dark brown skipper with a white forewing band and squared hooked wingtips
 
 Spialia:
   size: [20, 28]
   colours: [brown, white]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [dry-grassland]
 
 Spialia galba:
+  regions: [southern-asia]
   look: tiny blackish skipper with white spots, chequered fringes and white-banded olive undersides
 
 Spialia orbifer:
   name:
     en: Orbed Red-underwing Skipper
     de: Südöstlicher Würfel-Dickkopffalter
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small dark white-dotted skipper with round white spots on olive undersides
 
 Spialia sertorius:
   name:
     fr: Hespérie des Sanguisorbes
     de: Roter Würfel-Dickkopffalter
+  regions: [europe]
   look: small dark white-dotted skipper with white patches on brick-red undersides
 
 Spialia spio:
+  regions: [north-africa-middle-east, sub-saharan-africa]
   look: tiny blackish-brown skipper with bold white spots and chequered fringes
 
 Staphylus:
   size: [22, 30]
   colours: [brown, black]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Staphylus ceos:
+  regions: [western-north-america, central-america]
   look: small blackish spread-winged skipper with a golden-orange head
 
 Staphylus hayhurstii:
+  regions: [eastern-north-america]
   look: small dark brown spread-winged skipper with scalloped hindwings, darker bands and chequered fringes
 
 Staphylus mazans:
+  regions: [eastern-north-america, central-america]
   look: small blackish-brown spread-winged skipper with scalloped hindwings and tiny white dots
+
+Staphylus tierra:
+  regions: [central-america]
 
 Suastus gremius:
   colours: [brown, grey]
   regions: [southern-asia]
+  habitats: [gardens]
   danger: harmless
   look: grey-brown skipper with a cluster of small black dots under the hindwing
 
 Suniana sunias:
+  regions: [southern-asia, australia]
   look: tiny dark brown skipper with bright orange bands and yellow-orange undersides
+
+Synapte pecta:
+  regions: [central-america]
 
 Systasea:
   size: [24, 38]
@@ -1589,42 +2032,56 @@ Systasea:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Systasea pulverulenta:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: orange-brown and olive spread-winged skipper with ragged hindwings and an unbroken glassy band
 
 Systasea zampa:
+  regions: [western-north-america, central-america]
   look: powdery grey and tan spread-winged skipper with ragged hindwings and a staggered glassy band
 
 Tagiades:
   size: [35, 50]
   colours: [brown, white]
-  regions: [sub-saharan-africa, southern-asia, australia]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [tropical-forests]
 
 Tagiades flesus:
+  regions: [sub-saharan-africa]
   look: grey-brown flat-winged skipper with glassy forewing spots and white hindwing undersides
 
 Tagiades gana:
+  regions: [southern-asia]
   look: brown flat-winged skipper with tiny wingtip dots and white-suffused hindwing edges
 
 Tagiades japetus:
+  regions: [southern-asia, australia]
   look: brown flat-winged skipper with small glassy spots and greyish or white hindwing patches
 
 Tagiades litigiosa:
+  regions: [southern-asia]
   look: blackish flat-winged skipper with broad white hindwing patches edged by black spots
 
 Tagiades menaka:
+  regions: [southern-asia]
   look: blackish flat-winged skipper with black spots within and around its white hindwing patches
 
 Taractrocera:
   size: [17, 28]
   regions: [southern-asia, australia]
 
+Taractrocera archias:
+  regions: [southern-asia]
+
 Taractrocera ceramas:
+  regions: [southern-asia]
   look: tiny brown skipper with separate yellow-orange spots and ochre undersides
 
 Taractrocera maevius:
+  regions: [southern-asia]
   look: tiny olive-brown skipper with small white spots and pale-veined undersides
 
 Taractrocera papyria:
+  regions: [australia]
   look: tiny brown skipper with orange markings above and a white band underneath
 
 Telicota:
@@ -1633,10 +2090,18 @@ Telicota:
   regions: [southern-asia, australia]
 
 Telicota augias:
+  regions: [southern-asia, australia]
   look: bright orange and black skipper with pointed wings and orange running along the veins
 
+Telicota bambusae:
+  regions: [southern-asia]
+
 Telicota colon:
+  regions: [southern-asia, australia]
   look: yellow-orange skipper with dark borders cut by orange veins and faintly banded undersides
+
+Theagenes dichrous:
+  regions: [south-america]
 
 Thorybes:
   size: [30, 48]
@@ -1646,17 +2111,32 @@ Thorybes:
 Thorybes bathyllus:
   colours: [brown, white]
   regions: [eastern-north-america]
+  habitats: [meadows, scrub]
   danger: harmless
   look: brown skipper with an aligned row of bold white forewing spots and a pale face
 
+Thorybes casica:
+  regions: [western-north-america, central-america]
+
+Thorybes cincta:
+  regions: [central-america]
+
 Thorybes confusis:
+  regions: [eastern-north-america]
   look: dark brown skipper with thin white forewing dashes and dark-banded undersides
+
+Thorybes nevada:
+  regions: [western-north-america]
+
+Thorybes pseudocellus:
+  regions: [central-america]
 
 Thorybes pylades:
   name:
     fr: Hespérie nuageuse
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: A male of this chocolate-brown skipper keeps watch from a low twig in a clearing. After each chase he usually returns to the very same perch. The caterpillars live in silk-tied leaves of clovers and their relatives.
@@ -1671,6 +2151,7 @@ Thymelicus:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Thymelicus acteon:
+  regions: [europe, north-africa-middle-east]
   look: small olive-orange skipper with a faint arc of golden rays on each forewing
 
 Thymelicus lineola:
@@ -1678,6 +2159,7 @@ Thymelicus lineola:
     es: Dorada línea corta
   colours: [orange, brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: Hayfields and roadsides can swarm with this small orange skipper in summer. The tips of its antennae look as if they had been dipped in black ink. It reached Canada from Europe around 1910, and its eggs have travelled on in bales of hay.
@@ -1694,6 +2176,7 @@ Thymelicus sylvestris:
     es: Dorada línea larga
   colours: [orange, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [meadows]
   danger: harmless
   behaviour:
     en: This golden skipper buzzes through long summer grass, stopping at thistles and knapweed. The female tucks her eggs inside a grass stem's leafy wrapper. Each caterpillar hatches, eats its eggshell and goes straight to sleep until spring.
@@ -1711,9 +2194,11 @@ Timochares:
   regions: [eastern-north-america, central-america, south-america]
 
 Timochares ruptifasciata:
+  regions: [central-america]
   look: tan spread-winged skipper with broken dark brown bands and orange-tinged hindwings
 
 Timochares trifasciata:
+  regions: [central-america, south-america]
   look: tan spread-winged skipper with continuous dark brown bands across all its wings
 
 Toxidia:
@@ -1722,9 +2207,11 @@ Toxidia:
   regions: [australia]
 
 Toxidia doubledayi:
+  regions: [australia]
   look: small brown skipper with glassy white forewing spots and lilac-grey tinged undersides
 
 Toxidia peron:
+  regions: [australia]
   look: dingy olive-brown skipper with small pale spots and a black forewing streak
 
 Trapezites:
@@ -1733,14 +2220,20 @@ Trapezites:
   regions: [australia]
 
 Trapezites phigalioides:
+  regions: [australia]
   look: brown skipper with yellow-orange patches and small dark rings on greyish undersides
 
 Trapezites symmomus:
+  regions: [australia]
   look: large brown skipper with orange patches and black-ringed white spots on ochre undersides
+
+Trina geometrina:
+  regions: [south-america]
 
 Udaspes folus:
   colours: [black, white, brown]
   regions: [southern-asia]
+  habitats: [tropical-forests, gardens]
   danger: harmless
   look: blackish-brown skipper with large white forewing spots and one big white hindwing patch
 
@@ -1752,15 +2245,18 @@ Urbanus:
 Urbanus dorantes:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [woods, gardens]
   danger: harmless
   look: long-tailed brown skipper with glassy spots, a mottled underside and no green
 
 Urbanus esmeraldus:
+  regions: [central-america, south-america]
   look: long-tailed brown skipper with an iridescent green body and glassy forewing spots
 
 Urbanus procne:
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [meadows, pastures]
   danger: harmless
   look: plain brown long-tailed skipper with a thin pale forewing line and dark bands underneath
 
@@ -1770,6 +2266,7 @@ Urbanus proteus:
   size: [42, 56]
   colours: [brown, green, blue]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, fields]
   danger: harmless
   behaviour:
     en: Two long tails and a shimmering blue-green back make this skipper easy to know. It visits garden flowers, and in autumn great numbers fly south into Florida. Gardeners call its caterpillar the bean leafroller, because it rolls bean leaves into sleeping bags.
@@ -1777,17 +2274,19 @@ Urbanus proteus:
     es: Dos colas largas y un lomo verde azulado y brillante hacen inconfundible a esta saltarina. Visita jardines, y en otoño muchísimas vuelan al sur, hacia Florida. Su oruga enrolla las hojas del frijol para hacerse un saco de dormir.
     de: An zwei langen Schwänzen und dem blaugrün schimmernden Rücken erkennst du diesen Dickkopf leicht. Er besucht Gartenblumen, und im Herbst ziehen Scharen südwärts nach Florida. Seine Raupe rollt sich aus Bohnenblättern einen Schlafsack.
   look: brown skipper with two long tails, a shiny blue-green body and glassy forewing spots
-  larvaLook: yellow-green speckled caterpillar with yellow side stripes and a big reddish-black head, on bean leaves
   forms:
     upperside: long-tailed brown skipper with shiny blue-green body and glassy spots on open wings
     underside: grey-brown skipper with closed wings, dark brown bands and long thick tails
+  larvaLook: yellow-green speckled caterpillar with yellow side stripes and a big reddish-black head, on bean leaves
 
 Vettius fantasos:
+  regions: [central-america, south-america]
   look: dark white-spotted skipper with pale hindwing undersides divided by orange-brown veins
 
 Wallengrenia egeremet:
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   look: dull dark brown skipper with a faint pale 3-shaped band under the hindwing
 
@@ -1795,6 +2294,7 @@ Wallengrenia otho:
   size: [24, 35]
   colours: [orange, brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [woods, gardens]
   danger: harmless
   look: reddish-brown skipper with a pale spot band shaped like a 3 under the hindwing
   forms:
@@ -1802,4 +2302,8 @@ Wallengrenia otho:
     upperside: dark brown skipper with half-open wings, orange forewing marks and a broken black dash
 
 Xenophanes tryxus:
+  regions: [central-america, south-america]
   look: grey-blue spread-winged skipper with large glassy windows in all its wings
+
+Zopyrion sandace:
+  regions: [central-america]

@@ -13,6 +13,7 @@ Lycaenidae:
   size: [12, 60]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, scrub, woods]
   danger: harmless
   behaviour:
     en: These dainty butterflies often shine blue or copper when they open their wings. They flit round flowers and bushes and gather on damp ground to drink. Many of their caterpillars make sweet drops for ants, which guard them in return.
@@ -23,11 +24,13 @@ Lycaenidae:
   larvaLook: small plump green slug-shaped caterpillar with a hidden head, often attended by ants
 
 Actizera lucida:
+  regions: [sub-saharan-africa]
   look: tiny blue butterfly with a white streak across its black-spotted grey-buff underside
 
 Acytolepis puspa:
   colours: [white, blue, black]
   regions: [northern-asia, southern-asia]
+  habitats: [tropical-forests, gardens]
   danger: harmless
   look: shiny blue butterfly with a white underside marked by irregular bold dark spots
   forms:
@@ -37,81 +40,144 @@ Acytolepis puspa:
 Agriades:
   size: [18, 28]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [mountains]
 
 Agriades glandon:
   name:
     fr: Azuré des soldanelles
     de: Dunkler Alpen-Bläuling
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small grey-blue butterfly with white blotches on its grey-brown hindwing underside
 
 Agriades optilete:
+  regions: [western-north-america, europe, northern-asia]
   look: small violet-blue butterfly with black-spotted grey undersides and one orange hindwing spot
 
 Agriades orbitulus:
   name:
     de: Heller Alpen-Bläuling
+  regions: [europe, northern-asia]
   look: small blue butterfly with large plain white spots on its beige hindwing underside
 
+Agriades podarce:
+  regions: [western-north-america]
+
 Ahlbergia frivaldszkyi:
+  regions: [northern-asia]
   look: small butterfly with scalloped bark-brown mottled undersides and steel-blue uppersides
 
 Allosmaitia strophius:
+  regions: [central-america, south-america]
   look: grey-brown tailed hairstreak butterfly with a broken line of dashes and orange spots
 
+Allotinus:
+  habitats: [tropical-forests]
+
 Allotinus unicolor:
+  regions: [southern-asia]
   look: small long-bodied butterfly with whitish undersides finely freckled with brown
 
 Aloeides pierus:
+  regions: [sub-saharan-africa]
   look: small orange and dark brown butterfly with metallic-flecked grey-brown undersides
 
 Amblypodia anita:
+  regions: [southern-asia]
   look: purple-blue butterfly with dead-leaf brown undersides, a dark midline and stubby tail
+
+Ancema:
+  habitats: [tropical-forests]
+
+Ancema blanka:
+  regions: [southern-asia]
 
 Anthene:
   size: [21, 34]
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
 
 Anthene amarah:
+  regions: [north-africa-middle-east, sub-saharan-africa]
   look: small grey-brown butterfly with white-edged bands, black basal spots and an orange eyespot
 
 Anthene emolus:
   colours: [grey, brown, purple]
   regions: [southern-asia]
+  habitats: [tropical-forests, gardens]
   danger: harmless
   look: purple blue with white-edged bands on a grey-brown underside and tiny hair tufts as tails
 
 Anthene larydas:
+  regions: [sub-saharan-africa]
   look: small dark violet butterfly with brown undersides crossed by broken white lines
+
+Anthene lycaenina:
+  regions: [southern-asia]
 
 Arawacus:
   size: [24, 35]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
+
+Arawacus aetolus:
+  regions: [south-america]
+
+Arawacus ellida:
+  regions: [south-america]
 
 Arawacus jada:
+  regions: [central-america]
   look: creamy hairstreak butterfly with converging yellow-orange stripes and thin tails
 
+Arawacus lincoides:
+  regions: [central-america, south-america]
+
+Arawacus meliboeus:
+  regions: [south-america]
+
+Arawacus separata:
+  regions: [south-america]
+
 Arawacus sito:
+  regions: [central-america]
   look: white hairstreak butterfly with converging dark stripes and an orange false head
+
+Arawacus togarna:
+  regions: [central-america, south-america]
 
 Arhopala:
   size: [28, 58]
   colours: [brown, blue]
   regions: [northern-asia, southern-asia, australia]
+  habitats: [tropical-forests, woods]
 
 Arhopala abseus:
+  regions: [southern-asia]
   look: small three-tailed butterfly with blotched purplish-brown undersides and a white edge spot
 
+Arhopala amantes:
+  regions: [southern-asia]
+
 Arhopala bazalus:
+  regions: [northern-asia, southern-asia]
   look: tailed butterfly with mottled purplish-brown undersides and dark purple uppersides
 
 Arhopala centaurus:
+  regions: [southern-asia]
   look: large tailed purple-blue butterfly with brown undersides and silvery-green forewing lines
 
+Arhopala japonica:
+  regions: [northern-asia, southern-asia]
+
 Arhopala madytus:
+  regions: [australia]
   look: tailed purple-blue butterfly with brown-banded undersides washed with white
 
 Arhopala micale:
+  regions: [australia]
   look: brilliant metallic blue tailed butterfly with darker chain-like bands on brown undersides
+
+Arhopala perimuta:
+  regions: [southern-asia]
 
 Aricia:
   size: [22, 31]
@@ -122,6 +188,7 @@ Aricia agestis:
     es: Morena serrana
   colours: [brown, orange]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, heaths]
   danger: harmless
   behaviour:
     en: 'Here is a member of the blue family without any blue: both sexes are brown, with orange beads round the edges. It flies low over dry, flowery grassland and looks silvery in the sun. Its caterpillars eat rock-rose and wild geraniums.'
@@ -134,6 +201,7 @@ Aricia agestis:
     underside: small grey-fawn butterfly with white-ringed black dots and a bright orange spot border
 
 Aricia artaxerxes:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small dark brown butterfly with orange edge crescents and often a white forewing dot
 
 Aricia cramera:
@@ -141,20 +209,24 @@ Aricia cramera:
     es: Morena
   colours: [brown, orange]
   regions: [europe, north-africa-middle-east]
+  habitats: [dry-grassland, scrub]
   danger: harmless
   look: small brown butterfly with a bold complete band of orange marginal spots
 
 Aricia nicias:
   name:
     fr: Azuré des Géraniums
+  regions: [europe, northern-asia]
   look: small silvery-blue or brown butterfly with a white streak on pale grey undersides
 
 Artipe eryx:
+  regions: [southern-asia]
   look: butterfly with bright green undersides, a thin white line and hindwing tails
 
 Atlides halesus:
   colours: [black, blue, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [oak-woods, woods]
   danger: harmless
   behaviour:
     en: When this dark butterfly takes off, it flashes electric blue. It lives high in trees, because its caterpillars eat only the mistletoe that grows there. Your best chance is when it comes down to drink from flowers.
@@ -164,22 +236,31 @@ Atlides halesus:
   look: large black hairstreak with an orange abdomen, red wing-base spots and brilliant blue upperwings
 
 Axiocerses tjoane:
+  regions: [sub-saharan-africa]
   look: small red and black tailed butterfly with gold-spotted reddish-brown undersides
 
 Azanus:
   size: [16, 28]
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
+  habitats: [scrub]
 
 Azanus jesous:
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: small lilac butterfly with white-edged brown bars and black spots underneath
 
 Azanus mirza:
+  regions: [sub-saharan-africa]
   look: small violet-blue butterfly with dark bars and black spots on white undersides
 
+Azanus moriqua:
+  regions: [sub-saharan-africa]
+
 Azanus natalensis:
+  regions: [sub-saharan-africa]
   look: small blue butterfly with bold black spots and bars on whitish undersides
 
 Azanus ubaldus:
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: tiny blue butterfly with white-lined grey-brown undersides and two black corner spots
 
 Brephidium:
@@ -192,6 +273,7 @@ Brephidium exilis:
     es: Mariposa azul pigmea
   colours: [brown, blue, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, new-zealand-pacific]
+  habitats: [deserts, coasts]
   danger: harmless
   behaviour:
     en: This is one of the smallest butterflies in the world, and could sit on your fingernail. It flutters weakly round salt marshes, deserts and waste ground. Its caterpillars thrive on salty plants such as saltbush.
@@ -204,6 +286,7 @@ Brephidium exilis:
     upperside: minute copper-brown butterfly with blue at the base of its open wings
 
 Brephidium pseudofea:
+  regions: [eastern-north-america, central-america]
   look: tiny brown butterfly with white dashes and a row of metallic black hindwing spots
 
 Cacyreus:
@@ -212,6 +295,7 @@ Cacyreus:
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
 
 Cacyreus lingeus:
+  regions: [sub-saharan-africa]
   look: small tailed blue butterfly with brown and white marbled undersides
 
 Cacyreus marshalli:
@@ -221,6 +305,7 @@ Cacyreus marshalli:
     de: Pelargonien-Bläuling
   colours: [brown, grey, white]
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  habitats: [gardens, towns]
   danger: harmless
   behaviour:
     en: This South African butterfly hitched a lift to Europe in pot plants in the 1980s. Now it flits round balconies and window boxes in warm towns. Its caterpillars tunnel into the buds and stems of garden geraniums.
@@ -228,23 +313,27 @@ Cacyreus marshalli:
     es: Esta mariposa sudafricana llegó a Europa escondida en macetas en los años ochenta. Ahora revolotea por balcones y ventanas de las ciudades cálidas. Sus orugas taladran los capullos y tallos de los geranios.
     de: Dieser Falter aus Südafrika reiste in den 1980er-Jahren in Topfpflanzen nach Europa. Heute flattert er in warmen Städten um Balkone und Blumenkästen. Seine Raupen bohren sich in Knospen und Stängel der Geranien.
   look: small bronze-brown tailed butterfly with chequered fringes and a marbled grey-brown underside
-  larvaLook: small bristly green slug-shaped caterpillar with pink stripes, on geranium buds
   forms:
     underside: small tailed butterfly with closed wings marbled in grey, brown and white bands
     upperside: small plain bronze-brown butterfly with open wings, chequered white fringes and thin tails
+  larvaLook: small bristly green slug-shaped caterpillar with pink stripes, on geranium buds
 
 Caleta:
   size: [24, 32]
   colours: [black, white]
   regions: [southern-asia]
+  habitats: [tropical-forests]
 
 Caleta decidia:
+  regions: [southern-asia]
   look: small tailed butterfly with white undersides and angular black blotches
 
 Caleta elna:
+  regions: [southern-asia]
   look: small white tailed butterfly with a black elbow-shaped band and joined black blotches
 
 Caleta roxus:
+  regions: [southern-asia]
   look: small white tailed butterfly with a straight black basal bar and black blotches
 
 Callophrys:
@@ -252,6 +341,7 @@ Callophrys:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Callophrys affinis:
+  regions: [western-north-america, central-america]
   look: small tailless butterfly with apple-green undersides and few or no white marks
 
 Callophrys augustinus:
@@ -259,6 +349,7 @@ Callophrys augustinus:
     fr: Lutin brun
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [heaths, conifer-woods, scrub]
   danger: harmless
   behaviour:
     en: This small brown butterfly flies only in spring, in bogs, heaths and open pine woods. To warm up, it leans over with closed wings like a tiny solar panel. Its caterpillars eat the flowers and fruit of blueberries and other shrubs.
@@ -270,6 +361,7 @@ Callophrys augustinus:
 Callophrys dumetorum:
   colours: [green, brown, grey]
   regions: [western-north-america]
+  habitats: [scrub]
   danger: harmless
   look: small tailless green hairstreak with a few white dots and a brownish forewing patch
 
@@ -278,6 +370,7 @@ Callophrys eryphon:
     fr: Lutin du pin gris
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods]
   danger: harmless
   look: small tailless reddish-brown butterfly with sharp black zigzags under the hindwing
 
@@ -286,6 +379,7 @@ Callophrys gryneus:
     fr: Porte-queue verdâtre
   colours: [green, brown, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, woods]
   danger: harmless
   behaviour:
     en: This little butterfly spends most of its life on one kind of tree, the juniper. Males sit near the top and whirl out when another comes by. The green and white caterpillar looks exactly like the scaly twigs that it eats.
@@ -302,6 +396,7 @@ Callophrys henrici:
     fr: Lutin des bleuets
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   look: small two-toned brown butterfly with stubby tails and a frosted hindwing edge
 
@@ -309,25 +404,33 @@ Callophrys irus:
   name:
     en: Frosted Elfin
     fr: Lutin givré
+  regions: [eastern-north-america]
   look: small brown butterfly with frosted hindwings, stubby tails and a dark corner spot
 
 Callophrys mcfarlandi:
+  regions: [western-north-america, central-america]
   look: small butterfly with golden-green undersides crossed by a black-edged white line
 
 Callophrys mossii:
+  regions: [western-north-america]
   look: small tailless butterfly with dark brown wing bases, a white line and chestnut margins
+
+Callophrys muiri:
+  regions: [western-north-america]
 
 Callophrys niphon:
   name:
     fr: Lutin des pins
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods]
   danger: harmless
   look: small tailless brown butterfly with jagged dark, grey and white-edged bands underneath
 
 Callophrys polios:
   name:
     fr: Lutin grisâtre
+  regions: [western-north-america, eastern-north-america]
   look: small tailless brown butterfly with hoary grey frosting on its outer wings
 
 Callophrys rubi:
@@ -336,6 +439,7 @@ Callophrys rubi:
     de: Grüner Zipfelfalter
   colours: [green, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [heaths, scrub, dry-grassland]
   danger: harmless
   behaviour:
     en: This butterfly seems to vanish when it lands, for its closed wings are as green as a spring leaf. It tilts sideways to catch the sun on heaths and bushy slopes. Its chrysalis can squeak loudly enough for a person to hear.
@@ -345,12 +449,18 @@ Callophrys rubi:
   look: small butterfly with bright green closed wings and a faint row of white dots
 
 Callophrys sheridanii:
+  regions: [western-north-america]
   look: small tailless butterfly with deep green undersides crossed by a white line
 
 Callophrys spinetorum:
+  regions: [western-north-america, central-america]
   look: reddish-brown tailed butterfly with a bold white line forming a W
 
+Callophrys viridis:
+  regions: [western-north-america]
+
 Callophrys xami:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: yellow-green tailed butterfly with a white line forming a sharp W
 
 Calycopis:
@@ -358,9 +468,13 @@ Calycopis:
   colours: [grey, red]
   regions: [eastern-north-america, central-america, south-america]
 
+Calycopis caulonia:
+  regions: [south-america]
+
 Calycopis cecrops:
   colours: [grey, red, brown]
   regions: [eastern-north-america]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: A red ribbon crosses the wings of this little butterfly of woodland edges. It shuffles its hind wings so that the tails twitch like antennae, fooling jumping spiders. Unusually, its caterpillars eat fallen, rotting leaves.
@@ -372,6 +486,7 @@ Calycopis cecrops:
 Calycopis isobeon:
   colours: [grey, red, blue]
   regions: [eastern-north-america, central-america]
+  habitats: [woods, scrub]
   danger: harmless
   look: grey-brown hairstreak with a thin red band widening into a W near the tails
 
@@ -380,14 +495,17 @@ Candalides:
   regions: [australia]
 
 Candalides heathi:
+  regions: [australia]
   look: small butterfly with silvery-white undersides and a row of black marginal dots
 
 Candalides xanthospilos:
+  regions: [australia]
   look: small dark butterfly with yellow forewing patches and black-dotted white undersides
 
 Castalius rosimon:
   colours: [white, black]
   regions: [southern-asia]
+  habitats: [scrub, woods]
   danger: harmless
   look: small white tailed butterfly with bold black spots and blue-dusted wing bases
 
@@ -397,11 +515,13 @@ Catochrysops:
   regions: [southern-asia, australia, new-zealand-pacific]
 
 Catochrysops panormus:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: silvery-blue tailed butterfly with pale grey banded undersides and an orange-capped eyespot
 
 Catochrysops strabo:
   colours: [grey, blue, white]
   regions: [southern-asia]
+  habitats: [scrub, meadows]
   danger: harmless
   look: tailed lilac blue with a pale grey banded underside and an orange-capped eyespot
 
@@ -410,9 +530,11 @@ Catopyrops:
   regions: [southern-asia, australia]
 
 Catopyrops ancyra:
+  regions: [southern-asia, australia]
   look: small tailed butterfly with white-lined grey undersides and two orange-crowned eyespots
 
 Catopyrops florinda:
+  regions: [southern-asia, australia]
   look: small tailed lilac butterfly with speckled grey-brown bands and two orange eyespots
 
 Celastrina:
@@ -426,6 +548,7 @@ Celastrina argiolus:
     de: Faulbaum-Bläuling
   colours: [blue, white]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [gardens, hedges, woods]
   danger: harmless
   behaviour:
     en: A blue butterfly flying high round garden bushes in spring is usually this one. Its caterpillars eat flower buds and young berries. They change their menu with the season, often choosing holly in spring and ivy in late summer.
@@ -441,6 +564,7 @@ Celastrina argiolus:
 Celastrina echo:
   colours: [blue, white]
   regions: [western-north-america, central-america]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: Like a scrap of sky, this butterfly drifts along canyons and woodland trails early in the year. Males gather on wet mud to drink minerals. The caterpillars eat the buds of wild lilac and other shrubs, and often match their colour.
@@ -455,10 +579,12 @@ Celastrina echo:
 Celastrina ladon:
   colours: [blue, grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   look: small violet-blue spring butterfly with a pale grey, dark-flecked underside and no tails
 
 Celastrina lavendularis:
+  regions: [southern-asia]
   look: small lavender-blue butterfly with whitish undersides marked with fine dark dashes
 
 Celastrina lucia:
@@ -466,6 +592,7 @@ Celastrina lucia:
     fr: Azur printanier
   colours: [blue, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: In northern forests this blue may be flying while the last snow is still melting. It has waited all winter as a chrysalis. Look on muddy tracks and near blueberries and wild cherries, whose flowers feed its caterpillars.
@@ -482,6 +609,7 @@ Celastrina neglecta:
     fr: Azur estival
   colours: [white, blue]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: So pale that it can look white, this blue flutters round gardens and woodland edges all summer. Its caterpillars eat the flowers of dogwood and other plants. It shows its blue side mainly in flight, and snaps shut on landing.
@@ -493,7 +621,17 @@ Celastrina neglecta:
     underside: small chalk-white butterfly with faint dark dashes and zigzags on closed wings
     female: small pale blue butterfly with white-washed open wings and broad blackish forewing borders
 
+Celmia:
+  habitats: [tropical-forests]
+
+Celmia celmus:
+  regions: [central-america, south-america]
+
+Cheritra:
+  habitats: [tropical-forests]
+
 Cheritra freja:
+  regions: [southern-asia]
   look: butterfly with white undersides washed ochre and very long trailing white tails
 
 Chilades:
@@ -504,40 +642,54 @@ Chilades:
 Chilades lajus:
   colours: [grey, blue, brown]
   regions: [southern-asia]
+  habitats: [gardens, orchards]
   danger: harmless
   look: small tailless blue with a pale spotted underside, often with a brown hindwing blotch
 
 Chilades pandava:
   colours: [grey, blue, brown]
   regions: [sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
+  habitats: [gardens, towns]
   danger: harmless
   look: tailed lavender blue with white-edged bands, black dots and orange-capped eyespots, near cycads
 
 Chilades parrhasius:
+  regions: [north-africa-middle-east, southern-asia]
   look: small tailed blue butterfly with pale grey banded undersides and orange-capped black spots
 
 Chlorostrymon simaethis:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: lime-green hairstreak butterfly with a silver band and frosted maroon hindwing border
+
+Chrysoritis chrysaor:
+  regions: [sub-saharan-africa]
 
 Cigaritis:
   size: [25, 40]
-  regions: [sub-saharan-africa, southern-asia]
+  regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+
+Cigaritis ictis:
+  regions: [southern-asia]
 
 Cigaritis lohita:
   colours: [yellow, red, brown]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: cream butterfly with long silver-centred dark red bands, an orange lobe and four tails
 
 Cigaritis natalensis:
+  regions: [sub-saharan-africa]
   look: twin-tailed butterfly with cream undersides crossed by silver-centred orange-brown bars
 
 Cigaritis syama:
+  regions: [northern-asia, southern-asia]
   look: twin-tailed cream butterfly with silver-centred black or red bars and an orange corner
 
 Cigaritis vulcanus:
   colours: [yellow, orange, brown]
   regions: [southern-asia]
+  habitats: [scrub]
   danger: harmless
   look: cream butterfly with silver-centred reddish bands and two pairs of thin tails
 
@@ -548,6 +700,7 @@ Cupido:
 Cupido alcetas:
   name:
     fr: Azuré de la Faucille
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small blue butterfly with tiny tails and finely dotted pale undersides without orange
 
 Cupido amyntula:
@@ -555,6 +708,7 @@ Cupido amyntula:
     fr: Bleu porte-queue de l'Ouest
   colours: [blue, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   look: small tailed blue with a chalky white, faintly dotted underside and one small orange spot
   forms:
@@ -567,6 +721,7 @@ Cupido argiades:
     es: Naranjitas rabicorta
   colours: [blue, grey, orange]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [meadows]
   danger: harmless
   behaviour:
     en: Two orange dots and a wisp of a tail mark each hind wing of this little blue. It lives in meadows, where its caterpillars eat the flowers of clover and lucerne. Warmer summers have helped it to spread north across Europe.
@@ -584,6 +739,7 @@ Cupido comyntas:
     fr: Bleu porte-queue de l'Est
   colours: [blue, grey, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, fields, gardens]
   danger: harmless
   behaviour:
     en: Kneel by a patch of clover and you may see this butterfly's tails, each as fine as a hair. It flies so low that it seldom rises above your knees. The caterpillars eat flowers and seeds, and may spend the winter inside a pod.
@@ -601,6 +757,7 @@ Cupido minimus:
     es: Duende oscuro
   colours: [brown, grey, blue]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland]
   danger: harmless
   look: tiny sooty-brown butterfly with a silver-grey underside and a row of small black dots
   forms:
@@ -611,17 +768,21 @@ Cupido osiris:
   name:
     fr: Azuré de la Chevrette
     de: Kleiner Alpen-Bläuling
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small violet-blue butterfly with pale grey undersides and a row of black dots
 
 Curetis:
   size: [35, 48]
   colours: [white, orange, brown]
-  regions: [northern-asia, southern-asia]
+  regions: [northern-asia, southern-asia, australia]
+  habitats: [woods, tropical-forests]
 
 Curetis acuta:
+  regions: [northern-asia, southern-asia]
   look: butterfly with pointed wings, silvery-white undersides and orange or white patches above
 
 Curetis thetis:
+  regions: [southern-asia]
   look: butterfly with plain silky white undersides and gleaming coppery-red uppersides
 
 Cyaniris semiargus:
@@ -629,6 +790,7 @@ Cyaniris semiargus:
     es: Falsa limbada
   colours: [blue, brown, grey]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, mountains]
   danger: harmless
   behaviour:
     en: Deep, inky blue males patrol damp meadows and mountain pastures, and crowd together on muddy paths. The brown female pushes her eggs into heads of red clover. Her caterpillars then eat the flower from the inside.
@@ -647,33 +809,56 @@ Cyanophrys:
   regions: [central-america, south-america]
 
 Cyanophrys herodotus:
+  regions: [central-america, south-america]
   look: small bright green hairstreak butterfly with thin tails and tiny white hindwing marks
 
 Cyanophrys longula:
+  regions: [central-america, south-america]
   look: green hairstreak butterfly with maroon hindwing edge spots and brilliant blue uppersides
 
 Cyclyrius webbianus:
+  regions: [europe]
   look: small butterfly with a white band on mottled brown hindwings and chequered fringes
+
+Denivia:
+  habitats: [tropical-forests]
+
+Denivia hemon:
+  regions: [south-america]
 
 Deudorix:
   size: [26, 42]
-  regions: [sub-saharan-africa, southern-asia, australia]
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
 
 Deudorix antalus:
+  regions: [sub-saharan-africa]
   look: tailed grey-buff butterfly with thin white-edged bands and a coppery-blue sheen above
 
+Deudorix diovis:
+  regions: [australia]
+
 Deudorix epijarbas:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: red and black tailed butterfly with fine white lines on grey-brown undersides
 
+Discolampa:
+  habitats: [tropical-forests]
+
 Discolampa ethion:
+  regions: [southern-asia]
   look: small tailed butterfly with white undersides boldly barred and spotted black
 
+Drupadia:
+  habitats: [tropical-forests]
+
 Drupadia ravindra:
+  regions: [southern-asia]
   look: long-tailed butterfly with orange forewing undersides and black-barred white hindwings
 
 Echinargus isola:
   colours: [grey, blue, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [dry-grassland, scrub, deserts]
   danger: harmless
   behaviour:
     en: A string of black beads under the front wing marks out this small blue. It is a great wanderer, spreading from Mexico and Texas as far as Canada in some summers. Ants guard its caterpillars on clover and mesquite in return for sweet drops.
@@ -686,6 +871,7 @@ Echinargus isola:
     upperside: small lilac-blue butterfly with dusky borders and black spots at the hindwing corner
 
 Eicochrysops hippocrates:
+  regions: [sub-saharan-africa]
   look: tiny tailed butterfly with finely marked white undersides and white-tipped dark forewings
 
 Electrostrymon:
@@ -694,34 +880,58 @@ Electrostrymon:
   regions: [eastern-north-america, central-america, south-america]
 
 Electrostrymon angelia:
+  regions: [eastern-north-america, central-america]
   look: brown hairstreak butterfly with a broken white line, orange eyespot and coppery uppersides
+
+Electrostrymon guzanta:
+  regions: [central-america]
+
+Electrostrymon hugon:
+  regions: [eastern-north-america, central-america]
 
 Eooxylides tharis:
   colours: [orange, white, black]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: orange butterfly with a black and white hindwing patch and long white tails
 
 Erina:
   size: [20, 30]
-  regions: [australia]
+  regions: [southern-asia, australia]
 
 Erina acasta:
+  regions: [australia]
   look: small dusky butterfly with speckled grey undersides and a dark hindwing smudge
 
+Erina erina:
+  regions: [southern-asia, australia]
+
+Erina hyacinthina:
+  regions: [australia]
+
+Erora:
+  habitats: [oak-woods]
+
 Erora quaderna:
+  regions: [western-north-america, central-america]
   look: small tailless butterfly with pale green undersides, orange spots and orange fringes
 
+Erysichton:
+  habitats: [tropical-forests]
+
 Erysichton lineata:
+  regions: [australia]
   look: small tailed lilac butterfly with banded grey-brown undersides, females with white forewing patches
 
 Euchrysops:
   size: [22, 33]
-  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
 
 Euchrysops cnejus:
   colours: [grey, purple, orange]
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [fields, scrub]
   danger: harmless
   look: tailed lilac blue with a pale buff underside and two orange-capped black spots
   forms:
@@ -730,6 +940,7 @@ Euchrysops cnejus:
     female: small brown butterfly with shiny blue wing centres and two orange-capped hindwing spots
 
 Euchrysops malathana:
+  regions: [north-africa-middle-east, sub-saharan-africa]
   look: small tailless butterfly with white-ringed spots on grey undersides and one orange eyespot
 
 Eumaeus:
@@ -741,6 +952,7 @@ Eumaeus:
   size: [38, 65]
   colours: [black, blue]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its red caterpillar store poison from the plants that they eat. Never put one in your mouth, and wash your hands after touching it.
@@ -752,43 +964,62 @@ Eumaeus:
 Eumaeus atala:
   colours: [black, blue, red]
   regions: [eastern-north-america, central-america]
+  habitats: [gardens, woods]
   danger: mild
   look: velvet-black butterfly with rows of shiny blue spots, a red hindwing patch and red abdomen
 
+Eumaeus childrenae:
+  regions: [central-america]
+
 Eumaeus godartii:
+  regions: [central-america, south-america]
   look: black butterfly with rows of metallic blue-green hindwing spots and a red abdomen
 
 Eumaeus toxea:
+  regions: [central-america]
   look: velvety black butterfly with turquoise-dotted hindwings, a red spot and orange-red abdomen
 
 Eumedonia eumedon:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small dark brown butterfly with black spots, orange crescents and a white streak underneath
 
 Euphilotes:
   size: [17, 26]
   colours: [blue, grey, orange]
   regions: [western-north-america, central-america]
+  habitats: [scrub]
 
 Euphilotes ancilla:
+  regions: [western-north-america]
   look: small blue butterfly with black-spotted grey undersides and an orange hindwing band
 
 Euphilotes bernardino:
   colours: [blue, grey, orange]
   regions: [western-north-america, central-america]
+  habitats: [scrub, deserts]
   danger: harmless
   look: tiny blue with square black spots and an orange hindwing band, on wild buckwheat
 
 Euphilotes enoptes:
+  regions: [western-north-america]
   look: small blue butterfly with squarish black spots and separate orange hindwing dots underneath
 
+Evenus:
+  habitats: [tropical-forests]
+
 Evenus regalis:
+  regions: [central-america, south-america]
   look: glittering green long-tailed hairstreak butterfly with a crimson hindwing band
+
+Everes lacturnus:
+  regions: [southern-asia, australia]
 
 Favonius quercus:
   name:
     es: Nazarena
   colours: [grey, purple, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [oak-woods]
   danger: harmless
   look: silver-grey hairstreak with a white line and orange eyespot, dark with purple sheen above
 
@@ -797,6 +1028,7 @@ Feniseca tarquinius:
     fr: Moissonneur
   colours: [orange, brown]
   regions: [eastern-north-america]
+  habitats: [woods, streams]
   danger: harmless
   behaviour:
     en: This is North America's only meat-eating butterfly caterpillar. It hunts woolly aphids on alder trees, often hidden under their white fluff. The adult skips flowers and sips the aphids' sweet honeydew instead.
@@ -805,15 +1037,24 @@ Feniseca tarquinius:
     de: Er ist der einzige Tagfalter Nordamerikas, dessen Raupe Fleisch frisst. Sie jagt Wollläuse an Erlen, oft unter deren weißem Flaum versteckt. Der Falter meidet Blüten und trinkt stattdessen den süßen Honigtau der Läuse.
   look: small orange and black butterfly with fine silvery rings on a reddish-brown underside
 
+Flos:
+  habitats: [tropical-forests]
+
 Flos apidanus:
+  regions: [southern-asia]
   look: tailed purple-blue butterfly with blotchy brown and buff undersides and red wing bases
 
 Freyeria:
   size: [12, 20]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+  habitats: [dry-grassland]
+
+Freyeria putli:
+  regions: [southern-asia, australia]
 
 Freyeria trochylus:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: tiny brown butterfly with a row of orange-capped jewel-like black hindwing spots
 
 Glaucopsyche:
@@ -826,6 +1067,7 @@ Glaucopsyche alexis:
     es: Manchas verdes
   colours: [blue, grey, green]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, dry-grassland]
   danger: harmless
   look: blue with big black forewing spots and a turquoise flush under the hindwing
 
@@ -834,6 +1076,7 @@ Glaucopsyche lygdamus:
     fr: Bleu argenté
   colours: [blue, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: One of the first butterflies of spring, this blue gleams like polished metal. Look near lupins and vetches, whose flowers its caterpillars eat. They pay ants in sugary drops, and the ants drive away wasps and flies.
@@ -847,34 +1090,40 @@ Glaucopsyche lygdamus:
     female: small slate-brown butterfly with blue dusting at the base of open wings
 
 Glaucopsyche melanops:
+  regions: [europe, north-africa-middle-east]
   look: small blue butterfly with large white-ringed black forewing spots on grey-brown undersides
 
 Glaucopsyche piasus:
+  regions: [western-north-america]
   look: blue butterfly with white arrowheads on its black-spotted grey underside and chequered fringes
 
 Habrodais grunus:
   colours: [brown, yellow, orange]
   regions: [western-north-america]
+  habitats: [oak-woods, mountains]
   danger: harmless
   look: golden-brown hairstreak with short tails and faint silvery crescents underneath
 
 Heliophorus:
   size: [28, 35]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
 
 Heliophorus epicles:
   colours: [yellow, red, purple]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: tailed butterfly with a yellow underside edged by a broad white-dusted red border
 
 Heliophorus ila:
   colours: [yellow, red, purple]
   regions: [southern-asia]
+  habitats: [woods]
   danger: harmless
   look: tailed butterfly with a deep yellow underside and red marginal band edged in white
 
 Heliophorus sena:
+  regions: [southern-asia]
   look: tailed butterfly with yellow undersides and a white-edged red hindwing border
 
 Hemiargus:
@@ -886,6 +1135,7 @@ Hemiargus ceraunus:
   size: [18, 27]
   colours: [grey, blue]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, pastures]
   danger: harmless
   behaviour:
     en: Ankle height is the place to look for this tiny blue, over weedy lawns and sunny roadsides. A glittering eyespot draws attackers to the edge of its wing. Its caterpillars eat the buds of wild peas and are hard to spot among them.
@@ -899,12 +1149,24 @@ Hemiargus ceraunus:
     female: tiny dark brown butterfly with blue wing bases and a black hindwing spot
 
 Hemiargus hanno:
+  regions: [central-america, south-america]
   look: tiny blue butterfly with white-edged spots on grey undersides and one dark eyespot
 
+Hemiargus ramon:
+  regions: [south-america]
+
+Horaga:
+  habitats: [tropical-forests]
+
 Horaga onyx:
+  regions: [southern-asia]
   look: small three-tailed butterfly with a white band across its ochre-brown undersides
 
+Hypaurotis:
+  habitats: [oak-woods]
+
 Hypaurotis crysalus:
+  regions: [western-north-america]
   look: deep purple tailed butterfly with black borders, orange spots and white-lined grey undersides
 
 Hypolycaena:
@@ -914,14 +1176,23 @@ Hypolycaena:
 Hypolycaena erylus:
   colours: [grey, orange, blue]
   regions: [southern-asia, australia]
+  habitats: [tropical-forests, coasts]
   danger: harmless
   look: grey butterfly with a thin orange-brown line, eyespots and two pairs of white-tipped tails
 
+Hypolycaena othona:
+  regions: [southern-asia]
+
 Hypolycaena philippus:
+  regions: [sub-saharan-africa]
   look: twin-tailed butterfly with thin orange-brown lines on pale grey undersides
 
 Hypolycaena phorbas:
+  regions: [australia]
   look: twin-tailed butterfly with pale grey lined undersides and orange-capped black eyespots
+
+Hypolycaena thecloides:
+  regions: [southern-asia]
 
 Icaricia:
   size: [19, 35]
@@ -931,6 +1202,7 @@ Icaricia:
 Icaricia acmon:
   colours: [blue, orange, grey]
   regions: [western-north-america, central-america]
+  habitats: [scrub, fields]
   danger: harmless
   behaviour:
     en: This western blue wears an orange band on its hind wings, with sparkling specks underneath. It flies from spring to autumn over dry fields and roadsides. Its caterpillars feed on wild buckwheat and small peas, with ants as bodyguards.
@@ -946,6 +1218,7 @@ Icaricia acmon:
 Icaricia icarioides:
   colours: [blue, grey, brown]
   regions: [western-north-america]
+  habitats: [meadows, mountains, scrub]
   danger: harmless
   behaviour:
     en: Find lupins in the hills of the American West and this blue is seldom far away. Its caterpillars eat nothing else. Half grown, they hide at the foot of the plant and sleep from summer right through to the next spring.
@@ -961,6 +1234,7 @@ Icaricia icarioides:
 Icaricia lupini:
   colours: [blue, orange, grey]
   regions: [western-north-america, central-america]
+  habitats: [scrub, mountains]
   danger: harmless
   look: small blue with dark borders and a black-edged orange hindwing band
 
@@ -969,6 +1243,7 @@ Icaricia saepiolus:
     fr: Bleu verdâtre
   colours: [blue, grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, mountains]
   danger: harmless
   look: silvery blue or brown butterfly with a grey black-spotted underside and greenish wing bases
   forms:
@@ -977,24 +1252,36 @@ Icaricia saepiolus:
     female: small coppery-brown butterfly with open wings and faint orange hindwing marks
 
 Icaricia shasta:
+  regions: [western-north-america]
   look: small blue butterfly with brown-spotted grey undersides and metallic hindwing edge spots
 
+Ionolyce:
+  habitats: [tropical-forests]
+
 Ionolyce helicon:
+  regions: [southern-asia, australia]
   look: small tailed purple butterfly with pointed forewings and white-lined grey-brown undersides
 
 Iraota:
   size: [34, 45]
   regions: [southern-asia]
+  habitats: [tropical-forests]
 
 Iraota rochana:
+  regions: [southern-asia]
   look: twin-tailed butterfly with chestnut undersides boldly streaked and spotted silvery white
+
+Iraota timoleon:
+  regions: [southern-asia]
 
 Jalmenus:
   size: [30, 38]
   colours: [blue, black]
   regions: [australia]
+  habitats: [woods]
 
 Jalmenus evagoras:
+  regions: [australia]
   look: tailed butterfly with black-lined creamy undersides and metallic blue black-bordered uppersides
 
 Jamides:
@@ -1005,25 +1292,39 @@ Jamides:
 Jamides alecto:
   colours: [grey, blue, white]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: metallic pale blue tailed butterfly with broken white lines and a large orange eyespot underneath
 
 Jamides bochus:
   colours: [brown, blue]
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests]
   danger: harmless
   look: tailed butterfly, brown with fine pale lines below and dazzling dark blue above
 
 Jamides celeno:
   colours: [grey, white, blue]
   regions: [southern-asia]
+  habitats: [tropical-forests, gardens]
   danger: harmless
   look: milky blue tailed butterfly with white lines on a grey-brown underside and an orange eyespot
 
 Jamides phaseli:
+  regions: [australia]
   look: small tailed butterfly with faint pale lines on brown undersides and an orange eyespot
 
+Kisutam:
+  habitats: [tropical-forests]
+
+Kisutam syllis:
+  regions: [central-america, south-america]
+
+Laeosopis:
+  habitats: [woods]
+
 Laeosopis roboris:
+  regions: [europe]
   look: tailless butterfly with grey-buff undersides bordered by orange, black and silver-blue spots
 
 Lampides boeticus:
@@ -1033,6 +1334,7 @@ Lampides boeticus:
     de: Großer Wanderbläuling
   colours: [brown, blue, white]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, fields, scrub]
   danger: harmless
   behaviour:
     en: Small but tireless, this blue crosses mountains and seas, and lives from Europe to Australia. It dashes round peas, beans and broom. Its caterpillar grows up inside a pod, eating the seeds, so one sometimes turns up in a kitchen.
@@ -1045,6 +1347,9 @@ Lampides boeticus:
     male: small hairy violet-blue butterfly with two black spots beside each thin tail
     female: small brown butterfly with blue wing centres, black hindwing spots and thin tails
 
+Leptomyrina lara:
+  regions: [sub-saharan-africa]
+
 Leptotes:
   size: [18, 30]
   colours: [blue, brown, white]
@@ -1053,6 +1358,7 @@ Leptotes:
 Leptotes cassius:
   colours: [white, blue, brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [gardens, scrub]
   danger: harmless
   behaviour:
     en: This striped little blue hardly ever seems to sit still. It dances round hedges in warm gardens all year, especially blue plumbago. Its caterpillars eat the buds and seeds, and are almost invisible among them.
@@ -1070,6 +1376,7 @@ Leptotes marina:
     es: Mariposa azul marina
   colours: [brown, white, purple]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [gardens, scrub, deserts]
   danger: harmless
   behaviour:
     en: Wavy stripes ripple across the underside of this restless little blue. It circles mesquite in the desert and plumbago hedges in town, where its caterpillars eat the buds. In summer some wander hundreds of kilometres north.
@@ -1089,6 +1396,7 @@ Leptotes pirithous:
     de: Kleiner Wanderbläuling
   colours: [brown, white, purple]
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  habitats: [scrub, gardens, fields]
   danger: harmless
   behaviour:
     en: Common across Africa and round the Mediterranean, this marbled blue sometimes strays over the Alps. Look for it in gardens and lucerne fields in late summer. Its caterpillars eat flowers, from rosemary to plumbago.
@@ -1104,6 +1412,7 @@ Leptotes pirithous:
 Leptotes plinius:
   colours: [brown, white, purple]
   regions: [southern-asia, australia]
+  habitats: [gardens, scrub]
   danger: harmless
   look: small tailed violet blue with irregular brown and white zebra bands underneath
   forms:
@@ -1111,15 +1420,20 @@ Leptotes plinius:
     male: small violet-blue butterfly with open wings, narrow dark edges and thin tails
     female: small brown butterfly with blue bases and white forewing patches chequered with dark spots
 
+Leptotes trigemmatus:
+  regions: [south-america]
+
 Loxura atymnus:
   colours: [orange, yellow]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: orange butterfly with black forewing tips and very long white-tipped tails
 
 Lucia limbaria:
   name:
     en: Chequered Copper
+  regions: [australia]
   look: small butterfly with coppery forewings, chequered fringes and white-edged brown spots underneath
 
 Lycaena:
@@ -1131,24 +1445,32 @@ Lycaena alciphron:
     es: Manto de púrpura
   colours: [orange, purple, grey]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, dry-grassland]
   danger: harmless
   look: orange copper with a violet sheen, dark spots and a grey dotted underside
 
 Lycaena arota:
   colours: [brown, orange, grey]
   regions: [western-north-america]
+  habitats: [scrub, oak-woods]
   danger: harmless
   look: tailed copper with a grey-brown underside marked by dark scrawls and a white band
 
 Lycaena bleusei:
+  regions: [europe]
   look: small orange and brown butterfly with black-spotted yellow undersides and short tails
 
+Lycaena boldenarum:
+  regions: [new-zealand-pacific]
+
 Lycaena cupreus:
+  regions: [western-north-america]
   look: small shining red-orange butterfly with black spots and grey hindwing undersides
 
 Lycaena dispar:
   colours: [orange, grey, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [marshes, meadows]
   danger: harmless
   behaviour:
     en: Over marshes and damp meadows, the male blazes like a spark. The caterpillars feed on docks and can survive weeks under winter floods. This butterfly died out in Britain in the 1800s, after its marshes were drained.
@@ -1161,24 +1483,31 @@ Lycaena dispar:
     female: butterfly with black-spotted orange forewings and dark brown hindwings banded with orange
     underside: butterfly with pale blue-grey hindwing, orange forewing, black dots and an orange border
 
+Lycaena edna:
+  regions: [new-zealand-pacific]
+
 Lycaena gorgon:
   colours: [brown, orange, grey]
   regions: [western-north-america]
+  habitats: [scrub, oak-woods]
   danger: harmless
   look: purplish-brown or yellow-chequered copper with a pale underside, black dots and red marginal spots
 
 Lycaena helle:
+  regions: [europe, northern-asia]
   look: small violet-sheened butterfly with black-spotted orange undersides and a red hindwing band
 
 Lycaena helloides:
   colours: [orange, brown, purple]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, fields]
   danger: harmless
   look: purple-glossed brown or orange copper with a thin orange zigzag along the hindwing
 
 Lycaena heteronea:
   colours: [blue, white, grey]
   regions: [western-north-america]
+  habitats: [scrub, mountains]
   danger: harmless
   look: bright blue dark-veined butterfly with a whitish underside and black forewing spots
 
@@ -1187,6 +1516,7 @@ Lycaena hippothoe:
     es: Manto de cobre
   colours: [orange, purple, brown]
   regions: [europe, northern-asia]
+  habitats: [meadows, mountains]
   danger: harmless
   look: deep red-orange copper with purple-glossed dark borders and a grey dotted underside
 
@@ -1195,23 +1525,30 @@ Lycaena hyllus:
     fr: Bronzé
   colours: [orange, grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [marshes, meadows]
   danger: harmless
   look: large copper with an off-white black-dotted hindwing underside and broad orange border
 
 Lycaena mariposa:
   colours: [grey, orange, brown]
   regions: [western-north-america]
+  habitats: [conifer-woods, marshes]
   danger: harmless
   look: small copper with a mottled ash-grey hindwing underside and chequered fringes
 
 Lycaena ottomanus:
+  regions: [europe, north-africa-middle-east]
   look: fiery orange butterfly with black-dotted greyish undersides and a red hindwing band
+
+Lycaena panava:
+  regions: [southern-asia]
 
 Lycaena phlaeas:
   name:
     es: Manto bicolor
   colours: [orange, brown, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [dry-grassland, meadows, heaths]
   danger: harmless
   behaviour:
     en: Bright as a new coin, the male sits on a warm stone or bare patch and shoots up at any passing insect. Look in dry, sunny, grassy places. The caterpillars graze the underside of sorrel leaves, leaving little windows.
@@ -1224,9 +1561,11 @@ Lycaena phlaeas:
     underside: small butterfly with a finely dotted grey-brown hindwing and black-spotted pale orange forewing
 
 Lycaena salustius:
+  regions: [new-zealand-pacific]
   look: small coppery-orange butterfly with black veins and borders and yellow hindwing undersides
 
 Lycaena thersamon:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: orange butterfly with black-spotted grey hindwing undersides edged by an orange band
 
 Lycaena tityrus:
@@ -1235,6 +1574,7 @@ Lycaena tityrus:
     es: Manto oscuro
   colours: [brown, orange, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows]
   danger: harmless
   behaviour:
     en: The male looks as if he had flown down a chimney, while the female keeps some copper shine. Both visit daisies and thyme in flowery meadows. Their caterpillars eat sorrel and spend the winter at the foot of the plant.
@@ -1252,6 +1592,7 @@ Lycaena virgaureae:
     es: Manto de oro
   colours: [orange, black, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, mountains]
   danger: harmless
   behaviour:
     en: The male glows like a hot coal in flowery clearings and mountain meadows. Look on goldenrod, thyme and yarrow in midsummer. The eggs spend the winter on dry stalks, and the caterpillars eat sorrel in spring.
@@ -1267,15 +1608,18 @@ Lycaena virgaureae:
 Lycaena xanthoides:
   colours: [grey, brown, orange]
   regions: [western-north-america]
+  habitats: [dry-grassland, scrub]
   danger: harmless
   look: large grey-brown copper with a pale black-dotted underside and thin orange hindwing scallops
 
 Mahathala ameria:
+  regions: [southern-asia]
   look: dark blue butterfly with mottled brown undersides, scooped hindwings and spoon-shaped tails
 
 Megisba malaya:
   colours: [white, brown, black]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: tiny butterfly, white with black dots and grey dashes below, dark brown above
 
@@ -1285,62 +1629,97 @@ Ministrymon:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Ministrymon azia:
+  regions: [eastern-north-america, central-america, south-america]
   look: tiny pale grey hairstreak butterfly with a red-orange band and thin tails
 
 Ministrymon clytie:
+  regions: [eastern-north-america, central-america]
   look: tiny whitish-grey hairstreak butterfly with many short orange dashes underneath
 
 Ministrymon leda:
+  regions: [western-north-america, central-america]
   look: tiny grey hairstreak butterfly with a jagged white-edged red or dark line
+
+Ministrymon una:
+  regions: [central-america, south-america]
 
 Nacaduba:
   size: [17, 34]
   regions: [southern-asia, australia]
 
 Nacaduba berenice:
+  regions: [southern-asia, australia]
   look: small tailed lilac butterfly with white-lined grey-brown undersides and an orange-ringed eyespot
 
 Nacaduba beroe:
+  regions: [southern-asia]
   look: small tailed violet butterfly with narrow pale-edged bands on brown undersides
 
 Nacaduba biocellata:
+  regions: [australia]
   look: tiny tailless lilac butterfly with sandy undersides and two black hindwing eyespots
 
 Nacaduba cyanea:
+  regions: [southern-asia, australia]
   look: tailed butterfly with a broad white band and metallic green-edged black hindwing spots
 
 Nacaduba kurava:
   colours: [grey, brown, purple]
   regions: [southern-asia, australia]
+  habitats: [tropical-forests]
   danger: harmless
   look: tailed violet blue with many fine white lines on a grey-brown underside
 
+Neolucia:
+  habitats: [heaths]
+
 Neolucia agricola:
+  regions: [australia]
   look: small bronze-brown butterfly with chequered fringes and dark chevrons on mottled undersides
 
+Neopithecops:
+  habitats: [tropical-forests]
+
 Neopithecops zalmora:
+  regions: [southern-asia]
   look: tiny round-winged butterfly with white undersides and one prominent black hindwing spot
 
+Ocaria:
+  habitats: [tropical-forests]
+
 Ocaria ocrisia:
+  regions: [central-america, south-america]
   look: blackish-brown hairstreak butterfly with mottled undersides and fine broken bluish-white lines
 
+Ogyris:
+  habitats: [woods]
+
 Ogyris amaryllis:
+  regions: [australia]
   look: brilliant satin-blue butterfly with bark-patterned grey-brown undersides and scalloped hindwings
 
 Panthiades:
   size: [28, 38]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
 
 Panthiades bathildis:
+  regions: [central-america, south-america]
   look: hairstreak butterfly with black and white zebra stripes and red near its tails
 
 Panthiades bitias:
+  regions: [central-america, south-america]
   look: brown hairstreak butterfly with thin white lines underneath and shining blue uppersides
 
 Panthiades phaleros:
+  regions: [central-america, south-america]
   look: cream hairstreak butterfly with bold converging dark stripes and a tailed false head
 
+Paralucia:
+  habitats: [woods]
+
 Paralucia aurifer:
+  regions: [australia]
   look: small dark brown butterfly with bright copper patches and stubby hindwing points
 
 Parrhasius:
@@ -1351,16 +1730,23 @@ Parrhasius:
 Parrhasius m-album:
   colours: [grey, brown, blue]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: harmless
   look: grey-brown hairstreak with a white M, a red spot and brilliant blue upperwings
 
+Parrhasius moctezuma:
+  regions: [central-america]
+
 Parrhasius polibetes:
+  regions: [central-america, south-america]
   look: grey-brown hairstreak butterfly with broken black and white dashes and brilliant blue uppersides
 
 Petrelaea dana:
+  regions: [southern-asia]
   look: small tailless butterfly with pale-lined grey-brown undersides and two tiny black corner spots
 
 Phaeostrymon alcestis:
+  regions: [western-north-america, eastern-north-america]
   look: grey-brown hairstreak butterfly with white central bars, a jagged line and orange band
 
 Phengaris:
@@ -1369,6 +1755,7 @@ Phengaris:
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Phengaris alcon:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dull blue butterfly with pale-ringed black spots on grey-brown undersides and no orange
 
 Phengaris arion:
@@ -1378,6 +1765,7 @@ Phengaris arion:
     de: Thymian-Ameisenbläuling
   colours: [blue, black, grey]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland]
   danger: harmless
   behaviour:
     en: Its caterpillar starts life on wild thyme, then tricks red ants into carrying it home. It smells and even sounds like one of them. For ten months it lives in their nest, eating their young.
@@ -1387,15 +1775,25 @@ Phengaris arion:
   look: large blue with black teardrop spots on the forewing and broad dark borders
 
 Phengaris nausithous:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: butterfly with cinnamon-brown undersides bearing a single curved row of black dots
 
 Phengaris teleius:
+  regions: [europe, northern-asia]
   look: silvery-blue dark-bordered butterfly with two rows of dark spots on pale grey-brown undersides
 
+Philotes:
+  habitats: [scrub]
+
 Philotes sonorensis:
+  regions: [western-north-america, central-america]
   look: small shining sky-blue butterfly with red-orange patches, black spots and chequered fringes
 
+Pithecops:
+  habitats: [tropical-forests]
+
 Pithecops corvus:
+  regions: [southern-asia]
   look: tiny round-winged butterfly with white undersides, a large black spot and thin orange lines
 
 Plebejus:
@@ -1404,6 +1802,7 @@ Plebejus:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Plebejus anna:
+  regions: [western-north-america]
   look: small blue butterfly with whitish undersides, tiny black dots and faint orange crescents
 
 Plebejus argus:
@@ -1411,6 +1810,7 @@ Plebejus argus:
     es: Niña hocecillas
   colours: [blue, brown, orange]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [heaths, dry-grassland]
   danger: harmless
   behaviour:
     en: Tiny metallic studs glint under the wings of this blue of heaths and dry grassland. It lays its eggs near the nests of black ants, which shelter the caterpillars. The ants even stand guard while the new butterfly dries its wings.
@@ -1424,13 +1824,18 @@ Plebejus argus:
     underside: small silver-grey butterfly with black spots and an orange band with shiny blue studs
 
 Plebejus argyrognomon:
+  regions: [europe, northern-asia]
   look: blue butterfly with pale spotted undersides, an orange band and silvery-blue studs
+
+Plebejus fridayi:
+  regions: [western-north-america]
 
 Plebejus idas:
   name:
     es: Niña esmaltada
   colours: [blue, brown, orange]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [heaths, mountains]
   danger: harmless
   look: small blue with narrow dark borders and orange crescents with metallic spots underneath
 
@@ -1439,6 +1844,7 @@ Plebejus melissa:
     fr: Bleu mélissa
   colours: [blue, orange, grey]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [dry-grassland, fields]
   danger: harmless
   look: blue or brown butterfly with a continuous orange band and metallic spots under both wings
   forms:
@@ -1452,18 +1858,21 @@ Plebejus samuelis:
   size: [22, 30]
   colours: [blue, orange, grey]
   regions: [eastern-north-america]
+  habitats: [sandy-ground, oak-woods]
   danger: harmless
   look: small violet blue with orange crescents and metallic spots on a silver-grey underside
 
 Polyommatus:
   size: [24, 38]
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
 
 Polyommatus amandus:
   name:
     es: Niña estriada
   colours: [blue, grey, orange]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows]
   danger: harmless
   look: large sky-blue butterfly with smoky borders and few orange spots on a grey underside
 
@@ -1474,6 +1883,7 @@ Polyommatus bellargus:
     de: Himmelblauer Bläuling
   colours: [blue, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [dry-grassland]
   danger: harmless
   behaviour:
     en: Few butterflies are as dazzling a blue as this male. It lives on warm, short turf where horseshoe vetch grows for its caterpillars. Ants guard them day and night, and may even bury the chrysalis to keep it safe.
@@ -1487,6 +1897,7 @@ Polyommatus bellargus:
     underside: small grey-brown butterfly with ringed black spots, orange crescents and chequered fringes
 
 Polyommatus celina:
+  regions: [europe, north-africa-middle-east]
   look: small blue butterfly with thin black margins and spotted undersides with orange crescents
 
 Polyommatus coridon:
@@ -1496,6 +1907,7 @@ Polyommatus coridon:
     de: Silbergrüner Bläuling
   colours: [blue, grey, brown]
   regions: [europe]
+  habitats: [dry-grassland]
   danger: harmless
   behaviour:
     en: In high summer, chalky hillsides can shimmer with hundreds of these milky-blue butterflies. The males drink from flowers, damp earth and even dung. The caterpillars come out at dusk to eat horseshoe vetch, with an escort of ants.
@@ -1512,23 +1924,29 @@ Polyommatus damon:
   name:
     fr: Sablé du Sainfoin
     de: Weißdolch-Bläuling
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: silvery turquoise butterfly with a long white stripe across its tan hindwing underside
 
 Polyommatus daphnis:
+  regions: [europe, north-africa-middle-east]
   look: shining sky-blue butterfly with scalloped hindwings and pale spotted undersides
 
 Polyommatus dorylas:
+  regions: [europe, north-africa-middle-east]
   look: bright turquoise butterfly with white-margined spotted undersides and heart-shaped orange marks
 
 Polyommatus eros:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small shining pale blue butterfly with dark borders and orange-edged spotted grey undersides
 
 Polyommatus escheri:
   name:
     fr: Azuré de l'Adragant
+  regions: [europe, north-africa-middle-east]
   look: bright blue butterfly with bold black spots and orange crescents on greyish undersides
 
 Polyommatus hispana:
+  regions: [europe]
   look: pale silvery grey-blue butterfly with dusky borders and chequered fringes
 
 Polyommatus icarus:
@@ -1536,6 +1954,7 @@ Polyommatus icarus:
     es: Ícaro
   colours: [blue, brown, orange]
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, dry-grassland, gardens]
   danger: harmless
   behaviour:
     en: The males flash sky blue over summer meadows, while the females are often brown. Their caterpillars eat clover and bird's-foot trefoil. In the evening, look for little groups asleep on grass stems, all with their heads pointing down.
@@ -1551,26 +1970,34 @@ Polyommatus icarus:
 Polyommatus ripartii:
   name:
     fr: Sablé provençal
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: plain brown butterfly with a white stripe across its dotted beige underside
 
 Polyommatus thersites:
   name:
     fr: Azuré de l'Esparcette
     de: Esparsetten-Bläuling
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: violet-blue butterfly with black-spotted grey-brown undersides and orange marginal crescents
 
+Poritia:
+  habitats: [tropical-forests]
+
 Poritia hewitsoni:
+  regions: [southern-asia]
   look: small black and iridescent blue butterfly with densely rippled grey and brown undersides
 
 Prosotas dubiosa:
   colours: [brown, grey, purple]
   regions: [southern-asia, australia]
+  habitats: [tropical-forests, gardens]
   danger: harmless
   look: tiny tailless blue with pale-edged bands on a grey-brown underside and one black eyespot
 
 Prosotas nora:
   colours: [brown, grey, purple]
   regions: [southern-asia, australia]
+  habitats: [tropical-forests, scrub]
   danger: harmless
   look: tiny tailed blue with dark-edged bands on a yellowish-brown underside and an orange-rimmed eyespot
 
@@ -1579,26 +2006,35 @@ Pseudolycaena:
   colours: [blue, grey]
   regions: [central-america, south-america]
 
+Pseudolycaena damo:
+  regions: [central-america]
+
 Pseudolycaena marsyas:
+  regions: [south-america]
   look: large blue hairstreak butterfly with hooked forewings and black-spotted pale lilac-grey undersides
 
 Pseudophilotes:
   size: [18, 25]
   colours: [blue, grey]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland]
 
 Pseudophilotes baton:
+  regions: [europe]
   look: tiny powder-blue butterfly with chequered fringes, bold black spots and orange hindwing dots
 
 Pseudophilotes panoptes:
+  regions: [europe]
   look: tiny dusky blue butterfly with chequered fringes and black-spotted undersides lacking orange
 
 Pseudophilotes vicrama:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny pale blue butterfly with chequered fringes and grey undersides spotted black and orange
 
 Pseudozizeeria maha:
   colours: [grey, blue]
   regions: [north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [gardens, towns]
   danger: harmless
   behaviour:
     en: Even the busiest Asian cities have room for this little blue. It flutters just above pavements, lawns and flowerpots. All that its caterpillars need is yellow wood sorrel, a weed that sprouts from cracks.
@@ -1612,43 +2048,71 @@ Pseudozizeeria maha:
     female: small blackish-brown butterfly with faint blue dusting on its open wings
 
 Psychonotis caelius:
+  regions: [australia]
   look: small butterfly with a broad white band, black borders and metallic green markings underneath
 
 Rapala:
   size: [28, 40]
-  regions: [southern-asia, australia]
+  regions: [northern-asia, southern-asia, australia]
+  habitats: [tropical-forests, woods]
+
+Rapala dieneces:
+  regions: [southern-asia]
 
 Rapala iarbus:
+  regions: [southern-asia]
   look: red butterfly with dark borders, thin tails and finely lined pale grey undersides
 
+Rapala manea:
+  regions: [southern-asia]
+
+Rapala nissa:
+  regions: [southern-asia]
+
+Rapala pheretima:
+  regions: [southern-asia]
+
 Rapala varuna:
+  regions: [southern-asia, australia]
   look: tailed butterfly with broad white-edged bands on glossy purplish-brown undersides
 
 Rathinda amor:
+  regions: [southern-asia]
   look: small three-tailed butterfly with white and ochre undersides scribbled with dark marks
 
 Rekoa:
   size: [24, 38]
   regions: [central-america, south-america]
 
+Rekoa marius:
+  regions: [central-america, south-america]
+
 Rekoa meton:
+  regions: [central-america, south-america]
   look: hairstreak butterfly with many brown and orange tiger stripes on pale undersides
 
 Rekoa palegon:
+  regions: [central-america, south-america]
   look: grey hairstreak butterfly with thin dark lines and golden-brown bands underneath
 
+Remelana:
+  habitats: [tropical-forests]
+
 Remelana jangala:
+  regions: [southern-asia]
   look: twin-tailed butterfly with ochre-brown undersides and black corner spots capped metallic green
 
 Satyrium:
   size: [24, 36]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, scrub]
 
 Satyrium acaciae:
   name:
     fr: Thécla de l'Amarel
     de: Kleiner Schlehen-Zipfelfalter
+  regions: [europe, north-africa-middle-east]
   look: small grey-brown hairstreak butterfly with a thin white line and orange hindwing crescents
 
 Satyrium acadica:
@@ -1656,15 +2120,18 @@ Satyrium acadica:
     fr: Porte-queue d'Acadie
   colours: [grey, orange, blue]
   regions: [western-north-america, eastern-north-america]
+  habitats: [marshes, streams]
   danger: harmless
   look: silver-grey hairstreak with round black dots and an orange-capped blue tail spot
 
 Satyrium auretorum:
+  regions: [western-north-america]
   look: brown hairstreak butterfly with short tails, faint dark dashes and a small orange spot
 
 Satyrium behrii:
   colours: [grey, brown, orange]
   regions: [western-north-america]
+  habitats: [scrub, mountains]
   danger: harmless
   look: tailless grey-brown hairstreak with white-edged black marks and tawny orange upperwings
 
@@ -1673,6 +2140,7 @@ Satyrium calanus:
     fr: Porte-queue du chêne
   colours: [brown, grey, orange]
   regions: [western-north-america, eastern-north-america]
+  habitats: [oak-woods]
   danger: harmless
   behaviour:
     en: For a few weeks in early summer, the males spiral round each other in sunny gaps in the woods. They come down to drink from milkweed and dogbane. The eggs wait on oak and hickory twigs for about nine months before hatching.
@@ -1684,10 +2152,12 @@ Satyrium calanus:
 Satyrium californica:
   colours: [grey, brown, orange]
   regions: [western-north-america]
+  habitats: [scrub, oak-woods]
   danger: harmless
   look: grey-brown hairstreak with a row of black dots and orange marginal crescents
 
 Satyrium caryaevorus:
+  regions: [eastern-north-america]
   look: grey-brown hairstreak butterfly with offset white-edged bands and a long blue patch
 
 Satyrium edwardsii:
@@ -1695,21 +2165,25 @@ Satyrium edwardsii:
     fr: Porte-queue d'Edwards
   colours: [brown, grey, orange]
   regions: [eastern-north-america]
+  habitats: [oak-woods, scrub]
   danger: harmless
   look: pale brown hairstreak with a band of separate white-ringed dark oval spots
 
 Satyrium esculi:
   name:
     fr: Thécla du Kermès
+  regions: [europe, north-africa-middle-east]
   look: brown hairstreak butterfly with a faint white line and small red hindwing spots
 
 Satyrium favonius:
   colours: [brown, grey, orange]
   regions: [western-north-america, eastern-north-america]
+  habitats: [oak-woods]
   danger: harmless
   look: grey-brown hairstreak with a white W-shaped line and orange patch by the tails
 
 Satyrium ilicis:
+  regions: [europe, north-africa-middle-east]
   look: dark brown hairstreak butterfly with a broken white line and black-edged orange crescents
 
 Satyrium liparops:
@@ -1717,19 +2191,23 @@ Satyrium liparops:
     fr: Porte-queue rayé
   colours: [brown, orange, blue]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, scrub]
   danger: harmless
   look: brown hairstreak with widely spaced white stripes and an orange-capped blue spot
 
 Satyrium pruni:
+  regions: [europe, northern-asia]
   look: golden-brown hairstreak butterfly with a broad orange band lined with black spots
 
 Satyrium saepium:
   colours: [brown]
   regions: [western-north-america]
+  habitats: [scrub]
   danger: harmless
   look: plain brown hairstreak with a thin jagged line, a faint blue spot and coppery upperwings
 
 Satyrium semiluna:
+  regions: [western-north-america]
   look: sooty grey-brown tailless butterfly with faint pale-ringed spots underneath
 
 Satyrium spini:
@@ -1737,12 +2215,14 @@ Satyrium spini:
     es: Mancha azul
   colours: [brown, blue, orange]
   regions: [europe, north-africa-middle-east]
+  habitats: [scrub, dry-grassland]
   danger: harmless
   look: grey-brown hairstreak with a bold white line and a big blue spot by the tail
 
 Satyrium sylvinus:
   colours: [grey, white, orange]
   regions: [western-north-america]
+  habitats: [streams, meadows]
   danger: harmless
   look: pale grey hairstreak with small black dots and a little orange beside a blue spot
 
@@ -1751,53 +2231,75 @@ Satyrium titus:
     fr: Porte-queue abrogé
   colours: [brown, orange, red]
   regions: [western-north-america, eastern-north-america]
+  habitats: [scrub, meadows]
   danger: harmless
   look: tailless grey-brown hairstreak with a row of coral-red spots along the hindwing edge
 
 Satyrium w-album:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dark brown hairstreak butterfly with a white W and an orange hindwing band
 
 Scolitantides:
   size: [24, 32]
   colours: [blue, black, white]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland]
 
 Scolitantides orion:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dark blue butterfly with chequered fringes and white undersides with heavy black spots, orange band
 
 Spalgis epius:
+  regions: [southern-asia]
   look: small grey butterfly with many fine wavy brown lines underneath and no tails
 
+Strephonota:
+  habitats: [tropical-forests]
+
 Strephonota tephraeus:
+  regions: [central-america, south-america]
   look: pale grey hairstreak butterfly with a thin white line, red eyespots and blue uppersides
 
 Strymon:
   size: [20, 34]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
 
 Strymon albata:
+  regions: [central-america, south-america]
   look: whitish hairstreak butterfly with a thin broken line and dark-bordered white uppersides
 
 Strymon alea:
+  regions: [eastern-north-america, central-america]
   look: small grey hairstreak butterfly with a reddish-edged line and whitish mottled outer hindwing
 
+Strymon astiocha:
+  regions: [central-america, south-america]
+
 Strymon bazochii:
+  regions: [eastern-north-america, central-america, south-america, new-zealand-pacific]
   look: small tailless hairstreak butterfly with mottled brown undersides and a dark basal spot
 
 Strymon bebrycia:
+  regions: [central-america]
   look: grey hairstreak butterfly with a red and white line and orange eyespots
 
 Strymon bubastus:
+  regions: [central-america, south-america]
   look: small tailless grey hairstreak butterfly with white-ringed black spots and an orange eyespot
 
 Strymon cestri:
+  regions: [central-america, south-america]
   look: small tailless hairstreak butterfly marbled brown and white with a black hindwing spot
+
+Strymon eurytulus:
+  regions: [south-america]
 
 Strymon istapa:
   size: [21, 28]
   colours: [grey, brown, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, fields]
   danger: harmless
   behaviour:
     en: Weedy, sunny corners are home to this small grey butterfly, whose caterpillars eat wild mallows. It often perches head down and rubs its hind wings together. That makes the tails wave, so its back end looks like its front.
@@ -1807,6 +2309,7 @@ Strymon istapa:
   look: pale grey hairstreak with a curved row of dark spots and two dots near the hindwing base
 
 Strymon martialis:
+  regions: [eastern-north-america, central-america]
   look: grey hairstreak butterfly with a bold white line, orange patch and long tails
 
 Strymon melinus:
@@ -1815,6 +2318,7 @@ Strymon melinus:
     es: Mariposa sedosa gris
   colours: [grey, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [fields, gardens, meadows]
   danger: harmless
   behaviour:
     en: The tails and orange spots on this butterfly's wings look like a second head. It wiggles them while it feeds, so a hunting spider may pounce on the wrong end. It turns up in almost any sunny place, as its caterpillars eat the flowers of many plants.
@@ -1827,12 +2331,15 @@ Strymon melinus:
     upperside: small slate-grey butterfly with open wings and an orange spot above each tail
 
 Strymon mulucha:
+  regions: [central-america, south-america]
   look: small tailed hairstreak butterfly with whitish undersides mottled and spotted grey-brown
 
 Strymon rufofusca:
+  regions: [central-america, south-america]
   look: small tan-grey hairstreak butterfly with a red-orange line and orange-capped eyespots
 
 Strymon yojoa:
+  regions: [central-america, south-america]
   look: grey-brown tailed hairstreak butterfly with a blurry white band across the hindwing
 
 Surendra:
@@ -1841,64 +2348,86 @@ Surendra:
   regions: [southern-asia]
 
 Surendra quercetorum:
+  regions: [southern-asia]
   look: small tailed butterfly with dull brown undersides and a thin broken silvery-dark line
 
 Surendra vivarna:
+  regions: [southern-asia]
   look: small tailed butterfly with earthy brown undersides, faint zigzag lines and purple uppersides
 
 Tajuria cippus:
+  regions: [southern-asia]
   look: twin-tailed blue butterfly with black dashes and two orange eyespots on pale grey undersides
 
 Talicada nyseus:
   colours: [white, black, orange]
   regions: [southern-asia]
+  habitats: [gardens, scrub]
   danger: harmless
   look: small black-spotted white butterfly with a broad orange-red hindwing border
 
+Taraka:
+  habitats: [woods]
+
 Taraka hamada:
+  regions: [northern-asia, southern-asia]
   look: tiny butterfly with white undersides evenly covered in large black spots
 
 Tarucus:
   size: [18, 28]
   colours: [white, black, blue]
-  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [scrub]
 
 Tarucus balkanica:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   look: tiny tailed butterfly with black tiger streaks underneath and dark-spotted blue uppersides
 
 Tarucus nara:
+  regions: [southern-asia]
   look: tiny tailed violet-blue butterfly with white undersides striped with dark streaks
 
 Tarucus rosacea:
+  regions: [north-africa-middle-east, sub-saharan-africa]
   look: tiny tailed lilac-blue butterfly with black dashes forming lines on white undersides
+
+Tarucus thespis:
+  regions: [sub-saharan-africa]
 
 Tharsalea:
   size: [20, 42]
   regions: [western-north-america, eastern-north-america]
 
 Tharsalea dione:
+  regions: [western-north-america, eastern-north-america]
   look: grey butterfly with black-dotted whitish undersides and an orange hindwing band
 
 Tharsalea dorcas:
+  regions: [western-north-america, eastern-north-america]
   look: small purple-sheened brown butterfly with black dots and orange-brown undersides
 
 Tharsalea dospassosi:
+  regions: [eastern-north-america]
   look: small purplish-brown butterfly with bold black dots on pale yellow-ochre undersides
 
 Tharsalea editha:
   name:
     en: Edith's Copper
+  regions: [western-north-america]
   look: grey-brown butterfly with large white-edged brown blotches on its hindwing undersides
 
 Tharsalea epixanthe:
+  regions: [eastern-north-america]
   look: tiny purplish-brown butterfly with black-dotted cream undersides and a thin orange zigzag
 
 Tharsalea nivalis:
   name:
     en: Lilac-bordered Copper
+  regions: [western-north-america]
   look: coppery butterfly with yellow undersides fading to lilac-pink on the outer hindwing
 
 Tharsalea rubidus:
+  regions: [western-north-america]
   look: brilliant red-orange butterfly with nearly plain whitish hindwing undersides
 
 Thecla betulae:
@@ -1906,27 +2435,36 @@ Thecla betulae:
     es: Topacio
   colours: [orange, brown, white]
   regions: [europe, northern-asia]
+  habitats: [hedges, woods]
   danger: harmless
   look: tailed butterfly with a golden-orange underside crossed by two white lines, dark brown above
 
 Theclinesthes:
   size: [17, 27]
   colours: [brown, blue]
-  regions: [australia]
+  regions: [southern-asia, australia]
 
 Theclinesthes miskini:
+  regions: [australia]
   look: small tailed lilac butterfly with pale-edged grey-brown bands and two hindwing eyespots
 
 Theclinesthes onycha:
+  regions: [australia]
   look: small tailed lilac butterfly with white-edged brown bands and orange-capped black spots
 
 Theclinesthes serpentata:
+  regions: [australia]
   look: tiny blue-centred brown butterfly with marbled undersides, chequered fringes and stubby tails
 
 Tmolus echion:
+  regions: [central-america, south-america, new-zealand-pacific]
   look: pale grey hairstreak butterfly with rows of orange-red spots underneath
 
+Tomares:
+  habitats: [dry-grassland]
+
 Tomares ballus:
+  regions: [europe, north-africa-middle-east]
   look: small furry butterfly with green hindwing undersides and black-spotted orange forewings
 
 Tongeia:
@@ -1934,15 +2472,36 @@ Tongeia:
   colours: [brown, grey]
   regions: [europe, northern-asia, southern-asia]
 
+Tongeia filicaudis:
+  regions: [northern-asia, southern-asia]
+
 Tongeia fischeri:
+  regions: [europe, northern-asia]
   look: tiny blackish butterfly with black-spotted grey undersides, orange crescents and minute tails
 
+Virachola isocrates:
+  regions: [southern-asia]
+
+Zeltus:
+  habitats: [tropical-forests]
+
+Zeltus amasa:
+  regions: [southern-asia]
+
 Zesius chrysomallus:
+  regions: [southern-asia]
   look: tailed coppery butterfly with rows of reddish spots on pale grey undersides
+
+Ziegleria:
+  habitats: [tropical-forests]
+
+Ziegleria hesperitis:
+  regions: [central-america, south-america]
 
 Zizeeria karsandra:
   colours: [grey, brown, blue]
   regions: [north-africa-middle-east, southern-asia, australia]
+  habitats: [dry-grassland, gardens]
   danger: harmless
   look: tiny tailless dull blue with a grey-brown underside and bold arc of black dots
 
@@ -1953,6 +2512,7 @@ Zizeeria knysna:
     es: Violetilla
   colours: [grey, brown, blue]
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  habitats: [gardens, dry-grassland]
   danger: harmless
   look: tiny tailless violet blue with broad dark borders and a grey-brown dotted underside
 
@@ -1965,12 +2525,14 @@ Zizina labradus:
   size: [20, 25]
   colours: [grey, blue, purple]
   regions: [australia, new-zealand-pacific]
+  habitats: [gardens, pastures]
   danger: harmless
   look: small tailless lilac blue with a pale grey-brown, faintly spotted underside
 
 Zizina otis:
   colours: [grey, blue]
   regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, meadows]
   danger: harmless
   behaviour:
     en: You could walk across a lawn and never notice this tiny blue beside your shoes. It bobs from one little flower to the next, hardly above the grass. Its caterpillars eat small relatives of clover, including the sensitive plant that folds up when touched.
@@ -1983,18 +2545,23 @@ Zizina otis:
     male: tiny lilac-blue butterfly with brown borders on its open wings
     female: tiny brown butterfly with a blue sheen at the base of open wings
 
+Zizina oxleyi:
+  regions: [new-zealand-pacific]
+
 Zizula:
   size: [15, 22]
   colours: [blue, grey]
   regions: [western-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
 
 Zizula cyna:
+  regions: [western-north-america, central-america, south-america]
   look: tiny slender lilac-blue butterfly with fine black dots on pale grey undersides
 
 Zizula hylax:
   size: [15, 22]
   colours: [grey, blue]
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, dry-grassland]
   danger: harmless
   look: minute long-winged blue with a pale grey finely dotted underside and slim abdomen
   forms:

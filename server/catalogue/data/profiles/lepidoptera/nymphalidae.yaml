@@ -13,6 +13,7 @@ Nymphalidae:
   size: [20, 170]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, meadows, gardens]
   danger: harmless
   behaviour:
     en: 'Butterflies of this huge family drink from flowers, fallen fruit or tree sap. Many are bright on top but look like bark or a dead leaf when they close their wings. Count their legs: they stand on only four, with the front pair tucked away.'
@@ -42,20 +43,25 @@ Acraea:
 Acraea andromacha:
   name:
     en: Australian Glasswing
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: butterfly with transparent forewings and cream hindwings with black spots and border
 
 Acraea cabira:
+  regions: [sub-saharan-africa]
   look: small blackish butterfly with broad pale yellow patches and a striped underside margin
 
 Acraea encedon:
+  regions: [sub-saharan-africa]
   look: tawny black-spotted butterfly with a white bar across black wingtips
 
 Acraea esebria:
+  regions: [sub-saharan-africa]
   look: long-winged dark brown butterfly with orange or cream patches and rayed hindwings
 
 Acraea horta:
   colours: [orange, red, black]
   regions: [sub-saharan-africa]
+  habitats: [gardens, woods]
   danger: mild
   behaviour:
     en: You can see right through the tips of this South African butterfly's wings. It floats slowly round gardens, where its caterpillars swarm on wild peach trees. Most birds find them disgusting, but cuckoos gobble them up.
@@ -70,24 +76,32 @@ Acraea horta:
 Acraea issoria:
   colours: [yellow, orange, black]
   regions: [northern-asia, southern-asia]
+  habitats: [woods, scrub]
   danger: mild
   look: long-winged yellow-ochre butterfly with dark veins and a zigzag dark and orange border
 
 Acraea natalica:
+  regions: [sub-saharan-africa]
   look: pinkish-orange butterfly with black spots, dark wing bases and black hindwing borders
 
 Acraea oncaea:
+  regions: [sub-saharan-africa]
   look: dull orange butterfly with small black dots and fine dark streaks near the tips
+
+Acraea petraea:
+  regions: [sub-saharan-africa]
 
 Acraea serena:
   colours: [orange, black]
   regions: [sub-saharan-africa]
+  habitats: [scrub, meadows]
   danger: mild
   look: small narrow-winged orange butterfly with orange-spotted black borders and a dotted cream underside
 
 Acraea terpsicore:
   colours: [orange, black]
   regions: [southern-asia, australia]
+  habitats: [scrub, gardens]
   danger: mild
   behaviour:
     en: Slow and fearless, it drifts over grassy places, protected by an oily liquid that birds hate. Its caterpillars feed in groups on passion vines. In a few decades it has spread from India all the way to Australia.
@@ -116,28 +130,34 @@ Actinote:
     de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
 
 Actinote anteas:
+  regions: [central-america, south-america]
   look: long-winged butterfly with yellowish bands on dark forewings and black-rayed orange hindwings
 
 Actinote pellenea:
+  regions: [south-america]
   look: long-winged orange and black butterfly with a cream forewing band and dark-veined hindwings
 
 Adelpha:
   size: [42, 100]
   colours: [brown, white, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests, woods]
 
 Adelpha alala:
+  regions: [south-america]
   look: dark brown butterfly with a white band and small rusty-orange marks
 
 Adelpha basiloides:
   name:
     en: Spot-celled Sister
+  regions: [central-america, south-america]
   look: brown butterfly with a white band, orange wingtip patch and extra white forewing spot
 
 Adelpha californica:
   size: [62, 88]
   colours: [brown, white, orange]
   regions: [western-north-america, central-america]
+  habitats: [oak-woods]
   danger: harmless
   behaviour:
     en: Gliding on flat wings, this butterfly patrols the oak canyons of California and Oregon. Its caterpillars eat oak leaves. It comes down to drink at stream edges and from fallen fruit, and its black and white coat reminded people of a nun's habit.
@@ -150,12 +170,14 @@ Adelpha californica:
     underside: butterfly with closed wings banded in lavender-blue, white and orange-brown
 
 Adelpha cytherea:
+  regions: [central-america, south-america]
   look: brown butterfly with a white band and a long smooth orange forewing band
 
 Adelpha eulalia:
   size: [70, 100]
   colours: [brown, white, orange]
   regions: [western-north-america, central-america]
+  habitats: [oak-woods, mountains]
   danger: harmless
   look: large dark brown butterfly with a white band, orange forewing patches and bluish underside bars
   forms:
@@ -165,25 +187,31 @@ Adelpha eulalia:
 Adelpha fessonia:
   colours: [brown, white, orange]
   regions: [eastern-north-america, central-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: brown butterfly with a white band reaching the front edge and an orange forewing patch
 
 Adelpha iphicleola:
   colours: [brown, white, orange]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: brown butterfly with a broad white band stopping short of a large orange forewing spot
 
 Adelpha iphiclus:
+  regions: [central-america, south-america]
   look: dark brown butterfly with a broad white band and squarish orange wingtip patch
 
 Adelpha lycorias:
+  regions: [central-america, south-america]
   look: dark brown butterfly with a slanting pink-red or orange forewing band
 
 Adelpha melanthe:
+  regions: [central-america, south-america]
   look: dark brown butterfly with a broad orange forewing band and dark-rayed underside
 
 Adelpha syma:
+  regions: [south-america]
   look: small brown butterfly with a white band and an orange patch near the tip
 
 Aeria:
@@ -195,6 +223,7 @@ Aeria:
   size: [40, 52]
   colours: [yellow, black]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -203,6 +232,7 @@ Aeria:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
 Aeria eurimedia:
+  regions: [central-america, south-america]
   look: slender long-winged black butterfly with broad lemon-yellow stripes
 
 Aglais:
@@ -210,6 +240,7 @@ Aglais:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Aglais caschmirensis:
+  regions: [northern-asia, southern-asia]
   look: dull orange butterfly with black and yellow forewing bars and dusky brown borders
 
 Aglais io:
@@ -218,6 +249,7 @@ Aglais io:
     es: Mariposa pavo real
   colours: [red, blue, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, woods, meadows]
   danger: harmless
   dangerNote:
     en: The spiny caterpillar looks fierce but cannot sting. The nettles that it sits on can.
@@ -230,16 +262,17 @@ Aglais io:
     es: Cerrada parece una hoja seca, pero si se asusta enseña cuatro ojos enormes y sisea frotando las alas. Visita jardines y duerme todo el invierno en cobertizos y árboles huecos. Sus orugas negras viven en grupo sobre las ortigas.
     de: Geschlossen gleicht es einem welken Blatt, doch bei Gefahr zeigt es vier riesige Augen und zischt mit den Flügeln. Es besucht Gartenblumen und verschläft den Winter in Schuppen und hohlen Bäumen. Seine schwarzen Raupen leben in Scharen auf Brennnesseln.
   look: deep red butterfly with four large blue and yellow eyespots and a blackish underside
-  larvaLook: jet-black spiny caterpillar dotted with white, in groups on nettles
   forms:
     upperside: deep red butterfly with a large blue and yellow eyespot on each wing
     underside: almost black butterfly with jagged closed wings finely rippled like charred bark
+  larvaLook: jet-black spiny caterpillar dotted with white, in groups on nettles
 
 Aglais milberti:
   name:
     fr: Petite vanesse
   colours: [brown, orange, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, streams]
   danger: harmless
   behaviour:
     en: A band like a ring of fire runs round this butterfly's dark wings. It ranges from damp meadows to mountain tops and sleeps through winter in bark or barns. The female heaps hundreds of eggs under a nettle leaf.
@@ -256,6 +289,7 @@ Aglais urticae:
     es: Ortiguera
   colours: [orange, black, blue]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, meadows]
   danger: harmless
   behaviour:
     en: One of the first butterflies of spring, it has often spent the winter asleep in a shed or attic. It visits flowers from gardens to mountain tops. Its young caterpillars share a silk web on nettles and all twitch together when disturbed.
@@ -263,10 +297,10 @@ Aglais urticae:
     es: Es de las primeras mariposas de la primavera, y a menudo ha dormido todo el invierno en un desván. Visita flores desde los jardines hasta las cumbres. Sus orugas jóvenes comparten una tela en las ortigas y se sacuden a la vez si algo las molesta.
     de: Er ist einer der ersten Falter im Frühling und hat den Winter oft im Schuppen oder auf dem Dachboden verschlafen. Er besucht Blüten vom Garten bis zum Berggipfel. Seine jungen Raupen teilen ein Gespinst auf Brennnesseln und zucken bei Störung alle zugleich.
   look: orange butterfly with black and yellow forewing bars and a border of blue crescents
-  larvaLook: black spiny caterpillar with yellow stripes and speckles, in groups on nettles
   forms:
     upperside: orange butterfly with black and yellow bars and a border of blue crescents
     underside: jagged dark brown butterfly with closed wings and a straw-coloured forewing patch
+  larvaLook: black spiny caterpillar with yellow stripes and speckles, in groups on nettles
 
 Agraulis:
   phrase:
@@ -286,6 +320,7 @@ Agraulis vanillae:
     es: Espejitos
   colours: [orange, black, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  habitats: [gardens, fields]
   danger: mild
   behaviour:
     en: Long silver spots flash beneath this orange butterfly as it hurries between garden flowers. Plant a passion vine and its spiny orange caterpillars will soon appear. The chrysalis hangs nearby, looking just like a curled dead leaf.
@@ -304,6 +339,7 @@ Altinote:
   size: [45, 65]
   colours: [black, red, orange]
   regions: [central-america, south-america]
+  habitats: [tropical-forests, mountains]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, and the caterpillar's spines may irritate sensitive skin. Look without touching, and wash your hands if you did touch one.
@@ -312,9 +348,11 @@ Altinote:
     de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
 
 Altinote ozomene:
+  regions: [south-america]
   look: long-winged velvety blue-black butterfly with crimson patches at the forewing bases
 
 Altinote stratonice:
+  regions: [central-america, south-america]
   look: long-winged black butterfly with a large orange forewing patch crossed by a black bar
 
 Amathusia:
@@ -326,6 +364,7 @@ Amathusia:
   size: [90, 110]
   colours: [brown]
   regions: [southern-asia]
+  habitats: [tropical-forests, orchards]
   danger: mild
   dangerNote:
     en: The butterfly is harmless, but the caterpillar's hairs may irritate the skin. Look without touching, and wash your hands if you did touch it.
@@ -335,6 +374,7 @@ Amathusia:
   adultDanger: harmless
 
 Amathusia phidippus:
+  regions: [southern-asia]
   look: large brown butterfly with pale-striped undersides, two eyespots and lobed hindwings
 
 Anaea aidea:
@@ -342,12 +382,14 @@ Anaea aidea:
     en: Tropical Leafwing
   colours: [orange, red, grey]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, woods]
   danger: harmless
   look: red-orange butterfly with hooked tips, short tails and a grey dead-leaf underside
 
 Anaea andria:
   colours: [orange, red, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, fields]
   danger: harmless
   behaviour:
     en: One moment it is a streak of orange, and the next it is just a dead leaf on a twig. This butterfly drinks sap and rotting fruit, and lives through the winter as an adult. Its caterpillar rolls a leaf of goatweed into a tube to live in.
@@ -366,6 +408,7 @@ Anartia amathea:
     es: Princesa roja
   colours: [red, black, white]
   regions: [central-america, south-america]
+  habitats: [pastures, marshes]
   danger: harmless
   behaviour:
     en: Scarlet patches make the male easy to spot beside South American rivers and ditches. The female is a softer orange-brown. They flutter low from flower to flower, and their caterpillars eat weeds of damp ground.
@@ -382,6 +425,7 @@ Anartia fatima:
     es: Pavo real con bandas blancas
   colours: [brown, white, red]
   regions: [eastern-north-america, central-america]
+  habitats: [pastures, gardens]
   danger: harmless
   behaviour:
     en: Along Central American roadsides, few butterflies are easier to find. It flutters low between flowers, near the wild petunias that feed its caterpillars. Its bands often start out creamy yellow and fade to white as it gets older.
@@ -396,6 +440,7 @@ Anartia jatrophae:
     es: Pavo real blanca
   colours: [white, brown, orange]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [pastures, marshes, gardens]
   danger: harmless
   behaviour:
     en: Pale as a ghost, this butterfly glides low beside ponds, ditches and damp lawns. Each male guards a patch of the creeping plants that the caterpillars eat. He chases off other insects and waits there for a female.
@@ -410,16 +455,28 @@ Anthanassa:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Anthanassa ardys:
+  regions: [central-america, south-america]
   look: small dark brown butterfly with cream spots and a thin pale hindwing band
 
+Anthanassa argentea:
+  regions: [central-america]
+
+Anthanassa drusilla:
+  regions: [central-america, south-america]
+
 Anthanassa frisia:
+  regions: [eastern-north-america, central-america]
   look: small orange butterfly with blackish bands and borders and slightly indented forewings
+
+Anthanassa hermas:
+  regions: [south-america]
 
 Anthanassa texana:
   name:
     es: Mariposa lunita tejana
   colours: [black, white, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, gardens]
   danger: harmless
   behaviour:
     en: The edge of each front wing looks as if someone had taken a small bite from it. This dark little butterfly flies low along gullies, streams and gardens. Males watch from stones or twigs and dart out at passers-by.
@@ -435,22 +492,26 @@ Anthanassa tulcis:
   size: [28, 36]
   colours: [brown, yellow, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, pastures]
   danger: harmless
   look: small dark brown butterfly with cream spots and a cream hindwing band
 
 Antillea pelops:
+  regions: [central-america]
   look: tiny orange butterfly with a network of black spots and dark borders
 
 Apatura:
   size: [52, 85]
   colours: [brown, purple]
   regions: [europe, northern-asia]
+  habitats: [woods]
 
 Apatura ilia:
   name:
     es: Tornasolada chica
   colours: [brown, purple, orange]
   regions: [europe, northern-asia]
+  habitats: [woods, streams]
   danger: harmless
   behaviour:
     en: The male looks brown until he turns, and then his wings blaze violet. He lives high in poplars near rivers and comes down in the morning to drink from puddles and dung. The caterpillar looks like a green slug with two horns.
@@ -469,17 +530,19 @@ Apatura iris:
     es: Tornasolada
   colours: [purple, black, white]
   regions: [europe, northern-asia]
+  habitats: [woods]
   danger: harmless
   look: large dark butterfly with purple-blue sheen, a toothed white band and an orange-ringed hindwing eyespot
-  larvaLook: plump green slug-like caterpillar with two long head horns and slanting yellow lines
   forms:
     male: large butterfly with glowing purple-blue wings, white bands and small orange hindwing rings
     female: large dark brown butterfly with broad white bands and small orange hindwing rings
     underside: large chestnut and grey butterfly with a white wedge band and big forewing eyespot
+  larvaLook: plump green slug-like caterpillar with two long head horns and slanting yellow lines
 
 Apatura metis:
   name:
     de: Donau-Schillerfalter
+  regions: [europe, northern-asia]
   look: brown butterfly with a purple sheen, orange bands and small eyespots
 
 Aphantopus hyperantus:
@@ -487,6 +550,7 @@ Aphantopus hyperantus:
     es: Sortijitas
   colours: [brown, yellow]
   regions: [europe, northern-asia]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: A chain of little golden rings decorates the underside of this chocolate-brown butterfly. Its dark wings warm up quickly, so it flies under clouds and even in drizzle. Look on bramble flowers near damp, long grass, which its caterpillars eat.
@@ -503,6 +567,7 @@ Araschnia:
   regions: [europe, northern-asia]
 
 Araschnia burejana:
+  regions: [northern-asia]
   look: small dark butterfly with orange or white bands and a map-lined reddish underside
 
 Araschnia levana:
@@ -511,6 +576,7 @@ Araschnia levana:
     es: Protea
   colours: [orange, black, white]
   regions: [europe, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: Spring butterflies of this species are orange, but their summer children are black and white. The lines underneath look like roads on a map. The female hangs her eggs under nettle leaves in tiny strings, like green beads.
@@ -527,13 +593,22 @@ Archaeoprepona:
   size: [90, 120]
   colours: [black, blue]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
 
 Archaeoprepona demophon:
+  regions: [central-america, south-america]
   look: large stout black butterfly with a shining turquoise band and pale brown underside
+
+Archaeoprepona demophoon:
+  regions: [central-america, south-america]
+
+Arethusana:
+  habitats: [dry-grassland]
 
 Arethusana arethusa:
   name:
     fr: Mercure
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: brown butterfly with an orange spot band, single eyespot and mottled pale-banded underside
 
 Argynnis:
@@ -547,6 +622,7 @@ Argynnis adippe:
     de: Feuriger Perlmutterfalter
   colours: [orange, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, meadows]
   danger: harmless
   behaviour:
     en: Fast and fiery, this butterfly sweeps through sunny clearings and stops at thistles and brambles. Its eggs lie among dead leaves all winter, each with a tiny caterpillar ready inside. They hatch in spring and eat violets.
@@ -561,18 +637,21 @@ Argynnis adippe:
 Argynnis hyperbius:
   colours: [orange, black, white]
   regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [gardens, meadows]
   danger: harmless
   look: orange leopard-spotted butterfly with black hindwing edges, the female with white-barred blue-black tips
-  larvaLook: black spiny caterpillar with an orange-red back stripe and red spines, on violets
   forms:
     male: orange butterfly with black leopard spots and dark blue-flecked hindwing edges
     female: orange spotted butterfly with blue-black forewing tips crossed by a white band
     underside: butterfly with an olive, buff and silver marbled hindwing and salmon-pink forewing base
+  larvaLook: black spiny caterpillar with an orange-red back stripe and red spines, on violets
 
 Argynnis laodice:
+  regions: [europe, northern-asia]
   look: orange black-spotted butterfly with hindwing underside half yellow-green and half violet-brown
 
 Argynnis niobe:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: orange black-spotted butterfly with pale underside spots and small silver-centred rusty dots
 
 Argynnis pandora:
@@ -581,6 +660,7 @@ Argynnis pandora:
     es: Pandora
   colours: [orange, green, red]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, scrub]
   danger: harmless
   look: large greenish-orange black-spotted butterfly with a rose-red forewing and green hindwing underneath
   forms:
@@ -592,6 +672,7 @@ Argynnis paphia:
     es: Nacarada
   colours: [orange, black, green]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: This big orange butterfly swoops along sunny forest tracks and stops at brambles and thistles. A courting male flies loops around the female. She lays her eggs on tree bark, so in spring the caterpillars must climb down to find violets.
@@ -605,28 +686,36 @@ Argynnis paphia:
     underside: large butterfly with closed wings, the greenish hindwing washed with silver streaks
 
 Argynnis sagana:
+  regions: [northern-asia]
   look: large butterfly, orange with black spots in males, dark greenish with white bands in females
 
 Argyrophenga:
   size: [35, 45]
   colours: [brown, orange]
   regions: [new-zealand-pacific]
+  habitats: [meadows, mountains]
 
 Argyrophenga antipodum:
+  regions: [new-zealand-pacific]
   look: brown butterfly with orange eyespotted patches and silver streaks along its underside
+
+Argyrophorus chiliensis:
+  regions: [south-america]
 
 Ariadne:
   size: [45, 60]
   colours: [orange, brown]
-  regions: [southern-asia]
+  regions: [sub-saharan-africa, southern-asia]
 
 Ariadne ariadne:
   colours: [orange, brown]
   regions: [southern-asia]
+  habitats: [scrub, fields]
   danger: harmless
   look: rusty butterfly with angular wings, thin wavy black lines and one white tip dot
 
 Ariadne merione:
+  regions: [southern-asia]
   look: rusty-orange butterfly with many fine wavy dark lines and a tiny white wingtip dot
 
 Asterocampa:
@@ -639,6 +728,7 @@ Asterocampa celtis:
     fr: Papillon du micocoulier
   colours: [brown, black, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, streams]
   danger: harmless
   behaviour:
     en: If a butterfly lands on your arm near a hackberry tree, it may well be this one, licking the salt from your skin. It flies fast and prefers sap and rotten fruit to flowers. Its green caterpillar wears a pair of tiny antlers.
@@ -655,6 +745,7 @@ Asterocampa clyton:
     fr: Empereur fauve
   colours: [orange, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: This emperor holds court in hackberry trees and comes down for sap, mud and rotting fruit. The female stacks hundreds of eggs in one neat heap. Her caterpillars stay together, and spend the winter huddled in a curled dead leaf.
@@ -667,11 +758,13 @@ Asterocampa clyton:
     underside: soft grey-tan butterfly with wavy brown lines and small faint bluish eyespots
 
 Asterocampa idyja:
+  regions: [central-america]
   look: brown and tawny butterfly with a pale forewing band and row of hindwing spots
 
 Asterocampa leilia:
   colours: [orange, brown, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, deserts]
   danger: harmless
   behaviour:
     en: Dry desert streambeds are this butterfly's kingdom. In the morning each male guards a spot on the ground beside a spiny hackberry bush, where females will hatch. When the sand gets too hot, he moves up into the branches.
@@ -683,45 +776,65 @@ Asterocampa leilia:
     upperside: chestnut butterfly with two brown forewing bars, white spots and black eyespots
     underside: pale grey butterfly with brown bars and a row of yellow-ringed eyespots
 
+Aterica:
+  habitats: [tropical-forests]
+
 Aterica galene:
+  regions: [sub-saharan-africa]
   look: black butterfly with cream forewing spots and a large oval hindwing patch
+
+Aterica rabena:
+  regions: [sub-saharan-africa]
 
 Athyma:
   size: [48, 75]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
+  habitats: [tropical-forests]
 
 Athyma asura:
+  regions: [northern-asia, southern-asia]
   look: black butterfly with white bands, the outer hindwing band studded with black dots
 
 Athyma cama:
+  regions: [southern-asia]
   look: black butterfly with a white band and orange wingtip spot, females orange-striped
 
+Athyma inara:
+  regions: [southern-asia]
+
 Athyma kanwa:
+  regions: [southern-asia]
   look: blackish butterfly with white bands and a white streak ending in a separate triangle
 
 Athyma nefte:
+  regions: [southern-asia]
   look: black butterfly with bluish-white bands and orange wingtip marks, females orange-striped
 
 Athyma perius:
   name:
     en: Common Sergeant
+  regions: [southern-asia]
   look: black butterfly with white spot bands and ochre underside with a row of black dots
 
 Athyma pravara:
+  regions: [southern-asia]
   look: blackish butterfly with white bands and an unbroken club-shaped forewing streak
 
 Athyma ranga:
   name:
     en: Blackvein Sergeant
+  regions: [southern-asia]
   look: black butterfly with white bands broken into many spots by black veins
 
 Athyma selenophora:
   colours: [black, white, brown]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: black butterfly with one bluish-white band, or three white stripes, and a brown underside
 
 Auca coctei:
+  regions: [south-america]
   look: small brown butterfly with a rusty forewing patch and a dark wingtip eyespot
 
 Biblis:
@@ -729,9 +842,13 @@ Biblis:
   colours: [black, red]
   regions: [eastern-north-america, central-america, south-america]
 
+Biblis aganisa:
+  regions: [eastern-north-america, central-america]
+
 Biblis hyperia:
   colours: [black, red]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: brownish-black butterfly with a bright red band along the scalloped hindwing edge
 
@@ -739,26 +856,35 @@ Bicyclus:
   size: [36, 50]
   colours: [brown]
   regions: [sub-saharan-africa]
+  habitats: [tropical-forests]
+
+Bicyclus cottrelli:
+  regions: [sub-saharan-africa]
 
 Bicyclus safitza:
   size: [40, 48]
   colours: [brown]
   regions: [sub-saharan-africa]
+  habitats: [woods]
   danger: harmless
   look: plain brown butterfly with a pale straight line and a row of eyespots underneath
 
 Bicyclus vulgaris:
+  regions: [sub-saharan-africa]
   look: dull brown butterfly with a pale underside line and row of ringed eyespots
 
 Boloria:
   size: [28, 48]
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, marshes]
 
 Boloria alaskensis:
+  regions: [western-north-america, northern-asia]
   look: small orange black-marked butterfly with angular hindwings and dusky wing bases
 
 Boloria aquilonaris:
+  regions: [europe, northern-asia]
   look: small orange black-spotted butterfly with angular hindwings marbled brick-red and silver beneath
 
 Boloria bellona:
@@ -766,6 +892,7 @@ Boloria bellona:
     fr: Boloria des prés
   colours: [orange, black, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows]
   danger: harmless
   behaviour:
     en: The tips of its wings look snipped off with scissors. This little fritillary zigzags low over damp pastures and hayfields, stopping at yellow flowers. Its caterpillars eat violets, mostly after dark.
@@ -782,6 +909,7 @@ Boloria chariclea:
     fr: Boloria arctique
   colours: [orange, black, purple]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [mountains, marshes]
   danger: harmless
   look: small orange black-marked butterfly with a purplish-rust underside and thin white marginal dashes
 
@@ -790,6 +918,7 @@ Boloria dia:
     es: Perlada violeta
   colours: [orange, black, purple]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   look: small orange black-spotted butterfly with an angular violet-brown hindwing underside and silver spots
   forms:
@@ -799,10 +928,12 @@ Boloria dia:
 Boloria epithore:
   colours: [orange, black]
   regions: [western-north-america]
+  habitats: [meadows, conifer-woods]
   danger: harmless
   look: small round-winged orange butterfly with black spots and a purple and yellow underside
 
 Boloria eunomia:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small orange butterfly with cream underside bands and a row of small pale rings
 
 Boloria euphrosyne:
@@ -811,6 +942,7 @@ Boloria euphrosyne:
     es: Perlada rojiza
   colours: [orange, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods]
   danger: harmless
   look: orange black-spotted butterfly with a reddish underside, silver border pearls and one central silver patch
   forms:
@@ -818,26 +950,32 @@ Boloria euphrosyne:
     underside: small brick-red and yellow butterfly with silver border pearls and one central silver patch
 
 Boloria freija:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small tawny butterfly with a black zigzag and white arrowhead on its underside
 
 Boloria frigga:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: orange butterfly with dark wing bases and a lilac-grey outer hindwing underside
 
 Boloria kriemhild:
+  regions: [western-north-america]
   look: small orange butterfly with thin black marks and a yellowish banded underside
 
 Boloria napaea:
   name:
     fr: Nacré des Renouées
+  regions: [europe, northern-asia]
   look: orange butterfly with fine black marks and a pale greenish-yellow angular underside
 
 Boloria pales:
   name:
     fr: Nacré subalpin
     de: Hochalpen-Perlmutterfalter
+  regions: [europe]
   look: small bright orange black-spotted butterfly with angular rusty and silver hindwing undersides
 
 Boloria polaris:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small dull orange butterfly with a rusty underside heavily flecked with white
 
 Boloria selene:
@@ -845,6 +983,7 @@ Boloria selene:
     es: Perlada castaña
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [meadows, marshes]
   danger: harmless
   behaviour:
     en: A row of silver pearls edges the underside of this butterfly's wings. It flutters and glides low over wet meadows and bogs. Its shy caterpillars eat violets and sleep through the winter in dead leaves.
@@ -857,12 +996,14 @@ Boloria selene:
     underside: small butterfly with a mosaic of silver, cream and chestnut cells on closed wings
 
 Boloria thore:
+  regions: [europe, northern-asia]
   look: dusky orange butterfly with heavy smudged black markings and a yellow underside band
 
 Boloria titania:
   name:
     fr: Nacré porphyrin
     de: Natterwurz-Perlmutterfalter
+  regions: [europe, northern-asia]
   look: orange black-spotted butterfly with purplish marbled undersides and sharp marginal chevrons
 
 Brassolis:
@@ -871,6 +1012,7 @@ Brassolis:
   regions: [south-america]
 
 Brassolis sophorae:
+  regions: [south-america]
   look: stout dark brown butterfly with a broad orange band across each forewing
 
 Brenthis:
@@ -883,6 +1025,7 @@ Brenthis daphne:
     es: Laurel
   colours: [orange, black, purple]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, scrub]
   danger: harmless
   look: round-winged orange black-spotted butterfly with a half yellow, half violet-marbled hindwing underside
 
@@ -890,6 +1033,7 @@ Brenthis hecate:
   name:
     fr: Nacré de la Filipendule
     de: Saumfleck-Perlmutterfalter
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: orange butterfly with two parallel rows of black dots along the wing margins
 
 Brenthis ino:
@@ -897,6 +1041,7 @@ Brenthis ino:
     es: Laurel menor
   colours: [orange, black, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, marshes]
   danger: harmless
   look: small orange black-spotted butterfly with a solid dark margin and yellowish, violet-tinged underside
   forms:
@@ -908,6 +1053,7 @@ Brintesia circe:
     es: Rey moro
   colours: [black, white, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [dry-grassland, woods]
   danger: harmless
   behaviour:
     en: This big black and white butterfly glides over dry meadows and open woods. The moment it lands on a trunk, it seems to turn into bark. The female drops her eggs into the grass, sometimes while flying.
@@ -920,23 +1066,29 @@ Brintesia circe:
     upperside: large blackish butterfly with a broad creamy white band across open wings
 
 Byblia ilithyia:
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: orange butterfly with black bands, small black dots and white-banded undersides
 
 Caligo:
   size: [110, 170]
   colours: [brown]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
 
 Caligo atreus:
+  regions: [central-america, south-america]
   look: huge butterfly with owl eyespots, a cream-yellow band and deep purple-blue forewings
 
 Caligo brasiliensis:
+  regions: [central-america, south-america]
   look: huge butterfly with owl eyespots on finely rippled brown undersides and blue-grey uppersides
 
 Caligo eurilochus:
+  regions: [central-america, south-america]
   look: huge grey-brown rippled butterfly with a large yellow-ringed black eye on each hindwing
 
 Caligo illioneus:
+  regions: [central-america, south-america]
   look: huge butterfly with owl eyespots on marbled undersides and cream-lined blue uppersides
 
 Caligo telamonius:
@@ -945,8 +1097,12 @@ Caligo telamonius:
   size: [120, 150]
   colours: [brown, grey, yellow]
   regions: [central-america, south-america]
+  habitats: [tropical-forests, orchards]
   danger: harmless
   look: huge butterfly with a rippled brown underside and one big owl-like eye on the hindwing
+
+Caligo uranus:
+  regions: [central-america]
 
 Calisto:
   size: [28, 42]
@@ -954,67 +1110,120 @@ Calisto:
   regions: [central-america]
 
 Calisto herophile:
+  regions: [central-america]
   look: small brown butterfly with a red forewing patch, yellow-ringed eyespots and white dots
 
 Calisto nubila:
+  regions: [central-america]
   look: small dark brown butterfly with a rusty underside flush and ringed eyespots
 
 Callerebia:
   size: [45, 62]
   colours: [brown]
+  regions: [northern-asia, southern-asia]
+  habitats: [mountains, woods]
+
+Callerebia nirmala:
   regions: [southern-asia]
 
 Callerebia scanda:
+  regions: [southern-asia]
   look: dark brown butterfly with a twin-pupilled eyespot and white-frosted hindwing underside
 
 Callicore:
   size: [42, 62]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
 
 Callicore astarte:
+  regions: [central-america, south-america]
   look: black butterfly with red bands above and yellow lines around blue spots beneath
 
+Callicore cynosura:
+  regions: [south-america]
+
 Callicore hydaspes:
+  regions: [south-america]
   look: small black butterfly with red and blue patches, yellow rings around blue spots beneath
 
 Callicore lyca:
+  regions: [central-america, south-america]
   look: black butterfly with an orange forewing band and yellow-striped undersides with blue dots
 
+Callicore pitheas:
+  regions: [central-america, south-america]
+
+Callicore sorana:
+  regions: [south-america]
+
 Cassionympha cassius:
+  regions: [sub-saharan-africa]
   look: small brown butterfly with a rusty forewing patch and yellow-ringed twin-pupilled eyespot
 
 Castilia:
   size: [30, 52]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
+
+Castilia eranites:
+  regions: [central-america, south-america]
+
+Castilia myia:
+  regions: [central-america]
 
 Catagramma:
   size: [40, 55]
+  regions: [central-america, south-america]
+  habitats: [tropical-forests]
+
+Catagramma pygas:
+  regions: [south-america]
+
+Catagramma pyracmon:
+  regions: [south-america]
+
+Catoblepia:
+  habitats: [tropical-forests]
+
+Catoblepia berecynthia:
   regions: [south-america]
 
 Catonephele:
   size: [55, 75]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
 
 Catonephele acontius:
+  regions: [south-america]
   look: velvety black butterfly with one broad orange band, females striped with pale yellow
 
+Catonephele mexicana:
+  regions: [central-america, south-america]
+
 Catonephele numilia:
+  regions: [central-america, south-america]
   look: velvety black butterfly with six bright orange spots, females with a cream band
 
+Catuna:
+  habitats: [tropical-forests]
+
 Catuna crithea:
+  regions: [sub-saharan-africa]
   look: dark brown butterfly with a web of tan lines and a pale hindwing band
 
 Cercyonis:
   size: [35, 70]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Cercyonis meadii:
+  regions: [western-north-america, central-america]
   look: brown butterfly with a reddish flush around two forewing eyespots
 
 Cercyonis oetus:
   name:
     en: Small Wood-Nymph
+  regions: [western-north-america]
   look: small dark brown butterfly with two unequal forewing eyespots and jagged underside lines
 
 Cercyonis pegala:
@@ -1022,6 +1231,7 @@ Cercyonis pegala:
     fr: Satyre des prés
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: With a bouncing flight, this brown butterfly bobs through tall meadows and drops out of sight when chased. Its caterpillars eat grass. It can hear with its wings, through tiny ears at the base of swollen veins.
@@ -1034,6 +1244,7 @@ Cercyonis pegala:
     dark form: dark brown finely striated butterfly with two large pale-ringed forewing eyespots
 
 Cercyonis sthenele:
+  regions: [western-north-america]
   look: grey-brown butterfly with two similar forewing eyespots and a bark-like underside
 
 Cethosia:
@@ -1044,7 +1255,8 @@ Cethosia:
     de: ein Cethosia-Falter
   size: [65, 95]
   colours: [orange, black, white]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia, australia]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, and the caterpillar's spines may irritate sensitive skin. Look without touching, and wash your hands if you did touch one.
@@ -1054,25 +1266,34 @@ Cethosia:
   larvaLook: red caterpillar banded yellow or white, with long thin black spines, in groups
 
 Cethosia biblis:
+  regions: [southern-asia]
   look: red-orange butterfly with scalloped black borders, white crescents and lacy undersides
 
 Cethosia cyane:
+  regions: [southern-asia]
   look: orange butterfly with black spots, a white forewing band and lacy scalloped edges
 
 Cethosia hypsea:
+  regions: [southern-asia]
   look: orange-red butterfly with black forewings, a cream band and lacy scalloped borders
+
+Cethosia mahratta:
+  regions: [southern-asia]
 
 Charaxes:
   size: [65, 100]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+  habitats: [tropical-forests, woods]
 
 Charaxes bernardus:
   colours: [orange, brown, black]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: stout tawny butterfly with black forewing borders, often a white band, and short tails
 
 Charaxes candiope:
+  regions: [sub-saharan-africa]
   look: large orange-brown tailed butterfly with yellowish wing bases and green veins
 
 Charaxes jasius:
@@ -1082,34 +1303,53 @@ Charaxes jasius:
     de: Erdbeerbaumfalter
   colours: [brown, orange, white]
   regions: [europe, north-africa-middle-east]
+  habitats: [scrub]
   danger: harmless
   look: large dark butterfly with orange borders, four tails and a maze-patterned white-banded underside
   larvaLook: green caterpillar with four red-tipped head horns and two small eyespots on its back
 
+Charaxes sempronius:
+  regions: [australia]
+
 Charaxes solon:
+  regions: [southern-asia]
   look: blackish twin-tailed butterfly with a pale yellow spot band and silvery-grey underside
+
+Charaxes wakefieldi:
+  regions: [sub-saharan-africa]
 
 Chazara:
   size: [45, 65]
   colours: [brown, white]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland]
 
 Chazara briseis:
   name:
     en: Hermit
     fr: Hermite
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: grey-brown butterfly with a creamy band, two eyespots and blotched pale underside
 
 Chersonesia:
   size: [32, 45]
   colours: [orange, brown]
   regions: [southern-asia]
+  habitats: [tropical-forests]
 
 Chersonesia rahria:
+  regions: [southern-asia]
   look: small orange butterfly with thin dark stripes and angular short-tailed hindwings
 
 Chersonesia risa:
+  regions: [southern-asia]
   look: small orange-yellow butterfly crossed by many straight thin dark lines
+
+Chitoria:
+  habitats: [woods]
+
+Chitoria chrysolora:
+  regions: [southern-asia]
 
 Chlosyne:
   size: [28, 65]
@@ -1118,10 +1358,12 @@ Chlosyne:
 Chlosyne acastus:
   colours: [orange, black, white]
   regions: [western-north-america]
+  habitats: [scrub, deserts]
   danger: harmless
   look: pale orange chequered butterfly with glossy white and orange bands underneath
 
 Chlosyne californica:
+  regions: [western-north-america, central-america]
   look: dark brown butterfly with a broad yellow-orange band and orange marginal spots
 
 Chlosyne ehrenbergii:
@@ -1130,21 +1372,28 @@ Chlosyne ehrenbergii:
   size: [42, 55]
   colours: [black, white]
   regions: [central-america]
+  habitats: [scrub, towns]
   danger: harmless
   look: black butterfly with cream-white rays between the veins
 
+Chlosyne erodyle:
+  regions: [central-america, south-america]
+
 Chlosyne fulvia:
+  regions: [western-north-america, central-america]
   look: orange butterfly with cream spots and a black-veined cream underside with a chain band
 
 Chlosyne gabbii:
   colours: [orange, black, white]
   regions: [western-north-america]
+  habitats: [scrub, oak-woods]
   danger: harmless
   look: bright orange and black chequered butterfly with pearly white bands underneath
 
 Chlosyne gorgone:
   colours: [orange, black, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [dry-grassland, fields]
   danger: harmless
   look: orange and black butterfly with a zigzag band of white arrowheads under the hindwing
 
@@ -1153,10 +1402,15 @@ Chlosyne harrisii:
     fr: Damier de Harris
   colours: [orange, black, white]
   regions: [eastern-north-america]
+  habitats: [meadows, marshes]
   danger: harmless
   look: orange black-bordered butterfly with complete bands of white and brick-red checks underneath
 
+Chlosyne hippodrome:
+  regions: [central-america, south-america]
+
 Chlosyne hoffmanni:
+  regions: [western-north-america]
   look: orange and black chequered butterfly with dark bases and a creamy middle band
 
 Chlosyne janais:
@@ -1164,6 +1418,7 @@ Chlosyne janais:
     es: Mariposa parche carmesí
   colours: [black, red, white]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests, scrub]
   danger: harmless
   look: black butterfly with small white forewing dots and a big red hindwing patch
   forms:
@@ -1175,6 +1430,7 @@ Chlosyne lacinia:
     es: Mariposa parche bordeado
   colours: [black, orange, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [scrub, fields]
   danger: harmless
   behaviour:
     en: Hardly any two of these butterflies look alike, for their orange patches may be wide, thin or missing. They visit flowers in fields and along roads. Their caterpillars feed in crowds on sunflowers and can turn a leaf into lace.
@@ -1187,13 +1443,21 @@ Chlosyne lacinia:
     underside: black butterfly with cream bands, white dots and an orange spot on closed wings
 
 Chlosyne leanira:
+  regions: [western-north-america]
   look: black and orange cream-spotted butterfly with a black chain across its cream underside
+
+Chlosyne melanarge:
+  regions: [central-america]
+
+Chlosyne melitaeoides:
+  regions: [central-america]
 
 Chlosyne nycteis:
   name:
     fr: Damier argenté
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: Silvery white checks pattern the underside of this butterfly of streamsides and damp clearings. Its caterpillars feed side by side on sunflowers and coneflowers. If something bumps their leaf, they curl up and tumble to the ground.
@@ -1208,6 +1472,7 @@ Chlosyne nycteis:
 Chlosyne palla:
   colours: [orange, black, white]
   regions: [western-north-america]
+  habitats: [woods, meadows]
   danger: harmless
   look: orange and black chequered butterfly with cream and brick-red bands underneath
   forms:
@@ -1216,11 +1481,13 @@ Chlosyne palla:
     underside: small butterfly with closed wings banded in black-edged cream and brick-red spots
 
 Chlosyne rosita:
+  regions: [central-america]
   look: black butterfly with white forewing spots and a red-orange hindwing patch
 
 Chlosyne theona:
   colours: [orange, black, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [scrub, oak-woods]
   danger: harmless
   look: dark butterfly with bands of cream and orange rectangles, banded white and orange underneath
   forms:
@@ -1230,21 +1497,27 @@ Chlosyne theona:
 Cirrochroa:
   size: [55, 85]
   colours: [orange, brown]
-  regions: [southern-asia]
+  regions: [southern-asia, australia]
+  habitats: [tropical-forests]
 
 Cirrochroa aoris:
+  regions: [southern-asia]
   look: tawny butterfly with slightly hooked wingtips, wavy dark lines and a pale underside band
 
 Cirrochroa emalea:
+  regions: [southern-asia]
   look: orange-brown butterfly with dark forewing borders and an uneven whitish underside band
 
 Cirrochroa orissa:
+  regions: [southern-asia]
   look: orange-brown butterfly with a broad yellow forewing band and black tips
 
 Cirrochroa thais:
+  regions: [southern-asia]
   look: bright tawny butterfly with wavy black lines and a white spot on the hindwing edge
 
 Cirrochroa tyche:
+  regions: [southern-asia]
   look: orange butterfly with thin wavy marginal lines, black dots and a narrow underside band
 
 Cissia:
@@ -1252,17 +1525,39 @@ Cissia:
   colours: [brown]
   regions: [central-america, south-america]
 
+Cissia eous:
+  regions: [south-america]
+
 Cissia penelope:
+  regions: [south-america]
   look: small brown butterfly with two underside lines, ringed eyespots and a yellowish forewing patch
 
+Cissia phronius:
+  regions: [south-america]
+
+Cissia pompilia:
+  regions: [central-america, south-america]
+
+Cissia similis:
+  regions: [central-america]
+
+Cissia themis:
+  regions: [central-america]
+
+Cithaerias:
+  habitats: [tropical-forests]
+
 Cithaerias pireta:
+  regions: [central-america, south-america]
   look: transparent butterfly with a rose-pink flush and small eyespot on each hindwing
 
 Coenonympha:
   size: [25, 42]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, dry-grassland]
 
 Coenonympha amaryllis:
+  regions: [northern-asia]
   look: small yellow-orange butterfly with rows of pale-ringed eyespots and a silvery line
 
 Coenonympha arcania:
@@ -1270,6 +1565,7 @@ Coenonympha arcania:
     es: Mancha leonada
   colours: [orange, brown, white]
   regions: [europe, north-africa-middle-east]
+  habitats: [meadows, scrub]
   danger: harmless
   behaviour:
     en: A creamy band, a row of eyespots and a thread of silver decorate this small butterfly. It hops along bushes at sunny woodland edges and perches with its wings shut. Its green caterpillars eat grasses.
@@ -1279,18 +1575,22 @@ Coenonympha arcania:
   look: small butterfly with orange forewings and a broad cream band beside eyespots under the hindwing
 
 Coenonympha california:
+  regions: [western-north-america, eastern-north-america]
   look: small creamy-white to ochre butterfly with a broken pale band and tiny eyespots
 
 Coenonympha corinna:
+  regions: [europe]
   look: small bright orange butterfly with a wingtip eyespot and irregular cream underside band
 
 Coenonympha dorus:
+  regions: [europe, north-africa-middle-east]
   look: small sandy butterfly with a cream band, curved row of eyespots and silver line
 
 Coenonympha gardetta:
   name:
     fr: Satyrion
     de: Alpen-Wiesenvögelchen
+  regions: [europe]
   look: small grey-brown butterfly with black eyespots set in a white underside band
 
 Coenonympha glycerion:
@@ -1298,13 +1598,19 @@ Coenonympha glycerion:
     es: Castaña morena
   colours: [brown, orange, grey]
   regions: [europe, northern-asia]
+  habitats: [meadows]
   danger: harmless
   look: small chestnut butterfly with a plain forewing and eyespots beside white patches under the hindwing
 
+Coenonympha haydenii:
+  regions: [western-north-america]
+
 Coenonympha hero:
+  regions: [europe, northern-asia]
   look: small dark brown butterfly with orange-ringed eyespots beside a white band
 
 Coenonympha oedippus:
+  regions: [europe, northern-asia]
   look: golden-brown butterfly with a row of yellow-ringed eyespots and a silver marginal line
 
 Coenonympha pamphilus:
@@ -1312,6 +1618,7 @@ Coenonympha pamphilus:
     es: Níspola
   colours: [orange, grey, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, dry-grassland, heaths]
   danger: harmless
   behaviour:
     en: This little butterfly almost never opens its wings when it lands. It leans sideways to catch the sun, then tucks its eyespot away and melts into the dry grass. Look in short meadows, where its green caterpillars eat fine grasses.
@@ -1323,6 +1630,7 @@ Coenonympha pamphilus:
 Coenonympha tullia:
   colours: [orange, grey, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [marshes, meadows]
   danger: harmless
   look: small closed-winged ochre and grey butterfly with a broken white band and small eyespots
 
@@ -1330,17 +1638,24 @@ Colobura:
   size: [62, 80]
   colours: [white, black]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
 
 Colobura annulata:
+  regions: [central-america, south-america]
   look: butterfly with zebra-striped cream and black undersides and a cream band above
 
 Colobura dirce:
   colours: [white, black, yellow]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: butterfly with a zebra-striped cream and dark underside, resting head down on trunks
 
+Consul:
+  habitats: [tropical-forests]
+
 Consul fabius:
+  regions: [central-america, south-america]
   look: orange, yellow and black tailed butterfly with hooked wings and a dead-leaf underside
 
 Cupha:
@@ -1351,48 +1666,65 @@ Cupha:
 Cupha erymanthis:
   colours: [orange, brown, yellow]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: tawny butterfly with a broad yellow forewing band and black tips
   forms:
     upperside: tawny brown butterfly with a broad yellow forewing band and black tips
     underside: pale ochre butterfly with a wavy lilac band and small dark spots on closed wings
 
+Cupha prosope:
+  regions: [australia]
+
 Cyllopsis:
   size: [34, 46]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods]
 
 Cyllopsis gemma:
   colours: [brown, grey]
   regions: [eastern-north-america, central-america]
+  habitats: [woods]
   danger: harmless
   look: small soft brown butterfly with a silvery patch of tiny black gems at the hindwing edge
 
 Cyllopsis pertepida:
+  regions: [western-north-america, central-america]
   look: reddish-brown butterfly with wavy lines and two dark spots in a silvery hindwing patch
 
 Cyllopsis pyracmon:
+  regions: [western-north-america, central-america]
   look: tan butterfly with jagged rusty lines and silver-edged black spots on the hindwing margin
 
+Cymothoe:
+  habitats: [tropical-forests]
+
 Cymothoe caenis:
+  regions: [sub-saharan-africa]
   look: creamy-white butterfly with dark zigzag borders, females brown with a white band
 
 Cyrestis:
   size: [42, 62]
-  regions: [northern-asia, southern-asia]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests]
 
 Cyrestis cocles:
+  regions: [southern-asia]
   look: pale grey-brown and white butterfly with fine map-like lines and short tails
 
 Cyrestis maenalis:
+  regions: [southern-asia]
   look: white butterfly with thin black stripes, dark borders and orange near its short tails
 
 Cyrestis themire:
+  regions: [southern-asia]
   look: small white butterfly with ochre-brown lines, grey-brown borders and short tails
 
 Cyrestis thyodamas:
   colours: [white, brown, orange]
   regions: [northern-asia, southern-asia]
+  habitats: [woods, streams]
   danger: harmless
   look: white flat-winged butterfly with fine map-like dark lines, short tails and orange corners
 
@@ -1413,6 +1745,7 @@ Danaus:
   larvaLook: smooth caterpillar banded black, white and yellow with pairs of soft black filaments
 
 Danaus affinis:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: dark brown butterfly with broad white patches, white dots and tawny underside marks
 
 Danaus chrysippus:
@@ -1422,6 +1755,7 @@ Danaus chrysippus:
     de: Kleiner Monarch
   colours: [orange, black, white]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [scrub, gardens]
   danger: mild
   behaviour:
     en: It flies slowly over dry, open country, for birds have learnt that it makes them sick. Its caterpillars get their poison from milkweeds. An Egyptian artist painted this butterfly on the wall of a tomb more than 3,000 years ago.
@@ -1439,6 +1773,7 @@ Danaus eresimus:
     es: Mariposa soldado
   colours: [orange, brown, white]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [pastures, scrub]
   danger: mild
   look: chestnut butterfly with thin dark veins, white-dotted borders and pale blotches under the hindwing
 
@@ -1447,6 +1782,7 @@ Danaus erippus:
     es: Monarca del sur
   colours: [orange, black, white]
   regions: [south-america]
+  habitats: [meadows, gardens]
   danger: mild
   behaviour:
     en: South America has its own monarch, almost the twin of the northern one. It also travels with the seasons, though much about its journeys is still a mystery. Its striped caterpillars eat milkweed and turn into jade-green chrysalises dotted with gold.
@@ -1458,6 +1794,7 @@ Danaus erippus:
 Danaus genutia:
   colours: [orange, black, white]
   regions: [southern-asia, australia]
+  habitats: [scrub, woods]
   danger: mild
   behaviour:
     en: Its tiger stripes warn birds to look for another meal. This Asian cousin of the monarch flies slowly through scrub and gardens, and its caterpillars eat climbing milkweeds. Males crowd onto withered plants to collect ingredients for their perfume.
@@ -1471,6 +1808,7 @@ Danaus gilippus:
     es: Mariposa reina
   colours: [orange, brown, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [fields, deserts, gardens]
   danger: mild
   behaviour:
     en: A darker cousin of the monarch, the queen sails over warm fields and deserts. Its caterpillars eat milkweed, which makes them taste horrible to birds. A courting male pushes out two little brushes and dusts the female with perfume.
@@ -1478,18 +1816,20 @@ Danaus gilippus:
     es: Prima más oscura de la monarca, la reina planea sobre campos cálidos y desiertos. Sus orugas comen algodoncillo, que les da un sabor horrible para las aves. Al cortejar, el macho saca dos pincelitos y espolvorea perfume sobre la hembra.
     de: Dieser dunklere Vetter des Monarchfalters segelt über warme Felder und Wüsten. Seine Raupen fressen Seidenpflanzen und schmecken Vögeln darum scheußlich. Beim Werben streckt das Männchen zwei Pinselchen aus und pudert das Weibchen mit Duft.
   look: chestnut-orange butterfly with white forewing spots, black borders and no black veins above
-  larvaLook: black and white ringed caterpillar with yellow spots and three pairs of black filaments
   forms:
     upperside: plain chestnut butterfly with white forewing spots and black borders on open wings
     underside: chestnut butterfly with closed wings, black hindwing veins and white-dotted black borders
+  larvaLook: black and white ringed caterpillar with yellow spots and three pairs of black filaments
 
 Danaus melanippus:
+  regions: [southern-asia]
   look: butterfly with orange forewings, black-veined white hindwings and white-spotted black borders
 
 Danaus petilia:
   size: [58, 72]
   colours: [orange, black, white]
   regions: [australia]
+  habitats: [dry-grassland, woods]
   danger: mild
   look: tawny butterfly with white-barred black forewing tips and a plain dark hindwing border
 
@@ -1499,6 +1839,7 @@ Danaus plexippus:
     es: Mariposa monarca
   colours: [orange, black, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
+  habitats: [meadows, gardens, fields]
   danger: mild
   behaviour:
     en: Each autumn, millions of monarchs fly up to 4,000 kilometres to spend the winter in Mexico's mountain forests. None of them has ever been there before. Look near milkweed, whose poison the striped caterpillars store to put birds off.
@@ -1506,15 +1847,16 @@ Danaus plexippus:
     es: Cada otoño, millones de monarcas vuelan hasta 4000 kilómetros para invernar en los bosques de montaña de México. Ninguna ha estado allí antes. Búscalas cerca del algodoncillo, cuyo veneno guardan las orugas rayadas para ahuyentar a las aves.
     de: Jeden Herbst fliegen Millionen Monarchfalter bis zu 4000 Kilometer weit, um in Mexikos Bergwäldern zu überwintern. Keiner von ihnen war je zuvor dort. Such sie an Seidenpflanzen, deren Gift die gestreiften Raupen zum Schutz vor Vögeln speichern.
   look: large orange butterfly with thick black veins and white-dotted black borders
-  larvaLook: smooth caterpillar ringed in yellow, black and white with two black filaments at each end
   forms:
     upperside: large bright orange butterfly with open wings, black veins and white-dotted black borders
     underside: large butterfly with closed pale buff-orange wings, thick black veins and a white-dotted body
+  larvaLook: smooth caterpillar ringed in yellow, black and white with two black filaments at each end
 
 Diaethria:
   size: [32, 46]
   colours: [black, white, red]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
 
 Diaethria anna:
   name:
@@ -1522,24 +1864,36 @@ Diaethria anna:
     es: Mariposa ochenta y ocho
   colours: [white, black, red]
   regions: [central-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: small butterfly with a black 88 on white hindwings and a red forewing patch underneath
 
 Diaethria astala:
+  regions: [central-america, south-america]
   look: black butterfly flashed blue, with red and a black 89 pattern on white beneath
+
+Diaethria bacchis:
+  regions: [central-america]
 
 Diaethria candrena:
   name:
     es: Ochenta
+  regions: [south-america]
   look: blue-glossed black butterfly with red forewings and an 80 pattern on white beneath
 
 Diaethria clymena:
+  regions: [central-america, south-america]
   look: butterfly with a bold black 88 on white hindwings and red forewing undersides
 
 Diaethria pandama:
+  regions: [central-america]
   look: small dark butterfly with red forewing undersides and thin looped lines on pale hindwings
 
+Dichorragia:
+  habitats: [woods]
+
 Dichorragia nesimachus:
+  regions: [northern-asia, southern-asia]
   look: dark blue-green butterfly with white speckles and white zigzags along the margins
 
 Dione:
@@ -1559,11 +1913,13 @@ Dione:
     de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
 
 Dione glycera:
+  regions: [south-america]
   look: long-winged orange butterfly with black veins and elongated silver spots beneath
 
 Dione juno:
   colours: [orange, black, white]
   regions: [central-america, south-america]
+  habitats: [gardens, tropical-forests]
   danger: mild
   behaviour:
     en: Orange above and splashed with silver below, this butterfly visits flowers in tropical gardens. Its caterpillars live in tight crowds and do everything together. A single troop can strip a passion fruit vine bare.
@@ -1571,16 +1927,17 @@ Dione juno:
     es: Naranja por arriba y salpicada de plata por debajo, visita las flores de los jardines tropicales. Sus orugas viven muy juntas y lo hacen todo en grupo. Una sola tropa puede dejar sin hojas una planta de maracuyá.
     de: Oben orange, unten silbern gefleckt, besucht dieser Falter Blüten in tropischen Gärten. Seine Raupen leben dicht gedrängt und tun alles gemeinsam. Ein einziger Trupp kann eine Maracujapflanze kahl fressen.
   look: long-winged orange butterfly with black borders and elongated silver spots underneath
-  larvaLook: dark brown spiny caterpillars with small orange spots, massed on passion vine
   forms:
     upperside: long-winged orange butterfly with black borders and two dark forewing bars
     underside: ragged-edged brown butterfly with long silver spots on its closed wings
+  larvaLook: dark brown spiny caterpillars with small orange spots, massed on passion vine
 
 Dione moneta:
   name:
     es: Mariposa pasionaria mexicana
   colours: [orange, brown, white]
   regions: [western-north-america, central-america, south-america]
+  habitats: [woods, gardens]
   danger: mild
   behaviour:
     en: Under its wings lie big silver spots that flash like coins in the sun. This butterfly lives mainly in the mountains, from Mexico to the Andes, and visits roadside flowers. Its caterpillars eat passion vines.
@@ -1595,6 +1952,7 @@ Dione moneta:
 Dira clytus:
   colours: [brown, orange]
   regions: [sub-saharan-africa]
+  habitats: [meadows]
   danger: harmless
   look: velvety dark brown butterfly with blue-pupilled forewing eyespots and orange-ringed hindwing spots
 
@@ -1606,12 +1964,16 @@ Dircenna:
     de: ein Glasflügelfalter
   size: [60, 78]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
     fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Dircenna dero:
+  regions: [central-america, south-america]
 
 Discophora:
   phrase:
@@ -1622,6 +1984,7 @@ Discophora:
   size: [70, 90]
   colours: [brown]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly is harmless, but the caterpillar's hairs may irritate the skin. Look without touching, and wash your hands if you did touch it.
@@ -1631,37 +1994,49 @@ Discophora:
   adultDanger: harmless
 
 Discophora sondaica:
+  regions: [southern-asia]
   look: brown butterfly with pointed wings, rows of bluish spots and an ochre-brown underside
 
 Doleschallia bisaltide:
   colours: [orange, brown, black]
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests, gardens]
   danger: harmless
   look: orange black-tipped butterfly with a short tail and dead-leaf underside with a midrib
 
 Doxocopa:
   size: [48, 80]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests]
 
 Doxocopa agathina:
+  regions: [south-america]
   look: dark butterfly glossed deep purple, females brown with an orange forewing band
 
 Doxocopa cyane:
+  regions: [central-america, south-america]
   look: black butterfly with a brilliant blue hindwing patch and angular wingtips
+
+Doxocopa kallina:
+  regions: [south-america]
 
 Doxocopa laure:
   colours: [brown, white, orange]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: dark butterfly with a white band turning orange on the forewing and a silvery underside
 
 Doxocopa laurentia:
+  regions: [central-america, south-america]
   look: dark butterfly with a dazzling turquoise and blue band across angular wings
 
 Doxocopa linda:
+  regions: [central-america, south-america]
   look: brown butterfly with a white band turning orange on the forewing and silvery underside
 
 Doxocopa pavon:
+  regions: [central-america, south-america]
   look: purple-glossed butterfly with a faint white band and orange wingtip spots
 
 Dryadula:
@@ -1680,6 +2055,7 @@ Dryadula:
 Dryadula phaetusa:
   colours: [orange, black]
   regions: [central-america, south-america]
+  habitats: [pastures, marshes]
   danger: mild
   look: bright orange butterfly with thick black tiger stripes across elongated wings
 
@@ -1704,6 +2080,7 @@ Dryas iulia:
     de: Fackel
   colours: [orange, black]
   regions: [eastern-north-america, central-america, south-america, southern-asia]
+  habitats: [tropical-forests, gardens]
   danger: mild
   behaviour:
     en: Like a flying flame, this long-winged butterfly speeds along forest edges from flower to flower. Its caterpillars eat passion vines. In the Amazon it has been seen sipping salty tears from the eyes of turtles and caimans.
@@ -1719,35 +2096,55 @@ Dryas iulia:
 Dymasia dymas:
   colours: [orange, black, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [deserts, scrub]
   danger: harmless
   look: tiny narrow-winged orange butterfly with fine black lines and white marginal spots underneath
 
 Dynamine:
   size: [26, 46]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests]
+
+Dynamine agacles:
+  regions: [central-america, south-america]
+
+Dynamine artemisia:
+  regions: [central-america, south-america]
 
 Dynamine dyonis:
+  regions: [central-america]
   look: small golden-green butterfly with two blue-centred eyespots on white and brown banded undersides
 
 Dynamine postverta:
   colours: [green, black, white]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: small metallic green or white-banded butterfly with two blue eyespots on a banded underside
 
+Dynamine tithia:
+  regions: [south-america]
+
+Ectima:
+  habitats: [tropical-forests]
+
 Ectima thecla:
+  regions: [central-america, south-america]
   look: small bark-patterned grey-brown butterfly with a white diagonal forewing band
 
 Elymnias:
   size: [58, 95]
-  regions: [southern-asia]
+  regions: [southern-asia, australia]
+  habitats: [tropical-forests]
 
 Elymnias caudata:
+  regions: [southern-asia]
   look: dark brown short-tailed butterfly with a white forewing band and tawny hindwings
 
 Elymnias hypermnestra:
   colours: [brown, blue, orange]
   regions: [southern-asia]
+  habitats: [gardens, tropical-forests]
   danger: harmless
   behaviour:
     en: Look in the shade of palm trees for this dark butterfly, which rests with its wings shut. Its horned green caterpillars eat palm leaves, even on potted ones. In some regions the female is orange and copies a poisonous tiger butterfly.
@@ -1761,15 +2158,22 @@ Elymnias hypermnestra:
     orange female: tawny orange butterfly with white-spotted dark borders and a white forewing band
 
 Elymnias malelas:
+  regions: [southern-asia]
   look: dark brown butterfly with glossy blue forewings spotted with pale blue
 
 Elymnias nesaea:
+  regions: [southern-asia]
   look: scalloped butterfly streaked blue-green and black, with a rippled brown underside
 
 Elymnias panthera:
+  regions: [southern-asia]
   look: dark brown scalloped butterfly with a pale hindwing band holding dark spots
 
+Epiphile:
+  habitats: [tropical-forests]
+
 Epiphile adrasta:
+  regions: [central-america]
   look: dark brown butterfly with broad diagonal orange bands and squared wingtips
 
 Episcada:
@@ -1779,13 +2183,17 @@ Episcada:
     es: una mariposa de cristal
     de: ein Glasflügelfalter
   size: [42, 55]
-  regions: [central-america]
+  regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
     fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Episcada salvinia:
+  regions: [central-america]
 
 Epityches:
   phrase:
@@ -1795,6 +2203,7 @@ Epityches:
     de: ein Glasflügelfalter
   size: [48, 60]
   regions: [south-america]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -1802,14 +2211,19 @@ Epityches:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
+Epityches eupompe:
+  regions: [south-america]
+
 Erebia:
   size: [28, 52]
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [mountains, meadows]
 
 Erebia aethiops:
   colours: [brown, orange, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: When the sun comes out, these velvety butterflies rise from the grass, and when a cloud passes they drop back in. They fly in late summer in hill meadows and open woods. They like salt, and may land on a sweaty hand.
@@ -1824,25 +2238,31 @@ Erebia aethiops:
 Erebia alberganus:
   name:
     fr: Moiré lancéolé
+  regions: [europe]
   look: dark brown butterfly with almond-shaped orange spots holding tiny eyespots
 
 Erebia callias:
+  regions: [western-north-america, northern-asia]
   look: brown butterfly with twin eyespots in a rusty patch and silvery-grey underside
 
 Erebia cassioides:
+  regions: [europe]
   look: brassy brown butterfly with twin wingtip eyespots and a mottled silver-grey underside
 
 Erebia discoidalis:
+  regions: [western-north-america, eastern-north-america, northern-asia]
   look: blackish-brown butterfly with a large chestnut forewing patch and no eyespots
 
 Erebia epiphron:
   name:
     fr: Moiré de la Canche
+  regions: [europe]
   look: small dark brown butterfly with a broken orange band holding small black dots
 
 Erebia epipsodea:
   colours: [brown, orange]
   regions: [western-north-america]
+  habitats: [meadows, mountains]
   danger: harmless
   look: dark brown butterfly with white-centred eyespots in orange patches on all wings
 
@@ -1852,6 +2272,7 @@ Erebia euryale:
     de: Weißbindiger Bergwald-Mohrenfalter
   colours: [brown, orange]
   regions: [europe, northern-asia]
+  habitats: [mountains, conifer-woods]
   danger: harmless
   look: dark brown mountain butterfly with small dots in rusty bands and chequered fringes
 
@@ -1859,11 +2280,13 @@ Erebia gorge:
   name:
     fr: Moiré chamoisé
     de: Felsen-Mohrenfalter
+  regions: [europe]
   look: silky brown butterfly with a broad red forewing band and dark marbled underside
 
 Erebia ligea:
   colours: [brown, orange, white]
   regions: [europe, northern-asia]
+  habitats: [woods, mountains]
   danger: harmless
   look: dark brown butterfly with eyespots in red bands, chequered fringes and a white underside streak
   forms:
@@ -1871,83 +2294,110 @@ Erebia ligea:
     underside: dark brown butterfly with a jagged white streak and small eyespots on closed wings
 
 Erebia manto:
+  regions: [europe]
   look: dark brown butterfly with small rusty marks above and yellowish blotches beneath
 
 Erebia medusa:
   colours: [brown, orange]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows]
   danger: harmless
   look: dark brown butterfly with orange-ringed white-pupilled eyespots alike on both sides
 
 Erebia melampus:
   name:
     fr: Moiré des Pâturins
+  regions: [europe]
   look: small dark brown butterfly with rounded wings and black-dotted orange spots
 
 Erebia meolans:
   name:
     fr: Moiré des Fétuques
     de: Randaugen-Mohrenfalter
+  regions: [europe]
   look: velvety blackish butterfly with orange-red bands holding white-pupilled eyespots
 
 Erebia mnestra:
   name:
     fr: Moiré fauve
     de: Blindpunkt-Mohrenfalter
+  regions: [europe]
   look: brown butterfly with a broad rusty forewing band and almost no eyespots
 
 Erebia montanus:
+  regions: [europe]
   look: dark brown butterfly with orange-banded eyespots and a marbled white-veined underside
 
 Erebia neoridas:
   name:
     fr: Moiré automnal
+  regions: [europe]
   look: dark brown butterfly with a tapering orange band, eyespots and grey-banded underside
 
 Erebia niphonica:
+  regions: [northern-asia]
   look: dark brown butterfly with an orange forewing patch holding white-pupilled eyespots
 
 Erebia oeme:
   name:
     fr: Moiré des Luzules
     de: Doppelaugen-Mohrenfalter
+  regions: [europe]
   look: dark brown butterfly with small orange-ringed eyespots with bright white pupils
 
 Erebia pandrose:
   name:
     fr: Moiré cendré
+  regions: [europe, northern-asia]
   look: brown butterfly with four black dots on rusty forewings and a grey wavy-lined underside
 
 Erebia pawloskii:
+  regions: [western-north-america, northern-asia]
   look: dark brown butterfly with a row of small rusty dashes, cream spots beneath
 
 Erebia pharte:
   name:
     fr: Moiré aveuglé
+  regions: [europe]
   look: small dark brown butterfly with narrow orange bands and no eyespots
 
 Erebia pronoe:
   name:
     de: Pronoe-Mohrenfalter
+  regions: [europe]
   look: dark brown butterfly with twin eyespots and a violet-grey banded underside
 
 Erebia triarius:
   name:
     fr: Moiré printanier
+  regions: [europe]
   look: dark brown butterfly with three joined wingtip eyespots in an orange band
 
 Erebia tyndarus:
+  regions: [europe]
   look: small brassy brown butterfly with two tiny wingtip eyespots and a grey underside
 
 Eresia:
   size: [38, 58]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
 
 Eresia clio:
+  regions: [central-america, south-america]
   look: small long-winged black butterfly with white forewing patches and a white hindwing band
 
 Eresia lansdorfi:
+  regions: [south-america]
   look: long-winged black butterfly with a rusty-red forewing patch and yellow hindwing stripe
+
+Eresia phillyra:
+  regions: [central-america]
+
+Eryphanis:
+  habitats: [tropical-forests]
+
+Eryphanis aesacus:
+  regions: [central-america]
 
 Eueides:
   phrase:
@@ -1958,6 +2408,7 @@ Eueides:
   size: [50, 86]
   colours: [orange, black]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, and the caterpillar's spines may irritate sensitive skin. Look without touching, and wash your hands if you did touch one.
@@ -1966,35 +2417,52 @@ Eueides:
     de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
 
 Eueides aliphera:
+  regions: [central-america, south-america]
   look: small narrow-winged orange butterfly with black borders and thin dark veins
 
 Eueides isabella:
   colours: [orange, black, yellow]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   look: long-winged orange and black striped butterfly with yellow forewing patches and white marginal dots
+
+Eulaceura:
+  habitats: [tropical-forests]
+
+Eulaceura osteria:
+  regions: [southern-asia]
 
 Eunica:
   size: [38, 55]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests]
+
+Eunica eburnea:
+  regions: [south-america]
 
 Eunica monima:
   colours: [brown, purple, grey]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: dull brown butterfly with a faint purple gloss, blurred white spots and grey underside
 
 Eunica tatila:
+  regions: [eastern-north-america, central-america, south-america]
   look: dark butterfly glossed purple-blue with white spots on notched forewing tips
 
 Euphaedra:
   size: [55, 80]
   regions: [sub-saharan-africa]
+  habitats: [tropical-forests]
 
 Euphaedra medon:
+  regions: [sub-saharan-africa]
   look: metallic green butterfly with a yellow forewing bar, females purplish with a white bar
 
 Euphaedra neophron:
+  regions: [sub-saharan-africa]
   look: violet-blue butterfly with a broad golden-orange band across black forewing tips
 
 Euphydryas:
@@ -2013,6 +2481,7 @@ Euphydryas:
     de: Falter und Raupe stechen nicht, können aber bittere Gifte aus ihren Futterpflanzen speichern. Nimm sie nie in den Mund und wasch dir nach dem Anfassen die Hände.
 
 Euphydryas anicia:
+  regions: [western-north-america, central-america]
   look: red-orange, cream and black chequered butterfly with yellow antenna clubs
 
 Euphydryas aurinia:
@@ -2020,6 +2489,7 @@ Euphydryas aurinia:
     es: Doncella de ondas rojas
   colours: [orange, yellow, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, marshes, dry-grassland]
   danger: mild
   look: orange, cream and brown chequered butterfly with black dots in an orange hindwing band
   forms:
@@ -2029,6 +2499,7 @@ Euphydryas aurinia:
 Euphydryas chalcedona:
   colours: [black, white, red]
   regions: [western-north-america, central-america]
+  habitats: [scrub, woods]
   danger: mild
   behaviour:
     en: Some are mostly black and others mostly red, depending on where they live. They visit flowers on western hillsides, and their caterpillars eat monkeyflowers and similar plants. In a dry year a caterpillar can go back to sleep and wait for a better spring.
@@ -2036,23 +2507,26 @@ Euphydryas chalcedona:
     es: Según dónde vivan, unas son casi negras y otras casi rojas. Visitan flores en las laderas del oeste norteamericano, y sus orugas comen mímulos y plantas parecidas. En un año seco, la oruga puede volver a dormirse y esperar una primavera mejor.
     de: Je nach Wohnort sind diese Falter eher schwarz oder eher rot. Sie besuchen Blüten an den Hängen des amerikanischen Westens, und ihre Raupen fressen Gauklerblumen und Ähnliches. In einem trockenen Jahr kann eine Raupe wieder einschlafen und auf einen besseren Frühling warten.
   look: black butterfly chequered with cream and red spots, with yellow antenna clubs
-  larvaLook: black bristly caterpillar with white speckles and orange spots at the spine bases
   forms:
     upperside: black butterfly with rows of cream spots, red edge marks and yellow antenna clubs
     red form: brick-red butterfly chequered with cream and black, with yellow antenna clubs
     underside: brick-red butterfly with bands of black-edged cream spots on its closed wings
+  larvaLook: black bristly caterpillar with white speckles and orange spots at the spine bases
 
 Euphydryas colon:
+  regions: [western-north-america]
   look: mostly black butterfly chequered with cream spots and edged with red
 
 Euphydryas cynthia:
   name:
     de: Veilchen-Scheckenfalter
+  regions: [europe]
   look: chequered butterfly, males white, black and red, females dull orange
 
 Euphydryas editha:
   colours: [red, black, white]
   regions: [western-north-america]
+  habitats: [dry-grassland, mountains]
   danger: mild
   look: round-winged butterfly chequered in bands of red, black and cream
 
@@ -2060,9 +2534,11 @@ Euphydryas intermedia:
   name:
     fr: Damier du Chèvrefeuille
     de: Alpen-Scheckenfalter
+  regions: [europe, northern-asia]
   look: orange-red butterfly with a dark grid and a thin line through its pale underside band
 
 Euphydryas maturna:
+  regions: [europe, northern-asia]
   look: dark butterfly with a bold orange-red outer band and scattered cream spots
 
 Euphydryas phaeton:
@@ -2070,6 +2546,7 @@ Euphydryas phaeton:
     fr: Baltimore
   colours: [black, orange, white]
   regions: [eastern-north-america]
+  habitats: [marshes, meadows]
   danger: mild
   behaviour:
     en: Black, orange and cream warn birds that this butterfly tastes bitter. It lives in wet meadows, where its caterpillars share a silk nest on a plant called turtlehead. They stop eating in summer and wait until spring to finish growing.
@@ -2077,10 +2554,10 @@ Euphydryas phaeton:
     es: El negro, el naranja y el crema avisan a las aves de que esta mariposa es amarga. Vive en prados húmedos, donde sus orugas comparten un nido de seda. Dejan de comer en verano y esperan a la primavera para terminar de crecer.
     de: Schwarz, Orange und Creme warnen Vögel, dass dieser Falter bitter schmeckt. Er lebt auf nassen Wiesen, wo seine Raupen ein Seidennest auf der Schildblume teilen. Im Sommer hören sie auf zu fressen und wachsen erst im Frühling zu Ende.
   look: black butterfly with rows of cream spots, an orange-red border and orange antenna clubs
-  larvaLook: orange caterpillar with thin black rings, black ends and bristly black spines
   forms:
     upperside: black butterfly with rows of small cream spots and an orange-red border
     underside: black butterfly with closed wings densely chequered white, with orange blotches and border
+  larvaLook: orange caterpillar with thin black rings, black ends and bristly black spines
 
 Euploea:
   phrase:
@@ -2091,6 +2568,7 @@ Euploea:
   size: [58, 120]
   colours: [brown, black, white]
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -2101,6 +2579,7 @@ Euploea:
 Euploea core:
   colours: [brown, black, white]
   regions: [southern-asia, australia]
+  habitats: [gardens, woods]
   danger: mild
   behaviour:
     en: This dark butterfly sails lazily through gardens, for birds know that it tastes foul. Its caterpillars eat oleander and fig leaves. The chrysalis shines like polished silver or gold, a tiny mirror hanging under a leaf.
@@ -2111,16 +2590,22 @@ Euploea core:
   larvaLook: orange-brown caterpillar with black and white rings and four pairs of long black filaments
 
 Euploea eunice:
+  regions: [southern-asia]
   look: dark brown blue-glossed butterfly with rows of small bluish-white spots
 
 Euploea klugii:
+  regions: [southern-asia]
   look: dark brown butterfly with rows of white marginal spots, sometimes glossed blue
+
+Euploea lewinii:
+  regions: [new-zealand-pacific]
 
 Euploea midamus:
   name:
     en: Blue-spotted Crow
   colours: [brown, blue, white]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: mild
   look: dark brown butterfly with blue-glossed forewings and double rows of white marginal dots
 
@@ -2129,16 +2614,20 @@ Euploea mulciber:
     en: Striped Blue Crow
   colours: [black, blue, white]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: mild
   look: dark butterfly with white-dotted shining blue forewings, the female with white-streaked hindwings
 
 Euploea phaenareta:
+  regions: [southern-asia, australia]
   look: very large dark brown butterfly with pale violet-white spots near the wingtips
 
 Euploea radamanthus:
+  regions: [southern-asia]
   look: blue-black butterfly with a large white forewing patch and white hindwing streaks
 
 Euploea sylvester:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: dark brown butterfly with white marginal spots and a white-dotted black body
 
 Euploea tulliolus:
@@ -2146,6 +2635,7 @@ Euploea tulliolus:
     en: Purple Crow
   colours: [brown, purple, white]
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests, coasts]
   danger: mild
   look: smallish dark brown butterfly with purple-glossed forewings and white marginal spots
 
@@ -2160,6 +2650,7 @@ Euptoieta claudia:
     es: Mariposa organillo oscura
   colours: [orange, brown, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [fields, meadows]
   danger: harmless
   behaviour:
     en: Wary and quick, this butterfly darts low over fields and is hard to creep up on. Its caterpillars eat violets and passion flowers. The chrysalis looks like a jewel, pearly white with little golden spikes.
@@ -2177,6 +2668,7 @@ Euptoieta hegesia:
     es: Mariposa organillo clara
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: Always in a hurry, this orange butterfly keeps its wings quivering even while it drinks. It flies low over sunny fields and gardens in the American tropics. Its shiny red caterpillars eat passion vines and yellow alder.
@@ -2188,37 +2680,54 @@ Euptoieta hegesia:
     upperside: orange butterfly with black-marked forewings and plain inner hindwings bordered by dots
     underside: dull yellowish-brown butterfly with faintly mottled closed wings and an orange forewing base
 
+Euptoieta hortensia:
+  regions: [south-america]
+
+Euptychoides laccine:
+  regions: [south-america]
+
+Euripus:
+  habitats: [tropical-forests]
+
 Euripus nyctelius:
+  regions: [southern-asia]
   look: yellow-eyed blue-black butterfly with white streaks and scalloped hindwings
 
 Euthalia:
   size: [52, 80]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
+  habitats: [tropical-forests]
 
 Euthalia aconthea:
   colours: [brown, white, green]
   regions: [southern-asia]
+  habitats: [gardens, orchards]
   danger: harmless
   look: stout olive-brown butterfly with a short arc of white forewing spots and a green tongue
-  larvaLook: green caterpillar with a pale back line and long feathery side spines, flat on a mango leaf
   forms:
     male: stout dark olive-brown butterfly with a short arc of small white forewing spots
     female: pale brown butterfly with a band of large white forewing spots and dark squiggles
     underside: pale grey-buff butterfly with small dark loops on closed wings and a green tongue
+  larvaLook: green caterpillar with a pale back line and long feathery side spines, flat on a mango leaf
 
 Euthalia adonia:
+  regions: [southern-asia]
   look: dark green butterfly with white spots and red hindwing dots, females white-banded
 
 Euthalia lubentina:
+  regions: [southern-asia]
   look: bronze-green butterfly with crimson spots and white forewing patches
 
 Euthalia monina:
+  regions: [southern-asia]
   look: dark brown butterfly with a pale grey or bluish outer band marked with zigzags
 
 Euthalia nais:
+  regions: [southern-asia]
   look: orange butterfly with black spots and bands and white underside markings
 
 Euthalia phemius:
+  regions: [southern-asia]
   look: dark brown butterfly with fine white forewing streaks and blue and white hindwing edges
 
 Faunis:
@@ -2229,7 +2738,8 @@ Faunis:
     de: ein Falter der Gattung Faunis
   size: [55, 82]
   colours: [brown]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly is harmless, but the caterpillar's hairs may irritate the skin. Look without touching, and wash your hands if you did touch it.
@@ -2239,26 +2749,37 @@ Faunis:
   adultDanger: harmless
 
 Faunis canens:
+  regions: [southern-asia]
   look: plain round-winged brown butterfly with a row of tiny white dots beneath
 
 Faunis eumeus:
   colours: [brown, yellow]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: mild
   adultDanger: harmless
   look: round-winged reddish-brown butterfly with a curved row of cream dots underneath
+
+Fountainea:
+  habitats: [tropical-forests]
+
+Fountainea glycerium:
+  regions: [central-america, south-america]
 
 Geitoneura:
   size: [36, 46]
   colours: [orange, brown]
   regions: [australia]
+  habitats: [woods]
 
 Geitoneura acantha:
+  regions: [australia]
   look: orange and brown butterfly with a prominent ringed eyespot on each wing
 
 Geitoneura klugii:
   colours: [orange, brown, black]
   regions: [australia]
+  habitats: [woods]
   danger: harmless
   look: orange and black patterned butterfly with one eyespot per wing and marbled grey underside
 
@@ -2270,6 +2791,7 @@ Greta:
     de: ein Glasflügelfalter
   size: [48, 62]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -2278,25 +2800,41 @@ Greta:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
 Greta andromica:
+  regions: [central-america, south-america]
   look: transparent butterfly with dark borders and a white bar across the forewing
 
 Greta morgane:
+  regions: [central-america]
   look: transparent butterfly with rusty-brown borders and a white band near the wingtip
 
+Gyrocheilus:
+  habitats: [woods, mountains]
+
 Gyrocheilus patrobas:
+  regions: [western-north-america, central-america]
   look: velvety dark brown butterfly with broad red hindwing borders and white forewing dots
 
+Haematera:
+  habitats: [tropical-forests]
+
 Haematera pyrame:
+  regions: [south-america]
   look: small black butterfly with large crimson patches and a violet sheen
 
+Haetera:
+  habitats: [tropical-forests]
+
 Haetera piera:
+  regions: [south-america]
   look: transparent round-winged butterfly with amber-tinted hindwings and two eyespots
 
 Hamadryas:
   size: [52, 95]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests]
 
 Hamadryas amphichloe:
+  regions: [central-america, south-america]
   look: pale blue-grey calico butterfly with whitish forewing patches and hindwing eyespots
 
 Hamadryas amphinome:
@@ -2304,19 +2842,24 @@ Hamadryas amphinome:
     es: Tronadora roja
   colours: [blue, black, red]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: blue-marbled black butterfly with a white forewing band and brick-red hindwing underside
 
 Hamadryas arete:
+  regions: [south-america]
   look: velvety black butterfly spangled with blue spots, females with a white band
 
 Hamadryas atlantis:
+  regions: [central-america]
   look: grey-blue mottled butterfly with a blackish forewing patch and ringed hindwing spots
 
 Hamadryas chloe:
+  regions: [south-america]
   look: small dark blue-grey marbled butterfly with red marks near the wing bases
 
 Hamadryas epinome:
+  regions: [south-america]
   look: grey-brown calico butterfly with whitish forewing spots and a row of hindwing eyespots
 
 Hamadryas februa:
@@ -2324,6 +2867,7 @@ Hamadryas februa:
     es: Tronadora gris
   colours: [grey, brown, white]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
   behaviour:
     en: 'Listen for a crackle in the air: the males snap their wings loudly as they chase each other. Then they land head down, flat against a tree trunk, and vanish into the bark. They feed on rotting fruit instead of flowers.'
@@ -2335,6 +2879,7 @@ Hamadryas februa:
 Hamadryas feronia:
   colours: [grey, blue, white]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
   behaviour:
     en: Its wings are a mosaic of grey and blue, just like lichen on a trunk. Males wait head down on trees and fly out with loud clicks. Charles Darwin heard them in Brazil and was amazed that a butterfly could make a noise.
@@ -2343,19 +2888,29 @@ Hamadryas feronia:
     de: Seine Flügel sind ein Mosaik aus Grau und Blau, wie Flechten am Stamm. Die Männchen warten kopfunter an Bäumen und fliegen laut klickend los. Charles Darwin hörte sie in Brasilien und staunte, dass ein Falter Lärm machen kann.
   look: blue-grey, brown and white mosaic butterfly flat on bark, with a red forewing bar
 
+Hamadryas fornax:
+  regions: [central-america, south-america]
+
 Hamadryas glauconome:
+  regions: [central-america]
   look: grey bark-patterned butterfly with chalky white outer forewings and hindwing eyespots
 
 Hamadryas guatemalena:
   colours: [grey, brown, blue]
   regions: [central-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: large grey, brown and blue calico butterfly flat on bark, with ringed hindwing eyespots
 
 Hamadryas laodamia:
+  regions: [central-america, south-america]
   look: velvety black butterfly covered in shining blue spots, females with a white diagonal band
 
+Hamanumida:
+  habitats: [scrub]
+
 Hamanumida daedalus:
+  regions: [north-africa-middle-east, sub-saharan-africa]
   look: grey butterfly with black-edged white dots and an orange-brown underside
 
 Heliconius:
@@ -2367,6 +2922,7 @@ Heliconius:
   size: [55, 100]
   colours: []
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, and the caterpillar's spines may irritate sensitive skin. Look without touching, and wash your hands if you did touch one.
@@ -2381,6 +2937,7 @@ Heliconius charithonia:
     de: Zebrafalter
   colours: [black, yellow]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests, gardens]
   danger: mild
   behaviour:
     en: Unlike most butterflies, this one eats pollen as well as nectar, and so lives for months. It floats slowly through shady gardens, near the passion vines that feed its caterpillars. Every evening a group returns to the same twig to sleep.
@@ -2391,10 +2948,15 @@ Heliconius charithonia:
   larvaLook: white caterpillar with black dots and long black spines, on passion vine
 
 Heliconius clysonymus:
+  regions: [central-america, south-america]
   look: long-winged black butterfly with a yellow forewing band and broad red hindwing band
 
 Heliconius cydno:
+  regions: [central-america, south-america]
   look: long-winged blue-black butterfly with bold white or pale yellow bands
+
+Heliconius doris:
+  regions: [central-america, south-america]
 
 Heliconius erato:
   name:
@@ -2402,6 +2964,7 @@ Heliconius erato:
     de: Kleiner Kurier
   colours: [black, red, yellow]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   look: long-winged black butterfly with a red forewing band and often a yellow hindwing stripe
   forms:
@@ -2409,21 +2972,27 @@ Heliconius erato:
     underside: dark brown long-winged butterfly with a pale pink band, cream stripe and red basal dots
 
 Heliconius ethilla:
+  regions: [central-america, south-america]
   look: long-winged orange and black striped butterfly with a yellow band and pale wingtip spot
 
 Heliconius hecale:
+  regions: [central-america, south-america]
   look: long-winged butterfly with cream-spotted black forewings and orange hindwings
 
 Heliconius hortense:
+  regions: [central-america]
   look: long-winged black butterfly with a yellow forewing band and scalloped red-banded hindwings
 
 Heliconius ismenius:
+  regions: [central-america, south-america]
   look: long-winged orange butterfly with black stripes and white or yellow spots on black tips
 
 Heliconius numata:
+  regions: [south-america]
   look: long-winged orange butterfly with black tiger blotches and often a yellow forewing band
 
 Heliconius sara:
+  regions: [central-america, south-america]
   look: long-winged black butterfly with two pale yellow bands and metallic blue wing bases
 
 Hermeuptychia:
@@ -2431,21 +3000,28 @@ Hermeuptychia:
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america]
 
+Hermeuptychia harmonia:
+  regions: [central-america, south-america]
+
 Hermeuptychia hermes:
   colours: [brown]
   regions: [central-america, south-america]
+  habitats: [pastures, tropical-forests]
   danger: harmless
   look: small grey-brown butterfly with two thin lines and a row of ringed eyespots underneath
 
 Hermeuptychia hermybius:
+  regions: [eastern-north-america, central-america]
   look: small plain brown butterfly with two thin underside lines and small ringed eyespots
 
 Hermeuptychia intricata:
+  regions: [eastern-north-america]
   look: small grey-brown butterfly with fairly straight underside lines and yellow-ringed eyespots
 
 Hermeuptychia sosybius:
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Plain brown on top, this small butterfly keeps its row of tiny eyes underneath. It bobs slowly along shady paths and lawns, hardly higher than your ankles. It sips from sap and fallen fruit, and its caterpillars eat grass.
@@ -2454,7 +3030,11 @@ Hermeuptychia sosybius:
     de: Oben schlicht braun, trägt dieser kleine Falter unten eine Reihe winziger Augen. Langsam hüpft er über schattige Wege und Rasen, kaum höher als deine Knöchel. Er saugt an Baumsaft und Fallobst, und seine Raupen fressen Gras.
   look: small plain brown butterfly with two dark lines and a row of yellow-ringed eyespots underneath
 
+Herona:
+  habitats: [tropical-forests]
+
 Herona marathus:
+  regions: [southern-asia]
   look: dark brown butterfly with broad slanting orange bands and angular wings
 
 Hestina:
@@ -2466,22 +3046,33 @@ Hestina assimilis:
   size: [70, 95]
   colours: [black, white, red]
   regions: [northern-asia, southern-asia]
+  habitats: [woods]
   danger: harmless
   look: black-veined greenish-white butterfly with red rings along the hindwing edge and a yellow tongue
 
 Hestina persimilis:
+  regions: [northern-asia, southern-asia]
   look: black butterfly with greenish-white streaks and spots and a yellow proboscis
+
+Hestinalis:
+  habitats: [woods]
+
+Hestinalis nama:
+  regions: [southern-asia]
 
 Heteronympha:
   size: [42, 72]
   regions: [australia]
+  habitats: [woods]
 
 Heteronympha banksii:
+  regions: [australia]
   look: dark brown butterfly with orange patches, a hindwing eyespot and purplish underside
 
 Heteronympha merope:
   colours: [orange, brown, black]
   regions: [australia]
+  habitats: [woods, meadows]
   danger: harmless
   behaviour:
     en: Males fill the grassy woods of southern Australia in late spring. The females doze in the shade through the summer heat and lay their eggs only in autumn. By then the rain is bringing fresh grass for the caterpillars.
@@ -2494,32 +3085,51 @@ Heteronympha merope:
     female: orange butterfly with black outer forewings bearing pale yellow patches and an eyespot
     underside: butterfly with a mottled leaf-brown hindwing and an orange forewing with one eyespot
 
+Heteronympha mirifica:
+  regions: [australia]
+
+Heteronympha paradelpha:
+  regions: [australia]
+
+Heteronympha penelope:
+  regions: [australia]
+
+Heteronympha solandri:
+  regions: [australia]
+
 Hipparchia:
   size: [44, 76]
   colours: [brown, grey]
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, woods]
 
 Hipparchia alcyone:
   name:
     en: Rock Grayling
     fr: Petit Sylvandre
     de: Kleiner Waldportier
+  regions: [europe, north-africa-middle-east]
 
 Hipparchia aristaeus:
+  regions: [europe]
   look: butterfly with a marbled grey-brown underside and broadly orange eyespotted forewing
 
 Hipparchia cretica:
+  regions: [europe]
   look: bark-patterned grey-brown butterfly with a whitish zigzag band and orange eyespotted forewing
 
 Hipparchia fagi:
   name:
     fr: Sylvandre
+  regions: [europe]
   look: large dark brown butterfly with a broad whitish band and bark-like underside
 
 Hipparchia fatua:
+  regions: [europe, north-africa-middle-east]
   look: dark grey-brown butterfly with finely rippled undersides, black wavy lines and yellow-ringed eyespots
 
 Hipparchia fidia:
+  regions: [europe, north-africa-middle-east]
   look: grey butterfly with bold black zigzags and white bands beneath and yellow-ringed eyespots
 
 Hipparchia semele:
@@ -2527,6 +3137,7 @@ Hipparchia semele:
     es: Sátiro común
   colours: [grey, brown, orange]
   regions: [europe]
+  habitats: [heaths, coasts, dry-grassland]
   danger: harmless
   look: closed-winged butterfly with a marbled grey hindwing and two eyespots on an orange forewing
 
@@ -2535,34 +3146,54 @@ Hipparchia statilinus:
     es: Sátiro moreno
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [dry-grassland, sandy-ground]
   danger: harmless
   look: dusky grey-brown butterfly with two yellow-ringed eyespots and two white dots under the forewing
 
 Hipparchia syriaca:
+  regions: [europe, north-africa-middle-east]
   look: large dusky butterfly with a narrow whitish band and one wingtip eyespot
 
 Historis:
   size: [75, 130]
   colours: [orange, brown]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
 
 Historis acheronta:
+  regions: [central-america, south-america]
   look: large short-tailed butterfly with orange bases, white-spotted black tips and leaf-like underside
 
 Historis odius:
   colours: [orange, brown, black]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: very large butterfly with orange forewing bases, hooked black tips and a leaf-like underside
 
 Hypanartia:
   size: [48, 65]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
+
+Hypanartia bella:
+  regions: [south-america]
+
+Hypanartia dione:
+  regions: [central-america, south-america]
+
+Hypanartia godmanii:
+  regions: [central-america, south-america]
 
 Hypanartia lethe:
+  regions: [central-america, south-america]
   look: orange-brown butterfly with black forewing tips barred yellow-orange and short jagged tails
 
+Hypna:
+  habitats: [tropical-forests]
+
 Hypna clytemnestra:
+  regions: [central-america, south-america]
   look: large dark tailed butterfly with a cream forewing band and silver-spotted leaf-like underside
 
 Hypocysta:
@@ -2570,12 +3201,17 @@ Hypocysta:
   colours: [orange, brown]
   regions: [australia]
 
+Hypocysta adiante:
+  regions: [australia]
+
 Hypocysta irius:
+  regions: [australia]
   look: small orange-brown butterfly with dusky borders and two silver-ringed hindwing eyespots
 
 Hypocysta metirius:
   colours: [brown, orange]
   regions: [australia]
+  habitats: [woods]
   danger: harmless
   look: small brown butterfly with an orange hindwing patch and two silver-ringed eyespots underneath
 
@@ -2584,12 +3220,15 @@ Hypolimnas:
   regions: [central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Hypolimnas alimena:
+  regions: [southern-asia, australia]
   look: black butterfly with a blue band and rows of small white dots
 
 Hypolimnas anomala:
+  regions: [southern-asia, australia]
   look: brown butterfly with rows of small white dots and a faint purple sheen
 
 Hypolimnas anthedon:
+  regions: [sub-saharan-africa]
   look: large black butterfly with big pearly white patches and a white-dotted head
 
 Hypolimnas bolina:
@@ -2598,6 +3237,7 @@ Hypolimnas bolina:
   size: [70, 95]
   colours: [black, white, blue]
   regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: The male's white spots are ringed with a violet glow that shows only from certain angles. He guards the same sunny perch in a garden or clearing for days. Females look quite different, and in many places copy butterflies that taste bad.
@@ -2605,16 +3245,17 @@ Hypolimnas bolina:
     es: Las manchas blancas del macho tienen un halo violeta que solo se ve desde ciertos ángulos. Vigila durante días el mismo sitio soleado de un jardín o un claro. Las hembras son muy distintas y a menudo imitan a mariposas de mal sabor.
     de: Die weißen Flecken des Männchens umgibt ein violetter Schein, den man nur aus manchen Winkeln sieht. Tagelang bewacht es denselben Sonnenplatz im Garten oder auf einer Lichtung. Die Weibchen sehen ganz anders aus und ahmen vielerorts übel schmeckende Falter nach.
   look: black butterfly with white oval patches ringed in shining violet-blue, or brown with white edging
-  larvaLook: black caterpillar with branched orange spines and an orange head with two black horns
   forms:
     male: black butterfly with large white ovals ringed in shining violet-blue
     female: dark brown butterfly with cream-spotted wing borders and small blue forewing marks
     orange-patched female: black butterfly with white bands and an orange patch on each forewing
     underside: brown butterfly with a whitish band and rows of white marginal spots on closed wings
+  larvaLook: black caterpillar with branched orange spines and an orange head with two black horns
 
 Hypolimnas misippus:
   colours: [black, white, orange]
   regions: [central-america, south-america, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+  habitats: [scrub, gardens]
   danger: harmless
   behaviour:
     en: The male is black with white egg-shaped spots, but the female is orange. She is an almost perfect copy of a poisonous monarch, so birds leave her alone. Look in warm, open country, where the caterpillars eat purslane.
@@ -2631,11 +3272,14 @@ Hyponephele:
   size: [36, 48]
   colours: [brown, orange]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland]
 
 Hyponephele lupinus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: grey-brown butterfly with scalloped hindwings and an orange forewing underside with an eyespot
 
 Hyponephele lycaon:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small butterfly with mottled grey hindwings and orange forewings bearing one or two eyespots
 
 Hypothyris:
@@ -2647,12 +3291,16 @@ Hypothyris:
   size: [48, 60]
   colours: [orange, black, yellow]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
     fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Hypothyris euclea:
+  regions: [central-america, south-america]
 
 Idea:
   phrase:
@@ -2662,7 +3310,8 @@ Idea:
     de: eine Baumnymphe
   size: [100, 155]
   colours: [white, black]
-  regions: [southern-asia]
+  regions: [southern-asia, australia]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -2677,6 +3326,7 @@ Idea leuconoe:
     de: Weiße Baumnymphe
   colours: [white, black]
   regions: [southern-asia]
+  habitats: [tropical-forests, coasts]
   danger: mild
   behaviour:
     en: Like a sheet of tissue paper, this huge butterfly floats slowly through coastal forests in Asia. It can afford to dawdle, because it tastes bad to birds. It is a favourite in butterfly houses, and its chrysalis shines like gold.
@@ -2686,6 +3336,7 @@ Idea leuconoe:
   look: very large translucent white butterfly with black veins and spots
 
 Idea malabarica:
+  regions: [southern-asia]
   look: very large translucent white butterfly with black veins and bold black spots
 
 Ideopsis:
@@ -2697,6 +3348,7 @@ Ideopsis:
   size: [68, 100]
   colours: [black, white, blue]
   regions: [northern-asia, southern-asia, australia]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -2705,18 +3357,22 @@ Ideopsis:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
 Ideopsis gaura:
+  regions: [southern-asia]
   look: translucent smoky-white butterfly with black veins and rounded black marginal spots
 
 Ideopsis juventa:
+  regions: [southern-asia, australia]
   look: dark brown butterfly with translucent whitish streaks and rows of white marginal dots
 
 Ideopsis similis:
   colours: [black, blue]
   regions: [northern-asia, southern-asia]
+  habitats: [woods, gardens]
   danger: mild
   look: dark brown butterfly with translucent pale blue streaks and a thin line along the forewing edge
 
 Ideopsis vulgaris:
+  regions: [southern-asia]
   look: blackish butterfly with narrow pale blue streaks and rows of small spots
 
 Issoria lathonia:
@@ -2724,6 +3380,7 @@ Issoria lathonia:
     es: Sofía
   colours: [orange, black, white]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, fields, sandy-ground]
   danger: harmless
   behaviour:
     en: Big silver patches shine like mirrors under this butterfly's wings. It basks on bare tracks, dunes and stubble fields, and can wander a long way. Its caterpillars eat wild pansies.
@@ -2742,13 +3399,23 @@ Ithomia:
     es: una mariposa de cristal
     de: ein Glasflügelfalter
   size: [45, 60]
-  regions: [central-america]
+  regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
     fr: Le papillon et sa chenille sont toxiques si on les mange, mais ils ne piquent pas et ne mordent pas. Ne les mets jamais à la bouche, et lave-toi les mains si tu les as touchés.
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
+
+Ithomia heraldica:
+  regions: [central-america]
+
+Ithomia patilla:
+  regions: [central-america]
+
+Janatella leucodesma:
+  regions: [central-america, south-america]
 
 Junonia:
   size: [38, 70]
@@ -2758,6 +3425,7 @@ Junonia almana:
   size: [50, 62]
   colours: [orange, brown]
   regions: [northern-asia, southern-asia]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: Two great eyes on its orange wings make this butterfly look like a watchful face. It basks beside rice fields, ponds and gardens. Those that grow up in the dry season have pointed wings that close into a perfect dead leaf.
@@ -2773,6 +3441,7 @@ Junonia almana:
 Junonia atlites:
   colours: [grey, brown]
   regions: [southern-asia]
+  habitats: [fields, marshes]
   danger: harmless
   behaviour:
     en: Soft grey with wavy lines, this butterfly looks as if it had been drawn in pencil. It glides low round rice fields and marshes. Its caterpillars eat waterside plants, so it is seldom far from wet ground.
@@ -2785,6 +3454,7 @@ Junonia atlites:
     underside: very pale grey-buff butterfly with a thin straight line and faint eyespots
 
 Junonia chorimene:
+  regions: [sub-saharan-africa]
   look: orange-brown angular butterfly with dark wavy lines and a dead-leaf underside
 
 Junonia coenia:
@@ -2793,6 +3463,7 @@ Junonia coenia:
     es: Ojo de venado común
   colours: [brown, orange, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [fields, meadows, gardens]
   danger: harmless
   behaviour:
     en: Big false eyes stare up from this butterfly's wings and may startle a hungry bird. Males sit on bare paths and dash at anything that flies by. The caterpillars eat plantain and snapdragons, and in autumn the adults stream south.
@@ -2800,28 +3471,38 @@ Junonia coenia:
     es: Grandes ojos falsos miran desde sus alas y pueden asustar a un pájaro hambriento. Los machos se posan en los caminos y se lanzan contra todo lo que vuela. Las orugas comen llantén y boca de dragón, y en otoño los adultos viajan al sur.
     de: Große falsche Augen starren von seinen Flügeln und können einen hungrigen Vogel erschrecken. Die Männchen sitzen auf Wegen und stürzen sich auf alles, was vorbeifliegt. Die Raupen fressen Wegerich und Löwenmäulchen, und im Herbst ziehen die Falter nach Süden.
   look: brown butterfly with large multicoloured eyespots, two orange bars and a cream forewing band
-  larvaLook: black caterpillar with blue-based spines, orange and cream side spots and an orange head
   forms:
     upperside: brown butterfly with large multicoloured eyespots, orange bars and a cream forewing band
     underside: sandy tan butterfly with closed wings, small hindwing spots and one large forewing eyespot
     autumn underside: butterfly with closed rosy reddish-brown wings and a partly hidden forewing eyespot
+  larvaLook: black caterpillar with blue-based spines, orange and cream side spots and an orange head
+
+Junonia erigone:
+  regions: [southern-asia, australia]
 
 Junonia evarete:
+  regions: [central-america, south-america]
   look: brown butterfly with large eyespots, orange bars and a pale forewing band
 
 Junonia genoveva:
   colours: [brown, orange]
   regions: [south-america]
+  habitats: [meadows, pastures]
   danger: harmless
   look: brown butterfly with eyespots, orange bars and a pale orange-tinted forewing band
 
+Junonia gregorii:
+  regions: [sub-saharan-africa]
+
 Junonia grisea:
+  regions: [western-north-america, central-america]
   look: grey-brown butterfly with large eyespots, two orange bars and a cream forewing band
 
 Junonia hedonia:
   size: [50, 62]
   colours: [brown, orange]
   regions: [southern-asia, australia]
+  habitats: [marshes, gardens]
   danger: harmless
   behaviour:
     en: Swampy ground and damp gardens suit this rust-coloured butterfly. A line of small eyespots runs round its wings like a row of buttons. Males defend a sunny leaf, and the caterpillars eat plants that grow with their roots in the wet.
@@ -2836,12 +3517,14 @@ Junonia hedonia:
 Junonia hierta:
   colours: [yellow, black, blue]
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
+  habitats: [dry-grassland, scrub]
   danger: harmless
   look: butterfly with big yellow patches, black borders and a blue spot on each hindwing
 
 Junonia iphita:
   colours: [brown]
   regions: [southern-asia]
+  habitats: [tropical-forests, gardens]
   danger: harmless
   behaviour:
     en: Coloured like milk and dark chocolate, this butterfly likes damp paths and forest edges. It perches low down and returns to the same leaf after a chase. When it shuts its wings, a line across them looks like the rib of a leaf.
@@ -2856,6 +3539,7 @@ Junonia iphita:
 Junonia lemonias:
   colours: [brown, yellow, orange]
   regions: [southern-asia]
+  habitats: [gardens, scrub]
   danger: harmless
   behaviour:
     en: Pale lemon flecks and bright eyespots decorate this butterfly of Asian gardens. It basks low down with its wings wide open and chases others from its patch. In the dry season its underside turns plain, to match the dead leaves.
@@ -2870,19 +3554,23 @@ Junonia lemonias:
 Junonia natalica:
   colours: [brown, orange, white]
   regions: [sub-saharan-africa]
+  habitats: [woods]
   danger: harmless
   look: brown butterfly with white forewing spots, orange-red bars and small reddish eyespots
 
 Junonia neildi:
+  regions: [eastern-north-america, central-america]
   look: brown butterfly with an orange band around its forewing eyespot and smallish hindwing eyespots
 
 Junonia nigrosuffusa:
+  regions: [western-north-america, central-america]
   look: very dark brown butterfly with eyespots and orange bars but no white band
 
 Junonia oenone:
   size: [42, 54]
   colours: [black, blue, white]
   regions: [sub-saharan-africa]
+  habitats: [gardens, scrub]
   danger: harmless
   look: black butterfly with a big blue hindwing patch, white forewing marks and red-ringed eyespots
 
@@ -2891,6 +3579,7 @@ Junonia orithya:
     en: Blue Pansy
   colours: [blue, black, brown]
   regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [dry-grassland, fields]
   danger: harmless
   behaviour:
     en: The male spreads his vivid blue wings on the hottest, barest ground that he can find. If you come near, he skims off and lands a few steps ahead. This butterfly lives from Africa to Australia, and its caterpillars eat low weeds.
@@ -2904,23 +3593,31 @@ Junonia orithya:
     underside: pale greyish-buff butterfly with wavy lines, orange forewing bars and faint eyespots
 
 Junonia rhadama:
+  regions: [sub-saharan-africa]
   look: brilliant blue butterfly with black bars, white wingtip marks and hindwing eyespots
 
 Junonia sophia:
+  regions: [sub-saharan-africa]
   look: small dark brown butterfly with broad orange or white patches
 
 Junonia stemosa:
+  regions: [eastern-north-america, central-america]
   look: blackish-brown butterfly with orange forewing bars, ringed eyespots and a dusky band
 
 Junonia terea:
   colours: [brown, orange, yellow]
   regions: [sub-saharan-africa]
+  habitats: [woods]
   danger: harmless
   look: dark brown butterfly with a broad yellow-orange band and tiny hindwing eyespots
+
+Junonia vestina:
+  regions: [south-america]
 
 Junonia villida:
   colours: [brown, orange, blue]
   regions: [australia, new-zealand-pacific]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: Eight eyespots gaze up from this butterfly as it basks on lawns and paths across Australia. It skims away with a few flaps and a glide, then settles again. Its black caterpillars eat plantain and other low weeds.
@@ -2933,12 +3630,17 @@ Junonia villida:
     underside: grey-tan butterfly with a plain hindwing and orange-marked forewing with a black eyespot
 
 Junonia zonalis:
+  regions: [eastern-north-america, central-america, south-america]
   look: brown butterfly with eyespots, a pinkish-cream forewing band and orange margins
 
 Kallima:
   size: [85, 120]
   colours: [brown, blue]
   regions: [northern-asia, southern-asia]
+  habitats: [tropical-forests]
+
+Kallima horsfieldii:
+  regions: [southern-asia]
 
 Kallima inachus:
   name:
@@ -2947,6 +3649,7 @@ Kallima inachus:
     de: Indisches Blatt
   colours: [brown, blue, orange]
   regions: [northern-asia, southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   behaviour:
     en: Open, it glows blue and orange, but closed it is a perfect dead leaf, with a stalk, veins and even spots of mould. No two are quite alike. It lives in Asian forests and drinks from sap and fallen fruit.
@@ -2958,10 +3661,15 @@ Kallima inachus:
 Kaniska canace:
   colours: [black, blue]
   regions: [northern-asia, southern-asia]
+  habitats: [woods]
   danger: harmless
   look: jagged blue-black butterfly with a pale blue outer band and a bark-like underside
 
+Kirinia:
+  habitats: [woods, scrub]
+
 Kirinia roxelana:
+  regions: [europe, north-africa-middle-east]
   look: large grey-brown butterfly with orange forewings and a chain of yellow-ringed hindwing eyespots
 
 Lasiommata:
@@ -2974,6 +3682,7 @@ Lasiommata maera:
     es: Pedregosa
   colours: [brown, orange, grey]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, mountains]
   danger: harmless
   behaviour:
     en: Rocky slopes and stony paths are the places to meet this butterfly, which shelters under overhangs when it rains. Its caterpillars eat grasses. Male and female look so different that in French each has its own name.
@@ -2991,6 +3700,7 @@ Lasiommata megera:
     es: Saltacercas
   colours: [orange, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, coasts]
   danger: harmless
   behaviour:
     en: Walls, rocks and stony paths are this butterfly's sunbeds. As you walk up, it flits ahead and lands again, over and over. With its wings shut it matches the stone, and its caterpillars hide in nearby tufts of grass.
@@ -3003,17 +3713,24 @@ Lasiommata megera:
     underside: grey-brown butterfly with zigzag lines, small ringed eyespots and an orange forewing
 
 Lasiommata paramegaera:
+  regions: [europe]
   look: small orange butterfly with thin incomplete brown lines and white-pupilled eyespots
 
 Lasiommata petropolitana:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dark brown butterfly with orange-ringed eyespots and a wavy dark line across the hindwing
 
+Lasippa:
+  habitats: [tropical-forests]
+
 Lasippa tiga:
+  regions: [southern-asia]
   look: small butterfly with alternating horizontal orange and black stripes
 
 Lebadea martha:
   colours: [brown, white, orange]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: tawny-brown butterfly with a narrow white band, zigzag lines and white-tipped pointed forewings
 
@@ -3021,12 +3738,14 @@ Lethe:
   size: [40, 76]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, northern-asia, southern-asia]
+  habitats: [woods]
 
 Lethe anthedon:
   name:
     fr: Satyre perlé
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Deep shade suits this butterfly, which perches on tree trunks and flies until dusk. It ignores flowers and drinks from sap, mud and droppings. Its caterpillars eat woodland grasses and have two red-tipped horns on their heads.
@@ -3043,6 +3762,7 @@ Lethe appalachia:
     fr: Satyre des Appalaches
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods, marshes]
   danger: harmless
   behaviour:
     en: You may need boots to find this butterfly, which lives in shady, wooded swamps. It makes short, hopping flights and feeds on sap instead of flowers. Its slim green caterpillars lie along the sedge leaves that they eat.
@@ -3052,23 +3772,31 @@ Lethe appalachia:
   look: soft brown butterfly with white-ringed eyespots and gently wavy dark lines underneath
 
 Lethe chandica:
+  regions: [northern-asia, southern-asia]
   look: brown butterfly with angled hindwings, jagged reddish underside lines and distorted eyespots
 
 Lethe confusa:
   colours: [brown, white]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: brown butterfly with a slanting white forewing band, lilac lines and ringed eyespots
 
 Lethe creola:
+  regions: [eastern-north-america]
   look: brown butterfly with pointed forewings and rows of yellow-ringed eyespots edged in white
 
 Lethe diana:
+  regions: [northern-asia]
   look: dark brown butterfly with violet-ringed eyespots on its underside
+
+Lethe drypetis:
+  regions: [southern-asia]
 
 Lethe europa:
   colours: [brown, white]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: brown butterfly with a straight white line and a chain of large smeared eyespots underneath
 
@@ -3077,52 +3805,67 @@ Lethe eurydice:
     fr: Satyre ocellé
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [marshes]
   danger: harmless
   look: pale brown marsh butterfly with rows of eyespots and a jagged dark line underneath
 
 Lethe mekara:
+  regions: [southern-asia]
   look: brown short-tailed butterfly with a straight pale underside line and row of eyespots
 
 Lethe portlandia:
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [woods, marshes]
   danger: harmless
   look: pearly brown butterfly with rows of yellow-ringed eyespots and all-orange antenna clubs
 
 Lethe rohria:
+  regions: [southern-asia]
   look: brown butterfly with whitish underside bands and one large eyespot above distorted smaller ones
 
+Lethe sicelis:
+  regions: [northern-asia]
+
 Lethe verma:
+  regions: [northern-asia, southern-asia]
   look: brown butterfly with a straight white forewing band and lilac-ringed eyespots
 
 Lexias:
   size: [80, 110]
-  regions: [southern-asia]
+  regions: [southern-asia, australia]
+  habitats: [tropical-forests]
 
 Lexias dirtea:
+  regions: [southern-asia]
   look: black butterfly with broad blue hindwing borders, females covered in yellow spots
 
 Lexias pardalis:
   colours: [black, blue, yellow]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: black butterfly with blue-green borders, or brown with many yellow spots, and orange antenna tips
 
 Libythea:
   size: [38, 55]
   colours: [brown, orange]
-  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods]
 
 Libythea celtis:
   name:
     fr: Échancré
     de: Zürgelbaum-Schnauzenfalter
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: long-snouted brown butterfly with orange patches and jagged wing edges
 
 Libythea lepita:
+  regions: [northern-asia, southern-asia]
   look: long-snouted dark brown butterfly with orange streaks and white spots on hooked tips
 
 Libythea myrrha:
+  regions: [southern-asia]
   look: long-snouted dark brown butterfly with a club-shaped orange streak and orange hindwing band
 
 Libytheana carinenta:
@@ -3132,6 +3875,7 @@ Libytheana carinenta:
   size: [35, 50]
   colours: [brown, orange, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: 'Its long nose is part of a disguise: on a twig, the wings look like a dead leaf and the nose like its stalk. The caterpillars eat hackberry leaves. After good rains, millions may cross Texas and Mexico in clouds.'
@@ -3146,6 +3890,7 @@ Libytheana carinenta:
 Limenitis:
   size: [45, 90]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [woods]
 
 Limenitis archippus:
   name:
@@ -3153,6 +3898,7 @@ Limenitis archippus:
     es: Mariposa virrey
   colours: [orange, black, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [marshes, meadows]
   danger: harmless
   behaviour:
     en: It looks just like a monarch, except for a black line across each hind wing. Both taste bad to birds, so sharing one warning coat helps them both. Look near willows by water, where its caterpillar poses as a bird dropping.
@@ -3160,10 +3906,10 @@ Limenitis archippus:
     es: Es igual que una monarca, salvo por una línea negra que cruza cada ala trasera. Las dos saben mal a las aves, y llevar el mismo traje las protege a ambas. Búscala cerca de los sauces, donde su oruga finge ser un excremento de pájaro.
     de: Er sieht aus wie ein Monarchfalter, bis auf eine schwarze Linie quer über jedem Hinterflügel. Beide schmecken Vögeln schlecht, und dasselbe Warnkleid hilft beiden. Such ihn bei Weiden am Wasser, wo seine Raupe sich als Vogelkot ausgibt.
   look: orange black-veined butterfly like a monarch, with a black line across each hindwing
-  larvaLook: humped olive-brown caterpillar with a white saddle and two knobbly horns, like a bird dropping
   forms:
     typical form: orange butterfly with black veins, white-dotted borders and a black line across each hindwing
     dark form: deep mahogany butterfly with white-dotted black borders and a thin line across each hindwing
+  larvaLook: humped olive-brown caterpillar with a white saddle and two knobbly horns, like a bird dropping
 
 Limenitis arthemis:
   name:
@@ -3171,6 +3917,7 @@ Limenitis arthemis:
     fr: Amiral
   colours: [black, blue, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: 'This woodland butterfly has two costumes: white-banded in the north and shimmering blue in the south. The blue form copies a swallowtail that birds dislike. Look on muddy tracks and fallen fruit, near the cherry and birch trees that feed its caterpillars.'
@@ -3178,17 +3925,18 @@ Limenitis arthemis:
     es: 'Esta mariposa del bosque tiene dos trajes: con banda blanca en el norte y azul brillante en el sur. La forma azul imita a otra mariposa que las aves detestan. Búscala en el barro y la fruta caída, cerca de los cerezos y abedules de sus orugas.'
     de: 'Dieser Waldfalter hat zwei Kostüme: im Norden mit weißer Binde, im Süden schillernd blau. Die blaue Form ahmt einen Ritterfalter nach, den Vögel nicht mögen. Such ihn auf Matsch und Fallobst, nahe den Kirschen und Birken seiner Raupen.'
   look: black butterfly with iridescent blue hindwings or a broad white band, and red spots underneath
-  larvaLook: humped brown and cream caterpillar with two long knobbly horns, like a bird dropping
   forms:
     banded form: black butterfly with a broad white band and blue marks along the hindwing edge
     blue form: tailless black butterfly with iridescent blue hindwings and no white band
     underside: dark blue-sheened butterfly with orange-red spots at the base and edge of closed wings
+  larvaLook: humped brown and cream caterpillar with two long knobbly horns, like a bird dropping
 
 Limenitis camilla:
   name:
     es: Ninfa de bosque
   colours: [black, white, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Few butterflies glide as gracefully as this one, slipping in and out of woodland shade. It drinks from bramble flowers. Its young caterpillar nibbles a honeysuckle leaf from the tip and rests on the bare middle rib, as if on a diving board.
@@ -3201,6 +3949,7 @@ Limenitis camilla:
     underside: orange-brown butterfly with a white band, rows of black dots and bluish wing bases
 
 Limenitis helmanni:
+  regions: [northern-asia]
   look: blackish butterfly with a white spot band, white forewing streak and orange-brown underside
 
 Limenitis lorquini:
@@ -3208,6 +3957,7 @@ Limenitis lorquini:
     fr: Amiral de Lorquin
   colours: [black, white, orange]
   regions: [western-north-america]
+  habitats: [streams, woods]
   danger: harmless
   behaviour:
     en: The male guards his stretch of stream so fiercely that he will even fly at birds. Look for him on willows and poplars, which feed the caterpillars. Each young one spends the winter in a rolled leaf, tied to its twig with silk.
@@ -3222,6 +3972,7 @@ Limenitis lorquini:
 Limenitis populi:
   colours: [black, white, orange]
   regions: [europe, northern-asia]
+  habitats: [woods]
   danger: harmless
   look: very large dark butterfly with white spots, orange marginal crescents and an orange underside
 
@@ -3231,6 +3982,7 @@ Limenitis reducta:
     es: Ninfa de los arroyos
   colours: [black, white, blue]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: A steel-blue sheen slides over its black wings as it glides along warm woodland edges. Males keep returning to a favourite branch. The caterpillar eats honeysuckle and spends the winter in a tiny sleeping bag made from a leaf.
@@ -3242,11 +3994,15 @@ Limenitis reducta:
     upperside: blue-black butterfly with a band of white patches and tiny blue marginal dots
     underside: brick-red butterfly with a white band, pearly wing bases and a row of black dots
 
+Limenitis sulpitia:
+  regions: [northern-asia, southern-asia]
+
 Limenitis weidemeyerii:
   name:
     fr: Amiral de Weidemeyer
   colours: [black, white]
   regions: [western-north-america]
+  habitats: [streams, mountains]
   danger: harmless
   look: large black butterfly with a broad white band and small white marginal dots
   forms:
@@ -3257,8 +4013,10 @@ Lopinga:
   size: [45, 56]
   colours: [brown, yellow]
   regions: [europe, northern-asia]
+  habitats: [woods]
 
 Lopinga achine:
+  regions: [europe, northern-asia]
   look: brown butterfly with a chain of large yellow-ringed black spots along every wing
 
 Lycorea:
@@ -3270,6 +4028,7 @@ Lycorea:
   size: [80, 105]
   colours: [orange, black, yellow]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -3278,7 +4037,20 @@ Lycorea:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
 Lycorea halia:
+  regions: [central-america, south-america]
   look: long-winged orange, yellow and black striped butterfly with white-dotted hindwing borders
+
+Magneuptychia:
+  habitats: [tropical-forests]
+
+Magneuptychia libye:
+  regions: [central-america, south-america]
+
+Manataria:
+  habitats: [tropical-forests]
+
+Manataria maculata:
+  regions: [central-america, south-america]
 
 Maniola:
   size: [38, 55]
@@ -3290,6 +4062,7 @@ Maniola jurtina:
     es: Loba
   colours: [brown, orange]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: Even on dull days, when other butterflies hide, this one flops along over the long grass. It drinks from thistles and knapweed, and its caterpillars graze at night. If startled, it lifts its front wing to show a staring eye.
@@ -3303,35 +4076,51 @@ Maniola jurtina:
     female: brown butterfly with an orange patch and bold eyespot on each open forewing
 
 Maniola telmessia:
+  regions: [europe, north-africa-middle-east]
   look: brown butterfly with orange-flushed forewings, one eyespot and a grey-brown hindwing underside
 
 Marpesia:
   size: [48, 92]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests]
 
 Marpesia berania:
+  regions: [central-america, south-america]
   look: orange butterfly with thin dark stripes and long dagger tails
 
 Marpesia chiron:
   colours: [brown, white]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: long-tailed brown butterfly with dark lengthwise stripes and a whitish inner underside
   forms:
     upperside: long-tailed brown butterfly with dark lengthwise stripes on open wings
     underside: long-tailed butterfly with closed wings silvery white inside and brown outside, finely lined orange
 
+Marpesia corinna:
+  regions: [south-america]
+
 Marpesia crethon:
+  regions: [south-america]
   look: dark brown butterfly with a broad white band and long dagger tails
 
 Marpesia furcula:
+  regions: [central-america, south-america]
   look: long-tailed butterfly with orange inner wings and dark borders often glossed purple
+
+Marpesia marcella:
+  regions: [central-america, south-america]
+
+Marpesia merops:
+  regions: [central-america, south-america]
 
 Marpesia petreus:
   name:
     es: Alas de daga naranja
   colours: [orange, brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
   behaviour:
     en: With hooked wings and two dagger-shaped tails, this butterfly looks cut from orange paper. It flies round the tops of fig trees, where its caterpillars feed. It comes down for flowers and puddles, and folds up into a dead leaf.
@@ -3344,6 +4133,7 @@ Marpesia petreus:
     underside: purplish-brown butterfly like a dead leaf, with a white body and long tails
 
 Marpesia zerynthia:
+  regions: [central-america, south-america]
   look: long-tailed dark brown butterfly with undersides half white and half brown
 
 Mechanitis:
@@ -3355,6 +4145,7 @@ Mechanitis:
   size: [55, 76]
   colours: [orange, black, yellow]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -3363,11 +4154,13 @@ Mechanitis:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
 Mechanitis lysimnia:
+  regions: [central-america, south-america]
   look: slender orange, yellow and black butterfly with a white spot on black wingtips
 
 Mechanitis polymnia:
   colours: [orange, black, yellow]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   look: slender long-winged butterfly with orange, black and yellow tiger stripes and yellowish antennae
 
@@ -3376,6 +4169,7 @@ Megisto cymela:
     fr: Petit satyre des bois
   colours: [brown, yellow]
   regions: [eastern-north-america]
+  habitats: [woods, meadows]
   danger: harmless
   behaviour:
     en: It seems to bounce along on a string, dodging through bushes at the edge of the woods. This butterfly seldom visits flowers and sips sap and honeydew instead. Its caterpillars come out at night to eat grass.
@@ -3387,6 +4181,7 @@ Megisto cymela:
 Megisto rubricata:
   colours: [brown, red, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, scrub]
   danger: harmless
   look: brown butterfly with a coppery red flush and one eyespot on each wing
 
@@ -3394,8 +4189,10 @@ Melanargia:
   size: [44, 60]
   colours: [white, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
 
 Melanargia arge:
+  regions: [europe]
   look: white butterfly with sparse black markings and blue-centred hindwing eyespots
 
 Melanargia galathea:
@@ -3403,6 +4200,7 @@ Melanargia galathea:
     es: Medioluto norteña
   colours: [white, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [meadows, dry-grassland]
   danger: harmless
   behaviour:
     en: Chequered like a chessboard, this butterfly drifts over tall summer meadows and loves purple flowers. The female does not glue her eggs to a plant. She simply lets them drop into the grass that her caterpillars will eat.
@@ -3415,6 +4213,7 @@ Melanargia galathea:
     underside: creamy white butterfly with thin dark lines and small eyespots in a grey-buff band
 
 Melanargia ines:
+  regions: [europe, north-africa-middle-east]
   look: black and white chequered butterfly with a thick forewing bar and colourful eyespots
 
 Melanargia lachesis:
@@ -3423,6 +4222,7 @@ Melanargia lachesis:
     es: Medioluto ibérica
   colours: [white, black]
   regions: [europe]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   look: mostly white butterfly with black marbling concentrated towards the wing edges
   forms:
@@ -3430,24 +4230,29 @@ Melanargia lachesis:
     underside: white butterfly with fine dark lines, pale grey bands and small ringed eyespots
 
 Melanargia larissa:
+  regions: [europe, north-africa-middle-east]
   look: black and white chequered butterfly with heavily smoky wing bases
 
 Melanargia occitanica:
   name:
     fr: Échiquier d'Occitanie
+  regions: [europe, north-africa-middle-east]
   look: black and white butterfly with rusty-brown underside veins and blue-centred eyespots
 
 Melanargia russiae:
   name:
     fr: Échiquier de Russie
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: white butterfly with fine black marbling and a zigzag line across the forewing cell
 
 Melanargia titea:
+  regions: [north-africa-middle-east]
   look: creamy-white butterfly with black marbling, dark borders and small hindwing eyespots
 
 Melanitis leda:
   colours: [brown, orange]
-  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, fields, woods]
   danger: harmless
   behaviour:
     en: This butterfly hides among fallen leaves by day and comes out at dusk to feed on rotting fruit. In the wet season it has eyespots, but in the dry season it looks just like a dead leaf. Its horned caterpillars eat grasses and rice.
@@ -3463,6 +4268,7 @@ Melanitis leda:
 Melanitis phedima:
   colours: [brown]
   regions: [northern-asia, southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: very dark brown angular butterfly with a dead-leaf underside and tiny eyespots
 
@@ -3470,8 +4276,10 @@ Melitaea:
   size: [28, 50]
   colours: [orange, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, dry-grassland]
 
 Melitaea arduinna:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: orange butterfly with black zigzags and black dots within the orange hindwing band
 
 Melitaea athalia:
@@ -3479,10 +4287,12 @@ Melitaea athalia:
     es: Doncella común
   colours: [orange, brown, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, meadows]
   danger: harmless
   look: orange butterfly with an even dark brown grid and cream and orange bands underneath
 
 Melitaea celadussa:
+  regions: [europe]
   look: orange butterfly with a dark brown grid and cream-banded underside
 
 Melitaea cinxia:
@@ -3490,6 +4300,7 @@ Melitaea cinxia:
     es: Doncella punteada
   colours: [orange, black, white]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: Its black, red-headed caterpillars spend the winter together in a silk tent and sunbathe in a heap in spring. They eat plantain in dry, flowery meadows. The butterfly's English name honours Eleanor Glanville, who studied insects 300 years ago.
@@ -3497,17 +4308,19 @@ Melitaea cinxia:
     es: Sus orugas negras de cabeza roja pasan el invierno juntas en una tienda de seda y en primavera toman el sol amontonadas. Comen llantén en prados secos. Su nombre inglés honra a Eleanor Glanville, que estudiaba insectos hace 300 años.
     de: Seine schwarzen, rotköpfigen Raupen überwintern gemeinsam in einem Seidenzelt und sonnen sich im Frühling auf einem Haufen. Sie fressen Wegerich auf trockenen Wiesen. Sein englischer Name ehrt Eleanor Glanville, die vor 300 Jahren Insekten erforschte.
   look: orange and black chequered butterfly with a row of black dots in orange hindwing spots
-  larvaLook: black bristly caterpillar with white dots and a red head, in groups on plantain
   forms:
     upperside: orange butterfly with a black lattice and a row of black hindwing dots
     underside: cream-white butterfly with two black-edged orange bands and many small black dots
+  larvaLook: black bristly caterpillar with white dots and a red head, in groups on plantain
 
 Melitaea deione:
   name:
     fr: Mélitée des Linaires
+  regions: [europe, north-africa-middle-east]
   look: pale orange butterfly with a fine dark grid and slightly two-toned bands
 
 Melitaea diamina:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: chequered orange butterfly with very dark hindwings and white fringes
 
 Melitaea didyma:
@@ -3515,6 +4328,7 @@ Melitaea didyma:
     es: Doncella tímida
   colours: [orange, black, white]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland]
   danger: harmless
   behaviour:
     en: The males glow fiery orange over hot, dry slopes, while the females are often dusted with grey. They sleep on flower heads, showing cream and orange stripes. Their caterpillars eat plantain and toadflax.
@@ -3530,6 +4344,7 @@ Melitaea didyma:
 Melitaea parthenoides:
   name:
     fr: Mélitée de la Lancéole
+  regions: [europe]
   look: small orange butterfly with a thin black grid and slanting central forewing mark
 
 Melitaea phoebe:
@@ -3538,6 +4353,7 @@ Melitaea phoebe:
     es: Doncella mayor
   colours: [orange, black, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: Its wings are a patchwork of yellow, orange and black. Look on warm, flowery slopes where knapweed grows, for that plant feeds both butterfly and caterpillar. The young caterpillars live together under a silk web.
@@ -3550,12 +4366,20 @@ Melitaea phoebe:
     underside: cream butterfly with fine black lines and a row of round orange spots
 
 Melitaea trivia:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small orange black-spotted butterfly with triangular marginal marks and orange-banded cream underside
+
+Memphis:
+  habitats: [tropical-forests]
+
+Memphis forreri:
+  regions: [central-america]
 
 Mestra amymone:
   size: [35, 46]
   colours: [white, grey, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, woods]
   danger: harmless
   behaviour:
     en: This pale butterfly drifts so gently that it seems to be carried by the breeze. Yet it sometimes strays hundreds of kilometres north from Mexico and Texas. Its caterpillars eat noseburn, a little plant that stings like a nettle.
@@ -3567,6 +4391,12 @@ Mestra amymone:
     upperside: delicate whitish butterfly with grey wing edges and an orange hindwing border
     underside: small pale orange butterfly with bands of white spots on closed wings
 
+Metamorpha:
+  habitats: [tropical-forests]
+
+Metamorpha elissa:
+  regions: [central-america, south-america]
+
 Methona:
   phrase:
     en: a glasswing butterfly
@@ -3575,7 +4405,8 @@ Methona:
     de: ein Glasflügelfalter
   size: [72, 100]
   colours: [yellow, black]
-  regions: [south-america]
+  regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -3584,9 +4415,11 @@ Methona:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
 Methona confusa:
+  regions: [central-america, south-america]
   look: large long-winged translucent amber butterfly with black bars, borders and yellow antenna tips
 
 Methona themisto:
+  regions: [south-america]
   look: long-winged translucent yellowish butterfly with thick black veins, bars and borders
 
 Microtia elva:
@@ -3595,10 +4428,15 @@ Microtia elva:
     es: Mariposa duende
   colours: [black, orange]
   regions: [western-north-america, central-america]
+  habitats: [scrub, tropical-forests]
   danger: harmless
   look: tiny black butterfly with rounded wings crossed by broad yellow-orange bars
 
+Mimathyma:
+  habitats: [tropical-forests]
+
 Mimathyma ambica:
+  regions: [southern-asia]
   look: blue-flashed black butterfly with a white band and silvery underside striped orange-brown
 
 Minois dryas:
@@ -3606,12 +4444,14 @@ Minois dryas:
     fr: Dryade
   colours: [brown, blue]
   regions: [europe, northern-asia]
+  habitats: [meadows, marshes]
   danger: harmless
   look: large dark brown butterfly with two blue-centred eyespots on each forewing
 
 Moduza procris:
   colours: [red, brown, white]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: reddish-brown butterfly with a band of large white spots and black marginal marks
 
@@ -3624,6 +4464,7 @@ Morpho:
   size: [75, 160]
   colours: []
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly is harmless, but the caterpillar's hairs may irritate the skin. Look without touching, and wash your hands if you did touch it.
@@ -3634,11 +4475,13 @@ Morpho:
   larvaLook: red-brown caterpillar with bright yellow-green patches and tufts of fine hair
 
 Morpho achilles:
+  regions: [south-america]
   look: large black butterfly with a shining blue band and ringed eyespots beneath
 
 Morpho epistrophus:
   name:
     es: Bandera argentina
+  regions: [south-america]
   look: large pearly bluish-white butterfly with small dark marks and a row of eyespots
 
 Morpho helenor:
@@ -3648,6 +4491,7 @@ Morpho helenor:
     de: Blauer Morphofalter
   colours: [blue, black, brown]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   adultDanger: harmless
   behaviour:
@@ -3658,29 +4502,42 @@ Morpho helenor:
   look: huge shining blue butterfly with black borders and a brown underside with ringed eyespots
 
 Morpho menelaus:
+  regions: [central-america, south-america]
   look: large brilliant metallic blue butterfly with a brown underside bearing small eyespots
 
 Morpho polyphemus:
+  regions: [central-america]
   look: very large pearly white butterfly with a row of small hindwing eyespots
 
 Mycalesis:
   size: [35, 55]
   colours: [brown]
-  regions: [northern-asia, southern-asia, australia]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests, woods]
 
 Mycalesis anaxias:
+  regions: [southern-asia]
   look: dark brown butterfly with a white bar near the forewing tip and small eyespots
 
 Mycalesis francisca:
+  regions: [northern-asia, southern-asia]
   look: dark brown butterfly with a lilac underside line and unequal ringed eyespots
 
 Mycalesis gotama:
+  regions: [northern-asia, southern-asia]
   look: pale tan butterfly with a cream underside band and large ringed eyespots
+
+Mycalesis janardana:
+  regions: [southern-asia]
+
+Mycalesis junonia:
+  regions: [southern-asia]
 
 Mycalesis mineus:
   size: [40, 50]
   colours: [brown, white]
   regions: [southern-asia]
+  habitats: [woods, meadows]
   danger: harmless
   look: brown butterfly with a straight white line and a row of ringed eyespots underneath
 
@@ -3688,63 +4545,95 @@ Mycalesis mucianus:
   size: [38, 48]
   colours: [brown]
   regions: [southern-asia]
+  habitats: [woods]
   danger: harmless
   look: brown butterfly with slightly squared forewing tips, a pale line and eyespots underneath
 
 Mycalesis perseoides:
+  regions: [southern-asia]
   look: dull brown butterfly with a thin pale underside line and row of eyespots
 
 Mycalesis perseus:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: small grey-brown butterfly with a thin white line and curved row of small eyespots
 
+Mycalesis terminus:
+  regions: [southern-asia, australia]
+
 Mycalesis visala:
+  regions: [southern-asia]
   look: brown butterfly with pointed forewings, a large forewing eyespot and pale underside line
 
+Mynes:
+  habitats: [tropical-forests]
+
 Mynes geoffroyi:
+  regions: [australia]
   look: creamy-white black-edged butterfly with short tails and dark undersides marked red and yellow
 
 Myscelia:
   size: [50, 76]
   colours: [blue, black]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests]
 
 Myscelia cyananthe:
+  regions: [central-america]
   look: black butterfly with iridescent blue stripes and squared wingtips
 
 Myscelia cyaniris:
+  regions: [central-america, south-america]
   look: dark butterfly with electric blue and whitish stripes and white forewing spots
 
 Myscelia ethusa:
   colours: [blue, black, white]
   regions: [eastern-north-america, central-america]
+  habitats: [tropical-forests, scrub]
   danger: harmless
   look: black butterfly with shining blue stripes and white spots near the squared wing tips
 
 Myscelia orsis:
+  regions: [south-america]
   look: intense violet-blue butterfly with hooked wingtips, females dark with white spots
 
+Neominois:
+  habitats: [dry-grassland]
+
 Neominois ridingsii:
+  regions: [western-north-america]
   look: grey-brown butterfly with a band of elongated cream patches and black forewing eyespots
 
 Neonympha areolatus:
+  regions: [eastern-north-america]
   look: brown butterfly with elongated eyespots enclosed by an orange oval beneath
 
 Neope:
   size: [55, 75]
   colours: [brown]
   regions: [northern-asia, southern-asia]
+  habitats: [woods]
 
 Neope goschkevitschii:
+  regions: [northern-asia]
   look: brown butterfly with yellow-ochre spots and intricately marbled undersides with eyespots
 
 Neope muirheadii:
+  regions: [northern-asia, southern-asia]
   look: grey-brown butterfly with squiggly underside marks, a thin pale band and small eyespots
+
+Neorina:
+  habitats: [tropical-forests]
+
+Neorina lowii:
+  regions: [southern-asia]
 
 Neptis:
   size: [40, 70]
-  regions: [europe, northern-asia, southern-asia]
+  regions: [europe, sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [woods, tropical-forests]
 
 Neptis clinia:
+  regions: [southern-asia]
   look: black butterfly with creamy-white stripes and a long pointed spot beyond its forewing streak
 
 Neptis hylas:
@@ -3752,6 +4641,7 @@ Neptis hylas:
     en: Common Sailer
   colours: [black, white, brown]
   regions: [southern-asia]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: 'One flick of the wings, then a long, flat glide: this butterfly really does seem to sail. Look for its black and white stripes along sunny paths and forest edges. Its caterpillar hides among scraps of withered leaf that it has cut itself.'
@@ -3764,18 +4654,26 @@ Neptis hylas:
     underside: golden-brown butterfly with black-edged white bands on its closed wings
 
 Neptis jumbah:
+  regions: [southern-asia]
   look: black butterfly with white stripes and chestnut streaks on its underside
 
+Neptis leucoporos:
+  regions: [southern-asia]
+
 Neptis miah:
+  regions: [southern-asia]
   look: dark brown butterfly with narrow horizontal orange stripes
 
 Neptis nata:
+  regions: [southern-asia]
   look: blackish butterfly with narrow clear white stripes and a reddish-brown underside
 
 Neptis pryeri:
+  regions: [northern-asia, southern-asia]
   look: black butterfly with broken white bands and black dots at the hindwing base beneath
 
 Neptis rivularis:
+  regions: [europe, northern-asia]
   look: blackish butterfly with a single broad white hindwing band and chestnut underside
 
 Neptis sappho:
@@ -3783,14 +4681,29 @@ Neptis sappho:
     fr: Sylvain de la gesse
   colours: [black, white, brown]
   regions: [europe, northern-asia, southern-asia]
+  habitats: [woods]
   danger: harmless
   look: black butterfly with two white hindwing bands, a white forewing streak and a rusty underside
 
 Neptis soma:
+  regions: [southern-asia]
   look: black butterfly with dingy cream stripes and a red-brown underside
 
+Neptis taiwana:
+  regions: [southern-asia]
+
+Nessaea:
+  habitats: [tropical-forests]
+
 Nessaea obrinus:
+  regions: [south-america]
   look: black butterfly with sky-blue bands, orange hindwing patches and a leaf-green underside
+
+Nica:
+  habitats: [tropical-forests]
+
+Nica flavilla:
+  regions: [central-america, south-america]
 
 Nymphalis:
   phrase:
@@ -3812,6 +4725,7 @@ Nymphalis antiopa:
     es: Antíope
   colours: [brown, yellow, blue]
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
+  habitats: [woods, streams, gardens]
   danger: mild
   adultDanger: harmless
   behaviour:
@@ -3828,6 +4742,7 @@ Nymphalis antiopa:
 Nymphalis californica:
   colours: [orange, black, brown]
   regions: [western-north-america]
+  habitats: [scrub, mountains]
   danger: mild
   adultDanger: harmless
   behaviour:
@@ -3847,6 +4762,7 @@ Nymphalis l-album:
     de: Weißes L
   colours: [orange, brown, black]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods]
   danger: mild
   adultDanger: harmless
   behaviour:
@@ -3864,6 +4780,7 @@ Nymphalis polychloros:
     es: Olmera
   colours: [orange, black, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, orchards]
   danger: mild
   adultDanger: harmless
   look: large dull orange jagged butterfly with black blotches, dark legs and a bark-like underside
@@ -3873,7 +4790,8 @@ Nymphalis polychloros:
 
 Nymphalis xanthomelas:
   colours: [orange, black, brown]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [woods, streams]
   danger: mild
   adultDanger: harmless
   look: large jagged bright orange butterfly with black blotches, a white tip mark and pale legs
@@ -3885,31 +4803,40 @@ Oeneis:
   size: [38, 64]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [mountains]
 
 Oeneis bore:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: translucent grey-brown butterfly without eyespots, with a white-edged dark underside band
 
 Oeneis chryxus:
+  regions: [western-north-america, eastern-north-america]
   look: orange-brown butterfly with small eyespots and a bark-like striated underside
 
 Oeneis glacialis:
   name:
     fr: Chamoisé des glaciers
+  regions: [europe]
   look: pale tawny butterfly with small eyespots and a dark mottled white-veined underside
 
 Oeneis jutta:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: grey-brown butterfly with yellow-ringed eyespots and a mottled bark-like underside
 
 Oeneis macounii:
+  regions: [western-north-america, eastern-north-america]
   look: orange-brown dark-bordered butterfly with two forewing eyespots and a grey bark-like underside
 
 Oeneis melissa:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: translucent smoky butterfly with finely mottled black and grey undersides and no eyespots
 
 Oeneis nevadensis:
+  regions: [western-north-america]
   look: large tawny butterfly with scalloped dark borders, small eyespots and bark-like underside
 
 Oeneis uhleri:
+  regions: [western-north-america, eastern-north-america]
   look: dull orange butterfly with many small eyespots and a dark-striated whitish underside
 
 Oleria:
@@ -3919,7 +4846,8 @@ Oleria:
     es: una mariposa de cristal
     de: ein Glasflügelfalter
   size: [42, 52]
-  regions: [central-america]
+  regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -3927,38 +4855,90 @@ Oleria:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
+Oleria paula:
+  regions: [central-america]
+
 Opsiphanes:
   size: [65, 95]
   colours: [brown, orange]
   regions: [central-america, south-america]
+  habitats: [tropical-forests, gardens]
+
+Opsiphanes boisduvallii:
+  regions: [central-america]
 
 Opsiphanes cassina:
+  regions: [central-america, south-america]
   look: stout brown butterfly with a forked orange forewing band and large underside eyespots
+
+Opsiphanes invirae:
+  regions: [central-america, south-america]
+
+Oressinoma:
+  habitats: [tropical-forests]
+
+Oressinoma typhla:
+  regions: [central-america, south-america]
 
 Orsotriaena medus:
   colours: [brown, white]
   regions: [southern-asia, australia]
+  habitats: [meadows, tropical-forests]
   danger: harmless
   look: dark brown butterfly with one straight white stripe and five eyespots underneath
 
 Ortilia:
   size: [28, 40]
-  regions: [south-america]
+  regions: [central-america, south-america]
 
 Ortilia ithra:
   name:
     es: Bataraza
+  regions: [south-america]
   look: small blackish-brown butterfly with white forewing spots and a white hindwing band
 
+Ortilia velica:
+  regions: [south-america]
+
+Oxeoschistus:
+  habitats: [tropical-forests]
+
+Oxeoschistus tauropolis:
+  regions: [central-america]
+
+Panacea:
+  habitats: [tropical-forests]
+
 Panacea prola:
+  regions: [central-america, south-america]
   look: black butterfly with shimmering blue-green bands and bright red hindwing undersides
+
+Pandita:
+  habitats: [tropical-forests]
+
+Pandita sinope:
+  regions: [southern-asia]
 
 Pantoporia:
   size: [35, 50]
   regions: [southern-asia, australia]
+  habitats: [tropical-forests]
+
+Pantoporia consimilis:
+  regions: [australia]
 
 Pantoporia hordonia:
+  regions: [southern-asia]
   look: small butterfly with broad orange and black stripes and a marbled underside
+
+Pantoporia paraka:
+  regions: [southern-asia]
+
+Panyapedaliodes:
+  habitats: [mountains]
+
+Panyapedaliodes drymaea:
+  regions: [south-america]
 
 Parantica:
   phrase:
@@ -3968,7 +4948,7 @@ Parantica:
     de: ein asiatischer Verwandter des Monarchfalters
   size: [60, 105]
   colours: [black, blue, white]
-  regions: [northern-asia, southern-asia]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -3979,20 +4959,28 @@ Parantica:
 Parantica aglea:
   colours: [black, white, blue]
   regions: [southern-asia]
+  habitats: [tropical-forests, gardens]
   danger: mild
   look: dark butterfly with translucent bluish-white streaks and rows of spots
 
 Parantica agleoides:
+  regions: [southern-asia]
   look: dark brown butterfly with narrow translucent grey-white streaks and dots
 
 Parantica aspasia:
+  regions: [southern-asia]
   look: black-veined bluish-grey butterfly with a bright yellow wash at the hindwing base
 
 Parantica melaneus:
+  regions: [southern-asia]
   look: butterfly with translucent pale blue streaks and chocolate-brown borders
 
 Parantica sita:
+  regions: [northern-asia, southern-asia]
   look: butterfly with translucent pale blue panels, black forewings and chestnut hindwings
+
+Parantica swinhoei:
+  regions: [southern-asia]
 
 Pararge:
   size: [38, 50]
@@ -4005,6 +4993,7 @@ Pararge aegeria:
     es: Mariposa de los muros
   colours: [brown, yellow, orange]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, hedges, gardens]
   danger: harmless
   behaviour:
     en: Each male claims a patch of sunlight on the woodland floor. If another arrives, the two spiral upwards until one gives in, and the owner usually wins. They sip sweet honeydew from leaves, and the caterpillars eat grass.
@@ -4018,18 +5007,25 @@ Pararge aegeria:
     underside: softly marbled brown butterfly with small pale hindwing dots and one forewing eyespot
 
 Pararge xiphioides:
+  regions: [europe]
   look: dark brown butterfly with orange spots and a white streak on its rusty underside
 
 Pareuptychia:
   size: [32, 42]
   colours: [white, brown]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
 
 Pareuptychia metaleuca:
+  regions: [central-america, south-america]
   look: small brown butterfly with a white underside band and a row of ringed eyespots
 
 Pareuptychia ocirrhoe:
+  regions: [central-america, south-america]
   look: small white butterfly with brown underside stripes and yellow-ringed eyespots
+
+Pareuptychia summandosa:
+  regions: [south-america]
 
 Parthenos sylvia:
   name:
@@ -4037,8 +5033,18 @@ Parthenos sylvia:
   size: [90, 115]
   colours: [brown, blue, white]
   regions: [southern-asia, australia]
+  habitats: [tropical-forests]
   danger: harmless
   look: large striped blue, green or bronze butterfly with big glassy white forewing spots
+
+Paryphthimoides poltys:
+  regions: [south-america]
+
+Penthema:
+  habitats: [woods]
+
+Penthema formosanum:
+  regions: [southern-asia]
 
 Phaedyma:
   size: [55, 72]
@@ -4048,10 +5054,12 @@ Phaedyma:
 Phaedyma columella:
   colours: [black, white, brown]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: black butterfly with rounded white spots and a white hindwing band stopping short of the edge
 
 Phaedyma shepherdi:
+  regions: [australia]
   look: black butterfly with large white forewing spots and a broad white hindwing band
 
 Phalanta:
@@ -4060,11 +5068,13 @@ Phalanta:
   regions: [sub-saharan-africa, southern-asia, australia]
 
 Phalanta alcippe:
+  regions: [southern-asia, australia]
   look: small bright orange butterfly with black spots, wavy borders and a faint violet sheen
 
 Phalanta phalantha:
   colours: [orange, black]
   regions: [sub-saharan-africa, southern-asia, australia]
+  habitats: [gardens, scrub]
   danger: harmless
   behaviour:
     en: Spotted like a leopard, this butterfly loves the hottest sunshine and is rarely still. It dashes between garden flowers and drinks at damp patches. Its pale green chrysalis is studded with shining silver and red.
@@ -4084,7 +5094,8 @@ Philaethria:
     de: ein Passionsblumenfalter
   size: [80, 100]
   colours: [green, black]
-  regions: [south-america]
+  regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, and the caterpillar's spines may irritate sensitive skin. Look without touching, and wash your hands if you did touch one.
@@ -4092,12 +5103,17 @@ Philaethria:
     es: La mariposa y su oruga son tóxicas si se comen, y las espinas de la oruga pueden irritar la piel sensible. Míralas sin tocarlas, y lávate las manos si las tocaste.
     de: Falter und Raupe sind giftig, wenn man sie isst, und die Dornen der Raupe können empfindliche Haut reizen. Schau nur hin, und wasch dir die Hände, falls du sie berührt hast.
 
+Philaethria wernickei:
+  regions: [south-america]
+
 Phyciodes:
   size: [22, 42]
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, fields]
 
 Phyciodes batesii:
+  regions: [western-north-america, eastern-north-america]
   look: small dark butterfly with orange bands and a nearly plain yellow hindwing underside
 
 Phyciodes cocyta:
@@ -4105,6 +5121,7 @@ Phyciodes cocyta:
     fr: Croissant nordique
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: In northern summers this small orange butterfly is everywhere along tracks and in clearings. Males patrol low down and gather at puddles. The caterpillars eat asters, pause for the winter, and finish growing in spring.
@@ -4119,6 +5136,7 @@ Phyciodes cocyta:
 Phyciodes graphica:
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, dry-grassland]
   danger: harmless
   look: small orange butterfly with an even net of fine black lines and hindwing dots
   forms:
@@ -4128,6 +5146,7 @@ Phyciodes graphica:
 Phyciodes mylitta:
   colours: [orange, black]
   regions: [western-north-america, central-america]
+  habitats: [fields, meadows]
   danger: harmless
   behaviour:
     en: Prickly thistles are a nursery for this small orange butterfly, whose caterpillars eat their leaves. When weedy thistles arrived from Europe, it simply added them to the menu. Males glide up and down ditches and paths from early spring to autumn.
@@ -4139,9 +5158,13 @@ Phyciodes mylitta:
     upperside: small bright orange butterfly with fine black lines and narrow dark borders
     underside: small yellowish-brown butterfly with whitish bands and a pale crescent on closed wings
 
+Phyciodes pallescens:
+  regions: [central-america]
+
 Phyciodes phaon:
   colours: [orange, black, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: Wherever the creeping plant called frogfruit makes a mat, look for this tiny butterfly just above it. The adults sip from its flowers and the caterpillars eat its leaves. A cream stripe on the front wing tells it from its cousins.
@@ -4154,11 +5177,13 @@ Phyciodes phaon:
     underside: small butterfly with a brown-lined cream hindwing and an orange and black forewing
 
 Phyciodes picta:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small orange, cream and black butterfly with plain creamy hindwing undersides
 
 Phyciodes pulchella:
   colours: [brown, orange, black]
   regions: [western-north-america]
+  habitats: [meadows, mountains]
   danger: harmless
   behaviour:
     en: Darker than most of its cousins, this small butterfly lives in western meadows from the coast to high mountains. Males cruise just above the grass all day, looking for females. The caterpillars eat asters and start life in a group.
@@ -4175,6 +5200,7 @@ Phyciodes tharos:
     fr: Croissant perlé
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, fields]
   danger: harmless
   behaviour:
     en: Hidden under each hind wing is a small, pearly half-moon. This butterfly flaps and glides just above the grass in fields and on roadsides. Its caterpillars hatch in a crowd and feed together on asters.
@@ -4190,23 +5216,35 @@ Pierella:
   size: [55, 80]
   colours: [brown]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
 
 Pierella helvina:
+  regions: [central-america, south-america]
   look: brown butterfly with thin crosslines and bright red hindwing patches
 
+Pierella lamia:
+  regions: [south-america]
+
 Pierella lena:
+  regions: [south-america]
   look: brown butterfly with broad dark hindwings spotted with blue and white
 
 Pierella luna:
+  regions: [central-america, south-america]
   look: brown butterfly with thin straight lines, broad hindwings and small dark eyespots
 
+Pindis squamistriga:
+  regions: [central-america]
+
 Poladryas arachne:
+  regions: [western-north-america, central-america]
   look: orange chequered butterfly with black-dotted white and orange bands beneath
 
 Polygonia:
   size: [38, 72]
   colours: [orange, brown]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [woods]
 
 Polygonia c-album:
   name:
@@ -4214,6 +5252,7 @@ Polygonia c-album:
     es: C-blanca
   colours: [orange, brown, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, gardens, hedges]
   danger: harmless
   behaviour:
     en: Its wings look torn, but they grow that way, to hide it among dead leaves in winter. Look for a small white C underneath as it feeds on blackberries or fallen fruit. Its caterpillar, on nettles and hops, is disguised as a bird dropping.
@@ -4221,14 +5260,15 @@ Polygonia c-album:
     es: Sus alas parecen rotas, pero son así para esconderla en invierno entre hojas secas. Busca una pequeña C blanca por debajo mientras bebe de moras o fruta caída. Su oruga, en ortigas y lúpulos, se disfraza de excremento de pájaro.
     de: Seine Flügel wirken zerrissen, wachsen aber so und tarnen ihn im Winter zwischen welkem Laub. Such unten das kleine weiße C, wenn er an Brombeeren oder Fallobst saugt. Seine Raupe auf Brennnesseln und Hopfen ist als Vogelkot verkleidet.
   look: ragged-edged orange butterfly with dark spots and a white C on its bark-like underside
-  larvaLook: spiny black and orange caterpillar with a white rear back, like a bird dropping
   forms:
     upperside: ragged-edged orange butterfly with dark brown spots and borders on open wings
     underside: ragged brown butterfly like a dead leaf, with a small white c-shaped mark
+  larvaLook: spiny black and orange caterpillar with a white rear back, like a bird dropping
 
 Polygonia c-aureum:
   colours: [orange, black, yellow]
   regions: [northern-asia, southern-asia]
+  habitats: [meadows, scrub]
   danger: harmless
   look: jagged yellow-orange butterfly with black spots, some dusted blue, and a pale C underneath
 
@@ -4237,6 +5277,7 @@ Polygonia comma:
     fr: Polygone virgule
   colours: [orange, brown, black]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: A small silver comma is printed under each of its ragged hind wings. It sleeps through winter in a woodland crevice and comes out on the first warm days to drink sap. Its caterpillars hide in folded leaves of nettle, hop and elm.
@@ -4252,6 +5293,7 @@ Polygonia comma:
 Polygonia egea:
   name:
     fr: Vanesse des Pariétaires
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: ragged-edged pale orange butterfly with few dark spots and a small white underside mark
 
 Polygonia faunus:
@@ -4259,6 +5301,7 @@ Polygonia faunus:
     fr: Polygone à taches vertes
   colours: [orange, brown, green]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, mountains]
   danger: harmless
   behaviour:
     en: Specks of green under its tattered-looking wings copy the lichen on tree bark. This butterfly lives in cool forests and basks on dirt roads. It drinks sap and mud, and sleeps through the winter as an adult.
@@ -4275,6 +5318,7 @@ Polygonia gracilis:
     fr: Polygone gracile
   colours: [orange, grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, mountains]
   danger: harmless
   look: ragged orange butterfly with a two-toned underside, frosty grey on the outer half
 
@@ -4284,6 +5328,7 @@ Polygonia interrogationis:
     de: Fragezeichenfalter
   colours: [orange, brown, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: Under each hind wing is a tiny silver curve and a dot, just like a question mark. With its wings shut, this woodland butterfly becomes a dead leaf. It drinks tree sap and rotting fruit, and lays its eggs in little towers on elm and hackberry.
@@ -4291,13 +5336,14 @@ Polygonia interrogationis:
     es: Bajo cada ala trasera, una curva y un punto de plata forman un signo de interrogación. Con las alas cerradas, esta mariposa del bosque parece una hoja seca. Bebe savia y fruta podrida, y apila sus huevos en torrecitas sobre olmos y almeces.
     de: Unter jedem Hinterflügel bilden ein silberner Bogen und ein Punkt ein Fragezeichen. Mit geschlossenen Flügeln wird dieser Waldfalter zum welken Blatt. Er saugt Baumsaft und faules Obst und stapelt seine Eier zu Türmchen auf Ulmen und Zürgelbäumen.
   look: ragged hook-winged orange butterfly with violet edges and a silver curve and dot underneath
-  larvaLook: dark white-speckled caterpillar with orange lines and branched orange or yellow spines
   forms:
     winter form: hook-winged orange butterfly with black spots, violet edges and short tails
     summer form: hook-winged butterfly with black-spotted orange forewings and black tailed hindwings
     underside: angular brown butterfly like a dead leaf, with a silver curve and dot
+  larvaLook: dark white-speckled caterpillar with orange lines and branched orange or yellow spines
 
 Polygonia oreas:
+  regions: [western-north-america]
   look: ragged-edged orange butterfly with a blackish underside bearing a white L
 
 Polygonia progne:
@@ -4305,6 +5351,7 @@ Polygonia progne:
     fr: Polygone gris
   colours: [orange, grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Fine grey streaks make its closed wings look like weathered wood, signed with a thin silver tick. It basks on forest tracks and sips sap in early spring. Its caterpillars eat the leaves of wild gooseberries and currants.
@@ -4321,6 +5368,7 @@ Polygonia satyrus:
     fr: Polygone satyre
   colours: [orange, yellow, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, streams]
   danger: harmless
   behaviour:
     en: This golden butterfly with jagged wings darts through sunny gaps beside woodland streams. Closed, it looks like a chip of wood. Its caterpillar pulls the edges of a nettle leaf down around itself like an umbrella.
@@ -4334,51 +5382,83 @@ Polygonia satyrus:
 
 Polyura:
   size: [58, 115]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests]
 
 Polyura athamas:
+  regions: [southern-asia]
   look: dark twin-tailed butterfly with a broad pale green-yellow band
 
 Polyura eudamippus:
+  regions: [northern-asia, southern-asia]
   look: large cream twin-tailed butterfly with spotted black borders and silvery undersides striped ochre
 
 Polyura hebe:
+  regions: [southern-asia]
   look: twin-tailed greenish-white butterfly with black tips and brown-bordered undersides
 
 Polyura nepenthes:
+  regions: [southern-asia]
   look: large white twin-tailed butterfly with ochre stripes and black spots beneath
+
+Posttaygetis:
+  habitats: [tropical-forests]
+
+Posttaygetis penelea:
+  regions: [central-america, south-america]
 
 Precis:
   size: [45, 62]
+  regions: [north-africa-middle-east, sub-saharan-africa]
+
+Precis andremiaja:
   regions: [sub-saharan-africa]
 
 Precis antilope:
+  regions: [sub-saharan-africa]
   look: orange butterfly with black markings, hooked wingtips and a dead-leaf underside
 
 Precis cuama:
+  regions: [sub-saharan-africa]
   look: yellow-orange butterfly with black spots, white wingtip dots and a leaf-like underside
 
 Precis pelarga:
+  regions: [sub-saharan-africa]
   look: dark brown angular butterfly with a broad orange and pale band holding black dots
 
 Prepona:
   size: [80, 105]
   colours: [black, blue]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
 
 Prepona laertes:
+  regions: [central-america, south-america]
   look: stout black butterfly with bright blue bands and two eyespots on pale undersides
 
+Proterebia:
+  habitats: [dry-grassland]
+
 Proterebia afra:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dark brown butterfly with greyish wingtips, many ringed eyespots and pale underside veins
 
+Pseudergolis:
+  habitats: [woods]
+
 Pseudergolis wedah:
+  regions: [northern-asia, southern-asia]
   look: chestnut-orange butterfly with thin dark lines, a row of dots and angular wings
 
+Pseudohaetera:
+  habitats: [tropical-forests]
+
 Pseudohaetera hypaesia:
+  regions: [south-america]
   look: transparent butterfly with dark brown hindwing borders enclosing clear windows and eyespots
 
 Pseudonympha magus:
+  regions: [sub-saharan-africa]
   look: small brown butterfly with an orange forewing patch, twin-pupilled eyespot and silvery underside
 
 Pyronia bathseba:
@@ -4388,6 +5468,7 @@ Pyronia bathseba:
     de: Spanisches Ochsenauge
   colours: [orange, brown, yellow]
   regions: [europe, north-africa-middle-east]
+  habitats: [scrub]
   danger: harmless
   look: orange and brown butterfly with a cream stripe and row of eyespots under the hindwing
 
@@ -4398,6 +5479,7 @@ Pyronia cecilia:
     de: Südliches Ochsenauge
   colours: [orange, brown, grey]
   regions: [europe, north-africa-middle-east]
+  habitats: [scrub, dry-grassland]
   danger: harmless
   look: orange brown-bordered butterfly with a double-pupilled eyespot and marbled grey hindwing underside without spots
   forms:
@@ -4409,6 +5491,7 @@ Pyronia tithonus:
     es: Lobito agreste
   colours: [orange, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [hedges, meadows]
   danger: harmless
   behaviour:
     en: In high summer this orange butterfly hangs about hedges and field gates, sipping from bramble and marjoram. Look closely at its eyespot, which has two white pupils. Its caterpillars eat the grass at the foot of the bushes.
@@ -4420,37 +5503,66 @@ Pyronia tithonus:
     upperside: orange butterfly with broad brown borders and a twin-pupilled black forewing eyespot
     underside: butterfly with a brown and buff white-dotted hindwing and orange forewing with an eyespot
 
+Pyrrhogyra:
+  habitats: [tropical-forests]
+
+Pyrrhogyra neaerea:
+  regions: [central-america, south-america]
+
+Ragadia:
+  habitats: [tropical-forests]
+
+Ragadia makuta:
+  regions: [southern-asia]
+
+Satyrotaygetis:
+  habitats: [tropical-forests]
+
+Satyrotaygetis satyrina:
+  regions: [central-america]
+
 Satyrus:
   size: [48, 62]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, mountains]
 
 Satyrus actaea:
   name:
     fr: Petite Coronide
+  regions: [europe]
   look: blackish-brown butterfly with one forewing eyespot and whitish underside bands
 
 Satyrus ferula:
   name:
     fr: Grande Coronide
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large sooty butterfly with two white-pupilled forewing eyespots, females paler with orange
 
 Sephisa:
   size: [65, 90]
   regions: [northern-asia, southern-asia]
+  habitats: [woods]
 
 Sephisa chandra:
+  regions: [southern-asia]
   look: black butterfly with orange patches and white forewing spots, females blue-black
 
 Sephisa princeps:
+  regions: [northern-asia]
   look: orange butterfly with bold black veins, bands and spotted borders
 
+Siderone:
+  habitats: [tropical-forests]
+
 Siderone galanthis:
+  regions: [central-america, south-america]
   look: black butterfly with scarlet bands and a dark dead-leaf underside
 
 Siproeta epaphus:
   colours: [black, orange, white]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: large blackish butterfly with a white band and rusty-orange outer forewings
 
@@ -4461,6 +5573,7 @@ Siproeta stelenes:
     de: Malachitfalter
   colours: [green, black, brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests, orchards]
   danger: harmless
   behaviour:
     en: Sunlight shines through its green patches as if through stained glass. Named after a green gemstone, it floats round orchards and forest edges. It drinks from flowers and rotten fruit, and sleeps hanging beneath a leaf.
@@ -4475,6 +5588,7 @@ Siproeta stelenes:
 Smyrna blomfildia:
   colours: [orange, brown, black]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: stout orange butterfly with black tips and a swirling marbled underside with eyespots
 
@@ -4488,6 +5602,7 @@ Speyeria aglaja:
   size: [52, 66]
   colours: [orange, black, green]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, dry-grassland]
   danger: harmless
   behaviour:
     en: Even a stiff wind does not stop this powerful flier on hillsides, dunes and mountain meadows. It pauses on purple thistles, showing silver drops on mossy green. Its black caterpillars have red side spots and eat violets.
@@ -4505,6 +5620,7 @@ Speyeria aphrodite:
   size: [55, 76]
   colours: [orange, black, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: Named after the Greek goddess of beauty, this butterfly wears silver spots on cinnamon brown. It visits milkweeds and thistles in prairies and clearings. The female can find where violets grow even after they have withered, and lays her eggs there.
@@ -4522,6 +5638,7 @@ Speyeria atlantis:
   size: [50, 66]
   colours: [orange, black, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: Cool northern clearings and boggy meadows are home to this black-edged fritillary. Get a close look and you will see that its eyes are blue-grey. The female scatters her eggs near violets, and the caterpillars must find the leaves in spring.
@@ -4537,10 +5654,12 @@ Speyeria callippe:
   size: [48, 64]
   colours: [orange, brown, black]
   regions: [western-north-america]
+  habitats: [dry-grassland, scrub]
   danger: harmless
   look: tawny black-marked fritillary with long silver spots on a green or brown underside
 
 Speyeria coronis:
+  regions: [western-north-america]
   look: orange black-marked butterfly with large oval silver spots on olive-brown undersides
 
 Speyeria cybele:
@@ -4549,6 +5668,7 @@ Speyeria cybele:
   size: [62, 88]
   colours: [orange, brown, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: Silver spots flash under this butterfly's wings as it feeds on milkweed and thistles. Its caterpillars hatch in autumn and go to sleep without eating a single leaf. They wake in spring, just as the violets sprout.
@@ -4562,24 +5682,30 @@ Speyeria cybele:
     western female: large straw-white butterfly with blackish-brown inner wings and dark spots
 
 Speyeria diana:
+  regions: [eastern-north-america]
   look: large blackish butterfly with broad orange borders, females black and blue
 
 Speyeria edwardsii:
+  regions: [western-north-america]
   look: large orange black-bordered butterfly with elongated silver spots on grey-green undersides
 
 Speyeria egleis:
+  regions: [western-north-america]
   look: orange black-marked butterfly with dusky bases and small silver spots on brownish undersides
 
 Speyeria hesperis:
+  regions: [western-north-america]
   look: orange black-marked butterfly with cream or silver spots on red-brown undersides
 
 Speyeria hydaspe:
+  regions: [western-north-america]
   look: orange heavily black-marked butterfly with cream spots on maroon undersides
 
 Speyeria idalia:
   size: [70, 102]
   colours: [orange, black, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows]
   danger: harmless
   look: large fritillary with orange forewings and blue-black hindwings bearing two rows of pale spots
 
@@ -4587,29 +5713,39 @@ Speyeria mormonia:
   size: [40, 56]
   colours: [orange, black]
   regions: [western-north-america]
+  habitats: [meadows, mountains]
   danger: harmless
   look: smallish orange fritillary with fine black marks and a pale greenish, silver-spotted underside
 
 Speyeria zerene:
+  regions: [western-north-america]
   look: orange black-marked butterfly with silver spots on tan to reddish undersides
 
+Stibochiona:
+  habitats: [woods]
+
 Stibochiona nicea:
+  regions: [northern-asia, southern-asia]
   look: velvety black butterfly with white dots and blue and white rings edging the hindwings
 
 Stygionympha vigilans:
+  regions: [sub-saharan-africa]
   look: brown butterfly with rusty patches, a twin-pupilled eyespot and speckled grey underside
 
 Symbrenthia:
   size: [40, 55]
   colours: [orange, black]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia, australia]
+  habitats: [tropical-forests]
 
 Symbrenthia hypselis:
+  regions: [southern-asia]
   look: orange and black striped butterfly with black-spotted undersides bearing metallic green cones
 
 Symbrenthia lilaea:
   colours: [orange, black]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: black butterfly with three orange bands, a short hindwing point and marbled orange underside
 
@@ -4617,26 +5753,59 @@ Tanaecia:
   size: [52, 80]
   colours: [brown]
   regions: [southern-asia]
+  habitats: [tropical-forests]
+
+Tanaecia iapis:
+  regions: [southern-asia]
+
+Tanaecia jahnu:
+  regions: [southern-asia]
 
 Tanaecia julii:
+  regions: [southern-asia]
   look: brown butterfly with a bright blue hindwing border in males
+
+Tanaecia lepidea:
+  regions: [southern-asia]
 
 Tanaecia pelea:
   colours: [brown, grey, white]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: pale brown flat-winged butterfly with a band of whitish arrowhead marks
+
+Taygetina:
+  habitats: [tropical-forests]
+
+Taygetina kerea:
+  regions: [central-america, south-america]
 
 Taygetis:
   size: [55, 85]
   colours: [brown]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
+
+Taygetis inconspicua:
+  regions: [central-america]
 
 Taygetis laches:
+  regions: [central-america, south-america]
   look: large brown butterfly with scalloped hindwings, leaf-like banded undersides and small eyespots
 
+Taygetis rufomarginata:
+  regions: [central-america, south-america]
+
 Taygetis thamyra:
+  regions: [central-america, south-america]
   look: large dead-leaf brown butterfly with a lilac-grey underside band and tiny eyespots
+
+Taygetis uncinata:
+  regions: [central-america]
+
+Taygetis uzza:
+  regions: [central-america]
 
 Tegosa:
   size: [27, 36]
@@ -4644,6 +5813,7 @@ Tegosa:
   regions: [central-america, south-america]
 
 Tegosa anieta:
+  regions: [central-america, south-america]
   look: small orange butterfly with dark brown borders and a dark forewing bar
 
 Tegosa claudina:
@@ -4651,13 +5821,28 @@ Tegosa claudina:
     es: Claudina
   colours: [orange, brown]
   regions: [south-america]
+  habitats: [tropical-forests, meadows]
   danger: harmless
   look: small yellow-orange butterfly with dark brown borders and a dark forewing bar
 
+Tegosa guatemalena:
+  regions: [central-america]
+
+Telenassa berenice:
+  regions: [south-america]
+
+Temenis:
+  habitats: [tropical-forests]
+
 Temenis laothoe:
+  regions: [central-america, south-america]
   look: orange butterfly with dark squared wingtips and a rusty leaf-like underside
 
+Terinos:
+  habitats: [tropical-forests]
+
 Terinos terpander:
+  regions: [southern-asia]
   look: velvety purple butterfly with angular wings and pale orange or whitish hindwing patches
 
 Texola:
@@ -4668,8 +5853,12 @@ Texola:
 Texola elada:
   colours: [orange, black, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, deserts]
   danger: harmless
   look: tiny orange butterfly with a dense black net and an orange outer edge underneath
+
+Texola perse:
+  regions: [western-north-america, central-america]
 
 Thaumantis:
   phrase:
@@ -4680,6 +5869,7 @@ Thaumantis:
   size: [90, 115]
   colours: [brown, blue]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly is harmless, but the caterpillar's hairs may irritate the skin. Look without touching, and wash your hands if you did touch it.
@@ -4689,10 +5879,18 @@ Thaumantis:
   adultDanger: harmless
 
 Thaumantis diores:
+  regions: [southern-asia]
   look: large round-winged dark brown butterfly with glowing blue patches
 
 Thaumantis klugius:
+  regions: [southern-asia]
   look: large butterfly flashing deep blue above, with dark brown undersides and two eyespots
+
+Timelaea:
+  habitats: [woods]
+
+Timelaea albescens:
+  regions: [northern-asia, southern-asia]
 
 Tirumala:
   phrase:
@@ -4713,15 +5911,18 @@ Tirumala:
 Tirumala hamata:
   name:
     en: Blue Wanderer
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: black butterfly with narrow pale blue streaks and many small spots
 
 Tirumala limniace:
   colours: [black, blue, white]
   regions: [southern-asia]
+  habitats: [gardens, woods]
   danger: mild
   look: large black butterfly with broad pale blue streaks and spots and a dotted thorax
 
 Tirumala petiverana:
+  regions: [sub-saharan-africa]
   look: black butterfly covered with pale blue-green spots, with a brownish underside
 
 Tirumala septentrionis:
@@ -4729,12 +5930,14 @@ Tirumala septentrionis:
     en: Dark Blue Tiger
   colours: [black, blue]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: mild
   look: large blackish butterfly with narrow blue streaks and small blue spots
 
 Tisiphone abeona:
   colours: [brown, orange, black]
   regions: [australia]
+  habitats: [woods, marshes]
   danger: harmless
   look: dark brown butterfly with an orange or cream forewing band and blue-centred eyespots
 
@@ -4747,6 +5950,7 @@ Tithorea:
   size: [60, 90]
   colours: [orange, black, yellow]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -4755,17 +5959,21 @@ Tithorea:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
 Tithorea harmonia:
+  regions: [central-america, south-america]
   look: long-winged orange and black striped butterfly with yellow forewing bars
 
 Tithorea tarricina:
+  regions: [central-america, south-america]
   look: butterfly with yellow-spotted black forewings and orange hindwings edged in black
 
 Vagrans:
   size: [52, 65]
   colours: [orange, brown]
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests]
 
 Vagrans egista:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: tawny-orange butterfly with dark brown forewing markings and short hindwing tails
 
 Vanessa:
@@ -4775,6 +5983,7 @@ Vanessa:
 Vanessa annabella:
   colours: [orange, black, white]
   regions: [western-north-america, central-america]
+  habitats: [gardens, fields]
   danger: harmless
   behaviour:
     en: Four small blue spots line each hind wing of this western butterfly. In the afternoon, males wait on sunny paths and hilltops and whirl up after each other. The caterpillars live in leaf tents on mallows, even in city lots.
@@ -4791,6 +6000,7 @@ Vanessa atalanta:
     es: Almirante rojo
   colours: [black, red, white]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+  habitats: [gardens, woods, orchards]
   danger: harmless
   behaviour:
     en: This bold butterfly loves fallen fruit and ivy flowers, and may even land on your shoulder. Its caterpillar lives in a tent of nettle leaves. In autumn many fly south, some so high up that only radar can follow them.
@@ -4798,16 +6008,17 @@ Vanessa atalanta:
     es: A esta atrevida mariposa le encantan la fruta caída y las flores de hiedra, y hasta puede posarse en tu hombro. Su oruga vive en un refugio de hojas de ortiga. En otoño muchas vuelan al sur, algunas tan alto que solo un radar puede seguirlas.
     de: Dieser kecke Falter liebt Fallobst und Efeublüten und landet vielleicht sogar auf deiner Schulter. Seine Raupe wohnt in einem Zelt aus Brennnesselblättern. Im Herbst ziehen viele nach Süden, manche so hoch, dass nur ein Radar ihnen folgen kann.
   look: velvet-black butterfly with red-orange bands and white spots at the forewing tips
-  larvaLook: dark spiny caterpillar with a row of cream side spots, in a folded nettle leaf
   forms:
     upperside: velvet black butterfly with red-orange bands and white spots at the forewing tips
     underside: dark bark-mottled butterfly with closed wings showing red, white and blue forewing marks
+  larvaLook: dark spiny caterpillar with a row of cream side spots, in a folded nettle leaf
 
 Vanessa braziliensis:
   name:
     es: Dama pintada
   colours: [orange, red, black]
   regions: [south-america]
+  habitats: [meadows, gardens]
   danger: harmless
   look: pinkish-orange butterfly with white-spotted black tips and two large eyespots under the hindwing
   forms:
@@ -4819,6 +6030,7 @@ Vanessa cardui:
     es: Vanesa de los cardos
   colours: [orange, black, white]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
+  habitats: [fields, gardens, meadows]
   danger: harmless
   behaviour:
     en: No butterfly is a greater traveller. In one year, several generations fly in relay from tropical Africa to northern Europe and back, crossing the Sahara on the way. Look on thistles, which feed both the adults and their caterpillars.
@@ -4826,16 +6038,17 @@ Vanessa cardui:
     es: Ninguna mariposa viaja más lejos. En un año, varias generaciones se relevan desde el África tropical hasta el norte de Europa y de vuelta, cruzando el Sáhara. Búscala en los cardos, que alimentan a adultos y orugas.
     de: Kein Falter reist weiter. In einem Jahr fliegen mehrere Generationen wie beim Staffellauf vom tropischen Afrika nach Nordeuropa und zurück, quer über die Sahara. Such ihn auf Disteln, die Falter und Raupen ernähren.
   look: salmon-orange butterfly with white-spotted black tips and four or five small hindwing eyespots
-  larvaLook: grey-black caterpillar with pale branched spines and yellow lines, in a web on thistle
   forms:
     upperside: salmon-orange butterfly with black blotches and white-spotted black forewing tips
     underside: marbled tan and white butterfly with a row of small eyespots and pinkish forewing
+  larvaLook: grey-black caterpillar with pale branched spines and yellow lines, in a web on thistle
 
 Vanessa carye:
   name:
     es: Mariposa colorada
   colours: [orange, black, white]
   regions: [south-america, new-zealand-pacific]
+  habitats: [gardens, fields]
   danger: harmless
   behaviour:
     en: From city squares to high Andean slopes, this is one of South America's most familiar butterflies. It has even reached remote Easter Island. Males bask on the ground in the afternoon, and the caterpillars live in folded mallow and nettle leaves.
@@ -4850,6 +6063,7 @@ Vanessa carye:
 Vanessa gonerilla:
   colours: [black, red, blue]
   regions: [new-zealand-pacific]
+  habitats: [woods, gardens]
   danger: harmless
   look: black butterfly with red forewing bars and blue-centred rings in red hindwing patches
 
@@ -4858,12 +6072,14 @@ Vanessa indica:
     de: Indischer Admiral
   colours: [black, orange, red]
   regions: [northern-asia, southern-asia]
+  habitats: [meadows, gardens]
   danger: harmless
   look: dark butterfly with a broad irregular orange-red forewing band and white-spotted black tips
 
 Vanessa itea:
   colours: [black, yellow, brown]
   regions: [australia, new-zealand-pacific]
+  habitats: [gardens, woods]
   danger: harmless
   behaviour:
     en: This fast flier often rests head down on a sunny wall or trunk, flicking open its yellow patches. It lives in both Australia and New Zealand. The female seeks out stinging nettles, where each caterpillar folds a leaf into a hiding place.
@@ -4880,6 +6096,7 @@ Vanessa kershawi:
     de: Australischer Distelfalter
   colours: [orange, black, white]
   regions: [australia, new-zealand-pacific]
+  habitats: [gardens, meadows]
   danger: harmless
   behaviour:
     en: In spring, great numbers of these butterflies hurry south across Australia. Some are blown right over the sea to New Zealand, about 2,000 kilometres away. Look on everlasting daisies, which feed their caterpillars.
@@ -4892,9 +6109,11 @@ Vanessa kershawi:
     underside: marbled brown and cream butterfly with small eyespots and a reddish forewing patch
 
 Vanessa myrinna:
+  regions: [south-america]
   look: pinkish-orange butterfly with white-spotted black tips, dark hindwing bands and two large underside eyespots
 
 Vanessa terpsichore:
+  regions: [south-america]
   look: orange butterfly with white-spotted black wingtips and two eyespots on its cobwebbed underside
 
 Vanessa virginiensis:
@@ -4904,6 +6123,7 @@ Vanessa virginiensis:
     de: Amerikanischer Distelfalter
   colours: [orange, black, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, new-zealand-pacific]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: 'Count the eyes under the hind wing: this lady has two big ones, where the painted lady has a row of small ones. It visits flowers in sunny, open places. Its caterpillar weaves a nest from silk and the fluff of everlasting plants.'
@@ -4911,37 +6131,55 @@ Vanessa virginiensis:
     es: 'Cuenta los ojos bajo el ala trasera: esta vanesa tiene dos grandes, y la de los cardos, una fila de pequeños. Visita flores en sitios abiertos y soleados. Su oruga teje un nido con seda y la pelusa de las plantas que come.'
     de: 'Zähl die Augen unter dem Hinterflügel: Dieser Falter hat zwei große, der Distelfalter eine Reihe kleiner. Er besucht Blüten an offenen, sonnigen Orten. Seine Raupe webt ein Nest aus Seide und dem Flaum von Ruhrkräutern.'
   look: orange butterfly with black tips and two big eyespots under each cobweb-patterned hindwing
-  larvaLook: black spiny caterpillar with fine cream bands and paired white and red spots
   forms:
     upperside: orange butterfly with white-spotted black tips and a row of blue-centred hindwing spots
     underside: brown butterfly with white cobweb lines, two big eyespots and a pink forewing patch
+  larvaLook: black spiny caterpillar with fine cream bands and paired white and red spots
 
 Vanessa vulcania:
   name:
     de: Kanarischer Admiral
+  regions: [europe]
   look: black butterfly with broad irregular red bands and small white wingtip spots
 
 Vindula:
   size: [72, 110]
   regions: [southern-asia, australia]
+  habitats: [tropical-forests]
 
 Vindula arsinoe:
   name:
     en: Cruiser
+  regions: [southern-asia, australia]
   look: large orange butterfly with wavy black lines and hindwing eyespots, females white-banded
 
 Vindula dejone:
+  regions: [southern-asia]
   look: large orange butterfly with a paler band, hindwing eyespots and short pointed tails
 
 Vindula erota:
+  regions: [southern-asia]
   look: large tawny short-tailed butterfly with wavy lines, females grey-green with a white band
 
+Xanthotaenia:
+  habitats: [tropical-forests]
+
+Xanthotaenia busiris:
+  regions: [southern-asia]
+
+Yoma:
+  habitats: [tropical-forests]
+
 Yoma sabina:
+  regions: [southern-asia, australia]
   look: dark brown butterfly with a broad orange band and hooked wingtips
 
 Yphthimoides:
   size: [32, 45]
   colours: [brown]
+  regions: [central-america, south-america]
+
+Yphthimoides celmis:
   regions: [south-america]
 
 Ypthima:
@@ -4949,12 +6187,20 @@ Ypthima:
   colours: [brown, grey]
   regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
+Ypthima arctous:
+  regions: [australia]
+
+Ypthima argus:
+  regions: [northern-asia]
+
 Ypthima asterope:
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: small grey-brown butterfly with one large yellow-ringed twin-pupilled eyespot and finely rippled underside
 
 Ypthima baldus:
   colours: [brown, grey, yellow]
   regions: [northern-asia, southern-asia]
+  habitats: [meadows, woods]
   danger: harmless
   look: small finely rippled grey-brown butterfly with one big forewing eyespot and paired hindwing rings
   forms:
@@ -4962,16 +6208,42 @@ Ypthima baldus:
     upperside: small brown butterfly with large yellow-ringed forewing eyespots and two smaller on each hindwing
 
 Ypthima ceylonica:
+  regions: [southern-asia]
   look: small brown butterfly with white hindwings and yellow-ringed eyespots
+
+Ypthima horsfieldii:
+  regions: [southern-asia]
 
 Ypthima huebneri:
   colours: [grey, brown, yellow]
   regions: [southern-asia]
+  habitats: [meadows, woods]
   danger: harmless
   look: small rippled grey butterfly with one large forewing eyespot and four hindwing rings
   forms:
     underside: small finely rippled grey butterfly with one large eyespot and four hindwing rings
     upperside: small plain brown butterfly with a big twin-pupilled eyespot on each open forewing
+
+Ypthima lisandra:
+  regions: [southern-asia]
+
+Ypthima multistriata:
+  regions: [northern-asia, southern-asia]
+
+Ypthima nikaea:
+  regions: [southern-asia]
+
+Ypthima pandocus:
+  regions: [southern-asia]
+
+Ypthima sakra:
+  regions: [southern-asia]
+
+Zaretis:
+  habitats: [tropical-forests]
+
+Zaretis ellops:
+  regions: [central-america, south-america]
 
 Zeuxidia:
   phrase:
@@ -4982,6 +6254,7 @@ Zeuxidia:
   size: [85, 110]
   colours: [brown, blue]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly is harmless, but the caterpillar's hairs may irritate the skin. Look without touching, and wash your hands if you did touch it.
@@ -4991,4 +6264,5 @@ Zeuxidia:
   adultDanger: harmless
 
 Zeuxidia amethystus:
+  regions: [southern-asia]
   look: large pointed-winged dark butterfly with blue patches and a dead-leaf underside

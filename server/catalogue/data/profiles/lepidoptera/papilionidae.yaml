@@ -13,6 +13,7 @@ Papilionidae:
   size: [35, 180]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, gardens, tropical-forests]
   danger: harmless
   behaviour:
     en: Swallowtails and their relatives are showy butterflies, and many have tails on their wings. They visit flowers, and the males often gather to drink from wet mud. A startled caterpillar pops out a soft, smelly fork from behind its head.
@@ -39,6 +40,7 @@ Archon:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
 Archon apollinus:
+  regions: [europe, north-africa-middle-east]
   look: translucent grey finely rippled butterfly with black forewing spots and red and blue hindwing spots
 
 Battus:
@@ -60,6 +62,7 @@ Battus philenor:
     es: Cola de golondrina azul
   colours: [black, blue, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, gardens]
   danger: mild
   behaviour:
     en: Its caterpillars eat poisonous pipevines, and the butterfly keeps the poison for life. Birds avoid it so carefully that several other butterflies copy its black and blue coat. Watch at flowers, where its wings never stop fluttering.
@@ -78,6 +81,7 @@ Battus polydamas:
   size: [78, 110]
   colours: [black, yellow, red]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [gardens, woods]
   danger: mild
   behaviour:
     en: A golden rim edges this black swallowtail, which has no tails at all. It flies quickly round tropical gardens. Its rubbery-looking caterpillars feed in groups on pipevines, whose poison protects them from birds.
@@ -106,9 +110,11 @@ Byasa:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
 Byasa alcinous:
+  regions: [northern-asia, southern-asia]
   look: black or smoky-tan swallowtail butterfly with long tails, red crescents and red-sided body
 
 Byasa polyeuctes:
+  regions: [northern-asia, southern-asia]
   look: black red-bodied swallowtail butterfly with white hindwing patches and red-tipped tails
 
 Cressida:
@@ -119,7 +125,7 @@ Cressida:
     de: ein durchsichtiger Ritterfalter
   size: [70, 85]
   colours: [black, white, red]
-  regions: [australia]
+  regions: [southern-asia, australia]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -128,16 +134,18 @@ Cressida:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
 Cressida cressida:
+  regions: [southern-asia, australia]
   look: butterfly with transparent forewings bearing two black spots and red-spotted black and white hindwings
 
 Eurytides:
   size: [60, 100]
   colours: [black, white]
-  regions: [eastern-north-america, central-america]
+  regions: [eastern-north-america, central-america, south-america]
 
 Eurytides marcellus:
   colours: [white, black, red]
   regions: [eastern-north-america]
+  habitats: [woods, streams]
   danger: harmless
   behaviour:
     en: Zebra stripes and sword-like tails make this butterfly unmistakable. It stays near pawpaw trees, the only food of its caterpillars. Those that hatch in summer are bigger and have longer tails than those of spring.
@@ -146,13 +154,18 @@ Eurytides marcellus:
     de: Zebrastreifen und Schwänze wie Schwerter machen ihn unverwechselbar. Er bleibt bei Papau-Bäumen, dem einzigen Futter seiner Raupen. Die Sommerfalter sind größer und haben längere Schwänze als die des Frühlings.
   look: greenish-white swallowtail with black zebra stripes, red hindwing spots and very long tails
 
+Eurytides philolaus:
+  regions: [central-america]
+
 Graphium:
   size: [55, 100]
   regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [tropical-forests, woods]
 
 Graphium agamemnon:
   colours: [black, green]
   regions: [southern-asia, australia]
+  habitats: [gardens, tropical-forests]
   danger: harmless
   behaviour:
     en: Speckled with bright apple green, this butterfly never seems to rest. Its wings keep whirring even as it drinks from a flower. It is common in Asian cities, where its caterpillars eat the leaves of custard apples and street trees.
@@ -165,23 +178,29 @@ Graphium agamemnon:
     underside: purplish-brown butterfly with pale green blotches and small red marks on closed wings
 
 Graphium angolanus:
+  regions: [sub-saharan-africa]
   look: tailless black and white butterfly with red-brown and ochre undersides
 
 Graphium antheus:
+  regions: [sub-saharan-africa]
   look: black butterfly with wavy turquoise bars and long sword tails
 
 Graphium antiphates:
+  regions: [southern-asia]
   look: white butterfly with black forewing bars, green-washed underside and long sword tails
 
 Graphium chironides:
+  regions: [northern-asia, southern-asia]
   look: black butterfly with pale blue bands split by dark veins and orange underside spots
 
 Graphium cloanthus:
+  regions: [northern-asia, southern-asia]
   look: black tailed butterfly with large translucent pale green panels
 
 Graphium doson:
   colours: [black, blue]
   regions: [northern-asia, southern-asia]
+  habitats: [tropical-forests, gardens]
   danger: harmless
   look: black tailless butterfly with a pale blue band, marginal blue spots and red underside marks
   forms:
@@ -189,23 +208,29 @@ Graphium doson:
     upperside: black tailless butterfly with a pale blue band and rows of blue spots
 
 Graphium eurypylus:
+  regions: [southern-asia, australia]
   look: black butterfly with a pale blue-green band, marginal spots and red underside marks
 
 Graphium evemon:
+  regions: [southern-asia]
   look: tailless black butterfly with a pale blue band and a row of blue spots
 
 Graphium macleayanus:
+  regions: [australia]
   look: tailed butterfly with green and white wing bases and brown-black borders
 
 Graphium nomius:
+  regions: [southern-asia]
   look: whitish butterfly with brown-black bars, round marginal spots and long sword tails
 
 Graphium policenes:
+  regions: [sub-saharan-africa]
   look: black butterfly with straight turquoise bars, green spots and long sword tails
 
 Graphium sarpedon:
   colours: [black, blue]
   regions: [northern-asia, southern-asia, australia]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: A streak of turquoise racing round the treetops is often all that you see of it. Males hold still only when they drink from wet sand, squirting out the spare water behind them. The caterpillars eat camphor and cinnamon leaves.
@@ -221,6 +246,7 @@ Iphiclides feisthamelii:
     de: Iberischer Segelfalter
   colours: [white, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [scrub, orchards]
   danger: harmless
   look: whitish swallowtail with heavy black stripes, a yellow front edge and very long tails
 
@@ -229,6 +255,7 @@ Iphiclides podalirius:
     es: Podalirio
   colours: [yellow, white, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [scrub, orchards]
   danger: harmless
   behaviour:
     en: Like a paper kite, it rides the warm air over sunny slopes with hardly a wingbeat. Its long tails draw a bird's beak away from its head. The plump green caterpillar eats blackthorn and fruit tree leaves, and rocks as it walks.
@@ -241,11 +268,14 @@ Lamproptera:
   size: [38, 55]
   colours: [black]
   regions: [southern-asia]
+  habitats: [tropical-forests, streams]
 
 Lamproptera curius:
+  regions: [southern-asia]
   look: small black butterfly with a white band, transparent wingtips and very long tails
 
 Lamproptera meges:
+  regions: [southern-asia]
   look: small black butterfly with a pale green band, transparent wingtips and trailing tails
 
 Luehdorfia:
@@ -257,6 +287,7 @@ Luehdorfia:
   size: [48, 62]
   colours: [yellow, black, red]
   regions: [northern-asia]
+  habitats: [woods]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -265,6 +296,7 @@ Luehdorfia:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
 Luehdorfia japonica:
+  regions: [northern-asia]
   look: furry yellow and black striped butterfly with short tails and red and blue hindwing spots
 
 Ornithoptera:
@@ -275,7 +307,8 @@ Ornithoptera:
     de: ein Vogelfalter
   size: [100, 160]
   colours: [black, green]
-  regions: [australia]
+  regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -283,7 +316,11 @@ Ornithoptera:
     es: La mariposa y su oruga son tóxicas si se comen, pero no pican ni muerden. Nunca te las lleves a la boca, y lávate las manos si las tocas.
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
+Ornithoptera euphorion:
+  regions: [australia]
+
 Ornithoptera richmondia:
+  regions: [australia]
   look: large emerald-green and black butterfly with a yellow abdomen, females brown with white patches
 
 Pachliopta:
@@ -294,7 +331,7 @@ Pachliopta:
     de: ein rotleibiger Ritterfalter
   size: [80, 125]
   colours: [black, red, white]
-  regions: [southern-asia]
+  regions: [southern-asia, australia]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -308,6 +345,7 @@ Pachliopta aristolochiae:
     en: Common Rose
   colours: [black, red, white]
   regions: [southern-asia]
+  habitats: [gardens, woods]
   danger: mild
   look: black swallowtail with a red body, white hindwing patches and red marginal spots
   forms:
@@ -315,9 +353,11 @@ Pachliopta aristolochiae:
     upperside: black swallowtail butterfly with grey-streaked forewings, white hindwing patches and dull red crescents
 
 Pachliopta hector:
+  regions: [southern-asia]
   look: black swallowtail butterfly with white forewing bands, crimson hindwing spots and red body
 
 Pachliopta pandiyana:
+  regions: [southern-asia]
   look: red-bodied swallowtail butterfly with pale-streaked forewings and a large white hindwing patch
 
 Papilio:
@@ -327,6 +367,7 @@ Papilio:
 Papilio aegeus:
   colours: [black, white, red]
   regions: [australia]
+  habitats: [gardens, orchards]
   danger: harmless
   behaviour:
     en: A lemon tree in an Australian garden will sooner or later attract this big butterfly. Its young caterpillars look like bird droppings, and the older ones are green. When upset, they stick out red horns that smell of rotten oranges.
@@ -334,18 +375,20 @@ Papilio aegeus:
     es: Un limonero en un jardín australiano atrae tarde o temprano a esta gran mariposa. Sus orugas jóvenes parecen excrementos de pájaro, y las mayores son verdes. Si se molestan, sacan unos cuernos rojos que huelen a naranja podrida.
     de: Ein Zitronenbaum in einem australischen Garten lockt früher oder später diesen großen Falter an. Seine jungen Raupen sehen wie Vogelkot aus, die älteren sind grün. Gereizt strecken sie rote Hörner aus, die nach faulen Orangen riechen.
   look: large tailless black swallowtail with white patches, the female with red and blue hindwing crescents
-  larvaLook: green caterpillar with short fleshy spikes and slanting brown and white bands, on citrus
   forms:
     male: large tailless black butterfly with a white forewing spot band and greyish-white hindwing patches
     female: large butterfly with smoky white forewings and black hindwings with white, blue and red marks
     male underside: large black tailless butterfly with rows of red and blue crescents on closed wings
+  larvaLook: green caterpillar with short fleshy spikes and slanting brown and white bands, on citrus
 
 Papilio alexanor:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: yellow swallowtail butterfly with straight black stripes and a blue-dusted outer band
 
 Papilio anactus:
   colours: [black, white, red]
   regions: [australia]
+  habitats: [gardens, orchards]
   danger: harmless
   look: smallish tailless black swallowtail with grey-white patches and red and blue hindwing spots
 
@@ -353,16 +396,20 @@ Papilio anchisiades:
   size: [75, 105]
   colours: [black, red]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests, orchards, gardens]
   danger: harmless
   look: tailless black swallowtail with a cluster of pinkish-red spots on each hindwing
 
 Papilio androgeus:
+  regions: [central-america, south-america]
   look: large swallowtail butterfly with very broad yellow bands and thin tails, females blue-green and black
 
 Papilio appalachiensis:
+  regions: [eastern-north-america]
   look: very large pale yellow swallowtail butterfly with black tiger stripes
 
 Papilio astyalus:
+  regions: [central-america, south-america]
   look: swallowtail butterfly with a broad pale yellow band, large yellow crescents and black tails
 
 Papilio bianor:
@@ -370,13 +417,16 @@ Papilio bianor:
     en: Chinese Peacock
   colours: [black, green, blue]
   regions: [northern-asia, southern-asia]
+  habitats: [woods]
   danger: harmless
   look: black tailed swallowtail sprinkled with green and blue, with red hindwing crescents
 
 Papilio brevicauda:
+  regions: [eastern-north-america]
   look: black swallowtail butterfly with yellow-orange spot bands and stubby tails
 
 Papilio buddha:
+  regions: [southern-asia]
   look: black swallowtail butterfly with a very broad shining blue-green band
 
 Papilio canadensis:
@@ -385,6 +435,7 @@ Papilio canadensis:
   size: [65, 90]
   colours: [yellow, black, blue]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: In early summer, dozens of males may crowd round one puddle on a northern forest road. The caterpillars eat birch and aspen leaves. The chrysalis makes its own antifreeze, and so survives even an Alaskan winter.
@@ -398,6 +449,7 @@ Papilio clytia:
     en: Common Mime
   colours: [black, white, brown]
   regions: [southern-asia]
+  habitats: [woods, gardens]
   danger: harmless
   look: tailless swallowtail streaked black and white or plain brown, with yellow hindwing marginal spots
   forms:
@@ -411,6 +463,7 @@ Papilio cresphontes:
   size: [100, 150]
   colours: [black, yellow]
   regions: [eastern-north-america, central-america]
+  habitats: [woods, orchards, gardens]
   danger: harmless
   behaviour:
     en: This is one of the largest butterflies in North America. It glides through gardens and orange groves, where its caterpillars eat the leaves. They look exactly like fresh, shiny bird droppings.
@@ -418,19 +471,24 @@ Papilio cresphontes:
     es: Es una de las mariposas más grandes de Norteamérica. Planea por jardines y naranjales, cuyas hojas comen sus orugas. Estas son idénticas a un excremento de pájaro fresco y brillante.
     de: Er ist einer der größten Tagfalter Nordamerikas. Er gleitet durch Gärten und Orangenhaine, deren Blätter seine Raupen fressen. Sie sehen genau aus wie frischer, glänzender Vogelkot.
   look: huge dark swallowtail with crossing yellow spot bands, yellow-centred tails and a yellow underside
-  larvaLook: glossy brown caterpillar with a cream saddle and tail, like a bird dropping, on citrus
   forms:
     upperside: huge blackish swallowtail butterfly with crossing bands of yellow spots and yellow-centred tails
     underside: huge pale yellow swallowtail butterfly with black veins and a blue and rusty band
+  larvaLook: glossy brown caterpillar with a cream saddle and tail, like a bird dropping, on citrus
 
 Papilio crino:
+  regions: [southern-asia]
   look: green-dusted swallowtail butterfly with a narrow shining turquoise band and green-tipped tails
 
 Papilio dardanus:
   colours: [yellow, black, white]
   regions: [sub-saharan-africa]
+  habitats: [tropical-forests]
   danger: harmless
   look: cream tailed swallowtail with black borders, or tailless female in black with white or orange
+
+Papilio dehaanii:
+  regions: [northern-asia]
 
 Papilio demodocus:
   name:
@@ -438,6 +496,7 @@ Papilio demodocus:
     de: Zitrus-Schwalbenschwanz
   colours: [black, yellow]
   regions: [north-africa-middle-east, sub-saharan-africa]
+  habitats: [gardens, orchards]
   danger: harmless
   look: tailless black swallowtail with yellow spots and two blue and red eyespots per hindwing
 
@@ -447,6 +506,7 @@ Papilio demoleus:
     de: Limetten-Schwalbenschwanz
   colours: [black, yellow, red]
   regions: [central-america, north-africa-middle-east, northern-asia, southern-asia, australia]
+  habitats: [gardens, orchards]
   danger: harmless
   behaviour:
     en: This swallowtail has no tails, but it is a fast and far-ranging flier. It has spread from Asia to the Caribbean, following the lime and orange trees that its caterpillars eat. In hot weather it can grow from egg to butterfly in about a month.
@@ -454,21 +514,24 @@ Papilio demoleus:
     es: No tiene colas como sus parientes, pero vuela rápido y lejos. Se ha extendido de Asia al Caribe siguiendo los limoneros y naranjos que comen sus orugas. Con calor, pasa de huevo a mariposa en cerca de un mes.
     de: Dieser Schwalbenschwanz hat keine Schwänze, fliegt aber schnell und weit. Von Asien bis in die Karibik ist er den Limetten- und Orangenbäumen seiner Raupen gefolgt. Bei Hitze wird in etwa einem Monat aus dem Ei ein Falter.
   look: tailless black swallowtail with many pale yellow spots and a red hindwing corner spot
-  larvaLook: green caterpillar with brown slanting bands, or dark with a white saddle, on citrus
   forms:
     upperside: tailless black butterfly with many pale yellow spots and a red hindwing spot
     underside: tailless cream-yellow butterfly with black lines and blue-edged orange bars on closed wings
+  larvaLook: green caterpillar with brown slanting bands, or dark with a white saddle, on citrus
 
 Papilio demolion:
+  regions: [southern-asia]
   look: black swallowtail butterfly with a straight pale greenish-cream band across both wings
 
 Papilio dravidarum:
+  regions: [southern-asia]
   look: tailless dark brown butterfly with white marginal spots and a row of white arrowheads
 
 Papilio eurymedon:
   size: [72, 98]
   colours: [white, black]
   regions: [western-north-america]
+  habitats: [scrub, woods]
   danger: harmless
   behaviour:
     en: It looks like a tiger swallowtail whose yellow has washed out. Males patrol hilltops and sip at muddy stream banks in the western mountains. The caterpillars eat wild lilac and other shrubs, and turn brown before becoming a chrysalis.
@@ -478,6 +541,7 @@ Papilio eurymedon:
   look: creamy-white swallowtail with thick black stripes and borders and slender tails
 
 Papilio fuscus:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: dark brown swallowtail butterfly with a cream band and small orange and blue crescents
 
 Papilio garamas:
@@ -486,6 +550,7 @@ Papilio garamas:
   size: [95, 125]
   colours: [black, yellow]
   regions: [central-america]
+  habitats: [woods, gardens]
   danger: harmless
   look: large black swallowtail with a bold cream band and a toothed band on tailed hindwings
 
@@ -497,6 +562,7 @@ Papilio glaucus:
   size: [85, 140]
   colours: [yellow, black, blue]
   regions: [eastern-north-america]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: This big striped butterfly soars round the treetops and comes down to flowers and puddles. Some females are black instead, copying a swallowtail that tastes bad. The green caterpillar has two false eyes that make it look like a small snake.
@@ -504,13 +570,14 @@ Papilio glaucus:
     es: Esta gran mariposa rayada planea entre las copas y baja a flores y charcos. Algunas hembras son negras e imitan a una pariente de mal sabor. La oruga verde tiene dos ojos falsos que la hacen parecer una pequeña serpiente.
     de: Dieser große gestreifte Falter segelt um die Baumkronen und kommt zu Blüten und Pfützen herab. Manche Weibchen sind schwarz und ahmen einen übel schmeckenden Verwandten nach. Die grüne Raupe sieht mit zwei falschen Augen wie eine kleine Schlange aus.
   look: large yellow swallowtail with black tiger stripes, or all black with blue hindwings
-  larvaLook: plump green or brown caterpillar with a swollen front, two small eyespots and a yellow collar
   forms:
     male: large yellow swallowtail butterfly with black tiger stripes and black borders
     yellow female: large yellow tiger-striped swallowtail butterfly with a broad blue band on the hindwings
     dark female: large black swallowtail butterfly with blue-washed hindwings, pale edge spots and faint shadow stripes
+  larvaLook: plump green or brown caterpillar with a swollen front, two small eyespots and a yellow collar
 
 Papilio hectorides:
+  regions: [south-america]
   look: black swallowtail butterfly with a yellow or white band and red hindwing crescents
 
 Papilio helenus:
@@ -518,18 +585,25 @@ Papilio helenus:
     en: Red Helen
   colours: [black, white, red]
   regions: [northern-asia, southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: large black tailed swallowtail with a cream-white hindwing patch and red crescents underneath
+
+Papilio hermosanus:
+  regions: [southern-asia]
 
 Papilio indra:
   name:
     en: Indra Swallowtail
+  regions: [western-north-america]
   look: mostly black swallowtail butterfly with a narrow cream band and very short tails
 
 Papilio iswara:
+  regions: [southern-asia]
   look: very large black swallowtail butterfly with a big white hindwing patch and red eyespots
 
 Papilio maackii:
+  regions: [northern-asia]
   look: large black swallowtail butterfly glittering green and blue with a brighter outer band
 
 Papilio machaon:
@@ -537,6 +611,7 @@ Papilio machaon:
     es: Macaón
   colours: [yellow, black, blue]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [meadows, gardens, marshes]
   danger: harmless
   behaviour:
     en: Males fly to the tops of hills and circle there, waiting for females. The eggs are laid one by one on fennel, wild carrot and their relatives. If the striped caterpillar is bothered, it shoots out an orange fork with a strong smell.
@@ -547,6 +622,7 @@ Papilio machaon:
   larvaLook: smooth green caterpillar with black bands dotted orange, on fennel or carrot
 
 Papilio macilentus:
+  regions: [northern-asia]
   look: slender black swallowtail butterfly with narrow wings, very long tails and red crescents
 
 Papilio memnon:
@@ -555,6 +631,7 @@ Papilio memnon:
     de: Großer Mormon
   colours: [black, blue, red]
   regions: [northern-asia, southern-asia]
+  habitats: [tropical-forests, gardens]
   danger: harmless
   behaviour:
     en: The male is a huge, midnight-blue butterfly that sweeps through forests and gardens. Females come in many patterns, with or without tails, and most copy poisonous butterflies. The caterpillars eat the leaves of pomelo and orange trees.
@@ -573,6 +650,7 @@ Papilio multicaudata:
   size: [90, 140]
   colours: [yellow, black, blue]
   regions: [western-north-america, central-america]
+  habitats: [streams, gardens]
   danger: harmless
   behaviour:
     en: Most swallowtails have one tail on each hind wing, but this giant has two. It sails along canyons and city streets, near the ash and cherry trees that feed its caterpillars. Arizona chose it as its state butterfly.
@@ -582,18 +660,22 @@ Papilio multicaudata:
   look: very large yellow swallowtail with narrow black stripes and two tails on each hindwing
 
 Papilio nephelus:
+  regions: [southern-asia]
   look: large black swallowtail butterfly with a cream hindwing patch and yellowish underside crescents
 
 Papilio nireus:
+  regions: [sub-saharan-africa]
   look: tailless black butterfly with a narrow shining blue-green band
 
 Papilio ornythion:
+  regions: [eastern-north-america, central-america]
   look: black swallowtail butterfly with a narrow yellow band, yellow crescents and plain black tails
 
 Papilio palamedes:
   size: [95, 130]
   colours: [black, yellow]
   regions: [eastern-north-america]
+  habitats: [marshes, woods]
   danger: harmless
   behaviour:
     en: Steamy swamps in the south-eastern United States belong to this big, slow-flapping swallowtail. It visits thistles and waterside flowers. Its caterpillars, which have staring false eyes, depend on the leaves of redbay trees.
@@ -610,13 +692,16 @@ Papilio paris:
     en: Paris Peacock
   colours: [black, green, blue]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: black swallowtail dusted with green, with a shining blue-green patch on each hindwing
 
 Papilio phorcas:
+  regions: [sub-saharan-africa]
   look: black swallowtail butterfly with a broad apple-green band
 
 Papilio pilumnus:
+  regions: [central-america]
   look: yellow swallowtail butterfly with thick black stripes and three tails on each hindwing
 
 Papilio polymnestor:
@@ -624,6 +709,7 @@ Papilio polymnestor:
     en: Blue Mormon
   colours: [black, blue]
   regions: [southern-asia]
+  habitats: [tropical-forests, gardens]
   danger: harmless
   look: huge tailless black swallowtail with pale blue, black-spotted hindwings
 
@@ -633,6 +719,7 @@ Papilio polytes:
     de: Kleiner Mormon
   colours: [black, white, red]
   regions: [northern-asia, southern-asia]
+  habitats: [gardens, orchards]
   danger: harmless
   behaviour:
     en: All the males look alike, but the females come in several different costumes. Some copy poisonous swallowtails so well that birds leave them alone. Look in gardens with lime or curry leaf trees, which the caterpillars eat.
@@ -652,6 +739,7 @@ Papilio polyxenes:
   size: [70, 100]
   colours: [black, yellow, blue]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, fields, meadows]
   danger: harmless
   behaviour:
     en: Grow parsley, dill or carrots and this butterfly may lay its eggs in your garden. The caterpillar starts out looking like a bird dropping and ends up striped in green and black. When alarmed, it pops out smelly orange horns.
@@ -659,17 +747,18 @@ Papilio polyxenes:
     es: Siembra perejil, eneldo o zanahorias y quizá esta mariposa ponga huevos en tu jardín. La oruga empieza pareciendo un excremento de pájaro y acaba rayada de verde y negro. Si se asusta, saca unos cuernos naranjas malolientes.
     de: Säe Petersilie, Dill oder Möhren, dann legt dieser Falter vielleicht Eier in deinen Garten. Die Raupe sieht erst wie Vogelkot aus und ist später grün-schwarz geringelt. Bei Gefahr stülpt sie stinkende orange Hörner aus.
   look: black swallowtail with rows of yellow spots, blue hindwing dusting and a black-centred orange spot
-  larvaLook: smooth green caterpillar with black bands and yellow dots, on parsley, dill or fennel
   forms:
     male: black swallowtail butterfly with a bold yellow spot band and a little blue
     female: black swallowtail butterfly with small pale yellow spots and a wide blue hindwing band
     underside: black swallowtail butterfly with two rows of orange spots and a yellow-dotted body
+  larvaLook: smooth green caterpillar with black bands and yellow dots, on parsley, dill or fennel
 
 Papilio protenor:
   name:
     en: Spangle
   colours: [black, blue, red]
   regions: [northern-asia, southern-asia]
+  habitats: [woods, gardens]
   danger: harmless
   look: large velvety black swallowtail, usually tailless, with blue dusting and red hindwing rings
 
@@ -677,6 +766,7 @@ Papilio rogeri:
   size: [75, 100]
   colours: [black, red]
   regions: [central-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: black swallowtail with pink spots on the hindwing and very short or no tails
 
@@ -684,6 +774,7 @@ Papilio rumiko:
   size: [95, 130]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, orchards, scrub]
   danger: harmless
   behaviour:
     en: This giant looks so like its eastern cousin that it was only named as a species in 2014. It floats round lemon and orange trees, even in big cities. Its blotchy caterpillars eat their leaves while posing as bird droppings.
@@ -691,15 +782,16 @@ Papilio rumiko:
     es: Esta gigante se parece tanto a su prima del este que no tuvo nombre propio hasta 2014. Flota entre limoneros y naranjos, incluso en grandes ciudades. Sus orugas manchadas comen sus hojas disfrazadas de excremento de pájaro.
     de: Dieser Riese gleicht seinem östlichen Vetter so sehr, dass er erst 2014 einen eigenen Namen bekam. Er schwebt um Zitronen- und Orangenbäume, selbst in Großstädten. Seine fleckigen Raupen fressen deren Blätter, verkleidet als Vogelkot.
   look: very large blackish swallowtail with crossing yellow bands and narrow yellow-spotted tails
-  larvaLook: mottled brown and cream caterpillar like a bird dropping, on citrus leaves
   forms:
     upperside: very large blackish swallowtail butterfly with crossing yellow bands and yellow-spotted tails
     underside: large creamy yellow swallowtail butterfly with dark veins, blue crescents and a rusty patch
+  larvaLook: mottled brown and cream caterpillar like a bird dropping, on citrus leaves
 
 Papilio rutulus:
   size: [75, 105]
   colours: [yellow, black, blue]
   regions: [western-north-america]
+  habitats: [streams, woods, gardens]
   danger: harmless
   behaviour:
     en: Rivers lined with willows are this butterfly's highways, and a leafy street will do just as well. Males cruise up and down, and gather on wet sand to drink. The caterpillar rests on a silk mat in a curled leaf, showing false eyes.
@@ -709,9 +801,11 @@ Papilio rutulus:
   look: large yellow swallowtail with black tiger stripes, one tail per wing and yellow marginal crescents
 
 Papilio scamander:
+  regions: [south-america]
   look: black swallowtail butterfly with a curved band of cream spots and short tails
 
 Papilio thaiwanus:
+  regions: [southern-asia]
   look: tailless black butterfly with extensive red-ringed hindwing undersides, females with white patches
 
 Papilio thoas:
@@ -721,6 +815,7 @@ Papilio thoas:
   size: [100, 135]
   colours: [black, yellow]
   regions: [central-america, south-america]
+  habitats: [tropical-forests, gardens]
   danger: harmless
   behaviour:
     en: With long, spoon-shaped tails, this swallowtail sweeps along tropical forest edges and through gardens. It hovers on tiptoe at flowers. Its caterpillars eat wild pepper and citrus leaves, disguised as something that a bird left behind.
@@ -733,12 +828,14 @@ Papilio thoas:
     underside: large mostly yellow swallowtail butterfly with black veins, blue crescents and long tails
 
 Papilio torquatus:
+  regions: [central-america, south-america]
   look: black swallowtail butterfly with a broad yellow band and separate wingtip bar, females pink-patched
 
 Papilio troilus:
   size: [80, 110]
   colours: [black, blue, green]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: This dark swallowtail flutters low through woods and gardens, near spicebush and sassafras. Its caterpillar folds a leaf into a hideout. A bird that peeps in meets two huge false eyes, like those of a green snake.
@@ -746,11 +843,11 @@ Papilio troilus:
     es: Esta oscura mariposa vuela bajo por bosques y jardines, cerca del sasafrás y otros laureles. Su oruga dobla una hoja para esconderse. El pájaro que se asoma se topa con dos enormes ojos falsos, como de serpiente verde.
     de: Dieser dunkle Ritterfalter flattert niedrig durch Wälder und Gärten, nahe Fieberstrauch und Sassafras. Seine Raupe faltet ein Blatt zum Versteck. Späht ein Vogel hinein, blickt er in zwei riesige falsche Schlangenaugen.
   look: black swallowtail with pale marginal spots, blue-green hindwings and two orange spot rows underneath
-  larvaLook: green or orange caterpillar with large black and yellow false eyes and small blue dots
   forms:
     male: black swallowtail butterfly with pale marginal spots and a misty blue-green hindwing band
     female: black swallowtail butterfly with cream marginal spots and blue-washed hindwings
     underside: black swallowtail butterfly with two rows of orange spots separated by blue
+  larvaLook: green or orange caterpillar with large black and yellow false eyes and small blue dots
 
 Papilio ulysses:
   name:
@@ -759,7 +856,7 @@ Papilio ulysses:
     es: Mariposa Ulises
     de: Odysseusfalter
   colours: [blue, black]
-  regions: [australia]
+  regions: [southern-asia, australia]
   danger: harmless
   behaviour:
     en: Its electric-blue flashes can be seen from far across the rainforest of northern Australia and New Guinea. When it lands, it shuts its brown undersides and disappears. Males swoop down to inspect anything blue, even a hat.
@@ -773,12 +870,14 @@ Papilio xuthus:
     de: Japanischer Schwalbenschwanz
   colours: [yellow, black]
   regions: [northern-asia, southern-asia, new-zealand-pacific]
+  habitats: [gardens, orchards]
   danger: harmless
   look: pale yellow swallowtail with heavy black veins and streaked forewing bases
 
 Papilio zelicaon:
   colours: [yellow, black, blue]
   regions: [western-north-america]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: Wild fennel on a roadside is the best place to find this swallowtail's striped caterpillars. The adults meet on hilltops. In dry country a chrysalis may wait several years before the butterfly comes out.
@@ -797,6 +896,7 @@ Parides:
   size: [65, 100]
   colours: [black, red]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -805,20 +905,25 @@ Parides:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
 Parides anchises:
+  regions: [central-america, south-america]
   look: tailless black butterfly with green or white forewing patches and crimson hindwing patches
 
 Parides bunichus:
+  regions: [south-america]
   look: black swallowtail butterfly with a narrow white band and pink-red hindwing spots
 
 Parides erithalion:
+  regions: [central-america, south-america]
   look: tailless black butterfly with a green or white forewing spot and pink-red hindwing band
 
 Parides montezuma:
   size: [65, 80]
+  regions: [central-america]
   look: black tailed butterfly with one row of red crescents on scalloped hindwings
 
 Parides photinus:
   size: [70, 90]
+  regions: [central-america]
   look: black butterfly with blue-glossed hindwings bearing two rows of pink-red spots
 
 Parnassius:
@@ -830,6 +935,7 @@ Parnassius:
   size: [48, 88]
   colours: [white, black]
   regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [mountains, meadows]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -844,6 +950,7 @@ Parnassius apollo:
     es: Apolo
   colours: [white, black, red]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [mountains, meadows]
   danger: mild
   behaviour:
     en: High on sunny, rocky slopes, this big white butterfly flaps along with a rustle like paper. A furry body keeps it warm in the mountain air. Its caterpillars eat stonecrop, and it has become so rare that it is protected by law.
@@ -855,6 +962,7 @@ Parnassius apollo:
 Parnassius clodius:
   colours: [white, grey, red]
   regions: [western-north-america]
+  habitats: [mountains, woods]
   danger: mild
   look: translucent white butterfly with grey forewing bars, red hindwing spots and all-black antennae
 
@@ -863,30 +971,36 @@ Parnassius mnemosyne:
     es: Blanca de Asso
   colours: [white, black, grey]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, mountains, woods]
   danger: mild
   look: white black-veined butterfly with two black forewing spots, clear tips and no red
 
 Parnassius nomion:
+  regions: [northern-asia]
   look: white butterfly with black spots, large red eyespots and chequered wing edges
 
 Parnassius phoebus:
   name:
     de: Hochalpen-Apollofalter
+  regions: [western-north-america, europe, northern-asia]
   look: creamy-white butterfly with black spots, small red spots and ringed antennae
 
 Parnassius smintheus:
   colours: [white, black, red]
   regions: [western-north-america]
+  habitats: [mountains, meadows]
   danger: mild
   look: white butterfly with black and red spots, translucent tips and black and white ringed antennae
 
 Parnassius stubbendorfii:
+  regions: [northern-asia]
   look: translucent white butterfly with thin black veins, a hairy body and no red spots
 
 Protographium epidaus:
   size: [72, 92]
   colours: [white, black, red]
   regions: [central-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: white swallowtail with thin black stripes, clear forewing tips and very long tails
 
@@ -907,6 +1021,7 @@ Sericinus:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
 Sericinus montela:
+  regions: [northern-asia]
   look: cream or dark-striped butterfly with red hindwing marks and very long thin tails
 
 Trogonoptera:
@@ -918,6 +1033,7 @@ Trogonoptera:
   size: [150, 175]
   colours: [black, green, red]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -928,6 +1044,7 @@ Trogonoptera:
 Trogonoptera brookiana:
   name:
     en: Rajah Brooke's Birdwing
+  regions: [southern-asia]
   look: huge long-winged black butterfly with a row of electric green triangles and red collar
 
 Troides:
@@ -938,7 +1055,8 @@ Troides:
     de: ein Vogelfalter
   size: [120, 180]
   colours: [black, yellow]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia, australia]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: The butterfly and its caterpillar are poisonous to eat, but they cannot sting or bite. Never put one in your mouth, and wash your hands after touching it.
@@ -947,12 +1065,15 @@ Troides:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
 Troides aeacus:
+  regions: [northern-asia, southern-asia]
   look: huge butterfly with grey-veined black forewings and golden hindwings edged in smoky black triangles
 
 Troides helena:
+  regions: [southern-asia]
   look: huge butterfly with black forewings and golden-yellow hindwings with scalloped black borders
 
 Troides minos:
+  regions: [southern-asia]
   look: huge butterfly with pale-streaked black forewings and black-veined yellow hindwings
 
 Zerynthia:
@@ -973,14 +1094,17 @@ Zerynthia:
   larvaLook: pale caterpillar with rows of fleshy orange cones, on birthwort
 
 Zerynthia cassandra:
+  regions: [europe]
   look: yellow butterfly with black bars, looping zigzag borders and small red hindwing spots
 
 Zerynthia cerisy:
+  regions: [europe, north-africa-middle-east]
   look: pale cream butterfly with black bars, red hindwing dots and short scalloped tails
 
 Zerynthia polyxena:
   colours: [yellow, black, red]
   regions: [europe, north-africa-middle-east]
+  habitats: [meadows, streams]
   danger: mild
   look: yellow butterfly with deeply looped black borders and red and blue hindwing dots
 
@@ -991,5 +1115,6 @@ Zerynthia rumina:
   size: [42, 50]
   colours: [yellow, black, red]
   regions: [europe, north-africa-middle-east]
+  habitats: [scrub]
   danger: mild
   look: yellow butterfly with black zigzag borders, red spots on all wings and a clear tip window

@@ -13,6 +13,7 @@ Pieridae:
   size: [20, 100]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, scrub, gardens]
   danger: harmless
   behaviour:
     en: Most of these butterflies are white, yellow or orange, and they love sunshine and flowers. Crowds of them sometimes drink together at the edge of a puddle. Their wings often carry patterns in ultraviolet, a colour that they can see and we cannot.
@@ -26,10 +27,20 @@ Abaeis:
   size: [28, 52]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Abaeis albula:
+  regions: [central-america, south-america]
+
+Abaeis boisduvaliana:
+  regions: [central-america]
+
+Abaeis deva:
+  regions: [south-america]
+
 Abaeis nicippe:
   size: [35, 52]
   colours: [orange, yellow, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [fields, scrub]
   danger: harmless
   behaviour:
     en: There is nothing sleepy about its dashing flight, but a small mark on its wing looks like a closed eye. It gathers at puddles, and its caterpillars eat senna. Summer butterflies are yellow underneath, and winter ones rusty like dead leaves.
@@ -42,10 +53,14 @@ Abaeis nicippe:
     winter underside: small rusty tan butterfly with darker brown smudges on its closed wings
     upperside: deep orange butterfly with uneven black borders and a small black forewing dash
 
+Abaeis salome:
+  regions: [central-america, south-america]
+
 Anteos clorinde:
   size: [72, 95]
   colours: [white, yellow, green]
   regions: [central-america, south-america]
+  habitats: [scrub, tropical-forests]
   danger: harmless
   look: very large white leaf-shaped butterfly with a yellow-orange patch on each forewing
 
@@ -53,18 +68,20 @@ Anteos maerula:
   size: [80, 110]
   colours: [yellow, green]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [scrub, tropical-forests]
   danger: harmless
   look: very large yellow butterfly with hooked leaf-shaped wings and a veined green underside
 
 Anthocharis:
   size: [26, 48]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Anthocharis cardamines:
   name:
     es: Aurora
   colours: [white, orange, green]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, hedges, gardens]
   danger: harmless
   behaviour:
     en: Only the male has orange tips, which flash along hedges and damp meadows in spring. With its mossy underside showing, it vanishes on a flower. Eggs are laid one to a plant, because the caterpillars would eat each other.
@@ -78,17 +95,21 @@ Anthocharis cardamines:
     underside: small white butterfly with mossy green mottling over its closed wings
 
 Anthocharis cethura:
+  regions: [western-north-america, central-america]
   look: small white or yellowish butterfly with orange tips and green-banded undersides
 
 Anthocharis euphenoides:
+  regions: [europe]
   look: small bright yellow butterfly with black-edged orange wingtips, females white
 
 Anthocharis julia:
+  regions: [western-north-america]
   look: small white butterfly with black-bordered orange tips and grey-green marbled undersides
 
 Anthocharis midea:
   colours: [white, orange, grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   look: small white butterfly with hooked, often orange forewing tips and a finely marbled underside
   forms:
@@ -99,6 +120,7 @@ Anthocharis midea:
 Anthocharis sara:
   colours: [white, orange, green]
   regions: [western-north-america]
+  habitats: [oak-woods, scrub]
   danger: harmless
   behaviour:
     en: Orange wing tips bobbing along a canyon are one of California's first signs of spring. The males follow the same route again and again, hardly stopping. The caterpillars eat wild mustard pods, and the chrysalis looks just like a thorn.
@@ -111,9 +133,11 @@ Anthocharis sara:
     underside: small white butterfly with grey-green marbling and a glimpse of orange on closed wings
 
 Anthocharis scolymus:
+  regions: [northern-asia]
   look: small white butterfly with hooked yellow-orange wingtips and green marbled undersides
 
 Anthocharis thoosa:
+  regions: [western-north-america, central-america]
   look: small white butterfly with deep orange tips, thick black bars and dark marbled undersides
 
 Aphrissa:
@@ -123,6 +147,7 @@ Aphrissa:
 
 Aphrissa statira:
   size: [60, 76]
+  regions: [eastern-north-america, central-america, south-america]
   look: pale butterfly with lemon-yellow inner wings and chalky whitish outer halves
 
 Aporia crataegi:
@@ -130,6 +155,7 @@ Aporia crataegi:
     es: Blanca del majuelo
   colours: [white, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, hedges, orchards]
   danger: harmless
   behaviour:
     en: Black veins run through its white wings like the lead in a church window. Females lose their scales until they are almost see-through. The caterpillars spend the winter together in a silk nest on hawthorn or blackthorn.
@@ -140,33 +166,44 @@ Aporia crataegi:
 
 Appias:
   size: [48, 78]
-  regions: [southern-asia, australia]
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests]
 
 Appias albina:
+  regions: [southern-asia, australia]
   look: plain white butterfly with pointed forewings, females with dark spotted tips
 
 Appias indra:
+  regions: [southern-asia]
   look: white butterfly with white-spotted black tips and a speckled buff underside
 
 Appias libythea:
   colours: [white, black, grey]
   regions: [southern-asia]
+  habitats: [scrub, gardens]
   danger: harmless
   look: white butterfly with dark-streaked pointed tips, the female with broad dusky stripes
 
 Appias lyncida:
   colours: [white, yellow, brown]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: white butterfly with a bright yellow hindwing underside and broad chocolate border
 
 Appias nero:
+  regions: [southern-asia]
   look: vivid orange-red butterfly with pointed forewings and thin dark veins
 
 Appias paulina:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: white butterfly with dark wingtips and yellow or pearly hindwing undersides
 
+Archonias:
+  habitats: [tropical-forests]
+
 Archonias brassolis:
+  regions: [central-america, south-america]
   look: black butterfly with a white forewing patch and red hindwing patch, sometimes tiger-striped
 
 Ascia monuste:
@@ -176,6 +213,7 @@ Ascia monuste:
   size: [55, 75]
   colours: [white, black]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [coasts, gardens]
   danger: harmless
   behaviour:
     en: 'Look closely at its antennae: the tips are bright turquoise. This butterfly lives along warm coasts and in fields, and its caterpillars eat saltwort and cabbages. Sometimes thousands travel together in a stream, like blowing snow.'
@@ -191,18 +229,21 @@ Ascia monuste:
 Belenois aurota:
   colours: [white, black, brown]
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
+  habitats: [scrub]
   danger: harmless
   look: white butterfly with white-spotted black tips and a net of brown veins underneath
 
 Belenois creona:
   colours: [white, black, yellow]
   regions: [sub-saharan-africa]
+  habitats: [scrub]
   danger: harmless
   look: white butterfly with spotted black borders and a yellowish, dark-veined underside
 
 Belenois java:
   colours: [white, black, yellow]
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [scrub, gardens]
   danger: harmless
   behaviour:
     en: In some springs, so many of these butterflies cross eastern Australia that it seems to be snowing. They grow up inland on caper bushes, which the caterpillars can strip bare. Winds sometimes carry them far out to sea.
@@ -217,20 +258,24 @@ Belenois java:
 Catasticta:
   size: [40, 60]
   regions: [central-america, south-america]
+  habitats: [tropical-forests, mountains]
 
 Catasticta flisa:
   size: [45, 55]
+  regions: [central-america, south-america]
 
 Catasticta nimbice:
   name:
     es: Mariposa dardo blanco mexicana
   colours: [brown, yellow, black]
   regions: [central-america]
+  habitats: [woods, mountains]
   danger: harmless
   look: dark butterfly with a veined cream band and small yellow marks along the underside edge
 
 Catasticta teutila:
   size: [48, 60]
+  regions: [central-america, south-america]
 
 Catopsilia:
   size: [50, 78]
@@ -239,12 +284,14 @@ Catopsilia:
 Catopsilia florella:
   colours: [white, yellow, green]
   regions: [north-africa-middle-east, sub-saharan-africa]
+  habitats: [scrub, gardens]
   danger: harmless
   look: large greenish-white or yellow butterfly with faint mottling and small ringed spots underneath
 
 Catopsilia pomona:
   colours: [yellow, green, white]
   regions: [southern-asia, australia]
+  habitats: [gardens, woods]
   danger: harmless
   behaviour:
     en: After the rains, rivers of these pale yellow butterflies flow across the countryside. They fly in strong, bounding leaps and crowd together on damp sand. Their caterpillars eat the leaves of golden shower trees and other cassias.
@@ -259,42 +306,55 @@ Catopsilia pomona:
 Catopsilia pyranthe:
   colours: [white, green]
   regions: [southern-asia, australia]
+  habitats: [scrub, gardens]
   danger: harmless
   look: chalky greenish-white butterfly finely mottled with brown streaks underneath
 
 Catopsilia scylla:
+  regions: [southern-asia, australia]
   look: butterfly with black-edged white forewings, golden hindwings and a deep yellow underside
 
 Cepora:
   size: [42, 62]
-  regions: [southern-asia, australia]
+  regions: [southern-asia, australia, new-zealand-pacific]
+
+Cepora iudith:
+  regions: [southern-asia]
 
 Cepora nadina:
+  regions: [southern-asia]
   look: white butterfly with dark borders and olive-yellow undersides with a whitish patch
 
 Cepora nerissa:
   colours: [white, yellow, black]
   regions: [southern-asia]
+  habitats: [scrub]
   danger: harmless
   look: white butterfly with a yellow underside and broad olive-brown veins
 
 Cepora perimale:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: white butterfly with spotted black borders and yellow or brown hindwing undersides
 
 Colias:
   size: [32, 62]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [meadows, fields]
 
 Colias alexandra:
+  regions: [western-north-america]
   look: lemon-yellow butterfly with pale grey-green undersides and a small unrimmed white spot
 
 Colias alfacariensis:
+  regions: [europe, north-africa-middle-east]
   look: bright lemon-yellow butterfly with rounded black-tipped forewings and a vivid orange hindwing spot
 
 Colias behrii:
+  regions: [western-north-america]
   look: small dull green butterfly with dark borders and a pale hindwing dot
 
 Colias christina:
+  regions: [western-north-america]
   look: yellow butterfly with orange outer wings, black borders and a greenish underside
 
 Colias croceus:
@@ -304,6 +364,7 @@ Colias croceus:
     de: Postillon
   colours: [yellow, orange, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [fields, meadows]
   danger: harmless
   behaviour:
     en: Each year this golden butterfly races north from the Mediterranean, and in some summers it arrives in thousands. Look over fields of clover and lucerne, which its caterpillars eat. It nearly always shuts its wings the instant it lands.
@@ -317,11 +378,13 @@ Colias croceus:
     pale female: creamy greenish-white butterfly with grey-black borders and a silver hindwing spot
 
 Colias dimera:
+  regions: [south-america]
   look: small butterfly with orange forewings, lemon hindwings, dark borders and pink fringes
 
 Colias erate:
   name:
     de: Steppen-Gelbling
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   look: lemon-yellow butterfly with black borders, a black forewing dot and orange hindwing spot
 
 Colias eurytheme:
@@ -330,6 +393,7 @@ Colias eurytheme:
     es: Mariposa de la alfalfa
   colours: [orange, yellow, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [fields, meadows]
   danger: harmless
   behaviour:
     en: Clouds of these butterflies can turn an alfalfa field orange. Their green caterpillars eat alfalfa and clover. The males' wings flash with ultraviolet light, a signal that the females can see and you cannot.
@@ -343,12 +407,15 @@ Colias eurytheme:
     white female: greenish-white butterfly with pink fringes, a silver spot and shadowy dark borders
 
 Colias fieldii:
+  regions: [northern-asia, southern-asia]
   look: deep orange butterfly with broad black borders and pink-fringed yellow undersides
 
 Colias harfordii:
+  regions: [western-north-america]
   look: warm yellow butterfly with narrow black borders and a red-rimmed underside spot
 
 Colias hyale:
+  regions: [europe, northern-asia]
   look: pale yellow butterfly with spotted black wingtips and a figure-eight underside spot
 
 Colias interior:
@@ -356,27 +423,33 @@ Colias interior:
     fr: Coliade intérieur
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [heaths, woods]
   danger: harmless
   look: clean yellow butterfly with bright pink fringes and a single pink-ringed hindwing spot
 
 Colias lesbia:
   name:
     es: Isoca de la alfalfa
+  regions: [south-america]
   look: orange butterfly with narrow dark borders and yellow undersides, females often greyish-white
 
 Colias meadii:
+  regions: [western-north-america]
   look: deep orange butterfly with wide black borders and pink-fringed green undersides
 
 Colias myrmidone:
+  regions: [europe]
   look: rich reddish-orange butterfly with black borders and yellow undersides with a double spot
 
 Colias palaeno:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: pale yellow butterfly with solid black borders, pink fringes and a tiny white spot
 
 Colias phicomone:
   name:
     fr: Candide
     de: Alpen-Gelbling
+  regions: [europe]
   look: greenish-yellow butterfly heavily dusted with grey and fringed in pink
 
 Colias philodice:
@@ -384,6 +457,7 @@ Colias philodice:
     fr: Coliade du trèfle
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [fields, meadows]
   danger: harmless
   behaviour:
     en: From spring until the frosts, this yellow butterfly skims over clover fields and lawns. Males sit in clubs round muddy puddles, drinking salts. Some females are not yellow at all, but greenish white.
@@ -396,83 +470,112 @@ Colias philodice:
     upperside: clear yellow butterfly with sharp black borders and a black forewing spot
     white female: pale greenish-white butterfly with pink edges and a ringed silver hindwing spot
 
+Colias poliographus:
+  regions: [northern-asia, southern-asia]
+
+Colias vauthierii:
+  regions: [south-america]
+
 Colotis:
   size: [25, 62]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  habitats: [scrub]
 
 Colotis amata:
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: small salmon-pink butterfly with spotted black borders and yellowish undersides
 
 Colotis aurora:
+  regions: [southern-asia]
   look: small white or sulphur-yellow butterfly with dark-edged orange wingtips
 
 Colotis danae:
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: white butterfly with large crimson wingtips edged in black
 
 Colotis etrida:
+  regions: [southern-asia]
   look: small white butterfly with black-edged orange tips and black dots along the hindwings
 
 Colotis euippe:
+  regions: [north-africa-middle-east, sub-saharan-africa]
   look: small round-winged white butterfly with orange-red tips fully framed in black
 
 Colotis evagore:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   look: tiny white butterfly with orange tips marked by a small black inner notch
 
 Colotis fausta:
+  regions: [north-africa-middle-east, southern-asia]
   look: salmon-orange butterfly with spotted black wingtips and a small dark forewing spot
 
 Colotis ione:
+  regions: [sub-saharan-africa]
   look: white butterfly with shining purple wingtips bordered in black
 
 Colotis phisadia:
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: small butterfly with salmon forewings, blue-grey bases, whitish hindwings and black borders
 
 Colotis regina:
+  regions: [sub-saharan-africa]
   look: white butterfly with thin black veins and large glossy violet wingtips
 
 Colotis vesta:
+  regions: [sub-saharan-africa]
   look: salmon-yellow butterfly with white bases, chequered black borders and brown-veined yellow undersides
 
 Delias:
   size: [55, 90]
-  regions: [southern-asia, australia]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods]
 
 Delias aganippe:
+  regions: [australia]
   look: black and white butterfly with a row of red spots and yellow patches beneath
 
 Delias argenthona:
+  regions: [australia]
   look: white butterfly with yellow underside bases and scarlet spots in a black border
 
 Delias belladonna:
+  regions: [northern-asia, southern-asia]
   look: black butterfly with whitish streaks and yellow spots on its hindwings
 
 Delias descombesi:
+  regions: [southern-asia]
   look: butterfly with yellow hindwing undersides, a red basal streak and dark forewings
 
 Delias eucharis:
   colours: [white, yellow, red]
   regions: [southern-asia]
+  habitats: [gardens, woods]
   danger: harmless
   look: black-veined butterfly with a yellow hindwing underside edged by white-ringed red arrowheads
 
 Delias harpalyce:
+  regions: [australia]
   look: butterfly with grey and black undersides crossed by scarlet and yellow bands
 
 Delias hyparete:
   colours: [white, yellow, red]
   regions: [southern-asia]
+  habitats: [gardens, tropical-forests]
   danger: harmless
   look: black-veined white butterfly with a yellow hindwing underside bordered by red spots
 
 Delias mysis:
+  regions: [australia]
   look: white butterfly with yellow underside bases and a continuous red band in a black border
 
 Delias nigrina:
+  regions: [australia]
   look: butterfly with black undersides bearing a thin wavy red line and yellow wingtip band
 
 Delias pasithoe:
   colours: [black, yellow, red]
   regions: [southern-asia]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: Its brightest colours are on the underside, where red and yellow warn birds of a nasty taste. It floats round flowering trees, even in the cool months. The caterpillars feed side by side on mistletoe, high in the branches.
@@ -484,33 +587,46 @@ Delias pasithoe:
     underside: black butterfly with red hindwing bases and large yellow patches on closed wings
     upperside: black butterfly with blue-grey streaks and a yellow patch on each inner hindwing
 
+Enantia:
+  habitats: [tropical-forests]
+
+Enantia lina:
+  regions: [central-america, south-america]
+
 Eronia cleodora:
+  regions: [sub-saharan-africa]
   look: cream butterfly with black borders and yellow undersides edged with silvery brown
 
 Euchloe:
   size: [30, 48]
   colours: [white, green]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Euchloe ausonia:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: white butterfly with spotted black tips and yellow-green undersides dappled with white
 
 Euchloe ausonides:
   colours: [white, green]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, mountains]
   danger: harmless
   look: cream-white butterfly with grey-patterned tips and yellow-green marbling under the hindwing
 
 Euchloe belemia:
+  regions: [europe, north-africa-middle-east]
   look: small white butterfly with green and white striped undersides
 
 Euchloe crameri:
+  regions: [europe, north-africa-middle-east]
   look: white butterfly with dark tips and moss-green undersides with pearly white spots
 
 Euchloe lotta:
+  regions: [western-north-america, central-america]
   look: small white butterfly with a thick black forewing bar and heavy green marbling beneath
 
 Euchloe olympia:
+  regions: [western-north-america, eastern-north-america]
   look: small white butterfly with sparse yellow-green underside bands and a rosy flush
 
 Eurema:
@@ -518,18 +634,21 @@ Eurema:
   regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Eurema andersoni:
+  regions: [southern-asia]
   look: small yellow black-bordered butterfly with a single squiggle in the forewing cell beneath
 
 Eurema blanda:
   size: [38, 48]
   colours: [yellow, black]
   regions: [southern-asia, australia]
+  habitats: [tropical-forests]
   danger: harmless
   look: small yellow black-bordered butterfly with three tiny spots near the forewing base underneath
 
 Eurema brigitta:
   colours: [yellow, black]
   regions: [sub-saharan-africa, southern-asia, australia]
+  habitats: [dry-grassland]
   danger: harmless
   look: small yellow butterfly with broad smooth black borders and a speckled underside
 
@@ -537,6 +656,7 @@ Eurema daira:
   size: [28, 38]
   colours: [yellow, white, black]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [pastures, scrub]
   danger: harmless
   behaviour:
     en: This little butterfly changes its look with the seasons. Those of the wet summer are satin white underneath, and those of the dry winter are tan or brick red. It flutters low over pastures and roadsides, where its caterpillars eat small wild peas.
@@ -549,9 +669,13 @@ Eurema daira:
     winter underside: small tan or brick-red butterfly with faint speckling on its closed wings
     male upperside: small yellow butterfly with black tips and a dark bar along each forewing
 
+Eurema elathea:
+  regions: [central-america, south-america]
+
 Eurema hecabe:
   colours: [yellow, black]
   regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, meadows, scrub]
   danger: harmless
   behaviour:
     en: Like a petal in the wind, this small yellow butterfly tumbles along just above the grass. It lives from Africa to the Pacific and often drinks in groups at puddles. Its slim green caterpillars lie along the leaves of plants of the pea family.
@@ -561,36 +685,48 @@ Eurema hecabe:
   look: small bright yellow butterfly with notched black borders and brown squiggles underneath
 
 Eurema laeta:
+  regions: [northern-asia, southern-asia, australia]
   look: small yellow butterfly with pointed black-tipped forewings and straight streaks on dull undersides
 
 Eurema mandarina:
+  regions: [northern-asia]
   look: small lemon-yellow butterfly with black wingtips and finely brown-speckled undersides
 
 Eurema mexicana:
   colours: [white, yellow, black]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [scrub, dry-grassland]
   danger: harmless
   look: cream butterfly with pointed hindwings and a black border outlining a long-nosed dog's face
 
 Eurema sari:
+  regions: [southern-asia]
   look: small yellow butterfly with a solid dark brown wingtip patch beneath
 
 Eurema senegalensis:
+  regions: [sub-saharan-africa]
   look: small bright yellow butterfly with scalloped black borders and faint brown underside marks
 
 Eurema simulatrix:
+  regions: [southern-asia]
   look: small yellow butterfly with a large split red-brown wingtip patch beneath
 
 Eurema smilax:
+  regions: [australia]
   look: tiny yellow butterfly with black wingtips and brown flecks beneath
 
+Gandaca:
+  habitats: [tropical-forests]
+
 Gandaca harina:
+  regions: [southern-asia]
   look: plain pale lemon butterfly with narrow black wingtips and unmarked undersides
 
 Ganyra josephina:
   size: [70, 92]
   colours: [white, black]
   regions: [eastern-north-america, central-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: very large white butterfly with one round black spot on each forewing
 
@@ -598,6 +734,7 @@ Glutophrissa drusilla:
   size: [52, 70]
   colours: [white]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
   look: satiny white butterfly with pointed forewings and a yellow touch at the wing base
 
@@ -608,6 +745,7 @@ Gonepteryx cleopatra:
     de: Kleopatra-Falter
   colours: [yellow, orange, green]
   regions: [europe, north-africa-middle-east]
+  habitats: [scrub, woods]
   danger: harmless
   look: leaf-shaped yellow butterfly, the male with a large orange flush on the forewing
   forms:
@@ -619,6 +757,7 @@ Gonepteryx rhamni:
     es: Limonera
   colours: [yellow, green]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, hedges, gardens]
   danger: harmless
   behaviour:
     en: It spends the winter outdoors, hanging in ivy like a pale leaf, with antifreeze in its blood. On the first warm day of the year the yellow males are out again. It can live for almost a year, and its caterpillars eat buckthorn.
@@ -633,10 +772,15 @@ Gonepteryx rhamni:
 Hebomoia glaucippe:
   colours: [white, orange, black]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   look: very large white butterfly with black-edged orange tips and a mottled dead-leaf underside
 
+Itaballia:
+  habitats: [tropical-forests]
+
 Itaballia demophile:
+  regions: [central-america, south-america]
   look: white butterfly with black tips, a slanting black forewing bar and dusky-bordered underside
 
 Ixias:
@@ -644,11 +788,13 @@ Ixias:
   regions: [southern-asia]
 
 Ixias marianne:
+  regions: [southern-asia]
   look: white butterfly with large black-framed orange tips and brown-spotted yellow undersides
 
 Ixias pyrene:
   colours: [yellow, orange, black]
   regions: [southern-asia]
+  habitats: [scrub, woods]
   danger: harmless
   look: yellow butterfly with a broad orange band inside black forewing tips
 
@@ -656,6 +802,7 @@ Kricogonia lyside:
   size: [38, 56]
   colours: [yellow, green, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [scrub]
   danger: harmless
   look: pale greenish or cream butterfly with squared tips, yellow wing bases and a raised hindwing vein
   forms:
@@ -666,12 +813,14 @@ Leptidea:
   size: [32, 44]
   colours: [white]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, meadows]
 
 Leptidea sinapis:
   name:
     fr: Piéride de la moutarde
     es: Blanca esbelta
     de: Senfweißling
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small delicate white butterfly with rounded wings, grey tips and a long thin body
 
 Leptophobia:
@@ -684,25 +833,33 @@ Leptophobia aripa:
     es: Mariposa blanca de la col
   colours: [white, black]
   regions: [central-america, south-america]
+  habitats: [gardens, fields]
   danger: harmless
   look: white butterfly with green eyes, black forewing tips and a pearly underside with one dot
 
 Leptophobia eleone:
+  regions: [south-america]
   look: small yellow butterfly with jagged black forewing borders and a pearly underside
 
 Leptosia nina:
   colours: [white, black, green]
   regions: [southern-asia, australia]
+  habitats: [gardens, woods]
   danger: harmless
   look: small round-winged white butterfly with one black forewing spot and fine greenish streaks underneath
 
+Melete:
+  habitats: [tropical-forests]
+
 Melete lycimnia:
+  regions: [central-america, south-america]
   look: white or yellow butterfly with dark borders and a short dark forewing bar
 
 Mylothris agathina:
   size: [50, 64]
   colours: [white, yellow, orange]
   regions: [sub-saharan-africa]
+  habitats: [gardens, woods]
   danger: harmless
   look: white or ochre butterfly with black marginal dots and an orange flush at the wing base
 
@@ -712,6 +869,7 @@ Nathalis iole:
   size: [20, 30]
   colours: [yellow, black, green]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [dry-grassland, fields]
   danger: harmless
   behaviour:
     en: This scrap of yellow flies just a hand's width above the ground. Tiny as it is, it spreads hundreds of kilometres north each summer. Those born in cool weather are darker, which helps them to soak up the sun.
@@ -726,25 +884,38 @@ Nathalis iole:
 Neophasia menapia:
   colours: [white, black]
   regions: [western-north-america]
+  habitats: [conifer-woods]
   danger: harmless
   look: white butterfly with a black forewing edge curling inwards and black hindwing veins underneath
 
 Pareronia:
   size: [60, 80]
   colours: [blue, black]
-  regions: [southern-asia]
+  regions: [southern-asia, australia]
 
 Pareronia hippia:
   size: [62, 80]
   colours: [blue, black, white]
   regions: [southern-asia]
+  habitats: [woods, scrub]
   danger: harmless
   look: pale blue butterfly with black veins and borders
 
 Pareronia valeria:
+  regions: [southern-asia]
   look: pale blue butterfly with bold black veins and borders
 
+Pereute:
+  habitats: [tropical-forests]
+
+Pereute charops:
+  regions: [central-america, south-america]
+
+Perrhybris:
+  habitats: [tropical-forests]
+
 Perrhybris pamela:
+  regions: [central-america, south-america]
   look: white black-tipped butterfly with orange and black underside stripes, females tiger-patterned
 
 Phoebis:
@@ -756,6 +927,7 @@ Phoebis agarithe:
   size: [56, 80]
   colours: [orange, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [scrub, gardens]
   danger: harmless
   behaviour:
     en: The male is as orange as a mango, while the female may be peach or nearly white. They fly high and fast, then drop suddenly onto hibiscus and other flowers. The caterpillars eat the tender new leaves of tropical trees of the pea family.
@@ -768,15 +940,18 @@ Phoebis agarithe:
     pale female: large creamy pinkish-white butterfly with brown mottling and a diagonal forewing line
 
 Phoebis argante:
+  regions: [central-america, south-america]
   look: bright apricot-orange butterfly with rusty speckles and a broken zigzag line beneath
 
 Phoebis neocypris:
+  regions: [central-america, south-america]
   look: yellow and orange butterfly with short pointed hindwing tails
 
 Phoebis philea:
   size: [70, 98]
   colours: [yellow, orange]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [gardens, tropical-forests]
   danger: harmless
   look: very large yellow butterfly with an orange forewing bar and orange hindwing border
   forms:
@@ -790,6 +965,7 @@ Phoebis sennae:
   size: [55, 78]
   colours: [yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, fields]
   danger: harmless
   behaviour:
     en: In autumn these big lemon-yellow butterflies stream south, one after another. Their extra-long tongues reach into deep red flowers. The caterpillars feed on senna, and are usually green if they eat its leaves but yellow if they eat its petals.
@@ -814,6 +990,7 @@ Pieris:
   danger: harmless
 
 Pieris angelika:
+  regions: [western-north-america]
   look: white butterfly with dusky grey-green veins on a yellowish underside
 
 Pieris brassicae:
@@ -827,6 +1004,7 @@ Pieris brassicae:
     de: ein Großer Kohlweißling
   colours: [white, black]
   regions: [south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [gardens, fields]
   danger: mild
   dangerNote:
     en: The butterfly is harmless, but the caterpillars can upset the stomach if they are swallowed. Wash your hands after touching them.
@@ -849,12 +1027,14 @@ Pieris brassicae:
 Pieris bryoniae:
   name:
     fr: Piéride de l'Arabette
+  regions: [europe, north-africa-middle-east]
   look: white to yellowish butterfly with veins broadly smudged in grey-brown
 
 Pieris canidia:
   size: [42, 58]
   colours: [white, black]
   regions: [northern-asia, southern-asia]
+  habitats: [gardens, fields]
   danger: harmless
   look: white butterfly with toothed black tips and black dots along the hindwing edge
   forms:
@@ -864,17 +1044,20 @@ Pieris canidia:
 Pieris ergane:
   name:
     fr: Piéride de l'Aethionème
+  regions: [europe, north-africa-middle-east]
   look: small white butterfly with squarish grey tips and unspotted undersides
 
 Pieris mannii:
   name:
     fr: Piéride de l'Ibéride
     de: Karst-Weißling
+  regions: [europe, north-africa-middle-east]
   look: white butterfly with black tips extending down the edge and a squarish black spot
 
 Pieris marginalis:
   colours: [white, grey]
   regions: [western-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Most white butterflies love open fields, but this one drifts through damp, shady western forests. Its caterpillars eat wild cresses beside streams. Spring butterflies have dark veins underneath, while summer ones are almost pure white.
@@ -884,6 +1067,7 @@ Pieris marginalis:
   look: nearly unmarked white butterfly with grey-green or faint yellowish veins underneath
 
 Pieris melete:
+  regions: [northern-asia]
   look: white butterfly with thin grey-black veins and a yellow dot at the hindwing base
 
 Pieris napi:
@@ -891,6 +1075,7 @@ Pieris napi:
     es: Blanca verdinerviada
   colours: [white, green, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, hedges, woods]
   danger: harmless
   behaviour:
     en: 'The green veins under its wings are a trick: they are made of tiny black and yellow scales. It likes damp meadows and hedges, where its caterpillars eat wild cresses. The males give off a scent of lemon.'
@@ -907,6 +1092,7 @@ Pieris oleracea:
     fr: Piéride des crucifères
   colours: [white, grey, green]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   look: unspotted white butterfly, in spring with sharp dark green veins underneath
 
@@ -915,6 +1101,7 @@ Pieris rapae:
     es: Blanquita de la col
   colours: [white, black]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, fields]
   danger: harmless
   behaviour:
     en: Wherever people grow cabbages, this white butterfly has followed. The female tastes each leaf with her feet before laying an egg on it. Her velvety caterpillars are so exactly cabbage green that you often find the holes first.
@@ -922,16 +1109,17 @@ Pieris rapae:
     es: Allí donde se cultivan coles ha llegado esta mariposa blanca. La hembra prueba cada hoja con las patas antes de poner un huevo. Sus orugas aterciopeladas son tan verdes como la col, y sueles ver antes los agujeros.
     de: Wo Menschen Kohl anbauen, ist dieser weiße Falter gefolgt. Das Weibchen kostet jedes Blatt mit den Füßen, bevor es ein Ei darauf legt. Die samtigen Raupen sind so kohlgrün, dass du meist zuerst die Löcher findest.
   look: white butterfly with small grey-black forewing tips, one or two dots and plain yellowish underside
-  larvaLook: velvety green caterpillar with a thin yellow back line, on cabbage leaves
   forms:
     upperside: white butterfly with small charcoal tips and one or two black dots per forewing
     underside: butterfly with plain pale creamy yellow closed wings lightly dusted with grey
+  larvaLook: velvety green caterpillar with a thin yellow back line, on cabbage leaves
 
 Pieris virginiensis:
   name:
     fr: Piéride de Virginie
   colours: [white, grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   look: translucent unspotted white woodland butterfly with blurry grey-brown veins underneath
 
@@ -943,12 +1131,14 @@ Pontia:
 Pontia beckerii:
   name:
     en: Becker's White
+  regions: [western-north-america]
   look: white butterfly with a square black forewing spot and broad yellow-green underside veins
 
 Pontia callidice:
   name:
     fr: Piéride du Vélar
     de: Alpen-Weißling
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: white butterfly with black tip marks and green undersides with white arrowheads
 
 Pontia daplidice:
@@ -958,6 +1148,7 @@ Pontia daplidice:
     de: Resedafalter
   colours: [white, green, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [dry-grassland, fields]
   danger: harmless
   look: white butterfly with chequered black tips and mossy green patches under the hindwing
 
@@ -965,6 +1156,7 @@ Pontia edusa:
   size: [36, 48]
   colours: [white, green, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, fields]
   danger: harmless
   behaviour:
     en: Green blotches under its wings hide this white butterfly as soon as it lands. It wanders widely over dry, stony ground, where its caterpillars eat wild mignonette. It has a western twin so alike that experts need a laboratory to tell them apart.
@@ -979,6 +1171,7 @@ Pontia edusa:
 Pontia occidentalis:
   colours: [white, grey, green]
   regions: [western-north-america]
+  habitats: [mountains, dry-grassland]
   danger: harmless
   look: white butterfly with charcoal forewing checks and grey-green veins underneath
 
@@ -987,6 +1180,7 @@ Pontia protodice:
     fr: Piéride damier
   colours: [white, grey, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [fields, dry-grassland]
   danger: harmless
   behaviour:
     en: Dry, weedy, sun-baked places suit this fast white butterfly. Females have more dark checks than males. They lay orange eggs on wild mustards, and pass over plants that already carry one.
@@ -1002,9 +1196,14 @@ Pontia protodice:
 Pontia sisymbrii:
   name:
     en: Spring White
+  regions: [western-north-america]
   look: small white butterfly with black wingtip dashes and olive-brown underside veins
 
+Prioneris:
+  habitats: [tropical-forests]
+
 Prioneris thestylis:
+  regions: [southern-asia]
   look: large black and white butterfly with yellow hindwing undersides spotted and veined in black
 
 Pyrisitia:
@@ -1013,6 +1212,7 @@ Pyrisitia:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Pyrisitia dina:
+  regions: [eastern-north-america, central-america]
   look: small orange-yellow butterfly with very narrow black borders and rusty underside marks
 
 Pyrisitia lisa:
@@ -1021,6 +1221,7 @@ Pyrisitia lisa:
   size: [28, 40]
   colours: [yellow, black]
   regions: [eastern-north-america, central-america]
+  habitats: [fields, sandy-ground]
   danger: harmless
   behaviour:
     en: Low over dry fields and roadsides, this small yellow butterfly dances without a pause. Its caterpillars eat partridge pea. Huge swarms have sometimes flown out over the Atlantic and landed on Bermuda.
@@ -1036,6 +1237,7 @@ Pyrisitia nise:
   size: [28, 40]
   colours: [yellow, black]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [scrub, woods]
   danger: harmless
   look: small yellow butterfly with narrow black forewing tips and a rusty hindwing corner spot
 
@@ -1043,15 +1245,34 @@ Pyrisitia proterpia:
   size: [35, 52]
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [scrub, pastures]
   danger: harmless
   look: deep orange butterfly with a black front edge and angular or pointed hindwings
   forms:
     summer form: small plain deep orange butterfly with squared tips and angular hindwings
     winter form: small tan-orange butterfly with brown leaf-like netting and a pointed hindwing tail
 
+Rhabdodryas:
+  habitats: [tropical-forests]
+
+Rhabdodryas trite:
+  regions: [central-america, south-america]
+
 Tatochila:
   size: [42, 60]
   colours: [white, black]
+  regions: [south-america]
+
+Tatochila autodice:
+  regions: [south-america]
+
+Tatochila mercedis:
+  regions: [south-america]
+
+Tatochila theodice:
+  regions: [south-america]
+
+Theochila maenacte:
   regions: [south-america]
 
 Zerene:
@@ -1065,6 +1286,7 @@ Zerene cesonia:
   size: [48, 68]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [dry-grassland, scrub]
   danger: harmless
   behaviour:
     en: When the sun shines through its wing, you can see the head of a poodle, complete with an eye. This butterfly flies fast over dry, open country and stops briefly at flowers. Its caterpillars eat wild relatives of clover.
@@ -1078,4 +1300,5 @@ Zerene cesonia:
     upperside: yellow butterfly with black borders outlining a dog's head on each forewing
 
 Zerene eurydice:
+  regions: [western-north-america, central-america]
   look: yellow butterfly with a pink-orange dog's head on black forewings, females plain yellow

@@ -13,6 +13,7 @@ Aeshnidae:
   size: [50, 115]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [ponds, streams]
   danger: mild
   dangerNote:
     en: It cannot sting, but the adult or its underwater young may nip if held. Watch it without catching it.
@@ -31,23 +32,26 @@ Adversaeschna brevistyla:
   size: [60, 70]
   colours: [brown, blue]
   regions: [australia, new-zealand-pacific]
+  habitats: [ponds]
   danger: mild
   look: brown hawker with two pale thorax stripes and small blue spots
 
 Aeshna:
   size: [54, 86]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Aeshna affinis:
   name:
     fr: Aeschne affine
     de: Südliche Mosaikjungfer
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: hawker dragonfly with vivid blue eyes, blue-patterned abdomen and blue-green thorax sides
 
 Aeshna caerulea:
   name:
     fr: Aeschne azurée
     de: Alpen-Mosaikjungfer
+  regions: [europe, northern-asia]
   look: hawker dragonfly with extensively azure-spotted abdomen and thin wavy thorax stripes
 
 Aeshna canadensis:
@@ -56,6 +60,7 @@ Aeshna canadensis:
   size: [64, 73]
   colours: [brown, blue, green]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, marshes]
   danger: mild
   behaviour:
     en: Beaver ponds and marshy lakes are this darner's home. On late summer evenings, many gather over clearings to feast on flying insects.
@@ -68,6 +73,7 @@ Aeshna canadensis:
     green female: brown dragonfly with yellow-green abdominal spots and notched green thorax stripes
 
 Aeshna clepsydra:
+  regions: [eastern-north-america]
   look: blue-spotted brown darner dragonfly with marbled pastel patches on its thorax sides
 
 Aeshna constricta:
@@ -75,6 +81,7 @@ Aeshna constricta:
     fr: Aeschne constrictor
   colours: [brown, blue, green]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, marshes]
   danger: mild
   look: darner with slightly notched green thorax stripes, blue spots and unlined face
   forms:
@@ -82,6 +89,7 @@ Aeshna constricta:
     female: brown narrow-waisted dragonfly with yellow-green markings and long leaf-shaped tail appendages
 
 Aeshna crenata:
+  regions: [europe, northern-asia]
   look: very large dark hawker dragonfly with blue spots and broad yellow-green thorax stripes
 
 Aeshna cyanea:
@@ -89,6 +97,7 @@ Aeshna cyanea:
     fr: Aeschne bleue
   colours: [green, blue, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [ponds, gardens, woods]
   danger: mild
   behaviour:
     en: This curious dragonfly may hover right in front of you for a good look. It breeds in garden ponds and hunts flies along shady paths until dusk.
@@ -105,6 +114,7 @@ Aeshna eremita:
     fr: Aeschne porte-crosses
   colours: [brown, blue]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds]
   danger: mild
   behaviour:
     en: This hardy hunter patrols forest lakes as far north as trees grow. It keeps flying in cool weather and warms up by shivering its wing muscles.
@@ -119,6 +129,7 @@ Aeshna grandis:
     de: Braune Mosaikjungfer
   colours: [brown, yellow]
   regions: [europe, northern-asia]
+  habitats: [ponds, streams]
   danger: mild
   look: large brown hawker with amber wings and yellow thorax stripes
 
@@ -127,6 +138,7 @@ Aeshna interrupta:
     fr: Aeschne domino
   colours: [brown, blue]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, marshes]
   danger: mild
   behaviour:
     en: The stripes on its sides are thin lines in some places and broken dots in others. It hunts mosquitoes around northern lakes and prairie ponds.
@@ -145,7 +157,7 @@ Aeshna isoceles:
     de: Keilfleck-Mosaikjungfer
   size: [62, 66]
   colours: [brown, green]
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: plain ginger-brown hawker dragonfly with green eyes and a yellow triangle on its abdomen
 
 Aeshna juncea:
@@ -153,7 +165,8 @@ Aeshna juncea:
     fr: Aeschne des joncs
     de: Torf-Mosaikjungfer
   colours: [black, blue, yellow]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [ponds, marshes, heaths]
   danger: mild
   behaviour:
     en: It hunts over chilly bogs and mountain pools all around the north. To escape a pestering male, a female may drop from the sky and play dead.
@@ -171,6 +184,7 @@ Aeshna mixta:
     de: Herbst-Mosaikjungfer
   colours: [brown, blue, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [ponds, hedges]
   danger: mild
   behaviour:
     en: This hawker flies late into autumn and can travel a long way. It is more peaceful than its cousins, so dozens may hunt together along one sunny hedge.
@@ -185,6 +199,7 @@ Aeshna mixta:
 Aeshna palmata:
   colours: [blue, brown, green]
   regions: [western-north-america]
+  habitats: [ponds]
   danger: mild
   behaviour:
     en: The male's tail ends in two tiny paddles, used to hold the female. He hovers along pond edges in western North America, even on cool autumn days.
@@ -197,18 +212,22 @@ Aeshna palmata:
     female: brown dragonfly with greenish-yellow spots, brownish eyes and straight yellow thorax stripes
 
 Aeshna septentrionalis:
+  regions: [western-north-america, eastern-north-america]
   look: small darner dragonfly with large blue abdominal spots and thin broken thorax stripes
 
 Aeshna serrata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large hawker dragonfly with big blue spots and broad yellowish thorax stripes
 
 Aeshna sitchensis:
+  regions: [western-north-america, eastern-north-america]
   look: small brown darner dragonfly with blue spots and thin zigzag thorax stripes
 
 Aeshna subarctica:
   name:
     fr: Aeschne subarctique
     de: Hochmoor-Mosaikjungfer
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: dark hawker dragonfly with small dull blue spots and bent yellow-green thorax stripes
 
 Aeshna tuberculifera:
@@ -216,6 +235,7 @@ Aeshna tuberculifera:
     fr: Aeschne à tubercules
   colours: [brown, blue, green]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds]
   danger: mild
   look: slender darner with straight thorax stripes and an all-black last segment
 
@@ -224,6 +244,7 @@ Aeshna umbrosa:
     fr: Aeschne des pénombres
   colours: [brown, green, blue]
   regions: [western-north-america, eastern-north-america]
+  habitats: [streams, ponds, woods]
   danger: mild
   behaviour:
     en: Unlike most dragonflies, this one likes shade. It hunts along wooded streams until nearly dark, and is among the last still flying in autumn.
@@ -237,16 +258,20 @@ Aeshna verticalis:
     fr: Aeschne verticale
   colours: [brown, green, blue]
   regions: [eastern-north-america]
+  habitats: [marshes, ponds]
   danger: mild
   look: brown darner with a notched green front thorax stripe and blue spots
 
 Aeshna viridis:
+  regions: [europe, northern-asia]
   look: hawker dragonfly with plain green thorax sides and blue or green spotted abdomen
 
 Aeshna walkeri:
+  regions: [western-north-america, central-america]
   look: dark brown darner dragonfly with blue spots and straight whitish thorax stripes
 
 Anaciaeschna jaspidea:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: reddish-brown hawker dragonfly with two broad green thorax stripes and amber-tinted wings
 
 Anax:
@@ -254,6 +279,7 @@ Anax:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Anax amazili:
+  regions: [eastern-north-america, central-america, south-america]
   look: large dragonfly with green thorax and dark abdomen ringed with pale green spots
 
 Anax ephippiger:
@@ -262,13 +288,15 @@ Anax ephippiger:
     fr: Anax porte-selle
     de: Schabracken-Königslibelle
   colours: [brown, blue]
-  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   look: sandy-brown dragonfly with brown eyes and a bright blue saddle
 
 Anax guttatus:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: large dragonfly with green thorax, blue waist and dark abdomen with pale side spots
 
 Anax immaculifrons:
+  regions: [europe, north-africa-middle-east, southern-asia]
   look: large dragonfly with black-striped blue-green thorax and orange or pale banded abdomen
 
 Anax imperator:
@@ -277,6 +305,7 @@ Anax imperator:
     es: Libélula emperador
   colours: [blue, green]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  habitats: [ponds]
   danger: mild
   behaviour:
     en: The male rules his pond for hours without landing and chases off every rival. He even eats in flight, catching butterflies and smaller dragonflies.
@@ -294,6 +323,7 @@ Anax junius:
     de: Amerikanische Königslibelle
   colours: [green, blue]
   regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
+  habitats: [ponds, marshes]
   danger: mild
   behaviour:
     en: This big dragonfly hunts over ponds and fields. In autumn, swarms fly south like birds, and their young make the trip back. It has a bullseye mark on its forehead.
@@ -310,10 +340,12 @@ Anax longipes:
     fr: Anax ardent
   colours: [red, green]
   regions: [eastern-north-america]
+  habitats: [ponds]
   danger: mild
   look: large long-legged darner with green thorax and brick-red abdomen
 
 Anax panybeus:
+  regions: [southern-asia]
   look: large dragonfly with green thorax, pinched blue waist and long dark spotted abdomen
 
 Anax papuensis:
@@ -330,29 +362,37 @@ Anax parthenope:
     es: Emperador menor
   colours: [brown, blue, green]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [ponds]
   danger: mild
   look: brownish dragonfly with green eyes and a bright blue saddle
 
 Anax walsinghami:
+  regions: [western-north-america, central-america]
   look: huge dragonfly with green thorax and a very long drooping blue-patterned abdomen
 
 Austroaeschna:
   size: [55, 75]
   regions: [australia]
+  habitats: [streams]
 
 Austroaeschna multipunctata:
+  regions: [australia]
   look: blackish darner dragonfly dotted with many small pale blue spots
 
 Austroaeschna parvistigma:
+  regions: [australia]
   look: blackish darner dragonfly with small greyish-white markings and tiny wingtip spots
 
 Austroaeschna pulchra:
+  regions: [australia]
   look: dark reddish-brown darner dragonfly with bold pale thorax stripes and blue-green spots
 
 Austroaeschna unicornis:
+  regions: [australia]
   look: long brown darner dragonfly with narrow pale thorax stripes and greenish spots
 
 Austrogynacantha heterogena:
+  regions: [australia, new-zealand-pacific]
   look: hawker dragonfly with green thorax and brown abdomen boldly patterned with green
 
 Basiaeschna janata:
@@ -360,21 +400,25 @@ Basiaeschna janata:
     fr: Aeschne printanière
   colours: [brown, blue, yellow]
   regions: [eastern-north-america]
+  habitats: [streams, ponds]
   danger: mild
   look: small brown darner with straight pale thorax stripes and brown wing-base spots
 
 Boyeria:
   size: [60, 71]
   colours: [brown]
-  regions: [eastern-north-america, europe, north-africa-middle-east]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [streams]
 
 Boyeria grafiana:
+  regions: [eastern-north-america]
   look: grey-brown darner dragonfly with two round yellow spots on each thorax side
 
 Boyeria irene:
   name:
     fr: Aeschne paisible
     de: Westliche Geisterlibelle
+  regions: [europe, north-africa-middle-east]
   look: camouflaged grey-green and brown hawker dragonfly with green eyes and dusky wingtips
 
 Boyeria vinosa:
@@ -382,6 +426,7 @@ Boyeria vinosa:
     fr: Aeschne vineuse
   colours: [brown, yellow]
   regions: [eastern-north-america]
+  habitats: [streams, woods]
   danger: mild
   look: plain brown darner with two round yellow spots on the thorax side
 
@@ -389,15 +434,22 @@ Brachytron pratense:
   name:
     fr: Aeschne printanière
     de: Früher Schilfjäger
+  regions: [europe, north-africa-middle-east]
   look: small dark hawker dragonfly with downy thorax and paired blue or yellow teardrop spots
 
+Caliaeschna:
+  habitats: [streams]
+
 Caliaeschna microstigma:
+  regions: [europe, north-africa-middle-east]
   look: small blue-eyed hawker dragonfly with hooked thorax stripes and very short wingtip spots
 
 Coryphaeschna adnexa:
+  regions: [eastern-north-america, central-america, south-america]
   look: darner dragonfly with blue face, green thorax and dark abdomen finely lined green
 
 Coryphaeschna ingens:
+  regions: [eastern-north-america, central-america]
   look: very large darner dragonfly with brown-striped green thorax and thinly green-ringed dark abdomen
 
 Epiaeschna heros:
@@ -405,6 +457,7 @@ Epiaeschna heros:
     fr: Aeschne majestueuse
   colours: [brown, green, blue]
   regions: [eastern-north-america]
+  habitats: [marshes, woods]
   danger: mild
   behaviour:
     en: This giant of shady swamps can catch cicadas and other dragonflies. It sometimes blunders into buildings. The female lays her eggs in wet logs and mud.
@@ -413,7 +466,11 @@ Epiaeschna heros:
     de: Diese Riesin schattiger Sümpfe fängt sogar Zikaden und andere Libellen. Manchmal verirrt sie sich in Häuser. Das Weibchen legt Eier in nasses Holz und Schlamm.
   look: huge brown darner with thin green rings and bright blue eyes
 
+Gomphaeschna:
+  habitats: [marshes, woods]
+
 Gomphaeschna antilope:
+  regions: [eastern-north-america]
   look: small slim dark darner dragonfly with dull greenish mottling and a tapering abdomen
 
 Gomphaeschna furcillata:
@@ -421,24 +478,36 @@ Gomphaeschna furcillata:
     fr: Aeschne pygmée
   colours: [black, green, orange]
   regions: [eastern-north-america]
+  habitats: [marshes, woods]
   danger: mild
   look: small slender dark darner with green eyes and mottled green or orange abdomen
 
 Gynacantha:
   size: [58, 85]
   colours: [brown, green]
-  regions: [eastern-north-america, central-america, south-america, southern-asia]
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests, ponds]
+
+Gynacantha dohrni:
+  regions: [southern-asia]
 
 Gynacantha dravida:
+  regions: [southern-asia]
   look: dull olive-brown hawker dragonfly with huge eyes, pinched waist and smoky wings
 
+Gynacantha membranalis:
+  regions: [central-america, south-america]
+
 Gynacantha mexicana:
+  regions: [eastern-north-america, central-america, south-america]
   look: slender brown darner dragonfly with dark-barred greenish thorax and tinted wing edges
 
 Gynacantha nervosa:
+  regions: [eastern-north-america, central-america, south-america]
   look: plain dull brown darner dragonfly with big olive eyes and tiny green marks
 
 Gynacantha subinterrupta:
+  regions: [southern-asia]
   look: slender hawker dragonfly with green thorax, blue-marked pinched waist and long tail appendages
 
 Nasiaeschna pentacantha:
@@ -446,34 +515,49 @@ Nasiaeschna pentacantha:
     fr: Aeschne Cyrano
   colours: [brown, green, blue]
   regions: [eastern-north-america]
+  habitats: [marshes, streams]
   danger: mild
   look: blue-eyed darner with projecting forehead and tapering green-striped abdomen
 
+Notoaeschna:
+  habitats: [streams]
+
 Notoaeschna sagittata:
+  regions: [australia]
   look: blackish darner dragonfly with yellow arrowhead marks along its abdomen
 
 Polycanthagyna erythromelas:
+  regions: [southern-asia]
   look: large dragonfly with green-striped dark thorax, females with a red black-tipped abdomen
 
 Remartinia luteipennis:
+  regions: [western-north-america, central-america, south-america]
   look: darner dragonfly with broad bright green thorax stripes and a finely marked dark abdomen
 
 Rhionaeschna:
   size: [52, 76]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Rhionaeschna bonariensis:
+  regions: [south-america]
+
 Rhionaeschna californica:
   colours: [brown, blue]
   regions: [western-north-america, central-america]
+  habitats: [ponds]
   danger: mild
   look: small darner with blue eyes, thin pale thorax stripes and a black face line
   forms:
     male: small brown dragonfly with sky-blue eyes, blue spots and thin pale thorax stripes
     female: brown dragonfly with brownish eyes, pale yellow spots and thin thorax stripes
 
+Rhionaeschna marchali:
+  regions: [south-america]
+
 Rhionaeschna multicolor:
   colours: [blue, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [ponds, marshes]
   danger: mild
   behaviour:
     en: The male's eyes are as blue as the sky. He patrols lakes and ponds, and also hunts midges over gardens and car parks far from water.
@@ -490,19 +574,33 @@ Rhionaeschna mutata:
     fr: Aeschne des nénuphars
   colours: [blue, brown]
   regions: [eastern-north-america]
+  habitats: [ponds]
   danger: mild
   look: darner with vivid blue eyes, blue thorax stripes and spotted abdomen
 
 Rhionaeschna psilus:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: small darner dragonfly with blue eyes, green thorax stripes and turquoise under its tail
+
+Telephlebia:
+  habitats: [streams]
+
+Telephlebia brevicauda:
+  regions: [australia]
 
 Triacanthagyna:
   size: [58, 72]
   colours: [brown, green]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests, ponds]
+
+Triacanthagyna caribbea:
+  regions: [central-america, south-america]
 
 Triacanthagyna septima:
+  regions: [central-america, south-america]
   look: slender pale brown darner dragonfly with soft green thorax and pale legs
 
 Triacanthagyna trifida:
+  regions: [eastern-north-america, central-america]
   look: slender darner dragonfly with green and brown striped thorax, narrow waist and long appendages

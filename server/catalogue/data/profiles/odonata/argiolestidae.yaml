@@ -13,6 +13,7 @@ Argiolestidae:
   size: [32, 50]
   colours: [black]
   regions: [southern-asia, australia]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: Flatwings perch beside streams and swamps and dart out after small flies. Most damselflies fold their wings to rest, but these hold them wide open.
@@ -27,18 +28,22 @@ Austroargiolestes:
   regions: [australia]
 
 Austroargiolestes aureus:
+  regions: [australia]
   look: black damselfly with a bright orange thorax, resting with wings spread flat
 
 Austroargiolestes calcaris:
+  regions: [australia]
   look: dark damselfly with a powdery whitish thorax, resting with wings spread flat
 
 Austroargiolestes chrysoides:
+  regions: [australia]
   look: black damselfly with golden-yellow thorax patches and wings spread flat
 
 Austroargiolestes icteromelas:
   size: [40, 48]
   colours: [black, blue]
   regions: [australia]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: This dark damselfly basks beside streams in eastern Australia with its wings held flat, like a little aeroplane. It darts after gnats and often visits gardens.
@@ -48,4 +53,14 @@ Austroargiolestes icteromelas:
   look: metallic black damselfly with pale thorax markings, perched with wings spread flat
 
 Griseargiolestes albescens:
+  regions: [australia]
   look: small dark damselfly dusted powdery white, resting with wings spread flat
+
+Griseargiolestes intermedius:
+  regions: [australia]
+
+Podolestes:
+  habitats: [marshes, tropical-forests]
+
+Podolestes orientalis:
+  regions: [southern-asia]

@@ -13,6 +13,7 @@ Austrocorduliidae:
   size: [28, 35]
   colours: [black, yellow]
   regions: [australia]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: Shutwings hunt small insects along Australian streams, mostly in autumn. They bask on rocks and tree trunks. Though they are true dragonflies, they close their wings like damselflies.
@@ -22,4 +23,5 @@ Austrocorduliidae:
   look: small black and yellow dragonfly resting on a trunk or rock with wings closed
 
 Cordulephya pygmaea:
+  regions: [australia]
   look: small black and yellow banded dragonfly resting with its wings closed like a damselfly

@@ -13,6 +13,7 @@ Calopterygidae:
   size: [36, 72]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: These gleaming damselflies flutter along streams and rivers almost like butterflies. They catch small insects and return to a favourite perch. Males flash their wings to warn off rivals.
@@ -23,6 +24,7 @@ Calopterygidae:
   larvaLook: stick-like aquatic nymph with long legs, stout antennae and three narrow tail gills
 
 Atrocalopteryx atrata:
+  regions: [northern-asia]
   look: large damselfly with all-black wings, long legs and a metallic green abdomen
 
 Calopteryx:
@@ -34,6 +36,7 @@ Calopteryx aequabilis:
     fr: Caloptéryx à taches apicales
   colours: [green, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [streams]
   danger: harmless
   look: metallic green damselfly with clear wings tipped black
   forms:
@@ -41,12 +44,15 @@ Calopteryx aequabilis:
     female: bronze-green damselfly with smoky dark-tipped wings, each with a white dot
 
 Calopteryx amata:
+  regions: [eastern-north-america]
   look: long metallic green damselfly with narrow clear wings and brown hindwing tips
 
 Calopteryx angustipennis:
+  regions: [eastern-north-america]
   look: long slim metallic green damselfly with narrow unmarked clear wings
 
 Calopteryx dimidiata:
+  regions: [eastern-north-america]
   look: metallic blue-green damselfly with clear wings sharply tipped in black
 
 Calopteryx haemorrhoidalis:
@@ -55,6 +61,7 @@ Calopteryx haemorrhoidalis:
     de: Bronzene Prachtlibelle
   colours: [brown, purple, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [streams]
   danger: harmless
   look: coppery purple-black damselfly with dark wings and pink under the tail tip
   forms:
@@ -62,6 +69,7 @@ Calopteryx haemorrhoidalis:
     female: bronze-green damselfly with amber wings, dark hindwing tips and white wing dots
 
 Calopteryx japonica:
+  regions: [northern-asia]
   look: metallic green damselfly with broad blue-black wings, females brown-winged with white spots
 
 Calopteryx maculata:
@@ -69,6 +77,7 @@ Calopteryx maculata:
     fr: Caloptéryx bistré
   colours: [black, green, blue]
   regions: [eastern-north-america]
+  habitats: [streams, woods]
   danger: harmless
   behaviour:
     en: With velvet black wings, it flutters along shady streams hunting gnats. It claps its wings open and shut as it perches. Females have a white dot on each wingtip.
@@ -85,6 +94,7 @@ Calopteryx splendens:
     fr: Caloptéryx éclatant
   colours: [blue, green]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: The male looks as if someone left an inky thumbprint on each wing. He dances over slow, sunny rivers to impress the green females. They can go right under water to lay eggs.
@@ -102,6 +112,7 @@ Calopteryx virgo:
     es: Caballito del diablo azul
   colours: [blue, green, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [streams, woods]
   danger: harmless
   behaviour:
     en: It needs cool, clean streams, so seeing one is good news for the water. The deep blue male guards a sunny leaf and courts the brown-winged female with a whirring dance.
@@ -116,6 +127,7 @@ Calopteryx virgo:
 Calopteryx xanthostoma:
   name:
     fr: Caloptéryx occitan
+  regions: [europe]
   look: metallic blue-green damselfly with the whole outer half of its wings dark blue
 
 Hetaerina:
@@ -128,6 +140,7 @@ Hetaerina americana:
     fr: Courtisane d'Amérique
   colours: [red, brown, green]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: Males perch on river rocks and circle each other in flying contests. Those with the biggest ruby spots tend to win. At night they sleep in groups on plants.
@@ -140,11 +153,16 @@ Hetaerina americana:
     female: metallic green or coppery damselfly with pale thorax stripes and amber-washed wings
 
 Hetaerina cruentata:
+  regions: [central-america, south-america]
   look: dark damselfly with ruby-red wing bases, striped coppery thorax and dusky wingtips
+
+Hetaerina occisa:
+  regions: [central-america, south-america]
 
 Hetaerina titia:
   colours: [black, red, brown]
   regions: [eastern-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: Its wings can be almost clear or nearly black, depending on the season. It watches for small insects from branches hanging over slow rivers.
@@ -158,36 +176,54 @@ Hetaerina titia:
     female: brown damselfly with metallic green thorax marks and smoky wings with pale dots
 
 Hetaerina vulnerata:
+  regions: [western-north-america, central-america]
   look: damselfly with red wing bases, dark coppery-red thorax and a blackish abdomen
 
 Matrona basilaris:
+  regions: [northern-asia, southern-asia]
   look: large metallic green damselfly with broad dark wings veined milky blue at the base
 
 Matrona cyanoptera:
   size: [60, 68]
   colours: [green, blue, black]
   regions: [southern-asia]
+  habitats: [streams]
   danger: harmless
   look: large metallic green damselfly with dark wings flashing blue at the base
 
 Mnais mneme:
+  regions: [southern-asia]
   look: robust metallic damselfly with coppery orange or clear wings and powdery white thorax
 
+Mnais tenuis:
+  regions: [northern-asia, southern-asia]
+
 Neurobasis chinensis:
+  regions: [southern-asia]
   look: long-legged metallic green damselfly with brilliant emerald dark-tipped hindwings
 
 Phaon iridipennis:
+  regions: [sub-saharan-africa]
   look: large dull brown and metallic green damselfly with clear iridescent wings
 
 Psolodesmus mandarinus:
+  regions: [southern-asia]
   look: large dark metallic green damselfly with black wingtips behind a milky white band
 
 Vestalis:
   size: [48, 66]
   regions: [southern-asia]
 
+Vestalis amethystina:
+  regions: [southern-asia]
+
 Vestalis apicalis:
+  regions: [southern-asia]
   look: long slender metallic green damselfly with clear wings tipped blackish-brown
 
 Vestalis gracilis:
+  regions: [southern-asia]
   look: long slender metallic green damselfly with clear blue-glinting wings and thin yellow thorax lines
+
+Vestalis luctuosa:
+  regions: [southern-asia]

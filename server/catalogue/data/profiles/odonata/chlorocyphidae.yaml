@@ -13,6 +13,7 @@ Chlorocyphidae:
   size: [19, 36]
   colours: []
   regions: [sub-saharan-africa, southern-asia]
+  habitats: [streams, tropical-forests]
   danger: harmless
   behaviour:
     en: Jewels sit on rocks and twigs in tropical streams, watching for tiny insects. Rival males hover face to face in long flying duels. Many court a female by dangling their brightly coloured legs.
@@ -21,27 +22,40 @@ Chlorocyphidae:
     de: Auf Steinen und Zweigen in tropischen Bächen lauern diese Libellen auf winzige Insekten. Rivalen schweben in langen Duellen voreinander. Viele Männchen werben, indem sie ihre leuchtenden Beine zeigen.
   look: stubby brightly coloured damselfly with a snout and wings longer than its abdomen
 
+Aristocypha fenestrella:
+  regions: [southern-asia]
+
 Heliocypha:
   size: [24, 32]
   colours: [black]
   regions: [southern-asia]
 
+Heliocypha biforata:
+  regions: [southern-asia]
+
 Heliocypha bisignata:
+  regions: [southern-asia]
   look: short black damselfly with pinkish-orange thorax marks and iridescent coppery dark wingtips
+
+Heliocypha fenestrata:
+  regions: [southern-asia]
 
 Heliocypha perforata:
   size: [25, 30]
   colours: [black, blue, purple]
   regions: [southern-asia]
+  habitats: [streams]
   danger: harmless
   look: stubby black damselfly with blue side marks and iridescent purple wing patches
 
 Libellago indica:
+  regions: [southern-asia]
   look: small stubby yellow and black damselfly with wings longer than its abdomen
 
 Libellago lineata:
   colours: [yellow, black]
   regions: [southern-asia]
+  habitats: [streams]
   danger: harmless
   look: tiny stubby damselfly with golden black-tipped abdomen and dark forewing tips
 
@@ -50,7 +64,9 @@ Platycypha:
   regions: [sub-saharan-africa]
 
 Platycypha caligata:
+  regions: [sub-saharan-africa]
   look: stubby damselfly with sky-blue abdomen and flattened red and white legs
 
 Platycypha fitzsimonsi:
+  regions: [sub-saharan-africa]
   look: stubby damselfly with red, black and blue abdomen and flattened red and white legs

@@ -13,6 +13,7 @@ Coenagrionidae:
   size: [17, 50]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [ponds, marshes, streams]
   danger: harmless
   dangerNote:
     en: It has no sting and cannot hurt you.
@@ -32,47 +33,73 @@ Acanthagrion:
   colours: [blue, black]
   regions: [eastern-north-america, central-america, south-america]
 
+Acanthagrion lancea:
+  regions: [south-america]
+
 Acanthagrion quadratum:
+  regions: [eastern-north-america, central-america]
   look: slim blue and black damselfly with a blue tail tip ending in a raised wedge
 
 Aciagrion:
   size: [26, 40]
-  regions: [southern-asia, australia]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Aciagrion fragile:
+  regions: [southern-asia, australia]
   look: very slim pale blue damselfly with dark-topped abdomen and blue tip
 
 Aciagrion occidentale:
+  regions: [southern-asia]
   look: needle-thin blue and black damselfly with a black triangle on its blue tail
+
+Aciagrion pallidum:
+  regions: [southern-asia]
 
 Africallagma:
   size: [26, 31]
   colours: [blue, black]
   regions: [sub-saharan-africa]
 
+Africallagma glaucum:
+  regions: [sub-saharan-africa]
+
 Agriocnemis:
   size: [17, 26]
-  regions: [north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Agriocnemis argentea:
+  regions: [australia]
 
 Agriocnemis femina:
   size: [20, 24]
   colours: [green, white, black]
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [marshes, ponds]
   danger: harmless
   look: minute damselfly with powdery white or green thorax and dark or orange-tipped abdomen; females red
 
+Agriocnemis kalinga:
+  regions: [southern-asia]
+
 Agriocnemis lacteola:
+  regions: [southern-asia]
   look: tiny damselfly with a milky white abdomen and black-topped thorax
 
 Agriocnemis minima:
+  regions: [southern-asia]
   look: tiny damselfly with green-striped black thorax and an orange tail tip
 
+Agriocnemis nana:
+  regions: [southern-asia]
+
 Agriocnemis pieris:
+  regions: [southern-asia]
   look: tiny bluish-white damselfly with a black-topped thorax and black abdominal marks
 
 Agriocnemis pygmaea:
   colours: [green, black, orange]
   regions: [north-africa-middle-east, southern-asia, australia]
+  habitats: [marshes, ponds]
   danger: harmless
   look: minute green and black damselfly with an orange tail tip; young females red
   forms:
@@ -92,43 +119,62 @@ Amphiagrion saucium:
   size: [22, 27]
   colours: [red, black]
   regions: [eastern-north-america]
+  habitats: [marshes]
   danger: harmless
   look: small stocky red damselfly with a black thorax and black marks near the tail tip
 
 Amphicnemis:
   regions: [southern-asia]
 
+Amphicnemis gracilis:
+  regions: [southern-asia]
+
 Apanisagrion:
   regions: [western-north-america, central-america]
 
 Apanisagrion lais:
+  regions: [western-north-america, central-america]
   look: blackish damselfly with pale thorax sides and a powdery white tail tip
 
 Archibasis:
+  regions: [southern-asia, australia]
+
+Archibasis viola:
   regions: [southern-asia]
 
 Argentagrion:
   regions: [south-america]
 
+Argentagrion ambiguum:
+  regions: [south-america]
+
 Argia:
   size: [23, 50]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [streams]
+
+Argia adamsi:
+  regions: [central-america, south-america]
 
 Argia agrioides:
+  regions: [western-north-america, central-america]
   look: bright blue damselfly with a forked black shoulder stripe and black abdominal rings
 
 Argia alberta:
   colours: [blue, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [streams, marshes]
   danger: harmless
   look: small dark damselfly with dull blue forked-striped thorax, black abdomen and blue tip
 
 Argia anceps:
+  regions: [central-america]
   look: robust sky-blue damselfly with thin black shoulder stripe and narrow black rings
 
 Argia apicalis:
   colours: [blue, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams, ponds]
   danger: harmless
   behaviour:
     en: Muddy riverbanks and bare paths are this dancer's favourite seats. It bounces into the air to snatch small insects. Its sky-blue chest can fade to grey and turn blue again.
@@ -141,24 +187,32 @@ Argia apicalis:
     brown female: damselfly with a plain tan thorax, hairline black stripes and a dark abdomen
 
 Argia barretti:
+  regions: [eastern-north-america, central-america]
   look: large bright blue damselfly with straight black shoulder stripes and black-ringed abdomen
 
 Argia bipunctulata:
   colours: [blue, black]
   regions: [eastern-north-america]
+  habitats: [marshes]
   danger: harmless
   look: small bright blue damselfly with broad black shoulder stripes and no eyespots, on sedges
 
 Argia cuprea:
+  regions: [eastern-north-america, central-america]
   look: damselfly with cherry-red eyes, metallic copper thorax and mostly black abdomen
+
+Argia elongata:
+  regions: [central-america]
 
 Argia emma:
   colours: [purple, black, blue]
   regions: [western-north-america]
+  habitats: [streams]
   danger: harmless
   look: lilac damselfly with thin black thorax stripes and blue tip, on river rocks; females tan
 
 Argia extranea:
+  regions: [western-north-america, central-america]
   look: vivid blue damselfly with pinched black shoulder stripe and small black abdominal streaks
 
 Argia fumipennis:
@@ -166,6 +220,7 @@ Argia fumipennis:
     fr: Argie violacée
   colours: [purple, black, blue]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams, ponds]
   danger: harmless
   behaviour:
     en: A violet damselfly bouncing along a stream path is probably this one. It takes off from stones and leaves to catch tiny flies. In the north its wings are clear, but in Florida they are nearly black.
@@ -178,12 +233,17 @@ Argia fumipennis:
     female: brown damselfly with a forked black shoulder stripe and dark streaks along the abdomen
     dark-winged form: dusky violet and black damselfly with smoky brown-black wings held closed
 
+Argia gaumeri:
+  regions: [central-america]
+
 Argia hinei:
+  regions: [western-north-america, central-america]
   look: small lavender damselfly with whitish thorax sides and a blue tail tip
 
 Argia immunda:
   colours: [blue, purple, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: Bands of violet-blue and black run down the male like beads on a string. He sits on bare stones by streams in Texas and Mexico, and springs up to grab small insects in mid-air.
@@ -195,13 +255,19 @@ Argia immunda:
     male: violet-blue damselfly with alternating black and pale bands along the abdomen
     female: tan damselfly with a forked shoulder stripe and black dashes along the abdomen
 
+Argia joergenseni:
+  regions: [south-america]
+
 Argia lacrimans:
+  regions: [western-north-america, central-america]
   look: blue-violet damselfly with black shoulder stripes and black-banded abdomen, wings held raised
 
 Argia leonorae:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small sky-blue damselfly with thin forked shoulder stripes and black abdominal marks
 
 Argia lugens:
+  regions: [western-north-america, central-america]
   look: large sooty dark damselfly with thin pale abdominal rings and smoky wings
 
 Argia moesta:
@@ -209,6 +275,7 @@ Argia moesta:
     fr: Argie svelte
   colours: [white, grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: Older males look as if they had been rolled in flour. They sit on sunny rocks in rivers and leap up to catch passing insects. Pairs can stay underwater for half an hour or more while the eggs are laid.
@@ -222,23 +289,31 @@ Argia moesta:
     brown female: sturdy damselfly with a plain tan thorax, brown eyes and dark-striped abdomen
 
 Argia munda:
+  regions: [western-north-america, central-america]
   look: blue-violet damselfly with a thin shoulder line and small black abdominal spots
 
 Argia nahuana:
   colours: [blue, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   look: sky-blue damselfly with a forked black shoulder stripe and narrow black abdominal rings
 
+Argia oculata:
+  regions: [central-america, south-america]
+
 Argia oenea:
+  regions: [western-north-america, central-america]
   look: damselfly with fiery red eyes, copper thorax and blue or violet abdomen
 
 Argia pallens:
+  regions: [western-north-america, central-america]
   look: almost entirely reddish-violet damselfly with very thin black markings
 
 Argia plana:
   colours: [blue, purple, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: Wherever cool water bubbles out of the ground, this dancer may be waiting on a stone for small flies. Males are bright blue in the east of its range, but violet in Arizona.
@@ -250,12 +325,17 @@ Argia plana:
     male: vivid blue or violet damselfly with narrow black stripes and rings
     female: pale tan damselfly with thin black thorax stripes and small dark abdominal marks
 
+Argia pulla:
+  regions: [central-america, south-america]
+
 Argia rhoadsi:
+  regions: [eastern-north-america, central-america]
   look: bright blue damselfly with golden amber wings and black abdominal marks
 
 Argia sedula:
   colours: [black, blue]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: The male wears thin blue rings along his black body, like a row of bracelets. He hunts small flies from plants beside streams and rivers. The pale brown female is much harder to spot.
@@ -268,11 +348,13 @@ Argia sedula:
     female: plain pale olive-brown damselfly with faint rings and amber-tinted wings
 
 Argia tezpi:
+  regions: [western-north-america, central-america]
   look: large black damselfly with amber-tinted wings and thin pale abdominal rings
 
 Argia tibialis:
   colours: [black, purple, blue]
   regions: [eastern-north-america]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: In the shade of a woodland stream, you may notice only the male's pale blue tail tip dancing about. He waits in patches of sun and jumps at passing gnats. Females come in brown or blue.
@@ -286,11 +368,13 @@ Argia tibialis:
     blue female: damselfly with a pale blue black-striped thorax and a mostly black abdomen
 
 Argia tonto:
+  regions: [western-north-america, central-america]
   look: robust violet damselfly with black shoulder stripes and a darker rear abdomen
 
 Argia translata:
   colours: [black, blue, purple]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: The male darkens with age until he is almost black, with deep violet eyes. He watches for small flies from rocks along rivers. This dancer lives all the way from Canada to Argentina.
@@ -305,6 +389,7 @@ Argia translata:
 Argia vivida:
   colours: [blue, black]
   regions: [western-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: Springs and small streams in western North America sparkle with these blue fly catchers. They turn duller when cold and brighten in the sun. Their young can even grow up in the warm water of hot springs.
@@ -317,9 +402,10 @@ Argia vivida:
     female: pale grey-tan damselfly with black thorax stripes and small black abdominal marks
 
 Argiocnemis:
-  regions: [southern-asia, australia]
+  regions: [sub-saharan-africa, southern-asia, australia]
 
 Argiocnemis rubescens:
+  regions: [southern-asia, australia]
   look: slim damselfly with green-striped black thorax and red-tipped dark abdomen
 
 Austroagrion:
@@ -328,12 +414,14 @@ Austroagrion:
   regions: [australia, new-zealand-pacific]
 
 Austroagrion exclamationis:
+  regions: [australia]
   look: small black and blue damselfly with exclamation-mark shoulder stripes and blue tail
 
 Austroagrion watsoni:
   size: [23, 28]
   colours: [blue, black]
   regions: [australia, new-zealand-pacific]
+  habitats: [ponds]
   danger: harmless
   look: small blue and black damselfly with a blue bar behind the eyes and blue tail band
 
@@ -341,6 +429,7 @@ Austrocnemis:
   regions: [australia]
 
 Austrocnemis splendida:
+  regions: [australia]
   look: tiny metallic bronze-green damselfly with very long legs and pale blue markings
 
 Azuragrion:
@@ -349,6 +438,7 @@ Azuragrion:
   regions: [north-africa-middle-east, sub-saharan-africa]
 
 Azuragrion nigridorsum:
+  regions: [north-africa-middle-east, sub-saharan-africa]
   look: small bright blue damselfly with a black line along its back and tail
 
 Ceriagrion:
@@ -356,18 +446,21 @@ Ceriagrion:
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Ceriagrion aeruginosum:
+  regions: [australia]
   look: damselfly with a green head and thorax and bright red abdomen
 
 Ceriagrion auranticum:
   size: [35, 42]
   colours: [orange, green]
   regions: [northern-asia, southern-asia]
+  habitats: [ponds, marshes]
   danger: harmless
   look: damselfly with a plain orange-red abdomen, green thorax and green eyes
 
 Ceriagrion cerinorubellum:
   colours: [green, orange, black]
   regions: [southern-asia]
+  habitats: [ponds, marshes]
   danger: harmless
   look: damselfly with blue-green thorax and dark abdomen, orange-red at both base and tip
 
@@ -375,16 +468,22 @@ Ceriagrion coromandelianum:
   size: [34, 40]
   colours: [yellow, green]
   regions: [southern-asia]
+  habitats: [ponds, gardens]
   danger: harmless
   look: damselfly with a plain bright yellow abdomen, olive-green thorax and green eyes
+
+Ceriagrion fallax:
+  regions: [northern-asia, southern-asia]
 
 Ceriagrion glabrum:
   colours: [orange, red]
   regions: [north-africa-middle-east, sub-saharan-africa]
+  habitats: [ponds, marshes]
   danger: harmless
   look: plain bright orange damselfly with greenish eyes and no black markings; females brownish
 
 Ceriagrion olivaceum:
+  regions: [southern-asia]
   look: plain damselfly with olive-green eyes and thorax and pale brown abdomen
 
 Ceriagrion tenellum:
@@ -400,6 +499,7 @@ Chromagrion conditum:
     fr: Agrion à tache jaune
   colours: [blue, black, yellow]
   regions: [eastern-north-america]
+  habitats: [streams, ponds]
   danger: harmless
   look: blue and black damselfly with a yellow thorax side patch and wings partly spread
 
@@ -409,7 +509,11 @@ Coenagrion:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Coenagrion armatum:
+  regions: [europe, northern-asia]
   look: mostly black damselfly with blue-green abdomen base and tip and large claspers
+
+Coenagrion ecornutum:
+  regions: [europe, northern-asia]
 
 Coenagrion hastulatum:
   name:
@@ -419,15 +523,21 @@ Coenagrion hastulatum:
   look: pale blue and black damselfly with green under its eyes and a spearhead mark
 
 Coenagrion interrogatum:
+  regions: [western-north-america, eastern-north-america]
   look: blue and black damselfly with divided shoulder stripes and black rear abdomen tipped blue
 
 Coenagrion johanssoni:
+  regions: [europe, northern-asia]
   look: small blue and black damselfly with black streaks along its lower abdomen sides
+
+Coenagrion lanceolatum:
+  regions: [northern-asia]
 
 Coenagrion lunulatum:
   name:
     fr: Agrion à lunules
     de: Mond-Azurjungfer
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dark-backed blue damselfly with green underside and a black crescent behind the wings
 
 Coenagrion mercuriale:
@@ -441,6 +551,7 @@ Coenagrion ornatum:
   name:
     fr: Agrion orné
     de: Vogel-Azurjungfer
+  regions: [europe, north-africa-middle-east]
   look: blue damselfly with spear-pointed black abdominal marks and toothed spots behind its eyes
 
 Coenagrion puella:
@@ -448,6 +559,7 @@ Coenagrion puella:
     fr: Agrion jouvencelle
   colours: [blue, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [ponds, gardens]
   danger: harmless
   behaviour:
     en: This midge hunter loves garden ponds full of plants. The male has a little black horseshoe behind his wings. While the female lays her eggs, he holds her neck and stands bolt upright like a guard.
@@ -465,6 +577,7 @@ Coenagrion pulchellum:
     de: Fledermaus-Azurjungfer
   colours: [blue, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [marshes, ponds]
   danger: harmless
   behaviour:
     en: The black mark behind the male's wings looks like a wineglass to some people and a bat to others. It differs from one male to the next. Look for him hunting midges along reedy ditches and marshes.
@@ -478,6 +591,7 @@ Coenagrion resolutum:
     fr: Agrion résolu
   colours: [blue, black, green]
   regions: [western-north-america, eastern-north-america]
+  habitats: [marshes, ponds]
   danger: harmless
   look: pale blue and black damselfly with greenish thorax sides and a long black abdominal patch
 
@@ -491,17 +605,23 @@ Coenagrion scitulum:
 Cyanallagma:
   regions: [south-america]
 
+Cyanallagma interruptum:
+  regions: [south-america]
+
 Enallagma:
   size: [19, 44]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
 
 Enallagma anna:
+  regions: [western-north-america, eastern-north-america]
   look: robust blue and black damselfly with dark rear abdomen and long claspers
 
 Enallagma annexum:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: bright blue damselfly with narrow black rings and large blue spots behind its eyes
 
 Enallagma antennatum:
+  regions: [western-north-america, eastern-north-america]
   look: slim damselfly with orange face, yellow-green thorax stripes and blue-tipped black abdomen
 
 Enallagma aspersum:
@@ -509,6 +629,7 @@ Enallagma aspersum:
     fr: Agrion saupoudré
   colours: [blue, black]
   regions: [eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: Ponds without fish are best for this bluet, because its young swim about in the open. The adults catch midges near the shore. To lay her eggs, the female walks head first down a stem, deep underwater.
@@ -523,6 +644,7 @@ Enallagma aspersum:
 Enallagma basidens:
   colours: [blue, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: A hair-thin blue line splits each black shoulder stripe of this tiny bluet in two. It hovers low over the edges of ponds and eats midges. In about a century it has spread from the dry south-west all the way to Canada.
@@ -537,13 +659,18 @@ Enallagma basidens:
 Enallagma boreale:
   name:
     en: Boreal Bluet
+  regions: [western-north-america, eastern-north-america, central-america]
   look: mostly sky-blue damselfly with black shoulder stripes, black rings and blue tail
+
+Enallagma cardenium:
+  regions: [eastern-north-america, central-america]
 
 Enallagma carunculatum:
   name:
     fr: Agrion des scirpes
   colours: [blue, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Tall beds of bulrushes around lakes are home to this bluet. It catches midges between the stems and lays its eggs inside them. Its young can live in water too salty for many other damselflies.
@@ -560,6 +687,7 @@ Enallagma civile:
     fr: Agrion civil
   colours: [blue, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Dig a new pond and this bluet may be the first damselfly to find it. It hunts small flies over open water and grass. The female sometimes climbs right underwater to lay her eggs in a stem.
@@ -572,6 +700,7 @@ Enallagma civile:
     female: pale tan or olive damselfly with black torpedo marks along the abdomen
 
 Enallagma clausum:
+  regions: [western-north-america, eastern-north-america]
   look: pale blue damselfly with pointed black abdominal bands and thin shoulder stripes
 
 Enallagma cyathigerum:
@@ -579,6 +708,7 @@ Enallagma cyathigerum:
     fr: Agrion porte-coupe
   colours: [blue, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: Crowds of males skim far out over lakes, like a blue haze on the water. They eat midges and rest in rows on stems. Each wears a tiny black goblet mark just behind its wings.
@@ -591,26 +721,31 @@ Enallagma cyathigerum:
     female: straw or dull green damselfly with black rocket-shaped marks down the abdomen
 
 Enallagma daeckii:
+  regions: [eastern-north-america]
   look: extremely long thin damselfly with pale blue thorax and blue-tipped black abdomen
 
 Enallagma divagans:
   colours: [blue, black]
   regions: [eastern-north-america]
+  habitats: [streams, ponds]
   danger: harmless
   look: slender damselfly with turquoise striped thorax, black abdomen and blue tip, by shaded streams
 
 Enallagma doubledayi:
   colours: [blue, black]
   regions: [eastern-north-america, central-america]
+  habitats: [ponds]
   danger: harmless
   look: bright blue damselfly with narrow black rings and thin eyespots, by sandy ponds
 
 Enallagma dubium:
+  regions: [eastern-north-america]
   look: tiny slim black damselfly with wine-red eyes and thorax stripes
 
 Enallagma durum:
   colours: [blue, black]
   regions: [eastern-north-america, central-america]
+  habitats: [coasts, streams]
   danger: harmless
   look: large blue damselfly with pointed black arrow marks along the abdomen, on coastal reeds
 
@@ -619,10 +754,12 @@ Enallagma ebrium:
     fr: Agrion enivré
   colours: [blue, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [marshes, ponds]
   danger: harmless
   look: small light blue damselfly with black rings and a long black patch before the blue tip
 
 Enallagma eiseni:
+  regions: [central-america]
   look: blue damselfly with black bands along the whole abdomen and striped thorax
 
 Enallagma exsulans:
@@ -630,6 +767,7 @@ Enallagma exsulans:
     fr: Agrion exilé
   colours: [black, blue]
   regions: [eastern-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: Most bluets like still water, but this dark one prefers streams and rivers. Males hover just above the current and feed on midges. The green female crawls below the surface to lay her eggs in plants.
@@ -646,6 +784,7 @@ Enallagma geminatum:
     fr: Agrion minuscule
   colours: [black, blue]
   regions: [eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: This little bluet skims so low that it almost touches the pond. It hunts midges away from the bank and uses lily pads as landing strips, so binoculars help you to see it.
@@ -659,28 +798,38 @@ Enallagma hageni:
     fr: Agrion de Hagen
   colours: [blue, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   look: small bright blue damselfly with black rings, narrow eyespots and black patch before the tip
 
 Enallagma laterale:
+  regions: [eastern-north-america]
   look: small blue and black damselfly with a black dash beside its blue tail
 
 Enallagma novaehispaniae:
+  regions: [eastern-north-america, central-america, south-america]
   look: slender violet-blue damselfly with black middle abdomen and long blue tail tip
 
 Enallagma pictum:
+  regions: [eastern-north-america]
   look: small damselfly with scarlet eyes and thorax stripes and black-topped abdomen
 
 Enallagma pollutum:
+  regions: [eastern-north-america]
   look: slender orange and black damselfly with orange eyes and orange tail tip
 
 Enallagma praevarum:
   colours: [blue, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [ponds, streams]
   danger: harmless
   look: blue damselfly with long pointed black marks covering much of the middle abdomen
 
+Enallagma risi:
+  regions: [europe, northern-asia]
+
 Enallagma semicirculare:
+  regions: [western-north-america, central-america]
   look: slim violet-blue damselfly with black middle abdomen and bright blue tip
 
 Enallagma signatum:
@@ -688,6 +837,7 @@ Enallagma signatum:
     fr: Agrion orangé
   colours: [orange, black]
   regions: [eastern-north-america]
+  habitats: [ponds, streams]
   danger: harmless
   behaviour:
     en: It is called a bluet, yet the grown male is bright orange! He comes out late in the afternoon to perch on lily pads and catch midges, and stays over the pond until dusk.
@@ -705,6 +855,7 @@ Enallagma traviatum:
     en: Slender Bluet
   colours: [blue, black]
   regions: [eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   look: very slender damselfly with pale blue thorax, big blue eyespots and black abdomen with blue tip
 
@@ -713,10 +864,12 @@ Enallagma vesperum:
     fr: Agrion vespéral
   colours: [yellow, black, blue]
   regions: [eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   look: slender damselfly with lemon-yellow thorax, dark abdomen and a pale blue tip
 
 Enallagma weewa:
+  regions: [eastern-north-america]
   look: slender black damselfly with violet-grey thorax sides and a blue tail tip
 
 Erythromma lindenii:
@@ -733,6 +886,7 @@ Erythromma najas:
     de: Großes Granatauge
   colours: [black, blue, red]
   regions: [europe, northern-asia]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: Each red-eyed male treats a lily pad as his own island and chases rivals off it. He eats small flies. When clouds cover the sun, he leaves the pond for the nearest trees.
@@ -749,6 +903,7 @@ Erythromma viridulum:
     fr: Naïade au corps vert
   colours: [black, blue, red]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [ponds]
   danger: harmless
   look: small dark damselfly with tomato-red eyes and upcurved blue-tipped abdomen on floating weed
 
@@ -757,21 +912,30 @@ Hesperagrion:
   regions: [western-north-america, central-america]
 
 Hesperagrion heterodoxum:
+  regions: [western-north-america, central-america]
   look: damselfly with red spots behind its eyes, blue-spotted black thorax and red-orange tail
 
 Homeoura:
+  regions: [south-america]
+
+Homeoura chelifera:
   regions: [south-america]
 
 Ischnura:
   size: [20, 37]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Ischnura aralensis:
+  regions: [europe, northern-asia]
+
 Ischnura asiatica:
+  regions: [northern-asia, southern-asia]
   look: small slim damselfly with green-striped thorax, black-topped abdomen and blue tail spot
 
 Ischnura aurora:
   colours: [orange, green, blue]
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Green, orange and blue all fit on this tiny gnat hunter of grassy pond edges. It is so light that it rides the wind over the ocean, and has reached faraway Pacific islands.
@@ -784,11 +948,16 @@ Ischnura aurora:
     female: tiny dull damselfly with pale yellowish-green sides and a black-topped abdomen
 
 Ischnura barberi:
+  regions: [western-north-america, eastern-north-america]
   look: damselfly with blue-green striped thorax, orange-sided black abdomen and blue tail
+
+Ischnura capreolus:
+  regions: [central-america, south-america]
 
 Ischnura cervula:
   colours: [black, blue]
   regions: [western-north-america, central-america]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Four blue dots on its back, like the four on a dice, mark the male. It hunts tiny insects among the reeds of ponds and ditches in western North America. It is one of the first damselflies of spring.
@@ -802,14 +971,17 @@ Ischnura cervula:
     young female: small damselfly with a pinkish-orange striped thorax, black abdomen and blue tail band
 
 Ischnura damula:
+  regions: [western-north-america, eastern-north-america]
   look: small black damselfly with four blue dots on its thorax and blue tail
 
 Ischnura demorsa:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: tiny damselfly with green-striped black thorax, dark abdomen and blue tail
 
 Ischnura denticollis:
   colours: [black, blue, green]
   regions: [western-north-america, central-america]
+  habitats: [marshes, ponds]
   danger: harmless
   look: tiny damselfly with solid black thorax top, blue-green sides and blue patch near the tip
 
@@ -818,6 +990,7 @@ Ischnura elegans:
     fr: Agrion élégant
   colours: [black, blue]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [ponds, gardens, streams]
   danger: harmless
   behaviour:
     en: With one bright patch near the tip of its dark body, it seems to carry a blue tail light. It hunts midges by ponds and ditches, even on cloudy days. Young females can be violet or salmon pink.
@@ -831,23 +1004,33 @@ Ischnura elegans:
     brown female: dark damselfly with an olive-brown thorax and a dull brown tail band
 
 Ischnura erratica:
+  regions: [western-north-america]
   look: sturdy black damselfly with blue thorax stripes and a long blue tail patch
+
+Ischnura fluviatilis:
+  regions: [south-america]
+
+Ischnura fountaineae:
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Ischnura genei:
   name:
     fr: Agrion de Gené
     de: Insel-Pechlibelle
+  regions: [europe]
   look: small black damselfly with green or turquoise thorax and a blue tail band
 
 Ischnura graellsii:
   name:
     fr: Agrion de Graells
     de: Spanische Pechlibelle
+  regions: [europe, north-africa-middle-east]
   look: small black damselfly with thin shoulder stripes, blue-green sides and blue tail band
 
 Ischnura hastata:
   colours: [yellow, green, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe]
+  habitats: [marshes, ponds]
   danger: harmless
   behaviour:
     en: This tiny yellow damselfly hunts gnats deep in marsh grass, yet the wind can carry it across the sea. On the Azores islands there are only females, which have daughters without any males.
@@ -866,6 +1049,7 @@ Ischnura heterosticta:
   size: [30, 35]
   colours: [black, blue]
   regions: [australia, new-zealand-pacific]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: Farm dams, park ponds and slow creeks all over Australia suit this midge eater. Young females are often blue like the males, then turn a quiet grey-green when they are ready to lay eggs.
@@ -880,12 +1064,14 @@ Ischnura heterosticta:
 Ischnura kellicotti:
   colours: [blue, black]
   regions: [eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   look: blue or orange and black damselfly with large eyespots, tail bent down on a lily pad
 
 Ischnura perparva:
   colours: [black, green, blue]
   regions: [western-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   look: small black damselfly with green thorax stripes and blue tip; females powdery grey
 
@@ -894,6 +1080,7 @@ Ischnura posita:
     fr: Agrion posé
   colours: [black, green]
   regions: [eastern-north-america, central-america, new-zealand-pacific]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: 'Look closely at its shoulders: each one carries a tiny exclamation mark! This damselfly creeps through the air among shady plants by ponds and ditches, catching the smallest insects.'
@@ -906,7 +1093,11 @@ Ischnura posita:
     female: tiny dusty blue-grey damselfly with faint broken shoulder stripes and a dark abdomen
 
 Ischnura prognata:
+  regions: [eastern-north-america]
   look: long slender damselfly with green-striped thorax, black abdomen and small blue tip
+
+Ischnura pruinescens:
+  regions: [australia]
 
 Ischnura pumilio:
   name:
@@ -919,6 +1110,7 @@ Ischnura pumilio:
 Ischnura ramburii:
   colours: [green, black, blue]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Small but fierce, this forktail eats other damselflies as well as midges. It lives by sunny ponds and marshes, even slightly salty ones. Some females are orange, while others look just like males.
@@ -932,6 +1124,7 @@ Ischnura ramburii:
     olive female: dull olive-brown damselfly with a black stripe along the thorax and abdomen
 
 Ischnura rubilio:
+  regions: [southern-asia]
   look: tiny damselfly with green and black thorax, golden-orange abdomen and blue tip
 
 Ischnura senegalensis:
@@ -941,6 +1134,7 @@ Ischnura senegalensis:
     de: Senegal-Pechlibelle
   colours: [green, black, blue]
   regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: From Africa to Japan, this damselfly hunts small insects over ponds and rice fields. It copes with salty or dirty water. Its eggs travel on water plants, so one sometimes hatches from an aquarium far from home.
@@ -958,6 +1152,7 @@ Ischnura verticalis:
     fr: Agrion vertical
   colours: [black, green, blue]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Almost any weedy pond in the north-east of North America has this little midge hunter. Young females are orange and turn powdery blue as they age. Most mate only once, then flutter their wings to send other males away.
@@ -974,14 +1169,17 @@ Mecistogaster:
   size: [70, 110]
   colours: [black, yellow]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
 
 Mecistogaster ornata:
+  regions: [central-america, south-america]
   look: giant damselfly with an extremely long thin abdomen and yellow wingtips
 
 Megaloprepus:
   size: [85, 120]
   colours: [blue, black, white]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
 
 Megaloprepus caerulatus:
   colours: [blue, black, white]
@@ -997,23 +1195,32 @@ Megaloprepus caerulatus:
 Mesamphiagrion:
   regions: [south-america]
 
+Mesamphiagrion laterale:
+  regions: [south-america]
+
 Mortonagrion:
+  regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+
+Mortonagrion aborense:
   regions: [southern-asia]
 
 Nehalennia:
   size: [21, 30]
   colours: [green, blue]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia]
+  habitats: [marshes]
 
 Nehalennia gracilis:
   name:
     fr: Déesse gracieuse
   colours: [green, blue]
   regions: [eastern-north-america]
+  habitats: [marshes]
   danger: harmless
   look: hair-thin metallic green damselfly with a solid blue tail tip, in a bog
 
 Nehalennia integricollis:
+  regions: [eastern-north-america]
   look: tiny thread-thin metallic green damselfly with blue sides and blue tail tip
 
 Nehalennia irene:
@@ -1021,16 +1228,19 @@ Nehalennia irene:
     fr: Déesse paisible
   colours: [green, blue]
   regions: [western-north-america, eastern-north-america]
+  habitats: [marshes]
   danger: harmless
   look: tiny thin metallic green damselfly with pale blue sides and dark-spotted blue tail tip
 
 Nehalennia pallidula:
+  regions: [eastern-north-america]
   look: tiny thin dark bronze damselfly with pale blue sides and blue tail tip
 
 Nehalennia speciosa:
   name:
     fr: Déesse précieuse
     de: Zwerglibelle
+  regions: [europe, northern-asia]
   look: tiny needle-thin metallic green damselfly with short wings and pale blue tail
 
 Neoerythromma:
@@ -1039,6 +1249,7 @@ Neoerythromma:
   regions: [eastern-north-america, central-america, south-america]
 
 Neoerythromma cultellatum:
+  regions: [eastern-north-america, central-america, south-america]
   look: blue and black damselfly with bright yellow face and yellow-green shoulder stripes
 
 Oxyagrion:
@@ -1046,7 +1257,16 @@ Oxyagrion:
   colours: [red]
   regions: [south-america]
 
+Oxyagrion rubidum:
+  regions: [south-america]
+
+Oxyagrion terminale:
+  regions: [south-america]
+
 Oxyallagma:
+  regions: [south-america]
+
+Oxyallagma dissidens:
   regions: [south-america]
 
 Paracercion:
@@ -1055,39 +1275,62 @@ Paracercion:
   regions: [northern-asia, southern-asia]
 
 Paracercion calamorum:
+  regions: [northern-asia, southern-asia]
   look: dark damselfly with powdery blue-grey thorax and a blue tail tip
 
+Paracercion hieroglyphicum:
+  regions: [northern-asia, southern-asia]
+
 Paracercion melanotum:
+  regions: [northern-asia, southern-asia]
   look: blue damselfly with blue eyes, black-topped abdomen and blue tail tip
+
+Paracercion v-nigrum:
+  regions: [northern-asia]
 
 Pseudagrion:
   size: [30, 46]
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [streams, ponds]
 
 Pseudagrion aureofrons:
+  regions: [australia]
   look: damselfly with golden face and thorax front, blue sides and blue-tipped black abdomen
 
 Pseudagrion australasiae:
+  regions: [southern-asia]
   look: blue damselfly with black-striped thorax, black-topped abdomen and blue tail
 
 Pseudagrion decorum:
+  regions: [north-africa-middle-east, southern-asia]
   look: pale blue damselfly with three fine black lines on its blue-green thorax
 
+Pseudagrion draconis:
+  regions: [sub-saharan-africa]
+
+Pseudagrion furcigerum:
+  regions: [sub-saharan-africa]
+
 Pseudagrion hamoni:
+  regions: [north-africa-middle-east, sub-saharan-africa]
   look: dark damselfly with deep red face and eyes and a blue tail tip
 
 Pseudagrion ignifer:
+  regions: [australia]
   look: dark damselfly with flame-orange face and powdery grey sides and tail
 
 Pseudagrion kersteni:
+  regions: [sub-saharan-africa]
   look: black damselfly with powdery pale blue forehead, thorax stripes and tail tip
 
 Pseudagrion massaicum:
+  regions: [sub-saharan-africa]
   look: damselfly with bright red head and thorax front, blue sides and blue tail
 
 Pseudagrion microcephalum:
   colours: [blue, black]
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [ponds, streams]
   danger: harmless
   behaviour:
     en: The sky-blue male perches on stems poking out of ponds and slow rivers, and darts after tiny flies. He looks too delicate to travel, yet on India's west coast great numbers have been seen migrating.
@@ -1103,16 +1346,23 @@ Pseudagrion pilidorsum:
   size: [38, 45]
   colours: [red, black]
   regions: [southern-asia]
+  habitats: [streams]
   danger: harmless
   look: damselfly with a red face and thorax, black abdomen and red tail tip
 
+Pseudagrion pruinosum:
+  regions: [southern-asia]
+
 Pseudagrion rubriceps:
+  regions: [southern-asia]
   look: blue damselfly with bright orange face and eyes and olive thorax top
 
 Pseudagrion salisburyense:
+  regions: [sub-saharan-africa]
   look: dark damselfly with black face and powdery slate-blue thorax and tail
 
 Pseudagrion sublacteum:
+  regions: [north-africa-middle-east, sub-saharan-africa]
   look: dark damselfly with cherry-red eyes, powdery whitish thorax sides and blue tail
 
 Pyrrhosoma nymphula:
@@ -1120,6 +1370,7 @@ Pyrrhosoma nymphula:
     fr: Petite nymphe au corps de feu
   colours: [red, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [ponds, gardens, streams]
   danger: harmless
   behaviour:
     en: When this red damselfly appears at the pond, spring has really come. It basks on leaves and picks small insects off plants. Its young defend their own little hunting spots underwater.
@@ -1133,9 +1384,13 @@ Pyrrhosoma nymphula:
 
 Teinobasis:
   size: [36, 48]
-  regions: [southern-asia, australia]
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
+Teinobasis ruficollis:
+  regions: [southern-asia]
 
 Teinobasis rufithorax:
+  regions: [southern-asia, australia]
   look: long thin damselfly with orange-red thorax and dark abdomen
 
 Telebasis:
@@ -1144,11 +1399,16 @@ Telebasis:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Telebasis byersi:
+  regions: [eastern-north-america]
   look: small damselfly with bright red abdomen, red eyes and black-topped thorax
+
+Telebasis filiola:
+  regions: [central-america, south-america]
 
 Telebasis salva:
   colours: [red]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [ponds, streams]
   danger: harmless
   behaviour:
     en: Like a glowing red match, the male hovers over weedy pools in dry country. He feeds on tiny flies. Pairs settle together on floating mats of algae to lay their eggs.
@@ -1160,10 +1420,14 @@ Telebasis salva:
     male: small damselfly with red eyes and an entirely bright red abdomen
     female: small plain tan damselfly with dark marks on top of the thorax
 
+Telebasis willinki:
+  regions: [south-america]
+
 Xanthagrion erythroneurum:
   size: [27, 32]
   colours: [red, blue, black]
   regions: [australia, new-zealand-pacific]
+  habitats: [ponds]
   danger: harmless
   look: damselfly with red face and thorax, dark abdomen and blue bands at the tip
 
@@ -1173,6 +1437,7 @@ Xanthocnemis zealandica:
   size: [28, 35]
   colours: [red, black]
   regions: [new-zealand-pacific]
+  habitats: [ponds, streams]
   danger: harmless
   look: red damselfly with black-striped thorax, thin black rings and dark marks near the tip
   forms:
@@ -1185,4 +1450,5 @@ Zoniagrion:
   regions: [western-north-america]
 
 Zoniagrion exclamationis:
+  regions: [western-north-america]
   look: black damselfly with blue exclamation marks on its thorax and a blue tail patch

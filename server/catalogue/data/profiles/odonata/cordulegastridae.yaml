@@ -13,6 +13,7 @@ Cordulegastridae:
   size: [55, 110]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [streams, woods]
   danger: mild
   dangerNote:
     en: 'It cannot sting: the female''s spike only lays eggs. It may nip if you hold it, so just watch.'
@@ -30,20 +31,26 @@ Anotogaster:
   size: [80, 110]
   regions: [northern-asia, southern-asia]
 
+Anotogaster klossi:
+  regions: [southern-asia]
+
 Anotogaster sieboldii:
+  regions: [northern-asia]
   look: huge black dragonfly with narrow yellow rings and emerald green eyes
 
 Cordulegaster:
   size: [55, 88]
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Cordulegaster bidentata:
   name:
     fr: Cordulégastre bidenté
     de: Gestreifte Quelljungfer
+  regions: [europe]
   look: large black dragonfly with green eyes and one yellow ring per abdominal segment
 
 Cordulegaster bilineata:
+  regions: [eastern-north-america]
   look: brown dragonfly with two yellow thorax stripes and paired yellow triangular abdominal spots
 
 Cordulegaster boltonii:
@@ -53,10 +60,15 @@ Cordulegaster boltonii:
     de: Zweigestreifte Quelljungfer
   colours: [black, yellow]
   regions: [europe, north-africa-middle-east]
+  habitats: [streams, heaths]
   danger: mild
   look: very large black dragonfly with paired yellow rings and green eyes meeting at a point
 
+Cordulegaster charpentieri:
+  regions: [north-africa-middle-east]
+
 Cordulegaster diadema:
+  regions: [western-north-america, central-america]
   look: large black dragonfly with yellow abdominal bands and pale blue-green eyes
 
 Cordulegaster diastatops:
@@ -64,16 +76,19 @@ Cordulegaster diastatops:
     fr: Cordulégastre aux yeux séparés
   colours: [black, yellow]
   regions: [eastern-north-america]
+  habitats: [streams, marshes]
   danger: mild
   look: black dragonfly with green eyes and yellow triangles along each side of the abdomen
 
 Cordulegaster dorsalis:
   colours: [black, yellow]
   regions: [western-north-america, central-america]
+  habitats: [streams]
   danger: mild
   look: large dark dragonfly with blue eyes and yellow saddle spots along the abdomen
 
 Cordulegaster erronea:
+  regions: [eastern-north-america]
   look: large black dragonfly with thin yellow rings, two yellow thorax stripes and green eyes
 
 Cordulegaster maculata:
@@ -81,6 +96,7 @@ Cordulegaster maculata:
     fr: Cordulégastre maculé
   colours: [black, yellow]
   regions: [eastern-north-america]
+  habitats: [streams, woods]
   danger: mild
   look: large dark dragonfly with blue-green eyes and pairs of rounded yellow spots down the abdomen
 
@@ -89,5 +105,6 @@ Cordulegaster obliqua:
     fr: Cordulégastre oblique
   colours: [black, yellow]
   regions: [eastern-north-america]
+  habitats: [streams, woods]
   danger: mild
   look: large black dragonfly with a row of yellow arrowheads along the top of the abdomen

@@ -13,6 +13,7 @@ Corduliidae:
   size: [29, 75]
   colours: [green, brown, black]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [ponds, marshes, streams]
   danger: harmless
   dangerNote:
     en: It has no sting and does not attack people.
@@ -32,6 +33,7 @@ Cordulia aenea:
     de: Falkenlibelle
   colours: [green, brown]
   regions: [europe, northern-asia]
+  habitats: [ponds, woods]
   danger: harmless
   look: bronze-green dragonfly with a downy thorax, bright green eyes and slightly clubbed abdomen
 
@@ -41,6 +43,7 @@ Cordulia shurtleffii:
     fr: Cordulie de Shurtleff
   colours: [green, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Bright green eyes give this dark dragonfly away at boggy ponds in northern forests. The male darts along the shore, hovers, then darts on again. A furry coat helps it to stay warm while it hunts flies.
@@ -54,6 +57,7 @@ Dorocordulia:
   regions: [eastern-north-america]
 
 Dorocordulia lepida:
+  regions: [eastern-north-america]
   look: small slim dark metallic dragonfly with glowing green eyes and slightly widened tail
 
 Dorocordulia libera:
@@ -61,6 +65,7 @@ Dorocordulia libera:
     fr: Cordulie écorcée
   colours: [green, black]
   regions: [eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Its thin body ends in a wide, flat tip like a tennis racket. It lives by boggy ponds and rests on sunny leaves. It may circle around hikers to catch the biting flies that follow them.
@@ -78,6 +83,7 @@ Epitheca bimaculata:
   name:
     fr: Épithèque bimaculée
     de: Zweifleck
+  regions: [europe, northern-asia]
   look: tawny dragonfly with a black zigzag back stripe and dark hindwing base patches
 
 Epitheca canis:
@@ -86,10 +92,12 @@ Epitheca canis:
   size: [42, 48]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   look: hairy brown dragonfly with blue-green eyes, orange side dashes and clear or brownish wings
 
 Epitheca costalis:
+  regions: [eastern-north-america]
   look: slim brown dragonfly with hairy thorax and yellow dashes along its narrow-waisted abdomen
 
 Epitheca cynosura:
@@ -98,6 +106,7 @@ Epitheca cynosura:
   size: [36, 44]
   colours: [brown, yellow]
   regions: [eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: In spring, swarms of these brown dragonflies zigzag over clearings after midges. The female drags a ball of eggs through the pond, where it unrolls into a long string of jelly.
@@ -110,6 +119,7 @@ Epitheca petechialis:
   size: [41, 44]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, streams]
   danger: harmless
   look: slender brown dragonfly with yellow side dashes and often dark dots along the wing fronts
 
@@ -119,6 +129,7 @@ Epitheca princeps:
   size: [59, 75]
   colours: [brown, green]
   regions: [eastern-north-america]
+  habitats: [ponds, streams]
   danger: harmless
   behaviour:
     en: It flies for hours over lakes and treetops, eating small insects as it goes. Its blotched wings can make it look like a butterfly. The female carries her eggs in a ball under her tail, as if in a basket.
@@ -128,6 +139,7 @@ Epitheca princeps:
   look: long brown dragonfly with green eyes and three dark blotches on each wing
 
 Epitheca semiaquea:
+  regions: [eastern-north-america]
   look: small brown dragonfly with large dark brown patches on its hindwing bases
 
 Epitheca spinigera:
@@ -136,6 +148,7 @@ Epitheca spinigera:
   size: [43, 48]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   look: hairy dark brown dragonfly with yellow side spots and a black T on the forehead
 
@@ -143,16 +156,19 @@ Helocordulia:
   size: [38, 46]
   colours: [brown, black]
   regions: [eastern-north-america]
+  habitats: [streams]
 
 Helocordulia selysii:
+  regions: [eastern-north-america]
   look: small dark dragonfly with brown wing-base spots and an orange ring on its clubbed abdomen
 
 Helocordulia uhleri:
+  regions: [eastern-north-america]
   look: small dark dragonfly with amber and black wing-base spots and orange-marked clubbed abdomen
 
 Hemicordulia:
   size: [40, 53]
-  regions: [australia, new-zealand-pacific]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Hemicordulia australiae:
   name:
@@ -160,6 +176,7 @@ Hemicordulia australiae:
   size: [44, 52]
   colours: [black, yellow, green]
   regions: [australia, new-zealand-pacific]
+  habitats: [ponds, streams]
   danger: harmless
   behaviour:
     en: The male hangs in one spot above a pond like a guard on duty, then shoots off after a fly or a rival. This strong flier has crossed the sea from Australia and settled in New Zealand.
@@ -169,12 +186,14 @@ Hemicordulia australiae:
   look: slim black and yellow dragonfly with bright green eyes and a metallic blue-green forehead
 
 Hemicordulia continentalis:
+  regions: [australia]
   look: green-eyed dark metallic dragonfly with yellow side patches on a swollen abdomen
 
 Hemicordulia tau:
   size: [46, 53]
   colours: [black, yellow, green]
   regions: [australia]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: There is a dark letter T on this Australian dragonfly's forehead. It wanders far and quickly finds new ponds after rain. Swarms sometimes gather over lawns and fields to feast on midges.
@@ -187,21 +206,26 @@ Neurocordulia:
   size: [45, 55]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [streams]
 
 Neurocordulia xanthosoma:
+  regions: [eastern-north-america]
   look: orange-brown dragonfly with amber spots along the front of its wings
 
 Neurocordulia yamaskanensis:
+  regions: [eastern-north-america]
   look: dull brown dragonfly with olive eyes and amber-brown patches at the wing bases
 
 Procordulia:
   size: [45, 55]
-  regions: [new-zealand-pacific]
+  regions: [southern-asia, australia, new-zealand-pacific]
 
 Procordulia grayi:
+  regions: [new-zealand-pacific]
   look: dark bronze dragonfly with green eyes and yellow spots along its abdomen sides
 
 Procordulia smithii:
+  regions: [new-zealand-pacific]
   look: dark metallic dragonfly with green eyes and dull orange-brown abdomen edges
 
 Somatochlora:
@@ -209,27 +233,33 @@ Somatochlora:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Somatochlora albicincta:
+  regions: [western-north-america, eastern-north-america]
   look: green-eyed dragonfly with brassy thorax and thin white rings on its black abdomen
 
 Somatochlora alpestris:
   name:
     fr: Cordulie alpestre
     de: Alpen-Smaragdlibelle
+  regions: [europe, northern-asia]
   look: stocky blackish dragonfly with green eyes and two thin white abdominal rings
 
 Somatochlora arctica:
   name:
     fr: Cordulie arctique
     de: Arktische Smaragdlibelle
+  regions: [europe, northern-asia]
   look: slim blackish green-eyed dragonfly with narrow waist and earwig-like claspers
 
 Somatochlora cingulata:
+  regions: [western-north-america, eastern-north-america]
   look: large dark green-eyed dragonfly with unmarked bronze thorax and white-ringed abdomen
 
 Somatochlora elongata:
+  regions: [eastern-north-america]
   look: long dark green-eyed dragonfly with a bright yellow stripe and spot on its thorax
 
 Somatochlora filosa:
+  regions: [eastern-north-america]
   look: slender dark green-eyed dragonfly with thin white lines on its thorax sides
 
 Somatochlora flavomaculata:
@@ -241,18 +271,23 @@ Somatochlora flavomaculata:
   look: dark metallic green dragonfly with yellow spots along its thorax and abdomen sides
 
 Somatochlora forcipata:
+  regions: [western-north-america, eastern-north-america]
   look: slender green-eyed dark dragonfly with two yellow thorax spots and arched claspers
 
 Somatochlora franklini:
+  regions: [western-north-america, eastern-north-america]
   look: green-eyed dark dragonfly with very long thin abdomen and brown hindwing bases
 
 Somatochlora incurvata:
+  regions: [eastern-north-america]
   look: long dark green-eyed dragonfly with bronze thorax and dull yellowish abdominal side spots
 
 Somatochlora kennedyi:
+  regions: [western-north-america, eastern-north-america]
   look: slender green-eyed dragonfly with hairy unmarked metallic thorax and black abdomen
 
 Somatochlora linearis:
+  regions: [eastern-north-america]
   look: large slim chocolate-brown dragonfly with green eyes, plain thorax and tinted wings
 
 Somatochlora metallica:
@@ -264,9 +299,11 @@ Somatochlora metallica:
   look: brilliant metallic green dragonfly with bright green eyes and yellow face marks
 
 Somatochlora minor:
+  regions: [western-north-america, eastern-north-america]
   look: small short dark dragonfly with green eyes and two round yellow thorax spots
 
 Somatochlora semicircularis:
+  regions: [western-north-america]
   look: green-eyed dragonfly with yellow-spotted metallic green thorax, black abdomen and pincer-like claspers
 
 Somatochlora tenebrosa:
@@ -274,19 +311,24 @@ Somatochlora tenebrosa:
     fr: Cordulie ténébreuse
   colours: [black, green]
   regions: [eastern-north-america]
+  habitats: [streams, woods]
   danger: harmless
   look: dark slender dragonfly with glowing green eyes and claspers forming a round clamp
 
 Somatochlora walshii:
+  regions: [western-north-america, eastern-north-america]
   look: green-eyed dragonfly with yellow thorax spots and short dark abdomen with a hairy tip
 
 Somatochlora williamsoni:
+  regions: [eastern-north-america]
   look: long dark dragonfly with green eyes and faint dull yellow thorax marks
 
 Williamsonia:
   size: [29, 35]
   colours: [black]
   regions: [eastern-north-america]
+  habitats: [marshes]
 
 Williamsonia fletcheri:
+  regions: [eastern-north-america]
   look: small black dragonfly with green eyes and white rings at the abdomen base

@@ -13,6 +13,7 @@ Devadattidae:
   size: [35, 48]
   colours: [brown, grey]
   regions: [southern-asia]
+  habitats: [streams, tropical-forests]
   danger: harmless
   behaviour:
     en: These dull-coloured damselflies live by trickles and tiny streams in the rainforests of South-East Asia. They sit still on twigs in deep shade, waiting for small insects, and are very easy to miss.
@@ -20,3 +21,6 @@ Devadattidae:
     es: Estos caballitos de colores apagados viven junto a hilos de agua en las selvas del sudeste asiático. Esperan insectos pequeños quietos en una ramita a la sombra, y es muy fácil no verlos.
     de: Diese unscheinbaren Libellen leben an Rinnsalen in den Regenwäldern Südostasiens. Sie lauern reglos im tiefen Schatten auf kleine Insekten und sind leicht zu übersehen.
   look: dull grey-brown damselfly with narrow clear dark-tipped wings, perched in forest shade
+
+Devadatta argyoides:
+  regions: [southern-asia]

@@ -13,6 +13,7 @@ Euphaeidae:
   size: [35, 58]
   colours: []
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: Gossamerwings perch on rocks and twigs beside rushing streams and dart out after small insects. Many males have dark or gleaming patches on their wings. The young live under stones and have rows of gills along their bellies.
@@ -22,6 +23,9 @@ Euphaeidae:
   look: sturdy damselfly with dark-banded or tinted wings, perched on a rock in a stream
 
 Bayadera:
+  regions: [northern-asia, southern-asia]
+
+Bayadera brevicauda:
   regions: [southern-asia]
 
 Epallage:
@@ -30,6 +34,7 @@ Epallage:
   regions: [europe, north-africa-middle-east]
 
 Epallage fatime:
+  regions: [europe, north-africa-middle-east]
   look: stout powdery blue-grey damselfly with dark eyes and dark-tipped wings
 
 Euphaea:
@@ -40,6 +45,7 @@ Euphaea decorata:
   size: [37, 44]
   colours: [black]
   regions: [southern-asia]
+  habitats: [streams]
   danger: harmless
   look: black damselfly with a broad black band near each hindwing tip, on a stream rock
 
@@ -47,11 +53,26 @@ Euphaea formosa:
   size: [45, 55]
   colours: [black, red]
   regions: [southern-asia]
+  habitats: [streams]
   danger: harmless
   look: sturdy damselfly with red-striped black thorax, red abdomen base and broad dark hindwing band
 
 Euphaea fraseri:
+  regions: [southern-asia]
   look: damselfly with red abdomen, blue and orange thorax stripes and black-tipped hindwings
 
+Euphaea impar:
+  regions: [southern-asia]
+
+Euphaea lara:
+  regions: [southern-asia]
+
 Euphaea masoni:
+  regions: [southern-asia]
   look: black damselfly with mostly black wings showing a coppery sheen
+
+Euphaea ochracea:
+  regions: [southern-asia]
+
+Euphaea variegata:
+  regions: [southern-asia]

@@ -13,6 +13,7 @@ Gomphidae:
   size: [29, 90]
   colours: [black, yellow, green]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [streams]
   danger: mild
   dangerNote:
     en: It cannot sting, but a big one may nip if you hold it. Just watch it.
@@ -30,24 +31,30 @@ Gomphidae:
 Aphylla:
   size: [60, 76]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [ponds, streams]
 
 Aphylla angustifolia:
   colours: [brown, yellow, orange]
   regions: [eastern-north-america, central-america]
+  habitats: [ponds, streams]
   danger: harmless
   look: long slim reddish-brown clubtail with blue eyes, yellow thorax stripes and orange-brown tip
 
 Aphylla protracta:
+  regions: [eastern-north-america, central-america]
   look: long brown clubtail dragonfly with blue eyes, narrow pale stripes and rusty flanged tail
 
 Aphylla williamsoni:
+  regions: [eastern-north-america]
   look: long dark clubtail dragonfly with yellow-green thorax stripes and orange flanges on its tail
 
 Arigomphus:
   size: [46, 62]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
+  habitats: [ponds]
 
 Arigomphus cornutus:
+  regions: [western-north-america, eastern-north-america]
   look: blue-eyed clubtail dragonfly with yellow-green thorax, dark abdomen and horn-like claspers
 
 Arigomphus furcifer:
@@ -55,28 +62,36 @@ Arigomphus furcifer:
     fr: Gomphe fourchu
   colours: [green, black]
   regions: [eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   look: grey-green and black clubtail with azure eyes and yellowish forked tip, on a lily pad
 
 Arigomphus lentulus:
+  regions: [eastern-north-america]
   look: pale grey-green clubtail dragonfly with thin brown shoulder stripes and rusty tail
 
 Arigomphus pallidus:
+  regions: [eastern-north-america]
   look: pale grey-green clubtail dragonfly with nearly unmarked thorax and brownish tail
 
 Arigomphus submedianus:
   colours: [green, brown]
   regions: [eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   look: pale jade-green clubtail with faint thorax stripes and a rusty brown tail end
 
 Arigomphus villosipes:
   colours: [green, black, yellow]
   regions: [eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   look: grey-green clubtail with turquoise eyes, dark abdomen and a yellow tail tip
 
 Austroepigomphus:
+  regions: [australia]
+
+Austroepigomphus praeruptus:
   regions: [australia]
 
 Austrogomphus:
@@ -85,15 +100,25 @@ Austrogomphus:
   regions: [australia]
 
 Austrogomphus amphiclitus:
+  regions: [australia]
   look: slender black and pale yellow clubtail dragonfly with widely separated eyes
 
+Austrogomphus australis:
+  regions: [australia]
+
+Austrogomphus cornutus:
+  regions: [australia]
+
 Austrogomphus guerini:
+  regions: [australia]
   look: black and yellow clubtail dragonfly with a yellow stripe down its abdomen
 
 Austrogomphus ochraceus:
+  regions: [australia]
   look: small yellow and black clubtail dragonfly with separated green eyes
 
 Austrogomphus prasinus:
+  regions: [australia]
   look: slender black clubtail dragonfly with green-marked thorax and a lemon-yellow tail tip
 
 Ceratogomphus:
@@ -101,6 +126,7 @@ Ceratogomphus:
   regions: [sub-saharan-africa]
 
 Ceratogomphus pictus:
+  regions: [sub-saharan-africa]
   look: yellow-green and black clubtail dragonfly with blue-grey eyes and flanged yellow tail club
 
 Dromogomphus spinosus:
@@ -108,6 +134,7 @@ Dromogomphus spinosus:
     fr: Gomphe épineux
   colours: [black, green, yellow]
   regions: [eastern-north-america]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: Long, spiny back legs work like a trap for the insects that this clubtail catches in flight. It waits on rocks and leaves beside rivers and lakes. In hot sun it points its tail at the sky to keep cool.
@@ -119,42 +146,58 @@ Dromogomphus spinosus:
 Dromogomphus spoliatus:
   colours: [yellow, orange, brown]
   regions: [eastern-north-america, central-america]
+  habitats: [streams, ponds]
   danger: harmless
   look: pale yellow-green clubtail with blue eyes, long hind legs and a rusty yellow club
 
 Erpetogomphus:
   size: [40, 56]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Erpetogomphus compositus:
+  regions: [western-north-america, central-america]
   look: clubtail dragonfly with white-belted striped thorax, white-ringed abdomen and golden club
 
 Erpetogomphus crotalinus:
+  regions: [western-north-america, central-america]
   look: clubtail dragonfly with plain yellow-green thorax, yellowish legs and pale-ringed abdomen
 
 Erpetogomphus designatus:
   colours: [green, orange, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   look: clubtail with yellow-green thorax, pale-ringed brown abdomen, orange club and blue eyes
 
 Erpetogomphus eutainia:
+  regions: [eastern-north-america, central-america]
   look: small clubtail dragonfly with blue face and eyes, striped turquoise thorax and orange club
 
 Erpetogomphus lampropeltis:
+  regions: [western-north-america, central-america]
   look: clubtail dragonfly with dark-striped grey or green thorax, pale rings and orange club
 
 Gomphidia:
+  regions: [northern-asia, southern-asia]
+
+Gomphidia confluens:
   regions: [northern-asia, southern-asia]
 
 Gomphurus:
   size: [46, 73]
   regions: [western-north-america, eastern-north-america]
 
+Gomphurus crassus:
+  regions: [eastern-north-america]
+
+Gomphurus dilatatus:
+  regions: [eastern-north-america]
+
 Gomphurus externus:
   size: [52, 60]
   colours: [yellow, black, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [streams]
   danger: harmless
   look: stout yellow-green clubtail with brown stripes and broad yellow marks atop the club
 
@@ -164,8 +207,15 @@ Gomphurus fraternus:
   size: [48, 55]
   colours: [black, yellow]
   regions: [eastern-north-america]
+  habitats: [streams]
   danger: harmless
   look: stocky black and yellow-green clubtail with large yellow spots on the club sides
+
+Gomphurus hybridus:
+  regions: [eastern-north-america]
+
+Gomphurus lineatifrons:
+  regions: [eastern-north-america]
 
 Gomphurus vastus:
   name:
@@ -173,8 +223,12 @@ Gomphurus vastus:
   size: [47, 57]
   colours: [black, yellow]
   regions: [eastern-north-america]
+  habitats: [streams]
   danger: harmless
   look: black and yellow-green clubtail with a thin abdomen and very wide yellow-sided club
+
+Gomphurus ventricosus:
+  regions: [eastern-north-america]
 
 Gomphus:
   size: [40, 50]
@@ -188,12 +242,14 @@ Gomphus pulchellus:
   look: pale yellow dragonfly with thin black lines, separated blue eyes and barely clubbed abdomen
 
 Gomphus schneiderii:
+  regions: [europe, north-africa-middle-east]
   look: black and yellow clubtail dragonfly with separated bluish eyes and black legs
 
 Gomphus simillimus:
   name:
     fr: Gomphe semblable
     de: Gelbe Keiljungfer
+  regions: [europe, north-africa-middle-east]
   look: bright yellow and black clubtail dragonfly with blue eyes and yellow-striped legs
 
 Gomphus vulgatissimus:
@@ -202,6 +258,7 @@ Gomphus vulgatissimus:
     de: Gemeine Keiljungfer
   colours: [black, yellow, green]
   regions: [europe, northern-asia]
+  habitats: [streams]
   danger: harmless
   look: black and yellow-green dragonfly with separated eyes, all-black legs and a clubbed tail
   forms:
@@ -213,6 +270,7 @@ Hagenius brevistylus:
     fr: Hagénie
   colours: [black, yellow]
   regions: [eastern-north-america]
+  habitats: [streams]
   danger: mild
   dangerNote:
     en: It cannot sting, but its strong jaws can nip if you hold it. Just watch it.
@@ -233,21 +291,32 @@ Hemigomphus:
   regions: [australia]
 
 Hemigomphus gouldii:
+  regions: [australia]
   look: slender black and yellow clubtail dragonfly with pale vice-like tail claspers
 
 Hemigomphus heteroclytus:
+  regions: [australia]
   look: black and yellow clubtail dragonfly with separated eyes and stout pale pincers
 
 Ictinogomphus:
   size: [62, 80]
   colours: [black, yellow]
   regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [ponds, streams]
 
 Ictinogomphus australis:
+  regions: [australia]
   look: large tiger-striped yellow and black dragonfly with a flanged tail club
 
+Ictinogomphus decoratus:
+  regions: [southern-asia]
+
 Ictinogomphus ferox:
+  regions: [sub-saharan-africa]
   look: large yellow and black dragonfly with separated eyes and leaf-like black tail flaps
+
+Ictinogomphus pertinax:
+  regions: [northern-asia, southern-asia]
 
 Ictinogomphus rapax:
   name:
@@ -255,6 +324,7 @@ Ictinogomphus rapax:
   size: [65, 75]
   colours: [black, yellow]
   regions: [southern-asia]
+  habitats: [ponds, streams]
   danger: mild
   look: large black and yellow ringed dragonfly with grey-blue eyes and flaps on the club
 
@@ -263,18 +333,22 @@ Lanthus:
   regions: [eastern-north-america]
 
 Lanthus parvulus:
+  regions: [eastern-north-america]
   look: tiny black clubtail dragonfly with green eyes and two dark stripes on yellow sides
 
 Lanthus vernalis:
+  regions: [eastern-north-america]
   look: tiny black clubtail dragonfly with green eyes and one dark stripe on yellow sides
 
 Lindenia:
   size: [69, 80]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [ponds]
 
 Lindenia tetraphylla:
   name:
     de: Seedrache
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large pale sandy and dark dragonfly with leaf-like flaps near its tail tip
 
 Octogomphus:
@@ -282,12 +356,13 @@ Octogomphus:
   regions: [western-north-america, central-america]
 
 Octogomphus specularis:
+  regions: [western-north-america, central-america]
   look: clubtail dragonfly with yellow urn mark on its thorax and thin black abdomen
 
 Onychogomphus:
   size: [46, 53]
   colours: [yellow, black]
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Onychogomphus forcipatus:
   name:
@@ -295,6 +370,7 @@ Onychogomphus forcipatus:
     de: Kleine Zangenlibelle
   colours: [yellow, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: The male sits on a river pebble with his tail raised, showing a big pair of pincers. They look fierce, but are only for holding his mate. He dashes off after flies and often returns to the same stone.
@@ -310,6 +386,7 @@ Onychogomphus uncatus:
   name:
     fr: Gomphe à crochets
     de: Große Zangenlibelle
+  regions: [europe, north-africa-middle-east]
   look: black and yellow dragonfly with blue-grey eyes and large yellow tail pincers
 
 Ophiogomphus:
@@ -318,12 +395,15 @@ Ophiogomphus:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Ophiogomphus aspersus:
+  regions: [eastern-north-america]
   look: clubtail dragonfly with bright green thorax and black abdomen with small yellow marks
 
 Ophiogomphus bison:
+  regions: [western-north-america]
   look: clubtail dragonfly with green thorax, broad dark shoulder stripe and yellow-marked black abdomen
 
 Ophiogomphus carolus:
+  regions: [eastern-north-america]
   look: clubtail dragonfly with green thorax, black legs and thinly yellow-marked dark abdomen
 
 Ophiogomphus cecilia:
@@ -334,18 +414,23 @@ Ophiogomphus cecilia:
   look: clubtail dragonfly with grass-green eyes and thorax and a black and yellow abdomen
 
 Ophiogomphus colubrinus:
+  regions: [western-north-america, eastern-north-america]
   look: clubtail dragonfly with green thorax, black-lined green face and dark abdomen
 
 Ophiogomphus mainensis:
+  regions: [eastern-north-america]
   look: clubtail dragonfly with green thorax, dark shoulder stripes and mostly black abdomen
 
 Ophiogomphus occidentis:
+  regions: [western-north-america]
   look: clubtail dragonfly with green thorax, wavy double shoulder stripe and yellow-spotted abdomen
 
 Ophiogomphus rupinsulensis:
+  regions: [eastern-north-america]
   look: clubtail dragonfly with bright green thorax and a rusty brown mottled abdomen
 
 Ophiogomphus severus:
+  regions: [western-north-america]
   look: clubtail dragonfly with nearly unmarked pale green thorax, blue eyes and yellow-marked abdomen
 
 Paragomphus:
@@ -353,19 +438,26 @@ Paragomphus:
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
 
 Paragomphus cognatus:
+  regions: [sub-saharan-africa]
   look: dull yellow and black clubtail dragonfly with striped thorax and hooked claspers
 
 Paragomphus genei:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   look: small clubtail dragonfly with green thorax, mottled yellow-brown abdomen and hooked claspers
 
 Paragomphus lineatus:
+  regions: [north-africa-middle-east, southern-asia]
   look: sandy yellow clubtail dragonfly with brown lines, flanged tail and downcurved hooks
 
 Phanogomphus:
   size: [39, 57]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Phanogomphus borealis:
+  regions: [eastern-north-america]
+
 Phanogomphus descriptus:
+  regions: [eastern-north-america]
   look: slender dark clubtail dragonfly with grey-green striped thorax and almost black club
 
 Phanogomphus exilis:
@@ -374,6 +466,7 @@ Phanogomphus exilis:
   size: [39, 48]
   colours: [brown, yellow]
   regions: [eastern-north-america]
+  habitats: [ponds, streams]
   danger: harmless
   behaviour:
     en: A row of yellow daggers runs down the back of this small clubtail. It lies flat on sunny paths and jetties near lakes, waiting for insects. When startled, it swoops away up and down like a roller coaster.
@@ -383,7 +476,11 @@ Phanogomphus exilis:
   look: small slim brown clubtail with blue-grey eyes and yellow dagger marks down the back
 
 Phanogomphus graslinellus:
+  regions: [western-north-america, eastern-north-america]
   look: blue-eyed clubtail dragonfly with brown-striped greenish thorax and bright yellow club markings
+
+Phanogomphus kurilis:
+  regions: [western-north-america]
 
 Phanogomphus lividus:
   name:
@@ -391,6 +488,7 @@ Phanogomphus lividus:
   size: [48, 56]
   colours: [brown, grey, yellow]
   regions: [eastern-north-america]
+  habitats: [streams]
   danger: harmless
   look: drab brown clubtail with blurry grey-yellow stripes and a very slight club
 
@@ -398,13 +496,19 @@ Phanogomphus militaris:
   size: [47, 54]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [ponds, streams]
   danger: harmless
   look: yellow clubtail with brown stripes, blue eyes and a mostly yellow club
 
 Phanogomphus minutus:
+  regions: [eastern-north-america]
   look: small slim brown and yellow-green clubtail dragonfly with blue eyes and yellowish club
 
+Phanogomphus oklahomensis:
+  regions: [eastern-north-america]
+
 Phanogomphus quadricolor:
+  regions: [eastern-north-america]
   look: small clubtail dragonfly with blue-green eyes, striped thorax and slender black abdomen
 
 Phanogomphus spicatus:
@@ -413,31 +517,36 @@ Phanogomphus spicatus:
   size: [46, 50]
   colours: [brown, grey, yellow]
   regions: [eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   look: dull brown and grey-green clubtail with blue eyes and barely any club, on the ground
 
 Phyllogomphoides albrighti:
   colours: [black, yellow]
   regions: [eastern-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   look: slender dark clubtail with blue eyes, whitish rings and a wide leaf-like flanged club
 
 Phyllogomphoides stigmatus:
   colours: [yellow, black, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams, ponds]
   danger: harmless
   look: large clubtail with blue eyes, pale-ringed abdomen and a flanged orange-brown club
 
 Progomphus:
   size: [51, 62]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Progomphus borealis:
+  regions: [western-north-america, central-america]
   look: clubtail dragonfly with grey thorax sides, cream-marked black abdomen and pale claspers
 
 Progomphus obscurus:
   colours: [brown, yellow]
   regions: [eastern-north-america]
+  habitats: [streams, sandy-ground]
   danger: harmless
   look: brown and yellow clubtail with cream tail appendages and dark wing bases, on sand
 
@@ -449,7 +558,7 @@ Sieboldius:
     de: eine Riesenflussjungfer
   size: [75, 90]
   colours: [black, yellow]
-  regions: [northern-asia]
+  regions: [northern-asia, southern-asia]
   danger: mild
   dangerNote:
     en: This big hunter has no sting, but it can nip if you hold it. Just watch it.
@@ -457,12 +566,17 @@ Sieboldius:
     es: Esta gran cazadora no tiene aguijón, pero puede morder si la sujetas. Solo mírala.
     de: Diese große Jägerin hat keinen Stachel, kann aber zwicken, wenn du sie festhältst. Schau nur zu.
 
+Sieboldius albardae:
+  regions: [northern-asia]
+
 Sinictinogomphus:
   size: [70, 85]
   colours: [black, yellow]
   regions: [northern-asia, southern-asia]
+  habitats: [ponds]
 
 Sinictinogomphus clavatus:
+  regions: [northern-asia, southern-asia]
   look: large black and yellow dragonfly with rounded yellow-centred flaps under its tail
 
 Stylogomphus albistylus:
@@ -470,6 +584,7 @@ Stylogomphus albistylus:
     fr: Gomphe à styles blancs
   colours: [black, green, yellow]
   regions: [eastern-north-america]
+  habitats: [streams]
   danger: harmless
   look: tiny black clubtail with green eyes, thin pale rings and white tail appendages
 
@@ -478,31 +593,39 @@ Stylurus:
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
 
 Stylurus amnicola:
+  regions: [eastern-north-america]
   look: slim black clubtail dragonfly with yellow-green thorax, yellow thighs and yellow-spotted club
 
 Stylurus flavipes:
   name:
     fr: Gomphe à pattes jaunes
     de: Asiatische Keiljungfer
+  regions: [europe, northern-asia]
   look: slender yellow and black clubtail dragonfly with mostly yellow legs and blue eyes
 
 Stylurus laurae:
+  regions: [eastern-north-america]
   look: slender clubtail dragonfly with green eyes, dark-striped thorax and rusty yellow club
 
 Stylurus notatus:
+  regions: [eastern-north-america]
   look: long blackish clubtail dragonfly with blue eyes and pale yellow spots on its club
 
 Stylurus olivaceus:
+  regions: [western-north-america]
   look: clubtail dragonfly with grey-olive thorax, blue eyes and pale-marked black abdomen
 
 Stylurus plagiatus:
   colours: [green, orange, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   look: long grey-green clubtail with blue eyes and a rusty orange club, hanging from a leaf
 
 Stylurus scudderi:
+  regions: [eastern-north-america]
   look: black clubtail dragonfly with pale rings, green eyes and a wide club
 
 Stylurus spiniceps:
+  regions: [eastern-north-america]
   look: long blackish clubtail dragonfly with green eyes and an elongated narrow club

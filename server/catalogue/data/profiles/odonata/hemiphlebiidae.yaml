@@ -13,6 +13,7 @@ Hemiphlebiidae:
   size: [22, 25]
   colours: [green, white]
   regions: [australia]
+  habitats: [marshes]
   danger: harmless
   behaviour:
     en: These tiny green damselflies hunt midges in reedy swamps in south-eastern Australia. They signal by flicking their white-tipped tails. Their relatives flew among the dinosaurs, but only one species is left.
@@ -22,4 +23,5 @@ Hemiphlebiidae:
   look: tiny metallic green damselfly with clear wings and white tail appendages, on a reed
 
 Hemiphlebia mirabilis:
+  regions: [australia]
   look: tiny metallic green damselfly with bright white appendages at its tail tip

@@ -13,6 +13,7 @@ Idomacromiidae:
   size: [47, 54]
   colours: [green, orange, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: These green-eyed dragonflies patrol slow rivers lined with trees and hunt small insects in nearby clearings. Each male guards a short stretch of bank. The young hide among tree roots that dangle in the water.
@@ -26,4 +27,5 @@ Oxygastra curtisii:
     en: Orange-spotted Emerald
     fr: Cordulie à corps fin
     de: Gekielter Flussfalke
+  regions: [europe, north-africa-middle-east]
   look: slim metallic green dragonfly with green eyes and orange-yellow dashes along its back

@@ -13,6 +13,7 @@ Isostictidae:
   size: [32, 48]
   colours: [brown, grey, black]
   regions: [australia]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: Thin as wire, these damselflies hang from plants along Australian streams and rivers. They catch tiny flying insects, and their quiet colours make them almost vanish in the shade.
@@ -21,10 +22,15 @@ Isostictidae:
     de: Dünn wie Draht hängen diese Libellen an Pflanzen entlang australischer Bäche und Flüsse. Sie fangen winzige Insekten und sind mit ihren matten Farben im Schatten fast unsichtbar.
   look: very thin dull bronze or grey damselfly with narrow clear wings, hanging from streamside plants
 
+Labidiosticta vallisi:
+  regions: [australia]
+
 Oristicta filicicola:
+  regions: [australia]
   look: very slender dull bronze-black damselfly with a long wire-thin abdomen
 
 Rhadinosticta simplex:
   name:
     en: Powdered Wiretail
+  regions: [australia]
   look: thin dark damselfly with powdery grey-blue thorax and wire-like abdomen

@@ -13,6 +13,7 @@ Lestidae:
   size: [28, 62]
   colours: [green, blue, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Many of these damselflies rest with their wings half open. They hang from rushes around ponds and marshes and catch small flies. Females slip their eggs inside stems, often well above the water.
@@ -24,12 +25,14 @@ Lestidae:
 Archilestes californicus:
   colours: [brown, white, blue]
   regions: [western-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   look: large brown spreadwing with blue eyes, white thorax stripe and pale wing spots
 
 Archilestes grandis:
   colours: [brown, yellow, green]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [streams, ponds]
   danger: harmless
   behaviour:
     en: One of North America's biggest damselflies hangs from twigs over slow streams, watching for insects. The female cuts her eggs into branches high above the water, so the hatchlings begin life with a long drop.
@@ -47,16 +50,20 @@ Austrolestes analis:
   size: [35, 42]
   colours: [blue, black, brown]
   regions: [australia]
+  habitats: [ponds, marshes]
   danger: harmless
   look: slender bronze-black and pale blue damselfly with thin pale rings and closed wings
 
 Austrolestes annulosus:
+  regions: [australia]
   look: bright blue damselfly with black abdominal bands and black-striped thorax, wings closed
 
 Austrolestes aridus:
+  regions: [australia]
   look: pale blue damselfly with dark bronze markings along its back, wings closed
 
 Austrolestes cingulatus:
+  regions: [australia]
   look: metallic green-bronze damselfly with narrow pale rings along its abdomen
 
 Austrolestes colensonis:
@@ -65,16 +72,19 @@ Austrolestes colensonis:
   size: [40, 47]
   colours: [blue, black]
   regions: [new-zealand-pacific]
+  habitats: [ponds, marshes]
   danger: harmless
   look: long blue and black ringed damselfly with dark blue eyes and closed wings
 
 Austrolestes io:
+  regions: [australia]
   look: slender blue and black damselfly with narrow blue rings and a blue tail tip
 
 Austrolestes leda:
   size: [33, 38]
   colours: [blue, black]
   regions: [australia]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: True to its name, this Australian damselfly wanders far from water and turns up in gardens to hunt gnats. You can meet it even on sunny winter days. Unlike many of its relatives, it rests with its wings shut.
@@ -87,9 +97,11 @@ Austrolestes leda:
     brown form: slim pale brown damselfly with dark bronze markings and closed wings
 
 Austrolestes minjerriba:
+  regions: [australia]
   look: slender damselfly with blue-sided thorax and a dark narrowly ringed abdomen
 
 Austrolestes psyche:
+  regions: [australia]
   look: slim blue and black damselfly with narrow rings and a cup-shaped abdominal base mark
 
 Chalcolestes:
@@ -101,6 +113,7 @@ Chalcolestes parvidens:
   name:
     en: Eastern Willow Spreadwing
     de: Östliche Weidenjungfer
+  regions: [europe, north-africa-middle-east]
   look: metallic green spreadwing damselfly with brown eyes and pale brown wingtip spots
 
 Chalcolestes viridis:
@@ -109,6 +122,7 @@ Chalcolestes viridis:
   size: [39, 48]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [ponds, streams]
   danger: harmless
   behaviour:
     en: It hangs in trees beside ponds in late summer and catches small flies. The female lays her eggs under the bark of willow twigs, leaving neat rows of bumps. In spring the young drop into the water below.
@@ -118,9 +132,10 @@ Chalcolestes viridis:
   look: long metallic green damselfly with brown eyes, pale wing spots and no blue powder
 
 Indolestes:
-  regions: [australia]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Indolestes tenuissimus:
+  regions: [australia]
   look: blue and dark bronze damselfly with an extremely long thin abdomen
 
 Lestes:
@@ -130,12 +145,14 @@ Lestes:
 Lestes alacer:
   colours: [brown, blue, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [ponds, marshes]
   danger: harmless
   look: slender spreadwing with a black central thorax stripe and wide pale blue or tan shoulders
 
 Lestes australis:
   colours: [brown, blue]
   regions: [eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   look: dark bronze spreadwing with blue eyes, bluish shoulder stripes and a grey tail tip
   forms:
@@ -148,10 +165,12 @@ Lestes barbarus:
     de: Südliche Binsenjungfer
   colours: [green, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [ponds, marshes]
   danger: harmless
   look: pale metallic green spreadwing with cream sides and two-toned brown and white wing spots
 
 Lestes concinnus:
+  regions: [southern-asia, australia]
   look: plain pale sandy-brown damselfly resting with wings half spread
 
 Lestes congener:
@@ -159,6 +178,7 @@ Lestes congener:
     fr: Leste tardif
   colours: [brown, grey, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: When most damselflies have gone, this one still hunts midges around autumn ponds. Its eggs spend the winter inside dry stems under the snow, and survive bitter frost.
@@ -175,6 +195,7 @@ Lestes disjunctus:
     fr: Leste disjoint
   colours: [black, blue, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   look: dark spreadwing with blue eyes and a powdery grey-blue thorax and tail tip
   forms:
@@ -187,6 +208,7 @@ Lestes dryas:
     de: Glänzende Binsenjungfer
   colours: [green, blue]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [marshes, ponds]
   danger: harmless
   behaviour:
     en: Pools that dry up in summer suit this glittering midge hunter, because no fish can live in them. Its eggs wait in rushes until the water returns. The young then race to grow up in just a few weeks.
@@ -199,6 +221,7 @@ Lestes dryas:
     female: stout metallic green damselfly with cream sides, brownish eyes and spread wings
 
 Lestes elatus:
+  regions: [southern-asia]
   look: brownish spreadwing damselfly with blue eyes and metallic green hockey-stick thorax stripes
 
 Lestes eurinus:
@@ -206,6 +229,7 @@ Lestes eurinus:
     fr: Leste flamboyant
   colours: [green, blue, yellow]
   regions: [eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   look: large sturdy metallic green spreadwing with amber-tinted wings and blue eyes
 
@@ -214,10 +238,12 @@ Lestes forcipatus:
     fr: Leste à forceps
   colours: [black, grey, blue]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   look: dark spreadwing with blue eyes and heavy blue-grey powder on the thorax and tip
 
 Lestes forficula:
+  regions: [eastern-north-america, central-america, south-america]
   look: blue spreadwing damselfly with thin metallic green thorax stripes and pale grey tail
 
 Lestes inaequalis:
@@ -225,6 +251,7 @@ Lestes inaequalis:
     fr: Leste inégal
   colours: [green, yellow]
   regions: [eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   look: large bright metallic green spreadwing with plain yellow thorax sides and blue-green eyes
 
@@ -232,12 +259,18 @@ Lestes macrostigma:
   name:
     fr: Leste à grands ptérostigmas
     de: Dunkle Binsenjungfer
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dark spreadwing damselfly with powdery violet-blue head and thorax and large black wingtip spots
 
 Lestes pallidus:
+  regions: [sub-saharan-africa]
   look: pale buff or bluish spreadwing damselfly with variable thin dark markings
 
+Lestes plagiatus:
+  regions: [sub-saharan-africa]
+
 Lestes praemorsus:
+  regions: [southern-asia, australia]
   look: powdery pale blue spreadwing damselfly with black-dotted thorax and blue eyes
 
 Lestes rectangularis:
@@ -245,6 +278,7 @@ Lestes rectangularis:
     fr: Leste élancé
   colours: [brown, blue, yellow]
   regions: [eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: The male's body is so long that his wings reach only about halfway down it. He hangs in shady plants near ponds and snaps up small flies. The female lays her eggs alone, in reed leaves above the water.
@@ -257,6 +291,7 @@ Lestes rectangularis:
     female: long bronze-brown damselfly with pale yellow sides, a thicker tail and half-open wings
 
 Lestes sigma:
+  regions: [eastern-north-america, central-america]
   look: spreadwing damselfly with chalky blue-grey thorax, blue eyes and pale tail
 
 Lestes sponsa:
@@ -264,6 +299,7 @@ Lestes sponsa:
     fr: Leste fiancé
   colours: [green, blue]
   regions: [europe, northern-asia]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: This shiny green damselfly flutters among rushes in high summer, feeding on small flies. Pairs sometimes climb down a stem together to lay eggs underwater, wrapped in a silvery film of air.
@@ -276,19 +312,26 @@ Lestes sponsa:
     female: bronze-green damselfly with beige sides, brown eyes and half-open wings
 
 Lestes stultus:
+  regions: [western-north-america]
   look: bronze-black spreadwing damselfly with blue eyes and powdery grey tail tip
 
 Lestes tenuatus:
+  regions: [eastern-north-america, central-america, south-america]
   look: slender spreadwing damselfly with pale blue and metallic brown thorax stripes
 
 Lestes tridens:
+  regions: [sub-saharan-africa]
   look: pale blue spreadwing damselfly with dark thorax spots and a grey tail tip
+
+Lestes undulatus:
+  regions: [south-america]
 
 Lestes unguiculatus:
   name:
     fr: Leste onguiculé
   colours: [brown, green, blue]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   look: bronze-green spreadwing with blue eyes, pale-ended wing spots and a grey tail tip
 
@@ -297,6 +340,7 @@ Lestes vigilax:
     fr: Leste matinal
   colours: [green, brown]
   regions: [eastern-north-america]
+  habitats: [marshes, ponds]
   danger: harmless
   look: long thin metallic green spreadwing with reddish-brown shoulder stripe and grey tip
 
@@ -306,10 +350,12 @@ Lestes virens:
     de: Kleine Binsenjungfer
   colours: [green, blue]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [ponds, heaths]
   danger: harmless
   look: small metallic green spreadwing with yellow behind the head and a powder-blue tip
 
 Lestes virgatus:
+  regions: [sub-saharan-africa]
   look: spreadwing damselfly with smoky amber wings and metallic green thorax stripes
 
 Sympecma fusca:
@@ -318,6 +364,7 @@ Sympecma fusca:
     de: Gemeine Winterlibelle
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [ponds, woods]
   danger: harmless
   behaviour:
     en: This damselfly spends the winter as an adult, clinging to a dry stem even when covered in frost. Its brown colours hide it perfectly. On the first warm days of spring it hunts gnats and heads for reedy ponds.
@@ -332,5 +379,6 @@ Sympecma paedisca:
     de: Sibirische Winterlibelle
   colours: [brown]
   regions: [europe, northern-asia]
+  habitats: [marshes, ponds]
   danger: harmless
   look: straw-brown damselfly with closed wings and a bulge on the dark thorax stripe

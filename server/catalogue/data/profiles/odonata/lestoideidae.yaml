@@ -13,6 +13,7 @@ Lestoideidae:
   size: [42, 55]
   colours: [blue, black]
   regions: [australia]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: Rockmasters sunbathe on boulders in the fast streams of eastern Australia and chase passing insects. The males are brilliant blue. They are so sturdy, and hold their wings so flat, that people take them for dragonflies.
@@ -24,13 +25,17 @@ Lestoideidae:
 Diphlebia coerulescens:
   name:
     en: Sapphire Rockmaster
+  regions: [australia]
   look: stout spread-winged damselfly with sapphire thorax and abdomen base and smoky wings
 
 Diphlebia euphoeoides:
+  regions: [australia]
   look: stout blue and black damselfly with broad blackish-brown wings held spread
 
 Diphlebia lestoides:
+  regions: [australia]
   look: stout blue damselfly with a milky white band across its spread wings
 
 Diphlebia nymphoides:
+  regions: [australia]
   look: stout bright blue damselfly with black abdominal marks and amber-tinted spread wings

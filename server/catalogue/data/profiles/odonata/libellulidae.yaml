@@ -13,6 +13,7 @@ Libellulidae:
   size: [15, 65]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [ponds, marshes, streams]
   danger: harmless
   dangerNote:
     en: It has no sting and will not hurt you, even if it lands on you.
@@ -32,32 +33,49 @@ Acisoma:
   regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Acisoma inflatum:
+  regions: [north-africa-middle-east, sub-saharan-africa]
   look: small pale blue dragonfly marbled black, with swollen abdomen narrowing to a thin tip
 
 Acisoma panorpoides:
   colours: [blue, black, white]
   regions: [northern-asia, southern-asia]
+  habitats: [marshes, ponds]
   danger: harmless
   look: tiny pale blue dragonfly with black scribbles and a bulbous abdomen narrowing to a pin
 
 Aethriamanta:
   size: [25, 33]
-  regions: [southern-asia, australia]
+  regions: [sub-saharan-africa, southern-asia, australia]
+
+Aethriamanta aethra:
+  regions: [southern-asia]
 
 Aethriamanta brevipennis:
+  regions: [southern-asia]
   look: small stubby dragonfly with blackish thorax, scarlet abdomen and dark wing bases
 
+Aethriamanta circumsignata:
+  regions: [australia]
+
+Aethriamanta gracilis:
+  regions: [southern-asia]
+
 Aethriamanta nymphaeae:
+  regions: [australia]
   look: small stocky dragonfly with dark-striped reddish abdomen and dark hindwing base marks
 
 Agrionoptera insignis:
   size: [36, 42]
   colours: [red, black, yellow]
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [marshes, tropical-forests]
   danger: harmless
   look: slender dragonfly with thin red black-tipped abdomen and dark thorax mottled with yellow
 
 Anatya:
+  regions: [central-america, south-america]
+
+Anatya guttata:
   regions: [central-america, south-america]
 
 Brachydiplax:
@@ -68,16 +86,23 @@ Brachydiplax:
 Brachydiplax chalybea:
   colours: [blue, brown, black]
   regions: [northern-asia, southern-asia]
+  habitats: [ponds]
   danger: harmless
   look: small powder-blue dragonfly with tawny thorax sides, black tail tip and amber wing bases
 
 Brachydiplax denticauda:
+  regions: [australia]
   look: small powder-blue dragonfly with dark tail tip, pale mouth and clear wings
 
 Brachydiplax duivenbodei:
+  regions: [southern-asia, australia]
   look: small powder-blue dragonfly with dark tail, dark mouth and metallic forehead
 
+Brachydiplax farinosa:
+  regions: [southern-asia]
+
 Brachydiplax sobrina:
+  regions: [southern-asia]
   look: small powder-blue dragonfly with black tail tip and yellow and black thorax sides
 
 Brachymesia:
@@ -87,6 +112,7 @@ Brachymesia:
 Brachymesia furcata:
   colours: [red, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: The male picks a twig sticking out of a warm pond and perches at the very end, like a red flag. He makes fast, low flights over the water and feeds on small flying insects.
@@ -101,6 +127,7 @@ Brachymesia furcata:
 Brachymesia gravida:
   colours: [black, white]
   regions: [eastern-north-america]
+  habitats: [ponds, coasts]
   danger: harmless
   behaviour:
     en: Each wing has a dark smudge and a bright white dot near its tip. These dragonflies line up on wires and twig tips near lakes and coasts, all facing into the wind, and take off after midges.
@@ -113,6 +140,7 @@ Brachymesia gravida:
     immature: orange-brown dragonfly with a black abdominal stripe, faint wing smudges and white wing spots
 
 Brachymesia herbida:
+  regions: [eastern-north-america, central-america, south-america]
   look: tawny brown dragonfly with black stripe down its yellowish abdomen and tinted wings
 
 Brachythemis:
@@ -122,6 +150,7 @@ Brachythemis:
 Brachythemis contaminata:
   colours: [orange, brown]
   regions: [southern-asia]
+  habitats: [ponds, streams]
   danger: harmless
   behaviour:
     en: This orange jewel lives even beside dirty drains, where few other dragonflies can. It flies just above the water in Asian towns and fields, and keeps hunting midges after sunset.
@@ -134,14 +163,17 @@ Brachythemis contaminata:
     female: small pale straw dragonfly with thin dark lines and clear wings with yellow spots
 
 Brachythemis impartita:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   look: small black dragonfly with a dark brown band across each wing
 
 Brachythemis lacustris:
+  regions: [sub-saharan-africa]
   look: small stocky red dragonfly with deep orange patches over the inner wings
 
 Brachythemis leucosticta:
   colours: [black]
   regions: [sub-saharan-africa]
+  habitats: [ponds, pastures]
   danger: harmless
   look: small black dragonfly with a black band across each wing, on bare ground
 
@@ -151,17 +183,21 @@ Bradinopyga:
   regions: [sub-saharan-africa, southern-asia]
 
 Bradinopyga cornuta:
+  regions: [sub-saharan-africa]
   look: mottled dark grey and brown rock-coloured dragonfly with smoky wingtips
 
 Bradinopyga geminata:
+  regions: [southern-asia]
   look: granite-speckled grey dragonfly with clear wings and black and white wingtip spots
 
 Bradinopyga strachani:
+  regions: [sub-saharan-africa]
   look: mottled grey rock-coloured dragonfly with dark brown patches at its wing bases
 
 Brechmorhoga mendax:
   colours: [grey, black, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   look: slender grey-striped dragonfly with two large pale spots on its clubbed black abdomen
 
@@ -170,11 +206,15 @@ Camacinia:
   colours: [red, brown]
   regions: [southern-asia, australia]
 
+Camacinia gigantea:
+  regions: [southern-asia]
+
 Cannaphila:
   size: [35, 40]
-  regions: [eastern-north-america, central-america]
+  regions: [eastern-north-america, central-america, south-america]
 
 Cannaphila insularis:
+  regions: [eastern-north-america, central-america]
   look: slim dark dragonfly with blue-green eyes, white face and powdery grey waist
 
 Celithemis:
@@ -182,9 +222,11 @@ Celithemis:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Celithemis amanda:
+  regions: [eastern-north-america]
   look: small red or yellow dragonfly with large amber black-marked hindwing base patches
 
 Celithemis bertha:
+  regions: [eastern-north-america]
   look: small red and black dragonfly with red veins on mostly clear wings
 
 Celithemis elisa:
@@ -192,6 +234,7 @@ Celithemis elisa:
     fr: Célithème indienne
   colours: [red, black, yellow]
   regions: [eastern-north-america]
+  habitats: [ponds, meadows]
   danger: harmless
   behaviour:
     en: A row of little hearts runs down its back, red on males and yellow on females. It balances on grass tips in meadows near ponds, swinging in the breeze until a small insect flies by.
@@ -208,6 +251,7 @@ Celithemis eponina:
     fr: Célithème géante
   colours: [orange, brown, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [ponds, marshes, meadows]
   danger: harmless
   behaviour:
     en: Dressed in Halloween orange and black, it clings to the very tip of a grass stem and waves in the wind like a flag. It flutters over marshes and fields like a butterfly, catching small insects.
@@ -222,6 +266,7 @@ Celithemis eponina:
 Celithemis fasciata:
   colours: [black, blue]
   regions: [eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: Black blots cover its wings, as if a pen had leaked on them. It perches on the tips of rushes around clear ponds and swivels in the breeze like a weathervane, watching for gnats.
@@ -236,29 +281,36 @@ Celithemis fasciata:
 Celithemis martha:
   colours: [black, blue, yellow]
   regions: [eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   look: small blue-black or yellow-marked dragonfly with a large dark patch at each hindwing base
 
 Celithemis ornata:
+  regions: [eastern-north-america]
   look: small dark dragonfly with red abdominal spots and striped amber hindwing base patches
 
 Celithemis verna:
+  regions: [eastern-north-america]
   look: small slim blackish dragonfly with a small black spot at each hindwing base
 
 Chalcostephia:
   regions: [sub-saharan-africa]
 
 Chalcostephia flavifrons:
+  regions: [sub-saharan-africa]
   look: small powdery grey-blue dragonfly with green eyes, yellow face and metallic forehead
 
 Cratilla:
   size: [44, 56]
   regions: [southern-asia]
+  habitats: [tropical-forests, ponds]
 
 Cratilla lineata:
+  regions: [southern-asia]
   look: dark blue-grey forest dragonfly with thin yellow thorax stripes and back line
 
 Cratilla metallica:
+  regions: [southern-asia]
   look: dark metallic dragonfly with black wingtips and a powdery blue abdominal band
 
 Crocothemis:
@@ -266,6 +318,7 @@ Crocothemis:
   regions: [eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Crocothemis divisa:
+  regions: [sub-saharan-africa]
   look: slender dragonfly with a red abdomen, dull brown thorax and clear wings
 
 Crocothemis erythraea:
@@ -274,6 +327,7 @@ Crocothemis erythraea:
     es: Libélula escarlata
   colours: [red]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: The male is scarlet all over, from his eyes to his legs, while the female is sandy brown. He hunts flies from stems by sunny ponds. As summers grow warmer, this lover of heat is spreading north through Europe.
@@ -286,14 +340,17 @@ Crocothemis erythraea:
     female: yellow-brown dragonfly with a broad abdomen and a white stripe between the wings
 
 Crocothemis nigrifrons:
+  regions: [australia]
   look: dragonfly with black head and thorax and a broad powder-blue abdomen
 
 Crocothemis sanguinolenta:
+  regions: [north-africa-middle-east, sub-saharan-africa]
   look: small bright red dragonfly with black dashes along its abdomen sides
 
 Crocothemis servilia:
   colours: [red]
   regions: [eastern-north-america, central-america, north-africa-middle-east, northern-asia, southern-asia, new-zealand-pacific]
+  habitats: [ponds, fields]
   danger: harmless
   behaviour:
     en: A thin black line runs down the back of this red hunter of small insects. It perches by rice fields and park ponds across Asia. People carried it by accident to Florida and Hawaii, probably on water plants.
@@ -309,7 +366,13 @@ Deielia:
   size: [37, 44]
   regions: [northern-asia, southern-asia]
 
+Deielia phaon:
+  regions: [northern-asia, southern-asia]
+
 Diastatops:
+  regions: [south-america]
+
+Diastatops obscura:
   regions: [south-america]
 
 Diplacodes:
@@ -319,6 +382,7 @@ Diplacodes:
 Diplacodes bipunctata:
   colours: [red, yellow, black]
   regions: [australia, new-zealand-pacific]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Small as it is, this dragonfly has crossed the sea to many Pacific islands. It perches low on grass or bare ground near swamps and pops up after gnats. Two dark dots mark each side of its chest.
@@ -334,6 +398,7 @@ Diplacodes haematodes:
   size: [30, 36]
   colours: [red]
   regions: [australia, new-zealand-pacific]
+  habitats: [streams, ponds]
   danger: harmless
   behaviour:
     en: Hot stones beside Australian creeks are this dragonfly's favourite seats. The male is pure scarlet, while the sandy female blends into the ground. Both zip up after tiny flies and settle straight back down.
@@ -346,6 +411,7 @@ Diplacodes haematodes:
     female: small ochre-yellow dragonfly with fine dark marks and brown-tinted wingtips
 
 Diplacodes lefebvrii:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: small all-black dragonfly with a small dark patch at each hindwing base
 
 Diplacodes luminans:
@@ -355,14 +421,17 @@ Diplacodes luminans:
   look: dragonfly with red face, thorax and abdomen base and a yellow-spotted black rear
 
 Diplacodes melanopsis:
+  regions: [australia]
   look: small dragonfly with black face and thorax and black-marked red abdomen
 
 Diplacodes nebulosa:
+  regions: [southern-asia, australia]
   look: tiny dark blue-grey dragonfly with sharply black-tipped wings
 
 Diplacodes trivialis:
   colours: [blue, green, black]
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [fields, ponds, gardens]
   danger: harmless
   behaviour:
     en: Look down to find this little dragonfly, for it hardly ever flies above your knees. It sits on paths, lawns and dry rice fields, hopping up after gnats. Males turn from yellow-green to chalky blue.
@@ -377,10 +446,12 @@ Diplacodes trivialis:
 Dythemis:
   size: [36, 50]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [streams]
 
 Dythemis fugax:
   colours: [black, white, red]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams, ponds]
   danger: harmless
   behaviour:
     en: Its tail is chequered black and white like a racing flag. It balances on top of tall stalks near rivers and ponds in dry country, often tail up, and races off after small insects.
@@ -390,20 +461,29 @@ Dythemis fugax:
   look: dragonfly with black and white chequered abdomen, reddish face and large brown wing bases
 
 Dythemis maya:
+  regions: [western-north-america, central-america]
   look: bright red dragonfly with broad dark amber patches at its wing bases
+
+Dythemis nigra:
+  regions: [central-america, south-america]
 
 Dythemis nigrescens:
   colours: [blue, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   look: slim dark slate-blue dragonfly with clear wings held forward and tail raised
   forms:
     male: slim dark slate-blue dragonfly with clear wings held forward and tail raised
     female: slim dark dragonfly with a cream-striped thorax, pale abdominal streaks and brown wingtips
 
+Dythemis sterilis:
+  regions: [central-america, south-america]
+
 Dythemis velox:
   colours: [black, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: It perches with its tail up and wings forward, like a sprinter waiting for the starting gun. Then off it goes after a passing fly. Look on twig tips along streams and lake shores.
@@ -417,11 +497,13 @@ Erythemis:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Erythemis attala:
+  regions: [central-america, south-america]
   look: black dragonfly with dark hindwing base spots, females with big yellow abdominal patches
 
 Erythemis collocata:
   colours: [blue, green]
   regions: [western-north-america, central-america]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: Blue males and green females look like two different kinds of dragonfly. Both lie low on the bank or on floating leaves in western North America, then pounce on damselflies and other insects.
@@ -433,15 +515,21 @@ Erythemis collocata:
     male: stocky powder-blue dragonfly with a green face and dark tail appendages
     female: grass-green dragonfly with a thin dark line down its yellowish-green abdomen
 
+Erythemis haematogastra:
+  regions: [central-america, south-america]
+
 Erythemis mithroides:
+  regions: [central-america, south-america]
   look: claret-red dragonfly with a broad abdomen and dark hindwing base spots
 
 Erythemis peruviana:
+  regions: [central-america, south-america]
   look: dragonfly with blue-black head and thorax and a flame-red abdomen
 
 Erythemis plebeja:
   colours: [black, brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [ponds]
   danger: harmless
   look: black dragonfly with a pin-thin abdomen swollen at the base and dark hindwing spots
 
@@ -450,6 +538,7 @@ Erythemis simplicicollis:
     fr: Érythème des étangs
   colours: [green, blue]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: This bold hunter waits on the ground near ponds and will tackle prey as big as itself. It may follow you to grab the insects that your feet stir up. Males start out grass green and slowly turn blue.
@@ -465,6 +554,7 @@ Erythemis simplicicollis:
 Erythemis vesiculosa:
   colours: [green, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Leaf green from its face to its banded tail, it vanishes in the grass by tropical ponds. From there it ambushes butterflies and other dragonflies. Unlike some close cousins, the male never turns blue.
@@ -477,9 +567,13 @@ Erythrodiplax:
   size: [22, 47]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Erythrodiplax atroterminata:
+  regions: [south-america]
+
 Erythrodiplax basifusca:
   colours: [blue, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [ponds, marshes]
   danger: harmless
   look: small dragonfly with black face and thorax and a powder-blue abdomen with dark tip
 
@@ -488,6 +582,7 @@ Erythrodiplax berenice:
     fr: Érythrodiplax côtier
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [coasts, marshes]
   danger: harmless
   behaviour:
     en: Hardly any dragonfly can grow up in seawater, but this one can. It lives in salt marshes and mangroves, catching small flies from low stems. Its young even survive in pools saltier than the ocean.
@@ -499,18 +594,36 @@ Erythrodiplax berenice:
     male: small slim blue-black dragonfly with dark eyes and clear wings
     female: small dragonfly with a black and yellow tiger-striped thorax and orange-topped abdomen
 
+Erythrodiplax connata:
+  regions: [south-america]
+
+Erythrodiplax corallina:
+  regions: [south-america]
+
+Erythrodiplax fervida:
+  regions: [central-america, south-america]
+
 Erythrodiplax funerea:
   colours: [black, brown]
   regions: [western-north-america, central-america, south-america]
+  habitats: [ponds, marshes]
   danger: harmless
   look: black dragonfly with wings broadly black from near the base, clear at the tips
 
 Erythrodiplax fusca:
+  regions: [central-america, south-america]
   look: small dragonfly with red face, red-brown thorax and wing bases, and blue abdomen
+
+Erythrodiplax media:
+  regions: [south-america]
+
+Erythrodiplax melanorubra:
+  regions: [south-america]
 
 Erythrodiplax minuscula:
   colours: [blue, black]
   regions: [eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: You could easily step past this midget in the grass beside a pond. It keeps close to the ground and makes short hops after gnats. Males start out yellow-brown and become dusted with blue.
@@ -522,9 +635,13 @@ Erythrodiplax minuscula:
     male: tiny powder-blue dragonfly with a black tail end and white appendages
     female: tiny yellow-brown dragonfly with dark abdominal stripes and a pale tail tip
 
+Erythrodiplax nigricans:
+  regions: [south-america]
+
 Erythrodiplax umbrata:
   colours: [black, brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [marshes, ponds]
   danger: harmless
   behaviour:
     en: Each of the male's wings has a black band, as if painted with one stroke of a brush. It hunts small insects around rain pools in tropical America. Adults can wait out the dry season among trees until the rain returns.
@@ -540,6 +657,7 @@ Hemistigma:
   regions: [sub-saharan-africa]
 
 Hemistigma albipunctum:
+  regions: [sub-saharan-africa]
   look: slim blue-grey dragonfly with black and white wingtip spots and dark forewing streaks
 
 Hydrobasileus:
@@ -547,9 +665,11 @@ Hydrobasileus:
   regions: [southern-asia, australia]
 
 Hydrobasileus brevistylus:
+  regions: [australia]
   look: large dark dragonfly with yellow abdominal spots and broad faintly tinted wings
 
 Hydrobasileus croceus:
+  regions: [southern-asia]
   look: golden-brown dragonfly with amber wings and a dark band along the hindwing rear edge
 
 Idiataphe:
@@ -557,12 +677,14 @@ Idiataphe:
   regions: [eastern-north-america, central-america, south-america]
 
 Idiataphe cubensis:
+  regions: [eastern-north-america, central-america, south-america]
   look: slim dark dragonfly with a metallic bronze thorax and narrow clear wings
 
 Indothemis:
   regions: [southern-asia]
 
 Indothemis carnatica:
+  regions: [southern-asia]
   look: small dark violet-blue dragonfly with clear wings and pale tail appendages
 
 Ladona:
@@ -572,6 +694,7 @@ Ladona:
 Ladona deplanata:
   colours: [blue, brown]
   regions: [eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: One of the first dragonflies of spring, it presses itself against sunny paths and tree trunks to warm up. It hunts small flies near sandy ponds. By the time summer is hot, it has gone.
@@ -584,6 +707,7 @@ Ladona deplanata:
     female: small brown dragonfly with pale shoulder stripes and a black line down the abdomen
 
 Ladona exusta:
+  regions: [eastern-north-america]
   look: small stocky dragonfly with chalk-white abdomen, brown thorax and dark wing bases
 
 Ladona julia:
@@ -591,6 +715,7 @@ Ladona julia:
     fr: Libellule julienne
   colours: [white, black, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Two white bars on its shoulders look like a corporal's stripes. Dozens bask together on rocks and tracks by northern lakes. They often follow hikers, snapping up the mosquitoes and deer flies around them.
@@ -605,6 +730,7 @@ Ladona julia:
 Lathrecista asiatica:
   colours: [red, brown, yellow]
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests, ponds]
   danger: harmless
   look: dragonfly with thin straight blood-red abdomen, black tip and yellow-striped dark thorax
   forms:
@@ -615,20 +741,24 @@ Leucorrhinia:
   size: [27, 44]
   colours: [black, white, red]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [marshes, ponds]
 
 Leucorrhinia albifrons:
   name:
     fr: Leucorrhine à front blanc
     de: Östliche Moosjungfer
+  regions: [europe, northern-asia]
   look: dark white-faced dragonfly with powdery grey abdomen base and white tail appendages
 
 Leucorrhinia borealis:
+  regions: [western-north-america, eastern-north-america]
   look: white-faced black dragonfly with broad red spots running nearly to its tail tip
 
 Leucorrhinia caudalis:
   name:
     fr: Leucorrhine à large queue
     de: Zierliche Moosjungfer
+  regions: [europe, northern-asia]
   look: white-faced dragonfly with powdery blue waist, black clubbed tail and white wingtip spots
 
 Leucorrhinia dubia:
@@ -643,6 +773,7 @@ Leucorrhinia frigida:
     fr: Leucorrhine frigide
   colours: [black, white]
   regions: [eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   look: small dark dragonfly with a white face and a frosted white abdomen base
   forms:
@@ -654,6 +785,7 @@ Leucorrhinia glacialis:
     fr: Leucorrhine glaciale
   colours: [black, red, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   look: black dragonfly with a white face and bright red on the thorax and abdomen base
 
@@ -662,6 +794,7 @@ Leucorrhinia hudsonica:
     fr: Leucorrhine hudsonienne
   colours: [black, red, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [marshes, ponds]
   danger: harmless
   behaviour:
     en: This little white-faced dragonfly lives in cold bogs as far north as Alaska. It appears soon after the ice melts. Between midge hunts it warms up on logs and pale stones, or on a light shirt.
@@ -678,6 +811,7 @@ Leucorrhinia intacta:
     fr: Leucorrhine mouchetée
   colours: [black, white, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: A snow-white face at one end and a yellow dot at the other make this one easy to name. In early summer it sits on lily pads and catches midges. Youngsters have a whole row of dots, which fade in males.
@@ -689,7 +823,11 @@ Leucorrhinia intacta:
     male: small black dragonfly with a white face and one yellow dot near the tail
     female: small white-faced black dragonfly with a row of yellow spots along the abdomen
 
+Leucorrhinia orientalis:
+  regions: [northern-asia]
+
 Leucorrhinia patricia:
+  regions: [western-north-america, eastern-north-america]
   look: tiny white-faced dragonfly with red-marked thorax and a thin almost wholly black abdomen
 
 Leucorrhinia pectoralis:
@@ -704,6 +842,7 @@ Leucorrhinia proxima:
     fr: Leucorrhine apprivoisée
   colours: [black, white, red]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   look: slim black dragonfly with white face and red or chalky white abdomen base
   forms:
@@ -715,6 +854,7 @@ Leucorrhinia rubicunda:
   name:
     fr: Leucorrhine rubiconde
     de: Nordische Moosjungfer
+  regions: [europe, northern-asia]
   look: white-faced black dragonfly with large ruby back spots and reddish wingtip spots
 
 Libellula:
@@ -724,22 +864,26 @@ Libellula:
 Libellula auripennis:
   colours: [orange, yellow]
   regions: [eastern-north-america, central-america]
+  habitats: [ponds]
   danger: harmless
   look: orange dragonfly with golden wing veins and a black stripe down the abdomen
 
 Libellula axilena:
   colours: [blue, black]
   regions: [eastern-north-america]
+  habitats: [ponds, woods]
   danger: harmless
   look: dark grey-blue dragonfly with a black face and thin black bars along the wing fronts
 
 Libellula comanche:
   colours: [blue, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams, ponds]
   danger: harmless
   look: powder-blue dragonfly with a white face and white spots near the wingtips
 
 Libellula composita:
+  regions: [western-north-america]
   look: pale powdery blue dragonfly with white face, pearly eyes and white wing edges
 
 Libellula croceipennis:
@@ -747,6 +891,7 @@ Libellula croceipennis:
     es: Rayadora neón
   colours: [red, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: The male is so red that he seems to be lit from inside. He guards a sunny patch on a shady creek and swoops on passing insects. Garden ponds sometimes get a visit too.
@@ -761,6 +906,7 @@ Libellula croceipennis:
 Libellula cyanea:
   colours: [blue, white, black]
   regions: [eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: A bright white spot near each wing tip twinkles like a sequin when it flies. It hunts small insects around grassy ponds and marshes. Brown females have the same sparkles as the blue males.
@@ -778,6 +924,7 @@ Libellula depressa:
     es: Libélula de vientre plano
   colours: [blue, yellow, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [ponds, gardens]
   danger: harmless
   behaviour:
     en: This wide, flat dragonfly is often the first to move into a new garden pond. It chases insects from a stick and keeps coming back to it. The golden female can be mistaken for a hornet, but she has no sting.
@@ -792,12 +939,14 @@ Libellula depressa:
 Libellula flavida:
   colours: [blue, yellow, brown]
   regions: [eastern-north-america]
+  habitats: [marshes]
   danger: harmless
   look: blue or brown dragonfly with pale yellowish thorax sides and amber leading wing edges
 
 Libellula forensis:
   colours: [black, white, brown]
   regions: [western-north-america]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: Two black blotches on each wing make eight, with white ones added like splashes of paint. It hunts flying insects by muddy ponds and lakes in western North America. Its young lurk in the mud at the bottom.
@@ -814,6 +963,7 @@ Libellula fulva:
     fr: Libellule fauve
   colours: [blue, orange, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [streams, marshes]
   danger: harmless
   behaviour:
     en: 'Bright orange when young, the male later turns powder blue. He hunts insects from reeds along slow rivers. Dark scuffs on his sides show that he has mated: the female''s feet rubbed the powder off.'
@@ -825,11 +975,15 @@ Libellula fulva:
     male: dragonfly with a powder-blue abdomen, black tip and grey-blue eyes
     female: orange-brown dragonfly with a black back stripe, amber wing veins and smoky wingtips
 
+Libellula herculea:
+  regions: [central-america, south-america]
+
 Libellula incesta:
   name:
     fr: Libellule voluptueuse
   colours: [blue, black]
   regions: [eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: The old male looks as if he had been dipped in dark blue ink. He guards a twig at the edge of a woodland pond, rushing out at flies and rivals. Youngsters are brown with yellow stripes.
@@ -846,6 +1000,7 @@ Libellula luctuosa:
     fr: Libellule mélancolique
   colours: [black, white, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [ponds, meadows]
   danger: harmless
   behaviour:
     en: Big black patches on its wings make it look as if it wore a cloak. It flaps slowly over ponds and summer meadows, catching small insects. Only the males add a frosty white band to each wing.
@@ -860,6 +1015,7 @@ Libellula luctuosa:
 Libellula needhami:
   colours: [orange, red]
   regions: [eastern-north-america, central-america]
+  habitats: [coasts, marshes]
   danger: harmless
   behaviour:
     en: Coastal marshes are the home of this fiery dragonfly, whose young can cope with slightly salty water. Adults hunt flying insects from reed tops. They start out golden yellow, and the males redden with age.
@@ -872,6 +1028,7 @@ Libellula needhami:
     female: yellow-brown dragonfly with a black abdominal stripe and golden front wing edges
 
 Libellula nodisticta:
+  regions: [western-north-america, central-america]
   look: hoary grey-blue dragonfly with black wing bases and a small black midwing spot
 
 Libellula pulchella:
@@ -879,6 +1036,7 @@ Libellula pulchella:
     fr: Libellule gracieuse
   colours: [black, white, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, meadows]
   danger: harmless
   behaviour:
     en: 'Count the dark spots: three on each wing make twelve. Males grow white ones in between, which flash as they chase each other in loops over a pond. They hunt flying insects from tall stems.'
@@ -896,6 +1054,7 @@ Libellula quadrimaculata:
     es: Libélula de cuatro manchas
   colours: [brown, yellow, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: It guards a pond or bog pool from a favourite stick, zooming off after midges. In some years it has travelled in swarms of millions. It is also the state insect of Alaska.
@@ -909,6 +1068,7 @@ Libellula saturata:
     es: Rayadora flameada
   colours: [orange, red]
   regions: [western-north-america, central-america]
+  habitats: [ponds, streams]
   danger: harmless
   behaviour:
     en: Even its eyes and wing veins are the colour of fire. It hunts flies and moths from sticks beside warm ponds and streams. In Yellowstone, its young grow up in water heated by hot springs.
@@ -923,6 +1083,7 @@ Libellula saturata:
 Libellula semifasciata:
   colours: [orange, brown, yellow]
   regions: [eastern-north-america]
+  habitats: [marshes, ponds]
   danger: harmless
   behaviour:
     en: Its wings look brushed with amber and brown watercolours. It hunts insects from tall stems near marshy woodland ponds. In spring it sometimes travels north along the coast and turns up in city parks.
@@ -934,6 +1095,7 @@ Libellula semifasciata:
 Libellula vibrans:
   colours: [blue, white]
   regions: [eastern-north-america]
+  habitats: [marshes, woods]
   danger: harmless
   behaviour:
     en: Shady swamps and forest pools belong to this big, white-faced insect hunter. It often sits still while you look. The female scoops up drops of water with her tail and flings them onto the bank with her eggs.
@@ -947,37 +1109,51 @@ Libellula vibrans:
 
 Lyriothemis:
   size: [30, 50]
-  regions: [northern-asia, southern-asia]
+  regions: [northern-asia, southern-asia, australia]
 
 Lyriothemis elegantissima:
+  regions: [southern-asia]
   look: dragonfly with a broad red abdomen and yellow-striped black thorax
+
+Lyriothemis pachygastra:
+  regions: [northern-asia]
+
+Lyriothemis tricolor:
+  regions: [southern-asia]
 
 Macrodiplax balteata:
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [coasts, ponds]
   danger: harmless
   look: big-headed black or yellow-grey dragonfly with round dark patches at the hindwing bases
 
 Macrodiplax cora:
   colours: [red, black, yellow]
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [coasts, ponds]
   danger: harmless
   look: big-headed red or yellow dragonfly with a broad broken black stripe along the abdomen
 
 Macrothemis:
   size: [32, 50]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [streams]
 
 Macrothemis imitans:
+  regions: [eastern-north-america, central-america, south-america]
   look: small slim black dragonfly with blue eyes, ivory thorax marks and clubbed tail
 
 Macrothemis inacuta:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: slender brown dragonfly with blue eyes, pale thorax marks and straw-streaked abdomen
 
 Macrothemis inequiunguis:
+  regions: [eastern-north-america, central-america, south-america]
   look: small very slim black dragonfly with blue-green eyes and jade thorax stripes
 
 Macrothemis pseudimitans:
+  regions: [central-america, south-america]
   look: slim black dragonfly with pale-spotted thorax and white spots on its tail club
 
 Miathyria:
@@ -985,6 +1161,7 @@ Miathyria:
   regions: [eastern-north-america, central-america, south-america]
 
 Miathyria marcella:
+  regions: [eastern-north-america, central-america, south-america]
   look: dragonfly with violet thorax, black-striped orange abdomen and narrow dark hindwing bands
 
 Micrathyria:
@@ -992,48 +1169,71 @@ Micrathyria:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Micrathyria aequalis:
+  regions: [eastern-north-america, central-america, south-america]
   look: small powdery grey dragonfly with green eyes and two pale spots near its tail
 
+Micrathyria atra:
+  regions: [central-america, south-america]
+
 Micrathyria didyma:
+  regions: [eastern-north-america, central-america, south-america]
   look: slim black dragonfly with green eyes, three thorax stripes and square pale tail spots
 
 Micrathyria hagenii:
   colours: [black, green, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [ponds]
   danger: harmless
   look: small dark dragonfly with green eyes, white face and two large pale tail spots
   forms:
     male: small grey-black dragonfly with green eyes, white face and two pale tail spots
     female: small brown dragonfly with a striped thorax and rows of yellowish abdominal spots
 
+Micrathyria hypodidyma:
+  regions: [south-america]
+
+Micrathyria longifasciata:
+  regions: [south-america]
+
+Micrathyria ocellata:
+  regions: [central-america, south-america]
+
 Nannodiplax rubra:
   size: [20, 25]
   colours: [red]
   regions: [australia]
+  habitats: [ponds, streams]
   danger: harmless
   look: tiny dragonfly with a bright red abdomen, reddish-brown thorax and clear wings
 
 Nannophlebia:
-  regions: [australia]
+  regions: [southern-asia, australia]
+  habitats: [streams]
 
 Nannophlebia eludens:
+  regions: [australia]
   look: tiny black and yellow dragonfly with a thin arched club-tipped abdomen
 
 Nannophlebia risi:
+  regions: [australia]
   look: small green-eyed black and yellow dragonfly with a slender arched abdomen
 
 Nannophya:
   size: [15, 25]
   colours: [red]
   regions: [northern-asia, southern-asia, australia]
+  habitats: [marshes]
 
 Nannophya australis:
+  regions: [australia]
   look: tiny black dragonfly with a bright red clubbed tail
 
 Nannophya dalei:
+  regions: [australia]
   look: tiny dragonfly with a black thorax and mostly red abdomen
 
 Nannophya pygmaea:
+  regions: [southern-asia, australia]
   look: tiny all-scarlet dragonfly with amber wing bases, females banded brown and cream
 
 Nannothemis bella:
@@ -1041,6 +1241,7 @@ Nannothemis bella:
     fr: Nannothème d'elfe
   colours: [blue, black, yellow]
   regions: [eastern-north-america]
+  habitats: [marshes]
   danger: harmless
   look: minute powder-blue dragonfly with a white face; females banded black and yellow like wasps
 
@@ -1049,9 +1250,13 @@ Nesciothemis:
   regions: [north-africa-middle-east, sub-saharan-africa]
 
 Nesciothemis farinosa:
+  regions: [north-africa-middle-east, sub-saharan-africa]
   look: dragonfly with whitish-blue thorax top and abdomen ending in a black tip
 
 Nesoxenia:
+  regions: [southern-asia, australia]
+
+Nesoxenia lineata:
   regions: [southern-asia]
 
 Neurothemis:
@@ -1062,6 +1267,7 @@ Neurothemis fluctuans:
   size: [28, 35]
   colours: [red, brown]
   regions: [southern-asia]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: With his wine-red wings spread, the male looks like a little parasol with see-through edges. He waits for gnats beside ponds, drains and rice fields in South-East Asia. Females usually have clear wings.
@@ -1077,6 +1283,7 @@ Neurothemis fulvia:
   size: [33, 40]
   colours: [red, brown]
   regions: [southern-asia]
+  habitats: [marshes, tropical-forests]
   danger: harmless
   look: rusty red dragonfly with dark red wings and a small clear window at each tip
   forms:
@@ -1084,25 +1291,36 @@ Neurothemis fulvia:
     female: ochre-brown dragonfly with amber-yellow wings and a dark streak along their front
 
 Neurothemis intermedia:
+  regions: [southern-asia]
   look: small reddish or straw dragonfly with amber wing bases and dark abdominal side stripe
 
+Neurothemis manadensis:
+  regions: [southern-asia]
+
+Neurothemis ramburii:
+  regions: [southern-asia, australia]
+
 Neurothemis stigmatizans:
+  regions: [australia]
   look: red dragonfly with deep red inner wings, females yellowish with brown wing patches
 
 Neurothemis taiwanensis:
   size: [34, 42]
   colours: [red, brown]
   regions: [southern-asia]
+  habitats: [ponds, marshes]
   danger: harmless
   look: dark red dragonfly with deep red wings that are clear at the tips
 
 Neurothemis terminata:
+  regions: [southern-asia]
   look: dragonfly with deep maroon wings ending in straight-edged clear tips
 
 Neurothemis tullia:
   size: [25, 30]
   colours: [black, white]
   regions: [southern-asia]
+  habitats: [fields, marshes]
   danger: harmless
   behaviour:
     en: The male's black and white wings flicker as he flutters low over rice fields and marshes. Farmers are glad to see him, because he eats the little hoppers and flies that live on rice.
@@ -1116,17 +1334,24 @@ Neurothemis tullia:
 
 Olpogastra:
   regions: [sub-saharan-africa]
+  habitats: [streams]
 
 Olpogastra lugubris:
+  regions: [sub-saharan-africa]
   look: large black yellow-spotted dragonfly with a bulbous base to its needle-thin abdomen
 
 Onychothemis:
   regions: [southern-asia]
+  habitats: [streams]
 
 Onychothemis testacea:
+  regions: [southern-asia]
   look: stout black dragonfly with green eyes, thin yellow bands and long legs
 
 Orchithemis:
+  regions: [southern-asia]
+
+Orchithemis pulcherrima:
   regions: [southern-asia]
 
 Orthemis:
@@ -1136,6 +1361,7 @@ Orthemis:
 Orthemis discolor:
   colours: [red, purple]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [ponds, streams]
   danger: harmless
   look: dragonfly with carmine abdomen, plain purple thorax, red face and dark red eyes
   forms:
@@ -1147,6 +1373,7 @@ Orthemis ferruginea:
     es: Rayadora rosácea
   colours: [purple, red]
   regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: Few animals are as pink as this male dragonfly. He patrols ponds, ditches and even cattle troughs, and catches insects on the wing. While the brown female splashes her eggs ashore, he hovers nearby on guard.
@@ -1158,7 +1385,11 @@ Orthemis ferruginea:
     male: dragonfly with a rosy pink abdomen, violet thorax and clear wings
     female: orange-brown dragonfly with white thorax markings and small flaps near the tail tip
 
+Orthemis nodiplaga:
+  regions: [south-america]
+
 Orthemis schmidti:
+  regions: [central-america, south-america]
   look: robust bright red dragonfly with purplish-red thorax and clear wings
 
 Orthetrum:
@@ -1171,13 +1402,18 @@ Orthetrum albistylum:
     de: Östlicher Blaupfeil
   colours: [blue, white, black]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [ponds]
   danger: harmless
   look: pale blue-white dragonfly with black tail end and white appendages; females yellow with black curves
   forms:
     male: pale blue-white dragonfly with a black tail end and white appendages
     female: straw-yellow dragonfly with curved black abdominal marks and a white tail tip
 
+Orthetrum boumiera:
+  regions: [australia]
+
 Orthetrum brachiale:
+  regions: [sub-saharan-africa]
   look: powder-blue skimmer dragonfly with greenish dark-striped thorax and blue-green eyes
 
 Orthetrum brunneum:
@@ -1186,6 +1422,7 @@ Orthetrum brunneum:
     de: Südlicher Blaupfeil
   colours: [blue, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [streams, ponds]
   danger: harmless
   behaviour:
     en: 'Only the females and young are brown: the grown male is pale blue from shoulders to tail. It likes warm, shallow ditches and quarry pools with bare banks, where it sits on stones and hunts flies.'
@@ -1198,12 +1435,14 @@ Orthetrum brunneum:
     female: plain sandy brown dragonfly with a thin dark line and paired abdominal dots
 
 Orthetrum caffrum:
+  regions: [north-africa-middle-east, sub-saharan-africa]
   look: powder-blue skimmer dragonfly with two white stripes on each brownish thorax side
 
 Orthetrum caledonicum:
   size: [42, 48]
   colours: [blue, black, yellow]
   regions: [australia, new-zealand-pacific]
+  habitats: [ponds, streams]
   danger: harmless
   behaviour:
     en: Nearly every pond in Australia has one, even waterholes in the desert. It chases flies from a rock or a twig. The male's blue is really a coat of wax that grows over his yellow and black skin.
@@ -1221,6 +1460,7 @@ Orthetrum cancellatum:
     fr: Orthétrum réticulé
   colours: [blue, black, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: It sunbathes on bare paths and stones by lakes, and often lands again just ahead of you. The blue male skims low over the water like an arrow. It eats flies, and even grasshoppers and damselflies.
@@ -1236,6 +1476,7 @@ Orthetrum chrysis:
   size: [41, 48]
   colours: [red, brown]
   regions: [southern-asia]
+  habitats: [ponds, streams]
   danger: harmless
   look: dragonfly with bright red abdomen, dark brown thorax, red face and dark grey eyes
   forms:
@@ -1247,6 +1488,7 @@ Orthetrum chrysostigma:
     de: Rahmstreif-Blaupfeil
   colours: [blue, brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  habitats: [streams, ponds]
   danger: harmless
   look: powder-blue dragonfly with a waisted abdomen; females brown with one white thorax stripe
 
@@ -1257,6 +1499,7 @@ Orthetrum coerulescens:
     de: Kleiner Blaupfeil
   colours: [blue, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [streams, heaths]
   danger: harmless
   behaviour:
     en: Tiny trickles through bogs and meadows are all the water that it needs. It sits low with its wings swept forward, then skips off after a fly. Its young hide in the soft mud.
@@ -1271,6 +1514,7 @@ Orthetrum coerulescens:
 Orthetrum glaucum:
   colours: [blue, black]
   regions: [southern-asia]
+  habitats: [streams, ponds]
   danger: harmless
   behaviour:
     en: Hikers in the hills of tropical Asia often find this blue dragonfly sitting on the path. It catches small insects along streams and ditches. Even a trickle beside the road is enough for its young.
@@ -1285,21 +1529,25 @@ Orthetrum glaucum:
 Orthetrum julia:
   colours: [blue, black, green]
   regions: [sub-saharan-africa]
+  habitats: [streams, woods]
   danger: harmless
   look: slim dragonfly with blue abdomen, dark greenish or blue thorax and blue-green eyes
 
 Orthetrum luzonicum:
   colours: [blue]
   regions: [northern-asia, southern-asia]
+  habitats: [marshes]
   danger: harmless
   look: slender pale blue dragonfly with blue-green eyes and pale face; females yellow-brown
 
 Orthetrum melania:
+  regions: [northern-asia, southern-asia]
   look: robust blue-grey dragonfly with black head, black tail tip and dark wing bases
 
 Orthetrum pruinosum:
   colours: [red, purple, black]
   regions: [northern-asia, southern-asia]
+  habitats: [ponds, streams]
   danger: harmless
   look: dragonfly with a crimson-pink abdomen and dark powdery purple-grey thorax
   forms:
@@ -1311,6 +1559,7 @@ Orthetrum sabina:
     de: Schlanker Blaupfeil
   colours: [green, black, white]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [ponds, fields]
   danger: harmless
   behaviour:
     en: Striped like a green tiger, it lurks in the grass by ponds and fields. It pounces on butterflies and other dragonflies, and even eats its own kind.
@@ -1319,7 +1568,14 @@ Orthetrum sabina:
     de: Gestreift wie ein grüner Tiger lauert er im Gras an Teichen und Feldern. Er stürzt sich auf Falter und andere Libellen und frisst sogar Artgenossen.
   look: green tiger-striped dragonfly with a thin black and white abdomen swollen at the base
 
+Orthetrum serapia:
+  regions: [southern-asia, australia, new-zealand-pacific]
+
+Orthetrum stemmale:
+  regions: [sub-saharan-africa]
+
 Orthetrum taeniolatum:
+  regions: [europe, north-africa-middle-east, southern-asia]
   look: small powder-blue dragonfly with brown-topped eyes, females striped brown and cream
 
 Orthetrum testaceum:
@@ -1327,6 +1583,7 @@ Orthetrum testaceum:
     en: Orange Skimmer
   colours: [red, orange]
   regions: [southern-asia]
+  habitats: [ponds, gardens]
   danger: harmless
   look: dragonfly with scarlet abdomen, orange-brown thorax, pale brown eyes and amber hindwing bases
 
@@ -1334,18 +1591,21 @@ Orthetrum triangulare:
   size: [44, 51]
   colours: [black, blue]
   regions: [northern-asia, southern-asia]
+  habitats: [marshes, mountains]
   danger: harmless
   look: robust dragonfly with velvet black thorax, pale blue abdomen and a black tip
 
 Orthetrum trinacria:
   name:
     de: Langer Blaupfeil
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   look: long slender slate-dark dragonfly with blue eyes and a cylindrical yellow-streaked abdomen
 
 Orthetrum villosovittatum:
   size: [40, 48]
   colours: [red, brown]
   regions: [australia]
+  habitats: [streams, ponds]
   danger: harmless
   behaviour:
     en: The male's fiery red tail stands out beside creeks and boggy pools in eastern Australia. He darts after flies from a sunny leaf and quickly drives other males away. The female is a quiet yellow-brown.
@@ -1360,6 +1620,7 @@ Orthetrum villosovittatum:
 Pachydiplax longipennis:
   colours: [blue, green, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: From the tip of a stem by a pond, it dashes out to catch gnats and hardly ever misses. On hot days it does a handstand, pointing its tail at the sun to stay cool.
@@ -1373,29 +1634,35 @@ Pachydiplax longipennis:
 
 Palpopleura:
   size: [21, 31]
-  regions: [sub-saharan-africa, southern-asia]
+  regions: [sub-saharan-africa, northern-asia, southern-asia]
 
 Palpopleura jucunda:
+  regions: [sub-saharan-africa]
   look: tiny stubby blue-bodied dragonfly with amber wings, yellow veins and black blotches
 
 Palpopleura lucia:
   colours: [black, blue]
   regions: [sub-saharan-africa]
+  habitats: [marshes, ponds]
   danger: harmless
   look: small stubby dragonfly with a pale blue abdomen and mostly black wings with clear tips
 
 Palpopleura portia:
+  regions: [sub-saharan-africa]
   look: small pale blue dragonfly with wavy-edged black patches along the front of its wings
 
 Palpopleura sexmaculata:
+  regions: [northern-asia, southern-asia]
   look: tiny stubby dragonfly with pale blue abdomen and black-streaked yellow-tinted wings
 
 Palpopleura vestita:
+  regions: [sub-saharan-africa]
   look: small stubby pale blue dragonfly with glossy blue-black patches on its inner wings
 
 Paltothemis lineatipes:
   colours: [red, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   look: rusty red dragonfly with intricate black markings and red wing bases, flat on rocks
 
@@ -1404,6 +1671,7 @@ Pantala flavescens:
     fr: Libellule globe-trotteur
   colours: [yellow, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [ponds, fields, towns]
   danger: harmless
   behaviour:
     en: This world traveller rides the wind across the ocean from India to Africa, eating tiny insects high in the sky. It follows the rains and lays eggs in fresh puddles. Sometimes it mistakes a shiny car for one!
@@ -1421,6 +1689,7 @@ Pantala hymenaea:
     de: null
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [ponds, fields]
   danger: harmless
   behaviour:
     en: It spends almost the whole day in the air, feeding on swarms of tiny insects. It travels long distances to find rain pools and even fountains. Its young grow up in a few weeks, before the water dries.
@@ -1435,11 +1704,16 @@ Perithemis:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Perithemis domitia:
+  regions: [eastern-north-america, central-america, south-america]
   look: tiny dragonfly with orange wings, dark legs and a striped brown abdomen
+
+Perithemis icteroptera:
+  regions: [south-america]
 
 Perithemis intensa:
   colours: [orange]
   regions: [western-north-america, central-america]
+  habitats: [ponds]
   danger: harmless
   look: tiny stubby dragonfly with bright orange wings and an almost unmarked orange body
   forms:
@@ -1451,6 +1725,7 @@ Perithemis tenera:
     fr: Périthème délicate
   colours: [orange, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: This tiny dragonfly pretends to be a wasp, twitching its wings and ringed body, but it has no sting. It eats gnats near ponds. The amber-winged male picks a good place for eggs and leads a female to see it.
@@ -1465,6 +1740,9 @@ Perithemis tenera:
 Planiplax:
   regions: [eastern-north-america, central-america, south-america]
 
+Planiplax sanguiniventris:
+  regions: [eastern-north-america, central-america]
+
 Plathemis:
   size: [40, 51]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -1474,6 +1752,7 @@ Plathemis lydia:
     fr: Lydienne
   colours: [white, brown, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [ponds, streams]
   danger: harmless
   behaviour:
     en: The male lifts his chalk-white body like a flag to warn rivals away from his bit of pond. The brown female has spotted wings. Both like to sit on paths and logs between chases after flies.
@@ -1487,11 +1766,13 @@ Plathemis lydia:
     young male: stout brown dragonfly with pale side dashes and broad black bands on clear-tipped wings
 
 Plathemis subornata:
+  regions: [western-north-america, central-america]
   look: stocky white-tailed dragonfly with double dark wing bands and white inner wings
 
 Potamarcha congener:
   colours: [blue, yellow, black]
   regions: [southern-asia, australia]
+  habitats: [ponds, fields]
   danger: harmless
   look: dragonfly with powdery blue-grey thorax and abdomen base, rear half streaked yellow-orange
   forms:
@@ -1502,6 +1783,7 @@ Pseudoleon superbus:
   size: [34, 45]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   look: dark dragonfly with lacy black-patterned wings and striped eyes, on a rock
   forms:
@@ -1513,16 +1795,22 @@ Pseudothemis:
   colours: [black, white]
   regions: [northern-asia, southern-asia]
 
+Pseudothemis jorina:
+  regions: [southern-asia]
+
 Pseudothemis zonata:
   colours: [black, white, yellow]
   regions: [northern-asia, southern-asia]
+  habitats: [ponds]
   danger: harmless
   look: black dragonfly with a broad white or yellow belt at the abdomen base
 
 Raphismia:
   regions: [southern-asia, australia]
+  habitats: [coasts]
 
 Raphismia bispina:
+  regions: [southern-asia, australia]
   look: small slim dark dragonfly with powdery blue-grey thorax and abdomen base
 
 Rhodothemis:
@@ -1531,44 +1819,65 @@ Rhodothemis:
   regions: [southern-asia, australia]
 
 Rhodothemis lieftincki:
+  regions: [australia]
   look: bright red dragonfly with tapering abdomen, reddish-brown thorax and dark legs
 
 Rhodothemis rufa:
+  regions: [southern-asia]
   look: scarlet dragonfly with reddish-brown thorax, females brown with a pale back stripe
 
 Rhyothemis:
   size: [23, 42]
-  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Rhyothemis fenestrina:
+  regions: [sub-saharan-africa]
 
 Rhyothemis fuliginosa:
+  regions: [northern-asia]
   look: dark dragonfly with broad iridescent blue-black wings and clear forewing tips
 
 Rhyothemis graphiptera:
   size: [30, 37]
   colours: [brown, yellow]
   regions: [australia]
+  habitats: [ponds, marshes]
   danger: harmless
   look: dark dragonfly with broad amber wings crossed by brown bands and blotches
+
+Rhyothemis obsolescens:
+  regions: [southern-asia]
 
 Rhyothemis phyllis:
   size: [33, 41]
   colours: [black, yellow]
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [marshes, ponds]
   danger: harmless
   look: dark dragonfly with black and yellow bars at the broad hindwing bases and dark wingtips
 
+Rhyothemis plutonia:
+  regions: [southern-asia]
+
+Rhyothemis princeps:
+  regions: [australia]
+
 Rhyothemis resplendens:
+  regions: [australia]
   look: small dark dragonfly with brilliant metallic blue inner wings and clear tips
 
 Rhyothemis semihyalina:
+  regions: [north-africa-middle-east, sub-saharan-africa]
   look: small black dragonfly with a large metallic purple-black patch on each hindwing
 
 Rhyothemis triangularis:
+  regions: [southern-asia]
   look: small dark dragonfly with deep metallic blue bases on all four wings
 
 Rhyothemis variegata:
   colours: [yellow, black]
   regions: [southern-asia]
+  habitats: [marshes, ponds, fields]
   danger: harmless
   look: dark dragonfly with broad butterfly-like wings boldly patterned in yellow and black
 
@@ -1577,6 +1886,7 @@ Selysiothemis:
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Selysiothemis nigra:
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   look: small large-headed black dragonfly with very clear pale-veined wings, females sandy
 
 Sympetrum:
@@ -1587,6 +1897,7 @@ Sympetrum:
 Sympetrum ambiguum:
   colours: [red, blue, grey]
   regions: [eastern-north-america]
+  habitats: [ponds, woods]
   danger: harmless
   behaviour:
     en: A turquoise face on a red-tailed dragonfly is a surprise in the autumn woods. It hunts small flies from twigs around shady pools. Its eggs are dropped on dry ground and wait for the pools to refill.
@@ -1598,11 +1909,15 @@ Sympetrum ambiguum:
     male: dragonfly with a turquoise face, grey thorax and red abdomen ringed with black
     female: grey-tan dragonfly with black abdominal rings, a pale face and tan legs
 
+Sympetrum cordulegaster:
+  regions: [northern-asia]
+
 Sympetrum corruptum:
   name:
     fr: Sympétrum bagarreur
   colours: [red, grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: A great traveller, it turns up on beaches, in deserts and on mountain paths, hunting small flies from the ground. In autumn, thousands sometimes stream south along the Pacific coast.
@@ -1619,6 +1934,7 @@ Sympetrum costiferum:
     fr: Sympétrum rubigineux
   colours: [red, yellow, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   look: dull red or golden dragonfly with a saffron stripe along the front of each wing
   forms:
@@ -1630,6 +1946,7 @@ Sympetrum danae:
     fr: Sympétrum noir
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [marshes, heaths]
   danger: harmless
   behaviour:
     en: Its cousins are mostly red, but this little male turns coal black. The dark colour soaks up sunshine on chilly bogs and moors. It flits about after midges from late summer into autumn.
@@ -1650,6 +1967,7 @@ Sympetrum depressiusculum:
   look: darter dragonfly with flattened orange-red abdomen bearing black teardrop side spots
 
 Sympetrum eroticum:
+  regions: [northern-asia, southern-asia]
   look: red darter dragonfly with two black face spots and upturned tail appendages
 
 Sympetrum flaveolum:
@@ -1658,6 +1976,7 @@ Sympetrum flaveolum:
     de: Gefleckte Heidelibelle
   colours: [red, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [marshes]
   danger: harmless
   behaviour:
     en: 'Golden patches on its wings glow as it flutters after gnats in flooded meadows. It is a wanderer: one summer it may arrive in crowds, and a few years later be gone again.'
@@ -1676,6 +1995,7 @@ Sympetrum fonscolombii:
     de: Frühe Heidelibelle
   colours: [red, yellow]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: Its eyes are red-brown above and sky blue below. This nomad rides warm winds over seas and mountains to find shallow pools. Look for it on wire fences, where it waits for small flies.
@@ -1688,11 +2008,16 @@ Sympetrum fonscolombii:
     female: yellow dragonfly with black side lines, yellow wing veins and blue lower eyes
 
 Sympetrum frequens:
+  regions: [northern-asia]
   look: darter dragonfly with orange-red abdomen and brown thorax with bold black side stripes
+
+Sympetrum gilvum:
+  regions: [south-america]
 
 Sympetrum illotum:
   colours: [red]
   regions: [western-north-america, central-america, south-america]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: Red as a cardinal bird, the male sits on a twig over a pond with his wings pulled forward. He leaves it only to grab an insect or chase a rival. Look for two white dots on each side of his chest.
@@ -1704,15 +2029,20 @@ Sympetrum illotum:
     male: stout brilliant red dragonfly with two white thorax spots and dark wing-base streaks
     female: tawny brown dragonfly with two white thorax spots and amber wing bases
 
+Sympetrum infuscatum:
+  regions: [northern-asia]
+
 Sympetrum internum:
   name:
     fr: Sympétrum intime
   colours: [red, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [marshes, ponds]
   danger: harmless
   look: small red dragonfly with cherry-red face, reddish wing veins and black side triangles
 
 Sympetrum madidum:
+  regions: [western-north-america]
   look: deep red dragonfly with red-veined tinted wings and white thorax side marks
 
 Sympetrum meridionale:
@@ -1721,6 +2051,7 @@ Sympetrum meridionale:
     de: Südliche Heidelibelle
   colours: [orange, red, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [marshes, ponds]
   danger: harmless
   look: pale red or sandy dragonfly with nearly unmarked thorax and mostly yellow legs
   forms:
@@ -1728,6 +2059,7 @@ Sympetrum meridionale:
     female: sandy yellow dragonfly with hardly any black markings and pale legs
 
 Sympetrum nigrifemur:
+  regions: [europe]
   look: red darter dragonfly with black legs and yellow panels on its dark thorax
 
 Sympetrum obtrusum:
@@ -1735,6 +2067,7 @@ Sympetrum obtrusum:
     fr: Sympétrum éclaireur
   colours: [red, white, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [marshes, ponds]
   danger: harmless
   behaviour:
     en: A china-white face peers out from this small red dragonfly. It hunts gnats in marshy meadows. The female sprinkles her eggs over dried-up pools, where they hatch once melting snow fills them again.
@@ -1749,6 +2082,7 @@ Sympetrum obtrusum:
 Sympetrum pallipes:
   colours: [red, brown, white]
   regions: [western-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Pale stripes on its chest tell it from the other red dragonflies of western North America. It hunts gnats from bushes in late summer. Pairs scatter their eggs over grass that will be flooded next spring.
@@ -1766,10 +2100,12 @@ Sympetrum pedemontanum:
     de: Gebänderte Heidelibelle
   colours: [red, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [streams, marshes]
   danger: harmless
   look: small red or ochre dragonfly with a brown band near the tip of each wing
 
 Sympetrum rubicundulum:
+  regions: [eastern-north-america]
   look: red dragonfly with tan face and black triangles along its abdomen sides
 
 Sympetrum sanguineum:
@@ -1778,6 +2114,7 @@ Sympetrum sanguineum:
     es: Libélula flecha roja
   colours: [red, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: The deep red male skips over weedy ponds and hunts small flies from a stem. Pairs often drop their eggs on dry ground near the water. The eggs wait there for the winter rains to cover them.
@@ -1794,6 +2131,7 @@ Sympetrum semicinctum:
     fr: Sympétrum semi-ambré
   colours: [red, brown, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [marshes, ponds]
   danger: harmless
   behaviour:
     en: The inner half of its wings looks dipped in honey. It likes marshes where the water trickles slowly, and hunts small flies from the tops of meadow plants.
@@ -1806,11 +2144,13 @@ Sympetrum semicinctum:
     female: small olive-yellow dragonfly with black side stripes and amber bands on the inner wings
 
 Sympetrum sinaiticum:
+  regions: [europe, north-africa-middle-east]
   look: pale red darter dragonfly with greyish thorax and black bars on its abdomen base
 
 Sympetrum striolatum:
   colours: [red, brown, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [ponds, gardens, streams]
   danger: harmless
   behaviour:
     en: It darts at flies from fences and paths, and flies until late autumn. On cool days it seeks pale, sunny surfaces, perhaps your hat. Pairs fly joined together, dipping to flick their eggs into the water.
@@ -1827,6 +2167,7 @@ Sympetrum vicinum:
     fr: Sympétrum tardif
   colours: [red, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, woods]
   danger: harmless
   behaviour:
     en: Often the last dragonfly of the year, it keeps hunting midges by ponds after the first frosts. It warms up on fallen leaves and stones. If you sit still in the sun, it may land on you.
@@ -1843,6 +2184,7 @@ Sympetrum vulgatum:
     fr: Sympétrum vulgaire
   colours: [red, brown]
   regions: [europe, northern-asia]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: A black line droops down each side of its face like a moustache. It basks on stones and benches near ponds in late summer and hunts small flies. Its eggs wait all winter before they hatch.
@@ -1856,12 +2198,14 @@ Sympetrum vulgatum:
 
 Tetrathemis:
   size: [23, 32]
-  regions: [sub-saharan-africa, southern-asia]
+  regions: [sub-saharan-africa, southern-asia, australia]
 
 Tetrathemis platyptera:
+  regions: [southern-asia]
   look: tiny black and yellow dragonfly with blue-green eyes and yellow-tinted hindwings
 
 Tetrathemis polleni:
+  regions: [sub-saharan-africa]
   look: small dark dragonfly with blue-green eyes and broad black patches across its outer wings
 
 Tholymis:
@@ -1869,11 +2213,13 @@ Tholymis:
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
 
 Tholymis citrina:
+  regions: [eastern-north-america, central-america, south-america]
   look: dull yellowish-brown dragonfly with a round amber spot on each hindwing
 
 Tholymis tillarga:
   colours: [red, orange, white]
   regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [ponds, marshes]
   danger: harmless
   look: orange-red dragonfly with a brown and a milky white patch on each hindwing
   forms:
@@ -1885,14 +2231,17 @@ Tramea:
   regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Tramea abdominalis:
+  regions: [eastern-north-america, central-america, south-america]
   look: red dragonfly with red face and a narrow dark band at each hindwing base
 
 Tramea basilaris:
+  regions: [sub-saharan-africa, southern-asia]
   look: reddish or yellowish dragonfly with amber-ringed dark keyhole patches on its hindwings
 
 Tramea carolina:
   colours: [red, brown, black]
   regions: [eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: High over ponds and fields, this red glider catches insects with barely a wingbeat. On hot days it lets its tail hang down, into the shade of the dark patches on its wings.
@@ -1904,7 +2253,14 @@ Tramea carolina:
     male: red dragonfly with large dark red hindwing saddles and a black tail end
     female: orange-brown dragonfly with broad brown hindwing saddles and a black tail end
 
+Tramea cophysa:
+  regions: [south-america]
+
+Tramea darwini:
+  regions: [eastern-north-america, central-america, south-america]
+
 Tramea insularis:
+  regions: [eastern-north-america, central-america]
   look: red dragonfly with violet forehead, black-topped tail and narrow dark hindwing bands
 
 Tramea lacerata:
@@ -1912,6 +2268,7 @@ Tramea lacerata:
     fr: Traméa lacérée
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
+  habitats: [ponds, fields]
   danger: harmless
   behaviour:
     en: Dark patches on its back wings look like bags slung over a horse. It glides for hours above fields and ponds, eating as it flies. In autumn, many migrate south like birds.
@@ -1921,14 +2278,17 @@ Tramea lacerata:
   look: black dragonfly with ragged black patches at the base of broad hindwings
 
 Tramea limbata:
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: dark red dragonfly with black tail tip and narrow dark hindwing base bands
 
 Tramea loewii:
+  regions: [australia, new-zealand-pacific]
   look: red dragonfly with black tail marks and dark red saddles on its hindwings
 
 Tramea onusta:
   colours: [red, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: 'It sails over ponds and fields on wide, red-patched wings, feeding as it goes. Laying eggs is like a trapeze act: the male lets go of the female, she taps the water, and he catches her again.'
@@ -1940,10 +2300,15 @@ Tramea onusta:
     male: red dragonfly with large red-brown hindwing saddles containing a clear window
     female: tawny dragonfly with brown hindwing saddles and small black marks atop the tail
 
+Tramea stenoloba:
+  regions: [southern-asia, australia]
+
 Tramea transmarina:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: red dragonfly with dark thorax, black-tipped abdomen and small dark hindwing base patches
 
 Tramea virginia:
+  regions: [northern-asia, southern-asia]
   look: large red dragonfly with black tail tip and broad red-brown hindwing patches
 
 Trithemis:
@@ -1956,6 +2321,7 @@ Trithemis annulata:
     de: Violetter Sonnenzeiger
   colours: [purple, red]
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  habitats: [ponds, streams]
   danger: harmless
   behaviour:
     en: The male's violet colour is really blue powder on a red body. He hunts from twigs by warm lakes and rivers, pointing his tail at the sun like a sundial. This African dragonfly has spread across southern Europe.
@@ -1972,6 +2338,7 @@ Trithemis arteriosa:
     de: Rotader-Sonnenzeiger
   colours: [red, black]
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  habitats: [ponds, streams]
   danger: harmless
   behaviour:
     en: At waterholes all over Africa, even in desert oases, this slim red dragonfly waits on a stick for small flies. As soon as it lands, it drops its wings down and forward.
@@ -1986,6 +2353,7 @@ Trithemis arteriosa:
 Trithemis aurora:
   colours: [red, purple]
   regions: [northern-asia, southern-asia]
+  habitats: [ponds, streams]
   danger: harmless
   behaviour:
     en: The male glows shocking pink beside ponds and streams in Asia, while the female is golden brown. Both hunt small flies. At midday they droop their wings and stand almost on their heads to catch less sun.
@@ -1998,6 +2366,7 @@ Trithemis aurora:
     female: ochre dragonfly with black thorax stripes, black side marks and amber hindwing bases
 
 Trithemis dorsalis:
+  regions: [sub-saharan-africa]
   look: dark indigo-blue dragonfly with clear wings and a fairly stout abdomen
 
 Trithemis festiva:
@@ -2005,6 +2374,7 @@ Trithemis festiva:
     de: Schwarzer Sonnenzeiger
   colours: [blue, black]
   regions: [europe, north-africa-middle-east, southern-asia]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: The inky blue male claims a boulder in the middle of a stream. From it he chases small flies and any rival that comes near. The yellow-brown female stays away from the water until it is time to lay.
@@ -2017,6 +2387,7 @@ Trithemis festiva:
     female: yellow-brown dragonfly with black thorax stripes and black lines along the abdomen
 
 Trithemis furva:
+  regions: [sub-saharan-africa]
   look: slender dark navy-blue dragonfly with clear wings, often held drooped forward
 
 Trithemis kirbyi:
@@ -2024,29 +2395,42 @@ Trithemis kirbyi:
     fr: Trithémis ambré
   colours: [red, orange]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  habitats: [streams, ponds]
   danger: harmless
   look: bright orange-red dragonfly with large orange patches on all wing bases, on rocks
 
 Trithemis pallidinervis:
   colours: [brown, yellow, black]
   regions: [north-africa-middle-east, southern-asia]
+  habitats: [marshes, ponds]
   danger: harmless
   look: yellow-brown and black dragonfly with very long legs and raised wings on a stem tip
 
 Trithemis pluvialis:
+  regions: [sub-saharan-africa]
   look: orange-red dragonfly with red veins, amber hindwing bases and black tail marks
 
 Trithemis stictica:
+  regions: [sub-saharan-africa]
   look: dragonfly with powder-blue thorax, slim yellow-streaked black abdomen and amber hindwing patch
 
 Tyriobapta:
+  regions: [southern-asia]
+  habitats: [tropical-forests, marshes]
+
+Tyriobapta torrida:
   regions: [southern-asia]
 
 Uracis:
   size: [30, 42]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
+
+Uracis fastigiata:
+  regions: [central-america, south-america]
 
 Uracis imbuta:
+  regions: [central-america, south-america]
   look: small slim grey-blue or brown dragonfly with dark brown wingtips
 
 Urothemis:
@@ -2054,25 +2438,31 @@ Urothemis:
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
 
 Urothemis assignata:
+  regions: [sub-saharan-africa]
   look: robust red dragonfly with dark red hindwing base patches and black tail marks
 
 Urothemis edwardsii:
+  regions: [north-africa-middle-east, sub-saharan-africa]
   look: dark blue dragonfly with black back stripe and blackish hindwing base patches
 
 Urothemis signata:
   colours: [red]
   regions: [southern-asia]
+  habitats: [ponds]
   danger: harmless
   look: red dragonfly with dark hindwing bases and two small black spots atop the tail
 
 Zygonyx:
   size: [50, 62]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  habitats: [streams]
 
 Zygonyx iris:
+  regions: [southern-asia]
   look: long-winged dark metallic dragonfly with yellow thorax stripes and a yellow tail spot
 
 Zygonyx torridus:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: large dark long-winged dragonfly with yellow patches forming rings along its abdomen
 
 Zyxomma:
@@ -2080,7 +2470,12 @@ Zyxomma:
   regions: [southern-asia, australia]
 
 Zyxomma elgneri:
+  regions: [australia]
   look: dull brown dragonfly with large eyes and a very thin bulb-based abdomen
 
+Zyxomma obtusum:
+  regions: [southern-asia]
+
 Zyxomma petiolatum:
+  regions: [southern-asia, australia]
   look: brown dragonfly with green eyes, needle-thin abdomen and smoky wingtips

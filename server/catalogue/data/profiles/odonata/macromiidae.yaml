@@ -13,6 +13,7 @@ Macromiidae:
   size: [55, 92]
   colours: [black, yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america, northern-asia, southern-asia]
+  habitats: [streams]
   danger: mild
   dangerNote:
     en: It cannot sting, but this big dragonfly may nip if you hold it. Just watch it.
@@ -31,21 +32,25 @@ Didymops transversa:
     fr: Macromie brune
   colours: [brown, white]
   regions: [eastern-north-america]
+  habitats: [streams]
   danger: mild
   look: long-legged brown dragonfly with one white thorax stripe and a pale-banded slightly clubbed abdomen
 
 Epophthalmia:
   size: [76, 92]
   regions: [northern-asia, southern-asia]
+  habitats: [ponds]
 
 Epophthalmia elegans:
+  regions: [northern-asia, southern-asia]
   look: very large green-eyed dragonfly with yellow-striped metallic thorax and yellow-banded black abdomen
 
 Macromia:
   size: [65, 91]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, southern-asia, australia]
 
 Macromia annulata:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large long-legged brown dragonfly with grey eyes and broad pale yellow bands
 
 Macromia illinoiensis:
@@ -53,14 +58,17 @@ Macromia illinoiensis:
     fr: Macromie noire
   colours: [black, yellow, green]
   regions: [eastern-north-america]
+  habitats: [streams]
   danger: mild
   look: large black dragonfly with green eyes, one yellow thorax stripe and a yellow tail spot
 
 Macromia magnifica:
+  regions: [western-north-america, central-america]
   look: large long-legged dark dragonfly with pearly grey eyes and yellow-banded clubbed abdomen
 
 Macromia taeniolata:
   colours: [black, yellow, green]
   regions: [eastern-north-america]
+  habitats: [streams]
   danger: mild
   look: very large unclubbed black dragonfly with green eyes and small paired yellow abdominal spots

@@ -13,6 +13,7 @@ Petaluridae:
   size: [53, 110]
   colours: [black, yellow, grey]
   regions: [western-north-america, eastern-north-america, australia, new-zealand-pacific]
+  habitats: [marshes, streams]
   danger: mild
   dangerNote:
     en: It may land on you, but it cannot sting. It can nip if grabbed, so let it fly off by itself.
@@ -31,20 +32,23 @@ Petalura:
   regions: [australia]
 
 Petalura gigantea:
+  regions: [australia]
   look: huge brown and yellow dragonfly with separated eyes and petal-shaped tail appendages
 
 Tachopteryx thoreyi:
   colours: [grey, black]
   regions: [eastern-north-america]
+  habitats: [woods, streams]
   danger: mild
   look: large grey and black dragonfly with separated dark eyes, flat against a tree trunk
 
 Tanypteryx:
   size: [53, 60]
   colours: [black, yellow]
-  regions: [western-north-america]
+  regions: [western-north-america, northern-asia]
 
 Tanypteryx hageni:
+  regions: [western-north-america]
   look: black dragonfly with yellow spots on thorax and abdomen and separated dark eyes
 
 Uropetala:
@@ -53,4 +57,8 @@ Uropetala:
   regions: [new-zealand-pacific]
 
 Uropetala carovei:
+  regions: [new-zealand-pacific]
   look: huge blackish-brown dragonfly with yellow markings, separated eyes and leaf-shaped tail appendages
+
+Uropetala chiltoni:
+  regions: [new-zealand-pacific]

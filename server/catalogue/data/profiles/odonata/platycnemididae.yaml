@@ -13,6 +13,7 @@ Platycnemididae:
   size: [28, 52]
   colours: []
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: These wide-headed damselflies hunt tiny insects among plants beside streams and rivers. Some are as thin as thread. In others, the males have flat legs like little feathers, which they show off in flight.
@@ -25,9 +26,13 @@ Allocnemis:
   regions: [sub-saharan-africa]
 
 Allocnemis leucosticta:
+  regions: [sub-saharan-africa]
   look: dark damselfly with golden tail tip, amber wings and white wingtip spots
 
 Calicnemia:
+  regions: [northern-asia, southern-asia]
+
+Calicnemia eximia:
   regions: [southern-asia]
 
 Coeliccia:
@@ -35,16 +40,21 @@ Coeliccia:
   regions: [northern-asia, southern-asia]
 
 Coeliccia cyanomelas:
+  regions: [northern-asia, southern-asia]
   look: slender black damselfly with four blue spots on its thorax and blue tail
+
+Coeliccia octogesima:
+  regions: [southern-asia]
 
 Copera:
   size: [33, 42]
-  regions: [southern-asia]
+  regions: [sub-saharan-africa, northern-asia, southern-asia]
 
 Copera marginipes:
   size: [34, 40]
   colours: [black, yellow]
   regions: [southern-asia]
+  habitats: [streams, ponds]
   danger: harmless
   look: black damselfly with yellow thorax markings, yellow-orange legs and a white tail tip
   forms:
@@ -53,22 +63,26 @@ Copera marginipes:
     immature: ghostly white damselfly with fine black markings and pale legs
 
 Copera vittata:
+  regions: [southern-asia]
   look: slim black damselfly with yellow-striped thorax, orange legs and pale tail tip
 
 Disparoneura:
   regions: [southern-asia]
 
 Disparoneura quadrimaculata:
+  regions: [southern-asia]
   look: brick-red damselfly with a dark band across each wing
 
 Elattoneura:
   size: [30, 38]
-  regions: [sub-saharan-africa]
+  regions: [sub-saharan-africa, southern-asia]
 
 Elattoneura frenulata:
+  regions: [sub-saharan-africa]
   look: thin sooty black damselfly with a dull grey-dusted thorax
 
 Elattoneura glauca:
+  regions: [sub-saharan-africa]
   look: thin damselfly with turquoise eyes, powdery blue-grey thorax and dark abdomen
 
 Nososticta:
@@ -76,22 +90,26 @@ Nososticta:
   regions: [southern-asia, australia]
 
 Nososticta coelestina:
+  regions: [australia]
   look: thin black damselfly with bright green-blue thorax patches and tinted wings
 
 Nososticta solida:
   size: [33, 38]
   colours: [orange, black]
   regions: [australia]
+  habitats: [streams]
   danger: harmless
   look: thread-thin black damselfly with an orange-patterned thorax and yellow-tinted wing bases
 
 Nososticta solitaria:
+  regions: [australia]
   look: thin black damselfly with blue-green thorax markings and a thread-like abdomen
 
 Onychargia:
   regions: [southern-asia]
 
 Onychargia atrocyana:
+  regions: [southern-asia]
   look: small blue-black damselfly with purplish thorax, young ones with yellow stripes
 
 Platycnemis:
@@ -102,15 +120,18 @@ Platycnemis acutipennis:
   name:
     fr: Agrion orangé
     de: Orangerote Federlibelle
+  regions: [europe]
   look: orange damselfly with blue eyes and slightly widened pale legs
 
 Platycnemis dealbata:
+  regions: [north-africa-middle-east]
   look: ivory-white damselfly with broad flattened unmarked white legs
 
 Platycnemis latipes:
   name:
     fr: Agrion blanchâtre
     de: Weiße Federlibelle
+  regions: [europe]
   look: porcelain-white damselfly with wide feather-like legs and black marks near the tail
 
 Platycnemis pennipes:
@@ -118,6 +139,7 @@ Platycnemis pennipes:
     fr: Agrion à larges pattes
   colours: [blue, white, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [streams, meadows]
   danger: harmless
   behaviour:
     en: Its white legs are flat and fringed like tiny feathers. The male dangles them as he flies in a bouncy zigzag. Look for it catching small flies in long grass beside slow rivers and canals.
@@ -129,15 +151,30 @@ Platycnemis pennipes:
     male: pale blue damselfly with thin black lines and flattened white bristly legs
     female: cream or pale green damselfly with double black shoulder stripes and whitish legs
 
+Platycnemis phyllopoda:
+  regions: [northern-asia]
+
 Prodasineura:
   size: [32, 42]
   regions: [southern-asia]
 
 Prodasineura autumnalis:
+  regions: [southern-asia]
   look: almost entirely black damselfly with a long thread-thin abdomen
 
+Prodasineura collaris:
+  regions: [southern-asia]
+
 Prodasineura croconota:
+  regions: [southern-asia]
   look: thin black damselfly with bright orange patches atop its thorax
 
+Prodasineura laidlawii:
+  regions: [southern-asia]
+
+Prodasineura notostigma:
+  regions: [southern-asia]
+
 Prodasineura verticalis:
+  regions: [southern-asia]
   look: thin black damselfly with red-orange thorax stripes and dark red eyes

@@ -13,6 +13,7 @@ Protoneuridae:
   size: [29, 38]
   colours: [orange, black]
   regions: [eastern-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: Threadtails hover for ages just above shady streams and feed on tiny insects. Their bodies are so thin that you may see only a floating spot of orange. They lay their eggs in floating bits of wood and plants.
@@ -22,7 +23,9 @@ Protoneuridae:
   look: thread-thin dark damselfly with an orange or red thorax, hovering over shaded water
 
 Neoneura amelia:
+  regions: [eastern-north-america, central-america]
   look: slim damselfly with bright orange-red head, thorax and abdomen base and dark rear
 
 Protoneura cara:
+  regions: [eastern-north-america, central-america]
   look: damselfly with orange-striped black thorax and an extremely thin pale-ringed abdomen

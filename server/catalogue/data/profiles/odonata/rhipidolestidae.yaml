@@ -13,6 +13,7 @@ Rhipidolestidae:
   size: [35, 55]
   colours: [black, yellow]
   regions: [northern-asia, southern-asia]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: Dripping rocks and tiny forest streams in East Asia are where these dark damselflies live. They fly little, waiting on low plants for small insects. Some have a bright face that stands out in the gloom.
@@ -22,4 +23,8 @@ Rhipidolestidae:
   look: long dark forest damselfly with narrow clear wings and a brightly coloured face
 
 Agriomorpha fusca:
+  regions: [southern-asia]
   look: dark damselfly with a bright yellow-orange face and pale-ringed slender abdomen
+
+Rhipidolestes aculeatus:
+  regions: [southern-asia]

@@ -13,6 +13,7 @@ Synlestidae:
   size: [38, 68]
   colours: [green, brown]
   regions: [sub-saharan-africa, australia]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: These long, gleaming damselflies hang from plants over cool streams, usually with open wings, and catch small flies. Some African males wear black and white bands across their wings.
@@ -26,22 +27,30 @@ Chlorolestes:
   regions: [sub-saharan-africa]
 
 Chlorolestes conspicuus:
+  regions: [sub-saharan-africa]
   look: large metallic bronze-green damselfly with yellow thorax stripes and clear spread wings
 
 Chlorolestes fasciatus:
+  regions: [sub-saharan-africa]
   look: metallic green damselfly with spread wings banded white and black
 
 Chlorolestes tessellatus:
+  regions: [sub-saharan-africa]
   look: dark metallic green damselfly with yellow thorax stripes and often smoky-banded spread wings
 
 Chlorolestes umbratus:
+  regions: [sub-saharan-africa]
   look: small metallic damselfly with powdery white thorax and black and white banded wings
 
 Episynlestes:
+  regions: [australia]
+
+Episynlestes albicaudus:
   regions: [australia]
 
 Synlestes:
   regions: [australia]
 
 Synlestes weyersii:
+  regions: [australia]
   look: long metallic bronze-green damselfly with yellow thorax marks, hanging with wings spread

@@ -13,6 +13,7 @@ Synthemistidae:
   size: [40, 60]
   colours: [black, yellow]
   regions: [australia]
+  habitats: [streams, marshes]
   danger: harmless
   behaviour:
     en: Tigertails are slim black and yellow dragonflies of Australian streams and swamps. They fly low over the plants after small insects. The young of some can survive a dry spell buried in the mud.
@@ -22,16 +23,21 @@ Synthemistidae:
   look: slim black dragonfly with paired yellow spots along the abdomen, hanging from a stem
 
 Choristhemis flavoterminata:
+  regions: [australia]
   look: very slender dark dragonfly with small yellow marks and a bright yellow tail tip
 
 Eusynthemis brevistyla:
+  regions: [australia]
   look: small black dragonfly with yellow thorax stripes and paired yellow abdominal spots
 
 Eusynthemis guttata:
+  regions: [australia]
   look: black dragonfly with blue-green eyes, pale thorax stripes and small yellow spots
 
 Eusynthemis nigra:
+  regions: [australia]
   look: dragonfly with green eyes, yellow-striped thorax and an almost wholly black abdomen
 
 Synthemis eustalacta:
+  regions: [australia]
   look: slim dark brown dragonfly with blue-grey eyes and paired yellow abdominal spots

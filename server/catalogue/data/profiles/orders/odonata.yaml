@@ -13,6 +13,7 @@ Odonata:
   size: [18, 120]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [ponds, streams, marshes]
   danger: mild
   dangerNote:
     en: None of them can sting. A big one may nip if it is held, so just watch it.
