@@ -40,6 +40,10 @@ const observationFields = z.object({
   photoKey: z.string(),
   localPhotoUri: z.string(),
   takenAt: instant,
+  /** The date where it was taken, which travel must not change. */
+  takenOn: z.iso.date().optional(),
+  /** Of a gallery file, to notice when it is chosen again. */
+  fingerprint: z.string().optional(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   confidence: z.number().min(0).max(1),

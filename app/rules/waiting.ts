@@ -1,5 +1,5 @@
 import type {IdentifyReply, Place} from '../../contract';
-import {compareInstants} from './calendar';
+import {compareInstants, localDate} from './calendar';
 import type {Ledger} from './ledger';
 import type {Failure, WaitingObservation} from './records';
 
@@ -10,15 +10,25 @@ function roundCoordinate(degrees: number): number {
   return Math.round(degrees * 1000) / 1000;
 }
 
+export function coordinatesOf(
+  place?: Place | null,
+): Pick<WaitingObservation, 'lat' | 'lng'> {
+  return place
+    ? {lat: roundCoordinate(place.lat), lng: roundCoordinate(place.lng)}
+    : {lat: null, lng: null};
+}
+
 export interface KeptPhoto {
   id: string;
   localPhotoUri: string;
   takenAt?: string;
+  takenOn?: string;
+  fingerprint?: string;
   place?: Place | null;
 }
 
 export function newWaiting(
-  {id, localPhotoUri, takenAt, place}: KeptPhoto,
+  {id, localPhotoUri, takenAt, takenOn, fingerprint, place}: KeptPhoto,
   now: Date,
 ): WaitingObservation {
   return {
@@ -27,9 +37,10 @@ export function newWaiting(
     speciesId: null,
     photoKey: '',
     takenAt: new Date(takenAt ?? now).toISOString(),
+    takenOn: takenOn ?? localDate(new Date(takenAt ?? now)),
+    fingerprint,
     addedAt: now.toISOString(),
-    lat: place ? roundCoordinate(place.lat) : null,
-    lng: place ? roundCoordinate(place.lng) : null,
+    ...coordinatesOf(place),
     confidence: 0,
     status: 'pending',
     failures: 0,

@@ -16,7 +16,6 @@ import {TitleBar} from '../../ui/headers';
 import {IconButton} from '../../ui/IconButton';
 import {Card, Wrap} from '../../ui/layout';
 import {Logo} from '../../ui/Logo';
-import {Notice} from '../../ui/Notice';
 import {Page, PageScroll} from '../../ui/Page';
 import {Heading, Type} from '../../ui/Type';
 import {CurrentChallenges} from '../Challenges/CurrentChallenges';
@@ -30,9 +29,6 @@ export function HomeScreen(): ReactElement {
   const points = useStoreValue(state => selectUser(state)?.points ?? 0);
   const streak = currentStreak(useStoreValue(selectStreak), now);
   const isEmpty = useStoreValue(selectIsCollectionEmpty);
-  const deletionUnfinished = useStoreValue(
-    state => state.session.deletionUnfinished,
-  );
 
   const header = (
     <TitleBar title={t('appName')} leading={<Logo size={28} />}>
@@ -46,9 +42,6 @@ export function HomeScreen(): ReactElement {
   return (
     <Page inTabs header={header}>
       <PageScroll>
-        {deletionUnfinished && (
-          <Notice text={t('welcome.deletionUnfinished')} />
-        )}
         <Card>
           <Heading variant="title">{t('home.headline')}</Heading>
           {isEmpty && <Type tone="secondary">{t('home.empty')}</Type>}

@@ -32,7 +32,7 @@ export interface Api {
   startSocial(request: SocialStartRequest): Promise<SocialStartReply>;
   finishSocial(request: SocialRequest): Promise<Session>;
   signOut(refreshToken: string): Promise<void>;
-  deleteAccount(deletionToken: string): Promise<void>;
+  deleteAccount(deletionToken: string): Promise<{wasGone: boolean}>;
   species(scientificName: string, language: Language): Promise<Profile>;
   translate(request: TranslateRequest): Promise<TranslateReply>;
   uploadPhoto(caller: Caller, photo: Blob): Promise<UploadReply>;

@@ -39,15 +39,19 @@ export function createHttpApi(serverUrl: string): Api {
     finishSocial: request => send(post('/auth/social', request), sessionSchema),
     signOut: refreshToken =>
       send(post('/auth/sign-out', {refreshToken}), noContent),
-    deleteAccount: deletionToken =>
-      send(
+    deleteAccount: async deletionToken => {
+      let wasGone = false;
+      await send(
         {
           method: 'DELETE',
           url: '/account',
           headers: {Authorization: `Bearer ${deletionToken}`},
         },
         noContent,
-      ),
+        headers => (wasGone = headers['account-deleted'] === 'false'),
+      );
+      return {wasGone};
+    },
     species: (scientificName, language) =>
       send(
         {

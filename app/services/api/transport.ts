@@ -1,4 +1,8 @@
-import axios, {AxiosError, type AxiosRequestConfig} from 'axios';
+import axios, {
+  AxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import type {z} from 'zod';
 import {errorReplySchema} from '../../../contract';
 import {ApiError} from './ApiError';
@@ -8,6 +12,7 @@ const TIMEOUT_MS = 30_000;
 export type Send = <Schema extends z.ZodType>(
   request: AxiosRequestConfig,
   replySchema: Schema,
+  onHeaders?: (headers: AxiosResponse['headers']) => void,
 ) => Promise<z.infer<Schema>>;
 
 function toApiError({code, response}: AxiosError): ApiError {
@@ -29,14 +34,17 @@ function toApiError({code, response}: AxiosError): ApiError {
 
 export function createTransport(baseURL: string): Send {
   const http = axios.create({baseURL, timeout: TIMEOUT_MS});
-  return async (request, replySchema) => {
-    const {data} = await http.request(request).catch((error: AxiosError) => {
-      throw toApiError(error);
-    });
+  return async (request, replySchema, onHeaders) => {
+    const {data, headers} = await http
+      .request(request)
+      .catch((error: AxiosError) => {
+        throw toApiError(error);
+      });
     const reply = replySchema.safeParse(data);
     if (!reply.success) {
       throw new ApiError('fault');
     }
+    onHeaders?.(headers);
     return reply.data;
   };
 }

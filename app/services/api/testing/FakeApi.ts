@@ -95,7 +95,9 @@ export class FakeApi implements Api {
   signOut = () => this.answer('signOut', () => undefined);
   deleteAccount = (id: string) =>
     this.answer('deleteAccount', () => {
+      const wasGone = this.deletedAccounts.includes(id);
       this.deletedAccounts.push(id);
+      return {wasGone};
     });
   species = (_: string, profileLanguage: Language) =>
     this.answer('species', () => ({...this.profile, profileLanguage}));
