@@ -30,6 +30,7 @@ Aptera fusca:
   size: [29, 40]
   colours: [brown, black]
   regions: [sub-saharan-africa]
+  habitats: [scrub, under-stones, mountains]
   danger: mild
   look: plump wingless dark cockroach with yellowish-edged bands and a reddish head
 

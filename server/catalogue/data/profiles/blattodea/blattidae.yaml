@@ -107,6 +107,7 @@ Periplaneta fuliginosa:
   size: [28, 38]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, south-america, northern-asia, southern-asia, australia]
+  habitats: [towns, gardens, houses]
   danger: mild
   look: large uniformly dark mahogany glossy cockroach with long wings
   larvaLook: small black cockroach nymph with a white band and white antenna tips

@@ -21,6 +21,21 @@ Kalotermitidae:
     de: Ihre kleinen Völker leben in toten Ästen, Balken oder Möbeln und fressen das Holz. Sandartige Kothäufchen verraten sie.
   look: creamy termite in dry wood, or dark swarmer with an orange head or collar
 
+Cryptotermes brevis:
+  name:
+    en: West Indian Drywood Termite
+  size: [4, 7]
+  colours: [white, brown]
+  regions: [eastern-north-america, central-america, south-america, europe, sub-saharan-africa, australia, new-zealand-pacific]
+  habitats: [houses]
+  rarity: 2
+  behaviour:
+    en: It lives wholly inside dry furniture and beams, and pushes out heaps of droppings like sand. Its soldiers plug the tunnels with their blunt black heads.
+    fr: Il vit entièrement dans les meubles et les poutres secs, d'où il rejette des tas de crottes pareilles à du sable. Ses soldats bouchent les galeries avec leur tête noire.
+    es: Vive dentro de muebles y vigas secos, de donde expulsa montoncitos de excrementos como arena. Sus soldados tapan los túneles con su cabeza negra y chata.
+    de: Sie lebt ganz in trockenen Möbeln und Balken und wirft sandartige Kothäufchen hinaus. Ihre Soldaten verschließen die Gänge mit dem stumpfen schwarzen Kopf.
+  look: cream termites with a black plug-headed soldier in dry wood, beside sand-like pellets
+
 Incisitermes minor:
   name:
     en: Western Drywood Termite

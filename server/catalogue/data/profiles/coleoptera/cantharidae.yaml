@@ -52,7 +52,7 @@ Cantharis fusca:
     fr: Téléphore sombre
   size: [11, 15]
   colours: [black, red]
-  regions: [europe]
+  regions: [europe, northern-asia]
   danger: harmless
   behaviour:
     en: Meadows and hedges are where it hunts small insects in late spring. Its velvety black larvae stay awake in the cold. They sometimes crawl over snow, and so are called snow worms.

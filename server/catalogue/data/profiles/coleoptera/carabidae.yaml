@@ -409,6 +409,7 @@ Cicindela duodecimguttata:
 Cicindela formosa:
   name:
     en: Big Sand Tiger Beetle
+    fr: Cicindèle à grandes taches
   size: [15, 20]
   colours: [red, brown, white]
   regions: [western-north-america, eastern-north-america]
@@ -667,6 +668,7 @@ Harpalus rufipes:
   size: [11, 17]
   colours: [black, orange]
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   danger: mild
   look: black ground beetle with reddish legs and fine golden down on its wing cases
 

@@ -384,6 +384,8 @@ Derobrachus:
   regions: [western-north-america, central-america]
 
 Desmocerus palliatus:
+  name:
+    fr: Desmocère à manteau
   size: [17, 26]
   colours: [blue, yellow]
   regions: [eastern-north-america]
@@ -669,6 +671,7 @@ Megacyllene robiniae:
   size: [12, 25]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   danger: mild
   behaviour:
     en: In autumn it eats goldenrod pollen, dressed up as a wasp. Look for a yellow W on its back. Its grubs grow only in black locust trees.
@@ -1079,6 +1082,7 @@ Rosalia funebris:
 Rutpela maculata:
   colours: [yellow, black]
   regions: [europe, north-africa-middle-east]
+  rarity: 1
   danger: mild
   behaviour:
     en: Wasp colours protect this stingless beetle while it eats pollen on bramble and hogweed. No two have quite the same spots. It spends years as a grub in rotten wood, and only weeks as an adult.

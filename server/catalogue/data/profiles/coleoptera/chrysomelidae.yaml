@@ -49,6 +49,25 @@ Acalymma vittatum:
     de: Schau in eine Kürbisblüte, vielleicht feiern dort diese gestreiften Käfer. Findet ein Männchen eine gute Pflanze, lädt es die anderen mit einem Duft ein. Die Larven knabbern an den Wurzeln.
   look: small yellow beetle with three straight black stripes and a black head
 
+Acanthoscelides obtectus:
+  name:
+    en: Bean Weevil
+    fr: Bruche du haricot
+    es: Gorgojo del frijol
+    de: Speisebohnenkäfer
+  size: [2, 4]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [kitchens, fields]
+  rarity: 2
+  danger: harmless
+  behaviour:
+    en: Several larvae can grow inside one dried bean. Each cuts a neat round lid in the skin, which the adult later pushes open.
+    fr: Plusieurs larves peuvent grandir dans un seul haricot sec. Chacune découpe dans la peau un petit couvercle rond, que l'adulte pousse pour sortir.
+    es: En un solo frijol seco pueden crecer varias larvas. Cada una recorta en la piel una tapita redonda, que el adulto empuja al salir.
+    de: In einer einzigen trockenen Bohne können mehrere Larven wachsen. Jede nagt einen runden Deckel in die Schale, den der Käfer später aufdrückt.
+  look: tiny pear-shaped mottled grey-brown beetle with short wing cases, on holed dried beans
+
 Agasicles hygrophila:
   look: small flea beetle with black head and thorax and black and yellow striped wing cases
 
@@ -382,6 +401,8 @@ Chrysomela populi:
   larvaLook: cream grub with rows of black warts and a black head on poplar
 
 Chrysomela scripta:
+  name:
+    fr: Chrysomèle du liard
   size: [6, 10]
   colours: [yellow, black, orange]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -480,6 +501,8 @@ Diabrotica adelpha:
   look: yellowish leaf beetle with black head, dark shoulder marks and ring-shaped rear marks
 
 Diabrotica balteata:
+  name:
+    es: Doradilla
   size: [4, 6]
   colours: [green, yellow, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america]

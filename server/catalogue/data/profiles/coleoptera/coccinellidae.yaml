@@ -78,6 +78,7 @@ Anatis mali:
 Anatis ocellata:
   name:
     en: Eyed Ladybird
+    es: Mariquita ocelada
     de: Augenmarienkäfer
   colours: [red, black, white]
   regions: [europe, northern-asia]
@@ -319,6 +320,7 @@ Coleomegilla maculata:
 
 Cryptolaemus montrouzieri:
   name:
+    es: Criptolemus
     de: Australischer Marienkäfer
   size: [3.5, 5]
   colours: [black, orange]
@@ -435,6 +437,7 @@ Halyzia sedecimguttata:
   name:
     en: Orange Ladybird
     fr: Grande coccinelle orange
+    es: Mariquita naranja
     de: Sechzehnfleckiger Marienkäfer
   colours: [orange, white]
   regions: [europe, north-africa-middle-east, northern-asia]

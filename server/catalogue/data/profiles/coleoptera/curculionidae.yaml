@@ -159,6 +159,8 @@ Cyrtepistomus castaneus:
   look: small chestnut-brown broad-nosed weevil thinly dusted with greenish-grey scales
 
 Diaprepes abbreviatus:
+  name:
+    es: Picudo de la raíz de los cítricos
   size: [10, 19]
   colours: [orange, black, white]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -599,6 +601,42 @@ Sitona lepidus:
 
 Sitona lineatus:
   look: small slim short-snouted weevil striped lengthwise in buff and brown
+
+Sitophilus granarius:
+  name:
+    en: Granary Weevil
+    fr: Charançon du blé
+    es: Gorgojo del trigo
+    de: Kornkäfer
+  size: [3, 5]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, australia]
+  habitats: [kitchens]
+  rarity: 2
+  behaviour:
+    en: It cannot fly and lives only in stored grain, so it goes wherever people carry it. It has even been found in ancient Egyptian tombs.
+    fr: 'Il ne vole pas et ne vit que dans le grain stocké : il va donc là où on le transporte. On l''a même trouvé dans des tombes de l''Égypte ancienne.'
+    es: No vuela y solo vive en el grano almacenado, así que va adonde lo llevan. Se ha hallado hasta en tumbas del antiguo Egipto.
+    de: Er kann nicht fliegen und lebt nur in gelagertem Getreide, reist also mit dem Menschen. Man fand ihn sogar in altägyptischen Gräbern.
+  look: tiny shiny plain chestnut-brown weevil with a long snout, among wheat grains
+
+Sitophilus oryzae:
+  name:
+    en: Rice Weevil
+    fr: Charançon du riz
+    es: Gorgojo del arroz
+    de: Reiskäfer
+  size: [2, 3.5]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [kitchens]
+  rarity: 1
+  behaviour:
+    en: The female drills into a grain of rice or wheat and seals an egg inside. The beetle that comes out has four pale spots and can fly.
+    fr: La femelle perce un grain de riz ou de blé et y enferme un œuf. Le charançon qui en sort porte quatre taches claires et sait voler.
+    es: La hembra perfora un grano de arroz o de trigo y encierra un huevo dentro. El gorgojo que sale tiene cuatro manchas claras y puede volar.
+    de: Das Weibchen bohrt ein Reis- oder Weizenkorn an und verschließt ein Ei darin. Der Käfer, der herauskommt, hat vier helle Flecken und kann fliegen.
+  look: tiny pitted dark brown long-snouted weevil with four faint orange spots, among rice grains
 
 Sphenophorus:
   size: [5, 20]

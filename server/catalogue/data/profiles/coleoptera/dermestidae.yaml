@@ -15,10 +15,11 @@ Dermestidae:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
-    en: The adult is harmless, but the larva's hairs can cause an itchy rash or sneezing. Wash your skin after touching one.
-    fr: L'adulte est inoffensif, mais les poils de la larve peuvent gratter ou faire éternuer. Lave-toi la peau après un contact.
-    es: El adulto es inofensivo, pero los pelos de la larva pueden causar sarpullido o estornudos. Lávate la piel si la tocas.
-    de: Der Käfer ist harmlos, doch die Haare der Larve können Juckreiz oder Niesen auslösen. Wasch dir nach dem Berühren die Haut.
+    en: The larva's hairs can cause an itchy rash or sneezing. Wash your skin after touching one.
+    fr: Les poils de la larve peuvent donner des boutons ou faire éternuer. Lave ta peau si tu en as touché une.
+    es: Los pelos de la larva pueden causar sarpullido o estornudos. Lávate la piel si has tocado una.
+    de: Die Haare der Larve können juckenden Ausschlag oder Niesen auslösen. Wasch deine Haut, wenn du eine berührt hast.
+  adultDanger: harmless
   behaviour:
     en: The bristly larvae of these beetles eat dry leftovers such as fur, feathers, wool and dead insects. They often live in nests and houses. Museums use some kinds to clean skeletons.
     fr: 'Les larves poilues de ces coléoptères mangent des restes secs : poils, plumes, laine, insectes morts. Elles vivent souvent dans les nids et les maisons. Les musées en emploient certaines pour nettoyer les squelettes.'
@@ -48,6 +49,7 @@ Anthrenus museorum:
   colours: [black, yellow, white]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: Its larvae eat dried insects, whether in a spider's web or a museum drawer. The adults prefer fresh air and feed on flowers.
     fr: Ses larves mangent les insectes secs, dans une toile d'araignée comme dans un tiroir de musée. Les adultes préfèrent le grand air et les fleurs.
@@ -66,6 +68,7 @@ Anthrenus scrophulariae:
   colours: [black, white, red]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: A red stripe runs down the back of this pollen-eater. Its shaggy larvae chew wool carpets and feathers in dark corners. Outdoors they tidy up old birds' nests.
     fr: Une ligne rouge court sur le dos de ce mangeur de pollen. Ses larves hirsutes rongent tapis de laine et plumes dans les coins sombres. Dehors, elles nettoient les vieux nids.
@@ -81,6 +84,7 @@ Anthrenus verbasci:
   colours: [brown, white, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: The adult eats pollen and often turns up on windowsills, trying to get out. Its bristly larva eats wool, feathers and dead insects. Museums dread it, because it can munch a whole collection.
     fr: L'adulte mange du pollen et se retrouve souvent aux fenêtres, cherchant à sortir. Sa larve poilue mange laine, plumes et insectes morts. Les musées la redoutent, car elle peut dévorer toute une collection.
@@ -104,6 +108,7 @@ Attagenus pellio:
   colours: [black, white]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: Two white dots mark this beetle of nests and old houses. Its golden larva eats fur and wool, and trails a long tuft of hair like a paintbrush.
     fr: Deux points blancs distinguent cet habitant des nids et des vieilles maisons. Sa larve dorée mange fourrure et laine, et traîne une longue touffe de poils en pinceau.
@@ -119,6 +124,7 @@ Attagenus smirnovi:
   colours: [brown]
   regions: [europe, sub-saharan-africa, northern-asia]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: It probably came from Africa, and in the north it lives only in heated buildings. Its larvae eat the hair and fluff that collect along the edges of floors.
     fr: Sans doute venu d'Afrique, il ne vit au nord que dans les bâtiments chauffés. Ses larves mangent les cheveux et les peluches qui s'amassent le long des plinthes.
@@ -144,6 +150,7 @@ Dermestes lardarius:
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: Before there were fridges, it raided ham and bacon in larders. Today it makes do with pet food and dead flies. Its larvae can chew into wood to make a safe bed.
     fr: Avant les réfrigérateurs, il pillait le jambon et le lard des garde-manger. Aujourd'hui, il se contente de croquettes et de mouches mortes. Ses larves peuvent creuser le bois pour s'y faire un lit.

@@ -63,10 +63,16 @@ Cybister:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
   danger: caution
   dangerNote:
-    en: The big larva bites painfully, and the adult can nip. Do not hold either; wash a bite and tell an adult.
-    fr: La grande larve mord douloureusement, et l'adulte peut pincer. Ne les prends pas ; lave la morsure et préviens un adulte.
-    es: La gran larva da mordiscos dolorosos, y el adulto también puede morder. No los sujetes; lava la herida y avisa a un adulto.
-    de: Die große Larve beißt schmerzhaft, und der Käfer kann zwicken. Fass beide nicht an; wasch einen Biss und sag es einem Erwachsenen.
+    en: The big larva bites painfully. Do not hold it; wash a bite and tell an adult.
+    fr: La grosse larve mord douloureusement. Ne la prends pas ; lave la morsure et préviens un adulte.
+    es: La gran larva da mordiscos dolorosos. No la agarres; lava la mordedura y avisa a un adulto.
+    de: Die große Larve beißt schmerzhaft. Nimm sie nicht in die Hand; wasch einen Biss und sag es einem Erwachsenen.
+  adultDanger: mild
+  adultDangerNote:
+    en: The adult can nip if held. Watch it without holding it.
+    fr: L'adulte peut pincer si on le tient. Observe-le sans le prendre.
+    es: El adulto puede morder si lo agarras. Míralo sin tocarlo.
+    de: Der Käfer kann zwicken, wenn man ihn festhält. Schau ihn dir nur an.
   look: large flat olive-green water beetle, widest behind, with yellow sides
   larvaLook: very long pale brown underwater larva with sickle jaws
 
@@ -87,10 +93,16 @@ Dytiscus:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: caution
   dangerNote:
-    en: The larva's bite is painful, and the adult can nip and jab with its leg spines. Do not hold either; wash a bite and tell an adult.
-    fr: La morsure de la larve est douloureuse, et l'adulte peut pincer ou piquer avec les épines de ses pattes. Ne les prends pas ; lave la morsure et préviens un adulte.
-    es: La mordedura de la larva duele, y el adulto puede morder o pinchar con las espinas de sus patas. No los sujetes; lava la herida y avisa a un adulto.
-    de: Der Biss der Larve tut weh, und der Käfer kann zwicken oder mit Beindornen piksen. Fass beide nicht an; wasch einen Biss und sag es einem Erwachsenen.
+    en: The larva's bite is painful. Do not hold it; wash a bite and tell an adult.
+    fr: La morsure de la larve est douloureuse. Ne la prends pas ; lave la morsure et préviens un adulte.
+    es: La mordedura de la larva duele. No la agarres; lava la mordedura y avisa a un adulto.
+    de: Der Biss der Larve tut weh. Nimm sie nicht in die Hand; wasch einen Biss und sag es einem Erwachsenen.
+  adultDanger: mild
+  adultDangerNote:
+    en: The adult can nip, and jab with its leg spines, if held. Watch it without holding it.
+    fr: L'adulte peut pincer et piquer avec les épines de ses pattes si on le tient. Observe-le sans le prendre.
+    es: El adulto puede morder y pinchar con las espinas de sus patas si lo agarras. Míralo sin tocarlo.
+    de: Der Käfer kann zwicken und mit seinen Beindornen piksen, wenn man ihn festhält. Schau ihn dir nur an.
   look: large dark olive streamlined water beetle with a yellow border
   larvaLook: long curved brown underwater larva with a flat head and sickle jaws
 
@@ -109,6 +121,12 @@ Dytiscus marginalis:
   colours: [black, green, yellow]
   regions: [europe, northern-asia]
   danger: caution
+  adultDanger: mild
+  adultDangerNote:
+    en: The adult can nip, and jab with its leg spines, if held. Watch it without holding it.
+    fr: L'adulte peut pincer et piquer avec les épines de ses pattes si on le tient. Observe-le sans le prendre.
+    es: El adulto puede morder y pinchar con las espinas de sus patas si lo agarras. Míralo sin tocarlo.
+    de: Der Käfer kann zwicken und mit seinen Beindornen piksen, wenn man ihn festhält. Schau ihn dir nur an.
   behaviour:
     en: This pond hunter catches tadpoles and even small fish. Males have suckers on their front feet. The larva is so fierce that it is called a water tiger.
     fr: Ce chasseur des mares attrape des têtards et même de petits poissons. Les mâles ont des ventouses aux pattes avant. La larve est si vorace qu'on la surnomme tigre d'eau.

@@ -84,6 +84,8 @@ Epicauta murina:
   look: slender dark mouse-grey blister beetle with black antennae
 
 Epicauta pennsylvanica:
+  name:
+    fr: Méloé noir
   size: [7, 15]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -99,6 +101,21 @@ Hycleus:
   size: [10, 35]
   colours: [black, yellow, red]
   regions: [europe, sub-saharan-africa, northern-asia]
+
+Hycleus phaleratus:
+  name:
+    en: Chinese Blister Beetle
+  size: [15, 30]
+  colours: [black, orange]
+  regions: [northern-asia, southern-asia]
+  habitats: [fields, meadows]
+  rarity: 3
+  behaviour:
+    en: The adults eat the flowers of beans and other crops, while the larvae eat grasshopper eggs. Its poison has long been used in Chinese medicine.
+    fr: Les adultes mangent les fleurs des haricots et d'autres cultures, et les larves des œufs de criquets. Son poison sert depuis longtemps dans la médecine chinoise.
+    es: Los adultos comen flores de legumbres y otros cultivos, y las larvas, huevos de saltamontes. Su veneno se usa desde antiguo en la medicina china.
+    de: Die Käfer fressen Blüten von Bohnen und anderen Nutzpflanzen, die Larven Heuschreckeneier. Sein Gift wird seit Langem in der chinesischen Medizin genutzt.
+  look: long black beetle with broad wavy orange-yellow bands, eating a flower
 
 Hycleus polymorphus:
   look: hairy black blister beetle with wavy yellow bands and spots

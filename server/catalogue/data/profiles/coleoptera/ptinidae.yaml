@@ -21,6 +21,24 @@ Ptinidae:
     de: Diese kleinen Käfer leben von Trockenem wie Totholz, Samen und Krümeln und brauchen kaum Wasser. Manche ziehen in Küchenschränke ein. Die runden, langbeinigen Arten sehen aus wie winzige Spinnen.
   look: tiny brown beetle with a hooded head, oval or round and spider-like
 
+Anobium punctatum:
+  name:
+    en: Common Furniture Beetle
+    fr: Petite vrillette
+    es: Carcoma común
+    de: Gemeiner Nagekäfer
+  size: [2.5, 5]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, australia, new-zealand-pacific]
+  habitats: [houses, dead-wood]
+  rarity: 2
+  behaviour:
+    en: Its larva is the woodworm, which tunnels for years in beams and old furniture. The little round holes are the doors by which the beetles left.
+    fr: Sa larve creuse pendant des années les poutres et les vieux meubles. Les petits trous ronds sont les portes par où les adultes sont sortis.
+    es: Su larva excava durante años vigas y muebles viejos. Los agujeritos redondos son las puertas por donde salieron los adultos.
+    de: Seine Larve ist der Holzwurm, der jahrelang in Balken und alten Möbeln bohrt. Die runden Löchlein sind die Türen, durch die die Käfer ausgeflogen sind.
+  look: tiny cylindrical dull brown beetle with a hood-like thorax and rows of pits, on wood
+
 Gibbium aequinoctiale:
   name:
     en: Smooth Spider Beetle

@@ -103,6 +103,21 @@ Paederus:
   look: slim ant-like beetle banded orange and black with short metallic blue wing cases
   larvaLook: slim pale orange larva with a darker head and two tail bristles
 
+Paederus sabaeus:
+  name:
+    en: Nairobi Fly
+  size: [6, 10]
+  colours: [black, orange]
+  regions: [sub-saharan-africa]
+  habitats: [marshes, fields]
+  rarity: 3
+  behaviour:
+    en: Despite its English name, it is a beetle. After heavy rains in tropical Africa, great numbers fly to lamps and into homes.
+    fr: Ce petit coléoptère chasse sur les sols humides d'Afrique tropicale. Après de fortes pluies, il vole en masse vers les lampes et entre dans les maisons.
+    es: Este pequeño escarabajo caza en suelos húmedos del África tropical. Tras lluvias fuertes, vuela en masa hacia las luces y entra en las casas.
+    de: Dieser kleine Käfer jagt auf feuchten Böden im tropischen Afrika. Nach starkem Regen fliegt er in Massen zu Lampen und in Häuser.
+  look: slender ant-like beetle banded black and orange with short blue-black wing cases, on a wall
+
 Philonthus:
   size: [8, 15]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]

@@ -160,6 +160,42 @@ Tenebrio molitor:
   look: oblong dark brown to black beetle with finely grooved wing cases
   larvaLook: smooth shiny golden-yellow cylindrical larva with darker rings
 
+Tribolium castaneum:
+  name:
+    en: Red Flour Beetle
+    fr: Tribolium rouge de la farine
+    es: Gorgojo castaño de la harina
+    de: Rotbrauner Reismehlkäfer
+  size: [3, 4]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [kitchens]
+  rarity: 1
+  behaviour:
+    en: It lives in flour in warm kitchens and mills, and flies to find new stores. It was the first beetle to have all its genes read.
+    fr: Il vit dans la farine des cuisines et des moulins bien chauds, et vole vers de nouvelles réserves. C'est le premier coléoptère dont on a lu tous les gènes.
+    es: Vive en la harina de cocinas y molinos cálidos, y vuela en busca de más. Fue el primer escarabajo del que se leyeron todos los genes.
+    de: Er lebt im Mehl warmer Küchen und Mühlen und fliegt zu neuen Vorräten. Er war der erste Käfer, dessen Erbgut ganz entziffert wurde.
+  look: tiny flat shiny red-brown beetle with clubbed antennae, in flour
+
+Tribolium confusum:
+  name:
+    en: Confused Flour Beetle
+    fr: Tribolium brun de la farine
+    es: Gorgojo confuso de la harina
+    de: Amerikanischer Reismehlkäfer
+  size: [3, 4]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [kitchens]
+  rarity: 2
+  behaviour:
+    en: It spends its whole life in flour and cereals, without ever drinking. It is so often mistaken for the red flour beetle that scientists named it "confused".
+    fr: Il passe toute sa vie dans la farine et les céréales, sans jamais boire. On le confond si souvent avec son cousin rouge que les savants l'ont nommé « confus ».
+    es: Pasa toda su vida en harinas y cereales, sin beber nunca. Se confunde tanto con su pariente rojo que los científicos lo llamaron «confuso».
+    de: Er verbringt sein ganzes Leben in Mehl und Müsli, ohne je zu trinken. Man verwechselt ihn so oft mit seinem rotbraunen Vetter, dass er wissenschaftlich „der Verwechselte“ heißt.
+  look: tiny flat shiny red-brown beetle with gradually thickening antennae, in flour
+
 Uloma:
   size: [7, 12]
   colours: [brown]

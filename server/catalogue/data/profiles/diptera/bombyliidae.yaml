@@ -124,7 +124,7 @@ Villa lateralis:
 Xenox tigrinus:
   size: [12, 19]
   colours: [black, white]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
   behaviour:
     en: Its wings look like stained glass in black and clear. It hovers around wooden porches looking for carpenter bee holes, where its larvae will eat the young bees.

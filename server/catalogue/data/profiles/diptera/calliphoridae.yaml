@@ -77,11 +77,86 @@ Chrysomya megacephala:
 Chrysomya rufifacies:
   look: stout shiny blue-green blowfly with dark-edged abdominal segments and silvery cheeks
 
+Cochliomyia:
+  danger: mild
+
+Cochliomyia hominivorax:
+  name:
+    en: New World Screwworm Fly
+    fr: Lucilie bouchère
+    es: Mosca del gusano barrenador
+    de: Neuwelt-Schraubenwurmfliege
+  phrase:
+    en: a screwworm fly
+    fr: une lucilie bouchère
+    es: una mosca del gusano barrenador
+    de: eine Schraubenwurmfliege
+  size: [8, 10]
+  colours: [blue, green]
+  regions: [central-america, south-america]
+  habitats: [pastures, on-animals]
+  rarity: 3
+  danger: dangerous
+  dangerNote:
+    en: Its larvae eat living flesh in wounds. Keep cuts clean and covered, and get a doctor at once if there are maggots in a wound.
+    fr: Ses larves mangent la chair vivante dans les plaies. Garde tes coupures propres et couvertes, et vois tout de suite un médecin s'il y a des asticots dans une plaie.
+    es: Sus larvas comen carne viva en las heridas. Mantén los cortes limpios y tapados, y ve al médico enseguida si hay gusanos en una herida.
+    de: Ihre Larven fressen in Wunden lebendes Fleisch. Halte Wunden sauber und bedeckt, und geh sofort zum Arzt, wenn Maden darin sind.
+  adultDanger: caution
+  adultDangerNote:
+    en: The fly does not bite, but it lays eggs in open wounds. Keep cuts covered, and tell an adult if it lands on one.
+    fr: La mouche ne pique pas, mais elle pond dans les plaies. Couvre tes coupures et préviens un adulte si elle s'y pose.
+    es: La mosca no pica, pero pone huevos en las heridas. Tapa los cortes y avisa a un adulto si se posa en uno.
+    de: Die Fliege sticht nicht, legt aber Eier in offene Wunden. Halte Wunden bedeckt und sag es einem Erwachsenen, wenn sie darauf landet.
+  behaviour:
+    en: Its maggots grow in the wounds of living cattle and other animals. The female mates only once, so people fight it by releasing millions of males that cannot father young.
+    fr: 'Ses asticots grandissent dans les plaies du bétail et d''autres animaux vivants. La femelle ne s''accouple qu''une fois : on la combat donc en lâchant des millions de mâles stériles.'
+    es: Sus larvas crecen en las heridas del ganado y de otros animales vivos. La hembra se aparea una sola vez, por eso se combate soltando millones de machos estériles.
+    de: Ihre Maden wachsen in den Wunden lebender Rinder und anderer Tiere. Das Weibchen paart sich nur einmal, darum bekämpft man sie mit Millionen unfruchtbarer Männchen.
+  look: metallic dark blue fly with three black thorax stripes, orange face and red eyes
+  larvaLook: tapering cream maggot with screw-like rings of tiny spines and two dark breathing tubes
+
 Cochliomyia macellaria:
   look: metallic blue-green blowfly with three black thorax stripes and an orange face
 
 Compsomyiops callipes:
   look: dark metallic blue blowfly with a striped thorax and yellow-orange cheeks
+
+Cordylobia anthropophaga:
+  name:
+    en: Tumbu Fly
+    fr: Mouche de Cayor
+    es: Mosca tumbu
+    de: Tumbufliege
+  phrase:
+    en: a tumbu fly
+    fr: une mouche de Cayor
+    es: una mosca tumbu
+    de: eine Tumbufliege
+  size: [6, 12]
+  colours: [yellow, brown]
+  regions: [sub-saharan-africa]
+  habitats: [towns, sandy-ground]
+  rarity: 3
+  danger: caution
+  dangerNote:
+    en: The larva grows under the skin in a painful boil. Do not squeeze it; tell an adult, who should have a doctor take it out.
+    fr: La larve grandit sous la peau, dans un bouton douloureux. Ne le presse pas ; préviens un adulte, qui la fera retirer par un médecin.
+    es: La larva crece bajo la piel, en un bulto doloroso. No lo aprietes; avisa a un adulto para que un médico la saque.
+    de: Die Larve wächst unter der Haut in einer schmerzhaften Beule. Drück nicht daran; sag es einem Erwachsenen, damit ein Arzt sie entfernt.
+  adultDanger: mild
+  adultDangerNote:
+    en: The fly does not bite, but it may lay eggs on damp washing. Tell an adult, so that clothes are ironed before you wear them.
+    fr: La mouche ne pique pas, mais elle peut pondre sur le linge humide. Préviens un adulte, pour que les habits soient repassés avant d'être portés.
+    es: La mosca no pica, pero puede poner huevos en la ropa húmeda. Avisa a un adulto para que se planche antes de usarla.
+    de: Die Fliege sticht nicht, kann aber Eier auf feuchte Wäsche legen. Sag es einem Erwachsenen, damit die Kleidung vor dem Tragen gebügelt wird.
+  behaviour:
+    en: It lays its eggs on soiled sand or on clothes drying in the shade. The larvae grow in the skin of dogs, rats and people, and a hot iron kills the eggs.
+    fr: Elle pond sur le sable souillé ou sur le linge qui sèche à l'ombre. Les larves grandissent dans la peau des chiens, des rats et des humains, et un fer chaud tue les œufs.
+    es: Pone sus huevos en arena sucia o en ropa tendida a la sombra. Las larvas crecen en la piel de perros, ratas y personas, y la plancha caliente mata los huevos.
+    de: Sie legt ihre Eier auf verschmutzten Sand oder auf Wäsche, die im Schatten trocknet. Die Larven wachsen in der Haut von Hunden, Ratten und Menschen; ein heißes Bügeleisen tötet die Eier.
+  look: stout dull yellow-brown fly with two grey thorax stripes and a dark-tipped abdomen
+  larvaLook: short barrel-shaped cream maggot dotted all over with tiny dark spines
 
 Cynomya:
   size: [9, 15]

@@ -96,6 +96,8 @@ Rabdophaga:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Rabdophaga strobiloides:
+  name:
+    fr: Cécidomyie strobilaire du saule
   size: [3, 5]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]

@@ -87,6 +87,8 @@ Aedes alternans:
   regions: [australia, new-zealand-pacific]
 
 Aedes camptorhynchus:
+  name:
+    en: Southern Saltmarsh Mosquito
   phrase:
     en: an Aedes mosquito
     fr: un moustique Aedes
@@ -104,6 +106,11 @@ Aedes geniculatus:
   look: blackish mosquito with white knee spots, cream-striped thorax and white abdominal side patches
 
 Aedes japonicus:
+  name:
+    en: Asian Bush Mosquito
+    fr: Moustique japonais
+    es: Mosquito del Japón
+    de: Asiatische Buschmücke
   phrase:
     en: an Aedes mosquito
     fr: un moustique Aedes
@@ -119,6 +126,8 @@ Aedes japonicus:
   look: dark mosquito with golden thorax stripes and white-banded legs
 
 Aedes notoscriptus:
+  name:
+    en: Australian Backyard Mosquito
   phrase:
     en: an Aedes mosquito
     fr: un moustique Aedes
@@ -134,6 +143,8 @@ Aedes notoscriptus:
   look: dark mosquito with a silvery lyre pattern, banded legs and white-ringed proboscis
 
 Aedes triseriatus:
+  name:
+    en: Eastern Treehole Mosquito
   phrase:
     en: an Aedes mosquito
     fr: un moustique Aedes
@@ -153,7 +164,7 @@ Aedes vexans:
     de: Rheinschnake
   size: [4, 7]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: caution
   dangerNote:
     en: Its bites are very itchy and only rarely pass on illness. Cover your skin, and tell an adult if you feel ill afterwards.
@@ -163,6 +174,8 @@ Aedes vexans:
   look: brown mosquito with narrow pale leg rings and notched pale bands on the abdomen
 
 Aedes vigilax:
+  name:
+    en: Northern Saltmarsh Mosquito
   phrase:
     en: an Aedes mosquito
     fr: un moustique Aedes
@@ -196,9 +209,48 @@ Anopheles:
     es: Estos mosquitos pican del anochecer al amanecer y se posan con la cola levantada. Sus larvas flotan tumbadas bajo la superficie del agua quieta.
     de: Diese Mücken stechen von abends bis morgens und sitzen mit schräg erhobenem Hinterleib. Ihre Larven liegen flach unter der Oberfläche stiller Gewässer.
 
+Anopheles darlingi:
+  size: [4, 6]
+  colours: [brown, white]
+  regions: [central-america, south-america]
+  habitats: [tropical-forests, streams]
+  rarity: 2
+  behaviour:
+    en: It is the main carrier of malaria in the Amazon. Its larvae live along calm river edges and in ponds where forest has been cleared.
+    fr: C'est le principal vecteur du paludisme en Amazonie. Ses larves vivent au bord des rivières calmes et dans les mares des zones déboisées.
+    es: Es el principal transmisor de la malaria en la Amazonia. Sus larvas viven en orillas tranquilas de ríos y en charcas de zonas taladas.
+    de: Sie ist die wichtigste Malariaüberträgerin am Amazonas. Ihre Larven leben an ruhigen Flussufern und in Teichen auf gerodetem Land.
+  look: slender dark mosquito with pale-patched wings and white hind feet, resting tail-up
+
+Anopheles funestus:
+  size: [3, 5]
+  colours: [black, brown]
+  regions: [sub-saharan-africa]
+  habitats: [marshes, houses]
+  rarity: 2
+  behaviour:
+    en: It breeds in lasting swamps full of plants, so it keeps biting through the dry season. It is one of Africa's chief carriers of malaria.
+    fr: Il se reproduit dans les marais permanents pleins de plantes et pique donc même en saison sèche. C'est l'un des principaux vecteurs du paludisme en Afrique.
+    es: Cría en pantanos permanentes llenos de plantas, así que sigue picando en la estación seca. Es uno de los principales transmisores de la malaria en África.
+    de: Sie brütet in dauerhaften, pflanzenreichen Sümpfen und sticht darum auch in der Trockenzeit. Sie ist eine der wichtigsten Malariaüberträgerinnen Afrikas.
+  look: small dark mosquito with pale-spotted wings and plain dark legs, resting tail-up
+
 Anopheles gambiae:
   regions: [sub-saharan-africa]
   look: pale brown mosquito with cream and black spotted wings, resting tail up
+
+Anopheles maculipennis:
+  size: [5, 8]
+  colours: [brown]
+  regions: [europe, north-africa-middle-east]
+  habitats: [ponds, pastures]
+  rarity: 2
+  behaviour:
+    en: It prefers cattle to people and often rests in stables. With its close relatives, it spread malaria in Europe until the last century.
+    fr: Il préfère le bétail aux humains et se repose souvent dans les étables. Avec ses proches cousins, il a transmis le paludisme en Europe jusqu'au siècle dernier.
+    es: Prefiere el ganado a las personas y suele descansar en los establos. Junto con sus parientes cercanos, transmitió la malaria en Europa hasta el siglo pasado.
+    de: Sie zieht Rinder den Menschen vor und ruht oft in Ställen. Mit ihren nächsten Verwandten übertrug sie bis ins letzte Jahrhundert in Europa die Malaria.
+  look: long-legged brown mosquito with several dark spots on each wing, resting tail-up
 
 Anopheles punctipennis:
   regions: [western-north-america, eastern-north-america, central-america]

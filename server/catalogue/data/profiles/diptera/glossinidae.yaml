@@ -30,3 +30,16 @@ Glossina morsitans:
   name:
     en: Savannah Tsetse Fly
   look: grey-brown biting fly with forward-pointing proboscis, banded abdomen and wings closed like scissors
+
+Glossina palpalis:
+  size: [8, 11]
+  colours: [brown, black]
+  regions: [sub-saharan-africa]
+  habitats: [streams, tropical-forests]
+  rarity: 3
+  behaviour:
+    en: This tsetse keeps to shady riverbanks in West and Central Africa, and bites where people fetch water. It is drawn to blue, so traps are made of blue cloth.
+    fr: 'Cette tsé-tsé reste sur les rives ombragées d''Afrique de l''Ouest et centrale, et pique là où l''on puise l''eau. Le bleu l''attire : les pièges sont donc en tissu bleu.'
+    es: Esta tsetsé vive en riberas sombreadas de África occidental y central, y pica donde la gente va por agua. La atrae el azul, por eso las trampas son de tela azul.
+    de: Diese Tsetsefliege lebt an schattigen Ufern West- und Zentralafrikas und sticht, wo Menschen Wasser holen. Blau lockt sie an, darum sind die Fallen aus blauem Stoff.
+  look: dark grey-brown fly with a forward-pointing proboscis and wings closed like scissors

@@ -87,6 +87,21 @@ Musca domestica:
     de: Die Stubenfliege ist den Menschen in alle Welt gefolgt. Kauen kann sie nicht, also speichelt sie ihr Futter ein und tupft es auf. Sie sieht so schnell, dass deine Hand für sie in Zeitlupe kommt.
   look: grey fly with four dark thorax stripes, red eyes and yellowish abdomen sides
 
+Musca vetustissima:
+  name:
+    en: Australian Bush Fly
+  size: [4, 7]
+  colours: [grey]
+  regions: [australia]
+  habitats: [pastures, deserts]
+  rarity: 1
+  behaviour:
+    en: It breeds in cattle dung and crowds onto faces to sip sweat and tears. Waving it away is jokingly called the Aussie salute.
+    fr: Elle se reproduit dans les bouses et se presse sur les visages pour boire sueur et larmes. Le geste pour la chasser est surnommé le salut australien.
+    es: Cría en el estiércol y se posa en la cara para beber sudor y lágrimas. Al gesto de espantarla lo llaman en broma el saludo australiano.
+    de: Sie brütet in Kuhfladen und drängt sich auf Gesichter, um Schweiß und Tränen zu trinken. Das Wegwedeln heißt scherzhaft der australische Gruß.
+  look: small grey fly with two broad black thorax stripes, gathered on a person's clothing
+
 Muscina:
   size: [6, 10]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]

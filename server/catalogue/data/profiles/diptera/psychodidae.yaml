@@ -37,6 +37,30 @@ Clogmia albipunctata:
     de: Das pelzige Herzchen an der Badezimmerwand ist eine Mücke, die nicht sticht. Aufgewachsen ist sie im Abfluss, wo sie den Schleim im Rohr gefressen hat.
   look: tiny furry grey heart-shaped fly with white dots on the wing edges, on a wall
 
+Lutzomyia longipalpis:
+  phrase:
+    en: a sand fly
+    fr: un phlébotome
+    es: un flebótomo
+    de: eine Sandmücke
+  size: [2, 3]
+  colours: [yellow, brown]
+  regions: [central-america, south-america]
+  habitats: [towns, scrub]
+  rarity: 3
+  danger: dangerous
+  dangerNote:
+    en: Its bite can pass on leishmaniasis or a fever. Cover your skin at night, and see a doctor about fever or a sore that will not heal.
+    fr: Sa piqûre peut transmettre la leishmaniose ou une fièvre. Couvre ta peau la nuit et vois un médecin en cas de fièvre ou de plaie qui ne guérit pas.
+    es: Su picadura puede transmitir leishmaniasis o una fiebre. Cúbrete de noche y ve al médico si tienes fiebre o una llaga que no sana.
+    de: Ihr Stich kann Leishmaniose oder ein Fieber übertragen. Bedecke nachts deine Haut und geh bei Fieber oder einer Wunde, die nicht heilt, zum Arzt.
+  behaviour:
+    en: It gathers at night around henhouses and dogs, where the males sing by buzzing their wings. It is the main carrier of the worst kind of leishmaniasis in Latin America.
+    fr: Il se rassemble la nuit près des poulaillers et des chiens, où les mâles chantent en vibrant des ailes. C'est le principal vecteur de la plus grave leishmaniose d'Amérique latine.
+    es: Se reúne de noche junto a gallineros y perros, donde los machos cantan vibrando las alas. Es el principal transmisor de la leishmaniasis más grave de América Latina.
+    de: Nachts sammelt sie sich bei Hühnerställen und Hunden, wo die Männchen mit den Flügeln singen. In Lateinamerika ist sie die wichtigste Überträgerin der schwersten Leishmaniose.
+  look: tiny hairy straw-coloured humpbacked fly with black eyes and narrow raised wings, on skin
+
 Phlebotomus:
   phrase:
     en: a sand fly
@@ -63,6 +87,19 @@ Phlebotomus papatasi:
   name:
     en: null
   look: tiny hairy straw-coloured sand fly with black eyes and wings raised in a V
+
+Phlebotomus perniciosus:
+  size: [2, 3]
+  colours: [yellow, brown]
+  regions: [europe, north-africa-middle-east]
+  habitats: [scrub, gardens]
+  rarity: 3
+  behaviour:
+    en: It flies on summer nights around the western Mediterranean and rests in old stone walls. There it is the main carrier of leishmaniasis among dogs.
+    fr: Il vole les nuits d'été autour de la Méditerranée occidentale et se repose dans les vieux murs. Il y est le principal vecteur de la leishmaniose du chien.
+    es: Vuela en las noches de verano en el Mediterráneo occidental y descansa en muros viejos. Allí es el principal transmisor de la leishmaniasis de los perros.
+    de: Sie fliegt in Sommernächten am westlichen Mittelmeer und ruht in alten Mauern. Dort ist sie die wichtigste Überträgerin der Leishmaniose bei Hunden.
+  look: tiny hairy yellowish-grey long-legged fly with black eyes and pointed wings held up
 
 Psychoda:
   size: [2, 4]

@@ -28,3 +28,21 @@ Sarcophagidae:
 
 Oxysarcodexia varia:
   look: golden-grey flesh fly with three black thorax stripes, red eyes and chequered abdomen
+
+Sarcophaga carnaria:
+  name:
+    en: Common Flesh Fly
+    fr: Mouche à damier
+    es: Moscarda de la carne
+    de: Graue Fleischfliege
+  size: [10, 18]
+  colours: [grey, black]
+  regions: [europe, northern-asia]
+  habitats: [gardens, meadows]
+  rarity: 1
+  behaviour:
+    en: It basks on garden fences and flowers, showing its chessboard back. The female lays live larvae, which feed mostly on earthworms.
+    fr: Elle se chauffe sur les clôtures et les fleurs en montrant son dos en damier. La femelle pond des larves déjà vivantes, qui mangent surtout des vers de terre.
+    es: Toma el sol en vallas y flores, luciendo su dorso de ajedrez. La hembra pone larvas vivas, que comen sobre todo lombrices.
+    de: Sie sonnt sich auf Zäunen und Blüten und zeigt ihr Schachbrettmuster. Das Weibchen setzt lebende Larven ab, die vor allem Regenwürmer fressen.
+  look: large bristly grey fly with red eyes, three black thorax stripes and a chequered abdomen

@@ -21,5 +21,18 @@ Sciaridae:
     de: Diese rußschwarzen Mücken besuchen Blüten oder laufen über feuchte Erde und stechen nicht. Ihre Larven fressen Pilze und faules Laub. Du erkennst sie am glasigen Körper und am glänzend schwarzen Kopf.
   look: small black gnat with smoky black wings and yellow sides to the abdomen
 
+Bradysia impatiens:
+  size: [2, 3]
+  colours: [black]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, sub-saharan-africa, northern-asia, australia]
+  habitats: [houses, gardens]
+  rarity: 1
+  behaviour:
+    en: This is one of the little black gnats that run over the soil of pot plants. Its see-through larvae eat mould and fine roots when the soil stays wet.
+    fr: C'est l'un des petits moucherons noirs qui courent sur le terreau des plantes en pot. Ses larves translucides mangent moisissures et radicelles quand la terre reste mouillée.
+    es: Es uno de los mosquitos negros que corretean por la tierra de las macetas. Sus larvas transparentes comen moho y raíces finas si la tierra sigue mojada.
+    de: Sie ist eine der schwarzen Mücken, die über die Erde von Topfpflanzen laufen. Ihre glasigen Larven fressen Schimmel und feine Wurzeln, wenn die Erde nass bleibt.
+  look: tiny slender black gnat with smoky wings and long legs and antennae, on potting soil
+
 Sciara hemerobioides:
   look: black gnat with dark smoky wings and a bright yellow-sided abdomen

@@ -96,11 +96,42 @@ Tabanus atratus:
 Tabanus biguttatus:
   look: large black horse fly with dark wings and pale thorax or two pale abdominal spots
 
+Tabanus bromius:
+  name:
+    en: Band-eyed Brown Horsefly
+    de: Gemeine Viehbremse
+  size: [13, 16]
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [pastures, meadows]
+  rarity: 2
+  behaviour:
+    en: It is one of the commonest horse flies of European pastures on hot summer days. A single purple band crosses each of its green eyes.
+    fr: C'est l'un des taons les plus communs des pâturages d'Europe par les chaudes journées d'été. Une seule bande violette barre chacun de ses yeux verts.
+    es: Es uno de los tábanos más comunes en los pastos de Europa en los días calurosos. Una sola banda morada cruza cada uno de sus ojos verdes.
+    de: An heißen Sommertagen ist sie eine der häufigsten Bremsen auf Europas Weiden. Über jedes ihrer grünen Augen läuft ein einzelnes violettes Band.
+  look: grey-brown horse fly with one purple band across green eyes and rows of pale triangles
+
 Tabanus calens:
   look: very large dark brown horse fly with reddish thorax and yellow-tinged wings
 
 Tabanus lineola:
   look: grey-brown horse fly with pale central abdominal stripe and green-striped purple eyes
+
+Tabanus nigrovittatus:
+  name:
+    en: Greenhead Horse Fly
+  size: [9, 14]
+  colours: [brown, green]
+  regions: [eastern-north-america]
+  habitats: [coasts, marshes]
+  rarity: 2
+  behaviour:
+    en: It grows up in the salt marshes of the Atlantic coast and plagues nearby beaches in July. The female lays her first eggs without a meal of blood, and only then starts biting.
+    fr: Il grandit dans les marais salés de la côte atlantique et envahit les plages voisines en juillet. La femelle fait sa première ponte sans boire de sang, puis se met à piquer.
+    es: Crece en las marismas de la costa atlántica e invade las playas cercanas en julio. La hembra hace su primera puesta sin beber sangre, y solo después empieza a picar.
+    de: Sie wächst in den Salzwiesen der Atlantikküste auf und plagt im Juli die nahen Strände. Das Weibchen legt die ersten Eier ohne Blutmahlzeit und sticht erst danach.
+  look: tan horse fly with brilliant green eyes and a pale stripe down the abdomen
 
 Tabanus sudeticus:
   look: huge dark horse fly with brown eyes, pale bands and a row of cream triangles

@@ -102,6 +102,8 @@ Euleia heraclei:
   look: glossy amber or black fruit fly with green eyes and wavy brown wing bands
 
 Eurosta solidaginis:
+  name:
+    fr: Mouche gallicole de la verge d'or
   size: [6, 8]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]

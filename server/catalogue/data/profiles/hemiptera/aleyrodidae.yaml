@@ -20,3 +20,21 @@ Aleyrodidae:
     es: Empolvadas de cera blanca, parecen polillas minúsculas y chupan savia bajo las hojas. Sus crías se quedan fijas en un sitio, algunas dentro de una bonita corona de cera.
     de: Weiß bepudert sehen sie aus wie winzigste Motten und saugen unter Blättern Saft. Ihre Larven sitzen fest an einem Fleck, manche in einer hübschen Krone aus Wachs.
   look: minute powdery white winged insect, or black scale with white wax, under a leaf
+
+Trialeurodes vaporariorum:
+  name:
+    en: Greenhouse Whitefly
+    fr: Aleurode des serres
+    es: Mosca blanca de los invernaderos
+    de: Gewächshausmottenschildlaus
+  size: [1, 2]
+  colours: [white]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, houses]
+  rarity: 1
+  behaviour:
+    en: A white cloud of them rises when a tomato or cucumber plant is shaken. Gardeners fight it with a tiny wasp that turns its young black.
+    fr: Un nuage blanc s'envole quand on secoue un pied de tomate ou de concombre. Les jardiniers le combattent avec une guêpe minuscule qui fait noircir ses larves.
+    es: Al sacudir una mata de tomate o de pepino se levanta una nube blanca. Se combate con una avispa diminuta que vuelve negras a sus crías.
+    de: Schüttelt man eine Tomaten- oder Gurkenpflanze, steigt eine weiße Wolke auf. Gärtner bekämpfen sie mit einer winzigen Wespe, die ihre Larven schwarz werden lässt.
+  look: minute powdery white moth-like insects with flat triangular wings under a leaf

@@ -228,6 +228,24 @@ Myzus cerasi:
   danger: harmless
   look: glossy black aphids inside curled cherry leaves
 
+Myzus persicae:
+  name:
+    en: Green Peach Aphid
+    fr: Puceron vert du pêcher
+    es: Pulgón verde del melocotonero
+    de: Grüne Pfirsichblattlaus
+  size: [1.2, 2.3]
+  colours: [green]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, fields, orchards]
+  rarity: 1
+  behaviour:
+    en: Its eggs spend the winter on peach trees. In summer it moves to potatoes, peppers and hundreds of other plants, carrying plant viruses with it.
+    fr: Ses œufs passent l'hiver sur les pêchers. En été, il gagne les pommes de terre, les poivrons et des centaines d'autres plantes, et leur transmet des virus.
+    es: Sus huevos pasan el invierno en los melocotoneros. En verano se muda a cientos de plantas, como el pimiento, y les transmite virus.
+    de: Ihre Eier überwintern an Pfirsichbäumen. Im Sommer wechselt sie auf Kartoffeln, Paprika und Hunderte andere Pflanzen und überträgt dabei Pflanzenviren.
+  look: tiny translucent pale yellow-green pear-shaped aphids on the underside of a leaf
+
 Pemphigus:
   size: [1.5, 3]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]

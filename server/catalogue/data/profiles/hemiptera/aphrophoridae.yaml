@@ -53,6 +53,7 @@ Lepyronia quadrangularis:
 Philaenus spumarius:
   name:
     fr: Cercope des prés
+    es: Cigarrilla espumadora
   size: [5, 7]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
@@ -63,8 +64,8 @@ Philaenus spumarius:
     es: 'La espuma que ves en primavera en las plantas del prado suele esconder a sus crías, que beben savia. El adulto es un campeón de salto: brinca cien veces su propio largo.'
     de: Im „Kuckucksspeichel“ auf Frühlingswiesen stecken oft ihre Larven und trinken Pflanzensaft. Die erwachsene Zikade ist eine Meisterspringerin. Sie schafft das Hundertfache ihrer Länge.
   look: small blunt frog-faced hopper, mottled brown, straw or black and white
-  larvaLook: blob of white froth on a meadow plant hiding a pale green nymph
   forms:
     mottled form: small blunt frog-faced hopper mottled brown with pale patches along the wing edges
     pale form: small blunt plain straw-coloured hopper with a broad head and roof-like wings
     dark form: small blunt blackish hopper with a cream head or whitish wing edge marks
+  larvaLook: blob of white froth on a meadow plant hiding a pale green nymph

@@ -26,6 +26,24 @@ Cimicidae:
     de: Plattwanzen verstecken sich tagsüber in Ritzen und saugen nachts Blut. Sie können weder fliegen noch springen und reisen darum als blinde Passagiere.
   look: flat oval wingless reddish-brown bug with a banded abdomen
 
+Cimex hemipterus:
+  name:
+    en: Tropical Bed Bug
+    fr: Punaise de lit tropicale
+    es: Chinche de cama tropical
+    de: Tropische Bettwanze
+  size: [5, 7]
+  colours: [brown]
+  regions: [eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses]
+  rarity: 2
+  behaviour:
+    en: In hot countries it takes the place of the common bed bug, hiding in mattresses and mosquito nets. The shield behind its head is narrower than its cousin's.
+    fr: Dans les pays chauds, elle remplace la punaise de lit commune et se cache dans les matelas et les moustiquaires. Le bouclier derrière sa tête est plus étroit que chez sa cousine.
+    es: En los países cálidos sustituye a la chinche de cama común y se oculta en colchones y mosquiteros. El escudo tras su cabeza es más estrecho que el de su prima.
+    de: In heißen Ländern ersetzt sie die Gemeine Bettwanze und versteckt sich in Matratzen und Moskitonetzen. Ihr Halsschild ist schmaler als bei ihrer Verwandten.
+  look: small flat oval wingless red-brown bug with a banded abdomen, on bedding
+
 Cimex lectularius:
   name:
     fr: Punaise de lit

@@ -21,5 +21,22 @@ Coccidae:
     de: Die Weibchen setzen sich an einer Pflanze fest, saugen Saft und sehen eher wie Pocken aus als wie Insekten. Ameisen holen sich ihre süßen Tropfen.
   look: waxy or shiny legless-looking bumps stuck to a stem or leaf
 
+Coccus hesperidum:
+  name:
+    en: Brown Soft Scale
+    fr: Cochenille plate
+    es: Cochinilla blanda
+  size: [2, 5]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, gardens, orchards]
+  rarity: 2
+  behaviour:
+    en: The females sit like flat freckles along the leaf veins of lemon trees, bay and house plants. Sticky leaves and window sills give them away.
+    fr: Les femelles forment des taches plates le long des nervures des citronniers, des lauriers et des plantes d'intérieur. Des feuilles collantes les trahissent.
+    es: Las hembras parecen pecas planas junto a los nervios de limoneros, laureles y plantas de interior. Las hojas pegajosas las delatan.
+    de: Die Weibchen sitzen wie flache Sommersprossen an den Blattadern von Zitrone, Lorbeer und Zimmerpflanzen. Klebrige Blätter verraten sie.
+  look: flat oval yellow-brown speckled scales stuck along the midrib of a leaf
+
 Pulvinariella mesembryanthemi:
   look: oval green to brown scale insect perched on a cottony white egg sac

@@ -75,7 +75,7 @@ Bagrada hilaris:
     es: Chinche pintada
   size: [5, 7]
   colours: [black, orange, white]
-  regions: [western-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  regions: [western-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, new-zealand-pacific]
   danger: mild
   look: small black shield bug with orange and white lines and spots
 
@@ -210,6 +210,8 @@ Cosmopepla:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Cosmopepla lintneriana:
+  name:
+    fr: Punaise bimaculée
   size: [4, 7]
   colours: [black, red]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -345,6 +347,8 @@ Euschistus servus:
   look: plain finely speckled brown shield bug with yellowish-orange antennae and legs
 
 Euschistus tristigmus:
+  name:
+    fr: Punaise à trois taches
   size: [9, 12]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -458,6 +462,7 @@ Mormidea lugens:
 
 Murgantia histrionica:
   name:
+    fr: Punaise arlequin
     es: Chinche arlequín
   size: [8, 12]
   colours: [black, orange, red]
@@ -548,10 +553,10 @@ Palomena prasina:
     es: En verano es tan verde como los avellanos y las zarzas, cuyos frutos y savia chupa. Antes del invierno se vuelve de color bronce. En primavera reverdece.
     de: Im Sommer ist sie so grün wie die Haseln und Brombeeren, an denen sie saugt. Vor dem Winter wird sie bronzebraun. Im Frühling ergrünt sie wieder.
   look: plain green shield bug with dark brown wing tips
-  larvaLook: round wingless green nymph with black markings
   forms:
     green form: broad plain green shield bug with dark brown wing tips
     winter form: broad bronze-brown shield bug, finely pitted, with darker wing tips and reddish legs
+  larvaLook: round wingless green nymph with black markings
 
 Pellaea stictica:
   look: dark stink bug densely marbled with cream and orange, with banded legs

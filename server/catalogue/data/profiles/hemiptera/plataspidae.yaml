@@ -37,6 +37,7 @@ Coptosoma scutellatum:
 Megacopta cribraria:
   name:
     en: Kudzu Bug
+    fr: Punaise du kudzu
     es: Chinche del kudzu
   size: [3.5, 6]
   colours: [brown, green]

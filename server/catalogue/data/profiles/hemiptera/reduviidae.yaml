@@ -93,6 +93,45 @@ Melanolestes picipes:
 Oncerotrachelus acuminatus:
   look: small hairy yellowish assassin bug with a dark stripe down its back
 
+Panstrongylus:
+  phrase:
+    en: a kissing bug
+    fr: un triatome
+    es: una vinchuca o chinche besucona
+    de: eine Kusswanze
+  regions: [central-america, south-america]
+  habitats: [tropical-forests, houses]
+  danger: dangerous
+  dangerNote:
+    en: Its droppings can pass on Chagas disease, so never touch or squash it. Wash a bite without scratching and tell an adult, who should call a doctor; get help at once if breathing is hard.
+    fr: 'Ses crottes peuvent transmettre la maladie de Chagas : ne le touche pas et ne l''écrase pas. Lave la piqûre sans gratter et préviens un adulte, qui appellera un médecin ; appelle vite les secours si tu respires mal.'
+    es: 'Sus heces pueden transmitir la enfermedad de Chagas: no la toques ni la aplastes. Lava la picadura sin rascarte y avisa a un adulto para que consulte al médico; pide ayuda enseguida si te cuesta respirar.'
+    de: Ihr Kot kann die Chagas-Krankheit übertragen, also nie anfassen oder zerdrücken. Wasch den Stich, ohne zu kratzen, und sag es einem Erwachsenen, der einen Arzt fragt; hol bei Atemnot sofort Hilfe.
+
+Panstrongylus geniculatus:
+  size: [22, 30]
+  colours: [brown, black]
+  regions: [central-america, south-america]
+  rarity: 3
+  behaviour:
+    en: It usually hides in armadillo burrows and drinks the owners' blood. At night, lamps draw the adults into houses.
+    fr: Elle se cache d'ordinaire dans les terriers des tatous, dont elle boit le sang. La nuit, les lampes attirent les adultes dans les maisons.
+    es: Suele esconderse en las madrigueras de los armadillos y bebe su sangre. De noche, las luces atraen a los adultos a las casas.
+    de: Meist versteckt sie sich in Gürteltierbauen und saugt das Blut der Bewohner. Nachts locken Lampen die erwachsenen Wanzen in Häuser.
+  look: large flat tan cone-headed bug with black thorax marks, dark knees and chequered edges
+
+Panstrongylus megistus:
+  size: [26, 38]
+  colours: [black, red]
+  regions: [south-america]
+  rarity: 3
+  behaviour:
+    en: It lives in the damp forests of Brazil, often in opossum nests, and also moves into houses. In 1909 Carlos Chagas found in this bug the germ of the disease named after him.
+    fr: Elle vit dans les forêts humides du Brésil, souvent dans les nids d'opossums, et s'installe aussi dans les maisons. En 1909, Carlos Chagas a décrit le microbe qu'elle transmet.
+    es: Vive en los bosques húmedos de Brasil, a menudo en nidos de zarigüeyas, y también entra en las casas. En 1909, Carlos Chagas describió el microbio que transmite.
+    de: Sie lebt in Brasiliens feuchten Wäldern, oft in Opossumnestern, und zieht auch in Häuser. 1909 beschrieb Carlos Chagas den Erreger, den sie überträgt.
+  look: large flat black cone-headed bug with red marks on thorax and red-barred abdomen edges
+
 Peirates:
   size: [10, 14]
   colours: [red, black]

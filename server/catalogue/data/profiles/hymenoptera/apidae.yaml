@@ -134,6 +134,7 @@ Apis dorsata:
 Apis florea:
   name:
     fr: Abeille naine
+    es: Abeja melífera enana
     de: Zwerghonigbiene
   size: [7, 10]
   colours: [orange, black, white]
@@ -172,6 +173,9 @@ Bombus:
     de: Hummeln leben in kleinen Völkern und sammeln selbst bei Kühle, denn sie zittern sich warm. Einige Arten, die Kuckuckshummeln, übernehmen stattdessen fremde Nester.
 
 Bombus affinis:
+  name:
+    fr: Bourdon à tache rousse
+  regions: [eastern-north-america]
   look: yellow bumblebee with black head and tail and a rusty patch on its abdomen
 
 Bombus appositus:
@@ -196,6 +200,8 @@ Bombus bifarius:
   look: small yellow bumblebee with black thorax wedge and orange or black abdominal band
 
 Bombus bimaculatus:
+  name:
+    fr: Bourdon à deux taches
   size: [11, 22]
   colours: [black, yellow]
   regions: [eastern-north-america]
@@ -281,6 +287,8 @@ Bombus eximius:
   look: large black bumblebee with orange legs, orange tail and amber wings
 
 Bombus fervidus:
+  name:
+    fr: Bourdon ardent
   size: [11, 22]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -320,6 +328,8 @@ Bombus funebris:
   look: black bumblebee with a white patch on its thorax and a white tail
 
 Bombus griseocollis:
+  name:
+    fr: Bourdon à ceinture brune
   size: [10, 25]
   colours: [yellow, black, brown]
   regions: [western-north-america, eastern-north-america]
@@ -395,6 +405,7 @@ Bombus lapidarius:
   name:
     en: Red-tailed Bumblebee
     fr: Bourdon des pierres
+    es: Abejorro de cola roja
   size: [12, 22]
   colours: [black, red, orange]
   regions: [europe, north-africa-middle-east]
@@ -475,6 +486,7 @@ Bombus pascuorum:
   name:
     en: Common Carder Bee
     fr: Bourdon des champs
+    es: Abejorro cardador
   size: [9, 18]
   colours: [orange, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -487,6 +499,8 @@ Bombus pascuorum:
   look: shaggy bumblebee with ginger thorax and dull buff and dark abdomen without a white tail
 
 Bombus pensylvanicus:
+  name:
+    fr: Bourdon américain
   size: [13, 27]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -546,6 +560,8 @@ Bombus ruderatus:
   look: large neat long-faced bumblebee with two mustard thorax bands and white tail
 
 Bombus rufocinctus:
+  name:
+    fr: Bourdon à ceinture rouge
   size: [9, 18]
   colours: [yellow, black, orange]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -570,6 +586,8 @@ Bombus sitkensis:
   look: shaggy bumblebee with clouded yellow and black thorax and pale coppery tail
 
 Bombus sonorus:
+  name:
+    es: Abejorro de Sonora
   size: [13, 26]
   colours: [yellow, black]
   regions: [western-north-america, central-america]
@@ -1178,6 +1196,8 @@ Xylocopa violacea:
   look: very large glossy black bee with dark wings shining violet-blue
 
 Xylocopa virginica:
+  name:
+    fr: Xylocope de Virginie
   size: [19, 24]
   colours: [black, yellow]
   regions: [eastern-north-america]

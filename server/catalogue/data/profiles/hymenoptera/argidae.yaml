@@ -19,6 +19,7 @@ Argidae:
     fr: Elle ne pique pas, mais les larves de certaines espèces sont toxiques si on les avale. Ne les porte pas à la bouche et éloigne les animaux.
     es: No pica, pero las larvas de algunas especies son tóxicas si se comen. No te las lleves a la boca y aleja a las mascotas.
     de: Sie kann nicht stechen, doch die Larven mancher Arten sind giftig, wenn man sie isst. Nimm sie nicht in den Mund und halte Haustiere fern.
+  adultDanger: harmless
   behaviour:
     en: These slow, shiny cousins of wasps visit flowers in gardens and hedges. Their larvae look like caterpillars and munch the leaves of roses and other plants. When startled, many curl into an S.
     fr: Ces cousines des guêpes, lentes et luisantes, visitent les fleurs des jardins et des haies. Leurs larves ressemblent à des chenilles et grignotent les feuilles des rosiers et d'autres plantes. Surprises, beaucoup se courbent en S.

@@ -150,6 +150,7 @@ Pison spinolae:
 
 Sphecius speciosus:
   name:
+    fr: Guêpe tueuse de cigales
     es: Avispa cazadora de cigarras
   size: [28, 45]
   colours: [black, yellow, brown]

@@ -19,6 +19,7 @@ Diprionidae:
     fr: 'Cet insecte ne pique pas, mais ses larves crachent de la résine : lave-toi les mains. Ne touche jamais les chenilles poilues des pins, qui peuvent être dangereuses.'
     es: 'No pica, pero las larvas escupen resina pegajosa, así que lávate las manos. Nunca toques orugas peludas en los pinos: pueden ser peligrosas.'
     de: Sie kann nicht stechen, doch die Larven spucken Harz, also wasch dir die Hände. Fass nie haarige Raupen an Kiefern an, sie können gefährlich sein.
+  adultDanger: harmless
   behaviour:
     en: Their larvae look like caterpillars and eat pine needles in crowds. When a bird comes near, they all jerk upright together. Each offers a drop of sticky resin saved from its meals.
     fr: Leurs larves ressemblent à des chenilles et mangent en bande les aiguilles de pin. Quand un oiseau approche, elles se redressent toutes d'un coup. Chacune présente une goutte de résine collante gardée de ses repas.
@@ -34,11 +35,12 @@ Diprion similis:
   colours: [black, yellow]
   regions: [eastern-north-america, europe, northern-asia]
   danger: mild
+  adultDanger: harmless
   look: stout sawfly on pine; male black with feathery antennae, female yellow and black
-  larvaLook: black-headed larva with a double black back stripe and yellow and white mottled sides, on pine
   forms:
     male: small stout black sawfly with broad feathery antennae and clear wings
     female: plump yellow and black sawfly with short saw-toothed antennae, on pine needles
+  larvaLook: black-headed larva with a double black back stripe and yellow and white mottled sides, on pine
 
 Neodiprion:
   size: [5, 10]

@@ -173,6 +173,59 @@ Brachymyrmex obscurior:
 Brachymyrmex patagonicus:
   look: minute shiny dark brown ant with short thorax and oversized abdomen
 
+Brachyponera chinensis:
+  name:
+    en: Asian Needle Ant
+    de: Asiatische Nadelameise
+  phrase:
+    en: a needle ant
+    fr: une fourmi à aiguillon
+    es: una hormiga con aguijón
+    de: eine Nadelameise
+  size: [3.5, 5]
+  colours: [black, brown]
+  regions: [eastern-north-america, europe, northern-asia, southern-asia]
+  habitats: [dead-wood, woods, gardens]
+  rarity: 3
+  danger: dangerous
+  dangerNote:
+    en: Its sting burns for a long time and can cause a serious allergy. Do not touch it; if stung, tell an adult, and get help at once if breathing is hard.
+    fr: Sa piqûre brûle longtemps et peut causer une grave allergie. N'y touche pas ; en cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Su picadura arde mucho rato y puede causar una alergia grave. No la toques; si te pica, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
+    de: Ihr Stich brennt lange und kann eine schwere Allergie auslösen. Fass sie nicht an; sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: It hunts termites in rotting logs and has spread from East Asia to the United States. A worker that finds food carries a nestmate there in her jaws.
+    fr: Elle chasse les termites dans le bois pourri et a gagné les États-Unis depuis l'Asie de l'Est. Une ouvrière qui trouve à manger y porte une compagne entre ses mandibules.
+    es: Caza termitas en troncos podridos y ha pasado de Asia oriental a Estados Unidos. La obrera que halla comida lleva hasta allí a una compañera en las mandíbulas.
+    de: Sie jagt Termiten in morschem Holz und ist aus Ostasien in die USA gelangt. Findet eine Arbeiterin Futter, trägt sie eine Nestgenossin in den Kiefern dorthin.
+  look: small slender shiny black ant with orange-brown legs and jaws and one waist node
+
+Brachyponera sennaarensis:
+  name:
+    en: Samsum Ant
+  phrase:
+    en: a needle ant
+    fr: une fourmi à aiguillon
+    es: una hormiga con aguijón
+    de: eine Nadelameise
+  size: [4, 6]
+  colours: [black, brown]
+  regions: [north-africa-middle-east, sub-saharan-africa]
+  habitats: [towns, gardens, dry-grassland]
+  rarity: 2
+  danger: dangerous
+  dangerNote:
+    en: Its sting burns for a long time and can cause a serious allergy. Do not touch it; if stung, tell an adult, and get help at once if breathing is hard.
+    fr: Sa piqûre brûle longtemps et peut causer une grave allergie. N'y touche pas ; en cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.
+    es: Su picadura arde mucho rato y puede causar una alergia grave. No la toques; si te pica, avisa a un adulto y pide ayuda enseguida si te cuesta respirar.
+    de: Ihr Stich brennt lange und kann eine schwere Allergie auslösen. Fass sie nicht an; sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: This ant of the African savanna has settled in the watered gardens and streets of Arabia. Unlike most of its hunting relatives, it also gathers seeds.
+    fr: Cette fourmi des savanes africaines s'est installée dans les rues et les jardins arrosés d'Arabie. Contrairement à la plupart de ses cousines chasseuses, elle récolte aussi des graines.
+    es: Esta hormiga de la sabana africana se ha instalado en las calles y los jardines regados de Arabia. A diferencia de casi todas sus parientes cazadoras, también recoge semillas.
+    de: Diese Ameise der afrikanischen Savanne lebt auch in den Straßen und bewässerten Gärten Arabiens. Anders als die meisten ihrer jagenden Verwandten sammelt sie auch Samen.
+  look: small black-brown ant with a broad head, tall waist scale and reddish legs, on sand
+
 Camponotus:
   phrase:
     en: a carpenter or sugar ant
@@ -427,6 +480,9 @@ Crematogaster peringueyi:
   look: small dark ant with a pointed heart-shaped abdomen cocked upward, near a carton nest
 
 Crematogaster scutellaris:
+  name:
+    fr: Fourmi du liège
+    es: Hormiga del alcornoque
   size: [3, 5]
   colours: [red, black]
   regions: [europe, north-africa-middle-east]
@@ -438,6 +494,24 @@ Cyphomyrmex rimosus:
 
 Daceton armigerum:
   look: large amber ant with heart-shaped head, long trap jaws and spiny thorax
+
+Dinoponera gigantea:
+  size: [30, 40]
+  colours: [black]
+  regions: [south-america]
+  habitats: [tropical-forests]
+  rarity: 4
+  dangerNote:
+    en: Its sting is very painful, so never pick it up. If stung, tell an adult, and get help at once if breathing is hard.
+    fr: 'Sa piqûre fait très mal : ne la ramasse jamais. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.'
+    es: Su picadura duele mucho, así que nunca la toques. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
+    de: Ihr Stich tut sehr weh, also heb sie nie auf. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: 'This Amazon giant hunts alone on the forest floor. Its colonies have no queen: one of the workers lays the eggs.'
+    fr: 'Cette géante d''Amazonie chasse seule sur le sol de la forêt. Ses colonies n''ont pas de reine : c''est une ouvrière qui pond.'
+    es: 'Esta gigante amazónica caza sola por el suelo de la selva. Sus colonias no tienen reina: una de las obreras pone los huevos.'
+    de: 'Diese Riesin vom Amazonas jagt allein am Waldboden. Ihre Völker haben keine Königin: Eine Arbeiterin legt die Eier.'
+  look: huge black long-legged ant with golden hairs and long toothed jaws on leaf litter
 
 Dolichoderus:
   size: [3, 11]
@@ -463,6 +537,44 @@ Dolichoderus taschenbergi:
 
 Dolichoderus thoracicus:
   look: small blackish ant with humped rough thorax and brownish legs
+
+Dorylus:
+  phrase:
+    en: a driver ant
+    fr: une fourmi légionnaire
+    es: una hormiga legionaria
+    de: eine Treiberameise
+  dangerNote:
+    en: The workers attack in great numbers and their bite can cut the skin. Step well away from the column, pull off any that cling, and tell an adult.
+    fr: Les ouvrières attaquent en masse et leur morsure peut entailler la peau. Éloigne-toi de la colonne, retire celles qui s'accrochent et préviens un adulte.
+    es: Las obreras atacan en masa y su mordedura puede cortar la piel. Aléjate de la columna, quítate las que se agarren y avisa a un adulto.
+    de: Die Arbeiterinnen greifen in Massen an, und ihr Biss kann die Haut aufschneiden. Geh weit von der Kolonne weg, zupf festgebissene Tiere ab und sag es einem Erwachsenen.
+
+Dorylus helvolus:
+  size: [2, 8]
+  colours: [red, brown]
+  regions: [sub-saharan-africa]
+  habitats: [dry-grassland, gardens]
+  rarity: 3
+  behaviour:
+    en: The blind workers of this southern African ant hunt mostly underground. People more often see the huge winged males, called sausage flies, which come to lamps.
+    fr: Les ouvrières aveugles de cette fourmi d'Afrique australe chassent surtout sous terre. On voit plus souvent les énormes mâles ailés, en forme de saucisse, attirés par les lampes.
+    es: Las obreras ciegas de esta hormiga del sur de África cazan sobre todo bajo tierra. Se ven más los enormes machos alados, con forma de salchicha, que acuden a las luces.
+    de: Die blinden Arbeiterinnen dieser Ameise aus dem südlichen Afrika jagen meist unter der Erde. Öfter sieht man die riesigen, wurstförmigen Männchen, die ans Licht fliegen.
+  look: shiny eyeless orange-red ants of mixed sizes, or a big winged sausage-shaped brown male
+
+Dorylus wilverthi:
+  size: [3, 13]
+  colours: [brown, red]
+  regions: [sub-saharan-africa]
+  habitats: [tropical-forests]
+  rarity: 3
+  behaviour:
+    en: Millions of blind workers sweep the floor of the Congo rainforest for prey. Their queen is among the largest ants in the world.
+    fr: Des millions d'ouvrières aveugles ratissent le sol de la forêt du Congo en quête de proies. Leur reine est l'une des plus grandes fourmis du monde.
+    es: Millones de obreras ciegas barren el suelo de la selva del Congo en busca de presas. Su reina es una de las hormigas más grandes del mundo.
+    de: Millionen blinder Arbeiterinnen durchkämmen den Boden des Kongo-Regenwalds nach Beute. Ihre Königin gehört zu den größten Ameisen der Welt.
+  look: dense column of eyeless dark red-brown ants guarded by big-headed soldiers with open jaws
 
 Dorymyrmex:
   phrase:
@@ -743,6 +855,29 @@ Liometopum occidentale:
 Manica rubida:
   look: reddish-brown ant with two waist knobs, spineless thorax and glossy abdomen
 
+Megaponera analis:
+  name:
+    en: Matabele Ant
+    fr: Fourmi Matabele
+    es: Hormiga matabele
+    de: Matabele-Ameise
+  size: [5, 18]
+  colours: [black]
+  regions: [sub-saharan-africa]
+  habitats: [dry-grassland, scrub]
+  rarity: 3
+  dangerNote:
+    en: Its sting is very painful, so never pick it up. If stung, tell an adult, and get help at once if breathing is hard.
+    fr: 'Sa piqûre fait très mal : ne la ramasse jamais. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.'
+    es: Su picadura duele mucho, así que nunca la toques. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
+    de: Ihr Stich tut sehr weh, also heb sie nie auf. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: It marches out in columns to raid termites. Afterwards the workers carry their injured home and treat their wounds.
+    fr: Elle part en colonnes attaquer les termites. Ensuite, les ouvrières ramènent les blessées au nid et soignent leurs plaies.
+    es: Sale en columnas a asaltar a las termitas. Después, las obreras llevan a casa a las heridas y las curan.
+    de: Sie zieht in Kolonnen aus, um Termiten zu überfallen. Danach tragen die Arbeiterinnen Verletzte heim und versorgen ihre Wunden.
+  look: column of large slender dull black ants carrying termites across savanna soil
+
 Meranoplus:
   size: [3, 5]
   regions: [southern-asia, australia]
@@ -822,9 +957,13 @@ Myrmecia:
     de: Bulldoggenameisen haben riesige Augen und lange, gezähnte Kiefer. Sie jagen allein Insekten für ihre Larven und trinken selbst Nektar. Sie sehen so gut, dass sie sich nach dir umdrehen.
 
 Myrmecia brevinoda:
+  name:
+    en: Giant Bull Ant
   look: huge reddish-brown bull ant with black abdomen, large eyes and long toothed jaws
 
 Myrmecia forficata:
+  name:
+    en: Inchman
   look: large dark red bull ant with glossy black abdomen and long serrated jaws
 
 Myrmecia fulvipes:
@@ -837,6 +976,8 @@ Myrmecia mandibularis:
   look: black bull ant with long dark jaws and rusty golden-haired abdomen
 
 Myrmecia nigriceps:
+  name:
+    en: Black-headed Bull Ant
   look: large red bull ant with black head, black abdomen and yellowish jaws
 
 Myrmecia nigriscapa:
@@ -858,6 +999,8 @@ Myrmecia pilosula:
   look: black ant with large eyes, long yellow-orange jaws and orange lower legs
 
 Myrmecia pyriformis:
+  name:
+    en: Brown Bulldog Ant
   look: very large dark brown bull ant with black abdomen and long toothed jaws
 
 Myrmecia simillima:
@@ -1102,6 +1245,8 @@ Pogonomyrmex californicus:
   look: light rusty-red ant with a square head, running on sand with the abdomen raised
 
 Pogonomyrmex comanche:
+  name:
+    en: Comanche Harvester Ant
   look: deep red harvester ant with broad finely grooved head and short spines
 
 Pogonomyrmex occidentalis:
@@ -1236,6 +1381,10 @@ Solenopsis fugax:
   look: minute shiny yellow ant with tiny eyes and a two-knobbed waist
 
 Solenopsis geminata:
+  name:
+    fr: Fourmi de feu tropicale
+    es: Hormiga de fuego tropical
+    de: Tropische Feuerameise
   size: [2, 8]
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   look: shiny orange-red to brown fire ant, large workers with oversized square heads
@@ -1294,6 +1443,9 @@ Solenopsis punctaticeps:
     de: Diese kleine Verwandte der Feuerameisen kann stechen. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
 
 Solenopsis richteri:
+  name:
+    fr: Fourmi de feu noire
+    de: Schwarze Feuerameise
   size: [3, 7]
   colours: [black, brown]
   regions: [eastern-north-america, south-america]
@@ -1341,6 +1493,8 @@ Tapinoma melanocephalum:
   look: minute ant with dark head and thorax and translucent whitish abdomen and legs
 
 Tapinoma sessile:
+  name:
+    fr: Fourmi odorante
   size: [2, 3.5]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -1433,6 +1587,8 @@ Tetraponera:
     de: Der Stich dieser Baumameise tut sehr weh und kann eine schwere Allergie auslösen. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
 
 Tetraponera rufonigra:
+  name:
+    en: Bicoloured Arboreal Ant
   look: long slender ant with black head and abdomen and orange-red thorax
 
 Trachymyrmex septentrionalis:
@@ -1477,4 +1633,8 @@ Wasmannia:
     de: Diese winzigen Ameisen fallen von Pflanzen, und ihre brennenden Stiche können den Augen schaden. Wasch die Haut, sag es einem Erwachsenen und hol bei einem Stich ins Auge oder Atemnot sofort Hilfe.
 
 Wasmannia auropunctata:
+  name:
+    fr: Fourmi électrique
+    es: Pequeña hormiga de fuego
+    de: Kleine Feuerameise
   look: minute golden-orange ant with two thorax spines and clubbed antennae

@@ -211,6 +211,7 @@ Osmia bicolor:
 Osmia bicornis:
   name:
     fr: Osmie rousse
+    es: Abeja albañil roja
   size: [8, 13]
   colours: [orange, brown, black]
   regions: [europe, north-africa-middle-east, northern-asia]

@@ -19,6 +19,7 @@ Pergidae:
     fr: Elle ne pique pas, mais les larves rejettent un liquide qui irrite les yeux. Laisse-les tranquilles et lave-toi si tu en reçois.
     es: No pica, pero las larvas sueltan un líquido que irrita los ojos. Déjalas en paz y lávate si te mancha.
     de: Sie kann nicht stechen, doch die Larven sondern eine Flüssigkeit ab, die die Augen reizt. Lass sie in Ruhe und wasch Spritzer ab.
+  adultDanger: harmless
   behaviour:
     en: The larvae huddle on gum trees by day and spread out to eat leaves at night. They keep in touch by tapping their tails. If bothered, they dribble a smelly goo made from eucalyptus oil.
     fr: Les larves se serrent sur les eucalyptus le jour et partent manger les feuilles la nuit. Elles restent en contact en tapant de la queue. Dérangées, elles bavent une pâte odorante faite d'huile d'eucalyptus.

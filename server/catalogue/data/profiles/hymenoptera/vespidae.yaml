@@ -85,6 +85,19 @@ Apoica flavissima:
 Apoica pallens:
   look: slender wasp with a brownish thorax, long creamy yellow abdomen and large eyes
 
+Belonogaster juncea:
+  size: [20, 28]
+  colours: [brown, black]
+  regions: [sub-saharan-africa]
+  habitats: [towns, scrub]
+  rarity: 2
+  behaviour:
+    en: This very slim African wasp often hangs its open paper comb under roofs. A few females share the nest and feed the young on chewed caterpillars.
+    fr: Cette guêpe africaine très fine suspend souvent son rayon de papier sous les toits. Quelques femelles partagent le nid et nourrissent les larves de chenilles mâchées.
+    es: Esta avispa africana, muy delgada, suele colgar su panal de papel bajo los tejados. Unas pocas hembras comparten el nido y dan orugas masticadas a las crías.
+    de: Diese sehr schlanke afrikanische Wespe hängt ihre offene Papierwabe oft unter Dächer. Einige Weibchen teilen das Nest und füttern die Brut mit zerkauten Raupen.
+  look: large dark red-brown wasp with a very long stalked waist and yellow abdomen spots
+
 Brachygastra:
   size: [6, 9]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
@@ -395,6 +408,8 @@ Polistes canadensis:
   look: large slender plain mahogany-red wasp with purplish-black wings
 
 Polistes carnifex:
+  name:
+    es: Avispa verdugo
   size: [24, 33]
   colours: [yellow, brown]
   regions: [western-north-america, central-america, south-america]
@@ -590,6 +605,10 @@ Polybia paulista:
 Polybia rejecta:
   look: slender wasp with a black head and thorax and often a reddish abdomen
 
+Polybia scutellaris:
+  name:
+    es: Camoatí
+
 Polybia sericea:
   look: dark wasp with a silky golden-rust thorax, stalked waist and smoky wings
 
@@ -636,6 +655,9 @@ Synoeca cyanea:
   look: large blue-black wasp with a reddish mouth, dark wings and stalked heart-shaped abdomen
 
 Synoeca septentrionalis:
+  name:
+    en: Northern Warrior Wasp
+    es: Avispa guitarrera
   look: large metallic blue-black wasp with dark wings and a stalked pointed abdomen
 
 Synoeca surinama:
@@ -675,6 +697,8 @@ Vespa affinis:
   look: dark reddish-black hornet with the front half of the abdomen bright orange-yellow
 
 Vespa analis:
+  name:
+    en: Yellow-vented Hornet
   size: [22, 32]
   regions: [northern-asia, southern-asia]
   look: large hornet with an orange head, dark thorax and banded abdomen ending in yellow
@@ -690,6 +714,7 @@ Vespa basalis:
 Vespa bicolor:
   name:
     en: Black Shield Hornet
+    es: Avispón bicolor
   size: [15, 25]
   colours: [yellow, black]
   regions: [europe, northern-asia, southern-asia]
@@ -715,6 +740,8 @@ Vespa crabro:
   look: very large wasp with red-brown thorax and legs, yellow face and yellow abdomen with dark teardrops
 
 Vespa ducalis:
+  name:
+    en: Black-tailed Hornet
   size: [24, 37]
   regions: [northern-asia, southern-asia]
   look: large orange-headed hornet with yellow and reddish-brown bands and a black tail
@@ -750,7 +777,25 @@ Vespa orientalis:
   regions: [south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   look: reddish-brown hornet with a yellow face and one broad yellow band across the abdomen
 
+Vespa simillima:
+  name:
+    en: Japanese Yellow Hornet
+  size: [17, 28]
+  colours: [yellow, brown]
+  regions: [northern-asia]
+  habitats: [towns, woods]
+  rarity: 2
+  behaviour:
+    en: It builds the biggest nests of any hornet in Japan, often under the eaves of houses. When its first home gets too tight, the whole colony moves.
+    fr: Il bâtit les plus gros nids de frelons du Japon, souvent sous les avant-toits. Quand son premier abri devient trop étroit, toute la colonie déménage.
+    es: Construye los mayores nidos de avispón de Japón, a menudo bajo los aleros. Si su primer refugio se queda pequeño, toda la colonia se muda.
+    de: Sie baut Japans größte Hornissennester, oft unter Dachvorsprüngen. Wird das erste Versteck zu eng, zieht das ganze Volk um.
+  look: hairy golden-yellow hornet with a dark thorax and narrow brown bands on the abdomen
+
 Vespa soror:
+  name:
+    en: Southern Giant Hornet
+    es: Avispón gigante del sur
   size: [26, 46]
   regions: [southern-asia]
   look: huge hornet with a broad orange head, yellow-orange midsection and black rear abdomen
@@ -856,6 +901,8 @@ Vespula maculifrons:
   look: compact yellow and black wasp with an anchor-shaped black mark on the first abdominal segment
 
 Vespula pensylvanica:
+  name:
+    fr: Guêpe de l'Ouest
   size: [11, 17]
   colours: [yellow, black]
   regions: [western-north-america, central-america, new-zealand-pacific]

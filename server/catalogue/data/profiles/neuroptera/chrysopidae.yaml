@@ -15,10 +15,11 @@ Chrysopidae:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
-    en: The adult can only smell bad, but the larva may give an itchy nip. Brush it off and wash the spot.
-    fr: L'adulte peut seulement sentir mauvais, mais la larve mordille parfois et cela démange. Écarte-la et lave l'endroit.
-    es: El adulto solo puede oler mal, pero la larva puede dar un mordisquito que pica. Apártala y lava la zona.
-    de: Das erwachsene Tier kann höchstens stinken, aber die Larve zwickt manchmal, und das juckt. Streif sie ab und wasch die Stelle.
+    en: The larva may give an itchy nip. Brush it off and wash the spot.
+    fr: La larve peut pincer, et cela démange. Chasse-la et lave l'endroit.
+    es: La larva puede dar un mordisquito que pica. Sacúdela y lava la zona.
+    de: Die Larve kann zwicken, und das juckt. Streif sie ab und wasch die Stelle.
+  adultDanger: harmless
   behaviour:
     en: They flutter through gardens and woods at dusk and lay each egg on a hair-thin stalk. Most of their larvae gobble greenfly. Some hide under a backpack of rubbish.
     fr: Elles volettent au crépuscule dans les jardins et les bois et pondent chaque œuf au bout d'un fil. La plupart des larves dévorent des pucerons. Certaines se cachent sous un sac à dos de débris.
@@ -50,6 +51,7 @@ Chrysopa oculata:
   colours: [green]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: Its eyes shine like drops of gold. Both the adult and its larva hunt aphids in meadows and gardens. It can hear bats coming, and folds its wings to drop out of their way.
     fr: Ses yeux brillent comme des gouttes d'or. L'adulte et sa larve chassent les pucerons dans les prés et les jardins. Elle entend venir les chauves-souris et replie ses ailes pour se laisser tomber.
@@ -71,6 +73,24 @@ Chrysopa quadripunctata:
 Chrysoperla:
   size: [8, 13]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Chrysoperla carnea:
+  name:
+    en: Common Green Lacewing
+    fr: Chrysope verte
+    es: Crisopa verde
+    de: Gemeine Florfliege
+  size: [10, 15]
+  colours: [green]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, fields, houses]
+  rarity: 1
+  behaviour:
+    en: It often spends the winter in attics and sheds, turning from green to pinkish brown. Pairs court by shaking a leaf, and the larvae eat hundreds of aphids.
+    fr: Elle passe souvent l'hiver dans les greniers, où elle vire du vert au brun rosé. Les couples se courtisent en faisant vibrer une feuille, et les larves mangent des centaines de pucerons.
+    es: Suele pasar el invierno en desvanes, donde cambia de verde a pardo rosado. Las parejas se cortejan haciendo vibrar una hoja, y las larvas comen cientos de pulgones.
+    de: Sie überwintert oft auf Dachböden und färbt sich dabei von Grün zu Rötlichbraun. Paare werben, indem sie ein Blatt zittern lassen, und die Larven fressen Hunderte Blattläuse.
+  look: pale green lacewing with golden eyes, a yellow back stripe and clear net-veined wings
 
 Chrysoperla rufilabris:
   look: slim green lacewing with a pale yellow back stripe and red cheeks

@@ -19,6 +19,7 @@ Myrmeleontidae:
     fr: L'adulte ne pique pas, mais la larve peut mordre si tu la prends. Dans ce cas, lave l'endroit.
     es: El adulto no pica, pero la larva puede morder si la levantas. Si ocurre, lava la zona.
     de: Das erwachsene Tier sticht nicht, aber die Larve kann zwicken, wenn du sie aufhebst. Wasch dann die Stelle.
+  adultDanger: harmless
   behaviour:
     en: The adults look like dragonflies with club-tipped feelers and like warm, dry places. Their larvae lie in wait for insects with huge open jaws. Some dig slippery pits in sand to trap ants.
     fr: Les adultes, pareils à des libellules aux antennes en massue, aiment les lieux chauds et secs. Leurs larves guettent les insectes, mâchoires grandes ouvertes. Certaines creusent des entonnoirs de sable pour piéger les fourmis.
@@ -67,6 +68,7 @@ Libelloides coccajus:
   colours: [black, yellow]
   regions: [europe]
   danger: mild
+  adultDanger: harmless
   look: furry black insect with yellow or white and black wings and long knobbed antennae
 
 Libelloides longicornis:
@@ -84,6 +86,7 @@ Myrmeleon formicarius:
   colours: [grey, black]
   regions: [europe, northern-asia]
   danger: mild
+  adultDanger: harmless
   behaviour:
     en: The larva digs a pit in dry sand and flicks grains at ants until they slide into its jaws. It later becomes a gentle, gauzy-winged night flier.
     fr: La larve creuse un entonnoir dans le sable sec et bombarde les fourmis jusqu'à ce qu'elles glissent dans ses mâchoires. Elle devient ensuite un frêle insecte nocturne aux ailes de gaze.

@@ -19,6 +19,7 @@ Neuroptera:
     fr: Les adultes sont sans danger, mais certaines larves mordillent et cela démange. Écarte-les et lave l'endroit.
     es: Los adultos no hacen daño, pero algunas larvas dan un mordisquito que pica. Apártalas y lava la zona.
     de: Die Erwachsenen tun nichts, aber manche Larven zwicken, und das juckt. Streif sie ab und wasch die Stelle.
+  adultDanger: harmless
   behaviour:
     en: Their wings are criss-crossed with veins like fine lace, and many fly to lights at dusk. Most of their larvae are fierce hunters, with hollow jaws that work like drinking straws.
     fr: Leurs ailes sont nervurées comme de la dentelle, et beaucoup viennent aux lumières le soir. La plupart des larves sont de redoutables chasseuses, aux mâchoires creuses comme des pailles.

@@ -26,6 +26,24 @@ Pulicidae:
     de: Die Erwachsenen saugen Blut von Säugetieren, ihre Larven fressen Krümel in Schlafplätzen und Staub. Ein Floh kann monatelang im Kokon warten und schlüpft, wenn er Schritte spürt.
   look: tiny glossy reddish-brown flea with a narrow bristly body and long hind legs
 
+Ctenocephalides canis:
+  name:
+    en: Dog Flea
+    fr: Puce du chien
+    es: Pulga del perro
+    de: Hundefloh
+  size: [2, 4]
+  colours: [brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [on-animals, houses]
+  rarity: 2
+  behaviour:
+    en: It lives on foxes and on dogs that are kept outdoors. Its head is rounder than that of the cat flea, which is far more common on pets.
+    fr: Elle vit sur les renards et les chiens qui dorment dehors. Sa tête est plus ronde que celle de la puce du chat, bien plus fréquente sur nos animaux.
+    es: Vive en zorros y en perros que duermen fuera. Tiene la cabeza más redonda que la pulga del gato, mucho más común en las mascotas.
+    de: Er lebt auf Füchsen und auf Hunden, die draußen gehalten werden. Sein Kopf ist runder als der des Katzenflohs, der auf Haustieren viel häufiger ist.
+  look: tiny red-brown flea with a short rounded head and combs of black spines
+
 Ctenocephalides felis:
   name:
     fr: Puce du chat

@@ -27,7 +27,7 @@ Ctenolepisma lineata:
     de: Kammfischchen
   size: [10, 15]
   colours: [brown, grey]
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, australia]
   danger: harmless
   behaviour:
     en: This striped silverfish lives under stones and bark, as well as in attics and sheds. It eats dry plant scraps after dark. Its loose scales help it slip out of a spider's grasp.
