@@ -5,6 +5,25 @@ const ONE_WAY =
   'Imports run one way: components -> store -> rules and services -> contract.';
 const ABOVE_STORE = ['./app/components', './app/navigation', './app/providers'];
 
+/** Each may import only those after it. */
+const SERVER_LAYERS = [
+  'startServer.ts',
+  'services.ts',
+  'account',
+  'backups',
+  'photos',
+  'auth',
+  'database',
+  'settings',
+].map(name => `./server/${name}`);
+const SERVER_ZONES = SERVER_LAYERS.slice(1).map((layer, index) =>
+  zone(
+    layer,
+    SERVER_LAYERS.slice(0, index + 1),
+    'Imports run one way: account -> backups -> photos -> auth -> database.',
+  ),
+);
+
 // Jest and browsers have these, so only a phone would show the crash.
 const notInHermes = target => ({...target, message: 'Hermes lacks this.'});
 
@@ -42,6 +61,12 @@ module.exports = {
                 './app/rules',
                 ['./app/services', './app/store', ...ABOVE_STORE],
                 ONE_WAY,
+              ),
+              ...SERVER_ZONES,
+              zone(
+                SERVER_LAYERS.slice(2),
+                './server/identification',
+                'Identification builds on photos, never the reverse.',
               ),
               zone(
                 './server/recogniser',

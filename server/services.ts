@@ -1,38 +1,33 @@
 import {AccountDeletion} from './account/AccountDeletion';
-import {type Delivery, smtpDelivery, terminalDelivery} from './auth/delivery';
+import type {AccountServices} from './account/routes';
+import type {AuthServices} from './auth/AuthServices';
+import {smtpDelivery, terminalDelivery} from './auth/delivery';
 import {EmailSignIn} from './auth/EmailSignIn';
 import {Keys, storedSecret} from './auth/Keys';
 import {Limits} from './auth/Limits';
 import {Sessions} from './auth/Sessions';
 import {SocialSignIn} from './auth/SocialSignIn';
 import type {Catalogue} from './catalogue';
-import {type Db, openDatabase} from './database';
+import {openDatabase} from './database';
 import type {Identifier} from './identification/Identifier';
 import {openBucketStore} from './photos/bucketStore';
 import {openFolderStore} from './photos/folderStore';
 import {PhotoLibrary} from './photos/PhotoLibrary';
+import type {PhotoServices} from './photos/routes';
 import type {Settings} from './settings';
 
-interface Surroundings {
+interface Surroundings extends Pick<AuthServices, 'publicUrl'> {
   catalogue: Catalogue;
   /** Undefined while the model loads. */
   identifier(): Identifier | undefined;
-  /** Known only once the server listens, where the system picks the port. */
-  publicUrl(): string;
   /** Writes for the person at the terminal. */
   print(text: string): void;
 }
 
 /** What the routes work with. */
-export interface Services extends Surroundings {
-  accountDeletion: AccountDeletion;
-  db: Db;
-  delivery: Delivery;
-  emailSignIn: EmailSignIn;
+export interface Services
+  extends Surroundings, AccountServices, AuthServices, PhotoServices {
   limits: Limits;
-  photos: PhotoLibrary;
-  sessions: Sessions;
-  socialSignIn: SocialSignIn;
 }
 
 export function blame(setting: string): (cause: Error) => never {

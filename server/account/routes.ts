@@ -1,10 +1,16 @@
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {bearerOf} from '../auth/bearer';
+import type {Sessions} from '../auth/Sessions';
 import {ERROR_RESPONSES} from '../http/errorReplies';
 import {BEARER, noContentSchema} from '../http/openApi';
-import type {Services} from '../services';
+import type {AccountDeletion} from './AccountDeletion';
 
-export const accountRoutes: FastifyPluginAsyncZod<Services> = async (
+export interface AccountServices {
+  accountDeletion: AccountDeletion;
+  sessions: Sessions;
+}
+
+export const accountRoutes: FastifyPluginAsyncZod<AccountServices> = async (
   app,
   {accountDeletion, sessions},
 ) => {

@@ -1,7 +1,7 @@
 import {randomUUID, timingSafeEqual} from 'node:crypto';
 import {type JWTPayload, jwtVerify, SignJWT} from 'jose';
 import type {Session, Tokens} from '../../contract';
-import {lockOpenAccount, type User} from '../account/users';
+import {lockOpenAccount, type User} from './users';
 import type {Db} from '../database';
 import {DAY} from '../durations';
 import {unauthorised} from '../http/HttpError';

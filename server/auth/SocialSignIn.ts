@@ -7,7 +7,7 @@ import {
   type SocialStartReply,
   type SocialStartRequest,
 } from '../../contract';
-import type {Identity} from '../account/users';
+import type {Identity} from './users';
 import {HttpError} from '../http/HttpError';
 import type {ProviderSettings} from '../settings';
 import {type Keys, randomToken} from './Keys';

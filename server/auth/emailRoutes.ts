@@ -6,12 +6,12 @@ import {
   SIGN_IN_PATH,
   verifyRequestSchema,
 } from '../../contract';
-import {userWithEmail} from '../account/users';
+import {userWithEmail} from './users';
 import {ERROR_RESPONSES} from '../http/errorReplies';
-import type {Services} from '../services';
+import type {AuthServices} from './AuthServices';
 import {clientOf} from './Limits';
 
-export const emailRoutes: FastifyPluginAsyncZod<Services> = async (
+export const emailRoutes: FastifyPluginAsyncZod<AuthServices> = async (
   app,
   {db, delivery, emailSignIn, publicUrl, sessions},
 ) => {

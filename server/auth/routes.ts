@@ -6,11 +6,11 @@ import {
 } from '../../contract';
 import {ERROR_RESPONSES} from '../http/errorReplies';
 import {noContentSchema} from '../http/openApi';
-import type {Services} from '../services';
+import type {AuthServices} from './AuthServices';
 import {emailRoutes} from './emailRoutes';
 import {socialRoutes} from './socialRoutes';
 
-export const authRoutes: FastifyPluginAsyncZod<Services> = async (
+export const authRoutes: FastifyPluginAsyncZod<AuthServices> = async (
   app,
   services,
 ) => {

@@ -8,10 +8,10 @@ import {
   socialStartReplySchema,
   socialStartRequestSchema,
 } from '../../contract';
-import {userWithIdentity} from '../account/users';
+import {userWithIdentity} from './users';
 import {ERROR_RESPONSES} from '../http/errorReplies';
 import {noContentSchema} from '../http/openApi';
-import type {Services} from '../services';
+import type {AuthServices} from './AuthServices';
 import {CALLBACK_PATH, clientOfState} from './SocialSignIn';
 
 const providerAnswerSchema = z.object({
@@ -21,7 +21,7 @@ const providerAnswerSchema = z.object({
   error: z.string().max(100).optional(),
 });
 
-export const socialRoutes: FastifyPluginAsyncZod<Services> = async (
+export const socialRoutes: FastifyPluginAsyncZod<AuthServices> = async (
   app,
   {db, publicUrl, sessions, socialSignIn},
 ) => {

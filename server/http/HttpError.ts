@@ -21,3 +21,8 @@ export class HttpError extends Error {
 export function unauthorised(): HttpError {
   return new HttpError(401, 'unauthorised', 'Sign in again.');
 }
+
+export function busy(retryAfterSeconds: number): HttpError {
+  const message = 'The server is busy. Try again in a moment.';
+  return new HttpError(429, 'busy', message, {retryAfterSeconds});
+}

@@ -9,7 +9,7 @@ import type {
 import {type ErrorReply, errorReplySchema} from '../../contract';
 import {BusyError} from '../identification/Identifier';
 import {UnreadablePhotoError} from '../images';
-import {HttpError} from './HttpError';
+import {busy, HttpError} from './HttpError';
 
 const FRAMEWORK_CODES: Record<number, string> = {
   403: 'forbidden',
@@ -40,8 +40,7 @@ function toHttpError(error: FastifyError): HttpError {
     return error;
   }
   if (error instanceof BusyError) {
-    const {message, retryAfterSeconds} = error;
-    return new HttpError(429, 'busy', message, {retryAfterSeconds});
+    return busy(error.retryAfterSeconds);
   }
   const {validation, statusCode = 500, message} = error;
   if (validation) {

@@ -1,7 +1,7 @@
 import {createHash, randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
 import {QUOTA_EXCEEDED} from '../../contract';
-import {lockOpenAccount} from '../account/users';
+import {lockOpenAccount} from '../auth/users';
 import type {Db} from '../database';
 import {HttpError} from '../http/HttpError';
 import {cleanJpeg} from '../images';

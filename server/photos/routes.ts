@@ -7,13 +7,19 @@ import {
   uploadReplySchema,
 } from '../../contract';
 import {requireSignIn} from '../auth/bearer';
+import type {Sessions} from '../auth/Sessions';
 import {ERROR_RESPONSES} from '../http/errorReplies';
 import {BEARER, binarySchema, noContentSchema} from '../http/openApi';
-import type {Services} from '../services';
 import {ownPhoto} from './ownPhoto';
+import type {PhotoLibrary} from './PhotoLibrary';
 import {UPLOAD_LIMITS, UploadGate} from './upload';
 
-export const photoRoutes: FastifyPluginAsyncZod<Services> = async (
+export interface PhotoServices {
+  photos: PhotoLibrary;
+  sessions: Sessions;
+}
+
+export const photoRoutes: FastifyPluginAsyncZod<PhotoServices> = async (
   app,
   {photos, sessions},
 ) => {

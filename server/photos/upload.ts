@@ -1,7 +1,6 @@
 import type {FastifyRequest} from 'fastify';
 import {MAX_UPLOAD_BYTES, PHOTO_FIELD} from '../../contract';
-import {HttpError} from '../http/HttpError';
-import {BusyError} from '../identification/Identifier';
+import {busy, HttpError} from '../http/HttpError';
 
 const MEBIBYTE = 1024 * 1024;
 const MAX_FORM_BYTES = MAX_UPLOAD_BYTES + 64 * 1024;
@@ -77,7 +76,7 @@ export class UploadGate {
     }
     const weight = Math.max(size, LEAST_WEIGHT);
     if (this.inFlight + weight > MAX_BYTES_IN_FLIGHT) {
-      throw new BusyError(RETRY_AFTER_SECONDS);
+      throw busy(RETRY_AFTER_SECONDS);
     }
     this.inFlight += weight;
     try {
