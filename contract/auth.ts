@@ -79,3 +79,9 @@ export const sessionSchema = tokensSchema.extend({
   }),
 });
 export type Session = z.infer<typeof sessionSchema>;
+
+/**
+ * On the empty reply to `DELETE /account`: `true`, or `false` when the account
+ * was gone already.
+ */
+export const ACCOUNT_DELETED_HEADER = 'account-deleted';

@@ -7,5 +7,9 @@ export const healthSchema = z.object({
     .nullable()
     .describe('Why the default model is not the one that runs'),
   catalogueVersion: z.string().describe('Changes whenever a profile does'),
+  storageIsFull: z
+    .boolean()
+    .optional()
+    .describe('Then uploads get 503, and everything else still works'),
 });
 export type Health = z.infer<typeof healthSchema>;

@@ -1,4 +1,6 @@
 export * from './auth';
+export * from './backup';
+export * from './backupRecords';
 export * from './danger';
 export * from './errors';
 export * from './health';

@@ -2,6 +2,7 @@ import {type AddressInfo, isIPv6} from 'node:net';
 import type {FastifyBaseLogger} from 'fastify';
 import {accountRoutes} from './account/routes';
 import {authRoutes} from './auth/routes';
+import {backupRoutes} from './backups/routes';
 import type {Catalogue} from './catalogue';
 import {createApp} from './http/createApp';
 import {healthRoute} from './http/healthRoute';
@@ -65,11 +66,16 @@ export async function startServer({
     await services.db.destroy();
   });
 
+  app.addHook('onError', async (_request, _reply, error) =>
+    services.room.note(error),
+  );
+
   for (const routes of [
     healthRoute,
     authRoutes,
     accountRoutes,
     photoRoutes,
+    backupRoutes,
     identifyRoutes,
     speciesRoutes,
   ]) {

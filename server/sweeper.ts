@@ -12,6 +12,7 @@ export async function sweep(services: Services): Promise<void> {
   await services.sessions.sweep();
   await services.accountDeletion.sweep();
   await services.photos.sweep(Date.now() - UPLOAD_ABANDONED_AFTER);
+  await services.photos.measureOlder();
 }
 
 /** Sweeps now and every minute. Returns the function that stops it. */

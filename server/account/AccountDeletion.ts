@@ -10,22 +10,25 @@ export class AccountDeletion {
   /**
    * Closes the account, removes its photos, then removes it. Safe to repeat
    * after a failure at any point; it goes by id, which no later account shares.
+   * Resolves to false when nothing of it was left.
    */
-  async delete(userId: string): Promise<void> {
+  async delete(userId: string): Promise<boolean> {
     const {db, eraseDeletedRows} = this.database;
-    await db.transaction().execute(async closing => {
-      await closing
+    const existed = await db.transaction().execute(async closing => {
+      const {numUpdatedRows} = await closing
         .updateTable('users')
         .set({email: null})
         .where('id', '=', userId)
-        .execute();
-      for (const table of ['sessions', 'identities'] as const) {
+        .executeTakeFirstOrThrow();
+      for (const table of ['sessions', 'identities', 'backups'] as const) {
         await closing.deleteFrom(table).where('userId', '=', userId).execute();
       }
+      return numUpdatedRows > 0;
     });
     await this.photos.removeAll(userId);
     await db.deleteFrom('users').where('id', '=', userId).execute();
     eraseDeletedRows?.();
+    return existed;
   }
 
   /** Finishes interrupted deletions, in case their device never asks again. */

@@ -4,6 +4,7 @@ import type {Session, Tokens} from '../../contract';
 import {lockOpenAccount, type User} from './users';
 import type {Db} from '../database';
 import {DAY} from '../durations';
+import type {Caller} from '../http/Caller';
 import {unauthorised} from '../http/HttpError';
 import type {Keys} from './Keys';
 
@@ -74,19 +75,19 @@ export class Sessions {
   }
 
   /** Asks the database each time, so that a sign-out takes effect at once. */
-  async userOfAccessToken(token: string): Promise<string> {
-    const id = (await this.claimsOf(token, 'access'))?.sid;
+  async callerOf(accessToken: string): Promise<Caller> {
+    const id = (await this.claimsOf(accessToken, 'access'))?.sid;
     const session =
       typeof id === 'string' &&
       (await this.db
         .selectFrom('sessions')
-        .select('userId')
+        .select(['userId', 'id as sessionId'])
         .where('id', '=', id)
         .executeTakeFirst());
     if (!session) {
       throw unauthorised();
     }
-    return session.userId;
+    return session;
   }
 
   async userOfDeletionToken(token: string): Promise<string | undefined> {

@@ -1,10 +1,11 @@
 import type {FastifyInstance, FastifyRequest} from 'fastify';
+import type {Caller} from '../http/Caller';
 import type {Sessions} from './Sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {
     /** Set on the routes behind `requireSignIn`. */
-    userId: string;
+    caller: Caller;
   }
 }
 
@@ -14,8 +15,8 @@ export function bearerOf({headers}: FastifyRequest): string {
 
 /** Guards every route of a plugin, before any body is read. */
 export function requireSignIn(app: FastifyInstance, sessions: Sessions): void {
-  app.decorateRequest('userId', '');
+  app.decorateRequest('caller');
   app.addHook('onRequest', async request => {
-    request.userId = await sessions.userOfAccessToken(bearerOf(request));
+    request.caller = await sessions.callerOf(bearerOf(request));
   });
 }

@@ -6,7 +6,7 @@ import {openPostgres} from './postgres';
 import {openSqlite} from './sqlite';
 import type {Db, Tables} from './tables';
 
-export type {Db};
+export type {Db, Tables};
 
 export interface Database extends Pick<Engine, 'eraseDeletedRows'> {
   db: Db;

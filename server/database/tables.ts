@@ -1,4 +1,7 @@
-import type {Kysely} from 'kysely';
+import type {Generated, Kysely} from 'kysely';
+import type {BackupKind} from '../../contract';
+
+type Flag = 0 | 1;
 
 /** Times are milliseconds since 1970. */
 export interface Tables {
@@ -33,6 +36,34 @@ export interface Tables {
     key: string;
     state: 'incoming' | 'kept' | 'outgoing';
     createdAt: number;
+    /** Null until it is kept, or until the sweep has measured an older one. */
+    bytes: number | null;
+    /** Its owner has deleted it, and it stays only while a backup names it. */
+    isUnwanted: Generated<Flag>;
+  };
+  backups: {
+    userId: string;
+    id: string;
+    version: number;
+    lastStep: string;
+    revision: number;
+    finds: number;
+    species: number;
+    bytes: number;
+    isComplete: Flag;
+    createdAt: number;
+    updatedAt: number;
+  };
+  backupRecords: {
+    userId: string;
+    backupId: string;
+    /** Its kind and its id. */
+    name: string;
+    kind: BackupKind;
+    /** Differs for each record of a backup, and rises when it is rewritten. */
+    revision: number;
+    photoKey: string | null;
+    json: string;
   };
 }
 

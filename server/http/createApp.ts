@@ -1,14 +1,14 @@
 import helmet from '@fastify/helmet';
 import Fastify, {type FastifyInstance, LogController} from 'fastify';
 import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
-import {MINUTE} from '../durations';
 import type {Settings} from '../settings';
 import {drainOnClose} from './drain';
-import {refuseOnSocket, replyWithError} from './errorReplies';
+import {refuseUnparsed, replyWithError} from './errorReplies';
 import {HttpError} from './HttpError';
 import {refuseRelayed} from './localOnly';
 import {loggerOptions, logRequest, type LogStream} from './logging';
 import {describeRoutes} from './openApi';
+import {watchPace} from './pace';
 import {securityHeaders} from './securityHeaders';
 
 const MAX_JSON_BYTES = 32 * 1024;
@@ -23,13 +23,12 @@ export async function createApp(
     logController: new LogController({disableRequestLogging: true}),
     trustProxy: settings.trustedProxies,
     bodyLimit: MAX_JSON_BYTES,
-    requestTimeout: MINUTE,
     // Draining is a hook, and the limit on plugins would cut it short.
     pluginTimeout: 0,
     forceCloseConnections: true,
     return503OnClosing: false,
     frameworkErrors: replyWithError,
-    clientErrorHandler: refuseOnSocket,
+    clientErrorHandler: refuseUnparsed,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
@@ -44,6 +43,7 @@ export async function createApp(
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
+  app.addHook('onRequest', watchPace);
   drainOnClose(app);
   if (!settings.mail) {
     app.addHook('onRequest', refuseRelayed);

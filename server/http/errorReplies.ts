@@ -10,6 +10,7 @@ import {type ErrorReply, errorReplySchema} from '../../contract';
 import {BusyError} from '../identification/Identifier';
 import {UnreadablePhotoError} from '../images';
 import {busy, HttpError} from './HttpError';
+import {isOutOfRoom, storageFull} from './StorageRoom';
 
 const FRAMEWORK_CODES: Record<number, string> = {
   403: 'forbidden',
@@ -36,6 +37,9 @@ function codeOf(status: number): string {
 }
 
 function toHttpError(error: FastifyError): HttpError {
+  if (isOutOfRoom(error)) {
+    return storageFull(error);
+  }
   if (error instanceof HttpError) {
     return error;
   }
@@ -79,8 +83,11 @@ export function replyWithError(
 }
 
 /** For a request that Node's parser gave up on, which has no reply object. */
-export function refuseOnSocket(error: ConnectionError, socket: Socket): void {
-  const status = PARSER_STATUSES[error.code] ?? 400;
+export function refuseUnparsed(error: ConnectionError, socket: Socket): void {
+  refuseOnSocket(PARSER_STATUSES[error.code] ?? 400, socket);
+}
+
+export function refuseOnSocket(status: number, socket: Socket): void {
   const message = String(STATUS_CODES[status]);
   const body = JSON.stringify({
     error: codeOf(status),

@@ -6,7 +6,7 @@ import {HttpError} from './HttpError';
 
 export const healthRoute: FastifyPluginAsyncZod<Services> = async (
   app,
-  {catalogue, identifier},
+  {catalogue, identifier, room},
 ) => {
   app.get(
     '/health',
@@ -23,7 +23,11 @@ export const healthRoute: FastifyPluginAsyncZod<Services> = async (
           retryAfterSeconds: 1,
         });
       }
-      return {...status, catalogueVersion: catalogue.version};
+      return {
+        ...status,
+        catalogueVersion: catalogue.version,
+        storageIsFull: await room.isFull(),
+      };
     },
   );
 };

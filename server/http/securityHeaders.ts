@@ -12,6 +12,8 @@ export function securityHeaders(publicUrl = ''): FastifyHelmetOptions {
       useDefaults: false,
       directives: {
         defaultSrc: [SELF],
+        // The HEIC decoder. It allows no `eval` of JavaScript.
+        scriptSrc: [SELF, "'wasm-unsafe-eval'"],
         styleSrc: [SELF, "'unsafe-inline'"],
         imgSrc: OWN_AND_LOCAL,
         mediaSrc: OWN_AND_LOCAL,

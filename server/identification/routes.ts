@@ -3,8 +3,10 @@ import {identifyReplySchema, identifyRequestSchema} from '../../contract';
 import {requireSignIn} from '../auth/bearer';
 import {ERROR_RESPONSES} from '../http/errorReplies';
 import {BEARER} from '../http/openApi';
+import {whenGone} from '../http/whenGone';
 import {ownPhoto} from '../photos/ownPhoto';
 import type {Services} from '../services';
+import {FairQueue} from './FairQueue';
 import {BusyError} from './Identifier';
 
 const RETRY_WHILE_STARTING_SECONDS = 5;
@@ -14,6 +16,7 @@ export const identifyRoutes: FastifyPluginAsyncZod<Services> = async (
   {identifier, photos, sessions},
 ) => {
   requireSignIn(app, sessions);
+  const queue = new FairQueue();
 
   app.post(
     '/identify',
@@ -25,18 +28,21 @@ export const identifyRoutes: FastifyPluginAsyncZod<Services> = async (
         response: {200: identifyReplySchema, ...ERROR_RESPONSES},
       },
     },
-    async ({userId, body: {photoKey, language, lat, lng, region, focus}}) => {
+    async ({caller, body}, reply) => {
+      const {photoKey, language, lat, lng, region, focus} = body;
       const ready = identifier();
       if (!ready) {
         throw new BusyError(RETRY_WHILE_STARTING_SECONDS);
       }
       const hasPlace = typeof lat === 'number' && typeof lng === 'number';
-      return ready.identify(await ownPhoto(photos, userId, photoKey), {
-        language,
-        place: hasPlace ? {lat, lng} : undefined,
-        region: region ?? undefined,
-        focus: focus ?? undefined,
-      });
+      return queue.run(caller, whenGone(reply), async () =>
+        ready.identify(await ownPhoto(photos, caller.userId, photoKey), {
+          language,
+          place: hasPlace ? {lat, lng} : undefined,
+          region: region ?? undefined,
+          focus: focus ?? undefined,
+        }),
+      );
     },
   );
 };

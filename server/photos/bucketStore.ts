@@ -4,6 +4,7 @@ import type {BucketSettings} from '../settings';
 import type {PhotoStore} from './PhotoStore';
 
 const TIMEOUT = 20 * SECOND;
+const INSUFFICIENT_STORAGE = 507;
 
 export function bucketClient(bucket: BucketSettings): AwsClient {
   return new AwsClient({...bucket, service: 's3', retries: 2});
@@ -15,20 +16,21 @@ export async function openBucketStore(
   const client = bucketClient(bucket);
   const urlOf = (id: string): string => `${bucket.url}/photos/${id}.jpg`;
 
-  /** Resolves to the reply's body, or to undefined on a 404. */
+  /** Resolves to undefined on a 404. */
   async function send(
     url: string,
     init: RequestInit,
-  ): Promise<Buffer | undefined> {
+  ): Promise<{body: Buffer; headers: Headers} | undefined> {
     const signal = AbortSignal.timeout(TIMEOUT);
     const response = await client.fetch(url, {...init, signal});
     const body = Buffer.from(await response.arrayBuffer());
     if (!response.ok && (response.status !== 404 || init.method === 'PUT')) {
-      throw new Error(
-        `the store answered ${init.method} with ${response.status}`,
+      throw Object.assign(
+        new Error(`the store answered ${init.method} with ${response.status}`),
+        response.status === INSUFFICIENT_STORAGE && {code: 'ENOSPC'},
       );
     }
-    return response.ok ? body : undefined;
+    return response.ok ? {body, headers: response.headers} : undefined;
   }
 
   if (!(await send(bucket.url, {method: 'HEAD'}))) {
@@ -42,7 +44,11 @@ export async function openBucketStore(
         body: new Uint8Array(jpeg),
       });
     },
-    get: id => send(urlOf(id), {method: 'GET'}),
+    get: async id => (await send(urlOf(id), {method: 'GET'}))?.body,
+    async sizeOf(id) {
+      const found = await send(urlOf(id), {method: 'HEAD'});
+      return found && Number(found.headers.get('content-length'));
+    },
     async remove(id) {
       await send(urlOf(id), {method: 'DELETE'});
     },

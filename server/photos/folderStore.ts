@@ -1,12 +1,11 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import {syncFolder} from '../syncFolder';
 import type {PhotoStore} from './PhotoStore';
 
-async function syncFolder(folder: string): Promise<void> {
-  // Windows cannot open a folder, and journals a rename by itself.
-  if (process.platform !== 'win32') {
-    const handle = await fs.open(folder);
-    await handle.sync().finally(() => handle.close());
+function absent(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== 'ENOENT') {
+    throw error;
   }
 }
 
@@ -26,17 +25,18 @@ export async function openFolderStore(dataDir: string): Promise<PhotoStore> {
       if (await fs.mkdir(folder, {recursive: true})) {
         await syncFolder(photos);
       }
-      await fs.writeFile(draftOf(id), jpeg, {flush: true, mode: 0o600});
+      await fs
+        .writeFile(draftOf(id), jpeg, {flush: true, mode: 0o600})
+        .catch(async (error: unknown) => {
+          // On a full disk, half a photo must not hold the last of the room.
+          await fs.rm(draftOf(id), {force: true});
+          throw error;
+        });
       await fs.rename(draftOf(id), fileOf(id));
       await syncFolder(folder);
     },
-    get: id =>
-      fs.readFile(fileOf(id)).catch((error: NodeJS.ErrnoException) => {
-        if (error.code !== 'ENOENT') {
-          throw error;
-        }
-        return undefined;
-      }),
+    get: id => fs.readFile(fileOf(id)).catch(absent),
+    sizeOf: id => fs.stat(fileOf(id)).then(({size}) => size, absent),
     async remove(id) {
       await fs.rm(draftOf(id), {force: true});
       await fs.rm(fileOf(id), {force: true});

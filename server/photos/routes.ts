@@ -1,27 +1,34 @@
 import multipart from '@fastify/multipart';
-import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
+import {
+  type FastifyPluginAsyncZod,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
 import {z} from 'zod';
 import {
   PHOTO_FIELD,
   photoParamsSchema,
+  uploadQuerySchema,
   uploadReplySchema,
 } from '../../contract';
 import {requireSignIn} from '../auth/bearer';
 import type {Sessions} from '../auth/Sessions';
 import {ERROR_RESPONSES} from '../http/errorReplies';
 import {BEARER, binarySchema, noContentSchema} from '../http/openApi';
+import type {StorageRoom} from '../http/StorageRoom';
+import {whenGone} from '../http/whenGone';
 import {ownPhoto} from './ownPhoto';
 import type {PhotoLibrary} from './PhotoLibrary';
 import {UPLOAD_LIMITS, UploadGate} from './upload';
 
 export interface PhotoServices {
   photos: PhotoLibrary;
+  room: StorageRoom;
   sessions: Sessions;
 }
 
 export const photoRoutes: FastifyPluginAsyncZod<PhotoServices> = async (
   app,
-  {photos, sessions},
+  {photos, room, sessions},
 ) => {
   requireSignIn(app, sessions);
   await app.register(multipart, {
@@ -33,20 +40,28 @@ export const photoRoutes: FastifyPluginAsyncZod<PhotoServices> = async (
   app.post(
     '/photos',
     {
+      config: {isUpload: true},
       schema: {
         summary: 'Store a photo, without its metadata',
         security: BEARER,
         consumes: ['multipart/form-data'],
+        querystring: uploadQuerySchema,
         body: z.object({[PHOTO_FIELD]: binarySchema}),
         response: {200: uploadReplySchema, ...ERROR_RESPONSES},
       },
       // The form is a stream, which the gate checks as it reads.
-      validatorCompiler: () => () => true,
+      validatorCompiler: route =>
+        route.httpPart === 'body'
+          ? () => true
+          : validatorCompiler({...route, schema: uploadQuerySchema}),
     },
-    request =>
-      uploads.receive(request, async photo => ({
-        photoKey: await photos.add(request.userId, photo),
-      })),
+    async (request, reply) => {
+      const options = {key: request.query.key, signal: whenGone(reply)};
+      await room.refuseIfFull();
+      return uploads.receive(request, reply, async photo => ({
+        photoKey: await photos.add(request.caller.userId, photo, options),
+      }));
+    },
   );
 
   app.get(
@@ -65,7 +80,7 @@ export const photoRoutes: FastifyPluginAsyncZod<PhotoServices> = async (
         },
       },
     },
-    async ({userId, params}, reply) => {
+    async ({caller: {userId}, params}, reply) => {
       const jpeg = await ownPhoto(photos, userId, params.key);
       return reply.type('image/jpeg').send(jpeg);
     },
@@ -75,13 +90,13 @@ export const photoRoutes: FastifyPluginAsyncZod<PhotoServices> = async (
     '/photos/:key',
     {
       schema: {
-        summary: 'Delete one of your photos, if it is still there',
+        summary: 'Delete one of your photos, once no backup names it',
         security: BEARER,
         params: photoParamsSchema,
         response: {204: noContentSchema, ...ERROR_RESPONSES},
       },
     },
-    async ({userId, params}, reply) => {
+    async ({caller: {userId}, params}, reply) => {
       await photos.remove(userId, params.key);
       return reply.code(204).send();
     },

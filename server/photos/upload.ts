@@ -1,13 +1,14 @@
-import type {FastifyRequest} from 'fastify';
+import type {FastifyReply, FastifyRequest} from 'fastify';
 import {MAX_UPLOAD_BYTES, PHOTO_FIELD} from '../../contract';
+import {FairRoom, type Place} from '../http/FairRoom';
 import {busy, HttpError} from '../http/HttpError';
+import {MEGABYTE} from '../sizes';
 
-const MEBIBYTE = 1024 * 1024;
 const MAX_FORM_BYTES = MAX_UPLOAD_BYTES + 64 * 1024;
 /** Room for a class that sends the largest photos allowed, all at once. */
 const MAX_BYTES_IN_FLIGHT = 32 * MAX_FORM_BYTES;
 /** A tiny file can decode to a huge picture, so it counts for this much. */
-const LEAST_WEIGHT = 1.5 * MEBIBYTE;
+const LEAST_WEIGHT = 1.5 * MEGABYTE;
 const RETRY_AFTER_SECONDS = 3;
 
 export const UPLOAD_LIMITS = {
@@ -17,7 +18,7 @@ export const UPLOAD_LIMITS = {
 };
 
 function tooLarge(): HttpError {
-  const message = `A photo can be at most ${MAX_UPLOAD_BYTES / MEBIBYTE} MB.`;
+  const message = `A photo can be at most ${MAX_UPLOAD_BYTES / MEGABYTE} MB.`;
   return new HttpError(413, 'photo_too_large', message);
 }
 
@@ -58,12 +59,13 @@ async function readPhotoField(request: FastifyRequest): Promise<Buffer> {
   return photo;
 }
 
-/** Bounds the memory of uploads, by refusing one before its body is read. */
+/** Bounds the memory of uploads, and shares it out among those who send them. */
 export class UploadGate {
-  private inFlight = 0;
+  private readonly room = new FairRoom(MAX_BYTES_IN_FLIGHT);
 
   async receive<Result>(
     request: FastifyRequest,
+    reply: FastifyReply,
     keep: (photo: Buffer) => Promise<Result>,
   ): Promise<Result> {
     if (!request.isMultipart()) {
@@ -75,14 +77,23 @@ export class UploadGate {
       throw tooLarge();
     }
     const weight = Math.max(size, LEAST_WEIGHT);
-    if (this.inFlight + weight > MAX_BYTES_IN_FLIGHT) {
+    const place: Place = {...request.caller, weight};
+    if (!this.room.enter(place)) {
       throw busy(RETRY_AFTER_SECONDS);
     }
-    this.inFlight += weight;
     try {
-      return await keep(await readPhotoField(request));
+      const photo = await new Promise<Buffer>((resolve, reject) => {
+        place.evict = () => {
+          // Only a closed connection lets go of what it has sent so far.
+          reply.header('connection', 'close');
+          reject(busy(RETRY_AFTER_SECONDS));
+        };
+        readPhotoField(request).then(resolve, reject);
+      });
+      place.evict = undefined;
+      return await keep(photo);
     } finally {
-      this.inFlight -= weight;
+      this.room.leave(place);
     }
   }
 }

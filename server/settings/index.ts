@@ -27,6 +27,12 @@ export interface MailSettings {
   from: string;
 }
 
+/** What one account can keep. */
+export interface PhotoQuota {
+  photos: number;
+  megabytes: number;
+}
+
 export interface Settings {
   host: string;
   port: number;
@@ -39,7 +45,7 @@ export interface Settings {
   mail?: MailSettings;
   providers: ProviderSettings[];
   signingSecret?: string;
-  photoQuota: number;
+  photoQuota: PhotoQuota;
   logLevel: string;
 }
 
@@ -134,7 +140,7 @@ export function readSettings(env: Environment): Settings {
       : undefined,
     providers: readProviders(env),
     signingSecret: server.SIGNING_SECRET,
-    photoQuota: server.PHOTO_QUOTA,
+    photoQuota: {photos: server.PHOTO_QUOTA, megabytes: server.PHOTO_QUOTA_MB},
     logLevel: server.LOG_LEVEL,
   };
 }

@@ -49,6 +49,7 @@ export const serverVariables = z.object({
   MAIL_FROM: z.string().includes('@', 'must hold an email address').optional(),
   SIGNING_SECRET: z.string().min(32, 'needs 32 characters or more').optional(),
   PHOTO_QUOTA: wholeNumber(1, 1_000_000).default(50_000),
+  PHOTO_QUOTA_MB: wholeNumber(1, 10_000_000).default(10_000),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     // In a terminal, a line for each request would bury the sign-in code.

@@ -42,7 +42,7 @@ describe('bad input', () => {
     const {accessToken: token} = await server.signIn();
     const {paths} = (await server.api.call('GET /openapi.json')).body;
     const routes = Object.keys(paths).filter(path => paths[path].post);
-    expect(routes).toHaveLength(9);
+    expect(routes).toHaveLength(10);
     const field = fc.constantFrom(
       ...'email code token attempt provider client refreshToken'.split(' '),
       ...'photoKey language lat lng text scientificName'.split(' '),

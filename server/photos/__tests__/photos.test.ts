@@ -8,6 +8,7 @@ import {
   type Session,
 } from '../../../contract';
 import {MINUTE} from '../../durations';
+import type {Caller} from '../../http/Caller';
 import {BusyError} from '../../identification/Identifier';
 import {sweep} from '../../sweeper';
 import {photoForm} from '../../testing/ApiClient';
@@ -173,16 +174,16 @@ test('uploads past the memory budget wait, and dropped ones free it', async () =
 
 test('uploads dropped while their token is checked free it too', async () => {
   const {sessions} = server.services;
-  const checks: ((userId: string) => void)[] = [];
+  const checks: ((caller: Caller) => void)[] = [];
   const check = jest
-    .spyOn(sessions, 'userOfAccessToken')
+    .spyOn(sessions, 'callerOf')
     .mockImplementation(() => new Promise(resolve => checks.push(resolve)));
   const stalled = Array.from({length: 32}, stalledUpload);
   await waitFor('the uploads', () => checks.length === stalled.length);
   stalled.forEach(one => one.destroy());
   check.mockRestore();
   expect((await upload()).status).toBe(200);
-  checks.forEach(finish => finish(owner.user.id));
+  checks.forEach(finish => finish({userId: owner.user.id, sessionId: 'a'}));
   expect((await upload()).status).toBe(200);
 });
 

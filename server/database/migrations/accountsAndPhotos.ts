@@ -1,18 +1,9 @@
-import {
-  type ColumnDefinitionBuilder as Column,
-  type Kysely,
-  type Migration,
-  Migrator,
-  sql,
-} from 'kysely';
-import type {Db} from './tables';
+import {type Kysely, sql} from 'kysely';
+import {owner, primary, required} from './columns';
 
-const primary = (column: Column): Column => column.primaryKey().notNull();
-const required = (column: Column): Column => column.notNull();
-const owner = (column: Column): Column =>
-  column.notNull().references('users.id');
-
-async function createTables({schema}: Kysely<unknown>): Promise<void> {
+export async function accountsAndPhotos({
+  schema,
+}: Kysely<unknown>): Promise<void> {
   const statements = [
     schema
       .createTable('secrets')
@@ -76,20 +67,5 @@ async function createTables({schema}: Kysely<unknown>): Promise<void> {
   ];
   for (const statement of statements) {
     await statement.execute();
-  }
-}
-
-/** The last name is the version of the stored format. Only ever append. */
-const MIGRATIONS: Record<string, Migration> = {
-  '001-accounts-and-photos': {up: createTables},
-};
-
-export async function migrate(db: Db): Promise<void> {
-  const {error} = await new Migrator({
-    db,
-    provider: {getMigrations: async () => MIGRATIONS},
-  }).migrateToLatest();
-  if (error) {
-    throw error;
   }
 }
