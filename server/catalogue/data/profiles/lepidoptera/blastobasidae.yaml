@@ -34,4 +34,9 @@ Blastobasis glandulella:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe]
   danger: harmless
+  behaviour:
+    en: Its caterpillar grows up inside a fallen acorn or chestnut. It often gets in through a hole that a weevil has already made.
+    fr: Sa chenille grandit dans un gland ou une châtaigne tombés au sol. Elle y entre souvent par le trou qu'un charançon a déjà percé.
+    es: Su oruga crece dentro de una bellota o una castaña caída. A menudo entra por el agujero que ya hizo un gorgojo.
+    de: Ihre Raupe wächst in einer herabgefallenen Eichel oder Kastanie heran. Oft schlüpft sie durch ein Loch hinein, das ein Rüsselkäfer gebohrt hat.
   look: narrow grey moth with a pale angled band edged dark and a few black dots

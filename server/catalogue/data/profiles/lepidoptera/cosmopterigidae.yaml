@@ -38,6 +38,11 @@ Limnaecia phragmitella:
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: The caterpillars spend the winter inside the brown heads of cattails, eating the seeds. Their silk stops the fluff from blowing away, so those heads look shaggy until spring.
+    fr: 'Les chenilles passent l''hiver dans les épis bruns des massettes, dont elles mangent les graines. Leur soie empêche le duvet de s''envoler : ces épis restent ébouriffés jusqu''au printemps.'
+    es: Las orugas pasan el invierno en las espigas pardas de las espadañas, comiendo semillas. Su seda impide que la pelusa se vuele, y esas espigas siguen despeinadas hasta la primavera.
+    de: Die Raupen überwintern in den braunen Kolben des Rohrkolbens und fressen die Samen. Ihre Seide hält die Wolle fest, darum sehen solche Kolben bis zum Frühling zerzaust aus.
   look: slender glossy straw-coloured moth with two white-ringed dark dots
 
 Macrobathra:

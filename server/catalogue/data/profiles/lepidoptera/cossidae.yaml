@@ -114,6 +114,11 @@ Prionoxystus robiniae:
   regions: [western-north-america, eastern-north-america]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: The caterpillar tunnels through living oak, ash and locust trees, and may take three or four years to grow. The male moth hides an orange-yellow patch on each hindwing.
+    fr: La chenille creuse le bois vivant des chênes, des frênes et des robiniers, et peut mettre trois ou quatre ans à grandir. Le mâle cache une tache jaune orangé sur chaque aile arrière.
+    es: La oruga perfora robles, fresnos y falsas acacias vivos, y puede tardar tres o cuatro años en crecer. El macho esconde una mancha anaranjada en cada ala trasera.
+    de: Die Raupe bohrt in lebenden Eichen, Eschen und Robinien und kann drei bis vier Jahre zum Wachsen brauchen. Das Männchen verbirgt auf jedem Hinterflügel einen orangegelben Fleck.
   look: large stout moth with translucent grey, black-netted wings, the male with orange hindwing patches
   forms:
     female: large heavy grey moth with long translucent wings finely netted with black
@@ -139,5 +144,10 @@ Zeuzera pyrina:
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: This white moth with blue-black spots never eats. Its yellow caterpillar spends up to three years tunnelling in the branches of apple, pear and many other trees.
+    fr: Ce papillon blanc à points bleu-noir ne mange jamais. Sa chenille jaune passe jusqu'à trois ans à creuser les branches des pommiers, des poiriers et de bien d'autres arbres.
+    es: Esta polilla blanca con puntos negros azulados nunca come. Su oruga amarilla pasa hasta tres años perforando ramas de manzanos, perales y muchos otros árboles.
+    de: Dieser weiße Falter mit blauschwarzen Tupfen frisst nie. Seine gelbe Raupe bohrt bis zu drei Jahre lang in Ästen von Apfel, Birne und vielen anderen Bäumen.
   look: white moth covered in blue-black spots, with six large spots on its furry thorax
   larvaLook: yellow caterpillar with black dots and a dark head shield, inside a branch

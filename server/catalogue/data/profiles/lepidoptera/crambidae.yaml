@@ -35,6 +35,11 @@ Achyra affinitalis:
   colours: [brown]
   regions: [australia, new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: It is common across Australia and also lives in New Zealand. The caterpillars spin webs over cotton, lucerne and weeds, and wriggle wildly when disturbed.
+    fr: Commune en Australie, elle vit aussi en Nouvelle-Zélande. Ses chenilles tissent des toiles sur le coton, la luzerne et les herbes folles, et se tortillent vivement si on les dérange.
+    es: Es común en Australia y vive también en Nueva Zelanda. Sus orugas tejen telas sobre el algodón, la alfalfa y las malezas, y se retuercen con fuerza si se las molesta.
+    de: Er ist in Australien häufig und lebt auch in Neuseeland. Die Raupen überspinnen Baumwolle, Luzerne und Wildkräuter und zappeln heftig, wenn man sie stört.
   look: small triangular mottled brown moth with dark spots and a pale marginal line
 
 Achyra bifidalis:
@@ -102,6 +107,11 @@ Agriphila straminella:
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: Small and plain as a wisp of straw, it flies up by the dozen when you walk through summer grass. Its caterpillar feeds on sheep's fescue and other grasses.
+    fr: Petit et uni comme un brin de paille, il s'envole par dizaines quand tu marches dans l'herbe en été. Sa chenille mange la fétuque ovine et d'autres graminées.
+    es: Pequeña y lisa como una brizna de paja, sale volando por docenas cuando caminas por la hierba en verano. Su oruga come festuca y otras gramíneas.
+    de: Klein und schlicht wie ein Strohhalm fliegt er zu Dutzenden auf, wenn du im Sommer durchs Gras gehst. Seine Raupe frisst Schafschwingel und andere Gräser.
   look: small slim plain straw-coloured snouted moth with a shiny fringe and tiny edge dots
 
 Agriphila tristella:
@@ -123,6 +133,11 @@ Agriphila vulgivagellus:
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This streaky grass moth flies late, at the end of summer and in early autumn. Its caterpillars feed in lawns and pastures, and sometimes on wheat and rye.
+    fr: Ce papillon strié vole tard, à la fin de l'été et au début de l'automne. Ses chenilles vivent dans les pelouses et les pâtures, parfois sur le blé et le seigle.
+    es: Esta polilla rayada vuela tarde, a finales del verano y principios del otoño. Sus orugas comen en céspedes y pastizales, y a veces en el trigo y el centeno.
+    de: Dieser gestreifte Graszünsler fliegt spät, im Spätsommer und Frühherbst. Seine Raupen fressen in Rasen und Weiden, manchmal auch an Weizen und Roggen.
   look: slim long-snouted tan moth with dark streaks between the veins and a bronze fringe
 
 Agrotera nemoralis:
@@ -147,6 +162,11 @@ Anania funebris:
   colours: [black, white]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: Black with eight big white spots, it flies in sunshine with a spinning flight that is hard to follow. The caterpillar eats goldenrod.
+    fr: Noire à huit grosses taches blanches, elle vole au soleil en tournoyant, si bien qu'on la perd vite de vue. Sa chenille mange la verge d'or.
+    es: Negra con ocho grandes manchas blancas, vuela al sol dando giros difíciles de seguir. Su oruga come vara de oro.
+    de: Schwarz mit acht großen weißen Flecken wirbelt er durch den Sonnenschein, sodass man ihm kaum folgen kann. Die Raupe frisst Goldrute.
   look: small black moth with two round white spots on each wing and yellow shoulders
 
 Anania fuscalis:
@@ -193,6 +213,11 @@ Argyria lacteella:
   colours: [white, brown]
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
+  behaviour:
+    en: This tiny satin-white moth has a dark dot in the middle of each forewing. It lives in grassy places from the southern United States to South America.
+    fr: Ce minuscule papillon blanc satiné porte un point sombre au milieu de chaque aile avant. Il vit dans les lieux herbeux, du sud des États-Unis à l'Amérique du Sud.
+    es: Esta diminuta polilla blanca satinada tiene un punto oscuro en medio de cada ala delantera. Vive en herbazales desde el sur de Estados Unidos hasta Sudamérica.
+    de: Dieser winzige seidenweiße Falter trägt mitten auf jedem Vorderflügel einen dunklen Punkt. Er lebt an grasigen Stellen vom Süden der USA bis Südamerika.
   look: tiny satin-white moth with small brown spots at the middle and a rusty edge
 
 Arthroschista hilaralis:
@@ -209,6 +234,11 @@ Blepharomastix ranalis:
   colours: [brown, yellow]
   regions: [eastern-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: Each pale brown forewing carries small spots that look hollow, like tiny rings. Its caterpillar feeds on goosefoot.
+    fr: Chaque aile avant, brun pâle, porte de petites taches qui semblent creuses, comme des anneaux. Sa chenille mange le chénopode.
+    es: Cada ala delantera, de color pardo claro, lleva manchitas que parecen huecas, como anillos. Su oruga come cenizo.
+    de: Jeder blassbraune Vorderflügel trägt kleine Flecken, die hohl wirken wie Ringlein. Die Raupe frisst Gänsefuß.
   look: small pale tan moth with thin brown lines and hollow outlined spots
 
 Bocchoris inspersalis:
@@ -269,6 +299,11 @@ Chalcoela iphitalis:
   colours: [orange, grey, black]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: 'Its caterpillars do not eat leaves: they live in the nests of paper wasps and eat the young wasps. The mother sneaks up at night to lay her eggs.'
+    fr: 'Ses chenilles ne mangent pas de feuilles : elles vivent dans les nids des guêpes polistes et dévorent leurs petits. La mère s''approche de nuit pour pondre.'
+    es: 'Sus orugas no comen hojas: viven en nidos de avispas papeleras y se comen a sus crías. La madre se acerca de noche a poner los huevos.'
+    de: 'Seine Raupen fressen keine Blätter: Sie leben in Nestern von Feldwespen und verzehren deren Brut. Die Mutter schleicht sich nachts zur Eiablage heran.'
   look: small moth with orange inner wings, sooty grey outer wings and black hindwing spots
 
 Chilo phragmitella:
@@ -305,6 +340,11 @@ Chrysoteuchia topiarius:
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: The caterpillars chew grass roots, and also gnaw the bark from cranberry stems. That is why growers call this insect the cranberry girdler.
+    fr: Les chenilles rongent les racines des herbes, et aussi l'écorce des canneberges, tout autour de la tige. Les producteurs ne les aiment guère.
+    es: Las orugas mastican raíces de hierba y también roen la corteza del arándano rojo, alrededor del tallo. Por eso preocupan a quienes lo cultivan.
+    de: Die Raupen fressen Graswurzeln und nagen auch rundum die Rinde von Cranberry-Trieben ab. Darum sind sie bei den Anbauern unbeliebt.
   look: slim straw moth with dark-lined veins, an angled silver line and golden wing tip
 
 Cirrhochrista:
@@ -323,6 +363,11 @@ Cnaphalocrocis medinalis:
   colours: [yellow, brown]
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: The caterpillar stitches a rice leaf into a tube and scrapes it from inside, leaving white streaks. Each year the moths ride the wind far north into China, Korea and Japan.
+    fr: La chenille coud une feuille de riz en tube et la racle de l'intérieur, laissant des traînées blanches. Chaque année, le vent porte les papillons loin au nord, en Chine, en Corée et au Japon.
+    es: La oruga cose una hoja de arroz en forma de tubo y la raspa por dentro, dejando rayas blancas. Cada año, el viento lleva a las polillas muy al norte, a China, Corea y Japón.
+    de: Die Raupe näht ein Reisblatt zur Röhre und schabt es von innen ab, sodass weiße Streifen bleiben. Jedes Jahr trägt der Wind die Falter weit nach Norden, nach China, Korea und Japan.
   look: small golden-yellow moth with thin dark cross lines and dark outer borders
 
 Cnaphalocrocis poeyalis:
@@ -330,6 +375,11 @@ Cnaphalocrocis poeyalis:
   colours: [brown, yellow]
   regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: This small, finely lined moth lives in warm lands from Africa to the Pacific islands. Its caterpillar hides in rolled leaves of rice and other grasses.
+    fr: Ce petit papillon finement rayé habite les pays chauds, de l'Afrique aux îles du Pacifique. Sa chenille se cache dans des feuilles roulées de riz et d'autres graminées.
+    es: Esta pequeña polilla de líneas finas vive en tierras cálidas, desde África hasta las islas del Pacífico. Su oruga se oculta en hojas enrolladas de arroz y otras gramíneas.
+    de: Dieser kleine, fein linierte Falter lebt in warmen Ländern von Afrika bis zu den Pazifikinseln. Seine Raupe versteckt sich in gerollten Blättern von Reis und anderen Gräsern.
   look: small straw-coloured moth with brown cross lines and broad grey-brown borders
 
 Colomychus talis:
@@ -354,6 +404,11 @@ Conchylodes ovulalis:
   colours: [white, black]
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
+  behaviour:
+    en: Dark stripes cross its white wings like a zebra's, and its body has an orange band near the tip. The caterpillar is said to feed on American sycamore.
+    fr: Des rayures sombres barrent ses ailes blanches comme celles d'un zèbre, et son corps est marqué d'orange près du bout. Sa chenille se nourrirait de platane d'Amérique.
+    es: Unas rayas oscuras cruzan sus alas blancas como las de una cebra, y su cuerpo lleva naranja cerca de la punta. Se dice que la oruga come plátano americano.
+    de: Dunkle Streifen queren seine weißen Flügel wie bei einem Zebra, und der Leib ist nahe der Spitze orange. Die Raupe soll an Amerikanischer Platane fressen.
   look: white moth with black zebra lines, a hollow oval spot and an orange-tipped abdomen
 
 Conchylodes salamisalis:
@@ -419,6 +474,11 @@ Crambus perlella:
   colours: [white, yellow]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   danger: harmless
+  behaviour:
+    en: Its narrow wings shine like mother-of-pearl, sometimes with grey streaks. On summer days it sits head down on grass stems in dry meadows.
+    fr: Ses ailes étroites brillent comme de la nacre, parfois striées de gris. En été, il passe la journée tête en bas sur les tiges des prés secs.
+    es: Sus alas estrechas brillan como el nácar, a veces con vetas grises. En verano pasa el día cabeza abajo en los tallos de los prados secos.
+    de: Seine schmalen Flügel glänzen wie Perlmutt, manchmal mit grauen Streifen. An Sommertagen sitzt er kopfunter an Halmen trockener Wiesen.
   look: slim snouted moth with glossy pearl-white wings, sometimes streaked grey
 
 Crambus praefectellus:
@@ -524,6 +584,11 @@ Desmia funeralis:
   colours: [black, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This black moth with white spots flies by day as well as at night. Its caterpillar folds a grape leaf over with silk and feeds inside.
+    fr: Ce papillon noir à taches blanches vole de jour comme de nuit. Sa chenille replie une feuille de vigne avec de la soie et mange à l'intérieur.
+    es: Esta polilla negra con manchas blancas vuela tanto de día como de noche. Su oruga dobla una hoja de vid con seda y come dentro.
+    de: Dieser schwarze Falter mit weißen Flecken fliegt tags wie nachts. Seine Raupe faltet ein Weinblatt mit Seide zusammen und frisst darin.
   look: black moth with two white spots on each forewing and a white hindwing patch
 
 Desmia subdivisalis:
@@ -559,6 +624,11 @@ Diaphania hyalinata:
   colours: [white, brown]
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
+  behaviour:
+    en: It waves a bushy tuft at the tip of its body while resting on pearly, dark-edged wings. The green caterpillars eat the leaves of melons, squashes and cucumbers.
+    fr: Posée, ses ailes nacrées bordées de sombre bien à plat, elle agite un plumeau au bout de son corps. Ses chenilles vertes mangent les feuilles des melons, des courges et des concombres.
+    es: Posada con sus alas nacaradas de borde oscuro, agita un plumero en la punta del cuerpo. Sus orugas verdes comen hojas de melón, calabaza y pepino.
+    de: Mit ausgebreiteten, dunkel gesäumten Perlmuttflügeln schwenkt er einen Haarbusch am Körperende. Die grünen Raupen fressen Blätter von Melonen, Kürbissen und Gurken.
   look: pearly white triangular moth with dark brown borders and a bushy tail tuft
 
 Diaphania indica:
@@ -568,6 +638,11 @@ Diaphania indica:
   colours: [white, brown]
   regions: [eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: Originally from southern Asia, it now follows cucumbers and gourds around the tropics. The female twirls an orange-brown brush on her tail to spread her scent.
+    fr: Venue du sud de l'Asie, elle suit aujourd'hui concombres et courges sous tous les tropiques. La femelle fait tourner un pinceau brun orangé au bout de son corps pour répandre son parfum.
+    es: Originaria del sur de Asia, hoy acompaña a pepinos y calabazas por los trópicos. La hembra hace girar un pincel anaranjado en su cola para esparcir su aroma.
+    de: Er stammt aus Südasien und folgt heute Gurken und Kürbissen durch die Tropen. Das Weibchen lässt einen orangebraunen Pinsel am Hinterleib kreisen, um seinen Duft zu verteilen.
   look: pearly white moth with broad dark brown borders and an orange-brown tail brush
 
 Diaphania nitidalis:
@@ -634,6 +709,11 @@ Dicymolomia julianalis:
   colours: [orange, brown, white]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Its caterpillar has odd tastes. It lives in cattail heads or in prickly pears, and even creeps into bagworm cases to eat the eggs.
+    fr: Sa chenille a de drôles de goûts. Elle vit dans les épis de massette ou les figuiers de Barbarie, et se glisse même dans les fourreaux des psychés pour manger leurs œufs.
+    es: Su oruga tiene gustos raros. Vive en espigas de espadaña o en nopales, e incluso se cuela en los estuches de las orugas de saco para comerse los huevos.
+    de: Seine Raupe hat einen seltsamen Geschmack. Sie lebt in Rohrkolben oder Feigenkakteen und kriecht sogar in die Säcke von Sackträgern, um deren Eier zu fressen.
   look: small orange-tan moth with grey dusting, white lines and black metallic hindwing spots
 
 Dicymolomia metalliferalis:
@@ -669,6 +749,11 @@ Elophila gyralis:
   colours: [brown, orange, grey]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: The caterpillar first nibbles water-lily leaves, then bores down into the leaf stalk under water. Male and female moths look so different that they seem to be two species.
+    fr: La chenille grignote d'abord les feuilles de nénuphar, puis creuse leur tige sous l'eau. Mâle et femelle sont si différents qu'on dirait deux espèces.
+    es: La oruga primero mordisquea hojas de nenúfar y luego perfora su tallo bajo el agua. El macho y la hembra son tan distintos que parecen dos especies.
+    de: Die Raupe knabbert erst an Seerosenblättern und bohrt sich dann unter Wasser in den Blattstiel. Männchen und Weibchen sehen aus wie zwei verschiedene Arten.
   look: long-legged moth, grey-brown with white patches or plain orange-brown with a dark spot
 
 Elophila icciusalis:
@@ -676,6 +761,11 @@ Elophila icciusalis:
   colours: [yellow, white, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Look for this yellow and silver-white moth at the edge of ponds. Its caterpillar lives in the water, in a case cut from pondweed or other water plants.
+    fr: Cherche ce papillon jaune et blanc argenté au bord des étangs. Sa chenille vit dans l'eau, dans un étui découpé dans des potamots ou d'autres plantes aquatiques.
+    es: Busca esta polilla amarilla y plateada a orillas de los estanques. Su oruga vive en el agua, en un estuche recortado de plantas acuáticas.
+    de: Suche diesen gelb und silberweiß gemusterten Falter am Teichufer. Seine Raupe lebt im Wasser, in einem Köcher aus Laichkraut oder anderen Wasserpflanzen.
   look: small yellow-ochre moth with dark-edged silvery white bands and patches
 
 Elophila nymphaeata:
@@ -769,6 +859,11 @@ Eustixia pupula:
   colours: [white, black]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: With black dots on white, it looks like a tiny Dalmatian. Its caterpillar feeds on peppergrass and other plants of the cabbage family.
+    fr: Blanc à points noirs, il ressemble à un minuscule dalmatien. Sa chenille mange la passerage et d'autres cousines du chou.
+    es: Blanca con puntos negros, parece un dálmata diminuto. Su oruga come mastuerzo y otras plantas de la familia de la col.
+    de: Weiß mit schwarzen Punkten sieht er aus wie ein winziger Dalmatiner. Seine Raupe frisst Kresse und andere Verwandte des Kohls.
   look: small white moth with evenly scattered black dots
 
 Evergestis:
@@ -810,6 +905,11 @@ Evergestis pallidata:
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: This straw-coloured moth likes damp ground. Its purplish caterpillars feed together on wintercress, and sometimes on cabbages and turnips.
+    fr: Ce papillon couleur paille aime les terrains humides. Ses chenilles violacées mangent en groupe la barbarée, et parfois les choux et les navets.
+    es: A esta polilla de color paja le gustan los terrenos húmedos. Sus orugas moradas comen en grupo hierba de Santa Bárbara, y a veces coles y nabos.
+    de: Dieser strohgelbe Falter mag feuchte Stellen. Seine violetten Raupen fressen gemeinsam an Barbarakraut, manchmal auch an Kohl und Rüben.
   look: straw-yellow moth with brown veins, cross lines and linked rings forming a chequered pattern
 
 Fissicrambus:
@@ -841,6 +941,11 @@ Glaphyria sesquistrialis:
   colours: [orange, brown, white]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Thin white lines run like ropes across its yellow-brown wings. Its caterpillars have been found living in the nests of ants.
+    fr: De fines lignes blanches traversent ses ailes jaune-brun comme des cordelettes. On a trouvé ses chenilles dans des nids de fourmis.
+    es: Unas finas líneas blancas cruzan como cuerdas sus alas amarillentas. Sus orugas se han encontrado viviendo en hormigueros.
+    de: Dünne weiße Linien laufen wie Schnüre über seine gelbbraunen Flügel. Seine Raupen hat man in Ameisennestern gefunden.
   look: tiny tan-orange moth with two looping white lines and black edge dots
 
 Glyphodes:
@@ -870,6 +975,11 @@ Glyphodes onychinalis:
   colours: [white, brown]
   regions: [western-north-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: Its white wings are marbled with brown, like lace. The caterpillars eat plants with milky or bitter sap, such as swan plant and oleander.
+    fr: Ses ailes blanches marbrées de brun font penser à de la dentelle. Les chenilles mangent des plantes à sève laiteuse ou amère, comme le faux cotonnier et le laurier-rose.
+    es: Sus alas blancas jaspeadas de marrón parecen de encaje. Las orugas comen plantas de savia lechosa o amarga, como el algodoncillo y la adelfa.
+    de: Seine weißen Flügel sind braun marmoriert wie Spitze. Die Raupen fressen Pflanzen mit milchigem oder bitterem Saft, etwa Seidenpflanzen und Oleander.
   look: white moth with an intricate pattern of dark brown double bands
 
 Glyphodes pyloalis:
@@ -897,6 +1007,11 @@ Hellula hydralis:
   colours: [brown, grey]
   regions: [australia, new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: This Australian moth lays its eggs on cabbages, canola and their relatives. The caterpillar burrows into the heart of the plant and webs the young leaves together.
+    fr: Ce papillon australien pond sur les choux, le colza et leurs cousins. La chenille s'enfonce au cœur de la plante et lie les jeunes feuilles avec de la soie.
+    es: Esta polilla australiana pone sus huevos en coles, colza y plantas afines. La oruga se mete en el cogollo y une las hojas tiernas con seda.
+    de: Dieser australische Falter legt seine Eier an Kohl, Raps und deren Verwandte. Die Raupe bohrt sich ins Herz der Pflanze und verspinnt die jungen Blätter.
   look: small grey-brown moth with pale wavy lines and a dark kidney-shaped spot
 
 Hellula rogatalis:
@@ -924,6 +1039,11 @@ Herpetogramma bipunctalis:
   colours: [brown, yellow]
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia]
   danger: harmless
+  behaviour:
+    en: Two dark dots mark each pale forewing. In warm countries its caterpillars web together the leaves of beet and amaranth.
+    fr: Deux points sombres marquent chacune de ses ailes avant pâles. Dans les pays chauds, ses chenilles lient de soie les feuilles de betterave et d'amarante.
+    es: Dos puntos oscuros marcan cada una de sus pálidas alas delanteras. En países cálidos, sus orugas unen con seda hojas de remolacha y amaranto.
+    de: Zwei dunkle Punkte zieren jeden blassen Vorderflügel. In warmen Ländern verspinnen seine Raupen die Blätter von Rüben und Amarant.
   look: pale tan moth with dark forewing dots, wavy lines and two black abdominal spots
 
 Herpetogramma fluctuosalis:
@@ -936,6 +1056,11 @@ Herpetogramma licarsisalis:
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: The caterpillars hide in silk tunnels by day and graze at night, sometimes stripping whole pastures of kikuyu grass. It has spread from the tropics to Hawaii, New Zealand and southern Europe.
+    fr: Les chenilles se cachent le jour dans des tunnels de soie et broutent la nuit, rasant parfois des prés entiers de kikuyu. L'espèce a gagné Hawaï, la Nouvelle-Zélande et le sud de l'Europe.
+    es: Las orugas se ocultan de día en túneles de seda y pastan de noche, y a veces arrasan prados enteros de kikuyo. Se ha extendido a Hawái, Nueva Zelanda y el sur de Europa.
+    de: Die Raupen sitzen tags in Seidentunneln und grasen nachts, manchmal ganze Kikuyugras-Weiden ab. Aus den Tropen hat die Art Hawaii, Neuseeland und Südeuropa erreicht.
   look: plain fawn triangular moth with faint wavy lines and small dark dots
 
 Herpetogramma pertextalis:
@@ -946,6 +1071,11 @@ Herpetogramma phaeopteralis:
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
+  behaviour:
+    en: Clouds of these dull brown moths rise from lawns in Florida and along the Gulf Coast in late summer. At night their caterpillars chew ragged patches in St Augustine grass.
+    fr: En fin d'été, des nuées de ces papillons brun terne s'élèvent des pelouses de Floride et du golfe du Mexique. La nuit, leurs chenilles y broutent le gazon par plaques.
+    es: A finales del verano, nubes de estas polillas pardas se alzan de los céspedes de Florida y del golfo de México. De noche, sus orugas dejan calvas en el pasto San Agustín.
+    de: Im Spätsommer steigen in Florida und an der Golfküste Wolken dieser mattbraunen Falter aus dem Rasen. Nachts fressen ihre Raupen kahle Stellen ins St.-Augustin-Gras.
   look: small dingy brown triangular moth with faint dark wavy lines and dots
 
 Herpetogramma thestealis:
@@ -975,6 +1105,11 @@ Hygraula nitens:
   colours: [brown, white]
   regions: [australia, new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: Its caterpillar lives under water in Australian and New Zealand ponds, breathing through gills. It builds a shelter from pieces of the water plants that it eats.
+    fr: Sa chenille vit sous l'eau dans les étangs d'Australie et de Nouvelle-Zélande, et respire par des branchies. Elle se bâtit un abri avec des morceaux des plantes qu'elle mange.
+    es: Su oruga vive bajo el agua en estanques de Australia y Nueva Zelanda, y respira por branquias. Se hace un refugio con trozos de las plantas que come.
+    de: Seine Raupe lebt in Teichen Australiens und Neuseelands unter Wasser und atmet mit Kiemen. Aus Stücken ihrer Futterpflanzen baut sie sich ein Versteck.
   look: small narrow-winged tan moth with irregular white bands and streaks
 
 Hymenia perspectalis:
@@ -1006,6 +1141,11 @@ Leucinodes cordalis:
   colours: [brown, white]
   regions: [australia, new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: The pink caterpillar tunnels in the berries of poroporo, a wild nightshade, and sometimes in aubergines and tomatoes. The moth rests with its tail curled upwards.
+    fr: La chenille rose creuse les baies du poroporo, une morelle sauvage, et parfois les aubergines et les tomates. Le papillon se pose le bout du corps recourbé vers le haut.
+    es: La oruga rosada perfora las bayas del poroporo, una solanácea silvestre, y a veces berenjenas y tomates. La polilla descansa con la cola curvada hacia arriba.
+    de: Die rosa Raupe bohrt in den Beeren des Poroporo, eines wilden Nachtschattens, manchmal auch in Auberginen und Tomaten. Der Falter ruht mit hochgebogenem Hinterleib.
   look: pale brown moth with hooked dark wing tips, clear patches and an upcurled abdomen
 
 Leucinodes orbonalis:
@@ -1036,6 +1176,11 @@ Lineodes integra:
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
+  behaviour:
+    en: It stands on long thin legs with narrow wings spread and its tail curled over its back. The caterpillar rolls the leaves of aubergines, peppers and tomatoes.
+    fr: Il se tient sur de longues pattes fines, ses ailes étroites écartées et le bout du corps recourbé sur le dos. Sa chenille roule les feuilles d'aubergine, de poivron et de tomate.
+    es: Se posa sobre patas largas y finas, con las alas estrechas abiertas y la cola curvada sobre el dorso. La oruga enrolla hojas de berenjena, pimiento y tomate.
+    de: Er steht auf langen dünnen Beinen, die schmalen Flügel gespreizt, den Hinterleib über den Rücken gekrümmt. Die Raupe rollt Blätter von Aubergine, Paprika und Tomate ein.
   look: long-legged moth with very narrow swirled brown wings and an abdomen curled upwards
 
 Lineodes interrupta:
@@ -1087,6 +1232,11 @@ Maruca vitrata:
   colours: [brown, white]
   regions: [central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: Its brown forewings have clear windows. Across the tropics the spotted caterpillars bore into the flowers and pods of cowpeas and other beans.
+    fr: Ses ailes avant brunes ont des fenêtres transparentes. Sous les tropiques, ses chenilles tachetées percent les fleurs et les gousses du niébé et d'autres haricots.
+    es: Sus alas delanteras marrones tienen ventanas transparentes. En los trópicos, sus orugas moteadas perforan flores y vainas del caupí y de otros frijoles.
+    de: Seine braunen Vorderflügel haben durchsichtige Fenster. Überall in den Tropen bohren die gefleckten Raupen in Blüten und Hülsen von Augenbohnen und anderen Bohnen.
   look: moth with outstretched brown forewings bearing clear windows and glassy brown-tipped hindwings
 
 Mecyna asinalis:
@@ -1160,6 +1310,11 @@ Mimoschinia rufofascialis:
   colours: [red, brown, white]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: Reddish bands cross the pale wings of this moth of dry, open country. Its caterpillar eats the unripe seeds of mallows and hollyhocks.
+    fr: Des bandes rousses barrent les ailes pâles de ce papillon des terrains secs et ouverts. Sa chenille mange les graines encore vertes des mauves et des roses trémières.
+    es: Unas bandas rojizas cruzan las alas pálidas de esta polilla de terrenos secos y abiertos. Su oruga come semillas verdes de malvas y malvarrosas.
+    de: Rötliche Binden queren die hellen Flügel dieses Falters trockener, offener Gegenden. Seine Raupe frisst unreife Samen von Malven und Stockrosen.
   look: small cream moth with slanting reddish-brown bands and patches
 
 Musotima:
@@ -1238,6 +1393,11 @@ Nomophila noctuella:
   colours: [brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   danger: harmless
+  behaviour:
+    en: At rest it lays one wing over the other and looks long and narrow. It is a great traveller, flying from the Mediterranean to northern Europe, in some years in huge numbers.
+    fr: Au repos, elle croise ses ailes l'une sur l'autre et paraît longue et étroite. Grande voyageuse, elle remonte de la Méditerranée au nord de l'Europe, en masse certaines années.
+    es: 'En reposo monta un ala sobre la otra y se ve larga y estrecha. Es una gran viajera: vuela del Mediterráneo al norte de Europa, algunos años en masa.'
+    de: In Ruhe legt er die Flügel übereinander und wirkt lang und schmal. Er wandert vom Mittelmeer bis nach Nordeuropa, in manchen Jahren in riesiger Zahl.
   look: long narrow brown moth with overlapping wings, dark kidney-shaped blotches and long legs
 
 Nymphula nitidulata:
@@ -1267,6 +1427,11 @@ Orocrambus flexuosellus:
   colours: [brown, white]
   regions: [new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: Found only in New Zealand, it flits up from lawns and paddocks all summer. Its caterpillar eats both native grasses and those that settlers brought.
+    fr: Propre à la Nouvelle-Zélande, il s'envole des pelouses et des prés tout l'été. Sa chenille mange aussi bien les herbes du pays que celles apportées par les colons.
+    es: Solo vive en Nueva Zelanda, donde revolotea por céspedes y prados todo el verano. Su oruga come tanto hierbas nativas como las que llevaron los colonos.
+    de: Er lebt nur in Neuseeland und flattert dort den ganzen Sommer aus Rasen und Koppeln auf. Seine Raupe frisst heimische Gräser ebenso wie eingeführte.
   look: slim brown snouted moth with a white lengthwise stripe and zigzag line near the tip
 
 Ostrinia:
@@ -1328,6 +1493,11 @@ Palpita magniferalis:
   colours: [grey, white, black]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Dark blotches on pale grey hide it well on bark. Its caterpillar eats ash leaves, so it lives in woods where ash trees grow.
+    fr: 'Ses taches sombres sur fond gris pâle le cachent bien sur l''écorce. Sa chenille mange les feuilles du frêne : il vit donc dans les bois où pousse cet arbre.'
+    es: Sus manchas oscuras sobre gris claro la ocultan bien en la corteza. Su oruga come hojas de fresno, así que vive en bosques con ese árbol.
+    de: Dunkle Flecken auf hellem Grau tarnen ihn gut auf Rinde. Seine Raupe frisst Eschenblätter, darum lebt er in Wäldern mit Eschen.
   look: greyish-white moth heavily blotched with dark brown and black on spread wings
 
 Palpita nigropunctalis:
@@ -1338,6 +1508,11 @@ Palpita quadristigmalis:
   colours: [white, brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: Its see-through white wings have a brown front edge with a few tiny dark dots. The caterpillar feeds on privet hedges.
+    fr: Ses ailes blanches translucides ont un bord avant brun, avec quelques minuscules points sombres. Sa chenille se nourrit dans les haies de troène.
+    es: Sus alas blancas translúcidas tienen el borde delantero marrón, con unos puntitos oscuros. La oruga come en los setos de aligustre.
+    de: Seine durchscheinend weißen Flügel haben einen braunen Vorderrand mit ein paar dunklen Pünktchen. Die Raupe frisst an Ligusterhecken.
   look: translucent white moth with a rusty front edge and four tiny black dots
 
 Palpita vitrealis:
@@ -1348,6 +1523,11 @@ Palpita vitrealis:
   colours: [white, brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   danger: harmless
+  behaviour:
+    en: This glassy white moth lives around the Mediterranean and sometimes wanders far north. Its green caterpillars eat the tender shoots of olive trees and jasmine.
+    fr: Ce papillon d'un blanc vitreux vit autour de la Méditerranée et s'aventure parfois loin au nord. Ses chenilles vertes mangent les jeunes pousses d'olivier et de jasmin.
+    es: Esta polilla de un blanco cristalino vive en torno al Mediterráneo y a veces viaja muy al norte. Sus orugas verdes comen brotes tiernos de olivo y jazmín.
+    de: Dieser glasig weiße Falter lebt am Mittelmeer und wandert manchmal weit nach Norden. Seine grünen Raupen fressen zarte Triebe von Ölbaum und Jasmin.
   look: translucent satin-white moth with an orange-brown front edge and tiny black dots
 
 Pantographa limata:
@@ -1357,6 +1537,11 @@ Pantographa limata:
   colours: [yellow, brown]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: The caterpillar cuts partway across a basswood leaf and rolls the flap into a hanging cone. It lives and feeds inside during late summer.
+    fr: La chenille entaille une feuille de tilleul et roule le morceau en un cornet pendant. Elle y vit et s'y nourrit à la fin de l'été.
+    es: La oruga corta a medias una hoja de tilo y enrolla el trozo como un cucurucho colgante. Dentro vive y come a finales del verano.
+    de: Die Raupe schneidet ein Lindenblatt ein und rollt den Lappen zu einer hängenden Tüte. Darin wohnt und frisst sie im Spätsommer.
   look: cream moth with olive-brown outlined blotches and a violet-brown patch on pointed wings
 
 Parapediasia decorellus:
@@ -1367,6 +1552,11 @@ Parapediasia teterrellus:
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, northern-asia]
   danger: harmless
+  behaviour:
+    en: At dusk the females flutter low over lawns and drop their eggs into the grass. The caterpillars are fond of bluegrass, and the species has spread from America to Japan.
+    fr: Au crépuscule, les femelles volettent au ras des pelouses et y laissent tomber leurs œufs. Les chenilles aiment le pâturin, et l'espèce est passée d'Amérique au Japon.
+    es: Al anochecer, las hembras revolotean sobre el césped y dejan caer sus huevos. A las orugas les gusta la poa, y la especie ha pasado de América a Japón.
+    de: In der Dämmerung flattern die Weibchen tief über den Rasen und lassen ihre Eier fallen. Die Raupen mögen Rispengras, und die Art ist von Amerika bis nach Japan gelangt.
   look: slim tan snouted moth with faint orange-brown cross lines and black edge dots
 
 Parapoynx:
@@ -1378,6 +1568,11 @@ Parapoynx allionealis:
   colours: [white, brown, orange]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This white moth with orange-brown bands stays near ponds in eastern North America. Its caterpillar lives under water on watermilfoil and other plants.
+    fr: Ce papillon blanc à bandes brun orangé reste près des étangs de l'est de l'Amérique du Nord. Sa chenille vit sous l'eau, sur le myriophylle et d'autres plantes.
+    es: Esta polilla blanca con bandas anaranjadas vive junto a estanques del este de Norteamérica. Su oruga vive bajo el agua, en la milenrama acuática y otras plantas.
+    de: Dieser weiße Falter mit orangebraunen Binden bleibt an Teichen im Osten Nordamerikas. Seine Raupe lebt unter Wasser an Tausendblatt und anderen Pflanzen.
   look: small whitish moth with tan bands, thin dark lines and orange margins
 
 Parapoynx badiusalis:
@@ -1385,6 +1580,11 @@ Parapoynx badiusalis:
   colours: [white, brown, orange]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Chestnut bands decorate its white wings. The caterpillar breathes with feathery gills and lives on pondweed in lakes, wrapped in bits of leaf.
+    fr: Des bandes châtain ornent ses ailes blanches. La chenille respire par des branchies plumeuses et vit sur les potamots des lacs, enveloppée de bouts de feuille.
+    es: Unas bandas castañas adornan sus alas blancas. La oruga respira por branquias plumosas y vive en las espigas de agua de los lagos, envuelta en trozos de hoja.
+    de: Kastanienbraune Binden schmücken seine weißen Flügel. Die Raupe atmet mit fedrigen Kiemen und lebt, in Blattstücke gehüllt, am Laichkraut der Seen.
   look: small white moth with brown bands and orange-yellow wing borders
 
 Parapoynx crisonalis:
@@ -1395,6 +1595,11 @@ Parapoynx diminutalis:
   colours: [white, brown, orange]
   regions: [eastern-north-america, sub-saharan-africa, southern-asia, australia]
   danger: harmless
+  behaviour:
+    en: Its underwater caterpillar eats hydrilla, a weed that chokes lakes. The moth has travelled with aquarium plants, and reached Florida from Asia in the 1970s.
+    fr: Sa chenille aquatique mange l'hydrille, une plante qui étouffe les lacs. Ce papillon asiatique voyage avec les plantes d'aquarium et a atteint la Floride dans les années 1970.
+    es: Su oruga acuática come hidrila, una maleza que ahoga los lagos. Esta polilla asiática viaja con las plantas de acuario y llegó a Florida en los años setenta.
+    de: Seine Unterwasserraupe frisst Grundnessel, die ganze Seen zuwuchert. Der asiatische Falter reist mit Aquarienpflanzen und erreichte in den 1970er-Jahren Florida.
   look: tiny white moth with wavy tan bands and fine black marks
 
 Parapoynx fluctuosalis:
@@ -1405,6 +1610,11 @@ Parapoynx maculalis:
   colours: [white, grey, brown]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Some are white with dark patches and others are dusky all over. The caterpillars live in the water and cut their shelters from water-lily leaves.
+    fr: Certains sont blancs à taches sombres, d'autres tout gris. Les chenilles vivent dans l'eau et découpent leur abri dans des feuilles de nénuphar.
+    es: Unas son blancas con manchas oscuras y otras son grises del todo. Las orugas viven en el agua y recortan su refugio en hojas de nenúfar.
+    de: Manche sind weiß mit dunklen Flecken, andere ganz düster gefärbt. Die Raupen leben im Wasser und schneiden sich ihr Versteck aus Seerosenblättern.
   look: narrow-winged white moth with grey-black blotches, or plain grey-brown
 
 Parapoynx obscuralis:
@@ -1458,6 +1668,11 @@ Perispasta caeculalis:
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This small dark moth has a pale, curved window in each forewing. It is easily flushed from meadows by day, and its English name honours the American naturalist Titian Peale.
+    fr: Ce petit papillon sombre a une fenêtre pâle et courbe sur chaque aile avant. Il s'envole facilement des prés en journée, et son nom anglais honore le naturaliste américain Titian Peale.
+    es: Esta pequeña polilla oscura tiene una ventana pálida y curva en cada ala delantera. De día se espanta fácilmente en los prados, y su nombre inglés honra al naturalista Titian Peale.
+    de: Dieser kleine dunkle Falter hat in jedem Vorderflügel ein helles, gebogenes Fenster. Tags fliegt er leicht aus Wiesen auf, und sein englischer Name ehrt den Naturforscher Titian Peale.
   look: small dark brown moth with white fringes, slightly hooked tips and a pale forewing patch
 
 Petrophila:
@@ -1469,6 +1684,11 @@ Petrophila bifascialis:
   colours: [white, orange, brown]
   regions: [eastern-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: Two orange-brown bands cross its wings, and a row of glittering black spots looks like a jumping spider's eyes. The caterpillar scrapes algae from stones in fast streams.
+    fr: Deux bandes brun orangé barrent ses ailes, et une rangée de points noirs brillants imite les yeux d'une araignée sauteuse. La chenille racle les algues sur les pierres des rivières rapides.
+    es: Dos bandas anaranjadas cruzan sus alas, y una fila de puntos negros brillantes parece los ojos de una araña saltarina. La oruga raspa algas de las piedras en arroyos rápidos.
+    de: Zwei orangebraune Binden queren seine Flügel, und eine Reihe glitzernder schwarzer Punkte wirkt wie Springspinnenaugen. Die Raupe schabt in schnellen Bächen Algen von Steinen.
   look: small white moth with orange-brown bands and black metallic spots lining the hindwing
 
 Petrophila canadensis:
@@ -1482,6 +1702,11 @@ Petrophila jaliscalis:
   colours: [brown, grey, orange]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: Named after Jalisco in Mexico, it lives along rivers north to Texas and California. Its caterpillar grazes algae beneath a silk sheet on a rock under water.
+    fr: Nommé d'après le Jalisco, au Mexique, il suit les rivières jusqu'au Texas et en Californie. Sa chenille broute les algues sous un voile de soie, sur un rocher immergé.
+    es: Debe su nombre a Jalisco, en México, y vive junto a los ríos hasta Texas y California. Su oruga come algas bajo una lámina de seda, en una roca sumergida.
+    de: Er ist nach Jalisco in Mexiko benannt und lebt an Flüssen bis Texas und Kalifornien. Seine Raupe weidet unter einer Seidendecke Algen von Steinen im Wasser ab.
   look: small moth with reddish bands and a row of black metallic spots on the hindwing edge
 
 Pilocrocis ramentalis:
@@ -1517,6 +1742,11 @@ Pyrausta acrionalis:
   colours: [purple, red, yellow]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This little wine-red and yellow moth lives in eastern North America. Its caterpillars eat mint, so it turns up in herb gardens.
+    fr: 'Ce petit papillon lie-de-vin et jaune vit dans l''est de l''Amérique du Nord. Ses chenilles mangent la menthe : on le croise donc parmi les herbes aromatiques.'
+    es: Esta polillita de color vino y amarillo vive en el este de Norteamérica. Sus orugas comen menta, por eso aparece en los huertos de aromáticas.
+    de: Dieser kleine weinrot-gelbe Falter lebt im Osten Nordamerikas. Seine Raupen fressen Minze, darum taucht er in Kräutergärten auf.
   look: tiny reddish-purple triangular moth with scattered yellow patches and a yellow fringe
 
 Pyrausta aerealis:
@@ -1573,6 +1803,11 @@ Pyrausta inornatalis:
   colours: [red, purple]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: Its forewings are plain deep pink, without any pattern. The caterpillars eat the flowers of sages, and it has spread across the United States with garden plants.
+    fr: Ses ailes avant sont d'un rose vif uni, sans aucun dessin. Les chenilles mangent les fleurs des sauges, et il s'est répandu aux États-Unis avec les plantes de jardin.
+    es: Sus alas delanteras son de un rosa intenso, sin ningún dibujo. Las orugas comen flores de salvia, y se ha extendido por Estados Unidos con las plantas de jardín.
+    de: Seine Vorderflügel sind einfarbig tiefrosa, ganz ohne Muster. Die Raupen fressen Salbeiblüten, und mit Gartenpflanzen hat er sich in den USA ausgebreitet.
   look: tiny triangular moth with unmarked deep pinkish-red forewings
 
 Pyrausta laticlavia:
@@ -1580,6 +1815,11 @@ Pyrausta laticlavia:
   colours: [purple, yellow]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Broad pink-purple stripes on yellow make this tiny moth easy to know. In gardens of the southern United States its caterpillar feeds on rosemary.
+    fr: De larges bandes rose pourpre sur fond jaune rendent ce petit papillon facile à reconnaître. Dans les jardins du sud des États-Unis, sa chenille mange le romarin.
+    es: Unas franjas anchas de color púrpura sobre amarillo delatan a esta polillita. En los jardines del sur de Estados Unidos, su oruga come romero.
+    de: Breite purpurrosa Streifen auf Gelb machen diesen Winzling leicht kenntlich. In Gärten im Süden der USA frisst seine Raupe Rosmarin.
   look: tiny yellow moth with broad pinkish-purple bands and front edge
 
 Pyrausta nigrata:
@@ -1593,6 +1833,11 @@ Pyrausta orphisalis:
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: It visits flowers in sunshine, showing an orange spot on each forewing and an orange bar behind. The caterpillars eat bee balm and other mints.
+    fr: Il butine au soleil, avec une tache orange sur chaque aile avant et une barre orange derrière. Les chenilles mangent la monarde et d'autres cousines de la menthe.
+    es: Visita flores al sol, luciendo una mancha naranja en cada ala delantera y una barra naranja detrás. Las orugas comen monarda y otras parientes de la menta.
+    de: Er besucht bei Sonne Blüten und zeigt vorn je einen orangen Fleck, hinten eine orange Binde. Die Raupen fressen Indianernessel und andere Minzgewächse.
   look: tiny dark reddish-brown moth with an orange forewing spot and orange hindwing band
 
 Pyrausta ostrinalis:
@@ -1615,6 +1860,11 @@ Pyrausta purpuralis:
   colours: [purple, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
+  behaviour:
+    en: A broken row of golden spots crosses its purple wings. It flies by day and night over dry grassland, where its caterpillar eats thyme and wild mint.
+    fr: Une rangée de taches dorées traverse ses ailes pourpres. Elle vole jour et nuit sur les pelouses sèches, où sa chenille mange le thym et la menthe sauvage.
+    es: Una fila de manchas doradas cruza sus alas púrpuras. Vuela de día y de noche por pastos secos, donde su oruga come tomillo y menta silvestre.
+    de: Eine Reihe goldener Flecken quert seine purpurnen Flügel. Er fliegt tags und nachts über Trockenrasen, wo seine Raupe Thymian und wilde Minze frisst.
   look: tiny crimson-purple moth with a forewing band of three golden spots
 
 Pyrausta rubricalis:
@@ -1628,6 +1878,11 @@ Pyrausta signatalis:
   colours: [red, purple, yellow]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Its wings are the colour of raspberries, but that is not what it eats. The spotted caterpillar lives in the flower heads of bee balm and horsemint.
+    fr: Ses ailes ont la couleur des framboises, mais il n'en mange pas. Sa chenille tachetée vit dans les fleurs des monardes.
+    es: Sus alas son de color frambuesa, pero no come esa fruta. La oruga moteada vive en las flores de las monardas.
+    de: Seine Flügel sind himbeerrot, doch Himbeeren frisst er nicht. Die getupfte Raupe lebt in den Blütenköpfen von Indianernesseln.
   look: small raspberry-pink moth with thin wavy cream lines and a cream spot
 
 Pyrausta subsequalis:
@@ -1638,6 +1893,11 @@ Pyrausta tyralis:
   colours: [red, purple, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
+  behaviour:
+    en: This crimson and yellow moth sips from flowers in broad daylight. In Florida its caterpillar feeds on wild coffee bushes.
+    fr: Ce papillon cramoisi et jaune butine en plein jour. En Floride, sa chenille se nourrit sur un arbuste appelé café sauvage.
+    es: Esta polilla carmesí y amarilla liba flores a plena luz del día. En Florida, su oruga come un arbusto llamado café silvestre.
+    de: Dieser karminrot-gelbe Falter saugt am hellen Tag an Blüten. In Florida frisst seine Raupe an Sträuchern des Wilden Kaffees.
   look: tiny wine-red moth with wavy yellow-orange bands
 
 Pyrausta unifascialis:
@@ -1648,6 +1908,11 @@ Pyrausta volupialis:
   colours: [red, purple, white]
   regions: [western-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: Two thin white lines cross its deep pink wings. It has become common in Californian gardens, where the caterpillar feeds on rosemary.
+    fr: Deux fines lignes blanches traversent ses ailes rose foncé. Il est devenu commun dans les jardins de Californie, où sa chenille vit sur le romarin.
+    es: Dos finas líneas blancas cruzan sus alas de color rosa oscuro. Se ha vuelto común en los jardines de California, donde la oruga vive en el romero.
+    de: Zwei dünne weiße Linien queren seine dunkelrosa Flügel. In Kaliforniens Gärten ist er häufig geworden, dort lebt die Raupe an Rosmarin.
   look: small deep pink moth with two thin white cross lines
 
 Samea baccatalis:
@@ -1662,6 +1927,11 @@ Samea ecclesialis:
   colours: [brown, white]
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
+  behaviour:
+    en: Rows of glassy white patches chequer its brown wings. It is common at lights in Florida and tropical America, and its caterpillar eats a weed called Mexican clover.
+    fr: Des rangées de taches blanches vitreuses quadrillent ses ailes brunes. Il vient souvent aux lampes en Floride et en Amérique tropicale, et sa chenille mange une petite herbe, la richardie.
+    es: Filas de manchas blancas y vidriosas cuadriculan sus alas marrones. Acude mucho a las luces en Florida y la América tropical, y su oruga come una hierba llamada richardia.
+    de: Reihen glasig weißer Flecken würfeln seine braunen Flügel. In Florida und im tropischen Amerika kommt er oft ans Licht, und seine Raupe frisst das Wildkraut Richardia.
   look: brown moth with many glassy white dark-edged patches and chequered fringes
 
 Samea multiplicalis:
@@ -1669,6 +1939,11 @@ Samea multiplicalis:
   colours: [brown, white]
   regions: [eastern-north-america, central-america, south-america, australia]
   danger: harmless
+  behaviour:
+    en: Its caterpillars eat floating plants such as water lettuce and salvinia ferns. People took it to Australia to help clear these weeds from lakes.
+    fr: Ses chenilles mangent des plantes flottantes, comme la laitue d'eau et la salvinie. On l'a introduit en Australie pour aider à en débarrasser les lacs.
+    es: Sus orugas comen plantas flotantes, como la lechuga de agua y la salvinia. La llevaron a Australia para ayudar a limpiar los lagos de esas malezas.
+    de: Seine Raupen fressen Schwimmpflanzen wie Wassersalat und Schwimmfarn. Man brachte ihn nach Australien, um Seen von diesen Pflanzen zu befreien.
   look: small tan moth with dark lines and rows of pale translucent spots
 
 Sameodes cancellalis:
@@ -1777,6 +2052,11 @@ Syngamia florella:
   colours: [brown, orange, yellow]
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
+  behaviour:
+    en: Bright yellow-orange patches and a red-orange body make it look like a tiny butterfly. It visits flowers by day, and its caterpillar eats buttonweeds.
+    fr: Avec ses taches jaune orangé et son corps rouge orangé, on dirait un minuscule papillon de jour. Il butine au soleil, et sa chenille mange de petites herbes cousines du caféier.
+    es: Con sus manchas anaranjadas y su cuerpo rojizo parece una mariposa diminuta. Visita flores de día, y su oruga come hierbas parientes del cafeto.
+    de: Mit gelborangen Flecken und rotorangem Leib wirkt er wie ein winziger Tagfalter. Er besucht tags Blüten, und seine Raupe frisst Kräuter aus der Kaffee-Verwandtschaft.
   look: small dark moth with large yellow-orange spots and a red abdomen with silver rings
 
 Talanga sexpunctalis:
@@ -1805,6 +2085,11 @@ Udea ferrugalis:
   colours: [orange, brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   danger: harmless
+  behaviour:
+    en: This rusty little moth migrates north through Europe and is seen most in autumn. Its caterpillar is not fussy and eats burdock, mint, strawberry and many other plants.
+    fr: Ce petit papillon rouille migre vers le nord de l'Europe et se voit surtout en automne. Peu difficile, sa chenille mange bardane, menthe, fraisier et bien d'autres plantes.
+    es: Esta polillita de color óxido migra hacia el norte de Europa y se ve sobre todo en otoño. Su oruga come bardana, menta, fresa y muchas otras plantas.
+    de: Dieser kleine rostfarbene Falter wandert durch Europa nach Norden und zeigt sich vor allem im Herbst. Seine Raupe frisst Klette, Minze, Erdbeere und vieles mehr.
   look: small rusty triangular moth with two dark forewing spots and a pointed snout
 
 Udea fulvalis:

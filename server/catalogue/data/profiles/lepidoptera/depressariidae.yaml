@@ -36,6 +36,11 @@ Agonopterix alstroemeriana:
     fr: Le papillon est inoffensif, mais il vit sur la ciguë, une plante très toxique. Ne touche ni à la plante ni à ses chenilles, et n'y goûte jamais.
     es: La polilla es inofensiva, pero vive en la cicuta, una planta muy venenosa. No toques la planta ni sus orugas, y nunca la pruebes.
     de: Der Falter ist harmlos, lebt aber am Schierling, einer sehr giftigen Pflanze. Lass die Pflanze und ihre Raupen in Ruhe, und koste nie davon.
+  behaviour:
+    en: Its caterpillars eat only poison hemlock, rolling the leaves into little tubes. This European moth reached North America by accident and now helps to keep that weed down.
+    fr: Ses chenilles ne mangent que la grande ciguë, dont elles roulent les feuilles en petits tubes. Arrivé d'Europe en Amérique du Nord par accident, il aide à y freiner cette plante toxique.
+    es: Sus orugas solo comen cicuta, cuyas hojas enrollan en tubitos. Esta polilla europea llegó a Norteamérica por accidente y hoy ayuda a frenar esa planta venenosa.
+    de: Ihre Raupen fressen nur den giftigen Schierling und rollen seine Blätter zu Röhrchen. Die europäische Motte kam zufällig nach Nordamerika und hilft dort, ihn einzudämmen.
   look: small flat whitish-tan moth with a dark square blotch touched with rusty red
 
 Agonopterix arenella:
@@ -99,6 +104,11 @@ Carcina quercana:
   colours: [purple, yellow, orange]
   regions: [western-north-america, europe, north-africa-middle-east]
   danger: harmless
+  behaviour:
+    en: This pink and yellow moth has antennae as long as its wings. Its green caterpillar lives under a flat silk web beneath an oak or beech leaf.
+    fr: Ce papillon rose et jaune a des antennes aussi longues que ses ailes. Sa chenille verte vit sous une toile plate, au revers d'une feuille de chêne ou de hêtre.
+    es: Esta polilla rosa y amarilla tiene las antenas tan largas como las alas. Su oruga verde vive bajo una tela plana en el envés de una hoja de roble o haya.
+    de: Dieser rosa-gelbe Falter hat Fühler, so lang wie seine Flügel. Seine grüne Raupe lebt in einem flachen Gespinst unter einem Eichen- oder Buchenblatt.
   look: small flat pinkish moth with yellow patches and fringe and long pale antennae
 
 Depressaria:
@@ -160,6 +170,11 @@ Machimia tentoriferella:
   colours: [brown, yellow]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: The caterpillar stretches a silk tent under a leaf of maple, oak, ash or another tree. The pale, dotted moth appears in early autumn.
+    fr: La chenille tend une tente de soie sous une feuille d'érable, de chêne, de frêne ou d'un autre arbre. Le papillon, pâle et pointillé, paraît au début de l'automne.
+    es: La oruga tiende un toldo de seda bajo una hoja de arce, roble, fresno u otro árbol. La polilla, pálida y punteada, aparece a principios del otoño.
+    de: Die Raupe spannt ein Seidenzelt unter ein Blatt von Ahorn, Eiche, Esche oder einem anderen Baum. Der blasse, gepunktete Falter erscheint im Frühherbst.
   look: flat pale tan moth with two black dots and a curved dotted line on each wing
 
 Psilocorsis reflexella:

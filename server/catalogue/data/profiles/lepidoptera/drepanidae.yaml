@@ -77,6 +77,11 @@ Drepana bilineata:
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Two straight lines cross its scalloped, hooked wings. The knobbly caterpillar sits on birch or alder and looks like a scrap of dead leaf.
+    fr: Deux lignes droites traversent ses ailes festonnées et crochues. Sa chenille bosselée vit sur le bouleau ou l'aulne et ressemble à un bout de feuille morte.
+    es: Dos líneas rectas cruzan sus alas festoneadas y ganchudas. La oruga, llena de bultos, vive en abedules o alisos y parece un trozo de hoja seca.
+    de: Zwei gerade Linien queren seine gezackten Sichelflügel. Die höckerige Raupe sitzt auf Birke oder Erle und gleicht einem welken Blattfetzen.
   look: tan moth with scalloped hooked wings and two parallel brown lines
 
 Drepana curvatula:
@@ -90,6 +95,11 @@ Drepana falcataria:
   colours: [brown, yellow]
   regions: [europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: Each hooked forewing has a dark round spot like a little pebble. The caterpillar folds over the edge of a birch or alder leaf to make a shelter.
+    fr: Chaque aile avant, en forme de faucille, porte une tache ronde comme un petit galet. La chenille replie le bord d'une feuille de bouleau ou d'aulne pour s'abriter.
+    es: Cada ala delantera, en forma de hoz, lleva una mancha redonda como un guijarro. La oruga dobla el borde de una hoja de abedul o aliso para refugiarse.
+    de: Jeder sichelförmige Vorderflügel trägt einen runden Fleck wie ein Kieselchen. Die Raupe klappt den Rand eines Birken- oder Erlenblatts zum Versteck um.
   look: pale brown hook-tipped moth with wavy lines, a round grey spot and a dark curved stripe
 
 Eudeilinia herminiata:
@@ -121,6 +131,11 @@ Habrosyne pyritoides:
   colours: [brown, grey, orange]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
+  behaviour:
+    en: Its wings look like a chip of flint, smooth grey beside fine orange zigzags. The rusty caterpillar has a white spot like an eye on each side and eats bramble at night.
+    fr: Ses ailes évoquent un éclat de silex, gris lisse à côté de fins zigzags orange. La chenille rousse porte de chaque côté une tache blanche comme un œil et mange la ronce la nuit.
+    es: Sus alas parecen una lasca de sílex, gris liso junto a finos zigzags naranjas. La oruga rojiza tiene a cada lado una mancha blanca como un ojo y come zarza de noche.
+    de: Seine Flügel gleichen einem Feuersteinsplitter, glattes Grau neben feinen orangen Zacken. Die rostbraune Raupe hat seitlich einen weißen Augenfleck und frisst nachts Brombeerlaub.
   look: moth with a smooth flint-grey base, white lines and fine orange zigzags
 
 Habrosyne scripta:
@@ -128,6 +143,11 @@ Habrosyne scripta:
   colours: [brown, grey, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Fine white zigzags run over its wings like handwriting. The caterpillar feeds on wild raspberries and blackberries in North American woods.
+    fr: De fins zigzags blancs courent sur ses ailes comme une écriture. Sa chenille mange les framboisiers et les ronces des bois d'Amérique du Nord.
+    es: Finos zigzags blancos recorren sus alas como si fueran letras. La oruga come frambuesos y zarzas en los bosques de Norteamérica.
+    de: Feine weiße Zickzacklinien laufen wie Schrift über seine Flügel. Die Raupe frisst in Nordamerikas Wäldern an wilden Himbeeren und Brombeeren.
   look: grey-brown moth with a smooth basal patch, white lines and fine zigzag scribbles
 
 Macrocilix:
@@ -149,6 +169,11 @@ Oreta rosea:
   colours: [yellow, brown, purple]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Some are rosy brown with yellow, and others brown all over like a dry leaf. The caterpillar eats viburnum and ends in a long pointed tail.
+    fr: Certains sont brun rosé et jaune, d'autres tout bruns comme une feuille sèche. La chenille mange la viorne et se termine par une longue queue pointue.
+    es: Unas son rosadas y amarillas, y otras pardas como una hoja seca. La oruga come viburno y termina en una larga cola puntiaguda.
+    de: Manche sind rosabraun mit Gelb, andere ganz braun wie ein trockenes Blatt. Die Raupe frisst Schneeball und endet in einem langen, spitzen Schwanz.
   look: hook-tipped moth in pinkish brown with broad yellow bands, or all brown
   forms:
     yellow form: hook-tipped moth with pinkish-brown inner wings and a broad yellow outer band
@@ -162,6 +187,11 @@ Pseudothyatira cymatophoroides:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: It comes in two forms, one plain grey-brown and one with bold dark bands. The caterpillar eats birch, alder and other trees, and hides between leaves by day.
+    fr: Il existe sous deux formes, l'une gris-brun uni, l'autre à bandes sombres bien nettes. La chenille mange le bouleau, l'aulne et d'autres arbres, et se cache le jour entre des feuilles.
+    es: 'Tiene dos formas: una gris parda lisa y otra con marcadas bandas oscuras. La oruga come abedul, aliso y otros árboles, y de día se oculta entre hojas.'
+    de: Es gibt ihn in zwei Formen, schlicht graubraun oder mit kräftigen dunklen Binden. Die Raupe frisst an Birke, Erle und anderen Bäumen und versteckt sich tags zwischen Blättern.
   look: grey-brown moth with roof-like wings, dark wavy basal bands and a dark corner patch
 
 Sabra harpagula:
@@ -188,6 +218,11 @@ Thyatira batis:
   colours: [brown, white]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
+  behaviour:
+    en: The pink spots on its wings look like fallen peach petals. Its caterpillar lives on bramble and raspberry, and when young it passes for a bird dropping.
+    fr: Les taches roses de ses ailes ressemblent à des pétales de pêcher. Sa chenille vit sur la ronce et le framboisier ; jeune, elle passe pour une fiente d'oiseau.
+    es: Las manchas rosadas de sus alas parecen pétalos caídos. Su oruga vive en zarzas y frambuesos, y de joven pasa por un excremento de pájaro.
+    de: Die rosa Flecken auf seinen Flügeln sehen aus wie Pfirsichblütenblätter. Die Raupe lebt an Brombeere und Himbeere und gleicht jung einem Vogelklecks.
   look: olive-brown moth with five large pink and white petal-like spots on each forewing
 
 Watsonalla:
@@ -203,6 +238,11 @@ Watsonalla binaria:
   colours: [orange, brown]
   regions: [europe, north-africa-middle-east]
   danger: harmless
+  behaviour:
+    en: Two small dark dots sit on each orange-brown, hooked wing. The caterpillar eats oak leaves, and males sometimes fly around the treetops by day.
+    fr: Deux petits points sombres marquent chaque aile crochue, brun orangé. La chenille mange les feuilles de chêne, et les mâles volent parfois de jour autour des cimes.
+    es: Dos puntitos oscuros marcan cada ala ganchuda, de color pardo anaranjado. La oruga come hojas de roble, y los machos a veces vuelan de día por las copas.
+    de: Zwei dunkle Pünktchen sitzen auf jedem orangebraunen Sichelflügel. Die Raupe frisst Eichenlaub, und die Männchen fliegen manchmal tags um die Wipfel.
   look: small orange-brown hook-tipped moth with two pale lines and twin dark dots
 
 Watsonalla cultraria:
@@ -213,6 +253,11 @@ Watsonalla cultraria:
   colours: [orange, brown]
   regions: [europe]
   danger: harmless
+  behaviour:
+    en: It lives wherever beech trees grow, since its caterpillar eats their leaves. A darker band crosses its orange wings, and the males fly in sunshine.
+    fr: Elle vit là où poussent les hêtres, dont sa chenille mange les feuilles. Une bande plus sombre barre ses ailes orange, et les mâles volent au soleil.
+    es: Vive donde crecen las hayas, porque su oruga come sus hojas. Una banda más oscura cruza sus alas naranjas, y los machos vuelan al sol.
+    de: Er lebt, wo Buchen wachsen, denn seine Raupe frisst ihr Laub. Eine dunklere Binde quert die orangen Flügel, und die Männchen fliegen bei Sonne.
   look: small ochre hook-tipped moth with a darker brown central band
 
 Watsonalla uncinula:

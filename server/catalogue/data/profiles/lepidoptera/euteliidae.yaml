@@ -32,6 +32,11 @@ Marathyssa inficita:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: It rests with its wings rolled up and its tail raised, like a broken bit of twig. The caterpillar feeds on sumac.
+    fr: Il se pose les ailes enroulées et le bout du corps relevé, comme un débris de brindille. Sa chenille se nourrit de sumac.
+    es: Descansa con las alas enrolladas y la cola levantada, como un trocito de rama. La oruga se alimenta de zumaque.
+    de: Er ruht mit eingerollten Flügeln und erhobenem Hinterleib, wie ein abgebrochenes Zweigstück. Die Raupe frisst an Sumach.
   look: grey and rusty moth with rolled wings held out and abdomen curled up
 
 Paectes abrostoloides:
@@ -39,6 +44,11 @@ Paectes abrostoloides:
   colours: [grey, brown]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This grey-brown moth has a curved pale patch near the base of each wing. Its green caterpillar eats the leaves of sweetgum trees.
+    fr: Ce papillon gris-brun a une tache pâle et courbe près de la base de chaque aile. Sa chenille verte mange les feuilles du copalme.
+    es: Esta polilla gris parda tiene una mancha pálida y curva cerca de la base de cada ala. Su oruga verde come hojas de liquidámbar.
+    de: Dieser graubraune Falter hat nahe jeder Flügelwurzel einen hellen, gebogenen Fleck. Seine grüne Raupe frisst Blätter des Amberbaums.
   look: grey-brown moth with curved double lines and a pale basal crescent
 
 Paectes oculatrix:
@@ -46,6 +56,11 @@ Paectes oculatrix:
   colours: [brown, white]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: A large eye-like ring stares from each forewing. Its caterpillar happily eats poison ivy, a plant that people must not touch.
+    fr: Un grand anneau semblable à un œil orne chaque aile avant. Sa chenille se régale d'herbe à puce, une plante à ne jamais toucher.
+    es: Un gran anillo parecido a un ojo mira desde cada ala delantera. Su oruga come hiedra venenosa, una planta que no debes tocar.
+    de: Von jedem Vorderflügel blickt ein großer Augenring. Seine Raupe frisst Giftsumach, eine Pflanze, die Menschen nicht berühren dürfen.
   look: brown moth with pale loops and a large eyespot near each wingtip
 
 Pataeta carbo:

@@ -82,6 +82,11 @@ Chionodes mediofuscella:
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This tiny moth is pale at the front and smudged with black behind. Its caterpillar eats the seeds of giant ragweed.
+    fr: Ce minuscule papillon est pâle à l'avant et barbouillé de noir à l'arrière. Sa chenille mange les graines de la grande ambroisie.
+    es: Esta polilla diminuta es pálida por delante y tiznada de negro por detrás. Su oruga come semillas de ambrosía gigante.
+    de: Diese winzige Motte ist vorn hell und hinten schwarz verschmiert. Ihre Raupe frisst die Samen der Riesen-Ambrosie.
   look: tiny narrow moth with tan base and smudged blackish outer wing
 
 Chrysoesthia drurella:
@@ -111,6 +116,11 @@ Dichomeris flavocostella:
   colours: [black, white]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: A cream stripe edges each dark wing. The caterpillar folds the leaves of goldenrods and asters to feed in hiding.
+    fr: Une bande crème borde chacune de ses ailes sombres. La chenille plie les feuilles des verges d'or et des asters pour manger à l'abri.
+    es: Una franja crema bordea cada ala oscura. La oruga dobla hojas de vara de oro y de áster para comer escondida.
+    de: Ein cremefarbener Streifen säumt jeden dunklen Flügel. Die Raupe faltet Blätter von Goldruten und Astern, um versteckt zu fressen.
   look: small blackish moth with a cream front stripe bearing a tooth
 
 Dichomeris inserrata:
@@ -184,6 +194,11 @@ Stegasta bosqueella:
   colours: [black, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
+  behaviour:
+    en: The caterpillar is cream with a red collar behind its head. It feeds inside the folded young leaves of peanut plants.
+    fr: La chenille est crème, avec un collier rouge derrière la tête. Elle mange dans les jeunes feuilles encore pliées de l'arachide.
+    es: La oruga es de color crema, con un collar rojo tras la cabeza. Come dentro de las hojas tiernas, aún plegadas, del maní o cacahuete.
+    de: Die Raupe ist cremefarben mit einem roten Kragen hinter dem Kopf. Sie frisst in den noch gefalteten jungen Blättern der Erdnuss.
   look: tiny blackish moth with an orange-cream back patch and white spot
 
 Stegasta variana:

@@ -56,6 +56,11 @@ Abraxas sylvata:
   colours: [white, grey, brown]
   regions: [europe, northern-asia]
   danger: mild
+  behaviour:
+    en: It rests in full view on top of leaves, where it looks just like a bird dropping. The caterpillar feeds on elm in damp woods.
+    fr: Elle se pose bien en vue sur les feuilles, où on la prend pour une fiente d'oiseau. Sa chenille mange l'orme dans les bois humides.
+    es: Descansa a la vista sobre las hojas, donde parece un excremento de pájaro. La oruga come olmo en bosques húmedos.
+    de: Er ruht offen auf Blättern und sieht dort genau wie ein Vogelklecks aus. Die Raupe frisst in feuchten Wäldern an Ulmen.
   look: white moth with grey blotches and rusty patches like bird droppings
 
 Acasis viretata:
@@ -115,6 +120,11 @@ Alcis repandata:
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
+  behaviour:
+    en: Its mottled wings vanish against bark, and hardly two are alike. The caterpillar sleeps through winter, then eats bilberry, birch, bramble and much else.
+    fr: Ses ailes marbrées disparaissent sur l'écorce, et il n'y en a guère deux pareilles. La chenille dort en hiver, puis mange myrtille, bouleau, ronce et bien d'autres plantes.
+    es: Sus alas jaspeadas desaparecen sobre la corteza, y casi no hay dos iguales. La oruga duerme en invierno y luego come arándano, abedul, zarza y mucho más.
+    de: Seine marmorierten Flügel verschwinden auf Rinde, und kaum zwei sehen gleich aus. Die Raupe überwintert und frisst dann Heidelbeere, Birke, Brombeere und vieles mehr.
   look: mottled grey-brown flat moth with wavy black lines and scalloped hindwings
 
 Aleucis distinctata:
@@ -136,6 +146,11 @@ Alsophila pometaria:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: In late autumn the wingless females climb tree trunks to lay their eggs. In spring the caterpillars dangle on threads and can strip oaks, maples and elms.
+    fr: À la fin de l'automne, les femelles sans ailes grimpent aux troncs pour pondre. Au printemps, les chenilles pendent à des fils et peuvent dépouiller chênes, érables et ormes.
+    es: A finales del otoño, las hembras, sin alas, trepan por los troncos para poner huevos. En primavera, las orugas cuelgan de hilos y pueden pelar robles, arces y olmos.
+    de: Im Spätherbst klettern die flügellosen Weibchen zur Eiablage die Stämme hinauf. Im Frühling baumeln die Raupen an Fäden und können Eichen, Ahorne und Ulmen kahl fressen.
   look: glossy grey-brown moth with overlapping wings and jagged pale line, females wingless
 
 Amblychia angeronaria:
@@ -174,6 +189,11 @@ Anticlea vasiliata:
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: One of the first moths of spring in northern woods, it varies greatly in its bands. The caterpillar eats wild raspberry leaves.
+    fr: C'est l'un des premiers papillons du printemps dans les forêts du nord, et ses bandes varient beaucoup. La chenille mange les feuilles du framboisier sauvage.
+    es: Es una de las primeras polillas de la primavera en los bosques del norte, y sus bandas varían mucho. La oruga come hojas de frambueso silvestre.
+    de: Er gehört in nördlichen Wäldern zu den ersten Faltern des Frühlings, und seine Binden wechseln stark. Die Raupe frisst Blätter wilder Himbeeren.
   look: brown triangular moth with dark lines and often a pale central band
 
 Anticollix sparsata:
@@ -194,6 +214,11 @@ Aplocera plagiata:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   danger: harmless
+  behaviour:
+    en: Three dark bars cross each grey wing. Its caterpillar eats St John's wort, and it was taken to North America to control that plant.
+    fr: Trois barres sombres traversent chaque aile grise. Sa chenille mange le millepertuis, et on l'a introduite en Amérique du Nord pour freiner cette plante.
+    es: Tres barras oscuras cruzan cada ala gris. Su oruga come hierba de San Juan, y la llevaron a Norteamérica para controlar esa planta.
+    de: Drei dunkle Binden queren jeden grauen Flügel. Seine Raupe frisst Johanniskraut, und um es einzudämmen, brachte man ihn nach Nordamerika.
   look: pointed grey triangular moth with dark triple-lined bars
 
 Aplocera praeformata:
@@ -222,6 +247,11 @@ Arhodia lasiocamparia:
   colours: [brown, grey]
   regions: [australia]
   danger: harmless
+  behaviour:
+    en: This stout Australian moth may be pinkish, grey or tan, with a dark blotch hidden under its wings. The caterpillar eats gum leaves.
+    fr: Ce robuste papillon australien peut être rosé, gris ou beige, avec une tache sombre cachée sous les ailes. Sa chenille mange des feuilles d'eucalyptus.
+    es: Esta robusta polilla australiana puede ser rosada, gris o canela, con una mancha oscura oculta bajo las alas. La oruga come hojas de eucalipto.
+    de: Dieser kräftige australische Falter ist rosa, grau oder beige und verbirgt unter den Flügeln einen dunklen Fleck. Die Raupe frisst Eukalyptusblätter.
   look: large furry pinkish fawn moth with a faint line and rosy hindwings
 
 Arichanna melanaria:
@@ -247,6 +277,11 @@ Besma quercivoraria:
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Fine brown lines and veins make its straw-coloured wings look like a dry leaf. The twig-like caterpillar is fond of oak, but eats other trees too.
+    fr: De fines lignes et nervures brunes donnent à ses ailes couleur paille l'air d'une feuille sèche. Sa chenille en forme de brindille aime le chêne, mais mange aussi d'autres arbres.
+    es: Finas líneas y venas marrones hacen que sus alas pajizas parezcan una hoja seca. La oruga, igual a una ramita, prefiere el roble, aunque come otros árboles.
+    de: Feine braune Linien und Adern lassen seine strohgelben Flügel wie ein trockenes Blatt wirken. Die zweigähnliche Raupe mag Eichen, frisst aber auch an anderen Bäumen.
   look: straw angular moth with thin brown lines and veins
 
 Biston:
@@ -305,6 +340,11 @@ Cabera erythemaria:
   colours: [white, yellow]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Its creamy wings look dusted with yellow-brown powder. It lives near willows and poplars, whose leaves feed its green caterpillar.
+    fr: Ses ailes crème semblent poudrées de jaune-brun. Il vit près des saules et des peupliers, dont les feuilles nourrissent sa chenille verte.
+    es: Sus alas de color crema parecen espolvoreadas de ocre. Vive cerca de sauces y álamos, cuyas hojas alimentan a su oruga verde.
+    de: Seine cremefarbenen Flügel wirken gelbbraun bestäubt. Er lebt bei Weiden und Pappeln, deren Blätter seine grüne Raupe frisst.
   look: cream moth dusted yellowish with faint tan lines
 
 Cabera exanthemata:
@@ -318,6 +358,11 @@ Cabera pusaria:
   colours: [white]
   regions: [europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: Three thin grey lines cross its pure white forewings. It flutters out of birches and alders when a branch is shaken, and its caterpillar eats their leaves.
+    fr: Trois fines lignes grises traversent ses ailes avant d'un blanc pur. Elle s'échappe des bouleaux et des aulnes quand une branche bouge, et sa chenille en mange les feuilles.
+    es: Tres finas líneas grises cruzan sus alas delanteras, de un blanco puro. Sale de abedules y alisos cuando se mueve una rama, y su oruga come sus hojas.
+    de: Drei dünne graue Linien queren seine reinweißen Vorderflügel. Er flattert aus Birken und Erlen, wenn ein Ast wackelt, und seine Raupe frisst ihr Laub.
   look: white moth with three thin grey lines
 
 Cabera variolaria:
@@ -382,6 +427,11 @@ Caripeta divisata:
   colours: [grey, brown, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: A dark band with a white spot crosses each speckled forewing. The caterpillar eats the needles of spruce, fir and hemlock in late summer.
+    fr: Une bande sombre à tache blanche barre chaque aile avant mouchetée. En fin d'été, la chenille mange les aiguilles de l'épinette, du sapin et de la pruche.
+    es: Una banda oscura con una mancha blanca cruza cada ala delantera. A finales del verano, la oruga come agujas de pícea, abeto y tsuga.
+    de: Eine dunkle Binde mit weißem Fleck quert jeden gesprenkelten Vorderflügel. Im Spätsommer frisst die Raupe Nadeln von Fichte, Tanne und Hemlocktanne.
   look: speckled grey moth with white-edged brown band and white spot
 
 Caripeta piniata:
@@ -389,6 +439,11 @@ Caripeta piniata:
   colours: [orange, brown, white]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Its orange-brown wings are streaked with silvery white. The caterpillar eats pine needles and looks like a rough pine twig.
+    fr: Ses ailes brun orangé sont striées de blanc argenté. La chenille mange des aiguilles de pin et ressemble à un rameau rugueux.
+    es: Sus alas anaranjadas están veteadas de blanco plateado. La oruga come agujas de pino y parece una ramita rugosa.
+    de: Seine orangebraunen Flügel sind silberweiß gestreift. Die Raupe frisst Kiefernnadeln und gleicht einem rauen Kiefernzweig.
   look: orange-brown moth with silvery white lines and streaks
 
 Carsia sororiata:
@@ -509,6 +564,11 @@ Chloroclysta siterata:
   colours: [green, red]
   regions: [europe, north-africa-middle-east]
   danger: harmless
+  behaviour:
+    en: This green moth with reddish streaks appears in autumn. Only the females live through the winter, to lay their eggs on oaks and other trees in spring.
+    fr: Ce papillon vert strié de rougeâtre paraît en automne. Seules les femelles passent l'hiver, pour pondre au printemps sur les chênes et d'autres arbres.
+    es: Esta polilla verde con vetas rojizas aparece en otoño. Solo las hembras sobreviven al invierno, y en primavera ponen huevos en robles y otros árboles.
+    de: Dieser grüne, rötlich gestreifte Falter erscheint im Herbst. Nur die Weibchen überwintern und legen im Frühling ihre Eier an Eichen und andere Bäume.
   look: dark green triangular moth streaked with reddish brown
 
 Chloroclystis:
@@ -523,6 +583,11 @@ Chloroclystis filata:
   colours: [brown, grey]
   regions: [australia, new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: This small Australian moth has also settled in New Zealand. Its caterpillar eats flowers, among them those of wattles and gorse.
+    fr: Ce petit papillon australien s'est aussi installé en Nouvelle-Zélande. Sa chenille mange des fleurs, dont celles des acacias et des ajoncs.
+    es: Esta pequeña polilla australiana se ha instalado también en Nueva Zelanda. Su oruga come flores, entre ellas las de acacias y tojos.
+    de: Dieser kleine australische Falter hat sich auch in Neuseeland angesiedelt. Seine Raupe frisst Blüten, etwa von Akazien und Stechginster.
   look: small brown moth with fine wavy lines and often a pale patch
 
 Chloroclystis inductata:
@@ -571,6 +636,11 @@ Cingilia catenaria:
   colours: [white, black]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Chains of black dots cross its white wings, and it flies on early autumn days over bogs and heaths. The yellow caterpillars sometimes strip blueberry and sweetfern bushes.
+    fr: Des chaînes de points noirs traversent ses ailes blanches, et elle vole de jour sur les tourbières et les landes au début de l'automne. Ses chenilles jaunes dépouillent parfois bleuets et comptonies.
+    es: Cadenas de puntos negros cruzan sus alas blancas, y vuela de día sobre turberas y brezales al empezar el otoño. Sus orugas amarillas a veces pelan las matas de arándano.
+    de: Ketten schwarzer Punkte queren seine weißen Flügel, und im Frühherbst fliegt er tags über Moore und Heiden. Die gelben Raupen fressen manchmal Heidelbeeren und Farnmyrten kahl.
   look: white moth with chains of black dots and an orange head
 
 Circopetes obtusata:
@@ -578,6 +648,11 @@ Circopetes obtusata:
   colours: [grey, brown]
   regions: [australia]
   danger: harmless
+  behaviour:
+    en: It rests with its body bent to one side, so that it looks like a broken dead leaf. The caterpillar lives on gum trees.
+    fr: Il se pose le corps tordu sur le côté, comme une feuille morte cassée. Sa chenille vit sur les eucalyptus.
+    es: Descansa con el cuerpo torcido hacia un lado, y así parece una hoja seca rota. La oruga vive en los eucaliptos.
+    de: Er ruht mit seitlich gebogenem Leib und sieht so wie ein zerbrochenes welkes Blatt aus. Die Raupe lebt auf Eukalyptusbäumen.
   look: grey-brown dry-leaf moth resting with its abdomen bent sideways
 
 Cladara atroliturata:
@@ -585,6 +660,11 @@ Cladara atroliturata:
   colours: [green, white, black]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Black lines wander over its pale green wings like scribbles. It flies in spring, and its caterpillar eats alder and birch leaves.
+    fr: Des lignes noires courent sur ses ailes vert pâle comme des gribouillis. Il vole au printemps, et sa chenille mange l'aulne et le bouleau.
+    es: Unas líneas negras recorren sus alas verde pálido como garabatos. Vuela en primavera, y su oruga come hojas de aliso y abedul.
+    de: Schwarze Linien laufen wie Gekritzel über seine blassgrünen Flügel. Er fliegt im Frühling, und seine Raupe frisst Erlen- und Birkenlaub.
   look: pale green or whitish moth with scribbled black lines
 
 Cladara limitaria:
@@ -592,6 +672,11 @@ Cladara limitaria:
   colours: [grey, green, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This mottled grey moth flies early in spring in evergreen forests. Its green caterpillar hides among the new needles of fir, spruce and hemlock.
+    fr: Ce papillon gris marbré vole tôt au printemps dans les forêts de conifères. Sa chenille verte se cache parmi les jeunes aiguilles du sapin, de l'épinette et de la pruche.
+    es: Esta polilla gris jaspeada vuela al inicio de la primavera en bosques de coníferas. Su oruga verde se oculta entre las agujas nuevas de abetos, píceas y tsugas.
+    de: Dieser grau marmorierte Falter fliegt zeitig im Frühjahr in Nadelwäldern. Seine grüne Raupe versteckt sich zwischen jungen Nadeln von Tanne, Fichte und Hemlocktanne.
   look: grey triangular moth mottled with green and brown bands
 
 Cleora:
@@ -647,6 +732,11 @@ Colostygia pectinataria:
   colours: [green, black]
   regions: [europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: It is moss green when new, but soon fades to yellowish white. The caterpillar eats bedstraws along hedges and woodland edges.
+    fr: Vert mousse à la naissance, elle pâlit vite jusqu'au blanc jaunâtre. Sa chenille mange les gaillets le long des haies et des lisières.
+    es: Recién nacida es verde musgo, pero pronto se destiñe hasta un blanco amarillento. La oruga come galios en setos y bordes de bosque.
+    de: Frisch geschlüpft ist er moosgrün, verblasst aber bald zu Gelblichweiß. Die Raupe frisst Labkraut an Hecken und Waldrändern.
   look: mossy green triangular moth with black edge marks and white lines
 
 Colotois pennaria:
@@ -657,6 +747,11 @@ Colotois pennaria:
   colours: [orange, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
+  behaviour:
+    en: It flies on cold autumn nights, coloured like the falling leaves. The male has broad, feathery antennae, and the eggs wait on twigs until spring.
+    fr: Elle vole par les nuits froides d'automne, de la couleur des feuilles qui tombent. Le mâle a de larges antennes en plumes, et les œufs attendent le printemps sur les rameaux.
+    es: Vuela en las noches frías de otoño, con el color de las hojas que caen. El macho tiene anchas antenas plumosas, y los huevos esperan la primavera en las ramitas.
+    de: Er fliegt in kalten Herbstnächten, gefärbt wie das fallende Laub. Das Männchen hat breite Federfühler, und die Eier warten an Zweigen auf den Frühling.
   look: furry orange-brown moth with two lines, white tip dot and feathery antennae
 
 Comibaena bajularia:
@@ -672,6 +767,11 @@ Comostola laesaria:
   colours: [green]
   regions: [southern-asia, australia]
   danger: harmless
+  behaviour:
+    en: This tiny blue-green moth is decorated with red and cream dots. It lives in warm forests from India to Australia.
+    fr: Ce minuscule papillon bleu-vert est orné de points rouges et crème. Il vit dans les forêts chaudes, de l'Inde à l'Australie.
+    es: Esta diminuta polilla verde azulada está adornada con puntos rojos y crema. Vive en bosques cálidos desde la India hasta Australia.
+    de: Dieser winzige blaugrüne Falter ist mit roten und cremefarbenen Punkten verziert. Er lebt in warmen Wäldern von Indien bis Australien.
   look: tiny blue-green moth with red and cream spots on each wing
 
 Comostola leucomerata:
@@ -688,6 +788,11 @@ Coryphista meadii:
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Its plump caterpillar is dark with white stripes and an orange head. It eats barberry and Oregon grape, so the moth often lives in gardens.
+    fr: 'Sa chenille dodue est sombre, à rayures blanches et tête orange. Elle mange l''épine-vinette et le mahonia : le papillon vit donc souvent dans les jardins.'
+    es: Su oruga rechoncha es oscura, con rayas blancas y cabeza naranja. Come agracejo y mahonia, por eso la polilla suele vivir en jardines.
+    de: Seine dicke Raupe ist dunkel mit weißen Streifen und orangem Kopf. Sie frisst Berberitze und Mahonie, darum lebt der Falter oft in Gärten.
   look: brown scalloped moth with wavy lines and often an orange-tan band
 
 Cosmorhoe ocellata:
@@ -716,6 +821,11 @@ Crocallis elinguaria:
   colours: [yellow, brown]
   regions: [europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: A brown band with one black dot crosses each pale yellow forewing. Its eggs, shaped like tiny bricks, spend the winter in a row on a twig.
+    fr: Une bande brune à point noir barre chaque aile avant jaune pâle. Ses œufs, en forme de petites briques, passent l'hiver alignés sur un rameau.
+    es: Una banda marrón con un punto negro cruza cada ala delantera amarillenta. Sus huevos, como ladrillos diminutos, pasan el invierno en fila sobre una ramita.
+    de: Eine braune Binde mit schwarzem Punkt quert jeden blassgelben Vorderflügel. Seine Eier sehen aus wie winzige Ziegel und überwintern aufgereiht an einem Zweig.
   look: pale yellow moth with a broad brown band holding a black dot
 
 Crocallis tusciaria:
@@ -726,6 +836,11 @@ Crypsiphona ocultaria:
   colours: [grey, white, red]
   regions: [australia]
   danger: harmless
+  behaviour:
+    en: From above it is plain grey, but underneath it is white with crimson and black bands. Its blue-green caterpillar holds itself stiff among gum leaves.
+    fr: Gris terne dessus, il est blanc dessous, avec des bandes cramoisies et noires. Sa chenille bleu-vert se tient toute raide parmi les feuilles d'eucalyptus.
+    es: Por arriba es gris, pero por debajo es blanca con bandas carmesí y negras. Su oruga verde azulada se queda tiesa entre las hojas de eucalipto.
+    de: Von oben ist er schlicht grau, unten aber weiß mit karminroten und schwarzen Binden. Seine blaugrüne Raupe sitzt stocksteif zwischen Eukalyptusblättern.
   look: pale grey flat moth with toothed lines, red and black banded beneath
   forms:
     upperside: pale grey moth lying flat with thin toothed dark lines across its wings
@@ -752,6 +867,11 @@ Cyclophora linearia:
   colours: [orange, brown]
   regions: [europe, north-africa-middle-east]
   danger: harmless
+  behaviour:
+    en: Three lines cross its clay-coloured wings. It lives in beech woods, and its pupa is tied to a leaf by a silk belt, like a butterfly's.
+    fr: Trois lignes traversent ses ailes couleur d'argile. Elle vit dans les hêtraies, et sa chrysalide est attachée à une feuille par une ceinture de soie.
+    es: Tres líneas cruzan sus alas de color arcilla. Vive en hayedos, y su crisálida se sujeta a una hoja con un cinturón de seda.
+    de: Drei Linien queren seine lehmfarbenen Flügel. Er lebt in Buchenwäldern, und seine Puppe ist wie bei Tagfaltern mit einem Seidengürtel am Blatt befestigt.
   look: clay-orange moth with three thin dark lines
 
 Cyclophora myrtaria:
@@ -769,6 +889,11 @@ Cyclophora packardi:
   colours: [orange, brown]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Each tawny wing has a small white dot ringed with dark. The caterpillar is thought to feed on oak and sweetfern.
+    fr: Chaque aile fauve porte un petit point blanc cerclé de sombre. On pense que sa chenille mange le chêne et la comptonie.
+    es: Cada ala leonada tiene un puntito blanco con borde oscuro. Se cree que la oruga come roble y un arbusto llamado comptonia.
+    de: Jeder gelbbraune Flügel trägt einen kleinen weißen, dunkel umringten Punkt. Die Raupe frisst wohl an Eiche und Farnmyrte.
   look: orange-tan moth with dotted lines and a ringed white dot on each wing
 
 Cyclophora pendularia:
@@ -779,6 +904,11 @@ Cyclophora pendulinaria:
   colours: [white, grey]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Look for four little rings, one on each pale grey wing. The caterpillar eats birch, alder and sweetfern.
+    fr: Cherche quatre petits anneaux, un sur chaque aile gris pâle. La chenille mange le bouleau, l'aulne et la comptonie voyageuse.
+    es: Busca cuatro anillitos, uno en cada ala gris clara. La oruga come abedul, aliso y comptonia.
+    de: Achte auf vier kleine Ringe, einen auf jedem hellgrauen Flügel. Die Raupe frisst Birke, Erle und Farnmyrte.
   look: speckled pale grey moth with a small ring on each wing
 
 Cyclophora punctaria:
@@ -808,6 +938,11 @@ Declana floccosa:
   colours: [grey, brown]
   regions: [new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: This furry grey New Zealand moth comes in many patterns. Its caterpillar has a fringe along its sides that blends it into twigs, on native trees and planted pines alike.
+    fr: Ce papillon gris et velu de Nouvelle-Zélande a des dessins très variés. Une frange sur les flancs fond sa chenille dans les rameaux, sur les arbres du pays comme sur les pins plantés.
+    es: Esta polilla gris y peluda de Nueva Zelanda tiene dibujos muy variados. Un fleco en los costados funde a su oruga con las ramas, en árboles nativos y en pinos plantados.
+    de: Dieser pelzige graue Neuseeländer kommt in vielen Mustern vor. Seitliche Fransen lassen seine Raupe mit Zweigen verschmelzen, auf heimischen Bäumen wie auf gepflanzten Kiefern.
   look: furry grey moth with variable dark speckles, lines and blotches
 
 Declana leptomera:
@@ -824,6 +959,11 @@ Dichorda iridaria:
   colours: [green, white]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Bold white lines cross its leaf-green wings. The brown caterpillar lives on sumac and has flaps along its sides, like a withered scrap of leaf.
+    fr: De nettes lignes blanches traversent ses ailes vert feuille. Sa chenille brune vit sur le sumac et porte des lobes sur les côtés, comme un débris de feuille fanée.
+    es: Marcadas líneas blancas cruzan sus alas verdes. La oruga parda vive en el zumaque y tiene aletas a los lados, como un trozo de hoja marchita.
+    de: Kräftige weiße Linien queren seine blattgrünen Flügel. Die braune Raupe lebt an Sumach und hat seitliche Lappen wie ein welker Blattrest.
   look: green moth with bold straight white lines and a speckled front edge
 
 Dichorda rectaria:
@@ -861,6 +1001,11 @@ Digrammia continuata:
   colours: [grey, black]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: Two dark curved lines cross its grey wings. The caterpillar is green with white flecks, and almost impossible to spot on the junipers that it eats.
+    fr: Deux lignes sombres et courbes barrent ses ailes grises. Verte et tachetée de blanc, sa chenille est presque invisible sur les genévriers qu'elle mange.
+    es: Dos líneas oscuras y curvas cruzan sus alas grises. La oruga, verde con motas blancas, es casi invisible en los enebros que come.
+    de: Zwei dunkle Bogenlinien queren seine grauen Flügel. Die grüne, weiß gefleckte Raupe ist auf dem Wacholder, den sie frisst, kaum zu entdecken.
   look: grey moth with two bold curved black lines
 
 Digrammia gnophosaria:
@@ -868,6 +1013,11 @@ Digrammia gnophosaria:
   colours: [grey, brown]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This dusty grey-brown moth has a small hollow spot on each forewing. Its caterpillar eats willow, so look near rivers and wet ground.
+    fr: 'Ce papillon gris-brun poudré a une petite tache creuse sur chaque aile avant. Sa chenille mange le saule : cherche-le près des rivières et des lieux humides.'
+    es: Esta polilla gris parda tiene una manchita hueca en cada ala delantera. Su oruga come sauce, así que búscala cerca de ríos y terrenos húmedos.
+    de: Dieser staubig graubraune Falter hat auf jedem Vorderflügel einen kleinen hohlen Fleck. Seine Raupe frisst Weide, suche ihn also an Flüssen und nassen Stellen.
   look: speckled grey-brown moth with dark lines and a small hollow spot
 
 Digrammia mellistrigata:
@@ -881,6 +1031,11 @@ Digrammia ocellinata:
   colours: [grey, brown]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: A row of blurry dark spots runs near the edge of its grey wings. The caterpillar feeds on black locust trees.
+    fr: Une rangée de taches sombres et floues longe le bord de ses ailes grises. La chenille se nourrit sur le robinier.
+    es: Una fila de manchas oscuras y borrosas corre junto al borde de sus alas grises. La oruga come falsa acacia.
+    de: Eine Reihe verwaschener dunkler Flecken läuft am Rand seiner grauen Flügel entlang. Die Raupe frisst an Robinien.
   look: grey-tan moth with a row of blurred dark spots across the wings
 
 Disclisioprocta stellata:
@@ -888,6 +1043,11 @@ Disclisioprocta stellata:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: Many fine wavy lines ripple across its sombre brown wings. The caterpillar nibbles bougainvillea leaves at night in warm gardens.
+    fr: De nombreuses lignes fines ondulent sur ses ailes brun sombre. La nuit, sa chenille grignote les bougainvilliers des jardins chauds.
+    es: Muchas líneas finas ondulan por sus alas pardas. De noche, la oruga mordisquea las buganvillas en los jardines cálidos.
+    de: Viele feine Wellenlinien kräuseln seine düsterbraunen Flügel. Die Raupe knabbert nachts in warmen Gärten an Bougainvilleen.
   look: dark brown moth with many fine scalloped lines
 
 Drepanulatrix unicalcararia:
@@ -914,6 +1074,11 @@ Dysphania militaris:
   colours: [yellow, black, purple]
   regions: [southern-asia]
   danger: mild
+  behaviour:
+    en: Bright yellow with blue-black marks, it flies slowly by day and is often taken for a butterfly. Its yellow, spotted caterpillar eats the leaves of Carallia trees.
+    fr: Jaune vif marqué de bleu-noir, il vole lentement en plein jour, comme un papillon de jour. Sa chenille jaune à pois mange les feuilles d'un arbre tropical, le carallia.
+    es: Amarilla con marcas negras azuladas, vuela despacio de día y suele pasar por mariposa. Su oruga, amarilla y moteada, come hojas de caralia, un árbol tropical.
+    de: Leuchtend gelb mit blauschwarzen Zeichen fliegt er langsam am Tag und wird oft für einen Tagfalter gehalten. Seine gelbe, getupfte Raupe frisst Blätter von Carallia-Bäumen.
   look: large yellow day-flying moth with blue-black spots and dark white-spotted wingtips
 
 Dysphania percota:
@@ -924,6 +1089,11 @@ Dyspteris abortivaria:
   colours: [green]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: The hindwings of this pale green moth are oddly small beside its forewings. Its caterpillar eats wild grape and Virginia creeper.
+    fr: Les ailes arrière de ce papillon vert pâle sont étrangement petites à côté des ailes avant. Sa chenille mange la vigne sauvage et la vigne vierge.
+    es: Las alas traseras de esta polilla verde clara son curiosamente pequeñas junto a las delanteras. Su oruga come vid silvestre y parra virgen.
+    de: Die Hinterflügel dieses blassgrünen Falters sind neben den Vorderflügeln seltsam klein. Seine Raupe frisst Wildreben und Wilden Wein.
   look: blue-green moth with two white lines and very small hindwings
 
 Dysstroma citrata:
@@ -933,6 +1103,11 @@ Dysstroma citrata:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: It flies in late summer on moors and in northern woods, and its eggs wait out the winter. The caterpillar eats bilberry, willow and birch.
+    fr: Il vole en fin d'été sur les landes et dans les bois du nord, et ses œufs passent l'hiver. La chenille mange la myrtille, le saule et le bouleau.
+    es: Vuela a finales del verano en páramos y bosques del norte, y sus huevos pasan el invierno. La oruga come arándano, sauce y abedul.
+    de: Er fliegt im Spätsommer in Mooren und nördlichen Wäldern, und seine Eier überwintern. Die Raupe frisst Heidelbeere, Weide und Birke.
   look: marbled triangular moth with jagged grey or black band and rusty edges
 
 Dysstroma hersiliata:
@@ -940,6 +1115,11 @@ Dysstroma hersiliata:
   colours: [grey, orange]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: An orange bar crosses each grey forewing near its base. The caterpillar feeds on currant and gooseberry bushes.
+    fr: Une barre orange traverse chaque aile avant grise, près de sa base. La chenille se nourrit sur les groseilliers.
+    es: Una barra naranja cruza cada ala delantera gris cerca de la base. La oruga se alimenta de groselleros.
+    de: Eine orange Binde quert jeden grauen Vorderflügel nahe der Wurzel. Die Raupe frisst an Johannis- und Stachelbeeren.
   look: grey triangular moth with an orange bar near the wing base
 
 Dysstroma truncata:
@@ -951,6 +1131,11 @@ Dysstroma truncata:
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: The middle of its wings may be white, grey, black or rusty orange. Its slim green caterpillar eats bramble, strawberry, birch and many other plants.
+    fr: Le milieu de ses ailes peut être blanc, gris, noir ou roux. Sa fine chenille verte mange la ronce, le fraisier, le bouleau et bien d'autres plantes.
+    es: El centro de sus alas puede ser blanco, gris, negro o anaranjado. Su fina oruga verde come zarza, fresa, abedul y muchas otras plantas.
+    de: Die Mitte seiner Flügel kann weiß, grau, schwarz oder rostorange sein. Seine schlanke grüne Raupe frisst Brombeere, Erdbeere, Birke und vieles mehr.
   look: marbled dark triangular moth with a white, grey or orange central patch
   forms:
     orange form: dark grey-brown triangular moth with a large tawny orange patch on each wing
@@ -968,6 +1153,11 @@ Ecliptopera silaceata:
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: The dark band on its wings is often cut in two by pale lines, and the male rests with his tail curled up. The caterpillar eats willowherbs.
+    fr: La bande sombre de ses ailes est souvent coupée en deux par des lignes claires, et le mâle se pose le bout du corps relevé. La chenille mange les épilobes.
+    es: La banda oscura de sus alas suele estar partida por líneas claras, y el macho descansa con la cola levantada. La oruga come epilobios.
+    de: Die dunkle Binde seiner Flügel ist oft von hellen Linien zerteilt, und das Männchen ruht mit hochgebogenem Hinterleib. Die Raupe frisst Weidenröschen.
   look: dark brown triangular moth with white lines pinching the central band
 
 Ectropis:
@@ -1068,6 +1258,11 @@ Ennomos subsignaria:
   colours: [white]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: In outbreak years these pure white moths swirl around lights like a summer snowstorm. The caterpillars can strip elms, hickories, oaks and maples.
+    fr: Les années de pullulation, ces papillons tout blancs tourbillonnent autour des lampes comme une neige d'été. Les chenilles peuvent dépouiller ormes, caryers, chênes et érables.
+    es: En años de plaga, estas polillas blancas giran en torno a las luces como una nevada de verano. Las orugas pueden pelar olmos, nogales americanos, robles y arces.
+    de: In Massenjahren wirbeln diese reinweißen Falter wie ein Sommerschneesturm um die Lampen. Die Raupen können Ulmen, Hickorys, Eichen und Ahorne kahl fressen.
   look: pure white angular moth holding its wings partly raised
 
 Entephria caesiata:
@@ -1150,6 +1345,11 @@ Epirrita autumnata:
   colours: [grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: This silvery grey moth flies in autumn. About every ten years its green caterpillars strip whole birch forests in Lapland.
+    fr: Ce papillon gris argenté vole en automne. Tous les dix ans environ, ses chenilles vertes dépouillent des forêts entières de bouleaux en Laponie.
+    es: Esta polilla gris plateada vuela en otoño. Más o menos cada diez años, sus orugas verdes pelan bosques enteros de abedules en Laponia.
+    de: Dieser silbergraue Falter fliegt im Herbst. Etwa alle zehn Jahre fressen seine grünen Raupen in Lappland ganze Birkenwälder kahl.
   look: silvery grey rounded moth with faint wavy darker bands
 
 Epirrita dilutata:
@@ -1160,6 +1360,11 @@ Epyaxa rosearia:
   colours: [brown]
   regions: [new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: It lives only in New Zealand and may be pinkish, brown or greenish. The caterpillar eats low plants such as clover and watercress.
+    fr: Il ne vit qu'en Nouvelle-Zélande et peut être rosé, brun ou verdâtre. Sa chenille mange des plantes basses, comme le trèfle et le cresson.
+    es: Solo vive en Nueva Zelanda y puede ser rosada, parda o verdosa. La oruga come plantas bajas, como el trébol y el berro.
+    de: Er lebt nur in Neuseeland und kann rosa, braun oder grünlich sein. Die Raupe frisst niedrige Pflanzen wie Klee und Brunnenkresse.
   look: pinkish or olive-tan triangular moth with a darker wavy band
 
 Epyaxa sodaliata:
@@ -1205,6 +1410,11 @@ Eubaphe mendica:
   colours: [yellow, grey]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Grey patches on its thin yellow wings look like holes in a worn coat. It flutters weakly through woods, and its caterpillar eats violets.
+    fr: Les taches grises de ses fines ailes jaunes évoquent les trous d'un vieux manteau. Il volette faiblement dans les bois, et sa chenille mange des violettes.
+    es: Las manchas grises de sus finas alas amarillas parecen agujeros de un abrigo viejo. Revolotea sin fuerza por el bosque, y su oruga come violetas.
+    de: Graue Flecken auf seinen dünnen gelben Flügeln wirken wie Löcher in einem alten Mantel. Er flattert matt durch den Wald, und seine Raupe frisst Veilchen.
   look: translucent pale yellow moth with rows of grey blotches
 
 Eubaphe unicolor:
@@ -1242,6 +1452,11 @@ Euchlaena serrata:
   colours: [yellow, brown]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Its yellow wings have broad brown borders, with the hind edges toothed like a saw. The caterpillar eats apple, maple and blueberry leaves.
+    fr: Ses ailes jaunes ont une large bordure brune, dentée à l'arrière comme une scie. La chenille mange les feuilles du pommier, de l'érable et du bleuet.
+    es: Sus alas amarillas tienen un ancho borde marrón, dentado por detrás como una sierra. La oruga come hojas de manzano, arce y arándano.
+    de: Seine gelben Flügel haben breite braune Säume, hinten gezähnt wie eine Säge. Die Raupe frisst Blätter von Apfel, Ahorn und Heidelbeere.
   look: yellow moth with broad brown borders and saw-toothed hindwings
 
 Euchlaena tigrinaria:
@@ -1273,6 +1488,11 @@ Eulithis explanata:
   colours: [white, grey, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This whitish moth with a dark middle band flies in northern woods and bogs in summer. Its caterpillar feeds on blueberry bushes.
+    fr: Ce papillon blanchâtre à bande sombre vole en été dans les bois et les tourbières du nord. Sa chenille se nourrit sur les bleuets.
+    es: Esta polilla blanquecina con una banda oscura vuela en verano por bosques y turberas del norte. Su oruga come matas de arándano.
+    de: Dieser weißliche Falter mit dunkler Mittelbinde fliegt im Sommer in Wäldern und Mooren des Nordens. Seine Raupe frisst an Heidelbeeren.
   look: whitish moth with dark grey-brown bands, abdomen curled up
 
 Eulithis mellinata:
@@ -1316,6 +1536,11 @@ Euphyia intermediata:
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: The dark band on its forewing juts out in a sharp angle against a white stripe. Its caterpillar eats low plants such as chickweed.
+    fr: La bande sombre de son aile avant forme un angle pointu contre une raie blanche. Sa chenille mange des plantes basses, comme la stellaire.
+    es: La banda oscura de su ala delantera forma un ángulo agudo contra una franja blanca. Su oruga come plantas bajas, como la pamplina.
+    de: Die dunkle Binde des Vorderflügels springt mit spitzer Ecke in einen weißen Streifen vor. Die Raupe frisst niedrige Pflanzen wie Vogelmiere.
   look: dark brown moth with a sharply toothed central band followed by white
 
 Euphyia unangulata:
@@ -1374,6 +1599,11 @@ Eupithecia miserulata:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: This small grey moth holds its narrow wings straight out and flies from early spring to late autumn. Its caterpillar eats petals, often on asters and black-eyed Susans.
+    fr: Ce petit papillon gris tient ses ailes étroites bien écartées et vole du début du printemps à la fin de l'automne. Sa chenille mange des pétales, souvent d'asters et de rudbeckies.
+    es: Esta pequeña polilla gris extiende rectas sus alas estrechas y vuela desde la primavera hasta finales del otoño. Su oruga come pétalos, a menudo de ásteres y rudbeckias.
+    de: Dieser kleine graue Falter streckt die schmalen Flügel gerade aus und fliegt vom Vorfrühling bis zum Spätherbst. Seine Raupe frisst Blütenblätter, oft von Astern und Sonnenhut.
   look: tiny grey-brown moth with long narrow wings held straight out, black dots
 
 Eupithecia nanata:
@@ -1455,6 +1685,11 @@ Fernaldella fimetaria:
   colours: [brown, yellow, white]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: It flies by day over dry plains and shows white patches under its wings when it lands. The caterpillar eats snakeweed and broomweed.
+    fr: Il vole de jour sur les plaines sèches et montre en se posant des taches blanches sous ses ailes. Sa chenille mange de petits buissons à fleurs jaunes, les gutierrézies.
+    es: Vuela de día por llanuras secas y al posarse muestra manchas blancas bajo las alas. La oruga come escobillas, unas matas de flores amarillas.
+    de: Er fliegt tags über trockene Ebenen und zeigt beim Landen weiße Flecken auf der Flügelunterseite. Die Raupe frisst gelb blühende Gutierrezia-Büsche.
   look: small ochre moth holding wings upright, showing white-spotted undersides
 
 Gabriola dyari:
@@ -1480,6 +1715,11 @@ Geometra papilionaria:
   colours: [green]
   regions: [europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: This big green moth lives among birches. Its caterpillar is brown like a twig in winter and turns green in spring, when it looks like a catkin.
+    fr: Ce grand papillon vert vit parmi les bouleaux. Brune comme un rameau en hiver, sa chenille verdit au printemps et ressemble alors à un chaton.
+    es: Esta gran polilla verde vive entre abedules. Su oruga es parda como una ramita en invierno y se vuelve verde en primavera, como los brotes del árbol.
+    de: Dieser große grüne Falter lebt bei Birken. Seine Raupe ist im Winter braun wie ein Zweig und wird im Frühling grün wie ein Birkenkätzchen.
   look: large bright green moth with fine scalloped white lines
 
 Glena cribrataria:
@@ -1542,6 +1782,11 @@ Heliomata cycladata:
   colours: [black, white]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Dark with big creamy patches, it flies by day in late spring. It stays close to black locust trees, which feed its caterpillar.
+    fr: Sombre avec de grandes taches crème, il vole de jour à la fin du printemps. Il reste près des robiniers, qui nourrissent sa chenille.
+    es: Oscura con grandes manchas crema, vuela de día a finales de la primavera. No se aleja de las falsas acacias, que alimentan a su oruga.
+    de: Dunkel mit großen cremefarbenen Flecken fliegt er im späten Frühling am Tag. Er bleibt nahe bei Robinien, an denen seine Raupe frisst.
   look: small blackish moth with large cream patches and an orange collar
 
 Heliomata glarearia:
@@ -1561,6 +1806,11 @@ Hemithea aestivaria:
   colours: [green]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: Its dull green wings have chequered fringes, and each hindwing has a little point. It flies along hedges on summer evenings, and the caterpillar eats hawthorn and blackthorn.
+    fr: Ses ailes vert mat ont des franges en damier, et chaque aile arrière a une petite pointe. Elle longe les haies les soirs d'été, et sa chenille mange l'aubépine et le prunellier.
+    es: Sus alas verde mate tienen flecos ajedrezados, y cada ala trasera, una puntita. Vuela junto a los setos en las tardes de verano, y la oruga come espino y endrino.
+    de: Seine mattgrünen Flügel haben gescheckte Fransen, die Hinterflügel eine kleine Spitze. Er fliegt an Sommerabenden an Hecken, und die Raupe frisst Weißdorn und Schlehe.
   look: dull green moth with pointed hindwings, white lines and chequered fringe
 
 Hesperumia sulphuraria:
@@ -1574,6 +1824,11 @@ Heterophleps triguttaria:
   colours: [brown]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Three dark spots sit along the front edge of each pale wing. It flutters up from the undergrowth of damp woods in summer.
+    fr: Trois taches sombres s'alignent sur le bord avant de chaque aile pâle. En été, il s'envole du sous-bois des forêts humides.
+    es: Tres manchas oscuras se alinean en el borde delantero de cada ala pálida. En verano sale revoloteando de la maleza de los bosques húmedos.
+    de: Drei dunkle Flecken sitzen am Vorderrand jedes hellen Flügels. Im Sommer flattert er aus dem Unterwuchs feuchter Wälder auf.
   look: pale tan moth with three black spots on each front edge
 
 Hethemia pistasciaria:
@@ -1581,6 +1836,11 @@ Hethemia pistasciaria:
   colours: [green]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Pistachio green when fresh, it fades to orange-brown with age. Its very thin caterpillar eats oak, birch and blueberry leaves.
+    fr: Vert pistache quand il est jeune, il vire au brun orangé avec l'âge. Sa chenille très fine mange le chêne, le bouleau et le bleuet.
+    es: De joven es verde pistacho, y con la edad se vuelve anaranjada. Su finísima oruga come hojas de roble, abedul y arándano.
+    de: Frisch ist er pistaziengrün, mit dem Alter wird er orangebraun. Seine sehr dünne Raupe frisst Laub von Eiche, Birke und Heidelbeere.
   look: dull green or orange-tan moth with faint lines and angled hindwings
 
 Homochlodes fritillaria:
@@ -1591,6 +1851,11 @@ Horisme intestinata:
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Fine wavy lines make its brown wings look like the grain of wood. The caterpillar feeds on clematis.
+    fr: De fines lignes ondulées donnent à ses ailes brunes l'aspect du bois veiné. La chenille se nourrit de clématite.
+    es: Finas líneas onduladas hacen que sus alas pardas parezcan vetas de madera. La oruga se alimenta de clemátide.
+    de: Feine Wellenlinien lassen seine braunen Flügel wie gemasertes Holz aussehen. Die Raupe frisst an Waldrebe.
   look: tan wood-grained flat moth with fine parallel lines and scalloped hindwings
 
 Horisme tersata:
@@ -1653,6 +1918,11 @@ Hypagyrtis unipunctata:
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Its colour varies a great deal, but a pale spot usually shows near each wing tip. The caterpillar spends the winter out on the bark of oaks and other trees.
+    fr: Sa couleur varie beaucoup, mais une tache pâle se voit d'habitude près du bout de l'aile. La chenille passe l'hiver à découvert sur l'écorce des chênes et d'autres arbres.
+    es: Su color varía mucho, pero suele tener una mancha clara cerca de la punta del ala. La oruga pasa el invierno al aire libre sobre la corteza de robles y otros árboles.
+    de: Seine Farbe wechselt stark, doch meist sitzt nahe der Flügelspitze ein heller Fleck. Die Raupe überwintert frei auf der Rinde von Eichen und anderen Bäumen.
   look: mottled tan scalloped moth with a pale spot near each wingtip
 
 Hyperythra lutea:
@@ -1696,6 +1966,11 @@ Hypomecis punctinalis:
   colours: [grey, brown]
   regions: [europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: By day it lies flat on a tree trunk, ash grey with a small hollow spot on each hindwing. The caterpillar eats oak and birch leaves.
+    fr: Le jour, elle reste plaquée sur un tronc, gris cendré avec une petite tache creuse sur chaque aile arrière. Sa chenille mange le chêne et le bouleau.
+    es: De día se aplana contra un tronco, gris ceniza y con una manchita hueca en cada ala trasera. La oruga come hojas de roble y abedul.
+    de: Tags liegt er flach an einem Stamm, aschgrau mit einem kleinen Ringfleck auf jedem Hinterflügel. Die Raupe frisst Eichen- und Birkenlaub.
   look: pale grey flat moth with toothed lines and a small hindwing ring
 
 Hypomecis roboraria:
@@ -1712,6 +1987,11 @@ Hyposidra talaca:
   colours: [brown, grey]
   regions: [southern-asia, australia]
   danger: harmless
+  behaviour:
+    en: The young caterpillars are black with rings of white dots. They eat many trees and shrubs, and are a serious pest in the tea gardens of India.
+    fr: Les jeunes chenilles sont noires, cerclées de points blancs. Elles mangent beaucoup d'arbres et d'arbustes et ravagent les plantations de thé en Inde.
+    es: Las orugas jóvenes son negras con anillos de puntos blancos. Comen muchos árboles y arbustos, y son una plaga seria en las plantaciones de té de la India.
+    de: Die jungen Raupen sind schwarz mit Ringen aus weißen Punkten. Sie fressen an vielen Gehölzen und richten in Indiens Teegärten großen Schaden an.
   look: dark grey-brown moth with long hooked forewings and faint bands
 
 Hypoxystis pluviaria:
@@ -1757,6 +2037,11 @@ Idaea biselata:
   colours: [white, brown]
   regions: [europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: The male of this small cream moth has fans of hair on his hind legs. It likes shady woods and hedges, and its caterpillar eats withered leaves.
+    fr: Le mâle de ce petit papillon crème porte des éventails de poils aux pattes arrière. Il aime les bois et les haies ombragés, et sa chenille mange des feuilles fanées.
+    es: El macho de esta polillita crema lleva abanicos de pelo en las patas traseras. Le gustan los bosques y setos sombríos, y su oruga come hojas marchitas.
+    de: Das Männchen dieses kleinen cremefarbenen Falters trägt Haarfächer an den Hinterbeinen. Er mag schattige Wälder und Hecken, und seine Raupe frisst welke Blätter.
   look: small cream moth with black dots and grey-brown clouded outer band
 
 Idaea bonifata:
@@ -1776,6 +2061,11 @@ Idaea degeneraria:
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
+  behaviour:
+    en: 'A reddish brown ribbon crosses its pale wings. It loves warmth: common around the Mediterranean, in Britain it has long lived on the Isle of Portland.'
+    fr: 'Un ruban brun-roux traverse ses ailes pâles. Elle aime la chaleur : commune autour de la Méditerranée, elle vit depuis longtemps sur l''île de Portland, en Angleterre.'
+    es: 'Una cinta rojiza cruza sus alas pálidas. Le gusta el calor: es común en torno al Mediterráneo, y en Inglaterra vive desde hace mucho en la isla de Portland.'
+    de: 'Ein rotbraunes Band quert seine hellen Flügel. Er liebt Wärme: Am Mittelmeer ist er häufig, in England lebt er seit Langem auf der Insel Portland.'
   look: pale buff moth with reddish brown inner band and front edge
 
 Idaea demissaria:
@@ -1877,6 +2167,11 @@ Idaea rusticata:
   colours: [white, brown]
   regions: [europe, north-africa-middle-east]
   danger: harmless
+  behaviour:
+    en: This tiny white moth with a dark brown band often sits on walls in summer. Its caterpillar eats withered leaves, including those of ivy and clematis.
+    fr: Ce minuscule papillon blanc à bande brun foncé se pose souvent sur les murs en été. Sa chenille mange des feuilles fanées, dont celles du lierre et de la clématite.
+    es: Esta diminuta polilla blanca con una banda marrón se posa a menudo en las paredes en verano. Su oruga come hojas marchitas, como las de hiedra y clemátide.
+    de: Dieser winzige weiße Falter mit dunkelbrauner Binde sitzt im Sommer oft an Mauern. Seine Raupe frisst welke Blätter, auch von Efeu und Waldrebe.
   look: tiny white moth with a dark brown central band
 
 Idaea scintillularia:
@@ -1931,6 +2226,11 @@ Ilexia intractata:
   colours: [brown, orange]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Four small black dots mark its reddish tan wings. Its plump green caterpillar cuts deep notches in the leaves of American holly.
+    fr: Quatre petits points noirs marquent ses ailes beige-roux. Sa chenille verte et dodue taille de profondes encoches dans les feuilles du houx d'Amérique.
+    es: Cuatro puntitos negros marcan sus alas rojizas. Su oruga, verde y rechoncha, hace profundas muescas en las hojas del acebo americano.
+    de: Vier kleine schwarze Punkte zieren seine rötlich beigen Flügel. Seine dicke grüne Raupe frisst tiefe Kerben in die Blätter der Amerikanischen Stechpalme.
   look: ruddy tan moth with faint bands and a black dot on each wing
 
 Iridopsis:
@@ -1958,6 +2258,11 @@ Iridopsis larvaria:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: A thin black line bends sharply across its pale grey wings. The caterpillar eats birch, alder, willow and many other trees.
+    fr: Une fine ligne noire fait un coude sur ses ailes gris pâle. La chenille mange le bouleau, l'aulne, le saule et bien d'autres arbres.
+    es: Una fina línea negra hace un codo sobre sus alas gris claro. La oruga come abedul, aliso, sauce y muchos otros árboles.
+    de: Eine dünne schwarze Linie zieht mit scharfem Knick über seine hellgrauen Flügel. Die Raupe frisst an Birke, Erle, Weide und vielen anderen Bäumen.
   look: pale grey flat moth with sharply bent black lines and brown shading
 
 Iridopsis obliquaria:
@@ -1984,6 +2289,11 @@ Isturgia dislocaria:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Pale veins stand out on its speckled grey-brown wings. It flies mainly in spring, and its caterpillar feeds on hackberry trees.
+    fr: Des nervures pâles ressortent sur ses ailes gris-brun mouchetées. Il vole surtout au printemps, et sa chenille vit sur le micocoulier.
+    es: Unas venas pálidas destacan en sus alas grises y moteadas. Vuela sobre todo en primavera, y su oruga come almez.
+    de: Helle Adern heben sich von seinen graubraun gesprenkelten Flügeln ab. Er fliegt vor allem im Frühling, und seine Raupe frisst am Zürgelbaum.
   look: grey-tan speckled moth with pale veins and dark broken lines
 
 Isturgia limbaria:
@@ -2057,6 +2367,11 @@ Ligdia adustata:
   colours: [white, brown]
   regions: [europe, north-africa-middle-east]
   danger: harmless
+  behaviour:
+    en: Its cream wings look scorched at the base and near the edge. It lives only where spindle bushes grow, since the caterpillar needs their leaves.
+    fr: Ses ailes crème semblent roussies à la base et près du bord. Elle ne vit que là où pousse le fusain, dont sa chenille a besoin.
+    es: Sus alas de color crema parecen chamuscadas en la base y junto al borde. Solo vive donde crece el bonetero, porque la oruga necesita sus hojas.
+    de: Seine cremefarbenen Flügel wirken an der Wurzel und am Rand wie angesengt. Er lebt nur, wo Pfaffenhütchen wachsen, denn die Raupe braucht ihre Blätter.
   look: cream moth with scorched brown and blue-black base and outer band
 
 Lobocleta ossularia:
@@ -2080,6 +2395,11 @@ Lobophora nivigerata:
   colours: [grey, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Its broad forewings look powdered with grey and hide much smaller white hindwings. The green caterpillar eats aspen leaves.
+    fr: Ses larges ailes avant, comme poudrées de gris, cachent des ailes arrière blanches bien plus petites. La chenille verte mange les feuilles du tremble.
+    es: Sus anchas alas delanteras, como empolvadas de gris, ocultan unas traseras blancas mucho menores. La oruga verde come hojas de álamo temblón.
+    de: Seine breiten, grau bepuderten Vorderflügel verdecken viel kleinere weiße Hinterflügel. Die grüne Raupe frisst Espenlaub.
   look: powdery whitish moth with broad forewings and grey bands
 
 Lomaspilis marginata:
@@ -2090,6 +2410,11 @@ Lomaspilis marginata:
   colours: [white, black]
   regions: [europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: Dark blotches border its white wings, a little differently on every moth. It lives in damp places with willows and poplars, which its caterpillar eats.
+    fr: Des taches sombres bordent ses ailes blanches, un peu différemment chez chacune. Elle vit dans les lieux humides à saules et peupliers, que mange sa chenille.
+    es: Manchas oscuras bordean sus alas blancas, algo distintas en cada ejemplar. Vive en lugares húmedos con sauces y álamos, que come su oruga.
+    de: Dunkle Flecken säumen seine weißen Flügel, bei jedem Falter etwas anders. Er lebt an feuchten Orten mit Weiden und Pappeln, die seine Raupe frisst.
   look: white moth with irregular blackish brown blotched borders
 
 Lomographa:
@@ -2105,6 +2430,11 @@ Lomographa glomeraria:
   colours: [grey, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This dusty grey moth flies early in spring, as the buds open. Its caterpillar feeds on wild cherry trees.
+    fr: Ce papillon gris poudré vole tôt au printemps, quand s'ouvrent les bourgeons. Sa chenille se nourrit sur les cerisiers sauvages.
+    es: Esta polilla gris empolvada vuela al principio de la primavera, cuando se abren las yemas. Su oruga come cerezos silvestres.
+    de: Dieser staubgraue Falter fliegt zeitig im Frühling, wenn die Knospen aufgehen. Seine Raupe frisst an wilden Kirschbäumen.
   look: pale dusted grey moth with faint lines and small dark dots
 
 Lomographa semiclarata:
@@ -2118,6 +2448,11 @@ Lomographa vestaliata:
   colours: [white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Silky white without a single line, it often flies by day in late spring. The caterpillar eats cherry, hawthorn and apple leaves.
+    fr: D'un blanc soyeux, sans la moindre ligne, il vole souvent de jour à la fin du printemps. Sa chenille mange le cerisier, l'aubépine et le pommier.
+    es: De un blanco sedoso y sin una sola línea, suele volar de día a finales de la primavera. La oruga come hojas de cerezo, espino y manzano.
+    de: Seidenweiß und ohne jede Linie fliegt er im späten Frühling oft am Tag. Die Raupe frisst Laub von Kirsche, Weißdorn und Apfel.
   look: plain satiny translucent white moth with rounded wings
 
 Lychnosea intermicata:
@@ -2161,6 +2496,11 @@ Lytrosis unitaria:
   colours: [brown]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This large moth is streaked like a piece of split wood. Its long caterpillar, a perfect twig, spends the winter on trees such as hawthorn, maple and oak.
+    fr: Ce grand papillon est veiné comme un morceau de bois fendu. Sa longue chenille, parfaite brindille, passe l'hiver sur l'aubépine, l'érable ou le chêne.
+    es: Esta gran polilla está veteada como un trozo de leña. Su larga oruga, una ramita perfecta, pasa el invierno en espinos, arces o robles.
+    de: Dieser große Falter ist gemasert wie ein Holzscheit. Seine lange Raupe, ein perfekter Zweig, überwintert auf Bäumen wie Weißdorn, Ahorn und Eiche.
   look: large flat wood-grained brown moth with black lines and scalloped hindwings
 
 Macaria:
@@ -2175,6 +2515,11 @@ Macaria aemulataria:
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: A dark mark like a tiny paw print sits on each pale forewing. Its caterpillar eats maple leaves.
+    fr: Une marque sombre, comme une minuscule empreinte de patte, orne chaque aile avant pâle. Sa chenille mange les feuilles d'érable.
+    es: Una marca oscura, como una huella diminuta, adorna cada ala delantera. Su oruga come hojas de arce.
+    de: Auf jedem hellen Vorderflügel sitzt ein dunkles Zeichen wie ein winziger Pfotenabdruck. Seine Raupe frisst Ahornblätter.
   look: pale tan moth with a dark pawprint mark and notched wingtips
 
 Macaria alternata:
@@ -2185,6 +2530,11 @@ Macaria alternata:
   colours: [grey, brown]
   regions: [europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: Below each wing tip is a dark-edged notch, as if a bite were missing. The caterpillar feeds on willow, alder and blackthorn.
+    fr: Sous la pointe de chaque aile, une encoche bordée de sombre fait penser à une morsure. La chenille mange le saule, l'aulne et le prunellier.
+    es: Bajo la punta de cada ala hay una muesca de borde oscuro, como un mordisco. La oruga come sauce, aliso y endrino.
+    de: Unter jeder Flügelspitze liegt eine dunkel gesäumte Kerbe, als fehlte ein Bissen. Die Raupe frisst an Weide, Erle und Schlehe.
   look: greyish moth with a dark pawprint, grey band and notched wingtips
 
 Macaria bicolorata:
@@ -2195,6 +2545,11 @@ Macaria bisignata:
   colours: [brown]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This grey-brown moth has a reddish head. Its striped green caterpillar lies along the needles of white pine, where it is very hard to see.
+    fr: Ce papillon gris-brun a la tête rousse. Sa chenille verte rayée s'allonge sur les aiguilles du pin blanc, où elle est très dure à voir.
+    es: Esta polilla gris parda tiene la cabeza rojiza. Su oruga, verde y rayada, se estira sobre las agujas del pino blanco, donde cuesta mucho verla.
+    de: Dieser graubraune Falter hat einen rötlichen Kopf. Seine grün gestreifte Raupe liegt längs auf den Nadeln der Weymouth-Kiefer und ist dort kaum zu sehen.
   look: tan moth with an orange-red head and a brown spot near the wingtip
 
 Macaria brunneata:
@@ -2214,6 +2569,11 @@ Macaria liturata:
   colours: [grey, orange]
   regions: [europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: A tawny band crosses its violet-grey wings. It lives in conifer woods, where the striped green caterpillar eats pine and spruce needles.
+    fr: Une bande fauve traverse ses ailes gris violacé. Elle vit dans les bois de conifères, où sa chenille verte rayée mange les aiguilles de pin et d'épicéa.
+    es: Una banda leonada cruza sus alas de color gris violáceo. Vive en bosques de coníferas, donde su oruga verde y rayada come agujas de pino y pícea.
+    de: Eine rostgelbe Binde quert seine violettgrauen Flügel. Er lebt in Nadelwäldern, wo die grün gestreifte Raupe Kiefern- und Fichtennadeln frisst.
   look: violet-grey moth with a tawny orange band and head
 
 Macaria minorata:
@@ -2272,6 +2632,11 @@ Melanodes anthracitaria:
   colours: [black]
   regions: [australia]
   danger: harmless
+  behaviour:
+    en: This Australian moth is as black as coal, though some have yellow patches. Its caterpillar eats gum leaves.
+    fr: Ce papillon australien est noir comme le charbon, même si certains ont des taches jaunes. Sa chenille mange des feuilles d'eucalyptus.
+    es: Esta polilla australiana es negra como el carbón, aunque algunas tienen manchas amarillas. Su oruga come hojas de eucalipto.
+    de: Dieser australische Falter ist kohlschwarz, manche tragen aber gelbe Flecken. Seine Raupe frisst Eukalyptuslaub.
   look: sooty black flat moth with fine lines, sometimes blotched yellow
 
 Melanolophia canadaria:
@@ -2279,6 +2644,11 @@ Melanolophia canadaria:
   colours: [brown, grey]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: It is among the commonest brown moths of spring in eastern forests. The green, striped caterpillar eats the leaves of birch, maple and oak, and even pine needles.
+    fr: C'est l'un des papillons bruns les plus communs au printemps dans les forêts de l'Est américain. Sa chenille verte rayée mange bouleau, érable, chêne et même des aiguilles de pin.
+    es: Es una de las polillas pardas más comunes en primavera en los bosques del este de Norteamérica. Su oruga verde come abedul, arce, roble e incluso agujas de pino.
+    de: Im Osten Nordamerikas zählt er zu den häufigsten braunen Frühlingsfaltern. Die grüne, gestreifte Raupe frisst Birke, Ahorn, Eiche und sogar Kiefernnadeln.
   look: mottled grey-brown flat moth with rows of dark dots
 
 Melanolophia imitata:
@@ -2286,6 +2656,11 @@ Melanolophia imitata:
   colours: [grey, brown]
   regions: [western-north-america]
   danger: harmless
+  behaviour:
+    en: It flies in spring in the evergreen forests of the Pacific coast. Its green caterpillar, striped with white, eats the needles of hemlock and Douglas fir.
+    fr: Il vole au printemps dans les forêts de conifères de la côte pacifique. Sa chenille verte rayée de blanc mange les aiguilles de la pruche et du douglas.
+    es: Vuela en primavera en los bosques de coníferas de la costa del Pacífico. Su oruga, verde con rayas blancas, come agujas de tsuga y de abeto de Douglas.
+    de: Er fliegt im Frühling in den Nadelwäldern der Pazifikküste. Seine grüne, weiß gestreifte Raupe frisst Nadeln von Hemlocktanne und Douglasie.
   look: mottled grey-brown flat moth with dotted scalloped lines
 
 Melanolophia signataria:
@@ -2299,6 +2674,11 @@ Mellilla xanthometata:
   colours: [brown, orange]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: It looks plain brown until it flies and flashes its orange hindwings. The caterpillar feeds on honey locust trees.
+    fr: Il paraît tout brun, jusqu'à ce qu'il s'envole et montre ses ailes arrière orange. La chenille se nourrit sur le févier.
+    es: Parece toda parda hasta que vuela y enseña sus alas traseras naranjas. La oruga come acacia de tres espinas.
+    de: Er wirkt schlicht braun, bis er auffliegt und seine orangen Hinterflügel aufblitzen. Die Raupe frisst am Lederhülsenbaum.
   look: small moth with grey-brown forewings and bright orange hindwings
 
 Menophra abruptaria:
@@ -2315,6 +2695,11 @@ Mesoleuca ruficillata:
   colours: [white, brown, black]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: A broad white ribbon runs between the dark base and dark tip of each forewing. Its caterpillar eats raspberry and blackberry leaves.
+    fr: Un large ruban blanc sépare la base et la pointe sombres de chaque aile avant. Sa chenille mange les feuilles du framboisier et de la ronce.
+    es: Una ancha cinta blanca separa la base y la punta oscuras de cada ala delantera. Su oruga come hojas de frambueso y zarza.
+    de: Ein breites weißes Band trennt die dunkle Wurzel von der dunklen Spitze jedes Vorderflügels. Die Raupe frisst Himbeer- und Brombeerblätter.
   look: white moth with dark brown wing bases and dark tip patches
 
 Mesothea incertata:
@@ -2331,6 +2716,11 @@ Metanema inatomaria:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Two pale lines cross its grey, pointed wings, with a reddish spot near the tip. The twig-like caterpillar lives on aspens and other poplars.
+    fr: Deux lignes pâles traversent ses ailes grises et pointues, tachées de roux près du bout. Sa chenille en forme de brindille vit sur les trembles et autres peupliers.
+    es: Dos líneas claras cruzan sus alas grises y puntiagudas, con una mancha rojiza cerca de la punta. La oruga, igual a una ramita, vive en los álamos.
+    de: Zwei helle Linien queren seine grauen, spitzen Flügel, die nahe der Spitze rötlich gefleckt sind. Die zweigähnliche Raupe lebt auf Espen und anderen Pappeln.
   look: pale grey angular moth with yellowish lines and a chestnut spot near the tip
 
 Metarranthis duaria:
@@ -2360,6 +2750,11 @@ Milionia zonea:
     fr: Il garde le poison des arbres mangés par sa chenille. Ne le mets pas à la bouche.
     es: Guarda el veneno de los árboles que comió de oruga. No te la lleves a la boca.
     de: Er speichert Gift aus seinen Raupenbäumen. Nimm ihn nicht in den Mund.
+  behaviour:
+    en: It flies by day, black with shining blue streaks and an orange band. The caterpillars eat yew pines and can strip whole hedges in southern Japan.
+    fr: Il vole de jour, noir avec des reflets bleus et une bande orange. Ses chenilles mangent les podocarpes et peuvent dépouiller des haies entières dans le sud du Japon.
+    es: Vuela de día, negra con destellos azules y una banda naranja. Las orugas comen podocarpos y pueden pelar setos enteros en el sur de Japón.
+    de: Er fliegt am Tag, schwarz mit blau glänzenden Streifen und oranger Binde. Die Raupen fressen Steineiben und können in Südjapan ganze Hecken entlauben.
   look: velvety black moth with metallic blue streaks and orange bands
 
 Minoa murinata:
@@ -2393,6 +2788,11 @@ Nemoria bistriaria:
   colours: [green, white]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Summer moths are green, but those of early spring are often brownish. The knobbly caterpillar lives on oak and looks like a scrap of dead leaf.
+    fr: Les papillons d'été sont verts, mais ceux du début du printemps sont souvent brunâtres. Sa chenille bosselée vit sur le chêne et imite un débris de feuille morte.
+    es: Las de verano son verdes, pero las del inicio de la primavera suelen ser parduscas. La oruga, llena de salientes, vive en el roble y parece un trozo de hoja seca.
+    de: Die Sommerfalter sind grün, die des Vorfrühlings oft bräunlich. Die höckerige Raupe lebt auf Eichen und gleicht einem welken Blattrest.
   look: green or tan moth with white lines, pinkish fringe and ringed abdominal spots
   forms:
     green form: green moth with two thin white lines, pink fringes and ringed spots on the abdomen
@@ -2412,6 +2812,11 @@ Nemoria lixaria:
   colours: [green, white, red]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: A thin red line borders its green wings, and red-ringed white spots run down its back. It lives among oaks in the south-eastern United States.
+    fr: Un liseré rouge borde ses ailes vertes, et des points blancs cerclés de rouge suivent son dos. Il vit parmi les chênes du sud-est des États-Unis.
+    es: Una fina línea roja bordea sus alas verdes, y por el dorso lleva puntos blancos con aro rojo. Vive entre robles en el sureste de Estados Unidos.
+    de: Eine dünne rote Linie säumt seine grünen Flügel, und rot umringte weiße Punkte laufen über den Rücken. Er lebt bei Eichen im Südosten der USA.
   look: green moth with wavy white lines, red edging and ringed abdominal spots
 
 Nemoria mimosaria:
@@ -2419,6 +2824,11 @@ Nemoria mimosaria:
   colours: [green, white]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This green moth with white lines and white fringes flies in late spring in northern woods. Its caterpillar eats birch and other trees, even fir.
+    fr: Ce papillon vert à lignes et franges blanches vole à la fin du printemps dans les bois du nord. Sa chenille mange le bouleau et d'autres arbres, même le sapin.
+    es: Esta polilla verde con líneas y flecos blancos vuela a finales de la primavera en los bosques del norte. Su oruga come abedul y otros árboles, incluso abeto.
+    de: Dieser grüne Falter mit weißen Linien und Fransen fliegt im späten Frühling in nördlichen Wäldern. Seine Raupe frisst an Birke und anderen Bäumen, sogar an Tanne.
   look: pale green moth with two white lines and white fringe
 
 Nemoria pulcherrima:
@@ -2438,6 +2848,11 @@ Neoalcis californiaria:
   colours: [brown, grey]
   regions: [western-north-america]
   danger: harmless
+  behaviour:
+    en: This bark-coloured moth is common along the Pacific coast, mostly in late summer. Its caterpillar eats Douglas fir and hemlock needles, as well as broad leaves.
+    fr: Ce papillon couleur d'écorce est commun sur la côte pacifique, surtout en fin d'été. Sa chenille mange les aiguilles du douglas et de la pruche, mais aussi des feuilles.
+    es: Esta polilla de color corteza es común en la costa del Pacífico, sobre todo al final del verano. Su oruga come agujas de abeto de Douglas y tsuga, y también hojas anchas.
+    de: Dieser rindenfarbene Falter ist an der Pazifikküste häufig, vor allem im Spätsommer. Seine Raupe frisst Nadeln von Douglasie und Hemlocktanne, aber auch Laub.
   look: mottled brown flat moth with wavy black lines
 
 Neoterpes trianguliferata:
@@ -2453,6 +2868,11 @@ Nepytia canosaria:
   colours: [grey, white]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Two jagged dark lines cross its thin whitish wings. It flies in late summer and autumn, and its caterpillar eats fir, spruce and hemlock needles.
+    fr: Deux lignes sombres en dents de scie barrent ses fines ailes blanchâtres. Elle vole en fin d'été et en automne, et sa chenille mange le sapin, l'épinette et la pruche.
+    es: Dos líneas oscuras y dentadas cruzan sus finas alas blanquecinas. Vuela a finales del verano y en otoño, y su oruga come agujas de abeto, pícea y tsuga.
+    de: Zwei gezackte dunkle Linien queren seine dünnen weißlichen Flügel. Er fliegt im Spätsommer und Herbst, und seine Raupe frisst Nadeln von Tanne, Fichte und Hemlocktanne.
   look: pale grey moth with two toothed dark lines and a yellowish head
 
 Nepytia pellucidaria:
@@ -2471,6 +2891,11 @@ Obeidia tigrata:
   colours: [orange, black, white]
   regions: [northern-asia, southern-asia]
   danger: harmless
+  behaviour:
+    en: Its long orange and white wings are spotted with black like a big cat's coat. It flies by day in the wooded hills of eastern Asia.
+    fr: Ses longues ailes orange et blanches sont tachetées de noir comme le pelage d'un fauve. Il vole de jour dans les collines boisées d'Asie orientale.
+    es: Sus largas alas naranjas y blancas tienen manchas negras, como la piel de un felino. Vuela de día por los montes boscosos del este de Asia.
+    de: Seine langen orange-weißen Flügel sind schwarz gefleckt wie das Fell einer Raubkatze. Er fliegt am Tag in den bewaldeten Hügeln Ostasiens.
   look: long-winged orange moth spotted with black, with white hindwing bases
 
 Odezia atrata:
@@ -2479,6 +2904,11 @@ Odezia atrata:
   colours: [black]
   regions: [europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: Sooty black with just a touch of white at the wing tips, it flies over meadows in sunshine. The caterpillar eats the flowers of pignut and chervil.
+    fr: Noir de suie, avec juste un peu de blanc au bout des ailes, il survole les prés au soleil. Sa chenille mange les fleurs du conopode et du cerfeuil sauvage.
+    es: Negra como el hollín, con un toque blanco en la punta de las alas, vuela al sol por los prados. La oruga come flores de castañuela y perifollo.
+    de: Rußschwarz mit einem Hauch Weiß an den Flügelspitzen fliegt er bei Sonne über Wiesen. Die Raupe frisst Blüten von Kälberkropf und Erdkastanie.
   look: sooty black day-flying moth with tiny white wingtips
 
 Odontopera bidentata:
@@ -2500,6 +2930,11 @@ Operophtera bruceata:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: The males fly in late autumn, even when it is close to freezing, while the females have only stubs for wings. The caterpillars eat maple, beech and aspen in spring.
+    fr: Les mâles volent à la fin de l'automne, même près du gel, tandis que les femelles n'ont que des moignons d'ailes. Au printemps, les chenilles mangent l'érable, le hêtre et le tremble.
+    es: Los machos vuelan a finales del otoño, incluso casi helando, y las hembras solo tienen muñones de alas. En primavera, las orugas comen arce, haya y álamo temblón.
+    de: Die Männchen fliegen im Spätherbst, selbst nahe dem Gefrierpunkt, die Weibchen haben nur Flügelstummel. Im Frühling fressen die Raupen Ahorn, Buche und Espe.
   look: translucent grey-brown moth with fine scalloped lines and dotted veins
   forms:
     male: thin translucent grey-brown moth with rounded wings and fine scalloped lines
@@ -2513,6 +2948,11 @@ Operophtera brumata:
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: Males flutter through the cold nights of early winter, seeking flightless females on tree trunks. In spring, tits feed their chicks on its countless green caterpillars.
+    fr: Les mâles volettent dans les nuits froides du début de l'hiver, cherchant sur les troncs les femelles qui ne volent pas. Au printemps, les mésanges nourrissent leurs petits de ses chenilles vertes.
+    es: Los machos vuelan en las noches frías del inicio del invierno y buscan en los troncos a las hembras, que no vuelan. En primavera, los carboneros ceban a sus pollos con sus orugas verdes.
+    de: Die Männchen flattern durch kalte Frühwinternächte und suchen an Stämmen die flugunfähigen Weibchen. Im Frühling füttern Meisen ihre Jungen mit den zahllosen grünen Raupen.
   look: thin grey-brown moth with faint bands, or female with stubby wings
   forms:
     male: thin dull grey-brown moth with rounded wings and faint darker bands
@@ -2564,6 +3004,11 @@ Ourapteryx sambucaria:
   colours: [yellow, white]
   regions: [europe, north-africa-middle-east]
   danger: harmless
+  behaviour:
+    en: This big lemon-yellow moth has a little tail on each hindwing and flies for a few weeks in midsummer. Its long, twig-like caterpillar is fond of ivy and elder.
+    fr: Ce grand papillon jaune citron a une petite queue à chaque aile arrière et vole quelques semaines en plein été. Sa longue chenille en forme de brindille aime le lierre et le sureau.
+    es: Esta gran polilla amarillo limón tiene una colita en cada ala trasera y vuela unas semanas en pleno verano. A su larga oruga, igual a una ramita, le gustan la hiedra y el saúco.
+    de: Dieser große zitronengelbe Falter hat an jedem Hinterflügel ein Schwänzchen und fliegt wenige Wochen im Hochsommer. Seine lange, zweigähnliche Raupe mag Efeu und Holunder.
   look: large pale lemon moth with thin lines and short pointed tails
 
 Pachycnemia hippocastanaria:
@@ -2581,6 +3026,11 @@ Paleacrita vernata:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: As soon as the ground thaws, the wingless females crawl up trees to hide their eggs in the bark. The caterpillars eat the new leaves of elm and apple.
+    fr: Dès le dégel, les femelles sans ailes montent aux arbres pour cacher leurs œufs dans l'écorce. Les chenilles mangent les jeunes feuilles de l'orme et du pommier.
+    es: En cuanto se deshiela el suelo, las hembras, sin alas, suben a los árboles a esconder sus huevos en la corteza. Las orugas comen hojas nuevas de olmo y manzano.
+    de: Sobald der Boden taut, kriechen die flügellosen Weibchen auf Bäume und verstecken ihre Eier in der Rinde. Die Raupen fressen junges Laub von Ulme und Apfel.
   look: silky grey moth with dark vein dashes, females wingless
 
 Paradarisa consonaria:
@@ -2600,6 +3050,11 @@ Pasiphila rectangulata:
   colours: [green, black]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: This little moth may be green or almost black. Its stubby caterpillar lives inside the blossom of apple and pear trees.
+    fr: Ce petit papillon peut être vert ou presque noir. Sa chenille trapue vit dans les fleurs des pommiers et des poiriers.
+    es: Esta polillita puede ser verde o casi negra. Su oruga rechoncha vive dentro de las flores de manzanos y perales.
+    de: Dieser kleine Falter kann grün oder fast schwarz sein. Seine gedrungene Raupe lebt in den Blüten von Apfel- und Birnbäumen.
   look: tiny green or blackish moth with wavy black lines and dark belt
   forms:
     green form: tiny green moth with wavy black lines on spread wings and a dark belt
@@ -2673,6 +3128,11 @@ Perizoma alchemillata:
   colours: [brown, white]
   regions: [eastern-north-america, europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: A wavy white band runs like a stream across its small brown wings. The caterpillar eats the flowers and seeds of hemp-nettle.
+    fr: Une bande blanche ondule comme un ruisseau sur ses petites ailes brunes. La chenille mange les fleurs et les graines du galéopsis.
+    es: Una banda blanca ondula como un arroyo por sus pequeñas alas pardas. La oruga come flores y semillas de galeopsis, una pariente de la menta.
+    de: Eine weiße Wellenbinde läuft wie ein Bach über seine kleinen braunen Flügel. Die Raupe frisst Blüten und Samen des Hohlzahns.
   look: small grey-brown moth with a wavy double white band
 
 Perizoma basaliata:
@@ -2730,6 +3190,11 @@ Phaeoura quernaria:
   colours: [brown, black, white]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This stout moth is dark grey-brown with white patches, like bark with lichen. Its thick caterpillar passes for a twig on oak, birch and other trees.
+    fr: Ce papillon trapu est gris-brun taché de blanc, comme une écorce à lichens. Sa grosse chenille passe pour un rameau sur le chêne, le bouleau et d'autres arbres.
+    es: Esta polilla robusta es parda con manchas blancas, como corteza con líquenes. Su gruesa oruga pasa por una rama en robles, abedules y otros árboles.
+    de: Dieser kräftige Falter ist graubraun mit weißen Flecken, wie Rinde mit Flechten. Seine dicke Raupe gibt sich auf Eiche, Birke und anderen Bäumen als Zweig aus.
   look: stout dark brown moth with black lines and irregular white patches
 
 Phaiogramma etruscaria:
@@ -2757,6 +3222,11 @@ Phigalia strigataria:
   colours: [grey]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: The small grey males fly on mild nights at the very end of winter. Females cannot fly and wait on the trunks of oaks and other trees.
+    fr: Les petits mâles gris volent par les nuits douces de la toute fin de l'hiver. Les femelles ne volent pas et attendent sur le tronc des chênes et d'autres arbres.
+    es: Los pequeños machos grises vuelan en las noches templadas del final del invierno. Las hembras no vuelan y esperan en los troncos de robles y otros árboles.
+    de: Die kleinen grauen Männchen fliegen in milden Nächten ganz am Ende des Winters. Die Weibchen können nicht fliegen und warten an Eichen und anderen Bäumen.
   look: speckled olive-grey moth with thin dark lines and feathery antennae
 
 Phigalia titea:
@@ -2764,6 +3234,11 @@ Phigalia titea:
   colours: [grey, white]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: The female has wings far too short for flying. Males appear in early spring, some pale with dark lines and some charcoal all over.
+    fr: La femelle a des ailes bien trop courtes pour voler. Les mâles paraissent au début du printemps, les uns pâles à lignes sombres, les autres tout charbonneux.
+    es: La hembra tiene las alas demasiado cortas para volar. Los machos aparecen al inicio de la primavera, unos claros con líneas oscuras y otros de color carbón.
+    de: Die Flügel des Weibchens sind zum Fliegen viel zu kurz. Die Männchen erscheinen im Vorfrühling, manche hell mit dunklen Linien, manche ganz kohlgrau.
   look: pale speckled grey moth with black lines, females with stubby wings
 
 Philereme transversata:
@@ -2777,6 +3252,11 @@ Pholodes sinistraria:
   colours: [brown, grey]
   regions: [australia]
   danger: harmless
+  behaviour:
+    en: Males are dark brown and the larger females are paler, both covered in wavy lines. The young caterpillars are black with white bands and eat many Australian garden plants.
+    fr: Les mâles sont brun foncé et les femelles, plus grandes, plus claires, tous couverts de lignes ondulées. Les jeunes chenilles, noires à bandes blanches, mangent bien des plantes des jardins australiens.
+    es: Los machos son pardo oscuro y las hembras, mayores, más claras, todos con líneas onduladas. Las orugas jóvenes, negras con bandas blancas, comen muchas plantas de los jardines australianos.
+    de: Die Männchen sind dunkelbraun, die größeren Weibchen heller, beide voller Wellenlinien. Die jungen Raupen sind schwarz mit weißen Ringen und fressen viele australische Gartenpflanzen.
   look: large flat brown moth with fine wavy lines and scalloped edges
 
 Phrissogonus laticostata:
@@ -2820,6 +3300,11 @@ Plagodis alcoolaria:
   colours: [yellow, brown]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Its pale yellow wings have two brown bands and a small spot that is often hollow. The caterpillar copies the twigs of birch, maple and oak.
+    fr: Ses ailes jaune pâle ont deux bandes brunes et une petite tache souvent creuse. La chenille imite les rameaux du bouleau, de l'érable et du chêne.
+    es: Sus alas amarillentas tienen dos bandas marrones y una manchita a menudo hueca. La oruga imita las ramitas del abedul, el arce y el roble.
+    de: Seine blassgelben Flügel haben zwei braune Binden und einen kleinen, oft hohlen Fleck. Die Raupe ahmt Zweige von Birke, Ahorn und Eiche nach.
   look: pale yellow moth with two brown bands and a hollow spot
 
 Plagodis dolabraria:
@@ -2836,6 +3321,11 @@ Plagodis phlogosaria:
   colours: [brown, orange, purple]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: The rear corner of each wing looks scorched, and spring and summer moths differ in colour. Its humped caterpillar eats alder, birch and cherry leaves.
+    fr: Le coin arrière de chaque aile semble brûlé, et les papillons du printemps n'ont pas la couleur de ceux de l'été. Sa chenille bossue mange l'aulne, le bouleau et le cerisier.
+    es: La esquina trasera de cada ala parece quemada, y las de primavera y verano difieren en color. Su oruga jorobada come aliso, abedul y cerezo.
+    de: Die hintere Ecke jedes Flügels wirkt versengt, und Frühlings- und Sommerfalter sind verschieden gefärbt. Die buckelige Raupe frisst Erle, Birke und Kirsche.
   look: tan moth with straight purplish lines and a scorched notched corner
 
 Plagodis pulveraria:
@@ -2846,6 +3336,11 @@ Plagodis pulveraria:
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: Its wings look powdered with rust and carry one broad brown band. It flies in old woods in late spring, and the caterpillar eats hazel, birch and willow.
+    fr: Ses ailes semblent poudrées de rouille et portent une large bande brune. Elle vole dans les vieux bois à la fin du printemps, et sa chenille mange noisetier, bouleau et saule.
+    es: Sus alas parecen espolvoreadas de óxido y llevan una ancha banda marrón. Vuela en bosques viejos a finales de la primavera, y la oruga come avellano, abedul y sauce.
+    de: Seine Flügel wirken rostig gepudert und tragen eine breite braune Binde. Er fliegt im späten Frühling in alten Wäldern, und die Raupe frisst Hasel, Birke und Weide.
   look: speckled reddish tan moth with a broad darker central band
 
 Plagodis serinaria:
@@ -2853,6 +3348,11 @@ Plagodis serinaria:
   colours: [yellow, brown]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Lemon-yellow wings washed with pinkish brown mark out this moth of late spring. Its caterpillar feeds on maple, birch and other forest trees.
+    fr: Des ailes jaune citron lavées de brun rosé distinguent ce papillon de la fin du printemps. Sa chenille vit sur l'érable, le bouleau et d'autres arbres de la forêt.
+    es: Unas alas amarillo limón teñidas de pardo rosado distinguen a esta polilla de finales de la primavera. Su oruga come arce, abedul y otros árboles del bosque.
+    de: Zitronengelbe, rosabraun überhauchte Flügel kennzeichnen diesen Falter des späten Frühlings. Seine Raupe frisst an Ahorn, Birke und anderen Waldbäumen.
   look: pale yellow moth with blurred pinkish brown bands
 
 Plataea trilinearia:
@@ -2905,6 +3405,11 @@ Prasinocyma semicrocea:
   colours: [green]
   regions: [australia]
   danger: harmless
+  behaviour:
+    en: This green Australian moth spreads its wings flat and blends in with leaves. Its slender caterpillar feeds on gum trees.
+    fr: Ce papillon vert d'Australie étale ses ailes à plat et se confond avec les feuilles. Sa chenille élancée vit sur les eucalyptus.
+    es: Esta polilla verde australiana extiende las alas y se confunde con las hojas. Su esbelta oruga se alimenta de eucaliptos.
+    de: Dieser grüne Australier breitet die Flügel flach aus und verschwindet zwischen Blättern. Seine schlanke Raupe frisst an Eukalyptus.
   look: green moth with faint wavy white lines and a pale front edge
 
 Problepsis clemens:
@@ -2918,6 +3423,11 @@ Probole amicaria:
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: A line with a sharp bulge divides its pale wings from their darker border. The caterpillar eats dogwood, maple and other leaves.
+    fr: Une ligne à pointe saillante sépare ses ailes pâles de leur bordure plus sombre. La chenille mange les feuilles du cornouiller, de l'érable et d'autres arbres.
+    es: Una línea con un pico saliente separa sus alas claras del borde más oscuro. La oruga come hojas de cornejo, arce y otros árboles.
+    de: Eine Linie mit spitzer Ausbuchtung trennt seine hellen Flügel vom dunkleren Saum. Die Raupe frisst Laub von Hartriegel, Ahorn und anderen Gehölzen.
   look: cream moth with reddish brown outer wing bounded by a pointed line
 
 Prochoerodes forficaria:
@@ -2984,12 +3494,22 @@ Pseudocoremia suavis:
   colours: [brown, grey]
   regions: [new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: This New Zealand moth can be seen all year round. Its caterpillars eat native trees, but have also stripped whole plantations of pines.
+    fr: Ce papillon de Nouvelle-Zélande se voit toute l'année. Ses chenilles mangent les arbres du pays, mais ont aussi dépouillé des plantations entières de pins.
+    es: Esta polilla de Nueva Zelanda se ve todo el año. Sus orugas comen árboles nativos, pero también han pelado plantaciones enteras de pinos.
+    de: Dieser Neuseeländer ist das ganze Jahr zu sehen. Seine Raupen fressen an heimischen Bäumen, haben aber auch schon ganze Kiefernpflanzungen entnadelt.
   look: mottled brown moth with wavy dark lines and yellowish hindwings
 
 Pseudopanthera macularia:
   colours: [yellow, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
+  behaviour:
+    en: Yellow with dark spots like a leopard, it flies in sunny woodland clearings in May and June. The caterpillar eats wood sage and dead-nettles.
+    fr: Jaune à taches sombres comme un fauve, elle vole dans les clairières ensoleillées en mai et juin. Sa chenille mange la germandrée et les lamiers.
+    es: Amarilla con manchas oscuras como un leopardo, vuela en claros soleados del bosque en mayo y junio. La oruga come escorodonia y ortigas muertas.
+    de: Gelb mit dunklen Flecken wie ein Leopard fliegt er im Mai und Juni auf sonnigen Lichtungen. Die Raupe frisst Salbei-Gamander und Taubnesseln.
   look: yellow day-flying moth with dark brown leopard blotches
 
 Pseudoterpna coronillaria:
@@ -3052,6 +3572,11 @@ Sabulodes aegrotata:
   colours: [yellow, brown]
   regions: [western-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: The caterpillar hides between leaves tied with silk and comes out to feed at night. It eats all kinds of plants, and is well known in California's avocado orchards.
+    fr: La chenille se cache entre des feuilles liées de soie et sort manger la nuit. Elle dévore toutes sortes de plantes, et les producteurs d'avocats de Californie la connaissent bien.
+    es: La oruga se esconde entre hojas atadas con seda y sale a comer de noche. Come toda clase de plantas y es bien conocida en las huertas de aguacate de California.
+    de: Die Raupe versteckt sich zwischen versponnenen Blättern und frisst nachts. Sie mag alle möglichen Pflanzen und ist in Kaliforniens Avocadogärten gut bekannt.
   look: pale buff speckled moth with faint grey bands
 
 Scopula:
@@ -3084,6 +3609,11 @@ Scopula immorata:
   colours: [grey, brown]
   regions: [europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: This marbled grey-brown moth flies up from dry meadows by day. In Britain it lived on just one heath near the town of Lewes, where it has died out.
+    fr: Ce papillon gris-brun marbré s'envole de jour dans les prés secs. En Angleterre, il ne vivait que sur une lande près de Lewes, d'où il a disparu.
+    es: Esta polilla jaspeada alza el vuelo de día en los prados secos. En Inglaterra vivía en un solo brezal cerca de Lewes, donde se extinguió.
+    de: Dieser graubraun marmorierte Falter fliegt tags aus trockenen Wiesen auf. In England lebte er nur auf einer Heide bei Lewes, wo er ausgestorben ist.
   look: speckled grey-brown moth with wavy dark bands and chequered fringe
 
 Scopula immutata:
@@ -3223,6 +3753,11 @@ Sicya macularia:
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Its bright yellow, pointed wings often have a pinkish brown border. The caterpillar has horns on its back, like a thorny twig, and eats willow, poplar and other shrubs.
+    fr: Ses ailes pointues, jaune vif, ont souvent une bordure brun rosé. Cornue comme un rameau épineux, sa chenille mange le saule, le peuplier et d'autres arbustes.
+    es: Sus alas puntiagudas, de un amarillo vivo, suelen tener un borde pardo rosado. La oruga tiene cuernos, como una rama espinosa, y come sauce, álamo y otros arbustos.
+    de: Seine spitzen, leuchtend gelben Flügel haben oft einen rosabraunen Saum. Die Raupe trägt Hörner wie ein Dornenzweig und frisst Weide, Pappel und andere Gehölze.
   look: bright yellow moth with pointed wings and pinkish brown outer patches
 
 Sigilliclystis insigillata:
@@ -3239,6 +3774,11 @@ Siona lineata:
   colours: [white]
   regions: [europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: It looks like a white butterfly, with dark veins that show best underneath. It flies up from tall grass in early summer, and its caterpillar spins its cocoon on a grass stem.
+    fr: On dirait un papillon de jour blanc, aux nervures sombres surtout visibles dessous. Elle s'envole des hautes herbes au début de l'été, et sa chenille file son cocon sur une tige.
+    es: Parece una mariposa blanca, con venas oscuras que se ven mejor por debajo. Sale de la hierba alta a principios del verano, y su oruga teje el capullo en un tallo.
+    de: Er sieht aus wie ein Weißling, mit dunklen Adern vor allem auf der Unterseite. Im Frühsommer fliegt er aus hohem Gras auf, und seine Raupe spinnt ihren Kokon an einen Halm.
   look: white moth with dark veins, clearest on the underside
   forms:
     upperside: plain silky white moth with faint grey veins and a long slender abdomen
@@ -3310,6 +3850,11 @@ Tetracis cachexiata:
   colours: [white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: One slanting orange-brown line crosses each creamy white forewing. It flies in late spring, and its twig-like caterpillar eats cherry, birch, maple and many other trees.
+    fr: Une seule ligne oblique brun orangé barre chaque aile avant blanc crème. Il vole à la fin du printemps, et sa chenille mange cerisier, bouleau, érable et bien d'autres arbres.
+    es: Una sola línea oblicua anaranjada cruza cada ala delantera, de color blanco crema. Vuela a finales de la primavera, y su oruga come cerezo, abedul, arce y muchos otros árboles.
+    de: Eine einzige orangebraune Schräglinie quert jeden cremeweißen Vorderflügel. Er fliegt im späten Frühling, und seine Raupe frisst Kirsche, Birke, Ahorn und viele andere Bäume.
   look: creamy white moth with one straight slanted orange-brown line
 
 Tetracis cervinaria:
@@ -3320,6 +3865,11 @@ Tetracis crocallata:
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: With a brown line slanting across yellow wings, it looks like a fallen leaf. The caterpillar feeds on alder, willow and sumac.
+    fr: Avec sa ligne brune en travers de ses ailes jaunes, il ressemble à une feuille tombée. La chenille mange l'aulne, le saule et le sumac.
+    es: Con una línea marrón atravesada en sus alas amarillas, parece una hoja caída. La oruga come aliso, sauce y zumaque.
+    de: Mit der braunen Schräglinie auf gelben Flügeln gleicht er einem gefallenen Blatt. Die Raupe frisst Erle, Weide und Sumach.
   look: yellow angular moth with a slanted brown line and small dot
 
 Tetracis jubararia:
@@ -3384,6 +3934,11 @@ Timandra amaturaria:
   colours: [brown, red]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: A reddish line runs straight across all four wings, from tip to tip. The caterpillar has a swollen neck like a little cobra and eats docks and knotweeds.
+    fr: Une ligne rousse traverse tout droit ses quatre ailes, d'une pointe à l'autre. La chenille a le cou renflé comme un petit cobra et mange patiences et renouées.
+    es: Una línea rojiza cruza recta sus cuatro alas, de punta a punta. La oruga tiene el cuello hinchado como una pequeña cobra y come acederas y polígonos.
+    de: Eine rötliche Linie läuft von Spitze zu Spitze gerade über alle vier Flügel. Die Raupe hat einen verdickten Hals wie eine kleine Kobra und frisst Ampfer und Knöterich.
   look: tan pointed-winged moth with a straight red-brown line from tip to tip
 
 Timandra comae:
@@ -3435,6 +3990,11 @@ Triphosa haesitata:
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This rippled grey-brown moth spends the winter as an adult, often in caves and old mines. Its caterpillar eats buckthorn and cascara.
+    fr: Ce papillon gris-brun ondé passe l'hiver à l'état adulte, souvent dans les grottes et les vieilles mines. Sa chenille mange les nerpruns.
+    es: Esta polilla parda de líneas onduladas pasa el invierno como adulta, a menudo en cuevas y minas viejas. Su oruga come espino cerval y cáscara sagrada.
+    de: Dieser graubraun gewellte Spanner überwintert als Falter, oft in Höhlen und alten Stollen. Seine Raupe frisst Kreuzdorn und Faulbaum.
   look: glossy grey-brown moth with many wavy lines and scalloped hindwings
 
 Venusia cambrica:
@@ -3470,6 +4030,11 @@ Xanthorhoe ferrugata:
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: Look for a dark band across each forewing and two black spots near its edge. It flies in spring and again in summer, and the caterpillar eats bedstraw and ground ivy.
+    fr: Cherche une bande sombre sur chaque aile avant et deux points noirs près du bord. Elle vole au printemps puis en été, et sa chenille mange le gaillet et le lierre terrestre.
+    es: Busca una banda oscura en cada ala delantera y dos puntos negros junto al borde. Vuela en primavera y otra vez en verano, y la oruga come galio y hiedra terrestre.
+    de: Achte auf eine dunkle Binde auf jedem Vorderflügel und zwei schwarze Punkte am Rand. Er fliegt im Frühling und wieder im Sommer, und die Raupe frisst Labkraut und Gundermann.
   look: small moth with dark or reddish central band and twin outer spots
   forms:
     red form: small triangular buff moth with a broad reddish central band and twin dark spots
@@ -3498,6 +4063,11 @@ Xanthorhoe lacustrata:
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: The broad brown band on its forewing sticks out in a blunt tooth. It flies from spring to late summer in damp North American woods.
+    fr: La large bande brune de son aile avant s'avance en une dent arrondie. Il vole du printemps à la fin de l'été dans les bois humides d'Amérique du Nord.
+    es: La ancha banda marrón de su ala delantera sobresale en un diente romo. Vuela de la primavera al final del verano en bosques húmedos de Norteamérica.
+    de: Die breite braune Binde des Vorderflügels springt in einem stumpfen Zahn vor. Er fliegt vom Frühling bis zum Spätsommer in feuchten Wäldern Nordamerikas.
   look: pale triangular moth with a toothed brown central band
 
 Xanthorhoe montanata:
@@ -3508,6 +4078,11 @@ Xanthorhoe montanata:
   colours: [white, brown]
   regions: [europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: Silvery white with a brown band, it flutters up from damp hedges and woodland paths in early summer. The caterpillar eats bedstraw and primrose.
+    fr: Blanc argenté à bande brune, elle s'envole des haies humides et des chemins forestiers au début de l'été. Sa chenille mange le gaillet et la primevère.
+    es: Blanca plateada con una banda marrón, sale de setos húmedos y senderos del bosque a principios del verano. La oruga come galio y primavera.
+    de: Silberweiß mit brauner Binde flattert er im Frühsommer aus feuchten Hecken und von Waldwegen auf. Die Raupe frisst Labkraut und Schlüsselblume.
   look: white triangular moth with an irregular grey-brown central band
 
 Xanthorhoe quadrifasiata:

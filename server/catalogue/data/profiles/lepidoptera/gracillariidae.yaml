@@ -137,6 +137,11 @@ Phyllocnistis populiella:
   colours: [white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: The tiny caterpillar lives inside the skin of an aspen leaf and leaves a winding silver trail. In some summers whole forests in Alaska and Canada turn silvery.
+    fr: La minuscule chenille vit dans la peau d'une feuille de tremble et y trace un chemin argenté en lacets. Certains étés, des forêts entières d'Alaska et du Canada en deviennent argentées.
+    es: La diminuta oruga vive dentro de la piel de una hoja de álamo temblón y deja un sinuoso rastro plateado. Algunos veranos, bosques enteros de Alaska y Canadá se ven de plata.
+    de: Die winzige Raupe lebt in der Haut eines Espenblatts und hinterlässt eine silberne Schlängelspur. In manchen Sommern schimmern ganze Wälder in Alaska und Kanada silbrig.
   look: minute shining white moth with faint dark lines near the fringed tips
   larvaLook: silvery maze-like winding trail covering an aspen leaf
 

@@ -58,6 +58,11 @@ Aenetus virescens:
   colours: [green]
   regions: [new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: New Zealand's largest native moth is bright green and lives only a few days. Before that, its caterpillar spends about five years in a tunnel shaped like a 7 inside a tree trunk.
+    fr: Le plus grand papillon de nuit de Nouvelle-Zélande est vert vif et ne vit que quelques jours. Avant cela, sa chenille passe environ cinq ans dans un tronc, dans un tunnel en forme de 7.
+    es: La mayor polilla nativa de Nueva Zelanda es verde brillante y vive pocos días. Antes, su oruga pasa unos cinco años dentro de un tronco, en un túnel con forma de 7.
+    de: Neuseelands größter heimischer Nachtfalter ist leuchtend grün und lebt nur wenige Tage. Davor verbringt seine Raupe etwa fünf Jahre in einem Stamm, in einem Gang in Form einer 7.
   look: huge bright green moth with mossy white or brown patterns
 
 Elhamma australasiae:
@@ -89,6 +94,11 @@ Korscheltellus lupulina:
   colours: [brown, white]
   regions: [europe]
   danger: harmless
+  behaviour:
+    en: At dusk in May and June the males dash low over the grass. Gardeners often dig up the white caterpillar, which eats roots all winter.
+    fr: En mai et juin, au crépuscule, les mâles filent au ras de l'herbe. Les jardiniers déterrent souvent sa chenille blanche, qui ronge des racines tout l'hiver.
+    es: En mayo y junio, al anochecer, los machos pasan veloces a ras de la hierba. Al cavar el huerto suele aparecer su oruga blanca, que come raíces todo el invierno.
+    de: Im Mai und Juni sausen die Männchen in der Dämmerung dicht übers Gras. Gärtner graben oft die weiße Raupe aus, die den Winter über Wurzeln frisst.
   look: brown tent-winged moth with broken white streaks and tiny antennae
   forms:
     male: small brown moth with tented wings marked by bent white streaks and a furry head

@@ -33,4 +33,9 @@ Lactura subfervens:
   regions: [eastern-north-america, central-america]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Reddish speckles dust its white forewings, and the hindwings are coral red. It flies in spring, and its caterpillar eats the leaves of gum bumelia trees.
+    fr: Ses ailes avant blanches sont saupoudrées de roux, et ses ailes arrière sont rouge corail. Il vole au printemps, et sa chenille mange les feuilles d'un arbuste épineux, le bumélia.
+    es: Sus alas delanteras blancas están salpicadas de rojizo, y las traseras son de color coral. Vuela en primavera, y su oruga come hojas de bumelia, un arbolito espinoso.
+    de: Rötliche Sprenkel bestäuben die weißen Vorderflügel, die Hinterflügel sind korallenrot. Er fliegt im Frühling, und seine Raupe frisst am dornigen Bumelia-Strauch.
   look: white moth speckled and streaked red-brown, with pinkish red hindwings

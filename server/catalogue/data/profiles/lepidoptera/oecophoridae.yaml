@@ -120,6 +120,11 @@ Promalactis suzukiella:
   colours: [orange, brown, white]
   regions: [eastern-north-america, northern-asia]
   danger: harmless
+  behaviour:
+    en: This tiny orange moth with white lines comes from Korea and Japan and has settled in the eastern United States. Its caterpillar lives under the bark of rotting logs.
+    fr: Ce minuscule papillon orange à lignes blanches vient de Corée et du Japon et s'est installé dans l'est des États-Unis. Sa chenille vit sous l'écorce des troncs pourris.
+    es: Esta diminuta polilla naranja con líneas blancas viene de Corea y Japón y se ha instalado en el este de Estados Unidos. Su oruga vive bajo la corteza de troncos podridos.
+    de: Diese winzige orange Motte mit weißen Linien stammt aus Korea und Japan und hat sich im Osten der USA angesiedelt. Ihre Raupe lebt unter der Rinde morscher Stämme.
   look: tiny orange-brown moth with bright white slanted bands
 
 Tachystola:

@@ -57,6 +57,11 @@ Psyche casta:
   colours: [brown, black]
   regions: [eastern-north-america, europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: The caterpillar carries a case of grass pieces laid lengthwise, like a little bundle of straw. Only the dark male can fly; the wingless female waits on her case.
+    fr: La chenille porte un fourreau de brins d'herbe posés en long, comme une petite botte de paille. Seul le mâle, sombre, peut voler ; la femelle sans ailes attend sur son fourreau.
+    es: La oruga carga un estuche de briznas puestas a lo largo, como un pequeño haz de paja. Solo vuela el macho, que es oscuro; la hembra, sin alas, espera sobre su estuche.
+    de: Die Raupe trägt einen Sack aus längs gelegten Grasstückchen, wie ein kleines Strohbündel. Nur das dunkle Männchen fliegt; das flügellose Weibchen wartet auf seinem Sack.
   look: tiny glossy dark brown moth, or a small case of lengthwise grass stems
 
 Taleporia tubulosa:

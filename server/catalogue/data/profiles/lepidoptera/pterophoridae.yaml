@@ -62,6 +62,11 @@ Hellinsia homodactylus:
   colours: [white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This chalk-white moth holds its rolled wings out like the letter T. Its caterpillar eats goldenrod leaves.
+    fr: Ce papillon blanc craie tient ses ailes roulées en forme de T. Sa chenille mange les feuilles de la verge d'or.
+    es: Esta polilla blanca como la tiza extiende sus alas enrolladas en forma de T. Su oruga come hojas de vara de oro.
+    de: Diese kreideweiße Motte streckt ihre gerollten Flügel wie ein T aus. Ihre Raupe frisst Goldrutenblätter.
   look: white T-shaped plume moth with faint grey dusting
 
 Lantanophaga pusillidactylus:
@@ -82,6 +87,11 @@ Pterophorus pentadactyla:
   colours: [white]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
+  behaviour:
+    en: On each side its wings are split into five snow-white feathers. It drifts through gardens at dusk like a tiny ghost, and its caterpillar eats bindweed.
+    fr: De chaque côté, ses ailes sont fendues en cinq plumes blanc neige. Il flotte au crépuscule dans les jardins comme un petit fantôme, et sa chenille mange le liseron.
+    es: A cada lado, sus alas se dividen en cinco plumas blancas como la nieve. Flota por los jardines al anochecer como un fantasmita, y su oruga come correhuela.
+    de: Auf jeder Seite sind seine Flügel in fünf schneeweiße Federn gespalten. In der Dämmerung schwebt es wie ein kleiner Geist durch Gärten, und seine Raupe frisst Winden.
   look: pure white moth with wings split into silky feathers
 
 Sphenarches anisodactylus:
@@ -89,6 +99,11 @@ Sphenarches anisodactylus:
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: This tiny plume moth lives all around the tropics. Its caterpillars eat the buds and flowers of hyacinth beans, gourds and other plants.
+    fr: Ce minuscule papillon aux ailes en plumes vit sous tous les tropiques. Ses chenilles mangent les boutons et les fleurs du dolique, des gourdes et d'autres plantes.
+    es: Esta diminuta polilla pluma vive por todos los trópicos. Sus orugas comen capullos y flores del frijol de Egipto, de calabazas y de otras plantas.
+    de: Diese winzige Federmotte lebt überall in den Tropen. Ihre Raupen fressen Knospen und Blüten von Helmbohnen, Kürbisgewächsen und anderen Pflanzen.
   look: tiny tan plume moth with banded lobed wings and spiny legs
 
 Stangeia xerodes:

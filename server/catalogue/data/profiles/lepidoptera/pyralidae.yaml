@@ -89,6 +89,11 @@ Aglossa pinguinalis:
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   danger: harmless
+  behaviour:
+    en: It lives in dark barns, stables and caves, and often scuttles instead of flying. The caterpillar eats chaff and dry dung, though people once believed that it lived on grease.
+    fr: Elle vit dans les granges, les étables et les grottes, et court souvent au lieu de voler. Sa chenille mange débris de foin et crottin sec ; on croyait autrefois qu'elle vivait de graisse.
+    es: Vive en graneros, establos y cuevas, y a menudo corre en vez de volar. La oruga come restos de paja y estiércol seco, aunque antes se creía que vivía de grasa.
+    de: Er lebt in dunklen Scheunen, Ställen und Höhlen und läuft oft, statt zu fliegen. Die Raupe frisst Spreu und trockenen Mist; früher glaubte man, sie lebe von Fett.
   look: glossy dark-speckled brown moth with zigzag pale lines
 
 Aphomia sociella:
@@ -140,6 +145,11 @@ Clydonopteron sacculana:
   colours: [red, brown, orange]
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
+  behaviour:
+    en: Its reddish wings have notched edges, as if something had bitten them. The caterpillars live inside the long seed pods of trumpet vine.
+    fr: Ses ailes rougeâtres ont le bord échancré, comme si on y avait mordu. Les chenilles vivent dans les longues gousses de la bignone.
+    es: Sus alas rojizas tienen el borde con muescas, como mordido. Las orugas viven dentro de las largas vainas de la enredadera de trompeta.
+    de: Seine rötlichen Flügel sind am Rand eingekerbt wie angebissen. Die Raupen leben in den langen Samenkapseln der Trompetenblume.
   look: orange and purplish moth with deeply wavy wing edges and tufted legs
 
 Dioryctria:
@@ -221,6 +231,11 @@ Epipaschia superatalis:
   colours: [green, brown]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Some are greenish and some tan, each with a darker outer border. The caterpillar makes webs on poison ivy and sumac.
+    fr: Certains sont verdâtres, d'autres beiges, toujours avec une bordure plus sombre. La chenille tisse ses toiles sur l'herbe à puce et le sumac.
+    es: Unas son verdosas y otras de color canela, siempre con el borde más oscuro. La oruga teje telas en la hiedra venenosa y el zumaque.
+    de: Manche sind grünlich, manche hellbraun, stets mit dunklerem Saum. Die Raupe spinnt an Giftsumach und anderem Sumach.
   look: olive or tan triangular moth with a reddish brown outer band
 
 Etiella behrii:
@@ -234,6 +249,11 @@ Eulogia ochrifrontella:
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: A broad dark band crosses its narrow coppery wings. The caterpillar has been found on pecan, oak and apple trees.
+    fr: Une large bande sombre barre ses étroites ailes cuivrées. On a trouvé sa chenille sur le pacanier, le chêne et le pommier.
+    es: Una ancha banda oscura cruza sus estrechas alas cobrizas. Su oruga se ha encontrado en pacanos, robles y manzanos.
+    de: Eine breite dunkle Binde quert seine schmalen Kupferflügel. Die Raupe hat man an Pekannuss, Eiche und Apfel gefunden.
   look: tiny narrow coppery moth with a broad blackish band
 
 Euzophera pinguis:
@@ -296,6 +316,11 @@ Hypsopygia costalis:
   colours: [purple, yellow]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   danger: harmless
+  behaviour:
+    en: Golden fringes edge its purple-pink wings, which it may spread flat or fold into a triangle. The caterpillar eats dry clover hay and thatch.
+    fr: Des franges dorées bordent ses ailes rose pourpre, qu'elle étale à plat ou replie en triangle. Sa chenille mange le foin de trèfle et le chaume des toits.
+    es: Unos flecos dorados bordean sus alas púrpuras, que extiende o pliega en triángulo. La oruga come heno de trébol y paja de los tejados.
+    de: Goldene Fransen säumen seine purpurrosa Flügel, die er flach ausbreitet oder zum Dreieck legt. Die Raupe frisst Kleeheu und Dachstroh.
   look: rosy purple moth with golden fringes and two gold edge triangles
 
 Hypsopygia glaucinalis:
@@ -330,6 +355,11 @@ Moodna ostrinella:
   colours: [brown, black]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This small dark moth has a reddish patch near the base of its wings. Its caterpillar eats dry things, such as old sumac heads, acorns and shrivelled fruit.
+    fr: 'Ce petit papillon sombre a une tache rougeâtre à la base des ailes. Sa chenille mange des choses sèches : vieilles grappes de sumac, glands, fruits ratatinés.'
+    es: Esta pequeña polilla oscura tiene una mancha rojiza en la base de las alas. Su oruga come cosas secas, como racimos viejos de zumaque, bellotas y fruta arrugada.
+    de: Dieser kleine dunkle Falter hat an der Flügelwurzel einen rötlichen Fleck. Seine Raupe frisst Trockenes wie alte Sumachkolben, Eicheln und verschrumpeltes Obst.
   look: tiny narrow dark moth with wine-red base and grey-black middle
 
 Myelois circumvoluta:
@@ -349,6 +379,11 @@ Oncocera semirubella:
   colours: [purple, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
+  behaviour:
+    en: Pink and yellow like rhubarb and custard, it darts out of dry grassland as you pass. The caterpillar lives in a web on bird's-foot trefoil and clover.
+    fr: Rose et jaune comme un bonbon, il jaillit des pelouses sèches à ton passage. Sa chenille vit dans une toile sur le lotier et le trèfle.
+    es: Rosa y amarilla como un caramelo, sale disparada de los pastos secos a tu paso. La oruga vive en una tela sobre el cuernecillo y el trébol.
+    de: Rosa und gelb wie Rhabarber mit Vanillesoße huscht er vor dir aus dem Trockenrasen. Die Raupe lebt in einem Gespinst an Hornklee und Klee.
   look: narrow rolled moth, pink with a yellow back and often a white edge
 
 Oneida lunulalis:
@@ -397,6 +432,11 @@ Pococera asperatella:
   colours: [grey]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: In summer its caterpillars tie maple leaves into untidy silk nests. They drop to the ground to spend the winter in cocoons.
+    fr: En été, ses chenilles lient les feuilles d'érable en nids de soie désordonnés. Elles descendent au sol pour passer l'hiver dans un cocon.
+    es: En verano, sus orugas atan hojas de arce en desordenados nidos de seda. Luego bajan al suelo para pasar el invierno en un capullo.
+    de: Im Sommer verspinnen seine Raupen Ahornblätter zu unordentlichen Nestern. Zum Überwintern lassen sie sich fallen und spinnen am Boden einen Kokon.
   look: grey moth with a paler middle band, dark lines and raised tufts
 
 Pococera expandens:
@@ -463,6 +503,11 @@ Synaphe punctalis:
   colours: [brown]
   regions: [europe, north-africa-middle-east]
   danger: harmless
+  behaviour:
+    en: It stands on unusually long legs in dunes and dry grassland. The caterpillar lives in a silk tube among mosses and eats them.
+    fr: Elle se dresse sur de très longues pattes, dans les dunes et les pelouses sèches. Sa chenille vit dans un tube de soie parmi les mousses, qu'elle mange.
+    es: Se alza sobre unas patas muy largas, en dunas y pastos secos. La oruga vive en un tubo de seda entre los musgos de los que se alimenta.
+    de: Auf ungewöhnlich langen Beinen steht er in Dünen und Trockenrasen. Die Raupe lebt in einer Seidenröhre im Moos und frisst davon.
   look: narrow triangular brown moth with long legs and a long snout
 
 Tirathaba rufivena:

@@ -41,4 +41,9 @@ Scythris trivinctella:
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: Three pale bands cross the narrow dark wings of this tiny moth. Its caterpillar feeds on amaranth, a common weed of fields.
+    fr: Trois bandes claires barrent les étroites ailes sombres de ce minuscule papillon. Sa chenille mange l'amarante, une herbe commune des champs.
+    es: Tres bandas claras cruzan las estrechas alas oscuras de esta polilla diminuta. Su oruga come amaranto, una hierba común en los campos.
+    de: Drei helle Binden queren die schmalen dunklen Flügel dieser winzigen Motte. Ihre Raupe frisst Amarant, ein häufiges Ackerkraut.
   look: tiny narrow dark brown moth with three cream bands

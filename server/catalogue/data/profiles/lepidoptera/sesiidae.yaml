@@ -110,6 +110,11 @@ Synanthedon acerni:
   colours: [orange, black]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: It has clear wings and a bright orange-red tail tuft, and unlike most clearwings it comes to lights at night. The caterpillar bores under maple bark, often beside old wounds.
+    fr: Elle a des ailes transparentes et un toupet rouge orangé au bout du corps ; contrairement à la plupart des sésies, elle vient aux lampes. Sa chenille creuse sous l'écorce des érables, près des vieilles blessures.
+    es: Tiene alas transparentes y un mechón rojo anaranjado en la cola y, a diferencia de casi todas sus parientes, acude a las luces. La oruga perfora bajo la corteza del arce, junto a viejas heridas.
+    de: Er hat klare Flügel und ein orangerotes Schwanzbüschel und kommt, anders als die meisten Glasflügler, nachts ans Licht. Die Raupe bohrt unter Ahornrinde, oft an alten Wunden.
   look: slim clear-winged moth with black marks, orange head and red-orange tail tuft
 
 Synanthedon acerrubri:

@@ -37,6 +37,11 @@ Thyris maculata:
   colours: [black, orange, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This tiny dark moth has orange specks and clear windows in its wings. It basks on flowers by day, and its caterpillar feeds on clematis.
+    fr: Ce minuscule papillon sombre a des points orange et des fenêtres claires sur les ailes. Il se chauffe de jour sur les fleurs, et sa chenille mange la clématite.
+    es: Esta diminuta polilla oscura tiene motas naranjas y ventanas claras en las alas. De día toma el sol en las flores, y su oruga come clemátide.
+    de: Dieser winzige dunkle Falter hat orange Tupfen und klare Fenster in den Flügeln. Er sonnt sich tags auf Blüten, und seine Raupe frisst Waldrebe.
   look: tiny stout dark moth with orange flecks and clear window spots
 
 Thyris sepulchralis:
@@ -44,4 +49,9 @@ Thyris sepulchralis:
   colours: [black, white]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Black with white spots, it flies by day and sips from damp soil along woodland paths. Its caterpillar lives on clematis and grapevines.
+    fr: Noir à taches blanches, il vole de jour et boit sur la terre humide des chemins forestiers. Sa chenille vit sur la clématite et la vigne.
+    es: Negra con manchas blancas, vuela de día y bebe en la tierra húmeda de los senderos del bosque. Su oruga vive en clemátides y vides.
+    de: Schwarz mit weißen Flecken fliegt er am Tag und saugt an feuchter Erde auf Waldwegen. Seine Raupe lebt an Waldrebe und Wein.
   look: small black day-flying moth with many white spots

@@ -49,6 +49,11 @@ Acleris forsskaleana:
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, europe]
   danger: harmless
+  behaviour:
+    en: A fine brown net covers its yellow wings. The caterpillar rolls up maple leaves, and the moth has followed planted maples from Europe to North America.
+    fr: Un fin filet brun couvre ses ailes jaunes. La chenille roule les feuilles d'érable, et le papillon a suivi les érables plantés d'Europe en Amérique du Nord.
+    es: Una fina red marrón cubre sus alas amarillas. La oruga enrolla hojas de arce, y la polilla ha seguido a los arces plantados desde Europa hasta Norteamérica.
+    de: Ein feines braunes Netz überzieht seine gelben Flügel. Die Raupe rollt Ahornblätter ein, und mit gepflanzten Ahornen kam der Falter von Europa nach Nordamerika.
   look: yellow moth finely netted with brown, often with a dark back smudge
 
 Acleris hastiana:
@@ -173,6 +178,11 @@ Archips argyrospila:
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Its eggs spend the winter on twigs and hatch as the buds open. The green caterpillars roll the leaves of apple, oak and many other trees, and drop on a thread when disturbed.
+    fr: Ses œufs passent l'hiver sur les rameaux et éclosent avec les bourgeons. Les chenilles vertes roulent les feuilles du pommier, du chêne et d'autres arbres, et fuient au bout d'un fil.
+    es: Sus huevos pasan el invierno en las ramitas y se abren con las yemas. Las orugas verdes enrollan hojas de manzano, roble y otros árboles, y huyen colgadas de un hilo.
+    de: Seine Eier überwintern an Zweigen und schlüpfen, wenn die Knospen aufgehen. Die grünen Raupen rollen Blätter von Apfel, Eiche und anderen Bäumen und seilen sich bei Gefahr ab.
   look: mottled rusty moth with two cream patches on the front edge
 
 Archips cerasivorana:
@@ -198,6 +208,11 @@ Archips purpurana:
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: With its wavy-edged wings closed, it is shaped like a bell. The caterpillar eats almost anything, from violets and goldenrod to apple and willow leaves.
+    fr: Ses ailes au bord ondulé, une fois fermées, lui donnent une forme de cloche. La chenille mange presque tout, des violettes et verges d'or aux feuilles de pommier et de saule.
+    es: Con sus alas de borde ondulado cerradas, tiene forma de campana. La oruga come casi de todo, desde violetas y vara de oro hasta hojas de manzano y sauce.
+    de: Mit geschlossenen, geschwungenen Flügeln hat er die Form einer Glocke. Die Raupe frisst fast alles, von Veilchen und Goldrute bis zu Apfel- und Weidenlaub.
   look: bell-shaped tan or purplish moth with wavy edges and fine netting
 
 Archips rileyana:
@@ -245,6 +260,11 @@ Argyrotaenia quercifoliana:
   colours: [yellow, brown]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Orange-brown lines lace its creamy yellow wings. The green caterpillar feeds on oak leaves in spring, and the moth flies in early summer.
+    fr: Des lignes brun orangé parcourent ses ailes jaune crème. La chenille verte mange les feuilles de chêne au printemps, et le papillon vole au début de l'été.
+    es: Líneas anaranjadas recorren sus alas de color crema. La oruga verde come hojas de roble en primavera, y la polilla vuela a principios del verano.
+    de: Orangebraune Linien durchziehen seine cremegelben Flügel. Die grüne Raupe frisst im Frühling Eichenlaub, und der Falter fliegt im Frühsommer.
   look: cream moth speckled orange with thin slanted brown lines
 
 Argyrotaenia velutinana:
@@ -304,6 +324,11 @@ Cenopis pettitana:
   colours: [yellow, white]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This moth is pale yellow or almost white, often with hardly a mark. In spring its caterpillar rolls the leaves of basswood and maple.
+    fr: Ce papillon est jaune pâle ou presque blanc, souvent à peine marqué. Au printemps, sa chenille roule les feuilles du tilleul et de l'érable.
+    es: Esta polilla es amarilla pálida o casi blanca, a menudo sin apenas marcas. En primavera, su oruga enrolla hojas de tilo y de arce.
+    de: Dieser Falter ist blassgelb oder fast weiß, oft kaum gezeichnet. Im Frühling rollt seine Raupe Blätter von Linde und Ahorn ein.
   look: pale yellow or white moth with a few broken brown lines
 
 Cenopis reticulatana:
@@ -311,6 +336,11 @@ Cenopis reticulatana:
   colours: [yellow, orange]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: An orange net pattern covers its yellow wings. The caterpillar ties up the leaves of many trees and shrubs, including oak, cherry and blueberry.
+    fr: Un dessin de filet orange couvre ses ailes jaunes. La chenille attache les feuilles de nombreux arbres et arbustes, dont le chêne, le cerisier et le bleuet.
+    es: Un dibujo de red naranja cubre sus alas amarillas. La oruga ata hojas de muchos árboles y arbustos, como el roble, el cerezo y el arándano.
+    de: Ein oranges Netzmuster bedeckt seine gelben Flügel. Die Raupe verspinnt Blätter vieler Gehölze, darunter Eiche, Kirsche und Heidelbeere.
   look: yellow moth netted with orange and crossed by reddish bands
 
 Choristoneura:
@@ -334,6 +364,11 @@ Choristoneura fumiferana:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Every thirty to forty years its caterpillars become so many that they turn vast fir and spruce forests brown. Several kinds of warbler thrive on the feast.
+    fr: Tous les trente à quarante ans, ses chenilles pullulent et font roussir d'immenses forêts de sapins et d'épinettes. Plusieurs parulines profitent du festin.
+    es: Cada treinta o cuarenta años, sus orugas son tantas que vuelven pardos enormes bosques de abetos y píceas. Varios pajarillos prosperan con el banquete.
+    de: Alle dreißig bis vierzig Jahre werden seine Raupen so zahlreich, dass riesige Tannen- und Fichtenwälder braun werden. Mehrere Waldsänger-Arten leben dann im Überfluss.
   look: mottled grey or rusty bell-shaped moth with darker blotches
 
 Choristoneura hebenstreitella:
@@ -380,6 +415,11 @@ Clepsis melaleucana:
   colours: [white, brown]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Cream with a big dark patch, it could pass for a bird dropping. The caterpillar feeds on woodland flowers such as trillium, mayapple and Solomon's seal.
+    fr: Crème avec une grande tache sombre, il pourrait passer pour une fiente d'oiseau. Sa chenille mange des fleurs des bois, comme le trille, le podophylle et le sceau-de-Salomon.
+    es: De color crema con una gran mancha oscura, podría pasar por un excremento de ave. La oruga come plantas del bosque, como el trilio y el sello de Salomón.
+    de: Cremefarben mit großem dunklem Fleck könnte er als Vogelklecks durchgehen. Die Raupe frisst Waldblumen wie Waldlilie, Maiapfel und Salomonssiegel.
   look: cream bell-shaped moth with large dark brown patches
 
 Clepsis pallidana:
@@ -402,6 +442,11 @@ Clepsis persicana:
   colours: [orange, brown, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: A white triangle marks the edge of each orange and brown wing. It lives in northern woods, where the caterpillar eats both needles and broad leaves.
+    fr: Un triangle blanc marque le bord de chaque aile orange et brune. Il vit dans les forêts du nord, où sa chenille mange aussi bien des aiguilles que des feuilles.
+    es: Un triángulo blanco marca el borde de cada ala naranja y marrón. Vive en los bosques del norte, donde la oruga come tanto agujas como hojas anchas.
+    de: Ein weißes Dreieck ziert den Rand jedes orange-braunen Flügels. Er lebt in nördlichen Wäldern, wo die Raupe Nadeln ebenso frisst wie Laub.
   look: orange moth with darker outer half and a white edge triangle
 
 Clepsis rurinana:
@@ -428,6 +473,11 @@ Coelostathma discopunctana:
   colours: [brown]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: With its wings at rest, its outline reminds people of Batman's badge. The caterpillar has been found on clover.
+    fr: Au repos, sa silhouette rappelle l'emblème de Batman. On a trouvé sa chenille sur le trèfle.
+    es: En reposo, su silueta recuerda al emblema de Batman. Su oruga se ha encontrado en el trébol.
+    de: In Ruhe erinnert sein Umriss an das Zeichen von Batman. Die Raupe hat man an Klee gefunden.
   look: small flat tan moth with brown lines and a black dot, bat-shaped
 
 Crocidosema plebejana:
@@ -435,6 +485,11 @@ Crocidosema plebejana:
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: The caterpillar eats the seeds and shoot tips of mallows, hollyhocks and cotton. This little moth has reached warm places all over the world, even remote islands.
+    fr: La chenille mange les graines et les pousses des mauves, des roses trémières et du cotonnier. Ce petit papillon a gagné les régions chaudes du monde entier, jusqu'aux îles lointaines.
+    es: La oruga come semillas y brotes de malvas, malvarrosas y algodón. Esta polillita ha llegado a lugares cálidos de todo el mundo, incluso a islas remotas.
+    de: Die Raupe frisst Samen und Triebspitzen von Malven, Stockrosen und Baumwolle. Der kleine Falter hat warme Gegenden in aller Welt erreicht, selbst entlegene Inseln.
   look: small brown moth with a pale back patch and whitish wingtip mark
 
 Cryptophlebia ombrodelta:
@@ -522,6 +577,11 @@ Endothenia hebesana:
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Its caterpillar burrows into the seed heads of vervain, iris and other flowers. It even feeds in the seed pods of insect-eating pitcher plants.
+    fr: Sa chenille creuse les fruits de la verveine, de l'iris et d'autres fleurs. Elle mange même les graines des sarracénies, des plantes carnivores.
+    es: Su oruga se mete en los frutos de la verbena, el lirio y otras flores. Come incluso las semillas de las sarracenias, unas plantas carnívoras.
+    de: Seine Raupe bohrt in den Samenständen von Eisenkraut, Schwertlilie und anderen Blumen. Sie frisst sogar in den Kapseln fleischfressender Schlauchpflanzen.
   look: small mottled dark brown moth with bluish grey bands and a thorax tuft
 
 Endothenia quadrimaculana:
@@ -538,6 +598,11 @@ Epiblema otiosana:
   colours: [brown, white]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Dark with a white saddle, this moth looks like a small bird dropping. The caterpillar tunnels in the stems of beggarticks, the plants whose seeds cling to socks.
+    fr: Sombre avec une selle blanche, ce papillon ressemble à une petite fiente. Sa chenille creuse les tiges des bidents, ces plantes dont les graines s'accrochent aux chaussettes.
+    es: Oscura y con una mancha blanca en el dorso, parece un pequeño excremento de ave. La oruga perfora tallos de amor seco, la planta cuyas semillas se pegan a la ropa.
+    de: Dunkel mit weißem Sattel gleicht er einem kleinen Vogelklecks. Die Raupe bohrt in Stängeln des Zweizahns, dessen Samen an Socken hängen bleiben.
   look: dark grey-brown moth with a white patch on its back
 
 Epiblema scudderiana:
@@ -545,6 +610,11 @@ Epiblema scudderiana:
   colours: [white, grey, black]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: The caterpillar makes a goldenrod stem swell into a long gall and spends the winter inside. It fills its body with a natural antifreeze to survive the deep cold.
+    fr: La chenille fait gonfler une tige de verge d'or en une galle allongée, où elle passe l'hiver. Elle se remplit d'un antigel naturel pour survivre aux grands froids.
+    es: La oruga hincha un tallo de vara de oro en una agalla alargada y pasa dentro el invierno. Llena su cuerpo de un anticongelante natural para resistir el frío.
+    de: Die Raupe lässt einen Goldrutenstängel zu einer länglichen Galle anschwellen und überwintert darin. Gegen die Kälte bildet sie ein natürliches Frostschutzmittel.
   look: moth with dark base, large white saddle and mottled grey tip
 
 Epiblema strenuana:
@@ -552,6 +622,11 @@ Epiblema strenuana:
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, northern-asia, australia]
   danger: harmless
+  behaviour:
+    en: Its caterpillar bores into ragweed stems and makes them swell. The moth was taken to Australia and China to help fight such weeds.
+    fr: Sa chenille creuse les tiges d'ambroisie et les fait gonfler. On a introduit ce papillon en Australie et en Chine pour lutter contre ce genre de mauvaises herbes.
+    es: Su oruga perfora los tallos de la ambrosía y los hincha. Llevaron esta polilla a Australia y China para combatir malezas como esa.
+    de: Seine Raupe bohrt in Ambrosia-Stängeln und lässt sie anschwellen. Man brachte den Falter nach Australien und China, um solche Unkräuter zu bekämpfen.
   look: dusty dark brown narrow moth with a pale patch near the tip
 
 Epinotia:
@@ -610,6 +685,11 @@ Eucopina tocullionana:
   colours: [brown, orange]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: The caterpillars tunnel through the green cones of white pine and eat the seeds. The moth, patched with rusty brown and tan, flies in late spring.
+    fr: Les chenilles creusent les cônes verts du pin blanc et en mangent les graines. Le papillon, taché de rouille et de beige, vole à la fin du printemps.
+    es: Las orugas perforan las piñas verdes del pino blanco y se comen las semillas. La polilla, manchada de óxido y canela, vuela a finales de la primavera.
+    de: Die Raupen höhlen grüne Zapfen der Weymouth-Kiefer aus und fressen die Samen. Der rostbraun und beige gefleckte Falter fliegt im späten Frühling.
   look: small moth chequered with rusty, tan and silvery bands
 
 Eucosma:
@@ -630,6 +710,11 @@ Eucosma parmatana:
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This small brown moth has a white patch on its back. Its caterpillar feeds in the flower heads of wild asters.
+    fr: Ce petit papillon brun porte une tache blanche sur le dos. Sa chenille se nourrit dans les fleurs des asters sauvages.
+    es: Esta pequeña polilla parda lleva una mancha blanca en el dorso. Su oruga come dentro de las flores de los ásteres silvestres.
+    de: Dieser kleine braune Falter trägt einen weißen Fleck auf dem Rücken. Seine Raupe frisst in den Blütenköpfen wilder Astern.
   look: small dark brown moth with whitish back and wingtip patches
 
 Eugnosta bimaculana:
@@ -646,6 +731,11 @@ Eumarozia malachitana:
   colours: [green, brown]
   regions: [eastern-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: A rounded olive-green patch, outlined in white, looks carved into each wing. The caterpillar rolls persimmon leaves.
+    fr: Une tache arrondie vert olive, cernée de blanc, semble sculptée dans chaque aile. La chenille roule les feuilles du plaqueminier.
+    es: Una mancha redondeada verde oliva, bordeada de blanco, parece tallada en cada ala. La oruga enrolla hojas de caqui.
+    de: Ein runder olivgrüner Fleck mit weißem Rand wirkt wie in jeden Flügel geschnitzt. Die Raupe rollt Blätter der Persimone ein.
   look: small pinkish brown moth with a large white-edged olive patch
 
 Eupoecilia angustana:
@@ -706,6 +796,11 @@ Isotenes miserana:
   colours: [grey, brown]
   regions: [australia, new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: The caterpillar of this speckled grey Australian moth nibbles into oranges just under the peel. It also feeds on avocado, macadamia and many other plants.
+    fr: La chenille de ce papillon australien gris moucheté ronge les oranges juste sous la peau. Elle mange aussi l'avocatier, le macadamia et bien d'autres plantes.
+    es: La oruga de esta polilla australiana, gris y moteada, roe las naranjas justo bajo la piel. También come aguacate, macadamia y muchas otras plantas.
+    de: Die Raupe dieses grau gesprenkelten Australiers nagt Orangen dicht unter der Schale an. Sie frisst auch an Avocado, Macadamia und vielen anderen Pflanzen.
   look: bell-shaped pale grey moth speckled and banded with brown
 
 Lathronympha strigana:
@@ -813,6 +908,11 @@ Pandemis limitata:
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Three pale slanting lines divide its brown wings into bands. The green caterpillar rolls leaves of apple, birch and other trees, and sometimes nibbles the fruit.
+    fr: Trois lignes pâles et obliques divisent ses ailes brunes en bandes. La chenille verte roule les feuilles du pommier, du bouleau et d'autres arbres, et grignote parfois les fruits.
+    es: Tres líneas claras y oblicuas dividen en bandas sus alas marrones. La oruga verde enrolla hojas de manzano, abedul y otros árboles, y a veces mordisquea la fruta.
+    de: Drei helle Schräglinien teilen seine braunen Flügel in Binden. Die grüne Raupe rollt Blätter von Apfel, Birke und anderen Bäumen und knabbert manchmal an Früchten.
   look: bell-shaped brown moth with darker slanted bands outlined by pale lines
 
 Paralobesia viteana:
@@ -840,6 +940,11 @@ Platynota flavedana:
   colours: [brown, black, orange]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Males are dark with pale wing tips, while the larger females are reddish brown. The caterpillar ties up the leaves of strawberries, roses and apple trees.
+    fr: Les mâles sont sombres, au bout des ailes clair ; les femelles, plus grandes, sont brun-roux. La chenille attache les feuilles des fraisiers, des rosiers et des pommiers.
+    es: Los machos son oscuros con la punta de las alas clara, y las hembras, más grandes, son rojizas. La oruga ata hojas de fresas, rosales y manzanos.
+    de: Die Männchen sind dunkel mit hellen Flügelenden, die größeren Weibchen rotbraun. Die Raupe verspinnt Blätter von Erdbeeren, Rosen und Apfelbäumen.
   look: snouted moth, blackish with orange ends or rusty with slanted bands
 
 Platynota idaeusalis:
@@ -847,6 +952,11 @@ Platynota idaeusalis:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Little tufts of raised scales make its grey wings as rough as bark. The caterpillar may fasten a leaf to an apple and nibble the skin underneath.
+    fr: De petites touffes d'écailles rendent ses ailes grises rugueuses comme de l'écorce. La chenille colle parfois une feuille sur une pomme et en grignote la peau dessous.
+    es: Pequeños mechones de escamas vuelven sus alas grises rugosas como corteza. La oruga a veces pega una hoja a una manzana y roe la piel por debajo.
+    de: Kleine Schuppenbüschel machen seine grauen Flügel rau wie Rinde. Die Raupe heftet manchmal ein Blatt an einen Apfel und benagt darunter die Schale.
   look: snouted grey moth with brown outer wing and raised scale ridges
 
 Platynota rostrana:
@@ -854,6 +964,11 @@ Platynota rostrana:
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america]
   danger: harmless
+  behaviour:
+    en: This long-snouted moth lives in the warm parts of the Americas. Its caterpillar eats dozens of different plants, and can scar young oranges.
+    fr: Ce papillon au long museau vit dans les régions chaudes des Amériques. Sa chenille mange des dizaines de plantes différentes et peut abîmer les jeunes oranges.
+    es: Esta polilla de hocico largo vive en las zonas cálidas de América. Su oruga come decenas de plantas distintas y puede dejar cicatrices en las naranjas tiernas.
+    de: Dieser Falter mit langer Schnauze lebt in den warmen Teilen Amerikas. Seine Raupe frisst Dutzende verschiedener Pflanzen und kann junge Orangen vernarben.
   look: long-snouted tan moth with slanted ridges of raised brown scales
 
 Platynota semiustana:
@@ -919,6 +1034,11 @@ Sparganothis sulfureana:
   colours: [yellow, red]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: When its yellow wings are closed, reddish marks form an X on its back. The caterpillar eats many plants and hollows out cranberries.
+    fr: Quand ses ailes jaunes sont fermées, des marques rousses dessinent un X sur son dos. La chenille mange beaucoup de plantes et vide les canneberges.
+    es: Cuando cierra sus alas amarillas, unas marcas rojizas forman una X en su dorso. La oruga come muchas plantas y ahueca los arándanos rojos.
+    de: Bei geschlossenen gelben Flügeln bilden rötliche Zeichen ein X auf dem Rücken. Die Raupe frisst viele Pflanzen und höhlt Cranberrys aus.
   look: small yellow moth with a rusty X across its back
 
 Sparganothis tristriata:
@@ -959,6 +1079,11 @@ Syricoris lacunana:
   colours: [brown, grey]
   regions: [europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: A pale gap in the dark middle band marks its marbled wings. It is easily stirred up from hedges and meadows, and its caterpillar spins up leaves of nettle, bramble and many herbs.
+    fr: Une lacune claire dans la bande sombre marque ses ailes marbrées. Il s'envole facilement des haies et des prés, et sa chenille lie les feuilles d'ortie, de ronce et de bien d'autres plantes.
+    es: Un hueco claro en la banda oscura distingue sus alas jaspeadas. Sale con facilidad de setos y prados, y su oruga une hojas de ortiga, zarza y muchas hierbas.
+    de: Eine helle Lücke in der dunklen Mittelbinde kennzeichnet seine marmorierten Flügel. Er fliegt leicht aus Hecken und Wiesen auf, und seine Raupe verspinnt Brennnessel, Brombeere und viele Kräuter.
   look: small marbled olive-brown moth with a gap in its dark central band
 
 Thiodia citrana:

@@ -39,6 +39,11 @@ Calledapteryx dryopterata:
   colours: [brown]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: It rests with a gap between its scooped forewings and folded hindwings, like a torn dead leaf. The caterpillar feeds on viburnum.
+    fr: 'Au repos, un vide sépare ses ailes avant échancrées de ses ailes arrière plissées : on dirait une feuille morte déchirée. La chenille mange la viorne.'
+    es: En reposo deja un hueco entre las alas delanteras recortadas y las traseras plegadas, como una hoja seca rota. La oruga come viburno.
+    de: In Ruhe klafft eine Lücke zwischen den ausgebuchteten Vorder- und den gefalteten Hinterflügeln, wie bei einem zerrissenen Blatt. Die Raupe frisst Schneeball.
   look: small orange-brown moth with scooped wing edges and a gap between wings
 
 Callizzia amorata:
@@ -46,6 +51,11 @@ Callizzia amorata:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This little grey moth spreads its forewings and folds its hindwings along its body. Its caterpillar eats honeysuckle and snowberry.
+    fr: Ce petit papillon gris écarte ses ailes avant et plie ses ailes arrière le long du corps. Sa chenille mange le chèvrefeuille et la symphorine.
+    es: Esta pequeña polilla gris extiende las alas delanteras y pliega las traseras junto al cuerpo. Su oruga come madreselva y bolita de nieve.
+    de: Dieser kleine graue Falter spreizt die Vorderflügel und faltet die Hinterflügel am Leib. Seine Raupe frisst Heckenkirsche und Schneebeere.
   look: small grey moth with dark lines and creased hindwings held apart
 
 Lyssa:
@@ -58,6 +68,11 @@ Lyssa zampa:
   colours: [brown, white]
   regions: [southern-asia]
   danger: mild
+  behaviour:
+    en: This huge brown moth has a white stripe and two tails. In some years great numbers fly to city lights in Singapore and Malaysia and settle on the walls.
+    fr: Cet immense papillon brun a une rayure blanche et deux queues. Certaines années, il arrive en foule vers les lumières de Singapour et de Malaisie et se pose sur les murs.
+    es: Esta enorme polilla parda tiene una franja blanca y dos colas. Algunos años acude en masa a las luces de Singapur y Malasia y se posa en las paredes.
+    de: Dieser riesige braune Falter hat einen weißen Streifen und zwei Schwänzchen. In manchen Jahren fliegt er massenhaft zu den Stadtlichtern Singapurs und Malaysias und sitzt an den Wänden.
   look: huge grey-brown moth with a straight white band and white-tipped tails
 
 Micronia aculeata:
@@ -65,6 +80,11 @@ Micronia aculeata:
   colours: [white, grey]
   regions: [southern-asia, australia]
   danger: mild
+  behaviour:
+    en: It lies flat on a leaf with its white, finely streaked wings spread out. Each hindwing ends in a short point with a black dot.
+    fr: Il se plaque sur une feuille, ses ailes blanches finement striées grandes ouvertes. Chaque aile arrière finit en une courte pointe marquée d'un point noir.
+    es: Se aplana sobre una hoja con sus alas blancas, finamente rayadas, bien abiertas. Cada ala trasera acaba en una punta corta con un lunar negro.
+    de: Er liegt mit ausgebreiteten weißen, fein gestrichelten Flügeln flach auf einem Blatt. Jeder Hinterflügel endet in einer kurzen Spitze mit schwarzem Punkt.
   look: white moth with fine grey ripples and pointed black-dotted hindwings
 
 Phazaca:
@@ -86,6 +106,11 @@ Urania fulgens:
   colours: [black, green]
   regions: [central-america, south-america]
   danger: mild
+  behaviour:
+    en: Black and glittering green, it flies by day like a swallowtail butterfly. In some years vast numbers migrate through Central America in search of the vines that their caterpillars eat.
+    fr: Noir et vert scintillant, il vole de jour comme un machaon. Certaines années, il migre en masse à travers l'Amérique centrale, à la recherche des lianes que mangent ses chenilles.
+    es: Negra y verde brillante, vuela de día como una mariposa. Algunos años migra en masa por Centroamérica en busca de las lianas que comen sus orugas.
+    de: Schwarz und glitzernd grün fliegt er am Tag wie ein Schwalbenschwanz. In manchen Jahren wandert er in Massen durch Mittelamerika und sucht die Lianen, die seine Raupen fressen.
   look: black swallowtail-like moth with metallic green stripes and white tails
 
 Urania leilus:

@@ -31,6 +31,11 @@ Ypsolopha dentella:
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, europe]
   danger: harmless
+  behaviour:
+    en: The tips of its chestnut and cream wings curl up into hooks. Its green caterpillar has a red stripe and lives on honeysuckle.
+    fr: Le bout de ses ailes châtain et crème se relève en crochet. Sa chenille verte à raie rouge vit sur le chèvrefeuille.
+    es: Las puntas de sus alas castañas y crema se curvan hacia arriba como ganchos. Su oruga, verde con una raya roja, vive en la madreselva.
+    de: Die Spitzen ihrer kastanienbraun-cremefarbenen Flügel biegen sich zu Haken auf. Ihre grüne Raupe hat einen roten Streifen und lebt an Geißblatt.
   look: chestnut moth with a cream back stripe and hooked upturned wingtips
 
 Ypsolopha falciferella:

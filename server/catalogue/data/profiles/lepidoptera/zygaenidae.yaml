@@ -114,6 +114,11 @@ Pyromorpha dimidiata:
   colours: [black, orange]
   regions: [eastern-north-america]
   danger: mild
+  behaviour:
+    en: Half orange and half smoky black, it looks like a bad-tasting net-winged beetle. It flies by day in oak woods, and its caterpillar eats fallen leaves.
+    fr: Mi-orange, mi-noir fumé, il ressemble à un coléoptère au goût infect. Il vole de jour dans les bois de chênes, et sa chenille mange des feuilles mortes.
+    es: Mitad naranja y mitad negra ahumada, se parece a un escarabajo de mal sabor. Vuela de día en los robledales, y su oruga come hojas caídas.
+    de: Halb orange, halb rauchschwarz gleicht er einem übel schmeckenden Rotdeckenkäfer. Er fliegt tags in Eichenwäldern, und seine Raupe frisst Falllaub.
   look: smoky translucent black moth with an orange patch on the front wing half
 
 Rhagades pruni:
@@ -178,6 +183,11 @@ Zygaena lonicerae:
   colours: [black, red]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: mild
+  behaviour:
+    en: It has five red spots on each forewing and crowds onto knapweed and thistle flowers in summer. The long-haired caterpillar eats clovers and vetchlings.
+    fr: Elle a cinq taches rouges par aile avant et se presse en été sur les centaurées et les chardons. Sa chenille à longs poils mange des trèfles et des gesses.
+    es: Tiene cinco manchas rojas en cada ala delantera y en verano se amontona en centaureas y cardos. Su oruga, de pelos largos, come tréboles y almortas.
+    de: Es hat fünf rote Flecken je Vorderflügel und drängt sich im Sommer auf Flockenblumen und Disteln. Die lang behaarte Raupe frisst Klee und Platterbsen.
   look: glossy black moth with five red spots per forewing and red hindwings
 
 Zygaena loti:
@@ -221,6 +231,11 @@ Zygaena transalpina:
   colours: [black, red]
   regions: [europe]
   danger: mild
+  behaviour:
+    en: This burnet flies over sunny limestone slopes, in and around the Alps and through Italy. Its caterpillar feeds on horseshoe vetch and crown vetch.
+    fr: Cette zygène survole les pentes calcaires ensoleillées, dans les Alpes, autour d'elles et en Italie. Sa chenille mange l'hippocrépide et la coronille.
+    es: Esta zigena vuela por laderas calizas soleadas, en los Alpes, sus alrededores e Italia. Su oruga come hierba de la herradura y coronilla.
+    de: Dieses Widderchen fliegt an sonnigen Kalkhängen in und um die Alpen und in Italien. Seine Raupe frisst Hufeisenklee und Kronwicke.
   look: blue-black moth with six small red spots and white-tipped clubbed antennae
 
 Zygaena trifolii:
