@@ -53,7 +53,10 @@ export const BACKUP_FIELDS = {
     worstDangerLevel: dangerLevelSchema,
     worstDangerReason: dangerReasonSchema.nullable(),
     worstDangerCause: dangerCauseSchema.nullish(),
-    box: boxSchema.nullish(),
+    isPlainlyAdult: z.boolean().optional(),
+    cannotHurtChance: z.number().optional(),
+    namedByUser: z.boolean().optional(),
+    box: boxSchema.optional(),
   }),
 };
 
