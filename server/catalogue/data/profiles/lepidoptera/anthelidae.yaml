@@ -83,6 +83,11 @@ Chelepteryx:
 Chelepteryx chalepteryx:
   name:
     en: White-stemmed Wattle Moth
+  behaviour:
+    en: This large moth of eastern Australia hides reddish hindwings beneath its brown forewings. Its bristly caterpillar feeds on wattles and sometimes on planted pines.
+    fr: Ce grand papillon de l'est de l'Australie cache des ailes arrière rougeâtres sous ses ailes avant brunes. Sa chenille hérissée mange les acacias, parfois les pins plantés.
+    es: Esta gran polilla del este de Australia oculta unas alas traseras rojizas bajo las delanteras pardas. Su oruga erizada come acacias y a veces pinos plantados.
+    de: Dieser große Falter Ostaustraliens verbirgt rötliche Hinterflügel unter braunen Vorderflügeln. Seine borstige Raupe frisst an Akazien und manchmal an gepflanzten Kiefern.
   look: very large brown moth with wavy bands, hooked wingtips and red-flushed hindwings
   larvaLook: big reddish brown bristly caterpillar with pairs of pale yellow spots along its back, on wattle
 
@@ -94,6 +99,11 @@ Chelepteryx collesi:
   regions: [australia]
   danger: dangerous
   adultDanger: harmless
+  behaviour:
+    en: This Australian moth is so big that it is mistaken for a bat around street lights. Its huge caterpillar eats gum leaves and pushes its sharp bristles out through the wall of its cocoon.
+    fr: Ce papillon australien est si grand qu'on le prend pour une chauve-souris autour des lampadaires. Son énorme chenille mange l'eucalyptus et plante ses poils piquants à travers la paroi de son cocon.
+    es: Esta polilla australiana es tan grande que junto a las farolas la confunden con un murciélago. Su enorme oruga come eucalipto y atraviesa su capullo con sus cerdas punzantes.
+    de: Dieser australische Falter ist so groß, dass man ihn an Laternen für eine Fledermaus hält. Seine riesige Raupe frisst Eukalyptus und schiebt ihre spitzen Borsten durch die Wand des Kokons.
   look: huge bat-like grey-brown moth with wavy bands and small translucent windows
   larvaLook: huge thick grey and black banded caterpillar with yellow warts and stiff bristles, on a gum trunk
 

@@ -180,6 +180,25 @@ Palumbina guerinii:
 Pexicopia malvella:
   look: small mottled ochre-grey moth with a darker outer band
 
+Phthorimaea operculella:
+  name:
+    en: Potato Tuber Moth
+    fr: Teigne de la pomme de terre
+    es: Polilla de la patata
+    de: Kartoffelmotte
+  size: [12, 17]
+  colours: [brown, grey]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [fields, gardens]
+  rarity: 2
+  danger: harmless
+  behaviour:
+    en: Its caterpillars mine potato leaves and tunnel through the tubers, in the field and in storage. It has followed the potato from South America to warm lands everywhere.
+    fr: Ses chenilles minent les feuilles de pomme de terre et creusent les tubercules, au champ comme en cave. Elle a suivi cette plante d'Amérique du Sud dans tous les pays chauds.
+    es: Sus orugas minan las hojas de la patata o papa y perforan los tubérculos, en el campo y en el almacén. Ha seguido a esa planta desde Sudamérica a las tierras cálidas del mundo.
+    de: Ihre Raupen minieren in Kartoffelblättern und durchbohren die Knollen, auf dem Feld wie im Lager. Sie folgte der Kartoffel aus Südamerika in warme Länder der ganzen Welt.
+  look: tiny narrow grey-brown moth with dark speckles and fringed wings, on potatoes
+
 Platyedra subcinerea:
   look: small narrow dusty grey-buff moth with small dark dots
 
@@ -188,6 +207,25 @@ Polyhymno luteostrigella:
 
 Recurvaria leucatella:
   look: tiny black moth with a white head and broad white band
+
+Sitotroga cerealella:
+  name:
+    en: Angoumois Grain Moth
+    fr: Alucite des céréales
+    es: Palomilla de los cereales
+    de: Getreidemotte
+  size: [10, 18]
+  colours: [brown, yellow]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [kitchens, fields]
+  rarity: 2
+  danger: harmless
+  behaviour:
+    en: Each caterpillar grows up inside a single grain of wheat, maize or rice. Before it pupates it prepares a round door, through which the moth will leave.
+    fr: Chaque chenille grandit dans un seul grain de blé, de maïs ou de riz. Avant de se transformer, elle prépare une porte ronde par où sortira le papillon.
+    es: Cada oruga crece dentro de un solo grano de trigo, maíz o arroz. Antes de transformarse prepara una puerta redonda por la que saldrá la polilla.
+    de: Jede Raupe wächst in einem einzigen Weizen-, Mais- oder Reiskorn heran. Vor dem Verpuppen bereitet sie eine runde Tür vor, durch die die Motte schlüpft.
+  look: tiny plain straw-coloured moth with narrow pointed long-fringed wings, on stored grain
 
 Stegasta bosqueella:
   size: [10, 13]
@@ -215,6 +253,26 @@ Telphusa longifasciella:
 
 Theisoa constrictella:
   look: tiny ochre moth with a dark white-edged crossband
+
+Tuta absoluta:
+  name:
+    en: Tomato Leafminer
+    fr: Mineuse de la tomate
+    es: Polilla del tomate
+    de: Tomatenminiermotte
+  size: [8, 11]
+  colours: [grey, brown]
+  regions: [central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [fields, gardens]
+  rarity: 2
+  danger: harmless
+  behaviour:
+    en: The caterpillars hollow out pale blotches in tomato leaves and bore into the fruit. This South American moth reached Spain in 2006 and soon spread across Africa and Asia.
+    fr: Les chenilles creusent des taches pâles dans les feuilles de tomate et percent les fruits. Venu d'Amérique du Sud, ce papillon a atteint l'Espagne en 2006, puis l'Afrique et l'Asie.
+    es: Las orugas excavan manchas pálidas en las hojas del tomate y perforan los frutos. Esta polilla sudamericana llegó a España en 2006 y pronto se extendió por África y Asia.
+    de: Die Raupen höhlen helle Flecken in Tomatenblätter und bohren sich in die Früchte. Die südamerikanische Motte erreichte 2006 Spanien und bald darauf Afrika und Asien.
+  look: tiny slender mottled grey-brown moth with black specks and banded antennae, on tomato
+  larvaLook: tiny greenish caterpillar inside a pale blotch in a tomato leaf
 
 Untomia albistrigella:
   look: tiny grey-brown moth with a thin white angled line near the wingtip

@@ -137,6 +137,25 @@ Arta statalis:
 Assara terebrella:
   look: small narrow blackish moth with white crosslines and a white leading-edge patch
 
+Cadra cautella:
+  name:
+    en: Almond Moth
+    fr: Pyrale des amandes
+    es: Polilla de la almendra
+    de: Tropische Speichermotte
+  size: [14, 22]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [kitchens]
+  rarity: 2
+  danger: harmless
+  behaviour:
+    en: This warmth-loving moth travels the world in packets of dates, figs and almonds. Its caterpillars leave silk threads in the food.
+    fr: Ce papillon frileux fait le tour du monde dans les paquets de dattes, de figues et d'amandes. Ses chenilles laissent des fils de soie dans la nourriture.
+    es: Esta polilla amante del calor recorre el mundo en paquetes de dátiles, higos y almendras. Sus orugas dejan hilos de seda en la comida.
+    de: Diese wärmeliebende Motte reist in Packungen mit Datteln, Feigen und Mandeln um die Welt. Ihre Raupen hinterlassen Seidenfäden im Essen.
+  look: small narrow dull grey-brown moth with one straight dark cross band, near stored food
+
 Cardamyla carinentalis:
   look: moth with black-marked grey-green forewings and orange hindwings with black borders
 
@@ -225,6 +244,45 @@ Endotricha pyrosalis:
   regions: [australia]
   danger: harmless
   look: yellow-orange moth with pinkish red bands, propped up on its forelegs
+
+Ephestia elutella:
+  name:
+    en: Cacao Moth
+    fr: Pyrale du cacao
+    es: Polilla del cacao
+    de: Speichermotte
+  size: [14, 20]
+  colours: [grey, brown]
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, australia]
+  habitats: [kitchens, houses]
+  rarity: 2
+  danger: harmless
+  behaviour:
+    en: Its caterpillars live in warehouses and cupboards, on cocoa beans, nuts and grain. They are among the few insects that can eat dried tobacco.
+    fr: Ses chenilles vivent dans les entrepôts et les placards, sur le cacao, les noix et le grain. Elles sont parmi les rares insectes capables de manger du tabac sec.
+    es: Sus orugas viven en almacenes y despensas, en el cacao, los frutos secos y el grano. Son de los pocos insectos capaces de comer tabaco seco.
+    de: Ihre Raupen leben in Lagern und Schränken an Kakaobohnen, Nüssen und Getreide. Sie gehören zu den wenigen Insekten, die getrockneten Tabak fressen können.
+  look: small narrow brownish grey moth with two pale dark-edged cross lines, indoors
+
+Ephestia kuehniella:
+  name:
+    en: Mediterranean Flour Moth
+    fr: Teigne de la farine
+    es: Polilla gris de la harina
+    de: Mehlmotte
+  size: [18, 26]
+  colours: [grey]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [kitchens]
+  rarity: 2
+  danger: harmless
+  behaviour:
+    en: This grey moth lives in mills, bakeries and kitchen cupboards. Its caterpillars spin so much silk through flour that it clumps, and can even clog a mill's machines.
+    fr: Ce papillon gris vit dans les moulins, les boulangeries et les placards. Ses chenilles filent tant de soie dans la farine qu'elle fait des grumeaux et peut même boucher les machines.
+    es: Esta polilla gris vive en molinos, panaderías y despensas. Sus orugas hilan tanta seda en la harina que la apelmazan, y pueden hasta atascar las máquinas.
+    de: Diese graue Motte lebt in Mühlen, Bäckereien und Küchenschränken. Ihre Raupen verspinnen das Mehl zu Klumpen und können sogar Maschinen verstopfen.
+  look: narrow lead-grey moth with faint black zigzag lines and raised head, on a kitchen wall
+  larvaLook: small pinkish white caterpillar with a brown head, in webbed flour
 
 Epipaschia superatalis:
   size: [17, 25]

@@ -754,6 +754,26 @@ Grapholita compositella:
 Grapholita delineana:
   look: tiny dark brown moth with four curved pale lines across its back
 
+Grapholita funebrana:
+  name:
+    en: Plum Fruit Moth
+    fr: Carpocapse des prunes
+    es: Polilla de las ciruelas
+    de: Pflaumenwickler
+  size: [10, 15]
+  colours: [grey, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [orchards, gardens, hedges]
+  rarity: 2
+  danger: harmless
+  behaviour:
+    en: The pink grub in a ripe plum is this moth's caterpillar. A drop of clear gum on the skin often shows where it went in.
+    fr: Le petit ver rose d'une prune mûre est la chenille de ce papillon. Une goutte de gomme claire sur la peau montre souvent par où elle est entrée.
+    es: El gusanito rosa de una ciruela madura es la oruga de esta polilla. Una gota de goma clara en la piel suele delatar por dónde entró.
+    de: Der rosa Wurm in einer reifen Pflaume ist die Raupe dieses Falters. Ein klarer Gummitropfen auf der Schale verrät oft, wo sie hineingekrochen ist.
+  look: tiny dull dark grey-brown moth with an ash-grey patch near the wing tip
+  larvaLook: small pink caterpillar with a dark head inside a plum
+
 Grapholita packardi:
   name:
     en: Cherry Fruitworm Moth

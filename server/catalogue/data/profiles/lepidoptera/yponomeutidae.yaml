@@ -47,6 +47,26 @@ Yponomeuta cagnagella:
 Yponomeuta evonymella:
   look: slender white moth with five dense rows of tiny black dots
 
+Yponomeuta malinellus:
+  name:
+    en: Apple Ermine
+    fr: Hyponomeute du pommier
+    es: Arañuelo del manzano
+    de: Apfel-Gespinstmotte
+  size: [16, 22]
+  colours: [white, black]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [orchards, gardens]
+  rarity: 2
+  danger: harmless
+  behaviour:
+    en: In spring its caterpillars live together in silk tents on apple trees. Later their white cocoons hang side by side in neat clusters.
+    fr: Au printemps, ses chenilles vivent ensemble sous des tentes de soie dans les pommiers. Plus tard, leurs cocons blancs pendent côte à côte, bien rangés.
+    es: En primavera, sus orugas viven juntas en tiendas de seda sobre los manzanos. Después, sus capullos blancos cuelgan uno junto a otro, bien ordenados.
+    de: Im Frühling leben ihre Raupen gemeinsam in Seidenzelten auf Apfelbäumen. Später hängen ihre weißen Kokons ordentlich nebeneinander.
+  look: small slender white moth with rows of black dots, on an apple tree
+  larvaLook: greyish yellow black-spotted caterpillars together in a silk web on apple leaves
+
 Yponomeuta padella:
   name:
     de: Pflaumen-Gespinstmotte

@@ -39,6 +39,11 @@ Ameles spallanzania:
   colours: [green, brown]
   regions: [europe, north-africa-middle-east]
   danger: harmless
+  behaviour:
+    en: This tiny Mediterranean mantis hunts in low, dry plants. The plump female cannot fly and curls her tail upwards, while the slim male has full wings.
+    fr: Cette toute petite mante méditerranéenne chasse dans les plantes basses et sèches. La femelle dodue ne vole pas et relève son ventre ; le mâle, mince, a de longues ailes.
+    es: Esta diminuta mantis mediterránea caza entre plantas bajas y secas. La hembra, rechoncha, no vuela y curva el abdomen hacia arriba; el macho, delgado, tiene alas largas.
+    de: Diese winzige Mittelmeer-Fangschrecke jagt in niedrigen, trockenen Pflanzen. Das dicke Weibchen kann nicht fliegen und krümmt den Hinterleib hoch, das schlanke Männchen hat lange Flügel.
   look: tiny mantis with conical eyes, the female with a fat upcurled abdomen
 
 Litaneutria:

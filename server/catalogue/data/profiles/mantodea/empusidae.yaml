@@ -55,6 +55,11 @@ Empusa pennata:
   colours: [green, brown]
   regions: [europe, north-africa-middle-east]
   danger: harmless
+  behaviour:
+    en: It wears a tall cone on its head, and the male has feathery antennae. The young spend the winter in dry scrub, with curled tails that make them look like little imps.
+    fr: 'Elle porte un haut cône sur la tête, et le mâle a des antennes en plumes. Les jeunes passent l''hiver dans la garrigue, le ventre recourbé : on les appelle diablotins.'
+    es: Lleva un alto cono en la cabeza, y el macho tiene antenas plumosas. Las jóvenes pasan el invierno en el matorral seco, con el abdomen enroscado como diablillos.
+    de: Sie trägt einen hohen Kegel auf dem Kopf, und das Männchen hat gefiederte Fühler. Die Jungen überwintern im trockenen Gebüsch und sehen mit eingerolltem Hinterleib aus wie Teufelchen.
   look: spindly long-necked mantis with a tall head cone and lobed legs
   larvaLook: twiggy grey-brown mantis nymph with a head cone and tightly curled spiky abdomen
 

@@ -33,6 +33,25 @@ Creobroter:
 Creobroter gemmatus:
   look: green and white flower mantis with banded legs and a cream eyespot on its wings
 
+Hymenopus coronatus:
+  name:
+    en: Orchid Mantis
+    fr: Mante orchidée
+    es: Mantis orquídea
+    de: Orchideenmantis
+  size: [25, 70]
+  colours: [white]
+  regions: [southern-asia]
+  habitats: [tropical-forests]
+  danger: mild
+  behaviour:
+    en: With legs shaped like petals, the young look so much like a flower that bees fly straight to them. It lives in the rainforests of South-East Asia, and males are far smaller than females.
+    fr: Avec leurs pattes en pétales, les jeunes imitent si bien une fleur que les abeilles volent droit vers eux. Elle vit dans les forêts d'Asie du Sud-Est, et le mâle est bien plus petit que la femelle.
+    es: Con sus patas como pétalos, las jóvenes se parecen tanto a una flor que las abejas vuelan directas a ellas. Vive en las selvas del Sudeste Asiático, y el macho es mucho menor que la hembra.
+    de: Mit Beinen wie Blütenblättern gleichen die Jungen so sehr einer Blume, dass Bienen direkt auf sie zufliegen. Sie lebt in Südostasiens Regenwäldern, und Männchen sind viel kleiner als Weibchen.
+  look: white or pink mantis with petal-shaped lobes on its legs and pointed eyes
+  larvaLook: pink and white wingless mantis with petal-like legs and abdomen curled up like a flower
+
 Odontomantis:
   size: [14, 24]
   regions: [southern-asia]

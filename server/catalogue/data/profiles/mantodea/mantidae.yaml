@@ -38,6 +38,11 @@ Archimantis latistyla:
   colours: [brown]
   regions: [australia]
   danger: mild
+  behaviour:
+    en: Long and brown like a stick, it lurks in Australian shrubs and tall grass. The female's wings cover only half her body, so only the male can fly.
+    fr: 'Longue et brune comme un bâton, elle guette dans les buissons et les hautes herbes d''Australie. Les ailes de la femelle ne couvrent que la moitié du corps : seul le mâle vole.'
+    es: Larga y parda como un palo, acecha en arbustos y hierbas altas de Australia. Las alas de la hembra solo cubren medio cuerpo, así que solo vuela el macho.
+    de: Lang und braun wie ein Stock lauert sie in Australiens Büschen und hohem Gras. Die Flügel des Weibchens bedecken nur den halben Leib, darum fliegt nur das Männchen.
   look: very long straw-brown stick-like mantis with pale eyes, the female short-winged
   forms:
     male: very long slender grey-brown mantis with narrow wings covering its abdomen
@@ -120,6 +125,11 @@ Orthodera novaezealandiae:
   colours: [green]
   regions: [new-zealand-pacific]
   danger: mild
+  behaviour:
+    en: New Zealand's only native mantis has a blue spot inside each front leg. It hunts on top of leaves, and has become scarcer where a South African mantis has moved in.
+    fr: La seule mante native de Nouvelle-Zélande a une tache bleue à l'intérieur des pattes avant. Elle chasse sur les feuilles et se raréfie là où s'installe une mante sud-africaine.
+    es: La única mantis nativa de Nueva Zelanda tiene una mancha azul dentro de cada pata delantera. Caza sobre las hojas, y escasea donde se ha instalado una mantis sudafricana.
+    de: Neuseelands einzige heimische Gottesanbeterin hat innen an jedem Fangbein einen blauen Fleck. Sie jagt oben auf Blättern und wird seltener, wo eine südafrikanische Art einwandert.
   look: green mantis with a neck as wide as its head and blue foreleg spots
 
 Phasmomantis sumichrasti:
@@ -133,6 +143,11 @@ Pseudomantis albofimbriata:
   colours: [green, brown]
   regions: [australia]
   danger: mild
+  behaviour:
+    en: Common in the gardens of eastern Australia, it has a dark spot inside each front leg. The short-winged female calls males with a scent, and sometimes eats them.
+    fr: Commune dans les jardins de l'est de l'Australie, elle a une tache sombre à l'intérieur des pattes avant. La femelle aux ailes courtes attire les mâles par son odeur, et parfois les mange.
+    es: Común en los jardines del este de Australia, tiene una mancha oscura dentro de cada pata delantera. La hembra, de alas cortas, atrae a los machos con su olor y a veces se los come.
+    de: Sie ist in Ostaustraliens Gärten häufig und hat innen an jedem Fangbein einen dunklen Fleck. Das kurzflügelige Weibchen lockt Männchen mit Duft an und frisst sie manchmal.
   look: narrow-necked green or brown mantis with a dark spot inside each front leg
   forms:
     female: green narrow-necked mantis with short wings and a dark spot inside each foreleg

@@ -31,4 +31,9 @@ Thesprotia graminis:
   colours: [brown]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: So thin that it passes for a fallen pine needle, it hunts in the grass of the south-eastern United States. The female has no wings and can have young without a male.
+    fr: Si fine qu'elle passe pour une aiguille de pin tombée, elle chasse dans les herbes du sud-est des États-Unis. La femelle n'a pas d'ailes et peut avoir des petits sans mâle.
+    es: Tan fina que pasa por una aguja de pino caída, caza entre la hierba del sureste de Estados Unidos. La hembra no tiene alas y puede tener crías sin macho.
+    de: Dünn wie eine abgefallene Kiefernnadel jagt sie im Gras im Südosten der USA. Das Weibchen ist flügellos und kann ohne Männchen Junge bekommen.
   look: extremely thin straw-brown mantis resembling a pine needle, front legs stretched forward

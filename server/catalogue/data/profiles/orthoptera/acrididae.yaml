@@ -35,6 +35,11 @@ Abracris flavolineata:
   colours: [brown, yellow]
   regions: [central-america, south-america]
   danger: harmless
+  behaviour:
+    en: This brown grasshopper has a yellowish line along each hind thigh. It lives on sunny forest edges from Mexico to South America.
+    fr: Ce criquet brun porte une ligne jaunâtre le long de chaque cuisse arrière. Il vit aux lisières ensoleillées des forêts, du Mexique à l'Amérique du Sud.
+    es: Este saltamontes pardo tiene una línea amarillenta en cada muslo trasero. Vive en bordes soleados de bosque, desde México hasta Sudamérica.
+    de: Diese braune Heuschrecke trägt auf jedem Hinterschenkel eine gelbliche Linie. Sie lebt an sonnigen Waldrändern von Mexiko bis Südamerika.
   look: small brown grasshopper with bulging eyes and a pale yellow line along the hind thigh
 
 Acanthacris:
@@ -58,6 +63,11 @@ Acanthacris ruficornis:
   colours: [brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
   danger: mild
+  behaviour:
+    en: This big brown grasshopper lives alone in the trees and gardens of Africa, and does not swarm. It defends itself by kicking with its spiny hind legs.
+    fr: Ce grand criquet brun vit seul dans les arbres et les jardins d'Afrique, sans former d'essaims. Il se défend en ruant avec ses pattes arrière épineuses.
+    es: Este gran saltamontes pardo vive solo en árboles y jardines de África, y no forma enjambres. Se defiende dando patadas con sus espinosas patas traseras.
+    de: Diese große braune Heuschrecke lebt einzeln in Afrikas Bäumen und Gärten und bildet keine Schwärme. Sie wehrt sich mit Tritten ihrer dornigen Hinterbeine.
   look: large brown grasshopper with a pale back stripe, blotched wings and heavily spined shins
 
 Achurum:
@@ -72,6 +82,11 @@ Acrida cinerea:
   colours: [green, brown]
   regions: [northern-asia, southern-asia]
   danger: harmless
+  behaviour:
+    en: Its long pointed head makes it look like a blade of grass. The male, far smaller than the female, makes a ticking sound as he flies.
+    fr: Sa longue tête pointue le fait ressembler à un brin d'herbe. Le mâle, bien plus petit que la femelle, cliquette en volant.
+    es: Su larga cabeza puntiaguda lo hace parecer una brizna de hierba. El macho, mucho menor que la hembra, chasquea al volar.
+    de: Mit ihrem langen, spitzen Kopf gleicht sie einem Grashalm. Das Männchen ist viel kleiner als das Weibchen und klappert beim Fliegen.
   look: very long green or tan grasshopper with a tall pointed head and stilt-like hind legs
 
 Acrida conica:
@@ -79,6 +94,11 @@ Acrida conica:
   colours: [green, brown]
   regions: [australia]
   danger: harmless
+  behaviour:
+    en: This long Australian grasshopper has its eyes near the top of a cone-shaped head. It flies poorly and relies on looking like green or dry grass.
+    fr: Ce long criquet australien a les yeux presque au sommet de sa tête en cône. Il vole mal et compte sur sa ressemblance avec l'herbe verte ou sèche.
+    es: Este largo saltamontes australiano tiene los ojos casi en la punta de su cabeza cónica. Vuela mal y confía en parecerse a la hierba verde o seca.
+    de: Bei dieser langen australischen Heuschrecke sitzen die Augen fast an der Spitze des Kegelkopfs. Sie fliegt schlecht und verlässt sich darauf, wie grünes oder dürres Gras auszusehen.
   look: very long green or striped brown grasshopper with a pointed head and thin legs
 
 Acrida ungarica:
@@ -90,6 +110,11 @@ Acrida ungarica:
   colours: [green, brown]
   regions: [europe, north-africa-middle-east]
   danger: harmless
+  behaviour:
+    en: With a long nose, flat antennae and thin legs, it disappears among grass stems. It lives in dunes and dry meadows of southern Europe, and may be green or straw-coloured.
+    fr: Avec son long nez, ses antennes plates et ses pattes fines, il disparaît parmi les tiges. Vert ou couleur paille, il vit dans les dunes et les prés secs du sud de l'Europe.
+    es: Con su larga nariz, antenas planas y patas finas, desaparece entre los tallos. Verde o de color paja, vive en dunas y prados secos del sur de Europa.
+    de: Mit langer Nase, flachen Fühlern und dünnen Beinen verschwindet sie zwischen Halmen. Grün oder strohfarben lebt sie in Dünen und Trockenwiesen Südeuropas.
   look: stick-thin green or straw grasshopper with a long conical head and flat antennae
 
 Acrolophitus:
@@ -131,6 +156,11 @@ Aidemona azteca:
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: The adults are plain grey-brown, but the young are boldly coloured in black, yellow and red. It lives in weedy places from the southern United States through Mexico.
+    fr: Les adultes sont gris-brun, mais les jeunes sont bariolés de noir, de jaune et de rouge. Il vit dans les friches, du sud des États-Unis à tout le Mexique.
+    es: Los adultos son de un gris pardo, pero los jóvenes lucen negro, amarillo y rojo. Vive entre la maleza, desde el sur de Estados Unidos y por todo México.
+    de: Die Erwachsenen sind schlicht graubraun, die Jungen aber kräftig schwarz, gelb und rot. Sie lebt auf Brachen vom Süden der USA durch ganz Mexiko.
   look: small grey-brown grasshopper with black-patched thighs; nymphs black with yellow and red marks
 
 Aiolopus:
@@ -148,6 +178,11 @@ Aiolopus strepens:
   colours: [brown, green]
   regions: [europe, north-africa-middle-east]
   danger: harmless
+  behaviour:
+    en: Unlike most European grasshoppers it spends the winter as an adult, and flies on sunny winter days. Its hindwings show a blue-green tint as it goes.
+    fr: Contrairement à la plupart des criquets d'Europe, il passe l'hiver adulte et vole dès qu'il fait soleil. Ses ailes arrière montrent alors une teinte bleu-vert.
+    es: A diferencia de casi todos los saltamontes europeos, pasa el invierno como adulto y vuela en los días de sol. Sus alas traseras muestran entonces un tono verde azulado.
+    de: Anders als die meisten Heuschrecken Europas überwintert sie erwachsen und fliegt an sonnigen Wintertagen. Dabei schimmern ihre Hinterflügel blaugrün.
   look: stocky brown or green grasshopper with pale wing bands, thick thighs and red hind shins
   forms:
     brown form: stocky brown grasshopper with pale wing bands, thick thighs and red hind shins
@@ -360,6 +395,11 @@ Camnula pellucida:
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Its relatives flash coloured wings, but this one's hindwings are clear. Females gather in crowded egg beds, and in some years the young strip pastures and wheat fields.
+    fr: Ses cousins ont des ailes colorées, mais les siennes sont transparentes. Les femelles se rassemblent pour pondre, et certaines années les jeunes rasent pâtures et champs de blé.
+    es: Sus parientes lucen alas de colores, pero las suyas son transparentes. Las hembras se reúnen para poner, y algunos años los jóvenes arrasan pastos y trigales.
+    de: Ihre Verwandten zeigen bunte Flügel, doch ihre Hinterflügel sind klar. Die Weibchen legen dicht gedrängt ihre Eier, und in manchen Jahren fressen die Jungen Weiden und Weizenfelder kahl.
   look: tan grasshopper with dark wing blotches and two pale lines meeting along the back
 
 Campylacantha:
@@ -380,6 +420,11 @@ Chimarocephala pacifica:
   colours: [brown, green, grey]
   regions: [western-north-america]
   danger: harmless
+  behaviour:
+    en: This Californian grasshopper grows up during the winter rains and is adult by early spring. Females may be green or brown, while the smaller males are dark.
+    fr: Ce criquet de Californie grandit pendant les pluies d'hiver et devient adulte au début du printemps. Les femelles sont vertes ou brunes, les mâles plus petits et sombres.
+    es: Este saltamontes de California crece con las lluvias de invierno y es adulto al empezar la primavera. Las hembras son verdes o pardas, y los machos, más pequeños y oscuros.
+    de: Diese kalifornische Heuschrecke wächst im Winterregen heran und ist im Vorfrühling erwachsen. Die Weibchen sind grün oder braun, die kleineren Männchen dunkel.
   look: small rough mottled brown or green grasshopper with a ridged back and short antennae
 
 Chloealtis:
@@ -492,6 +537,11 @@ Chortophaga australior:
   colours: [green, brown]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: In Florida it can be found all year on lawns and roadsides, in green and brown forms. The males crackle as they fly.
+    fr: En Floride, on le trouve toute l'année sur les pelouses et au bord des routes, en vert ou en brun. Les mâles crépitent en volant.
+    es: En Florida se ve todo el año en céspedes y cunetas, en forma verde o parda. Los machos crepitan al volar.
+    de: In Florida findet man sie das ganze Jahr auf Rasen und an Straßenrändern, grün oder braun. Die Männchen knattern beim Fliegen.
   look: green or brown grasshopper with a ridged back, blotched wings and barred thighs
 
 Chortophaga viridifasciata:
@@ -517,6 +567,11 @@ Chrysochraon dispar:
   colours: [green, brown]
   regions: [europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: The male is shining green and the larger female grey-brown with red under her hind legs. She lays her eggs in the pith of broken stems, in damp meadows.
+    fr: Le mâle est vert brillant, la femelle plus grande et gris-brun, avec du rouge sous les pattes arrière. Elle pond dans la moelle des tiges cassées, dans les prés humides.
+    es: El macho es verde brillante, y la hembra, mayor, es parda con rojo bajo las patas traseras. Pone sus huevos en la médula de tallos rotos, en prados húmedos.
+    de: Das Männchen glänzt grün, das größere Weibchen ist graubraun mit roter Unterseite der Hinterbeine. Es legt seine Eier auf feuchten Wiesen ins Mark abgebrochener Stängel.
   look: glossy green male with black knees, or larger short-winged bronze female with red under thighs
 
 Cibolacris:
@@ -570,6 +625,11 @@ Dactylotum bicolor:
   colours: [black, red, yellow]
   regions: [western-north-america, central-america]
   danger: mild
+  behaviour:
+    en: Its bright patches of red, yellow and blue-black warn birds that it tastes bad. It cannot fly, and walks about openly in dry grassland.
+    fr: Ses taches vives rouges, jaunes et bleu-noir préviennent les oiseaux qu'il a mauvais goût. Incapable de voler, il se promène à découvert dans les prairies sèches.
+    es: Sus vivas manchas rojas, amarillas y negras azuladas avisan a las aves de su mal sabor. No puede volar y pasea a la vista por los pastizales secos.
+    de: Ihre grellen roten, gelben und blauschwarzen Flecken warnen Vögel vor dem üblen Geschmack. Sie kann nicht fliegen und läuft offen durch trockenes Grasland.
   look: short-winged grasshopper boldly patterned in black, red-orange, yellow and blue-green
 
 Dendrotettix:
@@ -686,6 +746,11 @@ Euthystira brachyptera:
   colours: [green, yellow]
   regions: [europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: It shines golden green, and the female has tiny pink wings. She hides her eggs in foam between folded blades of grass.
+    fr: Il brille d'un vert doré, et la femelle a de minuscules ailes roses. Elle cache ses œufs dans de l'écume, entre des feuilles d'herbe pliées.
+    es: Brilla con un verde dorado, y la hembra tiene unas alitas rosadas. Esconde sus huevos en espuma, entre hojas de hierba dobladas.
+    de: Sie glänzt goldgrün, und das Weibchen hat winzige rosa Flügel. Es versteckt seine Eier in Schaum zwischen gefalteten Grasblättern.
   look: shiny yellow-green grasshopper with short wings, females with tiny pink wing flaps
 
 Eyprepocnemis:
@@ -708,6 +773,11 @@ Gomphocerippus rufus:
   colours: [brown]
   regions: [europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: Its antennae end in dark clubs with white tips. On sunny woodland edges the male courts a female by swinging them and nodding his head.
+    fr: Ses antennes finissent en massues sombres à pointe blanche. Aux lisières ensoleillées, le mâle fait sa cour en les balançant et en hochant la tête.
+    es: Sus antenas acaban en mazas oscuras de punta blanca. En los bordes soleados del bosque, el macho corteja a la hembra agitándolas y moviendo la cabeza.
+    de: Ihre Fühler enden in dunklen Keulen mit weißer Spitze. An sonnigen Waldrändern wirbt das Männchen, indem es sie schwenkt und mit dem Kopf wackelt.
   look: brown grasshopper with clubbed black antennae ending in white tips
 
 Gomphocerus:
@@ -756,6 +826,11 @@ Hesperotettix viridis:
   colours: [green, white, orange]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: Green with white stripes and pinkish bands on its legs, it hides in small prairie shrubs. It eats snakeweed, a plant that ranchers are glad to lose.
+    fr: Vert à raies blanches, les pattes baguées de rose, il se cache dans les petits buissons des prairies. Il mange la gutierrézie, une plante dont les éleveurs se passent volontiers.
+    es: Verde con rayas blancas y anillos rosados en las patas, se oculta en las matas de la pradera. Come escobilla, una planta que los ganaderos no quieren.
+    de: Grün mit weißen Streifen und rosa Beinringen versteckt sie sich in kleinen Präriebüschen. Sie frisst Gutierrezia, ein Kraut, das Viehzüchter gern los sind.
   look: bright green grasshopper with thin white stripes and pink-orange bands above the knees
 
 Heteracris littoralis:
@@ -805,6 +880,11 @@ Leptysma marginicollis:
   colours: [brown, green]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: Thin and pointed as a toothpick, it clings to cattails and rushes beside water. When you come near it slips round to the far side of the stem.
+    fr: Fin et pointu comme un cure-dent, il s'agrippe aux massettes et aux joncs du bord de l'eau. À ton approche, il glisse de l'autre côté de la tige.
+    es: Fino y puntiagudo como un palillo, se aferra a espadañas y juncos junto al agua. Cuando te acercas, se desliza al otro lado del tallo.
+    de: Dünn und spitz wie ein Zahnstocher klammert sie sich am Wasser an Rohrkolben und Binsen. Kommst du näher, rutscht sie auf die Rückseite des Halms.
   look: toothpick-thin tan or green grasshopper with a pointed head and pale side stripe, hugging stems
 
 Ligurotettix:
@@ -960,6 +1040,11 @@ Mermiria bivittata:
   colours: [brown, yellow, green]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: A dark stripe runs back from each eye of this slender, slant-faced grasshopper. It lives in tall prairie grass and eats almost nothing but grasses.
+    fr: Une bande sombre part de chaque œil de ce criquet élancé au front fuyant. Il vit dans les hautes herbes des prairies et ne mange guère que des graminées.
+    es: Una franja oscura sale de cada ojo de este esbelto saltamontes de cara inclinada. Vive en la hierba alta de las praderas y casi solo come gramíneas.
+    de: Von jedem Auge dieser schlanken Heuschrecke mit schrägem Gesicht zieht ein dunkler Streifen nach hinten. Sie lebt im hohen Präriegras und frisst fast nur Gräser.
   look: long slender slant-faced straw grasshopper with dark side stripes and sword-shaped antennae
 
 Mermiria intertexta:
@@ -1103,6 +1188,11 @@ Omocestus rufipes:
   colours: [brown, black, red]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
+  behaviour:
+    en: The male is almost black, with a red tip to his body and white tips to his mouth feelers. His buzzing song grows louder and then stops suddenly.
+    fr: Le mâle est presque noir, avec le bout du ventre rouge et des palpes à pointe blanche. Son chant grésillant enfle, puis s'arrête net.
+    es: El macho es casi negro, con la punta del abdomen roja y los palpos de la boca acabados en blanco. Su zumbido va subiendo y se corta de golpe.
+    de: Das Männchen ist fast schwarz, mit roter Hinterleibsspitze und weißen Tasterenden. Sein schwirrender Gesang wird lauter und bricht plötzlich ab.
   look: dark grasshopper with white-tipped mouthparts and a red abdomen tip; females green-backed
 
 Omocestus viridulus:
@@ -1191,6 +1281,11 @@ Pezotettix giornae:
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east]
   danger: harmless
+  behaviour:
+    en: This tiny brown grasshopper has only little flaps for wings, so adults look like youngsters. Pairs are seen late into autumn, the small male riding on the female.
+    fr: 'Ce tout petit criquet brun n''a que des écailles en guise d''ailes : les adultes ont l''air de jeunes. On voit des couples jusque tard en automne, le petit mâle sur le dos de la femelle.'
+    es: Este diminuto saltamontes pardo solo tiene escamitas por alas, y los adultos parecen crías. Se ven parejas hasta bien entrado el otoño, con el pequeño macho sobre la hembra.
+    de: Diese winzige braune Heuschrecke hat nur Flügelschuppen, darum wirken Erwachsene wie Jungtiere. Bis spät in den Herbst sieht man Paare, das kleine Männchen huckepack.
   look: tiny stocky brown grasshopper with small oval wing flaps, resembling a nymph
 
 Phaulacridium marginale:
@@ -1198,6 +1293,11 @@ Phaulacridium marginale:
   colours: [brown, grey]
   regions: [new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: This small grasshopper lives only in New Zealand, in sunny lowland grass. Most have tiny wings and cannot fly, and they prefer low herbs to grasses.
+    fr: Ce petit criquet ne vit qu'en Nouvelle-Zélande, dans les prés ensoleillés de plaine. La plupart ont des ailes minuscules et ne volent pas ; ils préfèrent les plantes basses aux graminées.
+    es: Este pequeño saltamontes solo vive en Nueva Zelanda, en prados bajos y soleados. Casi todos tienen alas diminutas y no vuelan, y prefieren las plantas de hoja ancha a la hierba.
+    de: Diese kleine Heuschrecke lebt nur in Neuseeland, in sonnigem Tieflandgras. Die meisten haben Stummelflügel und fliegen nicht, und sie mögen Kräuter lieber als Gräser.
   look: small brown grasshopper with tiny wing flaps and often two pale lines along the back
 
 Phaulacridium vittatum:
@@ -1205,6 +1305,11 @@ Phaulacridium vittatum:
   colours: [brown, grey, orange]
   regions: [australia]
   danger: harmless
+  behaviour:
+    en: Despite its English name, some adults have full wings and can fly. In dry Australian summers it moves from pastures into gardens and vineyards.
+    fr: Les Australiens le disent sans ailes, mais certains adultes en ont de longues et volent. Les étés secs, il quitte les pâtures pour les jardins et les vignes.
+    es: En Australia lo llaman saltamontes sin alas, pero algunos adultos las tienen largas y vuelan. En los veranos secos pasa de los pastos a huertos y viñedos.
+    de: In Australien nennt man sie flügellos, doch manche haben lange Flügel und fliegen. In trockenen Sommern zieht sie von Weiden in Gärten und Weinberge.
   look: small brown usually short-winged grasshopper with orange thighs and often two white stripes
 
 Phlaeoba:
@@ -1255,6 +1360,11 @@ Pseudochorthippus curtipennis:
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: It lives in damp meadows across North America, from lowland marshes to high mountains. Males have black knees and sing a short, raspy song by rubbing their legs on their wings.
+    fr: Il vit dans les prés humides d'Amérique du Nord, des marais jusqu'en haute montagne. Les mâles ont les genoux noirs et lancent un chant bref et râpeux en frottant leurs pattes sur leurs ailes.
+    es: Vive en prados húmedos de Norteamérica, desde las ciénagas hasta la alta montaña. Los machos tienen rodillas negras y emiten un canto breve y áspero frotando las patas con las alas.
+    de: Er lebt auf feuchten Wiesen Nordamerikas, vom Sumpf bis ins Hochgebirge. Die Männchen haben schwarze Knie und singen kurz und kratzig, indem sie die Beine an den Flügeln reiben.
   look: small slant-faced green or tan grasshopper with black hind knees and shortish wings
 
 Pseudochorthippus montanus:
@@ -1398,6 +1508,11 @@ Schistocerca lineata:
   colours: [yellow, brown, green]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: mild
+  behaviour:
+    en: This large, strong flier usually has a pale stripe down its back. In Texas some of the young eat hop-tree leaves, which make them taste bad to lizards.
+    fr: Ce grand criquet, bon voilier, a d'ordinaire une raie claire sur le dos. Au Texas, certains jeunes mangent des feuilles de ptéléa, qui les rendent infects pour les lézards.
+    es: Este saltamontes grande y buen volador suele tener una raya clara en el dorso. En Texas, algunos jóvenes comen hojas de un arbusto amargo que los vuelve incomibles para las lagartijas.
+    de: Diese große, flugstarke Heuschrecke hat meist einen hellen Rückenstreifen. In Texas fressen manche Jungtiere Blätter der Kleeulme und schmecken dann Eidechsen nicht mehr.
   look: large yellowish, tan or olive grasshopper with a pale back stripe and yellow-dotted thorax
 
 Schistocerca melanocera:
@@ -1563,6 +1678,11 @@ Stethophyma grossum:
   colours: [green, yellow, red]
   regions: [europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: It lives only in wet meadows and bogs, because its eggs must not dry out. The male does not chirp but clicks, by flicking a hind leg against his wing.
+    fr: 'Il ne vit que dans les prés humides et les tourbières, car ses œufs ne doivent pas sécher. Le mâle ne stridule pas : il claque, en lançant une patte arrière contre son aile.'
+    es: Solo vive en prados húmedos y turberas, porque sus huevos no deben secarse. El macho no chirría, sino que chasquea golpeando el ala con una pata trasera.
+    de: Sie lebt nur in Nasswiesen und Mooren, denn ihre Eier dürfen nicht austrocknen. Das Männchen zirpt nicht, sondern knipst, indem es ein Hinterbein am Flügel entlangschnellt.
   look: olive-green grasshopper with a yellow wing streak, red thigh undersides and black knees
 
 Syrbula:
@@ -1574,6 +1694,11 @@ Syrbula admirabilis:
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: The large female is usually green with a wavy dark pattern, and the slim male brown. He courts her with a long routine of songs and leg waving.
+    fr: La grande femelle est d'ordinaire verte à dessin sombre ondulé, et le mâle, mince, est brun. Il la courtise par un long numéro de chants et de mouvements de pattes.
+    es: La hembra, grande, suele ser verde con un dibujo oscuro ondulado, y el macho, delgado, es pardo. La corteja con un largo número de cantos y movimientos de patas.
+    de: Das große Weibchen ist meist grün mit dunklem Wellenmuster, das schlanke Männchen braun. Es wirbt mit einer langen Vorführung aus Gesang und Beinschwenken.
   look: slender slant-faced green or brown grasshopper with long legs and wavy dark wing spots
   forms:
     female: slender green slant-faced grasshopper with a row of wavy dark wing spots
@@ -1622,6 +1747,11 @@ Trimerotropis maritima:
   colours: [grey, white, brown]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Speckled like sand, it is almost invisible on beaches and river bars. It shows pale yellow wings with a black band only when it flies.
+    fr: Moucheté comme le sable, il est presque invisible sur les plages et les bancs des rivières. Il ne montre ses ailes jaune pâle à bande noire qu'en vol.
+    es: Moteado como la arena, es casi invisible en playas y arenales de río. Solo al volar enseña sus alas amarillentas con una banda negra.
+    de: Gesprenkelt wie Sand ist sie an Stränden und auf Flussbänken fast unsichtbar. Nur im Flug zeigt sie blassgelbe Flügel mit schwarzer Binde.
   look: pale speckled sand-coloured grasshopper with yellow black-banded hindwings, on a beach
 
 Trimerotropis occidentalis:
@@ -1647,6 +1777,11 @@ Trimerotropis verruculata:
   colours: [black, grey]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: This sooty grasshopper basks on rocks and gravel in northern forests. The males hover in the air, snapping their yellow wings with a loud crackle.
+    fr: Ce criquet couleur de suie se chauffe sur les rochers et le gravier des forêts du nord. Les mâles volent sur place en faisant crépiter très fort leurs ailes jaunes.
+    es: Este saltamontes de color hollín toma el sol en rocas y gravas de los bosques del norte. Los machos se ciernen en el aire haciendo crepitar con fuerza sus alas amarillas.
+    de: Diese rußfarbene Heuschrecke sonnt sich auf Felsen und Kies in nördlichen Wäldern. Die Männchen stehen in der Luft und knattern laut mit ihren gelben Flügeln.
   look: sooty grey speckled grasshopper with yellow black-bordered hindwings, on rock or gravel
 
 Tropidolophus:
@@ -1683,6 +1818,11 @@ Valanga irregularis:
   colours: [brown, grey]
   regions: [australia]
   danger: mild
+  behaviour:
+    en: Australia's largest grasshopper lives in shrubs and garden hedges, eating their leaves. The young are usually green and turn grey-brown as adults.
+    fr: Le plus grand criquet d'Australie vit dans les arbustes et les haies, dont il mange les feuilles. Les jeunes sont souvent verts et deviennent gris-brun à l'âge adulte.
+    es: El mayor saltamontes de Australia vive en arbustos y setos, comiendo sus hojas. Los jóvenes suelen ser verdes y de adultos se vuelven pardos.
+    de: Australiens größte Feldheuschrecke lebt in Sträuchern und Gartenhecken und frisst deren Laub. Die Jungen sind meist grün und werden als Erwachsene graubraun.
   look: huge grey-brown grasshopper with a ridged back, blotchy wings and red-tipped leg spines
   larvaLook: large bright green or brown grasshopper nymph with a dark back stripe and wing pads
 
@@ -1691,6 +1831,11 @@ Valanga nigricornis:
   colours: [yellow, green, brown]
   regions: [southern-asia]
   danger: mild
+  behaviour:
+    en: This big yellowish grasshopper of South-East Asia shows rosy hindwings in flight. It eats the leaves of trees and shrubs, including young oil palms and rubber trees.
+    fr: Ce grand criquet jaunâtre d'Asie du Sud-Est montre en vol des ailes arrière rosées. Il mange les feuilles d'arbres et d'arbustes, dont les jeunes palmiers à huile et les hévéas.
+    es: Este gran saltamontes amarillento del Sudeste Asiático muestra al volar unas alas rosadas. Come hojas de árboles y arbustos, como palmas de aceite y árboles del caucho jóvenes.
+    de: Diese große gelbliche Heuschrecke Südostasiens zeigt im Flug rosige Hinterflügel. Sie frisst Laub von Bäumen und Sträuchern, auch von jungen Ölpalmen und Kautschukbäumen.
   look: large yellowish-green or brown grasshopper with dark antennae and black-barred spiny hind legs
 
 Xanthippus:
@@ -1710,4 +1855,9 @@ Xenocatantops humilis:
   colours: [brown, yellow, red]
   regions: [southern-asia]
   danger: harmless
+  behaviour:
+    en: This brown grasshopper has black bands on its pale hind thighs and reddish shins. It sits on leaves along forest paths in tropical Asia.
+    fr: Ce criquet brun a les cuisses arrière claires barrées de noir et les tibias rougeâtres. Il se tient sur les feuilles au bord des sentiers, dans les forêts d'Asie tropicale.
+    es: Este saltamontes pardo tiene los muslos traseros claros con bandas negras y las tibias rojizas. Se posa en las hojas junto a los senderos de los bosques de Asia tropical.
+    de: Diese braune Heuschrecke hat schwarze Binden auf hellen Hinterschenkeln und rötliche Schienen. Sie sitzt im tropischen Asien auf Blättern an Waldwegen.
   look: brown grasshopper with two black bands on yellowish thighs and orange-red shins

@@ -66,6 +66,11 @@ Hemideina crassidens:
   colours: [brown, black, yellow]
   regions: [new-zealand-pacific]
   danger: caution
+  behaviour:
+    en: By day it hides in holes in trees, and at night it comes out to eat leaves. The males have huge heads and jaws, with which they fight over holes where females live.
+    fr: Le jour, il se cache dans les trous des arbres ; la nuit, il sort manger des feuilles. Les mâles ont une tête et des mâchoires énormes, pour se disputer les trous où vivent les femelles.
+    es: De día se esconde en huecos de árboles y de noche sale a comer hojas. Los machos tienen cabeza y mandíbulas enormes, con las que pelean por los huecos donde viven las hembras.
+    de: Tags versteckt sie sich in Baumlöchern, nachts kommt sie heraus und frisst Blätter. Die Männchen kämpfen mit riesigen Köpfen und Kiefern um Höhlen, in denen Weibchen wohnen.
   look: big wingless cricket with dark and yellow banded abdomen, spiny legs and large red-brown head
 
 Hemideina maori:
@@ -76,4 +81,9 @@ Hemideina thoracica:
   colours: [brown]
   regions: [new-zealand-pacific]
   danger: caution
+  behaviour:
+    en: It lives in forests and gardens over much of New Zealand's North Island, and has a pale saddle with dark marks. When alarmed it lifts its spiny hind legs and makes a rasping sound.
+    fr: Il vit dans les forêts et les jardins de l'île du Nord, en Nouvelle-Zélande, et porte une selle claire marquée de sombre. Inquiet, il lève ses pattes épineuses et produit un bruit de râpe.
+    es: Vive en bosques y jardines de la Isla Norte de Nueva Zelanda, y tiene una silla clara con marcas oscuras. Si se asusta, alza sus espinosas patas traseras y hace un ruido áspero.
+    de: Sie lebt in Wäldern und Gärten auf Neuseelands Nordinsel und hat einen hellen, dunkel gezeichneten Sattel. Bei Gefahr hebt sie die dornigen Hinterbeine und raspelt laut.
   look: big wingless brown cricket with a pale black-marked saddle, dark head and spiny hind legs

@@ -97,6 +97,11 @@ Gryllus bimaculatus:
   colours: [black, yellow]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   danger: harmless
+  behaviour:
+    en: This black cricket has two yellow spots at the base of its wings and sings loudly on warm nights. It hides under stones instead of digging a burrow, and is widely bred as pet food.
+    fr: Ce grillon noir a deux taches jaunes à la base des ailes et chante fort par les nuits chaudes. Il s'abrite sous les pierres sans creuser de terrier, et on l'élève pour nourrir des animaux.
+    es: Este grillo negro tiene dos manchas amarillas en la base de las alas y canta fuerte en las noches cálidas. Se oculta bajo piedras en vez de cavar, y se cría como alimento para mascotas.
+    de: Diese schwarze Grille hat zwei gelbe Flecken an der Flügelwurzel und singt laut in warmen Nächten. Sie sitzt unter Steinen, statt Röhren zu graben, und wird viel als Futtertier gezüchtet.
   look: glossy black long-winged cricket with two yellow spots at the wing bases
 
 Gryllus campestris:
@@ -140,6 +145,11 @@ Hapithus agitator:
   colours: [brown, yellow]
   regions: [eastern-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: This stocky brown cricket lives in low bushes, and in the north its males do not call at all. While mating, the female may nibble away the male's wings.
+    fr: Ce grillon brun et trapu vit dans les buissons bas, et dans le nord ses mâles ne chantent pas. Pendant l'accouplement, la femelle grignote parfois les ailes du mâle.
+    es: Este grillo pardo y robusto vive en arbustos bajos, y en el norte sus machos no cantan. Durante el apareamiento, la hembra a veces le mordisquea las alas al macho.
+    de: Diese gedrungene braune Grille lebt in niedrigen Büschen, und im Norden rufen ihre Männchen gar nicht. Bei der Paarung knabbert das Weibchen manchmal seine Flügel ab.
   look: small stocky brown cricket with shortish wings edged by a pale yellow line
 
 Hapithus saltator:
@@ -147,6 +157,11 @@ Hapithus saltator:
   colours: [brown, grey]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: It lives up in bushes and trees, coloured like their bark. On late summer nights the males give short, clear chirps that are very hard to trace.
+    fr: Il vit dans les buissons et les arbres, de la couleur de leur écorce. Les nuits de fin d'été, les mâles lancent des notes brèves et claires, très difficiles à localiser.
+    es: Vive en arbustos y árboles, del color de su corteza. En las noches del final del verano, los machos dan notas breves y claras, muy difíciles de localizar.
+    de: Sie lebt oben in Büschen und Bäumen, gefärbt wie deren Rinde. In Spätsommernächten zirpen die Männchen kurz und klar und sind dabei kaum zu orten.
   look: flat mottled grey-brown cricket with long wings, dark side stripe and very long antennae
 
 Loxoblemmus:
@@ -194,6 +209,11 @@ Nisitrus vittatus:
   colours: [black, yellow]
   regions: [southern-asia]
   danger: harmless
+  behaviour:
+    en: Unlike most crickets it is active by day, and boldly striped in black and yellow. It sits on sunny leaves at the edges of South-East Asian forests.
+    fr: Contrairement à la plupart des grillons, il s'active de jour, rayé de noir et de jaune. Il se tient sur les feuilles au soleil, en lisière des forêts d'Asie du Sud-Est.
+    es: A diferencia de casi todos los grillos, es diurno y luce rayas negras y amarillas. Se posa en hojas soleadas al borde de las selvas del Sudeste Asiático.
+    de: Anders als die meisten Grillen ist sie tagaktiv und kräftig schwarz-gelb gestreift. Sie sitzt auf sonnigen Blättern an Waldrändern Südostasiens.
   look: slender black cricket with yellow stripes, big pale eyes and long legs, on a leaf
 
 Oecanthus:
@@ -241,6 +261,11 @@ Oecanthus nigricornis:
   colours: [green, black]
   regions: [western-north-america, eastern-north-america]
   danger: harmless
+  behaviour:
+    en: Males trill day and night from goldenrod and brambles, holding their clear wings upright. A visiting female drinks a sweet liquid from a gland on the singer's back.
+    fr: Les mâles chantent jour et nuit dans les verges d'or et les ronces, leurs ailes claires dressées. La femelle qui vient boit un liquide nourrissant sur le dos du chanteur.
+    es: Los machos trinan día y noche entre varas de oro y zarzas, con las alas transparentes levantadas. La hembra que acude bebe un líquido nutritivo del dorso del cantor.
+    de: Die Männchen trillern Tag und Nacht mit aufgestellten Flügeln in Goldruten und Brombeeren. Kommt ein Weibchen, trinkt es einen Saft aus einer Drüse am Rücken des Sängers.
   look: slender yellow-green cricket with clear wings and blackish head, antennae and legs
 
 Oecanthus niveus:
@@ -248,6 +273,11 @@ Oecanthus niveus:
   colours: [green, white]
   regions: [eastern-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: This slim, pale green cricket has an orange cap on its head. After dark it sings from trees and shrubs, in soft trills of a few seconds each.
+    fr: Ce mince grillon vert pâle porte une calotte orange sur la tête. La nuit, il chante dans les arbres et les arbustes, par doux trilles de quelques secondes.
+    es: Este fino grillo verde pálido lleva un gorrito naranja en la cabeza. De noche canta en árboles y arbustos, con trinos suaves de unos segundos.
+    de: Diese schlanke, blassgrüne Grille trägt ein oranges Käppchen. Nach Einbruch der Nacht singt sie in Bäumen und Sträuchern, in weichen Trillern von wenigen Sekunden.
   look: delicate pale green cricket with narrow clear wings and an orange cap on the head
 
 Oecanthus pellucens:
@@ -307,6 +337,11 @@ Teleogryllus commodus:
   colours: [black, brown]
   regions: [australia, new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: In Australia and New Zealand it shelters in cracks in dry soil and sings on summer nights. In some years there are so many that they eat pastures bare and wander into houses.
+    fr: En Australie et en Nouvelle-Zélande, il s'abrite dans les fentes du sol sec et chante les nuits d'été. Certaines années, il pullule, rase les pâtures et entre dans les maisons.
+    es: En Australia y Nueva Zelanda se refugia en grietas del suelo seco y canta en las noches de verano. Algunos años hay tantos que pelan los pastos y entran en las casas.
+    de: In Australien und Neuseeland sitzt sie in Rissen trockener Böden und singt in Sommernächten. In manchen Jahren sind es so viele, dass sie Weiden kahl fressen und in Häuser laufen.
   look: black or dark brown cricket with a round head and long folded wing points
 
 Teleogryllus emma:
@@ -322,4 +357,9 @@ Velarifictorus micado:
   colours: [brown]
   regions: [eastern-north-america, northern-asia, southern-asia]
   danger: harmless
+  behaviour:
+    en: This Asian cricket was first found in the United States in 1959 and has spread through the lawns of the east. The male chirps from the mouth of a small burrow.
+    fr: Ce grillon d'Asie, découvert aux États-Unis en 1959, s'est répandu dans les pelouses de l'est du pays. Le mâle chante à l'entrée d'un petit terrier.
+    es: Este grillo asiático se halló en Estados Unidos en 1959 y se ha extendido por los céspedes del este. El macho canta a la entrada de una pequeña madriguera.
+    de: Diese asiatische Grille wurde 1959 erstmals in den USA gefunden und hat sich in den Rasen des Ostens ausgebreitet. Das Männchen zirpt am Eingang einer kleinen Höhle.
   look: brown ground cricket with pale lines on its round head, pale palps and short wings

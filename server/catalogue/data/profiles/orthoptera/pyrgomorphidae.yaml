@@ -103,22 +103,49 @@ Phymateus:
     de: Sie ist beim Verschlucken sehr giftig, und ihr Schaum kann reizen. Fass sie nicht an und hol sofort Hilfe, wenn jemand sie in den Mund nimmt.
   larvaLook: clustered wingless grasshopper nymphs, brightly spotted in black and yellow or green
 
+Phymateus baccatus:
+  behaviour:
+    en: Rounded bumps like little berries cover the shield behind its head. It moves slowly through the grassland and bush of southern Africa, protected by its poison.
+    fr: Des bosses rondes comme de petites baies couvrent le bouclier derrière sa tête. Protégé par son poison, il avance lentement dans les savanes d'Afrique australe.
+    es: Unos bultos redondos como bayas cubren el escudo tras su cabeza. Protegido por su veneno, avanza despacio por las sabanas del sur de África.
+    de: Runde Höcker wie kleine Beeren bedecken den Schild hinter ihrem Kopf. Von ihrem Gift geschützt, zieht sie langsam durch Grasland und Busch im südlichen Afrika.
+
 Phymateus leprosus:
   name:
     en: Leprous Milkweed Locust
+  behaviour:
+    en: Two big bumps rise from the warty shield behind its head. In southern Africa its black and green young crowd together on poisonous plants.
+    fr: Deux grosses bosses se dressent sur le bouclier verruqueux derrière sa tête. En Afrique australe, ses jeunes noir et vert se serrent sur des plantes toxiques.
+    es: Dos grandes bultos sobresalen del escudo verrugoso tras su cabeza. En el sur de África, sus crías negras y verdes se apiñan en plantas venenosas.
+    de: Zwei große Höcker ragen aus dem warzigen Schild hinter ihrem Kopf. Im südlichen Afrika drängen sich ihre schwarz-grünen Jungen auf Giftpflanzen.
 
 Phymateus morbillosus:
   name:
     en: Common Milkweed Locust
+  behaviour:
+    en: This heavy South African grasshopper has a red, knobbly neck and makes no effort to hide. It eats milkweeds and keeps their poison in its body.
+    fr: Ce lourd criquet d'Afrique du Sud, au cou rouge et bosselé, ne cherche pas à se cacher. Il mange des asclépiades et garde leur poison dans son corps.
+    es: Este pesado saltamontes sudafricano tiene el cuello rojo y abultado y no intenta esconderse. Come algodoncillos y guarda su veneno en el cuerpo.
+    de: Diese schwere südafrikanische Heuschrecke hat einen roten, höckerigen Nacken und versteckt sich nicht. Sie frisst Seidenpflanzen und speichert deren Gift.
   look: large grasshopper with red head, warty red thorax and yellow-speckled dark blue wings
 
 Phymateus saxosus:
   name:
     en: Rainbow Milkweed Locust
+  behaviour:
+    en: This rainbow-coloured grasshopper lives only in Madagascar. Its blue, yellow and red warn that it is full of poison from the milkweeds that it eats.
+    fr: Ce criquet aux couleurs d'arc-en-ciel ne vit qu'à Madagascar. Son bleu, son jaune et son rouge préviennent qu'il est plein du poison des plantes qu'il mange.
+    es: Este saltamontes de colores de arcoíris solo vive en Madagascar. Su azul, amarillo y rojo avisan de que está lleno del veneno de las plantas que come.
+    de: Diese regenbogenbunte Heuschrecke lebt nur auf Madagaskar. Ihr Blau, Gelb und Rot warnt, dass sie voller Gift aus ihren Futterpflanzen steckt.
 
 Phymateus viridipes:
   name:
     en: Green Milkweed Locust
+  behaviour:
+    en: It looks leaf green until it raises its red and blue hindwings as a warning. The young march in bands, and adults gather on bushes and can fly long distances.
+    fr: Il paraît vert feuille, jusqu'à ce qu'il lève ses ailes rouge et bleu en signe d'avertissement. Les jeunes marchent en bandes ; les adultes se groupent sur les buissons et peuvent voler loin.
+    es: Parece verde hoja hasta que alza sus alas rojas y azules como aviso. Los jóvenes marchan en bandas, y los adultos se juntan en arbustos y pueden volar lejos.
+    de: Sie wirkt blattgrün, bis sie zur Warnung ihre rot-blauen Hinterflügel hebt. Die Jungen ziehen in Trupps umher, die Erwachsenen sammeln sich auf Büschen und können weit fliegen.
   look: large green grasshopper with spiky warty thorax and red and blue hindwings
 
 Poekilocerus:
@@ -172,6 +199,11 @@ Zonocerus elegans:
   colours: [yellow, green, orange]
   regions: [sub-saharan-africa]
   danger: mild
+  behaviour:
+    en: Slow and brightly painted, this African grasshopper stores poisons from the plants that it eats. Many have short wings, and crowds of them can strip cassava and vegetable plots.
+    fr: Lent et bariolé, ce criquet d'Afrique garde en lui les poisons des plantes qu'il mange. Beaucoup ont les ailes courtes, et en foule ils peuvent ravager manioc et potagers.
+    es: Lento y muy colorido, este saltamontes africano guarda los venenos de las plantas que come. Muchos tienen alas cortas, y en grupo pueden arrasar la yuca y los huertos.
+    de: Langsam und grellbunt speichert diese afrikanische Heuschrecke Gifte aus ihren Futterpflanzen. Viele haben kurze Flügel, und in Scharen können sie Maniok und Gemüse kahl fressen.
   look: gaudy yellow, blue-black and orange grasshopper with ringed antennae, often short-winged
   larvaLook: black wingless grasshopper nymphs with yellow and white stripes, in clusters
 

@@ -57,4 +57,9 @@ Tachycines asynamorus:
   colours: [brown]
   regions: [eastern-north-america, europe, northern-asia]
   danger: harmless
+  behaviour:
+    en: This humpbacked, wingless cricket came from Asia and lives in greenhouses and damp cellars. It never sings, and feels its way in the dark with very long antennae.
+    fr: Bossue et sans ailes, cette sauterelle venue d'Asie vit dans les serres et les caves humides. Elle ne chante jamais et se guide dans le noir avec ses très longues antennes.
+    es: Este grillo jorobado y sin alas vino de Asia y vive en invernaderos y sótanos húmedos. Nunca canta, y se orienta a oscuras con sus larguísimas antenas.
+    de: Diese buckelige, flügellose Schrecke stammt aus Asien und lebt in Gewächshäusern und feuchten Kellern. Sie singt nie und tastet sich mit sehr langen Fühlern durchs Dunkel.
   look: mottled tan wingless humpbacked cricket with very long banded legs and antennae

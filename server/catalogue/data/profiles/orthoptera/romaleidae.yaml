@@ -85,6 +85,11 @@ Taeniopoda eques:
   colours: [black, yellow]
   regions: [western-north-america, central-america]
   danger: mild
+  behaviour:
+    en: Big and black with yellow lines, it plods across the desert after the summer rains. When threatened it flashes red wings and hisses out a smelly foam.
+    fr: Grand et noir à lignes jaunes, il arpente le désert après les pluies d'été. Menacé, il déploie des ailes rouges et crache en sifflant une mousse malodorante.
+    es: Grande y negro con líneas amarillas, recorre el desierto tras las lluvias de verano. Si lo amenazan, enseña sus alas rojas y suelta con un siseo una espuma maloliente.
+    de: Groß und schwarz mit gelben Linien stapft sie nach dem Sommerregen durch die Wüste. Bei Gefahr zeigt sie rote Flügel und stößt zischend stinkenden Schaum aus.
   look: large shiny black grasshopper with yellow lines, yellow-veined wings and orange-ringed antennae
 
 Tropidacris collaris:
@@ -94,6 +99,11 @@ Tropidacris collaris:
   colours: [green, brown, blue]
   regions: [south-america]
   danger: mild
+  behaviour:
+    en: One of the world's largest grasshoppers, it opens blue-violet wings when it flies. It eats the leaves of trees in South America, and its boldly coloured young live in groups.
+    fr: C'est l'un des plus grands criquets du monde, et il ouvre en vol des ailes bleu-violet. Il mange les feuilles des arbres d'Amérique du Sud, et ses jeunes très colorés vivent en groupe.
+    es: Es uno de los saltamontes más grandes del mundo y al volar abre unas alas azul violeta. Come hojas de árboles en Sudamérica, y sus coloridas crías viven en grupo.
+    de: Sie zählt zu den größten Heuschrecken der Welt und öffnet im Flug blauviolette Flügel. Sie frisst in Südamerika Baumlaub, und ihre bunten Jungen leben in Gruppen.
   look: enormous green grasshopper with yellow antennae, a bumpy collar and bluish hind wings
   larvaLook: dark grasshopper nymph with red and yellow markings and tiny wing pads
 
@@ -102,5 +112,10 @@ Tropidacris cristata:
   colours: [green, brown, red]
   regions: [central-america, south-america]
   danger: mild
+  behaviour:
+    en: With its red wings spread, this giant can be mistaken for a bird. It has a toothed crest behind its head, and its young are striped in dark brown and yellow.
+    fr: Ses ailes rouges déployées, ce géant peut passer pour un oiseau. Il porte une crête dentée derrière la tête, et ses jeunes sont rayés de brun sombre et de jaune.
+    es: Con sus alas rojas abiertas, este gigante puede confundirse con un pájaro. Tiene una cresta dentada tras la cabeza, y sus crías son de rayas oscuras y amarillas.
+    de: Mit ausgebreiteten roten Flügeln kann man diesen Riesen für einen Vogel halten. Hinter dem Kopf trägt er einen gezähnten Kamm, und seine Jungen sind dunkelbraun-gelb gestreift.
   look: enormous olive grasshopper with a toothed crest, pale-veined wings and red hind wings
   larvaLook: black and yellow striped wingless grasshopper nymphs in a group

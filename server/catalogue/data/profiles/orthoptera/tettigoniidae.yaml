@@ -86,6 +86,11 @@ Anabrus simplex:
   colours: [brown, black]
   regions: [western-north-america]
   danger: mild
+  behaviour:
+    en: It cannot fly, but in some years millions march together across the sagebrush of the American West. They keep moving partly because those behind will eat any that stop.
+    fr: Il ne vole pas, mais certaines années des millions marchent ensemble à travers les steppes de l'Ouest américain. S'ils avancent toujours, c'est aussi que ceux de derrière mangent ceux qui s'arrêtent.
+    es: No puede volar, pero algunos años marchan millones juntos por las estepas del oeste de Estados Unidos. No se detienen, en parte porque los de atrás se comen a los que paran.
+    de: Sie kann nicht fliegen, doch in manchen Jahren marschieren Millionen durch die Steppen des amerikanischen Westens. Sie laufen auch deshalb weiter, weil die Hinteren jede fressen, die stehen bleibt.
   look: fat flightless dark brown, black or green katydid with a big saddle-like shield
 
 Antaxius:
@@ -132,6 +137,11 @@ Caedicia simplex:
   colours: [green]
   regions: [australia, new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: This leaf-green katydid lives in gardens in Australia and New Zealand and gives a soft call at night. Young ones that eat pink flowers can turn pink themselves.
+    fr: Cette sauterelle vert feuille vit dans les jardins d'Australie et de Nouvelle-Zélande et chante doucement la nuit. Les jeunes qui mangent des fleurs roses peuvent devenir roses.
+    es: Este insecto verde hoja vive en jardines de Australia y Nueva Zelanda y canta bajito de noche. Los jóvenes que comen flores rosadas pueden volverse rosados.
+    de: Diese blattgrüne Schrecke lebt in Gärten Australiens und Neuseelands und ruft nachts leise. Jungtiere, die rosa Blüten fressen, können selbst rosa werden.
   look: leaf-green katydid with narrow veined wings and long thin legs
 
 Capnobotes fuliginosus:
@@ -173,6 +183,11 @@ Conocephalus fasciatus:
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: Its wings reach well past the tip of its slim green body. In grassy fields the male sings a faint run of ticks and buzzes, too high for many grown-ups to hear.
+    fr: Ses ailes dépassent nettement son mince corps vert. Dans les prés, le mâle enchaîne tics et grésillements, trop aigus pour bien des adultes.
+    es: Sus alas sobrepasan con mucho su delgado cuerpo verde. En los prados, el macho canta con chasquidos y zumbidos tan agudos que muchos adultos no los oyen.
+    de: Ihre Flügel überragen deutlich den schlanken grünen Leib. Auf Wiesen tickt und schwirrt das Männchen so hoch, dass viele Erwachsene es nicht hören.
   look: very slim small green katydid with a brown back stripe and long narrow wings
 
 Conocephalus fuscus:
@@ -183,6 +198,11 @@ Conocephalus fuscus:
   colours: [green, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
+  behaviour:
+    en: Green with a brown back, it stretches out along a reed or grass stem and edges round it to hide. The female has a straight, sword-like tube for laying eggs in stems.
+    fr: Vert à dos brun, il s'allonge contre un jonc ou une herbe et tourne autour pour se cacher. La femelle a une sorte d'épée droite pour pondre dans les tiges.
+    es: Verde con el dorso pardo, se estira contra un junco o una hierba y gira a su alrededor para ocultarse. La hembra tiene una especie de espada recta para poner huevos en los tallos.
+    de: Grün mit braunem Rücken streckt sie sich an einem Halm aus und rutscht zum Verstecken um ihn herum. Das Weibchen legt seine Eier mit einer geraden Legeröhre in Stängel.
   look: slim green bush-cricket with a brown back stripe and long brown wings
 
 Conocephalus maculatus:
@@ -193,6 +213,11 @@ Conocephalus melaenus:
   colours: [green, black]
   regions: [northern-asia, southern-asia]
   danger: harmless
+  behaviour:
+    en: Adults are green with black knees, but the young are bright red and black. It lives in tall grass in warm parts of Asia.
+    fr: Les adultes sont verts à genoux noirs, mais les jeunes sont rouge vif et noirs. Il vit dans les hautes herbes des régions chaudes d'Asie.
+    es: Los adultos son verdes con rodillas negras, pero los jóvenes son rojos y negros. Vive en la hierba alta de las zonas cálidas de Asia.
+    de: Erwachsene sind grün mit schwarzen Knien, die Jungen aber leuchtend rot und schwarz. Sie lebt im hohen Gras warmer Gegenden Asiens.
   look: small green katydid with black hind knees and dark brown wings
   larvaLook: tiny bright red-orange and black nymph with extremely long antennae
 
@@ -246,6 +271,11 @@ Decticus albifrons:
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: caution
+  behaviour:
+    en: This big, pale-faced bush-cricket sings with sharp clicks in the midday heat of Mediterranean fields. It eats seeds and other insects, even grasshoppers.
+    fr: Cette grosse sauterelle à face pâle lance des cliquetis aigus en pleine chaleur dans les champs méditerranéens. Elle mange des graines et d'autres insectes, même des criquets.
+    es: Este gran grillo de cara pálida canta con chasquidos agudos al calor del mediodía en los campos mediterráneos. Come semillas y otros insectos, incluso saltamontes.
+    de: Diese große, hellgesichtige Schrecke singt mit scharfen Klicks in der Mittagshitze der Mittelmeerfelder. Sie frisst Samen und andere Insekten, sogar Heuschrecken.
   look: big mottled brown long-winged bush-cricket with a broad pale face
 
 Decticus verrucivorus:
@@ -365,6 +395,11 @@ Leptophyes punctatissima:
   colours: [green]
   regions: [europe]
   danger: harmless
+  behaviour:
+    en: Plump, green and covered in tiny dark dots, it clambers through brambles and rose bushes. Its song is too high for us, and the female answers the male with a click of her own.
+    fr: Dodue, verte et piquetée de points sombres, elle grimpe dans les ronces et les rosiers. Son chant est trop aigu pour nous, et la femelle répond au mâle par un petit clic.
+    es: Rechoncho, verde y cubierto de puntitos oscuros, trepa por zarzas y rosales. Su canto es demasiado agudo para nosotros, y la hembra responde al macho con un clic.
+    de: Rundlich, grün und fein dunkel gepunktet klettert sie durch Brombeeren und Rosen. Ihr Gesang ist für uns zu hoch, und das Weibchen antwortet dem Männchen mit einem Klick.
   look: plump humped green nearly wingless bush-cricket covered in tiny black dots
   larvaLook: tiny green black-speckled wingless nymph with long banded antennae
 
@@ -429,6 +464,11 @@ Microcentrum retinerve:
   colours: [green]
   regions: [eastern-north-america]
   danger: mild
+  behaviour:
+    en: Its wings are shaped and veined just like a green leaf. It lives high in trees, where males give short rattling calls at night with long pauses between.
+    fr: Ses ailes ont la forme et les nervures d'une feuille verte. Elle vit haut dans les arbres, où les mâles lancent la nuit de brefs crépitements séparés de longues pauses.
+    es: Sus alas tienen la forma y las venas de una hoja verde. Vive en lo alto de los árboles, donde de noche los machos dan breves traqueteos separados por largas pausas.
+    de: Ihre Flügel sind geformt und geädert wie ein grünes Blatt. Sie lebt hoch in Bäumen, wo die Männchen nachts kurz rasseln und dann lange schweigen.
   look: green leaf-shaped katydid with angled wings and a small brown patch behind the neck
 
 Microcentrum rhombifolium:
@@ -513,6 +553,11 @@ Orchelimum nigripes:
   colours: [green, black, yellow]
   regions: [eastern-north-america]
   danger: mild
+  behaviour:
+    en: With red eyes, a pale face and black shins, it is one of the most colourful meadow katydids. It lives beside ponds and marshes and sings a few ticks followed by a buzz.
+    fr: Yeux rouges, face pâle et tibias noirs en font l'une des sauterelles des prés les plus colorées. Elle vit au bord des étangs et des marais, et chante quelques tics suivis d'un grésillement.
+    es: Con ojos rojos, cara pálida y patas negras, es de los más coloridos de su grupo. Vive junto a estanques y pantanos, y canta unos chasquidos seguidos de un zumbido.
+    de: Mit roten Augen, hellem Gesicht und schwarzen Schienen ist sie besonders bunt. Sie lebt an Teichen und Sümpfen und singt ein paar Ticks, gefolgt von einem Schwirren.
   look: blue-green katydid with a pale face, red eyes and black lower legs
 
 Orchelimum pulchellum:
@@ -531,6 +576,11 @@ Phaneroptera falcata:
   colours: [green]
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: harmless
+  behaviour:
+    en: This slender green bush-cricket flies well and has spread north as summers have warmed. The female slips her flat eggs inside leaves, between the upper and lower skin.
+    fr: Cette fine sauterelle verte vole bien et gagne le nord à mesure que les étés se réchauffent. La femelle glisse ses œufs plats dans l'épaisseur des feuilles.
+    es: Este esbelto grillo verde vuela bien y avanza hacia el norte a medida que los veranos se calientan. La hembra mete sus huevos planos dentro de las hojas, entre sus dos caras.
+    de: Diese schlanke grüne Schrecke fliegt gut und breitet sich mit den wärmeren Sommern nach Norden aus. Das Weibchen schiebt seine flachen Eier zwischen Ober- und Unterhaut von Blättern.
   look: slender green dark-dotted bush-cricket with long hind wings projecting beyond the forewings
 
 Phaneroptera nana:
@@ -613,6 +663,11 @@ Pterophylla camellifolia:
   colours: [green]
   regions: [eastern-north-america]
   danger: mild
+  behaviour:
+    en: On summer nights whole treetops ring with its harsh call, which sounds like "katy did, katy didn't". It can barely fly, so if it falls it walks back up the trunk.
+    fr: 'Les nuits d''été, les cimes résonnent de son appel râpeux, où les Américains entendent « katy did ». Elle vole à peine : si elle tombe, elle remonte le tronc à pied.'
+    es: En las noches de verano, las copas resuenan con su áspero canto, que en inglés suena como «katy did». Apenas vuela, así que si se cae vuelve a subir el tronco andando.
+    de: In Sommernächten hallen ganze Wipfel von ihrem rauen Ruf, der wie „katy did“ klingt. Sie kann kaum fliegen und läuft nach einem Sturz den Stamm wieder hinauf.
   look: big green katydid with bulging cupped leaf-like wings and a brown back patch
 
 Pyrgocorypha uncinata:
@@ -650,6 +705,11 @@ Ruspolia nitidula:
   colours: [green]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
   danger: mild
+  behaviour:
+    en: It has a pointed head and hides in the tall grass of warm, damp meadows. After dark the male gives a piercing, unbroken buzz like an electric wire.
+    fr: Avec sa tête pointue, il se cache dans les hautes herbes des prés chauds et humides. La nuit, le mâle émet un grésillement perçant et continu, comme un fil électrique.
+    es: Tiene la cabeza puntiaguda y se oculta en la hierba alta de prados cálidos y húmedos. De noche, el macho emite un zumbido agudo y continuo, como un cable eléctrico.
+    de: Sie hat einen spitzen Kopf und versteckt sich im hohen Gras warmer, feuchter Wiesen. Nachts sirrt das Männchen durchdringend und pausenlos wie eine Stromleitung.
   look: long slender plain green bush-cricket with a pointed cone-shaped head
 
 Saga:
@@ -701,6 +761,11 @@ Scudderia mexicana:
   colours: [green]
   regions: [western-north-america, central-america]
   danger: harmless
+  behaviour:
+    en: This narrow-winged green katydid lives in shrubs and gardens from California into Mexico. Its young have black and white banded antennae and nibble flowers.
+    fr: Cette sauterelle verte aux ailes étroites vit dans les arbustes et les jardins, de la Californie au Mexique. Ses jeunes, aux antennes annelées de noir et de blanc, grignotent les fleurs.
+    es: Esta esperanza verde de alas estrechas vive en arbustos y jardines, de California a México. Sus crías tienen antenas con anillos blancos y negros y mordisquean flores.
+    de: Diese schmalflügelige grüne Schrecke lebt von Kalifornien bis Mexiko in Sträuchern und Gärten. Ihre Jungen haben schwarz-weiß geringelte Fühler und knabbern an Blüten.
   look: slender green katydid with long narrow wings and very long hind legs
 
 Scudderia pistillata:
@@ -711,6 +776,11 @@ Scudderia septentrionalis:
   colours: [green]
   regions: [eastern-north-america]
   danger: harmless
+  behaviour:
+    en: It lives up in trees and is seldom seen unless it comes to a light. In early summer the male sings a run of ticks followed by quick lisping notes.
+    fr: Elle vit dans les arbres, et on ne la voit guère que lorsqu'elle vient aux lampes. Au début de l'été, le mâle chante une série de tics suivis de notes rapides et chuintantes.
+    es: Vive en los árboles y rara vez se ve, salvo cuando acude a una luz. A principios del verano, el macho canta una serie de chasquidos seguidos de rápidas notas siseantes.
+    de: Sie lebt oben in Bäumen und zeigt sich fast nur, wenn sie ans Licht kommt. Im Frühsommer singt das Männchen eine Reihe Ticks, gefolgt von schnellen Zischlauten.
   look: small green bush katydid with rather broad rounded wings and long legs
 
 Sepiana sepium:
@@ -721,6 +791,11 @@ Stilpnochlora couloniana:
   colours: [green]
   regions: [eastern-north-america, central-america]
   danger: mild
+  behaviour:
+    en: The largest katydid in the United States lives in Florida, and also in Cuba. It looks like a big glossy leaf and feeds in the treetops at night.
+    fr: La plus grande sauterelle des États-Unis vit en Floride, et aussi à Cuba. Semblable à une grande feuille luisante, elle mange la nuit dans les cimes.
+    es: La mayor esperanza de Estados Unidos vive en Florida, y también en Cuba. Parece una gran hoja brillante y come de noche en las copas de los árboles.
+    de: Die größte Laubheuschrecke der USA lebt in Florida und auch auf Kuba. Sie gleicht einem großen glänzenden Blatt und frisst nachts in den Baumkronen.
   look: huge bright green katydid with tall glossy leaf-like wings
 
 Tessellana tessellata:
@@ -731,6 +806,11 @@ Tessellana tessellata:
   colours: [brown]
   regions: [western-north-america, europe, north-africa-middle-east]
   danger: harmless
+  behaviour:
+    en: A row of dark diamonds runs along each wing of this small, straw-coloured bush-cricket. It lives in dry grass and has a faint, scratchy song.
+    fr: Une rangée de losanges sombres orne chaque aile de cette petite sauterelle couleur paille. Elle vit dans l'herbe sèche, et son chant est un faible grattement.
+    es: Una fila de rombos oscuros recorre cada ala de este pequeño grillo de color paja. Vive en la hierba seca, y su canto es un leve rasgueo.
+    de: Eine Reihe dunkler Rauten ziert jeden Flügel dieser kleinen strohfarbenen Schrecke. Sie lebt in dürrem Gras und singt leise und kratzend.
   look: small straw-brown bush-cricket with a row of dark diamonds along each wing
 
 Tettigonia:

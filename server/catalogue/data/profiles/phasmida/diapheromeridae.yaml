@@ -61,4 +61,9 @@ Megaphasma denticrus:
     fr: Il n'a pas de venin, mais les épines de ses pattes peuvent piquer si tu le tiens.
     es: No tiene veneno, pero las espinas de sus patas pueden pinchar si lo sujetas.
     de: Sie hat kein Gift, doch die Dornen an ihren Beinen können piksen, wenn du sie festhältst.
+  behaviour:
+    en: The longest insect in the United States hides in oaks and grapevines, mostly in the south. Look for the big spine under each middle and hind thigh of the male.
+    fr: L'insecte le plus long des États-Unis se cache dans les chênes et les vignes, surtout dans le sud. Le mâle porte une grosse épine sous les cuisses du milieu et de derrière.
+    es: El insecto más largo de Estados Unidos se oculta en robles y vides, sobre todo en el sur. El macho lleva una gran espina bajo los muslos medios y traseros.
+    de: Das längste Insekt der USA versteckt sich vor allem im Süden in Eichen und Wildreben. Das Männchen trägt unter den Mittel- und Hinterschenkeln je einen großen Dorn.
   look: huge wingless green and reddish-brown stick insect with thick spined thighs

@@ -50,6 +50,11 @@ Clitarchus hookeri:
   colours: [green, brown]
   regions: [europe, new-zealand-pacific]
   danger: harmless
+  behaviour:
+    en: This green or brown New Zealander feeds on mānuka and kānuka leaves. In the south there are often no males, and females lay eggs that hatch all the same.
+    fr: Vert ou brun, ce phasme de Nouvelle-Zélande mange les feuilles du manuka et du kanuka. Dans le sud, il n'y a souvent aucun mâle, et les œufs des femelles éclosent quand même.
+    es: Verde o pardo, este insecto palo neozelandés come hojas de manuka y kanuka. En el sur a menudo no hay machos, y los huevos de las hembras eclosionan igualmente.
+    de: Diese grüne oder braune Neuseeländerin frisst Manuka- und Kanukablätter. Im Süden gibt es oft keine Männchen, und aus den Eiern der Weibchen schlüpfen trotzdem Junge.
   look: smooth wingless bright green or brown stick insect with pinkish front leg bases
 
 Ctenomorpha marginipennis:
