@@ -1,13 +1,15 @@
-import {createHash} from 'node:crypto';
+import fs from 'node:fs';
 import path from 'node:path';
 import type {z} from 'zod';
-import type {GroupRank} from '../../contract';
+import type {GroupRank, Language} from '../../contract';
 import {CatalogueError, type Position} from './CatalogueError';
 import {parseEntries} from './entries';
 import {digestOf, profileFilesIn, readText, SHIPPED_FOLDER} from './files';
 import {loadPreparsed, type ParsedFile} from './preparsed';
 import {
+  articleRowSchema,
   nameRowSchema,
+  otherNameRowSchema,
   parseTable,
   type Row,
   sizeRowSchema,
@@ -18,6 +20,12 @@ import type {Group, Species, Taxon} from './taxonomy';
 
 // The median ratio among the species that have both counts.
 const OBSERVATIONS_PER_PHOTO = 2.2;
+
+export interface OtherName {
+  taxon: Taxon;
+  language: Language;
+  name: string;
+}
 
 export interface Catalogue {
   /** A hash of every file, by which the app notices corrections. */
@@ -30,6 +38,8 @@ export interface Catalogue {
   /** The same, and genera, families and orders too. */
   findTaxon(name: string): Taxon | undefined;
   synonyms: ReadonlyMap<string, Species>;
+  /** Names that only search knows. No start waits for their table. */
+  readOtherNames(): OtherName[];
 }
 
 function lookupKey(name: string): string {
@@ -60,16 +70,21 @@ function parseAnew(folder: string, file: string): ParsedFile {
 }
 
 export function loadCatalogue(folder: string = SHIPPED_FOLDER): Catalogue {
-  const hash = createHash('sha256');
+  const digests: string[] = [];
   const table = <Schema extends z.ZodObject>(
     name: string,
     schema: Schema,
   ): Row<Schema>[] => {
     const file = path.join('sourced', name);
     const text = readText(folder, file);
-    hash.update(digestOf(text));
+    digests.push(digestOf(text));
     return parseTable(file, text, schema);
   };
+
+  const optionalTable: typeof table = (name, schema) =>
+    fs.existsSync(path.join(folder, 'sourced', name))
+      ? table(name, schema)
+      : [];
 
   const groups = new Map<string, Group>();
   const group = (name: string, rank: GroupRank, at: Position): Group => {
@@ -137,12 +152,18 @@ export function loadCatalogue(folder: string = SHIPPED_FOLDER): Catalogue {
     sourced.size = [row.min_mm, row.max_mm];
   }
 
+  const listedTaxon = (name: string, locate: () => Position): Taxon =>
+    groups.get(name) ?? listed(name, locate);
+  for (const row of optionalTable('articles.tsv', articleRowSchema)) {
+    listedTaxon(row.taxon, () => row).sourced.article = row.article;
+  }
+
   const preparsed = loadPreparsed(folder);
   for (const file of profileFilesIn(folder)) {
     const {digest, entries} = preparsed(file) ?? parseAnew(folder, file);
-    hash.update(digest);
+    digests.push(digest);
     for (const [name, entry] of entries) {
-      const taxon = groups.get(name) ?? listed(name, entry.locate);
+      const taxon = listedTaxon(name, entry.locate);
       if (taxon.entry) {
         throw new CatalogueError(
           entry.locate(),
@@ -164,11 +185,16 @@ export function loadCatalogue(folder: string = SHIPPED_FOLDER): Catalogue {
   }
 
   return {
-    version: hash.digest('hex').slice(0, 16),
+    version: digestOf(digests.join()).slice(0, 16),
     species,
     groups,
     synonyms,
     find,
     findTaxon: name => find(name) ?? groups.get(asGroupName(name)),
+    readOtherNames: () =>
+      optionalTable('other-names.tsv', otherNameRowSchema).map(row => ({
+        ...row,
+        taxon: listedTaxon(row.taxon, () => row),
+      })),
   };
 }

@@ -22,3 +22,7 @@ export function rarityOf(
   }
   return {rarity: UNKNOWN_RARITY, rarityIsEstimate: true};
 }
+
+export function fewestRecordsFor(rarity: number): number {
+  return RECORD_THRESHOLDS[rarity - 1] ?? 0;
+}

@@ -29,6 +29,19 @@ export const nameRowSchema = z.object({
   source,
 });
 
+export const otherNameRowSchema = z.object({
+  taxon: z.string().min(1),
+  language: languageSchema,
+  name: z.string().min(1),
+  source,
+});
+
+export const articleRowSchema = z.object({
+  taxon: z.string().min(1),
+  article: z.string().regex(/^Q\d+$/, 'expected a Wikidata item'),
+  source,
+});
+
 export const sizeRowSchema = z
   .object({
     species: speciesName,

@@ -1,21 +1,51 @@
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {
   profileSchema,
+  searchQuerySchema,
+  searchReplySchema,
   speciesParamsSchema,
   speciesQuerySchema,
   translateReplySchema,
   translateRequestSchema,
 } from '../../contract';
-import {createTranslator, profileOf} from '../catalogue';
+import {createTranslator, profileOf, Search} from '../catalogue';
 import {ERROR_RESPONSES} from '../http/errorReplies';
 import {HttpError} from '../http/HttpError';
 import type {Services} from '../services';
+
+/** After the start, which it must not slow, but before anyone has typed. */
+const PREPARE_SEARCH_AFTER_MS = 5_000;
 
 export const speciesRoutes: FastifyPluginAsyncZod<Services> = async (
   app,
   {catalogue},
 ) => {
   const translate = createTranslator(catalogue);
+  const search = new Search(catalogue);
+
+  const preparing = setTimeout(
+    () => search.prepare().catch(error => app.log.error(error)),
+    PREPARE_SEARCH_AFTER_MS,
+  ).unref();
+  app.addHook('onClose', async () => clearTimeout(preparing));
+
+  app.get(
+    '/species',
+    {
+      schema: {
+        summary: 'Species and groups by any name, or the members of a group',
+        querystring: searchQuerySchema,
+        response: {200: searchReplySchema, ...ERROR_RESPONSES},
+      },
+    },
+    async ({query}) => {
+      const reply = await search.find(query);
+      if (!reply) {
+        throw new HttpError(404, 'unknown_species', 'No such group is known.');
+      }
+      return reply;
+    },
+  );
 
   app.get(
     '/species/:scientificName',

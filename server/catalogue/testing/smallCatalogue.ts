@@ -89,7 +89,7 @@ export function filesWith(
 
 export function inFolder<Value>(
   files: Files,
-  use: (folder: string) => Value,
+  read: (folder: string) => Value,
 ): Value {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'catalogue-'));
   try {
@@ -98,7 +98,7 @@ export function inFolder<Value>(
       fs.mkdirSync(path.dirname(target), {recursive: true});
       fs.writeFileSync(target, content);
     }
-    return use(folder);
+    return read(folder);
   } finally {
     fs.rmSync(folder, {recursive: true});
   }
