@@ -13,6 +13,7 @@ Adelidae:
   size: [8, 23]
   colours: []
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, meadows]
   danger: harmless
   behaviour:
     en: These little moths often glitter like metal and mostly fly by day. In spring the males of many kinds dance up and down in swarms beside bushes. Their antennae can be several times as long as their bodies.
@@ -40,6 +41,7 @@ Adela reaumurella:
   size: [14, 18]
   colours: [green, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: On sunny spring days the males dance in swarms around oak and beech branches, trailing their very long white antennae. The caterpillar lives among dead leaves, in a case that it carries about.
@@ -92,6 +94,7 @@ Nemophora degeerella:
   size: [16, 23]
   colours: [yellow, brown]
   regions: [europe]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: A yellow band crosses its golden wings, and the male's antennae are several times as long as his body. Look for it in damp woods in May and June.

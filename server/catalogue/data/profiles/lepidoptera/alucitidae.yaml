@@ -13,6 +13,7 @@ Alucitidae:
   size: [10, 16]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia]
+  habitats: [woods, hedges, gardens]
   danger: harmless
   behaviour:
     en: Each wing of these moths is split into six feathery fingers that open like a fan. They come to lamps and often shelter in sheds. Their caterpillars feed inside buds and flowers.

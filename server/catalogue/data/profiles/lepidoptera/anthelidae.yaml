@@ -13,6 +13,7 @@ Anthelidae:
   size: [30, 160]
   colours: [brown, grey, yellow]
   regions: [australia]
+  habitats: [woods, scrub]
   danger: caution
   dangerNote:
     en: The bristles of the caterpillars and cocoons can stick in the skin and cause pain and a rash, so do not touch them. If it happens, wash the skin and tell an adult, and get help at once if breathing is hard.
@@ -83,6 +84,7 @@ Chelepteryx:
 Chelepteryx chalepteryx:
   name:
     en: White-stemmed Wattle Moth
+  habitats: [woods, scrub]
   behaviour:
     en: This large moth of eastern Australia hides reddish hindwings beneath its brown forewings. Its bristly caterpillar feeds on wattles and sometimes on planted pines.
     fr: Ce grand papillon de l'est de l'Australie cache des ailes arrière rougeâtres sous ses ailes avant brunes. Sa chenille hérissée mange les acacias, parfois les pins plantés.
@@ -97,6 +99,7 @@ Chelepteryx collesi:
   size: [120, 160]
   colours: [brown, grey]
   regions: [australia]
+  habitats: [woods, towns]
   danger: dangerous
   adultDanger: harmless
   behaviour:

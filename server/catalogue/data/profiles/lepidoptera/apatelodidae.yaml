@@ -13,6 +13,7 @@ Apatelodidae:
   size: [28, 45]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods]
   danger: mild
   dangerNote:
     en: The caterpillar's hairs may make sensitive skin itch, and it is easily confused with furry caterpillars that sting. Look without touching, and wash your hands if you did touch it.
@@ -40,6 +41,7 @@ Apatelodes torrefacta:
   size: [32, 42]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: mild
   adultDanger: harmless
   behaviour:

@@ -13,6 +13,7 @@ Argyresthiidae:
   size: [8, 14]
   colours: [white, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods, hedges, gardens]
   danger: harmless
   behaviour:
     en: These tiny, shiny moths rest head down with their tails in the air, as if trying a headstand. Look on the leaves of trees and hedges in summer. Their caterpillars tunnel into buds, catkins and fruit.

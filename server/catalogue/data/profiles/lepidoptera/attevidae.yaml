@@ -13,6 +13,7 @@ Attevidae:
   size: [18, 30]
   colours: [orange, white, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
     en: With their spotted wings rolled tightly round them, these moths look more like beetles. They visit flowers by day and lamps by night. Their caterpillars live together in loose silk webs on trees.
@@ -25,6 +26,7 @@ Atteva aurea:
   size: [18, 30]
   colours: [orange, white, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: Its orange coat seems to be printed with tiny white flowers. This moth visits blossoms by day, and its caterpillars share a web. It once lived only in the warm south, but spread north when people planted the tree of heaven.

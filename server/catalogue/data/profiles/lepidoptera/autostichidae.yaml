@@ -13,6 +13,7 @@ Autostichidae:
   size: [9, 20]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: These quiet little moths hide by day and come to lamps at night. Many of their caterpillars eat dead leaves and other dry scraps of plants. That makes them part of nature's clean-up team.

@@ -13,6 +13,7 @@ Batrachedridae:
   size: [13, 16]
   colours: [grey, white]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: So thin are these moths that they pass for splinters of bark. They sit on tree trunks with their front ends propped up. The best known kind grows up in the catkins of poplars and willows.

@@ -13,6 +13,7 @@ Bedelliidae:
   size: [8, 11]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, fields]
   danger: harmless
   behaviour:
     en: The caterpillars of these tiny moths live inside the leaves of bindweed and sweet potato. They eat the green middle and leave see-through windows. Afterwards each one changes into a moth while hanging in a hammock of silk threads.

@@ -13,6 +13,7 @@ Blastobasidae:
   size: [10, 25]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe, australia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: These small, drab moths fly at night and often settle near lamps. Their caterpillars live on leftovers, such as fallen seeds, dry fruit and dead leaves. Some spend their whole youth inside one acorn.
@@ -33,6 +34,7 @@ Blastobasis glandulella:
   size: [15, 25]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe]
+  habitats: [oak-woods]
   danger: harmless
   behaviour:
     en: Its caterpillar grows up inside a fallen acorn or chestnut. It often gets in through a hole that a weevil has already made.

@@ -13,6 +13,7 @@ Bombycidae:
   size: [18, 55]
   colours: []
   regions: [central-america, south-america, northern-asia, southern-asia]
+  habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
     en: 'These plump moths never eat: they live on what they stored as caterpillars. The caterpillars mostly feed on mulberry or fig leaves and then spin a cocoon. One of them, the silkworm, has given people silk for about five thousand years.'
@@ -40,6 +41,8 @@ Bombyx mori:
   size: [35, 50]
   colours: [white]
   regions: [south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [houses]
+  rarity: 2
   danger: harmless
   behaviour:
     en: People have raised this moth for about five thousand years, and it can no longer fly or live in the wild. Its caterpillar, the silkworm, eats mulberry leaves. It spins its cocoon from one thread that can be a kilometre long.

@@ -13,6 +13,7 @@ Brachodidae:
   size: [12, 22]
   colours: [grey, black]
   regions: [north-africa-middle-east, southern-asia]
+  habitats: [dry-grassland, woods]
   danger: harmless
   behaviour:
     en: Unlike most moths, these sturdy little ones fly in bright sunshine. Some have a metallic gleam and visit flowers. In Asia, certain kinds grow up on fig trees, hidden among leaves tied with silk.

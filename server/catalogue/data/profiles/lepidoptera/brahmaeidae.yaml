@@ -13,6 +13,7 @@ Brahmaeidae:
   size: [40, 65]
   colours: [yellow, orange]
   regions: [europe]
+  habitats: [dry-grassland, woods]
   danger: mild
   dangerNote:
     en: The hairy caterpillar may make sensitive skin itch. Look without touching, and wash your hands if you did touch it.

@@ -13,6 +13,7 @@ Callidulidae:
   size: [22, 38]
   colours: [brown, orange]
   regions: [southern-asia, australia]
+  habitats: [tropical-forests]
   danger: harmless
   behaviour:
     en: These moths behave just like butterflies, flying by day and resting with their wings closed upright. They live in shady tropical forests. Their caterpillars eat ferns, which few other caterpillars do.

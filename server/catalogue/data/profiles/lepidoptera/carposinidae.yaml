@@ -13,6 +13,7 @@ Carposinidae:
   size: [12, 20]
   colours: [grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: Little tufts of raised scales make these moths look as rough as the bark that they rest on. They fly at night. Their caterpillars tunnel out of sight in fruit, buds or swellings on twigs.

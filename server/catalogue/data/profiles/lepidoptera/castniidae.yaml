@@ -13,6 +13,7 @@ Castniidae:
   size: [80, 110]
   colours: [brown, orange, black]
   regions: [south-america, europe]
+  habitats: [tropical-forests, gardens]
   danger: harmless
   behaviour:
     en: These powerful moths race about in hot sunshine and have clubbed antennae, just like butterflies. Their dull front wings hide a flash of colour. The caterpillars tunnel inside palms and other tough plants.
@@ -30,6 +31,8 @@ Paysandisia archon:
   size: [80, 110]
   colours: [brown, orange, black]
   regions: [south-america, europe]
+  habitats: [gardens, towns]
+  rarity: 2
   danger: harmless
   behaviour:
     en: This big South American moth reached the Mediterranean hidden in palm trees. It flies fast in the midday sun, flashing orange. Its fat white caterpillars tunnel in the heart of a palm and can kill it.

@@ -13,6 +13,7 @@ Choreutidae:
   size: [8, 20]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: These tiny moths strut jerkily over leaves and flowers by day. Their caterpillars scrape leaves under a sheet of silk. Some tropical kinds look and move so much like jumping spiders that real spiders are fooled.

@@ -13,6 +13,7 @@ Coleophoridae:
   size: [10, 20]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: The caterpillars of these slim moths each carry a little house made of silk and bits of plant. They poke their heads out to eat seeds or leaves. Look for the shiny kinds in meadows with clover, pointing their antennae straight ahead.

@@ -13,6 +13,7 @@ Cosmopterigidae:
   size: [7, 22]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: Seen up close, many of these narrow little moths are banded like jewellery. Their hind wings are hardly more than a strip with a long fringe. Most of the caterpillars feed hidden in leaves, stems or seed heads.
@@ -37,6 +38,7 @@ Limnaecia phragmitella:
   size: [15, 22]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  habitats: [marshes, ponds]
   danger: harmless
   behaviour:
     en: The caterpillars spend the winter inside the brown heads of cattails, eating the seeds. Their silk stops the fluff from blowing away, so those heads look shaggy until spring.

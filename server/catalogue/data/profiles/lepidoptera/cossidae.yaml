@@ -13,6 +13,7 @@ Cossidae:
   size: [18, 180]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [woods, orchards, dead-wood]
   danger: mild
   dangerNote:
     en: The moth is harmless, but the caterpillar has strong jaws and may nip if it is picked up. Leave it where it is, and wash the skin if it nips you.
@@ -52,6 +53,7 @@ Cossus cossus:
   size: [65, 95]
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, streams]
   danger: mild
   dangerNote:
     en: The moth is harmless, but the big caterpillar can bite and give off a smelly liquid. Do not pick it up, and wash your skin if you touched it.
@@ -92,6 +94,7 @@ Phragmataecia:
   size: [28, 50]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [marshes]
 
 Phragmataecia castaneae:
   look: buff moth with finely speckled rounded wings and a very long protruding abdomen
@@ -112,6 +115,7 @@ Prionoxystus robiniae:
   size: [45, 85]
   colours: [grey, black, orange]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: mild
   adultDanger: harmless
   behaviour:
@@ -142,6 +146,7 @@ Zeuzera pyrina:
   size: [38, 70]
   colours: [white, black, blue]
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [orchards, woods, gardens]
   danger: mild
   adultDanger: harmless
   behaviour:

@@ -13,6 +13,7 @@ Crambidae:
   size: [8, 65]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, fields, gardens]
   danger: harmless
   behaviour:
     en: Many of these moths seem to have a pointed nose, which is really a pair of feelers. They flutter up from grass and bushes as you walk by, and come to lamps at night. Their caterpillars hide in stems, rolled leaves or silk tubes, and a few even live under water.
@@ -21,6 +22,9 @@ Crambidae:
     de: Viele dieser Falter scheinen eine spitze Nase zu haben, die in Wahrheit ein Paar Taster ist. Sie flattern aus Gras und Büschen auf, wenn du vorbeigehst, und kommen nachts ans Licht. Ihre Raupen verstecken sich in Stängeln, Blattrollen oder Seidenröhren, einige leben sogar unter Wasser.
   look: small long-legged moth with a snout, wings rolled narrow or spread in a triangle
   larvaLook: slender glossy green or cream caterpillar with dark dots, in webbed or rolled leaves
+
+Acentria:
+  habitats: [ponds, marshes]
 
 Acentria ephemerella:
   look: tiny plain greyish-white moth with thin semi-translucent pointed wings
@@ -34,6 +38,7 @@ Achyra affinitalis:
   size: [18, 22]
   colours: [brown]
   regions: [australia, new-zealand-pacific]
+  habitats: [fields, meadows]
   danger: harmless
   behaviour:
     en: It is common across Australia and also lives in New Zealand. The caterpillars spin webs over cotton, lucerne and weeds, and wriggle wildly when disturbed.
@@ -55,6 +60,7 @@ Achyra rantalis:
   size: [17, 23]
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [fields, meadows]
   danger: harmless
   behaviour:
     en: In fields and vegetable gardens, this small brown moth darts up and quickly dives again. Its spotted caterpillars spin webs over alfalfa, beans and weeds. When disturbed, they wriggle backwards at top speed.
@@ -90,6 +96,7 @@ Agriphila:
   size: [16, 34]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, pastures]
 
 Agriphila geniculea:
   look: narrow greyish-buff snouted grass moth with two sharply elbowed dark crosslines
@@ -106,6 +113,7 @@ Agriphila straminella:
   size: [16, 20]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: Small and plain as a wisp of straw, it flies up by the dozen when you walk through summer grass. Its caterpillar feeds on sheep's fescue and other grasses.
@@ -120,6 +128,7 @@ Agriphila tristella:
   size: [23, 30]
   colours: [brown, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: Late summer meadows are full of these slim moths, each hugging a grass stem. A pale streak along the wing splits at the end like fingers. The caterpillars live in silk tubes low down in the grass.
@@ -132,6 +141,7 @@ Agriphila vulgivagellus:
   size: [22, 34]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: This streaky grass moth flies late, at the end of summer and in early autumn. Its caterpillars feed in lawns and pastures, and sometimes on wheat and rye.
@@ -147,6 +157,7 @@ Anageshna primordialis:
   size: [12, 16]
   colours: [brown, yellow, white]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   look: tiny long-legged brown moth with angular cream patches and wavy lines
 
@@ -161,6 +172,7 @@ Anania funebris:
   size: [19, 23]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: Black with eight big white spots, it flies in sunshine with a spinning flight that is hard to follow. The caterpillar eats goldenrod.
@@ -178,6 +190,7 @@ Anania hortulata:
   size: [24, 32]
   colours: [white, black, yellow]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [gardens, hedges]
   danger: harmless
   behaviour:
     en: Black and white wings and a yellow body make this moth easy to recognise. It flutters out of nettle beds by day and comes to windows at night. Its caterpillar rolls a nettle leaf around itself and spends the winter in a silk cocoon.
@@ -202,6 +215,7 @@ Apogeshna stenialis:
   size: [13, 18]
   colours: [white, brown]
   regions: [eastern-north-america, central-america]
+  habitats: [woods]
   danger: harmless
   look: small long-legged moth with narrow wings chequered in white and brown
 
@@ -212,6 +226,7 @@ Argyria lacteella:
   size: [10, 14]
   colours: [white, brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: This tiny satin-white moth has a dark dot in the middle of each forewing. It lives in grassy places from the southern United States to South America.
@@ -233,6 +248,7 @@ Blepharomastix ranalis:
   size: [16, 21]
   colours: [brown, yellow]
   regions: [eastern-north-america, central-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Each pale brown forewing carries small spots that look hollow, like tiny rings. Its caterpillar feeds on goosefoot.
@@ -254,6 +270,7 @@ Bradina diagonalis:
   look: grey-brown moth with a straight dark diagonal line and long thin abdomen
 
 Calamotropha paludella:
+  habitats: [marshes]
   look: narrow plain buff-brown snouted moth with tiny dark dots and white hindwings
 
 Camptomastix hisbonalis:
@@ -266,6 +283,7 @@ Cataclysta:
   size: [17, 24]
   colours: [white]
   regions: [europe]
+  habitats: [ponds, marshes]
 
 Cataclysta lemnata:
   name:
@@ -298,6 +316,7 @@ Chalcoela iphitalis:
   size: [15, 20]
   colours: [orange, grey, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [towns, gardens]
   danger: harmless
   behaviour:
     en: 'Its caterpillars do not eat leaves: they live in the nests of paper wasps and eat the young wasps. The mother sneaks up at night to lay her eggs.'
@@ -307,6 +326,7 @@ Chalcoela iphitalis:
   look: small moth with orange inner wings, sooty grey outer wings and black hindwing spots
 
 Chilo phragmitella:
+  habitats: [marshes]
   look: long narrow straw-brown moth with pointed wings and a very long snout
 
 Chrysendeton:
@@ -325,6 +345,7 @@ Chrysoteuchia culmella:
   size: [18, 24]
   colours: [brown, yellow]
   regions: [europe, northern-asia]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: In midsummer, almost every step through a meadow sends one of these moths flying. It lands head down on a stem and seems to turn into straw. Its caterpillars live at the foot of grasses, and its wing tips shine like gold.
@@ -339,6 +360,7 @@ Chrysoteuchia topiarius:
   size: [16, 21]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: The caterpillars chew grass roots, and also gnaw the bark from cranberry stems. That is why growers call this insect the cranberry girdler.
@@ -362,6 +384,8 @@ Cnaphalocrocis medinalis:
   size: [15, 20]
   colours: [yellow, brown]
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [fields]
+  rarity: 2
   danger: harmless
   behaviour:
     en: The caterpillar stitches a rice leaf into a tube and scrapes it from inside, leaving white streaks. Each year the moths ride the wind far north into China, Korea and Japan.
@@ -374,6 +398,7 @@ Cnaphalocrocis poeyalis:
   size: [15, 20]
   colours: [brown, yellow]
   regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [fields]
   danger: harmless
   behaviour:
     en: This small, finely lined moth lives in warm lands from Africa to the Pacific islands. Its caterpillar hides in rolled leaves of rice and other grasses.
@@ -403,6 +428,7 @@ Conchylodes ovulalis:
   size: [23, 30]
   colours: [white, black]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Dark stripes cross its white wings like a zebra's, and its body has an orange band near the tip. The caterpillar is said to feed on American sycamore.
@@ -433,11 +459,13 @@ Conogethes punctiferalis:
 Crambus:
   size: [14, 32]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, pastures]
 
 Crambus agitatellus:
   size: [17, 22]
   colours: [white, orange, brown]
   regions: [eastern-north-america]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: Walk across a summer lawn and this little moth may flutter up ahead of you. It lands on a stem and rolls its wings tight, so that it looks like a grass seed. Up close, it is striped with gold and satin white.
@@ -473,6 +501,7 @@ Crambus perlella:
   size: [21, 28]
   colours: [white, yellow]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: Its narrow wings shine like mother-of-pearl, sometimes with grey streaks. On summer days it sits head down on grass stems in dry meadows.
@@ -520,6 +549,7 @@ Culladia cuneiferellus:
   size: [11, 16]
   colours: [grey, white, brown]
   regions: [australia, new-zealand-pacific]
+  habitats: [meadows, pastures]
   danger: harmless
   look: tiny slim whitish-grey snouted moth with dark wedge marks and zigzag lines
 
@@ -553,6 +583,7 @@ Cydalima perspectalis:
   size: [36, 45]
   colours: [white, brown]
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [towns, gardens]
   danger: mild
   dangerNote:
     en: The caterpillar does not sting, but it stores poison from box leaves. Never put one in your mouth, and wash your hands after touching it.
@@ -583,6 +614,7 @@ Desmia funeralis:
   size: [20, 28]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: This black moth with white spots flies by day as well as at night. Its caterpillar folds a grape leaf over with silk and feeds inside.
@@ -603,6 +635,7 @@ Diacme adipaloides:
   size: [17, 23]
   colours: [yellow, brown, orange]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   look: small yellow-orange moth with brown wavy lines and broad dusky borders
 
@@ -623,6 +656,7 @@ Diaphania hyalinata:
   size: [25, 31]
   colours: [white, brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: It waves a bushy tuft at the tip of its body while resting on pearly, dark-edged wings. The green caterpillars eat the leaves of melons, squashes and cucumbers.
@@ -637,6 +671,7 @@ Diaphania indica:
   size: [22, 28]
   colours: [white, brown]
   regions: [eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: Originally from southern Asia, it now follows cucumbers and gourds around the tropics. The female twirls an orange-brown brush on her tail to spread her scent.
@@ -651,6 +686,8 @@ Diaphania nitidalis:
   size: [25, 32]
   colours: [brown, yellow]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [gardens, fields]
+  rarity: 2
   danger: harmless
   behaviour:
     en: This moth waves a brush of scales at the tip of its tail to spread its scent. It flies at night in warm parts of the Americas. Its caterpillars eat squash flowers and then bore into cucumbers and melons.
@@ -685,6 +722,7 @@ Diastictis fracturalis:
   size: [18, 24]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, dry-grassland]
   danger: harmless
   look: small tan moth with clusters of dark-edged silvery white spots
 
@@ -708,6 +746,7 @@ Dicymolomia julianalis:
   size: [14, 19]
   colours: [orange, brown, white]
   regions: [eastern-north-america]
+  habitats: [marshes, ponds]
   danger: harmless
   behaviour:
     en: Its caterpillar has odd tastes. It lives in cattail heads or in prickly pears, and even creeps into bagworm cases to eat the eggs.
@@ -728,6 +767,9 @@ Dolicharthria bruguieralis:
 Dolicharthria punctalis:
   look: long-legged brown moth with a small white crescent on each narrow wing
 
+Donacaula:
+  habitats: [marshes]
+
 Donacaula forficella:
   look: ochre long-snouted moth with pointed wings and a dark streak slanting from the tip
 
@@ -740,6 +782,7 @@ Ecpyrrhorrhoe rubiginalis:
 Elophila:
   size: [10, 30]
   regions: [western-north-america, eastern-north-america, europe, northern-asia, australia, new-zealand-pacific]
+  habitats: [ponds, marshes]
 
 Elophila ekthlipsis:
   look: brown and ochre moth with bold dark-outlined white patches and bands
@@ -748,6 +791,7 @@ Elophila gyralis:
   size: [17, 30]
   colours: [brown, orange, grey]
   regions: [eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: The caterpillar first nibbles water-lily leaves, then bores down into the leaf stalk under water. Male and female moths look so different that they seem to be two species.
@@ -760,6 +804,7 @@ Elophila icciusalis:
   size: [16, 25]
   colours: [yellow, white, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Look for this yellow and silver-white moth at the edge of ponds. Its caterpillar lives in the water, in a case cut from pondweed or other water plants.
@@ -778,6 +823,7 @@ Elophila obliteralis:
   size: [10, 22]
   colours: [brown, white, orange]
   regions: [western-north-america, eastern-north-america, new-zealand-pacific]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Its caterpillar lives on ponds, in a boat of its own making. It cuts out two pieces of floating leaf, joins them with silk and drifts about inside, nibbling water plants. The small dark moths rest on lily pads and come to lamps.
@@ -797,6 +843,7 @@ Euchromius ocellea:
   size: [16, 26]
   colours: [brown, yellow, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [dry-grassland, fields]
   danger: harmless
   behaviour:
     en: A row of glittering dots at the end of each wing looks like a tiny necklace. This slim moth rides warm winds, and has turned up on almost every continent. Its caterpillars feed on dry scraps of plants.
@@ -858,6 +905,7 @@ Eustixia pupula:
   size: [14, 18]
   colours: [white, black]
   regions: [eastern-north-america]
+  habitats: [fields, meadows]
   danger: harmless
   behaviour:
     en: With black dots on white, it looks like a tiny Dalmatian. Its caterpillar feeds on peppergrass and other plants of the cabbage family.
@@ -881,6 +929,8 @@ Evergestis forficalis:
   size: [25, 29]
   colours: [brown, yellow]
   regions: [europe, northern-asia]
+  habitats: [gardens, fields]
+  rarity: 2
   danger: harmless
   behaviour:
     en: Vegetable gardens are home to this straw-coloured moth, which flies at dusk. Its caterpillars hide under silk in the hearts of cabbages and nibble the leaves. They spend the winter in cocoons in the soil.
@@ -904,6 +954,7 @@ Evergestis pallidata:
   size: [24, 29]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [marshes, meadows]
   danger: harmless
   behaviour:
     en: This straw-coloured moth likes damp ground. Its purplish caterpillars feed together on wintercress, and sometimes on cabbages and turnips.
@@ -940,6 +991,7 @@ Glaphyria sesquistrialis:
   size: [12, 17]
   colours: [orange, brown, white]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Thin white lines run like ropes across its yellow-brown wings. Its caterpillars have been found living in the nests of ants.
@@ -974,6 +1026,7 @@ Glyphodes onychinalis:
   size: [16, 22]
   colours: [white, brown]
   regions: [western-north-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, scrub]
   danger: harmless
   behaviour:
     en: Its white wings are marbled with brown, like lace. The caterpillars eat plants with milky or bitter sap, such as swan plant and oleander.
@@ -1006,6 +1059,7 @@ Hellula hydralis:
   size: [16, 21]
   colours: [brown, grey]
   regions: [australia, new-zealand-pacific]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: This Australian moth lays its eggs on cabbages, canola and their relatives. The caterpillar burrows into the heart of the plant and webs the young leaves together.
@@ -1038,6 +1092,7 @@ Herpetogramma bipunctalis:
   size: [21, 27]
   colours: [brown, yellow]
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: Two dark dots mark each pale forewing. In warm countries its caterpillars web together the leaves of beet and amaranth.
@@ -1055,6 +1110,7 @@ Herpetogramma licarsisalis:
   size: [20, 26]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [pastures, gardens]
   danger: harmless
   behaviour:
     en: The caterpillars hide in silk tunnels by day and graze at night, sometimes stripping whole pastures of kikuyu grass. It has spread from the tropics to Hawaii, New Zealand and southern Europe.
@@ -1070,6 +1126,7 @@ Herpetogramma phaeopteralis:
   size: [17, 21]
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [pastures, gardens]
   danger: harmless
   behaviour:
     en: Clouds of these dull brown moths rise from lawns in Florida and along the Gulf Coast in late summer. At night their caterpillars chew ragged patches in St Augustine grass.
@@ -1085,6 +1142,7 @@ Hileithia magualis:
   size: [14, 19]
   colours: [white, brown]
   regions: [eastern-north-america, central-america]
+  habitats: [woods]
   danger: harmless
   look: small cream moth with brown lines, ringed spots and dark marks along the front edge
 
@@ -1104,6 +1162,7 @@ Hygraula nitens:
   size: [13, 18]
   colours: [brown, white]
   regions: [australia, new-zealand-pacific]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Its caterpillar lives under water in Australian and New Zealand ponds, breathing through gills. It builds a shelter from pieces of the water plants that it eats.
@@ -1118,6 +1177,7 @@ Hymenia perspectalis:
   size: [16, 22]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: White dashes and spots break up the brown of this small moth. It sips from flowers by day as well as by night, and often lands under a leaf. Its caterpillars eat beet, chard and amaranth in warm countries all round the world.
@@ -1133,6 +1193,7 @@ Lamprosema victoriae:
   size: [15, 21]
   colours: [yellow, brown]
   regions: [eastern-north-america]
+  habitats: [woods, gardens]
   danger: harmless
   look: small pale yellowish moth with dark wavy lines and outlined spots
 
@@ -1140,6 +1201,7 @@ Leucinodes cordalis:
   size: [22, 30]
   colours: [brown, white]
   regions: [australia, new-zealand-pacific]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: The pink caterpillar tunnels in the berries of poroporo, a wild nightshade, and sometimes in aubergines and tomatoes. The moth rests with its tail curled upwards.
@@ -1155,6 +1217,8 @@ Leucinodes orbonalis:
   size: [18, 24]
   colours: [white, brown]
   regions: [southern-asia]
+  habitats: [gardens, fields]
+  rarity: 2
   danger: harmless
   behaviour:
     en: A small round hole in an aubergine often means that this moth's pink caterpillar has been inside. It also tunnels in the shoots, making them droop. The white adult rests under leaves with its tail curled upwards.
@@ -1175,6 +1239,7 @@ Lineodes integra:
   size: [18, 23]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: It stands on long thin legs with narrow wings spread and its tail curled over its back. The caterpillar rolls the leaves of aubergines, peppers and tomatoes.
@@ -1216,6 +1281,7 @@ Lygropia rivulalis:
   size: [16, 20]
   colours: [white, brown]
   regions: [eastern-north-america]
+  habitats: [marshes, meadows]
   danger: harmless
   look: small cream-white moth with a network of thick brown lines
 
@@ -1231,6 +1297,7 @@ Maruca vitrata:
   size: [22, 28]
   colours: [brown, white]
   regions: [central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [fields]
   danger: harmless
   behaviour:
     en: Its brown forewings have clear windows. Across the tropics the spotted caterpillars bore into the flowers and pods of cowpeas and other beans.
@@ -1260,6 +1327,7 @@ Metasia suppandalis:
   look: tiny ochre-orange moth with thin wavy brown lines
 
 Metaxmeste phrygialis:
+  habitats: [mountains]
   look: small furry blackish moth with silvery blue-grey bands
 
 Microcrambus:
@@ -1270,6 +1338,7 @@ Microcrambus biguttellus:
   size: [13, 19]
   colours: [white, yellow]
   regions: [eastern-north-america]
+  habitats: [meadows, pastures]
   danger: harmless
   look: tiny white snouted moth with thin golden lines and two black dots
 
@@ -1277,6 +1346,7 @@ Microcrambus elegans:
   size: [12, 15]
   colours: [white, brown]
   regions: [eastern-north-america]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: Seen from above, the marks on this tiny white moth can look like a little face. It hides in grass by day and comes to lamps on summer nights. Its long snout is really a pair of furry feelers.
@@ -1292,6 +1362,7 @@ Microtheoris ophionalis:
   size: [10, 15]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [scrub, dry-grassland]
   danger: harmless
   look: minute reddish-brown moth with yellowish veins and a pale wavy outer line
 
@@ -1299,6 +1370,7 @@ Microtheoris vibicalis:
   size: [9, 13]
   colours: [yellow, red, purple]
   regions: [western-north-america, eastern-north-america]
+  habitats: [scrub, dry-grassland]
   danger: harmless
   look: minute pale yellow moth with two slanting reddish-purple bands
 
@@ -1309,6 +1381,7 @@ Mimoschinia rufofascialis:
   size: [14, 19]
   colours: [red, brown, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, dry-grassland]
   danger: harmless
   behaviour:
     en: Reddish bands cross the pale wings of this moth of dry, open country. Its caterpillar eats the unripe seeds of mallows and hollyhocks.
@@ -1346,6 +1419,7 @@ Nacoleia rhoeoalis:
   size: [14, 19]
   colours: [brown, grey]
   regions: [australia]
+  habitats: [woods, gardens]
   danger: harmless
   look: small speckled grey-brown moth with dark wavy lines and outlined spots
 
@@ -1377,6 +1451,7 @@ Nomophila nearctica:
   size: [24, 35]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [fields, meadows]
   danger: harmless
   behaviour:
     en: It folds its long wings so tightly that it looks like a splinter on legs. This moth springs up from lawns and fields, where its caterpillars eat grass and clover. It is a traveller, and moves far north in summer.
@@ -1392,6 +1467,7 @@ Nomophila noctuella:
   size: [26, 32]
   colours: [brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [fields, meadows]
   danger: harmless
   behaviour:
     en: At rest it lays one wing over the other and looks long and narrow. It is a great traveller, flying from the Mediterranean to northern Europe, in some years in huge numbers.
@@ -1399,6 +1475,9 @@ Nomophila noctuella:
     es: 'En reposo monta un ala sobre la otra y se ve larga y estrecha. Es una gran viajera: vuela del Mediterráneo al norte de Europa, algunos años en masa.'
     de: In Ruhe legt er die Flügel übereinander und wirkt lang und schmal. Er wandert vom Mittelmeer bis nach Nordeuropa, in manchen Jahren in riesiger Zahl.
   look: long narrow brown moth with overlapping wings, dark kidney-shaped blotches and long legs
+
+Nymphula:
+  habitats: [ponds, marshes]
 
 Nymphula nitidulata:
   look: small shining white moth with looping brown bands and yellowish borders
@@ -1418,6 +1497,7 @@ Orocrambus:
   size: [18, 45]
   colours: [brown]
   regions: [new-zealand-pacific]
+  habitats: [meadows, pastures]
 
 Orocrambus angustipennis:
   look: long narrow pale ochre grass moth with whitish streaks and pointed wings
@@ -1426,6 +1506,7 @@ Orocrambus flexuosellus:
   size: [19, 26]
   colours: [brown, white]
   regions: [new-zealand-pacific]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: Found only in New Zealand, it flits up from lawns and paddocks all summer. Its caterpillar eats both native grasses and those that settlers brought.
@@ -1443,6 +1524,8 @@ Ostrinia furnacalis:
   size: [22, 32]
   colours: [yellow, brown]
   regions: [northern-asia, southern-asia, australia]
+  habitats: [fields]
+  rarity: 2
   danger: harmless
   behaviour:
     en: In Asia, this moth's caterpillars bore into the stalks and cobs of maize. The adults hide in the fields by day. A courting male rubs his wings against his body to whisper a song too high for our ears.
@@ -1460,6 +1543,7 @@ Ostrinia nubilalis:
   size: [24, 33]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [fields]
   danger: harmless
   behaviour:
     en: The caterpillars of this plain moth tunnel inside maize stalks until they snap in the wind. They spend the winter in the stubble. Many farmers fight them with tiny wasps, which lay their own eggs inside the moth's eggs.
@@ -1467,10 +1551,10 @@ Ostrinia nubilalis:
     es: Las orugas de esta discreta polilla taladran los tallos del maíz hasta que el viento los parte. Pasan el invierno en el rastrojo. Muchos agricultores las combaten con avispas diminutas que ponen sus huevos dentro de los de la polilla.
     de: Die Raupen dieses schlichten Falters bohren in Maisstängeln, bis sie im Wind knicken. Sie überwintern in den Stoppeln. Viele Bauern bekämpfen sie mit winzigen Wespen, die ihre Eier in die Eier des Falters legen.
   look: pale yellow or brown triangular moth with zigzag cross lines
-  larvaLook: pinkish-grey caterpillar with small brown spots and a dark head, inside a maize stalk
   forms:
     female: pale straw-yellow triangular moth with thin brown zigzag cross lines
     male: grey-brown triangular moth with jagged yellow bands and a small yellow patch
+  larvaLook: pinkish-grey caterpillar with small brown spots and a dark head, inside a maize stalk
 
 Ostrinia penitalis:
   look: orange-brown triangular moth with zigzag darker lines and a dusky central smudge
@@ -1492,6 +1576,7 @@ Palpita magniferalis:
   size: [22, 28]
   colours: [grey, white, black]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Dark blotches on pale grey hide it well on bark. Its caterpillar eats ash leaves, so it lives in woods where ash trees grow.
@@ -1507,6 +1592,7 @@ Palpita quadristigmalis:
   size: [25, 31]
   colours: [white, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [gardens, hedges]
   danger: harmless
   behaviour:
     en: Its see-through white wings have a brown front edge with a few tiny dark dots. The caterpillar feeds on privet hedges.
@@ -1522,6 +1608,7 @@ Palpita vitrealis:
   size: [27, 31]
   colours: [white, brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  habitats: [orchards, gardens]
   danger: harmless
   behaviour:
     en: This glassy white moth lives around the Mediterranean and sometimes wanders far north. Its green caterpillars eat the tender shoots of olive trees and jasmine.
@@ -1536,6 +1623,7 @@ Pantographa limata:
   size: [32, 40]
   colours: [yellow, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: The caterpillar cuts partway across a basswood leaf and rolls the flap into a hanging cone. It lives and feeds inside during late summer.
@@ -1551,6 +1639,7 @@ Parapediasia teterrellus:
   size: [15, 21]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, northern-asia]
+  habitats: [pastures, gardens]
   danger: harmless
   behaviour:
     en: At dusk the females flutter low over lawns and drop their eggs into the grass. The caterpillars are fond of bluegrass, and the species has spread from America to Japan.
@@ -1562,11 +1651,13 @@ Parapediasia teterrellus:
 Parapoynx:
   size: [12, 30]
   regions: [western-north-america, eastern-north-america, europe, sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [ponds, marshes]
 
 Parapoynx allionealis:
   size: [15, 23]
   colours: [white, brown, orange]
   regions: [eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: This white moth with orange-brown bands stays near ponds in eastern North America. Its caterpillar lives under water on watermilfoil and other plants.
@@ -1579,6 +1670,7 @@ Parapoynx badiusalis:
   size: [16, 23]
   colours: [white, brown, orange]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Chestnut bands decorate its white wings. The caterpillar breathes with feathery gills and lives on pondweed in lakes, wrapped in bits of leaf.
@@ -1594,6 +1686,7 @@ Parapoynx diminutalis:
   size: [12, 19]
   colours: [white, brown, orange]
   regions: [eastern-north-america, sub-saharan-africa, southern-asia, australia]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Its underwater caterpillar eats hydrilla, a weed that chokes lakes. The moth has travelled with aquarium plants, and reached Florida from Asia in the 1970s.
@@ -1609,6 +1702,7 @@ Parapoynx maculalis:
   size: [18, 25]
   colours: [white, grey, brown]
   regions: [eastern-north-america]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Some are white with dark patches and others are dusky all over. The caterpillars live in the water and cut their shelters from water-lily leaves.
@@ -1638,6 +1732,7 @@ Patania ruralis:
   size: [28, 40]
   colours: [yellow, white, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, hedges]
   danger: harmless
   behaviour:
     en: In the right light, its wings shimmer pink and gold like the inside of a shell. Its caterpillar lives in a rolled nettle leaf. To escape danger, it can curl into a wheel and roll away backwards.
@@ -1667,6 +1762,7 @@ Perispasta caeculalis:
   size: [16, 21]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: This small dark moth has a pale, curved window in each forewing. It is easily flushed from meadows by day, and its English name honours the American naturalist Titian Peale.
@@ -1678,11 +1774,13 @@ Perispasta caeculalis:
 Petrophila:
   size: [11, 24]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams]
 
 Petrophila bifascialis:
   size: [12, 22]
   colours: [white, orange, brown]
   regions: [eastern-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: Two orange-brown bands cross its wings, and a row of glittering black spots looks like a jumping spider's eyes. The caterpillar scrapes algae from stones in fast streams.
@@ -1701,6 +1799,7 @@ Petrophila jaliscalis:
   size: [14, 22]
   colours: [brown, grey, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: Named after Jalisco in Mexico, it lives along rivers north to Texas and California. Its caterpillar grazes algae beneath a silk sheet on a rock under water.
@@ -1741,6 +1840,7 @@ Pyrausta acrionalis:
   size: [14, 18]
   colours: [purple, red, yellow]
   regions: [eastern-north-america]
+  habitats: [gardens, meadows]
   danger: harmless
   behaviour:
     en: This little wine-red and yellow moth lives in eastern North America. Its caterpillars eat mint, so it turns up in herb gardens.
@@ -1760,6 +1860,7 @@ Pyrausta aurata:
   size: [15, 20]
   colours: [purple, yellow, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, dry-grassland]
   danger: harmless
   behaviour:
     en: A pot of mint or marjoram is enough to bring this purple and gold moth to your garden. It flits about in the sunshine and perches on the leaves. Its caterpillars happily eat the strong-smelling herbs that put most insects off.
@@ -1772,6 +1873,7 @@ Pyrausta bicoloralis:
   size: [14, 19]
   colours: [orange, brown, purple]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, woods]
   danger: harmless
   look: tiny moth with yellow-orange inner wings and purplish-brown outer wings
 
@@ -1787,6 +1889,7 @@ Pyrausta despicata:
   size: [14, 20]
   colours: [brown, grey, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: This small brown moth whizzes over short, dry turf in the sunshine and is hard to follow. When it settles, look for straw-coloured bands on its hind wings. Its caterpillars live in silk tunnels at the foot of plantains.
@@ -1802,6 +1905,7 @@ Pyrausta inornatalis:
   size: [12, 16]
   colours: [red, purple]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [gardens, scrub]
   danger: harmless
   behaviour:
     en: Its forewings are plain deep pink, without any pattern. The caterpillars eat the flowers of sages, and it has spread across the United States with garden plants.
@@ -1814,6 +1918,7 @@ Pyrausta laticlavia:
   size: [14, 19]
   colours: [purple, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [gardens, scrub]
   danger: harmless
   behaviour:
     en: Broad pink-purple stripes on yellow make this tiny moth easy to know. In gardens of the southern United States its caterpillar feeds on rosemary.
@@ -1832,6 +1937,7 @@ Pyrausta orphisalis:
   size: [14, 18]
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: It visits flowers in sunshine, showing an orange spot on each forewing and an orange bar behind. The caterpillars eat bee balm and other mints.
@@ -1859,6 +1965,7 @@ Pyrausta purpuralis:
   size: [16, 22]
   colours: [purple, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: A broken row of golden spots crosses its purple wings. It flies by day and night over dry grassland, where its caterpillar eats thyme and wild mint.
@@ -1877,6 +1984,7 @@ Pyrausta signatalis:
   size: [15, 20]
   colours: [red, purple, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [gardens, meadows]
   danger: harmless
   behaviour:
     en: Its wings are the colour of raspberries, but that is not what it eats. The spotted caterpillar lives in the flower heads of bee balm and horsemint.
@@ -1892,6 +2000,7 @@ Pyrausta tyralis:
   size: [14, 18]
   colours: [red, purple, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, scrub]
   danger: harmless
   behaviour:
     en: This crimson and yellow moth sips from flowers in broad daylight. In Florida its caterpillar feeds on wild coffee bushes.
@@ -1907,6 +2016,7 @@ Pyrausta volupialis:
   size: [17, 22]
   colours: [red, purple, white]
   regions: [western-north-america, central-america]
+  habitats: [gardens, scrub]
   danger: harmless
   behaviour:
     en: Two thin white lines cross its deep pink wings. It has become common in Californian gardens, where the caterpillar feeds on rosemary.
@@ -1919,6 +2029,7 @@ Samea baccatalis:
   size: [20, 26]
   colours: [brown, yellow, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [gardens, meadows]
   danger: harmless
   look: golden-brown moth with many dark-edged translucent pale spots
 
@@ -1926,6 +2037,7 @@ Samea ecclesialis:
   size: [18, 23]
   colours: [brown, white]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [gardens, meadows]
   danger: harmless
   behaviour:
     en: Rows of glassy white patches chequer its brown wings. It is common at lights in Florida and tropical America, and its caterpillar eats a weed called Mexican clover.
@@ -1938,6 +2050,7 @@ Samea multiplicalis:
   size: [15, 21]
   colours: [brown, white]
   regions: [eastern-north-america, central-america, south-america, australia]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Its caterpillars eat floating plants such as water lettuce and salvinia ferns. People took it to Australia to help clear these weeds from lakes.
@@ -1950,11 +2063,15 @@ Sameodes cancellalis:
   size: [19, 24]
   colours: [brown, yellow, white]
   regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [fields, meadows]
   danger: harmless
   look: ochre-brown moth with a lattice of dark-edged translucent white spots
 
 Saucrobotys futilalis:
   look: dull orange-brown triangular moth with faint saw-toothed lines
+
+Schoenobius:
+  habitats: [marshes]
 
 Schoenobius gigantella:
   look: large long-snouted ochre-brown moth with dark dots or a dark lengthwise stripe
@@ -1965,6 +2082,8 @@ Scirpophaga incertulas:
   size: [20, 34]
   colours: [yellow, brown]
   regions: [northern-asia, southern-asia]
+  habitats: [fields]
+  rarity: 2
   danger: harmless
   behaviour:
     en: Asian rice farmers know this pale moth well. Its caterpillar lives inside a rice stem and eats it hollow, so that the ear turns white and empty. The mother covers her eggs with a blanket of hair from her own tail.
@@ -1988,6 +2107,7 @@ Scoparia biplagialis:
   size: [13, 18]
   colours: [grey, black, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   look: small narrow triangular grey moth with black dashes and a blotch near the front edge
 
@@ -2016,6 +2136,7 @@ Sitochroa palealis:
   size: [26, 34]
   colours: [white, yellow, green]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: This pale, greenish moth flies up from dry meadows where wild carrot grows. When the flower heads curl up like little birds' nests, its spotted caterpillars live inside. Each spins a silk tube there and eats the seeds.
@@ -2033,6 +2154,7 @@ Spoladea recurvalis:
   size: [20, 24]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: A white stripe runs right across this small brown moth. It flits up from low plants by day and visits flowers, and its caterpillars web the leaves of beet and spinach. Tiny as it is, it can cross seas on the wind.
@@ -2051,6 +2173,7 @@ Syngamia florella:
   size: [14, 19]
   colours: [brown, orange, yellow]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [gardens, meadows]
   danger: harmless
   behaviour:
     en: Bright yellow-orange patches and a red-orange body make it look like a tiny butterfly. It visits flowers by day, and its caterpillar eats buttonweeds.
@@ -2084,6 +2207,7 @@ Udea ferrugalis:
   size: [18, 22]
   colours: [orange, brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: This rusty little moth migrates north through Europe and is seen most in autumn. Its caterpillar is not fussy and eats burdock, mint, strawberry and many other plants.
@@ -2111,6 +2235,7 @@ Udea rubigalis:
   size: [16, 21]
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: This little tan triangle is a regular at porch lights until late in autumn. Its see-through green caterpillars tie leaves together with silk and feed inside. They like celery, but will eat dozens of other plants, even in greenhouses.
@@ -2147,6 +2272,7 @@ Uresiphita reversalis:
   size: [27, 34]
   colours: [brown, orange, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [gardens, scrub]
   danger: mild
   adultDanger: harmless
   behaviour:
@@ -2160,6 +2286,7 @@ Urola nivalis:
   size: [15, 23]
   colours: [white]
   regions: [eastern-north-america]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: This little moth gleams like white satin, with a thin golden hem. It rests among grasses and shrubs by day, holding its wings like a steep roof. Look for it beside a lamp on warm summer nights.

@@ -13,6 +13,7 @@ Depressariidae:
   size: [10, 32]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: Many of these moths are so flat that they can slip into a crack in bark, and some sleep there all winter. They come out at night and visit lamps. Their caterpillars mostly feed in leaves or flowers tied together with silk.
@@ -30,6 +31,7 @@ Agonopterix alstroemeriana:
   size: [17, 20]
   colours: [white, brown, grey]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, new-zealand-pacific]
+  habitats: [meadows, hedges]
   danger: harmless
   dangerNote:
     en: The moth is harmless, but it lives on hemlock, a very poisonous plant. Leave the plant and its caterpillars alone, and never taste it.
@@ -103,6 +105,7 @@ Carcina quercana:
   size: [16, 22]
   colours: [purple, yellow, orange]
   regions: [western-north-america, europe, north-africa-middle-east]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: This pink and yellow moth has antennae as long as its wings. Its green caterpillar lives under a flat silk web beneath an oak or beech leaf.
@@ -169,6 +172,7 @@ Machimia tentoriferella:
   size: [20, 27]
   colours: [brown, yellow]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: The caterpillar stretches a silk tent under a leaf of maple, oak, ash or another tree. The pale, dotted moth appears in early autumn.

@@ -13,6 +13,7 @@ Drepanidae:
   size: [18, 80]
   colours: []
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Some of these moths have hooked wing tips and look like dead leaves, while others are patterned like bark. They fly at night in woods and hedges. Their caterpillars eat the leaves of trees and shrubs, and many rest with their tails in the air.
@@ -64,6 +65,7 @@ Drepana arcuata:
   size: [25, 40]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: With its hooked wings spread flat, this moth looks like a fallen birch leaf. Its caterpillar builds a silk shelter on birch or alder. If another comes too close, it drums and scrapes on the leaf to tell it to go away.
@@ -76,6 +78,7 @@ Drepana bilineata:
   size: [26, 35]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Two straight lines cross its scalloped, hooked wings. The knobbly caterpillar sits on birch or alder and looks like a scrap of dead leaf.
@@ -94,6 +97,7 @@ Drepana falcataria:
   size: [28, 40]
   colours: [brown, yellow]
   regions: [europe, northern-asia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Each hooked forewing has a dark round spot like a little pebble. The caterpillar folds over the edge of a birch or alder leaf to make a shelter.
@@ -130,6 +134,7 @@ Habrosyne pyritoides:
   size: [36, 44]
   colours: [brown, grey, orange]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: Its wings look like a chip of flint, smooth grey beside fine orange zigzags. The rusty caterpillar has a white spot like an eye on each side and eats bramble at night.
@@ -142,6 +147,7 @@ Habrosyne scripta:
   size: [30, 40]
   colours: [brown, grey, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: Fine white zigzags run over its wings like handwriting. The caterpillar feeds on wild raspberries and blackberries in North American woods.
@@ -168,6 +174,7 @@ Oreta rosea:
   size: [25, 35]
   colours: [yellow, brown, purple]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Some are rosy brown with yellow, and others brown all over like a dry leaf. The caterpillar eats viburnum and ends in a long pointed tail.
@@ -180,12 +187,14 @@ Oreta rosea:
     brown form: hook-tipped moth, rusty or purplish brown all over, like a dead leaf
 
 Polyploca ridens:
+  habitats: [oak-woods]
   look: furry moth mottled dark green and grey with frosty white wavy lines
 
 Pseudothyatira cymatophoroides:
   size: [38, 46]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: It comes in two forms, one plain grey-brown and one with bold dark bands. The caterpillar eats birch, alder and other trees, and hides between leaves by day.
@@ -217,6 +226,7 @@ Thyatira batis:
   size: [34, 44]
   colours: [brown, white]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: The pink spots on its wings look like fallen peach petals. Its caterpillar lives on bramble and raspberry, and when young it passes for a bird dropping.
@@ -237,6 +247,7 @@ Watsonalla binaria:
   size: [20, 32]
   colours: [orange, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [oak-woods]
   danger: harmless
   behaviour:
     en: Two small dark dots sit on each orange-brown, hooked wing. The caterpillar eats oak leaves, and males sometimes fly around the treetops by day.
@@ -252,6 +263,7 @@ Watsonalla cultraria:
   size: [22, 33]
   colours: [orange, brown]
   regions: [europe]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: It lives wherever beech trees grow, since its caterpillar eats their leaves. A darker band crosses its orange wings, and the males fly in sunshine.

@@ -13,6 +13,7 @@ Dryadaulidae:
   size: [7, 11]
   colours: [white, brown]
   regions: [western-north-america, eastern-north-america, new-zealand-pacific]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: These tiny moths are easy to miss among dead leaves, where their caterpillars live. They sometimes turn up on walls near lamps. The best known kind runs in little circles after landing, as if it were dancing.

@@ -13,6 +13,7 @@ Elachistidae:
   size: [8, 14]
   colours: []
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods, meadows]
   danger: harmless
   behaviour:
     en: Many caterpillars of this family are so thin that they live inside a blade of grass, eating a pale tunnel along it. Others burrow in bark or seeds. The tiny moths stay close to the plants where they grew up.

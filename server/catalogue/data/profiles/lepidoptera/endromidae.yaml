@@ -13,6 +13,7 @@ Endromidae:
   size: [50, 90]
   colours: [brown, white, orange]
   regions: [europe, northern-asia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: These furry moths appear in birch woods very early in spring. The males zigzag through the sunshine, following the scent of a female with their feathery antennae. The young caterpillars huddle together on twigs and eat the new leaves.

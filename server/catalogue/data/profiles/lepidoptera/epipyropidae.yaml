@@ -13,6 +13,7 @@ Epipyropidae:
   size: [8, 13]
   colours: [black, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: The caterpillars of these little moths do not eat leaves. Each one rides on a planthopper and sucks its juices, wrapped in a coat of fluffy white wax. The dark adults live only a short time and sometimes come to lamps.

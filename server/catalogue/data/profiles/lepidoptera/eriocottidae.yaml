@@ -13,6 +13,7 @@ Eriocottidae:
   size: [14, 25]
   colours: [grey, brown]
   regions: [europe]
+  habitats: [dry-grassland, scrub]
   danger: harmless
   behaviour:
     en: These drab little moths live in dry, open country. Their caterpillars stay hidden near the ground and are hardly ever seen. In some kinds the female cannot fly.

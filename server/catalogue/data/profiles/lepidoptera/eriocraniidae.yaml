@@ -13,6 +13,7 @@ Eriocraniidae:
   size: [9, 14]
   colours: [yellow, purple]
   regions: [eastern-north-america, europe, north-africa-middle-east]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: These glittering moths fly around oaks in spring, just as the leaves unfold. Their caterpillars have no legs and feed inside a leaf, making a pale blister.
@@ -25,4 +26,5 @@ Dyseriocrania griseocapitella:
   look: tiny golden-bronze moth with dark speckles and a shaggy grey head
 
 Dyseriocrania subpurpurella:
+  habitats: [oak-woods]
   look: tiny shiny pale gold moth flecked with purple, wings held like a tent

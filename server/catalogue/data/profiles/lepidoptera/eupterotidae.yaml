@@ -13,6 +13,7 @@ Eupterotidae:
   size: [80, 125]
   colours: [brown, yellow]
   regions: [sub-saharan-africa]
+  habitats: [woods, scrub]
   danger: caution
   dangerNote:
     en: The caterpillar's hairs can cause a painful rash. Do not touch it; if you did, wash your skin and tell an adult.

@@ -13,6 +13,7 @@ Euteliidae:
   size: [20, 40]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
     en: Many of these night-flying moths rest with crumpled wings and their tail curled up, like a scrap of dead leaf. Their caterpillars eat the leaves of trees and shrubs such as sumac and mango.
@@ -31,6 +32,7 @@ Marathyssa inficita:
   size: [24, 28]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: It rests with its wings rolled up and its tail raised, like a broken bit of twig. The caterpillar feeds on sumac.
@@ -43,6 +45,7 @@ Paectes abrostoloides:
   size: [27, 32]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: This grey-brown moth has a curved pale patch near the base of each wing. Its green caterpillar eats the leaves of sweetgum trees.
@@ -55,6 +58,7 @@ Paectes oculatrix:
   size: [22, 27]
   colours: [brown, white]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: A large eye-like ring stares from each forewing. Its caterpillar happily eats poison ivy, a plant that people must not touch.

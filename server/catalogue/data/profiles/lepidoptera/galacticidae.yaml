@@ -13,6 +13,7 @@ Galacticidae:
   size: [12, 16]
   colours: [grey, black]
   regions: [western-north-america, eastern-north-america, northern-asia]
+  habitats: [towns, woods]
   danger: harmless
   behaviour:
     en: The caterpillars of these little moths tie the leaves of silk trees and honey locusts together with silk. When disturbed, they wriggle and drop on a thread.

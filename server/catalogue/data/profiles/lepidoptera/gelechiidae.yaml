@@ -13,6 +13,7 @@ Gelechiidae:
   size: [7, 24]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, woods, fields]
   danger: harmless
   behaviour:
     en: These tiny moths have mouth feelers that curve up like horns. Their caterpillars feed hidden in folded leaves, seeds or stems. Some adults run round in circles on a leaf, as if dancing.
@@ -81,6 +82,7 @@ Chionodes mediofuscella:
   size: [11, 17]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [fields, meadows]
   danger: harmless
   behaviour:
     en: This tiny moth is pale at the front and smudged with black behind. Its caterpillar eats the seeds of giant ragweed.
@@ -115,6 +117,7 @@ Dichomeris flavocostella:
   size: [15, 18]
   colours: [black, white]
   regions: [eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: A cream stripe edges each dark wing. The caterpillar folds the leaves of goldenrods and asters to feed in hiding.
@@ -231,6 +234,7 @@ Stegasta bosqueella:
   size: [10, 13]
   colours: [black, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [fields, meadows]
   danger: harmless
   behaviour:
     en: The caterpillar is cream with a red collar behind its head. It feeds inside the folded young leaves of peanut plants.

@@ -13,6 +13,7 @@ Geometridae:
   size: [10, 90]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, hedges, gardens]
   danger: harmless
   behaviour:
     en: These slender moths mostly fly at night and spend the day pressed against bark or leaves. Their leaf-eating caterpillars walk in loops, as if measuring the ground. Many can freeze and look exactly like a twig.
@@ -45,6 +46,7 @@ Abraxas grossulariata:
     de: Stachelbeerspanner
   colours: [white, black, orange]
   regions: [europe, northern-asia]
+  habitats: [gardens, hedges, woods]
   look: white moth with bold black spots and an orange-yellow band
 
 Abraxas pantaria:
@@ -55,6 +57,7 @@ Abraxas sylvata:
     de: Ulmen-Harlekin
   colours: [white, grey, brown]
   regions: [europe, northern-asia]
+  habitats: [woods]
   danger: mild
   behaviour:
     en: It rests in full view on top of leaves, where it looks just like a bird dropping. The caterpillar feeds on elm in damp woods.
@@ -110,6 +113,7 @@ Agriopis leucophaearia:
   look: mottled brown triangular moth with a whitish central band between curved black lines
 
 Agriopis marginaria:
+  rarity: 2
   look: tawny brown moth with thin crosslines and a row of black edge dots
 
 Alcis repandata:
@@ -119,6 +123,7 @@ Alcis repandata:
   size: [35, 48]
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Its mottled wings vanish against bark, and hardly two are alike. The caterpillar sleeps through winter, then eats bilberry, birch, bramble and much else.
@@ -145,6 +150,7 @@ Alsophila pometaria:
   size: [26, 32]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: In late autumn the wingless females climb tree trunks to lay their eggs. In spring the caterpillars dangle on threads and can strip oaks, maples and elms.
@@ -163,6 +169,7 @@ Anavitrinella pampinaria:
   size: [23, 34]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Many grey moths look alike, but this one wears a pale belt. It comes to lights from spring to autumn. Its caterpillar eats everything from clover to apple leaves.
@@ -188,6 +195,7 @@ Anticlea vasiliata:
   size: [25, 32]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: One of the first moths of spring in northern woods, it varies greatly in its bands. The caterpillar eats wild raspberry leaves.
@@ -213,6 +221,7 @@ Aplocera plagiata:
   size: [32, 43]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: Three dark bars cross each grey wing. Its caterpillar eats St John's wort, and it was taken to North America to control that plant.
@@ -246,6 +255,7 @@ Arhodia lasiocamparia:
   size: [55, 72]
   colours: [brown, grey]
   regions: [australia]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: This stout Australian moth may be pinkish, grey or tan, with a dark blotch hidden under its wings. The caterpillar eats gum leaves.
@@ -276,6 +286,7 @@ Besma quercivoraria:
   size: [27, 41]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Fine brown lines and veins make its straw-coloured wings look like a dry leaf. The twig-like caterpillar is fond of oak, but eats other trees too.
@@ -297,6 +308,7 @@ Biston betularia:
   size: [38, 60]
   colours: [white, black, grey]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: When factory soot blackened the trees, black moths of this kind hid better and became common. With cleaner air, the speckled ones came back. The caterpillar changes colour to match its twig.
@@ -324,6 +336,9 @@ Biston suppressaria:
 Boudinotiana notha:
   look: grey-brown moth with faint pale marks and orange hindwings marked black
 
+Bupalus:
+  habitats: [conifer-woods]
+
 Bupalus piniaria:
   name:
     fr: Fidonie du pin
@@ -339,6 +354,7 @@ Cabera erythemaria:
   size: [22, 29]
   colours: [white, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, streams]
   danger: harmless
   behaviour:
     en: Its creamy wings look dusted with yellow-brown powder. It lives near willows and poplars, whose leaves feed its green caterpillar.
@@ -357,6 +373,7 @@ Cabera pusaria:
   size: [25, 32]
   colours: [white]
   regions: [europe, northern-asia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Three thin grey lines cross its pure white forewings. It flutters out of birches and alders when a branch is shaken, and its caterpillar eats their leaves.
@@ -377,6 +394,7 @@ Campaea margaritaria:
   size: [32, 50]
   colours: [green, white]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: Fresh from its pupa it is soft green, but within days it fades almost to white. It lives in leafy woods. In winter its caterpillar lies along twigs and nibbles bark.
@@ -391,6 +409,7 @@ Campaea perlata:
   size: [28, 51]
   colours: [green, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: This moth starts out pale green and fades to pearly white. Its fringed caterpillar eats many kinds of tree leaves and spends the winter pressed against bare bark.
@@ -402,6 +421,7 @@ Campaea perlata:
 Camptogramma bilineata:
   colours: [yellow, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: Fine ripples cover its golden wings, like those on a seashell. It flits out of hedges as you pass and hides under a leaf. The caterpillar eats chickweed and bedstraw.
@@ -413,6 +433,7 @@ Camptogramma bilineata:
 Caripeta:
   size: [27, 42]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods]
 
 Caripeta aequaliaria:
   look: reddish-tan moth with a darker pale-edged central band and pale spot
@@ -426,6 +447,7 @@ Caripeta divisata:
   size: [27, 38]
   colours: [grey, brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods]
   danger: harmless
   behaviour:
     en: A dark band with a white spot crosses each speckled forewing. The caterpillar eats the needles of spruce, fir and hemlock in late summer.
@@ -438,6 +460,7 @@ Caripeta piniata:
   size: [30, 38]
   colours: [orange, brown, white]
   regions: [eastern-north-america]
+  habitats: [conifer-woods]
   danger: harmless
   behaviour:
     en: Its orange-brown wings are streaked with silvery white. The caterpillar eats pine needles and looks like a rough pine twig.
@@ -501,6 +524,7 @@ Chiasmia aestimaria:
 Chiasmia clathrata:
   colours: [brown, white, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: Its wings look like a garden trellis. It flies in sunny meadows and often rests with them half raised, like a butterfly. The caterpillar eats clover and lucerne.
@@ -516,6 +540,7 @@ Chiasmia emersaria:
   size: [25, 34]
   colours: [brown, grey]
   regions: [southern-asia]
+  habitats: [tropical-forests, gardens]
   danger: harmless
   look: grey-brown speckled moth with a pale central band and angled hindwings
 
@@ -526,6 +551,7 @@ Chloraspilates bicoloraria:
   size: [19, 26]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, dry-grassland]
   danger: harmless
   look: small green moth with a brown line and dots and tan hindwings
 
@@ -542,6 +568,7 @@ Chlorochlamys chloroleucaria:
   size: [14, 23]
   colours: [green]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: This small green moth lives at the edges of fields. Its slim caterpillar eats blackberries and flower petals, and sticks out from them like a stalk.
@@ -563,6 +590,7 @@ Chloroclysta siterata:
   size: [26, 34]
   colours: [green, red]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: This green moth with reddish streaks appears in autumn. Only the females live through the winter, to lay their eggs on oaks and other trees in spring.
@@ -582,6 +610,7 @@ Chloroclystis filata:
   size: [18, 24]
   colours: [brown, grey]
   regions: [australia, new-zealand-pacific]
+  habitats: [gardens, scrub]
   danger: harmless
   behaviour:
     en: This small Australian moth has also settled in New Zealand. Its caterpillar eats flowers, among them those of wattles and gorse.
@@ -594,6 +623,7 @@ Chloroclystis inductata:
   size: [15, 21]
   colours: [brown, grey]
   regions: [new-zealand-pacific]
+  habitats: [woods, scrub]
   danger: harmless
   look: tiny brownish moth with fine wavy bands and spread narrow wings
 
@@ -635,6 +665,7 @@ Cingilia catenaria:
   size: [30, 40]
   colours: [white, black]
   regions: [eastern-north-america]
+  habitats: [heaths, marshes]
   danger: harmless
   behaviour:
     en: Chains of black dots cross its white wings, and it flies on early autumn days over bogs and heaths. The yellow caterpillars sometimes strip blueberry and sweetfern bushes.
@@ -647,6 +678,7 @@ Circopetes obtusata:
   size: [50, 65]
   colours: [grey, brown]
   regions: [australia]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: It rests with its body bent to one side, so that it looks like a broken dead leaf. The caterpillar lives on gum trees.
@@ -659,6 +691,7 @@ Cladara atroliturata:
   size: [23, 30]
   colours: [green, white, black]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Black lines wander over its pale green wings like scribbles. It flies in spring, and its caterpillar eats alder and birch leaves.
@@ -671,6 +704,7 @@ Cladara limitaria:
   size: [22, 30]
   colours: [grey, green, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods]
   danger: harmless
   behaviour:
     en: This mottled grey moth flies early in spring in evergreen forests. Its green caterpillar hides among the new needles of fir, spruce and hemlock.
@@ -731,6 +765,7 @@ Colostygia pectinataria:
   size: [22, 28]
   colours: [green, black]
   regions: [europe, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: It is moss green when new, but soon fades to yellowish white. The caterpillar eats bedstraws along hedges and woodland edges.
@@ -746,6 +781,7 @@ Colotois pennaria:
   size: [35, 48]
   colours: [orange, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: It flies on cold autumn nights, coloured like the falling leaves. The male has broad, feathery antennae, and the eggs wait on twigs until spring.
@@ -755,6 +791,7 @@ Colotois pennaria:
   look: furry orange-brown moth with two lines, white tip dot and feathery antennae
 
 Comibaena bajularia:
+  habitats: [oak-woods]
   look: bright green moth with cream and brown blotches at its wing corners
 
 Comostola:
@@ -766,6 +803,7 @@ Comostola laesaria:
   size: [12, 18]
   colours: [green]
   regions: [southern-asia, australia]
+  habitats: [tropical-forests]
   danger: harmless
   behaviour:
     en: This tiny blue-green moth is decorated with red and cream dots. It lives in warm forests from India to Australia.
@@ -787,6 +825,7 @@ Coryphista meadii:
   size: [30, 38]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [gardens, hedges]
   danger: harmless
   behaviour:
     en: Its plump caterpillar is dark with white stripes and an orange head. It eats barberry and Oregon grape, so the moth often lives in gardens.
@@ -802,6 +841,7 @@ Costaconvexa centrostrigaria:
   size: [17, 23]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: This little moth flies from early spring until the frosts. The female wears a darker band than the male. The caterpillar eats knotweed and smartweed.
@@ -820,6 +860,7 @@ Crocallis elinguaria:
   size: [32, 42]
   colours: [yellow, brown]
   regions: [europe, northern-asia]
+  habitats: [gardens, hedges]
   danger: harmless
   behaviour:
     en: A brown band with one black dot crosses each pale yellow forewing. Its eggs, shaped like tiny bricks, spend the winter in a row on a twig.
@@ -835,6 +876,7 @@ Crypsiphona ocultaria:
   size: [38, 50]
   colours: [grey, white, red]
   regions: [australia]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: From above it is plain grey, but underneath it is white with crimson and black bands. Its blue-green caterpillar holds itself stiff among gum leaves.
@@ -866,6 +908,7 @@ Cyclophora linearia:
   size: [26, 33]
   colours: [orange, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Three lines cross its clay-coloured wings. It lives in beech woods, and its pupa is tied to a leaf by a silk belt, like a butterfly's.
@@ -881,6 +924,7 @@ Cyclophora nanaria:
   size: [15, 20]
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  habitats: [gardens, scrub]
   danger: harmless
   look: small speckled tawny moth with a dark-ringed white dot on each wing
 
@@ -888,6 +932,7 @@ Cyclophora packardi:
   size: [17, 24]
   colours: [orange, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Each tawny wing has a small white dot ringed with dark. The caterpillar is thought to feed on oak and sweetfern.
@@ -903,6 +948,7 @@ Cyclophora pendulinaria:
   size: [17, 26]
   colours: [white, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Look for four little rings, one on each pale grey wing. The caterpillar eats birch, alder and sweetfern.
@@ -937,6 +983,7 @@ Declana floccosa:
   size: [27, 38]
   colours: [grey, brown]
   regions: [new-zealand-pacific]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: This furry grey New Zealand moth comes in many patterns. Its caterpillar has a fringe along its sides that blends it into twigs, on native trees and planted pines alike.
@@ -958,6 +1005,7 @@ Dichorda iridaria:
   size: [20, 30]
   colours: [green, white]
   regions: [eastern-north-america]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: Bold white lines cross its leaf-green wings. The brown caterpillar lives on sumac and has flaps along its sides, like a withered scrap of leaf.
@@ -981,6 +1029,7 @@ Didymoctenia exsuperata:
   size: [30, 40]
   colours: [grey, brown]
   regions: [australia]
+  habitats: [woods, scrub]
   danger: harmless
   look: speckled pale grey flat moth with thin wavy dark lines
 
@@ -993,6 +1042,7 @@ Digrammia atrofasciata:
   size: [22, 28]
   colours: [grey, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, scrub]
   danger: harmless
   look: grey moth with two thick black cross bands
 
@@ -1000,6 +1050,7 @@ Digrammia continuata:
   size: [22, 28]
   colours: [grey, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: Two dark curved lines cross its grey wings. The caterpillar is green with white flecks, and almost impossible to spot on the junipers that it eats.
@@ -1012,6 +1063,7 @@ Digrammia gnophosaria:
   size: [20, 28]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [woods, streams]
   danger: harmless
   behaviour:
     en: This dusty grey-brown moth has a small hollow spot on each forewing. Its caterpillar eats willow, so look near rivers and wet ground.
@@ -1030,6 +1082,7 @@ Digrammia ocellinata:
   size: [21, 27]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: A row of blurry dark spots runs near the edge of its grey wings. The caterpillar feeds on black locust trees.
@@ -1042,6 +1095,7 @@ Disclisioprocta stellata:
   size: [25, 33]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  habitats: [towns, gardens]
   danger: harmless
   behaviour:
     en: Many fine wavy lines ripple across its sombre brown wings. The caterpillar nibbles bougainvillea leaves at night in warm gardens.
@@ -1073,6 +1127,7 @@ Dysphania militaris:
   size: [75, 95]
   colours: [yellow, black, purple]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: mild
   behaviour:
     en: Bright yellow with blue-black marks, it flies slowly by day and is often taken for a butterfly. Its yellow, spotted caterpillar eats the leaves of Carallia trees.
@@ -1088,6 +1143,7 @@ Dyspteris abortivaria:
   size: [20, 28]
   colours: [green]
   regions: [eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: The hindwings of this pale green moth are oddly small beside its forewings. Its caterpillar eats wild grape and Virginia creeper.
@@ -1102,6 +1158,7 @@ Dysstroma citrata:
   size: [26, 36]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods, heaths]
   danger: harmless
   behaviour:
     en: It flies in late summer on moors and in northern woods, and its eggs wait out the winter. The caterpillar eats bilberry, willow and birch.
@@ -1114,6 +1171,7 @@ Dysstroma hersiliata:
   size: [24, 31]
   colours: [grey, orange]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: An orange bar crosses each grey forewing near its base. The caterpillar feeds on currant and gooseberry bushes.
@@ -1130,6 +1188,7 @@ Dysstroma truncata:
   size: [28, 38]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: The middle of its wings may be white, grey, black or rusty orange. Its slim green caterpillar eats bramble, strawberry, birch and many other plants.
@@ -1152,6 +1211,7 @@ Ecliptopera silaceata:
   size: [23, 30]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: The dark band on its wings is often cut in two by pale lines, and the male rests with his tail curled up. The caterpillar eats willowherbs.
@@ -1176,6 +1236,7 @@ Ectropis crepuscularia:
   size: [30, 42]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Fine toothed lines hide this moth on bark from early spring onwards. Its caterpillar is not fussy, and eats both broad leaves and conifer needles.
@@ -1202,6 +1263,7 @@ Ematurga atomaria:
   size: [22, 34]
   colours: [brown, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [heaths, meadows]
   danger: harmless
   behaviour:
     en: On sunny days, these freckled moths rise from heather and grass at every step. Males show off big feathery antennae. The caterpillar eats heather and clover.
@@ -1239,6 +1301,7 @@ Ennomos magnaria:
   size: [43, 60]
   colours: [orange, yellow, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: It flies in autumn and holds its ragged wings up like a curling maple leaf. Its caterpillar eats tree leaves and is one of the best twig copies in the woods.
@@ -1257,6 +1320,7 @@ Ennomos subsignaria:
   size: [35, 40]
   colours: [white]
   regions: [eastern-north-america]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: In outbreak years these pure white moths swirl around lights like a summer snowstorm. The caterpillars can strip elms, hickories, oaks and maples.
@@ -1281,6 +1345,7 @@ Epidesmia tryxaria:
   size: [30, 38]
   colours: [brown, grey]
   regions: [australia]
+  habitats: [woods, scrub]
   danger: harmless
   look: grey-tan triangular moth with a long snout and straight dark cross line
 
@@ -1288,6 +1353,7 @@ Epimecis hortaria:
   size: [43, 55]
   colours: [brown, grey, white]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Big as it is, this zigzagged moth is very hard to spot on bark. Its caterpillar has swollen shoulders and eats tulip tree and sassafras leaves.
@@ -1317,6 +1383,7 @@ Epirrhoe alternata:
   size: [20, 27]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: Its brown and white bands look like a patterned carpet. It is easily startled from hedges by day. The caterpillar eats bedstraws, including the sticky one that clings to socks.
@@ -1344,6 +1411,7 @@ Epirrita autumnata:
   size: [30, 40]
   colours: [grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods, heaths]
   danger: harmless
   behaviour:
     en: This silvery grey moth flies in autumn. About every ten years its green caterpillars strip whole birch forests in Lapland.
@@ -1359,6 +1427,7 @@ Epyaxa rosearia:
   size: [22, 30]
   colours: [brown]
   regions: [new-zealand-pacific]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: It lives only in New Zealand and may be pinkish, brown or greenish. The caterpillar eats low plants such as clover and watercress.
@@ -1381,6 +1450,7 @@ Erannis defoliaria:
   size: [35, 45]
   colours: [brown, yellow]
   regions: [europe, north-africa-middle-east]
+  habitats: [oak-woods, orchards]
   danger: harmless
   behaviour:
     en: Males fly on cold nights at the end of the year. The spotted female has no wings and climbs trunks like a spider. In spring the caterpillars eat tree leaves and dangle on threads.
@@ -1409,6 +1479,7 @@ Eubaphe mendica:
   size: [21, 30]
   colours: [yellow, grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Grey patches on its thin yellow wings look like holes in a worn coat. It flutters weakly through woods, and its caterpillar eats violets.
@@ -1432,6 +1503,7 @@ Euchlaena amoenaria:
   size: [30, 48]
   colours: [yellow, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   look: yellowish speckled moth with brown outer band and pale wingtip patch
 
@@ -1451,6 +1523,7 @@ Euchlaena serrata:
   size: [38, 52]
   colours: [yellow, brown]
   regions: [eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: Its yellow wings have broad brown borders, with the hind edges toothed like a saw. The caterpillar eats apple, maple and blueberry leaves.
@@ -1487,6 +1560,7 @@ Eulithis explanata:
   size: [26, 35]
   colours: [white, grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, heaths]
   danger: harmless
   behaviour:
     en: This whitish moth with a dark middle band flies in northern woods and bogs in summer. Its caterpillar feeds on blueberry bushes.
@@ -1535,6 +1609,7 @@ Euphyia intermediata:
   size: [20, 27]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: The dark band on its forewing juts out in a sharp angle against a white stripe. Its caterpillar eats low plants such as chickweed.
@@ -1598,6 +1673,7 @@ Eupithecia miserulata:
   size: [12, 20]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: This small grey moth holds its narrow wings straight out and flies from early spring to late autumn. Its caterpillar eats petals, often on asters and black-eyed Susans.
@@ -1648,6 +1724,7 @@ Eupithecia virgaureata:
   look: small grey moth with black central spots and speckled veins on its outstretched wings
 
 Eupithecia vulgata:
+  rarity: 2
   look: small dull brown moth with narrow outstretched wings and tiny white corner spots
 
 Eurranthis plummistaria:
@@ -1657,6 +1734,7 @@ Eusarca confusaria:
   size: [29, 41]
   colours: [brown, yellow]
   regions: [eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: This straw-coloured moth rises from long grass as you walk by. It has so many look-alikes that it was named confusing. Its caterpillar eats asters and goldenrod.
@@ -1669,6 +1747,7 @@ Eutrapela clemataria:
   size: [38, 56]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Hooked wingtips help this large moth pass for a dry leaf. Its caterpillar eats tree leaves and copies a twig, complete with bumps like buds.
@@ -1684,6 +1763,7 @@ Fernaldella fimetaria:
   size: [18, 25]
   colours: [brown, yellow, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, dry-grassland]
   danger: harmless
   behaviour:
     en: It flies by day over dry plains and shows white patches under its wings when it lands. The caterpillar eats snakeweed and broomweed.
@@ -1702,6 +1782,7 @@ Gastrina cristaria:
   size: [32, 42]
   colours: [brown, grey]
   regions: [australia]
+  habitats: [woods, scrub]
   danger: harmless
   look: streaked grey-brown moth with zigzag black lines and a crested thorax
 
@@ -1714,6 +1795,7 @@ Geometra papilionaria:
   size: [45, 62]
   colours: [green]
   regions: [europe, northern-asia]
+  habitats: [woods, heaths]
   danger: harmless
   behaviour:
     en: This big green moth lives among birches. Its caterpillar is brown like a twig in winter and turns green in spring, when it looks like a catkin.
@@ -1732,6 +1814,7 @@ Glena quinquelinearia:
   size: [22, 30]
   colours: [grey]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, scrub]
   danger: harmless
   look: pale grey flat moth with several thin slanted parallel lines
 
@@ -1739,6 +1822,7 @@ Glenoides texanaria:
   size: [16, 24]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Despite its link with Texas, this small speckled moth lives across much of the eastern United States. It comes to lights near woods until late in the year.
@@ -1757,6 +1841,7 @@ Gymnoscelis rufifasciata:
   size: [15, 19]
   colours: [brown, red]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, hedges]
   danger: harmless
   behaviour:
     en: This tiny moth rests with its wings straight out and can turn up in almost any month. Its caterpillar eats flowers and often matches their colour.
@@ -1769,6 +1854,7 @@ Haematopis grataria:
   size: [20, 26]
   colours: [yellow, red]
   regions: [western-north-america, eastern-north-america]
+  habitats: [fields, meadows]
   danger: harmless
   behaviour:
     en: Yellow with pink stripes, this moth flies by day over lawns and fields. Males have antennae like feathers. The caterpillar eats chickweed and clover.
@@ -1781,6 +1867,7 @@ Heliomata cycladata:
   size: [17, 22]
   colours: [black, white]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Dark with big creamy patches, it flies by day in late spring. It stays close to black locust trees, which feed its caterpillar.
@@ -1805,6 +1892,7 @@ Hemithea aestivaria:
   size: [24, 32]
   colours: [green]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: Its dull green wings have chequered fringes, and each hindwing has a little point. It flies along hedges on summer evenings, and the caterpillar eats hawthorn and blackthorn.
@@ -1823,6 +1911,7 @@ Heterophleps triguttaria:
   size: [18, 24]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Three dark spots sit along the front edge of each pale wing. It flutters up from the undergrowth of damp woods in summer.
@@ -1835,6 +1924,7 @@ Hethemia pistasciaria:
   size: [17, 28]
   colours: [green]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Pistachio green when fresh, it fades to orange-brown with age. Its very thin caterpillar eats oak, birch and blueberry leaves.
@@ -1850,6 +1940,7 @@ Horisme intestinata:
   size: [24, 33]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: Fine wavy lines make its brown wings look like the grain of wood. The caterpillar feeds on clematis.
@@ -1902,6 +1993,9 @@ Hydriomena nubilofasciata:
 Hydriomena perfracta:
   look: triangular grey moth with pinkish-rust shading and blue-grey cross bands
 
+Hylaea:
+  habitats: [conifer-woods]
+
 Hylaea fasciaria:
   name:
     de: Zweibindiger Nadelwald-Spanner
@@ -1917,6 +2011,7 @@ Hypagyrtis unipunctata:
   size: [22, 45]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Its colour varies a great deal, but a pale spot usually shows near each wing tip. The caterpillar spends the winter out on the bark of oaks and other trees.
@@ -1965,6 +2060,7 @@ Hypomecis punctinalis:
   size: [40, 52]
   colours: [grey, brown]
   regions: [europe, northern-asia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: By day it lies flat on a tree trunk, ash grey with a small hollow spot on each hindwing. The caterpillar eats oak and birch leaves.
@@ -1986,6 +2082,7 @@ Hyposidra talaca:
   size: [30, 55]
   colours: [brown, grey]
   regions: [southern-asia, australia]
+  habitats: [tropical-forests, fields]
   danger: harmless
   behaviour:
     en: The young caterpillars are black with rings of white dots. They eat many trees and shrubs, and are a serious pest in the tea gardens of India.
@@ -2012,6 +2109,7 @@ Idaea aversata:
   size: [23, 30]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, hedges]
   danger: harmless
   behaviour:
     en: 'It comes in two styles: with a dark ribbon across the wings, or with only thin lines. Both visit windows on summer nights. The caterpillar eats dandelion and dock.'
@@ -2036,6 +2134,7 @@ Idaea biselata:
   size: [16, 22]
   colours: [white, brown]
   regions: [europe, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: The male of this small cream moth has fans of hair on his hind legs. It likes shady woods and hedges, and its caterpillar eats withered leaves.
@@ -2060,6 +2159,7 @@ Idaea degeneraria:
   size: [22, 29]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [scrub, dry-grassland]
   danger: harmless
   behaviour:
     en: 'A reddish brown ribbon crosses its pale wings. It loves warmth: common around the Mediterranean, in Britain it has long lived on the Isle of Portland.'
@@ -2072,6 +2172,7 @@ Idaea demissaria:
   size: [14, 19]
   colours: [brown, red]
   regions: [western-north-america, eastern-north-america]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   look: tiny tan moth with reddish outer borders
 
@@ -2088,6 +2189,7 @@ Idaea dimidiata:
   size: [13, 20]
   colours: [white, brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  habitats: [marshes, woods, gardens]
   danger: harmless
   behaviour:
     en: This little dotted moth likes damp hedges and ditches. Its caterpillar nibbles cow parsley and withered leaves, and sleeps through the winter while still small.
@@ -2166,6 +2268,7 @@ Idaea rusticata:
   size: [15, 20]
   colours: [white, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [gardens, hedges]
   danger: harmless
   behaviour:
     en: This tiny white moth with a dark brown band often sits on walls in summer. Its caterpillar eats withered leaves, including those of ivy and clematis.
@@ -2184,6 +2287,7 @@ Idaea seriata:
   size: [15, 21]
   colours: [grey, white]
   regions: [europe, north-africa-middle-east]
+  habitats: [towns, gardens]
   danger: harmless
   behaviour:
     en: Looking like a smudge of dust, this tiny moth sits on house walls, even in big cities. Its caterpillar lives on ivy and dry leaves, sometimes in window boxes.
@@ -2205,6 +2309,7 @@ Idaea tacturata:
   size: [13, 20]
   colours: [white, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   look: tiny whitish moth with dotted tan lines
 
@@ -2215,6 +2320,7 @@ Idiodes apicata:
   size: [38, 48]
   colours: [brown]
   regions: [australia]
+  habitats: [woods, scrub]
   danger: harmless
   look: brown leaf-like moth with pointed tips and one straight line
 
@@ -2225,6 +2331,7 @@ Ilexia intractata:
   size: [21, 31]
   colours: [brown, orange]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Four small black dots mark its reddish tan wings. Its plump green caterpillar cuts deep notches in the leaves of American holly.
@@ -2242,6 +2349,7 @@ Iridopsis defectaria:
   size: [24, 36]
   colours: [grey, brown]
   regions: [eastern-north-america, central-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Brown shadows along its wavy lines make it look like weathered wood. It flies nearly all year where winters are mild. The caterpillar eats oak, willow and cherry.
@@ -2257,6 +2365,7 @@ Iridopsis larvaria:
   size: [26, 36]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: A thin black line bends sharply across its pale grey wings. The caterpillar eats birch, alder, willow and many other trees.
@@ -2288,6 +2397,7 @@ Isturgia dislocaria:
   size: [22, 30]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: Pale veins stand out on its speckled grey-brown wings. It flies mainly in spring, and its caterpillar feeds on hackberry trees.
@@ -2326,6 +2436,7 @@ Lambdina fiscellaria:
   size: [30, 45]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods, woods]
   danger: harmless
   behaviour:
     en: These moths flutter through forests in autumn. Their caterpillars are wasteful eaters, taking one bite from a needle and moving on. In some years they turn whole fir forests brown.
@@ -2354,6 +2465,7 @@ Leptostales pannaria:
   size: [13, 18]
   colours: [red, yellow, brown]
   regions: [eastern-north-america, central-america]
+  habitats: [fields, meadows]
   danger: harmless
   look: tiny reddish brown moth with wavy yellowish bands
 
@@ -2366,6 +2478,7 @@ Ligdia adustata:
   size: [20, 26]
   colours: [white, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: Its cream wings look scorched at the base and near the edge. It lives only where spindle bushes grow, since the caterpillar needs their leaves.
@@ -2378,6 +2491,7 @@ Lobocleta ossularia:
   size: [13, 19]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [fields, meadows]
   danger: harmless
   look: tiny speckled tan moth with several wavy brown lines and black dots
 
@@ -2394,6 +2508,7 @@ Lobophora nivigerata:
   size: [21, 26]
   colours: [grey, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Its broad forewings look powdered with grey and hide much smaller white hindwings. The green caterpillar eats aspen leaves.
@@ -2409,6 +2524,7 @@ Lomaspilis marginata:
   size: [22, 28]
   colours: [white, black]
   regions: [europe, northern-asia]
+  habitats: [woods, streams]
   danger: harmless
   behaviour:
     en: Dark blotches border its white wings, a little differently on every moth. It lives in damp places with willows and poplars, which its caterpillar eats.
@@ -2429,6 +2545,7 @@ Lomographa glomeraria:
   size: [22, 26]
   colours: [grey, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: This dusty grey moth flies early in spring, as the buds open. Its caterpillar feeds on wild cherry trees.
@@ -2447,6 +2564,7 @@ Lomographa vestaliata:
   size: [17, 25]
   colours: [white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: Silky white without a single line, it often flies by day in late spring. The caterpillar eats cherry, hawthorn and apple leaves.
@@ -2464,6 +2582,7 @@ Lycia:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Lycia alpina:
+  habitats: [mountains]
   look: very furry moth with translucent whitish-grey wings and dark wavy lines
 
 Lycia hirtaria:
@@ -2495,6 +2614,7 @@ Lytrosis unitaria:
   size: [45, 60]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: This large moth is streaked like a piece of split wood. Its long caterpillar, a perfect twig, spends the winter on trees such as hawthorn, maple and oak.
@@ -2514,6 +2634,7 @@ Macaria aemulataria:
   size: [20, 25]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: A dark mark like a tiny paw print sits on each pale forewing. Its caterpillar eats maple leaves.
@@ -2529,6 +2650,7 @@ Macaria alternata:
   size: [22, 30]
   colours: [grey, brown]
   regions: [europe, northern-asia]
+  habitats: [woods, streams]
   danger: harmless
   behaviour:
     en: Below each wing tip is a dark-edged notch, as if a bite were missing. The caterpillar feeds on willow, alder and blackthorn.
@@ -2544,6 +2666,7 @@ Macaria bisignata:
   size: [21, 28]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [conifer-woods]
   danger: harmless
   behaviour:
     en: This grey-brown moth has a reddish head. Its striped green caterpillar lies along the needles of white pine, where it is very hard to see.
@@ -2568,6 +2691,7 @@ Macaria liturata:
   size: [24, 32]
   colours: [grey, orange]
   regions: [europe, northern-asia]
+  habitats: [conifer-woods]
   danger: harmless
   behaviour:
     en: A tawny band crosses its violet-grey wings. It lives in conifer woods, where the striped green caterpillar eats pine and spruce needles.
@@ -2592,6 +2716,7 @@ Macaria pustularia:
   size: [18, 27]
   colours: [white, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: In early summer, these white moths can gather at lights like snowflakes. Their green inchworms feed on maple leaves and drop on a thread when shaken.
@@ -2619,6 +2744,7 @@ Melanchroia chephise:
   size: [28, 36]
   colours: [black, white, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [towns, gardens]
   danger: harmless
   behaviour:
     en: Its black wings look dipped in white paint. It visits flowers by day in warm places. Its yellow and black caterpillars can strip a snowbush hedge bare.
@@ -2631,6 +2757,7 @@ Melanodes anthracitaria:
   size: [42, 52]
   colours: [black]
   regions: [australia]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: This Australian moth is as black as coal, though some have yellow patches. Its caterpillar eats gum leaves.
@@ -2643,6 +2770,7 @@ Melanolophia canadaria:
   size: [28, 36]
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: It is among the commonest brown moths of spring in eastern forests. The green, striped caterpillar eats the leaves of birch, maple and oak, and even pine needles.
@@ -2655,6 +2783,7 @@ Melanolophia imitata:
   size: [32, 42]
   colours: [grey, brown]
   regions: [western-north-america]
+  habitats: [conifer-woods]
   danger: harmless
   behaviour:
     en: It flies in spring in the evergreen forests of the Pacific coast. Its green caterpillar, striped with white, eats the needles of hemlock and Douglas fir.
@@ -2673,6 +2802,7 @@ Mellilla xanthometata:
   size: [16, 22]
   colours: [brown, orange]
   regions: [eastern-north-america]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: It looks plain brown until it flies and flashes its orange hindwings. The caterpillar feeds on honey locust trees.
@@ -2694,6 +2824,7 @@ Mesoleuca ruficillata:
   size: [22, 29]
   colours: [white, brown, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: A broad white ribbon runs between the dark base and dark tip of each forewing. Its caterpillar eats raspberry and blackberry leaves.
@@ -2715,6 +2846,7 @@ Metanema inatomaria:
   size: [26, 36]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Two pale lines cross its grey, pointed wings, with a reddish spot near the tip. The twig-like caterpillar lives on aspens and other poplars.
@@ -2744,6 +2876,7 @@ Milionia zonea:
   size: [50, 60]
   colours: [black, orange, blue]
   regions: [northern-asia, southern-asia]
+  habitats: [tropical-forests, gardens]
   danger: mild
   dangerNote:
     en: It stores poison from the trees it ate as a caterpillar. Keep it out of your mouth.
@@ -2766,6 +2899,7 @@ Nematocampa resistaria:
   size: [19, 25]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: The moth looks like a half-rotted leaf. Its caterpillar, which feeds on many trees, has curly tentacles on its back that stretch out when it is alarmed.
@@ -2787,6 +2921,7 @@ Nemoria bistriaria:
   size: [20, 27]
   colours: [green, white]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: harmless
   behaviour:
     en: Summer moths are green, but those of early spring are often brownish. The knobbly caterpillar lives on oak and looks like a scrap of dead leaf.
@@ -2811,6 +2946,7 @@ Nemoria lixaria:
   size: [20, 30]
   colours: [green, white, red]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: harmless
   behaviour:
     en: A thin red line borders its green wings, and red-ringed white spots run down its back. It lives among oaks in the south-eastern United States.
@@ -2823,6 +2959,7 @@ Nemoria mimosaria:
   size: [20, 27]
   colours: [green, white]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: This green moth with white lines and white fringes flies in late spring in northern woods. Its caterpillar eats birch and other trees, even fir.
@@ -2847,6 +2984,7 @@ Neoalcis californiaria:
   size: [28, 38]
   colours: [brown, grey]
   regions: [western-north-america]
+  habitats: [conifer-woods]
   danger: harmless
   behaviour:
     en: This bark-coloured moth is common along the Pacific coast, mostly in late summer. Its caterpillar eats Douglas fir and hemlock needles, as well as broad leaves.
@@ -2861,12 +2999,16 @@ Neoterpes trianguliferata:
 Nepheloleuca politia:
   look: yellow moth with brown flecks, brown edge blotches and short pointed hindwing tails
 
+Nepytia:
+  habitats: [conifer-woods]
+
 Nepytia canosaria:
   name:
     fr: Fausse arpenteuse de la pruche
   size: [28, 35]
   colours: [grey, white]
   regions: [eastern-north-america]
+  habitats: [conifer-woods]
   danger: harmless
   behaviour:
     en: Two jagged dark lines cross its thin whitish wings. It flies in late summer and autumn, and its caterpillar eats fir, spruce and hemlock needles.
@@ -2890,6 +3032,7 @@ Obeidia tigrata:
   size: [55, 70]
   colours: [orange, black, white]
   regions: [northern-asia, southern-asia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Its long orange and white wings are spotted with black like a big cat's coat. It flies by day in the wooded hills of eastern Asia.
@@ -2903,6 +3046,7 @@ Odezia atrata:
     de: Schwarzspanner
   colours: [black]
   regions: [europe, northern-asia]
+  habitats: [meadows, mountains]
   danger: harmless
   behaviour:
     en: Sooty black with just a touch of white at the wing tips, it flies over meadows in sunshine. The caterpillar eats the flowers of pignut and chervil.
@@ -2929,6 +3073,7 @@ Operophtera bruceata:
   size: [25, 33]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: The males fly in late autumn, even when it is close to freezing, while the females have only stubs for wings. The caterpillars eat maple, beech and aspen in spring.
@@ -2947,6 +3092,7 @@ Operophtera brumata:
   size: [22, 30]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [orchards, woods, gardens]
   danger: harmless
   behaviour:
     en: Males flutter through the cold nights of early winter, seeking flightless females on tree trunks. In spring, tits feed their chicks on its countless green caterpillars.
@@ -2966,6 +3112,7 @@ Opisthograptis luteolata:
     de: Gelbspanner
   colours: [yellow, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, hedges]
   danger: harmless
   behaviour:
     en: Bright as a lemon, this moth flutters along hedges at dusk. Its caterpillar eats hawthorn and blackthorn, and has a bump on its back just like a thorn.
@@ -2987,6 +3134,7 @@ Orthonama obstipata:
   size: [15, 22]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: Small as it is, this moth crosses seas on the wind. The darker female wears a white-ringed spot like a gem. The caterpillar eats many low plants.
@@ -3003,6 +3151,7 @@ Ourapteryx sambucaria:
     de: Nachtschwalbenschwanz
   colours: [yellow, white]
   regions: [europe, north-africa-middle-east]
+  habitats: [gardens, hedges]
   danger: harmless
   behaviour:
     en: This big lemon-yellow moth has a little tail on each hindwing and flies for a few weeks in midsummer. Its long, twig-like caterpillar is fond of ivy and elder.
@@ -3025,6 +3174,7 @@ Paleacrita vernata:
   size: [22, 35]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: As soon as the ground thaws, the wingless females crawl up trees to hide their eggs in the bark. The caterpillars eat the new leaves of elm and apple.
@@ -3049,6 +3199,7 @@ Pasiphila rectangulata:
   size: [17, 21]
   colours: [green, black]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [orchards, woods, gardens]
   danger: harmless
   behaviour:
     en: This little moth may be green or almost black. Its stubby caterpillar lives inside the blossom of apple and pear trees.
@@ -3064,6 +3215,7 @@ Patalene olyzonaria:
   size: [21, 30]
   colours: [brown, orange]
   regions: [eastern-north-america]
+  habitats: [conifer-woods, woods]
   danger: harmless
   behaviour:
     en: This rusty moth with hooked wings lives near junipers and cedars. Its caterpillar is patterned so like their scaly twigs that it is nearly impossible to find.
@@ -3074,6 +3226,9 @@ Patalene olyzonaria:
 
 Pelurga comitata:
   look: ochre-yellow triangular moth with a bulging brown central band and dark wingtip dash
+
+Pennithera:
+  habitats: [conifer-woods]
 
 Pennithera firmata:
   look: pale grey-brown moth with a reddish central band deeply notched on its inner edge
@@ -3096,6 +3251,7 @@ Peribatodes rhomboidaria:
   size: [32, 45]
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: Spread flat on a trunk or fence, it almost disappears. It is common in gardens, where its twig-like caterpillar eats ivy, privet and hawthorn.
@@ -3127,6 +3283,7 @@ Perizoma alchemillata:
   size: [14, 20]
   colours: [brown, white]
   regions: [eastern-north-america, europe, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: A wavy white band runs like a stream across its small brown wings. The caterpillar eats the flowers and seeds of hemp-nettle.
@@ -3189,6 +3346,7 @@ Phaeoura quernaria:
   size: [37, 56]
   colours: [brown, black, white]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: This stout moth is dark grey-brown with white patches, like bark with lichen. Its thick caterpillar passes for a twig on oak, birch and other trees.
@@ -3221,6 +3379,7 @@ Phigalia strigataria:
   size: [28, 38]
   colours: [grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: The small grey males fly on mild nights at the very end of winter. Females cannot fly and wait on the trunks of oaks and other trees.
@@ -3233,6 +3392,7 @@ Phigalia titea:
   size: [30, 40]
   colours: [grey, white]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: The female has wings far too short for flying. Males appear in early spring, some pale with dark lines and some charcoal all over.
@@ -3251,6 +3411,7 @@ Pholodes sinistraria:
   size: [45, 60]
   colours: [brown, grey]
   regions: [australia]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: Males are dark brown and the larger females are paler, both covered in wavy lines. The young caterpillars are black with white bands and eat many Australian garden plants.
@@ -3263,6 +3424,7 @@ Phrissogonus laticostata:
   size: [14, 20]
   colours: [grey, brown]
   regions: [australia, new-zealand-pacific]
+  habitats: [orchards, gardens]
   danger: harmless
   behaviour:
     en: The male has an odd tuft on the front of each wing, like a shoulder pad. The caterpillar eats flowers, including wattle, and sometimes nibbles young apples.
@@ -3299,6 +3461,7 @@ Plagodis alcoolaria:
   size: [26, 35]
   colours: [yellow, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Its pale yellow wings have two brown bands and a small spot that is often hollow. The caterpillar copies the twigs of birch, maple and oak.
@@ -3320,6 +3483,7 @@ Plagodis phlogosaria:
   size: [22, 35]
   colours: [brown, orange, purple]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: The rear corner of each wing looks scorched, and spring and summer moths differ in colour. Its humped caterpillar eats alder, birch and cherry leaves.
@@ -3335,6 +3499,7 @@ Plagodis pulveraria:
   size: [28, 36]
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Its wings look powdered with rust and carry one broad brown band. It flies in old woods in late spring, and the caterpillar eats hazel, birch and willow.
@@ -3347,6 +3512,7 @@ Plagodis serinaria:
   size: [27, 36]
   colours: [yellow, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Lemon-yellow wings washed with pinkish brown mark out this moth of late spring. Its caterpillar feeds on maple, birch and other forest trees.
@@ -3365,6 +3531,7 @@ Pleuroprucha insulsaria:
   size: [14, 21]
   colours: [brown, yellow]
   regions: [eastern-north-america, central-america]
+  habitats: [fields, meadows]
   danger: harmless
   behaviour:
     en: This tiny tan moth often sits on lit walls in late summer. Its caterpillar prefers flowers to leaves, and even nibbles the silky threads of corn cobs.
@@ -3404,6 +3571,7 @@ Prasinocyma semicrocea:
   size: [22, 30]
   colours: [green]
   regions: [australia]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: This green Australian moth spreads its wings flat and blends in with leaves. Its slender caterpillar feeds on gum trees.
@@ -3422,6 +3590,7 @@ Probole amicaria:
   size: [23, 35]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: A line with a sharp bulge divides its pale wings from their darker border. The caterpillar eats dogwood, maple and other leaves.
@@ -3439,6 +3608,7 @@ Prochoerodes lineola:
   size: [35, 50]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: One straight line turns this moth into a dead leaf with a middle vein. Its caterpillar eats maple and many other plants, and poses as a stick by day.
@@ -3459,6 +3629,7 @@ Protoboarmia porcelaria:
   size: [25, 32]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods, woods]
   danger: harmless
   behaviour:
     en: Speckled like old china, this moth rests on tree trunks in summer. Its caterpillar eats conifer needles and leaves, and sits out the winter half grown.
@@ -3471,6 +3642,7 @@ Psamatodes abydata:
   size: [22, 28]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, scrub]
   danger: harmless
   behaviour:
     en: This American moth has hopped from island to island right across the Pacific. Its green caterpillar eats the feathery leaves of acacias and their relatives.
@@ -3493,6 +3665,7 @@ Pseudocoremia suavis:
   size: [26, 35]
   colours: [brown, grey]
   regions: [new-zealand-pacific]
+  habitats: [conifer-woods, woods]
   danger: harmless
   behaviour:
     en: This New Zealand moth can be seen all year round. Its caterpillars eat native trees, but have also stripped whole plantations of pines.
@@ -3504,6 +3677,7 @@ Pseudocoremia suavis:
 Pseudopanthera macularia:
   colours: [yellow, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Yellow with dark spots like a leopard, it flies in sunny woodland clearings in May and June. The caterpillar eats wood sage and dead-nettles.
@@ -3519,6 +3693,7 @@ Pseudoterpna pruinata:
   look: frosted grey-green moth with two wavy darker green lines
 
 Psodos quadrifaria:
+  habitats: [mountains]
   look: small sooty black moth with a broad orange-yellow patch on each wing
 
 Pterapherapteryx sexalata:
@@ -3550,6 +3725,7 @@ Rhodometra sacraria:
   size: [22, 28]
   colours: [yellow, red]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [fields, meadows]
   danger: harmless
   behaviour:
     en: It folds its pink-striped wings into a steep tent on dry stalks. Warm winds carry it from Africa far into Europe. The caterpillar eats knotgrass.
@@ -3571,6 +3747,7 @@ Sabulodes aegrotata:
   size: [35, 45]
   colours: [yellow, brown]
   regions: [western-north-america, central-america]
+  habitats: [orchards, gardens]
   danger: harmless
   behaviour:
     en: The caterpillar hides between leaves tied with silk and comes out to feed at night. It eats all kinds of plants, and is well known in California's avocado orchards.
@@ -3608,6 +3785,7 @@ Scopula immorata:
   size: [22, 28]
   colours: [grey, brown]
   regions: [europe, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: This marbled grey-brown moth flies up from dry meadows by day. In Britain it lived on just one heath near the town of Lewes, where it has died out.
@@ -3635,6 +3813,7 @@ Scopula limboundata:
   size: [20, 30]
   colours: [white, brown]
   regions: [eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: Its wings seem trimmed with lace. It rests flat on leaves in summer woods. The thread-thin caterpillar eats blueberry, clover and other plants.
@@ -3674,6 +3853,7 @@ Scopula rubraria:
   size: [18, 23]
   colours: [brown, orange]
   regions: [australia, new-zealand-pacific]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: In Australia and New Zealand, clouds of these little moths rise from dry paddocks in late summer. Their thin caterpillars eat plantain leaves.
@@ -3705,6 +3885,7 @@ Scotopteryx chenopodiata:
   size: [28, 36]
   colours: [brown]
   regions: [europe, northern-asia]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: A broad stripe in shades of toffee crosses its wings. It flutters up from long grass in high summer. The caterpillar eats vetch and clover.
@@ -3752,6 +3933,7 @@ Sicya macularia:
   size: [26, 36]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: Its bright yellow, pointed wings often have a pinkish brown border. The caterpillar has horns on its back, like a thorny twig, and eats willow, poplar and other shrubs.
@@ -3764,6 +3946,7 @@ Sigilliclystis insigillata:
   size: [15, 20]
   colours: [brown]
   regions: [australia]
+  habitats: [woods, scrub]
   danger: harmless
   look: tiny brown moth with curved fine lines and humped front wing edges
 
@@ -3773,6 +3956,7 @@ Siona lineata:
   size: [35, 45]
   colours: [white]
   regions: [europe, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: It looks like a white butterfly, with dark veins that show best underneath. It flies up from tall grass in early summer, and its caterpillar spins its cocoon on a grass stem.
@@ -3806,6 +3990,7 @@ Synchlora aerata:
   size: [15, 24]
   colours: [green, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [gardens, meadows]
   danger: harmless
   behaviour:
     en: Its caterpillar dresses up! It fixes bits of petal to its back to hide on the flower it is eating, and changes them when they wilt.
@@ -3819,6 +4004,7 @@ Synchlora frondaria:
   size: [14, 22]
   colours: [green, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, scrub]
   danger: harmless
   behaviour:
     en: This little emerald of warm lands has white zigzags on its wings. Its caterpillar feeds on daisy-like flowers, hidden under a costume of chewed petals.
@@ -3849,6 +4035,7 @@ Tetracis cachexiata:
   size: [34, 50]
   colours: [white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: One slanting orange-brown line crosses each creamy white forewing. It flies in late spring, and its twig-like caterpillar eats cherry, birch, maple and many other trees.
@@ -3864,6 +4051,7 @@ Tetracis crocallata:
   size: [28, 45]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: With a brown line slanting across yellow wings, it looks like a fallen leaf. The caterpillar feeds on alder, willow and sumac.
@@ -3896,6 +4084,7 @@ Thera:
   size: [18, 32]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [conifer-woods]
 
 Thera britannica:
   look: small grey triangular moth with a dark scalloped central band edged in white
@@ -3933,6 +4122,7 @@ Timandra amaturaria:
   size: [20, 28]
   colours: [brown, red]
   regions: [eastern-north-america]
+  habitats: [fields, meadows]
   danger: harmless
   behaviour:
     en: A reddish line runs straight across all four wings, from tip to tip. The caterpillar has a swollen neck like a little cobra and eats docks and knotweeds.
@@ -3944,6 +4134,7 @@ Timandra amaturaria:
 Timandra comae:
   colours: [brown, red]
   regions: [europe, north-africa-middle-east]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: A red line runs from one wingtip to the other, like a vein. Look for this moth in damp, weedy places. Its caterpillar eats dock and sorrel.
@@ -3959,6 +4150,7 @@ Traminda aventiaria:
   size: [24, 32]
   colours: [green, brown]
   regions: [southern-asia, australia]
+  habitats: [tropical-forests]
   danger: harmless
   look: green or tan moth with hooked wingtips, a straight line and ringed spot
 
@@ -3969,6 +4161,7 @@ Trichodezia albovittata:
   size: [20, 25]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Its white stripes flicker as it flies by day through damp, shady woods. It is often taken for a butterfly. The caterpillar eats jewelweed.
@@ -3989,6 +4182,7 @@ Triphosa haesitata:
   size: [34, 45]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, caves]
   danger: harmless
   behaviour:
     en: This rippled grey-brown moth spends the winter as an adult, often in caves and old mines. Its caterpillar eats buckthorn and cascara.
@@ -4029,6 +4223,7 @@ Xanthorhoe ferrugata:
   size: [18, 25]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: Look for a dark band across each forewing and two black spots near its edge. It flies in spring and again in summer, and the caterpillar eats bedstraw and ground ivy.
@@ -4047,6 +4242,7 @@ Xanthorhoe fluctuata:
   size: [22, 30]
   colours: [white, grey, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [towns, gardens]
   danger: harmless
   behaviour:
     en: On a shed wall, this moth could be a splash of bird dropping. It likes gardens, where its caterpillar eats cabbage, wallflowers and their relatives.
@@ -4062,6 +4258,7 @@ Xanthorhoe lacustrata:
   size: [20, 26]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: The broad brown band on its forewing sticks out in a blunt tooth. It flies from spring to late summer in damp North American woods.
@@ -4077,6 +4274,7 @@ Xanthorhoe montanata:
   size: [26, 33]
   colours: [white, brown]
   regions: [europe, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: Silvery white with a brown band, it flutters up from damp hedges and woodland paths in early summer. The caterpillar eats bedstraw and primrose.

@@ -13,6 +13,7 @@ Glyphipterigidae:
   size: [6, 16]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, europe, northern-asia, australia]
+  habitats: [woods, meadows]
   danger: harmless
   behaviour:
     en: Many of these tiny moths visit flowers in sunshine and slowly fan their wings while sitting. Their caterpillars live inside the seeds, stems or leaves of grasses, sedges and even leeks.
@@ -29,6 +30,8 @@ Acrolepiopsis assectella:
   size: [12, 16]
   colours: [brown, white]
   regions: [eastern-north-america, europe, northern-asia]
+  habitats: [gardens, fields]
+  rarity: 2
   danger: harmless
   behaviour:
     en: Its small caterpillars tunnel through leeks and onions, leaving pale streaks. Each then spins a cocoon like a tiny string bag.

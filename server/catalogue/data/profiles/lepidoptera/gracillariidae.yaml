@@ -13,6 +13,7 @@ Gracillariidae:
   size: [4, 16]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, hedges, gardens]
   danger: harmless
   behaviour:
     en: The young caterpillars are so flat that they live inside a leaf or under a plant's thin skin. Look for the pale blotches and winding trails they leave. Many of the moths sit propped up on their front legs.
@@ -74,6 +75,7 @@ Cameraria ohridella:
   size: [6, 9]
   colours: [orange, brown, white]
   regions: [europe]
+  habitats: [towns, gardens]
   danger: harmless
   behaviour:
     en: If horse chestnut leaves turn brown in midsummer, this tiny moth is often the cause. Hold a leaf up to the light to see the caterpillars living inside.
@@ -94,7 +96,11 @@ Gracillaria syringella:
     en: Lilac Leafminer
     fr: Teigne du lilas
     de: Fliedermotte
+  rarity: 2
   look: tiny slender moth marbled golden-brown and white, propped on tufted front legs
+
+Macrosaccus robiniella:
+  rarity: 2
 
 Micrurapteryx salicifoliella:
   look: tiny slender grey-brown moth with a white back and slanting white streaks
@@ -116,6 +122,8 @@ Phyllocnistis citrella:
   size: [4, 5]
   colours: [white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [orchards, gardens]
+  rarity: 2
   danger: harmless
   behaviour:
     en: Silvery squiggles on a curled lemon or orange leaf are this caterpillar's work. It lives just under the leaf's skin, drinking sap.
@@ -136,6 +144,7 @@ Phyllocnistis populiella:
   size: [5, 7]
   colours: [white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: The tiny caterpillar lives inside the skin of an aspen leaf and leaves a winding silver trail. In some summers whole forests in Alaska and Canada turn silvery.
@@ -153,6 +162,7 @@ Phyllonorycter:
   regions: [western-north-america, eastern-north-america, europe, northern-asia, australia, new-zealand-pacific]
 
 Phyllonorycter coryli:
+  rarity: 2
   look: tiny golden-brown moth with dark-edged white wedges and a white basal streak
 
 Phyllonorycter issikii:

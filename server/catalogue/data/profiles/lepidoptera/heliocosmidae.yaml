@@ -13,6 +13,7 @@ Heliocosmidae:
   size: [14, 22]
   colours: [white, brown]
   regions: [australia]
+  habitats: [heaths, woods]
   danger: harmless
   behaviour:
     en: These small moths live among low plants in Australia. Little is known about their lives, and scientists long puzzled over which family they belong to.

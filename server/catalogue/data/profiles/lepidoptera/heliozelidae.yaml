@@ -13,6 +13,7 @@ Heliozelidae:
   size: [4, 9]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: These shiny specks of moths fly by day. Each caterpillar feeds inside a leaf, then cuts out an oval piece to use as a sleeping bag. It leaves a neat hole behind.

@@ -13,6 +13,7 @@ Hepialidae:
   size: [22, 170]
   colours: []
   regions: [western-north-america, eastern-north-america, europe, sub-saharan-africa, northern-asia, australia, new-zealand-pacific]
+  habitats: [woods, meadows]
   danger: harmless
   behaviour:
     en: These moths fly at dusk or on damp nights and cannot eat at all. Females scatter their eggs, often in flight. The caterpillars live out of sight, in the soil or in tunnels in wood.
@@ -57,6 +58,7 @@ Aenetus virescens:
   size: [90, 150]
   colours: [green]
   regions: [new-zealand-pacific]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: New Zealand's largest native moth is bright green and lives only a few days. Before that, its caterpillar spends about five years in a tunnel shaped like a 7 inside a tree trunk.
@@ -93,6 +95,7 @@ Korscheltellus lupulina:
   size: [25, 40]
   colours: [brown, white]
   regions: [europe]
+  habitats: [pastures, gardens]
   danger: harmless
   behaviour:
     en: At dusk in May and June the males dash low over the grass. Gardeners often dig up the white caterpillar, which eats roots all winter.
@@ -144,6 +147,7 @@ Triodia sylvina:
   size: [30, 48]
   colours: [orange, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [gardens, meadows]
   danger: harmless
   behaviour:
     en: This orange moth flies at dusk in late summer and never eats. Its pale caterpillar can spend two years underground, chewing roots of dock, dandelion and bracken.
@@ -159,6 +163,7 @@ Wiseana:
   size: [30, 60]
   colours: [brown]
   regions: [new-zealand-pacific]
+  habitats: [meadows, pastures]
 
 Wiseana cervinata:
   look: stout furry brown moth with irregular whitish streaks and spots on tented wings

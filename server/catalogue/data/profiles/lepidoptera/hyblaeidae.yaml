@@ -13,6 +13,7 @@ Hyblaeidae:
   size: [25, 40]
   colours: [brown, orange]
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests]
   danger: harmless
   behaviour:
     en: These stout tropical moths hide bright hindwings under dull front ones. Their caterpillars fold over a leaf edge as a shelter. One kind can strip whole teak forests bare.

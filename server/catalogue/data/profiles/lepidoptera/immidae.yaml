@@ -13,6 +13,7 @@ Immidae:
   size: [14, 25]
   colours: [brown, yellow]
   regions: [southern-asia, australia]
+  habitats: [tropical-forests]
   danger: harmless
   behaviour:
     en: These little moths live in warm forests and rest on leaves. Their caterpillars feed in the open on trees and shrubs. Scientists are still working out who their closest relatives are.

@@ -13,6 +13,7 @@ Incurvariidae:
   size: [8, 16]
   colours: []
   regions: [eastern-north-america, europe]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: These tiny moths fly by day in spring woods and hedges. A caterpillar starts life inside a leaf. Later it cuts out round pieces and carries them about as a home.

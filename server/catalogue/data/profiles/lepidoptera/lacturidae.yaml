@@ -13,6 +13,7 @@ Lacturidae:
   size: [16, 35]
   colours: [white, red]
   regions: [eastern-north-america, central-america, australia]
+  habitats: [woods, scrub]
   danger: mild
   dangerNote:
     en: The caterpillar can give off a sticky defensive fluid. Keep it away from your mouth and wash your hands after contact.
@@ -31,6 +32,7 @@ Lactura subfervens:
   size: [18, 26]
   colours: [white, red]
   regions: [eastern-north-america, central-america]
+  habitats: [woods, scrub]
   danger: mild
   adultDanger: harmless
   behaviour:

@@ -13,6 +13,7 @@ Lecithoceridae:
   size: [10, 22]
   colours: []
   regions: [eastern-north-america, australia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Many of these small moths have antennae longer than their wings. Their caterpillars chew dead leaves on the forest floor, helping to turn them into soil.

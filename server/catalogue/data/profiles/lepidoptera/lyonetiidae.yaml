@@ -13,6 +13,7 @@ Lyonetiidae:
   size: [7, 9]
   colours: [white, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [orchards, hedges, woods]
   danger: harmless
   behaviour:
     en: Their tiny caterpillars dig long, winding tunnels inside the leaves of apple, cherry and birch trees. Then each one slings its cocoon from silk threads, like a hammock.
@@ -25,4 +26,5 @@ Lyonetia clerkella:
   name:
     en: Apple Leaf Miner
     de: Obstbaumminiermotte
+  rarity: 2
   look: minute slender silvery-white moth with brown marks and a black dot at the wingtip

@@ -13,6 +13,7 @@ Lypusidae:
   size: [16, 30]
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Look for these moths on tree trunks in early spring or late autumn. The females have short wings and cannot fly. The caterpillars feed between leaves spun together with silk.

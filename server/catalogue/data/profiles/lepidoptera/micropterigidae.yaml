@@ -13,6 +13,7 @@ Micropterigidae:
   size: [6, 11]
   colours: [yellow, purple]
   regions: [europe, northern-asia]
+  habitats: [woods, meadows]
   danger: harmless
   behaviour:
     en: These golden specks gather on buttercups and other spring flowers. Instead of a drinking tube, they have jaws for chewing pollen. Moths like them lived alongside the dinosaurs.

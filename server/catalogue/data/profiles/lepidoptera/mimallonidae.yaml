@@ -13,6 +13,7 @@ Mimallonidae:
   size: [20, 50]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
     en: These leaf-coloured moths fly at night in oak woods. Each caterpillar builds a sack of leaves and silk that is open at both ends. It spends the winter inside.

@@ -13,6 +13,7 @@ Momphidae:
   size: [7, 18]
   colours: []
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods, meadows]
   danger: harmless
   behaviour:
     en: These tiny moths have little tufts on their narrow wings. Most of their caterpillars live inside the leaves, stems or seed pods of willowherbs and evening primroses.

@@ -13,6 +13,7 @@ Nepticulidae:
   size: [3, 9]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: This family holds some of the smallest moths on Earth. Most of the caterpillars spend their whole youth inside one leaf. Their wiggly tunnel gets wider as they grow.
@@ -36,6 +37,7 @@ Stigmella aceris:
   look: minute bronze and dark purple moth with a single silvery band
 
 Stigmella aurella:
+  rarity: 2
   look: minute coppery-purple moth with a pale golden band and orange head
 
 Stigmella microtheriella:

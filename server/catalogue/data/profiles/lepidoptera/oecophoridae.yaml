@@ -13,6 +13,7 @@ Oecophoridae:
   size: [8, 40]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, dead-wood]
   danger: harmless
   behaviour:
     en: The caterpillars of these small moths hide under bark, among dead leaves or in silk tubes. Most are recyclers that eat rotten wood and plant scraps. Australia has thousands of kinds.
@@ -57,6 +58,7 @@ Endrosis sarcitrella:
   size: [14, 21]
   colours: [grey, brown, white]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
+  habitats: [houses]
   danger: harmless
   behaviour:
     en: A snow-white head gives this house guest away, at any time of year. Its caterpillar lives on spilt grain, dust and scraps in quiet corners.
@@ -69,6 +71,7 @@ Epicallima argenticinctella:
   size: [10, 14]
   colours: [orange, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   look: tiny orange and brown moth with silvery black-edged lines
 
@@ -85,6 +88,7 @@ Hofmannophila pseudospretella:
   size: [15, 26]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, south-america, europe, northern-asia, australia, new-zealand-pacific]
+  habitats: [houses]
   danger: harmless
   behaviour:
     en: This speckled moth lives in houses, sheds and birds' nests. Its caterpillar eats crumbs, seeds, wool and fluff, but only where the air is damp.
@@ -119,6 +123,7 @@ Promalactis suzukiella:
   size: [9, 13]
   colours: [orange, brown, white]
   regions: [eastern-north-america, northern-asia]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: This tiny orange moth with white lines comes from Korea and Japan and has settled in the eastern United States. Its caterpillar lives under the bark of rotting logs.
@@ -132,6 +137,7 @@ Tachystola:
   regions: [europe, australia, new-zealand-pacific]
 
 Tachystola acroxantha:
+  rarity: 2
   look: small grey-brown moth with dark dots and a bright orange fringe
 
 Wingia:

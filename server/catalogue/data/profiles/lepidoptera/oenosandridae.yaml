@@ -13,6 +13,7 @@ Oenosandridae:
   size: [35, 60]
   colours: [grey, white, black]
   regions: [australia]
+  habitats: [woods]
   danger: mild
   dangerNote:
     en: Loose hairs from the moth or its caterpillar may irritate sensitive skin. Wash your hands after contact.

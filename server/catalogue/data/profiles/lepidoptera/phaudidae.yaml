@@ -13,6 +13,7 @@ Phaudidae:
   size: [28, 40]
   colours: [red, black]
   regions: [southern-asia]
+  habitats: [tropical-forests, gardens]
   danger: mild
   dangerNote:
     en: The caterpillar's sticky coating may irritate skin. Do not put it near your mouth, and wash your hands after contact.

@@ -13,6 +13,7 @@ Plutellidae:
   size: [11, 17]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, fields]
   danger: harmless
   behaviour:
     en: These slim little moths rest with their antennae pointing straight ahead. Their green caterpillars eat plants of the cabbage family. Each spins a see-through cocoon like a tiny net.
@@ -32,6 +33,7 @@ Plutella xylostella:
   size: [12, 16]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: Its closed wings show a row of pale diamonds. Though a weak flier, it crosses whole seas on the wind. Its wriggly caterpillar nibbles windows in cabbage leaves.

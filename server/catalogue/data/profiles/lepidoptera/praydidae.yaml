@@ -13,6 +13,7 @@ Praydidae:
   size: [14, 18]
   colours: [white, brown]
   regions: [europe]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: These small moths fly around ash trees on summer nights. Their caterpillars tunnel into leaves, then buds and shoots. A drooping shoot tip in spring may give one away.

@@ -13,6 +13,7 @@ Psychidae:
   size: [9, 55]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: Each caterpillar builds a silk bag covered with twigs, leaves or grit, and drags it along as it feeds. Look for the bags on plants, walls and fences. In many kinds, the female never grows wings.
@@ -56,6 +57,7 @@ Psyche casta:
   size: [12, 15]
   colours: [brown, black]
   regions: [eastern-north-america, europe, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: The caterpillar carries a case of grass pieces laid lengthwise, like a little bundle of straw. Only the dark male can fly; the wingless female waits on her case.
@@ -74,6 +76,7 @@ Thyridopteryx ephemeraeformis:
   size: [20, 36]
   colours: [black, brown]
   regions: [eastern-north-america, central-america]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: What looks like a little cone on a cedar may be this caterpillar's bag. It decorates its home with bits of the tree it eats. The wingless female lays her eggs inside it.

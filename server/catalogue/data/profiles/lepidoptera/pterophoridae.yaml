@@ -13,6 +13,7 @@ Pterophoridae:
   size: [10, 42]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: Resting plume moths look like a letter T on walls and plants. Their wings are split into feathery fingers, which most roll up. The caterpillars eat leaves and flowers or bore into stems.
@@ -25,6 +26,7 @@ Adaina ambrosiae:
   look: tiny T-shaped greyish-white plume moth with scattered brown specks
 
 Amblyptilia acanthadactyla:
+  rarity: 2
   look: T-shaped reddish-brown plume moth with dark triangles near hooked wingtips
 
 Amblyptilia pica:
@@ -43,6 +45,7 @@ Emmelina monodactyla:
   size: [18, 27]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, hedges]
   danger: harmless
   behaviour:
     en: It rolls its feathery wings so tightly that it looks like a letter T on the wall. You can find it even in winter. Its caterpillar eats bindweed.
@@ -61,6 +64,7 @@ Hellinsia homodactylus:
   size: [22, 28]
   colours: [white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: This chalk-white moth holds its rolled wings out like the letter T. Its caterpillar eats goldenrod leaves.
@@ -86,6 +90,7 @@ Pterophorus pentadactyla:
   size: [26, 34]
   colours: [white]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, hedges]
   danger: harmless
   behaviour:
     en: On each side its wings are split into five snow-white feathers. It drifts through gardens at dusk like a tiny ghost, and its caterpillar eats bindweed.
@@ -98,6 +103,7 @@ Sphenarches anisodactylus:
   size: [12, 17]
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: This tiny plume moth lives all around the tropics. Its caterpillars eat the buds and flowers of hyacinth beans, gourds and other plants.

@@ -13,6 +13,7 @@ Pyralidae:
   size: [9, 45]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, scrub, fields]
   danger: harmless
   behaviour:
     en: These small moths often seem to have a pointed nose. Their caterpillars hide in silk among leaves, seeds or fruit. A few eat surprising things, such as flour, hay or beeswax.
@@ -30,6 +31,8 @@ Achroia grisella:
   size: [16, 24]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [orchards, gardens]
+  rarity: 2
   danger: harmless
   behaviour:
     en: Its caterpillars eat old honeycomb in beehives. At night the males call to females with clicks too high for us to hear.
@@ -88,6 +91,7 @@ Aglossa pinguinalis:
   size: [28, 40]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [houses, caves]
   danger: harmless
   behaviour:
     en: It lives in dark barns, stables and caves, and often scuttles instead of flying. The caterpillar eats chaff and dry dung, though people once believed that it lived on grease.
@@ -103,6 +107,7 @@ Aphomia sociella:
   size: [22, 40]
   colours: [brown, grey, green]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  habitats: [gardens, hedges]
   danger: harmless
   behaviour:
     en: Its caterpillars grow up inside bumblebee and wasp nests, eating wax, scraps and even grubs. Very tough silk protects them from the owners. Males sing to females in sounds too high for us.
@@ -124,6 +129,7 @@ Arta olivalis:
   size: [13, 17]
   colours: [green, brown]
   regions: [eastern-north-america]
+  habitats: [woods, scrub]
   danger: harmless
   look: tiny olive triangular moth with two pale lines and pinkish fringe
 
@@ -131,6 +137,7 @@ Arta statalis:
   size: [13, 17]
   colours: [red, brown]
   regions: [eastern-north-america]
+  habitats: [woods, scrub]
   danger: harmless
   look: tiny maroon triangular moth with two thin pale lines
 
@@ -163,6 +170,7 @@ Clydonopteron sacculana:
   size: [15, 25]
   colours: [red, brown, orange]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [gardens, hedges]
   danger: harmless
   behaviour:
     en: Its reddish wings have notched edges, as if something had bitten them. The caterpillars live inside the long seed pods of trumpet vine.
@@ -174,6 +182,7 @@ Clydonopteron sacculana:
 Dioryctria:
   size: [20, 34]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [conifer-woods]
 
 Dioryctria abietella:
   name:
@@ -217,6 +226,7 @@ Endotricha flammealis:
   size: [18, 23]
   colours: [brown, purple, orange]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, heaths]
   danger: harmless
   behaviour:
     en: This rosy moth props itself up on its front legs as if doing press-ups. It visits flowers on summer nights. The caterpillar ends up eating dead leaves on the ground.
@@ -232,6 +242,7 @@ Endotricha mesenterialis:
   size: [15, 22]
   colours: [brown, red]
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests]
   danger: harmless
   look: reddish brown moth with a pale band, propped up on its forelegs
 
@@ -242,6 +253,7 @@ Endotricha pyrosalis:
   size: [17, 22]
   colours: [yellow, orange, red]
   regions: [australia]
+  habitats: [woods, scrub]
   danger: harmless
   look: yellow-orange moth with pinkish red bands, propped up on its forelegs
 
@@ -288,6 +300,7 @@ Epipaschia superatalis:
   size: [17, 25]
   colours: [green, brown]
   regions: [eastern-north-america]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: Some are greenish and some tan, each with a darker outer border. The caterpillar makes webs on poison ivy and sumac.
@@ -306,6 +319,7 @@ Eulogia ochrifrontella:
   size: [11, 15]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: A broad dark band crosses its narrow coppery wings. The caterpillar has been found on pecan, oak and apple trees.
@@ -324,6 +338,7 @@ Galasa nigrinodis:
   size: [13, 20]
   colours: [red, brown]
   regions: [eastern-north-america]
+  habitats: [gardens, hedges]
   danger: harmless
   behaviour:
     en: This brick-red moth stands on legs with furry black pompoms, and its wings look dented. Its caterpillar ties boxwood leaves together with silk and feeds on them.
@@ -340,6 +355,7 @@ Galleria mellonella:
   size: [28, 40]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, orchards]
   danger: harmless
   behaviour:
     en: Its caterpillars tunnel through honeycomb, eating the wax. The moth can hear higher sounds than any other animal tested, even higher than a bat's calls.
@@ -362,6 +378,7 @@ Hypsopygia binodulalis:
   size: [18, 24]
   colours: [brown, purple]
   regions: [eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   look: olive-brown moth with pink tint and two lines ending in yellow marks
 
@@ -373,6 +390,7 @@ Hypsopygia costalis:
   size: [16, 22]
   colours: [purple, yellow]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  habitats: [fields, hedges, houses]
   danger: harmless
   behaviour:
     en: Golden fringes edge its purple-pink wings, which it may spread flat or fold into a triangle. The caterpillar eats dry clover hay and thatch.
@@ -391,6 +409,7 @@ Hypsopygia olinalis:
   size: [16, 24]
   colours: [purple, red, yellow]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: harmless
   behaviour:
     en: Wine-red with a golden fringe, this small moth looks like a scrap of fancy curtain. It comes to lights near oak woods, where its caterpillar grows up.
@@ -412,6 +431,7 @@ Moodna ostrinella:
   size: [12, 17]
   colours: [brown, black]
   regions: [eastern-north-america]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: This small dark moth has a reddish patch near the base of its wings. Its caterpillar eats dry things, such as old sumac heads, acorns and shrivelled fruit.
@@ -436,6 +456,7 @@ Oncocera semirubella:
   size: [24, 30]
   colours: [purple, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: Pink and yellow like rhubarb and custard, it darts out of dry grassland as you pass. The caterpillar lives in a web on bird's-foot trefoil and clover.
@@ -470,6 +491,7 @@ Plodia interpunctella:
   size: [14, 20]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [kitchens, houses]
   danger: harmless
   behaviour:
     en: This is the little moth that flutters out of kitchen cupboards. Its caterpillars spin threads through cereal, nuts and dried fruit. They can chew through bags, but not through glass jars.
@@ -489,6 +511,7 @@ Pococera asperatella:
   size: [20, 27]
   colours: [grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: In summer its caterpillars tie maple leaves into untidy silk nests. They drop to the ground to spend the winter in cocoons.
@@ -510,6 +533,7 @@ Pyralis farinalis:
   size: [18, 30]
   colours: [brown, purple]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [kitchens, houses]
   danger: harmless
   behaviour:
     en: It sits on barn and pantry walls with its tail curled up. Its caterpillar lives in a silk tube in damp grain or flour. People have carried it all round the world.
@@ -545,6 +569,7 @@ Spectrotrota fimbrialis:
   size: [18, 24]
   colours: [grey, brown]
   regions: [australia]
+  habitats: [woods, scrub]
   danger: harmless
   look: small grey-brown triangular moth with dark flecks and wavy lines
 
@@ -560,6 +585,7 @@ Synaphe punctalis:
   size: [22, 27]
   colours: [brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [sandy-ground, dry-grassland]
   danger: harmless
   behaviour:
     en: It stands on unusually long legs in dunes and dry grassland. The caterpillar lives in a silk tube among mosses and eats them.
@@ -575,6 +601,7 @@ Tosale oviplagalis:
   size: [14, 19]
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   look: small pinkish or grey moth with dark oval patch and tufted legs
 

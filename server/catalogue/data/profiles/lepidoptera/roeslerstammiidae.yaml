@@ -13,6 +13,7 @@ Roeslerstammiidae:
   size: [11, 18]
   colours: [brown, white]
   regions: [australia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: These glossy little moths have long antennae and live among trees and shrubs. In this family, young caterpillars usually tunnel inside a leaf before feeding on its surface.

@@ -13,6 +13,7 @@ Schreckensteiniidae:
   size: [10, 12]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: These tiny moths sit with their bristly back legs held up in the air. Their caterpillars scrape the leaves of brambles and raspberries, then spin a net-like cocoon.

@@ -13,6 +13,7 @@ Scythrididae:
   size: [9, 18]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [dry-grassland, scrub]
   danger: harmless
   behaviour:
     en: Many of these narrow little moths sit on flowers in the daytime, in dry, sunny places. Their caterpillars feed under thin silk webs on low plants, mosses or lichens.
@@ -40,6 +41,7 @@ Scythris trivinctella:
   size: [10, 14]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [fields, meadows]
   danger: harmless
   behaviour:
     en: Three pale bands cross the narrow dark wings of this tiny moth. Its caterpillar feeds on amaranth, a common weed of fields.

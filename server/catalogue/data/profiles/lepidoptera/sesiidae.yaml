@@ -13,6 +13,7 @@ Sesiidae:
   size: [13, 48]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, meadows, orchards]
   danger: harmless
   dangerNote:
     en: It looks like a wasp, but it cannot sting. Real wasps are easy to mix up with it, so just look.
@@ -60,6 +61,7 @@ Melittia cucurbitae:
   size: [25, 32]
   colours: [orange, black]
   regions: [eastern-north-america, central-america]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: This moth buzzes round pumpkin plants by day in furry orange trousers. Its caterpillar tunnels inside the stem, and the whole plant may suddenly wilt.
@@ -109,6 +111,7 @@ Synanthedon acerni:
   size: [18, 27]
   colours: [orange, black]
   regions: [eastern-north-america]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: It has clear wings and a bright orange-red tail tuft, and unlike most clearwings it comes to lights at night. The caterpillar bores under maple bark, often beside old wounds.
@@ -126,6 +129,8 @@ Synanthedon bibionipennis:
 Synanthedon exitiosa:
   name:
     fr: Perceur du pêcher
+  habitats: [orchards, gardens]
+  rarity: 2
   look: steel-blue wasp-like moth, males clear-winged, females dark-winged with an orange belt
 
 Synanthedon formicaeformis:
@@ -135,6 +140,7 @@ Synanthedon myopaeformis:
   name:
     fr: Sésie du pommier
     de: Apfelbaum-Glasflügler
+  habitats: [orchards, gardens]
   look: slender black clear-winged moth with a single red belt
 
 Synanthedon rileyana:
@@ -149,6 +155,7 @@ Synanthedon tipuliformis:
   name:
     fr: Sésie du groseillier
     de: Johannisbeer-Glasflügler
+  habitats: [orchards, gardens]
   look: small blue-black clear-winged moth with thin yellow rings and coppery wingtips
 
 Synanthedon vespiformis:

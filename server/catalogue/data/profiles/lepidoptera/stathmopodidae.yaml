@@ -13,6 +13,7 @@ Stathmopodidae:
   size: [9, 18]
   colours: [yellow, brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
     en: These slender moths rest with their bristly back legs stuck out like oars. Their caterpillars feed hidden in fruits, seeds or dry plant scraps, and a few hunt scale insects.

@@ -13,6 +13,7 @@ Thyrididae:
   size: [12, 35]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
     en: Some of these moths have little clear windows in their wings, and others look like dry leaves. Several visit flowers by day. Their caterpillars live in rolled leaves or inside stems.
@@ -36,6 +37,7 @@ Thyris maculata:
   size: [12, 16]
   colours: [black, orange, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: This tiny dark moth has orange specks and clear windows in its wings. It basks on flowers by day, and its caterpillar feeds on clematis.
@@ -48,6 +50,7 @@ Thyris sepulchralis:
   size: [15, 23]
   colours: [black, white]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Black with white spots, it flies by day and sips from damp soil along woodland paths. Its caterpillar lives on clematis and grapevines.

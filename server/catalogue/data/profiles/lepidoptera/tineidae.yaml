@@ -13,6 +13,7 @@ Tineidae:
   size: [7, 38]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, dead-wood, houses]
   danger: harmless
   behaviour:
     en: Few of these moths' caterpillars eat green leaves. Most prefer fungi, plant scraps, feathers or fur, and live in silk tubes or cases. Only a handful of kinds nibble clothes.
@@ -31,6 +32,7 @@ Acrolophus arcanella:
   size: [22, 32]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [meadows, pastures]
   danger: harmless
   look: stout mottled brown moth with dark squarish patches and woolly thorax
 
@@ -56,6 +58,7 @@ Acrolophus popeanella:
   size: [24, 33]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: The male sweeps his long furry feelers back over his head like a quiff. The caterpillar lives in a silk tube in the soil and eats clover roots.
@@ -68,6 +71,7 @@ Acrolophus texanella:
   size: [18, 26]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, pastures]
   danger: harmless
   look: grey-brown moth with faint dark spots and furry recurved palps
 
@@ -129,6 +133,8 @@ Phereoeca uterella:
   size: [8, 13]
   colours: [grey, brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [houses]
+  rarity: 2
   danger: harmless
   behaviour:
     en: A flat grey pumpkin seed creeping up a wall is this caterpillar's case. It has a door at each end, so its owner can turn round inside. It eats old cobwebs and hair.
@@ -159,6 +165,8 @@ Tinea pellionella:
   size: [9, 16]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses]
+  rarity: 2
   danger: harmless
   behaviour:
     en: Its caterpillar eats wool and carpets, and weaves the fibres into a sleeping bag that it drags around. The bag takes the colour of its meals.
@@ -181,6 +189,8 @@ Tineola bisselliella:
   size: [10, 16]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses]
+  rarity: 2
   danger: harmless
   behaviour:
     en: This little golden moth shuns light and would rather run than fly. It eats nothing. The holes in jumpers are made by its caterpillar, which can digest wool, fur and feathers.

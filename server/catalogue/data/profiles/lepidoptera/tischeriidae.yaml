@@ -13,6 +13,7 @@ Tischeriidae:
   size: [6, 11]
   colours: [yellow, brown]
   regions: [eastern-north-america, europe, north-africa-middle-east]
+  habitats: [oak-woods, hedges]
   danger: harmless
   behaviour:
     en: The caterpillars live inside oak or bramble leaves, making pale blotches or trumpet shapes. They line their home with silk and push their droppings outside to keep it clean.

@@ -13,6 +13,7 @@ Tortricidae:
   size: [8, 35]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, hedges, gardens]
   danger: harmless
   behaviour:
     en: Many of these small moths rest in the shape of a bell, and some pass for bird droppings. Their caterpillars roll leaves with silk or tunnel into fruit and stems. If disturbed, many wriggle backwards and drop on a thread.
@@ -48,6 +49,7 @@ Acleris forsskaleana:
   size: [12, 17]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, europe]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: A fine brown net covers its yellow wings. The caterpillar rolls up maple leaves, and the moth has followed planted maples from Europe to North America.
@@ -93,6 +95,7 @@ Acleris variana:
   name:
     en: Eastern Blackheaded Budworm Moth
     fr: Tordeuse à tête noire de l'épinette
+  habitats: [conifer-woods]
   look: small grey moth variably banded or streaked with black, white and orange
 
 Acleris variegana:
@@ -130,6 +133,7 @@ Agapeta zoegana:
   look: small bright yellow moth with a brown dot and brown ring at the wingtip
 
 Aleimma loeflingiana:
+  habitats: [oak-woods]
   look: small creamy buff moth with fine brown netting and dark marks along the edge
 
 Amorbia humerosana:
@@ -177,6 +181,7 @@ Archips argyrospila:
   size: [15, 24]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [orchards, woods, gardens]
   danger: harmless
   behaviour:
     en: Its eggs spend the winter on twigs and hatch as the buds open. The green caterpillars roll the leaves of apple, oak and many other trees, and drop on a thread when disturbed.
@@ -207,6 +212,7 @@ Archips purpurana:
   size: [18, 27]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: With its wavy-edged wings closed, it is shaped like a bell. The caterpillar eats almost anything, from violets and goldenrod to apple and willow leaves.
@@ -259,6 +265,7 @@ Argyrotaenia quercifoliana:
   size: [15, 23]
   colours: [yellow, brown]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: harmless
   behaviour:
     en: Orange-brown lines lace its creamy yellow wings. The green caterpillar feeds on oak leaves in spring, and the moth flies in early summer.
@@ -273,6 +280,7 @@ Argyrotaenia velutinana:
   size: [12, 18]
   colours: [brown, red]
   regions: [eastern-north-america]
+  habitats: [orchards, woods, gardens]
   danger: harmless
   behaviour:
     en: This red-banded moth appears with the first warm days of spring. Its green caterpillar folds leaves, and sometimes sticks one to an apple to nibble in secret.
@@ -295,6 +303,7 @@ Cacoecimorpha pronubana:
     en: Carnation Tortrix
     fr: Tordeuse de l'œillet
     de: Mittelmeer-Nelkenwickler
+  rarity: 2
   look: small brown bell-shaped moth with a dark oblique band and bright orange hindwings
 
 Capua vulgana:
@@ -323,6 +332,7 @@ Cenopis pettitana:
   size: [17, 28]
   colours: [yellow, white]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: This moth is pale yellow or almost white, often with hardly a mark. In spring its caterpillar rolls the leaves of basswood and maple.
@@ -335,6 +345,7 @@ Cenopis reticulatana:
   size: [14, 19]
   colours: [yellow, orange]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: An orange net pattern covers its yellow wings. The caterpillar ties up the leaves of many trees and shrubs, including oak, cherry and blueberry.
@@ -363,6 +374,8 @@ Choristoneura fumiferana:
   size: [20, 28]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods]
+  rarity: 2
   danger: harmless
   behaviour:
     en: Every thirty to forty years its caterpillars become so many that they turn vast fir and spruce forests brown. Several kinds of warbler thrive on the feast.
@@ -381,6 +394,7 @@ Choristoneura pinus:
   name:
     en: Jack Pine Budworm Moth
     fr: Tordeuse du pin gris
+  habitats: [conifer-woods]
   look: small rusty orange moth mottled with silvery white patches
 
 Choristoneura rosaceana:
@@ -389,6 +403,7 @@ Choristoneura rosaceana:
   size: [18, 30]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [orchards, woods, gardens]
   danger: harmless
   behaviour:
     en: At rest, this moth is shaped like a bell. Its green caterpillar rolls up a rose or apple leaf, ties it with silk and eats its own bedroom.
@@ -414,6 +429,7 @@ Clepsis melaleucana:
   size: [18, 24]
   colours: [white, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Cream with a big dark patch, it could pass for a bird dropping. The caterpillar feeds on woodland flowers such as trillium, mayapple and Solomon's seal.
@@ -429,6 +445,7 @@ Clepsis peritana:
   size: [10, 15]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, europe]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: This tiny moth is common in gardens all summer. Its caterpillar lives near the ground and mostly eats dying leaves, with a bite of strawberry now and then.
@@ -441,6 +458,7 @@ Clepsis persicana:
   size: [16, 21]
   colours: [orange, brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods, woods]
   danger: harmless
   behaviour:
     en: A white triangle marks the edge of each orange and brown wing. It lives in northern woods, where the caterpillar eats both needles and broad leaves.
@@ -462,6 +480,7 @@ Clepsis virescana:
   size: [14, 19]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   look: pale olive-tan moth with a slanted band and dark edge spot
 
@@ -472,6 +491,7 @@ Coelostathma discopunctana:
   size: [11, 15]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: With its wings at rest, its outline reminds people of Batman's badge. The caterpillar has been found on clover.
@@ -484,6 +504,7 @@ Crocidosema plebejana:
   size: [12, 16]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: The caterpillar eats the seeds and shoot tips of mallows, hollyhocks and cotton. This little moth has reached warm places all over the world, even remote islands.
@@ -512,6 +533,7 @@ Cydia latiferreana:
   size: [12, 20]
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [oak-woods, orchards]
   danger: harmless
   behaviour:
     en: Shiny metal bands cross this rusty little moth. Its caterpillar grows up inside an acorn or hazelnut, then leaves to spend the winter on the ground.
@@ -527,6 +549,7 @@ Cydia pomonella:
   size: [14, 22]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, australia, new-zealand-pacific]
+  habitats: [orchards, gardens]
   danger: harmless
   behaviour:
     en: The worm in an apple is usually this moth's caterpillar. It tunnels to the core to eat the pips, then crawls out and spends the winter under bark.
@@ -576,6 +599,7 @@ Endothenia hebesana:
   size: [11, 17]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [marshes, meadows]
   danger: harmless
   behaviour:
     en: Its caterpillar burrows into the seed heads of vervain, iris and other flowers. It even feeds in the seed pods of insect-eating pitcher plants.
@@ -597,6 +621,7 @@ Epiblema otiosana:
   size: [12, 20]
   colours: [brown, white]
   regions: [eastern-north-america]
+  habitats: [marshes, meadows]
   danger: harmless
   behaviour:
     en: Dark with a white saddle, this moth looks like a small bird dropping. The caterpillar tunnels in the stems of beggarticks, the plants whose seeds cling to socks.
@@ -609,6 +634,7 @@ Epiblema scudderiana:
   size: [15, 23]
   colours: [white, grey, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows]
   danger: harmless
   behaviour:
     en: The caterpillar makes a goldenrod stem swell into a long gall and spends the winter inside. It fills its body with a natural antifreeze to survive the deep cold.
@@ -621,6 +647,7 @@ Epiblema strenuana:
   size: [11, 18]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, northern-asia, australia]
+  habitats: [fields, meadows]
   danger: harmless
   behaviour:
     en: Its caterpillar bores into ragweed stems and makes them swell. The moth was taken to Australia and China to help fight such weeds.
@@ -666,6 +693,7 @@ Epiphyas postvittana:
   size: [16, 25]
   colours: [brown, yellow]
   regions: [western-north-america, europe, australia, new-zealand-pacific]
+  habitats: [orchards, gardens]
   danger: harmless
   behaviour:
     en: This Australian moth has travelled abroad hidden on plants. Its caterpillar eats hundreds of kinds, not just apple, and hides between leaves stitched with silk.
@@ -684,6 +712,7 @@ Eucopina tocullionana:
   size: [13, 19]
   colours: [brown, orange]
   regions: [eastern-north-america]
+  habitats: [conifer-woods]
   danger: harmless
   behaviour:
     en: The caterpillars tunnel through the green cones of white pine and eat the seeds. The moth, patched with rusty brown and tan, flies in late spring.
@@ -709,6 +738,7 @@ Eucosma parmatana:
   size: [10, 15]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows]
   danger: harmless
   behaviour:
     en: This small brown moth has a white patch on its back. Its caterpillar feeds in the flower heads of wild asters.
@@ -730,6 +760,7 @@ Eumarozia malachitana:
   size: [11, 16]
   colours: [green, brown]
   regions: [eastern-north-america, central-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: A rounded olive-green patch, outlined in white, looks carved into each wing. The caterpillar rolls persimmon leaves.
@@ -786,6 +817,7 @@ Gymnandrosoma punctidiscanum:
   size: [16, 24]
   colours: [brown, black, white]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   look: dark mottled moth with a tiny white dot and pale wing ends
 
@@ -797,6 +829,7 @@ Hedya:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Hedya nubiferana:
+  rarity: 2
   look: small bird-dropping moth marbled brown and blue-grey with a clouded white rear
 
 Hedya ochroleucana:
@@ -815,6 +848,7 @@ Isotenes miserana:
   size: [15, 22]
   colours: [grey, brown]
   regions: [australia, new-zealand-pacific]
+  habitats: [orchards, gardens]
   danger: harmless
   behaviour:
     en: The caterpillar of this speckled grey Australian moth nibbles into oranges just under the peel. It also feeds on avocado, macadamia and many other plants.
@@ -834,6 +868,8 @@ Lobesia botrana:
   size: [10, 14]
   colours: [brown, grey]
   regions: [south-america, europe, north-africa-middle-east]
+  habitats: [orchards, gardens]
+  rarity: 2
   danger: harmless
   behaviour:
     en: Its caterpillars eat vine flowers and then the grapes. Growers fill vineyards with the female's scent, so that the puzzled males cannot find her.
@@ -907,6 +943,7 @@ Pandemis canadana:
   look: small brown bell-shaped moth with darker oblique bands thinly edged pale
 
 Pandemis cerasana:
+  rarity: 2
   look: ochre-yellow bell-shaped moth with a brown base and oblique brown band
 
 Pandemis corylana:
@@ -916,6 +953,7 @@ Pandemis dumetana:
   look: pale brown bell-shaped moth with fine netting and a dark oblique band
 
 Pandemis heparana:
+  rarity: 2
   look: reddish-brown bell-shaped moth with a darker angled band and prominent snout
 
 Pandemis lamprosana:
@@ -927,6 +965,7 @@ Pandemis limitata:
   size: [16, 24]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [orchards, woods, gardens]
   danger: harmless
   behaviour:
     en: Three pale slanting lines divide its brown wings into bands. The green caterpillar rolls leaves of apple, birch and other trees, and sometimes nibbles the fruit.
@@ -952,6 +991,7 @@ Platynota exasperatana:
   size: [12, 18]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   look: snouted dark grey moth with raised ridges and pale wing ends
 
@@ -959,6 +999,7 @@ Platynota flavedana:
   size: [11, 18]
   colours: [brown, black, orange]
   regions: [eastern-north-america]
+  habitats: [orchards, woods, gardens]
   danger: harmless
   behaviour:
     en: Males are dark with pale wing tips, while the larger females are reddish brown. The caterpillar ties up the leaves of strawberries, roses and apple trees.
@@ -971,6 +1012,7 @@ Platynota idaeusalis:
   size: [13, 23]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [orchards, woods, gardens]
   danger: harmless
   behaviour:
     en: Little tufts of raised scales make its grey wings as rough as bark. The caterpillar may fasten a leaf to an apple and nibble the skin underneath.
@@ -983,6 +1025,7 @@ Platynota rostrana:
   size: [13, 18]
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [orchards, gardens]
   danger: harmless
   behaviour:
     en: This long-snouted moth lives in the warm parts of the Americas. Its caterpillar eats dozens of different plants, and can scar young oranges.
@@ -1022,6 +1065,9 @@ Ptycholoma lecheana:
 Rhopobota naevana:
   look: tiny grey-brown moth with dark bands and notched hooked wingtips
 
+Rhyacionia:
+  habitats: [conifer-woods]
+
 Rhyacionia buoliana:
   name:
     en: European Pine Shoot Moth
@@ -1053,6 +1099,7 @@ Sparganothis sulfureana:
   size: [12, 19]
   colours: [yellow, red]
   regions: [western-north-america, eastern-north-america]
+  habitats: [fields, meadows]
   danger: harmless
   behaviour:
     en: When its yellow wings are closed, reddish marks form an X on its back. The caterpillar eats many plants and hollows out cranberries.
@@ -1074,6 +1121,7 @@ Sparganothoides lentiginosana:
   size: [11, 17]
   colours: [brown, yellow]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, woods]
   danger: harmless
   look: small snouted yellowish brown moth with fine dark freckles
 
@@ -1082,12 +1130,14 @@ Spilonota ocellana:
     en: Bud Moth
     fr: Pique-bouton du pommier
     de: Roter Knospenwickler
+  rarity: 2
   look: small grey moth with a broad white middle band and black dashes
 
 Syndemis afflictana:
   size: [16, 22]
   colours: [grey, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods, woods]
   danger: harmless
   look: pale grey moth with a broad slanted charcoal band
 
@@ -1098,6 +1148,7 @@ Syricoris lacunana:
   size: [14, 18]
   colours: [brown, grey]
   regions: [europe, northern-asia]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: A pale gap in the dark middle band marks its marbled wings. It is easily stirred up from hedges and meadows, and its caterpillar spins up leaves of nettle, bramble and many herbs.
@@ -1120,6 +1171,7 @@ Tortrix viridana:
   size: [18, 24]
   colours: [green]
   regions: [europe, north-africa-middle-east]
+  habitats: [oak-woods]
   danger: harmless
   behaviour:
     en: In spring its caterpillars roll oak leaves and dangle from the trees on threads. Blue tits feed them to their chicks by the thousand.

@@ -13,6 +13,7 @@ Uraniidae:
   size: [14, 160]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, northern-asia, southern-asia, australia]
+  habitats: [tropical-forests, woods]
   danger: mild
   dangerNote:
     en: It cannot sting, but several moths of this family store poisons from the plants they ate as caterpillars. Never put one in your mouth.
@@ -38,6 +39,7 @@ Calledapteryx dryopterata:
   size: [18, 22]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: It rests with a gap between its scooped forewings and folded hindwings, like a torn dead leaf. The caterpillar feeds on viburnum.
@@ -50,6 +52,7 @@ Callizzia amorata:
   size: [15, 22]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: This little grey moth spreads its forewings and folds its hindwings along its body. Its caterpillar eats honeysuckle and snowberry.
@@ -67,6 +70,7 @@ Lyssa zampa:
   size: [100, 160]
   colours: [brown, white]
   regions: [southern-asia]
+  habitats: [tropical-forests, towns]
   danger: mild
   behaviour:
     en: This huge brown moth has a white stripe and two tails. In some years great numbers fly to city lights in Singapore and Malaysia and settle on the walls.
@@ -79,6 +83,7 @@ Micronia aculeata:
   size: [38, 50]
   colours: [white, grey]
   regions: [southern-asia, australia]
+  habitats: [tropical-forests]
   danger: mild
   behaviour:
     en: It lies flat on a leaf with its white, finely streaked wings spread out. Each hindwing ends in a short point with a black dot.
@@ -98,6 +103,7 @@ Urania:
   size: [70, 95]
   colours: [black, green]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
 
 Urania fulgens:
   name:
@@ -105,6 +111,7 @@ Urania fulgens:
   size: [70, 85]
   colours: [black, green]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   behaviour:
     en: Black and glittering green, it flies by day like a swallowtail butterfly. In some years vast numbers migrate through Central America in search of the vines that their caterpillars eat.

@@ -13,6 +13,7 @@ Xyloryctidae:
   size: [12, 70]
   colours: []
   regions: [australia, new-zealand-pacific]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: Many of these moths grow up in tunnels in branches or dead wood, or among lichens. Some caterpillars come out at night, cut off a leaf and drag it home to eat.

@@ -13,6 +13,7 @@ Yponomeutidae:
   size: [9, 28]
   colours: [white, grey, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
+  habitats: [orchards, hedges, woods]
   danger: harmless
   dangerNote:
     en: 'The webs look alarming, but these smooth caterpillars do not sting. Hairy caterpillars in a web are another kind: leave those alone.'
@@ -42,6 +43,7 @@ Yponomeuta cagnagella:
   name:
     fr: Grand Hyponomeute du fusain
     de: Pfaffenhütchen-Gespinstmotte
+  rarity: 2
   look: slender pure white moth with sparse rows of black dots and white fringes
 
 Yponomeuta evonymella:
@@ -70,6 +72,7 @@ Yponomeuta malinellus:
 Yponomeuta padella:
   name:
     de: Pflaumen-Gespinstmotte
+  rarity: 2
   look: slender greyish-white moth with rows of black dots and grey fringes
 
 Yponomeuta paurodes:

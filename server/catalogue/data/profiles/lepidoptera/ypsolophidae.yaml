@@ -13,6 +13,7 @@ Ypsolophidae:
   size: [15, 33]
   colours: []
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, hedges, gardens]
   danger: harmless
   behaviour:
     en: These slim moths often have hooked wingtips and look like seeds or splinters. Their caterpillars eat leaves under a thin web on trees and shrubs, and thrash wildly if disturbed.
@@ -30,6 +31,7 @@ Ypsolopha dentella:
   size: [18, 23]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, europe]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: The tips of its chestnut and cream wings curl up into hooks. Its green caterpillar has a red stripe and lives on honeysuckle.

@@ -13,6 +13,7 @@ Zygaenidae:
   size: [14, 85]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
+  habitats: [dry-grassland, meadows, woods]
   danger: mild
   dangerNote:
     en: The moth and its caterpillar are poisonous to eat, and some caterpillars irritate the skin. Keep them away from your mouth and wash your hands after contact.
@@ -62,6 +63,9 @@ Artona:
     de: Der Falter sticht nicht, ist aber beim Verschlucken giftig. Nimm ihn nicht in den Mund.
   larvaLook: orange-yellow caterpillar with black bristly warts on bamboo
 
+Artona martini:
+  habitats: [gardens, towns]
+
 Clelea formosana:
   look: small black moth with shining metallic blue-green lines across its wings
 
@@ -87,6 +91,7 @@ Harrisina americana:
   size: [18, 28]
   colours: [black, orange]
   regions: [eastern-north-america]
+  habitats: [gardens, hedges]
   danger: mild
   behaviour:
     en: Its yellow caterpillars line up side by side on a grape leaf and eat until only the veins are left. The black moth with an orange collar flies by day.
@@ -113,6 +118,7 @@ Pyromorpha dimidiata:
   size: [18, 28]
   colours: [black, orange]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: mild
   behaviour:
     en: Half orange and half smoky black, it looks like a bad-tasting net-winged beetle. It flies by day in oak woods, and its caterpillar eats fallen leaves.
@@ -131,6 +137,7 @@ Zygaena:
   size: [22, 42]
   colours: [black, red]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
 
 Zygaena carniolica:
   name:
@@ -148,6 +155,7 @@ Zygaena erythrus:
   look: large dark burnet moth with broad merging red streaks covering most of each wing
 
 Zygaena exulans:
+  habitats: [mountains]
   look: hairy burnet moth with translucent dark grey wings and five small red spots
 
 Zygaena fausta:
@@ -164,6 +172,7 @@ Zygaena filipendulae:
   size: [30, 40]
   colours: [black, red]
   regions: [europe, north-africa-middle-east]
+  habitats: [dry-grassland, meadows]
   danger: mild
   behaviour:
     en: Six red spots on each wing warn that it is poisonous, so it can laze on meadow flowers. The caterpillar eats bird's-foot trefoil. Look for its papery yellow cocoon on grass stems.
@@ -182,6 +191,7 @@ Zygaena lonicerae:
   size: [30, 42]
   colours: [black, red]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: mild
   behaviour:
     en: It has five red spots on each forewing and crowds onto knapweed and thistle flowers in summer. The long-haired caterpillar eats clovers and vetchlings.
@@ -230,6 +240,7 @@ Zygaena transalpina:
   size: [28, 36]
   colours: [black, red]
   regions: [europe]
+  habitats: [dry-grassland, meadows]
   danger: mild
   behaviour:
     en: This burnet flies over sunny limestone slopes, in and around the Alps and through Italy. Its caterpillar feeds on horseshoe vetch and crown vetch.

@@ -13,6 +13,7 @@ Amelidae:
   size: [15, 35]
   colours: [brown, grey, green]
   regions: [western-north-america, central-america, europe, north-africa-middle-east]
+  habitats: [dry-grassland, scrub]
   danger: harmless
   behaviour:
     en: In dry grass and on stony ground, these little mantises stalk flies and other small prey. The females cannot fly, but they run and jump very well.
@@ -38,6 +39,7 @@ Ameles spallanzania:
   size: [18, 30]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [scrub, dry-grassland]
   danger: harmless
   behaviour:
     en: This tiny Mediterranean mantis hunts in low, dry plants. The plump female cannot fly and curls her tail upwards, while the slim male has full wings.

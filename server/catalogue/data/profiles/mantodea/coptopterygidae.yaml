@@ -13,6 +13,7 @@ Coptopterygidae:
   size: [50, 95]
   colours: [green, brown]
   regions: [eastern-north-america, south-america]
+  habitats: [dry-grassland, scrub]
   danger: mild
   dangerNote:
     en: Its spiny front legs can pinch if you hold it. Leave it in the grass.

@@ -13,6 +13,7 @@ Deroplatyidae:
   size: [55, 80]
   colours: [brown, grey]
   regions: [sub-saharan-africa]
+  habitats: [scrub, tropical-forests]
   danger: mild
   dangerNote:
     en: It may pinch with its front legs if grabbed. Leave it on its branch.

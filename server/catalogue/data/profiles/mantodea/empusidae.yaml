@@ -13,6 +13,7 @@ Empusidae:
   size: [45, 100]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [dry-grassland, scrub]
   danger: harmless
   behaviour:
     en: Swaying like dry plants in a breeze, they snatch flying insects in warm, scrubby places. They wear a pointed cap on their heads, and the males have feathery feelers.
@@ -54,6 +55,7 @@ Empusa pennata:
   size: [50, 70]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [scrub, dry-grassland]
   danger: harmless
   behaviour:
     en: It wears a tall cone on its head, and the male has feathery antennae. The young spend the winter in dry scrub, with curled tails that make them look like little imps.

@@ -13,6 +13,7 @@ Epaphroditidae:
   size: [35, 40]
   colours: [grey, green]
   regions: [eastern-north-america, central-america]
+  habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
     en: Pressed flat against tree trunks, they wait for insects to walk by. Their blotchy pattern matches lichen so well that you may notice one only when it runs.

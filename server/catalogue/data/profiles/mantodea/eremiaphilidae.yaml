@@ -13,6 +13,7 @@ Eremiaphilidae:
   size: [28, 60]
   colours: [green, brown]
   regions: [western-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [deserts, scrub]
   danger: mild
   dangerNote:
     en: It has no venom, but may give a small pinch if held. Just watch it.
@@ -38,6 +39,7 @@ Iris oratoria:
   size: [30, 48]
   colours: [green, brown]
   regions: [western-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [scrub, dry-grassland]
   danger: mild
   behaviour:
     en: It waits for insects in dry grass and low bushes. When scared, it rears up and flashes two dark spots on its wings, like a pair of staring eyes.

@@ -13,6 +13,7 @@ Galinthiadidae:
   size: [18, 32]
   colours: [green, white]
   regions: [sub-saharan-africa]
+  habitats: [scrub, meadows]
   danger: harmless
   behaviour:
     en: Small and brightly patterned, they hide among African flowers. Flies and bees that come for nectar often miss the pointed eyes watching them.

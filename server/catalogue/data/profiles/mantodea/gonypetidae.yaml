@@ -13,6 +13,7 @@ Gonypetidae:
   size: [12, 20]
   colours: [brown]
   regions: [northern-asia, southern-asia]
+  habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
     en: These tiny mantises dash about on the floor of Asian forests after very small insects. Speckled brown, they vanish among the dead leaves as soon as they stop.

@@ -13,6 +13,7 @@ Hymenopodidae:
   size: [14, 55]
   colours: []
   regions: [sub-saharan-africa, southern-asia]
+  habitats: [tropical-forests]
   danger: mild
   dangerNote:
     en: It has no venom, but may give a small pinch if held. Just watch it.

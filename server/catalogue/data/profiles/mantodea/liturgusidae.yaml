@@ -13,6 +13,7 @@ Liturgusidae:
   size: [19, 33]
   colours: [grey, green, brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
   behaviour:
     en: They live on tropical tree trunks and chase small insects over the bark. If you come close, they sprint round to the far side like a squirrel.

@@ -13,6 +13,7 @@ Mantidae:
   size: [30, 120]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [scrub, meadows, gardens]
   danger: mild
   dangerNote:
     en: It has no venom, but it can pinch or nip if you grab it. Leave it on its plant.
@@ -37,6 +38,7 @@ Archimantis latistyla:
   size: [90, 120]
   colours: [brown]
   regions: [australia]
+  habitats: [scrub, dry-grassland]
   danger: mild
   behaviour:
     en: Long and brown like a stick, it lurks in Australian shrubs and tall grass. The female's wings cover only half her body, so only the male can fly.
@@ -50,6 +52,9 @@ Archimantis latistyla:
 
 Archimantis sobrina:
   look: large elongated straw-brown mantis with a long thin stick-like thorax
+
+Choeradodis:
+  habitats: [tropical-forests]
 
 Choeradodis rhombicollis:
   look: green leaf-like mantis with a wide flat diamond-shaped hood
@@ -75,6 +80,7 @@ Hierodula patellifera:
   size: [45, 75]
   colours: [green]
   regions: [europe, northern-asia, southern-asia, new-zealand-pacific]
+  habitats: [woods, gardens]
   danger: mild
   behaviour:
     en: This sturdy mantis lives up in trees and is strong enough to catch cicadas. The young walk about with their tail curled over their back.
@@ -86,6 +92,9 @@ Hierodula patellifera:
     green form: broad green mantis with a white spot on each wing and yellow foreleg knobs
     brown form: stocky mottled grey-brown mantis with a pale spot on each wing
 
+Hierodula tenuidentata:
+  rarity: 2
+
 Mantis religiosa:
   name:
     en: European Mantis
@@ -94,6 +103,7 @@ Mantis religiosa:
   size: [42, 78]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [dry-grassland, meadows]
   danger: mild
   behaviour:
     en: Motionless in sunny grass, it grabs a grasshopper faster than you can blink. The female sometimes eats the male. It has just one ear, in the middle of its chest, to listen for bats.
@@ -112,6 +122,7 @@ Orthodera ministralis:
   size: [30, 42]
   colours: [green]
   regions: [australia]
+  habitats: [gardens, scrub]
   danger: mild
   behaviour:
     en: Flat and green, it passes for a leaf in Australian gardens while it waits for flies and moths. On the inside of each front leg it hides a bright blue spot.
@@ -124,6 +135,7 @@ Orthodera novaezealandiae:
   size: [32, 45]
   colours: [green]
   regions: [new-zealand-pacific]
+  habitats: [gardens, scrub]
   danger: mild
   behaviour:
     en: New Zealand's only native mantis has a blue spot inside each front leg. It hunts on top of leaves, and has become scarcer where a South African mantis has moved in.
@@ -142,6 +154,7 @@ Pseudomantis albofimbriata:
   size: [40, 65]
   colours: [green, brown]
   regions: [australia]
+  habitats: [gardens, scrub]
   danger: mild
   behaviour:
     en: Common in the gardens of eastern Australia, it has a dark spot inside each front leg. The short-winged female calls males with a scent, and sometimes eats them.
@@ -166,6 +179,7 @@ Sphodromantis viridis:
   name:
     en: Giant African Mantis
     es: Mantis africana
+  rarity: 2
   look: large stout green or brown mantis with a white spot on each wing
 
 Stagmatoptera:
@@ -191,6 +205,7 @@ Stagmomantis carolina:
   size: [45, 60]
   colours: [grey, green, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, meadows]
   danger: mild
   behaviour:
     en: It stalks flies and moths in gardens and shrubs. Each time a youngster sheds its skin, it can shift towards green or grey to match its home. The males fly to porch lights at night.
@@ -209,6 +224,7 @@ Stagmomantis limbata:
   size: [45, 75]
   colours: [green, brown]
   regions: [western-north-america, central-america]
+  habitats: [gardens, scrub]
   danger: mild
   behaviour:
     en: In desert gardens and streamside shrubs, it waits for bees, moths and crickets. The heavy female cannot fly, so the slim male follows her scent through the night. Many have a blue upper lip.
@@ -225,6 +241,7 @@ Statilia:
   regions: [eastern-north-america, northern-asia, southern-asia]
 
 Statilia maculata:
+  rarity: 2
   look: slender brown mantis with black and white patches inside its forelegs
 
 Tenodera:
@@ -248,6 +265,7 @@ Tenodera sinensis:
   size: [70, 110]
   colours: [brown, green]
   regions: [western-north-america, eastern-north-america, northern-asia, southern-asia]
+  habitats: [gardens, meadows]
   danger: mild
   behaviour:
     en: This giant reached America from Asia by accident, on garden plants. It ambushes big insects in tall weeds and has even caught hummingbirds. One egg case can release over a hundred babies.

@@ -13,6 +13,7 @@ Mantoididae:
   size: [14, 20]
   colours: [brown, black]
   regions: [eastern-north-america, central-america]
+  habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
     en: Instead of lying in wait, these tiny American mantises run after small insects. With their quick, jerky moves they can pass for ants or wasps.

@@ -13,6 +13,7 @@ Miomantidae:
   size: [30, 55]
   colours: [green, brown]
   regions: [western-north-america, europe, sub-saharan-africa, australia, new-zealand-pacific]
+  habitats: [scrub, meadows, gardens]
   danger: mild
   dangerNote:
     en: It may give a small pinch if held, but has no venom. Leave it where it is.
@@ -30,6 +31,7 @@ Miomantis caffra:
   size: [32, 50]
   colours: [green, brown]
   regions: [western-north-america, europe, sub-saharan-africa, australia, new-zealand-pacific]
+  habitats: [gardens, scrub]
   danger: mild
   behaviour:
     en: From southern Africa it has spread to gardens as far away as New Zealand. It hunts insects from beneath leaves. Females can have young without a male, and often eat any that come calling.

@@ -13,6 +13,7 @@ Nanomantidae:
   size: [12, 30]
   colours: []
   regions: [southern-asia, australia]
+  habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
     en: These miniature hunters catch small flies on leaves and bark. Some lie flat under a leaf, while others wave their front legs like boxers.

@@ -13,6 +13,7 @@ Rivetinidae:
   size: [15, 55]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, scrub]
   danger: mild
   dangerNote:
     en: It has no venom, but may give a small pinch if held. Just watch it.

@@ -13,6 +13,7 @@ Thespidae:
   size: [25, 60]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, meadows]
   danger: harmless
   behaviour:
     en: Thin as dry grass, these American mantises wait for small insects near the ground. Males fly to lamps at night, but the females have no wings.
@@ -30,6 +31,7 @@ Thesprotia graminis:
   size: [45, 58]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [conifer-woods, meadows]
   danger: harmless
   behaviour:
     en: So thin that it passes for a fallen pine needle, it hunts in the grass of the south-eastern United States. The female has no wings and can have young without a male.

@@ -13,6 +13,7 @@ Mantodea:
   size: [10, 120]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [scrub, meadows, tropical-forests]
   danger: mild
   dangerNote:
     en: It has no venom, but a big one can pinch or nip if held. Let it be.

@@ -13,6 +13,7 @@ Orthoptera:
   size: [2, 120]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, dry-grassland, scrub]
   danger: dangerous
   dangerNote:
     en: None can sting and most are harmless, but big ones can bite hard and a few brightly coloured ones are very poisonous to eat. Wash any bite, and get help at once if one is swallowed.

@@ -13,6 +13,7 @@ Phasmida:
   size: [12, 260]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, tropical-forests, scrub]
   danger: dangerous
   dangerNote:
     en: Most are harmless, but a few spray a liquid that can injure eyes. Keep your face away; if sprayed, rinse with plenty of water and tell an adult at once.

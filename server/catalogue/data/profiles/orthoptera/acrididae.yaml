@@ -13,6 +13,7 @@ Acrididae:
   size: [9, 90]
   colours: [brown, green]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, dry-grassland, scrub]
   danger: mild
   dangerNote:
     en: It cannot sting, but may spit brown juice if held, and big ones kick with spiny legs or nip. Wash your hands afterwards.
@@ -34,6 +35,7 @@ Abracris flavolineata:
   size: [18, 30]
   colours: [brown, yellow]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
   behaviour:
     en: This brown grasshopper has a yellowish line along each hind thigh. It lives on sunny forest edges from Mexico to South America.
@@ -62,6 +64,7 @@ Acanthacris ruficornis:
   size: [50, 80]
   colours: [brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  habitats: [gardens, scrub]
   danger: mild
   behaviour:
     en: This big brown grasshopper lives alone in the trees and gardens of Africa, and does not swarm. It defends itself by kicking with its spiny hind legs.
@@ -81,6 +84,8 @@ Acrida cinerea:
   size: [40, 85]
   colours: [green, brown]
   regions: [northern-asia, southern-asia]
+  habitats: [meadows, pastures]
+  rarity: 2
   danger: harmless
   behaviour:
     en: Its long pointed head makes it look like a blade of grass. The male, far smaller than the female, makes a ticking sound as he flies.
@@ -93,6 +98,7 @@ Acrida conica:
   size: [40, 80]
   colours: [green, brown]
   regions: [australia]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: This long Australian grasshopper has its eyes near the top of a cone-shaped head. It flies poorly and relies on looking like green or dry grass.
@@ -109,6 +115,7 @@ Acrida ungarica:
   size: [30, 70]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [sandy-ground, dry-grassland]
   danger: harmless
   behaviour:
     en: With a long nose, flat antennae and thin legs, it disappears among grass stems. It lives in dunes and dry meadows of southern Europe, and may be green or straw-coloured.
@@ -129,6 +136,7 @@ Acrotylus:
   size: [12, 26]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  habitats: [sandy-ground, dry-grassland]
 
 Acrotylus fischeri:
   look: small stocky hairy mottled brown grasshopper with short thorax and red hindwings
@@ -155,6 +163,7 @@ Aidemona azteca:
   size: [14, 24]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, dry-grassland]
   danger: harmless
   behaviour:
     en: The adults are plain grey-brown, but the young are boldly coloured in black, yellow and red. It lives in weedy places from the southern United States through Mexico.
@@ -177,6 +186,7 @@ Aiolopus strepens:
   size: [18, 31]
   colours: [brown, green]
   regions: [europe, north-africa-middle-east]
+  habitats: [scrub, dry-grassland]
   danger: harmless
   behaviour:
     en: Unlike most European grasshoppers it spends the winter as an adult, and flies on sunny winter days. Its hindwings show a blue-green tint as it goes.
@@ -235,6 +245,7 @@ Anacridium aegyptium:
   size: [32, 70]
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, scrub]
   danger: mild
   behaviour:
     en: 'Look at its eyes: they are striped like pyjamas! This giant lives alone in Mediterranean bushes and gardens, eating leaves, and does not form swarms. It survives the winter and sunbathes on walls on mild days.'
@@ -255,6 +266,9 @@ Anapodisma miramae:
 
 Anconia:
   regions: [western-north-america, central-america]
+
+Anconia integra:
+  habitats: [deserts]
 
 Angaracris:
   regions: [northern-asia]
@@ -329,6 +343,9 @@ Barytettix:
 Bohemanella:
   regions: [western-north-america, europe, northern-asia]
 
+Bohemanella frigida:
+  habitats: [mountains]
+
 Booneacris:
   regions: [eastern-north-america]
 
@@ -349,12 +366,14 @@ Bootettix:
   regions: [western-north-america, central-america]
 
 Bootettix argentatus:
+  habitats: [deserts]
   look: olive-green slant-faced grasshopper with pearly silver patches and dark spots
 
 Brachaspis:
   regions: [new-zealand-pacific]
 
 Brachaspis nivalis:
+  habitats: [mountains]
   look: stout flightless stone-grey grasshopper with mottled body and tiny wing pads
 
 Bradynotes:
@@ -394,6 +413,7 @@ Camnula pellucida:
   size: [19, 30]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [dry-grassland, fields]
   danger: harmless
   behaviour:
     en: Its relatives flash coloured wings, but this one's hindwings are clear. Females gather in crowded egg beds, and in some years the young strip pastures and wheat fields.
@@ -419,6 +439,7 @@ Chimarocephala pacifica:
   size: [16, 28]
   colours: [brown, green, grey]
   regions: [western-north-america]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: This Californian grasshopper grows up during the winter rains and is adult by early spring. Females may be green or brown, while the smaller males are dark.
@@ -476,6 +497,7 @@ Chorthippus biguttulus:
     fr: Criquet mélodieux
   size: [13, 22]
   regions: [europe, northern-asia]
+  rarity: 2
   look: small brown or green grasshopper with bowed wing edges and reddish abdomen tip
 
 Chorthippus binotatus:
@@ -487,6 +509,7 @@ Chorthippus brunneus:
   size: [14, 25]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: It loves dry, short grass, which it eats, and warm walls for sunbathing. The male's song is one short buzz, repeated every few seconds. Two rivals take turns, as if they were having an argument.
@@ -513,6 +536,7 @@ Chorthippus mollis:
   name:
     fr: Criquet des jachères
     de: Verkannter Grashüpfer
+  rarity: 2
   look: small mottled brown grasshopper with angled pale thorax lines and narrow wings
 
 Chorthippus vagans:
@@ -524,6 +548,7 @@ Chortoicetes terminifera:
   size: [22, 42]
   colours: [brown, green]
   regions: [australia]
+  rarity: 2
   danger: harmless
   behaviour:
     en: After rain in the Australian outback, its young march across the land in dense bands, eating grass. The adults take off at dusk and can ride the wind for hundreds of kilometres in a single night.
@@ -536,6 +561,7 @@ Chortophaga australior:
   size: [20, 34]
   colours: [green, brown]
   regions: [eastern-north-america]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: In Florida it can be found all year on lawns and roadsides, in green and brown forms. The males crackle as they fly.
@@ -548,6 +574,7 @@ Chortophaga viridifasciata:
   size: [22, 38]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: While most grasshoppers pass the winter as eggs, this one does so half grown. That makes it one of the first to fly in spring, crackling over the grass that it eats. Females are often green and males brown.
@@ -566,6 +593,7 @@ Chrysochraon dispar:
   size: [16, 30]
   colours: [green, brown]
   regions: [europe, northern-asia]
+  habitats: [marshes, meadows]
   danger: harmless
   behaviour:
     en: The male is shining green and the larger female grey-brown with red under her hind legs. She lays her eggs in the pith of broken stems, in damp meadows.
@@ -578,6 +606,7 @@ Cibolacris:
   regions: [western-north-america, central-america]
 
 Cibolacris parviceps:
+  habitats: [deserts]
   look: pale gravel-coloured speckled grasshopper with a small head and pinched thorax
 
 Conozoa:
@@ -624,6 +653,7 @@ Dactylotum bicolor:
   size: [20, 35]
   colours: [black, red, yellow]
   regions: [western-north-america, central-america]
+  habitats: [deserts, dry-grassland]
   danger: mild
   behaviour:
     en: Its bright patches of red, yellow and blue-black warn birds that it tastes bad. It cannot fly, and walks about openly in dry grassland.
@@ -642,6 +672,7 @@ Dichromorpha viridis:
   size: [15, 28]
   colours: [green, brown]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: The small male is usually green on top with brown sides, while the much bigger female is all green or all brown. They eat grass on lawns and woodland edges. With such short wings, most can only hop.
@@ -671,6 +702,7 @@ Dissosteira carolina:
   size: [32, 55]
   colours: [brown, grey, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [sandy-ground, dry-grassland]
   danger: harmless
   behaviour:
     en: On a dusty track it is invisible, until it leaps up on black wings edged with yellow, like a butterfly. It eats grass and weeds. Males show off by hovering in one spot with a soft crackle.
@@ -719,6 +751,9 @@ Encoptolophus sordidus:
 Epipodisma:
   regions: [europe]
 
+Epipodisma pedemontana:
+  habitats: [mountains]
+
 Eritettix:
   regions: [western-north-america, eastern-north-america, central-america]
 
@@ -745,6 +780,7 @@ Euthystira brachyptera:
   size: [13, 26]
   colours: [green, yellow]
   regions: [europe, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: It shines golden green, and the female has tiny pink wings. She hides her eggs in foam between folded blades of grass.
@@ -772,6 +808,7 @@ Gomphocerippus rufus:
   size: [14, 24]
   colours: [brown]
   regions: [europe, northern-asia]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: Its antennae end in dark clubs with white tips. On sunny woodland edges the male courts a female by swinging them and nodding his head.
@@ -788,6 +825,7 @@ Gomphocerus sibiricus:
   name:
     fr: Gomphocère des alpages
     de: Sibirische Keulenschrecke
+  habitats: [mountains]
   look: brown-green grasshopper with clubbed antennae, males with balloon-like swollen forelegs
 
 Goniaea:
@@ -825,6 +863,7 @@ Hesperotettix viridis:
   size: [16, 30]
   colours: [green, white, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, dry-grassland]
   danger: harmless
   behaviour:
     en: Green with white stripes and pinkish bands on its legs, it hides in small prairie shrubs. It eats snakeweed, a plant that ranchers are glad to lose.
@@ -853,6 +892,7 @@ Kosciuscola:
   regions: [australia]
 
 Kosciuscola tristis:
+  habitats: [mountains]
   look: small flightless grasshopper, turquoise-blue to nearly black, with tiny wing pads
 
 Lactista:
@@ -879,6 +919,7 @@ Leptysma marginicollis:
   size: [28, 40]
   colours: [brown, green]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [marshes, ponds]
   danger: harmless
   behaviour:
     en: Thin and pointed as a toothpick, it clings to cattails and rushes beside water. When you come near it slips round to the far side of the stem.
@@ -891,6 +932,7 @@ Ligurotettix:
   regions: [western-north-america, central-america]
 
 Ligurotettix coquilletti:
+  habitats: [deserts]
   look: small slim grey-brown twig-coloured grasshopper with large eyes and short antennae
 
 Locusta migratoria:
@@ -900,6 +942,7 @@ Locusta migratoria:
   size: [33, 60]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [dry-grassland, fields]
   danger: mild
   dangerNote:
     en: It cannot sting, but it may kick or nip if you hold it. Wash your hands afterwards.
@@ -912,10 +955,10 @@ Locusta migratoria:
     es: Sola, es una tranquila comedora de hierba, verde o parda. Cuando se juntan muchas, las crías cambian de color y se ponen en marcha. De adultas vuelan en enormes enjambres que pueden devorar campos enteros.
     de: Allein ist sie eine ruhige grüne oder braune Grasfresserin. Wird es eng, wechseln die Jungen die Farbe und marschieren los. Erwachsen fliegen sie in riesigen Schwärmen, die ganze Felder kahl fressen können.
   look: large green or brown grasshopper with an arched back, long mottled wings and dark jaws
-  larvaLook: orange and black or green locust hopper with a large head and short wing pads
   forms:
     green form: large green grasshopper with an arched back and long brown mottled wings
     brown form: large grey-brown grasshopper with dark jaws, a dark neck stripe and long speckled wings
+  larvaLook: orange and black or green locust hopper with a large head and short wing pads
 
 Machaerocera:
   regions: [western-north-america, central-america]
@@ -931,6 +974,7 @@ Macrotona australis:
 Mecostethus:
   size: [17, 32]
   regions: [europe, northern-asia]
+  habitats: [marshes]
 
 Mecostethus parapleurus:
   name:
@@ -947,6 +991,7 @@ Melanoplus bivittatus:
   size: [28, 50]
   colours: [green, yellow, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [fields, meadows]
   danger: mild
   behaviour:
     en: Two pale stripes run from its eyes and meet on its wings in a long V. It eats all sorts of weeds and garden plants. In the evening it climbs a tall stem to sleep, and sunbathes there at dawn.
@@ -971,6 +1016,7 @@ Melanoplus differentialis:
   size: [28, 50]
   colours: [yellow, green, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [fields, meadows]
   danger: mild
   behaviour:
     en: Black arrowheads line its big back legs like a fishbone pattern. It munches ragweed, sunflowers and crops in late summer. The female pushes her tail into the soil and buries her eggs in a case of foam.
@@ -989,6 +1035,7 @@ Melanoplus femurrubrum:
   size: [17, 30]
   colours: [brown, green, red]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [fields, meadows]
   danger: harmless
   behaviour:
     en: Walk through a North American meadow in late summer and these grasshoppers spray out ahead of you. They seem to wear red socks. They eat clover and weeds, and are a favourite meal of wild turkeys and other birds.
@@ -1009,6 +1056,7 @@ Melanoplus punctulatus:
   size: [20, 40]
   colours: [grey, black]
   regions: [eastern-north-america]
+  habitats: [conifer-woods, woods]
   danger: harmless
   behaviour:
     en: This grasshopper lives in trees, where its speckled grey coat looks just like lichen on bark. It nibbles pine needles and leaves. Instead of laying eggs in soil, the female tucks them into holes in dead wood.
@@ -1020,6 +1068,7 @@ Melanoplus punctulatus:
 Melanoplus sanguinipes:
   name:
     fr: Criquet voyageur
+  rarity: 2
   look: grey-brown grasshopper with dark eye stripe, long spot-lined wings and barred thighs
 
 Melanoplus scudderi:
@@ -1039,6 +1088,7 @@ Mermiria bivittata:
   size: [28, 56]
   colours: [brown, yellow, green]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: A dark stripe runs back from each eye of this slender, slant-faced grasshopper. It lives in tall prairie grass and eats almost nothing but grasses.
@@ -1071,6 +1121,7 @@ Miramella:
 Miramella alpina:
   name:
     de: Alpine Gebirgsschrecke
+  habitats: [mountains]
   look: shiny bright green grasshopper with black stripes and small brown wing pads
 
 Miramella irena:
@@ -1078,6 +1129,9 @@ Miramella irena:
 
 Morphacris fasciata:
   look: brown grasshopper with finely ridged thorax, black and cream side stripe and red hindwings
+
+Myrmeleotettix:
+  habitats: [sandy-ground, dry-grassland]
 
 Myrmeleotettix maculatus:
   name:
@@ -1115,6 +1169,7 @@ Oedipoda:
   size: [15, 32]
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [sandy-ground, dry-grassland]
 
 Oedipoda caerulescens:
   name:
@@ -1123,6 +1178,7 @@ Oedipoda caerulescens:
   size: [15, 28]
   colours: [grey, brown, blue]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [sandy-ground, dry-grassland]
   danger: harmless
   behaviour:
     en: A pebble seems to jump up, flash turquoise and vanish again. This grasshopper nibbles plants on dry, stony ground. As it grows, its colour slowly changes to match the soil where it lives.
@@ -1187,6 +1243,7 @@ Omocestus rufipes:
   size: [12, 21]
   colours: [brown, black, red]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, heaths]
   danger: harmless
   behaviour:
     en: The male is almost black, with a red tip to his body and white tips to his mouth feelers. His buzzing song grows louder and then stops suddenly.
@@ -1201,6 +1258,7 @@ Omocestus viridulus:
   size: [13, 24]
   colours: [green, brown]
   regions: [europe, northern-asia]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: Its song ticks on and on, growing louder, like the wheel of a coasting bicycle. It eats grass in damp meadows and on hills. It is one of the first grasshoppers that you hear in summer.
@@ -1228,10 +1286,14 @@ Oxya:
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Oxya japonica:
+  rarity: 2
   look: shiny yellow-green grasshopper with a dark brown stripe running back from each eye
 
 Oxya sinuosa:
   look: green rice grasshopper with tan back and a dark stripe behind each eye
+
+Oxya yezoensis:
+  rarity: 2
 
 Paracinema:
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
@@ -1252,6 +1314,7 @@ Pardalophora phoenicoptera:
 Paroxya:
   size: [18, 42]
   regions: [eastern-north-america]
+  habitats: [marshes]
 
 Paroxya atlantica:
   look: glossy yellowish-brown grasshopper with a black side stripe and blue-green hind shins
@@ -1270,6 +1333,9 @@ Patanga japonica:
     es: Puede patear con sus patas traseras llenas de púas si lo sujetas. Lava el arañazo.
     de: Festgehalten kann sie mit den stacheligen Hinterbeinen treten. Wasch einen Kratzer aus.
 
+Paulinia:
+  habitats: [ponds, marshes]
+
 Percassa:
   regions: [australia]
 
@@ -1280,6 +1346,7 @@ Pezotettix giornae:
   size: [11, 18]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east]
+  habitats: [scrub, dry-grassland]
   danger: harmless
   behaviour:
     en: This tiny brown grasshopper has only little flaps for wings, so adults look like youngsters. Pairs are seen late into autumn, the small male riding on the female.
@@ -1292,6 +1359,7 @@ Phaulacridium marginale:
   size: [9, 18]
   colours: [brown, grey]
   regions: [new-zealand-pacific]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: This small grasshopper lives only in New Zealand, in sunny lowland grass. Most have tiny wings and cannot fly, and they prefer low herbs to grasses.
@@ -1304,6 +1372,7 @@ Phaulacridium vittatum:
   size: [10, 20]
   colours: [brown, grey, orange]
   regions: [australia]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: Despite its English name, some adults have full wings and can fly. In dry Australian summers it moves from pastures into gardens and vineyards.
@@ -1337,6 +1406,7 @@ Podisma pedestris:
   name:
     en: Brown Mountain Grasshopper
     de: Gewöhnliche Gebirgsschrecke
+  habitats: [mountains]
   look: flightless brown grasshopper with black and yellow banded abdomen and blue hind shins
 
 Poecilotettix:
@@ -1359,6 +1429,7 @@ Pseudochorthippus curtipennis:
   size: [12, 24]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [marshes, meadows]
   danger: harmless
   behaviour:
     en: It lives in damp meadows across North America, from lowland marshes to high mountains. Males have black knees and sing a short, raspy song by rubbing their legs on their wings.
@@ -1380,6 +1451,7 @@ Pseudochorthippus parallelus:
   size: [13, 23]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: Its wings are usually too short for flying, so it hops through the meadow, eating grass. The male makes a short, scratchy song with his back legs. Now and then a bright pink one turns up!
@@ -1468,6 +1540,7 @@ Schistocerca americana:
   size: [39, 68]
   colours: [brown, orange, yellow]
   regions: [eastern-north-america, central-america]
+  habitats: [fields, scrub, woods]
   danger: mild
   behaviour:
     en: Startle this big grasshopper and it flies right up into a tree, like a bird. It eats grass, crops and orange leaves. Its young are green when they grow up alone, but orange and black in a crowd.
@@ -1494,6 +1567,8 @@ Schistocerca gregaria:
   size: [45, 75]
   colours: [yellow, brown]
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
+  habitats: [deserts, fields]
+  rarity: 2
   danger: mild
   behaviour:
     en: Usually it lives alone in the desert. After good rains it multiplies, changes colour and gathers in swarms of billions that strip fields bare. Each one eats about its own weight in plants every day.
@@ -1507,6 +1582,7 @@ Schistocerca lineata:
   size: [32, 62]
   colours: [yellow, brown, green]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, dry-grassland]
   danger: mild
   behaviour:
     en: This large, strong flier usually has a pale stripe down its back. In Texas some of the young eat hop-tree leaves, which make them taste bad to lizards.
@@ -1522,6 +1598,7 @@ Schistocerca nitens:
   size: [40, 70]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  habitats: [gardens, scrub]
   danger: mild
   behaviour:
     en: It bursts out of a garden bush with such a whirr that you might take it for a small bird. It eats the leaves of many shrubs and trees. In Hawaii, a swarm once stripped a small island almost bare.
@@ -1535,6 +1612,7 @@ Schistocerca obscura:
   size: [36, 65]
   colours: [green, brown, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [fields, scrub, woods]
   danger: mild
   behaviour:
     en: A yellow stripe runs down the back of this big olive grasshopper. It eats the leaves of shrubs at the edges of fields and woods. When you come near, it shuffles round to hide behind its stem.
@@ -1576,6 +1654,7 @@ Spharagemon:
   size: [22, 42]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [sandy-ground, dry-grassland]
 
 Spharagemon bolli:
   look: grey or rusty grasshopper with faint wing bands and black and red hind shins
@@ -1596,6 +1675,7 @@ Sphingonotus:
   size: [14, 35]
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  habitats: [sandy-ground, dry-grassland]
 
 Sphingonotus caerulans:
   name:
@@ -1677,6 +1757,7 @@ Stethophyma grossum:
   size: [16, 39]
   colours: [green, yellow, red]
   regions: [europe, northern-asia]
+  habitats: [marshes, meadows]
   danger: harmless
   behaviour:
     en: It lives only in wet meadows and bogs, because its eggs must not dry out. The male does not chirp but clicks, by flicking a hind leg against his wing.
@@ -1693,6 +1774,7 @@ Syrbula admirabilis:
   size: [22, 42]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: The large female is usually green with a wavy dark pattern, and the slim male brown. He courts her with a long routine of songs and leg waving.
@@ -1746,6 +1828,7 @@ Trimerotropis maritima:
   size: [26, 42]
   colours: [grey, white, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [sandy-ground, coasts]
   danger: harmless
   behaviour:
     en: Speckled like sand, it is almost invisible on beaches and river bars. It shows pale yellow wings with a black band only when it flies.
@@ -1761,6 +1844,7 @@ Trimerotropis pallidipennis:
   size: [28, 45]
   colours: [grey, brown]
   regions: [western-north-america, central-america, south-america]
+  habitats: [deserts, dry-grassland]
   danger: harmless
   behaviour:
     en: It blends into desert gravel, then flies off clicking on pale yellow wings. It eats grass and weeds, and multiplies after a wet winter. In 2019, millions were drawn to the bright lights of Las Vegas.
@@ -1776,6 +1860,7 @@ Trimerotropis verruculata:
   size: [22, 36]
   colours: [black, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods, mountains]
   danger: harmless
   behaviour:
     en: This sooty grasshopper basks on rocks and gravel in northern forests. The males hover in the air, snapping their yellow wings with a loud crackle.
@@ -1817,6 +1902,7 @@ Valanga irregularis:
   size: [55, 90]
   colours: [brown, grey]
   regions: [australia]
+  habitats: [gardens, scrub]
   danger: mild
   behaviour:
     en: Australia's largest grasshopper lives in shrubs and garden hedges, eating their leaves. The young are usually green and turn grey-brown as adults.
@@ -1830,6 +1916,7 @@ Valanga nigricornis:
   size: [45, 75]
   colours: [yellow, green, brown]
   regions: [southern-asia]
+  habitats: [tropical-forests, gardens]
   danger: mild
   behaviour:
     en: This big yellowish grasshopper of South-East Asia shows rosy hindwings in flight. It eats the leaves of trees and shrubs, including young oil palms and rubber trees.
@@ -1854,6 +1941,7 @@ Xenocatantops humilis:
   size: [20, 34]
   colours: [brown, yellow, red]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   behaviour:
     en: This brown grasshopper has black bands on its pale hind thighs and reddish shins. It sits on leaves along forest paths in tropical Asia.

@@ -13,6 +13,7 @@ Anostostomatidae:
   size: [35, 85]
   colours: [brown]
   regions: [australia, new-zealand-pacific]
+  habitats: [woods, dead-wood, under-stones]
   danger: caution
   dangerNote:
     en: It has no sting, but it can bite painfully and scratch with its spiny legs. Leave it be; wash any bite and tell an adult.
@@ -65,6 +66,7 @@ Hemideina crassidens:
   size: [40, 70]
   colours: [brown, black, yellow]
   regions: [new-zealand-pacific]
+  habitats: [woods, gardens]
   danger: caution
   behaviour:
     en: By day it hides in holes in trees, and at night it comes out to eat leaves. The males have huge heads and jaws, with which they fight over holes where females live.
@@ -74,12 +76,14 @@ Hemideina crassidens:
   look: big wingless cricket with dark and yellow banded abdomen, spiny legs and large red-brown head
 
 Hemideina maori:
+  habitats: [mountains]
   look: stout wingless weta with black and cream banded abdomen and large head
 
 Hemideina thoracica:
   size: [40, 60]
   colours: [brown]
   regions: [new-zealand-pacific]
+  habitats: [woods, gardens]
   danger: caution
   behaviour:
     en: It lives in forests and gardens over much of New Zealand's North Island, and has a pale saddle with dark marks. When alarmed it lifts its spiny hind legs and makes a rasping sound.

@@ -13,6 +13,7 @@ Chorotypidae:
   size: [15, 32]
   colours: [green, brown]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   behaviour:
     en: These odd little grasshoppers nibble leaves on bushes in warm Asian forests. They have a tall head with very short feelers, and often sit with their back legs stuck out sideways.

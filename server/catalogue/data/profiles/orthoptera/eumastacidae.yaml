@@ -13,6 +13,7 @@ Eumastacidae:
   size: [9, 22]
   colours: [brown, grey]
   regions: [western-north-america, central-america]
+  habitats: [scrub, tropical-forests]
   danger: harmless
   behaviour:
     en: Monkey grasshoppers hop nimbly through bushes and feed on their leaves. Many have no wings and do not sing. They sit with their long back legs spread out, as if doing the splits.

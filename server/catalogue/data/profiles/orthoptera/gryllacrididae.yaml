@@ -13,6 +13,7 @@ Gryllacrididae:
   size: [12, 18]
   colours: [brown, yellow]
   regions: [eastern-north-america]
+  habitats: [tropical-forests, woods]
   danger: mild
   dangerNote:
     en: It may nip if you pick it up. The female's curved spike lays eggs and is not a sting.

@@ -13,6 +13,7 @@ Gryllidae:
   size: [9, 45]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, under-stones, gardens]
   danger: harmless
   dangerNote:
     en: It cannot sting. The female's long needle is only for laying eggs.
@@ -33,6 +34,8 @@ Acheta domesticus:
   size: [16, 21]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [houses, towns]
+  rarity: 2
   danger: harmless
   behaviour:
     en: It loves warmth, and once lived behind the ovens of bakeries and kitchens. At night it eats crumbs and scraps while the male chirps for hours. Many that you hear today have escaped from boxes of pet food.
@@ -67,6 +70,7 @@ Gryllodes sigillatus:
   size: [13, 22]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [towns, houses]
   danger: harmless
   behaviour:
     en: In warm towns it hides in cracks in walls and pavements, and comes out at night for crumbs and scraps. Only the male chirps, with his short wings. When they mate, he gives the female a blob of jelly to eat.
@@ -96,6 +100,7 @@ Gryllus bimaculatus:
   size: [20, 33]
   colours: [black, yellow]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [fields, under-stones, towns]
   danger: harmless
   behaviour:
     en: This black cricket has two yellow spots at the base of its wings and sings loudly on warm nights. It hides under stones instead of digging a burrow, and is widely bred as pet food.
@@ -111,6 +116,7 @@ Gryllus campestris:
   size: [19, 27]
   colours: [black, yellow]
   regions: [europe, north-africa-middle-east]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: The male digs a burrow in a sunny meadow and sings on a little stage at the door. At the first footstep he falls silent and dives inside. He eats mostly grass, and cannot fly.
@@ -126,6 +132,7 @@ Gryllus pennsylvanicus:
   size: [15, 25]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [fields, under-stones, towns]
   danger: harmless
   behaviour:
     en: Its chirping fills late summer nights in North America. It hides under stones and eats seeds, leaves and dead insects. When autumn turns cold, one may slip indoors and sing from a corner.
@@ -138,12 +145,14 @@ Gryllus veletis:
   name:
     en: Spring Field Cricket
     fr: Grillon printanier
+  rarity: 2
   look: stout shiny black field cricket with round head and dark wings
 
 Hapithus agitator:
   size: [9, 14]
   colours: [brown, yellow]
   regions: [eastern-north-america, central-america]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: This stocky brown cricket lives in low bushes, and in the north its males do not call at all. While mating, the female may nibble away the male's wings.
@@ -156,6 +165,7 @@ Hapithus saltator:
   size: [14, 20]
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: It lives up in bushes and trees, coloured like their bark. On late summer nights the males give short, clear chirps that are very hard to trace.
@@ -189,6 +199,7 @@ Neoxabea bipunctata:
   size: [14, 20]
   colours: [brown, red]
   regions: [eastern-north-america, central-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: It lives among tree leaves, eating them and tiny insects. Only the female wears the two dark spots. The male chews a hole in a leaf and sings through it, so that the leaf works like a loudspeaker.
@@ -208,6 +219,7 @@ Nisitrus vittatus:
   size: [13, 20]
   colours: [black, yellow]
   regions: [southern-asia]
+  habitats: [tropical-forests]
   danger: harmless
   behaviour:
     en: Unlike most crickets it is active by day, and boldly striped in black and yellow. It sits on sunny leaves at the edges of South-East Asian forests.
@@ -225,6 +237,7 @@ Oecanthus:
   size: [9, 20]
   colours: [green, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [hedges, scrub, gardens]
   danger: harmless
   behaviour:
     en: These pale, delicate crickets live up in bushes and trees, eating aphids, petals and leaves. After dusk the males lift their see-through wings straight up and trill. The sound is very hard to trace.
@@ -245,6 +258,7 @@ Oecanthus fultoni:
   size: [13, 18]
   colours: [green, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   danger: harmless
   behaviour:
     en: 'This ghostly green cricket is a living thermometer: the warmer the night, the faster it chirps. It eats aphids and leaves in bushes and trees. Neighbouring males sing in time with each other.'
@@ -260,6 +274,7 @@ Oecanthus nigricornis:
   size: [12, 16]
   colours: [green, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: Males trill day and night from goldenrod and brambles, holding their clear wings upright. A visiting female drinks a sweet liquid from a gland on the singer's back.
@@ -272,6 +287,7 @@ Oecanthus niveus:
   size: [13, 16]
   colours: [green, white]
   regions: [eastern-north-america, central-america]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: This slim, pale green cricket has an orange cap on its head. After dark it sings from trees and shrubs, in soft trills of a few seconds each.
@@ -336,6 +352,8 @@ Teleogryllus commodus:
   size: [22, 30]
   colours: [black, brown]
   regions: [australia, new-zealand-pacific]
+  habitats: [pastures, gardens]
+  rarity: 2
   danger: harmless
   behaviour:
     en: In Australia and New Zealand it shelters in cracks in dry soil and sings on summer nights. In some years there are so many that they eat pastures bare and wander into houses.
@@ -345,6 +363,7 @@ Teleogryllus commodus:
   look: black or dark brown cricket with a round head and long folded wing points
 
 Teleogryllus emma:
+  rarity: 2
   look: large dark brown field cricket with pale eyebrow markings on a glossy head
 
 Truljalia:
@@ -356,6 +375,7 @@ Velarifictorus micado:
   size: [13, 19]
   colours: [brown]
   regions: [eastern-north-america, northern-asia, southern-asia]
+  habitats: [towns, gardens]
   danger: harmless
   behaviour:
     en: This Asian cricket was first found in the United States in 1959 and has spread through the lawns of the east. The male chirps from the mouth of a small burrow.

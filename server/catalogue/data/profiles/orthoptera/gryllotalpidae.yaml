@@ -13,6 +13,7 @@ Gryllotalpidae:
   size: [20, 50]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, marshes, gardens]
   danger: mild
   dangerNote:
     en: It looks fierce but has no sting or venom. It may nip or squirt a smelly liquid if held, so wash your hands.
@@ -49,6 +50,7 @@ Gryllotalpa gryllotalpa:
   look: large velvety brown cricket with short forewings and broad toothed digging front legs
 
 Gryllotalpa orientalis:
+  rarity: 2
   look: velvety brown mole cricket with dark oval thorax, short forewings and digging claws
 
 Neocurtilla:
@@ -56,6 +58,7 @@ Neocurtilla:
   regions: [eastern-north-america, central-america, south-america]
 
 Neocurtilla hexadactyla:
+  rarity: 2
   look: dark reddish-brown mole cricket with short wings and four-clawed digging forelegs
 
 Neoscapteriscus:
@@ -63,7 +66,9 @@ Neoscapteriscus:
   regions: [western-north-america, eastern-north-america, central-america, south-america, australia]
 
 Neoscapteriscus borellii:
+  rarity: 2
   look: grey-brown mole cricket with four pale thorax dots and two-clawed digging forelegs
 
 Neoscapteriscus vicinus:
+  rarity: 2
   look: stout golden-tan mole cricket with mottled thorax and two-clawed digging forelegs

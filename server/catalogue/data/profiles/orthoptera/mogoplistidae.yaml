@@ -13,6 +13,7 @@ Mogoplistidae:
   size: [6, 16]
   colours: [brown, grey]
   regions: [western-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [scrub, coasts]
   danger: harmless
   behaviour:
     en: These little crickets scuttle through bushes and dead leaves, nibbling scraps. They cannot fly. Their bodies are dusted with tiny scales, like a butterfly's wings.

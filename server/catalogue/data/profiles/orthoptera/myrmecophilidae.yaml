@@ -13,6 +13,7 @@ Myrmecophilidae:
   size: [2, 5]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [under-stones, dead-wood]
   danger: harmless
   behaviour:
     en: The smallest of all crickets live inside ants' nests and steal food there. They pick up the smell of the ants, so that their hosts take them for family.

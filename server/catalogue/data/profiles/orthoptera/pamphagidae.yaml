@@ -13,6 +13,7 @@ Pamphagidae:
   size: [25, 55]
   colours: [grey, brown]
   regions: [europe]
+  habitats: [dry-grassland, scrub]
   danger: harmless
   behaviour:
     en: Slow and heavy, they plod over dry, stony ground and eat low plants. Most cannot fly. They escape birds by keeping still and looking just like a pebble.

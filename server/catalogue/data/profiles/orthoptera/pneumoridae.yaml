@@ -13,6 +13,7 @@ Pneumoridae:
   size: [35, 55]
   colours: [green, white]
   regions: [sub-saharan-africa]
+  habitats: [scrub]
   danger: harmless
   behaviour:
     en: They feed on shrubs in southern Africa and call at night. The male's belly is a hollow balloon, which makes his song carry a very long way.

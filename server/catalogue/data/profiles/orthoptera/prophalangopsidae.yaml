@@ -13,6 +13,7 @@ Prophalangopsidae:
   size: [20, 30]
   colours: [brown, black]
   regions: [western-north-america]
+  habitats: [conifer-woods, mountains]
   danger: mild
   dangerNote:
     en: Its strong jaws can nip. Watch it without picking it up.

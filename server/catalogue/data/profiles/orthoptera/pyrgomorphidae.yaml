@@ -13,6 +13,7 @@ Pyrgomorphidae:
   size: [15, 85]
   colours: []
   regions: [central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [dry-grassland, scrub]
   danger: mild
   dangerNote:
     en: Some ooze a smelly liquid and are poisonous to eat. Never put one in your mouth, and wash your hands.
@@ -30,10 +31,14 @@ Atractomorpha:
   size: [18, 42]
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Atractomorpha lata:
+  rarity: 2
+
 Atractomorpha similis:
   look: slender green or brown grasshopper with long conical head and pointed wings
 
 Atractomorpha sinensis:
+  rarity: 2
   look: tapering green grasshopper with a pointed cone head and pink hindwings
 
 Aularches:
@@ -64,6 +69,7 @@ Dictyophorus spumans:
   size: [45, 80]
   colours: [black, red]
   regions: [sub-saharan-africa]
+  habitats: [scrub, dry-grassland]
   danger: dangerous
   dangerNote:
     en: Its foam and body hold a heart poison. Do not touch it, and get help at once if a child or pet puts one in their mouth.
@@ -104,6 +110,7 @@ Phymateus:
   larvaLook: clustered wingless grasshopper nymphs, brightly spotted in black and yellow or green
 
 Phymateus baccatus:
+  habitats: [scrub, dry-grassland]
   behaviour:
     en: Rounded bumps like little berries cover the shield behind its head. It moves slowly through the grassland and bush of southern Africa, protected by its poison.
     fr: Des bosses rondes comme de petites baies couvrent le bouclier derrière sa tête. Protégé par son poison, il avance lentement dans les savanes d'Afrique australe.
@@ -113,6 +120,7 @@ Phymateus baccatus:
 Phymateus leprosus:
   name:
     en: Leprous Milkweed Locust
+  habitats: [scrub, dry-grassland]
   behaviour:
     en: Two big bumps rise from the warty shield behind its head. In southern Africa its black and green young crowd together on poisonous plants.
     fr: Deux grosses bosses se dressent sur le bouclier verruqueux derrière sa tête. En Afrique australe, ses jeunes noir et vert se serrent sur des plantes toxiques.
@@ -122,6 +130,7 @@ Phymateus leprosus:
 Phymateus morbillosus:
   name:
     en: Common Milkweed Locust
+  habitats: [scrub, dry-grassland]
   behaviour:
     en: This heavy South African grasshopper has a red, knobbly neck and makes no effort to hide. It eats milkweeds and keeps their poison in its body.
     fr: Ce lourd criquet d'Afrique du Sud, au cou rouge et bosselé, ne cherche pas à se cacher. Il mange des asclépiades et garde leur poison dans son corps.
@@ -132,6 +141,7 @@ Phymateus morbillosus:
 Phymateus saxosus:
   name:
     en: Rainbow Milkweed Locust
+  habitats: [scrub, dry-grassland]
   behaviour:
     en: This rainbow-coloured grasshopper lives only in Madagascar. Its blue, yellow and red warn that it is full of poison from the milkweeds that it eats.
     fr: Ce criquet aux couleurs d'arc-en-ciel ne vit qu'à Madagascar. Son bleu, son jaune et son rouge préviennent qu'il est plein du poison des plantes qu'il mange.
@@ -141,6 +151,7 @@ Phymateus saxosus:
 Phymateus viridipes:
   name:
     en: Green Milkweed Locust
+  habitats: [scrub, dry-grassland]
   behaviour:
     en: It looks leaf green until it raises its red and blue hindwings as a warning. The young march in bands, and adults gather on bushes and can fly long distances.
     fr: Il paraît vert feuille, jusqu'à ce qu'il lève ses ailes rouge et bleu en signe d'avertissement. Les jeunes marchent en bandes ; les adultes se groupent sur les buissons et peuvent voler loin.
@@ -186,6 +197,7 @@ Sphenarium:
 Sphenarium purpurascens:
   name:
     es: Chapulín de la milpa
+  rarity: 2
   look: plump spindle-shaped flightless grasshopper, green or mottled brown, with a pointed head
 
 Zonocerus:
@@ -198,6 +210,8 @@ Zonocerus elegans:
   size: [28, 50]
   colours: [yellow, green, orange]
   regions: [sub-saharan-africa]
+  habitats: [scrub, fields]
+  rarity: 2
   danger: mild
   behaviour:
     en: Slow and brightly painted, this African grasshopper stores poisons from the plants that it eats. Many have short wings, and crowds of them can strip cassava and vegetable plots.
@@ -210,4 +224,5 @@ Zonocerus elegans:
 Zonocerus variegatus:
   name:
     fr: Criquet puant
+  rarity: 2
   look: yellow-green grasshopper with head and legs patterned in black, yellow and red

@@ -13,6 +13,7 @@ Rhaphidophoridae:
   size: [10, 40]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia, new-zealand-pacific]
+  habitats: [caves, woods, under-stones]
   danger: harmless
   behaviour:
     en: Most live in dark, damp places such as caves, cellars and hollow logs, and eat scraps. They have no wings and never chirp. Enormous feelers guide them through the dark.
@@ -56,6 +57,7 @@ Tachycines asynamorus:
   size: [13, 19]
   colours: [brown]
   regions: [eastern-north-america, europe, northern-asia]
+  habitats: [houses, caves]
   danger: harmless
   behaviour:
     en: This humpbacked, wingless cricket came from Asia and lives in greenhouses and damp cellars. It never sings, and feels its way in the dark with very long antennae.

@@ -13,6 +13,7 @@ Romaleidae:
   size: [20, 120]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [scrub, dry-grassland, tropical-forests]
   danger: mild
   dangerNote:
     en: Its spiny legs can scratch, and some kinds give off irritating foam and are poisonous to eat. Wash your hands if you touch one.
@@ -37,6 +38,7 @@ Brachystola magna:
   size: [40, 65]
   colours: [brown, green]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [dry-grassland]
   danger: mild
   dangerNote:
     en: It can kick hard with its spiny legs or nip if you hold it. Wash any scratch.
@@ -64,6 +66,7 @@ Romalea microptera:
   size: [43, 80]
   colours: [yellow, orange, black]
   regions: [eastern-north-america]
+  habitats: [marshes, conifer-woods, gardens]
   danger: mild
   behaviour:
     en: Too heavy to fly, it plods through gardens and roadsides eating leaves. Its bright colours warn that it is poisonous. When bothered, it hisses and froths.
@@ -71,10 +74,10 @@ Romalea microptera:
     es: Demasiado pesado para volar, recorre jardines y cunetas comiendo hojas. Sus colores avisan de que es tóxico. Si lo molestan, sisea y echa espuma.
     de: Zu schwer zum Fliegen stapft sie blätterfressend durch Gärten und an Wegen entlang. Ihre Farben warnen vor Gift. Bei Störung zischt und schäumt sie.
   look: huge flightless yellow-orange or black grasshopper with short pink-tinted wings
-  larvaLook: black wingless grasshopper nymph with a yellow or red stripe down its back
   forms:
     yellow form: huge yellow-orange grasshopper with black markings and short pink-tinted wings
     black form: huge glossy black grasshopper with thin yellow or red stripes and short wings
+  larvaLook: black wingless grasshopper nymph with a yellow or red stripe down its back
 
 Taeniopoda:
   size: [35, 70]
@@ -84,6 +87,7 @@ Taeniopoda eques:
   size: [38, 70]
   colours: [black, yellow]
   regions: [western-north-america, central-america]
+  habitats: [deserts, dry-grassland]
   danger: mild
   behaviour:
     en: Big and black with yellow lines, it plods across the desert after the summer rains. When threatened it flashes red wings and hisses out a smelly foam.
@@ -98,6 +102,7 @@ Tropidacris collaris:
   size: [60, 105]
   colours: [green, brown, blue]
   regions: [south-america]
+  habitats: [scrub, fields]
   danger: mild
   behaviour:
     en: One of the world's largest grasshoppers, it opens blue-violet wings when it flies. It eats the leaves of trees in South America, and its boldly coloured young live in groups.
@@ -111,6 +116,7 @@ Tropidacris cristata:
   size: [60, 120]
   colours: [green, brown, red]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: mild
   behaviour:
     en: With its red wings spread, this giant can be mistaken for a bird. It has a toothed crest behind its head, and its young are striped in dark brown and yellow.

@@ -13,6 +13,7 @@ Stenopelmatidae:
   size: [20, 55]
   colours: [orange, brown, black]
   regions: [western-north-america, central-america]
+  habitats: [under-stones, sandy-ground]
   danger: caution
   dangerNote:
     en: It is not venomous, but its bite hurts. Do not pick it up, and wash any bite.

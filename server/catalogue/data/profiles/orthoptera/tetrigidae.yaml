@@ -13,6 +13,7 @@ Tetrigidae:
   size: [6, 20]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [marshes, streams, meadows]
   danger: harmless
   behaviour:
     en: On bare, often damp ground, these tiny hoppers graze algae and moss. A long shield covers their back like a cape. Many can swim, even underwater.
@@ -65,6 +66,7 @@ Tetrix undulata:
   name:
     fr: Tétrix forestier
     de: Gemeine Dornschrecke
+  rarity: 2
   look: tiny stout brown groundhopper with a short high-keeled back shield
 
 Tettigidea lateralis:

@@ -13,6 +13,7 @@ Tettigoniidae:
   size: [10, 105]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, hedges, woods]
   danger: mild
   dangerNote:
     en: It may nip if you hold it, so just watch. The female's 'sword' is for laying eggs and cannot sting.
@@ -35,6 +36,7 @@ Acanthoplus:
     de: eine Panzerschrecke
   size: [35, 50]
   regions: [sub-saharan-africa]
+  habitats: [scrub, dry-grassland]
   danger: caution
   dangerNote:
     en: It can bite hard and squirt a bitter liquid. Do not touch it, and wash if it splashes you.
@@ -63,6 +65,7 @@ Acripeza:
     de: Ihre roten und blauen Streifen warnen, dass sie ungenießbar ist. Wasch dir nach dem Anfassen die Hände.
 
 Acripeza reticulata:
+  habitats: [mountains]
   look: round blackish katydid lifting shell-like wings to show red and blue abdominal bands
 
 Amblycorypha:
@@ -85,6 +88,7 @@ Anabrus simplex:
   size: [28, 50]
   colours: [brown, black]
   regions: [western-north-america]
+  habitats: [scrub, dry-grassland]
   danger: mild
   behaviour:
     en: It cannot fly, but in some years millions march together across the sagebrush of the American West. They keep moving partly because those behind will eat any that stop.
@@ -136,6 +140,7 @@ Caedicia simplex:
   size: [20, 35]
   colours: [green]
   regions: [australia, new-zealand-pacific]
+  habitats: [gardens, scrub]
   danger: harmless
   behaviour:
     en: This leaf-green katydid lives in gardens in Australia and New Zealand and gives a soft call at night. Young ones that eat pink flowers can turn pink themselves.
@@ -145,6 +150,7 @@ Caedicia simplex:
   look: leaf-green katydid with narrow veined wings and long thin legs
 
 Capnobotes fuliginosus:
+  habitats: [deserts]
   look: large mottled grey-brown katydid with very long wings and sooty hindwings
 
 Conocephalus:
@@ -158,6 +164,7 @@ Conocephalus brevipennis:
   size: [11, 16]
   colours: [green, brown]
   regions: [eastern-north-america]
+  habitats: [marshes, meadows]
   danger: harmless
   behaviour:
     en: This little katydid eats grass flowers and seeds in damp fields. Its ticks and buzzes are so high that many grown-ups cannot hear them. To hide, it slides round to the back of a stem.
@@ -176,12 +183,14 @@ Conocephalus dorsalis:
   name:
     fr: Conocéphale des roseaux
     de: Kurzflügelige Schwertschrecke
+  habitats: [marshes]
   look: small green bush-cricket with brown back stripe and half-length brown wings
 
 Conocephalus fasciatus:
   size: [12, 18]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: Its wings reach well past the tip of its slim green body. In grassy fields the male sings a faint run of ticks and buzzes, too high for many grown-ups to hear.
@@ -197,6 +206,7 @@ Conocephalus fuscus:
   size: [12, 19]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [marshes, meadows]
   danger: harmless
   behaviour:
     en: Green with a brown back, it stretches out along a reed or grass stem and edges round it to hide. The female has a straight, sword-like tube for laying eggs in stems.
@@ -212,6 +222,7 @@ Conocephalus melaenus:
   size: [14, 19]
   colours: [green, black]
   regions: [northern-asia, southern-asia]
+  habitats: [meadows]
   danger: harmless
   behaviour:
     en: Adults are green with black knees, but the young are bright red and black. It lives in tall grass in warm parts of Asia.
@@ -235,6 +246,7 @@ Copiphora:
     de: eine gehörnte Laubheuschrecke
   size: [35, 60]
   regions: [central-america]
+  habitats: [tropical-forests]
   danger: caution
   dangerNote:
     en: Its powerful jaws can bite painfully. Do not pick it up, and wash any bite.
@@ -270,6 +282,7 @@ Decticus albifrons:
   size: [32, 40]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [scrub, dry-grassland]
   danger: caution
   behaviour:
     en: This big, pale-faced bush-cricket sings with sharp clicks in the midday heat of Mediterranean fields. It eats seeds and other insects, even grasshoppers.
@@ -285,6 +298,7 @@ Decticus verrucivorus:
   size: [24, 44]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, mountains]
   danger: caution
   behaviour:
     en: It clicks faster and faster in sunny meadows, where it eats insects and plants. Long ago, people in Sweden let it bite off their warts, which is how it got its name.
@@ -305,6 +319,7 @@ Elimaea fallax:
 Ephippiger:
   size: [20, 35]
   regions: [europe]
+  habitats: [scrub, dry-grassland]
 
 Ephippiger discoidalis:
   look: plump green bush-cricket with saddle-shaped thorax and black-rimmed white-spotted wing stubs
@@ -350,6 +365,7 @@ Hetrodes:
   size: [35, 55]
   colours: [brown]
   regions: [sub-saharan-africa]
+  habitats: [scrub, dry-grassland]
   danger: caution
   dangerNote:
     en: It is spiny, can bite hard and may squirt a bitter liquid. Don't touch it, and wash if it splashes you.
@@ -364,6 +380,7 @@ Idiostatus aequalis:
   look: brown or grey shield-backed katydid with very short wings and long hind legs
 
 Insara covilleae:
+  habitats: [deserts]
   look: slender olive-green katydid with bold white and brown patches along its wings
 
 Insara elegans:
@@ -394,6 +411,7 @@ Leptophyes punctatissima:
   size: [9, 18]
   colours: [green]
   regions: [europe]
+  habitats: [gardens, hedges]
   danger: harmless
   behaviour:
     en: Plump, green and covered in tiny dark dots, it clambers through brambles and rose bushes. Its song is too high for us, and the female answers the male with a click of her own.
@@ -410,6 +428,7 @@ Meconema meridionale:
   size: [11, 17]
   colours: [green]
   regions: [eastern-north-america, europe]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: Although it cannot fly, it has spread far north by hitching rides on cars and lorries. At night it hunts small insects in town trees and hedges.
@@ -426,6 +445,7 @@ Meconema thalassinum:
   size: [12, 17]
   colours: [green]
   regions: [western-north-america, eastern-north-america, europe]
+  habitats: [oak-woods, gardens]
   danger: harmless
   behaviour:
     en: Instead of singing, the male drums on a leaf with his hind foot. It hunts aphids and small caterpillars in the treetops at night, and sometimes flies in through a lit window.
@@ -463,6 +483,7 @@ Microcentrum retinerve:
   size: [20, 32]
   colours: [green]
   regions: [eastern-north-america]
+  habitats: [woods, towns]
   danger: mild
   behaviour:
     en: Its wings are shaped and veined just like a green leaf. It lives high in trees, where males give short rattling calls at night with long pauses between.
@@ -475,6 +496,7 @@ Microcentrum rhombifolium:
   size: [25, 40]
   colours: [green]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, towns]
   danger: mild
   behaviour:
     en: Its wings copy a leaf right down to the veins. It feeds high in trees and ticks at night like two pebbles tapped together. Its flat eggs overlap on twigs like roof tiles.
@@ -497,6 +519,7 @@ Neobarrettia:
     de: eine räuberische Laubheuschrecke
   size: [34, 52]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, dry-grassland]
   danger: caution
   dangerNote:
     en: It defends itself with a painful bite that can bleed. Keep your fingers away, and wash any bite.
@@ -521,6 +544,7 @@ Neoconocephalus triops:
   size: [30, 45]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, meadows]
   danger: mild
   behaviour:
     en: The male's loud buzz can fill a whole street, even on warm nights in early spring. It cracks grass seeds with its strong jaws. Those that live through the winter are often brown instead of green.
@@ -552,6 +576,7 @@ Orchelimum nigripes:
   size: [16, 22]
   colours: [green, black, yellow]
   regions: [eastern-north-america]
+  habitats: [marshes, ponds]
   danger: mild
   behaviour:
     en: With red eyes, a pale face and black shins, it is one of the most colourful meadow katydids. It lives beside ponds and marshes and sings a few ticks followed by a buzz.
@@ -575,6 +600,7 @@ Phaneroptera falcata:
   size: [12, 18]
   colours: [green]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: This slender green bush-cricket flies well and has spread north as summers have warmed. The female slips her flat eggs inside leaves, between the upper and lower skin.
@@ -590,6 +616,7 @@ Phaneroptera nana:
   size: [13, 18]
   colours: [green]
   regions: [western-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa]
+  habitats: [gardens, hedges]
   danger: harmless
   behaviour:
     en: This dainty leaf eater lives in garden shrubs and gives soft ticks after dark. The female slips her flat eggs into the edge of a leaf, like letters into an envelope.
@@ -617,6 +644,7 @@ Pholidoptera griseoaptera:
   size: [13, 20]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, hedges]
   danger: mild
   behaviour:
     en: Listen for short, sharp chirps in brambles and hedges, well into autumn nights. It eats leaves and small insects. Its dark, leggy young are often mistaken for spiders.
@@ -629,6 +657,7 @@ Pholidoptera griseoaptera:
 Platycleis:
   size: [16, 28]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [scrub, dry-grassland]
 
 Platycleis affinis:
   look: large mottled grey-brown bush-cricket with long dark-spotted wings
@@ -662,6 +691,7 @@ Pterophylla camellifolia:
   size: [25, 40]
   colours: [green]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: mild
   behaviour:
     en: On summer nights whole treetops ring with its harsh call, which sounds like "katy did, katy didn't". It can barely fly, so if it falls it walks back up the trunk.
@@ -686,6 +716,7 @@ Roeseliana roeselii:
   size: [14, 20]
   colours: [brown, green, yellow]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [meadows, pastures]
   danger: mild
   behaviour:
     en: Its song is a steady buzz, like a power line in the rain. It lives in long grass and eats grass, seeds and small insects. Most have short wings, but in hot summers some grow long ones and fly off.
@@ -704,6 +735,7 @@ Ruspolia nitidula:
   size: [20, 33]
   colours: [green]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  habitats: [marshes, meadows]
   danger: mild
   behaviour:
     en: It has a pointed head and hides in the tall grass of warm, damp meadows. After dark the male gives a piercing, unbroken buzz like an electric wire.
@@ -720,6 +752,7 @@ Saga:
     de: eine Sägeschrecke
   size: [55, 105]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [scrub, dry-grassland]
   danger: caution
   dangerNote:
     en: This big hunter has no venom, but its bite hurts and its legs are spiny. Do not pick it up.
@@ -747,6 +780,7 @@ Scudderia furcata:
   size: [15, 25]
   colours: [green]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: It nibbles leaves, flowers and young fruit in bushes and gardens. The male calls with a brief lisp, and the female answers with a tick. He is named for the tiny fork on his tail end.
@@ -760,6 +794,7 @@ Scudderia mexicana:
   size: [16, 25]
   colours: [green]
   regions: [western-north-america, central-america]
+  habitats: [gardens, scrub]
   danger: harmless
   behaviour:
     en: This narrow-winged green katydid lives in shrubs and gardens from California into Mexico. Its young have black and white banded antennae and nibble flowers.
@@ -775,6 +810,7 @@ Scudderia septentrionalis:
   size: [16, 22]
   colours: [green]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: It lives up in trees and is seldom seen unless it comes to a light. In early summer the male sings a run of ticks followed by quick lisping notes.
@@ -790,6 +826,7 @@ Stilpnochlora couloniana:
   size: [40, 60]
   colours: [green]
   regions: [eastern-north-america, central-america]
+  habitats: [woods, gardens]
   danger: mild
   behaviour:
     en: The largest katydid in the United States lives in Florida, and also in Cuba. It looks like a big glossy leaf and feeds in the treetops at night.
@@ -805,6 +842,7 @@ Tessellana tessellata:
   size: [14, 17]
   colours: [brown]
   regions: [western-north-america, europe, north-africa-middle-east]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: A row of dark diamonds runs along each wing of this small, straw-coloured bush-cricket. It lives in dry grass and has a faint, scratchy song.
@@ -823,6 +861,7 @@ Tettigonia cantans:
   size: [20, 35]
   colours: [green]
   regions: [europe, northern-asia]
+  habitats: [meadows, mountains]
   danger: mild
   behaviour:
     en: From tall plants in damp hill meadows, the male whirrs from midday into the night. The colder it gets, the slower he sings. It eats both insects and leaves.
@@ -844,6 +883,7 @@ Tettigonia viridissima:
   size: [28, 42]
   colours: [green]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, hedges]
   danger: mild
   dangerNote:
     en: It can give a sharp nip if you hold it; wash the spot. The female's long blade is for laying eggs and cannot sting.

@@ -13,6 +13,7 @@ Thericleidae:
   size: [8, 20]
   colours: [green, brown]
   regions: [sub-saharan-africa]
+  habitats: [scrub, meadows]
   danger: harmless
   behaviour:
     en: These stubby African grasshoppers sit in shrubs and nibble leaves. Most have no wings, but they are wonderful jumpers.

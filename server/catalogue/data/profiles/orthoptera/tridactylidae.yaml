@@ -13,6 +13,7 @@ Tridactylidae:
   size: [3, 10]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [sandy-ground, streams, ponds]
   danger: harmless
   behaviour:
     en: They burrow in wet sand beside ponds and rivers and graze on algae. Little paddles on their back legs let them jump straight off the surface of the water.

@@ -13,6 +13,7 @@ Trigonidiidae:
   size: [4, 12]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
+  habitats: [meadows, woods, marshes]
   danger: harmless
   behaviour:
     en: These tiny crickets live in grass, dead leaves and bushes and eat scraps of all kinds. Many sing a high, tinkling song even by day. They are far easier to hear than to see.
@@ -26,6 +27,7 @@ Allonemobius:
   regions: [western-north-america, eastern-north-america]
 
 Allonemobius fasciatus:
+  rarity: 2
   look: small bristly brown ground cricket with dark lengthwise stripes on its head
 
 Anaxipha:
@@ -43,6 +45,7 @@ Eunemobius:
   regions: [western-north-america, eastern-north-america]
 
 Eunemobius carolinus:
+  rarity: 2
   look: small glossy brown ground cricket with white palps and paler legs
 
 Nemobius sylvestris:
@@ -52,12 +55,14 @@ Nemobius sylvestris:
   size: [7, 11]
   colours: [brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, hedges]
   look: small dark brown short-winged cricket with a pale Y on its head
 
 Phyllopalpus pulchellus:
   size: [6, 9]
   colours: [red, black]
   regions: [eastern-north-america]
+  habitats: [gardens, hedges]
   danger: harmless
   behaviour:
     en: For such a tiny cricket, it has a very loud, crackling trill. It lives in shrubs, nibbling leaves and insect eggs. Two black paddles beside its mouth wave about almost nonstop.
@@ -71,6 +76,7 @@ Pteronemobius heydenii:
     en: Marsh Cricket
     fr: Grillon des marais
     de: Sumpfgrille
+  habitats: [marshes]
 
 Trigonidium cicindeloides:
   look: tiny glossy black beetle-like cricket with orange-red hind legs

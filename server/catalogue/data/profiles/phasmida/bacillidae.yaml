@@ -13,6 +13,7 @@ Bacillidae:
   size: [50, 105]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  habitats: [scrub, hedges]
   danger: harmless
   behaviour:
     en: Wingless and twig-thin, they hide in brambles and other shrubs and eat the leaves after dark. In many places there are only females, whose eggs hatch without a father.

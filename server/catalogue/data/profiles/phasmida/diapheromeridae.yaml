@@ -13,6 +13,7 @@ Diapheromeridae:
   size: [45, 180]
   colours: [brown, green]
   regions: [western-north-america, eastern-north-america, central-america, europe]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: These walking twigs feed on the leaves of trees, shrubs and herbs. To hide, they stretch their front legs straight ahead and rock gently, as if in a breeze.
@@ -27,6 +28,7 @@ Diapheromera femorata:
   size: [65, 100]
   colours: [brown, green]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: It eats oak and hazel leaves at night and plays at being a twig by day. Females simply drop their eggs from the treetops. When there are many, it sounds like rain.
@@ -55,6 +57,7 @@ Megaphasma denticrus:
   size: [90, 180]
   colours: [green, brown, red]
   regions: [eastern-north-america, central-america]
+  habitats: [woods]
   danger: mild
   dangerNote:
     en: It has no venom, but the spines on its legs can prick if you hold it.

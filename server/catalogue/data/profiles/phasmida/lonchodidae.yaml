@@ -13,6 +13,7 @@ Lonchodidae:
   size: [45, 120]
   colours: [brown, green]
   regions: [western-north-america, europe, sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [woods, tropical-forests, scrub]
   danger: harmless
   behaviour:
     en: They browse on leaves at night in warm forests and gardens, and some are kept in classrooms. When startled, many drop to the ground and lie stiff as a stick.
@@ -29,6 +30,7 @@ Carausius morosus:
   size: [70, 85]
   colours: [green, brown]
   regions: [western-north-america, europe, sub-saharan-africa, southern-asia]
+  rarity: 2
   danger: harmless
   behaviour:
     en: This classroom pet from India eats ivy and bramble at night. Nearly all are females, whose eggs hatch without a father.

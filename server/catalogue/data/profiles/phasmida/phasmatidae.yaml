@@ -13,6 +13,7 @@ Phasmatidae:
   size: [65, 260]
   colours: [green, brown]
   regions: [south-america, europe, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, tropical-forests, scrub]
   danger: mild
   dangerNote:
     en: Some have spiny legs that can prick or pinch. Leave it on its branch.
@@ -49,6 +50,7 @@ Clitarchus hookeri:
   size: [65, 105]
   colours: [green, brown]
   regions: [europe, new-zealand-pacific]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: This green or brown New Zealander feeds on mānuka and kānuka leaves. In the south there are often no males, and females lay eggs that hatch all the same.
@@ -95,6 +97,7 @@ Megacrania:
   size: [70, 135]
   colours: [green]
   regions: [australia]
+  habitats: [tropical-forests]
   danger: caution
   dangerNote:
     en: It sprays a minty liquid that can sting the eyes. Keep your face away, and rinse with water if sprayed.

@@ -13,6 +13,7 @@ Pseudophasmatidae:
   size: [38, 85]
   colours: [brown, black]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests, woods]
   danger: caution
   dangerNote:
     en: It can spray a liquid that burns the eyes and nose. Keep away, and if sprayed, rinse with plenty of water and tell an adult.
@@ -35,6 +36,7 @@ Anisomorpha buprestoides:
   size: [39, 78]
   colours: [brown, black]
   regions: [eastern-north-america]
+  habitats: [woods, scrub]
   danger: dangerous
   dangerNote:
     en: It aims a spray at the face that can badly hurt the eyes. Stay well back, and if it gets in an eye, rinse with lots of water and get help.
@@ -47,10 +49,10 @@ Anisomorpha buprestoides:
     es: Come arbustos de noche en el sureste de Estados Unidos. El pequeño macho pasa días sobre la hembra. Ambos lanzan un líquido lechoso a la cara de un ave con muy buena puntería.
     de: Im Südosten der USA frisst sie nachts an Sträuchern. Das kleine Männchen reitet tagelang auf dem Weibchen. Beide können einem Vogel zielsicher milchigen Saft ins Gesicht spritzen.
   look: stout brown or black stick insect with two pale stripes, small male riding female
-  larvaLook: small slim greyish-brown striped wingless stick insect
   forms:
     brown form: stout brown stick insect with two tan stripes, small male riding the female
     black and white form: stout glossy black stick insect with two bold white stripes along its back
+  larvaLook: small slim greyish-brown striped wingless stick insect
 
 Pseudophasma bispinosum:
   look: dark stick insect with long antennae, folded wings and two spines on its thorax

@@ -13,6 +13,7 @@ Timematidae:
   size: [12, 25]
   colours: [green, brown]
   regions: [western-north-america]
+  habitats: [scrub]
   danger: harmless
   behaviour:
     en: These short, wingless stick insects eat leaves in the hills of western North America and match their plant's colour. A male may ride on a female's back for days.
