@@ -37,6 +37,11 @@ Achalarus lyciades:
   regions: [eastern-north-america]
   habitats: [woods, scrub]
   danger: harmless
+  behaviour:
+    en: The back edge of its closed wings looks covered in frost. It keeps to open, sandy woods, where the caterpillars eat tick-trefoil.
+    fr: Le bord arrière de ses ailes fermées semble couvert de givre. Il vit dans les bois clairs et sableux, où ses chenilles mangent des desmodies.
+    es: El borde trasero de sus alas cerradas parece escarchado. Vive en bosques abiertos y arenosos, donde sus orugas comen pegapega.
+    de: Der Hinterrand seiner geschlossenen Flügel wirkt wie mit Raureif bedeckt. Er lebt in lichten, sandigen Wäldern, wo die Raupen Bettlerkraut fressen.
   look: dark brown skipper with gold forewing spots and a frosty white outer hindwing patch
 
 Achlyodes:
@@ -55,6 +60,11 @@ Achlyodes pallida:
   regions: [central-america, south-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: This big golden-brown skipper rests with its hooked wings spread flat. Its caterpillars eat the leaves of orange trees and their relatives.
+    fr: Cette grande hespérie brun doré se pose en étalant ses ailes crochues. Ses chenilles mangent les feuilles des orangers et de leurs cousins.
+    es: Esta gran saltarina de color café dorado descansa con sus alas ganchudas bien extendidas. Sus orugas comen hojas de naranjos y de sus parientes.
+    de: Dieser große goldbraune Dickkopf ruht mit flach ausgebreiteten Hakenflügeln. Seine Raupen fressen die Blätter von Orangenbäumen und deren Verwandten.
   look: large golden-brown flat-winged skipper with hooked forewings and darker mottled bands
 
 Aeromachus:
@@ -92,6 +102,11 @@ Amblyscirtes celia:
   regions: [eastern-north-america, central-america]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Shady woodland paths in Texas and north-east Mexico are home to this dark little skipper. The males wait for females close to the ground.
+    fr: Les sentiers ombragés du Texas et du nord-est du Mexique abritent cette petite hespérie sombre. Les mâles guettent les femelles près du sol.
+    es: Los senderos sombreados de Texas y del noreste de México son el hogar de esta saltarina oscura. Los machos esperan a las hembras cerca del suelo.
+    de: Schattige Waldwege in Texas und Nordostmexiko sind das Zuhause dieses dunklen Dickkopfs. Die Männchen warten dicht am Boden auf Weibchen.
   look: small dark grey-brown skipper with chequered fringes and faint whitish dots
 
 Amblyscirtes eos:
@@ -120,6 +135,11 @@ Ampittia dioscorides:
   regions: [southern-asia]
   habitats: [meadows, fields]
   danger: harmless
+  behaviour:
+    en: A speck of gold, it hops low through damp grass and along the edges of paddy fields. Rice is among the grasses that its caterpillars eat.
+    fr: Ce grain d'or sautille dans l'herbe humide et au bord des rizières. Le riz fait partie des herbes que mangent ses chenilles.
+    es: Esta chispa dorada va saltando por la hierba húmeda y las orillas de los arrozales. El arroz es una de las plantas que comen sus orugas.
+    de: Wie ein Goldkrümel hüpft er durch feuchtes Gras und an Reisfeldern entlang. Auch Reis gehört zu den Gräsern, die seine Raupen fressen.
   look: tiny golden-yellow and brown skipper with a finely chequered yellow underside
 
 Anatrytone logan:
@@ -190,6 +210,11 @@ Antigonus erosus:
   regions: [central-america, south-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Its hindwings look as if something had nibbled their edges. The dusty brown males lie flat on damp ground to drink.
+    fr: Ses ailes arrière ont l'air grignotées sur les bords. Les mâles, brun poussière, s'étalent sur le sol humide pour boire.
+    es: Sus alas traseras parecen mordisqueadas por el borde. Los machos, de color polvo, se extienden sobre el suelo húmedo para beber.
+    de: Seine Hinterflügel sehen aus, als hätte jemand am Rand geknabbert. Die staubbraunen Männchen liegen zum Trinken flach auf feuchtem Boden.
   look: dusty grey-brown flat-winged skipper with jagged hindwings and thin dark lines
 
 Apyrrothrix:
@@ -215,6 +240,11 @@ Asbolis capucinus:
   regions: [eastern-north-america, central-america]
   habitats: [gardens, towns]
   danger: harmless
+  behaviour:
+    en: Plain brown like a monk's robe, this skipper reached Florida from Cuba in the 1940s. Its caterpillars eat palm leaves.
+    fr: Brune comme une robe de moine, cette hespérie est arrivée de Cuba en Floride dans les années 1940. Ses chenilles mangent des feuilles de palmier.
+    es: Parda como el hábito de un monje, esta saltarina llegó de Cuba a Florida en los años cuarenta. Sus orugas comen hojas de palmera.
+    de: Braun wie eine Mönchskutte kam dieser Dickkopf in den 1940er-Jahren von Kuba nach Florida. Seine Raupen fressen Palmblätter.
   look: large stout skipper with unmarked mahogany undersides and blackish upperwings
 
 Astictopterus jama:
@@ -226,6 +256,11 @@ Astraptes fulgerator:
   regions: [eastern-north-america, central-america, south-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: It flashes bright blue as it dashes through the forest. Its caterpillars come in so many patterns that scientists think several species hide under this one name.
+    fr: Il lance des éclairs bleus en filant dans la forêt. Ses chenilles sont si variées que, pour les chercheurs, plusieurs espèces se cachent sous ce seul nom.
+    es: Lanza destellos azules al cruzar la selva. Sus orugas son tan variadas que los científicos creen que este nombre esconde varias especies.
+    de: Er blitzt blau auf, wenn er durch den Wald saust. Seine Raupen sind so verschieden gemustert, dass Forscher hinter dem Namen mehrere Arten vermuten.
   look: large black skipper with shining blue body and wing bases and glassy white forewing bars
   larvaLook: black caterpillar with narrow yellow rings and a hairy reddish head
 
@@ -274,6 +309,11 @@ Autochton cellus:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [woods, streams]
   danger: harmless
+  behaviour:
+    en: A golden sash crosses each of its dark forewings. It lives in damp, wooded ravines, and its caterpillars eat wild beans.
+    fr: Une écharpe dorée barre chacune de ses ailes avant sombres. Il vit dans les ravins boisés et humides, et ses chenilles mangent des haricots sauvages.
+    es: Una banda dorada cruza cada una de sus oscuras alas delanteras. Vive en barrancos húmedos y arbolados, y sus orugas comen frijoles silvestres.
+    de: Eine goldene Schärpe zieht über jeden seiner dunklen Vorderflügel. Er lebt in feuchten Waldschluchten, und seine Raupen fressen wilde Bohnen.
   look: blackish-brown skipper with a broad golden band across each forewing
 
 Autochton neis:
@@ -324,6 +364,11 @@ Borbo cinnara:
   regions: [southern-asia, australia]
   habitats: [meadows, fields]
   danger: harmless
+  behaviour:
+    en: Farmers know it as the rice swift, because its green caterpillars eat rice leaves. The adult zips over grassy places from India to northern Australia.
+    fr: Les paysans le connaissent bien, car ses chenilles vertes mangent les feuilles du riz. L'adulte file au-dessus des herbes, de l'Inde au nord de l'Australie.
+    es: Los agricultores la conocen bien, porque sus orugas verdes comen hojas de arroz. La adulta vuela veloz sobre la hierba, desde la India hasta el norte de Australia.
+    de: Bauern kennen ihn gut, denn seine grünen Raupen fressen Reisblätter. Der Falter flitzt von Indien bis Nordaustralien über Grasland.
   look: olive-brown skipper with glassy forewing spots and a few small white hindwing dots
 
 Burnsius:
@@ -340,6 +385,11 @@ Burnsius albescens:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [scrub, fields, gardens]
   danger: harmless
+  behaviour:
+    en: It is so like the Common Checkered Skipper that experts need a microscope to tell them apart. It prefers hot, dry places with mallows for its caterpillars.
+    fr: Il ressemble tant à son plus proche cousin que les experts les séparent au microscope. Il préfère les lieux chauds et secs, avec des mauves pour ses chenilles.
+    es: Se parece tanto a su pariente más cercana que los expertos las distinguen con microscopio. Prefiere lugares cálidos y secos, con malvas para sus orugas.
+    de: Er gleicht seinem nächsten Verwandten so sehr, dass Fachleute ein Mikroskop brauchen. Er mag heiße, trockene Orte mit Malven für seine Raupen.
   look: grey and white chequered spread-winged skipper with a bluish hairy body and banded white underside
   forms:
     upperside: small grey and white chequered skipper butterfly with spread wings and bluish body hair
@@ -385,6 +435,11 @@ Burnsius orcus:
   regions: [central-america, south-america]
   habitats: [pastures, gardens]
   danger: harmless
+  behaviour:
+    en: Long bluish hairs make the male look as if he wears a fur coat. It is a common sight on South American lawns and roadsides, wherever weedy mallows grow.
+    fr: De longs poils bleutés font au mâle un manteau de fourrure. On le voit souvent sur les pelouses et les talus d'Amérique du Sud, là où poussent des mauves sauvages.
+    es: Unos largos pelos azulados le hacen al macho un abrigo de piel. Es frecuente en céspedes y caminos de Sudamérica, donde crecen malvas silvestres.
+    de: Mit seinen langen bläulichen Haaren scheint das Männchen einen Pelz zu tragen. In Südamerika ist er auf Rasen und an Wegen häufig, wo wilde Malven wachsen.
   look: dark grey and white chequered spread-winged skipper with dense bluish-white hair
 
 Burnsius orcynoides:
@@ -396,6 +451,11 @@ Burnsius philetas:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [deserts, scrub]
   danger: harmless
+  behaviour:
+    en: This little chessboard of a skipper lives in dry country, often close to water. Its underside is paler and plainer than those of its chequered cousins.
+    fr: Ce petit damier volant vit en pays sec, souvent près de l'eau. Son dessous est plus pâle et plus uni que celui de ses cousins.
+    es: Este pequeño tablero de ajedrez vive en tierras secas, a menudo cerca del agua. Por debajo es más pálida y lisa que sus parientes.
+    de: Dieses fliegende Schachbrettchen lebt in trockenem Land, oft nahe am Wasser. Seine Unterseite ist blasser und schlichter als die seiner Verwandten.
   look: grey and white chequered spread-winged skipper with a pale, faintly marked underside
 
 Callimormus saturnus:
@@ -409,6 +469,11 @@ Calpodes ethlius:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   habitats: [gardens, marshes]
   danger: harmless
+  behaviour:
+    en: Its caterpillar rolls up canna leaves in gardens. The caterpillar's skin is so clear that you can see its breathing tubes inside.
+    fr: Sa chenille enroule les feuilles des cannas dans les jardins. Sa peau est si transparente qu'on voit dessous les tubes qui lui servent à respirer.
+    es: Su oruga enrolla las hojas de las achiras en los jardines. Tiene la piel tan transparente que se ven los tubos por los que respira.
+    de: Seine Raupe rollt in Gärten die Blätter des Blumenrohrs ein. Ihre Haut ist so durchsichtig, dass man die Atemröhren darunter sieht.
   look: large warm brown skipper with long pointed forewings and three or four glassy hindwing spots
   forms:
     underside: large reddish-brown skipper butterfly with a row of three or four glassy spots
@@ -429,6 +494,11 @@ Carcharodus alceae:
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [dry-grassland, gardens]
   danger: harmless
+  behaviour:
+    en: 'Look for folded leaves on mallows and hollyhocks: its caterpillar may be inside, wearing a black and yellow collar. The adult sleeps with its wings curled down like a moth''s.'
+    fr: 'Cherche les feuilles pliées des mauves et des roses trémières : sa chenille à collier noir et jaune s''y cache. L''adulte dort les ailes rabattues, comme un papillon de nuit.'
+    es: 'Busca hojas dobladas en las malvas: dentro puede estar su oruga, con un collar negro y amarillo. La adulta duerme con las alas caídas, como una polilla.'
+    de: 'Such an Malven und Stockrosen nach gefalteten Blättern: Darin steckt seine Raupe mit schwarz-gelbem Kragen. Der Falter schläft mit gesenkten Flügeln wie ein Nachtfalter.'
   look: marbled pinkish-brown spread-winged skipper with small glassy spots and scalloped hindwings
   forms:
     upperside: small skipper butterfly with spread wings marbled pinkish brown and grey, with tiny glassy spots
@@ -450,6 +520,11 @@ Carterocephalus palaemon:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   habitats: [woods, meadows]
   danger: harmless
+  behaviour:
+    en: It flies in late spring in damp, grassy woodland glades and loves blue flowers such as bugle. It died out in England in the 1970s and was brought back in 2018.
+    fr: Il vole à la fin du printemps dans les clairières humides et adore les fleurs bleues comme la bugle. Disparu d'Angleterre dans les années 1970, il y a été relâché en 2018.
+    es: Vuela a finales de primavera en claros húmedos y adora las flores azules, como la búgula. Desapareció de Inglaterra en los años setenta y fue reintroducida en 2018.
+    de: Er fliegt im späten Frühling auf feuchten Lichtungen und liebt blaue Blüten wie den Günsel. In England starb er in den 1970ern aus und wurde 2018 wieder angesiedelt.
   look: dark brown skipper chequered with yellow-orange, and oval cream spots underneath
   forms:
     upperside: small dark brown skipper butterfly with open wings chequered in bold yellow-orange spots
@@ -542,6 +617,11 @@ Chiomara georgina:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [scrub, woods]
   danger: harmless
+  behaviour:
+    en: With its grey and white blotches it could pass for a bird dropping on a leaf. Its caterpillars eat the Barbados cherry bush.
+    fr: Avec ses taches grises et blanches, il passerait pour une fiente d'oiseau sur une feuille. Ses chenilles mangent l'acérolier.
+    es: Con sus manchas grises y blancas podría pasar por un excremento de ave sobre una hoja. Sus orugas comen hojas de acerola.
+    de: Mit seinen grauen und weißen Flecken könnte er als Vogelklecks auf einem Blatt durchgehen. Seine Raupen fressen am Acerolastrauch.
   look: mottled grey-brown spread-winged skipper with large irregular white patches on the hindwings
 
 Chiomara mithrax:
@@ -601,6 +681,11 @@ Copaeodes aurantiaca:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [dry-grassland, deserts]
   danger: harmless
+  behaviour:
+    en: This spark of plain orange darts along dry stream beds and canyons. The males perch there all day, watching for females.
+    fr: Cette étincelle tout orange file dans les canyons et le lit des ruisseaux à sec. Les mâles s'y postent toute la journée pour guetter les femelles.
+    es: Esta chispa toda naranja recorre cañones y arroyos secos. Los machos se posan allí todo el día, atentos a las hembras.
+    de: Dieser rein orange Funke schießt durch trockene Bachbetten und Schluchten. Dort sitzen die Männchen den ganzen Tag und halten nach Weibchen Ausschau.
   look: tiny angular skipper, bright orange above and unmarked yellow-orange below
 
 Copaeodes minima:
@@ -608,6 +693,11 @@ Copaeodes minima:
   regions: [eastern-north-america, central-america]
   habitats: [meadows, pastures]
   danger: harmless
+  behaviour:
+    en: It is the smallest skipper in the United States, with one thin white ray under each hindwing. Its caterpillars eat Bermuda grass, so it turns up on lawns.
+    fr: C'est la plus petite hespérie des États-Unis, avec un fin rayon blanc sous l'aile arrière. Ses chenilles mangent du chiendent, si bien qu'on la voit sur les pelouses.
+    es: Es la saltarina más pequeña de Estados Unidos, con una fina raya blanca bajo el ala trasera. Sus orugas comen pasto bermuda, por eso aparece en los céspedes.
+    de: Er ist der kleinste Dickkopf der USA und trägt einen feinen weißen Strahl unter dem Hinterflügel. Seine Raupen fressen Bermudagras, darum taucht er auf Rasen auf.
   look: tiny bright orange skipper with one thin white ray along the hindwing underside
   forms:
     underside: tiny orange skipper butterfly with one thin white ray along its closed hindwing
@@ -643,6 +733,11 @@ Daimio tethys:
   regions: [northern-asia, southern-asia]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: It settles on leaves with its black and white wings spread flat. The caterpillar cuts a flap in a wild yam leaf and folds it over as a roof.
+    fr: Il se pose sur les feuilles, ses ailes noir et blanc à plat. La chenille découpe un volet dans une feuille d'igname et le rabat pour s'en faire un toit.
+    es: Se posa en las hojas con sus alas blancas y negras bien planas. La oruga recorta un trozo de hoja de ñame silvestre y lo dobla como un techo.
+    de: Er sitzt mit flach ausgebreiteten schwarz-weißen Flügeln auf Blättern. Die Raupe schneidet eine Klappe in ein Yamsblatt und faltet sie zum Dach.
   look: black flat-winged skipper with white forewing spots and a white hindwing band
 
 Decinea percosius:
@@ -664,6 +759,11 @@ Eantis tamenund:
   regions: [eastern-north-america, central-america]
   habitats: [scrub, woods]
   danger: harmless
+  behaviour:
+    en: Curved wing tips give it the outline of a tiny bat. Its caterpillars live on lime prickly-ash, a thorny cousin of the orange tree.
+    fr: Le bout recourbé de ses ailes lui donne l'allure d'une petite chauve-souris. Ses chenilles vivent sur un clavalier, cousin épineux de l'oranger.
+    es: Las puntas curvas de sus alas le dan silueta de murcielaguito. Sus orugas viven en el colima, un pariente espinoso del naranjo.
+    de: Mit den gebogenen Flügelspitzen sieht er aus wie eine winzige Fledermaus. Seine Raupen leben am Gelbholz, einem dornigen Verwandten des Orangenbaums.
   look: purplish-brown bat-like skipper with flat wings and hooked forewing tips
   forms:
     male: blackish-purple skipper butterfly with flat bat-like wings and hooked forewing tips
@@ -748,6 +848,11 @@ Erynnis brizo:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [oak-woods, scrub]
   danger: harmless
+  behaviour:
+    en: It flies only in spring, over dry ground where scrubby oaks feed its caterpillars. A band like a little chain runs across each forewing.
+    fr: Il ne vole qu'au printemps, sur les terrains secs où des chênes rabougris nourrissent ses chenilles. Une bande en forme de chaînette traverse ses ailes avant.
+    es: Solo vuela en primavera, en terrenos secos donde unos robles bajos alimentan a sus orugas. Una banda como una cadenita cruza sus alas delanteras.
+    de: Er fliegt nur im Frühling, auf trockenem Boden, wo Buscheichen seine Raupen ernähren. Über jeden Vorderflügel läuft ein Band wie ein Kettchen.
   look: grey-brown spread-winged skipper with two chain-like forewing bands and no glassy spots
 
 Erynnis funeralis:
@@ -788,6 +893,11 @@ Erynnis icelus:
   regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: This frosted brown skipper basks on bare paths in northern woods in late spring. While many of its cousins grow up on oaks, it uses willows and aspens.
+    fr: Cette hespérie brun givré se chauffe sur les sentiers des forêts du nord à la fin du printemps. Beaucoup de ses cousines grandissent sur les chênes, elle sur les saules et les trembles.
+    es: Esta saltarina escarchada toma el sol en los senderos de los bosques del norte a finales de primavera. Muchas parientes suyas crecen en robles; ella, en sauces y álamos.
+    de: Dieser bereift wirkende Dickkopf sonnt sich im späten Frühling auf Wegen nördlicher Wälder. Viele Verwandte wachsen an Eichen auf, er an Weiden und Espen.
   look: small frosted grey-brown spread-winged skipper with chain-like bands, long palps and no glassy spots
 
 Erynnis juvenalis:
@@ -832,6 +942,11 @@ Erynnis propertius:
   regions: [western-north-america]
   habitats: [oak-woods]
   danger: harmless
+  behaviour:
+    en: Along the Pacific coast it is never far from oaks, the food of its caterpillars. In spring the big, hairy males wait on hilltops for females.
+    fr: Sur la côte Pacifique, il n'est jamais loin des chênes qui nourrissent ses chenilles. Au printemps, les gros mâles velus attendent les femelles au sommet des collines.
+    es: En la costa del Pacífico nunca anda lejos de los robles, alimento de sus orugas. En primavera, los machos, grandes y peludos, esperan a las hembras en las cimas.
+    de: An der Pazifikküste ist er nie weit von Eichen, dem Futter seiner Raupen. Im Frühling warten die großen, haarigen Männchen auf Hügelkuppen auf Weibchen.
   look: large hairy grey-frosted brown spread-winged skipper with glassy forewing spots
 
 Erynnis tages:
@@ -893,6 +1008,11 @@ Euphyes dion:
   regions: [eastern-north-america]
   habitats: [marshes]
   danger: harmless
+  behaviour:
+    en: It stays in marshes, where its caterpillars eat sedges. Two pale rays cross the rusty underside of its hindwing like sunbeams.
+    fr: Il ne quitte guère les marais, où ses chenilles mangent des laîches. Deux rayons pâles traversent le dessous roux de son aile arrière.
+    es: Apenas sale de los pantanos, donde sus orugas comen juncias. Dos rayos pálidos cruzan el envés rojizo de su ala trasera.
+    de: Er bleibt in Sümpfen, wo seine Raupen Seggen fressen. Zwei helle Strahlen ziehen über die rostrote Unterseite des Hinterflügels.
   look: large rusty-orange marsh skipper with two pale rays along the hindwing underside
 
 Euphyes dukesi:
@@ -1020,6 +1140,11 @@ Heliopetes ericetorum:
   regions: [western-north-america, central-america]
   habitats: [scrub, deserts]
   danger: harmless
+  behaviour:
+    en: The male is almost all white, while the female is chequered with grey. They fly in the dry hills and canyons of the American West, near wild mallows.
+    fr: Le mâle est presque tout blanc, la femelle quadrillée de gris. Ils volent dans les collines sèches et les canyons de l'Ouest américain, près des mauves sauvages.
+    es: El macho es casi todo blanco y la hembra tiene cuadros grises. Vuelan por cerros secos y cañones del oeste norteamericano, cerca de malvas silvestres.
+    de: Das Männchen ist fast ganz weiß, das Weibchen grau gescheckt. Sie fliegen in trockenen Hügeln und Schluchten des amerikanischen Westens, nahe bei wilden Malven.
   look: white spread-winged skipper with dark zigzag margins and pale tan bands underneath
 
 Heliopetes laviana:
@@ -1027,6 +1152,11 @@ Heliopetes laviana:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   habitats: [scrub]
   danger: harmless
+  behaviour:
+    en: White above, it shows a sharply cut olive-brown patch when it closes its wings. It patrols brushy trails, and its caterpillars eat mallows.
+    fr: Blanc dessus, il montre une tache brun olive bien découpée quand il ferme les ailes. Il patrouille les sentiers broussailleux, et ses chenilles mangent des mauves.
+    es: Blanca por arriba, muestra una mancha oliva bien recortada al cerrar las alas. Patrulla senderos con matorral, y sus orugas comen malvas.
+    de: Oben ist er weiß, bei geschlossenen Flügeln zeigt er ein scharf begrenztes olivbraunes Feld. Er fliegt buschige Wege ab, und seine Raupen fressen Malven.
   look: white spread-winged skipper with dark wing tips and an olive-brown patched underside
 
 Heliopetes macaira:
@@ -1047,6 +1177,11 @@ Hesperia colorado:
   regions: [western-north-america]
   habitats: [dry-grassland, mountains]
   danger: harmless
+  behaviour:
+    en: The black streak on the male's forewing, his brand, gives off a scent for courting. Look for it on yellow rabbitbrush flowers in the dry American West.
+    fr: Le trait noir sur l'aile avant du mâle dégage un parfum pour séduire. Cherche-le sur les buissons à fleurs jaunes de l'Ouest américain aride.
+    es: La raya negra del ala delantera del macho suelta un aroma para cortejar. Búscala en los arbustos de flores amarillas del árido oeste norteamericano.
+    de: Der schwarze Strich auf dem Vorderflügel des Männchens verströmt einen Lockduft. Such ihn im trockenen Westen Amerikas auf gelb blühenden Sträuchern.
   look: tawny skipper with an olive-gold underside and a chevron of joined white spots
 
 Hesperia columbia:
@@ -1060,6 +1195,11 @@ Hesperia comma:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   habitats: [dry-grassland, mountains]
   danger: harmless
+  behaviour:
+    en: It flies in late summer over short, sun-baked turf, showing silver spots on a green underside. In Europe its eggs spend the winter on tufts of sheep's fescue.
+    fr: Il vole en fin d'été sur les pelouses rases et brûlantes, avec des taches argentées sur son dessous vert. En Europe, ses œufs passent l'hiver sur des touffes de fétuque.
+    es: Vuela a finales de verano sobre pastos cortos y soleados, con manchas plateadas en su envés verde. En Europa, sus huevos pasan el invierno en matas de festuca.
+    de: Er fliegt im Spätsommer über kurzen, heißen Rasen und zeigt Silberflecken auf grüner Unterseite. In Europa überwintern seine Eier an Schafschwingel.
   look: orange-brown skipper with an olive-green underside marked by angular silver-white spots
   forms:
     underside: olive-green skipper butterfly with angular silver-white spots on its closed wings
@@ -1078,6 +1218,11 @@ Hesperia leonardus:
   regions: [western-north-america, eastern-north-america]
   habitats: [meadows, dry-grassland]
   danger: harmless
+  behaviour:
+    en: This skipper appears only as summer ends, when most others are worn out. It is fond of purple flowers such as blazing star and thistles.
+    fr: Cette hespérie n'apparaît qu'à la fin de l'été, quand les autres sont déjà usées. Elle aime les fleurs violettes, comme les liatris et les chardons.
+    es: Esta saltarina solo aparece al final del verano, cuando las demás ya están gastadas. Le gustan las flores moradas, como los liatris y los cardos.
+    de: Dieser Dickkopf erscheint erst zum Ende des Sommers, wenn die meisten anderen abgeflogen sind. Er mag violette Blüten wie Prachtscharten und Disteln.
   look: brick-red skipper with a curved row of cream spots under the hindwing
 
 Hesperia metea:
@@ -1175,6 +1320,11 @@ Iambrix salsala:
   regions: [southern-asia]
   habitats: [tropical-forests, gardens]
   danger: harmless
+  behaviour:
+    en: Silver dots shine on its chestnut wings as it bobs about in the shade, close to the ground. Its caterpillars eat grasses and bamboo.
+    fr: Des points argentés brillent sur ses ailes marron quand il sautille à l'ombre, près du sol. Ses chenilles mangent des herbes et du bambou.
+    es: Unos puntos plateados brillan en sus alas castañas mientras brinca a la sombra, cerca del suelo. Sus orugas comen hierbas y bambú.
+    de: Silberpunkte glänzen auf seinen kastanienbraunen Flügeln, wenn er im Schatten dicht am Boden umherhüpft. Seine Raupen fressen Gräser und Bambus.
   look: small chestnut skipper with a few black-edged silver-white dots under the hindwing
   forms:
     underside: small chestnut skipper butterfly with a few black-edged white dots on closed wings
@@ -1278,6 +1428,11 @@ Lon taxiles:
   regions: [western-north-america, central-america]
   habitats: [woods, mountains]
   danger: harmless
+  behaviour:
+    en: The golden male and the dark, purplish female look like two different species. They live along shady streams in the Rocky Mountains and south into Mexico.
+    fr: Le mâle doré et la femelle sombre et violacée semblent de deux espèces différentes. Ils vivent le long des ruisseaux ombragés, des Rocheuses au Mexique.
+    es: El macho dorado y la hembra, oscura y violácea, parecen de especies distintas. Viven junto a arroyos sombreados, desde las Rocosas hasta México.
+    de: Das goldene Männchen und das dunkle, violett getönte Weibchen wirken wie zwei Arten. Sie leben an schattigen Bächen von den Rocky Mountains bis nach Mexiko.
   look: bright orange skipper with narrow dark borders, or purplish-brown with faint spots underneath
 
 Lon zabulon:
@@ -1407,6 +1562,11 @@ Notocrypta curvifascia:
   regions: [northern-asia, southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: A curved white band gleams on its black wings in the forest shade. Its caterpillars roll up the leaves of ginger and turmeric plants.
+    fr: Une bande blanche courbe luit sur ses ailes noires dans l'ombre de la forêt. Ses chenilles enroulent les feuilles des gingembres et des curcumas.
+    es: Una banda blanca y curva reluce en sus alas negras a la sombra del bosque. Sus orugas enrollan hojas de jengibre y de cúrcuma.
+    de: Im Waldschatten leuchtet ein gebogenes weißes Band auf seinen schwarzen Flügeln. Seine Raupen rollen Blätter von Ingwer und Kurkuma ein.
   look: blackish skipper with a white forewing band and small white dots near the tip
 
 Notocrypta paralysos:
@@ -1414,6 +1574,11 @@ Notocrypta paralysos:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Despite its name of demon, it is just a dark skipper with one white band. It darts along damp forest paths where wild gingers grow.
+    fr: On l'appelle démon en anglais, mais ce n'est qu'une hespérie sombre à bande blanche. Elle file sur les sentiers humides où poussent des gingembres sauvages.
+    es: En inglés la llaman demonio, pero solo es una saltarina oscura con una banda blanca. Recorre senderos húmedos donde crece el jengibre silvestre.
+    de: Auf Englisch heißt er Dämon, dabei ist er nur ein dunkler Dickkopf mit weißem Band. Er flitzt über feuchte Waldwege, an denen wilder Ingwer wächst.
   look: blackish skipper with one broad curved white band across each forewing
 
 Notocrypta waigensis:
@@ -1442,6 +1607,11 @@ Ochlodes agricola:
   regions: [western-north-america]
   habitats: [woods, scrub]
   danger: harmless
+  behaviour:
+    en: In spite of its rural name, it prefers woodland edges and streamsides to farms. It flies in late spring and early summer, mainly in California.
+    fr: Son nom veut dire « paysan », mais il préfère les lisières et les ruisseaux aux fermes. Il vole à la fin du printemps et au début de l'été, surtout en Californie.
+    es: Su nombre significa «agricultor», pero prefiere los bordes del bosque y los arroyos. Vuela a finales de primavera y principios de verano, sobre todo en California.
+    de: Sein Name bedeutet „Bauer“, doch er mag Waldränder und Bäche lieber als Äcker. Er fliegt im späten Frühling und Frühsommer, vor allem in Kalifornien.
   look: small orange skipper with wide dark borders and a nearly plain rusty underside
 
 Ochlodes sylvanoides:
@@ -1485,6 +1655,11 @@ Ocybadistes walkeri:
   regions: [australia]
   habitats: [gardens, meadows]
   danger: harmless
+  behaviour:
+    en: Australian lawns are its home, for its caterpillars eat ordinary garden grasses. It basks like a tiny jet plane, with forewings up and hindwings flat.
+    fr: Il habite les pelouses australiennes, car ses chenilles mangent le gazon. Il prend le soleil comme un petit avion, ailes avant dressées et ailes arrière à plat.
+    es: Vive en los céspedes de Australia, pues sus orugas comen hierbas de jardín. Toma el sol como un avioncito, con las alas delanteras alzadas y las traseras planas.
+    de: 'Er wohnt auf Australiens Rasenflächen, denn seine Raupen fressen gewöhnliches Gartengras. Er sonnt sich wie ein kleiner Düsenjet: Vorderflügel hoch, Hinterflügel flach.'
   look: tiny dark brown skipper with orange bands and a greenish-yellow underside
   forms:
     upperside: tiny dark brown skipper with bright orange bands, forewings raised above flat hindwings
@@ -1499,6 +1674,11 @@ Oligoria maculata:
   regions: [eastern-north-america]
   habitats: [conifer-woods, marshes]
   danger: harmless
+  behaviour:
+    en: Two white spots sit side by side like twins under its hindwing, with a third apart. It lives in the pinewoods and coastal swamps of the south-eastern United States.
+    fr: Sous son aile arrière, deux taches blanches se touchent comme des jumelles, et une troisième reste à l'écart. Il vit dans les pinèdes et les marais côtiers du sud-est des États-Unis.
+    es: Bajo su ala trasera hay dos manchas blancas gemelas y una tercera aparte. Vive en pinares y pantanos costeros del sureste de Estados Unidos.
+    de: Unter dem Hinterflügel sitzen zwei weiße Flecken wie Zwillinge beisammen, ein dritter abseits. Er lebt in Kiefernwäldern und Küstensümpfen im Südosten der USA.
   look: dark brown skipper with three white hindwing spots, two of them side by side
 
 Oriens:
@@ -1596,6 +1776,11 @@ Pelopidas mathias:
   regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   habitats: [meadows, fields]
   danger: harmless
+  behaviour:
+    en: This fast brown skipper is found all the way from Africa to Japan. Its caterpillars tie the leaves of rice and other grasses into tubes.
+    fr: Cette hespérie brune et rapide vit de l'Afrique jusqu'au Japon. Ses chenilles cousent en tube les feuilles du riz et d'autres herbes.
+    es: Esta veloz saltarina parda vive desde África hasta Japón. Sus orugas cosen en forma de tubo las hojas del arroz y de otras hierbas.
+    de: Dieser schnelle braune Dickkopf kommt von Afrika bis Japan vor. Seine Raupen spinnen Blätter von Reis und anderen Gräsern zu Röhren.
   look: grey-brown skipper with pointed forewings and an arc of tiny white hindwing dots
 
 Pelopidas thrax:
@@ -1625,6 +1810,11 @@ Phocides polybius:
   regions: [eastern-north-america, central-america, south-america]
   habitats: [gardens, tropical-forests]
   danger: harmless
+  behaviour:
+    en: It grows up on guava trees. The young caterpillar is red with yellow rings, but later turns powdery white.
+    fr: Il grandit sur les goyaviers. La jeune chenille est rouge à anneaux jaunes, puis devient d'un blanc poudré.
+    es: Crece en los guayabos. La oruga joven es roja con anillos amarillos, y luego se vuelve blanca, como empolvada.
+    de: Er wächst auf Guavenbäumen auf. Die junge Raupe ist rot mit gelben Ringen und wird später pudrig weiß.
   look: large black skipper with blue-green rays, white fringes and red spots on the forewing edge
 
 Pholisora catullus:
@@ -1682,6 +1872,11 @@ Poanes viator:
   regions: [eastern-north-america]
   habitats: [marshes]
   danger: harmless
+  behaviour:
+    en: Unusually slow for a skipper, it flutters between tall marsh stems. On the Atlantic coast it has spread along with the reeds that its caterpillars eat.
+    fr: Bien lente pour une hespérie, elle volette entre les hautes tiges des marais. Sur la côte atlantique, elle s'est répandue avec les roseaux que mangent ses chenilles.
+    es: Muy lenta para ser una saltarina, revolotea entre los altos tallos del pantano. En la costa atlántica se ha extendido con los carrizos que comen sus orugas.
+    de: Für einen Dickkopf ungewöhnlich langsam flattert er zwischen hohen Sumpfhalmen. An der Atlantikküste hat er sich mit dem Schilf ausgebreitet, das seine Raupen fressen.
   look: large round-winged marsh skipper with a long pale ray through spots under the hindwing
   forms:
     underside: round-winged tan skipper with a long pale ray cutting through faint hindwing spots
@@ -1711,6 +1906,11 @@ Polites mystic:
   regions: [western-north-america, eastern-north-america]
   habitats: [meadows, marshes]
   danger: harmless
+  behaviour:
+    en: The dark marks on the male's forewing join into one long dash. It flies in early summer in damp meadows of Canada and the northern United States.
+    fr: Les marques sombres de l'aile avant du mâle forment un long tiret. Il vole au début de l'été dans les prés humides du Canada et du nord des États-Unis.
+    es: Las marcas oscuras del ala delantera del macho forman un guion largo. Vuela a principios de verano en prados húmedos de Canadá y del norte de Estados Unidos.
+    de: Die dunklen Zeichen auf dem Vorderflügel des Männchens bilden einen langen Strich. Er fliegt im Frühsommer auf feuchten Wiesen Kanadas und der nördlichen USA.
   look: orange-brown skipper with a curved band of equal yellow spots under the hindwing
   forms:
     underside: orange-brown skipper with closed wings showing a curved band of even yellow spots
@@ -1744,6 +1944,11 @@ Polites sabuleti:
   regions: [western-north-america, central-america]
   habitats: [dry-grassland, marshes, gardens]
   danger: harmless
+  behaviour:
+    en: It is at home on salty flats, where its caterpillars eat saltgrass. Yet it also lives on town lawns and high mountain meadows.
+    fr: Il se plaît sur les terres salées, où ses chenilles mangent une herbe qui supporte le sel. Mais il vit aussi sur les pelouses des villes et en haute montagne.
+    es: Está a gusto en llanos salinos, donde sus orugas comen pasto salado. Pero también vive en céspedes urbanos y prados de alta montaña.
+    de: Er ist auf salzigen Ebenen daheim, wo seine Raupen Salzgras fressen. Doch er lebt auch auf Stadtrasen und hohen Bergwiesen.
   look: small tawny skipper with pale veins and a jagged yellow band under the hindwing
 
 Polites sonora:
@@ -1822,6 +2027,11 @@ Potanthus omaha:
   regions: [southern-asia]
   habitats: [meadows, gardens]
   danger: harmless
+  behaviour:
+    en: Although it bears the name of an American city, this little dart lives in South-East Asia. Dark veins cut its orange bands into pieces.
+    fr: Bien qu'elle porte le nom d'une ville américaine, cette petite hespérie vit en Asie du Sud-Est. Des nervures sombres découpent ses bandes orange.
+    es: Aunque lleva el nombre de una ciudad estadounidense, esta saltarina vive en el sudeste asiático. Unas venas oscuras parten sus bandas naranjas.
+    de: Obwohl er wie eine amerikanische Stadt heißt, lebt dieser kleine Dickkopf in Südostasien. Dunkle Adern zerteilen seine orangen Binden.
   look: small black skipper with yellow-orange bands crossed by dark veins
 
 Problema byssus:
@@ -1869,6 +2079,11 @@ Pyrgus malvae:
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [dry-grassland, woods]
   danger: harmless
+  behaviour:
+    en: It buzzes low over the ground in spring, so fast that its checks blur to grey. Its Latin name says mallow, but its caterpillars eat wild strawberry and cinquefoil.
+    fr: Au printemps, il vole au ras du sol, si vite que son damier paraît gris. Son nom parle de mauve, mais ses chenilles mangent fraisiers et potentilles.
+    es: En primavera vuela a ras de suelo, tan rápido que sus cuadros se ven grises. Su nombre latino habla de malvas, pero sus orugas comen fresas silvestres y potentillas.
+    de: Im Frühling schwirrt er so schnell über den Boden, dass sein Muster grau verschwimmt. Sein lateinischer Name meint Malven, doch die Raupen fressen Erdbeere und Fingerkraut.
   look: tiny blackish-brown spread-winged skipper with crisp white spots and chequered fringes
   forms:
     upperside: tiny blackish skipper with spread wings, crisp white spots and chequered fringes
@@ -1884,6 +2099,11 @@ Pyrgus malvoides:
   regions: [europe]
   habitats: [dry-grassland, meadows]
   danger: harmless
+  behaviour:
+    en: In Spain, southern France and Italy it takes the place of the Grizzled Skipper, which looks just the same. Its caterpillars hide in folded cinquefoil leaves.
+    fr: En Espagne, dans le sud de la France et en Italie, il remplace l'Hespérie de la mauve, son sosie. Ses chenilles se cachent dans des feuilles de potentille pliées.
+    es: En España, el sur de Francia e Italia sustituye a una pariente del norte que es idéntica. Sus orugas se esconden en hojas dobladas de potentilla.
+    de: In Spanien, Südfrankreich und Italien vertritt er den Kleinen Würfel-Dickkopffalter, der genauso aussieht. Seine Raupen verstecken sich in gefalteten Fingerkrautblättern.
   look: tiny dark brown spread-winged skipper with bold white spots and chequered fringes
 
 Pyrgus onopordi:
@@ -2017,6 +2237,11 @@ Suastus gremius:
   regions: [southern-asia]
   habitats: [gardens]
   danger: harmless
+  behaviour:
+    en: Even a potted palm on a balcony can raise this skipper, whose caterpillars fold palm leaves into tubes. Look for a few black dots under its hindwing.
+    fr: Même un palmier en pot peut nourrir cette hespérie, dont les chenilles plient les palmes en tube. Cherche quelques points noirs sous son aile arrière.
+    es: Hasta una palmera en maceta puede criar a esta saltarina, cuyas orugas doblan las hojas en tubo. Busca unos puntos negros bajo su ala trasera.
+    de: Selbst eine Topfpalme kann diesen Dickkopf großziehen, dessen Raupen Palmblätter zu Röhren falten. Achte auf die schwarzen Punkte unter dem Hinterflügel.
   look: grey-brown skipper with a cluster of small black dots under the hindwing
 
 Suniana sunias:
@@ -2113,6 +2338,11 @@ Thorybes bathyllus:
   regions: [eastern-north-america]
   habitats: [meadows, scrub]
   danger: harmless
+  behaviour:
+    en: A male may return to the same perch in a dry meadow day after day. The pale spots on his brown wings line up, and one is shaped like an hourglass.
+    fr: Un mâle peut revenir jour après jour au même perchoir dans un pré sec. Les taches claires de ses ailes brunes sont alignées, et l'une a la forme d'un sablier.
+    es: Un macho puede volver día tras día a la misma percha de un prado seco. Las manchas claras de sus alas van en fila, y una tiene forma de reloj de arena.
+    de: Ein Männchen kehrt oft Tag für Tag zum selben Ansitz auf einer trockenen Wiese zurück. Die hellen Flügelflecken stehen in einer Reihe, einer gleicht einer Sanduhr.
   look: brown skipper with an aligned row of bold white forewing spots and a pale face
 
 Thorybes casica:
@@ -2235,6 +2465,11 @@ Udaspes folus:
   regions: [southern-asia]
   habitats: [tropical-forests, gardens]
   danger: harmless
+  behaviour:
+    en: It is called the Grass Demon, but its caterpillars eat ginger and turmeric, not grass. Its very long tongue reaches into deep flowers.
+    fr: Les Anglais l'appellent démon des herbes, mais ses chenilles mangent du gingembre et du curcuma. Sa très longue trompe plonge dans les fleurs profondes.
+    es: En inglés es el demonio de la hierba, pero sus orugas comen jengibre y cúrcuma. Su larguísima trompa llega al fondo de las flores profundas.
+    de: Auf Englisch heißt er Grasdämon, doch seine Raupen fressen Ingwer und Kurkuma. Sein sehr langer Rüssel reicht in tiefe Blüten.
   look: blackish-brown skipper with large white forewing spots and one big white hindwing patch
 
 Urbanus:
@@ -2247,6 +2482,11 @@ Urbanus dorantes:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   habitats: [woods, gardens]
   danger: harmless
+  behaviour:
+    en: It has long tails like the Long-tailed Skipper, but no green on its back. It settled in Florida around 1970, and its caterpillars eat wild beans.
+    fr: Il a de longues queues, mais pas le dos vert de son cousin. Il s'est installé en Floride vers 1970, et ses chenilles mangent des haricots sauvages.
+    es: Tiene colas largas, pero no el dorso verde de su pariente. Se estableció en Florida hacia 1970, y sus orugas comen frijoles silvestres.
+    de: Er hat lange Schwänze, aber nicht den grünen Rücken seines Verwandten. Um 1970 siedelte er sich in Florida an, und seine Raupen fressen wilde Bohnen.
   look: long-tailed brown skipper with glassy spots, a mottled underside and no green
 
 Urbanus esmeraldus:
@@ -2258,6 +2498,11 @@ Urbanus procne:
   regions: [eastern-north-america, central-america, south-america]
   habitats: [meadows, pastures]
   danger: harmless
+  behaviour:
+    en: Most long-tailed skippers grow up on beans, but this plain brown one grows up on grass. Look for it on flowers in sunny, grassy places.
+    fr: La plupart des hespéries à longues queues grandissent sur des haricots, mais celle-ci, toute brune, mange de l'herbe. Cherche-la sur les fleurs des lieux herbeux ensoleillés.
+    es: Casi todas las saltarinas de cola larga se crían en frijoles, pero esta, toda parda, se cría en la hierba. Búscala en las flores de pastizales soleados.
+    de: Die meisten langschwänzigen Dickköpfe wachsen an Bohnen auf, dieser schlicht braune aber an Gras. Such ihn auf Blüten an sonnigen, grasigen Stellen.
   look: plain brown long-tailed skipper with a thin pale forewing line and dark bands underneath
 
 Urbanus proteus:
@@ -2288,6 +2533,11 @@ Wallengrenia egeremet:
   regions: [eastern-north-america]
   habitats: [meadows, woods]
   danger: harmless
+  behaviour:
+    en: The dark dash on the male's forewing is broken in two. The female is one of three brown skippers so hard to tell apart that watchers call them the witches.
+    fr: Le trait sombre de l'aile avant du mâle est coupé en deux. La femelle est l'une de trois hespéries brunes si dures à distinguer qu'on les surnomme les sorcières.
+    es: La raya oscura del ala delantera del macho está partida en dos. La hembra es una de tres saltarinas pardas tan difíciles de distinguir que las apodan las brujas.
+    de: Der dunkle Strich auf dem Vorderflügel des Männchens ist entzweigebrochen. Das Weibchen zählt zu drei kaum unterscheidbaren braunen Dickköpfen, die man die Hexen nennt.
   look: dull dark brown skipper with a faint pale 3-shaped band under the hindwing
 
 Wallengrenia otho:
@@ -2296,6 +2546,11 @@ Wallengrenia otho:
   regions: [eastern-north-america, central-america, south-america]
   habitats: [woods, gardens]
   danger: harmless
+  behaviour:
+    en: A pale mark like the number 3 shows on its reddish underside. Its caterpillar carries a piece of cut leaf about as a shelter.
+    fr: Une marque pâle en forme de 3 orne son dessous roux. Sa chenille transporte un morceau de feuille découpé qui lui sert d'abri.
+    es: En su envés rojizo se ve una marca pálida como un 3. Su oruga carga un trozo de hoja recortado que le sirve de refugio.
+    de: Auf seiner rötlichen Unterseite steht ein blasses Zeichen wie eine 3. Seine Raupe trägt ein abgeschnittenes Blattstück als Schutz mit sich herum.
   look: reddish-brown skipper with a pale spot band shaped like a 3 under the hindwing
   forms:
     underside: reddish-brown skipper with a faint curved row of pale spots on closed wings

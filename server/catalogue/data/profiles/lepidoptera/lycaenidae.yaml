@@ -32,6 +32,11 @@ Acytolepis puspa:
   regions: [northern-asia, southern-asia]
   habitats: [tropical-forests, gardens]
   danger: harmless
+  behaviour:
+    en: The shining blue males come down to drink from damp ground in Asian forests and parks. The caterpillars are not fussy and eat the soft new leaves of many different trees.
+    fr: Les mâles bleu brillant descendent boire sur le sol humide des forêts et des parcs d'Asie. Peu difficiles, les chenilles mangent les jeunes feuilles de nombreux arbres.
+    es: Los machos, de azul brillante, bajan a beber al suelo húmedo de bosques y parques de Asia. Las orugas no son exigentes y comen hojas tiernas de muchos árboles.
+    de: Die glänzend blauen Männchen trinken in Asiens Wäldern und Parks an feuchtem Boden. Die Raupen sind nicht wählerisch und fressen junge Blätter vieler Bäume.
   look: shiny blue butterfly with a white underside marked by irregular bold dark spots
   forms:
     underside: small whitish butterfly with irregular bold dark spots and dashes on closed wings
@@ -104,6 +109,11 @@ Anthene emolus:
   regions: [southern-asia]
   habitats: [tropical-forests, gardens]
   danger: harmless
+  behaviour:
+    en: The female lays her eggs where fierce weaver ants live. The ants carry her caterpillars about and guard them in return for sweet drops.
+    fr: La femelle pond là où vivent les féroces fourmis tisserandes. Elles transportent ses chenilles et les gardent en échange de gouttes sucrées.
+    es: La hembra pone sus huevos donde viven las feroces hormigas tejedoras. Ellas cargan y cuidan a sus orugas a cambio de gotas dulces.
+    de: Das Weibchen legt seine Eier dort, wo wehrhafte Weberameisen leben. Die tragen die Raupen umher und bewachen sie für süße Tropfen.
   look: purple blue with white-edged bands on a grey-brown underside and tiny hair tufts as tails
 
 Anthene larydas:
@@ -211,6 +221,11 @@ Aricia cramera:
   regions: [europe, north-africa-middle-east]
   habitats: [dry-grassland, scrub]
   danger: harmless
+  behaviour:
+    en: It belongs to the blues, yet both sexes are brown with a bold orange border. It lives in dry, flowery places in Spain, Portugal and North Africa.
+    fr: C'est un azuré, mais mâle et femelle sont bruns, avec une large bordure orange. Il vit dans les lieux secs et fleuris d'Espagne, du Portugal et d'Afrique du Nord.
+    es: Es de la familia de las azules, pero macho y hembra son morenos con un vivo borde naranja. Vive en lugares secos y floridos de España, Portugal y el norte de África.
+    de: Er ist ein Bläuling, doch beide Geschlechter sind braun mit kräftig orangem Rand. Er lebt an trockenen, blumigen Orten in Spanien, Portugal und Nordafrika.
   look: small brown butterfly with a bold complete band of orange marginal spots
 
 Aricia nicias:
@@ -363,6 +378,11 @@ Callophrys dumetorum:
   regions: [western-north-america]
   habitats: [scrub]
   danger: harmless
+  behaviour:
+    en: With its green wings shut, it looks like a new leaf on a Californian hillside in spring. Its caterpillars eat deerweed and wild buckwheat.
+    fr: Ailes vertes fermées, il ressemble à une jeune feuille sur les collines de Californie au printemps. Ses chenilles mangent des lotiers et des sarrasins sauvages.
+    es: Con sus alas verdes cerradas parece una hoja nueva en las laderas de California en primavera. Sus orugas comen lotos y alforfones silvestres.
+    de: Mit geschlossenen grünen Flügeln gleicht er im Frühling einem jungen Blatt an Kaliforniens Hängen. Seine Raupen fressen Hornklee und Wollknöterich.
   look: small tailless green hairstreak with a few white dots and a brownish forewing patch
 
 Callophrys eryphon:
@@ -372,6 +392,11 @@ Callophrys eryphon:
   regions: [western-north-america, eastern-north-america]
   habitats: [conifer-woods]
   danger: harmless
+  behaviour:
+    en: Sharp zigzags make it look like a flake of pine bark. Its caterpillars eat young needles, mostly in the pine forests of western North America.
+    fr: Ses zigzags pointus le font ressembler à une écaille d'écorce de pin. Ses chenilles mangent de jeunes aiguilles, surtout dans les pinèdes de l'ouest de l'Amérique du Nord.
+    es: Sus agudos zigzags la hacen parecer una escama de corteza de pino. Sus orugas comen agujas tiernas, sobre todo en los pinares del oeste norteamericano.
+    de: Mit seinen spitzen Zacken gleicht er einem Stück Kiefernrinde. Seine Raupen fressen junge Nadeln, vor allem in den Kiefernwäldern des westlichen Nordamerika.
   look: small tailless reddish-brown butterfly with sharp black zigzags under the hindwing
 
 Callophrys gryneus:
@@ -398,6 +423,11 @@ Callophrys henrici:
   regions: [eastern-north-america]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: It flies in early spring, when the redbud trees are in bloom. Its caterpillars eat redbud in some regions, but holly or blueberry in others.
+    fr: Il vole au début du printemps, quand les gainiers sont en fleurs. Selon la région, ses chenilles mangent du gainier, du houx ou des bleuets.
+    es: Vuela al comenzar la primavera, cuando florecen los ciclamores. Según la región, sus orugas comen ciclamor, acebo o arándano.
+    de: Er fliegt im zeitigen Frühling, wenn die Judasbäume blühen. Je nach Gegend fressen seine Raupen Judasbaum, Stechpalme oder Heidelbeere.
   look: small two-toned brown butterfly with stubby tails and a frosted hindwing edge
 
 Callophrys irus:
@@ -425,6 +455,11 @@ Callophrys niphon:
   regions: [western-north-america, eastern-north-america]
   habitats: [conifer-woods]
   danger: harmless
+  behaviour:
+    en: It spends much of the spring up in pine trees, coming down for flowers and puddles. Its green caterpillar has white stripes that hide it among the needles.
+    fr: Il passe une bonne part du printemps dans les pins et descend pour les fleurs et les flaques. Sa chenille verte rayée de blanc disparaît parmi les aiguilles.
+    es: Pasa buena parte de la primavera en lo alto de los pinos y baja a las flores y los charcos. Su oruga verde con rayas blancas se pierde entre las agujas.
+    de: Er verbringt den Frühling meist oben in Kiefern und kommt zu Blüten und Pfützen herab. Seine grüne, weiß gestreifte Raupe verschwindet zwischen den Nadeln.
   look: small tailless brown butterfly with jagged dark, grey and white-edged bands underneath
 
 Callophrys polios:
@@ -488,6 +523,11 @@ Calycopis isobeon:
   regions: [eastern-north-america, central-america]
   habitats: [woods, scrub]
   danger: harmless
+  behaviour:
+    en: Its caterpillars live on the ground and eat fallen leaves and fruit, a rare diet for a butterfly. The adult wiggles its tails so that its back end looks like a head.
+    fr: Ses chenilles vivent au sol et mangent feuilles et fruits tombés, un menu rare chez les papillons. L'adulte agite ses queues pour faire croire à une tête.
+    es: Sus orugas viven en el suelo y comen hojas y frutos caídos, algo raro en una mariposa. La adulta menea las colitas para que su parte trasera parezca una cabeza.
+    de: Seine Raupen leben am Boden von Falllaub und Früchten, was bei Tagfaltern selten ist. Der Falter wackelt mit den Schwänzchen, sodass sein Hinterende wie ein Kopf wirkt.
   look: grey-brown hairstreak with a thin red band widening into a W near the tails
 
 Candalides:
@@ -507,6 +547,11 @@ Castalius rosimon:
   regions: [southern-asia]
   habitats: [scrub, woods]
   danger: harmless
+  behaviour:
+    en: White with black spots, it is dressed like Pierrot the clown. It flutters near the ground around thorny jujube bushes, which feed its caterpillars.
+    fr: Blanc à pois noirs, il est habillé comme Pierrot. Il volette près du sol autour des jujubiers épineux qui nourrissent ses chenilles.
+    es: Blanca con lunares negros, va vestida como el payaso Pierrot. Revolotea cerca del suelo junto a los azufaifos espinosos que alimentan a sus orugas.
+    de: Weiß mit schwarzen Tupfen ist er gekleidet wie der Clown Pierrot. Er flattert dicht am Boden um dornige Jujubensträucher, das Futter seiner Raupen.
   look: small white tailed butterfly with bold black spots and blue-dusted wing bases
 
 Catochrysops:
@@ -523,6 +568,11 @@ Catochrysops strabo:
   regions: [southern-asia]
   habitats: [scrub, meadows]
   danger: harmless
+  behaviour:
+    en: This lilac butterfly shares its English name with a flower, the forget-me-not. It flies fast in open country, and its caterpillars eat the buds of wild peas and beans.
+    fr: En anglais, ce papillon lilas porte le nom d'une fleur, le myosotis. Il vole vite en terrain ouvert, et ses chenilles mangent les boutons de pois et de haricots sauvages.
+    es: En inglés, esta mariposa lila se llama como una flor, el nomeolvides. Vuela rápido en campo abierto, y sus orugas comen capullos de legumbres silvestres.
+    de: 'Auf Englisch heißt dieser lila Falter wie eine Blume: Vergissmeinnicht. Er fliegt schnell durch offenes Land, und seine Raupen fressen Knospen wilder Hülsenfrüchte.'
   look: tailed lilac blue with a pale grey banded underside and an orange-capped eyespot
 
 Catopyrops:
@@ -581,6 +631,11 @@ Celastrina ladon:
   regions: [eastern-north-america]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: It is one of the first butterflies to hatch in spring in the woods of the eastern United States. Its caterpillars eat the blossom of flowering dogwood.
+    fr: C'est l'un des premiers papillons à éclore au printemps dans les bois de l'est des États-Unis. Ses chenilles mangent les fleurs du cornouiller.
+    es: Es una de las primeras mariposas que nacen en primavera en los bosques del este de Estados Unidos. Sus orugas comen las flores del cornejo.
+    de: Er schlüpft im Frühling als einer der ersten Falter in den Wäldern der östlichen USA. Seine Raupen fressen die Blüten des Hartriegels.
   look: small violet-blue spring butterfly with a pale grey, dark-flecked underside and no tails
 
 Celastrina lavendularis:
@@ -644,6 +699,11 @@ Chilades lajus:
   regions: [southern-asia]
   habitats: [gardens, orchards]
   danger: harmless
+  behaviour:
+    en: Few blues grow up on lime and orange trees, but this one does. In the dry season it wears a big brown blotch under its hindwing.
+    fr: Peu d'azurés grandissent sur les citronniers et les orangers, mais lui, oui. En saison sèche, il porte une grosse tache brune sous l'aile arrière.
+    es: Pocas azules se crían en limeros y naranjos, pero esta sí. En la estación seca lleva una gran mancha parda bajo el ala trasera.
+    de: Nur wenige Bläulinge wachsen an Limetten- und Orangenbäumen auf, dieser schon. In der Trockenzeit trägt er einen großen braunen Fleck unter dem Hinterflügel.
   look: small tailless blue with a pale spotted underside, often with a brown hindwing blotch
 
 Chilades pandava:
@@ -651,6 +711,11 @@ Chilades pandava:
   regions: [sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
   habitats: [gardens, towns]
   danger: harmless
+  behaviour:
+    en: Its caterpillars eat the soft new fronds of cycads and can strip them bare. By travelling with garden plants it has reached islands far from its Asian home.
+    fr: Ses chenilles mangent les jeunes frondes des cycas et peuvent les dénuder. En voyageant avec les plantes de jardin, il a gagné des îles loin de son Asie natale.
+    es: Sus orugas comen las hojas nuevas de las cícadas y pueden dejarlas peladas. Viajando con plantas de jardín ha llegado a islas muy lejos de su Asia natal.
+    de: Seine Raupen fressen die jungen Wedel von Palmfarnen, manchmal ratzekahl. Mit Gartenpflanzen ist er auf Inseln fern seiner asiatischen Heimat gelangt.
   look: tailed lavender blue with white-edged bands, black dots and orange-capped eyespots, near cycads
 
 Chilades parrhasius:
@@ -676,6 +741,11 @@ Cigaritis lohita:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Lines of silver run through the dark red bands under its wings. Its caterpillars live in shelters guarded by acrobat ants.
+    fr: Des fils d'argent parcourent les bandes rouge sombre du dessous de ses ailes. Ses chenilles vivent dans des abris gardés par des fourmis.
+    es: Unos hilos de plata recorren las bandas rojo oscuro del envés de sus alas. Sus orugas viven en refugios vigilados por hormigas.
+    de: Silberlinien ziehen durch die dunkelroten Binden auf seiner Unterseite. Seine Raupen leben in Verstecken, die von Ameisen bewacht werden.
   look: cream butterfly with long silver-centred dark red bands, an orange lobe and four tails
 
 Cigaritis natalensis:
@@ -691,6 +761,11 @@ Cigaritis vulcanus:
   regions: [southern-asia]
   habitats: [scrub]
   danger: harmless
+  behaviour:
+    en: In the dry scrub of India and Sri Lanka it flies too fast to follow. When it lands, four thin tails and an orange patch make a false head to fool hunters.
+    fr: 'Dans les broussailles sèches de l''Inde et du Sri Lanka, il vole trop vite pour qu''on le suive. Posé, il trompe les chasseurs avec une fausse tête : quatre queues et une tache orange.'
+    es: En el matorral seco de la India y Sri Lanka vuela tan rápido que no se la puede seguir. Al posarse, cuatro colitas y una mancha naranja forman una cabeza falsa.
+    de: Im trockenen Busch Indiens und Sri Lankas fliegt er zu schnell fürs Auge. Im Sitzen täuschen vier dünne Schwänzchen und ein oranger Fleck einen Kopf vor.
   look: cream butterfly with silver-centred reddish bands and two pairs of thin tails
 
 Cupido:
@@ -710,6 +785,11 @@ Cupido amyntula:
   regions: [western-north-america, eastern-north-america]
   habitats: [meadows, woods]
   danger: harmless
+  behaviour:
+    en: Its caterpillar chews into the pod of a milkvetch or wild pea and seals the hole with silk. Safe inside, it eats the seeds.
+    fr: Sa chenille perce la gousse d'un astragale ou d'un pois sauvage et bouche le trou avec de la soie. Bien à l'abri, elle mange les graines.
+    es: Su oruga entra en la vaina de un astrágalo o de otra legumbre silvestre y tapa el agujero con seda. A salvo dentro, se come las semillas.
+    de: Seine Raupe nagt sich in die Hülse eines Tragants oder einer wilden Erbse und verschließt das Loch mit Seide. Gut geschützt frisst sie die Samen.
   look: small tailed blue with a chalky white, faintly dotted underside and one small orange spot
   forms:
     underside: small chalky white tailed butterfly with faint dots and one little orange spot
@@ -759,6 +839,11 @@ Cupido minimus:
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [dry-grassland]
   danger: harmless
+  behaviour:
+    en: It is one of Europe's tiniest butterflies, and more sooty than blue. Its caterpillars live inside the woolly flower heads of kidney vetch.
+    fr: C'est l'un des plus petits papillons d'Europe, plus couleur de suie que bleu. Ses chenilles vivent dans les fleurs laineuses de l'anthyllide.
+    es: Es una de las mariposas más diminutas de Europa, más color hollín que azul. Sus orugas viven dentro de las flores lanosas de la vulneraria.
+    de: Er ist einer der winzigsten Tagfalter Europas und eher rußig als blau. Seine Raupen leben in den wolligen Blütenköpfen des Wundklees.
   look: tiny sooty-brown butterfly with a silver-grey underside and a row of small black dots
   forms:
     underside: tiny silver-grey butterfly with one row of small black dots on closed wings
@@ -894,6 +979,11 @@ Eooxylides tharis:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Long white tails trail behind it as it hops through the rainforest shade. It gathers on the young shoots of greenbrier vines, where its caterpillars feed.
+    fr: De longues queues blanches flottent derrière lui dans l'ombre de la forêt tropicale. Il fréquente les jeunes pousses de salsepareille, que mangent ses chenilles.
+    es: Unas largas colas blancas ondean tras ella en la sombra de la selva. Se reúne en los brotes de zarzaparrilla, donde comen sus orugas.
+    de: Lange weiße Schwänze wehen ihm nach, wenn er durch den Regenwaldschatten hüpft. Er sammelt sich an jungen Stechwindentrieben, an denen seine Raupen fressen.
   look: orange butterfly with a black and white hindwing patch and long white tails
 
 Erina:
@@ -933,6 +1023,11 @@ Euchrysops cnejus:
   regions: [southern-asia, australia, new-zealand-pacific]
   habitats: [fields, scrub]
   danger: harmless
+  behaviour:
+    en: Its caterpillars bore into the flowers and pods of mung beans and cowpeas. The adult has two orange-capped eyespots beside each little tail.
+    fr: Ses chenilles percent les fleurs et les gousses du haricot mungo et du niébé. L'adulte a deux ocelles coiffés d'orange près de chaque petite queue.
+    es: Sus orugas perforan flores y vainas de frijol mungo y de caupí. La adulta tiene dos ocelos con gorro naranja junto a cada colita.
+    de: Seine Raupen bohren sich in Blüten und Hülsen von Mung- und Augenbohnen. Der Falter hat neben jedem Schwänzchen zwei orange gekrönte Augenflecken.
   look: tailed lilac blue with a pale buff underside and two orange-capped black spots
   forms:
     underside: small pale buff tailed butterfly with grey dashes and two orange-capped black spots
@@ -966,6 +1061,11 @@ Eumaeus atala:
   regions: [eastern-north-america, central-america]
   habitats: [gardens, woods]
   danger: mild
+  behaviour:
+    en: It was thought to have died out in Florida when its food plant, the coontie, became scarce. Gardeners planted coontie again, and the butterfly came back.
+    fr: On l'a cru disparu de Floride quand sa plante, un petit cycas, s'est faite rare. Les jardiniers l'ont replantée, et le papillon est revenu.
+    es: Se la creyó extinta en Florida cuando escaseó su planta, la zamia. Los jardineros volvieron a plantarla y la mariposa regresó.
+    de: In Florida galt er als ausgestorben, als seine Futterpflanze, ein kleiner Palmfarn, selten wurde. Gärtner pflanzten sie wieder an, und der Falter kam zurück.
   look: velvet-black butterfly with rows of shiny blue spots, a red hindwing patch and red abdomen
 
 Eumaeus childrenae:
@@ -998,6 +1098,11 @@ Euphilotes bernardino:
   regions: [western-north-america, central-america]
   habitats: [scrub, deserts]
   danger: harmless
+  behaviour:
+    en: Its whole life turns around California buckwheat. The adults sip from the flowers, and the caterpillars eat them.
+    fr: Toute sa vie tourne autour du sarrasin de Californie. Les adultes en butinent les fleurs, et les chenilles les mangent.
+    es: Toda su vida gira en torno al alforfón de California. Las adultas liban sus flores y las orugas se las comen.
+    de: Sein ganzes Leben dreht sich um den Kalifornischen Wollknöterich. Die Falter saugen an den Blüten, und die Raupen fressen sie.
   look: tiny blue with square black spots and an orange hindwing band, on wild buckwheat
 
 Euphilotes enoptes:
@@ -1021,6 +1126,11 @@ Favonius quercus:
   regions: [europe, north-africa-middle-east]
   habitats: [oak-woods]
   danger: harmless
+  behaviour:
+    en: It lives high in oak trees and drinks the honeydew that aphids leave on leaves. Look up on a warm summer evening to see silver specks chasing each other.
+    fr: 'Il vit en haut des chênes et boit le miellat que les pucerons laissent sur les feuilles. Lève les yeux un soir d''été : de petits éclats argentés s''y poursuivent.'
+    es: Vive en lo alto de robles y encinas y bebe la melaza que dejan los pulgones. Mira hacia arriba una tarde de verano y verás motas plateadas persiguiéndose.
+    de: 'Er lebt hoch in Eichen und trinkt den Honigtau der Blattläuse. Schau an einem warmen Sommerabend hinauf: Dort jagen sich silberne Pünktchen.'
   look: silver-grey hairstreak with a white line and orange eyespot, dark with purple sheen above
 
 Feniseca tarquinius:
@@ -1069,6 +1179,11 @@ Glaucopsyche alexis:
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [meadows, dry-grassland]
   danger: harmless
+  behaviour:
+    en: A wash of turquoise spreads under its hindwings, and big black dots line its forewings. It flies in spring over flowery slopes with vetches and sainfoin.
+    fr: Un voile turquoise couvre le dessous de ses ailes arrière, et de gros points noirs ornent celles de devant. Il vole au printemps parmi les vesces et les sainfoins.
+    es: Un baño turquesa cubre el envés de sus alas traseras, y las delanteras llevan grandes puntos negros. Vuela en primavera por laderas con vezas y esparcetas.
+    de: Die Hinterflügel sind unten türkis überhaucht, die Vorderflügel tragen große schwarze Punkte. Er fliegt im Frühling an Hängen mit Wicken und Esparsetten.
   look: blue with big black forewing spots and a turquoise flush under the hindwing
 
 Glaucopsyche lygdamus:
@@ -1102,6 +1217,11 @@ Habrodais grunus:
   regions: [western-north-america]
   habitats: [oak-woods, mountains]
   danger: harmless
+  behaviour:
+    en: It rests in the shade of canyon oaks through the heat of the day and hardly visits flowers. Late in the afternoon it comes out to dance around the branches.
+    fr: Aux heures chaudes, il se repose à l'ombre des chênes des canyons et ne visite guère les fleurs. En fin d'après-midi, il sort danser autour des branches.
+    es: En las horas de calor descansa a la sombra de los encinos de los cañones y apenas visita flores. Al caer la tarde sale a bailar entre las ramas.
+    de: In der Tageshitze ruht er im Schatten der Schluchteichen und besucht kaum Blüten. Am späten Nachmittag tanzt er um die Zweige.
   look: golden-brown hairstreak with short tails and faint silvery crescents underneath
 
 Heliophorus:
@@ -1113,6 +1233,11 @@ Heliophorus epicles:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Closed, it is yellow with a red hem; open, the male shines deep purple. Its caterpillars eat Chinese knotweed along forest paths.
+    fr: Fermé, il est jaune ourlé de rouge ; ouvert, le mâle brille d'un violet profond. Ses chenilles mangent la renouée de Chine au bord des sentiers.
+    es: Cerrada es amarilla con ribete rojo; abierto, el macho brilla de morado intenso. Sus orugas comen polígono chino junto a los senderos del bosque.
+    de: Geschlossen ist er gelb mit rotem Saum, geöffnet glänzt das Männchen tiefviolett. Seine Raupen fressen an Waldwegen Chinesischen Knöterich.
   look: tailed butterfly with a yellow underside edged by a broad white-dusted red border
 
 Heliophorus ila:
@@ -1120,6 +1245,11 @@ Heliophorus ila:
   regions: [southern-asia]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: In Taiwan this yellow and red butterfly can be seen all year beside hill paths. Its caterpillars scrape little windows in knotweed leaves.
+    fr: À Taïwan, on voit ce papillon jaune et rouge toute l'année le long des sentiers des collines. Ses chenilles grattent de petites fenêtres dans les feuilles de renouée.
+    es: En Taiwán, esta mariposa amarilla y roja se ve todo el año junto a los senderos de montaña. Sus orugas raspan ventanitas en las hojas de polígono.
+    de: Auf Taiwan sieht man diesen gelb-roten Falter das ganze Jahr an Bergwegen. Seine Raupen schaben kleine Fenster in Knöterichblätter.
   look: tailed butterfly with a deep yellow underside and red marginal band edged in white
 
 Heliophorus sena:
@@ -1178,6 +1308,11 @@ Hypolycaena erylus:
   regions: [southern-asia, australia]
   habitats: [tropical-forests, coasts]
   danger: harmless
+  behaviour:
+    en: Weaver ants swarm over its caterpillars, but as bodyguards, paid in sweet drops. The adult often lives in mangroves and has four white-tipped tails.
+    fr: Les fourmis tisserandes couvrent ses chenilles, mais en gardes du corps payées en gouttes sucrées. L'adulte vit souvent dans les mangroves et porte quatre queues à bout blanc.
+    es: Las hormigas tejedoras cubren a sus orugas, pero como guardaespaldas pagadas con gotas dulces. La adulta suele vivir en manglares y tiene cuatro colitas de punta blanca.
+    de: Weberameisen wimmeln auf seinen Raupen, aber als Leibwache, bezahlt mit süßen Tropfen. Der Falter lebt oft in Mangroven und hat vier Schwänzchen mit weißer Spitze.
   look: grey butterfly with a thin orange-brown line, eyespots and two pairs of white-tipped tails
 
 Hypolycaena othona:
@@ -1236,6 +1371,11 @@ Icaricia lupini:
   regions: [western-north-america, central-america]
   habitats: [scrub, mountains]
   danger: harmless
+  behaviour:
+    en: Its name is a mistake, for its caterpillars eat wild buckwheat, not lupins. It flies on rocky slopes in western North America.
+    fr: 'Son nom est trompeur : ses chenilles mangent du sarrasin sauvage, pas des lupins. Il vole sur les pentes rocheuses de l''ouest de l''Amérique du Nord.'
+    es: 'Su nombre engaña: sus orugas comen alforfón silvestre, no lupinos. Vuela por laderas rocosas del oeste de Norteamérica.'
+    de: Sein Name führt in die Irre, denn seine Raupen fressen Wollknöterich, keine Lupinen. Er fliegt an felsigen Hängen im Westen Nordamerikas.
   look: small blue with dark borders and a black-edged orange hindwing band
 
 Icaricia saepiolus:
@@ -1245,6 +1385,11 @@ Icaricia saepiolus:
   regions: [western-north-america, eastern-north-america]
   habitats: [meadows, mountains]
   danger: harmless
+  behaviour:
+    en: It stays close to clover in damp mountain and northern meadows. The eggs are tucked into the flower heads, which the caterpillars then eat.
+    fr: Il reste près du trèfle, dans les prés humides des montagnes et du nord. Les œufs sont glissés dans les fleurs, que les chenilles mangent ensuite.
+    es: No se aleja del trébol en los prados húmedos de la montaña y del norte. Mete los huevos entre las flores, que luego se comen las orugas.
+    de: Er bleibt auf feuchten Wiesen der Berge und des Nordens nah beim Klee. Die Eier stecken in den Blütenköpfen, die später die Raupen fressen.
   look: silvery blue or brown butterfly with a grey black-spotted underside and greenish wing bases
   forms:
     underside: small grey butterfly with rows of black spots and blue-green wing bases
@@ -1294,6 +1439,11 @@ Jamides alecto:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Its wings gleam like pale blue metal along forest edges. Its caterpillars eat the flowers and pods of cardamom and other gingers.
+    fr: Ses ailes luisent comme du métal bleu pâle le long des lisières. Ses chenilles mangent les fleurs et les fruits de la cardamome et d'autres gingembres.
+    es: Sus alas relucen como metal azul claro en los bordes del bosque. Sus orugas comen flores y frutos del cardamomo y de otros jengibres.
+    de: Seine Flügel schimmern an Waldrändern wie hellblaues Metall. Seine Raupen fressen Blüten und Kapseln von Kardamom und anderen Ingwergewächsen.
   look: metallic pale blue tailed butterfly with broken white lines and a large orange eyespot underneath
 
 Jamides bochus:
@@ -1301,6 +1451,11 @@ Jamides bochus:
   regions: [southern-asia, australia, new-zealand-pacific]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: In flight the male blinks like a dark blue light. Once he lands and shuts his brown wings, he seems to vanish.
+    fr: En vol, le mâle clignote comme une lumière bleu foncé. Dès qu'il se pose et ferme ses ailes brunes, il semble disparaître.
+    es: En vuelo, el macho parpadea como una luz azul oscuro. En cuanto se posa y cierra sus alas pardas, parece esfumarse.
+    de: Im Flug blinkt das Männchen wie ein dunkelblaues Licht. Sobald es landet und die braunen Flügel schließt, scheint es zu verschwinden.
   look: tailed butterfly, brown with fine pale lines below and dazzling dark blue above
 
 Jamides celeno:
@@ -1308,6 +1463,11 @@ Jamides celeno:
   regions: [southern-asia]
   habitats: [tropical-forests, gardens]
   danger: harmless
+  behaviour:
+    en: So pale that it looks white in flight, it flutters along hedges and forest paths all year. Its underside has neat lines in the rains and blotchy bands in the dry season.
+    fr: Si pâle qu'il paraît blanc en vol, il longe haies et sentiers toute l'année. Son dessous porte de fines lignes à la saison des pluies, des bandes floues en saison sèche.
+    es: Tan pálida que parece blanca al volar, recorre setos y senderos todo el año. Su envés lleva líneas finas en época de lluvias y bandas borrosas en la seca.
+    de: So blass, dass er im Flug weiß wirkt, flattert er ganzjährig an Hecken und Waldwegen. Unten trägt er zur Regenzeit feine Linien, zur Trockenzeit fleckige Binden.
   look: milky blue tailed butterfly with white lines on a grey-brown underside and an orange eyespot
 
 Jamides phaseli:
@@ -1414,6 +1574,11 @@ Leptotes plinius:
   regions: [southern-asia, australia]
   habitats: [gardens, scrub]
   danger: harmless
+  behaviour:
+    en: Zebra stripes cover the underside of its wings. It circles plumbago bushes in gardens, because its caterpillars eat the buds and flowers.
+    fr: Des zébrures couvrent le dessous de ses ailes. Il tourne autour des dentelaires des jardins, car ses chenilles en mangent les boutons et les fleurs.
+    es: Unas rayas de cebra cubren el envés de sus alas. Ronda los plumbagos de los jardines, porque sus orugas comen los capullos y las flores.
+    de: Zebrastreifen bedecken die Unterseite seiner Flügel. Er umkreist Bleiwurzbüsche in Gärten, denn seine Raupen fressen die Knospen und Blüten.
   look: small tailed violet blue with irregular brown and white zebra bands underneath
   forms:
     underside: small tailed butterfly with irregular brown and white zebra bands on closed wings
@@ -1428,6 +1593,11 @@ Loxura atymnus:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: This orange butterfly trails two long, twisted tails. It grows up on young yam and greenbrier shoots, watched over by ants.
+    fr: Ce papillon orange traîne deux longues queues torsadées. Il grandit sur les jeunes pousses d'igname et de salsepareille, sous la garde des fourmis.
+    es: Esta mariposa naranja arrastra dos largas colas retorcidas. Se cría en brotes de ñame y zarzaparrilla, cuidada por hormigas.
+    de: Dieser orange Falter zieht zwei lange, gedrehte Schwänze nach. Er wächst an jungen Yams- und Stechwindentrieben auf, von Ameisen bewacht.
   look: orange butterfly with black forewing tips and very long white-tipped tails
 
 Lucia limbaria:
@@ -1447,6 +1617,11 @@ Lycaena alciphron:
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [meadows, dry-grassland]
   danger: harmless
+  behaviour:
+    en: A violet sheen lies over the male's copper wings and changes as he turns. He guards a sunny spot near the sorrel on which the caterpillars feed.
+    fr: Un reflet violet couvre les ailes cuivrées du mâle et change quand il tourne. Il garde un coin ensoleillé près des oseilles que mangent les chenilles.
+    es: Un brillo violeta cubre las alas cobrizas del macho y cambia cuando gira. Vigila un rincón soleado cerca de las acederas que comen las orugas.
+    de: Über den Kupferflügeln des Männchens liegt ein violetter Schiller, der sich beim Drehen ändert. Es bewacht einen Sonnenplatz beim Sauerampfer, dem Raupenfutter.
   look: orange copper with a violet sheen, dark spots and a grey dotted underside
 
 Lycaena arota:
@@ -1454,6 +1629,11 @@ Lycaena arota:
   regions: [western-north-america]
   habitats: [scrub, oak-woods]
   danger: harmless
+  behaviour:
+    en: Unlike most American coppers, it has little tails like a hairstreak. Its caterpillars eat wild gooseberry and currant leaves.
+    fr: Contrairement à la plupart des cuivrés d'Amérique, il a de petites queues. Ses chenilles mangent les feuilles des groseilliers sauvages.
+    es: A diferencia de casi todas las cobrizas americanas, tiene colitas. Sus orugas comen hojas de groselleros silvestres.
+    de: Anders als die meisten Feuerfalter Amerikas hat er Schwänzchen wie ein Zipfelfalter. Seine Raupen fressen Blätter wilder Stachel- und Johannisbeeren.
   look: tailed copper with a grey-brown underside marked by dark scrawls and a white band
 
 Lycaena bleusei:
@@ -1491,6 +1671,11 @@ Lycaena gorgon:
   regions: [western-north-america]
   habitats: [scrub, oak-woods]
   danger: harmless
+  behaviour:
+    en: The male glows purple-brown, while the female is chequered with cream. They fly in late spring on dry banks in California and Oregon, near tall wild buckwheat.
+    fr: Le mâle a des reflets pourpres, la femelle un damier crème. Ils volent à la fin du printemps sur les talus secs de Californie et de l'Oregon, près des sarrasins sauvages.
+    es: El macho tiene reflejos morados y la hembra, cuadros crema. Vuelan a finales de primavera en taludes secos de California y Oregón, junto al alforfón silvestre.
+    de: Das Männchen schimmert purpurbraun, das Weibchen ist cremefarben gescheckt. Sie fliegen im späten Frühling an trockenen Böschungen Kaliforniens und Oregons beim Wollknöterich.
   look: purplish-brown or yellow-chequered copper with a pale underside, black dots and red marginal spots
 
 Lycaena helle:
@@ -1502,6 +1687,11 @@ Lycaena helloides:
   regions: [western-north-america, eastern-north-america]
   habitats: [meadows, fields]
   danger: harmless
+  behaviour:
+    en: The male looks brown until sunlight turns him purple. This copper is happy in weedy, damp places with docks and knotweeds, from sea level to the mountains.
+    fr: Le mâle paraît brun, jusqu'à ce que le soleil le rende violet. Ce cuivré se contente de friches humides à patiences et renouées, de la mer à la montagne.
+    es: El macho parece pardo hasta que el sol lo vuelve morado. Le bastan los herbazales húmedos con acederas y polígonos, desde el mar hasta la montaña.
+    de: Das Männchen wirkt braun, bis die Sonne es violett färbt. Diesem Feuerfalter genügen feuchte Brachen mit Ampfer und Knöterich, vom Meer bis ins Gebirge.
   look: purple-glossed brown or orange copper with a thin orange zigzag along the hindwing
 
 Lycaena heteronea:
@@ -1509,6 +1699,11 @@ Lycaena heteronea:
   regions: [western-north-america]
   habitats: [scrub, mountains]
   danger: harmless
+  behaviour:
+    en: 'It is a copper in disguise: the male is brighter blue than many true blues. Look for it on wild buckwheat in the mountains of western North America.'
+    fr: 'C''est un cuivré déguisé : le mâle est plus bleu que bien des azurés. Cherche-le sur les sarrasins sauvages des montagnes de l''ouest de l''Amérique du Nord.'
+    es: 'Es una cobriza disfrazada: el macho es más azul que muchas azules de verdad. Búscala en el alforfón silvestre de las montañas del oeste norteamericano.'
+    de: 'Er ist ein verkleideter Feuerfalter: Das Männchen ist blauer als viele echte Bläulinge. Such ihn auf Wollknöterich in den Bergen des westlichen Nordamerika.'
   look: bright blue dark-veined butterfly with a whitish underside and black forewing spots
 
 Lycaena hippothoe:
@@ -1518,6 +1713,11 @@ Lycaena hippothoe:
   regions: [europe, northern-asia]
   habitats: [meadows, mountains]
   danger: harmless
+  behaviour:
+    en: The fiery red male has dark edges that glint purple. It needs damp, flowery meadows with sorrel, and disappears when they are drained or heavily fertilised.
+    fr: Le mâle rouge feu a des bords sombres à reflets violets. Il lui faut des prés humides et fleuris avec de l'oseille, et il disparaît si on les draine ou les engraisse trop.
+    es: El macho, rojo fuego, tiene bordes oscuros con brillo morado. Necesita prados húmedos con acederas, y desaparece si se desecan o se abonan mucho.
+    de: Das feuerrote Männchen hat dunkle, lila schillernde Ränder. Er braucht feuchte Blumenwiesen mit Sauerampfer und verschwindet, wenn man sie entwässert oder stark düngt.
   look: deep red-orange copper with purple-glossed dark borders and a grey dotted underside
 
 Lycaena hyllus:
@@ -1527,6 +1727,11 @@ Lycaena hyllus:
   regions: [western-north-america, eastern-north-america]
   habitats: [marshes, meadows]
   danger: harmless
+  behaviour:
+    en: This large copper sits low in marshes and wet ditches, near the docks that its caterpillars eat. A broad orange band edges its almost white hindwing.
+    fr: Ce grand cuivré se tient bas dans les marais et les fossés, près des patiences que mangent ses chenilles. Une large bande orange borde son aile arrière presque blanche.
+    es: Esta cobriza grande se posa baja en pantanos y zanjas, junto a las acederas que comen sus orugas. Una ancha banda naranja bordea su ala trasera casi blanca.
+    de: Dieser große Feuerfalter sitzt tief in Sümpfen und Gräben, nah beim Ampfer, den seine Raupen fressen. Ein breites oranges Band säumt den fast weißen Hinterflügel.
   look: large copper with an off-white black-dotted hindwing underside and broad orange border
 
 Lycaena mariposa:
@@ -1534,6 +1739,11 @@ Lycaena mariposa:
   regions: [western-north-america]
   habitats: [conifer-woods, marshes]
   danger: harmless
+  behaviour:
+    en: Its name is simply the Spanish word for butterfly. It lives in bogs and clearings of north-west American forests, where its caterpillars eat bilberry leaves.
+    fr: Son nom, mariposa, veut simplement dire papillon en espagnol. Il vit dans les tourbières et clairières du nord-ouest américain, où ses chenilles mangent des airelles.
+    es: Su nombre científico es, sin más, la palabra española mariposa. Vive en turberas y claros del noroeste norteamericano, donde sus orugas comen hojas de arándano.
+    de: Sein Name mariposa ist einfach das spanische Wort für Schmetterling. Er lebt in Mooren und Lichtungen Nordwestamerikas, wo seine Raupen Heidelbeerblätter fressen.
   look: small copper with a mottled ash-grey hindwing underside and chequered fringes
 
 Lycaena ottomanus:
@@ -1610,6 +1820,11 @@ Lycaena xanthoides:
   regions: [western-north-america]
   habitats: [dry-grassland, scrub]
   danger: harmless
+  behaviour:
+    en: One of the biggest coppers, it is mostly grey-brown instead of shiny. It flies in California and Oregon in early summer, and its eggs wait near docks until the next spring.
+    fr: C'est l'un des plus grands cuivrés, mais il est surtout gris-brun. Il vole en Californie et en Oregon au début de l'été, et ses œufs attendent le printemps près des patiences.
+    es: Es una de las cobrizas más grandes, aunque es más bien gris parduzca. Vuela en California y Oregón a principios de verano, y sus huevos esperan la primavera junto a las acederas.
+    de: Er ist einer der größten Feuerfalter, aber eher graubraun. Er fliegt im Frühsommer in Kalifornien und Oregon, und seine Eier warten beim Ampfer auf den Frühling.
   look: large grey-brown copper with a pale black-dotted underside and thin orange hindwing scallops
 
 Mahathala ameria:
@@ -1621,6 +1836,11 @@ Megisba malaya:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Although it is one of the blues, it is dark brown above and white below. The tiny males sip from wet ground and bird droppings on forest paths.
+    fr: Bien que ce soit un azuré, il est brun foncé dessus et blanc dessous. Les minuscules mâles boivent sur le sol mouillé et les fientes des sentiers forestiers.
+    es: Aunque es de las azules, es parda oscura por arriba y blanca por debajo. Los diminutos machos sorben del suelo mojado y de excrementos de ave en los senderos.
+    de: Obwohl er ein Bläuling ist, ist er oben dunkelbraun und unten weiß. Die winzigen Männchen saugen auf Waldwegen an nassem Boden und Vogelkot.
   look: tiny butterfly, white with black dots and grey dashes below, dark brown above
 
 Ministrymon:
@@ -1668,6 +1888,11 @@ Nacaduba kurava:
   regions: [southern-asia, australia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: The male's violet wings are so thin that the white lines underneath show through. It flies at rainforest edges from India to Australia.
+    fr: Les ailes violettes du mâle sont si fines qu'on voit à travers les lignes blanches du dessous. Il vole en lisière de forêt tropicale, de l'Inde à l'Australie.
+    es: Las alas violetas del macho son tan finas que se transparentan las líneas blancas del envés. Vuela en los bordes de la selva, desde la India hasta Australia.
+    de: Die violetten Flügel des Männchens sind so dünn, dass die weißen Linien der Unterseite durchscheinen. Er fliegt an Regenwaldrändern von Indien bis Australien.
   look: tailed violet blue with many fine white lines on a grey-brown underside
 
 Neolucia:
@@ -1732,6 +1957,11 @@ Parrhasius m-album:
   regions: [eastern-north-america]
   habitats: [oak-woods]
   danger: harmless
+  behaviour:
+    en: A thin white line draws the letter M under its hindwing. It lives up in oak trees and shows its dazzling blue upper side only in flight.
+    fr: Une fine ligne blanche dessine un M sous son aile arrière. Il vit en haut des chênes et ne montre son dessus bleu éclatant qu'en vol.
+    es: Una fina línea blanca dibuja una M bajo su ala trasera. Vive en lo alto de los robles y solo enseña su deslumbrante dorso azul al volar.
+    de: Eine feine weiße Linie zeichnet ein M unter seinen Hinterflügel. Er lebt oben in Eichen und zeigt seine strahlend blaue Oberseite nur im Flug.
   look: grey-brown hairstreak with a white M, a red spot and brilliant blue upperwings
 
 Parrhasius moctezuma:
@@ -1837,6 +2067,11 @@ Plebejus idas:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   habitats: [heaths, mountains]
   danger: harmless
+  behaviour:
+    en: It lives on heaths and mountainsides right around the north of the world. Ants look after its caterpillars, which often turn into chrysalises inside the ants' nest.
+    fr: Il vit dans les landes et les montagnes tout autour du nord du globe. Des fourmis soignent ses chenilles, qui se changent souvent en chrysalides dans la fourmilière.
+    es: Vive en brezales y montañas por todo el norte del mundo. Las hormigas cuidan a sus orugas, que a menudo se vuelven crisálidas dentro del hormiguero.
+    de: Er lebt in Heiden und Bergen rund um den Norden der Erde. Ameisen umsorgen seine Raupen, die sich oft im Ameisennest verpuppen.
   look: small blue with narrow dark borders and orange crescents with metallic spots underneath
 
 Plebejus melissa:
@@ -1846,6 +2081,11 @@ Plebejus melissa:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [dry-grassland, fields]
   danger: harmless
+  behaviour:
+    en: An orange band runs under both pairs of its wings. Its caterpillars once ate only wild lupins and their relatives, but have taken to farmers' alfalfa too.
+    fr: Une bande orange court sous ses quatre ailes. Ses chenilles ne mangeaient que des lupins sauvages et leurs cousins, puis elles ont adopté la luzerne des champs.
+    es: Una banda naranja recorre el envés de sus cuatro alas. Sus orugas solo comían lupinos silvestres y plantas afines, pero se han aficionado a la alfalfa.
+    de: Ein oranges Band läuft unter beiden Flügelpaaren entlang. Seine Raupen fraßen einst nur wilde Lupinen und deren Verwandte, heute auch die Luzerne der Bauern.
   look: blue or brown butterfly with a continuous orange band and metallic spots under both wings
   forms:
     male: small violet-blue butterfly with thin black edges and white fringes on open wings
@@ -1860,6 +2100,11 @@ Plebejus samuelis:
   regions: [eastern-north-america]
   habitats: [sandy-ground, oak-woods]
   danger: harmless
+  behaviour:
+    en: This endangered blue needs wild lupin growing on sand, the only food of its caterpillars. It was named by the novelist Vladimir Nabokov, who also studied butterflies.
+    fr: Cet azuré menacé a besoin du lupin sauvage des sols sableux, seul aliment de ses chenilles. Il a été nommé par le romancier Vladimir Nabokov, qui étudiait aussi les papillons.
+    es: Esta azul amenazada necesita el lupino silvestre de los arenales, único alimento de sus orugas. Le puso nombre el novelista Vladimir Nabokov, que también estudiaba mariposas.
+    de: Dieser bedrohte Bläuling braucht wilde Lupinen auf Sand, das einzige Futter seiner Raupen. Benannt hat ihn der Schriftsteller Vladimir Nabokov, der auch Falter erforschte.
   look: small violet blue with orange crescents and metallic spots on a silver-grey underside
 
 Polyommatus:
@@ -1874,6 +2119,11 @@ Polyommatus amandus:
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [meadows]
   danger: harmless
+  behaviour:
+    en: Big for a blue, the male sails over tall meadows in early summer. Look for it where purple tufted vetch climbs through the grass.
+    fr: Grand pour un azuré, le mâle plane sur les hautes prairies au début de l'été. Cherche-le là où la vesce violette grimpe dans l'herbe.
+    es: Grande para ser una azul, el macho planea sobre los prados altos a principios de verano. Búscala donde la veza morada trepa entre la hierba.
+    de: Für einen Bläuling groß, segelt das Männchen im Frühsommer über hohe Wiesen. Such ihn dort, wo die violette Vogel-Wicke durchs Gras klettert.
   look: large sky-blue butterfly with smoky borders and few orange spots on a grey underside
 
 Polyommatus bellargus:
@@ -1992,6 +2242,11 @@ Prosotas dubiosa:
   regions: [southern-asia, australia]
   habitats: [tropical-forests, gardens]
   danger: harmless
+  behaviour:
+    en: Unlike its closest look-alikes, this tiny blue has no tails. It whirls around flowering acacias and other trees, whose buds feed its caterpillars.
+    fr: Contrairement à ses sosies, ce minuscule azuré n'a pas de queues. Il tourbillonne autour des acacias et d'autres arbres en fleurs, dont ses chenilles mangent les boutons.
+    es: A diferencia de sus dobles, esta diminuta azul no tiene colitas. Gira en torno a acacias y otros árboles en flor, cuyos capullos comen sus orugas.
+    de: Anders als seine Doppelgänger hat dieser winzige Bläuling keine Schwänzchen. Er wirbelt um blühende Akazien und andere Bäume, deren Knospen seine Raupen fressen.
   look: tiny tailless blue with pale-edged bands on a grey-brown underside and one black eyespot
 
 Prosotas nora:
@@ -1999,6 +2254,11 @@ Prosotas nora:
   regions: [southern-asia, australia]
   habitats: [tropical-forests, scrub]
   danger: harmless
+  behaviour:
+    en: Crowds of the tiny males gather on wet sand to drink, each with two thread-like tails. The caterpillars hide among the fluffy flowers of acacias and mimosas.
+    fr: Les minuscules mâles, aux deux queues fines comme un fil, boivent en foule sur le sable mouillé. Les chenilles se cachent dans les pompons des acacias et des mimosas.
+    es: Los diminutos machos, con dos colitas como hilos, beben en grupo en la arena mojada. Las orugas se esconden en las flores esponjosas de acacias y mimosas.
+    de: Scharen der winzigen Männchen mit ihren zwei Fadenschwänzchen trinken auf nassem Sand. Die Raupen verstecken sich in den flauschigen Blüten von Akazien und Mimosen.
   look: tiny tailed blue with dark-edged bands on a yellowish-brown underside and an orange-rimmed eyespot
 
 Pseudolycaena:
@@ -2122,6 +2382,11 @@ Satyrium acadica:
   regions: [western-north-america, eastern-north-america]
   habitats: [marshes, streams]
   danger: harmless
+  behaviour:
+    en: This silver-grey hairstreak keeps to wet meadows and streamsides with willows, its caterpillars' food. In midsummer it often sips from milkweed.
+    fr: Ce porte-queue gris argent reste dans les prés humides et près des ruisseaux à saules, que mangent ses chenilles. En plein été, il butine souvent l'asclépiade.
+    es: Esta mariposa gris plata vive en prados húmedos y riberas con sauces, alimento de sus orugas. En pleno verano suele libar en los algodoncillos.
+    de: Dieser silbergraue Zipfelfalter hält sich an nasse Wiesen und Ufer mit Weiden, dem Futter seiner Raupen. Im Hochsommer saugt er oft an Seidenpflanzen.
   look: silver-grey hairstreak with round black dots and an orange-capped blue tail spot
 
 Satyrium auretorum:
@@ -2133,6 +2398,11 @@ Satyrium behrii:
   regions: [western-north-america]
   habitats: [scrub, mountains]
   danger: harmless
+  behaviour:
+    en: It is a hairstreak without tails, and orange on top. It lives on dry western slopes among bitterbrush, on whose twigs its eggs spend the winter.
+    fr: C'est un porte-queue sans queue, orange sur le dessus. Il vit sur les pentes sèches de l'Ouest américain, parmi les purshies où ses œufs passent l'hiver.
+    es: No tiene las colitas de sus parientes y es naranja por arriba. Vive en laderas secas del oeste norteamericano, entre arbustos de purshia donde invernan sus huevos.
+    de: Er ist ein Zipfelfalter ohne Zipfel und oben orange. Er lebt an trockenen Hängen des amerikanischen Westens zwischen Antilopensträuchern, an denen seine Eier überwintern.
   look: tailless grey-brown hairstreak with white-edged black marks and tawny orange upperwings
 
 Satyrium calanus:
@@ -2154,6 +2424,11 @@ Satyrium californica:
   regions: [western-north-america]
   habitats: [scrub, oak-woods]
   danger: harmless
+  behaviour:
+    en: In early summer it crowds onto buckeye and wild buckwheat flowers in the western foothills. Its caterpillars eat oak, California lilac and several other shrubs.
+    fr: Au début de l'été, il se presse sur les fleurs de pavier et de sarrasin sauvage des collines de l'Ouest américain. Ses chenilles mangent chênes, céanothes et d'autres arbustes.
+    es: A principios de verano se agolpa en las flores de castaño de California y de alforfón silvestre. Sus orugas comen roble, ceanoto y otros arbustos.
+    de: Im Frühsommer drängt er sich in Amerikas westlichem Hügelland auf Rosskastanien- und Wollknöterichblüten. Seine Raupen fressen Eiche, Säckelblume und andere Sträucher.
   look: grey-brown hairstreak with a row of black dots and orange marginal crescents
 
 Satyrium caryaevorus:
@@ -2167,6 +2442,11 @@ Satyrium edwardsii:
   regions: [eastern-north-america]
   habitats: [oak-woods, scrub]
   danger: harmless
+  behaviour:
+    en: By day its older caterpillars hide at the foot of a small oak, in a shelter built by ants. At night they climb up to feed, with the ants as an escort.
+    fr: Le jour, ses grandes chenilles se cachent au pied d'un petit chêne, dans un abri bâti par des fourmis. La nuit, elles montent manger sous leur escorte.
+    es: De día, sus orugas mayores se esconden al pie de un roble bajo, en un refugio hecho por hormigas. De noche suben a comer escoltadas por ellas.
+    de: Tagsüber verstecken sich seine älteren Raupen am Fuß einer kleinen Eiche in einem Bau der Ameisen. Nachts klettern sie mit ihnen als Geleit zum Fressen hinauf.
   look: pale brown hairstreak with a band of separate white-ringed dark oval spots
 
 Satyrium esculi:
@@ -2180,6 +2460,11 @@ Satyrium favonius:
   regions: [western-north-america, eastern-north-america]
   habitats: [oak-woods]
   danger: harmless
+  behaviour:
+    en: It spends most of its short spring season up in oak trees, so it is easily missed. A white W is drawn beside the tails on its hindwing.
+    fr: Il passe presque toute sa courte saison de printemps en haut des chênes, si bien qu'on le rate souvent. Un W blanc est dessiné près de ses queues.
+    es: Pasa casi toda su corta temporada de primavera en lo alto de los robles, y es fácil no verla. Lleva una W blanca junto a las colitas.
+    de: Seine kurze Flugzeit im Frühling verbringt er meist oben in Eichen, darum übersieht man ihn leicht. Neben den Schwänzchen steht ein weißes W.
   look: grey-brown hairstreak with a white W-shaped line and orange patch by the tails
 
 Satyrium ilicis:
@@ -2193,6 +2478,11 @@ Satyrium liparops:
   regions: [western-north-america, eastern-north-america]
   habitats: [woods, scrub]
   danger: harmless
+  behaviour:
+    en: Widely spaced white lines make its underside look striped. It is usually met one at a time, near thickets of wild cherry, hawthorn or blueberry.
+    fr: Des lignes blanches bien écartées rayent le dessous de ses ailes. On le rencontre en général seul, près des fourrés de cerisiers, d'aubépines ou de bleuets.
+    es: Unas líneas blancas muy separadas rayan su envés. Suele verse de una en una, cerca de matorrales de cerezo silvestre, espino o arándano.
+    de: Weit auseinanderstehende weiße Linien lassen seine Unterseite gestreift wirken. Meist trifft man ihn einzeln an Gebüschen aus Wildkirsche, Weißdorn oder Heidelbeere.
   look: brown hairstreak with widely spaced white stripes and an orange-capped blue spot
 
 Satyrium pruni:
@@ -2204,6 +2494,11 @@ Satyrium saepium:
   regions: [western-north-america]
   habitats: [scrub]
   danger: harmless
+  behaviour:
+    en: Plain brown when perched, it gleams like a new copper coin in flight. Its caterpillars eat California lilac on brushy hillsides.
+    fr: Brun terne quand il est posé, il brille en vol comme une pièce de cuivre neuve. Ses chenilles mangent les céanothes des collines broussailleuses.
+    es: Posada es parda y lisa, pero al volar brilla como una moneda de cobre nueva. Sus orugas comen ceanotos en laderas de matorral.
+    de: Im Sitzen schlicht braun, glänzt er im Flug wie eine neue Kupfermünze. Seine Raupen fressen Säckelblumen an buschigen Hängen.
   look: plain brown hairstreak with a thin jagged line, a faint blue spot and coppery upperwings
 
 Satyrium semiluna:
@@ -2217,6 +2512,11 @@ Satyrium spini:
   regions: [europe, north-africa-middle-east]
   habitats: [scrub, dry-grassland]
   danger: harmless
+  behaviour:
+    en: A big blue spot beside its tail tells it from Europe's other brown hairstreaks. It lays its eggs on low buckthorn bushes on hot, stony slopes.
+    fr: Une grosse tache bleue près de la queue le distingue des autres théclas bruns d'Europe. Il pond sur les petits nerpruns des pentes chaudes et pierreuses.
+    es: Una gran mancha azul junto a la colita la distingue de sus parientes pardas de Europa. Pone los huevos en aladiernos y espinos bajos de laderas cálidas y pedregosas.
+    de: Ein großer blauer Fleck am Schwänzchen unterscheidet ihn von Europas anderen braunen Zipfelfaltern. Er legt seine Eier an niedrigen Kreuzdorn auf heißen, steinigen Hängen.
   look: grey-brown hairstreak with a bold white line and a big blue spot by the tail
 
 Satyrium sylvinus:
@@ -2224,6 +2524,11 @@ Satyrium sylvinus:
   regions: [western-north-america]
   habitats: [streams, meadows]
   danger: harmless
+  behaviour:
+    en: In the dry American West, this pale hairstreak follows the willows that line streams. It leaves them mostly to drink from milkweed flowers.
+    fr: Dans l'Ouest américain aride, ce porte-queue pâle suit les saules qui bordent les ruisseaux. Il les quitte surtout pour butiner les asclépiades.
+    es: En el seco oeste norteamericano, esta mariposa pálida sigue los sauces que bordean los arroyos. Los deja sobre todo para libar en los algodoncillos.
+    de: Im trockenen Westen Amerikas folgt dieser blasse Zipfelfalter den Weiden an den Bächen. Er verlässt sie vor allem, um an Seidenpflanzen zu saugen.
   look: pale grey hairstreak with small black dots and a little orange beside a blue spot
 
 Satyrium titus:
@@ -2233,6 +2538,11 @@ Satyrium titus:
   regions: [western-north-america, eastern-north-america]
   habitats: [scrub, meadows]
   danger: harmless
+  behaviour:
+    en: It has no tails, but wears a row of coral-red beads along its hindwing. Orange butterfly weed is its favourite flower, and wild cherry feeds its caterpillars.
+    fr: Il n'a pas de queues, mais un rang de perles rouge corail borde son aile arrière. Il adore l'asclépiade orange, et ses chenilles mangent le cerisier sauvage.
+    es: No tiene colitas, pero luce un collar rojo coral en el ala trasera. Su flor favorita es el algodoncillo naranja, y sus orugas comen cerezo silvestre.
+    de: Er hat keine Schwänzchen, aber eine korallenrote Perlenreihe am Hinterflügel. Seine Lieblingsblume ist die orange Seidenpflanze, und die Raupen fressen Wildkirsche.
   look: tailless grey-brown hairstreak with a row of coral-red spots along the hindwing edge
 
 Satyrium w-album:
@@ -2364,6 +2674,11 @@ Talicada nyseus:
   regions: [southern-asia]
   habitats: [gardens, scrub]
   danger: harmless
+  behaviour:
+    en: Its caterpillar tunnels inside the thick, juicy leaves of kalanchoe plants. So this black, white and orange butterfly often appears around flowerpots.
+    fr: Sa chenille creuse des galeries dans les feuilles épaisses et juteuses des kalanchoés. Voilà pourquoi ce papillon noir, blanc et orange visite les pots de fleurs.
+    es: Su oruga hace túneles dentro de las hojas gruesas y jugosas del kalanchoe. Por eso esta mariposa negra, blanca y naranja aparece entre las macetas.
+    de: Seine Raupe gräbt Gänge in den dicken, saftigen Blättern der Kalanchoe. Darum taucht der schwarz-weiß-orange Falter oft bei Blumentöpfen auf.
   look: small black-spotted white butterfly with a broad orange-red hindwing border
 
 Taraka:
@@ -2437,6 +2752,11 @@ Thecla betulae:
   regions: [europe, northern-asia]
   habitats: [hedges, woods]
   danger: harmless
+  behaviour:
+    en: The adults hide in treetops in late summer and are seldom seen. It is easier to find the eggs in winter, like tiny white sea urchins in the forks of blackthorn twigs.
+    fr: 'Les adultes se cachent à la cime des arbres en fin d''été, et on les voit peu. Ses œufs se trouvent mieux : en hiver, de minuscules oursins blancs aux fourches des prunelliers.'
+    es: Las adultas se esconden en las copas a finales de verano y se ven poco. Es más fácil hallar sus huevos en invierno, como ericitos blancos en las ramas del endrino.
+    de: 'Die Falter leben im Spätsommer versteckt in Baumkronen. Leichter findet man im Winter die Eier: winzige weiße Seeigel in den Astgabeln der Schlehe.'
   look: tailed butterfly with a golden-orange underside crossed by two white lines, dark brown above
 
 Theclinesthes:
@@ -2503,6 +2823,11 @@ Zizeeria karsandra:
   regions: [north-africa-middle-east, southern-asia, australia]
   habitats: [dry-grassland, gardens]
   danger: harmless
+  behaviour:
+    en: It flutters at ankle height over dry lawns and waste ground, from North Africa to Australia. Its caterpillars eat low weeds such as amaranth and puncture vine.
+    fr: Il volette à hauteur de cheville sur les pelouses sèches et les friches, de l'Afrique du Nord à l'Australie. Ses chenilles mangent des herbes basses comme l'amarante et le tribule.
+    es: Revolotea a la altura del tobillo por céspedes secos y baldíos, del norte de África a Australia. Sus orugas comen hierbas bajas, como el amaranto y el abrojo.
+    de: Er flattert in Knöchelhöhe über trockene Rasen und Brachen, von Nordafrika bis Australien. Seine Raupen fressen niedrige Kräuter wie Amarant und Erd-Burzeldorn.
   look: tiny tailless dull blue with a grey-brown underside and bold arc of black dots
 
 Zizeeria knysna:
@@ -2514,6 +2839,11 @@ Zizeeria knysna:
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
   habitats: [gardens, dry-grassland]
   danger: harmless
+  behaviour:
+    en: One of Africa's commonest lawn butterflies, it also lives in Spain and Portugal. It flies so low that it seems to creep through the grass.
+    fr: Très commun sur les pelouses d'Afrique, il vit aussi en Espagne et au Portugal. Il vole si bas qu'il semble se faufiler dans l'herbe.
+    es: Es de las mariposas más comunes en los céspedes de África, y vive también en España y Portugal. Vuela tan bajo que parece colarse entre la hierba.
+    de: Er ist einer der häufigsten Falter auf Afrikas Rasenflächen und lebt auch in Spanien und Portugal. Er fliegt so tief, dass er durchs Gras zu kriechen scheint.
   look: tiny tailless violet blue with broad dark borders and a grey-brown dotted underside
 
 Zizina:
@@ -2527,6 +2857,11 @@ Zizina labradus:
   regions: [australia, new-zealand-pacific]
   habitats: [gardens, pastures]
   danger: harmless
+  behaviour:
+    en: Almost any Australian lawn or playing field with clover has this little lilac butterfly. Its caterpillars also nibble lucerne and garden beans.
+    fr: En Australie, presque chaque pelouse ou terrain de sport où pousse du trèfle a ce petit papillon lilas. Ses chenilles grignotent aussi la luzerne et les haricots.
+    es: En Australia, casi todo césped o campo de juego con trébol tiene esta mariposita lila. Sus orugas también mordisquean alfalfa y frijoles.
+    de: In Australien hat fast jeder Rasen und Sportplatz mit Klee diesen kleinen lila Falter. Seine Raupen knabbern auch an Luzerne und Gartenbohnen.
   look: small tailless lilac blue with a pale grey-brown, faintly spotted underside
 
 Zizina otis:
@@ -2563,6 +2898,11 @@ Zizula hylax:
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   habitats: [gardens, dry-grassland]
   danger: harmless
+  behaviour:
+    en: It is one of the smallest butterflies in the world. After landing it often rocks its closed wings from side to side.
+    fr: C'est l'un des plus petits papillons du monde. Une fois posé, il balance souvent ses ailes fermées de gauche à droite.
+    es: Es una de las mariposas más pequeñas del mundo. Al posarse suele mecer de lado a lado sus alas cerradas.
+    de: Er ist einer der kleinsten Tagfalter der Welt. Nach der Landung wiegt er oft die geschlossenen Flügel hin und her.
   look: minute long-winged blue with a pale grey finely dotted underside and slim abdomen
   forms:
     underside: minute pale grey butterfly with long closed wings marked with fine dark dots
