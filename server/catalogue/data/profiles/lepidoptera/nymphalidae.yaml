@@ -78,6 +78,11 @@ Acraea issoria:
   regions: [northern-asia, southern-asia]
   habitats: [woods, scrub]
   danger: mild
+  behaviour:
+    en: It drifts slowly on long yellow wings, because birds know that it tastes bad. Its spiny caterpillars feed in crowds on ramie and other nettle relatives.
+    fr: Il flotte lentement sur ses longues ailes jaunes, car les oiseaux savent qu'il a mauvais goût. Ses chenilles épineuses mangent en groupe la ramie et d'autres cousines de l'ortie.
+    es: Flota despacio con sus largas alas amarillas, porque las aves saben que sabe mal. Sus orugas espinosas comen en grupo ramio y otros parientes de la ortiga.
+    de: Er gleitet gemächlich auf langen gelben Flügeln, denn Vögel wissen, dass er schlecht schmeckt. Seine dornigen Raupen fressen in Scharen an Ramie und anderen Nesselgewächsen.
   look: long-winged yellow-ochre butterfly with dark veins and a zigzag dark and orange border
 
 Acraea natalica:
@@ -96,6 +101,11 @@ Acraea serena:
   regions: [sub-saharan-africa]
   habitats: [scrub, meadows]
   danger: mild
+  behaviour:
+    en: This small orange butterfly dances over grassland in most of Africa south of the Sahara. The males look alike, but the females range from orange to nearly see-through.
+    fr: Ce petit papillon orange danse sur les savanes de presque toute l'Afrique au sud du Sahara. Les mâles se ressemblent, mais les femelles vont de l'orange au presque transparent.
+    es: Esta mariposita naranja baila sobre los pastizales de casi toda África al sur del Sahara. Los machos son parecidos, pero las hembras van del naranja a lo casi transparente.
+    de: Dieser kleine orange Falter tanzt in fast ganz Afrika südlich der Sahara über Grasland. Die Männchen gleichen sich, die Weibchen reichen von orange bis fast durchsichtig.
   look: small narrow-winged orange butterfly with orange-spotted black borders and a dotted cream underside
 
 Acraea terpsicore:
@@ -179,6 +189,11 @@ Adelpha eulalia:
   regions: [western-north-america, central-america]
   habitats: [oak-woods, mountains]
   danger: harmless
+  behaviour:
+    en: It glides through mountain canyons where oaks feed its caterpillars, and lands to drink from mud. It was long mistaken for its twin, the California Sister.
+    fr: Il plane dans les canyons où les chênes nourrissent ses chenilles, et se pose pour boire dans la boue. On l'a longtemps confondu avec son jumeau de Californie.
+    es: Planea por cañones de montaña donde los encinos alimentan a sus orugas, y baja a beber al lodo. Durante mucho tiempo se la confundió con su gemela de California.
+    de: Er gleitet durch Bergschluchten, wo Eichen seine Raupen ernähren, und trinkt am Schlamm. Lange hielt man ihn für seinen Zwilling aus Kalifornien.
   look: large dark brown butterfly with a white band, orange forewing patches and bluish underside bars
   forms:
     upperside: large blackish-brown butterfly with a white band and orange patches near the tips
@@ -189,6 +204,11 @@ Adelpha fessonia:
   regions: [eastern-north-america, central-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Its white band runs right up to the front edge of the wing, unlike that of most of its sisters. It sips from flowers and fallen fruit, as far north as the tip of Texas.
+    fr: Sa bande blanche monte jusqu'au bord avant de l'aile, ce qui est rare chez ses proches. Il boit aux fleurs et aux fruits tombés, jusqu'à la pointe sud du Texas.
+    es: Su banda blanca llega hasta el borde delantero del ala, algo raro entre sus parientes. Liba flores y fruta caída, y llega hasta la punta sur de Texas.
+    de: Sein weißes Band reicht bis an den Vorderrand des Flügels, anders als bei den meisten Verwandten. Er saugt an Blüten und Fallobst, nordwärts bis zur Südspitze von Texas.
   look: brown butterfly with a white band reaching the front edge and an orange forewing patch
 
 Adelpha iphicleola:
@@ -384,6 +404,11 @@ Anaea aidea:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [scrub, woods]
   danger: harmless
+  behaviour:
+    en: Flame-red when open, it turns into a dead grey leaf when it shuts its wings. It prefers sap and rotting fruit to flowers, and its caterpillars eat crotons.
+    fr: Rouge flamme quand il est ouvert, il devient une feuille morte grise en fermant les ailes. Il préfère la sève et les fruits pourris aux fleurs, et ses chenilles mangent des crotons.
+    es: Abierta es rojo fuego, y al cerrar las alas se vuelve una hoja seca y gris. Prefiere la savia y la fruta podrida a las flores, y sus orugas comen crotones.
+    de: Offen ist er flammend rot, geschlossen ein graues welkes Blatt. Baumsaft und faules Obst mag er lieber als Blüten, und seine Raupen fressen Kroton.
   look: red-orange butterfly with hooked tips, short tails and a grey dead-leaf underside
 
 Anaea andria:
@@ -494,6 +519,11 @@ Anthanassa tulcis:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [woods, pastures]
   danger: harmless
+  behaviour:
+    en: Most crescents are orange, but this one is dark with a creamy band. It flies low over weedy clearings from southern Texas through Central America.
+    fr: La plupart de ses cousins sont orange, mais lui est sombre avec une bande crème. Il vole bas dans les clairières en friche, du sud du Texas à l'Amérique centrale.
+    es: Casi todas sus parientes son naranjas, pero ella es oscura con una banda crema. Vuela bajo por claros con maleza, desde el sur de Texas hasta Centroamérica.
+    de: Die meisten seiner Verwandten sind orange, er aber ist dunkel mit cremefarbenem Band. Er fliegt niedrig über krautige Lichtungen von Südtexas bis Mittelamerika.
   look: small dark brown butterfly with cream spots and a cream hindwing band
 
 Antillea pelops:
@@ -532,6 +562,11 @@ Apatura iris:
   regions: [europe, northern-asia]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: The male's wings flash purple only when the light strikes them just right. He rules the treetops and ignores flowers, but comes down for puddles and dung.
+    fr: Les ailes du mâle ne brillent de violet que sous le bon angle. Il règne sur la cime des arbres et dédaigne les fleurs, mais descend pour les flaques et les crottes.
+    es: Las alas del macho solo destellan de morado si la luz les da en el ángulo justo. Reina en las copas e ignora las flores, pero baja a los charcos y al estiércol.
+    de: Die Flügel des Männchens schillern nur im richtigen Licht blauviolett. Es herrscht über die Baumkronen und meidet Blüten, kommt aber zu Pfützen und Kot herab.
   look: large dark butterfly with purple-blue sheen, a toothed white band and an orange-ringed hindwing eyespot
   forms:
     male: large butterfly with glowing purple-blue wings, white bands and small orange hindwing rings
@@ -639,6 +674,11 @@ Argynnis hyperbius:
   regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
   habitats: [gardens, meadows]
   danger: harmless
+  behaviour:
+    en: The female has dark, white-barred wing tips that copy the poisonous Plain Tiger. The black and red caterpillars eat violets, even pansies in town gardens.
+    fr: La femelle a le bout des ailes sombre barré de blanc, pour imiter le Petit Monarque toxique. Les chenilles noir et rouge mangent des violettes, et même les pensées des jardins.
+    es: La hembra tiene puntas oscuras con una barra blanca, que imitan a la venenosa mariposa tigre. Las orugas, negras y rojas, comen violetas y hasta pensamientos de jardín.
+    de: Das Weibchen ahmt mit dunklen, weiß gebänderten Spitzen den giftigen Kleinen Monarchen nach. Die schwarz-roten Raupen fressen Veilchen, sogar Stiefmütterchen im Garten.
   look: orange leopard-spotted butterfly with black hindwing edges, the female with white-barred blue-black tips
   forms:
     male: orange butterfly with black leopard spots and dark blue-flecked hindwing edges
@@ -662,6 +702,11 @@ Argynnis pandora:
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [woods, scrub]
   danger: harmless
+  behaviour:
+    en: It hides a patch of cardinal red under each forewing. This big, greenish fritillary of warm countries is fond of thistle flowers.
+    fr: Il cache une tache rouge cardinal sous chaque aile avant. Ce grand nacré verdâtre des pays chauds adore les fleurs de chardon.
+    es: Esconde una mancha rojo cardenal bajo cada ala delantera. Esta gran mariposa verdosa de tierras cálidas adora las flores de cardo.
+    de: Unter jedem Vorderflügel verbirgt er ein kardinalrotes Feld. Der große, grünliche Perlmuttfalter warmer Länder liebt Distelblüten.
   look: large greenish-orange black-spotted butterfly with a rose-red forewing and green hindwing underneath
   forms:
     upperside: large orange butterfly washed with olive-green and covered in black spots
@@ -712,6 +757,11 @@ Ariadne ariadne:
   regions: [southern-asia]
   habitats: [scrub, fields]
   danger: harmless
+  behaviour:
+    en: Thin wavy lines ripple across its rusty, angular wings. It seldom sails far from castor-oil plants, on which its caterpillars feed.
+    fr: De fines lignes ondulent sur ses ailes rousses et anguleuses. Il s'éloigne rarement des ricins, que mangent ses chenilles.
+    es: Unas finas líneas onduladas recorren sus alas rojizas y angulosas. Rara vez se aleja de los ricinos, de los que comen sus orugas.
+    de: Feine Wellenlinien kräuseln sich über seine rostroten, eckigen Flügel. Er segelt selten weit vom Rizinus fort, an dem seine Raupen fressen.
   look: rusty butterfly with angular wings, thin wavy black lines and one white tip dot
 
 Ariadne merione:
@@ -831,6 +881,11 @@ Athyma selenophora:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: The male wears one bold white band and the female three stripes, so they look like different species. He guards a sunny leaf beside a forest path.
+    fr: 'Le mâle porte une large bande blanche et la femelle trois rayures : on dirait deux espèces. Il monte la garde sur une feuille au soleil, au bord d''un sentier.'
+    es: El macho lleva una gran banda blanca y la hembra tres rayas, así que parecen especies distintas. Él vigila desde una hoja soleada junto a un sendero.
+    de: Das Männchen trägt ein kräftiges weißes Band, das Weibchen drei Streifen, als wären es zwei Arten. Er hält auf einem sonnigen Blatt am Waldweg Wache.
   look: black butterfly with one bluish-white band, or three white stripes, and a brown underside
 
 Auca coctei:
@@ -850,6 +905,11 @@ Biblis hyperia:
   regions: [eastern-north-america, central-america, south-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: A red rim on its black hindwings shows clearly as it flaps slowly by. Its caterpillars eat noseburn, a vine that stings like a nettle.
+    fr: Le liseré rouge de ses ailes noires se voit bien quand il passe lentement. Ses chenilles mangent une liane qui pique comme l'ortie.
+    es: El ribete rojo de sus alas negras se ve muy bien cuando pasa aleteando despacio. Sus orugas comen una enredadera que pica como la ortiga.
+    de: Der rote Saum seiner schwarzen Hinterflügel fällt auf, wenn er langsam vorbeiflattert. Seine Raupen fressen eine Ranke, die wie eine Nessel brennt.
   look: brownish-black butterfly with a bright red band along the scalloped hindwing edge
 
 Bicyclus:
@@ -867,6 +927,11 @@ Bicyclus safitza:
   regions: [sub-saharan-africa]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: In Africa's rainy season it has big eyespots, but those that hatch in the dry season have hardly any. It bobs through shady grass and feeds on fallen fruit.
+    fr: En Afrique, il a de gros ocelles à la saison des pluies, mais ceux qui naissent en saison sèche n'en ont presque pas. Il sautille dans l'herbe ombragée et boit aux fruits tombés.
+    es: En África tiene grandes ocelos en época de lluvias, pero las que nacen en la seca casi no los tienen. Brinca por la hierba sombreada y sorbe fruta caída.
+    de: In Afrikas Regenzeit hat er große Augenflecken, die Falter der Trockenzeit dagegen kaum welche. Er hüpft durch schattiges Gras und saugt an Fallobst.
   look: plain brown butterfly with a pale straight line and a row of eyespots underneath
 
 Bicyclus vulgaris:
@@ -911,6 +976,11 @@ Boloria chariclea:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   habitats: [mountains, marshes]
   danger: harmless
+  behaviour:
+    en: 'Few butterflies live farther north: it even flies in Greenland. Where summers are short, its caterpillar needs two years to grow up.'
+    fr: 'Peu de papillons vivent plus au nord : il vole même au Groenland. Là où l''été est court, sa chenille met deux ans à grandir.'
+    es: 'Pocas mariposas viven más al norte: vuela incluso en Groenlandia. Donde el verano es corto, su oruga tarda dos años en crecer.'
+    de: 'Kaum ein Tagfalter lebt weiter nördlich: Er fliegt sogar auf Grönland. Wo der Sommer kurz ist, braucht seine Raupe zwei Jahre zum Wachsen.'
   look: small orange black-marked butterfly with a purplish-rust underside and thin white marginal dashes
 
 Boloria dia:
@@ -920,6 +990,11 @@ Boloria dia:
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [dry-grassland, meadows]
   danger: harmless
+  behaviour:
+    en: This small fritillary is violet underneath, and violets are also its caterpillars' food. It has two or three broods, so it flies from spring to early autumn.
+    fr: Ce petit nacré est violet dessous, et ses chenilles mangent justement des violettes. Avec deux ou trois générations, il vole du printemps au début de l'automne.
+    es: Esta pequeña mariposa es violeta por debajo, y sus orugas comen justamente violetas. Con dos o tres generaciones, vuela de la primavera a principios de otoño.
+    de: Dieser kleine Perlmuttfalter ist unten violett, und seine Raupen fressen Veilchen. Mit zwei oder drei Generationen fliegt er vom Frühling bis in den Frühherbst.
   look: small orange black-spotted butterfly with an angular violet-brown hindwing underside and silver spots
   forms:
     upperside: small orange butterfly with heavy round black spots on its open wings
@@ -930,6 +1005,11 @@ Boloria epithore:
   regions: [western-north-america]
   habitats: [meadows, conifer-woods]
   danger: harmless
+  behaviour:
+    en: It flutters through damp forest openings near North America's Pacific coast, looking for violets. Its underside is purple and yellow, without the silver of many fritillaries.
+    fr: Il cherche des violettes dans les clairières humides proches de la côte Pacifique. Son dessous est violet et jaune, sans l'argent de bien des nacrés.
+    es: Busca violetas en los claros húmedos cercanos a la costa norteamericana del Pacífico. Su envés es morado y amarillo, sin la plata de muchas parientes.
+    de: Er sucht auf feuchten Lichtungen nahe Nordamerikas Pazifikküste nach Veilchen. Seine Unterseite ist violett und gelb, ohne das Silber vieler Perlmuttfalter.
   look: small round-winged orange butterfly with black spots and a purple and yellow underside
 
 Boloria eunomia:
@@ -944,6 +1024,11 @@ Boloria euphrosyne:
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Seven silver pearls edge the underside of each hindwing. It flies in spring in fresh woodland clearings, where its caterpillars sunbathe on dead leaves beside violets.
+    fr: Sept perles d'argent bordent le dessous de chaque aile arrière. Il vole au printemps dans les coupes forestières, où ses chenilles se chauffent sur les feuilles mortes près des violettes.
+    es: Siete perlas de plata bordean el envés de cada ala trasera. Vuela en primavera por claros del bosque, donde sus orugas toman el sol en la hojarasca junto a las violetas.
+    de: Sieben Silberperlen säumen die Unterseite jedes Hinterflügels. Er fliegt im Frühling auf Waldschlägen, wo sich seine Raupen auf welkem Laub neben Veilchen sonnen.
   look: orange black-spotted butterfly with a reddish underside, silver border pearls and one central silver patch
   forms:
     upperside: small orange butterfly with black zigzags, dots and marginal triangles on open wings
@@ -1027,6 +1112,11 @@ Brenthis daphne:
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [woods, scrub]
   danger: harmless
+  behaviour:
+    en: 'Brambles give it everything: leaves for the caterpillars and flowers for the adults. As summers grow warmer, it is spreading north through Europe.'
+    fr: 'La ronce lui donne tout : des feuilles pour les chenilles, des fleurs pour les adultes. Avec les étés plus chauds, il gagne le nord de l''Europe.'
+    es: 'La zarza se lo da todo: hojas para las orugas y flores para las adultas. Con los veranos más cálidos, avanza hacia el norte de Europa.'
+    de: 'Die Brombeere gibt ihm alles: Blätter für die Raupen und Blüten für die Falter. Mit den wärmeren Sommern breitet er sich in Europa nach Norden aus.'
   look: round-winged orange black-spotted butterfly with a half yellow, half violet-marbled hindwing underside
 
 Brenthis hecate:
@@ -1043,6 +1133,11 @@ Brenthis ino:
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [meadows, marshes]
   danger: harmless
+  behaviour:
+    en: It flutters gently over damp meadows that have been left unmown. Its caterpillars eat meadowsweet instead of the violets that most fritillaries need.
+    fr: Il volette doucement sur les prés humides qu'on ne fauche plus. Ses chenilles mangent la reine-des-prés, et non les violettes comme la plupart des nacrés.
+    es: Revolotea con suavidad sobre prados húmedos sin segar. Sus orugas comen ulmaria, y no violetas como casi todas sus parientes.
+    de: Er flattert gemächlich über feuchte, ungemähte Wiesen. Seine Raupen fressen Mädesüß statt der Veilchen, die die meisten Perlmuttfalter brauchen.
   look: small orange black-spotted butterfly with a solid dark margin and yellowish, violet-tinged underside
   forms:
     upperside: small orange butterfly with black spots and a solid thin black margin
@@ -1099,6 +1194,11 @@ Caligo telamonius:
   regions: [central-america, south-america]
   habitats: [tropical-forests, orchards]
   danger: harmless
+  behaviour:
+    en: By day it sits on a trunk, showing a spot like an owl's eye, and at dusk it flies to rotting fruit. Its huge caterpillars eat banana and heliconia leaves.
+    fr: Le jour, posé sur un tronc, il montre une tache en œil de hibou ; au crépuscule, il vole vers les fruits pourris. Ses énormes chenilles mangent bananiers et héliconias.
+    es: De día se posa en un tronco y enseña una mancha como un ojo de búho; al anochecer vuela a la fruta podrida. Sus enormes orugas comen hojas de plátano y heliconia.
+    de: Tagsüber sitzt er am Stamm und zeigt einen Fleck wie ein Eulenauge, in der Dämmerung fliegt er zu faulem Obst. Seine riesigen Raupen fressen Bananen- und Helikonienblätter.
   look: huge butterfly with a rippled brown underside and one big owl-like eye on the hindwing
 
 Caligo uranus:
@@ -1290,6 +1390,11 @@ Charaxes bernardus:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: One of the fastest butterflies of Asian forests, it stops for sap, dung and rotten fruit. Its green caterpillar has four horns, like a little dragon.
+    fr: C'est l'un des papillons les plus rapides des forêts d'Asie, mais il s'arrête pour la sève, les crottes et les fruits pourris. Sa chenille verte a quatre cornes de petit dragon.
+    es: Es de las mariposas más veloces de los bosques de Asia, pero se detiene por savia, estiércol y fruta podrida. Su oruga verde tiene cuatro cuernos, como un dragoncito.
+    de: Er ist einer der schnellsten Falter in Asiens Wäldern, hält aber für Baumsaft, Kot und faules Obst. Seine grüne Raupe hat vier Hörner wie ein kleiner Drache.
   look: stout tawny butterfly with black forewing borders, often a white band, and short tails
 
 Charaxes candiope:
@@ -1305,6 +1410,11 @@ Charaxes jasius:
   regions: [europe, north-africa-middle-east]
   habitats: [scrub]
   danger: harmless
+  behaviour:
+    en: This big Mediterranean butterfly grows up on the strawberry tree. It loves overripe figs and will even land on a glass of wine.
+    fr: Ce grand papillon méditerranéen grandit sur l'arbousier. Il raffole des figues trop mûres et se pose même sur un verre de vin.
+    es: Esta gran mariposa mediterránea se cría en el madroño. Le encantan los higos pasados y hasta se posa en un vaso de vino.
+    de: Dieser große Mittelmeerfalter wächst am Erdbeerbaum auf. Er liebt überreife Feigen und landet sogar auf einem Glas Wein.
   look: large dark butterfly with orange borders, four tails and a maze-patterned white-banded underside
   larvaLook: green caterpillar with four red-tipped head horns and two small eyespots on its back
 
@@ -1360,6 +1470,11 @@ Chlosyne acastus:
   regions: [western-north-america]
   habitats: [scrub, deserts]
   danger: harmless
+  behaviour:
+    en: It flies along dry gullies in the sagebrush country of the American West. Its black, spiny caterpillars eat rabbitbrush and desert asters.
+    fr: Il suit les ravines sèches des steppes à armoise de l'Ouest américain. Ses chenilles noires et épineuses mangent des asters du désert et des buissons voisins.
+    es: Vuela por cauces secos en las estepas de artemisa del oeste norteamericano. Sus orugas, negras y espinosas, comen ásteres del desierto y arbustos afines.
+    de: Er fliegt durch trockene Rinnen in den Beifußsteppen des amerikanischen Westens. Seine schwarzen Dornraupen fressen Wüstenastern und verwandte Sträucher.
   look: pale orange chequered butterfly with glossy white and orange bands underneath
 
 Chlosyne californica:
@@ -1374,6 +1489,11 @@ Chlosyne ehrenbergii:
   regions: [central-america]
   habitats: [scrub, towns]
   danger: harmless
+  behaviour:
+    en: Black with pale rays, it lives only in Mexico, even in the middle of the capital. Its caterpillars feed in crowds on buddleia bushes.
+    fr: Noir à rayons pâles, il ne vit qu'au Mexique, jusqu'en pleine capitale. Ses chenilles mangent en groupe sur les buddleias.
+    es: Negra con rayos claros, solo vive en México, incluso en plena capital. Sus orugas comen en grupo en los tepozanes.
+    de: Schwarz mit hellen Strahlen lebt er nur in Mexiko, sogar mitten in der Hauptstadt. Seine Raupen fressen in Scharen an Sommerflieder.
   look: black butterfly with cream-white rays between the veins
 
 Chlosyne erodyle:
@@ -1388,6 +1508,11 @@ Chlosyne gabbii:
   regions: [western-north-america]
   habitats: [scrub, oak-woods]
   danger: harmless
+  behaviour:
+    en: It flies in spring in the hills and canyons of southern California. The pale bands under its wings shine like mother-of-pearl.
+    fr: Il vole au printemps dans les collines et les canyons du sud de la Californie. Les bandes claires sous ses ailes brillent comme de la nacre.
+    es: Vuela en primavera por los cerros y cañones del sur de California. Las bandas claras de su envés brillan como el nácar.
+    de: Er fliegt im Frühling in den Hügeln und Schluchten Südkaliforniens. Die hellen Binden unter seinen Flügeln glänzen wie Perlmutt.
   look: bright orange and black chequered butterfly with pearly white bands underneath
 
 Chlosyne gorgone:
@@ -1395,6 +1520,11 @@ Chlosyne gorgone:
   regions: [western-north-america, eastern-north-america]
   habitats: [dry-grassland, fields]
   danger: harmless
+  behaviour:
+    en: A zigzag of white arrowheads marks the underside of this prairie butterfly. Its young caterpillars feed side by side on wild sunflowers.
+    fr: Un zigzag de flèches blanches marque le dessous de ce papillon des Prairies. Ses jeunes chenilles mangent côte à côte sur les tournesols sauvages.
+    es: Un zigzag de flechas blancas marca el envés de esta mariposa de las praderas. Sus orugas jóvenes comen juntas en los girasoles silvestres.
+    de: Ein Zickzack aus weißen Pfeilspitzen ziert die Unterseite dieses Präriefalters. Seine jungen Raupen fressen Seite an Seite an wilden Sonnenblumen.
   look: orange and black butterfly with a zigzag band of white arrowheads under the hindwing
 
 Chlosyne harrisii:
@@ -1404,6 +1534,11 @@ Chlosyne harrisii:
   regions: [eastern-north-america]
   habitats: [meadows, marshes]
   danger: harmless
+  behaviour:
+    en: Its caterpillars eat just one plant, the flat-topped white aster of wet meadows. While young they share a silken web.
+    fr: Ses chenilles ne mangent qu'une plante, l'aster à ombelles des prés humides. Jeunes, elles partagent une toile de soie.
+    es: Sus orugas comen una sola planta, un áster blanco de los prados húmedos. De jóvenes comparten una tela de seda.
+    de: Seine Raupen fressen nur eine Pflanze, die Schirm-Aster nasser Wiesen. Solange sie jung sind, teilen sie ein Gespinst.
   look: orange black-bordered butterfly with complete bands of white and brick-red checks underneath
 
 Chlosyne hippodrome:
@@ -1420,6 +1555,11 @@ Chlosyne janais:
   regions: [eastern-north-america, central-america, south-america]
   habitats: [tropical-forests, scrub]
   danger: harmless
+  behaviour:
+    en: A big crimson patch glows on each black hindwing. Its pale, black-spined caterpillars feed in groups and can strip a flame acanthus bush.
+    fr: Une grande tache cramoisie brille sur chaque aile arrière noire. Ses chenilles pâles à épines noires mangent en groupe et peuvent dénuder un buisson d'acanthacée.
+    es: Un gran parche carmesí brilla en cada ala trasera negra. Sus orugas, pálidas con espinas negras, comen en grupo y pueden pelar un arbusto de la familia del acanto.
+    de: Auf jedem schwarzen Hinterflügel leuchtet ein großer karminroter Fleck. Seine hellen, schwarz bedornten Raupen fressen in Gruppen manchen Akanthusstrauch kahl.
   look: black butterfly with small white forewing dots and a big red hindwing patch
   forms:
     upperside: black butterfly with white forewing dots and a large red patch on each hindwing
@@ -1474,6 +1614,11 @@ Chlosyne palla:
   regions: [western-north-america]
   habitats: [woods, meadows]
   danger: harmless
+  behaviour:
+    en: The males are orange, but some females are almost black with cream spots. It lives in woodland clearings of the American West, where its caterpillars eat asters.
+    fr: Les mâles sont orange, mais certaines femelles sont presque noires à taches crème. Il vit dans les clairières de l'Ouest américain, où ses chenilles mangent des asters.
+    es: Los machos son naranjas, pero algunas hembras son casi negras con manchas crema. Vive en claros del oeste norteamericano, donde sus orugas comen ásteres.
+    de: Die Männchen sind orange, manche Weibchen aber fast schwarz mit cremefarbenen Flecken. Er lebt auf Lichtungen im Westen Amerikas, wo seine Raupen Astern fressen.
   look: orange and black chequered butterfly with cream and brick-red bands underneath
   forms:
     upperside: small red-orange butterfly chequered with black lines and paler orange bands
@@ -1489,6 +1634,11 @@ Chlosyne theona:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   habitats: [scrub, oak-woods]
   danger: harmless
+  behaviour:
+    en: Rows of cream and orange tiles cover its wings like a mosaic. In Texas and northern Mexico its caterpillars eat the silvery cenizo bush.
+    fr: Des rangs de carreaux crème et orange couvrent ses ailes comme une mosaïque. Au Texas et dans le nord du Mexique, ses chenilles mangent le cenizo, un buisson argenté.
+    es: Filas de azulejos crema y naranja cubren sus alas como un mosaico. En Texas y el norte de México, sus orugas comen cenizo.
+    de: Reihen cremefarbener und oranger Kacheln bedecken seine Flügel wie ein Mosaik. In Texas und Nordmexiko fressen seine Raupen am silbrigen Cenizo-Strauch.
   look: dark butterfly with bands of cream and orange rectangles, banded white and orange underneath
   forms:
     upperside: small dark butterfly with bands of cream and orange rectangles on open wings
@@ -1600,6 +1750,11 @@ Coenonympha glycerion:
   regions: [europe, northern-asia]
   habitats: [meadows]
   danger: harmless
+  behaviour:
+    en: The male is chestnut brown on top, but you will hardly see it, because he always rests with his wings shut. It lives in old, unfertilised meadows.
+    fr: Le mâle est marron dessus, mais tu ne le verras guère, car il se pose toujours ailes fermées. Il vit dans les vieilles prairies sans engrais.
+    es: El macho es castaño por arriba, pero apenas lo verás, porque siempre se posa con las alas cerradas. Vive en prados viejos sin abonar.
+    de: Das Männchen ist oben rotbraun, doch das siehst du kaum, denn es sitzt immer mit geschlossenen Flügeln. Er lebt auf alten, ungedüngten Wiesen.
   look: small chestnut butterfly with a plain forewing and eyespots beside white patches under the hindwing
 
 Coenonympha haydenii:
@@ -1632,6 +1787,11 @@ Coenonympha tullia:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   habitats: [marshes, meadows]
   danger: harmless
+  behaviour:
+    en: In Europe it lives on wet bogs, where its caterpillars eat cotton-grass. It keeps flying even in dull weather, and has more eyespots in some places than in others.
+    fr: En Europe, il vit dans les tourbières, où ses chenilles mangent des linaigrettes. Il vole même par temps gris, et a plus ou moins d'ocelles selon la région.
+    es: En Europa vive en turberas, donde sus orugas comen hierba algodonera. Vuela incluso con cielo gris, y tiene más o menos ocelos según la región.
+    de: In Europa lebt er in nassen Mooren, wo seine Raupen Wollgras fressen. Er fliegt auch bei trübem Wetter und hat je nach Gegend mehr oder weniger Augenflecken.
   look: small closed-winged ochre and grey butterfly with a broken white band and small eyespots
 
 Colobura:
@@ -1649,6 +1809,11 @@ Colobura dirce:
   regions: [central-america, south-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: It rests head down on tree trunks, showing a maze of zebra stripes. It feeds on rotting fruit, and its caterpillars eat cecropia leaves.
+    fr: Il se pose tête en bas sur les troncs et montre un labyrinthe de zébrures. Il boit aux fruits pourris, et ses chenilles mangent les feuilles du bois-canon.
+    es: Se posa cabeza abajo en los troncos y muestra un laberinto de rayas de cebra. Sorbe fruta podrida, y sus orugas comen hojas de guarumo.
+    de: Er sitzt kopfunter an Stämmen und zeigt ein Labyrinth aus Zebrastreifen. Er saugt an faulem Obst, und seine Raupen fressen Blätter des Ameisenbaums.
   look: butterfly with a zebra-striped cream and dark underside, resting head down on trunks
 
 Consul:
@@ -1668,6 +1833,11 @@ Cupha erymanthis:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Never still for long, it flits along forest edges and keeps turning about even when perched. A broad yellow band lights up each black-tipped forewing.
+    fr: Jamais tranquille, il longe les lisières et tourne sur lui-même une fois posé. Une large bande jaune éclaire chaque aile avant à bout noir.
+    es: 'Nunca está quieta: recorre los bordes del bosque y sigue girando aun posada. Una ancha banda amarilla ilumina cada ala delantera de punta negra.'
+    de: Er hält nie lange still, huscht an Waldrändern entlang und dreht sich sogar im Sitzen. Ein breites gelbes Band erhellt jeden Vorderflügel mit schwarzer Spitze.
   look: tawny butterfly with a broad yellow forewing band and black tips
   forms:
     upperside: tawny brown butterfly with a broad yellow forewing band and black tips
@@ -1687,6 +1857,11 @@ Cyllopsis gemma:
   regions: [eastern-north-america, central-america]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Instead of big eyespots it wears a patch of tiny silver and black gems. Its caterpillars are green in summer and brown in autumn, like the grass that they eat.
+    fr: Au lieu de gros ocelles, il porte de minuscules bijoux noir et argent. Ses chenilles sont vertes en été et brunes en automne, comme l'herbe qu'elles mangent.
+    es: En vez de grandes ocelos lleva unas joyitas negras y plateadas. Sus orugas son verdes en verano y pardas en otoño, como la hierba que comen.
+    de: Statt großer Augenflecken trägt er winzige schwarz-silberne Juwelen. Seine Raupen sind im Sommer grün und im Herbst braun wie das Gras, das sie fressen.
   look: small soft brown butterfly with a silvery patch of tiny black gems at the hindwing edge
 
 Cyllopsis pertepida:
@@ -1726,6 +1901,11 @@ Cyrestis thyodamas:
   regions: [northern-asia, southern-asia]
   habitats: [woods, streams]
   danger: harmless
+  behaviour:
+    en: Fine lines cross its white wings like roads on a map. It spreads them flat on wet stones to drink, and its caterpillars eat fig leaves.
+    fr: De fines lignes parcourent ses ailes blanches comme les routes d'une carte. Il les étale sur les pierres mouillées pour boire, et ses chenilles mangent des feuilles de figuier.
+    es: Unas finas líneas cruzan sus alas blancas como caminos en un mapa. Las extiende sobre piedras mojadas para beber, y sus orugas comen hojas de higuera.
+    de: Feine Linien ziehen über seine weißen Flügel wie Straßen auf einer Landkarte. Zum Trinken breitet er sie auf nassen Steinen aus, und seine Raupen fressen Feigenblätter.
   look: white flat-winged butterfly with fine map-like dark lines, short tails and orange corners
 
 Danaus:
@@ -1775,6 +1955,11 @@ Danaus eresimus:
   regions: [eastern-north-america, central-america, south-america]
   habitats: [pastures, scrub]
   danger: mild
+  behaviour:
+    en: This darker cousin of the Monarch has a row of faint pale blotches under its hindwing. Its caterpillars eat climbing milkweeds, which make it poisonous to birds.
+    fr: Ce cousin sombre du Monarque a un rang de taches pâles sous l'aile arrière. Ses chenilles mangent des asclépiades grimpantes, qui le rendent toxique pour les oiseaux.
+    es: Esta prima oscura de la monarca tiene una fila de manchas tenues bajo el ala trasera. Sus orugas comen algodoncillos trepadores, que la hacen venenosa para las aves.
+    de: Dieser dunklere Vetter des Monarchen hat eine Reihe blasser Flecken unter dem Hinterflügel. Seine Raupen fressen kletternde Seidenpflanzen, die ihn für Vögel giftig machen.
   look: chestnut butterfly with thin dark veins, white-dotted borders and pale blotches under the hindwing
 
 Danaus erippus:
@@ -1831,6 +2016,11 @@ Danaus petilia:
   regions: [australia]
   habitats: [dry-grassland, woods]
   danger: mild
+  behaviour:
+    en: It wanders across nearly all of Australia, even the dry centre. Unlike the bigger Monarch it is a native there, and its caterpillars have three pairs of soft horns.
+    fr: Il vagabonde dans presque toute l'Australie, même le centre aride. Contrairement au Monarque, il y est chez lui depuis toujours, et sa chenille a trois paires de cornes molles.
+    es: Vaga por casi toda Australia, incluso por el árido centro. A diferencia de la monarca, es nativa de allí, y su oruga tiene tres pares de cuernos blandos.
+    de: Er wandert durch fast ganz Australien, selbst die trockene Mitte. Anders als der größere Monarch ist er dort heimisch, und seine Raupe hat drei Paar weiche Hörner.
   look: tawny butterfly with white-barred black forewing tips and a plain dark hindwing border
 
 Danaus plexippus:
@@ -1866,6 +2056,11 @@ Diaethria anna:
   regions: [central-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: The number 88 seems to be written under each hindwing. The males land on wet ground in mountain forests, and sometimes on people, to sip salts.
+    fr: Le nombre 88 semble écrit sous chaque aile arrière. Dans les forêts de montagne, les mâles se posent sur le sol mouillé, et parfois sur les gens, pour boire des sels.
+    es: Parece llevar escrito el número 88 bajo cada ala trasera. En los bosques de montaña, los machos se posan en el suelo mojado, y a veces en la gente, para sorber sales.
+    de: Unter jedem Hinterflügel scheint die Zahl 88 zu stehen. In Bergwäldern landen die Männchen auf nassem Boden und manchmal auf Menschen, um Salz zu saugen.
   look: small butterfly with a black 88 on white hindwings and a red forewing patch underneath
 
 Diaethria astala:
@@ -1954,6 +2149,11 @@ Dira clytus:
   regions: [sub-saharan-africa]
   habitats: [meadows]
   danger: harmless
+  behaviour:
+    en: In the South African autumn, these dark butterflies drift low over the grass in numbers. The female simply scatters her eggs among the stems.
+    fr: Pendant l'automne sud-africain, ces papillons sombres flottent en nombre au ras de l'herbe. La femelle sème simplement ses œufs parmi les tiges.
+    es: En el otoño sudafricano, estas mariposas oscuras flotan en gran número a ras de la hierba. La hembra simplemente deja caer sus huevos entre los tallos.
+    de: Im südafrikanischen Herbst schweben diese dunklen Falter zahlreich dicht über dem Gras. Das Weibchen streut seine Eier einfach zwischen die Halme.
   look: velvety dark brown butterfly with blue-pupilled forewing eyespots and orange-ringed hindwing spots
 
 Dircenna:
@@ -2002,6 +2202,11 @@ Doleschallia bisaltide:
   regions: [southern-asia, australia, new-zealand-pacific]
   habitats: [tropical-forests, gardens]
   danger: harmless
+  behaviour:
+    en: When it shuts its orange wings it becomes a dead leaf, complete with a midrib and a stalk. Hardly any two are marked alike underneath.
+    fr: Quand il ferme ses ailes orange, il devient une feuille morte, avec sa nervure et sa tige. Il n'y en a guère deux qui aient le même dessous.
+    es: Al cerrar sus alas naranjas se convierte en una hoja seca, con nervio y tallo incluidos. Casi no hay dos con el mismo dibujo por debajo.
+    de: Schließt er die orangen Flügel, wird er zum welken Blatt samt Mittelrippe und Stiel. Kaum zwei sind unten gleich gezeichnet.
   look: orange black-tipped butterfly with a short tail and dead-leaf underside with a midrib
 
 Doxocopa:
@@ -2025,6 +2230,11 @@ Doxocopa laure:
   regions: [central-america, south-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Its underside shines like silver, and the male has a purple gleam on top. It feeds on rotting fruit and sap with a green tongue, and grows up on hackberry.
+    fr: Son dessous brille comme l'argent, et le mâle a un reflet violet dessus. Il boit sève et fruits pourris avec une trompe verte, et grandit sur les micocouliers.
+    es: Su envés brilla como la plata, y el macho tiene un reflejo morado por arriba. Sorbe savia y fruta podrida con una trompa verde, y se cría en los almeces.
+    de: Seine Unterseite glänzt wie Silber, und das Männchen schillert oben violett. Er saugt mit grünem Rüssel an Baumsaft und faulem Obst und wächst am Zürgelbaum auf.
   look: dark butterfly with a white band turning orange on the forewing and a silvery underside
 
 Doxocopa laurentia:
@@ -2057,6 +2267,11 @@ Dryadula phaetusa:
   regions: [central-america, south-america]
   habitats: [pastures, marshes]
   danger: mild
+  behaviour:
+    en: Its tiger stripes warn birds that it tastes bad. It likes open, marshy pastures, and at night several sleep together low in the grass.
+    fr: Ses rayures de tigre préviennent les oiseaux de son mauvais goût. Il aime les pâtures marécageuses, et la nuit plusieurs dorment ensemble dans l'herbe.
+    es: Sus rayas de tigre avisan a las aves de que sabe mal. Le gustan los pastizales pantanosos, y de noche duermen varias juntas entre la hierba.
+    de: Seine Tigerstreifen warnen Vögel, dass er schlecht schmeckt. Er mag offene, sumpfige Weiden, und nachts schlafen mehrere gemeinsam tief im Gras.
   look: bright orange butterfly with thick black tiger stripes across elongated wings
 
 Dryas:
@@ -2098,6 +2313,11 @@ Dymasia dymas:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [deserts, scrub]
   danger: harmless
+  behaviour:
+    en: This tiny chequered butterfly flutters weakly along desert stream beds. It can appear in great numbers after the summer rains.
+    fr: Ce minuscule damier volette mollement le long des oueds du désert. Il peut apparaître en très grand nombre après les pluies d'été.
+    es: Esta diminuta mariposa a cuadros revolotea débilmente por los arroyos del desierto. Puede aparecer en gran número tras las lluvias de verano.
+    de: Dieser winzige Scheckenfalter flattert schwach an Wüstenbachbetten entlang. Nach den Sommerregen kann er in großer Zahl erscheinen.
   look: tiny narrow-winged orange butterfly with fine black lines and white marginal spots underneath
 
 Dynamine:
@@ -2120,6 +2340,11 @@ Dynamine postverta:
   regions: [central-america, south-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: The male is metallic green, while the female is brown with white stripes like a sailor's shirt. Both have two blue-centred eyespots under each hindwing.
+    fr: Le mâle est vert métallique, la femelle brune rayée de blanc comme une marinière. Tous deux ont deux ocelles à cœur bleu sous chaque aile arrière.
+    es: El macho es verde metálico, y la hembra, parda con rayas blancas de marinero. Ambos tienen dos ocelos de centro azul bajo cada ala trasera.
+    de: Das Männchen ist metallisch grün, das Weibchen braun und weiß gestreift wie ein Matrosenhemd. Beide haben zwei blau gekernte Augenflecken unter jedem Hinterflügel.
   look: small metallic green or white-banded butterfly with two blue eyespots on a banded underside
 
 Dynamine tithia:
@@ -2264,6 +2489,11 @@ Erebia epipsodea:
   regions: [western-north-america]
   habitats: [meadows, mountains]
   danger: harmless
+  behaviour:
+    en: It is the dark brown butterfly most often met in Rocky Mountain meadows in early summer. Its caterpillars eat grass and sleep through the winter under the snow.
+    fr: C'est le moiré qu'on croise le plus dans les prés des Rocheuses au début de l'été. Ses chenilles mangent de l'herbe et dorment tout l'hiver sous la neige.
+    es: Es la mariposa pardo oscura más frecuente en los prados de las Rocosas a principios de verano. Sus orugas comen hierba y pasan el invierno dormidas bajo la nieve.
+    de: Er ist im Frühsommer der häufigste Mohrenfalter auf den Wiesen der Rocky Mountains. Seine Raupen fressen Gras und verschlafen den Winter unter dem Schnee.
   look: dark brown butterfly with white-centred eyespots in orange patches on all wings
 
 Erebia euryale:
@@ -2274,6 +2504,11 @@ Erebia euryale:
   regions: [europe, northern-asia]
   habitats: [mountains, conifer-woods]
   danger: harmless
+  behaviour:
+    en: It swarms along paths in mountain spruce forests and may land on hikers to sip sweat. It takes two years to grow up, so in many places it is common only every other summer.
+    fr: Il abonde sur les chemins des forêts d'épicéas en montagne et vient boire la sueur des randonneurs. Il met deux ans à grandir, et n'est souvent commun qu'un été sur deux.
+    es: Abunda en los caminos de los bosques de montaña y se posa en los excursionistas para sorber sudor. Tarda dos años en crecer, y en muchos sitios solo abunda un verano de cada dos.
+    de: Er wimmelt auf Wegen im Bergfichtenwald und saugt gern den Schweiß von Wanderern. Er wächst zwei Jahre heran und ist daher vielerorts nur jeden zweiten Sommer häufig.
   look: dark brown mountain butterfly with small dots in rusty bands and chequered fringes
 
 Erebia gorge:
@@ -2288,6 +2523,11 @@ Erebia ligea:
   regions: [europe, northern-asia]
   habitats: [woods, mountains]
   danger: harmless
+  behaviour:
+    en: A splash of white under its hindwing looks like spilt milk. Its English name comes from the Scottish isle of Arran, though nobody has proved that it ever lived there.
+    fr: Une éclaboussure blanche sous son aile arrière ressemble à du lait renversé. Son nom anglais vient de l'île écossaise d'Arran, où nul n'a prouvé qu'il ait vécu.
+    es: Una salpicadura blanca bajo su ala trasera parece leche derramada. Su nombre inglés viene de la isla escocesa de Arran, aunque nadie ha probado que viviera allí.
+    de: Ein weißer Spritzer unter dem Hinterflügel sieht aus wie verschüttete Milch. Sein englischer Name stammt von der schottischen Insel Arran, wo er nie sicher nachgewiesen wurde.
   look: dark brown butterfly with eyespots in red bands, chequered fringes and a white underside streak
   forms:
     upperside: dark brown butterfly with eyespots in orange-red bands and chequered fringes
@@ -2302,6 +2542,11 @@ Erebia medusa:
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [meadows]
   danger: harmless
+  behaviour:
+    en: Most of its dark relatives fly on high mountains in midsummer. This one appears as early as May, and lives in lowland and hill meadows too.
+    fr: La plupart des moirés volent en haute montagne au cœur de l'été. Celui-ci paraît dès le mois de mai et vit aussi dans les prés des plaines et des collines.
+    es: Casi todas sus oscuras parientes vuelan en la alta montaña en pleno verano. Esta aparece ya en mayo y vive también en prados de llanuras y colinas.
+    de: Die meisten Mohrenfalter fliegen im Hochsommer im Gebirge. Dieser erscheint schon im Mai und lebt auch auf Wiesen im Flach- und Hügelland.
   look: dark brown butterfly with orange-ringed white-pupilled eyespots alike on both sides
 
 Erebia melampus:
@@ -2425,6 +2670,11 @@ Eueides isabella:
   regions: [central-america, south-america]
   habitats: [tropical-forests]
   danger: mild
+  behaviour:
+    en: It wears the same tiger stripes as several other bad-tasting butterflies, so birds need learn only one warning. Its caterpillars eat passion-flower leaves.
+    fr: 'Il porte les mêmes rayures de tigre que d''autres papillons au mauvais goût : les oiseaux n''ont qu''un signal à retenir. Ses chenilles mangent des passiflores.'
+    es: Lleva las mismas rayas de tigre que otras mariposas de mal sabor, así que las aves solo deben aprender un aviso. Sus orugas comen hojas de pasionaria.
+    de: Er trägt dieselben Tigerstreifen wie andere übel schmeckende Falter, so müssen Vögel nur eine Warnung lernen. Seine Raupen fressen Passionsblumenblätter.
   look: long-winged orange and black striped butterfly with yellow forewing patches and white marginal dots
 
 Eulaceura:
@@ -2446,6 +2696,11 @@ Eunica monima:
   regions: [eastern-north-america, central-america, south-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: It looks dull brown until the sun brings out a faint purple glow. Its caterpillars eat gumbo-limbo trees, and in some years the adults migrate in huge numbers.
+    fr: Il paraît brun terne, jusqu'à ce que le soleil révèle une lueur violette. Ses chenilles mangent le gommier rouge, et certaines années les adultes migrent en masse.
+    es: Parece parda y apagada hasta que el sol le saca un brillo morado. Sus orugas comen palo mulato, y algunos años las adultas migran en masa.
+    de: Er wirkt mattbraun, bis die Sonne einen violetten Schimmer weckt. Seine Raupen fressen am Weißgummibaum, und in manchen Jahren wandern die Falter in Massen.
   look: dull brown butterfly with a faint purple gloss, blurred white spots and grey underside
 
 Eunica tatila:
@@ -2491,6 +2746,11 @@ Euphydryas aurinia:
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [meadows, marshes, dry-grassland]
   danger: mild
+  behaviour:
+    en: Its wings look like a stained-glass window. The black caterpillars share a silk web on scabious or honeysuckle and huddle together in the spring sun to warm up.
+    fr: Ses ailes ressemblent à un vitrail. Les chenilles noires partagent une toile sur la succise ou le chèvrefeuille et se serrent au soleil du printemps pour se réchauffer.
+    es: Sus alas parecen una vidriera. Las orugas negras comparten una tela de seda sobre escabiosas o madreselvas y se apiñan al sol de primavera para calentarse.
+    de: Seine Flügel gleichen einem Kirchenfenster. Die schwarzen Raupen teilen ein Gespinst an Teufelsabbiss oder Geißblatt und wärmen sich dicht gedrängt in der Frühlingssonne.
   look: orange, cream and brown chequered butterfly with black dots in an orange hindwing band
   forms:
     upperside: butterfly chequered orange, cream and brown with black dots in the hindwing band
@@ -2528,6 +2788,11 @@ Euphydryas editha:
   regions: [western-north-america]
   habitats: [dry-grassland, mountains]
   danger: mild
+  behaviour:
+    en: Scientists have followed its colonies in the American West for more than fifty years. It was one of the first animals shown to be shifting north and uphill as the climate warms.
+    fr: Des chercheurs suivent ses colonies dans l'Ouest américain depuis plus de cinquante ans. C'est l'un des premiers animaux qu'on a vus gagner le nord et l'altitude avec le réchauffement.
+    es: Los científicos siguen sus colonias en el oeste norteamericano desde hace más de cincuenta años. Fue de los primeros animales en que se vio el avance al norte y a las cumbres por el calentamiento.
+    de: Forscher beobachten seine Kolonien im Westen Amerikas seit über fünfzig Jahren. An ihm zeigte man früh, dass Tiere mit der Erwärmung nach Norden und bergauf ausweichen.
   look: round-winged butterfly chequered in bands of red, black and cream
 
 Euphydryas intermedia:
@@ -2607,6 +2872,11 @@ Euploea midamus:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: mild
+  behaviour:
+    en: Its dark forewings shine blue as it sails slowly by. In Hong Kong, crowds of them spend the winter together in sheltered woods.
+    fr: Ses ailes avant sombres brillent de bleu quand il plane lentement. À Hong Kong, ils passent l'hiver en foule dans des bois abrités.
+    es: Sus oscuras alas delanteras brillan de azul cuando planea despacio. En Hong Kong pasan el invierno en multitud en bosques resguardados.
+    de: Seine dunklen Vorderflügel glänzen blau, wenn er langsam vorbeisegelt. In Hongkong überwintern sie in Scharen in geschützten Wäldern.
   look: dark brown butterfly with blue-glossed forewings and double rows of white marginal dots
 
 Euploea mulciber:
@@ -2616,6 +2886,11 @@ Euploea mulciber:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: mild
+  behaviour:
+    en: The male gleams blue, and the female has fine white stripes on her hindwings. Birds avoid them, and several harmless butterflies copy their looks.
+    fr: Le mâle a des reflets bleus, et la femelle de fines raies blanches sur les ailes arrière. Les oiseaux les évitent, et plusieurs papillons inoffensifs les imitent.
+    es: El macho reluce de azul y la hembra tiene finas rayas blancas en las alas traseras. Las aves los evitan, y varias mariposas inofensivas los imitan.
+    de: Das Männchen schillert blau, das Weibchen hat feine weiße Streifen auf den Hinterflügeln. Vögel meiden sie, und mehrere harmlose Falter ahmen sie nach.
   look: dark butterfly with white-dotted shining blue forewings, the female with white-streaked hindwings
 
 Euploea phaenareta:
@@ -2637,6 +2912,11 @@ Euploea tulliolus:
   regions: [southern-asia, australia, new-zealand-pacific]
   habitats: [tropical-forests, coasts]
   danger: mild
+  behaviour:
+    en: It is one of the smallest crow butterflies, with a purple gloss. In Taiwan it flies south to spend the winter by the thousand in warm valleys.
+    fr: C'est l'un des plus petits de son groupe, avec un reflet violet. À Taïwan, il descend vers le sud pour hiverner par milliers dans des vallées tièdes.
+    es: Es de las más pequeñas de su grupo, con un brillo morado. En Taiwán vuela al sur para invernar por millares en valles templados.
+    de: Er ist einer der kleinsten Krähenfalter und glänzt violett. Auf Taiwan zieht er nach Süden und überwintert zu Tausenden in warmen Tälern.
   look: smallish dark brown butterfly with purple-glossed forewings and white marginal spots
 
 Euptoieta:
@@ -2703,6 +2983,11 @@ Euthalia aconthea:
   regions: [southern-asia]
   habitats: [gardens, orchards]
   danger: harmless
+  behaviour:
+    en: Its feathery green caterpillar lies along the middle of a mango leaf and all but disappears. The adult sips fallen fruit in gardens.
+    fr: Sa chenille verte et plumeuse s'allonge au milieu d'une feuille de manguier et devient presque invisible. L'adulte boit aux fruits tombés des jardins.
+    es: Su oruga, verde y plumosa, se tiende en el centro de una hoja de mango y casi desaparece. La adulta sorbe fruta caída en los jardines.
+    de: Seine gefiederte grüne Raupe legt sich auf die Mitte eines Mangoblatts und wird fast unsichtbar. Der Falter saugt in Gärten an Fallobst.
   look: stout olive-brown butterfly with a short arc of white forewing spots and a green tongue
   forms:
     male: stout dark olive-brown butterfly with a short arc of small white forewing spots
@@ -2758,6 +3043,11 @@ Faunis eumeus:
   habitats: [tropical-forests]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: It keeps to the dim forest floor, making short flights between fallen leaves. A curved string of cream dots runs under its round brown wings.
+    fr: Il reste dans la pénombre du sous-bois et fait de petits vols entre les feuilles mortes. Un chapelet de points crème court sous ses ailes brunes et rondes.
+    es: Se queda en la penumbra del suelo del bosque, con vuelos cortos entre la hojarasca. Un collar de puntos crema recorre el envés de sus alas pardas y redondas.
+    de: Er bleibt am dämmrigen Waldboden und fliegt nur kurz von Laub zu Laub. Eine gebogene Kette cremefarbener Punkte läuft unter seinen runden braunen Flügeln entlang.
   look: round-winged reddish-brown butterfly with a curved row of cream dots underneath
 
 Fountainea:
@@ -2781,6 +3071,11 @@ Geitoneura klugii:
   regions: [australia]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: It flits through the grassy woodlands of southern Australia in summer. When it drops to the ground and shuts its wings, it looks like a scrap of bark.
+    fr: En été, il volette dans les bois herbeux du sud de l'Australie. Quand il se laisse tomber au sol, ailes fermées, on dirait un bout d'écorce.
+    es: En verano revolotea por los bosques herbosos del sur de Australia. Cuando se deja caer al suelo y cierra las alas, parece un trozo de corteza.
+    de: Im Sommer huscht er durch die grasigen Wälder Südaustraliens. Lässt er sich zu Boden fallen und schließt die Flügel, gleicht er einem Stück Rinde.
   look: orange and black patterned butterfly with one eyespot per wing and marbled grey underside
 
 Greta:
@@ -2844,6 +3139,11 @@ Hamadryas amphinome:
   regions: [central-america, south-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Marbled blue on top, it hides brick-red hindwings underneath. The males perch head down on trunks and make a crackling noise as they chase each other.
+    fr: Marbré de bleu dessus, il cache du rouge brique sous ses ailes arrière. Les mâles se posent tête en bas sur les troncs et crépitent en se poursuivant.
+    es: Jaspeada de azul por arriba, esconde un rojo ladrillo bajo las alas traseras. Los machos se posan cabeza abajo en los troncos y truenan al perseguirse.
+    de: Oben blau marmoriert, verbirgt er unten ziegelrote Hinterflügel. Die Männchen sitzen kopfunter an Stämmen und knattern, wenn sie einander jagen.
   look: blue-marbled black butterfly with a white forewing band and brick-red hindwing underside
 
 Hamadryas arete:
@@ -2900,6 +3200,11 @@ Hamadryas guatemalena:
   regions: [central-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Pressed flat on a trunk in Mexico or Central America, it looks like a patch of lichen. Then it darts out at a passer-by with a loud clicking of its wings.
+    fr: Plaqué sur un tronc au Mexique ou en Amérique centrale, il passe pour du lichen. Puis il fonce vers un passant en faisant claquer ses ailes.
+    es: Pegada a un tronco en México o Centroamérica, parece una mancha de liquen. De pronto se lanza hacia quien pasa, tronando las alas.
+    de: Flach an einen Stamm in Mexiko oder Mittelamerika gedrückt, gleicht er einer Flechte. Dann schießt er mit laut klickenden Flügeln auf Vorbeikommende zu.
   look: large grey, brown and blue calico butterfly flat on bark, with ringed hindwing eyespots
 
 Hamadryas laodamia:
@@ -2966,6 +3271,11 @@ Heliconius erato:
   regions: [central-america, south-america]
   habitats: [tropical-forests]
   danger: mild
+  behaviour:
+    en: Like a postman, it follows the same round of flowers every day. It eats pollen as well as nectar, which lets it live for months.
+    fr: Comme un facteur, il fait chaque jour la même tournée de fleurs. Il mange du pollen en plus du nectar, ce qui lui permet de vivre des mois.
+    es: Como un cartero, hace cada día la misma ronda de flores. Come polen además de néctar, y por eso vive varios meses.
+    de: Wie ein Postbote macht er jeden Tag dieselbe Runde von Blüte zu Blüte. Er frisst neben Nektar auch Pollen und lebt dadurch monatelang.
   look: long-winged black butterfly with a red forewing band and often a yellow hindwing stripe
   forms:
     upperside: long-winged black butterfly with a red forewing band and a yellow hindwing stripe
@@ -3008,6 +3318,11 @@ Hermeuptychia hermes:
   regions: [central-america, south-america]
   habitats: [pastures, tropical-forests]
   danger: harmless
+  behaviour:
+    en: This small brown butterfly hops over shady grass in tropical America. DNA tests showed that several look-alike species had been hiding under its name.
+    fr: Ce petit papillon brun sautille sur l'herbe ombragée d'Amérique tropicale. L'ADN a montré que plusieurs espèces sosies se cachaient sous son nom.
+    es: Esta mariposita parda brinca sobre la hierba sombreada de la América tropical. El ADN reveló que bajo su nombre se escondían varias especies casi iguales.
+    de: Dieser kleine braune Falter hüpft im tropischen Amerika über schattiges Gras. Erbgut-Tests zeigten, dass sich unter seinem Namen mehrere Doppelgänger verbargen.
   look: small grey-brown butterfly with two thin lines and a row of ringed eyespots underneath
 
 Hermeuptychia hermybius:
@@ -3048,6 +3363,11 @@ Hestina assimilis:
   regions: [northern-asia, southern-asia]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Red rings hem its hindwings like a skirt, and it drinks tree sap with a yellow tongue. Its horned caterpillars eat hackberry leaves.
+    fr: Des anneaux rouges ourlent ses ailes arrière comme une jupe, et il boit la sève avec une trompe jaune. Ses chenilles cornues mangent les feuilles du micocoulier.
+    es: Unos anillos rojos ribetean sus alas traseras como una falda, y bebe savia con una trompa amarilla. Sus orugas cornudas comen hojas de almez.
+    de: Rote Ringe säumen seine Hinterflügel wie einen Rock, und er trinkt Baumsaft mit gelbem Rüssel. Seine gehörnten Raupen fressen Zürgelbaumblätter.
   look: black-veined greenish-white butterfly with red rings along the hindwing edge and a yellow tongue
 
 Hestina persimilis:
@@ -3139,6 +3459,11 @@ Hipparchia semele:
   regions: [europe]
   habitats: [heaths, coasts, dry-grassland]
   danger: harmless
+  behaviour:
+    en: It lands on bare ground, tucks away its eyespots and vanishes. It even leans towards the sun, so that it casts hardly any shadow.
+    fr: Il se pose sur le sol nu, rentre ses ocelles et disparaît. Il se penche même vers le soleil, si bien qu'il ne fait presque pas d'ombre.
+    es: Se posa en el suelo desnudo, esconde sus ocelos y desaparece. Hasta se inclina hacia el sol, de modo que casi no da sombra.
+    de: Er landet auf kahlem Boden, versteckt seine Augenflecken und verschwindet. Er neigt sich sogar zur Sonne, sodass er kaum Schatten wirft.
   look: closed-winged butterfly with a marbled grey hindwing and two eyespots on an orange forewing
 
 Hipparchia statilinus:
@@ -3148,6 +3473,11 @@ Hipparchia statilinus:
   regions: [europe, north-africa-middle-east]
   habitats: [dry-grassland, sandy-ground]
   danger: harmless
+  behaviour:
+    en: It flies late in the summer, in hot, sandy or stony places with scattered trees. Its dusky grey wings are hard to spot on the ground or on bark.
+    fr: Il vole tard en été, dans les lieux chauds, sableux ou pierreux, aux arbres épars. Ses ailes gris sombre se voient mal sur le sol ou l'écorce.
+    es: Vuela al final del verano en lugares cálidos, arenosos o pedregosos, con árboles dispersos. Sus alas gris oscuro apenas se ven en el suelo o la corteza.
+    de: Er fliegt spät im Sommer an heißen, sandigen oder steinigen Orten mit einzelnen Bäumen. Seine düstergrauen Flügel sind auf Boden und Rinde kaum zu sehen.
   look: dusky grey-brown butterfly with two yellow-ringed eyespots and two white dots under the forewing
 
 Hipparchia syriaca:
@@ -3169,6 +3499,11 @@ Historis odius:
   regions: [central-america, south-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: This big, powerful flier swoops down from the treetops for rotting mangoes and bananas. Its spiny caterpillars live on cecropia trees.
+    fr: Ce grand voilier puissant plonge de la cime des arbres vers les mangues et les bananes pourries. Ses chenilles épineuses vivent sur le bois-canon.
+    es: Esta voladora grande y potente baja de las copas en busca de mangos y plátanos podridos. Sus orugas espinosas viven en los guarumos.
+    de: Dieser große, kräftige Flieger stürzt für faule Mangos und Bananen aus den Baumkronen herab. Seine dornigen Raupen leben auf Ameisenbäumen.
   look: very large butterfly with orange forewing bases, hooked black tips and a leaf-like underside
 
 Hypanartia:
@@ -3213,6 +3548,11 @@ Hypocysta metirius:
   regions: [australia]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: It bobs weakly over the grass at forest edges in eastern Australia. When it basks, it shows an orange patch and an eyespot on each hindwing.
+    fr: Il sautille mollement sur l'herbe des lisières de l'est de l'Australie. Au soleil, il montre une tache orange et un ocelle sur chaque aile arrière.
+    es: Brinca débilmente sobre la hierba en los bordes del bosque del este de Australia. Al tomar el sol enseña una mancha naranja y un ocelo en cada ala trasera.
+    de: Er hüpft an Ostaustraliens Waldrändern matt über das Gras. Beim Sonnen zeigt er auf jedem Hinterflügel ein oranges Feld und einen Augenfleck.
   look: small brown butterfly with an orange hindwing patch and two silver-ringed eyespots underneath
 
 Hypolimnas:
@@ -3369,6 +3709,11 @@ Ideopsis similis:
   regions: [northern-asia, southern-asia]
   habitats: [woods, gardens]
   danger: mild
+  behaviour:
+    en: Its pale blue streaks look like tinted glass. On Japan's southern islands, groups spend cold days hanging together from twigs.
+    fr: Ses stries bleu pâle ressemblent à du verre teinté. Dans les îles du sud du Japon, ils passent les jours froids suspendus en groupe aux brindilles.
+    es: Sus rayas azul claro parecen de vidrio teñido. En las islas del sur de Japón pasan los días fríos colgadas en grupo de las ramitas.
+    de: Seine hellblauen Streifen wirken wie getöntes Glas. Auf Japans südlichen Inseln hängen sie an kalten Tagen in Gruppen an Zweigen.
   look: dark brown butterfly with translucent pale blue streaks and a thin line along the forewing edge
 
 Ideopsis vulgaris:
@@ -3489,6 +3834,11 @@ Junonia genoveva:
   regions: [south-america]
   habitats: [meadows, pastures]
   danger: harmless
+  behaviour:
+    en: This South American buckeye basks on bare ground with its big eyespots on show. It is so like its relatives that scientists swapped their names around for years.
+    fr: Ce papillon sud-américain se chauffe sur le sol nu en montrant ses gros ocelles. Il ressemble tant à ses cousins que les savants ont longtemps mélangé leurs noms.
+    es: Esta mariposa sudamericana toma el sol en el suelo luciendo sus grandes ocelos. Se parece tanto a sus parientes que los científicos confundieron sus nombres durante años.
+    de: Dieser Südamerikaner sonnt sich auf kahlem Boden und zeigt seine großen Augenflecken. Er gleicht seinen Verwandten so sehr, dass Forscher die Namen jahrelang vertauschten.
   look: brown butterfly with eyespots, orange bars and a pale orange-tinted forewing band
 
 Junonia gregorii:
@@ -3519,6 +3869,11 @@ Junonia hierta:
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
   habitats: [dry-grassland, scrub]
   danger: harmless
+  behaviour:
+    en: Yellow and black with a spot of blue, it looks like a pansy dropped on the path. It loves hot, dry, stony ground in Africa and Asia.
+    fr: Jaune et noir avec une tache bleue, il ressemble à une pensée tombée sur le chemin. Il aime les sols chauds, secs et pierreux d'Afrique et d'Asie.
+    es: Amarilla y negra con una mancha azul, parece un pensamiento caído en el camino. Le encantan los suelos cálidos, secos y pedregosos de África y Asia.
+    de: Gelb und schwarz mit einem blauen Fleck gleicht er einem Stiefmütterchen auf dem Weg. Er liebt heißen, trockenen, steinigen Boden in Afrika und Asien.
   look: butterfly with big yellow patches, black borders and a blue spot on each hindwing
 
 Junonia iphita:
@@ -3556,6 +3911,11 @@ Junonia natalica:
   regions: [sub-saharan-africa]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: While many African pansies love open ground, this brown one prefers shady woodland. White spots near its wing tips give it away, but shut it looks like a dead leaf.
+    fr: Ses cousins d'Afrique aiment le plein soleil, mais lui préfère les bois ombragés. Des taches blanches au bout des ailes le trahissent ; fermé, c'est une feuille morte.
+    es: Sus parientes africanas aman el campo abierto, pero ella prefiere el bosque sombreado. La delatan unas manchas blancas en las puntas; cerrada parece una hoja seca.
+    de: Viele afrikanische Verwandte lieben offenes Land, er zieht schattigen Wald vor. Weiße Flecken an den Flügelspitzen verraten ihn, geschlossen gleicht er einem welken Blatt.
   look: brown butterfly with white forewing spots, orange-red bars and small reddish eyespots
 
 Junonia neildi:
@@ -3572,6 +3932,11 @@ Junonia oenone:
   regions: [sub-saharan-africa]
   habitats: [gardens, scrub]
   danger: harmless
+  behaviour:
+    en: A patch of deep blue shines on each black hindwing. In African gardens the male picks a spot on a path or lawn and chases off every butterfly that passes.
+    fr: Une tache bleu profond brille sur chaque aile arrière noire. Dans les jardins d'Afrique, le mâle choisit un coin d'allée ou de pelouse et chasse tout papillon qui passe.
+    es: Una mancha azul intenso brilla en cada ala trasera negra. En los jardines de África, el macho elige un trozo de camino o césped y echa a toda mariposa que pase.
+    de: Auf jedem schwarzen Hinterflügel glänzt ein tiefblauer Fleck. In Afrikas Gärten besetzt das Männchen ein Stück Weg oder Rasen und verjagt jeden Falter.
   look: black butterfly with a big blue hindwing patch, white forewing marks and red-ringed eyespots
 
 Junonia orithya:
@@ -3609,6 +3974,11 @@ Junonia terea:
   regions: [sub-saharan-africa]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: A broad yellow-orange band crosses its brown wings like a soldier's sash. It flies low along paths and clearings in Africa's forests.
+    fr: Une large bande jaune orangé barre ses ailes brunes comme l'écharpe d'un soldat. Il vole bas le long des chemins et des clairières des forêts d'Afrique.
+    es: Una ancha banda amarilla anaranjada cruza sus alas pardas como la faja de un soldado. Vuela bajo por caminos y claros de los bosques de África.
+    de: Ein breites gelboranges Band zieht über seine braunen Flügel wie eine Soldatenschärpe. Er fliegt niedrig über Wege und Lichtungen in Afrikas Wäldern.
   look: dark brown butterfly with a broad yellow-orange band and tiny hindwing eyespots
 
 Junonia vestina:
@@ -3663,6 +4033,11 @@ Kaniska canace:
   regions: [northern-asia, southern-asia]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: A sky-blue band runs around its ragged, dark wings. It drinks tree sap, and in cool countries it sleeps through the winter disguised as bark.
+    fr: Une bande bleu ciel fait le tour de ses ailes sombres et découpées. Il boit la sève et, dans les pays frais, dort tout l'hiver déguisé en écorce.
+    es: Una banda celeste rodea sus alas oscuras y recortadas. Bebe savia y, en países fríos, duerme todo el invierno disfrazada de corteza.
+    de: Ein himmelblaues Band läuft um seine zackigen, dunklen Flügel. Er trinkt Baumsaft und verschläft in kühlen Ländern den Winter als Rinde getarnt.
   look: jagged blue-black butterfly with a pale blue outer band and a bark-like underside
 
 Kirinia:
@@ -3732,6 +4107,11 @@ Lebadea martha:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: The male's long forewings look as if their tips had been dipped in white paint. He basks on leaves at sunny forest edges in South-East Asia.
+    fr: Les longues ailes avant du mâle semblent trempées dans la peinture blanche. Il se chauffe sur les feuilles des lisières ensoleillées d'Asie du Sud-Est.
+    es: Las largas alas delanteras del macho parecen mojadas en pintura blanca por la punta. Toma el sol en las hojas de los bordes del bosque del sudeste asiático.
+    de: Die langen Vorderflügel des Männchens sehen aus wie mit der Spitze in weiße Farbe getaucht. Es sonnt sich auf Blättern an Südostasiens Waldrändern.
   look: tawny-brown butterfly with a narrow white band, zigzag lines and white-tipped pointed forewings
 
 Lethe:
@@ -3780,6 +4160,11 @@ Lethe confusa:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: A slanting white band shows on its brown wings as it jerks through the shade. It lives in Asian hill forests, where its caterpillars eat grasses.
+    fr: Une bande blanche oblique marque ses ailes brunes quand il zigzague dans l'ombre. Il vit dans les forêts des collines d'Asie, où ses chenilles mangent des graminées.
+    es: Una banda blanca inclinada destaca en sus alas pardas mientras zigzaguea por la sombra. Vive en bosques de colinas de Asia, donde sus orugas comen hierbas.
+    de: Ein schräges weißes Band leuchtet auf seinen braunen Flügeln, wenn er durch den Schatten zuckt. Er lebt in Asiens Bergwäldern, wo seine Raupen Gräser fressen.
   look: brown butterfly with a slanting white forewing band, lilac lines and ringed eyespots
 
 Lethe creola:
@@ -3798,6 +4183,11 @@ Lethe europa:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: It hides in bamboo thickets by day and comes out at dawn and dusk. Its caterpillars eat bamboo leaves, while the adult likes rotting fruit.
+    fr: Il se cache le jour dans les bambous et sort à l'aube et au crépuscule. Ses chenilles mangent les feuilles de bambou, et l'adulte aime les fruits pourris.
+    es: De día se esconde entre los bambúes y sale al amanecer y al anochecer. Sus orugas comen hojas de bambú, y a la adulta le gusta la fruta podrida.
+    de: Tagsüber versteckt er sich im Bambusdickicht und kommt in der Dämmerung heraus. Seine Raupen fressen Bambusblätter, der Falter mag faules Obst.
   look: brown butterfly with a straight white line and a chain of large smeared eyespots underneath
 
 Lethe eurydice:
@@ -3807,6 +4197,11 @@ Lethe eurydice:
   regions: [western-north-america, eastern-north-america]
   habitats: [marshes]
   danger: harmless
+  behaviour:
+    en: It weaves weakly through open sedge marshes and seldom leaves them. Its green caterpillar has red-tipped horns on its head.
+    fr: Il se faufile mollement dans les marais à laîches et les quitte rarement. Sa chenille verte porte sur la tête des cornes à bout rouge.
+    es: Se cuela con vuelo débil por los pantanos de juncias y rara vez los deja. Su oruga verde lleva en la cabeza cuernos de punta roja.
+    de: Er schlängelt sich matt durch offene Seggensümpfe und verlässt sie selten. Seine grüne Raupe trägt Hörner mit roten Spitzen am Kopf.
   look: pale brown marsh butterfly with rows of eyespots and a jagged dark line underneath
 
 Lethe mekara:
@@ -3818,6 +4213,11 @@ Lethe portlandia:
   regions: [eastern-north-america]
   habitats: [woods, marshes]
   danger: harmless
+  behaviour:
+    en: It lives in shady southern swamps of the United States, among the wild bamboo called cane. It skips flowers for sap and rotting fruit, and often flies at dusk.
+    fr: Il vit dans les marais ombragés du sud des États-Unis, parmi les bambous sauvages. Il délaisse les fleurs pour la sève et les fruits pourris, et vole souvent au crépuscule.
+    es: Vive en pantanos sombríos del sur de Estados Unidos, entre cañas de bambú silvestre. Cambia las flores por savia y fruta podrida, y suele volar al anochecer.
+    de: Er lebt in schattigen Sümpfen der südlichen USA zwischen wildem Bambus. Statt Blüten sucht er Baumsaft und faules Obst und fliegt oft in der Dämmerung.
   look: pearly brown butterfly with rows of yellow-ringed eyespots and all-orange antenna clubs
 
 Lethe rohria:
@@ -3845,6 +4245,11 @@ Lexias pardalis:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: The female's yellow spots hide her in the dappled light of the forest floor. The male is black with a blue border, and both feast on fallen fruit.
+    fr: Les taches jaunes de la femelle la cachent dans la lumière mouchetée du sous-bois. Le mâle est noir bordé de bleu, et tous deux se régalent de fruits tombés.
+    es: Las motas amarillas de la hembra la ocultan entre las luces del suelo de la selva. El macho es negro con borde azul, y ambos se dan banquetes de fruta caída.
+    de: Die gelben Tupfen tarnen das Weibchen im Lichtgesprenkel des Waldbodens. Das Männchen ist schwarz mit blauem Rand, und beide laben sich an Fallobst.
   look: black butterfly with blue-green borders, or brown with many yellow spots, and orange antenna tips
 
 Libythea:
@@ -3974,6 +4379,11 @@ Limenitis populi:
   regions: [europe, northern-asia]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: One of Europe's largest butterflies, it stays in the treetops except when males come down to puddles and dung. Its caterpillar winters in a rolled piece of aspen leaf.
+    fr: C'est l'un des plus grands papillons d'Europe ; il reste dans les cimes, sauf quand les mâles descendent aux flaques et aux crottes. Sa chenille hiverne dans un bout de feuille de tremble roulé.
+    es: Es de las mayores mariposas de Europa y vive en las copas, salvo cuando los machos bajan a charcos y estiércol. Su oruga inverna en un trozo enrollado de hoja de álamo temblón.
+    de: Er ist einer der größten Tagfalter Europas und bleibt in den Kronen, nur die Männchen kommen zu Pfützen und Kot herab. Seine Raupe überwintert in einem gerollten Stück Espenblatt.
   look: very large dark butterfly with white spots, orange marginal crescents and an orange underside
 
 Limenitis reducta:
@@ -4004,6 +4414,11 @@ Limenitis weidemeyerii:
   regions: [western-north-america]
   habitats: [streams, mountains]
   danger: harmless
+  behaviour:
+    en: The black and white males guard streamsides in the Rocky Mountains and dash out at anything that flies by. The caterpillar, on willow or aspen, looks like a bird dropping.
+    fr: Les mâles noir et blanc gardent les bords de ruisseaux des Rocheuses et foncent sur tout ce qui vole. La chenille, sur un saule ou un tremble, imite une fiente d'oiseau.
+    es: Los machos, blancos y negros, vigilan los arroyos de las Rocosas y se lanzan tras todo lo que vuela. La oruga, en sauces o álamos, parece un excremento de ave.
+    de: Die schwarz-weißen Männchen bewachen Bachufer in den Rocky Mountains und stürzen sich auf alles, was fliegt. Die Raupe an Weide oder Espe sieht aus wie Vogelkot.
   look: large black butterfly with a broad white band and small white marginal dots
   forms:
     upperside: large black butterfly with a broad white band and small white marginal dots
@@ -4093,6 +4508,11 @@ Marpesia chiron:
   regions: [central-america, south-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: With its dagger-like tails it could be taken for a small swallowtail. The striped males crowd on wet sand, and the caterpillars eat leaves of the fig family.
+    fr: Avec ses queues en poignard, on le prendrait pour un petit machaon. Les mâles rayés se pressent sur le sable mouillé, et les chenilles mangent des cousins du figuier.
+    es: Con sus colas como dagas podría pasar por una pequeña cola de golondrina. Los machos rayados se agolpan en la arena mojada, y las orugas comen parientes de la higuera.
+    de: Mit seinen Dolchschwänzen könnte man ihn für einen kleinen Schwalbenschwanz halten. Die gestreiften Männchen drängen sich auf nassem Sand, die Raupen fressen Feigengewächse.
   look: long-tailed brown butterfly with dark lengthwise stripes and a whitish inner underside
   forms:
     upperside: long-tailed brown butterfly with dark lengthwise stripes on open wings
@@ -4162,6 +4582,11 @@ Mechanitis polymnia:
   regions: [central-america, south-america]
   habitats: [tropical-forests]
   danger: mild
+  behaviour:
+    en: Its chrysalis shines like polished metal and mirrors the leaves around it. The slow, tiger-striped adult tastes so bad that birds leave it alone.
+    fr: Sa chrysalide brille comme du métal poli et reflète les feuilles voisines. L'adulte, lent et tigré, a si mauvais goût que les oiseaux le laissent tranquille.
+    es: Su crisálida brilla como metal pulido y refleja las hojas de alrededor. La adulta, lenta y atigrada, sabe tan mal que las aves la dejan en paz.
+    de: Seine Puppe glänzt wie poliertes Metall und spiegelt die Blätter ringsum. Der langsame, getigerte Falter schmeckt so schlecht, dass Vögel ihn in Ruhe lassen.
   look: slender long-winged butterfly with orange, black and yellow tiger stripes and yellowish antennae
 
 Megisto cymela:
@@ -4183,6 +4608,11 @@ Megisto rubricata:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [woods, scrub]
   danger: harmless
+  behaviour:
+    en: A coppery red glow on its brown wings shows as it bounces along. It keeps to the shade of oaks and junipers in the dry south-western United States and Mexico.
+    fr: Une lueur rouge cuivré paraît sur ses ailes brunes quand il vole par bonds. Il reste à l'ombre des chênes et des genévriers du sud-ouest des États-Unis et du Mexique.
+    es: Un rubor cobrizo asoma en sus alas pardas cuando vuela a saltos. Se queda a la sombra de encinos y enebros en el suroeste de Estados Unidos y en México.
+    de: Beim hüpfenden Flug zeigt sich ein kupferroter Schein auf seinen braunen Flügeln. Er bleibt im Schatten von Eichen und Wacholdern im Südwesten der USA und in Mexiko.
   look: brown butterfly with a coppery red flush and one eyespot on each wing
 
 Melanargia:
@@ -4224,6 +4654,11 @@ Melanargia lachesis:
   regions: [europe]
   habitats: [dry-grassland, meadows]
   danger: harmless
+  behaviour:
+    en: It is a whiter version of the Marbled White, found in Spain, Portugal and southern France. Despite its colour it belongs with the browns, and its caterpillars eat grass.
+    fr: C'est un Demi-deuil en plus blanc, qui vit en Espagne, au Portugal et dans le sud de la France. Malgré sa couleur, c'est un satyre, et ses chenilles mangent de l'herbe.
+    es: Es más blanca que la medioluto norteña y vive en España, Portugal y el sur de Francia. Pese a su color es pariente de las mariposas pardas, y sus orugas comen hierba.
+    de: Er ist ein weißeres Schachbrett aus Spanien, Portugal und Südfrankreich. Trotz seiner Farbe gehört er zu den Augenfaltern, und seine Raupen fressen Gras.
   look: mostly white butterfly with black marbling concentrated towards the wing edges
   forms:
     upperside: white butterfly with black marbling towards the edges of its open wings
@@ -4270,6 +4705,11 @@ Melanitis phedima:
   regions: [northern-asia, southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: All day it sits among dead leaves on the forest floor, and it starts to fly as the light fades. It is darker than the Common Evening Brown and keeps more to the woods.
+    fr: Tout le jour, il reste parmi les feuilles mortes du sous-bois, et il s'envole quand la lumière baisse. Il est plus sombre et plus forestier que son cousin des jardins.
+    es: Pasa el día entre la hojarasca del bosque y echa a volar cuando cae la luz. Es más oscura y más de bosque que su pariente de los jardines.
+    de: Den ganzen Tag sitzt er im Laub am Waldboden und fliegt erst, wenn das Licht schwindet. Er ist dunkler als sein Verwandter aus den Gärten und bleibt mehr im Wald.
   look: very dark brown angular butterfly with a dead-leaf underside and tiny eyespots
 
 Melitaea:
@@ -4289,6 +4729,11 @@ Melitaea athalia:
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [woods, meadows]
   danger: harmless
+  behaviour:
+    en: In England it was called the woodman's follower, because it moves into freshly cut clearings. There its caterpillars find cow-wheat and plantain.
+    fr: En Angleterre, on disait qu'il suivait le bûcheron, car il s'installe dans les coupes fraîches. Ses chenilles y trouvent mélampyre et plantain.
+    es: En Inglaterra decían que seguía al leñador, porque se instala en los claros recién talados. Allí sus orugas encuentran melampiro y llantén.
+    de: In England hieß es, er folge dem Holzfäller, denn er zieht auf frische Waldschläge. Dort finden seine Raupen Wachtelweizen und Wegerich.
   look: orange butterfly with an even dark brown grid and cream and orange bands underneath
 
 Melitaea celadussa:
@@ -4430,6 +4875,11 @@ Microtia elva:
   regions: [western-north-america, central-america]
   habitats: [scrub, tropical-forests]
   danger: harmless
+  behaviour:
+    en: This little black elf wears broad orange bars on its narrow wings. It flutters low along paths in the dry forests of Mexico and Central America, mostly in the rainy season.
+    fr: Ce petit lutin noir porte de larges barres orange sur ses ailes étroites. Il volette bas dans les forêts sèches du Mexique et d'Amérique centrale, surtout à la saison des pluies.
+    es: Este duendecillo negro lleva anchas barras naranjas en sus alas estrechas. Vuela bajo por las selvas secas de México y Centroamérica, sobre todo en época de lluvias.
+    de: Dieser kleine schwarze Kobold trägt breite orange Balken auf schmalen Flügeln. Er flattert vor allem zur Regenzeit niedrig durch die Trockenwälder Mexikos und Mittelamerikas.
   look: tiny black butterfly with rounded wings crossed by broad yellow-orange bars
 
 Mimathyma:
@@ -4446,6 +4896,11 @@ Minois dryas:
   regions: [europe, northern-asia]
   habitats: [meadows, marshes]
   danger: harmless
+  behaviour:
+    en: Two eyespots with sky-blue centres look out from each dark forewing. It flaps slowly over tall grass in late summer, on damp meadows as well as dry slopes.
+    fr: Deux ocelles au cœur bleu ciel te regardent sur chaque aile avant sombre. En fin d'été, il vole lentement sur les hautes herbes des prés humides comme des coteaux secs.
+    es: Dos ocelos de centro celeste miran desde cada oscura ala delantera. A finales de verano aletea despacio sobre la hierba alta, en prados húmedos y laderas secas.
+    de: Zwei Augenflecken mit himmelblauem Kern blicken von jedem dunklen Vorderflügel. Im Spätsommer flattert er langsam über hohes Gras, auf Feuchtwiesen wie an trockenen Hängen.
   look: large dark brown butterfly with two blue-centred eyespots on each forewing
 
 Moduza procris:
@@ -4453,6 +4908,11 @@ Moduza procris:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Red-brown with a row of big white spots, it glides fast through forest clearings. Its young caterpillar builds a barrier of its own droppings to keep ants away.
+    fr: Brun-rouge avec un rang de grosses taches blanches, il plane vite dans les clairières. Sa jeune chenille bâtit une barrière de crottes pour écarter les fourmis.
+    es: Rojiza con una fila de grandes manchas blancas, planea veloz por los claros. Su oruga joven levanta una barrera con sus excrementos para alejar a las hormigas.
+    de: Rotbraun mit einer Reihe großer weißer Flecken gleitet er schnell über Lichtungen. Seine junge Raupe baut aus ihrem Kot eine Sperre gegen Ameisen.
   look: reddish-brown butterfly with a band of large white spots and black marginal marks
 
 Morpho:
@@ -4539,6 +4999,11 @@ Mycalesis mineus:
   regions: [southern-asia]
   habitats: [woods, meadows]
   danger: harmless
+  behaviour:
+    en: In Asia's rainy months it wears a row of bold eyespots, and in the dry months only dots. It hops through shady grass and seldom rises above your knees.
+    fr: Pendant la mousson, il porte un rang de gros ocelles, et en saison sèche de simples points. Il sautille dans l'herbe ombragée d'Asie, rarement plus haut que tes genoux.
+    es: En los meses de lluvia de Asia luce una fila de grandes ocelos, y en los secos, solo puntitos. Brinca por la hierba sombreada y rara vez sube más que tus rodillas.
+    de: In Asiens Regenzeit trägt er eine Reihe kräftiger Augenflecken, in der Trockenzeit nur Punkte. Er hüpft durch schattiges Gras, selten höher als deine Knie.
   look: brown butterfly with a straight white line and a row of ringed eyespots underneath
 
 Mycalesis mucianus:
@@ -4590,6 +5055,11 @@ Myscelia ethusa:
   regions: [eastern-north-america, central-america]
   habitats: [tropical-forests, scrub]
   danger: harmless
+  behaviour:
+    en: Electric blue stripes light up its open wings. When it closes them on a tree trunk, it turns into a piece of bark.
+    fr: Des rayures bleu électrique illuminent ses ailes ouvertes. Quand il les ferme sur un tronc, il se change en morceau d'écorce.
+    es: Unas rayas azul eléctrico iluminan sus alas abiertas. Cuando las cierra sobre un tronco, se convierte en un trozo de corteza.
+    de: Leuchtend blaue Streifen erhellen seine offenen Flügel. Schließt er sie an einem Stamm, wird er zu einem Stück Rinde.
   look: black butterfly with shining blue stripes and white spots near the squared wing tips
 
 Myscelia orsis:
@@ -4683,6 +5153,11 @@ Neptis sappho:
   regions: [europe, northern-asia, southern-asia]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: It gives a flick of its striped wings and then glides with them held flat. In Europe its caterpillars eat spring pea, and have also taken to false acacia trees.
+    fr: Il donne un coup de ses ailes rayées, puis plane en les tenant à plat. En Europe, ses chenilles mangent la gesse printanière et ont aussi adopté le robinier.
+    es: Da un golpe con sus alas rayadas y luego planea con ellas planas. En Europa sus orugas comen almortas de bosque y también se han aficionado a la falsa acacia.
+    de: Er schlägt kurz mit den gestreiften Flügeln und gleitet dann flach dahin. In Europa fressen seine Raupen Frühlings-Platterbse und inzwischen auch Robinie.
   look: black butterfly with two white hindwing bands, a white forewing streak and a rusty underside
 
 Neptis soma:
@@ -4783,6 +5258,11 @@ Nymphalis polychloros:
   habitats: [woods, orchards]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: It sleeps through the winter in hollow trees and woodpiles, then drinks from willow catkins in early spring. Its spiny caterpillars live together on elm, willow and cherry trees.
+    fr: Il dort tout l'hiver dans un arbre creux ou un tas de bois, puis butine les chatons de saule. Ses chenilles épineuses vivent en groupe sur les ormes, les saules et les cerisiers.
+    es: Duerme todo el invierno en troncos huecos y leñeras, y luego liba en los sauces en flor. Sus orugas espinosas viven en grupo en olmos, sauces y cerezos.
+    de: Er verschläft den Winter in hohlen Bäumen und Holzstapeln und saugt dann an Weidenkätzchen. Seine dornigen Raupen leben gesellig auf Ulmen, Weiden und Kirschbäumen.
   look: large dull orange jagged butterfly with black blotches, dark legs and a bark-like underside
   forms:
     upperside: dull orange jagged butterfly with black blotches and dark borders with blue crescents
@@ -4794,6 +5274,11 @@ Nymphalis xanthomelas:
   habitats: [woods, streams]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Pale legs tell it from the dark-legged Large Tortoiseshell. In some years it pours west across Europe, and in 2014 it even reached England.
+    fr: Ses pattes claires le distinguent de la Grande Tortue, aux pattes sombres. Certaines années, il déferle vers l'ouest de l'Europe, et en 2014 il a même atteint l'Angleterre.
+    es: Sus patas claras la distinguen de la olmera, que las tiene oscuras. Algunos años avanza en masa hacia el oeste de Europa, y en 2014 llegó hasta Inglaterra.
+    de: Helle Beine unterscheiden ihn vom dunkelbeinigen Großen Fuchs. In manchen Jahren strömt er westwärts durch Europa, 2014 sogar bis nach England.
   look: large jagged bright orange butterfly with black blotches, a white tip mark and pale legs
   forms:
     upperside: bright orange jagged butterfly with black blotches, broad dark borders and white tip marks
@@ -4885,6 +5370,11 @@ Orsotriaena medus:
   regions: [southern-asia, australia]
   habitats: [meadows, tropical-forests]
   danger: harmless
+  behaviour:
+    en: One straight white line crosses its dark underside, as if drawn with a ruler. It flies weakly in damp grass, and its caterpillars sometimes eat rice.
+    fr: Une ligne blanche bien droite traverse son dessous sombre, comme tracée à la règle. Il vole mollement dans l'herbe humide, et ses chenilles mangent parfois du riz.
+    es: Una línea blanca y recta cruza su envés oscuro, como trazada con regla. Vuela débilmente entre la hierba húmeda, y sus orugas a veces comen arroz.
+    de: Eine gerade weiße Linie quert seine dunkle Unterseite wie mit dem Lineal gezogen. Er fliegt matt durch feuchtes Gras, und seine Raupen fressen manchmal Reis.
   look: dark brown butterfly with one straight white stripe and five eyespots underneath
 
 Ortilia:
@@ -4961,6 +5451,11 @@ Parantica aglea:
   regions: [southern-asia]
   habitats: [tropical-forests, gardens]
   danger: mild
+  behaviour:
+    en: Light shines through the glassy streaks on its wings as it floats along. Its chrysalis is green, with shining spots like drops of metal.
+    fr: La lumière traverse les stries vitreuses de ses ailes quand il flotte dans l'air. Sa chrysalide est verte, avec des taches brillantes comme des gouttes de métal.
+    es: La luz atraviesa las rayas vidriosas de sus alas mientras flota en el aire. Su crisálida es verde, con manchas brillantes como gotas de metal.
+    de: Licht scheint durch die glasigen Streifen seiner Flügel, wenn er dahinschwebt. Seine Puppe ist grün, mit glänzenden Flecken wie Metalltropfen.
   look: dark butterfly with translucent bluish-white streaks and rows of spots
 
 Parantica agleoides:
@@ -5035,6 +5530,11 @@ Parthenos sylvia:
   regions: [southern-asia, australia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: It sails fast on stiff wings, with white patches like the sails of a clipper ship. Depending on where it lives, it is blue, green or bronze.
+    fr: Il file sur ses ailes raides, aux taches blanches comme les voiles d'un navire. Selon la région, il est bleu, vert ou bronze.
+    es: Navega veloz con las alas rígidas, con manchas blancas como las velas de un barco. Según dónde viva, es azul, verde o color bronce.
+    de: Er segelt schnell auf steifen Flügeln, deren weiße Flecken Schiffssegeln gleichen. Je nach Heimat ist er blau, grün oder bronzefarben.
   look: large striped blue, green or bronze butterfly with big glassy white forewing spots
 
 Paryphthimoides poltys:
@@ -5056,6 +5556,11 @@ Phaedyma columella:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: It glides on flat black and white wings at forest edges and in Asian parks. The white band on its hindwing stops short of the front edge.
+    fr: Il plane sur ses ailes noir et blanc le long des lisières et dans les parcs d'Asie. La bande blanche de son aile arrière s'arrête avant le bord.
+    es: Planea con sus alas blancas y negras por bordes de bosque y parques de Asia. La banda blanca de su ala trasera se corta antes de llegar al borde.
+    de: Er gleitet auf flachen schwarz-weißen Flügeln an Waldrändern und durch Asiens Parks. Das weiße Band auf dem Hinterflügel endet vor dem Vorderrand.
   look: black butterfly with rounded white spots and a white hindwing band stopping short of the edge
 
 Phaedyma shepherdi:
@@ -5138,6 +5643,11 @@ Phyciodes graphica:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [scrub, dry-grassland]
   danger: harmless
+  behaviour:
+    en: Fine black lines cover its orange wings like a pen drawing. It flies close to the ground in dry mesquite country and along roadsides, from Texas southwards.
+    fr: De fines lignes noires couvrent ses ailes orange comme un dessin à la plume. Il vole au ras du sol dans les brousses sèches et au bord des routes, du Texas vers le sud.
+    es: Finas líneas negras cubren sus alas naranjas como un dibujo a pluma. Vuela a ras de suelo en mezquitales secos y orillas de caminos, de Texas hacia el sur.
+    de: Feine schwarze Linien bedecken seine orangen Flügel wie eine Federzeichnung. Er fliegt von Texas südwärts dicht am Boden durch trockenes Buschland und an Straßenrändern.
   look: small orange butterfly with an even net of fine black lines and hindwing dots
   forms:
     upperside: small orange butterfly evenly netted with fine black lines and hindwing dots
@@ -5270,6 +5780,11 @@ Polygonia c-aureum:
   regions: [northern-asia, southern-asia]
   habitats: [meadows, scrub]
   danger: harmless
+  behaviour:
+    en: Its Latin name means golden C, after the little mark under its hindwing. Its caterpillars fold the leaves of wild Japanese hop into tents.
+    fr: Son nom latin signifie « C doré », à cause de la petite marque sous son aile arrière. Ses chenilles plient en tente les feuilles du houblon du Japon.
+    es: Su nombre latino significa «C dorada», por la marquita bajo su ala trasera. Sus orugas doblan las hojas del lúpulo japonés como tiendas de campaña.
+    de: Sein lateinischer Name bedeutet „goldenes C“, nach dem Zeichen unter dem Hinterflügel. Seine Raupen falten Blätter des Japanischen Hopfens zu Zelten.
   look: jagged yellow-orange butterfly with black spots, some dusted blue, and a pale C underneath
 
 Polygonia comma:
@@ -5320,6 +5835,11 @@ Polygonia gracilis:
   regions: [western-north-america, eastern-north-america]
   habitats: [woods, mountains]
   danger: harmless
+  behaviour:
+    en: The outer half of its underside is frosty grey, like old weathered wood. It lives in northern and mountain forests, where its caterpillars eat wild currant leaves.
+    fr: La moitié extérieure de son dessous est gris givré, comme du vieux bois. Il vit dans les forêts du nord et des montagnes, où ses chenilles mangent des gadelliers sauvages.
+    es: La mitad exterior de su envés es gris escarcha, como madera vieja. Vive en bosques del norte y de montaña, donde sus orugas comen groselleros silvestres.
+    de: Die äußere Hälfte seiner Unterseite ist reifgrau wie verwittertes Holz. Er lebt in Wäldern des Nordens und der Berge, wo seine Raupen wilde Johannisbeeren fressen.
   look: ragged orange butterfly with a two-toned underside, frosty grey on the outer half
 
 Polygonia interrogationis:
@@ -5470,6 +5990,11 @@ Pyronia bathseba:
   regions: [europe, north-africa-middle-east]
   habitats: [scrub]
   danger: harmless
+  behaviour:
+    en: A cream stripe and a row of eyespots decorate its hindwing. It flies from late spring among the bushes of Spain, Portugal, southern France and North Africa.
+    fr: Une bande crème et un rang d'ocelles ornent son aile arrière. Il vole dès la fin du printemps dans les garrigues d'Espagne, du Portugal, du Midi et d'Afrique du Nord.
+    es: Una lista crema y una fila de ocelos adornan su ala trasera. Vuela desde finales de primavera entre matorrales de España, Portugal, el sur de Francia y el norte de África.
+    de: Ein cremefarbener Streifen und eine Reihe Augenflecken zieren seinen Hinterflügel. Er fliegt ab dem späten Frühling im Gebüsch Spaniens, Portugals, Südfrankreichs und Nordafrikas.
   look: orange and brown butterfly with a cream stripe and row of eyespots under the hindwing
 
 Pyronia cecilia:
@@ -5481,6 +6006,11 @@ Pyronia cecilia:
   regions: [europe, north-africa-middle-east]
   habitats: [scrub, dry-grassland]
   danger: harmless
+  behaviour:
+    en: In the Mediterranean summer heat it slips into the shade of bushes. Unlike other gatekeepers, it has no eyespots under its marbled grey hindwing.
+    fr: Dans la chaleur de l'été méditerranéen, il se glisse à l'ombre des buissons. Contrairement à ses cousins, il n'a pas d'ocelles sous son aile arrière marbrée de gris.
+    es: Con el calor del verano mediterráneo se mete a la sombra de los arbustos. A diferencia de otros lobitos, no tiene ocelos bajo su ala trasera jaspeada de gris.
+    de: In der Sommerhitze am Mittelmeer schlüpft er in den Schatten der Büsche. Anders als andere Ochsenaugen hat er keine Augenflecken unter dem grau marmorierten Hinterflügel.
   look: orange brown-bordered butterfly with a double-pupilled eyespot and marbled grey hindwing underside without spots
   forms:
     upperside: orange butterfly with brown borders and a double-pupilled eyespot on each forewing
@@ -5564,6 +6094,11 @@ Siproeta epaphus:
   regions: [central-america, south-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: A white stripe divides its dark wings from their rusty orange tips. It flies along streams and forest edges in the hills of tropical America, and is a favourite in butterfly houses.
+    fr: Une raie blanche sépare ses ailes sombres de leurs pointes rouille. Il longe ruisseaux et lisières des collines d'Amérique tropicale, et on le voit souvent dans les serres à papillons.
+    es: Una raya blanca separa sus alas oscuras de las puntas color óxido. Vuela por arroyos y bordes de bosque en las sierras de la América tropical, y es habitual en los mariposarios.
+    de: Ein weißer Streifen trennt seine dunklen Flügel von den rostroten Spitzen. Er fliegt an Bächen und Waldrändern im Bergland des tropischen Amerika und oft in Schmetterlingshäusern.
   look: large blackish butterfly with a white band and rusty-orange outer forewings
 
 Siproeta stelenes:
@@ -5590,6 +6125,11 @@ Smyrna blomfildia:
   regions: [central-america, south-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Its underside is covered in swirls like marbled paper. It feeds on rotting fruit, and its spiny caterpillars eat tropical stinging nettles.
+    fr: Son dessous est couvert de volutes comme du papier marbré. Il boit aux fruits pourris, et ses chenilles épineuses mangent des orties tropicales.
+    es: Su envés está cubierto de remolinos, como papel jaspeado. Sorbe fruta podrida, y sus orugas espinosas comen ortigas tropicales.
+    de: Seine Unterseite ist voller Wirbel wie Marmorpapier. Er saugt an faulem Obst, und seine dornigen Raupen fressen tropische Brennnesseln.
   look: stout orange butterfly with black tips and a swirling marbled underside with eyespots
 
 Speyeria:
@@ -5656,6 +6196,11 @@ Speyeria callippe:
   regions: [western-north-america]
   habitats: [dry-grassland, scrub]
   danger: harmless
+  behaviour:
+    en: The males circle dry hilltops in the American West, looking for females. The caterpillars hatch in summer but eat nothing until violets sprout the next spring.
+    fr: Les mâles tournent autour des sommets secs de l'Ouest américain en quête de femelles. Les chenilles éclosent en été, mais jeûnent jusqu'aux violettes du printemps.
+    es: Los machos rondan las cimas secas del oeste norteamericano en busca de hembras. Las orugas nacen en verano, pero no comen hasta que brotan las violetas en primavera.
+    de: Die Männchen umkreisen auf Weibchensuche trockene Kuppen im Westen Amerikas. Die Raupen schlüpfen im Sommer, fressen aber erst, wenn im Frühling die Veilchen sprießen.
   look: tawny black-marked fritillary with long silver spots on a green or brown underside
 
 Speyeria coronis:
@@ -5707,6 +6252,11 @@ Speyeria idalia:
   regions: [western-north-america, eastern-north-america]
   habitats: [meadows]
   danger: harmless
+  behaviour:
+    en: Orange in front and blue-black behind, it soars over North America's tallgrass prairies. As wild grassland was lost, it vanished from most of the East.
+    fr: Orange devant et bleu-noir derrière, il survole les prairies d'herbes hautes d'Amérique du Nord. Avec la perte des herbages sauvages, il a disparu de presque tout l'Est.
+    es: Naranja por delante y negro azulada por detrás, sobrevuela las praderas altas de Norteamérica. Al perderse los pastizales, desapareció de casi todo el este.
+    de: Vorn orange und hinten blauschwarz segelt er über Nordamerikas Hochgrasprärien. Mit dem wilden Grasland verschwand er aus fast dem ganzen Osten.
   look: large fritillary with orange forewings and blue-black hindwings bearing two rows of pale spots
 
 Speyeria mormonia:
@@ -5715,6 +6265,11 @@ Speyeria mormonia:
   regions: [western-north-america]
   habitats: [meadows, mountains]
   danger: harmless
+  behaviour:
+    en: This smallish fritillary can fill high meadows in the Rocky Mountains in late summer. When the snow melts too early, frost kills its flowers and it lays fewer eggs.
+    fr: Cet argynne assez petit peut remplir les hauts prés des Rocheuses en fin d'été. Si la neige fond trop tôt, le gel tue ses fleurs et il pond moins d'œufs.
+    es: Esta mariposa puede llenar los prados altos de las Rocosas a finales de verano. Si la nieve se derrite muy pronto, las heladas matan sus flores y pone menos huevos.
+    de: Dieser eher kleine Perlmuttfalter füllt im Spätsommer die Hochwiesen der Rocky Mountains. Schmilzt der Schnee zu früh, erfrieren seine Blumen, und er legt weniger Eier.
   look: smallish orange fritillary with fine black marks and a pale greenish, silver-spotted underside
 
 Speyeria zerene:
@@ -5747,6 +6302,11 @@ Symbrenthia lilaea:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Striped black and orange like a jester, it darts along forest streams in Asia. Its caterpillars eat ramie and other plants of the nettle family.
+    fr: Rayé de noir et d'orange comme un bouffon, il file le long des ruisseaux forestiers d'Asie. Ses chenilles mangent la ramie et d'autres cousines de l'ortie.
+    es: Rayada de negro y naranja como un bufón, recorre veloz los arroyos de los bosques de Asia. Sus orugas comen ramio y otros parientes de la ortiga.
+    de: Schwarz-orange gestreift wie ein Hofnarr flitzt er an Asiens Waldbächen entlang. Seine Raupen fressen Ramie und andere Nesselgewächse.
   look: black butterfly with three orange bands, a short hindwing point and marbled orange underside
 
 Tanaecia:
@@ -5773,6 +6333,11 @@ Tanaecia pelea:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: A row of pale arrowheads edges its light brown wings. It glides low along rainforest trails in Malaysia and Singapore and settles on fallen fruit.
+    fr: Un rang de pointes de flèche pâles borde ses ailes brun clair. Il plane bas sur les sentiers des forêts de Malaisie et de Singapour et se pose sur les fruits tombés.
+    es: Una fila de puntas de flecha pálidas bordea sus alas pardo claras. Planea bajo por los senderos de las selvas de Malasia y Singapur y se posa en la fruta caída.
+    de: Eine Reihe heller Pfeilspitzen säumt seine hellbraunen Flügel. Er gleitet niedrig über Regenwaldpfade in Malaysia und Singapur und landet auf Fallobst.
   look: pale brown flat-winged butterfly with a band of whitish arrowhead marks
 
 Taygetina:
@@ -5823,6 +6388,11 @@ Tegosa claudina:
   regions: [south-america]
   habitats: [tropical-forests, meadows]
   danger: harmless
+  behaviour:
+    en: Groups of these small orange butterflies drink together on damp South American paths. Their caterpillars feed in clusters on climbing hempvine.
+    fr: Ces petits papillons orange boivent en groupe sur les chemins humides d'Amérique du Sud. Leurs chenilles mangent ensemble sur une liane, le guaco.
+    es: Estas maripositas naranjas beben en grupo en los caminos húmedos de Sudamérica. Sus orugas comen juntas en el guaco, una enredadera.
+    de: Gruppen dieser kleinen orangen Falter trinken auf feuchten Wegen Südamerikas. Ihre Raupen fressen gemeinsam an der Guaco-Ranke.
   look: small yellow-orange butterfly with dark brown borders and a dark forewing bar
 
 Tegosa guatemalena:
@@ -5855,6 +6425,11 @@ Texola elada:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [scrub, deserts]
   danger: harmless
+  behaviour:
+    en: A dense black net covers the orange wings of this tiny butterfly. It stays close to the ground in the thorn scrub of Texas and Mexico, visiting yellow daisies.
+    fr: Un filet noir serré couvre les ailes orange de ce minuscule papillon. Il reste près du sol dans les broussailles épineuses du Texas et du Mexique, sur les marguerites jaunes.
+    es: Una tupida red negra cubre las alas naranjas de esta diminuta mariposa. Vuela a ras de suelo en el matorral espinoso de Texas y México, visitando margaritas amarillas.
+    de: Ein dichtes schwarzes Netz bedeckt die orangen Flügel dieses Winzlings. Er bleibt im Dornbusch von Texas und Mexiko nah am Boden und besucht gelbe Korbblüten.
   look: tiny orange butterfly with a dense black net and an orange outer edge underneath
 
 Texola perse:
@@ -5919,6 +6494,11 @@ Tirumala limniace:
   regions: [southern-asia]
   habitats: [gardens, woods]
   danger: mild
+  behaviour:
+    en: In southern India it migrates in great streams with the monsoons. The males gather on wilted rattlepod and heliotrope plants to collect ingredients for their perfume.
+    fr: Dans le sud de l'Inde, il migre en grands flots au rythme des moussons. Les mâles se rassemblent sur les crotalaires et héliotropes fanés pour y puiser de quoi faire leur parfum.
+    es: En el sur de la India migra en grandes riadas con los monzones. Los machos se juntan en crotalarias y heliotropos marchitos para recoger los ingredientes de su perfume.
+    de: In Südindien wandert er mit dem Monsun in großen Strömen. Die Männchen sammeln an welken Klapperhülsen und Sonnenwenden die Zutaten für ihren Duft.
   look: large black butterfly with broad pale blue streaks and spots and a dotted thorax
 
 Tirumala petiverana:
@@ -5932,6 +6512,11 @@ Tirumala septentrionis:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: mild
+  behaviour:
+    en: Its blue streaks are narrower and darker than the Blue Tiger's. Before the monsoon, huge numbers leave India's western mountains for the drier plains.
+    fr: Ses stries bleues sont plus fines et plus sombres que celles de son cousin. Avant la mousson, il quitte en masse les montagnes de l'ouest de l'Inde pour les plaines plus sèches.
+    es: Sus rayas azules son más finas y oscuras que las de su pariente. Antes del monzón, deja en masa las montañas del oeste de la India rumbo a llanuras más secas.
+    de: Seine blauen Streifen sind schmaler und dunkler als beim nächsten Verwandten. Vor dem Monsun zieht er in Massen aus Indiens westlichen Bergen in trockenere Ebenen.
   look: large blackish butterfly with narrow blue streaks and small blue spots
 
 Tisiphone abeona:
@@ -5939,6 +6524,11 @@ Tisiphone abeona:
   regions: [australia]
   habitats: [woods, marshes]
   danger: harmless
+  behaviour:
+    en: It flaps slowly through damp gullies in south-east Australia, never far from sharp-leaved sword grass. Its green caterpillars hide deep in the clumps.
+    fr: Il vole lentement dans les ravins humides du sud-est de l'Australie, jamais loin des grandes laîches coupantes. Ses chenilles vertes se cachent au fond des touffes.
+    es: Aletea despacio por barrancos húmedos del sureste de Australia, siempre cerca de unas juncias de hojas cortantes. Sus orugas verdes se esconden dentro de las matas.
+    de: Er flattert langsam durch feuchte Senken Südostaustraliens, nie weit vom scharfblättrigen Schwertgras. Seine grünen Raupen verstecken sich tief in den Horsten.
   look: dark brown butterfly with an orange or cream forewing band and blue-centred eyespots
 
 Tithorea:
@@ -6020,6 +6610,11 @@ Vanessa braziliensis:
   regions: [south-america]
   habitats: [meadows, gardens]
   danger: harmless
+  behaviour:
+    en: This South American painted lady has a rosy glow and two big eyespots under each hindwing. Its caterpillars make woolly nests on cudweeds.
+    fr: Cette belle-dame d'Amérique du Sud a des reflets roses et deux gros ocelles sous chaque aile arrière. Ses chenilles font des nids laineux sur les gnaphales.
+    es: Esta dama sudamericana tiene un tono rosado y dos grandes ocelos bajo cada ala trasera. Sus orugas hacen nidos lanosos en las marcelas y plantas afines.
+    de: Dieser südamerikanische Distelfalter schimmert rosig und hat zwei große Augenflecken unter jedem Hinterflügel. Seine Raupen bauen wollige Nester an Ruhrkräutern.
   look: pinkish-orange butterfly with white-spotted black tips and two large eyespots under the hindwing
   forms:
     upperside: pinkish-orange butterfly with dark markings and white-spotted black wingtips
@@ -6065,6 +6660,11 @@ Vanessa gonerilla:
   regions: [new-zealand-pacific]
   habitats: [woods, gardens]
   danger: harmless
+  behaviour:
+    en: It lives only in New Zealand, where its Māori name, kahukura, means red cloak. Its caterpillars shelter in folded leaves of the fiercely stinging tree nettle.
+    fr: Il ne vit qu'en Nouvelle-Zélande, où son nom maori, kahukura, signifie « cape rouge ». Ses chenilles s'abritent dans les feuilles pliées d'une ortie géante très urticante.
+    es: Solo vive en Nueva Zelanda, donde su nombre maorí, kahukura, significa «capa roja». Sus orugas se refugian en hojas dobladas de una ortiga arbustiva que pica muchísimo.
+    de: Er lebt nur in Neuseeland, wo sein Māori-Name Kahukura „roter Umhang“ bedeutet. Seine Raupen wohnen in gefalteten Blättern der heftig brennenden Baumnessel.
   look: black butterfly with red forewing bars and blue-centred rings in red hindwing patches
 
 Vanessa indica:
@@ -6074,6 +6674,11 @@ Vanessa indica:
   regions: [northern-asia, southern-asia]
   habitats: [meadows, gardens]
   danger: harmless
+  behaviour:
+    en: Asia's red admiral has a broader, more ragged red band than its European cousin. Its caterpillar folds a ramie or nettle leaf into a pouch and lives inside.
+    fr: Ce vulcain d'Asie a une bande rouge plus large et plus déchiquetée que son cousin d'Europe. Sa chenille plie une feuille de ramie ou d'ortie en bourse et vit dedans.
+    es: Esta almirante de Asia tiene la banda roja más ancha e irregular que su prima europea. Su oruga dobla una hoja de ramio u ortiga como una bolsa y vive dentro.
+    de: Asiens Admiral hat ein breiteres, zackigeres rotes Band als sein europäischer Vetter. Seine Raupe faltet ein Ramie- oder Nesselblatt zur Tasche und wohnt darin.
   look: dark butterfly with a broad irregular orange-red forewing band and white-spotted black tips
 
 Vanessa itea:
@@ -6202,6 +6807,11 @@ Ypthima baldus:
   regions: [northern-asia, southern-asia]
   habitats: [meadows, woods]
   danger: harmless
+  behaviour:
+    en: Yellow-ringed eyespots sit in pairs under its hindwing, and shrink to dots in the dry season. It hops through the grass all day and often basks with its wings open.
+    fr: Des ocelles cerclés de jaune vont par paires sous son aile arrière, réduits à des points en saison sèche. Il sautille tout le jour dans l'herbe et se chauffe souvent ailes ouvertes.
+    es: Bajo su ala trasera hay ocelos de aro amarillo en parejas, que se reducen a puntos en la época seca. Brinca todo el día por la hierba y suele asolearse con las alas abiertas.
+    de: Gelb geringte Augenflecken sitzen paarweise unter dem Hinterflügel und schrumpfen in der Trockenzeit zu Punkten. Er hüpft den ganzen Tag durchs Gras und sonnt sich oft mit offenen Flügeln.
   look: small finely rippled grey-brown butterfly with one big forewing eyespot and paired hindwing rings
   forms:
     underside: small rippled grey-brown butterfly with one big forewing eyespot and paired hindwing rings
@@ -6219,6 +6829,11 @@ Ypthima huebneri:
   regions: [southern-asia]
   habitats: [meadows, woods]
   danger: harmless
+  behaviour:
+    en: 'Count the rings under its hindwing: one at the top and three below. This small grey butterfly rarely flies higher than the grass that its caterpillars eat.'
+    fr: 'Compte les anneaux sous son aile arrière : un en haut, trois en bas. Ce petit papillon gris vole rarement plus haut que l''herbe que mangent ses chenilles.'
+    es: 'Cuenta los anillos bajo su ala trasera: uno arriba y tres abajo. Esta mariposita gris rara vez vuela más alto que la hierba que comen sus orugas.'
+    de: 'Zähl die Ringe unter seinem Hinterflügel: einer oben und drei unten. Der kleine graue Falter fliegt selten höher als das Gras, das seine Raupen fressen.'
   look: small rippled grey butterfly with one large forewing eyespot and four hindwing rings
   forms:
     underside: small finely rippled grey butterfly with one large eyespot and four hindwing rings

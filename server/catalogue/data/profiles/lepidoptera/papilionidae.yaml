@@ -202,6 +202,11 @@ Graphium doson:
   regions: [northern-asia, southern-asia]
   habitats: [tropical-forests, gardens]
   danger: harmless
+  behaviour:
+    en: It is so restless that its blue-spotted wings quiver even while it drinks. The males crowd on wet sand, and the caterpillars eat magnolias and custard-apple relatives.
+    fr: Il est si agité que ses ailes tachées de bleu vibrent même quand il boit. Les mâles se pressent sur le sable mouillé, et les chenilles mangent magnolias et cousins de l'anone.
+    es: Es tan inquieta que sus alas de manchas azules tiemblan hasta cuando bebe. Los machos se agolpan en la arena mojada, y las orugas comen magnolias y parientes de la chirimoya.
+    de: Er ist so rastlos, dass seine blau gefleckten Flügel selbst beim Trinken zittern. Die Männchen drängen sich auf nassem Sand, die Raupen fressen Magnolien und Annonengewächse.
   look: black tailless butterfly with a pale blue band, marginal blue spots and red underside marks
   forms:
     underside: brown butterfly with a silvery blue-green band, pale spots and small red marks
@@ -248,6 +253,11 @@ Iphiclides feisthamelii:
   regions: [europe, north-africa-middle-east]
   habitats: [scrub, orchards]
   danger: harmless
+  behaviour:
+    en: Whiter than the Scarce Swallowtail, it replaces it in Spain, Portugal and North Africa. It soars around hilltops and lays its eggs on blackthorn, almond and peach trees.
+    fr: Plus blanc que le Flambé, il le remplace en Espagne, au Portugal et en Afrique du Nord. Il plane autour des sommets et pond sur les prunelliers, les amandiers et les pêchers.
+    es: Más blanca que su pariente europea, la sustituye en España, Portugal y el norte de África. Planea en torno a las cimas y pone sus huevos en endrinos, almendros y otros frutales.
+    de: Er ist weißer als der Segelfalter und vertritt ihn in Spanien, Portugal und Nordafrika. Er segelt um Hügelkuppen und legt seine Eier an Schlehe, Mandel und Pfirsich.
   look: whitish swallowtail with heavy black stripes, a yellow front edge and very long tails
 
 Iphiclides podalirius:
@@ -347,6 +357,11 @@ Pachliopta aristolochiae:
   regions: [southern-asia]
   habitats: [gardens, woods]
   danger: mild
+  behaviour:
+    en: Its red body warns birds of the poison that it took from birthwort vines as a caterpillar. Some females of the harmless Common Mormon copy its wings.
+    fr: Son corps rouge avertit les oiseaux du poison que sa chenille a tiré des aristoloches. Certaines femelles d'un porte-queue inoffensif, le Mormon commun, copient ses ailes.
+    es: Su cuerpo rojo avisa a las aves del veneno que tomó de las aristoloquias cuando era oruga. Algunas hembras de una cola de golondrina inofensiva copian sus alas.
+    de: Sein roter Körper warnt Vögel vor dem Gift, das er als Raupe aus Pfeifenwinden aufnahm. Manche Weibchen des harmlosen Kleinen Mormonen ahmen seine Flügel nach.
   look: black swallowtail with a red body, white hindwing patches and red marginal spots
   forms:
     underside: black swallowtail butterfly with a red body, white patches and bright red spots
@@ -390,6 +405,11 @@ Papilio anactus:
   regions: [australia]
   habitats: [gardens, orchards]
   danger: harmless
+  behaviour:
+    en: This small Australian swallowtail glides slowly up and down its chosen patch. It once grew up on wild limes, and has followed garden lemon trees to new towns.
+    fr: Ce petit porte-queue d'Australie plane lentement de long en large sur son territoire. Né sur les agrumes sauvages, il a suivi les citronniers des jardins vers de nouvelles villes.
+    es: Esta pequeña cola de golondrina australiana planea despacio por su territorio. Se criaba en cítricos silvestres y ha seguido a los limoneros de jardín hasta nuevas ciudades.
+    de: Dieser kleine australische Ritterfalter gleitet langsam in seinem Revier auf und ab. Einst wuchs er an wilden Limetten auf, dann folgte er Gartenzitronen in neue Städte.
   look: smallish tailless black swallowtail with grey-white patches and red and blue hindwing spots
 
 Papilio anchisiades:
@@ -398,6 +418,11 @@ Papilio anchisiades:
   regions: [eastern-north-america, central-america, south-america]
   habitats: [tropical-forests, orchards, gardens]
   danger: harmless
+  behaviour:
+    en: Its caterpillars rest by day in a tight crowd on the trunk of an orange tree, and feed at night. The black adult, with its ruby patches, copies poisonous cattleheart butterflies.
+    fr: Ses chenilles se reposent le jour en tas serré sur le tronc d'un oranger et mangent la nuit. L'adulte, noir à taches rubis, imite des papillons toxiques.
+    es: Sus orugas descansan de día muy apiñadas en el tronco de un naranjo y comen de noche. La adulta, negra con manchas rubí, imita a mariposas venenosas.
+    de: Seine Raupen ruhen tagsüber dicht gedrängt am Stamm eines Orangenbaums und fressen nachts. Der schwarze Falter mit den Rubinflecken ahmt giftige Arten nach.
   look: tailless black swallowtail with a cluster of pinkish-red spots on each hindwing
 
 Papilio androgeus:
@@ -419,6 +444,11 @@ Papilio bianor:
   regions: [northern-asia, southern-asia]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Its black wings are dusted with green and blue glitter that shifts with the light. The males drink at mountain streams, and the caterpillars eat prickly-ash and its relatives.
+    fr: Ses ailes noires sont poudrées de paillettes vertes et bleues qui changent avec la lumière. Les mâles boivent aux torrents, et les chenilles mangent le clavalier et ses cousins.
+    es: Sus alas negras llevan un polvo verde y azul que cambia con la luz. Los machos beben en arroyos de montaña, y las orugas comen pimentero de Sichuan y plantas afines.
+    de: Seine schwarzen Flügel sind mit grünem und blauem Glitzer bestäubt, der sich im Licht ändert. Die Männchen trinken an Bergbächen, die Raupen fressen Szechuanpfeffer und Verwandte.
   look: black tailed swallowtail sprinkled with green and blue, with red hindwing crescents
 
 Papilio brevicauda:
@@ -451,6 +481,11 @@ Papilio clytia:
   regions: [southern-asia]
   habitats: [woods, gardens]
   danger: harmless
+  behaviour:
+    en: 'It comes in two disguises: one copies poisonous striped tiger butterflies, the other the brown crows. Its chrysalis looks exactly like a snapped-off twig.'
+    fr: Il a deux déguisements, l'un rayé, l'autre brun, et chacun imite un papillon toxique. Sa chrysalide ressemble à s'y méprendre à une brindille cassée.
+    es: Tiene dos disfraces, uno rayado y otro pardo, y cada uno imita a una mariposa venenosa. Su crisálida es igualita a una ramita partida.
+    de: Es gibt ihn in zwei Verkleidungen, gestreift und braun, und jede ahmt einen giftigen Falter nach. Seine Puppe sieht genau aus wie ein abgebrochener Zweig.
   look: tailless swallowtail streaked black and white or plain brown, with yellow hindwing marginal spots
   forms:
     striped form: tailless butterfly streaked black and white with yellow spots along the hindwing edge
@@ -485,6 +520,11 @@ Papilio dardanus:
   regions: [sub-saharan-africa]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: The male is cream with long tails, but most females look nothing like him. They come in many forms, which copy different poisonous African butterflies.
+    fr: Le mâle est crème à longues queues, mais la plupart des femelles ne lui ressemblent pas du tout. Elles ont de nombreuses formes, qui imitent divers papillons toxiques d'Afrique.
+    es: El macho es crema con colas largas, pero casi ninguna hembra se le parece. Ellas tienen muchas formas, que imitan a distintas mariposas venenosas de África.
+    de: Das Männchen ist cremefarben mit langen Schwänzen, die meisten Weibchen sehen ganz anders aus. Ihre vielen Formen ahmen verschiedene giftige Falter Afrikas nach.
   look: cream tailed swallowtail with black borders, or tailless female in black with white or orange
 
 Papilio dehaanii:
@@ -498,6 +538,11 @@ Papilio demodocus:
   regions: [north-africa-middle-east, sub-saharan-africa]
   habitats: [gardens, orchards]
   danger: harmless
+  behaviour:
+    en: South Africans call it the Christmas butterfly, because it is so common in December. Its caterpillars on lemon trees look like bird droppings at first, then turn green.
+    fr: En Afrique du Sud, on l'appelle papillon de Noël, tant il est commun en décembre. Sur les citronniers, ses chenilles imitent d'abord des fientes, puis deviennent vertes.
+    es: En Sudáfrica la llaman mariposa de Navidad, por lo común que es en diciembre. En los limoneros, sus orugas parecen primero excrementos de ave y luego se vuelven verdes.
+    de: In Südafrika heißt er Weihnachtsfalter, weil er im Dezember so häufig ist. Seine Raupen auf Zitronenbäumen gleichen erst Vogelkot und werden dann grün.
   look: tailless black swallowtail with yellow spots and two blue and red eyespots per hindwing
 
 Papilio demoleus:
@@ -552,6 +597,11 @@ Papilio garamas:
   regions: [central-america]
   habitats: [woods, gardens]
   danger: harmless
+  behaviour:
+    en: This great black and cream swallowtail soars through mountain forests and even the parks of Mexico City. Its caterpillars eat avocado and magnolia leaves.
+    fr: Ce grand porte-queue noir et crème plane dans les forêts de montagne et jusque dans les parcs de Mexico. Ses chenilles mangent des feuilles d'avocatier et de magnolia.
+    es: Esta gran mariposa negra y crema planea por bosques de montaña y hasta por los parques de Ciudad de México. Sus orugas comen hojas de aguacate y magnolia.
+    de: Dieser große schwarz-cremefarbene Schwalbenschwanz segelt durch Bergwälder und sogar die Parks von Mexiko-Stadt. Seine Raupen fressen Avocado- und Magnolienblätter.
   look: large black swallowtail with a bold cream band and a toothed band on tailed hindwings
 
 Papilio glaucus:
@@ -587,6 +637,11 @@ Papilio helenus:
   regions: [northern-asia, southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: A big white patch on each hindwing flashes as it sweeps along forest paths. At rest it slides its black forewings over the patches and hides them.
+    fr: Une grande tache blanche brille sur chaque aile arrière quand il parcourt les sentiers forestiers. Au repos, il la cache sous ses ailes avant noires.
+    es: Una gran mancha blanca destella en cada ala trasera cuando recorre los senderos del bosque. En reposo la tapa con sus negras alas delanteras.
+    de: Auf jedem Hinterflügel blitzt ein großer weißer Fleck, wenn er Waldwege entlangfegt. In Ruhe schiebt er die schwarzen Vorderflügel darüber.
   look: large black tailed swallowtail with a cream-white hindwing patch and red crescents underneath
 
 Papilio hermosanus:
@@ -694,6 +749,11 @@ Papilio paris:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Green dust covers its wings, and each hindwing has a shining blue-green mirror. It is named after a prince of Troy, and lives in Asia, not France.
+    fr: Une poudre verte couvre ses ailes, et chaque aile arrière porte un miroir bleu-vert. Il doit son nom à Pâris, prince de Troie, et vit en Asie.
+    es: Un polvo verde cubre sus alas, y cada ala trasera lleva un espejo verde azulado. Se llama así por Paris, príncipe de Troya, y vive en Asia.
+    de: Grüner Staub bedeckt seine Flügel, und jeder Hinterflügel trägt einen blaugrünen Spiegel. Er heißt nach einem Prinzen von Troja und lebt in Asien, nicht in Frankreich.
   look: black swallowtail dusted with green, with a shining blue-green patch on each hindwing
 
 Papilio phorcas:
@@ -711,6 +771,11 @@ Papilio polymnestor:
   regions: [southern-asia]
   habitats: [tropical-forests, gardens]
   danger: harmless
+  behaviour:
+    en: One of the largest butterflies of India and Sri Lanka, it sweeps through gardens on black and pale blue wings. The state of Maharashtra chose it as its emblem.
+    fr: C'est l'un des plus grands papillons de l'Inde et du Sri Lanka, qui traverse les jardins sur ses ailes noir et bleu pâle. L'État du Maharashtra en a fait son emblème.
+    es: Es de las mayores mariposas de la India y Sri Lanka, y cruza los jardines con sus alas negras y celestes. El estado de Maharashtra la eligió como emblema.
+    de: Als einer der größten Falter Indiens und Sri Lankas fegt er auf schwarz-hellblauen Flügeln durch Gärten. Der Bundesstaat Maharashtra wählte ihn zum Wahrzeichen.
   look: huge tailless black swallowtail with pale blue, black-spotted hindwings
 
 Papilio polytes:
@@ -760,6 +825,11 @@ Papilio protenor:
   regions: [northern-asia, southern-asia]
   habitats: [woods, gardens]
   danger: harmless
+  behaviour:
+    en: This velvet-black swallowtail follows the same shady routes again and again. In Japan it has tails, but in most other places it has none.
+    fr: Ce porte-queue de velours noir refait sans cesse les mêmes trajets ombragés. Au Japon il a des queues, mais presque partout ailleurs il n'en a pas.
+    es: Esta mariposa de terciopelo negro repite una y otra vez las mismas rutas sombreadas. En Japón tiene colas, pero en casi todos los demás lugares no.
+    de: Dieser samtschwarze Ritterfalter fliegt immer wieder dieselben schattigen Strecken. In Japan hat er Schwänze, fast überall sonst nicht.
   look: large velvety black swallowtail, usually tailless, with blue dusting and red hindwing rings
 
 Papilio rogeri:
@@ -768,6 +838,11 @@ Papilio rogeri:
   regions: [central-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Black with pink spots, it copies the poisonous cattleheart butterflies that share its forests. It is best known from Mexico's Yucatán Peninsula.
+    fr: Noir à taches roses, il imite les papillons toxiques qui partagent ses forêts. On le connaît surtout de la péninsule du Yucatán, au Mexique.
+    es: Negra con manchas rosas, imita a las venenosas mariposas corazón que comparten su selva. Se la conoce sobre todo de la península de Yucatán.
+    de: Schwarz mit rosa Flecken ahmt er giftige Falter nach, die in denselben Wäldern leben. Bekannt ist er vor allem von Mexikos Halbinsel Yucatán.
   look: black swallowtail with pink spots on the hindwing and very short or no tails
 
 Papilio rumiko:
@@ -872,6 +947,11 @@ Papilio xuthus:
   regions: [northern-asia, southern-asia, new-zealand-pacific]
   habitats: [gardens, orchards]
   danger: harmless
+  behaviour:
+    en: Japanese children often raise it on potted orange trees. Scientists have used it to show that butterflies see colours, even some that we cannot.
+    fr: Les enfants japonais l'élèvent souvent sur des orangers en pot. Grâce à lui, des chercheurs ont montré que les papillons voient les couleurs, même certaines qui nous échappent.
+    es: Los niños japoneses suelen criarla en naranjos de maceta. Con ella, los científicos demostraron que las mariposas ven colores, incluso algunos que nosotros no.
+    de: Japanische Kinder ziehen ihn oft auf Orangenbäumchen auf. Forscher zeigten an ihm, dass Falter Farben sehen, sogar solche, die wir nicht erkennen.
   look: pale yellow swallowtail with heavy black veins and streaked forewing bases
 
 Papilio zelicaon:
@@ -964,6 +1044,11 @@ Parnassius clodius:
   regions: [western-north-america]
   habitats: [mountains, woods]
   danger: mild
+  behaviour:
+    en: Its white wings are partly see-through, like waxed paper. It floats through the mountain woods of western North America, where its caterpillars eat wild bleeding hearts.
+    fr: Ses ailes blanches sont en partie translucides, comme du papier ciré. Il flotte dans les bois de montagne de l'Ouest américain, où ses chenilles mangent des cœurs-de-Marie sauvages.
+    es: Sus alas blancas son en parte translúcidas, como papel encerado. Flota por los bosques de montaña del oeste norteamericano, donde sus orugas comen dicentras silvestres.
+    de: Seine weißen Flügel sind teils durchscheinend wie Wachspapier. Er schwebt durch die Bergwälder des westlichen Nordamerika, wo seine Raupen wilde Herzblumen fressen.
   look: translucent white butterfly with grey forewing bars, red hindwing spots and all-black antennae
 
 Parnassius mnemosyne:
@@ -973,6 +1058,11 @@ Parnassius mnemosyne:
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [meadows, mountains, woods]
   danger: mild
+  behaviour:
+    en: Unlike the Apollo, it has no red spots at all. Its caterpillars must grow fast, because their food, corydalis, shows its leaves for only a few weeks in spring.
+    fr: Contrairement à l'Apollon, il n'a aucune tache rouge. Ses chenilles doivent grandir vite, car leur plante, la corydale, n'a de feuilles que quelques semaines au printemps.
+    es: A diferencia de la apolo, no tiene ninguna mancha roja. Sus orugas deben crecer deprisa, porque su planta, la coridalis, solo tiene hojas unas semanas en primavera.
+    de: Anders als der Apollo hat er gar keine roten Flecken. Seine Raupen müssen schnell wachsen, denn ihr Futter, der Lerchensporn, trägt nur wenige Frühlingswochen Blätter.
   look: white black-veined butterfly with two black forewing spots, clear tips and no red
 
 Parnassius nomion:
@@ -990,6 +1080,11 @@ Parnassius smintheus:
   regions: [western-north-america]
   habitats: [mountains, meadows]
   danger: mild
+  behaviour:
+    en: A furry body keeps it warm on the high, stony meadows of the Rocky Mountains. Its eggs lie under the snow all winter, and the caterpillars eat stonecrop.
+    fr: Son corps velu le tient au chaud dans les hauts prés pierreux des Rocheuses. Ses œufs passent l'hiver sous la neige, et les chenilles mangent de l'orpin.
+    es: Su cuerpo peludo la abriga en los altos prados pedregosos de las Rocosas. Sus huevos pasan el invierno bajo la nieve, y las orugas comen sedum.
+    de: Ein pelziger Körper hält ihn auf den hohen, steinigen Wiesen der Rocky Mountains warm. Seine Eier liegen den Winter über unterm Schnee, und die Raupen fressen Mauerpfeffer.
   look: white butterfly with black and red spots, translucent tips and black and white ringed antennae
 
 Parnassius stubbendorfii:
@@ -1002,6 +1097,11 @@ Protographium epidaus:
   regions: [central-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: With long streamers and clear windows in its white wings, it looks like a paper kite. The males gather on mud when the rains begin, and the caterpillars eat custard-apple leaves.
+    fr: Avec ses longs rubans et ses ailes blanches à fenêtres, on dirait un cerf-volant. Les mâles se rassemblent sur la boue aux premières pluies, et les chenilles mangent des anones.
+    es: Con sus largas colas y sus alas blancas con ventanas, parece una cometa de papel. Los machos se juntan en el lodo con las primeras lluvias, y las orugas comen hojas de anona.
+    de: Mit langen Bändern und klaren Fenstern in den weißen Flügeln gleicht er einem Papierdrachen. Die Männchen sammeln sich zum Regenbeginn am Schlamm, die Raupen fressen Annonenblätter.
   look: white swallowtail with thin black stripes, clear forewing tips and very long tails
 
 Sericinus:
@@ -1106,6 +1206,11 @@ Zerynthia polyxena:
   regions: [europe, north-africa-middle-east]
   habitats: [meadows, streams]
   danger: mild
+  behaviour:
+    en: Black loops hang along its yellow wings like party garlands. It flies for a few weeks in spring, close to the poisonous birthwort that its caterpillars eat.
+    fr: Des boucles noires bordent ses ailes jaunes comme des guirlandes. Il vole quelques semaines au printemps, près des aristoloches toxiques que mangent ses chenilles.
+    es: Unos bucles negros bordean sus alas amarillas como guirnaldas. Vuela unas semanas en primavera, cerca de las aristoloquias venenosas que comen sus orugas.
+    de: Schwarze Bögen säumen seine gelben Flügel wie Girlanden. Er fliegt wenige Wochen im Frühling, nah bei der giftigen Osterluzei, die seine Raupen fressen.
   look: yellow butterfly with deeply looped black borders and red and blue hindwing dots
 
 Zerynthia rumina:
@@ -1117,4 +1222,9 @@ Zerynthia rumina:
   regions: [europe, north-africa-middle-east]
   habitats: [scrub]
   danger: mild
+  behaviour:
+    en: Red spots and a little clear window mark its zigzag forewings. It flies early in the year on stony hillsides of the western Mediterranean, where birthwort grows.
+    fr: Des taches rouges et une petite fenêtre transparente marquent ses ailes avant à zigzags. Il vole tôt dans l'année sur les coteaux pierreux à aristoloches de l'ouest méditerranéen.
+    es: Manchas rojas y una ventanita transparente marcan sus alas delanteras con zigzags. Vuela temprano en el año por laderas pedregosas con aristoloquias del Mediterráneo occidental.
+    de: Rote Flecken und ein klares Fensterchen zieren seine Zickzack-Vorderflügel. Er fliegt früh im Jahr an steinigen Hängen am westlichen Mittelmeer, wo Osterluzei wächst.
   look: yellow butterfly with black zigzag borders, red spots on all wings and a clear tip window

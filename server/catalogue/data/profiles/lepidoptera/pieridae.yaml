@@ -62,6 +62,11 @@ Anteos clorinde:
   regions: [central-america, south-america]
   habitats: [scrub, tropical-forests]
   danger: harmless
+  behaviour:
+    en: This big white butterfly, with a yolk-yellow patch on each forewing, flies high and fast. At rest it looks like a pale, veined leaf.
+    fr: Ce grand papillon blanc, taché de jaune d'œuf sur chaque aile avant, vole haut et vite. Au repos, il ressemble à une feuille pâle et nervurée.
+    es: Esta gran mariposa blanca, con una mancha yema en cada ala delantera, vuela alto y rápido. En reposo parece una hoja pálida con nervios.
+    de: Dieser große weiße Falter mit einem dottergelben Fleck auf jedem Vorderflügel fliegt hoch und schnell. In Ruhe gleicht er einem blassen, geäderten Blatt.
   look: very large white leaf-shaped butterfly with a yellow-orange patch on each forewing
 
 Anteos maerula:
@@ -70,6 +75,11 @@ Anteos maerula:
   regions: [eastern-north-america, central-america, south-america]
   habitats: [scrub, tropical-forests]
   danger: harmless
+  behaviour:
+    en: It looks like a giant brimstone, yellow in flight and a green leaf at rest. It likes red flowers such as hibiscus, and its caterpillars eat senna.
+    fr: On dirait un Citron géant, jaune en vol et feuille verte au repos. Il aime les fleurs rouges comme l'hibiscus, et ses chenilles mangent du séné.
+    es: 'Parece una limonera gigante: amarilla en vuelo y hoja verde en reposo. Le gustan las flores rojas, como el hibisco, y sus orugas comen senas.'
+    de: Er gleicht einem riesigen Zitronenfalter, gelb im Flug und in Ruhe ein grünes Blatt. Er mag rote Blüten wie Hibiskus, und seine Raupen fressen Senna.
   look: very large yellow butterfly with hooked leaf-shaped wings and a veined green underside
 
 Anthocharis:
@@ -111,6 +121,11 @@ Anthocharis midea:
   regions: [eastern-north-america]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Its forewings end in little hooks, orange in the male. It flies for a few spring weeks in open woods, and spends the rest of the year as a thorn-like chrysalis.
+    fr: Ses ailes avant finissent en petits crochets, orange chez le mâle. Il vole quelques semaines au printemps dans les bois clairs, puis passe l'année en chrysalide pareille à une épine.
+    es: Sus alas delanteras acaban en ganchitos, naranjas en el macho. Vuela unas semanas de primavera en bosques abiertos y pasa el resto del año como crisálida con forma de espina.
+    de: Seine Vorderflügel enden in Häkchen, die beim Männchen orange sind. Er fliegt wenige Frühlingswochen in lichten Wäldern und ist den Rest des Jahres eine dornförmige Puppe.
   look: small white butterfly with hooked, often orange forewing tips and a finely marbled underside
   forms:
     male: small white butterfly with hooked orange wingtips and a black forewing dot
@@ -182,6 +197,11 @@ Appias libythea:
   regions: [southern-asia]
   habitats: [scrub, gardens]
   danger: harmless
+  behaviour:
+    en: The male is nearly plain white, while the female is streaked with dusky grey. In Asian towns it breeds on weedy spider flowers and caper bushes.
+    fr: Le mâle est presque tout blanc, la femelle striée de gris sombre. Dans les villes d'Asie, il se reproduit sur les cléomes sauvages et les câpriers.
+    es: El macho es casi todo blanco y la hembra tiene rayas gris oscuro. En las ciudades de Asia se cría en cleomes silvestres y alcaparros.
+    de: Das Männchen ist fast rein weiß, das Weibchen düstergrau gestreift. In Asiens Städten wächst er an wilden Spinnenblumen und Kapernsträuchern auf.
   look: white butterfly with dark-streaked pointed tips, the female with broad dusky stripes
 
 Appias lyncida:
@@ -189,6 +209,11 @@ Appias lyncida:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Under its hindwing the male is lemon yellow with a chocolate border. He flies fast along forest rivers and joins crowds drinking on the wet sand.
+    fr: Sous l'aile arrière, le mâle est jaune citron bordé de chocolat. Il file le long des rivières en forêt et rejoint les foules qui boivent sur le sable mouillé.
+    es: Bajo el ala trasera, el macho es amarillo limón con borde de chocolate. Vuela rápido por los ríos de la selva y se une a los grupos que beben en la arena mojada.
+    de: Unter dem Hinterflügel ist das Männchen zitronengelb mit Schokoladenrand. Es fliegt schnell an Waldflüssen entlang und trinkt in Scharen auf nassem Sand.
   look: white butterfly with a bright yellow hindwing underside and broad chocolate border
 
 Appias nero:
@@ -231,6 +256,11 @@ Belenois aurota:
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
   habitats: [scrub]
   danger: harmless
+  behaviour:
+    en: In midsummer, millions drift north-east across South Africa like a snowstorm. They grow up on shepherd's trees and caper bushes in dry country.
+    fr: En plein été, ils traversent l'Afrique du Sud par millions vers le nord-est, comme une tempête de neige. Ils grandissent sur les câpriers et leurs cousins des pays secs.
+    es: En pleno verano, millones cruzan Sudáfrica hacia el noreste como una nevada. Se crían en alcaparros y árboles afines de tierras secas.
+    de: Im Hochsommer treiben Millionen wie ein Schneegestöber nordostwärts durch Südafrika. Sie wachsen in trockenem Land an Hirtenbäumen und Kapernsträuchern auf.
   look: white butterfly with white-spotted black tips and a net of brown veins underneath
 
 Belenois creona:
@@ -238,6 +268,11 @@ Belenois creona:
   regions: [sub-saharan-africa]
   habitats: [scrub]
   danger: harmless
+  behaviour:
+    en: It is one of the commonest whites of the African savannah, and sometimes joins great migrations. The female has much wider black borders than the male.
+    fr: C'est l'une des piérides les plus communes de la savane africaine, et elle se joint parfois à de grandes migrations. La femelle a des bordures noires bien plus larges que le mâle.
+    es: Es de las blancas más comunes de la sabana africana, y a veces se une a grandes migraciones. La hembra tiene bordes negros mucho más anchos que el macho.
+    de: Er ist einer der häufigsten Weißlinge der afrikanischen Savanne und schließt sich manchmal großen Wanderzügen an. Das Weibchen hat viel breitere schwarze Ränder als das Männchen.
   look: white butterfly with spotted black borders and a yellowish, dark-veined underside
 
 Belenois java:
@@ -271,6 +306,11 @@ Catasticta nimbice:
   regions: [central-america]
   habitats: [woods, mountains]
   danger: harmless
+  behaviour:
+    en: Though it belongs to the whites, it is mostly dark with a creamy band. Its caterpillars feed together on mistletoe, up in the trees of Mexico's and Central America's highlands.
+    fr: Bien que ce soit une piéride, il est surtout sombre, avec une bande crème. Ses chenilles mangent en groupe le gui des arbres, dans les montagnes du Mexique et d'Amérique centrale.
+    es: Aunque es de la familia de las blancas, es oscura con una banda crema. Sus orugas comen juntas el muérdago de los árboles en las tierras altas de México y Centroamérica.
+    de: Obwohl er ein Weißling ist, ist er meist dunkel mit cremefarbenem Band. Seine Raupen fressen gemeinsam an Misteln im Hochland Mexikos und Mittelamerikas.
   look: dark butterfly with a veined cream band and small yellow marks along the underside edge
 
 Catasticta teutila:
@@ -286,6 +326,11 @@ Catopsilia florella:
   regions: [north-africa-middle-east, sub-saharan-africa]
   habitats: [scrub, gardens]
   danger: harmless
+  behaviour:
+    en: It crosses Africa in swarms, all flying fast in the same direction. In the 1960s it settled on the Canary Islands, where garden sennas feed its caterpillars.
+    fr: Il traverse l'Afrique en essaims qui filent tous dans le même sens. Dans les années 1960, il s'est installé aux Canaries, où les sénés des jardins nourrissent ses chenilles.
+    es: Cruza África en enjambres que vuelan rápido en una misma dirección. En los años sesenta se estableció en Canarias, donde las senas de jardín alimentan a sus orugas.
+    de: Er zieht in Schwärmen durch Afrika, alle schnell in dieselbe Richtung. In den 1960ern siedelte er sich auf den Kanaren an, wo Gartensenna seine Raupen ernährt.
   look: large greenish-white or yellow butterfly with faint mottling and small ringed spots underneath
 
 Catopsilia pomona:
@@ -308,6 +353,11 @@ Catopsilia pyranthe:
   regions: [southern-asia, australia]
   habitats: [scrub, gardens]
   danger: harmless
+  behaviour:
+    en: Fine brown flecks cover its greenish-white underside. It bounds quickly over roadsides and waste ground, laying eggs on senna bushes.
+    fr: De fines mouchetures brunes couvrent son dessous blanc verdâtre. Il bondit à toute allure au-dessus des talus et des friches et pond sur les sénés.
+    es: Unas finas motas pardas cubren su envés blanco verdoso. Avanza a saltos rápidos por caminos y baldíos, poniendo huevos en las senas.
+    de: Feine braune Sprenkel bedecken seine grünlich weiße Unterseite. Er springt in raschem Flug über Wegränder und Brachen und legt Eier an Sennasträucher.
   look: chalky greenish-white butterfly finely mottled with brown streaks underneath
 
 Catopsilia scylla:
@@ -330,6 +380,11 @@ Cepora nerissa:
   regions: [southern-asia]
   habitats: [scrub]
   danger: harmless
+  behaviour:
+    en: Olive veins spread over its yellow underside, bold in the rains and faded in the dry season. It flies around thorny caper bushes, its caterpillars' food.
+    fr: Des nervures olive parcourent son dessous jaune, vives à la saison des pluies et pâles en saison sèche. Il vole autour des câpriers épineux que mangent ses chenilles.
+    es: Unas venas oliva recorren su envés amarillo, marcadas con las lluvias y desvaídas en la época seca. Vuela junto a los alcaparros espinosos que comen sus orugas.
+    de: Olivgrüne Adern ziehen über seine gelbe Unterseite, kräftig zur Regenzeit und blass zur Trockenzeit. Er fliegt um dornige Kapernsträucher, das Futter seiner Raupen.
   look: white butterfly with a yellow underside and broad olive-brown veins
 
 Cepora perimale:
@@ -425,6 +480,11 @@ Colias interior:
   regions: [western-north-america, eastern-north-america]
   habitats: [heaths, woods]
   danger: harmless
+  behaviour:
+    en: A bright pink fringe trims its yellow wings. It lives in northern bogs and burnt or cleared forest, because its caterpillars eat blueberry leaves.
+    fr: Une frange rose vif borde ses ailes jaunes. Il vit dans les tourbières, les brûlis et les coupes du nord, car ses chenilles mangent les feuilles du bleuet.
+    es: Un fleco rosa vivo ribetea sus alas amarillas. Vive en turberas y bosques quemados o talados del norte, porque sus orugas comen hojas de arándano.
+    de: Ein leuchtend rosa Saum ziert seine gelben Flügel. Er lebt in Mooren und auf Brand- und Kahlflächen des Nordens, denn seine Raupen fressen Heidelbeerblätter.
   look: clean yellow butterfly with bright pink fringes and a single pink-ringed hindwing spot
 
 Colias lesbia:
@@ -551,6 +611,11 @@ Delias eucharis:
   regions: [southern-asia]
   habitats: [gardens, woods]
   danger: harmless
+  behaviour:
+    en: It flies slowly among India's treetops, showing off yellow and red that warn birds of a bad taste. Its caterpillars feed side by side on mistletoe.
+    fr: Il vole lentement à la cime des arbres de l'Inde, et son jaune et son rouge annoncent son mauvais goût aux oiseaux. Ses chenilles mangent le gui côte à côte.
+    es: Vuela despacio entre las copas de la India, luciendo un amarillo y un rojo que avisan de su mal sabor. Sus orugas comen muérdago una junto a otra.
+    de: Er fliegt langsam durch Indiens Baumkronen, und sein Gelb und Rot warnt Vögel vor üblem Geschmack. Seine Raupen fressen Seite an Seite an Misteln.
   look: black-veined butterfly with a yellow hindwing underside edged by white-ringed red arrowheads
 
 Delias harpalyce:
@@ -562,6 +627,11 @@ Delias hyparete:
   regions: [southern-asia]
   habitats: [gardens, tropical-forests]
   danger: harmless
+  behaviour:
+    en: Plain white from above, it is painted yellow and red below. It flutters high over South-East Asian streets and parks, where mistletoe on the trees feeds its yellow caterpillars.
+    fr: Tout blanc dessus, il est peint de jaune et de rouge dessous. Il volette au-dessus des rues et des parcs d'Asie du Sud-Est, où le gui des arbres nourrit ses chenilles jaunes.
+    es: Blanca por arriba, va pintada de amarillo y rojo por debajo. Revolotea sobre calles y parques del sudeste asiático, donde el muérdago alimenta a sus orugas amarillas.
+    de: Von oben schlicht weiß, ist er unten gelb und rot bemalt. Er flattert hoch über Südostasiens Straßen und Parks, wo Misteln seine gelben Raupen ernähren.
   look: black-veined white butterfly with a yellow hindwing underside bordered by red spots
 
 Delias mysis:
@@ -611,6 +681,11 @@ Euchloe ausonides:
   regions: [western-north-america, eastern-north-america]
   habitats: [meadows, mountains]
   danger: harmless
+  behaviour:
+    en: 'The green marbling under its wings is a trick: it is made of tiny yellow and black scales. Its caterpillars eat the flowers and pods of wild mustards.'
+    fr: Les marbrures vertes sous ses ailes sont une illusion, faite de minuscules écailles jaunes et noires. Ses chenilles mangent les fleurs et les fruits des moutardes sauvages.
+    es: 'El jaspeado verde de su envés es un truco: está hecho de escamitas amarillas y negras. Sus orugas comen flores y vainas de mostazas silvestres.'
+    de: Die grüne Marmorierung seiner Unterseite ist eine Täuschung aus winzigen gelben und schwarzen Schuppen. Seine Raupen fressen Blüten und Schoten von wildem Senf.
   look: cream-white butterfly with grey-patterned tips and yellow-green marbling under the hindwing
 
 Euchloe belemia:
@@ -643,6 +718,11 @@ Eurema blanda:
   regions: [southern-asia, australia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Three tiny spots near the base of its forewing tell it from other grass yellows. Its black-headed caterpillars feed in crowds, and their chrysalises hang in rows.
+    fr: Trois petits points à la base de l'aile avant le distinguent de ses cousins jaunes. Ses chenilles à tête noire mangent en groupe, et leurs chrysalides pendent en rang.
+    es: Tres puntitos en la base del ala delantera la distinguen de otras amarillas. Sus orugas de cabeza negra comen en grupo, y sus crisálidas cuelgan en fila.
+    de: Drei Pünktchen an der Wurzel des Vorderflügels unterscheiden ihn von anderen Grasgelblingen. Seine schwarzköpfigen Raupen fressen in Scharen, und die Puppen hängen in Reihen.
   look: small yellow black-bordered butterfly with three tiny spots near the forewing base underneath
 
 Eurema brigitta:
@@ -650,6 +730,11 @@ Eurema brigitta:
   regions: [sub-saharan-africa, southern-asia, australia]
   habitats: [dry-grassland]
   danger: harmless
+  behaviour:
+    en: It flutters just above the grass on savannahs from Africa to Australia. In the dry season its underside often turns pinkish, like the withered plants.
+    fr: Il volette au ras de l'herbe dans les savanes, de l'Afrique à l'Australie. En saison sèche, son dessous devient souvent rosé, comme les plantes fanées.
+    es: Revolotea a ras de la hierba en las sabanas, desde África hasta Australia. En la época seca su envés suele volverse rosado, como las plantas marchitas.
+    de: Er flattert von Afrika bis Australien dicht über dem Savannengras. In der Trockenzeit ist seine Unterseite oft rötlich wie die verdorrten Pflanzen.
   look: small yellow butterfly with broad smooth black borders and a speckled underside
 
 Eurema daira:
@@ -697,6 +782,11 @@ Eurema mexicana:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   habitats: [scrub, dry-grassland]
   danger: harmless
+  behaviour:
+    en: The black border of its creamy wings outlines the face of a long-nosed dog. Each summer some wander far north of Mexico, a few as far as Canada.
+    fr: La bordure noire de ses ailes crème dessine une tête de chien au long museau. Chaque été, certains s'égarent loin au nord du Mexique, parfois jusqu'au Canada.
+    es: El borde negro de sus alas crema dibuja la cara de un perro de hocico largo. Cada verano algunas se alejan mucho al norte de México, a veces hasta Canadá.
+    de: Der schwarze Rand seiner cremefarbenen Flügel umreißt ein Hundegesicht mit langer Schnauze. Jeden Sommer wandern manche von Mexiko weit nach Norden, einzelne bis Kanada.
   look: cream butterfly with pointed hindwings and a black border outlining a long-nosed dog's face
 
 Eurema sari:
@@ -728,6 +818,11 @@ Ganyra josephina:
   regions: [eastern-north-america, central-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: This giant among the whites has one round black spot on each forewing. It lives in dry tropical woods, where its caterpillars eat caper trees.
+    fr: Ce géant des piérides porte un point noir tout rond sur chaque aile avant. Il vit dans les forêts tropicales sèches, où ses chenilles mangent des câpriers.
+    es: Esta gigante entre las blancas lleva un lunar negro en cada ala delantera. Vive en selvas secas, donde sus orugas comen alcaparros.
+    de: Dieser Riese unter den Weißlingen trägt einen runden schwarzen Fleck auf jedem Vorderflügel. Er lebt in tropischen Trockenwäldern, wo seine Raupen Kapernbäume fressen.
   look: very large white butterfly with one round black spot on each forewing
 
 Glutophrissa drusilla:
@@ -736,6 +831,11 @@ Glutophrissa drusilla:
   regions: [eastern-north-america, central-america, south-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: The male's pointed wings shine like white satin. Unlike most whites, it likes shady tropical woods, and dashes through them at speed.
+    fr: Les ailes pointues du mâle brillent comme du satin blanc. Contrairement à la plupart des piérides, il aime les bois tropicaux ombragés et les traverse à toute vitesse.
+    es: Las alas puntiagudas del macho brillan como raso blanco. A diferencia de casi todas las blancas, le gustan los bosques tropicales sombreados y los cruza a toda prisa.
+    de: Die spitzen Flügel des Männchens glänzen wie weißer Satin. Anders als die meisten Weißlinge mag er schattige Tropenwälder und saust rasch hindurch.
   look: satiny white butterfly with pointed forewings and a yellow touch at the wing base
 
 Gonepteryx cleopatra:
@@ -747,6 +847,11 @@ Gonepteryx cleopatra:
   regions: [europe, north-africa-middle-east]
   habitats: [scrub, woods]
   danger: harmless
+  behaviour:
+    en: The male is a brimstone with a blaze of orange on each forewing. It spends the Mediterranean winter hidden in evergreen bushes and comes out on mild days.
+    fr: Le mâle est un Citron dont chaque aile avant flambe d'orange. Il passe l'hiver méditerranéen caché dans les buissons toujours verts et sort par temps doux.
+    es: El macho es como una limonera con una llamarada naranja en cada ala delantera. Pasa el invierno mediterráneo oculta en arbustos de hoja perenne y sale en días templados.
+    de: Das Männchen ist ein Zitronenfalter mit oranger Glut auf jedem Vorderflügel. Den Mittelmeerwinter verbringt er in immergrünen Büschen und kommt an milden Tagen heraus.
   look: leaf-shaped yellow butterfly, the male with a large orange flush on the forewing
   forms:
     male: leaf-shaped lemon-yellow butterfly with a deep orange flush on the forewing
@@ -774,6 +879,11 @@ Hebomoia glaucippe:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Asia's largest white races along on orange-tipped wings, then shuts them and becomes a dead leaf. Its green caterpillar rears up like a little snake when alarmed.
+    fr: La plus grande piéride d'Asie fonce sur ses ailes à bout orange, puis les ferme et devient feuille morte. Inquiète, sa chenille verte se dresse comme un petit serpent.
+    es: La mayor blanca de Asia corre con sus alas de punta naranja, y al cerrarlas se vuelve hoja seca. Si se asusta, su oruga verde se alza como una culebrita.
+    de: Asiens größter Weißling rast auf Flügeln mit orangen Spitzen dahin und wird geschlossen zum welken Blatt. Bei Gefahr bäumt sich seine grüne Raupe wie eine kleine Schlange auf.
   look: very large white butterfly with black-edged orange tips and a mottled dead-leaf underside
 
 Itaballia:
@@ -796,6 +906,11 @@ Ixias pyrene:
   regions: [southern-asia]
   habitats: [scrub, woods]
   danger: harmless
+  behaviour:
+    en: The yellow male carries a bright orange band inside each black wing tip. It flies briskly through Asian thorn scrub, where caper bushes feed its caterpillars.
+    fr: Le mâle jaune porte une bande orange vif dans le bout noir de chaque aile. Il vole vivement dans les broussailles d'Asie, où les câpriers nourrissent ses chenilles.
+    es: El macho amarillo lleva una banda naranja viva dentro de cada punta negra. Vuela ligero por el matorral espinoso de Asia, donde los alcaparros alimentan a sus orugas.
+    de: Das gelbe Männchen trägt ein leuchtend oranges Band in jeder schwarzen Flügelspitze. Es fliegt flott durch Asiens Dornbusch, wo Kapernsträucher die Raupen ernähren.
   look: yellow butterfly with a broad orange band inside black forewing tips
 
 Kricogonia lyside:
@@ -804,6 +919,11 @@ Kricogonia lyside:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   habitats: [scrub]
   danger: harmless
+  behaviour:
+    en: After good rains it can stream across Texas and Mexico in enormous numbers. Its caterpillars eat guayacan, a shrub with very hard wood.
+    fr: Après de bonnes pluies, il peut déferler sur le Texas et le Mexique en nombre immense. Ses chenilles mangent le gaïac, un arbuste au bois très dur.
+    es: Tras buenas lluvias puede cruzar Texas y México en cantidades enormes. Sus orugas comen guayacán, un arbusto de madera durísima.
+    de: Nach ergiebigem Regen kann er in riesiger Zahl durch Texas und Mexiko strömen. Seine Raupen fressen Guajak, einen Strauch mit sehr hartem Holz.
   look: pale greenish or cream butterfly with squared tips, yellow wing bases and a raised hindwing vein
   forms:
     green form: pale green butterfly with squared tips and a raised whitish hindwing vein
@@ -835,6 +955,11 @@ Leptophobia aripa:
   regions: [central-america, south-america]
   habitats: [gardens, fields]
   danger: harmless
+  behaviour:
+    en: This white butterfly has bright green eyes. In the highlands of Latin America its caterpillars munch in groups on cabbages and nasturtiums.
+    fr: Ce papillon blanc a les yeux vert vif. Sur les hautes terres d'Amérique latine, ses chenilles dévorent en groupe choux et capucines.
+    es: Esta mariposa blanca tiene los ojos de un verde vivo. En las tierras altas de América Latina, sus orugas devoran en grupo coles y capuchinas.
+    de: Dieser weiße Falter hat leuchtend grüne Augen. Im Hochland Lateinamerikas futtern seine Raupen in Gruppen Kohl und Kapuzinerkresse.
   look: white butterfly with green eyes, black forewing tips and a pearly underside with one dot
 
 Leptophobia eleone:
@@ -846,6 +971,11 @@ Leptosia nina:
   regions: [southern-asia, australia]
   habitats: [gardens, woods]
   danger: harmless
+  behaviour:
+    en: It drifts just above the ground like a wandering snowflake, hardly ever settling. Each round white forewing has one black spot.
+    fr: Il flotte au ras du sol comme un flocon vagabond, sans presque jamais se poser. Chaque aile avant, ronde et blanche, porte un point noir.
+    es: Flota a ras de suelo como un copo de nieve errante, casi sin posarse. Cada ala delantera, blanca y redonda, lleva un punto negro.
+    de: Er treibt wie eine verirrte Schneeflocke dicht über dem Boden und setzt sich kaum. Jeder runde weiße Vorderflügel hat einen schwarzen Fleck.
   look: small round-winged white butterfly with one black forewing spot and fine greenish streaks underneath
 
 Melete:
@@ -861,6 +991,11 @@ Mylothris agathina:
   regions: [sub-saharan-africa]
   habitats: [gardens, woods]
   danger: harmless
+  behaviour:
+    en: A neat row of black dots borders its wings as it floats slowly through African gardens. Its caterpillars live on mistletoe and follow each other in a line.
+    fr: Un rang bien net de points noirs borde ses ailes quand il flotte dans les jardins d'Afrique. Ses chenilles vivent sur le gui et se suivent à la queue leu leu.
+    es: Una ordenada fila de puntos negros bordea sus alas mientras flota por los jardines de África. Sus orugas viven en el muérdago y marchan en fila india.
+    de: Eine ordentliche Reihe schwarzer Punkte säumt seine Flügel, wenn er durch Afrikas Gärten schwebt. Seine Raupen leben auf Misteln und laufen im Gänsemarsch.
   look: white or ochre butterfly with black marginal dots and an orange flush at the wing base
 
 Nathalis iole:
@@ -886,6 +1021,11 @@ Neophasia menapia:
   regions: [western-north-america]
   habitats: [conifer-woods]
   danger: harmless
+  behaviour:
+    en: It floats around the tops of pines and firs, whose needles its caterpillars eat. In some years there are so many that it seems to snow in summer.
+    fr: Il flotte autour de la cime des pins et des sapins, dont ses chenilles mangent les aiguilles. Certaines années, il y en a tant qu'il semble neiger en été.
+    es: Flota en torno a las copas de pinos y abetos, cuyas agujas comen sus orugas. Algunos años hay tantas que parece nevar en verano.
+    de: Er schwebt um die Wipfel von Kiefern und Tannen, deren Nadeln seine Raupen fressen. In manchen Jahren sind es so viele, dass es im Sommer zu schneien scheint.
   look: white butterfly with a black forewing edge curling inwards and black hindwing veins underneath
 
 Pareronia:
@@ -899,6 +1039,11 @@ Pareronia hippia:
   regions: [southern-asia]
   habitats: [woods, scrub]
   danger: harmless
+  behaviour:
+    en: The male is sky blue with black veins, an unusual colour among the whites. The female copies the poisonous Glassy Tiger, and even its lazy flight.
+    fr: Le mâle est bleu ciel veiné de noir, une couleur rare chez les piérides. La femelle imite un papillon toxique, jusqu'à son vol paresseux.
+    es: El macho es celeste con venas negras, un color raro entre las blancas. La hembra imita a una mariposa venenosa, hasta en su vuelo perezoso.
+    de: Das Männchen ist himmelblau mit schwarzen Adern, eine seltene Farbe bei Weißlingen. Das Weibchen ahmt einen giftigen Falter nach, sogar dessen trägen Flug.
   look: pale blue butterfly with black veins and borders
 
 Pareronia valeria:
@@ -953,6 +1098,11 @@ Phoebis philea:
   regions: [eastern-north-america, central-america, south-america]
   habitats: [gardens, tropical-forests]
   danger: harmless
+  behaviour:
+    en: This big yellow butterfly, barred with orange in the male, speeds high over tropical gardens. Its caterpillars are green when they eat senna leaves and yellow when they eat the flowers.
+    fr: Ce grand papillon jaune, barré d'orange chez le mâle, file au-dessus des jardins tropicaux. Ses chenilles sont vertes si elles mangent les feuilles du séné, jaunes si elles en mangent les fleurs.
+    es: Esta gran mariposa amarilla, con barras naranjas en el macho, pasa veloz sobre los jardines tropicales. Sus orugas son verdes si comen hojas de sena y amarillas si comen las flores.
+    de: Dieser große gelbe Falter, beim Männchen mit orangen Balken, saust hoch über Tropengärten. Seine Raupen sind grün, wenn sie Sennablätter fressen, und gelb, wenn sie die Blüten fressen.
   look: very large yellow butterfly with an orange forewing bar and orange hindwing border
   forms:
     male: very large bright yellow butterfly with an orange forewing bar and orange hindwing edge
@@ -1036,6 +1186,11 @@ Pieris canidia:
   regions: [northern-asia, southern-asia]
   habitats: [gardens, fields]
   danger: harmless
+  behaviour:
+    en: Black dots along the edge of its hindwing tell it from the Cabbage White. It is common in Asian hills and gardens, on wild cresses as well as cabbages.
+    fr: Des points noirs au bord de l'aile arrière le distinguent de la Piéride de la rave. Il est commun dans les collines et jardins d'Asie, sur les cressons sauvages comme sur les choux.
+    es: Unos puntos negros en el borde del ala trasera la distinguen de la blanquita de la col. Es común en colinas y huertos de Asia, en berros silvestres y en coles.
+    de: Schwarze Punkte am Rand des Hinterflügels unterscheiden ihn vom Kleinen Kohlweißling. Er ist in Asiens Hügeln und Gärten häufig, an wilder Kresse wie an Kohl.
   look: white butterfly with toothed black tips and black dots along the hindwing edge
   forms:
     upperside: white butterfly with toothed black tips and black dots along the hindwing edge
@@ -1094,6 +1249,11 @@ Pieris oleracea:
   regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: In spring it has dark veins under its wings, but the summer brood is almost pure white. This native of North America's northern woods grows up on toothwort and rock cress.
+    fr: Au printemps, il a des nervures sombres sous les ailes, mais en été il est presque tout blanc. Cet habitant des forêts du nord de l'Amérique grandit sur les dentaires et les arabettes.
+    es: En primavera tiene venas oscuras por debajo, pero la generación de verano es casi toda blanca. Nativa de los bosques del norte de América, se cría en berros silvestres.
+    de: Im Frühling hat er unten dunkle Adern, die Sommerfalter sind fast rein weiß. Er ist in Nordamerikas nördlichen Wäldern heimisch und wächst an Zahnwurz und Gänsekresse auf.
   look: unspotted white butterfly, in spring with sharp dark green veins underneath
 
 Pieris rapae:
@@ -1121,6 +1281,11 @@ Pieris virginiensis:
   regions: [eastern-north-america]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: It flies in spring woods before the leaves open, looking for toothwort. Sadly it also lays eggs on garlic mustard, a weed from Europe that kills its caterpillars.
+    fr: Il vole au printemps dans les bois encore nus, en quête de dentaires. Hélas, il pond aussi sur l'alliaire, une plante venue d'Europe qui tue ses chenilles.
+    es: Vuela en primavera por bosques aún sin hojas, buscando dentarias. Por desgracia también pone huevos en la aliaria, una hierba europea que mata a sus orugas.
+    de: Er fliegt im Frühling vor dem Laubaustrieb durch den Wald und sucht Zahnwurz. Leider legt er auch Eier an die aus Europa eingeschleppte Knoblauchsrauke, an der die Raupen sterben.
   look: translucent unspotted white woodland butterfly with blurry grey-brown veins underneath
 
 Pontia:
@@ -1150,6 +1315,11 @@ Pontia daplidice:
   regions: [europe, north-africa-middle-east]
   habitats: [dry-grassland, fields]
   danger: harmless
+  behaviour:
+    en: Mossy green patches cover its underside as it roams dry, stony ground in search of wild mignonette. Its English name is said to come from a piece of needlework made in Bath.
+    fr: Des taches vert mousse couvrent son dessous, et il parcourt les terrains secs en quête de réséda. Son nom anglais viendrait d'une broderie faite dans la ville de Bath.
+    es: Manchas verde musgo cubren su envés, y recorre terrenos secos en busca de resedas. Se dice que su nombre inglés viene de un bordado hecho en la ciudad de Bath.
+    de: Moosgrüne Flecken bedecken seine Unterseite, und er streift auf der Suche nach Resede über trockenes Land. Sein englischer Name soll von einer Stickerei aus der Stadt Bath stammen.
   look: white butterfly with chequered black tips and mossy green patches under the hindwing
 
 Pontia edusa:
@@ -1173,6 +1343,11 @@ Pontia occidentalis:
   regions: [western-north-america]
   habitats: [mountains, dry-grassland]
   danger: harmless
+  behaviour:
+    en: The males gather on bare peaks in western North America to meet females. It warms up by holding its white wings in a V, which reflects sunlight onto its body.
+    fr: Les mâles se rassemblent sur les sommets nus de l'Ouest américain pour rencontrer les femelles. Il se réchauffe en tenant ses ailes blanches en V, qui renvoient le soleil sur son corps.
+    es: Los machos se reúnen en cumbres peladas del oeste norteamericano para encontrar hembras. Se calienta poniendo en V sus alas blancas, que reflejan el sol hacia su cuerpo.
+    de: Die Männchen treffen sich auf kahlen Gipfeln des westlichen Nordamerika mit den Weibchen. Zum Aufwärmen hält er die weißen Flügel als V, das Sonnenlicht auf den Körper spiegelt.
   look: white butterfly with charcoal forewing checks and grey-green veins underneath
 
 Pontia protodice:
@@ -1239,6 +1414,11 @@ Pyrisitia nise:
   regions: [eastern-north-america, central-america, south-america]
   habitats: [scrub, woods]
   danger: harmless
+  behaviour:
+    en: This small yellow keeps to brushy woodland edges and slips into the bushes when startled. Its caterpillars eat mimosas, including the sensitive plant that folds its leaves.
+    fr: Ce petit papillon jaune reste aux lisières et se glisse dans les buissons s'il a peur. Ses chenilles mangent des mimosas, dont la sensitive qui replie ses feuilles.
+    es: Esta pequeña amarilla vive en los bordes del bosque y se mete en los arbustos si se asusta. Sus orugas comen mimosas, incluida la sensitiva, que cierra sus hojas.
+    de: Dieser kleine Gelbling bleibt an buschigen Waldrändern und schlüpft erschreckt ins Gesträuch. Seine Raupen fressen Mimosen, auch die Sinnpflanze, die ihre Blätter zuklappt.
   look: small yellow butterfly with narrow black forewing tips and a rusty hindwing corner spot
 
 Pyrisitia proterpia:
@@ -1247,6 +1427,11 @@ Pyrisitia proterpia:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   habitats: [scrub, pastures]
   danger: harmless
+  behaviour:
+    en: This deep orange butterfly changes shape with the seasons. Those of the dry season have pointed tails, and those of the wet season have none.
+    fr: Ce papillon orange vif change de forme avec les saisons. Ceux de la saison sèche ont des queues pointues, ceux de la saison des pluies n'en ont pas.
+    es: Esta mariposa de intenso naranja cambia de forma con las estaciones. Las de la época seca tienen colas puntiagudas, y las de lluvias no.
+    de: Dieser tieforange Falter ändert mit der Jahreszeit seine Form. Die Falter der Trockenzeit haben spitze Schwänzchen, die der Regenzeit keine.
   look: deep orange butterfly with a black front edge and angular or pointed hindwings
   forms:
     summer form: small plain deep orange butterfly with squared tips and angular hindwings

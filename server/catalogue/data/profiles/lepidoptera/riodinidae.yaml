@@ -37,6 +37,11 @@ Abisara echerius:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: It lands on a leaf with its plum-coloured wings half open, then hops and turns as if dancing. Its eyes are pale green.
+    fr: Il se pose sur une feuille, ses ailes prune entrouvertes, puis sautille et pivote comme s'il dansait. Ses yeux sont vert pâle.
+    es: Se posa en una hoja con sus alas color ciruela entreabiertas, y luego salta y gira como si bailara. Tiene los ojos verde claro.
+    de: Er landet mit halb offenen pflaumenfarbenen Flügeln auf einem Blatt, hüpft und dreht sich wie im Tanz. Seine Augen sind hellgrün.
   look: plum-brown green-eyed butterfly with angled hindwings and small black spots, perching half open
 
 Abisara fylla:
@@ -126,6 +131,11 @@ Calephelis nemesis:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [scrub, streams]
   danger: harmless
+  behaviour:
+    en: In English it is the Fatal Metalmark, but it is quite harmless. It rests with its silver-lined brown wings flat, near the mule-fat bushes of desert streams.
+    fr: Son nom anglais le dit fatal, mais il est inoffensif. Il se pose à plat, ses ailes brunes rayées d'argent, près des buissons de baccharis des ruisseaux du désert.
+    es: Su nombre inglés la llama fatal, pero es inofensiva. Descansa con sus alas pardas de líneas plateadas bien planas, junto a las jarillas de los arroyos del desierto.
+    de: Sein englischer Name nennt ihn tödlich, doch er ist ganz harmlos. Er ruht mit flachen, silbern linierten Flügeln bei den Baccharis-Büschen der Wüstenbäche.
   look: small flat-winged brown butterfly with a darker middle band and two thin metallic lines
   forms:
     upperside: small flat-winged brown butterfly with a darker band and two thin metallic lines
@@ -140,6 +150,11 @@ Calephelis virginiensis:
   regions: [eastern-north-america]
   habitats: [conifer-woods, meadows]
   danger: harmless
+  behaviour:
+    en: Two lines like silver wire cross its tiny rust-orange wings. It lives in grassy pinewoods of the south-eastern United States, where its caterpillars eat yellow thistle.
+    fr: Deux lignes comme des fils d'argent traversent ses petites ailes rouille. Il vit dans les pinèdes herbeuses du sud-est des États-Unis, où ses chenilles mangent un chardon jaune.
+    es: Dos líneas como hilos de plata cruzan sus alitas color óxido. Vive en pinares herbosos del sureste de Estados Unidos, donde sus orugas comen cardo amarillo.
+    de: Zwei Linien wie Silberdraht queren seine winzigen rostorangen Flügel. Er lebt in grasigen Kiefernwäldern im Südosten der USA, wo seine Raupen Gelbe Disteln fressen.
   look: tiny flat-winged rusty-orange butterfly with dark dashes and two silver lines
 
 Calephelis wrighti:
@@ -151,6 +166,11 @@ Caria ino:
   regions: [eastern-north-america, central-america]
   habitats: [scrub]
   danger: harmless
+  behaviour:
+    en: Dark on top, it is brick red below and sprinkled with metallic flecks. It stays near spiny hackberry bushes in the thorn scrub of Texas and Mexico.
+    fr: Sombre dessus, il est rouge brique dessous, semé d'éclats métalliques. Il reste près des micocouliers épineux dans les broussailles du Texas et du Mexique.
+    es: Oscura por arriba, es rojo ladrillo por debajo, con chispas metálicas. No se aleja de los granjenos en el matorral espinoso de Texas y México.
+    de: Oben dunkel, ist er unten ziegelrot und metallisch gesprenkelt. Er bleibt im Dornbusch von Texas und Mexiko nah bei stacheligen Zürgelsträuchern.
   look: small dark brown butterfly with reddish borders, metallic flecks and an orange underside
 
 Chalodeta theodora:
@@ -186,6 +206,11 @@ Emesis emesia:
   regions: [central-america]
   habitats: [tropical-forests, scrub]
   danger: harmless
+  behaviour:
+    en: The front edge of its tawny wings is curved like a wave. It perches with them spread flat, and its caterpillars eat the Mexican bird-of-paradise bush.
+    fr: Le bord avant de ses ailes fauves ondule comme une vague. Il se pose en les étalant, et ses chenilles mangent un petit flamboyant du Mexique.
+    es: El borde delantero de sus alas leonadas se curva como una ola. Se posa con ellas extendidas, y sus orugas comen tabachín de monte.
+    de: Der Vorderrand seiner gelbbraunen Flügel ist geschwungen wie eine Welle. Er sitzt flach ausgebreitet, und seine Raupen fressen am Mexikanischen Pfauenstrauch.
   look: small tawny flat-winged butterfly with curved, hooked forewings and a pale front patch
 
 Emesis russula:
@@ -209,6 +234,11 @@ Hamearis lucina:
   regions: [europe]
   habitats: [dry-grassland, woods]
   danger: harmless
+  behaviour:
+    en: It looks like a tiny fritillary, but is Europe's only member of the mostly tropical metalmark family. Its caterpillars eat cowslip and primrose leaves by night.
+    fr: On dirait un tout petit damier, mais c'est le seul membre européen d'une famille surtout tropicale. Ses chenilles mangent la nuit les feuilles des primevères.
+    es: Parece una doncella en miniatura, pero es la única europea de una familia sobre todo tropical. Sus orugas comen de noche hojas de prímula.
+    de: Er gleicht einem winzigen Scheckenfalter, ist aber Europas einziger Vertreter einer meist tropischen Familie. Seine Raupen fressen nachts Schlüsselblumenblätter.
   look: small dark butterfly chequered orange, with two rows of white spots under the hindwing
 
 Helicopis cupido:
@@ -261,6 +291,11 @@ Melanis pixe:
   regions: [eastern-north-america, central-america]
   habitats: [tropical-forests, gardens]
   danger: harmless
+  behaviour:
+    en: Black with golden tips and red spots, this pixie flutters like a moth and hides under leaves. Its caterpillars eat the guamúchil tree, even in towns.
+    fr: Noir à bouts dorés et points rouges, ce lutin volette comme un papillon de nuit et se cache sous les feuilles. Ses chenilles mangent un arbre, le guamúchil, même en ville.
+    es: Negra con puntas doradas y lunares rojos, revolotea como una polilla y se esconde bajo las hojas. Sus orugas comen guamúchil, incluso en las ciudades.
+    de: Schwarz mit goldenen Spitzen und roten Punkten flattert dieser Kobold wie ein Nachtfalter und versteckt sich unter Blättern. Seine Raupen fressen am Guamúchil-Baum, auch in Städten.
   look: black butterfly with yellow-orange tips, red basal dots and red spots along the hindwing
 
 Mesosemia:
@@ -294,6 +329,11 @@ Rhetus arcius:
   regions: [central-america, south-america]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: With long, shining blue tails it looks like a miniature swallowtail. It flies very fast, then lands on wet ground with its wings spread flat.
+    fr: Avec ses longues queues d'un bleu brillant, on dirait un porte-queue miniature. Il vole très vite, puis se pose à plat sur le sol mouillé.
+    es: Con sus largas colas de azul brillante parece una cola de golondrina en miniatura. Vuela muy rápido y luego se posa en el suelo mojado con las alas extendidas.
+    de: Mit langen, glänzend blauen Schwänzen gleicht er einem Mini-Schwalbenschwanz. Er fliegt sehr schnell und landet dann flach ausgebreitet auf nassem Boden.
   look: black butterfly with two white stripes, red spots and very long shining blue tails
 
 Rhetus dysonii:
@@ -338,4 +378,9 @@ Zemeros flegyas:
   regions: [southern-asia]
   habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: Tiny white dots are sprinkled over its red-brown wings. It skips from leaf to leaf near streams in Asian hill forests, keeping its wings half open.
+    fr: De minuscules points blancs parsèment ses ailes brun-rouge. Il saute de feuille en feuille près des ruisseaux des collines boisées d'Asie, les ailes entrouvertes.
+    es: Diminutos puntos blancos salpican sus alas rojizas. Salta de hoja en hoja junto a los arroyos de los montes de Asia, con las alas entreabiertas.
+    de: Winzige weiße Punkte sind über seine rotbraunen Flügel gestreut. Mit halb offenen Flügeln hüpft er an Bächen in Asiens Bergwäldern von Blatt zu Blatt.
   look: small reddish-brown butterfly sprinkled with tiny black-edged white dots
