@@ -3,9 +3,10 @@ import type {AccountServices} from './account/routes';
 import type {AuthServices} from './auth/AuthServices';
 import {smtpDelivery, terminalDelivery} from './auth/delivery';
 import {EmailSignIn} from './auth/EmailSignIn';
-import {Keys, storedSecret} from './auth/Keys';
+import {Keys} from './auth/Keys';
 import {Limits} from './auth/Limits';
 import {Sessions} from './auth/Sessions';
+import {signingSecret} from './auth/signingSecret';
 import {SocialSignIn} from './auth/SocialSignIn';
 import {Backups} from './backups/Backups';
 import type {BackupServices} from './backups/routes';
@@ -35,6 +36,8 @@ export interface Services
     AuthServices,
     BackupServices,
     PhotoServices {
+  /** When this server found itself the only one on its database, if it did. */
+  aloneAt?: number;
   limits: Limits;
 }
 
@@ -58,12 +61,18 @@ export async function openServices(
     blame(databaseUrl ? 'DATABASE_URL' : 'The database in DATA_DIR'),
   );
   const {db} = database;
-  const keys = new Keys(settings.signingSecret ?? (await storedSecret(db)));
+  const keys = new Keys(
+    await signingSecret(database, settings).catch(async (error: unknown) => {
+      await db.destroy();
+      throw error;
+    }),
+  );
   const limits = new Limits(keys);
   const photos = new PhotoLibrary(db, store, settings.photoQuota);
   return {
     ...surroundings,
     accountDeletion: new AccountDeletion(database, photos),
+    aloneAt: database.aloneAt,
     backups: new Backups(database, photos),
     db,
     room: new StorageRoom(bucket && databaseUrl ? undefined : dataDir),

@@ -52,12 +52,6 @@ export async function startServer({
     identifier: () => identifier,
     publicUrl: () => settings.publicUrl ?? url,
   });
-  if (!settings.databaseUrl) {
-    // With no other replica, every unfinished upload is a dead process's.
-    await services.photos
-      .sweep(Date.now())
-      .catch((err: unknown) => app.log.error({err}, 'sweep_failed'));
-  }
   const stopSweeper = startSweeper(services, app.log);
   app.addHook('onClose', async () => {
     await stopSweeper();
@@ -89,6 +83,12 @@ export async function startServer({
   });
   const bound = app.server.address() as AddressInfo;
   url = `http://${isIPv6(host) ? `[${host}]` : host}:${bound.port}`;
+  if (services.aloneAt) {
+    // Every upload that was unfinished by then is a dead process's.
+    await services.photos
+      .sweep(services.aloneAt)
+      .catch((err: unknown) => app.log.error({err}, 'sweep_failed'));
+  }
   // Only a warning: those who are signed in need no mail.
   services.delivery
     .verify?.()

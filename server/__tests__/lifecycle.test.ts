@@ -97,3 +97,44 @@ test('replicas share sign-in, guesses and photos', async () => {
   }
   expect((await verify(one, code)).status).toBe(401);
 });
+
+describe('an unfinished upload', () => {
+  async function serverWithOne() {
+    const server = await startTestServer();
+    await server.api.upload(
+      (await server.signIn()).accessToken,
+      await newPhoto(),
+    );
+    await server.services.db
+      .updateTable('photos')
+      .set({state: 'incoming'})
+      .execute();
+    return server;
+  }
+
+  test('outlives a second start, on the same port or another', async () => {
+    const {storage, url} = await serverWithOne();
+    const env = {PORT: new URL(url).port};
+    await expect(startTestServer({storage, env})).rejects.toThrow('PORT');
+    await startTestServer({storage});
+    expect(await storage.storedPhotos()).toHaveLength(1);
+  });
+
+  test('goes at a restart, unless there may be replicas', async () => {
+    const {storage, close} = await serverWithOne();
+    await close();
+    await startTestServer({storage});
+    expect(await storage.storedPhotos()).toHaveLength(onSharedBackends ? 1 : 0);
+  });
+});
+
+(onSharedBackends ? test : test.skip)(
+  'through PgBouncer, an idle transaction has a limit that stays within it',
+  async () => {
+    const {db} = (await startTestServer()).services;
+    const show = sql`select current_setting('idle_in_transaction_session_timeout') as limit`;
+    const inside = await db.transaction().execute(one => show.execute(one));
+    expect(inside.rows).toEqual([{limit: '10s'}]);
+    expect((await show.execute(db)).rows).toEqual([{limit: '0'}]);
+  },
+);

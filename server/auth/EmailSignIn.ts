@@ -1,29 +1,53 @@
-import {randomInt} from 'node:crypto';
 import {EncryptJWT, jwtDecrypt} from 'jose';
-import type {Db} from '../database';
+import type {Db, Tables} from '../database';
 import {DAY, MINUTE} from '../durations';
 import {HttpError} from '../http/HttpError';
 import {type Keys, randomToken} from './Keys';
 import type {Limit, Limits} from './Limits';
+import {payForMail} from './mailLimits';
+import {CODE_MINUTES} from './signInMail';
 
-export const CODE_MINUTES = 15;
 const LIFETIME = CODE_MINUTES * MINUTE;
-
-/** An address gets these wrong guesses, and one more for each mail it asked for. */
-const SPARE_GUESSES = 4;
+/** Further mails repeat a code, so that a class's typo costs little. */
+const MOST_DIFFERENT_CODES = 3;
 
 const LIMITS = {
-  // No longer than a link lives, so whoever uses it up for someone else has
-  // also sent them a link that works.
-  mailsToAddress: {name: 'mails-to', max: 60, window: LIFETIME},
-  mailsFromClient: {name: 'mails-from', max: 600, window: LIFETIME},
-  mailsToAddressFromClient: {name: 'mails-pair', max: 300, window: DAY},
-  codesFromClient: {name: 'codes-from', max: 2000, window: LIFETIME},
+  codesFromClient: {
+    name: 'codes-from',
+    max: 2000,
+    window: LIFETIME,
+    pauses: 'codes',
+  },
   // A guess is tried against every open code, so it costs one chance in a
   // million for each. These cap a guesser's odds however many codes there are.
-  chancesAtAddress: {name: 'chances-at', max: 400, window: DAY},
-  chancesOfClient: {name: 'chances-of', max: 3000, window: DAY},
+  chancesAtAddress: {
+    name: 'chances-at',
+    max: 400,
+    window: DAY,
+    pauses: 'codes',
+  },
+  chancesOfClient: {
+    name: 'chances-of',
+    max: 3000,
+    window: DAY,
+    pauses: 'codes',
+  },
 } satisfies Record<string, Limit>;
+
+/** One mail, which signs in one device. */
+type SignInRequest = Tables['signInRequests'];
+
+const isOpen = ({state}: SignInRequest): boolean => state === 'open';
+
+/** Five for one mail, one more for a resend, and five for each pupil of a class. */
+function wrongGuessesAllowed(mails: number): number {
+  const resends = Math.min(mails, MOST_DIFFERENT_CODES) - 1;
+  return resends + 5 * (mails - resends);
+}
+
+function openCodes(requests: SignInRequest[]): number {
+  return new Set(requests.filter(isOpen).map(({codeHash}) => codeHash)).size;
+}
 
 export interface SignInSecrets {
   code: string;
@@ -48,20 +72,20 @@ export class EmailSignIn {
 
   /** Earlier codes stay valid: a class asks for thirty with one address. */
   async open(email: string, client: string): Promise<SignInSecrets> {
-    const code = String(randomInt(1_000_000)).padStart(6, '0');
     // The link carries the address, so none is stored before it is proven.
     const token = await new EncryptJWT({email, jti: randomToken()})
       .setProtectedHeader({alg: 'dir', enc: 'A256GCM'})
       .encrypt(this.keys.for('link'));
-    await this.db.transaction().execute(async db => {
-      const pair = `${email} ${client}`;
-      await this.limits.spend(db, LIMITS.mailsToAddress, email);
-      await this.limits.spend(db, LIMITS.mailsToAddressFromClient, pair);
-      await this.limits.spend(db, LIMITS.mailsFromClient, client);
+    const tokenHash = this.keys.hash('link', token);
+    return this.db.transaction().execute(async db => {
+      await payForMail(db, this.limits, email, client);
+      const code =
+        this.codeToRepeat(email, await this.requestsOf(db, email)) ??
+        this.codeOf(tokenHash);
       await db
         .insertInto('signInRequests')
         .values({
-          tokenHash: this.keys.hash('link', token),
+          tokenHash,
           emailHash: this.keys.hash('email', email),
           codeHash: this.keys.hash('code', email, code),
           wrongGuesses: 0,
@@ -69,8 +93,8 @@ export class EmailSignIn {
           expiresAt: Date.now() + LIFETIME,
         })
         .execute();
+      return {code, token};
     });
-    return {code, token};
   }
 
   /** Resolves to the address that the link was sent to. */
@@ -90,20 +114,15 @@ export class EmailSignIn {
       // Costs nothing, but makes guesses at one address run one at a time.
       await this.limits.spend(db, LIMITS.chancesAtAddress, email, 0);
       await this.limits.spend(db, LIMITS.codesFromClient, client);
-      const requests = await db
-        .selectFrom('signInRequests')
-        .select(['tokenHash', 'codeHash', 'state'])
-        .where('emailHash', '=', this.keys.hash('email', email))
-        .where('expiresAt', '>', Date.now())
-        .execute();
-      const open = requests.filter(({state}) => state === 'open');
+      const requests = await this.requestsOf(db, email);
+      const open = requests.filter(isOpen);
       const charge = async (chances: number): Promise<void> => {
         await this.limits.spend(db, LIMITS.chancesAtAddress, email, chances);
         await this.limits.spend(db, LIMITS.chancesOfClient, client, chances);
       };
 
       // Charged before the comparison, so that a refusal says nothing of it.
-      await charge(open.length);
+      await charge(openCodes(requests));
       const codeHash = this.keys.hash('code', email, code);
       const match = [...open, ...requests].find(
         request => request.codeHash === codeHash,
@@ -113,7 +132,7 @@ export class EmailSignIn {
         return false;
       }
       // Also for a spent code: two pupils who pick the same one are not guessing.
-      await charge(-open.length);
+      await charge(-openCodes(requests));
       return match.state === 'open' && this.spend(db, match.tokenHash);
     });
     if (!redeemed) {
@@ -126,6 +145,40 @@ export class EmailSignIn {
       .deleteFrom('signInRequests')
       .where('expiresAt', '<=', Date.now())
       .execute();
+  }
+
+  /** The oldest first. */
+  private requestsOf(db: Db, email: string): Promise<SignInRequest[]> {
+    return db
+      .selectFrom('signInRequests')
+      .selectAll()
+      .where('emailHash', '=', this.keys.hash('email', email))
+      .where('expiresAt', '>', Date.now())
+      .orderBy('expiresAt')
+      .execute();
+  }
+
+  /** As random as the link, yet the server can say it again without storing it. */
+  private codeOf(tokenHash: string): string {
+    const digest = Buffer.from(this.keys.hash('code', tokenHash), 'base64url');
+    return String(digest.readUIntBE(0, 6) % 1_000_000).padStart(6, '0');
+  }
+
+  /** Never one that has been used, since an onlooker may know that one. */
+  private codeToRepeat(
+    email: string,
+    requests: SignInRequest[],
+  ): string | undefined {
+    if (openCodes(requests) < MOST_DIFFERENT_CODES) {
+      return undefined;
+    }
+    return requests
+      .map(({tokenHash}) => this.codeOf(tokenHash))
+      .findLast(code => {
+        const hash = this.keys.hash('code', email, code);
+        const mails = requests.filter(({codeHash}) => codeHash === hash);
+        return mails.length > 0 && mails.every(isOpen);
+      });
   }
 
   private async countWrongGuess(
@@ -149,7 +202,7 @@ export class EmailSignIn {
       .execute();
     await update
       .set({state: 'link-only'})
-      .where('wrongGuesses', '>=', SPARE_GUESSES + mailsAskedFor)
+      .where('wrongGuesses', '>=', wrongGuessesAllowed(mailsAskedFor))
       .execute();
   }
 

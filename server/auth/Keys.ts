@@ -1,5 +1,4 @@
 import {createHmac, randomBytes} from 'node:crypto';
-import type {Db} from '../database';
 
 type Purpose =
   | 'access'
@@ -28,17 +27,4 @@ export class Keys {
       .update(JSON.stringify(parts))
       .digest('base64url');
   }
-}
-
-/** Made by whichever replica starts first. */
-export async function storedSecret(db: Db): Promise<string> {
-  const {value} = await db
-    .insertInto('secrets')
-    .values({name: 'signing', value: randomToken()})
-    .onConflict(conflict =>
-      conflict.column('name').doUpdateSet({name: 'signing'}),
-    )
-    .returning('value')
-    .executeTakeFirstOrThrow();
-  return value;
 }

@@ -1,14 +1,22 @@
 import ipaddr from 'ipaddr.js';
 import {sql} from 'kysely';
+import {TOO_MANY_ATTEMPTS} from '../../contract';
 import type {Db} from '../database';
-import {SECOND} from '../durations';
+import {MINUTE, SECOND} from '../durations';
 import {HttpError} from '../http/HttpError';
 import type {Keys} from './Keys';
+
+const PAUSED = {
+  codes: 'Too many wrong codes. Links still work, and codes will',
+  mails: 'Too many mails. Those already sent still work. Ask for another',
+};
 
 export interface Limit {
   name: string;
   max: number;
   window: number;
+  /** What a refusal pauses. */
+  pauses: keyof typeof PAUSED;
 }
 
 /** Whoever holds one IPv6 address holds its whole /64. */
@@ -20,6 +28,17 @@ export function clientOf(ip: string): string {
   return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
 }
 
+function tooMany({pauses}: Limit, wait: number): HttpError {
+  const minutes = Math.ceil(wait / MINUTE);
+  const when = new Intl.RelativeTimeFormat('en').format(
+    minutes > 90 ? Math.ceil(minutes / 60) : minutes,
+    minutes > 90 ? 'hour' : 'minute',
+  );
+  return new HttpError(429, TOO_MANY_ATTEMPTS, `${PAUSED[pauses]} ${when}.`, {
+    retryAfterSeconds: wait / SECOND,
+  });
+}
+
 /** Counters in the database, so that all replicas share them. */
 export class Limits {
   constructor(private readonly keys: Keys) {}
@@ -29,6 +48,19 @@ export class Limits {
    * costs nothing, and others who spend for this subject wait their turn.
    */
   async spend(db: Db, limit: Limit, subject: string, cost = 1): Promise<void> {
+    const refusal = await this.count(db, limit, subject, cost);
+    if (refusal) {
+      throw refusal;
+    }
+  }
+
+  /** Like `spend`, but resolves to the refusal and leaves the cost counted. */
+  async count(
+    db: Db,
+    limit: Limit,
+    subject: string,
+    cost = 1,
+  ): Promise<HttpError | undefined> {
     const now = Date.now();
     const fresh = {used: cost, resetsAt: now + limit.window};
     const {used, resetsAt} = await db
@@ -44,14 +76,7 @@ export class Limits {
       )
       .returning(['used', 'resetsAt'])
       .executeTakeFirstOrThrow();
-    if (used > limit.max) {
-      throw new HttpError(
-        429,
-        'too_many_attempts',
-        'Too many tries. Use the link in your latest mail, or try again later.',
-        {retryAfterSeconds: (resetsAt - now) / SECOND},
-      );
-    }
+    return used > limit.max ? tooMany(limit, resetsAt - now) : undefined;
   }
 
   async sweep(db: Db): Promise<void> {

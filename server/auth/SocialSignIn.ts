@@ -40,6 +40,16 @@ function discover(provider: ProviderSettings): Promise<oidc.Configuration> {
   );
 }
 
+function needsFormPost(
+  {responseMode}: ProviderSettings,
+  config: oidc.Configuration,
+): boolean {
+  const modes = config.serverMetadata().response_modes_supported ?? [];
+  return responseMode
+    ? responseMode === 'form_post'
+    : modes.includes('form_post') && !modes.includes('query');
+}
+
 function refuse(cause: unknown): never {
   throw new HttpError(
     401,
@@ -73,7 +83,11 @@ export class SocialSignIn {
       nonce: randomToken(),
       verifier: randomToken(),
     };
-    const url = oidc.buildAuthorizationUrl(await this.configOf(provider), {
+    const config = await this.configOf(provider);
+    const url = oidc.buildAuthorizationUrl(config, {
+      ...(needsFormPost(this.settingsOf(provider), config) && {
+        response_mode: 'form_post',
+      }),
       redirect_uri: this.publicUrl() + CALLBACK_PATH,
       scope: 'openid email',
       state: attempt.state,
@@ -114,18 +128,19 @@ export class SocialSignIn {
       : await oidc
           .fetchUserInfo(config, tokens.access_token, claims.sub)
           .catch(refuse);
+    // Some providers send it as text.
+    const verified: unknown = person.email_verified;
     return {
       issuer: claims.iss,
       subject: claims.sub,
       verifiedEmail:
-        person.email_verified === true
+        verified === true || verified === 'true'
           ? emailSchema.safeParse(person.email).data
           : undefined,
     };
   }
 
-  /** Found on first use, so that a provider's outage cannot stop a start. */
-  private async configOf(id: string): Promise<oidc.Configuration> {
+  private settingsOf(id: string): ProviderSettings {
     const provider = this.providers.find(known => known.id === id);
     if (!provider) {
       throw new HttpError(
@@ -134,6 +149,12 @@ export class SocialSignIn {
         'There is no such provider.',
       );
     }
+    return provider;
+  }
+
+  /** Found on first use, so that a provider's outage cannot stop a start. */
+  private async configOf(id: string): Promise<oidc.Configuration> {
+    const provider = this.settingsOf(id);
     const config =
       this.discovered.get(id) ??
       (await discover(provider).catch((cause: unknown) => {

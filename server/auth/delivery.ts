@@ -1,8 +1,8 @@
 import {createTransport} from 'nodemailer';
 import type {SignInOptions} from '../../contract';
 import {SECOND} from '../durations';
-import {HttpError} from '../http/HttpError';
 import {isLoopback, type MailSettings} from '../settings';
+import {mailFailure, type SmtpFailure} from './mailFailure';
 import {type Invitation, signInMail} from './signInMail';
 
 /** How a code and its link reach the person who asked. */
@@ -21,14 +21,6 @@ export function terminalDelivery(print: (text: string) => void): Delivery {
       print(`Code: ${code}\nLink: ${link}\n`);
     },
   };
-}
-
-function asReply(cause: {command?: string; responseCode?: number}): never {
-  throw cause.command === 'RCPT TO' && Number(cause.responseCode) >= 500
-    ? new HttpError(422, 'undeliverable', 'This address takes no mail.', {
-        cause,
-      })
-    : new HttpError(502, 'mail_failed', 'The mail could not be sent.', {cause});
 }
 
 export function smtpDelivery({smtpUrl, from}: MailSettings): Delivery {
@@ -54,7 +46,9 @@ export function smtpDelivery({smtpUrl, from}: MailSettings): Delivery {
           headers: {'Auto-Submitted': 'auto-generated'},
           ...signInMail(invitation),
         })
-        .catch(asReply);
+        .catch((cause: SmtpFailure) => {
+          throw mailFailure(cause);
+        });
     },
     verify: () => transport.verify(),
     close: () => transport.close(),

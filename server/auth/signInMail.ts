@@ -1,5 +1,6 @@
 import type {Language} from '../../contract';
-import {CODE_MINUTES} from './EmailSignIn';
+
+export const CODE_MINUTES = 15;
 
 export interface Invitation {
   email: string;

@@ -8,7 +8,7 @@ import type {Db, Tables} from './tables';
 
 export type {Db, Tables};
 
-export interface Database extends Pick<Engine, 'eraseDeletedRows'> {
+export interface Database extends Omit<Engine, 'dialect'> {
   db: Db;
 }
 
@@ -16,7 +16,7 @@ export async function openDatabase({
   databaseUrl,
   dataDir,
 }: Settings): Promise<Database> {
-  const {dialect, eraseDeletedRows} = databaseUrl
+  const {dialect, ...engine} = databaseUrl
     ? openPostgres(databaseUrl)
     : openSqlite(dataDir);
   const db = new Kysely<Tables>({dialect, plugins: [new CamelCasePlugin()]});
@@ -26,5 +26,5 @@ export async function openDatabase({
     await db.destroy();
     throw error;
   }
-  return {db, eraseDeletedRows};
+  return {db, ...engine};
 }

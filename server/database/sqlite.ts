@@ -1,8 +1,16 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import {type Kysely, sql, SqliteAdapter, SqliteDialect} from 'kysely';
+import {
+  type DatabaseConnection,
+  type Kysely,
+  sql,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+} from 'kysely';
 import type {Engine} from './Engine';
+import {announcePresence, type Presence} from './presence';
 
 /** Kysely's own adapter would leave half a migration behind a killed start. */
 class AtomicMigrations extends SqliteAdapter {
@@ -15,9 +23,26 @@ class AtomicMigrations extends SqliteAdapter {
   }
 }
 
-class Dialect extends SqliteDialect {
-  override createAdapter(): SqliteAdapter {
-    return new AtomicMigrations();
+class Driver extends SqliteDriver {
+  constructor(
+    private readonly database: Sqlite.Database,
+    private readonly presence: Presence,
+  ) {
+    super({database});
+  }
+
+  /** On a full disk SQLite has rolled back, and a second try would hide why. */
+  override async rollbackTransaction(
+    connection: DatabaseConnection,
+  ): Promise<void> {
+    if (this.database.inTransaction) {
+      await super.rollbackTransaction(connection);
+    }
+  }
+
+  override async destroy(): Promise<void> {
+    await super.destroy();
+    this.presence.leave();
   }
 }
 
@@ -29,8 +54,13 @@ export function openSqlite(folder: string): Engine {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('secure_delete = ON');
+  const presence = announcePresence(path.join(folder, 'database.lock'));
   return {
-    dialect: new Dialect({database}),
+    dialect: Object.assign(new SqliteDialect({database}), {
+      createAdapter: () => new AtomicMigrations(),
+      createDriver: () => new Driver(database, presence),
+    }),
+    aloneAt: presence.aloneAt,
     eraseDeletedRows: () => database.pragma('wal_checkpoint(TRUNCATE)'),
   };
 }

@@ -10,6 +10,7 @@ import {loggerOptions, logRequest, type LogStream} from './logging';
 import {describeRoutes} from './openApi';
 import {watchPace} from './pace';
 import {securityHeaders} from './securityHeaders';
+import {watchForUntrustedProxy} from './untrustedProxy';
 
 const MAX_JSON_BYTES = 32 * 1024;
 
@@ -45,7 +46,9 @@ export async function createApp(
   });
   app.addHook('onRequest', watchPace);
   drainOnClose(app);
-  if (!settings.mail) {
+  if (settings.mail) {
+    watchForUntrustedProxy(app, settings);
+  } else {
     app.addHook('onRequest', refuseRelayed);
   }
   app.addHook('onResponse', logRequest);

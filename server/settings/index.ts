@@ -1,6 +1,7 @@
 import path from 'node:path';
 import type {z} from 'zod';
-import {isLoopback} from './loopback';
+import {refuseUnsafeExposure} from './exposure';
+import {isLoopback} from './hosts';
 import {bucketVariables, providerVariables, serverVariables} from './variables';
 
 export {isLoopback};
@@ -20,6 +21,8 @@ export interface ProviderSettings {
   issuer: string;
   clientId: string;
   clientSecret?: string;
+  /** Unset, it follows what the provider says that it supports. */
+  responseMode?: 'query' | 'form_post';
 }
 
 export interface MailSettings {
@@ -98,6 +101,7 @@ function readProviders(env: Environment): ProviderSettings[] {
       issuer: provider.ISSUER,
       clientId: provider.CLIENT_ID,
       clientSecret: provider.CLIENT_SECRET,
+      responseMode: provider.RESPONSE_MODE,
     };
   });
 }
@@ -105,24 +109,7 @@ function readProviders(env: Environment): ProviderSettings[] {
 export function readSettings(env: Environment): Settings {
   const server = read(env, serverVariables);
   const publicHost = new URL(server.PUBLIC_URL ?? 'http://localhost').hostname;
-  const exposedBy = [
-    !isLoopback(server.HOST) && 'HOST',
-    !isLoopback(publicHost) && 'PUBLIC_URL',
-    server.TRUST_PROXY && 'TRUST_PROXY',
-  ].find(Boolean);
-  if (exposedBy && !server.SMTP_URL) {
-    throw new Error(
-      `SMTP_URL: must be set, because ${exposedBy} opens the server to other ` +
-        'machines. Without mail, sign-in codes go to this terminal, which is ' +
-        'safe only on loopback.',
-    );
-  }
-  if (exposedBy && !server.PUBLIC_URL) {
-    throw new Error(
-      'PUBLIC_URL: must be set to the address that people open, because ' +
-        'sign-in links are made from it.',
-    );
-  }
+  refuseUnsafeExposure(server, publicHost);
   return {
     host: server.HOST,
     port: server.PORT,

@@ -1,7 +1,7 @@
 import envPaths from 'env-paths';
 import ipaddr from 'ipaddr.js';
 import {z} from 'zod';
-import {isLoopback} from './loopback';
+import {isLoopback} from './hosts';
 
 const PROXY_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
 
@@ -24,6 +24,7 @@ export const serverVariables = z.object({
     .refine(({href, origin}) => href === `${origin}/`, 'must have no path')
     .transform(({origin}) => origin)
     .optional(),
+  ALLOW_PUBLIC_HTTP: z.stringbool('must be true or false').default(false),
   TRUST_PROXY: z
     .string()
     .transform(list => list.split(',').map(entry => entry.trim()))
@@ -74,4 +75,5 @@ export const providerVariables = z.object({
   CLIENT_ID: required,
   CLIENT_SECRET: z.string().optional(),
   NAME: z.string().optional(),
+  RESPONSE_MODE: z.enum(['query', 'form_post']).optional(),
 });

@@ -48,7 +48,9 @@ const provider = new Provider(issuer, {
     claims: () => ({
       sub,
       email: sub.replace(/^unverified:/, ''),
-      email_verified: !sub.startsWith('unverified:'),
+      email_verified: (sub.includes('as-text@') ? String : Boolean)(
+        !sub.startsWith('unverified:'),
+      ),
     }),
   }),
 });
@@ -82,6 +84,9 @@ async function withFault(idToken) {
 provider.use(async (context, next) => {
   if (!context.path.startsWith('/interaction/')) {
     await next();
+    if (context.body?.issuer && process.argv.includes('form_post')) {
+      context.body.response_modes_supported = ['form_post'];
+    }
     if (context.body?.id_token) {
       context.body.id_token = await withFault(context.body.id_token);
     }

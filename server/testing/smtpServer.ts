@@ -24,7 +24,12 @@ export interface SmtpServer {
   stop(): Promise<void>;
 }
 
-/** Refuses mail to any address that starts with `nobody@`. */
+/** By the name before the @: a wrong address, and a fault of the relay. */
+const REFUSALS = new Map([
+  ['nobody', '5.1.1 User unknown'],
+  ['norelay', '5.7.1 Relay access denied'],
+]);
+
 export async function startSmtpServer(): Promise<SmtpServer> {
   const mails: Mail[] = [];
   const smtp = new SMTPServer({
@@ -32,12 +37,10 @@ export async function startSmtpServer(): Promise<SmtpServer> {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
-    onRcptTo: ({address}, _session, done) =>
-      done(
-        address.startsWith('nobody@')
-          ? new Error(`<${address}> is unknown`)
-          : undefined,
-      ),
+    onRcptTo({address}, _session, done) {
+      const refusal = REFUSALS.get(address.split('@')[0]);
+      done(refusal ? new Error(`${refusal}: <${address}>`) : undefined);
+    },
     async onData(stream, {envelope}, done) {
       const {subject = '', text = '', html} = await simpleParser(stream);
       mails.push({

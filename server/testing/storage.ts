@@ -17,7 +17,11 @@ export interface Storage {
   remove(): Promise<void>;
 }
 
-const {TEST_DATABASE_URL = '', TEST_S3_ENDPOINT = ''} = process.env;
+const {
+  TEST_DATABASE_URL = '',
+  TEST_POOLER_URL = TEST_DATABASE_URL,
+  TEST_S3_ENDPOINT = '',
+} = process.env;
 
 /** True under `.ci/with-backends`. */
 export const onSharedBackends = Boolean(TEST_DATABASE_URL && TEST_S3_ENDPOINT);
@@ -35,7 +39,7 @@ async function filesIn(folder: string): Promise<Buffer[]> {
   });
   const files: Buffer[] = [];
   for (const entry of entries) {
-    if (entry.isFile() && !entry.name.startsWith('database.')) {
+    if (entry.isFile() && entry.parentPath !== folder) {
       files.push(await fs.readFile(path.join(entry.parentPath, entry.name)));
     }
   }
@@ -79,7 +83,7 @@ export async function createStorage(): Promise<Storage> {
   const name = `test${randomUUID().slice(0, 8)}`;
   const env = {
     DATA_DIR: dataDir,
-    DATABASE_URL: new URL(`/${name}`, TEST_DATABASE_URL).href,
+    DATABASE_URL: new URL(`/${name}`, TEST_POOLER_URL).href,
     S3_ENDPOINT: TEST_S3_ENDPOINT,
     S3_BUCKET: name,
     S3_ACCESS_KEY_ID: process.env.TEST_S3_ACCESS_KEY_ID!,

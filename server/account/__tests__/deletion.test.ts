@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {decodeJwt} from 'jose';
-import type {Session} from '../../../contract';
+import {ACCOUNT_DELETED_HEADER, type Session} from '../../../contract';
 import {DAY} from '../../durations';
 import type {PhotoStore} from '../../photos/PhotoStore';
 import {sweep} from '../../sweeper';
@@ -75,6 +75,19 @@ test('a repeat never touches a new account with the same address', async () => {
   expect(await remove(session.deletionToken)).toBe(204);
   expect(await stored()).toHaveLength(1);
   expect((await upload(successor)).status).toBe(200);
+});
+
+test('the reply says whether anything was deleted', async () => {
+  const tablet = await server.signIn(session.user.email);
+  const answers = [];
+  for (const {deletionToken: token} of [session, tablet]) {
+    const {bytes, headers} = await server.api.call('DELETE /account', {token});
+    answers.push([bytes.length, headers.get(ACCOUNT_DELETED_HEADER)]);
+  }
+  expect(answers).toEqual([
+    [0, 'true'],
+    [0, 'false'],
+  ]);
 });
 
 test('an upload in flight leaves nothing behind', async () => {

@@ -6,6 +6,8 @@ import {
   type TestServer,
 } from '../../testing/testServer';
 
+const FORM = {'content-type': 'application/x-www-form-urlencoded'};
+
 let provider: OpenIdProvider;
 let server: TestServer;
 beforeAll(async () => {
@@ -98,4 +100,43 @@ test('a broken provider gives 502, and does not stop the start', async () => {
   const env = {...provider.env, OIDC_SCHOOL_ISSUER: `${provider.issuer}/gone`};
   const reply = await start('browser', 'school', await startTestServer({env}));
   expect([reply.status, reply.body.error]).toEqual([502, 'provider_failed']);
+});
+
+test('email_verified may be the text "true", and not "false"', async () => {
+  expect((await signIn('unverified:as-text@example.org')).status).toBe(403);
+  expect((await signIn('as-text@example.org')).status).toBe(200);
+});
+
+describe('a provider that answers by form_post', () => {
+  async function signInByForm(issuer: OpenIdProvider, env = {}) {
+    const own = await startTestServer({env: {...issuer.env, ...env}});
+    const started = await start('browser', 'school', own);
+    const {authorizationUrl, attempt} = started.body;
+    expect(authorizationUrl).toContain('response_mode=form_post');
+    const email = newEmail();
+    const answer = new URL(await issuer.logIn(authorizationUrl, {email}));
+    const {status, headers} = await own.api.call(`POST ${answer.pathname}`, {
+      body: String(answer.searchParams),
+      headers: FORM,
+    });
+    expect(status).toBe(303);
+    const [, token] = headers.get('location')!.split('#social=');
+    const json = {attempt, token};
+    const {body} = await own.api.call('POST /auth/social', {json});
+    expect(body.user.email).toBe(email);
+  }
+
+  test('is noticed when it offers nothing else', async () => {
+    const strict = await startOpenIdProvider('form_post');
+    await signInByForm(strict).finally(strict.stop);
+  });
+
+  test('can be named by a setting', () =>
+    signInByForm(provider, {OIDC_SCHOOL_RESPONSE_MODE: 'form_post'}));
+
+  test('opens no other route to forms', async () => {
+    const form = {body: 'email=a%40example.org', headers: FORM};
+    const {status} = await server.api.call('POST /auth/email-link', form);
+    expect(status).toBe(415);
+  });
 });

@@ -42,7 +42,7 @@ describe('bad input', () => {
     const {accessToken: token} = await server.signIn();
     const {paths} = (await server.api.call('GET /openapi.json')).body;
     const routes = Object.keys(paths).filter(path => paths[path].post);
-    expect(routes).toHaveLength(10);
+    expect(routes).toHaveLength(11);
     const field = fc.constantFrom(
       ...'email code token attempt provider client refreshToken'.split(' '),
       ...'photoKey language lat lng text scientificName'.split(' '),
@@ -123,5 +123,25 @@ describe('without a mail server', () => {
     const request = get(`${local.url}/auth/options`, {headers});
     const [response] = await once(request, 'response');
     expect(response.resume().statusCode).toBe(status);
+  });
+});
+
+describe('a proxy', () => {
+  async function warningsWith(env: Record<string, string>, headers = {}) {
+    const {api, logs} = await startTestServer({env});
+    await api.call('GET /health', {headers});
+    await api.call('GET /health', {headers});
+    return logs.filter(line => line.includes('Set TRUST_PROXY')).length;
+  }
+  const relayed = {'x-forwarded-for': '192.0.2.1'};
+
+  test.each([
+    [1, {}, relayed],
+    [1, {TRUST_PROXY: '10.0.0.1', PUBLIC_URL: 'http://school'}, relayed],
+    [1, {PUBLIC_URL: 'https://example.org'}, {}],
+    [0, {TRUST_PROXY: 'loopback', PUBLIC_URL: 'https://example.org'}, relayed],
+    [0, {}, {}],
+  ])('gets %d warnings with %j and %j', async (count, env, headers) => {
+    expect(await warningsWith(env, headers)).toBe(count);
   });
 });

@@ -1,6 +1,5 @@
-import {randomUUID} from 'node:crypto';
+import {randomBytes, randomUUID} from 'node:crypto';
 import {once} from 'node:events';
-import {request} from 'node:http';
 import sharp from 'sharp';
 import {
   MAX_UPLOAD_BYTES,
@@ -12,6 +11,7 @@ import type {Caller} from '../../http/Caller';
 import {BusyError} from '../../identification/Identifier';
 import {sweep} from '../../sweeper';
 import {photoForm} from '../../testing/ApiClient';
+import {FORM_START, slowUpload} from '../../testing/slowUpload';
 import {
   advanceClock,
   newPhoto,
@@ -20,9 +20,7 @@ import {
   type TestServer,
 } from '../../testing/testServer';
 import {waitFor} from '../../testing/waitFor';
-
-const FORM_START =
-  '--x\r\nContent-Disposition: form-data; name="photo"; filename="a"\r\n\r\nab';
+import type {PhotoStore} from '../PhotoStore';
 
 let server: TestServer;
 let owner: Session;
@@ -107,6 +105,73 @@ test('the quota holds against simultaneous uploads', async () => {
   expect(await stored()).toHaveLength(3);
 });
 
+test('so does the quota in bytes, which a deletion frees', async () => {
+  const {api, signIn} = await startTestServer({env: {PHOTO_QUOTA_MB: '1'}});
+  const {accessToken} = await signIn();
+  const raw = {width: 900, height: 900, channels: 3} as const;
+  const send = async () =>
+    api.upload(
+      accessToken,
+      await sharp(randomBytes(900 * 900 * 3), {raw})
+        .jpeg({quality: 90})
+        .toBuffer(),
+    );
+  const [kept, refused] = (await Promise.all([send(), send()])).sort(
+    (a, b) => a.status - b.status,
+  );
+  expect([kept.status, refused.body.error]).toEqual([200, QUOTA_EXCEEDED]);
+  await api.call(`DELETE /photos/${kept.body.photoKey}`, {token: accessToken});
+  expect((await send()).status).toBe(200);
+});
+
+describe('an upload that names its own key', () => {
+  const uploadAs = async (key: string, signal?: AbortSignal) =>
+    server.api.call(`POST /photos?key=${key}`, {
+      token,
+      signal,
+      body: photoForm(await newPhoto()),
+    });
+  const remove = () => server.api.call('DELETE /photos/mine', {token});
+
+  function whileStoring(happen: () => Promise<unknown>) {
+    const store: PhotoStore = Reflect.get(server.services.photos, 'store');
+    const {put} = store;
+    jest.spyOn(store, 'put').mockImplementationOnce(async (id, jpeg) => {
+      await put(id, jpeg);
+      await happen();
+    });
+  }
+
+  test('is stored once, and can be deleted without its reply', async () => {
+    await uploadAs('mine');
+    const first = await stored();
+    expect((await uploadAs('mine')).body).toEqual({photoKey: 'mine'});
+    expect(await stored()).toEqual(first);
+    await remove();
+    expect(await stored()).toEqual([]);
+    expect((await uploadAs('..%2Fmine')).status).toBe(422);
+  });
+
+  test('is not kept when its deletion overtakes it', async () => {
+    whileStoring(remove);
+    expect((await uploadAs('mine')).body.error).toBe('upload_cancelled');
+    expect(await stored()).toEqual([]);
+    expect((await uploadAs('mine')).status).toBe(200);
+  });
+
+  test('is not kept once its sender has given up', async () => {
+    const sender = new AbortController();
+    const add = jest.spyOn(server.services.photos, 'add');
+    whileStoring(async () => {
+      sender.abort();
+      await once(add.mock.calls[0][2]!.signal!, 'abort');
+    });
+    await expect(uploadAs('mine', sender.signal)).rejects.toBeDefined();
+    await expect(add.mock.results[0].value).rejects.toThrow('given up');
+    expect(await stored()).toEqual([]);
+  });
+});
+
 test('5 MB is accepted and a byte more gets 413', async () => {
   const photo = await newPhoto();
   const padded = (size: number) => upload(Buffer.concat([photo], size));
@@ -143,20 +208,7 @@ test('a broken form gets its own 4xx', async () => {
   expect(await status(undefined)).toBe(415);
 });
 
-/** Announces the largest photo, and stalls after its first bytes. */
-function stalledUpload() {
-  const stalled = request(`${server.url}/photos`, {
-    method: 'POST',
-    agent: false,
-    headers: {
-      authorization: `Bearer ${token}`,
-      'content-type': 'multipart/form-data; boundary=x',
-      'content-length': MAX_UPLOAD_BYTES + 64 * 1024,
-    },
-  });
-  stalled.on('error', () => {}).write(FORM_START);
-  return stalled;
-}
+const stalledUpload = () => slowUpload(server.url, token);
 
 test('uploads past the memory budget wait, and dropped ones free it', async () => {
   const stalled = Array.from({length: 33}, stalledUpload);

@@ -35,6 +35,33 @@ test.each(['localhost', '::1', '127.0.0.2'])(
   },
 );
 
+test.each([
+  'insects.example.org',
+  'school.local.example.org',
+  '8.8.8.8:8080',
+  '172.32.0.1',
+  '[2606:4700::1]',
+  '[::ffff:8.8.8.8]',
+])('plain http at %s needs the named setting', host => {
+  const env = {SMTP_URL, PUBLIC_URL: `HTTP://${host}`};
+  expect(() => readSettings(env)).toThrow('ALLOW_PUBLIC_HTTP=true');
+  expect(() => readSettings({...env, ALLOW_PUBLIC_HTTP: 'false'})).toThrow();
+  expect(readSettings({...env, ALLOW_PUBLIC_HTTP: 'true'}).mail).toBeDefined();
+});
+
+test.each([
+  '192.168.1.20:8080',
+  '10.0.0.1',
+  '172.16.0.1',
+  '169.254.1.1',
+  '[fd00::1]',
+  'biology',
+  'Biology.LOCAL',
+])('plain http at %s starts', host => {
+  const env = {SMTP_URL, PUBLIC_URL: `http://${host}`};
+  expect(readSettings(env).publicUrl).toBe(env.PUBLIC_URL.toLowerCase());
+});
+
 test('any value is taken, or refused by name without being quoted', () => {
   const name = fc.constantFrom(...Object.keys(serverVariables.shape));
   fc.assert(
