@@ -32,6 +32,11 @@ Aptera fusca:
   regions: [sub-saharan-africa]
   habitats: [scrub, under-stones, mountains]
   danger: mild
+  behaviour:
+    en: The big wingless female eats berries on the shrubby slopes of the Cape. She gives birth to live young and guards them, and squeaks when alarmed.
+    fr: La grosse femelle sans ailes mange des baies sur les pentes broussailleuses du Cap. Elle met au monde des petits qu'elle protège, et grince quand elle a peur.
+    es: La gran hembra, sin alas, come bayas en las laderas de matorral del Cabo. Pare crías vivas y las cuida, y chirría si se asusta.
+    de: Das große, flügellose Weibchen frisst Beeren an den buschigen Hängen am Kap. Es bringt lebende Junge zur Welt, bewacht sie und quietscht bei Gefahr.
   look: plump wingless dark cockroach with yellowish-edged bands and a reddish head
 
 Blaberus:
@@ -55,7 +60,13 @@ Panchlora nivea:
   size: [12, 24]
   colours: [green]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests, gardens]
   danger: harmless
+  behaviour:
+    en: This pale green cockroach lives outdoors and flies to lamps at night. Its brown young burrow in leaf litter, and adults sometimes travel with bananas.
+    fr: Cette blatte vert pâle vit dehors et vole vers les lampes la nuit. Ses jeunes, bruns, s'enfouissent dans les feuilles mortes, et les adultes voyagent parfois avec les bananes.
+    es: Esta cucaracha verde claro vive al aire libre y vuela a las luces de noche. Sus crías, pardas, se entierran en la hojarasca, y los adultos a veces viajan con los plátanos.
+    de: Diese hellgrüne Schabe lebt im Freien und fliegt nachts ans Licht. Ihre braunen Jungen graben im Laub, und die Erwachsenen reisen manchmal mit Bananen.
   look: flat pale lime-green cockroach with translucent wings and yellowish edges
 
 Panesthia australis:

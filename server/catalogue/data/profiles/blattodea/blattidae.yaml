@@ -97,7 +97,13 @@ Periplaneta australasiae:
   size: [25, 35]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, gardens]
   danger: mild
+  behaviour:
+    en: Despite its name, it probably comes from Africa. It has yellow streaks on its shoulders, and nibbles young plants in warm greenhouses.
+    fr: Malgré son nom, elle vient sans doute d'Afrique. Elle a des traits jaunes aux épaules et grignote les jeunes plantes dans les serres chaudes.
+    es: Pese a su nombre, probablemente viene de África. Tiene rayas amarillas en los hombros y roe plantas jóvenes en invernaderos cálidos.
+    de: Trotz ihres Namens stammt sie wohl aus Afrika. Sie hat gelbe Streifen an den Schultern und knabbert in warmen Gewächshäusern an jungen Pflanzen.
   look: reddish-brown cockroach with a yellow-ringed head shield and yellow streaks on wing edges
 
 Periplaneta fuliginosa:
@@ -109,6 +115,11 @@ Periplaneta fuliginosa:
   regions: [western-north-america, eastern-north-america, south-america, northern-asia, southern-asia, australia]
   habitats: [towns, gardens, houses]
   danger: mild
+  behaviour:
+    en: This evenly dark cockroach dries out easily, so it hides in damp tree holes, gutters and attics. On warm nights it flies to lights.
+    fr: Cette blatte toute sombre se dessèche vite et se cache donc dans les creux d'arbres, les gouttières et les greniers humides. Les nuits chaudes, elle vole vers les lampes.
+    es: Esta cucaracha de color oscuro uniforme se seca con facilidad, así que se oculta en huecos de árboles, canalones y desvanes húmedos. En noches cálidas vuela a las luces.
+    de: Diese einfarbig dunkle Schabe trocknet leicht aus und versteckt sich in feuchten Baumhöhlen, Dachrinnen und Dachböden. In warmen Nächten fliegt sie ans Licht.
   look: large uniformly dark mahogany glossy cockroach with long wings
   larvaLook: small black cockroach nymph with a white band and white antenna tips
 

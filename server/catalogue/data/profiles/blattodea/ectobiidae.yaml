@@ -113,7 +113,13 @@ Pseudomops septentrionalis:
   size: [10, 15]
   colours: [orange, brown, black]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: harmless
+  behaviour:
+    en: Unlike most cockroaches, it is out by day, on leaves and flowers. It does not settle in houses, and has been spreading north and east from Texas.
+    fr: Contrairement à la plupart des blattes, elle sort le jour, sur les feuilles et les fleurs. Elle ne s'installe pas dans les maisons et s'étend depuis le Texas vers le nord et l'est.
+    es: A diferencia de casi todas las cucarachas, sale de día, sobre hojas y flores. No se instala en las casas y se extiende desde Texas hacia el norte y el este.
+    de: Anders als die meisten Schaben ist sie tagsüber auf Blättern und Blüten unterwegs. Sie zieht nicht in Häuser und breitet sich von Texas nach Norden und Osten aus.
   look: slim cockroach with an orange-red head shield and pale-bordered brown wings
 
 Supella:

@@ -35,7 +35,13 @@ Arrhenodes minutus:
   size: [7, 25]
   colours: [brown, yellow]
   regions: [eastern-north-america]
+  habitats: [oak-woods, dead-wood]
   danger: harmless
+  behaviour:
+    en: The female drills into wounded oaks with her needle-thin snout to lay eggs. The male, who has strong jaws instead, stands guard while she works.
+    fr: La femelle perce les chênes blessés avec son rostre fin comme une aiguille pour y pondre. Le mâle, armé de fortes mandibules, monte la garde.
+    es: La hembra taladra los robles heridos con su pico fino como una aguja para poner huevos. El macho, de fuertes mandíbulas, hace guardia mientras tanto.
+    de: Das Weibchen bohrt mit seinem nadeldünnen Rüssel verletzte Eichen an, um Eier zu legen. Das Männchen hat kräftige Kiefer und hält dabei Wache.
   look: long narrow glossy red-brown weevil with yellow dashes and a straight snout
 
 Betulapion:

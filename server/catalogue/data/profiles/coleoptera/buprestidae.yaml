@@ -106,7 +106,13 @@ Buprestis aurulenta:
   size: [13, 20]
   colours: [green, orange]
   regions: [western-north-america]
+  habitats: [conifer-woods, dead-wood]
   danger: harmless
+  behaviour:
+    en: Its larvae tunnel in dead Douglas firs and pines. In sawn timber they grow so slowly that beetles have come out of houses decades after they were built.
+    fr: Ses larves creusent les douglas et les pins morts. Dans le bois scié, elles grandissent si lentement que des adultes sortent des maisons des dizaines d'années après.
+    es: Sus larvas excavan abetos de Douglas y pinos muertos. En la madera serrada crecen tan despacio que han salido adultos de casas construidas décadas antes.
+    de: Seine Larven bohren in toten Douglasien und Kiefern. In Bauholz wachsen sie so langsam, dass Käfer noch Jahrzehnte nach dem Hausbau schlüpfen.
   look: iridescent green ridged beetle with coppery edges and midline
 
 Buprestis lineata:
@@ -172,7 +178,13 @@ Euchroma giganteum:
   size: [50, 75]
   colours: [green, red, purple]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: harmless
+  behaviour:
+    en: The biggest jewel beetle of the Americas grows up in dead kapok trees and their relatives. Amazon peoples make ornaments of its shining wing cases.
+    fr: Le plus grand bupreste d'Amérique grandit dans les fromagers morts et leurs cousins. Des peuples d'Amazonie font des parures avec ses élytres brillants.
+    es: El mayor escarabajo joya de América crece en ceibas muertas y árboles afines. Los pueblos amazónicos hacen adornos con sus alas brillantes.
+    de: Der größte Prachtkäfer Amerikas wächst in toten Kapokbäumen und ihren Verwandten heran. Völker am Amazonas machen Schmuck aus seinen glänzenden Flügeldecken.
   look: huge wrinkled metallic green and copper beetle with two black thorax spots
 
 Melanophila consputa:

@@ -115,7 +115,13 @@ Chauliognathus basalis:
   size: [9, 14]
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [dry-grassland, meadows]
   danger: harmless
+  behaviour:
+    en: In late summer it gathers on sunflowers and other yellow blooms of the high plains. It has a black triangle at the base of its orange wing cases.
+    fr: À la fin de l'été, il se rassemble sur les tournesols et d'autres fleurs jaunes des hautes plaines. Il porte un triangle noir à la base de ses élytres orange.
+    es: A finales del verano se reúne en girasoles y otras flores amarillas de las altas llanuras. Tiene un triángulo negro en la base de sus alas naranjas.
+    de: Im Spätsommer sammelt er sich auf Sonnenblumen und anderen gelben Blüten der Hochebenen. Am Ansatz der orangen Flügeldecken trägt er ein schwarzes Dreieck.
   look: orange soldier beetle with a black triangle at the wing base and black tips
 
 Chauliognathus lugubris:

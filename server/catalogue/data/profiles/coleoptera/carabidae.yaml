@@ -367,7 +367,13 @@ Cicindela aurulenta:
   size: [15, 18]
   colours: [blue, green, orange]
   regions: [southern-asia]
+  habitats: [sandy-ground, tropical-forests]
   danger: mild
+  behaviour:
+    en: It darts over sandy paths and riverbanks in South-East Asia. Six big pale spots shine on its blue-green back, which is edged with red-gold.
+    fr: Elle file sur les chemins sableux et les berges d'Asie du Sud-Est. Six grosses taches claires ornent son dos bleu-vert bordé d'or rouge.
+    es: Corre por senderos arenosos y riberas del Sudeste Asiático. Seis grandes manchas claras brillan en su dorso verde azulado, ribeteado de cobre.
+    de: Er flitzt über Sandwege und Flussufer in Südostasien. Sechs große helle Flecken leuchten auf seinem blaugrünen, rotgolden gesäumten Rücken.
   look: dark blue-green tiger beetle with six large cream spots and an orange-red midline
 
 Cicindela campestris:
@@ -403,7 +409,13 @@ Cicindela duodecimguttata:
   size: [11, 14]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [streams, sandy-ground]
   danger: mild
+  behaviour:
+    en: It hunts on damp mud and sand beside streams and ponds. The pale bands on its dark back are broken into about twelve dots.
+    fr: Elle chasse sur la vase et le sable humides au bord des ruisseaux et des étangs. Sur son dos sombre, les bandes claires sont brisées en une douzaine de points.
+    es: Caza en el barro y la arena húmedos junto a arroyos y estanques. Las bandas claras de su dorso oscuro se rompen en unos doce puntos.
+    de: Er jagt auf feuchtem Schlamm und Sand an Bächen und Teichen. Die hellen Binden auf seinem dunklen Rücken sind in etwa zwölf Punkte zerlegt.
   look: dark bronze tiger beetle with cream bands broken into small spots
 
 Cicindela formosa:
@@ -413,14 +425,26 @@ Cicindela formosa:
   size: [15, 20]
   colours: [red, brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [sandy-ground]
   danger: mild
+  behaviour:
+    en: This big tiger beetle lives on dry dunes and often tumbles as it lands. Its larva digs a little pit beside its burrow to trap ants.
+    fr: Cette grande cicindèle vit sur les dunes sèches et culbute souvent à l'atterrissage. Sa larve creuse une petite fosse devant son terrier pour piéger les fourmis.
+    es: Este gran escarabajo tigre vive en dunas secas y suele dar tumbos al aterrizar. Su larva cava un hoyito junto a su galería para atrapar hormigas.
+    de: Dieser große Sandlaufkäfer lebt auf trockenen Dünen und purzelt oft bei der Landung. Seine Larve gräbt vor ihrer Röhre eine kleine Fallgrube für Ameisen.
   look: large coppery-red or brown tiger beetle with broad ivory borders and bands
 
 Cicindela hirticollis:
   size: [11, 15]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [coasts, sandy-ground]
   danger: mild
+  behaviour:
+    en: It runs on the damp sand of sea and lake beaches, and has tufts of white hair on its neck. It vanishes where cars and feet crush its larvae's burrows.
+    fr: Elle court sur le sable humide des plages de mer et de lac, et porte des touffes de poils blancs au cou. Elle disparaît là où roues et pieds écrasent les terriers de ses larves.
+    es: Corre por la arena húmeda de playas de mar y de lago, y tiene mechones blancos en el cuello. Desaparece donde ruedas y pisadas aplastan las galerías de sus larvas.
+    de: Er läuft über den feuchten Sand von Meeres- und Seestränden und hat weiße Haarbüschel am Hals. Wo Autos und Füße die Larvenröhren zerdrücken, verschwindet er.
   look: brown tiger beetle with white-haired thorax sides and hooked cream shoulder marks
 
 Cicindela hybrida:
@@ -429,7 +453,13 @@ Cicindela hybrida:
   size: [11, 16]
   colours: [brown, white]
   regions: [europe, northern-asia]
+  habitats: [sandy-ground, heaths]
   danger: mild
+  behaviour:
+    en: This bronze hunter with cream zigzags lives on dunes and in sand pits. When the ground gets too hot, it stands tall as if on stilts.
+    fr: Cette chasseuse bronze à zigzags crème vit sur les dunes et dans les sablières. Quand le sol brûle, elle se dresse comme sur des échasses.
+    es: Este cazador bronceado con zigzags crema vive en dunas y areneros. Cuando el suelo quema, se estira como si llevara zancos.
+    de: Dieser bronzene Jäger mit hellen Zackenbinden lebt auf Dünen und in Sandgruben. Wird der Boden zu heiß, stellt er sich wie auf Stelzen.
   look: coppery-brown tiger beetle with bold cream crescents and a wavy band
 
 Cicindela latesignata:
@@ -442,7 +472,13 @@ Cicindela longilabris:
   size: [13, 17]
   colours: [black, brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods, mountains]
   danger: mild
+  behaviour:
+    en: It lives farther north and higher up than most tiger beetles, on sandy tracks through conifer forests. It is named for its long pale upper lip.
+    fr: Elle vit plus au nord et plus haut que la plupart des cicindèles, sur les chemins sableux des forêts de conifères. Elle doit son nom à sa longue lèvre claire.
+    es: Vive más al norte y a más altura que casi todos los escarabajos tigre, en sendas arenosas de bosques de coníferas. Debe su nombre a su largo labio claro.
+    de: Er lebt nördlicher und höher als die meisten Sandlaufkäfer, auf Sandwegen in Nadelwäldern. Seinen Namen verdankt er der langen hellen Oberlippe.
   look: blackish or bronze tiger beetle with thin marks and a long white upper lip
 
 Cicindela nebraskana:
@@ -452,14 +488,26 @@ Cicindela ocellata:
   size: [9, 13]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams, ponds]
   danger: mild
+  behaviour:
+    en: Crowds of them hunt on the muddy edges of ponds and streams in dry country. It has eight cream dots, and shows a reddish rear when it flies.
+    fr: Elle chasse en nombre sur les bords boueux des mares et des ruisseaux des pays secs. Elle a huit points crème et montre un abdomen rougeâtre en vol.
+    es: Caza en grupos en las orillas fangosas de charcas y arroyos de tierras secas. Tiene ocho puntos crema y enseña un abdomen rojizo al volar.
+    de: Er jagt in Scharen an schlammigen Ufern von Teichen und Bächen in trockenem Land. Er hat acht helle Punkte und zeigt im Flug einen rötlichen Hinterleib.
   look: dark brown tiger beetle with eight round cream spots
 
 Cicindela oregona:
   size: [11, 13]
   colours: [brown, white, green]
   regions: [western-north-america]
+  habitats: [streams, sandy-ground]
   danger: mild
+  behaviour:
+    en: This is the usual tiger beetle of river sandbars west of the Rocky Mountains. Depending on the place, it may be brown, green or purple.
+    fr: C'est la cicindèle habituelle des bancs de sable des rivières à l'ouest des Rocheuses. Selon l'endroit, elle est brune, verte ou violette.
+    es: Es el escarabajo tigre habitual de los bancos de arena de los ríos al oeste de las Rocosas. Según el lugar, es pardo, verde o morado.
+    de: Er ist der übliche Sandlaufkäfer der Flussbänke westlich der Rocky Mountains. Je nach Gegend ist er braun, grün oder violett.
   look: dark brown or greenish tiger beetle with broken cream marks and blue underside
 
 Cicindela patruela:
@@ -484,7 +532,13 @@ Cicindela purpurea:
   size: [12, 16]
   colours: [purple, green]
   regions: [western-north-america, eastern-north-america]
+  habitats: [dry-grassland, pastures]
   danger: mild
+  behaviour:
+    en: It hunts on bare clay in grassland, so it is also called the cow path tiger beetle. Adults appear in autumn, sleep underground, and return in early spring.
+    fr: Elle chasse sur l'argile nue des prairies, par exemple sur les sentiers des vaches. Les adultes paraissent en automne, dorment sous terre et reviennent au début du printemps.
+    es: Caza en la arcilla desnuda de las praderas, como en las sendas del ganado. Los adultos aparecen en otoño, duermen bajo tierra y vuelven al empezar la primavera.
+    de: Er jagt auf kahlem Lehm im Grasland, etwa auf Kuhpfaden. Die Käfer erscheinen im Herbst, schlafen im Boden und kehren im zeitigen Frühling zurück.
   look: coppery-purple or green tiger beetle with green edges and a short cream dash
 
 Cicindela repanda:
@@ -511,7 +565,13 @@ Cicindela scutellaris:
   size: [11, 14]
   colours: [red, green, purple]
   regions: [western-north-america, eastern-north-america]
+  habitats: [sandy-ground]
   danger: mild
+  behaviour:
+    en: It lives on dry, loose sand far from water. On the Great Plains it is fiery red with a blue-green head, while elsewhere it may be all green or purple.
+    fr: Elle vit sur le sable sec et meuble, loin de l'eau. Dans les Grandes Plaines, elle est rouge feu à tête bleu-vert ; ailleurs, elle peut être verte ou pourpre.
+    es: Vive en arena seca y suelta, lejos del agua. En las Grandes Llanuras es rojo fuego con la cabeza verde azulada; en otros sitios, verde o morado.
+    de: Er lebt auf trockenem, lockerem Sand fern vom Wasser. In den Great Plains ist er feuerrot mit blaugrünem Kopf, anderswo ganz grün oder purpurn.
   look: metallic tiger beetle with red or purple wing cases, or all blue-green
 
 Cicindela sedecimpunctata:
@@ -544,14 +604,26 @@ Cicindela tranquebarica:
   size: [12, 16]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [sandy-ground, dry-grassland]
   danger: mild
+  behaviour:
+    en: It is one of the first tiger beetles out in spring across North America. A long pale line slants inwards from each shoulder.
+    fr: C'est l'une des premières cicindèles à sortir au printemps en Amérique du Nord. Une longue ligne claire part en biais de chaque épaule.
+    es: Es uno de los primeros escarabajos tigre en salir en primavera en Norteamérica. De cada hombro le sale una larga línea clara en diagonal.
+    de: Er ist in Nordamerika einer der ersten Sandlaufkäfer des Frühlings. Von jeder Schulter zieht eine lange helle Linie schräg nach innen.
   look: dark brown tiger beetle with a long slanting cream shoulder line
 
 Cicindela trifasciata:
   size: [10, 13]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [coasts, marshes]
   danger: mild
+  behaviour:
+    en: It hunts on coastal mudflats and has a thin S on each wing case. It flies so far that it has turned up on oil platforms out at sea.
+    fr: Elle chasse sur les vasières côtières et porte un fin S sur chaque élytre. Elle vole si loin qu'on l'a trouvée sur des plateformes pétrolières en mer.
+    es: Caza en los lodazales de la costa y lleva una S fina en cada ala. Vuela tan lejos que ha aparecido en plataformas petroleras en alta mar.
+    de: Er jagt auf Schlickflächen der Küste und trägt ein dünnes S auf jeder Flügeldecke. Er fliegt so weit, dass man ihn schon auf Bohrinseln fand.
   look: olive-brown tiger beetle with thin S-shaped cream lines, on mud
 
 Cychrus:
@@ -668,8 +740,14 @@ Harpalus rufipes:
   size: [11, 17]
   colours: [black, orange]
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [fields, gardens]
   rarity: 2
   danger: mild
+  behaviour:
+    en: Unlike most ground beetles, it eats a lot of seeds, and even picks them off strawberries. Its larvae store weed seeds in their burrows.
+    fr: Contrairement à la plupart des carabes, il mange beaucoup de graines, jusqu'à celles des fraises. Ses larves stockent des graines dans leur terrier.
+    es: A diferencia de la mayoría de los carábidos, come muchas semillas, incluso las de las fresas. Sus larvas almacenan semillas en sus galerías.
+    de: Anders als die meisten Laufkäfer frisst er viele Samen und pflückt sie sogar von Erdbeeren. Seine Larven horten Unkrautsamen in ihren Gängen.
   look: black ground beetle with reddish legs and fine golden down on its wing cases
 
 Laemostenus complanatus:
@@ -833,7 +911,13 @@ Scaphinotus angusticollis:
   size: [17, 25]
   colours: [black, purple, brown]
   regions: [western-north-america]
+  habitats: [conifer-woods]
   danger: mild
+  behaviour:
+    en: It stalks slugs and snails at night in the rainy forests of America's north-west coast. Its narrow head fits right into a shell.
+    fr: Il traque limaces et escargots la nuit dans les forêts pluvieuses de la côte nord-ouest de l'Amérique. Sa tête étroite entre dans les coquilles.
+    es: Acecha babosas y caracoles de noche en los bosques lluviosos de la costa noroeste de América. Su cabeza estrecha cabe dentro de una concha.
+    de: Er jagt nachts Schnecken in den Regenwäldern an Amerikas Nordwestküste. Sein schmaler Kopf passt genau in ein Schneckenhaus.
   look: long-legged ground beetle with a narrow head and thorax and oval purplish body
 
 Scaphinotus interruptus:
@@ -849,7 +933,13 @@ Scarites subterraneus:
   size: [15, 21]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [gardens, fields, under-stones]
   danger: mild
+  behaviour:
+    en: It digs through garden soil with its toothed front legs, hunting grubs. When uncovered, it often goes stiff and plays dead.
+    fr: Il creuse la terre des jardins avec ses pattes avant dentées pour chasser des larves. Découvert, il se raidit souvent et fait le mort.
+    es: Excava la tierra de los jardines con sus patas delanteras dentadas, en busca de larvas. Si lo descubren, suele quedarse rígido y hacerse el muerto.
+    de: Er gräbt sich mit gezähnten Vorderbeinen durch Gartenerde und jagt Larven. Wird er aufgedeckt, erstarrt er oft und stellt sich tot.
   look: glossy black beetle with big jaws, digging forelegs and a narrow waist
 
 Sphaeroderus stenostomus:
@@ -879,7 +969,13 @@ Tetracha carolina:
   size: [12, 20]
   colours: [green, purple, red]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams, fields]
   danger: mild
+  behaviour:
+    en: This purple and green tiger beetle hunts at night and hides in cracks by day. It rarely flies, but races about under lamps near water.
+    fr: Cette cicindèle violette et verte chasse la nuit et se cache le jour dans les fissures. Elle vole rarement, mais court sous les lampes près de l'eau.
+    es: Este escarabajo tigre morado y verde caza de noche y se oculta de día en grietas. Rara vez vuela, pero corre bajo las luces cerca del agua.
+    de: Dieser violett-grüne Sandlaufkäfer jagt nachts und steckt tagsüber in Erdspalten. Er fliegt selten, rennt aber unter Lampen am Wasser umher.
   look: big-headed metallic green and purple tiger beetle with cream wing tips and legs
 
 Tetracha virginica:

@@ -121,7 +121,13 @@ Analeptura lineola:
   size: [6, 12]
   colours: [yellow, brown, black]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: harmless
+  behaviour:
+    en: This slim, striped longhorn visits woodland flowers in early summer. Its larvae grow in the rotting wood of birch and hornbeam.
+    fr: Ce longicorne mince et rayé visite les fleurs des bois au début de l'été. Ses larves grandissent dans le bois pourri des bouleaux et des charmes.
+    es: Este longicornio delgado y rayado visita las flores del bosque a principios del verano. Sus larvas crecen en madera podrida de abedul y carpe.
+    de: Dieser schlanke, gestreifte Bock besucht im Frühsommer Waldblumen. Seine Larven wachsen im morschen Holz von Birken und Hainbuchen.
   look: small slender flower longhorn with black lines on tan wings and yellow legs
 
 Anastrangalia:
@@ -281,7 +287,13 @@ Cerambyx scopolii:
     de: Kleiner Eichenbock
   colours: [black]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, orchards, hedges]
   danger: mild
+  behaviour:
+    en: Unlike its bigger night-flying cousins, it feeds in the sun on elder and hawthorn blossom. Its larvae tunnel in beech, oak and old fruit trees.
+    fr: Contrairement à ses grands cousins nocturnes, il butine au soleil le sureau et l'aubépine. Ses larves creusent les hêtres, les chênes et les vieux fruitiers.
+    es: A diferencia de sus grandes primos nocturnos, come al sol en flores de saúco y espino. Sus larvas excavan hayas, robles y frutales viejos.
+    de: Anders als seine großen, nachtaktiven Vettern frisst er in der Sonne an Holunder- und Weißdornblüten. Seine Larven bohren in Buchen, Eichen und alten Obstbäumen.
   look: all-black wrinkled longhorn with long knobbly antennae, often on blossom
 
 Cerambyx welensii:
@@ -351,12 +363,18 @@ Clytus ruricola:
   size: [8, 14]
   colours: [black, yellow]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: harmless
   dangerNote:
     en: It is dressed like a wasp, but it has no sting.
     fr: Il est déguisé en guêpe, mais n'a pas de dard.
     es: Va vestido de avispa, pero no tiene aguijón.
     de: Er ist wie eine Wespe gefärbt, hat aber keinen Stachel.
+  behaviour:
+    en: It runs jerkily over logs in early summer, looking just like a wasp. Its larvae grow in rotting hardwood, especially maple.
+    fr: Il court par saccades sur les troncs au début de l'été, tout comme une guêpe. Ses larves grandissent dans les feuillus pourris, surtout l'érable.
+    es: Corre a tirones sobre los troncos a principios del verano, igual que una avispa. Sus larvas crecen en madera podrida, sobre todo de arce.
+    de: Er läuft im Frühsommer ruckartig über Stämme und sieht aus wie eine Wespe. Seine Larven wachsen in morschem Laubholz, vor allem in Ahorn.
   look: black wasp-like longhorn with looping yellow marks and reddish legs
 
 Compsocerus violaceus:
@@ -375,7 +393,13 @@ Dendrobias mandibularis:
   size: [17, 33]
   colours: [black, yellow, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, deserts]
   danger: mild
+  behaviour:
+    en: Big males use their long jaws to fight over oozing sap on desert shrubs. Small males have short jaws and look for females elsewhere on the plant.
+    fr: Les grands mâles se battent avec leurs longues mandibules pour la sève qui suinte des arbustes. Les petits, aux mandibules courtes, cherchent les femelles ailleurs sur la plante.
+    es: Los machos grandes pelean con sus largas mandíbulas por la savia que rezuma de los arbustos. Los pequeños, de mandíbulas cortas, buscan hembras en otras partes de la planta.
+    de: Große Männchen kämpfen mit langen Kiefern um Saftstellen an Wüstensträuchern. Kleine haben kurze Kiefer und suchen anderswo auf der Pflanze nach Weibchen.
   look: glossy black and yellow longhorn with orange-banded antennae, males with large jaws
 
 Derobrachus:
@@ -389,7 +413,13 @@ Desmocerus palliatus:
   size: [17, 26]
   colours: [blue, yellow]
   regions: [eastern-north-america]
+  habitats: [marshes, hedges]
   danger: mild
+  behaviour:
+    en: This blue beetle with a yellow cloak spends its life on elder bushes. The adults eat the flowers, and the larvae bore down the stems to the roots.
+    fr: Ce coléoptère bleu à manteau jaune passe sa vie sur les sureaux. Les adultes mangent les fleurs, et les larves creusent les tiges jusqu'aux racines.
+    es: Este escarabajo azul de capa amarilla pasa la vida en los saúcos. Los adultos comen las flores y las larvas perforan los tallos hasta la raíz.
+    de: Dieser blaue Käfer mit gelbem Umhang verbringt sein Leben am Holunder. Die Käfer fressen die Blüten, die Larven bohren sich durch die Stängel bis zur Wurzel.
   look: metallic dark blue longhorn with a golden-yellow cloak over its shoulders
 
 Dinoptera collaris:
@@ -433,7 +463,13 @@ Eburia quadrigeminata:
   size: [12, 25]
   colours: [brown, white]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: mild
+  behaviour:
+    en: It has four pairs of ivory spots. Its larvae live in the heartwood of oak and hickory, and beetles have crawled out of furniture many years after it was made.
+    fr: Il porte quatre paires de taches ivoire. Ses larves vivent au cœur des chênes et des caryers, et des adultes sont sortis de meubles fabriqués bien des années avant.
+    es: Tiene cuatro pares de manchas de marfil. Sus larvas viven en el corazón de robles y nogales, y han salido adultos de muebles hechos muchos años antes.
+    de: Er trägt vier Paar Elfenbeinflecken. Seine Larven leben im Kernholz von Eiche und Hickory, und Käfer sind schon aus viele Jahre alten Möbeln gekrochen.
   look: tan longhorn with four pairs of raised ivory spots
 
 Ecyrus dasycerus:
@@ -443,7 +479,13 @@ Elaphidion mucronatum:
   size: [13, 20]
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: mild
+  behaviour:
+    en: It has sharp little spines on its antennae and wing tips. Its larvae eat the dead branches of almost any broadleaved tree, and adults come to lamps.
+    fr: Il a de petites épines sur les antennes et au bout des élytres. Ses larves mangent les branches mortes de presque tous les feuillus, et l'adulte vient aux lampes.
+    es: Tiene espinitas en las antenas y en la punta de las alas. Sus larvas comen ramas muertas de casi cualquier árbol de hoja ancha, y el adulto acude a las luces.
+    de: Er hat spitze Dörnchen an Fühlern und Flügelenden. Seine Larven fressen tote Äste fast aller Laubbäume, und die Käfer kommen ans Licht.
   look: mottled brown longhorn with spines on its antennae and wing tips
 
 Enaphalodes:
@@ -529,7 +571,13 @@ Graphisurus fasciatus:
   size: [8, 15]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: mild
+  behaviour:
+    en: Its mottled grey back hides it on freshly dead oaks and other hardwoods. The female has a long tube at her tail for laying eggs in bark.
+    fr: Son dos gris marbré le cache sur les chênes et autres feuillus morts depuis peu. La femelle a un long tube à l'arrière pour pondre dans l'écorce.
+    es: Su dorso gris jaspeado lo oculta en robles y otros árboles recién muertos. La hembra tiene un largo tubo en la cola para poner huevos en la corteza.
+    de: Sein grau gescheckter Rücken tarnt ihn auf frisch abgestorbenen Eichen und anderen Laubbäumen. Das Weibchen hat hinten eine lange Röhre, um Eier in die Rinde zu legen.
   look: speckled grey-brown longhorn with dark zigzag bands, females with a tail spike
 
 Herophila tristis:
@@ -574,7 +622,13 @@ Knulliana cincta:
   size: [15, 30]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, dead-wood]
   danger: mild
+  behaviour:
+    en: Its larvae tunnel in dead hickory, pecan and oak, so it sometimes comes indoors with firewood. Many adults have a pale slash on each wing case.
+    fr: 'Ses larves creusent les caryers, les pacaniers et les chênes morts : il entre donc parfois avec le bois de chauffage. Beaucoup d''adultes ont un trait clair sur chaque élytre.'
+    es: Sus larvas excavan nogales, pecanos y robles muertos, así que a veces entra en casa con la leña. Muchos adultos tienen una raya clara en cada ala.
+    de: Seine Larven bohren in totem Hickory-, Pekan- und Eichenholz, darum kommt er manchmal mit Brennholz ins Haus. Viele Käfer haben einen hellen Strich auf jeder Flügeldecke.
   look: grey-brown longhorn with two slanting orange shoulder marks and spined wing tips
 
 Lagocheirus araneiformis:
@@ -634,7 +688,13 @@ Lepturobosca chrysocoma:
   size: [10, 20]
   colours: [yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods, meadows]
   danger: mild
+  behaviour:
+    en: A coat of golden hair makes it look like velvet. It eats pollen in the flowery clearings of northern and mountain forests.
+    fr: Une toison dorée lui donne un air de velours. Il mange du pollen dans les clairières fleuries des forêts du Nord et des montagnes.
+    es: Un manto de pelo dorado lo hace parecer de terciopelo. Come polen en los claros floridos de los bosques del norte y de montaña.
+    de: Ein goldenes Haarkleid lässt ihn wie Samt aussehen. Er frisst Pollen auf blütenreichen Lichtungen in Berg- und Nordwäldern.
   look: tapering flower longhorn covered in shining golden velvet hair
 
 Lepturobosca virens:
@@ -651,7 +711,13 @@ Mallodon dasystomus:
   size: [25, 50]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [woods, dead-wood]
   danger: mild
+  behaviour:
+    en: Its larvae spend years in the heart of stumps and wounded trees. Its name means "hairy mouth", after the golden fur inside its big jaws.
+    fr: Ses larves passent des années au cœur des souches et des arbres blessés. Son nom signifie « bouche velue », à cause des poils dorés de ses grosses mandibules.
+    es: Sus larvas pasan años dentro de tocones y árboles heridos. Su nombre significa «boca peluda», por el pelo dorado de sus grandes mandíbulas.
+    de: Seine Larven leben jahrelang im Kern von Stümpfen und verletzten Bäumen. Sein Name bedeutet „Haarmund“, nach dem goldenen Pelz an den großen Kiefern.
   look: large flat glossy dark brown longhorn with big jaws and saw-edged thorax
 
 Mallodon downesii:
@@ -716,7 +782,13 @@ Monochamus clamator:
   size: [14, 29]
   colours: [grey, brown, black]
   regions: [western-north-america, central-america]
+  habitats: [conifer-woods]
   danger: mild
+  behaviour:
+    en: It breeds in dying pines in the dry mountains of western North America, including pinyons. The scent of bark beetles leads it to a weakened tree.
+    fr: Il se reproduit dans les pins mourants des montagnes sèches de l'Ouest américain, dont les pins pignons. L'odeur des scolytes le guide vers un arbre affaibli.
+    es: Cría en pinos moribundos, como los piñoneros, en las montañas secas del oeste de Norteamérica. El olor de los descortezadores lo guía a un árbol débil.
+    de: Er brütet in absterbenden Kiefern in den trockenen Bergen des amerikanischen Westens. Der Duft von Borkenkäfern führt ihn zu geschwächten Bäumen.
   look: dark longhorn blotched with grey-white and brown, with very long antennae
 
 Monochamus galloprovincialis:
@@ -731,7 +803,13 @@ Monochamus notatus:
   size: [23, 35]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods, dead-wood]
   danger: mild
+  behaviour:
+    en: The male of this big grey sawyer has antennae more than twice as long as his body. Its larvae chew so loudly in pine logs that you can hear them.
+    fr: Le mâle de ce grand longicorne gris a des antennes deux fois plus longues que son corps. Ses larves rongent si fort les troncs de pin qu'on les entend.
+    es: El macho de este gran longicornio gris tiene antenas del doble de largo que su cuerpo. Sus larvas roen tan fuerte los troncos de pino que se oyen.
+    de: Das Männchen dieses großen grauen Bocks hat Fühler, die doppelt so lang sind wie sein Körper. Seine Larven nagen so laut in Kiefernstämmen, dass man sie hört.
   look: large mottled grey-brown longhorn with extremely long antennae
 
 Monochamus obtusus:
@@ -771,7 +849,13 @@ Morimus asper:
   size: [16, 38]
   colours: [black, grey]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, dead-wood]
   danger: mild
+  behaviour:
+    en: Its wing cases are joined together, so it walks everywhere. Males wait on freshly fallen beech and oak trunks and fight for the females.
+    fr: 'Ses élytres sont soudés : il se déplace donc toujours à pied. Les mâles attendent sur les troncs de hêtre et de chêne tombés depuis peu et se battent pour les femelles.'
+    es: Tiene los élitros soldados, así que va a pie a todas partes. Los machos esperan en troncos recién caídos de haya y roble y pelean por las hembras.
+    de: Seine Flügeldecken sind verwachsen, darum geht er überallhin zu Fuß. Die Männchen warten auf frisch gefallenen Buchen und Eichen und kämpfen um die Weibchen.
   look: stout grainy grey-black flightless longhorn with faint dark spots and long antennae
 
 Morimus funereus:
@@ -788,7 +872,13 @@ Neoclytus acuminatus:
   size: [6, 18]
   colours: [red, brown, yellow]
   regions: [western-north-america, eastern-north-america, europe]
+  habitats: [woods, dead-wood]
   danger: mild
+  behaviour:
+    en: It scurries over fresh logs on long legs, like a red and yellow wasp. It travelled from North America to Europe inside ash timber.
+    fr: Il court sur les troncs frais avec ses longues pattes, comme une guêpe rouge et jaune. Il est passé d'Amérique du Nord en Europe dans du bois de frêne.
+    es: Corretea por troncos recién cortados con sus largas patas, como una avispa roja y amarilla. Viajó de Norteamérica a Europa en madera de fresno.
+    de: Er huscht langbeinig über frische Stämme, wie eine rot-gelbe Wespe. In Eschenholz reiste er von Nordamerika nach Europa.
   look: narrow reddish wasp-like longhorn with four yellow bands and very long hind legs
 
 Neoclytus caprea:
@@ -922,7 +1012,13 @@ Plectrodera scalator:
   size: [25, 40]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, streams]
   danger: mild
+  behaviour:
+    en: This big black and white beetle lives on cottonwoods and willows, whose roots its larvae bore. The white pattern is made of tiny hairs.
+    fr: Ce gros coléoptère noir et blanc vit sur les peupliers et les saules, dont ses larves creusent les racines. Son dessin blanc est fait de poils minuscules.
+    es: Este gran escarabajo blanco y negro vive en álamos y sauces, cuyas raíces perforan sus larvas. Su dibujo blanco está hecho de pelitos.
+    de: Dieser große schwarz-weiße Käfer lebt an Pappeln und Weiden, in deren Wurzeln seine Larven bohren. Das weiße Muster besteht aus winzigen Haaren.
   look: large glossy longhorn boldly chequered in black and white
 
 Plectrura spinicauda:
@@ -950,7 +1046,13 @@ Prionoplus reticularis:
   size: [25, 50]
   colours: [brown]
   regions: [new-zealand-pacific]
+  habitats: [woods, dead-wood]
   danger: mild
+  behaviour:
+    en: New Zealand's heaviest beetle crashes into lighted windows on summer nights. Its fat grubs live in dead wood and are a traditional Māori food.
+    fr: Le plus lourd coléoptère de Nouvelle-Zélande se cogne aux fenêtres éclairées les nuits d'été. Ses grosses larves vivent dans le bois mort et sont un mets traditionnel maori.
+    es: El escarabajo más pesado de Nueva Zelanda choca con las ventanas iluminadas en verano. Sus gordas larvas viven en madera muerta y son un alimento tradicional maorí.
+    de: Neuseelands schwerster Käfer prallt in Sommernächten gegen helle Fenster. Seine dicken Larven leben in totem Holz und sind eine traditionelle Speise der Māori.
   look: large brown longhorn with a pale net pattern and a furry thorax
 
 Prionus:
@@ -961,7 +1063,13 @@ Prionus californicus:
   size: [25, 57]
   colours: [brown]
   regions: [western-north-america, central-america]
+  habitats: [woods, orchards]
   danger: mild
+  behaviour:
+    en: Its huge larvae spend years underground, chewing the roots of oaks, fruit trees and hops. The adults do not eat, and males follow the females' scent at dusk.
+    fr: Ses énormes larves passent des années sous terre à ronger les racines des chênes, des fruitiers et du houblon. Les adultes ne mangent pas, et les mâles suivent le soir l'odeur des femelles.
+    es: Sus enormes larvas pasan años bajo tierra royendo raíces de robles, frutales y lúpulo. Los adultos no comen, y los machos siguen el olor de las hembras al anochecer.
+    de: Seine riesigen Larven nagen jahrelang an den Wurzeln von Eichen, Obstbäumen und Hopfen. Die Käfer fressen nicht, und die Männchen folgen abends dem Duft der Weibchen.
   look: huge shiny reddish-brown longhorn with saw-like antennae and three thorax spines
 
 Prionus coriarius:
@@ -971,14 +1079,26 @@ Prionus coriarius:
   size: [19, 45]
   colours: [brown, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, dead-wood]
   danger: mild
+  behaviour:
+    en: It flies heavily through old European woods on late summer evenings. When alarmed, it rasps its hind legs against its wing cases.
+    fr: Il vole lourdement dans les vieilles forêts d'Europe les soirs de fin d'été. Inquiet, il grince en frottant ses pattes arrière contre ses élytres.
+    es: Vuela pesadamente por los bosques viejos de Europa al anochecer, a finales del verano. Si se alarma, chirría frotando las patas traseras contra las alas.
+    de: An Spätsommerabenden fliegt er schwerfällig durch alte Wälder. Bei Gefahr zirpt er, indem er die Hinterbeine an den Flügeldecken reibt.
   look: broad leathery dark brown longhorn with saw-toothed antennae and spiny thorax
 
 Prionus imbricornis:
   size: [24, 50]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [oak-woods, woods]
   danger: mild
+  behaviour:
+    en: The male's thick antennae have about eighteen pieces that overlap like roof tiles. The larvae feed for years on the roots of oaks and chestnuts.
+    fr: Les grosses antennes du mâle ont environ dix-huit articles qui se recouvrent comme des tuiles. Les larves mangent pendant des années les racines des chênes et des châtaigniers.
+    es: Las gruesas antenas del macho tienen unas dieciocho piezas solapadas como tejas. Las larvas comen durante años raíces de robles y castaños.
+    de: Die dicken Fühler des Männchens haben etwa achtzehn Glieder, die wie Dachziegel übereinanderliegen. Die Larven fressen jahrelang an Eichen- und Kastanienwurzeln.
   look: large dark chestnut longhorn with thick antennae of overlapping segments
 
 Prionus laticollis:
@@ -1006,7 +1126,13 @@ Pseudovadonia livida:
   size: [5, 9]
   colours: [brown, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, dry-grassland]
   danger: harmless
+  behaviour:
+    en: This little longhorn sits on daisies and yarrow in summer. Its larvae live not in wood but in soil, among the threads of the fairy ring mushroom.
+    fr: Ce petit longicorne se pose en été sur les marguerites et les achillées. Ses larves ne vivent pas dans le bois, mais dans le sol, parmi les filaments du faux mousseron.
+    es: Este pequeño longicornio se posa en verano en margaritas y milenrama. Sus larvas no viven en la madera, sino en el suelo, entre los hilos de la senderuela.
+    de: Dieser kleine Bock sitzt im Sommer auf Margeriten und Schafgarbe. Seine Larven leben nicht im Holz, sondern im Boden, im Geflecht des Nelkenschwindlings.
   look: small stubby black flower longhorn with plain tawny wing cases
 
 Psyrassa unicolor:
@@ -1037,7 +1163,13 @@ Rhagium inquisitor:
   size: [10, 21]
   colours: [grey, brown, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [conifer-woods, dead-wood]
   danger: mild
+  behaviour:
+    en: Under the bark of a dead conifer, its larva builds a neat ring of wood splinters. The new beetle waits in this cradle all winter.
+    fr: Sous l'écorce d'un conifère mort, sa larve bâtit une jolie couronne de copeaux. Le jeune adulte attend tout l'hiver dans ce berceau.
+    es: Bajo la corteza de una conífera muerta, su larva construye un anillo de astillas. El nuevo escarabajo espera todo el invierno en esa cuna.
+    de: Unter der Rinde toter Nadelbäume baut seine Larve einen Kranz aus Holzspänen. In dieser Wiege wartet der fertige Käfer den ganzen Winter.
   look: mottled grey ribbed longhorn with short antennae and a spined thorax
 
 Rhagium mordax:
@@ -1047,7 +1179,13 @@ Rhagium mordax:
   size: [13, 22]
   colours: [yellow, grey, black]
   regions: [europe, northern-asia]
+  habitats: [woods, dead-wood]
   danger: mild
+  behaviour:
+    en: It has short antennae for a longhorn, and a black spot like an eye on each side. It grows up under the bark of oak and beech stumps and visits hawthorn blossom.
+    fr: Il a des antennes courtes pour un longicorne, et une tache noire de chaque côté. Il grandit sous l'écorce des souches de chêne et de hêtre, et visite l'aubépine.
+    es: Tiene antenas cortas para ser un longicornio y una mancha negra a cada lado. Crece bajo la corteza de tocones de roble y haya, y visita las flores del espino.
+    de: Für einen Bockkäfer hat er kurze Fühler, dazu einen schwarzen Fleck auf jeder Seite. Er wächst unter der Rinde von Eichen- und Buchenstümpfen auf und besucht Weißdornblüten.
   look: mottled yellow-grey longhorn with short antennae and two black eye-like spots
 
 Rhagium sycophanta:
@@ -1076,7 +1214,13 @@ Rosalia funebris:
   size: [23, 40]
   colours: [black, white]
   regions: [western-north-america]
+  habitats: [woods, dead-wood]
   danger: mild
+  behaviour:
+    en: Its larvae live in dead alder, ash and California laurel. The banded adults sometimes gather on freshly painted walls, drawn by the smell.
+    fr: Ses larves vivent dans les aulnes, les frênes et les lauriers de Californie morts. Les adultes rayés se rassemblent parfois sur les murs fraîchement peints, attirés par l'odeur.
+    es: Sus larvas viven en alisos, fresnos y laureles de California muertos. Los adultos, a bandas, se reúnen a veces en paredes recién pintadas, atraídos por el olor.
+    de: Seine Larven leben in toten Erlen, Eschen und Berglorbeer. Die gebänderten Käfer sammeln sich manchmal an frisch gestrichenen Wänden, angelockt vom Geruch.
   look: longhorn banded black and bluish-white, with banded antennae and a black thorax spot
 
 Rutpela maculata:
@@ -1138,7 +1282,13 @@ Sphaenothecus bilineatus:
   size: [10, 20]
   colours: [black, brown, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub]
   danger: mild
+  behaviour:
+    en: Two pale lines run down its shiny dark back. It visits flowers in autumn in Texas and Mexico, and its larvae bore in dead mesquite branches.
+    fr: Deux lignes claires parcourent son dos sombre et brillant. Il visite les fleurs en automne au Texas et au Mexique, et ses larves creusent les branches mortes de mesquite.
+    es: Dos líneas claras recorren su dorso oscuro y brillante. Visita flores en otoño en Texas y México, y sus larvas perforan ramas muertas de mezquite.
+    de: Zwei helle Linien laufen über seinen dunkel glänzenden Rücken. Im Herbst besucht er in Texas und Mexiko Blüten, seine Larven bohren in toten Mesquite-Ästen.
   look: tapering glossy dark longhorn with pale lengthwise stripes and very long antennae
 
 Spondylis buprestoides:
@@ -1199,7 +1349,13 @@ Stictoleptura canadensis:
   size: [10, 20]
   colours: [black, red]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods, meadows]
   danger: mild
+  behaviour:
+    en: This black longhorn with red shoulders often has pale rings on its antennae. It visits flowers in summer, after growing up in dead pines and firs.
+    fr: Ce longicorne noir aux épaules rouges a souvent des anneaux clairs aux antennes. Il visite les fleurs en été, après avoir grandi dans des pins et des sapins morts.
+    es: Este longicornio negro de hombros rojos suele tener anillos claros en las antenas. Visita flores en verano, tras crecer en pinos y abetos muertos.
+    de: Dieser schwarze Bock mit roten Schultern hat oft helle Ringe an den Fühlern. Im Sommer besucht er Blüten, aufgewachsen ist er in toten Kiefern und Tannen.
   look: black flower longhorn with red shoulders and often pale-ringed antennae
 
 Stictoleptura cordigera:
@@ -1231,7 +1387,13 @@ Strangalepta abbreviata:
   size: [10, 15]
   colours: [black, brown]
   regions: [eastern-north-america]
+  habitats: [woods, meadows]
   danger: mild
+  behaviour:
+    en: A tawny stripe runs along each of its black wing cases. It is common on summer flowers at wood edges, and its larvae live in damp, rotten logs.
+    fr: Une bande fauve longe chacun de ses élytres noirs. Il est commun sur les fleurs des lisières en été, et ses larves vivent dans les troncs pourris et humides.
+    es: Una franja leonada recorre cada una de sus alas negras. Es común en las flores de los linderos en verano, y sus larvas viven en troncos podridos y húmedos.
+    de: Über jede seiner schwarzen Flügeldecken läuft ein gelbbrauner Streif. Im Sommer ist er auf Blüten am Waldrand häufig, seine Larven leben in feuchten, morschen Stämmen.
   look: slim black flower longhorn with a tawny stripe along each wing case
 
 Strangalia:
@@ -1242,7 +1404,13 @@ Strangalia luteicornis:
   size: [9, 14]
   colours: [yellow, orange, black]
   regions: [eastern-north-america]
+  habitats: [woods, meadows]
   danger: mild
+  behaviour:
+    en: Its body tapers to a point like a wasp's, and its antennae are yellow, unlike those of its close relatives. It feeds on sumac and wild hydrangea flowers.
+    fr: Son corps finit en pointe comme celui d'une guêpe, et ses antennes sont jaunes, contrairement à celles de ses proches cousins. Il butine le sumac et l'hortensia sauvage.
+    es: Su cuerpo acaba en punta como el de una avispa, y sus antenas son amarillas, a diferencia de las de sus parientes. Come en flores de zumaque y hortensia silvestre.
+    de: Sein Körper läuft spitz zu wie bei einer Wespe, und seine Fühler sind anders als bei nahen Verwandten gelb. Er frisst an Blüten von Sumach und wilden Hortensien.
   look: very slender tapering amber longhorn with black bands and yellow antennae
 
 Strophiona nitens:
@@ -1280,7 +1448,13 @@ Tetraopes femoratus:
   size: [8, 19]
   colours: [red, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, dry-grassland]
   danger: mild
+  behaviour:
+    en: This red beetle lives on the showy milkweed of western prairies. Thin pale rings on its antennae tell it from its eastern cousin.
+    fr: Ce coléoptère rouge vit sur la belle asclépiade des prairies de l'Ouest. De fins anneaux clairs aux antennes le distinguent de son cousin de l'Est.
+    es: Este escarabajo rojo vive en los algodoncillos de las praderas del oeste. Unos finos anillos claros en las antenas lo distinguen de su primo del este.
+    de: Dieser rote Käfer lebt auf Seidenpflanzen der westlichen Prärien. Feine helle Ringe an den Fühlern unterscheiden ihn von seinem östlichen Vetter.
   look: red longhorn with small black spots and grey-ringed antennae, on milkweed
 
 Tetraopes melanurus:
@@ -1333,7 +1507,13 @@ Trichocnemis spiculatus:
   size: [40, 65]
   colours: [brown]
   regions: [western-north-america, central-america]
+  habitats: [conifer-woods, dead-wood]
   danger: mild
+  behaviour:
+    en: It is one of the biggest beetles of western North America, and grows up in dead ponderosa pines. A logger who watched its grubs chew invented a better saw chain.
+    fr: C'est l'un des plus gros coléoptères de l'Ouest américain ; il grandit dans les pins ponderosa morts. Un bûcheron a inventé une meilleure chaîne de scie en regardant ses larves ronger.
+    es: Es uno de los mayores escarabajos del oeste de Norteamérica y crece en pinos ponderosa muertos. Un leñador inventó una cadena de sierra mejor al ver roer a sus larvas.
+    de: Er ist einer der größten Käfer im Westen Nordamerikas und wächst in toten Gelbkiefern auf. Ein Holzfäller sah seinen Larven beim Nagen zu und erfand eine bessere Sägekette.
   look: huge long reddish-brown longhorn with many tiny spines along the thorax
 
 Trichoferus campestris:
@@ -1365,7 +1545,13 @@ Typocerus zebra:
   size: [10, 16]
   colours: [yellow, black]
   regions: [eastern-north-america]
+  habitats: [conifer-woods, meadows]
   danger: mild
+  behaviour:
+    en: This yellow and black longhorn visits spring flowers in the pinewoods of the south-eastern United States. Its larvae feed in old pine stumps.
+    fr: Ce longicorne jaune et noir visite les fleurs du printemps dans les pinèdes du sud-est des États-Unis. Ses larves vivent dans les vieilles souches de pin.
+    es: Este longicornio amarillo y negro visita flores de primavera en los pinares del sureste de Estados Unidos. Sus larvas comen en tocones viejos de pino.
+    de: Dieser gelb-schwarze Bock besucht Frühlingsblüten in den Kiefernwäldern im Südosten der USA. Seine Larven fressen in alten Kiefernstümpfen.
   look: tapering black flower longhorn with bold yellow bands and orange legs
 
 Urgleptes querci:
@@ -1382,7 +1568,13 @@ Xylotrechus colonus:
   size: [8, 15]
   colours: [grey, brown, black]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: mild
+  behaviour:
+    en: It runs over freshly cut oak and hickory logs towards evening. Wavy grey bands hide it on the bark, under which its larvae feed.
+    fr: Il court le soir sur les troncs de chêne et de caryer fraîchement coupés. Des bandes grises ondulées le cachent sur l'écorce, sous laquelle mangent ses larves.
+    es: Corre al atardecer por troncos recién cortados de roble y nogal. Unas bandas grises onduladas lo ocultan en la corteza, bajo la cual comen sus larvas.
+    de: Gegen Abend läuft er über frisch gefällte Eichen und Hickorys. Graue Wellenbinden tarnen ihn auf der Rinde, unter der seine Larven fressen.
   look: dark longhorn with wavy grey and yellowish bands and short antennae
 
 Xylotrechus nauticus:

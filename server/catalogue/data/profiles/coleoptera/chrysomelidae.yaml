@@ -100,7 +100,13 @@ Anomoea laticlavia:
   size: [6, 10]
   colours: [orange, black]
   regions: [eastern-north-america]
+  habitats: [meadows, woods]
   danger: mild
+  behaviour:
+    en: The adults nibble the leaves of locust trees and other plants of the pea family. The female wraps each egg in her droppings, and the larva lives in this case.
+    fr: Les adultes grignotent les feuilles des robiniers et d'autres légumineuses. La femelle enrobe chaque œuf de ses crottes, et la larve vit dans ce fourreau.
+    es: Los adultos mordisquean hojas de falsas acacias y otras leguminosas. La hembra envuelve cada huevo en sus excrementos, y la larva vive en ese estuche.
+    de: Die Käfer knabbern an Robinien und anderen Hülsenfrüchtlern. Das Weibchen hüllt jedes Ei in Kot, und die Larve lebt in diesem Köcher.
   look: stout cylindrical clay-orange beetle with a black stripe down the middle
 
 Aphthona nonstriata:
@@ -123,7 +129,13 @@ Aspidimorpha miliaris:
   size: [10, 15]
   colours: [yellow, orange, black]
   regions: [southern-asia]
+  habitats: [gardens, fields]
   danger: harmless
+  behaviour:
+    en: It eats morning glory and sweet potato leaves under a clear, spotted shield. Its larvae feed in a tight huddle, waving their old skins on their tails.
+    fr: Elle mange les feuilles d'ipomée et de patate douce sous un bouclier transparent et tacheté. Ses larves se serrent en groupe et agitent leurs vieilles peaux.
+    es: Come hojas de campanillas y batata bajo un escudo transparente y moteado. Sus larvas comen apiñadas, agitando sus pieles viejas con la cola.
+    de: Er frisst unter einem klaren, gefleckten Schild an Prunkwinden und Süßkartoffeln. Seine Larven sitzen dicht beisammen und schwenken ihre alten Häute am Schwanz.
   look: round yellow-orange tortoise beetle with black dots and a broad clear rim
 
 Aspidimorpha sanctaecrucis:
@@ -206,7 +218,13 @@ Cassida rubiginosa:
   size: [6, 8]
   colours: [green]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+  habitats: [meadows, pastures]
   danger: harmless
+  behaviour:
+    en: It scrapes little windows in thistle leaves, and was taken to New Zealand to fight these weeds. Its larva holds a parasol of droppings over its back.
+    fr: Elle ronge de petites fenêtres dans les feuilles de chardon, et on l'a introduite en Nouvelle-Zélande contre ces plantes. Sa larve porte une ombrelle de crottes.
+    es: Abre ventanitas en las hojas de los cardos, y se llevó a Nueva Zelanda para combatirlos. Su larva lleva una sombrilla de excrementos.
+    de: Er schabt kleine Fenster in Distelblätter und wurde gegen dieses Unkraut nach Neuseeland gebracht. Seine Larve hält einen Schirm aus Kot über sich.
   look: flat green shield-like beetle hiding its head and legs, on thistle
 
 Cassida viridis:
@@ -291,7 +309,13 @@ Chrysochus cobaltinus:
   size: [7, 11]
   colours: [blue]
   regions: [western-north-america]
+  habitats: [meadows, scrub]
   danger: mild
+  behaviour:
+    en: This deep blue beetle eats milkweed and dogbane in western North America. It keeps the plants' poison and oozes it when attacked.
+    fr: Ce coléoptère bleu profond mange l'asclépiade et l'apocyn dans l'Ouest américain. Il garde le poison de ces plantes et le fait suinter si on l'attaque.
+    es: Este escarabajo azul intenso come algodoncillo y apocino en el oeste de Norteamérica. Guarda el veneno de esas plantas y lo suelta si lo atacan.
+    de: Dieser tiefblaue Käfer frisst im Westen Nordamerikas Seidenpflanzen und Hundsgift. Er speichert ihr Gift und sondert es bei Angriffen ab.
   look: domed brilliant metallic cobalt-blue beetle on milkweed or dogbane
 
 Chrysolina:
@@ -406,7 +430,13 @@ Chrysomela scripta:
   size: [6, 10]
   colours: [yellow, black, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, streams]
   danger: mild
+  behaviour:
+    en: It strips the young leaves of cottonwoods and willows. Its larvae push out smelly white droplets when threatened, then suck them back in.
+    fr: Elle dévore les jeunes feuilles des peupliers et des saules. Menacées, ses larves font sortir des gouttes blanches malodorantes, puis les ravalent.
+    es: Devora las hojas tiernas de álamos y sauces. Si se ven amenazadas, sus larvas sacan gotitas blancas malolientes y luego las reabsorben.
+    de: Er frisst die jungen Blätter von Pappeln und Weiden. Bei Gefahr drücken seine Larven stinkende weiße Tröpfchen heraus und saugen sie wieder ein.
   look: yellowish beetle with long black dashes and an orange-edged black thorax
 
 Chrysomela vigintipunctata:
@@ -415,7 +445,13 @@ Chrysomela vigintipunctata:
   size: [6, 9]
   colours: [yellow, black, orange]
   regions: [europe, northern-asia]
+  habitats: [streams, woods]
   danger: mild
+  behaviour:
+    en: It has ten long black spots on each cream wing case and lives on waterside willows. The adults are out only in spring and early summer, then hide until next year.
+    fr: Elle a dix taches noires allongées sur chaque élytre crème et vit sur les saules des rives. Les adultes sortent au printemps et au début de l'été, puis se cachent jusqu'à l'an suivant.
+    es: Tiene diez manchas negras alargadas en cada ala y vive en sauces de ribera. Los adultos salen en primavera y a principios del verano, y luego se ocultan hasta el año siguiente.
+    de: Er hat zehn längliche schwarze Flecken auf jeder hellen Flügeldecke und lebt auf Uferweiden. Die Käfer zeigen sich im Frühling und Frühsommer und ruhen dann bis zum nächsten Jahr.
   look: cream beetle with twenty elongated black spots and orange thorax sides
 
 Clitenella fulminans:
@@ -490,7 +526,13 @@ Deloyala guttata:
   size: [5, 7]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, meadows]
   danger: harmless
+  behaviour:
+    en: It chews round holes in the leaves of morning glory and bindweed. Its back is mottled black and gold, with a glassy rim that is dark at the shoulders.
+    fr: Elle fait des trous ronds dans les feuilles d'ipomée et de liseron. Son dos est marbré de noir et d'or, avec un bord transparent, sombre aux épaules.
+    es: Hace agujeros redondos en las hojas de campanillas y correhuelas. Su dorso es negro y dorado, con un borde transparente que se oscurece en los hombros.
+    de: Er nagt runde Löcher in die Blätter von Winden. Sein Rücken ist schwarz-golden gescheckt, der glasige Rand an den Schultern dunkel.
   look: round tortoise beetle mottled black and gold, with a clear dark-shouldered rim
 
 Diabrotica:
@@ -506,7 +548,13 @@ Diabrotica balteata:
   size: [4, 6]
   colours: [green, yellow, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [fields, gardens]
   danger: mild
+  behaviour:
+    en: This green beetle with yellow belts eats beans, squashes and many other crops. Its larvae gnaw roots and sweet potatoes, and it cannot survive hard frost.
+    fr: Ce coléoptère vert à ceintures jaunes mange haricots, courges et bien d'autres cultures. Ses larves rongent racines et patates douces, et il ne survit pas aux fortes gelées.
+    es: Este escarabajo verde con franjas amarillas come frijol, calabaza y muchos otros cultivos. Sus larvas roen raíces y batatas, y no soporta las heladas fuertes.
+    de: Dieser grüne Käfer mit gelben Gürteln frisst Bohnen, Kürbisse und viele andere Nutzpflanzen. Seine Larven benagen Wurzeln und Süßkartoffeln, und harten Frost übersteht er nicht.
   look: small green beetle with yellow crossbands and a red head
 
 Diabrotica barberi:
@@ -564,7 +612,13 @@ Disonycha glabrata:
   size: [5, 7]
   colours: [black, white, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [fields, gardens]
   danger: mild
+  behaviour:
+    en: This striped beetle lives on pigweed and other amaranths, which it fills with holes. Its thick hind legs shoot it away like a flea.
+    fr: Ce coléoptère rayé vit sur les amarantes, qu'il crible de trous. Ses grosses pattes arrière le propulsent comme une puce.
+    es: Este escarabajo rayado vive en bledos y otros amarantos, que llena de agujeros. Sus gruesas patas traseras lo lanzan como a una pulga.
+    de: Dieser gestreifte Käfer lebt auf Amarant, den er durchlöchert. Seine dicken Hinterbeine schleudern ihn fort wie einen Floh.
   look: glossy flea beetle with black and cream stripes and a reddish thorax
 
 Disonycha pensylvanica:
@@ -608,7 +662,13 @@ Galeruca tanaceti:
   size: [6, 12]
   colours: [black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: mild
+  behaviour:
+    en: It feeds on yarrow and tansy. In autumn the female swells far beyond her wing cases, and sticks her eggs high on dry stems for the winter.
+    fr: Elle mange l'achillée et la tanaisie. En automne, la femelle gonfle bien au-delà de ses élytres et colle ses œufs en haut des tiges sèches pour l'hiver.
+    es: Come milenrama y tanaceto. En otoño la hembra se hincha mucho más allá de sus alas y pega sus huevos en lo alto de tallos secos para el invierno.
+    de: Er frisst Schafgarbe und Rainfarn. Im Herbst quillt das Weibchen weit unter den Flügeldecken hervor und klebt seine Eier für den Winter hoch an trockene Halme.
   look: dull black coarsely pitted beetle, females with a hugely swollen abdomen
 
 Galerucella:
@@ -641,7 +701,13 @@ Gastrophysa viridula:
   size: [4, 6]
   colours: [green]
   regions: [europe, northern-asia]
+  habitats: [meadows, pastures]
   danger: mild
+  behaviour:
+    en: It turns dock leaves into lace. A female full of eggs is so swollen that her green wing cases sit on top like a tiny saddle.
+    fr: Elle transforme les feuilles de patience en dentelle. La femelle pleine d'œufs est si gonflée que ses élytres verts reposent dessus comme une petite selle.
+    es: Convierte las hojas de acedera en encaje. La hembra llena de huevos se hincha tanto que sus alas verdes quedan encima como una silla de montar.
+    de: Er verwandelt Ampferblätter in Spitze. Ein Weibchen voller Eier ist so prall, dass die grünen Flügeldecken wie ein kleiner Sattel obenauf sitzen.
   look: small golden-green beetle on dock, females with a swollen black abdomen
   forms:
     typical: small oval beetle shining metallic golden green, on a dock leaf
@@ -658,7 +724,13 @@ Helocassis clavata:
   size: [6, 8]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [gardens, fields]
   danger: harmless
+  behaviour:
+    en: The bumpy brown patch on its clear shield looks like a teddy bear. It eats the leaves of nightshades, including tomato and potato.
+    fr: La tache brune et bosselée de son bouclier transparent ressemble à un ours en peluche. Elle mange les feuilles des morelles, de la tomate et de la pomme de terre.
+    es: La mancha parda y rugosa de su escudo transparente parece un osito de peluche. Come hojas de solanáceas, como el tomate.
+    de: Der höckerige braune Fleck auf seinem klaren Schild sieht aus wie ein Teddybär. Er frisst die Blätter von Nachtschatten, auch von Tomate und Kartoffel.
   look: bumpy tortoise beetle with a brown teddy-bear shape on a clear shell
 
 Hypocassida subferruginea:
@@ -700,7 +772,13 @@ Lema daturaphila:
   size: [6, 8]
   colours: [yellow, orange, black]
   regions: [western-north-america, eastern-north-america, central-america, sub-saharan-africa, australia]
+  habitats: [gardens, fields]
   danger: mild
+  behaviour:
+    en: It likes tomatillo and poisonous thorn apple even more than potato. Its larvae feed in a row and pile their own droppings on their backs.
+    fr: Elle préfère le tomatillo et le datura, pourtant toxique, à la pomme de terre. Ses larves mangent en rang et entassent leurs crottes sur leur dos.
+    es: Le gustan sobre todo el tomatillo y el venenoso toloache. Sus larvas comen en fila y amontonan sus excrementos sobre el dorso.
+    de: Tomatillo und den giftigen Stechapfel mag er noch lieber als Kartoffeln. Seine Larven fressen in einer Reihe und häufen sich den eigenen Kot auf den Rücken.
   look: orange-yellow beetle with three black stripes and two black thorax dots
 
 Leptinotarsa:
@@ -819,7 +897,13 @@ Omophoita cyanipennis:
   size: [5, 7]
   colours: [blue, white, orange]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, scrub]
   danger: mild
+  behaviour:
+    en: This flea beetle of the Caribbean and the Gulf coast has white spots on blue-black wing cases. It springs off its leaf when disturbed.
+    fr: Cette altise des Caraïbes et du golfe du Mexique a des taches blanches sur ses élytres bleu-noir. Dérangée, elle bondit de sa feuille.
+    es: Esta pulguilla del Caribe y del golfo de México tiene manchas blancas sobre alas negras azuladas. Si se la molesta, salta de su hoja.
+    de: Dieser Flohkäfer der Karibik und der Golfküste hat weiße Flecken auf blauschwarzen Flügeldecken. Bei Störung springt er von seinem Blatt.
   look: glossy blue-black flea beetle with white spots and an orange thorax
 
 Ophraella communa:
@@ -829,7 +913,13 @@ Ophraella communa:
   size: [3, 5]
   colours: [brown, yellow, black]
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, southern-asia]
+  habitats: [fields, towns]
   danger: mild
+  behaviour:
+    en: It eats ragweed, whose pollen gives many people hay fever. After it reached northern Italy by accident, there was much less of that pollen in the air.
+    fr: Elle mange l'ambroisie, dont le pollen donne le rhume des foins. Depuis son arrivée accidentelle en Italie du Nord, l'air y contient bien moins de ce pollen.
+    es: Come ambrosía, cuyo polen da alergia a mucha gente. Desde que llegó por accidente al norte de Italia, hay mucho menos de ese polen en el aire.
+    de: Er frisst Ambrosia, deren Pollen vielen Menschen Heuschnupfen macht. Seit er zufällig nach Norditalien kam, ist dort viel weniger davon in der Luft.
   look: small downy yellow-brown beetle with thin dark stripes, on ragweed
 
 Ophraella conferta:
@@ -878,7 +968,13 @@ Plagiodera versicolora:
   size: [3, 5]
   colours: [blue, green, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [streams, woods]
   danger: mild
+  behaviour:
+    en: This small metallic blue beetle lives on willows. Its black larvae graze side by side until only the leaf veins are left, and sometimes eat unhatched eggs.
+    fr: Ce petit coléoptère bleu métallique vit sur les saules. Ses larves noires broutent côte à côte jusqu'à ne laisser que les nervures, et mangent parfois les œufs non éclos.
+    es: Este pequeño escarabajo azul metálico vive en los sauces. Sus larvas negras comen juntas hasta dejar solo los nervios, y a veces devoran huevos sin abrir.
+    de: Dieser kleine metallblaue Käfer lebt auf Weiden. Seine schwarzen Larven weiden Seite an Seite, bis nur die Blattadern bleiben, und fressen manchmal ungeschlüpfte Eier.
   look: tiny round metallic blue or green beetle on willow leaves
 
 Plateumaris sericea:
@@ -933,12 +1029,18 @@ Timarcha tenebricosa:
   size: [12, 19]
   colours: [black, blue]
   regions: [europe]
+  habitats: [dry-grassland, hedges]
   danger: mild
   dangerNote:
     en: When frightened, it spits a bitter red drop. It is not hurt, and nor are you, but wash your hands.
     fr: Effrayé, il crache une goutte rouge et amère. Ni lui ni toi n'êtes blessés, mais lave-toi les mains.
     es: Si se asusta, escupe una gota roja y amarga. No está herido ni te hace daño, pero lávate las manos.
     de: Bei Gefahr spuckt er einen bitteren roten Tropfen. Das verletzt weder ihn noch dich, aber wasch dir die Hände.
+  behaviour:
+    en: It cannot fly and plods through the grass looking for bedstraw. When alarmed, it spits a drop of bitter red blood.
+    fr: Il ne vole pas et chemine lentement dans l'herbe en quête de gaillet. Inquiet, il crache une goutte de sang rouge et amer.
+    es: No vuela y camina despacio por la hierba en busca de galios. Si se alarma, escupe una gota de sangre roja y amarga.
+    de: Er kann nicht fliegen und stapft auf der Suche nach Labkraut durchs Gras. Bei Gefahr spuckt er einen Tropfen bitteres rotes Blut.
   look: large round matt blue-black flightless beetle with broad feet
   larvaLook: fat wrinkled metallic blue-black grub on bedstraw
 
@@ -946,7 +1048,13 @@ Trachymela sloanei:
   size: [6, 9]
   colours: [brown, black]
   regions: [western-north-america, europe, australia, new-zealand-pacific]
+  habitats: [towns, woods]
   danger: mild
+  behaviour:
+    en: It followed eucalyptus trees from Australia to California and Spain. It hides under loose bark by day and cuts notches in the leaves at night.
+    fr: Elle a suivi les eucalyptus d'Australie jusqu'en Californie et en Espagne. Elle se cache le jour sous l'écorce et entaille les feuilles la nuit.
+    es: Siguió a los eucaliptos desde Australia hasta California y España. De día se oculta bajo la corteza suelta y de noche recorta las hojas.
+    de: Er folgte dem Eukalyptus von Australien nach Kalifornien und Spanien. Tagsüber steckt er unter loser Rinde, nachts nagt er Kerben in die Blätter.
   look: domed brown beetle with fine dark mottling, on eucalyptus
 
 Trirhabda:
@@ -995,7 +1103,13 @@ Zygogramma signatipennis:
   size: [5, 8]
   colours: [white, black]
   regions: [central-america]
+  habitats: [meadows, fields]
   danger: mild
+  behaviour:
+    en: Dark scribbles cover its pale wing cases. In Mexico's rainy season it is common on wild sunflowers and related plants, whose leaves it eats.
+    fr: Des gribouillis sombres couvrent ses élytres clairs. Au Mexique, à la saison des pluies, elle abonde sur les tournesols sauvages et leurs cousins, dont elle mange les feuilles.
+    es: Unos garabatos oscuros cubren sus alas claras. En la época de lluvias de México abunda en girasoles silvestres y plantas afines, cuyas hojas come.
+    de: Dunkle Kritzel bedecken seine hellen Flügeldecken. In Mexikos Regenzeit ist er häufig auf wilden Sonnenblumen und ihren Verwandten, deren Blätter er frisst.
   look: domed cream or silvery beetle with dark curved markings and a dark thorax
 
 Zygogramma suturalis:

@@ -82,7 +82,13 @@ Trichodes alvearius:
     de: Zottiger Bienenkäfer
   colours: [red, blue, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [meadows, gardens]
   danger: mild
+  behaviour:
+    en: This hairy red and blue beetle hunts and eats pollen on flowers. Its larvae grow in the nests of mason bees, eating the young bees.
+    fr: Ce coléoptère velu, rouge et bleu, chasse et mange du pollen sur les fleurs. Ses larves grandissent dans les nids des abeilles maçonnes, dont elles dévorent les petits.
+    es: Este escarabajo peludo, rojo y azul, caza y come polen en las flores. Sus larvas crecen en nidos de abejas albañiles y se comen a las crías.
+    de: Dieser haarige rot-blaue Käfer jagt auf Blüten und frisst Pollen. Seine Larven wachsen in den Nestern von Mauerbienen und fressen deren Brut.
   look: very hairy red and blue-black banded beetle with red wing tips
 
 Trichodes apiarius:

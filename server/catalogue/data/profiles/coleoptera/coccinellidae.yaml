@@ -82,7 +82,13 @@ Anatis ocellata:
     de: Augenmarienkäfer
   colours: [red, black, white]
   regions: [europe, northern-asia]
+  habitats: [conifer-woods]
   danger: harmless
+  behaviour:
+    en: One of Europe's biggest ladybirds, it hunts aphids high in pine trees. Its black spots usually have pale rings, like eyes.
+    fr: C'est l'une des plus grandes coccinelles d'Europe ; elle chasse les pucerons en haut des pins. Ses points noirs sont souvent cerclés de clair, comme des yeux.
+    es: Es una de las mayores mariquitas de Europa y caza pulgones en lo alto de los pinos. Sus puntos negros suelen tener un aro claro, como ojos.
+    de: Er ist einer der größten Marienkäfer Europas und jagt Blattläuse hoch in Kiefern. Seine schwarzen Punkte sind meist hell umringt wie Augen.
   look: large red ladybird with black spots ringed in cream
 
 Anisosticta:
@@ -149,7 +155,13 @@ Cheilomenes lunata:
   size: [5, 8]
   colours: [red, yellow, black]
   regions: [sub-saharan-africa]
+  habitats: [gardens, fields]
   danger: harmless
+  behaviour:
+    en: This African ladybird has curved red and yellow patches framed in black. It eats aphids in gardens and wheat fields.
+    fr: Cette coccinelle africaine a des taches courbes rouges et jaunes, cernées de noir. Elle mange les pucerons des jardins et des champs de blé.
+    es: Esta mariquita africana tiene manchas curvas rojas y amarillas enmarcadas en negro. Come pulgones en jardines y trigales.
+    de: Dieser afrikanische Marienkäfer hat geschwungene rote und gelbe Flecken in schwarzem Rahmen. Er frisst Blattläuse in Gärten und Weizenfeldern.
   look: round black ladybird with large red or yellow crescents and patches
 
 Cheilomenes sexmaculata:
@@ -216,7 +228,13 @@ Coccinella californica:
   size: [5, 7]
   colours: [red, black]
   regions: [western-north-america]
+  habitats: [coasts, gardens, meadows]
   danger: harmless
+  behaviour:
+    en: This red ladybird usually has no spots, just a thin dark line down its back. It hunts aphids along the Pacific coast.
+    fr: Cette coccinelle rouge n'a en général aucun point, juste une fine ligne sombre sur le dos. Elle chasse les pucerons le long de la côte pacifique.
+    es: Esta mariquita roja no suele tener puntos, solo una fina línea oscura en el dorso. Caza pulgones a lo largo de la costa del Pacífico.
+    de: Dieser rote Marienkäfer hat meist keine Punkte, nur eine dünne dunkle Rückenlinie. Er jagt Blattläuse entlang der Pazifikküste.
   look: spotless red ladybird with a thin dark seam and two white thorax corners
 
 Coccinella hieroglyphica:
@@ -270,7 +288,13 @@ Coccinella trifasciata:
     fr: Coccinelle à trois bandes
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [meadows, fields]
   danger: harmless
+  behaviour:
+    en: It wears three black bands instead of spots. It hunts aphids in northern meadows, and has become scarcer in places where foreign ladybirds have arrived.
+    fr: Elle porte trois bandes noires au lieu de points. Elle chasse les pucerons dans les prés du Nord et s'est raréfiée là où des coccinelles étrangères sont arrivées.
+    es: Lleva tres bandas negras en vez de puntos. Caza pulgones en los prados del norte y escasea más donde han llegado mariquitas de fuera.
+    de: Er trägt drei schwarze Binden statt Punkte. Er jagt Blattläuse auf nördlichen Wiesen und ist seltener geworden, wo fremde Marienkäfer ankamen.
   look: orange ladybird with three pale-edged black crossbands
 
 Coccinella undecimpunctata:
@@ -281,7 +305,13 @@ Coccinella undecimpunctata:
     de: Elfpunkt-Marienkäfer
   colours: [red, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  habitats: [coasts, fields]
   danger: harmless
+  behaviour:
+    en: It is most at home on dunes and salt marshes by the sea. It was taken to New Zealand in the 1870s to eat aphids.
+    fr: Elle se plaît surtout dans les dunes et les prés salés du bord de mer. On l'a introduite en Nouvelle-Zélande vers 1870 pour manger les pucerons.
+    es: Vive sobre todo en dunas y marismas junto al mar. Se llevó a Nueva Zelanda hacia 1870 para que comiera pulgones.
+    de: Am wohlsten fühlt er sich auf Dünen und Salzwiesen am Meer. In den 1870er Jahren brachte man ihn gegen Blattläuse nach Neuseeland.
   look: small oblong red ladybird with eleven black spots
 
 Coccinula quatuordecimpustulata:
@@ -325,7 +355,13 @@ Cryptolaemus montrouzieri:
   size: [3.5, 5]
   colours: [black, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [orchards, gardens]
   danger: harmless
+  behaviour:
+    en: Growers around the world release this Australian ladybird to eat mealybugs. Its larva wears shaggy white wax and looks just like its prey.
+    fr: Dans le monde entier, on lâche cette coccinelle australienne contre les cochenilles farineuses. Sa larve, couverte de cire blanche, ressemble à ses proies.
+    es: En todo el mundo se suelta esta mariquita australiana para que coma cochinillas harinosas. Su larva, cubierta de cera blanca, se parece a sus presas.
+    de: Gärtner in aller Welt setzen diesen australischen Marienkäfer gegen Schmierläuse aus. Seine Larve trägt zottiges weißes Wachs und sieht aus wie ihre Beute.
   look: small downy blackish ladybird with an orange head, thorax and tail tip
   larvaLook: larva covered in shaggy white wax curls, like a large mealybug
 
@@ -349,7 +385,13 @@ Cycloneda polita:
   size: [3.5, 6]
   colours: [red, black, white]
   regions: [western-north-america]
+  habitats: [gardens, woods]
   danger: harmless
+  behaviour:
+    en: This glossy ladybird of western North America has no spots at all. White loops mark its black collar, and it hunts aphids on shrubs.
+    fr: Cette coccinelle luisante de l'Ouest américain n'a aucun point. Des boucles blanches ornent son col noir, et elle chasse les pucerons sur les arbustes.
+    es: Esta mariquita brillante del oeste de Norteamérica no tiene ningún punto. Lleva aros blancos en su collar negro y caza pulgones en los arbustos.
+    de: Dieser glänzende Marienkäfer aus dem Westen Nordamerikas hat gar keine Punkte. Weiße Schleifen zieren seinen schwarzen Halsschild, und er jagt Blattläuse auf Sträuchern.
   look: spotless glossy red ladybird with white curls on a black thorax
 
 Cycloneda sanguinea:
@@ -383,7 +425,13 @@ Epilachna mexicana:
   size: [7, 10]
   colours: [black, yellow]
   regions: [central-america]
+  habitats: [woods, gardens]
   danger: harmless
+  behaviour:
+    en: This dark, spotted ladybird of Mexico eats leaves instead of aphids. It and its spiny larvae graze on plants of the nightshade family.
+    fr: Cette coccinelle sombre et tachetée du Mexique mange des feuilles, pas des pucerons. Avec ses larves épineuses, elle broute des plantes de la famille de la tomate.
+    es: Esta mariquita mexicana, oscura y moteada, come hojas en vez de pulgones. Ella y sus larvas espinosas se alimentan de solanáceas.
+    de: Dieser dunkle, gefleckte Marienkäfer aus Mexiko frisst Blätter statt Blattläuse. Er und seine stacheligen Larven weiden auf Nachtschattengewächsen.
   look: domed downy black ladybird with large pale yellow or orange spots
 
 Epilachna tredecimnotata:
@@ -518,7 +566,13 @@ Henosepilachna vigintioctopunctata:
   size: [5, 7]
   colours: [orange, black]
   regions: [south-america, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [fields, gardens]
   danger: harmless
+  behaviour:
+    en: This downy ladybird with up to 28 spots is a vegetarian. It scrapes the leaves of aubergine and potato into a pattern like lace.
+    fr: Cette coccinelle duveteuse, qui a jusqu'à 28 points, est végétarienne. Elle racle les feuilles d'aubergine et de pomme de terre, qui deviennent de la dentelle.
+    es: Esta mariquita aterciopelada, de hasta 28 puntos, es vegetariana. Raspa las hojas de la berenjena y plantas afines hasta dejarlas como encaje.
+    de: Dieser flaumige Marienkäfer mit bis zu 28 Punkten ist Vegetarier. Er schabt die Blätter von Aubergine und Kartoffel ab, bis sie wie Spitze aussehen.
   look: downy dull orange ladybird with twenty-eight black spots, on nightshade leaves
   larvaLook: oval yellow larva covered in branched dark spines
 

@@ -52,7 +52,13 @@ Cactophagus spinolae:
   size: [18, 28]
   colours: [black, orange, red]
   regions: [western-north-america, central-america]
+  habitats: [deserts, scrub]
   danger: harmless
+  behaviour:
+    en: This big black weevil, often with orange bars, feeds on prickly pears. Its larvae tunnel inside the pads, which leak lumps of gum.
+    fr: Ce gros charançon noir, souvent barré d'orange, se nourrit de figuiers de Barbarie. Ses larves creusent les raquettes, d'où suinte de la gomme.
+    es: Este gran picudo negro, a menudo con barras naranjas, se alimenta de nopales. Sus larvas excavan las pencas, que sueltan grumos de goma.
+    de: Dieser große schwarze Rüsselkäfer, oft mit orangen Binden, frisst an Feigenkakteen. Seine Larven bohren in den Trieben, aus denen dann Gummi quillt.
   look: large black weevil, often with orange-red bands, on prickly pear
 
 Calomycterus setarius:
@@ -164,7 +170,13 @@ Diaprepes abbreviatus:
   size: [10, 19]
   colours: [orange, black, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [orchards, gardens]
   danger: harmless
+  behaviour:
+    en: This striped weevil came to Florida from the Caribbean. It glues its eggs between two leaves, and the larvae drop down to eat the roots of citrus trees.
+    fr: Ce charançon rayé est venu des Caraïbes en Floride. Il colle ses œufs entre deux feuilles, et les larves tombent au sol pour manger les racines des agrumes.
+    es: Este picudo rayado llegó a Florida desde el Caribe. Pega sus huevos entre dos hojas, y las larvas caen al suelo para comer raíces de cítricos.
+    de: Dieser gestreifte Rüsselkäfer kam aus der Karibik nach Florida. Er klebt seine Eier zwischen zwei Blätter, und die Larven fallen herab und fressen Zitruswurzeln.
   look: large broad-nosed weevil with orange, yellow or white scales and black stripes
 
 Dryophthorus americanus:
@@ -242,7 +254,13 @@ Larinus carlinae:
   size: [5, 8]
   colours: [black, grey]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  habitats: [meadows, pastures]
   danger: harmless
+  behaviour:
+    en: The female bores into a thistle bud and lays an egg inside. Her larva eats the growing seeds, so the flower often never opens.
+    fr: La femelle perce un bouton de chardon et y pond un œuf. Sa larve mange les jeunes graines, si bien que la fleur ne s'ouvre souvent jamais.
+    es: La hembra perfora un capullo de cardo y pone un huevo dentro. Su larva se come las semillas, y muchas veces la flor no llega a abrirse.
+    de: Das Weibchen bohrt eine Distelknospe an und legt ein Ei hinein. Die Larve frisst die jungen Samen, sodass die Blüte oft nie aufgeht.
   look: oval dark weevil with patches of grey-yellow down, on thistle buds
 
 Larinus minutus:
@@ -525,7 +543,13 @@ Rhodobaenus quinquepunctatus:
   size: [6, 10]
   colours: [red, black]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, fields]
   danger: harmless
+  behaviour:
+    en: This red weevil has black spots on its shoulders. It breeds in the stems of cocklebur, ragweed and other plants of the daisy family.
+    fr: Ce charançon rouge a des points noirs sur le thorax. Il se reproduit dans les tiges de lampourde, d'ambroisie et d'autres plantes de la famille des marguerites.
+    es: Este picudo rojo tiene puntos negros en el tórax. Cría en los tallos del cadillo, la ambrosía y otras plantas de la familia de las margaritas.
+    de: Dieser rote Rüsselkäfer hat schwarze Punkte auf dem Halsschild. Er brütet in den Stängeln von Spitzklette, Ambrosia und anderen Korbblütlern.
   look: red long-snouted weevil with five black thorax spots and a black rear patch
 
 Rhynchophorus:
@@ -542,8 +566,14 @@ Rhynchophorus ferrugineus:
     de: Roter Palmrüssler
   size: [25, 40]
   colours: [red, orange, black]
-  regions: [central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  regions: [central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [towns, orchards]
   danger: harmless
+  behaviour:
+    en: Its fat larvae eat out the heart of a palm until the crown falls. It spread from tropical Asia with traded palms and has killed many around the Mediterranean.
+    fr: Ses grosses larves dévorent le cœur d'un palmier jusqu'à faire tomber sa couronne. Venu d'Asie tropicale avec des palmiers, il en a tué beaucoup autour de la Méditerranée.
+    es: Sus gordas larvas devoran el corazón de la palmera hasta que cae la copa. Salió del Asia tropical con el comercio de palmeras y ha matado muchas en el Mediterráneo.
+    de: Seine dicken Larven fressen das Herz einer Palme, bis die Krone fällt. Mit Palmen kam er aus dem tropischen Asien und hat am Mittelmeer viele getötet.
   look: large rusty-red weevil with black thorax spots and a long curved snout
   larvaLook: very fat legless cream grub with a dark brown head, inside a palm
 

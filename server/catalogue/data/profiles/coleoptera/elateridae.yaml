@@ -57,7 +57,13 @@ Alaus lusciosus:
   size: [30, 48]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, dead-wood]
   danger: harmless
+  behaviour:
+    en: This big click beetle of Texas and Mexico has two round false eyes ringed with white. Its larvae hunt other grubs in rotting wood.
+    fr: Ce grand taupin du Texas et du Mexique porte deux faux yeux ronds cerclés de blanc. Ses larves chassent d'autres larves dans le bois pourri.
+    es: Este gran escarabajo de resorte de Texas y México tiene dos falsos ojos redondos con borde blanco. Sus larvas cazan otras larvas en la madera podrida.
+    de: Dieser große Schnellkäfer aus Texas und Mexiko hat zwei runde, weiß umrandete Scheinaugen. Seine Larven jagen in morschem Holz andere Larven.
   look: large black click beetle with white blotches and two round eyespots
 
 Alaus myops:

@@ -28,7 +28,13 @@ Cypherotylus californicus:
   size: [12, 18]
   colours: [blue, grey, black]
   regions: [western-north-america, central-america]
+  habitats: [conifer-woods, mountains, dead-wood]
   danger: harmless
+  behaviour:
+    en: This blue beetle with black dots eats bracket fungi on fallen logs in mountain forests. It appears with the summer rains, and its blue fades to grey.
+    fr: Ce coléoptère bleu à points noirs mange les polypores des troncs tombés, en forêt de montagne. Il paraît avec les pluies d'été, et son bleu finit par tourner au gris.
+    es: Este escarabajo azul con puntos negros come hongos de repisa en troncos caídos de la sierra. Aparece con las lluvias de verano, y su azul acaba volviéndose gris.
+    de: Dieser blaue Käfer mit schwarzen Punkten frisst Baumpilze an liegenden Stämmen im Bergwald. Er erscheint mit dem Sommerregen, und sein Blau verblasst zu Grau.
   look: humped pale blue or lilac-grey beetle with black dimples and a black thorax
 
 Ischyrus quadripunctatus:
@@ -48,7 +54,13 @@ Megalodacne heros:
   size: [18, 22]
   colours: [black, orange]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: harmless
+  behaviour:
+    en: It gathers at night on the big, shiny bracket fungi of hemlocks and other trees. Its larvae grow inside the same fungus.
+    fr: Il se rassemble la nuit sur les gros polypores vernis des pruches et d'autres arbres. Ses larves grandissent dans le même champignon.
+    es: Se reúne de noche en los grandes hongos de repisa brillantes de las tsugas y otros árboles. Sus larvas crecen dentro del mismo hongo.
+    de: Nachts sammelt er sich auf großen Lackporlingen an Hemlocktannen und anderen Bäumen. Seine Larven wachsen im selben Pilz.
   look: glossy black oval beetle with two jagged orange bands, on bracket fungus
 
 Triplax festiva:

@@ -79,7 +79,13 @@ Trypocopris vernalis:
   size: [12, 20]
   colours: [blue, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, heaths]
   danger: harmless
+  behaviour:
+    en: Its back is almost smooth and shines blue or violet. It walks sandy paths by day and buries the droppings of deer, sheep and rabbits for its young.
+    fr: Son dos presque lisse brille de bleu ou de violet. Il parcourt de jour les chemins sableux et enterre pour ses larves des crottes de cerf, de mouton ou de lapin.
+    es: Su dorso, casi liso, brilla en azul o violeta. Recorre de día los caminos arenosos y entierra excrementos de ciervo, oveja y conejo para sus crías.
+    de: Sein fast glatter Rücken glänzt blau oder violett. Tagsüber läuft er über Sandwege und vergräbt für seine Brut den Kot von Rehen, Schafen und Kaninchen.
   look: round smooth glossy blue-black dung beetle without clear grooves
 
 Typhaeus typhoeus:

@@ -57,19 +57,31 @@ Lampyris noctiluca:
   size: [10, 20]
   colours: [brown, black]
   regions: [europe, northern-asia]
+  habitats: [meadows, hedges, gardens]
   danger: mild
+  behaviour:
+    en: On summer nights the wingless female shines a steady green light from the grass, to call the flying males. The larvae hunt snails, and the adults never eat.
+    fr: Les nuits d'été, la femelle sans ailes allume dans l'herbe une lumière verte fixe pour appeler les mâles. Les larves chassent les escargots, et les adultes ne mangent pas.
+    es: En las noches de verano, la hembra sin alas enciende en la hierba una luz verde fija para llamar a los machos. Las larvas cazan caracoles y los adultos no comen.
+    de: In Sommernächten leuchtet das flügellose Weibchen gleichmäßig grün aus dem Gras, um Männchen anzulocken. Die Larven jagen Schnecken, die Käfer fressen nichts.
   look: wingless segmented dark female with a green-glowing tail, or brown winged male
-  larvaLook: flat black segmented larva with pale orange spots at each segment's corners
   forms:
     male: narrow dull brown beetle with soft long wing cases and a rounded shield hiding its head
     female: flat wingless dark brown beetle with a long segmented body like a grub
     glowing female: segmented beetle in dark grass with its curled tail tip glowing bright green
+  larvaLook: flat black segmented larva with pale orange spots at each segment's corners
 
 Lucidota atra:
   size: [8, 13]
   colours: [black, red, yellow]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: mild
+  behaviour:
+    en: This firefly flies by day and does not flash. The male finds a female by scent, with his broad, saw-edged antennae.
+    fr: Cette luciole vole le jour et ne clignote pas. Le mâle trouve la femelle à l'odeur, grâce à ses larges antennes en dents de scie.
+    es: Esta luciérnaga vuela de día y no emite destellos. El macho encuentra a la hembra por el olor, con sus anchas antenas aserradas.
+    de: Dieser Leuchtkäfer fliegt am Tag und blinkt nicht. Das Männchen findet das Weibchen am Duft, mit seinen breiten, gesägten Fühlern.
   look: black day-flying firefly with flat saw-like antennae and a red and yellow shield
 
 Microphotus angustus:

@@ -115,7 +115,13 @@ Lucanus elaphus:
   size: [28, 60]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: mild
+  behaviour:
+    en: The male has the longest jaws of any North American stag beetle, for wrestling rivals. The larvae live in damp, rotting logs in lowland forests.
+    fr: Le mâle a les plus longues mandibules des lucanes d'Amérique du Nord, pour lutter contre ses rivaux. Les larves vivent dans les troncs pourris des forêts de plaine.
+    es: El macho tiene las mandíbulas más largas de los ciervos volantes de Norteamérica, para luchar con sus rivales. Las larvas viven en troncos podridos de bosques húmedos.
+    de: Das Männchen hat die längsten Kiefer aller Hirschkäfer Nordamerikas und ringt damit gegen Rivalen. Die Larven leben in feuchten, morschen Stämmen im Tiefland.
   look: glossy chestnut stag beetle, males with very long forked jaws and crested head
 
 Lucanus mazama:
@@ -153,7 +159,13 @@ Serrognathus titanus:
   size: [35, 105]
   colours: [black]
   regions: [northern-asia, southern-asia]
+  habitats: [woods, tropical-forests]
   danger: mild
+  behaviour:
+    en: Its flat body slips into cracks in trees, where it guards a flow of sap. It can live for more than a year, and is a popular pet in Japan and Korea.
+    fr: Son corps plat se glisse dans les fentes des arbres, où il garde un écoulement de sève. Il peut vivre plus d'un an, et on l'élève beaucoup au Japon et en Corée.
+    es: Su cuerpo plano se cuela en las grietas de los árboles, donde defiende la savia. Puede vivir más de un año y es una mascota popular en Japón y Corea.
+    de: Sein flacher Körper passt in Baumspalten, wo er eine Saftstelle bewacht. Er kann über ein Jahr alt werden und ist in Japan und Korea ein beliebtes Haustier.
   look: large flat black stag beetle with long straight toothed jaws
 
 Sinodendron:

@@ -38,14 +38,26 @@ Calopteron reticulatum:
   size: [10, 18]
   colours: [orange, black]
   regions: [eastern-north-america]
+  habitats: [woods, meadows]
   danger: mild
+  behaviour:
+    en: Two black bands cross its soft orange wings, warning birds that it tastes bad. Some moths wear the same pattern.
+    fr: Deux bandes noires barrent ses ailes molles et orange, pour prévenir les oiseaux de son mauvais goût. Certains papillons portent le même dessin.
+    es: Dos bandas negras cruzan sus blandas alas naranjas y avisan a las aves de su mal sabor. Algunas polillas llevan el mismo dibujo.
+    de: Zwei schwarze Binden auf den weichen orangen Flügeln warnen Vögel vor seinem schlechten Geschmack. Manche Falter tragen dasselbe Muster.
   look: flat fan-shaped orange beetle with netted wings and two black bands
 
 Calopteron terminale:
   size: [9, 17]
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: mild
+  behaviour:
+    en: Its ribbed orange wings are dark only at the ends, with a blue sheen. It flies slowly through damp woods, and its larvae live in rotting logs.
+    fr: Ses ailes orange et côtelées ne sont sombres qu'au bout, avec un reflet bleu. Il vole lentement dans les bois humides, et ses larves vivent dans les troncs pourris.
+    es: Sus alas naranjas y acanaladas solo son oscuras en la punta, con brillo azul. Vuela despacio por bosques húmedos, y sus larvas viven en troncos podridos.
+    de: Seine gerippten orangen Flügel sind nur am Ende dunkel und schimmern dort blau. Er fliegt langsam durch feuchte Wälder, seine Larven leben in morschen Stämmen.
   look: flat fan-shaped orange beetle with ridged wings and blue-black tips
 
 Dictyoptera aurora:

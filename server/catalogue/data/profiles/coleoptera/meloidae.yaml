@@ -55,7 +55,13 @@ Cysteodemus armatus:
   size: [10, 18]
   colours: [black, white, yellow]
   regions: [western-north-america, central-america]
+  habitats: [deserts]
   danger: caution
+  behaviour:
+    en: Its pitted wing cases are puffed up like a balloon, and often crusted white or yellow. It cannot fly, and runs between spring flowers in the desert.
+    fr: Ses élytres creusés de fossettes sont gonflés comme un ballon, souvent encroûtés de blanc ou de jaune. Il ne vole pas et court entre les fleurs du désert au printemps.
+    es: Sus élitros con hoyuelos están inflados como un globo, a menudo con una costra blanca o amarilla. No vuela y corre entre las flores del desierto en primavera.
+    de: Seine grubigen Flügeldecken sind wie ein Ballon aufgebläht und oft weiß oder gelb verkrustet. Er fliegt nicht und läuft im Frühling zwischen Wüstenblumen umher.
   look: balloon-shaped pitted black beetle coated white or yellow, with a tiny head
 
 Cysteodemus wislizeni:
@@ -89,7 +95,13 @@ Epicauta pennsylvanica:
   size: [7, 15]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, fields]
   danger: caution
+  behaviour:
+    en: This all-black beetle crowds onto goldenrod in late summer to eat the flowers. Its larvae dig into the soil and eat grasshopper eggs.
+    fr: Ce coléoptère tout noir se presse sur les verges d'or en fin d'été pour en manger les fleurs. Ses larves s'enfoncent dans le sol et mangent des œufs de criquets.
+    es: Este escarabajo negro se agolpa en las varas de oro a finales del verano para comer sus flores. Sus larvas se entierran y comen huevos de saltamontes.
+    de: Dieser ganz schwarze Käfer drängt sich im Spätsommer auf Goldruten und frisst die Blüten. Seine Larven graben sich ein und fressen Heuschreckeneier.
   look: slim matt black soft beetle with a narrow neck, on goldenrod
 
 Epicauta vittata:
@@ -128,7 +140,13 @@ Lytta magister:
   size: [16, 33]
   colours: [black, orange]
   regions: [western-north-america, central-america]
+  habitats: [deserts]
   danger: caution
+  behaviour:
+    en: In spring, swarms of these big orange-headed beetles eat the flowers of brittlebush in the desert. Their larvae live in the underground nests of bees.
+    fr: Au printemps, ces gros coléoptères à tête orange dévorent en troupes les fleurs des buissons du désert. Leurs larves vivent dans les nids souterrains des abeilles.
+    es: En primavera, enjambres de estos grandes escarabajos de cabeza naranja comen las flores del incienso en el desierto. Sus larvas viven en nidos subterráneos de abejas.
+    de: Im Frühling fressen Schwärme dieser großen Käfer mit orangem Kopf die Blüten von Wüstensträuchern. Ihre Larven leben in den Erdnestern von Bienen.
   look: large beetle with an orange-red head, thorax and legs and black wing cases
 
 Lytta nuttalli:
@@ -174,7 +192,13 @@ Meloe proscarabaeus:
   size: [11, 35]
   colours: [black, blue]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: caution
+  behaviour:
+    en: In spring the swollen female drags herself over sunny paths and buries thousands of eggs. The tiny larvae climb flowers and hitch a ride to a wild bee's nest.
+    fr: Au printemps, la femelle gonflée se traîne sur les chemins ensoleillés et enterre des milliers d'œufs. Les larves grimpent sur les fleurs et se font porter au nid d'une abeille.
+    es: En primavera, la hembra hinchada se arrastra por caminos soleados y entierra miles de huevos. Las larvas suben a las flores y viajan sobre una abeja hasta su nido.
+    de: Im Frühling schleppt sich das pralle Weibchen über sonnige Wege und vergräbt Tausende Eier. Die winzigen Larven klettern auf Blüten und reisen per Anhalter in ein Wildbienennest.
   look: black flightless beetle with a swollen abdomen and short gaping wing cases
   larvaLook: tiny yellow-orange louse-like larvae clustered on flowers or stems
 
@@ -186,7 +210,13 @@ Meloe violaceus:
   size: [10, 32]
   colours: [blue, purple, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, meadows]
   danger: caution
+  behaviour:
+    en: This blue-violet oil beetle munches celandines and buttercups at wood edges in spring. Its black larvae wait in the same flowers for a mining bee.
+    fr: Ce méloé bleu-violet mâche ficaires et boutons d'or en lisière au printemps. Ses larves noires attendent dans ces mêmes fleurs le passage d'une abeille.
+    es: Esta aceitera azul violeta come celidonias y ranúnculos en los linderos en primavera. Sus larvas negras esperan en esas flores a que pase una abeja.
+    de: Dieser blauviolette Ölkäfer frisst im Frühling am Waldrand Scharbockskraut und Hahnenfuß. Seine schwarzen Larven warten in denselben Blüten auf eine Sandbiene.
   look: violet-blue flightless beetle with a bloated abdomen and short overlapping wing cases
 
 Mylabris:

@@ -48,7 +48,13 @@ Oedemera femorata:
   size: [8, 10]
   colours: [brown, black, yellow]
   regions: [europe, northern-asia]
+  habitats: [meadows, woods]
   danger: caution
+  behaviour:
+    en: This slim straw-coloured beetle is most active at dusk and comes to lamps. It eats pollen, and only the male has swollen hind thighs.
+    fr: Ce mince coléoptère couleur paille est surtout actif le soir et vient aux lampes. Il mange du pollen, et seul le mâle a les cuisses arrière renflées.
+    es: Este escarabajo delgado de color paja está más activo al anochecer y acude a las luces. Come polen, y solo el macho tiene los muslos traseros hinchados.
+    de: Dieser schlanke strohfarbene Käfer ist vor allem abends aktiv und kommt ans Licht. Er frisst Pollen, und nur das Männchen hat verdickte Hinterschenkel.
   look: slim dark beetle with narrowing straw-yellow wing cases, males with swollen black thighs
 
 Oedemera flavipes:

@@ -33,7 +33,13 @@ Dendroides canadensis:
 Pyrochroa coccinea:
   colours: [red, black]
   regions: [europe]
+  habitats: [woods, dead-wood]
   danger: mild
+  behaviour:
+    en: Its black head tells it from the other big cardinal beetle. Its flat larvae live for years under the bark of dead oaks and beeches.
+    fr: Sa tête noire le distingue de l'autre grand cardinal. Ses larves plates vivent des années sous l'écorce des chênes et des hêtres morts.
+    es: Su cabeza negra lo distingue del otro gran escarabajo cardenal. Sus larvas planas viven años bajo la corteza de robles y hayas muertos.
+    de: Der schwarze Kopf unterscheidet ihn vom Rotköpfigen Feuerkäfer. Seine flachen Larven leben jahrelang unter der Rinde toter Eichen und Buchen.
   look: flat scarlet beetle with a black head, legs and comb-like antennae
 
 Pyrochroa serraticornis:

@@ -72,7 +72,13 @@ Callistethus marginatus:
   size: [11, 16]
   colours: [brown, green]
   regions: [eastern-north-america]
+  habitats: [woods, gardens]
   danger: harmless
+  behaviour:
+    en: This glossy brown chafer has a green sheen and a pale rim around its collar. It eats tree and vine leaves and flies to lamps on summer nights.
+    fr: Ce hanneton brun et luisant a un reflet vert et un liseré clair autour du thorax. Il mange des feuilles d'arbres et de vigne, et vole vers les lampes en été.
+    es: Este escarabajo pardo y brillante tiene reflejos verdes y un borde claro en el tórax. Come hojas de árboles y de vid, y vuela a las luces en verano.
+    de: Dieser glänzend braune Käfer schimmert grün und hat einen hellen Saum am Halsschild. Er frisst Baum- und Weinlaub und fliegt in Sommernächten ans Licht.
   look: glossy brown chafer with a greenish sheen and pale-edged thorax
 
 Cetonia aurata:
@@ -190,7 +196,13 @@ Digitonthophagus gazella:
   size: [8, 13]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [pastures]
   danger: harmless
+  behaviour:
+    en: This African dung beetle was taken to Australia and America to clean up after cattle. A pair buries dung under the pat and lays an egg in each lump.
+    fr: Ce bousier africain a été introduit en Australie et en Amérique pour nettoyer les pâturages. Le couple enterre la bouse sur place et pond un œuf dans chaque boulette.
+    es: Este escarabajo africano se llevó a Australia y América para limpiar los pastos. La pareja entierra el estiércol bajo la boñiga y pone un huevo en cada bola.
+    de: Dieser afrikanische Mistkäfer wurde nach Australien und Amerika gebracht, um Weiden zu säubern. Ein Paar vergräbt Mist unter dem Fladen und legt in jeden Klumpen ein Ei.
   look: stout dung beetle with a dark bronze thorax and lighter brown wing cases
 
 Dynastes:
@@ -235,7 +247,13 @@ Euphoria basalis:
   size: [10, 15]
   colours: [yellow, black]
   regions: [central-america]
+  habitats: [fields, gardens]
   danger: harmless
+  behaviour:
+    en: In Mexico's rainy season this yellow and black chafer dives into squash flowers to eat pollen and petals. Its grubs live in manure and rich soil.
+    fr: Au Mexique, à la saison des pluies, cette cétoine jaune et noire plonge dans les fleurs de courge pour manger pollen et pétales. Ses larves vivent dans le fumier et le terreau.
+    es: En la época de lluvias de México, este mayate amarillo y negro se mete en las flores de calabaza a comer polen y pétalos. Sus larvas viven en estiércol y tierra rica.
+    de: In Mexikos Regenzeit taucht dieser gelb-schwarze Käfer in Kürbisblüten und frisst Pollen und Blütenblätter. Seine Engerlinge leben in Mist und fetter Erde.
   look: black chafer with yellow wing cases crossed by black markings, in flowers
 
 Euphoria fulgida:
@@ -245,7 +263,13 @@ Euphoria inda:
   size: [12, 16]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [gardens, orchards]
   danger: harmless
+  behaviour:
+    en: On the first warm days of spring, this furry beetle flies low and buzzes like a bumblebee. It loves oozing sap and overripe fruit.
+    fr: Aux premiers beaux jours, cette cétoine velue vole bas en bourdonnant comme un bourdon. Elle adore la sève qui suinte et les fruits trop mûrs.
+    es: En los primeros días cálidos de primavera, este escarabajo peludo vuela bajo y zumba como un abejorro. Le encantan la savia y la fruta pasada.
+    de: An den ersten warmen Frühlingstagen fliegt dieser pelzige Käfer tief und brummt wie eine Hummel. Er liebt Baumsaft und überreifes Obst.
   look: furry chafer with yellow-brown wing cases flecked with black
 
 Euphoria kernii:
@@ -353,7 +377,13 @@ Macrodactylus subspinosus:
   size: [8, 12]
   colours: [brown, yellow]
   regions: [eastern-north-america]
+  habitats: [gardens, sandy-ground]
   danger: mild
+  behaviour:
+    en: It clambers over roses and grapevines on long, spiny legs in early summer. Its grubs live in sandy soil, and the beetles can poison chickens that eat them.
+    fr: Il escalade rosiers et vignes sur ses longues pattes épineuses au début de l'été. Ses larves vivent en sol sableux, et l'adulte peut empoisonner les poules qui le mangent.
+    es: Trepa por rosales y vides con sus largas patas espinosas a principios del verano. Sus larvas viven en suelo arenoso, y el adulto puede envenenar a las gallinas que lo comen.
+    de: Im Frühsommer klettert er auf langen, dornigen Beinen über Rosen und Reben. Seine Engerlinge leben in Sandboden, und Hühner können sich an den Käfern vergiften.
   look: slender tan chafer with very long spiny orange legs
 
 Maladera:
@@ -484,7 +514,13 @@ Osmoderma scabra:
   size: [18, 27]
   colours: [black, brown]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: harmless
+  behaviour:
+    en: Its grubs live for years in the crumbly wood inside old hollow trees. The rough-backed adult gives off a strong smell like leather.
+    fr: Ses larves vivent des années dans le terreau des vieux arbres creux. L'adulte, au dos rugueux, dégage une forte odeur de cuir.
+    es: Sus larvas viven años en la madera deshecha de los viejos árboles huecos. El adulto, de dorso rugoso, desprende un fuerte olor a cuero.
+    de: Seine Engerlinge leben jahrelang im Mulm alter, hohler Bäume. Der Käfer mit dem rauen Rücken riecht kräftig nach Leder.
   look: broad flat-backed dark bronze beetle with roughly wrinkled wing cases
 
 Oxysternon conspicillatum:
@@ -652,7 +688,13 @@ Protaetia cuprea:
   size: [15, 24]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, meadows, orchards]
   danger: harmless
+  behaviour:
+    en: This coppery chafer feeds on flowers, sap and ripe fruit. In the north, its grubs often grow up inside the mounds of wood ants.
+    fr: Cette cétoine cuivrée se nourrit de fleurs, de sève et de fruits mûrs. Dans le Nord, ses larves grandissent souvent dans les dômes des fourmis des bois.
+    es: Esta cetonia cobriza se alimenta de flores, savia y fruta madura. En el norte, sus larvas suelen crecer en los hormigueros de la hormiga roja.
+    de: Dieser kupferne Rosenkäfer frisst an Blüten, Baumsaft und reifem Obst. Im Norden wachsen seine Engerlinge oft in den Hügeln von Waldameisen auf.
   look: broad metallic olive-green or coppery chafer with a violet underside
 
 Protaetia fusca:
@@ -683,7 +725,13 @@ Strategus aloeus:
   size: [30, 60]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [woods, dead-wood, gardens]
   danger: harmless
+  behaviour:
+    en: Big males have three horns on their shoulders for pushing rivals away. The grubs eat rotten wood, and adults sometimes burrow into young palms.
+    fr: Les grands mâles ont trois cornes sur le thorax pour repousser leurs rivaux. Les larves mangent du bois pourri, et les adultes creusent parfois les jeunes palmiers.
+    es: Los machos grandes tienen tres cuernos en el tórax para empujar a sus rivales. Las larvas comen madera podrida, y los adultos a veces perforan palmas jóvenes.
+    de: Große Männchen tragen drei Hörner auf dem Halsschild, um Rivalen wegzuschieben. Die Engerlinge fressen morsches Holz, die Käfer bohren sich manchmal in junge Palmen.
   look: large glossy dark chestnut beetle, males with three horns on the thorax
   forms:
     male: large glossy dark chestnut beetle with three horns rising from its thorax
@@ -700,7 +748,13 @@ Trichiotinus assimilis:
   size: [8, 12]
   colours: [black, brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
+  behaviour:
+    en: This furry little scarab of northern woods looks and buzzes like a bee on wild roses and daisies. Its grubs live in rotting hardwood.
+    fr: Ce petit scarabée velu des forêts du Nord ressemble à une abeille et bourdonne sur les églantines et les marguerites. Ses larves vivent dans les feuillus pourris.
+    es: Este pequeño escarabajo peludo de los bosques del norte parece una abeja y zumba en rosas silvestres y margaritas. Sus larvas viven en madera podrida.
+    de: Dieser pelzige kleine Käfer der nördlichen Wälder sieht auf Wildrosen und Margeriten aus wie eine Biene und summt auch so. Seine Engerlinge leben in morschem Laubholz.
   look: furry bee-like scarab with brown and black wing cases and slanting white lines
 
 Trichiotinus lunulatus:
@@ -713,7 +767,13 @@ Trichiotinus texanus:
   size: [9, 12]
   colours: [black, brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, scrub]
   danger: harmless
+  behaviour:
+    en: In spring it burrows head first into the wildflowers of Texas to eat pollen. White bars and a hairy rear make it pass for a bee.
+    fr: Au printemps, il plonge la tête la première dans les fleurs sauvages du Texas pour manger du pollen. Ses barres blanches et ses poils le font passer pour une abeille.
+    es: En primavera se mete de cabeza en las flores silvestres de Texas para comer polen. Sus barras blancas y su pelo lo hacen pasar por una abeja.
+    de: Im Frühling wühlt er sich kopfüber in die Wildblumen von Texas und frisst Pollen. Mit weißen Strichen und haarigem Hinterteil geht er als Biene durch.
   look: hairy flower scarab with short dark wing cases crossed by white lines
 
 Trichius:
@@ -740,7 +800,13 @@ Trigonopeltastes delta:
   size: [8, 11]
   colours: [orange, black, yellow]
   regions: [eastern-north-america]
+  habitats: [meadows, marshes]
   danger: harmless
+  behaviour:
+    en: It wears a yellow triangle, like the Greek letter delta. When disturbed on a flower, it raises its long hind legs and looks like a wasp.
+    fr: Il porte un triangle jaune, comme la lettre grecque delta. Dérangé sur une fleur, il lève ses longues pattes arrière et ressemble à une guêpe.
+    es: Lleva un triángulo amarillo, como la letra griega delta. Si lo molestan en una flor, levanta sus largas patas traseras y parece una avispa.
+    de: Er trägt ein gelbes Dreieck wie der griechische Buchstabe Delta. Stört man ihn auf einer Blüte, hebt er die langen Hinterbeine und wirkt wie eine Wespe.
   look: small scarab with a yellow triangle on a black thorax and orange wing cases
 
 Tropinota:
@@ -759,7 +825,13 @@ Trypoxylus dichotomus:
   size: [35, 80]
   colours: [brown, black]
   regions: [northern-asia, southern-asia]
+  habitats: [oak-woods, woods]
   danger: harmless
+  behaviour:
+    en: The male uses his long forked horn to flip rivals off oak trees, where they drink sap at night. Children in Japan raise it as a summer pet.
+    fr: Avec sa longue corne fourchue, le mâle fait basculer ses rivaux des chênes où ils boivent la sève la nuit. Au Japon, les enfants l'élèvent en été.
+    es: Con su largo cuerno ahorquillado, el macho lanza a sus rivales de los robles donde beben savia de noche. En Japón, los niños lo crían en verano.
+    de: Mit seinem langen Gabelhorn hebelt das Männchen Rivalen von den Eichen, an denen sie nachts Saft trinken. In Japan halten Kinder ihn im Sommer als Haustier.
   look: large dark brown beetle, males with a long double-forked head horn
 
 Valgus:

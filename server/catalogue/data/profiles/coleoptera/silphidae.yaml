@@ -48,12 +48,18 @@ Necrodes surinamensis:
   size: [15, 25]
   colours: [black, red]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: mild
   dangerNote:
     en: It can spray a stinking, irritating liquid from its tail, and it carries germs. Keep your face away and wash your hands.
     fr: Il peut projeter par l'arrière un liquide puant et irritant, et porte des microbes. N'approche pas ton visage et lave-toi les mains.
     es: Puede rociar por la cola un líquido apestoso e irritante, y lleva microbios. No acerques la cara y lávate las manos.
     de: Er kann hinten eine stinkende, reizende Flüssigkeit versprühen und trägt Keime. Halte das Gesicht fern und wasch dir die Hände.
+  behaviour:
+    en: It flies at night to large dead animals, where it eats mostly fly maggots. It can aim a stinking spray from its rear in any direction.
+    fr: Il vole la nuit vers les gros cadavres, où il mange surtout des asticots. Il peut projeter un jet puant dans toutes les directions.
+    es: Vuela de noche hacia animales muertos grandes, donde come sobre todo larvas de mosca. Puede lanzar un chorro apestoso en cualquier dirección.
+    de: Nachts fliegt er zu großen toten Tieren und frisst dort vor allem Fliegenmaden. Aus dem Hinterleib kann er eine stinkende Flüssigkeit in jede Richtung spritzen.
   look: flat black ridged beetle with big eyes and red marks near the wing tips
 
 Necrophila americana:
@@ -102,7 +108,13 @@ Nicrophorus orbicollis:
   size: [15, 23]
   colours: [black, orange]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: mild
+  behaviour:
+    en: At night a pair buries a dead mouse in the forest floor. Their larvae beg like chicks, and cannot grow up unless the parents feed them.
+    fr: La nuit, un couple enterre une souris morte dans le sol de la forêt. Ses larves quémandent comme des oisillons et ne survivent pas si les parents ne les nourrissent pas.
+    es: De noche, una pareja entierra un ratón muerto en el bosque. Sus larvas piden comida como polluelos y no sobreviven si los padres no las alimentan.
+    de: Nachts vergräbt ein Paar eine tote Maus im Waldboden. Die Larven betteln wie Küken und überleben nur, wenn die Eltern sie füttern.
   look: black burying beetle with orange wing patches, orange antenna clubs and round thorax
 
 Nicrophorus pustulatus:
@@ -115,7 +127,13 @@ Nicrophorus tomentosus:
   size: [12, 19]
   colours: [black, orange, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, meadows]
   danger: mild
+  behaviour:
+    en: Golden fur on its shoulders makes it look like a bumblebee as it flies by day. It hides a small dead animal in a shallow pit under leaves.
+    fr: Une fourrure dorée sur le thorax le fait ressembler à un bourdon quand il vole, en plein jour. Il cache un petit cadavre dans un creux, sous des feuilles.
+    es: El pelo dorado de su tórax lo hace parecer un abejorro cuando vuela de día. Esconde un animalito muerto en un hoyo poco hondo, bajo las hojas.
+    de: Mit dem goldenen Pelz am Halsschild sieht er im Flug am Tag wie eine Hummel aus. Ein kleines totes Tier versteckt er in einer flachen Grube unter Laub.
   look: black and orange banded burying beetle with golden fur on its thorax
 
 Nicrophorus vespillo:
@@ -127,7 +145,13 @@ Nicrophorus vespilloides:
   size: [12, 18]
   colours: [black, orange]
   regions: [western-north-america, europe, northern-asia]
+  habitats: [woods]
   danger: mild
+  behaviour:
+    en: Its antennae are black right to the tips, where most of its relatives' are orange. The parents bury a dead mouse, coat it with germ-killing juices and feed their larvae.
+    fr: Ses antennes sont noires jusqu'au bout, alors que ses cousins les ont souvent orange. Les parents enterrent une souris, l'enduisent de sucs antiseptiques et nourrissent leurs larves.
+    es: Sus antenas son negras hasta la punta, que en casi todos sus parientes es naranja. Los padres entierran un ratón, lo untan con jugos contra los microbios y alimentan a sus larvas.
+    de: Seine Fühler sind bis zur Spitze schwarz, bei den meisten Verwandten ist sie orange. Die Eltern vergraben eine Maus, bestreichen sie mit keimtötendem Saft und füttern ihre Larven.
   look: black burying beetle with two orange bands and all-black antenna clubs
 
 Oiceoptoma:
@@ -146,7 +170,13 @@ Oiceoptoma thoracicum:
   size: [11, 16]
   colours: [black, orange]
   regions: [europe, northern-asia]
+  habitats: [woods]
   danger: mild
+  behaviour:
+    en: This flat black beetle with an orange collar visits dead animals and dung in woods. The stinkhorn fungus also lures it, and it carries off the spores.
+    fr: Ce coléoptère plat et noir à col orange visite les cadavres et les crottes en forêt. Le satyre puant l'attire aussi, et il en disperse les spores.
+    es: Este escarabajo plano y negro de collar naranja visita cadáveres y excrementos en el bosque. También lo atrae el hongo falo hediondo, cuyas esporas dispersa.
+    de: Dieser flache schwarze Käfer mit orangem Halsschild besucht im Wald Aas und Kot. Auch die Stinkmorchel lockt ihn an, und er verbreitet ihre Sporen.
   look: flat matt black beetle with a silky orange-red thorax
 
 Oxelytrum discicolle:

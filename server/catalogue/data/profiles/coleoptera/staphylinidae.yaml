@@ -103,6 +103,34 @@ Paederus:
   look: slim ant-like beetle banded orange and black with short metallic blue wing cases
   larvaLook: slim pale orange larva with a darker head and two tail bristles
 
+Paederus fuscipes:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [fields, marshes]
+  rarity: 2
+  behaviour:
+    en: It hunts planthoppers in the rice fields of Asia, which helps the farmers. At harvest time, crowds of them fly to the lights of nearby homes.
+    fr: Il chasse les cicadelles dans les rizières d'Asie, ce qui aide les paysans. À la récolte, il vole en foule vers les lumières des maisons voisines.
+    es: Caza chicharritas en los arrozales de Asia, lo que ayuda a los agricultores. En la cosecha, vuela en masa hacia las luces de las casas cercanas.
+    de: Er jagt in Asiens Reisfeldern Zikaden und hilft so den Bauern. Zur Erntezeit fliegt er in Scharen zu den Lichtern naher Häuser.
+
+Paederus littoralis:
+  regions: [europe, north-africa-middle-east]
+  habitats: [meadows, dry-grassland, under-stones]
+  behaviour:
+    en: Although its scientific name means "of the shore", it often lives in fairly dry grassland. It cannot fly, and hunts on foot among the stems.
+    fr: Son nom savant veut dire « du rivage », mais il vit souvent dans des prés assez secs. Il ne vole pas et chasse à pied entre les tiges.
+    es: Aunque su nombre científico significa «de la orilla», suele vivir en prados bastante secos. No vuela y caza a pie entre los tallos.
+    de: Sein wissenschaftlicher Name bedeutet „vom Ufer“, doch er lebt oft auf recht trockenen Wiesen. Er fliegt nicht und jagt zu Fuß zwischen den Halmen.
+
+Paederus riparius:
+  regions: [europe, northern-asia]
+  habitats: [marshes, ponds]
+  behaviour:
+    en: It clambers over reeds and sedges in Europe's fens, hunting small insects. It spends the winter as an adult in tussocks and heaps of dead reed.
+    fr: Il escalade les roseaux et les laîches des marais d'Europe pour chasser de petits insectes. L'adulte passe l'hiver dans les touffes et les tas de roseaux morts.
+    es: Trepa por carrizos y juncias en los humedales de Europa, cazando insectos pequeños. El adulto pasa el invierno en matas y montones de carrizo seco.
+    de: Er klettert in Europas Sümpfen über Schilf und Seggen und jagt kleine Insekten. Den Winter verbringt er als Käfer in Grasbüscheln und totem Schilf.
+
 Paederus sabaeus:
   name:
     en: Nairobi Fly

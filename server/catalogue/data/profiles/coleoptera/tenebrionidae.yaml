@@ -33,7 +33,13 @@ Bolitotherus cornutus:
   size: [10, 12]
   colours: [brown, black]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: mild
+  behaviour:
+    en: It looks like a crumb of bark and lives on bracket fungi. Males use their two furry horns to pry rivals away from females.
+    fr: Il ressemble à un bout d'écorce et vit sur les polypores. Avec leurs deux cornes velues, les mâles délogent leurs rivaux.
+    es: Parece un trocito de corteza y vive en los hongos de repisa. Los machos usan sus dos cuernos peludos para apartar a sus rivales.
+    de: Er sieht aus wie ein Rindenkrümel und lebt auf Baumpilzen. Mit ihren zwei pelzigen Hörnern hebeln die Männchen Rivalen von den Weibchen weg.
   look: knobbly dull brown bark-like beetle, males with two hairy-tipped horns
 
 Cteniopus sulphureus:
@@ -92,7 +98,13 @@ Eleodes obscura:
   size: [25, 35]
   colours: [black]
   regions: [western-north-america, central-america]
+  habitats: [deserts, dry-grassland]
   danger: mild
+  behaviour:
+    en: It is one of the biggest of the desert's head-standing beetles, with grooves down its back. It roams at dusk, eating dead plants and seeds.
+    fr: C'est l'un des plus gros coléoptères du désert qui font le poirier, et son dos est strié. Il erre au crépuscule et mange plantes mortes et graines.
+    es: Es uno de los mayores pinacates del desierto y tiene surcos en el dorso. Deambula al anochecer y come plantas secas y semillas.
+    de: Er ist einer der größten Kopfstandkäfer der Wüste und hat Rillen auf dem Rücken. In der Dämmerung streift er umher und frisst tote Pflanzen und Samen.
   look: large black darkling beetle with grooved wing cases, often standing on its head
 
 Eleodes osculans:
@@ -101,7 +113,13 @@ Eleodes osculans:
   size: [12, 16]
   colours: [black, brown]
   regions: [western-north-america]
+  habitats: [scrub]
   danger: mild
+  behaviour:
+    en: Unlike its smooth relatives, it is covered in reddish hair. It plods along California's trails and tips its rear up when alarmed.
+    fr: Contrairement à ses cousins lisses, il est couvert de poils roux. Il chemine sur les sentiers de Californie et lève l'arrière-train quand il a peur.
+    es: A diferencia de sus parientes lisos, está cubierto de pelo rojizo. Camina por los senderos de California y levanta la cola si se asusta.
+    de: Anders als seine glatten Verwandten ist er rötlich behaart. Er stapft über Kaliforniens Wanderwege und reckt bei Gefahr das Hinterteil hoch.
   look: stout black darkling beetle covered with reddish-brown hair
 
 Eleodes suturalis:
@@ -121,7 +139,13 @@ Lagria hirta:
   size: [7, 10]
   colours: [brown, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [hedges, meadows, woods]
   danger: harmless
+  behaviour:
+    en: This soft, hairy beetle with tawny wing cases sits on leaves and flowers in summer. Its larvae spend the winter eating fallen leaves.
+    fr: Ce coléoptère mou et velu aux élytres fauves se tient sur les feuilles et les fleurs en été. Ses larves passent l'hiver à manger des feuilles mortes.
+    es: Este escarabajo blando y peludo, de alas leonadas, se posa en hojas y flores en verano. Sus larvas pasan el invierno comiendo hojarasca.
+    de: Dieser weiche, wollige Käfer mit gelbbraunen Flügeldecken sitzt im Sommer auf Blättern und Blüten. Seine Larven fressen den Winter über Falllaub.
   look: soft hairy beetle with tawny wing cases and a narrow black head and thorax
 
 Neomida bicornis:

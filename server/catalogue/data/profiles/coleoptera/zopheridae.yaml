@@ -65,5 +65,11 @@ Zopherus nodulosus:
   size: [15, 30]
   colours: [white, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, dead-wood]
   danger: harmless
+  behaviour:
+    en: This knobbly black and white beetle cannot fly, and plays dead when disturbed. Its shell is so hard that collectors need a drill to pin it.
+    fr: Ce coléoptère bosselé, noir et blanc, ne vole pas et fait le mort si on le dérange. Sa carapace est si dure que les collectionneurs doivent la percer au foret.
+    es: Este escarabajo rugoso, blanco y negro, no vuela y se hace el muerto si lo molestan. Su coraza es tan dura que los coleccionistas necesitan un taladro.
+    de: Dieser höckerige schwarz-weiße Käfer fliegt nicht und stellt sich bei Störung tot. Sein Panzer ist so hart, dass Sammler einen Bohrer brauchen.
   look: hard knobbly beetle splashed black on chalky white

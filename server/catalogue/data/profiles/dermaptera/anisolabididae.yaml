@@ -40,7 +40,13 @@ Euborellia annulipes:
   size: [10, 18]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, under-stones]
   danger: mild
+  behaviour:
+    en: This wingless earwig has dark rings on its pale legs. It has travelled the world with cargo, and hunts small insects under pots and stones.
+    fr: Ce perce-oreille sans ailes a des anneaux sombres sur ses pattes claires. Il a fait le tour du monde avec les marchandises et chasse sous les pots et les pierres.
+    es: Esta tijereta sin alas tiene anillos oscuros en sus patas claras. Ha viajado por el mundo con las mercancías y caza bajo macetas y piedras.
+    de: Dieser flügellose Ohrwurm hat dunkle Ringe an den hellen Beinen. Mit Fracht reiste er um die Welt, und er jagt unter Töpfen und Steinen kleine Insekten.
   look: wingless dark earwig with dark-ringed pale legs and white segments near antenna tips
 
 Euborellia moesta:

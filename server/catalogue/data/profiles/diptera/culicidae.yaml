@@ -95,12 +95,18 @@ Aedes camptorhynchus:
     es: un mosquito Aedes
     de: eine Aedes-Mücke
   regions: [australia]
+  habitats: [coasts, marshes]
   danger: dangerous
   dangerNote:
     en: Its bites itch, and mosquitoes of this group can pass on serious viruses. Cover your skin, and see a doctor if fever follows a bite.
     fr: Ses piqûres démangent, et les moustiques de ce groupe peuvent transmettre des virus graves. Couvre ta peau et vois un médecin en cas de fièvre après une piqûre.
     es: Sus picaduras dan comezón, y los mosquitos de este grupo pueden transmitir virus graves. Cúbrete la piel y ve al médico si después tienes fiebre.
     de: Ihre Stiche jucken, und Mücken dieser Gruppe können gefährliche Viren übertragen. Bedecke deine Haut und geh zum Arzt, wenn nach einem Stich Fieber kommt.
+  behaviour:
+    en: It breeds in the salt marshes of southern Australia and can carry Ross River virus. It once reached New Zealand, where it was wiped out again.
+    fr: Il se reproduit dans les marais salés du sud de l'Australie et peut transmettre le virus Ross River. Arrivé un jour en Nouvelle-Zélande, il y a été éliminé.
+    es: Cría en las marismas del sur de Australia y puede transmitir el virus del río Ross. Llegó a Nueva Zelanda, pero allí lograron eliminarlo.
+    de: Sie brütet in den Salzwiesen Südaustraliens und kann das Ross-River-Virus übertragen. Einst erreichte sie Neuseeland, wurde dort aber wieder ausgerottet.
 
 Aedes geniculatus:
   look: blackish mosquito with white knee spots, cream-striped thorax and white abdominal side patches
@@ -117,12 +123,19 @@ Aedes japonicus:
     es: un mosquito Aedes
     de: eine Aedes-Mücke
   regions: [western-north-america, eastern-north-america, europe, northern-asia, new-zealand-pacific]
+  habitats: [gardens, woods]
+  rarity: 2
   danger: dangerous
   dangerNote:
     en: Its bites itch, and mosquitoes of this group can pass on serious viruses. Cover your skin, and see a doctor if fever follows a bite.
     fr: Ses piqûres démangent, et les moustiques de ce groupe peuvent transmettre des virus graves. Couvre ta peau et vois un médecin en cas de fièvre après une piqûre.
     es: Sus picaduras dan comezón, y los mosquitos de este grupo pueden transmitir virus graves. Cúbrete la piel y ve al médico si después tienes fiebre.
     de: Ihre Stiche jucken, und Mücken dieser Gruppe können gefährliche Viren übertragen. Bedecke deine Haut und geh zum Arzt, wenn nach einem Stich Fieber kommt.
+  behaviour:
+    en: It came from Japan and Korea, probably in shipments of used tyres. It copes well with cold, and breeds in rock pools, rain barrels and cemetery vases.
+    fr: Il est venu du Japon et de Corée, sans doute avec des pneus usagés. Il supporte bien le froid et pond dans les creux de rocher, les tonneaux et les vases des cimetières.
+    es: Llegó de Japón y Corea, probablemente en neumáticos usados. Aguanta bien el frío y cría en huecos de rocas, bidones y floreros de cementerios.
+    de: Sie kam aus Japan und Korea, wohl mit gebrauchten Reifen. Kälte verträgt sie gut, und sie brütet in Felstümpeln, Regentonnen und Friedhofsvasen.
   look: dark mosquito with golden thorax stripes and white-banded legs
 
 Aedes notoscriptus:
@@ -134,12 +147,19 @@ Aedes notoscriptus:
     es: un mosquito Aedes
     de: eine Aedes-Mücke
   regions: [western-north-america, australia, new-zealand-pacific]
+  habitats: [gardens, towns]
+  rarity: 2
   danger: dangerous
   dangerNote:
     en: Its bites itch, and mosquitoes of this group can pass on serious viruses. Cover your skin, and see a doctor if fever follows a bite.
     fr: Ses piqûres démangent, et les moustiques de ce groupe peuvent transmettre des virus graves. Couvre ta peau et vois un médecin en cas de fièvre après une piqûre.
     es: Sus picaduras dan comezón, y los mosquitos de este grupo pueden transmitir virus graves. Cúbrete la piel y ve al médico si después tienes fiebre.
     de: Ihre Stiche jucken, und Mücken dieser Gruppe können gefährliche Viren übertragen. Bedecke deine Haut und geh zum Arzt, wenn nach einem Stich Fieber kommt.
+  behaviour:
+    en: This Australian mosquito breeds in plant saucers and gutters, and has a silver lyre shape on its back. It can pass heartworm to dogs.
+    fr: Ce moustique australien pond dans les soucoupes et les gouttières, et porte une lyre argentée sur le dos. Il peut transmettre le ver du cœur aux chiens.
+    es: Este mosquito australiano cría en platos de macetas y canalones, y lleva una lira plateada en el dorso. Puede transmitir el gusano del corazón a los perros.
+    de: Diese australische Mücke brütet in Untersetzern und Dachrinnen und trägt eine silberne Leier auf dem Rücken. Sie kann Hunden den Herzwurm übertragen.
   look: dark mosquito with a silvery lyre pattern, banded legs and white-ringed proboscis
 
 Aedes triseriatus:
@@ -151,12 +171,19 @@ Aedes triseriatus:
     es: un mosquito Aedes
     de: eine Aedes-Mücke
   regions: [eastern-north-america]
+  habitats: [woods, gardens]
+  rarity: 2
   danger: dangerous
   dangerNote:
     en: Its bites itch, and mosquitoes of this group can pass on serious viruses. Cover your skin, and see a doctor if fever follows a bite.
     fr: Ses piqûres démangent, et les moustiques de ce groupe peuvent transmettre des virus graves. Couvre ta peau et vois un médecin en cas de fièvre après une piqûre.
     es: Sus picaduras dan comezón, y los mosquitos de este grupo pueden transmitir virus graves. Cúbrete la piel y ve al médico si después tienes fiebre.
     de: Ihre Stiche jucken, und Mücken dieser Gruppe können gefährliche Viren übertragen. Bedecke deine Haut und geh zum Arzt, wenn nach einem Stich Fieber kommt.
+  behaviour:
+    en: Its larvae grow in the rainwater that collects in tree holes and old tyres. It bites chipmunks and squirrels, and is the main carrier of La Crosse virus.
+    fr: Ses larves grandissent dans l'eau de pluie des creux d'arbres et des vieux pneus. Il pique les tamias et les écureuils, et c'est le principal vecteur du virus de La Crosse.
+    es: Sus larvas crecen en el agua de lluvia de huecos de árboles y neumáticos viejos. Pica a las ardillas y es el principal transmisor del virus de La Crosse.
+    de: Ihre Larven wachsen im Regenwasser von Baumhöhlen und alten Reifen. Sie sticht Streifen- und Eichhörnchen und ist die Hauptüberträgerin des La-Crosse-Virus.
   look: dark mosquito with silvery-white thorax sides and plain dark legs
 
 Aedes vexans:
@@ -182,12 +209,19 @@ Aedes vigilax:
     es: un mosquito Aedes
     de: eine Aedes-Mücke
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [coasts, marshes]
+  rarity: 2
   danger: dangerous
   dangerNote:
     en: Its bites itch, and mosquitoes of this group can pass on serious viruses. Cover your skin, and see a doctor if fever follows a bite.
     fr: Ses piqûres démangent, et les moustiques de ce groupe peuvent transmettre des virus graves. Couvre ta peau et vois un médecin en cas de fièvre après une piqûre.
     es: Sus picaduras dan comezón, y los mosquitos de este grupo pueden transmitir virus graves. Cúbrete la piel y ve al médico si después tienes fiebre.
     de: Ihre Stiche jucken, und Mücken dieser Gruppe können gefährliche Viren übertragen. Bedecke deine Haut und geh zum Arzt, wenn nach einem Stich Fieber kommt.
+  behaviour:
+    en: Its eggs wait in the mud of mangroves and salt marshes until a very high tide floods them. The adults then fly many kilometres inland.
+    fr: Ses œufs attendent dans la vase des mangroves et des marais salés qu'une grande marée les inonde. Les adultes volent ensuite à des kilomètres dans les terres.
+    es: Sus huevos esperan en el lodo de manglares y marismas hasta que los cubre una marea muy alta. Luego los adultos vuelan muchos kilómetros tierra adentro.
+    de: Ihre Eier warten im Schlamm von Mangroven und Salzwiesen, bis eine Springflut sie überspült. Die Mücken fliegen dann viele Kilometer landeinwärts.
 
 Anopheles:
   phrase:
@@ -237,6 +271,13 @@ Anopheles funestus:
 
 Anopheles gambiae:
   regions: [sub-saharan-africa]
+  habitats: [houses, ponds]
+  rarity: 2
+  behaviour:
+    en: It breeds in sunny puddles, even in hoofprints, and prefers people to any animal. It bites indoors late at night, which is why bed nets save so many lives in Africa.
+    fr: 'Il pond dans les flaques ensoleillées, même dans les traces de sabots, et préfère les humains aux animaux. Il pique la nuit dans les maisons : les moustiquaires sauvent donc bien des vies en Afrique.'
+    es: Cría en charcos soleados, incluso en huellas de pezuñas, y prefiere a las personas. Pica de noche dentro de las casas, por eso los mosquiteros salvan tantas vidas en África.
+    de: Sie brütet in sonnigen Pfützen, sogar in Hufspuren, und zieht Menschen jedem Tier vor. Sie sticht nachts im Haus, darum retten Moskitonetze in Afrika so viele Leben.
   look: pale brown mosquito with cream and black spotted wings, resting tail up
 
 Anopheles maculipennis:
@@ -254,10 +295,24 @@ Anopheles maculipennis:
 
 Anopheles punctipennis:
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, ponds, streams]
+  rarity: 2
+  behaviour:
+    en: This North American mosquito has pale patches on its dark wings and bites outdoors at dusk. The females spend the winter in cellars, caves and hollow trees.
+    fr: Ce moustique nord-américain a des taches claires sur ses ailes sombres et pique dehors au crépuscule. Les femelles hivernent dans les caves, les grottes et les arbres creux.
+    es: Este mosquito norteamericano tiene manchas claras en sus alas oscuras y pica al aire libre al anochecer. Las hembras invernan en sótanos, cuevas y árboles huecos.
+    de: Diese nordamerikanische Mücke hat helle Flecken auf den dunklen Flügeln und sticht abends im Freien. Die Weibchen überwintern in Kellern, Höhlen und hohlen Bäumen.
   look: brown long-legged mosquito with cream patches on dark wings, resting tail up
 
 Anopheles stephensi:
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
+  habitats: [towns, houses]
+  rarity: 2
+  behaviour:
+    en: Unlike most malaria mosquitoes, it thrives in cities, breeding in water tanks and wells. It has recently spread from Asia into Africa.
+    fr: Contrairement à la plupart des moustiques du paludisme, il prospère en ville, dans les citernes et les puits. Il est récemment passé d'Asie en Afrique.
+    es: A diferencia de casi todos los mosquitos de la malaria, prospera en las ciudades, en depósitos de agua y pozos. Hace poco pasó de Asia a África.
+    de: Anders als die meisten Malariamücken gedeiht sie in Städten, wo sie in Wassertanks und Brunnen brütet. Seit Kurzem breitet sie sich von Asien nach Afrika aus.
   look: slender grey-brown mosquito with spotted wings, speckled legs and tilted stance
 
 Armigeres subalbatus:
@@ -284,6 +339,13 @@ Culex:
 
 Culex erraticus:
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [marshes, ponds]
+  rarity: 2
+  behaviour:
+    en: This small dark mosquito breeds among the plants at the edges of lakes and swamps. It bites herons and other birds, as well as deer and even reptiles.
+    fr: Ce petit moustique sombre pond parmi les plantes au bord des lacs et des marais. Il pique les hérons et d'autres oiseaux, mais aussi les cerfs et même les reptiles.
+    es: Este mosquito pequeño y oscuro cría entre las plantas de las orillas de lagos y pantanos. Pica a garzas y otras aves, a ciervos y hasta a reptiles.
+    de: Diese kleine dunkle Mücke brütet zwischen den Uferpflanzen von Seen und Sümpfen. Sie sticht Reiher und andere Vögel, dazu Hirsche und sogar Reptilien.
   look: small dark brown mosquito with plain dark legs and thin pale abdominal bands
 
 Culex pipiens:
@@ -305,11 +367,25 @@ Culex quinquefasciatus:
   size: [4, 6]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [towns, houses]
+  rarity: 1
   danger: dangerous
+  behaviour:
+    en: It breeds in dirty drains and whines around beds in warm countries. Ships took it to Hawaii, where the bird malaria it carries has killed many native songbirds.
+    fr: Il pond dans les eaux sales et siffle autour des lits dans les pays chauds. Des bateaux l'ont amené à Hawaï, où le paludisme des oiseaux qu'il transmet a décimé les passereaux.
+    es: Cría en desagües sucios y zumba junto a las camas en los países cálidos. Los barcos lo llevaron a Hawái, donde la malaria aviar que transmite ha matado a muchos pájaros nativos.
+    de: Sie brütet in schmutzigen Gräben und sirrt in warmen Ländern ums Bett. Schiffe brachten sie nach Hawaii, wo ihre Vogelmalaria viele heimische Singvögel getötet hat.
   look: plain light brown mosquito with unbanded legs and a blunt pale-banded abdomen
 
 Culex tarsalis:
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [fields, marshes]
+  rarity: 2
+  behaviour:
+    en: It breeds in the irrigated farmland of western North America and has a white ring around its beak. It bites mostly birds in spring, and more mammals in late summer.
+    fr: Il se reproduit dans les champs irrigués de l'Ouest américain et porte un anneau blanc sur la trompe. Il pique surtout les oiseaux au printemps, et davantage les mammifères en fin d'été.
+    es: Cría en los campos de riego del oeste de Norteamérica y tiene un anillo blanco en la trompa. En primavera pica sobre todo a aves, y a finales de verano, a más mamíferos.
+    de: Sie brütet im bewässerten Farmland des amerikanischen Westens und hat einen weißen Ring am Rüssel. Im Frühling sticht sie meist Vögel, im Spätsommer öfter Säugetiere.
   look: brown mosquito with a white-ringed proboscis and white-banded legs
 
 Culiseta:

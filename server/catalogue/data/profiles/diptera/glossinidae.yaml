@@ -29,6 +29,14 @@ Glossinidae:
 Glossina morsitans:
   name:
     en: Savannah Tsetse Fly
+  regions: [sub-saharan-africa]
+  habitats: [scrub, dry-grassland]
+  rarity: 3
+  behaviour:
+    en: This tsetse of the wooded savanna follows moving animals, and even cars. It feeds on warthogs and buffalo, and passes a deadly illness to cattle.
+    fr: Cette tsé-tsé des savanes boisées suit les animaux en marche, et même les voitures. Elle pique phacochères et buffles, et transmet au bétail une maladie mortelle.
+    es: Esta tsetsé de la sabana arbolada sigue a los animales en movimiento, e incluso a los vehículos. Pica a facóqueros y búfalos, y transmite al ganado una enfermedad mortal.
+    de: Diese Tsetsefliege der Baumsavanne folgt laufenden Tieren und sogar Autos. Sie saugt an Warzenschweinen und Büffeln und überträgt Rindern eine tödliche Krankheit.
   look: grey-brown biting fly with forward-pointing proboscis, banded abdomen and wings closed like scissors
 
 Glossina palpalis:

@@ -86,6 +86,14 @@ Phlebotomus:
 Phlebotomus papatasi:
   name:
     en: null
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [deserts, houses]
+  rarity: 3
+  behaviour:
+    en: In dry lands it lives in the burrows of gerbils and sand rats, and also enters houses. The three-day pappataci fever is named after it.
+    fr: Dans les régions sèches, il vit dans les terriers des gerbilles et entre aussi dans les maisons. Il transmet la fièvre de trois jours, dite fièvre à pappataci.
+    es: En tierras secas vive en madrigueras de jerbos y también entra en las casas. Transmite la fiebre de los tres días, o fiebre papataci.
+    de: In trockenen Ländern lebt sie in den Bauen von Rennmäusen und kommt auch in Häuser. Sie überträgt das dreitägige Pappataci-Fieber.
   look: tiny hairy straw-coloured sand fly with black eyes and wings raised in a V
 
 Phlebotomus perniciosus:

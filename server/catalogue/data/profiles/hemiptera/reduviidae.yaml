@@ -318,14 +318,26 @@ Triatoma dimidiata:
   size: [24, 35]
   colours: [black, yellow, orange]
   regions: [central-america, south-america]
+  habitats: [houses, tropical-forests, caves]
   danger: dangerous
+  behaviour:
+    en: It is the main carrier of Chagas disease in Central America, living in caves and forests as well as houses. The young hide by covering themselves with dust.
+    fr: C'est le principal vecteur de la maladie de Chagas en Amérique centrale, dans les grottes et les forêts comme dans les maisons. Les jeunes se cachent en se couvrant de poussière.
+    es: Es la principal transmisora del mal de Chagas en Centroamérica, y vive en cuevas, bosques y casas. Las crías se camuflan cubriéndose de polvo.
+    de: Sie ist in Mittelamerika die Hauptüberträgerin der Chagas-Krankheit und lebt in Höhlen, Wäldern und Häusern. Die Jungen tarnen sich mit Staub.
   look: large cone-headed bug with yellow-orange wings, black spots and barred edges
 
 Triatoma gerstaeckeri:
   size: [23, 29]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, houses]
   danger: dangerous
+  behaviour:
+    en: This is the kissing bug most often found in Texas. It lives in woodrat nests and dog kennels, and flies to porch lights on summer nights.
+    fr: C'est le triatome que l'on trouve le plus souvent au Texas. Il vit dans les nids de rats des bois et les chenils, et vole vers les lampes les nuits d'été.
+    es: Es la chinche besucona más frecuente en Texas. Vive en nidos de ratas de campo y en perreras, y vuela a las luces en las noches de verano.
+    de: Sie ist die Raubwanze ihrer Gruppe, die man in Texas am häufigsten findet. Sie lebt in Buschrattennestern und Hundezwingern und fliegt in Sommernächten ans Licht.
   look: long flat black cone-headed bug with narrow yellow bars on the abdomen edge
 
 Triatoma infestans:
@@ -347,14 +359,26 @@ Triatoma protracta:
   size: [13, 23]
   colours: [black, brown]
   regions: [western-north-america, central-america]
+  habitats: [scrub, deserts]
   danger: dangerous
+  behaviour:
+    en: This plain black bug shares the stick nests of woodrats in California and nearby deserts. Its bite is painless, but some people are badly allergic to it.
+    fr: Cette punaise toute noire partage les nids de brindilles des rats des bois, en Californie et dans les déserts voisins. Sa piqûre est indolore, mais certains y sont très allergiques.
+    es: Esta chinche negra comparte los nidos de ramitas de las ratas de campo en California y los desiertos cercanos. Su picadura no duele, pero hay gente muy alérgica a ella.
+    de: Diese ganz schwarze Wanze bewohnt die Reisignester von Buschratten in Kalifornien und nahen Wüsten. Ihr Stich tut nicht weh, doch manche Menschen reagieren stark allergisch.
   look: flat plain brown-black bug with a cone-shaped head and thin straight beak
 
 Triatoma rubida:
   size: [15, 23]
   colours: [brown, black, red]
   regions: [western-north-america, central-america]
+  habitats: [deserts, houses]
   danger: dangerous
+  behaviour:
+    en: It lives with packrats in the Sonoran Desert. In the hot weeks before the summer rains, the adults fly at dusk and end up at lighted houses.
+    fr: Elle vit avec les rats des bois dans le désert de Sonora. Pendant les semaines chaudes avant les pluies d'été, les adultes s'envolent le soir vers les maisons éclairées.
+    es: Vive con las ratas de campo en el desierto de Sonora. En las semanas calurosas antes de las lluvias, los adultos vuelan al anochecer hacia las casas iluminadas.
+    de: Sie lebt bei Buschratten in der Sonora-Wüste. In den heißen Wochen vor dem Sommerregen fliegt sie abends los und landet an beleuchteten Häusern.
   look: dark brown cone-headed bug with a continuous reddish rim round the abdomen
 
 Triatoma sanguisuga:
@@ -363,7 +387,13 @@ Triatoma sanguisuga:
   size: [16, 23]
   colours: [black, orange, red]
   regions: [eastern-north-america]
+  habitats: [woods, houses]
   danger: dangerous
+  behaviour:
+    en: In the woods of the south-eastern United States, it hides in hollow trees near raccoons and opossums. It even drinks the blood of tree frogs.
+    fr: Dans les bois du sud-est des États-Unis, elle se cache dans les arbres creux près des ratons laveurs et des opossums. Elle boit même le sang des rainettes.
+    es: En los bosques del sureste de Estados Unidos se oculta en árboles huecos, cerca de mapaches y zarigüeyas. Bebe incluso sangre de ranas arborícolas.
+    de: In den Wäldern im Südosten der USA versteckt sie sich in hohlen Bäumen bei Waschbären und Opossums. Sie saugt sogar an Laubfröschen.
   look: flat black cone-headed bug with red-orange bars round the abdomen edge
 
 Zelus:

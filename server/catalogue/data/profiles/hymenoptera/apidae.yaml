@@ -123,12 +123,18 @@ Apis dorsata:
   size: [17, 20]
   colours: [orange, black]
   regions: [southern-asia]
+  habitats: [tropical-forests, towns]
   danger: dangerous
   dangerNote:
     en: A disturbed colony attacks in thousands and chases far, so never go near the hanging combs. If stung, tell an adult, and get help at once for many stings or if breathing is hard.
     fr: 'Une colonie dérangée attaque par milliers et poursuit loin : n''approche jamais des rayons suspendus. Préviens un adulte et appelle vite les secours si les piqûres sont nombreuses ou si tu respires mal.'
     es: 'Una colonia molestada ataca por miles y persigue lejos: nunca te acerques a sus panales. Avisa a un adulto y pide ayuda de inmediato si son muchas picaduras o te cuesta respirar.'
     de: Ein gestörtes Volk greift zu Tausenden an und verfolgt weit, also geh nie zu den hängenden Waben. Sag einem Erwachsenen Bescheid und hol bei vielen Stichen oder Atemnot sofort Hilfe.
+  behaviour:
+    en: Its colony lives on one huge comb that hangs in the open from a branch or cliff. To scare off hornets, the bees flip up in turn, like a wave in a stadium.
+    fr: Sa colonie vit sur un seul rayon géant, suspendu en plein air à une branche ou une falaise. Pour effrayer les frelons, les abeilles se soulèvent tour à tour, comme une ola.
+    es: Su colonia vive en un único panal enorme, colgado al aire de una rama o un risco. Para asustar a los avispones, las abejas se levantan por turnos, como la ola de un estadio.
+    de: Ihr Volk lebt auf einer einzigen Riesenwabe, die frei an einem Ast oder Felsen hängt. Um Hornissen abzuschrecken, machen die Bienen eine Welle wie im Stadion.
   look: large long honey bee with smoky wings and abdomen orange in front, dark behind; huge open comb
 
 Apis florea:

@@ -959,17 +959,38 @@ Myrmecia:
 Myrmecia brevinoda:
   name:
     en: Giant Bull Ant
+  regions: [australia]
+  behaviour:
+    en: It is one of the longest ants on Earth. It builds big earth mounds in the damp forests of eastern Australia.
+    fr: C'est l'une des plus longues fourmis du monde. Elle bâtit de gros dômes de terre dans les forêts humides de l'est de l'Australie.
+    es: Es una de las hormigas más largas del mundo. Levanta grandes montículos de tierra en los bosques húmedos del este de Australia.
+    de: Sie ist eine der längsten Ameisen der Welt. In den feuchten Wäldern Ostaustraliens baut sie große Erdhügel.
   look: huge reddish-brown bull ant with black abdomen, large eyes and long toothed jaws
 
 Myrmecia forficata:
   name:
     en: Inchman
+  behaviour:
+    en: Tasmanians call it the inchman, because it is about an inch long. It often nests under rocks and logs in the bush.
+    fr: Les Tasmaniens l'appellent « inchman », car elle mesure environ un pouce. Elle niche souvent sous les pierres et les troncs.
+    es: En Tasmania la llaman «inchman» porque mide cerca de una pulgada. Suele anidar bajo piedras y troncos.
+    de: In Tasmanien heißt sie „Inchman“, weil sie etwa einen Zoll lang ist. Sie nistet oft unter Steinen und Stämmen.
   look: large dark red bull ant with glossy black abdomen and long serrated jaws
 
 Myrmecia fulvipes:
+  behaviour:
+    en: This smaller bull ant of south-eastern Australia is black with orange legs, which gave it its scientific name. Golden hairs shine on its rear end.
+    fr: Cette petite fourmi bouledogue du sud-est de l'Australie est noire à pattes orange, d'où son nom savant. Des poils dorés brillent au bout de son corps.
+    es: Esta pequeña hormiga toro del sureste de Australia es negra con patas naranjas, de ahí su nombre científico. En su parte trasera brillan pelos dorados.
+    de: Diese kleinere Bulldoggenameise aus Südostaustralien ist schwarz mit orangen Beinen, daher ihr wissenschaftlicher Name. Am Hinterleib glänzen goldene Haare.
   look: black bull ant with orange legs and a golden-haired abdomen
 
 Myrmecia gulosa:
+  behaviour:
+    en: It was among the first Australian insects known to science, collected on Captain Cook's voyage in 1770. It nests in sandy ground near the east coast.
+    fr: C'est l'un des premiers insectes australiens connus des savants, récolté lors du voyage de Cook en 1770. Elle niche dans les sols sableux près de la côte est.
+    es: Fue uno de los primeros insectos australianos conocidos por la ciencia, recogido en el viaje de Cook de 1770. Anida en suelos arenosos cerca de la costa este.
+    de: Sie war eines der ersten erforschten Insekten Australiens, gesammelt 1770 auf Kapitän Cooks Reise. Sie nistet in sandigem Boden nahe der Ostküste.
   look: large orange-red bull ant with black abdomen tip and long yellow jaws
 
 Myrmecia mandibularis:
@@ -978,12 +999,22 @@ Myrmecia mandibularis:
 Myrmecia nigriceps:
   name:
     en: Black-headed Bull Ant
+  behaviour:
+    en: Its black head stands out against its red body. The workers come out at dusk and climb eucalyptus trees to find food in the dark.
+    fr: Sa tête noire tranche sur son corps rouge. Les ouvrières sortent au crépuscule et grimpent aux eucalyptus pour se nourrir dans le noir.
+    es: Su cabeza negra destaca sobre el cuerpo rojo. Las obreras salen al anochecer y suben a los eucaliptos a buscar comida en la oscuridad.
+    de: Ihr schwarzer Kopf hebt sich vom roten Körper ab. Die Arbeiterinnen kommen in der Dämmerung heraus und suchen im Dunkeln auf Eukalyptusbäumen Futter.
   look: large red bull ant with black head, black abdomen and yellowish jaws
 
 Myrmecia nigriscapa:
   look: large red bull ant with black abdomen, dark antenna bases and yellowish jaws
 
 Myrmecia nigrocincta:
+  behaviour:
+    en: This orange and black ant of eastern Australia is a strong jumper. When its nest is disturbed, the workers come bounding out.
+    fr: Cette fourmi orange et noire de l'est de l'Australie saute très bien. Quand on dérange son nid, les ouvrières en sortent par bonds.
+    es: Esta hormiga naranja y negra del este de Australia es una gran saltadora. Si se molesta su nido, las obreras salen dando brincos.
+    de: Diese orange-schwarze Ameise aus Ostaustralien ist eine starke Springerin. Wird ihr Nest gestört, kommen die Arbeiterinnen in Sätzen heraus.
   look: slender bull ant with alternating orange and black body and long yellow jaws
 
 Myrmecia piliventris:
@@ -995,18 +1026,34 @@ Myrmecia pilosula:
   size: [10, 14]
   colours: [black, orange]
   regions: [australia]
+  habitats: [woods, gardens]
   danger: dangerous
+  behaviour:
+    en: It moves in quick hops and covers its nest mound with fine gravel. In Tasmania, its sting is a leading cause of serious allergic attacks.
+    fr: Elle avance par petits bonds et couvre son nid de fins graviers. En Tasmanie, sa piqûre est une cause majeure d'allergies graves.
+    es: Avanza a saltos rápidos y cubre su nido con grava fina. En Tasmania, su picadura es una de las principales causas de alergias graves.
+    de: Sie bewegt sich in schnellen Sprüngen und bedeckt ihren Nesthügel mit feinem Kies. In Tasmanien ist ihr Stich eine Hauptursache schwerer Allergien.
   look: black ant with large eyes, long yellow-orange jaws and orange lower legs
 
 Myrmecia pyriformis:
   name:
     en: Brown Bulldog Ant
+  behaviour:
+    en: The workers leave the nest at twilight and spend the night feeding in a eucalyptus tree. They find their way by landmarks, even in very dim light.
+    fr: Les ouvrières quittent le nid au crépuscule et passent la nuit à se nourrir dans un eucalyptus. Elles se guident grâce à des repères, même dans la pénombre.
+    es: Las obreras dejan el nido al anochecer y pasan la noche comiendo en un eucalipto. Se orientan por puntos de referencia, incluso con muy poca luz.
+    de: Die Arbeiterinnen verlassen das Nest in der Dämmerung und suchen nachts auf einem Eukalyptus Futter. Selbst bei schwächstem Licht finden sie den Weg an Landmarken.
   look: very large dark brown bull ant with black abdomen and long toothed jaws
 
 Myrmecia simillima:
   look: large dark reddish-brown bull ant with black abdomen and big eyes
 
 Myrmecia tarsata:
+  behaviour:
+    en: This blue-black bull ant has yellow jaws and an orange tail tip. It hunts by day on the tree trunks of eastern Australia.
+    fr: Cette fourmi bouledogue bleu-noir a des mandibules jaunes et le bout du corps orange. Elle chasse le jour sur les troncs, dans l'est de l'Australie.
+    es: Esta hormiga toro negra azulada tiene mandíbulas amarillas y la punta del abdomen naranja. Caza de día en los troncos del este de Australia.
+    de: Diese blauschwarze Bulldoggenameise hat gelbe Kiefer und eine orange Hinterleibsspitze. Sie jagt tagsüber an Baumstämmen in Ostaustralien.
   look: large blue-black bull ant with yellow jaws and an orange abdomen tip
 
 Myrmecina graminicola:
@@ -1218,6 +1265,13 @@ Pogonomyrmex:
     de: Ihr Gift ist stark, und ein Stich kann stundenlang wehtun, also meide den kahlen Boden ums Nest. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
 
 Pogonomyrmex badius:
+  regions: [eastern-north-america]
+  habitats: [sandy-ground, conifer-woods]
+  behaviour:
+    en: It is the only harvester ant of its kind east of the Mississippi. It stores seeds deep in the sand and decorates its mound with bits of charcoal.
+    fr: C'est la seule moissonneuse de son genre à l'est du Mississippi. Elle stocke des graines au fond du sable et décore son dôme de morceaux de charbon.
+    es: Es la única cosechadora de su género al este del Misisipi. Guarda semillas muy hondo en la arena y adorna su montículo con trocitos de carbón.
+    de: Sie ist die einzige Ernteameise ihrer Gattung östlich des Mississippi. Sie lagert Samen tief im Sand und schmückt ihren Hügel mit Holzkohlestückchen.
   look: rusty red harvester ant with square head, some workers with hugely enlarged heads
 
 Pogonomyrmex barbatus:
@@ -1241,15 +1295,36 @@ Pogonomyrmex californicus:
   size: [6, 9]
   colours: [red, orange]
   regions: [western-north-america, central-america]
+  habitats: [deserts, sandy-ground]
   danger: dangerous
+  behaviour:
+    en: It gathers seeds on sand so hot that other ants stay at home. In some places, several young queens start a nest together.
+    fr: Elle récolte des graines sur un sable si chaud que les autres fourmis restent au nid. Par endroits, plusieurs jeunes reines fondent une colonie ensemble.
+    es: Recoge semillas sobre arena tan caliente que otras hormigas no salen. En algunos lugares, varias reinas jóvenes fundan juntas un nido.
+    de: Sie sammelt Samen auf so heißem Sand, dass andere Ameisen daheimbleiben. Mancherorts gründen mehrere junge Königinnen gemeinsam ein Nest.
   look: light rusty-red ant with a square head, running on sand with the abdomen raised
 
 Pogonomyrmex comanche:
   name:
     en: Comanche Harvester Ant
+  regions: [eastern-north-america]
+  habitats: [sandy-ground, dry-grassland]
+  behaviour:
+    en: It nests only in deep sand, in prairie clearings among the oak woods of Texas and nearby states. The entrance lies in a small sandy crater.
+    fr: Elle ne niche que dans le sable profond, dans les clairières des chênaies du Texas et des États voisins. L'entrée s'ouvre dans un petit cratère de sable.
+    es: Solo anida en arena profunda, en claros de los robledales de Texas y estados vecinos. La entrada está en un pequeño cráter de arena.
+    de: Sie nistet nur in tiefem Sand, auf Prärielichtungen in den Eichenwäldern von Texas und Nachbarstaaten. Der Eingang liegt in einem kleinen Sandkrater.
   look: deep red harvester ant with broad finely grooved head and short spines
 
 Pogonomyrmex occidentalis:
+  regions: [western-north-america, eastern-north-america]
+  habitats: [dry-grassland, deserts]
+  rarity: 2
+  behaviour:
+    en: It builds a cone of gravel in a circle that it clears of plants. Fossil hunters search these mounds for tiny teeth that the ants have collected.
+    fr: Elle bâtit un cône de gravier au milieu d'un cercle qu'elle désherbe. Les chercheurs de fossiles y trouvent de minuscules dents ramassées par les fourmis.
+    es: Levanta un cono de grava en un círculo que limpia de plantas. Los buscadores de fósiles hallan en él dientes diminutos recogidos por las hormigas.
+    de: Sie baut einen Kieskegel in einem Kreis, den sie von Pflanzen freihält. Fossiliensucher finden darin winzige Zähne, die die Ameisen gesammelt haben.
   look: rusty red harvester ant with blocky bearded head and two thorax spines
 
 Pogonomyrmex rugosus:
@@ -1387,6 +1462,13 @@ Solenopsis geminata:
     de: Tropische Feuerameise
   size: [2, 8]
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [fields, towns]
+  rarity: 2
+  behaviour:
+    en: Spanish trading ships carried it from Mexico around the tropics about four hundred years ago. Its biggest workers have huge square heads for milling seeds.
+    fr: Des navires espagnols l'ont transportée du Mexique à travers les tropiques il y a environ quatre siècles. Ses plus grandes ouvrières ont une énorme tête carrée pour moudre les graines.
+    es: Los galeones españoles la llevaron de México por los trópicos hace unos cuatro siglos. Sus obreras mayores tienen una enorme cabeza cuadrada para moler semillas.
+    de: Spanische Handelsschiffe trugen sie vor rund vierhundert Jahren von Mexiko durch die Tropen. Ihre größten Arbeiterinnen mahlen mit riesigen, eckigen Köpfen Samen.
   look: shiny orange-red to brown fire ant, large workers with oversized square heads
 
 Solenopsis invicta:
@@ -1449,12 +1531,25 @@ Solenopsis richteri:
   size: [3, 7]
   colours: [black, brown]
   regions: [eastern-north-america, south-america]
+  habitats: [pastures, fields]
+  behaviour:
+    en: It came by ship from South America to Alabama about a century ago. The red fire ant, which arrived later, pushed it north into a small area.
+    fr: Elle est arrivée d'Amérique du Sud en Alabama par bateau il y a environ un siècle. La fourmi de feu rouge, venue plus tard, l'a repoussée dans une petite zone au nord.
+    es: Llegó en barco de Sudamérica a Alabama hace cerca de un siglo. La hormiga de fuego roja, que vino después, la arrinconó en una zona pequeña más al norte.
+    de: Sie kam vor etwa hundert Jahren per Schiff aus Südamerika nach Alabama. Die später eingeschleppte Rote Feuerameise drängte sie in ein kleines Gebiet weiter nördlich.
   look: shiny blackish-brown fire ant with an orange patch on its abdomen
 
 Solenopsis xyloni:
   size: [2, 6]
   colours: [red, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [deserts, towns, gardens]
+  rarity: 2
+  behaviour:
+    en: This fire ant is native to the southern United States and Mexico, and makes low, loose heaps of soil. In the south-east, the imported fire ant has mostly driven it out.
+    fr: Cette fourmi de feu est originaire du sud des États-Unis et du Mexique, et fait de petits tas de terre meuble. Dans le Sud-Est, la fourmi de feu importée l'a presque chassée.
+    es: Esta hormiga de fuego es nativa del sur de Estados Unidos y de México, y hace montones bajos de tierra suelta. En el sureste, la especie importada casi la ha desplazado.
+    de: Diese Feuerameise ist im Süden der USA und in Mexiko heimisch und macht flache, lockere Erdhaufen. Im Südosten hat die eingeschleppte Feuerameise sie fast verdrängt.
   look: small shiny fire ant with red head and thorax and black abdomen
 
 Stigmatomma pallipes:
@@ -1589,6 +1684,13 @@ Tetraponera:
 Tetraponera rufonigra:
   name:
     en: Bicoloured Arboreal Ant
+  regions: [sub-saharan-africa, southern-asia]
+  habitats: [tropical-forests, gardens]
+  behaviour:
+    en: This long orange and black ant nests in holes in dead branches and hunts on tree trunks in southern Asia. Some jumping spiders copy its look to stay safe.
+    fr: Cette longue fourmi orange et noire niche dans les branches mortes et chasse sur les troncs en Asie du Sud. Certaines araignées l'imitent pour se protéger.
+    es: Esta hormiga larga, naranja y negra, anida en ramas muertas y caza en los troncos del sur de Asia. Algunas arañas la imitan para protegerse.
+    de: Diese lange orange-schwarze Ameise nistet in toten Ästen und jagt an Baumstämmen in Südasien. Manche Spinnen ahmen sie zum Schutz nach.
   look: long slender ant with black head and abdomen and orange-red thorax
 
 Trachymyrmex septentrionalis:
@@ -1637,4 +1739,12 @@ Wasmannia auropunctata:
     fr: Fourmi électrique
     es: Pequeña hormiga de fuego
     de: Kleine Feuerameise
+  regions: [eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests, gardens, orchards]
+  rarity: 2
+  behaviour:
+    en: This speck of an ant has travelled with plants from tropical America to many islands. The workers fall out of trees onto people, and sting when trapped under clothes.
+    fr: Cette fourmi minuscule a voyagé avec des plantes de l'Amérique tropicale vers bien des îles. Les ouvrières tombent des arbres et piquent quand elles sont coincées sous les habits.
+    es: Esta hormiga minúscula ha viajado con plantas desde la América tropical a muchas islas. Las obreras caen de los árboles y pican al quedar atrapadas bajo la ropa.
+    de: Dieser Winzling reiste mit Pflanzen aus dem tropischen Amerika auf viele Inseln. Die Arbeiterinnen fallen von Bäumen und stechen, wenn sie unter die Kleidung geraten.
   look: minute golden-orange ant with two thorax spines and clubbed antennae

@@ -37,14 +37,34 @@ Agelaia:
     de: eine tropische Papierwespe
   size: [8, 16]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: dangerous
   dangerNote:
     en: Its huge, often hidden colonies attack together, and many stings need a doctor. Move away, tell an adult if stung, and get help at once if breathing is hard.
     fr: Ses immenses colonies, souvent cachées, attaquent en groupe, et de nombreuses piqûres nécessitent un médecin. Éloigne-toi, préviens un adulte et appelle vite les secours si tu respires mal.
     es: Sus enormes colonias, a menudo ocultas, atacan en grupo, y muchas picaduras requieren un médico. Aléjate, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
     de: Ihre riesigen, oft versteckten Völker greifen gemeinsam an, und bei vielen Stichen ist ein Arzt nötig. Geh weg, sag einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: These tropical American wasps live in large colonies with many queens. Besides hunting insects, they cut scraps of meat from dead animals.
+    fr: Ces guêpes d'Amérique tropicale vivent en grandes colonies à plusieurs reines. Elles chassent des insectes et découpent aussi de la viande sur les animaux morts.
+    es: Estas avispas de la América tropical viven en grandes colonias con muchas reinas. Cazan insectos y también cortan carne de animales muertos.
+    de: Diese Wespen des tropischen Amerikas leben in großen Völkern mit vielen Königinnen. Sie jagen Insekten und schneiden auch Fleisch aus toten Tieren.
+
+Agelaia areata:
+  regions: [central-america, south-america]
+  behaviour:
+    en: Most of its relatives nest in hollows, but this wasp hangs its nest in the open among branches. The comb winds around itself in a spiral.
+    fr: La plupart de ses cousines nichent dans des cavités, mais cette guêpe suspend son nid en plein air dans les branches. Le rayon s'enroule en spirale.
+    es: Casi todas sus parientes anidan en huecos, pero esta avispa cuelga su nido al aire entre las ramas. El panal se enrolla en espiral.
+    de: Die meisten Verwandten nisten in Höhlungen, doch diese Wespe hängt ihr Nest frei ins Geäst. Die Wabe windet sich zu einer Spirale.
 
 Agelaia pallipes:
+  regions: [central-america, south-america]
+  behaviour:
+    en: It hides its bare combs in holes in the ground or in trees. The workers quickly find any meat or fish left in the open.
+    fr: Elle cache ses rayons nus dans des trous du sol ou des arbres. Les ouvrières trouvent vite la viande ou le poisson laissés dehors.
+    es: Esconde sus panales desnudos en huecos del suelo o de los árboles. Las obreras encuentran enseguida la carne o el pescado que se deja fuera.
+    de: Sie versteckt ihre hüllenlosen Waben in Erd- oder Baumhöhlen. Die Arbeiterinnen finden schnell jedes Stück Fleisch oder Fisch, das offen herumliegt.
   look: slender yellow-orange social wasp with black thorax stripes and a dark abdomen
 
 Ancistrocerus:
@@ -584,32 +604,83 @@ Polybia:
     de: eine tropische Papierwespe
   size: [7, 17]
   regions: [central-america, south-america]
+  habitats: [tropical-forests, scrub, gardens]
   danger: dangerous
   dangerNote:
     en: Hundreds can pour out of a disturbed nest, and many stings need a doctor. Keep away, tell an adult if stung, and get help at once if breathing is hard.
     fr: Elles peuvent sortir par centaines d'un nid dérangé, et de nombreuses piqûres nécessitent un médecin. Reste loin, préviens un adulte en cas de piqûre et appelle vite les secours si tu respires mal.
     es: Pueden salir cientos de un nido molestado, y muchas picaduras requieren un médico. Aléjate, avisa a un adulto si te pican y pide ayuda de inmediato si te cuesta respirar.
     de: Aus einem gestörten Nest können Hunderte stürmen, und bei vielen Stichen ist ein Arzt nötig. Bleib weg, sag nach Stichen einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: These small wasps of tropical America move to a new home in a swarm, with many queens. They build closed nests of stacked combs and defend them together.
+    fr: Ces petites guêpes d'Amérique tropicale déménagent en essaim, avec plusieurs reines. Elles bâtissent des nids fermés à étages et les défendent toutes ensemble.
+    es: Estas avispitas de la América tropical se mudan en enjambre, con muchas reinas. Construyen nidos cerrados de varios pisos y los defienden en grupo.
+    de: Diese kleinen Wespen des tropischen Amerikas ziehen als Schwarm mit vielen Königinnen um. Sie bauen geschlossene Nester aus Wabenetagen und verteidigen sie gemeinsam.
 
 Polybia emaciata:
+  regions: [central-america, south-america]
+  behaviour:
+    en: It builds its nest of mud instead of paper, like a clay pot on a twig. When disturbed, the workers often retreat behind its hard walls.
+    fr: Elle bâtit son nid en boue et non en papier, comme un pot d'argile sur une brindille. Dérangées, les ouvrières se réfugient souvent derrière ses murs durs.
+    es: Hace su nido de barro y no de papel, como una vasija en una ramita. Si se las molesta, las obreras suelen refugiarse tras sus duras paredes.
+    de: Sie baut ihr Nest aus Lehm statt Papier, wie einen Tontopf am Zweig. Bei Störung ziehen sich die Arbeiterinnen oft hinter die harten Wände zurück.
   look: small slender yellowish wasp with brown thorax stripes and a stalked banded abdomen
+
+Polybia ignobilis:
+  regions: [central-america, south-america]
+  behaviour:
+    en: This black wasp usually hides its nest in a hollow. It hunts caterpillars on crops and also takes meat from dead animals.
+    fr: Cette guêpe noire cache d'ordinaire son nid dans une cavité. Elle chasse les chenilles des cultures et prélève aussi de la viande sur les animaux morts.
+    es: Esta avispa negra suele esconder su nido en un hueco. Caza orugas en los cultivos y también toma carne de animales muertos.
+    de: Diese schwarze Wespe versteckt ihr Nest meist in einer Höhlung. Sie jagt Raupen auf Feldern und holt auch Fleisch von toten Tieren.
 
 Polybia occidentalis:
   name:
     en: null
+  regions: [central-america, south-america]
+  rarity: 2
+  behaviour:
+    en: 'Its workers build as a team: some fetch water, some bring wood pulp, and others make the walls. They also store a little honey in the round nest.'
+    fr: 'Ses ouvrières bâtissent en équipe : certaines apportent l''eau, d''autres la pâte de bois, d''autres font les murs. Elles stockent aussi un peu de miel dans leur nid rond.'
+    es: 'Sus obreras construyen en equipo: unas traen agua, otras pulpa de madera y otras hacen las paredes. También guardan algo de miel en su nido redondo.'
+    de: 'Ihre Arbeiterinnen bauen im Team: Manche holen Wasser, manche Holzbrei, andere machen die Wände. Im runden Nest lagern sie auch etwas Honig.'
   look: small slim black wasp with thin yellow bands and a stalked waist
 
 Polybia paulista:
+  regions: [south-america]
+  behaviour:
+    en: It often nests under the eaves of houses in south-eastern Brazil. Scientists study a substance in its venom that attacks cancer cells in the laboratory.
+    fr: Elle niche souvent sous les toits dans le sud-est du Brésil. Des chercheurs étudient une substance de son venin qui attaque des cellules cancéreuses en laboratoire.
+    es: Suele anidar bajo los aleros en el sureste de Brasil. Los científicos estudian una sustancia de su veneno que ataca células cancerosas en el laboratorio.
+    de: Sie nistet im Südosten Brasiliens oft unter Dächern. Forscher untersuchen einen Stoff aus ihrem Gift, der im Labor Krebszellen angreift.
   look: small slender blackish wasp with faint yellow marks and a stalked waist
 
 Polybia rejecta:
+  regions: [central-america, south-america]
+  behaviour:
+    en: It often nests right beside tree ants, which keep army ants away. Some birds build next to it in turn, because it attacks anything that shakes the branch.
+    fr: Elle niche souvent tout près de fourmis arboricoles, qui éloignent les fourmis légionnaires. Des oiseaux s'installent à leur tour près d'elle, car elle attaque tout ce qui secoue la branche.
+    es: Suele anidar junto a hormigas arborícolas, que alejan a las legionarias. Algunas aves anidan a su lado, porque ataca a todo lo que sacude la rama.
+    de: Sie nistet oft direkt neben Baumameisen, die Wanderameisen fernhalten. Manche Vögel bauen wiederum neben ihr, denn sie greift alles an, was den Ast erschüttert.
   look: slender wasp with a black head and thorax and often a reddish abdomen
 
 Polybia scutellaris:
   name:
     es: Camoatí
+  regions: [south-america]
+  behaviour:
+    en: Its big, tough nest is covered in blunt spikes and may be used for years. Inside, the wasps store honey.
+    fr: Son gros nid solide est hérissé de pointes et peut servir pendant des années. À l'intérieur, les guêpes stockent du miel.
+    es: Su nido, grande y duro, está cubierto de púas y puede usarse durante años. Dentro, las avispas guardan miel.
+    de: Ihr großes, festes Nest ist mit stumpfen Stacheln besetzt und wird oft jahrelang genutzt. Darin lagern die Wespen Honig.
 
 Polybia sericea:
+  regions: [south-america]
+  behaviour:
+    en: It lives in the open savannas of South America and nests low in bushes. The workers hunt mostly caterpillars, which they find by sight and smell.
+    fr: Elle vit dans les savanes d'Amérique du Sud et niche bas dans les buissons. Les ouvrières chassent surtout des chenilles, qu'elles repèrent à la vue et à l'odeur.
+    es: Vive en las sabanas de Sudamérica y anida a poca altura en los arbustos. Las obreras cazan sobre todo orugas, que localizan por la vista y el olfato.
+    de: Sie lebt in Südamerikas offenen Savannen und nistet niedrig in Büschen. Die Arbeiterinnen jagen vor allem Raupen, die sie mit Augen und Geruchssinn finden.
   look: dark wasp with a silky golden-rust thorax, stalked waist and smoky wings
 
 Pseudodynerus quadrisectus:
@@ -652,15 +723,36 @@ Synoeca:
     de: Sie trommelt zur Warnung auf ihr Nest und greift dann in Scharen mit äußerst schmerzhaften Stichen an, also geh weit weg. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
 
 Synoeca cyanea:
+  regions: [south-america]
+  habitats: [tropical-forests, orchards]
+  behaviour:
+    en: Its ridged nest lies flat on a tree trunk, so Brazilians call it the armadillo wasp. The workers also bite into ripe fruit.
+    fr: 'Son nid côtelé est plaqué sur un tronc : les Brésiliens l''appellent la guêpe tatou. Les ouvrières entament aussi les fruits mûrs.'
+    es: Su nido acanalado va pegado a un tronco, por eso en Brasil la llaman avispa armadillo. Las obreras también muerden la fruta madura.
+    de: Ihr geripptes Nest liegt flach an einem Stamm, darum heißt sie in Brasilien Gürteltierwespe. Die Arbeiterinnen nagen auch reife Früchte an.
   look: large blue-black wasp with a reddish mouth, dark wings and stalked heart-shaped abdomen
 
 Synoeca septentrionalis:
   name:
     en: Northern Warrior Wasp
     es: Avispa guitarrera
+  regions: [central-america, south-america]
+  habitats: [tropical-forests]
+  behaviour:
+    en: It is the northernmost of the warrior wasps, reaching Mexico. Before attacking, the colony drums on the nest wall in rhythm, like marching feet.
+    fr: C'est la plus nordique des guêpes guerrières, présente jusqu'au Mexique. Avant d'attaquer, la colonie tambourine en rythme sur la paroi du nid.
+    es: Es la más norteña de las avispas guerreras y llega hasta México. Antes de atacar, la colonia tamborilea con ritmo en la pared del nido.
+    de: Sie ist die nördlichste der Kriegerwespen und kommt bis Mexiko vor. Vor einem Angriff trommelt das Volk im Takt gegen die Nestwand.
   look: large metallic blue-black wasp with dark wings and a stalked pointed abdomen
 
 Synoeca surinama:
+  regions: [south-america]
+  habitats: [tropical-forests]
+  behaviour:
+    en: This steel-blue wasp plasters its long nest against a trunk in South America's forests. Its barbed sting can stay behind in the skin, like a honey bee's.
+    fr: Cette guêpe bleu acier plaque son long nid contre un tronc dans les forêts d'Amérique du Sud. Son dard barbelé peut rester dans la peau, comme celui d'une abeille.
+    es: Esta avispa azul acero pega su largo nido a un tronco en los bosques de Sudamérica. Su aguijón con púas puede quedarse en la piel, como el de la abeja.
+    de: Diese stahlblaue Wespe klebt ihr langes Nest in Südamerikas Wäldern an einen Stamm. Ihr Stachel hat Widerhaken und kann wie bei der Honigbiene stecken bleiben.
   look: shiny steel-blue wasp with blackish wings, a thin waist and pointed abdomen
 
 Vespa:
@@ -688,12 +780,18 @@ Vespa affinis:
   size: [20, 30]
   colours: [black, orange, brown]
   regions: [southern-asia, australia]
+  habitats: [gardens, scrub, tropical-forests]
   danger: dangerous
   dangerNote:
     en: It attacks in numbers near its nest, and many stings are an emergency. Keep far away, tell an adult about any sting, and get help at once if breathing is hard.
     fr: Il attaque en groupe près de son nid, et de nombreuses piqûres sont une urgence. Reste loin, signale toute piqûre à un adulte et appelle vite les secours si tu respires mal.
     es: Ataca en grupo cerca del nido, y muchas picaduras son una emergencia. Aléjate, avisa a un adulto de cualquier picadura y pide ayuda de inmediato si te cuesta respirar.
     de: Am Nest greift sie in Scharen an, und viele Stiche sind ein Notfall. Bleib weit weg, melde jeden Stich einem Erwachsenen und hol bei Atemnot sofort Hilfe.
+  behaviour:
+    en: It hunts low over grass in tropical Asia and also takes scraps of dead animals. Its big nest usually hangs high in a tree, but sometimes on a house.
+    fr: Il chasse au ras de l'herbe en Asie tropicale et prélève aussi des morceaux d'animaux morts. Son gros nid pend souvent haut dans un arbre, parfois sur une maison.
+    es: Caza a ras de hierba en el Asia tropical y también toma restos de animales muertos. Su gran nido suele colgar en lo alto de un árbol, y a veces de una casa.
+    de: Sie jagt im tropischen Asien dicht über dem Gras und holt auch Aas. Ihr großes Nest hängt meist hoch im Baum, manchmal an einem Haus.
   look: dark reddish-black hornet with the front half of the abdomen bright orange-yellow
 
 Vespa analis:
@@ -701,6 +799,12 @@ Vespa analis:
     en: Yellow-vented Hornet
   size: [22, 32]
   regions: [northern-asia, southern-asia]
+  habitats: [woods, gardens]
+  behaviour:
+    en: The queen starts her nest in a bush, shaped like an upside-down flask with a long neck. The first workers remove the neck and make it a ball.
+    fr: La reine commence son nid dans un buisson, en forme de carafe renversée à long col. Les premières ouvrières retirent le col et en font une boule.
+    es: La reina empieza su nido en un arbusto, con forma de botella invertida de cuello largo. Las primeras obreras quitan el cuello y lo convierten en una bola.
+    de: Die Königin beginnt ihr Nest im Gebüsch, geformt wie eine umgedrehte Flasche mit langem Hals. Die ersten Arbeiterinnen entfernen den Hals und machen eine Kugel daraus.
   look: large hornet with an orange head, dark thorax and banded abdomen ending in yellow
 
 Vespa basalis:
@@ -709,6 +813,12 @@ Vespa basalis:
   size: [16, 25]
   colours: [black, red]
   regions: [northern-asia, southern-asia]
+  habitats: [woods, mountains]
+  behaviour:
+    en: This red-brown hornet with a black abdomen hangs big nests high in the trees of Asian hill forests. In Taiwan it is feared as the fiercest hornet of all.
+    fr: Ce frelon roux à l'abdomen noir suspend de gros nids en haut des arbres, dans les collines d'Asie. À Taïwan, il passe pour le plus agressif de tous.
+    es: Este avispón rojizo de abdomen negro cuelga grandes nidos en lo alto de los árboles de los montes de Asia. En Taiwán se le teme como el más agresivo de todos.
+    de: Diese rotbraune Hornisse mit schwarzem Hinterleib hängt große Nester hoch in Asiens Bergwälder. In Taiwan gilt sie als die angriffslustigste von allen.
   look: hornet with a reddish-brown head and thorax and solid black abdomen
 
 Vespa bicolor:
@@ -718,6 +828,12 @@ Vespa bicolor:
   size: [15, 25]
   colours: [yellow, black]
   regions: [europe, northern-asia, southern-asia]
+  habitats: [woods, gardens]
+  behaviour:
+    en: This bright yellow hornet hunts honey bees. An orchid on the island of Hainan smells like a frightened bee, and so tricks it into carrying pollen.
+    fr: Ce frelon jaune vif chasse les abeilles. Une orchidée de l'île de Hainan imite l'odeur d'une abeille affolée et lui fait ainsi porter son pollen.
+    es: Este avispón amarillo vivo caza abejas. Una orquídea de la isla de Hainan huele a abeja asustada, y así lo engaña para que lleve su polen.
+    de: Diese leuchtend gelbe Hornisse jagt Honigbienen. Eine Orchidee auf der Insel Hainan duftet wie eine erschrockene Biene und bringt sie so dazu, Pollen zu tragen.
   look: bright yellow hornet with a black triangular shield on its thorax
 
 Vespa crabro:
@@ -744,6 +860,12 @@ Vespa ducalis:
     en: Black-tailed Hornet
   size: [24, 37]
   regions: [northern-asia, southern-asia]
+  habitats: [woods]
+  behaviour:
+    en: It feeds its young almost only on the grubs of paper wasps, whose nests it robs. Its own colonies are among the smallest of any hornet.
+    fr: Il nourrit ses larves presque uniquement de celles des polistes, dont il pille les nids. Ses colonies sont parmi les plus petites chez les frelons.
+    es: Alimenta a sus crías casi solo con larvas de avispas papeleras, cuyos nidos saquea. Sus colonias están entre las más pequeñas de los avispones.
+    de: Sie füttert ihre Brut fast nur mit den Larven von Feldwespen, deren Nester sie plündert. Ihre Völker gehören zu den kleinsten aller Hornissen.
   look: large orange-headed hornet with yellow and reddish-brown bands and a black tail
 
 Vespa mandarinia:
@@ -775,6 +897,13 @@ Vespa orientalis:
   size: [20, 35]
   colours: [brown, red, yellow]
   regions: [south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [towns, scrub, deserts]
+  rarity: 2
+  behaviour:
+    en: It is the hornet best suited to hot, dry lands, and is busiest in the midday sun. It usually digs its nest underground and fetches water to cool it.
+    fr: C'est le frelon le mieux adapté aux pays chauds et secs, surtout actif sous le soleil de midi. Il creuse souvent son nid sous terre et apporte de l'eau pour le rafraîchir.
+    es: Es el avispón mejor adaptado a tierras cálidas y secas, y está más activo al sol del mediodía. Suele excavar su nido bajo tierra y trae agua para refrescarlo.
+    de: Sie ist am besten von allen Hornissen an heiße, trockene Länder angepasst und mittags am fleißigsten. Ihr Nest gräbt sie meist in die Erde und kühlt es mit Wasser.
   look: reddish-brown hornet with a yellow face and one broad yellow band across the abdomen
 
 Vespa simillima:
@@ -798,12 +927,25 @@ Vespa soror:
     es: Avispón gigante del sur
   size: [26, 46]
   regions: [southern-asia]
+  habitats: [woods, tropical-forests]
+  behaviour:
+    en: This giant raids beehives in gangs. In Vietnam, honey bees put dabs of animal dung around their doorway to keep it off.
+    fr: Ce géant attaque les ruches en bande. Au Vietnam, les abeilles déposent des crottes d'animaux autour de leur entrée pour le repousser.
+    es: Este gigante asalta colmenas en grupo. En Vietnam, las abejas ponen motas de estiércol alrededor de la entrada para ahuyentarlo.
+    de: Diese Riesin überfällt Bienenstöcke in Banden. In Vietnam tupfen Honigbienen Tierkot um ihr Flugloch, um sie fernzuhalten.
   look: huge hornet with a broad orange head, yellow-orange midsection and black rear abdomen
 
 Vespa tropica:
   size: [24, 35]
   colours: [black, yellow]
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests, gardens]
+  rarity: 2
+  behaviour:
+    en: It raids the nests of paper wasps and carries off their grubs for its own young. It nests in hollow trees or underground, and has recently reached Guam.
+    fr: Il pille les nids des polistes et emporte leurs larves pour nourrir les siennes. Il niche dans les arbres creux ou sous terre, et a récemment atteint Guam.
+    es: Saquea los nidos de las avispas papeleras y se lleva las larvas para sus crías. Anida en árboles huecos o bajo tierra, y hace poco llegó a Guam.
+    de: Sie plündert die Nester von Feldwespen und verfüttert deren Larven an ihre Brut. Sie nistet in hohlen Bäumen oder im Boden und hat vor Kurzem Guam erreicht.
   look: large black hornet with one broad yellow-orange band and often a dark red head
 
 Vespa velutina:
