@@ -151,7 +151,13 @@ Laphria macquarti:
   size: [18, 25]
   colours: [yellow, black]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: caution
+  behaviour:
+    en: This robber fly passes for a bumblebee, with yellow fur on its thorax and the front of its abdomen. It darts from a sunny leaf to catch beetles in the air.
+    fr: Cet asile se fait passer pour un bourdon, avec sa fourrure jaune sur le thorax et l'avant de l'abdomen. Il s'élance d'une feuille au soleil pour attraper des coléoptères en vol.
+    es: Esta mosca asesina pasa por un abejorro, con pelo amarillo en el tórax y al inicio del abdomen. Se lanza desde una hoja soleada para atrapar escarabajos al vuelo.
+    de: Diese Raubfliege geht mit ihrem gelben Pelz auf Brust und vorderem Hinterleib als Hummel durch. Von einem sonnigen Blatt aus fängt sie Käfer im Flug.
   look: bumblebee-like robber fly with yellow thorax and abdomen base, black tail and yellow-tufted legs
 
 Laphria posticata:
@@ -161,7 +167,13 @@ Laphria thoracica:
   size: [15, 20]
   colours: [black, yellow]
   regions: [eastern-north-america]
+  habitats: [woods, gardens]
   danger: caution
+  behaviour:
+    en: With its yellow thorax and black face, it copies a bumblebee and even hunts bees. Its larvae hunt beetle grubs in rotting wood.
+    fr: Avec son thorax jaune et sa face noire, il imite un bourdon et chasse même les abeilles. Ses larves traquent d'autres larves dans le bois pourri.
+    es: Con su tórax amarillo y su cara negra, imita a un abejorro e incluso caza abejas. Sus larvas cazan larvas de escarabajo en la madera podrida.
+    de: Mit gelber Brust und schwarzem Gesicht ahmt sie eine Hummel nach und jagt sogar Bienen. Ihre Larven jagen in morschem Holz Käferlarven.
   look: bumblebee-like robber fly with yellow furry thorax, black beard and mostly black abdomen
 
 Leptogaster:
@@ -204,7 +216,13 @@ Mallophora leschenaulti:
   size: [25, 35]
   colours: [black, yellow, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [scrub, meadows]
   danger: caution
+  behaviour:
+    en: This huge, furry black robber fly drones like a carpenter bee. It snatches bees and wasps in mid-air and sucks them dry on a stem.
+    fr: Cet énorme asile noir et velu vrombit comme un xylocope. Il saisit abeilles et guêpes en plein vol et les vide, accroché à une tige.
+    es: Esta enorme mosca asesina, negra y peluda, zumba como un abejorro carpintero. Atrapa abejas y avispas en el aire y las sorbe en un tallo.
+    de: Diese riesige, pelzig schwarze Raubfliege brummt wie eine Holzbiene. Sie packt Bienen und Wespen in der Luft und saugt sie an einem Stängel aus.
   look: huge furry black robber fly with dark wings and a pale band across the body
 
 Mallophora orcina:
@@ -217,7 +235,13 @@ Microstylum morosum:
   size: [35, 50]
   colours: [black, brown, green]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [dry-grassland]
   danger: caution
+  behaviour:
+    en: North America's largest robber fly has emerald eyes and dark wings. It hunts grasshoppers and even cicadas on the prairie.
+    fr: Le plus grand asile d'Amérique du Nord a des yeux émeraude et des ailes sombres. Il chasse les criquets et même les cigales dans la prairie.
+    es: La mayor mosca asesina de Norteamérica tiene ojos esmeralda y alas oscuras. Caza saltamontes y hasta cigarras en la pradera.
+    de: Nordamerikas größte Raubfliege hat smaragdgrüne Augen und dunkle Flügel. In der Prärie jagt sie Heuschrecken und sogar Zikaden.
   look: enormous long dark robber fly with emerald-green eyes and dark wings
 
 Neoitamus:
@@ -287,5 +311,11 @@ Triorla interrupta:
   size: [20, 28]
   colours: [grey, brown, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [dry-grassland, fields]
   danger: caution
+  behaviour:
+    en: It waits on bare ground in fields and on paths, and often catches grasshoppers. The male has a bright white band near the tip of his abdomen.
+    fr: Il guette sur le sol nu des champs et des chemins, et attrape souvent des criquets. Le mâle a une bande blanc vif près du bout de l'abdomen.
+    es: Acecha en el suelo desnudo de campos y caminos, y suele atrapar saltamontes. El macho tiene una banda muy blanca cerca de la punta del abdomen.
+    de: Sie lauert auf kahlem Boden an Feldern und Wegen und fängt oft Heuschrecken. Das Männchen hat eine leuchtend weiße Binde vor der Hinterleibsspitze.
   look: grey-brown robber fly with paired dark abdominal blocks and a pale band near the tip

@@ -105,7 +105,13 @@ Poecilanthrax lucifer:
   size: [10, 16]
   colours: [brown, orange, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, fields]
   danger: harmless
+  behaviour:
+    en: This bee fly with smoky wings sips from daisies in late summer and autumn. Its larvae grow inside caterpillars such as armyworms.
+    fr: Ce bombyle aux ailes enfumées butine les marguerites en fin d'été et en automne. Ses larves grandissent dans des chenilles de noctuelles.
+    es: Esta mosca abeja de alas ahumadas liba en margaritas a finales del verano y en otoño. Sus larvas crecen dentro de orugas como el gusano cogollero.
+    de: Dieser Wollschweber mit rauchigen Flügeln saugt im Spätsommer und Herbst an Korbblüten. Seine Larven wachsen in Raupen von Eulenfaltern.
   look: bee fly with orange and black banded abdomen and smoky brown wings held swept back
 
 Poecilanthrax tegminipennis:

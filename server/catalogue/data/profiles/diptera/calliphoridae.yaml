@@ -71,7 +71,13 @@ Chrysomya megacephala:
   size: [8, 11]
   colours: [green, blue, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [towns, houses]
   danger: mild
+  behaviour:
+    en: This blue-green fly with big red eyes swarms around fish markets and rubbish in warm countries. In Taiwan, mango growers breed it to pollinate their trees.
+    fr: Cette mouche bleu-vert aux gros yeux rouges pullule sur les marchés aux poissons et les ordures des pays chauds. À Taïwan, on l'élève pour polliniser les manguiers.
+    es: Esta mosca verde azulada de grandes ojos rojos abunda en pescaderías y basureros de países cálidos. En Taiwán la crían para polinizar los mangos.
+    de: Diese blaugrüne Fliege mit großen roten Augen umschwärmt in warmen Ländern Fischmärkte und Abfall. In Taiwan züchtet man sie, damit sie Mangobäume bestäubt.
   look: stout metallic blue-green fly with very large bright red eyes and orange cheeks
 
 Chrysomya rufifacies:

@@ -192,12 +192,19 @@ Aedes vexans:
   size: [4, 7]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [marshes, meadows]
+  rarity: 1
   danger: caution
   dangerNote:
     en: Its bites are very itchy and only rarely pass on illness. Cover your skin, and tell an adult if you feel ill afterwards.
     fr: Ses piqûres grattent beaucoup, mais transmettent rarement des maladies. Couvre ta peau et préviens un adulte si tu te sens malade ensuite.
     es: Sus picaduras dan mucha comezón y rara vez transmiten enfermedades. Cúbrete la piel y avisa a un adulto si luego te sientes mal.
     de: Ihre Stiche jucken stark, übertragen aber nur selten Krankheiten. Bedecke deine Haut und sag Bescheid, wenn du dich danach krank fühlst.
+  behaviour:
+    en: Its eggs can wait for years on dry ground until a river floods. Then huge numbers hatch together and fly many kilometres to find blood.
+    fr: Ses œufs peuvent attendre des années sur le sol sec qu'une rivière déborde. Ils éclosent alors en masse, et les moustiques font des kilomètres pour trouver du sang.
+    es: Sus huevos pueden esperar años en suelo seco hasta que un río se desborda. Entonces nacen en masa y vuelan muchos kilómetros en busca de sangre.
+    de: Ihre Eier können jahrelang auf trockenem Boden auf ein Hochwasser warten. Dann schlüpfen riesige Mengen zugleich und fliegen auf Blutsuche viele Kilometer weit.
   look: brown mosquito with narrow pale leg rings and notched pale bands on the abdomen
 
 Aedes vigilax:
@@ -415,7 +422,13 @@ Psorophora ciliata:
   size: [7, 12]
   colours: [brown, yellow, black]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [marshes, pastures]
   danger: caution
+  behaviour:
+    en: This giant mosquito with shaggy legs appears after heavy rain has flooded the fields. Its larvae eat the larvae of other mosquitoes.
+    fr: Ce moustique géant aux pattes hirsutes apparaît quand de fortes pluies ont inondé les champs. Ses larves mangent celles des autres moustiques.
+    es: Este mosquito gigante de patas peludas aparece cuando las lluvias fuertes inundan los campos. Sus larvas se comen a las de otros mosquitos.
+    de: Diese Riesenmücke mit zottigen Beinen erscheint, wenn Starkregen die Felder überflutet hat. Ihre Larven fressen die Larven anderer Stechmücken.
   look: very large yellowish-brown mosquito with shaggy banded legs and a golden thorax stripe
 
 Psorophora columbiae:

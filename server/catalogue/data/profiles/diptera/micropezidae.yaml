@@ -34,7 +34,13 @@ Rainieria antennaepes:
   size: [8, 12]
   colours: [black, brown, white]
   regions: [eastern-north-america]
+  habitats: [woods, gardens]
   danger: harmless
+  behaviour:
+    en: It struts over leaves waving its white-tipped front legs. They look like the antennae of a small wasp, which is what its name refers to.
+    fr: Elle se promène sur les feuilles en agitant ses pattes avant à bout blanc. On dirait les antennes d'une petite guêpe, d'où son nom.
+    es: Se pasea por las hojas agitando sus patas delanteras de punta blanca. Parecen las antenas de una avispita, y de ahí viene su nombre.
+    de: Sie stolziert über Blätter und schwenkt ihre Vorderbeine mit den weißen Spitzen. Sie wirken wie die Fühler einer Schlupfwespe, daher ihr Name.
   look: slender dark stilt-legged fly with banded legs, waving white-tipped front feet
 
 Taeniaptera trivittata:

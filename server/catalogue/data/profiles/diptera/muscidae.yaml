@@ -59,7 +59,13 @@ Mesembrina meridiana:
   size: [9, 13]
   colours: [black, orange]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [pastures, hedges]
   danger: mild
+  behaviour:
+    en: This big black fly with orange wing bases basks on fences near cattle. The female lays just one large egg at a time, in a fresh cowpat.
+    fr: Cette grosse mouche noire, orange à la base des ailes, se chauffe sur les clôtures près des vaches. La femelle ne pond qu'un gros œuf à la fois, dans une bouse fraîche.
+    es: Esta gran mosca negra, con la base de las alas naranja, toma el sol en cercas junto al ganado. La hembra pone un solo huevo grande cada vez, en una boñiga fresca.
+    de: Diese große schwarze Fliege mit orangen Flügelwurzeln sonnt sich auf Zäunen bei Rindern. Das Weibchen legt immer nur ein großes Ei in einen frischen Kuhfladen.
   look: large glossy black fly with orange wing bases and golden cheeks
 
 Mesembrina mystacea:

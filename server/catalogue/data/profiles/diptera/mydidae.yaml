@@ -30,5 +30,11 @@ Mydas clavatus:
   size: [25, 32]
   colours: [black, orange]
   regions: [eastern-north-america]
+  habitats: [woods, meadows]
   danger: mild
+  behaviour:
+    en: This big black fly with an orange belt imitates a spider wasp, but has no sting. Its larvae hunt beetle grubs in rotting stumps.
+    fr: Cette grande mouche noire à ceinture orange imite un pompile, mais n'a pas de dard. Ses larves chassent des vers blancs dans les souches pourries.
+    es: Esta gran mosca negra con cinturón naranja imita a una avispa cazadora de arañas, pero no tiene aguijón. Sus larvas cazan larvas de escarabajo en tocones podridos.
+    de: Diese große schwarze Fliege mit orangem Gürtel ahmt eine Wegwespe nach, hat aber keinen Stachel. Ihre Larven jagen Engerlinge in morschen Stümpfen.
   look: very large velvet-black fly with one orange abdominal band, dark wings and clubbed antennae

@@ -25,7 +25,13 @@ Bittacomorpha clavipes:
   size: [12, 16]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [marshes, streams]
   danger: harmless
+  behaviour:
+    en: It drifts through shady swamps with its black and white legs spread like spokes. Its swollen, air-filled feet help it float on the breeze.
+    fr: Elle dérive dans les marais ombragés, ses pattes noires et blanches écartées comme des rayons. Ses pieds renflés, pleins d'air, l'aident à flotter dans la brise.
+    es: Flota por los pantanos sombríos con sus patas blancas y negras abiertas como radios. Sus pies hinchados, llenos de aire, la ayudan a dejarse llevar.
+    de: Sie schwebt durch schattige Sümpfe, die schwarz-weißen Beine wie Speichen gespreizt. Ihre verdickten, luftgefüllten Füße helfen ihr, im Wind zu treiben.
   look: delicate crane fly with long black and white banded legs and swollen feet
 
 Ptychoptera contaminata:

@@ -44,7 +44,13 @@ Exaireta spinigera:
   size: [11, 15]
   colours: [black]
   regions: [western-north-america, australia, new-zealand-pacific]
+  habitats: [gardens]
   danger: harmless
+  behaviour:
+    en: This slim black fly from Australia has dark wing tips and looks like a wasp. It hangs around compost bins, where its larvae eat the scraps.
+    fr: Cette fine mouche noire d'Australie a le bout des ailes sombre et ressemble à une guêpe. Elle rôde autour des composts, où ses larves mangent les déchets.
+    es: Esta mosca negra y delgada de Australia tiene las puntas de las alas oscuras y parece una avispa. Ronda el compost, donde sus larvas comen los restos.
+    de: Diese schlanke schwarze Fliege aus Australien hat dunkle Flügelspitzen und ähnelt einer Wespe. Sie hält sich am Kompost auf, wo ihre Larven die Abfälle fressen.
   look: slender glossy black fly with dark-tipped wings, white leg bands and spines behind the thorax
 
 Hermetia illucens:
@@ -99,7 +105,13 @@ Ptecticus trivittatus:
   size: [10, 14]
   colours: [yellow, green, brown]
   regions: [eastern-north-america]
+  habitats: [gardens, woods]
   danger: harmless
+  behaviour:
+    en: This yellowish fly with green eyes hovers over compost and rotting fruit. The males chase each other away from the best heaps.
+    fr: Cette mouche jaunâtre aux yeux verts vole au-dessus du compost et des fruits pourris. Les mâles se chassent les uns les autres des meilleurs tas.
+    es: Esta mosca amarillenta de ojos verdes revolotea sobre el compost y la fruta podrida. Los machos se echan unos a otros de los mejores montones.
+    de: Diese gelbliche Fliege mit grünen Augen schwirrt über Kompost und faulem Obst. Die Männchen vertreiben einander von den besten Haufen.
   look: slender yellowish fly with green eyes, faintly striped thorax and dark abdominal bars
 
 Sargus:

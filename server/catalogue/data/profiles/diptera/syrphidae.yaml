@@ -274,7 +274,13 @@ Eristalis flavipes:
   size: [13, 17]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, marshes]
   danger: harmless
+  behaviour:
+    en: While most drone flies copy honey bees, this furry one copies a bumblebee. Its larva lives in murky water and breathes through a long tail.
+    fr: La plupart des éristales imitent l'abeille, mais celui-ci, tout velu, imite le bourdon. Sa larve vit dans l'eau trouble et respire par une longue queue.
+    es: Casi todas sus parientes imitan a la abeja, pero esta, muy peluda, imita a un abejorro. Su larva vive en agua turbia y respira por una larga cola.
+    de: Die meisten Mistbienen ahmen Honigbienen nach, diese pelzige aber eine Hummel. Ihre Larve lebt in trübem Wasser und atmet durch einen langen Schwanz.
   look: furry bumblebee-like fly with yellow thorax, black abdomen and orange hind feet
 
 Eristalis hirta:
@@ -519,7 +525,13 @@ Melangyna novaezelandiae:
   size: [9, 12]
   colours: [black, yellow]
   regions: [new-zealand-pacific]
+  habitats: [gardens, fields]
   danger: harmless
+  behaviour:
+    en: This dark hoverfly lives only in New Zealand, where it pollinates many flowers and crops. Its larvae eat aphids and small caterpillars.
+    fr: Ce syrphe sombre ne vit qu'en Nouvelle-Zélande, où il pollinise bien des fleurs et des cultures. Ses larves mangent des pucerons et de petites chenilles.
+    es: Este sírfido oscuro solo vive en Nueva Zelanda, donde poliniza muchas flores y cultivos. Sus larvas comen pulgones y orugas pequeñas.
+    de: Diese dunkle Schwebfliege lebt nur in Neuseeland, wo sie viele Blumen und Nutzpflanzen bestäubt. Ihre Larven fressen Blattläuse und kleine Raupen.
   look: dark hoverfly with red-brown eyes and three pairs of narrow pale yellow bars
 
 Melanostoma:
@@ -650,7 +662,13 @@ Paragus haemorrhous:
   size: [4, 6]
   colours: [black, red]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: harmless
+  behaviour:
+    en: One of the tiniest hoverflies, it weaves low among grass stems in dry, sunny places. The end of its black body is often red.
+    fr: C'est l'un des plus petits syrphes ; il se faufile entre les herbes des lieux secs et ensoleillés. Le bout de son corps noir est souvent rouge.
+    es: Es uno de los sírfidos más pequeños y vuela bajo entre la hierba de lugares secos y soleados. La punta de su cuerpo negro suele ser roja.
+    de: Sie ist eine der kleinsten Schwebfliegen und fliegt an trockenen, sonnigen Stellen tief zwischen Halmen. Das Ende ihres schwarzen Körpers ist oft rot.
   look: tiny dark hoverfly with a pale face and often a red-tipped abdomen
 
 Parhelophilus:
@@ -706,7 +724,13 @@ Scaeva affinis:
   size: [11, 15]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: harmless
+  behaviour:
+    en: This big hoverfly has three pairs of white curves on its black back. It was long taken for its European twin, and its green larva eats hundreds of aphids.
+    fr: Ce grand syrphe a trois paires de virgules blanches sur son dos noir. On l'a longtemps pris pour son jumeau européen, et sa larve verte mange des centaines de pucerons.
+    es: Este gran sírfido tiene tres pares de curvas blancas en su dorso negro. Mucho tiempo se confundió con su gemelo europeo, y su larva verde come cientos de pulgones.
+    de: Diese große Schwebfliege hat drei Paar weiße Bögen auf schwarzem Grund. Lange hielt man sie für ihren europäischen Zwilling, und ihre grüne Larve frisst Hunderte Blattläuse.
   look: large black hoverfly with three pairs of curved white bars and a swollen forehead
 
 Scaeva pyrastri:
@@ -804,7 +828,13 @@ Spilomyia longicornis:
   size: [12, 16]
   colours: [yellow, black]
   regions: [eastern-north-america, central-america]
+  habitats: [woods, meadows]
   danger: harmless
+  behaviour:
+    en: It copies a yellowjacket so well that it waves its dark front legs like wasp antennae. Its larvae live in water-filled holes in trees.
+    fr: Il imite si bien une guêpe qu'il agite ses pattes avant sombres comme des antennes. Ses larves vivent dans les creux d'arbres remplis d'eau.
+    es: Imita tan bien a una avispa que agita sus patas delanteras oscuras como si fueran antenas. Sus larvas viven en huecos de árboles llenos de agua.
+    de: Sie ahmt eine Wespe so gut nach, dass sie ihre dunklen Vorderbeine wie Fühler schwenkt. Ihre Larven leben in wassergefüllten Baumhöhlen.
   look: yellowjacket-like fly with blotch-patterned eyes, yellow V on the thorax and dark wing fronts
 
 Spilomyia sayi:
@@ -897,7 +927,13 @@ Toxomerus occidentalis:
   size: [6, 8]
   colours: [yellow, black]
   regions: [western-north-america]
+  habitats: [meadows, gardens]
   danger: harmless
+  behaviour:
+    en: This tiny hoverfly of America's west coast has a pattern like fine pen strokes on its back. It visits low flowers, and its larvae eat aphids.
+    fr: Ce minuscule syrphe de la côte ouest américaine a sur le dos un dessin fin comme tracé à la plume. Il visite les fleurs basses, et ses larves mangent des pucerons.
+    es: Este sírfido diminuto de la costa oeste de Norteamérica lleva un dibujo como hecho a pluma. Visita flores bajas, y sus larvas comen pulgones.
+    de: Diese winzige Schwebfliege der amerikanischen Westküste trägt ein Muster wie feine Federstriche. Sie besucht niedrige Blüten, ihre Larven fressen Blattläuse.
   look: small slim hoverfly with paired yellow abdominal marks split by a dark-edged central line
 
 Toxomerus politus:
@@ -932,7 +968,13 @@ Volucella bombylans:
   size: [12, 16]
   colours: [black, yellow, white]
   regions: [europe, northern-asia]
+  habitats: [meadows, woods]
   danger: harmless
+  behaviour:
+    en: It comes in a red-tailed and a white-tailed form, each copying a different bumblebee. The female slips into bumblebee nests, where her larvae eat the rubbish.
+    fr: Elle existe en deux formes, à bout rouge ou blanc, qui imitent chacune un bourdon différent. La femelle se glisse dans les nids de bourdons, où ses larves mangent les déchets.
+    es: Tiene una forma de cola roja y otra de cola blanca, y cada una imita a un abejorro distinto. La hembra se cuela en nidos de abejorros, donde sus larvas comen los desechos.
+    de: Es gibt sie mit rotem und mit weißem Hinterende, jede Form ahmt eine andere Hummel nach. Das Weibchen schlüpft in Hummelnester, wo die Larven den Abfall fressen.
   look: furry bumblebee-like fly with feathery antennae, dark wing cloud and a white or red tail
 
 Volucella inanis:
@@ -940,7 +982,13 @@ Volucella inanis:
     de: Gebänderte Waldschwebfliege
   colours: [yellow, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, woods]
   danger: harmless
+  behaviour:
+    en: The female lays her eggs in the nests of wasps and hornets. Her flat larvae squeeze into the cells and feed on the wasp grubs.
+    fr: La femelle pond dans les nids de guêpes et de frelons. Ses larves plates se glissent dans les alvéoles et se nourrissent des larves de guêpes.
+    es: La hembra pone sus huevos en nidos de avispas y avispones. Sus larvas planas se meten en las celdas y se alimentan de las larvas de avispa.
+    de: Das Weibchen legt seine Eier in die Nester von Wespen und Hornissen. Die flachen Larven zwängen sich in die Zellen und fressen an der Wespenbrut.
   look: large wasp-like fly with yellow abdomen crossed by black bands and a dull dark thorax
 
 Volucella inflata:

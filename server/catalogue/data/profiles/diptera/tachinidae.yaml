@@ -71,7 +71,13 @@ Hystricia abrupta:
   size: [10, 14]
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, woods]
   danger: harmless
+  behaviour:
+    en: Its round orange-red abdomen bristles with black spines. It sips from late summer flowers, and its larvae grow inside tiger moth caterpillars.
+    fr: Son abdomen rond, rouge orangé, est hérissé d'épines noires. Elle butine les fleurs de fin d'été, et ses larves grandissent dans des chenilles d'écailles.
+    es: Su abdomen redondo, rojo anaranjado, está erizado de cerdas negras. Liba en flores de finales del verano, y sus larvas crecen dentro de orugas peludas.
+    de: Ihr runder, orangeroter Hinterleib starrt vor schwarzen Borsten. Sie saugt an Spätsommerblüten, und ihre Larven wachsen in Raupen von Bärenspinnern.
   look: stout fly with a round orange-red abdomen covered in long black spines
 
 Istocheta aldrichi:
@@ -174,7 +180,13 @@ Trigonospila brevifacies:
   size: [5, 8]
   colours: [black, white]
   regions: [australia, new-zealand-pacific]
+  habitats: [orchards, gardens]
   danger: harmless
+  behaviour:
+    en: This zebra-striped Australian fly lays its eggs on leaf-rolling caterpillars. It was taken to New Zealand to protect apple orchards.
+    fr: Cette mouche australienne zébrée pond sur les chenilles qui enroulent les feuilles. On l'a introduite en Nouvelle-Zélande pour protéger les pommiers.
+    es: Esta mosca australiana, rayada como una cebra, pone sus huevos en orugas enrolladoras de hojas. Se llevó a Nueva Zelanda para proteger los manzanos.
+    de: Diese zebragestreifte australische Fliege legt ihre Eier auf Wicklerraupen. Sie wurde nach Neuseeland gebracht, um Apfelplantagen zu schützen.
   look: small slender fly with bold black and whitish bands across thorax and abdomen
 
 Voria ruralis:

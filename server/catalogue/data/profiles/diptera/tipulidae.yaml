@@ -80,7 +80,13 @@ Tipula abdominalis:
   size: [25, 40]
   colours: [grey, brown, orange]
   regions: [eastern-north-america]
+  habitats: [streams, woods]
   danger: harmless
+  behaviour:
+    en: This very large crane fly has velvety black spots on its grey thorax. Its plump larvae live in woodland streams and shred sunken leaves.
+    fr: Cette très grande tipule a des taches noir velours sur son thorax gris. Ses larves dodues vivent dans les ruisseaux des bois et déchiquettent les feuilles noyées.
+    es: Esta típula enorme tiene manchas negras aterciopeladas en el tórax gris. Sus larvas rollizas viven en arroyos de bosque y trituran hojas hundidas.
+    de: Diese sehr große Schnake hat samtschwarze Flecken auf der grauen Brust. Ihre dicken Larven leben in Waldbächen und zerkleinern versunkenes Laub.
   look: very large crane fly with black-spotted grey thorax, orange-striped abdomen and blotched wings
 
 Tipula furca:

@@ -48,5 +48,11 @@ Hexagenia limbata:
   size: [16, 30]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, streams]
   danger: harmless
+  behaviour:
+    en: Its young live in U-shaped burrows in the mud of lakes and rivers. The adults rise in swarms so big that they show on weather radar.
+    fr: Ses larves vivent dans des terriers en U, dans la vase des lacs et des rivières. Les adultes s'envolent en nuées si grandes que les radars météo les voient.
+    es: Sus crías viven en túneles en forma de U en el lodo de lagos y ríos. Los adultos salen en enjambres tan grandes que aparecen en el radar del tiempo.
+    de: Ihre Larven leben in U-förmigen Röhren im Schlamm von Seen und Flüssen. Die Fliegen steigen in so großen Schwärmen auf, dass das Wetterradar sie zeigt.
   look: large yellow and brown mayfly with upright wings and two very long tails

@@ -26,7 +26,13 @@ Acanalonia bivittata:
   size: [6, 9]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, hedges]
   danger: harmless
+  behaviour:
+    en: It looks like a tiny green leaf with two brown stripes along the top, though a few are pink. Its young wear a tuft of white wax.
+    fr: On dirait une minuscule feuille verte à deux rayures brunes, mais quelques-unes sont roses. Ses jeunes portent une touffe de cire blanche.
+    es: Parece una hojita verde con dos rayas pardas por arriba, aunque algunas son rosas. Sus crías llevan un penacho de cera blanca.
+    de: Sie sieht aus wie ein grünes Blättchen mit zwei braunen Rückenstreifen, manche sind aber rosa. Ihre Jungen tragen ein Büschel aus weißem Wachs.
   look: small green or pink leaf-like planthopper with two brown stripes along its back
   forms:
     green form: small green leaf-like planthopper with a brown stripe along the top of each side

@@ -52,7 +52,13 @@ Elasmostethus cruciatus:
   size: [8, 12]
   colours: [green, red]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: mild
+  behaviour:
+    en: A reddish X crosses its yellow-green back. It sucks the leaves and catkins of alders in North America's damp woods.
+    fr: Un X rougeâtre barre son dos vert-jaune. Elle pique les feuilles et les chatons des aulnes dans les bois humides d'Amérique du Nord.
+    es: Una X rojiza cruza su dorso verde amarillento. Chupa hojas y amentos de alisos en los bosques húmedos de Norteamérica.
+    de: Ein rötliches X kreuzt ihren gelbgrünen Rücken. Sie saugt in Nordamerikas feuchten Wäldern an Blättern und Kätzchen von Erlen.
   look: yellow-green shield bug with a reddish X across its back
 
 Elasmostethus interstinctus:
@@ -61,7 +67,13 @@ Elasmostethus interstinctus:
   size: [8, 12]
   colours: [green, red]
   regions: [western-north-america, europe, northern-asia]
+  habitats: [woods]
   danger: mild
+  behaviour:
+    en: This green and red bug feeds on birch catkins. Unlike the parent bug on the same tree, the mother does not stay to guard her eggs.
+    fr: Cette punaise verte et rouge se nourrit des chatons du bouleau. Contrairement à la punaise grise du même arbre, la mère ne garde pas ses œufs.
+    es: Esta chinche verde y roja se alimenta de amentos de abedul. A diferencia de otra chinche del mismo árbol, la madre no se queda a cuidar sus huevos.
+    de: Diese grün-rote Wanze saugt an Birkenkätzchen. Anders als die Brutwanze auf demselben Baum bewacht die Mutter ihre Eier nicht.
   look: glossy yellow-green shield bug with red wing markings and blunt shoulders
 
 Elasmucha:

@@ -50,7 +50,13 @@ Hyalymenus tarsatus:
   size: [12, 17]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [scrub, gardens]
   danger: mild
+  behaviour:
+    en: The male has thick, spiny, bowed hind legs. The young look and move just like ants, and feed on seeds as the adults do.
+    fr: Le mâle a des pattes arrière épaisses, épineuses et arquées. Les jeunes ont l'allure et la démarche des fourmis, et piquent des graines comme les adultes.
+    es: El macho tiene las patas traseras gruesas, espinosas y arqueadas. Las crías parecen hormigas y se mueven como ellas, y chupan semillas como los adultos.
+    de: Das Männchen hat dicke, dornige, krumme Hinterbeine. Die Jungen sehen aus und laufen wie Ameisen und saugen wie die Erwachsenen an Samen.
   look: slender reddish-brown bug with spined shoulders and thick bowed hind legs
   larvaLook: dark ant-like nymph with a narrow waist, long antennae and a beak
 
@@ -74,6 +80,12 @@ Riptortus pedestris:
   size: [14, 17]
   colours: [brown]
   regions: [northern-asia, southern-asia]
+  habitats: [fields, meadows]
   danger: mild
+  behaviour:
+    en: It sucks the pods of soya beans in East Asia. Its ant-like young pick up helpful bacteria from the soil and keep them in their gut.
+    fr: Elle pique les gousses de soja en Asie de l'Est. Ses jeunes, pareils à des fourmis, prennent dans le sol des bactéries utiles qu'ils gardent dans leur intestin.
+    es: Chupa las vainas de la soja en Asia oriental. Sus crías, parecidas a hormigas, toman del suelo bacterias útiles y las guardan en el intestino.
+    de: Sie saugt in Ostasien an Sojahülsen. Ihre ameisenähnlichen Jungen nehmen aus dem Boden nützliche Bakterien auf und behalten sie im Darm.
   look: slim brown narrow-waisted bug with pointed shoulders and thick spiny hind thighs
   larvaLook: dark brown ant-like nymph with long legs on a bean plant

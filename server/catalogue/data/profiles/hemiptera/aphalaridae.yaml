@@ -31,7 +31,13 @@ Glycaspis brimblecombei:
   size: [3, 5]
   colours: [green, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
+  habitats: [towns, woods]
   danger: harmless
+  behaviour:
+    en: Each youngster builds a little white cone of sugar on a eucalyptus leaf and lives under it. It has spread from Australia to most places where red gums are planted.
+    fr: Chaque jeune bâtit un petit cône de sucre blanc sur une feuille d'eucalyptus et vit dessous. Parti d'Australie, il a suivi les gommiers rouges presque partout.
+    es: Cada cría construye un conito blanco de azúcar en una hoja de eucalipto y vive debajo. Desde Australia ha llegado a casi todos los lugares con eucalipto rojo.
+    de: Jedes Jungtier baut auf einem Eukalyptusblatt ein weißes Zuckerhütchen und lebt darunter. Von Australien aus folgte er dem Roten Eukalyptus fast überallhin.
   look: small white sugary cones on eucalyptus leaves, or a slim pale green psyllid
 
 Pachypsylla:

@@ -214,7 +214,13 @@ Melaphis rhois:
   size: [1, 2]
   colours: [green, red]
   regions: [western-north-america, eastern-north-america]
+  habitats: [hedges, scrub]
   danger: harmless
+  behaviour:
+    en: It makes sumac leaves grow hollow pouches, like small red tomatoes, full of aphids. In autumn their winged young fly off to live on moss.
+    fr: Il fait pousser sur les feuilles de sumac des poches creuses, comme de petites tomates, pleines de pucerons. En automne, les ailés partent vivre sur la mousse.
+    es: Hace que las hojas del zumaque formen bolsas huecas, como tomatitos, llenas de pulgones. En otoño, los alados se van a vivir al musgo.
+    de: Sie lässt an Sumachblättern hohle Beutel wachsen, wie kleine Tomaten voller Läuse. Im Herbst fliegen die Geflügelten fort und leben auf Moos.
   look: swollen pale green and red pouch-like galls hanging under sumac leaves
 
 Myzus cerasi:
@@ -270,5 +276,11 @@ Tuberolachnus salignus:
   size: [4, 6]
   colours: [grey, brown, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [streams, woods]
   danger: harmless
+  behaviour:
+    en: This giant aphid has a bump like a shark's fin on its back, and crowds on willow twigs. No male has ever been found.
+    fr: Ce puceron géant a sur le dos une bosse en aileron de requin et se presse sur les rameaux de saule. On n'a jamais trouvé de mâle.
+    es: Este pulgón gigante tiene en el dorso un bulto como una aleta de tiburón y se apiña en ramas de sauce. Nunca se ha encontrado un macho.
+    de: Diese Riesenblattlaus hat einen Höcker wie eine Haiflosse und drängt sich auf Weidenzweigen. Ein Männchen hat man noch nie gefunden.
   look: large grey-brown black-dotted aphid with a shark-fin spike on its back, on willow

@@ -43,7 +43,13 @@ Lethocerus americanus:
   size: [47, 60]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [ponds, marshes]
   danger: caution
+  behaviour:
+    en: It lurks in North American ponds and seizes tadpoles and small fish. The male guards the eggs on a stem above the water, and at night adults fly to bright lights.
+    fr: Elle guette dans les étangs d'Amérique du Nord et saisit têtards et petits poissons. Le mâle garde les œufs sur une tige hors de l'eau, et la nuit les adultes volent vers les lampes.
+    es: Acecha en los estanques de Norteamérica y atrapa renacuajos y pececillos. El macho cuida los huevos en un tallo sobre el agua, y de noche los adultos vuelan a las luces.
+    de: Sie lauert in Nordamerikas Teichen und packt Kaulquappen und kleine Fische. Das Männchen bewacht die Eier an einem Halm über dem Wasser, und nachts fliegt sie ans Licht.
   look: huge flat brown oval water bug with hooked front legs and flattened hind legs
 
 Lethocerus medius:

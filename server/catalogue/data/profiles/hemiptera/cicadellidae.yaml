@@ -59,7 +59,13 @@ Colladonus clitellarius:
   size: [5, 6]
   colours: [brown, yellow]
   regions: [eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
+  behaviour:
+    en: This small dark leafhopper wears a bright yellow saddle on its back. It sucks sap from willows and many other trees and shrubs.
+    fr: Cette petite cicadelle sombre porte une selle jaune vif sur le dos. Elle suce la sève des saules et de bien d'autres arbres et arbustes.
+    es: Esta chicharrita oscura lleva en el dorso una silla de montar amarilla. Chupa savia de sauces y de muchos otros árboles y arbustos.
+    de: Diese kleine dunkle Zikade trägt einen leuchtend gelben Sattel. Sie saugt an Weiden und vielen anderen Bäumen und Sträuchern.
   look: dark brown leafhopper with a bright yellow oval saddle and yellow collar
 
 Cuerna:
@@ -70,7 +76,13 @@ Cuerna costalis:
   size: [7, 9]
   colours: [red, black, white]
   regions: [eastern-north-america]
+  habitats: [meadows, fields]
   danger: harmless
+  behaviour:
+    en: This red and black leafhopper has a pale line along each side. It lives low among grasses and weeds, and spends the winter as an adult.
+    fr: Cette cicadelle rouge et noire a une ligne claire sur chaque flanc. Elle vit près du sol dans les herbes et passe l'hiver à l'état adulte.
+    es: Esta chicharrita roja y negra tiene una línea clara a cada lado. Vive cerca del suelo entre hierbas y pasa el invierno como adulto.
+    de: Diese rot-schwarze Zikade hat an jeder Seite eine helle Linie. Sie lebt tief zwischen Gräsern und Kräutern und überwintert als erwachsenes Tier.
   look: dark red and black striped leafhopper with a white line along its side
 
 Draeculacephala:
@@ -140,7 +152,13 @@ Graphocephala atropunctata:
   size: [6, 7]
   colours: [blue, green, yellow]
   regions: [western-north-america, central-america]
+  habitats: [streams, gardens, orchards]
   danger: harmless
+  behaviour:
+    en: It lives on lush plants along California's streams. In spring it moves into vineyards, where it can spread a disease that kills the vines.
+    fr: Elle vit sur les plantes au bord des ruisseaux de Californie. Au printemps, elle gagne les vignobles, où elle peut transmettre une maladie mortelle pour la vigne.
+    es: Vive en las plantas de las orillas de los arroyos de California. En primavera pasa a los viñedos, donde puede transmitir una enfermedad que mata las vides.
+    de: Sie lebt auf üppigen Pflanzen an Kaliforniens Bächen. Im Frühling zieht sie in Weinberge, wo sie eine für Reben tödliche Krankheit verbreiten kann.
   look: blue-green leafhopper with black spots on a yellowish head and thorax
 
 Graphocephala coccinea:
@@ -163,7 +181,13 @@ Graphocephala fennahi:
   size: [8, 10]
   colours: [green, red, yellow]
   regions: [western-north-america, eastern-north-america, europe]
+  habitats: [gardens]
   danger: harmless
+  behaviour:
+    en: This green leafhopper with red stripes came to Europe from America with rhododendrons. It basks on their leaves and lays its eggs in the flower buds.
+    fr: Cette cicadelle verte rayée de rouge est venue d'Amérique en Europe avec les rhododendrons. Elle se chauffe sur leurs feuilles et pond dans les boutons.
+    es: Esta chicharrita verde con rayas rojas llegó de América a Europa con los rododendros. Toma el sol en sus hojas y pone los huevos en los capullos.
+    de: Diese grüne Zikade mit roten Streifen kam mit Rhododendren aus Amerika nach Europa. Sie sonnt sich auf den Blättern und legt ihre Eier in die Knospen.
   look: green leafhopper with thin red stripes and a yellow head on rhododendron
 
 Graphocephala versuta:
@@ -284,7 +308,13 @@ Orientus ishidae:
   size: [4.5, 6.5]
   colours: [brown, orange, white]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [gardens, woods, orchards]
   danger: harmless
+  behaviour:
+    en: Its wings are patterned like a fine mosaic. It came from East Asia and now lives on hazel, apple and other trees in Europe and North America.
+    fr: Ses ailes sont ornées comme une fine mosaïque. Venue d'Asie de l'Est, elle vit sur les noisetiers, les pommiers et d'autres arbres d'Europe et d'Amérique du Nord.
+    es: Sus alas parecen un fino mosaico. Vino de Asia oriental y hoy vive en avellanos, manzanos y otros árboles de Europa y Norteamérica.
+    de: Ihre Flügel sind gemustert wie ein feines Mosaik. Sie kam aus Ostasien und lebt heute auf Hasel, Apfel und anderen Bäumen in Europa und Nordamerika.
   look: small leafhopper with a mosaic of dark lines, orange and milky patches
 
 Paraulacizes irrorata:
@@ -330,7 +360,13 @@ Tylozygus bifidus:
   size: [5, 6]
   colours: [green, black]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows]
   danger: harmless
+  behaviour:
+    en: This small green leafhopper has dark lines along its wings and black and white bands on its head. It sucks sap low down in damp, grassy places.
+    fr: Cette petite cicadelle verte a des lignes sombres sur les ailes et des bandes noires et blanches à l'avant. Elle suce la sève près du sol dans les herbes humides.
+    es: Esta chicharrita verde tiene líneas oscuras en las alas y bandas blancas y negras por delante. Chupa savia cerca del suelo en herbazales húmedos.
+    de: Diese kleine grüne Zikade hat dunkle Linien auf den Flügeln und vorn schwarz-weiße Binden. Sie saugt bodennah an feuchten, grasigen Stellen.
   look: small green leafhopper with black wing veins and black crossbands on the thorax
 
 Tylozygus geometricus:

@@ -41,7 +41,13 @@ Amphipsalta zelandica:
   size: [20, 28]
   colours: [green, black]
   regions: [new-zealand-pacific]
+  habitats: [woods, gardens]
   danger: harmless
+  behaviour:
+    en: New Zealand's biggest cicada sings in deafening choruses in late summer. The males add clicks by clapping their wings against the branch.
+    fr: La plus grande cigale de Nouvelle-Zélande chante en chœurs assourdissants en fin d'été. Les mâles ajoutent des claquements en frappant la branche de leurs ailes.
+    es: La mayor cigarra de Nueva Zelanda canta en coros ensordecedores a finales del verano. Los machos añaden chasquidos golpeando la rama con las alas.
+    de: Neuseelands größte Zikade singt im Spätsommer in ohrenbetäubenden Chören. Die Männchen klicken dazu, indem sie mit den Flügeln auf den Ast schlagen.
   look: green and black patterned cicada with long clear wings
 
 Arunta perulata:
@@ -92,7 +98,13 @@ Cyclochila australasiae:
   size: [35, 45]
   colours: [green, yellow]
   regions: [australia]
+  habitats: [woods, gardens]
   danger: harmless
+  behaviour:
+    en: 'It is one of the loudest insects in the world. Australian children have names for its colours: green grocer, yellow Monday and the rare blue moon.'
+    fr: 'C''est l''un des insectes les plus bruyants du monde. Les enfants australiens donnent un surnom à chacune de ses couleurs : verte, jaune ou, rarement, bleue.'
+    es: 'Es uno de los insectos más ruidosos del mundo. Los niños australianos tienen un apodo para cada uno de sus colores: verde, amarillo y el raro azul.'
+    de: 'Sie ist eines der lautesten Insekten der Welt. Australische Kinder haben für jede ihrer Farben einen Spitznamen: für Grün, Gelb und das seltene Blau.'
   look: large leaf-green or yellow cicada with clear green-veined wings
 
 Cystosoma saundersii:
@@ -115,7 +127,13 @@ Graptopsaltria nigrofuscata:
   size: [32, 40]
   colours: [brown, black]
   regions: [northern-asia]
+  habitats: [towns, woods]
   danger: harmless
+  behaviour:
+    en: Unlike most cicadas, it has brown wings that you cannot see through. In Japan it is called the oil cicada, and its song sounds like sizzling oil.
+    fr: Contrairement à la plupart des cigales, elle a des ailes brunes et opaques. Au Japon, on l'appelle cigale de l'huile, et son chant évoque une friture.
+    es: A diferencia de casi todas las cigarras, tiene alas pardas y opacas. En Japón la llaman cigarra del aceite, y su canto suena a fritura.
+    de: Anders als die meisten Zikaden hat sie braune, undurchsichtige Flügel. In Japan heißt sie Ölzikade, und ihr Gesang klingt wie brutzelndes Öl.
   look: dark cicada with opaque mottled brown wings
 
 Hadoa:
@@ -211,14 +229,26 @@ Megatibicen auletes:
   size: [38, 45]
   colours: [brown, green, grey]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: harmless
+  behaviour:
+    en: The biggest cicada of eastern North America lives in oak woods on sandy soil. The males sing for only a short while, around sunset.
+    fr: La plus grande cigale de l'est de l'Amérique du Nord vit dans les chênaies sur sol sableux. Les mâles ne chantent qu'un court moment, au coucher du soleil.
+    es: La mayor cigarra del este de Norteamérica vive en robledales de suelo arenoso. Los machos solo cantan un rato, hacia la puesta del sol.
+    de: Die größte Zikade im Osten Nordamerikas lebt in Eichenwäldern auf Sandboden. Die Männchen singen nur kurze Zeit, um den Sonnenuntergang.
   look: very large olive and brown cicada dusted with greyish-white powder
 
 Megatibicen dealbatus:
   size: [33, 40]
   colours: [brown, white, green]
   regions: [western-north-america, eastern-north-america]
+  habitats: [streams, towns]
   danger: harmless
+  behaviour:
+    en: White wax makes it look dusted with flour. It sings from cottonwoods along the rivers and streets of the Great Plains.
+    fr: Une cire blanche lui donne l'air saupoudrée de farine. Elle chante dans les peupliers, le long des rivières et des rues des Grandes Plaines.
+    es: Una cera blanca la hace parecer enharinada. Canta en los álamos de los ríos y las calles de las Grandes Llanuras.
+    de: Weißes Wachs lässt sie wie mit Mehl bestäubt aussehen. Sie singt in den Pappeln an Flüssen und Straßen der Great Plains.
   look: large tan or greenish cicada heavily marked with chalky white
 
 Megatibicen dorsatus:
@@ -288,7 +318,13 @@ Neotibicen lyricen:
   size: [30, 35]
   colours: [black, brown]
   regions: [eastern-north-america]
+  habitats: [woods, towns]
   danger: harmless
+  behaviour:
+    en: This dark cicada has a black collar and chestnut patches on its back. Its song is a long, even buzz from the treetops, without its relatives' pulsing.
+    fr: Cette cigale sombre a un col noir et des taches marron sur le dos. Son chant est un long bourdonnement régulier, sans les pulsations de ses cousines.
+    es: Esta cigarra oscura tiene un collar negro y manchas castañas en el dorso. Su canto es un zumbido largo y uniforme, sin los pulsos de sus parientes.
+    de: Diese dunkle Zikade hat einen schwarzen Kragen und kastanienbraune Rückenflecken. Ihr Lied ist ein langes, gleichmäßiges Surren ohne das Pulsieren ihrer Verwandten.
   look: dark cicada with a black collar and rusty brown thorax markings
 
 Neotibicen pruinosus:
@@ -357,7 +393,13 @@ Pacarina puella:
   size: [12, 16]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub]
   danger: harmless
+  behaviour:
+    en: This is one of North America's smallest cicadas. It sings from mesquite bushes in hot, dry country, where its grey-brown colours hide it.
+    fr: C'est l'une des plus petites cigales d'Amérique du Nord. Elle chante dans les mesquites des régions chaudes et sèches, cachée par ses tons gris-brun.
+    es: Es una de las cigarras más pequeñas de Norteamérica. Canta en los mezquites de tierras cálidas y secas, oculta por sus tonos pardos.
+    de: Sie ist eine der kleinsten Zikaden Nordamerikas. Sie singt in heißem, trockenem Land aus Mesquite-Büschen, in denen ihr Graubraun sie tarnt.
   look: tiny grey-brown cicada with a broad head and dark-spotted clear wings
 
 Platypedia:
@@ -389,7 +431,13 @@ Psaltoda plaga:
   size: [28, 38]
   colours: [black, brown]
   regions: [australia]
+  habitats: [woods, streams]
   danger: harmless
+  behaviour:
+    en: This dark cicada gathers in noisy crowds on she-oaks and gum trees near Australia's east coast. The males flex their abdomens to change the sound.
+    fr: Cette cigale sombre se rassemble en foules bruyantes sur les filaos et les eucalyptus de la côte est australienne. Les mâles plient l'abdomen pour moduler le son.
+    es: Esta cigarra oscura se reúne en grupos ruidosos en casuarinas y eucaliptos de la costa este de Australia. Los machos mueven el abdomen para variar el sonido.
+    de: Diese dunkle Zikade sammelt sich an Australiens Ostküste in lärmenden Scharen auf Kasuarinen und Eukalyptus. Die Männchen biegen den Hinterleib, um den Ton zu ändern.
   look: black cicada with brown or green markings and silver patches on its sides
 
 Quesada:

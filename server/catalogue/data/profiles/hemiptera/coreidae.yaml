@@ -34,7 +34,13 @@ Acanthocephala alata:
   size: [27, 35]
   colours: [brown]
   regions: [central-america, south-america]
+  habitats: [tropical-forests, scrub]
   danger: mild
+  behaviour:
+    en: This big tropical bug has shoulders that spread like small wings, and leaf-shaped flaps on its hind legs. It sucks sap from young shoots.
+    fr: Cette grosse punaise tropicale a des épaules étalées comme de petites ailes et des pattes arrière en forme de feuille. Elle suce la sève des jeunes pousses.
+    es: Esta gran chinche tropical tiene hombros abiertos como alitas y patas traseras en forma de hoja. Chupa savia de los brotes tiernos.
+    de: Diese große tropische Wanze hat Schultern wie kleine Flügel und blattförmige Lappen an den Hinterbeinen. Sie saugt an jungen Trieben.
   look: very large dark brown bug with wing-like shoulders and flared hind legs
 
 Acanthocephala declivis:
@@ -53,7 +59,13 @@ Acanthocephala femorata:
   size: [24, 28]
   colours: [brown]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: mild
+  behaviour:
+    en: The male has huge, spiked hind thighs. He uses them to squeeze rivals in fights for a place on a sunflower or other tall stem.
+    fr: Le mâle a d'énormes cuisses arrière épineuses. Il s'en sert pour serrer ses rivaux et garder sa place sur un tournesol ou une autre grande tige.
+    es: El macho tiene enormes muslos traseros con púas. Con ellos aprieta a sus rivales al pelear por un sitio en un girasol u otro tallo alto.
+    de: Das Männchen hat riesige, dornige Hinterschenkel. Damit quetscht es Rivalen im Kampf um einen Platz auf einer Sonnenblume oder einem anderen hohen Stängel.
   look: large brown bug with orange antennae and hugely swollen spiny hind thighs
   forms:
     male: large dark brown bug with hugely swollen curved spiny hind thighs and orange antennae
@@ -105,7 +117,13 @@ Anasa tristis:
   size: [13, 18]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [gardens, fields]
   danger: mild
+  behaviour:
+    en: It sucks squash and pumpkin plants until their leaves wilt. Look for its shiny bronze eggs in neat groups between the leaf veins.
+    fr: Elle pique les courges et les citrouilles jusqu'à faner leurs feuilles. Cherche ses œufs bronze et luisants, bien rangés entre les nervures.
+    es: Chupa las calabaceras hasta marchitar sus hojas. Busca sus huevos de color bronce, en grupos ordenados entre los nervios de la hoja.
+    de: Sie saugt an Kürbispflanzen, bis die Blätter welken. Such ihre bronzen glänzenden Eier in ordentlichen Gruppen zwischen den Blattadern.
   look: flat grey-brown oblong bug with orange-striped abdomen edges on squash
   larvaLook: pale powdery grey nymphs with black legs clustered on squash leaves
 
@@ -152,7 +170,13 @@ Chelinidea vittiger:
   size: [10, 15]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [deserts, dry-grassland]
   danger: mild
+  behaviour:
+    en: It spends its life on prickly pears and leaves round pale spots where it has fed. The female lays her eggs in a row along a spine.
+    fr: Elle passe sa vie sur les figuiers de Barbarie et laisse des ronds pâles là où elle a piqué. La femelle pond en rang le long d'une épine.
+    es: Pasa la vida en los nopales y deja manchas redondas y pálidas donde ha chupado. La hembra pone sus huevos en fila sobre una espina.
+    de: Sie verbringt ihr Leben auf Feigenkakteen und hinterlässt runde helle Saugflecken. Das Weibchen legt seine Eier in einer Reihe an einen Dorn.
   look: tan cactus bug with pale wing veins and a striped head, on prickly pear
 
 Chondrocera laticornis:
@@ -179,7 +203,13 @@ Euthochtha galeator:
   size: [13, 17]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [meadows, hedges]
   danger: mild
+  behaviour:
+    en: This dull brown bug lives on weeds and shrubs, and its eggs shine like gold. The male has a white flag on each side, behind his thick hind legs.
+    fr: Cette punaise brun terne vit sur les herbes et les arbustes, et ses œufs brillent comme de l'or. Le mâle a une marque blanche de chaque côté, près de ses grosses pattes arrière.
+    es: Esta chinche parda vive en hierbas y arbustos, y sus huevos brillan como el oro. El macho tiene una marca blanca a cada lado, junto a sus gruesas patas traseras.
+    de: Diese mattbraune Wanze lebt auf Kräutern und Sträuchern, und ihre Eier glänzen wie Gold. Das Männchen hat bei den dicken Hinterbeinen beiderseits einen weißen Fleck.
   look: dull brown broad bug with square shoulders and thick spiny hind thighs
 
 Gonocerus:
@@ -229,7 +259,13 @@ Hypselonotus punctiventris:
   size: [11, 15]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, scrub]
   danger: mild
+  behaviour:
+    en: Black dots speckle its pale sides and legs. It feeds openly on flower heads in Texas and Mexico, and has no leaf-like flaps on its legs.
+    fr: Des points noirs parsèment ses flancs et ses pattes clairs. Elle se nourrit à découvert sur les fleurs, au Texas et au Mexique, et n'a pas de pattes en feuille.
+    es: Unos puntos negros salpican sus costados y patas claros. Come a la vista sobre las flores en Texas y México, y no tiene patas en forma de hoja.
+    de: Schwarze Punkte sprenkeln ihre hellen Seiten und Beine. Sie saugt in Texas und Mexiko offen auf Blütenköpfen und hat keine blattförmigen Beinlappen.
   look: slim brown bug with a pale X, black-dotted white sides and speckled legs
 
 Leptoglossus:
@@ -239,7 +275,13 @@ Leptoglossus clypealis:
   size: [15, 20]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, orchards]
   danger: mild
+  behaviour:
+    en: A small spike sticks out from the tip of its head. It sucks juniper berries, and also the nuts of pistachio and almond orchards.
+    fr: Une petite pointe dépasse au bout de sa tête. Elle pique les baies de genévrier, mais aussi les pistaches et les amandes des vergers.
+    es: De la punta de su cabeza sale una pequeña espina. Chupa bayas de enebro, y también pistachos y almendras en los huertos.
+    de: Vorn an ihrem Kopf ragt ein kleiner Dorn hervor. Sie saugt an Wacholderbeeren und in Plantagen auch an Pistazien und Mandeln.
   look: brown leaf-footed bug with a bold pale zigzag and a spine on its nose
 
 Leptoglossus corculus:
@@ -359,13 +401,25 @@ Thasus gigas:
   size: [30, 42]
   colours: [black, orange, brown]
   regions: [central-america]
+  habitats: [scrub]
   danger: mild
+  behaviour:
+    en: This giant bug lives in groups on mesquite trees in central Mexico. Its brightly coloured young, called xamues, are a traditional food there.
+    fr: Cette punaise géante vit en groupe sur les mesquites du centre du Mexique. Ses jeunes aux couleurs vives, les xamues, y sont un mets traditionnel.
+    es: Esta chinche gigante vive en grupos en los mezquites del centro de México. Sus coloridas crías, los xamues, son allí un alimento tradicional.
+    de: Diese Riesenwanze lebt in Gruppen auf Mesquite-Bäumen in Zentralmexiko. Ihre bunten Jungen, Xamues genannt, sind dort eine traditionelle Speise.
   look: giant dark bug with yellow wing veins, orange-banded legs and antenna discs
 
 Thasus neocalifornicus:
   size: [28, 40]
   colours: [black, red, yellow]
   regions: [western-north-america, central-america]
+  habitats: [deserts, scrub]
   danger: mild
+  behaviour:
+    en: Its red and white young cluster on mesquite trees in the Sonoran Desert and give off a stink together. The big dark adults suck the green pods.
+    fr: Ses jeunes rouges et blancs se groupent sur les mesquites du désert de Sonora et empestent tous ensemble. Les grands adultes sombres piquent les gousses vertes.
+    es: Sus crías rojas y blancas se agrupan en los mezquites del desierto de Sonora y sueltan juntas un mal olor. Los grandes adultos oscuros chupan las vainas verdes.
+    de: Ihre rot-weißen Jungen sitzen in der Sonora-Wüste in Trauben auf Mesquite-Bäumen und stinken gemeinsam. Die großen dunklen Erwachsenen saugen an grünen Hülsen.
   look: giant dark bug with yellow-veined wings, red-banded legs and antenna discs
   larvaLook: bright red, white and black nymphs clustered on mesquite pods

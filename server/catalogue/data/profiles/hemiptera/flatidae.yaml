@@ -63,12 +63,24 @@ Ormenoides venusta:
   size: [6, 8]
   colours: [green]
   regions: [eastern-north-america]
+  habitats: [woods, gardens]
   danger: harmless
+  behaviour:
+    en: This pale green planthopper has rounded wings with a thin orange edge. It lines up on the stems of shrubs, where its young leave white fluff.
+    fr: Ce petit insecte vert pâle a des ailes arrondies finement bordées d'orange. Il s'aligne sur les tiges des arbustes, où ses jeunes laissent un duvet blanc.
+    es: Este saltaplantas verde claro tiene alas redondeadas con un fino borde naranja. Se alinea en los tallos de los arbustos, donde sus crías dejan pelusa blanca.
+    de: Diese blassgrüne Zikade hat runde Flügel mit feinem orangem Saum. Sie reiht sich an Zweigen von Sträuchern auf, wo ihre Jungen weißen Flaum hinterlassen.
   look: pale green planthopper with rounded wings thinly edged in orange
 
 Siphanta acuta:
   size: [8, 12]
   colours: [green]
   regions: [western-north-america, sub-saharan-africa, australia, new-zealand-pacific]
+  habitats: [gardens, woods]
   danger: harmless
+  behaviour:
+    en: This Australian planthopper looks like a small, pointed green leaf. It sits still on a stem, then shoots away in one big jump.
+    fr: Cet insecte australien ressemble à une petite feuille verte et pointue. Il reste immobile sur une tige, puis file d'un seul grand bond.
+    es: Este saltaplantas australiano parece una hojita verde y puntiaguda. Se queda quieto en un tallo y de pronto sale disparado de un salto.
+    de: Diese australische Zikade sieht aus wie ein spitzes grünes Blättchen. Sie sitzt still am Stängel und schießt dann mit einem großen Satz davon.
   look: bright green triangular leaf-like planthopper with a pointed head

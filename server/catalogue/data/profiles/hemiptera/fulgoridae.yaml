@@ -84,7 +84,13 @@ Pyrops candelaria:
   size: [35, 45]
   colours: [green, yellow, red]
   regions: [southern-asia]
+  habitats: [orchards, tropical-forests]
   danger: harmless
+  behaviour:
+    en: It sits on the trunks of longan and lychee trees, sucking sap. People once believed that its long red snout glowed, but it gives no light.
+    fr: Il se tient sur les troncs des longaniers et des litchis, dont il suce la sève. On croyait que son long nez rouge brillait, mais il n'émet aucune lumière.
+    es: Se posa en los troncos de longanes y lichis y chupa su savia. Antes se creía que su largo morro rojo brillaba, pero no da luz.
+    de: Sie sitzt an den Stämmen von Longan- und Litschibäumen und saugt Saft. Früher glaubte man, ihre lange rote Nase leuchte, doch sie gibt kein Licht.
   look: planthopper with a long upturned red snout and green wings with yellow spots
 
 Pyrops watanabei:

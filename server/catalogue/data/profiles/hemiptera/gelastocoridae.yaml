@@ -30,5 +30,11 @@ Gelastocoris oculatus:
   size: [6, 9]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams, ponds]
   danger: mild
+  behaviour:
+    en: It looks and hops like a baby toad on the shores of streams and ponds. Its speckles match the sand, from which it pounces on small insects.
+    fr: Elle ressemble à un bébé crapaud et saute comme lui au bord des ruisseaux et des mares. Mouchetée comme le sable, elle bondit sur de petits insectes.
+    es: Parece un sapito y salta como él en las orillas de arroyos y charcas. Moteada como la arena, se abalanza sobre insectos pequeños.
+    de: Sie sieht aus wie ein Krötenbaby und hüpft auch so an Bach- und Teichufern. Gesprenkelt wie der Sand, springt sie kleine Insekten an.
   look: squat warty sand-coloured bug with bulging eyes on a shore

@@ -29,7 +29,13 @@ Largus californicus:
   size: [12, 17]
   colours: [black, orange]
   regions: [western-north-america, central-america]
+  habitats: [scrub, coasts]
   danger: harmless
+  behaviour:
+    en: The adult is black with an orange border, and feeds on lupins and many other plants. Its young are shiny blue balls with one red spot.
+    fr: L'adulte, noir bordé d'orange, pique les lupins et bien d'autres plantes. Ses jeunes sont des billes bleu métallique marquées d'un point rouge.
+    es: El adulto, negro con borde naranja, se alimenta de lupinos y muchas otras plantas. Sus crías son bolitas azules brillantes con un punto rojo.
+    de: Die schwarze Wanze mit orangem Rand saugt an Lupinen und vielen anderen Pflanzen. Ihre Jungen sind glänzend blaue Kugeln mit einem roten Fleck.
   look: oval black bug with an orange border round thorax and abdomen
   larvaLook: round metallic blue-black nymph with one red spot on its back
 
@@ -39,7 +45,13 @@ Largus succinctus:
   size: [13, 17]
   colours: [black, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, scrub]
   danger: harmless
+  behaviour:
+    en: A thin orange line runs right round its dark body, like a belt. It walks slowly over weeds and shrubs, sucking sap and fallen berries.
+    fr: Une fine ligne orange fait le tour de son corps sombre, comme une ceinture. Elle marche lentement sur les herbes et les arbustes, et pique tiges et baies.
+    es: Una fina línea naranja rodea su cuerpo oscuro como un cinturón. Camina despacio por hierbas y arbustos, chupando savia y bayas.
+    de: Eine dünne orange Linie läuft wie ein Gürtel um ihren dunklen Körper. Sie wandert langsam über Kräuter und Sträucher und saugt an Trieben und Beeren.
   look: oval speckled brown-black bug edged with orange, with orange leg bases
 
 Physopelta:
@@ -56,5 +68,11 @@ Stenomacra marginella:
   size: [11, 15]
   colours: [black, orange]
   regions: [western-north-america, central-america]
+  habitats: [towns, woods]
   danger: harmless
+  behaviour:
+    en: In Mexico City's parks, its black and red young gather in hundreds on tree trunks. They suck sap, but also feed on dead insects and bird droppings.
+    fr: Dans les parcs de Mexico, ses jeunes noirs et rouges se rassemblent par centaines sur les troncs. Ils sucent la sève, mais aussi des insectes morts et des fientes.
+    es: En los parques de la Ciudad de México, sus crías negras y rojas se juntan por cientos en los troncos. Chupan savia, pero también insectos muertos y excrementos de aves.
+    de: In den Parks von Mexiko-Stadt sammeln sich ihre schwarz-roten Jungen zu Hunderten an Stämmen. Sie saugen Pflanzensaft, aber auch an toten Insekten und Vogelkot.
   look: narrow dark bug with orange margins and long orange and black legs

@@ -127,7 +127,13 @@ Melacoryphus lateralis:
   size: [7, 10]
   colours: [black, grey, red]
   regions: [western-north-america, central-america]
+  habitats: [deserts, towns]
   danger: mild
+  behaviour:
+    en: This grey bug with red edges eats seeds in the deserts of the American West. In some summers, millions fly to the lights of towns.
+    fr: Cette punaise grise bordée de rouge mange des graines dans les déserts de l'Ouest américain. Certains étés, elle vole par millions vers les lumières des villes.
+    es: Esta chinche gris de bordes rojos come semillas en los desiertos del oeste de Norteamérica. Algunos veranos, millones vuelan a las luces de los pueblos.
+    de: Diese graue Wanze mit roten Rändern saugt in den Wüsten des amerikanischen Westens an Samen. In manchen Sommern fliegen Millionen zu den Lichtern der Städte.
   look: charcoal-grey bug with thin red edges to wings and shoulders
 
 Melanocoryphus:
@@ -144,7 +150,13 @@ Neacoryphus bicrucis:
   size: [7, 10]
   colours: [red, black, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [meadows]
   danger: mild
+  behaviour:
+    en: A thin white X marks its red and black back. It feeds on ragwort and stores the plant's poison, so lizards spit it out.
+    fr: Un fin X blanc marque son dos rouge et noir. Elle se nourrit de séneçon et en garde le poison, si bien que les lézards la recrachent.
+    es: Una fina X blanca marca su dorso rojo y negro. Se alimenta de senecios y guarda su veneno, así que las lagartijas la escupen.
+    de: Ein feines weißes X ziert ihren rot-schwarzen Rücken. Sie saugt an Greiskraut und speichert dessen Gift, darum spucken Echsen sie aus.
   look: red bug with a thin white X and black head and wing tips
 
 Nithecus jacobaeae:
@@ -200,7 +212,13 @@ Spilostethus saxatilis:
     de: Knappe
   colours: [red, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [meadows, dry-grassland]
   danger: mild
+  behaviour:
+    en: This red and black bug often feeds on the poisonous autumn crocus. It stores the poison in its body as a defence.
+    fr: Cette punaise rouge et noire se nourrit souvent du colchique, une plante toxique. Elle garde ce poison dans son corps pour se défendre.
+    es: Esta chinche roja y negra se alimenta a menudo del venenoso cólquico. Guarda el veneno en su cuerpo como defensa.
+    de: Diese rot-schwarze Wanze saugt oft an der giftigen Herbstzeitlose. Das Gift speichert sie zum Schutz in ihrem Körper.
   look: red and black chequered bug with plain black wing tips without white
 
 Tropidothorax:

@@ -78,7 +78,13 @@ Membracis mexicana:
   size: [7, 10]
   colours: [black, orange, yellow]
   regions: [central-america]
+  habitats: [gardens, tropical-forests]
   danger: harmless
+  behaviour:
+    en: Its back rises in a thin, round crest, black with orange and yellow patches. It sucks sap from the twigs of trees, often with ants in attendance.
+    fr: Son dos se dresse en une fine crête ronde, noire tachée d'orange et de jaune. Il suce la sève des rameaux, souvent entouré de fourmis.
+    es: Su dorso se alza en una cresta fina y redonda, negra con manchas naranjas y amarillas. Chupa savia de las ramitas, a menudo rodeado de hormigas.
+    de: Ihr Rücken ragt als dünner, runder Kamm auf, schwarz mit orangen und gelben Flecken. Sie saugt an Zweigen, oft von Ameisen umsorgt.
   look: black treehopper with a tall rounded leaf-like crest spotted orange and yellow
 
 Micrutalis calva:

@@ -101,7 +101,13 @@ Closterotomus norwegicus:
   size: [6, 8]
   colours: [green]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
+  habitats: [meadows, fields]
   danger: mild
+  behaviour:
+    en: This green bug sucks the buds and flowers of nettles, clover and daisies, and sometimes potatoes. It often has two tiny black dots behind its head.
+    fr: Cette punaise verte pique les boutons et les fleurs des orties, des trèfles et des marguerites, parfois des pommes de terre. Elle a souvent deux points noirs derrière la tête.
+    es: Esta chinche verde chupa capullos y flores de ortigas, tréboles y margaritas, y a veces cultivos. Suele tener dos puntitos negros detrás de la cabeza.
+    de: Diese grüne Wanze saugt an Knospen und Blüten von Nesseln, Klee und Korbblütlern, manchmal an Kartoffeln. Hinter dem Kopf hat sie oft zwei schwarze Pünktchen.
   look: dull green oblong bug with two tiny black dots behind the head
 
 Closterotomus trivialis:
@@ -169,7 +175,13 @@ Leptopterna dolabrata:
   size: [7, 10]
   colours: [yellow, black, orange]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [meadows]
   danger: mild
+  behaviour:
+    en: It sucks the unripe seeds of tall meadow grasses. The males have full wings and turn orange with age, while most females are short-winged.
+    fr: Elle pique les graines vertes des hautes herbes des prés. Les mâles ont de longues ailes et deviennent orange avec l'âge, tandis que la plupart des femelles ont des ailes courtes.
+    es: Chupa las semillas verdes de las hierbas altas de los prados. Los machos tienen alas largas y se vuelven naranjas con la edad; casi todas las hembras las tienen cortas.
+    de: Sie saugt an unreifen Samen hoher Wiesengräser. Die Männchen sind voll geflügelt und werden im Alter orange, die meisten Weibchen sind kurzflügelig.
   look: narrow hairy grass bug striped black and yellow or rusty orange
   forms:
     male: narrow long-winged grass bug with rusty-orange wings and a black and yellow striped thorax
@@ -327,7 +339,13 @@ Stenotus binotatus:
   size: [6, 7]
   colours: [yellow, green, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+  habitats: [meadows]
   danger: mild
+  behaviour:
+    en: It feeds on the flowering heads of grasses such as timothy. Two black spots sit behind its head, and males are yellower than the green females.
+    fr: Elle se nourrit des épis en fleur de graminées comme la fléole. Elle a deux taches noires derrière la tête, et les mâles sont plus jaunes que les femelles.
+    es: Se alimenta de las espigas en flor de hierbas como el fleo. Tiene dos manchas negras tras la cabeza, y los machos son más amarillos que las hembras.
+    de: Sie saugt an den blühenden Ähren von Gräsern wie Lieschgras. Hinter dem Kopf sitzen zwei schwarze Flecken, und die Männchen sind gelber als die grünen Weibchen.
   look: slim yellow-green grass bug with two black thorax spots and dark wing streaks
 
 Taylorilygus apicalis:

@@ -33,7 +33,13 @@ Nepa cinerea:
   size: [17, 23]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [ponds]
   danger: mild
+  behaviour:
+    en: It lies in shallow water like a dead leaf and grabs tadpoles with its front legs. Its tail is not a sting but a snorkel.
+    fr: Elle attend dans l'eau peu profonde, pareille à une feuille morte, et saisit les têtards avec ses pattes avant. Sa queue n'est pas un dard, mais un tuba.
+    es: Espera en agua poco honda como una hoja muerta y atrapa renacuajos con las patas delanteras. Su cola no es un aguijón, sino un tubo para respirar.
+    de: Er liegt wie ein totes Blatt im flachen Wasser und packt Kaulquappen mit den Vorderbeinen. Sein Schwanz ist kein Stachel, sondern ein Schnorchel.
   look: flat leaf-like dark brown water bug with pincer forelegs and a thin tail
 
 Ranatra:

@@ -35,5 +35,11 @@ Oxycarenus lavaterae:
   size: [4, 6]
   colours: [red, black, white]
   regions: [europe, north-africa-middle-east]
+  habitats: [towns, gardens]
   danger: harmless
+  behaviour:
+    en: In autumn thousands pack together on the trunks of lime trees to pass the winter. It has spread north from the Mediterranean, and also feeds on mallows.
+    fr: En automne, elles se serrent par milliers sur les troncs des tilleuls pour passer l'hiver. Venue de Méditerranée, l'espèce gagne le Nord et pique aussi les mauves.
+    es: En otoño se apiñan por miles en los troncos de los tilos para pasar el invierno. Se ha extendido al norte desde el Mediterráneo y también vive en las malvas.
+    de: Im Herbst drängen sich Tausende zum Überwintern an Lindenstämmen. Sie hat sich vom Mittelmeer nach Norden ausgebreitet und saugt auch an Malven.
   look: small black and brick-red bug with silvery wings, massed on lime trunks

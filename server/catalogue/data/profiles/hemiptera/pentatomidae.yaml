@@ -76,7 +76,13 @@ Bagrada hilaris:
   size: [5, 7]
   colours: [black, orange, white]
   regions: [western-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, new-zealand-pacific]
+  habitats: [fields, gardens]
   danger: mild
+  behaviour:
+    en: This small painted bug sucks cabbage and mustard plants, and reached America from the Old World. Unusually for a stink bug, it lays its eggs in the soil.
+    fr: Cette petite punaise bariolée pique choux et moutardes, et a gagné l'Amérique depuis l'Ancien Monde. Fait rare dans sa famille, elle pond dans le sol.
+    es: Esta pequeña chinche pintada chupa coles y mostazas, y llegó a América desde el Viejo Mundo. Cosa rara en su familia, pone los huevos en el suelo.
+    de: Diese kleine bunte Wanze saugt an Kohl und Senf und kam aus der Alten Welt nach Amerika. Ungewöhnlich für eine Baumwanze legt sie ihre Eier in den Boden.
   look: small black shield bug with orange and white lines and spots
 
 Banasa:
@@ -90,14 +96,26 @@ Banasa dimidiata:
   size: [8, 11]
   colours: [green, brown, purple]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, hedges]
   danger: mild
+  behaviour:
+    en: Its shoulders are green in front and wine-red behind, as if painted in halves. It sucks the berries of shrubs and comes to lamps at night.
+    fr: Son thorax est vert devant et bordeaux derrière, comme peint en deux moitiés. Elle pique les baies des arbustes et vient aux lampes la nuit.
+    es: Su tórax es verde por delante y granate por detrás, como pintado por mitades. Chupa bayas de arbustos y acude de noche a las luces.
+    de: Ihr Halsschild ist vorn grün und hinten weinrot, wie in zwei Hälften bemalt. Sie saugt an Beeren von Sträuchern und kommt nachts ans Licht.
   look: glossy shield bug with a half green, half burgundy thorax and burgundy wings
 
 Banasa euchlora:
   size: [9, 11]
   colours: [green, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [conifer-woods, scrub]
   danger: mild
+  behaviour:
+    en: It lives on junipers and red cedars, sucking their berries. Jade green with ivory marks, it is very hard to see among the twigs.
+    fr: Elle vit sur les genévriers, dont elle pique les baies. Vert jade marqué d'ivoire, elle est très difficile à voir parmi les rameaux.
+    es: Vive en enebros y sabinas, cuyas bayas chupa. De color jade con marcas de marfil, es muy difícil de ver entre las ramitas.
+    de: Sie lebt auf Wacholder und saugt an den Beeren. Jadegrün mit Elfenbeinflecken ist sie zwischen den Zweigen kaum zu sehen.
   look: jade-green shield bug with three pale spots at the triangle's corners
 
 Banasa sordida:
@@ -119,14 +137,26 @@ Carpocoris fuscispinus:
   size: [11, 14]
   colours: [brown, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, fields]
   danger: mild
+  behaviour:
+    en: Its sharp shoulders are tipped with black and turn slightly upwards. It sucks the ripening seeds of thistles, wild carrot and grasses.
+    fr: Ses épaules pointues, à bout noir, se relèvent un peu. Elle pique les graines mûrissantes des chardons, de la carotte sauvage et des graminées.
+    es: Sus hombros afilados, de punta negra, se curvan un poco hacia arriba. Chupa las semillas de cardos, zanahoria silvestre y gramíneas.
+    de: Ihre spitzen Schultern sind schwarz und leicht aufgebogen. Sie saugt an reifenden Samen von Disteln, Wilder Möhre und Gräsern.
   look: ochre-brown shield bug with strongly pointed, upturned black shoulders
 
 Carpocoris mediterraneus:
   size: [11, 14]
   colours: [orange, red, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [dry-grassland, scrub]
   danger: mild
+  behaviour:
+    en: This orange-red bug has black streaks behind its head and chequered edges. It sits on thistles and fennel in the hot, dry lands around the Mediterranean.
+    fr: Cette punaise rouge orangé a des traits noirs derrière la tête et des bords en damier. Elle se tient sur les chardons et le fenouil autour de la Méditerranée.
+    es: Esta chinche rojo anaranjado tiene rayas negras tras la cabeza y bordes ajedrezados. Se posa en cardos e hinojos en las tierras secas del Mediterráneo.
+    de: Diese orangerote Wanze hat schwarze Striche hinter dem Kopf und karierte Ränder. Sie sitzt im heißen, trockenen Mittelmeerraum auf Disteln und Fenchel.
   look: orange shield bug with black-tipped pointed shoulders and black streaks and spots
 
 Carpocoris pudicus:
@@ -177,7 +207,13 @@ Chlorochroa ligata:
   size: [13, 19]
   colours: [black, green, orange]
   regions: [western-north-america, central-america]
+  habitats: [scrub, fields]
   danger: mild
+  behaviour:
+    en: This dark bug has an orange-red rim and a matching dot on its back. It feeds on mesquite pods, then moves into cotton and sorghum fields.
+    fr: Cette punaise sombre a un bord rouge orangé et un point assorti sur le dos. Elle pique les gousses de mesquite, puis gagne les champs de coton et de sorgho.
+    es: Esta chinche oscura tiene un borde rojo anaranjado y un punto igual en el dorso. Chupa vainas de mezquite y luego pasa al algodón y al sorgo.
+    de: Diese dunkle Wanze hat einen orangeroten Rand und einen ebensolchen Rückenpunkt. Sie saugt an Mesquite-Hülsen und zieht dann in Baumwoll- und Hirsefelder.
   look: dark olive or black shield bug with an orange-red rim and spot
 
 Chlorochroa persimilis:
@@ -190,7 +226,13 @@ Chlorochroa sayi:
   size: [11, 15]
   colours: [green, white, orange]
   regions: [western-north-america, central-america]
+  habitats: [fields, dry-grassland]
   danger: mild
+  behaviour:
+    en: This green bug has three pale dots across its back. It breeds on tumbleweed and other weeds in the dry West, then flies to ripening wheat.
+    fr: Cette punaise verte a trois points clairs en travers du dos. Elle se reproduit sur les herbes folles de l'Ouest aride, puis vole vers le blé qui mûrit.
+    es: Esta chinche verde tiene tres puntos claros en el dorso. Cría en las plantas rodadoras y otras malezas del oeste seco, y luego vuela al trigo.
+    de: Diese grüne Wanze hat drei helle Punkte quer über dem Rücken. Sie vermehrt sich im trockenen Westen an Steppenrollern und fliegt dann zum reifenden Weizen.
   look: green white-flecked shield bug with three pale spots and an orange-tipped triangle
 
 Chlorochroa uhleri:
@@ -343,7 +385,13 @@ Euschistus servus:
   size: [10, 15]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [fields, orchards]
   danger: mild
+  behaviour:
+    en: This plain brown bug moves from crop to crop through the summer, sucking soya beans, maize and cotton. Peaches that it has pricked grow dimpled.
+    fr: 'Cette punaise brune passe d''une culture à l''autre tout l''été : soja, maïs, coton. Les pêches qu''elle a piquées poussent toutes bosselées.'
+    es: Esta chinche parda va de cultivo en cultivo todo el verano, chupando soja, maíz y algodón. La fruta que pica crece con hoyuelos.
+    de: Diese schlicht braune Wanze zieht im Sommer von Feld zu Feld und saugt an Soja, Mais und Baumwolle. Pfirsiche, die sie angestochen hat, bekommen Dellen.
   look: plain finely speckled brown shield bug with yellowish-orange antennae and legs
 
 Euschistus tristigmus:
@@ -352,7 +400,13 @@ Euschistus tristigmus:
   size: [9, 12]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, hedges]
   danger: mild
+  behaviour:
+    en: It lives at wood edges and feeds on berries and seeds. Its name means "three marks", after the black spots on its underside.
+    fr: Elle vit en lisière et se nourrit de baies et de graines. Son nom veut dire « trois marques », à cause des taches noires de son ventre.
+    es: Vive en los linderos del bosque y se alimenta de bayas y semillas. Su nombre significa «tres marcas», por las manchas negras de su vientre.
+    de: Sie lebt an Waldrändern und saugt an Beeren und Samen. Ihr Name bedeutet „drei Male“, nach den schwarzen Flecken am Bauch.
   look: dusky speckled brown shield bug with pointed shoulders and a pale-tipped triangle
 
 Euschistus variolarius:
@@ -362,7 +416,13 @@ Euthyrhynchus floridanus:
   size: [12, 17]
   colours: [black, red, blue]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [gardens, woods]
   danger: mild
+  behaviour:
+    en: This blue-black bug with three red spots hunts caterpillars and beetles. Its young hunt in packs and share prey much bigger than themselves.
+    fr: Cette punaise bleu-noir à trois taches rouges chasse chenilles et coléoptères. Ses jeunes chassent en meute et partagent des proies bien plus grosses qu'eux.
+    es: Esta chinche negra azulada con tres manchas rojas caza orugas y escarabajos. Sus crías cazan en grupo y comparten presas mucho mayores que ellas.
+    de: Diese blauschwarze Wanze mit drei roten Flecken jagt Raupen und Käfer. Ihre Jungen jagen im Rudel und teilen Beute, die viel größer ist als sie.
   look: blue-black spiny-shouldered shield bug with three orange-red spots
 
 Eysarcoris:
@@ -398,7 +458,13 @@ Graphosoma semipunctatum:
     de: Fleckige Streifenwanze
   colours: [red, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [dry-grassland, scrub]
   danger: mild
+  behaviour:
+    en: It has black dots behind its head where its striped cousin has lines. It sucks the seeds of fennel and related plants around the Mediterranean.
+    fr: Elle a des points noirs derrière la tête, là où sa cousine rayée a des lignes. Elle pique les graines du fenouil et de plantes voisines autour de la Méditerranée.
+    es: Tiene puntos negros tras la cabeza, donde su prima rayada tiene líneas. Chupa semillas de hinojo y plantas afines en torno al Mediterráneo.
+    de: Sie hat schwarze Punkte auf dem Halsschild, wo die Streifenwanze Linien trägt. Am Mittelmeer saugt sie an den Samen von Fenchel und verwandten Pflanzen.
   look: red shield bug with black stripes, black dots on the thorax and red legs
 
 Halyomorpha halys:
@@ -443,7 +509,13 @@ Menecles insertus:
   size: [12, 14]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: mild
+  behaviour:
+    en: This flat brown bug has its head set deep into its rounded shoulders. It hides in fallen leaves by day and climbs trees at night.
+    fr: Cette punaise brune et plate a la tête enfoncée dans ses épaules arrondies. Elle se cache le jour dans les feuilles mortes et grimpe aux arbres la nuit.
+    es: Esta chinche parda y plana tiene la cabeza hundida entre sus hombros redondeados. De día se oculta en la hojarasca y de noche sube a los árboles.
+    de: Bei dieser flachen braunen Wanze sitzt der Kopf tief zwischen den runden Schultern. Tagsüber steckt sie im Falllaub, nachts klettert sie auf Bäume.
   look: flat oval brown shield bug with a rounded collar and thin pale midline
 
 Monteithiella humeralis:
@@ -457,7 +529,13 @@ Mormidea lugens:
   size: [5, 7]
   colours: [brown, black, white]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, woods]
   danger: mild
+  behaviour:
+    en: This small bronze bug has a thin cream outline around the triangle on its back. It sucks the seeds of grasses.
+    fr: Cette petite punaise bronze a un fin liseré crème autour du triangle de son dos. Elle pique les graines des graminées.
+    es: Esta pequeña chinche bronceada tiene un fino contorno crema alrededor del triángulo del dorso. Chupa semillas de gramíneas.
+    de: Diese kleine bronzefarbene Wanze hat eine feine helle Linie um das Dreieck auf ihrem Rücken. Sie saugt an Grassamen.
   look: small bronze-black shield bug with its triangle outlined in cream
 
 Murgantia histrionica:
@@ -579,7 +657,13 @@ Peribalus strictus:
   size: [8, 11]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, hedges]
   danger: mild
+  behaviour:
+    en: This brown bug has a pale tip to its shield and orange antennae with dark bands. It comes out early in spring on warm wood edges.
+    fr: Cette punaise brune a la pointe de l'écusson claire et des antennes orange annelées de sombre. Elle sort tôt au printemps sur les lisières chaudes.
+    es: Esta chinche parda tiene la punta del escudo clara y antenas naranjas con bandas oscuras. Sale pronto en primavera en los linderos cálidos.
+    de: Diese braune Wanze hat eine helle Schildchenspitze und orange Fühler mit dunklen Ringen. An warmen Waldrändern erscheint sie früh im Jahr.
   look: brown shield bug with a pale-tipped triangle, chequered edges and orange-banded antennae
 
 Perillus:
@@ -596,7 +680,13 @@ Picromerus bidens:
   size: [10, 14]
   colours: [brown, orange]
   regions: [eastern-north-america, europe, northern-asia]
+  habitats: [meadows, woods, heaths]
   danger: mild
+  behaviour:
+    en: It has a thorn on each shoulder, and spears caterpillars with its beak. Unlike most shield bugs, it usually spends the winter as an egg.
+    fr: Elle a une épine à chaque épaule et embroche les chenilles avec son rostre. Contrairement à la plupart de ses cousines, elle passe d'ordinaire l'hiver à l'état d'œuf.
+    es: Tiene una espina en cada hombro y ensarta orugas con el pico. A diferencia de casi todas sus parientes, suele pasar el invierno como huevo.
+    de: Sie hat an jeder Schulter einen Dorn und spießt mit dem Rüssel Raupen auf. Anders als die meisten Baumwanzen überwintert sie meist als Ei.
   look: dark brown shield bug with thorn-like shoulders and reddish legs
 
 Piezodorus:
@@ -613,7 +703,13 @@ Piezodorus lituratus:
   size: [10, 13]
   colours: [green, yellow, purple]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [heaths, scrub]
   danger: mild
+  behaviour:
+    en: It lives on gorse and broom and sucks their pods. New adults have wine-red backs in autumn, and are green by spring.
+    fr: Elle vit sur les ajoncs et les genêts, dont elle pique les gousses. Les jeunes adultes ont le dos lie-de-vin en automne et sont verts au printemps.
+    es: Vive en tojos y retamas, cuyas vainas chupa. Los adultos nuevos tienen el dorso granate en otoño y son verdes en primavera.
+    de: Sie lebt auf Ginster und saugt an den Hülsen. Junge Wanzen haben im Herbst einen weinroten Rücken und sind im Frühling grün.
   look: yellow-edged green shield bug with red antennae, often with purplish wings
   forms:
     spring form: yellow-green shield bug with a thin yellow rim and red antennae
@@ -652,7 +748,13 @@ Proxys punctulatus:
   size: [11, 13]
   colours: [black, white]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [meadows, gardens]
   danger: mild
+  behaviour:
+    en: This black bug has spiked shoulders, pale legs and one white dot on its back. It often feeds on dayflowers in damp, shady spots.
+    fr: Cette punaise noire a des épaules pointues, des pattes claires et un seul point blanc sur le dos. Elle pique souvent les commélines des coins humides.
+    es: Esta chinche negra tiene hombros puntiagudos, patas claras y un solo punto blanco en el dorso. Suele alimentarse de comelinas en rincones húmedos.
+    de: Diese schwarze Wanze hat spitze Schultern, helle Beine und einen weißen Rückenpunkt. Sie saugt an feuchten, schattigen Stellen oft an Tagblumen.
   look: black shield bug with sharp shoulders, one white dot and pale legs
 
 Rhacognathus punctatus:
@@ -687,7 +789,13 @@ Stiretrus anchorago:
   size: [7, 10]
   colours: [black, red, white]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, fields]
   danger: mild
+  behaviour:
+    en: This round, shiny bug often has a dark anchor on a red or white back. It hunts the larvae of leaf beetles and bean beetles.
+    fr: Cette punaise ronde et luisante porte souvent une ancre sombre sur fond rouge ou blanc. Elle chasse les larves de chrysomèles et de coccinelles du haricot.
+    es: Esta chinche redonda y brillante suele llevar un ancla oscura sobre fondo rojo o blanco. Caza larvas de escarabajos de las hojas y de la conchuela del frijol.
+    de: Diese runde, glänzende Wanze trägt oft einen dunklen Anker auf rotem oder weißem Grund. Sie jagt die Larven von Blatt- und Bohnenkäfern.
   look: domed shiny shield bug with a dark anchor pattern on red, orange or white
 
 Thyanta:
@@ -698,7 +806,13 @@ Thyanta custator:
   size: [9, 12]
   colours: [green, red, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [fields, meadows]
   danger: mild
+  behaviour:
+    en: In summer it is green, often with a red band between its shoulders. Those that grow up in the short days of autumn are brown instead.
+    fr: En été, elle est verte, souvent avec une bande rouge entre les épaules. Celles qui grandissent pendant les jours courts de l'automne sont brunes.
+    es: En verano es verde, a menudo con una banda roja entre los hombros. Las que crecen en los días cortos del otoño son pardas.
+    de: Im Sommer ist sie grün, oft mit einem roten Band zwischen den Schultern. Tiere, die in den kurzen Herbsttagen heranwachsen, sind dagegen braun.
   look: green or tan shield bug, often with a red band across its shoulders
 
 Thyanta perditor:

@@ -32,7 +32,13 @@ Dindymus versicolor:
   size: [10, 13]
   colours: [red, black]
   regions: [australia]
+  habitats: [gardens, orchards]
   danger: harmless
+  behaviour:
+    en: This red and black Australian bug is green or yellow underneath. It clusters on fences and tree trunks, and sucks mallows, tomatoes and fruit.
+    fr: Cette punaise australienne rouge et noire a le ventre vert ou jaune. Elle se groupe sur les clôtures et les troncs, et pique mauves, tomates et fruits.
+    es: Esta chinche australiana roja y negra es verde o amarilla por debajo. Se agrupa en vallas y troncos, y chupa malvas, tomates y frutas.
+    de: Diese rot-schwarze australische Wanze ist unten grün oder gelb. Sie sammelt sich an Zäunen und Stämmen und saugt an Malven, Tomaten und Obst.
   look: orange-red and black bug with a black head and yellow-green underside
 
 Dysdercus:
@@ -46,7 +52,13 @@ Dysdercus cingulatus:
   size: [12, 18]
   colours: [red, black, white]
   regions: [southern-asia, australia]
+  habitats: [fields, gardens]
   danger: harmless
+  behaviour:
+    en: This red bug with a white collar sucks the seeds of cotton, okra and hibiscus in Asia. Its feeding stains the white cotton yellow.
+    fr: Cette punaise rouge à col blanc pique les graines du coton, du gombo et de l'hibiscus en Asie. Ses piqûres tachent de jaune le coton blanc.
+    es: Esta chinche roja de collar blanco chupa semillas de algodón, okra e hibisco en Asia. Al comer, mancha de amarillo el algodón.
+    de: Diese rote Wanze mit weißem Kragen saugt in Asien an den Samen von Baumwolle, Okra und Hibiskus. Dabei färbt sie die weiße Baumwolle gelb.
   look: red-orange bug with a white collar, two black spots and black wing tips
 
 Dysdercus suturellus:
@@ -74,5 +86,11 @@ Scantius aegyptius:
   size: [7, 9]
   colours: [red, black]
   regions: [western-north-america, europe, north-africa-middle-east]
+  habitats: [dry-grassland, towns]
   danger: harmless
+  behaviour:
+    en: It looks like a firebug and gathers in crowds on dry ground to suck mallow seeds. It was first noticed in California in 2009.
+    fr: Elle ressemble au gendarme et se rassemble en foule sur le sol sec pour piquer les graines de mauve. On l'a remarquée en Californie en 2009.
+    es: Se parece al zapatero y se reúne en masa en suelo seco para chupar semillas de malva. Se detectó en California en 2009.
+    de: Sie ähnelt der Feuerwanze und sammelt sich auf trockenem Boden in Scharen, um an Malvensamen zu saugen. 2009 fiel sie erstmals in Kalifornien auf.
   look: red and black fully winged bug with two small round black spots

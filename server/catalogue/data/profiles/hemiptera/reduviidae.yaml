@@ -35,7 +35,13 @@ Apiomerus californicus:
   size: [12, 16]
   colours: [red, black]
   regions: [western-north-america, central-america]
+  habitats: [scrub, deserts]
   danger: caution
+  behaviour:
+    en: This red and black hunter waits on California's wildflowers for bees. It smears its hairy front legs with sticky plant resin to hold them.
+    fr: Ce chasseur rouge et noir guette les abeilles sur les fleurs de Californie. Il enduit ses pattes avant velues de résine collante pour les retenir.
+    es: Este cazador rojo y negro espera a las abejas en las flores de California. Se unta las patas delanteras con resina pegajosa para sujetarlas.
+    de: Dieser rot-schwarze Jäger lauert auf Kaliforniens Wildblumen Bienen auf. Um sie festzuhalten, bestreicht er seine haarigen Vorderbeine mit klebrigem Harz.
   look: stout hairy black and red assassin bug with pale-marked edges, on flowers
 
 Apiomerus crassipes:
@@ -53,7 +59,13 @@ Apiomerus spissipes:
   size: [13, 18]
   colours: [red, brown, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [dry-grassland, meadows]
   danger: caution
+  behaviour:
+    en: It ambushes bees on the prairie flowers of the Great Plains. The female collects plant resin and coats her eggs with it.
+    fr: Il guette les abeilles sur les fleurs des Grandes Plaines. La femelle récolte de la résine et en enduit ses œufs.
+    es: Acecha a las abejas en las flores de las Grandes Llanuras. La hembra recoge resina de las plantas y cubre con ella sus huevos.
+    de: Sie lauert auf den Prärieblumen der Great Plains Bienen auf. Das Weibchen sammelt Pflanzenharz und überzieht damit seine Eier.
   look: stout hairy reddish-brown and black assassin bug with pale-chequered edges, on flowers
 
 Arilus:
@@ -87,7 +99,13 @@ Melanolestes picipes:
   size: [15, 20]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [under-stones, woods]
   danger: caution
+  behaviour:
+    en: This black hunter hides under stones and logs, gripping prey with spongy pads on its legs. Males fly to lamps, while females often have only wing stubs.
+    fr: Ce chasseur noir se cache sous les pierres et les troncs, et tient ses proies grâce aux coussinets de ses pattes. Les mâles volent vers les lampes ; les femelles ont souvent des ailes réduites.
+    es: Este cazador negro se oculta bajo piedras y troncos, y sujeta a sus presas con almohadillas en las patas. Los machos vuelan a las luces; las hembras suelen tener alas diminutas.
+    de: Dieser schwarze Jäger steckt unter Steinen und Holz und hält Beute mit Haftpolstern fest. Die Männchen fliegen ans Licht, die Weibchen haben oft nur Flügelstummel.
   look: sturdy black assassin bug with thick front legs, sometimes red-edged or short-winged
 
 Oncerotrachelus acuminatus:
@@ -147,7 +165,13 @@ Phymata americana:
   size: [7, 11]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows]
   danger: caution
+  behaviour:
+    en: Knobbly and yellow, it sits unseen on goldenrod. With its hooked front legs it grabs bees and butterflies far bigger than itself.
+    fr: Jaune et bosselée, elle passe inaperçue sur la verge d'or. Avec ses pattes avant crochues, elle saisit des abeilles et des papillons bien plus gros qu'elle.
+    es: Amarilla y rugosa, pasa inadvertida en la vara de oro. Con sus patas en gancho atrapa abejas y mariposas mucho mayores que ella.
+    de: Gelb und höckerig sitzt sie unbemerkt auf Goldruten. Mit ihren Fangbeinen packt sie Bienen und Falter, die viel größer sind als sie.
   look: chunky jagged yellow and dark brown bug with thick grasping forelegs, in flowers
 
 Phymata crassipes:
@@ -174,7 +198,13 @@ Pselliopus barberi:
   size: [12, 15]
   colours: [orange, black]
   regions: [eastern-north-america]
+  habitats: [woods, meadows]
   danger: caution
+  behaviour:
+    en: This orange hunter has black rings on its legs, like striped socks. Adults spend the winter in groups under loose bark.
+    fr: Ce chasseur orange a des anneaux noirs aux pattes, comme des chaussettes rayées. Les adultes passent l'hiver en groupe sous les écorces.
+    es: Este cazador naranja tiene anillos negros en las patas, como calcetines de rayas. Los adultos pasan el invierno en grupo bajo la corteza suelta.
+    de: Dieser orange Jäger hat schwarze Ringe an den Beinen wie Ringelsocken. Die Erwachsenen überwintern in Gruppen unter loser Rinde.
   look: bright orange assassin bug with black-ringed legs and antennae
 
 Pselliopus cinctus:
@@ -191,7 +221,13 @@ Rasahus hamatus:
   size: [16, 20]
   colours: [black, orange, brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [under-stones, fields]
   danger: caution
+  behaviour:
+    en: A round yellow spot shines on its dark folded wings. It hides under stones by day, runs down insects at night, and often comes to lamps.
+    fr: Une tache jaune et ronde brille sur ses ailes sombres. Il se cache le jour sous les pierres, poursuit les insectes la nuit et vient souvent aux lampes.
+    es: Una mancha amarilla redonda destaca en sus alas oscuras. De día se oculta bajo piedras, de noche persigue insectos y suele acudir a las luces.
+    de: Auf ihren dunklen Flügeln leuchtet ein runder gelber Fleck. Tagsüber steckt sie unter Steinen, nachts jagt sie Insekten und kommt oft ans Licht.
   look: dark assassin bug with orange-brown wing bases and one round yellow spot
 
 Rasahus thoracicus:
@@ -218,7 +254,13 @@ Repipta taurus:
   size: [11, 14]
   colours: [red, black]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: caution
+  behaviour:
+    en: This slim red and black hunter has two spines on its head, like a bull's horns. It stalks small insects on leaves.
+    fr: Ce mince chasseur rouge et noir a deux épines sur la tête, comme des cornes de taureau. Il traque de petits insectes sur les feuilles.
+    es: Este esbelto cazador rojo y negro tiene dos espinas en la cabeza, como cuernos de toro. Acecha a insectos pequeños en las hojas.
+    de: Dieser schlanke rot-schwarze Jäger hat zwei Dornen auf dem Kopf wie Stierhörner. Auf Blättern beschleicht er kleine Insekten.
   look: slender red assassin bug with black wings and legs, horns and long thorax spines
 
 Rhiginia cinctiventris:
@@ -445,5 +487,11 @@ Zelus tetracanthus:
   size: [11, 16]
   colours: [grey, brown, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [meadows, scrub]
   danger: caution
+  behaviour:
+    en: A row of four little spikes crosses its grey-brown shoulders. It catches small insects with front legs coated in its own glue.
+    fr: Une rangée de quatre petites pointes barre ses épaules gris-brun. Il attrape de petits insectes avec ses pattes avant enduites de sa propre colle.
+    es: Una fila de cuatro púas cruza sus hombros pardos. Atrapa insectos pequeños con las patas delanteras, cubiertas de su propio pegamento.
+    de: Quer über ihre graubraunen Schultern stehen vier kleine Dornen. Sie fängt kleine Insekten mit Vorderbeinen, die mit eigenem Leim überzogen sind.
   look: slender grey-brown assassin bug with four small spines across the thorax

@@ -28,6 +28,12 @@ Scolypopa australis:
   size: [5, 8]
   colours: [brown]
   regions: [australia, new-zealand-pacific]
+  habitats: [gardens, orchards]
   danger: harmless
+  behaviour:
+    en: It lines up on stems with its lacy wings spread, and its young have fluffy tails. In New Zealand, its honeydew from the tutu shrub can make honey poisonous.
+    fr: Elle s'aligne sur les tiges, ses ailes de dentelle étalées, et ses jeunes ont une queue en plumeau. En Nouvelle-Zélande, son miellat pris sur l'arbuste tutu peut rendre le miel toxique.
+    es: Se alinea en los tallos con sus alas de encaje abiertas, y sus crías tienen cola de plumero. En Nueva Zelanda, su melaza del arbusto tutu puede volver tóxica la miel.
+    de: Sie reiht sich mit ausgebreiteten Spitzenflügeln an Stängeln auf, ihre Jungen haben Puschelschwänze. In Neuseeland kann ihr Honigtau vom Tutu-Strauch Honig giftig machen.
   look: moth-like hopper with clear triangular wings bordered and barred in brown
   larvaLook: small pale nymph with an upright fluffy fan of wax at its tail

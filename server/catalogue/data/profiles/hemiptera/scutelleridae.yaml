@@ -37,7 +37,13 @@ Cantao ocellatus:
   size: [20, 28]
   colours: [orange, yellow, black]
   regions: [northern-asia, southern-asia, australia]
+  habitats: [tropical-forests, woods]
   danger: mild
+  behaviour:
+    en: This big orange bug has black spots ringed with yellow. The mother stands over her eggs on a leaf and guards them until they hatch.
+    fr: Cette grosse punaise orange a des points noirs cerclés de jaune. La mère couvre ses œufs sur une feuille et les garde jusqu'à l'éclosion.
+    es: Esta gran chinche naranja tiene puntos negros con aro amarillo. La madre se coloca sobre sus huevos en una hoja y los cuida hasta que nacen.
+    de: Diese große orange Wanze hat gelb umringte schwarze Flecken. Die Mutter steht auf einem Blatt über ihren Eiern und bewacht sie bis zum Schlüpfen.
   look: long orange or cream shield-backed bug with pale-ringed black spots
 
 Chrysocoris stollii:
@@ -88,7 +94,13 @@ Poecilocoris lewisi:
   size: [16, 20]
   colours: [green, red]
   regions: [northern-asia, southern-asia]
+  habitats: [woods]
   danger: mild
+  behaviour:
+    en: The adult is metallic green with pink-red lines, and sucks the fruit of dogwoods and other trees. The black and white young spend the winter in fallen leaves.
+    fr: L'adulte, vert métallique à lignes roses, pique les fruits des cornouillers et d'autres arbres. Les jeunes, noirs et blancs, hivernent dans les feuilles mortes.
+    es: El adulto, verde metálico con líneas rosadas, chupa frutos de cornejos y otros árboles. Las crías, blancas y negras, invernan en la hojarasca.
+    de: Die metallgrüne Wanze mit rosaroten Linien saugt an Früchten von Hartriegel und anderen Bäumen. Die schwarz-weißen Jungen überwintern im Falllaub.
   look: metallic green domed bug with looping pinkish-red lines
 
 Poecilocoris splendidulus:
@@ -101,7 +113,13 @@ Tectocoris diophthalmus:
   size: [15, 20]
   colours: [orange, blue, red]
   regions: [australia, new-zealand-pacific]
+  habitats: [gardens, coasts]
   danger: mild
+  behaviour:
+    en: Females are mostly orange, and males red and metallic blue. The mother lays a collar of eggs around a hibiscus twig and guards it for weeks.
+    fr: Les femelles sont surtout orange, les mâles rouges et bleu métallique. La mère pond un manchon d'œufs autour d'un rameau d'hibiscus et le garde des semaines.
+    es: Las hembras son casi todas naranjas, y los machos, rojos y azul metálico. La madre pone un collar de huevos en una ramita de hibisco y lo cuida semanas.
+    de: Die Weibchen sind meist orange, die Männchen rot und metallblau. Die Mutter legt einen Eierkragen um einen Hibiskuszweig und bewacht ihn wochenlang.
   look: domed orange bug, or red with metallic blue-green patches
 
 Tetyra bipunctata:

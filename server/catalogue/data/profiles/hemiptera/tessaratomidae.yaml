@@ -41,6 +41,12 @@ Tessaratoma papillosa:
   size: [24, 30]
   colours: [brown, white]
   regions: [southern-asia]
+  habitats: [orchards, towns]
   danger: caution
+  behaviour:
+    en: It sucks the shoots and flowers of lychee and longan trees. The female nearly always lays exactly fourteen eggs, and the young are flat orange rectangles.
+    fr: Elle pique les pousses et les fleurs des litchis et des longaniers. La femelle pond presque toujours quatorze œufs, et les jeunes sont des rectangles plats et orange.
+    es: Chupa brotes y flores de lichis y longanes. La hembra pone casi siempre catorce huevos, y las crías son rectángulos planos y naranjas.
+    de: Sie saugt an Trieben und Blüten von Litschi und Longan. Das Weibchen legt fast immer genau vierzehn Eier, und die Jungen sind flache orange Rechtecke.
   look: large yellow-brown shield bug with a white powdery underside
   larvaLook: flat rectangular orange-red nymph with grey-white and dark lines

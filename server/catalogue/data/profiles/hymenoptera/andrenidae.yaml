@@ -139,7 +139,13 @@ Andrena wilkella:
   size: [9, 12]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [meadows]
   danger: caution
+  behaviour:
+    en: This mining bee collects pollen from clover, vetch and other plants of the pea family. It reached North America from Europe, perhaps in ships' ballast soil.
+    fr: Cette andrène récolte le pollen des trèfles, des vesces et d'autres légumineuses. Elle est passée d'Europe en Amérique du Nord, peut-être dans le lest des navires.
+    es: Esta abeja minera recoge polen de tréboles, vezas y otras leguminosas. Llegó de Europa a Norteamérica, quizá en la tierra de lastre de los barcos.
+    de: Diese Sandbiene sammelt Pollen an Klee, Wicken und anderen Schmetterlingsblütlern. Sie kam aus Europa nach Nordamerika, vielleicht in der Ballasterde von Schiffen.
   look: dark bee with tawny thorax hair, thin broken pale abdominal bands and orange hind shins
 
 Calliopsis:

@@ -53,7 +53,13 @@ Anthophora californica:
   size: [11, 15]
   colours: [grey, black, white]
   regions: [western-north-america, central-america]
+  habitats: [deserts, scrub]
   danger: caution
+  behaviour:
+    en: This fast, stout bee has ivory bands that are part of its shell rather than hair. It digs its nest in dry ground and hovers at desert flowers.
+    fr: Cette abeille trapue et rapide a des bandes ivoire qui font partie de sa carapace et ne sont pas des poils. Elle creuse son nid en sol sec et butine les fleurs du désert.
+    es: Esta abeja robusta y veloz tiene bandas de marfil que son parte de su coraza y no pelos. Excava su nido en suelo seco y visita flores del desierto.
+    de: Diese flinke, gedrungene Biene hat Elfenbeinbinden, die zum Panzer gehören und keine Haare sind. Sie gräbt ihr Nest in trockenen Boden und schwirrt vor Wüstenblüten.
   look: stocky buff-grey furry bee with smooth ivory bands on the abdomen and pale green eyes
 
 Anthophora curta:
@@ -145,7 +151,13 @@ Apis florea:
   size: [7, 10]
   colours: [orange, black, white]
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
+  habitats: [scrub, gardens, tropical-forests]
   danger: caution
+  behaviour:
+    en: This little honey bee builds a single comb around a twig, in the open air. It smears sticky rings on the twig to keep ants away.
+    fr: Cette petite abeille bâtit un seul rayon autour d'une brindille, en plein air. Elle enduit la branche d'anneaux collants pour arrêter les fourmis.
+    es: Esta pequeña abeja construye un solo panal alrededor de una ramita, al aire libre. Unta anillos pegajosos en la rama para frenar a las hormigas.
+    de: Diese kleine Honigbiene baut im Freien eine einzige Wabe um einen Zweig. Gegen Ameisen bestreicht sie den Zweig mit Leimringen.
   look: tiny honey bee with red-orange abdomen base followed by black and white bands
 
 Apis mellifera:
@@ -683,7 +695,13 @@ Bombus vancouverensis:
   size: [8, 19]
   colours: [yellow, black, orange]
   regions: [western-north-america]
+  habitats: [mountains, meadows]
   danger: caution
+  behaviour:
+    en: It is one of the commonest bumblebees of the mountain meadows of western North America. Its middle band is red in some regions and black in others.
+    fr: C'est l'un des bourdons les plus communs des prés de montagne de l'Ouest américain. Sa bande du milieu est rousse dans certaines régions et noire dans d'autres.
+    es: Es uno de los abejorros más comunes de los prados de montaña del oeste de Norteamérica. Su banda central es roja en unas regiones y negra en otras.
+    de: Sie ist eine der häufigsten Hummeln auf den Bergwiesen im Westen Nordamerikas. Ihre mittlere Binde ist in manchen Gegenden rot, in anderen schwarz.
   look: small bumblebee with pale face, black V on the rear thorax and black or orange abdominal band
 
 Bombus vandykei:
@@ -1024,7 +1042,13 @@ Tetragonisca angustula:
   size: [4, 5]
   colours: [yellow, black]
   regions: [central-america, south-america]
+  habitats: [tropical-forests, towns]
   danger: mild
+  behaviour:
+    en: This tiny stingless bee enters its nest through a wax tube, with guards hovering outside. People keep it for its prized honey.
+    fr: Cette minuscule abeille sans dard entre dans son nid par un tube de cire, devant lequel volent des gardiennes. On l'élève pour son miel très apprécié.
+    es: Esta abejita sin aguijón entra en su nido por un tubo de cera, ante el que vuelan las guardianas. Se cría por su apreciada miel.
+    de: Diese winzige stachellose Biene betritt ihr Nest durch eine Wachsröhre, vor der Wächterinnen schweben. Man hält sie wegen ihres begehrten Honigs.
   look: tiny slender golden bee with dark thorax and dangling hind legs, at a wax entrance tube
 
 Tetragonula:
@@ -1090,7 +1114,13 @@ Trigona fulviventris:
   size: [5, 7]
   colours: [black, orange]
   regions: [central-america, south-america]
+  habitats: [tropical-forests, gardens]
   danger: mild
+  behaviour:
+    en: This black stingless bee with an orange belly nests among the roots of big trees. It often bites a hole in a flower to steal the nectar.
+    fr: Cette abeille noire sans dard, au ventre orange, niche entre les racines des grands arbres. Elle perce souvent les fleurs pour voler leur nectar.
+    es: Esta abeja negra sin aguijón, de abdomen naranja, anida entre las raíces de árboles grandes. A menudo agujerea las flores para robar el néctar.
+    de: Diese schwarze stachellose Biene mit orangem Hinterleib nistet zwischen den Wurzeln großer Bäume. Oft beißt sie Blüten auf, um den Nektar zu stehlen.
   look: small black bee with an orange abdomen and long dangling hind legs
 
 Trigona spinipes:
@@ -1121,7 +1151,13 @@ Xylocopa californica:
   size: [20, 27]
   colours: [black, blue]
   regions: [western-north-america, central-america]
+  habitats: [deserts, scrub]
   danger: caution
+  behaviour:
+    en: This big blue-black bee tunnels into dead yucca and agave stalks or soft timber. It slits ocotillo flowers at the base to drink their nectar.
+    fr: Cette grosse abeille bleu-noir creuse les hampes sèches de yucca et d'agave, ou le bois tendre. Elle fend la base des fleurs d'ocotillo pour boire leur nectar.
+    es: Esta gran abeja negra azulada perfora tallos secos de yuca y agave, o madera blanda. Corta la base de las flores del ocotillo para beber su néctar.
+    de: Diese große blauschwarze Biene nagt Gänge in tote Yucca- und Agavenstängel oder weiches Holz. Ocotillo-Blüten schlitzt sie unten auf, um den Nektar zu trinken.
   look: large nearly hairless black bee with a blue-green metallic sheen and dark wings
 
 Xylocopa darwini:
@@ -1179,7 +1215,13 @@ Xylocopa tabaniformis:
   size: [13, 19]
   colours: [black, grey]
   regions: [western-north-america, central-america, south-america]
+  habitats: [gardens, scrub]
   danger: caution
+  behaviour:
+    en: This smallish carpenter bee is named for its likeness to a horse fly. It flies from early morning until dusk, and often steals nectar from sage flowers.
+    fr: Ce xylocope assez petit doit son nom à sa ressemblance avec un taon. Il vole de l'aube au crépuscule et vole souvent le nectar des sauges.
+    es: Esta abeja carpintera, más bien pequeña, debe su nombre a su parecido con un tábano. Vuela del alba al anochecer y suele robar néctar de las salvias.
+    de: Diese eher kleine Holzbiene ist nach ihrer Ähnlichkeit mit einer Bremse benannt. Sie fliegt von früh bis zur Dämmerung und stiehlt oft Nektar aus Salbeiblüten.
   look: stocky black carpenter bee with pale tufts on the abdomen sides; male with grey-blue eyes
 
 Xylocopa tenuiscapa:

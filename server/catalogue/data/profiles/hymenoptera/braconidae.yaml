@@ -46,7 +46,13 @@ Cotesia congregata:
   size: [2, 3]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [gardens, fields]
   danger: harmless
+  behaviour:
+    en: Dozens of its larvae grow inside one hornworm caterpillar. Then they chew their way out and spin white cocoons on its back, like grains of rice.
+    fr: Des dizaines de ses larves grandissent dans une seule chenille de sphinx. Puis elles en sortent et tissent sur son dos des cocons blancs comme des grains de riz.
+    es: Decenas de sus larvas crecen dentro de un solo gusano cornudo. Luego salen y tejen sobre su lomo capullos blancos como granos de arroz.
+    de: Dutzende ihrer Larven wachsen in einer einzigen Schwärmerraupe. Dann bohren sie sich heraus und spinnen auf deren Rücken weiße Kokons wie Reiskörner.
   look: tiny black wasp with yellowish legs, or white rice-like cocoons covering a green hornworm
   larvaLook: many small white oval cocoons standing on the back of a large green caterpillar
 

@@ -44,12 +44,18 @@ Cimbex americanus:
   size: [18, 28]
   colours: [black, yellow, blue]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: mild
+  behaviour:
+    en: North America's biggest sawfly looks like a hornet but has no sting. Its pale larva, with a black stripe down its back, curls up on elm and willow leaves.
+    fr: La plus grande tenthrède d'Amérique du Nord ressemble à un frelon, mais n'a pas de dard. Sa larve pâle, rayée de noir sur le dos, s'enroule sur les feuilles d'orme et de saule.
+    es: La mayor mosca de sierra de Norteamérica parece un avispón, pero no tiene aguijón. Su larva pálida, con una raya negra, se enrosca en hojas de olmo y sauce.
+    de: Nordamerikas größte Blattwespe sieht aus wie eine Hornisse, hat aber keinen Stachel. Ihre helle Larve mit schwarzem Rückenstreif rollt sich auf Ulmen- und Weidenblättern ein.
   look: very large blue-black sawfly with orange clubbed antennae, smoky wings and pale or red abdominal marks
-  larvaLook: large warty pale yellow, green or pink larva with a black back stripe, often coiled
   forms:
     female: large stout dark sawfly with pale yellow abdominal side bars and orange clubbed antennae
     male: large thick-legged sawfly with a long black or red abdomen and white spot behind the thorax
+  larvaLook: large warty pale yellow, green or pink larva with a black back stripe, often coiled
 
 Cimbex connatus:
   look: very large hornet-like sawfly with brown thorax, yellow banded abdomen and clubbed antennae

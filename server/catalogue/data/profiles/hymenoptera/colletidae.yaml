@@ -73,7 +73,13 @@ Hylaeus modestus:
   size: [5, 7]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, gardens]
   danger: caution
+  behaviour:
+    en: This tiny, almost hairless bee has yellow marks on its face. It carries pollen in its stomach and nests in hollow twigs, such as sumac.
+    fr: Cette abeille minuscule et presque sans poils a des marques jaunes sur la face. Elle transporte le pollen dans son jabot et niche dans des tiges creuses, comme celles du sumac.
+    es: Esta abejita casi sin pelo tiene marcas amarillas en la cara. Lleva el polen en el buche y anida en ramitas huecas, como las del zumaque.
+    de: Diese winzige, fast kahle Biene hat gelbe Flecken im Gesicht. Sie trägt Pollen im Kropf und nistet in hohlen Zweigen, etwa von Sumach.
   look: tiny hairless black wasp-like bee with yellow marks on the face, collar and legs
 
 Hylaeus punctatus:

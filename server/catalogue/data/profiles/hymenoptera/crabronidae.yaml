@@ -40,7 +40,13 @@ Bembix americana:
   size: [13, 19]
   colours: [black, white, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [sandy-ground, coasts]
   danger: caution
+  behaviour:
+    en: The female digs in loose sand like a dog, flinging it out behind her. She brings fresh flies to her larva day after day as it grows.
+    fr: La femelle creuse le sable comme un chien, en le projetant derrière elle. Jour après jour, elle apporte des mouches fraîches à sa larve.
+    es: La hembra cava en la arena como un perro, lanzándola hacia atrás. Día tras día lleva moscas frescas a su larva mientras crece.
+    de: Das Weibchen gräbt im lockeren Sand wie ein Hund und schleudert ihn nach hinten. Tag für Tag bringt es seiner Larve frische Fliegen.
   look: stout sand wasp with green eyes, yellow legs and wavy bluish-white abdominal bands
 
 Bembix rostrata:
@@ -177,5 +183,11 @@ Trypoxylon politum:
   size: [18, 25]
   colours: [black, white]
   regions: [eastern-north-america]
+  habitats: [towns, woods]
   danger: caution
+  behaviour:
+    en: It builds mud tubes side by side, like organ pipes, and fills them with spiders. Unusually for a wasp, the male stays to guard the nest.
+    fr: Elle bâtit des tubes de boue côte à côte, comme des tuyaux d'orgue, et les remplit d'araignées. Fait rare chez les guêpes, le mâle garde le nid.
+    es: Construye tubos de barro uno junto a otro, como los de un órgano, y los llena de arañas. Cosa rara en una avispa, el macho se queda a cuidar el nido.
+    de: Sie baut Lehmröhren nebeneinander wie Orgelpfeifen und füllt sie mit Spinnen. Ungewöhnlich für eine Wespe bewacht das Männchen das Nest.
   look: long slim glossy black wasp with white hind feet, at parallel mud tubes

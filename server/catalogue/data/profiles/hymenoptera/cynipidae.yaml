@@ -53,7 +53,13 @@ Amphibolips quercusjuglans:
   size: [5, 8]
   colours: [brown, black]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: harmless
+  behaviour:
+    en: It makes a round, speckled gall grow from the side of an acorn cup. The gall looks like a small plum and is red inside, with one larva at its heart.
+    fr: Il fait pousser une galle ronde et mouchetée sur la cupule d'un gland. Elle ressemble à une petite prune, rouge dedans, avec une seule larve au centre.
+    es: Hace crecer una agalla redonda y moteada en el capuchón de una bellota. Parece una ciruelita, roja por dentro, con una sola larva en el centro.
+    de: Sie lässt am Becher einer Eichel eine runde, gesprenkelte Galle wachsen. Diese ähnelt einer kleinen Pflaume, ist innen rot und birgt eine einzige Larve.
   look: round mottled red plum-like gall growing from an acorn cup or lying under an oak
 
 Amphibolips quercuspomiformis:
@@ -76,7 +82,13 @@ Andricus kingi:
   size: [1.5, 3]
   colours: [brown]
   regions: [western-north-america]
+  habitats: [oak-woods]
   danger: harmless
+  behaviour:
+    en: Its galls are tiny red cones on the leaves of California's valley oaks. One larva lives in each, and falls with the leaf in autumn.
+    fr: Ses galles sont de minuscules cônes rouges sur les feuilles des chênes de Californie. Chacune abrite une larve, qui tombe avec la feuille en automne.
+    es: Sus agallas son conitos rojos en las hojas de los robles del valle de California. En cada una vive una larva, que cae con la hoja en otoño.
+    de: Ihre Gallen sind winzige rote Kegel auf den Blättern kalifornischer Eichen. In jeder lebt eine Larve, die im Herbst mit dem Blatt herabfällt.
   look: small red or pink cone-shaped galls on a valley oak leaf
 
 Andricus kollari:
@@ -144,7 +156,13 @@ Cynips douglasii:
   size: [2, 4]
   colours: [brown]
   regions: [western-north-america]
+  habitats: [oak-woods]
   danger: harmless
+  behaviour:
+    en: In late summer its pink galls, crowned with blunt spikes, cluster under valley oak leaves. The wasps that come out of them are all female.
+    fr: En fin d'été, ses galles roses couronnées de pointes se groupent sous les feuilles des chênes de Californie. Les guêpes qui en sortent sont toutes femelles.
+    es: A finales del verano, sus agallas rosas coronadas de púas se agrupan bajo las hojas del roble del valle. Las avispas que salen de ellas son todas hembras.
+    de: Im Spätsommer sitzen ihre rosa Gallen mit stumpfen Zacken unter den Blättern kalifornischer Eichen. Daraus schlüpfen nur Weibchen.
   look: pink flat-topped galls with blunt spines under a valley oak leaf
 
 Cynips quercusfolii:
@@ -162,7 +180,13 @@ Diplolepis polita:
   size: [2, 4]
   colours: [black, red]
   regions: [western-north-america, eastern-north-america]
+  habitats: [hedges, scrub]
   danger: harmless
+  behaviour:
+    en: It makes small prickly balls grow on top of wild rose leaves. They turn from green to red, and each shelters one larva.
+    fr: Il fait pousser de petites boules épineuses sur les feuilles des rosiers sauvages. Elles passent du vert au rouge, et chacune abrite une larve.
+    es: Hace crecer bolitas espinosas sobre las hojas de los rosales silvestres. Pasan del verde al rojo, y cada una cobija una larva.
+    de: Sie lässt auf Wildrosenblättern stachelige Kügelchen wachsen. Diese färben sich von Grün zu Rot, und jedes birgt eine Larve.
   look: small round spiny red or green galls clustered on wild rose leaves
 
 Diplolepis rosae:

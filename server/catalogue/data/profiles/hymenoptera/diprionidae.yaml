@@ -34,8 +34,14 @@ Diprion similis:
   size: [7, 10]
   colours: [black, yellow]
   regions: [eastern-north-america, europe, northern-asia]
+  habitats: [conifer-woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: This European sawfly now also lives in North America, where it prefers white pine. Its larvae, marbled yellow and black, eat the needles.
+    fr: Cette tenthrède européenne vit aussi en Amérique du Nord, où elle préfère le pin blanc. Ses larves marbrées de jaune et de noir mangent les aiguilles.
+    es: Esta mosca de sierra europea vive también en Norteamérica, donde prefiere el pino blanco. Sus larvas, jaspeadas de amarillo y negro, comen las agujas.
+    de: Diese europäische Blattwespe lebt auch in Nordamerika, wo sie die Weymouthskiefer bevorzugt. Ihre gelb-schwarz marmorierten Larven fressen die Nadeln.
   look: stout sawfly on pine; male black with feathery antennae, female yellow and black
   forms:
     male: small stout black sawfly with broad feathery antennae and clear wings

@@ -54,12 +54,18 @@ Anoplolepis gracilipes:
   size: [4, 5]
   colours: [yellow, orange]
   regions: [central-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests, gardens]
   danger: caution
   dangerNote:
     en: It has no sting, but sprays acid that can burn skin and eyes. Do not rub your eyes; rinse with water and tell an adult.
     fr: Elle n'a pas de dard, mais projette un acide qui peut brûler la peau et les yeux. Ne te frotte pas les yeux, rince à l'eau et préviens un adulte.
     es: No tiene aguijón, pero lanza un ácido que puede quemar piel y ojos. No te frotes los ojos, enjuaga con agua y avisa a un adulto.
     de: Sie hat keinen Stachel, versprüht aber Säure, die auf Haut und Augen brennt. Reib nicht die Augen, spül mit Wasser und sag es einem Erwachsenen.
+  behaviour:
+    en: It dashes about wildly on long legs and forms giant colonies on tropical islands. On Christmas Island it has killed millions of red crabs with its acid.
+    fr: Elle court en tous sens sur ses longues pattes et forme des colonies géantes dans les îles tropicales. Sur l'île Christmas, son acide a tué des millions de crabes rouges.
+    es: Corre alocada con sus largas patas y forma colonias gigantes en islas tropicales. En la isla de Navidad ha matado con su ácido a millones de cangrejos rojos.
+    de: Sie rennt auf langen Beinen wild umher und bildet auf Tropeninseln Riesenkolonien. Auf der Weihnachtsinsel hat sie mit ihrer Säure Millionen rote Krabben getötet.
   look: slender yellow-orange ant with extremely long legs and antennae and darker abdomen
 
 Anoplolepis steingroeveri:
@@ -108,7 +114,13 @@ Atta cephalotes:
   size: [2, 18]
   colours: [red, brown, orange]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: caution
+  behaviour:
+    en: Its workers carry pieces of leaf along rainforest highways to feed an underground fungus garden. Tiny sisters ride on the leaves to fend off flies.
+    fr: Ses ouvrières portent des bouts de feuilles à travers la forêt tropicale pour nourrir un champignon souterrain. De minuscules sœurs voyagent dessus pour chasser les mouches.
+    es: Sus obreras llevan trozos de hoja por senderos de la selva para alimentar un hongo subterráneo. Sus hermanas diminutas viajan encima para espantar moscas.
+    de: Ihre Arbeiterinnen tragen Blattstücke über Straßen im Regenwald zu einem unterirdischen Pilzgarten. Winzige Schwestern reiten mit und wehren Fliegen ab.
   look: reddish-brown spiny ant carrying a leaf piece; soldiers with huge woolly-fronted heads
 
 Atta laevigata:
@@ -311,7 +323,13 @@ Camponotus fulvopilosus:
   size: [10, 18]
   colours: [black, yellow, orange]
   regions: [sub-saharan-africa]
+  habitats: [deserts, scrub]
   danger: caution
+  behaviour:
+    en: This big ant of southern Africa's dry lands has a coat of tawny hair on its rear. It sees well, and curls its body forward to squirt acid.
+    fr: Cette grande fourmi des terres sèches d'Afrique australe a l'abdomen couvert de poils fauves. Elle voit bien et se recourbe pour projeter de l'acide.
+    es: Esta gran hormiga de las tierras secas del sur de África tiene el abdomen cubierto de pelo leonado. Ve bien y se curva hacia delante para lanzar ácido.
+    de: Diese große Ameise aus dem trockenen Süden Afrikas hat einen gelbbraunen Pelz am Hinterleib. Sie sieht gut und krümmt sich nach vorn, um Säure zu spritzen.
   look: large matt black ant with the abdomen covered in thick tawny-yellow hair
 
 Camponotus herculeanus:
@@ -347,7 +365,13 @@ Camponotus modoc:
   size: [7, 16]
   colours: [black, red]
   regions: [western-north-america]
+  habitats: [conifer-woods, dead-wood]
   danger: caution
+  behaviour:
+    en: This black ant with dark red legs carves its nest in logs and stumps in western conifer forests. Bears and woodpeckers tear the wood open to eat it.
+    fr: Cette fourmi noire à pattes rouge sombre creuse son nid dans les troncs et les souches des forêts de l'Ouest. Ours et pics éventrent le bois pour la manger.
+    es: Esta hormiga negra de patas rojizas talla su nido en troncos y tocones de los pinares del oeste. Osos y pájaros carpinteros abren la madera para comérsela.
+    de: Diese schwarze Ameise mit dunkelroten Beinen nagt ihr Nest in Stämme und Stümpfe westlicher Nadelwälder. Bären und Spechte brechen das Holz auf, um sie zu fressen.
   look: large dull black ant with dark red legs and golden hairs on the abdomen
 
 Camponotus nearcticus:
@@ -360,14 +384,26 @@ Camponotus niveosetosus:
   size: [5, 9]
   colours: [black, white]
   regions: [sub-saharan-africa]
+  habitats: [scrub, gardens]
   danger: caution
+  behaviour:
+    en: This black southern African ant is sprinkled with stiff, snow-white hairs. It climbs shrubs to collect nectar and honeydew.
+    fr: Cette fourmi noire d'Afrique australe est parsemée de poils raides, blancs comme neige. Elle grimpe aux arbustes pour récolter nectar et miellat.
+    es: Esta hormiga negra del sur de África está salpicada de pelos tiesos, blancos como la nieve. Sube a los arbustos a recoger néctar y melaza.
+    de: Diese schwarze Ameise aus dem südlichen Afrika ist mit steifen, schneeweißen Haaren übersät. Sie klettert auf Sträucher und sammelt Nektar und Honigtau.
   look: matt black ant with stiff snow-white bristles on the abdomen and thorax
 
 Camponotus novaeboracensis:
   size: [7, 16]
   colours: [black, red]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: caution
+  behaviour:
+    en: It has a red middle between a black head and rear. It nests in rotting logs in northern woods, and guards aphids and treehoppers for their honeydew.
+    fr: Elle a le milieu du corps rouge, entre une tête et un abdomen noirs. Elle niche dans les troncs pourris des forêts du Nord et garde des pucerons pour leur miellat.
+    es: Tiene el centro rojo, entre una cabeza y un abdomen negros. Anida en troncos podridos de los bosques del norte y cuida pulgones por su melaza.
+    de: Zwischen schwarzem Kopf und Hinterleib hat sie eine rote Mitte. Sie nistet in morschen Stämmen nördlicher Wälder und hütet Blattläuse wegen des Honigtaus.
   look: large ant with black head, deep red thorax and shiny black abdomen
 
 Camponotus ocreatus:
@@ -395,7 +431,13 @@ Camponotus planatus:
   size: [3, 6]
   colours: [red, brown, black]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests, gardens]
   danger: caution
+  behaviour:
+    en: This small, bristly red and black carpenter ant nests in hollow twigs. It is out by day, visiting plants for their nectar.
+    fr: Cette petite fourmi charpentière rouge et noire, hérissée de poils, niche dans les brindilles creuses. Elle sort le jour et visite les plantes pour leur nectar.
+    es: Esta pequeña hormiga carpintera, roja y negra y con cerdas, anida en ramitas huecas. Sale de día y visita las plantas por su néctar.
+    de: Diese kleine, borstige rot-schwarze Rossameise nistet in hohlen Zweigen. Sie ist tagsüber unterwegs und besucht Pflanzen wegen ihres Nektars.
   look: small compact ant with red-brown head and thorax and dark abdomen covered in pale hairs
 
 Camponotus sansabeanus:
@@ -476,7 +518,13 @@ Crematogaster peringueyi:
   size: [3, 6]
   colours: [black, brown]
   regions: [sub-saharan-africa]
+  habitats: [scrub]
   danger: caution
+  behaviour:
+    en: It builds dark, papery nests in the shrubs of South Africa's Cape. When alarmed, the workers pour out with their heart-shaped tails cocked.
+    fr: Elle bâtit des nids de carton sombre dans les arbustes de la région du Cap. Alertées, les ouvrières en jaillissent, leur abdomen en cœur dressé.
+    es: Construye nidos oscuros de cartón en los arbustos de la región del Cabo. Si se alarman, las obreras salen con su abdomen de corazón levantado.
+    de: Sie baut dunkle Kartonnester in den Sträuchern am Kap. Bei Alarm strömen die Arbeiterinnen mit aufgerichtetem, herzförmigem Hinterleib heraus.
   look: small dark ant with a pointed heart-shaped abdomen cocked upward, near a carton nest
 
 Crematogaster scutellaris:
@@ -486,7 +534,13 @@ Crematogaster scutellaris:
   size: [3, 5]
   colours: [red, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [oak-woods, towns, dead-wood]
   danger: caution
+  behaviour:
+    en: This red-headed ant marches in long lines over Mediterranean trees and walls. It nests in dead wood and in the bark of cork oaks.
+    fr: Cette fourmi à tête rouge défile en longues colonnes sur les arbres et les murs du Midi. Elle niche dans le bois mort et l'écorce des chênes-lièges.
+    es: Esta hormiga de cabeza roja desfila en largas hileras por árboles y muros del Mediterráneo. Anida en madera muerta y en el corcho de los alcornoques.
+    de: Diese rotköpfige Ameise zieht am Mittelmeer in langen Reihen über Bäume und Mauern. Sie nistet in totem Holz und in der Rinde von Korkeichen.
   look: small glossy black ant with a bright red head and pointed heart-shaped abdomen
 
 Cyphomyrmex rimosus:
@@ -674,7 +728,13 @@ Formica obscuripes:
   size: [4, 8]
   colours: [red, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [dry-grassland, conifer-woods]
   danger: caution
+  behaviour:
+    en: It heaps twigs and grass stems into a big dome, like a thatched roof. In Oregon, one colony was found to link more than two hundred nests.
+    fr: Elle entasse brindilles et tiges en un gros dôme, comme un toit de chaume. En Oregon, on a trouvé une colonie reliant plus de deux cents nids.
+    es: Amontona ramitas y tallos en una gran cúpula, como un techo de paja. En Oregón se halló una colonia que unía más de doscientos nidos.
+    de: Sie häuft Zweiglein und Halme zu einer großen Kuppel wie ein Strohdach. In Oregon fand man eine Kolonie, die über zweihundert Nester verband.
   look: ant with red head, red or dark thorax and black abdomen, on a mound of twigs
 
 Formica pallidefulva:
@@ -722,7 +782,13 @@ Iridomyrmex purpureus:
   size: [6, 12]
   colours: [red, purple, black]
   regions: [australia]
+  habitats: [dry-grassland, woods]
   danger: caution
+  behaviour:
+    en: Its wide, bare mounds are covered with gravel and linked by paths. Neighbouring colonies settle their borders with kicking contests instead of real fights.
+    fr: Ses larges dômes nus sont couverts de gravier et reliés par des pistes. Les colonies voisines règlent leurs frontières par des duels de coups de pattes, sans vrai combat.
+    es: Sus anchos montículos están cubiertos de grava y unidos por senderos. Las colonias vecinas fijan sus fronteras con duelos de patadas, sin pelear de verdad.
+    de: Ihre breiten, kahlen Hügel sind mit Kies bedeckt und durch Wege verbunden. Nachbarvölker klären ihre Grenzen mit Tretwettkämpfen statt echter Kämpfe.
   look: long-legged ant with reddish head, purple sheen and dark abdomen, on a gravel mound
 
 Labidus coecus:
@@ -849,7 +915,13 @@ Liometopum occidentale:
   size: [3, 6]
   colours: [orange, grey, black]
   regions: [western-north-america, central-america]
+  habitats: [oak-woods]
   danger: caution
+  behaviour:
+    en: It runs in busy trails up and down old oaks in California. Its grey rear shines like velvet, and it gives off a sharp smell when disturbed.
+    fr: Elle circule en files animées sur les vieux chênes de Californie. Son abdomen gris luit comme du velours, et elle dégage une odeur forte si on la dérange.
+    es: Sube y baja en filas apretadas por los viejos robles de California. Su abdomen gris brilla como terciopelo, y suelta un olor fuerte si se la molesta.
+    de: Sie läuft auf belebten Straßen an Kaliforniens alten Eichen auf und ab. Ihr grauer Hinterleib schimmert wie Samt, und bei Störung riecht sie streng.
   look: ant with orange-red thorax, dark head and velvety grey abdomen, in trails on trees
 
 Manica rubida:
@@ -1110,7 +1182,13 @@ Neoponera villosa:
   size: [12, 18]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests]
   danger: caution
+  behaviour:
+    en: This big hunter with golden hair nests in hollow branches and bromeliads. Workers carry drops of nectar home between their jaws.
+    fr: Cette grande chasseuse aux poils dorés niche dans les branches creuses et les broméliacées. Les ouvrières rapportent des gouttes de nectar entre leurs mandibules.
+    es: Esta gran cazadora de pelo dorado anida en ramas huecas y bromelias. Las obreras llevan gotas de néctar a casa entre las mandíbulas.
+    de: Diese große, golden behaarte Jägerin nistet in hohlen Ästen und Bromelien. Die Arbeiterinnen tragen Nektartropfen zwischen den Kiefern heim.
   look: large long black ant with silky golden hair and reddish legs, on a tree trunk
 
 Notoncus:

@@ -94,7 +94,13 @@ Augochloropsis metallica:
   size: [8, 11]
   colours: [green, blue]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: caution
+  behaviour:
+    en: This glittering green bee digs its nest in the ground. It can shake pollen out of flowers such as tomato and blueberry by buzzing.
+    fr: Cette abeille d'un vert étincelant creuse son nid dans le sol. En vibrant, elle fait tomber le pollen de fleurs comme celles de la tomate et du bleuet.
+    es: Esta abeja verde brillante excava su nido en el suelo. Con su zumbido sacude el polen de flores como las del tomate y el arándano.
+    de: Diese grün glitzernde Biene gräbt ihr Nest in den Boden. Durch Summen schüttelt sie den Pollen aus Blüten wie denen von Tomate und Heidelbeere.
   look: stocky brilliant green bee with metallic green wing bases and finely fringed abdomen
 
 Dieunomia heteropoda:
@@ -132,7 +138,13 @@ Halictus poeyi:
   size: [8, 11]
   colours: [black, brown, white]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: caution
+  behaviour:
+    en: This big-headed sweat bee loves daisy flowers and nests in small colonies in the ground. In southern Florida it flies all year round.
+    fr: Cette petite abeille à grosse tête adore les fleurs en marguerite et niche en petites colonies dans le sol. Dans le sud de la Floride, elle vole toute l'année.
+    es: Esta abejita de cabeza grande adora las margaritas y anida en pequeñas colonias en el suelo. En el sur de Florida vuela todo el año.
+    de: Diese großköpfige Furchenbiene liebt Korbblüten und nistet in kleinen Völkern im Boden. In Südflorida fliegt sie das ganze Jahr.
   look: small dark bee with a large head, toothed cheeks and pale abdominal bands
 
 Halictus rubicundus:

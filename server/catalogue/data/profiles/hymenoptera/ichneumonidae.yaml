@@ -45,7 +45,13 @@ Enicospilus purgatus:
   size: [15, 22]
   colours: [orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [meadows, fields]
   danger: caution
+  behaviour:
+    en: This thin orange wasp flies at night and often comes to lamps. Its larvae grow inside caterpillars such as armyworms.
+    fr: Cette fine guêpe orange vole la nuit et vient souvent aux lampes. Ses larves grandissent dans des chenilles de noctuelles.
+    es: Esta avispa delgada y naranja vuela de noche y suele acudir a las luces. Sus larvas crecen dentro de orugas como el gusano soldado.
+    de: Diese dünne orange Schlupfwespe fliegt nachts und kommt oft ans Licht. Ihre Larven wachsen in den Raupen von Eulenfaltern.
   look: slender orange wasp with long antennae and a flattened sickle-shaped abdomen, at a light
 
 Glabridorsum stokesii:
@@ -97,7 +103,13 @@ Megarhyssa atrata:
   size: [30, 45]
   colours: [black, yellow]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: mild
+  behaviour:
+    en: The black female has an egg drill about three times as long as her body. She works it deep into dead trees to reach the larvae of horntails.
+    fr: La femelle, noire, a une tarière environ trois fois plus longue que son corps. Elle l'enfonce dans les arbres morts pour atteindre les larves de sirex.
+    es: La hembra, negra, tiene un taladro para huevos unas tres veces más largo que su cuerpo. Lo hunde en árboles muertos hasta dar con larvas de avispa de la madera.
+    de: Das schwarze Weibchen hat einen Legebohrer, etwa dreimal so lang wie sein Körper. Es treibt ihn tief in tote Bäume, um Holzwespenlarven zu erreichen.
   look: large black ichneumon with yellow head and legs, dark wings and an extremely long ovipositor
   forms:
     female: large black wasp with a yellow head, dark wings and extremely long thread-like tail
@@ -110,7 +122,13 @@ Megarhyssa macrurus:
   size: [25, 45]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, dead-wood]
   danger: mild
+  behaviour:
+    en: This brown and yellow wasp has dark patches on its wings and a very long egg drill. Males gather on a dead trunk when they hear a new adult chewing its way out.
+    fr: Cette guêpe brune et jaune a des ailes tachées et une très longue tarière. Les mâles se rassemblent sur un tronc mort quand ils entendent un adulte ronger pour sortir.
+    es: Esta avispa parda y amarilla tiene manchas en las alas y un taladro larguísimo. Los machos se juntan en un tronco muerto al oír a un nuevo adulto abrirse paso.
+    de: Diese braun-gelbe Schlupfwespe hat gefleckte Flügel und einen sehr langen Legebohrer. Männchen sammeln sich am toten Stamm, wenn sie hören, dass sich ein Tier herausnagt.
   look: large red-brown ichneumon with yellow chevrons, dark-spotted wings and extremely long ovipositor, on a trunk
   forms:
     female: large red-brown wasp with yellow chevrons, dark-spotted wings and extremely long tail threads

@@ -55,7 +55,13 @@ Megascolia maculata:
   size: [25, 45]
   colours: [black, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, scrub]
   danger: caution
+  behaviour:
+    en: Europe's biggest wasp lives alone and sips from thistles and onion flowers. The female digs into compost to lay her egg on a rhinoceros beetle grub.
+    fr: La plus grande guêpe d'Europe vit seule et butine chardons et fleurs d'ail. La femelle creuse le compost pour pondre sur une larve de scarabée rhinocéros.
+    es: La mayor avispa de Europa vive sola y liba en cardos y flores de cebolla. La hembra excava en el compost para poner su huevo en una larva de escarabajo rinoceronte.
+    de: Europas größte Wespe lebt allein und trinkt an Disteln und Lauchblüten. Das Weibchen gräbt sich in Kompost und legt sein Ei an eine Nashornkäferlarve.
   look: enormous hairy black wasp with four yellow abdominal spots; female with yellow-orange head
 
 Scolia:
@@ -98,7 +104,13 @@ Scolia hirta:
   size: [13, 25]
   colours: [black, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, gardens]
   danger: caution
+  behaviour:
+    en: This black wasp has two yellow bands and violet wings, and likes blue flowers. The female digs for the grubs of rose chafers, on which her larvae feed.
+    fr: Cette guêpe noire à deux bandes jaunes et aux ailes violettes aime les fleurs bleues. La femelle déterre des larves de cétoines, dont se nourrissent les siennes.
+    es: Esta avispa negra, con dos bandas amarillas y alas violetas, prefiere las flores azules. La hembra busca bajo tierra larvas de cetonias para sus crías.
+    de: Diese schwarze Wespe mit zwei gelben Binden und violetten Flügeln mag blaue Blüten. Das Weibchen gräbt nach Rosenkäferlarven, von denen seine Brut lebt.
   look: bristly black wasp with two broad yellow abdominal bands and violet-brown wings
 
 Scolia nobilitata:

@@ -43,7 +43,13 @@ Ammophila procera:
   size: [22, 38]
   colours: [black, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [sandy-ground, meadows]
   danger: caution
+  behaviour:
+    en: It has silver stripes on its sides and hauls one big caterpillar to each burrow. It finds the hidden entrance again by remembering landmarks.
+    fr: Elle a des rayures argentées sur les flancs et traîne une grosse chenille dans chaque terrier. Elle retrouve l'entrée cachée en mémorisant des repères.
+    es: Tiene rayas plateadas en los costados y arrastra una gran oruga a cada galería. Vuelve a hallar la entrada oculta recordando puntos de referencia.
+    de: Sie hat silberne Seitenstreifen und schleppt in jeden Bau eine große Raupe. Den versteckten Eingang findet sie wieder, weil sie sich Landmarken merkt.
   look: very long slim black wasp with orange abdominal band and silver stripes on the thorax sides
 
 Ammophila sabulosa:
@@ -75,7 +81,13 @@ Chlorion aerarium:
   size: [18, 30]
   colours: [blue, purple, green]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [sandy-ground, fields]
   danger: caution
+  behaviour:
+    en: This shining blue wasp searches cracks for crickets to feed to her young. She often starts her tunnel inside a cicada killer's burrow.
+    fr: Cette guêpe d'un bleu brillant fouille les fissures en quête de grillons pour ses larves. Elle commence souvent sa galerie dans le terrier d'une guêpe tueuse de cigales.
+    es: Esta avispa azul brillante registra las grietas en busca de grillos para sus crías. A menudo empieza su túnel dentro del de una avispa cazadora de cigarras.
+    de: Diese blau glänzende Wespe sucht in Spalten nach Grillen für ihre Brut. Oft beginnt sie ihren Gang im Bau einer Zikadenjägerin.
   look: large brilliant metallic blue or blue-green wasp with a broad head and dark wings
 
 Eremnophila aureonotata:
@@ -184,7 +196,13 @@ Sphex nudus:
   size: [17, 25]
   colours: [black, orange]
   regions: [eastern-north-america]
+  habitats: [meadows, woods]
   danger: caution
+  behaviour:
+    en: This black digger wasp has orange legs. It stocks its burrow with leaf-rolling crickets, which it finds hiding in the trees.
+    fr: Cette guêpe fouisseuse noire a des pattes orange. Elle garnit son terrier de sauterelles enrouleuses de feuilles, qu'elle déniche dans les arbres.
+    es: Esta avispa excavadora negra tiene las patas naranjas. Llena su galería de grillos enrolladores de hojas, que encuentra escondidos en los árboles.
+    de: Diese schwarze Grabwespe hat orange Beine. Sie füllt ihren Bau mit blattrollenden Grillen, die sie in ihren Verstecken auf Bäumen aufspürt.
   look: black thread-waisted wasp with orange legs, silvery-haired thorax and clear amber wings
 
 Sphex pensylvanicus:

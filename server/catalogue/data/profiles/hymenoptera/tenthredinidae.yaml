@@ -124,7 +124,13 @@ Pontania californica:
   size: [4, 6]
   colours: [black, brown]
   regions: [western-north-america]
+  habitats: [streams]
   danger: harmless
+  behaviour:
+    en: It makes glossy red bumps, like tiny apples, swell on the leaves of arroyo willows. A single larva eats each one from the inside.
+    fr: Elle fait gonfler des boules rouges et luisantes, comme de petites pommes, sur les feuilles de saule. Une seule larve mange chacune de l'intérieur.
+    es: Hace crecer bultos rojos y brillantes, como manzanitas, en las hojas de los sauces. Una sola larva se come cada uno por dentro.
+    de: Sie lässt auf Weidenblättern glänzend rote Beulen wie Äpfelchen schwellen. In jeder frisst eine einzelne Larve von innen.
   look: round glossy red berry-like galls on willow leaves; small dark sawfly
 
 Profenusa thomsoni:

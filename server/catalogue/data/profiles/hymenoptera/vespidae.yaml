@@ -75,14 +75,26 @@ Ancistrocerus adiabatus:
   size: [7, 12]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, gardens]
   danger: caution
+  behaviour:
+    en: This small mason wasp often has a yellow mark like a smiling face on its back. It nests in hollow twigs and old galls, and stocks them with caterpillars.
+    fr: Cette petite guêpe maçonne a souvent sur le dos un dessin jaune en forme de sourire. Elle niche dans les tiges creuses et les vieilles galles, qu'elle garnit de chenilles.
+    es: Esta pequeña avispa albañil suele llevar una marca amarilla como una cara sonriente. Anida en ramitas huecas y agallas viejas, y las llena de orugas.
+    de: Diese kleine Lehmwespe trägt oft ein gelbes Zeichen wie ein lachendes Gesicht. Sie nistet in hohlen Zweigen und alten Gallen und füllt sie mit Raupen.
   look: small black mason wasp with narrow yellow bands and a smile-like mark on the abdomen base
 
 Ancistrocerus antilope:
   size: [12, 18]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods, gardens]
   danger: caution
+  behaviour:
+    en: It nests in old beetle holes, which it divides with mud and fills with caterpillars. Tiny mites ride on it from one nest to the next.
+    fr: Elle niche dans d'anciens trous de coléoptères, qu'elle cloisonne de boue et remplit de chenilles. De minuscules acariens voyagent sur elle d'un nid à l'autre.
+    es: Anida en viejos agujeros de escarabajos, que divide con barro y llena de orugas. Unos ácaros diminutos viajan sobre ella de un nido a otro.
+    de: Sie nistet in alten Käfergängen, die sie mit Lehm unterteilt und mit Raupen füllt. Winzige Milben reisen auf ihr von Nest zu Nest.
   look: fairly large black mason wasp with narrow yellow bands and yellow shins
 
 Ancistrocerus campestris:
@@ -92,7 +104,13 @@ Ancistrocerus gazella:
   size: [8, 13]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, new-zealand-pacific]
+  habitats: [gardens, hedges]
   danger: caution
+  behaviour:
+    en: This European wasp nests in hollow stems and bee hotels, and has settled in New Zealand. It stores small leaf-rolling caterpillars behind doors of mud.
+    fr: Cette guêpe européenne niche dans les tiges creuses et les hôtels à insectes, et s'est installée en Nouvelle-Zélande. Elle enferme de petites chenilles derrière des portes de boue.
+    es: Esta avispa europea anida en tallos huecos y hoteles de insectos, y se ha instalado en Nueva Zelanda. Guarda orugas pequeñas tras puertas de barro.
+    de: Diese europäische Wespe nistet in hohlen Stängeln und Insektenhotels und lebt nun auch in Neuseeland. Hinter Lehmtüren lagert sie kleine Wicklerraupen.
   look: small black mason wasp with several even yellow bands and yellow lower legs
 
 Apoica:
@@ -271,14 +289,26 @@ Euodynerus foraminatus:
   size: [9, 14]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, woods]
   danger: caution
+  behaviour:
+    en: It nests in holes in wood and walls off a row of rooms with mud. The males come out first and wait at the entrance for the females.
+    fr: Elle niche dans des trous du bois, où elle cloisonne une rangée de loges avec de la boue. Les mâles sortent les premiers et attendent les femelles à l'entrée.
+    es: Anida en agujeros de la madera, donde separa con barro una fila de celdas. Los machos salen primero y esperan a las hembras en la entrada.
+    de: Sie nistet in Holzlöchern und mauert mit Lehm eine Reihe von Kammern ab. Die Männchen schlüpfen zuerst und warten am Eingang auf die Weibchen.
   look: stocky pitted black mason wasp with yellow collar, thorax bar and abdominal bands
 
 Euodynerus hidalgo:
   size: [11, 16]
   colours: [red, black, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, scrub]
   danger: caution
+  behaviour:
+    en: This mason wasp has a thin, upturned rim on its abdomen. It nests in ready-made holes, including the old mud nests of other wasps.
+    fr: Cette guêpe maçonne a un fin rebord relevé sur l'abdomen. Elle niche dans des trous tout faits, y compris les vieux nids de boue d'autres guêpes.
+    es: Esta avispa albañil tiene un fino reborde levantado en el abdomen. Anida en huecos ya hechos, incluso en viejos nidos de barro de otras avispas.
+    de: Diese Lehmwespe hat einen dünnen, aufgebogenen Saum am Hinterleib. Sie nistet in fertigen Löchern, auch in alten Lehmnestern anderer Wespen.
   look: stocky rusty-red and black mason wasp with yellow bands and smoky wings
 
 Euodynerus megaera:
@@ -295,7 +325,13 @@ Mischocyttarus flavitarsis:
   size: [14, 20]
   colours: [yellow, black, brown]
   regions: [western-north-america, central-america]
+  habitats: [woods, towns]
   danger: caution
+  behaviour:
+    en: This western paper wasp has a long, stalk-like waist and hangs a small comb under eaves. It rubs ant repellent from its body onto the nest's stem.
+    fr: Cette guêpe de l'Ouest américain a une longue taille fine et suspend un petit rayon sous les toits. Elle enduit le pied du nid d'un produit qui repousse les fourmis.
+    es: Esta avispa del oeste tiene una cintura larga y fina, y cuelga un pequeño panal bajo los aleros. Frota el pie del nido con un repelente de hormigas de su cuerpo.
+    de: Diese Wespe des amerikanischen Westens hat eine lange Stieltaille und hängt eine kleine Wabe unters Dach. Den Neststiel reibt sie mit einem Mittel gegen Ameisen ein.
   look: slender yellow and black or rusty wasp with a long stalked waist and long legs
 
 Mischocyttarus mexicanus:
@@ -385,14 +421,26 @@ Polistes annularis:
   size: [18, 26]
   colours: [brown, red, black]
   regions: [eastern-north-america]
+  habitats: [streams, woods]
   danger: caution
+  behaviour:
+    en: This dark wasp has a single yellow ring at its waist. It builds wide combs on branches and cliffs over water, and stores honey for the winter.
+    fr: Cette guêpe sombre porte un seul anneau jaune à la taille. Elle bâtit de larges rayons sur les branches et les falaises au-dessus de l'eau, et stocke du miel pour l'hiver.
+    es: Esta avispa oscura tiene un solo anillo amarillo en la cintura. Hace anchos panales en ramas y riscos sobre el agua, y guarda miel para el invierno.
+    de: Diese dunkle Wespe hat einen einzigen gelben Ring an der Taille. Sie baut breite Waben an Ästen und Felsen über dem Wasser und lagert Honig für den Winter.
   look: large rusty wasp with black abdomen bearing one narrow yellow ring, and dark wings
 
 Polistes apachus:
   size: [18, 23]
   colours: [yellow, brown, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, orchards]
   danger: caution
+  behaviour:
+    en: This golden-brown wasp of dry country has two yellow stripes on its back. In California it often nests in fig orchards and vineyards.
+    fr: Cette guêpe brun doré des pays secs a deux rayures jaunes sur le dos. En Californie, elle niche souvent dans les figuiers et les vignes.
+    es: Esta avispa parda y dorada de tierras secas tiene dos rayas amarillas en el dorso. En California suele anidar en higuerales y viñedos.
+    de: Diese goldbraune Wespe trockener Gegenden hat zwei gelbe Rückenstreifen. In Kalifornien nistet sie oft in Feigenplantagen und Weinbergen.
   look: golden-brown wasp with broad yellow bands and two yellow stripes along the thorax
 
 Polistes aurifer:
@@ -414,7 +462,13 @@ Polistes bellicosus:
   size: [15, 21]
   colours: [red, brown, yellow]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, scrub]
   danger: caution
+  behaviour:
+    en: It hangs its comb low in shrubs on the prairies near the Gulf of Mexico. Several females, often sisters, start a nest together in spring.
+    fr: Elle suspend son rayon bas dans les buissons des prairies proches du golfe du Mexique. Plusieurs femelles, souvent des sœurs, fondent un nid ensemble au printemps.
+    es: Cuelga su panal a poca altura en arbustos de las praderas del golfo de México. Varias hembras, a menudo hermanas, fundan juntas un nido en primavera.
+    de: Sie hängt ihre Wabe tief in Sträucher der Prärien am Golf von Mexiko. Mehrere Weibchen, oft Schwestern, gründen im Frühling gemeinsam ein Nest.
   look: rusty-red paper wasp with yellow bands and side marks on the abdomen
 
 Polistes biglumis:
@@ -424,7 +478,13 @@ Polistes canadensis:
   size: [17, 25]
   colours: [red, brown]
   regions: [western-north-america, central-america, south-america]
+  habitats: [towns, scrub, tropical-forests]
   danger: caution
+  behaviour:
+    en: Despite its scientific name, this red wasp lives in tropical America, not Canada. A colony often builds several small combs instead of one big one.
+    fr: Malgré son nom savant, cette guêpe rouge vit en Amérique tropicale, pas au Canada. Une colonie bâtit souvent plusieurs petits rayons au lieu d'un grand.
+    es: Pese a su nombre científico, esta avispa roja vive en la América tropical, no en Canadá. Una colonia suele hacer varios panales pequeños en vez de uno grande.
+    de: Trotz ihres wissenschaftlichen Namens lebt diese rote Wespe im tropischen Amerika, nicht in Kanada. Ein Volk baut oft mehrere kleine Waben statt einer großen.
   look: large slender plain mahogany-red wasp with purplish-black wings
 
 Polistes carnifex:
@@ -433,7 +493,13 @@ Polistes carnifex:
   size: [24, 33]
   colours: [yellow, brown]
   regions: [western-north-america, central-america, south-america]
+  habitats: [tropical-forests, scrub]
   danger: caution
+  behaviour:
+    en: It is the biggest paper wasp of tropical America, but its colonies are small. It hangs its comb from thorny branches or under eaves.
+    fr: C'est le plus grand poliste d'Amérique tropicale, mais ses colonies sont petites. Il suspend son rayon à des branches épineuses ou sous les toits.
+    es: Es la mayor avispa papelera de la América tropical, pero sus colonias son pequeñas. Cuelga su panal de ramas espinosas o bajo los aleros.
+    de: Sie ist die größte Feldwespe des tropischen Amerikas, doch ihre Völker sind klein. Ihre Wabe hängt sie an dornige Zweige oder unter Dächer.
   look: very large yellow paper wasp with reddish-brown markings and amber wings
 
 Polistes carolina:
@@ -443,14 +509,26 @@ Polistes chinensis:
   size: [13, 20]
   colours: [black, yellow]
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, scrub]
   danger: caution
+  behaviour:
+    en: This East Asian wasp reached New Zealand in the 1970s. It nests on shrubs and fences, and takes many caterpillars, including monarchs.
+    fr: Cette guêpe d'Asie de l'Est est arrivée en Nouvelle-Zélande dans les années 1970. Elle niche sur les arbustes et les clôtures, et capture beaucoup de chenilles, dont celles du monarque.
+    es: Esta avispa de Asia oriental llegó a Nueva Zelanda en los años setenta. Anida en arbustos y vallas, y caza muchas orugas, incluidas las de la monarca.
+    de: Diese ostasiatische Wespe erreichte in den 1970er Jahren Neuseeland. Sie nistet an Sträuchern und Zäunen und erbeutet viele Raupen, auch die des Monarchfalters.
   look: slender black wasp with narrow wavy yellow bands, two yellow abdominal spots and orange legs
 
 Polistes comanchus:
   size: [17, 23]
   colours: [brown, yellow, orange]
   regions: [western-north-america, central-america]
+  habitats: [deserts, scrub]
   danger: caution
+  behaviour:
+    en: This paper wasp of the American South-West is dark in front and yellow-orange behind. It often lands at pools and streams to drink.
+    fr: Ce poliste du Sud-Ouest américain est sombre à l'avant et jaune orangé à l'arrière. Il se pose souvent au bord des mares et des ruisseaux pour boire.
+    es: Esta avispa papelera del suroeste de Estados Unidos y México es oscura por delante y anaranjada por detrás. Suele posarse en charcas y arroyos a beber.
+    de: Diese Feldwespe des amerikanischen Südwestens ist vorn dunkel und hinten gelborange. Oft landet sie zum Trinken an Tümpeln und Bächen.
   look: paper wasp with dark thorax, reddish head and abdomen shading to yellow at the rear
 
 Polistes crinitus:
@@ -532,7 +610,13 @@ Polistes humilis:
   size: [10, 16]
   colours: [brown, red, yellow]
   regions: [australia, new-zealand-pacific]
+  habitats: [gardens, towns]
   danger: caution
+  behaviour:
+    en: This reddish-brown wasp hangs its grey comb under eaves and branches in eastern Australia. It has lived in northern New Zealand since the 1800s.
+    fr: Cette guêpe brun-roux suspend son rayon gris sous les toits et les branches dans l'est de l'Australie. Elle vit dans le nord de la Nouvelle-Zélande depuis le XIXe siècle.
+    es: Esta avispa pardo rojiza cuelga su panal gris de aleros y ramas en el este de Australia. Vive en el norte de Nueva Zelanda desde el siglo XIX.
+    de: Diese rotbraune Wespe hängt ihre graue Wabe in Ostaustralien unter Dächer und Äste. Seit dem 19. Jahrhundert lebt sie auch im Norden Neuseelands.
   look: slender reddish-brown and dark wasp with a yellow face and thin yellow bands
 
 Polistes instabilis:
@@ -560,7 +644,13 @@ Polistes major:
   size: [17, 24]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [scrub, gardens]
   danger: caution
+  behaviour:
+    en: This large brown and yellow paper wasp ranges from the southern United States through the Caribbean. It often hangs its comb under palm fronds or roofs.
+    fr: Ce grand poliste brun et jaune vit du sud des États-Unis aux Caraïbes et au-delà. Il suspend souvent son rayon sous les palmes ou les toits.
+    es: Esta gran avispa parda y amarilla vive desde el sur de Estados Unidos hasta el Caribe y más allá. Suele colgar su panal bajo hojas de palma o tejados.
+    de: Diese große braun-gelbe Feldwespe lebt vom Süden der USA bis über die Karibik hinaus. Ihre Wabe hängt sie oft unter Palmwedel oder Dächer.
   look: large robust red-brown paper wasp with broad yellow abdominal bands and amber wings
 
 Polistes metricus:
@@ -1082,7 +1172,13 @@ Vespula vidua:
   size: [12, 18]
   colours: [black, yellow]
   regions: [eastern-north-america]
+  habitats: [woods, meadows]
   danger: caution
+  behaviour:
+    en: It has a wide black band across its yellow abdomen and nests underground in small colonies. It hunts live insects and seldom bothers picnics.
+    fr: Elle a une large bande noire sur son abdomen jaune et niche sous terre en petites colonies. Elle chasse des insectes vivants et dérange rarement les pique-niques.
+    es: Tiene una ancha banda negra en su abdomen amarillo y anida bajo tierra en colonias pequeñas. Caza insectos vivos y rara vez molesta en las meriendas.
+    de: Sie hat ein breites schwarzes Band auf dem gelben Hinterleib und nistet in kleinen Völkern im Boden. Sie jagt lebende Insekten und stört selten beim Picknick.
   look: black and yellow wasp with a very broad solid black band near the front of the abdomen
 
 Vespula vulgaris:

@@ -40,7 +40,13 @@ Panorpa communis:
   size: [11, 18]
   colours: [black, yellow, red]
   regions: [europe, northern-asia]
+  habitats: [hedges, woods]
   danger: harmless
+  behaviour:
+    en: It eats dead insects in shady hedges, and even steals them from spiders' webs. The male courts a female with a gift of dried spit.
+    fr: Elle mange des insectes morts dans les haies ombragées et en vole même dans les toiles d'araignée. Le mâle courtise la femelle en lui offrant une boulette de salive.
+    es: Come insectos muertos en setos sombríos, y hasta los roba de las telarañas. El macho corteja a la hembra con un regalo de saliva.
+    de: Sie frisst in schattigen Hecken tote Insekten und stiehlt sie sogar aus Spinnennetzen. Das Männchen wirbt mit einem Geschenk aus Speichel.
   look: black and yellow long-beaked insect with black-banded wings and a red tail tip
 
 Panorpa germanica:
@@ -50,7 +56,13 @@ Panorpa nuptialis:
   size: [18, 25]
   colours: [orange, black, red]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, pastures]
   danger: harmless
+  behaviour:
+    en: This big red scorpionfly has orange wings with black bands. Unlike its woodland relatives, it lives in open fields, and flies in late autumn.
+    fr: Cette grande panorpe rouge a des ailes orange barrées de noir. Contrairement à ses cousines des bois, elle vit dans les champs et vole en fin d'automne.
+    es: Esta gran mosca escorpión roja tiene alas naranjas con bandas negras. A diferencia de sus parientes del bosque, vive en campo abierto y vuela a finales del otoño.
+    de: Diese große rote Skorpionsfliege hat orange Flügel mit schwarzen Binden. Anders als ihre Verwandten im Wald lebt sie auf offenen Feldern und fliegt im Spätherbst.
   look: red-bodied scorpionfly with orange-yellow wings crossed by broad black bands
 
 Panorpa vulgaris:

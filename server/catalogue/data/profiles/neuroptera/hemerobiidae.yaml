@@ -44,7 +44,13 @@ Micromus tasmaniae:
   size: [5, 9]
   colours: [brown]
   regions: [australia, new-zealand-pacific]
+  habitats: [fields, gardens]
   danger: harmless
+  behaviour:
+    en: This small brown lacewing eats aphids both as a larva and as an adult. It stays active in cool weather, which helps farmers in Australia and New Zealand.
+    fr: Ce petit hémérobe brun mange des pucerons, larve comme adulte. Il reste actif par temps frais, ce qui aide les cultivateurs d'Australie et de Nouvelle-Zélande.
+    es: Esta pequeña crisopa parda come pulgones de larva y de adulta. Sigue activa con tiempo fresco, lo que ayuda a los agricultores de Australia y Nueva Zelanda.
+    de: Dieser kleine braune Taghaft frisst als Larve und als erwachsenes Tier Blattläuse. Er bleibt bei kühlem Wetter aktiv und hilft so Bauern in Australien und Neuseeland.
   look: small narrow pale brown lacewing with finely speckled hairy wings
 
 Micromus variegatus:

@@ -67,8 +67,14 @@ Libelloides coccajus:
   size: [18, 25]
   colours: [black, yellow]
   regions: [europe]
+  habitats: [dry-grassland, meadows]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: It looks half butterfly and half dragonfly, with yellow patches and long clubbed antennae. It catches flies over sunny slopes in spring, and lands when a cloud passes.
+    fr: Mi-papillon, mi-libellule, il a des taches jaunes et de longues antennes en massue. Il chasse les mouches sur les coteaux au printemps et se pose dès qu'un nuage passe.
+    es: Parece mitad mariposa y mitad libélula, con manchas amarillas y largas antenas en maza. Caza moscas en laderas soleadas en primavera y se posa si pasa una nube.
+    de: Er wirkt halb wie ein Falter, halb wie eine Libelle, mit gelben Flecken und langen Keulenfühlern. Im Frühling jagt er über sonnigen Hängen Fliegen und landet, sobald eine Wolke kommt.
   look: furry black insect with yellow or white and black wings and long knobbed antennae
 
 Libelloides longicornis:
