@@ -5,9 +5,15 @@ import {
   profileSchema,
   worstOf,
 } from '../../../contract';
-import {adultDangerOf, dangerLevelOf, loadCatalogue, profileOf} from '..';
+import {
+  adultDangerOf,
+  dangerLevelOf,
+  loadCatalogue,
+  profileOf,
+  rangeOf,
+} from '..';
 import {lineage, type Species} from '../taxonomy';
-import {speciesIn} from '../testing/smallCatalogue';
+import {speciesIn, taxonIn} from '../testing/smallCatalogue';
 import {createTranslator} from '../translate';
 import {findFaults} from '../validate';
 
@@ -181,4 +187,23 @@ test('a description translates from any language to any other', async () => {
       );
     }
   }
+});
+
+test.each([
+  ['Aglais io', 'Q158699'],
+  ['Malacosoma americana', 'Q2407561'],
+  ['Coleoptera', 'Q22671'],
+])('%s has an article', (name, article) => {
+  expect(profileOf(taxonIn(catalogue, name), 'en').encyclopediaId).toBe(
+    article,
+  );
+});
+
+test.each([
+  ['Bombus affinis', 2],
+  ['Psolodesmus mandarinus', 1],
+  ['Vanessa vulcania', 2],
+])('%s is not given the range of its whole group', (name, most) => {
+  const {regions, isKnown} = rangeOf(speciesIn(catalogue, name));
+  expect(isKnown && regions.length > most).toBe(false);
 });
