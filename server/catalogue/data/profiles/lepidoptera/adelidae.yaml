@@ -12,7 +12,7 @@ Adelidae:
     de: eine Langhornmotte
   size: [8, 23]
   colours: []
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   habitats: [woods, meadows]
   danger: harmless
   behaviour:
@@ -24,15 +24,21 @@ Adelidae:
 
 Adela:
   size: [9, 18]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+
+Adela australis:
+  regions: [europe]
 
 Adela caeruleella:
+  regions: [eastern-north-america]
   look: tiny dark metallic bronze and purple moth with very long white antennae
 
 Adela croesella:
+  regions: [europe, north-africa-middle-east]
   look: tiny purple-bronze moth with a golden-yellow crossband and very long antennae
 
 Adela flammeusella:
+  regions: [western-north-america]
   look: tiny shiny bronze moth with small pale spots and extremely long white antennae
 
 Adela reaumurella:
@@ -54,38 +60,48 @@ Adela reaumurella:
     female: tiny metallic bronze-green moth with an orange-tufted head and shorter dark-based antennae
 
 Adela ridingsella:
+  regions: [eastern-north-america]
   look: tiny orange-brown moth with silver bands, black-spotted patch and very long antennae
 
 Adela septentrionella:
+  regions: [western-north-america]
   look: tiny blackish moth with two thin white crossbands and very long antennae
 
 Adela trigrapha:
+  regions: [western-north-america]
   look: tiny black moth with three white crossbands and extremely long antennae
 
 Adela violella:
+  regions: [europe]
   look: tiny plain dark violet-bronze moth with very long white antennae
 
 Cauchas:
   size: [8, 12]
-  regions: [europe]
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
 
 Cauchas fibulella:
+  regions: [europe]
   look: tiny dark bronze moth with a creamy spot across the middle of its back
 
 Cauchas rufimitrella:
+  regions: [europe]
   look: tiny metallic golden-green moth with a rusty head and longish antennae
 
 Nematopogon:
   size: [15, 22]
   colours: [brown, yellow]
-  regions: [europe]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Nematopogon adansoniella:
+  regions: [europe]
   look: pale straw faintly netted moth with extremely long dark-ringed antennae
+
+Nematopogon swammerdamella:
+  regions: [europe]
 
 Nemophora:
   size: [15, 23]
-  regions: [europe]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Nemophora degeerella:
   name:
@@ -104,4 +120,5 @@ Nemophora degeerella:
   look: small golden streaked moth with a purple-edged yellow band and extremely long antennae
 
 Nemophora metallica:
+  regions: [europe, north-africa-middle-east]
   look: small shining brassy gold moth with a dark head and very long white antennae

@@ -12,7 +12,7 @@ Alucitidae:
     de: ein Federgeistchen
   size: [10, 16]
   colours: [brown, grey]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [woods, hedges, gardens]
   danger: harmless
   behaviour:
@@ -32,7 +32,9 @@ Alucita hexadactyla:
   look: small grey-brown banded moth with wings split into a fan of feathery plumes
 
 Alucita montana:
+  regions: [western-north-america, eastern-north-america]
   look: small moth with fanned feather-like plumes crossed by grey and brown zigzag bands
 
 Alucita phricodes:
+  regions: [australia]
   look: small fan-shaped moth with feathery plumes banded in white, ochre and dark brown

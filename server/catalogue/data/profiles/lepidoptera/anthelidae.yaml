@@ -37,30 +37,37 @@ Anthela:
 Anthela acuta:
   name:
     en: Common Anthelid
+  regions: [australia]
   look: furry tan moth with pointed spread wings, a straight crossline and small dark dots
 
 Anthela excellens:
+  regions: [australia]
   look: large furry orange-brown moth with a dark line across broad spread wings
 
 Anthela ferruginosa:
+  regions: [australia]
   look: furry rusty to fawn moth with two small dark-ringed spots on each forewing
 
 Anthela nicothoe:
   name:
     en: Urticating Anthelid
+  regions: [australia]
   look: large furry yellowish to reddish-brown moth with wavy grey lines and two forewing spots
 
 Anthela ocellata:
   name:
     en: Eyespot Anthelid
+  regions: [australia]
   look: furry pale buff moth with two black eyespots per forewing and dotted outer lines
 
 Anthela repleta:
+  regions: [australia]
   look: furry brown moth with wavy dark crosslines and small pale forewing spots
 
 Anthela varia:
   name:
     en: Variable Anthelid
+  regions: [australia]
   look: large furry yellow to pinkish-brown moth with a straight crossline and scalloped outer lines
 
 Chelepteryx:
@@ -84,6 +91,7 @@ Chelepteryx:
 Chelepteryx chalepteryx:
   name:
     en: White-stemmed Wattle Moth
+  regions: [australia]
   habitats: [woods, scrub]
   behaviour:
     en: This large moth of eastern Australia hides reddish hindwings beneath its brown forewings. Its bristly caterpillar feeds on wattles and sometimes on planted pines.
@@ -111,9 +119,11 @@ Chelepteryx collesi:
   larvaLook: huge thick grey and black banded caterpillar with yellow warts and stiff bristles, on a gum trunk
 
 Nataxa:
+  regions: [australia]
   larvaLook: slender grey hairy caterpillar with dark tufts behind the head, on wattle
 
 Nataxa flavescens:
   name:
     en: Yellow-headed Anthelid
+  regions: [australia]
   look: small reddish-brown moth with creamy yellow bands, females grey with white patches

@@ -12,7 +12,7 @@ Apatelodidae:
     de: ein Falter aus der Familie der Apatelodiden
   size: [28, 45]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   habitats: [woods]
   danger: mild
   dangerNote:
@@ -32,9 +32,10 @@ Apatelodidae:
 Apatelodes:
   size: [30, 45]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Apatelodes pudefacta:
+  regions: [western-north-america, central-america]
   look: grey-brown moth with angular wings, dark basal patches and an upcurled abdomen
 
 Apatelodes torrefacta:
@@ -55,4 +56,7 @@ Apatelodes torrefacta:
 Olceclostera:
   size: [28, 42]
   colours: [grey]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Olceclostera angelica:
+  regions: [eastern-north-america]

@@ -12,7 +12,7 @@ Argyresthiidae:
     de: eine Knospenmotte
   size: [8, 14]
   colours: [white, brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   habitats: [woods, hedges, gardens]
   danger: harmless
   behaviour:
@@ -23,22 +23,32 @@ Argyresthiidae:
   look: tiny narrow white and gold moth resting head down with its tail raised
 
 Argyresthia alternatella:
+  regions: [eastern-north-america]
   look: tiny narrow golden moth with a lattice of brown bands and a white head
 
 Argyresthia brockeella:
+  regions: [europe, northern-asia]
   look: tiny shiny coppery-gold moth with bold white blotches, resting head down
 
+Argyresthia calliphanes:
+  regions: [western-north-america, eastern-north-america]
+
 Argyresthia conjugella:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: tiny purplish-brown moth with a white back stripe broken by a dark spot
 
 Argyresthia goedartella:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: tiny white moth with shiny golden bands forming a Y, resting head down
 
 Argyresthia oreasella:
+  regions: [western-north-america, eastern-north-america]
   look: tiny silvery white moth with golden-brown slanting bands, resting head down
 
 Argyresthia pruniella:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   look: tiny rusty brown moth with a white back crossed by a dark bar, resting head down
 
 Argyresthia spinosella:
+  regions: [europe, north-africa-middle-east]
   look: tiny head-down moth with orange-brown shoulders and a white back crossed by a brown bar

@@ -12,7 +12,7 @@ Attevidae:
     de: ein Falter aus der Familie der Atteviden
   size: [18, 30]
   colours: [orange, white, black]
-  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia]
   habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
@@ -36,4 +36,5 @@ Atteva aurea:
   look: slim rolled orange moth with bands of black-ringed white spots like tiny flowers
 
 Atteva pustulella:
+  regions: [central-america, south-america]
   look: slender rolled-wing orange moth with black bands filled with pale yellow spots

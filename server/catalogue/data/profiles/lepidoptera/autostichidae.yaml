@@ -12,7 +12,7 @@ Autostichidae:
     de: ein Kleinfalter aus der Familie der Autostichiden
   size: [9, 20]
   colours: [brown, grey]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [woods, gardens]
   danger: harmless
   behaviour:
@@ -22,27 +22,34 @@ Autostichidae:
     de: Diese unauffälligen kleinen Falter verstecken sich am Tag und kommen nachts ans Licht. Viele ihrer Raupen fressen totes Laub und andere trockene Pflanzenreste. So gehören sie zum Putztrupp der Natur.
   look: small flat grey or brown moth with dark dots or cream bands and upcurved palps
 
+Autosticha kyotensis:
+  regions: [eastern-north-america, northern-asia]
+
 Gerdana caritella:
+  regions: [western-north-america, eastern-north-america]
   look: small yellowish-tan moth with diffuse brown bands and dark spots
 
 Glyphidocera:
   size: [12, 20]
   colours: [brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Glyphidocera juniperella:
+  regions: [eastern-north-america]
   look: small flat grey-brown speckled moth with a few blackish dots
 
 Glyphidocera lactiflosella:
+  regions: [eastern-north-america]
   look: small creamy pale yellow moth with a few brown dots
 
 Glyphidocera lithodoxa:
+  regions: [eastern-north-america]
   look: small narrow dark grey-brown moth with faint darker spots
 
 Oegoconia:
   size: [11, 17]
   colours: [brown, yellow]
-  regions: [western-north-america, eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, new-zealand-pacific]
 
 Oegoconia deauratella:
   look: small blackish-brown moth with irregular creamy yellow crossbands
@@ -50,8 +57,12 @@ Oegoconia deauratella:
 Oegoconia novimundi:
   look: small narrow dark brown moth with a cream middle band and cream patches
 
+Stibaromacha ratella:
+  regions: [europe]
+
 Symmoca signatella:
   look: small narrow pale grey moth with dusting and short blackish marks
 
 Taygete attributella:
+  regions: [eastern-north-america]
   look: tiny whitish-grey moth with black spots along the wing edge

@@ -12,7 +12,7 @@ Batrachedridae:
     de: ein Kleinfalter aus der Familie der Batrachedriden
   size: [13, 16]
   colours: [grey, white]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -23,4 +23,5 @@ Batrachedridae:
   look: very slender mottled grey moth with wings rolled tight and front end raised
 
 Batrachedra praeangusta:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: tiny very narrow moth mottled dark grey and whitish, resting with its front raised

@@ -23,4 +23,5 @@ Bedelliidae:
   look: tiny narrow speckled tan moth with a tufted head, resting with its front raised
 
 Bedellia somnulentella:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: tiny slender speckled grey-tan moth resting propped up on its front legs

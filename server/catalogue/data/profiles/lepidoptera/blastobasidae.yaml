@@ -12,7 +12,7 @@ Blastobasidae:
     de: eine Welkfuttermotte
   size: [10, 25]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, europe, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -25,9 +25,10 @@ Blastobasidae:
 Blastobasis:
   size: [13, 25]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, europe, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Blastobasis adustella:
+  regions: [europe]
   look: small narrow grey-brown moth with a pale angled band and dark dots
 
 Blastobasis glandulella:
@@ -42,3 +43,6 @@ Blastobasis glandulella:
     es: Su oruga crece dentro de una bellota o una castaña caída. A menudo entra por el agujero que ya hizo un gorgojo.
     de: Ihre Raupe wächst in einer herabgefallenen Eichel oder Kastanie heran. Oft schlüpft sie durch ein Loch hinein, das ein Rüsselkäfer gebohrt hat.
   look: narrow grey moth with a pale angled band edged dark and a few black dots
+
+Hypatopa punctiferella:
+  regions: [eastern-north-america]

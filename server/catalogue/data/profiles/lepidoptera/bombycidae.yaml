@@ -12,7 +12,7 @@ Bombycidae:
     de: ein Seidenspinner
   size: [18, 55]
   colours: []
-  regions: [central-america, south-america, northern-asia, southern-asia]
+  regions: [central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
@@ -23,6 +23,9 @@ Bombycidae:
   look: plump furry white or brown moth with hooked wing tips and comb-like antennae
   larvaLook: smooth whitish or brown caterpillar with a humped front and a short tail horn
 
+Anticla antica:
+  regions: [central-america, south-america]
+
 Bombyx:
   size: [32, 50]
   regions: [south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
@@ -30,6 +33,7 @@ Bombyx:
 Bombyx mandarina:
   name:
     en: Wild Silk Moth
+  regions: [northern-asia, southern-asia]
   look: stout brown moth with curved crosslines and dark-edged hooked wingtips
 
 Bombyx mori:
@@ -53,15 +57,20 @@ Bombyx mori:
   larvaLook: smooth chalk-white caterpillar with a wrinkled humped front and short tail horn, on mulberry leaves
 
 Epia muscosa:
+  regions: [central-america, south-america]
   look: stout furry moth mottled moss green and brown, with its abdomen curled
 
 Ernolatia moorei:
+  regions: [southern-asia]
   look: furry white moth with faint grey wavy lines and wings held out sideways
+
+Ocinara albicollis:
+  regions: [southern-asia]
 
 Trilocha:
   size: [18, 28]
   colours: [brown]
-  regions: [southern-asia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Trilocha varians:
   look: small stout reddish-tan moth with outstretched wings and an upcurled abdomen

@@ -12,7 +12,7 @@ Brachodidae:
     de: ein Kleinfalter aus der Familie der Brachodiden
   size: [12, 22]
   colours: [grey, black]
-  regions: [north-africa-middle-east, southern-asia]
+  regions: [central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   habitats: [dry-grassland, woods]
   danger: harmless
   behaviour:

@@ -12,7 +12,7 @@ Brahmaeidae:
     de: ein Wiesenspinner
   size: [40, 65]
   colours: [yellow, orange]
-  regions: [europe]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   habitats: [dry-grassland, woods]
   danger: mild
   dangerNote:
@@ -30,4 +30,5 @@ Brahmaeidae:
   larvaLook: dark velvety caterpillar with short brownish hair and rows of yellow-orange spots
 
 Lemonia taraxaci:
+  regions: [europe]
   look: stout furry ochre-yellow moth with one small black dot on each forewing

@@ -12,7 +12,7 @@ Callidulidae:
     de: ein Falter aus der Familie der Calliduliden
   size: [22, 38]
   colours: [brown, orange]
-  regions: [southern-asia, australia]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
   habitats: [tropical-forests]
   danger: harmless
   behaviour:
@@ -21,3 +21,9 @@ Callidulidae:
     es: 'Estas polillas se portan como mariposas: vuelan de día y descansan con las alas cerradas hacia arriba. Viven en selvas sombrías. Sus orugas comen helechos, algo que pocas orugas hacen.'
     de: 'Diese Nachtfalter benehmen sich wie Tagfalter: Sie fliegen am Tag und ruhen mit hochgeklappten Flügeln. Sie leben in schattigen Tropenwäldern. Ihre Raupen fressen Farne, was nur wenige andere Raupen tun.'
   look: small brown and orange butterfly-like moth with thread antennae, resting with wings closed upright
+
+Callidula attenuata:
+  regions: [southern-asia]
+
+Tetragonus catamitus:
+  regions: [southern-asia]

@@ -12,7 +12,7 @@ Carposinidae:
     de: ein Fruchtwickler
   size: [12, 20]
   colours: [grey]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [woods, scrub]
   danger: harmless
   behaviour:
@@ -23,4 +23,5 @@ Carposinidae:
   look: small narrow grey moth with raised tufts of scales and a dark crescent mark
 
 Bondia crescentella:
+  regions: [western-north-america, eastern-north-america]
   look: small narrow dark grey moth with a pale-edged crescent and raised scale tufts

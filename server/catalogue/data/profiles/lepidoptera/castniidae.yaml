@@ -12,7 +12,7 @@ Castniidae:
     de: ein Falter aus der Familie der Castniiden
   size: [80, 110]
   colours: [brown, orange, black]
-  regions: [south-america, europe]
+  regions: [central-america, south-america, europe, southern-asia, australia]
   habitats: [tropical-forests, gardens]
   danger: harmless
   behaviour:

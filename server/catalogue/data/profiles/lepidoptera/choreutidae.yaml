@@ -25,37 +25,49 @@ Choreutidae:
 Anthophila:
   size: [10, 15]
   colours: [brown]
-  regions: [europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Anthophila fabriciana:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny triangular mottled grey-brown moth with whitish zigzag lines and white-notched fringes
 
 Choreutis:
   size: [9, 20]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Choreutis amethystodes:
+  regions: [southern-asia]
   look: tiny broad-winged brown and orange moth with shimmering violet bands
 
+Choreutis basalis:
+  regions: [southern-asia, australia]
+
 Choreutis diana:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: tiny broad-winged grey-brown moth with frosty white and dark zigzag bands
 
 Choreutis nemorana:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small triangular tawny-brown moth with frosted pale lines and wavy wing edges
 
+Choreutis ophiosema:
+  regions: [southern-asia, australia]
+
 Choreutis pariana:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: tiny triangular reddish to grey-brown moth with dark wavy crosslines
 
 Choreutis sexfasciella:
   look: tiny dark brown moth with several pale metallic crossbands on broad raised wings
 
 Prochoreutis inflatella:
+  regions: [western-north-america, eastern-north-america]
   look: tiny dark brown and orange moth frosted white and sprinkled with silver spots
 
 Saptha:
   size: [14, 20]
   colours: [black, green]
-  regions: [southern-asia]
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
 
 Saptha beryllitis:
   look: small black moth with glittering metallic green bands and coppery outer wings
@@ -66,10 +78,12 @@ Saptha divitiosa:
 Tebenna:
   size: [8, 14]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Tebenna gnaphaliella:
+  regions: [western-north-america, eastern-north-america]
   look: tiny brown moth with orange shoulders, whitish bands and silver-centred black spots
 
 Tebenna micalis:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: tiny brown moth with orange wing bases and black patches dotted with metallic silver

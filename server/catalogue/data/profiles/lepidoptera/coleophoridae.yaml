@@ -12,7 +12,7 @@ Coleophoridae:
     de: ein Miniersackträger
   size: [10, 20]
   colours: [green, brown]
-  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [meadows, woods]
   danger: harmless
   behaviour:
@@ -24,10 +24,13 @@ Coleophoridae:
   larvaLook: tiny caterpillar poking out of a portable cigar-shaped brown case on a plant
 
 Coleophora deauratella:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
   look: tiny narrow metallic bronze moth with thick-based white-tipped antennae held forward
 
 Coleophora mayrella:
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
   look: tiny narrow metallic bronze-green moth with black and white ringed antennae
 
 Coleophora trifolii:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: tiny narrow shiny green-bronze moth with white-tipped antennae held straight forward

@@ -26,10 +26,23 @@ Cosmopterix pulchrimella:
   look: tiny needle-thin black moth with a silver-edged orange band and fine white lines
 
 Euclemensia bassettella:
+  regions: [eastern-north-america]
   look: tiny narrow glossy black moth with bold red-orange stripes and crossband
 
 Labdia:
   size: [9, 15]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Labdia deliciosella:
+  regions: [australia]
+
+Labdia oxychlora:
+  regions: [australia]
+
+Limnaecia camptosema:
+  regions: [australia]
+
+Limnaecia cirrhosema:
   regions: [australia]
 
 Limnaecia phragmitella:
@@ -49,26 +62,40 @@ Limnaecia phragmitella:
 
 Macrobathra:
   size: [12, 20]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
+
+Macrobathra bigerella:
   regions: [australia]
 
 Macrobathra chrysotoxa:
+  regions: [australia]
   look: small narrow dark brown moth with a broad yellow band and pale spots
 
 Macrobathra desmotoma:
+  regions: [australia]
   look: small narrow blackish moth with a slanting creamy white band and white patches
 
 Pancalia leuwenhoekella:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny black-edged orange moth with silver spots and white-banded antennae
 
+Pyroderces apparitella:
+  regions: [new-zealand-pacific]
+
 Pyroderces argyrogrammos:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny slender ochre-orange moth with silvery white streaks and red eyes
+
+Stagmatophora argyrostrepta:
+  regions: [australia]
 
 Triclonella:
   size: [9, 15]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Triclonella determinatella:
   look: tiny moth, yellow-orange in front and blackish behind with white markings
 
 Walshia miscecolorella:
+  regions: [western-north-america, eastern-north-america]
   look: tiny narrow moth with a dark brown front, paler middle and raised scale tufts

@@ -32,17 +32,20 @@ Cossidae:
 Acossus:
   size: [40, 70]
   colours: [grey]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Acossus centerensis:
   name:
     en: Poplar Carpenterworm Moth
+  regions: [western-north-america, eastern-north-america]
   look: stout grey moth with fine black netting and a darker inner wing half
 
 Acossus populi:
+  regions: [western-north-america, eastern-north-america]
   look: large stout pale grey moth with a network of fine black lines
 
 Cossula magnifica:
+  regions: [eastern-north-america]
   look: stout silvery grey moth with a round brown patch at each wingtip
 
 Cossus cossus:
@@ -75,28 +78,45 @@ Culama:
   regions: [australia]
 
 Culama australis:
+  regions: [australia]
   look: stout grey bark-like moth with fine black crosslines on roofed wings
 
+Culama suffusca:
+  regions: [australia]
+
 Dyspessa ulula:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small furry grey-brown moth with blurred whitish patches on rounded wings
 
 Givira:
   size: [22, 40]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Givira anna:
+  regions: [eastern-north-america]
+
+Givira francesca:
+  regions: [eastern-north-america]
+
+Idioses littleri:
+  regions: [australia]
 
 Langsdorfia franckii:
+  regions: [central-america, south-america]
   look: stout furry brown moth with pale-outlined dark blotches and small silvery marks
 
 Parahypopta caestrum:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: stout furry creamy white moth with a slanting brown smudged band
 
 Phragmataecia:
   size: [28, 50]
   colours: [brown]
-  regions: [europe, north-africa-middle-east, northern-asia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   habitats: [marshes]
 
 Phragmataecia castaneae:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   look: buff moth with finely speckled rounded wings and a very long protruding abdomen
 
 Prionoxystus:
@@ -107,6 +127,7 @@ Prionoxystus:
 Prionoxystus macmurtrei:
   name:
     en: Little Carpenterworm Moth
+  regions: [eastern-north-america]
   look: large grey moth with thin translucent wings crossed by fine black lines
 
 Prionoxystus robiniae:
@@ -133,9 +154,11 @@ Xyleutes:
   regions: [southern-asia, australia]
 
 Xyleutes persona:
+  regions: [southern-asia, australia]
   look: large long-winged blackish-brown moth with a white thorax and white blotches
 
 Xyleutes strix:
+  regions: [southern-asia, australia]
   look: huge heavy grey-brown moth with long wings netted and blotched in black
 
 Zeuzera pyrina:

@@ -27,12 +27,13 @@ Acentria:
   habitats: [ponds, marshes]
 
 Acentria ephemerella:
+  regions: [eastern-north-america, europe]
   look: tiny plain greyish-white moth with thin semi-translucent pointed wings
 
 Achyra:
   size: [17, 26]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Achyra affinitalis:
   size: [18, 22]
@@ -48,12 +49,14 @@ Achyra affinitalis:
   look: small triangular mottled brown moth with dark spots and a pale marginal line
 
 Achyra bifidalis:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: small triangular straw moth with slanting brown streaks and bands
 
 Achyra massalis:
   look: small ochre-yellow moth with reddish-brown streaks and outer band
 
 Achyra nudalis:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   look: small pale sandy yellow moth with a few dark brown spots
 
 Achyra rantalis:
@@ -70,21 +73,24 @@ Achyra rantalis:
   look: small tan or orange-brown triangular moth with two dark spots and jagged pale lines
 
 Aethaloessa calidalis:
+  regions: [southern-asia, australia]
   look: small bright orange moth with dark brown bands and borders enclosing orange patches
 
 Aetholix flavibasalis:
+  regions: [southern-asia, australia]
   look: small purplish-brown moth with yellow-orange wing bases and translucent white patches
 
 Agathodes:
   size: [28, 40]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, southern-asia, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia]
 
 Agathodes ostentalis:
+  regions: [southern-asia, australia]
   look: narrow-winged olive-buff moth with a white-edged pink diagonal band and upcurved abdomen
 
 Agrioglypta:
   size: [18, 28]
-  regions: [southern-asia, australia]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Agrioglypta itysalis:
   look: brown and ochre moth with large pearly white translucent patches on spread wings
@@ -99,12 +105,18 @@ Agriphila:
   habitats: [meadows, pastures]
 
 Agriphila geniculea:
+  regions: [europe, north-africa-middle-east]
   look: narrow greyish-buff snouted grass moth with two sharply elbowed dark crosslines
 
 Agriphila inquinatella:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: narrow straw snouted grass moth with pale streak and dark brown smudges
 
+Agriphila ruricolellus:
+  regions: [western-north-america, eastern-north-america]
+
 Agriphila selasella:
+  regions: [europe, northern-asia]
   look: narrow ochre grass moth with a clean white lengthwise stripe forking at the end
 
 Agriphila straminella:
@@ -151,6 +163,7 @@ Agriphila vulgivagellus:
   look: slim long-snouted tan moth with dark streaks between the veins and a bronze fringe
 
 Agrotera nemoralis:
+  regions: [europe, northern-asia]
   look: small purplish-brown moth with cream wing bases netted in orange
 
 Anageshna primordialis:
@@ -163,9 +176,10 @@ Anageshna primordialis:
 
 Anania:
   size: [17, 34]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Anania coronata:
+  regions: [europe, northern-asia]
   look: dusky grey-brown moth with large creamy white blotches and a toothed pale band
 
 Anania funebris:
@@ -182,6 +196,7 @@ Anania funebris:
   look: small black moth with two round white spots on each wing and yellow shoulders
 
 Anania fuscalis:
+  regions: [europe, northern-asia]
   look: plain grey-brown triangular moth with a faint pale-edged wavy line
 
 Anania hortulata:
@@ -200,16 +215,29 @@ Anania hortulata:
   look: white moth with grey-black spots and borders and a yellow and black body
 
 Anania lancealis:
+  regions: [europe, northern-asia]
   look: long-winged pale brown moth with creamy patches, jagged lines and a long abdomen
 
+Anania mysippusalis:
+  regions: [western-north-america, eastern-north-america]
+
 Anania stachydalis:
+  regions: [europe, northern-asia]
   look: dark brown moth with squarish pale yellow spots on rounded wings
 
+Anania tertialis:
+  regions: [western-north-america, eastern-north-america]
+
 Anania verbascalis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: ochre-yellow moth dusted brown with looping dark crosslines
 
 Antigastra catalaunalis:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   look: small long-legged buff moth with pointed wings and rusty red veins
+
+Aphytoceros lucusalis:
+  regions: [australia]
 
 Apogeshna stenialis:
   size: [13, 18]
@@ -220,6 +248,7 @@ Apogeshna stenialis:
   look: small long-legged moth with narrow wings chequered in white and brown
 
 Aporodes floralis:
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   look: small mottled brown moth with dark-banded orange hindwings
 
 Argyria lacteella:
@@ -236,12 +265,15 @@ Argyria lacteella:
   look: tiny satin-white moth with small brown spots at the middle and a rusty edge
 
 Arthroschista hilaralis:
+  regions: [southern-asia, australia]
   look: leaf-green moth with thin brown edges and tiny dark dots on spread wings
 
 Asciodes gordialis:
+  regions: [eastern-north-america, central-america, south-america]
   look: grey-brown moth with jagged dark lines on narrow forewings and translucent pale hindwings
 
 Ategumia ebulealis:
+  regions: [eastern-north-america, central-america, south-america]
   look: small creamy white moth with brown lines and broad purplish-brown borders
 
 Blepharomastix ranalis:
@@ -258,9 +290,11 @@ Blepharomastix ranalis:
   look: small pale tan moth with thin brown lines and hollow outlined spots
 
 Bocchoris inspersalis:
+  regions: [sub-saharan-africa, northern-asia, southern-asia]
   look: small black moth with large and small round white spots on spread wings
 
 Botyodes asialis:
+  regions: [sub-saharan-africa, southern-asia]
   look: large yellow moth with grey-brown ring spots and broad reddish-brown borders
 
 Bradina admixtalis:
@@ -270,10 +304,12 @@ Bradina diagonalis:
   look: grey-brown moth with a straight dark diagonal line and long thin abdomen
 
 Calamotropha paludella:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   habitats: [marshes]
   look: narrow plain buff-brown snouted moth with tiny dark dots and white hindwings
 
 Camptomastix hisbonalis:
+  regions: [northern-asia, southern-asia]
   look: small dark reddish-brown moth with narrow wings, a pale spot and long snout
 
 Carectocultus perstrialis:
@@ -282,30 +318,41 @@ Carectocultus perstrialis:
 Cataclysta:
   size: [17, 24]
   colours: [white]
-  regions: [europe]
+  regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [ponds, marshes]
 
 Cataclysta lemnata:
   name:
     en: Small China-mark
     de: Wasserlinsenzünsler
+  regions: [europe, north-africa-middle-east]
   look: small white or brownish moth with a black hindwing band holding silvery blue dots
 
 Catoptria:
   size: [16, 25]
   colours: [brown, white]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Catoptria falsella:
+  regions: [europe]
   look: narrow brown-streaked grass moth with a widening white stripe and curved outer line
 
+Catoptria latiradiellus:
+  regions: [western-north-america, eastern-north-america]
+
 Catoptria margaritella:
+  regions: [europe]
   look: narrow chestnut grass moth with one unbroken widening pearly white stripe
 
+Catoptria oregonicus:
+  regions: [western-north-america]
+
 Catoptria pinella:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: narrow orange-brown grass moth with a silvery white stripe cut into two patches
 
 Catoptria verellus:
+  regions: [europe]
   look: small dark brown grass moth with a smudged broken whitish stripe
 
 Chalcoela:
@@ -325,18 +372,31 @@ Chalcoela iphitalis:
     de: 'Seine Raupen fressen keine Blätter: Sie leben in Nestern von Feldwespen und verzehren deren Brut. Die Mutter schleicht sich nachts zur Eiablage heran.'
   look: small moth with orange inner wings, sooty grey outer wings and black hindwing spots
 
+Chalcoela pegasalis:
+  regions: [eastern-north-america, central-america]
+
 Chilo phragmitella:
+  regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [marshes]
   look: long narrow straw-brown moth with pointed wings and a very long snout
 
 Chrysendeton:
   size: [11, 17]
   colours: [brown, white]
+  regions: [eastern-north-america, central-america, south-america]
+
+Chrysendeton imitabilis:
+  regions: [eastern-north-america]
+
+Chrysendeton medicinalis:
   regions: [eastern-north-america]
 
 Chrysocrambus:
   size: [18, 26]
   colours: [yellow, brown]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Chrysocrambus linetella:
   regions: [europe, north-africa-middle-east]
 
 Chrysoteuchia culmella:
@@ -372,7 +432,7 @@ Chrysoteuchia topiarius:
 Cirrhochrista:
   size: [18, 30]
   colours: [white, brown]
-  regions: [southern-asia, australia]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Cirrhochrista arcusalis:
   look: satin white snouted moth with thin orange-brown crosslines and brown edges
@@ -408,6 +468,7 @@ Cnaphalocrocis poeyalis:
   look: small straw-coloured moth with brown cross lines and broad grey-brown borders
 
 Colomychus talis:
+  regions: [eastern-north-america]
   look: small rosy purple moth with translucent yellowish-white spots
 
 Compacta hirtalis:
@@ -422,6 +483,7 @@ Conchylodes concinnalis:
   look: white moth with black lines and ring spots and an orange-marked abdomen
 
 Conchylodes octonalis:
+  regions: [western-north-america, central-america]
   look: small white moth with orange spots outlined in dark brown
 
 Conchylodes ovulalis:
@@ -438,9 +500,11 @@ Conchylodes ovulalis:
   look: white moth with black zebra lines, a hollow oval spot and an orange-tipped abdomen
 
 Conchylodes salamisalis:
+  regions: [central-america, south-america]
   look: pearly white moth with bold black crosslines and an orange-tipped abdomen
 
 Condylorrhiza vestigialis:
+  regions: [eastern-north-america, central-america, south-america]
   look: yellow to tan moth with thin wavy grey-brown lines across spread wings
 
 Conogethes:
@@ -454,11 +518,12 @@ Conogethes haemactalis:
 Conogethes punctiferalis:
   name:
     en: Yellow Peach Moth
+  regions: [northern-asia, southern-asia, australia]
   look: bright orange-yellow moth peppered with black dots on wings and body
 
 Crambus:
   size: [14, 32]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
   habitats: [meadows, pastures]
 
 Crambus agitatellus:
@@ -475,24 +540,31 @@ Crambus agitatellus:
   look: slim snouted golden moth with a broad white streak and a second white patch beyond
 
 Crambus albellus:
+  regions: [eastern-north-america]
   look: tiny narrow white grass moth with fine ochre lines near the wingtips
 
 Crambus bidens:
+  regions: [western-north-america, eastern-north-america]
   look: narrow golden-brown grass moth with a very broad toothed silver stripe
 
 Crambus girardellus:
+  regions: [eastern-north-america]
   look: narrow satin white grass moth with an orange-yellow lengthwise streak
 
 Crambus laqueatellus:
+  regions: [eastern-north-america]
   look: narrow ochre grass moth with two silver stripes and fine dark outer streaks
 
 Crambus lathoniellus:
+  regions: [europe, northern-asia]
   look: narrow brown grass moth with a thin white streak angled at its end
 
 Crambus leachellus:
+  regions: [western-north-america, eastern-north-america]
   look: narrow golden-brown grass moth with a broad pointed silver stripe along the edge
 
 Crambus pascuella:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: narrow ochre grass moth with a broad pointed white stripe and white patch beyond
 
 Crambus perlella:
@@ -511,21 +583,30 @@ Crambus perlella:
   look: slim snouted moth with glossy pearl-white wings, sometimes streaked grey
 
 Crambus praefectellus:
+  regions: [western-north-america, eastern-north-america]
   look: narrow bronze-brown grass moth with a slim tapering silver stripe
 
 Crambus pratella:
+  regions: [europe, north-africa-middle-east]
   look: narrow ochre-brown grass moth with a slender toothed white streak
 
 Crambus quinquareatus:
+  regions: [eastern-north-america]
   look: narrow golden grass moth with a pointed silver stripe and sharp wingtips
 
 Crambus saltuellus:
+  regions: [eastern-north-america]
   look: narrow golden-tan grass moth with a short silver stripe and fine dark streaks
 
 Crambus satrapellus:
+  regions: [eastern-north-america]
   look: narrow golden-orange grass moth with a long spurred silver stripe and pointed tips
 
+Crambus sperryellus:
+  regions: [western-north-america]
+
 Crambus unistriatellus:
+  regions: [western-north-america, eastern-north-america]
   look: narrow golden-brown grass moth with one silver stripe running the full wing length
 
 Crocidolomia:
@@ -534,15 +615,18 @@ Crocidolomia:
   regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
 
 Crocidolomia pavonana:
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   look: straw and brown mottled triangular moth with two small white spots and dark tufts
 
 Crocidolomia suffusalis:
   look: mottled grey-brown and ochre moth with wavy lines and dark tufts on its back
 
 Crocidophora serratissimalis:
+  regions: [eastern-north-america]
   look: glossy pale straw moth with strongly saw-toothed brown crosslines
 
 Crocidophora tuberculalis:
+  regions: [eastern-north-america]
   look: pale yellowish moth with wavy brown lines and a dusky outer band
 
 Culladia cuneiferellus:
@@ -568,6 +652,7 @@ Cydalima:
   danger: harmless
 
 Cydalima laticostalis:
+  regions: [southern-asia, australia]
   look: pearly translucent white moth with a broad brown leading edge
 
 Cydalima perspectalis:
@@ -603,6 +688,7 @@ Cydalima perspectalis:
   larvaLook: green caterpillar with black and white stripes, black dots and a shiny black head, on box
 
 Cynaeda dentalis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: cream and tan moth with dramatic jagged saw-toothed bands
 
 Desmia:
@@ -623,13 +709,16 @@ Desmia funeralis:
     de: Dieser schwarze Falter mit weißen Flecken fliegt tags wie nachts. Seine Raupe faltet ein Weinblatt mit Seide zusammen und frisst darin.
   look: black moth with two white spots on each forewing and a white hindwing patch
 
+Desmia maculalis:
+  regions: [eastern-north-america]
+
 Desmia subdivisalis:
   look: black moth with two white forewing spots and a pinched white hindwing patch
 
 Diacme:
   size: [17, 24]
   colours: [yellow, brown]
-  regions: [eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Diacme adipaloides:
   size: [17, 23]
@@ -647,6 +736,7 @@ Diaphania:
   regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Diaphania costata:
+  regions: [eastern-north-america, central-america, south-america]
   look: pearly white moth with a narrow brown stripe along the leading edge
 
 Diaphania hyalinata:
@@ -699,18 +789,25 @@ Diaphania nitidalis:
 Diasemia:
   size: [14, 22]
   colours: [brown, white]
-  regions: [europe, northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [europe, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Diasemia accalis:
+  regions: [southern-asia, australia]
   look: small narrow-winged brown moth with dark patches and angular whitish lines
 
+Diasemia grammalis:
+  regions: [new-zealand-pacific]
+
 Diasemia reticularis:
+  regions: [europe, northern-asia]
   look: small dark brown moth with crisp white lines and triangles on spread wings
 
 Diasemiodes janassialis:
+  regions: [eastern-north-america, central-america]
   look: small blackish moth with a thin white band crossing both wings
 
 Diasemiopsis ramburialis:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: small marbled grey-brown moth with irregular white bands on narrow spread wings
 
 Diastictis:
@@ -727,20 +824,23 @@ Diastictis fracturalis:
   look: small tan moth with clusters of dark-edged silvery white spots
 
 Diastictis ventralis:
+  regions: [western-north-america, eastern-north-america]
   look: small brown moth with clusters of round silvery white spots
 
 Diathrausta harlequinalis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small black moth with white spots and thin orange wavy lines
 
 Diatraea lisetta:
   look: small whitish-tan snouted moth with two rows of brown spots
 
 Dichocrocis clytusalis:
+  regions: [australia]
   look: orange-yellow moth with thin black crosslines on spread wings
 
 Dicymolomia:
   size: [13, 20]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Dicymolomia julianalis:
   size: [14, 19]
@@ -756,35 +856,45 @@ Dicymolomia julianalis:
   look: small orange-tan moth with grey dusting, white lines and black metallic hindwing spots
 
 Dicymolomia metalliferalis:
+  regions: [western-north-america]
   look: small tan and grey moth with metallic-dotted black spots along the hindwing edge
 
 Diplopseustis perieresalis:
+  regions: [europe, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: small grey-brown triangular moth with thin pale crosslines and a dark spot
 
 Dolicharthria bruguieralis:
   look: small brown moth with dark lines, a white spot and wavy wing edges
 
 Dolicharthria punctalis:
+  regions: [europe, north-africa-middle-east]
   look: long-legged brown moth with a small white crescent on each narrow wing
 
 Donacaula:
   habitats: [marshes]
 
 Donacaula forficella:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: ochre long-snouted moth with pointed wings and a dark streak slanting from the tip
 
 Duponchelia fovealis:
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa]
   look: small grey-brown moth with thin white lines and a long upcurved abdomen
 
+Dysallacta negatalis:
+  regions: [sub-saharan-africa, southern-asia, australia]
+
 Ecpyrrhorrhoe rubiginalis:
+  regions: [europe, northern-asia]
   look: small orange-ochre moth with brown wavy lines, a dark blotch and dusky borders
 
 Elophila:
   size: [10, 30]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [ponds, marshes]
 
 Elophila ekthlipsis:
+  regions: [eastern-north-america]
   look: brown and ochre moth with bold dark-outlined white patches and bands
 
 Elophila gyralis:
@@ -817,6 +927,7 @@ Elophila nymphaeata:
   name:
     en: Brown China-mark
     de: Seerosenzünsler
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: brown moth with intricate dark-outlined rounded white patches on spread wings
 
 Elophila obliteralis:
@@ -832,9 +943,27 @@ Elophila obliteralis:
     de: Seine Raupe lebt auf Teichen in einem selbst gebauten Boot. Sie schneidet zwei Stücke aus einem Schwimmblatt, verbindet sie mit Seide und treibt darin knabbernd umher. Die kleinen dunklen Falter ruhen auf Seerosen und kommen ans Licht.
   look: small dark brown moth with blurred orange-brown bands and thin white marks
 
+Elophila responsalis:
+  regions: [australia]
+
+Elophila tinealis:
+  regions: [eastern-north-america]
+
 Eoparargyractis:
   size: [11, 16]
   regions: [eastern-north-america]
+
+Eoparargyractis irroratalis:
+  regions: [eastern-north-america]
+
+Eoparargyractis plevie:
+  regions: [eastern-north-america]
+
+Epipagis fenestralis:
+  regions: [eastern-north-america]
+
+Euchromius bella:
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Euchromius cambridgei:
   look: narrow speckled buff moth with yellowish crossbands and black dots on the wing end
@@ -855,42 +984,82 @@ Euchromius ocellea:
 Eudonia:
   size: [13, 27]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Eudonia angustea:
+  regions: [europe, north-africa-middle-east]
   look: small very narrow grey-brown moth with whitish crosslines and dark marks
 
+Eudonia aphrodes:
+  regions: [australia]
+
+Eudonia bisinualis:
+  regions: [new-zealand-pacific]
+
+Eudonia cataxesta:
+  regions: [new-zealand-pacific]
+
+Eudonia cleodoralis:
+  regions: [australia]
+
 Eudonia delunella:
+  regions: [europe, north-africa-middle-east]
   look: small white triangular moth with bold black blotches
 
 Eudonia heterosalis:
+  regions: [eastern-north-america]
   look: small narrow grey moth with black dashes and pale curved crosslines
 
 Eudonia lacustrata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small chalky grey triangular moth with brownish mottling and a dark X mark
 
+Eudonia leptalaea:
+  regions: [new-zealand-pacific]
+
+Eudonia lineola:
+  regions: [europe, north-africa-middle-east]
+
 Eudonia mercurella:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small dark grey-brown mottled moth with white crosslines forming an X near the tip
 
+Eudonia minualis:
+  regions: [new-zealand-pacific]
+
+Eudonia octophora:
+  regions: [new-zealand-pacific]
+
 Eudonia pallida:
+  regions: [europe]
   look: small pale whitish-brown moth with a few dark dots and dashes
 
+Eudonia philerga:
+  regions: [new-zealand-pacific]
+
 Eudonia sabulosella:
+  regions: [new-zealand-pacific]
   look: narrow sandy buff moth with a few tiny dark dots
 
+Eudonia steropaea:
+  regions: [new-zealand-pacific]
+
 Eudonia strigalis:
+  regions: [eastern-north-america]
   look: small pale grey moth with fine black lengthwise streaks
 
 Eudonia submarginalis:
+  regions: [new-zealand-pacific]
   look: narrow grey-brown moth with dark streaks and pale toothed crosslines
 
 Eudonia truncicolella:
+  regions: [europe, northern-asia]
   look: small grey moth heavily peppered black with jagged pale crosslines
 
 Eurrhyparodes:
   size: [15, 22]
   colours: [brown, yellow]
-  regions: [sub-saharan-africa, southern-asia, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Eurrhyparodes bracteolalis:
   look: small purplish-brown moth with irregular pale yellow patches, largest on the hindwings
@@ -899,6 +1068,7 @@ Eurrhyparodes tricoloralis:
   look: small moth with a patchwork of dark brown and pale yellow blotches
 
 Eurrhypis pollinalis:
+  regions: [europe, north-africa-middle-east]
   look: small black moth with two bold white spots on each wing
 
 Eustixia pupula:
@@ -916,9 +1086,10 @@ Eustixia pupula:
 
 Evergestis:
   size: [20, 33]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Evergestis extimalis:
+  regions: [europe, northern-asia]
   look: pale straw-yellow moth with a rusty brown smudge on the outer edge
 
 Evergestis forficalis:
@@ -940,12 +1111,15 @@ Evergestis forficalis:
   look: straw-coloured moth with slanting brown lines and wings held in a steep roof
 
 Evergestis frumentalis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: olive-buff moth marbled with slanting white and brown lines
 
 Evergestis isatidalis:
+  regions: [europe, north-africa-middle-east]
   look: grey-brown moth with blurred slanting wavy lines on long wings
 
 Evergestis limbata:
+  regions: [europe, north-africa-middle-east]
   look: bright yellow moth with fine brown lines and a broad purplish-brown border
 
 Evergestis pallidata:
@@ -963,28 +1137,41 @@ Evergestis pallidata:
     de: Dieser strohgelbe Falter mag feuchte Stellen. Seine violetten Raupen fressen gemeinsam an Barbarakraut, manchmal auch an Kohl und Rüben.
   look: straw-yellow moth with brown veins, cross lines and linked rings forming a chequered pattern
 
+Evergestis rimosalis:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Filodes fulvidorsalis:
+  regions: [southern-asia]
+
 Fissicrambus:
   size: [15, 24]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Fissicrambus haytiellus:
   look: narrow tan grass moth with a thin white stripe, resting head down
 
 Fissicrambus mutabilis:
+  regions: [eastern-north-america]
   look: narrow grey-brown grass moth with a dark dot, resting head down
 
+Fumibotys fumalis:
+  regions: [western-north-america, eastern-north-america]
+
 Gesneria centuriella:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: smoky grey triangular moth with faint crosslines and a dark spot
 
 Glaphyria:
   size: [11, 18]
-  regions: [eastern-north-america]
+  regions: [eastern-north-america, central-america, south-america]
 
 Glaphyria fulminalis:
+  regions: [eastern-north-america]
   look: tiny brown and ochre moth with white zigzag crosslines
 
 Glaphyria glaphyralis:
+  regions: [eastern-north-america]
   look: tiny pale yellow-orange moth with wavy white crosslines
 
 Glaphyria sesquistrialis:
@@ -1000,6 +1187,12 @@ Glaphyria sesquistrialis:
     de: Dünne weiße Linien laufen wie Schnüre über seine gelbbraunen Flügel. Seine Raupen hat man in Ameisennestern gefunden.
   look: tiny tan-orange moth with two looping white lines and black edge dots
 
+Glaucocharis dilatella:
+  regions: [australia]
+
+Glaucocharis lepidella:
+  regions: [new-zealand-pacific]
+
 Glyphodes:
   size: [16, 38]
   regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
@@ -1008,18 +1201,23 @@ Glyphodes bicolor:
   look: dark brown moth with large white forewing patches and dark-bordered white hindwings
 
 Glyphodes bivitralis:
+  regions: [southern-asia, australia]
   look: chestnut moth with glassy white oval patches and brown-bordered translucent hindwings
 
 Glyphodes caesalis:
+  regions: [southern-asia]
   look: straw-yellow moth with an intricate pattern of dark-edged bands and ovals
 
 Glyphodes canthusalis:
+  regions: [southern-asia, australia]
   look: pale orange-brown mottled moth with translucent whitish patches and fine dark lines
 
 Glyphodes cosmarcha:
+  regions: [australia]
   look: ochre and brown moth with dark-edged translucent lilac-white bands
 
 Glyphodes microta:
+  regions: [australia]
   look: small brown moth with translucent white spots and bands
 
 Glyphodes onychinalis:
@@ -1036,9 +1234,11 @@ Glyphodes onychinalis:
   look: white moth with an intricate pattern of dark brown double bands
 
 Glyphodes pyloalis:
+  regions: [eastern-north-america, north-africa-middle-east, northern-asia, southern-asia]
   look: ochre-brown moth with translucent white bands and white hindwings broadly bordered brown
 
 Glyphodes sibillalis:
+  regions: [eastern-north-america, central-america, south-america]
   look: tan moth with dark-outlined translucent white patches and bordered pearly hindwings
 
 Glyphodes stolalis:
@@ -1048,12 +1248,13 @@ Hahncappsia pergilvalis:
   look: pale straw-yellow triangular moth with faint wavy brown lines
 
 Heliothela wulfeniana:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny blackish-brown moth with a small white spot on each wing
 
 Hellula:
   size: [14, 21]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Hellula hydralis:
   size: [16, 21]
@@ -1069,15 +1270,19 @@ Hellula hydralis:
   look: small grey-brown moth with pale wavy lines and a dark kidney-shaped spot
 
 Hellula rogatalis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small yellowish-brown moth with wavy white lines and a dark kidney spot
 
 Hellula undalis:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: small sandy grey moth with wavy pale lines and a dark kidney spot
 
 Helvibotys helvialis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small ochre-yellow triangular moth with thin brown crosslines
 
 Heortia vitessoides:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: pale yellow moth with black bands and streaks and a black-ringed orange abdomen
 
 Herpetogramma:
@@ -1086,6 +1291,7 @@ Herpetogramma:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Herpetogramma aeglealis:
+  regions: [eastern-north-america]
   look: brown to buff moth with jagged pale-edged lines and dark veins
 
 Herpetogramma bipunctalis:
@@ -1120,6 +1326,7 @@ Herpetogramma licarsisalis:
   look: plain fawn triangular moth with faint wavy lines and small dark dots
 
 Herpetogramma pertextalis:
+  regions: [eastern-north-america]
   look: glossy pale straw moth with many fine zigzag brown lines
 
 Herpetogramma phaeopteralis:
@@ -1135,7 +1342,11 @@ Herpetogramma phaeopteralis:
     de: Im Spätsommer steigen in Florida und an der Golfküste Wolken dieser mattbraunen Falter aus dem Rasen. Nachts fressen ihre Raupen kahle Stellen ins St.-Augustin-Gras.
   look: small dingy brown triangular moth with faint dark wavy lines and dots
 
+Herpetogramma sphingealis:
+  regions: [eastern-north-america]
+
 Herpetogramma thestealis:
+  regions: [eastern-north-america]
   look: whitish moth with bold grey-brown zigzag lines and shaded borders
 
 Hileithia magualis:
@@ -1147,6 +1358,7 @@ Hileithia magualis:
   look: small cream moth with brown lines, ringed spots and dark marks along the front edge
 
 Hodebertia testalis:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
   look: pearly cream moth with thin wavy brown lines and small ring spots
 
 Hyalobathra crenulata:
@@ -1156,6 +1368,7 @@ Hyalorista taeniolalis:
   look: small yellow moth with purplish-pink crossbands and border
 
 Hydriris ornatalis:
+  regions: [eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: small orange-brown moth with dark-ringed spots, paler hindwings and an upcurled abdomen
 
 Hygraula nitens:
@@ -1249,33 +1462,45 @@ Lineodes integra:
   look: long-legged moth with very narrow swirled brown wings and an abdomen curled upwards
 
 Lineodes interrupta:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: long-legged brown moth with curved white streaks on narrow wings and an upcurled abdomen
 
 Lipocosma:
   size: [12, 18]
   colours: [white, brown]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Lipocosma sicalis:
+  regions: [eastern-north-america]
   look: tiny whitish moth washed orange-brown with fine curved crosslines
+
+Lipocosmodes fuliginosalis:
+  regions: [eastern-north-america]
 
 Loxostege:
   size: [20, 38]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
 
 Loxostege albiceralis:
+  regions: [western-north-america, central-america]
   look: grey streaked moth with a broad creamy patch along the leading edge
 
 Loxostege allectalis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: grey triangular moth with dark spots and a toothed pale outer line
 
 Loxostege cereralis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: grey-brown moth with black and buff streaks and a cream outer band
 
 Loxostege sticticalis:
   name:
     en: Beet Webworm Moth
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: brown triangular moth with a pale central spot and a yellow outer line
+
+Loxostegopsis merrickalis:
+  regions: [eastern-north-america]
 
 Lygropia rivulalis:
   size: [16, 20]
@@ -1286,9 +1511,11 @@ Lygropia rivulalis:
   look: small cream-white moth with a network of thick brown lines
 
 Mabra eryxalis:
+  regions: [southern-asia, australia]
   look: tiny yellow-orange moth with purplish-grey outer patches and fine lines
 
 Margarosticha euprepialis:
+  regions: [australia]
   look: small orange and white patterned moth with jewelled black dots edging its hindwings
 
 Maruca vitrata:
@@ -1307,6 +1534,7 @@ Maruca vitrata:
   look: moth with outstretched brown forewings bearing clear windows and glassy brown-tipped hindwings
 
 Mecyna asinalis:
+  regions: [europe, north-africa-middle-east]
   look: long-winged grey moth with a dark brown blotch on each forewing
 
 Mecyna flavalis:
@@ -1315,10 +1543,14 @@ Mecyna flavalis:
 Metasia:
   size: [13, 20]
   colours: [brown]
-  regions: [europe, north-africa-middle-east, australia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Metasia capnochroa:
+  regions: [australia]
   look: small smoky grey-brown moth with faint dark wavy lines
+
+Metasia dicealis:
+  regions: [australia]
 
 Metasia ophialis:
   look: tiny buff-grey moth with strongly looping dark lines
@@ -1326,13 +1558,17 @@ Metasia ophialis:
 Metasia suppandalis:
   look: tiny ochre-orange moth with thin wavy brown lines
 
+Metasia tiasalis:
+  regions: [australia]
+
 Metaxmeste phrygialis:
+  regions: [europe]
   habitats: [mountains]
   look: small furry blackish moth with silvery blue-grey bands
 
 Microcrambus:
   size: [10, 19]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Microcrambus biguttellus:
   size: [13, 19]
@@ -1356,6 +1592,7 @@ Microcrambus elegans:
   look: tiny white snouted moth with a brown crescent across the back and dotted wing edge
 
 Microcrambus minor:
+  regions: [eastern-north-america]
   look: tiny narrow whitish grass moth with brown patches and crosslines
 
 Microtheoris ophionalis:
@@ -1390,29 +1627,36 @@ Mimoschinia rufofascialis:
     de: Rötliche Binden queren die hellen Flügel dieses Falters trockener, offener Gegenden. Seine Raupe frisst unreife Samen von Malven und Stockrosen.
   look: small cream moth with slanting reddish-brown bands and patches
 
+Mnesictena flavidalis:
+  regions: [new-zealand-pacific]
+
 Musotima:
   size: [13, 20]
   colours: [brown]
-  regions: [europe, australia, new-zealand-pacific]
+  regions: [europe, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Musotima nitidalis:
+  regions: [europe, australia, new-zealand-pacific]
   look: small brown moth with white spots, dark-edged white lines and scalloped wings
 
 Musotima ochropteralis:
+  regions: [australia, new-zealand-pacific]
   look: small orange-ochre moth with fine crosslines and slightly hooked wings
 
 Nacoleia:
   size: [13, 22]
   colours: [brown]
-  regions: [southern-asia, australia]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Nacoleia amphicedalis:
+  regions: [australia]
   look: small whitish moth heavily patterned with brown patches and wavy lines
 
 Nacoleia charesalis:
   look: dull brown moth with dark wavy lines and small ring spots
 
 Nacoleia mesochlora:
+  regions: [australia]
   look: small pale buff moth with brown mottling and wavy dark lines
 
 Nacoleia rhoeoalis:
@@ -1423,18 +1667,30 @@ Nacoleia rhoeoalis:
   danger: harmless
   look: small speckled grey-brown moth with dark wavy lines and outlined spots
 
+Nascia acutellus:
+  regions: [eastern-north-america]
+
 Nausinoe:
   size: [20, 32]
   colours: [brown, yellow, white]
   regions: [sub-saharan-africa, southern-asia, australia]
 
 Nausinoe geometralis:
+  regions: [sub-saharan-africa, southern-asia, australia]
   look: yellow-brown finely lined moth with dark-edged translucent white patches
 
+Nausinoe perspectata:
+  regions: [southern-asia, australia]
+
+Neocataclysta magnificalis:
+  regions: [eastern-north-america]
+
 Nephrogramma reniculalis:
+  regions: [eastern-north-america]
   look: small grey-brown moth with a white-outlined kidney mark on each forewing
 
 Nevrina procopia:
+  regions: [southern-asia, australia]
   look: moth with orange dark-spotted wing bases and dark purplish outer wings rayed white
 
 Nomophila:
@@ -1443,6 +1699,7 @@ Nomophila:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Nomophila corticalis:
+  regions: [southern-asia, australia]
   look: long narrow grey-brown moth with dark blotches, wings folded flat
 
 Nomophila nearctica:
@@ -1480,17 +1737,23 @@ Nymphula:
   habitats: [ponds, marshes]
 
 Nymphula nitidulata:
+  regions: [europe, northern-asia]
   look: small shining white moth with looping brown bands and yellowish borders
+
+Oenobotys vinotinctalis:
+  regions: [eastern-north-america, central-america]
 
 Omiodes:
   size: [17, 26]
   colours: [brown]
-  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia]
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Omiodes diemenalis:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: small orange-yellow moth with dark brown wavy bands and borders
 
 Omiodes indicata:
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia]
   look: small orange-brown moth with thin wavy blackish lines across spread wings
 
 Orocrambus:
@@ -1500,7 +1763,11 @@ Orocrambus:
   habitats: [meadows, pastures]
 
 Orocrambus angustipennis:
+  regions: [new-zealand-pacific]
   look: long narrow pale ochre grass moth with whitish streaks and pointed wings
+
+Orocrambus cyclopicus:
+  regions: [new-zealand-pacific]
 
 Orocrambus flexuosellus:
   size: [19, 26]
@@ -1515,10 +1782,19 @@ Orocrambus flexuosellus:
     de: Er lebt nur in Neuseeland und flattert dort den ganzen Sommer aus Rasen und Koppeln auf. Seine Raupe frisst heimische Gräser ebenso wie eingeführte.
   look: slim brown snouted moth with a white lengthwise stripe and zigzag line near the tip
 
+Orocrambus ramosellus:
+  regions: [new-zealand-pacific]
+
+Orocrambus vittellus:
+  regions: [new-zealand-pacific]
+
+Orocrambus vulgaris:
+  regions: [new-zealand-pacific]
+
 Ostrinia:
   size: [20, 35]
   colours: [yellow, brown]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
 
 Ostrinia furnacalis:
   size: [22, 32]
@@ -1557,19 +1833,23 @@ Ostrinia nubilalis:
   larvaLook: pinkish-grey caterpillar with small brown spots and a dark head, inside a maize stalk
 
 Ostrinia penitalis:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: orange-brown triangular moth with zigzag darker lines and a dusky central smudge
 
 Palpita:
   size: [20, 45]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Palpita flegia:
+  regions: [eastern-north-america, central-america, south-america]
   look: large satin white moth with a blue-grey leading edge
 
 Palpita freemanalis:
+  regions: [eastern-north-america]
   look: translucent white moth with an orange-brown leading edge
 
 Palpita illibalis:
+  regions: [eastern-north-america]
   look: translucent white moth lightly dusted with grey-brown specks
 
 Palpita magniferalis:
@@ -1586,6 +1866,7 @@ Palpita magniferalis:
   look: greyish-white moth heavily blotched with dark brown and black on spread wings
 
 Palpita nigropunctalis:
+  regions: [northern-asia, southern-asia]
   look: translucent white moth with an ochre leading edge and small black dots
 
 Palpita quadristigmalis:
@@ -1632,7 +1913,11 @@ Pantographa limata:
     de: Die Raupe schneidet ein Lindenblatt ein und rollt den Lappen zu einer hängenden Tüte. Darin wohnt und frisst sie im Spätsommer.
   look: cream moth with olive-brown outlined blotches and a violet-brown patch on pointed wings
 
+Paracorsia repandalis:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Parapediasia decorellus:
+  regions: [eastern-north-america]
   look: narrow pale grass moth with orange-brown crosslines and golden fringes
 
 Parapediasia teterrellus:
@@ -1650,7 +1935,7 @@ Parapediasia teterrellus:
 
 Parapoynx:
   size: [12, 30]
-  regions: [western-north-america, eastern-north-america, europe, sub-saharan-africa, northern-asia, southern-asia, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [ponds, marshes]
 
 Parapoynx allionealis:
@@ -1712,15 +1997,21 @@ Parapoynx maculalis:
   look: narrow-winged white moth with grey-black blotches, or plain grey-brown
 
 Parapoynx obscuralis:
+  regions: [eastern-north-america]
   look: small whitish moth dusted brown with black lines and orange-edged hindwings
+
+Parapoynx seminealis:
+  regions: [eastern-north-america]
 
 Parapoynx stagnalis:
   look: tiny white moth with broken pale ochre bands and black specks
 
 Parapoynx stratiotata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small tawny moth with a dark-ringed white dot and dark-lined white hindwings
 
 Paratalanta pandalis:
+  regions: [europe, northern-asia]
   look: silky pale yellowish moth with wavy grey-brown lines and shaded borders
 
 Patania balteata:
@@ -1742,20 +2033,24 @@ Patania ruralis:
   look: pale straw moth with a pearly sheen and wavy grey lines on spread wings
 
 Patania silicalis:
+  regions: [eastern-north-america, central-america, south-america]
   look: plain yellowish-tan moth with faint crosslines and small dark marks
 
 Pediasia:
   size: [20, 33]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
 
 Pediasia contaminella:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: narrow sandy brown grass moth with a tiny dot, resting head down
 
 Pediasia luteella:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: narrow plain ochre-yellow grass moth with a long snout
 
 Pediasia trisecta:
+  regions: [western-north-america, eastern-north-america]
   look: narrow greyish-tan grass moth with pale veins and dark smudges
 
 Perispasta caeculalis:
@@ -1773,7 +2068,7 @@ Perispasta caeculalis:
 
 Petrophila:
   size: [11, 24]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   habitats: [streams]
 
 Petrophila bifascialis:
@@ -1790,10 +2085,15 @@ Petrophila bifascialis:
   look: small white moth with orange-brown bands and black metallic spots lining the hindwing
 
 Petrophila canadensis:
+  regions: [eastern-north-america]
   look: small grey-brown and white banded moth with jewelled black spots on its hindwing edges
 
 Petrophila confusalis:
+  regions: [western-north-america]
   look: small moth banded grey, tan and white with metallic black spots lining the hindwings
+
+Petrophila fulicalis:
+  regions: [eastern-north-america]
 
 Petrophila jaliscalis:
   size: [14, 22]
@@ -1809,27 +2109,37 @@ Petrophila jaliscalis:
   look: small moth with reddish bands and a row of black metallic spots on the hindwing edge
 
 Pilocrocis ramentalis:
+  regions: [eastern-north-america, central-america, south-america]
   look: dark grey-brown moth with thin white wavy lines across spread wings
 
 Platytes alpinella:
+  regions: [europe, northern-asia]
   look: narrow brown grass moth with a white streak, zigzag lines and hooked tips
 
 Platytes cerussella:
+  regions: [europe, north-africa-middle-east]
   look: tiny brown or whitish grass moth with two zigzag crosslines
 
 Polygrammodes flavidalis:
+  regions: [eastern-north-america]
   look: pale yellow moth with rows of wavy ochre-brown lines and spots
 
+Prooedema inscisalis:
+  regions: [southern-asia, australia]
+
 Psammotis pulveralis:
+  regions: [europe, northern-asia]
   look: small powdery ochre moth with faint darker crosslines
 
 Psara obscuralis:
   look: dull grey-brown moth with faint wavy lines and small dark spots
 
 Pycnarmon cribrata:
+  regions: [sub-saharan-africa, southern-asia, australia]
   look: small white moth with black dots and lines and a black-spotted abdomen
 
 Pygospila tyres:
+  regions: [southern-asia, australia]
   look: black moth with many pearly white spots and a white-striped body
 
 Pyrausta:
@@ -1850,6 +2160,7 @@ Pyrausta acrionalis:
   look: tiny reddish-purple triangular moth with scattered yellow patches and a yellow fringe
 
 Pyrausta aerealis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small olive-grey moth with a faint pale outer band
 
 Pyrausta aurata:
@@ -1878,9 +2189,11 @@ Pyrausta bicoloralis:
   look: tiny moth with yellow-orange inner wings and purplish-brown outer wings
 
 Pyrausta californicalis:
+  regions: [western-north-america]
   look: small orange-brown moth with darker wavy lines and black-banded orange hindwings
 
 Pyrausta dapalis:
+  regions: [western-north-america]
   look: small dark grey-brown moth with bright red black-bordered hindwings
 
 Pyrausta despicata:
@@ -1928,9 +2241,11 @@ Pyrausta laticlavia:
   look: tiny yellow moth with broad pinkish-purple bands and front edge
 
 Pyrausta nigrata:
+  regions: [europe]
   look: small black moth with a wavy white band across every wing
 
 Pyrausta niveicilialis:
+  regions: [eastern-north-america]
   look: small blackish moth with crisp snow-white fringes on its wings
 
 Pyrausta orphisalis:
@@ -1947,6 +2262,7 @@ Pyrausta orphisalis:
   look: tiny dark reddish-brown moth with an orange forewing spot and orange hindwing band
 
 Pyrausta ostrinalis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small purple moth with a pale yellow band and yellow spots
 
 Pyrausta phoenicealis:
@@ -1975,9 +2291,11 @@ Pyrausta purpuralis:
   look: tiny crimson-purple moth with a forewing band of three golden spots
 
 Pyrausta rubricalis:
+  regions: [western-north-america, eastern-north-america]
   look: small reddish-brown moth with a wavy yellowish outer line
 
 Pyrausta sanguinalis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small yellow moth with two broad crimson-pink bands
 
 Pyrausta signatalis:
@@ -1994,6 +2312,7 @@ Pyrausta signatalis:
   look: small raspberry-pink moth with thin wavy cream lines and a cream spot
 
 Pyrausta subsequalis:
+  regions: [western-north-america, eastern-north-america]
   look: small orange-brown moth with dark marks and black-banded orange hindwings
 
 Pyrausta tyralis:
@@ -2010,6 +2329,7 @@ Pyrausta tyralis:
   look: tiny wine-red moth with wavy yellow-orange bands
 
 Pyrausta unifascialis:
+  regions: [western-north-america, eastern-north-america]
   look: small dark grey-brown moth with one pale band across each wing
 
 Pyrausta volupialis:
@@ -2068,12 +2388,14 @@ Sameodes cancellalis:
   look: ochre-brown moth with a lattice of dark-edged translucent white spots
 
 Saucrobotys futilalis:
+  regions: [western-north-america, eastern-north-america]
   look: dull orange-brown triangular moth with faint saw-toothed lines
 
 Schoenobius:
   habitats: [marshes]
 
 Schoenobius gigantella:
+  regions: [europe, northern-asia]
   look: large long-snouted ochre-brown moth with dark dots or a dark lengthwise stripe
 
 Scirpophaga incertulas:
@@ -2092,15 +2414,20 @@ Scirpophaga incertulas:
     de: Asiens Reisbauern kennen diesen blassen Falter gut. Seine Raupe höhlt einen Reishalm aus, sodass die Rispe weiß und leer bleibt. Die Mutter deckt ihre Eier mit Haaren von ihrem eigenen Hinterleib zu.
   look: pointed straw-yellow moth with one black dot on each forewing
 
+Sclerocona acutellus:
+  regions: [eastern-north-america, europe, northern-asia]
+
 Scoparia:
   size: [13, 26]
   colours: [grey]
-  regions: [western-north-america, eastern-north-america, europe, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Scoparia ambigualis:
+  regions: [europe]
   look: small grey-brown triangular moth with pale crosslines and a dark figure-eight mark
 
 Scoparia basalis:
+  regions: [western-north-america, eastern-north-america]
   look: small narrow pale grey moth with dark dashes and brownish spots
 
 Scoparia biplagialis:
@@ -2112,15 +2439,24 @@ Scoparia biplagialis:
   look: small narrow triangular grey moth with black dashes and a blotch near the front edge
 
 Scoparia cinereomedia:
+  regions: [eastern-north-america]
   look: small grey moth with an ashy central band and blackish marks
 
+Scoparia diphtheralis:
+  regions: [new-zealand-pacific]
+
 Scoparia pyralella:
+  regions: [europe]
   look: small white and brown moth with ochre-filled dark spots
 
 Scoparia subfusca:
   look: long-winged dusty grey-brown moth with faint markings on its wings
 
+Sericoplaga externalis:
+  regions: [eastern-north-america]
+
 Siga liris:
+  regions: [south-america]
   look: large stout pale turquoise-green moth with translucent white spots edged in dark red
 
 Sitochroa:
@@ -2128,6 +2464,7 @@ Sitochroa:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Sitochroa chortalis:
+  regions: [western-north-america, eastern-north-america]
   look: pale whitish-buff moth with fine wavy brown lines
 
 Sitochroa palealis:
@@ -2146,7 +2483,11 @@ Sitochroa palealis:
   look: pale sulphur or greenish-white triangular moth with faint dark veins
 
 Sitochroa verticalis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: yellow-ochre moth with wavy brown lines and dark veins beneath
+
+Sparagmia gonoptera:
+  regions: [central-america, south-america]
 
 Spoladea recurvalis:
   name:
@@ -2183,22 +2524,27 @@ Syngamia florella:
   look: small dark moth with large yellow-orange spots and a red abdomen with silver rings
 
 Talanga sexpunctalis:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: yellow moth with reddish forewing markings and black jewelled spots on whitish hindwings
 
 Talanga tolumnialis:
+  regions: [australia]
   look: yellow moth with red-brown forewing patches and metallic black spots on the hindwing edge
 
 Terastia meticulosalis:
+  regions: [eastern-north-america, central-america, south-america]
   look: mottled brown moth with long narrow wings and a knobbly upcurled abdomen
 
 Thisanotia chrysonuchella:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: brown peppered grass moth with white veins and two rusty crosslines
 
 Udea:
   size: [16, 29]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Udea alpinalis:
+  regions: [europe]
   look: grey-brown moth with a pale forewing patch and dark-bordered white hindwings
 
 Udea ferrugalis:
@@ -2220,15 +2566,19 @@ Udea fulvalis:
   look: tawny orange-brown triangular moth with dark wavy lines and ring spots
 
 Udea lutealis:
+  regions: [europe, northern-asia]
   look: pale creamy yellow triangular moth with faint ochre lines and rings
 
 Udea numeralis:
+  regions: [europe, north-africa-middle-east]
   look: grey-buff triangular moth with two darker spots and a toothed crossline
 
 Udea olivalis:
+  regions: [europe]
   look: olive grey-brown triangular moth with a squarish white spot and smaller white flecks
 
 Udea prunalis:
+  regions: [europe, northern-asia]
   look: grey-brown triangular moth with dark kidney spots and a finely toothed line
 
 Udea rubigalis:
@@ -2263,9 +2613,14 @@ Uresiphita:
   larvaLook: green or orange caterpillar with black and white warts and sparse long white hairs
 
 Uresiphita gilvata:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, new-zealand-pacific]
   look: a brown triangular moth with black-bordered yellow hindwings
 
+Uresiphita maorialis:
+  regions: [new-zealand-pacific]
+
 Uresiphita ornithopteralis:
+  regions: [australia]
   look: dark grey-brown snouted moth with orange-yellow hindwings bordered in black
 
 Uresiphita reversalis:
@@ -2294,3 +2649,6 @@ Urola nivalis:
     es: Esta polillita reluce como el satén blanco, con un fino borde dorado. De día descansa entre hierbas y arbustos, con las alas en forma de tejado. Búscala junto a una lámpara en las noches cálidas de verano.
     de: Dieser kleine Falter glänzt wie weißer Satin mit feinem Goldsaum. Tagsüber ruht er in Gras und Büschen, die Flügel wie ein steiles Dach. Such ihn in warmen Sommernächten neben einer Lampe.
   look: shining satin-white moth with a golden-brown fringe and one tiny dark dot on the back
+
+Xanthophysa psychicalis:
+  regions: [eastern-north-america]

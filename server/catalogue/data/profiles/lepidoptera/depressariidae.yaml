@@ -46,56 +46,81 @@ Agonopterix alstroemeriana:
   look: small flat whitish-tan moth with a dark square blotch touched with rusty red
 
 Agonopterix arenella:
+  regions: [europe, north-africa-middle-east]
   look: flat oblong sandy moth with brown mottling, black dots and a dusky blotch
 
 Agonopterix atrodorsella:
+  regions: [eastern-north-america]
   look: flat pale tan moth with a blackish thorax and a rusty dark smudge
 
 Agonopterix canadensis:
+  regions: [western-north-america, eastern-north-america]
   look: flat grey-buff speckled moth with black dots and a dusky central blotch
 
 Agonopterix curvilineella:
+  regions: [eastern-north-america]
   look: flat grey-brown moth with a short curved black line on each wing
 
 Agonopterix heracliana:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: flat oblong speckled grey-brown moth with tiny black and white dots
 
 Agonopterix nervosa:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   look: flat pale ochre moth with reddish fringes, pointed tips and a dark spot
 
 Agonopterix ocellana:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: flat sandy moth with a red streak, black marks and a small eyespot
 
 Agonopterix pulvipennella:
+  regions: [western-north-america, eastern-north-america]
   look: flat streaky tan moth with a dark smudge and a white dot
 
 Agonopterix robiniella:
+  regions: [eastern-north-america]
   look: flat yellow moth mottled brick red with a dusky slanting band
 
+Agonopterix thelmae:
+  regions: [eastern-north-america]
+
 Agonopterix umbellana:
+  regions: [europe, new-zealand-pacific]
   look: flat straw moth with dark brown streaks along the veins
 
+Agriophara:
+  regions: [southern-asia, australia, new-zealand-pacific]
+
 Agriophara confertella:
+  regions: [australia]
   look: flat pale grey moth with fine dark streaks and specks
 
 Agriophara plagiosema:
+  regions: [australia]
   look: flat whitish-grey moth with slanting dark brown marks
 
 Antaeotricha:
   size: [13, 30]
   colours: [white, grey]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Antaeotricha albulella:
+  regions: [eastern-north-america]
 
 Antaeotricha humilis:
+  regions: [eastern-north-america]
   look: small greyish-white moth with brown smudges, resembling a bird dropping
 
 Antaeotricha leucillana:
+  regions: [western-north-america, eastern-north-america]
   look: white bird-dropping moth with grey clouding and a dark thorax tuft
 
 Antaeotricha schlaegeri:
+  regions: [western-north-america, eastern-north-america]
   look: long white and grey bird-dropping moth with a blackish hump behind its head
 
 Bibarrambla allenella:
+  regions: [western-north-america, eastern-north-america]
   look: flat pale grey moth with small dark dots and raised tufts
 
 Carcina quercana:
@@ -120,52 +145,82 @@ Depressaria:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
 
 Depressaria daucella:
+  regions: [western-north-america, europe, north-africa-middle-east]
   look: long flat brown moth with many fine dark dashes
 
 Depressaria depressana:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small flat dark reddish-brown moth with a cream head and thorax
 
 Depressaria radiella:
+  regions: [western-north-america, eastern-north-america, europe, new-zealand-pacific]
   look: long flat greyish-buff moth with radiating dark streaks and a pale chevron
+
+Enchocrates glaucopis:
+  regions: [australia]
 
 Ethmia:
   size: [14, 32]
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Ethmia bipunctella:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: narrow moth split lengthwise into black and white with a yellow abdomen
 
+Ethmia bittenella:
+  regions: [eastern-north-america, central-america]
+
 Ethmia clytodoxa:
+  regions: [australia]
   look: narrow white moth with irregular black blotches and spots
 
 Ethmia delliella:
+  regions: [eastern-north-america, central-america]
   look: narrow satin white moth with black bars and golden-orange wing ends
 
 Ethmia discostrigella:
+  regions: [western-north-america, central-america]
   look: narrow moth with streaky dark grey sides and a whitish back
 
 Ethmia heptasema:
+  regions: [australia]
   look: narrow whitish moth with scattered blackish spots on its wings
 
 Ethmia hodgesella:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: narrow moth with dark grey-brown sides and a wavy-edged white back
 
 Ethmia longimaculella:
+  regions: [eastern-north-america]
   look: narrow white moth with long black dashes and dots
 
 Ethmia quadrillella:
+  regions: [europe, north-africa-middle-east]
   look: small white moth with large merging black blotches
 
 Ethmia semilugens:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: narrow moth with blackish sides and a white back marked with black dots
 
 Ethmia sphaerosticha:
+  regions: [australia]
   look: narrow pale grey-white moth with round black spots
 
 Ethmia zelleriella:
+  regions: [eastern-north-america]
   look: narrow white moth with black dashes and dots and yellow-orange abdomen
 
+Eupselia carpocapsella:
+  regions: [australia]
+
+Eutorna tricasis:
+  regions: [australia]
+
+Exaeretia ciniflonella:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Hypertropha chlaenota:
+  regions: [australia]
   look: small dark brown moth with metallic speckles and black-bordered yellow hindwings
 
 Machimia tentoriferella:
@@ -181,11 +236,22 @@ Machimia tentoriferella:
     de: Die Raupe spannt ein Seidenzelt unter ein Blatt von Ahorn, Eiche, Esche oder einem anderen Baum. Der blasse, gepunktete Falter erscheint im Frühherbst.
   look: flat pale tan moth with two black dots and a curved dotted line on each wing
 
+Peritropha oligodrachma:
+  regions: [australia]
+
+Phylomictis maligna:
+  regions: [australia]
+
 Psilocorsis reflexella:
+  regions: [eastern-north-america]
   look: flat square-winged tan moth finely rippled with dark brown
 
 Rectiostoma xanthobasis:
+  regions: [eastern-north-america]
   look: small dark moth with a bright lemon-yellow front third
+
+Scythropiodes issikii:
+  regions: [eastern-north-america, northern-asia]
 
 Semioscopis:
   size: [18, 32]
@@ -193,19 +259,25 @@ Semioscopis:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Semioscopis aurorella:
+  regions: [eastern-north-america]
   look: long-winged pale grey moth with small dark streaks and dots
 
 Semioscopis avellanella:
+  regions: [europe, northern-asia]
   look: long-winged grey-buff moth with a bent dark basal streak and a chevron
 
 Semioscopis inornata:
+  regions: [western-north-america, eastern-north-america]
   look: long-winged plain grey moth with faint dark mottling
 
 Semioscopis megamicrella:
+  regions: [western-north-america, eastern-north-america]
   look: pale grey flat moth with small blackish marks and dotted edges
 
 Semioscopis packardella:
+  regions: [western-north-america, eastern-north-america]
   look: pale grey moth with a long curved black line on each wing
 
 Semioscopis steinkellneriana:
+  regions: [europe]
   look: grey-brown moth with a curved black dash and a dark angled mark

@@ -12,7 +12,7 @@ Drepanidae:
     de: ein Sichelflügler oder Eulenspinner
   size: [18, 80]
   colours: []
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -29,20 +29,23 @@ Achlya:
   regions: [europe, northern-asia]
 
 Achlya flavicornis:
+  regions: [europe, northern-asia]
   look: furry grey moth with black crosslines, a pale greenish spot and orange antennae
 
 Ceranemota fasciata:
+  regions: [western-north-america]
   look: furry grey moth with wavy dark reddish-brown bands
 
 Cilix:
   size: [18, 26]
   colours: [white, grey]
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Cilix glaucata:
   name:
     fr: Petite Épine
     de: Silberspinnerchen
+  regions: [europe, north-africa-middle-east]
   look: small white moth with steeply roofed wings and a grey-brown blotch like a bird dropping
 
 Cyclidia:
@@ -51,15 +54,17 @@ Cyclidia:
   regions: [northern-asia, southern-asia]
 
 Cyclidia substigmaria:
+  regions: [northern-asia, southern-asia]
   look: large broad-winged white moth with soft grey bands and a black head
 
 Cymatophorina diluta:
+  regions: [europe]
   look: pale grey moth with two wavy brown crossbands
 
 Drepana:
   size: [25, 42]
   colours: [brown, yellow]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, southern-asia]
 
 Drepana arcuata:
   size: [25, 40]
@@ -88,6 +93,7 @@ Drepana bilineata:
   look: tan moth with scalloped hooked wings and two parallel brown lines
 
 Drepana curvatula:
+  regions: [europe, northern-asia]
   look: purplish-brown moth with hooked wingtips and a strong dark line across both wings
 
 Drepana falcataria:
@@ -107,23 +113,26 @@ Drepana falcataria:
   look: pale brown hook-tipped moth with wavy lines, a round grey spot and a dark curved stripe
 
 Eudeilinia herminiata:
+  regions: [western-north-america, eastern-north-america]
   look: small delicate white moth with two faint broken tan lines
 
 Euthyatira pudens:
+  regions: [western-north-america, eastern-north-america]
   look: grey moth with pinkish-white patches at the wing base, edge and tip
 
 Falcaria:
   size: [27, 38]
   colours: [brown]
-  regions: [europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Falcaria lacertinaria:
+  regions: [europe, northern-asia]
   look: brown leaf-like moth with ragged hooked wings and two thin parallel lines
 
 Habrosyne:
   size: [30, 44]
   colours: [brown, grey]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Habrosyne gloriosa:
   look: grey-brown moth with white angled lines, a smooth basal patch and fine zigzags
@@ -162,12 +171,14 @@ Macrocilix:
   regions: [northern-asia, southern-asia]
 
 Macrocilix maia:
+  regions: [northern-asia, southern-asia]
   look: white moth with markings like two flies feeding at a brown bird dropping
 
 Nordstromia japonica:
   look: greyish-tan moth with hooked wingtips and two straight brown lines
 
 Ochropacha duplaris:
+  regions: [europe, northern-asia]
   look: slim grey-brown moth with a whitish band and two tiny black dots
 
 Oreta rosea:
@@ -187,6 +198,7 @@ Oreta rosea:
     brown form: hook-tipped moth, rusty or purplish brown all over, like a dead leaf
 
 Polyploca ridens:
+  regions: [europe]
   habitats: [oak-woods]
   look: furry moth mottled dark green and grey with frosty white wavy lines
 
@@ -204,20 +216,24 @@ Pseudothyatira cymatophoroides:
   look: grey-brown moth with roof-like wings, dark wavy basal bands and a dark corner patch
 
 Sabra harpagula:
+  regions: [europe, northern-asia]
   look: tan moth with deeply hooked wingtips, gold-spotted brown patch and purplish-black edge
 
 Tethea:
   size: [32, 45]
   colours: [grey, brown]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Tethea ocularis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: grey-brown moth with a white mark like the number 80 on each wing
 
 Tethea or:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: grey moth with bands of dark wavy lines and a small pale spot
 
 Tetheella fluctuosa:
+  regions: [europe, northern-asia]
   look: silky whitish-grey moth with a broad brown central band
 
 Thyatira batis:
@@ -225,7 +241,7 @@ Thyatira batis:
     fr: Batis
   size: [34, 44]
   colours: [brown, white]
-  regions: [europe, north-africa-middle-east, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   habitats: [woods, hedges]
   danger: harmless
   behaviour:
@@ -273,4 +289,5 @@ Watsonalla cultraria:
   look: small ochre hook-tipped moth with a darker brown central band
 
 Watsonalla uncinula:
+  regions: [europe, north-africa-middle-east]
   look: orange to lilac-brown moth with hooked tips, two pale lines and twin black dots

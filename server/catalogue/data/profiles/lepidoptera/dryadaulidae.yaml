@@ -12,7 +12,7 @@ Dryadaulidae:
     de: ein Kleinfalter aus der Familie der Dryadauliden
   size: [7, 11]
   colours: [white, brown]
-  regions: [western-north-america, eastern-north-america, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia, australia, new-zealand-pacific]
   habitats: [woods, gardens]
   danger: harmless
   behaviour:
@@ -23,4 +23,5 @@ Dryadaulidae:
   look: tiny cream moth with brown and ochre patches and a tufted head
 
 Dryadaula terpsichorella:
+  regions: [western-north-america, new-zealand-pacific]
   look: tiny cream moth with slanting tan and blackish markings

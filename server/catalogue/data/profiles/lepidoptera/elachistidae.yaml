@@ -12,7 +12,7 @@ Elachistidae:
     de: eine Grasminiermotte
   size: [8, 14]
   colours: []
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [woods, meadows]
   danger: harmless
   behaviour:
@@ -23,13 +23,15 @@ Elachistidae:
   look: tiny narrow moth with long wing fringes, plain white or dark with bright spots
 
 Chrysoclista linneella:
+  regions: [eastern-north-america, europe, north-africa-middle-east]
   look: tiny black-bordered orange moth with three raised silver spots per wing
 
 Elachista:
   size: [8, 13]
-  regions: [europe]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Elachista argentella:
+  regions: [europe]
   look: tiny narrow pure white moth with long fringes
 
 Elachista maculicerusella:

@@ -12,7 +12,7 @@ Endromidae:
     de: ein Birkenspinner
   size: [50, 90]
   colours: [brown, white, orange]
-  regions: [europe, northern-asia]
+  regions: [europe, northern-asia, southern-asia]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -27,4 +27,5 @@ Endromis versicolora:
   name:
     fr: Versicolore
     de: Birkenspinner
+  regions: [europe, northern-asia]
   look: large furry chestnut and white marbled moth with black crosslines and white wingtip spots

@@ -12,7 +12,7 @@ Epipyropidae:
     de: ein Kleinfalter aus der Familie der Epipyropiden
   size: [8, 13]
   colours: [black, grey]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, sub-saharan-africa, northern-asia, southern-asia, australia]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -22,3 +22,6 @@ Epipyropidae:
     de: Die Raupen dieser kleinen Falter fressen keine Blätter. Jede reitet auf einer Zikade und saugt deren Säfte, eingehüllt in flauschiges weißes Wachs. Die dunklen Falter leben nur kurz und kommen manchmal ans Licht.
   look: tiny dark grey moth with broad rounded wings and large comb-like antennae
   larvaLook: fluffy white waxy blob clinging to the abdomen of a planthopper
+
+Fulgoraecia exigua:
+  regions: [western-north-america, eastern-north-america]

@@ -12,7 +12,7 @@ Eriocottidae:
     de: eine kleine Eriocottiden-Motte
   size: [14, 25]
   colours: [grey, brown]
-  regions: [europe]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
   habitats: [dry-grassland, scrub]
   danger: harmless
   behaviour:
@@ -21,3 +21,6 @@ Eriocottidae:
     es: Estas polillitas de color apagado viven en terrenos secos y abiertos. Sus orugas se esconden cerca del suelo y casi nunca se ven. En algunas especies la hembra no vuela.
     de: Diese unscheinbaren Motten leben in trockenem, offenem Land. Ihre Raupen bleiben am Boden verborgen und werden kaum je gesehen. Bei manchen Arten kann das Weibchen nicht fliegen.
   look: small grey-brown mottled moth with elongated wings and a rough-haired head
+
+Deuterotinea casanella:
+  regions: [europe]

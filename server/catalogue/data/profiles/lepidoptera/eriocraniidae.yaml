@@ -12,7 +12,7 @@ Eriocraniidae:
     de: eine Trugmotte
   size: [9, 14]
   colours: [yellow, purple]
-  regions: [eastern-north-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -23,8 +23,10 @@ Eriocraniidae:
   look: tiny metallic gold moth flecked with purple, with tented wings and a shaggy head
 
 Dyseriocrania griseocapitella:
+  regions: [eastern-north-america]
   look: tiny golden-bronze moth with dark speckles and a shaggy grey head
 
 Dyseriocrania subpurpurella:
+  regions: [europe, north-africa-middle-east]
   habitats: [oak-woods]
   look: tiny shiny pale gold moth flecked with purple, wings held like a tent

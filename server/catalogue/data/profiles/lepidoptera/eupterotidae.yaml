@@ -12,7 +12,7 @@ Eupterotidae:
     de: ein großer pelziger Nachtfalter
   size: [80, 125]
   colours: [brown, yellow]
-  regions: [sub-saharan-africa]
+  regions: [central-america, sub-saharan-africa, northern-asia, southern-asia, australia]
   habitats: [woods, scrub]
   danger: caution
   dangerNote:
@@ -35,8 +35,10 @@ Eupterotidae:
   larvaLook: large dark caterpillar covered in a dense shaggy coat of long hairs
 
 Striphnopteryx:
+  regions: [sub-saharan-africa]
   larvaLook: large dark caterpillar thickly covered in long brown hairs and stiff bristles
 
 Striphnopteryx edulis:
   name:
     en: Edible Monkey
+  regions: [sub-saharan-africa]

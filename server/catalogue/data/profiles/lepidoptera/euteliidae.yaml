@@ -12,7 +12,7 @@ Euteliidae:
     de: ein Euteliiden-Falter
   size: [20, 40]
   colours: [brown, grey]
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
@@ -23,9 +23,17 @@ Euteliidae:
   look: marbled brown moth resting with narrow creased wings and abdomen curled upward
 
 Chlumetia transversa:
+  regions: [southern-asia, australia]
   look: small dark grey-brown moth with wavy black crosslines and a raised abdomen
 
+Eutelia adulatrix:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Eutelia pulcherrimus:
+  regions: [eastern-north-america]
+
 Marathyssa basalis:
+  regions: [eastern-north-america]
   look: brown streaked moth with narrow rolled wings held sideways and an upcurled abdomen
 
 Marathyssa inficita:
@@ -68,12 +76,15 @@ Paectes oculatrix:
   look: brown moth with pale loops and a large eyespot near each wingtip
 
 Pataeta carbo:
+  regions: [australia]
   look: small sooty black moth with faint lines and white-based hindwings
 
 Penicillaria jocosatrix:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: dark purplish-brown moth with fine lines and dark-bordered white hindwings
 
 Targalla delatrix:
   name:
     en: null
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: stout dark reddish to grey-brown moth with fine crosslines

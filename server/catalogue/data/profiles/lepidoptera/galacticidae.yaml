@@ -12,7 +12,7 @@ Galacticidae:
     de: eine kleine gespinstbauende Motte
   size: [12, 16]
   colours: [grey, black]
-  regions: [western-north-america, eastern-north-america, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   habitats: [towns, woods]
   danger: harmless
   behaviour:
@@ -23,4 +23,5 @@ Galacticidae:
   look: small silvery grey moth sprinkled with black dots
 
 Homadaula anisocentra:
+  regions: [western-north-america, eastern-north-america, northern-asia]
   look: small silvery grey moth sprinkled with black dots

@@ -23,24 +23,34 @@ Gelechiidae:
   look: tiny narrow-winged moth with long upcurved palps and fringed wings folded flat
 
 Acompsia cinerella:
+  regions: [europe, northern-asia]
   look: small plain grey-brown moth with upcurved horn-like palps
 
 Anacampsis:
   size: [11, 20]
-  regions: [western-north-america, eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Anacampsis agrimoniella:
+  regions: [eastern-north-america]
   look: small dark grey-brown moth with a white line before its blackish wing ends
 
 Anacampsis blattariella:
+  regions: [europe, northern-asia]
   look: small narrow moth mottled black and whitish grey with a pale angled line
 
+Anacampsis coverdalella:
+  regions: [eastern-north-america]
+
+Anacampsis levipedella:
+  regions: [eastern-north-america]
+
 Anacampsis niveopulvella:
+  regions: [western-north-america, eastern-north-america]
   look: small blackish moth dusted white with a pale zigzag outer line
 
 Aristotelia:
   size: [9, 15]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Aristotelia corallina:
   look: tiny narrow dark brown moth with a coral-pinkish stripe along its back
@@ -52,27 +62,33 @@ Aristotelia roseosuffusella:
   look: tiny narrow moth with slanting brown and white bands flushed pink
 
 Aroga compositella:
+  regions: [eastern-north-america]
   look: tiny black moth with a white head and white spots
 
 Arogalea cristifasciella:
+  regions: [eastern-north-america]
   look: tiny white moth with a slanting black band and black edge spots
 
 Athrips mouffetella:
   look: small narrow ash-grey moth with several tiny black dots
 
 Battaristis vittella:
+  regions: [eastern-north-america]
   look: tiny orange-brown moth with silvery grey crossbands on its wings
 
 Brachmia blandella:
+  regions: [europe]
   look: tiny ochre moth with brown clouding, dark dots and pointed wings
 
 Bryotropha affinis:
+  regions: [europe]
   look: tiny dark speckled moth with black dots and pale yellowish spots
 
 Bryotropha terrella:
   look: small narrow plain brown moth with faint dark dots
 
 Chionodes discoocellella:
+  regions: [eastern-north-america]
   look: small glossy dark purplish-brown moth with a pale-ringed spot
 
 Chionodes mariona:
@@ -95,6 +111,7 @@ Chrysoesthia drurella:
   look: tiny bright orange-red moth with black and metallic silver markings
 
 Chrysoesthia sexguttella:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: tiny dark grey moth with yellow-orange patches on its wings
 
 Deltophora glandiferella:
@@ -105,12 +122,13 @@ Deltophora sella:
 
 Dichomeris:
   size: [10, 22]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Dichomeris bilobella:
   look: small blue-grey moth with dark lobed patches and a brownish outer band
 
 Dichomeris capnites:
+  regions: [australia]
   look: small plain smoky grey-brown moth with a pointed snout
 
 Dichomeris flavocostella:
@@ -127,45 +145,63 @@ Dichomeris flavocostella:
   look: small blackish moth with a cream front stripe bearing a tooth
 
 Dichomeris inserrata:
+  regions: [eastern-north-america]
   look: small blackish moth with a broad creamy stripe along the leading edge
 
 Dichomeris inversella:
+  regions: [eastern-north-america]
   look: small speckled grey-brown moth with a tufted snout and darker wing ends
 
 Dichomeris juncidella:
+  regions: [eastern-north-america]
   look: small dark brown moth with orange palps and faint dots
 
 Dichomeris ligulella:
   look: small narrow brown snouted moth, often with a cream stripe along the leading edge
 
 Dichomeris marginella:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small brown snouted moth with white stripes along both wing edges
 
 Dichomeris nonstrigella:
+  regions: [eastern-north-america]
   look: a small plain blue-black moth with orange palps
 
 Dichomeris ochripalpella:
+  regions: [eastern-north-america]
   look: small dark moth with leaden blue sheen and bright orange palps
 
+Dichomeris punctidiscellus:
+  regions: [eastern-north-america]
+
 Dichomeris punctipennella:
+  regions: [eastern-north-america]
   look: small pale grey-buff snouted moth with black dots and dark wing ends
 
+Dichomeris ventrellus:
+  regions: [eastern-north-america]
+
 Fascista cercerisella:
+  regions: [eastern-north-america]
   look: tiny velvety black moth with a white head and bold white spots
 
 Friseria cockerelli:
   look: tiny orange-tan moth with dark brown patches on its wings
 
 Gnorimoschema baccharisella:
+  regions: [western-north-america]
   look: small narrow grey and rusty moth with a paler tan head and shoulders
 
 Gnorimoschema gallaesolidaginis:
+  regions: [western-north-america, eastern-north-america]
   look: small long-winged grey moth with a large brown patch along the wing
 
 Helcystogramma hystricella:
+  regions: [eastern-north-america]
   look: small straw moth with many fine brown lengthwise streaks
 
 Helcystogramma rufescens:
+  regions: [europe]
   look: small pale ochre moth with faintly lined veins and curved palps
 
 Helcystogramma triannulella:
@@ -175,6 +211,7 @@ Hypatima spathota:
   look: small narrow pale brown moth with dark streaks and tufted palps
 
 Metzneria lappella:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small narrow straw moth with brown streaks, dark dots and long curved palps
 
 Palumbina guerinii:
@@ -206,9 +243,11 @@ Platyedra subcinerea:
   look: small narrow dusty grey-buff moth with small dark dots
 
 Polyhymno luteostrigella:
+  regions: [eastern-north-america, central-america]
   look: tiny white moth with golden-brown lengthwise stripes and tailed wingtips
 
 Recurvaria leucatella:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny black moth with a white head and broad white band
 
 Sitotroga cerealella:
@@ -246,16 +285,22 @@ Stegasta bosqueella:
 Stegasta variana:
   look: tiny dark brown moth with a pale creamy-orange patch along its back
 
+Strobisia proserpinella:
+  regions: [eastern-north-america]
+
 Symmetrischema tangolias:
+  regions: [western-north-america, south-america, australia, new-zealand-pacific]
   look: small narrow grey-brown moth with a dark triangular patch on each side
 
 Teleiodes luculella:
+  regions: [europe]
   look: tiny blackish moth with a white and yellow semicircle on each wing edge
 
 Telphusa longifasciella:
   look: small black moth with a white head and curving white back stripe
 
 Theisoa constrictella:
+  regions: [eastern-north-america]
   look: tiny ochre moth with a dark white-edged crossband
 
 Tuta absoluta:
@@ -279,4 +324,5 @@ Tuta absoluta:
   larvaLook: tiny greenish caterpillar inside a pale blotch in a tomato leaf
 
 Untomia albistrigella:
+  regions: [eastern-north-america]
   look: tiny grey-brown moth with a thin white angled line near the wingtip

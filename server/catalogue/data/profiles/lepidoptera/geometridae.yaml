@@ -31,7 +31,7 @@ Abraxas:
     de: ein Harlekin-Spanner
   size: [32, 48]
   colours: [white]
-  regions: [europe, north-africa-middle-east, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia, australia]
   danger: mild
   dangerNote:
     en: It cannot sting, but it is bitter and bad to eat. Keep it out of your mouth.
@@ -50,6 +50,7 @@ Abraxas grossulariata:
   look: white moth with bold black spots and an orange-yellow band
 
 Abraxas pantaria:
+  regions: [europe, north-africa-middle-east]
   look: white moth with a row of tan spots and a spotted yellow body
 
 Abraxas sylvata:
@@ -67,54 +68,92 @@ Abraxas sylvata:
   look: white moth with grey blotches and rusty patches like bird droppings
 
 Acasis viretata:
+  regions: [europe, northern-asia, southern-asia]
   look: small olive-green to yellowish moth with a broad dark grey central band
 
 Acasis viridata:
+  regions: [western-north-america, eastern-north-america]
   look: small mossy green and grey moth with wavy blackish bands
+
+Acronyctodes mexicanaria:
+  regions: [central-america]
+
+Adactylotis gesticularia:
+  regions: [europe]
 
 Aeolochroma:
   size: [30, 45]
   regions: [australia]
 
 Aeolochroma hypochromaria:
+  regions: [australia]
   look: mottled grey-green and brown moth with jagged black lines on spread wings
 
 Aeolochroma metarhodata:
+  regions: [australia]
   look: mossy green moth with dark wavy lines and pinkish-brown mottling
 
 Aeolochroma quadrilinea:
+  regions: [australia]
   look: mottled green and brown moth with scalloped wings and dark toothed lines
 
 Aeolochroma viridicata:
+  regions: [australia]
   look: moss-green moth with dark zigzag lines and brownish patches on spread wings
 
+Aethaloida packardaria:
+  regions: [western-north-america, central-america]
+
 Aethalura intertexta:
+  regions: [western-north-america, eastern-north-america]
   look: small grey moth with four broken dark crosslines
 
 Aethalura punctulata:
+  regions: [europe, northern-asia]
   look: small ash-grey moth with faint crosslines darkening into spots at the leading edge
 
 Agathia:
   size: [28, 42]
   colours: [green, brown]
-  regions: [northern-asia, southern-asia, australia]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
+
+Agathia carissima:
+  regions: [northern-asia]
+
+Agathia laetata:
+  regions: [southern-asia]
 
 Agathia lycaenaria:
   look: bright green moth with reddish-brown spots and edge blotches and short-tailed hindwings
+
+Agathia prasinaspis:
+  regions: [australia]
 
 Agriopis:
   size: [25, 40]
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Agriopis aurantiaria:
+  regions: [europe, north-africa-middle-east]
   look: golden-orange speckled moth with thin purplish-brown crosslines on its wings
 
+Agriopis bajaria:
+  regions: [europe, north-africa-middle-east]
+
+Agriopis dira:
+  regions: [northern-asia]
+
 Agriopis leucophaearia:
+  regions: [europe, north-africa-middle-east]
   look: mottled brown triangular moth with a whitish central band between curved black lines
 
 Agriopis marginaria:
+  regions: [europe, north-africa-middle-east]
   rarity: 2
   look: tawny brown moth with thin crosslines and a row of black edge dots
+
+Alcis deversata:
+  regions: [europe, northern-asia]
 
 Alcis repandata:
   name:
@@ -133,15 +172,21 @@ Alcis repandata:
   look: mottled grey-brown flat moth with wavy black lines and scalloped hindwings
 
 Aleucis distinctata:
+  regions: [europe, north-africa-middle-east]
   look: small dark grey-brown moth with two wavy lines and white-dotted abdomen
 
+Alex palparia:
+  regions: [southern-asia]
+
 Alsophila aceraria:
+  regions: [europe]
   look: pale ochre-brown moth with overlapping wings, faint toothed lines and a dark dot
 
 Alsophila aescularia:
   name:
     fr: Phalène du marronnier
     de: Frühlings-Kreuzflügel
+  regions: [europe, north-africa-middle-east]
   look: grey-brown moth with tightly overlapping wings and toothed white-edged crosslines
 
 Alsophila pometaria:
@@ -160,6 +205,7 @@ Alsophila pometaria:
   look: glossy grey-brown moth with overlapping wings and jagged pale line, females wingless
 
 Amblychia angeronaria:
+  regions: [southern-asia, australia]
   look: large ochre-brown leaf-like moth with pointed wings, a crossline and white spots
 
 Anavitrinella atristrigaria:
@@ -181,14 +227,17 @@ Anavitrinella pampinaria:
 Angerona prunaria:
   name:
     de: Schlehenspanner
+  regions: [europe, northern-asia]
   look: orange or pale yellow moth with fine dark flecks, sometimes broadly bordered brown
 
 Antepione thisoaria:
   name:
     en: Variable Antepione
+  regions: [eastern-north-america]
   look: yellow or tan moth with angled wings and a brown triangle near each tip
 
 Anticlea derivata:
+  regions: [europe, northern-asia]
   look: violet-grey moth with dark bands and a black streamer mark from the leading edge
 
 Anticlea vasiliata:
@@ -205,12 +254,18 @@ Anticlea vasiliata:
   look: brown triangular moth with dark lines and often a pale central band
 
 Anticollix sparsata:
+  regions: [europe, northern-asia]
   look: small grey-brown pug moth with long forewings and toothed hindwing edges
 
+Antictenia punctunculus:
+  regions: [australia]
+
 Apeira syringaria:
+  regions: [europe, northern-asia]
   look: lilac and orange-brown moth with creased leading edges like a crumpled dead leaf
 
 Aplasta ononaria:
+  regions: [europe, north-africa-middle-east]
   look: small buff moth densely speckled brick red with a faint darker band
 
 Aplocera plagiata:
@@ -231,21 +286,26 @@ Aplocera plagiata:
   look: pointed grey triangular moth with dark triple-lined bars
 
 Aplocera praeformata:
+  regions: [europe]
   look: grey triangular moth with dark triple-lined bands and reddish wingtip streaks
 
 Apocheima hispidaria:
+  regions: [europe]
   look: stout furry brown moth with a pale outer band and orange feathery antennae
 
 Aporandria specularia:
+  regions: [southern-asia]
   look: large green moth with angled hindwings each bearing a pale brown-marked patch
 
 Archiearis infans:
+  regions: [western-north-america, eastern-north-america]
   look: furry dark brown moth with white marks and orange and black hindwings
 
 Archiearis parthenias:
   name:
     fr: Intruse
     de: Birken-Jungfernkind
+  regions: [europe, northern-asia]
   look: dark brown moth with whitish blotches and orange hindwings marked black
 
 Archirhoe neomexicana:
@@ -265,21 +325,39 @@ Arhodia lasiocamparia:
   look: large furry pinkish fawn moth with a faint line and rosy hindwings
 
 Arichanna melanaria:
+  regions: [europe, northern-asia]
   look: moth with black-spotted whitish-grey forewings and black-spotted yellow hindwings
 
+Asaphodes:
+  regions: [new-zealand-pacific]
+
+Asaphodes aegrota:
+  regions: [new-zealand-pacific]
+
+Asaphodes beata:
+  regions: [new-zealand-pacific]
+
 Ascotis selenaria:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   look: large whitish-grey moth with toothed lines and a dark-ringed moon spot on each wing
 
 Aspitates gilvaria:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: pale straw moth with one brown diagonal stripe from the wingtip
 
 Aspitates ochrearia:
+  regions: [europe, north-africa-middle-east]
   look: speckled yellow moth with two purplish-brown crosslines on its wings
 
 Asthena albulata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small white moth with many fine wavy pale brown lines
 
+Azelina biplaga:
+  regions: [australia]
+
 Besma endropiaria:
+  regions: [eastern-north-america]
   look: thin-winged pale straw moth with angled edges and fine brown lines
 
 Besma quercivoraria:
@@ -297,7 +375,7 @@ Besma quercivoraria:
 
 Biston:
   size: [38, 75]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Biston betularia:
   name:
@@ -322,19 +400,30 @@ Biston betularia:
     grey form: stout smoky grey moth with dense speckling and jagged black lines on long wings
 
 Biston panterinaria:
+  regions: [northern-asia, southern-asia]
   look: white moth with grey blotches and an outer band of orange-brown spots
 
 Biston perclara:
+  regions: [southern-asia]
   look: large stout whitish moth with thin wavy black lines and ochre shading
 
 Biston strataria:
+  regions: [europe, north-africa-middle-east]
   look: stout furry speckled white moth with two broad black-edged chestnut bands
 
 Biston suppressaria:
+  regions: [southern-asia]
   look: stout grey-white moth peppered black with wavy yellowish bands
 
 Boudinotiana notha:
+  regions: [europe, northern-asia]
   look: grey-brown moth with faint pale marks and orange hindwings marked black
+
+Bracca matutinata:
+  regions: [australia]
+
+Bracca rotundata:
+  regions: [australia]
 
 Bupalus:
   habitats: [conifer-woods]
@@ -343,6 +432,7 @@ Bupalus piniaria:
   name:
     fr: Fidonie du pin
     de: Kiefernspanner
+  regions: [europe, northern-asia]
   look: dark-bordered white, yellow or orange moth resting with white-streaked wings closed upright
 
 Cabera:
@@ -364,6 +454,7 @@ Cabera erythemaria:
   look: cream moth dusted yellowish with faint tan lines
 
 Cabera exanthemata:
+  regions: [europe, northern-asia]
   look: creamy white finely speckled moth with three curved sandy lines
 
 Cabera pusaria:
@@ -385,6 +476,7 @@ Cabera pusaria:
 Cabera variolaria:
   name:
     en: Pink-striped Willow Spanworm Moth
+  regions: [western-north-america, eastern-north-america]
   look: white moth lightly dusted grey with very faint crosslines
 
 Campaea margaritaria:
@@ -432,13 +524,15 @@ Camptogramma bilineata:
 
 Caripeta:
   size: [27, 42]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
   habitats: [conifer-woods]
 
 Caripeta aequaliaria:
+  regions: [western-north-america]
   look: reddish-tan moth with a darker pale-edged central band and pale spot
 
 Caripeta angustiorata:
+  regions: [eastern-north-america]
   look: orange-brown moth with irregular silvery white bands and a white spot
 
 Caripeta divisata:
@@ -470,48 +564,78 @@ Caripeta piniata:
   look: orange-brown moth with silvery white lines and streaks
 
 Carsia sororiata:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small grey moth with angular brown bands and a rusty flush near the tips
 
+Casbia melanops:
+  regions: [australia]
+
+Casbia rectaria:
+  regions: [australia]
+
 Cataclysme riguata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small grey-brown moth with many fine wavy crosslines
 
 Catarhoe basochesiata:
+  regions: [europe, north-africa-middle-east]
   look: grey-brown carpet moth with a dark base and dark wavy central band
 
 Catarhoe cuculata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: white carpet moth with blackish and chestnut bands at the base and tips
 
 Catarhoe rubidata:
+  regions: [europe, north-africa-middle-east]
   look: reddish-chestnut carpet moth with a greyer black-edged central band
 
 Cepphis advenaria:
+  regions: [europe, northern-asia]
   look: small speckled cream moth with brown bands and scalloped hindwings held half raised
 
 Cepphis armataria:
+  regions: [eastern-north-america]
   look: small brown banded moth with deeply scalloped wing edges
 
+Ceratodalia gueneata:
+  regions: [western-north-america]
+
 Ceratonyx satanaria:
+  regions: [eastern-north-america]
   look: stout grey-brown moth with narrow wings and slanting black lines
 
 Chaetolopha leucophragma:
+  regions: [australia]
   look: small brown triangular moth with a dark white-edged central band
 
 Chaetolopha oxyntis:
+  regions: [australia]
   look: small brown moth with pointed wings and a sharply angled dark band
 
+Chalastra pellurgata:
+  regions: [new-zealand-pacific]
+
 Charissa mucidaria:
+  regions: [europe, north-africa-middle-east]
   look: speckled grey and ochre moth with wavy lines and tiny ring spots
 
 Charissa obscurata:
+  regions: [europe, north-africa-middle-east]
   look: dusky grey moth with a small ring on each wing and scalloped hindwings
 
+Chemerina caliginearia:
+  regions: [europe, north-africa-middle-east]
+
 Chesias isabella:
+  regions: [europe]
   look: narrow-winged grey moth with rusty brown bands and a pale outer line
 
 Chesias legatella:
+  regions: [europe]
   look: glossy brown moth with a long creamy streak on pointed tented wings
 
 Chesias rufata:
+  regions: [europe, north-africa-middle-east]
   look: narrow-winged grey moth with a rusty orange band and pale outer line
 
 Chiasmia:
@@ -519,6 +643,7 @@ Chiasmia:
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Chiasmia aestimaria:
+  regions: [europe, north-africa-middle-east]
   look: grey-brown moth with a pale-edged outer line, darker band and angled hindwings
 
 Chiasmia clathrata:
@@ -544,7 +669,14 @@ Chiasmia emersaria:
   danger: harmless
   look: grey-brown speckled moth with a pale central band and angled hindwings
 
+Chiasmia fidoniata:
+  regions: [southern-asia]
+
+Chiasmia nora:
+  regions: [southern-asia]
+
 Chiasmia subcurvaria:
+  regions: [sub-saharan-africa]
   look: speckled grey-buff moth with dark crosslines and angled hindwings
 
 Chloraspilates bicoloraria:
@@ -559,9 +691,11 @@ Chlorissa cloraria:
   look: small green moth with thin white lines and slightly angled hindwings
 
 Chlorissa viridata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small dull green moth with white crosslines and a buff leading edge
 
 Chlorochlamys appellaria:
+  regions: [western-north-america, central-america]
   look: tiny olive-green or tan moth with two pale crosslines
 
 Chlorochlamys chloroleucaria:
@@ -581,6 +715,7 @@ Chlorochlamys phyllinaria:
   look: tiny grey-green moth with two thin cream crosslines
 
 Chloroclysta miata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: triangular moth with dark green and whitish wavy bands
 
 Chloroclysta siterata:
@@ -601,10 +736,14 @@ Chloroclysta siterata:
 
 Chloroclystis:
   size: [13, 24]
-  regions: [europe, northern-asia, australia, new-zealand-pacific]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Chloroclystis approximata:
+  regions: [australia]
   look: small greenish-brown pug moth with a darker wavy central band
+
+Chloroclystis catastreptes:
+  regions: [australia]
 
 Chloroclystis filata:
   size: [18, 24]
@@ -628,12 +767,21 @@ Chloroclystis inductata:
   look: tiny brownish moth with fine wavy bands and spread narrow wings
 
 Chloroclystis metallospora:
+  regions: [australia]
   look: small grey-brown pug moth with fine wavy lines on outstretched wings
 
 Chloroclystis mniochroa:
+  regions: [australia]
   look: small mossy green pug moth with dark wavy lines
 
+Chloroclystis pyrrholopha:
+  regions: [australia]
+
+Chloroclystis sphragitis:
+  regions: [new-zealand-pacific]
+
 Chloroclystis v-ata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small green pug moth with a black V on each forewing
 
 Chlorocoma:
@@ -641,22 +789,42 @@ Chlorocoma:
   colours: [green]
   regions: [australia]
 
+Chlorocoma assimilis:
+  regions: [australia]
+
+Chlorocoma cadmaria:
+  regions: [australia]
+
+Chlorocoma carenaria:
+  regions: [australia]
+
 Chlorocoma dichloraria:
+  regions: [australia]
   look: green moth with faint zigzag white lines and a pale leading edge
 
+Chlorocoma melocrossa:
+  regions: [australia]
+
 Chlorocoma stereota:
+  regions: [australia]
   look: small green moth with faint pale lines on spread wings
 
 Chloropteryx nordicaria:
   look: small grey-green moth with dotted white lines and pointed hindwings
 
 Chloropteryx tepperaria:
+  regions: [eastern-north-america]
   look: small olive-green moth with white dotted lines, chequered fringes and pointed hindwings
 
 Chorodna strixaria:
+  regions: [southern-asia, australia]
   look: large brown moth with fine striations and dark lines across broad spread wings
 
+Chrysocraspeda faganaria:
+  regions: [southern-asia]
+
 Cidaria fulvata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small bright yellow moth with an angular orange-brown central band
 
 Cingilia catenaria:
@@ -716,30 +884,50 @@ Cladara limitaria:
 Cleora:
   size: [28, 48]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Cleora alienaria:
+  regions: [southern-asia]
   look: mottled grey-brown moth with toothed black lines and variable whitish patches
 
 Cleora cinctaria:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: mottled grey moth with dark double lines, oval ring spots and a white waistband
 
+Cleora displicata:
+  regions: [australia]
+
 Cleora fraterna:
+  regions: [southern-asia]
   look: whitish moth mottled brown with toothed lines and dark-ringed central spots
 
+Cleora goldfinchi:
+  regions: [australia]
+
+Cleora illustraria:
+  regions: [australia]
+
 Cleora injectaria:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: grey-brown bark-like moth with thin wavy dark lines and central spots
 
 Cleora repetita:
+  regions: [southern-asia, australia]
   look: speckled grey-brown moth with toothed black lines and a spot on each wing
 
+Cleora sabulata:
+  regions: [australia]
+
 Cleora scriptaria:
+  regions: [new-zealand-pacific]
   look: mottled brown moth with scalloped lines and a pale or dark forewing spot
 
 Cleora sublunaria:
+  regions: [eastern-north-america]
   look: grey moth with a doubled black inner line and a pale oval spot
 
 Cleorodes lichenaria:
+  regions: [europe, north-africa-middle-east]
   look: grey-green lichen-like moth with jagged black crosslines on its wings
 
 Coenotephria ablutaria:
@@ -747,15 +935,18 @@ Coenotephria ablutaria:
 
 Colostygia:
   size: [20, 32]
-  regions: [europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Colostygia aptata:
+  regions: [europe, northern-asia]
   look: whitish carpet moth with a dark olive-brown central band
 
 Colostygia multistrigaria:
+  regions: [europe]
   look: pale grey moth with faint wavy bands and dark-dotted veins
 
 Colostygia olivata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: olive-green carpet moth with a darker central band edged in white
 
 Colostygia pectinataria:
@@ -791,13 +982,17 @@ Colotois pennaria:
   look: furry orange-brown moth with two lines, white tip dot and feathery antennae
 
 Comibaena bajularia:
+  regions: [europe, north-africa-middle-east]
   habitats: [oak-woods]
   look: bright green moth with cream and brown blotches at its wing corners
+
+Comibaena mariae:
+  regions: [australia]
 
 Comostola:
   size: [12, 24]
   colours: [green]
-  regions: [southern-asia, australia]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Comostola laesaria:
   size: [12, 18]
@@ -813,13 +1008,25 @@ Comostola laesaria:
   look: tiny blue-green moth with red and cream spots on each wing
 
 Comostola leucomerata:
+  regions: [australia]
   look: small green moth with a whitish leading edge and small reddish dots
 
+Comostola meritaria:
+  regions: [southern-asia]
+
 Comostola pyrrhogona:
+  regions: [southern-asia, australia]
   look: tiny pale blue-green moth with orange-red speckled borders around its wings
 
+Comostolopsis stillata:
+  regions: [sub-saharan-africa]
+
 Compsoptera opacaria:
+  regions: [europe]
   look: speckled grey to reddish-brown moth with pale crosslines and pointed wings
+
+Corymica arnearia:
+  regions: [northern-asia, southern-asia]
 
 Coryphista meadii:
   size: [30, 38]
@@ -835,6 +1042,7 @@ Coryphista meadii:
   look: brown scalloped moth with wavy lines and often an orange-tan band
 
 Cosmorhoe ocellata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: creamy white moth with a broad purplish-black central band and dark shoulders
 
 Costaconvexa centrostrigaria:
@@ -851,6 +1059,7 @@ Costaconvexa centrostrigaria:
   look: small grey moth with a dark bent band and tiny black dots
 
 Costaconvexa polygrammata:
+  regions: [europe, north-africa-middle-east]
   look: small pale brown moth with many fine parallel lines and a dark dot
 
 Crocallis elinguaria:
@@ -859,7 +1068,7 @@ Crocallis elinguaria:
     de: Heller Schmuckspanner
   size: [32, 42]
   colours: [yellow, brown]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [gardens, hedges]
   danger: harmless
   behaviour:
@@ -870,6 +1079,7 @@ Crocallis elinguaria:
   look: pale yellow moth with a broad brown band holding a black dot
 
 Crocallis tusciaria:
+  regions: [europe, north-africa-middle-east]
   look: stout ochre-brown moth with a darker central band edged by wavy dark lines
 
 Crypsiphona ocultaria:
@@ -888,17 +1098,23 @@ Crypsiphona ocultaria:
     upperside: pale grey moth lying flat with thin toothed dark lines across its wings
     underside: white moth with bold crimson and black bands and a black forewing spot
 
+Crypsiphona tasmanica:
+  regions: [australia]
+
 Cyclophora:
   size: [15, 33]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
 
 Cyclophora albipunctata:
+  regions: [europe, northern-asia]
   look: pale grey speckled moth with a small white-centred ring on each wing
 
 Cyclophora annularia:
+  regions: [europe, north-africa-middle-east]
   look: cream moth with a dark ring on each wing and smoky zigzag bands
 
 Cyclophora dataria:
+  regions: [western-north-america]
   look: speckled tan moth with a small dark-ringed white spot on each wing
 
 Cyclophora linearia:
@@ -918,6 +1134,7 @@ Cyclophora linearia:
   look: clay-orange moth with three thin dark lines
 
 Cyclophora myrtaria:
+  regions: [eastern-north-america]
   look: small reddish-tan moth with dotted lines and a tiny white eyespot on each wing
 
 Cyclophora nanaria:
@@ -942,6 +1159,7 @@ Cyclophora packardi:
   look: orange-tan moth with dotted lines and a ringed white dot on each wing
 
 Cyclophora pendularia:
+  regions: [europe, northern-asia]
   look: mottled grey moth flushed pink with a small white-centred ring on each wing
 
 Cyclophora pendulinaria:
@@ -958,25 +1176,40 @@ Cyclophora pendulinaria:
   look: speckled pale grey moth with a small ring on each wing
 
 Cyclophora punctaria:
+  regions: [europe, north-africa-middle-east]
   look: buff moth with a reddish central line and blushing blotches on its pointed forewings
 
 Cyclophora puppillaria:
+  regions: [europe, north-africa-middle-east]
   look: pinkish-orange moth with pointed forewings and a tiny ringed white dot on each wing
 
 Cyclophora ruficiliaria:
+  regions: [europe, north-africa-middle-east]
   look: finely freckled pinkish-buff moth with a dusky central line and tiny white dots
 
+Cyllopoda jatropharia:
+  regions: [central-america, south-america]
+
 Cymatophora approximaria:
+  regions: [eastern-north-america]
   look: large grey-brown moth with scalloped spread wings crossed by thin wavy black lines
 
 Cyneoterpna wilsoni:
+  regions: [australia]
   look: mottled silvery grey moth with long spread wings and fine jagged black lines
+
+Dasyboarmia subpilosa:
+  regions: [southern-asia]
 
 Declana:
   size: [27, 48]
   regions: [new-zealand-pacific]
 
+Declana atronivea:
+  regions: [new-zealand-pacific]
+
 Declana egregia:
+  regions: [new-zealand-pacific]
   look: white moth with bold chocolate-brown zebra bands and a row of dark edge bars
 
 Declana floccosa:
@@ -992,13 +1225,22 @@ Declana floccosa:
     de: Dieser pelzige graue Neuseeländer kommt in vielen Mustern vor. Seitliche Fransen lassen seine Raupe mit Zweigen verschmelzen, auf heimischen Bäumen wie auf gepflanzten Kiefern.
   look: furry grey moth with variable dark speckles, lines and blotches
 
+Declana junctilinea:
+  regions: [new-zealand-pacific]
+
 Declana leptomera:
+  regions: [new-zealand-pacific]
   look: furry grey-brown moth with narrow streaked and speckled wings folded like bark
 
+Declana niveata:
+  regions: [new-zealand-pacific]
+
 Deileptenia ribeata:
+  regions: [europe, northern-asia]
   look: dusty grey-brown moth with broad rounded spread wings and blurred dark cross lines
 
 Dichorda illustraria:
+  regions: [western-north-america]
   look: emerald green moth with straight white cross lines and a pinkish-speckled leading edge
 
 Dichorda iridaria:
@@ -1020,10 +1262,29 @@ Dichorda rectaria:
 Dichromodes:
   size: [18, 30]
   colours: [grey, brown]
+  regions: [australia, new-zealand-pacific]
+
+Dichromodes ainaria:
   regions: [australia]
 
 Dichromodes atrosignata:
+  regions: [australia]
   look: triangular grey-brown moth with a snout and sharp black marks across its forewings
+
+Dichromodes confluaria:
+  regions: [australia]
+
+Dichromodes estigmaria:
+  regions: [australia]
+
+Dichromodes mesogonia:
+  regions: [australia]
+
+Dichromodes stilbiata:
+  regions: [australia]
+
+Dicrognophos sartata:
+  regions: [europe, north-africa-middle-east]
 
 Didymoctenia exsuperata:
   size: [30, 40]
@@ -1036,7 +1297,7 @@ Didymoctenia exsuperata:
 Digrammia:
   size: [20, 32]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, europe]
 
 Digrammia atrofasciata:
   size: [22, 28]
@@ -1045,6 +1306,9 @@ Digrammia atrofasciata:
   habitats: [woods, scrub]
   danger: harmless
   look: grey moth with two thick black cross bands
+
+Digrammia colorata:
+  regions: [western-north-america, central-america]
 
 Digrammia continuata:
   size: [22, 28]
@@ -1073,9 +1337,14 @@ Digrammia gnophosaria:
   look: speckled grey-brown moth with dark lines and a small hollow spot
 
 Digrammia mellistrigata:
+  regions: [western-north-america, eastern-north-america]
   look: grey moth with thin honey-orange edged lines across its spread wings
 
+Digrammia muscariata:
+  regions: [western-north-america]
+
 Digrammia neptaria:
+  regions: [western-north-america, eastern-north-america]
   look: grey-tan moth with a nearly straight pale and brown line across each forewing
 
 Digrammia ocellinata:
@@ -1104,7 +1373,14 @@ Disclisioprocta stellata:
     de: Viele feine Wellenlinien kräuseln seine düsterbraunen Flügel. Die Raupe knabbert nachts in warmen Gärten an Bougainvilleen.
   look: dark brown moth with many fine scalloped lines
 
+Drepanogynis bifasciata:
+  regions: [sub-saharan-africa]
+
+Drepanulatrix bifilata:
+  regions: [western-north-america]
+
 Drepanulatrix unicalcararia:
+  regions: [western-north-america]
   look: pinkish-tan to orange moth with pointed forewings and faint dusky cross lines
 
 Dysphania:
@@ -1136,7 +1412,11 @@ Dysphania militaris:
     de: Leuchtend gelb mit blauschwarzen Zeichen fliegt er langsam am Tag und wird oft für einen Tagfalter gehalten. Seine gelbe, getupfte Raupe frisst Blätter von Carallia-Bäumen.
   look: large yellow day-flying moth with blue-black spots and dark white-spotted wingtips
 
+Dysphania numana:
+  regions: [australia]
+
 Dysphania percota:
+  regions: [southern-asia]
   look: large pale blue moth heavily spotted and banded with blue-black, with yellow hindwing marks
 
 Dyspteris abortivaria:
@@ -1202,6 +1482,7 @@ Dysstroma truncata:
     dark form: blackish-grey triangular moth with fine wavy lines and dull rusty bands
 
 Earophila badiata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: chestnut-brown triangular moth with a pale cream central band and small white edge mark
 
 Ecliptopera silaceata:
@@ -1223,10 +1504,14 @@ Ecliptopera silaceata:
 Ectropis:
   size: [25, 45]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia, southern-asia, australia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Ectropis bhurmitra:
+  regions: [southern-asia, australia]
   look: pale buff speckled moth with spread wings and fine toothed brown lines
+
+Ectropis bispinaria:
+  regions: [australia]
 
 Ectropis crepuscularia:
   name:
@@ -1246,15 +1531,25 @@ Ectropis crepuscularia:
   look: pale grey-brown flat moth with fine toothed lines and a dark double tooth
 
 Ectropis excursaria:
+  regions: [australia]
   look: grey bark-patterned moth with flat spread wings and fine wavy dark lines
 
 Ectropis fractaria:
+  regions: [australia]
   look: small mottled grey-brown moth with spread wings and broken dark cross lines
 
+Eilicrinia trinotata:
+  regions: [europe]
+
 Electrophaes corylata:
+  regions: [europe, northern-asia]
   look: white and olive-brown marbled moth with a dark central band pinched or broken
 
+Elvia glaucata:
+  regions: [new-zealand-pacific]
+
 Ematurga amitaria:
+  regions: [eastern-north-america]
   look: small heavily speckled brown and ochre moth with dark bands and feathery antennae
 
 Ematurga atomaria:
@@ -1276,22 +1571,27 @@ Ematurga atomaria:
     female: whitish moth with dark grey-brown speckles and cross bands and thin antennae
 
 Enchoria lacteata:
+  regions: [western-north-america]
   look: small brown triangular moth with wavy dark bands and a milky pale patch
 
 Ennomos:
   size: [30, 60]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Ennomos alniaria:
+  regions: [western-north-america, europe]
   look: orange moth with raised scalloped wings and a furry canary-yellow thorax
 
 Ennomos autumnaria:
+  regions: [europe, northern-asia]
   look: large orange-yellow moth with ragged raised wings heavily freckled with brown
 
 Ennomos erosaria:
+  regions: [europe]
   look: plain ochre-yellow moth with steeply raised scalloped wings and two thin brown lines
 
 Ennomos fuscantaria:
+  regions: [europe]
   look: ochre moth with raised scalloped wings shaded mauve-grey on the outer part
 
 Ennomos magnaria:
@@ -1311,6 +1611,7 @@ Ennomos magnaria:
   look: orange-yellow freckled moth with ragged wings held raised like an autumn leaf
 
 Ennomos quercinaria:
+  regions: [europe, north-africa-middle-east]
   look: straw-yellow moth with half-raised scalloped wings and two kinked brown lines
 
 Ennomos subsignaria:
@@ -1330,15 +1631,19 @@ Ennomos subsignaria:
   look: pure white angular moth holding its wings partly raised
 
 Entephria caesiata:
+  regions: [europe, northern-asia]
   look: granite-grey triangular moth with many wavy lines and a darker central band
 
 Epelis truncataria:
+  regions: [western-north-america, eastern-north-america]
   look: small orange moth with speckled blackish-brown bands across all its wings
 
 Epidesmia chilonaria:
+  regions: [australia]
   look: triangular brown moth with a long snout, straight cross line and orange hindwings
 
 Epidesmia hypenaria:
+  regions: [australia]
   look: flat triangular grey-brown moth with a long snout and one straight cross line
 
 Epidesmia tryxaria:
@@ -1367,14 +1672,19 @@ Epimecis hortaria:
     dark form: large flat sooty blackish moth with faint pale zigzags and scalloped hindwings
 
 Epione repandaria:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: orange moth with finely netted wings and a broad purplish border tapering to the tip
 
+Epiphryne undosata:
+  regions: [new-zealand-pacific]
+
 Epiphryne verriculata:
+  regions: [new-zealand-pacific]
   look: straw-coloured moth with many fine parallel brown lines running across its spread wings
 
 Epirrhoe:
   size: [20, 32]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Epirrhoe alternata:
   name:
@@ -1393,15 +1703,19 @@ Epirrhoe alternata:
   look: white and grey-brown banded moth with a thin line through the white band
 
 Epirrhoe galiata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: chalky white triangular moth with a broad dark blue-grey central band
 
 Epirrhoe plebeculata:
+  regions: [western-north-america]
   look: small moth with brown and grey banded forewings and dull orange hindwings
 
 Epirrhoe rivata:
+  regions: [europe, north-africa-middle-east]
   look: white moth with a dark brown central band and broad clean white outer stripe
 
 Epirrhoe tristata:
+  regions: [europe, northern-asia]
   look: small black and white banded moth with dotted white stripes and chequered fringes
 
 Epirrita autumnata:
@@ -1421,7 +1735,11 @@ Epirrita autumnata:
   look: silvery grey rounded moth with faint wavy darker bands
 
 Epirrita dilutata:
+  regions: [europe]
   look: dull grey moth with rounded wings crossed by faint darker wavy bands
+
+Epyaxa lucidata:
+  regions: [new-zealand-pacific]
 
 Epyaxa rosearia:
   size: [22, 30]
@@ -1437,9 +1755,11 @@ Epyaxa rosearia:
   look: pinkish or olive-tan triangular moth with a darker wavy band
 
 Epyaxa sodaliata:
+  regions: [australia]
   look: small triangular grey-brown moth with faint wavy lines and a darker central band
 
 Epyaxa subidaria:
+  regions: [australia]
   look: small triangular brown moth with fine rippled lines and a dark central band
 
 Erannis defoliaria:
@@ -1467,12 +1787,18 @@ Erannis defoliaria:
 Erannis tiliaria:
   name:
     fr: Arpenteuse du tilleul
+  regions: [western-north-america, eastern-north-america]
   look: tan triangular moth with speckled forewings and two wavy brown bands
 
 Erannis vancouverensis:
+  regions: [western-north-america]
   look: freckled buff triangular moth with bold dark brown wavy cross bands
 
+Erastria cruentaria:
+  regions: [eastern-north-america]
+
 Erastria decrepitaria:
+  regions: [eastern-north-america, central-america, south-america]
   look: yellow to olive-tan moth with pointed spread wings and brownish outer shading
 
 Eubaphe mendica:
@@ -1489,6 +1815,7 @@ Eubaphe mendica:
   look: translucent pale yellow moth with rows of grey blotches
 
 Eubaphe unicolor:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small plain bright orange moth with rounded unmarked wings
 
 Eucaterva variaria:
@@ -1508,15 +1835,19 @@ Euchlaena amoenaria:
   look: yellowish speckled moth with brown outer band and pale wingtip patch
 
 Euchlaena irraria:
+  regions: [western-north-america, eastern-north-america]
   look: pale tan speckled moth with thin brown lines and darker shaded outer wings
 
 Euchlaena johnsonaria:
+  regions: [western-north-america, eastern-north-america]
   look: tan to rusty moth with thin dark lines and strongly scalloped hindwings
 
 Euchlaena muzaria:
+  regions: [eastern-north-america]
   look: pale tan moth with browner outer wings, pointed tips and toothed hindwings
 
 Euchlaena obtusaria:
+  regions: [western-north-america, eastern-north-america]
   look: pinkish-brown moth with serrated hindwings, tiny central dots and dark marks at the wingtips
 
 Euchlaena serrata:
@@ -1533,23 +1864,43 @@ Euchlaena serrata:
   look: yellow moth with broad brown borders and saw-toothed hindwings
 
 Euchlaena tigrinaria:
+  regions: [western-north-america, eastern-north-america]
   look: orange-tan moth finely flecked with brown, with thin lines and dark outer blotches
 
 Euchoeca nebulata:
+  regions: [europe, northern-asia]
   look: small plain dusky ochre moth with chequered fringes, wings closed upright like a butterfly
 
 Eucrostes indigenata:
+  regions: [europe, north-africa-middle-east]
   look: tiny bright green moth with reddish dots and red and yellow wing edges
 
 Eucyclodes:
   size: [24, 36]
   colours: [green]
-  regions: [southern-asia, australia]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Eucyclodes insperata:
+  regions: [australia]
+
+Eucyclodes metaspila:
+  regions: [australia]
+
+Eucyclodes pieroides:
+  regions: [australia]
+
+Eucyclodes semialba:
+  regions: [southern-asia]
+
+Eudrepanulatrix rectifascia:
+  regions: [western-north-america]
 
 Eufidonia notataria:
+  regions: [eastern-north-america]
   look: white moth densely powdered with brown specks and ragged brown bands
 
 Eugonobapta nivosaria:
+  regions: [eastern-north-america]
   look: plain satiny snow-white moth with broad unmarked slightly angled wings
 
 Eulithis:
@@ -1570,39 +1921,54 @@ Eulithis explanata:
   look: whitish moth with dark grey-brown bands, abdomen curled up
 
 Eulithis mellinata:
+  regions: [europe, northern-asia]
   look: yellow moth with outstretched forewings, thin angled brown lines and chequered fringes
 
 Eulithis molliculata:
+  regions: [eastern-north-america]
   look: pale tan moth with brown angled bands and a dark crescent below each wingtip
 
 Eulithis populata:
+  regions: [europe, northern-asia]
   look: straw-yellow moth with a brown central band and a dark wedge below each wingtip
 
 Eulithis propulsata:
+  regions: [western-north-america, eastern-north-america]
   look: ochre-yellow moth with a slightly darker angled band and an upcurled abdomen
 
 Eulithis prunata:
+  regions: [europe, northern-asia]
   look: dark chocolate moth with jagged white-edged bands and a dark crescent below each wingtip
 
+Eulithis serrataria:
+  regions: [eastern-north-america]
+
 Eulithis testata:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: orange-tan moth with V-shaped cross lines and a white-edged patch at the wingtip
 
 Eulithis xylina:
+  regions: [western-north-america, eastern-north-america]
   look: tan moth with a jagged white-edged brown central band and upcurled abdomen
 
 Eumacaria madopata:
+  regions: [western-north-america, eastern-north-america]
   look: small pale grey moth with thin brown lines and broad rusty-brown wing borders
 
 Eumelea ludovicata:
+  regions: [southern-asia, australia]
   look: long-legged yellow moth with spread wings freckled and banded with orange-pink
 
 Eumelea rosalia:
+  regions: [southern-asia, australia]
   look: long-legged moth with yellow wings densely speckled and banded with crimson-pink
 
 Euphyia biangulata:
+  regions: [europe, north-africa-middle-east]
   look: mossy green and blackish moth with a white band beyond its double-toothed dark centre
 
 Euphyia frustata:
+  regions: [europe, north-africa-middle-east]
   look: olive-green and grey triangular moth dusted yellow with wavy white lines
 
 Euphyia intermediata:
@@ -1619,55 +1985,71 @@ Euphyia intermediata:
   look: dark brown moth with a sharply toothed central band followed by white
 
 Euphyia unangulata:
+  regions: [europe, northern-asia]
   look: brown and white moth with a dark central band bearing one sharp tooth
 
 Eupithecia:
   size: [12, 27]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Eupithecia abbreviata:
+  regions: [europe, north-africa-middle-east]
   look: small brindled ochre-grey moth with narrow outstretched wings and short black vein streaks
 
 Eupithecia absinthiata:
   name:
     en: Wormwood Pug
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small warm brown moth with narrow outstretched wings, black spots and white corner dots
 
 Eupithecia assimilata:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small grey-brown moth with outstretched wings, black central dashes and bold white corner spots
 
 Eupithecia breviculata:
+  regions: [europe, north-africa-middle-east]
   look: tiny creamy white moth with outstretched wings bordered rusty brown and grey
 
 Eupithecia centaureata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small white moth with narrow outstretched wings and a dark blotch on each leading edge
 
 Eupithecia cretaceata:
   look: small chalky white moth with long outstretched wings and faint grey wavy lines
 
 Eupithecia dodoneata:
+  regions: [europe, north-africa-middle-east]
   look: tiny pale grey moth with outstretched wings, fine dark bands and black central dots
 
 Eupithecia exiguata:
+  regions: [europe, northern-asia]
   look: small grey-brown moth with narrow outstretched wings and rows of black wedge dashes
 
 Eupithecia haworthiata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny grey moth with outstretched wings and an orange band on its abdomen
 
 Eupithecia icterata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small grey moth with large tawny-orange patches on its narrow outstretched wings
 
 Eupithecia intricata:
   name:
     en: Freyer's Pug
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small grey-brown moth with finely lined outstretched wings and a dark-belted abdomen
 
 Eupithecia inturbata:
+  regions: [europe]
   look: tiny dull grey-brown moth with faintly rippled outstretched wings and chequered fringes
 
 Eupithecia linariata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small orange-brown moth with a solid blackish white-edged band across its outstretched wings
+
+Eupithecia melanolopha:
+  regions: [australia]
 
 Eupithecia miserulata:
   size: [12, 20]
@@ -1683,51 +2065,69 @@ Eupithecia miserulata:
   look: tiny grey-brown moth with long narrow wings held straight out, black dots
 
 Eupithecia nanata:
+  regions: [europe]
   look: small grey moth with very narrow pointed wings crossed by slanting white lines
 
 Eupithecia oxycedrata:
+  regions: [europe, north-africa-middle-east]
   look: small grey-brown moth with narrow pointed outstretched wings and oblique dark streaks
 
 Eupithecia phoeniceata:
+  regions: [europe, north-africa-middle-east]
   look: small grey-brown moth with long pointed wings, sharply slanted black lines and dark belt
 
 Eupithecia pulchellata:
+  regions: [europe, north-africa-middle-east]
   look: small moth with outstretched wings banded ginger, buff and mottled charcoal
 
 Eupithecia pusillata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small grey-brown moth with outstretched wings, angled dark lines and pale central patches
 
 Eupithecia ravocostaliata:
   name:
     en: Tawny Eupithecia
+  regions: [western-north-america, eastern-north-america]
   look: small whitish moth with tawny-brown blotches along the front of its outstretched wings
 
+Eupithecia subapicata:
+  regions: [western-north-america]
+
 Eupithecia subfuscata:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small plain grey moth with narrow outstretched wings and faint rippled lines
 
 Eupithecia succenturiata:
+  regions: [europe, northern-asia]
   look: small moth with a white thorax and white wing centres bordered smoky grey
 
 Eupithecia tantillaria:
+  regions: [europe, north-africa-middle-east]
   look: tiny pale grey moth with dark bands and bold spots on its outstretched wings
 
 Eupithecia tripunctaria:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small dark grey moth with white dots near the edges of its outstretched wings
 
 Eupithecia ultimaria:
+  regions: [europe, north-africa-middle-east]
   look: tiny grey-brown moth with narrow outstretched wings crossed by many fine lines
 
 Eupithecia venosata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small pale grey-buff moth with a net of black lines on its outstretched wings
 
 Eupithecia virgaureata:
+  regions: [europe, northern-asia]
   look: small grey moth with black central spots and speckled veins on its outstretched wings
 
 Eupithecia vulgata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   rarity: 2
   look: small dull brown moth with narrow outstretched wings and tiny white corner spots
 
 Eurranthis plummistaria:
+  regions: [europe]
   look: cream and orange-yellow moth blotched with black, with huge feathery antennae
 
 Eusarca confusaria:
@@ -1743,6 +2143,9 @@ Eusarca confusaria:
     de: Dieser strohfarbene Falter fliegt vor dir aus hohem Gras auf. Er hat so viele Doppelgänger, dass man ihn leicht verwechselt. Seine Raupe frisst Astern und Goldrute.
   look: pale tan moth with one thin straight brown line and small dots
 
+Eusarca fundaria:
+  regions: [eastern-north-america]
+
 Eutrapela clemataria:
   size: [38, 56]
   colours: [brown]
@@ -1757,7 +2160,11 @@ Eutrapela clemataria:
   look: large brown leaf-like moth with hooked tips and a thin straight pale line
 
 Fascellina chromataria:
+  regions: [southern-asia]
   look: dark purplish-chestnut moth with deeply notched wing edges and small pale spots
+
+Fascellina plagiata:
+  regions: [southern-asia]
 
 Fernaldella fimetaria:
   size: [18, 25]
@@ -1773,9 +2180,14 @@ Fernaldella fimetaria:
   look: small ochre moth holding wings upright, showing white-spotted undersides
 
 Gabriola dyari:
+  regions: [western-north-america]
   look: stout mottled grey-brown moth with two curving black lines and whitish corner patches
 
+Gandaritis atricolorata:
+  regions: [eastern-north-america]
+
 Gandaritis pyraliata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: straw-yellow moth with thin brown lines, its forewings held straight out hiding the hindwings
 
 Gastrina cristaria:
@@ -1787,6 +2199,7 @@ Gastrina cristaria:
   look: streaked grey-brown moth with zigzag black lines and a crested thorax
 
 Gastrophora henricaria:
+  regions: [australia]
   look: stout grey-brown moth with a dark cross line and bright orange hindwings
 
 Geometra papilionaria:
@@ -1804,10 +2217,15 @@ Geometra papilionaria:
     de: Dieser große grüne Falter lebt bei Birken. Seine Raupe ist im Winter braun wie ein Zweig und wird im Frühling grün wie ein Birkenkätzchen.
   look: large bright green moth with fine scalloped white lines
 
+Gerinia honoraria:
+  regions: [europe, north-africa-middle-east]
+
 Glena cribrataria:
+  regions: [eastern-north-america]
   look: pale grey moth with rows of black dots across its spread wings
 
 Glena plumosaria:
+  regions: [eastern-north-america]
   look: finely dusted pale grey moth with faint dotted lines and feathery antennae
 
 Glena quinquelinearia:
@@ -1833,6 +2251,12 @@ Glenoides texanaria:
 
 Gnophos obfuscata:
   look: large dusty ash-grey moth with spread wings and faint toothed lines
+
+Gymnoscelis derogata:
+  regions: [australia]
+
+Gymnoscelis lophopus:
+  regions: [australia]
 
 Gymnoscelis rufifasciata:
   name:
@@ -1877,12 +2301,15 @@ Heliomata cycladata:
   look: small blackish moth with large cream patches and an orange collar
 
 Heliomata glarearia:
+  regions: [europe, north-africa-middle-east]
   look: small pale yellow moth speckled and banded with grey-brown
 
 Heliomystis electrica:
+  regions: [australia]
   look: stout mottled grey moth with jagged black lines and yellow dark-bordered hindwings
 
 Hemistola chrysoprasaria:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: soft blue-green moth with thin smoothly curved white lines across its rounded wings
 
 Hemithea aestivaria:
@@ -1901,10 +2328,18 @@ Hemithea aestivaria:
     de: Seine mattgrünen Flügel haben gescheckte Fransen, die Hinterflügel eine kleine Spitze. Er fliegt an Sommerabenden an Hecken, und die Raupe frisst Weißdorn und Schlehe.
   look: dull green moth with pointed hindwings, white lines and chequered fringe
 
+Hemithea tritonaria:
+  regions: [northern-asia, southern-asia]
+
 Hesperumia sulphuraria:
+  regions: [western-north-america, eastern-north-america]
   look: sulphur-yellow moth with a purplish-brown spot and variable brown bands on each forewing
 
+Heteralex unilinea:
+  regions: [southern-asia]
+
 Heterophleps refusaria:
+  regions: [eastern-north-america]
   look: pale grey-tan moth with small dark brown marks along each leading edge
 
 Heterophleps triguttaria:
@@ -1920,6 +2355,9 @@ Heterophleps triguttaria:
     de: Drei dunkle Flecken sitzen am Vorderrand jedes hellen Flügels. Im Sommer flattert er aus dem Unterwuchs feuchter Wälder auf.
   look: pale tan moth with three black spots on each front edge
 
+Heterusia:
+  regions: [central-america, south-america]
+
 Hethemia pistasciaria:
   size: [17, 28]
   colours: [green]
@@ -1934,6 +2372,7 @@ Hethemia pistasciaria:
   look: dull green or orange-tan moth with faint lines and angled hindwings
 
 Homochlodes fritillaria:
+  regions: [eastern-north-america]
   look: mottled brown moth with a row of small white spots across its wings
 
 Horisme intestinata:
@@ -1950,47 +2389,65 @@ Horisme intestinata:
   look: tan wood-grained flat moth with fine parallel lines and scalloped hindwings
 
 Horisme tersata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: pale brown moth with many fine wavy lines across its flat spread wings
 
 Horisme vitalbata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: brown wood-grained moth with a broad cream stripe running across its outstretched forewings
 
 Hydrelia:
   size: [14, 24]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, southern-asia]
 
 Hydrelia albifera:
+  regions: [western-north-america, eastern-north-america]
   look: small white moth with thin wavy tan lines and dark forewing marks
 
+Hydrelia condensata:
+  regions: [eastern-north-america]
+
 Hydrelia flammeolaria:
+  regions: [europe, northern-asia]
   look: small cream moth closely banded with wavy orange-yellow lines
 
 Hydrelia inornata:
+  regions: [eastern-north-america]
   look: small whitish moth with many faint wavy grey-brown lines
 
 Hydrelia sylvata:
+  regions: [europe, northern-asia]
   look: small greyish-white moth freckled and crossed with wavy grey-brown lines
 
 Hydriomena:
   size: [24, 38]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
 
 Hydriomena albifasciata:
+  regions: [western-north-america]
   look: triangular grey-green moth with a whitish band between dark cross bands
 
+Hydriomena deltoidata:
+  regions: [new-zealand-pacific]
+
 Hydriomena furcata:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: broad-shouldered mossy green or brown moth with irregular dark bands
 
 Hydriomena impluviata:
+  regions: [europe, northern-asia]
   look: triangular dark grey moth with a broad pale grey-green central band
 
 Hydriomena manzanita:
+  regions: [western-north-america]
   look: long-winged grey moth with faint oblique dark bands and fine streaks
 
 Hydriomena nubilofasciata:
+  regions: [western-north-america]
   look: triangular olive and reddish-brown banded moth with a dark clouded outer border
 
 Hydriomena perfracta:
+  regions: [western-north-america, eastern-north-america]
   look: triangular grey moth with pinkish-rust shading and blue-grey cross bands
 
 Hylaea:
@@ -1999,12 +2456,15 @@ Hylaea:
 Hylaea fasciaria:
   name:
     de: Zweibindiger Nadelwald-Spanner
+  regions: [europe, northern-asia]
   look: brick-red or green moth with two curved pale lines enclosing a central band
 
 Hypagyrtis esther:
+  regions: [eastern-north-america]
   look: purplish grey-brown moth with scalloped wings and a pale spot near each wingtip
 
 Hypagyrtis piniata:
+  regions: [western-north-america, eastern-north-america]
   look: speckled grey-brown moth with scalloped hindwings, wavy black lines and pale wingtip spots
 
 Hypagyrtis unipunctata:
@@ -2021,37 +2481,57 @@ Hypagyrtis unipunctata:
   look: mottled tan scalloped moth with a pale spot near each wingtip
 
 Hyperythra lutea:
+  regions: [southern-asia]
   look: yellow moth with pinkish-brown lines and shading and scalloped hindwings
 
+Hypobapta:
+  regions: [australia]
+
 Hypobapta barnardi:
+  regions: [australia]
   look: grey moth with flat spread wings and fine wavy black cross lines
 
 Hypobapta diffundens:
+  regions: [australia]
   look: mottled pale grey moth with spread wings and thin toothed dark lines
 
 Hypobapta tachyhalotaria:
+  regions: [australia]
   look: stout grey bark-like moth with two thin black lines across its spread wings
+
+Hypochrosis hyadaria:
+  regions: [southern-asia]
 
 Hypodoxa:
   size: [32, 50]
   regions: [australia]
 
 Hypodoxa bryophylla:
+  regions: [australia]
   look: moss-green moth with spread scalloped wings and fine zigzag black lines
 
 Hypodoxa emiliaria:
+  regions: [australia]
   look: lichen-mottled grey-green or brown moth with spread wings and toothed black lines
 
 Hypodoxa muscosaria:
+  regions: [australia]
   look: mottled mossy grey-brown moth with scalloped spread wings and jagged dark lines
 
 Hypomecis:
   size: [30, 62]
   colours: [grey, brown]
-  regions: [eastern-north-america, europe, northern-asia, southern-asia, australia]
+  regions: [eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+
+Hypomecis agoraea:
+  regions: [australia]
 
 Hypomecis cineracea:
+  regions: [southern-asia]
   look: ashy grey-brown moth with flat spread wings and faint toothed lines
+
+Hypomecis externaria:
+  regions: [australia]
 
 Hypomecis punctinalis:
   name:
@@ -2070,12 +2550,18 @@ Hypomecis punctinalis:
   look: pale grey flat moth with toothed lines and a small hindwing ring
 
 Hypomecis roboraria:
+  regions: [europe, northern-asia]
   look: large speckled grey moth with spread wings, wavy blackish lines and feathery antennae
 
+Hypomecis transcissa:
+  regions: [southern-asia]
+
 Hypomecis umbrosaria:
+  regions: [eastern-north-america]
   look: dusty grey moth with spread wings, scalloped dark lines and small oval hindwing spots
 
 Hyposidra infixaria:
+  regions: [southern-asia]
   look: buff-brown moth with hooked wingtips and a dark streak along each forewing
 
 Hyposidra talaca:
@@ -2092,14 +2578,19 @@ Hyposidra talaca:
   look: dark grey-brown moth with long hooked forewings and faint bands
 
 Hypoxystis pluviaria:
+  regions: [europe, northern-asia]
   look: speckled pale buff moth with pointed forewings and one slanting brown line
 
 Idaea:
   size: [10, 30]
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Idaea attenuaria:
+  regions: [europe, north-africa-middle-east]
 
 Idaea aureolaria:
   size: [15, 20]
+  regions: [europe, northern-asia]
   look: small golden-yellow moth with thin dark cross lines and blackish fringes
 
 Idaea aversata:
@@ -2125,6 +2616,7 @@ Idaea basinta:
   look: tiny straw-yellow moth with dark reddish-purple wing bases
 
 Idaea belemiata:
+  regions: [europe, north-africa-middle-east]
   look: tiny sandy-buff moth with fine wavy brown lines and dark dots
 
 Idaea biselata:
@@ -2149,8 +2641,30 @@ Idaea bonifata:
 Idaea calunetaria:
   look: small greyish-white moth with sharply slanted pencil-like dark lines
 
+Idaea camparia:
+  regions: [europe, north-africa-middle-east]
+
+Idaea celtima:
+  regions: [eastern-north-america]
+
+Idaea cervantaria:
+  regions: [europe, north-africa-middle-east]
+
+Idaea chotaria:
+  regions: [southern-asia]
+
+Idaea coercita:
+  regions: [australia]
+
 Idaea contiguaria:
+  regions: [europe]
   look: small speckled cream-grey moth with thin lines starting from dark leading-edge marks
+
+Idaea costaria:
+  regions: [australia]
+
+Idaea costiguttata:
+  regions: [southern-asia]
 
 Idaea degeneraria:
   name:
@@ -2177,9 +2691,11 @@ Idaea demissaria:
   look: tiny tan moth with reddish outer borders
 
 Idaea deversaria:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small straw-coloured moth with thin brown cross lines and tiny black dots
 
 Idaea dilutaria:
+  regions: [europe, north-africa-middle-east]
   look: small silky cream moth with faint wavy ochre lines
 
 Idaea dimidiata:
@@ -2198,67 +2714,123 @@ Idaea dimidiata:
     de: Dieser gepunktete Zwerg mag feuchte Hecken und Gräben. Seine Raupe knabbert Wiesenkerbel und welke Blätter und überwintert noch ganz klein.
   look: small straw moth with black dots and a brown smudge at the wing corner
 
+Idaea distinctaria:
+  regions: [europe, north-africa-middle-east]
+
 Idaea elongaria:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small narrow-winged dirty white moth with dotted lines and black central dots
 
 Idaea emarginata:
+  regions: [europe, northern-asia]
   look: small ochre moth with scalloped angular wings, thin brown lines and dark dots
 
 Idaea eugeniata:
+  regions: [europe, north-africa-middle-east]
   look: small pinkish-ochre moth with rows of tiny dark dots across its spread wings
 
 Idaea filicata:
+  regions: [europe, north-africa-middle-east]
   look: tiny creamy white moth with brown inner forewings and greyish outer marbling
 
 Idaea flaveolaria:
+  regions: [europe]
   look: small plain orange-yellow moth with faint lines and dark fringes
 
 Idaea furciferata:
+  regions: [eastern-north-america]
   look: tiny pale yellowish moth with a forked purplish-brown band near the wing edges
 
 Idaea fuscovenosa:
+  regions: [europe, north-africa-middle-east]
   look: small cream moth with black dots and a brown streak at each shoulder
 
 Idaea gemmata:
   look: tiny pale yellow moth with wavy orange-brown bands across its spread wings
 
+Idaea halmaea:
+  regions: [australia]
+
 Idaea humiliata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small straw-yellow moth with a rusty red leading edge and faint wavy lines
 
+Idaea incisaria:
+  regions: [europe, north-africa-middle-east]
+
 Idaea infirmaria:
+  regions: [europe, north-africa-middle-east]
   look: tiny speckled grey and reddish moth with wavy lines and black dots
 
 Idaea inquinata:
   look: tiny buff moth dusted and blotched with rusty brown wavy markings
 
+Idaea inversata:
+  regions: [australia]
+
+Idaea longaria:
+  regions: [europe, north-africa-middle-east]
+
+Idaea macilentaria:
+  regions: [europe, north-africa-middle-east]
+
 Idaea mediaria:
   look: tiny whitish moth with faint sandy wavy lines and black dots
 
+Idaea minuscularia:
+  regions: [europe, north-africa-middle-east]
+
 Idaea moniliata:
+  regions: [europe, north-africa-middle-east]
   look: small straw moth with a necklace of white spots along its outer wings
 
 Idaea muricata:
+  regions: [europe, northern-asia]
   look: small pink-purple moth with golden-yellow patches and yellow fringes
 
 Idaea mustelata:
   look: tiny white moth with a dark brown patch across each forewing
 
 Idaea obfusaria:
+  regions: [eastern-north-america]
   look: small whitish moth with black dots and smoky wavy outer bands
 
+Idaea obsoletaria:
+  regions: [europe, north-africa-middle-east]
+
 Idaea ochrata:
+  regions: [europe, north-africa-middle-east]
   look: small sandy orange moth with fine darker wavy cross lines
 
 Idaea ostrinaria:
+  regions: [europe, north-africa-middle-east]
   look: small yellow moth with purplish-pink outer borders and a thin curved line
 
 Idaea pallidata:
+  regions: [europe, northern-asia]
   look: small creamy moth with soft broad pale ochre wavy bands
 
+Idaea phaeocrossa:
+  regions: [southern-asia]
+
+Idaea philocosma:
+  regions: [australia]
+
+Idaea pilosata:
+  regions: [australia]
+
 Idaea politaria:
+  regions: [europe, north-africa-middle-east]
   look: tiny glossy straw moth with black dots and a dusky grey outer band
 
+Idaea punctatissima:
+  regions: [australia]
+
+Idaea rubraria:
+  regions: [europe]
+
 Idaea rufaria:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small pale ochre moth with reddish wavy lines and a dot on each wing
 
 Idaea rusticata:
@@ -2278,6 +2850,7 @@ Idaea rusticata:
   look: tiny white moth with a dark brown central band
 
 Idaea scintillularia:
+  regions: [eastern-north-america]
   look: tiny orange-yellow and brown moth with glittering silvery lines
 
 Idaea seriata:
@@ -2296,13 +2869,19 @@ Idaea seriata:
     de: Wie ein Staubfleck sitzt dieser Winzling an Hauswänden, selbst in Großstädten. Seine Raupe lebt von Efeu und trockenem Laub, manchmal im Blumenkasten.
   look: tiny dusty grey-white moth with dotted lines and black central dots
 
+Idaea sericeata:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Idaea serpentata:
+  regions: [europe, northern-asia]
   look: small bright ochre-orange moth with thin wavy brown lines and dark fringes
 
 Idaea straminata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small plain greyish-cream moth with faint lines and a black dot on each wing
 
 Idaea subsericeata:
+  regions: [europe, north-africa-middle-east]
   look: small satiny white moth with several faint grey parallel lines
 
 Idaea tacturata:
@@ -2314,7 +2893,14 @@ Idaea tacturata:
   look: tiny whitish moth with dotted tan lines
 
 Idaea trigeminata:
+  regions: [europe, north-africa-middle-east]
   look: small cream moth with paired dark brown blotches along its outer forewings
+
+Idaea trypheropa:
+  regions: [australia]
+
+Idaea violacearia:
+  regions: [eastern-north-america]
 
 Idiodes apicata:
   size: [38, 48]
@@ -2325,6 +2911,7 @@ Idiodes apicata:
   look: brown leaf-like moth with pointed tips and one straight line
 
 Idiodes siculoides:
+  regions: [australia]
   look: tan-brown leaf-like moth with sickle-pointed tips and a straight line across its spread wings
 
 Ilexia intractata:
@@ -2343,7 +2930,7 @@ Ilexia intractata:
 Iridopsis:
   size: [22, 38]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Iridopsis defectaria:
   size: [24, 36]
@@ -2359,7 +2946,11 @@ Iridopsis defectaria:
   look: pale grey flat moth with thin black lines shaded by warm brown bands
 
 Iridopsis ephyraria:
+  regions: [western-north-america, eastern-north-america]
   look: pale grey moth with thin black lines and a hollow oval spot on each wing
+
+Iridopsis fragilaria:
+  regions: [western-north-america]
 
 Iridopsis larvaria:
   size: [26, 36]
@@ -2378,19 +2969,26 @@ Iridopsis obliquaria:
   look: grey-brown moth with long spread wings and strongly slanted black lines
 
 Iridopsis vellivolata:
+  regions: [eastern-north-america]
   look: purplish-grey moth with curving black lines edged in reddish brown
 
+Ischalis:
+  regions: [new-zealand-pacific]
+
 Ischalis fortinata:
+  regions: [new-zealand-pacific]
   look: tan moth with ragged angular wings and bold dark zigzag lines
 
 Ischalis variabilis:
+  regions: [new-zealand-pacific]
   look: yellowish-brown leaf-like moth with pointed wings and a thin dark cross line
 
 Isturgia:
   size: [20, 32]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, australia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Isturgia arenacearia:
+  regions: [europe, northern-asia]
   look: sandy yellow moth with a brown cross line and darker outer shading
 
 Isturgia dislocaria:
@@ -2406,28 +3004,48 @@ Isturgia dislocaria:
     de: Helle Adern heben sich von seinen graubraun gesprenkelten Flügeln ab. Er fliegt vor allem im Frühling, und seine Raupe frisst am Zürgelbaum.
   look: grey-tan speckled moth with pale veins and dark broken lines
 
+Isturgia famula:
+  regions: [europe]
+
 Isturgia limbaria:
+  regions: [europe]
   look: orange-yellow moth with blackish borders and a frosted white-streaked hindwing underside
 
 Isturgia miniosaria:
+  regions: [europe, north-africa-middle-east]
   look: speckled pinkish-grey to brick moth with faint lines and small dark outer spots
 
+Isturgia murinaria:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Isturgia penthearia:
+  regions: [australia]
+
 Itame vincularia:
+  regions: [europe, north-africa-middle-east]
   look: soft grey moth with a dark chestnut band and spot on each forewing
 
 Jodis lactearia:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small delicate very pale green to white moth with thin white lines
 
 Jodis putata:
+  regions: [europe, northern-asia]
   look: small whitish-green moth with toothed white lines and angled hindwings
 
+Krananda latimarginaria:
+  regions: [northern-asia, southern-asia]
+
 Krananda oliveomarginata:
+  regions: [southern-asia]
   look: pale tan moth with angular notched wings and broad olive-brown borders
 
 Krananda semihyalina:
+  regions: [northern-asia, southern-asia]
   look: ragged-edged brown moth with translucent inner wings and hooked tips
 
 Lambdina fervidaria:
+  regions: [eastern-north-america]
   look: dusty grey-tan moth with two thin dark lines across its slightly angled wings
 
 Lambdina fiscellaria:
@@ -2446,20 +3064,26 @@ Lambdina fiscellaria:
   look: thin tan moth with angled wings and two dark lines edged orange
 
 Lampropteryx suffumata:
+  regions: [western-north-america, europe, northern-asia]
   look: glossy brown triangular moth with a jagged dark central band edged in white
 
 Larentia clavaria:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large warm brown triangular moth with darker bands finely edged in white
 
 Larentia malvata:
+  regions: [europe, north-africa-middle-east]
   look: brown triangular moth with a dark wavy central band outlined in white
 
 Leptostales:
   size: [13, 22]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Leptostales ferruminaria:
   look: tiny rusty reddish-brown moth with pointed wings and darker wavy bands
+
+Leptostales laevitaria:
+  regions: [eastern-north-america, central-america]
 
 Leptostales pannaria:
   size: [13, 18]
@@ -2471,6 +3095,9 @@ Leptostales pannaria:
 
 Leptostales rubromarginaria:
   look: small reddish-orange moth with dark wavy lines and darker red borders
+
+Leuciris fimbriaria:
+  regions: [eastern-north-america, central-america, south-america]
 
 Ligdia adustata:
   name:
@@ -2499,9 +3126,11 @@ Lobocleta peralbata:
   look: tiny white moth with faint tan lines and fine black specks
 
 Lobocleta plemyraria:
+  regions: [western-north-america, eastern-north-america]
   look: tiny pale tan moth with straight slanting brown lines across its spread wings
 
 Lobophora halterata:
+  regions: [europe, northern-asia]
   look: broad-winged whitish moth dusted grey with a darker band near the base
 
 Lobophora nivigerata:
@@ -2536,9 +3165,10 @@ Lomaspilis marginata:
 Lomographa:
   size: [17, 28]
   colours: [white]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
 
 Lomographa bimaculata:
+  regions: [europe, northern-asia]
   look: pure white moth with two dark brown spots on each leading edge
 
 Lomographa glomeraria:
@@ -2555,9 +3185,11 @@ Lomographa glomeraria:
   look: pale dusted grey moth with faint lines and small dark dots
 
 Lomographa semiclarata:
+  regions: [western-north-america, eastern-north-america]
   look: small white moth with forewings dusted and banded smoky grey
 
 Lomographa temerata:
+  regions: [europe, northern-asia]
   look: silky white moth with smoky dark clouding near the forewing edges
 
 Lomographa vestaliata:
@@ -2573,15 +3205,26 @@ Lomographa vestaliata:
     de: Seidenweiß und ohne jede Linie fliegt er im späten Frühling oft am Tag. Die Raupe frisst Laub von Kirsche, Weißdorn und Apfel.
   look: plain satiny translucent white moth with rounded wings
 
+Lophophleps purpurea:
+  regions: [southern-asia]
+
+Lophophleps triangularis:
+  regions: [southern-asia]
+
+Luxiaria ochrophara:
+  regions: [australia]
+
 Lychnosea intermicata:
+  regions: [eastern-north-america]
   look: pale yellowish speckled moth with two straight slanting brown lines
 
 Lycia:
   size: [28, 48]
   colours: [grey]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Lycia alpina:
+  regions: [europe]
   habitats: [mountains]
   look: very furry moth with translucent whitish-grey wings and dark wavy lines
 
@@ -2589,26 +3232,34 @@ Lycia hirtaria:
   name:
     fr: Phalène hérissée
     de: Schwarzfühler-Dickleibspanner
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: stout furry grey-brown moth dusted yellow with blackish bands and feathery antennae
 
 Lycia ursaria:
   name:
     en: Stout Spanworm Moth
+  regions: [western-north-america, eastern-north-america]
   look: stout furry smoky grey moth with blackish cross lines and feathery antennae
 
 Lycia ypsilon:
+  regions: [eastern-north-america]
   look: woolly grey moth with curving black lines and brown-shaded bands
 
 Lythria:
   size: [18, 28]
   colours: [yellow, purple]
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Lythria cruentaria:
+  regions: [europe]
   look: small olive-yellow moth with bright magenta bands and orange hindwings
 
 Lythria purpuraria:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small ochre-yellow moth with two narrow purple-pink bands on each forewing
+
+Lythria sanguinaria:
+  regions: [europe]
 
 Lytrosis unitaria:
   size: [45, 60]
@@ -2625,9 +3276,10 @@ Lytrosis unitaria:
 
 Macaria:
   size: [18, 33]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
 
 Macaria adonis:
+  regions: [western-north-america]
   look: grey moth with rusty-orange outer bands, dark leading-edge marks and angled hindwings
 
 Macaria aemulataria:
@@ -2660,6 +3312,7 @@ Macaria alternata:
   look: greyish moth with a dark pawprint, grey band and notched wingtips
 
 Macaria bicolorata:
+  regions: [eastern-north-america]
   look: grey-brown moth with an ochre head, dark leading-edge marks and angled hindwings
 
 Macaria bisignata:
@@ -2675,13 +3328,22 @@ Macaria bisignata:
     de: Dieser graubraune Falter hat einen rötlichen Kopf. Seine grün gestreifte Raupe liegt längs auf den Nadeln der Weymouth-Kiefer und ist dort kaum zu sehen.
   look: tan moth with an orange-red head and a brown spot near the wingtip
 
+Macaria bitactata:
+  regions: [western-north-america, eastern-north-america]
+
 Macaria brunneata:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small rusty orange moth with thin brown lines, often with wings closed upright
 
+Macaria coortaria:
+  regions: [western-north-america, eastern-north-america]
+
 Macaria fissinotata:
+  regions: [eastern-north-america]
   look: speckled grey-tan moth with a split dark spot on each forewing and angled hindwings
 
 Macaria granitata:
+  regions: [eastern-north-america]
   look: granite-mottled grey moth with a chestnut patch near each wingtip
 
 Macaria liturata:
@@ -2701,16 +3363,22 @@ Macaria liturata:
   look: violet-grey moth with a tawny orange band and head
 
 Macaria minorata:
+  regions: [eastern-north-america]
   look: small grey moth with an orange head and reddish patch near each notched wingtip
 
 Macaria multilineata:
+  regions: [eastern-north-america]
   look: grey-brown moth with many straight parallel lines and angled hindwings
 
 Macaria notata:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: whitish moth with a dark paw-print mark, notched forewings and pointed hindwings
 
 Macaria oweni:
   look: mottled grey moth with dark cross lines and a blackish outer forewing spot
+
+Macaria pinistrobata:
+  regions: [eastern-north-america]
 
 Macaria pustularia:
   size: [18, 27]
@@ -2729,16 +3397,29 @@ Macaria ribearia:
   look: pale yellow moth with a broken row of grey-brown spots across its wings
 
 Macaria signaria:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: dusky speckled grey moth with wavy lines and a dark smudge on each forewing
 
+Macaria subcessaria:
+  regions: [eastern-north-america]
+
 Macaria transitaria:
+  regions: [eastern-north-america]
   look: grey moth with a blurred chocolate band across its wings and angled hindwings
 
+Macaria varadaria:
+  regions: [eastern-north-america]
+
 Macaria wauaria:
+  regions: [europe, northern-asia]
   look: pale grey moth with a black V mark on each forewing
 
 Maxates centrophylla:
+  regions: [australia]
   look: green moth with fine wavy pale lines and angled hindwings
+
+Melanchroia aterea:
+  regions: [south-america]
 
 Melanchroia chephise:
   size: [28, 36]
@@ -2793,9 +3474,11 @@ Melanolophia imitata:
   look: mottled grey-brown flat moth with dotted scalloped lines
 
 Melanolophia signataria:
+  regions: [eastern-north-america]
   look: mottled grey-brown moth with faint scalloped lines and a row of dark outer spots
 
 Melanthia procellata:
+  regions: [europe, northern-asia]
   look: white moth with dark brown shoulders, leading-edge blotch and white-spotted brown border
 
 Mellilla xanthometata:
@@ -2812,12 +3495,18 @@ Mellilla xanthometata:
   look: small moth with grey-brown forewings and bright orange hindwings
 
 Menophra abruptaria:
+  regions: [europe, north-africa-middle-east]
   look: buff moth with dark brown wood-grain streaks across its scalloped spread wings
 
+Menophra japygiaria:
+  regions: [europe, north-africa-middle-east]
+
 Mesoleuca albicillata:
+  regions: [europe, northern-asia]
   look: creamy white moth with chocolate wing bases, dark tip patches and grey borders
 
 Mesoleuca gratulata:
+  regions: [western-north-america]
   look: small moth with dark wing bases, a broad white middle and mottled dark tips
 
 Mesoleuca ruficillata:
@@ -2834,12 +3523,21 @@ Mesoleuca ruficillata:
   look: white moth with dark brown wing bases and dark tip patches
 
 Mesothea incertata:
+  regions: [western-north-america, eastern-north-america]
   look: small green moth fading to yellowish with faint thin white lines
 
 Mesotype didymata:
+  regions: [europe]
   look: small grey-brown rippled moth with twin black spots near each wingtip
 
+Mesotype verberata:
+  regions: [europe]
+
+Metallochlora lineata:
+  regions: [australia]
+
 Metanema determinata:
+  regions: [western-north-america, eastern-north-america]
   look: grey-brown moth with angular wings, two pale lines and a dark central dot
 
 Metanema inatomaria:
@@ -2856,15 +3554,22 @@ Metanema inatomaria:
   look: pale grey angular moth with yellowish lines and a chestnut spot near the tip
 
 Metarranthis duaria:
+  regions: [western-north-america, eastern-north-america]
   look: speckled tan to pinkish-grey moth with two blurry dark lines and central dots
 
 Metarranthis obfirmaria:
+  regions: [eastern-north-america]
   look: dark reddish-brown moth with a broad orange-yellow wash across its hindwings
 
 Microdes squamulata:
+  regions: [australia]
   look: small grey moth with narrow triangular wings and fine wavy dark lines
 
+Microdes villosata:
+  regions: [australia]
+
 Microloxia herbaria:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny green moth with a thin whitish line across its wings and pale fringes
 
 Milionia zonea:
@@ -2891,7 +3596,14 @@ Milionia zonea:
   look: velvety black moth with metallic blue streaks and orange bands
 
 Minoa murinata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small plain silky mouse-brown moth with rounded unmarked wings
+
+Mixocera latilineata:
+  regions: [australia]
+
+Nebula ibericata:
+  regions: [europe, north-africa-middle-east]
 
 Nematocampa resistaria:
   name:
@@ -2912,9 +3624,10 @@ Nematocampa resistaria:
 Nemoria:
   size: [14, 32]
   colours: [green]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Nemoria bifilata:
+  regions: [eastern-north-america]
   look: green or brownish moth with white cross lines and a white stripe along its abdomen
 
 Nemoria bistriaria:
@@ -2934,12 +3647,15 @@ Nemoria bistriaria:
     brown form: pinkish-tan moth with two thin lines across spread wings and reddish fringes
 
 Nemoria darwiniata:
+  regions: [western-north-america]
   look: green moth with thin white lines, tiny reddish dots and red-ringed abdominal spots
 
 Nemoria elfa:
+  regions: [eastern-north-america]
   look: tiny green or brown moth with faint white lines and reddish wing edges
 
 Nemoria leptalea:
+  regions: [western-north-america, central-america]
   look: green moth with straight white lines and pink-tinged fringes
 
 Nemoria lixaria:
@@ -2969,12 +3685,15 @@ Nemoria mimosaria:
   look: pale green moth with two white lines and white fringe
 
 Nemoria pulcherrima:
+  regions: [western-north-america]
   look: finely mottled green or reddish-brown moth with a dark dot on each wing
 
 Nemoria saturiba:
+  regions: [eastern-north-america]
   look: green moth with dark dots, red-chequered fringes and purplish-brown blotches on its abdomen
 
 Nemoria unitaria:
+  regions: [western-north-america]
   look: green moth with white lines, pale fringes and red-ringed white abdominal spots
 
 Nemoria zygotaria:
@@ -2993,10 +3712,15 @@ Neoalcis californiaria:
     de: Dieser rindenfarbene Falter ist an der Pazifikküste häufig, vor allem im Spätsommer. Seine Raupe frisst Nadeln von Douglasie und Hemlocktanne, aber auch Laub.
   look: mottled brown flat moth with wavy black lines
 
+Neoterpes edwardsata:
+  regions: [western-north-america]
+
 Neoterpes trianguliferata:
+  regions: [western-north-america]
   look: yellow moth with brown triangles along the leading edge of its pointed forewings
 
 Nepheloleuca politia:
+  regions: [central-america, south-america]
   look: yellow moth with brown flecks, brown edge blotches and short pointed hindwing tails
 
 Nepytia:
@@ -3018,15 +3742,21 @@ Nepytia canosaria:
   look: pale grey moth with two toothed dark lines and a yellowish head
 
 Nepytia pellucidaria:
+  regions: [eastern-north-america]
   look: thin-winged smoky grey moth with toothed dark lines and a yellowish head
 
 Nepytia phantasmaria:
+  regions: [western-north-america]
   look: white moth with bold scalloped black lines and black central spots
 
 Nepytia semiclusaria:
   name:
     en: Southern Nepytia
+  regions: [eastern-north-america]
   look: translucent pale grey moth with scalloped dark lines and an orange-yellow head
+
+Nothomiza flavicosta:
+  regions: [southern-asia]
 
 Obeidia tigrata:
   size: [55, 70]
@@ -3056,15 +3786,23 @@ Odezia atrata:
   look: sooty black day-flying moth with tiny white wingtips
 
 Odontopera bidentata:
+  regions: [europe, northern-asia]
   look: furry brown moth with scalloped wing edges and a small dark ring on each wing
 
 Oenochroma vinaria:
+  regions: [australia]
   look: stout wine-pink moth with hooked wingtips and a straight line across its spread wings
+
+Onycodes rubra:
+  regions: [australia]
+
+Oospila venezuelata:
+  regions: [central-america, south-america]
 
 Operophtera:
   size: [22, 36]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Operophtera bruceata:
   name:
@@ -3105,7 +3843,14 @@ Operophtera brumata:
     female: small plump grey-brown moth with tiny dark-banded wing stubs and long legs
 
 Operophtera fagata:
+  regions: [europe]
   look: silky pale grey-brown moth with rounded wings and faint wavy bands
+
+Operophtera occidentalis:
+  regions: [western-north-america]
+
+Ophthalmitis herbidaria:
+  regions: [southern-asia]
 
 Opisthograptis luteolata:
   name:
@@ -3125,6 +3870,7 @@ Orthoclydon praefectata:
   look: silky white moth with pointed wings and thin straight pale brown lines
 
 Orthofidonia flavivenata:
+  regions: [eastern-north-america]
   look: mottled grey-brown and white moth with yellowish veins
 
 Orthonama obstipata:
@@ -3146,6 +3892,9 @@ Orthonama obstipata:
     male: small tan moth with a dark grey central band and slanting wingtip streak
     female: small dark reddish-brown moth with a white-ringed dot on each forewing
 
+Ourapteryx clara:
+  regions: [southern-asia]
+
 Ourapteryx sambucaria:
   name:
     de: Nachtschwalbenschwanz
@@ -3160,12 +3909,17 @@ Ourapteryx sambucaria:
     de: Dieser große zitronengelbe Falter hat an jedem Hinterflügel ein Schwänzchen und fliegt wenige Wochen im Hochsommer. Seine lange, zweigähnliche Raupe mag Efeu und Holunder.
   look: large pale lemon moth with thin lines and short pointed tails
 
+Oxydia trychiata:
+  regions: [central-america, south-america]
+
 Pachycnemia hippocastanaria:
+  regions: [europe, north-africa-middle-east]
   look: grey moth with narrow oval overlapping wings and a faint central band
 
 Paleacrita merriccata:
   name:
     en: White-Spotted Canker Worm Moth
+  regions: [eastern-north-america]
   look: thin grey moth with short black streaks and a small white forewing spot
 
 Paleacrita vernata:
@@ -3183,14 +3937,23 @@ Paleacrita vernata:
     de: Sobald der Boden taut, kriechen die flügellosen Weibchen auf Bäume und verstecken ihre Eier in der Rinde. Die Raupen fressen junges Laub von Ulme und Apfel.
   look: silky grey moth with dark vein dashes, females wingless
 
+Pantherodes:
+  regions: [central-america, south-america]
+
 Paradarisa consonaria:
+  regions: [europe, northern-asia]
   look: pale grey-brown moth with spread wings and a dark squarish spot on each forewing
 
 Parectropis similaria:
+  regions: [europe, northern-asia]
   look: brindled olive-brown moth with a whitish patch near each outer forewing edge
 
 Pareulype berberata:
+  regions: [europe, north-africa-middle-east]
   look: grey-brown triangular moth with dark bands, a toothed line and black wingtip streak
+
+Pasiphila muscosata:
+  regions: [new-zealand-pacific]
 
 Pasiphila rectangulata:
   name:
@@ -3224,24 +3987,31 @@ Patalene olyzonaria:
     de: Dieser rostbraune Falter mit Hakenflügeln lebt an Wacholder und Lebensbaum. Seine Raupe gleicht den schuppigen Zweigen so sehr, dass man sie kaum findet.
   look: orange-brown moth with hooked wingtips and a straight line bent near the tip
 
+Pelagodes antiquadraria:
+  regions: [northern-asia, southern-asia]
+
 Pelurga comitata:
+  regions: [europe, northern-asia]
   look: ochre-yellow triangular moth with a bulging brown central band and dark wingtip dash
 
 Pennithera:
   habitats: [conifer-woods]
 
 Pennithera firmata:
+  regions: [europe]
   look: pale grey-brown moth with a reddish central band deeply notched on its inner edge
 
 Perconia strigillaria:
+  regions: [europe, north-africa-middle-east]
   look: greyish-white speckled moth with several brown lines across its spread wings
 
 Peribatodes:
   size: [30, 45]
   colours: [grey, brown]
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Peribatodes ilicaria:
+  regions: [europe, north-africa-middle-east]
   look: dusty grey-brown moth with spread wings and thin wavy black lines
 
 Peribatodes rhomboidaria:
@@ -3261,19 +4031,23 @@ Peribatodes rhomboidaria:
   look: speckled grey-brown flat moth with dark lines converging at the inner edge
 
 Peribatodes secundaria:
+  regions: [europe]
   look: mottled grey and warm brown moth with black lines and strongly feathered antennae
 
 Peribatodes umbraria:
+  regions: [europe, north-africa-middle-east]
   look: grey-buff moth with bold slanting black lines shaded brown and feathery antennae
 
 Perizoma:
   size: [14, 30]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Perizoma affinitata:
+  regions: [europe]
   look: small dark brown moth with a wavy double white band across each forewing
 
 Perizoma albulata:
+  regions: [europe, northern-asia]
   look: small whitish moth with soft pale grey-brown wavy bands
 
 Perizoma alchemillata:
@@ -3293,53 +4067,77 @@ Perizoma alchemillata:
   look: small grey-brown moth with a wavy double white band
 
 Perizoma basaliata:
+  regions: [western-north-america, eastern-north-america]
   look: small grey-brown moth with dark wing bases and a squarish dark leading-edge patch
 
 Perizoma bifaciata:
+  regions: [europe, north-africa-middle-east]
   look: small grey-brown moth with a dark central band edged by wavy white lines
 
 Perizoma blandiata:
+  regions: [europe, northern-asia]
   look: small white moth with a blackish leading-edge blotch and grey-brown borders
 
+Perizoma costiguttata:
+  regions: [western-north-america]
+
 Perizoma curvilinea:
+  regions: [western-north-america]
   look: small triangular tan moth with dark brown bands edged by curving pale lines
 
 Perizoma custodiata:
+  regions: [western-north-america, central-america]
   look: triangular grey-tan moth with fine lines and a darker angled central band
 
 Perizoma flavofasciata:
+  regions: [europe, northern-asia]
   look: small white moth with wavy sandy-orange bands
+
+Perizoma grandis:
+  regions: [western-north-america]
 
 Pero:
   size: [28, 45]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Pero ancetaria:
+  regions: [eastern-north-america]
   look: stout brown moth with creased ragged wings, dark inner area and paler outer band
 
 Pero behrensaria:
+  regions: [western-north-america]
   look: speckled grey moth with creased scalloped wings and a broad rusty-brown central band
 
 Pero honestaria:
+  regions: [western-north-america, eastern-north-america]
   look: dark grey-brown moth with creased angular wings and a sinuous line before paler tips
 
 Pero meskaria:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: stout grey-tan moth with creased angular wings and a darker middle band
 
 Pero mizon:
+  regions: [western-north-america]
   look: reddish-brown moth with creased ragged wings and a dark wavy-edged central band
 
 Pero morrisonaria:
+  regions: [western-north-america, eastern-north-america]
   look: mottled tan and dark brown moth with creased ragged wings and small white marks
 
+Pero zalissaria:
+  regions: [eastern-north-america]
+
 Petelia medardaria:
+  regions: [southern-asia, australia]
   look: purplish-brown finely streaked moth with broad spread wings and blurred straight dark bands
 
 Petrophora chlorosata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: pale brown triangular moth with two straight silver-edged dark lines
 
 Petrophora subaequaria:
+  regions: [eastern-north-america]
   look: speckled tan triangular moth with two straight white-edged lines and a tiny dot
 
 Phaeoura quernaria:
@@ -3356,23 +4154,31 @@ Phaeoura quernaria:
   look: stout dark brown moth with black lines and irregular white patches
 
 Phaiogramma etruscaria:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small green moth with fine pale marbling and thin white cross lines
 
+Phaiogramma faustinata:
+  regions: [europe, north-africa-middle-east]
+
 Phibalapteryx virgata:
+  regions: [europe, northern-asia]
   look: small pale grey-brown moth with straight oblique dark and white stripes
 
 Phigalia:
   size: [28, 45]
   colours: [grey]
-  regions: [western-north-america, eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Phigalia denticulata:
+  regions: [eastern-north-america]
   look: mottled grey triangular moth with toothed black cross lines and feathery antennae
 
 Phigalia pilosaria:
+  regions: [europe]
   look: furry greenish-grey triangular moth with blurry dark lines and feathery antennae
 
 Phigalia plumogeraria:
+  regions: [western-north-america]
   look: dusty grey triangular moth with wavy dark lines and very large feathery antennae
 
 Phigalia strigataria:
@@ -3402,9 +4208,11 @@ Phigalia titea:
   look: pale speckled grey moth with black lines, females with stubby wings
 
 Philereme transversata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: brown moth with a jagged dark band, scalloped hindwings and upturned abdomen
 
 Philereme vetulata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: plain grey-brown moth with faint rippled lines and slightly scalloped hindwings
 
 Pholodes sinistraria:
@@ -3433,7 +4241,11 @@ Phrissogonus laticostata:
     de: Das Männchen hat vorn an jedem Flügel ein Büschel wie ein Schulterpolster. Die Raupe frisst Blüten, etwa von Akazien, und benagt manchmal junge Äpfel.
   look: tiny grey-brown moth with spread wings, males with a tuft on the front edge
 
+Phrygionis:
+  regions: [eastern-north-america, central-america, south-america]
+
 Phrygionis polita:
+  regions: [central-america, south-america]
   look: grey-tan moth with yellow and silver bands and a red spot at each hindwing point
 
 Phrygionis privignaria:
@@ -3441,21 +4253,30 @@ Phrygionis privignaria:
 
 Pingasa:
   size: [35, 50]
-  regions: [southern-asia, australia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Pingasa chlora:
+  regions: [southern-asia, australia]
   look: whitish moth with flat spread wings, thin toothed lines and mottled grey-brown borders
 
+Pingasa cinerea:
+  regions: [australia]
+
 Pingasa ruginaria:
+  regions: [sub-saharan-africa, northern-asia, southern-asia]
   look: whitish moth with toothed black lines and broad reddish-brown outer borders
 
+Pityeja:
+  regions: [central-america, south-america]
+
 Pityeja histrionaria:
+  regions: [central-america, south-america]
   look: white moth with converging orange-brown stripes and black spots on orange hindwing edges
 
 Plagodis:
   size: [22, 38]
   colours: [yellow, brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Plagodis alcoolaria:
   size: [26, 35]
@@ -3471,12 +4292,15 @@ Plagodis alcoolaria:
   look: pale yellow moth with two brown bands and a hollow spot
 
 Plagodis dolabraria:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tan moth covered in fine brown streaks with scorched-looking dark rear corners
 
 Plagodis fervidaria:
+  regions: [eastern-north-america]
   look: yellowish speckled moth with brown cross lines and notched purplish rear wing corners
 
 Plagodis kuetzingi:
+  regions: [eastern-north-america]
   look: finely streaked tan moth with dark purple-brown outer wings
 
 Plagodis phlogosaria:
@@ -3522,9 +4346,14 @@ Plagodis serinaria:
   look: pale yellow moth with blurred pinkish brown bands
 
 Plataea trilinearia:
+  regions: [western-north-america, central-america]
   look: pale grey moth with a white-edged brown tapering band on each pointed forewing
 
+Plemyria georgii:
+  regions: [western-north-america]
+
 Plemyria rubiginata:
+  regions: [europe, northern-asia]
   look: small white moth with a brown leading-edge blotch and blue-grey borders
 
 Pleuroprucha insulsaria:
@@ -3541,30 +4370,51 @@ Pleuroprucha insulsaria:
   look: small speckled tan moth with faint wavy lines and dotted margins
 
 Plutodes costatus:
+  regions: [southern-asia]
   look: rusty-brown moth with a toothed yellow leading edge and yellow wing margins
+
+Plutodes flavescens:
+  regions: [southern-asia]
 
 Poecilasthena:
   size: [18, 28]
-  regions: [australia, new-zealand-pacific]
+  regions: [southern-asia, australia, new-zealand-pacific]
 
 Poecilasthena anthodes:
+  regions: [australia]
   look: small whitish moth with many fine wavy grey lines across its spread wings
 
 Poecilasthena pulchraria:
+  regions: [australia, new-zealand-pacific]
   look: delicate blue-green moth rippled with many fine wavy white lines
 
+Poecilasthena schistaria:
+  regions: [new-zealand-pacific]
+
 Poecilasthena thalassias:
+  regions: [australia]
   look: small translucent sea-green moth with fine white ripples and a tan leading edge
 
 Pogonopygia nigralbata:
+  regions: [northern-asia, southern-asia]
   look: long-winged white moth with large black spots and densely black-spotted borders
+
+Polyclysta hypogrammata:
+  regions: [australia]
 
 Prasinocyma:
   size: [20, 32]
   colours: [green]
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+
+Prasinocyma albicosta:
+  regions: [australia]
+
+Prasinocyma iosticta:
   regions: [australia]
 
 Prasinocyma rhodocosma:
+  regions: [australia]
   look: bright green moth with faint pale flecks and tiny reddish central dots
 
 Prasinocyma semicrocea:
@@ -3581,10 +4431,15 @@ Prasinocyma semicrocea:
   look: green moth with faint wavy white lines and a pale front edge
 
 Problepsis clemens:
+  regions: [australia]
   look: white moth with silver-flecked olive-tan eyespots and grey-spotted borders
 
 Problepsis sancta:
+  regions: [australia]
   look: white moth with a silvery brown eye-like mark on each wing
+
+Problepsis vulgaris:
+  regions: [southern-asia]
 
 Probole amicaria:
   size: [23, 35]
@@ -3600,6 +4455,7 @@ Probole amicaria:
   look: cream moth with reddish brown outer wing bounded by a pointed line
 
 Prochoerodes forficaria:
+  regions: [western-north-america]
   look: tan to reddish moth with pointed wings crossed by straight pale-edged lines
 
 Prochoerodes lineola:
@@ -3621,6 +4477,7 @@ Prochoerodes lineola:
     dark form: brown leaf-like moth with pointed wings, a straight cross line and blotchy blackish shading
 
 Protitame virginalis:
+  regions: [western-north-america, eastern-north-america]
   look: small white moth lightly dusted grey with very faint cross lines
 
 Protoboarmia porcelaria:
@@ -3637,6 +4494,9 @@ Protoboarmia porcelaria:
     es: Moteada como porcelana antigua, descansa en los troncos en verano. Su oruga come agujas y hojas, y pasa el invierno a medio crecer.
     de: Gesprenkelt wie altes Porzellan ruht er im Sommer an Stämmen. Seine Raupe frisst Nadeln und Blätter und überwintert halb erwachsen.
   look: mottled grey flat moth with dotted scalloped lines and dark edge spots
+
+Protuliocnemis partita:
+  regions: [southern-asia, australia]
 
 Psamatodes abydata:
   size: [22, 28]
@@ -3655,10 +4515,18 @@ Pseudocoremia:
   size: [24, 38]
   regions: [new-zealand-pacific]
 
+Pseudocoremia fenerata:
+  regions: [new-zealand-pacific]
+
+Pseudocoremia indistincta:
+  regions: [new-zealand-pacific]
+
 Pseudocoremia leucelaea:
+  regions: [new-zealand-pacific]
   look: narrow triangular dark brown moth with contrasting whitish bands
 
 Pseudocoremia productata:
+  regions: [new-zealand-pacific]
   look: mottled brown triangular moth with wavy pale bands and yellowish hindwings
 
 Pseudocoremia suavis:
@@ -3687,35 +4555,44 @@ Pseudopanthera macularia:
   look: yellow day-flying moth with dark brown leopard blotches
 
 Pseudoterpna coronillaria:
+  regions: [europe, north-africa-middle-east]
   look: pale grey moth with spread wings and two toothed blackish lines
 
 Pseudoterpna pruinata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: frosted grey-green moth with two wavy darker green lines
 
 Psodos quadrifaria:
+  regions: [europe]
   habitats: [mountains]
   look: small sooty black moth with a broad orange-yellow patch on each wing
 
 Pterapherapteryx sexalata:
+  regions: [europe, northern-asia]
   look: small round-winged moth banded with grey, brown and white
 
 Pungeleria capreolaria:
+  regions: [europe]
   look: speckled grey-brown moth with a darker central band between two finely toothed lines
 
 Racotis boarmiaria:
+  regions: [northern-asia, southern-asia]
   look: mottled olive-brown moth with broad spread wings and rows of dark toothed marks
 
 Rheumaptera:
   size: [26, 38]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Rheumaptera hastata:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: boldly black and white moth with a spearhead mark and chequered fringes
 
 Rheumaptera prunivorata:
+  regions: [eastern-north-america]
   look: tan moth covered in tightly packed scalloped brown and cream lines
 
 Rheumaptera undulata:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: pale brown moth with dense scalloped lines and a white zigzag near the edge
 
 Rhodometra sacraria:
@@ -3738,10 +4615,21 @@ Rhodometra sacraria:
     brown-striped form: straw-coloured moth with a brown diagonal stripe on steeply tented wings
 
 Rhodostrophia calabra:
+  regions: [europe, north-africa-middle-east]
   look: olive-yellow moth with broad rose-pink bands and pink borders
 
 Rhodostrophia vibicaria:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: buff moth with thin rose-pink cross lines and pink fringes
+
+Rhoptria asperaria:
+  regions: [europe, north-africa-middle-east]
+
+Rhuma subaurata:
+  regions: [australia]
+
+Rindgea s-signata:
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Sabulodes aegrotata:
   size: [35, 45]
@@ -3756,26 +4644,43 @@ Sabulodes aegrotata:
     de: Die Raupe versteckt sich zwischen versponnenen Blättern und frisst nachts. Sie mag alle möglichen Pflanzen und ist in Kaliforniens Avocadogärten gut bekannt.
   look: pale buff speckled moth with faint grey bands
 
+Sabulodes edwardsata:
+  regions: [western-north-america]
+
+Sauris lichenias:
+  regions: [australia]
+
 Scopula:
   size: [14, 32]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Scopula aemulata:
+  regions: [eastern-north-america]
+
 Scopula cacuminaria:
+  regions: [eastern-north-america]
   look: pale tan speckled moth with black dots, thin lines and pointed hindwings
 
 Scopula caricaria:
+  regions: [europe, northern-asia]
   look: silky white moth with faint ochre lines and tiny black dots
 
+Scopula compensata:
+  regions: [eastern-north-america]
+
 Scopula decorata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: white moth with a lacy border of blue-grey and brown blotches
 
 Scopula emissaria:
   look: small buff moth with pointed wings, an oblique brown line and black dots
 
 Scopula floslactata:
+  regions: [europe, northern-asia]
   look: creamy white moth with several wavy pale brown lines
 
 Scopula imitaria:
+  regions: [europe, north-africa-middle-east]
   look: sandy moth with a reddish-brown line across its wings and pointed hindwings
 
 Scopula immorata:
@@ -3795,18 +4700,23 @@ Scopula immorata:
   look: speckled grey-brown moth with wavy dark bands and chequered fringe
 
 Scopula immutata:
+  regions: [europe, northern-asia]
   look: small white moth with wavy yellowish lines and a black dot on each wing
 
 Scopula incanata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dusty pale grey moth with fine wavy lines and tiny black dots
 
 Scopula inductata:
+  regions: [western-north-america, eastern-north-america]
   look: small dusty grey-tan moth with soft wavy lines and tiny dots
 
 Scopula junctaria:
+  regions: [western-north-america, eastern-north-america]
   look: plain white moth with very faint tan cross lines
 
 Scopula lautaria:
+  regions: [eastern-north-america]
   look: tiny frosted white moth with dark blotches near the outer forewing edges
 
 Scopula limboundata:
@@ -3826,27 +4736,34 @@ Scopula limboundata:
     plain form: creamy white moth with faint wavy tan lines and tiny black dots
 
 Scopula marginepunctata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: speckled greyish-cream moth with black central dots and cloudy dotted margins
 
 Scopula minorata:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   look: tiny pale buff moth with faint wavy lines and black dots
 
 Scopula nigropunctata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dusty cream moth with grey-brown lines, black dots and slightly angled hindwings
 
 Scopula optivata:
+  regions: [australia]
   look: small pale tan moth with wavy pinkish-grey bands and tiny black dots
 
 Scopula ornata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: bright white moth with a lacy grey border and ginger-brown blotches
 
 Scopula perlata:
+  regions: [australia]
   look: small pearly whitish moth with wavy grey-green bands and black dots
 
 Scopula propinquaria:
   look: small white moth with ochre wavy lines and grey clouded outer blotches
 
 Scopula rubiginata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small tawny to purplish-red moth with three thin dark lines
 
 Scopula rubraria:
@@ -3863,19 +4780,26 @@ Scopula rubraria:
   look: small reddish tan moth with wavy grey-brown lines and black dots
 
 Scopula submutata:
+  regions: [europe, north-africa-middle-east]
   look: whitish moth with fine wavy lines and blue-grey clouded borders
 
 Scopula ternata:
+  regions: [europe, northern-asia]
   look: smoky off-white moth finely dusted grey with faint lines and no dots
 
+Scopula umbilicata:
+  regions: [eastern-north-america, central-america, south-america]
+
 Scopula virgulata:
+  regions: [europe, northern-asia]
   look: small grey-dusted whitish moth with oblique brownish lines and tiny dots
 
 Scotopteryx:
   size: [28, 38]
-  regions: [europe, north-africa-middle-east, northern-asia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
 
 Scotopteryx bipunctaria:
+  regions: [europe, north-africa-middle-east]
   look: chalky grey triangular moth with fine bands and two tiny black dots per forewing
 
 Scotopteryx chenopodiata:
@@ -3895,38 +4819,49 @@ Scotopteryx chenopodiata:
   look: warm brown triangular moth with a broad shaded band and small tip streak
 
 Scotopteryx moeniata:
+  regions: [europe, north-africa-middle-east]
   look: grey triangular moth with a broad dark brown band jutting to a point
 
 Scotopteryx peribolata:
+  regions: [europe, north-africa-middle-east]
   look: grey triangular moth with crisp dark brown and white lines around a pale centre
 
 Selenia:
   size: [28, 50]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Selenia alciphearia:
+  regions: [western-north-america, eastern-north-america]
   look: ochre-brown moth with raised angular wings, three brown lines and rusty tips
 
 Selenia dentaria:
   name:
     fr: Ennomos illunaire
     de: Dreistreifiger Mondfleckspanner
+  regions: [europe, northern-asia]
   look: tan moth with brown lines and scalloped wings closed upright like a butterfly
 
 Selenia kentaria:
+  regions: [western-north-america, eastern-north-america]
   look: orange-brown moth with raised ragged wings washed with pinkish-white bands
 
 Selenia lunularia:
+  regions: [europe, north-africa-middle-east]
   look: ochre moth with deeply scalloped half-raised wings and small white crescents
 
 Selenia tetralunaria:
   name:
     fr: Ennomos illustre
     de: Violettbrauner Mondfleckspanner
+  regions: [europe, northern-asia]
   look: purple-brown and pinkish moth with half-raised scalloped wings and clear crescents
 
+Selidosema taeniolaria:
+  regions: [europe]
+
 Sericoptera mahometaria:
+  regions: [central-america, south-america]
   look: silky white moth with brown leading-edge markings and short pointed hindwing tails
 
 Sicya macularia:
@@ -3950,6 +4885,12 @@ Sigilliclystis insigillata:
   danger: harmless
   look: tiny brown moth with curved fine lines and humped front wing edges
 
+Sigilliclystis kendricki:
+  regions: [southern-asia]
+
+Simena luctifera:
+  regions: [central-america]
+
 Siona lineata:
   name:
     de: Hartheu-Spanner
@@ -3969,21 +4910,30 @@ Siona lineata:
     underside: white butterfly-like moth with bold black veins and a thin dark cross line
 
 Spargania luctuata:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: blackish-grey moth with a broad white band across all its wings
 
 Spargania magnoliata:
+  regions: [western-north-america, eastern-north-america]
   look: grey triangular moth with many scalloped black lines and darker bands
 
 Sphacelodes vulneraria:
+  regions: [eastern-north-america, central-america, south-america]
   look: dark brown moth with an orange-tan triangle on each leading edge
 
+Spodolepis substriataria:
+  regions: [western-north-america, eastern-north-america]
+
 Stamnodes marmorata:
+  regions: [western-north-america]
   look: small moth with wings closed upright showing marbled brown and white undersides
 
 Stegania cararia:
+  regions: [europe, northern-asia]
   look: small yellow moth freckled rusty with dark loops along its wing borders
 
 Stegania trimaculata:
+  regions: [europe, north-africa-middle-east]
   look: small cream moth with thin lines and three brown marks on each leading edge
 
 Synchlora aerata:
@@ -4014,6 +4964,7 @@ Synchlora frondaria:
   look: small green moth with jagged white lines and a white abdominal stripe
 
 Synchlora gerularia:
+  regions: [central-america, south-america]
   look: small green moth with brown-edged wings, brown central spots and brown patches
 
 Syneora:
@@ -4021,15 +4972,41 @@ Syneora:
   colours: [grey, brown]
   regions: [australia]
 
+Syneora acrotypa:
+  regions: [australia]
+
+Syneora adelphodes:
+  regions: [australia]
+
+Syneora hemeropa:
+  regions: [australia]
+
+Syneora lithina:
+  regions: [australia]
+
+Syneora mundifera:
+  regions: [australia]
+
 Synopsia sociaria:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dusty buff-brown moth with spread wings and thin slanting blackish lines
 
 Tacparia detersata:
+  regions: [western-north-america, eastern-north-america]
   look: dusty grey-tan moth with pointed forewings and a faint dotted cross line
+
+Taxeotis:
+  regions: [australia]
+
+Taxeotis intextata:
+  regions: [australia]
+
+Taxeotis perlinearia:
+  regions: [australia]
 
 Tetracis:
   size: [28, 50]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Tetracis cachexiata:
   size: [34, 50]
@@ -4045,6 +5022,7 @@ Tetracis cachexiata:
   look: creamy white moth with one straight slanted orange-brown line
 
 Tetracis cervinaria:
+  regions: [western-north-america]
   look: fawn moth with angular pointed wings and two pale-edged cross lines
 
 Tetracis crocallata:
@@ -4061,6 +5039,7 @@ Tetracis crocallata:
   look: yellow angular moth with a slanted brown line and small dot
 
 Tetracis jubararia:
+  regions: [western-north-america]
   look: orange-ochre moth with angular wings, two wavy brown lines and a dark dot
 
 Thalaina:
@@ -4068,54 +5047,71 @@ Thalaina:
   colours: [white]
   regions: [australia]
 
+Thalaina angulosa:
+  regions: [australia]
+
 Thalaina clara:
+  regions: [australia]
   look: satin white moth with dark-edged orange-brown stripes forming zigzag triangles
 
 Thalaina selenaea:
+  regions: [australia]
   look: satin white moth with rusty-orange wing edging and a dark hindwing blotch
 
 Thalera fimbrialis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: green moth with white lines, red-chequered fringes and notched hindwings
 
 Thallophaga hyperborea:
+  regions: [western-north-america]
   look: tan to reddish moth with pointed wings, a shadowy band and dotted line
 
 Thera:
   size: [18, 32]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   habitats: [conifer-woods]
 
 Thera britannica:
+  regions: [europe]
   look: small grey triangular moth with a dark scalloped central band edged in white
 
 Thera cognata:
+  regions: [europe]
   look: small purplish-chestnut moth with a darker central band finely edged in white
 
 Thera contractata:
   name:
     en: Evergreen Spanworm Moth
+  regions: [eastern-north-america]
   look: small grey moth with a black-edged brown band narrowing toward the inner margin
 
 Thera cupressata:
+  regions: [europe]
   look: grey-brown moth with faint wavy bands and black dashes running to each wingtip
 
 Thera juniperata:
+  regions: [western-north-america, eastern-north-america, europe]
   look: small pale grey moth with a jagged darker band and black wingtip streak
 
 Thera obeliscata:
+  regions: [europe, northern-asia]
   look: small grey-brown triangular moth with a smooth-edged reddish or dark central band
 
 Thera variata:
+  regions: [europe, northern-asia]
   look: small grey-brown moth with a darker wavy central band pinched toward the rear
 
 Theria primaria:
+  regions: [europe]
   look: dull brown triangular moth with two dark lines and a dark central spot
 
 Thetidia smaragdaria:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: bright green moth with wavy white lines and a white spot on each forewing
 
 Thyrinteina arnobia:
+  regions: [central-america, south-america]
   look: stout furry white or brownish moth with dark specks and thin wavy lines
 
 Timandra amaturaria:
@@ -4143,7 +5139,11 @@ Timandra comae:
     de: Eine rote Linie läuft wie eine Ader von Flügelspitze zu Flügelspitze. Suche ihn an feuchten, krautigen Stellen. Seine Raupe frisst Ampfer.
   look: cream pointed-winged moth with a red diagonal line and pink fringes
 
+Timandra convectaria:
+  regions: [northern-asia, southern-asia]
+
 Tornos scolopacinaria:
+  regions: [eastern-north-america]
   look: small brown moth with narrow outstretched wings and a dark tufted forewing spot
 
 Traminda aventiaria:
@@ -4155,6 +5155,7 @@ Traminda aventiaria:
   look: green or tan moth with hooked wingtips, a straight line and ringed spot
 
 Traminda mundissima:
+  regions: [southern-asia, australia]
   look: green or tan moth with pointed wings, an oblique line and small ringed spots
 
 Trichodezia albovittata:
@@ -4170,10 +5171,18 @@ Trichodezia albovittata:
     de: Seine weißen Streifen flackern, wenn er tagsüber durch feuchte Wälder fliegt. Oft hält man ihn für einen Tagfalter. Die Raupe frisst Springkraut.
   look: small black day-flying moth with one white bar across each forewing
 
+Trichodezia californiata:
+  regions: [western-north-america]
+
 Trichopteryx carpinata:
+  regions: [europe, northern-asia]
   look: pale grey moth with long rounded forewings and faint toothed cross lines
 
+Trigrammia quadrinotaria:
+  regions: [eastern-north-america]
+
 Triphosa dubitata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: glossy brown moth flushed pink with rippled lines and scalloped hindwings
 
 Triphosa haesitata:
@@ -4191,29 +5200,45 @@ Triphosa haesitata:
     de: Dieser graubraun gewellte Spanner überwintert als Falter, oft in Höhlen und alten Stollen. Seine Raupe frisst Kreuzdorn und Faulbaum.
   look: glossy grey-brown moth with many wavy lines and scalloped hindwings
 
+Tympanota perophora:
+  regions: [australia]
+
+Urolitha bipunctifera:
+  regions: [australia]
+
 Venusia cambrica:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: pale grey moth with fine wavy lines and two black spurs on each forewing
 
 Venusia comptaria:
+  regions: [eastern-north-america]
   look: small pale grey moth with fine wavy lines and a brown-shaded outer band
 
 Venusia pearsalli:
+  regions: [western-north-america]
   look: small whitish-grey moth with thin wavy black and brown lines
 
 Visiana brujata:
+  regions: [australia]
   look: dark brown moth with many fine wavy lines across its flat spread wings
 
 Xanthorhoe:
   size: [18, 33]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Xanthorhoe anaspila:
+  regions: [australia]
 
 Xanthorhoe biriviata:
+  regions: [europe, northern-asia]
   look: small triangular moth with a dark brown central band followed by a white stripe
 
 Xanthorhoe defensaria:
+  regions: [western-north-america]
   look: small grey-brown triangular moth with a darker reddish wavy central band
 
 Xanthorhoe designata:
+  regions: [europe, northern-asia]
   look: small grey moth with a black-edged reddish band bearing two outer points
 
 Xanthorhoe ferrugata:
@@ -4252,6 +5277,7 @@ Xanthorhoe fluctuata:
   look: greyish white triangular moth with three dark blotches along the front edge
 
 Xanthorhoe labradorensis:
+  regions: [western-north-america, eastern-north-america]
   look: small pale grey moth with a black-edged reddish-brown central band
 
 Xanthorhoe lacustrata:
@@ -4283,14 +5309,45 @@ Xanthorhoe montanata:
     de: Silberweiß mit brauner Binde flattert er im Frühsommer aus feuchten Hecken und von Waldwegen auf. Die Raupe frisst Labkraut und Schlüsselblume.
   look: white triangular moth with an irregular grey-brown central band
 
+Xanthorhoe packardata:
+  regions: [eastern-north-america]
+
 Xanthorhoe quadrifasiata:
+  regions: [europe, northern-asia]
   look: grey-brown triangular moth with a broad blackish band and small twin outer spots
 
 Xanthorhoe saturata:
+  regions: [northern-asia, southern-asia]
   look: small grey-brown triangular moth with a broad dark band and pale wavy lines
 
+Xanthorhoe semifissata:
+  regions: [new-zealand-pacific]
+
 Xanthorhoe spadicearia:
+  regions: [europe, northern-asia]
   look: small moth with a red-brown band, ochre shading and twin dark wingtip spots
 
+Xanthyris flaveolata:
+  regions: [south-america]
+
+Xyridacma:
+  regions: [new-zealand-pacific]
+
+Xyridacma alectoraria:
+  regions: [new-zealand-pacific]
+
+Xyridacma ustaria:
+  regions: [new-zealand-pacific]
+
+Xyridacma veronicae:
+  regions: [new-zealand-pacific]
+
+Yezognophos dilucidaria:
+  regions: [europe]
+
+Zenophleps lignicolorata:
+  regions: [western-north-america]
+
 Zermizinga sinuata:
+  regions: [australia]
   look: small speckled grey moth with sinuous dark lines and feathery antennae

@@ -12,7 +12,7 @@ Glyphipterigidae:
     de: eine Rundstirnmotte
   size: [6, 16]
   colours: [brown, white]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [woods, meadows]
   danger: harmless
   behaviour:
@@ -44,7 +44,14 @@ Diploschizia impigritella:
   look: tiny dark bronze moth with a curved white mark and white dashes near the tip
 
 Glyphipterix chrysoplanetis:
+  regions: [australia]
   look: tiny blackish moth with golden-yellow patches and metallic spots
+
+Glyphipterix circumscriptella:
+  regions: [eastern-north-america]
+
+Glyphipterix meteora:
+  regions: [australia]
 
 Glyphipterix simpliciella:
   look: tiny dark bronze moth with slanting white streaks and a black wingtip spot

@@ -23,50 +23,76 @@ Gracillariidae:
   look: minute slender moth with fringed banded wings, often propped up on its front legs
   larvaLook: pale blotch or winding silvery trail in a leaf, with a tiny flat larva inside
 
+Acrocercops astericola:
+  regions: [eastern-north-america]
+
 Acrocercops brongniardella:
   look: tiny slender brown moth with slanting dark-edged white streaks, propped on its front legs
 
 Caloptilia:
   size: [9, 15]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Caloptilia azaleella:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, australia, new-zealand-pacific]
   look: tiny slender purplish-brown moth with a long yellow edge patch, propped on its forelegs
 
 Caloptilia bimaculatella:
+  regions: [eastern-north-america]
   look: tiny slender purplish-brown moth with two yellow patches per wing, propped on its forelegs
 
 Caloptilia blandella:
+  regions: [eastern-north-america]
   look: tiny slender purplish moth with a long golden edge patch, standing on raised forelegs
 
 Caloptilia fraxinella:
+  regions: [western-north-america, eastern-north-america]
   look: tiny slender mottled grey-brown moth propped up on long tufted front legs
 
 Caloptilia packardella:
+  regions: [eastern-north-america]
   look: tiny slender orange moth with a pale golden triangle, propped on its forelegs
 
 Caloptilia rhoifoliella:
+  regions: [western-north-america, eastern-north-america]
   look: tiny slender dark brown moth with a speckled pale lower edge, propped on its forelegs
 
+Caloptilia serotinella:
+  regions: [eastern-north-america]
+
 Caloptilia stigmatella:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: tiny slender chestnut moth with a hooked cream triangle, propped on its forelegs
+
+Caloptilia triadicae:
+  regions: [eastern-north-america, northern-asia]
 
 Cameraria:
   size: [6, 9]
   colours: [orange, white]
-  regions: [western-north-america, eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Cameraria aceriella:
+  regions: [eastern-north-america]
   look: tiny narrow orange-brown moth with slanting black-edged white bands
 
 Cameraria caryaefoliella:
+  regions: [eastern-north-america]
   look: tiny narrow reddish-orange moth with angled white bands edged in black
 
+Cameraria corylisella:
+  regions: [eastern-north-america]
+
 Cameraria gaultheriella:
+  regions: [western-north-america]
   look: tiny narrow tawny moth with dark-edged white bars
 
 Cameraria guttifinitella:
+  regions: [western-north-america, eastern-north-america]
   look: tiny narrow coppery-orange moth with thin black-edged silvery bands
+
+Cameraria hamameliella:
+  regions: [eastern-north-america]
 
 Cameraria ohridella:
   name:
@@ -74,7 +100,7 @@ Cameraria ohridella:
     es: Minador del castaño de Indias
   size: [6, 9]
   colours: [orange, brown, white]
-  regions: [europe]
+  regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [towns, gardens]
   danger: harmless
   behaviour:
@@ -85,7 +111,11 @@ Cameraria ohridella:
   look: minute coppery moth with black-edged white bands
   larvaLook: brown and pale blotches between the veins of horse chestnut leaves
 
+Cyphosticha panconita:
+  regions: [australia]
+
 Dialectica scalariella:
+  regions: [europe, north-africa-middle-east, australia, new-zealand-pacific]
   look: tiny slender golden-brown moth with a jagged white stripe along its back
 
 Euspilapteryx auroguttella:
@@ -96,16 +126,41 @@ Gracillaria syringella:
     en: Lilac Leafminer
     fr: Teigne du lilas
     de: Fliedermotte
+  regions: [western-north-america, eastern-north-america, europe]
   rarity: 2
   look: tiny slender moth marbled golden-brown and white, propped on tufted front legs
 
+Leucanthiza amphicarpeaefoliella:
+  regions: [eastern-north-america]
+
+Leucanthiza dircella:
+  regions: [eastern-north-america]
+
 Macrosaccus robiniella:
+  regions: [western-north-america, eastern-north-america, europe]
   rarity: 2
 
+Marmara arbutiella:
+  regions: [western-north-america]
+
+Marmara fasciella:
+  regions: [eastern-north-america]
+
+Marmara smilacisella:
+  regions: [eastern-north-america]
+
 Micrurapteryx salicifoliella:
+  regions: [western-north-america, eastern-north-america]
   look: tiny slender grey-brown moth with a white back and slanting white streaks
 
+Neurobathra strigifinitella:
+  regions: [eastern-north-america]
+
+Parectopa plantaginisella:
+  regions: [eastern-north-america]
+
 Parectopa robiniella:
+  regions: [eastern-north-america, europe]
   look: tiny slender dark brown moth with a white head and slanting white dashes
 
 Phyllocnistis:
@@ -133,10 +188,21 @@ Phyllocnistis citrella:
   look: minute silvery white moth with a black dot at each wingtip
 
 Phyllocnistis insignis:
+  regions: [western-north-america, eastern-north-america]
   look: minute silvery moth with orange patches, dark streaks and a black wingtip spot
 
 Phyllocnistis labyrinthella:
+  regions: [europe]
   look: minute slender white moth with fine grey streaks and a black wingtip dot
+
+Phyllocnistis liquidambarisella:
+  regions: [eastern-north-america]
+
+Phyllocnistis liriodendronella:
+  regions: [eastern-north-america]
+
+Phyllocnistis magnoliella:
+  regions: [eastern-north-america]
 
 Phyllocnistis populiella:
   name:
@@ -155,29 +221,39 @@ Phyllocnistis populiella:
   larvaLook: silvery maze-like winding trail covering an aspen leaf
 
 Phyllocnistis vitegenella:
+  regions: [eastern-north-america, europe]
   look: minute silvery white moth with thin dark bars and a black wingtip dot
+
+Phyllocnistis vitifoliella:
+  regions: [western-north-america, eastern-north-america]
 
 Phyllonorycter:
   size: [6, 10]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Phyllonorycter coryli:
+  regions: [europe]
   rarity: 2
   look: tiny golden-brown moth with dark-edged white wedges and a white basal streak
 
 Phyllonorycter issikii:
+  regions: [europe, northern-asia]
   look: tiny narrow ochre or grey-speckled moth with faint slanting white streaks
 
 Phyllonorycter leucographella:
+  regions: [europe, north-africa-middle-east]
   look: tiny bright orange moth with a white head and white streaks
 
 Phyllonorycter lucetiella:
+  regions: [eastern-north-america]
   look: tiny moth with a silvery white front half and golden black-marked rear
 
 Phyllonorycter maestingella:
+  regions: [europe]
   look: tiny ochre-brown moth with a white basal streak and curved white wedges
 
 Phyllonorycter messaniella:
+  regions: [europe, north-africa-middle-east, australia, new-zealand-pacific]
   look: tiny pale golden moth with dark-edged whitish wedges and a black tip dot
 
 Porphyrosela minuta:

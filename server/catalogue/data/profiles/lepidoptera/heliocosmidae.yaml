@@ -21,3 +21,6 @@ Heliocosmidae:
     es: Estas polillitas viven entre plantas bajas de Australia. Se sabe poco de su vida, y los científicos dudaron mucho tiempo sobre a qué familia pertenecen.
     de: Diese kleinen Falter leben in Australien zwischen niedrigen Pflanzen. Über ihr Leben weiß man wenig, und Forscher rätselten lange, zu welcher Familie sie gehören.
   look: small pale moth with narrow whitish wings streaked with ochre
+
+Heliocosma argyroleuca:
+  regions: [australia]

@@ -12,7 +12,7 @@ Heliozelidae:
     de: eine Erzglanzmotte
   size: [4, 9]
   colours: [black, white]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, sub-saharan-africa, northern-asia, southern-asia, australia]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -23,4 +23,5 @@ Heliozelidae:
   look: minute dark metallic moth with silvery bands and spots
 
 Antispila freemani:
+  regions: [eastern-north-america]
   look: tiny dark bronze moth with a silvery band and two triangular spots

@@ -12,7 +12,7 @@ Hepialidae:
     de: ein Wurzelbohrer
   size: [22, 170]
   colours: []
-  regions: [western-north-america, eastern-north-america, europe, sub-saharan-africa, northern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [woods, meadows]
   danger: harmless
   behaviour:
@@ -28,19 +28,27 @@ Abantiades:
   colours: [grey, brown]
   regions: [australia]
 
+Abantiades argentata:
+  regions: [australia]
+
 Abantiades atripalpis:
+  regions: [australia]
   look: very large grey-brown moth with two ragged silver-white streaks and fine swirling lines
 
 Abantiades hyalinatus:
+  regions: [australia]
   look: large furry tan moth with silvery forewing streaks and pinkish-purple hindwings
 
 Abantiades labyrinthicus:
+  regions: [australia]
   look: large brown moth with silver streaks and maze-like lines on its long wings
 
 Abantiades latipennis:
+  regions: [australia]
   look: large furry brown moth with dark-edged silvery white bars on its long wings
 
 Abantiades marcidus:
+  regions: [australia]
   look: large furry grey-brown moth with faint scrolling patterns and whitish streaks
 
 Aenetus:
@@ -49,9 +57,11 @@ Aenetus:
   regions: [australia, new-zealand-pacific]
 
 Aenetus eximia:
+  regions: [australia]
   look: large green moth with tent-like wings marked by faint silvery or brown spots
 
 Aenetus ligniveren:
+  regions: [australia]
   look: bright green moth with silvery lines, or green patches on reddish-brown tented wings
 
 Aenetus virescens:
@@ -68,9 +78,11 @@ Aenetus virescens:
   look: huge bright green moth with mossy white or brown patterns
 
 Elhamma australasiae:
+  regions: [australia]
   look: furry fawn to reddish moth with speckled tented wings and very short antennae
 
 Fraus simulans:
+  regions: [australia]
   look: furry grey-brown moth with a white streak along each narrow forewing
 
 Hepialus humuli:
@@ -83,9 +95,11 @@ Hepialus humuli:
   look: long-winged moth with tiny antennae, either satin white or yellow with orange streaks
 
 Korscheltellus fusconebulosa:
+  regions: [europe, northern-asia]
   look: brown moth with map-like white markings and chequered fringes on tented wings
 
 Korscheltellus gracilis:
+  regions: [western-north-america, eastern-north-america]
   look: mottled grey-brown moth with an irregular pale slanting band and very short antennae
 
 Korscheltellus lupulina:
@@ -107,37 +121,48 @@ Korscheltellus lupulina:
     male: small brown moth with tented wings marked by bent white streaks and a furry head
     female: plain dull grey-brown moth with long tented wings, a furry head and tiny antennae
 
+Leto venus:
+  regions: [sub-saharan-africa]
+
 Oxycanus:
   size: [45, 95]
   colours: [brown]
   regions: [australia]
 
 Oxycanus antipoda:
+  regions: [australia]
   look: furry grey-brown moth with small pale spots and streaks on long tented wings
 
 Oxycanus australis:
+  regions: [australia]
   look: stout furry brown moth with scattered whitish spots on long tented wings
 
 Oxycanus beltista:
+  regions: [australia]
   look: large furry ochre-brown moth with small forewing spots and reddish hindwings
 
 Oxycanus dirempta:
+  regions: [australia]
   look: furry brown moth with long tented wings often bearing a white lengthwise stripe
 
 Phymatopus hecta:
+  regions: [europe, northern-asia]
   look: small orange-brown moth with slanting rows of pale golden spots and tiny antennae
 
 Sthenopis:
   size: [55, 100]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, northern-asia]
 
 Sthenopis argenteomaculatus:
+  regions: [eastern-north-america]
   look: large grey-tan moth with darker slanting bands and small silver spots near the base
 
 Sthenopis pretiosus:
+  regions: [eastern-north-america]
   look: pinkish-tan moth with brassy gold patches on long tented wings
 
 Sthenopis purpurascens:
+  regions: [western-north-america, eastern-north-america]
   look: large purplish-grey or ochre moth with slanting dark bands and tiny silver spots
 
 Triodia sylvina:
@@ -166,10 +191,13 @@ Wiseana:
   habitats: [meadows, pastures]
 
 Wiseana cervinata:
+  regions: [new-zealand-pacific]
   look: stout furry brown moth with irregular whitish streaks and spots on tented wings
 
 Wiseana signata:
+  regions: [new-zealand-pacific]
   look: furry tawny moth with a chain of dark-edged white marks along each forewing
 
 Wiseana umbraculata:
+  regions: [new-zealand-pacific]
   look: furry yellowish-tan moth with one dark-edged white stripe along each forewing

@@ -23,10 +23,13 @@ Hyblaeidae:
   look: stout brown moth with pointed snout and black hindwings patched orange or yellow
 
 Hyblaea firmamentum:
+  regions: [southern-asia]
   look: stout triangular dark brown moth with yellow-spotted black hindwings
 
 Hyblaea ibidias:
+  regions: [australia]
   look: stout triangular brown moth with a pointed head and orange-yellow marked dark hindwings
 
 Hyblaea puera:
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   look: stout triangular grey-brown moth with a pointed head and orange-banded black hindwings

@@ -12,7 +12,7 @@ Immidae:
     de: ein tropischer Kleinschmetterling
   size: [14, 25]
   colours: [brown, yellow]
-  regions: [southern-asia, australia]
+  regions: [central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [tropical-forests]
   danger: harmless
   behaviour:
@@ -21,3 +21,9 @@ Immidae:
     es: Estas polillitas viven en bosques cálidos y descansan en las hojas. Sus orugas comen al descubierto en árboles y arbustos. Los científicos aún buscan a sus parientes más cercanos.
     de: Diese kleinen Falter leben in warmen Wäldern und ruhen auf Blättern. Ihre Raupen fressen offen an Bäumen und Sträuchern. Wer ihre nächsten Verwandten sind, wird noch erforscht.
   look: small brown or yellow-marked moth with blunt wings held in a flat triangle
+
+Imma loxoscia:
+  regions: [australia]
+
+Imma mylias:
+  regions: [southern-asia]

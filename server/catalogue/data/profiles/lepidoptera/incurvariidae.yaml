@@ -12,7 +12,7 @@ Incurvariidae:
     de: eine Miniersackmotte
   size: [8, 16]
   colours: []
-  regions: [eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, australia]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -23,9 +23,11 @@ Incurvariidae:
   look: tiny glossy brown or steel-blue moth with tented wings and a tufted yellowish head
 
 Incurvaria masculella:
+  regions: [europe]
   look: small bronze-brown moth with two white marks along its back and comb-like antennae
 
 Paraclemensia acerifoliella:
   name:
     fr: Coupe-feuille de l'érable
+  regions: [eastern-north-america]
   look: tiny metallic steel-blue moth with a fuzzy orange head

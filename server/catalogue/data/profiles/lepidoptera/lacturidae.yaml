@@ -12,7 +12,7 @@ Lacturidae:
     de: ein Lacturiden-Falter
   size: [16, 35]
   colours: [white, red]
-  regions: [eastern-north-america, central-america, australia]
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia]
   habitats: [woods, scrub]
   danger: mild
   dangerNote:
@@ -27,6 +27,12 @@ Lacturidae:
     es: Estas polillas de bonitos dibujos viven en bosques cálidos y acuden a las luces. Muchas esconden unas alas traseras rojizas. Sus orugas, pegajosas como babosas, comen hojas de árboles de savia lechosa.
     de: Diese hübsch gemusterten Falter leben in warmen Wäldern und kommen ans Licht. Viele verbergen rosarote Hinterflügel. Ihre klebrigen, schneckenartigen Raupen fressen an Bäumen mit Milchsaft.
   look: small glossy moth with dotted or red-patterned forewings and pinkish red hindwings
+
+Lactura panopsia:
+  regions: [australia]
+
+Lactura pupula:
+  regions: [eastern-north-america]
 
 Lactura subfervens:
   size: [18, 26]

@@ -12,7 +12,7 @@ Lecithoceridae:
     de: eine Motte mit langen Fühlern
   size: [10, 22]
   colours: []
-  regions: [eastern-north-america, australia]
+  regions: [eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -23,10 +23,22 @@ Lecithoceridae:
   look: small flat yellow or brown moth with very long antennae and upcurved palps
 
 Crocanthes glycina:
+  regions: [australia]
   look: small yellow moth with brown markings and very long antennae
 
 Crocanthes micradelpha:
+  regions: [australia]
   look: tiny yellow moth with a purplish-brown outer band and very long antennae
 
+Crocanthes perigrapta:
+  regions: [australia]
+
 Crocanthes prasinopis:
+  regions: [australia]
   look: small yellow moth patterned with reddish-pink markings, with very long antennae
+
+Martyringa latipennis:
+  regions: [eastern-north-america]
+
+Sarisophora leucoscia:
+  regions: [australia, new-zealand-pacific]

@@ -12,7 +12,7 @@ Lyonetiidae:
     de: eine Obstbaumminiermotte
   size: [7, 9]
   colours: [white, brown]
-  regions: [europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [orchards, hedges, woods]
   danger: harmless
   behaviour:
@@ -26,5 +26,6 @@ Lyonetia clerkella:
   name:
     en: Apple Leaf Miner
     de: Obstbaumminiermotte
+  regions: [europe, north-africa-middle-east, northern-asia]
   rarity: 2
   look: minute slender silvery-white moth with brown marks and a black dot at the wingtip

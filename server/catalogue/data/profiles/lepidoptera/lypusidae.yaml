@@ -12,7 +12,7 @@ Lypusidae:
     de: eine Lypusiden-Motte
   size: [16, 30]
   colours: [grey, brown]
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -23,7 +23,9 @@ Lypusidae:
   look: long-winged speckled grey or brown moth on a trunk, females with short pointed wings
 
 Diurnea fagella:
+  regions: [europe, north-africa-middle-east]
   look: long-winged pale grey moth peppered and marked with small black dashes
 
 Diurnea lipsiella:
+  regions: [europe]
   look: long-winged plain brown moth with a faint whitish streak, females short-winged and grey

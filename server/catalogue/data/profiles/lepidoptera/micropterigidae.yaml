@@ -12,7 +12,7 @@ Micropterigidae:
     de: eine Urmotte
   size: [6, 11]
   colours: [yellow, purple]
-  regions: [europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [woods, meadows]
   danger: harmless
   behaviour:
@@ -23,10 +23,13 @@ Micropterigidae:
   look: minute metallic gold or purple moth with a fuzzy head, grouped on flowers
 
 Micropterix aruncella:
+  regions: [europe]
   look: minute metallic golden moth with a tufted head, males with two silver bands
 
 Micropterix aureatella:
+  regions: [europe, northern-asia]
   look: minute metallic purple moth with golden bands and a tufted yellow head
 
 Micropterix calthella:
+  regions: [europe, northern-asia]
   look: minute shiny bronze-gold moth with purple wing bases and a tufted orange head

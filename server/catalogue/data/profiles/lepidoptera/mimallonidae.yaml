@@ -12,7 +12,7 @@ Mimallonidae:
     de: ein Mimalloniden-Falter
   size: [20, 50]
   colours: [brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
@@ -22,5 +22,9 @@ Mimallonidae:
     de: Diese laubfarbenen Falter fliegen nachts in Eichenwäldern. Jede Raupe baut aus Blättern und Seide einen Sack, der an beiden Enden offen ist. Darin überwintert sie.
   look: stout tan or pinkish grey moth with hooked or scalloped wings and fine dark speckles
 
+Cicinnus melsheimeri:
+  regions: [eastern-north-america]
+
 Lacosoma chiridota:
+  regions: [eastern-north-america]
   look: stout orange-brown moth with scalloped hooked wings and small dark central spots

@@ -12,7 +12,7 @@ Momphidae:
     de: eine Fransenmotte
   size: [7, 18]
   colours: []
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
   habitats: [woods, meadows]
   danger: harmless
   behaviour:
@@ -23,15 +23,22 @@ Momphidae:
   look: tiny narrow moth with raised scale tufts on dark or white patterned wings
 
 Mompha circumscriptella:
+  regions: [western-north-america, eastern-north-america]
   look: tiny narrow tan moth with a white head, thorax and white-outlined markings
 
 Mompha eloisella:
+  regions: [western-north-america, eastern-north-america]
   look: tiny white moth with black dots in front and bronze chevrons behind
 
+Mompha murtfeldtella:
+  regions: [western-north-america, eastern-north-america]
+
 Mompha raschkiella:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: tiny narrow blackish moth with orange patches, silvery marks and white spots
 
 Mompha sturnipennella:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: tiny narrow mottled grey-brown moth with whitish bands and raised scale tufts
 
 Mompha subbistrigella:

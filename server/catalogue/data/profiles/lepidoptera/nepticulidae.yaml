@@ -12,7 +12,7 @@ Nepticulidae:
     de: eine Zwergminiermotte
   size: [3, 9]
   colours: [black, brown]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [woods, hedges]
   danger: harmless
   behaviour:
@@ -24,21 +24,43 @@ Nepticulidae:
   larvaLook: thin winding pale tunnel in a leaf with a dark central line
 
 Ectoedemia argyropeza:
+  regions: [eastern-north-america, europe, northern-asia]
   look: minute dark grey moth with an orange head and two whitish spots per wing
 
 Ectoedemia populella:
+  regions: [western-north-america, eastern-north-america]
   look: minute plain coppery-brown moth with a tufted orange head and pale eye caps
+
+Glaucolepis saccharella:
+  regions: [eastern-north-america]
 
 Stigmella:
   size: [3, 7]
-  regions: [western-north-america, eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Stigmella aceris:
+  regions: [europe]
   look: minute bronze and dark purple moth with a single silvery band
 
 Stigmella aurella:
+  regions: [europe, north-africa-middle-east]
   rarity: 2
   look: minute coppery-purple moth with a pale golden band and orange head
 
+Stigmella caryaefoliella:
+  regions: [eastern-north-america]
+
+Stigmella intermedia:
+  regions: [eastern-north-america]
+
 Stigmella microtheriella:
   look: minute purplish-brown moth with a whitish band and yellowish tufted head
+
+Stigmella prunifoliella:
+  regions: [eastern-north-america]
+
+Stigmella quercipulchella:
+  regions: [eastern-north-america]
+
+Stigmella villosella:
+  regions: [eastern-north-america]

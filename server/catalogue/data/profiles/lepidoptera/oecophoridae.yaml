@@ -23,33 +23,75 @@ Oecophoridae:
   look: small moth with flat or roofed patterned wings and long sickle-shaped palps
 
 Alabonia geoffrella:
+  regions: [europe]
   look: small orange and brown moth with metallic blue streaks, white wedges and long palps
 
 Barea:
   size: [14, 26]
   colours: [brown, grey]
+  regions: [europe, australia, new-zealand-pacific]
+
+Barea codrella:
   regions: [australia, new-zealand-pacific]
 
 Barea confusella:
+  regions: [australia, new-zealand-pacific]
   look: small mottled grey-brown moth with a dark slanting band and upcurved palps
 
 Barea consignatella:
+  regions: [australia, new-zealand-pacific]
   look: small pale brown moth with blackish blotches and upcurved palps
 
+Barea eucapnodes:
+  regions: [australia]
+
+Barea exarcha:
+  regions: [australia, new-zealand-pacific]
+
+Barea leucocephala:
+  regions: [australia]
+
 Batia lunaris:
+  regions: [western-north-america, europe]
   look: tiny ochre-orange moth with a dark triangle on its back
 
 Borkhausenia minutella:
   look: tiny blackish moth with two cream spots on each wing
 
+Chezala brachypepla:
+  regions: [australia]
+
+Chezala privatella:
+  regions: [australia]
+
 Chrysonoma fascialis:
+  regions: [australia]
   look: small yellow moth with broad purplish-brown crossbands
 
+Coesyra hemiphragma:
+  regions: [australia]
+
+Compsotropha strophiella:
+  regions: [australia]
+
 Crassa tinctella:
+  regions: [europe]
   look: small plain glossy ochre-brown moth with upcurved palps
 
 Crassa unitella:
   look: small plain bronze-brown moth with a yellow-orange head
+
+Dasycera oliviella:
+  regions: [europe, north-africa-middle-east]
+
+Decantha boreasella:
+  regions: [western-north-america, eastern-north-america]
+
+Eido trimaculella:
+  regions: [western-north-america, eastern-north-america]
+
+Enchronista proximella:
+  regions: [australia]
 
 Endrosis sarcitrella:
   name:
@@ -75,10 +117,24 @@ Epicallima argenticinctella:
   danger: harmless
   look: tiny orange and brown moth with silvery black-edged lines
 
+Epicurica laetiferanus:
+  regions: [australia]
+
 Esperia sulphurella:
+  regions: [western-north-america, europe, north-africa-middle-east]
   look: small dark brown moth with yellow dusting, a yellow triangle and white-banded antennae
 
+Eulechria basiplaga:
+  regions: [australia]
+
+Eulechria marmorata:
+  regions: [australia]
+
+Eulechria triferella:
+  regions: [australia]
+
 Harpella forficella:
+  regions: [europe]
   look: small brown moth with bold winding yellow markings and long curved palps
 
 Hofmannophila pseudospretella:
@@ -97,27 +153,80 @@ Hofmannophila pseudospretella:
     de: Diese gesprenkelte Motte lebt in Häusern, Schuppen und Vogelnestern. Ihre Raupe frisst Krümel, Samen, Wolle und Flusen, aber nur bei feuchter Luft.
   look: bronze-brown flat moth with dark flecks and three black spots
 
+Hoplostega ochroma:
+  regions: [australia]
+
 Inga sparsiciliella:
+  regions: [eastern-north-america, central-america]
   look: small white moth with a black leading-edge patch and black shoulder marks
 
+Leistomorpha brontoscopa:
+  regions: [australia]
+
+Leptocroca sanguinolenta:
+  regions: [australia, new-zealand-pacific]
+
+Lophopepla igniferella:
+  regions: [australia]
+
+Machetis aphrobola:
+  regions: [australia]
+
 Mathildana newmanella:
+  regions: [eastern-north-america]
   look: small narrow blackish moth with orange lengthwise streaks and white-tipped antennae
 
 Metalampra italica:
+  regions: [europe]
   look: tiny coppery-orange moth with thin pale slanting lines and dark shading
 
 Oecophora bractella:
+  regions: [europe]
   look: small moth with a bright yellow front half and black rear with metallic blue
+
+Olbonoma triptycha:
+  regions: [australia]
+
+Oxythecta hieroglyphica:
+  regions: [australia]
 
 Philobota:
   size: [15, 30]
   regions: [australia]
 
 Philobota arabella:
+  regions: [australia]
   look: small yellow moth with dark brown lengthwise and slanting stripes
+
+Philobota baryptera:
+  regions: [australia]
+
+Philobota curvilinea:
+  regions: [australia]
+
+Philobota latifissella:
+  regions: [australia]
+
+Philobota mucida:
+  regions: [australia]
+
+Philobota philostaura:
+  regions: [australia]
+
+Philobota productella:
+  regions: [australia]
+
+Philobota protecta:
+  regions: [australia]
+
+Philobota thiocrossa:
+  regions: [australia]
 
 Pleurota aristella:
   look: narrow ochre moth with silvery-white lengthwise stripes and long bristly palps
+
+Polix coloradella:
+  regions: [western-north-america, eastern-north-america]
 
 Promalactis suzukiella:
   size: [9, 13]
@@ -132,24 +241,63 @@ Promalactis suzukiella:
     de: Diese winzige orange Motte mit weißen Linien stammt aus Korea und Japan und hat sich im Osten der USA angesiedelt. Ihre Raupe lebt unter der Rinde morscher Stämme.
   look: tiny orange-brown moth with bright white slanted bands
 
+Ptyoptila matutinella:
+  regions: [australia]
+
+Schiffermuelleria schaefferella:
+  regions: [europe, north-africa-middle-east]
+
 Tachystola:
   size: [12, 20]
   regions: [europe, australia, new-zealand-pacific]
 
 Tachystola acroxantha:
+  regions: [europe, australia, new-zealand-pacific]
   rarity: 2
   look: small grey-brown moth with dark dots and a bright orange fringe
+
+Tachystola hemisema:
+  regions: [australia, new-zealand-pacific]
+
+Tachystola stenoptera:
+  regions: [australia]
+
+Tachystola thiasotis:
+  regions: [australia]
+
+Tortricopsis pyroptis:
+  regions: [australia]
+
+Tortricopsis uncinella:
+  regions: [australia]
 
 Wingia:
   size: [18, 40]
   regions: [australia]
 
 Wingia aurata:
+  regions: [australia]
   look: small golden-yellow to orange moth with hooked wingtips and a reddish edge
+
+Wingia lambertella:
+  regions: [australia]
+
+Wingia rectiorella:
+  regions: [australia]
 
 Zonopetala:
   size: [10, 18]
   regions: [australia]
 
 Zonopetala clerota:
+  regions: [australia]
   look: small white moth with broad dark brown patches and a rusty outer band
+
+Zonopetala decisana:
+  regions: [australia]
+
+Zonopetala divisella:
+  regions: [australia]
+
+Zonopetala quadripustulella:
+  regions: [australia]

@@ -26,3 +26,9 @@ Oenosandridae:
     es: Estas polillas nocturnas solo viven en Australia, donde sus orugas comen hojas de eucalipto. En una especie, el macho es gris moteado y la hembra, blanca con una raya negra.
     de: Diese Nachtfalter leben nur in Australien, wo ihre Raupen Eukalyptusblätter fressen. Bei einer Art ist das Männchen grau gesprenkelt und das Weibchen weiß mit schwarzem Streifen.
   look: furry grey or white moth with long wings and often a black and orange banded abdomen
+
+Discophlebia celaena:
+  regions: [australia]
+
+Oenosandra boisduvalii:
+  regions: [australia]

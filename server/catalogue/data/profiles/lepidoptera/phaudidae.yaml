@@ -27,3 +27,6 @@ Phaudidae:
     de: Diese feuerroten Falter fliegen in Asien tagsüber um Feigenbäume. Ihre klebrigen, schneckenartigen Raupen können die Bäume einer ganzen Straße kahl fressen.
   look: narrow-winged orange-red moth with dark translucent wingtips and a furry red body
   larvaLook: glossy slug-like caterpillar with pale back and reddish brown sides on a fig leaf
+
+Phauda flammans:
+  regions: [southern-asia]

@@ -12,7 +12,7 @@ Praydidae:
     de: eine Knospenmotte
   size: [14, 18]
   colours: [white, brown]
-  regions: [europe]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -23,4 +23,5 @@ Praydidae:
   look: small white moth with a dark brown blotch along the back and dusky tips
 
 Prays fraxinella:
+  regions: [europe, north-africa-middle-east]
   look: tiny white moth with a large blackish patch and dark-mottled tips

@@ -24,32 +24,60 @@ Psychidae:
   larvaLook: hanging or crawling silk case covered in twigs, grass or leaf pieces
 
 Cebysa leucotelus:
+  regions: [australia, new-zealand-pacific]
   look: small moth, males dark with orange speckles, females metallic blue with short orange-tipped wings
 
 Clania ignobilis:
   name:
     en: null
+  regions: [australia]
   look: hairy black moth with transparent wings and feathered antennae
 
 Cryptothelea gloverii:
+  regions: [eastern-north-america, central-america]
   look: small plain sooty-brown moth with rounded wings and feathered antennae
+
+Hyalarcta huebneri:
+  regions: [australia]
+
+Hyalarcta nigrescens:
+  regions: [australia]
+
+Kearfottia albifasciella:
+  regions: [eastern-north-america]
+
+Lepidoscia characota:
+  regions: [australia]
+
+Lepidoscia heliochares:
+  regions: [australia, new-zealand-pacific]
+
+Lepidoscia protorna:
+  regions: [australia, new-zealand-pacific]
 
 Metura elongatus:
   name:
     en: Saunders' Case Moth
+  regions: [australia]
   look: narrow-winged black moth with a furry orange head and long orange-banded abdomen
 
 Oiketicus abbotii:
+  regions: [eastern-north-america]
   look: stout brown moth with narrow wings, a small clear bar and long abdomen
+
+Oiketicus geyeri:
+  regions: [south-america]
 
 Oiketicus kirbyi:
   name:
     en: null
+  regions: [central-america, south-america]
   look: furry brown moth with long narrow dark-patched wings and a long tapering abdomen
 
 Oiketicus platensis:
   name:
     es: Bicho canasto
+  regions: [south-america]
 
 Psyche casta:
   name:
@@ -67,6 +95,7 @@ Psyche casta:
   look: tiny glossy dark brown moth, or a small case of lengthwise grass stems
 
 Taleporia tubulosa:
+  regions: [europe]
   look: small narrow glossy grey-brown moth with faint netting and a yellowish head
 
 Thyridopteryx ephemeraeformis:

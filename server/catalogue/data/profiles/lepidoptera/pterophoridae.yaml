@@ -26,17 +26,24 @@ Adaina ambrosiae:
   look: tiny T-shaped greyish-white plume moth with scattered brown specks
 
 Amblyptilia acanthadactyla:
+  regions: [europe, north-africa-middle-east]
   rarity: 2
   look: T-shaped reddish-brown plume moth with dark triangles near hooked wingtips
 
 Amblyptilia pica:
+  regions: [western-north-america, eastern-north-america]
   look: T-shaped plume moth mottled grey, black and white with dark triangular patches
 
 Anstenoptilia marmarodactyla:
+  regions: [western-north-america, central-america, new-zealand-pacific]
   look: T-shaped grey-brown plume moth with a dark triangle and pale line near the tips
 
 Cnaemidophorus rhododactyla:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: T-shaped rusty-orange plume moth with white bars and banded tufted legs
+
+Diacrotricha fasciola:
+  regions: [southern-asia]
 
 Emmelina monodactyla:
   name:
@@ -57,7 +64,11 @@ Emmelina monodactyla:
 Exelastis pumilio:
   look: tiny T-shaped tan plume moth with small dark dots
 
+Geina periscelidactylus:
+  regions: [eastern-north-america]
+
 Gillmeria pallidactyla:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: T-shaped pale straw plume moth with ochre clouding and hooked wingtips
 
 Hellinsia homodactylus:
@@ -74,12 +85,18 @@ Hellinsia homodactylus:
   look: white T-shaped plume moth with faint grey dusting
 
 Lantanophaga pusillidactylus:
+  regions: [eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   look: tiny T-shaped mottled brown plume moth with a banded abdomen and spiny legs
 
+Platyptilia carduidactylus:
+  regions: [western-north-america, eastern-north-america]
+
 Platyptilia gonodactyla:
+  regions: [europe, northern-asia]
   look: T-shaped pale grey-buff plume moth with a brown triangle on each wing
 
 Pselnophorus belfragei:
+  regions: [eastern-north-america]
   look: slender T-shaped pale grey plume moth with small dark dots
 
 Pterophorus pentadactyla:
@@ -113,6 +130,7 @@ Sphenarches anisodactylus:
   look: tiny tan plume moth with banded lobed wings and spiny legs
 
 Stangeia xerodes:
+  regions: [australia]
   look: slender T-shaped brown plume moth with very narrow wings and faint pale bars
 
 Stenoptilia zophodactylus:
@@ -122,4 +140,5 @@ Stenoptilodes taprobanes:
   look: small T-shaped grey-brown plume moth with dark triangles and a thin pale crossline
 
 Wheeleria spilodactylus:
+  regions: [europe, north-africa-middle-east, australia, new-zealand-pacific]
   look: creamy-white plume moth with feathery wings banded in smoky grey

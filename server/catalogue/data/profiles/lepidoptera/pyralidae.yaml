@@ -44,31 +44,56 @@ Achroia grisella:
 Acrobasis:
   size: [14, 26]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Acrobasis advenella:
   look: small grey and reddish-brown moth with pale wavy lines and a rusty head
 
+Acrobasis angusella:
+  regions: [eastern-north-america]
+
+Acrobasis bithynella:
+  regions: [europe, north-africa-middle-east]
+
 Acrobasis consociella:
   look: small purplish-grey moth with a pale base and slanting dark-edged crossline
 
+Acrobasis demotella:
+  regions: [eastern-north-america]
+
+Acrobasis exsulella:
+  regions: [eastern-north-america]
+
 Acrobasis indigenella:
+  regions: [western-north-america, eastern-north-america]
   look: small grey and white moth with black triangles and reddish-brown patches
 
 Acrobasis marmorea:
+  regions: [europe, north-africa-middle-east]
   look: small reddish-brown and grey moth with a white mark on its back
+
+Acrobasis obliqua:
+  regions: [europe, north-africa-middle-east]
 
 Acrobasis repandana:
   look: small grey moth with a white crossline followed by a rusty-orange band
+
+Acrobasis romanella:
+  regions: [europe, north-africa-middle-east]
 
 Acrobasis suavella:
   look: small purplish-red and grey moth with thin whitish crosslines
 
 Acrobasis tricolorella:
+  regions: [western-north-america, eastern-north-america]
   look: small grey moth with white, black and orange-red crossbands
 
 Acrobasis tumidana:
+  regions: [europe, north-africa-middle-east]
   look: small grey moth with a raised ridge of reddish scales near the wing base
+
+Adelphia petrella:
+  regions: [eastern-north-america]
 
 Aglossa:
   size: [18, 40]
@@ -79,10 +104,14 @@ Aglossa caprealis:
   look: glossy reddish-brown moth mottled with pale buff zigzags and spots
 
 Aglossa costiferalis:
+  regions: [eastern-north-america]
   look: small brown moth with dark leading-edge patches and pale jagged lines
 
 Aglossa cuprina:
   look: coppery-brown triangular moth with blurry buff zigzag lines and spots
+
+Aglossa disciferalis:
+  regions: [eastern-north-america]
 
 Aglossa pinguinalis:
   name:
@@ -123,6 +152,7 @@ Apomyelois bistriatella:
   look: small narrow dark grey moth with two thin whitish crosslines
 
 Arta epicoenalis:
+  regions: [western-north-america]
   look: tiny triangular pinkish-tan moth with two faint pale crosslines
 
 Arta olivalis:
@@ -142,7 +172,14 @@ Arta statalis:
   look: tiny maroon triangular moth with two thin pale lines
 
 Assara terebrella:
+  regions: [europe, northern-asia]
   look: small narrow blackish moth with white crosslines and a white leading-edge patch
+
+Basacallis tarachodes:
+  regions: [eastern-north-america]
+
+Bostra obsoletalis:
+  regions: [europe, north-africa-middle-east]
 
 Cadra cautella:
   name:
@@ -164,7 +201,11 @@ Cadra cautella:
   look: small narrow dull grey-brown moth with one straight dark cross band, near stored food
 
 Cardamyla carinentalis:
+  regions: [australia]
   look: moth with black-marked grey-green forewings and orange hindwings with black borders
+
+Cardamyla didymalis:
+  regions: [australia]
 
 Clydonopteron sacculana:
   size: [15, 25]
@@ -179,45 +220,60 @@ Clydonopteron sacculana:
     de: Seine rötlichen Flügel sind am Rand eingekerbt wie angebissen. Die Raupen leben in den langen Samenkapseln der Trompetenblume.
   look: orange and purplish moth with deeply wavy wing edges and tufted legs
 
+Condylolomia participialis:
+  regions: [eastern-north-america]
+
 Dioryctria:
   size: [20, 34]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
   habitats: [conifer-woods]
 
 Dioryctria abietella:
   name:
     en: Spruce Coneworm Moth
+  regions: [europe, northern-asia]
   look: narrow mottled grey moth with white zigzag lines and a pale central spot
 
 Dioryctria amatella:
+  regions: [eastern-north-america]
   look: narrow dark brown moth with bold white zigzag bands and patches
 
 Dioryctria auranticella:
+  regions: [western-north-america]
   look: narrow bright orange moth with white crosslines and streaks
 
 Dioryctria disclusa:
+  regions: [eastern-north-america]
   look: narrow rusty-orange moth with a golden base and thin white zigzags
 
 Dioryctria reniculelloides:
+  regions: [western-north-america, eastern-north-america]
   look: narrow brownish-grey moth with sharp white zigzag lines and a white central spot
 
 Dioryctria zimmermani:
+  regions: [eastern-north-america]
   look: narrow grey moth with rusty shading, raised scales and pale zigzag lines
 
 Doloessa viridis:
+  regions: [southern-asia, australia]
   look: small bright green moth with tiny dark marks and white hindwings
 
 Elasmopalpus lignosella:
   name:
     en: Lesser Cornstalk Borer
     es: Barrenador menor del maíz
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Elegia similella:
+  regions: [europe]
   look: small narrow blackish-grey moth with one clear white crossband
+
+Ematheudes punctella:
+  regions: [europe, north-africa-middle-east]
 
 Endotricha:
   size: [15, 24]
-  regions: [europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Endotricha flammealis:
   name:
@@ -236,6 +292,7 @@ Endotricha flammealis:
   look: rosy brown moth propped on its forelegs with wingtips touching the surface
 
 Endotricha ignealis:
+  regions: [australia]
   look: small reddish-orange moth with thin pale lines, resting propped up on its legs
 
 Endotricha mesenterialis:
@@ -296,6 +353,9 @@ Ephestia kuehniella:
   look: narrow lead-grey moth with faint black zigzag lines and raised head, on a kitchen wall
   larvaLook: small pinkish white caterpillar with a brown head, in webbed flour
 
+Ephestiodes infimella:
+  regions: [eastern-north-america]
+
 Epipaschia superatalis:
   size: [17, 25]
   colours: [green, brown]
@@ -310,9 +370,11 @@ Epipaschia superatalis:
   look: olive or tan triangular moth with a reddish brown outer band
 
 Etiella behrii:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: narrow long-snouted grey-brown moth with a white edge stripe and raised orange crossband
 
 Etiella zinckenella:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: slender grey moth with a long snout, white leading edge and ochre crossband
 
 Eulogia ochrifrontella:
@@ -328,10 +390,15 @@ Eulogia ochrifrontella:
     de: Eine breite dunkle Binde quert seine schmalen Kupferflügel. Die Raupe hat man an Pekannuss, Eiche und Apfel gefunden.
   look: tiny narrow coppery moth with a broad blackish band
 
+Euzophera ostricolorella:
+  regions: [eastern-north-america]
+
 Euzophera pinguis:
+  regions: [europe]
   look: small pale brown moth with two broad blackish zigzag bands
 
 Euzophera semifuneralis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: narrow grey and reddish-brown moth with a blackish middle band
 
 Galasa nigrinodis:
@@ -364,15 +431,23 @@ Galleria mellonella:
     de: Ihre Raupen fressen sich durch Bienenwaben. Der Falter hört höhere Töne als jedes andere untersuchte Tier, höher noch als Fledermausrufe.
   look: stout grey-brown moth with roofed wings notched at the ends
 
+Homoeosoma electella:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Homoeosoma sinuella:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small narrow sandy moth with wavy dark brown crossbands
 
 Hypochalcia ahenella:
+  regions: [europe, northern-asia]
   look: long-snouted dull bronze-brown moth with faint darker crossbands
 
 Hypsopygia:
   size: [16, 30]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Hypsopygia albidalis:
+  regions: [australia]
 
 Hypsopygia binodulalis:
   size: [18, 24]
@@ -400,9 +475,11 @@ Hypsopygia costalis:
   look: rosy purple moth with golden fringes and two gold edge triangles
 
 Hypsopygia glaucinalis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: glossy grey-brown triangular moth with two thin pale lines and a coppery leading edge
 
 Hypsopygia intermedialis:
+  regions: [eastern-north-america]
   look: reddish-brown triangular moth with two pale wavy lines widening into yellow edge spots
 
 Hypsopygia olinalis:
@@ -418,14 +495,22 @@ Hypsopygia olinalis:
     de: Weinrot mit Goldfransen gleicht er einem Stückchen Theatervorhang. Er kommt nahe Eichenwäldern ans Licht, wo seine Raupe aufwächst.
   look: wine-red triangular moth with yellow edge marks and yellow fringe
 
+Hypsopygia thymetusalis:
+  regions: [western-north-america, eastern-north-america]
+
 Laetilia coccidivora:
   look: tiny narrow grey-brown moth with whitish shading and black-edged crosslines
 
 Lamoria anella:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   look: elongated grey-brown moth with faint toothed lines and two dark spots
 
 Locastra muscosalis:
+  regions: [northern-asia, southern-asia]
   look: stout brown and mossy-olive moth with toothed black lines and grey hindwings
+
+Loryma egregialis:
+  regions: [europe, north-africa-middle-east]
 
 Moodna ostrinella:
   size: [12, 17]
@@ -440,14 +525,26 @@ Moodna ostrinella:
     de: Dieser kleine dunkle Falter hat an der Flügelwurzel einen rötlichen Fleck. Seine Raupe frisst Trockenes wie alte Sumachkolben, Eicheln und verschrumpeltes Obst.
   look: tiny narrow dark moth with wine-red base and grey-black middle
 
+Moodna pallidostrinella:
+  regions: [eastern-north-america]
+
 Myelois circumvoluta:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: narrow silky white moth scattered with black dots
 
 Nephopterix angustella:
+  regions: [europe]
   look: very narrow grey and reddish moth with a black tufted crossbar
 
 Nyctegretis lineana:
+  regions: [europe, northern-asia]
   look: small brown moth with two white lines converging across each wing
+
+Omphalocera cariosa:
+  regions: [eastern-north-america]
+
+Omphalocera munroei:
+  regions: [eastern-north-america]
 
 Oncocera semirubella:
   name:
@@ -466,21 +563,35 @@ Oncocera semirubella:
   look: narrow rolled moth, pink with a yellow back and often a white edge
 
 Oneida lunulalis:
+  regions: [eastern-north-america]
   look: grey moth with a curved dark line enclosing a brown wingtip patch
+
+Orthaga seminivea:
+  regions: [australia]
+
+Orthaga thyrisalis:
+  regions: [australia]
+
+Oxybia transversella:
+  regions: [europe, north-africa-middle-east]
 
 Parachma ochracealis:
   look: small orange-ochre moth with two thin pale lines and tufted legs
 
 Pempelia palumbella:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: narrow purplish-grey moth with two rusty dark-edged crossbands
 
 Peoria approximella:
+  regions: [western-north-america, eastern-north-america]
   look: small narrow rosy-red moth with a broad cream lengthwise stripe
 
 Phycita roborella:
+  regions: [europe, north-africa-middle-east]
   look: narrow mottled grey and reddish-brown moth with pale jagged crosslines
 
 Phycitodes binaevella:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: narrow whitish-grey moth with several bold black spots
 
 Plodia interpunctella:
@@ -503,7 +614,7 @@ Plodia interpunctella:
 Pococera:
   size: [18, 27]
   colours: [grey]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Pococera asperatella:
   name:
@@ -521,9 +632,17 @@ Pococera asperatella:
   look: grey moth with a paler middle band, dark lines and raised tufts
 
 Pococera expandens:
+  regions: [eastern-north-america]
   look: grey-brown moth with a pale middle band and wavy dark crosslines
 
+Pococera maritimalis:
+  regions: [eastern-north-america]
+
+Pococera robustella:
+  regions: [eastern-north-america]
+
 Pyla fusca:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: narrow sooty grey-black moth with very faint crosslines
 
 Pyralis farinalis:
@@ -549,21 +668,45 @@ Pyralis pictalis:
   look: small triangular moth with a blackish base, pale brown middle and white lines
 
 Pyralis regalis:
+  regions: [europe, northern-asia]
   look: purplish-pink and orange triangular moth with bright white leading-edge patches
 
 Salebriaria engeli:
+  regions: [eastern-north-america]
   look: small dark grey moth with a bright white patch on its back
+
+Scenedra decoratalis:
+  regions: [australia]
 
 Sciota:
   size: [18, 28]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Sciota adelphella:
+  regions: [europe, northern-asia]
   look: narrow grey moth with a reddish-orange base and scalloped pale lines
+
+Sciota basilaris:
+  regions: [western-north-america, eastern-north-america]
+
+Sciota celtidella:
+  regions: [eastern-north-america]
+
+Sciota fumella:
+  regions: [europe, northern-asia]
 
 Sciota rhenella:
   look: narrow grey moth with a dull buff base and dark crossband
+
+Sciota rubrisparsella:
+  regions: [eastern-north-america]
+
+Sciota uvinella:
+  regions: [eastern-north-america]
+
+Sciota virgatella:
+  regions: [eastern-north-america]
 
 Spectrotrota fimbrialis:
   size: [18, 24]
@@ -576,8 +719,15 @@ Spectrotrota fimbrialis:
 Stemmatophora brunnealis:
   look: small brown triangular moth with a darker middle between two pale lines
 
+Stericta bryomima:
+  regions: [australia]
+
 Stericta carbonalis:
+  regions: [australia, new-zealand-pacific]
   look: small sooty black moth with a paler grey mottled outer band
+
+Stericta concisella:
+  regions: [australia]
 
 Synaphe punctalis:
   name:
@@ -594,7 +744,14 @@ Synaphe punctalis:
     de: Auf ungewöhnlich langen Beinen steht er in Dünen und Trockenrasen. Die Raupe lebt in einer Seidenröhre im Moos und frisst davon.
   look: narrow triangular brown moth with long legs and a long snout
 
+Tallula atrifascialis:
+  regions: [eastern-north-america]
+
+Tampa dimediatella:
+  regions: [eastern-north-america]
+
 Tirathaba rufivena:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: narrow greenish-brown moth with red veins and yellow-orange hindwings
 
 Tosale oviplagalis:
@@ -605,8 +762,15 @@ Tosale oviplagalis:
   danger: harmless
   look: small pinkish or grey moth with dark oval patch and tufted legs
 
+Varneria postremella:
+  regions: [eastern-north-america]
+
+Vitula broweri:
+  regions: [eastern-north-america]
+
 Vitula edmandsii:
   look: small narrow grey moth with angled blackish crosslines
 
 Zophodia grossulariella:
+  regions: [western-north-america, eastern-north-america, europe]
   look: long narrow grey moth with a whitish leading streak and dark toothed lines

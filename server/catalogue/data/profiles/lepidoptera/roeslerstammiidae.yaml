@@ -12,7 +12,7 @@ Roeslerstammiidae:
     de: eine kleine glänzende Motte
   size: [11, 18]
   colours: [brown, white]
-  regions: [australia]
+  regions: [europe, northern-asia, southern-asia, australia]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -21,3 +21,6 @@ Roeslerstammiidae:
     es: Estas polillitas brillantes de largas antenas viven entre árboles y arbustos. En esta familia, las orugas jóvenes suelen excavar una hoja antes de comer por fuera.
     de: Diese glänzenden kleinen Motten mit langen Fühlern leben an Bäumen und Sträuchern. In dieser Familie fressen junge Raupen meist erst im Blatt und später außen daran.
   look: tiny narrow glossy moth with very long antennae and pale wing patches
+
+Amphithera heteroleuca:
+  regions: [australia]

@@ -23,4 +23,5 @@ Schreckensteiniidae:
   look: tiny narrow bronze moth with dark streaks, resting with spiny hind legs raised
 
 Schreckensteinia festaliella:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: tiny narrow bronze moth with dark streaks and raised spiny hind legs

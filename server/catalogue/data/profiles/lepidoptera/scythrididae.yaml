@@ -12,7 +12,7 @@ Scythrididae:
     de: eine Ziermotte
   size: [9, 18]
   colours: []
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [dry-grassland, scrub]
   danger: harmless
   behaviour:
@@ -23,18 +23,23 @@ Scythrididae:
   look: tiny teardrop-shaped moth with narrow dark or pale-marked wings wrapped round its body
 
 Enolmis acanthella:
+  regions: [europe]
   look: small narrow white moth with grey-brown mottled crossbands
 
 Eretmocera impactella:
+  regions: [north-africa-middle-east, southern-asia]
   look: small narrow blackish moth with cream spots and a yellow-banded abdomen
 
 Scythris limbella:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small narrow grey-brown moth with cream blotches along its back
 
 Scythris scopolella:
+  regions: [europe]
   look: small narrow dark bronze moth with whitish spots
 
 Scythris sinensis:
+  regions: [eastern-north-america, europe, northern-asia]
   look: small black moth with a yellow abdomen and often yellow wing spots
 
 Scythris trivinctella:

@@ -29,29 +29,35 @@ Sesiidae:
   larvaLook: creamy white grub-like caterpillar with a brown head inside a stem or wood
 
 Albuna fraxini:
+  regions: [eastern-north-america]
   look: black wasp-like moth with dark forewings marked by a red bar and clear hindwings
 
 Albuna pyramidalis:
+  regions: [western-north-america, eastern-north-america]
   look: wasp-like moth with clear wings edged red-brown and a yellow-banded black body
 
 Bembecia ichneumoniformis:
+  regions: [europe, north-africa-middle-east]
   look: clear-winged wasp-like moth with six yellow belts and orange wing markings
 
 Carmenta:
   size: [13, 26]
   colours: [black, yellow]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, australia]
 
 Carmenta bassiformis:
+  regions: [eastern-north-america]
   look: slender clear-winged moth with thin yellow bands, bronze edges and pale-tipped antennae
 
 Carmenta ithacae:
   look: small dark clear-winged moth with thin pale bands on its abdomen
 
 Carmenta pyralidiformis:
+  regions: [eastern-north-america]
   look: small wasp-like moth with dark brown forewings and one broad yellow belt
 
 Chamaesphecia empiformis:
+  regions: [europe]
   look: small black clear-winged moth with yellow dusting, yellow bands and a fan tail
 
 Melittia cucurbitae:
@@ -71,23 +77,29 @@ Melittia cucurbitae:
   look: wasp-like moth with orange black-dotted abdomen, dark forewings and furry orange legs
 
 Paranthrene robiniae:
+  regions: [western-north-america]
   look: wasp-like moth with orange-brown forewings and a mostly yellow abdomen
 
 Paranthrene tabaniformis:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: black wasp-like moth with smoky brown forewings and narrow yellow belts
 
 Pennisetia hylaeiformis:
+  regions: [europe, northern-asia]
   look: stout yellow-banded wasp-like moth with narrow brown-edged clear wings and short antennae
 
 Pennisetia marginatum:
   name:
     en: Raspberry Crown Borer
     fr: Rhizophage du framboisier
+  regions: [western-north-america, eastern-north-america]
 
 Pyropteron chrysidiforme:
+  regions: [europe]
   look: black clear-winged moth with fiery orange-red forewings and a red tail tuft
 
 Pyropteron triannuliformis:
+  regions: [europe, north-africa-middle-east]
   look: slender dark clear-winged moth with three pale rings and a yellow-streaked tail tuft
 
 Sesia apiformis:
@@ -100,10 +112,13 @@ Sesia apiformis:
   danger: harmless
   look: hornet-like moth with yellow head and shoulders, banded abdomen and clear wings
 
+Sesia tibiale:
+  regions: [western-north-america, eastern-north-america]
+
 Synanthedon:
   size: [13, 32]
   colours: [black]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Synanthedon acerni:
   name:
@@ -121,42 +136,54 @@ Synanthedon acerni:
   look: slim clear-winged moth with black marks, orange head and red-orange tail tuft
 
 Synanthedon acerrubri:
+  regions: [eastern-north-america]
   look: black clear-winged moth with thin yellow bands and a red-orange tail tuft
 
 Synanthedon bibionipennis:
+  regions: [western-north-america]
   look: small black clear-winged moth with yellow bands and golden-streaked wingtips
 
 Synanthedon exitiosa:
   name:
     fr: Perceur du pêcher
+  regions: [western-north-america, eastern-north-america]
   habitats: [orchards, gardens]
   rarity: 2
   look: steel-blue wasp-like moth, males clear-winged, females dark-winged with an orange belt
 
 Synanthedon formicaeformis:
+  regions: [europe, northern-asia]
   look: black clear-winged moth with red wingtips and a red belt
 
 Synanthedon myopaeformis:
   name:
     fr: Sésie du pommier
     de: Apfelbaum-Glasflügler
+  regions: [western-north-america, europe, north-africa-middle-east]
   habitats: [orchards, gardens]
   look: slender black clear-winged moth with a single red belt
 
+Synanthedon polygoni:
+  regions: [western-north-america, central-america]
+
 Synanthedon rileyana:
+  regions: [eastern-north-america]
   look: yellow-banded wasp-like moth with dark-edged clear wings and a red-orange wing bar
 
 Synanthedon scitula:
   name:
     fr: Sésie du cornouiller
+  regions: [western-north-america, eastern-north-america]
   look: small blue-black clear-winged moth with two yellow belts and yellow legs
 
 Synanthedon tipuliformis:
   name:
     fr: Sésie du groseillier
     de: Johannisbeer-Glasflügler
+  regions: [western-north-america, eastern-north-america, south-america, europe, northern-asia, australia, new-zealand-pacific]
   habitats: [orchards, gardens]
   look: small blue-black clear-winged moth with thin yellow rings and coppery wingtips
 
 Synanthedon vespiformis:
+  regions: [europe, north-africa-middle-east]
   look: black clear-winged moth with yellow bands, yellow legs and a red wing bar

@@ -12,7 +12,7 @@ Stathmopodidae:
     de: eine Motte mit abgespreizten Beinen
   size: [9, 18]
   colours: [yellow, brown]
-  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
@@ -22,11 +22,22 @@ Stathmopodidae:
     de: Diese schlanken Motten spreizen im Sitzen ihre borstigen Hinterbeine wie Ruder ab. Ihre Raupen fressen versteckt in Früchten, Samen oder trockenen Pflanzenresten, einige jagen Schildläuse.
   look: tiny narrow yellow and brown moth holding its bristly hind legs out sideways
 
+Stathmopoda aposema:
+  regions: [new-zealand-pacific]
+
 Stathmopoda auriferella:
   look: tiny narrow moth, yellow in front and brown behind, with raised bristly hind legs
 
+Stathmopoda megathyma:
+  regions: [australia]
+
 Stathmopoda melanochra:
+  regions: [australia]
   look: tiny narrow whitish and dark bronze moth holding bristly hind legs out sideways
 
 Stathmopoda pedella:
+  regions: [eastern-north-america, europe, northern-asia]
   look: tiny narrow yellow moth with brown bands and tufted hind legs held out sideways
+
+Stathmopoda plumbiflua:
+  regions: [new-zealand-pacific]

@@ -12,7 +12,7 @@ Thyrididae:
     de: ein Fensterfleckchen
   size: [12, 35]
   colours: []
-  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
@@ -22,15 +22,21 @@ Thyrididae:
     de: Manche dieser Falter haben kleine Fenster in den Flügeln, andere sehen aus wie trockenes Laub. Einige besuchen tagsüber Blüten. Ihre Raupen leben in Blattrollen oder Stängeln.
   look: small stout moth with spread wings bearing clear window spots or a netted leaf pattern
 
+Addaea subtessellata:
+  regions: [australia]
+
 Aglaopus pyrrhata:
+  regions: [australia]
   look: small reddish-brown leaf-like moth with finely netted spread wings and yellowish patches
 
 Morova subfasciata:
+  regions: [new-zealand-pacific]
   look: small orange-brown moth with net-patterned wavy-edged wings and a darker band
 
 Thyris fenestrella:
   name:
     de: Waldreben-Fensterfleckchen
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny blackish moth with orange speckles, translucent white windows and white-ringed abdomen
 
 Thyris maculata:

@@ -26,7 +26,7 @@ Tineidae:
 Acrolophus:
   size: [12, 38]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Acrolophus arcanella:
   size: [22, 32]
@@ -42,16 +42,26 @@ Acrolophus cressoni:
 Acrolophus griseus:
   look: furry grey moth with dark mottling and woolly palps curled over its head
 
+Acrolophus heppneri:
+  regions: [eastern-north-america]
+
 Acrolophus mora:
+  regions: [eastern-north-america]
   look: dark sooty-brown moth with furry thorax and faint blackish wing patches
 
+Acrolophus mortipennella:
+  regions: [eastern-north-america]
+
 Acrolophus mycetophagus:
+  regions: [eastern-north-america]
   look: small shaggy white moth with dark brown patches and a frilly tufted head
 
 Acrolophus panamae:
+  regions: [eastern-north-america, central-america, south-america]
   look: small grey-brown moth with furry head and obscure dark angular markings
 
 Acrolophus plumifrontella:
+  regions: [eastern-north-america]
   look: stout reddish-brown moth with dark blotches and long woolly palps arched over its back
 
 Acrolophus popeanella:
@@ -67,6 +77,9 @@ Acrolophus popeanella:
     de: Das Männchen legt seine langen Pelztaster wie eine Tolle über den Kopf. Die Raupe lebt in einer Seidenröhre im Boden und frisst Kleewurzeln.
   look: furry brown moth with dark blotches and hairy palps arched over its head
 
+Acrolophus propinqua:
+  regions: [eastern-north-america]
+
 Acrolophus texanella:
   size: [18, 26]
   colours: [brown, grey]
@@ -79,12 +92,39 @@ Acrolophus walsinghami:
   look: small furry brown moth with darker triangular patches on tent-like wings
 
 Amydria effrentella:
+  regions: [western-north-america, eastern-north-america]
   look: small narrow tan moth with dark brown speckles and a tufted head
 
+Diachorisia velatella:
+  regions: [eastern-north-america]
+
+Dyotopasta yumaella:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Edosa fraudulens:
+  regions: [australia]
+
+Edosa xystidophora:
+  regions: [australia]
+
+Erechthias capnitis:
+  regions: [new-zealand-pacific]
+
 Euplocamus anthracinalis:
+  regions: [europe]
   look: black moth with bold white spots, orange head and feathery antennae
 
+Homostinea curviliniella:
+  regions: [eastern-north-america]
+
+Hybroma servulella:
+  regions: [eastern-north-america]
+
+Moerarchis australasiella:
+  regions: [australia]
+
 Moerarchis inconcisella:
+  regions: [australia]
   look: small narrow white moth with dark brown bands and a yellowish tufted head
 
 Monopis:
@@ -92,19 +132,26 @@ Monopis:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Monopis crocicapitella:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
   look: tiny speckled dark brown moth with cream back stripe, yellow head and pale wing spot
 
 Monopis dorsistrigella:
+  regions: [eastern-north-america]
   look: tiny blackish moth with white head, white back stripe and white side patch
 
 Monopis ethelella:
+  regions: [australia, new-zealand-pacific]
   look: tiny dark brown moth with a broad cream stripe down its back
 
 Monopis icterogastra:
+  regions: [australia]
   look: tiny purplish-black moth with a wavy-edged yellow stripe along its back
 
 Monopis longella:
   look: tiny dark brown moth with white head and thorax and a large white side patch
+
+Monopis meliorella:
+  regions: [australia]
 
 Monopis monachella:
   look: tiny blackish moth with a white hood and a big white patch on each wing
@@ -113,15 +160,18 @@ Monopis obviella:
   look: tiny purple-black moth with yellow head and a bright yellow back stripe
 
 Monopis spilotella:
+  regions: [western-north-america, eastern-north-america]
   look: tiny dark speckled moth with a yellowish head and pale translucent wing spot
 
 Oinophila v-flava:
   look: minute slender bronze-brown moth with a pale yellow chevron on each wing
 
 Opogona comptella:
+  regions: [australia, new-zealand-pacific]
   look: tiny narrow moth with dark head, bright yellow middle and dark brown rear
 
 Opogona omoscopa:
+  regions: [western-north-america, europe, sub-saharan-africa, australia, new-zealand-pacific]
   look: small slender dark brown moth with flat head and pale marks along its back
 
 Opogona stereodyta:
@@ -145,6 +195,7 @@ Phereoeca uterella:
   larvaLook: flat grey spindle-shaped case covered in dust, on an indoor wall
 
 Philonome clemensella:
+  regions: [eastern-north-america]
   look: minute orange moth with white streaks and small dark scale tufts
 
 Tinea:
@@ -152,9 +203,11 @@ Tinea:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Tinea apicimaculella:
+  regions: [eastern-north-america]
   look: tiny brownish moth with yellow head, dark streaks and dotted wingtips
 
 Tinea occidentella:
+  regions: [western-north-america]
   look: small narrow grey moth with dark speckled streaks and a tufted head
 
 Tinea pellionella:
@@ -176,9 +229,11 @@ Tinea pellionella:
   look: tiny shiny grey-buff moth with three faint dark dots
 
 Tinea semifulvella:
+  regions: [europe]
   look: small whitish moth shading to rusty orange at the rear, with an orange head
 
 Tinea trinotella:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small pale grey-buff moth with three black dots and a yellow tufted head
 
 Tineola bisselliella:
@@ -200,4 +255,5 @@ Tineola bisselliella:
   look: tiny plain shiny golden moth with a rusty tuft on its head
 
 Xylesthia pruniramiella:
+  regions: [eastern-north-america]
   look: tiny mottled brown moth with raised scale tufts and a fluffy whitish head

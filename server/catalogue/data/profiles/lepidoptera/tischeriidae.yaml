@@ -12,7 +12,7 @@ Tischeriidae:
     de: eine Schopfstirnmotte
   size: [6, 11]
   colours: [yellow, brown]
-  regions: [eastern-north-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   habitats: [oak-woods, hedges]
   danger: harmless
   behaviour:
@@ -23,7 +23,9 @@ Tischeriidae:
   look: minute plain ochre or bronze moth resting with its front end raised
 
 Coptotriche aenea:
+  regions: [eastern-north-america]
   look: minute glossy bronze-brown moth resting with its head end raised
 
 Tischeria ekebladella:
+  regions: [europe, north-africa-middle-east]
   look: minute ochre-yellow moth with darker wingtips, resting with its front raised

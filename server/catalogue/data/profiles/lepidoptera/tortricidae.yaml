@@ -25,24 +25,44 @@ Tortricidae:
 
 Acleris:
   size: [11, 25]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Acleris albicomana:
+  regions: [eastern-north-america]
   look: small lemon-yellow moth with rusty orange speckling and silvery cross lines
 
 Acleris bergmanniana:
   look: small yellow moth netted with orange, with silver lines and a rusty border
 
+Acleris braunana:
+  regions: [western-north-america, eastern-north-america]
+
+Acleris celiana:
+  regions: [western-north-america, eastern-north-america]
+
+Acleris cervinana:
+  regions: [western-north-america, eastern-north-america]
+
+Acleris chalybeana:
+  regions: [eastern-north-america]
+
 Acleris cristana:
+  regions: [europe, northern-asia]
   look: small dark brown moth with a large raised scale tuft on each wing
 
 Acleris curvalana:
+  regions: [western-north-america, eastern-north-america]
   look: small yellow moth heavily clouded with rusty orange around a curved yellow patch
 
 Acleris effractana:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small grey-brown moth with a deep scooped notch in each wing's leading edge
 
+Acleris flavivittana:
+  regions: [eastern-north-america]
+
 Acleris forbesana:
+  regions: [western-north-america, eastern-north-america]
   look: small grey-brown moth with a dark reddish triangle on each wing edge
 
 Acleris forsskaleana:
@@ -59,120 +79,185 @@ Acleris forsskaleana:
   look: yellow moth finely netted with brown, often with a dark back smudge
 
 Acleris hastiana:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small dark brown square-shouldered moth, often with pale streaks or reddish bands
 
 Acleris holmiana:
+  regions: [western-north-america, europe, north-africa-middle-east]
   look: small bright reddish-orange moth with a white triangle on each wing edge
 
 Acleris laterana:
+  regions: [europe, northern-asia]
   look: small grey square-shouldered moth with a large red-brown patch on each wing edge
 
 Acleris logiana:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small chalky white moth with sparse black specks and a broken dark triangle
 
 Acleris maccana:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small grey moth with oblique reddish-brown bands across its wings
 
+Acleris maculidorsana:
+  regions: [eastern-north-america]
+
 Acleris nigrolinea:
+  regions: [western-north-america, eastern-north-america]
   look: small ash-grey moth with thin black lengthwise streaks on flat wings
 
 Acleris nivisellana:
+  regions: [western-north-america, eastern-north-america]
   look: small white moth with blackish side patches and a mottled rusty grey rear
 
+Acleris placidana:
+  regions: [western-north-america, eastern-north-america]
+
 Acleris rhombana:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   look: small ochre or rusty moth with dark netted pattern and pointed wingtips
 
+Acleris robinsoniana:
+  regions: [western-north-america, eastern-north-america]
+
 Acleris semipurpurana:
+  regions: [eastern-north-america]
   look: small pale yellow moth with a large purplish-brown patch across its back
 
 Acleris sparsana:
+  regions: [europe, north-africa-middle-east]
   look: small flat pale grey moth with a faint rusty patch on each wing edge
 
 Acleris subnivana:
+  regions: [eastern-north-america]
   look: small white or tan moth with a dark triangle on slightly indented wing edges
 
 Acleris variana:
   name:
     en: Eastern Blackheaded Budworm Moth
     fr: Tordeuse à tête noire de l'épinette
+  regions: [western-north-america, eastern-north-america]
   habitats: [conifer-woods]
   look: small grey moth variably banded or streaked with black, white and orange
 
 Acleris variegana:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small moth with white front half, dark back spot and blue-brown marbled rear
 
+Acroceuthes metaxanthana:
+  regions: [australia]
+
 Adoxophyes negundana:
+  regions: [western-north-america, eastern-north-america]
   look: small pale yellow bell-shaped moth with narrow oblique golden-brown bands
 
 Adoxophyes orana:
+  regions: [europe, northern-asia]
   look: small tan bell-shaped moth with fine netting and forked dark brown bands
+
+Adoxophyes privatana:
+  regions: [southern-asia]
 
 Aethes:
   size: [9, 20]
-  regions: [western-north-america, eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
 
 Aethes argentilimitana:
+  regions: [eastern-north-america]
   look: tiny white moth with tan-brown oblique bands and silvery edging
 
 Aethes biscana:
+  regions: [eastern-north-america]
   look: tiny straw-coloured moth with an oblique brown band and brown patches
 
 Aethes hartmanniana:
   look: small ochre-brown moth with pearly white spotted bands on tent-like wings
 
 Aethes smeathmanniana:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small narrow pale yellow moth with two broken oblique rusty bars
 
 Aethes tesserana:
+  regions: [europe, north-africa-middle-east]
   look: small moth chequered with yellow patches and silver-edged reddish-orange bands
 
 Agapeta hamana:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small pale yellow moth with a rusty brown hooked streak on each wing
 
 Agapeta zoegana:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   look: small bright yellow moth with a brown dot and brown ring at the wingtip
 
 Aleimma loeflingiana:
+  regions: [europe, north-africa-middle-east]
   habitats: [oak-woods]
   look: small creamy buff moth with fine brown netting and dark marks along the edge
 
+Amorbia cuneanum:
+  regions: [western-north-america, central-america]
+
 Amorbia humerosana:
+  regions: [eastern-north-america]
   look: pale grey bell-shaped moth with black speckles and rusty shading along its back
 
 Ancylis:
   size: [10, 20]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
 
 Ancylis achatana:
+  regions: [europe, north-africa-middle-east]
   look: small marbled red-brown moth with silvery grey bands and slightly hooked wingtips
 
 Ancylis badiana:
+  regions: [europe, northern-asia]
   look: tiny cream and rusty moth with a dark brown saddle and hooked wingtips
 
+Ancylis burgessiana:
+  regions: [eastern-north-america]
+
 Ancylis comptana:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: tiny reddish-brown moth with grey-white streaks, dark saddle and hooked wingtips
 
 Ancylis divisana:
+  regions: [eastern-north-america]
   look: tiny cream and orange-brown moth with a dark oblique band and hooked wingtips
 
 Ancylis laetana:
+  regions: [europe, northern-asia]
   look: small white moth with black and grey patches and rusty hooked wingtips
 
 Ancylis mitterbacheriana:
+  regions: [europe]
   look: tiny orange-brown moth with a pale-edged chestnut saddle and hooked wingtips
 
+Ancylis nubeculana:
+  regions: [western-north-america, eastern-north-america]
+
 Ancylis platanana:
+  regions: [eastern-north-america]
   look: tiny pale orange and cream moth with fine streaks and hooked wingtips
 
+Anisogona simana:
+  regions: [australia]
+
+Anisogona similana:
+  regions: [australia]
+
 Apotomis betuletana:
+  regions: [europe, northern-asia]
   look: small bird-dropping moth, dark grey-brown with a clean white rear third
+
+Apotomis removana:
+  regions: [western-north-america, eastern-north-america]
 
 Archips:
   size: [15, 28]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Archips alberta:
+  regions: [western-north-america, eastern-north-america]
   look: small grey bell-shaped moth with dark brown bands and fine netting
 
 Archips argyrospila:
@@ -194,18 +279,32 @@ Archips cerasivorana:
   name:
     en: Uglynest Caterpillar Moth
     fr: Tordeuse du cerisier
+  regions: [western-north-america, eastern-north-america]
   look: small bright orange bell-shaped moth with rusty speckles and purplish-brown spots
 
+Archips crataegana:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Archips dissitana:
+  regions: [eastern-north-america]
+
+Archips georgiana:
+  regions: [eastern-north-america]
+
 Archips grisea:
+  regions: [eastern-north-america]
   look: small grey bell-shaped moth with bold blackish patches along the wing edges
 
 Archips oporana:
+  regions: [europe, northern-asia]
   look: purplish-brown bell-shaped moth with rich chestnut bands edged in silver
 
 Archips packardiana:
+  regions: [western-north-america, eastern-north-america]
   look: small grey and white moth with dark mottled bands and netting
 
 Archips podana:
+  regions: [western-north-america, europe, north-africa-middle-east]
   look: chestnut bell-shaped moth with velvety purplish shading and flared pointed wingtips
 
 Archips purpurana:
@@ -222,43 +321,58 @@ Archips purpurana:
   look: bell-shaped tan or purplish moth with wavy edges and fine netting
 
 Archips rileyana:
+  regions: [eastern-north-america]
   look: small orange-tan bell-shaped moth with a few small brown spots
 
 Archips rosana:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small dull brown bell-shaped moth with fine netting and a darker oblique band
 
 Archips semiferanus:
+  regions: [eastern-north-america]
   look: small creamy tan bell-shaped moth with oblique rusty and grey-brown bands
 
+Archips strianus:
+  regions: [western-north-america, eastern-north-america]
+
 Archips xylosteana:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: golden-buff bell-shaped moth with bold pale-edged red-brown patches
 
 Argyrotaenia:
   size: [12, 25]
-  regions: [western-north-america, eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
 
 Argyrotaenia alisellana:
+  regions: [eastern-north-america]
   look: small creamy white moth with brown triangular spots along the wing edges
 
 Argyrotaenia franciscana:
+  regions: [western-north-america]
   look: small tan or grey bell-shaped moth with a dark brown chevron band
 
 Argyrotaenia juglandana:
+  regions: [eastern-north-america]
   look: small brown bell-shaped moth with two thin dark oblique parallel lines
 
 Argyrotaenia kimballi:
+  regions: [eastern-north-america]
   look: small cream and tan moth with a reddish-brown oblique band and dark edge patch
 
 Argyrotaenia ljungiana:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small silvery grey moth with broad mottled reddish-brown bands
 
 Argyrotaenia mariana:
+  regions: [eastern-north-america]
   look: small pale grey moth with a dark triangular patch on each wing edge
 
 Argyrotaenia pinatubana:
+  regions: [eastern-north-america]
   look: small orange-brown moth with two pale oblique bands across its wings
 
 Argyrotaenia quadrifasciana:
+  regions: [eastern-north-america]
   look: small yellow moth netted with orange and crossed by two thin brown lines
 
 Argyrotaenia quercifoliana:
@@ -290,12 +404,14 @@ Argyrotaenia velutinana:
   look: small tan moth with a slanted red-brown band and pale outer patch
 
 Arotrophora arcuatalis:
+  regions: [australia]
   look: small rusty orange and grey moth with a long snout and curved dark mark
 
 Bactra furfurana:
   look: small narrow straw-brown moth with darker chevron bands and tiny edge ticks
 
 Bactra verutana:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small narrow pale tan moth with fine streaks and dark central flecks
 
 Cacoecimorpha pronubana:
@@ -303,30 +419,55 @@ Cacoecimorpha pronubana:
     en: Carnation Tortrix
     fr: Tordeuse de l'œillet
     de: Mittelmeer-Nelkenwickler
+  regions: [western-north-america, europe, north-africa-middle-east]
   rarity: 2
   look: small brown bell-shaped moth with a dark oblique band and bright orange hindwings
 
+Capua dura:
+  regions: [australia]
+
+Capua intractana:
+  regions: [australia, new-zealand-pacific]
+
+Capua semiferana:
+  regions: [new-zealand-pacific]
+
 Capua vulgana:
+  regions: [europe, northern-asia]
   look: small pale buff moth with soft brown patches and rounded wings
 
+Catamacta gavisana:
+  regions: [new-zealand-pacific]
+
 Catastega aceriella:
+  regions: [eastern-north-america]
   look: small narrow pale grey moth mottled with dark grey flecks
 
 Celypha:
   size: [12, 22]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Celypha cespitana:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small moth with reddish or olive-brown bands alternating with silvery cream
 
 Celypha rivulana:
+  regions: [europe, northern-asia]
   look: small orange-brown moth with sharply defined silvery cream cross bands
 
 Celypha rufana:
+  regions: [europe, northern-asia]
   look: small reddish-brown moth with a fine darker netted pattern
 
 Celypha striana:
+  regions: [europe, northern-asia]
   look: small pale buff moth with a chestnut central band and brown wingtips
+
+Cenopis diluticostana:
+  regions: [eastern-north-america]
+
+Cenopis niveana:
+  regions: [eastern-north-america]
 
 Cenopis pettitana:
   size: [17, 28]
@@ -354,17 +495,22 @@ Cenopis reticulatana:
     de: Ein oranges Netzmuster bedeckt seine gelben Flügel. Die Raupe verspinnt Blätter vieler Gehölze, darunter Eiche, Kirsche und Heidelbeere.
   look: yellow moth netted with orange and crossed by reddish bands
 
+Chimoptesis pennsylvaniana:
+  regions: [eastern-north-america]
+
 Choristoneura:
   size: [16, 34]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Choristoneura conflictana:
   name:
     fr: Tordeuse du tremble
+  regions: [western-north-america, eastern-north-america]
   look: dull pale grey bell-shaped moth with faint darker grey bands
 
 Choristoneura fractivittana:
+  regions: [eastern-north-america]
   look: tan bell-shaped moth with a broken dark brown diagonal band
 
 Choristoneura fumiferana:
@@ -385,15 +531,18 @@ Choristoneura fumiferana:
   look: mottled grey or rusty bell-shaped moth with darker blotches
 
 Choristoneura hebenstreitella:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: broad pale brown bell-shaped moth with a darker base and oblique band
 
 Choristoneura parallela:
+  regions: [eastern-north-america]
   look: orange-tan bell-shaped moth with parallel darker brown diagonal bands
 
 Choristoneura pinus:
   name:
     en: Jack Pine Budworm Moth
     fr: Tordeuse du pin gris
+  regions: [western-north-america, eastern-north-america]
   habitats: [conifer-woods]
   look: small rusty orange moth mottled with silvery white patches
 
@@ -414,15 +563,21 @@ Choristoneura rosaceana:
 
 Clepsis:
   size: [10, 24]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Clepsis clemensiana:
+  regions: [western-north-america, eastern-north-america]
   look: small plain straw-yellow moth with faint veins and whitish hindwings
 
 Clepsis consimilana:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   look: small ochre-brown moth with a faint reddish oblique band or paired dots
 
+Clepsis divulsana:
+  regions: [australia]
+
 Clepsis dumicolana:
+  regions: [europe]
   look: small tan moth with broad dark chocolate and leaden bands outlined in cream
 
 Clepsis melaleucana:
@@ -439,6 +594,7 @@ Clepsis melaleucana:
   look: cream bell-shaped moth with large dark brown patches
 
 Clepsis pallidana:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small straw-yellow moth with narrow oblique reddish-brown bands
 
 Clepsis peritana:
@@ -468,9 +624,11 @@ Clepsis persicana:
   look: orange moth with darker outer half and a white edge triangle
 
 Clepsis rurinana:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small pale buff bell-shaped moth with a brown diagonal band and edge spot
 
 Clepsis senecionana:
+  regions: [europe, northern-asia]
   look: small plain greyish-ochre moth with pointed wings and faint rusty speckling
 
 Clepsis spectrana:
@@ -484,7 +642,11 @@ Clepsis virescana:
   danger: harmless
   look: pale olive-tan moth with a slanted band and dark edge spot
 
+Cnephasia jactatana:
+  regions: [new-zealand-pacific]
+
 Cnephasia stephensiana:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small grey moth with irregular darker grey bands and black speckles
 
 Coelostathma discopunctana:
@@ -500,6 +662,9 @@ Coelostathma discopunctana:
     de: In Ruhe erinnert sein Umriss an das Zeichen von Batman. Die Raupe hat man an Klee gefunden.
   look: small flat tan moth with brown lines and a black dot, bat-shaped
 
+Corticivora parva:
+  regions: [eastern-north-america]
+
 Crocidosema plebejana:
   size: [12, 16]
   colours: [brown, white]
@@ -513,20 +678,33 @@ Crocidosema plebejana:
     de: Die Raupe frisst Samen und Triebspitzen von Malven, Stockrosen und Baumwolle. Der kleine Falter hat warme Gegenden in aller Welt erreicht, selbst entlegene Inseln.
   look: small brown moth with a pale back patch and whitish wingtip mark
 
+Cryptaspasma querula:
+  regions: [new-zealand-pacific]
+
+Cryptaspasma sordida:
+  regions: [australia]
+
 Cryptophlebia ombrodelta:
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
   look: small stout reddish-brown moth with a dark triangular spot near each wing corner
 
 Cydia:
   size: [11, 22]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Cydia albimaculana:
+  regions: [eastern-north-america]
+
 Cydia amplana:
+  regions: [europe, north-africa-middle-east]
   look: small orange-brown moth with a pale saddle bordered by dark brown
 
 Cydia caryana:
+  regions: [eastern-north-america]
   look: tiny smoky black moth with short pale ticks along the wing edges
 
 Cydia fagiglandana:
+  regions: [europe, north-africa-middle-east]
   look: small dark grey-brown moth with fine pale herringbone lines
 
 Cydia latiferreana:
@@ -560,39 +738,52 @@ Cydia pomonella:
   larvaLook: pinkish white caterpillar with a brown head inside an apple
 
 Cydia splendana:
+  regions: [europe, north-africa-middle-east]
   look: small pale grey moth with a dark-bordered eye patch near each wingtip
 
 Cydia succedana:
   look: small greyish-white moth with grey-brown bands and silvery wingtip marks
 
 Cydia toreuta:
+  regions: [eastern-north-america]
   look: small grey-brown moth with black-edged metallic silver cross bands
 
 Decodes basiplagana:
+  regions: [eastern-north-america]
   look: small pale grey moth with fine speckling and a dark patch near the base
 
 Dichelia histrionana:
+  regions: [europe]
   look: small grey moth mottled with black, rusty and white patches
 
 Dichrorampha acuminatana:
+  regions: [eastern-north-america, europe, north-africa-middle-east]
   look: small purplish-brown moth with pointed wings and a faint pale saddle
 
 Dichrorampha petiverella:
   look: tiny dark brown moth with a curved yellow crescent across its back
 
 Ditula angustiorana:
+  regions: [western-north-america, europe, north-africa-middle-east]
   look: small ochre-brown moth with a reddish oblique bar and dark wingtip marks
 
 Dudua aprobola:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: small mottled grey-brown moth with tufted thorax and dark wingtip patch
 
 Eana argentana:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: plain shining silvery white moth with long pointed wings
 
 Ecdytolopha insiticiana:
+  regions: [western-north-america, eastern-north-america]
   look: small moth with dark brown front half and pale pinkish-grey rear
 
+Ecdytolopha mana:
+  regions: [eastern-north-america]
+
 Enarmonia formosana:
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
   look: small dark moth intricately marbled with orange and silver, with white edge ticks
 
 Endothenia hebesana:
@@ -612,10 +803,18 @@ Endothenia quadrimaculana:
   look: small pale brown moth with mottled darker bands and a dark central mark
 
 Epagoge grotiana:
+  regions: [europe, north-africa-middle-east]
   look: small ochre-yellow moth with rusty netting and oblique red-brown bands
 
+Epalxiphora axenana:
+  regions: [new-zealand-pacific]
+
 Epiblema foenella:
+  regions: [europe, northern-asia]
   look: small dark brown moth with a bold white hook-shaped mark on its back
+
+Epiblema glenni:
+  regions: [eastern-north-america]
 
 Epiblema otiosana:
   size: [12, 20]
@@ -658,32 +857,52 @@ Epiblema strenuana:
 
 Epinotia:
   size: [10, 22]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Epinotia bilunana:
+  regions: [europe]
   look: small creamy white moth with black crescent marks on its back
 
+Epinotia cinereana:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Epinotia lindana:
+  regions: [western-north-america, eastern-north-america]
   look: small moth with dark brown sides and a wavy pale grey back stripe
 
+Epinotia medioviridana:
+  regions: [western-north-america, eastern-north-america]
+
 Epinotia nisella:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small mottled grey moth, often with a rusty or black patch on its back
 
 Epinotia radicana:
   name:
     en: Red-striped Needleworm Moth
+  regions: [western-north-america, eastern-north-america]
   look: small grey moth with rusty red bands and a reddish wing base
 
 Epinotia ramella:
+  regions: [europe, northern-asia]
   look: small whitish-grey moth with bold black triangular marks on its back
 
 Epinotia tedella:
+  regions: [europe]
   look: tiny dark brown moth crossed by irregular silvery white bands
 
 Epinotia tenerana:
+  regions: [europe, northern-asia]
   look: small orange-brown moth with a pale saddle and silvery streaks
 
+Epinotia thapsiana:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Epinotia transmissana:
+  regions: [western-north-america, eastern-north-america]
+
 Epinotia trigonella:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small dark brown moth with two large white patches along its back
 
 Epiphyas postvittana:
@@ -705,8 +924,15 @@ Epiphyas postvittana:
     male: small bell-shaped moth with a pale tan front and dark red-brown rear half
     female: small plain pale tan bell-shaped moth with faint speckles and a dark central dot
 
+Episimus argutana:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Episimus tyrius:
+  regions: [eastern-north-america]
   look: small moth with maroon sides and a pale silvery streaked back
+
+Epitymbia alaudana:
+  regions: [australia]
 
 Eucopina tocullionana:
   size: [13, 19]
@@ -723,16 +949,22 @@ Eucopina tocullionana:
 
 Eucosma:
   size: [10, 23]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Eucosma campoliliana:
+  regions: [europe, northern-asia]
   look: small white moth with black blotches and rusty wingtips
 
 Eucosma cana:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small grey-brown moth with pale lengthwise streaks and a silvery wingtip patch
 
 Eucosma conterminana:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small olive-brown moth with a large pale cream triangular saddle
+
+Eucosma ochroterminana:
+  regions: [eastern-north-america]
 
 Eucosma parmatana:
   size: [10, 15]
@@ -747,13 +979,21 @@ Eucosma parmatana:
     de: Dieser kleine braune Falter trägt einen weißen Fleck auf dem Rücken. Seine Raupe frisst in den Blütenköpfen wilder Astern.
   look: small dark brown moth with whitish back and wingtip patches
 
+Eucosma raracana:
+  regions: [eastern-north-america]
+
+Eucosma tomonana:
+  regions: [eastern-north-america]
+
 Eugnosta bimaculana:
   look: small pinkish-tan moth with two dark brown spots on each wing
 
 Eugnosta sartana:
+  regions: [eastern-north-america]
   look: small pale tan moth with a large dark brown saddle and wingtip spot
 
 Eulia ministrana:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small glossy golden-ochre moth with rich chestnut shading and wingtips
 
 Eumarozia malachitana:
@@ -770,19 +1010,23 @@ Eumarozia malachitana:
   look: small pinkish brown moth with a large white-edged olive patch
 
 Eupoecilia angustana:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny cream and ochre moth with a dark central band and dark tips
 
 Evora hemidesma:
+  regions: [western-north-america, eastern-north-america]
   look: small dark reddish-brown moth with a broad darker central band
 
 Grapholita:
   size: [8, 15]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Grapholita compositella:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny blackish moth with a patch of fine white lines across its back
 
 Grapholita delineana:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: tiny dark brown moth with four curved pale lines across its back
 
 Grapholita funebrana:
@@ -805,12 +1049,17 @@ Grapholita funebrana:
   look: tiny dull dark grey-brown moth with an ash-grey patch near the wing tip
   larvaLook: small pink caterpillar with a dark head inside a plum
 
+Grapholita interstinctana:
+  regions: [eastern-north-america]
+
 Grapholita packardi:
   name:
     en: Cherry Fruitworm Moth
+  regions: [western-north-america, eastern-north-america]
   look: tiny dark grey-brown moth with faint silvery wavy bands
 
 Gretchena bolliana:
+  regions: [eastern-north-america]
   look: small narrow grey moth with fine mottling and jagged black streaks
 
 Gymnandrosoma punctidiscanum:
@@ -822,26 +1071,47 @@ Gymnandrosoma punctidiscanum:
   look: dark mottled moth with a tiny white dot and pale wing ends
 
 Gypsonoma dealbana:
+  regions: [europe, northern-asia]
   look: small grey-brown moth with dark base, broad white band and pale face
+
+Gypsonoma fasciolana:
+  regions: [western-north-america, eastern-north-america]
+
+Gypsonoma salicicolana:
+  regions: [western-north-america, eastern-north-america]
+
+Harmologa amplexana:
+  regions: [new-zealand-pacific]
 
 Hedya:
   size: [12, 24]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+
+Hedya chionosema:
+  regions: [eastern-north-america]
 
 Hedya nubiferana:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   rarity: 2
   look: small bird-dropping moth marbled brown and blue-grey with a clouded white rear
 
 Hedya ochroleucana:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small bird-dropping moth, blackish-brown with a creamy pinkish rear third
 
 Hedya pruniana:
+  regions: [europe, north-africa-middle-east]
   look: small bird-dropping moth marbled blue-black, with white rear and dark tips
 
 Hedya salicella:
+  regions: [europe, northern-asia]
   look: small moth with white head and back and marbled grey-brown rear
 
+Hedya separatana:
+  regions: [western-north-america, eastern-north-america]
+
 Homona magnanima:
+  regions: [northern-asia, southern-asia]
   look: tan bell-shaped moth with darker brown oblique markings and flared wingtips
 
 Isotenes miserana:
@@ -857,7 +1127,11 @@ Isotenes miserana:
     de: Die Raupe dieses grau gesprenkelten Australiers nagt Orangen dicht unter der Schale an. Sie frisst auch an Avocado, Macadamia und vielen anderen Pflanzen.
   look: bell-shaped pale grey moth speckled and banded with brown
 
+Larisa subsolana:
+  regions: [eastern-north-america]
+
 Lathronympha strigana:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small reddish-orange moth with fine silvery streaks along the wing edges
 
 Lobesia botrana:
@@ -879,28 +1153,35 @@ Lobesia botrana:
   look: tiny moth marbled with tan, blue-grey and dark brown
 
 Loboschiza koenigiana:
+  regions: [southern-asia, australia]
   look: tiny moth with orange-patterned cream front and dark brown rear
 
 Lozotaenia forsterana:
+  regions: [europe, northern-asia]
   look: broad grey-brown bell-shaped moth with fine netting and dark brown edge blotches
 
 Lozotaeniodes formosana:
+  regions: [europe]
   look: small moth marbled with brick-red and rounded creamy orange patches
 
 Notocelia:
   size: [14, 22]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Notocelia culminana:
+  regions: [western-north-america, eastern-north-america]
   look: small bird-dropping moth with dark base, whitish middle and grey-brown tips
 
 Notocelia cynosbatella:
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
   look: small bird-dropping moth with dark front, white rear and orange-yellow palps
 
 Notocelia rosaecolana:
+  regions: [eastern-north-america, europe, northern-asia]
   look: small bird-dropping moth with brown base, white middle and rusty tips
 
 Notocelia uddmanniana:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small grey-brown moth with a bold chocolate-red patch on its back
 
 Olethreutes:
@@ -908,55 +1189,88 @@ Olethreutes:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Olethreutes arcuella:
+  regions: [europe, northern-asia]
   look: small bright orange moth with metallic blue-silver streaks and a black spotted patch
 
 Olethreutes astrologana:
+  regions: [eastern-north-america]
   look: small ochre-brown moth sprinkled with black and metallic silver spots
 
+Olethreutes bipartitana:
+  regions: [western-north-america, eastern-north-america]
+
+Olethreutes connectum:
+  regions: [eastern-north-america]
+
+Olethreutes exoletum:
+  regions: [eastern-north-america]
+
 Olethreutes fasciatana:
+  regions: [eastern-north-america]
   look: small dark brown moth with two creamy white cross bands
 
 Olethreutes ferriferana:
+  regions: [eastern-north-america]
   look: small pale grey moth with rich rusty brown base and side patches
 
 Olethreutes furfuranum:
+  regions: [eastern-north-america]
   look: small moth with reddish-brown bands separated by silvery pinkish lines
 
+Olethreutes inornatana:
+  regions: [eastern-north-america]
+
+Olethreutes malana:
+  regions: [eastern-north-america]
+
+Olethreutes nigranum:
+  regions: [eastern-north-america]
+
 Orthotaenia undulana:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small olive-brown marbled moth with a broad creamy cross band
 
 Pammene aurana:
+  regions: [europe]
   look: tiny chocolate-brown moth with two large orange-yellow spots on its back
 
 Pammene fasciana:
+  regions: [europe, north-africa-middle-east]
   look: small grey moth with a curved white saddle and black-dotted ochre tips
 
 Pammene regiana:
+  regions: [europe, north-africa-middle-east]
   look: small blackish-brown moth with one large yellow blotch on its back
 
 Pandemis:
   size: [16, 26]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Pandemis canadana:
+  regions: [western-north-america, eastern-north-america]
   look: small brown bell-shaped moth with darker oblique bands thinly edged pale
 
 Pandemis cerasana:
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
   rarity: 2
   look: ochre-yellow bell-shaped moth with a brown base and oblique brown band
 
 Pandemis corylana:
+  regions: [europe, northern-asia]
   look: yellow bell-shaped moth chequered with reddish-brown netting and oblique lines
 
 Pandemis dumetana:
+  regions: [europe, northern-asia]
   look: pale brown bell-shaped moth with fine netting and a dark oblique band
 
 Pandemis heparana:
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
   rarity: 2
   look: reddish-brown bell-shaped moth with a darker angled band and prominent snout
 
 Pandemis lamprosana:
+  regions: [eastern-north-america]
   look: pale tan bell-shaped moth with pale-edged brown oblique bands
 
 Pandemis limitata:
@@ -975,6 +1289,7 @@ Pandemis limitata:
   look: bell-shaped brown moth with darker slanted bands outlined by pale lines
 
 Paralobesia viteana:
+  regions: [eastern-north-america]
   look: tiny moth with blue-grey front and brown blotches on a cream rear
 
 Paramesia gnomana:
@@ -982,10 +1297,41 @@ Paramesia gnomana:
 
 Pelochrista:
   size: [12, 24]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Pelochrista cataclystiana:
   regions: [western-north-america, eastern-north-america]
 
+Pelochrista derelicta:
+  regions: [western-north-america, eastern-north-america]
+
+Pelochrista dorsisignatana:
+  regions: [western-north-america, eastern-north-america]
+
+Pelochrista matutina:
+  regions: [western-north-america, eastern-north-america]
+
+Pelochrista robinsonana:
+  regions: [eastern-north-america]
+
 Pelochrista scintillana:
+  regions: [western-north-america, eastern-north-america]
   look: small golden-brown moth with a sparkling black and silver patch near each wingtip
+
+Pelochrista similiana:
+  regions: [eastern-north-america]
+
+Phaecasiophora confixana:
+  regions: [eastern-north-america]
+
+Phaecasiophora niveiguttana:
+  regions: [eastern-north-america]
+
+Phtheochroa vitellinana:
+  regions: [eastern-north-america]
+
+Planotortrix notophaea:
+  regions: [new-zealand-pacific]
 
 Platynota exasperatana:
   size: [12, 18]
@@ -1035,9 +1381,11 @@ Platynota rostrana:
   look: long-snouted tan moth with slanted ridges of raised brown scales
 
 Platynota semiustana:
+  regions: [eastern-north-america]
   look: small moth with a long snout, blackish front and paler brown wingtips
 
 Platynota stultana:
+  regions: [western-north-america, eastern-north-america, central-america, europe, new-zealand-pacific]
   look: small bell-shaped moth with long snout, dark brown front and golden rear
 
 Proteoteras:
@@ -1045,24 +1393,43 @@ Proteoteras:
   regions: [western-north-america, eastern-north-america]
 
 Proteoteras aesculana:
+  regions: [western-north-america, eastern-north-america]
   look: small olive-green mottled moth with black streaks and raised scale tufts
 
 Proteoteras moffatiana:
+  regions: [eastern-north-america]
   look: small bright moss-green moth with black markings and raised tufts
 
 Proteoteras naracana:
+  regions: [eastern-north-america]
   look: small pale greenish-grey tufted moth with a curved black wing mark
 
 Pseudargyrotoza conwagana:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny orange-brown moth with silver specks and a yellow spot on its back
 
+Pseudexentera costomaculana:
+  regions: [eastern-north-america]
+
+Pseudexentera virginiana:
+  regions: [eastern-north-america]
+
+Pseudogalleria inimicella:
+  regions: [eastern-north-america]
+
 Pseudosciaphila duplex:
+  regions: [western-north-america, eastern-north-america]
   look: small grey and white mottled moth with dark base and central band
 
 Ptycholoma lecheana:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small dark brown moth dusted with gold and crossed by silvery lines
 
+Pyrgotis plagiatana:
+  regions: [new-zealand-pacific]
+
 Rhopobota naevana:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, southern-asia]
   look: tiny grey-brown moth with dark bands and notched hooked wingtips
 
 Rhyacionia:
@@ -1074,22 +1441,42 @@ Rhyacionia buoliana:
     fr: Tordeuse des pousses du pin
     es: Polilla del brote del pino
     de: Kiefernknospentriebwickler
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia]
   look: small bright orange moth with irregular silvery white cross lines
 
 Rhyacionia pinicolana:
+  regions: [europe, northern-asia]
   look: small rusty orange moth with branching silver-grey bands and an orange head
 
+Rhyacionia rigidana:
+  regions: [eastern-north-america]
+
 Rudenia leguminana:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: tiny whitish moth with dark edge patch and mottled grey-brown rear
+
+Sereda tautana:
+  regions: [eastern-north-america]
+
+Sonia canadana:
+  regions: [eastern-north-america]
+
+Sonia constrictana:
+  regions: [eastern-north-america]
 
 Sparganothis:
   size: [12, 25]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Sparganothis distincta:
+  regions: [eastern-north-america]
 
 Sparganothis pilleriana:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small glossy ochre moth with brown oblique bands and a long snout
 
 Sparganothis pulcherrimana:
+  regions: [eastern-north-america]
   look: small pointed-snouted moth with yellow patches on rich pinkish-orange wings
 
 Sparganothis sulfureana:
@@ -1109,12 +1496,15 @@ Sparganothis sulfureana:
   look: small yellow moth with a rusty X across its back
 
 Sparganothis tristriata:
+  regions: [eastern-north-america]
   look: small yellow moth with reddish-brown lengthwise stripes and a pointed snout
 
 Sparganothis unifasciana:
+  regions: [western-north-america, eastern-north-america]
   look: small golden-yellow moth with a reddish oblique band and long snout
 
 Sparganothis xanthoides:
+  regions: [western-north-america, eastern-north-america]
   look: small yellow-orange moth with rusty netting, oblique bands and a pointed snout
 
 Sparganothoides lentiginosana:
@@ -1125,13 +1515,26 @@ Sparganothoides lentiginosana:
   danger: harmless
   look: small snouted yellowish brown moth with fine dark freckles
 
+Spilonota constrictana:
+  regions: [australia]
+
 Spilonota ocellana:
   name:
     en: Bud Moth
     fr: Pique-bouton du pommier
     de: Roter Knospenwickler
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   rarity: 2
   look: small grey moth with a broad white middle band and black dashes
+
+Strepsicrates infensa:
+  regions: [australia, new-zealand-pacific]
+
+Strepsicrates macropetana:
+  regions: [australia, new-zealand-pacific]
+
+Suleima helianthana:
+  regions: [western-north-america, eastern-north-america]
 
 Syndemis afflictana:
   size: [16, 22]
@@ -1142,6 +1545,7 @@ Syndemis afflictana:
   look: pale grey moth with a broad slanted charcoal band
 
 Syndemis musculana:
+  regions: [europe, northern-asia]
   look: small ash-grey moth with a darker grey-brown oblique central band
 
 Syricoris lacunana:
@@ -1158,9 +1562,14 @@ Syricoris lacunana:
   look: small marbled olive-brown moth with a gap in its dark central band
 
 Thiodia citrana:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small pale lemon-yellow moth with rusty brown oblique markings
 
+Thrincophora lignigerana:
+  regions: [australia]
+
 Tortricodes alternella:
+  regions: [europe]
   look: small long-winged grey-brown moth with a pale band and darker patches
 
 Tortrix viridana:
@@ -1180,5 +1589,18 @@ Tortrix viridana:
     de: Im Frühling rollen seine Raupen Eichenblätter ein und baumeln an Fäden. Meisen verfüttern sie zu Tausenden an ihre Küken.
   look: small plain pale green bell-shaped moth
 
+Tracholena sulfurosa:
+  regions: [australia]
+
+Xenotemna pallorana:
+  regions: [western-north-america, eastern-north-america]
+
+Zelotherses paleana:
+  regions: [europe, northern-asia]
+
 Zomaria interruptolineana:
+  regions: [eastern-north-america]
   look: small pinkish-grey moth with a broken dark red-brown stripe and raised tufts
+
+Zomariana doxasticana:
+  regions: [australia]

@@ -12,7 +12,7 @@ Uraniidae:
     de: ein Uraniafalter
   size: [14, 160]
   colours: []
-  regions: [western-north-america, eastern-north-america, central-america, south-america, northern-asia, southern-asia, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [tropical-forests, woods]
   danger: mild
   dangerNote:
@@ -27,12 +27,17 @@ Uraniidae:
     de: Manche dieser Falter haben Schwänze und schillernde Streifen und fliegen am Tag. Andere sind weiß oder braun, fliegen nachts und ruhen auf Blättern. Ihre Raupen fressen an Sträuchern, Bäumen und Lianen.
   look: tailed butterfly-like moth with green or white bands, or a small one with creased wings
 
+Acropteris ciniferaria:
+  regions: [southern-asia]
+
 Acropteris iphiata:
+  regions: [northern-asia]
   look: white moth with slanting grey lines converging on a rusty wingtip spot
 
 Alcides metaurus:
   name:
     en: Zodiac Moth
+  regions: [australia]
   look: large black butterfly-like moth with iridescent pinkish-green bands and pale scalloped tails
 
 Calledapteryx dryopterata:
@@ -64,6 +69,9 @@ Callizzia amorata:
 Lyssa:
   size: [100, 160]
   colours: [brown, white]
+  regions: [southern-asia, australia]
+
+Lyssa menoetius:
   regions: [southern-asia]
 
 Lyssa zampa:
@@ -92,11 +100,18 @@ Micronia aculeata:
     de: Er liegt mit ausgebreiteten weißen, fein gestrichelten Flügeln flach auf einem Blatt. Jeder Hinterflügel endet in einer kurzen Spitze mit schwarzem Punkt.
   look: white moth with fine grey ripples and pointed black-dotted hindwings
 
+Orudiza protheclaria:
+  regions: [southern-asia]
+
 Phazaca:
   size: [14, 24]
-  regions: [southern-asia, australia]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Phazaca decorata:
+  regions: [australia]
 
 Phazaca interrupta:
+  regions: [australia]
   look: small grey-brown moth holding rolled forewings straight out, apart from its folded hindwings
 
 Urania:
@@ -123,7 +138,9 @@ Urania fulgens:
 Urania leilus:
   name:
     en: Green-banded Urania
+  regions: [south-america]
   look: black swallowtail-like moth with iridescent green stripes and long white tails
 
 Urapteroides astheniata:
+  regions: [southern-asia, australia]
   look: white moth with straight grey-brown stripes and short black-spotted tails

@@ -12,7 +12,7 @@ Xyloryctidae:
     de: eine Holzmotte
   size: [12, 70]
   colours: []
-  regions: [australia, new-zealand-pacific]
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   habitats: [woods, scrub]
   danger: harmless
   behaviour:
@@ -26,39 +26,68 @@ Cryptophasa:
   size: [30, 70]
   regions: [australia]
 
+Cryptophasa flavolineata:
+  regions: [australia]
+
 Cryptophasa irrorata:
+  regions: [australia]
   look: stout grey moth peppered with black, with a dark spot on each wing
 
 Cryptophasa pultenae:
+  regions: [australia]
   look: satin-white moth with a few black dots and an orange-banded dark abdomen
 
 Cryptophasa rubescens:
+  regions: [australia]
   look: stout reddish-tan moth with pale head and orange-yellow hindwings
 
+Echiomima mythica:
+  regions: [australia]
+
 Gymnobathra flavidella:
+  regions: [new-zealand-pacific]
   look: small yellow moth with brown shading on pointed slightly hooked wingtips
+
+Gymnobathra sarcoxantha:
+  regions: [new-zealand-pacific]
 
 Izatha:
   size: [14, 30]
   regions: [new-zealand-pacific]
 
 Izatha convulsella:
+  regions: [new-zealand-pacific]
   look: small flat grey moth finely speckled and marked with black
 
+Izatha epiphanes:
+  regions: [new-zealand-pacific]
+
 Izatha huttonii:
+  regions: [new-zealand-pacific]
   look: flat white lichen-like moth with brown smudges and small black marks
 
 Izatha katadiktya:
+  regions: [new-zealand-pacific]
   look: flat whitish lichen-like moth netted with grey-brown and black marks
 
 Izatha mesoschista:
+  regions: [new-zealand-pacific]
   look: flat grey-brown bark-like moth with a black lengthwise streak
 
 Izatha peroneanella:
+  regions: [new-zealand-pacific]
   look: pale mint-green lichen-like moth with bold angular black markings
 
+Lichenaula arisema:
+  regions: [australia]
+
+Lichenaula calligrapha:
+  regions: [australia]
+
 Plectophila discalis:
+  regions: [australia]
   look: small shiny white moth with bold dark brown bands and streaks
 
 Telecrates laetiorella:
+  regions: [australia]
   look: small glossy cream moth with broad dark brown cross bands

@@ -12,7 +12,7 @@ Yponomeutidae:
     de: eine Gespinstmotte
   size: [9, 28]
   colours: [white, grey, black]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [orchards, hedges, woods]
   danger: harmless
   dangerNote:
@@ -29,6 +29,7 @@ Yponomeutidae:
   larvaLook: hairless yellowish grey caterpillars with black dots, massed in sheets of white webbing
 
 Scythropia crataegella:
+  regions: [europe]
   look: small whitish moth speckled brown with two grey-brown cross bands
 
 Swammerdamia caesiella:
@@ -37,16 +38,18 @@ Swammerdamia caesiella:
 Yponomeuta:
   size: [15, 26]
   colours: [white, black]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Yponomeuta cagnagella:
   name:
     fr: Grand Hyponomeute du fusain
     de: Pfaffenhütchen-Gespinstmotte
+  regions: [eastern-north-america, europe, north-africa-middle-east]
   rarity: 2
   look: slender pure white moth with sparse rows of black dots and white fringes
 
 Yponomeuta evonymella:
+  regions: [europe, northern-asia]
   look: slender white moth with five dense rows of tiny black dots
 
 Yponomeuta malinellus:
@@ -69,23 +72,35 @@ Yponomeuta malinellus:
   look: small slender white moth with rows of black dots, on an apple tree
   larvaLook: greyish yellow black-spotted caterpillars together in a silk web on apple leaves
 
+Yponomeuta multipunctella:
+  regions: [eastern-north-america]
+
 Yponomeuta padella:
   name:
     de: Pflaumen-Gespinstmotte
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   rarity: 2
   look: slender greyish-white moth with rows of black dots and grey fringes
 
 Yponomeuta paurodes:
+  regions: [australia]
   look: slender whitish moth with rows of black dots on rolled wings
 
 Yponomeuta plumbella:
+  regions: [europe]
   look: slender white black-dotted moth with a dark central smudge and wingtip mark
 
 Yponomeuta rorrella:
+  regions: [europe]
   look: slender white black-dotted moth with a grey cloud along each wing
 
 Yponomeuta sedella:
+  regions: [europe, northern-asia]
   look: slender lead-grey moth with small black dots and a dark wingtip spot
 
 Zelleria haimbachi:
+  regions: [western-north-america, eastern-north-america]
   look: tiny slender golden-tan moth with a white lengthwise stripe, resting head down
+
+Zelleria retiniella:
+  regions: [eastern-north-america]

@@ -23,6 +23,7 @@ Ypsolophidae:
   look: narrow moth with hooked or upturned wingtips and antennae held forward
 
 Ypsolopha canariella:
+  regions: [western-north-america, eastern-north-america]
   look: small yellow moth with brown shading and upturned hooked wingtips
 
 Ypsolopha dentella:
@@ -41,19 +42,25 @@ Ypsolopha dentella:
   look: chestnut moth with a cream back stripe and hooked upturned wingtips
 
 Ypsolopha falciferella:
+  regions: [western-north-america, eastern-north-america]
   look: slender grey moth with two oblique dark bands and hooked wingtips
 
 Ypsolopha mucronella:
+  regions: [europe, north-africa-middle-east]
   look: very slender streaky straw-brown moth with sharply pointed wings, like a grass seed
 
 Ypsolopha parenthesella:
+  regions: [europe, northern-asia]
   look: small coppery brown moth with white head and a white shoulder streak
 
 Ypsolopha scabrella:
+  regions: [europe]
   look: slender streaked grey-brown moth with raised tufts along its back and upturned tips
 
 Ypsolopha sequella:
+  regions: [europe, north-africa-middle-east]
   look: small white moth with a black rabbit-shaped pattern along its back
 
 Ypsolopha ustella:
+  regions: [europe]
   look: small narrow bronze-brown moth, often with a dark lengthwise streak

@@ -12,7 +12,7 @@ Zygaenidae:
     de: ein Widderchen
   size: [14, 85]
   colours: []
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [dry-grassland, meadows, woods]
   danger: mild
   dangerNote:
@@ -29,15 +29,18 @@ Zygaenidae:
   larvaLook: short plump yellow or green caterpillar with rows of black spots and short bristles
 
 Acoloithus falsarius:
+  regions: [eastern-north-america]
   look: tiny narrow-winged black moth with an orange collar split in the middle
 
 Adscita statices:
   name:
     fr: Turquoise
     de: Ampfer-Grünwidderchen
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: shiny metallic green moth with plain wings and thick comb-like antennae
 
 Aglaope infausta:
+  regions: [europe]
   look: small smoky black moth with a red collar and red hindwing bases
 
 Artona:
@@ -63,22 +66,32 @@ Artona:
     de: Der Falter sticht nicht, ist aber beim Verschlucken giftig. Nimm ihn nicht in den Mund.
   larvaLook: orange-yellow caterpillar with black bristly warts on bamboo
 
+Artona hainana:
+  regions: [southern-asia]
+
 Artona martini:
+  regions: [europe, northern-asia, southern-asia, new-zealand-pacific]
   habitats: [gardens, towns]
 
+Chalcosia remota:
+  regions: [northern-asia]
+
 Clelea formosana:
+  regions: [southern-asia]
   look: small black moth with shining metallic blue-green lines across its wings
 
 Cyclosia papilionaris:
+  regions: [southern-asia]
   look: butterfly-like moth, white with black veins or brown with white dashes, and bluish body
 
 Eterusia aedea:
+  regions: [northern-asia, southern-asia]
   look: dark green moth with white spots, blue-edged hindwings and yellow abdomen
 
 Harrisina:
   size: [18, 30]
   colours: [black]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: mild
   dangerNote:
     en: The moth and its caterpillar are poisonous to eat, and the caterpillar's bristles can cause an itchy rash. Do not handle them; wash after contact.
@@ -103,15 +116,22 @@ Harrisina americana:
 Harrisina metallica:
   name:
     en: Western Grapeleaf Skeletonizer
+  regions: [western-north-america, central-america]
   look: narrow-winged metallic blue-black moth with comb-like antennae, sometimes an orange collar
 
 Histia flabellicornis:
+  regions: [southern-asia]
   look: black swallowtail-like moth with long blue-sheened hindwings and red head and underside
 
+Pidorus atratus:
+  regions: [northern-asia, southern-asia]
+
 Pollanisus viridipulverulenta:
+  regions: [australia]
   look: small glittering metallic blue-green moth with dark grey hindwings
 
 Pryeria sinica:
+  regions: [eastern-north-america, northern-asia]
   look: furry black moth with clear yellow-based wings and an orange tufted abdomen
 
 Pyromorpha dimidiata:
@@ -127,10 +147,15 @@ Pyromorpha dimidiata:
     de: Halb orange, halb rauchschwarz gleicht er einem übel schmeckenden Rotdeckenkäfer. Er fliegt tags in Eichenwäldern, und seine Raupe frisst Falllaub.
   look: smoky translucent black moth with an orange patch on the front wing half
 
+Retina rubrivitta:
+  regions: [southern-asia]
+
 Rhagades pruni:
+  regions: [europe, northern-asia]
   look: small dark brownish moth with blue-green sheen and feathery antennae
 
 Trypanophora semihyalina:
+  regions: [southern-asia]
   look: wasp-like black moth with clear wing windows and an orange-banded abdomen
 
 Zygaena:
@@ -143,18 +168,22 @@ Zygaena carniolica:
   name:
     fr: Zygène du sainfoin
     de: Esparsetten-Widderchen
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: black burnet moth with cream-ringed red spots and a red wingtip crescent
 
 Zygaena ephialtes:
   name:
     fr: Zygène de la coronille
     de: Veränderliches Widderchen
+  regions: [europe, north-africa-middle-east]
   look: blue-black burnet moth with white or red spots and a red or yellow belt
 
 Zygaena erythrus:
+  regions: [europe]
   look: large dark burnet moth with broad merging red streaks covering most of each wing
 
 Zygaena exulans:
+  regions: [europe, northern-asia]
   habitats: [mountains]
   look: hairy burnet moth with translucent dark grey wings and five small red spots
 
@@ -162,6 +191,7 @@ Zygaena fausta:
   name:
     fr: Zygène de la petite coronille
     de: Bergkronwicken-Widderchen
+  regions: [europe]
   look: burnet moth with joined cream-edged orange-red patches, red collar and red belt
 
 Zygaena filipendulae:
@@ -182,6 +212,7 @@ Zygaena filipendulae:
   look: glossy black moth with six red spots per forewing and clubbed antennae
 
 Zygaena lavandulae:
+  regions: [europe]
   look: blue-black burnet moth with a white collar and five black-ringed red spots
 
 Zygaena lonicerae:
@@ -204,33 +235,42 @@ Zygaena loti:
   name:
     fr: Zygène du lotier
     de: Beilfleck-Widderchen
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dark burnet moth with red spots, the outermost kidney-shaped, and pale legs
 
 Zygaena minos:
+  regions: [europe, north-africa-middle-east]
   look: translucent dark burnet moth with three long blood-red streaks on each wing
 
 Zygaena occitanica:
+  regions: [europe]
   look: black burnet moth with white-ringed red spots, white wingtip spot and red belt
 
 Zygaena osterodensis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: black burnet moth with long narrow red streaks and slender antennae
 
 Zygaena punctum:
+  regions: [europe, north-africa-middle-east]
   look: small greyish burnet moth with a spreading red blotch and small red dot
 
 Zygaena purpuralis:
   name:
     fr: Zygène pourpre
     de: Thymian-Widderchen
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: burnet moth with thinly scaled blackish wings and three elongated red streaks
 
 Zygaena rhadamanthus:
+  regions: [europe]
   look: blue-grey burnet moth with red spots flanked by black marks
 
 Zygaena romeo:
+  regions: [europe]
   look: black burnet moth with rounded wingtips and elongated partly joined red spots
 
 Zygaena sarpedon:
+  regions: [europe]
   look: small translucent dark burnet moth with reduced red marks and a red belt
 
 Zygaena transalpina:
@@ -253,7 +293,9 @@ Zygaena trifolii:
   name:
     fr: Zygène des prés
     de: Sumpfhornklee-Widderchen
+  regions: [europe, north-africa-middle-east]
   look: glossy black burnet moth with five red spots, the middle pair often joined
 
 Zygaena viciae:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small dull black burnet moth with five small red spots and slender antennae

@@ -12,7 +12,7 @@ Amelidae:
     de: eine kleine Fangschrecke
   size: [15, 35]
   colours: [brown, grey, green]
-  regions: [western-north-america, central-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
   habitats: [dry-grassland, scrub]
   danger: harmless
   behaviour:
@@ -29,7 +29,11 @@ Ameles:
 Ameles decolor:
   name:
     fr: Mante décolorée
+  regions: [europe]
   look: small slender grey-brown mantis with rounded eyes, females with stubby wings
+
+Ameles heldreichi:
+  regions: [europe, north-africa-middle-east]
 
 Ameles spallanzania:
   name:
@@ -50,7 +54,16 @@ Ameles spallanzania:
 
 Litaneutria:
   size: [20, 35]
-  regions: [western-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Litaneutria minor:
   look: small grey-brown ground mantis with slightly pointed eyes and long thin legs
+
+Litaneutria ocularis:
+  regions: [western-north-america, central-america]
+
+Litaneutria pacifica:
+  regions: [western-north-america]
+
+Yersinia mexicana:
+  regions: [central-america]

@@ -29,13 +29,20 @@ Coptopterygidae:
 
 Brunneria:
   size: [65, 90]
-  regions: [eastern-north-america]
+  regions: [eastern-north-america, south-america]
 
 Brunneria borealis:
   name:
     en: Brunner's Mantis
+  regions: [eastern-north-america]
   look: very thin green stick-like mantis with tiny wings and thick-based antennae
 
 Coptopteryx:
   size: [50, 80]
+  regions: [south-america]
+
+Coptopteryx argentina:
+  regions: [south-america]
+
+Coptopteryx gayi:
   regions: [south-america]

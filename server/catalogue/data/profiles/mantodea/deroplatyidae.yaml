@@ -12,7 +12,7 @@ Deroplatyidae:
     de: eine Astmantis
   size: [55, 80]
   colours: [brown, grey]
-  regions: [sub-saharan-africa]
+  regions: [sub-saharan-africa, southern-asia]
   habitats: [scrub, tropical-forests]
   danger: mild
   dangerNote:
@@ -28,4 +28,5 @@ Deroplatyidae:
   look: knobbly brown mantis that looks like a broken twig
 
 Popa spurca:
+  regions: [sub-saharan-africa]
   look: rough knobbly brown mantis resembling a broken twig, with forelegs held forward

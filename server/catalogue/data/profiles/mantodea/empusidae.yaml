@@ -41,11 +41,18 @@ Blepharopsis:
 Blepharopsis mendica:
   name:
     en: Thistle Mantis
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: green and white marbled mantis with a pointed crown and lobed legs
 
 Empusa:
   size: [48, 75]
-  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+
+Empusa binotata:
+  regions: [sub-saharan-africa]
+
+Empusa fasciata:
+  regions: [europe, north-africa-middle-east]
 
 Empusa pennata:
   name:
@@ -66,6 +73,7 @@ Empusa pennata:
   larvaLook: twiggy grey-brown mantis nymph with a head cone and tightly curled spiky abdomen
 
 Empusa pennicornis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: slender pale green mantis with a tall cone on its head and lobed legs
 
 Gongylus:
@@ -75,4 +83,5 @@ Gongylus:
 Gongylus gongylodes:
   name:
     de: Wandelnde Geige
+  regions: [southern-asia]
   look: brown mantis with an extremely long thin neck and leaf-like flaps on its legs

@@ -25,4 +25,5 @@ Epaphroditidae:
 Gonatista grisea:
   name:
     en: Grizzled Mantis
+  regions: [eastern-north-america, central-america]
   look: flattened grey-green mantis mottled like lichen, with banded sprawling legs

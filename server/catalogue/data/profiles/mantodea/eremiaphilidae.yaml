@@ -12,7 +12,7 @@ Eremiaphilidae:
     de: eine Mittelmeer-Fangschrecke
   size: [28, 60]
   colours: [green, brown]
-  regions: [western-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   habitats: [deserts, scrub]
   danger: mild
   dangerNote:
@@ -29,7 +29,7 @@ Eremiaphilidae:
 
 Iris:
   size: [28, 48]
-  regions: [western-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Iris oratoria:
   name:
@@ -53,4 +53,5 @@ Iris oratoria:
     display: mantis with raised wings showing violet-black eyespots on orange-edged fans
 
 Iris polystictica:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: slender green or straw mantis with dark blue-spotted hindwings

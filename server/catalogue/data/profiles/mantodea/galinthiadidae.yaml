@@ -21,3 +21,6 @@ Galinthiadidae:
     es: Pequeñas y vistosas, se esconden entre las flores de África. Las moscas y abejas que buscan néctar no ven los ojos puntiagudos que las vigilan.
     de: Klein und bunt gemustert verstecken sie sich in Afrikas Blüten. Fliegen und Bienen auf Nektarsuche übersehen oft die spitzen Augen, die sie belauern.
   look: small green, white and pink banded mantis with pointed eyes, on a flower
+
+Harpagomantis tricolor:
+  regions: [sub-saharan-africa]

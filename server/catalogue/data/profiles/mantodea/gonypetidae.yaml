@@ -12,7 +12,7 @@ Gonypetidae:
     de: eine kleine Bodenmantis
   size: [12, 20]
   colours: [brown]
-  regions: [northern-asia, southern-asia]
+  regions: [north-africa-middle-east, northern-asia, southern-asia]
   habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
@@ -23,4 +23,5 @@ Gonypetidae:
   look: tiny mottled brown mantis with large eyes, on leaf litter
 
 Amantis nawai:
+  regions: [northern-asia, southern-asia]
   look: tiny mottled brown mantis with short thorax, large eyes and stubby wings

@@ -12,7 +12,7 @@ Hymenopodidae:
     de: eine Blütenmantis
   size: [14, 55]
   colours: []
-  regions: [sub-saharan-africa, southern-asia]
+  regions: [sub-saharan-africa, northern-asia, southern-asia]
   habitats: [tropical-forests]
   danger: mild
   dangerNote:
@@ -32,6 +32,7 @@ Creobroter:
   regions: [southern-asia]
 
 Creobroter gemmatus:
+  regions: [southern-asia]
   look: green and white flower mantis with banded legs and a cream eyespot on its wings
 
 Hymenopus coronatus:
@@ -58,6 +59,7 @@ Odontomantis:
   regions: [southern-asia]
 
 Odontomantis planiceps:
+  regions: [southern-asia]
   look: small green mantis with a flat broad head and brownish-green wings
 
 Phyllocrania paradoxa:
@@ -80,4 +82,5 @@ Pseudocreobotra wahlbergi:
   look: white and green banded spiny mantis with a yellow and black spiral wing eyespot
 
 Sibylla pretiosa:
+  regions: [sub-saharan-africa]
   look: slender mottled brown mantis with green wings, head crest and long thin neck

@@ -23,4 +23,5 @@ Liturgusidae:
   look: flattened mottled mantis with long legs, head down on tree bark
 
 Liturgusa maya:
+  regions: [eastern-north-america, central-america, south-america]
   look: flat mottled olive and brown bark mantis with wide eyes and long banded legs

@@ -51,12 +51,14 @@ Archimantis latistyla:
     female: large straw-brown stick-like mantis with short wings covering half its abdomen
 
 Archimantis sobrina:
+  regions: [australia]
   look: large elongated straw-brown mantis with a long thin stick-like thorax
 
 Choeradodis:
   habitats: [tropical-forests]
 
 Choeradodis rhombicollis:
+  regions: [central-america, south-america]
   look: green leaf-like mantis with a wide flat diamond-shaped hood
 
 Hierodula:
@@ -64,14 +66,17 @@ Hierodula:
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Hierodula formosana:
+  regions: [southern-asia]
   look: large green mantis with a long thorax and a white spot on each wing
 
 Hierodula majuscula:
   name:
     en: Giant Rainforest Mantis
+  regions: [australia]
   look: large robust green mantis with red and black inner forelegs
 
 Hierodula membranacea:
+  regions: [southern-asia]
   look: very large plain green or yellowish-brown mantis with stout forelegs
 
 Hierodula patellifera:
@@ -93,7 +98,17 @@ Hierodula patellifera:
     brown form: stocky mottled grey-brown mantis with a pale spot on each wing
 
 Hierodula tenuidentata:
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   rarity: 2
+
+Hierodula transcaucasica:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Hierodula venosa:
+  regions: [southern-asia]
+
+Mantis octospilota:
+  regions: [australia]
 
 Mantis religiosa:
   name:
@@ -116,6 +131,7 @@ Mantis religiosa:
     brown form: long-winged straw-brown mantis with a dark spot inside each front leg base
 
 Omomantis zebrata:
+  regions: [sub-saharan-africa]
   look: slender green mantis with diagonally striped wings and a black-edged pale wing spot
 
 Orthodera ministralis:
@@ -145,9 +161,11 @@ Orthodera novaezealandiae:
   look: green mantis with a neck as wide as its head and blue foreleg spots
 
 Phasmomantis sumichrasti:
+  regions: [central-america]
   look: very large elongated green or brown mantis with a long slender thorax
 
 Polyspilota aeruginosa:
+  regions: [sub-saharan-africa]
   look: large mantis with brown marbled wings edged in green
 
 Pseudomantis albofimbriata:
@@ -169,6 +187,7 @@ Pseudomantis albofimbriata:
 Pseudovates chlorophaea:
   name:
     en: Texas Unicorn Mantis
+  regions: [eastern-north-america, central-america]
   look: brown-banded mantis with a horn on its head, leafy green wings and lobed legs
 
 Sphodromantis:
@@ -179,15 +198,26 @@ Sphodromantis viridis:
   name:
     en: Giant African Mantis
     es: Mantis africana
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   rarity: 2
   look: large stout green or brown mantis with a white spot on each wing
+
+Sphodropoda quinquedens:
+  regions: [australia]
+
+Sphodropoda tristis:
+  regions: [australia]
 
 Stagmatoptera:
   size: [55, 90]
   regions: [central-america, south-america]
 
 Stagmatoptera hyaloptera:
+  regions: [south-america]
   look: large green mantis with a long thorax and a small eyespot on each wing
+
+Stagmatoptera septentrionalis:
+  regions: [central-america, south-america]
 
 Stagmomantis:
   size: [45, 75]
@@ -196,6 +226,7 @@ Stagmomantis:
 Stagmomantis californica:
   name:
     en: California Mantis
+  regions: [western-north-america, central-america]
   look: green or brown mantis with dark bands on its abdomen and purplish-brown hindwings
 
 Stagmomantis carolina:
@@ -218,6 +249,9 @@ Stagmomantis carolina:
     grey female: mottled grey-brown mantis with short wings and a wide flattened abdomen
     male: slender mantis with long smoky mottled wings and often green legs
 
+Stagmomantis floridensis:
+  regions: [eastern-north-america]
+
 Stagmomantis limbata:
   name:
     es: Mantis bordeada
@@ -238,24 +272,27 @@ Stagmomantis limbata:
 
 Statilia:
   size: [40, 60]
-  regions: [eastern-north-america, northern-asia, southern-asia]
+  regions: [eastern-north-america, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Statilia maculata:
+  regions: [eastern-north-america, northern-asia, southern-asia]
   rarity: 2
   look: slender brown mantis with black and white patches inside its forelegs
 
 Tenodera:
   size: [65, 110]
-  regions: [western-north-america, eastern-north-america, northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Tenodera angustipennis:
   name:
     en: Narrow-winged Mantis
+  regions: [eastern-north-america, northern-asia, southern-asia, new-zealand-pacific]
   look: large slender green or tan mantis with narrow wings and an orange chest spot
 
 Tenodera australasiae:
   name:
     en: Purple-winged Mantis
+  regions: [australia]
   look: long slender brown mantis with green wing edges and purplish chequered hindwings
 
 Tenodera sinensis:

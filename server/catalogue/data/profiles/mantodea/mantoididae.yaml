@@ -12,7 +12,7 @@ Mantoididae:
     de: eine winzige Fangschrecke
   size: [14, 20]
   colours: [brown, black]
-  regions: [eastern-north-america, central-america]
+  regions: [eastern-north-america, central-america, south-america]
   habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
@@ -21,3 +21,6 @@ Mantoididae:
     es: En vez de esperar, estas diminutas mantis americanas corren tras los insectos. Con sus movimientos bruscos pasan por hormigas o avispas.
     de: Statt zu lauern, rennen diese winzigen amerikanischen Fangschrecken kleinen Insekten nach. Mit ihren ruckartigen Bewegungen wirken sie wie Ameisen oder Wespen.
   look: tiny wasp-like mantis with a short neck, big eyes and glossy wings
+
+Mantoida maya:
+  regions: [eastern-north-america, central-america]

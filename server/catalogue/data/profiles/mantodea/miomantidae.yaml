@@ -12,7 +12,7 @@ Miomantidae:
     de: eine afrikanische Fangschrecke
   size: [30, 55]
   colours: [green, brown]
-  regions: [western-north-america, europe, sub-saharan-africa, australia, new-zealand-pacific]
+  regions: [western-north-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
   habitats: [scrub, meadows, gardens]
   danger: mild
   dangerNote:

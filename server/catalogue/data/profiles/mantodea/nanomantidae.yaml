@@ -12,7 +12,7 @@ Nanomantidae:
     de: eine Zwergfangschrecke
   size: [12, 30]
   colours: []
-  regions: [southern-asia, australia]
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
@@ -23,4 +23,11 @@ Nanomantidae:
   look: tiny delicate mantis, pale green with clear wings or dark like bark
 
 Kongobatha diademata:
+  regions: [australia]
   look: small delicate flattened pale green mantis with translucent net-veined wings
+
+Paraoxypilus tasmaniensis:
+  regions: [australia]
+
+Tropidomantis gressitti:
+  regions: [southern-asia]

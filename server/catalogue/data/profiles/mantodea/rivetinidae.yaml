@@ -12,7 +12,7 @@ Rivetinidae:
     de: eine Bodenmantis
   size: [15, 55]
   colours: [brown, grey]
-  regions: [europe, north-africa-middle-east, northern-asia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   habitats: [dry-grassland, scrub]
   danger: mild
   dangerNote:
@@ -26,3 +26,9 @@ Rivetinidae:
     es: Del color del polvo, cazan insectos en suelos secos y abiertos. Muchas tienen alas cortas o ninguna, y huyen corriendo.
     de: Staubfarben jagen sie auf trockenem, offenem Boden nach Insekten. Viele haben kurze oder keine Flügel und fliehen zu Fuß.
   look: sandy grey-brown ground mantis with short wings or none
+
+Bolivaria brachyptera:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Geomantis larvoides:
+  regions: [europe, north-africa-middle-east]

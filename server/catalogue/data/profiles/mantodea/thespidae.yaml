@@ -12,7 +12,7 @@ Thespidae:
     de: eine Grasmantis
   size: [25, 60]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   habitats: [scrub, meadows]
   danger: harmless
   behaviour:
@@ -23,6 +23,7 @@ Thespidae:
   look: extremely thin brown mantis like a dry grass stem
 
 Oligonicella scudderi:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: tiny very thin brown stick-like mantis with thread-like legs
 
 Thesprotia graminis:

@@ -31,6 +31,9 @@ Acrididae:
 Abisares:
   regions: [sub-saharan-africa]
 
+Abisares viridipennis:
+  regions: [sub-saharan-africa]
+
 Abracris flavolineata:
   size: [18, 30]
   colours: [brown, yellow]
@@ -75,9 +78,10 @@ Acanthacris ruficornis:
 
 Achurum:
   size: [24, 42]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Achurum carinatum:
+  regions: [eastern-north-america]
   look: extremely thin straw-brown grasshopper with long slanted head, sword-shaped antennae and tiny wings
 
 Acrida cinerea:
@@ -130,33 +134,39 @@ Acrolophitus:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Acrolophitus hirtipes:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: green grasshopper with pointed head, high crest, hairy legs and red antennae
 
 Acrotylus:
   size: [12, 26]
   colours: [brown, grey]
-  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   habitats: [sandy-ground, dry-grassland]
 
 Acrotylus fischeri:
+  regions: [europe, north-africa-middle-east]
   look: small stocky hairy mottled brown grasshopper with short thorax and red hindwings
 
 Acrotylus insubricus:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
   look: hairy mottled grey-brown grasshopper with red hindwings bearing a dark crescent
 
 Acrotylus patruelis:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   look: slender hairy mottled grasshopper with long antennae and dark-banded red hindwings
 
 Aeropedellus:
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Aeropedellus clavatus:
+  regions: [western-north-america, eastern-north-america]
   look: small grey-green striped grasshopper with dark club-tipped antennae
 
 Ageneotettix:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Ageneotettix deorum:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small speckled brown grasshopper with whitish antennae and orange-red hind shins
 
 Aidemona azteca:
@@ -177,6 +187,7 @@ Aiolopus:
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Aiolopus puissanti:
+  regions: [europe, north-africa-middle-east]
   look: slender long-winged green or brown grasshopper with dark and pale wing patches
 
 Aiolopus strepens:
@@ -202,6 +213,7 @@ Aiolopus thalassinus:
   name:
     fr: Aïolope émeraudine
     de: Grüne Strandschrecke
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   look: slim green or brown grasshopper with long blotched wings and reddish hind shins
 
 Amblytropidia:
@@ -210,15 +222,18 @@ Amblytropidia:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Amblytropidia australis:
+  regions: [south-america]
   look: plain brown grasshopper with a rounded slanted face and short antennae
 
 Amblytropidia mysteca:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: smooth plain brown grasshopper with slanted face, paler back and short antennae
 
 Amphitornus:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Amphitornus coloradus:
+  regions: [western-north-america, eastern-north-america]
   look: tan slant-faced grasshopper with dark brown lengthwise stripes and blue hind shins
 
 Anacridium:
@@ -229,7 +244,7 @@ Anacridium:
     de: eine Baumheuschrecke
   size: [32, 85]
   colours: [grey, brown]
-  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   danger: mild
   dangerNote:
     en: It cannot sting, but it may scratch with its spiny legs if you grab it. Wash any scratch.
@@ -256,70 +271,97 @@ Anacridium aegyptium:
   larvaLook: stout bright green or orange grasshopper nymph with striped eyes and small wing pads
 
 Anacridium moestum:
+  regions: [sub-saharan-africa]
   look: large grey-brown locust with striped eyes, ridged thorax and long mottled wings
 
 Anapodisma:
   regions: [northern-asia]
 
 Anapodisma miramae:
+  regions: [northern-asia]
   look: bright green flightless grasshopper with tiny reddish wing pads and dark eye stripe
 
 Anconia:
   regions: [western-north-america, central-america]
 
 Anconia integra:
+  regions: [western-north-america, central-america]
   habitats: [deserts]
 
 Angaracris:
   regions: [northern-asia]
 
+Angaracris barabensis:
+  regions: [northern-asia]
+
 Apalacris:
+  regions: [southern-asia]
+
+Apalacris varicornis:
   regions: [southern-asia]
 
 Aptenopedes:
   regions: [eastern-north-america]
 
 Aptenopedes sphenarioides:
+  regions: [eastern-north-america]
   look: wingless green or brown grasshopper with tapering body and thin pale lengthwise stripes
 
 Arcyptera:
   size: [20, 42]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Arcyptera fusca:
   name:
     en: Large Banded Grasshopper
     fr: Arcyptère bariolée
     de: Große Höckerschrecke
+  regions: [europe, northern-asia]
   look: large olive-yellow grasshopper with black markings, pale-ringed black knees and red hind shins
+
+Arcyptera microptera:
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Arphia:
   size: [20, 45]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Arphia behrensi:
+  regions: [western-north-america]
+
 Arphia conspersa:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: speckled grey-brown grasshopper with pale back line and red or yellow hindwings
 
 Arphia granulata:
+  regions: [eastern-north-america]
   look: brown grasshopper with low thorax ridge and black-bordered bright yellow hindwings
 
 Arphia pseudonietana:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: blackish speckled grasshopper with black-bordered bright red hindwings
 
+Arphia ramona:
+  regions: [western-north-america, central-america]
+
 Arphia simplex:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large grey-brown grasshopper with pale back stripe and black-banded yellow hindwings
 
 Arphia sulphurea:
+  regions: [eastern-north-america]
   look: dark brown grasshopper with ridged thorax and black-bordered sulphur-yellow hindwings
 
 Arphia xanthoptera:
+  regions: [eastern-north-america]
   look: large dark brown grasshopper with a high arched thorax crest and yellow-orange hindwings
 
 Aulocara:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Aulocara elliotti:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: big-headed grey-brown grasshopper with pale X on its thorax and blue hind shins
 
 Austracris guttulosa:
@@ -337,19 +379,27 @@ Austracris guttulosa:
 Baeacris:
   regions: [south-america]
 
+Baeacris punctulata:
+  regions: [south-america]
+
 Barytettix:
+  regions: [western-north-america, central-america]
+
+Barytettix humphreysii:
   regions: [western-north-america, central-america]
 
 Bohemanella:
   regions: [western-north-america, europe, northern-asia]
 
 Bohemanella frigida:
+  regions: [western-north-america, europe, northern-asia]
   habitats: [mountains]
 
 Booneacris:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
 
 Booneacris glacialis:
+  regions: [eastern-north-america]
   look: wingless olive-green grasshopper with black side stripes and red beneath its thighs
 
 Boopedon:
@@ -357,15 +407,18 @@ Boopedon:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Boopedon gracile:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large-headed green and brown grasshopper with dark-barred thighs, females short-winged
 
 Boopedon nubilum:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: big-headed glossy black grasshopper with shortish wings, females stout and brown
 
 Bootettix:
   regions: [western-north-america, central-america]
 
 Bootettix argentatus:
+  regions: [western-north-america, central-america]
   habitats: [deserts]
   look: olive-green slant-faced grasshopper with pearly silver patches and dark spots
 
@@ -373,6 +426,7 @@ Brachaspis:
   regions: [new-zealand-pacific]
 
 Brachaspis nivalis:
+  regions: [new-zealand-pacific]
   habitats: [mountains]
   look: stout flightless stone-grey grasshopper with mottled body and tiny wing pads
 
@@ -380,6 +434,7 @@ Bradynotes:
   regions: [western-north-america]
 
 Bradynotes obesa:
+  regions: [western-north-america]
   look: fat wingless dark grey-brown grasshopper with pale markings and red hind shins
 
 Calliptamus:
@@ -390,6 +445,7 @@ Calliptamus:
 Calliptamus barbarus:
   name:
     fr: Caloptène ochracé
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: stocky mottled brown grasshopper with pink hindwings, orange shins and black inner thigh patch
 
 Calliptamus italicus:
@@ -402,9 +458,11 @@ Calliptamus italicus:
   look: stocky brown grasshopper with spotted wings, red hind shins and often pale back stripes
 
 Calliptamus siciliae:
+  regions: [europe]
   look: small stocky grey-brown grasshopper with tapering wings and red hind shins
 
 Calliptamus wattenwylianus:
+  regions: [europe, north-africa-middle-east]
   look: heavy mottled brown grasshopper with shortish tapering wings and orange-red hind shins
 
 Camnula pellucida:
@@ -425,14 +483,22 @@ Camnula pellucida:
 Campylacantha:
   regions: [western-north-america, eastern-north-america, central-america]
 
+Campylacantha olivacea:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Caryanda spuria:
+  regions: [southern-asia]
+
 Ceracris:
   size: [18, 38]
   regions: [northern-asia, southern-asia]
 
 Ceracris fasciata:
+  regions: [southern-asia]
   look: green grasshopper with black side stripe and white-tipped dark antennae
 
 Ceracris nigricornis:
+  regions: [northern-asia, southern-asia]
   look: green grasshopper with black antennae, black side stripes and black-kneed reddish thighs
 
 Chimarocephala pacifica:
@@ -452,6 +518,7 @@ Chloealtis:
   regions: [western-north-america, eastern-north-america]
 
 Chloealtis conspersa:
+  regions: [western-north-america, eastern-north-america]
   look: tan grasshopper with glossy black thorax sides and reddish hind shins
 
 Chondracris rosea:
@@ -485,11 +552,13 @@ Chorthippus albomarginatus:
   look: straw or pale green grasshopper with straight thorax ridges and a white wing streak
 
 Chorthippus apicalis:
+  regions: [europe, north-africa-middle-east]
   look: small brown or greenish grasshopper with long wings and reddish abdomen tip
 
 Chorthippus apricarius:
   name:
     fr: Criquet des adrets
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small yellowish-brown grasshopper with broadened ladder-veined wings and angled thorax lines
 
 Chorthippus biguttulus:
@@ -501,6 +570,7 @@ Chorthippus biguttulus:
   look: small brown or green grasshopper with bowed wing edges and reddish abdomen tip
 
 Chorthippus binotatus:
+  regions: [europe]
   look: green and brown grasshopper with dark-barred thighs and bright red hind shins
 
 Chorthippus brunneus:
@@ -522,6 +592,7 @@ Chorthippus brunneus:
     pink form: long-winged pinkish-purple grasshopper with dark wedge marks behind the head
 
 Chorthippus dichrous:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: plain green or straw grasshopper with long wings and nearly straight thorax ridges
 
 Chorthippus dorsatus:
@@ -536,12 +607,14 @@ Chorthippus mollis:
   name:
     fr: Criquet des jachères
     de: Verkannter Grashüpfer
+  regions: [europe, north-africa-middle-east, northern-asia]
   rarity: 2
   look: small mottled brown grasshopper with angled pale thorax lines and narrow wings
 
 Chorthippus vagans:
   name:
     fr: Criquet des pins
+  regions: [europe, north-africa-middle-east]
   look: small mottled grey-brown grasshopper with dark-banded thighs and orange abdomen tip
 
 Chortoicetes terminifera:
@@ -606,25 +679,29 @@ Cibolacris:
   regions: [western-north-america, central-america]
 
 Cibolacris parviceps:
+  regions: [western-north-america, central-america]
   habitats: [deserts]
   look: pale gravel-coloured speckled grasshopper with a small head and pinched thorax
 
 Conozoa:
-  regions: [western-north-america]
+  regions: [western-north-america, central-america]
 
 Conozoa sulcifrons:
+  regions: [western-north-america]
   look: slender tan grasshopper with dark wing-edge patches and orange-red hind shins
 
 Coryphistes:
   regions: [australia]
 
 Coryphistes ruricola:
+  regions: [australia]
   look: rough grey-brown bark-like grasshopper with a projecting head and flattened antennae
 
 Cryptobothrus:
   regions: [australia]
 
 Cryptobothrus chrysophorus:
+  regions: [australia]
   look: small stocky brown grasshopper with dark-bordered golden hindwings
 
 Cyrtacanthacris tatarica:
@@ -666,6 +743,7 @@ Dendrotettix:
   regions: [eastern-north-america]
 
 Dendrotettix quercus:
+  regions: [eastern-north-america]
   look: yellowish and grey-green grasshopper with black side stripes, red-marked thighs and usually short wings
 
 Dichromorpha viridis:
@@ -686,15 +764,16 @@ Dichromorpha viridis:
     brown female: stout speckled brown grasshopper with a slanted face and short wings
 
 Dichroplus:
-  regions: [south-america]
+  regions: [central-america, south-america]
 
 Dichroplus elongatus:
+  regions: [south-america]
   look: slim olive-brown grasshopper with a dark side stripe above a cream streak
 
 Dissosteira:
   size: [25, 55]
   colours: [brown, grey]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Dissosteira carolina:
   name:
@@ -715,7 +794,11 @@ Dissosteira carolina:
     wings spread: tan grasshopper showing broad black hindwings with a pale yellow border
 
 Dissosteira pictipennis:
+  regions: [western-north-america]
   look: mottled brown grasshopper with crested thorax and black-banded rose-red hindwings
+
+Dissosteira spurcata:
+  regions: [western-north-america]
 
 Dociostaurus:
   size: [10, 38]
@@ -723,6 +806,7 @@ Dociostaurus:
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Dociostaurus jagoi:
+  regions: [europe, north-africa-middle-east]
   look: small mottled tan grasshopper with pale cross on its thorax and bluish shins
 
 Dociostaurus maroccanus:
@@ -743,35 +827,44 @@ Encoptolophus:
 Encoptolophus costalis:
   name:
     en: Western Clouded Grasshopper
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small stocky brown or greenish grasshopper with dark wing bands and blue shins
 
 Encoptolophus sordidus:
+  regions: [eastern-north-america]
   look: dusky brown grasshopper with dark-banded wings and a pale X on its thorax
 
 Epipodisma:
   regions: [europe]
 
 Epipodisma pedemontana:
+  regions: [europe]
   habitats: [mountains]
 
 Eritettix:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Eritettix simplex:
+  regions: [western-north-america, eastern-north-america]
   look: small slant-faced tan or green grasshopper with velvety dark stripes along its back
 
 Euchorthippus:
   size: [14, 27]
   colours: [brown, yellow]
-  regions: [europe]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Euchorthippus declivus:
   name:
     fr: Criquet des mouillères
+  regions: [europe]
   look: straw-coloured grasshopper with large head, fine lengthwise stripes and shortened wings
 
 Euchorthippus elegantulus:
+  regions: [europe]
   look: slim pale straw grasshopper with large eyes, lengthwise stripes and white wing streak
+
+Eujivarus meridionalis:
+  regions: [south-america]
 
 Euthystira brachyptera:
   name:
@@ -790,16 +883,18 @@ Euthystira brachyptera:
   look: shiny yellow-green grasshopper with short wings, females with tiny pink wing flaps
 
 Eyprepocnemis:
-  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Eyprepocnemis plorans:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   look: brown grasshopper with striped eyes, black tear streak and blue and red hind shins
 
 Gastrimargus:
   size: [25, 50]
-  regions: [australia]
+  regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Gastrimargus musicus:
+  regions: [australia]
   look: green and brown locust with arched thorax ridge and black-banded yellow hindwings
 
 Gomphocerippus rufus:
@@ -819,12 +914,13 @@ Gomphocerippus rufus:
 
 Gomphocerus:
   size: [17, 25]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Gomphocerus sibiricus:
   name:
     fr: Gomphocère des alpages
     de: Sibirische Keulenschrecke
+  regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [mountains]
   look: brown-green grasshopper with clubbed antennae, males with balloon-like swollen forelegs
 
@@ -834,21 +930,28 @@ Goniaea:
   regions: [australia]
 
 Goniaea australasiae:
+  regions: [australia]
   look: dead-leaf brown grasshopper with a tall arched crest on its thorax
 
 Goniaea opomaloides:
+  regions: [australia]
   look: slender plain brown dead-leaf grasshopper with a low straight thorax ridge
 
 Goniaea vocans:
+  regions: [australia]
   look: long-winged reddish or grey-brown dead-leaf grasshopper with a low thorax ridge
 
 Gonista:
+  regions: [north-africa-middle-east, northern-asia, southern-asia]
+
+Gonista bicolor:
   regions: [northern-asia, southern-asia]
 
 Hadrotettix:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Hadrotettix trifasciatus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: stout tan grasshopper with three dark wing bands, long dark antennae and orange shins
 
 Hesperotettix:
@@ -857,6 +960,7 @@ Hesperotettix:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Hesperotettix speciosus:
+  regions: [western-north-america, eastern-north-america]
   look: stout green grasshopper with a pinkish-purple back stripe, antennae and thigh edges
 
 Hesperotettix viridis:
@@ -873,6 +977,7 @@ Hesperotettix viridis:
   look: bright green grasshopper with thin white stripes and pink-orange bands above the knees
 
 Heteracris littoralis:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
   look: sandy grasshopper with dark-spotted wings, pale back stripes, striped eyes and red shins
 
 Hippiscus:
@@ -880,39 +985,48 @@ Hippiscus:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Hippiscus ocelote:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: heavy brown grasshopper with leopard-spotted wings and pale X on its wrinkled thorax
 
 Jivarus:
   regions: [south-america]
 
 Jivarus antisanae:
+  regions: [south-america]
   look: small stubby flightless brown or green grasshopper with short antennae
 
 Kosciuscola:
   regions: [australia]
 
 Kosciuscola tristis:
+  regions: [australia]
   habitats: [mountains]
   look: small flightless grasshopper, turquoise-blue to nearly black, with tiny wing pads
 
 Lactista:
   size: [16, 32]
   colours: [brown, grey]
-  regions: [western-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Lactista azteca:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small grey-brown grasshopper with a dark wing bar and black-banded yellow hindwings
 
 Lactista gibbosus:
+  regions: [western-north-america, central-america]
   look: dark speckled brown grasshopper with ridged thorax and black-bordered yellow hindwings
 
 Laplatacris:
+  regions: [south-america]
+
+Laplatacris dispar:
   regions: [south-america]
 
 Leprus:
   regions: [western-north-america, central-america]
 
 Leprus intermedius:
+  regions: [western-north-america, central-america]
   look: stout rough grey-brown grasshopper with dark-blotched forewings and blue hindwings
 
 Leptysma marginicollis:
@@ -928,10 +1042,14 @@ Leptysma marginicollis:
     de: Dünn und spitz wie ein Zahnstocher klammert sie sich am Wasser an Rohrkolben und Binsen. Kommst du näher, rutscht sie auf die Rückseite des Halms.
   look: toothpick-thin tan or green grasshopper with a pointed head and pale side stripe, hugging stems
 
+Liebermannacris dorsualis:
+  regions: [south-america]
+
 Ligurotettix:
   regions: [western-north-america, central-america]
 
 Ligurotettix coquilletti:
+  regions: [western-north-america, central-america]
   habitats: [deserts]
   look: small slim grey-brown twig-coloured grasshopper with large eyes and short antennae
 
@@ -963,23 +1081,31 @@ Locusta migratoria:
 Machaerocera:
   regions: [western-north-america, central-america]
 
+Machaerocera mexicana:
+  regions: [western-north-america, central-america]
+
 Macrotona:
   size: [15, 32]
   colours: [brown]
   regions: [australia]
 
 Macrotona australis:
+  regions: [australia]
   look: slim grey-brown grasshopper with dark-marked thorax sides and reddish hind legs
+
+Macrotona securiformis:
+  regions: [australia]
 
 Mecostethus:
   size: [17, 32]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [marshes]
 
 Mecostethus parapleurus:
   name:
     fr: Criquet des roseaux
     de: Lauchschrecke
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Melanoplus:
   size: [15, 50]
@@ -1001,12 +1127,15 @@ Melanoplus bivittatus:
   look: stout olive or brown grasshopper with two pale stripes from eyes to wingtips
 
 Melanoplus borealis:
+  regions: [western-north-america, eastern-north-america]
   look: dark olive-brown grasshopper with plain shortish wings and red hind shins
 
 Melanoplus dawsoni:
+  regions: [western-north-america, eastern-north-america]
   look: small short-winged brown grasshopper with yellow belly, black-ringed abdomen and red shins
 
 Melanoplus devastator:
+  regions: [western-north-america]
   look: slim grey-tan grasshopper with a row of dark wing spots and barred thighs
 
 Melanoplus differentialis:
@@ -1026,6 +1155,7 @@ Melanoplus differentialis:
   look: large glossy olive-yellow grasshopper with black herringbone marks on its hind thighs
 
 Melanoplus fasciatus:
+  regions: [western-north-america, eastern-north-america]
   look: dark grey-brown grasshopper with shortish wings, black-banded thighs and red shins
 
 Melanoplus femurrubrum:
@@ -1044,13 +1174,21 @@ Melanoplus femurrubrum:
     de: Gehst du im Spätsommer über eine Wiese in Nordamerika, spritzen diese Heuschrecken vor dir auseinander. Sie scheinen rote Strümpfe zu tragen. Sie fressen Klee und Kräuter und sind ein Leckerbissen für Truthühner und andere Vögel.
   look: small olive-brown grasshopper with a yellow belly and bright red hind shins
 
+Melanoplus glaucipes:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Melanoplus keeleri:
+  regions: [western-north-america, eastern-north-america]
   look: grey-brown grasshopper with dark eye stripe, yellow under its thighs and red shins
 
 Melanoplus packardii:
   name:
     fr: Criquet de Packard
+  regions: [western-north-america, eastern-north-america]
   look: yellowish-tan grasshopper with two pale stripes bordering a dark band behind its head
+
+Melanoplus ponderosus:
+  regions: [western-north-america, eastern-north-america]
 
 Melanoplus punctulatus:
   size: [20, 40]
@@ -1068,16 +1206,23 @@ Melanoplus punctulatus:
 Melanoplus sanguinipes:
   name:
     fr: Criquet voyageur
+  regions: [western-north-america, eastern-north-america, central-america]
   rarity: 2
   look: grey-brown grasshopper with dark eye stripe, long spot-lined wings and barred thighs
 
 Melanoplus scudderi:
+  regions: [eastern-north-america]
   look: small brown grasshopper with short oval wing pads and red hind shins
 
+Melanoplus thomasi:
+  regions: [western-north-america, central-america]
+
 Melanoplus viridipes:
+  regions: [eastern-north-america]
   look: small short-winged grasshopper with green legs and black and white striped sides
 
 Melanoplus yarrowii:
+  regions: [western-north-america, central-america]
   look: yellowish-brown long-winged grasshopper with dark eye stripe and red hind shins
 
 Mermiria:
@@ -1098,9 +1243,11 @@ Mermiria bivittata:
   look: long slender slant-faced straw grasshopper with dark side stripes and sword-shaped antennae
 
 Mermiria intertexta:
+  regions: [eastern-north-america]
   look: long slender yellowish slant-faced grasshopper with dark side stripes and sword-shaped antennae
 
 Mermiria picta:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: long green slant-faced grasshopper with reddish-brown stripes and sword-shaped antennae
 
 Metaleptea:
@@ -1108,9 +1255,11 @@ Metaleptea:
   regions: [eastern-north-america, central-america, south-america]
 
 Metaleptea adspersa:
+  regions: [south-america]
   look: slender green and brown grasshopper with pointed head and obliquely cut wingtips
 
 Metaleptea brevicornis:
+  regions: [eastern-north-america, central-america]
   look: slant-faced green and brown grasshopper with flattened antennae and squarely clipped wingtips
 
 Miramella:
@@ -1121,13 +1270,16 @@ Miramella:
 Miramella alpina:
   name:
     de: Alpine Gebirgsschrecke
+  regions: [europe]
   habitats: [mountains]
   look: shiny bright green grasshopper with black stripes and small brown wing pads
 
 Miramella irena:
+  regions: [europe]
   look: shiny green grasshopper with black side stripes and short tan wings
 
 Morphacris fasciata:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: brown grasshopper with finely ridged thorax, black and cream side stripe and red hindwings
 
 Myrmeleotettix:
@@ -1143,26 +1295,33 @@ Myrmeleotettix maculatus:
 Nadigella:
   regions: [europe]
 
+Nadigella formosanta:
+  regions: [europe]
+
 Nebulatettix subgracilis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small dull brown or green grasshopper with dusky wing patches and bluish shins
 
 Oedaleonotus:
   regions: [western-north-america]
 
 Oedaleonotus enigma:
+  regions: [western-north-america]
   look: stout tan grasshopper with a cream collar, usually short wings and blue shins
 
 Oedaleus:
   size: [18, 45]
-  regions: [europe, north-africa-middle-east, northern-asia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Oedaleus decorus:
   name:
     fr: Œdipode soufrée
     de: Kreuzschrecke
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: green or tan grasshopper with dark-banded wings and white X on its thorax
 
 Oedaleus infernalis:
+  regions: [northern-asia]
   look: brown grasshopper with dark-banded wings, faint thorax X and reddish hind shins
 
 Oedipoda:
@@ -1194,6 +1353,7 @@ Oedipoda charpentieri:
   look: sandy rough-backed grasshopper with dark forewing bands and black-banded blue hindwings
 
 Oedipoda coerulea:
+  regions: [europe]
   look: stone-grey banded grasshopper with bright blue hindwings crossed by a broad black band
 
 Oedipoda germanica:
@@ -1207,15 +1367,20 @@ Oedipoda germanica:
   look: stone-grey banded grasshopper with bright red hindwings bordered in black
 
 Oedipoda miniata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: rough sandy banded grasshopper with rose-red hindwings and a narrow black band
 
 Ognevia:
   regions: [northern-asia]
 
 Ognevia longipennis:
+  regions: [northern-asia]
   look: green grasshopper with a black side stripe and long brown wings
 
 Ommatolampis:
+  regions: [south-america]
+
+Ommatolampis perspicillata:
   regions: [south-america]
 
 Omocestus:
@@ -1232,9 +1397,11 @@ Omocestus haemorrhoidalis:
   name:
     fr: Criquet rouge-queue
     de: Rotleibiger Grashüpfer
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small grey-brown grasshopper with angled white thorax lines and orange-red abdomen tip
 
 Omocestus raymondi:
+  regions: [europe, north-africa-middle-east]
   look: small slim grey-brown grasshopper with long dusky-tipped wings and orange abdomen
 
 Omocestus rufipes:
@@ -1275,40 +1442,51 @@ Orphulella:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Orphulella pelidna:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: slim brown or green slant-faced grasshopper with a row of dark wing spots
 
+Orphulella punctata:
+  regions: [central-america, south-america]
+
 Orphulella speciosa:
+  regions: [western-north-america, eastern-north-america]
   look: small green or tan slant-faced grasshopper with pale thorax lines edged in black
 
 Oxya:
   size: [18, 40]
   colours: [green, brown]
-  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Oxya japonica:
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
   rarity: 2
   look: shiny yellow-green grasshopper with a dark brown stripe running back from each eye
 
 Oxya sinuosa:
+  regions: [northern-asia, southern-asia]
   look: green rice grasshopper with tan back and a dark stripe behind each eye
 
 Oxya yezoensis:
+  regions: [northern-asia]
   rarity: 2
 
 Paracinema:
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
 
 Paracinema tricolor:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   look: green grasshopper with two dark thorax stripes and bright red hind shins
 
 Pardalophora:
   size: [30, 55]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Pardalophora apiculata:
+  regions: [western-north-america, eastern-north-america]
   look: large brown grasshopper with dark-blotched forewings and coral-red hindwings
 
 Pardalophora phoenicoptera:
+  regions: [eastern-north-america]
   look: large leopard-spotted brown or green grasshopper with orange hindwings and blue inner thighs
 
 Paroxya:
@@ -1317,9 +1495,11 @@ Paroxya:
   habitats: [marshes]
 
 Paroxya atlantica:
+  regions: [eastern-north-america]
   look: glossy yellowish-brown grasshopper with a black side stripe and blue-green hind shins
 
 Paroxya clavuligera:
+  regions: [eastern-north-america]
   look: glossy olive-green grasshopper with very long antennae and a black side stripe
 
 Patanga japonica:
@@ -1336,7 +1516,13 @@ Patanga japonica:
 Paulinia:
   habitats: [ponds, marshes]
 
+Paulinia acuminata:
+  regions: [south-america, sub-saharan-africa]
+
 Percassa:
+  regions: [australia]
+
+Percassa rugifrons:
   regions: [australia]
 
 Pezotettix giornae:
@@ -1387,15 +1573,18 @@ Phlaeoba:
   regions: [northern-asia, southern-asia]
 
 Phlaeoba antennata:
+  regions: [southern-asia]
   look: brown slant-faced grasshopper with long flattened white-tipped antennae
 
 Phlaeoba infumata:
+  regions: [southern-asia]
   look: plain dull brown slant-faced grasshopper with flattened sword-shaped antennae
 
 Phoetaliotes:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Phoetaliotes nebrascensis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: grey-green grasshopper with an oversized head, dark eye stripe and short pointed wings
 
 Podisma:
@@ -1406,13 +1595,20 @@ Podisma pedestris:
   name:
     en: Brown Mountain Grasshopper
     de: Gewöhnliche Gebirgsschrecke
+  regions: [europe, northern-asia]
   habitats: [mountains]
   look: flightless brown grasshopper with black and yellow banded abdomen and blue hind shins
 
 Poecilotettix:
   regions: [western-north-america, central-america]
 
+Poecilotettix pantherinus:
+  regions: [western-north-america, central-america]
+
 Prumnacris:
+  regions: [western-north-america]
+
+Prumnacris rainierensis:
   regions: [western-north-america]
 
 Pseudochorthippus:
@@ -1442,6 +1638,7 @@ Pseudochorthippus montanus:
   name:
     fr: Criquet palustre
     de: Sumpfgrashüpfer
+  regions: [europe, northern-asia]
   look: green grasshopper with dark hind knees, shortened wings and nearly straight thorax ridges
 
 Pseudochorthippus parallelus:
@@ -1468,24 +1665,28 @@ Pseudopomala:
   regions: [western-north-america, eastern-north-america]
 
 Pseudopomala brachyptera:
+  regions: [western-north-america, eastern-north-america]
   look: slender pale brown grasshopper with steeply slanted face, sword-shaped antennae and short wings
 
 Pseudoxya:
   regions: [southern-asia]
 
 Pseudoxya diminuta:
+  regions: [southern-asia]
   look: small brown-backed yellow-green grasshopper with black side stripe and shortened wings
 
 Psinidia:
-  regions: [eastern-north-america]
+  regions: [eastern-north-america, central-america]
 
 Psinidia fenestralis:
+  regions: [eastern-north-america]
   look: small sand-coloured speckled grasshopper with long flattened antennae and orange-red hindwings
 
 Psoloessa:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Psoloessa texana:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small mottled grey-brown grasshopper with pinched thorax and dark triangles on its thighs
 
 Psophus stridulus:
@@ -1501,18 +1702,21 @@ Pycnostictus:
   regions: [australia]
 
 Pycnostictus seriatus:
+  regions: [australia]
   look: mottled earth-brown grasshopper with yellowish hindwings bordered in dark brown
 
 Ramburiella:
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Ramburiella hispanica:
+  regions: [europe, north-africa-middle-east]
   look: slim tan grasshopper with a cream stripe down its back and bluish shins
 
 Ronderosia:
   regions: [south-america]
 
 Ronderosia bergii:
+  regions: [south-america]
   look: brown grasshopper with a yellowish thorax side patch and red inside its hind thighs
 
 Schistocerca:
@@ -1523,7 +1727,7 @@ Schistocerca:
     de: eine große Wanderheuschrecke
   size: [30, 85]
   colours: [brown, yellow]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, southern-asia, new-zealand-pacific]
   danger: mild
   dangerNote:
     en: It has no sting, but its spiny back legs can scratch if you hold it. Wash any scratch.
@@ -1532,6 +1736,7 @@ Schistocerca:
     de: Sie hat keinen Stachel, doch ihre dornigen Hinterbeine können kratzen, wenn du sie festhältst. Wasch einen Kratzer aus.
 
 Schistocerca albolineata:
+  regions: [western-north-america, central-america]
   look: large dark olive grasshopper with yellow back stripe, black-banded thighs and red shins
 
 Schistocerca americana:
@@ -1549,12 +1754,17 @@ Schistocerca americana:
     de: Aufgeschreckt fliegt diese große Heuschrecke wie ein Vogel hinauf in einen Baum. Sie frisst Gras, Feldfrüchte und Orangenblätter. Ihre Jungen sind grün, wenn sie allein aufwachsen, im Gedränge aber orange und schwarz.
   look: large orange-brown grasshopper with a cream back stripe and dark-spotted long wings
 
+Schistocerca camerata:
+  regions: [central-america]
+
 Schistocerca cancellata:
   name:
     es: Langosta sudamericana
+  regions: [south-america]
   look: large tan locust with pale back stripe and long brown-spotted wings
 
 Schistocerca damnifica:
+  regions: [eastern-north-america]
   look: stocky rusty-brown grasshopper with a ridged thorax and thin pale back line
 
 Schistocerca flavofasciata:
@@ -1592,6 +1802,7 @@ Schistocerca lineata:
   look: large yellowish, tan or olive grasshopper with a pale back stripe and yellow-dotted thorax
 
 Schistocerca melanocera:
+  regions: [south-america]
   look: large dark locust with bright yellow and red-orange markings and black antennae
 
 Schistocerca nitens:
@@ -1624,57 +1835,73 @@ Schistocerca obscura:
 Schistocerca piceifrons:
   name:
     es: Langosta centroamericana
+  regions: [central-america, south-america]
   look: large yellowish or reddish-brown locust with striped thorax and dark-blotched long wings
 
 Schistocerca rubiginosa:
+  regions: [eastern-north-america]
   look: large rusty-brown grasshopper with faintly speckled long wings, usually without a back stripe
 
 Schistocerca shoshone:
+  regions: [western-north-america, central-america]
   look: large green grasshopper with red hind shins and often a yellow back stripe
 
 Schizobothrus:
   regions: [australia]
 
+Schizobothrus flavovittatus:
+  regions: [australia]
+
 Scotussa:
+  regions: [south-america]
+
+Scotussa cliens:
   regions: [south-america]
 
 Shirakiacris:
   regions: [northern-asia, southern-asia]
 
 Shirakiacris shirakii:
+  regions: [northern-asia, southern-asia]
   look: brown grasshopper with dark pale-edged thorax saddle, spotted wings and red shins
 
 Spathosternum:
-  regions: [southern-asia]
+  regions: [sub-saharan-africa, southern-asia]
 
 Spathosternum prasiniferum:
+  regions: [southern-asia]
   look: small green or brown grasshopper with dark eye stripe and white-streaked wing patch
 
 Spharagemon:
   size: [22, 42]
   colours: [brown, grey]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
   habitats: [sandy-ground, dry-grassland]
 
 Spharagemon bolli:
+  regions: [western-north-america, eastern-north-america]
   look: grey or rusty grasshopper with faint wing bands and black and red hind shins
 
 Spharagemon collare:
+  regions: [western-north-america, eastern-north-america]
   look: speckled sandy grasshopper with notched thorax crest, pale collar and orange-red shins
 
 Spharagemon cristatum:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: speckled sandy grasshopper with a very high notched thorax crest and red shins
 
 Spharagemon equale:
+  regions: [western-north-america, eastern-north-america]
   look: speckled grey-tan grasshopper with dark wing bands and orange hind shins
 
 Spharagemon marmorata:
+  regions: [eastern-north-america]
   look: grey and reddish grasshopper marbled with black, with dark-banded yellow hindwings
 
 Sphingonotus:
   size: [14, 35]
   colours: [grey, brown]
-  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  regions: [central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   habitats: [sandy-ground, dry-grassland]
 
 Sphingonotus caerulans:
@@ -1688,6 +1915,7 @@ Sphingonotus caerulans:
   look: slender stone-grey grasshopper with faint bands and unbanded pale blue hindwings
 
 Sphingonotus rubescens:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   look: slender sandy grasshopper with very long dark-banded forewings and nearly clear hindwings
 
 Stauroderus:
@@ -1698,12 +1926,14 @@ Stauroderus scalaris:
   name:
     fr: Criquet jacasseur
     de: Gebirgsgrashüpfer
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: brown or green grasshopper with broad dark ladder-veined wings and black knees
 
 Stenacris:
-  regions: [eastern-north-america, central-america]
+  regions: [eastern-north-america, central-america, south-america]
 
 Stenacris vitreipennis:
+  regions: [eastern-north-america, central-america]
   look: very slender green grasshopper with pointed head, pale side stripe and sword-shaped antennae
 
 Stenobothrus:
@@ -1724,23 +1954,33 @@ Stenobothrus lineatus:
   look: green grasshopper with white wing stripe, white comma mark and orange-red abdomen tip
 
 Stenobothrus nigromaculatus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: green grasshopper with a row of black wing spots and red abdomen tip
 
 Stenobothrus rubicundulus:
+  regions: [europe, north-africa-middle-east]
   look: dark green or brown grasshopper with broad blackish wings and red abdomen
 
 Stenobothrus stigmaticus:
   name:
     fr: Sténobothre nain
+  regions: [europe, north-africa-middle-east]
   look: very small green grasshopper with pale thorax lines and narrow white-spotted wings
 
 Stenocatantops:
-  regions: [southern-asia, australia]
+  regions: [northern-asia, southern-asia, australia]
 
 Stenocatantops angustifrons:
+  regions: [australia]
   look: slender brown grasshopper with dark-streaked pale thighs and reddish hind shins
 
 Stenopola:
+  regions: [central-america, south-america]
+
+Stenopola boliviana:
+  regions: [south-america]
+
+Stenopola dorsalis:
   regions: [central-america, south-america]
 
 Stethophyma:
@@ -1748,6 +1988,7 @@ Stethophyma:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Stethophyma gracile:
+  regions: [western-north-america, eastern-north-america]
   look: yellow-green and brown grasshopper with black knees and red beneath its hind thighs
 
 Stethophyma grossum:
@@ -1787,33 +2028,46 @@ Syrbula admirabilis:
     male: thin dark brown slant-faced grasshopper with pale streaks and very long hind legs
 
 Syrbula montezuma:
+  regions: [western-north-america, central-america]
   look: slender slant-faced grasshopper, blackish with cream stripes or green with spotted wings
 
 Tasmaniacris:
   regions: [australia]
 
+Tasmaniacris tasmaniensis:
+  regions: [australia]
+
 Tetrataenia:
+  regions: [south-america]
+
+Tetrataenia surinama:
   regions: [south-america]
 
 Trachyrhachys:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Trachyrhachys kiowa:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small mottled grey-brown grasshopper with raised head, rough thorax and dark wing patches
 
 Traulia:
   size: [18, 45]
+  regions: [northern-asia, southern-asia]
+
+Traulia azureipennis:
   regions: [southern-asia]
 
 Traulia ornata:
+  regions: [southern-asia]
   look: stout dark brown short-winged grasshopper with cream-marked thighs and orange-red shins
 
 Trilophidia:
   size: [12, 26]
   colours: [brown, grey]
-  regions: [northern-asia, southern-asia]
+  regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Trilophidia annulata:
+  regions: [northern-asia, southern-asia]
   look: small hairy mottled grey-brown grasshopper with toothed thorax ridge and ringed hind shins
 
 Trimerotropis:
@@ -1822,6 +2076,7 @@ Trimerotropis:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Trimerotropis fontana:
+  regions: [western-north-america]
   look: grey-brown grasshopper with dark forewing bands, yellowish hindwings and blue shins
 
 Trimerotropis maritima:
@@ -1838,6 +2093,7 @@ Trimerotropis maritima:
   look: pale speckled sand-coloured grasshopper with yellow black-banded hindwings, on a beach
 
 Trimerotropis occidentalis:
+  regions: [western-north-america]
   look: slender speckled grey-brown grasshopper with banded forewings and black-banded yellow hindwings
 
 Trimerotropis pallidipennis:
@@ -1854,7 +2110,11 @@ Trimerotropis pallidipennis:
   look: slender grey-tan grasshopper with two dark wing bands and pale yellow hindwings, on gravel
 
 Trimerotropis saxatilis:
+  regions: [eastern-north-america]
   look: lichen-patterned grasshopper mottled pale green, grey and black
+
+Trimerotropis thalassica:
+  regions: [western-north-america]
 
 Trimerotropis verruculata:
   size: [22, 36]
@@ -1872,14 +2132,21 @@ Trimerotropis verruculata:
 Tropidolophus:
   regions: [western-north-america, eastern-north-america, central-america]
 
+Tropidolophus formosus:
+  regions: [western-north-america, central-america]
+
 Tropidopola:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+
+Tropidopola cylindrica:
   regions: [europe, north-africa-middle-east]
 
 Truxalis:
   size: [35, 72]
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Truxalis nasuta:
+  regions: [europe, north-africa-middle-east]
   look: long stick-like green or brown streaked grasshopper with conical head and flattened antennae
 
 Valanga:
@@ -1930,11 +2197,15 @@ Xanthippus:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Xanthippus corallipes:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large heavy leopard-spotted grasshopper with rough thorax and bright red inner hind legs
 
 Xenocatantops:
   size: [17, 34]
   colours: [brown]
+  regions: [northern-asia, southern-asia]
+
+Xenocatantops brachycerus:
   regions: [northern-asia, southern-asia]
 
 Xenocatantops humilis:
@@ -1949,3 +2220,6 @@ Xenocatantops humilis:
     es: Este saltamontes pardo tiene los muslos traseros claros con bandas negras y las tibias rojizas. Se posa en las hojas junto a los senderos de los bosques de Asia tropical.
     de: Diese braune Heuschrecke hat schwarze Binden auf hellen Hinterschenkeln und rötliche Schienen. Sie sitzt im tropischen Asien auf Blättern an Waldwegen.
   look: brown grasshopper with two black bands on yellowish thighs and orange-red shins
+
+Xiphiola cyanoptera:
+  regions: [south-america]

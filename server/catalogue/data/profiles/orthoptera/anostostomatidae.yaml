@@ -12,7 +12,7 @@ Anostostomatidae:
     de: eine Weta
   size: [35, 85]
   colours: [brown]
-  regions: [australia, new-zealand-pacific]
+  regions: [western-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [woods, dead-wood, under-stones]
   danger: caution
   dangerNote:
@@ -34,6 +34,7 @@ Anostostoma:
 Anostostoma australasiae:
   name:
     en: Giant King Cricket
+  regions: [australia]
 
 Deinacrida:
   size: [45, 82]
@@ -56,6 +57,7 @@ Deinacrida heteracantha:
 Deinacrida rugosa:
   name:
     en: Cook Strait Giant Weta
+  regions: [new-zealand-pacific]
   look: huge plump golden-brown wingless weta with wrinkled armour plates and spiny hind legs
 
 Hemideina:
@@ -76,6 +78,7 @@ Hemideina crassidens:
   look: big wingless cricket with dark and yellow banded abdomen, spiny legs and large red-brown head
 
 Hemideina maori:
+  regions: [new-zealand-pacific]
   habitats: [mountains]
   look: stout wingless weta with black and cream banded abdomen and large head
 

@@ -12,7 +12,7 @@ Chorotypidae:
     de: eine asiatische Affenschrecke
   size: [15, 32]
   colours: [green, brown]
-  regions: [southern-asia]
+  regions: [sub-saharan-africa, northern-asia, southern-asia]
   habitats: [tropical-forests]
   danger: harmless
   behaviour:
@@ -21,3 +21,6 @@ Chorotypidae:
     es: Estos curiosos saltamontes mordisquean hojas de arbustos en los bosques cálidos de Asia. Tienen la cabeza alta y antenas muy cortas, y suelen posarse con las patas traseras abiertas hacia los lados.
     de: Diese seltsamen kleinen Schrecken knabbern an Büschen in warmen Wäldern Asiens. Sie haben einen hohen Kopf mit sehr kurzen Fühlern und spreizen im Sitzen oft die Hinterbeine seitlich ab.
   look: small grasshopper with a tall pointed head, very short antennae and hind legs splayed sideways
+
+Erianthella formosana:
+  regions: [southern-asia]

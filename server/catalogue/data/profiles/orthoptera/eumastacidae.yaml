@@ -12,7 +12,7 @@ Eumastacidae:
     de: eine Affenschrecke
   size: [9, 22]
   colours: [brown, grey]
-  regions: [western-north-america, central-america]
+  regions: [western-north-america, central-america, south-america]
   habitats: [scrub, tropical-forests]
   danger: harmless
   behaviour:
@@ -23,4 +23,5 @@ Eumastacidae:
   look: small slim wingless grasshopper with bulging eyes, tiny antennae and long splayed hind legs
 
 Morsea californica:
+  regions: [western-north-america]
   look: small wingless grey-brown grasshopper with very short antennae and long splayed hind legs

@@ -12,7 +12,7 @@ Gryllacrididae:
     de: eine Grillenschrecke
   size: [12, 18]
   colours: [brown, yellow]
-  regions: [eastern-north-america]
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [tropical-forests, woods]
   danger: mild
   dangerNote:
@@ -28,4 +28,5 @@ Gryllacrididae:
   look: small glossy amber wingless cricket with a round head and extremely long antennae
 
 Camptonotus carolinensis:
+  regions: [eastern-north-america]
   look: wingless shiny honey-brown cricket with plump body and extremely long antennae

@@ -45,12 +45,16 @@ Acheta domesticus:
   look: straw-brown cricket with dark bars across the head and long pointed wings
 
 Cardiodactylus:
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Cardiodactylus guttulus:
   regions: [northern-asia, southern-asia]
 
 Eneoptera:
   regions: [central-america, south-america]
 
 Eneoptera surinamensis:
+  regions: [central-america, south-america]
   look: slender brown cricket with bulging eyes, dark sides and long wings and tail bristles
 
 Eumodicogryllus:
@@ -61,6 +65,7 @@ Eumodicogryllus bordigalensis:
   name:
     fr: Grillon bordelais
     de: Südliche Grille
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Gryllodes sigillatus:
   name:
@@ -82,15 +87,16 @@ Gryllodes sigillatus:
 Gryllomorpha:
   size: [15, 20]
   colours: [brown]
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Gryllomorpha dalmatina:
+  regions: [europe, north-africa-middle-east]
   look: wingless tan cricket mottled with dark brown, with long legs and antennae
 
 Gryllus:
   size: [15, 33]
   colours: [black]
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
 
 Gryllus bimaculatus:
   name:
@@ -145,6 +151,7 @@ Gryllus veletis:
   name:
     en: Spring Field Cricket
     fr: Grillon printanier
+  regions: [western-north-america, eastern-north-america]
   rarity: 2
   look: stout shiny black field cricket with round head and dark wings
 
@@ -175,9 +182,10 @@ Hapithus saltator:
   look: flat mottled grey-brown cricket with long wings, dark side stripe and very long antennae
 
 Loxoblemmus:
-  regions: [northern-asia, southern-asia]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Loxoblemmus equestris:
+  regions: [northern-asia, southern-asia]
   look: small mottled brown cricket, males with a flat slanted face
 
 Melanogryllus:
@@ -186,13 +194,15 @@ Melanogryllus:
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Melanogryllus desertus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small all-black cricket with a narrow head and shortened wings
 
 Modicogryllus:
   size: [10, 13]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Modicogryllus frontalis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small blackish-brown cricket with short wings and a pale line between its eyes
 
 Neoxabea bipunctata:
@@ -213,6 +223,9 @@ Neoxabea bipunctata:
 
 Nisitrus:
   size: [13, 20]
+  regions: [southern-asia]
+
+Nisitrus malaya:
   regions: [southern-asia]
 
 Nisitrus vittatus:
@@ -236,7 +249,7 @@ Oecanthus:
     de: eine Blütengrille
   size: [9, 20]
   colours: [green, white]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   habitats: [hedges, scrub, gardens]
   danger: harmless
   behaviour:
@@ -248,10 +261,15 @@ Oecanthus:
 Oecanthus argentinus:
   look: slender pale green tree cricket with clear wings and thick black antenna-base marks
 
+Oecanthus californicus:
+  regions: [western-north-america, central-america]
+
 Oecanthus exclamationis:
+  regions: [eastern-north-america]
   look: pale ivory-green tree cricket with a black exclamation mark at each antenna base
 
 Oecanthus forbesi:
+  regions: [western-north-america, eastern-north-america]
   look: yellow-green tree cricket with blackish antennae, legs and thorax stripe
 
 Oecanthus fultoni:
@@ -268,7 +286,11 @@ Oecanthus fultoni:
   look: very pale green cricket with broad clear wings and an orange patch on the head
 
 Oecanthus latipennis:
+  regions: [eastern-north-america]
   look: pale tree cricket with very broad clear wings and raspberry-red head and antenna bases
+
+Oecanthus longicauda:
+  regions: [northern-asia]
 
 Oecanthus nigricornis:
   size: [12, 16]
@@ -305,15 +327,19 @@ Oecanthus pellucens:
   look: slender straw-coloured tree cricket with flat translucent wings and long antennae
 
 Oecanthus pini:
+  regions: [eastern-north-america]
   look: tree cricket with rusty-brown head, thorax and legs and green wings
 
 Oecanthus quadripunctatus:
+  regions: [western-north-america, eastern-north-america]
   look: slender pale green tree cricket with tiny black marks at its antenna bases
 
 Oecanthus rileyi:
+  regions: [western-north-america, central-america]
   look: whitish-green tree cricket with broad clear wings and an orange-tinged head
 
 Oecanthus varicornis:
+  regions: [eastern-north-america, central-america]
   look: pale green tree cricket with reddish head and dark-based antennae
 
 Tarbinskiellus:
@@ -346,7 +372,7 @@ Tarbinskiellus portentosus:
 Teleogryllus:
   size: [18, 32]
   colours: [black, brown]
-  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Teleogryllus commodus:
   size: [22, 30]
@@ -363,12 +389,22 @@ Teleogryllus commodus:
   look: black or dark brown cricket with a round head and long folded wing points
 
 Teleogryllus emma:
+  regions: [northern-asia]
   rarity: 2
   look: large dark brown field cricket with pale eyebrow markings on a glossy head
+
+Teleogryllus mitratus:
+  regions: [southern-asia]
+
+Teleogryllus occipitalis:
+  regions: [northern-asia, southern-asia]
 
 Truljalia:
   size: [18, 28]
   colours: [green]
+  regions: [northern-asia, southern-asia]
+
+Truljalia hibinonis:
   regions: [northern-asia, southern-asia]
 
 Velarifictorus micado:

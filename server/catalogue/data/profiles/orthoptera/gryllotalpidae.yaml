@@ -32,7 +32,11 @@ Gryllotalpa:
   regions: [eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Gryllotalpa africana:
+  regions: [north-africa-middle-east, sub-saharan-africa]
   look: velvety tan-brown mole cricket with shovel-like forelegs and long folded hindwings
+
+Gryllotalpa australis:
+  regions: [australia]
 
 Gryllotalpa gryllotalpa:
   name:
@@ -50,14 +54,19 @@ Gryllotalpa gryllotalpa:
   look: large velvety brown cricket with short forewings and broad toothed digging front legs
 
 Gryllotalpa orientalis:
+  regions: [northern-asia, southern-asia, new-zealand-pacific]
   rarity: 2
   look: velvety brown mole cricket with dark oval thorax, short forewings and digging claws
+
+Gryllotalpa vineae:
+  regions: [europe]
 
 Neocurtilla:
   size: [20, 35]
   regions: [eastern-north-america, central-america, south-america]
 
 Neocurtilla hexadactyla:
+  regions: [eastern-north-america, central-america, south-america]
   rarity: 2
   look: dark reddish-brown mole cricket with short wings and four-clawed digging forelegs
 
@@ -66,9 +75,11 @@ Neoscapteriscus:
   regions: [western-north-america, eastern-north-america, central-america, south-america, australia]
 
 Neoscapteriscus borellii:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   rarity: 2
   look: grey-brown mole cricket with four pale thorax dots and two-clawed digging forelegs
 
 Neoscapteriscus vicinus:
+  regions: [eastern-north-america, central-america, south-america]
   rarity: 2
   look: stout golden-tan mole cricket with mottled thorax and two-clawed digging forelegs

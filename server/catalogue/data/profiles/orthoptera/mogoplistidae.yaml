@@ -12,7 +12,7 @@ Mogoplistidae:
     de: eine Schuppengrille
   size: [6, 16]
   colours: [brown, grey]
-  regions: [western-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [scrub, coasts]
   danger: harmless
   behaviour:
@@ -22,8 +22,22 @@ Mogoplistidae:
     de: Diese kleinen Grillen huschen durch Büsche und Laub und knabbern Reste. Fliegen können sie nicht. Ihr Körper ist fein beschuppt wie ein Schmetterlingsflügel.
   look: small flat scaly cricket with tiny or no wings and long tails
 
+Arachnocephalus vestitus:
+  regions: [europe, north-africa-middle-east]
+
 Hoplosphyrum boreale:
+  regions: [western-north-america, central-america]
   look: small flat scaly grey-brown cricket with long tail bristles, males short-winged
 
 Mogoplistes brunneus:
+  regions: [europe, north-africa-middle-east]
   look: small wingless dark brown cricket covered with fine shiny scales
+
+Ornebius aperta:
+  regions: [australia, new-zealand-pacific]
+
+Ornebius fuscicerci:
+  regions: [southern-asia]
+
+Ornebius kanetataki:
+  regions: [northern-asia, southern-asia]

@@ -12,7 +12,7 @@ Myrmecophilidae:
     de: eine Ameisengrille
   size: [2, 5]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [under-stones, dead-wood]
   danger: harmless
   behaviour:
@@ -23,7 +23,9 @@ Myrmecophilidae:
   look: minute oval wingless brown cricket with fat hind legs, among ants
 
 Myrmecophilus oregonensis:
+  regions: [western-north-america]
   look: minute oval wingless amber-brown cricket with thick hind thighs
 
 Myrmecophilus pergandei:
+  regions: [eastern-north-america]
   look: minute rounded wingless brown cricket with fat hind thighs and stout tail prongs

@@ -12,7 +12,7 @@ Pamphagidae:
     de: eine Steinschrecke
   size: [25, 55]
   colours: [grey, brown]
-  regions: [europe]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
   habitats: [dry-grassland, scrub]
   danger: harmless
   behaviour:
@@ -21,3 +21,6 @@ Pamphagidae:
     es: Lentos y pesados, caminan por terrenos secos y pedregosos comiendo plantas bajas. La mayoría no vuela. Engañan a las aves quedándose quietos como una piedra.
     de: Langsam stapfen sie über trockenen, steinigen Boden und fressen niedrige Pflanzen. Die meisten können nicht fliegen. Halten sie still, sehen Vögel nur einen Kiesel.
   look: stout, rough, flightless stone-coloured grasshopper with a ridged back
+
+Eumigus ayresi:
+  regions: [europe]

@@ -21,3 +21,6 @@ Pneumoridae:
     es: Comen arbustos en el sur de África y cantan de noche. El vientre del macho es un globo hueco que hace llegar su canto muy lejos.
     de: Sie fressen an Sträuchern im südlichen Afrika und rufen nachts. Der Bauch des Männchens ist ein hohler Ballon, der seinen Gesang sehr weit trägt.
   look: green grasshopper with silvery spots and a balloon-like inflated abdomen
+
+Physemacris variolosa:
+  regions: [sub-saharan-africa]

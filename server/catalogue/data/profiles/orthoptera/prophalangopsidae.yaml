@@ -12,7 +12,7 @@ Prophalangopsidae:
     de: eine Buckelschrecke
   size: [20, 30]
   colours: [brown, black]
-  regions: [western-north-america]
+  regions: [western-north-america, northern-asia, southern-asia]
   habitats: [conifer-woods, mountains]
   danger: mild
   dangerNote:
@@ -28,4 +28,5 @@ Prophalangopsidae:
   look: stout dark cricket-like insect with short humped wings, on a conifer trunk
 
 Cyphoderris monstrosa:
+  regions: [western-north-america]
   look: stout black and grey cricket with pinkish underside and short humped brown wings

@@ -29,15 +29,18 @@ Pyrgomorphidae:
 
 Atractomorpha:
   size: [18, 42]
-  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Atractomorpha lata:
+  regions: [northern-asia, southern-asia]
   rarity: 2
 
 Atractomorpha similis:
+  regions: [australia]
   look: slender green or brown grasshopper with long conical head and pointed wings
 
 Atractomorpha sinensis:
+  regions: [northern-asia, southern-asia, new-zealand-pacific]
   rarity: 2
   look: tapering green grasshopper with a pointed cone head and pink hindwings
 
@@ -59,6 +62,7 @@ Aularches:
 Aularches miliaris:
   name:
     en: Coffee Locust
+  regions: [southern-asia]
 
 Dictyophorus spumans:
   phrase:
@@ -88,9 +92,11 @@ Monistria:
   regions: [australia]
 
 Monistria concinna:
+  regions: [australia]
   look: plump flightless dark grey grasshopper densely spotted with yellow or cream
 
 Omura congrua:
+  regions: [south-america]
   look: wingless brown twig-like grasshopper with a long pointed head and thick antennae
 
 Phymateus:
@@ -110,6 +116,7 @@ Phymateus:
   larvaLook: clustered wingless grasshopper nymphs, brightly spotted in black and yellow or green
 
 Phymateus baccatus:
+  regions: [sub-saharan-africa]
   habitats: [scrub, dry-grassland]
   behaviour:
     en: Rounded bumps like little berries cover the shield behind its head. It moves slowly through the grassland and bush of southern Africa, protected by its poison.
@@ -120,6 +127,7 @@ Phymateus baccatus:
 Phymateus leprosus:
   name:
     en: Leprous Milkweed Locust
+  regions: [sub-saharan-africa]
   habitats: [scrub, dry-grassland]
   behaviour:
     en: Two big bumps rise from the warty shield behind its head. In southern Africa its black and green young crowd together on poisonous plants.
@@ -130,6 +138,7 @@ Phymateus leprosus:
 Phymateus morbillosus:
   name:
     en: Common Milkweed Locust
+  regions: [sub-saharan-africa]
   habitats: [scrub, dry-grassland]
   behaviour:
     en: This heavy South African grasshopper has a red, knobbly neck and makes no effort to hide. It eats milkweeds and keeps their poison in its body.
@@ -141,6 +150,7 @@ Phymateus morbillosus:
 Phymateus saxosus:
   name:
     en: Rainbow Milkweed Locust
+  regions: [sub-saharan-africa]
   habitats: [scrub, dry-grassland]
   behaviour:
     en: This rainbow-coloured grasshopper lives only in Madagascar. Its blue, yellow and red warn that it is full of poison from the milkweeds that it eats.
@@ -151,6 +161,7 @@ Phymateus saxosus:
 Phymateus viridipes:
   name:
     en: Green Milkweed Locust
+  regions: [sub-saharan-africa]
   habitats: [scrub, dry-grassland]
   behaviour:
     en: It looks leaf green until it raises its red and blue hindwings as a warning. The young march in bands, and adults gather on bushes and can fly long distances.
@@ -166,7 +177,7 @@ Poekilocerus:
     es: un saltamontes venenoso
     de: eine giftige Kegelkopfschrecke
   size: [43, 65]
-  regions: [southern-asia]
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
   danger: caution
   dangerNote:
     en: It is poisonous to eat, and the young can squirt an irritating liquid. Keep your face away, and rinse with water if splashed.
@@ -178,25 +189,35 @@ Poekilocerus:
 Poekilocerus pictus:
   name:
     en: Painted Grasshopper
+  regions: [southern-asia]
   look: large grasshopper striped bright yellow and blue-green, with ringed antennae
 
+Prosphena scudderi:
+  regions: [central-america]
+
 Psednura pedestris:
+  regions: [australia]
   look: extremely thin wingless green or brown grasshopper resembling a rush stem
 
 Pyrgomorpha:
   size: [14, 30]
-  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Pyrgomorpha conica:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: small grey-brown or green grasshopper with conical head and short flattened antennae
 
 Sphenarium:
   size: [18, 32]
   regions: [central-america]
 
+Sphenarium histrio:
+  regions: [central-america]
+
 Sphenarium purpurascens:
   name:
     es: Chapulín de la milpa
+  regions: [central-america]
   rarity: 2
   look: plump spindle-shaped flightless grasshopper, green or mottled brown, with a pointed head
 
@@ -224,5 +245,6 @@ Zonocerus elegans:
 Zonocerus variegatus:
   name:
     fr: Criquet puant
+  regions: [sub-saharan-africa]
   rarity: 2
   look: yellow-green grasshopper with head and legs patterned in black, yellow and red

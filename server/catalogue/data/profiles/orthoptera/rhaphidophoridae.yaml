@@ -12,7 +12,7 @@ Rhaphidophoridae:
     de: eine Höhlenschrecke
   size: [10, 40]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [caves, woods, under-stones]
   danger: harmless
   behaviour:
@@ -23,12 +23,15 @@ Rhaphidophoridae:
   look: wingless humpbacked brown cricket with very long legs and antennae
 
 Ceuthophilus californianus:
+  regions: [western-north-america]
   look: shiny brown humpbacked wingless cricket with stout hind legs and long antennae
 
 Diestrammena japanica:
+  regions: [eastern-north-america, northern-asia]
   look: humpbacked wingless cricket boldly mottled black and tan, with very long banded legs
 
 Gammarotettix genitalis:
+  regions: [western-north-america]
   look: small mottled brown humpbacked wingless cricket with fairly short legs
 
 Pachyrhamma:
@@ -48,7 +51,11 @@ Pachyrhamma:
     de: Sie hat kein Gift, doch ihre dornigen Beine können kratzen, wenn du sie festhältst.
 
 Pachyrhamma edwardsii:
+  regions: [new-zealand-pacific]
   look: brown banded wingless cave weta with extremely long legs and antennae
+
+Pachyrhamma longipes:
+  regions: [new-zealand-pacific]
 
 Tachycines asynamorus:
   name:
@@ -65,3 +72,6 @@ Tachycines asynamorus:
     es: Este grillo jorobado y sin alas vino de Asia y vive en invernaderos y sótanos húmedos. Nunca canta, y se orienta a oscuras con sus larguísimas antenas.
     de: Diese buckelige, flügellose Schrecke stammt aus Asien und lebt in Gewächshäusern und feuchten Kellern. Sie singt nie und tastet sich mit sehr langen Fühlern durchs Dunkel.
   look: mottled tan wingless humpbacked cricket with very long banded legs and antennae
+
+Tropidischia xanthostoma:
+  regions: [western-north-america]

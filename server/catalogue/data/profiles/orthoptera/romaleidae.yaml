@@ -32,6 +32,9 @@ Brachystola:
   size: [40, 65]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Brachystola behrensii:
+  regions: [central-america]
+
 Brachystola magna:
   name:
     es: Chapulín gordinflón
@@ -52,11 +55,33 @@ Brachystola magna:
     de: Ihre Flügel sind viel zu klein zum Fliegen, also wandert sie an Präriestraßen entlang. Am liebsten frisst sie wilde Sonnenblumen, aber auch tote Insekten. Ihre Eier können zwei Winter bis zum Schlüpfen warten.
   look: huge stout green or brown grasshopper with tiny pinkish black-dotted wing pads
 
+Brachystola mexicana:
+  regions: [central-america]
+
 Chromacris:
   size: [22, 45]
   regions: [central-america, south-america]
 
+Chromacris colorata:
+  regions: [central-america]
+
+Chromacris icterus:
+  regions: [south-america]
+
+Chromacris psittacus:
+  regions: [central-america, south-america]
+
+Chromacris speciosa:
+  regions: [south-america]
+
+Coryacris angustipennis:
+  regions: [south-america]
+
+Dracotettix monstrosus:
+  regions: [western-north-america]
+
 Prionolopha serrata:
+  regions: [south-america]
   look: large green or brown grasshopper with a long arched finely saw-edged thorax crest
 
 Romalea microptera:
@@ -79,9 +104,18 @@ Romalea microptera:
     black form: huge glossy black grasshopper with thin yellow or red stripes and short wings
   larvaLook: black wingless grasshopper nymph with a yellow or red stripe down its back
 
+Staleochlora viridicata:
+  regions: [south-america]
+
 Taeniopoda:
   size: [35, 70]
   regions: [western-north-america, central-america]
+
+Taeniopoda auricornis:
+  regions: [central-america]
+
+Taeniopoda centurio:
+  regions: [central-america]
 
 Taeniopoda eques:
   size: [38, 70]
@@ -95,6 +129,18 @@ Taeniopoda eques:
     es: Grande y negro con líneas amarillas, recorre el desierto tras las lluvias de verano. Si lo amenazan, enseña sus alas rojas y suelta con un siseo una espuma maloliente.
     de: Groß und schwarz mit gelben Linien stapft sie nach dem Sommerregen durch die Wüste. Bei Gefahr zeigt sie rote Flügel und stößt zischend stinkenden Schaum aus.
   look: large shiny black grasshopper with yellow lines, yellow-veined wings and orange-ringed antennae
+
+Taeniopoda gutturosa:
+  regions: [central-america]
+
+Taeniopoda reticulata:
+  regions: [central-america]
+
+Taeniopoda tamaulipensis:
+  regions: [central-america]
+
+Taeniopoda varipennis:
+  regions: [central-america]
 
 Tropidacris collaris:
   name:
@@ -125,3 +171,9 @@ Tropidacris cristata:
     de: Mit ausgebreiteten roten Flügeln kann man diesen Riesen für einen Vogel halten. Hinter dem Kopf trägt er einen gezähnten Kamm, und seine Jungen sind dunkelbraun-gelb gestreift.
   look: enormous olive grasshopper with a toothed crest, pale-veined wings and red hind wings
   larvaLook: black and yellow striped wingless grasshopper nymphs in a group
+
+Xyleus discoideus:
+  regions: [south-america]
+
+Zoniopoda tarsata:
+  regions: [south-america]

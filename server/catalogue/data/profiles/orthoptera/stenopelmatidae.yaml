@@ -12,7 +12,7 @@ Stenopelmatidae:
     de: eine Jerusalemgrille
   size: [20, 55]
   colours: [orange, brown, black]
-  regions: [western-north-america, central-america]
+  regions: [western-north-america, central-america, sub-saharan-africa, southern-asia]
   habitats: [under-stones, sandy-ground]
   danger: caution
   dangerNote:
@@ -29,12 +29,19 @@ Stenopelmatidae:
 
 Ammopelmatus:
   size: [25, 55]
-  regions: [western-north-america]
+  regions: [western-north-america, central-america]
 
 Ammopelmatus mahogany:
   name:
     en: Mahogany Jerusalem Cricket
+  regions: [western-north-america]
+
+Ammopelmatus pictus:
+  regions: [western-north-america]
 
 Stenopelmatus:
   size: [25, 50]
+  regions: [central-america]
+
+Stenopelmatus talpa:
   regions: [central-america]

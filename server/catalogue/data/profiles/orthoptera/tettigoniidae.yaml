@@ -47,6 +47,7 @@ Acanthoplus:
 Acanthoplus discoidalis:
   name:
     en: Armoured Katydid
+  regions: [sub-saharan-africa]
 
 Acripeza:
   phrase:
@@ -65,14 +66,16 @@ Acripeza:
     de: Ihre roten und blauen Streifen warnen, dass sie ungenießbar ist. Wasch dir nach dem Anfassen die Hände.
 
 Acripeza reticulata:
+  regions: [australia]
   habitats: [mountains]
   look: round blackish katydid lifting shell-like wings to show red and blue abdominal bands
 
 Amblycorypha:
   size: [22, 32]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Amblycorypha oblongifolia:
+  regions: [eastern-north-america]
   look: leaf-green katydid with oblong rounded wings and long thin hind legs
 
 Anabrus:
@@ -80,6 +83,7 @@ Anabrus:
   regions: [western-north-america]
 
 Anabrus longipes:
+  regions: [western-north-america]
   look: large plump flightless brown or green shield-backed katydid with long hind legs
 
 Anabrus simplex:
@@ -102,28 +106,37 @@ Antaxius:
   regions: [europe]
 
 Antaxius pedestris:
+  regions: [europe]
   look: mottled grey-brown bush-cricket with tiny pale-spotted wings and long hind legs
 
 Antaxius spinibrachius:
+  regions: [europe]
   look: mottled brown flightless bush-cricket with dark-sided thorax and long spiny legs
+
+Austrosalomona falcata:
+  regions: [australia]
 
 Barbitistes:
   size: [15, 25]
   regions: [europe]
 
 Barbitistes constrictus:
+  regions: [europe]
   look: green and black speckled bush-cricket with yellow lines and tiny reddish wings
 
 Barbitistes fischeri:
+  regions: [europe]
   look: plump speckled green or brown bush-cricket with pale stripes and tiny rusty wings
 
 Barbitistes obtusus:
+  regions: [europe]
   look: green flightless bush-cricket with yellow lines, reddish legs and red-brown wing stubs
 
 Barbitistes serricauda:
   name:
     fr: Barbitiste des bois
     de: Laubholz-Säbelschrecke
+  regions: [europe]
   look: green speckled bush-cricket with yellow side lines, chestnut wing stubs and red claspers
 
 Bicolorana:
@@ -134,6 +147,7 @@ Bicolorana bicolor:
   name:
     fr: Decticelle bicolore
     de: Zweifarbige Beißschrecke
+  regions: [europe, northern-asia]
   look: bright green short-winged bush-cricket with a brown stripe along its back
 
 Caedicia simplex:
@@ -150,6 +164,7 @@ Caedicia simplex:
   look: leaf-green katydid with narrow veined wings and long thin legs
 
 Capnobotes fuliginosus:
+  regions: [western-north-america, central-america]
   habitats: [deserts]
   look: large mottled grey-brown katydid with very long wings and sooty hindwings
 
@@ -157,7 +172,11 @@ Conocephalus:
   size: [10, 22]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Conocephalus albescens:
+  regions: [australia, new-zealand-pacific]
+
 Conocephalus bilineatus:
+  regions: [australia, new-zealand-pacific]
   look: small green or brown meadow katydid with pale-edged dark back stripe
 
 Conocephalus brevipennis:
@@ -174,17 +193,23 @@ Conocephalus brevipennis:
   look: small green katydid with a brown back, short wings and orange-yellow abdomen tip
 
 Conocephalus cinereus:
+  regions: [eastern-north-america, central-america, south-america]
   look: small slim green katydid with brown back stripe, long wings and yellowish abdomen tip
 
 Conocephalus conocephalus:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   look: small slim pale green katydid with brown back stripe and long narrow wings
 
 Conocephalus dorsalis:
   name:
     fr: Conocéphale des roseaux
     de: Kurzflügelige Schwertschrecke
+  regions: [europe, northern-asia]
   habitats: [marshes]
   look: small green bush-cricket with brown back stripe and half-length brown wings
+
+Conocephalus exemptus:
+  regions: [northern-asia, southern-asia]
 
 Conocephalus fasciatus:
   size: [12, 18]
@@ -215,7 +240,11 @@ Conocephalus fuscus:
     de: Grün mit braunem Rücken streckt sie sich an einem Halm aus und rutscht zum Verstecken um ihn herum. Das Weibchen legt seine Eier mit einer geraden Legeröhre in Stängel.
   look: slim green bush-cricket with a brown back stripe and long brown wings
 
+Conocephalus longipes:
+  regions: [south-america]
+
 Conocephalus maculatus:
+  regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   look: small green katydid with brown back stripe and dark-spotted long wings
 
 Conocephalus melaenus:
@@ -233,9 +262,11 @@ Conocephalus melaenus:
   larvaLook: tiny bright red-orange and black nymph with extremely long antennae
 
 Conocephalus nigropleurum:
+  regions: [eastern-north-america]
   look: small katydid with shiny black abdomen, brown head and bright green legs
 
 Conocephalus strictus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small green short-winged katydid with brown back, females with a very long straight ovipositor
 
 Copiphora:
@@ -245,7 +276,7 @@ Copiphora:
     es: una esperanza con cuerno
     de: eine gehörnte Laubheuschrecke
   size: [35, 60]
-  regions: [central-america]
+  regions: [central-america, south-america]
   habitats: [tropical-forests]
   danger: caution
   dangerNote:
@@ -257,7 +288,14 @@ Copiphora:
 Copiphora rhinoceros:
   name:
     en: Rhinoceros Katydid
+  regions: [central-america]
   look: large green katydid with a sharp horn on its head and spiny legs
+
+Cyrtaspis scutata:
+  regions: [europe, north-africa-middle-east]
+
+Dasyscelus normalis:
+  regions: [south-america]
 
 Decticus:
   phrase:
@@ -311,9 +349,11 @@ Decticus verrucivorus:
     brown form: bulky mottled grey-brown bush-cricket with chequered wings and very long hind legs
 
 Ducetia japonica:
+  regions: [northern-asia, southern-asia]
   look: slim green or tan katydid with narrow wings and a brown line along its back
 
 Elimaea fallax:
+  regions: [northern-asia]
   look: slender green katydid with narrow finely dotted wings and reddish-brown back line
 
 Ephippiger:
@@ -322,6 +362,7 @@ Ephippiger:
   habitats: [scrub, dry-grassland]
 
 Ephippiger discoidalis:
+  regions: [europe]
   look: plump green bush-cricket with saddle-shaped thorax and black-rimmed white-spotted wing stubs
 
 Ephippiger diurnus:
@@ -329,32 +370,50 @@ Ephippiger diurnus:
     en: Western Saddle Bush-cricket
     fr: Éphippigère des vignes
     de: Westliche Sattelschrecke
+  regions: [europe]
   look: plump green or brown bush-cricket with raised saddle, black nape and yellow-ringed abdomen
 
 Ephippiger ephippiger:
   name:
     en: Eastern Saddle Bush-cricket
+  regions: [europe]
   look: plump green flightless bush-cricket with saddle-shaped thorax, black nape and rusty wing stubs
 
 Ephippiger terrestris:
+  regions: [europe]
   look: plump green or brownish flightless bush-cricket with saddle-shaped thorax and tiny tan wings
+
+Ephippitytha trigintiduoguttata:
+  regions: [australia]
 
 Eupholidoptera:
   size: [18, 30]
   regions: [europe, north-africa-middle-east]
 
 Eupholidoptera chabrieri:
+  regions: [europe]
   look: bright green short-winged bush-cricket with yellow-edged black thorax sides and black knees
 
 Eupholidoptera megastyla:
+  regions: [europe]
   look: stout short-winged bush-cricket with pale-bordered black thorax sides and black-marked face and thighs
+
+Eupholidoptera schmidti:
+  regions: [europe]
+
+Eupholidoptera smyrnensis:
+  regions: [europe, north-africa-middle-east]
 
 Gampsocleis:
   size: [20, 40]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Gampsocleis glabra:
+  regions: [europe, northern-asia]
   look: green bush-cricket with brown-spotted wings and a pale rim around its thorax
+
+Gampsocleis ussuriensis:
+  regions: [northern-asia]
 
 Hetrodes:
   phrase:
@@ -373,24 +432,32 @@ Hetrodes:
     es: Tiene espinas, puede morder fuerte y lanzar un líquido amargo. No lo toques y lávate si te salpica.
     de: Sie ist stachelig, kann fest zubeißen und bitteren Saft spritzen. Fass sie nicht an und wasch Spritzer ab.
 
+Hetrodes pupus:
+  regions: [sub-saharan-africa]
+
 Holochlora japonica:
+  regions: [northern-asia, southern-asia, new-zealand-pacific]
   look: large bright green katydid with broad leaf-like wings and dark-veined wing bases
 
 Idiostatus aequalis:
+  regions: [western-north-america]
   look: brown or grey shield-backed katydid with very short wings and long hind legs
 
 Insara covilleae:
+  regions: [western-north-america, central-america]
   habitats: [deserts]
   look: slender olive-green katydid with bold white and brown patches along its wings
 
 Insara elegans:
+  regions: [western-north-america, central-america]
   look: slender green katydid with white herringbone marks along narrow wings
 
 Isophya:
   size: [16, 26]
-  regions: [europe]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Isophya pyrenaea:
+  regions: [europe]
   look: plump green finely speckled bush-cricket with tiny wings and pale lines behind its eyes
 
 Leptophyes:
@@ -400,9 +467,14 @@ Leptophyes:
 Leptophyes albovittata:
   name:
     de: Gestreifte Zartschrecke
+  regions: [europe, north-africa-middle-east]
   look: small green speckled flightless bush-cricket with a white stripe along each side
 
+Leptophyes boscii:
+  regions: [europe]
+
 Leptophyes laticauda:
+  regions: [europe]
   look: green speckled long-legged bush-cricket with tiny wings, females with a long broad ovipositor
 
 Leptophyes punctatissima:
@@ -456,11 +528,12 @@ Meconema thalassinum:
 
 Mecopoda:
   size: [30, 45]
-  regions: [northern-asia, southern-asia]
+  regions: [northern-asia, southern-asia, australia]
 
 Mecopoda elongata:
   name:
     en: null
+  regions: [northern-asia, southern-asia]
   look: very large brown or green katydid with long leaf-like wings, often dark-blotched
 
 Metrioptera:
@@ -470,13 +543,18 @@ Metrioptera:
 Metrioptera brachyptera:
   name:
     fr: Decticelle des bruyères
+  regions: [europe, northern-asia]
   look: dark brown short-winged bush-cricket with green underside and often a green back
+
+Metrioptera saussuriana:
+  regions: [europe]
 
 Microcentrum:
   size: [20, 40]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Microcentrum californicum:
+  regions: [western-north-america]
   look: green katydid with broad leaf-like wings angled into a hump above its back
 
 Microcentrum retinerve:
@@ -506,9 +584,11 @@ Microcentrum rhombifolium:
   look: large bright green katydid with broad angled wings veined like a leaf
 
 Montezumina modesta:
+  regions: [eastern-north-america]
   look: small green katydid with elongated oval eyes and narrow leaf-like wings
 
 Neduba steindachneri:
+  regions: [western-north-america]
   look: mottled brown flightless katydid with a large flared shield over its back
 
 Neobarrettia:
@@ -528,16 +608,22 @@ Neobarrettia:
     de: Sie wehrt sich mit einem schmerzhaften Biss, der bluten kann. Halte die Finger fern und wasch einen Biss aus.
 
 Neobarrettia spinosa:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large green katydid with red eyes, heavily spined legs and short spotted wings
+
+Neocallicrania selligera:
+  regions: [europe]
 
 Neoconocephalus:
   size: [26, 45]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Neoconocephalus ensiger:
+  regions: [western-north-america, eastern-north-america]
   look: long slim green or tan katydid with a pointed head cone edged black beneath
 
 Neoconocephalus retusus:
+  regions: [eastern-north-america]
   look: slim green or brown katydid with a short rounded head cone and long wings
 
 Neoconocephalus triops:
@@ -560,16 +646,22 @@ Obolopteryx brevihastata:
   look: plump green katydid with tiny wings, white side stripes and very long legs
 
 Obolopteryx castanea:
+  regions: [eastern-north-america, central-america]
   look: plump green and chestnut katydid with tiny wings, pale stripes and long legs
 
 Odontoxiphidium apterum:
+  regions: [eastern-north-america]
   look: small nearly wingless green and brown katydid with a dark back stripe
+
+Odontura glabricauda:
+  regions: [europe, north-africa-middle-east]
 
 Orchelimum:
   size: [14, 24]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Orchelimum minor:
+  regions: [eastern-north-america]
   look: small brown-backed meadow katydid with green on its sides and wings
 
 Orchelimum nigripes:
@@ -586,13 +678,19 @@ Orchelimum nigripes:
   look: blue-green katydid with a pale face, red eyes and black lower legs
 
 Orchelimum pulchellum:
+  regions: [eastern-north-america]
   look: meadow katydid with blue eyes, reddish head and legs and turquoise-green wings
 
 Pachytrachis gracilis:
+  regions: [europe]
   look: slim tan nearly wingless bush-cricket with dark side stripe and very long hind legs
 
 Paracyrtophyllus robustus:
+  regions: [eastern-north-america]
   look: stout green or pinkish-red katydid with broad convex leaf-like wings
+
+Pediodectes haldemanii:
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Phaneroptera falcata:
   name:
@@ -626,6 +724,9 @@ Phaneroptera nana:
   look: slender finely speckled green katydid with hind wings sticking out past the forewings
   larvaLook: tiny green black-speckled wingless nymph with very long legs and antennae
 
+Phaneroptera nigroantennata:
+  regions: [northern-asia, southern-asia]
+
 Pholidoptera:
   size: [13, 30]
   regions: [europe, north-africa-middle-east]
@@ -633,10 +734,15 @@ Pholidoptera:
 Pholidoptera aptera:
   name:
     de: Alpen-Strauchschrecke
+  regions: [europe]
   look: dark brown flightless bush-cricket with a cream rear edge to its thorax
 
 Pholidoptera fallax:
+  regions: [europe]
   look: brown flightless bush-cricket with dark thorax sides bordered by a white band
+
+Pholidoptera femorata:
+  regions: [europe]
 
 Pholidoptera griseoaptera:
   name:
@@ -654,38 +760,58 @@ Pholidoptera griseoaptera:
   look: stocky dark brown nearly wingless bush-cricket with a yellow belly
   larvaLook: small dark spider-like bush-cricket nymph with a broad pale brown back
 
+Phricta spinosa:
+  regions: [australia]
+
 Platycleis:
   size: [16, 28]
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [scrub, dry-grassland]
 
 Platycleis affinis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large mottled grey-brown bush-cricket with long dark-spotted wings
 
 Platycleis albopunctata:
   name:
     fr: Decticelle chagrinée
+  regions: [europe, north-africa-middle-east]
   look: grey-brown bush-cricket with long wings flecked dark and white
 
+Platycleis grisea:
+  regions: [europe]
+
+Platycleis intermedia:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Platylyra californica:
+  regions: [western-north-america]
   look: small green katydid with rounded leaf-like wings and a flat-topped thorax
 
 Poecilimon:
   size: [13, 22]
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Poecilimon intermedius:
   regions: [europe, northern-asia]
 
 Poecilimon thoracicus:
+  regions: [europe]
   look: plump speckled green flightless bush-cricket with red-marked thorax and tiny yellowish wings
 
 Polysarcus:
   size: [24, 47]
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
 
 Polysarcus denticauda:
   name:
     fr: Barbitiste ventru
     de: Wanstschrecke
+  regions: [europe]
   look: large fat green flightless bush-cricket with tiny yellow wings and shortish antennae
+
+Pterophylla beltrani:
+  regions: [central-america]
 
 Pterophylla camellifolia:
   size: [25, 40]
@@ -700,15 +826,26 @@ Pterophylla camellifolia:
     de: In Sommernächten hallen ganze Wipfel von ihrem rauen Ruf, der wie „katy did“ klingt. Sie kann kaum fliegen und läuft nach einem Sturz den Stamm wieder hinauf.
   look: big green katydid with bulging cupped leaf-like wings and a brown back patch
 
+Pycnopalpa bicordata:
+  regions: [central-america, south-america]
+
 Pyrgocorypha uncinata:
+  regions: [eastern-north-america, central-america]
   look: long green or brown katydid with a sharp hook-tipped cone on its head
 
 Rhacocleis:
   size: [14, 28]
   regions: [europe, north-africa-middle-east]
 
+Rhacocleis annulata:
+  regions: [europe]
+
 Rhacocleis germanica:
+  regions: [europe, north-africa-middle-east]
   look: brown flightless bush-cricket with dark flanks, pale-edged thorax and long hind legs
+
+Rhacocleis poneli:
+  regions: [europe]
 
 Roeseliana roeselii:
   name:
@@ -760,6 +897,9 @@ Saga:
     es: Este gran cazador no tiene veneno, pero su mordedura duele y sus patas pinchan. No lo agarres.
     de: Diese große Jägerin ist ungiftig, aber ihr Biss tut weh und ihre Beine sind dornig. Heb sie nicht auf.
 
+Saga ephippigera:
+  regions: [north-africa-middle-east]
+
 Saga pedo:
   name:
     fr: Magicienne dentelée
@@ -769,11 +909,15 @@ Saga pedo:
   regions: [europe, northern-asia]
   look: huge elongated wingless green bush-cricket with pale side stripe and spiny grasping forelegs
 
+Scaphura elegans:
+  regions: [south-america]
+
 Scudderia:
   size: [15, 26]
   regions: [western-north-america, eastern-north-america, central-america]
 
 Scudderia fasciata:
+  regions: [eastern-north-america]
   look: dark green katydid with black and brown stripes along its narrow wings
 
 Scudderia furcata:
@@ -804,6 +948,7 @@ Scudderia mexicana:
   look: slender green katydid with long narrow wings and very long hind legs
 
 Scudderia pistillata:
+  regions: [western-north-america, eastern-north-america]
   look: green katydid with broad leaf-like wings and long slender hind legs
 
 Scudderia septentrionalis:
@@ -820,7 +965,14 @@ Scudderia septentrionalis:
   look: small green bush katydid with rather broad rounded wings and long legs
 
 Sepiana sepium:
+  regions: [europe]
   look: reddish-brown short-winged bush-cricket with pale-edged thorax and very long dark-streaked hind legs
+
+Sinochlora longifissa:
+  regions: [northern-asia, southern-asia]
+
+Stilpnochlora azteca:
+  regions: [central-america]
 
 Stilpnochlora couloniana:
   size: [40, 60]
@@ -873,7 +1025,11 @@ Tettigonia cantans:
 Tettigonia caudata:
   name:
     de: Östliches Heupferd
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large green long-winged bush-cricket with black spines beneath its hind thighs
+
+Tettigonia orientalis:
+  regions: [northern-asia]
 
 Tettigonia viridissima:
   name:
@@ -898,23 +1054,32 @@ Tettigonia viridissima:
   look: large leaf-green bush-cricket with a brown back stripe and wings far beyond the abdomen
   larvaLook: bright green wingless bush-cricket nymph with a brown line down its back
 
+Theudoria melanocnemis:
+  regions: [south-america]
+
+Thyreonotus bidens:
+  regions: [europe]
+
 Turpilia rostrata:
+  regions: [eastern-north-america]
   look: bright green katydid with glossy leaf-like wings and flat-topped thorax
 
 Tylopsis:
   size: [13, 23]
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
 
 Tylopsis lilifolia:
   name:
     fr: Phanéroptère liliacé
+  regions: [europe, north-africa-middle-east]
   look: very slender green or straw bush-cricket with narrow wings and extremely long legs
 
 Uromenus:
   size: [24, 32]
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
 
 Uromenus rugosicollis:
+  regions: [europe]
   look: plump green flightless bush-cricket with a wrinkled sharp-edged saddle on its thorax
 
 Yersinella:
@@ -922,7 +1087,9 @@ Yersinella:
   regions: [europe]
 
 Yersinella raymondii:
+  regions: [europe]
   look: tiny tan flightless bush-cricket with a broad dark stripe along each side
 
 Zabalius ophthalmicus:
+  regions: [sub-saharan-africa]
   look: large green katydid with broad veined leaf-like wings and a knobbly thorax

@@ -21,3 +21,6 @@ Thericleidae:
     es: Estos rechonchos saltamontes africanos mordisquean hojas en los arbustos. La mayoría no tiene alas, pero saltan de maravilla.
     de: Diese gedrungenen afrikanischen Schrecken knabbern in Sträuchern an Blättern. Die meisten haben keine Flügel, springen aber großartig.
   look: small stubby wingless grasshopper with a tall face and tiny antennae
+
+Thericlesiella meridionalis:
+  regions: [sub-saharan-africa]

@@ -12,7 +12,7 @@ Tridactylidae:
     de: eine Grabschrecke
   size: [3, 10]
   colours: [black, brown]
-  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   habitats: [sandy-ground, streams, ponds]
   danger: harmless
   behaviour:
@@ -23,7 +23,9 @@ Tridactylidae:
   look: minute shiny dark cricket-like insect with huge hind thighs, on wet sand
 
 Ellipes minuta:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: minute shiny black pygmy mole cricket with pale markings and huge hind thighs
 
 Neotridactylus apicialis:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: tiny glossy tan and brown pygmy mole cricket with swollen hind thighs

@@ -12,7 +12,7 @@ Trigonidiidae:
     de: eine Zwerggrille
   size: [4, 12]
   colours: [brown, black]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [meadows, woods, marshes]
   danger: harmless
   behaviour:
@@ -27,17 +27,20 @@ Allonemobius:
   regions: [western-north-america, eastern-north-america]
 
 Allonemobius fasciatus:
+  regions: [western-north-america, eastern-north-america]
   rarity: 2
   look: small bristly brown ground cricket with dark lengthwise stripes on its head
 
 Anaxipha:
   size: [5, 8]
-  regions: [eastern-north-america]
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
 
 Anaxipha exigua:
+  regions: [eastern-north-america]
   look: tiny tan cricket with striped face and a dark line along its hind thighs
 
 Cyrtoxipha columbiana:
+  regions: [eastern-north-america]
   look: tiny pale green cricket with flat translucent wings and reddish eyes
 
 Eunemobius:
@@ -45,8 +48,15 @@ Eunemobius:
   regions: [western-north-america, eastern-north-america]
 
 Eunemobius carolinus:
+  regions: [western-north-america, eastern-north-america]
   rarity: 2
   look: small glossy brown ground cricket with white palps and paler legs
+
+Homoeoxipha lycoides:
+  regions: [southern-asia]
+
+Metioche maorica:
+  regions: [new-zealand-pacific]
 
 Nemobius sylvestris:
   name:
@@ -71,12 +81,20 @@ Phyllopalpus pulchellus:
     de: Für eine so winzige Grille trillert sie erstaunlich laut. Sie lebt in Sträuchern und knabbert Blätter und Insekteneier. Neben ihrem Mund wedeln fast pausenlos zwei schwarze Paddel.
   look: tiny cricket with a red head and neck, glossy black wings and pale legs
 
+Polionemobius taprobanensis:
+  regions: [northern-asia, southern-asia]
+
 Pteronemobius heydenii:
   name:
     en: Marsh Cricket
     fr: Grillon des marais
     de: Sumpfgrille
+  regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [marshes]
 
+Svistella bifasciata:
+  regions: [northern-asia, southern-asia]
+
 Trigonidium cicindeloides:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   look: tiny glossy black beetle-like cricket with orange-red hind legs

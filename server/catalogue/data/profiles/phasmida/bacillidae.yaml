@@ -42,4 +42,5 @@ Clonopsis gallica:
   look: small wingless green or brown stick insect with very short antennae and pale side line
 
 Phalces brevis:
+  regions: [sub-saharan-africa]
   look: thin wingless brown or green stick insect with short antennae and a pointed tail

@@ -12,7 +12,7 @@ Diapheromeridae:
     de: eine Stabschrecke
   size: [45, 180]
   colours: [brown, green]
-  regions: [western-north-america, eastern-north-america, central-america, europe]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa]
   habitats: [woods, scrub]
   danger: harmless
   behaviour:
@@ -39,6 +39,9 @@ Diapheromera femorata:
   forms:
     male: very thin glossy brown stick insect with greenish legs and tail claspers
     female: thicker plain green or grey-brown stick insect with long thread-like antennae
+
+Manomera blatchleyi:
+  regions: [eastern-north-america]
 
 Megaphasma:
   phrase:
@@ -70,3 +73,6 @@ Megaphasma denticrus:
     es: El insecto más largo de Estados Unidos se oculta en robles y vides, sobre todo en el sur. El macho lleva una gran espina bajo los muslos medios y traseros.
     de: Das längste Insekt der USA versteckt sich vor allem im Süden in Eichen und Wildreben. Das Männchen trägt unter den Mittel- und Hinterschenkeln je einen großen Dorn.
   look: huge wingless green and reddish-brown stick insect with thick spined thighs
+
+Pijnackeria masettii:
+  regions: [europe]

@@ -12,7 +12,7 @@ Lonchodidae:
     de: eine Stabschrecke
   size: [45, 120]
   colours: [brown, green]
-  regions: [western-north-america, europe, sub-saharan-africa, northern-asia, southern-asia, australia]
+  regions: [western-north-america, europe, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [woods, tropical-forests, scrub]
   danger: harmless
   behaviour:
@@ -21,6 +21,9 @@ Lonchodidae:
     es: Comen hojas de noche en bosques y jardines cálidos, y algunos se crían en las escuelas. Si se asustan, muchos se dejan caer y quedan tiesos como un palo.
     de: Nachts fressen sie in warmen Wäldern und Gärten Blätter, manche leben auch im Klassenzimmer. Erschrecken sie, lassen sich viele fallen und liegen stocksteif da.
   look: slender brown or green stick insect with long antennae
+
+Candovia peridromes:
+  regions: [australia]
 
 Carausius morosus:
   name:
@@ -39,7 +42,17 @@ Carausius morosus:
     de: Dieser Klassenzimmergast aus Indien frisst nachts Efeu und Brombeerlaub. Fast alle sind Weibchen, aus deren Eiern ohne Vater Junge schlüpfen.
   look: plain green or brown wingless stick insect with red at the front leg bases
 
+Neohirasea hongkongensis:
+  regions: [southern-asia]
+
+Neohirasea japonica:
+  regions: [northern-asia, southern-asia]
+
+Phraortes stomphax:
+  regions: [southern-asia]
+
 Sipyloidea sipylus:
   name:
     de: Rosa Geflügelte Stabschrecke
+  regions: [sub-saharan-africa, southern-asia]
   look: slender straw-coloured stick insect with long antennae and pinkish folded wings

@@ -12,7 +12,7 @@ Phasmatidae:
     de: eine große Stabschrecke
   size: [65, 260]
   colours: [green, brown]
-  regions: [south-america, europe, northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [central-america, south-america, europe, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [woods, tropical-forests, scrub]
   danger: mild
   dangerNote:
@@ -32,18 +32,26 @@ Acrophylla:
   regions: [australia]
 
 Acrophylla titan:
+  regions: [australia]
   look: giant grey-brown stick insect with spiny thorax, chequered wings and wavy tail appendages
 
+Acrophylla wuelfingi:
+  regions: [australia]
+
 Anchiale austrotessulata:
+  regions: [australia]
   look: long grey-brown stick insect with small thorax spines and chequered wings
 
 Anchiale briareus:
+  regions: [australia]
   look: large robust brown or green stick insect with spiny thorax and mottled wings
 
 Argosarchus horridus:
+  regions: [new-zealand-pacific]
   look: large wingless grey-brown stick insect with sharp spines on its thorax
 
 Cladomorphus phyllinus:
+  regions: [south-america]
   look: huge thick brown stick insect with rough bark-like body, males thin and winged
 
 Clitarchus hookeri:
@@ -60,17 +68,23 @@ Clitarchus hookeri:
   look: smooth wingless bright green or brown stick insect with pinkish front leg bases
 
 Ctenomorpha marginipennis:
+  regions: [australia]
   look: long brown twig-like stick insect with pale-edged wings and long tail appendages
 
 Didymuria violescens:
+  regions: [australia]
   look: green or brown stick insect with violet wings, males with thick spurred hind thighs
 
 Eurycnema:
   size: [115, 230]
-  regions: [australia]
+  regions: [southern-asia, australia]
 
 Eurycnema goliath:
+  regions: [australia]
   look: huge green stick insect with yellow-banded thorax, spiny legs and red beneath its wings
+
+Eurycnema osiris:
+  regions: [australia]
 
 Extatosoma tiaratum:
   name:
@@ -96,7 +110,7 @@ Megacrania:
     de: eine sprühende Stabschrecke
   size: [70, 135]
   colours: [green]
-  regions: [australia]
+  regions: [southern-asia, australia, new-zealand-pacific]
   habitats: [tropical-forests]
   danger: caution
   dangerNote:
@@ -106,14 +120,23 @@ Megacrania:
     de: Sie versprüht eine minzige Flüssigkeit, die in den Augen brennen kann. Halte das Gesicht fern und spüle Spritzer mit Wasser ab.
 
 Megacrania batesii:
+  regions: [australia]
   look: smooth glossy blue-green stick insect with stout body and short wings
 
 Podacanthus viridiroseus:
+  regions: [australia]
   look: stout green stick insect with short spiny thorax and large rose-pink wings
 
 Ramulus:
   size: [70, 130]
   regions: [northern-asia, southern-asia]
 
+Ramulus mikado:
+  regions: [northern-asia]
+
+Ramulus rotundus:
+  regions: [southern-asia]
+
 Tropidoderus childrenii:
+  regions: [australia]
   look: large green stick insect with leaf-like wings and flattened serrated thighs

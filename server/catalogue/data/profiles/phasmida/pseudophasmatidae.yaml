@@ -54,5 +54,12 @@ Anisomorpha buprestoides:
     black and white form: stout glossy black stick insect with two bold white stripes along its back
   larvaLook: small slim greyish-brown striped wingless stick insect
 
+Pseudophasma:
+  regions: [central-america, south-america]
+
 Pseudophasma bispinosum:
+  regions: [south-america]
   look: dark stick insect with long antennae, folded wings and two spines on its thorax
+
+Tithonophasma tithonus:
+  regions: [south-america]

@@ -12,7 +12,7 @@ Timematidae:
     de: eine Timema-Gespenstschrecke
   size: [12, 25]
   colours: [green, brown]
-  regions: [western-north-america]
+  regions: [western-north-america, central-america]
   habitats: [scrub]
   danger: harmless
   behaviour:
@@ -23,4 +23,5 @@ Timematidae:
   look: short, stout, wingless green insect with long antennae and tail claspers
 
 Timema californicum:
+  regions: [western-north-america]
   look: small stubby wingless green stick insect with long antennae and short legs
