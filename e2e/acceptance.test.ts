@@ -1,3 +1,4 @@
+import {displayName} from '../app/rules/names';
 import type {Phone} from './support/Phone';
 import {axeFindings, edgeBrightness} from './support/inspect';
 import {eventually, withRealServer} from './support/session';
@@ -45,7 +46,7 @@ test('1. First identification', async () => {
   expect(await phone.figure('stats.streak')).toBe('1 day');
   await phone.tap('tabs.Collection', 'tab');
   await phone.sees('1 species');
-  await phone.control('button', (await cardNames(phone))[0]).click();
+  await phone.openSpecies((await cardNames(phone))[0]);
   await phone.sees(/\(Coccinellidae\)$/);
 });
 
@@ -72,7 +73,7 @@ test('2. Gallery import', async () => {
   }
   expect(screen).toMatch(/Body length [\d.–]+ mm/);
   expect(screen).toMatch(
-    /Where it lives[^]*(worldwide|Europe|America|Asia|Africa|Australia)/,
+    /Where it lives[^]*(range is not known|worldwide|Europe|America|Asia|Africa|Australia)/,
   );
   expect(screen).toMatch(/Caution\nDon’t touch|Dangerous\nKeep away/);
 });
@@ -100,7 +101,7 @@ test('4. Non-insect photo', async () => {
   const photosBefore = await phone.server.storedPhotos();
   await phone.pick('spider');
   await phone.sees('No insect recognised');
-  await phone.sees(/^This looks like a spider or a tick/);
+  await phone.sees(/^It may be a spider or a tick/);
   await phone.tap('actions.retake');
 
   await eventually(async () => {
@@ -136,9 +137,7 @@ test('5. Filter', async () => {
   await phone.tap('actions.done');
   await phone.sees('Nothing matches these filters');
   await phone.tap('actions.clear');
-  expect(await cardNames(phone)).toEqual(
-    species.map(({commonName}) => commonName).sort(),
-  );
+  expect(await cardNames(phone)).toEqual(species.map(displayName).sort());
 });
 
 test('6. Favourites', async () => {
@@ -209,7 +208,7 @@ test('9. Language switch', async () => {
   await phone.sees('Défi du jour');
   await phone.sees('1 jour');
   await phone.tap('tabs.Collection', 'tab');
-  await phone.control('button', english.commonName).click();
+  await phone.openSpecies(english.commonName);
   await phone.sees(english.description);
   await phone.tap('species.translate');
   await phone.text(english.description).waitFor({state: 'detached'});

@@ -44,24 +44,31 @@ test(
   TOUR_MS,
 );
 
-test('photo, name and warning need no scrolling, and are announced first', async () => {
-  const phone = await signedInPhone({
-    language: 'de',
-    viewport: {width: 320, height: 568},
-  });
-  await phone.pick('hornet');
-  const save = phone.control('button', phone.t('result.save'));
-  const fold = (await save.boundingBox())!.y;
-  const announced = phone.page.getByRole('alert');
-  const advice = phone.t('danger.advice.dangerous');
+test.each([
+  {width: 320, height: 568},
+  {width: 740, height: 360},
+])(
+  'at %j the warning comes first, and photo and name need no scrolling',
+  async viewport => {
+    const phone = await signedInPhone({language: 'de', viewport});
+    await phone.pick('hornet');
+    const save = phone.control('button', phone.t('result.save'));
+    const fold = (await save.boundingBox())!.y;
+    const warning = phone.page.getByRole('alert');
+    expect(await warning.innerText()).toContain(
+      phone.t('danger.advice.dangerous'),
+    );
 
-  expect(await announced.innerText()).toContain(advice);
-  for (const part of [
-    phone.control('img', phone.t('identifying.photo')),
-    announced.getByRole('heading'),
-    phone.text(advice),
-  ]) {
-    const {y, height} = (await part.boundingBox())!;
-    expect(y + height).toBeLessThan(fold);
-  }
-});
+    const tops: number[] = [];
+    for (const part of [
+      warning,
+      phone.control('button', phone.t('viewer.open')),
+      phone.page.getByRole('main').getByRole('heading').first(),
+    ]) {
+      const {y, height} = (await part.boundingBox())!;
+      expect(y + height).toBeLessThan(fold);
+      tops.push(y);
+    }
+    expect(Math.min(...tops)).toBe(tops[0]);
+  },
+);

@@ -1,3 +1,4 @@
+import {parseISO} from 'date-fns/parseISO';
 import {useTranslation} from 'react-i18next';
 import {type Language, LANGUAGES, languageOf} from '../../contract';
 import {deviceLocales} from '../services/device/locale';
@@ -6,6 +7,8 @@ export interface Formats {
   number(value: number): string;
   percent(share: number): string;
   date(moment: string | Date): string;
+  /** The date where the photo was taken, wherever the device is now. */
+  dayTaken(photo: {takenAt: string; takenOn?: string}): string;
   dayAndMonth(moment: Date): string;
 }
 
@@ -16,12 +19,15 @@ function formatsOf(language: Language): Formats {
   const number = new Intl.NumberFormat(locale);
   const percent = new Intl.NumberFormat(locale, {style: 'percent'});
   const day = {day: 'numeric', month: 'short'} as const;
+  // Not kept like the others, since a formatter holds on to its time zone.
+  const date: Formats['date'] = moment =>
+    new Date(moment).toLocaleDateString(locale, {...day, year: 'numeric'});
   return {
     number: value => number.format(value),
     percent: share => percent.format(share),
-    // Not kept like the others, since a formatter holds on to its time zone.
-    date: moment =>
-      new Date(moment).toLocaleDateString(locale, {...day, year: 'numeric'}),
+    date,
+    dayTaken: ({takenAt, takenOn}) =>
+      date(takenOn ? parseISO(takenOn) : takenAt),
     dayAndMonth: moment => moment.toLocaleDateString(locale, day),
   };
 }

@@ -11,12 +11,16 @@ import {enableScreens} from 'react-native-screens';
 import {UnreadableStorageScreen} from '../auth/UnreadableStorageScreen';
 import {WelcomeScreen} from '../auth/WelcomeScreen';
 import {CaptureScreen} from '../components/Capture/CaptureScreen';
+import {FirstAidScreen} from '../components/FirstAid/FirstAidScreen';
 import {IdentifyingScreen} from '../components/Identifying/IdentifyingScreen';
 import {ResultScreen} from '../components/Result/ResultScreen';
+import {ProfileScreen} from '../components/Search/ProfileScreen';
+import {SearchScreen} from '../components/Search/SearchScreen';
 import {CreditsScreen} from '../components/Settings/CreditsScreen';
 import {DeleteAccountScreen} from '../components/Settings/DeleteAccountScreen';
 import {SettingsScreen} from '../components/Settings/SettingsScreen';
 import {SpeciesScreen} from '../components/Species/SpeciesScreen';
+import {ViewerScreen} from '../components/Viewer/ViewerScreen';
 import {watchReminderTaps} from '../notifications/reminders';
 import {useStoreValue} from '../store/hooks';
 import {usePalette} from '../styles/usePalette';
@@ -30,10 +34,15 @@ if (Platform.OS === 'web') {
 
 const {Navigator, Screen} = createNativeStackNavigator<StackRoutes>();
 
-function SignedOutStack(): ReactElement {
+function SignedOutStack({isUnreadable}: {isUnreadable: boolean}): ReactElement {
   return (
     <Navigator screenOptions={{headerShown: false}}>
-      <Screen name="Welcome" component={WelcomeScreen} />
+      {isUnreadable ? (
+        <Screen name="Unreadable" component={UnreadableStorageScreen} />
+      ) : (
+        <Screen name="Welcome" component={WelcomeScreen} />
+      )}
+      <Screen name="FirstAid" component={FirstAidScreen} />
     </Navigator>
   );
 }
@@ -60,6 +69,14 @@ function SignedInStack(): ReactElement {
         component={ResultScreen}
         options={{animation: 'fade'}}
       />
+      <Screen
+        name="Viewer"
+        component={ViewerScreen}
+        options={{animation: 'fade', gestureEnabled: false}}
+      />
+      <Screen name="Search" component={SearchScreen} />
+      <Screen name="Profile" component={ProfileScreen} />
+      <Screen name="FirstAid" component={FirstAidScreen} />
       <Screen name="Species" component={SpeciesScreen} />
       <Screen name="Settings" component={SettingsScreen} />
       <Screen name="Credits" component={CreditsScreen} />
@@ -80,16 +97,17 @@ export function RootNavigator(): ReactElement | null {
   if (phase === 'starting') {
     return null;
   }
-  if (phase === 'unreadable') {
-    return <UnreadableStorageScreen />;
-  }
   return (
     <NavigationContainer
       key={phase}
       ref={rootStack}
       theme={theme}
       documentTitle={{formatter: () => t('appName')}}>
-      {phase === 'signedIn' ? <SignedInStack /> : <SignedOutStack />}
+      {phase === 'signedIn' ? (
+        <SignedInStack />
+      ) : (
+        <SignedOutStack isUnreadable={phase === 'unreadable'} />
+      )}
     </NavigationContainer>
   );
 }

@@ -7,6 +7,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type {FirstAidKind} from '../rules/firstAid';
 
 export type TabRoutes = {
   Home: undefined;
@@ -15,14 +16,29 @@ export type TabRoutes = {
   Stats: undefined;
 };
 
+/** The id of the photo that a name is being looked for, if there is one. */
+type Naming = {naming?: string};
+
+type SearchParams = Naming & {
+  q?: string;
+  /** Lists its members. An everyday group has no profile of its own. */
+  group?: {within: string; title: string; hasProfile?: boolean};
+};
+
 export type StackRoutes = {
   Welcome: undefined;
+  Unreadable: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Capture: undefined;
   Identifying: {observationId: string};
   Result: {observationId: string};
-  Species: {speciesId: string};
+  Viewer: {observationId: string; onlyToLook?: boolean};
+  /** With an observation, its photo is on top. */
+  Species: {speciesId: string; observationId?: string};
+  Search: SearchParams | undefined;
+  Profile: {scientificName: string} & Naming;
   Settings: undefined;
+  FirstAid: {kinds: FirstAidKind[]} | undefined;
   Credits: undefined;
   DeleteAccount: undefined;
 };

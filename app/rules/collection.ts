@@ -1,6 +1,7 @@
-import type {Colour, DangerLevel, Language} from '../../contract';
+import type {Colour, DangerLevel, Language, Profile} from '../../contract';
 import {compareInstants} from './calendar';
 import type {Ledger} from './ledger';
+import {displayName, firmerOf, type Standing, standingOf} from './names';
 import type {Observation, Species} from './records';
 
 export interface CollectionEntry {
@@ -8,6 +9,8 @@ export interface CollectionEntry {
   /** Absent only where the species' observations could not be read. */
   latest: Observation | undefined;
   hasLocation: boolean;
+  /** The firmest of its observations'. */
+  standing: Standing;
 }
 
 export interface Filters {
@@ -46,19 +49,29 @@ export function entriesOf(
   const entries = new Map<string, CollectionEntry>(
     Object.values(species).map(one => [
       one.id,
-      {species: one, latest: undefined, hasLocation: false},
+      {species: one, latest: undefined, hasLocation: false, standing: 'guess'},
     ]),
   );
   for (const observation of observations) {
     const entry = entries.get(observation.speciesId);
     if (entry) {
       entry.hasLocation ||= observation.lat !== null;
-      if (!entry.latest || observation.savedAt > entry.latest.savedAt) {
+      entry.standing = firmerOf(entry.standing, standingOf(observation));
+      if (!entry.latest || observation.takenAt > entry.latest.takenAt) {
         entry.latest = observation;
       }
     }
   }
   return [...entries.values()];
+}
+
+/** Null for a group, and for a species that nobody has counted. */
+export function knownRarity({
+  rarity,
+  rarityIsEstimate,
+  rank,
+}: Profile): number | null {
+  return rarityIsEstimate || rank ? null : rarity;
 }
 
 /** Blind to case, accents and punctuation: "Käfer" is found by "kafer". */
@@ -77,7 +90,9 @@ const searchTexts = new WeakMap<Species, string>();
 function searchTextOf(species: Species): string {
   const text =
     searchTexts.get(species) ??
-    searchForm(`${species.commonName} ${species.scientificName}`);
+    searchForm(
+      `${displayName(species)} ${species.commonName} ${species.scientificName}`,
+    );
   searchTexts.set(species, text);
   return text;
 }
@@ -99,7 +114,7 @@ export function filterEntries(
       allows(filters.dangerLevels, [species.dangerLevel]) &&
       (species.favourite || !filters.favouritesOnly) &&
       (hasLocation || !filters.hasLocation) &&
-      species.rarity >= filters.minRarity &&
+      (knownRarity(species) ?? NO_FILTERS.minRarity) >= filters.minRarity &&
       words.every(word => searchTextOf(species).includes(word)),
   );
 }
@@ -124,9 +139,9 @@ export function sortEntries(
   const comparisons: Record<SortOrder, (a: Species, b: Species) => number> = {
     newest: (a, b) => compareInstants(b.firstSeenAt, a.firstSeenAt),
     oldest: (a, b) => compareInstants(a.firstSeenAt, b.firstSeenAt),
-    nameAscending: (a, b) => collator.compare(a.commonName, b.commonName),
-    nameDescending: (a, b) => collator.compare(b.commonName, a.commonName),
-    rarest: (a, b) => b.rarity - a.rarity,
+    nameAscending: (a, b) => collator.compare(displayName(a), displayName(b)),
+    nameDescending: (a, b) => collator.compare(displayName(b), displayName(a)),
+    rarest: (a, b) => (knownRarity(b) ?? 0) - (knownRarity(a) ?? 0),
     largest: (a, b) => b.avgSizeMm - a.avgSizeMm,
     smallest: (a, b) => a.avgSizeMm - b.avgSizeMm,
   };
@@ -134,6 +149,14 @@ export function sortEntries(
     ({species: a}, {species: b}) =>
       comparisons[order](a, b) || comparisons.oldest(a, b),
   );
+}
+
+export function rarestOf(
+  entries: CollectionEntry[],
+  language: Language,
+): CollectionEntry[] {
+  const counted = entries.filter(({species}) => knownRarity(species) !== null);
+  return sortEntries(counted, 'rarest', language);
 }
 
 /** The collection's families with their common names, the largest first. */

@@ -1,6 +1,7 @@
 import {observationsOf} from './collection';
 import {byId, type Change, type Ledger} from './ledger';
 import type {Removal} from './records';
+import {withoutSighting} from './speciesRecords';
 
 function removalsOf(photos: Removal[]): Ledger['removals'] {
   return byId(
@@ -33,9 +34,11 @@ export function deleteObservation(ledger: Ledger, id: string): Change {
   if (!observation) {
     return {};
   }
-  return observationsOf(ledger.observations, observation.speciesId).length === 1
-    ? deleteSpecies(ledger, observation.speciesId)
-    : {observations: {[id]: null}, removals: removalsOf([observation])};
+  return {
+    species: {[observation.speciesId]: withoutSighting(ledger, observation)},
+    observations: {[id]: null},
+    removals: removalsOf([observation]),
+  };
 }
 
 /** The server stores a repeated upload once, so two finds can share a key. */

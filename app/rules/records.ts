@@ -1,10 +1,15 @@
 import {z} from 'zod';
 import {
+  boxSchema,
+  dangerCauseSchema,
   dangerLevelSchema,
   dangerReasonSchema,
   identifyReplySchema,
   languageSchema,
+  pointSchema,
   profileSchema,
+  REGIONS,
+  regionSchema,
 } from '../../contract';
 
 const instant = z.iso.datetime();
@@ -13,6 +18,9 @@ export const THEMES = ['system', 'light', 'dark'] as const;
 export const themeSchema = z.enum(THEMES);
 export type ThemeChoice = z.infer<typeof themeSchema>;
 
+export const HOME_REGIONS = ['anywhere', ...REGIONS] as const;
+export type HomeRegion = (typeof HOME_REGIONS)[number];
+
 export const userSchema = z.object({
   id: z.string(),
   email: z.string(),
@@ -20,6 +28,8 @@ export const userSchema = z.object({
   theme: themeSchema,
   locationEnabled: z.boolean(),
   remindersEnabled: z.boolean(),
+  /** Until one is chosen, it follows the device's time zone. */
+  homeRegion: z.enum(HOME_REGIONS).optional(),
   points: z.int().min(0),
   createdAt: instant,
 });
@@ -52,6 +62,15 @@ const observationFields = z.object({
 const failureSchema = z.enum(['server', 'tooLarge', 'unreadable', 'quota']);
 export type Failure = z.infer<typeof failureSchema>;
 
+const warningSchema = z.object({
+  level: dangerLevelSchema,
+  /** What sets the level. Null when nothing is clear. */
+  cause: dangerCauseSchema.nullable(),
+  /** The cause in words, for when the catalogue is out of reach. */
+  reason: dangerReasonSchema.nullable(),
+});
+export type Warning = z.infer<typeof warningSchema>;
+
 /** A photo on its way: not yet identified, or not yet saved. */
 export const waitingSchema = observationFields.extend({
   speciesId: z.null(),
@@ -60,6 +79,13 @@ export const waitingSchema = observationFields.extend({
   failures: z.int().min(0),
   failure: failureSchema.nullable(),
   reply: identifyReplySchema.nullable(),
+  /** The home region and the spot that the reply was asked with. */
+  region: regionSchema.optional(),
+  focus: pointSchema.optional(),
+  /** The species or group that the user picked. */
+  choice: profileSchema.optional(),
+  /** Of the earlier replies and choices, if any gave caution or above. */
+  gravest: warningSchema.optional(),
 });
 export type WaitingObservation = z.infer<typeof waitingSchema>;
 
@@ -72,8 +98,16 @@ export const observationSchema = observationFields.extend({
   savedAt: instant,
   worstDangerLevel: dangerLevelSchema,
   worstDangerReason: dangerReasonSchema.nullable(),
+  worstDangerCause: dangerCauseSchema.nullish(),
+  isPlainlyAdult: z.boolean().optional(),
+  cannotHurtChance: z.number().optional(),
+  namedByUser: z.boolean().optional(),
+  /** Where the insect is, unless it fills the photo. */
+  box: boxSchema.optional(),
 });
 export type Observation = z.infer<typeof observationSchema>;
+
+export type AnyPhoto = WaitingObservation | Observation;
 
 export const challengeSchema = z.object({
   id: z.string(),

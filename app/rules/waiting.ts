@@ -1,4 +1,4 @@
-import type {IdentifyReply, Place} from '../../contract';
+import type {Place} from '../../contract';
 import {compareInstants, localDate} from './calendar';
 import type {Ledger} from './ledger';
 import type {Failure, WaitingObservation} from './records';
@@ -54,19 +54,6 @@ export function placeOf({
   lng,
 }: Pick<WaitingObservation, 'lat' | 'lng'>): Place | null {
   return lat === null || lng === null ? null : {lat, lng};
-}
-
-export function afterReply(
-  waiting: WaitingObservation,
-  reply: IdentifyReply,
-): WaitingObservation {
-  return {
-    ...waiting,
-    reply,
-    confidence: reply.confidence,
-    status: reply.isInsect ? 'identified' : 'unrecognised',
-    failure: null,
-  };
 }
 
 /** Only a server's fault can pass, so any other failure is final at once. */

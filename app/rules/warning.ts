@@ -1,50 +1,136 @@
 import {
-  type Candidate,
-  type DangerLevel,
-  type DangerReason,
-  type InsectReply,
+  dangerAtStage,
+  type IdentifyReply,
   isWorse,
+  type Profile,
+  SAFE_TO_TOUCH_FROM,
 } from '../../contract';
-import type {Observation, Species} from './records';
+import type {Observation, WaitingObservation, Warning} from './records';
 
-export interface Warning {
-  level: DangerLevel;
-  /** Null when the level is the species' own, or nothing is clear. */
-  reason: DangerReason | null;
+const NO_WARNING: Warning = {level: 'harmless', reason: null, cause: null};
+
+export function canHurt({level}: Pick<Warning, 'level'>): boolean {
+  return isWorse(level, 'mild');
 }
 
-/** The named species, then its look-alikes. */
-export function candidatesOf(reply: InsectReply): Candidate[] {
-  return [reply, ...reply.alternatives];
-}
-
-/** Choosing a look-alike can raise the warning, but never lowers it. */
-export function warningFor(reply: InsectReply, chosen: Candidate): Warning {
-  const contenders: Warning[] = [
-    {level: chosen.dangerLevel, reason: null},
-    {
-      level: reply.dangerLevel,
-      reason: reply.dangerNote
-        ? {phrase: reply.commonName, note: reply.dangerNote}
-        : null,
-    },
-    {level: reply.worstDangerLevel, reason: reply.worstDangerReason},
-  ];
-  return contenders.reduce((worst, next) =>
-    isWorse(next.level, worst.level) ? next : worst,
+/** The first of those that share the worst level. */
+export function gravestOf(
+  first: Warning,
+  ...others: (Warning | undefined)[]
+): Warning {
+  return others.reduce<Warning>(
+    (worst, next) => (next && isWorse(next.level, worst.level) ? next : worst),
+    first,
   );
+}
+
+/** Names the species as its cause, for when the photo gets another name. */
+export function warningOfSpecies(
+  profile: Profile,
+  isPlainlyAdult = false,
+): Warning {
+  const {scientificName, family, order, phrase, commonName} = profile;
+  const {dangerLevel, dangerNote} = dangerAtStage(profile, isPlainlyAdult);
+  return {
+    level: dangerLevel,
+    reason: dangerNote
+      ? {phrase: phrase ?? commonName, note: dangerNote}
+      : null,
+    cause: {
+      kind: 'lookAlike',
+      taxon: {scientificName, family, order},
+      isPlainlyAdult,
+      lookedLike: null,
+    },
+  };
+}
+
+export function warningOfReply(reply: IdentifyReply): Warning {
+  const stated: Warning = {
+    level: reply.worstDangerLevel ?? 'harmless',
+    reason: reply.worstDangerReason ?? null,
+    cause: reply.worstDangerCause ?? null,
+  };
+  if (reply.isInsect) {
+    return gravestOf(warningOfSpecies(reply, reply.isPlainlyAdult), stated);
+  }
+  const {lookedLike} = reply;
+  const ofOtherAnimal: Warning = {
+    level: 'caution',
+    reason: null,
+    cause: {kind: 'lookAlike', taxon: null, isPlainlyAdult: false, lookedLike},
+  };
+  return lookedLike ? gravestOf(ofOtherAnimal, stated) : stated;
+}
+
+/** What no later answer or choice may take away. */
+export function lasting(warning: Warning): Warning | undefined {
+  return canHurt(warning) ? warning : undefined;
+}
+
+export function asNeighbour(warning: Warning): Warning {
+  const {cause} = warning;
+  return {...warning, cause: cause && {...cause, kind: 'neighbour'}};
+}
+
+/** What Result leads with: the gravest that this photo has been given. */
+export function warningOfPhoto({
+  reply,
+  choice,
+  gravest,
+}: WaitingObservation): Warning {
+  if (!reply) {
+    return NO_WARNING;
+  }
+  const answered = warningOfReply(reply);
+  return choice && reply.isInsect
+    ? gravestOf(
+        warningOfSpecies(choice, reply.isPlainlyAdult),
+        lasting(answered),
+        gravest,
+      )
+    : gravestOf(answered, gravest);
+}
+
+type SavedWarning = Pick<
+  Observation,
+  'worstDangerLevel' | 'worstDangerReason' | 'worstDangerCause'
+>;
+
+/** The species' own level needs no cause, which keeps most records small. */
+export function toSaved(warning: Warning, own: Warning): SavedWarning {
+  const {reason, cause} = isWorse(warning.level, own.level)
+    ? warning
+    : NO_WARNING;
+  return {
+    worstDangerLevel: warning.level,
+    worstDangerReason: reason,
+    worstDangerCause: cause,
+  };
 }
 
 /** A photo keeps its warning, unless the catalogue has since raised it. */
 export function savedWarning(
-  species: Species,
-  observation: Observation | undefined,
+  species: Profile,
+  observation: Observation,
 ): Warning {
-  return observation &&
-    isWorse(observation.worstDangerLevel, species.dangerLevel)
-    ? {
-        level: observation.worstDangerLevel,
-        reason: observation.worstDangerReason,
-      }
-    : {level: species.dangerLevel, reason: null};
+  return gravestOf(warningOfSpecies(species, observation.isPlainlyAdult), {
+    level: observation.worstDangerLevel,
+    reason: observation.worstDangerReason,
+    cause: observation.worstDangerCause ?? null,
+  });
+}
+
+export type Certainty = Pick<Observation, 'cannotHurtChance' | 'namedByUser'>;
+
+/** Whether words may invite touching. */
+export function isSafeToTouch(
+  {level}: Pick<Warning, 'level'>,
+  {cannotHurtChance = 0, namedByUser}: Certainty,
+): boolean {
+  return (
+    level === 'harmless' &&
+    !namedByUser &&
+    cannotHurtChance >= SAFE_TO_TOUCH_FROM
+  );
 }

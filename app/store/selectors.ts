@@ -1,14 +1,18 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {Language} from '../../contract';
 import {entriesOf} from '../rules/collection';
+import {regionOfTimeZone} from '../rules/homeRegion';
 import {type Ledger, OWN} from '../rules/ledger';
 import type {
+  HomeRegion,
+  Observation,
   ObservationStatus,
   StreakState,
   User,
   WaitingObservation,
 } from '../rules/records';
 import {newestFirst} from '../rules/waiting';
+import {deviceTimeZone} from '../services/device/timeZone';
 import type {State} from './types';
 
 export const selectLanguage = (state: State): Language =>
@@ -18,6 +22,9 @@ export const selectLanguage = (state: State): Language =>
 export const selectUser = (state: State): User | undefined =>
   state.ledger.records.user[OWN];
 
+export const selectHomeRegion = (state: State): HomeRegion =>
+  selectUser(state)?.homeRegion ?? regionOfTimeZone(deviceTimeZone());
+
 export const selectStreak = (state: State): StreakState | undefined =>
   state.ledger.records.streak[OWN];
 
@@ -26,6 +33,12 @@ export const selectChallenges = (state: State): Ledger['challenges'] =>
 
 export const selectObservations = (state: State): Ledger['observations'] =>
   state.ledger.records.observations;
+
+export const selectObservationById = (
+  state: State,
+  id: string | undefined,
+): Observation | undefined =>
+  selectObservations(state).find(saved => saved.id === id);
 
 export const selectIsCollectionRead = (state: State): boolean =>
   state.ledger.complete;

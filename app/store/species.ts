@@ -1,12 +1,17 @@
-import type {Health} from '../../contract';
+import type {DangerReason, Health, Language} from '../../contract';
+import {observationsOf} from '../rules/collection';
+import {byId} from '../rules/ledger';
 import type {Species} from '../rules/records';
+import {withProfile} from '../rules/speciesRecords';
 import {hasStatus} from '../services/api/ApiError';
+import {fetchReason} from './catalogue';
 import {updateLedger} from './ledgerAccess';
+import {selectObservations} from './selectors';
 import type {OpenAccount, Thunk} from './types';
 
 const REFRESH_BATCH = 25;
 
-type Edit = (species: Species) => Partial<Species>;
+type Edit = (species: Species) => Species;
 
 const editSpecies = (edits: [string, Edit][], owner?: OpenAccount): Thunk =>
   updateLedger(
@@ -14,14 +19,42 @@ const editSpecies = (edits: [string, Edit][], owner?: OpenAccount): Thunk =>
       species: Object.fromEntries(
         edits
           .filter(([id]) => species[id])
-          .map(([id, edit]) => [id, {...species[id], ...edit(species[id])}]),
+          .map(([id, edit]) => [id, edit(species[id])]),
       ),
     }),
     owner,
   );
 
 export const toggleFavourite = (id: string): Thunk =>
-  editSpecies([[id, ({favourite}) => ({favourite: !favourite})]]);
+  editSpecies([[id, one => ({...one, favourite: !one.favourite})]]);
+
+/** So that a species' photos are warned of in its language offline too. */
+const rewordWarnings =
+  (speciesId: string, language: Language): Thunk =>
+  async (dispatch, getState) => {
+    const reworded = new Map<string, DangerReason | null>();
+    for (const saved of observationsOf(
+      selectObservations(getState()),
+      speciesId,
+    )) {
+      const {worstDangerReason: reason, worstDangerCause: cause = null} = saved;
+      const key = JSON.stringify(reason);
+      if (reason && !reworded.has(key)) {
+        const words = dispatch(fetchReason({cause, reason}, language));
+        reworded.set(key, await words.catch(() => null));
+      }
+    }
+    await dispatch(
+      updateLedger(({observations}) => ({
+        observations: byId(
+          observationsOf(observations, speciesId).flatMap(saved => {
+            const words = reworded.get(JSON.stringify(saved.worstDangerReason));
+            return words ? {...saved, worstDangerReason: words} : [];
+          }),
+        ),
+      })),
+    );
+  };
 
 export const translateSpecies =
   ({id, description, scientificName}: Species): Thunk =>
@@ -32,11 +65,13 @@ export const translateSpecies =
       language,
       scientificName,
     });
-    const translated = profile ?? {
-      description: text,
-      profileLanguage: language,
-    };
-    await dispatch(editSpecies([[id, () => translated]]));
+    const translate: Edit = one =>
+      withProfile(
+        one,
+        profile ?? {...one, description: text, profileLanguage: language},
+      );
+    await dispatch(editSpecies([[id, translate]]));
+    await dispatch(rewordWarnings(id, language));
   };
 
 export const fetchHealth =
@@ -66,13 +101,14 @@ export const refreshProfiles =
             if (!hasStatus(error, 404)) {
               throw error;
             }
+            return null;
           });
         edits.push([
           one.id,
-          ({profileLanguage}) =>
-            profileLanguage === one.profileLanguage
-              ? {...profile, catalogueVersion}
-              : {},
+          now =>
+            now.profileLanguage === one.profileLanguage
+              ? {...withProfile(now, profile ?? now), catalogueVersion}
+              : now,
         ]);
       }
       await dispatch(editSpecies(edits, account));

@@ -71,6 +71,9 @@ export const OVERLAY = {
   scrim: 'rgba(0, 0, 0, 0.5)',
   plate: 'rgba(0, 0, 0, 0.7)',
   ink: '#FFFFFF',
+  warning: '#FFC247',
+  /** Keeps a light outline visible on a light photo. */
+  halo: '0 0 0 1.5px rgba(0, 0, 0, 0.6)',
 };
 
 export const SWATCHES: Record<Colour, string> = {
@@ -107,6 +110,7 @@ export const TYPE = {
   strong: {fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22},
   body: {fontFamily: FONTS.regular, fontSize: 16, lineHeight: 24},
   small: {fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20},
+  smallStrong: {fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 20},
   latin: {fontFamily: FONTS.italic, fontSize: 14, lineHeight: 20},
   label: {fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 18},
   caption: {fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18},

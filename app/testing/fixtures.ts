@@ -1,7 +1,8 @@
 import type {Candidate, InsectReply} from '../../contract';
+import {afterReply} from '../rules/answers';
 import {applyChange, EMPTY_LEDGER, type Ledger, OWN} from '../rules/ledger';
 import {saveFind} from '../rules/saving';
-import {afterReply, newWaiting} from '../rules/waiting';
+import {newWaiting} from '../rules/waiting';
 
 export const LADYBIRD: Candidate = {
   scientificName: 'Coccinella septempunctata',
@@ -41,6 +42,18 @@ export const WASP: Candidate = {
   dangerNote: 'It can sting.',
   colours: ['yellow', 'black'],
   encyclopediaId: null,
+};
+
+export const HOVERFLIES: Candidate = {
+  ...LADYBIRD,
+  scientificName: 'Syrphidae',
+  rank: 'family',
+  commonName: 'Hoverflies',
+  phrase: 'a hoverfly',
+  family: 'Syrphidae',
+  familyCommonName: 'Hoverflies',
+  order: 'Diptera',
+  orderCommonName: 'Flies',
 };
 
 export function replyOf(
@@ -98,6 +111,6 @@ export function afterSaving(
   const ready = withReadyPhoto(ledger, id, replyOf(species), now);
   return applyChange(
     ready,
-    saveFind(ready, {observationId: id, choice: 0}, now, random)!.change,
+    saveFind(ready, {observationId: id}, now, random)!.change,
   );
 }

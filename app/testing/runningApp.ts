@@ -31,9 +31,7 @@ export async function launchApp(api = new FakeApi()) {
       return id;
     },
     async save(observationId: string) {
-      const reward = await store.dispatch(
-        savePhoto({observationId, choice: 0}),
-      );
+      const reward = await store.dispatch(savePhoto({observationId}));
       await wait();
       return reward;
     },

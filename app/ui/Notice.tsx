@@ -2,9 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAnnouncement} from '../common/useAnnouncement';
+import {FirstAidLink} from '../components/FirstAid/FirstAidLink';
 import {usePalette} from '../styles/usePalette';
 import {Icon, type IconName} from './Icon';
-import {Row} from './layout';
+import {Row, Spread} from './layout';
 import {Type} from './Type';
 
 interface Props {
@@ -37,9 +38,20 @@ export function Notice({
 /** For every screen that has no answer to give. */
 export function NoAnswerNotice(): ReactElement {
   const {t} = useTranslation();
-  return <Notice icon="hand-left-outline" text={t('safety.noAnswer')} />;
+  const {fill, text} = usePalette();
+  return (
+    <Spread style={[styles.noAnswer, {backgroundColor: fill}]}>
+      <Row gap={10} style={styles.words}>
+        <Icon name="hand-left-outline" size={20} />
+        <Type variant="small">{t('safety.noAnswer')}</Type>
+      </Row>
+      <FirstAidLink color={text} />
+    </Spread>
+  );
 }
 
 const styles = StyleSheet.create({
   notice: {alignItems: 'flex-start', borderRadius: 12, padding: 12},
+  noAnswer: {borderRadius: 12, paddingHorizontal: 12, paddingVertical: 6},
+  words: {flexGrow: 1, flexBasis: 160},
 });

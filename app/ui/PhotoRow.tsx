@@ -4,17 +4,17 @@ import {usePalette} from '../styles/usePalette';
 import {Icon} from './Icon';
 import {Fill, Row} from './layout';
 import {Tappable} from './Tappable';
-import {Thumbnail} from './Thumbnail';
+import {Thumbnail, type ThumbnailPhoto} from './Thumbnail';
 
 interface Props extends PropsWithChildren {
-  localPhotoUri: string | undefined;
+  photo: ThumbnailPhoto | undefined;
   trailing?: ReactNode;
   onPress(): void;
 }
 
 /** A thumbnail with a few lines beside it. */
 export function PhotoRow({
-  localPhotoUri,
+  photo,
   trailing,
   onPress,
   children,
@@ -23,7 +23,7 @@ export function PhotoRow({
   return (
     <Row gap={0}>
       <Tappable onPress={onPress} style={styles.row}>
-        <Thumbnail localPhotoUri={localPhotoUri} style={styles.photo} />
+        <Thumbnail photo={photo} style={styles.photo} />
         <Fill>{children}</Fill>
         {!trailing && (
           <Icon name="chevron-forward" size={18} color={secondary} />

@@ -6,14 +6,18 @@ import {Wrap} from './layout';
 
 interface Props {
   /** The shape of what is on its way. */
-  of: 'tiles' | 'figures';
+  of: 'tiles' | 'figures' | 'rows';
+  label?: string;
 }
 
-export function Skeleton({of}: Props): ReactElement {
+export function Skeleton({of, label}: Props): ReactElement {
   const {t} = useTranslation();
   const {fill} = usePalette();
   return (
-    <Wrap accessible role="progressbar" aria-label={t('collection.loading')}>
+    <Wrap
+      accessible
+      role="progressbar"
+      aria-label={label ?? t('collection.loading')}>
       {Array.from({length: 6}, (_, index) => (
         <View
           key={index}
@@ -27,5 +31,6 @@ export function Skeleton({of}: Props): ReactElement {
 const styles = StyleSheet.create({
   block: {flexGrow: 1, borderRadius: 12},
   tiles: {flexBasis: '30%', aspectRatio: 1},
+  rows: {flexBasis: '100%', height: 64},
   figures: {flexBasis: '40%', height: 70},
 });

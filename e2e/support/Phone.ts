@@ -140,6 +140,11 @@ export class Phone {
     }
   }
 
+  /** From the grid, where a card also tells of danger and of a guess. */
+  openSpecies(name: string): Promise<void> {
+    return this.page.getByRole('button', {name}).first().click();
+  }
+
   async openSettings(): Promise<void> {
     await this.tap('tabs.Home', 'tab');
     await this.tap('settings.title');

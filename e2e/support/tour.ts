@@ -1,3 +1,4 @@
+import {displayName} from '../../app/rules/names';
 import {samplePath} from './browser';
 import type {Phone} from './Phone';
 
@@ -37,6 +38,32 @@ export async function tour(
   await stop('identifying', 'identifying.working');
   release();
   await stop('result', 'result.save');
+  await phone.tap('viewer.open');
+  await phone.tap('viewer.move.up');
+  await stop('viewer', 'viewer.identify');
+  await phone.tap('actions.close');
+  await phone
+    .control(
+      'button',
+      phone.t('region.chip', {region: phone.t('regions.europe')}),
+    )
+    .click();
+  await stop('region', 'region.hint');
+  await phone.tap('actions.close');
+  await phone.tap('naming.search');
+  await stop('browse', 'search.browse');
+  await phone.control('searchbox', phone.t('search.field')).fill('Vespa');
+  const hornet = page.getByRole('button', {name: 'Vespa crabro'});
+  await hornet.waitFor();
+  await stopAt('search');
+  await hornet.click();
+  await stop('profile', 'naming.choose');
+  await phone.tap('firstAid.title');
+  await phone.control('heading', phone.t('firstAid.title')).waitFor();
+  await stopAt('first-aid');
+  await back();
+  await back();
+  await back();
   await phone.tap('result.save');
   await stop('reward', 'result.saved');
   await phone.tap('actions.done');
@@ -75,7 +102,7 @@ export async function tour(
   await stop('no-match', 'collection.noMatch');
   await phone.tap('actions.clear');
   const [species] = await phone.stored('species');
-  await phone.control('button', species.commonName).click();
+  await phone.openSpecies(displayName(species));
   await stop('species', 'profile.behaviour');
   await phone.tap('species.deleteSpecies');
   await stop('delete-species', 'actions.cancel');

@@ -3,33 +3,42 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useStack} from '../../navigation/routes';
 import {countFilters} from '../../rules/collection';
+import {countSpecies} from '../../rules/speciesRecords';
 import {useStoreValue} from '../../store/hooks';
 import {selectIsCollectionRead} from '../../store/selectors';
 import {GUTTER} from '../../styles/theme';
 import {Button} from '../../ui/Button';
 import {ChipButton} from '../../ui/Chip';
 import {TitleBar} from '../../ui/headers';
+import {IconButton} from '../../ui/IconButton';
 import {Spread, Stack, Wrap} from '../../ui/layout';
 import {Message} from '../../ui/Message';
 import {Notice} from '../../ui/Notice';
 import {Page, PageScroll, pageStyles} from '../../ui/Page';
+import {SearchField} from '../../ui/SearchField';
 import {Skeleton} from '../../ui/Skeleton';
 import {Type} from '../../ui/Type';
 import {FilterSheet} from './FilterSheet';
-import {SearchField} from './SearchField';
 import {SortSheet} from './SortSheet';
 import {SpeciesGrid} from './SpeciesGrid';
 import {type CollectionView, useCollection} from './useCollection';
 
 function Browser({view}: {view: CollectionView}): ReactElement {
   const {t} = useTranslation();
+  const stack = useStack();
   const [sheet, setSheet] = useState<'sort' | 'filter' | null>(null);
   const close = (): void => setSheet(null);
   const count = countFilters(view.filters);
+  const species = countSpecies(view.shown.map(entry => entry.species));
+  const groups = view.shown.length - species;
   return (
     <>
       <Stack gap={4} style={[pageStyles.column, styles.tools]}>
-        <SearchField value={view.search} onChange={view.setSearch} />
+        <SearchField
+          label={t('collection.search')}
+          value={view.search}
+          onChange={view.setSearch}
+        />
         <Spread>
           <Wrap>
             <ChipButton
@@ -48,7 +57,8 @@ function Browser({view}: {view: CollectionView}): ReactElement {
             />
           </Wrap>
           <Type role="status" variant="caption" tone="secondary">
-            {t('collection.count', {count: view.shown.length})}
+            {t('collection.count', {count: species})}
+            {groups > 0 && `, ${t('collection.groups', {count: groups})}`}
           </Type>
         </Spread>
       </Stack>
@@ -64,6 +74,11 @@ function Browser({view}: {view: CollectionView}): ReactElement {
               kind="secondary"
               label={t('actions.clear')}
               onPress={view.clear}
+            />
+            <Button
+              kind="plain"
+              label={t('collection.lookUp')}
+              onPress={() => stack.navigate('Search', {q: view.search})}
             />
           </Message>
         </PageScroll>
@@ -81,7 +96,17 @@ export function CollectionScreen(): ReactElement {
   const unreadable = useStoreValue(state => state.ledger.unreadable);
   const view = useCollection();
   return (
-    <Page inTabs header={<TitleBar title={t('tabs.Collection')} />}>
+    <Page
+      inTabs
+      header={
+        <TitleBar title={t('tabs.Collection')}>
+          <IconButton
+            icon="book-outline"
+            label={t('search.title')}
+            onPress={() => stack.navigate('Search')}
+          />
+        </TitleBar>
+      }>
       {unreadable > 0 && (
         <Stack style={[pageStyles.column, styles.tools]}>
           <Notice text={t('collection.unreadable', {count: unreadable})} />
@@ -97,6 +122,11 @@ export function CollectionScreen(): ReactElement {
                 icon="camera"
                 label={t('tabs.Identify')}
                 onPress={() => stack.navigate('Capture')}
+              />
+              <Button
+                kind="plain"
+                label={t('collection.lookUp')}
+                onPress={() => stack.navigate('Search')}
               />
             </Message>
           ) : (

@@ -1,4 +1,6 @@
+import {useScrollToTop} from '@react-navigation/native';
 import {memo, type ReactElement, useCallback, useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   FlatList,
   type ListRenderItem,
@@ -9,35 +11,58 @@ import {
 import {breakable} from '../../i18n/breakable';
 import {useStack} from '../../navigation/routes';
 import type {CollectionEntry} from '../../rules/collection';
-import type {Species} from '../../rules/records';
+import {displayName, hasCommonName, type Standing} from '../../rules/names';
+import type {Observation, Species} from '../../rules/records';
+import {canHurt} from '../../rules/warning';
 import {GUTTER, OVERLAY} from '../../styles/theme';
 import {pageStyles} from '../../ui/Page';
 import {Tappable} from '../../ui/Tappable';
 import {Thumbnail} from '../../ui/Thumbnail';
 import {Type} from '../../ui/Type';
+import {StandingLabel} from '../Profile/Name';
 import {FavouriteStar} from '../Species/FavouriteStar';
+import {DangerDot} from '../Warning/DangerChip';
 
 const TILE_PADDING = 4;
 const LARGE_TEXT = 1.4;
 
 interface TileProps {
   species: Species;
-  localPhotoUri: string | undefined;
+  latest: Observation | undefined;
+  standing: Standing;
   columns: number;
 }
 
 const Tile = memo(
-  ({species, localPhotoUri, columns}: TileProps): ReactElement => {
+  ({species, latest, standing, columns}: TileProps): ReactElement => {
+    const {t} = useTranslation();
     const stack = useStack();
+    const name = displayName(species);
+    const level = species.dangerLevel;
+    const isPhrase = !hasCommonName(species) && name !== species.scientificName;
     return (
       <View style={[styles.tile, {width: `${100 / columns}%`}]}>
         <Tappable
           onPress={() => stack.navigate('Species', {speciesId: species.id})}
           style={styles.link}>
-          <Thumbnail localPhotoUri={localPhotoUri}>
+          <Thumbnail photo={latest} style={styles.photo}>
             <View style={styles.starPlate} />
+            {canHurt({level}) && (
+              <View
+                role="img"
+                aria-label={t(`danger.level.${level}`)}
+                style={styles.danger}>
+                <DangerDot level={level} />
+              </View>
+            )}
           </Thumbnail>
-          <Type variant="label">{breakable(species.commonName)}</Type>
+          <Type variant="label">{breakable(name)}</Type>
+          {isPhrase && (
+            <Type variant="latin" tone="secondary" style={styles.latin}>
+              {species.scientificName}
+            </Type>
+          )}
+          <StandingLabel standing={standing} />
         </Tappable>
         <FavouriteStar species={species} overPhoto style={styles.star} />
       </View>
@@ -57,6 +82,7 @@ interface Props {
 export const SpeciesGrid = memo(({entries, query}: Props): ReactElement => {
   const columns = useWindowDimensions().fontScale < LARGE_TEXT ? 3 : 2;
   const list = useRef<FlatList<CollectionEntry>>(null);
+  useScrollToTop(list);
   useEffect(
     () => list.current?.scrollToOffset({offset: 0, animated: false}),
     [query],
@@ -65,7 +91,8 @@ export const SpeciesGrid = memo(({entries, query}: Props): ReactElement => {
     ({item}) => (
       <Tile
         species={item.species}
-        localPhotoUri={item.latest?.localPhotoUri}
+        latest={item.latest}
+        standing={item.standing}
         columns={columns}
       />
     ),
@@ -92,7 +119,10 @@ export const SpeciesGrid = memo(({entries, query}: Props): ReactElement => {
 const styles = StyleSheet.create({
   grid: {paddingHorizontal: GUTTER - TILE_PADDING, paddingBottom: GUTTER},
   tile: {padding: TILE_PADDING, paddingBottom: 10},
-  link: {gap: 6},
+  link: {gap: 2},
+  photo: {marginBottom: 4},
+  latin: {fontSize: 13, lineHeight: 18},
+  danger: {position: 'absolute', left: 5, bottom: 5},
   star: {position: 'absolute', top: TILE_PADDING, right: TILE_PADDING},
   starPlate: {
     position: 'absolute',

@@ -14,11 +14,12 @@ import {Button} from '../../ui/Button';
 import {Figure} from '../../ui/Figure';
 import {TitleBar} from '../../ui/headers';
 import {IconButton} from '../../ui/IconButton';
-import {Card, Wrap} from '../../ui/layout';
+import {Card, Spread, Wrap} from '../../ui/layout';
 import {Logo} from '../../ui/Logo';
 import {Page, PageScroll} from '../../ui/Page';
 import {Heading, Type} from '../../ui/Type';
 import {CurrentChallenges} from '../Challenges/CurrentChallenges';
+import {FirstAidLink} from '../FirstAid/FirstAidLink';
 import {WaitingPhotos} from './WaitingPhotos';
 
 export function HomeScreen(): ReactElement {
@@ -50,6 +51,12 @@ export function HomeScreen(): ReactElement {
             label={t('tabs.Identify')}
             onPress={() => stack.navigate('Capture')}
           />
+          <Spread>
+            <Type variant="small" tone="secondary">
+              {t('safety.stung')}
+            </Type>
+            <FirstAidLink />
+          </Spread>
         </Card>
         <WaitingPhotos />
         <Wrap gap={12}>

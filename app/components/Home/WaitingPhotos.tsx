@@ -1,12 +1,18 @@
 import {memo, type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type InsectReply, UNCERTAIN_BELOW} from '../../../contract';
+import {
+  type InsectReply,
+  type Profile,
+  UNCERTAIN_BELOW,
+} from '../../../contract';
 import {useAction} from '../../common/useAction';
 import {breakable} from '../../i18n/breakable';
 import {useFormats} from '../../i18n/useFormats';
 import {useStack} from '../../navigation/routes';
+import {displayName, hasCommonName} from '../../rules/names';
 import type {WaitingObservation} from '../../rules/records';
-import {warningFor} from '../../rules/warning';
+import {thumbnailOf} from '../../rules/subjects';
+import {canHurt, warningOfPhoto} from '../../rules/warning';
 import {retryPhotos} from '../../store/finds';
 import {useStoreDispatch, useStoreValue} from '../../store/hooks';
 import {selectStatus, selectWaiting} from '../../store/selectors';
@@ -14,18 +20,29 @@ import {Button} from '../../ui/Button';
 import {Card, Wrap} from '../../ui/layout';
 import {PhotoRow} from '../../ui/PhotoRow';
 import {Heading, Type} from '../../ui/Type';
-import {DangerChip} from '../Profile/danger';
+import {SecondName} from '../Profile/SecondName';
+import {DangerChip} from '../Warning/DangerChip';
 
 const SHOWN_AT_FIRST = 3;
 
-function Name({reply}: {reply: InsectReply}): ReactElement {
+function Name({
+  reply,
+  choice,
+}: {
+  reply: InsectReply;
+  choice?: Profile;
+}): ReactElement {
   const {t} = useTranslation();
-  const name = breakable(reply.commonName);
-  const isGuess = reply.confidence < UNCERTAIN_BELOW;
+  const named = choice ?? reply;
+  const name = breakable(displayName(named));
+  const isGuess = !choice && reply.confidence < UNCERTAIN_BELOW;
   return (
-    <Type variant="small">
-      {isGuess ? t('result.bestGuess', {name}) : name}
-    </Type>
+    <>
+      <Type variant="small">
+        {isGuess ? t('result.bestGuess', {name}) : name}
+      </Type>
+      {!hasCommonName(named) && <SecondName profile={named} />}
+    </>
   );
 }
 
@@ -36,21 +53,22 @@ const WaitingPhoto = memo(
     const stack = useStack();
     const status = useStoreValue(state => selectStatus(state, photo));
     const reply = photo.reply?.isInsect ? photo.reply : null;
+    const warning = warningOfPhoto(photo);
     const screen = status === 'identified' ? 'Result' : 'Identifying';
     return (
       <PhotoRow
-        localPhotoUri={photo.localPhotoUri}
+        photo={thumbnailOf(photo)}
         onPress={() => stack.navigate(screen, {observationId: photo.id})}>
         <Type
           variant="strong"
           tone={status === 'identified' ? 'accentText' : 'text'}>
           {t(`home.status.${status}`)}
         </Type>
-        {reply && <Name reply={reply} />}
+        {reply && <Name reply={reply} choice={photo.choice} />}
         <Wrap gap={6}>
-          {reply && <DangerChip level={warningFor(reply, reply).level} />}
+          {(reply || canHurt(warning)) && <DangerChip level={warning.level} />}
           <Type variant="caption" tone="secondary">
-            {formats.date(photo.takenAt)}
+            {formats.dayTaken(photo)}
           </Type>
         </Wrap>
       </PhotoRow>

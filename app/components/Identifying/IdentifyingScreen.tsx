@@ -3,11 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import type {ScreenProps} from '../../navigation/routes';
+import {canHurt, warningOfPhoto} from '../../rules/warning';
 import {OVERLAY} from '../../styles/theme';
 import {BackBar} from '../../ui/headers';
-import {HeroPhoto} from '../../ui/HeroPhoto';
 import {NoAnswerNotice} from '../../ui/Notice';
 import {Page, PageScroll} from '../../ui/Page';
+import {HeroPhoto} from '../Photo/HeroPhoto';
+import {DangerBanner} from '../Warning/DangerBanner';
 import {Failed, HeldUp, Unrecognised, Working} from './outcomes';
 import {useProgress} from './useProgress';
 
@@ -16,20 +18,26 @@ export function IdentifyingScreen({
 }: ScreenProps<'Identifying'>): ReactElement {
   const {t} = useTranslation();
   const {photo, obstacle} = useProgress(route.params.observationId);
+  if (!photo) {
+    return <Page header={<BackBar />}>{null}</Page>;
+  }
 
   let outcome: ReactElement | null = null;
-  if (photo?.status === 'failed') {
+  if (photo.status === 'failed') {
     outcome = <Failed photo={photo} />;
-  } else if (photo?.reply && !photo.reply.isInsect) {
-    outcome = <Unrecognised lookedLike={photo.reply.lookedLike} />;
-  } else if (photo?.status === 'pending' && obstacle) {
+  } else if (photo.status === 'unrecognised') {
+    outcome = <Unrecognised photo={photo} />;
+  } else if (photo.status === 'pending' && obstacle) {
     outcome = <HeldUp photo={photo} obstacle={obstacle} />;
   }
+  const warning = warningOfPhoto(photo);
+  const isWarned = photo.status === 'unrecognised' && canHurt(warning);
 
   return (
     <Page header={<BackBar />}>
       <PageScroll>
-        <HeroPhoto localPhotoUri={photo?.localPhotoUri}>
+        {isWarned ? <DangerBanner warning={warning} /> : <NoAnswerNotice />}
+        <HeroPhoto photo={photo}>
           {!outcome && (
             <View style={styles.veil}>
               <ActivityIndicator
@@ -41,12 +49,16 @@ export function IdentifyingScreen({
           )}
         </HeroPhoto>
         {outcome ?? <Working />}
-        <NoAnswerNotice />
       </PageScroll>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  veil: {flex: 1, justifyContent: 'center', backgroundColor: OVERLAY.scrim},
+  veil: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    backgroundColor: OVERLAY.scrim,
+  },
 });

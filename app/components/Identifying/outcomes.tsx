@@ -1,16 +1,17 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {LookedLike} from '../../../contract';
 import {useAction} from '../../common/useAction';
 import {useAnnouncement} from '../../common/useAnnouncement';
 import {useStack} from '../../navigation/routes';
 import type {WaitingObservation} from '../../rules/records';
+import {canHurt, warningOfPhoto} from '../../rules/warning';
 import {retryPhotos} from '../../store/finds';
 import {useStoreDispatch} from '../../store/hooks';
 import type {Obstacle} from '../../store/slices/queue';
 import {Button} from '../../ui/Button';
 import {Card, Stack} from '../../ui/layout';
 import {Heading, Type} from '../../ui/Type';
+import {useCauseWords} from '../Warning/useCauseWords';
 import {useDiscard} from './useDiscard';
 
 interface OutcomeProps extends PropsWithChildren {
@@ -76,22 +77,35 @@ export function Failed({photo}: {photo: WaitingObservation}): ReactElement {
 }
 
 export function Unrecognised({
-  lookedLike,
+  photo,
 }: {
-  lookedLike: LookedLike | null;
+  photo: WaitingObservation;
 }): ReactElement {
   const {t} = useTranslation();
   const stack = useStack();
+  const warning = warningOfPhoto(photo);
+  const {line, note} = useCauseWords(warning);
   return (
     <Outcome
       title={t('home.status.unrecognised')}
-      body={t(
-        lookedLike ? `identifying.lookedLike.${lookedLike}` : 'identifying.tip',
-      )}>
+      body={
+        canHurt(warning)
+          ? [line, note, t('safety.noAnswer')].filter(Boolean).join(' ')
+          : undefined
+      }>
       <Button
+        icon="locate-outline"
+        label={t('viewer.point')}
+        onPress={() => stack.navigate('Viewer', {observationId: photo.id})}
+      />
+      <Button
+        kind="secondary"
         label={t('actions.retake')}
         onPress={() => stack.replace('Capture')}
       />
+      <Type variant="small" tone="secondary">
+        {t('identifying.tip')}
+      </Type>
     </Outcome>
   );
 }

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {showError} from '../../common/errors';
 import {useLastDefined} from '../../common/useLastDefined';
@@ -22,10 +23,12 @@ export function useProgress(observationId: string): Progress {
     useStoreValue(state => selectWaitingById(state, observationId)),
   );
   const obstacle = useStoreValue(state => state.queue.obstacle);
+  const isFocused = useIsFocused();
   const status = photo?.status;
 
   useEffect(() => {
-    if (status === 'identified') {
+    // Unfocused, it would replace the viewer or first aid, which lie over it.
+    if (status === 'identified' && isFocused) {
       stack.replace('Result', {observationId});
     }
     if (status === 'unrecognised') {
@@ -34,7 +37,7 @@ export function useProgress(observationId: string): Progress {
         dispatch(remove(discardWaiting, observationId)).catch(showError);
       });
     }
-  }, [dispatch, observationId, stack, status]);
+  }, [dispatch, isFocused, observationId, stack, status]);
 
   return {photo, obstacle};
 }

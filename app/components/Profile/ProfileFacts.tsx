@@ -2,16 +2,16 @@ import {memo, type PropsWithChildren, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Divider} from 'react-native-paper';
 import type {Inherited, Profile} from '../../../contract';
-import {habitatNames} from '../../rules/habitat';
+import {knownRarity} from '../../rules/collection';
 import {usePalette} from '../../styles/usePalette';
-import {Chip} from '../../ui/Chip';
 import {Icon, type IconName} from '../../ui/Icon';
 import {Card, Row, Stack, Wrap} from '../../ui/layout';
 import {Heading, Type} from '../../ui/Type';
 import {RarityChip} from './RarityChip';
 import {SizeComparison} from './size';
 import {ColourChip} from './colours';
-import {useInheritedNote} from './useInheritedNote';
+import {InheritedNote} from './InheritedNote';
+import {Whereabouts} from './Whereabouts';
 
 interface FactProps extends PropsWithChildren {
   profile: Profile;
@@ -28,20 +28,36 @@ function Fact({
   children,
 }: FactProps): ReactElement {
   const {accentText} = usePalette();
-  const note = useInheritedNote(profile, field);
   return (
     <Stack gap={6}>
       <Row gap={8}>
         <Icon name={icon} size={18} color={accentText} />
         <Heading>{title}</Heading>
       </Row>
-      {note && (
-        <Type variant="caption" tone="secondary">
-          {note}
-        </Type>
-      )}
+      <InheritedNote profile={profile} field={field} />
       {children}
     </Stack>
+  );
+}
+
+function Classification({profile}: {profile: Profile}): ReactElement {
+  const {t} = useTranslation();
+  const isOrder = profile.rank === 'order';
+  return (
+    <Fact
+      profile={profile}
+      icon="git-network-outline"
+      title={t(isOrder ? 'profile.orderTitle' : 'profile.family')}>
+      <Type>{`${profile.familyCommonName} (${profile.family})`}</Type>
+      {!isOrder && (
+        <Type variant="small" tone="secondary">
+          {t('profile.order', {
+            name: profile.orderCommonName,
+            latin: profile.order,
+          })}
+        </Type>
+      )}
+    </Fact>
   );
 }
 
@@ -50,6 +66,19 @@ export const ProfileFacts = memo(
     const {t} = useTranslation();
     return (
       <Card gap={14}>
+        {profile.fieldMark && (
+          <>
+            <Fact
+              profile={profile}
+              icon="eye-outline"
+              title={t('profile.lookFor')}>
+              <Type accessibilityLanguage={profile.profileLanguage}>
+                {profile.fieldMark}
+              </Type>
+            </Fact>
+            <Divider />
+          </>
+        )}
         <Fact
           profile={profile}
           field="description"
@@ -70,31 +99,15 @@ export const ProfileFacts = memo(
         <Divider />
         <Fact
           profile={profile}
-          field="habitatRegions"
           icon="earth-outline"
           title={t('profile.habitat')}>
-          <Wrap>
-            {habitatNames(profile.habitatRegions).map(name => (
-              <Chip key={name} label={t(`regions.${name}`)} />
-            ))}
-          </Wrap>
+          <Whereabouts profile={profile} />
         </Fact>
         <Divider />
-        <Fact
-          profile={profile}
-          icon="git-network-outline"
-          title={t('profile.family')}>
-          <Type>{`${profile.familyCommonName} (${profile.family})`}</Type>
-          <Type variant="small" tone="secondary">
-            {t('profile.order', {
-              name: profile.orderCommonName,
-              latin: profile.order,
-            })}
-          </Type>
-        </Fact>
-        <Divider />
+        <Classification profile={profile} />
         {profile.colours.length > 0 && (
           <>
+            <Divider />
             <Fact
               profile={profile}
               field="colours"
@@ -106,19 +119,22 @@ export const ProfileFacts = memo(
                 ))}
               </Wrap>
             </Fact>
-            <Divider />
           </>
         )}
-        <Fact profile={profile} icon="eye-outline" title={t('profile.rarity')}>
-          <RarityChip rarity={profile.rarity} />
-          <Type variant="caption" tone="secondary">
-            {t(
-              profile.rarityIsEstimate
-                ? 'profile.rarityEstimate'
-                : 'profile.rarityNote',
-            )}
-          </Type>
-        </Fact>
+        {!profile.rank && (
+          <>
+            <Divider />
+            <Fact
+              profile={profile}
+              icon="binoculars-outline"
+              title={t('profile.rarity')}>
+              <RarityChip rarity={knownRarity(profile)} />
+              <Type variant="caption" tone="secondary">
+                {t('profile.rarityNote')}
+              </Type>
+            </Fact>
+          </>
+        )}
       </Card>
     );
   },

@@ -10,7 +10,12 @@ import {Sheet} from '../../ui/Sheet';
 import {Type} from '../../ui/Type';
 import {BadgeChips} from '../Stats/BadgeChips';
 
-export function RewardSheet({reward}: {reward: Reward}): ReactElement {
+interface Props {
+  reward: Reward;
+  observationId: string;
+}
+
+export function RewardSheet({reward, observationId}: Props): ReactElement {
   const {t} = useTranslation();
   const stack = useStack();
   const nextId = useStoreValue(selectNextToSave);
@@ -39,7 +44,9 @@ export function RewardSheet({reward}: {reward: Reward}): ReactElement {
       <Button
         kind="plain"
         label={t('result.viewSpecies')}
-        onPress={() => stack.replace('Species', {speciesId: reward.speciesId})}
+        onPress={() =>
+          stack.replace('Species', {speciesId: reward.speciesId, observationId})
+        }
       />
     </>
   );

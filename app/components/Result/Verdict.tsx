@@ -1,45 +1,67 @@
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {
-  type Candidate,
+  dangerAtStage,
   type InsectReply,
-  isWorse,
   UNCERTAIN_BELOW,
 } from '../../../contract';
 import {useAnnouncement} from '../../common/useAnnouncement';
 import {breakable} from '../../i18n/breakable';
-import {warningFor} from '../../rules/warning';
-import {Stack} from '../../ui/layout';
-import {Notice} from '../../ui/Notice';
+import {capitalised, displayName, hasCommonName} from '../../rules/names';
+import type {WaitingObservation} from '../../rules/records';
+import {neighbourLevelOf} from '../../rules/subjects';
+import {isSafeToTouch, warningOfPhoto} from '../../rules/warning';
 import {Heading, Type} from '../../ui/Type';
-import {DangerBanner, useDangerWords} from '../Profile/danger';
+import {PhotoAndName} from '../Photo/PhotoAndName';
+import {Name} from '../Profile/Name';
 import {SecondName} from '../Profile/SecondName';
+import {DangerBanner, type Ease, useAdvice} from '../Warning/DangerBanner';
+import {DangerNotes} from '../Warning/DangerNotes';
 
 interface Props {
+  photo: WaitingObservation;
   reply: InsectReply;
-  chosen: Candidate;
 }
 
-function capitalised(phrase: string): string {
-  return phrase.charAt(0).toUpperCase() + phrase.slice(1);
-}
-
-/** What it is and whether to touch it: the part that needs no scrolling. */
-export const Verdict = memo(({reply, chosen}: Props): ReactElement => {
+/** Whether to touch it and what it is: the part that needs no scrolling. */
+export const Verdict = memo(({photo, reply}: Props): ReactElement => {
   const {t} = useTranslation();
-  const isOwnChoice = chosen !== reply;
-  const uncertain = chosen.confidence < UNCERTAIN_BELOW;
-  const danger = useDangerWords(chosen, warningFor(reply, chosen), uncertain);
+  const {choice} = photo;
+  const {cannotHurtChance, isPlainlyAdult} = reply;
+  const named = choice ?? reply;
+  const warning = warningOfPhoto(photo);
+  const {dangerNote} = dangerAtStage(named, isPlainlyAdult);
+  let ease: Ease = 'probably';
+  if (
+    isSafeToTouch(warning, {cannotHurtChance, namedByUser: Boolean(choice)})
+  ) {
+    // A note may have its own reason to leave the insect alone.
+    ease = dangerNote ? 'look' : 'touch';
+  }
 
-  const isGuess = uncertain && !isOwnChoice;
-  const surePart = capitalised(reply.sureGroup?.phrase ?? t('result.anInsect'));
-  const title = isGuess ? surePart : chosen.commonName;
-  const bestGuess = isGuess && t('result.bestGuess', {name: chosen.commonName});
-  const label =
-    uncertain && t(isOwnChoice ? 'result.yourChoice' : 'result.uncertain');
+  const isGuess = !choice && reply.confidence < UNCERTAIN_BELOW;
+  const label = choice
+    ? t('naming.standing.chosen')
+    : isGuess && t('result.uncertain');
+  const title = isGuess
+    ? capitalised(reply.sureGroup?.phrase ?? t('result.anInsect'))
+    : displayName(named);
+  const isNameless = !hasCommonName(reply) && displayName(reply) === title;
+  const bestGuess =
+    isGuess &&
+    t('result.bestGuess', {
+      name: isNameless ? reply.scientificName : displayName(reply),
+    });
+  const advice = useAdvice(warning.level, ease);
   useAnnouncement(
-    [label, title, danger.word, danger.advice, bestGuess, danger.why]
+    [
+      t(`danger.level.${warning.level}`),
+      advice,
+      label,
+      title,
+      bestGuess,
+      dangerNote,
+    ]
       .filter(Boolean)
       .join('. '),
     'high',
@@ -47,35 +69,34 @@ export const Verdict = memo(({reply, chosen}: Props): ReactElement => {
 
   return (
     <>
-      <Stack role="alert" gap={10}>
-        <Stack gap={0} style={styles.names}>
-          {label && (
-            <Type variant="label" tone="accentText">
-              {label}
-            </Type>
-          )}
-          <Heading variant="title">{breakable(title)}</Heading>
-          {bestGuess && <Type variant="strong">{bestGuess}</Type>}
-          <SecondName profile={chosen} />
-        </Stack>
-        <DangerBanner {...danger} />
-      </Stack>
-      {isWorse(danger.level, 'mild') && (
-        <Notice icon="medkit-outline" text={t('safety.stung')} />
-      )}
-      {reply.lifeStage === 'larva' && <Notice text={t('result.larva')} />}
-      {isGuess && (
-        <Notice
-          icon="bulb-outline"
-          text={t(
-            isWorse(danger.level, 'mild')
-              ? 'result.tipFromAfar'
-              : 'identifying.tip',
-          )}
-        />
-      )}
+      <DangerBanner
+        warning={warning}
+        ease={ease}
+        profile={named}
+        isPlainlyAdult={isPlainlyAdult}
+      />
+      <PhotoAndName photo={photo}>
+        {label && (
+          <Type variant="label" tone="accentText">
+            {label}
+          </Type>
+        )}
+        {bestGuess ? (
+          <>
+            <Heading variant="title">{breakable(title)}</Heading>
+            <Type variant="strong">{bestGuess}</Type>
+            {!isNameless && <SecondName profile={reply} />}
+          </>
+        ) : (
+          <Name profile={named} />
+        )}
+      </PhotoAndName>
+      <DangerNotes
+        profile={named}
+        warning={warning}
+        isPlainlyAdult={isPlainlyAdult}
+        neighbour={neighbourLevelOf(reply)}
+      />
     </>
   );
 });
-
-const styles = StyleSheet.create({names: {paddingHorizontal: 4}});

@@ -25,6 +25,7 @@ import {Page, PageScroll} from '../../ui/Page';
 import {Heading, Type} from '../../ui/Type';
 import {ConsentSwitch} from './ConsentSwitch';
 import {LanguageChoice} from './LanguageChoice';
+import {RegionCard} from './RegionCard';
 
 function AppearanceCard(): ReactElement {
   const {t} = useTranslation();
@@ -101,7 +102,11 @@ function AboutCard(): ReactElement {
           {t('settings.model', {model: health.model})}
         </Type>
       )}
-      {health?.standInReason && <Notice text={t('settings.standIn')} />}
+      {health?.standInReason && (
+        <Notice
+          text={`${t('settings.standIn')}\n${t('settings.standInReason', {reason: health.standInReason})}`}
+        />
+      )}
       <Type variant="small" tone="secondary">
         {t('settings.disclaimer')}
       </Type>
@@ -121,6 +126,7 @@ export function SettingsScreen(): ReactElement {
       <PageScroll>
         <Heading variant="title">{t('settings.title')}</Heading>
         <AppearanceCard />
+        <RegionCard />
         <ConsentCard />
         <AccountCard />
         <AboutCard />

@@ -29,6 +29,7 @@ export const CREDITS = {
   software: [
     'React Native, Expo, ONNX Runtime, Fastify (MIT)',
     'sharp (Apache 2.0), libvips (LGPL)',
+    'libheif and libde265, struktur AG (LGPL); UTIF.js, Photopea (MIT)',
     'ExifReader, Mattias Wallander (MPL 2.0)',
   ],
 };

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {describeError} from '../../common/errors';
 import {useAction} from '../../common/useAction';
 import {deleteObservation, deleteSpecies} from '../../rules/deleting';
+import {displayName} from '../../rules/names';
 import type {Observation, Species} from '../../rules/records';
 import {remove} from '../../store/finds';
 import {useStoreDispatch} from '../../store/hooks';
@@ -32,7 +33,7 @@ export function DeleteSheet({
   const [{title, body, action}] = useState(() =>
     isWholeSpecies
       ? {
-          title: t('species.deleteSpeciesTitle', {name: species.commonName}),
+          title: t('species.deleteSpeciesTitle', {name: displayName(species)}),
           body: t('species.deleteSpeciesBody', {count: observations.length}),
           action: remove(deleteSpecies, species.id),
         }

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {showError} from '../../common/errors';
+import {displayName} from '../../rules/names';
 import type {Species} from '../../rules/records';
 import {useStoreDispatch} from '../../store/hooks';
 import {toggleFavourite} from '../../store/species';
@@ -30,7 +31,7 @@ export function FavouriteStar({
       aria-checked={species.favourite}
       icon={species.favourite ? 'star' : 'star-outline'}
       color={species.favourite ? accent : restingColour}
-      label={t('collection.favourite', {name: species.commonName})}
+      label={t('collection.favourite', {name: displayName(species)})}
       style={style}
       onPress={() => dispatch(toggleFavourite(species.id)).catch(showError)}
     />

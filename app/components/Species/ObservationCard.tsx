@@ -1,15 +1,33 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {UNCERTAIN_BELOW} from '../../../contract';
+import {isWorse} from '../../../contract';
 import {useFormats} from '../../i18n/useFormats';
-import type {Observation, Species} from '../../rules/records';
+import {standingOf} from '../../rules/names';
+import type {Observation, Species, Warning} from '../../rules/records';
 import {placeOf} from '../../rules/waiting';
 import {savedWarning} from '../../rules/warning';
 import {IconButton} from '../../ui/IconButton';
 import {Card, Wrap} from '../../ui/layout';
 import {PhotoRow} from '../../ui/PhotoRow';
 import {Type} from '../../ui/Type';
-import {DangerChip} from '../Profile/danger';
+import {StandingLabel} from '../Profile/Name';
+import {DangerChip} from '../Warning/DangerChip';
+import {useCauseWords} from '../Warning/useCauseWords';
+
+function Raised({
+  species,
+  warning,
+}: {
+  species: Species;
+  warning: Warning;
+}): ReactElement {
+  return (
+    <Wrap>
+      <DangerChip level={warning.level} />
+      <Type variant="caption">{useCauseWords(warning, species).line}</Type>
+    </Wrap>
+  );
+}
 
 interface Props {
   species: Species;
@@ -26,13 +44,13 @@ export function ObservationCard({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const formats = useFormats();
-  const date = formats.date(observation.takenAt);
+  const date = formats.dayTaken(observation);
   const place = placeOf(observation);
-  const {level, reason} = savedWarning(species, observation);
+  const warning = savedWarning(species, observation);
   return (
     <Card gap={8}>
       <PhotoRow
-        localPhotoUri={observation.localPhotoUri}
+        photo={observation}
         onPress={onShow}
         trailing={
           <IconButton
@@ -47,21 +65,10 @@ export function ObservationCard({
             ? `${formats.number(place.lat)}° / ${formats.number(place.lng)}°`
             : t('species.noPlace')}
         </Type>
-        {observation.confidence < UNCERTAIN_BELOW && (
-          <Type variant="caption" tone="accentText">
-            {t('result.uncertain')}
-          </Type>
-        )}
+        <StandingLabel standing={standingOf(observation)} />
       </PhotoRow>
-      {level !== species.dangerLevel && (
-        <Wrap>
-          <DangerChip level={level} />
-          <Type variant="caption">
-            {reason
-              ? t('danger.couldBe', {phrase: reason.phrase})
-              : t('danger.unclear')}
-          </Type>
-        </Wrap>
+      {isWorse(warning.level, species.dangerLevel) && (
+        <Raised species={species} warning={warning} />
       )}
     </Card>
   );

@@ -1,79 +1,97 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {UNCERTAIN_BELOW} from '../../../contract';
-import {showProblem} from '../../common/errors';
+import {isWorse} from '../../../contract';
 import {useAction} from '../../common/useAction';
-import {breakable} from '../../i18n/breakable';
-import {articleUrl} from '../../rules/article';
-import type {Observation, Species} from '../../rules/records';
-import {savedWarning} from '../../rules/warning';
-import {openExternal} from '../../services/device/links';
+import {standingOf} from '../../rules/names';
+import type {Observation, Species, Warning} from '../../rules/records';
+import {
+  isSafeToTouch,
+  savedWarning,
+  warningOfSpecies,
+} from '../../rules/warning';
 import {useStoreDispatch, useStoreValue} from '../../store/hooks';
 import {selectLanguage} from '../../store/selectors';
 import {translateSpecies} from '../../store/species';
+import {usePalette} from '../../styles/usePalette';
 import {Button} from '../../ui/Button';
-import {HeroPhoto} from '../../ui/HeroPhoto';
 import {Stack} from '../../ui/layout';
 import {Heading, Type} from '../../ui/Type';
-import {DangerBanner, useDangerWords} from '../Profile/danger';
+import {PhotoAndName} from '../Photo/PhotoAndName';
+import {LearnMore} from '../Profile/LearnMore';
+import {Name, StandingLabel} from '../Profile/Name';
 import {ProfileFacts} from '../Profile/ProfileFacts';
-import {SecondName} from '../Profile/SecondName';
+import {DangerBanner} from '../Warning/DangerBanner';
+import {DangerNotes} from '../Warning/DangerNotes';
+import {useCauseWords} from '../Warning/useCauseWords';
+import {NameActions} from './NameActions';
+
+function PhotoWarning({
+  species,
+  warning,
+}: {
+  species: Species;
+  warning: Warning;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {ink} = usePalette().danger[warning.level];
+  const {line, note} = useCauseWords(warning, species);
+  return (
+    <DangerBanner warning={warning}>
+      <Type variant="smallStrong" color={ink}>
+        {t('danger.thisPhoto', {line})}
+      </Type>
+      {note && (
+        <Type variant="small" color={ink}>
+          {note}
+        </Type>
+      )}
+    </DangerBanner>
+  );
+}
 
 interface Props {
   species: Species;
-  /** The observation whose photo is on top. The warning under it is its own. */
+  /** The observation whose photo is on top. */
   shown: Observation | undefined;
   count: number;
 }
 
-export function SpeciesProfile({species, shown, count}: Props): ReactElement {
-  const {t} = useTranslation();
-  const dispatch = useStoreDispatch();
-  const language = useStoreValue(selectLanguage);
-  const translate = useAction(() => dispatch(translateSpecies(species)));
-  const learnMore = useAction(openExternal, () =>
-    showProblem(t('errors.link')),
-  );
-  const uncertain = (shown?.confidence ?? 0) < UNCERTAIN_BELOW;
-  const danger = useDangerWords(
-    species,
-    savedWarning(species, shown),
-    uncertain,
-  );
-  const {encyclopediaId} = species;
+export const SpeciesProfile = memo(
+  ({species, shown, count}: Props): ReactElement => {
+    const {t} = useTranslation();
+    const dispatch = useStoreDispatch();
+    const language = useStoreValue(selectLanguage);
+    const translate = useAction(() => dispatch(translateSpecies(species)));
+    const own = warningOfSpecies(species);
+    const ofPhoto = shown ? savedWarning(species, shown) : own;
+    const mayTouch =
+      shown && !species.dangerNote && isSafeToTouch(ofPhoto, shown);
 
-  return (
-    <Stack>
-      <HeroPhoto localPhotoUri={shown?.localPhotoUri} />
-      <Stack gap={0}>
-        {shown && uncertain && (
-          <Type variant="label" tone="accentText">
-            {t('result.uncertain')}
-          </Type>
+    return (
+      <Stack>
+        <DangerBanner warning={own} ease={mayTouch ? 'touch' : 'look'} />
+        {isWorse(ofPhoto.level, own.level) && (
+          <PhotoWarning species={species} warning={ofPhoto} />
         )}
-        <Heading variant="title">{breakable(species.commonName)}</Heading>
-        <SecondName profile={species} />
+        <PhotoAndName photo={shown}>
+          {shown && <StandingLabel standing={standingOf(shown)} />}
+          <Name profile={species} />
+          {shown && <NameActions species={species} observation={shown} />}
+        </PhotoAndName>
+        <DangerNotes profile={species} />
+        {species.profileLanguage !== language && (
+          <Button
+            kind="secondary"
+            icon="language-outline"
+            label={t('species.translate')}
+            busy={translate.busy}
+            onPress={translate.run}
+          />
+        )}
+        <ProfileFacts profile={species} />
+        <LearnMore profile={species} />
+        <Heading>{t('species.observations', {count})}</Heading>
       </Stack>
-      <DangerBanner {...danger} />
-      {species.profileLanguage !== language && (
-        <Button
-          kind="secondary"
-          icon="language-outline"
-          label={t('species.translate')}
-          busy={translate.busy}
-          onPress={translate.run}
-        />
-      )}
-      <ProfileFacts profile={species} />
-      {encyclopediaId && (
-        <Button
-          kind="secondary"
-          icon="open-outline"
-          label={t('species.learnMore')}
-          onPress={() => learnMore.run(articleUrl(encyclopediaId, language))}
-        />
-      )}
-      <Heading>{t('species.observations', {count})}</Heading>
-    </Stack>
-  );
-}
+    );
+  },
+);

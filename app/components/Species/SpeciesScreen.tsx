@@ -12,18 +12,21 @@ import {ObservationCard} from './ObservationCard';
 import {SpeciesProfile} from './SpeciesProfile';
 import {useSpecies} from './useSpecies';
 
-export function SpeciesScreen({route}: ScreenProps<'Species'>): ReactElement {
+export function SpeciesScreen({
+  route,
+  navigation,
+}: ScreenProps<'Species'>): ReactElement {
   const {t} = useTranslation();
-  const {species, observations} = useSpecies(route.params.speciesId);
+  const {speciesId, observationId: shownId} = route.params;
+  const {species, observations} = useSpecies(speciesId);
   const list = useRef<FlatList<Observation>>(null);
-  const [shownId, setShownId] = useState<string>();
   const [toDelete, setToDelete] = useState<Observation[] | null>(null);
 
   if (!species) {
     return <Page header={<BackBar />}>{null}</Page>;
   }
   const show = ({id}: Observation): void => {
-    setShownId(id);
+    navigation.setParams({observationId: id});
     list.current?.scrollToOffset({offset: 0});
   };
   return (

@@ -22,7 +22,7 @@ export function useSpecies(speciesId: string): SpeciesView {
   const observations = useMemo(
     () =>
       observationsOf(all, speciesId).sort((a, b) =>
-        compareInstants(b.savedAt, a.savedAt),
+        compareInstants(b.takenAt, a.takenAt),
       ),
     [all, speciesId],
   );

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormats} from '../../i18n/useFormats';
 import {useStack} from '../../navigation/routes';
+import {displayName} from '../../rules/names';
 import {useStoreValue} from '../../store/hooks';
 import {selectIsCollectionRead} from '../../store/selectors';
 import {Figure} from '../../ui/Figure';
@@ -12,6 +13,7 @@ import {PhotoRow} from '../../ui/PhotoRow';
 import {Skeleton} from '../../ui/Skeleton';
 import {Heading, Type} from '../../ui/Type';
 import {RarityChip} from '../Profile/RarityChip';
+import {SecondName} from '../Profile/SecondName';
 import {BadgeChips} from './BadgeChips';
 import {useStats} from './useStats';
 import {WeeklyChart} from './WeeklyChart';
@@ -59,14 +61,17 @@ function Sections(): ReactElement {
       <Card>
         <Heading>{t('stats.rarest')}</Heading>
         {stats.rarest.length === 0 && (
-          <Type tone="secondary">{t('home.empty')}</Type>
+          <Type tone="secondary">
+            {t(stats.observations > 0 ? 'stats.noRarest' : 'home.empty')}
+          </Type>
         )}
         {stats.rarest.map(({species, latest}) => (
           <PhotoRow
             key={species.id}
-            localPhotoUri={latest?.localPhotoUri}
+            photo={latest}
             onPress={() => stack.navigate('Species', {speciesId: species.id})}>
-            <Type variant="strong">{species.commonName}</Type>
+            <Type variant="strong">{displayName(species)}</Type>
+            <SecondName profile={species} />
             <RarityChip rarity={species.rarity} />
           </PhotoRow>
         ))}

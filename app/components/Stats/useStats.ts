@@ -1,8 +1,9 @@
 import {useMemo} from 'react';
 import {useNow} from '../../common/useNow';
 import {useValueWhenShown} from '../../common/useValueWhenShown';
-import {type CollectionEntry, sortEntries} from '../../rules/collection';
+import {type CollectionEntry, rarestOf} from '../../rules/collection';
 import type {Badge} from '../../rules/records';
+import {countSpecies} from '../../rules/speciesRecords';
 import {
   countWithStatus,
   observationsPerWeek,
@@ -42,17 +43,14 @@ export function useStats(): Stats {
   const language = useValueWhenShown(selectLanguage);
   return useMemo(
     () => ({
-      species: collection.length,
+      species: countSpecies(collection.map(({species}) => species)),
       observations: observations.length,
       completed: countWithStatus(challenges, 'completed'),
       successRate: successRate(challenges),
       streak: currentStreak(streak, now),
       bestStreak: streak?.best ?? 0,
       weeks: observationsPerWeek(observations, now),
-      rarest: sortEntries(collection, 'rarest', language).slice(
-        0,
-        RAREST_SHOWN,
-      ),
+      rarest: rarestOf(collection, language).slice(0, RAREST_SHOWN),
       badges: Object.values(badges),
     }),
     [badges, challenges, collection, language, now, observations, streak],

@@ -3,10 +3,8 @@ import {translated} from '../translated';
 export const danger = translated({
   en: {
     safety: {
-      noAnswer:
-        'Don’t touch what you can’t name. After a sting or bite, call emergency services at once if breathing is hard or the face or throat swells.',
-      stung:
-        'Stung or bitten? If breathing is hard or the face or throat swells, call emergency services at once. Otherwise wash it and tell an adult.',
+      noAnswer: 'Don’t touch what you can’t name.',
+      stung: 'Stung or bitten?',
     },
     danger: {
       label: 'Danger level',
@@ -17,23 +15,47 @@ export const danger = translated({
         dangerous: 'Dangerous',
       },
       advice: {
-        harmless: 'Safe to touch gently',
         mild: 'Better not to handle it',
         caution: 'Don’t touch',
         dangerous: 'Keep away',
       },
-      probablyHarmless: 'Probably safe, but just look',
-      couldBe: 'It could also be {{phrase}}.',
+      ease: {
+        touch: 'Safe to touch gently',
+        probably: 'Probably safe, but just look',
+        look: 'Look, but leave it be',
+      },
+      levelOf: '{{name}}: {{level}}',
+      stage: {
+        adult: 'The adult',
+        caterpillar: 'The caterpillar',
+        larva: 'The larva',
+      },
+      cause: {
+        lookAlike: 'It could also be {{phrase}}.',
+        mayBe: 'It may be {{phrase}}.',
+        neighbour: 'There may also be {{phrase}} in the photo.',
+      },
+      marked: 'Another animal that can hurt is marked on the photo.',
+      thisPhoto: 'About this photo: {{line}}',
+      animal: {
+        'spider-or-tick': 'a spider or a tick',
+        scorpion: 'a scorpion',
+        'centipede-or-millipede': 'a centipede or a millipede',
+      },
+      animalNote: {
+        'spider-or-tick': 'They are not insects, and some bite.',
+        scorpion: 'They are not insects, and they sting.',
+        'centipede-or-millipede':
+          'They are not insects, and some bite or irritate the skin.',
+      },
       unclear:
         'The photo is not clear enough to rule out an insect that can hurt.',
     },
   },
   fr: {
     safety: {
-      noAnswer:
-        'Ne touche pas ce que tu ne connais pas. Après une piqûre ou une morsure, appelle tout de suite les secours si tu respires mal ou si le visage ou la gorge gonfle.',
-      stung:
-        'Piqûre ou morsure ? Si tu respires mal ou si le visage ou la gorge gonfle, appelle tout de suite les secours. Sinon, lave la peau et préviens un adulte.',
+      noAnswer: 'Ne touche pas ce que tu ne connais pas.',
+      stung: 'Piqûre ou morsure ?',
     },
     danger: {
       label: 'Niveau de danger',
@@ -44,23 +66,43 @@ export const danger = translated({
         dangerous: 'Dangereux',
       },
       advice: {
-        harmless: 'Tu peux le toucher doucement',
         mild: 'Mieux vaut ne pas le prendre',
         caution: 'Ne touche pas',
         dangerous: 'Reste à distance',
       },
-      probablyHarmless: 'Sans doute sans risque, mais regarde seulement',
-      couldBe: 'Ce pourrait aussi être {{phrase}}.',
+      ease: {
+        touch: 'Tu peux le toucher doucement',
+        probably: 'Sans doute sans risque, mais regarde seulement',
+        look: 'Regarde, mais laisse-le tranquille',
+      },
+      levelOf: '{{name}} : {{level}}',
+      stage: {adult: 'L’adulte', caterpillar: 'La chenille', larva: 'La larve'},
+      cause: {
+        lookAlike: 'Ce pourrait aussi être {{phrase}}.',
+        mayBe: 'C’est peut-être {{phrase}}.',
+        neighbour: 'Il y a peut-être aussi {{phrase}} sur la photo.',
+      },
+      marked: 'Un autre animal qui peut faire mal est encadré sur la photo.',
+      thisPhoto: 'Pour cette photo : {{line}}',
+      animal: {
+        'spider-or-tick': 'une araignée ou une tique',
+        scorpion: 'un scorpion',
+        'centipede-or-millipede': 'un mille-pattes',
+      },
+      animalNote: {
+        'spider-or-tick': 'Ce ne sont pas des insectes, et certaines mordent.',
+        scorpion: 'Ce ne sont pas des insectes, et ils piquent.',
+        'centipede-or-millipede':
+          'Ce ne sont pas des insectes, et certains mordent ou irritent la peau.',
+      },
       unclear:
         'La photo n’est pas assez claire pour exclure un insecte qui peut faire mal.',
     },
   },
   es: {
     safety: {
-      noAnswer:
-        'No toques lo que no conoces. Tras una picadura o mordedura, llama enseguida a emergencias si cuesta respirar o se hincha la cara o la garganta.',
-      stung:
-        '¿Te picó o te mordió? Si cuesta respirar o se hincha la cara o la garganta, llama enseguida a emergencias. Si no, lava la piel y avisa a un adulto.',
+      noAnswer: 'No toques lo que no conoces.',
+      stung: '¿Te picó o te mordió?',
     },
     danger: {
       label: 'Nivel de peligro',
@@ -71,23 +113,43 @@ export const danger = translated({
         dangerous: 'Peligroso',
       },
       advice: {
-        harmless: 'Puedes tocarlo con suavidad',
         mild: 'Mejor no lo agarres',
         caution: 'No lo toques',
         dangerous: 'Mantente lejos',
       },
-      probablyHarmless: 'Parece seguro, pero solo míralo',
-      couldBe: 'También podría ser {{phrase}}.',
+      ease: {
+        touch: 'Puedes tocarlo con suavidad',
+        probably: 'Parece seguro, pero solo míralo',
+        look: 'Míralo, pero déjalo tranquilo',
+      },
+      levelOf: '{{name}}: {{level}}',
+      stage: {adult: 'El adulto', caterpillar: 'La oruga', larva: 'La larva'},
+      cause: {
+        lookAlike: 'También podría ser {{phrase}}.',
+        mayBe: 'Puede ser {{phrase}}.',
+        neighbour: 'Puede que también haya {{phrase}} en la foto.',
+      },
+      marked: 'En la foto está marcado otro animal que puede hacer daño.',
+      thisPhoto: 'Sobre esta foto: {{line}}',
+      animal: {
+        'spider-or-tick': 'una araña o una garrapata',
+        scorpion: 'un escorpión',
+        'centipede-or-millipede': 'un ciempiés o un milpiés',
+      },
+      animalNote: {
+        'spider-or-tick': 'No son insectos, y algunas muerden.',
+        scorpion: 'No son insectos, y pican.',
+        'centipede-or-millipede':
+          'No son insectos, y algunos muerden o irritan la piel.',
+      },
       unclear:
         'La foto no es lo bastante clara para descartar un insecto que haga daño.',
     },
   },
   de: {
     safety: {
-      noAnswer:
-        'Fass nichts an, was du nicht kennst. Wähle sofort den Notruf, wenn nach einem Stich oder Biss das Atmen schwerfällt oder Gesicht oder Hals anschwellen.',
-      stung:
-        'Gestochen oder gebissen? Fällt das Atmen schwer oder schwellen Gesicht oder Hals an, wähle sofort den Notruf. Sonst wasch die Stelle und sag einem Erwachsenen Bescheid.',
+      noAnswer: 'Fass nichts an, was du nicht kennst.',
+      stung: 'Gestochen oder gebissen?',
     },
     danger: {
       label: 'Gefahrenstufe',
@@ -98,13 +160,39 @@ export const danger = translated({
         dangerous: 'Gefährlich',
       },
       advice: {
-        harmless: 'Sanft anfassen ist in Ordnung',
         mild: 'Lieber nicht in die Hand nehmen',
         caution: 'Nicht anfassen',
         dangerous: 'Abstand halten',
       },
-      probablyHarmless: 'Wohl ungefährlich, aber nur anschauen',
-      couldBe: 'Auch möglich: {{phrase}}.',
+      ease: {
+        touch: 'Sanft anfassen ist in Ordnung',
+        probably: 'Wohl ungefährlich, aber nur anschauen',
+        look: 'Anschauen und in Ruhe lassen',
+      },
+      levelOf: '{{name}}: {{level}}',
+      stage: {
+        adult: 'Das erwachsene Tier',
+        caterpillar: 'Die Raupe',
+        larva: 'Die Larve',
+      },
+      cause: {
+        lookAlike: 'Auch möglich: {{phrase}}.',
+        mayBe: 'Vielleicht ist es {{phrase}}.',
+        neighbour: 'Auf dem Foto ist vielleicht auch {{phrase}}.',
+      },
+      marked: 'Auf dem Foto ist noch ein Tier markiert, das wehtun kann.',
+      thisPhoto: 'Zu diesem Foto: {{line}}',
+      animal: {
+        'spider-or-tick': 'eine Spinne oder Zecke',
+        scorpion: 'ein Skorpion',
+        'centipede-or-millipede': 'ein Hundert- oder Tausendfüßer',
+      },
+      animalNote: {
+        'spider-or-tick': 'Sie sind keine Insekten, und manche beißen.',
+        scorpion: 'Skorpione sind keine Insekten, und sie stechen.',
+        'centipede-or-millipede':
+          'Sie sind keine Insekten, und manche beißen oder reizen die Haut.',
+      },
       unclear:
         'Das Foto ist nicht deutlich genug, um ein Insekt auszuschließen, das wehtun kann.',
     },

@@ -16,15 +16,7 @@ export const identifying = translated({
         quota:
           'This account has reached its limit of photos. Delete some finds, then retry.',
       },
-      tip: 'Try again closer, in good light, with one insect in the middle of the photo.',
-      lookedLike: {
-        'spider-or-tick':
-          'This looks like a spider or a tick. They are not insects, and some bite.',
-        scorpion:
-          'This looks like a scorpion. They are not insects, and they sting.',
-        'centipede-or-millipede':
-          'This looks like a centipede or a millipede. They are not insects, and some bite or irritate the skin.',
-      },
+      tip: 'For a surer answer, stay back and zoom in, in good light.',
     },
   },
   fr: {
@@ -43,15 +35,7 @@ export const identifying = translated({
         quota:
           'Ce compte a atteint sa limite de photos. Supprime des trouvailles, puis réessaie.',
       },
-      tip: 'Réessaie de plus près, en pleine lumière, avec un seul insecte au milieu de la photo.',
-      lookedLike: {
-        'spider-or-tick':
-          'On dirait une araignée ou une tique. Ce ne sont pas des insectes, et certaines mordent.',
-        scorpion:
-          'On dirait un scorpion. Ce ne sont pas des insectes, et ils piquent.',
-        'centipede-or-millipede':
-          'On dirait un mille-pattes. Ce ne sont pas des insectes, et certains mordent ou irritent la peau.',
-      },
+      tip: 'Pour une réponse plus sûre, reste à distance et zoome, en pleine lumière.',
     },
   },
   es: {
@@ -69,14 +53,7 @@ export const identifying = translated({
         quota:
           'Esta cuenta llegó a su límite de fotos. Elimina algunos hallazgos y vuelve a intentarlo.',
       },
-      tip: 'Prueba más de cerca, con buena luz y un solo insecto en el centro de la foto.',
-      lookedLike: {
-        'spider-or-tick':
-          'Parece una araña o una garrapata. No son insectos, y algunas muerden.',
-        scorpion: 'Parece un escorpión. No son insectos, y pican.',
-        'centipede-or-millipede':
-          'Parece un ciempiés o un milpiés. No son insectos, y algunos muerden o irritan la piel.',
-      },
+      tip: 'Para una respuesta más segura, quédate lejos y usa el zoom, con buena luz.',
     },
   },
   de: {
@@ -94,15 +71,7 @@ export const identifying = translated({
         quota:
           'Dieses Konto hat die Höchstzahl an Fotos erreicht. Lösche einige Funde und versuche es noch einmal.',
       },
-      tip: 'Versuche es näher, bei gutem Licht und mit nur einem Insekt in der Bildmitte.',
-      lookedLike: {
-        'spider-or-tick':
-          'Das sieht aus wie eine Spinne oder Zecke. Sie sind keine Insekten, und manche beißen.',
-        scorpion:
-          'Das sieht aus wie ein Skorpion. Skorpione sind keine Insekten, und sie stechen.',
-        'centipede-or-millipede':
-          'Das sieht aus wie ein Hundert- oder Tausendfüßer. Sie sind keine Insekten, und manche beißen oder reizen die Haut.',
-      },
+      tip: 'Für eine sicherere Antwort halte Abstand und zoome heran, bei gutem Licht.',
     },
   },
 });

@@ -5,12 +5,16 @@ import {challenges} from './challenges';
 import {collection} from './collection';
 import {common} from './common';
 import {danger} from './danger';
+import {firstAid} from './firstAid';
+import {habitats} from './habitats';
 import {home} from './home';
 import {identifying} from './identifying';
 import {profile} from './profile';
 import {result} from './result';
+import {search} from './search';
 import {settings} from './settings';
 import {stats} from './stats';
+import {viewer} from './viewer';
 
 const FEATURES = [
   account,
@@ -19,12 +23,16 @@ const FEATURES = [
   collection,
   common,
   danger,
+  firstAid,
+  habitats,
   home,
   identifying,
   profile,
   result,
+  search,
   settings,
   stats,
+  viewer,
 ];
 
 type Merged<Union> = (

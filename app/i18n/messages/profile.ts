@@ -22,8 +22,10 @@ export const profile = translated({
       },
       rarityNote:
         'How seldom people record it. This is not a conservation status.',
-      rarityEstimate:
-        'An estimate of how seldom people record it. This is not a conservation status.',
+      rarityUnknown: 'Not known',
+      rangeUnknown: 'Its range is not known.',
+      lookFor: 'How to tell it',
+      orderTitle: 'Order',
       map: 'Map of where it was found',
     },
     rarity: {
@@ -59,6 +61,7 @@ export const profile = translated({
       grey: 'Grey',
     },
     regions: {
+      anywhere: 'Anywhere',
       worldwide: 'Almost worldwide',
       'north-america': 'North America',
       'western-north-america': 'Western North America',
@@ -95,8 +98,10 @@ export const profile = translated({
       },
       rarityNote:
         'Indique s’il est peu signalé. Ce n’est pas un statut de conservation.',
-      rarityEstimate:
-        'Une estimation, qui indique s’il est peu signalé. Ce n’est pas un statut de conservation.',
+      rarityUnknown: 'Inconnue',
+      rangeUnknown: 'Sa répartition n’est pas connue.',
+      lookFor: 'Pour le reconnaître',
+      orderTitle: 'Ordre',
       map: 'Carte du lieu de la trouvaille',
     },
     rarity: {
@@ -132,6 +137,7 @@ export const profile = translated({
       grey: 'Gris',
     },
     regions: {
+      anywhere: 'Partout',
       worldwide: 'Presque partout dans le monde',
       'north-america': 'Amérique du Nord',
       'western-north-america': 'Ouest de l’Amérique du Nord',
@@ -168,8 +174,10 @@ export const profile = translated({
       },
       rarityNote:
         'Indica si la gente lo registra poco. No es un estado de conservación.',
-      rarityEstimate:
-        'Una estimación de si la gente lo registra poco. No es un estado de conservación.',
+      rarityUnknown: 'Desconocida',
+      rangeUnknown: 'No se conoce su distribución.',
+      lookFor: 'Cómo reconocerlo',
+      orderTitle: 'Orden',
       map: 'Mapa del lugar del hallazgo',
     },
     rarity: {
@@ -205,6 +213,7 @@ export const profile = translated({
       grey: 'Gris',
     },
     regions: {
+      anywhere: 'Cualquier lugar',
       worldwide: 'Casi todo el mundo',
       'north-america': 'América del Norte',
       'western-north-america': 'Oeste de América del Norte',
@@ -241,8 +250,10 @@ export const profile = translated({
       },
       rarityNote:
         'Wie selten es gemeldet wird. Das ist kein Gefährdungsstatus.',
-      rarityEstimate:
-        'Eine Schätzung, wie selten es gemeldet wird. Das ist kein Gefährdungsstatus.',
+      rarityUnknown: 'Nicht bekannt',
+      rangeUnknown: 'Die Verbreitung ist nicht bekannt.',
+      lookFor: 'Daran erkennst du es',
+      orderTitle: 'Ordnung',
       map: 'Karte des Fundorts',
     },
     rarity: {
@@ -278,6 +289,7 @@ export const profile = translated({
       grey: 'Grau',
     },
     regions: {
+      anywhere: 'Überall',
       worldwide: 'Fast weltweit',
       'north-america': 'Nordamerika',
       'western-north-america': 'Westliches Nordamerika',

@@ -25,6 +25,7 @@ export const settings = translated({
       model: 'Photos are identified by {{model}}.',
       standIn:
         'It stands in for the usual model, which this server could not use, and it is likely to be wrong more often.',
+      standInReason: 'The server’s reason: {{reason}}',
       disclaimer:
         'Identifications can be wrong. The profiles were written by a language model and are not medical advice.',
     },
@@ -61,6 +62,7 @@ export const settings = translated({
       model: 'Les photos sont identifiées par {{model}}.',
       standIn:
         'Il remplace le modèle habituel, que ce serveur n’a pas pu utiliser, et se trompe sans doute plus souvent.',
+      standInReason: 'Raison donnée par le serveur : {{reason}}',
       disclaimer:
         'Une identification peut être fausse. Les fiches ont été écrites par un modèle de langage et ne sont pas un avis médical.',
     },
@@ -97,6 +99,7 @@ export const settings = translated({
       model: 'Las fotos las identifica {{model}}.',
       standIn:
         'Sustituye al modelo habitual, que este servidor no pudo usar, y es probable que se equivoque más.',
+      standInReason: 'Motivo según el servidor: {{reason}}',
       disclaimer:
         'Una identificación puede ser errónea. Las fichas las escribió un modelo de lenguaje y no son un consejo médico.',
     },
@@ -133,6 +136,7 @@ export const settings = translated({
       model: 'Die Fotos bestimmt {{model}}.',
       standIn:
         'Es vertritt das übliche Modell, das dieser Server nicht nutzen konnte, und irrt sich vermutlich öfter.',
+      standInReason: 'Grund laut Server: {{reason}}',
       disclaimer:
         'Eine Bestimmung kann falsch sein. Die Steckbriefe hat ein Sprachmodell geschrieben; sie sind kein ärztlicher Rat.',
     },

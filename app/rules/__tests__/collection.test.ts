@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import {REGIONS} from '../../../contract';
-import {afterSaving, LADYBIRD, NEW_LEDGER, WASP} from '../../testing/fixtures';
+import {
+  afterSaving,
+  HOVERFLIES,
+  LADYBIRD,
+  NEW_LEDGER,
+  WASP,
+} from '../../testing/fixtures';
 import {articleUrl} from '../article';
 import {
   type CollectionEntry,
@@ -8,11 +14,13 @@ import {
   filterEntries,
   type Filters,
   NO_FILTERS,
+  rarestOf,
   sortEntries,
   type SortOrder,
 } from '../collection';
 import {nearestFamiliarThing} from '../familiarSizes';
 import {habitatNames} from '../habitat';
+import {displayName} from '../names';
 
 const STAG = {
   ...LADYBIRD,
@@ -100,6 +108,43 @@ test.each<[SortOrder, string]>([
   expect(genera(sortEntries([...entries].reverse(), order, 'en'))).toBe(
     expected,
   );
+});
+
+test('an unknown rarity, and a group, are never a prize', () => {
+  const unknown = [{rarityIsEstimate: true}, {rank: 'genus' as const}].map(
+    fields => ({
+      ...entries[0],
+      species: {
+        ...entries[0].species,
+        ...fields,
+        scientificName: 'Unknown',
+        rarity: 5,
+      },
+    }),
+  );
+  const all = [...unknown, ...entries];
+  expect(genera(sortEntries(all, 'rarest', 'en'))).toBe(
+    'Lucanus Coccinella Vespula Unknown Unknown',
+  );
+  expect(genera(rarestOf(all, 'en'))).toBe('Lucanus Coccinella Vespula');
+  expect(genera(filterEntries(all, {...NO_FILTERS, minRarity: 2}, ''))).toBe(
+    'Lucanus',
+  );
+});
+
+test('a species with no common name, and a group, lead with their phrase', () => {
+  const latin = {
+    scientificName: 'Triatoma rubida',
+    commonName: 'Triatoma rubida',
+  };
+  const species = {...entries[0].species, ...latin, phrase: 'a kissing bug'};
+  expect(displayName(species)).toBe('A kissing bug');
+  expect(displayName(latin)).toBe('Triatoma rubida');
+  expect(displayName({...WASP, phrase: 'a wasp'})).toBe('Common Wasp');
+  expect(displayName(HOVERFLIES)).toBe('A hoverfly');
+  expect(
+    filterEntries([{...entries[0], species}], NO_FILTERS, 'kissing'),
+  ).toHaveLength(1);
 });
 
 test('a profile is put in familiar terms', () => {

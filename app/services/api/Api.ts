@@ -6,6 +6,8 @@ import type {
   IdentifyRequest,
   Language,
   Profile,
+  SearchQuery,
+  SearchReply,
   Session,
   SignInOptions,
   SocialRequest,
@@ -34,6 +36,7 @@ export interface Api {
   signOut(refreshToken: string): Promise<void>;
   deleteAccount(deletionToken: string): Promise<{wasGone: boolean}>;
   species(scientificName: string, language: Language): Promise<Profile>;
+  search(query: SearchQuery): Promise<SearchReply>;
   translate(request: TranslateRequest): Promise<TranslateReply>;
   uploadPhoto(caller: Caller, photo: Blob): Promise<UploadReply>;
   identify(caller: Caller, request: IdentifyRequest): Promise<IdentifyReply>;

@@ -6,6 +6,7 @@ import {
   identifyReplySchema,
   PHOTO_FIELD,
   profileSchema,
+  searchReplySchema,
   sessionSchema,
   signInOptionsSchema,
   socialStartReplySchema,
@@ -60,6 +61,7 @@ export function createHttpApi(serverUrl: string): Api {
         },
         profileSchema,
       ),
+    search: params => send({url: '/species', params}, searchReplySchema),
     translate: request =>
       send(post('/translate', request), translateReplySchema),
     uploadPhoto: (caller, photo) => {

@@ -1,10 +1,11 @@
 import {QUOTA_EXCEEDED} from '../../../contract';
+import {afterReply} from '../../rules/answers';
 import type {Failure, WaitingObservation} from '../../rules/records';
-import {afterFailure, afterReply, placeOf} from '../../rules/waiting';
+import {afterFailure} from '../../rules/waiting';
 import {ApiError, hasStatus} from '../../services/api/ApiError';
 import {photoFormPart} from '../../services/device/photoFiles';
+import {identifyRequestOf} from '../identifying';
 import {updateLedger} from '../ledgerAccess';
-import {selectUser} from '../selectors';
 import type {OpenAccount, Thunk} from '../types';
 
 /** Null where the photo is not to blame, which costs it none of its tries. */
@@ -59,13 +60,11 @@ export const sendPhoto =
         ({photoKey} = await api.uploadPhoto(account, file));
         await record(waiting => waiting);
       }
-      if (getState().ledger.records.waiting[id]) {
-        const reply = await api.identify(account, {
-          photoKey,
-          language: getState().appearance.languageCode,
-          ...(selectUser(getState())?.locationEnabled && placeOf(photo)),
-        });
-        await record(waiting => afterReply(waiting, reply));
+      const current = getState().ledger.records.waiting[id];
+      if (current) {
+        const request = identifyRequestOf(getState(), current);
+        const reply = await api.identify(account, request);
+        await record(waiting => afterReply(waiting, reply, request));
       }
     } catch (error) {
       const failure = failureOf(error, getState().queue.seemsOnline);

@@ -3,6 +3,7 @@ import type {
   IdentifyRequest,
   Language,
   Profile,
+  SearchQuery,
   Session,
   TranslateRequest,
   VerifyRequest,
@@ -20,6 +21,8 @@ export class FakeApi implements Api {
 
   reply: IdentifyReply = replyOf(LADYBIRD);
   profile: Profile = LADYBIRD;
+  /** Found by search and by name. Any other name gets `profile`. */
+  catalogue: Profile[] = [];
   catalogueVersion = 'first';
   /** An address not listed here has its first part for an id. */
   accountIds: Record<string, string> = {};
@@ -99,8 +102,22 @@ export class FakeApi implements Api {
       this.deletedAccounts.push(id);
       return {wasGone};
     });
-  species = (_: string, profileLanguage: Language) =>
-    this.answer('species', () => ({...this.profile, profileLanguage}));
+  species = (name: string, profileLanguage: Language) =>
+    this.answer('species', () => ({
+      ...(this.catalogue.find(one => one.scientificName === name) ??
+        this.profile),
+      profileLanguage,
+    }));
+  search = ({q, offset, limit}: SearchQuery) =>
+    this.answer('search', () => {
+      const found = this.catalogue
+        .filter(({commonName}) => commonName.includes(q))
+        .map(one => ({...one, rank: one.rank ?? ('species' as const)}));
+      return {
+        results: found.slice(offset, offset + limit),
+        total: found.length,
+      };
+    });
   translate = ({language}: TranslateRequest) =>
     this.answer('translate', () => ({
       text: this.profile.description,

@@ -1,11 +1,15 @@
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Inherited, Profile} from '../../../contract';
+import {Type} from '../../ui/Type';
+
+interface Props {
+  profile: Profile;
+  field: keyof Inherited | undefined;
+}
 
 /** Says which group a field describes, where it is not the species' own. */
-export function useInheritedNote(
-  profile: Profile,
-  field: keyof Inherited | undefined,
-): string | null {
+export function InheritedNote({profile, field}: Props): ReactElement | null {
   const {t} = useTranslation();
   const rank = field && profile.inherited[field];
   const names = {
@@ -13,5 +17,9 @@ export function useInheritedNote(
     family: profile.familyCommonName,
     order: profile.orderCommonName,
   };
-  return rank ? t(`profile.inherited.${rank}`, {name: names[rank]}) : null;
+  return rank ? (
+    <Type variant="caption" tone="secondary">
+      {t(`profile.inherited.${rank}`, {name: names[rank]})}
+    </Type>
+  ) : null;
 }

@@ -1,25 +1,24 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput} from 'react-native';
-import {FONTS, TOUCH_TARGET} from '../../styles/theme';
-import {usePalette} from '../../styles/usePalette';
-import {Icon} from '../../ui/Icon';
-import {Row} from '../../ui/layout';
+import {FONTS, TOUCH_TARGET} from '../styles/theme';
+import {usePalette} from '../styles/usePalette';
+import {Icon} from './Icon';
+import {Row} from './layout';
 
 interface Props {
+  label: string;
   value: string;
   onChange(value: string): void;
 }
 
-export function SearchField({value, onChange}: Props): ReactElement {
-  const {t} = useTranslation();
+export function SearchField({label, value, onChange}: Props): ReactElement {
   const {fill, text, secondary} = usePalette();
   return (
     <Row gap={8} style={[styles.field, {backgroundColor: fill}]}>
       <Icon name="search" size={18} color={secondary} />
       <TextInput
-        aria-label={t('collection.search')}
-        placeholder={t('collection.search')}
+        aria-label={label}
+        placeholder={label}
         placeholderTextColor={secondary}
         value={value}
         onChangeText={onChange}

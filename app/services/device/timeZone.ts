@@ -1,0 +1,4 @@
+/** An IANA name, such as `Europe/Paris`. */
+export function deviceTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
