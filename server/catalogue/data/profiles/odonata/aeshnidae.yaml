@@ -34,6 +34,11 @@ Adversaeschna brevistyla:
   regions: [australia, new-zealand-pacific]
   habitats: [ponds]
   danger: mild
+  behaviour:
+    en: This brown hawker with blue spots patrols ponds in both Australia and New Zealand. It has even reached remote islands such as Norfolk Island.
+    fr: Cette aeschne brune à taches bleues patrouille les étangs d'Australie et de Nouvelle-Zélande. Elle a même atteint des îles lointaines comme Norfolk.
+    es: Esta libélula parda con manchas azules patrulla estanques de Australia y de Nueva Zelanda. Ha llegado incluso a islas remotas, como Norfolk.
+    de: Diese braune, blau gefleckte Edellibelle patrouilliert an Teichen in Australien und Neuseeland. Sie hat sogar entlegene Inseln wie Norfolk erreicht.
   look: brown hawker with two pale thorax stripes and small blue spots
 
 Aeshna:
@@ -83,6 +88,11 @@ Aeshna constricta:
   regions: [western-north-america, eastern-north-america]
   habitats: [ponds, marshes]
   danger: mild
+  behaviour:
+    en: The female slits cattail stems to lay her eggs, often well above the water. The broad, lance-shaped blades at her tail tip cannot sting.
+    fr: La femelle fend les tiges de quenouille pour y pondre, souvent bien au-dessus de l'eau. Les larges lames au bout de son corps ne piquent pas.
+    es: La hembra corta tallos de espadaña para poner sus huevos, a menudo muy por encima del agua. Las anchas láminas de la punta de su cola no pican.
+    de: Das Weibchen schlitzt zur Eiablage Rohrkolben auf, oft hoch über dem Wasser. Die breiten, lanzenförmigen Anhänge an seinem Hinterende stechen nicht.
   look: darner with slightly notched green thorax stripes, blue spots and unlined face
   forms:
     male: dark dragonfly with blue eyes, large blue spots and blue-green thorax stripes
@@ -131,6 +141,11 @@ Aeshna grandis:
   regions: [europe, northern-asia]
   habitats: [ponds, streams]
   danger: mild
+  behaviour:
+    en: Its amber wings make it easy to name even in flight. It glides far from water, hunting along woodland paths until late in the evening.
+    fr: Ses ailes ambrées la font reconnaître même en vol. Elle plane loin de l'eau et chasse le long des chemins forestiers jusque tard le soir.
+    es: Sus alas color ámbar permiten reconocerla incluso en vuelo. Planea lejos del agua y caza por los caminos del bosque hasta bien entrada la tarde.
+    de: An den bernsteinfarbenen Flügeln erkennst du sie sogar im Flug. Sie segelt weit vom Wasser fort und jagt bis spät am Abend über Waldwegen.
   look: large brown hawker with amber wings and yellow thorax stripes
 
 Aeshna interrupta:
@@ -237,6 +252,11 @@ Aeshna tuberculifera:
   regions: [western-north-america, eastern-north-america]
   habitats: [ponds]
   danger: mild
+  behaviour:
+    en: The last segment of its body is all black. The females are often coloured like males and even patrol like them, which may help them to lay eggs in peace.
+    fr: Le dernier segment de son corps est tout noir. Les femelles ont souvent les couleurs des mâles et patrouillent comme eux, peut-être pour pondre en paix.
+    es: El último segmento de su cuerpo es todo negro. Las hembras suelen tener colores de macho y hasta patrullan como ellos, quizá para poner sus huevos en paz.
+    de: Ihr letztes Körperglied ist ganz schwarz. Die Weibchen sind oft wie Männchen gefärbt und patrouillieren auch so, wohl um in Ruhe Eier zu legen.
   look: slender darner with straight thorax stripes and an all-black last segment
 
 Aeshna umbrosa:
@@ -260,6 +280,11 @@ Aeshna verticalis:
   regions: [eastern-north-america]
   habitats: [marshes, ponds]
   danger: mild
+  behaviour:
+    en: The notched stripe on the side of its chest is green, where its close cousins have more blue. It hunts over marshy meadows in north-eastern North America in late summer.
+    fr: La bande échancrée sur le côté de son thorax est verte, plus bleue chez ses proches cousines. Elle chasse en fin d'été sur les prés marécageux du nord-est de l'Amérique.
+    es: La franja con muesca del costado de su tórax es verde, y más azul en sus parientes. Caza a finales de verano sobre prados pantanosos del noreste de Norteamérica.
+    de: Der gekerbte Streifen an ihrer Brustseite ist grün, bei nahen Verwandten eher blau. Sie jagt im Spätsommer über Sumpfwiesen im Nordosten Nordamerikas.
   look: brown darner with a notched green front thorax stripe and blue spots
 
 Aeshna viridis:
@@ -342,6 +367,11 @@ Anax longipes:
   regions: [eastern-north-america]
   habitats: [ponds]
   danger: mild
+  behaviour:
+    en: The male streaks over ponds like a comet, with a green chest and a long red tail. It prefers shallow ponds with no fish to eat its young.
+    fr: Le mâle file sur les étangs comme une comète, thorax vert et longue queue rouge. Cette libellule préfère les mares sans poissons, qui mangeraient ses larves.
+    es: El macho cruza los estanques como un cometa, con el tórax verde y una larga cola roja. Prefiere charcas sin peces que se coman a sus crías.
+    de: Das Männchen zieht wie ein Komet über den Teich, mit grüner Brust und langem rotem Hinterleib. Sie bevorzugt flache Teiche ohne Fische, die ihre Larven fräßen.
   look: large long-legged darner with green thorax and brick-red abdomen
 
 Anax panybeus:
@@ -364,6 +394,11 @@ Anax parthenope:
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   habitats: [ponds]
   danger: mild
+  behaviour:
+    en: A bright blue saddle stands out on its brownish body. Unlike the Emperor Dragonfly, the male usually holds on to the female while she lays her eggs.
+    fr: Une selle bleu vif ressort sur son corps brunâtre. Contrairement à l'Anax empereur, le mâle tient en général la femelle pendant la ponte.
+    es: Una silla de montar azul vivo destaca en su cuerpo pardusco. A diferencia de la libélula emperador, el macho suele sujetar a la hembra mientras pone los huevos.
+    de: Ein leuchtend blauer Sattel hebt sich vom bräunlichen Körper ab. Anders als bei der Großen Königslibelle hält das Männchen das Weibchen bei der Eiablage meist fest.
   look: brownish dragonfly with green eyes and a bright blue saddle
 
 Anax walsinghami:
@@ -402,6 +437,11 @@ Basiaeschna janata:
   regions: [eastern-north-america]
   habitats: [streams, ponds]
   danger: mild
+  behaviour:
+    en: Most darners fly in late summer, but this small one comes out in spring. The males race along the banks of wooded streams and lakes.
+    fr: La plupart des aeschnes volent en fin d'été, mais celle-ci sort au printemps. Les mâles filent le long des rives boisées des ruisseaux et des lacs.
+    es: Casi todas sus parientes vuelan a finales de verano, pero esta sale en primavera. Los machos recorren veloces las orillas arboladas de arroyos y lagos.
+    de: Die meisten Edellibellen fliegen im Spätsommer, diese kleine aber im Frühling. Die Männchen rasen an bewaldeten Bach- und Seeufern entlang.
   look: small brown darner with straight pale thorax stripes and brown wing-base spots
 
 Boyeria:
@@ -428,6 +468,11 @@ Boyeria vinosa:
   regions: [eastern-north-america]
   habitats: [streams, woods]
   danger: mild
+  behaviour:
+    en: It is brown with pale spots, like a young deer. Late in the day it flies low along shady streams, inspecting every root and fallen branch.
+    fr: Elle est brune à taches claires, comme un faon. En fin de journée, elle rase les ruisseaux ombragés et inspecte chaque racine, chaque branche tombée.
+    es: Es parda con manchas claras, como un cervatillo. Al final del día vuela bajo por arroyos sombreados, revisando cada raíz y cada rama caída.
+    de: Sie ist braun mit hellen Flecken wie ein Rehkitz. Spät am Tag fliegt sie tief über schattige Bäche und prüft jede Wurzel und jeden Ast.
   look: plain brown darner with two round yellow spots on the thorax side
 
 Brachytron pratense:
@@ -480,6 +525,11 @@ Gomphaeschna furcillata:
   regions: [eastern-north-america]
   habitats: [marshes, woods]
   danger: mild
+  behaviour:
+    en: This small, patchwork-patterned darner flies in spring around bogs and wooded swamps. It often lands on tree trunks, and sometimes on people.
+    fr: Cette petite aeschne en habit d'arlequin vole au printemps autour des tourbières et des marais boisés. Elle se pose souvent sur les troncs, et parfois sur les gens.
+    es: Esta pequeña libélula con traje de arlequín vuela en primavera por turberas y pantanos arbolados. Suele posarse en los troncos, y a veces en la gente.
+    de: Diese kleine Edellibelle im Harlekinkleid fliegt im Frühling an Mooren und Waldsümpfen. Sie landet oft an Baumstämmen und manchmal auf Menschen.
   look: small slender dark darner with green eyes and mottled green or orange abdomen
 
 Gynacantha:
@@ -517,6 +567,11 @@ Nasiaeschna pentacantha:
   regions: [eastern-north-america]
   habitats: [marshes, streams]
   danger: mild
+  behaviour:
+    en: Its forehead juts out like the famous nose of Cyrano de Bergerac. The male cruises slowly back and forth over swampy water, and often catches other dragonflies.
+    fr: Son front dépasse comme le célèbre nez de Cyrano de Bergerac. Le mâle va et vient lentement au-dessus des marais et attrape souvent d'autres libellules.
+    es: Su frente sobresale como la famosa nariz de Cyrano de Bergerac. El macho va y viene despacio sobre aguas pantanosas y a menudo atrapa a otras libélulas.
+    de: Ihre Stirn ragt vor wie die berühmte Nase des Cyrano de Bergerac. Das Männchen kreuzt langsam über Sumpfwasser und fängt oft andere Libellen.
   look: blue-eyed darner with projecting forehead and tapering green-striped abdomen
 
 Notoaeschna:
@@ -546,6 +601,11 @@ Rhionaeschna californica:
   regions: [western-north-america, central-america]
   habitats: [ponds]
   danger: mild
+  behaviour:
+    en: It is often the first dragonfly of spring in western North America. On cool days this small darner warms itself on the ground or on a sunny trunk.
+    fr: C'est souvent la première libellule du printemps dans l'ouest de l'Amérique du Nord. Par temps frais, cette petite aeschne se chauffe au sol ou sur un tronc ensoleillé.
+    es: Suele ser la primera libélula de la primavera en el oeste de Norteamérica. En días frescos se calienta en el suelo o en un tronco soleado.
+    de: Im Westen Nordamerikas ist sie oft die erste Libelle des Frühlings. An kühlen Tagen wärmt sich die kleine Edellibelle am Boden oder an einem sonnigen Stamm.
   look: small darner with blue eyes, thin pale thorax stripes and a black face line
   forms:
     male: small brown dragonfly with sky-blue eyes, blue spots and thin pale thorax stripes
@@ -576,6 +636,11 @@ Rhionaeschna mutata:
   regions: [eastern-north-america]
   habitats: [ponds]
   danger: mild
+  behaviour:
+    en: Its eyes are an astonishing deep blue. It lives at fishless ponds and lays its eggs in the stems of spatterdock, a yellow water lily.
+    fr: Ses yeux sont d'un bleu étonnant. Elle vit dans les étangs sans poissons et pond dans les tiges du nénuphar jaune.
+    es: Sus ojos son de un azul asombroso. Vive en estanques sin peces y pone sus huevos en los tallos del nenúfar amarillo.
+    de: Ihre Augen sind erstaunlich tiefblau. Sie lebt an fischfreien Teichen und legt ihre Eier in die Stängel der Gelben Teichrose.
   look: darner with vivid blue eyes, blue thorax stripes and spotted abdomen
 
 Rhionaeschna psilus:

@@ -38,6 +38,11 @@ Calopteryx aequabilis:
   regions: [western-north-america, eastern-north-america]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: The male's wings look as if their tips had been dipped in ink. The female climbs right down under the river to lay her eggs, and can stay there for half an hour or more.
+    fr: Les ailes du mâle semblent trempées dans l'encre. La femelle descend sous l'eau de la rivière pour pondre et peut y rester une demi-heure ou plus.
+    es: Las alas del macho parecen mojadas en tinta por la punta. La hembra se sumerge en el río para poner sus huevos y puede quedarse allí media hora o más.
+    de: Die Flügel des Männchens wirken wie mit der Spitze in Tinte getaucht. Das Weibchen klettert zur Eiablage unter Wasser und kann dort eine halbe Stunde oder länger bleiben.
   look: metallic green damselfly with clear wings tipped black
   forms:
     male: metallic blue-green damselfly with clear wings ending in black tips
@@ -63,6 +68,11 @@ Calopteryx haemorrhoidalis:
   regions: [europe, north-africa-middle-east]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: The male gleams like dark copper beside clear Mediterranean streams. To court a female he curls up his tail and shows its bright pink underside.
+    fr: Le mâle luit comme du cuivre sombre au bord des ruisseaux méditerranéens. Pour séduire, il relève le bout de son corps et en montre le dessous rose vif.
+    es: El macho reluce como cobre oscuro junto a los arroyos mediterráneos. Para cortejar levanta la cola y enseña su parte inferior, de un rosa vivo.
+    de: Das Männchen glänzt an klaren Mittelmeerbächen wie dunkles Kupfer. Bei der Balz biegt es das Hinterende hoch und zeigt dessen leuchtend rosa Unterseite.
   look: coppery purple-black damselfly with dark wings and pink under the tail tip
   forms:
     male: coppery purple-black damselfly with dark wings and pink beneath the tail tip
@@ -189,6 +199,11 @@ Matrona cyanoptera:
   regions: [southern-asia]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: This big green damselfly lives only along the forest streams of Taiwan. The male slowly opens and shuts his dark wings, which flash with blue.
+    fr: Cette grande demoiselle verte ne vit que le long des ruisseaux forestiers de Taïwan. Le mâle ouvre et ferme ses ailes sombres, qui lancent des éclats bleus.
+    es: Este gran caballito verde solo vive en los arroyos de los bosques de Taiwán. El macho abre y cierra sus alas oscuras, que lanzan destellos azules.
+    de: Diese große grüne Prachtlibelle lebt nur an Taiwans Waldbächen. Das Männchen öffnet und schließt seine dunklen Flügel, die blau aufblitzen.
   look: large metallic green damselfly with dark wings flashing blue at the base
 
 Mnais mneme:

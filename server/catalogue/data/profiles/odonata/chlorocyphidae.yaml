@@ -46,6 +46,11 @@ Heliocypha perforata:
   regions: [southern-asia]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: Rival males hover face to face over a stream, flashing the purple windows in their wings. To court a female, a male dangles his white legs in front of her.
+    fr: Les mâles rivaux volent face à face au-dessus du ruisseau en faisant briller le violet de leurs ailes. Pour séduire une femelle, ils lui montrent leurs pattes blanches.
+    es: Los machos rivales se ciernen cara a cara sobre el arroyo, luciendo el morado de sus alas. Para cortejar a una hembra le enseñan sus patas blancas.
+    de: Rivalen schweben Kopf an Kopf über dem Bach und lassen die violetten Flügelfenster blitzen. Bei der Balz zeigt das Männchen dem Weibchen seine weißen Beine.
   look: stubby black damselfly with blue side marks and iridescent purple wing patches
 
 Libellago indica:
@@ -57,6 +62,11 @@ Libellago lineata:
   regions: [southern-asia]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: This stubby golden gem has wings longer than its body. It perches on floating twigs in slow rivers, where the males hold hovering duels without touching.
+    fr: Ce petit bijou doré a les ailes plus longues que le corps. Il se pose sur les brindilles flottantes des rivières lentes, où les mâles se défient en vol sans se toucher.
+    es: Esta joyita dorada tiene las alas más largas que el cuerpo. Se posa en ramitas flotantes de ríos lentos, donde los machos se baten en el aire sin tocarse.
+    de: Bei diesem gedrungenen Goldjuwel sind die Flügel länger als der Hinterleib. Es sitzt auf Treibholz in trägen Flüssen, wo sich die Männchen im Schwebflug ohne Berührung duellieren.
   look: tiny stubby damselfly with golden black-tipped abdomen and dark forewing tips
 
 Platycypha:

@@ -76,6 +76,11 @@ Agriocnemis femina:
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [marshes, ponds]
   danger: harmless
+  behaviour:
+    en: This wisp changes colour as it ages. Young males are green with an orange tail tip, old ones are powdered white, and young females are red.
+    fr: Cette brindille volante change de couleur avec l'âge. Les jeunes mâles sont verts à bout orange, les vieux poudrés de blanc, et les jeunes femelles rouges.
+    es: Este hilito cambia de color con la edad. Los machos jóvenes son verdes con la punta naranja; los viejos, de un blanco empolvado, y las hembras jóvenes, rojas.
+    de: Dieser Winzling wechselt mit dem Alter die Farbe. Junge Männchen sind grün mit oranger Spitze, alte weiß bepudert und junge Weibchen rot.
   look: minute damselfly with powdery white or green thorax and dark or orange-tipped abdomen; females red
 
 Agriocnemis kalinga:
@@ -101,6 +106,11 @@ Agriocnemis pygmaea:
   regions: [north-africa-middle-east, southern-asia, australia]
   habitats: [marshes, ponds]
   danger: harmless
+  behaviour:
+    en: It is one of the tiniest damselflies, and easy to overlook in the grass beside a pond. Yet it has spread all the way from Arabia to Australia.
+    fr: C'est l'une des plus petites demoiselles, facile à manquer dans l'herbe au bord d'une mare. Elle s'est pourtant répandue de l'Arabie à l'Australie.
+    es: Es uno de los caballitos más diminutos, fácil de pasar por alto en la hierba de la orilla. Aun así se ha extendido desde Arabia hasta Australia.
+    de: Sie ist eine der winzigsten Libellen und im Gras am Teich leicht zu übersehen. Trotzdem hat sie sich von Arabien bis Australien ausgebreitet.
   look: minute green and black damselfly with an orange tail tip; young females red
   forms:
     male: minute black damselfly with pale green stripes and an orange tail tip
@@ -121,6 +131,11 @@ Amphiagrion saucium:
   regions: [eastern-north-america]
   habitats: [marshes]
   danger: harmless
+  behaviour:
+    en: This stocky little red damselfly lives where spring water seeps through grass and sedges. A whole colony may fit into one small wet patch.
+    fr: Cette petite demoiselle rouge et trapue vit là où une source suinte parmi les herbes et les laîches. Toute une colonie peut tenir dans un petit coin mouillé.
+    es: Este caballito rojo y rechoncho vive donde un manantial rezuma entre hierbas y juncias. Una colonia entera cabe en un pequeño rincón mojado.
+    de: Diese stämmige kleine rote Libelle lebt, wo Quellwasser durch Gras und Seggen sickert. Eine ganze Kolonie passt oft auf einen kleinen nassen Fleck.
   look: small stocky red damselfly with a black thorax and black marks near the tail tip
 
 Amphicnemis:
@@ -165,6 +180,11 @@ Argia alberta:
   regions: [western-north-america, eastern-north-america]
   habitats: [streams, marshes]
   danger: harmless
+  behaviour:
+    en: This small, dark dancer lives at springs and trickles in the dry American West. It even breeds at hot springs.
+    fr: Cette petite demoiselle sombre vit près des sources et des filets d'eau de l'Ouest américain aride. Elle se reproduit même dans des sources chaudes.
+    es: Este caballito pequeño y oscuro vive en manantiales e hilos de agua del árido oeste norteamericano. Se cría incluso en aguas termales.
+    de: Diese kleine, dunkle Libelle lebt an Quellen und Rinnsalen im trockenen Westen Amerikas. Sie pflanzt sich sogar an heißen Quellen fort.
   look: small dark damselfly with dull blue forked-striped thorax, black abdomen and blue tip
 
 Argia anceps:
@@ -195,6 +215,11 @@ Argia bipunctulata:
   regions: [eastern-north-america]
   habitats: [marshes]
   danger: harmless
+  behaviour:
+    en: Most dancers sit on rocks by rivers, but this bright blue one perches on sedges. It lives in sunny, boggy seeps, often among pitcher plants.
+    fr: La plupart de ses cousines se posent sur les rochers des rivières, mais elle, bleu vif, préfère les laîches. Elle vit dans les suintements tourbeux, souvent parmi les sarracénies.
+    es: Casi todos sus parientes se posan en rocas de río, pero este, azul vivo, prefiere las juncias. Vive en rezumaderos soleados, a menudo entre plantas carnívoras.
+    de: Die meisten Verwandten sitzen auf Flusssteinen, diese leuchtend blaue aber auf Seggen. Sie lebt an sonnigen, moorigen Sickerquellen, oft zwischen Schlauchpflanzen.
   look: small bright blue damselfly with broad black shoulder stripes and no eyespots, on sedges
 
 Argia cuprea:
@@ -209,6 +234,11 @@ Argia emma:
   regions: [western-north-america]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: The lilac males sit on stones beside western North American rivers and dart up after passing flies. The females are tan or pale blue.
+    fr: Les mâles lilas se posent sur les pierres des rivières de l'Ouest américain et bondissent sur les moucherons. Les femelles sont beiges ou bleu pâle.
+    es: Los machos lilas se posan en las piedras de los ríos del oeste norteamericano y saltan tras los mosquitos. Las hembras son color canela o celestes.
+    de: Die lila Männchen sitzen auf Steinen an Flüssen des westlichen Nordamerika und schnappen nach Mücken. Die Weibchen sind hellbraun oder blassblau.
   look: lilac damselfly with thin black thorax stripes and blue tip, on river rocks; females tan
 
 Argia extranea:
@@ -297,6 +327,11 @@ Argia nahuana:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: This sky-blue damselfly is named after the Nahua, the people of the Aztecs. It likes small, shallow, sunny streams, and its black shoulder stripe is forked.
+    fr: Cette demoiselle bleu ciel doit son nom aux Nahuas, le peuple des Aztèques. Elle aime les petits ruisseaux ensoleillés, et sa bande noire à l'épaule est fourchue.
+    es: Este caballito celeste debe su nombre a los nahuas, el pueblo de los aztecas. Le gustan los arroyitos soleados, y la raya negra de su hombro es bifurcada.
+    de: Diese himmelblaue Libelle ist nach den Nahua benannt, dem Volk der Azteken. Sie mag flache, sonnige Bächlein, und ihr schwarzer Schulterstreif ist gegabelt.
   look: sky-blue damselfly with a forked black shoulder stripe and narrow black abdominal rings
 
 Argia oculata:
@@ -423,6 +458,11 @@ Austroagrion watsoni:
   regions: [australia, new-zealand-pacific]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: It flits low over the floating plants of Australian billabongs and ponds. A single blue bar joins the backs of its eyes.
+    fr: Elle rase les plantes flottantes des bras morts et des mares d'Australie. Une seule barre bleue relie l'arrière de ses yeux.
+    es: Vuela a ras de las plantas flotantes en lagunas y estanques de Australia. Una sola barra azul une sus ojos por detrás.
+    de: Sie huscht dicht über die Schwimmpflanzen australischer Altwasser und Teiche. Ein einziger blauer Balken verbindet ihre Augen von hinten.
   look: small blue and black damselfly with a blue bar behind the eyes and blue tail band
 
 Austrocnemis:
@@ -455,6 +495,11 @@ Ceriagrion auranticum:
   regions: [northern-asia, southern-asia]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: With a green chest and an orange tail, it brightens weedy ponds even in Asian cities. It is a fierce hunter for its size and eats other damselflies.
+    fr: Thorax vert et queue orange, elle égaie les mares jusque dans les villes d'Asie. Redoutable pour sa taille, elle mange d'autres demoiselles.
+    es: Con el tórax verde y la cola naranja, alegra los estanques hasta en las ciudades de Asia. Es un cazador feroz para su tamaño y come otros caballitos.
+    de: Mit grüner Brust und orangem Hinterleib belebt sie Teiche sogar in Asiens Städten. Für ihre Größe jagt sie wild und frisst andere Kleinlibellen.
   look: damselfly with a plain orange-red abdomen, green thorax and green eyes
 
 Ceriagrion cerinorubellum:
@@ -462,6 +507,11 @@ Ceriagrion cerinorubellum:
   regions: [southern-asia]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: Its tail is orange-red at both ends and dark in the middle, behind a blue-green chest. It hunts along ditches and garden ponds in tropical Asia.
+    fr: Sa queue est rouge orangé aux deux bouts et sombre au milieu, derrière un thorax bleu-vert. Elle chasse le long des fossés et des bassins d'Asie tropicale.
+    es: Su cola es rojo anaranjada en los dos extremos y oscura en medio, tras un tórax verde azulado. Caza en zanjas y estanques de jardín del Asia tropical.
+    de: Hinter der blaugrünen Brust ist ihr Hinterleib an beiden Enden orangerot und in der Mitte dunkel. Sie jagt an Gräben und Gartenteichen im tropischen Asien.
   look: damselfly with blue-green thorax and dark abdomen, orange-red at both base and tip
 
 Ceriagrion coromandelianum:
@@ -470,6 +520,11 @@ Ceriagrion coromandelianum:
   regions: [southern-asia]
   habitats: [ponds, gardens]
   danger: harmless
+  behaviour:
+    en: The male looks like a bright yellow needle with green eyes. It is one of India's commonest damselflies and breeds even in garden tanks.
+    fr: Le mâle ressemble à une aiguille jaune vif aux yeux verts. C'est l'une des demoiselles les plus communes de l'Inde, jusque dans les bassins de jardin.
+    es: El macho parece una aguja amarilla de ojos verdes. Es uno de los caballitos más comunes de la India y se cría hasta en depósitos de jardín.
+    de: Das Männchen gleicht einer knallgelben Nadel mit grünen Augen. Sie ist eine der häufigsten Kleinlibellen Indiens und lebt sogar in Gartenbecken.
   look: damselfly with a plain bright yellow abdomen, olive-green thorax and green eyes
 
 Ceriagrion fallax:
@@ -480,6 +535,11 @@ Ceriagrion glabrum:
   regions: [north-africa-middle-east, sub-saharan-africa]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: The all-orange male glows among the reeds of ponds across most of Africa. The females are a quieter brown and darken as they age.
+    fr: Le mâle tout orange brille parmi les roseaux des mares de presque toute l'Afrique. Les femelles, d'un brun discret, foncent avec l'âge.
+    es: El macho, todo naranja, brilla entre los juncos de las charcas de casi toda África. Las hembras son de un pardo discreto y se oscurecen con la edad.
+    de: Das ganz orange Männchen leuchtet im Röhricht der Teiche fast ganz Afrikas. Die Weibchen sind schlicht braun und dunkeln mit dem Alter nach.
   look: plain bright orange damselfly with greenish eyes and no black markings; females brownish
 
 Ceriagrion olivaceum:
@@ -501,6 +561,11 @@ Chromagrion conditum:
   regions: [eastern-north-america]
   habitats: [streams, ponds]
   danger: harmless
+  behaviour:
+    en: A patch of yellow glows on the side of its blue chest like a sunrise. Unlike most pond damselflies, it often rests with its wings half open.
+    fr: Une tache jaune brille sur le côté de son thorax bleu, comme une aurore. Contrairement à la plupart des agrions, il se pose souvent les ailes entrouvertes.
+    es: Una mancha amarilla brilla en el costado de su tórax azul, como un amanecer. A diferencia de casi todos sus parientes, suele posarse con las alas entreabiertas.
+    de: An ihrer blauen Brustseite leuchtet ein gelber Fleck wie die Morgensonne. Anders als die meisten Schlanklibellen ruht sie oft mit halb offenen Flügeln.
   look: blue and black damselfly with a yellow thorax side patch and wings partly spread
 
 Coenagrion:
@@ -593,6 +658,11 @@ Coenagrion resolutum:
   regions: [western-north-america, eastern-north-america]
   habitats: [marshes, ponds]
   danger: harmless
+  behaviour:
+    en: It lives farther north than almost any other American damselfly, right up to the Arctic. Its young can survive the winter frozen into the ice of their pond.
+    fr: Il vit plus au nord que presque toutes les demoiselles d'Amérique, jusqu'à l'Arctique. Ses larves peuvent survivre à l'hiver prises dans la glace de leur mare.
+    es: Vive más al norte que casi cualquier otro caballito americano, hasta el Ártico. Sus crías pueden sobrevivir al invierno atrapadas en el hielo de su charca.
+    de: Sie lebt weiter nördlich als fast jede andere Kleinlibelle Amerikas, bis in die Arktis. Ihre Larven können den Winter im Eis ihres Teichs eingefroren überstehen.
   look: pale blue and black damselfly with greenish thorax sides and a long black abdominal patch
 
 Coenagrion scitulum:
@@ -729,6 +799,11 @@ Enallagma divagans:
   regions: [eastern-north-america]
   habitats: [streams, ponds]
   danger: harmless
+  behaviour:
+    en: This slim bluet, black-tailed with a turquoise tip, prefers slow, shady streams. It flies in late spring, drifting and hovering just above the water.
+    fr: Cet agrion fin, à queue noire et bout turquoise, préfère les ruisseaux lents et ombragés. Il vole à la fin du printemps, presque sur place, au ras de l'eau.
+    es: Este fino caballito, de cola negra con punta turquesa, prefiere arroyos lentos y sombreados. Vuela a finales de primavera, cerniéndose a ras del agua.
+    de: Diese schlanke Libelle mit schwarzem Hinterleib und türkiser Spitze mag träge, schattige Bäche. Sie fliegt im späten Frühling und schwebt dicht über dem Wasser.
   look: slender damselfly with turquoise striped thorax, black abdomen and blue tip, by shaded streams
 
 Enallagma doubledayi:
@@ -736,6 +811,11 @@ Enallagma doubledayi:
   regions: [eastern-north-america, central-america]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: It lives at shallow, sandy ponds near the Atlantic coast of the United States, and also in Cuba. It does best where there are no fish.
+    fr: Il vit dans les mares sableuses et peu profondes de la côte atlantique des États-Unis, et aussi à Cuba. Il réussit mieux là où il n'y a pas de poissons.
+    es: Vive en charcas arenosas y poco profundas de la costa atlántica de Estados Unidos, y también en Cuba. Le va mejor donde no hay peces.
+    de: Sie lebt an flachen Sandteichen nahe der Atlantikküste der USA und auch auf Kuba. Am besten gedeiht sie dort, wo keine Fische sind.
   look: bright blue damselfly with narrow black rings and thin eyespots, by sandy ponds
 
 Enallagma dubium:
@@ -747,6 +827,11 @@ Enallagma durum:
   regions: [eastern-north-america, central-america]
   habitats: [coasts, streams]
   danger: harmless
+  behaviour:
+    en: Bigger than other bluets, it braves the windy shores of wide rivers and bays. Its young can grow up in slightly salty water.
+    fr: Plus grand que les autres agrions bleus, il brave les rives venteuses des fleuves et des baies. Ses larves peuvent grandir dans une eau un peu salée.
+    es: Más grande que otros caballitos azules, aguanta las orillas ventosas de grandes ríos y bahías. Sus crías pueden crecer en agua algo salada.
+    de: Sie ist größer als andere Becherjungfern und trotzt den windigen Ufern breiter Flüsse und Buchten. Ihre Larven können in leicht salzigem Wasser aufwachsen.
   look: large blue damselfly with pointed black arrow marks along the abdomen, on coastal reeds
 
 Enallagma ebrium:
@@ -756,6 +841,11 @@ Enallagma ebrium:
   regions: [western-north-america, eastern-north-america]
   habitats: [marshes, ponds]
   danger: harmless
+  behaviour:
+    en: Its Latin name means drunken, though it flies as well as any other bluet. It can swarm at northern marshes, especially where the water is rich in lime.
+    fr: Son nom latin veut dire « ivre », mais il vole aussi bien que les autres agrions. Il pullule parfois dans les marais du nord, surtout en eau calcaire.
+    es: Su nombre latino significa «ebrio», aunque vuela tan bien como los demás. Puede abundar en los pantanos del norte, sobre todo si el agua tiene cal.
+    de: Ihr lateinischer Name bedeutet „betrunken“, doch sie fliegt so gut wie jede andere. An Sümpfen des Nordens kann sie wimmeln, besonders bei kalkreichem Wasser.
   look: small light blue damselfly with black rings and a long black patch before the blue tip
 
 Enallagma eiseni:
@@ -800,6 +890,11 @@ Enallagma hageni:
   regions: [western-north-america, eastern-north-america]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: The female crawls down a stem to lay her eggs under water, and may stay there for half an hour. When she floats up again, a waiting male may pull her out.
+    fr: La femelle descend le long d'une tige pour pondre sous l'eau, parfois pendant une demi-heure. Quand elle remonte, un mâle à l'affût peut la repêcher.
+    es: La hembra baja por un tallo para poner sus huevos bajo el agua, a veces durante media hora. Cuando sale a flote, un macho que espera puede rescatarla.
+    de: Das Weibchen kriecht zur Eiablage an einem Halm unter Wasser und bleibt dort manchmal eine halbe Stunde. Taucht es auf, zieht ein wartendes Männchen es oft heraus.
   look: small bright blue damselfly with black rings, narrow eyespots and black patch before the tip
 
 Enallagma laterale:
@@ -823,6 +918,11 @@ Enallagma praevarum:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [ponds, streams]
   danger: harmless
+  behaviour:
+    en: It lives at the pools of arroyos, the stream beds of the dry south-western United States and Mexico. The male has more black on his tail than the Familiar Bluet beside him.
+    fr: Il vit dans les vasques des arroyos, les ruisseaux du sud-ouest aride des États-Unis et du Mexique. Le mâle a plus de noir sur la queue que son voisin l'Agrion civil.
+    es: Vive en las pozas de los arroyos del árido suroeste de Estados Unidos y de México. El macho tiene más negro en la cola que el caballito azul más común de la zona.
+    de: Sie lebt an Tümpeln der Arroyos, der Bachbetten im trockenen Südwesten der USA und in Mexiko. Das Männchen trägt mehr Schwarz als die häufigste Becherjungfer dort.
   look: blue damselfly with long pointed black marks covering much of the middle abdomen
 
 Enallagma risi:
@@ -857,6 +957,11 @@ Enallagma traviatum:
   regions: [eastern-north-america]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: Very thin and pale blue, it has such big spots behind its eyes that its head looks mostly blue. It hovers among the plants at the edges of lakes in early summer.
+    fr: Très fin et bleu pâle, il a de si grosses taches derrière les yeux que sa tête paraît toute bleue. Il vole sur place parmi les plantes du bord des lacs au début de l'été.
+    es: Muy fino y azul claro, tiene manchas tan grandes tras los ojos que su cabeza parece toda azul. Se cierne entre las plantas de la orilla de los lagos a principios de verano.
+    de: Sie ist sehr dünn und blassblau, mit so großen Flecken hinter den Augen, dass der Kopf fast ganz blau wirkt. Im Frühsommer schwebt sie zwischen den Pflanzen am Seeufer.
   look: very slender damselfly with pale blue thorax, big blue eyespots and black abdomen with blue tip
 
 Enallagma vesperum:
@@ -866,6 +971,11 @@ Enallagma vesperum:
   regions: [eastern-north-america]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: This lemon-yellow damselfly comes out when others go to bed. Around sunset it flies over the lily pads, and it may stay out until after dark.
+    fr: Cette demoiselle jaune citron sort quand les autres vont dormir. Au coucher du soleil, elle survole les nénuphars, parfois jusqu'à la nuit noire.
+    es: Este caballito amarillo limón sale cuando los demás se van a dormir. Al ponerse el sol vuela sobre los nenúfares, a veces hasta ya entrada la noche.
+    de: Diese zitronengelbe Libelle kommt heraus, wenn andere schlafen gehen. Bei Sonnenuntergang fliegt sie über den Seerosen, manchmal bis in die Dunkelheit.
   look: slender damselfly with lemon-yellow thorax, dark abdomen and a pale blue tip
 
 Enallagma weewa:
@@ -905,6 +1015,11 @@ Erythromma viridulum:
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: The red-eyed males sit far out on mats of floating weed, with their tails curved slightly up. It is spreading north and first reached Britain in 1999.
+    fr: Les mâles aux yeux rouges se posent au large sur les herbiers flottants, la queue un peu relevée. L'espèce gagne le nord et a atteint l'Angleterre en 1999.
+    es: Los machos, de ojos rojos, se posan lejos de la orilla sobre algas flotantes, con la cola algo alzada. Avanza hacia el norte y llegó a Gran Bretaña en 1999.
+    de: Die rotäugigen Männchen sitzen weit draußen auf Pflanzenteppichen, den Hinterleib leicht hochgebogen. Sie breitet sich nach Norden aus und erreichte 1999 England.
   look: small dark damselfly with tomato-red eyes and upcurved blue-tipped abdomen on floating weed
 
 Hesperagrion:
@@ -983,6 +1098,11 @@ Ischnura denticollis:
   regions: [western-north-america, central-america]
   habitats: [marshes, ponds]
   danger: harmless
+  behaviour:
+    en: The male's back is solid black, without the stripes or dots of most forktails. This tiny damselfly hides in the sedges around springs in the American West and Mexico.
+    fr: Le dos du mâle est tout noir, sans les rayures ni les points de la plupart de ses cousins. Cette minuscule demoiselle se cache dans les laîches des sources de l'Ouest américain et du Mexique.
+    es: El dorso del macho es todo negro, sin las rayas ni los puntos de casi todos sus parientes. Este diminuto caballito se oculta en las juncias de manantiales del oeste norteamericano y México.
+    de: Der Rücken des Männchens ist ganz schwarz, ohne die Streifen oder Punkte der meisten Pechlibellen. Der Winzling lebt in Seggen an Quellen im Westen der USA und in Mexiko.
   look: tiny damselfly with solid black thorax top, blue-green sides and blue patch near the tip
 
 Ischnura elegans:
@@ -1066,6 +1186,11 @@ Ischnura kellicotti:
   regions: [eastern-north-america]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: It spends its whole life on water lilies, and its young cling under the leaves. The adult stands on a pad with the tip of its tail bent down to touch it.
+    fr: Elle passe toute sa vie sur les nénuphars, et ses larves s'accrochent sous les feuilles. L'adulte se tient sur une feuille, le bout de la queue courbé pour la toucher.
+    es: Pasa toda su vida en los nenúfares, y sus crías se aferran bajo las hojas. El adulto se posa en una hoja con la punta de la cola doblada hasta tocarla.
+    de: Sie verbringt ihr ganzes Leben an Seerosen, die Larven klammern sich unter die Blätter. Die Libelle steht auf einem Blatt und biegt das Hinterende darauf hinab.
   look: blue or orange and black damselfly with large eyespots, tail bent down on a lily pad
 
 Ischnura perparva:
@@ -1073,6 +1198,11 @@ Ischnura perparva:
   regions: [western-north-america]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: Young females are orange and black, but soon turn powdery grey all over. They lay their eggs alone in weedy ponds of western North America.
+    fr: Les jeunes femelles sont orange et noir, mais deviennent vite d'un gris poudré. Elles pondent seules dans les mares herbeuses de l'ouest de l'Amérique du Nord.
+    es: Las hembras jóvenes son naranjas y negras, pero pronto se vuelven de un gris empolvado. Ponen solas sus huevos en charcas con plantas del oeste de Norteamérica.
+    de: Junge Weibchen sind orange und schwarz, werden aber bald ganz pudergrau. Sie legen ihre Eier allein in krautige Teiche des westlichen Nordamerika.
   look: small black damselfly with green thorax stripes and blue tip; females powdery grey
 
 Ischnura posita:
@@ -1217,6 +1347,11 @@ Nehalennia gracilis:
   regions: [eastern-north-america]
   habitats: [marshes]
   danger: harmless
+  behaviour:
+    en: Thin as a pine needle, this green sprite lives in bogs of sphagnum moss. The solid blue tip of its tail is often all that you notice.
+    fr: Fine comme une aiguille de pin, cette demoiselle verte vit dans les tourbières à sphaignes. On ne remarque souvent que le bout tout bleu de sa queue.
+    es: Fino como una aguja de pino, este duendecillo verde vive en turberas de musgo. A menudo solo se nota la punta toda azul de su cola.
+    de: Dünn wie eine Kiefernnadel lebt diese grüne Zwerglibelle in Torfmoosmooren. Oft bemerkt man nur die ganz blaue Spitze ihres Hinterleibs.
   look: hair-thin metallic green damselfly with a solid blue tail tip, in a bog
 
 Nehalennia integricollis:
@@ -1230,6 +1365,11 @@ Nehalennia irene:
   regions: [western-north-america, eastern-north-america]
   habitats: [marshes]
   danger: harmless
+  behaviour:
+    en: This tiny metallic green damselfly threads its way between sedge stems and avoids open water. Some of the females wear the same colours as the males.
+    fr: Cette minuscule demoiselle vert métallique se faufile entre les laîches et évite l'eau libre. Certaines femelles portent les mêmes couleurs que les mâles.
+    es: Este diminuto caballito verde metálico se cuela entre las juncias y evita el agua abierta. Algunas hembras llevan los mismos colores que los machos.
+    de: Diese winzige metallgrüne Libelle schlüpft zwischen Seggenhalmen hindurch und meidet offenes Wasser. Manche Weibchen tragen dieselben Farben wie die Männchen.
   look: tiny thin metallic green damselfly with pale blue sides and dark-spotted blue tail tip
 
 Nehalennia pallidula:
@@ -1348,6 +1488,11 @@ Pseudagrion pilidorsum:
   regions: [southern-asia]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: The male has a fiery red face and chest, and a red tip to his black tail. He perches on grasses over sunny streams on islands such as Taiwan and the Philippines.
+    fr: Le mâle a la face et le thorax rouge feu, et un bout rouge à sa queue noire. Il se pose sur les herbes des ruisseaux ensoleillés, à Taïwan ou aux Philippines par exemple.
+    es: El macho tiene la cara y el tórax rojo fuego, y una punta roja en su cola negra. Se posa en hierbas sobre arroyos soleados de islas como Taiwán y Filipinas.
+    de: Gesicht und Brust des Männchens sind feuerrot, ebenso die Spitze des schwarzen Hinterleibs. Es sitzt auf Gräsern über sonnigen Bächen, etwa auf Taiwan und den Philippinen.
   look: damselfly with a red face and thorax, black abdomen and red tail tip
 
 Pseudagrion pruinosum:
@@ -1429,6 +1574,11 @@ Xanthagrion erythroneurum:
   regions: [australia, new-zealand-pacific]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: It is red at the front and blue at the tip, so it is hard to mistake. It skims over farm dams and lakes across Australia, even in the dry inland.
+    fr: Rouge devant et bleue au bout, elle ne se confond guère. Elle rase les retenues et les lacs de toute l'Australie, même dans l'intérieur aride.
+    es: Rojo por delante y azul en la punta, es difícil de confundir. Vuela a ras de represas y lagos de toda Australia, incluso en el árido interior.
+    de: Vorn rot und an der Spitze blau ist sie kaum zu verwechseln. Sie streicht in ganz Australien über Farmteiche und Seen, selbst im trockenen Inland.
   look: damselfly with red face and thorax, dark abdomen and blue bands at the tip
 
 Xanthocnemis zealandica:
@@ -1439,6 +1589,11 @@ Xanthocnemis zealandica:
   regions: [new-zealand-pacific]
   habitats: [ponds, streams]
   danger: harmless
+  behaviour:
+    en: This red damselfly lives only in New Zealand, from garden ponds to mountain tarns. In cold, high places its young take years to grow up.
+    fr: Cette demoiselle rouge ne vit qu'en Nouvelle-Zélande, des bassins de jardin aux lacs de montagne. En altitude, ses larves mettent des années à grandir.
+    es: Este caballito rojo solo vive en Nueva Zelanda, desde estanques de jardín hasta lagunas de montaña. En lugares altos y fríos, sus crías tardan años en crecer.
+    de: Diese rote Libelle lebt nur in Neuseeland, vom Gartenteich bis zum Bergsee. In kalten Höhen brauchen ihre Larven Jahre zum Wachsen.
   look: red damselfly with black-striped thorax, thin black rings and dark marks near the tip
   forms:
     male: red damselfly with a black-striped thorax and thin black abdominal rings

@@ -62,6 +62,11 @@ Cordulegaster boltonii:
   regions: [europe, north-africa-middle-east]
   habitats: [streams, heaths]
   danger: mild
+  behaviour:
+    en: Ringed with gold, it patrols narrow streams in European hills and heaths and even catches wasps and bumblebees. Its young lie buried in the stream bed for up to five years.
+    fr: Annelé d'or, il patrouille les petits ruisseaux des collines et des landes et attrape même guêpes et bourdons. Ses larves restent enfouies au fond jusqu'à cinq ans.
+    es: Con sus anillos de oro patrulla arroyos de montes y brezales, y atrapa hasta avispas y abejorros. Sus crías viven enterradas en el fondo hasta cinco años.
+    de: Goldgeringelt patrouilliert sie an schmalen Bächen in Hügeln und Heiden und fängt sogar Wespen und Hummeln. Ihre Larven leben bis zu fünf Jahre im Bachgrund vergraben.
   look: very large black dragonfly with paired yellow rings and green eyes meeting at a point
 
 Cordulegaster charpentieri:
@@ -78,6 +83,11 @@ Cordulegaster diastatops:
   regions: [eastern-north-america]
   habitats: [streams, marshes]
   danger: mild
+  behaviour:
+    en: Yellow triangles run down both sides of its black body, and its green eyes do not quite touch. It lives at sunny trickles and seeps in north-eastern North America.
+    fr: Des triangles jaunes courent sur les flancs de son corps noir, et ses yeux verts ne se touchent pas. Il vit près des filets d'eau ensoleillés du nord-est de l'Amérique.
+    es: Unos triángulos amarillos recorren los lados de su cuerpo negro, y sus ojos verdes no llegan a tocarse. Vive en hilos de agua soleados del noreste de Norteamérica.
+    de: Gelbe Dreiecke laufen an beiden Seiten ihres schwarzen Körpers entlang, und die grünen Augen berühren sich nicht. Sie lebt an sonnigen Rinnsalen im Nordosten Nordamerikas.
   look: black dragonfly with green eyes and yellow triangles along each side of the abdomen
 
 Cordulegaster dorsalis:
@@ -85,6 +95,11 @@ Cordulegaster dorsalis:
   regions: [western-north-america, central-america]
   habitats: [streams]
   danger: mild
+  behaviour:
+    en: This big, blue-eyed dragonfly follows shady hill streams in western North America. The female bobs up and down like a sewing machine to push her eggs into the sand.
+    fr: Cette grande libellule aux yeux bleus suit les ruisseaux ombragés de l'Ouest américain. La femelle monte et descend comme une machine à coudre pour planter ses œufs dans le sable.
+    es: Esta gran libélula de ojos azules sigue los arroyos sombreados del oeste norteamericano. La hembra sube y baja como una máquina de coser para clavar sus huevos en la arena.
+    de: Diese große, blauäugige Libelle folgt schattigen Bergbächen im Westen Nordamerikas. Das Weibchen wippt wie eine Nähmaschine, um seine Eier in den Sand zu stechen.
   look: large dark dragonfly with blue eyes and yellow saddle spots along the abdomen
 
 Cordulegaster erronea:
@@ -98,6 +113,11 @@ Cordulegaster maculata:
   regions: [eastern-north-america]
   habitats: [streams, woods]
   danger: mild
+  behaviour:
+    en: Pairs of yellow spots run down its long, dark body. In spring the males fly long beats just above clear forest streams in eastern North America.
+    fr: Des paires de taches jaunes courent le long de son corps sombre. Au printemps, les mâles font de longs trajets au ras des ruisseaux forestiers de l'est de l'Amérique du Nord.
+    es: Pares de manchas amarillas recorren su largo cuerpo oscuro. En primavera, los machos hacen largas rondas a ras de los arroyos de bosque del este de Norteamérica.
+    de: Paare gelber Flecken laufen über ihren langen, dunklen Körper. Im Frühling fliegen die Männchen lange Strecken dicht über klaren Waldbächen des östlichen Nordamerika.
   look: large dark dragonfly with blue-green eyes and pairs of rounded yellow spots down the abdomen
 
 Cordulegaster obliqua:
@@ -107,4 +127,9 @@ Cordulegaster obliqua:
   regions: [eastern-north-america]
   habitats: [streams, woods]
   danger: mild
+  behaviour:
+    en: A row of yellow arrowheads points down its back. Big as it is, it breeds in forest trickles so small that you could step across them.
+    fr: Une file de pointes de flèche jaunes descend le long de son dos. Malgré sa taille, il se reproduit dans des ruisselets forestiers que tu pourrais enjamber.
+    es: Una fila de puntas de flecha amarillas baja por su dorso. Con lo grande que es, se cría en arroyitos de bosque que cruzarías de un paso.
+    de: Eine Reihe gelber Pfeilspitzen zeigt ihren Rücken hinab. So groß sie ist, wächst sie doch in Waldrinnsalen auf, über die du mit einem Schritt kämst.
   look: large black dragonfly with a row of yellow arrowheads along the top of the abdomen

@@ -35,6 +35,11 @@ Cordulia aenea:
   regions: [europe, northern-asia]
   habitats: [ponds, woods]
   danger: harmless
+  behaviour:
+    en: Its bronze-green chest is covered in soft down, and its eyes shine like emeralds. In late spring the males patrol the shores of woodland ponds, stopping often to hover.
+    fr: Son thorax vert bronze est couvert de duvet, et ses yeux brillent comme des émeraudes. À la fin du printemps, les mâles longent les étangs boisés en s'arrêtant souvent sur place.
+    es: Su tórax verde bronce está cubierto de pelusa, y sus ojos brillan como esmeraldas. A finales de primavera, los machos patrullan los estanques del bosque y se ciernen a menudo.
+    de: Ihre bronzegrüne Brust ist flaumig behaart, und die Augen leuchten wie Smaragde. Im späten Frühling fliegen die Männchen Waldteichufer ab und rütteln oft auf der Stelle.
   look: bronze-green dragonfly with a downy thorax, bright green eyes and slightly clubbed abdomen
 
 Cordulia shurtleffii:
@@ -94,6 +99,11 @@ Epitheca canis:
   regions: [western-north-america, eastern-north-america]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: It flies in spring at beaver ponds and boggy streams. Seen from the side, the tip of the male's tail looks like a dog's head, which gave it its Latin name.
+    fr: Elle vole au printemps sur les étangs de castors et les ruisseaux tourbeux. De profil, le bout de la queue du mâle évoque une tête de chien, d'où son nom.
+    es: Vuela en primavera en estanques de castores y arroyos de turbera. De perfil, la punta de la cola del macho parece una cabeza de perro, y de ahí su nombre latino.
+    de: Sie fliegt im Frühling an Biberteichen und Moorbächen. Von der Seite gleicht das Hinterende des Männchens einem Hundekopf, daher ihr lateinischer Name.
   look: hairy brown dragonfly with blue-green eyes, orange side dashes and clear or brownish wings
 
 Epitheca costalis:
@@ -121,6 +131,11 @@ Epitheca petechialis:
   regions: [western-north-america, eastern-north-america]
   habitats: [ponds, streams]
   danger: harmless
+  behaviour:
+    en: Many have a row of dark dots along the front of their wings, though some have none. It patrols ponds and slow streams on the southern Great Plains in spring.
+    fr: Beaucoup ont un rang de points sombres à l'avant des ailes, mais certaines n'en ont pas. Elle patrouille au printemps les mares et rivières lentes du sud des Grandes Plaines.
+    es: Muchas tienen una fila de puntos oscuros en el borde de las alas, aunque algunas no. Patrulla en primavera charcas y arroyos lentos del sur de las Grandes Llanuras.
+    de: Viele tragen eine Reihe dunkler Punkte am Flügelvorderrand, manche aber keine. Im Frühling patrouilliert sie an Teichen und trägen Bächen der südlichen Great Plains.
   look: slender brown dragonfly with yellow side dashes and often dark dots along the wing fronts
 
 Epitheca princeps:
@@ -150,6 +165,11 @@ Epitheca spinigera:
   regions: [western-north-america, eastern-north-america]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: In late spring, thousands may climb out of a northern lake within a few days. They then hunt in swarms over roads and clearings.
+    fr: À la fin du printemps, des milliers peuvent sortir d'un lac du nord en quelques jours. Elles chassent ensuite en essaims au-dessus des chemins et des clairières.
+    es: A finales de primavera, miles pueden salir de un lago del norte en pocos días. Luego cazan en enjambres sobre caminos y claros.
+    de: Im späten Frühling können binnen weniger Tage Tausende aus einem See des Nordens schlüpfen. Dann jagen sie in Schwärmen über Wegen und Lichtungen.
   look: hairy dark brown dragonfly with yellow side spots and a black T on the forehead
 
 Helocordulia:
@@ -313,6 +333,11 @@ Somatochlora tenebrosa:
   regions: [eastern-north-america]
   habitats: [streams, woods]
   danger: harmless
+  behaviour:
+    en: The male's tail ends in a round clamp, like a tiny spanner. It lives along small, shady forest streams, where its green eyes glow in the gloom.
+    fr: La queue du mâle finit par une pince ronde, comme une petite clé à molette. Elle vit le long des ruisselets forestiers, où ses yeux verts luisent dans la pénombre.
+    es: La cola del macho acaba en una pinza redonda, como una llavecita inglesa. Vive en arroyitos sombreados del bosque, donde sus ojos verdes relucen en la penumbra.
+    de: Der Hinterleib des Männchens endet in einer runden Zange wie ein winziger Schraubenschlüssel. Sie lebt an schattigen Waldbächlein, wo ihre grünen Augen im Dämmer leuchten.
   look: dark slender dragonfly with glowing green eyes and claspers forming a round clamp
 
 Somatochlora walshii:

@@ -47,6 +47,11 @@ Euphaea decorata:
   regions: [southern-asia]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: The black male has a dark band across each hindwing and guards a boulder in a rushing stream. It is a common sight in the hills of Hong Kong.
+    fr: Le mâle noir porte une bande sombre sur chaque aile arrière et garde un rocher dans le torrent. On le voit souvent dans les collines de Hong Kong.
+    es: El macho negro lleva una banda oscura en cada ala trasera y vigila una roca del torrente. Se ve a menudo en los montes de Hong Kong.
+    de: Das schwarze Männchen trägt ein dunkles Band auf jedem Hinterflügel und bewacht einen Felsen im Wildbach. In Hongkongs Bergen sieht man es oft.
   look: black damselfly with a broad black band near each hindwing tip, on a stream rock
 
 Euphaea formosa:
@@ -55,6 +60,11 @@ Euphaea formosa:
   regions: [southern-asia]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: It lives only in Taiwan, where the red and black males perch on rocks in fast streams. Its flat young cling under stones and have a row of gills along each side.
+    fr: Elle ne vit qu'à Taïwan, où les mâles rouge et noir se posent sur les rochers des torrents. Ses larves plates s'accrochent sous les pierres et ont des branchies sur les flancs.
+    es: Solo vive en Taiwán, donde los machos rojinegros se posan en las rocas de los torrentes. Sus crías, planas, se aferran bajo las piedras y tienen branquias a los lados.
+    de: Sie lebt nur auf Taiwan, wo die rot-schwarzen Männchen auf Felsen in schnellen Bächen sitzen. Ihre flachen Larven haften unter Steinen und tragen Kiemen an den Seiten.
   look: sturdy damselfly with red-striped black thorax, red abdomen base and broad dark hindwing band
 
 Euphaea fraseri:

@@ -38,6 +38,11 @@ Aphylla angustifolia:
   regions: [eastern-north-america, central-america]
   habitats: [ponds, streams]
   danger: harmless
+  behaviour:
+    en: Its young live buried in the mud of ponds and slow rivers, breathing through a long tail like a snorkel. The slim, reddish adult is found from Louisiana and Texas southwards.
+    fr: Ses larves vivent dans la vase des étangs et des rivières lentes et respirent par une longue queue en tuba. L'adulte, fin et roussâtre, vit de la Louisiane et du Texas vers le sud.
+    es: Sus crías viven enterradas en el lodo de estanques y ríos lentos y respiran por una cola larga como un esnórquel. La adulta, fina y rojiza, vive de Luisiana y Texas hacia el sur.
+    de: Ihre Larven stecken im Schlamm von Teichen und trägen Flüssen und atmen durch ein langes Schnorchelende. Die schlanke, rötliche Libelle lebt von Louisiana und Texas südwärts.
   look: long slim reddish-brown clubtail with blue eyes, yellow thorax stripes and orange-brown tip
 
 Aphylla protracta:
@@ -64,6 +69,11 @@ Arigomphus furcifer:
   regions: [eastern-north-america]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: Most clubtails live on rivers, but this one rests on lily pads in marshy lakes. The male has azure eyes and a forked, yellowish tail tip.
+    fr: La plupart des gomphes vivent en rivière, mais lui se pose sur les nénuphars des lacs marécageux. Le mâle a les yeux azur et le bout de la queue fourchu et jaunâtre.
+    es: Casi todas sus parientes viven en ríos, pero esta descansa en los nenúfares de lagos pantanosos. El macho tiene ojos celestes y la punta de la cola amarillenta y bifurcada.
+    de: Die meisten Flussjungfern leben an Flüssen, diese aber ruht auf Seerosenblättern sumpfiger Seen. Das Männchen hat azurblaue Augen und ein gegabeltes, gelbliches Hinterende.
   look: grey-green and black clubtail with azure eyes and yellowish forked tip, on a lily pad
 
 Arigomphus lentulus:
@@ -79,6 +89,11 @@ Arigomphus submedianus:
   regions: [eastern-north-america]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: Pale green like jade, with a rusty tail end, it sits on the bare shores of muddy lakes. It lives in the middle of the United States.
+    fr: Vert pâle comme le jade, avec le bout de la queue rouille, il se pose sur les rives nues des lacs vaseux. Il vit au centre des États-Unis.
+    es: Verde claro como el jade y con la punta color óxido, se posa en las orillas desnudas de lagos fangosos. Vive en el centro de Estados Unidos.
+    de: Blassgrün wie Jade und mit rostrotem Hinterende sitzt sie an kahlen Ufern schlammiger Seen. Sie lebt in der Mitte der USA.
   look: pale jade-green clubtail with faint thorax stripes and a rusty brown tail end
 
 Arigomphus villosipes:
@@ -86,6 +101,11 @@ Arigomphus villosipes:
   regions: [eastern-north-america]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: It is called the Unicorn Clubtail after a tiny horn between its eyes. The males wait on the muddy edges of ponds, even ones dug by people.
+    fr: Une minuscule corne entre les yeux lui vaut le nom anglais de licorne. Les mâles attendent sur les bords vaseux des étangs, même ceux creusés par l'homme.
+    es: Un cuernito entre los ojos le da su nombre inglés de unicornio. Los machos esperan en las orillas fangosas de los estanques, incluso de los artificiales.
+    de: Wegen eines winzigen Horns zwischen den Augen heißt sie auf Englisch Einhorn. Die Männchen warten an schlammigen Teichufern, auch an künstlich angelegten.
   look: grey-green clubtail with turquoise eyes, dark abdomen and a yellow tail tip
 
 Austroepigomphus:
@@ -148,6 +168,11 @@ Dromogomphus spoliatus:
   regions: [eastern-north-america, central-america]
   habitats: [streams, ponds]
   danger: harmless
+  behaviour:
+    en: The male flies with his broad, rusty yellow tail raised like a flag. Very long, spiny hind legs help him to trap other insects.
+    fr: Le mâle vole en levant sa large queue jaune rouille comme un drapeau. Ses très longues pattes arrière épineuses l'aident à piéger d'autres insectes.
+    es: El macho vuela con su ancha cola amarillo óxido alzada como una bandera. Sus larguísimas patas traseras con espinas le ayudan a atrapar insectos.
+    de: Das Männchen trägt im Flug sein breites, rostgelbes Hinterende erhoben wie eine Fahne. Mit sehr langen, dornigen Hinterbeinen packt es andere Insekten.
   look: pale yellow-green clubtail with blue eyes, long hind legs and a rusty yellow club
 
 Erpetogomphus:
@@ -167,6 +192,11 @@ Erpetogomphus designatus:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: It has a green chest, a ringed tail and a glowing orange club. On hot days beside sandy rivers it points its tail at the sun to keep cool.
+    fr: Il a le thorax vert, la queue annelée et une massue orange vif. Par forte chaleur, au bord des rivières sableuses, il pointe sa queue vers le soleil pour rester au frais.
+    es: Tiene el tórax verde, la cola anillada y una maza naranja brillante. En días de calor, junto a ríos arenosos, apunta la cola al sol para refrescarse.
+    de: Sie hat eine grüne Brust, einen geringelten Hinterleib und eine leuchtend orange Keule. An heißen Tagen richtet sie am Sandfluss den Hinterleib zur Sonne, um kühl zu bleiben.
   look: clubtail with yellow-green thorax, pale-ringed brown abdomen, orange club and blue eyes
 
 Erpetogomphus eutainia:
@@ -199,6 +229,11 @@ Gomphurus externus:
   regions: [western-north-america, eastern-north-america]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: This stout clubtail belongs to the wide, muddy rivers of the Great Plains. It rests on the bare bank or in the grass nearby, and its young burrow in the silt.
+    fr: Ce gomphe robuste vit sur les larges rivières boueuses des Grandes Plaines. Il se repose sur la rive nue ou dans l'herbe voisine, et ses larves creusent le limon.
+    es: Esta robusta libélula es propia de los anchos ríos turbios de las Grandes Llanuras. Descansa en la orilla desnuda o en la hierba cercana, y sus crías se entierran en el limo.
+    de: Diese kräftige Flussjungfer gehört zu den breiten, trüben Flüssen der Great Plains. Sie ruht am kahlen Ufer oder im nahen Gras, und ihre Larven graben im Schlick.
   look: stout yellow-green clubtail with brown stripes and broad yellow marks atop the club
 
 Gomphurus fraternus:
@@ -209,6 +244,11 @@ Gomphurus fraternus:
   regions: [eastern-north-america]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: A very strong flier, it patrols river rapids and the wave-beaten shores of big lakes. It often catches and eats other dragonflies.
+    fr: Très bon voilier, il patrouille les rapides et les rives des grands lacs battues par les vagues. Il attrape et mange souvent d'autres libellules.
+    es: Es una voladora muy potente que patrulla rápidos y orillas de grandes lagos batidas por las olas. A menudo atrapa y se come a otras libélulas.
+    de: Als sehr starke Fliegerin patrouilliert sie an Stromschnellen und Brandungsufern großer Seen. Oft fängt und frisst sie andere Libellen.
   look: stocky black and yellow-green clubtail with large yellow spots on the club sides
 
 Gomphurus hybridus:
@@ -225,6 +265,11 @@ Gomphurus vastus:
   regions: [eastern-north-america]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: The end of its thin body spreads out like a cobra's hood, but it has no venom or sting. The males carry it raised as they fly over big rivers.
+    fr: Le bout de son corps mince s'élargit comme la coiffe d'un cobra, mais il n'a ni venin ni dard. Les mâles le portent relevé en survolant les grandes rivières.
+    es: El final de su fino cuerpo se ensancha como la capucha de una cobra, pero no tiene veneno ni aguijón. Los machos lo llevan alzado al sobrevolar grandes ríos.
+    de: Das Ende ihres dünnen Körpers ist breit wie die Haube einer Kobra, doch sie hat weder Gift noch Stachel. Die Männchen tragen es über großen Flüssen erhoben.
   look: black and yellow-green clubtail with a thin abdomen and very wide yellow-sided club
 
 Gomphurus ventricosus:
@@ -260,6 +305,11 @@ Gomphus vulgatissimus:
   regions: [europe, northern-asia]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: Its young burrow in river silt for years, then nearly all climb out within a few days in spring. The adults fly off to the woods, so their empty skins are easier to find.
+    fr: 'Ses larves creusent la vase des rivières pendant des années, puis sortent presque toutes en quelques jours au printemps. Les adultes gagnent les bois : leurs mues se trouvent mieux qu''eux.'
+    es: Sus crías pasan años en el limo del río y salen casi todas en pocos días de primavera. Las adultas se van al bosque, así que es más fácil hallar sus mudas vacías.
+    de: Ihre Larven graben jahrelang im Flussschlick und schlüpfen im Frühling fast alle binnen weniger Tage. Die Libellen ziehen in den Wald, darum findet man eher die leeren Häute.
   look: black and yellow-green dragonfly with separated eyes, all-black legs and a clubbed tail
   forms:
     male: black and pale green dragonfly with separated eyes and a broad clubbed tail
@@ -326,6 +376,11 @@ Ictinogomphus rapax:
   regions: [southern-asia]
   habitats: [ponds, streams]
   danger: mild
+  behaviour:
+    en: Striped like a tiger, it keeps watch from the tip of a bare stick over Indian ponds. It dashes out after prey or rivals and returns to the same perch.
+    fr: Rayé comme un tigre, il guette au bout d'un bâton au-dessus des étangs de l'Inde. Il fonce sur une proie ou un rival, puis revient au même perchoir.
+    es: Rayada como un tigre, vigila desde la punta de un palo sobre los estanques de la India. Se lanza tras presas o rivales y vuelve a la misma percha.
+    de: Getigert hält sie auf der Spitze eines kahlen Stocks über Indiens Teichen Wache. Sie stürzt sich auf Beute oder Rivalen und kehrt zum selben Ansitz zurück.
   look: large black and yellow ringed dragonfly with grey-blue eyes and flaps on the club
 
 Lanthus:
@@ -490,6 +545,11 @@ Phanogomphus lividus:
   regions: [eastern-north-america]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: Dull as ashes, it is hard to see on sunny paths near streams in spring. When disturbed, it may fly off in dips and climbs like a roller coaster.
+    fr: Terne comme la cendre, il se voit mal sur les sentiers ensoleillés près des ruisseaux, au printemps. Dérangé, il file parfois en montagnes russes.
+    es: Apagada como la ceniza, cuesta verla en primavera en los senderos soleados junto a los arroyos. Si se la molesta, puede huir subiendo y bajando como en una montaña rusa.
+    de: Matt wie Asche ist sie im Frühling auf sonnigen Wegen am Bach schwer zu sehen. Aufgescheucht fliegt sie oft auf und ab wie eine Achterbahn.
   look: drab brown clubtail with blurry grey-yellow stripes and a very slight club
 
 Phanogomphus militaris:
@@ -498,6 +558,11 @@ Phanogomphus militaris:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [ponds, streams]
   danger: harmless
+  behaviour:
+    en: It is one of the yellowest clubtails, right to the tip of its tail. On the southern Great Plains it rests on the ground beside cattle ponds and slow streams.
+    fr: C'est l'un des gomphes les plus jaunes, jusqu'au bout de la queue. Dans le sud des Grandes Plaines, il se pose au sol près des mares à bétail et des rivières lentes.
+    es: Es de las más amarillas de su familia, hasta la punta de la cola. En el sur de las Grandes Llanuras se posa en el suelo junto a abrevaderos y arroyos lentos.
+    de: Sie ist eine der gelbsten Flussjungfern, bis in die Hinterleibsspitze. In den südlichen Great Plains ruht sie am Boden bei Viehteichen und trägen Bächen.
   look: yellow clubtail with brown stripes, blue eyes and a mostly yellow club
 
 Phanogomphus minutus:
@@ -519,6 +584,11 @@ Phanogomphus spicatus:
   regions: [eastern-north-america]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: This dusky clubtail has hardly any club. In late spring it basks on sandy tracks and jetties around northern lakes.
+    fr: Ce gomphe sombre n'a presque pas de massue. À la fin du printemps, il se chauffe sur les chemins sableux et les quais autour des lacs du nord.
+    es: Esta libélula oscura apenas tiene la maza de sus parientes. A finales de primavera toma el sol en caminos de arena y muelles de los lagos del norte.
+    de: Diese düstere Flussjungfer hat kaum eine Keule. Im späten Frühling sonnt sie sich auf Sandwegen und Stegen an Seen des Nordens.
   look: dull brown and grey-green clubtail with blue eyes and barely any club, on the ground
 
 Phyllogomphoides albrighti:
@@ -526,6 +596,11 @@ Phyllogomphoides albrighti:
   regions: [eastern-north-america, central-america]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: Wide flaps at the end of the male's body look like a small leaf. It perches on twigs over the rivers of Texas and north-east Mexico, with five pale stripes on each side of its chest.
+    fr: De larges volets au bout du corps du mâle ressemblent à une petite feuille. Il se perche au-dessus des rivières du Texas et du nord-est du Mexique, le thorax marqué de cinq raies claires.
+    es: Unas anchas aletas al final del cuerpo del macho parecen una hojita. Se posa en ramitas sobre los ríos de Texas y el noreste de México, con cinco rayas claras a cada lado del tórax.
+    de: Breite Lappen am Hinterende des Männchens gleichen einem Blättchen. Sie sitzt auf Zweigen über Flüssen in Texas und Nordostmexiko und hat fünf helle Streifen je Brustseite.
   look: slender dark clubtail with blue eyes, whitish rings and a wide leaf-like flanged club
 
 Phyllogomphoides stigmatus:
@@ -533,6 +608,11 @@ Phyllogomphoides stigmatus:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [streams, ponds]
   danger: harmless
+  behaviour:
+    en: This big, blue-eyed clubtail has one chest stripe fewer than its five-striped cousin. It hunts from tall stems near ponds and slow rivers, in and around Texas.
+    fr: Ce grand gomphe aux yeux bleus a une raie de moins au thorax que son cousin à cinq raies. Il chasse depuis les hautes tiges près des étangs et des rivières lentes, au Texas et alentour.
+    es: Esta gran libélula de ojos azules tiene una raya menos en el tórax que su prima de cinco rayas. Caza desde tallos altos junto a estanques y ríos lentos de Texas y alrededores.
+    de: Diese große, blauäugige Flussjungfer hat einen Bruststreifen weniger als ihre fünfstreifige Verwandte. Sie jagt in und um Texas von hohen Halmen an Teichen und trägen Flüssen.
   look: large clubtail with blue eyes, pale-ringed abdomen and a flanged orange-brown club
 
 Progomphus:
@@ -548,6 +628,11 @@ Progomphus obscurus:
   regions: [eastern-north-america]
   habitats: [streams, sandy-ground]
   danger: harmless
+  behaviour:
+    en: Its young can dig themselves into a sandy stream bed in seconds, and leave winding trails in the shallows. The adults perch on sandbars with their tails raised.
+    fr: Ses larves s'enfouissent en quelques secondes dans le sable des ruisseaux et y laissent des pistes sinueuses. Les adultes se posent sur les bancs de sable, queue levée.
+    es: Sus crías se entierran en segundos en la arena del arroyo y dejan rastros sinuosos en el fondo. Las adultas se posan en los bancos de arena con la cola alzada.
+    de: Ihre Larven graben sich in Sekunden in den Bachsand ein und hinterlassen gewundene Spuren. Die Libellen sitzen mit erhobenem Hinterleib auf Sandbänken.
   look: brown and yellow clubtail with cream tail appendages and dark wing bases, on sand
 
 Sieboldius:
@@ -586,6 +671,11 @@ Stylogomphus albistylus:
   regions: [eastern-north-america]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: One of the smallest clubtails, it perches on stones in the middle of clear, rippling streams. The white tip of its tail is often the first thing you see.
+    fr: C'est l'un des plus petits gomphes, posé sur les pierres au milieu des ruisseaux clairs et vifs. On repère souvent d'abord le bout blanc de sa queue.
+    es: Es de las más pequeñas de su familia y se posa en piedras en medio de arroyos claros y rápidos. La punta blanca de su cola suele ser lo primero que ves.
+    de: Als eine der kleinsten Flussjungfern sitzt sie auf Steinen mitten in klaren, plätschernden Bächen. Oft siehst du zuerst ihre weiße Hinterleibsspitze.
   look: tiny black clubtail with green eyes, thin pale rings and white tail appendages
 
 Stylurus:
@@ -620,6 +710,11 @@ Stylurus plagiatus:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: It lands on a leaf, which bends until the dragonfly hangs almost straight down. The males, with their russet clubs, patrol far out over wide rivers late in summer.
+    fr: Il se pose sur une feuille, qui plie jusqu'à le laisser pendre presque à la verticale. Les mâles à massue rousse patrouillent au large des grandes rivières en fin d'été.
+    es: Se posa en una hoja, que se dobla hasta dejarla colgando casi vertical. Los machos, de maza rojiza, patrullan el centro de los ríos anchos a finales de verano.
+    de: Sie landet auf einem Blatt, das sich biegt, bis sie fast senkrecht hängt. Die Männchen mit der rostroten Keule patrouillieren im Spätsommer weit draußen über breiten Flüssen.
   look: long grey-green clubtail with blue eyes and a rusty orange club, hanging from a leaf
 
 Stylurus scudderi:

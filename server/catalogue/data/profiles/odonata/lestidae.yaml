@@ -27,6 +27,11 @@ Archilestes californicus:
   regions: [western-north-america, central-america]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: This big spreadwing flies in late summer and autumn along streams near the Pacific. Pairs lay their eggs in willow and alder twigs, high above the water.
+    fr: Ce grand leste vole en fin d'été et en automne le long des ruisseaux proches du Pacifique. Les couples pondent dans les rameaux de saule et d'aulne, bien au-dessus de l'eau.
+    es: Este gran caballito vuela a finales de verano y en otoño por arroyos cercanos al Pacífico. Las parejas ponen sus huevos en ramitas de sauce y aliso, muy por encima del agua.
+    de: Diese große Teichjungfer fliegt im Spätsommer und Herbst an Bächen nahe dem Pazifik. Die Paare legen ihre Eier hoch über dem Wasser in Weiden- und Erlenzweige.
   look: large brown spreadwing with blue eyes, white thorax stripe and pale wing spots
 
 Archilestes grandis:
@@ -52,6 +57,11 @@ Austrolestes analis:
   regions: [australia]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: It belongs to the spreadwings, yet rests with its wings closed. Thin pale rings mark its long, dark body as it perches on rushes in southern Australia's swamps.
+    fr: C'est un leste, et pourtant il se pose les ailes fermées. De fins anneaux pâles marquent son long corps sombre, sur les joncs des marais du sud de l'Australie.
+    es: Es de una familia que se posa con las alas abiertas, pero él las cierra. Finos anillos claros marcan su largo cuerpo oscuro en los juncales del sur de Australia.
+    de: Sie ist eine Teichjungfer und ruht doch mit geschlossenen Flügeln. Feine helle Ringe zieren ihren langen, dunklen Körper, wenn sie in Südaustraliens Sümpfen an Binsen sitzt.
   look: slender bronze-black and pale blue damselfly with thin pale rings and closed wings
 
 Austrolestes annulosus:
@@ -74,6 +84,11 @@ Austrolestes colensonis:
   regions: [new-zealand-pacific]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: New Zealand's largest damselfly can change colour. It turns dark when it is cold, to soak up the sun, and bright blue once it has warmed up.
+    fr: La plus grande demoiselle de Nouvelle-Zélande sait changer de couleur. Elle fonce quand elle a froid, pour capter le soleil, et redevient bleu vif une fois réchauffée.
+    es: El mayor caballito de Nueva Zelanda puede cambiar de color. Se oscurece con el frío, para absorber el sol, y se vuelve azul vivo al calentarse.
+    de: Neuseelands größte Kleinlibelle kann die Farbe wechseln. Bei Kälte wird sie dunkel, um Sonne zu tanken, und aufgewärmt leuchtend blau.
   look: long blue and black ringed damselfly with dark blue eyes and closed wings
 
 Austrolestes io:
@@ -147,6 +162,11 @@ Lestes alacer:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: It lives at ponds and springs on the dry plateaus of the south-western United States and Mexico. Even pools that fill only after rain will do for its young.
+    fr: Il vit près des mares et des sources des plateaux secs du sud-ouest des États-Unis et du Mexique. Même les flaques remplies par la pluie suffisent à ses larves.
+    es: Vive en charcas y manantiales de las mesetas secas del suroeste de Estados Unidos y de México. A sus crías les bastan hasta las pozas que solo se llenan con la lluvia.
+    de: Sie lebt an Teichen und Quellen der trockenen Hochebenen im Südwesten der USA und in Mexiko. Ihren Larven genügen sogar Tümpel, die sich nur nach Regen füllen.
   look: slender spreadwing with a black central thorax stripe and wide pale blue or tan shoulders
 
 Lestes australis:
@@ -154,6 +174,11 @@ Lestes australis:
   regions: [eastern-north-america]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: It appears in spring, earlier than most spreadwings, at marshy ponds of the southern and eastern United States. It was long thought to be just a form of the Northern Spreadwing.
+    fr: Il paraît au printemps, avant la plupart des lestes, sur les mares du sud et de l'est des États-Unis. On l'a longtemps pris pour une simple forme du Leste disjoint.
+    es: Aparece en primavera, antes que casi todos sus parientes, en charcas del sur y el este de Estados Unidos. Mucho tiempo se lo creyó una simple forma de su primo del norte.
+    de: Sie erscheint im Frühling vor den meisten Binsenjungfern an Sumpfteichen im Süden und Osten der USA. Lange hielt man sie nur für eine Form ihrer nördlichen Verwandten.
   look: dark bronze spreadwing with blue eyes, bluish shoulder stripes and a grey tail tip
   forms:
     male: dark spread-winged damselfly with blue eyes, bluish shoulder stripes and a grey tip
@@ -167,6 +192,11 @@ Lestes barbarus:
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: The little mark near each wing tip is half brown and half white. A great wanderer, it finds pools that dry up in summer, where its eggs wait for the water to return.
+    fr: La petite marque au bout de chaque aile est mi-brune, mi-blanche. Grand voyageur, il trouve des mares qui sèchent en été, où ses œufs attendent le retour de l'eau.
+    es: La marquita de la punta de cada ala es mitad parda y mitad blanca. Gran viajero, encuentra charcas que se secan en verano, donde sus huevos esperan a que vuelva el agua.
+    de: Das kleine Mal an jeder Flügelspitze ist halb braun, halb weiß. Sie wandert weit und findet Tümpel, die im Sommer austrocknen, wo ihre Eier auf neues Wasser warten.
   look: pale metallic green spreadwing with cream sides and two-toned brown and white wing spots
 
 Lestes concinnus:
@@ -197,6 +227,11 @@ Lestes disjunctus:
   regions: [western-north-america, eastern-north-america]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: This is one of the commonest damselflies of Canada's marshes and bogs. Its eggs spend the winter inside rush stems, under the snow.
+    fr: C'est l'une des demoiselles les plus communes des marais et tourbières du Canada. Ses œufs passent l'hiver dans les tiges des joncs, sous la neige.
+    es: Es uno de los caballitos más comunes en los pantanos y turberas de Canadá. Sus huevos pasan el invierno dentro de tallos de junco, bajo la nieve.
+    de: Sie ist eine der häufigsten Kleinlibellen in Kanadas Sümpfen und Mooren. Ihre Eier überwintern in Binsenhalmen unter dem Schnee.
   look: dark spreadwing with blue eyes and a powdery grey-blue thorax and tail tip
   forms:
     male: dark damselfly with blue eyes, powdery grey-blue thorax and tip, and spread wings
@@ -231,6 +266,11 @@ Lestes eurinus:
   regions: [eastern-north-america]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: Its wings are tinted with amber, unlike those of its neighbours. Big and strong for a damselfly, it flies out over the open water of ponds without fish.
+    fr: Ses ailes sont teintées d'ambre, contrairement à celles de ses voisins. Grand et fort pour une demoiselle, il survole l'eau libre des étangs sans poissons.
+    es: Sus alas están teñidas de ámbar, a diferencia de las de sus vecinos. Grande y fuerte para ser un caballito, vuela sobre el agua abierta de estanques sin peces.
+    de: Ihre Flügel sind bernsteinfarben getönt, anders als bei ihren Nachbarn. Groß und kräftig für eine Kleinlibelle fliegt sie über das offene Wasser fischfreier Teiche.
   look: large sturdy metallic green spreadwing with amber-tinted wings and blue eyes
 
 Lestes forcipatus:
@@ -240,6 +280,11 @@ Lestes forcipatus:
   regions: [western-north-america, eastern-north-america]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: The female's egg-laying blade is so long that it reaches past the end of her body. She uses it to slit the stems of rushes and other marsh plants.
+    fr: La lame qui sert à la femelle pour pondre est si longue qu'elle dépasse de son corps. Elle s'en sert pour fendre les tiges des joncs et d'autres plantes des marais.
+    es: La cuchilla con que la hembra pone los huevos es tan larga que sobresale de su cuerpo. Con ella corta tallos de juncos y otras plantas del pantano.
+    de: Der Legebohrer des Weibchens ist so lang, dass er über das Körperende hinausragt. Damit schlitzt es Binsen und andere Sumpfpflanzen auf.
   look: dark spreadwing with blue eyes and heavy blue-grey powder on the thorax and tip
 
 Lestes forficula:
@@ -253,6 +298,11 @@ Lestes inaequalis:
   regions: [eastern-north-america]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: This long spreadwing is shining green above and yellow below. It keeps to shady shores, and the female has been seen laying her eggs in lily pads.
+    fr: Ce long leste est vert brillant dessus et jaune dessous. Il reste sur les rives ombragées, et on a vu la femelle pondre dans les feuilles de nénuphar.
+    es: Este largo caballito es verde brillante por arriba y amarillo por debajo. Vive en orillas sombreadas, y se ha visto a la hembra poner huevos en hojas de nenúfar.
+    de: Diese lange Binsenjungfer ist oben glänzend grün und unten gelb. Sie bleibt an schattigen Ufern, und man sah Weibchen Eier in Seerosenblätter legen.
   look: large bright metallic green spreadwing with plain yellow thorax sides and blue-green eyes
 
 Lestes macrostigma:
@@ -333,6 +383,11 @@ Lestes unguiculatus:
   regions: [western-north-america, eastern-north-america]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: The claspers at the male's tail tip curve like a tiny lyre. It can be very common at prairie pools, even those that dry up in summer.
+    fr: Les pinces au bout de la queue du mâle se courbent comme une petite lyre. Il peut abonder dans les mares des Prairies, même celles qui sèchent en été.
+    es: Las pinzas de la cola del macho se curvan como una lira diminuta. Puede abundar en las charcas de las praderas, incluso en las que se secan en verano.
+    de: Die Zangen am Hinterende des Männchens sind geschwungen wie eine winzige Leier. An Prärietümpeln kann sie sehr häufig sein, selbst wenn diese im Sommer austrocknen.
   look: bronze-green spreadwing with blue eyes, pale-ended wing spots and a grey tail tip
 
 Lestes vigilax:
@@ -342,6 +397,11 @@ Lestes vigilax:
   regions: [eastern-north-america]
   habitats: [marshes, ponds]
   danger: harmless
+  behaviour:
+    en: Long, thin and dark green, it hangs in the shade at the edges of swampy ponds. Unlike many spreadwings, it lives in lasting waters alongside fish.
+    fr: Long, fin et vert sombre, il se suspend à l'ombre au bord des étangs marécageux. Contrairement à bien des lestes, il vit dans des eaux permanentes, avec des poissons.
+    es: Largo, fino y verde oscuro, cuelga a la sombra en las orillas de estanques pantanosos. A diferencia de muchos parientes, vive en aguas permanentes con peces.
+    de: Lang, dünn und dunkelgrün hängt sie im Schatten am Rand sumpfiger Teiche. Anders als viele Binsenjungfern lebt sie in dauerhaften Gewässern mit Fischen.
   look: long thin metallic green spreadwing with reddish-brown shoulder stripe and grey tip
 
 Lestes virens:
@@ -352,6 +412,11 @@ Lestes virens:
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [ponds, heaths]
   danger: harmless
+  behaviour:
+    en: This dainty spreadwing is yellow at the back of its head, and the male has blue only at his tail tip. It flies well into autumn among the rushes of shallow pools.
+    fr: Ce leste menu a l'arrière de la tête jaune, et le mâle n'a de bleu qu'au bout de la queue. Il vole jusqu'en automne parmi les joncs des mares peu profondes.
+    es: Este delicado caballito tiene la nuca amarilla, y el macho solo lleva azul en la punta de la cola. Vuela hasta bien entrado el otoño entre los juncos de charcas someras.
+    de: Diese zierliche Binsenjungfer hat einen gelben Hinterkopf, und das Männchen ist nur am Hinterende blau bereift. Sie fliegt bis in den Herbst in den Binsen flacher Tümpel.
   look: small metallic green spreadwing with yellow behind the head and a powder-blue tip
 
 Lestes virgatus:
@@ -381,4 +446,9 @@ Sympecma paedisca:
   regions: [europe, northern-asia]
   habitats: [marshes, ponds]
   danger: harmless
+  behaviour:
+    en: It spends the winter as an adult, clinging to a dry stem even when covered in frost. Straw-brown and hard to see, it returns to the water in spring.
+    fr: Elle passe l'hiver à l'état adulte, accrochée à une tige sèche, même couverte de givre. Couleur paille et presque invisible, elle retourne à l'eau au printemps.
+    es: Pasa el invierno como adulto, agarrado a un tallo seco aunque lo cubra la escarcha. Color paja y difícil de ver, vuelve al agua en primavera.
+    de: Sie überwintert als fertige Libelle an einem dürren Halm, selbst von Raureif bedeckt. Strohbraun und kaum zu sehen kehrt sie im Frühling ans Wasser zurück.
   look: straw-brown damselfly with closed wings and a bulge on the dark thorax stripe

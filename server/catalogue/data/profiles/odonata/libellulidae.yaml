@@ -41,6 +41,11 @@ Acisoma panorpoides:
   regions: [northern-asia, southern-asia]
   habitats: [marshes, ponds]
   danger: harmless
+  behaviour:
+    en: Its body is swollen in front and thin as a pin behind, like a little trumpet. Pale blue with black scribbles, it makes short flights among marsh plants.
+    fr: Son corps est renflé devant et fin comme une épingle derrière, telle une petite trompette. Bleu pâle griffonné de noir, elle fait de petits vols parmi les plantes des marais.
+    es: Su cuerpo es hinchado por delante y fino como un alfiler por detrás, como una trompetita. Celeste con garabatos negros, hace vuelos cortos entre las plantas del pantano.
+    de: Ihr Hinterleib ist vorn dick und hinten nadeldünn wie eine kleine Trompete. Hellblau mit schwarzem Gekritzel fliegt sie kurze Strecken zwischen Sumpfpflanzen.
   look: tiny pale blue dragonfly with black scribbles and a bulbous abdomen narrowing to a pin
 
 Aethriamanta:
@@ -70,6 +75,11 @@ Agrionoptera insignis:
   regions: [southern-asia, australia, new-zealand-pacific]
   habitats: [marshes, tropical-forests]
   danger: harmless
+  behaviour:
+    en: Most red dragonflies love the sun, but this slim one keeps to shady forest pools. It sits still on a twig for a long time.
+    fr: La plupart des libellules rouges aiment le soleil, mais celle-ci, toute fine, préfère les mares ombragées en forêt. Elle reste longtemps immobile sur une brindille.
+    es: Casi todas las libélulas rojas aman el sol, pero esta, muy delgada, prefiere las pozas sombreadas del bosque. Se queda mucho rato quieta en una ramita.
+    de: Die meisten roten Libellen lieben die Sonne, diese schlanke aber schattige Waldtümpel. Sie sitzt lange reglos auf einem Zweig.
   look: slender dragonfly with thin red black-tipped abdomen and dark thorax mottled with yellow
 
 Anatya:
@@ -88,6 +98,11 @@ Brachydiplax chalybea:
   regions: [northern-asia, southern-asia]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: The powder-blue male has rusty sides and a black tail tip. He guards a stem at a weedy pond in Asia and dashes at every rival.
+    fr: Le mâle bleu poudré a les flancs rouille et le bout de la queue noir. Il garde une tige dans une mare herbeuse d'Asie et fonce sur chaque rival.
+    es: El macho, azul empolvado, tiene los costados color óxido y la punta negra. Vigila un tallo en un estanque de Asia y se lanza contra cada rival.
+    de: Das puderblaue Männchen hat rostfarbene Seiten und eine schwarze Spitze. Es bewacht einen Halm an einem krautigen Teich Asiens und stürzt sich auf jeden Rivalen.
   look: small powder-blue dragonfly with tawny thorax sides, black tail tip and amber wing bases
 
 Brachydiplax denticauda:
@@ -175,6 +190,11 @@ Brachythemis leucosticta:
   regions: [sub-saharan-africa]
   habitats: [ponds, pastures]
   danger: harmless
+  behaviour:
+    en: It sits on bare ground by African lakes and follows large animals, snapping up the insects they disturb. It will follow your feet in just the same way.
+    fr: Posée sur le sol nu près des lacs d'Afrique, elle suit les grands animaux pour gober les insectes qu'ils dérangent. Elle suivra tes pas de la même façon.
+    es: Se posa en el suelo junto a los lagos de África y sigue a los animales grandes para cazar los insectos que espantan. Seguirá tus pasos de la misma manera.
+    de: Sie sitzt an Afrikas Seen auf kahlem Boden und folgt großen Tieren, um aufgescheuchte Insekten zu schnappen. Genauso folgt sie deinen Füßen.
   look: small black dragonfly with a black band across each wing, on bare ground
 
 Bradinopyga:
@@ -199,6 +219,11 @@ Brechmorhoga mendax:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: It flies back and forth low over the ripples of a rocky stream, showing two pale spots near its tail tip. Its clubbed body makes it look like a clubtail, but it is a skimmer.
+    fr: Elle va et vient au ras des rapides, montrant deux taches pâles au bout de sa queue. Son corps en massue la fait passer pour un gomphe, mais ce n'en est pas un.
+    es: Va y viene a ras de los rápidos de un arroyo pedregoso, mostrando dos manchas claras cerca de la punta. Su cuerpo en forma de maza la hace parecer de otra familia.
+    de: Sie fliegt tief über den Schnellen steiniger Bäche hin und her und zeigt zwei helle Flecken am Hinterende. Mit ihrer Keule gleicht sie einer Flussjungfer, ist aber eine Segellibelle.
   look: slender grey-striped dragonfly with two large pale spots on its clubbed black abdomen
 
 Camacinia:
@@ -283,6 +308,11 @@ Celithemis martha:
   regions: [eastern-north-america]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: It lives only near the north-east coast of North America, at sandy ponds. The blue-black male sways on a rush tip, with one big dark patch on each hindwing.
+    fr: Elle ne vit que près de la côte nord-est de l'Amérique, sur des étangs sableux. Le mâle bleu-noir se balance au bout d'un jonc, une grande tache sombre sur chaque aile arrière.
+    es: Solo vive cerca de la costa noreste de Norteamérica, en estanques arenosos. El macho, negro azulado, se mece en la punta de un junco, con una gran mancha en cada ala trasera.
+    de: Sie lebt nur nahe Nordamerikas Nordostküste an sandigen Teichen. Das blauschwarze Männchen wiegt sich auf einer Binsenspitze, mit einem großen dunklen Fleck je Hinterflügel.
   look: small blue-black or yellow-marked dragonfly with a large dark patch at each hindwing base
 
 Celithemis ornata:
@@ -472,6 +502,11 @@ Dythemis nigrescens:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: The slate-black male perches on a twig with his tail up and wings forward, like a sprinter at the start. It lives along streams in Mexico and the south-western United States.
+    fr: Le mâle noir ardoise se perche queue levée et ailes en avant, comme un coureur au départ. Elle vit le long des rivières du Mexique et du sud-ouest des États-Unis.
+    es: El macho, negro pizarra, se posa con la cola alzada y las alas hacia delante, como un corredor en la salida. Vive en arroyos de México y del suroeste de Estados Unidos.
+    de: Das schieferschwarze Männchen sitzt mit erhobenem Hinterleib und vorgeklappten Flügeln wie ein Sprinter am Start. Sie lebt an Bächen in Mexiko und im Südwesten der USA.
   look: slim dark slate-blue dragonfly with clear wings held forward and tail raised
   forms:
     male: slim dark slate-blue dragonfly with clear wings held forward and tail raised
@@ -531,6 +566,11 @@ Erythemis plebeja:
   regions: [eastern-north-america, central-america, south-america]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: The male is all black, with a tail as thin as a pin. He perches low beside tropical American ponds and is quick to chase other dragonflies.
+    fr: Le mâle est tout noir, avec une queue fine comme une épingle. Il se perche bas au bord des mares d'Amérique tropicale et poursuit vite les autres libellules.
+    es: El macho es todo negro, con la cola fina como un alfiler. Se posa bajo junto a las charcas de la América tropical y enseguida persigue a otras libélulas.
+    de: Das Männchen ist ganz schwarz, mit nadeldünnem Hinterleib. Es sitzt tief an Teichen des tropischen Amerika und jagt sofort anderen Libellen nach.
   look: black dragonfly with a pin-thin abdomen swollen at the base and dark hindwing spots
 
 Erythemis simplicicollis:
@@ -575,6 +615,11 @@ Erythrodiplax basifusca:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: The little male is black in front and powder blue behind. He perches low in marshy spots on the highlands of Mexico and the south-western United States.
+    fr: Le petit mâle est noir devant et bleu poudré derrière. Il se perche bas dans les coins marécageux des plateaux du Mexique et du sud-ouest des États-Unis.
+    es: El pequeño macho es negro por delante y azul empolvado por detrás. Se posa bajo en rincones pantanosos del altiplano de México y del suroeste de Estados Unidos.
+    de: Das kleine Männchen ist vorn schwarz und hinten puderblau. Es sitzt tief an sumpfigen Stellen im Hochland Mexikos und des Südwestens der USA.
   look: small dragonfly with black face and thorax and a powder-blue abdomen with dark tip
 
 Erythrodiplax berenice:
@@ -608,6 +653,11 @@ Erythrodiplax funerea:
   regions: [western-north-america, central-america, south-america]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: The male's wings are mostly black, as if dressed for a funeral. The adults wait out the dry season in the forest and move to fresh pools when the rains come.
+    fr: Les ailes du mâle sont presque toutes noires, comme en deuil. Les adultes passent la saison sèche en forêt et gagnent les nouvelles mares au retour des pluies.
+    es: Las alas del macho son casi todas negras, como de luto. Las adultas pasan la época seca en el bosque y acuden a las charcas nuevas cuando llegan las lluvias.
+    de: Die Flügel des Männchens sind größtenteils schwarz wie Trauerkleidung. Die Libellen warten die Trockenzeit im Wald ab und ziehen mit dem Regen zu frischen Tümpeln.
   look: black dragonfly with wings broadly black from near the base, clear at the tips
 
 Erythrodiplax fusca:
@@ -732,6 +782,11 @@ Lathrecista asiatica:
   regions: [southern-asia, australia, new-zealand-pacific]
   habitats: [tropical-forests, ponds]
   danger: harmless
+  behaviour:
+    en: The male's thin, straight tail is blood red. He perches on bare twigs near shady forest pools, from India to the Pacific islands.
+    fr: La queue fine et droite du mâle est rouge sang. Il se perche sur les brindilles nues près des mares forestières, de l'Inde aux îles du Pacifique.
+    es: La cola del macho, fina y recta, es rojo sangre. Se posa en ramitas secas junto a pozas sombreadas del bosque, desde la India hasta las islas del Pacífico.
+    de: Der dünne, gerade Hinterleib des Männchens ist blutrot. Es sitzt auf kahlen Zweigen bei schattigen Waldtümpeln, von Indien bis zu den Pazifikinseln.
   look: dragonfly with thin straight blood-red abdomen, black tip and yellow-striped dark thorax
   forms:
     male: dragonfly with a thin blood-red abdomen, black tip and dark striped thorax
@@ -775,6 +830,11 @@ Leucorrhinia frigida:
   regions: [eastern-north-america]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: The base of the male's dark tail looks coated in frost. He guards a small patch of boggy pond, and may grab a rival and hold him while his mate lays her eggs.
+    fr: La base de la queue sombre du mâle semble givrée. Il garde un coin d'étang tourbeux et peut saisir un rival et le retenir pendant que sa femelle pond.
+    es: La base de la oscura cola del macho parece escarchada. Vigila un trocito de turbera y puede agarrar a un rival y retenerlo mientras su pareja pone los huevos.
+    de: Der Ansatz des dunklen Hinterleibs wirkt beim Männchen wie bereift. Es bewacht ein Stück Moorteich und hält manchmal einen Rivalen fest, während sein Weibchen Eier legt.
   look: small dark dragonfly with a white face and a frosted white abdomen base
   forms:
     male: small dark dragonfly with a white face and frosted white abdomen base
@@ -787,6 +847,11 @@ Leucorrhinia glacialis:
   regions: [western-north-america, eastern-north-america]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: The male has a white face, a crimson chest and a tail that is nearly all black. He basks on logs and rocks beside boggy northern and mountain lakes.
+    fr: Le mâle a la face blanche, le thorax cramoisi et la queue presque toute noire. Il se chauffe sur les troncs et les rochers des lacs tourbeux du nord et des montagnes.
+    es: El macho tiene la cara blanca, el tórax carmesí y la cola casi toda negra. Toma el sol en troncos y rocas junto a lagos de turbera del norte y de montaña.
+    de: Das Männchen hat ein weißes Gesicht, eine karminrote Brust und einen fast ganz schwarzen Hinterleib. Es sonnt sich auf Holz und Felsen an Moorseen des Nordens und der Berge.
   look: black dragonfly with a white face and bright red on the thorax and abdomen base
 
 Leucorrhinia hudsonica:
@@ -844,6 +909,11 @@ Leucorrhinia proxima:
   regions: [western-north-america, eastern-north-america]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: In the west of North America the male wears a red belt, but in the east it is usually chalky white. It lives at marshy lakes in the northern forests.
+    fr: Dans l'ouest de l'Amérique du Nord, le mâle porte une ceinture rouge, mais dans l'est elle est souvent blanc craie. Elle vit sur les lacs marécageux des forêts du nord.
+    es: En el oeste de Norteamérica el macho lleva un cinturón rojo, pero en el este suele ser blanco tiza. Vive en lagos pantanosos de los bosques del norte.
+    de: Im Westen Nordamerikas trägt das Männchen einen roten Gürtel, im Osten meist einen kreideweißen. Sie lebt an sumpfigen Seen der nördlichen Wälder.
   look: slim black dragonfly with white face and red or chalky white abdomen base
   forms:
     red male: slim black dragonfly with a white face and red between the wings
@@ -866,6 +936,11 @@ Libellula auripennis:
   regions: [eastern-north-america, central-america]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: Golden veins make its wings glow in the sun. It perches on tall stems by grassy ponds in the pinewoods of the south-eastern United States.
+    fr: Des nervures dorées font briller ses ailes au soleil. Elle se perche sur les hautes tiges près des mares des pinèdes du sud-est des États-Unis.
+    es: Unas venas doradas hacen brillar sus alas al sol. Se posa en tallos altos junto a charcas de los pinares del sureste de Estados Unidos.
+    de: Goldene Adern lassen ihre Flügel in der Sonne leuchten. Sie sitzt auf hohen Halmen an grasigen Teichen in den Kiefernwäldern im Südosten der USA.
   look: orange dragonfly with golden wing veins and a black stripe down the abdomen
 
 Libellula axilena:
@@ -873,6 +948,11 @@ Libellula axilena:
   regions: [eastern-north-america]
   habitats: [ponds, woods]
   danger: harmless
+  behaviour:
+    en: A thin black bar runs along the front of each wing. It lives at shallow woodland pools in the south-eastern United States, and in some years wanders far north.
+    fr: Une fine barre noire longe l'avant de chaque aile. Elle vit dans les mares forestières du sud-est des États-Unis et, certaines années, s'aventure loin au nord.
+    es: Una fina barra negra recorre el borde de cada ala. Vive en charcas de bosque del sureste de Estados Unidos, y algunos años se aventura muy al norte.
+    de: Ein dünner schwarzer Balken läuft am Vorderrand jedes Flügels entlang. Sie lebt an flachen Waldtümpeln im Südosten der USA und wandert in manchen Jahren weit nach Norden.
   look: dark grey-blue dragonfly with a black face and thin black bars along the wing fronts
 
 Libellula comanche:
@@ -880,6 +960,11 @@ Libellula comanche:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [streams, ponds]
   danger: harmless
+  behaviour:
+    en: The blue male has a white face and a bright white spot near each wing tip. It lives at springs and slow streams in the dry American Southwest.
+    fr: Le mâle bleu a la face blanche et une tache blanc vif au bout de chaque aile. Elle vit près des sources et des ruisseaux lents du Sud-Ouest américain aride.
+    es: El macho azul tiene la cara blanca y una mancha muy blanca cerca de la punta de cada ala. Vive en manantiales y arroyos lentos del árido suroeste norteamericano.
+    de: Das blaue Männchen hat ein weißes Gesicht und ein leuchtend weißes Mal an jeder Flügelspitze. Sie lebt an Quellen und trägen Bächen im trockenen Südwesten Amerikas.
   look: powder-blue dragonfly with a white face and white spots near the wingtips
 
 Libellula composita:
@@ -941,6 +1026,11 @@ Libellula flavida:
   regions: [eastern-north-america]
   habitats: [marshes]
   danger: harmless
+  behaviour:
+    en: It seeks out boggy seeps fed by springs instead of ordinary ponds. The yellow sides of its chest fade under a blue powder as the male grows older.
+    fr: Elle recherche les suintements tourbeux plutôt que les étangs ordinaires. Chez le mâle, les flancs jaunes du thorax se couvrent de poudre bleue avec l'âge.
+    es: Busca rezumaderos de manantial en vez de estanques corrientes. En el macho, los costados amarillos del tórax se cubren de un polvo azul con la edad.
+    de: Sie sucht moorige Sickerquellen statt gewöhnlicher Teiche. Beim Männchen verschwinden die gelben Brustseiten mit dem Alter unter blauem Puder.
   look: blue or brown dragonfly with pale yellowish thorax sides and amber leading wing edges
 
 Libellula forensis:
@@ -1126,6 +1216,11 @@ Macrodiplax balteata:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   habitats: [coasts, ponds]
   danger: harmless
+  behaviour:
+    en: It breeds in brackish lagoons and lime-rich ponds that few dragonflies like. Big-headed and dark, the male sits on a twig tip like a little flag in the wind.
+    fr: Elle se reproduit dans des lagunes saumâtres et des mares calcaires que peu de libellules aiment. Le mâle sombre à grosse tête flotte au bout d'une tige comme un fanion.
+    es: Se cría en lagunas salobres y charcas calizas que gustan a pocas libélulas. El macho, oscuro y cabezón, ondea en la punta de una ramita como un banderín.
+    de: Sie wächst in Brackwasserlagunen und Kalkteichen auf, die wenige Libellen mögen. Das dunkle, großköpfige Männchen sitzt auf Zweigspitzen wie ein Wimpel im Wind.
   look: big-headed black or yellow-grey dragonfly with round dark patches at the hindwing bases
 
 Macrodiplax cora:
@@ -1133,6 +1228,11 @@ Macrodiplax cora:
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   habitats: [coasts, ponds]
   danger: harmless
+  behaviour:
+    en: This red wanderer crosses the sea and has settled on islands all over the Indian and western Pacific Oceans. Its young can live in slightly salty lagoons.
+    fr: Cette voyageuse rouge traverse la mer et a peuplé les îles de l'océan Indien et du Pacifique ouest. Ses larves peuvent vivre dans des lagunes un peu salées.
+    es: Esta viajera roja cruza el mar y ha poblado islas del Índico y del Pacífico occidental. Sus crías pueden vivir en lagunas algo saladas.
+    de: Diese rote Wanderin überquert das Meer und hat Inseln im Indischen Ozean und Westpazifik besiedelt. Ihre Larven können in leicht salzigen Lagunen leben.
   look: big-headed red or yellow dragonfly with a broad broken black stripe along the abdomen
 
 Macrothemis:
@@ -1184,6 +1284,11 @@ Micrathyria hagenii:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: Bright green eyes and two pale spots near the tail tip mark this small dragonfly. It perches on twigs by weedy ponds and raises its tail in the heat.
+    fr: Des yeux vert vif et deux taches pâles au bout de la queue signalent cette petite libellule. Elle se perche près des mares herbeuses et dresse sa queue par forte chaleur.
+    es: Unos ojos verde vivo y dos manchas claras cerca de la punta distinguen a esta pequeña libélula. Se posa en ramitas junto a las charcas y alza la cola con el calor.
+    de: Leuchtend grüne Augen und zwei helle Flecken am Hinterende kennzeichnen diese kleine Libelle. Sie sitzt auf Zweigen an krautigen Teichen und hebt bei Hitze den Hinterleib.
   look: small dark dragonfly with green eyes, white face and two large pale tail spots
   forms:
     male: small grey-black dragonfly with green eyes, white face and two pale tail spots
@@ -1204,6 +1309,11 @@ Nannodiplax rubra:
   regions: [australia]
   habitats: [ponds, streams]
   danger: harmless
+  behaviour:
+    en: This tiny red dragonfly is shorter than many damselflies. It perches on grass stems beside lagoons and streams in northern and eastern Australia.
+    fr: Cette minuscule libellule rouge est plus courte que bien des demoiselles. Elle se perche sur les herbes des lagunes et des ruisseaux du nord et de l'est de l'Australie.
+    es: Esta diminuta libélula roja es más corta que muchos caballitos. Se posa en hierbas junto a lagunas y arroyos del norte y el este de Australia.
+    de: Diese winzige rote Libelle ist kürzer als viele Kleinlibellen. Sie sitzt auf Grashalmen an Lagunen und Bächen im Norden und Osten Australiens.
   look: tiny dragonfly with a bright red abdomen, reddish-brown thorax and clear wings
 
 Nannophlebia:
@@ -1243,6 +1353,11 @@ Nannothemis bella:
   regions: [eastern-north-america]
   habitats: [marshes]
   danger: harmless
+  behaviour:
+    en: North America's smallest dragonfly lives in bogs. The male is powder blue, while the female is banded black and yellow like a little wasp.
+    fr: La plus petite libellule d'Amérique du Nord vit dans les tourbières. Le mâle est bleu poudré, la femelle rayée de noir et de jaune comme une petite guêpe.
+    es: La libélula más pequeña de Norteamérica vive en turberas. El macho es azul empolvado, y la hembra tiene bandas negras y amarillas, como una avispita.
+    de: Nordamerikas kleinste Großlibelle lebt in Mooren. Das Männchen ist puderblau, das Weibchen schwarz-gelb gebändert wie eine kleine Wespe.
   look: minute powder-blue dragonfly with a white face; females banded black and yellow like wasps
 
 Nesciothemis:
@@ -1285,6 +1400,11 @@ Neurothemis fulvia:
   regions: [southern-asia]
   habitats: [marshes, tropical-forests]
   danger: harmless
+  behaviour:
+    en: The male's wings are deep rusty red, with just a small clear window at each tip. Groups often perch together at forest edges, some way from water.
+    fr: Les ailes du mâle sont rouge rouille, avec juste une petite fenêtre claire au bout. Elles se perchent souvent en groupe aux lisières, à l'écart de l'eau.
+    es: Las alas del macho son rojo óxido, con solo una ventanita transparente en cada punta. Suelen posarse en grupo en los bordes del bosque, algo lejos del agua.
+    de: Die Flügel des Männchens sind tief rostrot, nur an der Spitze bleibt ein klares Fensterchen. Oft sitzen mehrere zusammen an Waldrändern, ein Stück vom Wasser entfernt.
   look: rusty red dragonfly with dark red wings and a small clear window at each tip
   forms:
     male: rusty red dragonfly with dark red wings and small clear tips
@@ -1310,6 +1430,11 @@ Neurothemis taiwanensis:
   regions: [southern-asia]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: This wine-red dragonfly is a familiar sight at Taiwan's ponds. Yet it was only recognised as a species of its own in 2016.
+    fr: Cette libellule lie-de-vin est familière sur les étangs de Taïwan. Elle n'a pourtant été reconnue comme une espèce à part qu'en 2016.
+    es: Esta libélula color vino es habitual en los estanques de Taiwán. Sin embargo, no se la reconoció como especie propia hasta 2016.
+    de: Diese weinrote Libelle ist an Taiwans Teichen ein vertrauter Anblick. Doch erst 2016 erkannte man sie als eigene Art.
   look: dark red dragonfly with deep red wings that are clear at the tips
 
 Neurothemis terminata:
@@ -1363,6 +1488,11 @@ Orthemis discolor:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   habitats: [ponds, streams]
   danger: harmless
+  behaviour:
+    en: The male glows carmine, with a red face and red eyes. It breeds even in puddles and ditches in tropical America, and was long confused with the Roseate Skimmer.
+    fr: Le mâle est d'un carmin éclatant, face et yeux rouges. Elle se reproduit jusque dans les flaques et fossés d'Amérique tropicale, et on l'a longtemps confondue avec sa cousine rose.
+    es: El macho brilla de carmín, con la cara y los ojos rojos. Se cría hasta en charcos y zanjas de la América tropical, y mucho tiempo se la confundió con su prima rosada.
+    de: Das Männchen leuchtet karminrot, mit rotem Gesicht und roten Augen. Sie wächst im tropischen Amerika sogar in Pfützen und Gräben auf und wurde lange mit ihrer rosa Verwandten verwechselt.
   look: dragonfly with carmine abdomen, plain purple thorax, red face and dark red eyes
   forms:
     male: dragonfly with a carmine abdomen, purplish thorax, red face and dark red eyes
@@ -1404,6 +1534,11 @@ Orthetrum albistylum:
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: Look for the tiny white prongs at the very end of its dark-tipped tail. It lives from France to Japan, where it is one of the best-known dragonflies of the rice fields.
+    fr: Cherche les petits stylets blancs tout au bout de sa queue sombre. Il vit de la France au Japon, où c'est l'une des libellules les plus connues des rizières.
+    es: Busca las puntitas blancas al final de su cola oscura. Vive desde Francia hasta Japón, donde es una de las libélulas más conocidas de los arrozales.
+    de: Achte auf die winzigen weißen Anhänge ganz am dunklen Hinterende. Sie lebt von Frankreich bis Japan, wo sie eine der bekanntesten Libellen der Reisfelder ist.
   look: pale blue-white dragonfly with black tail end and white appendages; females yellow with black curves
   forms:
     male: pale blue-white dragonfly with a black tail end and white appendages
@@ -1478,6 +1613,11 @@ Orthetrum chrysis:
   regions: [southern-asia]
   habitats: [ponds, streams]
   danger: harmless
+  behaviour:
+    en: The male has a scarlet tail and a dark brown chest, with a little tuft of bristles under his waist. He guards small pools and slow streams in tropical Asia.
+    fr: Le mâle a la queue écarlate et le thorax brun foncé, avec une petite touffe de soies sous la taille. Il garde les mares et ruisseaux lents d'Asie tropicale.
+    es: El macho tiene la cola escarlata y el tórax pardo oscuro, con un mechoncito de cerdas bajo la cintura. Vigila pozas y arroyos lentos del Asia tropical.
+    de: Das Männchen hat einen scharlachroten Hinterleib, eine dunkelbraune Brust und ein Borstenbüschel unter der Taille. Es bewacht Tümpel und träge Bäche im tropischen Asien.
   look: dragonfly with bright red abdomen, dark brown thorax, red face and dark grey eyes
   forms:
     male: dragonfly with a bright red abdomen, dark brown thorax and red face
@@ -1490,6 +1630,11 @@ Orthetrum chrysostigma:
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
   habitats: [streams, ponds]
   danger: harmless
+  behaviour:
+    en: A white stripe on each side of its chest looks like a soldier's shoulder braid, until blue powder hides it in old males. It lives all over Africa, even at desert pools, and in southern Spain.
+    fr: Une bande blanche orne son thorax comme une épaulette, cachée sous une poudre bleue chez les vieux mâles. Il vit dans toute l'Afrique, même au désert, et dans le sud de l'Espagne.
+    es: Una raya blanca adorna su tórax como una charretera, hasta que un polvo azul la tapa en los machos viejos. Vive en toda África, hasta en pozas del desierto, y en el sur de España.
+    de: Ein weißer Streifen ziert die Brustseite wie eine Schulterklappe, bis ihn bei alten Männchen blauer Puder verdeckt. Sie lebt in ganz Afrika, selbst an Wüstentümpeln, und in Südspanien.
   look: powder-blue dragonfly with a waisted abdomen; females brown with one white thorax stripe
 
 Orthetrum coerulescens:
@@ -1531,6 +1676,11 @@ Orthetrum julia:
   regions: [sub-saharan-africa]
   habitats: [streams, woods]
   danger: harmless
+  behaviour:
+    en: Most of Africa's blue skimmers like open sunshine, but this one prefers wooded streams and pools. It perches in patches of light, and visits shady garden ponds too.
+    fr: La plupart des orthétrums d'Afrique aiment le plein soleil, mais lui préfère les ruisseaux et mares boisés. Il se pose dans les taches de lumière et visite les bassins ombragés.
+    es: Casi todas sus parientes azules de África buscan pleno sol, pero esta prefiere arroyos y pozas con árboles. Se posa en los claros de luz y visita estanques de jardín sombreados.
+    de: Die meisten Blaupfeile Afrikas mögen pralle Sonne, dieser aber Bäche und Tümpel im Wald. Er sitzt in Lichtflecken und besucht auch schattige Gartenteiche.
   look: slim dragonfly with blue abdomen, dark greenish or blue thorax and blue-green eyes
 
 Orthetrum luzonicum:
@@ -1538,6 +1688,11 @@ Orthetrum luzonicum:
   regions: [northern-asia, southern-asia]
   habitats: [marshes]
   danger: harmless
+  behaviour:
+    en: The male starts out yellowish and turns pale blue all over, with blue-green eyes. He perches low in marshes and old, wet rice fields.
+    fr: D'abord jaunâtre, le mâle devient tout bleu pâle, avec des yeux bleu-vert. Il se perche bas dans les marais et les vieilles rizières humides.
+    es: El macho empieza siendo amarillento y se vuelve todo celeste, con ojos verde azulados. Se posa bajo en pantanos y viejos arrozales encharcados.
+    de: Das Männchen ist erst gelblich und wird dann ganz hellblau, mit blaugrünen Augen. Es sitzt tief in Sümpfen und alten, nassen Reisfeldern.
   look: slender pale blue dragonfly with blue-green eyes and pale face; females yellow-brown
 
 Orthetrum melania:
@@ -1549,6 +1704,11 @@ Orthetrum pruinosum:
   regions: [northern-asia, southern-asia]
   habitats: [ponds, streams]
   danger: harmless
+  behaviour:
+    en: A powdery bloom, like that on a plum, turns the male's red body pink and purple. It is common at ditches and ponds across southern Asia.
+    fr: Une pruine, comme celle des prunes, rend rose et violet le corps rouge du mâle. Il est commun dans les fossés et les mares de tout le sud de l'Asie.
+    es: Un polvillo como el de las ciruelas vuelve rosa y morado el cuerpo rojo del macho. Es común en zanjas y estanques de todo el sur de Asia.
+    de: Ein Reif wie auf einer Pflaume färbt den roten Körper des Männchens rosa und violett. Sie ist in ganz Südasien an Gräben und Teichen häufig.
   look: dragonfly with a crimson-pink abdomen and dark powdery purple-grey thorax
   forms:
     male: dragonfly with a crimson-pink abdomen and dark powdery purple-grey thorax
@@ -1585,6 +1745,11 @@ Orthetrum testaceum:
   regions: [southern-asia]
   habitats: [ponds, gardens]
   danger: harmless
+  behaviour:
+    en: The male has a scarlet tail and an orange chest, with amber at the base of his hindwings. He is at home by drains and garden ponds in South-East Asia.
+    fr: Le mâle a la queue écarlate, le thorax orange et de l'ambre à la base des ailes arrière. Il se plaît près des rigoles et des bassins de jardin d'Asie du Sud-Est.
+    es: El macho tiene la cola escarlata, el tórax naranja y ámbar en la base de las alas traseras. Está a gusto en acequias y estanques de jardín del sudeste asiático.
+    de: Das Männchen hat einen scharlachroten Hinterleib, eine orange Brust und Bernstein am Ansatz der Hinterflügel. Es ist an Gräben und Gartenteichen Südostasiens zu Hause.
   look: dragonfly with scarlet abdomen, orange-brown thorax, pale brown eyes and amber hindwing bases
 
 Orthetrum triangulare:
@@ -1593,6 +1758,11 @@ Orthetrum triangulare:
   regions: [northern-asia, southern-asia]
   habitats: [marshes, mountains]
   danger: harmless
+  behaviour:
+    en: The male is velvet black with a pale blue tail, and has a dark triangle at the base of each hindwing. It lives by marshes and brooks in the mountains of Asia.
+    fr: Le mâle est noir velours à queue bleu pâle, avec un triangle sombre à la base de chaque aile arrière. Il vit près des marais et des ruisseaux des montagnes d'Asie.
+    es: El macho es negro aterciopelado con la cola celeste, y tiene un triángulo oscuro en la base de cada ala trasera. Vive en pantanos y arroyos de las montañas de Asia.
+    de: Das Männchen ist samtschwarz mit hellblauem Hinterleib und einem dunklen Dreieck am Ansatz jedes Hinterflügels. Es lebt an Sümpfen und Bächen in Asiens Bergen.
   look: robust dragonfly with velvet black thorax, pale blue abdomen and a black tip
 
 Orthetrum trinacria:
@@ -1645,6 +1815,11 @@ Palpopleura lucia:
   regions: [sub-saharan-africa]
   habitats: [marshes, ponds]
   danger: harmless
+  behaviour:
+    en: This stubby little African dragonfly wears black over most of its wings, like a widow's veil. The blue-bodied male perches on a grass tip over marshy pools.
+    fr: Cette petite libellule trapue d'Afrique a les ailes presque toutes noires, comme un voile de veuve. Le mâle au corps bleu se perche sur une herbe au-dessus des mares.
+    es: Esta libélula africana, pequeña y rechoncha, lleva casi toda el ala negra, como un velo de viuda. El macho, de cuerpo azul, se posa en una hierba sobre las charcas.
+    de: Diese gedrungene kleine Libelle Afrikas trägt fast ganz schwarze Flügel wie einen Witwenschleier. Das blauleibige Männchen sitzt auf Grasspitzen über Sumpftümpeln.
   look: small stubby dragonfly with a pale blue abdomen and mostly black wings with clear tips
 
 Palpopleura portia:
@@ -1664,6 +1839,11 @@ Paltothemis lineatipes:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: It presses itself flat on boulders in rocky canyon streams. Each rusty red male guards a short stretch of water for a few hours, mostly in the morning.
+    fr: Elle se plaque sur les rochers des torrents de canyon. Chaque mâle rouge rouille garde un petit bout de ruisseau pendant quelques heures, surtout le matin.
+    es: Se pega a las rocas de los arroyos de los cañones. Cada macho, rojo óxido, vigila un tramo corto de agua durante unas horas, sobre todo por la mañana.
+    de: Sie drückt sich in steinigen Schluchtbächen flach auf Felsen. Jedes rostrote Männchen bewacht für einige Stunden ein kurzes Stück Wasser, meist am Vormittag.
   look: rusty red dragonfly with intricate black markings and red wing bases, flat on rocks
 
 Pantala flavescens:
@@ -1715,6 +1895,11 @@ Perithemis intensa:
   regions: [western-north-america, central-america]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: Tiny and glowing orange from wing to wing, the male can be mistaken for a wasp. He perches just above ponds in western Mexico and the desert Southwest.
+    fr: Minuscule et orange vif d'une aile à l'autre, le mâle peut passer pour une guêpe. Il se perche au ras des mares de l'ouest du Mexique et des déserts voisins des États-Unis.
+    es: Diminuto y naranja encendido de ala a ala, el macho puede pasar por una avispa. Se posa a ras de los estanques del oeste de México y los desiertos vecinos de Estados Unidos.
+    de: Winzig und von Flügel zu Flügel leuchtend orange geht das Männchen als Wespe durch. Es sitzt dicht über Teichen in Westmexiko und den Wüsten im Südwesten der USA.
   look: tiny stubby dragonfly with bright orange wings and an almost unmarked orange body
   forms:
     male: tiny stubby orange dragonfly with solid bright orange wings
@@ -1774,6 +1959,11 @@ Potamarcha congener:
   regions: [southern-asia, australia]
   habitats: [ponds, fields]
   danger: harmless
+  behaviour:
+    en: The male is powdery blue in front and streaked with yellow behind. Groups perch high on bare twigs and wires near ponds and rice fields.
+    fr: Le mâle est bleu poudré devant et strié de jaune derrière. Elles se perchent en groupe sur les branches nues et les fils, près des mares et des rizières.
+    es: El macho es azul empolvado por delante y con rayas amarillas por detrás. Se posan en grupo en ramas secas y cables, cerca de charcas y arrozales.
+    de: Das Männchen ist vorn puderblau und hinten gelb gestreift. Gruppen sitzen hoch auf kahlen Zweigen und Drähten bei Teichen und Reisfeldern.
   look: dragonfly with powdery blue-grey thorax and abdomen base, rear half streaked yellow-orange
   forms:
     male: dragonfly with a powdery blue-grey front half and yellow-streaked rear abdomen
@@ -1785,6 +1975,11 @@ Pseudoleon superbus:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: Its wings look like black lace, and even its eyes are striped. It perches on stones in clear, rocky streams from Arizona and Texas to Costa Rica.
+    fr: Ses ailes ressemblent à de la dentelle noire, et même ses yeux sont rayés. Elle se pose sur les pierres des ruisseaux clairs, de l'Arizona et du Texas au Costa Rica.
+    es: Sus alas parecen de encaje negro, y hasta sus ojos tienen rayas. Se posa en las piedras de arroyos claros, desde Arizona y Texas hasta Costa Rica.
+    de: Ihre Flügel gleichen schwarzer Spitze, und sogar die Augen sind gestreift. Sie sitzt auf Steinen in klaren Bächen von Arizona und Texas bis Costa Rica.
   look: dark dragonfly with lacy black-patterned wings and striped eyes, on a rock
   forms:
     male: blackish dragonfly with dark eyes and wings heavily patched with black
@@ -1803,6 +1998,11 @@ Pseudothemis zonata:
   regions: [northern-asia, southern-asia]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: A white belt on its black body makes it look as if it had a gap in the middle. The males patrol tirelessly over tree-lined ponds, even in city parks.
+    fr: Une ceinture blanche sur son corps noir donne l'impression d'un trou au milieu. Les mâles patrouillent sans relâche sur les étangs bordés d'arbres, même en ville.
+    es: Un cinturón blanco en su cuerpo negro hace que parezca partida por la mitad. Los machos patrullan sin descanso los estanques arbolados, incluso en parques urbanos.
+    de: Ein weißer Gürtel lässt ihren schwarzen Körper aussehen, als hätte er eine Lücke. Die Männchen patrouillieren unermüdlich über baumgesäumten Teichen, auch in Stadtparks.
   look: black dragonfly with a broad white or yellow belt at the abdomen base
 
 Raphismia:
@@ -1843,6 +2043,11 @@ Rhyothemis graphiptera:
   regions: [australia]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: Brown bands are scrawled across its amber wings like writing. It flutters over the lagoons of northern and eastern Australia more like a butterfly than a dragonfly.
+    fr: Des bandes brunes couvrent ses ailes ambrées comme une écriture. Elle volette sur les lagunes du nord et de l'est de l'Australie, plus papillon que libellule.
+    es: Unas bandas pardas cruzan sus alas ámbar como una escritura. Revolotea sobre las lagunas del norte y el este de Australia, más como mariposa que como libélula.
+    de: Braune Binden ziehen wie Schriftzeichen über ihre Bernsteinflügel. Über den Lagunen Nord- und Ostaustraliens flattert sie eher wie ein Falter als wie eine Libelle.
   look: dark dragonfly with broad amber wings crossed by brown bands and blotches
 
 Rhyothemis obsolescens:
@@ -1854,6 +2059,11 @@ Rhyothemis phyllis:
   regions: [southern-asia, australia, new-zealand-pacific]
   habitats: [marshes, ponds]
   danger: harmless
+  behaviour:
+    en: Yellow and black bars at the base of its wings make it look like a big bee from afar. Swarms glide gently together over grassy places, catching midges.
+    fr: Des barres jaunes et noires à la base des ailes la font ressembler de loin à un gros bourdon. Elles planent en essaims au-dessus des herbes pour attraper des moucherons.
+    es: Unas barras amarillas y negras en la base de las alas la hacen parecer de lejos un abejorro. Planean en enjambres sobre los pastizales, cazando mosquitos.
+    de: Gelbe und schwarze Balken am Flügelansatz lassen sie von fern wie eine große Hummel wirken. Schwärme gleiten sanft über Grasflächen und fangen Mücken.
   look: dark dragonfly with black and yellow bars at the broad hindwing bases and dark wingtips
 
 Rhyothemis plutonia:
@@ -1879,6 +2089,11 @@ Rhyothemis variegata:
   regions: [southern-asia]
   habitats: [marshes, ponds, fields]
   danger: harmless
+  behaviour:
+    en: With broad black and gold wings and a slow, fluttering flight, it is often taken for a butterfly. The female has more colour on her wings than the male.
+    fr: Avec ses larges ailes noir et or et son vol lent, on la prend souvent pour un papillon. La femelle a les ailes plus colorées que le mâle.
+    es: Con sus anchas alas negras y doradas y su lento revoloteo, a menudo la toman por mariposa. La hembra tiene más color en las alas que el macho.
+    de: Mit breiten schwarz-goldenen Flügeln und langsamem Flatterflug hält man sie oft für einen Falter. Das Weibchen hat mehr Farbe auf den Flügeln als das Männchen.
   look: dark dragonfly with broad butterfly-like wings boldly patterned in yellow and black
 
 Selysiothemis:
@@ -1936,6 +2151,11 @@ Sympetrum costiferum:
   regions: [western-north-america, eastern-north-america]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: A saffron stripe runs along the front of each wing and fades with age. It flies late into autumn at open ponds, even rather salty ones.
+    fr: Une bande safran longe l'avant de chaque aile et pâlit avec l'âge. Il vole tard en automne sur les étangs découverts, même un peu salés.
+    es: Una franja azafrán recorre el borde de cada ala y se borra con la edad. Vuela hasta bien entrado el otoño en estanques abiertos, incluso algo salados.
+    de: Ein safrangelber Streifen läuft am Vorderrand jedes Flügels entlang und verblasst im Alter. Sie fliegt bis spät in den Herbst an offenen Teichen, selbst an etwas salzigen.
   look: dull red or golden dragonfly with a saffron stripe along the front of each wing
   forms:
     male: dull red dragonfly with a brown thorax and a black line along the abdomen side
@@ -2039,6 +2259,11 @@ Sympetrum internum:
   regions: [western-north-america, eastern-north-america]
   habitats: [marshes, ponds]
   danger: harmless
+  behaviour:
+    en: In the west of its range the male's face is as red as a cherry. Pairs drop their eggs onto dry grass, in hollows that will flood next spring.
+    fr: Dans l'ouest de son aire, le mâle a la face rouge cerise. Les couples lâchent leurs œufs sur l'herbe sèche, dans des creux qui seront inondés au printemps.
+    es: En el oeste de su área, el macho tiene la cara roja como una cereza. Las parejas sueltan sus huevos sobre hierba seca, en hondonadas que se inundarán en primavera.
+    de: Im Westen ihres Gebiets ist das Gesicht des Männchens kirschrot. Die Paare werfen ihre Eier über trockenem Gras ab, in Senken, die im Frühling volllaufen.
   look: small red dragonfly with cherry-red face, reddish wing veins and black side triangles
 
 Sympetrum madidum:
@@ -2053,6 +2278,11 @@ Sympetrum meridionale:
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [marshes, ponds]
   danger: harmless
+  behaviour:
+    en: It is the plainest of Europe's darters, with hardly any black on its chest or legs. Tiny red water mites often ride on its wings like beads.
+    fr: C'est le plus uni des sympétrums d'Europe, presque sans noir au thorax ni aux pattes. De minuscules acariens rouges voyagent souvent sur ses ailes comme des perles.
+    es: Es la más lisa de su grupo en Europa, casi sin negro en el tórax ni en las patas. Unos diminutos ácaros rojos suelen viajar en sus alas como cuentas.
+    de: Sie ist Europas schlichteste Heidelibelle, fast ohne Schwarz an Brust und Beinen. Oft reisen winzige rote Wassermilben wie Perlen auf ihren Flügeln mit.
   look: pale red or sandy dragonfly with nearly unmarked thorax and mostly yellow legs
   forms:
     male: pale red dragonfly with a nearly unmarked tan thorax and yellowish legs
@@ -2102,6 +2332,11 @@ Sympetrum pedemontanum:
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [streams, marshes]
   danger: harmless
+  behaviour:
+    en: A brown band crosses each wing, and makes it surprisingly hard to see. It flutters low like a butterfly along slow ditches and marshy meadows.
+    fr: Une bande brune barre chaque aile et le rend étonnamment difficile à voir. Il volette bas comme un papillon le long des fossés lents et des prés marécageux.
+    es: Una banda parda cruza cada ala y la hace sorprendentemente difícil de ver. Revolotea bajo, como una mariposa, por acequias lentas y prados encharcados.
+    de: Ein braunes Band quert jeden Flügel und macht sie erstaunlich schwer zu sehen. Sie flattert niedrig wie ein Falter an trägen Gräben und über Sumpfwiesen.
   look: small red or ochre dragonfly with a brown band near the tip of each wing
 
 Sympetrum rubicundulum:
@@ -2221,6 +2456,11 @@ Tholymis tillarga:
   regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   habitats: [ponds, marshes]
   danger: harmless
+  behaviour:
+    en: It hangs in the shade all day and comes out at dusk. Then the milky patches on the male's wings flicker like little lights as he twists over the water.
+    fr: Elle reste suspendue à l'ombre tout le jour et sort au crépuscule. Les taches laiteuses des ailes du mâle clignotent alors quand il virevolte sur l'eau.
+    es: Pasa el día colgada a la sombra y sale al anochecer. Entonces las manchas lechosas de las alas del macho parpadean como lucecitas mientras gira sobre el agua.
+    de: Den Tag über hängt sie im Schatten und kommt in der Dämmerung hervor. Dann flackern die milchigen Flügelflecken des Männchens wie Lichter, wenn es übers Wasser kurvt.
   look: orange-red dragonfly with a brown and a milky white patch on each hindwing
   forms:
     male: orange-red dragonfly with a brown and a milky white patch on each hindwing
@@ -2397,6 +2637,11 @@ Trithemis kirbyi:
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   habitats: [streams, ponds]
   danger: harmless
+  behaviour:
+    en: The blazing orange male sits on hot rocks, and even beside fountains and swimming pools. It crossed from Africa to Spain in 2007 and has been spreading ever since.
+    fr: Le mâle orange flamboyant se pose sur les rochers brûlants, et même près des fontaines et des piscines. Passé d'Afrique en Espagne en 2007, il ne cesse de s'étendre.
+    es: El macho, de un naranja encendido, se posa en rocas calientes y hasta junto a fuentes y piscinas. Llegó de África a España en 2007 y no ha dejado de extenderse.
+    de: Das flammend orange Männchen sitzt auf heißen Felsen, sogar an Brunnen und Schwimmbecken. 2007 kam sie von Afrika nach Spanien und breitet sich seither aus.
   look: bright orange-red dragonfly with large orange patches on all wing bases, on rocks
 
 Trithemis pallidinervis:
@@ -2404,6 +2649,11 @@ Trithemis pallidinervis:
   regions: [north-africa-middle-east, southern-asia]
   habitats: [marshes, ponds]
   danger: harmless
+  behaviour:
+    en: It stands on the tip of a reed on very long legs, as if on stilts. With its wings raised, it turns in the breeze like a weather vane.
+    fr: Elle se tient au bout d'un roseau sur de très longues pattes, comme sur des échasses. Les ailes levées, elle tourne dans la brise comme une girouette.
+    es: Se sostiene en la punta de un junco sobre patas larguísimas, como en zancos. Con las alas alzadas, gira con la brisa como una veleta.
+    de: Sie steht auf sehr langen Beinen wie auf Stelzen an der Spitze eines Halms. Mit erhobenen Flügeln dreht sie sich im Wind wie eine Wetterfahne.
   look: yellow-brown and black dragonfly with very long legs and raised wings on a stem tip
 
 Trithemis pluvialis:
@@ -2450,6 +2700,11 @@ Urothemis signata:
   regions: [southern-asia]
   habitats: [ponds]
   danger: harmless
+  behaviour:
+    en: The scarlet male basks on the tip of a stick even in the midday sun. Two small black spots on top of his tail help to tell him from Asia's other red dragonflies.
+    fr: Le mâle écarlate se chauffe au bout d'un bâton, même en plein midi. Deux petites taches noires sur sa queue aident à le distinguer des autres libellules rouges d'Asie.
+    es: El macho escarlata toma el sol en la punta de un palo incluso a mediodía. Dos manchitas negras sobre la cola ayudan a distinguirlo de otras libélulas rojas de Asia.
+    de: Das scharlachrote Männchen sonnt sich selbst mittags auf einer Stockspitze. Zwei schwarze Fleckchen oben am Hinterende helfen, es von anderen roten Libellen Asiens zu unterscheiden.
   look: red dragonfly with dark hindwing bases and two small black spots atop the tail
 
 Zygonyx:

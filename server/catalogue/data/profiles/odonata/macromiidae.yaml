@@ -34,6 +34,11 @@ Didymops transversa:
   regions: [eastern-north-america]
   habitats: [streams]
   danger: mild
+  behaviour:
+    en: In spring this brown dragonfly cruises fast along the banks of streams and lakes. Its long-legged young look like spiders and may walk far from the water before they transform.
+    fr: Au printemps, cette libellule brune file le long des rives des ruisseaux et des lacs. Ses larves à longues pattes d'araignée marchent parfois loin de l'eau avant de se transformer.
+    es: En primavera, esta libélula parda recorre veloz las orillas de arroyos y lagos. Sus crías, de patas largas como arañas, pueden alejarse mucho del agua antes de transformarse.
+    de: Im Frühling kreuzt diese braune Libelle schnell an Bach- und Seeufern. Ihre langbeinigen Larven gleichen Spinnen und laufen vor dem Schlüpfen oft weit vom Wasser fort.
   look: long-legged brown dragonfly with one white thorax stripe and a pale-banded slightly clubbed abdomen
 
 Epophthalmia:
@@ -60,6 +65,11 @@ Macromia illinoiensis:
   regions: [eastern-north-america]
   habitats: [streams]
   danger: mild
+  behaviour:
+    en: It races down the middle of rivers and country roads, with shining green eyes and one bright yellow tail spot. To rest, it hangs from a twig.
+    fr: Elle fonce au milieu des rivières et des chemins, avec ses yeux vert brillant et une tache jaune vif sur la queue. Pour se reposer, elle se suspend à une branche.
+    es: Vuela a toda velocidad por el centro de ríos y caminos, con ojos verde brillante y una mancha amarilla en la cola. Para descansar se cuelga de una ramita.
+    de: Sie rast mitten über Flüsse und Landstraßen, mit leuchtend grünen Augen und einem gelben Fleck am Hinterleib. Zum Ruhen hängt sie sich an einen Zweig.
   look: large black dragonfly with green eyes, one yellow thorax stripe and a yellow tail spot
 
 Macromia magnifica:
@@ -71,4 +81,9 @@ Macromia taeniolata:
   regions: [eastern-north-america]
   habitats: [streams]
   danger: mild
+  behaviour:
+    en: This is the largest of North America's river cruisers, and the male has no club on his tail. He flies long, steady beats over big, slow rivers.
+    fr: C'est la plus grande macromie d'Amérique du Nord, et le mâle n'a pas de massue au bout de la queue. Il fait de longs allers-retours sur les grandes rivières lentes.
+    es: Es la mayor de su familia en Norteamérica, y el macho no tiene maza en la cola. Hace largas rondas sobre ríos grandes y lentos.
+    de: Sie ist der größte Flusskreuzer Nordamerikas, und das Männchen hat keine Keule am Hinterleib. Es fliegt lange, stete Bahnen über großen, trägen Flüssen.
   look: very large unclubbed black dragonfly with green eyes and small paired yellow abdominal spots

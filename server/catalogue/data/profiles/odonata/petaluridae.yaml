@@ -40,6 +40,11 @@ Tachopteryx thoreyi:
   regions: [eastern-north-america]
   habitats: [woods, streams]
   danger: mild
+  behaviour:
+    en: Grey like bark, it perches on tree trunks and sometimes mistakes a person for one. Its young live among wet leaves in hillside seeps, not in open water.
+    fr: Grise comme l'écorce, elle se pose sur les troncs et prend parfois un promeneur pour un arbre. Ses larves vivent dans les feuilles mouillées des suintements, pas en eau libre.
+    es: Gris como la corteza, se posa en los troncos y a veces confunde a una persona con uno. Sus crías viven entre hojas mojadas de rezumaderos, no en agua abierta.
+    de: Grau wie Rinde sitzt sie an Stämmen und hält manchmal einen Menschen für einen Baum. Ihre Larven leben im nassen Laub von Hangquellen, nicht im offenen Wasser.
   look: large grey and black dragonfly with separated dark eyes, flat against a tree trunk
 
 Tanypteryx:

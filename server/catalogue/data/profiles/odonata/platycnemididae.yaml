@@ -56,6 +56,11 @@ Copera marginipes:
   regions: [southern-asia]
   habitats: [streams, ponds]
   danger: harmless
+  behaviour:
+    en: The male has bright yellow-orange legs and keeps low beside shady ditches and streams. Young adults are so white that they are called ghosts.
+    fr: Le mâle a les pattes jaune orangé et reste bas près des fossés et des ruisseaux ombragés. Les jeunes adultes sont si blancs qu'on les appelle des fantômes.
+    es: El macho tiene las patas de un amarillo anaranjado vivo y vuela bajo junto a zanjas y arroyos sombreados. Los adultos jóvenes son tan blancos que los llaman fantasmas.
+    de: Das Männchen hat leuchtend gelborange Beine und bleibt tief an schattigen Gräben und Bächen. Junge Tiere sind so weiß, dass man sie Gespenster nennt.
   look: black damselfly with yellow thorax markings, yellow-orange legs and a white tail tip
   forms:
     male: black damselfly with yellow thorax markings, yellow-orange legs and a white tail tip
@@ -99,6 +104,11 @@ Nososticta solida:
   regions: [australia]
   habitats: [streams]
   danger: harmless
+  behaviour:
+    en: Its body is as thin as a thread, with an orange chest and a yellow tint to the wings. Groups rest in the shade along the rivers of eastern Australia.
+    fr: Son corps est fin comme un fil, avec un thorax orange et des ailes teintées de jaune. Elles se reposent en groupe à l'ombre, le long des rivières de l'est de l'Australie.
+    es: Su cuerpo es fino como un hilo, con el tórax naranja y las alas teñidas de amarillo. Descansan en grupo a la sombra junto a los ríos del este de Australia.
+    de: Ihr Körper ist fadendünn, mit oranger Brust und gelb getönten Flügeln. Gruppen ruhen im Schatten an den Flüssen Ostaustraliens.
   look: thread-thin black damselfly with an orange-patterned thorax and yellow-tinted wing bases
 
 Nososticta solitaria:
