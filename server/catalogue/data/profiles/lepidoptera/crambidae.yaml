@@ -1508,6 +1508,11 @@ Lygropia rivulalis:
   regions: [eastern-north-america]
   habitats: [marshes, meadows]
   danger: harmless
+  behaviour:
+    en: Brown lines join into a net of rounded cells on its whitish wings. It flies in summer in bogs and other wet places.
+    fr: Des lignes brunes forment un filet à mailles rondes sur ses ailes blanchâtres. Il vole en été dans les tourbières et autres lieux humides.
+    es: Unas líneas marrones forman una red de celdas redondeadas en sus alas blanquecinas. Vuela en verano por turberas y otros lugares húmedos.
+    de: Braune Linien bilden auf seinen weißlichen Flügeln ein Netz aus rundlichen Maschen. Er fliegt im Sommer in Mooren und an anderen nassen Orten.
   look: small cream-white moth with a network of thick brown lines
 
 Mabra eryxalis:
@@ -1576,6 +1581,11 @@ Microcrambus biguttellus:
   regions: [eastern-north-america]
   habitats: [meadows, pastures]
   danger: harmless
+  behaviour:
+    en: This tiny white grass moth has two dark dots on each forewing. It flies in summer in grassy places in eastern North America.
+    fr: Ce minuscule papillon blanc porte deux points sombres sur chaque aile avant. Il vole en été dans les lieux herbeux de l'est de l'Amérique du Nord.
+    es: Esta diminuta polilla blanca tiene dos puntos oscuros en cada ala delantera. Vuela en verano por los herbazales del este de Norteamérica.
+    de: Dieser winzige weiße Graszünsler hat auf jedem Vorderflügel zwei dunkle Punkte. Er fliegt im Sommer an grasigen Stellen im Osten Nordamerikas.
   look: tiny white snouted moth with thin golden lines and two black dots
 
 Microcrambus elegans:
@@ -2186,6 +2196,11 @@ Pyrausta bicoloralis:
   regions: [eastern-north-america, central-america]
   habitats: [meadows, woods]
   danger: harmless
+  behaviour:
+    en: Its wings are two-toned, yellow-orange near the body and purplish brown at the edge. It comes to lights in eastern North America through the summer.
+    fr: Ses ailes sont bicolores, jaune orangé près du corps et brun violacé au bord. Il vient aux lampes tout l'été dans l'est de l'Amérique du Nord.
+    es: 'Sus alas son de dos colores: anaranjadas junto al cuerpo y pardo violáceo en el borde. Acude a las luces todo el verano en el este de Norteamérica.'
+    de: Seine Flügel sind zweifarbig, am Körper gelborange und am Rand violettbraun. Im Osten Nordamerikas kommt er den ganzen Sommer ans Licht.
   look: tiny moth with yellow-orange inner wings and purplish-brown outer wings
 
 Pyrausta californicalis:
@@ -2385,6 +2400,11 @@ Sameodes cancellalis:
   regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   habitats: [fields, meadows]
   danger: harmless
+  behaviour:
+    en: Rows of pearly windows chequer its yellow-brown wings. It lives across the warm lands from Africa through Asia to Australia.
+    fr: Des rangées de fenêtres nacrées quadrillent ses ailes jaune-brun. Il vit dans les pays chauds, de l'Afrique à l'Asie et à l'Australie.
+    es: Filas de ventanas nacaradas cuadriculan sus alas de color ocre. Vive en tierras cálidas, desde África hasta Asia y Australia.
+    de: Reihen perlmuttfarbener Fenster würfeln seine gelbbraunen Flügel. Er lebt in warmen Ländern von Afrika über Asien bis Australien.
   look: ochre-brown moth with a lattice of dark-edged translucent white spots
 
 Saucrobotys futilalis:

@@ -764,6 +764,11 @@ Chloroclystis inductata:
   regions: [new-zealand-pacific]
   habitats: [woods, scrub]
   danger: harmless
+  behaviour:
+    en: This small moth lives only in New Zealand and rests with its rippled wings spread flat. Its caterpillar eats the flowers of many native plants.
+    fr: Ce petit papillon ne vit qu'en Nouvelle-Zélande et se pose ses ailes ondées bien à plat. Sa chenille mange les fleurs de nombreuses plantes du pays.
+    es: Esta pequeña polilla solo vive en Nueva Zelanda y descansa con sus alas onduladas bien abiertas. Su oruga come flores de muchas plantas nativas.
+    de: Dieser kleine Falter lebt nur in Neuseeland und ruht mit flach ausgebreiteten, gewellten Flügeln. Seine Raupe frisst Blüten vieler heimischer Pflanzen.
   look: tiny brownish moth with fine wavy bands and spread narrow wings
 
 Chloroclystis metallospora:
@@ -1143,6 +1148,11 @@ Cyclophora nanaria:
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
   habitats: [gardens, scrub]
   danger: harmless
+  behaviour:
+    en: Each of its four tawny wings has a tiny white dot with a dark rim. It lives in the warm parts of the Americas and has reached Hawaii.
+    fr: Chacune de ses quatre ailes fauves porte un minuscule point blanc bordé de sombre. Il vit dans les régions chaudes des Amériques et a atteint Hawaï.
+    es: Cada una de sus cuatro alas leonadas tiene un puntito blanco de borde oscuro. Vive en las zonas cálidas de América y ha llegado a Hawái.
+    de: Jeder seiner vier gelbbraunen Flügel trägt einen winzigen weißen Punkt mit dunklem Rand. Er lebt in den warmen Teilen Amerikas und hat Hawaii erreicht.
   look: small speckled tawny moth with a dark-ringed white dot on each wing
 
 Cyclophora packardi:
@@ -2196,6 +2206,11 @@ Gastrina cristaria:
   regions: [australia]
   habitats: [woods, scrub]
   danger: harmless
+  behaviour:
+    en: Dark wavy lines hide this Australian moth on bark. Its caterpillar feeds on wattles.
+    fr: Des lignes sombres et ondulées cachent ce papillon australien sur l'écorce. Sa chenille se nourrit d'acacias.
+    es: Unas líneas oscuras y onduladas ocultan a esta polilla australiana en la corteza. Su oruga se alimenta de acacias.
+    de: Dunkle Wellenlinien tarnen diesen australischen Falter auf Rinde. Seine Raupe frisst an Akazien.
   look: streaked grey-brown moth with zigzag black lines and a crested thorax
 
 Gastrophora henricaria:
@@ -2908,6 +2923,11 @@ Idiodes apicata:
   regions: [australia]
   habitats: [woods, scrub]
   danger: harmless
+  behaviour:
+    en: With pointed brown wings and a line like a midrib, this Australian moth looks like a dead leaf. Its caterpillar eats bracken.
+    fr: Avec ses ailes brunes pointues et sa ligne en forme de nervure, ce papillon australien imite une feuille morte. Sa chenille mange des fougères.
+    es: Con sus alas pardas y puntiagudas y una línea como un nervio, esta polilla australiana parece una hoja seca. Su oruga come helechos.
+    de: Mit spitzen braunen Flügeln und einer Linie wie eine Blattrippe gleicht dieser Australier einem welken Blatt. Seine Raupe frisst Adlerfarn.
   look: brown leaf-like moth with pointed tips and one straight line
 
 Idiodes siculoides:
@@ -3091,6 +3111,11 @@ Leptostales pannaria:
   regions: [eastern-north-america, central-america]
   habitats: [fields, meadows]
   danger: harmless
+  behaviour:
+    en: This tiny moth is reddish pink with yellow bands. It lives in the far south of the United States and around the Caribbean.
+    fr: Ce minuscule papillon est rose rougeâtre à bandes jaunes. Il vit dans l'extrême sud des États-Unis et autour des Caraïbes.
+    es: Esta polilla diminuta es de un rosa rojizo con bandas amarillas. Vive en el extremo sur de Estados Unidos y en torno al Caribe.
+    de: Dieser winzige Falter ist rötlich rosa mit gelben Binden. Er lebt im tiefen Süden der USA und rund um die Karibik.
   look: tiny reddish brown moth with wavy yellowish bands
 
 Leptostales rubromarginaria:

@@ -115,6 +115,11 @@ Epicallima argenticinctella:
   regions: [eastern-north-america]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Thin silvery lines edged with black divide its tiny orange and brown wings. It comes to lights near woods in summer.
+    fr: De fines lignes argentées bordées de noir divisent ses minuscules ailes orange et brunes. En été, il vient aux lampes près des bois.
+    es: Finas líneas plateadas con borde negro dividen sus diminutas alas naranjas y marrones. En verano acude a las luces cerca del bosque.
+    de: Dünne, schwarz gesäumte Silberlinien teilen seine winzigen orange-braunen Flügel. Im Sommer kommt er in Waldnähe ans Licht.
   look: tiny orange and brown moth with silvery black-edged lines
 
 Epicurica laetiferanus:

@@ -169,6 +169,11 @@ Arta statalis:
   regions: [eastern-north-america]
   habitats: [woods, scrub]
   danger: harmless
+  behaviour:
+    en: Two thin pale lines cross its wine-red wings. At rest it props itself up on its front legs, as if striking a pose.
+    fr: Deux fines lignes pâles traversent ses ailes lie-de-vin. Au repos, il se dresse sur ses pattes avant, comme pour prendre la pose.
+    es: Dos finas líneas claras cruzan sus alas de color vino. En reposo se yergue sobre las patas delanteras, como si posara.
+    de: Zwei dünne helle Linien queren seine weinroten Flügel. In Ruhe stemmt er sich auf die Vorderbeine, als würde er posieren.
   look: tiny maroon triangular moth with two thin pale lines
 
 Assara terebrella:
@@ -760,6 +765,11 @@ Tosale oviplagalis:
   regions: [eastern-north-america]
   habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Males and females differ in colour, but both have a dark oval patch near the base of each wing. It rests on furry legs with its tail curled up.
+    fr: Mâles et femelles diffèrent par la couleur, mais tous ont une tache ovale sombre à la base de l'aile. Il se pose sur des pattes velues, le bout du corps relevé.
+    es: Machos y hembras difieren en color, pero ambos tienen una mancha oval oscura cerca de la base del ala. Descansa sobre patas peludas, con la cola levantada.
+    de: Männchen und Weibchen sind verschieden gefärbt, doch beide haben nahe der Flügelwurzel einen dunklen ovalen Fleck. Er ruht auf pelzigen Beinen mit hochgebogenem Hinterleib.
   look: small pinkish or grey moth with dark oval patch and tufted legs
 
 Varneria postremella:

@@ -1542,6 +1542,11 @@ Syndemis afflictana:
   regions: [western-north-america, eastern-north-america]
   habitats: [conifer-woods, woods]
   danger: harmless
+  behaviour:
+    en: This grey moth with a dark slanting band flies in spring in northern forests. Its caterpillar ties up fir needles, as well as birch and willow leaves.
+    fr: Ce papillon gris à bande oblique sombre vole au printemps dans les forêts du nord. Sa chenille attache les aiguilles de sapin, mais aussi les feuilles de bouleau et de saule.
+    es: Esta polilla gris con una banda oblicua oscura vuela en primavera en los bosques del norte. Su oruga ata agujas de abeto, y también hojas de abedul y sauce.
+    de: Dieser graue Falter mit dunkler Schrägbinde fliegt im Frühling in nördlichen Wäldern. Seine Raupe verspinnt Tannennadeln, aber auch Birken- und Weidenblätter.
   look: pale grey moth with a broad slanted charcoal band
 
 Syndemis musculana:
