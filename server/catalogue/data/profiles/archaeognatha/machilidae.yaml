@@ -13,6 +13,7 @@ Machilidae:
   size: [8, 14]
   colours: [grey, brown]
   regions: [eastern-north-america, europe]
+  habitats: [under-stones, woods, coasts]
   danger: harmless
   behaviour:
     en: Covered in shimmering scales, they blend in with the stones and bark where they nibble algae. They have three tails and no wings, and go on shedding their skin all their lives.
@@ -21,5 +22,9 @@ Machilidae:
     de: Mit schimmernden Schuppen sind sie auf Steinen und Rinde getarnt, wo sie Algen fressen. Sie haben drei Schwanzfäden, keine Flügel und häuten sich ihr Leben lang.
   look: mottled bronze wingless insect with an arched back and a long middle tail
 
+Lepismachilis y-signata:
+  regions: [europe]
+
 Trigoniophthalmus alternatus:
+  regions: [eastern-north-america, europe]
   look: humpbacked wingless bristletail with mottled grey-brown scales, long antennae and three tails

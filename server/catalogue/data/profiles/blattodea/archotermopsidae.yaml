@@ -13,6 +13,7 @@ Archotermopsidae:
   size: [10, 20]
   colours: [brown, white]
   regions: [western-north-america]
+  habitats: [dead-wood, conifer-woods]
   danger: mild
   dangerNote:
     en: The big-headed soldiers can nip. Keep your fingers out of their log.
@@ -27,4 +28,5 @@ Archotermopsidae:
   look: large cream or cinnamon termite, with long brown wings or big dark jaws
 
 Zootermopsis angusticollis:
+  regions: [western-north-america, central-america]
   look: large reddish-brown termite with long smoky veined wings and beaded antennae

@@ -13,6 +13,7 @@ Blaberidae:
   size: [12, 90]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests, woods]
   danger: mild
   dangerNote:
     en: It does not sting, but some kinds give off a smelly or irritating liquid. Wash your hands if you touch one.
@@ -44,13 +45,22 @@ Blaberus:
   regions: [eastern-north-america, central-america, south-america]
 
 Blaberus craniifer:
+  regions: [eastern-north-america, central-america]
   look: large flat dark brown cockroach with a black skull mark on its tan shield
 
 Blaberus giganteus:
+  regions: [central-america, south-america]
   look: huge flat cockroach with translucent straw wings and a square black patch on its shield
 
 Diploptera punctata:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: stout oval dark brown cockroach with hard glossy beetle-like wing cases
+
+Laxta granicollis:
+  regions: [australia]
+
+Opisthoplatia orientalis:
+  regions: [northern-asia, southern-asia]
 
 Panchlora nivea:
   name:
@@ -70,9 +80,11 @@ Panchlora nivea:
   look: flat pale lime-green cockroach with translucent wings and yellowish edges
 
 Panesthia australis:
+  regions: [australia]
   look: heavy glossy black armoured cockroach with short spiny legs and broken wing stubs
 
 Pycnoscelus indicus:
+  regions: [southern-asia, new-zealand-pacific]
   look: stocky cockroach with brown wings and a glossy black shield edged pale in front
 
 Pycnoscelus surinamensis:
@@ -83,6 +95,7 @@ Pycnoscelus surinamensis:
   size: [18, 25]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, under-stones]
   danger: mild
   behaviour:
     en: It burrows in warm soil and compost, nibbling plants, and travels the world in flowerpots. Almost all are females, whose young are copies of their mother.

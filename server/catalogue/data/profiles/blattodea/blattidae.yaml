@@ -13,6 +13,7 @@ Blattidae:
   size: [15, 53]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, under-stones, houses]
   danger: mild
   dangerNote:
     en: It does not sting, but it can smell, carry germs or set off allergies. Wash your hands, and tell an adult if it is indoors.
@@ -34,6 +35,7 @@ Blatta orientalis:
   size: [20, 30]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, australia]
+  habitats: [houses, towns]
   danger: mild
   behaviour:
     en: This slow cockroach prefers damp cellars and drains, where it feeds on rubbish. It cannot fly, and is poor at climbing smooth walls.
@@ -46,10 +48,17 @@ Blatta orientalis:
     female: broad glossy black cockroach with a bare segmented back and tiny wing stubs
 
 Deropeltis erythrocephala:
+  regions: [sub-saharan-africa]
   look: velvety black cockroach, often wingless, with reddish-orange head and legs
 
 Drymaplaneta:
   size: [15, 35]
+  regions: [australia, new-zealand-pacific]
+
+Drymaplaneta heydeniana:
+  regions: [australia, new-zealand-pacific]
+
+Drymaplaneta semivitta:
   regions: [australia, new-zealand-pacific]
 
 Eurycotis:
@@ -69,9 +78,14 @@ Eurycotis:
     de: Sie kann eine stinkende Flüssigkeit versprühen, die Augen und Haut reizt. Halte Abstand und spüle Spritzer mit Wasser ab.
 
 Eurycotis floridana:
+  regions: [eastern-north-america]
   look: large glossy dark mahogany cockroach with tiny wing pads and exposed segments
 
+Maoriblatta novaeseelandiae:
+  regions: [new-zealand-pacific]
+
 Neostylopyga rhombifolia:
+  regions: [western-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   look: wingless glossy cockroach intricately marbled in black and creamy yellow
 
 Periplaneta americana:
@@ -80,6 +94,7 @@ Periplaneta americana:
   size: [30, 45]
   colours: [brown, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, towns]
   danger: mild
   behaviour:
     en: It lives in warm drains and cellars and eats nearly anything at night. One of the fastest insects on foot, it can cover fifty body lengths in a second. Despite its name, it reached America by ship.

@@ -13,6 +13,7 @@ Corydiidae:
   size: [15, 40]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, southern-asia]
+  habitats: [deserts, sandy-ground, woods]
   danger: harmless
   behaviour:
     en: They burrow in sand, dust or dead leaves and eat plant scraps. In many kinds only the males have wings. Some desert ones can draw water straight from the air.
@@ -24,8 +25,13 @@ Corydiidae:
 Arenivaga bolliana:
   look: flat oval cockroach with mottled grey-brown wings and a pale-fronted hairy shield
 
+Homoeogamia mexicana:
+  regions: [central-america]
+
 Polyphaga aegyptiaca:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: round domed wingless blackish cockroach, or dark-winged with a cream-edged shield
 
 Therea petiveriana:
+  regions: [southern-asia]
   look: round velvety black cockroach with seven bold white spots

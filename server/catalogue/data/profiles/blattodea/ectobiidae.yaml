@@ -13,6 +13,7 @@ Ectobiidae:
   size: [5, 25]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: Most of these small cockroaches live outdoors, in dead leaves and bushes, and eat plant scraps. They sometimes fly to a lit window, but only a few kinds can live in a house.
@@ -37,6 +38,7 @@ Blattella:
     de: Im Haus kann sie Keime verbreiten und Allergien oder Asthma auslösen. Wasch dir die Hände und sag es einem Erwachsenen.
 
 Blattella asahinai:
+  regions: [eastern-north-america, northern-asia, southern-asia]
   look: small slim long-winged tan cockroach with two dark stripes behind the head
 
 Blattella germanica:
@@ -47,6 +49,7 @@ Blattella germanica:
   size: [11, 16]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, kitchens]
   danger: mild
   behaviour:
     en: It hides in warm kitchen cracks and eats crumbs at night. The mother carries her egg case until it hatches. Despite its name, it comes from Asia.
@@ -55,7 +58,11 @@ Blattella germanica:
     de: Sie steckt in warmen Küchenritzen und frisst nachts Krümel. Die Mutter trägt ihr Eipaket bis zum Schlüpfen. Trotz ihres Namens stammt sie aus Asien.
   look: small tan cockroach with two dark parallel stripes behind the head
 
+Blattella nipponica:
+  regions: [northern-asia]
+
 Blattella vaga:
+  regions: [western-north-america, eastern-north-america, central-america, north-africa-middle-east, southern-asia]
   look: small greyish-tan cockroach with two black shield stripes and a black face
 
 Ectobius:
@@ -63,12 +70,15 @@ Ectobius:
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Ectobius lapponicus:
+  regions: [eastern-north-america, europe, northern-asia]
   look: small slender grey-brown cockroach with a smudgy dark centre to its pale-edged shield
 
 Ectobius pallidus:
+  regions: [eastern-north-america, europe, north-africa-middle-east]
   look: small straw-yellow cockroach with finely speckled wings and an amber shield
 
 Ectobius sylvestris:
+  regions: [eastern-north-america, europe]
   look: small brown cockroach with a black shield sharply rimmed in white
 
 Ectobius vittiventris:
@@ -84,19 +94,35 @@ Ellipsidion:
   regions: [australia]
 
 Ellipsidion australe:
+  regions: [australia]
   look: small cockroach with orange netted wings and a black shield rimmed in cream
 
+Ellipsidion humerale:
+  regions: [australia]
+
+Hemithyrsocera palliata:
+  regions: [southern-asia]
+
+Hemithyrsocera vittata:
+  regions: [southern-asia]
+
 Ischnoptera bilunata:
+  regions: [eastern-north-america, south-america]
   look: slim light brown cockroach with two dark blotches on its pale shield
 
 Ischnoptera deropeltiformis:
+  regions: [eastern-north-america]
   look: glossy black cockroach with contrasting orange legs
 
 Loboptera:
   size: [7, 12]
   regions: [europe, north-africa-middle-east]
 
+Loboptera decipiens:
+  regions: [europe, north-africa-middle-east]
+
 Luridiblatta trivittata:
+  regions: [western-north-america, europe, north-africa-middle-east]
   look: tiny straw-coloured cockroach with three dark lines along its shield
 
 Parcoblatta:
@@ -104,10 +130,18 @@ Parcoblatta:
   regions: [western-north-america, eastern-north-america]
 
 Parcoblatta americana:
+  regions: [western-north-america, central-america]
   look: small glossy cockroach, amber with long wings or reddish-brown and nearly wingless
 
 Parcoblatta pennsylvanica:
+  regions: [eastern-north-america]
   look: flat chestnut-brown cockroach with cream edges on its shield and wing bases
+
+Planuncus vinzi:
+  regions: [europe]
+
+Pseudomops neglectus:
+  regions: [south-america]
 
 Pseudomops septentrionalis:
   size: [10, 15]
@@ -143,6 +177,7 @@ Supella longipalpa:
   size: [10, 15]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, kitchens]
   danger: mild
   dangerNote:
     en: It can carry germs and set off allergies. Wash your hands and tell an adult.
@@ -155,3 +190,6 @@ Supella longipalpa:
     es: A esta cucaracha le gustan los cuartos cálidos y secos, y se oculta tras cuadros y en muebles. Come migas y hasta el pegamento de los libros.
     de: Diese Schabe mag warme, trockene Zimmer und sitzt hinter Bildern und in Möbeln. Sie frisst Krümel und sogar Buchleim.
   look: small light brown cockroach with two pale bands across the wings
+
+Temnopteryx phalerata:
+  regions: [sub-saharan-africa]

@@ -13,6 +13,7 @@ Heterotermitidae:
   size: [3, 9]
   colours: [white, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia, southern-asia, new-zealand-pacific]
+  habitats: [dead-wood, houses]
   danger: harmless
   dangerNote:
     en: It cannot hurt you, but it can damage a house. Tell an adult if you find it indoors.
@@ -49,6 +50,9 @@ Coptotermes formosanus:
     es: Millones pueden compartir un nido subterráneo y devorar árboles y casas. Las aladas rodean las luces en las noches cálidas.
     de: Millionen können ein Erdnest teilen und sich durch Bäume und Häuser fressen. An warmen Abenden umschwärmen die Geflügelten Lampen.
   look: white termites with orange teardrop-headed soldiers, or yellowish-brown winged swarmers
+
+Reticulitermes:
+  habitats: [dead-wood, houses]
 
 Reticulitermes flavipes:
   name:

@@ -13,6 +13,7 @@ Hodotermitidae:
   size: [7, 15]
   colours: [brown]
   regions: [sub-saharan-africa]
+  habitats: [dry-grassland, deserts]
   danger: mild
   dangerNote:
     en: Its jaws can nip. Watch without touching.
@@ -25,3 +26,6 @@ Hodotermitidae:
     es: En las sabanas de África cortan hierba seca y la arrastran a nidos profundos. A diferencia de casi todas las termitas, las obreras tienen ojos y trabajan de día.
     de: In Afrikas Grasland schneiden sie dürre Halme und schleppen sie in tiefe Nester. Anders als bei den meisten Termiten haben die Arbeiter Augen und schuften bei Tageslicht.
   look: termite with a dark brown head, eyes and banded abdomen, carrying cut grass
+
+Hodotermes mossambicus:
+  regions: [sub-saharan-africa]

@@ -13,6 +13,7 @@ Kalotermitidae:
   size: [5, 12]
   colours: [white, brown]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [dead-wood, houses]
   danger: harmless
   behaviour:
     en: Small colonies live entirely inside dead branches, beams or furniture, eating the wood. Little heaps of droppings, like sand, give them away.

@@ -13,6 +13,7 @@ Termitidae:
   size: [4, 18]
   colours: []
   regions: [sub-saharan-africa, southern-asia]
+  habitats: [tropical-forests, dry-grassland, dead-wood]
   danger: mild
   dangerNote:
     en: The soldiers may bite. Leave the mound and its trails alone.
@@ -25,6 +26,9 @@ Termitidae:
     es: Con tierra y saliva levantan duros montículos para sus enormes familias. Comen plantas muertas y algunas cultivan hongos. Una reina pone huevos allí durante años.
     de: Aus Erde und Speichel bauen sie harte Hügel für ihre riesigen Familien. Sie fressen tote Pflanzen, manche züchten Pilze. Eine Königin legt darin jahrelang Eier.
   look: pale or black termites with large-headed soldiers, near an earth mound
+
+Amitermes hastatus:
+  regions: [sub-saharan-africa]
 
 Macrotermes:
   phrase:
@@ -43,4 +47,5 @@ Macrotermes:
     de: Die großen Soldaten beißen so fest, dass die Haut aufreißt. Meide ihre Straßen und wasch einen Biss aus.
 
 Macrotermes carbonarius:
+  regions: [southern-asia]
   look: large blackish termite with a massive glossy head and curved jaws

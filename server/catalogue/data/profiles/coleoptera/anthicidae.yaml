@@ -13,6 +13,7 @@ Anthicidae:
   size: [3, 6]
   colours: [brown, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [sandy-ground, fields, gardens]
   danger: mild
   dangerNote:
     en: It does not bite, but it can carry a little poison. Keep it away from your mouth.
@@ -26,5 +27,9 @@ Anthicidae:
     de: Diese kleinen Käfer laufen wie Ameisen über Blüten, Sand und faulende Pflanzen und fressen Reste. Manche haben ein Horn, das über den Kopf ragt.
   look: tiny ant-like beetle with a narrow neck and patterned wing cases
 
+Anthicus antherinus:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Notoxus monoceros:
+  regions: [europe, northern-asia]
   look: tiny hairy tan beetle with black patches and a horn jutting over its head

@@ -13,6 +13,7 @@ Anthribidae:
   size: [2, 15]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [dead-wood, woods]
   danger: harmless
   behaviour:
     en: Most of these broad-nosed beetles live on dead wood and fungus, and a few eat seeds. Some hide in plain sight by looking like a bird dropping.
@@ -22,17 +23,27 @@ Anthribidae:
   look: mottled brown and white beetle with a broad flat snout and straight antennae
 
 Anthribus nebulosus:
+  regions: [eastern-north-america, europe, northern-asia]
   look: tiny stubby black weevil chequered with grey flecks, with a short broad snout
 
 Araecerus fasciculatus:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: small humped brown weevil mottled with pale flecks, snoutless with thin clubbed antennae
 
+Eucorynus crassicornis:
+  regions: [southern-asia, new-zealand-pacific]
+
 Euparius marmoreus:
+  regions: [eastern-north-america]
   look: stout broad-snouted weevil marbled in brown, grey and black with banded legs
+
+Platyrhinus resinosus:
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Platystomos albinus:
   name:
     en: null
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: brown weevil with a broad white face, white tail patch and long antennae
 
 Toxonotus cornutus:

@@ -13,6 +13,7 @@ Attelabidae:
   size: [2, 25]
   colours: []
   regions: [eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: Many of these weevils cut a leaf and roll it into a neat parcel around their eggs. The grubs eat their own wrapping. Other kinds lay in young fruit instead.
@@ -27,6 +28,7 @@ Apoderus:
   regions: [europe, northern-asia]
 
 Apoderus coryli:
+  regions: [europe, northern-asia]
   look: bright red weevil with square wing cases and a black head on a narrow neck
 
 Attelabus:
@@ -35,21 +37,28 @@ Attelabus:
   regions: [europe, north-africa-middle-east]
 
 Attelabus nitens:
+  regions: [europe, north-africa-middle-east]
   look: stubby rounded shiny red weevil with black head and legs
 
 Byctiscus:
   size: [4, 7]
   regions: [europe, northern-asia]
 
+Byctiscus betulae:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Byctiscus populi:
   name:
     en: Poplar Leaf-roller
+  regions: [europe, northern-asia]
   look: small square-backed weevil in brilliant metallic green or copper with dark blue underside
 
 Deporaus betulae:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small glossy black weevil with squarish pitted wing cases and swollen hind thighs
 
 Homoeolabus analis:
+  regions: [eastern-north-america]
   look: stubby glossy orange-red weevil with black head and black legs
 
 Rhynchites:
@@ -57,7 +66,17 @@ Rhynchites:
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Rhynchites auratus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: hairy metallic coppery-purple and golden weevil with a long dark snout
+
+Rhynchites bacchus:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Synolabus bipustulatus:
+  regions: [eastern-north-america]
+
+Tatianaerhynchites aequatus:
+  regions: [europe, north-africa-middle-east]
 
 Trachelophorus giraffa:
   name:

@@ -13,6 +13,7 @@ Belidae:
   size: [10, 20]
   colours: []
   regions: [australia]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: These long, thin weevils live on Australian wattles, and their grubs tunnel in the branches. Some copy the colours of beetles that taste bad.
@@ -22,4 +23,11 @@ Belidae:
   look: very long narrow weevil with a slender snout and straight antennae
 
 Rhinotia haemoptera:
+  regions: [australia]
   look: long narrow weevil with brick-red wing cases and a black head and snout
+
+Rhinotia lineata:
+  regions: [australia]
+
+Rhinotia suturalis:
+  regions: [australia]

@@ -13,6 +13,7 @@ Bostrichidae:
   size: [4, 23]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [dead-wood, houses]
   danger: mild
   dangerNote:
     en: Its wood-cutting jaws can nip if you hold it.
@@ -27,10 +28,19 @@ Bostrichidae:
   look: cylindrical dark beetle with its head usually hidden under a rough hood
 
 Apatides fortis:
+  regions: [western-north-america, central-america]
   look: cylindrical dark brown beetle with a rough hooded thorax bearing two small horns
 
+Bostrichus capucinus:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Lichenophanes bicornis:
+  regions: [eastern-north-america]
+
 Polycaon stoutii:
+  regions: [western-north-america]
   look: long cylindrical dull black beetle with a large protruding head and narrow waist
 
 Xylobiops basilaris:
+  regions: [eastern-north-america]
   look: small cylindrical hooded black beetle with reddish shoulders and a spiny sloping rear

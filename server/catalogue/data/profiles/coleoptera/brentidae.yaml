@@ -13,6 +13,7 @@ Brentidae:
   size: [1.5, 90]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [dead-wood, woods]
   danger: harmless
   behaviour:
     en: The long, thin kinds of these weevils grow up in wood, and the tiny pear-shaped ones in seeds, stems and roots. Females drill holes for their eggs with their snouts.
@@ -27,6 +28,7 @@ Apion:
   regions: [europe, north-africa-middle-east]
 
 Apion frumentarium:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny pear-shaped weevil, entirely orange-red with black eyes
 
 Arrhenodes minutus:
@@ -44,6 +46,9 @@ Arrhenodes minutus:
     de: Das Weibchen bohrt mit seinem nadeldünnen Rüssel verletzte Eichen an, um Eier zu legen. Das Männchen hat kräftige Kiefer und hält dabei Wache.
   look: long narrow glossy red-brown weevil with yellow dashes and a straight snout
 
+Baryrhynchus poweri:
+  regions: [northern-asia, southern-asia]
+
 Betulapion:
   size: [2, 2.5]
   colours: [black]
@@ -52,12 +57,14 @@ Betulapion:
 Betulapion simile:
   name:
     en: null
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Brentus:
   size: [10, 50]
   regions: [eastern-north-america, central-america, south-america]
 
 Brentus anchorago:
+  regions: [eastern-north-america, central-america, south-america]
   look: extremely long thin glossy black weevil with yellow streaks and a straight snout
 
 Cylas:
@@ -65,6 +72,7 @@ Cylas:
   regions: [eastern-north-america, central-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
 
 Cylas formicarius:
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: ant-like weevil with blue-black wing cases, orange-red thorax and legs, black snout
 
 Exapion:
@@ -73,6 +81,7 @@ Exapion:
   regions: [western-north-america, europe, australia, new-zealand-pacific]
 
 Exapion ulicis:
+  regions: [western-north-america, europe, australia, new-zealand-pacific]
   look: tiny pear-shaped grey weevil with a long thin dark snout
 
 Lasiorhynchus barbicornis:
@@ -85,16 +94,31 @@ Malvapion:
   size: [2, 2.5]
   regions: [europe, north-africa-middle-east]
 
+Malvapion malvae:
+  regions: [europe, north-africa-middle-east]
+
 Nanophyes:
   size: [1.5, 2.5]
   regions: [western-north-america, eastern-north-america, europe]
+
+Nanophyes marmoratus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Protapion:
   size: [1.5, 2.5]
   colours: [black]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Protapion fulvipes:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Rhopalapion:
   size: [2.5, 3.5]
   colours: [grey]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
+Rhopalapion longirostre:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Trichopterapion holosericeum:
+  regions: [europe, north-africa-middle-east]

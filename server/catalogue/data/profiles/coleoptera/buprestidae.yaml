@@ -13,6 +13,7 @@ Buprestidae:
   size: [2, 70]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, dead-wood]
   danger: harmless
   behaviour:
     en: Jewel beetles love hot sun and sit on flowers, leaves and logs. Their grubs tunnel in wood, stems or leaves. Their shine comes from tiny layers that bend light, so it hardly ever fades.
@@ -25,38 +26,102 @@ Acmaeodera:
   size: [5, 15]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Acmaeodera alicia:
+  regions: [western-north-america]
+
+Acmaeodera amabilis:
+  regions: [western-north-america, central-america]
+
 Acmaeodera amplicollis:
+  regions: [western-north-america, central-america]
   look: wedge-shaped jewel beetle with yellow-edged black thorax and yellow wing cases marked black
 
+Acmaeodera bowditchi:
+  regions: [western-north-america]
+
+Acmaeodera connexa:
+  regions: [western-north-america]
+
+Acmaeodera decipiens:
+  regions: [western-north-america, central-america]
+
 Acmaeodera diffusa:
+  regions: [western-north-america]
   look: small hairy bronze-black jewel beetle with scattered irregular yellow markings
 
+Acmaeodera disjuncta:
+  regions: [western-north-america, central-america]
+
+Acmaeodera flavomarginata:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Acmaeodera flavopicta:
+  regions: [western-north-america, central-america]
+
 Acmaeodera gibbula:
+  regions: [western-north-america, central-america]
   look: bullet-shaped black jewel beetle with yellow spots and red spots along the rear edges
 
+Acmaeodera haemorrhoa:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Acmaeodera hepburnii:
+  regions: [western-north-america]
+
+Acmaeodera macra:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Acmaeodera mixta:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Acmaeodera neglecta:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Acmaeodera ornata:
+  regions: [eastern-north-america]
+
+Acmaeodera ornatoides:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Acmaeodera pulchella:
+  regions: [western-north-america, eastern-north-america]
   look: bullet-shaped bronze-black jewel beetle with yellow-orange side patches and rear bands
 
 Acmaeodera rubronotata:
+  regions: [western-north-america, central-america]
   look: dark bullet-shaped jewel beetle with small yellow flecks and red marks near the tip
 
+Acmaeodera solitaria:
+  regions: [western-north-america, central-america]
+
 Acmaeodera tubulus:
+  regions: [eastern-north-america]
   look: tiny bronze-black bullet-shaped jewel beetle with two rows of small yellow spots
+
+Acmaeoderella flavofasciata:
+  regions: [europe, north-africa-middle-east]
+
+Agaeocera scintillans:
+  regions: [western-north-america, central-america]
 
 Agrilus:
   size: [4, 14]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Agrilus bilineatus:
+  regions: [eastern-north-america]
   look: slender black jewel beetle with two thin golden lines down its back
 
 Agrilus cuprescens:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small slender tapering jewel beetle of plain coppery olive-bronze
 
 Agrilus cyanescens:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small narrow metallic deep blue jewel beetle with a broad blunt head
 
 Agrilus lecontei:
+  regions: [eastern-north-america]
   look: small narrow dark bronze jewel beetle with looping pale grey hair markings
 
 Agrilus planipennis:
@@ -67,6 +132,7 @@ Agrilus planipennis:
   size: [8, 14]
   colours: [green]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: Its grubs carve winding tunnels under the bark of ash trees. Each new beetle leaves by a hole shaped like a letter D. Carried from Asia by accident, it has killed millions of trees.
@@ -77,25 +143,56 @@ Agrilus planipennis:
   larvaLook: flat cream segmented grub in S-shaped tunnels under ash bark
 
 Agrilus ruficollis:
+  regions: [eastern-north-america]
   look: slender matt black jewel beetle with a coppery-red head and thorax
 
 Anthaxia:
   size: [4, 15]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Anthaxia dimidiata:
+  regions: [europe, north-africa-middle-east]
+
+Anthaxia fulgurans:
+  regions: [europe]
+
+Anthaxia helvetica:
+  regions: [europe]
+
+Anthaxia hungarica:
+  regions: [europe, north-africa-middle-east]
+
+Anthaxia millefolii:
+  regions: [europe, north-africa-middle-east]
+
 Anthaxia nitidula:
   name:
     fr: null
+  regions: [europe, north-africa-middle-east]
   look: small flat brilliant green jewel beetle, often with a golden-red thorax
 
+Anthaxia podolica:
+  regions: [europe, north-africa-middle-east]
+
 Anthaxia quadripunctata:
+  regions: [europe, northern-asia]
   look: small flat dull bronze-black jewel beetle with four dimples across its thorax
+
+Anthaxia salicis:
+  regions: [europe, north-africa-middle-east]
+
+Bilyaxia concinna:
+  regions: [south-america]
 
 Brachys:
   size: [3, 7]
   regions: [western-north-america, eastern-north-america]
 
+Brachys aerosus:
+  regions: [western-north-america, eastern-north-america]
+
 Brachys ovatus:
+  regions: [eastern-north-america]
   look: tiny broad oval dark jewel beetle with wavy bands of gold and white hair
 
 Buprestis:
@@ -115,24 +212,73 @@ Buprestis aurulenta:
     de: Seine Larven bohren in toten Douglasien und Kiefern. In Bauholz wachsen sie so langsam, dass Käfer noch Jahrzehnte nach dem Hausbau schlüpfen.
   look: iridescent green ridged beetle with coppery edges and midline
 
+Buprestis confluenta:
+  regions: [western-north-america, eastern-north-america]
+
+Buprestis haemorrhoidalis:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Buprestis lineata:
+  regions: [eastern-north-america, central-america]
   look: dark bronze bullet-shaped jewel beetle with four orange lengthwise stripes
 
+Buprestis lyrata:
+  regions: [western-north-america]
+
 Buprestis maculativentris:
+  regions: [western-north-america, eastern-north-america]
   look: grooved dark bronze-green jewel beetle with orange spots along its belly
 
+Buprestis novemmaculata:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Buprestis octoguttata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: metallic blue-black jewel beetle with paired squarish yellow spots down its back
 
+Buprestis rufipes:
+  regions: [eastern-north-america]
+
+Buprestis rustica:
+  regions: [europe, northern-asia]
+
 Buprestis striata:
+  regions: [eastern-north-america]
   look: coppery-brown to green metallic jewel beetle with strongly ribbed wing cases
 
 Capnodis:
   size: [12, 40]
   regions: [europe, north-africa-middle-east]
 
+Capnodis cariosa:
+  regions: [europe, north-africa-middle-east]
+
+Capnodis tenebricosa:
+  regions: [europe, north-africa-middle-east]
+
+Capnodis tenebrionis:
+  regions: [europe, north-africa-middle-east]
+
 Castiarina:
   size: [8, 18]
+  regions: [australia]
+
+Castiarina decemmaculata:
+  regions: [australia]
+
+Castiarina erythroptera:
+  regions: [australia]
+
+Castiarina octomaculata:
+  regions: [australia]
+
+Castiarina octospilota:
+  regions: [australia]
+
+Castiarina sexplagiata:
+  regions: [australia]
+
+Castiarina xanthopilosa:
   regions: [australia]
 
 Chalcophora:
@@ -140,14 +286,28 @@ Chalcophora:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Chalcophora angulicollis:
+  regions: [western-north-america]
   look: large bronze-black jewel beetle sculpted with shiny ridges and greyish hollows
+
+Chalcophora georgiana:
+  regions: [eastern-north-america]
+
+Chalcophora mariana:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Chalcophora virginiensis:
+  regions: [eastern-north-america]
 
 Chrysobothris:
   size: [10, 17]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
 
 Chrysobothris affinis:
+  regions: [europe, north-africa-middle-east]
   look: flattened dark bronze jewel beetle with small golden dimples on its wing cases
+
+Chrysobothris octocola:
+  regions: [western-north-america, central-america]
 
 Chrysochroa:
   size: [30, 41]
@@ -155,6 +315,7 @@ Chrysochroa:
   regions: [northern-asia, southern-asia]
 
 Chrysochroa fulgidissima:
+  regions: [northern-asia, southern-asia]
   look: large brilliant metallic green jewel beetle with two purple-red lengthwise stripes
 
 Coraebus:
@@ -162,16 +323,22 @@ Coraebus:
   regions: [europe, north-africa-middle-east]
 
 Coraebus elatus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small bullet-shaped jewel beetle in plain grainy metallic bronze-green
 
 Coraebus rubi:
+  regions: [europe, north-africa-middle-east]
   look: blackish bullet-shaped jewel beetle with wavy grey bands across its wing cases
 
 Dicerca:
   size: [15, 23]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Dicerca aenea:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Dicerca divaricata:
+  regions: [eastern-north-america]
   look: speckled coppery-grey jewel beetle tapering to narrow splayed wing tips
 
 Euchroma giganteum:
@@ -187,16 +354,32 @@ Euchroma giganteum:
     de: Der größte Prachtkäfer Amerikas wächst in toten Kapokbäumen und ihren Verwandten heran. Völker am Amazonas machen Schmuck aus seinen glänzenden Flügeldecken.
   look: huge wrinkled metallic green and copper beetle with two black thorax spots
 
+Gyascutus caelatus:
+  regions: [western-north-america, central-america]
+
+Lampetis drummondi:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Lamprodila festiva:
+  regions: [europe, north-africa-middle-east]
+
+Latipalpis plana:
+  regions: [europe, north-africa-middle-east]
+
 Melanophila consputa:
+  regions: [western-north-america]
   look: flattened black jewel beetle with small yellow spots and a pointed rear
 
 Ptosima gibbicollis:
+  regions: [eastern-north-america]
   look: small cylindrical blue-black jewel beetle with long yellow shoulder patches and yellow rear spots
 
 Ptosima undecimmaculata:
+  regions: [europe, north-africa-middle-east]
   look: cylindrical glossy black jewel beetle with three pairs of bold yellow patches
 
 Stigmodera macularia:
+  regions: [australia]
   look: large jewel beetle with black thorax and yellow wing cases covered in dark pits
 
 Trachys:
@@ -204,7 +387,9 @@ Trachys:
   regions: [europe, northern-asia]
 
 Trachys minutus:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: tiny broad triangular glossy black jewel beetle with wavy white hair bands
 
 Trachys troglodytiformis:
+  regions: [europe, north-africa-middle-east]
   look: tiny teardrop-shaped jewel beetle with metallic blue wing cases and coppery thorax

@@ -13,6 +13,7 @@ Byturidae:
   size: [3, 5]
   colours: [brown, yellow]
   regions: [europe, northern-asia]
+  habitats: [hedges, gardens]
   danger: harmless
   behaviour:
     en: These downy beetles nibble pollen and buds in spring. Their grubs grow up in fruits and seed heads, and the little worm in a raspberry is often one of them.
@@ -22,7 +23,9 @@ Byturidae:
   look: small oval downy yellow-brown beetle in a flower
 
 Byturus ochraceus:
+  regions: [europe, northern-asia]
   look: small oval downy golden-ochre beetle with large black eyes
 
 Byturus tomentosus:
+  regions: [europe, northern-asia]
   look: small oval light brown beetle clothed in fine yellowish-grey down

@@ -13,6 +13,7 @@ Callirhipidae:
   size: [11, 15]
   colours: [brown, black]
   regions: [eastern-north-america]
+  habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
     en: These dark woodland beetles hide under bark and fly to lights at night. Their hard, tube-shaped grubs eat rotting wood.
@@ -20,3 +21,6 @@ Callirhipidae:
     es: Estos escarabajos oscuros del bosque se esconden bajo la corteza y acuden a las luces de noche. Sus larvas, duras y con forma de tubo, comen madera podrida.
     de: Diese dunklen Waldkäfer verstecken sich unter Rinde und fliegen nachts ans Licht. Ihre harten, walzenförmigen Larven fressen morsches Holz.
   look: elongate shiny dark brown beetle with ribbed, pitted wing cases
+
+Zenoa picea:
+  regions: [eastern-north-america]

@@ -13,6 +13,7 @@ Cantharidae:
   size: [4, 20]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: Soldier beetles patrol flowers and leaves for pollen, nectar and small insects. Their wing cases are soft, like leather. Their velvety larvae hunt on the ground.
@@ -26,6 +27,7 @@ Atalantycha bilineata:
   size: [6, 8]
   colours: [black, orange]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: One of the first beetles of spring, it appears on woodland leaves and early blossom. It takes nectar and tiny insects. Two black dashes on its orange collar give it its name.
@@ -35,6 +37,7 @@ Atalantycha bilineata:
   look: small black soldier beetle with two black bars on an orange thorax
 
 Atalantycha neglecta:
+  regions: [eastern-north-america]
   look: soft black soldier beetle with an orange-red thorax marked black in the centre
 
 Cantharis:
@@ -42,10 +45,18 @@ Cantharis:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Cantharis cryptica:
+  regions: [europe]
   look: small slender yellowish-orange soldier beetle with finely downy wing cases
 
+Cantharis decipiens:
+  regions: [europe]
+
 Cantharis figurata:
+  regions: [europe, northern-asia]
   look: small tawny soldier beetle with an angular black mark on its orange thorax
+
+Cantharis flavilabris:
+  regions: [europe, northern-asia]
 
 Cantharis fusca:
   name:
@@ -53,6 +64,7 @@ Cantharis fusca:
   size: [11, 15]
   colours: [black, red]
   regions: [europe, northern-asia]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: Meadows and hedges are where it hunts small insects in late spring. Its velvety black larvae stay awake in the cold. They sometimes crawl over snow, and so are called snow worms.
@@ -62,6 +74,7 @@ Cantharis fusca:
   look: black soldier beetle with black legs and a dark spot at the red thorax's front
 
 Cantharis lateralis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small soldier beetle with red thorax and dark grey wing cases thinly edged yellow
 
 Cantharis livida:
@@ -70,6 +83,7 @@ Cantharis livida:
   size: [10, 15]
   colours: [orange, brown, black]
   regions: [eastern-north-america, europe, northern-asia]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: It comes in two outfits, with wing cases of either honey-brown or black. In early summer it hunts aphids on bushes and flowers. Its larvae eat small snails and worms.
@@ -82,15 +96,19 @@ Cantharis livida:
     dark form: long soft beetle with black wing cases, plain orange thorax and orange head
 
 Cantharis nigricans:
+  regions: [europe, northern-asia]
   look: soldier beetle with downy grey-black wing cases, orange thorax and dark hind knees
 
 Cantharis obscura:
+  regions: [europe, northern-asia]
   look: black soldier beetle with black legs and orange side edges to its thorax
 
 Cantharis pellucida:
+  regions: [europe]
   look: soldier beetle with black wing cases, plain orange-red thorax and orange legs
 
 Cantharis rufa:
+  regions: [eastern-north-america, europe, northern-asia]
   look: long soft-bodied soldier beetle, orange-tawny all over with black eyes
 
 Cantharis rustica:
@@ -99,6 +117,7 @@ Cantharis rustica:
   size: [11, 15]
   colours: [black, red]
   regions: [europe]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: In May and June it patrols long grass and flowers, catching small insects. Look for the dark spot, often heart-shaped, in the middle of its red collar.
@@ -124,13 +143,36 @@ Chauliognathus basalis:
     de: Im Spätsommer sammelt er sich auf Sonnenblumen und anderen gelben Blüten der Hochebenen. Am Ansatz der orangen Flügeldecken trägt er ein schwarzes Dreieck.
   look: orange soldier beetle with a black triangle at the wing base and black tips
 
+Chauliognathus distinguendus:
+  regions: [central-america]
+
+Chauliognathus flavipes:
+  regions: [south-america]
+
+Chauliognathus forreri:
+  regions: [central-america]
+
+Chauliognathus imperialis:
+  regions: [australia]
+
+Chauliognathus lecontei:
+  regions: [western-north-america, central-america]
+
+Chauliognathus lewisi:
+  regions: [western-north-america, central-america]
+
+Chauliognathus limbicollis:
+  regions: [western-north-america, central-america]
+
 Chauliognathus lugubris:
+  regions: [australia]
   look: soldier beetle with dark olive wing cases, yellow-orange collar and yellow abdomen
 
 Chauliognathus marginatus:
   size: [8, 14]
   colours: [orange, black]
   regions: [eastern-north-america]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: This beetle visits hydrangeas, milkweeds and other flowers in early summer. It mops up nectar with soft, stretchy mouthparts. Some are nearly all orange, and others nearly all black.
@@ -142,12 +184,16 @@ Chauliognathus marginatus:
     pale form: narrow orange soldier beetle with a black thorax stripe and two small dark rear spots
     dark form: narrow soldier beetle with black wing cases thinly edged orange and a black thorax stripe
 
+Chauliognathus misellus:
+  regions: [western-north-america, central-america]
+
 Chauliognathus pensylvanicus:
   name:
     fr: Cantharide de Pennsylvanie
   size: [9, 14]
   colours: [orange, yellow, black]
   regions: [eastern-north-america]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: When goldenrod blooms in late summer, these beetles arrive in crowds. They eat pollen and nectar, and carry pollen from plant to plant. In flight they can pass for wasps, but they have no sting.
@@ -156,10 +202,30 @@ Chauliognathus pensylvanicus:
     de: Wenn im Spätsommer die Goldrute blüht, kommen sie in Scharen. Sie fressen Pollen und Nektar und bestäuben dabei die Blüten. Im Flug wirken sie wie Wespen, haben aber keinen Stachel.
   look: soft yellow-orange beetle with two long black wing spots, on goldenrod
 
+Chauliognathus scriptus:
+  regions: [south-america]
+
+Chauliognathus scutellaris:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Chauliognathus tricolor:
+  regions: [australia]
+
+Cultellunguis americanus:
+  regions: [western-north-america]
+
+Discodon normale:
+  regions: [central-america]
+
 Malthinus flaveolus:
+  regions: [europe]
   look: tiny slender yellowish soldier beetle with short greyish wing cases tipped bright yellow
 
+Pacificanthia consors:
+  regions: [western-north-america]
+
 Pacificanthia rotundicollis:
+  regions: [eastern-north-america]
   look: soldier beetle with grey wing cases and orange head, legs and rounded thorax
 
 Podabrus:
@@ -167,24 +233,34 @@ Podabrus:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Podabrus alpinus:
+  regions: [europe, northern-asia]
   look: long soldier beetle with tan wing cases, dark-centred thorax and narrow-necked black head
 
+Podabrus cavicollis:
+  regions: [western-north-america]
+
 Podabrus flavicollis:
+  regions: [eastern-north-america]
   look: slender dark soldier beetle with a broad yellow thorax and narrow neck
 
 Podabrus pruinosus:
+  regions: [western-north-america]
   look: soldier beetle with frosted grey wing cases and orange head and thorax
 
 Podabrus rugosulus:
+  regions: [eastern-north-america]
   look: slender black soldier beetle with yellow face and yellow sides to its thorax
 
 Podabrus tomentosus:
+  regions: [western-north-america, eastern-north-america]
   look: soldier beetle with downy blue-grey wing cases and yellow-orange head and thorax
 
 Podabrus tricostatus:
+  regions: [eastern-north-america]
   look: soldier beetle with broad ribbed blackish wing cases and a wide orange-sided thorax
 
 Polemius laticornis:
+  regions: [eastern-north-america]
   look: black soldier beetle with flattened antennae and orange-red stripes on its thorax
 
 Rhagonycha:
@@ -199,6 +275,7 @@ Rhagonycha fulva:
   size: [7, 11]
   colours: [orange, red, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: In midsummer almost every hogweed flower has some, very often in pairs. They eat pollen, nectar and small insects. Their colour earned them the nickname bloodsucker, but they never drink blood.
@@ -208,10 +285,22 @@ Rhagonycha fulva:
   look: soft orange-red beetle with black wing tips, often paired on white flowers
 
 Rhagonycha lignosa:
+  regions: [europe]
   look: slender soldier beetle with straw wing cases and legs, black head and thorax
 
 Rhagonycha lineola:
+  regions: [eastern-north-america]
   look: small black soldier beetle with an orange thorax split by a black stripe
 
+Rhagonycha lutea:
+  regions: [europe]
+
+Rhagonycha nigriventris:
+  regions: [europe, northern-asia]
+
 Rhaxonycha carolina:
+  regions: [eastern-north-america]
   look: dull black soldier beetle with a broad black-centred orange thorax
+
+Silis ruficollis:
+  regions: [europe]

@@ -13,6 +13,7 @@ Carabidae:
   size: [2, 55]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [under-stones, woods, fields]
   danger: mild
   dangerNote:
     en: It can nip, and some squirt a smelly liquid that stings. Keep it away from your eyes and wash your hands.
@@ -31,26 +32,38 @@ Abax:
   colours: [black]
   regions: [europe]
 
+Abax ovalis:
+  regions: [europe]
+
 Abax parallelepipedus:
+  regions: [eastern-north-america, europe]
   look: broad flat parallel-sided black ground beetle with a wide square thorax and deep grooves
 
 Agonum:
   size: [6, 10]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Agonum cupripenne:
+  regions: [western-north-america, eastern-north-america]
+
 Agonum decorum:
+  regions: [western-north-america, eastern-north-america]
   look: small ground beetle with green head, orange thorax and legs, and dark wing cases
 
 Agonum extensicolle:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: slender metallic green ground beetle with a narrow thorax and yellowish legs
 
 Agonum muelleri:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small shiny ground beetle with a greenish thorax and bronze wing cases
 
 Agonum punctiforme:
+  regions: [eastern-north-america]
   look: small shiny black ground beetle with a rounded thorax and brownish legs
 
 Agonum sexpunctatum:
+  regions: [europe, northern-asia]
   look: ground beetle with brilliant green thorax and coppery-red wing cases edged green
 
 Amara:
@@ -58,21 +71,27 @@ Amara:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Amara aenea:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small smooth oval ground beetle in shiny brassy bronze with dark legs
 
 Amara familiaris:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small oval glossy bronze-black ground beetle with reddish legs
 
 Amphasia interstitialis:
+  regions: [eastern-north-america]
   look: ground beetle with orange head, thorax and legs and dusky downy wing cases
 
 Amphasia sericea:
+  regions: [eastern-north-america]
   look: dull black ground beetle with a fine silky coat of yellowish hair
 
 Anchomenus dorsalis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: slender ground beetle with green thorax and orange wing cases with a dark rear patch
 
 Anisodactylus binotatus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
   look: stout black grooved ground beetle with reddish antenna bases and red forehead dots
 
 Anthia:
@@ -92,20 +111,33 @@ Anthia:
     de: Er beißt kräftig und spritzt Säure, die die Augen verletzen kann, also halte Abstand. Spül sofort mit viel Wasser und sag es einem Erwachsenen.
   look: very large black ground beetle with big jaws and white or yellow spots
 
+Anthia decemguttata:
+  regions: [sub-saharan-africa]
+
 Anthia sexguttata:
+  regions: [southern-asia]
   look: large long-legged black ground beetle with six round white spots and big jaws
 
+Anthia thoracica:
+  regions: [sub-saharan-africa]
+
 Aspidoglossa subangulata:
+  regions: [eastern-north-america, central-america]
   look: small narrow-waisted glossy black ground beetle with globular thorax and reddish tail spots
 
 Badister neopulchellus:
+  regions: [western-north-america, eastern-north-america]
   look: small ground beetle with black head, orange thorax and black-patched orange wing cases
 
 Bembidion:
   size: [2.5, 4]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Bembidion articulatum:
+  regions: [europe, northern-asia]
+
 Bembidion quadrimaculatum:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: tiny glossy bronze-black ground beetle with four cream spots and pale legs
 
 Brachinus:
@@ -143,6 +175,7 @@ Brachinus crepitans:
   look: small beetle with an orange head, thorax and legs and blue-green wing cases
 
 Broscus cephalotes:
+  regions: [eastern-north-america, europe, northern-asia]
   look: dull black ground beetle with a big head, strong jaws and pinched waist
 
 Calathus:
@@ -150,45 +183,67 @@ Calathus:
   regions: [western-north-america, europe, north-africa-middle-east]
 
 Calathus fuscipes:
+  regions: [western-north-america, europe, north-africa-middle-east]
   look: oval black ground beetle with finely grooved wing cases and long reddish-brown legs
 
 Calathus melanocephalus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small ground beetle with black head and wing cases, orange-red thorax and legs
 
 Calathus ruficollis:
   name:
     en: null
+  regions: [western-north-america]
   look: sleek ground beetle with reddish thorax, dark brown wing cases and amber legs
+
+Calleida punctata:
+  regions: [eastern-north-america]
+
+Calomera littoralis:
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Calosoma:
   size: [16, 35]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, australia]
 
 Calosoma alternans:
+  regions: [central-america, south-america]
   look: large broad dark bronze ground beetle with ridged wing cases and chain-like rows
 
+Calosoma calidum:
+  regions: [western-north-america, eastern-north-america]
+
 Calosoma frigidum:
+  regions: [western-north-america, eastern-north-america]
   look: large broad black ground beetle with rows of tiny greenish pits
 
 Calosoma inquisitor:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: broad square-shouldered bronze ground beetle with greenish edges and fine grooves
+
+Calosoma maderae:
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Calosoma marginale:
   look: large smooth dull black ground beetle with faint blue margins
 
 Calosoma peregrinator:
+  regions: [western-north-america, central-america]
   look: large long-legged satin black ground beetle with smooth wing cases and big head
 
 Calosoma sayi:
+  regions: [eastern-north-america, central-america]
   look: large black ground beetle with grooved wing cases and rows of metallic pits
 
 Calosoma schayeri:
+  regions: [australia]
   look: large broad metallic green ground beetle with fine grooves and dark legs
 
 Calosoma scrutator:
   size: [25, 35]
   colours: [green, blue, red]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods]
   danger: mild
   behaviour:
     en: This glittering beetle climbs trees at night to hunt caterpillars. By day it hides under leaves and bark. It can live for two or three years and eat hundreds of them.
@@ -198,6 +253,7 @@ Calosoma scrutator:
   look: large beetle with metallic green red-rimmed wing cases and a blue gold-rimmed thorax
 
 Calosoma sycophanta:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: large ground beetle with iridescent golden-green and red wing cases and dark blue thorax
 
 Carabus:
@@ -212,6 +268,7 @@ Carabus:
   larvaLook: long shiny black armoured larva with strong jaws and two tail prongs
 
 Carabus arvensis:
+  regions: [europe, northern-asia]
   look: coppery or greenish ground beetle with fine ridges, chain-like rows and black legs
 
 Carabus auratus:
@@ -233,9 +290,11 @@ Carabus auronitens:
   look: large brilliant green ground beetle with black ribs, coppery thorax and red thighs
 
 Carabus cancellatus:
+  regions: [europe, northern-asia]
   look: large coppery-bronze ground beetle with ribs alternating with rows of raised beads
 
 Carabus convexus:
+  regions: [europe, northern-asia]
   look: short domed black ground beetle with very fine lines and faint bluish edges
 
 Carabus coriaceus:
@@ -245,6 +304,7 @@ Carabus coriaceus:
   size: [30, 42]
   colours: [black]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods]
   danger: mild
   behaviour:
     en: One of Europe's biggest ground beetles, it strides through damp woods at night after snails and worms. Its back is wrinkled like old leather. It turns its food to soup before swallowing it.
@@ -253,10 +313,18 @@ Carabus coriaceus:
     de: Als einer der größten Laufkäfer Europas stapft er nachts durch feuchte Wälder und jagt Schnecken und Würmer. Sein Rücken ist runzlig wie altes Leder. Seine Beute macht er vor dem Schlucken zu Suppe.
   look: very large matt black ground beetle with wrinkled leathery wing cases
 
+Carabus finitimus:
+  regions: [eastern-north-america]
+
+Carabus germarii:
+  regions: [europe]
+
 Carabus glabratus:
+  regions: [europe, northern-asia]
   look: large domed ground beetle with smooth unmarked satin black wing cases
 
 Carabus goryi:
+  regions: [eastern-north-america]
   look: large black ground beetle with finely lined dimpled wing cases and blue-violet edges
 
 Carabus granulatus:
@@ -266,6 +334,7 @@ Carabus granulatus:
   size: [16, 23]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [meadows, marshes]
   danger: mild
   behaviour:
     en: Rows of bumps run down its back like little chains. It hunts worms and snails at night in damp fields and woods. In winter several often share a bedroom inside a rotten log.
@@ -275,18 +344,23 @@ Carabus granulatus:
   look: dark bronze ground beetle with ridges and chain-like rows of bumps
 
 Carabus hispanus:
+  regions: [europe]
   look: large ground beetle with blue thorax and pitted fiery copper wing cases edged violet
 
 Carabus hortensis:
+  regions: [europe]
   look: large blackish ground beetle with fine lines and rows of golden pits
 
 Carabus intricatus:
+  regions: [europe]
   look: large flat long-legged metallic blue ground beetle with roughly wrinkled wing cases
 
 Carabus maeander:
+  regions: [western-north-america, eastern-north-america, northern-asia]
   look: dark bronze ground beetle with bold ribs and chains of large oval bumps
 
 Carabus monilis:
+  regions: [europe]
   look: large bronze, green or violet ground beetle with fine ridges and chain-like rows
 
 Carabus nemoralis:
@@ -297,6 +371,7 @@ Carabus nemoralis:
   size: [20, 26]
   colours: [brown, purple, black]
   regions: [western-north-america, eastern-north-america, europe]
+  habitats: [gardens, woods]
   danger: mild
   behaviour:
     en: After dark it patrols gardens and woods for slugs and worms. By day it rests under logs and stones. It cannot fly, but it crossed the Atlantic by ship and now lives in America too.
@@ -306,12 +381,18 @@ Carabus nemoralis:
   look: large bronze ground beetle with purple edges and rows of tiny dimples
 
 Carabus problematicus:
+  regions: [europe]
   look: large black ground beetle with rough ridged wing cases and violet-blue margins
 
+Carabus purpurascens:
+  regions: [europe]
+
 Carabus regalis:
+  regions: [europe, northern-asia]
   look: large metallic copper or purplish ground beetle with finely beaded ridges and green edges
 
 Carabus rugosus:
+  regions: [europe, north-africa-middle-east]
   look: large black ground beetle with coarse bumpy sculpture and green or violet edges
 
 Carabus scabrosus:
@@ -331,11 +412,22 @@ Carabus scabrosus:
     de: Er beißt kräftig und kann eine Flüssigkeit spritzen, die in den Augen brennt. Halte das Gesicht fern; spül mit viel Wasser und sag es einem Erwachsenen.
   look: huge violet-blue ground beetle with coarsely knobbled wing cases
 
+Carabus schoenherri:
+  regions: [europe, northern-asia]
+
 Carabus smaragdinus:
+  regions: [northern-asia]
   look: large metallic copper-red or emerald ground beetle with rows of black bumps
 
 Carabus taedatus:
+  regions: [western-north-america]
   look: large brownish-black ground beetle with oval wing cases bearing rows of shallow dimples
+
+Carabus ulrichii:
+  regions: [europe]
+
+Carabus vinctus:
+  regions: [eastern-north-america]
 
 Carabus violaceus:
   name:
@@ -350,17 +442,30 @@ Chlaenius:
   size: [8, 17]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
+Chlaenius aestivus:
+  regions: [eastern-north-america]
+
 Chlaenius sericeus:
+  regions: [western-north-america, eastern-north-america]
   look: bright green ground beetle with velvety wing cases and orange legs
 
+Chlaenius tomentosus:
+  regions: [western-north-america, eastern-north-america]
+
 Chlaenius tricolor:
+  regions: [western-north-america, eastern-north-america]
   look: ground beetle with metallic green thorax, velvety blue-black wing cases and orange legs
+
+Chlaenius vestitus:
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Cicindela:
   size: [8, 21]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [sandy-ground]
 
 Cicindela abdominalis:
+  regions: [eastern-north-america]
   look: small glossy black tiger beetle with a red abdomen and tiny white marks
 
 Cicindela aurulenta:
@@ -383,6 +488,7 @@ Cicindela campestris:
   size: [11, 15]
   colours: [green, white]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [heaths, sandy-ground]
   danger: mild
   behaviour:
     en: On sunny spring days it races over sandy paths and heaths after ants and spiders. It flies a short way when you come near. Small round holes in the path may be its larvae's traps.
@@ -391,16 +497,23 @@ Cicindela campestris:
     de: An sonnigen Frühlingstagen rast er auf Sandwegen und Heiden hinter Ameisen und Spinnen her. Kommst du näher, fliegt er ein Stück. Kleine runde Löcher im Weg können die Fallen seiner Larven sein.
   look: matt green tiger beetle with cream spots and coppery legs
 
+Cicindela carthagena:
+  regions: [central-america, south-america]
+
 Cicindela chinensis:
+  regions: [northern-asia, southern-asia]
   look: iridescent red, green and blue tiger beetle with white bars on dark velvety patches
 
 Cicindela denikei:
+  regions: [eastern-north-america]
   look: brilliant emerald tiger beetle with long legs and few or no white spots
 
 Cicindela denverensis:
+  regions: [western-north-america, eastern-north-america]
   look: bright green tiger beetle with a hairy white face and much reduced markings
 
 Cicindela depressula:
+  regions: [western-north-america]
   look: brown or green tiger beetle with a thin elbowed white middle band
 
 Cicindela duodecimguttata:
@@ -434,6 +547,15 @@ Cicindela formosa:
     de: Dieser große Sandlaufkäfer lebt auf trockenen Dünen und purzelt oft bei der Landung. Seine Larve gräbt vor ihrer Röhre eine kleine Fallgrube für Ameisen.
   look: large coppery-red or brown tiger beetle with broad ivory borders and bands
 
+Cicindela gallica:
+  regions: [europe]
+
+Cicindela gemmata:
+  regions: [northern-asia]
+
+Cicindela haemorrhagica:
+  regions: [western-north-america, central-america]
+
 Cicindela hirticollis:
   size: [11, 15]
   colours: [brown, white]
@@ -463,9 +585,11 @@ Cicindela hybrida:
   look: coppery-brown tiger beetle with bold cream crescents and a wavy band
 
 Cicindela latesignata:
+  regions: [western-north-america, central-america]
   look: dark brown tiger beetle with very broad cream bands merging along the sides
 
 Cicindela limbalis:
+  regions: [western-north-america, eastern-north-america]
   look: coppery-red tiger beetle with green edges and thin wavy white bands
 
 Cicindela longilabris:
@@ -481,7 +605,11 @@ Cicindela longilabris:
     de: Er lebt nördlicher und höher als die meisten Sandlaufkäfer, auf Sandwegen in Nadelwäldern. Seinen Namen verdankt er der langen hellen Oberlippe.
   look: blackish or bronze tiger beetle with thin marks and a long white upper lip
 
+Cicindela maroccana:
+  regions: [europe, north-africa-middle-east]
+
 Cicindela nebraskana:
+  regions: [western-north-america]
   look: plain black long-legged tiger beetle with a pale upper lip
 
 Cicindela ocellata:
@@ -511,15 +639,18 @@ Cicindela oregona:
   look: dark brown or greenish tiger beetle with broken cream marks and blue underside
 
 Cicindela patruela:
+  regions: [eastern-north-america]
   look: matt green tiger beetle with a complete white band across each wing case
 
 Cicindela politula:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small shiny blue-black almost unmarked tiger beetle with a red abdomen
 
 Cicindela punctulata:
   size: [10, 13]
   colours: [brown, black, grey]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [dry-grassland, sandy-ground]
   danger: mild
   behaviour:
     en: Pavements, car parks and dirt tracks suit this little sprinter, which runs down ants in the summer heat. It also hunts under lamps at night. When alarmed, it gives off a smell like apples.
@@ -547,6 +678,7 @@ Cicindela repanda:
   size: [11, 13]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [streams, sandy-ground]
   danger: mild
   behaviour:
     en: Dozens may dart about on one sandy riverbank, snapping up small insects. Each larva waits in a hole, using its flat head as a lid. Hooks on its back stop prey from pulling it out.
@@ -556,9 +688,11 @@ Cicindela repanda:
   look: bronze-brown tiger beetle with cream C-shaped and elbowed marks, on sand
 
 Cicindela rufiventris:
+  regions: [eastern-north-america, central-america]
   look: dark brown tiger beetle with small broken white marks and a red abdomen
 
 Cicindela schauppii:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small brown tiger beetle with broad cream margins, slanting bands and reddish abdomen
 
 Cicindela scutellaris:
@@ -575,6 +709,7 @@ Cicindela scutellaris:
   look: metallic tiger beetle with red or purple wing cases, or all blue-green
 
 Cicindela sedecimpunctata:
+  regions: [western-north-america, central-america]
   look: small brown tiger beetle with many small cream dots and an orange abdomen
 
 Cicindela sexguttata:
@@ -583,6 +718,7 @@ Cicindela sexguttata:
   size: [10, 14]
   colours: [green, blue]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: mild
   behaviour:
     en: A green spark that keeps flying ahead of you on a woodland path is probably this hunter. It chases ants and spiders so fast that its sight blurs. It has to stop, look, and dash again.
@@ -591,13 +727,19 @@ Cicindela sexguttata:
     de: Der grüne Funke, der auf dem Waldweg immer vor dir auffliegt, ist wohl dieser Jäger. Er rennt Ameisen und Spinnen so schnell nach, dass er nichts mehr erkennt. Er muss anhalten, schauen und neu losflitzen.
   look: brilliant metallic green long-legged beetle with small white edge spots and white jaws
 
+Cicindela sommeri:
+  regions: [central-america]
+
 Cicindela splendida:
+  regions: [western-north-america, eastern-north-america]
   look: tiger beetle with coppery-red wing cases and a green or blue head and thorax
 
 Cicindela sylvatica:
+  regions: [europe, northern-asia]
   look: bronze-black tiger beetle with pitted wing cases, wavy cream bands and black lip
 
 Cicindela sylvicola:
+  regions: [europe]
   look: olive-bronze tiger beetle with bold cream crescents and a jagged middle band
 
 Cicindela tranquebarica:
@@ -626,14 +768,22 @@ Cicindela trifasciata:
     de: Er jagt auf Schlickflächen der Küste und trägt ein dünnes S auf jeder Flügeldecke. Er fliegt so weit, dass man ihn schon auf Bohrinseln fand.
   look: olive-brown tiger beetle with thin S-shaped cream lines, on mud
 
+Colliuris pensylvanica:
+  regions: [eastern-north-america, central-america]
+
+Cratacanthus dubius:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Cychrus:
   size: [12, 20]
   regions: [europe]
 
 Cychrus attenuatus:
+  regions: [europe]
   look: narrow-headed ground beetle with domed beaded bronze wing cases and yellowish shins
 
 Cychrus caraboides:
+  regions: [europe]
   look: matt black ground beetle with a long narrow head and domed grainy wing cases
 
 Cylindera:
@@ -641,18 +791,35 @@ Cylindera:
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, southern-asia]
 
 Cylindera germanica:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small narrow dull green tiger beetle with tiny white spots along the edges
 
+Cylindera kaleea:
+  regions: [northern-asia, southern-asia]
+
 Cylindera lemniscata:
+  regions: [western-north-america, central-america]
   look: tiny shiny copper-red tiger beetle with a cream stripe along each wing case
 
+Demetrias atricapillus:
+  regions: [europe, north-africa-middle-east]
+
 Diachromus germanus:
+  regions: [europe, north-africa-middle-east]
   look: ground beetle with orange head, dark thorax and orange wing cases with blue rear patch
 
+Dicaelus purpuratus:
+  regions: [eastern-north-america]
+
+Dolichus halensis:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Dromius quadrimaculatus:
+  regions: [europe]
   look: small flat dark ground beetle with reddish thorax and four large cream patches
 
 Drypta dentata:
+  regions: [europe, north-africa-middle-east]
   look: slender metallic blue-green ground beetle with a narrow thorax and orange legs
 
 Elaphrus:
@@ -660,9 +827,11 @@ Elaphrus:
   regions: [europe, northern-asia]
 
 Elaphrus cupreus:
+  regions: [europe, northern-asia]
   look: dark bronze ground beetle with bulging eyes and rows of round purple pits
 
 Elaphrus riparius:
+  regions: [europe, northern-asia]
   look: small grey-green ground beetle with bulging eyes, violet dimples and shiny mirror patches
 
 Ellipsoptera:
@@ -670,15 +839,22 @@ Ellipsoptera:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Ellipsoptera cuprascens:
+  regions: [western-north-america, eastern-north-america]
   look: shiny coppery long-legged tiger beetle with white borders and winding white bands
 
+Ellipsoptera hamata:
+  regions: [eastern-north-america, central-america]
+
 Ellipsoptera hirtilabris:
+  regions: [eastern-north-america]
   look: small white tiger beetle with a branching bronze pattern and dense white hair
 
 Ellipsoptera lepida:
+  regions: [western-north-america, eastern-north-america]
   look: ivory-white tiger beetle with faint bronze scribbles and pale legs
 
 Ellipsoptera marginata:
+  regions: [eastern-north-america]
   look: olive-bronze tiger beetle with cream margins and a frayed winding middle band
 
 Eunota:
@@ -686,9 +862,17 @@ Eunota:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Eunota circumpicta:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: green, blue or reddish tiger beetle with a broad lobed white border
 
+Eunota pamphila:
+  regions: [eastern-north-america, central-america]
+
+Eunota severa:
+  regions: [eastern-north-america, central-america]
+
 Eunota togata:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: white-haired tiger beetle with mostly white wing cases and a bronze centre stripe
 
 Galerita:
@@ -708,7 +892,11 @@ Galerita:
     de: Er versprüht Säure, die auf der Haut brennt und den Augen schaden kann. Heb ihn nicht auf; wirst du getroffen, spül mit Wasser und sag es einem Erwachsenen.
   look: long beetle with a narrow black head, orange thorax and legs and blue-black wings
 
+Galerita bicolor:
+  regions: [eastern-north-america]
+
 Habroscelimorpha dorsalis:
+  regions: [eastern-north-america, central-america]
   look: long-legged tiger beetle with white wing cases finely scrolled in bronze
 
 Harpalus:
@@ -716,21 +904,27 @@ Harpalus:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Harpalus affinis:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
   look: metallic green or bronze ground beetle with reddish legs and antennae
 
 Harpalus caliginosus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large stout black ground beetle with broad thorax, big head and black legs
 
 Harpalus dimidiatus:
+  regions: [europe, north-africa-middle-east]
   look: stocky shiny black ground beetle with grooved wing cases and a faint blue sheen
 
 Harpalus distinguendus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: brassy green ground beetle with grooved wing cases and dark thighs
 
 Harpalus pensylvanicus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: oblong black ground beetle with grooved wing cases and yellowish-tan legs
 
 Harpalus rubripes:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: stocky black ground beetle with a blue-green sheen and red legs
 
 Harpalus rufipes:
@@ -751,6 +945,7 @@ Harpalus rufipes:
   look: black ground beetle with reddish legs and fine golden down on its wing cases
 
 Laemostenus complanatus:
+  regions: [western-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
   look: flat black ground beetle with bluish grooved wing cases and long dark legs
 
 Lebia:
@@ -758,21 +953,27 @@ Lebia:
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
 
 Lebia analis:
+  regions: [eastern-north-america, central-america]
   look: small ground beetle with orange thorax and grooved black wing cases with pale marks
 
 Lebia cruxminor:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small ground beetle with a bold black cross on broad orange wing cases
 
 Lebia fuscata:
+  regions: [western-north-america, eastern-north-america]
   look: small flat brown ground beetle with cream shoulder patches and pale wing tips
 
 Lebia pulchella:
+  regions: [western-north-america, eastern-north-america]
   look: small ground beetle with orange thorax and wing cases banded metallic blue and orange
 
 Lebia viridis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: tiny glossy green or blue ground beetle with narrow thorax and broad wing cases
 
 Lebia vittata:
+  regions: [western-north-america, eastern-north-america]
   look: small orange ground beetle with broad squared wing cases striped in black
 
 Leistus:
@@ -780,45 +981,67 @@ Leistus:
   regions: [europe]
 
 Leistus ferrugineus:
+  regions: [europe]
   look: slender rusty-orange ground beetle with heart-shaped thorax and wide flat jaws
 
 Leistus rufomarginatus:
+  regions: [europe]
   look: dark brown ground beetle with a broad red-rimmed thorax and long reddish legs
 
 Lophyra flexuosa:
+  regions: [europe, north-africa-middle-east]
   look: coppery-bronze tiger beetle with curving cream bands and spots beside the seam
 
 Loricera pilicornis:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small bronze-black ground beetle with dimpled wing cases and long bristles on its antennae
+
+Mecodema sculpturatum:
+  regions: [new-zealand-pacific]
 
 Megadromus:
   size: [20, 35]
   regions: [new-zealand-pacific]
 
 Megadromus antarcticus:
+  regions: [new-zealand-pacific]
   look: large heavy black ground beetle with metallic green sheen and ribbed wing cases
 
 Megadromus capito:
+  regions: [new-zealand-pacific]
   look: large big-headed black ground beetle with grooved wing cases and faint green sheen
+
+Myriochila melancholica:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+
+Myriochila semicincta:
+  regions: [australia, new-zealand-pacific]
 
 Nebria:
   size: [10, 24]
   regions: [western-north-america, europe, north-africa-middle-east]
 
 Nebria brevicollis:
+  regions: [western-north-america, europe, north-africa-middle-east]
   look: black ground beetle with short heart-shaped thorax, dotted grooves and reddish-brown shins
 
 Nebria complanata:
+  regions: [europe, north-africa-middle-east]
   look: flat sandy-cream ground beetle with two ragged bands of black streaks
 
 Neocicindela:
   size: [9, 14]
   regions: [new-zealand-pacific]
 
+Neocicindela latecincta:
+  regions: [new-zealand-pacific]
+
 Neocicindela tuberculata:
+  regions: [new-zealand-pacific]
   look: small bronze-brown tiger beetle with cream borders and angular cream bands
 
 Notagonum submetallicum:
+  regions: [australia, new-zealand-pacific]
   look: slender bronze-green ground beetle with thin yellowish edges and pale legs
 
 Notiophilus:
@@ -826,6 +1049,7 @@ Notiophilus:
   regions: [western-north-america, eastern-north-america, europe]
 
 Notiophilus biguttatus:
+  regions: [western-north-america, eastern-north-america, europe]
   look: tiny shiny bronze ground beetle with huge eyes and pale wing tips
 
 Omus:
@@ -834,21 +1058,36 @@ Omus:
   regions: [western-north-america]
 
 Omus audouini:
+  regions: [western-north-america]
   look: dull black flightless tiger beetle with sickle jaws and finely pitted oval wing cases
 
 Omus californicus:
+  regions: [western-north-america]
   look: matt black flightless tiger beetle with a wrinkled thorax and long sickle jaws
 
 Omus dejeanii:
+  regions: [western-north-america]
   look: large matt black tiger beetle with huge jaws and irregularly dimpled wing cases
 
+Opilidia macrocnema:
+  regions: [central-america, south-america]
+
+Opisthius richardsoni:
+  regions: [western-north-america]
+
 Oxypselaphus obscurus:
+  regions: [eastern-north-america, europe, northern-asia]
   look: small slender brown ground beetle with narrow dark thorax and pale yellow legs
 
 Panagaeus fasciatus:
+  regions: [eastern-north-america]
   look: hairy orange-red ground beetle with a black band and black wing tips
 
+Paradromius linearis:
+  regions: [europe, north-africa-middle-east]
+
 Paranchus albipes:
+  regions: [eastern-north-america, europe, north-africa-middle-east]
   look: slim dark brown ground beetle with heart-shaped thorax and very pale legs
 
 Pasimachus:
@@ -857,50 +1096,77 @@ Pasimachus:
   regions: [western-north-america, eastern-north-america]
 
 Pasimachus californicus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large broad smooth glossy black ground beetle with massive jaws
 
 Pasimachus elongatus:
+  regions: [western-north-america, eastern-north-america]
   look: large flat black ground beetle with massive jaws and blue-violet edges
 
+Pasimachus sublaevis:
+  regions: [eastern-north-america]
+
 Platynus brunneomarginatus:
+  regions: [western-north-america]
   look: flat slender long-legged blackish ground beetle with narrow brown margins
+
+Plocamostethus planiusculus:
+  regions: [new-zealand-pacific]
 
 Poecilus:
   size: [9, 14]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Poecilus chalcites:
+  regions: [eastern-north-america]
   look: shiny green-bronze ground beetle with deeply grooved wing cases and black legs
 
 Poecilus cupreus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: metallic copper or green ground beetle with black legs and orange antenna bases
 
 Poecilus lucublandus:
   name:
     en: null
+  regions: [western-north-america, eastern-north-america]
   look: dark metallic green or bronze ground beetle with broad flat-edged thorax and reddish legs
 
 Poecilus versicolor:
+  regions: [europe, northern-asia]
   look: glossy ground beetle with shifting copper, green and blue sheen and black legs
+
+Pseudoxycheila tarsalis:
+  regions: [central-america, south-america]
 
 Pterostichus:
   size: [9, 30]
   colours: [black]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Pterostichus burmeisteri:
+  regions: [europe]
+
 Pterostichus lama:
+  regions: [western-north-america]
   look: very large long glossy black ground beetle with big head and grooved wing cases
 
 Pterostichus madidus:
+  regions: [europe]
   look: shiny black ground beetle with a rounded thorax and often wine-red legs
 
 Pterostichus melanarius:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: sturdy glossy all-black ground beetle with deeply grooved wing cases
 
+Pterostichus melas:
+  regions: [europe]
+
 Pterostichus niger:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large flattish dull black ground beetle with square thorax, deep grooves and long legs
 
 Pterostichus oblongopunctatus:
+  regions: [europe, northern-asia]
   look: bronze-black ground beetle with a few distinct dimples on its grooved wing cases
 
 Scaphinotus:
@@ -921,12 +1187,15 @@ Scaphinotus angusticollis:
   look: long-legged ground beetle with a narrow head and thorax and oval purplish body
 
 Scaphinotus interruptus:
+  regions: [western-north-america]
   look: long-legged black ground beetle with narrow snout-like head and domed oval wing cases
 
 Scaphinotus marginatus:
+  regions: [western-north-america]
   look: narrow-headed purplish-black ground beetle with beaded oval wing cases edged metallic green
 
 Scaphinotus velutinus:
+  regions: [western-north-america]
   look: matt black ground beetle with a very long narrow head and spidery legs
 
 Scarites subterraneus:
@@ -943,6 +1212,7 @@ Scarites subterraneus:
   look: glossy black beetle with big jaws, digging forelegs and a narrow waist
 
 Sphaeroderus stenostomus:
+  regions: [eastern-north-america]
   look: narrow-headed black ground beetle with violet sheen and domed beaded wing cases
 
 Stenolophus:
@@ -950,15 +1220,25 @@ Stenolophus:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
 Stenolophus lecontei:
+  regions: [eastern-north-america]
   look: small amber-brown ground beetle with black head and darkly clouded wing cases
 
 Stenolophus lineola:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small tan ground beetle with two black thorax spots and dark wing stripes
 
 Stenolophus ochropezus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small glossy black ground beetle with thin pale edges and yellowish legs
 
+Stenolophus teutonus:
+  regions: [europe, north-africa-middle-east]
+
+Tachyta nana:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Tanystoma maculicolle:
+  regions: [western-north-america]
   look: flat tan ground beetle with dark thorax centre and broad ragged dark back stripe
 
 Tetracha:
@@ -979,7 +1259,12 @@ Tetracha carolina:
   look: big-headed metallic green and purple tiger beetle with cream wing tips and legs
 
 Tetracha virginica:
+  regions: [eastern-north-america]
   look: big-headed dark metallic green tiger beetle with tan legs and no spots
 
+Tricondyla pulchripes:
+  regions: [southern-asia]
+
 Zabrus tenebrioides:
+  regions: [europe, north-africa-middle-east]
   look: stout convex black ground beetle with a thick head and short brown legs

@@ -13,6 +13,7 @@ Cerambycidae:
   size: [3, 110]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, dead-wood]
   danger: mild
   dangerNote:
     en: It has no sting, but it can nip if held, and big ones nip hard. Wash the spot if the skin is broken.
@@ -28,9 +29,11 @@ Cerambycidae:
   larvaLook: plump cream legless-looking ringed grub with small dark jaws, in wood
 
 Acalolepta rusticatrix:
+  regions: [southern-asia]
   look: dusty mottled grey-brown longhorn beetle with spined thorax and very long antennae
 
 Acanthinodera cumingii:
+  regions: [south-america]
   look: huge longhorn beetle with spiny thorax, either bulky black or furry tawny brown
 
 Acanthocinus:
@@ -38,13 +41,25 @@ Acanthocinus:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Acanthocinus aedilis:
+  regions: [europe, northern-asia]
   look: flat grey-brown longhorn beetle with four yellow thorax dots and enormously long banded antennae
 
 Acanthocinus griseus:
+  regions: [europe, northern-asia]
   look: slim speckled grey longhorn beetle with two dark bands and very long ringed antennae
 
+Acanthocinus nodosus:
+  regions: [eastern-north-america]
+
 Acanthocinus obsoletus:
+  regions: [eastern-north-america]
   look: grey longhorn beetle with dark speckles, broken zigzag bands and very long banded antennae
+
+Achryson surinamum:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Acmaeops pratensis:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Acrocinus longimanus:
   name:
@@ -57,20 +72,30 @@ Acrocinus longimanus:
   regions: [central-america, south-america]
   look: huge longhorn beetle patterned in black, coral and olive with extremely long front legs
 
+Aegolipton marginale:
+  regions: [southern-asia]
+
 Aegomorphus:
   size: [7, 18]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia]
 
+Aegomorphus circumflexus:
+  regions: [central-america, south-america]
+
 Aegomorphus clavipes:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: stout grey longhorn beetle with broken black bands, swollen thighs and ringed antennae
 
 Aegomorphus jaspideus:
+  regions: [south-america]
   look: broad bark-like grey-brown longhorn beetle with dark zigzags and a knobbly thorax
 
 Aegomorphus modestus:
+  regions: [eastern-north-america]
   look: stout speckled grey longhorn beetle with a black zigzag and clubbed thighs
 
 Aegomorphus quadrigibbus:
+  regions: [eastern-north-america, central-america]
   look: stout brown longhorn beetle with a jagged whitish band and knobbly thorax
 
 Aegosoma:
@@ -79,22 +104,42 @@ Aegosoma:
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Aegosoma scabricorne:
+  regions: [europe, north-africa-middle-east]
   look: large long matt reddish-brown longhorn beetle with faint ribs and rough antennae
+
+Aegosoma sinicum:
+  regions: [northern-asia, southern-asia]
+
+Africophanes amicus:
+  regions: [sub-saharan-africa]
 
 Agapanthia:
   size: [7, 23]
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Agapanthia amurensis:
+  regions: [northern-asia]
   look: narrow metallic blue longhorn beetle with black tufts on its ringed antennae
 
+Agapanthia annularis:
+  regions: [europe, north-africa-middle-east]
+
+Agapanthia asphodeli:
+  regions: [europe, north-africa-middle-east]
+
 Agapanthia cardui:
+  regions: [europe]
   look: narrow dark olive longhorn beetle with a pale centre stripe and ringed antennae
 
+Agapanthia dahli:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Agapanthia intermedia:
+  regions: [europe]
   look: small narrow metallic blue-green longhorn beetle with fine dark hairs
 
 Agapanthia suturalis:
+  regions: [europe, north-africa-middle-east]
   look: slender dark longhorn beetle with yellowish centre and side stripes and banded antennae
 
 Agapanthia villosoviridescens:
@@ -103,6 +148,7 @@ Agapanthia villosoviridescens:
   size: [10, 22]
   colours: [grey, yellow, green]
   regions: [europe, northern-asia]
+  habitats: [meadows, hedges]
   danger: mild
   behaviour:
     en: Its long feelers are ringed like stripy socks. It sits on thistles, nettles and hogweed in early summer. Unlike most longhorns, it grows up inside their stems instead of in wood.
@@ -111,10 +157,21 @@ Agapanthia villosoviridescens:
     de: Seine langen Fühler sind geringelt wie Ringelsocken. Im Frühsommer sitzt er auf Disteln, Brennnesseln und Bärenklau. Anders als die meisten Bockkäfer wächst er in deren Stängeln heran statt im Holz.
   look: longhorn mottled with golden down, with blue-grey and black ringed antennae
 
+Agrianome spinicollis:
+  regions: [australia]
+
 Alosterna tabacicolor:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small slim longhorn beetle with tobacco-brown wing cases, black thorax and amber legs
 
+Ambonus distinctus:
+  regions: [south-america]
+
+Amphirhoe sloanei:
+  regions: [australia]
+
 Anaglyptus mysticus:
+  regions: [europe, north-africa-middle-east]
   look: black longhorn beetle with red-brown shoulders, thin white chevrons and grey tip
 
 Analeptura lineola:
@@ -135,23 +192,37 @@ Anastrangalia:
   regions: [western-north-america, europe, northern-asia]
 
 Anastrangalia dubia:
+  regions: [europe, north-africa-middle-east]
   look: tapering longhorn beetle with black thorax and black-edged tan or red wing cases
 
+Anastrangalia laetifica:
+  regions: [western-north-america]
+
 Anastrangalia reyi:
+  regions: [europe]
   look: tapered black longhorn beetle with ochre or dull red wing cases, darkened along the sides
 
 Anastrangalia sanguinolenta:
+  regions: [europe]
   look: slim black longhorn beetle with wing cases blood-red or tan with black tips
 
 Anelaphus:
   size: [7, 18]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Anelaphus moestus:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Anelaphus pumilus:
+  regions: [eastern-north-america]
   look: small narrow plain brown longhorn beetle with fine greyish down
 
 Anelaphus villosus:
+  regions: [eastern-north-america]
   look: long narrow brown longhorn beetle mottled with patches of greyish hair
+
+Anoplodera sexguttata:
+  regions: [europe]
 
 Anoplophora:
   size: [21, 45]
@@ -173,32 +244,45 @@ Anoplophora chinensis:
     de: Seine Larven bohren im Fuß lebender Bäume und reisen manchmal in Topfbäumchen mit. Er stammt aus Ostasien. Siehst du ihn woanders, sag es einem Erwachsenen, denn er muss gemeldet werden.
   look: glossy black longhorn with white spots and blue-white banded antennae
 
+Anoplophora horsfieldii:
+  regions: [southern-asia]
+
 Anthophylax attenuatus:
+  regions: [eastern-north-america]
   look: broad-shouldered longhorn beetle with brown wing cases marbled in grey and a dark thorax
 
 Anthophylax cyaneus:
+  regions: [eastern-north-america]
   look: brilliant metallic green or blue broad-shouldered longhorn beetle, often with orange legs
 
 Apriona rugicollis:
+  regions: [northern-asia]
   look: large olive-ochre longhorn beetle with black granules on its shoulders and banded antennae
+
+Archodontes melanopus:
+  regions: [eastern-north-america]
 
 Arhopalus:
   size: [10, 30]
   colours: [brown]
 
 Arhopalus asperatus:
+  regions: [western-north-america]
   look: long dull dark brown longhorn beetle with a roughened dimpled thorax
 
 Arhopalus ferus:
+  regions: [europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
   look: long flattish matt blackish-brown longhorn beetle with rounded thorax and faint ribs
 
 Arhopalus foveicollis:
+  regions: [western-north-america, eastern-north-america]
   look: long sooty-brown longhorn beetle with ribbed wing cases and two thorax pits
 
 Arhopalus rusticus:
   look: long flattish rusty-brown longhorn beetle with rounded thorax and finely ribbed wing cases
 
 Aridaeus thoracicus:
+  regions: [australia, new-zealand-pacific]
   look: wasp-like orange longhorn beetle with black chevron bands and clubbed thighs
 
 Aromia moschata:
@@ -206,6 +290,7 @@ Aromia moschata:
     es: Macuba
   colours: [green, blue, purple]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, streams]
   danger: mild
   behaviour:
     en: This gleaming beetle gives off a sweet, musky perfume. It grows up inside willows and visits flowers along rivers. People once put it in their tobacco boxes for the scent.
@@ -218,38 +303,71 @@ Aromia moschata:
     red-necked form: long metallic green longhorn beetle with a red thorax and long dark antennae
 
 Asemum striatum:
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
   look: flattish dull black longhorn beetle with ribbed wing cases and short antennae
+
+Astyleiopus variegatus:
+  regions: [eastern-north-america]
 
 Astylopsis:
   size: [6, 10]
   regions: [eastern-north-america]
 
 Astylopsis macula:
+  regions: [eastern-north-america]
   look: small stout speckled brown longhorn beetle with a chalky band and white-sided thorax
+
+Astylopsis sexguttata:
+  regions: [eastern-north-america]
+
+Ataxia crypta:
+  regions: [eastern-north-america, central-america]
+
+Ataxia hubbardi:
+  regions: [eastern-north-america, central-america]
 
 Batocera:
   size: [25, 60]
   regions: [central-america, north-africa-middle-east, sub-saharan-africa, southern-asia]
 
 Batocera rubus:
+  regions: [southern-asia]
   look: large grey-brown longhorn beetle with white wing spots and two orange thorax marks
 
 Batocera rufomaculata:
+  regions: [central-america, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: huge greyish longhorn beetle with yellow-orange spots and two red kidney-shaped thorax marks
 
 Batyle ignicollis:
+  regions: [western-north-america, eastern-north-america]
   look: small black longhorn beetle with a rounded bright red-orange thorax
 
 Batyle suturalis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small slim glossy red longhorn beetle with black antennae and a dark seam
 
+Bellamira scalaris:
+  regions: [eastern-north-america]
+
+Bethelium signiferum:
+  regions: [australia, new-zealand-pacific]
+
 Brachyleptura rubrica:
+  regions: [eastern-north-america]
   look: short tapering longhorn beetle with reddish-brown wing cases and black thorax
 
+Brachysomida californica:
+  regions: [western-north-america]
+
 Brachyta interrogationis:
+  regions: [europe, northern-asia]
   look: stout black longhorn beetle with yellow wing cases marked by black curves and spots
 
+Calamobius filum:
+  regions: [europe, north-africa-middle-east]
+
 Callidium violaceum:
+  regions: [eastern-north-america, europe, northern-asia]
   look: flat metallic violet-blue longhorn beetle with rough wing cases and swollen thighs
 
 Callipogon:
@@ -258,12 +376,18 @@ Callipogon:
   regions: [central-america, south-america]
 
 Callipogon lemoinei:
+  regions: [central-america, south-america]
   look: huge brown longhorn beetle with white-patched thorax and large furry orange jaws
 
+Callipogon senex:
+  regions: [central-america]
+
 Centrodera decolorata:
+  regions: [eastern-north-america]
   look: long tawny-brown longhorn beetle with broad shoulders and a narrow knobbed thorax
 
 Centrodera spurca:
+  regions: [western-north-america]
   look: large pale amber longhorn beetle with black eyes and a small dark side spot
 
 Cerambyx:
@@ -297,13 +421,24 @@ Cerambyx scopolii:
   look: all-black wrinkled longhorn with long knobbly antennae, often on blossom
 
 Cerambyx welensii:
+  regions: [europe, north-africa-middle-east]
   look: huge dusty brown longhorn beetle with a wrinkled thorax and very long antennae
 
 Ceroplesis:
   size: [20, 38]
   regions: [sub-saharan-africa]
 
+Ceroplesis aethiops:
+  regions: [sub-saharan-africa]
+
+Ceroplesis sumptuosa:
+  regions: [sub-saharan-africa]
+
+Certallum ebulinum:
+  regions: [europe, north-africa-middle-east]
+
 Chlorida festiva:
+  regions: [eastern-north-america, central-america, south-america]
   look: longhorn beetle with green wing cases edged yellow and an orange head and thorax
 
 Chlorophorus:
@@ -311,25 +446,38 @@ Chlorophorus:
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Chlorophorus annularis:
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
   look: yellow longhorn beetle with black loops on its shoulders and round black rear patches
 
 Chlorophorus figuratus:
+  regions: [europe, northern-asia]
   look: black longhorn beetle with curved grey-white shoulder lines, a grey band and tip
+
+Chlorophorus glabromaculatus:
+  regions: [europe]
 
 Chlorophorus herbstii:
   name:
     fr: null
+  regions: [europe, northern-asia]
+
+Chlorophorus macaumensis:
+  regions: [southern-asia]
 
 Chlorophorus sartor:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small black longhorn beetle with thin white slanting bands and a globular thorax
 
 Chlorophorus trifasciatus:
+  regions: [europe, north-africa-middle-east]
   look: black longhorn beetle with a round red thorax and three whitish bands
 
 Chlorophorus varius:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: greenish-yellow longhorn beetle with black bands and C-shaped black shoulder marks
 
 Chydarteres striatus:
+  regions: [south-america]
   look: glossy longhorn beetle with yellow and dark striped wing cases and banded antennae
 
 Clytus:
@@ -343,6 +491,7 @@ Clytus arietis:
   size: [7, 15]
   colours: [black, yellow]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, gardens]
   danger: harmless
   dangerNote:
     en: It looks like a wasp, but it cannot sting.
@@ -356,7 +505,11 @@ Clytus arietis:
     de: Er sieht nicht nur aus wie eine Wespe, er läuft auch so ruckartig und zuckt mit den Fühlern. Im Frühsommer findest du ihn auf Holz und Heckenblüten. Seine Larven leben in trockenem Totholz, sogar in Zaunpfählen.
   look: black longhorn with narrow yellow bands, orange legs and shortish antennae
 
+Clytus lama:
+  regions: [europe]
+
 Clytus rhamni:
+  regions: [europe, north-africa-middle-east]
   look: small wasp-like black longhorn beetle with thin yellow bands and reddish legs
 
 Clytus ruricola:
@@ -378,16 +531,41 @@ Clytus ruricola:
   look: black wasp-like longhorn with looping yellow marks and reddish legs
 
 Compsocerus violaceus:
+  regions: [south-america]
   look: orange-red longhorn beetle with metallic blue-green wing cases and black antenna pompoms
 
+Coptomma variegatum:
+  regions: [new-zealand-pacific]
+
 Coptops aedificator:
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, new-zealand-pacific]
   look: stout grey-brown longhorn beetle mottled with dark zigzags, with banded legs and antennae
 
+Cortodera flavimana:
+  regions: [europe, north-africa-middle-east]
+
+Cortodera humeralis:
+  regions: [europe]
+
+Crossidius coralinus:
+  regions: [western-north-america, central-america]
+
+Crossidius suturalis:
+  regions: [western-north-america, central-america]
+
+Cyrtoclytus capra:
+  regions: [europe, northern-asia]
+
 Cyrtophorus verrucosus:
+  regions: [eastern-north-america]
   look: ant-like black longhorn beetle with reddish shoulders and thin slanting white lines
 
 Dectes texanus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small plain ash-grey longhorn beetle with long black-ringed antennae
+
+Deilus fugax:
+  regions: [europe, north-africa-middle-east]
 
 Dendrobias mandibularis:
   size: [17, 33]
@@ -405,6 +583,9 @@ Dendrobias mandibularis:
 Derobrachus:
   size: [45, 85]
   colours: [brown]
+  regions: [western-north-america, central-america]
+
+Derobrachus hovorei:
   regions: [western-north-america, central-america]
 
 Desmocerus palliatus:
@@ -425,39 +606,60 @@ Desmocerus palliatus:
 Dinoptera collaris:
   name:
     fr: null
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small longhorn beetle with blue-black wing cases and a rounded red thorax
+
+Dorcacerus barbatus:
+  regions: [central-america, south-america]
 
 Dorcadion:
   size: [10, 22]
   regions: [europe]
 
 Dorcadion aethiops:
+  regions: [europe]
   look: plain black oval flightless longhorn beetle with short thick antennae
 
 Dorcadion equestre:
+  regions: [europe]
   look: velvety black or brown oval longhorn beetle with a white cross on its back
 
 Dorcadion fulvum:
+  regions: [europe]
   look: flightless longhorn beetle with oval tawny-brown wing cases and black head and thorax
 
 Dorcadion holosericeum:
+  regions: [europe]
   look: velvety brown-black oval longhorn beetle with a white stripe down the middle
 
 Dorcadion pedestre:
+  regions: [europe]
   look: shiny black oval longhorn beetle with a white seam and red legs
 
 Dorcaschema alternatum:
+  regions: [eastern-north-america]
   look: narrow grey-brown longhorn beetle with tawny flecks and very long thin antennae
 
 Dorcasta cinerea:
+  regions: [eastern-north-america, central-america]
   look: tiny twig-like grey longhorn beetle with bristly antennae held together in front
 
 Dryobius sexnotatus:
+  regions: [eastern-north-america]
   look: black longhorn beetle with bold bright yellow bands and long reddish antennae
 
 Eburia:
   size: [12, 30]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Eburia haldemani:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Eburia mutica:
+  regions: [eastern-north-america, central-america]
+
+Eburia ovicollis:
+  regions: [eastern-north-america, central-america]
 
 Eburia quadrigeminata:
   size: [12, 25]
@@ -472,8 +674,15 @@ Eburia quadrigeminata:
     de: Er trägt vier Paar Elfenbeinflecken. Seine Larven leben im Kernholz von Eiche und Hickory, und Käfer sind schon aus viele Jahre alten Möbeln gekrochen.
   look: tan longhorn with four pairs of raised ivory spots
 
+Eburia stigma:
+  regions: [eastern-north-america, central-america]
+
 Ecyrus dasycerus:
+  regions: [eastern-north-america]
   look: small grey-brown longhorn beetle with a black arc across its shoulders and fringed antennae
+
+Elaphidion irroratum:
+  regions: [eastern-north-america, central-america]
 
 Elaphidion mucronatum:
   size: [13, 20]
@@ -494,13 +703,22 @@ Enaphalodes:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Enaphalodes atomarius:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large dark brown longhorn beetle dusted with fine greyish hair patches
 
+Enaphalodes hispicornis:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Enaphalodes rufulus:
+  regions: [eastern-north-america]
   look: large reddish-brown longhorn beetle mottled with patches of golden hair
 
 Enoplocerus armillatus:
+  regions: [central-america, south-america]
   look: giant longhorn beetle with black-edged cinnamon wing cases and a spiny grey thorax
+
+Epepeotes luscus:
+  regions: [southern-asia]
 
 Ergates:
   size: [27, 60]
@@ -508,9 +726,17 @@ Ergates:
   regions: [europe, north-africa-middle-east]
 
 Ergates faber:
+  regions: [europe, north-africa-middle-east]
   look: very large dark brown longhorn beetle with a broad rough thorax
 
+Etorofus obliteratus:
+  regions: [western-north-america]
+
+Etorofus propinquus:
+  regions: [western-north-america]
+
 Etorofus subhamatus:
+  regions: [eastern-north-america]
   look: tapering longhorn beetle with hooked yellow-and-black markings on its wing cases
 
 Euderces:
@@ -518,43 +744,70 @@ Euderces:
   regions: [eastern-north-america]
 
 Euderces picipes:
+  regions: [eastern-north-america]
   look: tiny glossy black ant-like longhorn beetle with a slanting white bar
 
 Euderces pini:
+  regions: [eastern-north-america]
   look: tiny ant-like reddish longhorn beetle with a white bar and black rear
 
+Euderces reichei:
+  regions: [eastern-north-america]
+
 Eupogonius pauper:
+  regions: [eastern-north-america]
   look: small bristly reddish-brown longhorn beetle speckled with yellowish-grey hair
 
+Eupogonius tomentosus:
+  regions: [eastern-north-america]
+
 Evodinus monticola:
+  regions: [eastern-north-america]
   look: longhorn beetle with dark thorax and pale yellow wing cases with black side spots
+
+Evodinus vancouveri:
+  regions: [western-north-america]
 
 Exocentrus:
   size: [4, 8]
   regions: [europe]
 
 Exocentrus adspersus:
+  regions: [europe]
   look: tiny bristly brown longhorn beetle with rows of white flecks and a dark band
 
 Exocentrus lusitanus:
+  regions: [europe]
   look: tiny bristly grey-tan longhorn beetle with dark brown side patches and spined thorax
 
 Exocentrus punctipennis:
+  regions: [europe]
   look: tiny bristly grey longhorn beetle with dark dots and a dark rear band
 
 Gaurotes cyanipennis:
+  regions: [eastern-north-america]
   look: longhorn beetle with glossy green wing cases, narrow black thorax and amber legs
 
 Gaurotes virginea:
+  regions: [europe, northern-asia]
   look: stubby longhorn beetle with metallic blue wing cases and a red or black thorax
 
+Gerania bosci:
+  regions: [southern-asia]
+
 Glenea cantor:
+  regions: [southern-asia]
   look: longhorn beetle with black-spotted whitish thorax, tan wing cases and black-and-white tip
 
 Glycobius speciosus:
+  regions: [eastern-north-america]
   look: large black and yellow longhorn beetle with a W mark and yellow legs
 
+Gnaphalodes trachyderoides:
+  regions: [eastern-north-america, central-america]
+
 Goes tigrinus:
+  regions: [eastern-north-america]
   look: large longhorn beetle frosted with white hair and two dark brown bands
 
 Grammoptera:
@@ -562,9 +815,11 @@ Grammoptera:
   regions: [western-north-america, eastern-north-america, europe]
 
 Grammoptera ruficornis:
+  regions: [europe]
   look: small slim black longhorn beetle with silky sheen and red-ringed antennae
 
 Grammoptera subargentata:
+  regions: [western-north-america, eastern-north-america]
   look: small narrow blackish longhorn beetle with fine silvery down
 
 Graphisurus fasciatus:
@@ -580,10 +835,21 @@ Graphisurus fasciatus:
     de: Sein grau gescheckter Rücken tarnt ihn auf frisch abgestorbenen Eichen und anderen Laubbäumen. Das Weibchen hat hinten eine lange Röhre, um Eier in die Rinde zu legen.
   look: speckled grey-brown longhorn with dark zigzag bands, females with a tail spike
 
+Graphisurus triangulifer:
+  regions: [eastern-north-america]
+
 Herophila tristis:
+  regions: [europe]
   look: stout flightless grey-brown longhorn beetle with four velvety black patches and shortish antennae
 
+Hesperophanes pubescens:
+  regions: [eastern-north-america]
+
+Hexatricha pulverulenta:
+  regions: [new-zealand-pacific]
+
 Hippopsis lemniscata:
+  regions: [eastern-north-america, central-america]
   look: very thin brown longhorn beetle with pale lengthwise stripes and hair-thin antennae
 
 Hylotrupes bajulus:
@@ -602,21 +868,37 @@ Hylotrupes bajulus:
     de: Seine Larven bohren in Dachbalken aus Nadelholz, manchmal zehn Jahre lang. Auf einem stillen Dachboden hörst du sie schaben. Ovale Löcher zeigen, wo die Käfer geschlüpft sind.
   look: flat dark longhorn with grey wing patches and two shiny thorax bumps
 
+Hyperplatys aspersus:
+  regions: [eastern-north-america]
+
 Judolia:
   size: [7, 15]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Judolia cerambyciformis:
+  regions: [europe]
+
 Judolia cordifera:
+  regions: [eastern-north-america]
   look: stout tapering longhorn beetle with yellow wing cases, black spots and dark tips
 
+Judolia erratica:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Judolia instabilis:
+  regions: [western-north-america]
   look: stout humped black longhorn beetle with yellow wing cases variably blotched in black
 
 Judolia montivagans:
+  regions: [western-north-america, eastern-north-america]
   look: tapering black longhorn beetle with irregular straw-yellow bands and patches
 
 Judolia sexmaculata:
+  regions: [europe, northern-asia]
   look: small black longhorn beetle with three wavy pale yellow bands
+
+Judolia sexspilota:
+  regions: [western-north-america]
 
 Knulliana cincta:
   size: [15, 30]
@@ -632,12 +914,15 @@ Knulliana cincta:
   look: grey-brown longhorn with two slanting orange shoulder marks and spined wing tips
 
 Lagocheirus araneiformis:
+  regions: [eastern-north-america, central-america, south-america, new-zealand-pacific]
   look: broad grey-brown longhorn beetle with dark side patches, swollen thighs and long antennae
 
 Lamia textor:
+  regions: [europe, northern-asia]
   look: heavy dull black longhorn beetle with grainy wing cases and short thick antennae
 
 Leiopus femoratus:
+  regions: [europe, north-africa-middle-east]
   look: small mottled grey-brown longhorn beetle with swollen thighs and long ringed antennae
 
 Leptostylus:
@@ -645,9 +930,11 @@ Leptostylus:
   regions: [eastern-north-america]
 
 Leptostylus asperatus:
+  regions: [eastern-north-america]
   look: squat warty longhorn beetle mottled whitish-grey and brown like lichen
 
 Leptostylus transversus:
+  regions: [eastern-north-america]
   look: small squat bumpy grey-brown longhorn beetle with a pale and dark rear bar
 
 Leptura:
@@ -655,12 +942,15 @@ Leptura:
   regions: [europe, northern-asia]
 
 Leptura aethiops:
+  regions: [europe, northern-asia]
   look: slender tapering all-black longhorn beetle with a bell-shaped thorax
 
 Leptura annularis:
+  regions: [europe, northern-asia]
   look: tapering black longhorn beetle with yellow bands, the first arched like a horseshoe
 
 Leptura aurulenta:
+  regions: [europe, north-africa-middle-east]
   look: orange-yellow and black banded longhorn beetle with reddish legs and golden-fringed thorax
 
 Leptura quadrifasciata:
@@ -669,6 +959,7 @@ Leptura quadrifasciata:
   size: [11, 20]
   colours: [black, yellow, orange]
   regions: [europe, northern-asia]
+  habitats: [woods, dead-wood]
   danger: mild
   behaviour:
     en: Count the four yellow bands as it eats pollen on flowers in damp woods. It is a quick flier in sunshine. Its grubs are especially fond of old, rotting birch.
@@ -682,7 +973,11 @@ Lepturges:
   regions: [eastern-north-america]
 
 Lepturges angulatus:
+  regions: [eastern-north-america, central-america]
   look: small flat pale grey longhorn beetle with angular dark patches and very long antennae
+
+Lepturges confluens:
+  regions: [eastern-north-america, central-america]
 
 Lepturobosca chrysocoma:
   size: [10, 20]
@@ -698,9 +993,26 @@ Lepturobosca chrysocoma:
   look: tapering flower longhorn covered in shining golden velvet hair
 
 Lepturobosca virens:
+  regions: [europe, northern-asia]
   look: tapering longhorn beetle covered in grey-green fur with black and yellow ringed antennae
 
+Lepturopsis biforis:
+  regions: [eastern-north-america]
+
+Lissonotus flavocinctus:
+  regions: [western-north-america, central-america, south-america]
+
+Litopus latipes:
+  regions: [sub-saharan-africa]
+
+Macrotoma natala:
+  regions: [sub-saharan-africa]
+
+Macrotoma palmata:
+  regions: [north-africa-middle-east, sub-saharan-africa]
+
 Malacopterus tenellus:
+  regions: [central-america, south-america]
   look: slender pale straw-coloured longhorn beetle with dark eyes and long antennae
 
 Mallodon:
@@ -721,15 +1033,32 @@ Mallodon dasystomus:
   look: large flat glossy dark brown longhorn with big jaws and saw-edged thorax
 
 Mallodon downesii:
+  regions: [sub-saharan-africa]
   look: large flat glossy dark brown longhorn beetle with big jaws and saw-edged thorax
+
+Mallodon spinibarbis:
+  regions: [central-america, south-america]
+
+Mannophorus laetus:
+  regions: [eastern-north-america, central-america]
 
 Megacyllene:
   size: [10, 25]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Megacyllene acuta:
+  regions: [south-america]
+
+Megacyllene antennata:
+  regions: [western-north-america, central-america]
+
 Megacyllene caryae:
+  regions: [eastern-north-america]
   look: black longhorn beetle with narrow yellow bands, a W mark and reddish legs
+
+Megacyllene decora:
+  regions: [eastern-north-america]
 
 Megacyllene robiniae:
   name:
@@ -737,6 +1066,7 @@ Megacyllene robiniae:
   size: [12, 25]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, meadows]
   rarity: 2
   danger: mild
   behaviour:
@@ -746,29 +1076,42 @@ Megacyllene robiniae:
     de: Im Herbst frisst er als Wespe verkleidet Goldrutenpollen. Achte auf das gelbe W auf seinem Rücken. Seine Larven wachsen nur in Robinien heran.
   look: black longhorn with yellow bands, a yellow W and reddish legs, on goldenrod
 
+Mesolita lineolata:
+  regions: [australia]
+
 Mesosa:
   size: [9, 17]
   regions: [europe, northern-asia]
 
 Mesosa curculionoides:
+  regions: [europe, north-africa-middle-east]
   look: stout grey longhorn beetle with yellow-ringed black eyespots on thorax and wing cases
 
 Mesosa myops:
+  regions: [europe, northern-asia]
   look: stout grey longhorn beetle flecked ochre with four yellow-edged black thorax spots
 
 Mesosa nebulosa:
+  regions: [europe, north-africa-middle-east]
   look: stout marbled brown longhorn beetle with a whitish cloudy band and ringed antennae
 
 Metacmaeops vittata:
+  regions: [eastern-north-america]
   look: small longhorn beetle with orange thorax and black and yellow striped wing cases
 
 Moechotypa diphysis:
+  regions: [northern-asia]
   look: stout blackish longhorn beetle mottled pinkish-brown with black shoulder tufts
 
 Molorchus bimaculatus:
+  regions: [eastern-north-america]
   look: small slender dark longhorn beetle with very short pale-patched wing cases and clubbed thighs
 
+Molorchus minor:
+  regions: [europe, northern-asia]
+
 Moneilema gigas:
+  regions: [western-north-america, central-america]
   look: bulky glossy black flightless longhorn beetle with a white band on its antennae
 
 Monochamus:
@@ -776,6 +1119,7 @@ Monochamus:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
 
 Monochamus carolinensis:
+  regions: [eastern-north-america]
   look: reddish-brown longhorn beetle mottled black and white with very long antennae
 
 Monochamus clamator:
@@ -792,9 +1136,11 @@ Monochamus clamator:
   look: dark longhorn blotched with grey-white and brown, with very long antennae
 
 Monochamus galloprovincialis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dark bronze longhorn beetle with ochre-grey patches and long reddish antennae
 
 Monochamus marmorator:
+  regions: [eastern-north-america]
   look: large brown longhorn beetle marbled with ochre and grey, with very long antennae
 
 Monochamus notatus:
@@ -813,9 +1159,11 @@ Monochamus notatus:
   look: large mottled grey-brown longhorn with extremely long antennae
 
 Monochamus obtusus:
+  regions: [western-north-america]
   look: stout reddish-brown longhorn beetle with greyish mottling and very long antennae
 
 Monochamus sartor:
+  regions: [europe]
   look: large bronze-black longhorn beetle with a pale dot behind its thorax and huge antennae
 
 Monochamus scutellatus:
@@ -824,6 +1172,7 @@ Monochamus scutellatus:
   size: [15, 27]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods, dead-wood]
   danger: mild
   behaviour:
     en: The smell of freshly cut or burnt pine and spruce brings it flying in. The male's feelers are twice as long as his body. Its grubs chew so loudly that you can hear them inside a log.
@@ -835,7 +1184,11 @@ Monochamus scutellatus:
     male: glossy black longhorn beetle with one white dot and antennae twice its body length
     female: bronze-black longhorn beetle flecked with white patches, with grey and black banded antennae
 
+Monochamus spectabilis:
+  regions: [sub-saharan-africa]
+
 Monochamus sutor:
+  regions: [europe, northern-asia]
   look: black longhorn beetle with scattered yellowish flecks and very long antennae
 
 Morimus:
@@ -859,10 +1212,15 @@ Morimus asper:
   look: stout grainy grey-black flightless longhorn with faint dark spots and long antennae
 
 Morimus funereus:
+  regions: [europe]
   look: heavy grainy blue-grey longhorn beetle with four velvety black spots
 
 Neandra brunnea:
+  regions: [eastern-north-america]
   look: glossy chestnut flattened beetle with short antennae and prominent jaws
+
+Necydalis major:
+  regions: [europe, northern-asia]
 
 Neoclytus:
   size: [6, 20]
@@ -882,44 +1240,76 @@ Neoclytus acuminatus:
   look: narrow reddish wasp-like longhorn with four yellow bands and very long hind legs
 
 Neoclytus caprea:
+  regions: [western-north-america, eastern-north-america]
   look: black longhorn beetle with white or yellow bands forming loops at the shoulders
 
 Neoclytus mucronatus:
+  regions: [eastern-north-america, central-america]
   look: long-legged reddish-brown longhorn beetle with yellow chevron bands and clubbed thighs
 
+Neoclytus scutellaris:
+  regions: [eastern-north-america]
+
 Neoptychodes trilineatus:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: long grey-brown longhorn beetle with three white stripes, orange dots and huge antennae
 
 Niphona picticornis:
+  regions: [europe, north-africa-middle-east]
   look: mottled grey-brown longhorn beetle with a rough thorax and pale side patches
+
+Nustera distigma:
+  regions: [europe, north-africa-middle-east]
 
 Oberea:
   size: [8, 21]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Oberea oculata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: narrow longhorn beetle with grey wing cases and orange thorax with two black dots
 
 Oberea tripunctata:
+  regions: [eastern-north-america]
   look: very narrow longhorn beetle with black-dotted yellow thorax and dark-edged pale wing cases
+
+Obrida fascialis:
+  regions: [australia]
 
 Obrium:
   size: [4, 10]
   regions: [eastern-north-america, europe]
 
+Obrium brunneum:
+  regions: [europe, north-africa-middle-east]
+
+Obrium cantharinum:
+  regions: [europe, northern-asia]
+
 Obrium maculatum:
+  regions: [eastern-north-america, central-america]
   look: tiny slender tan longhorn beetle with brown bands and clubbed thighs
 
 Obrium rufulum:
+  regions: [eastern-north-america]
   look: tiny slender plain amber longhorn beetle with large black eyes
 
+Ochraethes sommeri:
+  regions: [central-america]
+
+Oedecnema gebleri:
+  regions: [europe, northern-asia]
+
 Oeme rigida:
+  regions: [eastern-north-america]
   look: narrow plain reddish-tan longhorn beetle with long rough antennae
 
 Oemona hirta:
+  regions: [new-zealand-pacific]
   look: slender brown longhorn beetle with fine yellowish hair and a cross-wrinkled thorax
 
 Olenecamptus bilobus:
+  regions: [southern-asia, australia]
   look: slender tan longhorn beetle with round white spots and extremely long antennae
 
 Oncideres:
@@ -927,15 +1317,19 @@ Oncideres:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Oncideres cingulata:
+  regions: [eastern-north-america]
   look: cylindrical brown longhorn beetle with a broad ash-grey band and tiny orange dots
 
 Oncideres pustulata:
+  regions: [eastern-north-america, central-america]
   look: stout cylindrical grey-brown longhorn beetle peppered with shiny black dots
 
 Oncideres rhodosticta:
+  regions: [western-north-america, central-america]
   look: cylindrical dark grey longhorn beetle with a pale band and rusty orange speckles
 
 Ortholeptura valida:
+  regions: [western-north-america]
   look: large straw-yellow tapering longhorn beetle with smudged brown blotches
 
 Orthosoma brunneum:
@@ -944,6 +1338,7 @@ Orthosoma brunneum:
   size: [24, 48]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: mild
   behaviour:
     en: On hot summer nights this big brown beetle bumps against lit windows. It grew up in a wet, rotting log, eating the wood for years. It never harms dry timber.
@@ -953,32 +1348,60 @@ Orthosoma brunneum:
   look: long flat parallel-sided chestnut longhorn with toothed thorax edges
 
 Oxymirus cursor:
+  regions: [europe, northern-asia]
   look: long-legged longhorn beetle with spined thorax, all black or striped reddish-brown and black
 
+Pachyta armata:
+  regions: [western-north-america]
+
 Pachyta quadrimaculata:
+  regions: [europe, northern-asia]
   look: broad-shouldered black longhorn beetle with four black patches on straw-yellow wing cases
 
 Paracorymbia:
   size: [8, 14]
   regions: [europe]
 
+Paracorymbia fulva:
+  regions: [europe]
+
+Paracorymbia hybrida:
+  regions: [europe]
+
 Paracorymbia maculicornis:
+  regions: [europe]
   look: small black longhorn beetle with tan wing cases and yellow-ringed antennae
 
 Paraglenea fortunei:
+  regions: [northern-asia, southern-asia]
   look: pale blue-green and black longhorn beetle with two round black thorax spots
+
+Pedostrangalia pubescens:
+  regions: [europe]
+
+Pempsamacra dispersa:
+  regions: [australia]
 
 Phoracantha:
   size: [14, 30]
   regions: [western-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
 
+Phoracantha punctata:
+  regions: [australia]
+
 Phoracantha recurva:
+  regions: [western-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
   look: brown longhorn beetle with mostly cream wing cases, small dark spots and dark rear band
 
 Phoracantha semipunctata:
+  regions: [western-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
   look: glossy dark brown longhorn beetle with cream band split by a zigzag, cream tip spots
 
+Phryneta spinator:
+  regions: [sub-saharan-africa]
+
 Phymatodes testaceus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: flat longhorn beetle with orange thorax, tan or blue wing cases and swollen thighs
 
 Phytoecia:
@@ -986,19 +1409,36 @@ Phytoecia:
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Phytoecia affinis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: narrow black longhorn beetle with a black-dotted orange thorax and orange legs
 
 Phytoecia caerulescens:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: narrow longhorn beetle evenly covered in grey-green or bluish down
 
 Phytoecia cylindrica:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: narrow cylindrical grey-black longhorn beetle with orange front legs
 
 Phytoecia nigricornis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: narrow slate-grey longhorn beetle with a pale line down its thorax
 
 Phytoecia pustulata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small narrow grey-black longhorn beetle with a red spot on its thorax
+
+Pidonia puziloi:
+  regions: [northern-asia]
+
+Pidonia scripta:
+  regions: [western-north-america]
+
+Placosternus difficilis:
+  regions: [eastern-north-america, central-america]
+
+Placosternus erythropus:
+  regions: [eastern-north-america, central-america]
 
 Plagionotus:
   size: [8, 20]
@@ -1006,7 +1446,14 @@ Plagionotus:
   regions: [europe, north-africa-middle-east]
 
 Plagionotus arcuatus:
+  regions: [europe, north-africa-middle-east]
   look: wasp-like black longhorn beetle with arched yellow bands, yellow spots and orange legs
+
+Plagionotus detritus:
+  regions: [europe, north-africa-middle-east]
+
+Plagionotus floralis:
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Plectrodera scalator:
   size: [25, 40]
@@ -1022,9 +1469,11 @@ Plectrodera scalator:
   look: large glossy longhorn boldly chequered in black and white
 
 Plectrura spinicauda:
+  regions: [western-north-america]
   look: small knobbly brown flightless longhorn beetle with two spines at its tail
 
 Plinthocoelium suaveolens:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large brilliant metallic green longhorn beetle with red thighs and long black hind legs
 
 Pogonocherus:
@@ -1032,12 +1481,15 @@ Pogonocherus:
   regions: [europe, northern-asia]
 
 Pogonocherus fasciculatus:
+  regions: [europe, northern-asia]
   look: tiny grey-brown longhorn beetle with a slanting whitish band and black tufts
 
 Pogonocherus hispidulus:
+  regions: [europe, north-africa-middle-east]
   look: tiny dark longhorn beetle with a broad white shoulder band and thorny wing tips
 
 Pogonocherus hispidus:
+  regions: [europe, north-africa-middle-east]
   look: tiny brown longhorn beetle with a dirty pale slanting band and thorn-tipped wing cases
 
 Prionoplus reticularis:
@@ -1105,6 +1557,7 @@ Prionus laticollis:
   size: [22, 47]
   colours: [black, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: mild
   behaviour:
     en: Its huge grubs spend about three years underground eating tree roots. Males fly at dusk, but females are too heavy. The spike at a female's tail is for laying eggs, not for stinging.
@@ -1113,10 +1566,24 @@ Prionus laticollis:
     de: Seine riesigen Larven fressen etwa drei Jahre lang an Baumwurzeln. Die Männchen fliegen in der Dämmerung, die Weibchen sind zu schwer. Die Spitze an ihrem Hinterleib dient zum Eierlegen, nicht zum Stechen.
   look: broad heavy shiny black longhorn with saw-like antennae and a toothed thorax
 
+Prionus pocularis:
+  regions: [eastern-north-america]
+
+Promeces longipes:
+  regions: [sub-saharan-africa]
+
+Prosoplus bankii:
+  regions: [southern-asia, australia, new-zealand-pacific]
+
 Psacothea hilaris:
+  regions: [europe, northern-asia, southern-asia]
   look: grey-black longhorn beetle with many pale yellow spots and very long antennae
 
+Psenocerus supernotatus:
+  regions: [eastern-north-america]
+
 Pseudogaurotina cressoni:
+  regions: [western-north-america]
   look: broad-shouldered longhorn beetle with shiny blue-green wing cases and red and black legs
 
 Pseudovadonia livida:
@@ -1136,6 +1603,7 @@ Pseudovadonia livida:
   look: small stubby black flower longhorn with plain tawny wing cases
 
 Psyrassa unicolor:
+  regions: [eastern-north-america]
   look: very narrow shiny longhorn beetle in uniform light reddish-brown
 
 Purpuricenus:
@@ -1143,10 +1611,21 @@ Purpuricenus:
   colours: [red, black]
   regions: [europe, north-africa-middle-east]
 
+Purpuricenus budensis:
+  regions: [europe, north-africa-middle-east]
+
+Purpuricenus kaehleri:
+  regions: [europe, north-africa-middle-east]
+
+Pyrodes nitidus:
+  regions: [south-america]
+
 Pyrrhidium sanguineum:
+  regions: [europe, north-africa-middle-east]
   look: flat velvety scarlet longhorn beetle with black legs and antennae
 
 Retrachydes thoracicus:
+  regions: [south-america]
   look: glossy dark longhorn beetle with a pale-banded knobbly thorax and orange-and-black antennae
 
 Rhagium:
@@ -1154,6 +1633,7 @@ Rhagium:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Rhagium bifasciatum:
+  regions: [europe, north-africa-middle-east]
   look: dark red-edged longhorn beetle with two pairs of slanting cream bars and short antennae
 
 Rhagium inquisitor:
@@ -1189,10 +1669,21 @@ Rhagium mordax:
   look: mottled yellow-grey longhorn with short antennae and two black eye-like spots
 
 Rhagium sycophanta:
+  regions: [europe]
   look: stout big-headed longhorn beetle mottled ochre with two reddish bands and short antennae
 
+Rhopalophora longipes:
+  regions: [eastern-north-america]
+
 Rhopalophora meeskei:
+  regions: [western-north-america, central-america]
   look: very slender grey-black longhorn beetle with red thorax and long clubbed thighs
+
+Rhytiphora nigrovirens:
+  regions: [australia]
+
+Ropalopus clavipes:
+  regions: [europe, north-africa-middle-east]
 
 Rosalia alpina:
   name:
@@ -1226,6 +1717,7 @@ Rosalia funebris:
 Rutpela maculata:
   colours: [yellow, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, meadows]
   rarity: 1
   danger: mild
   behaviour:
@@ -1240,42 +1732,57 @@ Saperda:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Saperda calcarata:
+  regions: [western-north-america, eastern-north-america]
   look: large pale grey longhorn beetle with ochre-yellow patches and tiny black dots
 
 Saperda candida:
+  regions: [eastern-north-america]
   look: brown longhorn beetle with two bold white stripes running its full length
 
 Saperda carcharias:
+  regions: [europe, northern-asia]
   look: large ochre or greyish downy longhorn beetle peppered with black dots
 
 Saperda imitans:
+  regions: [eastern-north-america]
   look: narrow dark grey longhorn beetle with orange side stripes and thin slanting crossbars
 
 Saperda lateralis:
+  regions: [eastern-north-america]
   look: narrow black longhorn beetle with a red-orange stripe along each side
 
 Saperda obliqua:
+  regions: [eastern-north-america]
   look: reddish-brown longhorn beetle with slanting darker bands and a striped thorax
 
 Saperda perforata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: pale grey-yellow longhorn beetle with two rows of black spots
 
 Saperda populnea:
   look: narrow dark longhorn beetle with paired yellowish spots and ringed antennae
 
 Saperda punctata:
+  regions: [europe, north-africa-middle-east]
   look: mint-green longhorn beetle with black dots on thorax and wing cases
 
 Saperda scalaris:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: black longhorn beetle with a yellow-green ladder pattern down its back
 
 Saperda tridentata:
+  regions: [eastern-north-america]
   look: grey longhorn beetle with orange side stripes sending three teeth across each wing case
 
 Saperda vestita:
+  regions: [eastern-north-america]
   look: olive-yellow downy longhorn beetle with three small black dots on each wing case
 
+Sarosesthes fulminans:
+  regions: [eastern-north-america]
+
 Smodicum cucujiforme:
+  regions: [eastern-north-america]
   look: small very flat narrow glossy yellow-brown longhorn beetle
 
 Sphaenothecus bilineatus:
@@ -1291,33 +1798,61 @@ Sphaenothecus bilineatus:
     de: Zwei helle Linien laufen über seinen dunkel glänzenden Rücken. Im Herbst besucht er in Texas und Mexiko Blüten, seine Larven bohren in toten Mesquite-Ästen.
   look: tapering glossy dark longhorn with pale lengthwise stripes and very long antennae
 
+Sphaenothecus trilineatus:
+  regions: [central-america]
+
 Spondylis buprestoides:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: cylindrical black beetle with a rounded thorax, strong jaws and short beaded antennae
 
+Steirastoma breve:
+  regions: [south-america]
+
 Stenaspis solitaria:
+  regions: [western-north-america, central-america]
   look: large smooth satin black longhorn beetle with a broad angular thorax
 
+Stenaspis verticalis:
+  regions: [western-north-america, central-america]
+
 Stenelytrana emarginata:
+  regions: [eastern-north-america]
   look: large black longhorn beetle with velvety orange-red wing cases tipped black
+
+Stenelytrana gigas:
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Stenocorus:
   size: [10, 27]
   regions: [eastern-north-america, europe, northern-asia]
 
 Stenocorus cinnamopterus:
+  regions: [eastern-north-america]
   look: tapering long-legged longhorn beetle with silky cinnamon wing cases
 
 Stenocorus meridianus:
+  regions: [europe, northern-asia]
   look: large long-legged tapering longhorn beetle, silky tawny or blackish with a knobbed thorax
+
+Stenocorus schaumii:
+  regions: [eastern-north-america]
+
+Stenoderus suturalis:
+  regions: [australia]
 
 Stenopterus:
   size: [8, 16]
   regions: [europe, north-africa-middle-east]
 
 Stenopterus ater:
+  regions: [europe, north-africa-middle-east]
   look: small black or tan longhorn beetle with narrowed wing cases and swollen black thighs
 
+Stenopterus mauritanicus:
+  regions: [europe, north-africa-middle-east]
+
 Stenopterus rufus:
+  regions: [europe, north-africa-middle-east]
   look: small longhorn beetle with narrowed orange wing cases, swollen thighs and yellow-banded abdomen
 
 Stenurella:
@@ -1325,11 +1860,13 @@ Stenurella:
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Stenurella bifasciata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: slim black longhorn beetle with red wing cases marked with black band and tip
 
 Stenurella melanura:
   colours: [red, brown, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, meadows]
   danger: harmless
   behaviour:
     en: Several often share one daisy or bramble flower at the edge of a wood, eating pollen. Females look as if a stripe of black ink had run down their backs. The grubs live in thin, rotting branches.
@@ -1340,6 +1877,15 @@ Stenurella melanura:
   forms:
     male: small slim black longhorn beetle with dull yellow-brown wing cases, darker at the tip
     female: small black longhorn beetle with red wing cases, a broad black seam and black tip
+
+Stenurella nigra:
+  regions: [europe, north-africa-middle-east]
+
+Stenurella septempunctata:
+  regions: [europe, north-africa-middle-east]
+
+Sternidius alpha:
+  regions: [eastern-north-america]
 
 Stictoleptura:
   size: [10, 22]
@@ -1359,14 +1905,17 @@ Stictoleptura canadensis:
   look: black flower longhorn with red shoulders and often pale-ringed antennae
 
 Stictoleptura cordigera:
+  regions: [europe, north-africa-middle-east]
   look: black longhorn beetle with red wing cases bearing a black heart and black tips
 
 Stictoleptura dichroa:
+  regions: [northern-asia]
   look: tapering longhorn beetle with brick-red wing cases and thorax often red, black head
 
 Stictoleptura rubra:
   colours: [red, brown, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [conifer-woods, dead-wood]
   danger: mild
   behaviour:
     en: The female is brick-red and the male is tan and black, so they look like two different beetles. Both eat pollen in forest clearings. Their grubs turn old pine and spruce stumps back into soil.
@@ -1378,7 +1927,11 @@ Stictoleptura rubra:
     male: slim tapering longhorn beetle with ochre wing cases, black thorax and saw-toothed antennae
     female: stout longhorn beetle with brick-red wing cases and thorax and a black head
 
+Stictoleptura scutellata:
+  regions: [europe, north-africa-middle-east]
+
 Stictoleptura variicornis:
+  regions: [europe, northern-asia]
   look: black longhorn beetle with red-brown wing cases and pale-banded antennae
 
 Strangalepta abbreviata:
@@ -1400,6 +1953,12 @@ Strangalia:
   size: [8, 19]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Strangalia attenuata:
+  regions: [europe, northern-asia]
+
+Strangalia famelica:
+  regions: [eastern-north-america]
+
 Strangalia luteicornis:
   size: [9, 14]
   colours: [yellow, orange, black]
@@ -1413,14 +1972,35 @@ Strangalia luteicornis:
     de: Sein Körper läuft spitz zu wie bei einer Wespe, und seine Fühler sind anders als bei nahen Verwandten gelb. Er frisst an Blüten von Sumach und wilden Hortensien.
   look: very slender tapering amber longhorn with black bands and yellow antennae
 
+Strangalia sexnotata:
+  regions: [eastern-north-america]
+
+Strangalia virilis:
+  regions: [eastern-north-america]
+
+Stromatium auratum:
+  regions: [europe, north-africa-middle-east]
+
 Strophiona nitens:
+  regions: [eastern-north-america]
   look: tapering longhorn beetle with velvety golden and black bands and orange legs
 
+Strophiona tigrina:
+  regions: [western-north-america]
+
+Syllitus rectus:
+  regions: [australia]
+
 Synaphaeta guexi:
+  regions: [western-north-america]
   look: broad grey longhorn beetle with two black zigzag bands and orange flecks
 
 Taeniotes scalatus:
+  regions: [central-america, south-america]
   look: long dark longhorn beetle with a jagged yellow centre stripe and very long antennae
+
+Temnosternus planiusculus:
+  regions: [australia]
 
 Tetraopes:
   phrase:
@@ -1439,9 +2019,11 @@ Tetraopes:
     de: Er kann zwicken und ist beim Verschlucken giftig. Wasch dir die Hände, wenn du ihn oder seine Pflanze angefasst hast.
 
 Tetraopes annulatus:
+  regions: [western-north-america, eastern-north-america]
   look: grey-dusted red longhorn beetle with black dots and pale-ringed antennae
 
 Tetraopes basalis:
+  regions: [western-north-america]
   look: red longhorn beetle with small black dots, greyish down and ringed antennae
 
 Tetraopes femoratus:
@@ -1458,6 +2040,7 @@ Tetraopes femoratus:
   look: red longhorn with small black spots and grey-ringed antennae, on milkweed
 
 Tetraopes melanurus:
+  regions: [eastern-north-america]
   look: red longhorn beetle with a black heart-shaped patch and black wing tips
 
 Tetraopes tetrophthalmus:
@@ -1467,6 +2050,7 @@ Tetraopes tetrophthalmus:
   size: [8, 15]
   colours: [red, black]
   regions: [eastern-north-america]
+  habitats: [meadows]
   danger: mild
   behaviour:
     en: Each feeler grows right through an eye, so this beetle has four eyes instead of two. It lives on milkweed. Before eating a leaf, it snips the vein to drain the sticky sap.
@@ -1476,31 +2060,45 @@ Tetraopes tetrophthalmus:
   look: red cylindrical beetle with black spots and long black antennae, on milkweed
 
 Tetraopes texanus:
+  regions: [eastern-north-america]
   look: red longhorn beetle with four black thorax dots and black-patched, black-tipped wing cases
 
 Tetrops praeustus:
+  regions: [eastern-north-america, europe, north-africa-middle-east]
   look: tiny hairy black longhorn beetle with tan wing cases tipped black
 
+Tetrorea cilipes:
+  regions: [new-zealand-pacific]
+
 Thyestilla gebleri:
+  regions: [northern-asia]
   look: black downy longhorn beetle with three grey-white lengthwise stripes
 
 Tithoes confinis:
+  regions: [sub-saharan-africa]
   look: huge brown longhorn beetle mottled with grey hair, with spiny thorax and big jaws
 
 Trachyderes:
   size: [15, 32]
   regions: [central-america, south-america]
 
+Trachyderes elegans:
+  regions: [central-america, south-america]
+
 Trachyderes succinctus:
+  regions: [central-america, south-america]
   look: glossy chestnut longhorn beetle with one cream crossband and orange-and-black antennae
 
 Trachysida mutabilis:
+  regions: [western-north-america, eastern-north-america]
   look: slim black longhorn beetle with dull tan or black wing cases
 
 Tragidion coquus:
+  regions: [western-north-america, eastern-north-america]
   look: velvety black longhorn beetle with orange patches on corrugated wing cases
 
 Tragosoma harrisii:
+  regions: [western-north-america, eastern-north-america]
   look: large chestnut-brown longhorn beetle with ribbed wing cases and a furry thorax
 
 Trichocnemis spiculatus:
@@ -1517,22 +2115,38 @@ Trichocnemis spiculatus:
   look: huge long reddish-brown longhorn with many tiny spines along the thorax
 
 Trichoferus campestris:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: long brown longhorn beetle with rounded thorax and faint patchy pale hair
 
 Tylonotus bimaculatus:
+  regions: [eastern-north-america]
   look: dark brown longhorn beetle with four pale tan patches and swollen thighs
+
+Tylosis maculatus:
+  regions: [western-north-america, central-america]
+
+Tylosis puncticollis:
+  regions: [central-america]
 
 Typocerus:
   size: [9, 16]
   regions: [western-north-america, eastern-north-america]
 
+Typocerus lunulatus:
+  regions: [eastern-north-america]
+
+Typocerus octonotatus:
+  regions: [western-north-america, eastern-north-america]
+
 Typocerus sinuatus:
+  regions: [western-north-america, eastern-north-america]
   look: tapering yellow longhorn beetle with wavy black bands and spots
 
 Typocerus velutinus:
   size: [9, 16]
   colours: [brown, yellow, red]
   regions: [eastern-north-america]
+  habitats: [woods, meadows]
   danger: mild
   behaviour:
     en: Broad at the shoulders and narrow at the tail, it feeds on summer flowers near woods. Pollen sticks to its fine velvet and rides to the next bloom. Its grubs eat decaying oak and hickory.
@@ -1555,14 +2169,28 @@ Typocerus zebra:
   look: tapering black flower longhorn with bold yellow bands and orange legs
 
 Urgleptes querci:
+  regions: [eastern-north-america]
   look: tiny grey longhorn beetle with dark brown blotches and long hair-thin antennae
 
+Vadonia unipunctata:
+  regions: [europe, north-africa-middle-east]
+
 Xestoleptura crassipes:
+  regions: [western-north-america]
   look: tapering longhorn beetle with yellow and dark bands and orange legs and antennae
+
+Xylotoles griseus:
+  regions: [new-zealand-pacific]
 
 Xylotrechus:
   size: [7, 22]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+
+Xylotrechus antilope:
+  regions: [europe, north-africa-middle-east]
+
+Xylotrechus arvicola:
+  regions: [europe, north-africa-middle-east]
 
 Xylotrechus colonus:
   size: [8, 15]
@@ -1578,21 +2206,48 @@ Xylotrechus colonus:
   look: dark longhorn with wavy grey and yellowish bands and short antennae
 
 Xylotrechus nauticus:
+  regions: [western-north-america]
   look: grey-brown longhorn beetle with thin whitish zigzag bands and short antennae
 
+Xylotrechus rusticus:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Xylotrechus sagittatus:
+  regions: [eastern-north-america]
   look: reddish-brown longhorn beetle with greyish-white streaks forming arrowheads along the seam
 
+Xylotrechus smei:
+  regions: [southern-asia]
+
 Xylotrechus undulatus:
+  regions: [western-north-america, eastern-north-america]
   look: dark longhorn beetle with wavy cream bands, a round thorax and short antennae
 
 Xystrocera:
   size: [15, 35]
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
 
+Xystrocera dispar:
+  regions: [north-africa-middle-east, sub-saharan-africa]
+
+Xystrocera erosa:
+  regions: [sub-saharan-africa]
+
 Xystrocera globosa:
   look: amber-brown longhorn beetle with a dark metallic green stripe along each wing case
 
+Xystrocera virescens:
+  regions: [australia]
+
+Zamium bimaculatum:
+  regions: [sub-saharan-africa]
+
 Zorion:
   size: [4, 7]
+  regions: [new-zealand-pacific]
+
+Zorion australe:
+  regions: [new-zealand-pacific]
+
+Zorion guttigerum:
   regions: [new-zealand-pacific]

@@ -13,6 +13,7 @@ Chrysomelidae:
   size: [1.5, 35]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, gardens, woods]
   danger: mild
   dangerNote:
     en: It has no sting, but many leaf beetles and their larvae have bitter or poisonous juices. Keep it away from your mouth and wash your hands.
@@ -32,6 +33,7 @@ Acalymma:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Acalymma trivittatum:
+  regions: [western-north-america, central-america]
   look: small leaf beetle with orange thorax and three black stripes on pale yellow wing cases
 
 Acalymma vittatum:
@@ -41,6 +43,7 @@ Acalymma vittatum:
   size: [5, 6]
   colours: [yellow, black]
   regions: [eastern-north-america, central-america]
+  habitats: [gardens, fields]
   danger: mild
   behaviour:
     en: Peep into a squash flower and you may find a party of these striped beetles. A male that finds a good plant sends out a scent to invite the others. The larvae nibble the roots.
@@ -69,6 +72,7 @@ Acanthoscelides obtectus:
   look: tiny pear-shaped mottled grey-brown beetle with short wing cases, on holed dried beans
 
 Agasicles hygrophila:
+  regions: [eastern-north-america, south-america, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: small flea beetle with black head and thorax and black and yellow striped wing cases
 
 Agelastica alni:
@@ -78,6 +82,7 @@ Agelastica alni:
   size: [6, 7]
   colours: [blue, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, streams]
   danger: mild
   behaviour:
     en: Alder leaves full of holes are the sign of this deep blue beetle. Its shiny black larvae graze side by side. A female can be so full of eggs that her wing cases no longer cover her.
@@ -87,13 +92,19 @@ Agelastica alni:
   look: shiny deep blue oval beetle widening to the rear, on alder leaves
   larvaLook: small shiny black grubs grazing in groups on alder leaves
 
+Agelastica coerulea:
+  regions: [northern-asia]
+
 Agroiconota bivittata:
+  regions: [eastern-north-america, central-america, south-america]
   look: small domed straw-yellow tortoise beetle with dark lengthwise stripes
 
 Altica ambiens:
+  regions: [western-north-america, eastern-north-america]
   look: small shiny dark metallic blue flea beetle with thick hind thighs
 
 Amblycerus robiniae:
+  regions: [eastern-north-america]
   look: oval reddish-brown seed beetle with small black spots and a narrow head
 
 Anomoea laticlavia:
@@ -109,20 +120,36 @@ Anomoea laticlavia:
     de: Die Käfer knabbern an Robinien und anderen Hülsenfrüchtlern. Das Weibchen hüllt jedes Ei in Kot, und die Larve lebt in diesem Köcher.
   look: stout cylindrical clay-orange beetle with a black stripe down the middle
 
+Anomoea rufifrons:
+  regions: [eastern-north-america, central-america]
+
 Aphthona nonstriata:
+  regions: [europe, north-africa-middle-east]
   look: tiny metallic blue flea beetle with yellowish legs
 
+Aproida balyi:
+  regions: [australia]
+
 Arima marginata:
+  regions: [europe]
   look: black leaf beetle with orange-edged thorax and short wing cases over a swollen abdomen
 
+Asphaera abdominalis:
+  regions: [central-america]
+
 Asphaera lustrans:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: glossy flea beetle with metallic blue-black wing cases and bright orange thorax
 
 Aspidimorpha:
   size: [6, 15]
   regions: [sub-saharan-africa, southern-asia, australia]
 
+Aspidimorpha deusta:
+  regions: [southern-asia, australia]
+
 Aspidimorpha furcata:
+  regions: [southern-asia]
   look: round golden tortoise beetle with a clear rim crossed by two dark shoulder bars
 
 Aspidimorpha miliaris:
@@ -139,29 +166,44 @@ Aspidimorpha miliaris:
   look: round yellow-orange tortoise beetle with black dots and a broad clear rim
 
 Aspidimorpha sanctaecrucis:
+  regions: [southern-asia]
   look: large shining gold tortoise beetle with a transparent rim bearing four golden-brown patches
 
 Aulacophora:
   size: [6, 8]
   regions: [northern-asia, southern-asia, australia]
 
+Aulacophora hilaris:
+  regions: [australia]
+
+Aulacophora indica:
+  regions: [northern-asia, southern-asia]
+
 Aulacophora nigripennis:
+  regions: [northern-asia, southern-asia]
   look: leaf beetle with glossy blue-black wing cases, orange head and thorax, black legs
 
 Baliosus nervosus:
+  regions: [eastern-north-america]
   look: flat wedge-shaped orange-red leaf beetle with ribbed wing cases and darker blotches
 
 Blepharida rhois:
+  regions: [western-north-america, eastern-north-america]
   look: domed leaf beetle with orange thorax and cream wing cases streaked with red-brown
 
 Bromius obscurus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small stocky downy black leaf beetle with narrow round thorax, wing cases sometimes brown
 
 Bruchidius:
   size: [2, 4]
   regions: [western-north-america, eastern-north-america, europe, new-zealand-pacific]
 
+Bruchidius imbricornis:
+  regions: [europe, north-africa-middle-east]
+
 Bruchidius villosus:
+  regions: [western-north-america, eastern-north-america, europe, australia, new-zealand-pacific]
   look: tiny stubby black seed beetle with grey down and an exposed tail
 
 Calligrapha:
@@ -169,46 +211,83 @@ Calligrapha:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Calligrapha alni:
+  regions: [eastern-north-america]
   look: domed leaf beetle with dark green thorax and rust-washed cream wing cases with dark scribbles
 
 Calligrapha bidenticola:
+  regions: [eastern-north-america]
   look: small domed leaf beetle with brown thorax and cream wing cases with notched brown stripes
 
 Calligrapha californica:
+  regions: [western-north-america, eastern-north-america]
   look: small oval leaf beetle with dark thorax and yellow wing cases striped black
 
 Calligrapha confluens:
+  regions: [eastern-north-america]
   look: domed leaf beetle with dark green thorax and rusty-cream wing cases with merging dark marks
 
+Calligrapha diversa:
+  regions: [central-america]
+
+Calligrapha fulvipes:
+  regions: [central-america]
+
+Calligrapha intermedia:
+  regions: [central-america]
+
+Calligrapha mexicana:
+  regions: [central-america]
+
 Calligrapha multipunctata:
+  regions: [western-north-america, eastern-north-america]
   look: domed cream leaf beetle with many small black marks and a brown-patched pale thorax
 
 Calligrapha pantherina:
+  regions: [central-america, australia]
   look: domed leaf beetle with dark thorax and pale golden wing cases with black blotches
 
 Calligrapha philadelphica:
+  regions: [eastern-north-america]
   look: domed leaf beetle with dark green thorax and ivory wing cases with black dashes
 
+Calligrapha polyspila:
+  regions: [south-america]
+
 Calligrapha rowena:
+  regions: [eastern-north-america]
   look: domed leaf beetle with dark green thorax and bold dark marks on cream and orange
 
 Calligrapha scalaris:
+  regions: [eastern-north-america]
   look: domed ivory leaf beetle with dark green thorax, ladder-like seam stripe and inky spots
 
 Calligrapha serpentina:
+  regions: [western-north-america, central-america]
   look: domed metallic green or golden leaf beetle with winding black lines
+
+Calligrapha spiraeae:
+  regions: [eastern-north-america]
 
 Cassida:
   size: [4, 10]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Cassida circumdata:
+  regions: [northern-asia, southern-asia, new-zealand-pacific]
   look: round metallic green-gold tortoise beetle with a black U mark and clear rim
 
+Cassida deflorata:
+  regions: [europe, north-africa-middle-east]
+
 Cassida nebulosa:
+  regions: [europe, northern-asia]
   look: flat oval pale green or rusty tortoise beetle freckled with black
 
+Cassida nobilis:
+  regions: [europe, northern-asia]
+
 Cassida piperata:
+  regions: [northern-asia]
   look: small yellowish-brown tortoise beetle peppered with black, with dark patches on its rear rim
 
 Cassida rubiginosa:
@@ -227,13 +306,25 @@ Cassida rubiginosa:
     de: Er schabt kleine Fenster in Distelblätter und wurde gegen dieses Unkraut nach Neuseeland gebracht. Seine Larve hält einen Schirm aus Kot über sich.
   look: flat green shield-like beetle hiding its head and legs, on thistle
 
+Cassida sauteri:
+  regions: [southern-asia]
+
+Cassida stigmatica:
+  regions: [europe, northern-asia]
+
+Cassida vibex:
+  regions: [europe, northern-asia]
+
 Cassida viridis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: flat plain matt green tortoise beetle with rounded thorax corners
 
 Cassida vittata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: oval pale green tortoise beetle with two shining golden-green stripes
 
 Cerotoma atrofasciata:
+  regions: [central-america]
   look: small yellow to orange leaf beetle with black head and black bands
 
 Cerotoma trifurcata:
@@ -242,6 +333,7 @@ Cerotoma trifurcata:
   size: [4, 6]
   colours: [yellow, red, black]
   regions: [eastern-north-america]
+  habitats: [gardens, fields]
   danger: mild
   behaviour:
     en: Neat round holes in bean leaves are its trademark. It may be yellow or red, with or without spots, but it always has a black triangle behind its neck. It drops to the ground if the leaf shakes.
@@ -259,6 +351,7 @@ Charidotella:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Charidotella purpurata:
+  regions: [western-north-america, eastern-north-america]
   look: round shiny red-purple tortoise beetle with clear rim and dark shoulder patches
 
 Charidotella sexpunctata:
@@ -268,6 +361,7 @@ Charidotella sexpunctata:
   size: [5, 7]
   colours: [yellow, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, meadows]
   danger: harmless
   behaviour:
     en: It shines like a drop of gold on morning glory and sweet potato leaves. When upset, it turns reddish in a couple of minutes. It does this by draining liquid from tiny layers in its shell.
@@ -275,20 +369,30 @@ Charidotella sexpunctata:
     es: Brilla como una gota de oro en las hojas de campanilla y batata. Si lo molestan, se vuelve rojizo en un par de minutos. Lo logra vaciando de líquido unas capas finísimas de su caparazón.
     de: Wie ein Goldtropfen glänzt er auf Winden und Süßkartoffeln. Wird er gestört, färbt er sich in wenigen Minuten rötlich. Dazu lässt er Flüssigkeit aus feinen Schichten seines Panzers ab.
   look: round shining gold or orange beetle with a transparent rim
-  larvaLook: flat spiny larva holding a dark shield of droppings over its back
   forms:
     gold form: tiny round beetle like a drop of polished gold with a transparent rim
     red form: round orange-red tortoise beetle with small black dots and a clear flat rim
+  larvaLook: flat spiny larva holding a dark shield of droppings over its back
 
 Chelymorpha:
   size: [8, 12]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Chelymorpha cassidea:
+  regions: [western-north-america, eastern-north-america]
+
+Chelymorpha cribraria:
+  regions: [eastern-north-america, central-america, south-america]
+
+Chiridopsis bipunctata:
+  regions: [southern-asia]
 
 Chrysochus:
   size: [7, 13]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Chrysochus asclepiadeus:
+  regions: [europe]
   look: plump glossy metallic blue-violet leaf beetle with a rounded thorax
 
 Chrysochus auratus:
@@ -297,6 +401,7 @@ Chrysochus auratus:
   size: [8, 11]
   colours: [green, orange, blue]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows]
   danger: mild
   behaviour:
     en: Move your head and it changes from green to gold to copper. It feeds on poisonous dogbane along roads and fields. It wipes the sticky sap off its mouth by walking backwards.
@@ -304,6 +409,9 @@ Chrysochus auratus:
     es: Mueve la cabeza y lo verás pasar del verde al oro y al cobre. Come apocino, una planta venenosa de los caminos. Se limpia la savia pegajosa de la boca caminando hacia atrás.
     de: Beweg den Kopf, und er wechselt von Grün zu Gold und Kupfer. An Wegrändern frisst er das giftige Hundsgift. Den klebrigen Saft wischt er sich vom Mund, indem er rückwärts läuft.
   look: brilliant iridescent green, gold and copper oval beetle with blue legs
+
+Chrysochus chinensis:
+  regions: [northern-asia]
 
 Chrysochus cobaltinus:
   size: [7, 11]
@@ -329,6 +437,7 @@ Chrysolina americana:
     de: Rosmarinkäfer
   colours: [green, purple]
   regions: [europe, north-africa-middle-east]
+  habitats: [gardens, scrub]
   danger: mild
   behaviour:
     en: Search rosemary and lavender for this rainbow-striped nibbler. It dozes through the hottest weeks and feeds in autumn and spring. Its scientific name says American, but it comes from the Mediterranean.
@@ -337,12 +446,16 @@ Chrysolina americana:
     de: Such diesen regenbogengestreiften Knabberer auf Rosmarin und Lavendel. Die heißesten Wochen verdöst er, im Herbst und Frühling frisst er. Sein Fachname nennt ihn amerikanisch, doch er stammt vom Mittelmeer.
   look: domed metallic green beetle with purple stripes, on rosemary or lavender
 
+Chrysolina auripennis:
+  regions: [western-north-america, eastern-north-america]
+
 Chrysolina bankii:
   name:
     fr: Chrysomèle de Banks
   size: [8, 11]
   colours: [brown]
   regions: [western-north-america, europe, north-africa-middle-east]
+  habitats: [gardens, scrub]
   danger: mild
   behaviour:
     en: Polished like a bronze bead, it plods over plantain and mint leaves, often near the sea. It likes mild, damp weather. You may meet it in autumn and winter, when most beetles are hiding.
@@ -352,6 +465,7 @@ Chrysolina bankii:
   look: domed glossy bronze beetle with coarse pits and red-brown legs
 
 Chrysolina coerulans:
+  regions: [europe, north-africa-middle-east]
   look: domed leaf beetle in brilliant metallic blue with violet tints
 
 Chrysolina fastuosa:
@@ -360,6 +474,7 @@ Chrysolina fastuosa:
   size: [5, 7]
   colours: [green, blue, red]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, hedges]
   danger: mild
   behaviour:
     en: A whole rainbow fits on the back of this little beetle. Look on dead-nettles and hemp-nettles beside damp paths, where it nibbles the leaves. Often several glitter on the same plant.
@@ -369,36 +484,50 @@ Chrysolina fastuosa:
   look: small shining green beetle with blue and fiery gold lengthwise bands
 
 Chrysolina graminis:
+  regions: [europe, northern-asia]
   look: domed iridescent green leaf beetle with red-gold sheen along its pitted wing cases
 
 Chrysolina grossa:
+  regions: [europe, north-africa-middle-east]
   look: domed leaf beetle with glossy red wing cases and metallic blue-green thorax
 
 Chrysolina haemoptera:
+  regions: [europe, north-africa-middle-east]
   look: very round domed blue-black leaf beetle with finely pitted wing cases
 
 Chrysolina herbacea:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: oval domed leaf beetle in mirror-bright emerald green with green legs
 
 Chrysolina hyperici:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
   look: small domed bronze-green leaf beetle with paired rows of pits
 
 Chrysolina oricalcia:
+  regions: [europe]
   look: round dark blue or bronze leaf beetle with neat widely spaced rows of pits
 
 Chrysolina polita:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: domed leaf beetle with chestnut-red wing cases and metallic golden-green thorax
 
+Chrysolina rossia:
+  regions: [europe]
+
 Chrysolina sanguinolenta:
+  regions: [europe, northern-asia]
   look: domed pitted black leaf beetle with a red-orange border along its wing cases
 
 Chrysolina staphylaea:
+  regions: [eastern-north-america, europe, northern-asia]
   look: domed leaf beetle in uniform reddish-brown with a faint brassy gloss
 
 Chrysolina sturmi:
+  regions: [europe]
   look: round domed dark violet leaf beetle with reddish-yellow feet
 
 Chrysolina varians:
+  regions: [europe, northern-asia]
   look: small round densely pitted leaf beetle in metallic green, copper or blue
 
 Chrysomela:
@@ -406,6 +535,7 @@ Chrysomela:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Chrysomela mainensis:
+  regions: [western-north-america, eastern-north-america]
   look: oval yellowish leaf beetle with linked black blotches and a dark-centred thorax
 
 Chrysomela populi:
@@ -415,6 +545,7 @@ Chrysomela populi:
   size: [9, 12]
   colours: [red, black]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [woods, streams]
   danger: mild
   behaviour:
     en: It looks like a big ladybird without spots and eats young poplar and willow leaves. Its larvae push out rows of smelly droplets when an ant comes near. Afterwards they suck them back in for next time.
@@ -439,6 +570,9 @@ Chrysomela scripta:
     de: Er frisst die jungen Blätter von Pappeln und Weiden. Bei Gefahr drücken seine Larven stinkende weiße Tröpfchen heraus und saugen sie wieder ein.
   look: yellowish beetle with long black dashes and an orange-edged black thorax
 
+Chrysomela texana:
+  regions: [eastern-north-america]
+
 Chrysomela vigintipunctata:
   name:
     fr: Chrysomèle à vingt points
@@ -455,6 +589,7 @@ Chrysomela vigintipunctata:
   look: cream beetle with twenty elongated black spots and orange thorax sides
 
 Clitenella fulminans:
+  regions: [southern-asia]
   look: iridescent green and blue leaf beetle with fiery coppery-red patches
 
 Clytra:
@@ -469,6 +604,7 @@ Clytra laeviuscula:
   size: [7, 11]
   colours: [orange, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, hedges]
   danger: mild
   behaviour:
     en: The adult eats willow and hawthorn leaves. The mother wraps each egg in droppings, and ants carry it into their nest. There the larva lives safely in a hard case of its own making.
@@ -478,12 +614,27 @@ Clytra laeviuscula:
   look: cylindrical black beetle with orange wing cases, two big and two small black spots
 
 Clytra quadripunctata:
+  regions: [europe, northern-asia]
   look: cylindrical leaf beetle with black thorax and orange wing cases with four black spots
 
 Colaspis brunnea:
+  regions: [eastern-north-america]
   look: small oval tan leaf beetle with pale ribs between rows of pits
 
+Conchyloctenia punctata:
+  regions: [sub-saharan-africa]
+
+Coptocycla texana:
+  regions: [eastern-north-america, central-america]
+
+Coraliomela brunnea:
+  regions: [south-america]
+
+Coraliomela quadrimaculata:
+  regions: [south-america]
+
 Crepidodera aurata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny flea beetle with coppery-red thorax and metallic green wing cases
 
 Crioceris:
@@ -507,20 +658,54 @@ Crioceris asparagi:
   look: narrow blue-black beetle with six cream squares, red edges and red thorax
 
 Crioceris duodecimpunctata:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: glossy red-orange leaf beetle with twelve black dots and a narrow thorax
+
+Crioceris paracenthesis:
+  regions: [europe, north-africa-middle-east]
+
+Crioceris quatuordecimpunctata:
+  regions: [europe, northern-asia]
 
 Cryptocephalus:
   size: [3, 8]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
+Cryptocephalus bipunctatus:
+  regions: [europe, northern-asia]
+
+Cryptocephalus castaneus:
+  regions: [western-north-america]
+
+Cryptocephalus guttulatus:
+  regions: [eastern-north-america]
+
+Cryptocephalus leucomelas:
+  regions: [eastern-north-america]
+
 Cryptocephalus moraei:
+  regions: [europe, north-africa-middle-east]
   look: small stubby glossy black leaf beetle with yellow-orange spots on sides and tips
 
+Cryptocephalus mutabilis:
+  regions: [eastern-north-america]
+
 Cryptocephalus notatus:
+  regions: [eastern-north-america]
   look: stubby glossy black leaf beetle with red patches at shoulders and tips
 
+Cryptocephalus octopunctatus:
+  regions: [europe, northern-asia]
+
+Cryptocephalus rugicollis:
+  regions: [europe, north-africa-middle-east]
+
 Cryptocephalus sericeus:
+  regions: [europe, northern-asia]
   look: stubby cylindrical silky metallic green or golden leaf beetle with hidden head
+
+Cryptocephalus vittatus:
+  regions: [europe]
 
 Deloyala guttata:
   size: [5, 7]
@@ -535,11 +720,15 @@ Deloyala guttata:
     de: Er nagt runde Löcher in die Blätter von Winden. Sein Rücken ist schwarz-golden gescheckt, der glasige Rand an den Schultern dunkel.
   look: round tortoise beetle mottled black and gold, with a clear dark-shouldered rim
 
+Deloyala lecontei:
+  regions: [western-north-america, central-america]
+
 Diabrotica:
   size: [4, 8]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe]
 
 Diabrotica adelpha:
+  regions: [central-america]
   look: yellowish leaf beetle with black head, dark shoulder marks and ring-shaped rear marks
 
 Diabrotica balteata:
@@ -558,12 +747,21 @@ Diabrotica balteata:
   look: small green beetle with yellow crossbands and a red head
 
 Diabrotica barberi:
+  regions: [western-north-america, eastern-north-america]
   look: small plain pale green or yellowish leaf beetle with long brownish antennae
 
 Diabrotica cristata:
+  regions: [western-north-america, eastern-north-america]
   look: small black leaf beetle with ridged wing cases and sometimes an orange thorax
 
+Diabrotica decempunctata:
+  regions: [south-america]
+
+Diabrotica limitata:
+  regions: [south-america]
+
 Diabrotica speciosa:
+  regions: [south-america]
   look: bright green leaf beetle with six yellow spots and a reddish-brown head
 
 Diabrotica undecimpunctata:
@@ -573,6 +771,7 @@ Diabrotica undecimpunctata:
   size: [5, 8]
   colours: [yellow, green, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [gardens, fields, meadows]
   danger: mild
   behaviour:
     en: It looks like a green ladybird, but it eats the flowers and leaves of cucumbers and many other plants. It loves their most bitter parts. That makes it taste bitter too.
@@ -596,16 +795,22 @@ Diabrotica virgifera:
   look: small yellow beetle with three black stripes or mostly black wing cases
 
 Diachus auratus:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, australia, new-zealand-pacific]
   look: tiny stubby bronze-green leaf beetle with a coppery thorax and yellowish legs
 
 Dibolia borealis:
+  regions: [eastern-north-america]
   look: tiny oval glossy blue-black flea beetle with head tucked under
+
+Dicladispa testacea:
+  regions: [europe, north-africa-middle-east]
 
 Disonycha:
   size: [5, 8]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Disonycha discoidea:
+  regions: [eastern-north-america]
   look: orange-red flea beetle with a large black oval covering most of its back
 
 Disonycha glabrata:
@@ -622,9 +827,11 @@ Disonycha glabrata:
   look: glossy flea beetle with black and cream stripes and a reddish thorax
 
 Disonycha pensylvanica:
+  regions: [eastern-north-america]
   look: flea beetle with black and ivory stripes and a dark-marked orange thorax
 
 Disonycha xanthomelas:
+  regions: [western-north-america, eastern-north-america]
   look: small flea beetle with blue-black wing cases, black head and yellow-orange thorax
 
 Donacia:
@@ -632,21 +839,39 @@ Donacia:
   regions: [europe, northern-asia]
 
 Donacia aquatica:
+  regions: [europe, northern-asia]
   look: slender metallic golden-green reed beetle with a red stripe along each wing case
 
 Donacia clavipes:
+  regions: [europe, northern-asia]
   look: long pale metallic green-bronze reed beetle with reddish legs
 
 Donacia crassipes:
+  regions: [europe, northern-asia]
   look: broad flat dark bronze-violet reed beetle with long thickened hind legs
 
 Donacia marginata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: slender coppery reed beetle with a purple-red stripe near each edge
 
 Donacia semicuprea:
+  regions: [europe]
   look: slender greenish reed beetle with a broad coppery band down the middle
 
+Entomoscelis adonidis:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Eurispa vittata:
+  regions: [australia]
+
+Exora encaustica:
+  regions: [central-america, south-america]
+
+Exora obsoleta:
+  regions: [central-america, south-america]
+
 Exosoma lusitanicum:
+  regions: [europe, north-africa-middle-east]
   look: leaf beetle with glossy orange wing cases and black head, thorax and legs
 
 Galeruca:
@@ -654,6 +879,7 @@ Galeruca:
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Galeruca pomonae:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: broad dull brownish-black leaf beetle with ribbed wing cases widening behind
 
 Galeruca tanaceti:
@@ -677,22 +903,30 @@ Galerucella:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Galerucella calmariensis:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small light brown leaf beetle with dark thorax mark and dark side stripes
 
 Galerucella lineola:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small downy yellow-brown leaf beetle with dark shoulders and a black thorax spot
 
 Galerucella nymphaeae:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small dark brown leaf beetle with yellowish edges and a blotched pale thorax
+
+Gallerucida bifasciata:
+  regions: [northern-asia, southern-asia]
 
 Gastrophysa:
   size: [4, 6]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Gastrophysa cyanea:
+  regions: [western-north-america, eastern-north-america]
   look: small oval metallic green or blue leaf beetle, often with a swollen black abdomen
 
 Gastrophysa polygoni:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small leaf beetle with metallic blue-green wing cases and orange thorax and legs
 
 Gastrophysa viridula:
@@ -713,12 +947,25 @@ Gastrophysa viridula:
     typical: small oval beetle shining metallic golden green, on a dock leaf
     gravid female: small beetle with metallic green wing cases perched on a hugely swollen glossy black abdomen
 
+Gibbobruchus mimus:
+  regions: [eastern-north-america]
+
 Gonioctena:
   size: [5, 8]
   regions: [europe, northern-asia]
 
+Gonioctena decemnotata:
+  regions: [europe, northern-asia]
+
 Gonioctena fornicata:
+  regions: [europe, north-africa-middle-east]
   look: domed brick-red leaf beetle with black spots on thorax and wing cases
+
+Gonioctena viminalis:
+  regions: [europe, northern-asia]
+
+Gratiana pallidula:
+  regions: [western-north-america, eastern-north-america]
 
 Helocassis clavata:
   size: [6, 8]
@@ -733,16 +980,26 @@ Helocassis clavata:
     de: Der höckerige braune Fleck auf seinem klaren Schild sieht aus wie ein Teddybär. Er frisst die Blätter von Nachtschatten, auch von Tomate und Kartoffel.
   look: bumpy tortoise beetle with a brown teddy-bear shape on a clear shell
 
+Hemisphaerota cyanea:
+  regions: [eastern-north-america]
+
+Hispa atra:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Hypocassida subferruginea:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: flat oval rusty-brown tortoise beetle with faint raised ribs
 
 Ischnocodia annulus:
+  regions: [central-america, south-america]
   look: round tortoise beetle with a gold and black bullseye pattern and clear rim
 
 Kuschelina gibbitarsa:
+  regions: [eastern-north-america]
   look: flea beetle with metallic blue-green wing cases and a black-spotted yellow-orange thorax
 
 Kuschelina vians:
+  regions: [eastern-north-america]
   look: dull blue-black flea beetle with an orange thorax bearing a broad black patch
 
 Labidomera clivicollis:
@@ -751,6 +1008,7 @@ Labidomera clivicollis:
   size: [8, 11]
   colours: [orange, black, blue]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows]
   danger: mild
   behaviour:
     en: Like an oversized ladybird, it sits on swamp milkweed in wet meadows. It nips the leaf veins first so that the gluey sap runs out. Then it can eat without its jaws sticking together.
@@ -759,12 +1017,25 @@ Labidomera clivicollis:
     de: Wie ein zu großer Marienkäfer sitzt er in feuchten Wiesen auf Seidenpflanzen. Zuerst zwickt er die Blattadern an, damit der klebrige Saft abläuft. Dann frisst er, ohne dass die Kiefer verkleben.
   look: large domed orange beetle with blue-black blotches and a dark thorax, on milkweed
 
+Labidomera suturella:
+  regions: [central-america]
+
+Laccoptera nepalensis:
+  regions: [northern-asia, southern-asia]
+
 Lachnaia italica:
+  regions: [europe]
   look: cylindrical leaf beetle with hairy black thorax and orange wing cases with six black spots
+
+Lachnaia paradoxa:
+  regions: [europe, north-africa-middle-east]
 
 Lema:
   size: [4, 8]
   regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, australia]
+
+Lema bilineata:
+  regions: [south-america, europe, sub-saharan-africa, australia]
 
 Lema daturaphila:
   name:
@@ -781,9 +1052,21 @@ Lema daturaphila:
     de: Tomatillo und den giftigen Stechapfel mag er noch lieber als Kartoffeln. Seine Larven fressen in einer Reihe und häufen sich den eigenen Kot auf den Rücken.
   look: orange-yellow beetle with three black stripes and two black thorax dots
 
+Lema opulenta:
+  regions: [eastern-north-america, central-america]
+
+Lema praeusta:
+  regions: [southern-asia]
+
+Lema solani:
+  regions: [eastern-north-america]
+
 Leptinotarsa:
   size: [7, 15]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Leptinotarsa behrensi:
+  regions: [central-america]
 
 Leptinotarsa decemlineata:
   name:
@@ -792,6 +1075,7 @@ Leptinotarsa decemlineata:
   size: [7, 12]
   colours: [yellow, black, orange]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, fields]
   danger: mild
   behaviour:
     en: It once lived on wild prickly weeds in North America. When farmers brought potatoes, it changed its diet and followed them across the world. Its plump red larvae can strip a plant bare.
@@ -802,12 +1086,14 @@ Leptinotarsa decemlineata:
   larvaLook: plump humpbacked red-orange grub with two rows of black side spots
 
 Leptinotarsa haldemani:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: domed leaf beetle with metallic green or blue wing cases and black thorax
 
 Leptinotarsa juncta:
   size: [9, 11]
   colours: [white, black, orange]
   regions: [eastern-north-america]
+  habitats: [meadows, fields]
   danger: mild
   behaviour:
     en: It is the potato beetle's double, but it prefers a prickly weed called horsenettle. To tell them apart, look for one light brown stripe on each side. Its larvae are pale instead of red.
@@ -818,10 +1104,15 @@ Leptinotarsa juncta:
   larvaLook: plump whitish humpbacked grub with one row of black side spots
 
 Leptinotarsa lineolata:
+  regions: [western-north-america, central-america]
   look: domed leaf beetle with dark bronze thorax and cream wing cases with broken black lines
 
 Leptinotarsa rubiginosa:
+  regions: [western-north-america, central-america]
   look: domed bright orange-red leaf beetle with black legs and antennae
+
+Leptinotarsa undecimlineata:
+  regions: [central-america, south-america]
 
 Lilioceris:
   size: [6, 9]
@@ -829,6 +1120,7 @@ Lilioceris:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Lilioceris cheni:
+  regions: [eastern-north-america, southern-asia]
   look: leaf beetle with glossy red wing cases and black head, legs and narrow thorax
 
 Lilioceris lilii:
@@ -839,6 +1131,7 @@ Lilioceris lilii:
   size: [6, 8]
   colours: [red, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens]
   danger: mild
   behaviour:
     en: This scarlet beetle eats lily leaves and squeaks when it is frightened. It escapes by falling on its back, black side up, so that it vanishes on the soil. Its larvae hide under their own droppings.
@@ -849,6 +1142,7 @@ Lilioceris lilii:
   larvaLook: orange grub hidden under a wet black blob of droppings on a lily
 
 Lilioceris merdigera:
+  regions: [europe, northern-asia]
   look: glossy red leaf beetle with red head and red legs with black knees
 
 Lochmaea:
@@ -858,40 +1152,93 @@ Lochmaea:
 Lochmaea capreae:
   name:
     en: null
+  regions: [europe, northern-asia]
   look: small dull yellow-brown leaf beetle with black head and dark-spotted thorax
 
 Lochmaea crataegi:
+  regions: [europe, north-africa-middle-east]
   look: small brick-red leaf beetle, often with short black streaks on its wing cases
 
 Lochmaea suturalis:
+  regions: [europe]
   look: small olive-brown leaf beetle with a black head and thin dark seam
+
+Longitarsus dorsalis:
+  regions: [europe, north-africa-middle-east]
+
+Macrolenes dentipes:
+  regions: [europe, north-africa-middle-east]
+
+Mecistomela marginata:
+  regions: [south-america]
+
+Megacerus discoidus:
+  regions: [eastern-north-america]
 
 Microrhopala:
   size: [4, 7]
   regions: [western-north-america, eastern-north-america]
 
 Microrhopala excavata:
+  regions: [eastern-north-america]
   look: small oblong blue-black leaf beetle with deep coarse pits
 
 Microrhopala vittata:
+  regions: [western-north-america, eastern-north-america]
   look: small oblong black leaf beetle with red thorax and dull red stripes
 
 Microrhopala xerene:
+  regions: [western-north-america, eastern-north-america]
   look: small pitted black leaf beetle with orange stripes along thorax and wing cases
+
+Monocesta coryli:
+  regions: [eastern-north-america]
+
+Monocesta ducalis:
+  regions: [central-america]
 
 Monolepta:
   size: [3, 6]
   regions: [sub-saharan-africa, southern-asia, australia]
 
+Monolepta australis:
+  regions: [australia]
+
+Monolepta bioculata:
+  regions: [sub-saharan-africa]
+
+Monolepta signata:
+  regions: [southern-asia]
+
+Morphosphaera chrysomeloides:
+  regions: [southern-asia]
+
 Neolema sexpunctata:
+  regions: [eastern-north-america]
   look: small orange leaf beetle with six black spots and a narrow pinched thorax
 
+Octotoma plicatula:
+  regions: [eastern-north-america]
+
 Odontota dorsalis:
+  regions: [eastern-north-america]
   look: flat ridged orange leaf beetle with a black stripe widening down its back
+
+Oedionychis cincta:
+  regions: [europe, north-africa-middle-east]
+
+Oides decempunctata:
+  regions: [northern-asia, southern-asia]
+
+Oides dorsosignata:
+  regions: [australia]
 
 Omophoita:
   size: [5, 10]
   regions: [eastern-north-america, central-america, south-america]
+
+Omophoita aequinoctialis:
+  regions: [central-america, south-america]
 
 Omophoita cyanipennis:
   size: [5, 7]
@@ -905,6 +1252,12 @@ Omophoita cyanipennis:
     es: Esta pulguilla del Caribe y del golfo de México tiene manchas blancas sobre alas negras azuladas. Si se la molesta, salta de su hoja.
     de: Dieser Flohkäfer der Karibik und der Golfküste hat weiße Flecken auf blauschwarzen Flügeldecken. Bei Störung springt er von seinem Blatt.
   look: glossy blue-black flea beetle with white spots and an orange thorax
+
+Omophoita octoguttata:
+  regions: [south-america]
+
+Omophoita personata:
+  regions: [south-america]
 
 Ophraella communa:
   name:
@@ -923,6 +1276,7 @@ Ophraella communa:
   look: small downy yellow-brown beetle with thin dark stripes, on ragweed
 
 Ophraella conferta:
+  regions: [eastern-north-america]
   look: small downy yellow-brown leaf beetle with thin reddish-brown stripes
 
 Oulema:
@@ -933,9 +1287,14 @@ Oulema melanopus:
   name:
     en: Cereal Leaf Beetle
     fr: Criocère des céréales
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: narrow leaf beetle with metallic blue wing cases and orange-red thorax and legs
 
+Oulema obscura:
+  regions: [europe, northern-asia]
+
 Paranapiacaba tricincta:
+  regions: [western-north-america, central-america]
   look: small yellowish leaf beetle with black head and three black crossbands
 
 Paropsis:
@@ -943,23 +1302,46 @@ Paropsis:
   regions: [australia, new-zealand-pacific]
 
 Paropsis atomaria:
+  regions: [western-north-america, australia]
   look: domed creamy-orange leaf beetle densely speckled with tiny darker dots
 
 Paropsis charybdis:
+  regions: [australia, new-zealand-pacific]
   look: domed straw to pinkish leaf beetle with cloudy darker bands
 
+Paropsis maculata:
+  regions: [australia]
+
+Paropsis pictipennis:
+  regions: [australia]
+
 Phygasia fulvipennis:
+  regions: [northern-asia]
   look: small flea beetle with orange-brown wing cases and glossy black head and thorax
+
+Phyllobrotica quadrimaculata:
+  regions: [europe, northern-asia]
+
+Phyllocharis cyanicornis:
+  regions: [australia]
 
 Phyllotreta:
   size: [1.5, 2.5]
   colours: [black, yellow]
 
 Phyllotreta striolata:
+  regions: [western-north-america, eastern-north-america, europe, sub-saharan-africa, northern-asia, southern-asia]
   look: tiny black flea beetle with a wavy yellow stripe on each wing case
 
 Physonota alutacea:
+  regions: [central-america, south-america]
   look: large oval pale greenish-gold tortoise beetle with a translucent rim
+
+Plagiodera arizonae:
+  regions: [western-north-america]
+
+Plagiodera erythroptera:
+  regions: [south-america]
 
 Plagiodera versicolora:
   name:
@@ -977,41 +1359,76 @@ Plagiodera versicolora:
     de: Dieser kleine metallblaue Käfer lebt auf Weiden. Seine schwarzen Larven weiden Seite an Seite, bis nur die Blattadern bleiben, und fressen manchmal ungeschlüpfte Eier.
   look: tiny round metallic blue or green beetle on willow leaves
 
+Plagiosterna aenea:
+  regions: [europe, northern-asia]
+
 Plateumaris sericea:
+  regions: [europe, northern-asia]
   look: slender long-horned reed beetle in silky metallic copper, green, blue or red
 
 Platycorynus dejeani:
   look: plump glossy metallic blue-green leaf beetle with a humped thorax
 
+Podagrica fuscicornis:
+  regions: [europe, north-africa-middle-east]
+
+Podontia lutea:
+  regions: [southern-asia]
+
 Poneridia semipullata:
+  regions: [australia]
   look: oblong dull brown leaf beetle with darker rear patches and black antennae
 
+Prasocuris marginella:
+  regions: [europe, northern-asia]
+
 Psylliodes chrysocephala:
+  regions: [europe, north-africa-middle-east]
   look: small oval blue-black flea beetle with reddish head and thick hind thighs
 
 Pyrrhalta viburni:
+  regions: [western-north-america, eastern-north-america, europe]
   look: small downy yellowish-brown leaf beetle with dark shoulders and thorax line
 
 Sagra femorata:
+  regions: [southern-asia]
   look: large iridescent red, green or blue beetle with huge frog-like hind legs
 
+Sermylassa halensis:
+  regions: [europe]
+
 Sphaeroderma testaceum:
+  regions: [europe]
   look: tiny round glossy orange-red flea beetle with black eyes
 
 Stator limbatus:
+  regions: [western-north-america, central-america, south-america, new-zealand-pacific]
   look: tiny stubby blackish seed beetle with reddish-orange side patches
 
 Stethopachys formosa:
+  regions: [australia]
   look: glossy orange leaf beetle with four large black patches and black antennae
 
+Stolas lebasii:
+  regions: [central-america]
+
+Stolas punicea:
+  regions: [central-america]
+
 Sumitrosis inaequalis:
+  regions: [eastern-north-america]
   look: tiny flat ridged tan leaf beetle with irregular blackish markings
 
 Sumitrosis rosea:
+  regions: [eastern-north-america]
   look: tiny oblong ribbed leaf beetle, reddish or straw with scattered dark marks
 
 Systena frontalis:
+  regions: [eastern-north-america]
   look: small elongated shiny black flea beetle with a dark red head
+
+Thlaspida biramosa:
+  regions: [northern-asia, southern-asia]
 
 Timarcha:
   size: [8, 19]
@@ -1019,7 +1436,11 @@ Timarcha:
   regions: [europe]
 
 Timarcha goettingensis:
+  regions: [europe]
   look: round domed flightless blue-black leaf beetle with broad feet and beaded antennae
+
+Timarcha nicaeensis:
+  regions: [europe]
 
 Timarcha tenebricosa:
   name:
@@ -1062,16 +1483,23 @@ Trirhabda:
   regions: [western-north-america, eastern-north-america]
 
 Trirhabda bacharidis:
+  regions: [eastern-north-america]
   look: oblong yellow leaf beetle with broad black stripes and three thorax dots
 
 Trirhabda canadensis:
+  regions: [western-north-america, eastern-north-america]
   look: oblong dull yellow leaf beetle with three narrow black stripes and three thorax dots
 
 Trirhabda flavolimbata:
+  regions: [western-north-america]
   look: metallic blue-green leaf beetle with yellow edges and a three-spotted yellow thorax
 
 Trirhabda geminata:
+  regions: [western-north-america, central-america]
   look: oblong dark-striped leaf beetle with yellowish margins and a three-spotted yellow thorax
+
+Typophorus nigritus:
+  regions: [eastern-north-america, central-america, south-america]
 
 Xanthogaleruca luteola:
   name:
@@ -1081,6 +1509,7 @@ Xanthogaleruca luteola:
   size: [6, 8]
   colours: [yellow, green, black]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, australia]
+  habitats: [woods, towns]
   danger: mild
   behaviour:
     en: It chews holes in elm leaves, and its larvae scrape them to lace. The elm fights back with a scent that calls tiny wasps to attack the eggs. In autumn the beetles may shelter in attics.
@@ -1094,9 +1523,14 @@ Zygogramma:
   regions: [western-north-america, eastern-north-america, central-america, southern-asia]
 
 Zygogramma bicolorata:
+  regions: [central-america, southern-asia, australia]
   look: domed cream leaf beetle with wavy dark brown lines and a dark-centred thorax
 
+Zygogramma disrupta:
+  regions: [western-north-america, eastern-north-america]
+
 Zygogramma piceicollis:
+  regions: [western-north-america, central-america]
   look: domed leaf beetle with dark brown thorax and cream wing cases with dark lines and spots
 
 Zygogramma signatipennis:
@@ -1116,3 +1550,6 @@ Zygogramma suturalis:
   name:
     en: null
   look: domed leaf beetle with brown thorax and cream wing cases with broad brown stripes
+
+Zygogramma tortuosa:
+  regions: [western-north-america]

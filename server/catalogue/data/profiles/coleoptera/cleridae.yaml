@@ -13,6 +13,7 @@ Cleridae:
   size: [4, 17]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, dead-wood]
   danger: mild
   dangerNote:
     en: It cannot sting, but it may nip if you hold it.
@@ -27,50 +28,70 @@ Cleridae:
   look: narrow hairy beetle with bold bands and a wide head
 
 Chariessa pilosa:
+  regions: [eastern-north-america]
   look: velvety black beetle with two black stripes on its orange-red thorax and branched antennae
 
 Clerus mutillarius:
+  regions: [europe, north-africa-middle-east]
   look: hairy black beetle with red shoulders and a bold white rear band
 
 Cymatodera undulata:
   look: slender brown beetle with a wavy pale band and long cylindrical thorax
+
+Eleale pulcher:
+  regions: [australia]
 
 Enoclerus:
   size: [6, 13]
   regions: [western-north-america, eastern-north-america, central-america]
 
 Enoclerus eximius:
+  regions: [western-north-america]
   look: hairy black beetle with orange-red wing markings and a greyish tip
 
 Enoclerus ichneumoneus:
+  regions: [eastern-north-america]
   look: hairy red and black beetle with a broad orange band and whitish rear band
 
 Enoclerus nigripes:
+  regions: [eastern-north-america]
   look: small ant-like red beetle with black rear crossed by whitish bands, black legs
 
+Enoclerus quadrisignatus:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Enoclerus rosmarus:
+  regions: [eastern-north-america]
   look: small hairy orange-red beetle with black and cream bands
+
+Enoclerus spinolae:
+  regions: [western-north-america, central-america]
 
 Necrobia:
   size: [4, 6]
   colours: [blue]
 
 Necrobia rufipes:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: small bristly metallic blue-green beetle with orange-red legs
 
 Necrobia violacea:
   look: small bristly metallic blue beetle with dark legs and clubbed antennae
 
 Opilo mollis:
+  regions: [europe, north-africa-middle-east]
   look: slender hairy brown beetle with straw shoulder marks, middle band and tips
 
 Placopterus thoracicus:
+  regions: [eastern-north-america]
   look: small hairy blue-black beetle with an orange thorax marked in black
 
 Thanasimus formicarius:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: ant-like beetle with red thorax and shoulders and two wavy white bands on black
 
 Tillus elongatus:
+  regions: [europe]
   look: long narrow hairy blue-black beetle with saw-like antennae and often a red thorax
 
 Trichodes:
@@ -96,6 +117,7 @@ Trichodes apiarius:
     en: Bee-eating Beetle
   colours: [red, blue, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: mild
   behaviour:
     en: On sunny flower heads it eats pollen and snaps up small insects. Its pink larvae grow up in the nests of wild bees, and now and then in a hive. They can go months without a meal.
@@ -104,13 +126,22 @@ Trichodes apiarius:
     de: Auf sonnigen Dolden frisst er Pollen und schnappt kleine Insekten. Seine rosa Larven wachsen in Wildbienennestern auf, ab und zu auch im Bienenstock. Sie können monatelang hungern.
   look: hairy beetle banded red and blue-black, with dark wing tips
 
+Trichodes bibalteatus:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Trichodes favarius:
+  regions: [europe, north-africa-middle-east]
   look: very hairy beetle banded red and metallic blue, with dark wing tips
 
 Trichodes leucopsideus:
+  regions: [europe, north-africa-middle-east]
   look: narrow hairy orange-red beetle with blue-black bands and a dark shoulder dot
 
+Trichodes nuttalli:
+  regions: [western-north-america, eastern-north-america]
+
 Trichodes octopunctatus:
+  regions: [europe, north-africa-middle-east]
   look: hairy dark blue beetle with red wing cases bearing eight dark spots
 
 Trichodes ornatus:
@@ -119,6 +150,7 @@ Trichodes ornatus:
   size: [6, 15]
   colours: [yellow, blue, black]
   regions: [western-north-america]
+  habitats: [dry-grassland, meadows]
   danger: mild
   behaviour:
     en: It eats pollen on flowers and lays its eggs there. The tiny larva grabs hold of a visiting bee and is flown to her nest. There it eats the bee's stores and her young.
@@ -129,3 +161,6 @@ Trichodes ornatus:
   forms:
     yellow form: narrow hairy blue-black beetle with wavy bright yellow bands, on a flower
     red form: narrow hairy blue-black beetle with wavy orange-red bands, on a flower
+
+Trichodes punctatus:
+  regions: [europe, north-africa-middle-east]

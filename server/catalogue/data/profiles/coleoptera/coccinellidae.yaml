@@ -13,6 +13,7 @@ Coccinellidae:
   size: [1, 12]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, meadows, woods]
   danger: harmless
   behaviour:
     en: Most ladybirds hunt aphids and scale insects, though some eat mildew or leaves. Their bright colours warn birds of a bitter taste. The number of spots does not tell their age.
@@ -32,6 +33,7 @@ Adalia bipunctata:
     es: Mariquita de dos puntos
   colours: [red, black]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, towns, woods]
   danger: harmless
   behaviour:
     en: It hunts aphids in town trees and often winters in window frames. Most are red with two black spots, but some are black with red ones. The black ones warm up faster in the sun.
@@ -50,6 +52,7 @@ Adalia decempunctata:
     es: Mariquita de diez puntos
   colours: [orange, black, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: 'Do not trust its name: it can have many spots, none, or a chequered coat. Its orange-brown legs are a better clue. It hunts aphids in oaks, limes and hedges.'
@@ -62,17 +65,23 @@ Adalia decempunctata:
     chequered form: small ladybird with ten cream or orange patches set in a dark brown grid
     dark form: small blackish ladybird with an orange crescent on each shoulder and amber legs
 
+Adalia deficiens:
+  regions: [south-america]
+
 Anatis:
   size: [7, 10]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Anatis labiculata:
+  regions: [eastern-north-america]
   look: large ladybird, ash-grey to dark purplish-red, with fifteen black spots
 
 Anatis lecontei:
+  regions: [western-north-america]
   look: large spotless orange-brown ladybird with a black thorax striped white at the sides
 
 Anatis mali:
+  regions: [western-north-america, eastern-north-america]
   look: large red-brown ladybird with black spots ringed in cream
 
 Anatis ocellata:
@@ -91,27 +100,35 @@ Anatis ocellata:
     de: Er ist einer der größten Marienkäfer Europas und jagt Blattläuse hoch in Kiefern. Seine schwarzen Punkte sind meist hell umringt wie Augen.
   look: large red ladybird with black spots ringed in cream
 
+Anatis rathvoni:
+  regions: [western-north-america]
+
 Anisosticta:
   size: [3, 4]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Anisosticta bitriangularis:
+  regions: [western-north-america, eastern-north-america]
   look: small elongated pale yellow ladybird with many partly joined black spots
 
 Anisosticta novemdecimpunctata:
   name:
     fr: Coccinelle des roseaux
+  regions: [europe, northern-asia]
   look: elongated flattish buff or orange-red ladybird with nineteen black spots
 
 Aphidecta obliterata:
   name:
     fr: Coccinelle brune
+  regions: [western-north-america, eastern-north-america, europe]
   look: small plain tan ladybird with a dark M on its thorax
 
 Axion plagiatum:
+  regions: [western-north-america, central-america]
   look: domed glossy black ladybird with two large red patches and a flared rim
 
 Azya orbigera:
+  regions: [eastern-north-america, central-america, south-america, new-zealand-pacific]
   look: round blue-grey downy ladybird with two round black patches
 
 Brachiacantha:
@@ -119,18 +136,27 @@ Brachiacantha:
   regions: [eastern-north-america]
 
 Brachiacantha decempustulata:
+  regions: [eastern-north-america]
   look: tiny round black ladybird with ten yellow-orange spots
 
 Brachiacantha ursina:
+  regions: [eastern-north-america]
   look: small oval black ladybird with ten large yellow-orange spots and a yellow face
 
 Calvia:
   size: [4, 7]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Calvia decemguttata:
+  regions: [europe, northern-asia]
+
+Calvia muiri:
+  regions: [northern-asia, southern-asia]
+
 Calvia quatuordecimguttata:
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: In Europe it looks like a chocolate drop with spots of cream. In North America it can also be black, or pink with dark spots. It hunts aphids and jumping plant lice in trees and hedges.
@@ -146,6 +172,15 @@ Calvia quatuordecimguttata:
 Ceratomegilla:
   size: [4, 7]
   regions: [europe, northern-asia]
+
+Ceratomegilla alpina:
+  regions: [europe]
+
+Ceratomegilla notata:
+  regions: [europe, northern-asia]
+
+Ceratomegilla undecimnotata:
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Cheilomenes:
   size: [3.5, 8]
@@ -164,12 +199,16 @@ Cheilomenes lunata:
     de: Dieser afrikanische Marienkäfer hat geschwungene rote und gelbe Flecken in schwarzem Rahmen. Er frisst Blattläuse in Gärten und Weizenfeldern.
   look: round black ladybird with large red or yellow crescents and patches
 
+Cheilomenes propinqua:
+  regions: [north-africa-middle-east, sub-saharan-africa]
+
 Cheilomenes sexmaculata:
   name:
     en: Six-spotted Zigzag Ladybird
   size: [3.5, 6]
   colours: [orange, red, black]
   regions: [south-america, north-africa-middle-east, northern-asia, southern-asia, australia]
+  habitats: [gardens, fields]
   danger: harmless
   behaviour:
     en: Black zigzags cross its back like little lightning bolts. It clears aphids from beans and garden plants across warm Asia. In cooler places, many are almost all black.
@@ -181,27 +220,35 @@ Cheilomenes sexmaculata:
     typical: small round orange-red ladybird with black zigzag bands, black seam and two rear spots
     dark form: small mostly black ladybird with red shoulder patches and a white-edged thorax
 
+Cheilomenes sulphurea:
+  regions: [sub-saharan-africa]
+
 Chilocorus:
   size: [3, 6]
 
 Chilocorus bipustulatus:
   name:
     fr: Coccinelle des bruyères
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
   look: small domed glossy black ladybird with a line of tiny red spots across its middle
 
 Chilocorus cacti:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: domed glossy black ladybird with two large round red-orange spots
 
 Chilocorus nigritus:
+  regions: [south-america, sub-saharan-africa, southern-asia, new-zealand-pacific]
   look: small round glossy unspotted black ladybird with an orange face
 
 Chilocorus renipustulatus:
+  regions: [europe, northern-asia]
   look: round glossy black ladybird with two red kidney-shaped spots and a flared rim
 
 Chilocorus stigma:
   size: [4, 5]
   colours: [black, red]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Shiny black with two red dots, it patrols tree trunks for scale insects. It prises up their shields to eat what is underneath. Its larvae look like tiny black cactuses.
@@ -212,6 +259,7 @@ Chilocorus stigma:
   larvaLook: dark oval larva covered in long branched spines, with a pale band
 
 Chnootriba elaterii:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   look: downy orange ladybird with twelve pale-haloed black spots and a plain thorax
 
 Coccidula:
@@ -219,7 +267,11 @@ Coccidula:
   regions: [europe, northern-asia]
 
 Coccidula rufa:
+  regions: [europe, northern-asia]
   look: tiny elongated downy ladybird in plain rusty red
+
+Coccidula scutellata:
+  regions: [europe, northern-asia]
 
 Coccinella:
   size: [4, 8]
@@ -238,17 +290,24 @@ Coccinella californica:
   look: spotless red ladybird with a thin dark seam and two white thorax corners
 
 Coccinella hieroglyphica:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small tan ladybird with black streaks and blotches joined like script
 
 Coccinella magnifica:
   name:
     fr: Coccinelle écarlate
+  regions: [europe, northern-asia]
   look: highly domed red ladybird with large central black spots and small front ones
 
+Coccinella monticola:
+  regions: [western-north-america, eastern-north-america]
+
 Coccinella novemnotata:
+  regions: [western-north-america, eastern-north-america]
   look: orange-red ladybird with nine small black spots and a thin dark seam
 
 Coccinella quinquepunctata:
+  regions: [europe, northern-asia]
   look: small round red ladybird with five black spots
 
 Coccinella septempunctata:
@@ -257,6 +316,7 @@ Coccinella septempunctata:
     es: Mariquita de siete puntos
   colours: [red, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [gardens, fields, meadows]
   danger: harmless
   behaviour:
     en: Gardeners love it, because it can eat dozens of aphids in a day. Look for it on roses, nettles and beans. When scared, it plays dead and leaks bitter yellow drops from its knees.
@@ -272,6 +332,7 @@ Coccinella transversalis:
   size: [4, 7]
   colours: [orange, red, black]
   regions: [southern-asia, australia]
+  habitats: [gardens, fields]
   danger: harmless
   behaviour:
     en: In place of spots it wears wavy black bands, like brush strokes. It hunts aphids on low plants and crops from India to Australia. Its larvae are just as hungry as the adults.
@@ -281,6 +342,7 @@ Coccinella transversalis:
   look: orange-red ladybird with a black midline and wavy V-shaped black bands
 
 Coccinella transversoguttata:
+  regions: [western-north-america, eastern-north-america, central-america, northern-asia]
   look: red-orange ladybird with a black shoulder band and elongated black spots
 
 Coccinella trifasciata:
@@ -318,12 +380,16 @@ Coccinula quatuordecimpustulata:
   name:
     fr: null
 
+Coelophora biplagiata:
+  regions: [northern-asia, southern-asia]
+
 Coelophora inaequalis:
   name:
     en: Variable Ladybird
   size: [4, 6]
   colours: [orange, yellow, black]
   regions: [eastern-north-america, central-america, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, fields]
   danger: harmless
   behaviour:
     en: 'Spots, blotches or stripes: brothers and sisters can all look different. It eats aphids in warm gardens and fields. People shipped it to Hawaii to protect their sugar cane.'
@@ -331,6 +397,9 @@ Coelophora inaequalis:
     es: 'Puntos, manchas o rayas: las hermanas pueden ser todas distintas. Come pulgones en jardines y campos cálidos. La llevaron a Hawái para proteger la caña de azúcar.'
     de: 'Punkte, Kleckse oder Streifen: Geschwister können alle verschieden aussehen. Er frisst Blattläuse in warmen Gärten und Feldern. Man verschiffte ihn nach Hawaii, um das Zuckerrohr zu schützen.'
   look: round orange-yellow ladybird with variable black blotches and often a black midline
+
+Coelophora saucia:
+  regions: [northern-asia, southern-asia]
 
 Coleomegilla maculata:
   name:
@@ -340,6 +409,7 @@ Coleomegilla maculata:
   size: [5, 7]
   colours: [red, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, fields]
   danger: harmless
   behaviour:
     en: This pink ladybird likes pollen almost as much as aphids, so look in dandelions in spring. It also eats the eggs of crop pests. In winter, hundreds huddle under leaves at the foot of a tree.
@@ -347,6 +417,9 @@ Coleomegilla maculata:
     es: 'A esta mariquita rosada le gusta el polen casi tanto como los pulgones: búscala en los dientes de león. También come huevos de plagas. En invierno se apiñan cientos bajo las hojas al pie de un árbol.'
     de: Dieser rosa Marienkäfer mag Pollen fast so gern wie Blattläuse, also schau im Frühling in den Löwenzahn. Er frisst auch Eier von Schädlingen. Im Winter drängen sich Hunderte im Laub am Fuß eines Baumes.
   look: oblong pinkish-red ladybird with large black spots on wings and thorax
+
+Coleomegilla quadrifasciata:
+  regions: [south-america]
 
 Cryptolaemus montrouzieri:
   name:
@@ -365,14 +438,27 @@ Cryptolaemus montrouzieri:
   look: small downy blackish ladybird with an orange head, thorax and tail tip
   larvaLook: larva covered in shaggy white wax curls, like a large mealybug
 
+Curinus coeruleus:
+  regions: [eastern-north-america, central-america, south-america, southern-asia, new-zealand-pacific]
+
 Cycloneda:
   size: [3.5, 6.5]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Cycloneda ancoralis:
+  regions: [south-america]
+
+Cycloneda conjugata:
+  regions: [south-america]
+
+Cycloneda emarginata:
+  regions: [central-america, south-america]
 
 Cycloneda munda:
   size: [4, 6]
   colours: [orange, red, black]
   regions: [eastern-north-america]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: Its plain orange back shines as if it had just been polished. White curls behind its head look like a pair of spectacles. It hunts aphids on shrubs and meadow plants.
@@ -400,6 +486,7 @@ Cycloneda sanguinea:
   size: [4, 6.5]
   colours: [red, black, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: There is not a single spot on its shiny red back. It hunts aphids in warm gardens, and often tackles the yellow ones on milkweed. It even lives on the Galápagos Islands.
@@ -409,9 +496,11 @@ Cycloneda sanguinea:
   look: round spotless red ladybird with two white dots on a white-edged black thorax
 
 Cynegetis impunctata:
+  regions: [europe]
   look: small domed downy dull brown ladybird with a black head
 
 Diomus notescens:
+  regions: [australia, new-zealand-pacific]
   look: tiny downy greenish-black ladybird with two orange-red patches
 
 Epilachna:
@@ -419,6 +508,7 @@ Epilachna:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Epilachna borealis:
+  regions: [eastern-north-america]
   look: large downy yellow-orange ladybird with big black spots and a spotted thorax
 
 Epilachna mexicana:
@@ -434,7 +524,11 @@ Epilachna mexicana:
     de: Dieser dunkle, gefleckte Marienkäfer aus Mexiko frisst Blätter statt Blattläuse. Er und seine stacheligen Larven weiden auf Nachtschattengewächsen.
   look: domed downy black ladybird with large pale yellow or orange spots
 
+Epilachna paenulata:
+  regions: [south-america]
+
 Epilachna tredecimnotata:
+  regions: [western-north-america, central-america, south-america]
   look: large domed downy orange-yellow ladybird with rows of round black spots
 
 Epilachna varivestis:
@@ -454,6 +548,7 @@ Epilachna varivestis:
   larvaLook: oval yellow larva covered in black-tipped branched spines
 
 Exochomus childreni:
+  regions: [eastern-north-america, central-america]
   look: tiny round orange-red ladybird with black thorax and two black spots near the tip
 
 Exochomus quadripustulatus:
@@ -461,6 +556,7 @@ Exochomus quadripustulatus:
     de: Vierfleckiger Kugelmarienkäfer
   colours: [black, red]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [conifer-woods, woods]
   danger: harmless
   behaviour:
     en: One of the first ladybirds to wake in spring, it hunts scale insects on pines and other trees. Its shell has a rim like a helmet. When ants attack, it clamps down flat on the bark.
@@ -473,6 +569,7 @@ Halmus chalybeus:
   size: [3, 4]
   colours: [blue, green]
   regions: [australia, new-zealand-pacific]
+  habitats: [gardens, woods]
   danger: harmless
   behaviour:
     en: A blue ladybird sounds made up, but this one is real. It eats scale insects and mites on citrus trees and shrubs. It was brought from Australia to help New Zealand's orchards.
@@ -489,6 +586,7 @@ Halyzia sedecimguttata:
     de: Sechzehnfleckiger Marienkäfer
   colours: [orange, white]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: It grazes mildew from the leaves of sycamore and ash. The rim of its shell is see-through, so it can peep out as if under a visor. It often flies to lamps at night.
@@ -517,6 +615,7 @@ Harmonia axyridis:
     de: ein Asiatischer Marienkäfer
   colours: [orange, red, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
+  habitats: [gardens, towns, woods]
   danger: mild
   dangerNote:
     en: It may give a tiny nip and leak a smelly yellow liquid, to which a few people are allergic. Wash your hands after touching it.
@@ -529,11 +628,11 @@ Harmonia axyridis:
     es: Puede ser naranja con muchos puntos, roja lisa o negra con manchas rojas. Traída de Asia para comer pulgones, ya vive casi en todas partes y también come otras mariquitas. En otoño entra en masa en las casas.
     de: Er kann orange mit vielen Punkten, ganz rot oder schwarz mit roten Flecken sein. Gegen Blattläuse aus Asien geholt, lebt er heute fast überall und frisst auch andere Marienkäfer. Im Herbst zieht er scharenweise in Häuser.
   look: orange, red or black ladybird, variably spotted, with a black M on white thorax
-  larvaLook: spiky black alligator-like larva with an orange stripe along each side
   forms:
     spotted form: domed orange ladybird with many black spots and a black M on its white thorax
     dark form: glossy black ladybird with two or four large red spots and white cheeks
     spotless form: plain orange or red ladybird with a black M mark on its white thorax
+  larvaLook: spiky black alligator-like larva with an orange stripe along each side
 
 Harmonia conformis:
   name:
@@ -541,6 +640,7 @@ Harmonia conformis:
   size: [6, 8]
   colours: [orange, black]
   regions: [australia, new-zealand-pacific]
+  habitats: [gardens, towns, woods]
   danger: harmless
   behaviour:
     en: In Australian gardens it works its way over roses and wattles, eating aphids and other sap-suckers. Its yellow eggs stand upright in little clusters. It was taken to New Zealand to guard trees there.
@@ -550,16 +650,19 @@ Harmonia conformis:
   look: bright orange ladybird evenly covered with large black spots
 
 Harmonia dimidiata:
+  regions: [northern-asia, southern-asia]
   look: large round orange ladybird with thirteen black spots or a black rear half
 
 Harmonia quadripunctata:
   name:
     fr: Coccinelle à quatre points
+  regions: [eastern-north-america, south-america, europe, north-africa-middle-east]
   look: pinkish-orange ladybird with cream streaks, black spots and a black-dotted white thorax
 
 Henosepilachna argus:
   name:
     fr: Coccinelle des melons
+  regions: [europe, north-africa-middle-east]
   look: downy amber-orange ladybird with eleven black spots and a plain orange thorax
 
 Henosepilachna vigintioctopunctata:
@@ -579,6 +682,9 @@ Henosepilachna vigintioctopunctata:
 Hippodamia:
   size: [3, 8]
 
+Hippodamia caseyi:
+  regions: [western-north-america]
+
 Hippodamia convergens:
   name:
     fr: Coccinelle convergente
@@ -586,6 +692,7 @@ Hippodamia convergens:
   size: [4, 7]
   colours: [orange, red, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, fields, meadows]
   danger: harmless
   behaviour:
     en: Two white dashes behind its head lean towards each other. It hunts aphids in fields and gardens. In the west, millions fly to the mountains and spend the winter in huge red heaps.
@@ -595,15 +702,19 @@ Hippodamia convergens:
   look: oval orange ladybird with small black spots and two converging white thorax lines
 
 Hippodamia glacialis:
+  regions: [western-north-america, eastern-north-america]
   look: oval red-orange ladybird with a slanting black rear band and spots near the tips
 
 Hippodamia parenthesis:
+  regions: [western-north-america, eastern-north-america]
   look: small oval orange ladybird with curved black bracket marks at the rear
 
 Hippodamia quinquesignata:
+  regions: [western-north-america, eastern-north-america]
   look: oval orange-red ladybird with a black shoulder bar and thick rear patches
 
 Hippodamia tredecimpunctata:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: elongated orange ladybird with thirteen black spots and a pale-sided thorax
 
 Hippodamia variegata:
@@ -611,6 +722,7 @@ Hippodamia variegata:
     en: Adonis Ladybird
   colours: [red, orange, black]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [meadows, fields]
   danger: harmless
   behaviour:
     en: Dry, weedy places suit this small aphid hunter. It may have just three spots or as many as fifteen, mostly near its tail. Farmers in many countries welcome it as a helper.
@@ -623,13 +735,21 @@ Hyperaspis:
   size: [2, 4]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Hyperaspis bigeminata:
+  regions: [eastern-north-america]
+
+Hyperaspis festiva:
+  regions: [south-america]
+
 Hyperaspis trifurcata:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: tiny round ladybird with a black trident pattern on red or cream
 
 Illeis galbula:
   size: [4, 5]
   colours: [yellow, black]
   regions: [australia, new-zealand-pacific]
+  habitats: [gardens, fields]
   danger: harmless
   behaviour:
     en: Turn over a mildewy pumpkin leaf and you may find this yellow ladybird grazing. It eats the white fungus, not the plant. It is quick to drop or fly when disturbed.
@@ -639,9 +759,11 @@ Illeis galbula:
   look: bright yellow ladybird with black zigzag bands and a pale thorax
 
 Illeis koebelei:
+  regions: [northern-asia, southern-asia]
   look: small lemon-yellow ladybird with two black dots on its white thorax
 
 Micraspis discolor:
+  regions: [southern-asia]
   look: round plain orange-red ladybird with a thin dark seam and black-marked pale thorax
 
 Mulsantina:
@@ -649,14 +771,17 @@ Mulsantina:
   regions: [western-north-america, eastern-north-america]
 
 Mulsantina hudsonica:
+  regions: [western-north-america, eastern-north-america]
   look: small tan ladybird with wavy black lengthwise streaks and a dark seam
 
 Mulsantina picta:
+  regions: [western-north-america, eastern-north-america]
   look: small cream to tan ladybird with a looping black or brown painted pattern
 
 Myrrha octodecimguttata:
   name:
     fr: Coccinelle des pins
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: maroon-brown ladybird with cream spots, the front ones forming a crown shape
 
 Myzia:
@@ -664,15 +789,28 @@ Myzia:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Myzia oblongoguttata:
+  regions: [europe, northern-asia]
   look: large chestnut ladybird with cream lengthwise stripes and dashes
 
 Myzia pullata:
+  regions: [western-north-america, eastern-north-america]
   look: tan to reddish ladybird with faint streaks and a dark thorax with white sides
 
 Naemia seriata:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: elongated orange-red ladybird with rows of large joined black spots
 
+Neda marginalis:
+  regions: [central-america]
+
+Neda norrisi:
+  regions: [south-america]
+
+Neoharmonia venusta:
+  regions: [eastern-north-america, central-america]
+
 Nephus quadrimaculatus:
+  regions: [europe, north-africa-middle-east]
   look: tiny downy black ladybird with four orange-red spots
 
 Novius cardinalis:
@@ -690,7 +828,14 @@ Oenopia:
 Oenopia conglobata:
   name:
     fr: Coccinelle rosée
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small pale pink ladybird with angular, partly joined black spots
+
+Oenopia formosana:
+  regions: [southern-asia]
+
+Oenopia lyncea:
+  regions: [europe, north-africa-middle-east]
 
 Olla v-nigrum:
   name:
@@ -698,6 +843,7 @@ Olla v-nigrum:
   size: [4, 6]
   colours: [grey, black, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  habitats: [orchards, gardens]
   danger: harmless
   behaviour:
     en: 'This ladybird has two quite different looks: pale grey with black dots, or black with two red patches. Both hunt aphids and jumping plant lice in trees. They can be brother and sister.'
@@ -709,9 +855,24 @@ Olla v-nigrum:
     pale form: round ash-grey or cream ladybird with rows of small black spots
     dark form: glossy black ladybird with two red-orange patches and a white-edged thorax
 
+Orcus australasiae:
+  regions: [australia]
+
+Paranaemia vittigera:
+  regions: [western-north-america, central-america]
+
+Parexochomus nigromaculatus:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Platynaspis luteorubra:
+  regions: [europe, north-africa-middle-east]
+
 Propylea:
   size: [3, 5]
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+
+Propylea japonica:
+  regions: [northern-asia, southern-asia]
 
 Propylea quatuordecimpunctata:
   name:
@@ -721,6 +882,7 @@ Propylea quatuordecimpunctata:
   size: [3.5, 5]
   colours: [yellow, black]
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: Its spots are square and often join up like a chessboard. Sometimes they even make a smiling face. It runs briskly over nettles and meadow plants after aphids.
@@ -736,11 +898,22 @@ Psyllobora:
   size: [2, 5]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
 
+Psyllobora bicongregata:
+  regions: [south-america]
+
 Psyllobora borealis:
+  regions: [western-north-america]
   look: tiny ivory ladybird with many dark brown spots and a dotted thorax
 
+Psyllobora confluens:
+  regions: [south-america]
+
 Psyllobora renifer:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: tiny cream ladybird with merged brown kidney-shaped blotches
+
+Psyllobora variegata:
+  regions: [sub-saharan-africa]
 
 Psyllobora vigintiduopunctata:
   name:
@@ -749,6 +922,7 @@ Psyllobora vigintiduopunctata:
     es: Mariquita de veintidós puntos
   colours: [yellow, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: Instead of hunting, this lemon-yellow ladybird grazes the white mildew on leaves. It scrapes it up with tiny combs on its jaws. Its larvae are yellow with black spots too.
@@ -765,6 +939,7 @@ Psyllobora vigintimaculata:
   size: [2, 3]
   colours: [white, black, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: You need sharp eyes for this pale speck of a ladybird. It grazes on mildew, so check leaves that look dusted with flour. It finds its food by the mouldy smell.
@@ -777,34 +952,51 @@ Rhyzobius:
   size: [2, 3.5]
 
 Rhyzobius chrysomeloides:
+  regions: [europe]
   look: tiny oval downy brown ladybird with dark streaks and long antennae
 
 Rhyzobius litura:
+  regions: [europe, north-africa-middle-east]
   look: tiny downy tan ladybird with a dark U mark at the rear
 
 Rhyzobius lophanthae:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
   look: tiny bristly ladybird with blackish wing cases and reddish-brown head and thorax
 
 Scymnus:
   size: [1.5, 2.5]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
 
+Scymnus interruptus:
+  regions: [europe, north-africa-middle-east]
+
 Scymnus loewii:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
   look: tiny downy orange-brown ladybird with a black wedge down its back
+
+Serangium maculigerum:
+  regions: [australia, new-zealand-pacific]
 
 Sospita vigintiguttata:
   name:
     fr: Coccinelle à 20 points
+  regions: [europe]
+
+Stethorus pusillus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Subcoccinella vigintiquatuorpunctata:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small domed downy russet-red ladybird with many black spots and a red head
 
 Tytthaspis sedecimpunctata:
   name:
     fr: Coccinelle à 16 points
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny beige ladybird with a black seam and side spots fused into a zigzag
 
 Vibidia duodecimguttata:
   name:
     fr: Petite coccinelle orange
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small orange-brown ladybird with twelve round white spots

@@ -13,6 +13,7 @@ Cucujidae:
   size: [10, 15]
   colours: [red]
   regions: [western-north-america, eastern-north-america, europe]
+  habitats: [dead-wood, woods]
   danger: harmless
   behaviour:
     en: These beetles are flat enough to hunt and scavenge under the bark of dead trees. Their larvae make their own antifreeze to survive the winter.
@@ -22,7 +23,9 @@ Cucujidae:
   look: very flat bright red beetle with a triangular head
 
 Cucujus cinnaberinus:
+  regions: [europe]
   look: very flat matt scarlet beetle with triangular head, black legs and black thorax edges
 
 Cucujus clavipes:
+  regions: [western-north-america, eastern-north-america]
   look: very flat bright red beetle with a triangular head and black beaded antennae

@@ -13,6 +13,7 @@ Cupedidae:
   size: [7, 11]
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [dead-wood, woods]
   danger: harmless
   behaviour:
     en: These beetles grow up in rotting wood and have wing cases like rows of tiny windows. Beetles much like them lived when the first dinosaurs did.
@@ -22,4 +23,5 @@ Cupedidae:
   look: narrow flat grey-brown beetle with latticed wing cases and long thick antennae
 
 Tenomerga cinerea:
+  regions: [eastern-north-america]
   look: long flat grey-brown beetle with latticed wing cases, dark dashes and thick antennae

@@ -13,6 +13,7 @@ Curculionidae:
   size: [1.5, 50]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, meadows, gardens]
   danger: harmless
   behaviour:
     en: Weevils eat plants, and most have their tiny jaws at the tip of a snout. Their legless grubs live in seeds, stems, wood or soil. Many drop off a leaf and play dead when disturbed.
@@ -21,30 +22,67 @@ Curculionidae:
     de: Rüsselkäfer fressen Pflanzen, und bei den meisten sitzen die Kiefer an der Spitze eines Rüssels. Die beinlosen Larven leben in Samen, Stängeln, Holz oder Erde. Viele lassen sich bei Störung fallen und stellen sich tot.
   look: hard-bodied beetle with a snout and elbowed, clubbed antennae
 
+Andrion regensteinense:
+  regions: [western-north-america, europe]
+
 Anthonomus:
   size: [2, 5]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Anthonomus pedicularius:
+  regions: [europe]
   look: tiny reddish-brown weevil with a white crossband and slender snout
 
 Anthonomus pomorum:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small grey-brown weevil with a pale V across its wing cases
 
 Anthonomus quadrigibbus:
+  regions: [western-north-america, eastern-north-america]
   look: small humped reddish-brown weevil with four rear bumps and a long snout
 
+Anthonomus rectirostris:
+  regions: [europe, northern-asia]
+
 Anthonomus rubi:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny dull black weevil with a long thin snout and white dot behind the thorax
 
+Aphrastus taeniatus:
+  regions: [eastern-north-america]
+
 Artipus floridanus:
+  regions: [eastern-north-america, central-america]
   look: small chalky grey-white weevil with a short broad snout and rows of pits
 
 Barynotus obscurus:
+  regions: [western-north-america, eastern-north-america, europe]
   look: stout round-backed weevil mottled grey-brown with a short thick snout
 
 Barypeithes pellucidus:
+  regions: [western-north-america, eastern-north-america, europe]
   look: tiny shiny brown short-snouted weevil with sparse upright hairs and amber legs
+
+Bothynoderes affinis:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Brachycerus obesus:
+  regions: [sub-saharan-africa]
+
+Brachycerus undatus:
+  regions: [europe, north-africa-middle-east]
+
+Brachyderes incanus:
+  regions: [europe]
+
+Brachyolus punctatus:
+  regions: [new-zealand-pacific]
+
+Brachypera zoilus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Bradybatus kellneri:
+  regions: [europe]
 
 Cactophagus spinolae:
   name:
@@ -62,12 +100,23 @@ Cactophagus spinolae:
   look: large black weevil, often with orange-red bands, on prickly pear
 
 Calomycterus setarius:
+  regions: [eastern-north-america, northern-asia]
   look: small plump grey-mottled weevil with short bristles and a stubby snout
 
 Ceutorhynchus pallidactylus:
   look: tiny round mottled grey weevil with a white back spot and reddish feet
 
+Charagmus gressorius:
+  regions: [europe, north-africa-middle-east]
+
+Chlorophanus viridis:
+  regions: [europe]
+
+Cholus annulatus:
+  regions: [south-america]
+
 Chrysolopus spectabilis:
+  regions: [australia]
   look: large black weevil splashed with metallic green or turquoise patches
 
 Cionus:
@@ -75,37 +124,62 @@ Cionus:
   regions: [europe]
 
 Cionus scrophulariae:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small round chequered grey weevil with a cream thorax and black back spot
 
 Cionus tuberculosus:
+  regions: [europe, northern-asia]
   look: small round dark weevil with a black back spot and ochre-sided thorax
 
 Cleonis pigra:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: elongated grey weevil with dark V-shaped bands and a thick grooved snout
 
+Cleopus japonicus:
+  regions: [northern-asia, new-zealand-pacific]
+
 Compsus auricephalus:
+  regions: [eastern-north-america, central-america]
   look: chalky white or pale green ridged weevil with a short golden-tinted snout
+
+Compsus niveus:
+  regions: [south-america]
+
+Compsus viridivittatus:
+  regions: [south-america]
 
 Conotrachelus:
   size: [3.5, 7]
   regions: [western-north-america, eastern-north-america]
 
 Conotrachelus anaglypticus:
+  regions: [eastern-north-america]
   look: small ridged dark reddish-brown weevil with yellowish shoulder patches
 
 Conotrachelus naso:
+  regions: [eastern-north-america]
   look: small mottled reddish-brown weevil with a pale rear band and long curved snout
 
 Conotrachelus nenuphar:
+  regions: [eastern-north-america]
   look: small warty dark brown weevil with black humps and a whitish and ochre band
 
 Conotrachelus posticatus:
+  regions: [eastern-north-america]
   look: small rough brown weevil with fine ridges and a pale band near the rear
 
+Conotrachelus seniculus:
+  regions: [eastern-north-america]
+
 Cosmopolites sordidus:
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   look: elongated black weevil with a long pitted thorax, grooved wing cases and curved snout
 
+Cratosomus punctulatus:
+  regions: [central-america, south-america]
+
 Cryptorhynchus lapathi:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: rough black weevil with a white rear end, like a bird dropping
 
 Curculio:
@@ -114,6 +188,7 @@ Curculio:
   regions: [europe, north-africa-middle-east]
 
 Curculio elephas:
+  regions: [europe, north-africa-middle-east]
   look: tawny golden weevil with an extremely long hair-thin curved snout
 
 Curculio glandium:
@@ -149,13 +224,21 @@ Curculio venosus:
   colours: [brown]
   regions: [europe, north-africa-middle-east]
 
+Cydianerus latruncularius:
+  regions: [south-america]
+
 Cyphocleonus achates:
+  regions: [western-north-america, europe]
   look: large thick-snouted weevil marbled in grey, white and dark brown
+
+Cyphocleonus dealbatus:
+  regions: [europe, northern-asia]
 
 Cyrtepistomus castaneus:
   size: [4.5, 6]
   colours: [brown, green]
   regions: [eastern-north-america, northern-asia]
+  habitats: [gardens, woods]
   danger: harmless
   behaviour:
     en: This small weevil from Asia chews the edges of oak and chestnut leaves. Its grubs feed on fine roots. It flies to lights, and in autumn often wanders indoors by mistake.
@@ -163,6 +246,9 @@ Cyrtepistomus castaneus:
     es: Este pequeño gorgojo de Asia roe los bordes de las hojas de roble y castaño. Sus larvas comen raíces finas. Vuela hacia las luces y en otoño suele entrar en las casas por error.
     de: Dieser kleine Rüsselkäfer aus Asien benagt die Ränder von Eichen- und Kastanienblättern. Seine Larven fressen feine Wurzeln. Er fliegt ans Licht und verirrt sich im Herbst oft ins Haus.
   look: small chestnut-brown broad-nosed weevil thinly dusted with greenish-grey scales
+
+Dermatoxenus caesicollis:
+  regions: [northern-asia]
 
 Diaprepes abbreviatus:
   name:
@@ -179,21 +265,64 @@ Diaprepes abbreviatus:
     de: Dieser gestreifte Rüsselkäfer kam aus der Karibik nach Florida. Er klebt seine Eier zwischen zwei Blätter, und die Larven fallen herab und fressen Zitruswurzeln.
   look: large broad-nosed weevil with orange, yellow or white scales and black stripes
 
+Dorytomus longimanus:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Dryophthorus americanus:
+  regions: [eastern-north-america]
   look: tiny narrow dull blackish weevil with deeply grooved wing cases
+
+Enteles vigorsii:
+  regions: [australia]
+
+Episomus chinensis:
+  regions: [southern-asia]
+
+Episomus turritus:
+  regions: [northern-asia]
+
+Ericydeus lautus:
+  regions: [western-north-america, central-america]
 
 Eudiagogus:
   size: [5, 8]
   regions: [eastern-north-america, central-america, south-america]
 
+Eudiagogus episcopalis:
+  regions: [south-america]
+
+Eudiagogus pulcher:
+  regions: [eastern-north-america, central-america]
+
 Eudiagogus rosenschoeldi:
+  regions: [eastern-north-america]
   look: small black short-snouted weevil with uneven pinkish-gold stripes
 
 Euplatypus compositus:
+  regions: [eastern-north-america]
   look: tiny long cylindrical reddish-brown beetle with a flat face and pointed wing tips
 
+Eurhinus magnificus:
+  regions: [eastern-north-america, central-america]
+
+Eusomus ovulum:
+  regions: [europe, northern-asia]
+
+Eutyrhinus meditabundus:
+  regions: [australia]
+
+Exophthalmus jekelianus:
+  regions: [central-america, south-america]
+
 Gonipterus platensis:
+  regions: [western-north-america, south-america, europe, sub-saharan-africa, australia, new-zealand-pacific]
   look: stout reddish-brown short-snouted weevil with a pale X across its back
+
+Homalinotus coriaceus:
+  regions: [south-america]
+
+Hylesinus varius:
+  regions: [europe, north-africa-middle-east]
 
 Hylobius:
   size: [8, 14]
@@ -201,6 +330,7 @@ Hylobius:
   regions: [europe, northern-asia]
 
 Hylobius abietis:
+  regions: [europe, northern-asia]
   look: large dark brown weevil with broken bands of yellow flecks
 
 Hypera:
@@ -208,6 +338,7 @@ Hypera:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Hypera nigrirostris:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small green weevil with a slender black snout
 
 Hypera postica:
@@ -226,9 +357,11 @@ Hypera postica:
   look: small brown weevil with a dark stripe down its back
 
 Hypera rumicis:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small mottled brown weevil with a pale-striped thorax and darker saddle
 
 Hypomeces pulviger:
+  regions: [southern-asia]
   look: broad-snouted weevil dusted in glittering green and golden-yellow powder
 
 Ips typographus:
@@ -264,27 +397,44 @@ Larinus carlinae:
   look: oval dark weevil with patches of grey-yellow down, on thistle buds
 
 Larinus minutus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   look: small oval mottled grey-brown weevil with a short thick snout
 
 Larinus obtusus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   look: plump dark weevil with yellowish hair patches and a short blunt snout
 
 Larinus sturnus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: stout oval black weevil dappled with yellow-grey patches, with a long curved snout
 
 Larinus turbinatus:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: plump dark weevil dusted yellowish, with a short straight conical snout
 
 Lechriops oculatus:
+  regions: [eastern-north-america]
   look: tiny diamond-shaped brown weevil with white markings and huge eyes
 
+Leptopius duponti:
+  regions: [australia]
+
 Lepyrus capucinus:
+  regions: [europe]
   look: grey-brown weevil with a pale-edged thorax and tiny pale spots near the rear
 
 Lepyrus palustris:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: grey-brown weevil with a white dot on each wing case and pale thorax stripes
 
+Lignyodes bischoffi:
+  regions: [eastern-north-america, europe]
+
+Lignyodes enucleator:
+  regions: [europe]
+
 Liophloeus tessulatus:
+  regions: [europe]
   look: plump grey-brown short-snouted weevil with faintly chequered wing cases
 
 Liparus:
@@ -293,69 +443,144 @@ Liparus:
   regions: [europe]
 
 Liparus coronatus:
+  regions: [europe]
   look: large glossy black weevil with a yellow collar line and yellow thorax spots
 
+Liparus germanus:
+  regions: [europe]
+
 Liparus glabrirostris:
+  regions: [europe]
   look: very large black weevil dappled with many small yellow hair patches
 
 Listroderes costirostris:
+  regions: [western-north-america, eastern-north-america, south-america, europe, sub-saharan-africa, northern-asia, australia, new-zealand-pacific]
   look: dull grey-brown weevil with a pale V near the rear and a stout snout
 
 Lixus:
   size: [5, 22]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
+Lixus anguinus:
+  regions: [europe, north-africa-middle-east]
+
+Lixus bardanae:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Lixus concavus:
+  regions: [western-north-america, eastern-north-america]
   look: long cylindrical dark weevil dusted with rusty-yellow powder
 
+Lixus fasciculatus:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Lixus filiformis:
+  regions: [europe, north-africa-middle-east]
+
 Lixus iridis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: long narrow yellow-green powdered weevil with two pointed tail tips
 
 Lixus juncii:
+  regions: [europe, north-africa-middle-east]
   look: long narrow dark powdered weevil with a white stripe along its sides
 
+Lixus ochraceus:
+  regions: [europe, north-africa-middle-east]
+
 Lixus pulverulentus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: long cylindrical blackish weevil coated with yellow or rusty dust
 
+Lixus punctiventris:
+  regions: [europe, north-africa-middle-east]
+
+Lixus subtilis:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Lixus vilis:
+  regions: [europe, north-africa-middle-east]
+
 Madarellus undulatus:
+  regions: [eastern-north-america]
   look: tiny glossy black weevil with rippled wing cases and often a red thorax
 
+Malvaevora timida:
+  regions: [europe, north-africa-middle-east]
+
 Mecinus pascuorum:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   look: tiny oblong weevil with grey hair over dark or reddish wing cases
 
 Mecinus pyraster:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   look: tiny narrow cylindrical black weevil with sparse grey hair
+
+Mesites pallidipennis:
+  regions: [europe, north-africa-middle-east]
 
 Metamasius:
   size: [9, 16]
   regions: [eastern-north-america, central-america, south-america]
 
 Metamasius callizona:
+  regions: [eastern-north-america, central-america]
   look: black weevil with one yellow-orange band across its wing cases
 
 Metamasius hemipterus:
+  regions: [eastern-north-america, central-america, south-america]
   look: sleek weevil streaked and blotched in orange-red and black, with a curved snout
 
+Metapocyrtus adspersus:
+  regions: [southern-asia]
+
+Mogulones geographicus:
+  regions: [europe, australia]
+
+Mononychus punctumalbum:
+  regions: [europe, north-africa-middle-east]
+
 Mononychus vulpeculus:
+  regions: [eastern-north-america]
   look: small round black weevil with pale yellowish underside and a slender snout
 
 Myllocerus undecimpustulatus:
+  regions: [eastern-north-america, southern-asia]
   look: whitish-grey short-snouted weevil with black mottling and a yellowish head
 
 Naupactus:
   size: [8, 20]
   regions: [western-north-america, eastern-north-america, south-america, sub-saharan-africa, australia, new-zealand-pacific]
 
+Naupactus auricinctus:
+  regions: [south-america]
+
 Naupactus leucoloma:
+  regions: [western-north-america, eastern-north-america, south-america, sub-saharan-africa, australia, new-zealand-pacific]
   look: grey-brown short-snouted weevil with a white stripe along each side
 
+Naupactus peregrinus:
+  regions: [eastern-north-america, south-america]
+
 Naupactus xanthographus:
+  regions: [south-america]
   look: long-legged grey-brown weevil with yellow lengthwise stripes and a short snout
 
 Nedyus quadrimaculatus:
+  regions: [europe, northern-asia]
   look: tiny round blackish weevil with white side patches and a long thin snout
 
+Ochyromera ligustri:
+  regions: [eastern-north-america, northern-asia]
+
+Odontocorynus salebrosus:
+  regions: [eastern-north-america]
+
+Odontocorynus umbellae:
+  regions: [eastern-north-america]
+
 Odontopus calceatus:
+  regions: [eastern-north-america]
   look: tiny round glossy black weevil with grooved wing cases and thick front thighs
 
 Orchestes:
@@ -363,42 +588,62 @@ Orchestes:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Orchestes fagi:
+  regions: [eastern-north-america, europe]
   look: tiny black weevil with grey down, pale antennae and thick jumping hind legs
 
 Orchestes quercus:
+  regions: [europe]
   look: tiny reddish-brown weevil with large black eyes and thick jumping hind legs
 
+Orchestes steppensis:
+  regions: [western-north-america, eastern-north-america, northern-asia]
+
 Orthorhinus cylindrirostris:
+  regions: [australia]
   look: knobbly brown and grey weevil with long front legs and a long straight snout
+
+Orthorhinus klugii:
+  regions: [australia]
 
 Otiorhynchus:
   size: [4, 13]
 
 Otiorhynchus armadillo:
+  regions: [europe]
   look: broad blackish short-snouted weevil with wrinkled wing cases and faint pale flecks
 
 Otiorhynchus crataegi:
+  regions: [europe]
   look: small round-bodied mottled brown weevil with a short snout and long elbowed antennae
 
 Otiorhynchus cribricollis:
+  regions: [western-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
   look: dark brown short-snouted weevil with pitted thorax and bristly grooved wing cases
 
+Otiorhynchus fullo:
+  regions: [europe]
+
 Otiorhynchus gemmatus:
+  regions: [europe]
   look: black short-snouted weevil dotted with pale greenish scale patches
 
 Otiorhynchus ligustici:
   look: large round-backed dusty grey weevil with grainy thorax and short snout
 
 Otiorhynchus ovatus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small shiny blackish egg-shaped weevil with reddish legs and a short snout
 
 Otiorhynchus raucus:
+  regions: [western-north-america, eastern-north-america, europe]
   look: short-snouted weevil with a black thorax and round grey-brown mottled wing cases
 
 Otiorhynchus rugosostriatus:
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
   look: dark reddish-brown short-snouted weevil with rough beaded wing cases
 
 Otiorhynchus singularis:
+  regions: [western-north-america, eastern-north-america, europe]
   look: clay-brown speckled short-snouted weevil with rows of tiny ringed pits
 
 Otiorhynchus sulcatus:
@@ -409,6 +654,7 @@ Otiorhynchus sulcatus:
   size: [8, 11]
   colours: [black]
   regions: [western-north-america, eastern-north-america, south-america, europe, northern-asia, australia, new-zealand-pacific]
+  habitats: [gardens]
   danger: harmless
   behaviour:
     en: At night it bites notches round the edges of leaves, like a ticket punch. Its grubs eat roots in flowerpots. Every one is a female, and she lays eggs without needing a male.
@@ -418,22 +664,30 @@ Otiorhynchus sulcatus:
   look: matt black grooved weevil with tiny yellowish tufts and a broad snout
   larvaLook: plump legless cream C-shaped grub with a brown head among roots
 
+Oxyops fasciatus:
+  regions: [australia]
+
 Pachnaeus litus:
+  regions: [eastern-north-america, central-america]
   look: bright powdery blue-green weevil with a short broad snout
 
 Pachylobius picivorus:
+  regions: [eastern-north-america]
   look: robust dark brown weevil with small yellowish hair patches and thick legs
 
 Pachyrhinus lethierryi:
+  regions: [europe]
   look: small shimmering green weevil with yellowish legs and a very short snout
 
 Pandeleteius hilaris:
+  regions: [eastern-north-america]
   look: small mottled grey-brown weevil with a short snout and enlarged front legs
 
 Pantomorus cervinus:
   size: [6, 9]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [orchards, gardens]
   danger: harmless
   behaviour:
     en: It leaves ragged edges on rose and citrus leaves, feeding mostly at night. It cannot fly. Even so, it has travelled from South America round the world, hidden among plants.
@@ -443,28 +697,47 @@ Pantomorus cervinus:
   look: grey-brown broad-nosed weevil with a short slanting white mark on each side
 
 Parethelcus pollinarius:
+  regions: [europe]
   look: tiny squat dusty brown weevil with a long snout and knobbed thorax
 
+Peritelus sphaeroides:
+  regions: [europe]
+
 Philopedon plagiatum:
+  regions: [eastern-north-america, europe, north-africa-middle-east]
   look: globular sandy-grey weevil with faint brown stripes and a short snout
+
+Phlyctinus callosus:
+  regions: [sub-saharan-africa, australia, new-zealand-pacific]
 
 Phyllobius:
   size: [3, 12]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Phyllobius arborator:
+  regions: [europe]
   look: slender metallic green weevil with upright dark hairs and brownish legs
 
 Phyllobius argentatus:
+  regions: [europe, northern-asia]
   look: shining golden-green short-snouted weevil with yellowish antennae and swollen thighs
 
+Phyllobius betulinus:
+  regions: [europe]
+
 Phyllobius glaucus:
+  regions: [europe]
   look: long greenish-bronze short-snouted weevil with reddish-orange legs
 
 Phyllobius intrusus:
+  regions: [western-north-america, eastern-north-america, northern-asia]
   look: slender metallic green-dusted short-snouted weevil with yellowish-brown legs
 
+Phyllobius maculicornis:
+  regions: [europe, northern-asia]
+
 Phyllobius oblongus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   look: small short-snouted weevil with brown wing cases and black head and thorax
 
 Phyllobius pomaceus:
@@ -474,6 +747,7 @@ Phyllobius pomaceus:
   size: [7, 10]
   colours: [green, blue, black]
   regions: [europe, northern-asia]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: In late spring, nettle patches sparkle with these weevils. They munch the leaves and never seem to get stung. Look with your eyes only, because the nettle will sting you.
@@ -483,16 +757,25 @@ Phyllobius pomaceus:
   look: elongate black weevil dusted with metallic blue-green scales, on nettles
 
 Phyllobius pyri:
+  regions: [europe, northern-asia]
   look: coppery-bronze short-snouted weevil with a finely striped look and reddish legs
 
+Phyllobius roboretanus:
+  regions: [europe]
+
 Phyllobius virideaeris:
+  regions: [europe]
   look: small pale green short-snouted weevil with yellowish legs and antennae
+
+Phyllobius viridicollis:
+  regions: [europe]
 
 Polydrusus:
   size: [4, 9]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Polydrusus cervinus:
+  regions: [eastern-north-america, europe, northern-asia]
   look: small coppery-brown short-snouted weevil chequered with dark bare spots
 
 Polydrusus formosus:
@@ -502,6 +785,7 @@ Polydrusus formosus:
   size: [5, 7]
   colours: [green]
   regions: [western-north-america, eastern-north-america, europe]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: Its green glitter is made of thousands of tiny scales, and underneath it is black. It nibbles the leaves of hazel, birch and fruit trees. Older ones get dark patches where the scales rub off.
@@ -511,27 +795,53 @@ Polydrusus formosus:
   look: short-snouted weevil with shining green scales, fine black lines and yellowish legs
 
 Polydrusus impressifrons:
+  regions: [western-north-america, eastern-north-america, europe]
   look: slender pale metallic green weevil with fine dark grooves and yellowish legs
 
+Polydrusus inustus:
+  regions: [europe, northern-asia]
+
 Polydrusus mollis:
+  regions: [europe, northern-asia]
   look: pear-shaped coppery-brown short-snouted weevil with finely lined wing cases
 
+Polydrusus picus:
+  regions: [europe]
+
+Polydrusus pilosus:
+  regions: [europe, northern-asia]
+
 Polydrusus pterygomalis:
+  regions: [europe]
   look: glittering green short-snouted weevil with yellow legs and bulging temples
 
 Polydrusus tereticollis:
+  regions: [europe, northern-asia]
   look: small brown short-snouted weevil with wavy pale grey bands
 
+Pseudocleonus cinereus:
+  regions: [europe]
+
 Pseudocneorhinus bifasciatus:
+  regions: [eastern-north-america, northern-asia]
   look: plump pear-shaped grey-brown weevil with two darker bands and a stubby snout
 
+Pseudoedophrys hilleri:
+  regions: [eastern-north-america, northern-asia]
+
+Rhadinosomus acuminatus:
+  regions: [new-zealand-pacific]
+
 Rhinocyllus conicus:
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
   look: oblong dark weevil mottled with ochre hair tufts, with a very short snout
 
 Rhinostomus barbirostris:
+  regions: [central-america, south-america]
   look: large long black weevil with long front legs and a golden brush on its snout
 
 Rhinusa tetra:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small plump weevil covered in yellowish-grey hair, with a thin snout
 
 Rhodobaenus:
@@ -552,11 +862,24 @@ Rhodobaenus quinquepunctatus:
     de: Dieser rote Rüsselkäfer hat schwarze Punkte auf dem Halsschild. Er brütet in den Stängeln von Spitzklette, Ambrosia und anderen Korbblütlern.
   look: red long-snouted weevil with five black thorax spots and a black rear patch
 
+Rhodobaenus sanguineus:
+  regions: [central-america]
+
+Rhodobaenus tredecimpunctatus:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Rhyephenes humeralis:
+  regions: [south-america]
+
+Rhyephenes maillei:
+  regions: [south-america]
+
 Rhynchophorus:
   size: [25, 50]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Rhynchophorus cruentatus:
+  regions: [eastern-north-america]
   look: very large long-snouted weevil, black or boldly patterned in red and black
 
 Rhynchophorus ferrugineus:
@@ -578,58 +901,84 @@ Rhynchophorus ferrugineus:
   larvaLook: very fat legless cream grub with a dark brown head, inside a palm
 
 Rhynchophorus palmarum:
+  regions: [western-north-america, central-america, south-america]
   look: very large velvety black weevil with short grooved wing cases and a long snout
 
 Rhyssomatus lineaticollis:
+  regions: [eastern-north-america]
   look: stout dull black weevil with ridged wing cases and finely furrowed thorax
 
+Rhytideres plicatus:
+  regions: [europe, north-africa-middle-east]
+
 Romualdius scaber:
+  regions: [western-north-america, eastern-north-america, europe]
   look: tiny bristly earth-brown weevil with an oval body and short snout
 
 Sciaphilus asperatus:
   name:
     en: null
+  regions: [western-north-america, eastern-north-america, europe]
   look: small round-backed grey-brown weevil with upright bristles and a short snout
 
 Sciopithes obscurus:
+  regions: [western-north-america]
   look: grey-brown short-snouted weevil with a wavy dark band across its rear
+
+Scolopterus aequus:
+  regions: [new-zealand-pacific]
 
 Scolytus:
   size: [2, 7]
 
 Scolytus multistriatus:
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
   look: tiny stubby glossy bark beetle with black thorax and red-brown wing cases
+
+Scolytus ratzeburgii:
+  regions: [europe, northern-asia]
 
 Scyphophorus:
   size: [10, 19]
   colours: [black]
 
 Scyphophorus acupunctatus:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   look: matt black weevil with a long smooth thorax, grooved wing cases and curved snout
 
 Scyphophorus yuccae:
+  regions: [western-north-america, central-america]
   look: flat-backed black weevil with deeply grooved wing cases and a long snout
 
 Sipalinus gigas:
+  regions: [northern-asia, southern-asia]
   look: very large rough knobbly grey-brown weevil with black dashes and a long snout
 
 Sitona:
   size: [3, 7]
   colours: [brown, grey]
 
+Sitona californius:
+  regions: [western-north-america]
+
 Sitona cylindricollis:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small slim dark grey weevil with a short snout and faint thorax lines
 
 Sitona discoideus:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
   look: small grey-brown short-snouted weevil with three pale thorax stripes and pale sides
 
 Sitona hispidulus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small dark brown short-snouted weevil with striped thorax and upright grey bristles
 
 Sitona lepidus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, new-zealand-pacific]
   look: small rusty-brown short-snouted weevil with tiny pale dots on its thorax
 
 Sitona lineatus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small slim short-snouted weevil striped lengthwise in buff and brown
 
 Sitophilus granarius:
@@ -672,11 +1021,18 @@ Sphenophorus:
   size: [5, 20]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Sphenophorus aequalis:
+  regions: [western-north-america, eastern-north-america]
+
 Sphenophorus coesifrons:
   look: spindle-shaped dull black weevil with a long pitted thorax and curved snout
 
 Sphenophorus parvulus:
+  regions: [western-north-america, eastern-north-america]
   look: small narrow grey-black weevil with evenly pitted thorax and a curved snout
+
+Stereonychus fraxini:
+  regions: [europe, north-africa-middle-east]
 
 Strophosoma:
   size: [3, 6]
@@ -684,13 +1040,26 @@ Strophosoma:
   regions: [western-north-america, eastern-north-america, europe]
 
 Strophosoma capitatum:
+  regions: [europe]
   look: small globular mottled grey-brown weevil with bulging eyes and a stubby snout
 
 Strophosoma melanogrammum:
+  regions: [western-north-america, eastern-north-america, europe]
   look: small round brown weevil with bulging eyes and a short black seam stripe
 
 Tachyerges salicis:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: tiny black weevil with two wavy white bands and an orange-tinged patch
 
+Tanymecus palliatus:
+  regions: [europe, northern-asia]
+
+Tomicus minor:
+  regions: [europe, northern-asia]
+
 Tychius picirostris:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: tiny oval grey-scaled weevil with a slender dark snout
+
+Zacladus geranii:
+  regions: [europe, northern-asia]

@@ -13,6 +13,7 @@ Dascillidae:
   size: [8, 20]
   colours: [grey, brown]
   regions: [western-north-america, europe]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: These downy beetles sit on flowers and bushes in spring and early summer. Their grubs spend far longer in the soil, feeding among roots.
@@ -24,4 +25,8 @@ Dascillidae:
 Dascillus cervinus:
   name:
     fr: null
+  regions: [europe]
   look: oblong beetle covered in dense grey or tawny down, with thread-like antennae
+
+Dascillus davidsoni:
+  regions: [western-north-america]

@@ -13,6 +13,7 @@ Dermestidae:
   size: [1.5, 10]
   colours: [brown, black, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, kitchens]
   danger: mild
   dangerNote:
     en: The larva's hairs can cause an itchy rash or sneezing. Wash your skin after touching one.
@@ -32,12 +33,15 @@ Anthrenus:
   size: [1.5, 4.5]
 
 Anthrenus angustefasciatus:
+  regions: [europe, north-africa-middle-east]
   look: tiny round black and orange-flecked carpet beetle with a narrow white band
 
 Anthrenus fuscus:
+  regions: [eastern-north-america, europe]
   look: tiny round blackish carpet beetle with thin yellowish bands and pale thorax corners
 
 Anthrenus lepidus:
+  regions: [western-north-america]
   look: tiny round carpet beetle with patchy white, orange and black scales
 
 Anthrenus museorum:
@@ -83,6 +87,7 @@ Anthrenus verbasci:
   size: [2, 3.5]
   colours: [brown, white, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, gardens]
   danger: mild
   adultDanger: harmless
   behaviour:
@@ -133,12 +138,14 @@ Attagenus smirnovi:
   look: small oval beetle with light brown wing cases and a dark thorax
 
 Attagenus trifasciatus:
+  regions: [europe, north-africa-middle-east]
   look: small oval black beetle with three wavy yellowish-grey hair bands
 
 Dermestes:
   size: [5, 9]
 
 Dermestes laniarius:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: oval convex black beetle with sparse grey flecks and a white underside
 
 Dermestes lardarius:
@@ -149,6 +156,7 @@ Dermestes lardarius:
   size: [7, 9]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, kitchens]
   danger: mild
   adultDanger: harmless
   behaviour:
@@ -162,5 +170,9 @@ Dermestes lardarius:
 Dermestes undulatus:
   look: oblong black beetle with grey-marbled wing cases and rusty-mottled thorax
 
+Megatoma undata:
+  regions: [europe]
+
 Trogoderma angustum:
+  regions: [south-america, europe]
   look: tiny narrow dark brown beetle with three whitish crossbands

@@ -13,6 +13,7 @@ Disteniidae:
   size: [16, 26]
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [dead-wood, woods]
   danger: mild
   dangerNote:
     en: It may nip if you hold it, but it has no sting.
@@ -25,3 +26,6 @@ Disteniidae:
     es: Estos esbeltos escarabajos del bosque salen en las noches de verano y acuden a las lámparas. Sus larvas excavan en las raíces de árboles muertos o moribundos.
     de: Diese schlanken Waldkäfer fliegen in Sommernächten und kommen oft ans Licht. Ihre Larven bohren in den Wurzeln toter oder kranker Bäume.
   look: slender grey-brown longhorn with zigzag bands and very long antennae
+
+Elytrimitatrix undata:
+  regions: [eastern-north-america]

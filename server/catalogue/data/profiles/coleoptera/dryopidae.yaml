@@ -13,6 +13,7 @@ Dryopidae:
   size: [5, 7]
   colours: [brown]
   regions: [eastern-north-america, central-america]
+  habitats: [streams, ponds]
   danger: harmless
   behaviour:
     en: These beetles live in and beside water, but they clamber with long claws instead of swimming. They eat decaying plants. Their fine fur holds a coat of air.
@@ -20,3 +21,6 @@ Dryopidae:
     es: Estos escarabajos viven en el agua o cerca, pero trepan con largas uñas en vez de nadar. Comen plantas en descomposición. Su fino vello retiene una capa de aire.
     de: Diese Käfer leben im und am Wasser, klettern aber mit langen Krallen, statt zu schwimmen. Sie fressen faulende Pflanzen. Ihr feiner Pelz hält einen Mantel aus Luft.
   look: small oblong downy brown beetle with long claws and very short antennae
+
+Pelonomus obscurus:
+  regions: [eastern-north-america, central-america]

@@ -13,6 +13,7 @@ Dytiscidae:
   size: [3, 40]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [ponds]
   danger: mild
   dangerNote:
     en: Adults and larvae can give a sharp nip if held. Wash the spot.
@@ -31,25 +32,35 @@ Acilius:
   size: [10, 18]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Acilius canaliculatus:
+  regions: [europe, northern-asia]
+
 Acilius mediatus:
+  regions: [eastern-north-america]
   look: oval brown diving beetle with a black-barred yellow thorax and pale rear band
 
 Acilius semisulcatus:
+  regions: [western-north-america, eastern-north-america]
   look: broad flat brown diving beetle with two black bars on its yellow thorax
 
 Acilius sulcatus:
+  regions: [europe, northern-asia]
   look: broad flat grey-brown diving beetle with black-barred yellow thorax and black V on its head
 
 Agabus disintegratus:
+  regions: [western-north-america, eastern-north-america]
   look: small oval amber diving beetle with black lengthwise stripes
 
 Colymbetes fuscus:
+  regions: [europe, north-africa-middle-east]
   look: long oval olive-brown diving beetle with yellowish edges and very fine cross lines
 
 Copelatus chevrolati:
+  regions: [western-north-america, eastern-north-america]
   look: small dark reddish-brown diving beetle with fine grooves and pale wing tips
 
 Copelatus glyphicus:
+  regions: [eastern-north-america]
   look: small flat brown diving beetle with many fine lengthwise grooves
 
 Cybister:
@@ -77,9 +88,11 @@ Cybister:
   larvaLook: very long pale brown underwater larva with sickle jaws
 
 Cybister fimbriolatus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large smooth dark green diving beetle with yellow sides and thick paddle hind legs
 
 Cybister lateralimarginalis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large olive diving beetle, widest behind, with yellow side stripes and yellow underside
 
 Dytiscus:
@@ -106,10 +119,15 @@ Dytiscus:
   look: large dark olive streamlined water beetle with a yellow border
   larvaLook: long curved brown underwater larva with a flat head and sickle jaws
 
+Dytiscus dimidiatus:
+  regions: [europe, north-africa-middle-east]
+
 Dytiscus fasciventris:
+  regions: [western-north-america, eastern-north-america]
   look: large dark brown diving beetle with yellow side margins and fringed hind legs
 
 Dytiscus harrisii:
+  regions: [western-north-america, eastern-north-america]
   look: very large blackish diving beetle with a broad yellow frame around its thorax
 
 Dytiscus marginalis:
@@ -135,6 +153,7 @@ Dytiscus marginalis:
   look: large olive-black diving beetle with yellow border around its thorax and along its sides
 
 Dytiscus verticalis:
+  regions: [eastern-north-america]
   look: large smooth greenish-black diving beetle with yellow sides and a faint rear band
 
 Hydaticus:
@@ -142,15 +161,28 @@ Hydaticus:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Hydaticus aruspex:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: oval blackish diving beetle with a tawny thorax and yellowish side borders
 
+Hydaticus bimarginatus:
+  regions: [eastern-north-america, central-america]
+
+Hydaticus seminiger:
+  regions: [europe, northern-asia]
+
+Ilybius fuliginosus:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Laccophilus maculosus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small teardrop-shaped olive-tan diving beetle with pale blotches along its edges
 
 Neoporus dimidiatus:
+  regions: [western-north-america, eastern-north-america]
   look: tiny oval orange-yellow diving beetle with irregular dark bands
 
 Rhantus suturalis:
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: oval finely speckled brown diving beetle with a dark spot on its yellow thorax
 
 Thermonectus:
@@ -158,10 +190,13 @@ Thermonectus:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Thermonectus basillaris:
+  regions: [eastern-north-america, central-america, south-america]
   look: glossy black diving beetle with mottled yellow sides and a yellow thorax line
 
 Thermonectus marmoratus:
+  regions: [western-north-america, central-america]
   look: oval glossy black diving beetle covered in bright yellow spots
 
 Thermonectus nigrofasciatus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: speckled yellowish diving beetle with a black band across its rear

@@ -13,6 +13,7 @@ Elateridae:
   size: [3, 45]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, woods, fields]
   danger: harmless
   behaviour:
     en: When they land on their backs, most of these beetles flip into the air with a loud click. Look for them on leaves and bark. Their tough larvae usually live in soil or rotten wood.
@@ -22,18 +23,35 @@ Elateridae:
   look: long narrow flattened beetle with pointed rear corners on the thorax
   larvaLook: hard shiny orange-brown wire-like larva with tiny legs, in soil or wood
 
+Actenicerus siaelandicus:
+  regions: [europe, northern-asia]
+
+Aeolus mellillus:
+  regions: [western-north-america, eastern-north-america]
+
 Agriotes:
   size: [7, 17]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Agriotes lineatus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: brown click beetle with alternating pale and dark lengthwise lines
 
 Agriotes obscurus:
   name:
     en: Dusky Click Beetle
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: stout dull dark brown click beetle with a broad domed thorax
+
+Agriotes pilosellus:
+  regions: [europe]
+
+Agriotes ustulatus:
+  regions: [europe, north-africa-middle-east]
+
+Agrypnus argillaceus:
+  regions: [northern-asia]
 
 Agrypnus murinus:
   name:
@@ -41,6 +59,7 @@ Agrypnus murinus:
   size: [12, 17]
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: Its mottled coat is as grey as a mouse. It climbs grasses and bushes in early summer, while its larvae live among roots. On its back it plays dead, then suddenly flips up with a click.
@@ -48,6 +67,9 @@ Agrypnus murinus:
     es: Su abrigo jaspeado es gris como un ratón. Trepa por hierbas y arbustos a principios del verano, y sus larvas viven entre raíces. De espaldas se hace el muerto y de pronto salta con un «clic».
     de: Sein scheckiges Kleid ist grau wie eine Maus. Im Frühsommer klettert er auf Gräser und Büsche, seine Larven leben zwischen Wurzeln. Auf dem Rücken stellt er sich tot und schnellt dann plötzlich hoch.
   look: broad click beetle marbled with grey and brown scales
+
+Agrypnus rectangularis:
+  regions: [eastern-north-america]
 
 Alaus:
   size: [20, 48]
@@ -66,7 +88,11 @@ Alaus lusciosus:
     de: Dieser große Schnellkäfer aus Texas und Mexiko hat zwei runde, weiß umrandete Scheinaugen. Seine Larven jagen in morschem Holz andere Larven.
   look: large black click beetle with white blotches and two round eyespots
 
+Alaus melanops:
+  regions: [western-north-america]
+
 Alaus myops:
+  regions: [eastern-north-america]
   look: large mottled grey-brown click beetle with two small black oval eyespots
 
 Alaus oculatus:
@@ -75,6 +101,7 @@ Alaus oculatus:
   size: [25, 45]
   colours: [black, white]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: harmless
   behaviour:
     en: The two huge eyes on its back are false, and may startle birds. If that fails, it snaps into the air with a loud click. Its larva hunts other grubs inside rotting logs.
@@ -87,10 +114,27 @@ Ampedus:
   size: [4, 18]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Ampedus areolatus:
+  regions: [eastern-north-america]
+
 Ampedus balteatus:
+  regions: [europe, northern-asia]
   look: black click beetle with red-brown wing cases blackened on the rear third
 
+Ampedus nigricollis:
+  regions: [eastern-north-america]
+
+Ampedus sanguineus:
+  regions: [europe, northern-asia]
+
+Ampedus sanguinolentus:
+  regions: [europe, northern-asia]
+
+Anostirus castaneus:
+  regions: [europe, northern-asia]
+
 Anostirus purpureus:
+  regions: [europe, north-africa-middle-east]
   look: scarlet click beetle with ribbed wing cases and black comb-like antennae
 
 Athous:
@@ -99,58 +143,154 @@ Athous:
   regions: [europe, northern-asia]
 
 Athous haemorrhoidalis:
+  regions: [europe]
   look: long downy click beetle with brown wing cases and blackish head and thorax
 
 Athous subfuscus:
+  regions: [europe]
   look: slender yellowish-brown click beetle with a darker head and thorax
 
+Campsosternus auratus:
+  regions: [southern-asia]
+
+Chalcolepidius apacheanus:
+  regions: [western-north-america, central-america]
+
 Cidnopus pilosus:
+  regions: [europe]
   look: bronze-black click beetle with grey down and a convex thorax
 
 Conoderus:
   size: [3, 17]
   regions: [western-north-america, eastern-north-america, central-america, south-america, australia, new-zealand-pacific]
 
+Conoderus bellus:
+  regions: [eastern-north-america]
+
 Conoderus exsul:
+  regions: [western-north-america, australia, new-zealand-pacific]
   look: plain dull brown click beetle with pale legs and sharp thorax corners
+
+Conoderus lividus:
+  regions: [eastern-north-america]
+
+Conoderus vespertinus:
+  regions: [eastern-north-america]
 
 Ctenicera:
   size: [11, 18]
   regions: [europe, northern-asia]
 
 Ctenicera cuprea:
+  regions: [europe, northern-asia]
   look: metallic purple-copper click beetle with comb-like antennae and often straw wing cases
 
+Ctenicera pectinicornis:
+  regions: [europe, northern-asia]
+
 Dalopius marginatus:
+  regions: [europe, northern-asia]
   look: slender brown click beetle with a dark seam stripe and pale-edged thorax
 
+Danosoma brevicorne:
+  regions: [western-north-america, eastern-north-america]
+
 Denticollis linearis:
+  regions: [europe, northern-asia]
   look: narrow click beetle with bulging eyes, orange-red thorax and straw or black wing cases
 
+Drasterius bimaculatus:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Drilus flavescens:
+  regions: [europe]
   look: small hairy black beetle with tawny wing cases and comb-like antennae
 
+Ectinus aterrimus:
+  regions: [europe]
+
+Hemicrepidius nemnonius:
+  regions: [western-north-america, eastern-north-america]
+
 Hemicrepidius niger:
+  regions: [europe, northern-asia]
   look: long shiny black click beetle with fine grey hair
 
+Heteroderes amplicollis:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Horistonotus curiatus:
+  regions: [eastern-north-america]
+
+Lacon discoideus:
+  regions: [eastern-north-america]
+
 Lacon punctatus:
+  regions: [europe, north-africa-middle-east]
   look: flat matt black click beetle sprinkled with tiny white scales
 
+Limonius quercinus:
+  regions: [eastern-north-america]
+
+Megapenthes limbalis:
+  regions: [eastern-north-america]
+
+Megapenthes rufilabris:
+  regions: [eastern-north-america]
+
+Melanactes piceus:
+  regions: [eastern-north-america]
+
 Melanotus castanipes:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: long tapering blackish-brown click beetle with reddish legs
 
+Neopristilophus aethiops:
+  regions: [eastern-north-america]
+
+Nitidolimonius resplendens:
+  regions: [western-north-america, eastern-north-america]
+
 Orthostethus infuscatus:
+  regions: [eastern-north-america]
   look: very large tapering dark brown click beetle with silky down and saw-like antennae
 
+Parallelostethus attenuatus:
+  regions: [eastern-north-america]
+
+Pherhimius fascicularis:
+  regions: [eastern-north-america]
+
 Prosternon tessellatum:
+  regions: [europe, northern-asia]
   look: stout dark click beetle with a shifting patchwork of golden hair
+
+Pseudanostirus triundulatus:
+  regions: [western-north-america, eastern-north-america]
 
 Selatosomus:
   size: [9, 18]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Selatosomus aeneus:
+  regions: [europe, northern-asia]
   look: broad shiny metallic bronze, green or blue click beetle, often red-legged
 
+Selatosomus cruciatus:
+  regions: [europe, northern-asia]
+
+Selatosomus pulcher:
+  regions: [eastern-north-america]
+
+Selatosomus suckleyi:
+  regions: [western-north-america]
+
+Semiotus ligneus:
+  regions: [central-america, south-america]
+
+Stenagostus rhombeus:
+  regions: [europe]
+
 Sylvanelater cylindriformis:
+  regions: [eastern-north-america]
   look: long narrow dark bronze-brown click beetle with fine grey down

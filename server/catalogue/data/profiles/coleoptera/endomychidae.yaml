@@ -13,6 +13,7 @@ Endomychidae:
   size: [3, 8]
   colours: [red, black]
   regions: [eastern-north-america, europe]
+  habitats: [dead-wood, woods]
   danger: harmless
   behaviour:
     en: These glossy beetles graze on fungus on dead wood and under bark. Some look like ladybirds, but their longer feelers give them away.
@@ -22,15 +23,19 @@ Endomychidae:
   look: small glossy red and black beetle with longish clubbed antennae, on fungus
 
 Aphorista vittata:
+  regions: [eastern-north-america]
   look: small glossy orange beetle with a black centre stripe and black side stripes
 
 Endomychus biguttatus:
   name:
     en: null
+  regions: [eastern-north-america]
   look: glossy beetle with black thorax and red wing cases with four black spots
 
 Endomychus coccineus:
+  regions: [europe]
   look: glossy scarlet beetle with four large black spots and a black thorax stripe
 
 Mycetina cruciata:
+  regions: [europe]
   look: small glossy orange-red beetle with a black cross on its wing cases

@@ -13,6 +13,7 @@ Erotylidae:
   size: [3, 23]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe]
+  habitats: [dead-wood, woods]
   danger: harmless
   behaviour:
     en: Most of these shiny beetles feed on fungi growing on logs and stumps, often in little groups. A few long, thin kinds grow up inside plant stems instead.
@@ -22,6 +23,7 @@ Erotylidae:
   look: smooth glossy beetle with bold orange, red or blue and black pattern
 
 Acropteroxys gracilis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: very narrow glossy black beetle with red on its thorax and clubbed antennae
 
 Cypherotylus californicus:
@@ -38,6 +40,7 @@ Cypherotylus californicus:
   look: humped pale blue or lilac-grey beetle with black dimples and a black thorax
 
 Ischyrus quadripunctatus:
+  regions: [eastern-north-america, central-america, south-america]
   look: oval orange beetle with jagged black bands and four black dots across its thorax
 
 Megalodacne:
@@ -46,6 +49,7 @@ Megalodacne:
   regions: [western-north-america, eastern-north-america]
 
 Megalodacne fasciata:
+  regions: [eastern-north-america]
   look: oblong glossy black beetle with two jagged orange-red bands
 
 Megalodacne heros:
@@ -64,7 +68,12 @@ Megalodacne heros:
   look: glossy black oval beetle with two jagged orange bands, on bracket fungus
 
 Triplax festiva:
+  regions: [eastern-north-america]
   look: small glossy black beetle with an orange thorax and broad orange middle band
 
+Tritoma bipustulata:
+  regions: [europe]
+
 Tritoma sanguinipennis:
+  regions: [eastern-north-america]
   look: small egg-shaped glossy beetle with red wing cases and black thorax

@@ -13,6 +13,7 @@ Geotrupidae:
   size: [6, 26]
   colours: [black, blue]
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [pastures, woods]
   danger: harmless
   behaviour:
     en: These strong diggers make deep tunnels, and most stock them with dung or dead leaves for their young. You may meet one plodding along a path. Their work keeps the soil rich.
@@ -27,6 +28,7 @@ Anoplotrupes stercorosus:
   size: [12, 19]
   colours: [black, blue]
   regions: [europe]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: You will often meet it trundling along a forest path. It buries dung and rotting leaves as food for its young. Its underside shines blue, and tiny mites often ride there.
@@ -40,10 +42,21 @@ Geotrupes:
   regions: [eastern-north-america, europe, north-africa-middle-east]
 
 Geotrupes balyi:
+  regions: [eastern-north-america]
   look: stout domed glossy black dung beetle with grooved wing cases
 
+Geotrupes mutator:
+  regions: [europe]
+
+Geotrupes opacus:
+  regions: [western-north-america, eastern-north-america]
+
 Geotrupes spiniger:
+  regions: [europe, north-africa-middle-east]
   look: large domed black dung beetle with grooved wing cases and metallic blue underside
+
+Geotrupes splendidus:
+  regions: [eastern-north-america]
 
 Lethrus:
   phrase:
@@ -62,7 +75,11 @@ Lethrus:
     de: Mit seinen Blattscheren kann er kräftig kneifen, wenn du ihn festhältst.
   look: round black flightless beetle with a huge head and big jaws
 
+Lethrus apterus:
+  regions: [europe]
+
 Odonteus armiger:
+  regions: [europe]
   look: small round glossy black or brown beetle with a long thin head horn
 
 Trypocopris:
@@ -70,6 +87,7 @@ Trypocopris:
   regions: [europe, north-africa-middle-east]
 
 Trypocopris pyrenaeus:
+  regions: [europe]
   look: round mirror-smooth black dung beetle with blue, green or coppery reflections
 
 Trypocopris vernalis:
@@ -89,4 +107,5 @@ Trypocopris vernalis:
   look: round smooth glossy blue-black dung beetle without clear grooves
 
 Typhaeus typhoeus:
+  regions: [europe, north-africa-middle-east]
   look: glossy black grooved dung beetle with three forward-pointing horns on its thorax

@@ -13,6 +13,7 @@ Glaphyridae:
   size: [9, 17]
   colours: []
   regions: [europe, north-africa-middle-east]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: These furry beetles buzz between spring flowers like bees and eat pollen. Many love red poppies and anemones, and even sleep inside them.
@@ -22,4 +23,5 @@ Glaphyridae:
   look: very furry metallic scarab sitting in a red or yellow flower
 
 Pygopleurus vulpes:
+  regions: [europe, north-africa-middle-east]
   look: bumblebee-like scarab beetle covered in long shaggy fox-orange hair

@@ -13,6 +13,7 @@ Haliplidae:
   size: [3, 5]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: These tiny beetles paddle through pond weed one leg after the other, eating algae and small animals. They store air under big plates on their bellies.
@@ -22,4 +23,5 @@ Haliplidae:
   look: tiny boat-shaped yellowish water beetle with black spots and pits
 
 Peltodytes edentulus:
+  regions: [western-north-america, eastern-north-america]
   look: tiny teardrop-shaped yellowish water beetle with black blotches and two thorax dots

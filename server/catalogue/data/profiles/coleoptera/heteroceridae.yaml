@@ -13,6 +13,7 @@ Heteroceridae:
   size: [3, 5]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [streams, ponds]
   danger: harmless
   behaviour:
     en: These beetles shovel tunnels in the wet mud beside ponds and rivers, eating tiny scraps and algae. Their burrows show on top like miniature mole runs.
@@ -22,4 +23,5 @@ Heteroceridae:
   look: small downy brown beetle with yellowish blotches and spiny front legs
 
 Heterocerus fenestratus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small oblong downy dark beetle with wavy yellowish markings and spiny digging legs

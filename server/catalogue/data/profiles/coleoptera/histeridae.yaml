@@ -13,6 +13,7 @@ Histeridae:
   size: [7, 15]
   colours: [black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [pastures, woods]
   danger: harmless
   behaviour:
     en: Clown beetles hunt maggots in dung or under bark. In danger they pull in their head and legs like a tortoise.
@@ -22,7 +23,9 @@ Histeridae:
   look: compact glossy black beetle with shortened wing cases and flat legs
 
 Hister quadrimaculatus:
+  regions: [europe, north-africa-middle-east]
   look: squat glossy black beetle with red crescent patches on its shortened wing cases
 
 Hololepta plana:
+  regions: [europe, northern-asia]
   look: extremely flat rectangular glossy black beetle with protruding jaws

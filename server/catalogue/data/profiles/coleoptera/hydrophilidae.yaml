@@ -13,6 +13,7 @@ Hydrophilidae:
   size: [5, 50]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [ponds, marshes]
   danger: mild
   dangerNote:
     en: The larva can nip, and big adults have a sharp spine underneath. Watch it without holding it.
@@ -28,9 +29,11 @@ Hydrophilidae:
   larvaLook: fat soft wrinkled grey-brown underwater larva with curved jaws
 
 Hydrobius fuscipes:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small domed oval black water beetle with fine grooves and reddish legs
 
 Hydrochara caraboides:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: oval domed glossy black water beetle with a faint greenish sheen
 
 Hydrophilus:
@@ -39,15 +42,19 @@ Hydrophilus:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Hydrophilus ovatus:
+  regions: [eastern-north-america]
   look: very large broad highly domed glossy greenish-black water beetle
 
 Hydrophilus piceus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: huge glossy greenish-black water beetle with a pointed rear and reddish clubbed antennae
 
 Hydrophilus triangularis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large long streamlined olive-black water beetle with yellowish spots along its belly
 
 Sphaeridium scarabaeoides:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small round glossy black beetle with dark red shoulder spots and yellowish tips
 
 Tropisternus:
@@ -55,7 +62,9 @@ Tropisternus:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Tropisternus collaris:
+  regions: [eastern-north-america, central-america, south-america]
   look: small streamlined water beetle striped in yellow and dark green
 
 Tropisternus lateralis:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: small glossy olive-black water beetle with a thin yellow border

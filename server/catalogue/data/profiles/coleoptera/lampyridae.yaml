@@ -13,6 +13,7 @@ Lampyridae:
   size: [5, 25]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [meadows, woods, marshes]
   danger: mild
   dangerNote:
     en: It does not sting or burn, but it can be poisonous to eat, also for pets. Wash your hands after touching it.
@@ -28,6 +29,7 @@ Lampyridae:
   larvaLook: flat dark armour-plated larva with overlapping segments and a tiny head
 
 Ellychnia californica:
+  regions: [western-north-america]
   look: flat matt black firefly with two rosy-red bars on its rounded shield
 
 Ellychnia corrusca:
@@ -36,6 +38,7 @@ Ellychnia corrusca:
   size: [10, 14]
   colours: [black, red]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: mild
   behaviour:
     en: This firefly has no lamp as an adult and finds its mate by scent. It spends the winter in the grooves of tree bark. In early spring it sips maple sap, and sometimes falls into the buckets.
@@ -46,6 +49,12 @@ Ellychnia corrusca:
 
 Lamprohiza:
   size: [8, 12]
+  regions: [europe]
+
+Lamprohiza mulsantii:
+  regions: [europe]
+
+Lamprohiza splendidula:
   regions: [europe]
 
 Lampyris noctiluca:
@@ -84,19 +93,26 @@ Lucidota atra:
     de: Dieser Leuchtkäfer fliegt am Tag und blinkt nicht. Das Männchen findet das Weibchen am Duft, mit seinen breiten, gesägten Fühlern.
   look: black day-flying firefly with flat saw-like antennae and a red and yellow shield
 
+Luciola lusitanica:
+  regions: [europe]
+
 Microphotus angustus:
+  regions: [western-north-america]
   look: small grey-brown firefly with huge eyes, or pink, wingless and grub-like
 
 Nyctophila reichii:
+  regions: [europe]
   look: firefly with grey-brown wing cases and a yellowish shield covering its head
 
 Phosphaenus hemipterus:
+  regions: [eastern-north-america, europe]
   look: small blackish glow-worm beetle with stubby wing cases and thick antennae
 
 Photinus pyralis:
   size: [10, 15]
   colours: [black, yellow, red]
   regions: [eastern-north-america]
+  habitats: [meadows, gardens]
   danger: mild
   behaviour:
     en: At dusk the male swoops over lawns, drawing a letter J in yellow light. A female in the grass waits about two seconds, then blinks back. The larvae hunt earthworms underground.
@@ -105,11 +121,20 @@ Photinus pyralis:
     de: In der Dämmerung schwebt das Männchen über den Rasen und malt ein J aus gelbem Licht. Ein Weibchen im Gras wartet etwa zwei Sekunden und blinkt zurück. Die Larven jagen im Boden Regenwürmer.
   look: dark firefly with yellow edges and a pink head shield with a black dot
 
+Photinus signaticollis:
+  regions: [south-america, europe]
+
 Pterotus obscuripennis:
+  regions: [western-north-america]
   look: firefly with black wing cases, orange thorax and large comb-like antennae
 
 Pyractomena borealis:
+  regions: [eastern-north-america]
   look: dark firefly with thin pale edges and a pointed shield marked pink and black
 
+Pyrocoelia analis:
+  regions: [southern-asia]
+
 Pyropyga nigricans:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small black firefly with a black-rimmed shield bearing two pinkish-red patches

@@ -13,6 +13,7 @@ Latridiidae:
   size: [1.5, 2.5]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, woods]
   danger: harmless
   behaviour:
     en: These specks of beetles eat nothing but mould. They live in compost, dead leaves and damp corners, and leave a house once it dries out.
@@ -20,6 +21,9 @@ Latridiidae:
     es: Estos escarabajos como motas solo comen moho. Viven en el compost, la hojarasca y los rincones húmedos, y dejan una casa en cuanto se seca.
     de: Diese Käferkrümel fressen nur Schimmel. Sie leben in Kompost, Laub und feuchten Ecken und verschwinden aus einem Haus, sobald es trocken ist.
   look: minute brown beetle with a narrow thorax and ridged, pitted wing cases
+
+Cartodere bifasciata:
+  regions: [europe, australia, new-zealand-pacific]
 
 Cartodere nodifer:
   look: minute dark brown beetle with narrow thorax and ridged bumpy wing cases

@@ -13,6 +13,7 @@ Lucanidae:
   size: [8, 110]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [dead-wood, woods]
   danger: mild
   dangerNote:
     en: Both males and females can pinch hard, but they have no venom. Keep your fingers away from the jaws.
@@ -27,16 +28,24 @@ Lucanidae:
   look: sturdy beetle with elbowed comb-tipped antennae, males with antler-like jaws
   larvaLook: fat C-shaped cream grub with an orange head in rotten wood
 
+Apterodorcus bacchus:
+  regions: [south-america]
+
 Ceruchus:
   size: [10, 18]
   colours: [black]
   regions: [western-north-america, eastern-north-america]
 
 Ceruchus piceus:
+  regions: [eastern-north-america]
   look: small glossy black stag beetle with a broad head and short toothed jaws
 
 Ceruchus striatus:
+  regions: [western-north-america]
   look: small shiny black stag beetle with deeply grooved wing cases and a big head
+
+Chiasognathus grantii:
+  regions: [south-america]
 
 Dorcus:
   size: [15, 55]
@@ -49,6 +58,7 @@ Dorcus parallelipipedus:
   size: [18, 32]
   colours: [black]
   regions: [europe, north-africa-middle-east]
+  habitats: [dead-wood, woods]
   danger: mild
   behaviour:
     en: Matt black all over, it looks like a stag beetle that forgot its antlers. It licks sap and hides in rotting stumps of ash and beech. Unlike its big cousin, the adult can live for more than a year.
@@ -58,12 +68,18 @@ Dorcus parallelipipedus:
   look: flat matt black stag beetle with a broad head and short curved jaws
 
 Dorcus parallelus:
+  regions: [eastern-north-america]
   look: parallel-sided dull black stag beetle with lined wing cases and short toothed jaws
 
 Dorcus rectus:
+  regions: [northern-asia]
   look: flat matt black stag beetle with slender jaws bearing one inner tooth
 
+Erichius caelatus:
+  regions: [south-america]
+
 Geodorcus helmsi:
+  regions: [new-zealand-pacific]
   look: stout black stag beetle with a very broad head and curved toothed jaws
 
 Lamprima:
@@ -71,17 +87,22 @@ Lamprima:
   colours: [green]
   regions: [australia]
 
+Lamprima aurata:
+  regions: [australia]
+
 Lucanus:
   size: [22, 85]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
 Lucanus barbarossa:
+  regions: [europe, north-africa-middle-east]
   look: blackish-brown stag beetle with fairly short curved jaws and large comb-tipped antennae
 
 Lucanus capreolus:
   size: [22, 36]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: mild
   behaviour:
     en: On summer nights it flies to porch lights near old trees. It drinks sap, and males wrestle with their curved jaws. Look for the orange patch at the top of each leg.
@@ -100,6 +121,7 @@ Lucanus cervus:
   size: [30, 85]
   colours: [brown, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [oak-woods, gardens, dead-wood]
   danger: mild
   behaviour:
     en: Males use their antlers to lift rivals off a branch. They fly upright on warm summer evenings, buzzing loudly near old oaks. After up to six years as a grub in rotting roots, they live just a few weeks.
@@ -125,33 +147,58 @@ Lucanus elaphus:
   look: glossy chestnut stag beetle, males with very long forked jaws and crested head
 
 Lucanus mazama:
+  regions: [western-north-america, central-america]
   look: dark brown-black stag beetle with short sickle-shaped jaws
 
 Lucanus placidus:
+  regions: [eastern-north-america]
   look: blackish satin stag beetle with dark legs and short many-toothed jaws
 
 Lucanus tetraodon:
+  regions: [europe, north-africa-middle-east]
   look: dark chestnut stag beetle with evenly curved jaws toothed near the base
+
+Mitophyllus irroratus:
+  regions: [new-zealand-pacific]
+
+Neolucanus swinhoei:
+  regions: [southern-asia]
+
+Paralissotes reticulatus:
+  regions: [new-zealand-pacific]
 
 Platycerus:
   size: [8, 15]
   regions: [western-north-america, eastern-north-america, europe]
 
 Platycerus caprea:
+  regions: [europe]
   look: small flattish metallic blue-green stag beetle with short jaws
 
 Platycerus caraboides:
+  regions: [europe]
   look: small shiny steel-blue or green stag beetle with stubby jaws and elbowed antennae
 
 Platycerus oregonensis:
+  regions: [western-north-america]
   look: small bluish-black stag beetle with pitted wing cases and short upcurved jaws
+
+Platycerus quercus:
+  regions: [eastern-north-america]
 
 Prosopocoilus:
   size: [20, 75]
   regions: [northern-asia, southern-asia]
 
+Prosopocoilus biplagiatus:
+  regions: [southern-asia]
+
 Prosopocoilus inclinatus:
+  regions: [northern-asia]
   look: reddish-brown stag beetle with long down-curved saw-toothed jaws
+
+Ryssonotus nebulosus:
+  regions: [australia]
 
 Serrognathus titanus:
   name:
@@ -174,7 +221,12 @@ Sinodendron:
   regions: [western-north-america, europe, northern-asia]
 
 Sinodendron cylindricum:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: cylindrical glossy black pitted beetle with a short rhinoceros horn and scooped thorax
 
 Sinodendron rugosum:
+  regions: [western-north-america]
   look: small cylindrical coarsely pitted black beetle with a single head horn
+
+Syndesus cornutus:
+  regions: [australia]

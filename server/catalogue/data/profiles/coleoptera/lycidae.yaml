@@ -13,6 +13,7 @@ Lycidae:
   size: [5, 25]
   colours: [orange, red, black]
   regions: [western-north-america, eastern-north-america, central-america, europe, sub-saharan-africa, northern-asia]
+  habitats: [woods, dead-wood]
   danger: mild
   dangerNote:
     en: It does not bite, but it is poisonous to eat. Wash your hands after touching it.
@@ -27,12 +28,16 @@ Lycidae:
   look: flat soft orange or red beetle with ridged, netted wing cases
 
 Caenia dimidiata:
+  regions: [eastern-north-america]
   look: orange net-winged beetle with a blue-black rear half and comb-like antennae
 
 Calopteron:
   size: [9, 18]
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america]
+
+Calopteron discrepans:
+  regions: [eastern-north-america]
 
 Calopteron reticulatum:
   size: [10, 18]
@@ -61,30 +66,59 @@ Calopteron terminale:
   look: flat fan-shaped orange beetle with ridged wings and blue-black tips
 
 Dictyoptera aurora:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: flat scarlet net-winged beetle with a ridged dark-centred thorax and black antennae
 
 Dictyoptera simplicipes:
+  regions: [western-north-america]
   look: bright red net-winged beetle with latticed wing cases and black legs
 
 Leptoceletes basalis:
+  regions: [eastern-north-america]
   look: small black net-winged beetle with yellow-orange shoulders and saw-like antennae
+
+Lopheros rubens:
+  regions: [europe]
 
 Lycus:
   size: [8, 25]
   colours: [orange, black]
   regions: [western-north-america, central-america, sub-saharan-africa]
 
+Lycus ampliatus:
+  regions: [sub-saharan-africa]
+
 Lycus arizonensis:
+  regions: [western-north-america, central-america]
   look: flat orange net-winged beetle with small black wing tips
 
 Lycus fernandezi:
+  regions: [western-north-america, central-america]
   look: broad flared orange net-winged beetle with a black rear end
 
+Lycus melanurus:
+  regions: [sub-saharan-africa]
+
+Lycus palliatus:
+  regions: [sub-saharan-africa]
+
+Lycus rostratus:
+  regions: [sub-saharan-africa]
+
 Lycus sanguineus:
+  regions: [western-north-america, central-america]
   look: flat blood-red net-winged beetle with black antennae and dark wing tips
 
+Lycus trabeatus:
+  regions: [sub-saharan-africa]
+
 Lygistopterus sanguineus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: soft velvety red beetle with a black head and black stripe on its thorax
 
+Platycis minutus:
+  regions: [europe, northern-asia]
+
 Pyropterus nigroruber:
+  regions: [europe, northern-asia]
   look: net-winged beetle with scarlet latticed wing cases and black thorax

@@ -13,6 +13,7 @@ Melandryidae:
   size: [5, 12]
   colours: [brown, black]
   regions: [eastern-north-america]
+  habitats: [dead-wood, woods]
   danger: harmless
   behaviour:
     en: These shy forest beetles grow up in dead wood softened by fungus. The adults hide under bark or visit blossom, and tumble away when disturbed.
@@ -20,3 +21,9 @@ Melandryidae:
     es: Estos tímidos escarabajos del bosque crecen en madera muerta ablandada por hongos. Los adultos se ocultan bajo la corteza o visitan flores, y se dejan caer si se asustan.
     de: Diese scheuen Waldkäfer wachsen in verpilztem Totholz heran. Sie verstecken sich unter Rinde oder besuchen Blüten und lassen sich bei Störung fallen.
   look: narrow tapering brown beetle with pale markings on dead wood
+
+Dircaea liturata:
+  regions: [eastern-north-america]
+
+Osphya varians:
+  regions: [eastern-north-america]

@@ -13,6 +13,7 @@ Meloidae:
   size: [6, 70]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [dry-grassland, deserts, meadows]
   danger: caution
   dangerNote:
     en: 'Do not touch it: its juice blisters skin and is very poisonous to swallow. Wash skin or eyes and tell an adult; if one was swallowed, get help at once.'
@@ -31,6 +32,7 @@ Berberomeloe:
   regions: [europe, north-africa-middle-east]
 
 Berberomeloe castuo:
+  regions: [europe]
   look: huge black oil beetle with tiny wing cases and a long sausage-like abdomen
 
 Berberomeloe majalis:
@@ -43,12 +45,15 @@ Berberomeloe majalis:
   look: huge black oil beetle with a long swollen abdomen crossed by red lines
 
 Ceroctis capensis:
+  regions: [sub-saharan-africa]
   look: small black blister beetle with yellow spots and patches
 
 Cissites auriculata:
+  regions: [eastern-north-america, central-america]
   look: stout glossy orange-red blister beetle with black bands and a big jawed head
 
 Cissites maculata:
+  regions: [central-america, south-america]
   look: stout orange blister beetle with black patches and a broad triangular head
 
 Cysteodemus armatus:
@@ -65,29 +70,48 @@ Cysteodemus armatus:
   look: balloon-shaped pitted black beetle coated white or yellow, with a tiny head
 
 Cysteodemus wislizeni:
+  regions: [western-north-america, central-america]
   look: metallic blue blister beetle with a pitted balloon-like body and tiny head
 
 Epicauta:
   size: [6, 28]
   regions: [western-north-america, eastern-north-america, central-america, south-america, northern-asia, southern-asia]
 
+Epicauta albida:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Epicauta atrata:
+  regions: [western-north-america, eastern-north-america]
   look: slim black or grey blister beetle, often with a red head
 
 Epicauta atrivittata:
+  regions: [western-north-america, central-america]
   look: large grey blister beetle with bold black lengthwise stripes
 
+Epicauta conferta:
+  regions: [western-north-america, eastern-north-america]
+
 Epicauta fabricii:
+  regions: [western-north-america, eastern-north-america]
   look: slender ash-grey blister beetle with black antennae and dark shoulder marks
 
 Epicauta funebris:
+  regions: [eastern-north-america]
   look: matt black blister beetle with wing cases outlined in grey
 
 Epicauta hirticornis:
+  regions: [southern-asia]
   look: long black blister beetle with a bright red head
 
+Epicauta immaculata:
+  regions: [western-north-america, eastern-north-america]
+
 Epicauta murina:
+  regions: [western-north-america, eastern-north-america]
   look: slender dark mouse-grey blister beetle with black antennae
+
+Epicauta nigritarsis:
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Epicauta pennsylvanica:
   name:
@@ -104,15 +128,37 @@ Epicauta pennsylvanica:
     de: Dieser ganz schwarze Käfer drängt sich im Spätsommer auf Goldruten und frisst die Blüten. Seine Larven graben sich ein und fressen Heuschreckeneier.
   look: slim matt black soft beetle with a narrow neck, on goldenrod
 
+Epicauta polingi:
+  regions: [western-north-america, central-america]
+
+Epicauta puncticollis:
+  regions: [western-north-america]
+
+Epicauta segmenta:
+  regions: [western-north-america, central-america]
+
 Epicauta vittata:
   name:
     en: Striped Blister Beetle
+  regions: [eastern-north-america]
   look: slender orange-yellow blister beetle with black lengthwise stripes
+
+Eupompha elegans:
+  regions: [western-north-america, central-america]
 
 Hycleus:
   size: [10, 35]
   colours: [black, yellow, red]
   regions: [europe, sub-saharan-africa, northern-asia]
+
+Hycleus biundulatus:
+  regions: [sub-saharan-africa]
+
+Hycleus lunatus:
+  regions: [sub-saharan-africa]
+
+Hycleus oculatus:
+  regions: [sub-saharan-africa]
 
 Hycleus phaleratus:
   name:
@@ -130,11 +176,21 @@ Hycleus phaleratus:
   look: long black beetle with broad wavy orange-yellow bands, eating a flower
 
 Hycleus polymorphus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: hairy black blister beetle with wavy yellow bands and spots
 
 Lytta:
   size: [8, 33]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Lytta aenea:
+  regions: [eastern-north-america]
+
+Lytta auriculata:
+  regions: [western-north-america]
+
+Lytta eucera:
+  regions: [central-america]
 
 Lytta magister:
   size: [16, 33]
@@ -150,10 +206,21 @@ Lytta magister:
   look: large beetle with an orange-red head, thorax and legs and black wing cases
 
 Lytta nuttalli:
+  regions: [western-north-america, eastern-north-america]
   look: large blister beetle in iridescent green and purple with dark legs
 
+Lytta polita:
+  regions: [eastern-north-america]
+
+Lytta quadrimaculata:
+  regions: [central-america]
+
 Lytta sayi:
+  regions: [eastern-north-america]
   look: metallic green blister beetle with orange legs and black knees
+
+Lytta stygica:
+  regions: [western-north-america]
 
 Lytta vesicatoria:
   name:
@@ -172,9 +239,11 @@ Lytta vesicatoria:
   look: slender shining golden-green beetle with a heart-shaped head and soft wing cases
 
 Megetra cancellata:
+  regions: [western-north-america, central-america]
   look: humped black blister beetle with red-banded swollen abdomen and short red-netted wing cases
 
 Megetra punctata:
+  regions: [western-north-america, central-america]
   look: bloated black blister beetle with red abdominal bands and short pitted red-marked wing cases
 
 Meloe:
@@ -182,7 +251,14 @@ Meloe:
   colours: [black, blue]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
+Meloe americanus:
+  regions: [eastern-north-america]
+
+Meloe autumnalis:
+  regions: [europe, north-africa-middle-east]
+
 Meloe laevis:
+  regions: [western-north-america, central-america]
   look: smooth matt black oil beetle with short wing cases and a bloated abdomen
 
 Meloe proscarabaeus:
@@ -201,6 +277,12 @@ Meloe proscarabaeus:
     de: Im Frühling schleppt sich das pralle Weibchen über sonnige Wege und vergräbt Tausende Eier. Die winzigen Larven klettern auf Blüten und reisen per Anhalter in ein Wildbienennest.
   look: black flightless beetle with a swollen abdomen and short gaping wing cases
   larvaLook: tiny yellow-orange louse-like larvae clustered on flowers or stems
+
+Meloe rugosus:
+  regions: [europe, north-africa-middle-east]
+
+Meloe tuccius:
+  regions: [europe, north-africa-middle-east]
 
 Meloe violaceus:
   name:
@@ -224,7 +306,11 @@ Mylabris:
   colours: [black, orange]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Mylabris quadripunctata:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Mylabris variabilis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: black blister beetle with wavy orange-yellow bands and black tips
 
 Nemognatha:
@@ -232,9 +318,14 @@ Nemognatha:
   regions: [western-north-america, eastern-north-america]
 
 Nemognatha nemorensis:
+  regions: [eastern-north-america]
   look: small downy blister beetle with dark wing cases and an orange head and thorax
 
+Nemognatha piazata:
+  regions: [eastern-north-america]
+
 Physomeloe corallifer:
+  regions: [europe]
   look: black oil beetle with coral-red knobs at the corners of its thorax
 
 Pyrota:
@@ -243,13 +334,26 @@ Pyrota:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Pyrota akhurstiana:
+  regions: [western-north-america, central-america]
   look: long glossy yellow-orange blister beetle with black streaks and spots
 
+Pyrota insulata:
+  regions: [eastern-north-america, central-america]
+
+Pyrota tenuicostatis:
+  regions: [eastern-north-america, central-america]
+
 Sitaris muralis:
+  regions: [europe, north-africa-middle-east]
   look: black beetle with narrow tapering gaping wing cases, orange-yellow at the base
 
 Tegrodera aloga:
+  regions: [western-north-america, central-america]
   look: large blister beetle with red head and netted yellow wing cases banded black
 
 Tricrania sanguinipennis:
+  regions: [eastern-north-america]
   look: stout blister beetle with blood-red wing cases and black head and thorax
+
+Zonitis sayi:
+  regions: [western-north-america]

@@ -13,6 +13,7 @@ Melyridae:
   size: [2, 15]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: These soft little beetles eat pollen and tiny insects on flowers and grasses. When alarmed, some puff out coloured balloons from their sides.
@@ -26,9 +27,14 @@ Anthocomus:
   regions: [western-north-america, eastern-north-america, europe]
 
 Anthocomus equestris:
+  regions: [western-north-america, eastern-north-america, europe]
   look: tiny soft dark beetle with red shoulders and tips split by a black band
 
+Anthocomus fasciatus:
+  regions: [europe]
+
 Anthocomus rufus:
+  regions: [europe]
   look: small soft beetle with red wing cases and a dark green, red-edged thorax
 
 Astylus:
@@ -46,10 +52,33 @@ Astylus:
     es: No muerde, pero puede ser tóxico si se come. Lávate las manos después de tocarlo.
     de: Er beißt nicht, kann aber beim Verschlucken giftig sein. Wasch dir nach dem Anfassen die Hände.
 
+Astylus atromaculatus:
+  regions: [south-america, sub-saharan-africa]
+
+Astylus aulicus:
+  regions: [south-america]
+
+Astylus bourgeoisi:
+  regions: [south-america]
+
+Astylus quadrilineatus:
+  regions: [south-america]
+
+Astylus trifasciatus:
+  regions: [south-america]
+
+Astylus variegatus:
+  regions: [south-america]
+
+Astylus vittaticollis:
+  regions: [south-america]
+
 Axinotarsus pulicarius:
+  regions: [europe, north-africa-middle-east]
   look: tiny soft dark green beetle with orange thorax sides and orange wing tips
 
 Clanoptilus elegans:
+  regions: [europe]
   look: small soft metallic green beetle with a yellow face and orange wing tips
 
 Collops:
@@ -57,20 +86,36 @@ Collops:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Collops bipunctatus:
+  regions: [western-north-america, central-america]
   look: soft beetle with blue-green wing cases and two black dots on its orange thorax
 
+Collops quadrimaculatus:
+  regions: [eastern-north-america, central-america]
+
 Collops vittatus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small soft orange beetle with a broad metallic blue stripe on each wing case
+
+Cordylepherus viridis:
+  regions: [europe, northern-asia]
 
 Dasytes:
   size: [3.5, 7]
   regions: [europe]
 
+Dasytes caeruleus:
+  regions: [europe]
+
 Dasytes plumbeus:
+  regions: [europe]
   look: small narrow hairy leaden-black beetle with long antennae and yellowish shins
 
 Divales bipustulatus:
+  regions: [europe]
   look: small bristly glossy black beetle with two red shoulder patches
+
+Dolichosoma lineare:
+  regions: [europe, northern-asia]
 
 Malachius:
   size: [5, 8]
@@ -78,6 +123,7 @@ Malachius:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Malachius aeneus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: soft scarlet beetle with a metallic green thorax and green wedge down its back
 
 Malachius bipustulatus:
@@ -87,6 +133,7 @@ Malachius bipustulatus:
   size: [5, 6]
   colours: [green, red]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: Two red tail lights mark this green beetle, which eats pollen on grasses and flowers. The male offers the female a tasty drop from his forehead. If scared, it puffs out red sacs from its sides.
@@ -94,3 +141,6 @@ Malachius bipustulatus:
     es: Dos luces rojas traseras distinguen a este escarabajo verde, que come polen en hierbas y flores. El macho ofrece a la hembra una gota sabrosa de su frente. Si se asusta, infla unos sacos rojos en los costados.
     de: Zwei rote Rücklichter kennzeichnen diesen grünen Käfer, der auf Gräsern und Blüten Pollen frisst. Das Männchen bietet dem Weibchen einen leckeren Tropfen von seiner Stirn an. Bei Gefahr stülpt er rote Blasen aus.
   look: small soft metallic green beetle with two red spots at the tail
+
+Psilothrix viridicoerulea:
+  regions: [europe, north-africa-middle-east]

@@ -13,6 +13,7 @@ Mordellidae:
   size: [4, 15]
   colours: [black]
   regions: [eastern-north-america, europe, northern-asia, southern-asia]
+  habitats: [meadows, hedges]
   danger: harmless
   dangerNote:
     en: The pointed tail is not a sting.
@@ -26,11 +27,23 @@ Mordellidae:
     de: Diese buckligen Käfer besuchen Blüten und wachsen in Totholz heran. Auf der Flucht strampeln sie und schlagen wilde Purzelbäume.
   look: humpbacked wedge-shaped dark beetle with a pointed tail spike
 
+Glipa malaccana:
+  regions: [southern-asia]
+
+Glipa oculata:
+  regions: [eastern-north-america]
+
+Hoshihananomia leucosticta:
+  regions: [australia]
+
 Hoshihananomia octopunctata:
+  regions: [eastern-north-america]
   look: humped black pin-tailed beetle with eight yellowish spots and a pale-lined thorax
 
 Mordellochroa abdominalis:
+  regions: [europe]
   look: small humped black pin-tailed beetle with an orange abdomen and often orange thorax
 
 Tomoxia bucephala:
+  regions: [europe, northern-asia]
   look: humped wedge-shaped black beetle with silky grey patches and a pointed tail

@@ -13,6 +13,7 @@ Mycetophagidae:
   size: [2, 6]
   colours: [brown, black]
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [dead-wood, woods]
   danger: harmless
   behaviour:
     en: These downy beetles live in tree fungi and under mouldy bark. Adults and larvae eat the very fungus that they live in.
@@ -22,4 +23,11 @@ Mycetophagidae:
   look: small oval downy dark beetle with orange or yellow blotches
 
 Litargus connexus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny oval downy black beetle with wavy yellow-orange bands
+
+Mycetophagus punctatus:
+  regions: [eastern-north-america]
+
+Mycetophagus quadripustulatus:
+  regions: [europe, north-africa-middle-east, northern-asia]

@@ -13,6 +13,7 @@ Nitidulidae:
   size: [2, 12]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, orchards, gardens]
   danger: harmless
   behaviour:
     en: Sap beetles sniff out oozing trees, overripe fruit, fungi or flowers. Some turn up uninvited at picnics, and others land on yellow clothes, mistaking them for blossom.
@@ -22,6 +23,7 @@ Nitidulidae:
   look: small oval beetle with ball-tipped antennae, often with orange spots
 
 Amphicrossus ciliatus:
+  regions: [eastern-north-america]
   look: small broad oval brown sap beetle with fringed edges and faint orange patches
 
 Brassicogethes aeneus:
@@ -41,33 +43,48 @@ Brassicogethes aeneus:
   look: tiny oval black beetle with a brassy green sheen, in yellow flowers
 
 Carpophilus hemipterus:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: tiny dark brown sap beetle with short wing cases patched with amber
 
 Cryptarcha ampla:
+  regions: [western-north-america, eastern-north-america]
   look: broad oval convex dull brown sap beetle with a wide head
 
 Cychramus luteus:
   name:
     en: null
+  regions: [europe, northern-asia]
 
 Glischrochilus:
   size: [3, 8]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Glischrochilus fasciatus:
+  regions: [western-north-america, eastern-north-america]
   look: glossy black sap beetle with large lobed orange shoulder patches and rear bars
 
+Glischrochilus grandis:
+  regions: [europe, northern-asia]
+
 Glischrochilus hortensis:
+  regions: [europe, northern-asia]
   look: small stout glossy black sap beetle with four orange-red spots
 
 Glischrochilus quadripunctatus:
+  regions: [europe, northern-asia]
   look: narrow flat glossy black sap beetle with four orange spots
 
 Glischrochilus quadrisignatus:
+  regions: [western-north-america, eastern-north-america, europe]
   look: oblong glossy black sap beetle with four cream-yellow spots and knobbed antennae
 
 Glischrochilus sanguinolentus:
+  regions: [western-north-america, eastern-north-america]
   look: glossy black sap beetle with red wing cases bearing black spots and tips
 
+Prometopia sexmaculata:
+  regions: [eastern-north-america]
+
 Stelidota geminata:
+  regions: [eastern-north-america, central-america, south-america, europe]
   look: tiny oval brown sap beetle with fine ridges and faint pale blotches

@@ -13,6 +13,7 @@ Oedemeridae:
   size: [5, 20]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, hedges]
   danger: caution
   dangerNote:
     en: If squashed on skin, its juice can raise blisters, and it is poisonous to eat. Blow it off gently, wash the spot and tell an adult.
@@ -31,18 +32,39 @@ Chrysanthia:
   colours: [green]
   regions: [europe, northern-asia]
 
+Chrysanthia geniculata:
+  regions: [europe, northern-asia]
+
 Chrysanthia viridissima:
+  regions: [europe, northern-asia]
   look: slender metallic golden-green beetle with finely ribbed soft wing cases
 
+Ischnomera puncticollis:
+  regions: [eastern-north-america]
+
+Ischnomera ruficollis:
+  regions: [eastern-north-america]
+
+Nacerdes carniolica:
+  regions: [europe]
+
 Nacerdes melanura:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, australia, new-zealand-pacific]
   look: slender soft orange-tan beetle with black wing tips and long antennae
 
 Oedemera:
   size: [5, 18]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Oedemera barbara:
+  regions: [europe, north-africa-middle-east]
+
 Oedemera croceicollis:
+  regions: [europe]
   look: slender dark blue-green beetle with an orange thorax and often swollen hind thighs
+
+Oedemera femoralis:
+  regions: [europe, north-africa-middle-east]
 
 Oedemera femorata:
   size: [8, 10]
@@ -58,9 +80,11 @@ Oedemera femorata:
   look: slim dark beetle with narrowing straw-yellow wing cases, males with swollen black thighs
 
 Oedemera flavipes:
+  regions: [europe, north-africa-middle-east]
   look: slender dark bronze-green beetle with yellow front legs and swollen hind thighs
 
 Oedemera lurida:
+  regions: [europe, north-africa-middle-east]
   look: small slender dull sage-green beetle with thin legs and narrow wing cases
 
 Oedemera nobilis:
@@ -69,6 +93,7 @@ Oedemera nobilis:
   size: [8, 11]
   colours: [green]
   regions: [europe, north-africa-middle-east]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: The male has back legs like a bodybuilder's, but the female's are slim. Both eat pollen on daisies and other open flowers in the sun. Their wing cases never quite close, like a tailcoat.
@@ -81,4 +106,17 @@ Oedemera nobilis:
     female: slender metallic green or coppery beetle with thin legs and narrow gaping wing cases
 
 Oedemera podagrariae:
+  regions: [europe, north-africa-middle-east]
   look: slender beetle with gaping straw-yellow wing cases and often swollen hind thighs
+
+Oedemera pthysica:
+  regions: [europe, north-africa-middle-east]
+
+Oedemera simplex:
+  regions: [europe, north-africa-middle-east]
+
+Oedemera virescens:
+  regions: [europe, northern-asia]
+
+Thelyphassa lineata:
+  regions: [new-zealand-pacific]

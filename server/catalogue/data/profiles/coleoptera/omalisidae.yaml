@@ -13,6 +13,7 @@ Omalisidae:
   size: [5, 9]
   colours: [red, black]
   regions: [europe]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: The males of these beetles rest on plants at shady woodland edges. The females cannot fly and stay hidden in the leaf litter, so hardly anyone has seen one.
@@ -22,4 +23,5 @@ Omalisidae:
   look: small flat black beetle with pitted red-sided wing cases
 
 Omalisus fontisbellaquei:
+  regions: [europe]
   look: small flat black beetle with red pitted wing cases and a broad black centre stripe

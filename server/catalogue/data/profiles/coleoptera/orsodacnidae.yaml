@@ -13,6 +13,7 @@ Orsodacnidae:
   size: [4, 8]
   colours: []
   regions: [western-north-america, eastern-north-america, europe]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: These beetles gather on spring blossom to eat pollen. They come in many colours, even within one kind. How their larvae live is still mostly a mystery.
@@ -22,7 +23,9 @@ Orsodacnidae:
   look: small narrow tan or black beetle on spring blossom
 
 Orsodacne atra:
+  regions: [western-north-america, eastern-north-america]
   look: small elongated pitted beetle with narrow thorax, black or striped with yellow-orange
 
 Orsodacne cerasi:
+  regions: [europe, northern-asia]
   look: small elongated straw-yellow beetle with a narrow orange thorax and black eyes

@@ -13,6 +13,7 @@ Passalidae:
   size: [25, 40]
   colours: [black]
   regions: [eastern-north-america, central-america]
+  habitats: [dead-wood, woods]
   danger: harmless
   behaviour:
     en: Bess beetles live in families, most of them inside rotting logs. Parents prepare chewed food for their grubs, and young and old keep in touch by squeaking.
@@ -25,6 +26,7 @@ Odontotaenius disjunctus:
   size: [28, 38]
   colours: [black]
   regions: [eastern-north-america]
+  habitats: [dead-wood, woods]
   danger: harmless
   behaviour:
     en: Families live together in rotting logs, where the parents feed their grubs chewed wood. It can make more than a dozen different squeaks. One sounds just like a kiss.
@@ -34,4 +36,5 @@ Odontotaenius disjunctus:
   look: long glossy black grooved beetle with a narrow waist and small head horn
 
 Ptichopus angulatus:
+  regions: [central-america]
   look: long glossy black beetle with grooved wing cases, narrow waist and broad front legs

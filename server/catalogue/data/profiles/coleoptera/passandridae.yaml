@@ -13,6 +13,7 @@ Passandridae:
   size: [4, 13]
   colours: [brown]
   regions: [eastern-north-america, central-america]
+  habitats: [dead-wood, woods]
   danger: harmless
   behaviour:
     en: These flat beetles live under bark. Their larvae feed on young wood-boring insects, and the bigger the meal, the bigger the beetle.
@@ -22,4 +23,5 @@ Passandridae:
   look: flat narrow shiny chestnut beetle with bead-like antennae
 
 Catogenus rufus:
+  regions: [eastern-north-america]
   look: long flat reddish-brown beetle with grooved wing cases and beaded antennae

@@ -13,6 +13,7 @@ Peltidae:
   size: [7, 19]
   colours: [brown]
   regions: [europe, northern-asia]
+  habitats: [dead-wood, woods]
   danger: harmless
   behaviour:
     en: These flat, oval beetles feed on fungus and crumbling wood under loose bark. Finding one is a sign of an old forest with plenty of dead trees.
@@ -21,5 +22,9 @@ Peltidae:
     de: Diese flachen, ovalen Käfer fressen unter loser Rinde Pilze und mürbes Holz. Wo sie leben, ist der Wald alt und reich an toten Bäumen.
   look: broad flat oval brown beetle with a rim and ridged wing cases
 
+Peltis ferruginea:
+  regions: [europe, northern-asia]
+
 Peltis grossa:
+  regions: [europe, northern-asia]
   look: broad flat oval dull brown-black beetle with ribbed wing cases and wide rims

@@ -13,6 +13,7 @@ Phengodidae:
   size: [6, 50]
   colours: [brown, orange, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, dead-wood]
   danger: mild
   dangerNote:
     en: Larvae and females may ooze an irritating liquid if handled. Wash your hands afterwards.
@@ -27,5 +28,12 @@ Phengodidae:
   look: soft beetle with huge feathery antennae and short wing cases
   larvaLook: long worm-like larva banded cream or orange and black, with glowing spots
 
+Distremocephalus texanus:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Phengodes laticollis:
+  regions: [eastern-north-america]
+
 Zarhipis integripennis:
+  regions: [western-north-america, central-america]
   look: orange beetle with black wing cases and large feathery antennae

@@ -13,6 +13,7 @@ Prionoceridae:
   size: [5, 20]
   colours: []
   regions: [europe, north-africa-middle-east, southern-asia]
+  habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
     en: These slim, soft beetles live in warm countries and visit flowers for pollen. They are easily mistaken for soldier beetles.
@@ -21,5 +22,9 @@ Prionoceridae:
     de: Diese schlanken, weichen Käfer leben in warmen Ländern und holen sich Pollen von Blüten. Man verwechselt sie leicht mit Weichkäfern.
   look: slender soft metallic or yellow and dark beetle on flowers
 
+Idgia oculata:
+  regions: [southern-asia]
+
 Lobonyx aeneus:
+  regions: [europe, north-africa-middle-east]
   look: slender soft metallic green beetle with upright black hairs and a narrow head

@@ -13,6 +13,7 @@ Ptinidae:
   size: [2, 6]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [dead-wood, houses]
   danger: harmless
   behaviour:
     en: These little beetles live on dry things such as dead wood, seeds and crumbs, and need hardly any water. Some move into kitchen cupboards. The round, leggy kinds look like tiny spiders.
@@ -61,6 +62,7 @@ Lasioderma serricorne:
   size: [2, 3]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [kitchens, houses]
   danger: harmless
   behaviour:
     en: Dried tobacco poisons most insects, but this one thrives on it. In kitchens it prefers paprika, tea and pet food. It flies at dusk and tucks in its head when disturbed.
@@ -70,9 +72,11 @@ Lasioderma serricorne:
   look: tiny rounded smooth reddish-brown beetle with its head bent under
 
 Ochina ptinoides:
+  regions: [europe]
   look: tiny oval reddish-brown beetle with bands of greyish hair
 
 Ptinomorphus imperialis:
+  regions: [europe]
   look: small hooded dark brown beetle with a white eagle-shaped mark on its back
 
 Ptinus fur:
@@ -101,6 +105,7 @@ Stegobium paniceum:
   size: [2, 3.5]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [kitchens, houses]
   danger: harmless
   behaviour:
     en: It chews into packets of biscuits, pasta and spices, and even eats old books and medicines. Helpful yeasts inside it make its vitamins. Tiny round holes in a packet give it away.

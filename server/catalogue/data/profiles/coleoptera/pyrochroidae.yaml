@@ -13,6 +13,7 @@ Pyrochroidae:
   size: [7, 20]
   colours: [red, black, orange]
   regions: [eastern-north-america, europe, northern-asia]
+  habitats: [dead-wood, woods]
   danger: mild
   dangerNote:
     en: It does not sting, but it can carry a little poison. Do not squash it or put it in your mouth.
@@ -28,7 +29,17 @@ Pyrochroidae:
   larvaLook: very flat shiny yellow-brown larva with two tail prongs under bark
 
 Dendroides canadensis:
+  regions: [eastern-north-america]
   look: slender beetle with black wing cases, orange thorax and legs, and branched antennae
+
+Dendroides concolor:
+  regions: [eastern-north-america]
+
+Neopyrochroa femoralis:
+  regions: [eastern-north-america]
+
+Neopyrochroa flabellata:
+  regions: [eastern-north-america]
 
 Pyrochroa coccinea:
   colours: [red, black]
@@ -47,6 +58,7 @@ Pyrochroa serraticornis:
     en: Red-headed Cardinal Beetle
   colours: [red, black]
   regions: [europe]
+  habitats: [woods, hedges]
   danger: mild
   behaviour:
     en: Red from head to tail, it sunbathes on leaves along hedges in May and June. Gardeners mistake it for the lily beetle, but it leaves lilies alone. Its flat larvae live under dead bark.
@@ -54,3 +66,6 @@ Pyrochroa serraticornis:
     es: Rojo de la cabeza a la cola, toma el sol en los setos en mayo y junio. Lo confunden con el escarabajo del lirio, pero no toca los lirios. Sus larvas planas viven bajo la corteza muerta.
     de: Rot von Kopf bis Ende sonnt er sich im Mai und Juni auf Hecken. Gärtner halten ihn für das Lilienhähnchen, doch Lilien lässt er in Ruhe. Seine flachen Larven leben unter toter Rinde.
   look: flat scarlet beetle with a red head and black toothed antennae
+
+Schizotus pectinicornis:
+  regions: [europe, northern-asia]

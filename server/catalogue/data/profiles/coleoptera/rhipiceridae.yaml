@@ -13,6 +13,7 @@ Rhipiceridae:
   size: [12, 25]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, australia]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: Males spread their feelers like fans to catch the scent of a female. Look for them on trunks and stems. The few larvae ever found were feeding on young cicadas underground.
@@ -21,5 +22,9 @@ Rhipiceridae:
     de: Die Männchen spreizen ihre Fühler wie Fächer, um den Duft eines Weibchens aufzufangen. Such sie an Stämmen und Halmen. Die wenigen bekannten Larven fraßen im Boden an jungen Zikaden.
   look: oblong dark beetle, the male with large fan-shaped antennae
 
+Rhipicera femorata:
+  regions: [australia]
+
 Sandalus niger:
+  regions: [eastern-north-america]
   look: stout black or brown beetle with a conical thorax and reddish fan-like antennae

@@ -13,6 +13,7 @@ Ripiphoridae:
   size: [5, 12]
   colours: [black, orange]
   regions: [eastern-north-america, central-america, europe, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: The tiny larvae of these beetles hitch a ride on a wasp to reach its nest. There they eat one of its grubs. The adults live only a short time.
@@ -21,5 +22,9 @@ Ripiphoridae:
     de: Die winzigen Larven dieser Käfer reisen per Anhalter auf einer Wespe in deren Nest. Dort fressen sie eine Wespenlarve. Die Käfer leben nur kurz.
   look: humped wedge-shaped black and orange beetle with pointed, gaping wing cases
 
+Macrosiagon limbata:
+  regions: [eastern-north-america, central-america, south-america]
+
 Metoecus paradoxus:
+  regions: [europe, northern-asia]
   look: humped black beetle with pointed gaping orange or black wing cases and fanned antennae

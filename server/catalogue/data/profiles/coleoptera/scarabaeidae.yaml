@@ -13,6 +13,7 @@ Scarabaeidae:
   size: [3, 150]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, meadows, gardens]
   danger: harmless
   behaviour:
     en: Scarabs feed on flowers, leaves, fruit or dung, and smell with feelers that open like a fan. Their plump, curled grubs live in soil, dung or rotten wood. For their size, some are among the strongest animals alive.
@@ -22,12 +23,19 @@ Scarabaeidae:
   look: stout oval beetle with spiny legs and short antennae ending in a fan
   larvaLook: fat white C-shaped grub with a brown head and six legs
 
+Acrossidius tasmaniae:
+  regions: [australia, new-zealand-pacific]
+
+Acrossus rufipes:
+  regions: [eastern-north-america, europe, northern-asia]
+
 Amphimallon:
   size: [12, 18]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Amphimallon majale:
+  regions: [western-north-america, eastern-north-america, europe]
   look: oval light tan chafer with a downy thorax and shallowly grooved wing cases
 
 Amphimallon solstitiale:
@@ -36,6 +44,7 @@ Amphimallon solstitiale:
   size: [14, 18]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: Around midsummer they swarm at dusk round trees and rooftops. They steer so badly that they may bump into you, but they mean no harm. Their grubs eat grass roots for two or three years.
@@ -45,19 +54,32 @@ Amphimallon solstitiale:
   look: hairy pale amber-brown chafer with faintly ribbed wing cases
 
 Anisoplia austriaca:
+  regions: [europe, north-africa-middle-east]
   look: chafer with greenish-black thorax and red-brown wing cases with a dark square patch
+
+Anisorrhina flavomaculata:
+  regions: [sub-saharan-africa]
 
 Anomala:
   size: [9, 25]
   regions: [western-north-america, eastern-north-america, europe, northern-asia, southern-asia]
 
 Anomala albopilosa:
+  regions: [northern-asia]
   look: smooth oval glossy green chafer with a coppery white-haired underside
 
 Anomala dubia:
+  regions: [europe]
   look: rounded chafer with metallic green thorax and tan or green wing cases
 
+Anomala flavipennis:
+  regions: [eastern-north-america]
+
+Anomala pallida:
+  regions: [southern-asia]
+
 Anoplognathus porosus:
+  regions: [australia]
   look: glossy biscuit-brown scarab beetle with rows of dark speckled pits
 
 Anoxia:
@@ -65,8 +87,23 @@ Anoxia:
   colours: [brown]
   regions: [europe]
 
+Anoxia australis:
+  regions: [europe]
+
+Anoxia matutinalis:
+  regions: [europe]
+
+Anoxia villosa:
+  regions: [europe]
+
 Aphodius fimetarius:
   look: small oblong dung beetle with grooved red wing cases and glossy black thorax
+
+Aplidia transversa:
+  regions: [europe]
+
+Atrichelaphinis tigrina:
+  regions: [sub-saharan-africa]
 
 Callistethus marginatus:
   size: [11, 16]
@@ -81,6 +118,9 @@ Callistethus marginatus:
     de: Dieser glänzend braune Käfer schimmert grün und hat einen hellen Saum am Halsschild. Er frisst Baum- und Weinlaub und fliegt in Sommernächten ans Licht.
   look: glossy brown chafer with a greenish sheen and pale-edged thorax
 
+Calomacraspis splendens:
+  regions: [central-america]
+
 Cetonia aurata:
   name:
     fr: Cétoine dorée
@@ -89,6 +129,7 @@ Cetonia aurata:
   size: [14, 21]
   colours: [green]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, woods]
   danger: harmless
   behaviour:
     en: This flying jewel eats pollen on roses and elder blossom. It flies with its wing cases shut, sliding its wings out at the sides. Its grubs help to make compost, and crawl along on their backs.
@@ -96,6 +137,12 @@ Cetonia aurata:
     es: Esta joya voladora come polen en rosas y flores de saúco. Vuela con las cubiertas cerradas, sacando las alas por los lados. Sus larvas ayudan a hacer compost y se arrastran de espaldas.
     de: Dieses fliegende Juwel frisst Pollen auf Rosen und Holunder. Es fliegt mit geschlossenen Deckeln und schiebt die Flügel seitlich heraus. Seine Engerlinge helfen im Kompost und kriechen auf dem Rücken.
   look: broad metallic golden-green chafer with small white crosswise flecks
+
+Chaetopteroplia segetum:
+  regions: [europe]
+
+Chalconotus convexus:
+  regions: [sub-saharan-africa]
 
 Chalcosoma:
   phrase:
@@ -115,7 +162,14 @@ Chalcosoma:
   look: huge glossy black beetle, males with three long curved horns
   larvaLook: huge cream C-shaped grub with a dark head and strong jaws
 
+Chalcosoma moellenkampi:
+  regions: [southern-asia]
+
+Chilothorax distinctus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Chondropyga dorsalis:
+  regions: [australia]
   look: large glossy yellow-brown flower chafer with a black centre to its thorax and seam
 
 Chrysina:
@@ -123,18 +177,51 @@ Chrysina:
   colours: [green]
   regions: [western-north-america, central-america]
 
+Chrysina adelaida:
+  regions: [central-america]
+
+Chrysina beyeri:
+  regions: [western-north-america, central-america]
+
+Chrysina gloriosa:
+  regions: [western-north-america, central-america]
+
+Chrysina lecontei:
+  regions: [western-north-america, central-america]
+
+Chrysina woodii:
+  regions: [western-north-america, central-america]
+
 Circellium bacchus:
+  regions: [sub-saharan-africa]
   look: very large round domed smooth black dung beetle with a shovel-shaped head
+
+Coelosis bicornis:
+  regions: [south-america]
+
+Coelosis biloba:
+  regions: [central-america, south-america]
 
 Copris:
   size: [13, 45]
   colours: [black]
   regions: [eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
 
+Copris elphenor:
+  regions: [sub-saharan-africa]
+
+Copris fricator:
+  regions: [eastern-north-america]
+
+Copris hispanus:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Copris lunaris:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: stout glossy black dung beetle with an upright head horn and grooved wing cases
 
 Cotalpa lanigera:
+  regions: [eastern-north-america]
   look: plump lemon-yellow scarab beetle with a golden thorax and white woolly underside
 
 Cotinis mutabilis:
@@ -144,6 +231,7 @@ Cotinis mutabilis:
   size: [20, 34]
   colours: [green, brown]
   regions: [western-north-america, central-america]
+  habitats: [orchards, gardens]
   danger: harmless
   behaviour:
     en: A loud, clumsy flier, it bumps into walls and sometimes people. It feasts on figs and peaches that are already soft or split. Its fat grubs live in compost heaps.
@@ -156,6 +244,7 @@ Cotinis nitida:
   size: [15, 27]
   colours: [green, brown]
   regions: [eastern-north-america]
+  habitats: [gardens, meadows]
   danger: harmless
   behaviour:
     en: It zooms low over lawns in summer, buzzing like a big bee. Soft, ripe fruit is its favourite meal. At night its grubs come out and travel on their backs, legs in the air.
@@ -170,18 +259,29 @@ Cyclocephala:
   regions: [western-north-america, eastern-north-america, central-america, south-america, australia]
 
 Cyclocephala lunulata:
+  regions: [central-america, south-america]
   look: tan chafer with dark wavy marks on its wing cases and thorax
 
 Cyclocephala lurida:
+  regions: [eastern-north-america]
   look: smooth yellowish-tan chafer with a dark mask across its head
 
 Cyclocephala melanocephala:
+  regions: [western-north-america, central-america, south-america]
   look: small chafer with black head, reddish thorax and pale straw wing cases
 
+Cyclocephala signaticollis:
+  regions: [south-america, australia]
+
+Cyphonistes vallatus:
+  regions: [sub-saharan-africa]
+
 Deltochilum gibbosum:
+  regions: [eastern-north-america]
   look: broad matt black dung beetle with humped wing cases and long curved hind legs
 
 Dichelonyx albicollis:
+  regions: [eastern-north-america]
   look: narrow long-legged chafer with green-glossed wing cases and a pale-haired thorax
 
 Dichotomius:
@@ -190,7 +290,11 @@ Dichotomius:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Dichotomius carolinus:
+  regions: [eastern-north-america]
   look: large bulky black dung beetle with soil-filled grooves and a steep thorax
+
+Dichotomius colonicus:
+  regions: [western-north-america, central-america]
 
 Digitonthophagus gazella:
   size: [8, 13]
@@ -205,20 +309,32 @@ Digitonthophagus gazella:
     de: Dieser afrikanische Mistkäfer wurde nach Australien und Amerika gebracht, um Weiden zu säubern. Ein Paar vergräbt Mist unter dem Fladen und legt in jeden Klumpen ein Ei.
   look: stout dung beetle with a dark bronze thorax and lighter brown wing cases
 
+Diloboderus abderus:
+  regions: [south-america]
+
+Dischista rufa:
+  regions: [sub-saharan-africa]
+
 Dynastes:
   size: [40, 150]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Dynastes grantii:
+  regions: [western-north-america, central-america]
   look: huge grey-white rhinoceros beetle with dark spots and long black pincer horns
 
 Dynastes hyllus:
+  regions: [central-america]
   look: huge olive-yellow rhinoceros beetle with dark blotches and black pincer horns
+
+Dynastes septentrionalis:
+  regions: [central-america]
 
 Dynastes tityus:
   size: [40, 60]
   colours: [green, yellow, black]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: harmless
   behaviour:
     en: Males grip each other between their horns in wrestling matches. They sip sap, and their grubs live in hollow trees. The shell turns dark in damp air, then pale again as it dries.
@@ -232,9 +348,14 @@ Dynastes tityus:
     dark form: huge glossy mahogany beetle with dark blotches barely showing on its wing cases
 
 Dyscinetus morator:
+  regions: [eastern-north-america]
   look: smooth oval hornless black scarab beetle with a faint green sheen
 
+Enema pan:
+  regions: [central-america, south-america]
+
 Euetheola humilis:
+  regions: [eastern-north-america, central-america, south-america]
   look: small stout dull black scarab beetle with rows of fine pits
 
 Euphoria:
@@ -256,7 +377,11 @@ Euphoria basalis:
     de: In Mexikos Regenzeit taucht dieser gelb-schwarze Käfer in Kürbisblüten und frisst Pollen und Blütenblätter. Seine Engerlinge leben in Mist und fetter Erde.
   look: black chafer with yellow wing cases crossed by black markings, in flowers
 
+Euphoria dimidiata:
+  regions: [central-america]
+
 Euphoria fulgida:
+  regions: [western-north-america, eastern-north-america]
   look: glossy emerald flower chafer with a yellow-edged thorax and small white flecks
 
 Euphoria inda:
@@ -276,6 +401,7 @@ Euphoria kernii:
   size: [8, 12]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: Peer into a prickly pear or prickly poppy flower and you may see a heap of them, covered in pollen. Some are black, some yellow and some patterned. The grubs have been found in the nests of pack rats.
@@ -287,10 +413,17 @@ Euphoria kernii:
     patterned form: small stout chafer beetle with yellow and black blotched back, in a flower
     black form: small stout all-black chafer beetle with ridged wing cases, dusted in pollen
 
+Euphoria leucographa:
+  regions: [western-north-america, central-america]
+
+Euphoria pulchella:
+  regions: [central-america]
+
 Euphoria sepulcralis:
   size: [10, 14]
   colours: [black, brown, white]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: This dark, bronze beetle burrows into flowers for pollen and also sips sap and ripe fruit. Its white marks look like flicks of paint. It takes off in an instant, buzzing like a bee.
@@ -300,6 +433,7 @@ Euphoria sepulcralis:
   look: dark bronze chafer with small wavy white flecks, on flowers
 
 Eupoecila australasiae:
+  regions: [australia]
   look: glossy dark brown flower chafer with lime-green or yellow violin-like markings
 
 Exomala orientalis:
@@ -308,6 +442,7 @@ Exomala orientalis:
   size: [8, 12]
   colours: [brown, black]
   regions: [eastern-north-america, northern-asia, new-zealand-pacific]
+  habitats: [gardens, meadows]
   danger: harmless
   behaviour:
     en: Some are straw-coloured, some blotchy and some all black. The adults nibble flowers a little, while the grubs eat grass roots. Males spread their fan-like feelers to sniff out females in the lawn.
@@ -321,9 +456,14 @@ Exomala orientalis:
     pale form: small oval plain straw-tan chafer beetle with finely grooved wing cases
 
 Gametis jucunda:
+  regions: [northern-asia, southern-asia]
   look: small matt green flower chafer with scattered white spots
 
+Garreta wahlbergi:
+  regions: [sub-saharan-africa]
+
 Glycyphana stolata:
+  regions: [australia]
   look: small flat-backed brown or green flower chafer with cream flecks
 
 Gnorimus:
@@ -331,32 +471,83 @@ Gnorimus:
   regions: [europe]
 
 Gnorimus nobilis:
+  regions: [europe]
   look: metallic green chafer with wrinkled white-flecked wing cases and long legs
 
 Gnorimus variabilis:
+  regions: [europe]
   look: black chafer with broad wrinkled wing cases and a few small cream dots
+
+Golofa pizarro:
+  regions: [central-america]
+
+Golofa porteri:
+  regions: [south-america]
 
 Gymnetis:
   size: [17, 25]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Gymnetis chalcipes:
+  regions: [south-america]
+
+Gymnetis pantherina:
+  regions: [south-america]
+
+Gymnetis rufilatris:
+  regions: [south-america]
+
+Gymnetis thula:
+  regions: [eastern-north-america]
+
+Hemiphileurus illatus:
+  regions: [western-north-america, central-america]
+
 Heteronychus arator:
+  regions: [south-america, sub-saharan-africa, australia, new-zealand-pacific]
   look: small stout glossy black hornless scarab beetle with a reddish-brown underside
+
+Hologymnetis cinerea:
+  regions: [central-america]
 
 Hoplia:
   size: [7, 12]
   regions: [europe]
 
 Hoplia argentea:
+  regions: [europe]
   look: small chafer coated in pale yellow-green scales, with long hooked hind legs
 
+Hoplia coerulea:
+  regions: [europe]
+
+Hoplia parvula:
+  regions: [europe]
+
 Hoplia philanthus:
+  regions: [europe]
   look: small black chafer with reddish-brown wing cases and long single-clawed hind legs
 
 Hylamorpha elegans:
   name:
     en: null
+  regions: [south-america]
   look: bright leaf-green chafer with a white-haired underside and bronzy legs
+
+Kheper nigroaeneus:
+  regions: [sub-saharan-africa]
+
+Lasiotrichius succinctus:
+  regions: [northern-asia]
+
+Leucocelis rubra:
+  regions: [sub-saharan-africa]
+
+Lyraphora obliquata:
+  regions: [australia]
+
+Macraspis festiva:
+  regions: [south-america]
 
 Macrodactylus:
   phrase:
@@ -392,7 +583,14 @@ Maladera:
   regions: [eastern-north-america, europe, northern-asia]
 
 Maladera formosae:
+  regions: [eastern-north-america, northern-asia]
   look: small plump cinnamon-brown chafer with a velvety iridescent sheen
+
+Maladera holosericea:
+  regions: [europe, northern-asia]
+
+Mausoleopsis amabilis:
+  regions: [sub-saharan-africa]
 
 Megasoma:
   phrase:
@@ -412,12 +610,18 @@ Megasoma:
   look: gigantic heavy beetle, black or with golden fuzz, males with long horns
 
 Megasoma actaeon:
+  regions: [south-america]
   look: massive matt black rhinoceros beetle with a forked head horn and two thick thorax horns
 
 Megasoma elephas:
+  regions: [central-america, south-america]
   look: massive golden velvety rhinoceros beetle with a long upcurved forked black horn
 
+Megasoma occidentale:
+  regions: [central-america]
+
 Melinopterus prodromus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small dung beetle with black thorax and straw wing cases with smoky patches
 
 Melolontha:
@@ -426,6 +630,7 @@ Melolontha:
   regions: [europe, northern-asia]
 
 Melolontha hippocastani:
+  regions: [europe, northern-asia]
   look: large chestnut chafer with black-edged wing cases, white side triangles and a short knobbed tail
 
 Melolontha melolontha:
@@ -435,6 +640,7 @@ Melolontha melolontha:
   size: [23, 30]
   colours: [brown, black]
   regions: [europe]
+  habitats: [woods, fields, hedges]
   danger: harmless
   behaviour:
     en: 'On May evenings it drones round treetops, where it eats leaves. It has spent three or four years underground as a grub. Count the leaves of its feelers: males have seven and females six.'
@@ -444,27 +650,41 @@ Melolontha melolontha:
   look: large chafer with ribbed brown wing cases, white side triangles and fan antennae
 
 Mimela junii:
+  regions: [europe]
   look: oval chafer with a metallic green thorax and ribbed green-glossed tan wing cases
+
+Neoscelis dohrni:
+  regions: [central-america]
+
+Nimbus contaminatus:
+  regions: [europe, north-africa-middle-east]
 
 Onthophagus:
   size: [5, 11]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
 
 Onthophagus coenobita:
+  regions: [europe, north-africa-middle-east]
   look: small round dung beetle with coppery-green thorax and faintly mottled tan wing cases
 
 Onthophagus hecate:
+  regions: [western-north-america, eastern-north-america]
   look: small matt black bristly dung beetle with a forked shelf jutting over its head
 
 Onthophagus nuchicornis:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small dung beetle with black thorax and tan wing cases mottled black
 
 Onthophagus taurus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
   look: small round black dung beetle with two long curved bull-like horns
 
 Oryctes:
   size: [22, 55]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Oryctes boas:
+  regions: [north-africa-middle-east, sub-saharan-africa]
 
 Oryctes nasicornis:
   name:
@@ -473,6 +693,7 @@ Oryctes nasicornis:
   size: [22, 42]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, woods]
   danger: harmless
   behaviour:
     en: The male uses his curved horn to shove rivals aside. It flies on warm evenings and hardly eats as an adult. Its finger-sized grubs live for years in warm heaps of compost or wood chips.
@@ -498,14 +719,17 @@ Osmoderma:
   regions: [eastern-north-america, europe]
 
 Osmoderma barnabita:
+  regions: [europe]
   look: large broad leathery blackish-brown chafer with a furrow down its thorax
 
 Osmoderma eremicola:
+  regions: [eastern-north-america]
   look: large broad flat-backed chafer in smooth glossy dark mahogany
 
 Osmoderma eremita:
   name:
     fr: Pique-prune
+  regions: [europe]
   look: large heavy dark bronze-brown chafer with a small head and grooved thorax
 
 Osmoderma scabra:
@@ -524,6 +748,7 @@ Osmoderma scabra:
   look: broad flat-backed dark bronze beetle with roughly wrinkled wing cases
 
 Oxysternon conspicillatum:
+  regions: [south-america]
   look: chunky glossy metallic green dung beetle with black markings and a curved horn
 
 Oxythyrea:
@@ -531,12 +756,16 @@ Oxythyrea:
   colours: [black, white]
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
 
+Oxythyrea cinctella:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Oxythyrea funesta:
   name:
     en: White-spotted Rose Beetle
     es: Escarabajo del sudario
   colours: [black, white]
   regions: [europe, north-africa-middle-east]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: It pushes head first into thistles, daisies and roses to eat pollen. Young adults are hairy, but go bald and shiny with age. Warmer summers are helping it to spread north.
@@ -545,12 +774,40 @@ Oxythyrea funesta:
     de: Kopfüber wühlt er in Disteln, Margeriten und Rosen nach Pollen. Jung ist er behaart, im Alter wird er kahl und glänzend. Wärmere Sommer helfen ihm, sich nach Norden auszubreiten.
   look: black chafer with white spots and sparse hairs, in a flower
 
+Oxythyrea marginalis:
+  regions: [sub-saharan-africa]
+
+Oxythyrea noemi:
+  regions: [north-africa-middle-east]
+
+Oxythyrea testaceoguttata:
+  regions: [sub-saharan-africa]
+
+Pachnoda sinuata:
+  regions: [sub-saharan-africa]
+
+Pachylomera femoralis:
+  regions: [sub-saharan-africa]
+
 Paracotalpa:
   size: [12, 22]
   regions: [western-north-america]
 
+Paracotalpa granicollis:
+  regions: [western-north-america]
+
 Paracotalpa ursina:
+  regions: [western-north-america]
   look: plump very hairy scarab beetle with brick-red wing cases and dark metallic thorax
+
+Paranomala cincta:
+  regions: [central-america]
+
+Pedinorrhina trivittata:
+  regions: [sub-saharan-africa]
+
+Pegylis sommeri:
+  regions: [sub-saharan-africa]
 
 Pelidnota:
   size: [18, 28]
@@ -563,6 +820,7 @@ Pelidnota punctata:
   size: [18, 28]
   colours: [brown, yellow, black]
   regions: [eastern-north-america]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: It looks like a giant, caramel-coloured ladybird. It eats grapevine leaves and flies to lights on summer nights. Its grubs grow up in rotting stumps and roots.
@@ -571,28 +829,47 @@ Pelidnota punctata:
     de: Er sieht aus wie ein riesiger karamellfarbener Marienkäfer. Er frisst Weinblätter und fliegt in Sommernächten ans Licht. Seine Engerlinge wachsen in morschen Stümpfen und Wurzeln heran.
   look: large glossy tan chafer with three black dots along each side
 
+Pelidnota virescens:
+  regions: [central-america]
+
 Pentodon:
   size: [15, 25]
   colours: [black]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Pentodon bidens:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Pentodon idiota:
+  regions: [europe, north-africa-middle-east]
+
+Pericoptus truncatus:
+  regions: [new-zealand-pacific]
 
 Phanaeus:
   size: [11, 25]
   regions: [western-north-america, eastern-north-america, central-america]
 
 Phanaeus amithaon:
+  regions: [western-north-america, central-america]
   look: chunky metallic green or blue dung beetle with a long black horn
 
+Phanaeus difformis:
+  regions: [western-north-america, eastern-north-america]
+
 Phanaeus igneus:
+  regions: [eastern-north-america]
   look: chunky dung beetle with fiery copper thorax, ridged green wing cases and black horn
 
 Phanaeus triangularis:
+  regions: [western-north-america, eastern-north-america]
   look: chunky dung beetle with a flat coppery triangular shield and dark or green wing cases
 
 Phanaeus vindex:
   size: [11, 22]
   colours: [green, red, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [dry-grassland, sandy-ground]
   danger: harmless
   behaviour:
     en: One of America's most dazzling beetles spends its life in dung. Male and female dig a tunnel together beneath a dropping. Each egg gets its own ball of food, coated in soil.
@@ -610,10 +887,15 @@ Phileurus:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Phileurus truncatus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large flattened glossy black scarab beetle with two curved head horns and furrowed thorax
 
 Phileurus valgus:
+  regions: [eastern-north-america, central-america, south-america]
   look: flattened glossy black scarab beetle with grooved wing cases and tiny head knobs
+
+Phyllognathus excavatus:
+  regions: [europe, north-africa-middle-east]
 
 Phyllopertha horticola:
   name:
@@ -622,6 +904,7 @@ Phyllopertha horticola:
   size: [8, 12]
   colours: [brown, green]
   regions: [europe, northern-asia]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: On sunny June mornings they swarm low over lawns and meadows. They nibble leaves and flowers, and their grubs eat grass roots. Crows and badgers dig up the turf to find them.
@@ -631,17 +914,28 @@ Phyllopertha horticola:
   look: small hairy chafer with a metallic green thorax and chestnut wing cases
 
 Phyllophaga cribrosa:
+  regions: [western-north-america, eastern-north-america]
   look: plump glossy black flightless chafer with pitted thorax and furrowed wing cases
+
+Phyllophaga lanceolata:
+  regions: [western-north-america, eastern-north-america]
+
+Phyllotocus macleayi:
+  regions: [australia]
 
 Polyphylla:
   size: [18, 38]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
+Polyphylla crinita:
+  regions: [western-north-america]
+
 Polyphylla decemlineata:
   size: [20, 32]
   colours: [brown, white]
   regions: [western-north-america]
+  habitats: [orchards, gardens]
   danger: harmless
   behaviour:
     en: When bothered, it hisses by squeezing air from under its wings, but it is only bluffing. Males open huge fan-like feelers to smell females. It eats pine needles and flies to lights.
@@ -651,10 +945,21 @@ Polyphylla decemlineata:
   look: large brown chafer with white stripes, males with big curved fan antennae
 
 Polyphylla fullo:
+  regions: [europe, north-africa-middle-east]
   look: very large dark brown chafer marbled with white, with huge fan antennae
 
+Polyphylla hammondi:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Polyphylla occidentalis:
+  regions: [eastern-north-america]
+
 Polyphylla variolosa:
+  regions: [eastern-north-america]
   look: large reddish-brown chafer with irregular white blotches and big fan antennae
+
+Popillia bipunctata:
+  regions: [sub-saharan-africa]
 
 Popillia japonica:
   name:
@@ -663,6 +968,7 @@ Popillia japonica:
   size: [8, 12]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [gardens, meadows]
   danger: harmless
   behaviour:
     en: Groups of them chew rose, vine and lime leaves until only lace is left. When alarmed, it sticks its back legs in the air. In Europe, tell an adult if you see one, as it should be reported.
@@ -671,14 +977,22 @@ Popillia japonica:
     de: In Gruppen fressen sie Rosen-, Wein- und Lindenblätter bis aufs Gerippe. Bei Gefahr streckt er die Hinterbeine in die Luft. Siehst du in Europa einen, sag es einem Erwachsenen, denn er muss gemeldet werden.
   look: metallic green beetle with copper wing cases and white side tufts
 
+Porphyronota maculatissima:
+  regions: [sub-saharan-africa]
+
 Protaetia:
   size: [13, 30]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Protaetia acuminata:
+  regions: [southern-asia]
+
 Protaetia affinis:
+  regions: [europe, north-africa-middle-east]
   look: glossy golden-green flower chafer with few white flecks and white knee spots
 
 Protaetia aurichalcea:
+  regions: [sub-saharan-africa, southern-asia]
   look: glossy dark bronze flower chafer with bold white patches
 
 Protaetia cuprea:
@@ -698,20 +1012,60 @@ Protaetia cuprea:
   look: broad metallic olive-green or coppery chafer with a violet underside
 
 Protaetia fusca:
+  regions: [eastern-north-america, central-america, southern-asia, australia, new-zealand-pacific]
   look: matt brown flower chafer with fine cream marbling and tiny tail spines
 
+Protaetia marmorata:
+  regions: [europe, northern-asia]
+
+Protaetia morio:
+  regions: [europe, north-africa-middle-east]
+
+Protaetia orientalis:
+  regions: [northern-asia, southern-asia, new-zealand-pacific]
+
+Protaetia speciosissima:
+  regions: [europe]
+
+Protaetia ungarica:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Pseudocotalpa giulianii:
+  regions: [western-north-america]
+
 Pseudotorynorrhina japonica:
+  regions: [northern-asia]
   look: flat-backed glossy bronze or olive flower chafer with a square snout
 
 Rhizotrogus aestivus:
+  regions: [europe]
   look: yellowish-tan chafer with a darker seam and a furry chest
+
+Rutela lineola:
+  regions: [south-america]
 
 Scarabaeus:
   size: [15, 28]
   colours: [black]
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
 
+Scarabaeus convexus:
+  regions: [sub-saharan-africa]
+
+Scarabaeus laticollis:
+  regions: [europe, north-africa-middle-east]
+
+Scarabaeus rusticus:
+  regions: [sub-saharan-africa]
+
+Scarabaeus variolosus:
+  regions: [europe, north-africa-middle-east]
+
+Serica brunnea:
+  regions: [europe, northern-asia]
+
 Sisyphus schaefferi:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small matt black dung beetle with a tapered body and very long curved hind legs
 
 Strategus:
@@ -737,11 +1091,27 @@ Strategus aloeus:
     male: large glossy dark chestnut beetle with three horns rising from its thorax
     female: large glossy dark chestnut hornless beetle with a shallow hollow in its thorax
 
+Strategus antaeus:
+  regions: [eastern-north-america]
+
+Strigoderma pygmaea:
+  regions: [eastern-north-america]
+
+Teuchestes fossor:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Thaumastopeus shangaicus:
+  regions: [southern-asia]
+
+Tomarus gibbosus:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Trichiotinus:
   size: [8, 13]
   regions: [western-north-america, eastern-north-america]
 
 Trichiotinus affinis:
+  regions: [eastern-north-america]
   look: small furry bee-like chafer with dark wing cases marked brown with white slashes
 
 Trichiotinus assimilis:
@@ -758,9 +1128,11 @@ Trichiotinus assimilis:
   look: furry bee-like scarab with brown and black wing cases and slanting white lines
 
 Trichiotinus lunulatus:
+  regions: [eastern-north-america]
   look: small metallic green or blue-green chafer with long legs and white rear patches
 
 Trichiotinus piger:
+  regions: [eastern-north-america]
   look: furry bee-like chafer with reddish-brown wing cases, white bars and white-sided rear
 
 Trichiotinus texanus:
@@ -788,6 +1160,7 @@ Trichius fasciatus:
   size: [9, 13]
   colours: [yellow, black]
   regions: [europe, northern-asia]
+  habitats: [woods, meadows]
   danger: harmless
   behaviour:
     en: Furry, striped and buzzing, it passes for a bumblebee, though it has no sting. It eats pollen on thistles and brambles in woodland clearings. Its grubs live in rotting birch.
@@ -795,6 +1168,15 @@ Trichius fasciatus:
     es: Peludo, rayado y zumbón, pasa por un abejorro, aunque no tiene aguijón. Come polen en cardos y zarzas de los claros del bosque. Sus larvas viven en abedules podridos.
     de: Pelzig, gestreift und brummend geht er als Hummel durch, hat aber keinen Stachel. Auf Lichtungen frisst er Pollen an Disteln und Brombeeren. Seine Larven leben in morschen Birken.
   look: furry chafer with yellow wing cases barred in black, on flowers
+
+Trichius gallicus:
+  regions: [europe]
+
+Trichogomphus mongol:
+  regions: [southern-asia]
+
+Trichostetha capensis:
+  regions: [sub-saharan-africa]
 
 Trigonopeltastes delta:
   size: [8, 11]
@@ -814,7 +1196,11 @@ Tropinota:
   colours: [black]
   regions: [europe, north-africa-middle-east]
 
+Tropinota hirta:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Tropinota squalida:
+  regions: [europe, north-africa-middle-east]
   look: black flower chafer with shaggy tawny hair and small pale spots
 
 Trypoxylus dichotomus:
@@ -839,11 +1225,13 @@ Valgus:
   regions: [eastern-north-america, europe, north-africa-middle-east]
 
 Valgus canaliculatus:
+  regions: [eastern-north-america]
   look: tiny flat squarish reddish-brown scarab beetle with short wing cases
 
 Valgus hemipterus:
   colours: [black, white]
   regions: [eastern-north-america, europe, north-africa-middle-east]
+  habitats: [woods, dead-wood]
   danger: harmless
   behaviour:
     en: It stumbles over spring flowers and dead wood with a jerky walk. The female has a long spike at her tail. It is not a sting, but a drill for laying eggs in rotten wood.
@@ -857,10 +1245,20 @@ Xyloryctes:
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Xyloryctes jamaicensis:
+  regions: [eastern-north-america]
+
+Xyloryctes thestalus:
+  regions: [western-north-america, central-america]
+
 Xylotrupes:
   size: [30, 70]
   colours: [black]
   regions: [southern-asia, australia]
 
+Xylotrupes australicus:
+  regions: [australia]
+
 Xylotrupes socrates:
+  regions: [southern-asia]
   look: large glossy dark brown rhinoceros beetle with two forked horns forming a pincer

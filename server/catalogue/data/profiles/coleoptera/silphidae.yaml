@@ -13,6 +13,7 @@ Silphidae:
   size: [8, 45]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
+  habitats: [woods, meadows]
   danger: mild
   dangerNote:
     en: It may nip or ooze a foul liquid, and it can carry germs. Wash your hands after touching it.
@@ -28,13 +29,22 @@ Silphidae:
   larvaLook: flat black tapering armoured larva resembling a woodlouse
 
 Ablattaria laevigata:
+  regions: [europe, north-africa-middle-east]
   look: smooth oval black carrion beetle without ribs, with a narrow head
 
 Dendroxena quadrimaculata:
+  regions: [europe, north-africa-middle-east]
   look: flat straw-yellow beetle with four black spots and a black thorax centre
 
 Diamesus osculans:
+  regions: [southern-asia, australia]
   look: large flat black carrion beetle with orange patches and a protruding abdomen
+
+Eusilpha jakowlewi:
+  regions: [northern-asia]
+
+Heterosilpha ramosa:
+  regions: [western-north-america]
 
 Necrodes:
   size: [15, 25]
@@ -42,6 +52,7 @@ Necrodes:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Necrodes littoralis:
+  regions: [europe, northern-asia]
   look: large flat black carrion beetle with ribbed wing cases and orange antenna tips
 
 Necrodes surinamensis:
@@ -68,6 +79,7 @@ Necrophila americana:
   size: [13, 22]
   colours: [black, yellow]
   regions: [eastern-north-america]
+  habitats: [woods, meadows]
   danger: mild
   behaviour:
     en: In flight it looks like a bumblebee. It hurries to dead animals and smelly fungi, and eats the maggots there. Tiny mites ride on it and hop off to eat fly eggs.
@@ -81,27 +93,35 @@ Nicrophorus:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Nicrophorus carolina:
+  regions: [western-north-america, eastern-north-america]
   look: black burying beetle with orange patches and a smooth domed thorax narrowing behind
 
 Nicrophorus defodiens:
+  regions: [western-north-america, eastern-north-america]
   look: black burying beetle with jagged orange markings and all-black antenna clubs
 
 Nicrophorus humator:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large all-black burying beetle with orange antenna clubs
 
 Nicrophorus interruptus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: black burying beetle with broken orange bands and golden fringes on its abdomen
 
 Nicrophorus investigator:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: black burying beetle with two broad orange bands, bare thorax and orange antenna tips
 
 Nicrophorus marginatus:
+  regions: [western-north-america, eastern-north-america]
   look: black burying beetle with wide orange bands joined at the sides and orange clubs
 
 Nicrophorus nepalensis:
+  regions: [northern-asia, southern-asia]
   look: black burying beetle with black-dotted orange bands and a red forehead spot
 
 Nicrophorus nigrita:
+  regions: [western-north-america]
   look: glossy black unbanded burying beetle with red-orange antenna tips
 
 Nicrophorus orbicollis:
@@ -118,9 +138,11 @@ Nicrophorus orbicollis:
   look: black burying beetle with orange wing patches, orange antenna clubs and round thorax
 
 Nicrophorus pustulatus:
+  regions: [western-north-america, eastern-north-america]
   look: glossy black burying beetle with small orange spots at sides and rear
 
 Nicrophorus sayi:
+  regions: [western-north-america, eastern-north-america]
   look: black burying beetle with orange shoulder bands, rear spots and curved hind shins
 
 Nicrophorus tomentosus:
@@ -137,6 +159,7 @@ Nicrophorus tomentosus:
   look: black and orange banded burying beetle with golden fur on its thorax
 
 Nicrophorus vespillo:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: black and orange banded burying beetle with a golden-fringed collar and bent hind legs
 
 Nicrophorus vespilloides:
@@ -159,9 +182,11 @@ Oiceoptoma:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Oiceoptoma inaequale:
+  regions: [eastern-north-america]
   look: flat oval matt black carrion beetle with ridged wing cases
 
 Oiceoptoma noveboracense:
+  regions: [western-north-america, eastern-north-america]
   look: flat dark brown carrion beetle with a pinkish-orange border around its thorax
 
 Oiceoptoma thoracicum:
@@ -180,6 +205,7 @@ Oiceoptoma thoracicum:
   look: flat matt black beetle with a silky orange-red thorax
 
 Oxelytrum discicolle:
+  regions: [central-america, south-america]
   look: flat black ribbed carrion beetle with an orange thorax with a black centre
 
 Phosphuga atrata:
@@ -188,6 +214,7 @@ Phosphuga atrata:
   size: [10, 16]
   colours: [black, brown]
   regions: [europe, northern-asia]
+  habitats: [woods, dead-wood]
   danger: mild
   behaviour:
     en: Its long, narrow head is just right for reaching into a snail's shell. One bite, and its juices dissolve the slime. Look under bark and moss in damp woods.
@@ -204,8 +231,18 @@ Silpha:
   colours: [black]
   regions: [europe, northern-asia]
 
+Silpha carinata:
+  regions: [europe, northern-asia]
+
+Silpha obscura:
+  regions: [europe, northern-asia]
+
 Silpha tristis:
+  regions: [eastern-north-america, europe]
   look: flat oval dull black carrion beetle with fine ribs and dense pits
+
+Silpha tyrolensis:
+  regions: [europe]
 
 Thanatophilus:
   size: [8, 14]
@@ -213,4 +250,11 @@ Thanatophilus:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Thanatophilus lapponicus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: flat black carrion beetle with grey-haired thorax and rows of bumps
+
+Thanatophilus rugosus:
+  regions: [europe, northern-asia]
+
+Thanatophilus sinuatus:
+  regions: [europe, north-africa-middle-east, northern-asia]

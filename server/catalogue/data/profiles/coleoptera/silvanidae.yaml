@@ -13,6 +13,7 @@ Silvanidae:
   size: [2, 6]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [dead-wood, kitchens]
   danger: harmless
   behaviour:
     en: These flat beetles slip under bark and dead leaves, where most eat mould. A few squeeze into packets of cereal in the kitchen.
@@ -29,6 +30,7 @@ Oryzaephilus surinamensis:
   size: [2.5, 3.5]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [kitchens, houses]
   danger: harmless
   behaviour:
     en: It is flat enough to creep into closed boxes of oats, flour and dried fruit. Under a magnifying glass, its sides look like two little saws. A tight jar keeps it out.
@@ -36,3 +38,9 @@ Oryzaephilus surinamensis:
     es: Es tan plana que entra en cajas cerradas de avena, harina y fruta seca. Con lupa, sus costados parecen dos sierritas. Un frasco bien cerrado la deja fuera.
     de: Er ist so flach, dass er in geschlossene Packungen mit Haferflocken, Mehl und Trockenobst kriecht. Unter der Lupe sehen seine Seiten aus wie zwei Sägen. Ein dichtes Glas hält ihn fern.
   look: tiny flat slender brown beetle with six saw teeth on each thorax side
+
+Telephanus atricapillus:
+  regions: [eastern-north-america]
+
+Uleiota planata:
+  regions: [europe, north-africa-middle-east]

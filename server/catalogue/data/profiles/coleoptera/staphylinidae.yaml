@@ -13,6 +13,7 @@ Staphylinidae:
   size: [3, 32]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [under-stones, woods, fields]
   danger: mild
   dangerNote:
     en: It has no sting, but it may nip or give off an irritating liquid. Never squash one on your skin, and wash if you touch it.
@@ -26,24 +27,46 @@ Staphylinidae:
     de: Die meisten Kurzflügler jagen in Laub, Mist und Kompost. Ihr biegsamer Körper passt durch enge Spalten. Viele können fliegen und falten die Flügel wie Origami unter ganz kurze Deckel.
   look: long narrow flexible beetle with very short wing cases and an exposed abdomen
 
+Anthobium unicolor:
+  regions: [europe]
+
+Astrapaeus ulmi:
+  regions: [europe]
+
 Creophilus:
   size: [12, 23]
 
+Creophilus erythrocephalus:
+  regions: [south-america, australia, new-zealand-pacific]
+
 Creophilus maxillosus:
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
   look: large black rove beetle with bands of grey fur and big jaws
 
+Creophilus oculatus:
+  regions: [new-zealand-pacific]
+
 Deleaster dichrous:
+  regions: [eastern-north-america, europe]
   look: small orange-brown rove beetle with black head and dark abdomen
 
 Drusilla canaliculata:
+  regions: [eastern-north-america, europe, northern-asia]
   look: small slender ant-like reddish-brown rove beetle with dark head and dark abdominal band
+
+Leistotrophus versicolor:
+  regions: [central-america, south-america]
 
 Ocypus:
   size: [12, 32]
   colours: [black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
+Ocypus brunnipes:
+  regions: [europe]
+
 Ocypus nitens:
+  regions: [eastern-north-america, europe, north-africa-middle-east]
   look: long narrow black rove beetle with shiny head and very short wing cases
 
 Ocypus olens:
@@ -54,6 +77,7 @@ Ocypus olens:
   size: [20, 32]
   colours: [black]
   regions: [western-north-america, europe, north-africa-middle-east]
+  habitats: [gardens, under-stones]
   danger: mild
   dangerNote:
     en: Its jaws can give a sharp nip and it oozes a smelly liquid, so do not pick it up. Wash the spot if it nips.
@@ -68,6 +92,7 @@ Ocypus olens:
   look: long matt black beetle with short wing cases, big jaws and a raised tail
 
 Ocypus ophthalmicus:
+  regions: [europe, north-africa-middle-east]
   look: large black rove beetle with a metallic blue sheen on its front half
 
 Ontholestes:
@@ -75,9 +100,17 @@ Ontholestes:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Ontholestes cingulatus:
+  regions: [western-north-america, eastern-north-america]
   look: mottled brown furry rove beetle with big eyes and a shining golden tail
 
+Ontholestes murinus:
+  regions: [europe, northern-asia]
+
+Ontholestes tessellatus:
+  regions: [europe, northern-asia]
+
 Oxyporus rufus:
+  regions: [europe, northern-asia]
   look: glossy orange rove beetle with big black head, long jaws and black tail
 
 Paederus:
@@ -150,16 +183,39 @@ Philonthus:
   size: [8, 15]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Philonthus caeruleipennis:
+  regions: [eastern-north-america]
+
 Philonthus cognatus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: slender black rove beetle with a polished thorax and bronze-green wing cases
+
+Philonthus decorus:
+  regions: [europe, northern-asia]
 
 Platydracus:
   size: [12, 30]
   regions: [western-north-america, eastern-north-america, europe]
 
+Platydracus cinnamopterus:
+  regions: [eastern-north-america]
+
+Platydracus fossator:
+  regions: [eastern-north-america]
+
+Platydracus fulvipes:
+  regions: [europe]
+
+Platydracus maculosus:
+  regions: [eastern-north-america]
+
+Platydracus stercorarius:
+  regions: [europe]
+
 Scaphidium quadrimaculatum:
   name:
     en: null
+  regions: [europe]
   look: small boat-shaped glossy black beetle with four red spots and a pointed tail
 
 Staphylinus:
@@ -167,15 +223,36 @@ Staphylinus:
   colours: [black, brown]
   regions: [europe, northern-asia]
 
+Staphylinus caesareus:
+  regions: [europe]
+
+Staphylinus dimidiaticornis:
+  regions: [europe]
+
 Staphylinus erythropterus:
+  regions: [europe, northern-asia]
   look: black rove beetle with red wing cases and legs and golden abdominal spots
+
+Stenus bimaculatus:
+  regions: [europe, northern-asia]
+
+Tachinus subterraneus:
+  regions: [europe]
 
 Tachyporus:
   size: [3, 4]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Tachyporus hypnorum:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Tachyporus obtusus:
+  regions: [europe, northern-asia]
+
 Tasgius ater:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   look: long black rove beetle with a glossy head and thorax and sickle jaws
 
 Thinopinus pictus:
+  regions: [western-north-america]
   look: pale sandy rove beetle with black ring markings and long curved jaws

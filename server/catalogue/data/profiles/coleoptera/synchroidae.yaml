@@ -13,6 +13,7 @@ Synchroidae:
   size: [10, 13]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [dead-wood, woods]
   danger: harmless
   behaviour:
     en: These narrow beetles grow up under the bark of dead trees and come out at night. They look like click beetles, but they cannot click.
@@ -22,4 +23,5 @@ Synchroidae:
   look: narrow tapering brown beetle with fine grey hair, like a click beetle
 
 Synchroa punctata:
+  regions: [eastern-north-america]
   look: slender tapering dark brown beetle with fine grey down and thin antennae

@@ -13,6 +13,7 @@ Tenebrionidae:
   size: [3, 40]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [under-stones, deserts, dead-wood]
   danger: mild
   dangerNote:
     en: It may give off a smelly liquid that stains skin and stings eyes. Keep it away from your face and wash your hands.
@@ -27,7 +28,20 @@ Tenebrionidae:
   look: hard, usually black or brown beetle with bead-like antennae, walking slowly
 
 Accanthopus velikensis:
+  regions: [europe]
   look: broad rounded black darkling beetle with long legs and toothed front thighs
+
+Akis bacarozzo:
+  regions: [europe]
+
+Alobates pensylvanicus:
+  regions: [western-north-america, eastern-north-america]
+
+Arthromacra aenea:
+  regions: [eastern-north-america]
+
+Bolitophagus reticulatus:
+  regions: [europe, northern-asia]
 
 Bolitotherus cornutus:
   size: [10, 12]
@@ -42,13 +56,38 @@ Bolitotherus cornutus:
     de: Er sieht aus wie ein Rindenkrümel und lebt auf Baumpilzen. Mit ihren zwei pelzigen Hörnern hebeln die Männchen Rivalen von den Weibchen weg.
   look: knobbly dull brown bark-like beetle, males with two hairy-tipped horns
 
+Coelocnemis dilaticollis:
+  regions: [western-north-america]
+
+Corticeus unicolor:
+  regions: [europe]
+
+Crypticus quisquilius:
+  regions: [europe, northern-asia]
+
+Cryptoglossa variolosa:
+  regions: [western-north-america, central-america]
+
 Cteniopus sulphureus:
+  regions: [europe]
   look: sulphur-yellow oval beetle with black eyes and long darkening antennae
 
 Diaperis:
   size: [5, 8]
   colours: [black, orange]
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
+
+Diaperis boleti:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Diaperis maculata:
+  regions: [eastern-north-america, central-america]
+
+Diaperis nigronotata:
+  regions: [eastern-north-america]
+
+Edrotes ventricosus:
+  regions: [western-north-america, central-america]
 
 Eleodes:
   phrase:
@@ -68,30 +107,39 @@ Eleodes:
   look: black flightless beetle walking with its head down and tail raised
 
 Eleodes acuta:
+  regions: [western-north-america, eastern-north-america]
   look: large long black darkling beetle with a flattened sharp-edged back and reddish seam
 
 Eleodes acuticauda:
+  regions: [western-north-america, central-america]
   look: large smooth black darkling beetle with a rounded thorax and pointed tail
 
 Eleodes armata:
+  regions: [western-north-america, central-america]
   look: large smooth black darkling beetle with long legs and a spine on each thigh
 
 Eleodes caudifera:
+  regions: [western-north-america, central-america]
   look: dull black darkling beetle with roughened wing cases drawn into a short tail
 
 Eleodes fusiformis:
+  regions: [western-north-america, eastern-north-america]
   look: smooth black spindle-shaped darkling beetle tapering at both ends
 
 Eleodes goryi:
+  regions: [eastern-north-america, central-america]
   look: large black darkling beetle with rows of coarse dents on its wing cases
 
 Eleodes grandicollis:
+  regions: [western-north-america, central-america]
   look: large plump glossy black darkling beetle with a broad rounded thorax
 
 Eleodes hispilabris:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: long black darkling beetle with deeply furrowed wing cases, often reddish along the middle
 
 Eleodes longicollis:
+  regions: [western-north-america, central-america]
   look: long narrow smooth black darkling beetle with an elongated thorax
 
 Eleodes obscura:
@@ -123,12 +171,30 @@ Eleodes osculans:
   look: stout black darkling beetle covered with reddish-brown hair
 
 Eleodes suturalis:
+  regions: [western-north-america, eastern-north-america]
   look: flat-backed black darkling beetle with upturned thorax edges and a dark red stripe
 
 Eleodes tricostata:
+  regions: [western-north-america, eastern-north-america]
   look: dull black oval darkling beetle with rough raised ribs on its wing cases
 
+Eusattus muricatus:
+  regions: [western-north-america, central-america]
+
+Eusattus reticulatus:
+  regions: [western-north-america, central-america]
+
+Gnaptor spinimanus:
+  regions: [europe]
+
+Gonodera luperus:
+  regions: [europe]
+
+Heliotaurus ruficollis:
+  regions: [europe, north-africa-middle-east]
+
 Iphthiminus serratus:
+  regions: [western-north-america]
   look: long matt black darkling beetle with a rough thorax with jagged edges
 
 Lagria hirta:
@@ -148,10 +214,18 @@ Lagria hirta:
     de: Dieser weiche, wollige Käfer mit gelbbraunen Flügeldecken sitzt im Sommer auf Blättern und Blüten. Seine Larven fressen den Winter über Falllaub.
   look: soft hairy beetle with tawny wing cases and a narrow black head and thorax
 
+Meracantha contracta:
+  regions: [eastern-north-america]
+
+Nalassus laevioctostriatus:
+  regions: [europe]
+
 Neomida bicornis:
+  regions: [eastern-north-america]
   look: tiny glossy metallic green beetle with often red thorax and two small horns
 
 Omophlus lepturoides:
+  regions: [europe]
   look: elongated beetle with orange-brown wing cases and black head, thorax and legs
 
 Opatrum:
@@ -159,12 +233,52 @@ Opatrum:
   colours: [black, grey]
   regions: [europe, northern-asia]
 
+Opatrum sabulosum:
+  regions: [europe, northern-asia]
+
+Opatrum subaratum:
+  regions: [northern-asia]
+
 Platydema:
   size: [4, 7]
   regions: [eastern-north-america]
 
+Platydema elliptica:
+  regions: [eastern-north-america]
+
+Platydema ruficornis:
+  regions: [eastern-north-america]
+
+Psammodes gibbus:
+  regions: [sub-saharan-africa]
+
+Pseudocistela ceramboides:
+  regions: [europe]
+
+Scaphidema metallica:
+  regions: [europe]
+
+Scaurus uncinus:
+  regions: [europe, north-africa-middle-east]
+
+Scotobius pilularius:
+  regions: [south-america]
+
 Stenomax aeneus:
+  regions: [europe]
   look: long-legged dark bronze darkling beetle with grooved wing cases ending in small points
+
+Stenomorpha opaca:
+  regions: [western-north-america, eastern-north-america]
+
+Strongylium auratum:
+  regions: [central-america]
+
+Strongylium erythrocephalum:
+  regions: [southern-asia]
+
+Tarpela micans:
+  regions: [eastern-north-america]
 
 Tenebrio molitor:
   name:
@@ -175,6 +289,7 @@ Tenebrio molitor:
   size: [12, 18]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [kitchens, houses]
   danger: mild
   behaviour:
     en: Its larva is the mealworm that people feed to birds and lizards. It lives in flour, grain and old nests. A new beetle is white at first, then turns brown and finally black.
@@ -226,7 +341,9 @@ Uloma:
   regions: [europe]
 
 Uloma culinaris:
+  regions: [europe]
   look: oblong glossy chestnut darkling beetle with grooved wing cases and short antennae
 
 Upis ceramboides:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: long black darkling beetle with coarsely wrinkled wing cases and a narrow thorax

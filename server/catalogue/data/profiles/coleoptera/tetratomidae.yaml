@@ -13,6 +13,7 @@ Tetratomidae:
   size: [4, 14]
   colours: [black]
   regions: [eastern-north-america]
+  habitats: [dead-wood, woods]
   danger: harmless
   behaviour:
     en: These dark beetles hide under loose bark by day. At night they come out to graze on the shelf-like fungi that grow on dead trees.
@@ -21,5 +22,12 @@ Tetratomidae:
     de: Diese dunklen Käfer verstecken sich tagsüber unter loser Rinde. Nachts weiden sie an den Baumschwämmen toter Bäume.
   look: oval black beetle on bracket fungus or under bark
 
+Eustrophopsis bicolor:
+  regions: [eastern-north-america]
+
+Penthe obliquata:
+  regions: [eastern-north-america]
+
 Penthe pimelia:
+  regions: [eastern-north-america]
   look: broad oval velvety black beetle with rows of pits and thick antennae

@@ -13,6 +13,7 @@ Thanerocleridae:
   size: [4, 7]
   colours: [red, brown]
   regions: [eastern-north-america]
+  habitats: [dead-wood, woods]
   danger: harmless
   behaviour:
     en: These small hunters live under bark and in rotten wood. They follow other beetles' tunnels to find their prey.
@@ -20,3 +21,6 @@ Thanerocleridae:
     es: Estos pequeños cazadores viven bajo la corteza y en la madera podrida. Siguen los túneles de otros escarabajos para encontrar a sus presas.
     de: Diese kleinen Jäger leben unter Rinde und in morschem Holz. Ihre Beute finden sie in den Gängen anderer Käfer.
   look: small hairy beetle with blood-red wing cases and a dark brown thorax
+
+Zenodosus sanguineus:
+  regions: [eastern-north-america]

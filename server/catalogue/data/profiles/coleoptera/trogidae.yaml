@@ -13,6 +13,7 @@ Trogidae:
   size: [5, 8]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, australia]
+  habitats: [dry-grassland, sandy-ground]
   danger: harmless
   behaviour:
     en: Hide beetles eat dry fur, feathers and skin, often in the nests of owls and other birds. Caked in dirt and keeping still, they pass for crumbs of earth.

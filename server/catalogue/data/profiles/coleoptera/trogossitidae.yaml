@@ -13,6 +13,7 @@ Trogossitidae:
   size: [9, 20]
   colours: [green, blue]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [dead-wood, woods]
   danger: mild
   dangerNote:
     en: Its strong jaws can give a sharp nip, so do not hold it.
@@ -27,4 +28,8 @@ Trogossitidae:
   look: elongate metallic green or blue beetle with a big head and narrow waist
 
 Temnoscheila chlorodia:
+  regions: [western-north-america]
   look: long metallic green or blue beetle with a large head and narrow waist
+
+Temnoscheila virescens:
+  regions: [eastern-north-america]

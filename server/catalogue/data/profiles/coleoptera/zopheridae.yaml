@@ -13,6 +13,7 @@ Zopheridae:
   size: [2.5, 45]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia]
+  habitats: [dead-wood, woods]
   danger: harmless
   behaviour:
     en: These beetles live on dead wood, where most eat fungus. The big kinds play dead when disturbed and have some of the hardest armour of any insect.
@@ -22,6 +23,7 @@ Zopheridae:
   look: hard, flattened, knobbly or ridged beetle on dead wood
 
 Bitoma crenata:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: tiny flat narrow ridged black beetle with four large red patches
 
 Phellopsis:
@@ -30,9 +32,11 @@ Phellopsis:
   regions: [western-north-america, eastern-north-america]
 
 Phellopsis obcordata:
+  regions: [eastern-north-america]
   look: elongated rough brown beetle covered in bark-like knobs and ridges
 
 Phellopsis porcata:
+  regions: [western-north-america]
   look: flattened dull dark brown beetle with knobbly ridges like a chip of bark
 
 Phloeodes:
@@ -43,6 +47,7 @@ Phloeodes diabolicus:
   size: [15, 25]
   colours: [black, grey, brown]
   regions: [western-north-america]
+  habitats: [oak-woods, dead-wood]
   danger: harmless
   behaviour:
     en: This beetle can survive being run over by a car. The two halves of its shell lock together like jigsaw pieces. It cannot fly, and lives quietly on fungus under oak bark.
@@ -52,12 +57,16 @@ Phloeodes diabolicus:
   look: flat rough dull grey-black beetle that looks like a chip of bark
 
 Phloeodes plicatus:
+  regions: [western-north-america]
   look: thick-armoured dull grey-black beetle with a lumpy folded rear
 
 Zopherus:
   size: [15, 45]
   colours: [white, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Zopherus chilensis:
+  regions: [central-america, south-america]
 
 Zopherus nodulosus:
   name:

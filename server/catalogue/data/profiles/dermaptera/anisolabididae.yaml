@@ -13,6 +13,7 @@ Anisolabididae:
   size: [10, 35]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [under-stones, coasts]
   danger: mild
   dangerNote:
     en: It can pinch with its tail if you pick it up. There is no venom.
@@ -31,9 +32,11 @@ Anisolabis:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
 
 Anisolabis littorea:
+  regions: [new-zealand-pacific]
   look: large wingless blackish-brown earwig with pale legs and stout uneven pincers
 
 Anisolabis maritima:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
   look: wingless glossy black earwig with plain yellow legs and thick curved pincers
 
 Euborellia annulipes:
@@ -50,4 +53,5 @@ Euborellia annulipes:
   look: wingless dark earwig with dark-ringed pale legs and white segments near antenna tips
 
 Euborellia moesta:
+  regions: [europe, north-africa-middle-east]
   look: glossy black earwig with dark legs, tiny wing flaps and short stout pincers

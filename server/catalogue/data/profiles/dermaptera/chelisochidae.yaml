@@ -13,6 +13,7 @@ Chelisochidae:
   size: [15, 25]
   colours: [black]
   regions: [western-north-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests, woods]
   danger: mild
   dangerNote:
     en: It may pinch if held, but has no venom. Let it run.
@@ -27,4 +28,5 @@ Chelisochidae:
   look: glossy jet-black earwig with a white band near each antenna tip
 
 Chelisoches morio:
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   look: glossy jet-black earwig with a white band near its antenna tips

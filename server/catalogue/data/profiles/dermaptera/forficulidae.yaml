@@ -13,6 +13,7 @@ Forficulidae:
   size: [6, 22]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [under-stones, gardens, woods]
   danger: mild
   dangerNote:
     en: At most it gives a tiny pinch if squeezed. It has no venom and does not go looking for ears.
@@ -27,20 +28,29 @@ Forficulidae:
   look: shiny reddish-brown earwig with pale legs and curved tail pincers
 
 Anechura bipunctata:
+  regions: [europe, northern-asia]
   look: dark earwig with two yellow wing spots, reddish head and twisted pincers
 
 Apterygida:
   size: [6, 12]
   regions: [europe]
 
+Apterygida albipennis:
+  regions: [europe]
+
 Apterygida media:
   name:
     en: Short-winged Earwig
     de: Gebüsch-Ohrwurm
+  regions: [europe]
   look: small reddish-brown earwig with short yellowish wing cases and slender widely spaced pincers
 
 Chelidurella acanthopygia:
+  regions: [europe]
   look: wingless reddish-brown earwig with a widening abdomen and thin bowed pincers
+
+Doru taeniatum:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Forficula auricularia:
   name:
@@ -49,6 +59,7 @@ Forficula auricularia:
   size: [11, 18]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, under-stones]
   danger: mild
   behaviour:
     en: By day it squeezes into flowers and cracks, and by night it eats aphids, petals and fruit. The mother spends the winter licking her eggs clean, then feeds her babies. Males have curved pincers, and females nearly straight ones.
@@ -60,5 +71,15 @@ Forficula auricularia:
 Forficula dentata:
   look: chestnut earwig with reddish head, pale legs and curved pincers toothed at the base
 
+Forficula smyrnensis:
+  regions: [europe, north-africa-middle-east]
+
+Forficula tomis:
+  regions: [europe, northern-asia]
+
+Guanchia pubescens:
+  regions: [europe, north-africa-middle-east]
+
 Timomenus komarowi:
+  regions: [northern-asia, southern-asia]
   look: slender black earwig with reddish-brown wing cases and very long toothed pincers

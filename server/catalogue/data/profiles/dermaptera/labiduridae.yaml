@@ -13,6 +13,7 @@ Labiduridae:
   size: [7, 30]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [sandy-ground, coasts, streams]
   danger: mild
   dangerNote:
     en: It can pinch and give off a bad smell. Leave it alone.
@@ -35,3 +36,6 @@ Labidura riparia:
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: large pale sandy earwig with dark stripes and long nearly straight pincers
+
+Nala lividipes:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]

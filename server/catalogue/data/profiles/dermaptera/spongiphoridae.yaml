@@ -13,6 +13,7 @@ Spongiphoridae:
   size: [4, 7]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [dead-wood, woods]
   danger: harmless
   behaviour:
     en: These tiny earwigs live in warm compost and dung heaps and eat rotting scraps. Unlike their big cousins they love to fly, and often turn up at lamps.
@@ -22,4 +23,5 @@ Spongiphoridae:
   look: tiny dull brown earwig with a dark head and short pincers
 
 Labia minor:
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: tiny downy yellowish-brown earwig with a dark head and short pincers

@@ -13,6 +13,7 @@ Agromyzidae:
   size: [1.5, 4]
   colours: [black, yellow, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, gardens, woods]
   danger: harmless
   behaviour:
     en: The maggots of these flies live inside leaves and eat tunnels between the top and bottom skins. Look for pale scribbles or blotches on a leaf. A trail gets wider as its maker grows.
@@ -22,10 +23,24 @@ Agromyzidae:
   look: tiny black or yellow and black fly on a leaf
   larvaLook: pale winding trail or blotch mined inside a green leaf
 
+Agromyza alnivora:
+  regions: [europe]
+
+Agromyza aristata:
+  regions: [eastern-north-america]
+
+Agromyza vockerothi:
+  regions: [eastern-north-america]
+
 Amauromyza flavifrons:
+  regions: [eastern-north-america, europe]
   look: tiny shiny black fly with a yellow forehead and clear wings
 
+Aulagromyza cornigera:
+  regions: [eastern-north-america, europe]
+
 Calycomyza flavinotum:
+  regions: [eastern-north-america]
   look: tiny black fly with a yellow forehead and yellow shoulder patches
 
 Calycomyza malvae:
@@ -38,7 +53,11 @@ Calycomyza solidaginis:
   look: tiny black clear-winged fly with a yellow face and yellow shoulders
 
 Cerodontha dorsalis:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: tiny slender yellow fly with a dark-striped back and black antennae
+
+Japanagromyza viridula:
+  regions: [eastern-north-america]
 
 Liriomyza:
   size: [1, 2.5]
@@ -50,30 +69,64 @@ Liriomyza asclepiadis:
 Liriomyza brassicae:
   look: tiny fly with shiny black back, yellow head, sides and back spot
 
+Liriomyza carphephori:
+  regions: [eastern-north-america]
+
 Liriomyza eupatorii:
   look: tiny black-backed fly with yellow face, flanks and spot between the wings
 
 Liriomyza fricki:
+  regions: [eastern-north-america]
   look: tiny yellow and black fly with reddish eyes and a yellow back spot
+
+Liriomyza violivora:
+  regions: [eastern-north-america]
 
 Nemorimyza posticata:
   look: tiny stout shiny black fly, often with a whitish tip to its abdomen
+
+Ophiomyia kwansonis:
+  regions: [western-north-america, eastern-north-america, northern-asia]
 
 Ophiomyia maura:
   look: tiny stocky all-black fly with clear wings
 
 Phytoliriomyza melampyga:
+  regions: [eastern-north-america, europe]
   look: tiny yellow fly with dark stripes on its thorax
 
 Phytomyza:
   size: [1.5, 3]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Phytomyza aralivora:
+  regions: [eastern-north-america]
+
 Phytomyza ilicicola:
+  regions: [eastern-north-america]
   look: tiny grey-black bristly fly with clear rounded wings
 
 Phytomyza ilicis:
+  regions: [western-north-america, europe]
   look: tiny dull blackish fly with clear wings and pale balancers
+
+Phytomyza lappae:
+  regions: [europe]
+
+Phytomyza loewii:
+  regions: [eastern-north-america]
+
+Phytomyza opacae:
+  regions: [eastern-north-america]
 
 Phytomyza ranunculi:
   look: tiny grey and yellow fly with a yellow head and black antennae
+
+Phytomyza scolopendri:
+  regions: [europe]
+
+Phytomyza spinaciae:
+  regions: [europe]
+
+Phytomyza tiarellae:
+  regions: [western-north-america]

@@ -13,6 +13,7 @@ Anisopodidae:
   size: [4, 8]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: These gnats sip nectar and tree sap, and never bite. Their larvae grow in damp, rotting things such as compost. The adults often turn up on window panes.
@@ -26,10 +27,13 @@ Sylvicola:
   regions: [western-north-america, eastern-north-america, europe]
 
 Sylvicola alternatus:
+  regions: [eastern-north-america]
   look: small gnat with a striped thorax and wings boldly blotched with brown
 
 Sylvicola fenestralis:
+  regions: [western-north-america, eastern-north-america, europe]
   look: small brown gnat with three thorax stripes and spotted wings smudged at the tip
 
 Sylvicola punctatus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small gnat with a striped grey thorax and spotted wings with clear tips

@@ -13,6 +13,7 @@ Anthomyiidae:
   size: [4, 7]
   colours: [grey, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, gardens, woods]
   danger: harmless
   behaviour:
     en: They look like slim little house flies and rest on leaves or drink from flowers. The larvae feed in plants, droppings or rotting matter. Some grow up inside birds' nests.
@@ -21,5 +22,15 @@ Anthomyiidae:
     de: Sie sehen aus wie schlanke kleine Stubenfliegen und sitzen auf Blättern oder trinken an Blüten. Die Larven fressen in Pflanzen, Kot oder Fauligem. Manche wachsen in Vogelnestern auf.
   look: small bristly pale grey fly with velvet-black spots or bands and red eyes
 
+Anthomyia illocata:
+  regions: [eastern-north-america, northern-asia, southern-asia]
+
+Anthomyia oculifera:
+  regions: [eastern-north-america]
+
 Anthomyia procellaris:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   look: small pale grey fly with bold velvety black spots and red eyes
+
+Anthomyia punctipennis:
+  regions: [australia, new-zealand-pacific]

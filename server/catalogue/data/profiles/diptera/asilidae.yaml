@@ -13,6 +13,7 @@ Asilidae:
   size: [5, 50]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [dry-grassland, meadows, woods]
   danger: caution
   dangerNote:
     en: It leaves people alone, but can give a painful bite if held. Watch without touching, and wash any bite.
@@ -27,6 +28,7 @@ Asilidae:
   look: bristly fly with bearded face, stout beak, spiny legs and long tapering abdomen, often holding prey
 
 Archilestris magnificus:
+  regions: [western-north-america, central-america]
   look: very large dark robber fly with orange-red wings and antennae
 
 Asilus:
@@ -34,32 +36,50 @@ Asilus:
   regions: [eastern-north-america, europe, north-africa-middle-east]
 
 Asilus crabroniformis:
+  regions: [europe, north-africa-middle-east]
   look: large brown robber fly with amber wings and a black and bright yellow abdomen
 
 Asilus sericeus:
+  regions: [eastern-north-america]
   look: large silky golden-brown robber fly with brownish wings and reddish legs
 
 Atomosia:
   size: [5, 9]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Atomosia melanopogon:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Atomosia puella:
+  regions: [eastern-north-america]
   look: tiny shiny black robber fly with thin white abdominal bands and wide-set eyes
+
+Choerades fimbriata:
+  regions: [europe]
+
+Colepia rufiventris:
+  regions: [australia]
+
+Didysmachus picipes:
+  regions: [europe]
 
 Dioctria:
   size: [8, 17]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Dioctria atricapilla:
+  regions: [europe, northern-asia]
   look: slim shiny black robber fly with all-black legs and greenish eyes
 
 Dioctria cothurnata:
+  regions: [europe, northern-asia]
   look: slender glossy black robber fly with a pale face and mostly dark legs
 
 Dioctria hyalipennis:
   size: [9, 14]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, europe]
+  habitats: [woods, hedges]
   danger: caution
   behaviour:
     en: This slim robber fly waits on sunlit leaves along hedges. It darts out at small wasps and flies, then eats them back on its perch.
@@ -69,25 +89,37 @@ Dioctria hyalipennis:
   look: slim glossy black robber fly with orange-yellow front legs and clear wings, on a leaf
 
 Dioctria linearis:
+  regions: [europe]
   look: slim robber fly with striped thorax, orange legs and yellow-banded abdomen
 
 Dioctria oelandica:
+  regions: [europe]
   look: glossy black robber fly with blackish wings and orange legs
 
 Dioctria rufipes:
+  regions: [europe, northern-asia]
   look: slim black robber fly with orange front legs and black hind legs
 
 Diogmites:
   size: [17, 30]
   regions: [western-north-america, eastern-north-america]
 
+Diogmites basalis:
+  regions: [eastern-north-america]
+
 Diogmites neoternatus:
+  regions: [eastern-north-america]
   look: long-legged orange-brown robber fly with green eyes and dark thorax stripes
 
+Diogmites platypterus:
+  regions: [eastern-north-america]
+
 Dysmachus trigonus:
+  regions: [europe]
   look: grey-brown robber fly with black legs and a bristly mane along its thorax
 
 Eccritosia zamon:
+  regions: [western-north-america, central-america]
   look: large robber fly with black thorax, pale beard and bright orange abdomen
 
 Efferia:
@@ -98,6 +130,7 @@ Efferia aestuans:
   size: [14, 26]
   colours: [grey, black, brown]
   regions: [eastern-north-america]
+  habitats: [dry-grassland, sandy-ground]
   danger: caution
   behaviour:
     en: It hunts flies and moths from fences, trunks and bare ground. The male's tail has a silver band, and the female's ends in a blade for tucking eggs into cracks.
@@ -110,19 +143,26 @@ Efferia aestuans:
     female: bristly grey-brown robber fly with a tapering abdomen ending in a black sword-like point
 
 Efferia albibarbis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: sandy-grey robber fly with a white beard and white band near its tail
 
 Eudioctria sackeni:
+  regions: [western-north-america]
   look: small slender dark robber fly with golden face and orange-tinted wing bases
 
 Eutolmus rufibarbis:
+  regions: [europe, northern-asia]
   look: large yellowish-grey robber fly with black legs and a tawny beard
+
+Heteropogon macerinus:
+  regions: [eastern-north-america]
 
 Holcocephala:
   size: [5, 9]
   regions: [eastern-north-america]
 
 Holcocephala calva:
+  regions: [eastern-north-america]
   look: tiny grey-brown robber fly with wide goggle eyes and a narrow-based abdomen
 
 Laphria:
@@ -130,21 +170,27 @@ Laphria:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Laphria divisor:
+  regions: [eastern-north-america]
   look: bumblebee-like robber fly with a furry yellow thorax and yellow-banded black abdomen
 
 Laphria flava:
+  regions: [europe, northern-asia]
   look: stout black robber fly with shaggy golden-yellow fur and thick hairy legs
 
 Laphria flavicollis:
+  regions: [eastern-north-america]
   look: bumblebee-like robber fly with yellow beard and thorax and an all-black abdomen
 
 Laphria gibbosa:
+  regions: [europe, northern-asia]
   look: large stout black robber fly with a whitish-yellow furry rear half
 
 Laphria grossa:
+  regions: [eastern-north-america]
   look: very large bumblebee-like robber fly with dense yellow fur and thick black legs
 
 Laphria janus:
+  regions: [western-north-america, eastern-north-america]
   look: furry robber fly with a yellow-haired thorax and orange-haired abdomen
 
 Laphria macquarti:
@@ -161,7 +207,14 @@ Laphria macquarti:
   look: bumblebee-like robber fly with yellow thorax and abdomen base, black tail and yellow-tufted legs
 
 Laphria posticata:
+  regions: [western-north-america, eastern-north-america]
   look: bumblebee-like black robber fly with yellow fur on thorax and rear abdomen
+
+Laphria sacrator:
+  regions: [western-north-america, eastern-north-america]
+
+Laphria saffrana:
+  regions: [eastern-north-america]
 
 Laphria thoracica:
   size: [15, 20]
@@ -176,11 +229,15 @@ Laphria thoracica:
     de: Mit gelber Brust und schwarzem Gesicht ahmt sie eine Hummel nach und jagt sogar Bienen. Ihre Larven jagen in morschem Holz Käferlarven.
   look: bumblebee-like robber fly with yellow furry thorax, black beard and mostly black abdomen
 
+Laphria virginica:
+  regions: [eastern-north-america]
+
 Leptogaster:
   size: [8, 15]
   regions: [europe, northern-asia]
 
 Leptogaster cylindrica:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: very thin robber fly with a long stick-like abdomen, short wings and green eyes
 
 Machimus:
@@ -188,22 +245,29 @@ Machimus:
   regions: [eastern-north-america, europe]
 
 Machimus notatus:
+  regions: [eastern-north-america]
   look: slender grey robber fly with black thighs and orange-based shins
 
 Machimus rusticus:
+  regions: [europe, north-africa-middle-east]
   look: large yellowish-grey robber fly with dark legs and a tapering abdomen
 
 Machimus sadyates:
+  regions: [eastern-north-america]
   look: bristly grey-brown robber fly with dark thorax stripes and a tapering abdomen
 
 Mallophora:
   size: [14, 35]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Mallophora bomboides:
+  regions: [eastern-north-america]
+
 Mallophora fautrix:
   size: [14, 20]
   colours: [yellow, black]
   regions: [western-north-america, central-america]
+  habitats: [gardens, scrub]
   danger: caution
   behaviour:
     en: It looks like a fuzzy bumblebee, but it is a fly that hunts bees. It waits on a stem tip, turning to follow everything that passes.
@@ -226,9 +290,14 @@ Mallophora leschenaulti:
   look: huge furry black robber fly with dark wings and a pale band across the body
 
 Mallophora orcina:
+  regions: [eastern-north-america]
   look: stout furry bumblebee-like robber fly, black and yellow with smoky wings
 
+Mallophora ruficauda:
+  regions: [south-america]
+
 Microstylum galactodes:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large pale grey robber fly with milky wings and green eyes
 
 Microstylum morosum:
@@ -244,20 +313,42 @@ Microstylum morosum:
     de: Nordamerikas größte Raubfliege hat smaragdgrüne Augen und dunkle Flügel. In der Prärie jagt sie Heuschrecken und sogar Zikaden.
   look: enormous long dark robber fly with emerald-green eyes and dark wings
 
+Microstylum oberthurii:
+  regions: [southern-asia]
+
+Molobratia teutonus:
+  regions: [europe, north-africa-middle-east]
+
+Neoaratus hercules:
+  regions: [australia]
+
 Neoitamus:
   size: [12, 18]
   regions: [eastern-north-america, europe, northern-asia]
 
 Neoitamus cyanurus:
+  regions: [europe, northern-asia]
   look: slender dark grey robber fly with orange shins and a steel-blue tail
 
 Neoitamus flavofemoratus:
+  regions: [eastern-north-america]
   look: slender dark robber fly with golden beard and yellow-orange on its legs
 
+Neomochtherus geniculatus:
+  regions: [europe]
+
 Philonicus albiceps:
+  regions: [europe, northern-asia]
   look: long pale sandy-grey robber fly with a white face and grey legs
 
+Pogonosoma maroccanum:
+  regions: [europe, north-africa-middle-east]
+
+Proctacanthus fulviventris:
+  regions: [eastern-north-america]
+
 Prolepsis tristis:
+  regions: [eastern-north-america, central-america]
   look: stout wasp-like robber fly, black or reddish-brown, with dark smoky wings
 
 Promachus:
@@ -265,12 +356,14 @@ Promachus:
   regions: [western-north-america, eastern-north-america, central-america, northern-asia]
 
 Promachus bastardii:
+  regions: [eastern-north-america]
   look: large brown robber fly with pale-banded abdomen and a silvery-white tail tuft
 
 Promachus hinei:
   size: [25, 35]
   colours: [brown, black, yellow]
   regions: [eastern-north-america]
+  habitats: [dry-grassland, meadows]
   danger: caution
   behaviour:
     en: You may hear this tiger-striped hunter buzz from one stalk to the next in late summer. It is strong enough to catch bumblebees, wasps and even dragonflies.
@@ -283,6 +376,7 @@ Promachus rufipes:
   size: [28, 35]
   colours: [black, yellow, orange]
   regions: [eastern-north-america]
+  habitats: [dry-grassland, meadows]
   danger: caution
   behaviour:
     en: Nicknamed the bee panther, it ambushes bees and wasps in meadows. Its long, bristly legs hold the prey so that the sting cannot reach.
@@ -291,20 +385,33 @@ Promachus rufipes:
     de: Man nennt sie Bienenpanther, denn sie lauert auf Wiesen Bienen und Wespen auf. Ihre langen Borstenbeine halten die Beute so, dass der Stachel sie nicht erreicht.
   look: very large robber fly with tiger-banded abdomen, black thighs and orange shins
 
+Promachus vertebratus:
+  regions: [western-north-america, eastern-north-america]
+
+Promachus yesonicus:
+  regions: [northern-asia]
+
 Stenopogon inquinatus:
+  regions: [western-north-america]
   look: large humped reddish-brown and black robber fly with a long narrow abdomen
 
 Stichopogon trifasciatus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small silvery-grey robber fly with broad black bands on its abdomen
 
 Taracticus octopunctatus:
+  regions: [eastern-north-america]
   look: small slim robber fly with long antennae and white spots along its black abdomen
 
 Tolmerus:
   size: [10, 16]
   regions: [europe]
 
+Tolmerus atricapillus:
+  regions: [europe, northern-asia]
+
 Tolmerus cingulatus:
+  regions: [europe]
   look: small grey-brown robber fly with legs ringed in orange and black
 
 Triorla interrupta:

@@ -13,6 +13,7 @@ Bibionidae:
   size: [4, 14]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: These slow flies appear all at once and drift over the grass with their legs dangling. Their larvae eat dead leaves and roots in the soil. Males have huge eyes and females tiny ones, so they look like two different insects.
@@ -25,10 +26,27 @@ Bibio:
   size: [5, 14]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
 
+Bibio albipennis:
+  regions: [western-north-america, eastern-north-america]
+
+Bibio articulatus:
+  regions: [eastern-north-america]
+
+Bibio femoratus:
+  regions: [eastern-north-america]
+
+Bibio hortulanus:
+  regions: [europe, north-africa-middle-east]
+
 Bibio imitator:
+  regions: [australia, new-zealand-pacific]
   look: smoky-winged fly, orange with a small dark head or all black with big eyes
 
+Bibio lanigerus:
+  regions: [europe]
+
 Bibio longipes:
+  regions: [western-north-america, eastern-north-america]
   look: slender hairy black fly with long clubbed hind legs, females with reddish legs
 
 Bibio marci:
@@ -42,16 +60,31 @@ Bibio marci:
   look: hairy glossy black fly with large round eyes and long dangling legs
 
 Bibio pomonae:
+  regions: [europe, northern-asia]
   look: hairy black fly with bright red thighs
+
+Bibio slossonae:
+  regions: [western-north-america, eastern-north-america]
 
 Dilophus:
   size: [4, 8]
   regions: [western-north-america, eastern-north-america, europe, new-zealand-pacific]
 
 Dilophus febrilis:
+  regions: [europe, north-africa-middle-east]
   look: small shiny black fly with spiny front legs and clear or blackish wings
 
+Dilophus nigrostigma:
+  regions: [new-zealand-pacific]
+
+Dilophus orbatus:
+  regions: [western-north-america, eastern-north-america]
+
+Dilophus spinipes:
+  regions: [eastern-north-america]
+
 Penthetria heteroptera:
+  regions: [eastern-north-america]
   look: slender matt black fly with sooty wings and long legs
 
 Plecia nearctica:
@@ -60,6 +93,7 @@ Plecia nearctica:
   size: [6, 9]
   colours: [black, red]
   regions: [eastern-north-america, central-america]
+  habitats: [pastures, meadows]
   danger: harmless
   behaviour:
     en: Lovebugs fly in pairs, joined tail to tail for days, and even sip nectar that way. They appear in clouds in late spring and late summer. Their larvae recycle dead grass.

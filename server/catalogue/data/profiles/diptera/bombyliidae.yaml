@@ -13,6 +13,7 @@ Bombyliidae:
   size: [5, 20]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [dry-grassland, sandy-ground, meadows]
   danger: harmless
   dangerNote:
     en: It may look like a bee, but it cannot sting or bite.
@@ -31,17 +32,35 @@ Anthrax:
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
 
 Anthrax anthrax:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: black bee fly with mostly black wings, clear tips and white abdominal flecks
+
+Anthrax georgicus:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Anthrax irroratus:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Anthrax maculatus:
+  regions: [australia]
+
+Bombomyia discoidea:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
 
 Bombylella atra:
   name:
     fr: null
+  regions: [europe, north-africa-middle-east]
 
 Bombylius:
   size: [6, 16]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
+Bombylius cruciatus:
+  regions: [europe, north-africa-middle-east]
+
 Bombylius discolor:
+  regions: [europe, north-africa-middle-east]
   look: furry tawny bee fly with a black rear, spotted wings and long proboscis
 
 Bombylius major:
@@ -50,6 +69,7 @@ Bombylius major:
   size: [8, 14]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, meadows, woods]
   danger: harmless
   behaviour:
     en: In spring this ball of fluff hovers at primroses, drinking through a tongue like a straw. The female coats her eggs in dust and flicks them at the burrows of mining bees.
@@ -58,47 +78,99 @@ Bombylius major:
     de: Im Frühling schwebt diese Fellkugel vor Schlüsselblumen und trinkt wie durch einen Strohhalm. Das Weibchen paniert seine Eier mit Staub und schleudert sie zu den Nestern von Sandbienen.
   look: round furry brown fly with long straight proboscis and dark front edges to the wings
 
+Bombylius medius:
+  regions: [europe, north-africa-middle-east]
+
+Bombylius mexicanus:
+  regions: [eastern-north-america, central-america]
+
 Bombylius pygmaeus:
+  regions: [western-north-america, eastern-north-america]
   look: small furry bee fly with dark-based spotted wings and a long proboscis
+
+Chrysanthrax cypris:
+  regions: [eastern-north-america]
+
+Conophorus fenestratus:
+  regions: [western-north-america]
 
 Exoprosopa:
   size: [9, 18]
   regions: [western-north-america, eastern-north-america]
 
 Exoprosopa decora:
+  regions: [eastern-north-america]
   look: brown bee fly with broad dark wing bands and a white-marked abdomen
+
+Exoprosopa dorcadion:
+  regions: [western-north-america, eastern-north-america]
+
+Exoprosopa fascipennis:
+  regions: [eastern-north-america]
 
 Hemipenthes:
   size: [6, 14]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
+Hemipenthes celeris:
+  regions: [western-north-america, central-america]
+
+Hemipenthes jaennickeana:
+  regions: [western-north-america, central-america]
+
 Hemipenthes maura:
   name:
     fr: null
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Hemipenthes morio:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: black bee fly with wings sharply divided into black base and clear tip
 
+Hemipenthes morioides:
+  regions: [western-north-america, eastern-north-america]
+
 Hemipenthes sinuosa:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: dark bee fly with black wings ending in a wavy-edged clear border
 
 Hemipenthes velutina:
   name:
     fr: null
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Lepidophora:
   size: [10, 16]
   regions: [eastern-north-america, central-america]
 
+Lepidophora lepidocera:
+  regions: [eastern-north-america]
+
 Lepidophora lutea:
+  regions: [eastern-north-america]
   look: hunchbacked bee fly with yellow-scaled abdomen, thick antennae and a fringed tail
+
+Lepidophora vetusta:
+  regions: [central-america]
 
 Ligyra:
   size: [13, 22]
   regions: [western-north-america, northern-asia, southern-asia]
 
+Ligyra gazophylax:
+  regions: [western-north-america]
+
+Ligyra tantalus:
+  regions: [northern-asia, southern-asia]
+
+Lomatia lateralis:
+  regions: [europe, north-africa-middle-east]
+
 Poecilanthrax:
   size: [9, 16]
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Poecilanthrax arethusa:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Poecilanthrax lucifer:
@@ -115,22 +187,35 @@ Poecilanthrax lucifer:
   look: bee fly with orange and black banded abdomen and smoky brown wings held swept back
 
 Poecilanthrax tegminipennis:
+  regions: [western-north-america, eastern-north-america]
   look: large tawny bee fly with evenly smoky brown outspread wings
 
 Sparnopolius confusus:
+  regions: [western-north-america, eastern-north-america]
   look: small golden furry bee fly with clear wings and a straight proboscis
+
+Systoechus ctenopterus:
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Villa:
   size: [9, 17]
   regions: [western-north-america, eastern-north-america, central-america, europe]
 
+Villa fulviana:
+  regions: [western-north-america, eastern-north-america]
+
+Villa hottentotta:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Villa lateralis:
+  regions: [western-north-america, eastern-north-america]
   look: blunt clear-winged bee fly with yellowish side fur and a pale-banded black abdomen
 
 Xenox tigrinus:
   size: [12, 19]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [gardens, towns]
   danger: harmless
   behaviour:
     en: Its wings look like stained glass in black and clear. It hovers around wooden porches looking for carpenter bee holes, where its larvae will eat the young bees.

@@ -13,6 +13,7 @@ Calliphoridae:
   size: [5, 15]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [towns, pastures, gardens]
   danger: mild
   dangerNote:
     en: It does not bite, but it can carry germs. Keep it off food and cuts, and wash your hands after touching it.
@@ -31,12 +32,15 @@ Calliphora:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Calliphora hilli:
+  regions: [australia, new-zealand-pacific]
   look: stout blowfly with grey thorax, golden-olive abdomen and orange-brown legs
 
 Calliphora quadrimaculata:
+  regions: [new-zealand-pacific]
   look: large blowfly with black thorax, violet-blue abdomen and orange spots on its sides
 
 Calliphora stygia:
+  regions: [australia, new-zealand-pacific]
   look: stout blowfly with grey thorax, mottled golden-haired abdomen and tawny legs
 
 Calliphora vicina:
@@ -47,6 +51,7 @@ Calliphora vicina:
   size: [9, 13]
   colours: [blue, grey, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, towns]
   danger: mild
   behaviour:
     en: This is the big fly that buzzes loudly at the window, even in cold weather. It lays its eggs on dead animals. Detectives can tell from its maggots how long ago something died.
@@ -56,6 +61,7 @@ Calliphora vicina:
   look: stout bristly fly with grey thorax, chequered metallic blue abdomen and orange cheeks
 
 Calliphora vomitoria:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: large bristly blowfly with a metallic blue abdomen and ginger beard
 
 Chrysomya:
@@ -65,7 +71,14 @@ Chrysomya:
 Chrysomya albiceps:
   name:
     en: null
+  regions: [south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: metallic green blowfly with thin black abdominal bands and a white face
+
+Chrysomya chloropyga:
+  regions: [sub-saharan-africa]
+
+Chrysomya marginalis:
+  regions: [north-africa-middle-east, sub-saharan-africa]
 
 Chrysomya megacephala:
   size: [8, 11]
@@ -81,6 +94,7 @@ Chrysomya megacephala:
   look: stout metallic blue-green fly with very large bright red eyes and orange cheeks
 
 Chrysomya rufifacies:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: stout shiny blue-green blowfly with dark-edged abdominal segments and silvery cheeks
 
 Cochliomyia:
@@ -123,9 +137,11 @@ Cochliomyia hominivorax:
   larvaLook: tapering cream maggot with screw-like rings of tiny spines and two dark breathing tubes
 
 Cochliomyia macellaria:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: metallic blue-green blowfly with three black thorax stripes and an orange face
 
 Compsomyiops callipes:
+  regions: [western-north-america, central-america]
   look: dark metallic blue blowfly with a striped thorax and yellow-orange cheeks
 
 Cordylobia anthropophaga:
@@ -169,11 +185,13 @@ Cynomya:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Cynomya cadaverina:
+  regions: [western-north-america, eastern-north-america]
   look: large blowfly with a dark striped thorax and polished blue abdomen
 
 Cynomya mortuorum:
   name:
     en: null
+  regions: [western-north-america, europe, northern-asia]
   look: large bristly metallic blue-green blowfly with a bright yellow face
 
 Lucilia:
@@ -181,12 +199,15 @@ Lucilia:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Lucilia coeruleiviridis:
+  regions: [eastern-north-america]
   look: brilliant metallic green to blue-green blowfly with red-brown eyes
 
 Lucilia cuprina:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: slim coppery-green metallic blowfly with red eyes and silvery cheeks
 
 Lucilia illustris:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: shiny blue-green blowfly with black legs, red eyes and a silver face
 
 Lucilia sericata:
@@ -196,6 +217,7 @@ Lucilia sericata:
   size: [7, 11]
   colours: [green]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, towns]
   danger: mild
   behaviour:
     en: This shining fly visits flowers, bins and dead animals. Its maggots are so good at eating dead flesh that doctors use specially clean ones to help wounds heal.
@@ -205,10 +227,15 @@ Lucilia sericata:
   look: brilliant metallic green or coppery fly with red eyes, silvery cheeks and black bristles
 
 Phormia regina:
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
   look: dark metallic olive-green blowfly with a small orange spot behind the head
 
 Protophormia terraenovae:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: glossy very dark blue blowfly with black face and legs
+
+Sarconesia chlorogaster:
+  regions: [south-america]
 
 Stomorhina:
   size: [5, 9]
@@ -218,4 +245,8 @@ Stomorhina lunata:
   name:
     fr: null
   size: [5, 9]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: fly with striped eyes, jutting snout, grey-striped thorax and orange abdominal patches
+
+Stomorhina obsoleta:
+  regions: [northern-asia, southern-asia]

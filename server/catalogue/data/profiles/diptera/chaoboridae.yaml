@@ -13,6 +13,7 @@ Chaoboridae:
   size: [3, 6]
   colours: [grey, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: They swarm beside lakes and look like mosquitoes, but do not bite. Their larvae hang in the water as clear as glass. They catch water fleas with their antennae.
@@ -22,4 +23,5 @@ Chaoboridae:
   look: pale mosquito-like midge with speckled wings and legs, feathery antennae and no long proboscis
 
 Chaoborus punctipennis:
+  regions: [western-north-america, eastern-north-america]
   look: small pale midge with spotted wings, finely dotted legs and feathery antennae

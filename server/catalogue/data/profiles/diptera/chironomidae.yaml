@@ -13,6 +13,7 @@ Chironomidae:
   size: [2, 5]
   colours: []
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds, streams]
   danger: harmless
   behaviour:
     en: Clouds of these midges dance near ponds and lakes, and none of them bites. The larvae live in mud or on water plants and are food for many fish. Males listen for females with their feathery antennae.
@@ -37,3 +38,6 @@ Chironomus plumosus:
     de: Die Männchen tanzen an Seeufern in Schwärmen, die wie Rauch aussehen, und keines sticht. Die blutroten Larven leben im Schlamm und ernähren viele Fische.
   look: slender grey-brown midge with feathery antennae, raised front legs, short wings and no proboscis
   larvaLook: thin bright blood-red segmented worm-like larva in pond mud or water
+
+Polypedilum braseniae:
+  regions: [eastern-north-america]

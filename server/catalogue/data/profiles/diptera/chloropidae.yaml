@@ -13,6 +13,7 @@ Chloropidae:
   size: [2, 3]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, fields]
   danger: harmless
   behaviour:
     en: Meadows are full of these tiny flies, which sip nectar among the grasses. Many larvae live inside grass stems. Others hunt aphids underground, on the roots of plants.
@@ -22,4 +23,5 @@ Chloropidae:
   look: tiny shiny yellow fly with broad black stripes on the thorax
 
 Thaumatomyia glabra:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: tiny glossy yellow fly with broad black stripes on its thorax

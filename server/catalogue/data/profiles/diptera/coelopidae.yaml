@@ -13,6 +13,7 @@ Coelopidae:
   size: [4, 8]
   colours: [brown, black]
   regions: [eastern-north-america, europe]
+  habitats: [coasts]
   danger: harmless
   behaviour:
     en: They live in heaps of seaweed washed up on the beach, where their larvae feed. The rotting weed stays warm, so they are about even in winter. Shore birds feast on them.
@@ -22,4 +23,5 @@ Coelopidae:
   look: flattened dark fly with small eyes and very bristly legs, on seaweed
 
 Coelopa frigida:
+  regions: [eastern-north-america, europe]
   look: flattened dark brown fly with a small head and stout bristly legs

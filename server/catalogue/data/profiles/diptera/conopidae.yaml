@@ -13,6 +13,7 @@ Conopidae:
   size: [7, 18]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, hedges]
   danger: harmless
   dangerNote:
     en: This fly cannot sting. Some wasps look just like it, so watch without touching.
@@ -31,9 +32,11 @@ Conops:
   regions: [europe]
 
 Conops flavipes:
+  regions: [europe, northern-asia]
   look: wasp-like black fly with narrow yellow bands, yellow shoulders and black-and-yellow legs
 
 Conops quadrifasciatus:
+  regions: [europe]
   look: wasp-like fly with yellow-banded black abdomen, big head and orange-yellow legs
 
 Physocephala:
@@ -41,24 +44,33 @@ Physocephala:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Physocephala burgessi:
+  regions: [western-north-america]
   look: reddish-brown wasp-like fly with a thin waist and dark front wing edges
 
 Physocephala furcillata:
+  regions: [eastern-north-america]
   look: black wasp-like fly with a thin waist, yellow face and narrow pale bands
 
 Physocephala marginata:
+  regions: [western-north-america, eastern-north-america]
   look: dark thread-waisted fly with thin yellow bands and brown front halves to its wings
 
 Physocephala rufipes:
+  regions: [europe, northern-asia]
   look: wasp-like fly with long reddish waist, clubbed dark abdomen and red legs
 
 Physocephala sagittaria:
+  regions: [eastern-north-america]
   look: blackish or reddish wasp-like fly with stalked abdomen, yellow face and dark-fronted wings
+
+Physocephala texana:
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Physocephala tibialis:
   size: [11, 16]
   colours: [black]
   regions: [eastern-north-america]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: It looks just like a potter wasp as it sips nectar. The female lays an egg in a bumblebee, and later the larva makes the bee dig itself into the soil.
@@ -67,8 +79,13 @@ Physocephala tibialis:
     de: Beim Nektartrinken sieht sie genau wie eine Töpferwespe aus. Das Weibchen legt ein Ei in eine Hummel, und später bringt die Larve diese dazu, sich einzugraben.
   look: black wasp-like fly with thin waist, pale face, dark wing fronts and narrow pale rings
 
+Physocephala vittata:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Sicus ferrugineus:
+  regions: [europe, northern-asia]
   look: rusty-brown fly with a broad yellow face and abdomen curled underneath
 
 Stylogaster neglecta:
+  regions: [eastern-north-america]
   look: slender yellowish fly with long banded legs, long proboscis and thin tail

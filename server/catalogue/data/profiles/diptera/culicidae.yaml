@@ -13,6 +13,7 @@ Culicidae:
   size: [2, 15]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [ponds, marshes, gardens]
   danger: caution
   dangerNote:
     en: Females leave itchy bites and in some places pass on illness. Cover your skin, and tell an adult if you feel ill after a bite.
@@ -44,6 +45,7 @@ Aedes aegypti:
   size: [3, 7]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, towns]
   danger: dangerous
   dangerNote:
     en: It is the main carrier of dengue, and also spreads Zika and yellow fever. Avoid bites, and see a doctor quickly if you get a fever.
@@ -57,6 +59,9 @@ Aedes aegypti:
     de: Sie lebt in warmen Ländern an Häusern und schleicht sich tagsüber an Knöchel heran. Ihre Eier können monatelang in einem trockenen Topf warten, bis Regen kommt.
   look: dark mosquito with white-banded legs and a silver lyre-shaped pattern on the thorax
 
+Aedes alboannulatus:
+  regions: [australia]
+
 Aedes albopictus:
   name:
     fr: Moustique tigre
@@ -69,6 +74,7 @@ Aedes albopictus:
   size: [3, 7]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, towns]
   danger: dangerous
   dangerNote:
     en: It can pass on dengue, chikungunya and Zika. Cover your skin, and see a doctor if fever or a rash follows a bite.
@@ -85,6 +91,9 @@ Aedes albopictus:
 Aedes alternans:
   size: [7, 11]
   regions: [australia, new-zealand-pacific]
+
+Aedes atlanticus:
+  regions: [eastern-north-america]
 
 Aedes camptorhynchus:
   name:
@@ -108,7 +117,14 @@ Aedes camptorhynchus:
     es: Cría en las marismas del sur de Australia y puede transmitir el virus del río Ross. Llegó a Nueva Zelanda, pero allí lograron eliminarlo.
     de: Sie brütet in den Salzwiesen Südaustraliens und kann das Ross-River-Virus übertragen. Einst erreichte sie Neuseeland, wurde dort aber wieder ausgerottet.
 
+Aedes canadensis:
+  regions: [western-north-america, eastern-north-america]
+
+Aedes caspius:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Aedes geniculatus:
+  regions: [europe, north-africa-middle-east]
   look: blackish mosquito with white knee spots, cream-striped thorax and white abdominal side patches
 
 Aedes japonicus:
@@ -162,6 +178,15 @@ Aedes notoscriptus:
     de: Diese australische Mücke brütet in Untersetzern und Dachrinnen und trägt eine silberne Leier auf dem Rücken. Sie kann Hunden den Herzwurm übertragen.
   look: dark mosquito with a silvery lyre pattern, banded legs and white-ringed proboscis
 
+Aedes sierrensis:
+  regions: [western-north-america]
+
+Aedes sollicitans:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Aedes taeniorhynchus:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Aedes triseriatus:
   name:
     en: Eastern Treehole Mosquito
@@ -185,6 +210,9 @@ Aedes triseriatus:
     es: Sus larvas crecen en el agua de lluvia de huecos de árboles y neumáticos viejos. Pica a las ardillas y es el principal transmisor del virus de La Crosse.
     de: Ihre Larven wachsen im Regenwasser von Baumhöhlen und alten Reifen. Sie sticht Streifen- und Eichhörnchen und ist die Hauptüberträgerin des La-Crosse-Virus.
   look: dark mosquito with silvery-white thorax sides and plain dark legs
+
+Aedes trivittatus:
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Aedes vexans:
   name:
@@ -229,6 +257,9 @@ Aedes vigilax:
     fr: Ses œufs attendent dans la vase des mangroves et des marais salés qu'une grande marée les inonde. Les adultes volent ensuite à des kilomètres dans les terres.
     es: Sus huevos esperan en el lodo de manglares y marismas hasta que los cubre una marea muy alta. Luego los adultos vuelan muchos kilómetros tierra adentro.
     de: Ihre Eier warten im Schlamm von Mangroven und Salzwiesen, bis eine Springflut sie überspült. Die Mücken fliegen dann viele Kilometer landeinwärts.
+
+Aedes vittiger:
+  regions: [australia]
 
 Anopheles:
   phrase:
@@ -323,9 +354,11 @@ Anopheles stephensi:
   look: slender grey-brown mosquito with spotted wings, speckled legs and tilted stance
 
 Armigeres subalbatus:
+  regions: [northern-asia, southern-asia]
   look: large dark mosquito with white belly bands, pale-rimmed thorax and a drooping proboscis
 
 Coquillettidia perturbans:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: salt-and-pepper speckled mosquito with banded legs and a pale-ringed proboscis
 
 Culex:
@@ -362,6 +395,7 @@ Culex pipiens:
   size: [4, 7]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  habitats: [houses, gardens]
   danger: dangerous
   behaviour:
     en: This is the mosquito that whines in bedrooms at night, though it often prefers birds. It lays its eggs on still water in tiny floating rafts.
@@ -400,18 +434,23 @@ Culiseta:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa]
 
 Culiseta annulata:
+  regions: [europe, north-africa-middle-east]
   look: large grey-brown mosquito with white-ringed legs and dark-spotted wings
 
 Culiseta incidens:
+  regions: [western-north-america]
   look: large dark mosquito with spotted wings, white abdominal bands and faintly ringed legs
 
 Culiseta inornata:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large dusty tan mosquito with unspotted wings and speckled unbanded legs
 
 Culiseta longiareolata:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
   look: large brown mosquito with white thorax lines and white-spotted legs
 
 Mansonia titillans:
+  regions: [eastern-north-america, central-america, south-america]
   look: dark brown mosquito with broad speckled wing scales, banded legs and blunt abdomen
 
 Psorophora:
@@ -432,15 +471,19 @@ Psorophora ciliata:
   look: very large yellowish-brown mosquito with shaggy banded legs and a golden thorax stripe
 
 Psorophora columbiae:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: dark mosquito peppered with white, with banded legs and a pale-banded proboscis
 
 Psorophora cyanescens:
+  regions: [eastern-north-america, central-america, south-america]
   look: mosquito with golden-dusted thorax, yellowish thighs and iridescent purple legs
 
 Psorophora ferox:
+  regions: [eastern-north-america, central-america, south-america]
   look: iridescent purple mosquito with gold-flecked thorax and white hind feet
 
 Psorophora howardii:
+  regions: [eastern-north-america, central-america]
   look: very large blue-black mosquito with white-sided thorax and long yellowish legs
 
 Toxorhynchites:
@@ -465,13 +508,17 @@ Toxorhynchites:
     de: Diese glitzernden Riesenmücken trinken nur Nektar. Ihre Larven leben in wassergefüllten Baumhöhlen und fressen die Larven stechender Mücken.
 
 Toxorhynchites rutilus:
+  regions: [eastern-north-america]
   look: giant metallic blue and gold mosquito with down-curved proboscis and white feet
 
 Toxorhynchites speciosus:
+  regions: [australia]
   look: giant metallic blue-green mosquito with bent proboscis, white-banded legs and golden tail tufts
 
 Toxorhynchites splendens:
+  regions: [southern-asia]
   look: giant iridescent green and purple mosquito with bent proboscis and orange-black tail tufts
 
 Uranotaenia sapphirina:
+  regions: [eastern-north-america, central-america]
   look: tiny brown mosquito with lines of shining sapphire blue scales on its thorax

@@ -13,6 +13,7 @@ Drosophilidae:
   size: [2, 4]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [orchards, woods, kitchens]
   danger: harmless
   behaviour:
     en: The smell of overripe fruit draws most of these little flies. They and their larvae eat the yeasts that grow on it. Males sing to females by shaking one wing.
@@ -22,9 +23,11 @@ Drosophilidae:
   look: tiny tan or grey fly with bright red eyes, often on ripe fruit
 
 Cacoxenus indagator:
+  regions: [europe]
   look: tiny grey fruit fly with brick red eyes and pale-ringed dark abdomen
 
 Chymomyza amoena:
+  regions: [eastern-north-america, europe]
   look: tiny amber fly with red eyes, black abdomen and two dark wing bands
 
 Drosophila:
@@ -32,9 +35,11 @@ Drosophila:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Drosophila busckii:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: tiny yellow fruit fly with dark-striped thorax, spotted abdomen and red eyes
 
 Drosophila immigrans:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: tan fruit fly with red eyes, broken abdominal bands and faintly clouded wing veins
 
 Drosophila melanogaster:
@@ -46,6 +51,7 @@ Drosophila melanogaster:
   size: [2, 3]
   colours: [yellow, brown, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [kitchens, houses]
   danger: harmless
   behaviour:
     en: This is the tiny fly around the fruit bowl, which grows from egg to adult in ten days. Scientists have learned much about genes from it. It was even the first animal sent into space.
@@ -55,6 +61,7 @@ Drosophila melanogaster:
   look: tiny yellow-brown fruit fly with bright red eyes and black-ringed abdomen
 
 Drosophila repleta:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: tiny grey-brown fruit fly with darkly speckled thorax and deep red eyes
 
 Drosophila suzukii:
@@ -73,7 +80,9 @@ Drosophila suzukii:
   look: tiny amber fruit fly with red eyes and a black spot near each wingtip
 
 Scaptomyza pallida:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: tiny slender greyish-tan fly with red eyes and a brown stripe along its thorax
 
 Zaprionus indianus:
+  regions: [eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: tiny orange fruit fly with black-edged white stripes along head and thorax

@@ -13,6 +13,7 @@ Dryomyzidae:
   size: [7, 14]
   colours: [orange, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Damp, shady woods are their home. They gather on rotting mushrooms, dung and dead animals, where the larvae feed. A male will guard a good smelly spot against all rivals.
@@ -22,4 +23,5 @@ Dryomyzidae:
   look: orange-brown fly with red eyes and long wings marked with small dark spots
 
 Dryomyza anilis:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: orange-brown fly with red eyes and long wings with small dark spots

@@ -13,6 +13,7 @@ Empididae:
   size: [6, 12]
   colours: [grey, brown]
   regions: [eastern-north-america, europe, northern-asia]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: Swarms of them bob up and down along hedges and streams. They drink nectar and catch other flies. A male often brings the female a freshly caught insect as a present.
@@ -26,10 +27,13 @@ Empis:
   regions: [europe]
 
 Empis livida:
+  regions: [europe]
   look: slender brownish dance fly with striped thorax, orange legs and long downward proboscis
 
 Empis tessellata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: bristly grey dance fly with amber-brown wings, chequered abdomen and dagger-like proboscis
 
 Rhamphomyia longicauda:
+  regions: [eastern-north-america]
   look: black dance fly with orange-red eyes, broad dark wings and feathery fringed legs

@@ -13,6 +13,7 @@ Ephydridae:
   size: [2, 7]
   colours: [grey, black]
   regions: [western-north-america, central-america, europe, australia, new-zealand-pacific]
+  habitats: [ponds, marshes]
   danger: harmless
   behaviour:
     en: Most live on wet shores or in damp grass, where many graze on algae. Some thrive in lakes far saltier than the sea. One kind even walks underwater inside a bubble of air.
@@ -21,8 +22,13 @@ Ephydridae:
     de: Die meisten leben an Ufern oder in feuchtem Gras, wo viele Algen abweiden. Manche gedeihen in Seen, die viel salziger sind als das Meer. Eine Art läuft sogar in einer Luftblase unter Wasser.
   look: small dark fly with a bulging face, on mud, grass or a lake shore
 
+Cirrula hians:
+  regions: [western-north-america, central-america]
+
 Discomyza incurva:
+  regions: [europe]
   look: tiny glossy black fly with round flat abdomen and dark-edged down-curved wings
 
 Hydrellia tritici:
+  regions: [australia, new-zealand-pacific]
   look: tiny shiny dark fly with a pale face and clear iridescent wings

@@ -13,6 +13,7 @@ Glossinidae:
   size: [7, 14]
   colours: [brown, grey]
   regions: [sub-saharan-africa]
+  habitats: [scrub, tropical-forests]
   danger: dangerous
   dangerNote:
     en: Its painful bite can pass on sleeping sickness. Tell an adult if bitten, and see a doctor if a sore or fever follows, even weeks later.

@@ -13,6 +13,7 @@ Heleomyzidae:
   size: [6, 9]
   colours: [brown, orange]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: These flies like cool, shady woods and are about even in winter. Many lay their eggs in mushrooms. Some truffle hunters watch where they hover to find truffles underground.
@@ -22,4 +23,5 @@ Heleomyzidae:
   look: tawny fly with dark-clouded, pale-tipped wings that have a spiny front edge
 
 Suillia variegata:
+  regions: [europe, north-africa-middle-east]
   look: rusty brown fly with pale sides and dark-clouded wings with whitish tip spots

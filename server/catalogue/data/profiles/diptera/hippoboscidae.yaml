@@ -13,6 +13,7 @@ Hippoboscidae:
   size: [4, 9]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [on-animals]
   danger: caution
   dangerNote:
     en: It sometimes bites people, and the spot can itch for days or weeks. Brush it off, wash the bite and tell an adult.
@@ -27,9 +28,11 @@ Hippoboscidae:
   look: flat leathery brown fly with sprawling hooked legs, sometimes without wings
 
 Crataerina pallida:
+  regions: [europe, north-africa-middle-east]
   look: flat brown louse fly with short narrow pointed wings and thick clawed legs
 
 Hippobosca equina:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: flat glossy red-brown louse fly with yellow markings, splayed legs and long wings
 
 Lipoptena cervi:
@@ -42,4 +45,5 @@ Lipoptena cervi:
   look: flat shiny brown tick-like fly with stout clawed legs and clear or shed wings
 
 Pseudolynchia canariensis:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   look: flat dark brown louse fly with long overlapping wings and sprawling clawed legs

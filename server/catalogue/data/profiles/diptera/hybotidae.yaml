@@ -13,6 +13,7 @@ Hybotidae:
   size: [2, 6]
   colours: [black]
   regions: [europe]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: These tiny hunters catch even tinier insects on leaves and tree trunks. They grip their prey with thick, spiny legs. Some would rather sprint than fly.
@@ -22,4 +23,8 @@ Hybotidae:
   look: tiny dark humpbacked fly with a round head and thickened spiny legs
 
 Hybos culiciformis:
+  regions: [europe]
   look: small black humpbacked fly with red eyes and thick spiny hind legs
+
+Tachypeza nubila:
+  regions: [europe]

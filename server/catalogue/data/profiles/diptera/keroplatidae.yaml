@@ -13,6 +13,7 @@ Keroplatidae:
   size: [4, 16]
   colours: [brown]
   regions: [new-zealand-pacific]
+  habitats: [woods, dead-wood]
   danger: harmless
   behaviour:
     en: They live in damp, dark places such as forest banks and caves. The larvae spin sticky threads to trap small insects. A few kinds lure their prey with a blue-green glow.
@@ -35,3 +36,6 @@ Arachnocampa luminosa:
     de: Ihre Larven lassen Höhlendecken in Neuseeland wie einen Sternenhimmel leuchten. Jede lässt klebrige Angelfäden herab und fängt Insekten, die ihr blaues Licht anlockt.
   larvaLook: glowing blue worm-like larva among hanging beaded silk threads on a cave roof
   look: slender brown mosquito-like gnat with long thin legs and a banded abdomen
+
+Macrocera scoparia:
+  regions: [new-zealand-pacific]

@@ -13,6 +13,7 @@ Lauxaniidae:
   size: [3, 6]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, australia, new-zealand-pacific]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: Look for them sitting quietly on leaves in the shade. They graze on moulds too small for you to see. Their larvae help turn fallen leaves into soil.
@@ -25,7 +26,12 @@ Minettia longipennis:
   look: small stout black fly with red eyes and yellow wings dark at the base
 
 Neogriphoneura sordida:
+  regions: [eastern-north-america, central-america, south-america]
   look: small yellow-orange fly with iridescent eyes and plain yellowish wings
 
+Sapromyza neozelandica:
+  regions: [new-zealand-pacific]
+
 Steganopsis melanogaster:
+  regions: [australia]
   look: tiny fly with orange-brown thorax, black abdomen and dark wings bent down over it

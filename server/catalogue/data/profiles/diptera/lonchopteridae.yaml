@@ -13,6 +13,7 @@ Lonchopteridae:
   size: [2, 4]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, marshes]
   danger: harmless
   behaviour:
     en: With wings pointed like spear tips, they scurry through damp grass. The flat larvae feed among dead leaves. In the commonest kind nearly all are females, and they lay eggs without needing a male.

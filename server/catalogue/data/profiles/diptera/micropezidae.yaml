@@ -13,6 +13,7 @@ Micropezidae:
   size: [5, 14]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, central-america, europe, australia]
+  habitats: [woods, meadows]
   danger: harmless
   behaviour:
     en: They stalk over leaves and logs on legs like stilts, dabbing up rotting scraps. Many pretend to be ants or wasps. Some wave their white front feet as though they were a wasp's antennae.
@@ -22,13 +23,22 @@ Micropezidae:
   look: slim ant-like fly on very long stilt legs, often waving white-tipped front feet
 
 Compsobata univitta:
+  regions: [eastern-north-america]
   look: slender reddish-brown stilt-legged fly with very long pale yellow legs and clear wings
 
 Grallipeza nebulosa:
+  regions: [eastern-north-america]
   look: slender orange stilt-legged fly with clouded wings and white-tipped front legs
 
 Micropeza corrigiolata:
+  regions: [eastern-north-america, europe]
   look: very thin black stilt-legged fly with pointed head and yellowish legs
+
+Mimegralla australica:
+  regions: [australia]
+
+Neria cibaria:
+  regions: [europe]
 
 Rainieria antennaepes:
   size: [8, 12]
@@ -43,5 +53,9 @@ Rainieria antennaepes:
     de: Sie stolziert über Blätter und schwenkt ihre Vorderbeine mit den weißen Spitzen. Sie wirken wie die Fühler einer Schlupfwespe, daher ihr Name.
   look: slender dark stilt-legged fly with banded legs, waving white-tipped front feet
 
+Rainieria calceata:
+  regions: [europe]
+
 Taeniaptera trivittata:
+  regions: [eastern-north-america]
   look: dark ant-like stilt-legged fly with banded wings and white-tipped front legs held forward

@@ -13,6 +13,7 @@ Muscidae:
   size: [3, 18]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [towns, pastures, gardens]
   danger: mild
   dangerNote:
     en: It does not bite, but may bring germs from dung or rotting things. Keep it off food and wash your hands after touching it.
@@ -30,6 +31,7 @@ Atherigona reversura:
   look: tiny fly with angular head, grey thorax and yellow abdomen with paired dark spots
 
 Coenosia tigrina:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: bristly grey fly with paired dark abdominal spots and reddish shins
 
 Eudasyphora:
@@ -37,6 +39,7 @@ Eudasyphora:
   regions: [western-north-america, eastern-north-america, europe]
 
 Eudasyphora cyanella:
+  regions: [europe]
   look: metallic green to bronze fly with two dark stripes on its white-dusted front thorax
 
 Eudasyphora cyanicolor:
@@ -50,6 +53,7 @@ Mesembrina:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Mesembrina latreillii:
+  regions: [western-north-america, eastern-north-america]
   look: stout glossy black fly with bright orange wing bases
 
 Mesembrina meridiana:
@@ -69,6 +73,7 @@ Mesembrina meridiana:
   look: large glossy black fly with orange wing bases and golden cheeks
 
 Mesembrina mystacea:
+  regions: [europe, northern-asia]
   look: furry bumblebee-like black fly with golden thorax, whitish tail and orange wing bases
 
 Musca:
@@ -76,6 +81,7 @@ Musca:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Musca autumnalis:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: housefly with striped grey thorax and orange or grey abdomen with black centre line
 
 Musca domestica:
@@ -85,6 +91,7 @@ Musca domestica:
   size: [6, 8]
   colours: [grey, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, kitchens, pastures]
   danger: mild
   behaviour:
     en: The house fly has followed people all over the world. It cannot chew, so it dribbles on food and mops it up. It sees so fast that your hand seems to move in slow motion.
@@ -113,12 +120,15 @@ Muscina:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Muscina levida:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: dark grey fly with striped thorax, black legs and a reddish-tipped scutellum
 
 Muscina stabulans:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: stout grey fly with four thorax stripes, reddish legs and pale-tipped scutellum
 
 Neomyia cornicina:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: brilliant metallic green fly with shiny green forehead and cheeks and dark red eyes
 
 Phaonia:
@@ -126,13 +136,19 @@ Phaonia:
   regions: [europe]
 
 Phaonia angelicae:
+  regions: [europe]
   look: bristly yellowish-grey fly with striped thorax, orange legs and yellow-tinged wing bases
 
 Phaonia pallida:
+  regions: [europe]
   look: bristly orange-yellow fly with grey face, red eyes and dark feet
 
 Phaonia subventa:
+  regions: [europe]
   look: bristly fly with grey striped thorax, orange scutellum and dark-lined orange abdomen
+
+Pygophora apicalis:
+  regions: [australia, new-zealand-pacific]
 
 Stomoxys calcitrans:
   name:
@@ -146,6 +162,7 @@ Stomoxys calcitrans:
   size: [5, 8]
   colours: [grey, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [pastures, on-animals]
   danger: caution
   dangerNote:
     en: It gives a sharp bite, often on the ankles. Wash the spot and tell an adult if it swells.
@@ -160,4 +177,5 @@ Stomoxys calcitrans:
   look: grey fly with a stiff forward-pointing proboscis, spread wings and spotted abdomen
 
 Thricops semicinereus:
+  regions: [europe]
   look: small bristly fly with shiny black thorax, pale grey abdomen and black legs

@@ -13,6 +13,7 @@ Mydidae:
   size: [18, 45]
   colours: [black, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [scrub, deserts, woods]
   danger: mild
   dangerNote:
     en: It has no sting, but its spiny hind legs can pinch. It looks very like a stinging wasp, so leave it alone.
@@ -26,6 +27,9 @@ Mydidae:
     de: Zu dieser Familie gehören die größten Fliegen der Welt. Viele ahmen große Wespen nach und besuchen bei Hitze Blüten. Ihre Larven jagen Käferlarven im Boden und in morschem Holz.
   look: very large wasp-like black fly with long clubbed antennae and often orange markings
 
+Mydas chrysostomus:
+  regions: [eastern-north-america, central-america]
+
 Mydas clavatus:
   size: [25, 32]
   colours: [black, orange]
@@ -38,3 +42,9 @@ Mydas clavatus:
     es: Esta gran mosca negra con cinturón naranja imita a una avispa cazadora de arañas, pero no tiene aguijón. Sus larvas cazan larvas de escarabajo en tocones podridos.
     de: Diese große schwarze Fliege mit orangem Gürtel ahmt eine Wegwespe nach, hat aber keinen Stachel. Ihre Larven jagen Engerlinge in morschen Stümpfen.
   look: very large velvet-black fly with one orange abdominal band, dark wings and clubbed antennae
+
+Mydas maculiventris:
+  regions: [eastern-north-america]
+
+Mydas tibialis:
+  regions: [eastern-north-america]

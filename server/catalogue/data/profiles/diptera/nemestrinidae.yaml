@@ -13,6 +13,7 @@ Nemestrinidae:
   size: [9, 14]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: A high-pitched hum gives them away as they hover in dry, flowery fields. They drink nectar through a long tongue. The larvae of many kinds grow inside grasshoppers.
@@ -22,4 +23,5 @@ Nemestrinidae:
   look: stout furry bee-like fly with pale abdominal bands, wide head and long proboscis
 
 Neorhynchocephalus volaticus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: furry tan bee-like fly with banded abdomen, long proboscis and narrow wings

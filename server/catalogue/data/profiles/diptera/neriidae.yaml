@@ -13,6 +13,7 @@ Neriidae:
   size: [6, 15]
   colours: [brown, grey]
   regions: [western-north-america, central-america, southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
     en: These leggy flies gather on rotting bark, fruit or cactus in warm countries. Their larvae feed in the soft mush. Males rear up tall and wrestle for the best places.
@@ -22,10 +23,13 @@ Neriidae:
   look: slender striped brown fly with very long legs, elongated head and forward-pointing antennae
 
 Derocephalus angusticollis:
+  regions: [australia]
   look: slender brown stilt-legged fly with elongated head, striped thorax and forward-pointing antennae
 
 Odontoloxozus longicornis:
+  regions: [western-north-america, central-america]
   look: slender speckled grey-brown stilt-legged fly with long head and dark side stripe
 
 Telostylinus lineolatus:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: slender dark brown stilt-legged fly with cream lengthwise stripes and red eyes

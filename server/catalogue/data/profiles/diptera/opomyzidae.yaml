@@ -13,6 +13,7 @@ Opomyzidae:
   size: [3, 4]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, europe]
+  habitats: [meadows, fields]
   danger: harmless
   behaviour:
     en: Narrow, spotted wings mark out these little meadow flies. They keep low among the stems. Each larva lives hidden in a grass shoot and eats it from the inside.
@@ -22,4 +23,5 @@ Opomyzidae:
   look: tiny slim glossy fly with three dark spots on each narrow wing
 
 Geomyza tripunctata:
+  regions: [western-north-america, eastern-north-america, europe]
   look: tiny glossy dark and reddish fly with three black spots on each narrow wing

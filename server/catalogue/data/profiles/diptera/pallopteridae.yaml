@@ -13,6 +13,7 @@ Pallopteridae:
   size: [3, 6]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, europe]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: As they walk, these small flies quiver their patterned wings. They like shady leaves and sometimes come to windows. Some larvae live under bark, where they hunt beetle grubs.
@@ -22,7 +23,9 @@ Pallopteridae:
   look: small yellowish fly holding out long wings with bold brown bands or loops
 
 Toxonevra muliebris:
+  regions: [western-north-america, eastern-north-america, europe]
   look: small pale fly with outstretched wings bordered by a looping orange-brown band
 
 Toxonevra superba:
+  regions: [eastern-north-america]
   look: small yellowish fly with broad brown patches on long wings held outward

@@ -13,6 +13,7 @@ Pediciidae:
   size: [20, 35]
   colours: [brown, grey]
   regions: [eastern-north-america, europe, northern-asia]
+  habitats: [streams, marshes]
   danger: harmless
   behaviour:
     en: Springs and boggy woods are the places to find these long-legged flies, which cannot bite. Their larvae hunt worms in wet mud. Tiny hairs grow on the adults' eyes.
@@ -22,7 +23,9 @@ Pediciidae:
   look: large crane fly with a bold dark brown triangle pattern on each wing
 
 Pedicia albivitta:
+  regions: [eastern-north-america]
   look: large crane fly with a dark brown triangle outlined on each clear wing
 
 Pedicia rivosa:
+  regions: [europe]
   look: large grey-brown crane fly with chestnut stripes forming a triangle on each wing

@@ -13,6 +13,7 @@ Piophilidae:
   size: [4, 7]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, pastures, kitchens]
   danger: harmless
   behaviour:
     en: These shiny flies help clean up old bones and dried-out carcasses. Their maggots can jump! They grab their own tail, pull tight and let go.
@@ -22,4 +23,5 @@ Piophilidae:
   look: small slender shiny black fly with a long cone-shaped head and long antennae
 
 Prochyliza xanthostoma:
+  regions: [western-north-america, eastern-north-america]
   look: small slim glossy black fly with conical head, long antennae and yellow face

@@ -13,6 +13,7 @@ Polleniidae:
   size: [6, 12]
   colours: [grey, black]
   regions: [western-north-america, eastern-north-america, europe]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: In autumn these sleepy flies crowd into attics and window frames to pass the winter. They visit flowers and take little interest in your food. The larvae of many kinds feed on earthworms.
@@ -38,4 +39,5 @@ Pollenia rudis:
   look: dull grey fly with crinkly golden hairs on the thorax and a chequered abdomen
 
 Pollenia vagabunda:
+  regions: [western-north-america, eastern-north-america, europe]
   look: dark grey fly with crinkly golden thorax hairs and a dark central stripe

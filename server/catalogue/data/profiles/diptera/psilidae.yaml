@@ -13,6 +13,7 @@ Psilidae:
   size: [7, 10]
   colours: [orange]
   regions: [europe]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: Smooth and almost bald, they rest on leaves in damp, shady spots. Their larvae tunnel in roots and stems. The carrot fly, well known to gardeners, is one of the family.
@@ -22,4 +23,5 @@ Psilidae:
   look: slender shiny orange fly with few bristles and yellow-tinted wings
 
 Psila fimetaria:
+  regions: [europe]
   look: slender shiny orange fly with dark eyes and long yellow-tinged wings

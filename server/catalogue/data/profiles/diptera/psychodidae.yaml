@@ -13,6 +13,7 @@ Psychodidae:
   size: [2, 5]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [marshes, woods, houses]
   danger: harmless
   behaviour:
     en: Most look like tiny furry moths and move in short hops. Their larvae eat the slime in drains, ditches and other wet places. Water drops roll right off their hairy wings.
@@ -29,6 +30,7 @@ Clogmia albipunctata:
   size: [3, 5]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses]
   danger: harmless
   behaviour:
     en: This furry little heart on the bathroom wall is a fly that does not bite. It grew up in the drain, eating the slime inside the pipe.
@@ -114,6 +116,7 @@ Psychoda:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Psychoda alternata:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: tiny fuzzy grey-tan moth fly with roof-like wings dotted dark along their edges
 
 Psychoda sigma:

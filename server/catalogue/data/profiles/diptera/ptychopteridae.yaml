@@ -13,6 +13,7 @@ Ptychopteridae:
   size: [8, 16]
   colours: [black]
   regions: [western-north-america, eastern-north-america, europe]
+  habitats: [streams, marshes]
   danger: harmless
   behaviour:
     en: These leggy flies live along marshy edges and do not bite. Their larvae eat rotting scraps in the mud. They breathe through a long tail that works like a snorkel.
@@ -35,4 +36,5 @@ Bittacomorpha clavipes:
   look: delicate crane fly with long black and white banded legs and swollen feet
 
 Ptychoptera contaminata:
+  regions: [europe]
   look: glossy black crane fly with dark-spotted wings and orange abdominal markings

@@ -13,6 +13,7 @@ Pyrgotidae:
   size: [8, 15]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods, meadows]
   danger: harmless
   behaviour:
     en: Unlike most flies, they come out at night and visit lamps. Females chase flying beetles and lay an egg on the soft back while the wing cases are open. The larva grows inside the beetle.
@@ -22,4 +23,5 @@ Pyrgotidae:
   look: brown wasp-like fly with a jutting head and long dark wavy-patterned wings
 
 Pyrgota undata:
+  regions: [eastern-north-america]
   look: large rusty brown fly with projecting head and long brown wings with pale wavy edges

@@ -13,6 +13,7 @@ Rhinophoridae:
   size: [3, 8]
   colours: [black, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east]
+  habitats: [under-stones, gardens, woods]
   danger: harmless
   behaviour:
     en: Small and dark, they run about on walls, stones and flowers. Their larvae wait for a woodlouse to pass, then climb aboard and grow inside it. Hardly any other insect does that.
@@ -22,4 +23,11 @@ Rhinophoridae:
   look: small slim bristly black fly, sometimes with smoky white-tipped wings
 
 Melanophora roralis:
+  regions: [eastern-north-america, central-america, south-america, europe, north-africa-middle-east]
   look: small bristly black fly with sooty wings, often tipped white
+
+Rhinophora lepida:
+  regions: [europe]
+
+Stevenia deceptoria:
+  regions: [europe]

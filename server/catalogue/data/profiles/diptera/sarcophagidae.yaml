@@ -13,6 +13,7 @@ Sarcophagidae:
   size: [5, 10]
   colours: [grey, black, yellow]
   regions: [south-america, australia, new-zealand-pacific]
+  habitats: [towns, pastures, gardens]
   danger: mild
   dangerNote:
     en: It cannot bite, but it may carry germs from dung. Cover food, and wash your hands if you touch it.
@@ -27,6 +28,7 @@ Sarcophagidae:
   look: grey or golden fly with three black thorax stripes, red eyes and a chequered abdomen
 
 Oxysarcodexia varia:
+  regions: [south-america, australia, new-zealand-pacific]
   look: golden-grey flesh fly with three black thorax stripes, red eyes and chequered abdomen
 
 Sarcophaga carnaria:

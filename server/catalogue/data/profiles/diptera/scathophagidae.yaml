@@ -13,6 +13,7 @@ Scathophagidae:
   size: [4, 11]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  habitats: [pastures, marshes]
   danger: harmless
   behaviour:
     en: Despite their name, the adults are hunters that catch smaller insects in meadows and woods. Some lay their eggs in dung, which the larvae help recycle. Others grow up inside leaves.
@@ -22,6 +23,7 @@ Scathophagidae:
   look: slender long-legged bristly or furry yellowish fly with red-brown eyes
 
 Scathophaga furcata:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: slender hairy yellow-brown dung fly with orange legs and darkened wing crossveins
 
 Scathophaga stercoraria:
@@ -32,6 +34,7 @@ Scathophaga stercoraria:
   size: [6, 11]
   colours: [yellow, green]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  habitats: [pastures, meadows]
   danger: harmless
   behaviour:
     en: Golden males wait on fresh cowpats for the greener females, and catch other flies meanwhile. The eggs have little wings that keep them from drowning in the dung.

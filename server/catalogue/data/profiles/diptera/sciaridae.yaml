@@ -13,6 +13,7 @@ Sciaridae:
   size: [4, 7]
   colours: [black, yellow]
   regions: [europe, northern-asia]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: These sooty little gnats visit flowers or run over damp soil, and do not bite. Their larvae eat fungi and rotting leaves. You can tell them by their clear bodies and shiny black heads.
@@ -35,4 +36,5 @@ Bradysia impatiens:
   look: tiny slender black gnat with smoky wings and long legs and antennae, on potting soil
 
 Sciara hemerobioides:
+  regions: [europe]
   look: black gnat with dark smoky wings and a bright yellow-sided abdomen

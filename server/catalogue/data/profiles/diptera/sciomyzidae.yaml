@@ -13,6 +13,7 @@ Sciomyzidae:
   size: [3, 11]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [marshes, ponds]
   danger: harmless
   behaviour:
     en: They sit on grasses in marshes and meadows with their antennae sticking out like horns. The adults sip dew and nectar. Their larvae are hunters of snails and slugs.
@@ -22,18 +23,29 @@ Sciomyzidae:
   look: slender fly with forward-pointing antennae and often finely spotted or netted wings
 
 Coremacera marginata:
+  regions: [europe, north-africa-middle-east]
   look: dark grey fly with finely white-spotted blackish wings and tufted forward-pointing antennae
 
+Euthycera cribrata:
+  regions: [europe]
+
+Euthycera flavescens:
+  regions: [eastern-north-america]
+
 Pherbellia cinerella:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small grey-brown marsh fly with dark front legs and dark-edged wings
 
 Sepedon sphegea:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: slender blue-black marsh fly with long red-orange legs and long forward-pointing antennae
 
 Trypetoptera canadensis:
+  regions: [western-north-america, eastern-north-america]
   look: small tan marsh fly with broad wings netted brown and white
 
 Trypetoptera punctulata:
   name:
     en: null
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small yellow-brown speckled fly with striped eyes and densely dappled brown wings

@@ -13,6 +13,7 @@ Stratiomyidae:
   size: [3, 20]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, woods, marshes]
   danger: harmless
   dangerNote:
     en: Some soldier flies look like wasps, but none can sting or bite.
@@ -27,17 +28,21 @@ Stratiomyidae:
   look: smooth flat-bodied fly, metallic or wasp-patterned, with wings folded over each other on its back
 
 Actina chalybea:
+  regions: [europe]
   look: small slim soldier fly with hairy metallic green thorax and dark abdomen
 
 Beris chalybata:
+  regions: [europe]
   look: small soldier fly with metallic green spined thorax, dark abdomen and yellow legs
 
 Chloromyia formosa:
+  regions: [europe, north-africa-middle-east]
   look: soldier fly with metallic green thorax, flat bronze or blue abdomen and hairy eyes
 
 Clitellaria ephippium:
   name:
     fr: null
+  regions: [europe]
   look: black soldier fly with velvety red spined thorax and dark wings
 
 Exaireta spinigera:
@@ -60,6 +65,7 @@ Hermetia illucens:
   size: [14, 20]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, towns]
   danger: harmless
   behaviour:
     en: Its hungry larvae turn kitchen scraps into compost so fast that people farm them. The adults hardly eat at all. Two clear windows in their body make them seem to have a wasp's waist.
@@ -70,9 +76,14 @@ Hermetia illucens:
   larvaLook: flattened leathery cream to dark brown segmented maggots in compost
 
 Hoplitimyia constans:
+  regions: [western-north-america, eastern-north-america]
   look: wasp-like black and yellow soldier fly with broad banded abdomen and dark-edged wings
 
+Hoplitimyia mutabilis:
+  regions: [central-america, south-america]
+
 Inopus rubriceps:
+  regions: [western-north-america, australia, new-zealand-pacific]
   look: black soldier fly with smoky wings and a small orange-red head in females
 
 Microchrysa:
@@ -83,23 +94,34 @@ Microchrysa flaviventris:
   look: tiny soldier fly with metallic green thorax, big red eyes and yellow or dark abdomen
 
 Microchrysa polita:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: tiny glossy metallic green soldier fly with red eyes and mostly dark legs
 
 Nemotelus kansensis:
+  regions: [western-north-america, eastern-north-america]
   look: tiny black and creamy white soldier fly with a pointed snout
 
 Odontomyia cincta:
+  regions: [western-north-america, eastern-north-america]
   look: bright green soldier fly with black-backed thorax and black marks on its flat abdomen
 
 Oplodontha viridula:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small soldier fly with dark thorax and flat green abdomen with black central stripe
 
 Pachygaster atra:
+  regions: [europe, north-africa-middle-east]
   look: tiny round-bodied black soldier fly with pale legs and dark wing bases
 
 Ptecticus:
   size: [10, 20]
   regions: [eastern-north-america, central-america, south-america, northern-asia, southern-asia]
+
+Ptecticus aurifer:
+  regions: [northern-asia, southern-asia]
+
+Ptecticus testaceus:
+  regions: [central-america, south-america]
 
 Ptecticus trivittatus:
   size: [10, 14]
@@ -119,22 +141,30 @@ Sargus:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe]
 
 Sargus bipunctatus:
+  regions: [western-north-america, europe, north-africa-middle-east]
   look: slender metallic green soldier fly with two white forehead spots and orange legs
 
 Sargus fasciatus:
+  regions: [eastern-north-america, central-america, south-america]
   look: slender soldier fly with metallic blue-green thorax and yellow and bronze banded abdomen
 
 Stratiomys:
   size: [12, 17]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Stratiomys chamaeleon:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Stratiomys longicornis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: broad flat dark soldier fly with tawny furry thorax and long elbowed antennae
 
 Stratiomys potamida:
+  regions: [europe]
   look: large black soldier fly with broad flat abdomen narrowly banded bright yellow
 
 Stratiomys singularior:
   name:
     fr: null
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large dark soldier fly with broad flat abdomen bearing narrow cream side spots

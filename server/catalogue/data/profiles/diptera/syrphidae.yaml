@@ -13,6 +13,7 @@ Syrphidae:
   size: [4, 28]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, gardens, woods]
   danger: harmless
   dangerNote:
     en: Hoverflies cannot sting, though many look like wasps or bees. If you are not sure which it is, just watch.
@@ -31,12 +32,14 @@ Allograpta:
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
 
 Allograpta exotica:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
   look: small slim hoverfly with yellow bands and slanted yellow stripes at the tail
 
 Allograpta obliqua:
   size: [6, 9]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
+  habitats: [gardens, fields]
   danger: harmless
   behaviour:
     en: Males hover in sunbeams as though hanging from a thread. Females lay their eggs beside aphids, so the green larvae hatch next to their dinner.
@@ -49,29 +52,45 @@ Anasimyia:
   size: [8, 12]
   regions: [western-north-america, eastern-north-america]
 
+Anasimyia bilinearis:
+  regions: [western-north-america, eastern-north-america]
+
 Anasimyia chrysostoma:
+  regions: [eastern-north-america]
   look: narrow hoverfly with striped thorax and hooked yellow marks on its abdomen
 
 Baccha elongata:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: delicate dark hoverfly with a very long thin club-shaped abdomen banded yellow
 
+Blera scitula:
+  regions: [western-north-america]
+
 Brachypalpus oarus:
+  regions: [eastern-north-america]
   look: dark bee-like hoverfly with tawny hair and thickened hind thighs
 
 Brachypalpus valgus:
+  regions: [europe]
   look: dark furry bee-like hoverfly with swollen hind thighs and curved shins
+
+Ceriana conopsoides:
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Chalcosyrphus:
   size: [8, 17]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Chalcosyrphus chalybeus:
+  regions: [eastern-north-america]
   look: wasp-like glossy blue-black hoverfly with dark wings and thick hind thighs
 
 Chalcosyrphus nemorum:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small dark hoverfly with paired dull orange spots and swollen hind thighs
 
 Chalcosyrphus piger:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: black hoverfly with brick red abdomen and thick black hind legs
 
 Cheilosia:
@@ -79,18 +98,23 @@ Cheilosia:
   regions: [europe, northern-asia]
 
 Cheilosia fasciata:
+  regions: [europe]
   look: small slim black hoverfly with paired grey bands on its abdomen
 
 Cheilosia grossa:
+  regions: [europe, northern-asia]
   look: stout dark bee-like hoverfly covered in tawny fur, with black antennae
 
 Cheilosia illustrata:
+  regions: [europe, northern-asia]
   look: furry hoverfly with whitish and black bands, orange tail and dark wing patches
 
 Cheilosia pagana:
+  regions: [europe, northern-asia]
   look: small shiny black hoverfly with round orange antennae and clear wings
 
 Chrysogaster solstitialis:
+  regions: [europe, north-africa-middle-east]
   look: small matt black hoverfly with bright red eyes and darkened wings
 
 Chrysotoxum:
@@ -98,31 +122,59 @@ Chrysotoxum:
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Chrysotoxum arcuatum:
+  regions: [europe, northern-asia]
   look: wasp-like hoverfly with rounded humped abdomen, arched yellow bars and long antennae
 
 Chrysotoxum bicinctum:
+  regions: [europe, northern-asia]
   look: black wasp-like hoverfly with two yellow bands, brown wing patches and long antennae
 
 Chrysotoxum cautum:
+  regions: [europe, north-africa-middle-east]
   look: large broad wasp-like hoverfly, heavily banded yellow, with long black antennae
 
 Chrysotoxum elegans:
+  regions: [europe, north-africa-middle-east]
   look: wasp-like hoverfly with long antennae and alternating broken and narrow yellow bands
 
 Chrysotoxum festivum:
+  regions: [europe, northern-asia]
   look: black wasp-like hoverfly with paired curved yellow bars, orange legs and long antennae
+
+Chrysotoxum intermedium:
+  regions: [europe, north-africa-middle-east]
 
 Copestylum:
   size: [6, 20]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Copestylum apiciferum:
+  regions: [western-north-america, central-america]
+
+Copestylum avidum:
+  regions: [western-north-america, central-america]
+
+Copestylum fornax:
+  regions: [western-north-america, central-america]
+
+Copestylum haagii:
+  regions: [western-north-america, central-america]
+
+Copestylum isabellina:
+  regions: [western-north-america, central-america]
+
+Copestylum lentum:
+  regions: [western-north-america, central-america]
+
 Copestylum marginatum:
+  regions: [western-north-america, central-america]
   look: stout black and pale yellow hoverfly with pointed face and thick projecting antennae
 
 Copestylum mexicanum:
   size: [15, 20]
   colours: [black, purple]
   regions: [western-north-america, central-america]
+  habitats: [deserts, scrub]
   danger: harmless
   behaviour:
     en: Big, black and shiny, it passes for a carpenter bee on desert flowers. Its larvae grow in the soggy insides of rotting cacti.
@@ -132,9 +184,23 @@ Copestylum mexicanum:
   look: large glossy purplish-black fly with wings black at the base and clear at the tips
 
 Copestylum satur:
+  regions: [western-north-america]
   look: stout yellowish hoverfly with pointed face, dark-backed thorax and banded abdomen
 
+Copestylum sexmaculatum:
+  regions: [eastern-north-america, central-america]
+
+Copestylum tamaulipanum:
+  regions: [eastern-north-america, central-america]
+
+Copestylum vesicularium:
+  regions: [eastern-north-america]
+
+Copestylum violaceum:
+  regions: [central-america]
+
 Copestylum vittatum:
+  regions: [western-north-america, eastern-north-america]
   look: stout yellow and dark brown hoverfly with pointed face and marked wings
 
 Dasysyrphus:
@@ -142,9 +208,11 @@ Dasysyrphus:
   regions: [europe, northern-asia]
 
 Dasysyrphus albostriatus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: hoverfly with two grey thorax stripes and slanting yellow bars on black abdomen
 
 Dasysyrphus tricinctus:
+  regions: [europe, northern-asia]
   look: black hoverfly with one broad yellow band followed by a much thinner one
 
 Didea:
@@ -152,15 +220,21 @@ Didea:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Didea fasciata:
+  regions: [europe, northern-asia]
   look: broad flat hoverfly with wide slanting yellow bands on a black abdomen
 
 Didea fuscipes:
+  regions: [western-north-america, eastern-north-america]
   look: broad flat black hoverfly with slanted yellow spots and thick notched yellow bands
+
+Dideopsis aegrota:
+  regions: [southern-asia, australia]
 
 Dioprosopa clavata:
   size: [8, 12]
   colours: [black, brown, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, fields]
   danger: harmless
   behaviour:
     en: With its thin waist, this fly passes for a small wasp as it hovers by flowers. Its larvae clear aphids from orange trees and milkweeds.
@@ -174,14 +248,17 @@ Epistrophe:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Epistrophe eligans:
+  regions: [europe, north-africa-middle-east]
   look: hoverfly with shiny bronze thorax and black abdomen marked yellow near the base
 
 Epistrophe grossulariae:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: hoverfly with dull golden-green thorax and broad straight yellow and black bands
 
 Episyrphus balteatus:
   colours: [orange, black]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [gardens, fields, meadows]
   danger: harmless
   behaviour:
     en: You can meet this hoverfly in gardens almost all year. Each larva eats hundreds of aphids. In autumn, millions of adults ride high winds south, even across seas and mountains.
@@ -192,6 +269,7 @@ Episyrphus balteatus:
   larvaLook: translucent whitish slug-like maggot with visible dark gut, among aphids
 
 Episyrphus viridaureus:
+  regions: [southern-asia, australia]
   look: slim orange hoverfly with alternating thick and thin black bands and bronze thorax
 
 Eristalinus:
@@ -205,6 +283,7 @@ Eristalinus aeneus:
   size: [9, 12]
   colours: [black, brown, green]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
+  habitats: [coasts, marshes]
   danger: harmless
   behaviour:
     en: Its body shines like bronze and its eyes are covered in freckles. It often lives by the sea, where its larvae grow in pools of rotting seaweed.
@@ -213,10 +292,15 @@ Eristalinus aeneus:
     de: Ihr Körper glänzt wie Bronze, und ihre Augen sind voller Sommersprossen. Oft lebt sie am Meer, wo ihre Larven in Tümpeln mit faulem Tang wachsen.
   look: shiny bronze-black fly with yellowish eyes peppered with dark spots
 
+Eristalinus megacephalus:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+
 Eristalinus punctulatus:
+  regions: [australia, new-zealand-pacific]
   look: stout hoverfly with speckled yellow eyes, striped thorax and black and orange banded abdomen
 
 Eristalinus sepulchralis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small dumpy shiny black hoverfly with speckled eyes and faint grey thorax stripes
 
 Eristalinus taeniops:
@@ -225,6 +309,7 @@ Eristalinus taeniops:
     es: Mosca tigre
   colours: [orange, brown, yellow]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  habitats: [gardens, towns]
   danger: harmless
   behaviour:
     en: Even its eyes are striped! It visits flowers in warm countries, disguised as a honey bee, and its larvae live in stagnant pools.
@@ -238,6 +323,7 @@ Eristalis:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Eristalis anthophorina:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: bumblebee-like hoverfly with dense yellow-orange fur and a brown smudge on each wing
 
 Eristalis arbustorum:
@@ -247,6 +333,7 @@ Eristalis arbustorum:
   size: [9, 12]
   colours: [black, orange, brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: This small bee lookalike feeds on flat flower heads, and its larvae live in muddy water. Males wear a black hourglass between two orange patches.
@@ -258,10 +345,17 @@ Eristalis arbustorum:
     male: small bee-like fly with broad orange abdomen patches beside a black hourglass
     female: small bee-like fly with a pale face and blackish abdomen crossed by thin white rings
 
+Eristalis bogotensis:
+  regions: [south-america]
+
+Eristalis cerealis:
+  regions: [northern-asia, southern-asia]
+
 Eristalis dimidiata:
   size: [10, 14]
   colours: [black, brown, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: This dark bee lookalike is out from the first willow catkins to the last asters. Its long-tailed larvae sieve their food from murky water.
@@ -284,18 +378,26 @@ Eristalis flavipes:
   look: furry bumblebee-like fly with yellow thorax, black abdomen and orange hind feet
 
 Eristalis hirta:
+  regions: [western-north-america, europe, northern-asia]
   look: bee-like drone fly with tawny-haired thorax, orange side patches and thin pale rings
 
 Eristalis horticola:
+  regions: [europe, northern-asia]
   look: bee-like drone fly with bright yellow side patches and a dark zigzag wing mark
 
 Eristalis intricaria:
+  regions: [europe, northern-asia]
   look: furry bumblebee-like hoverfly, black with ginger patches and a white or tawny tail
 
+Eristalis jugorum:
+  regions: [europe]
+
 Eristalis nemorum:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small bee-like drone fly with yellow side triangles, thin white rings and clear wings
 
 Eristalis obscura:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: dark bee-like drone fly with brown-haired thorax and narrow pale abdominal rings
 
 Eristalis pertinax:
@@ -305,6 +407,7 @@ Eristalis pertinax:
   size: [11, 16]
   colours: [brown, black, orange]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: From early spring, males hover at head height over sunny paths and chase off anything that flies by. The larvae live in ditches and puddles. Yellow front feet tell it from its bee-like cousins.
@@ -314,15 +417,18 @@ Eristalis pertinax:
   look: dark bee-like fly with a tapering abdomen and yellow-orange front and middle feet
 
 Eristalis rupium:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: glossy dark drone fly with a strong brown wing patch and pale hind feet
 
 Eristalis similis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large brown bee-like drone fly with dull orange side patches and dark feet
 
 Eristalis stipator:
   size: [10, 14]
   colours: [black, yellow, grey]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: Sunflowers and asters in open country attract this stocky fly, which carries pollen just as bees do. It starts life in soggy mud, breathing through its tail.
@@ -339,6 +445,7 @@ Eristalis tenax:
   size: [13, 16]
   colours: [brown, orange, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: It looks so like a honey bee that birds and people are fooled as it feeds on flowers. Its larva lives in dirty water and breathes through a tail that stretches like a telescope.
@@ -346,15 +453,16 @@ Eristalis tenax:
     es: Se parece tanto a una abeja que engaña a aves y personas mientras come en las flores. Su larva vive en agua sucia y respira por una cola que se estira como un telescopio.
     de: Beim Blütenbesuch ähnelt sie einer Honigbiene so sehr, dass Vögel und Menschen darauf hereinfallen. Ihre Larve lebt in Schmutzwasser und atmet durch einen Schwanz, der sich wie ein Fernrohr ausziehen lässt.
   look: stout brown honey-bee-like fly with orange abdominal patches, dark face stripe and thick dark hind legs
-  larvaLook: plump pale translucent maggot with a very long thin tail, in dirty water
   forms:
     typical: stout honey-bee-like fly with big dark eyes and orange patches on a dark brown abdomen
     dark form: stout bee-like fly with an almost wholly black glossy abdomen and brown furry thorax
+  larvaLook: plump pale translucent maggot with a very long thin tail, in dirty water
 
 Eristalis transversa:
   size: [9, 12]
   colours: [yellow, black]
   regions: [eastern-north-america]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: It is fond of yellow, daisy-like flowers, which match its own colours. Before it could fly, it lived in stagnant water and breathed through a snorkel.
@@ -368,6 +476,7 @@ Eupeodes:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Eupeodes americanus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: hoverfly with shiny bronze thorax and black abdomen with yellow spots and broad bands
 
 Eupeodes corollae:
@@ -376,6 +485,7 @@ Eupeodes corollae:
   size: [7, 10]
   colours: [yellow, black]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: Small as it is, this hoverfly crosses seas on its migrations. Growers release it in greenhouses, where the adults pollinate flowers and the larvae eat aphids.
@@ -385,21 +495,26 @@ Eupeodes corollae:
   look: oval hoverfly with three pairs of broad yellow crescents reaching the abdomen's edge
 
 Eupeodes fumipennis:
+  regions: [western-north-america]
   look: black and yellow banded hoverfly with glossy dark thorax and lightly smoky wings
 
 Eupeodes latifasciatus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: shiny black hoverfly with broad wavy yellow bands and a yellow face
 
 Eupeodes luniger:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: black hoverfly with three pairs of yellow crescents and a shiny bronze thorax
 
 Eupeodes pomus:
+  regions: [eastern-north-america]
   look: small hoverfly with glossy bronze thorax and gently wavy yellow bands on black
 
 Eupeodes volucris:
   size: [7, 10]
   colours: [black, white, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: This hoverfly is at home in dry western fields and gardens, where its larvae feast on aphids. The male has a little black tube for a tail, which only looks like a sting.
@@ -413,9 +528,11 @@ Ferdinandea:
   regions: [western-north-america, europe]
 
 Ferdinandea croesus:
+  regions: [western-north-america]
   look: hoverfly with shining golden abdomen, grey-striped bristly thorax and dark wing marks
 
 Ferdinandea cuprea:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: hoverfly with metallic brassy abdomen, grey-striped thorax, yellow legs and dark wing marks
 
 Helophilus:
@@ -423,12 +540,17 @@ Helophilus:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
 
 Helophilus antipodus:
+  regions: [new-zealand-pacific]
   look: stout hoverfly with pale lengthwise thorax stripes and yellow patches on black abdomen
+
+Helophilus eristaloidea:
+  regions: [northern-asia]
 
 Helophilus fasciatus:
   size: [11, 15]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [marshes, ponds, meadows]
   danger: harmless
   behaviour:
     en: Its stripes run lengthwise in front and crosswise behind. It visits flowers from early spring to late autumn, and its larvae live among rotting plants in ponds.
@@ -438,15 +560,19 @@ Helophilus fasciatus:
   look: hoverfly with pale lengthwise thorax stripes and bright lemon-yellow bands across the abdomen
 
 Helophilus hybridus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: hoverfly with striped thorax, large merging yellow side patches and mostly black hind legs
 
 Helophilus lapponicus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: dark hoverfly with thin pale thorax stripes and narrow yellow and grey abdominal bars
 
 Helophilus latifrons:
+  regions: [western-north-america, eastern-north-america]
   look: large hoverfly with cream-striped thorax and broad lemon yellow abdominal bands
 
 Helophilus obscurus:
+  regions: [western-north-america, eastern-north-america]
   look: hoverfly with lengthwise yellowish thorax stripes and paired yellow patches on black abdomen
 
 Helophilus pendulus:
@@ -456,6 +582,7 @@ Helophilus pendulus:
   size: [11, 14]
   colours: [yellow, black]
   regions: [europe, northern-asia]
+  habitats: [marshes, ponds, meadows]
   danger: harmless
   behaviour:
     en: It seems to be wearing a striped football shirt. Look for it sunbathing and buzzing on leaves beside ponds, where its larvae live in the mud.
@@ -464,6 +591,9 @@ Helophilus pendulus:
     de: Sie scheint ein gestreiftes Fußballtrikot zu tragen. Du findest sie summend beim Sonnenbad an Teichen, wo ihre Larven im Schlamm leben.
   look: hoverfly with lengthwise yellow thorax stripes, black face stripe and yellow abdominal patches
 
+Helophilus seelandicus:
+  regions: [new-zealand-pacific]
+
 Helophilus trivittatus:
   name:
     en: Large Tiger Hoverfly
@@ -471,6 +601,7 @@ Helophilus trivittatus:
   size: [14, 18]
   colours: [yellow, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [marshes, ponds, meadows]
   danger: harmless
   behaviour:
     en: This lemon-striped hoverfly is a great traveller and turns up on flowers far from water. Its larvae need the wet mud of marshes and ditches.
@@ -484,9 +615,14 @@ Ischiodon:
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Ischiodon aegyptius:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   look: small hoverfly with glossy black yellow-sided thorax, broad yellow bands and orange tail
 
+Ischiodon scutellaris:
+  regions: [north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
+
 Lapposyrphus lapponicus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: glossy black hoverfly with three pairs of narrow arched yellow marks
 
 Leucozona:
@@ -496,12 +632,15 @@ Leucozona:
 Leucozona glaucia:
   name:
     fr: null
+  regions: [europe, northern-asia]
   look: black hoverfly with large pale blue-grey abdominal patches and a yellow scutellum
 
 Leucozona laternaria:
+  regions: [europe, northern-asia]
   look: black hoverfly with whitish-grey abdominal patches and a black scutellum
 
 Leucozona lucorum:
+  regions: [europe, northern-asia]
   look: furry hoverfly with tawny thorax, broad ivory belt and black wing patches
 
 Mallota:
@@ -509,12 +648,15 @@ Mallota:
   regions: [western-north-america, eastern-north-america]
 
 Mallota bautias:
+  regions: [eastern-north-america]
   look: bumblebee-like hoverfly with furry yellow thorax, black abdomen and swollen hind thighs
 
 Mallota posticata:
+  regions: [eastern-north-america]
   look: stout bumblebee-like hoverfly with dense yellow thorax fur and massive black hind thighs
 
 Megasyrphus laxus:
+  regions: [western-north-america, eastern-north-america]
   look: broad black hoverfly with yellow spots and bands and hairy eyes
 
 Melangyna:
@@ -534,27 +676,38 @@ Melangyna novaezelandiae:
     de: Diese dunkle Schwebfliege lebt nur in Neuseeland, wo sie viele Blumen und Nutzpflanzen bestäubt. Ihre Larven fressen Blattläuse und kleine Raupen.
   look: dark hoverfly with red-brown eyes and three pairs of narrow pale yellow bars
 
+Melangyna viridiceps:
+  regions: [australia]
+
 Melanostoma:
   size: [5, 9]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, new-zealand-pacific]
 
 Melanostoma fasciatum:
+  regions: [new-zealand-pacific]
   look: small narrow glossy black hoverfly with paired orange patches on its abdomen
 
 Melanostoma mellinum:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small shiny black hoverfly with black face and paired yellow-orange abdominal spots
 
 Melanostoma scalare:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small long slim black hoverfly with paired yellow triangles or oblong spots
+
+Meligramma cincta:
+  regions: [europe]
 
 Meliscaeva:
   size: [8, 11]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Meliscaeva auricollis:
+  regions: [europe, north-africa-middle-east]
   look: slim hoverfly with bronze thorax, slanting oval yellow spots and notched bands
 
 Meliscaeva cinctella:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: slim hoverfly with blunt yellow spots followed by two straight broad yellow bands
 
 Merodon equestris:
@@ -564,6 +717,7 @@ Merodon equestris:
   size: [12, 15]
   colours: [black, orange, yellow]
   regions: [western-north-america, eastern-north-america, europe, northern-asia, new-zealand-pacific]
+  habitats: [gardens, meadows]
   danger: harmless
   behaviour:
     en: This furry fly comes in several colour patterns, each copying a different bumblebee. Its larva spends the winter eating out the inside of a daffodil bulb.
@@ -577,6 +731,7 @@ Merodon equestris:
     dark form: furry black bumblebee-like fly with a greyish-buff tail and thick black hind legs
 
 Meromacrus acutus:
+  regions: [eastern-north-america, central-america]
   look: black hoverfly with thin bright yellow markings, reddish legs and dark leading wing edges
 
 Milesia:
@@ -584,12 +739,14 @@ Milesia:
   regions: [eastern-north-america, central-america, europe, north-africa-middle-east]
 
 Milesia crabroniformis:
+  regions: [europe, north-africa-middle-east]
   look: huge hornet-like hoverfly with yellow face, yellow and red-brown body and amber wings
 
 Milesia virginiensis:
   size: [18, 28]
   colours: [yellow, black, brown]
   regions: [eastern-north-america, central-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: This big, loud fly hovers in front of people as if it had something to tell them. That is why some call it the good news bee. Its larvae live in wet, rotting tree holes.
@@ -604,6 +761,7 @@ Myathropa florea:
     fr: Éristale des fleurs
   colours: [yellow, black]
   regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: Look behind its head for a black mark like Batman's sign. It feeds on hogweed and ivy flowers, and its larvae grow in rainwater trapped in tree holes.
@@ -612,10 +770,14 @@ Myathropa florea:
     de: Hinter ihrem Kopf siehst du einen schwarzen Fleck wie das Zeichen von Batman. Sie besucht Bärenklau und Efeu, ihre Larven wachsen im Regenwasser von Baumhöhlen.
   look: yellow and black hoverfly with yellow hair fringe and a bat-shaped mark on the thorax
 
+Ocyptamus dimidiatus:
+  regions: [central-america, south-america]
+
 Ocyptamus fuscipennis:
   size: [8, 12]
   colours: [brown, black, red]
   regions: [eastern-north-america, central-america]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: This slender fly with smoky wings drifts slowly among garden plants. The female is looking for aphids, which her larvae will suck dry one by one.
@@ -625,31 +787,47 @@ Ocyptamus fuscipennis:
   look: slender hoverfly with a long reddish-brown abdomen and mostly dark wings with clear tips
 
 Ornidia obesa:
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   look: stout brilliant metallic green hoverfly with small black spots on its wings
 
 Orthonevra nitida:
+  regions: [eastern-north-america]
   look: tiny dark metallic hoverfly with zigzag-patterned eyes, striped thorax and speckled wings
+
+Orthoprosopa bilineata:
+  regions: [new-zealand-pacific]
 
 Palpada:
   size: [8, 15]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Palpada agrorum:
+  regions: [eastern-north-america, central-america, south-america]
   look: hoverfly with grey-barred black thorax, yellow-orange side patches and thin cream rings
 
 Palpada albifrons:
+  regions: [eastern-north-america, central-america, south-america]
   look: stout hoverfly with white face, grey-banded thorax and yellow-patched black abdomen
 
+Palpada alhambra:
+  regions: [western-north-america, central-america]
+
 Palpada furcata:
+  regions: [eastern-north-america, central-america, south-america]
   look: small stout hoverfly with lengthwise grey thorax stripes and orange abdominal side patches
 
 Palpada mexicana:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: bee-like hoverfly with fuzzy yellowish thorax, black and yellow abdomen and thick hind legs
+
+Palpada pusilla:
+  regions: [eastern-north-america, central-america, south-america]
 
 Palpada vinetorum:
   size: [10, 14]
   colours: [brown, yellow, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: It buzzes between flowers in the warm parts of the Americas, looking much like a honey bee. Its thick hind legs even resemble a bee's pollen baskets.
@@ -675,19 +853,30 @@ Parhelophilus:
   size: [8, 12]
   regions: [western-north-america, eastern-north-america]
 
+Parhelophilus integer:
+  regions: [eastern-north-america]
+
 Parhelophilus laetus:
+  regions: [western-north-america, eastern-north-america]
   look: small hoverfly with yellow-striped thorax and orange-yellow patches on its abdomen
 
 Parhelophilus obsoletus:
+  regions: [western-north-america, eastern-north-america]
   look: small dark hoverfly with faintly striped thorax and dull yellow abdominal marks
 
 Parhelophilus rex:
+  regions: [western-north-america, eastern-north-america]
   look: small hoverfly with lengthwise pale thorax stripes and paired yellowish abdominal marks
 
 Pelecinobaccha costata:
+  regions: [eastern-north-america]
   look: slender black wasp-waisted hoverfly with a dark stripe along each wing's front edge
 
+Phytomia zonata:
+  regions: [northern-asia, southern-asia]
+
 Pipiza quadrimaculata:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small black hoverfly with four yellow spots on its oval abdomen
 
 Platycheirus:
@@ -695,25 +884,34 @@ Platycheirus:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Platycheirus albimanus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small slim black hoverfly with paired silvery grey spots on its abdomen
 
 Platycheirus trichopus:
+  regions: [western-north-america]
   look: small slim dark bronze hoverfly with paired dull grey or coppery abdominal spots
 
 Pterallastes thoracicus:
+  regions: [eastern-north-america]
   look: hoverfly with a velvety mustard yellow thorax and plain black abdomen
+
+Pyrophaena granditarsis:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Rhingia:
   size: [7, 11]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Rhingia campestris:
+  regions: [europe, northern-asia]
   look: hoverfly with long beak-like snout, dark thorax and black-edged orange abdomen
 
 Rhingia nasica:
+  regions: [eastern-north-america]
   look: long-snouted hoverfly with dark thorax and yellow-orange abdomen divided by black lines
 
 Rhingia rostrata:
+  regions: [europe]
   look: snouted hoverfly with blue-grey thorax and plain bright orange abdomen and legs
 
 Scaeva:
@@ -739,6 +937,7 @@ Scaeva pyrastri:
   size: [11, 15]
   colours: [black, white]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: Six white commas decorate this strong flier, which migrates north in summer. Its green larva, with a white stripe down the back, eats hundreds of aphids.
@@ -748,37 +947,56 @@ Scaeva pyrastri:
   look: large black hoverfly with three pairs of slanting white commas and a bulging forehead
 
 Scaeva selenitica:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large black hoverfly with bulging forehead and three pairs of thin pale yellow crescents
+
+Senaspis haemorrhoa:
+  regions: [sub-saharan-africa]
 
 Sericomyia:
   size: [11, 18]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Sericomyia bombiformis:
+  regions: [europe]
+
 Sericomyia chalcopyga:
+  regions: [western-north-america]
   look: stout black hoverfly with narrow paired yellow bars and a brassy tail
 
 Sericomyia chrysotoxoides:
+  regions: [eastern-north-america]
   look: stout black hoverfly with yellow face and narrow slanting broken yellow bands
 
 Sericomyia flagrans:
+  regions: [western-north-america]
   look: stout bumblebee-like hoverfly with dense yellow fur and dark wing patches
 
 Sericomyia lappona:
+  regions: [europe, northern-asia]
   look: black hoverfly with thin paired whitish bars, reddish scutellum and reddish legs
 
 Sericomyia lata:
+  regions: [eastern-north-america]
   look: broad black hoverfly with slanted yellow bars pinched into rows of spots
 
 Sericomyia militaris:
+  regions: [western-north-america, eastern-north-america]
   look: stout black hoverfly with small paired spots and thin slanted pale yellow bars
 
 Sericomyia silentis:
+  regions: [europe, northern-asia]
   look: large wasp-like black hoverfly with wedge-shaped yellow bands and orange legs
 
+Sericomyia superbiens:
+  regions: [europe]
+
 Simosyrphus grandicornis:
+  regions: [australia, new-zealand-pacific]
   look: slim hoverfly with glossy black thorax, yellow face and black and yellow-orange bands
 
 Somula decora:
+  regions: [eastern-north-america]
   look: hoverfly with projecting forehead, brassy thorax and large slanted yellow ovals on black
 
 Sphaerophoria:
@@ -786,17 +1004,24 @@ Sphaerophoria:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
 
 Sphaerophoria contigua:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: tiny slender hoverfly with yellow-edged thorax and yellow-banded abdomen ending in orange
 
+Sphaerophoria macrogaster:
+  regions: [northern-asia, southern-asia, australia]
+
 Sphaerophoria philanthus:
+  regions: [western-north-america, eastern-north-america]
   look: small narrow cylindrical hoverfly with yellow thorax sides and black and yellow bands
 
 Sphaerophoria rueppellii:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny yellow-banded hoverfly with slightly club-shaped abdomen and broken yellow thorax stripe
 
 Sphaerophoria scripta:
   colours: [yellow, black]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: The male is as thin as a matchstick, with a body that sticks out beyond his wings. It flies low through flowery grass, where its larvae eat aphids.
@@ -809,19 +1034,26 @@ Sphaerophoria scripta:
     female: small hoverfly with a pointed black abdomen, narrow yellow bands and yellow-edged thorax
 
 Sphaerophoria sulphuripes:
+  regions: [western-north-america]
   look: small slender hoverfly with yellow legs, yellow scutellum and narrow banded abdomen
 
 Sphecomyia vittata:
+  regions: [eastern-north-america]
   look: long yellowjacket-like hoverfly with very long antennae and yellow-striped thorax
 
 Spilomyia:
   size: [12, 19]
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
 
+Spilomyia alcimus:
+  regions: [eastern-north-america]
+
 Spilomyia diophthalma:
+  regions: [europe, northern-asia]
   look: wasp-like hoverfly with blotchy patterned eyes, thin yellow bands and brown-edged wings
 
 Spilomyia fusca:
+  regions: [eastern-north-america]
   look: large black and ivory hornet-like hoverfly with patterned eyes and brown-edged wings
 
 Spilomyia longicornis:
@@ -838,6 +1070,7 @@ Spilomyia longicornis:
   look: yellowjacket-like fly with blotch-patterned eyes, yellow V on the thorax and dark wing fronts
 
 Spilomyia sayi:
+  regions: [western-north-america, eastern-north-america]
   look: wasp-like black hoverfly with mottled eyes, yellow bands and dark leading wing edges
 
 Syritta flaviventris:
@@ -849,6 +1082,7 @@ Syritta pipiens:
   size: [7, 9]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [gardens, meadows]
   danger: harmless
   behaviour:
     en: This slim flower visitor has hind thighs like a bodybuilder's, and its larvae live in compost. Males can fly sideways while keeping their eyes fixed on a female.
@@ -862,21 +1096,27 @@ Syrphus:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Syrphus knabi:
+  regions: [eastern-north-america]
   look: yellow and black banded hoverfly with dull olive thorax edged yellowish
 
 Syrphus opinator:
+  regions: [western-north-america]
   look: hoverfly with dull olive thorax and yellow bands stopping short of the abdomen's edge
 
 Syrphus rectus:
+  regions: [eastern-north-america]
   look: hoverfly with dull bronze thorax, two yellow spots and fairly straight yellow bands
 
 Syrphus ribesii:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: hoverfly with dull olive thorax, yellow legs, two yellow spots and moustache-shaped bands
 
 Syrphus torvus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: yellow-banded hoverfly with dull olive thorax, finely hairy eyes and dark thigh bases
 
 Syrphus vitripennis:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: yellow-banded hoverfly with dull greenish thorax, clear wings and mostly black hind thighs
 
 Temnostoma:
@@ -884,25 +1124,39 @@ Temnostoma:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Temnostoma alternans:
+  regions: [eastern-north-america]
   look: yellowjacket-like hoverfly with yellow-marked thorax and alternating broad and thin yellow bands
 
 Temnostoma daochus:
+  regions: [eastern-north-america]
   look: wasp-like black and yellow hoverfly with dark-edged wings and raised front legs
 
+Temnostoma excentrica:
+  regions: [eastern-north-america]
+
 Temnostoma vespiforme:
+  regions: [europe, northern-asia]
   look: large wasp-like hoverfly with yellow bands, short antennae and black front legs
 
 Toxomerus:
   size: [4, 9]
   regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, new-zealand-pacific]
 
+Toxomerus boscii:
+  regions: [eastern-north-america]
+
+Toxomerus corbis:
+  regions: [eastern-north-america]
+
 Toxomerus floralis:
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa]
   look: tiny slim hoverfly with yellow-edged thorax and orange abdomen with dark bands and lines
 
 Toxomerus geminatus:
   size: [6, 8]
   colours: [yellow, black]
   regions: [eastern-north-america]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: The pattern on its back looks as if it had been drawn with a fine pen. It visits small flowers along woods and in gardens, while its larvae hunt aphids.
@@ -915,6 +1169,7 @@ Toxomerus marginatus:
   size: [5, 6]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: This tiny hoverfly hangs over lawns and may land on you to taste your salty skin. Its larvae eat aphids. Those that grow up in cool weather become darker flies.
@@ -922,6 +1177,9 @@ Toxomerus marginatus:
     es: Este sírfido diminuto flota sobre el césped y puede posarse en ti para probar tu piel salada. Sus larvas comen pulgones. Las que crecen con frío dan moscas más oscuras.
     de: Diese winzige Schwebfliege steht über Rasenflächen und landet manchmal auf dir, um Salz zu kosten. Ihre Larven fressen Blattläuse. Wachsen sie bei Kühle auf, werden dunklere Fliegen daraus.
   look: tiny slim hoverfly with a fine dark pattern on an abdomen edged all round in yellow
+
+Toxomerus mutuus:
+  regions: [central-america]
 
 Toxomerus occidentalis:
   size: [6, 8]
@@ -936,10 +1194,14 @@ Toxomerus occidentalis:
     de: Diese winzige Schwebfliege der amerikanischen Westküste trägt ein Muster wie feine Federstriche. Sie besucht niedrige Blüten, ihre Larven fressen Blattläuse.
   look: small slim hoverfly with paired yellow abdominal marks split by a dark-edged central line
 
+Toxomerus pictus:
+  regions: [south-america]
+
 Toxomerus politus:
   size: [7, 9]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, fields]
   danger: harmless
   behaviour:
     en: It can be very common in fields of maize. While most of its relatives grow up hunting aphids, its larvae are vegetarians and eat maize pollen.
@@ -953,9 +1215,11 @@ Tropidia:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Tropidia quadrata:
+  regions: [western-north-america, eastern-north-america]
   look: narrow hoverfly with greyish striped thorax, orange abdominal patches and swollen toothed hind thighs
 
 Tropidia scita:
+  regions: [europe, northern-asia]
   look: narrow black hoverfly with orange-sided tapering abdomen and swollen curved hind thighs
 
 Volucella:
@@ -977,6 +1241,15 @@ Volucella bombylans:
     de: Es gibt sie mit rotem und mit weißem Hinterende, jede Form ahmt eine andere Hummel nach. Das Weibchen schlüpft in Hummelnester, wo die Larven den Abfall fressen.
   look: furry bumblebee-like fly with feathery antennae, dark wing cloud and a white or red tail
 
+Volucella elegans:
+  regions: [europe]
+
+Volucella evecta:
+  regions: [eastern-north-america]
+
+Volucella facialis:
+  regions: [western-north-america, eastern-north-america]
+
 Volucella inanis:
   name:
     de: Gebänderte Waldschwebfliege
@@ -992,6 +1265,7 @@ Volucella inanis:
   look: large wasp-like fly with yellow abdomen crossed by black bands and a dull dark thorax
 
 Volucella inflata:
+  regions: [europe]
   look: plump black hoverfly with broad orange belt, yellow face and dark wing marks
 
 Volucella pellucens:
@@ -999,6 +1273,7 @@ Volucella pellucens:
     de: Gemeine Waldschwebfliege
   colours: [black, white]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: Males hover above woodland paths, and sunlight shines right through their white belt. The adults love bramble flowers, and the larvae live in wasps' nests.
@@ -1010,6 +1285,7 @@ Volucella pellucens:
 Volucella zonaria:
   colours: [orange, brown, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, towns, woods]
   danger: harmless
   behaviour:
     en: This huge hoverfly is dressed as a hornet and drinks from ivy and buddleia. Its larvae live inside wasp and hornet nests, eating scraps without being attacked.
@@ -1019,16 +1295,25 @@ Volucella zonaria:
   look: very large hornet-like fly with glossy chestnut thorax, yellow face and two black abdominal bands
 
 Xanthandrus comtus:
+  regions: [europe, northern-asia]
   look: flat black hoverfly with two round orange spots and broad joined orange patches
 
 Xanthogramma:
   size: [9, 13]
   regions: [eastern-north-america, europe]
 
+Xanthogramma citrofasciatum:
+  regions: [europe]
+
+Xanthogramma dives:
+  regions: [europe]
+
 Xanthogramma flavipes:
+  regions: [eastern-north-america]
   look: black hoverfly with vivid yellow thorax side stripes, yellow bands and yellow legs
 
 Xanthogramma pedissequum:
+  regions: [europe]
   look: velvet black hoverfly with vivid yellow thorax stripes and yellow abdominal triangles
 
 Xylota:
@@ -1036,7 +1321,9 @@ Xylota:
   regions: [eastern-north-america, europe, northern-asia]
 
 Xylota segnis:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: long narrow black hoverfly with an orange belt and thick hind thighs
 
 Xylota sylvarum:
+  regions: [europe, northern-asia]
   look: long black hoverfly with a golden-haired tail and partly yellow legs

@@ -13,6 +13,7 @@ Tabanidae:
   size: [6, 28]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, australia]
+  habitats: [meadows, woods, marshes]
   danger: caution
   dangerNote:
     en: Females of most kinds give a painful bite that can swell. Wash it and tell an adult, and get help at once if breathing is hard.
@@ -26,38 +27,65 @@ Tabanidae:
     de: An heißen Tagen streifen diese schnellen Fliegen über Weiden, durch Wälder und an Ufern entlang. Die Männchen trinken Nektar, die meisten Weibchen brauchen Blut für ihre Eier. Bei vielen schillern die Augen in Regenbogenfarben.
   look: stout fly with a broad head, huge often colourful eyes and clear or dark-banded wings
 
+Chlorotabanus crepuscularis:
+  regions: [eastern-north-america]
+
 Chrysops:
   size: [6, 12]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Chrysops aberrans:
+  regions: [eastern-north-america]
   look: yellow deer fly with greenish striped thorax, dark-striped abdomen and banded wings
 
 Chrysops brunneus:
+  regions: [eastern-north-america]
   look: brown deer fly with nearly plain abdomen, swollen antennae and broadly brown-banded wings
 
 Chrysops caecutiens:
+  regions: [europe, northern-asia]
   look: dark deer fly with green-gold spotted eyes, black-banded wings and yellow abdomen base
 
+Chrysops cincticornis:
+  regions: [eastern-north-america]
+
 Chrysops excitans:
+  regions: [western-north-america, eastern-north-america]
   look: large dark deer fly with orange abdominal sides, pale triangles and black wing band
 
+Chrysops geminatus:
+  regions: [eastern-north-america]
+
+Chrysops montanus:
+  regions: [eastern-north-america]
+
 Chrysops niger:
+  regions: [eastern-north-america]
   look: small black deer fly with black-banded wings and iridescent spotted eyes
 
 Chrysops relictus:
+  regions: [europe, northern-asia]
   look: deer fly with green eyes, brown-patched wings and twin black lobes on yellow abdomen
 
 Chrysops univittatus:
+  regions: [eastern-north-america]
   look: dark deer fly with one yellow stripe down its abdomen and banded wings
 
 Chrysops viduatus:
+  regions: [europe, northern-asia]
   look: deer fly with green eyes, banded wings and a square black spot on yellow abdomen
 
 Chrysops vittatus:
   name:
     en: Striped Deer Fly
+  regions: [eastern-north-america]
   look: yellow deer fly with dark lengthwise stripes on thorax and abdomen and brown-patched wings
+
+Diachlorus ferrugatus:
+  regions: [eastern-north-america, central-america]
+
+Goniops chrysocoma:
+  regions: [eastern-north-america]
 
 Haematopota pluvialis:
   colours: [grey, brown]
@@ -65,13 +93,19 @@ Haematopota pluvialis:
   look: narrow grey horse fly with mottled roof-like wings and zigzag rainbow eyes
 
 Philipomyia aprica:
+  regions: [europe, north-africa-middle-east]
   look: stout brown horse fly with plain bright green eyes and amber-tinged wings
 
 Scaptia auriflua:
+  regions: [australia]
   look: plump furry bee-like horse fly with golden hair tufts and pale-banded dark abdomen
 
 Stonemyia rasa:
+  regions: [eastern-north-america]
   look: dark grey-brown horse fly with thin pale abdominal rings and clear wings
+
+Stonemyia tranquilla:
+  regions: [eastern-north-america]
 
 Tabanus:
   size: [10, 28]
@@ -84,6 +118,7 @@ Tabanus atratus:
   size: [20, 28]
   colours: [black, purple]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, marshes]
   danger: caution
   behaviour:
     en: This huge black fly drones around cattle and horses, whose blood the females drink. Males sip nectar and have eyes that meet on top of the head. The larvae hunt in pond mud.
@@ -94,6 +129,7 @@ Tabanus atratus:
   larvaLook: long whitish maggot with dark rings, tapered at both ends, in wet mud
 
 Tabanus biguttatus:
+  regions: [north-africa-middle-east, sub-saharan-africa]
   look: large black horse fly with dark wings and pale thorax or two pale abdominal spots
 
 Tabanus bromius:
@@ -113,9 +149,11 @@ Tabanus bromius:
   look: grey-brown horse fly with one purple band across green eyes and rows of pale triangles
 
 Tabanus calens:
+  regions: [eastern-north-america]
   look: very large dark brown horse fly with reddish thorax and yellow-tinged wings
 
 Tabanus lineola:
+  regions: [eastern-north-america]
   look: grey-brown horse fly with pale central abdominal stripe and green-striped purple eyes
 
 Tabanus nigrovittatus:
@@ -133,11 +171,17 @@ Tabanus nigrovittatus:
     de: Sie wächst in den Salzwiesen der Atlantikküste auf und plagt im Juli die nahen Strände. Das Weibchen legt die ersten Eier ohne Blutmahlzeit und sticht erst danach.
   look: tan horse fly with brilliant green eyes and a pale stripe down the abdomen
 
+Tabanus punctifer:
+  regions: [western-north-america, central-america]
+
 Tabanus sudeticus:
+  regions: [europe]
   look: huge dark horse fly with brown eyes, pale bands and a row of cream triangles
 
 Tabanus sulcifrons:
+  regions: [eastern-north-america]
   look: large reddish-brown horse fly with whitish abdominal triangles and brown-spotted wings
 
 Tabanus trimaculatus:
+  regions: [eastern-north-america]
   look: blackish horse fly with grey thorax and three white triangles on its abdomen

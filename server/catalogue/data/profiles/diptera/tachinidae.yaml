@@ -13,6 +13,7 @@ Tachinidae:
   size: [3, 20]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, meadows, gardens]
   danger: harmless
   behaviour:
     en: Many of these flower visitors are as bristly as a hedgehog. Their larvae grow inside caterpillars, bugs or beetles. That makes them good helpers for gardeners and farmers.
@@ -22,18 +23,26 @@ Tachinidae:
   look: stout fly with long stiff bristles on the abdomen, often on flowers
 
 Adejeania vexatrix:
+  regions: [western-north-america, central-america]
   look: plump orange fly with long black abdominal bristles and beak-like projecting mouthparts
 
 Archytas apicifer:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: stout bristly fly with white face, grey-olive thorax and glossy blue-black abdomen
 
+Belvosia borealis:
+  regions: [western-north-america, eastern-north-america]
+
 Cholomyia inaequipes:
+  regions: [eastern-north-america, central-america, south-america]
   look: slender yellowish bristly fly with smoky wings and extraordinarily long middle legs
 
 Cistogaster globosa:
+  regions: [europe]
   look: tiny round fly with golden thorax and dark-marked orange abdomen, or all black
 
 Cordyligaster septentrionalis:
+  regions: [eastern-north-america]
   look: slender black wasp-waisted fly with long legs and thin silvery bands
 
 Cylindromyia:
@@ -41,30 +50,42 @@ Cylindromyia:
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Cylindromyia bicolor:
+  regions: [europe, north-africa-middle-east]
   look: narrow wasp-like fly with black thorax, red cylindrical abdomen and smoky wings
 
 Cylindromyia brassicaria:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: narrow bristly fly with black-tipped red cylindrical abdomen and wings held apart
 
 Dexiosoma caninum:
+  regions: [europe]
   look: long-legged bristly yellowish-grey fly with banded tapering abdomen and orange legs
 
 Dinera ferina:
+  regions: [europe]
   look: long-legged bristly dark grey fly with striped thorax and chequered abdomen
 
 Ectophasia crassipennis:
+  regions: [europe, northern-asia]
   look: fly with flat orange dark-striped abdomen, golden thorax and broad dark-blotched wings
 
 Epalpus signifer:
+  regions: [western-north-america, eastern-north-america]
   look: bristly fly with grey thorax and black abdomen with a cream patch near the tip
 
+Eriothrix rufomaculata:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Gonia picea:
+  regions: [europe, northern-asia]
   look: stout dark bristly fly with swollen yellowish head and thin pale abdominal bands
 
 Gymnocheta viridis:
+  regions: [europe, northern-asia]
   look: shiny metallic green fly with long black bristles and reddish-brown eyes
 
 Gymnosoma rotundatum:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small fly with ball-shaped orange abdomen bearing a row of black spots
 
 Hystricia abrupta:
@@ -81,27 +102,38 @@ Hystricia abrupta:
   look: stout fly with a round orange-red abdomen covered in long black spines
 
 Istocheta aldrichi:
+  regions: [eastern-north-america, northern-asia]
   look: small bristly grey fly with striped thorax and dark red eyes
 
+Juriniopsis adusta:
+  regions: [eastern-north-america, central-america]
+
 Linnaemya vulpina:
+  regions: [europe, north-africa-middle-east]
   look: bristly fly with orange legs, greyish thorax and dark-striped orange abdomen
 
 Mintho rufiventris:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: slender bristly black fly with narrow red-sided abdomen ringed silvery white
 
 Nemoraea pellucida:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large bristly fly with dark grey thorax and broad orange-sided or black abdomen
 
 Nowickia ferox:
+  regions: [europe]
   look: bristly black fly with orange abdominal sides, black legs and yellow wing bases
 
 Paradejeania rutilioides:
+  regions: [western-north-america, central-america]
   look: very large fly with broad orange abdomen densely covered in black spines
 
 Peleteria rubescens:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: bristly grey-black fly with white face and reddish-sided abdomen with black central stripe
 
 Phania funesta:
+  regions: [europe]
   look: tiny shiny black bristly fly with white wing flaps and curled abdomen tip
 
 Phasia:
@@ -109,15 +141,19 @@ Phasia:
   regions: [europe, northern-asia]
 
 Phasia aurigera:
+  regions: [europe, northern-asia]
   look: broad flat dark fly with golden thorax patch and wide brown-marked wings
 
 Phasia barbifrons:
+  regions: [europe, northern-asia]
   look: tiny dark flat-bodied fly with large red-brown eyes and smoky wings
 
 Phasia hemiptera:
+  regions: [europe, northern-asia]
   look: broad flat fly with ginger-furred sides and wide blue-black patterned wings
 
 Phasia obesa:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small dumpy grey-black fly with big red eyes and broad clouded wings
 
 Prosena siberita:
@@ -133,6 +169,7 @@ Tachina fera:
   size: [9, 15]
   colours: [orange, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: Prickly as a hedgehog, it feeds on mint and other late summer flowers. Its tiny larvae wait on leaves for a caterpillar to pass, then grow up inside it.
@@ -142,12 +179,15 @@ Tachina fera:
   look: stout spiny fly with orange abdomen bearing a black central stripe and yellowish wing bases
 
 Tachina grossa:
+  regions: [europe, northern-asia]
   look: huge bristly black fly with a bright yellow head and orange wing bases
 
 Tachina lurida:
+  regions: [europe]
   look: stout tawny-haired bristly fly with dull orange sides to its dark abdomen
 
 Tachina ursina:
+  regions: [europe, northern-asia]
   look: plump furry brown bee-like fly with a whitish band near its tail
 
 Trichopoda:
@@ -155,6 +195,7 @@ Trichopoda:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, new-zealand-pacific]
 
 Trichopoda lanipes:
+  regions: [eastern-north-america]
   look: black fly with dark pale-edged wings and feathery fringes on its hind legs
 
 Trichopoda pennipes:
@@ -162,6 +203,7 @@ Trichopoda pennipes:
     fr: null
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, new-zealand-pacific]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: This flower visitor has a fringe like a feather on each hind leg. It glues its eggs onto squash bugs and stink bugs, which it finds by their smell.
@@ -174,6 +216,7 @@ Trichopoda pennipes:
     female: fly with a black-tipped orange abdomen, black wings and feather-fringed hind legs
 
 Trichopoda plumipes:
+  regions: [eastern-north-america]
   look: fly with gold-lined thorax, yellow-spotted dark abdomen, dark wings and feathered hind legs
 
 Trigonospila brevifacies:
@@ -193,4 +236,5 @@ Voria ruralis:
   look: bristly black fly with grey-striped thorax, silvery abdominal bands and silver face
 
 Zophomyia temula:
+  regions: [europe, northern-asia]
   look: glossy black bristly fly with narrow abdomen and bright orange wing bases

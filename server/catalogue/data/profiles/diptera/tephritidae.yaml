@@ -13,6 +13,7 @@ Tephritidae:
   size: [3, 11]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, orchards]
   danger: harmless
   behaviour:
     en: They strut about on plants, turning their prettily marked wings to signal to each other. Females push their eggs into fruits, flower heads or stems, where the larvae feed. Some make the plant swell into a round nursery.
@@ -22,9 +23,11 @@ Tephritidae:
   look: small fly with boldly banded or spotted wings and often green eyes, on flower heads or fruit
 
 Acanthiophilus helianthi:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   look: small ash grey fruit fly with green eyes, yellow legs and faintly marked wings
 
 Acidia cognata:
+  regions: [europe]
   look: orange fruit fly with green eyes and broad amber and dark brown wing bands
 
 Aciurina:
@@ -32,19 +35,26 @@ Aciurina:
   regions: [western-north-america]
 
 Aciurina bigeloviae:
+  regions: [western-north-america]
   look: small fruit fly with shiny reddish abdomen and dark wings cut by clear wedges
 
 Aciurina trixa:
+  regions: [western-north-america]
   look: small fruit fly with grey thorax, glossy orange abdomen and brown-patterned wings
 
 Anastrepha ludens:
+  regions: [central-america]
   look: yellow-brown fruit fly with green eyes, looping amber wing bands and long ovipositor
+
+Anomoia purmunda:
+  regions: [europe, northern-asia]
 
 Bactrocera:
   size: [4, 8]
   regions: [western-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
 
 Bactrocera dorsalis:
+  regions: [sub-saharan-africa, southern-asia, new-zealand-pacific]
   look: wasp-like fruit fly with yellow-marked dark thorax and black T on orange abdomen
 
 Bactrocera oleae:
@@ -64,6 +74,7 @@ Bactrocera oleae:
   look: small brown fruit fly with ivory scutellum and a dark dot at each wingtip
 
 Bactrocera tryoni:
+  regions: [australia, new-zealand-pacific]
   look: reddish-brown wasp-like fruit fly with yellow thorax patches and dark-edged clear wings
 
 Ceratitis capitata:
@@ -83,6 +94,7 @@ Ceratitis capitata:
   look: small fruit fly with black and silver blotched thorax and drooping yellow-banded wings
 
 Dioxyna picciola:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: tiny grey fruit fly with elongated head and faintly dappled wings
 
 Euaresta:
@@ -90,15 +102,19 @@ Euaresta:
   regions: [western-north-america, eastern-north-america]
 
 Euaresta aequalis:
+  regions: [western-north-america, eastern-north-america]
   look: yellow-tan fruit fly with green eyes and brown wings covered in white spots
 
 Euaresta bella:
+  regions: [western-north-america, eastern-north-america]
   look: tiny greyish fruit fly with dark white-spotted wings rayed around the edges
 
 Euaresta festiva:
+  regions: [western-north-america, eastern-north-america]
   look: yellow-orange fruit fly with green eyes and dark brown wings with white spots and rays
 
 Euleia heraclei:
+  regions: [europe, north-africa-middle-east]
   look: glossy amber or black fruit fly with green eyes and wavy brown wing bands
 
 Eurosta solidaginis:
@@ -107,6 +123,7 @@ Eurosta solidaginis:
   size: [6, 8]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows]
   danger: harmless
   behaviour:
     en: Its larva lives in a round ball on a goldenrod stem. It can freeze solid in winter and wake up unharmed in spring, unless a woodpecker finds it first.
@@ -115,19 +132,27 @@ Eurosta solidaginis:
     de: Ihre Larve lebt in einer Kugel an einem Goldrutenstängel. Im Winter kann sie durchfrieren und im Frühling unversehrt erwachen, falls kein Specht sie vorher findet.
   look: round ball gall on a goldenrod stem; plump brown fly with mottled brown wings
 
+Eutreta noveboracensis:
+  regions: [eastern-north-america]
+
 Icterica seriata:
+  regions: [eastern-north-america]
   look: yellow-orange fruit fly with long dark-bordered wings finely speckled with amber
 
 Neotephritis finalis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small grey-tan fruit fly with brown wings dappled with rounded clear spots
 
 Oxyna flavipennis:
+  regions: [europe]
   look: small yellowish fruit fly with green eyes and yellow-brown netted wings
 
 Philophylla caesio:
+  regions: [europe]
   look: glossy black fruit fly with green-red eyes and winding dark wing bands
 
 Procecidochares atra:
+  regions: [eastern-north-america]
   look: small glossy black fruit fly with yellow legs and bold dark wing bands
 
 Rhagoletis cerasi:
@@ -148,22 +173,33 @@ Rhagoletis cerasi:
   look: small black fruit fly with yellow scutellum, green eyes and black-banded wings
 
 Rhagoletis suavis:
+  regions: [eastern-north-america]
   look: tawny fruit fly with cream scutellum and broad joined dark wing bands
 
+Sphenella fascigera:
+  regions: [new-zealand-pacific]
+
 Sphenella marginata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small grey-yellow fruit fly with one brown crossband and dark tip on each wing
+
+Sphenella ruficeps:
+  regions: [australia]
 
 Tephritis:
   size: [4, 6]
   regions: [europe]
 
 Tephritis bardanae:
+  regions: [europe, north-africa-middle-east]
   look: small yellowish-grey fruit fly with grey-brown wings dappled with clear spots
 
 Tephritis formosa:
+  regions: [europe, north-africa-middle-east]
   look: small pale brown fruit fly with green eyes and large pale-dotted dark wing patches
 
 Terellia tussilaginis:
+  regions: [europe, northern-asia]
   look: yellow fruit fly with green eyes and four yellow-brown bands across each wing
 
 Urophora:
@@ -171,13 +207,17 @@ Urophora:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
 Urophora cardui:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: black fruit fly with pale head and a thick black zigzag on white wings
 
 Urophora quadrifasciata:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   look: tiny black fruit fly with yellow scutellum and four black wing bands
 
 Urophora stylata:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
   look: dark grey fruit fly with yellow scutellum, thin dark wing bands and long ovipositor
 
 Xyphosia miliaria:
+  regions: [europe, northern-asia]
   look: orange fruit fly with green eyes and dappled wings bearing three dark patches

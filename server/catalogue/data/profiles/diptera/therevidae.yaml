@@ -13,6 +13,7 @@ Therevidae:
   size: [8, 13]
   colours: [grey, brown]
   regions: [western-north-america]
+  habitats: [dry-grassland, sandy-ground]
   danger: harmless
   behaviour:
     en: Furry and pointed at the tail, they bask on sandy paths and low plants. The adults drink water and sweet juices. Their thin larvae slither through loose soil like snakes, hunting grubs.

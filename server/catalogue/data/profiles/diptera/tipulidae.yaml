@@ -13,6 +13,7 @@ Tipulidae:
   size: [10, 40]
   colours: []
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, woods, marshes]
   danger: harmless
   dangerNote:
     en: It may look like a giant mosquito, but it cannot bite or sting.
@@ -31,46 +32,91 @@ Ctenophora:
   size: [14, 25]
   regions: [europe]
 
+Ctenophora festiva:
+  regions: [europe]
+
+Ctenophora flaveolata:
+  regions: [europe]
+
 Ctenophora ornata:
+  regions: [europe]
   look: wasp-like yellow, chestnut and black crane fly with dark wingtip spots and combed antennae
 
+Ctenophora pectinicornis:
+  regions: [europe]
+
 Dictenidia bimaculata:
+  regions: [europe, northern-asia]
   look: glossy black and orange crane fly with two dark patches on each wing
 
 Holorusia hespera:
+  regions: [western-north-america]
   look: giant reddish-brown crane fly with white-striped thorax sides and plain amber wings
 
 Leptotarsus:
   size: [12, 35]
   regions: [australia, new-zealand-pacific]
 
+Leptotarsus albistigma:
+  regions: [new-zealand-pacific]
+
+Leptotarsus clavatus:
+  regions: [australia]
+
+Leptotarsus costalis:
+  regions: [australia]
+
+Leptotarsus huttoni:
+  regions: [new-zealand-pacific]
+
 Nephrotoma:
   size: [11, 20]
   regions: [western-north-america, eastern-north-america, europe, northern-asia, australia]
 
 Nephrotoma appendiculata:
+  regions: [europe, north-africa-middle-east]
   look: yellow crane fly with black-striped thorax and broad dark stripe down its abdomen
 
+Nephrotoma australasiae:
+  regions: [australia]
+
 Nephrotoma crocata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: velvet black crane fly with bright yellow abdominal bands and an orange head
 
 Nephrotoma ferruginea:
   name:
     en: Ferruginous Tiger Crane Fly
+  regions: [western-north-america, eastern-north-america]
   look: orange crane fly with rusty-striped thorax and row of black abdominal spots
 
 Nephrotoma flavescens:
+  regions: [europe, northern-asia]
   look: yellow crane fly with glossy black thorax stripes and dark spots along its abdomen
 
 Nephrotoma flavipalpis:
+  regions: [europe, north-africa-middle-east]
   look: glossy yellow crane fly with black thorax stripes and dark triangular abdominal marks
 
 Nephrotoma quadrifaria:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: yellow and black crane fly with a dark streak across each outer wing
+
+Nephrotoma wulpiana:
+  regions: [western-north-america]
+
+Phoroctenia vittata:
+  regions: [western-north-america, europe, northern-asia]
 
 Tanyptera:
   size: [14, 30]
   regions: [eastern-north-america, europe, northern-asia]
+
+Tanyptera atrata:
+  regions: [europe, northern-asia]
+
+Tanyptera dorsalis:
+  regions: [eastern-north-america]
 
 Tipula:
   size: [12, 40]
@@ -90,12 +136,18 @@ Tipula abdominalis:
   look: very large crane fly with black-spotted grey thorax, orange-striped abdomen and blotched wings
 
 Tipula furca:
+  regions: [eastern-north-america]
   look: grey-brown crane fly with dark-sided abdomen and faintly streaked wings
 
 Tipula maxima:
+  regions: [europe]
   look: very large crane fly with bold chocolate brown patches along its wings
 
+Tipula metacomet:
+  regions: [eastern-north-america]
+
 Tipula oleracea:
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east]
   look: grey-brown crane fly with long wings edged brown above a pale streak
 
 Tipula paludosa:
@@ -107,4 +159,8 @@ Tipula paludosa:
   look: dull tan crane fly with grey thorax and plain brown-edged wings
 
 Tipula vernalis:
+  regions: [europe]
   look: crane fly with green eyes, dark-striped yellowish abdomen and pale-streaked wings
+
+Zelandotipula novarae:
+  regions: [new-zealand-pacific]

@@ -13,6 +13,7 @@ Trichoceridae:
   size: [5, 8]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe, australia, new-zealand-pacific]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: On mild winter afternoons, the males dance up and down in patches of sunshine. They do not bite, and their larvae eat rotting leaves. They cope with cold so well that you may see them on snow.
@@ -20,3 +21,6 @@ Trichoceridae:
     es: En las tardes suaves de invierno, los machos bailan arriba y abajo al sol. No pican, y sus larvas comen hojas podridas. Aguantan tan bien el frío que puedes verlos sobre la nieve.
     de: An milden Winternachmittagen tanzen die Männchen in der Sonne auf und ab. Sie stechen nicht, und ihre Larven fressen faules Laub. Kälte vertragen sie so gut, dass du sie sogar auf Schnee sehen kannst.
   look: small delicate crane fly with a ringed abdomen and long thread-like antennae
+
+Trichocera annulata:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]

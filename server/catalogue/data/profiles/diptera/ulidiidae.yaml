@@ -13,6 +13,7 @@ Ulidiidae:
   size: [3, 12]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: Look for them on leaves, logs and fences, slowly rowing their patterned wings. Most larvae feed in rotting plants or under bark. One kind lifts its wings together like a peacock's tail.
@@ -26,15 +27,24 @@ Callopistromyia:
   regions: [western-north-america, eastern-north-america, europe]
 
 Callopistromyia annulipes:
+  regions: [western-north-america, eastern-north-america, europe]
   look: small speckled grey fly raising its spotted wings upright like a peacock's tail
 
+Callopistromyia strigula:
+  regions: [western-north-america, eastern-north-america]
+
+Ceroxys latiusculus:
+  regions: [western-north-america]
+
 Ceroxys urticae:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: fly with grey thorax, grey-banded black abdomen and bold dark wing bands
 
 Delphinia picta:
   size: [7, 10]
   colours: [brown, white]
   regions: [eastern-north-america]
+  habitats: [gardens, meadows]
   danger: harmless
   behaviour:
     en: It strolls over leaves and compost, rowing its brown and white wings like oars. The larvae eat rotting plants. Courting flies sometimes blow bubbles from their mouths.
@@ -44,29 +54,45 @@ Delphinia picta:
   look: reddish-brown fly with a long snout and dark wings bearing two white triangles
 
 Diacrita costalis:
+  regions: [western-north-america, central-america]
   look: brownish picture-winged fly with a broad dark stripe along each wing's front edge
 
 Dorycera graminum:
+  regions: [europe]
   look: grey fly with projecting yellow-orange head and smoky marks near its wingtips
 
 Idana marginata:
+  regions: [eastern-north-america]
   look: large picture-winged fly with striped grey thorax and broad brown wing markings
 
 Myennis octopunctata:
+  regions: [europe]
   look: small grey fly with black-spotted thorax and dark brown wing bands
+
+Otites porcus:
+  regions: [europe]
 
 Physiphora alceae:
   look: small glossy green-black fly with rainbow-striped eyes, reddish face and clear wings
 
 Pseudotephritis vau:
+  regions: [western-north-america, eastern-north-america]
   look: small speckled grey-brown fly with brown-blotched wings and banded legs
 
 Seioptera vibrans:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: slim glossy black fly with red forehead and a black spot at each wingtip
+
+Stictomyia longicornis:
+  regions: [western-north-america, central-america]
 
 Tritoxa:
   size: [6, 9]
   regions: [western-north-america, eastern-north-america]
 
 Tritoxa flexa:
+  regions: [eastern-north-america]
   look: slender black fly with black wings crossed by three thin curved white lines
+
+Tritoxa incurva:
+  regions: [eastern-north-america]

@@ -13,6 +13,7 @@ Xylomyidae:
   size: [5, 14]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [dead-wood, woods]
   danger: harmless
   behaviour:
     en: These slim flies stay close to fallen trees and log piles. Their flat larvae feed under damp, loose bark. When fully grown, a larva turns into a fly inside its own old skin.
@@ -22,7 +23,12 @@ Xylomyidae:
   look: slender dark wasp-like fly with yellow markings and pale legs, on bark or leaves
 
 Solva marginata:
+  regions: [europe]
   look: slim black fly with yellow scutellum, yellow legs and thin pale abdominal rings
 
 Solva pallipes:
+  regions: [western-north-america, eastern-north-america]
   look: small slender black fly with yellow scutellum, pale legs and thickened hind thighs
+
+Xylomya terminalis:
+  regions: [eastern-north-america]

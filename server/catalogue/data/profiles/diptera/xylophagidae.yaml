@@ -13,6 +13,7 @@ Xylophagidae:
   size: [14, 22]
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [dead-wood, woods]
   danger: harmless
   behaviour:
     en: They rest on plants in damp woods and seldom hurry. Their pointy-headed larvae hunt grubs in soil or rotten wood. One big, rusty kind smells of herb cheese.
@@ -22,4 +23,5 @@ Xylophagidae:
   look: large heavy rusty-brown fly with a small head and amber wings
 
 Coenomyia ferruginea:
+  regions: [eastern-north-america, europe, northern-asia]
   look: large heavy rusty brown fly with a small head and amber wings

@@ -13,6 +13,7 @@ Oligotomidae:
   size: [7, 12]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america, north-africa-middle-east, southern-asia, australia]
+  habitats: [under-stones, woods]
   danger: harmless
   behaviour:
     en: Wingless mothers raise their young in silk galleries and feed on dead plants. The males have wings and fly to lamps on warm nights, but never eat.
@@ -22,4 +23,5 @@ Oligotomidae:
   look: narrow dark insect with smoky striped wings and swollen front feet
 
 Oligotoma nigra:
+  regions: [western-north-america, central-america, north-africa-middle-east, southern-asia, australia]
   look: slender blackish-brown webspinner with swollen front feet and narrow smoky wings

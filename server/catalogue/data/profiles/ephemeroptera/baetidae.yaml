@@ -13,6 +13,7 @@ Baetidae:
   size: [6, 12]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [streams, ponds]
   danger: harmless
   behaviour:
     en: Their young dart through ponds like tiny fish and graze on algae. Adult males have extra eyes, shaped like turbans, for spotting females overhead.
@@ -22,7 +23,9 @@ Baetidae:
   look: small mayfly with two tails and tiny or missing hind wings
 
 Callibaetis pictus:
+  regions: [western-north-america, central-america]
   look: small speckled brown mayfly with two tails and brown-marked leading wing edges
 
 Cloeon dipterum:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small brownish mayfly with two ringed tails and one pair of amber-edged wings

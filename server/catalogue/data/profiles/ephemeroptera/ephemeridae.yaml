@@ -13,6 +13,7 @@ Ephemeridae:
   size: [12, 32]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, europe]
+  habitats: [streams, ponds]
   danger: harmless
   behaviour:
     en: For a year or two the young tunnel in the beds of lakes and rivers, eating tiny scraps. Then they take to the air together and dance. Some swarms are big enough to show on weather radar.
@@ -34,7 +35,11 @@ Ephemera danica:
   regions: [europe]
   look: large cream mayfly with dark-spotted wings, three tails and dark marks near the tail
 
+Ephemera glaucops:
+  regions: [europe, north-africa-middle-east]
+
 Ephemera vulgata:
+  regions: [europe]
   look: large brown mayfly with dark-spotted wings, three tails and dark abdominal triangles
 
 Hexagenia:
@@ -42,6 +47,7 @@ Hexagenia:
   regions: [western-north-america, eastern-north-america]
 
 Hexagenia bilineata:
+  regions: [eastern-north-america]
   look: large dark brown mayfly with pale-striped body, brown-edged wings and two long tails
 
 Hexagenia limbata:

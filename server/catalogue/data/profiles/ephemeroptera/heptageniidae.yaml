@@ -13,6 +13,7 @@ Heptageniidae:
   size: [7, 16]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: The young scrape algae from stones in streams, and are so flat that the current slides over them. The adults, with two long tails, often come to lights.
@@ -22,10 +23,16 @@ Heptageniidae:
   look: pale mayfly with a flat head, cross-veined wings and two long tails
 
 Maccaffertium modestum:
+  regions: [eastern-north-america]
   look: pale cream flat-headed mayfly with banded legs and two long tails
 
 Maccaffertium vicarium:
+  regions: [eastern-north-america]
   look: brown mayfly with mottled upright wings, banded legs and two long tails
 
 Stenacron interpunctatum:
+  regions: [eastern-north-america]
   look: pale yellow mayfly with greenish eyes, black-flecked wing edges and two long tails
+
+Stenonema femoratum:
+  regions: [eastern-north-america]

@@ -13,6 +13,7 @@ Acanaloniidae:
   size: [6, 15]
   colours: [green]
   regions: [western-north-america, eastern-north-america, central-america, europe]
+  habitats: [hedges, gardens]
   danger: harmless
   behaviour:
     en: Looking like tiny leaves, they sit on stems and sip sap until a sudden leap carries them off. Their young wear a tuft of white wax as a tail.
@@ -42,6 +43,7 @@ Acanalonia conica:
   size: [8, 12]
   colours: [green]
   regions: [eastern-north-america, europe]
+  habitats: [hedges, gardens]
   danger: harmless
   behaviour:
     en: It sits on a stem like a tiny pointed leaf, sipping sap from all sorts of shrubs. Come too close and it sidles round the back, then vanishes with one leap.
@@ -50,3 +52,6 @@ Acanalonia conica:
     de: Wie ein spitzes Blättchen sitzt sie am Stängel und saugt an allerlei Sträuchern. Kommst du zu nah, rückt sie auf die Rückseite und verschwindet mit einem Satz.
   look: bright green leaf-like planthopper with a pointed head and net-veined upright wings
   larvaLook: humped mottled grey-brown nymph with a tuft of white wax at its tail
+
+Acanalonia servillei:
+  regions: [eastern-north-america, central-america]

@@ -13,6 +13,7 @@ Acanthosomatidae:
   size: [6, 18]
   colours: [green, red, brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [woods, hedges]
   danger: mild
   dangerNote:
     en: It gives off a smelly liquid if bothered. Wash your hands and do not rub your eyes.
@@ -34,6 +35,7 @@ Acanthosoma haemorrhoidale:
   size: [13, 17]
   colours: [green, red]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, hedges]
   danger: mild
   behaviour:
     en: Red and green like the hawthorn that it lives on, it sucks the juice from the berries. It sleeps through the winter in bark or grass, and sometimes flies to lit windows.
@@ -43,9 +45,11 @@ Acanthosoma haemorrhoidale:
   look: elongated glossy green shield bug with a dark red triangle and red-tipped shoulders
 
 Acanthosoma labiduroides:
+  regions: [northern-asia]
   look: bright green shield bug with red-tipped shoulders and long red tail pincers in males
 
 Cyphostethus tristriatus:
+  regions: [europe, north-africa-middle-east]
   look: green shield bug with two curved pinkish-red boomerang marks on its wings
 
 Elasmostethus cruciatus:
@@ -76,9 +80,18 @@ Elasmostethus interstinctus:
     de: Diese grün-rote Wanze saugt an Birkenkätzchen. Anders als die Brutwanze auf demselben Baum bewacht die Mutter ihre Eier nicht.
   look: glossy yellow-green shield bug with red wing markings and blunt shoulders
 
+Elasmostethus nubilus:
+  regions: [northern-asia]
+
 Elasmucha:
   size: [6, 10]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
+Elasmucha ferrugata:
+  regions: [europe, northern-asia]
+
+Elasmucha fieberi:
+  regions: [europe, northern-asia]
 
 Elasmucha grisea:
   name:
@@ -86,6 +99,7 @@ Elasmucha grisea:
   size: [6, 9]
   colours: [brown, grey, red]
   regions: [europe, northern-asia]
+  habitats: [woods]
   danger: mild
   behaviour:
     en: The mother sits over her eggs on a birch leaf for weeks, tilting her body like a shield at any attacker. After hatching, the young follow her to feed on catkins.
@@ -96,4 +110,11 @@ Elasmucha grisea:
   larvaLook: huddle of small yellow-green nymphs with dark stripes on a birch leaf
 
 Elasmucha lateralis:
+  regions: [western-north-america, eastern-north-america]
   look: small mottled reddish-brown and yellowish shield bug with angular shoulders and chequered edges
+
+Elasmucha putoni:
+  regions: [northern-asia]
+
+Sastragala esakii:
+  regions: [northern-asia, southern-asia]

@@ -13,6 +13,7 @@ Achilidae:
   size: [5, 7]
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: harmless
   behaviour:
     en: 'Flat and mottled like bark, the adults sip sap from woodland trees. Their young have an odd diet for hoppers: they suck fungus inside rotten logs.'
@@ -20,3 +21,6 @@ Achilidae:
     es: 'Planos y jaspeados como la corteza, los adultos sorben savia de los árboles. Sus crías tienen un menú curioso: chupan hongos en troncos podridos.'
     de: 'Flach und gescheckt wie Rinde saugen die Erwachsenen an Waldbäumen. Ihre Jungen haben einen seltsamen Speiseplan: Sie saugen in morschem Holz an Pilzen.'
   look: small flat mottled planthopper with overlapping wing tips
+
+Catonia nava:
+  regions: [eastern-north-america]

@@ -13,6 +13,7 @@ Adelgidae:
   size: [1, 2]
   colours: [white]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [conifer-woods]
   danger: harmless
   behaviour:
     en: These cousins of greenfly suck the sap of conifers only. Some hide under white wax wool. Others make a spruce shoot swell into a house like a tiny pineapple.
@@ -21,12 +22,16 @@ Adelgidae:
     de: Diese Verwandten der Blattläuse saugen nur an Nadelbäumen. Manche stecken unter weißer Wachswolle. Andere lassen einen Fichtentrieb zu einem Haus anschwellen, das einer Mini-Ananas gleicht.
   look: white woolly tufts or pineapple-shaped galls on conifer twigs
 
+Adelges abietis:
+  regions: [eastern-north-america, europe]
+
 Adelges tsugae:
   name:
     fr: Puceron lanigère de la pruche
   size: [0.8, 1.5]
   colours: [white]
   regions: [western-north-america, eastern-north-america, northern-asia, southern-asia]
+  habitats: [conifer-woods]
   danger: harmless
   behaviour:
     en: 'Look for specks of white wool at the base of hemlock needles: each hides an insect sucking sap. Brought from Japan by accident, it has killed millions of trees in eastern North America.'

@@ -13,6 +13,7 @@ Aetalionidae:
   size: [8, 11]
   colours: [brown, orange]
   regions: [central-america, south-america]
+  habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
     en: Families crowd together on tropical branches to drink sap, and mothers sit on their eggs. Ants and stingless bees visit them for drops of sugary honeydew.
@@ -20,3 +21,6 @@ Aetalionidae:
     es: Sus familias se apiñan en ramas tropicales para beber savia, y las madres cubren sus huevos. Hormigas y abejas sin aguijón las visitan por sus gotas azucaradas.
     de: Ganze Familien drängen sich auf tropischen Zweigen und trinken Saft, die Mütter sitzen auf ihren Eiern. Ameisen und stachellose Bienen holen sich ihren süßen Honigtau.
   look: blunt-headed rusty hopper with pale net-veined wings, clustered on a twig
+
+Aetalion reticulatum:
+  regions: [central-america, south-america]

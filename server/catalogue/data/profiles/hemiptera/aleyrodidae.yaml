@@ -13,6 +13,7 @@ Aleyrodidae:
   size: [1, 2]
   colours: [white, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [gardens, woods, orchards]
   danger: harmless
   behaviour:
     en: Dusted with white wax, they look like the tiniest moths and suck sap under leaves. Their young stay fixed to one spot, some inside a beautiful crown of wax.
@@ -20,6 +21,12 @@ Aleyrodidae:
     es: Empolvadas de cera blanca, parecen polillas minúsculas y chupan savia bajo las hojas. Sus crías se quedan fijas en un sitio, algunas dentro de una bonita corona de cera.
     de: Weiß bepudert sehen sie aus wie winzigste Motten und saugen unter Blättern Saft. Ihre Larven sitzen fest an einem Fleck, manche in einer hübschen Krone aus Wachs.
   look: minute powdery white winged insect, or black scale with white wax, under a leaf
+
+Aleuroplatus coronata:
+  regions: [western-north-america]
+
+Tetraleurodes perileuca:
+  regions: [eastern-north-america]
 
 Trialeurodes vaporariorum:
   name:

@@ -13,6 +13,7 @@ Alydidae:
   size: [9, 19]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [dry-grassland, meadows]
   danger: mild
   dangerNote:
     en: It can give off a strong smell if handled. Wash your hands afterwards.
@@ -32,19 +33,30 @@ Alydus:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Alydus calcaratus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: narrow blackish bug with broad head, spiny hind thighs and orange back under its wings
 
 Alydus eurinus:
+  regions: [western-north-america, eastern-north-america]
   look: slender hairy black bug with broad triangular head and spiny hind thighs
 
 Alydus pilosulus:
+  regions: [western-north-america, eastern-north-america]
   look: slender hairy brown broad-headed bug with pale edges and pointed shoulders
 
 Burtinus notatipennis:
+  regions: [eastern-north-america, central-america, south-america]
   look: narrow tan broad-headed bug with small dark marks and spiny hind thighs
 
 Camptopus lateralis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: narrow brown broad-headed bug with cream edges, thick spiny thighs and curved hind shins
+
+Daclera levana:
+  regions: [southern-asia]
+
+Esperanza texana:
+  regions: [eastern-north-america, central-america]
 
 Hyalymenus tarsatus:
   size: [12, 17]
@@ -61,12 +73,24 @@ Hyalymenus tarsatus:
   larvaLook: dark ant-like nymph with a narrow waist, long antennae and a beak
 
 Leptocorisa acuta:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: very slender green and brown bug with long thin legs and antennae
 
 Megalotomus quinquespinosus:
+  regions: [western-north-america, eastern-north-america]
   look: slender reddish-brown broad-headed bug with white-banded antennae and spiny hind thighs
 
+Micrelytra fossularum:
+  regions: [europe, north-africa-middle-east]
+
+Mutusca brevicornis:
+  regions: [australia]
+
+Neomegalotomus parvus:
+  regions: [south-america]
+
 Protenor belfragei:
+  regions: [eastern-north-america]
   look: very narrow straw-coloured bug with pointed head and long reddish antennae
 
 Riptortus:
@@ -74,6 +98,7 @@ Riptortus:
   regions: [northern-asia, southern-asia, australia]
 
 Riptortus linearis:
+  regions: [southern-asia]
   look: slender brown bug with yellow side stripe, spined shoulders and thick hind thighs
 
 Riptortus pedestris:
@@ -89,3 +114,6 @@ Riptortus pedestris:
     de: Sie saugt in Ostasien an Sojahülsen. Ihre ameisenähnlichen Jungen nehmen aus dem Boden nützliche Bakterien auf und behalten sie im Darm.
   look: slim brown narrow-waisted bug with pointed shoulders and thick spiny hind thighs
   larvaLook: dark brown ant-like nymph with long legs on a bean plant
+
+Riptortus serripes:
+  regions: [australia]

@@ -13,6 +13,7 @@ Anthocoridae:
   size: [2, 4]
   colours: [black, brown, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, orchards, gardens]
   danger: mild
   dangerNote:
     en: It may give a surprisingly sharp little prick that itches. Brush it off and wash the spot.
@@ -27,9 +28,14 @@ Anthocoridae:
   look: tiny flat shiny black bug with a pointed head and pale-patched wings
 
 Anthocoris nemorum:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny shiny bug with black head, glassy brown-marked wings and orange legs
+
+Cardiastethus fasciiventris:
+  regions: [europe]
 
 Orius insidiosus:
   name:
     de: null
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: minute oval black bug with pointed head and whitish patches on its wings

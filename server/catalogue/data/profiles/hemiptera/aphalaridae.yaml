@@ -13,6 +13,7 @@ Aphalaridae:
   size: [1, 6]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: Like miniature cicadas that jump, they suck the sap of one kind of tree. Their young often hide inside a leaf bump or under a little roof made of sugar.
@@ -22,7 +23,11 @@ Aphalaridae:
   look: tiny cicada-like insect, or the galls and white caps it makes on leaves
 
 Ctenarytaina eucalypti:
+  regions: [western-north-america, south-america, europe, sub-saharan-africa, australia, new-zealand-pacific]
   look: tiny dark grey jumping plant louse with pale roof-like wings amid white waxy fluff
+
+Eucalyptolyma maideni:
+  regions: [western-north-america, australia]
 
 Glycaspis brimblecombei:
   name:
@@ -44,12 +49,16 @@ Pachypsylla:
   size: [2, 6]
   regions: [western-north-america, eastern-north-america]
 
+Pachypsylla celtidisasterisca:
+  regions: [western-north-america, eastern-north-america]
+
 Pachypsylla celtidismamma:
   name:
     en: Hackberry Nipple Gall Psyllid
   size: [3, 5]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: Each little bump under a hackberry leaf is a nursery with a young one sipping sap inside. In autumn the adults come out, like miniature cicadas, and gather on windows looking for shelter.
@@ -58,10 +67,17 @@ Pachypsylla celtidismamma:
     de: Jeder kleine Höcker unter einem Zürgelbaumblatt ist ein Kinderzimmer, in dem ein Jungtier saugt. Im Herbst schlüpfen die Erwachsenen, winzigen Zikaden gleich, und suchen an Fenstern Unterschlupf.
   look: nipple-shaped green galls under hackberry leaves, or a tiny mottled cicada-like insect
 
+Pachypsylla celtidisumbilicus:
+  regions: [western-north-america, eastern-north-america]
+
+Pachypsylla celtidisvesicula:
+  regions: [western-north-america, eastern-north-america]
+
 Pachypsylla venusta:
   size: [4, 6]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: Its young make the stalk of a hackberry leaf swell into a woody ball with several rooms. The ball stays on the tree all winter, and the adults climb out in spring.

@@ -13,6 +13,7 @@ Aphididae:
   size: [1, 7]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, meadows, woods]
   danger: harmless
   behaviour:
     en: They crowd on plants to drink sap, and some make leaves swell into hollow homes. In summer, mothers give birth without needing a male. Ants often guard them for their sweet honeydew.
@@ -87,6 +88,7 @@ Aphis nerii:
   size: [1.5, 2.6]
   colours: [yellow, orange, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, scrub]
   danger: mild
   dangerNote:
     en: It cannot bite you, but it and the plants that it lives on are poisonous to eat. Wash your hands after touching either.
@@ -113,11 +115,16 @@ Aphis sambuci:
   look: thick sleeves of dark grey aphids around elder stems
 
 Aphis spiraecola:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: small bright yellow-green aphid with black tail tubes and black tail
+
+Aploneura lentisci:
+  regions: [europe, north-africa-middle-east, australia, new-zealand-pacific]
 
 Baizongia pistaciae:
   name:
     en: Pistachio Horn Gall Aphid
+  regions: [europe, north-africa-middle-east]
 
 Brevicoryne brassicae:
   name:
@@ -134,10 +141,18 @@ Brevicoryne brassicae:
     de: Mit grauem Wachs bepudert, drängt sie sich an Kohl und dessen Verwandten. Sie speichert deren Senfschärfe als böse Überraschung für Marienkäfer.
   look: dense colonies of powdery grey-green aphids on cabbage leaves and stalks
 
+Colopha ulmicola:
+  regions: [eastern-north-america]
+
 Cryptomyzus ribis:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: delicate pale yellow-green aphid with long thin antennae and tail tubes
 
+Eriosoma lanuginosum:
+  regions: [europe, north-africa-middle-east]
+
 Eucallipterus tiliae:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, new-zealand-pacific]
   look: yellow aphid with black side stripes, rows of black spots and dark-edged wings
 
 Grylloprociphilus imbricator:
@@ -152,10 +167,14 @@ Grylloprociphilus imbricator:
     de: Wie Schnee bedecken sie Buchenzweige und saugen Saft. Bei Störung schwenken alle ihre Wollschwänze, als würden sie tanzen.
   look: masses of fluffy white aphids waving wax plumes on a beech branch
 
+Hamamelistes spinosus:
+  regions: [eastern-north-america]
+
 Hormaphis hamamelidis:
   size: [1, 2]
   colours: [green, red]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: In spring, one mother makes a witch-hazel leaf grow a pointed house around her, shaped like a witch's hat. Her daughters sip sap inside, then fly off to birch trees.
@@ -176,6 +195,7 @@ Hyalopterus pruni:
   look: elongate pale green aphid dusted with white mealy wax
 
 Longistigma caryae:
+  regions: [eastern-north-america]
   look: very large grey aphid with black spots and long reddish and black legs
 
 Macrosiphum euphorbiae:
@@ -223,6 +243,9 @@ Melaphis rhois:
     de: Sie lässt an Sumachblättern hohle Beutel wachsen, wie kleine Tomaten voller Läuse. Im Herbst fliegen die Geflügelten fort und leben auf Moos.
   look: swollen pale green and red pouch-like galls hanging under sumac leaves
 
+Mordwilkoja vagabunda:
+  regions: [western-north-america, eastern-north-america]
+
 Myzus cerasi:
   name:
     fr: Puceron noir du cerisier
@@ -252,21 +275,46 @@ Myzus persicae:
     de: Ihre Eier überwintern an Pfirsichbäumen. Im Sommer wechselt sie auf Kartoffeln, Paprika und Hunderte andere Pflanzen und überträgt dabei Pflanzenviren.
   look: tiny translucent pale yellow-green pear-shaped aphids on the underside of a leaf
 
+Panaphis juglandis:
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
+
 Pemphigus:
   size: [1.5, 3]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
+Pemphigus populicaulis:
+  regions: [western-north-america, eastern-north-america]
+
+Pemphigus populitransversus:
+  regions: [western-north-america, eastern-north-america]
+
+Pemphigus spyrothecae:
+  regions: [western-north-america, europe]
+
 Phyllaphis fagi:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
   look: pale yellow-green aphid covered in fluffy bluish-white wax wool
 
 Prociphilus tessellatus:
+  regions: [eastern-north-america]
   look: plump grey aphid covered in white waxy squares and long woolly tufts
 
 Shivaphis celti:
+  regions: [western-north-america, eastern-north-america, northern-asia, southern-asia, australia]
   look: tiny aphid covered in fluffy white wax, with banded antennae and dark-marked wings
 
 Sipha maydis:
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia]
   look: tiny shiny dark brown to black pear-shaped aphid with pale bristles
+
+Tamalia coweni:
+  regions: [western-north-america]
+
+Tetraneura ulmi:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Thecabius populimonilis:
+  regions: [western-north-america]
 
 Tuberolachnus salignus:
   name:

@@ -13,6 +13,7 @@ Aphrophoridae:
   size: [5, 16]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, meadows]
   danger: harmless
   behaviour:
     en: Young spittlebugs suck sap inside a blob of foam that they whip up themselves. Look for the froth on stems and twigs. The adults leave it behind and escape danger with huge jumps.
@@ -29,25 +30,40 @@ Aphrophora:
 Aphrophora alni:
   name:
     en: European Alder Spittlebug
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: grey-brown froghopper with two whitish patches along the edge of each wing
 
 Aphrophora cribrata:
+  regions: [eastern-north-america]
   look: mottled brown and cream pitted spittlebug with a pointed flattened head
 
 Aphrophora saratogensis:
+  regions: [eastern-north-america]
   look: tan-brown spittlebug with a white arrow-like stripe on head and thorax
+
+Bathyllus albicinctus:
+  regions: [australia]
+
+Cephisus siccifolius:
+  regions: [south-america]
+
+Clovia conifera:
+  regions: [southern-asia]
 
 Lepyronia:
   size: [5, 9]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Lepyronia coleoptrata:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: rounded grey-tan froghopper with a dark brown V on each domed wing
 
 Lepyronia gibbosa:
+  regions: [western-north-america, eastern-north-america]
   look: squat humped grey-tan spittlebug with faint dark V-shaped wing markings
 
 Lepyronia quadrangularis:
+  regions: [western-north-america, eastern-north-america]
   look: squat brown spittlebug with dark diagonal bands forming a diamond on its back
 
 Philaenus spumarius:
@@ -57,6 +73,7 @@ Philaenus spumarius:
   size: [5, 7]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: The blobs of froth on meadow plants in spring often hide this insect's young, sipping sap. The adult is a champion jumper. It can leap a hundred times its own length.
@@ -69,3 +86,6 @@ Philaenus spumarius:
     pale form: small blunt plain straw-coloured hopper with a broad head and roof-like wings
     dark form: small blunt blackish hopper with a cream head or whitish wing edge marks
   larvaLook: blob of white froth on a meadow plant hiding a pale green nymph
+
+Philagra parva:
+  regions: [australia]

@@ -13,6 +13,7 @@ Aradidae:
   size: [4, 7]
   colours: [brown]
   regions: [europe, northern-asia]
+  habitats: [dead-wood, woods]
   danger: harmless
   behaviour:
     en: Flat bugs are thin enough to slip under the bark of dead trees. There they suck fungus through a long feeding tube, which coils up inside the head.
@@ -21,5 +22,9 @@ Aradidae:
     de: Rindenwanzen sind so flach, dass sie unter die Rinde toter Bäume passen. Dort saugen sie an Pilzen, mit langen Borsten, die sie im Kopf aufrollen.
   look: very flat, rough, dark brown oval bug on bark
 
+Aneurus avenius:
+  regions: [europe]
+
 Aradus depressus:
+  regions: [europe, northern-asia]
   look: very flat mottled brown bark bug with cream shoulder patches and thick antennae

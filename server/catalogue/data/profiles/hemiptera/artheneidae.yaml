@@ -13,6 +13,7 @@ Artheneidae:
   size: [3.5, 5]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  habitats: [marshes, ponds]
   danger: harmless
   behaviour:
     en: These little bugs suck the seeds of bulrushes beside ponds. They even spend the winter tucked inside the fluffy seed heads.
@@ -22,4 +23,5 @@ Artheneidae:
   look: small flat shiny straw-coloured bug on a cattail seed head
 
 Chilacis typhae:
+  regions: [western-north-america, eastern-north-america, europe]
   look: small flat oval straw-brown seed bug with dark pits and pale lines

@@ -13,6 +13,7 @@ Belostomatidae:
   size: [27, 65]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [ponds, marshes]
   danger: caution
   dangerNote:
     en: Its bite is very painful, so do not pick it up, even if it looks dead. Wash a bite and tell an adult; get help at once if breathing is hard.
@@ -31,6 +32,7 @@ Abedus:
   regions: [western-north-america, central-america]
 
 Abedus indentatus:
+  regions: [western-north-america]
   look: broad flat oval dark brown water bug with grasping front legs, often carrying eggs
 
 Lethocerus:
@@ -53,7 +55,9 @@ Lethocerus americanus:
   look: huge flat brown oval water bug with hooked front legs and flattened hind legs
 
 Lethocerus medius:
+  regions: [western-north-america, central-america]
   look: huge flat brown water bug with thick grasping front legs and paddle-like hind legs
 
 Lethocerus uhleri:
+  regions: [eastern-north-america]
   look: huge flat brown water bug with dark-banded legs and powerful grasping forelegs

@@ -13,6 +13,7 @@ Berytidae:
   size: [5, 12]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: Stilt bugs pick their way over low plants on legs as thin as hairs. They mostly suck sap. Some can stroll across sticky leaves that trap other insects.
@@ -22,16 +23,21 @@ Berytidae:
   look: very thin straw-coloured bug with thread-like legs and clubbed elbowed antennae
 
 Berytinus minor:
+  regions: [eastern-north-america, europe, northern-asia]
   look: tiny narrow straw-coloured stilt bug with clubbed thighs and black-tipped antennae
 
 Metatropis rufescens:
+  regions: [europe, northern-asia]
   look: slender reddish-brown stilt bug with dark-speckled thread-like legs and dark knees
 
 Neides tipularius:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: very thin straw-coloured stilt bug with thread-like legs and dark-tipped elbowed antennae
 
 Neoneides muticus:
+  regions: [western-north-america, eastern-north-america]
   look: slender pale tan stilt bug with hair-thin legs and long dark-knobbed antennae
 
 Yemma exilis:
+  regions: [northern-asia]
   look: extremely thin yellowish stilt bug with hair-like legs and very long antennae

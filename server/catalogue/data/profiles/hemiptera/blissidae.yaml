@@ -13,6 +13,7 @@ Blissidae:
   size: [4, 6]
   colours: [black, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, fields]
   danger: harmless
   behaviour:
     en: These narrow bugs suck sap from grasses and reeds, often in great crowds. Their flat bodies slide neatly between leaf and stem.
@@ -22,4 +23,5 @@ Blissidae:
   look: narrow flat black and straw bug, often short-winged, clustered on grass
 
 Ischnodemus sabuleti:
+  regions: [europe, north-africa-middle-east]
   look: small narrow flat black bug with straw-coloured wings that are often short

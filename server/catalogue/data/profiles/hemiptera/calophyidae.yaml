@@ -13,6 +13,7 @@ Calophyidae:
   size: [1, 3]
   colours: []
   regions: [western-north-america, central-america, south-america, europe, sub-saharan-africa, new-zealand-pacific]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: These tiny jumpers suck sap from sumacs and pepper trees. The young hardly move, and some sit in a little pit that the leaf grows around them.
@@ -21,5 +22,9 @@ Calophyidae:
     de: Diese winzigen Springer saugen an Sumach und Pfefferbäumen. Die Larven bewegen sich kaum, und manche sitzen in einer kleinen Grube, die das Blatt um sie bildet.
   look: tiny clear-winged jumping plant louse, or pits dotting a leaflet
 
+Calophya californica:
+  regions: [western-north-america]
+
 Calophya schini:
+  regions: [western-north-america, central-america, south-america, europe, sub-saharan-africa, new-zealand-pacific]
   look: tiny yellow-green jumping plant louse with clear roof-like wings

@@ -13,6 +13,7 @@ Cercopidae:
   size: [6, 17]
   colours: [black, red]
   regions: [eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [woods, meadows]
   danger: harmless
   behaviour:
     en: Froghoppers sit on grasses and bushes sucking sap, then vanish with one mighty leap. Their young hide in foam, often down among the roots. Bright colours tell birds to leave the adults alone.
@@ -21,9 +22,21 @@ Cercopidae:
     de: Blutzikaden saugen an Gräsern und Sträuchern und verschwinden mit einem gewaltigen Satz. Ihre Larven stecken in Schaum, oft an den Wurzeln. Die grellen Farben warnen Vögel.
   look: boldly marked red and black hopper with roof-like wings
 
+Callitettix versicolor:
+  regions: [southern-asia]
+
 Cercopis:
   size: [7, 11]
   regions: [europe, north-africa-middle-east]
+
+Cercopis arcuata:
+  regions: [europe]
+
+Cercopis intermedia:
+  regions: [europe, north-africa-middle-east]
+
+Cercopis sanguinolenta:
+  regions: [europe]
 
 Cercopis vulnerata:
   name:
@@ -32,6 +45,7 @@ Cercopis vulnerata:
   size: [9, 11]
   colours: [black, red]
   regions: [europe]
+  habitats: [meadows, hedges]
   danger: harmless
   behaviour:
     en: You can spot this bright hopper on tall grass along woodland edges in late spring. It sucks sap and jumps off with a click. Its young live underground, in froth around roots.
@@ -40,8 +54,21 @@ Cercopis vulnerata:
     de: Im späten Frühling sitzt sie gut sichtbar im hohen Gras am Waldrand. Sie saugt Pflanzensaft und springt mit einem Knips davon. Ihre Larven leben unter der Erde in Schaum an Wurzeln.
   look: glossy black hopper with red patches and a deeply curved red rear band
 
+Cosmoscarta abdominalis:
+  regions: [southern-asia]
+
 Deois flavopicta:
+  regions: [south-america]
   look: black froghopper with yellow crossbands and shoulder streaks, red legs and belly
+
+Haematoloma dorsata:
+  regions: [europe]
+
+Huaina inca:
+  regions: [central-america]
+
+Locris arithmetica:
+  regions: [sub-saharan-africa]
 
 Prosapia:
   size: [7, 10]
@@ -51,6 +78,7 @@ Prosapia bicincta:
   size: [8, 10]
   colours: [black, red, orange]
   regions: [eastern-north-america]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: On lawns the young hide in froth at the foot of the grass. The adults also sip from holly leaves. If a bird grabs one, it leaks a bad-tasting liquid from its feet.
@@ -58,3 +86,12 @@ Prosapia bicincta:
     es: En el césped, las crías se esconden en espuma al pie de la hierba. Los adultos también chupan hojas de acebo. Si un ave lo atrapa, suelta por las patas un líquido de mal sabor.
     de: Im Rasen verstecken sich die Larven in Schaum am Fuß der Gräser. Die erwachsenen Tiere saugen auch an Stechpalmen. Packt ein Vogel zu, tritt an den Füßen eine eklige Flüssigkeit aus.
   look: black wedge-shaped hopper with two orange-red crossbands and red eyes
+
+Prosapia simulans:
+  regions: [central-america, south-america]
+
+Rhinaulax analis:
+  regions: [sub-saharan-africa]
+
+Sphenorhina rubra:
+  regions: [central-america, south-america]

@@ -13,6 +13,7 @@ Cicadellidae:
   size: [2, 18]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, gardens, woods]
   danger: harmless
   behaviour:
     en: Leafhoppers suck sap and shuffle sideways round a stem when they see you coming. They live on grasses, bushes and trees. They sing to each other by sending tiny shivers through the plant.
@@ -25,16 +26,43 @@ Acericerus:
   size: [5, 7]
   regions: [europe]
 
+Acericerus heydenii:
+  regions: [europe]
+
+Acericerus ribauti:
+  regions: [europe]
+
 Agallia:
   size: [3, 4]
+  regions: [western-north-america, eastern-north-america]
+
+Agallia constricta:
+  regions: [eastern-north-america]
+
+Agallia quadripunctata:
   regions: [western-north-america, eastern-north-america]
 
 Agalliopsis:
   size: [3, 5]
   regions: [western-north-america, eastern-north-america]
 
+Allygidius atomarius:
+  regions: [eastern-north-america, europe]
+
+Amblysellus curtisii:
+  regions: [eastern-north-america]
+
+Athysanus argentarius:
+  regions: [eastern-north-america, europe, northern-asia]
+
 Bothrogonia:
   size: [12, 18]
+  regions: [northern-asia, southern-asia]
+
+Bothrogonia addita:
+  regions: [southern-asia]
+
+Bothrogonia ferruginea:
   regions: [northern-asia, southern-asia]
 
 Cicadella viridis:
@@ -44,6 +72,7 @@ Cicadella viridis:
   size: [6, 9]
   colours: [green, blue, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, marshes]
   danger: harmless
   behaviour:
     en: In damp meadows these hoppers ping away from your feet. They suck the sap of rushes and sedges. Females are green, but the smaller males are often dark blue.
@@ -85,44 +114,95 @@ Cuerna costalis:
     de: Diese rot-schwarze Zikade hat an jeder Seite eine helle Linie. Sie lebt tief zwischen Gräsern und Kräutern und überwintert als erwachsenes Tier.
   look: dark red and black striped leafhopper with a white line along its side
 
+Cuerna striata:
+  regions: [western-north-america, eastern-north-america]
+
+Curtara insularis:
+  regions: [eastern-north-america, south-america]
+
+Dikrella maculata:
+  regions: [eastern-north-america]
+
 Draeculacephala:
   size: [5, 11]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Draeculacephala angulifera:
+  regions: [eastern-north-america]
+
+Draeculacephala antica:
+  regions: [eastern-north-america]
+
+Draeculacephala balli:
+  regions: [eastern-north-america]
+
+Draeculacephala inscripta:
+  regions: [eastern-north-america]
+
 Draeculacephala minerva:
+  regions: [western-north-america, central-america, new-zealand-pacific]
   look: slender grass green leafhopper with sharply pointed head and pale wing veins
 
+Draeculacephala robinsoni:
+  regions: [eastern-north-america]
+
 Empoasca fabae:
+  regions: [eastern-north-america, central-america]
   look: tiny wedge-shaped lime green leafhopper with white flecks behind its head
 
+Endria inimicus:
+  regions: [western-north-america, eastern-north-america]
+
 Erasmoneura vulnerata:
+  regions: [western-north-america, eastern-north-america, europe]
   look: tiny mottled reddish-brown leafhopper with pale midline and whitish wing patches
+
+Errastunus ocellaris:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Erythroneura:
   size: [2.5, 3.5]
   regions: [western-north-america, eastern-north-america]
 
 Erythroneura calycula:
+  regions: [eastern-north-america]
   look: tiny ivory leafhopper with yellow markings and three narrow dark crossbands
 
+Erythroneura diva:
+  regions: [eastern-north-america]
+
 Erythroneura elegans:
+  regions: [eastern-north-america]
   look: tiny pale leafhopper with intricate red and brown markings and dark wingtips
 
 Erythroneura tricincta:
+  regions: [eastern-north-america]
   look: tiny pale yellow leafhopper with three dark reddish-brown crossbands
 
 Erythroneura vitis:
+  regions: [eastern-north-america]
   look: tiny leafhopper with broad red-brown bands enclosing rounded pale yellow patches
 
 Eupteryx:
   size: [2, 4.5]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
+Eupteryx aurata:
+  regions: [europe]
+
 Eupteryx decemnotata:
+  regions: [western-north-america, eastern-north-america, europe]
   look: tiny pale green leafhopper with many black head spots and brown-mottled wings
 
 Eupteryx melissae:
+  regions: [western-north-america, eastern-north-america, europe]
   look: tiny pale blue-green leafhopper with black-spotted head and brown-dappled wings
+
+Eutettix pictus:
+  regions: [eastern-north-america]
+
+Evacanthus interruptus:
+  regions: [europe, northern-asia]
 
 Excultanus excultus:
   size: [5, 7]
@@ -132,9 +212,11 @@ Excultanus excultus:
   look: finely netted brown leafhopper with a yellowish head and pale back spots
 
 Exitianus exitiosus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: grey-tan leafhopper with dark-veined translucent wings and two round black head spots
 
 Fieberiella florii:
+  regions: [western-north-america, eastern-north-america, europe]
   look: tan-brown leafhopper finely peppered with black, with pointed head and darker wingtips
 
 Graminella:
@@ -142,7 +224,14 @@ Graminella:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Graminella nigrifrons:
+  regions: [eastern-north-america, central-america]
   look: tiny yellowish-green leafhopper with a row of black spots along its forehead
+
+Graminella sonora:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Graminella villica:
+  regions: [eastern-north-america]
 
 Graphocephala:
   size: [5, 10]
@@ -161,12 +250,16 @@ Graphocephala atropunctata:
     de: Sie lebt auf üppigen Pflanzen an Kaliforniens Bächen. Im Frühling zieht sie in Weinberge, wo sie eine für Reben tödliche Krankheit verbreiten kann.
   look: blue-green leafhopper with black spots on a yellowish head and thorax
 
+Graphocephala aurora:
+  regions: [western-north-america, central-america]
+
 Graphocephala coccinea:
   name:
     fr: Cicadelle multicolore
   size: [7, 9]
   colours: [red, blue, green]
   regions: [eastern-north-america, central-america]
+  habitats: [hedges, gardens]
   danger: harmless
   behaviour:
     en: Striped like a sweet, this leafhopper sits on bramble and garden shrubs. It drinks so much sap that it has to flick the spare drops away from its tail.
@@ -174,6 +267,12 @@ Graphocephala coccinea:
     es: Rayada como un caramelo, esta chicharrita se posa en zarzas y arbustos de jardín. Bebe tanta savia que tiene que disparar por la cola las gotas que le sobran.
     de: Gestreift wie eine Zuckerstange sitzt diese Zikade auf Brombeeren und Gartensträuchern. Sie trinkt so viel Saft, dass sie die übrigen Tropfen hinten wegschleudern muss.
   look: slim leafhopper striped red and blue-green with a yellow head and legs
+
+Graphocephala confluens:
+  regions: [western-north-america]
+
+Graphocephala cythura:
+  regions: [western-north-america, central-america]
 
 Graphocephala fennahi:
   name:
@@ -190,10 +289,17 @@ Graphocephala fennahi:
     de: Diese grüne Zikade mit roten Streifen kam mit Rhododendren aus Amerika nach Europa. Sie sonnt sich auf den Blättern und legt ihre Eier in die Knospen.
   look: green leafhopper with thin red stripes and a yellow head on rhododendron
 
+Graphocephala gothica:
+  regions: [western-north-america, eastern-north-america]
+
+Graphocephala hieroglyphica:
+  regions: [western-north-america, eastern-north-america]
+
 Graphocephala versuta:
   size: [5, 6]
   colours: [green, yellow, blue]
   regions: [eastern-north-america, central-america]
+  habitats: [hedges, gardens]
   danger: harmless
   behaviour:
     en: Tiny but finely striped, it sips sap from brambles, vines and garden plants. It sidesteps to the far side of a leaf when watched. On summer nights it often comes to porch lights.
@@ -206,17 +312,29 @@ Gyponana:
   size: [7, 12]
   regions: [western-north-america, eastern-north-america]
 
+Gyponana gladia:
+  regions: [eastern-north-america]
+
+Gyponana octolineata:
+  regions: [western-north-america, eastern-north-america]
+
 Helochara communis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small dull green leafhopper with long pitted thorax and bluntly pointed head
 
 Homalodisca:
   size: [9, 14]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Homalodisca ichthyocephala:
+  regions: [central-america]
+
 Homalodisca insolita:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: slender dark brown leafhopper with flat pointed head and pale side stripe
 
 Homalodisca liturata:
+  regions: [western-north-america, central-america]
   look: long brown leafhopper with wavy cream lines on its flat head and glassy wings
 
 Homalodisca vitripennis:
@@ -226,6 +344,7 @@ Homalodisca vitripennis:
   size: [11, 14]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
+  habitats: [orchards, gardens]
   danger: harmless
   behaviour:
     en: Every day it drinks hundreds of times its weight in sap from vines, citrus and other plants. It catapults the extra water away in droplets. Under a busy tree, it feels like fine rain.
@@ -234,8 +353,17 @@ Homalodisca vitripennis:
     de: Täglich trinkt sie das Hundertfache ihres Gewichts an Saft aus Reben, Zitrusbäumen und anderen Pflanzen. Übriges Wasser schleudert sie in Tröpfchen fort. Unter einem vollen Baum scheint es zu nieseln.
   look: large dark leafhopper with an ivory-speckled flat head and glassy red-veined wings
 
+Hortensia similis:
+  regions: [eastern-north-america, central-america, south-america]
+
 Hymetta:
   size: [3, 4]
+  regions: [eastern-north-america]
+
+Hymetta anthisma:
+  regions: [eastern-north-america]
+
+Hymetta balteata:
   regions: [eastern-north-america]
 
 Iassus:
@@ -244,15 +372,21 @@ Iassus:
   regions: [europe]
 
 Iassus lanio:
+  regions: [europe]
   look: stout green leafhopper with broad rounded head and brown-mottled thorax
 
+Idiodonus kennicotti:
+  regions: [eastern-north-america]
+
 Japananus hyalinus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, australia]
   look: yellow-green leafhopper with pointed head and translucent wings with thin maroon bands
 
 Jikradia olitoria:
   size: [6, 8]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: Look on the leaves of shrubs at the edge of a wood for this sap-drinker. Males are plain, while females often wear pale bands. The young walk about with their tails curled up.
@@ -270,26 +404,48 @@ Ledra:
   regions: [europe, northern-asia]
 
 Ledra aurita:
+  regions: [europe, northern-asia]
   look: large flat bark-coloured leafhopper with spade-shaped head and two ear-like thorax lobes
+
+Macugonalia leucomelas:
+  regions: [south-america]
+
+Macugonalia moesta:
+  regions: [south-america]
+
+Macunolla ventralis:
+  regions: [central-america, south-america]
+
+Menosoma cinctum:
+  regions: [eastern-north-america, central-america]
 
 Norvellina:
   size: [4, 6]
   regions: [western-north-america, eastern-north-america]
 
 Norvellina chenopodii:
+  regions: [eastern-north-america]
   look: small cream leafhopper with a broad brown saddle across finely netted wings
+
+Norvellina helenae:
+  regions: [eastern-north-america]
+
+Norvellina seminuda:
+  regions: [eastern-north-america]
 
 Oncometopia:
   size: [10, 14]
   regions: [western-north-america, eastern-north-america, central-america]
 
 Oncometopia clarior:
+  regions: [central-america]
   look: large leafhopper with blue-green wings and yellowish head scrawled with black
 
 Oncometopia orbona:
   size: [11, 13]
   colours: [blue, orange, black]
   regions: [eastern-north-america]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: This big leafhopper taps the stems of sunflowers, shrubs and trees. Females often carry a chalky white blob on each wing. They brush the powder over their eggs to protect them.
@@ -299,6 +455,7 @@ Oncometopia orbona:
   look: large speckled blue leafhopper with an orange-yellow head scribbled with black
 
 Opsius stactogalus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small green leafhopper with tiny white flecks and brownish wingtips
 
 Orientus ishidae:
@@ -317,10 +474,20 @@ Orientus ishidae:
     de: Ihre Flügel sind gemustert wie ein feines Mosaik. Sie kam aus Ostasien und lebt heute auf Hasel, Apfel und anderen Bäumen in Europa und Nordamerika.
   look: small leafhopper with a mosaic of dark lines, orange and milky patches
 
+Osbornellus clarus:
+  regions: [eastern-north-america]
+
+Pagaronia minor:
+  regions: [eastern-north-america, northern-asia]
+
+Pagaronia triunata:
+  regions: [western-north-america]
+
 Paraulacizes irrorata:
   size: [11, 14]
   colours: [black, brown, yellow]
   regions: [eastern-north-america]
+  habitats: [woods, meadows]
   danger: harmless
   behaviour:
     en: Dusted with pale dots, this leafhopper clings to the stems of thistles and other tall weeds to drink. It lays its eggs inside twigs and hard stems. The adults can live right through the winter.
@@ -329,28 +496,77 @@ Paraulacizes irrorata:
     de: Hell gesprenkelt klammert sich diese Zikade zum Trinken an Disteln und andere hohe Kräuter. Ihre Eier legt sie in Zweige und harte Stängel. Die erwachsenen Tiere können überwintern.
   look: large dark leafhopper densely sprinkled with tiny pale yellow dots
 
+Pawiloma victima:
+  regions: [south-america]
+
 Penthimia:
   size: [4, 6]
   regions: [eastern-north-america, europe]
 
 Penthimia americana:
+  regions: [eastern-north-america]
   look: squat oval beetle-like leafhopper, dark red to black, with blunt head
+
+Penthimia nigra:
+  regions: [europe]
+
+Plesiommata tripunctata:
+  regions: [eastern-north-america]
+
+Polana quadrinotata:
+  regions: [eastern-north-america]
 
 Ponana:
   size: [7, 10]
   regions: [western-north-america, eastern-north-america]
 
+Ponana pectoralis:
+  regions: [eastern-north-america]
+
+Ponana puncticollis:
+  regions: [eastern-north-america]
+
+Ponana quadralaba:
+  regions: [eastern-north-america]
+
 Protalebrella brasiliensis:
+  regions: [eastern-north-america, central-america, south-america]
   look: tiny yellowish leafhopper with a brown and white zigzag wing pattern
+
+Raphirhinus phosphoreus:
+  regions: [south-america]
+
+Rugosana querci:
+  regions: [eastern-north-america]
+
+Sanctanus cruciatus:
+  regions: [eastern-north-america]
+
+Scaphoideus opalinus:
+  regions: [eastern-north-america]
+
+Sibovia occatoria:
+  regions: [eastern-north-america]
+
+Sibovia sagata:
+  regions: [south-america]
+
+Sophonia orientalis:
+  regions: [western-north-america, eastern-north-america, europe, southern-asia, new-zealand-pacific]
 
 Spangbergiella vulnerata:
   look: green leafhopper with flat pointed head and slanting red-orange lines
 
 Stirellus bicolor:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: tiny cone-headed leafhopper, iridescent yellow-green with dark stripes or plain tan
 
 Synophropsis lauri:
+  regions: [europe, north-africa-middle-east]
   look: pale brown leafhopper with pointed head and glossy wings with small white marks
+
+Tartessus ferrugineus:
+  regions: [northern-asia, southern-asia]
 
 Tylozygus:
   size: [4, 7]
@@ -369,11 +585,26 @@ Tylozygus bifidus:
     de: Diese kleine grüne Zikade hat dunkle Linien auf den Flügeln und vorn schwarz-weiße Binden. Sie saugt bodennah an feuchten, grasigen Stellen.
   look: small green leafhopper with black wing veins and black crossbands on the thorax
 
+Tylozygus fasciatus:
+  regions: [central-america, south-america]
+
 Tylozygus geometricus:
+  regions: [eastern-north-america, central-america, south-america]
   look: small slender leafhopper with bold dark lines on blue-green wings and yellow head
 
 Xerophloea viridis:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: pitted green leafhopper with a broad flattened head and tapering wings
 
 Xyphon flaviceps:
+  regions: [eastern-north-america]
   look: green leafhopper with pointed yellow-orange head and net-veined wingtips
+
+Xyphon reticulatum:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Zygina flammigera:
+  regions: [europe]
+
+Zyginella pulchra:
+  regions: [europe]

@@ -13,6 +13,7 @@ Cicadidae:
   size: [12, 55]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, towns, scrub]
   danger: harmless
   dangerNote:
     en: It can buzz very loudly, but it has no sting.
@@ -28,6 +29,7 @@ Cicadidae:
   larvaLook: hunched brown nymph or split empty shell with digging claws, clinging to bark
 
 Aleeta curvicosta:
+  regions: [australia]
   look: brown cicada dusted with flour-like white, with pale thorax stripe and spotted clear wings
 
 Amphipsalta:
@@ -35,6 +37,7 @@ Amphipsalta:
   regions: [new-zealand-pacific]
 
 Amphipsalta cingulata:
+  regions: [new-zealand-pacific]
   look: olive green cicada with black markings, banded abdomen and clear wings
 
 Amphipsalta zelandica:
@@ -51,15 +54,25 @@ Amphipsalta zelandica:
   look: green and black patterned cicada with long clear wings
 
 Arunta perulata:
+  regions: [australia]
   look: mottled brown and green cicada with big powdery white pouches on its sides
 
+Birrima varians:
+  regions: [australia]
+
 Cacama valvata:
+  regions: [western-north-america, central-america]
   look: stout black cicada with white powdery patches and broad clear wings
 
 Carineta diardi:
+  regions: [south-america]
   look: colourful cicada with green and black thorax, reddish abdomen and clear wings
 
+Chlorocysta vitripennis:
+  regions: [australia]
+
 Chremistica ochracea:
+  regions: [southern-asia]
   look: plain bright green to ochre cicada with broad head and clear wings
 
 Cicada:
@@ -68,7 +81,11 @@ Cicada:
   regions: [europe, north-africa-middle-east]
 
 Cicada barbara:
+  regions: [europe, north-africa-middle-east]
   look: grey-brown bark-coloured cicada with small black spots on its clear wings
+
+Cicada cretensis:
+  regions: [europe]
 
 Cicada orni:
   name:
@@ -78,6 +95,7 @@ Cicada orni:
   size: [24, 30]
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [scrub, conifer-woods, orchards]
   danger: harmless
   behaviour:
     en: This is the sound of a Mediterranean summer. The males sing from pines and olive trees while drinking sap, but only when it is hot. They match the bark so well that you can hear one and never see it.
@@ -86,13 +104,26 @@ Cicada orni:
     de: So klingt der Sommer am Mittelmeer. Die Männchen singen auf Pinien und Ölbäumen und trinken dabei Saft, aber nur bei Hitze. Sie gleichen der Rinde so sehr, dass du sie hörst und doch nicht siehst.
   look: grey-brown cicada with black spots on clear wings, on tree bark
 
+Cicadatra atra:
+  regions: [europe, north-africa-middle-east]
+
 Cicadetta montana:
+  regions: [europe, northern-asia]
   look: small black cicada with thin orange abdominal rings and clear wings
 
 Cryptotympana:
   size: [38, 48]
   colours: [black]
   regions: [northern-asia, southern-asia]
+
+Cryptotympana atrata:
+  regions: [northern-asia, southern-asia]
+
+Cryptotympana facialis:
+  regions: [northern-asia]
+
+Cryptotympana takasagona:
+  regions: [southern-asia]
 
 Cyclochila australasiae:
   size: [35, 45]
@@ -108,6 +139,7 @@ Cyclochila australasiae:
   look: large leaf-green or yellow cicada with clear green-veined wings
 
 Cystosoma saundersii:
+  regions: [australia]
   look: green cicada with opaque leaf-like wings and a huge inflated abdomen
 
 Diceroprocta:
@@ -115,13 +147,40 @@ Diceroprocta:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Diceroprocta apache:
+  regions: [western-north-america, central-america]
   look: dark brown cicada with a pale tan collar and straw-veined clear wings
 
+Diceroprocta cinctifera:
+  regions: [western-north-america, central-america]
+
+Diceroprocta eugraphica:
+  regions: [western-north-america, central-america]
+
+Diceroprocta marevagans:
+  regions: [eastern-north-america]
+
+Diceroprocta olympusa:
+  regions: [eastern-north-america]
+
+Diceroprocta texana:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Diceroprocta viridifascia:
+  regions: [eastern-north-america]
   look: small dark cicada with a green collar and green-edged clear wings
 
+Dimissalna dimissa:
+  regions: [europe]
+
+Dorisiana drewseni:
+  regions: [south-america]
+
 Gaeana maculata:
+  regions: [southern-asia]
   look: black cicada with bold yellow spots on its body and opaque wings
+
+Galanga labeculata:
+  regions: [australia]
 
 Graptopsaltria nigrofuscata:
   size: [32, 40]
@@ -136,9 +195,24 @@ Graptopsaltria nigrofuscata:
     de: Anders als die meisten Zikaden hat sie braune, undurchsichtige Flügel. In Japan heißt sie Ölzikade, und ihr Gesang klingt wie brutzelndes Öl.
   look: dark cicada with opaque mottled brown wings
 
+Guyalna bonaerensis:
+  regions: [south-america]
+
 Hadoa:
   size: [22, 32]
   regions: [western-north-america, eastern-north-america]
+
+Hadoa duryi:
+  regions: [western-north-america]
+
+Hadoa texana:
+  regions: [western-north-america, eastern-north-america]
+
+Haemopsalta aktites:
+  regions: [australia]
+
+Henicopsaltria eydouxii:
+  regions: [australia]
 
 Huechys:
   phrase:
@@ -158,9 +232,11 @@ Huechys:
   look: black-winged cicada with a blood-red face, thorax patches and abdomen
 
 Huechys sanguinea:
+  regions: [southern-asia]
   look: black cicada with scarlet face, thorax patches and abdomen and opaque dark wings
 
 Hyalessa maculaticollis:
+  regions: [northern-asia]
   look: stout green and black cicada with white powdery waist and long clear wings
 
 Kikihia:
@@ -169,9 +245,11 @@ Kikihia:
   regions: [new-zealand-pacific]
 
 Kikihia ochrina:
+  regions: [new-zealand-pacific]
   look: small vivid leaf green cicada with few black marks and clear wings
 
 Kikihia scutellaris:
+  regions: [new-zealand-pacific]
   look: small olive green cicada with bronze and black thorax markings and clear wings
 
 Lyristes plebejus:
@@ -183,6 +261,7 @@ Lyristes plebejus:
   look: large grey-black cicada with yellowish collar, powdery white sides and clear wings
 
 Macrotristria angularis:
+  regions: [australia]
   look: large dark cicada with yellow-spotted head and thorax and dark zigzags on its wings
 
 Magicicada:
@@ -202,6 +281,7 @@ Magicicada septendecim:
   size: [27, 35]
   colours: [black, orange, red]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: For seventeen years it sips from tree roots in the dark. Then, one spring, millions climb out together and fill the woods with song. There are so many that the birds cannot eat them all.
@@ -238,6 +318,9 @@ Megatibicen auletes:
     de: Die größte Zikade im Osten Nordamerikas lebt in Eichenwäldern auf Sandboden. Die Männchen singen nur kurze Zeit, um den Sonnenuntergang.
   look: very large olive and brown cicada dusted with greyish-white powder
 
+Megatibicen cultriformis:
+  regions: [western-north-america, central-america]
+
 Megatibicen dealbatus:
   size: [33, 40]
   colours: [brown, white, green]
@@ -252,12 +335,15 @@ Megatibicen dealbatus:
   look: large tan or greenish cicada heavily marked with chalky white
 
 Megatibicen dorsatus:
+  regions: [western-north-america, eastern-north-america]
   look: large brown cicada with bold white powdery markings and white dots down its back
 
 Megatibicen figuratus:
+  regions: [eastern-north-america]
   look: large reddish-brown and black patterned cicada with brown-veined clear wings
 
 Megatibicen pronotalis:
+  regions: [eastern-north-america]
   look: large green or tan cicada with black patterns and a black central thorax blotch
 
 Megatibicen resh:
@@ -266,6 +352,7 @@ Megatibicen resh:
   size: [33, 40]
   colours: [green, brown, black]
   regions: [eastern-north-america]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: At sunset the males roar together from oaks and other tall trees, where they drink sap. The cicada is named after a mark on its back, shaped like the Hebrew letter resh.
@@ -274,10 +361,18 @@ Megatibicen resh:
     de: Bei Sonnenuntergang dröhnen die Männchen im Chor aus Eichen und anderen hohen Bäumen, an denen sie saugen. Benannt ist die Art nach einem Zeichen auf dem Rücken, das dem hebräischen Buchstaben Resch gleicht.
   look: large olive-green and brown cicada with black hook-shaped marks on its back
 
+Megatibicen resonans:
+  regions: [eastern-north-america]
+
 Meimuna opalifera:
+  regions: [northern-asia, southern-asia]
   look: slender black cicada with olive green markings, tapering abdomen and clear wings
 
+Mogannia hebes:
+  regions: [northern-asia, southern-asia]
+
 Neocicada hieroglyphica:
+  regions: [eastern-north-america]
   look: small pale green and tan cicada with black scribbles on head and thorax
 
 Neotibicen:
@@ -286,6 +381,7 @@ Neotibicen:
   regions: [western-north-america, eastern-north-america]
 
 Neotibicen auriferus:
+  regions: [eastern-north-america]
   look: green, tan and black cicada with golden dusting and clear wings
 
 Neotibicen canicularis:
@@ -294,6 +390,7 @@ Neotibicen canicularis:
   size: [27, 33]
   colours: [black, green, brown]
   regions: [eastern-north-america]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: On the hottest days of summer, its song whines from the treetops like an electric saw. It drinks sap from pines and other trees. You are more likely to find its empty skin than the singer.
@@ -306,12 +403,15 @@ Neotibicen canicularis:
     freshly emerged: soft pale pinkish and green cicada with mint-green wings, hanging from its brown shell
 
 Neotibicen davisi:
+  regions: [eastern-north-america]
   look: smallish broad-headed cicada patterned brown, olive and black, with green-edged clear wings
 
 Neotibicen latifasciatus:
+  regions: [eastern-north-america]
   look: green, brown and black cicada with broad white bars on its abdominal sides
 
 Neotibicen linnei:
+  regions: [eastern-north-america]
   look: green and black cicada with glossy black abdomen and sharply bowed front wing edge
 
 Neotibicen lyricen:
@@ -331,6 +431,7 @@ Neotibicen pruinosus:
   size: [30, 37]
   colours: [green, black, brown]
   regions: [eastern-north-america]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: Its song swells and fades, over and over, like a blade being sharpened on a wheel. Listen on late summer evenings in parks and gardens. The young spend years drinking from tree roots.
@@ -340,12 +441,14 @@ Neotibicen pruinosus:
   look: green, brown and black cicada with two white spots at the abdomen base
 
 Neotibicen robinsonianus:
+  regions: [eastern-north-america]
   look: dark cicada with black and dull green thorax and glossy black abdomen
 
 Neotibicen superbus:
   size: [28, 35]
   colours: [green, brown, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: Even the fiercest Texas heat does not silence this green cicada. It drinks sap in town trees and junipers. Its sputtering song sounds a little like a garden sprinkler.
@@ -358,6 +461,7 @@ Neotibicen tibicen:
   size: [30, 37]
   colours: [black, green]
   regions: [eastern-north-america]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: Unlike most of its cousins, this cicada sings in the morning. It sips sap in bushes and tall weeds, often low down near water. Its belly looks dipped in flour.
@@ -370,6 +474,7 @@ Neotibicen tibicen:
     freshly emerged: soft pale green cicada with turquoise-veined wings, clinging to its empty brown shell
 
 Neotibicen winnemanna:
+  regions: [eastern-north-america]
   look: green and tawny cicada with black markings, brownish abdomen and white hip spots
 
 Okanagana:
@@ -378,16 +483,26 @@ Okanagana:
   regions: [western-north-america, eastern-north-america]
 
 Okanagana bella:
+  regions: [western-north-america]
   look: black cicada with orange-edged thorax and bright orange bases to its clear wings
 
 Okanagana canadensis:
+  regions: [western-north-america, eastern-north-america]
   look: hairy black cicada with thin tan markings, dark eyes and clear wings
 
 Okanagana magnifica:
+  regions: [western-north-america]
   look: large hairy black cicada with orange wing bases and orange leading wing edges
 
 Okanagana rimosa:
+  regions: [western-north-america, eastern-north-america]
   look: black cicada with orange thorax spots, thin orange abdominal rings and clear wings
+
+Okanagana tristis:
+  regions: [western-north-america]
+
+Okanagana vanduzeei:
+  regions: [western-north-america]
 
 Pacarina puella:
   size: [12, 16]
@@ -402,29 +517,51 @@ Pacarina puella:
     de: Sie ist eine der kleinsten Zikaden Nordamerikas. Sie singt in heißem, trockenem Land aus Mesquite-Büschen, in denen ihr Graubraun sie tarnt.
   look: tiny grey-brown cicada with a broad head and dark-spotted clear wings
 
+Pauropsalta mneme:
+  regions: [australia]
+
 Platypedia:
   size: [15, 25]
   colours: [black, orange]
   regions: [western-north-america]
 
 Platypedia areolata:
+  regions: [western-north-america]
   look: small hairy black cicada with narrow yellow-orange collar and broad clear wings
 
 Platypedia minor:
+  regions: [western-north-america]
   look: very small grey-haired bronze-black cicada with pale collar and clear wings
 
 Platypedia putnami:
+  regions: [western-north-america]
   look: small hairy blue-black cicada with orange collar line and orange wing bases
 
 Platypleura:
   size: [18, 26]
   regions: [northern-asia, southern-asia]
 
+Platypleura hilpa:
+  regions: [southern-asia]
+
+Platypleura kaempferi:
+  regions: [northern-asia, southern-asia]
+
+Popplepsalta notialis:
+  regions: [australia]
+
 Psaltoda:
   size: [25, 45]
   regions: [australia]
 
+Psaltoda claripennis:
+  regions: [australia]
+
+Psaltoda harrisii:
+  regions: [australia]
+
 Psaltoda moerens:
+  regions: [australia]
   look: large black cicada with red eyes and black-veined clear wings
 
 Psaltoda plaga:
@@ -445,9 +582,14 @@ Quesada:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Quesada gigas:
+  regions: [eastern-north-america, central-america, south-america]
   look: very large olive and brown cicada with black markings and long clear wings
 
+Tamasa tristigma:
+  regions: [australia]
+
 Tanna japonensis:
+  regions: [northern-asia]
   look: reddish-brown cicada with green and black thorax markings and dotted clear wings
 
 Thopha:
@@ -456,9 +598,11 @@ Thopha:
   regions: [australia]
 
 Thopha saccata:
+  regions: [australia]
   look: huge broad-headed red-brown and black cicada with bulging pouches at its sides
 
 Tibicina haematodes:
+  regions: [europe]
   look: black cicada with blood red wing veins and thin red abdominal rings
 
 Yoyetta:
@@ -466,9 +610,25 @@ Yoyetta:
   regions: [australia]
 
 Yoyetta celis:
+  regions: [australia]
   look: small slim dark cicada with orange-brown abdominal rings and silvery clear wings
+
+Yoyetta repetens:
+  regions: [australia]
+
+Yoyetta robertsonae:
+  regions: [australia]
 
 Zammara:
   size: [28, 40]
   colours: [green, black]
   regions: [central-america, south-america]
+
+Zammara smaragdina:
+  regions: [central-america, south-america]
+
+Zammara smaragdula:
+  regions: [central-america, south-america]
+
+Zammara tympanum:
+  regions: [south-america]

@@ -13,6 +13,7 @@ Cimicidae:
   size: [4, 7]
   colours: [brown, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, on-animals]
   danger: caution
   dangerNote:
     en: Its bites leave itchy bumps, but are not known to spread disease. Wash them and tell an adult, because more bugs may be hiding nearby.
@@ -52,6 +53,7 @@ Cimex lectularius:
   size: [4, 7]
   colours: [brown, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses]
   danger: caution
   behaviour:
     en: By day it hides in mattress seams and bed frames, and by night it drinks blood. It can wait months between meals. It travels in luggage, so finding one does not mean that a home is dirty.

@@ -13,6 +13,7 @@ Cixiidae:
   size: [4, 8]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, europe]
+  habitats: [woods, meadows]
   danger: harmless
   behaviour:
     en: These small hoppers suck sap from bushes and grasses. Their young live on roots in the dark and wear a tuft of white wax on their tails.
@@ -21,8 +22,19 @@ Cixiidae:
     de: Diese kleinen Zikaden saugen an Büschen und Gräsern. Ihre Larven leben im Dunkeln an Wurzeln und tragen ein weißes Wachsbüschel am Hinterende.
   look: small planthopper with clear or smoky wings and dotted veins
 
+Bothriocera cognita:
+  regions: [eastern-north-america]
+
 Melanoliarus placitus:
+  regions: [eastern-north-america]
   look: small dark brown planthopper with flat clear wings with dotted veins and brown marks
 
+Pintalia delicata:
+  regions: [eastern-north-america]
+
 Pintalia vibex:
+  regions: [eastern-north-america]
   look: small brown planthopper with mottled translucent wings held steeply like a tent
+
+Tachycixius pilosus:
+  regions: [europe]

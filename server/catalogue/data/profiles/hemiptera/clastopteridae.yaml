@@ -13,6 +13,7 @@ Clastopteridae:
   size: [3, 5]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: These dumpy little hoppers suck sap from trees and flowers, and their young live in froth. Dark spots at the back can make the tail look like a head.
@@ -22,13 +23,20 @@ Clastopteridae:
   look: tiny round blunt hopper with a dark spot near the wing tip
 
 Clastoptera achatina:
+  regions: [eastern-north-america]
   look: tiny rounded spittlebug, yellowish in front and reddish-brown behind
 
 Clastoptera obtusa:
+  regions: [western-north-america, eastern-north-america]
   look: tiny rounded brown spittlebug with cross-lined yellowish head and whitish wing band
 
 Clastoptera proteus:
+  regions: [western-north-america, eastern-north-america]
   look: tiny rounded glossy black spittlebug with bright yellow bands and patches
 
+Clastoptera querci:
+  regions: [eastern-north-america]
+
 Clastoptera xanthocephala:
+  regions: [eastern-north-america, central-america]
   look: tiny round shiny black or brown spittlebug with a yellow-banded face

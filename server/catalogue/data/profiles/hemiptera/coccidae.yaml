@@ -13,6 +13,7 @@ Coccidae:
   size: [2, 7]
   colours: [white, brown]
   regions: [western-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
+  habitats: [woods, orchards, gardens]
   danger: harmless
   behaviour:
     en: Female soft scales settle on a plant and suck its sap, looking more like bumps than insects. Ants visit them for the sweet drops they give off.
@@ -37,6 +38,9 @@ Coccus hesperidum:
     es: Las hembras parecen pecas planas junto a los nervios de limoneros, laureles y plantas de interior. Las hojas pegajosas las delatan.
     de: Die Weibchen sitzen wie flache Sommersprossen an den Blattadern von Zitrone, Lorbeer und Zimmerpflanzen. Klebrige Blätter verraten sie.
   look: flat oval yellow-brown speckled scales stuck along the midrib of a leaf
+
+Cryptes baccatus:
+  regions: [australia]
 
 Pulvinariella mesembryanthemi:
   look: oval green to brown scale insect perched on a cottony white egg sac

@@ -13,6 +13,7 @@ Coelostomidiidae:
   size: [4, 20]
   colours: [red, orange]
   regions: [new-zealand-pacific]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: These New Zealand insects grow up inside waxy cases on bark or roots, sucking sap. Females are plump and wingless, while the small males can fly.
@@ -22,4 +23,5 @@ Coelostomidiidae:
   look: plump segmented pinkish-red wingless insect dusted with wax
 
 Coelostomidia zealandica:
+  regions: [new-zealand-pacific]
   look: large soft pinkish-red oval scale insect, males with smoky purple wings

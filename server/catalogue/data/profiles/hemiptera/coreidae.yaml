@@ -13,6 +13,7 @@ Coreidae:
   size: [7, 40]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, scrub, gardens]
   danger: mild
   dangerNote:
     en: If handled, it gives off a smelly liquid that can stain skin or sting eyes. Wash your hands afterwards.
@@ -47,6 +48,7 @@ Acanthocephala declivis:
   size: [28, 34]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [gardens, scrub]
   danger: mild
   behaviour:
     en: With its huge shoulders this bug looks fierce, but it only drinks from trees and shrubs. Males fight by squeezing each other with their thick, spiny back legs.
@@ -75,6 +77,7 @@ Acanthocephala terminalis:
   size: [18, 25]
   colours: [brown, black, orange]
   regions: [eastern-north-america]
+  habitats: [woods, meadows]
   danger: mild
   behaviour:
     en: Orange-tipped feelers give away this dark bug on shrubs at the edges of woods. It sucks sap and flies with a loud buzz. Its spiky young walk with their tails curled upwards.
@@ -84,6 +87,7 @@ Acanthocephala terminalis:
   look: dark brown bug with orange antenna tips and flared hind legs
 
 Acanthocephala thomasi:
+  regions: [western-north-america, central-america]
   look: large blackish leaf-footed bug with orange antenna tips and feet and swollen hind thighs
 
 Acanthocoris:
@@ -91,13 +95,21 @@ Acanthocoris:
   regions: [northern-asia, southern-asia]
 
 Acanthocoris scaber:
+  regions: [southern-asia]
   look: rough dark grey-brown bug with angular shoulders and thick hind thighs
 
 Acanthocoris sordidus:
+  regions: [northern-asia, southern-asia]
   look: small rough bristly dark brown bug with broad abdomen and swollen hind thighs
 
 Amorbus:
   size: [17, 25]
+  regions: [australia]
+
+Amorbus alternatus:
+  regions: [australia]
+
+Amorbus obscuricornis:
   regions: [australia]
 
 Anasa:
@@ -105,9 +117,11 @@ Anasa:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Anasa armigera:
+  regions: [eastern-north-america]
   look: brown squash bug with two head spines, white-barred edges and pale antenna tips
 
 Anasa scorbutica:
+  regions: [eastern-north-america, central-america, south-america]
   look: mottled brown squash bug with angular shoulders and pale-chequered abdomen edges
 
 Anasa tristis:
@@ -127,41 +141,76 @@ Anasa tristis:
   look: flat grey-brown oblong bug with orange-striped abdomen edges on squash
   larvaLook: pale powdery grey nymphs with black legs clustered on squash leaves
 
+Anasa varicornis:
+  regions: [central-america, south-america]
+
 Anisoscelis:
   size: [15, 22]
   regions: [central-america, south-america]
 
+Anisoscelis affinis:
+  regions: [central-america]
+
 Anisoscelis alipes:
+  regions: [central-america, south-america]
   look: slender bug with huge red-orange leaf-like flags on its hind legs
+
+Anisoscelis foliaceus:
+  regions: [south-america]
+
+Anisoscelis marginellus:
+  regions: [south-america]
 
 Anoplocnemis:
   size: [22, 32]
   regions: [sub-saharan-africa, southern-asia]
 
 Anoplocnemis curvipes:
+  regions: [sub-saharan-africa]
   look: large blackish bug with orange antenna tips and massive curved hind thighs
+
+Anoplocnemis dallasi:
+  regions: [sub-saharan-africa]
+
+Camptischium clavipes:
+  regions: [south-america]
 
 Catorhintha:
   size: [8, 13]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Catorhintha apicalis:
+  regions: [western-north-america, central-america]
+
+Catorhintha selector:
+  regions: [western-north-america, central-america]
 
 Centrocoris:
   size: [8, 12]
   regions: [europe, north-africa-middle-east]
 
 Centrocoris spiniger:
+  regions: [europe, north-africa-middle-east]
   look: mottled tan and brown bug with spiny head and broad toothed shoulders
 
 Centrocoris variegatus:
+  regions: [western-north-america, europe, north-africa-middle-east]
   look: marbled brown and cream bug with spiny head and boldly chequered rounded sides
 
 Ceraleptus:
   size: [9, 12]
   regions: [europe, north-africa-middle-east]
 
+Ceraleptus gracilicornis:
+  regions: [europe, north-africa-middle-east]
+
+Ceraleptus lividus:
+  regions: [europe, north-africa-middle-east]
+
 Chariesterus antennator:
   name:
     en: Euphorbia Bug
+  regions: [eastern-north-america]
   look: slender dark brown bug with spiny shoulders and a leaf-like disc on each antenna
 
 Chelinidea vittiger:
@@ -180,7 +229,11 @@ Chelinidea vittiger:
   look: tan cactus bug with pale wing veins and a striped head, on prickly pear
 
 Chondrocera laticornis:
+  regions: [eastern-north-america, central-america]
   look: orange-brown bug with flattened dark antennae and leaf-like hind legs
+
+Cletus schmidti:
+  regions: [northern-asia]
 
 Coreus marginatus:
   name:
@@ -188,6 +241,7 @@ Coreus marginatus:
   size: [12, 15]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, hedges]
   danger: mild
   behaviour:
     en: Look for this leathery bug on docks, sorrel and rhubarb, where it sucks the seeds. It seems plain brown until it flies. Then it shows a bright orange-red back.
@@ -197,7 +251,20 @@ Coreus marginatus:
   look: leathery brown bug with a broad rounded abdomen and dark antenna tips
 
 Coriomeris denticulatus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small bristly brown bug with white spines along its thorax edges
+
+Crinocerus sanctus:
+  regions: [south-america]
+
+Diactor bilineatus:
+  regions: [south-america]
+
+Elasmopoda valga:
+  regions: [sub-saharan-africa]
+
+Enoplops scapha:
+  regions: [europe, north-africa-middle-east]
 
 Euthochtha galeator:
   size: [13, 17]
@@ -222,6 +289,7 @@ Gonocerus acuteangulatus:
   size: [11, 15]
   colours: [brown, orange]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, hedges]
   danger: mild
   behaviour:
     en: It sucks the berries of hawthorn, rose and box in sunny hedges. In Britain it once lived on a single hill. Now it has spread across much of England.
@@ -231,13 +299,30 @@ Gonocerus acuteangulatus:
   look: slender reddish-brown bug with pointed shoulders and pale plain legs
 
 Gonocerus insidiator:
+  regions: [europe, north-africa-middle-east]
   look: reddish-brown bug with sharp raised shoulders and yellowish underside
 
 Gonocerus juniperi:
+  regions: [europe, north-africa-middle-east]
   look: slender bug patterned reddish-brown and yellow-green, with angular shoulders
+
+Haploprocta sulcicornis:
+  regions: [europe, north-africa-middle-east]
+
+Holhymenia histrio:
+  regions: [south-america]
 
 Homoeocerus:
   size: [11, 21]
+  regions: [northern-asia, southern-asia]
+
+Homoeocerus dilatatus:
+  regions: [northern-asia, southern-asia]
+
+Homoeocerus striicornis:
+  regions: [northern-asia, southern-asia]
+
+Homoeocerus unipunctatus:
   regions: [northern-asia, southern-asia]
 
 Hypselonotus:
@@ -249,6 +334,7 @@ Hypselonotus interruptus:
   size: [10, 14]
   colours: [brown, orange]
   regions: [central-america, south-america]
+  habitats: [scrub, tropical-forests]
   danger: mild
   look: slim orange-brown bug with a pale broken crossband and long thin legs
 
@@ -271,6 +357,9 @@ Hypselonotus punctiventris:
 Leptoglossus:
   size: [14, 25]
 
+Leptoglossus chilensis:
+  regions: [south-america]
+
 Leptoglossus clypealis:
   size: [15, 20]
   colours: [brown, white]
@@ -285,12 +374,15 @@ Leptoglossus clypealis:
   look: brown leaf-footed bug with a bold pale zigzag and a spine on its nose
 
 Leptoglossus corculus:
+  regions: [eastern-north-america]
   look: dark reddish-brown bug with faint white zigzag and long leaf-like hind shins
 
 Leptoglossus fulvicornis:
+  regions: [eastern-north-america]
   look: dark brown leaf-footed bug with broad rounded shoulders and plain orange-brown antennae
 
 Leptoglossus gonagra:
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   look: black leaf-footed bug with curved orange thorax line and orange-spotted underside
 
 Leptoglossus occidentalis:
@@ -300,6 +392,7 @@ Leptoglossus occidentalis:
   size: [15, 20]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [conifer-woods, houses]
   danger: mild
   behaviour:
     en: It sucks the seeds inside pine cones, and can sense the cones by their warmth. In autumn it buzzes into houses to spend the winter. From western North America it has spread far round the world.
@@ -312,6 +405,7 @@ Leptoglossus oppositus:
   size: [17, 21]
   colours: [brown]
   regions: [eastern-north-america, central-america]
+  habitats: [woods, gardens]
   danger: mild
   behaviour:
     en: This bug sips from catalpa pods, squashes and many fruits. Look for three tiny white dots on its back. It lays its eggs in a straight line, like a thin brown twig.
@@ -324,6 +418,7 @@ Leptoglossus phyllopus:
   size: [16, 21]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [gardens, fields]
   danger: mild
   behaviour:
     en: A straight white belt marks this visitor to thistles, tomatoes and fruit trees. It pokes its beak into fruit as you would a straw. Its orange-red young stay together in little gangs.
@@ -338,6 +433,7 @@ Leptoglossus zonatus:
   size: [18, 22]
   colours: [brown, yellow, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, fields]
   danger: mild
   behaviour:
     en: Pomegranates, tomatoes and nuts are its favourite drinks, and its long beak reaches right to the seeds. Two yellow spots sit behind its head. In winter, dozens huddle together in sheltered trees.
@@ -350,32 +446,79 @@ Mictis:
   size: [20, 30]
   regions: [southern-asia, australia]
 
+Mictis longicornis:
+  regions: [southern-asia]
+
 Mictis profana:
+  regions: [australia, new-zealand-pacific]
   look: large brown bug with a pale yellow diagonal cross on its back
 
+Mictis serina:
+  regions: [southern-asia]
+
 Molipteryx fuliginosa:
+  regions: [northern-asia]
   look: large dark brown bug with broad forward-curving shoulder flanges and thick hind thighs
 
 Mozena lunata:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: stout brown and yellowish bug with pointed crescent shoulders and banded abdomen edges
 
 Narnia femorata:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: grey-brown long-headed bug with faint pale wing band and small leaf-like hind shins
+
+Notobitus meleagris:
+  regions: [southern-asia]
 
 Pachylis:
   size: [25, 38]
   regions: [central-america, south-america]
 
+Pachylis argentinus:
+  regions: [south-america]
+
+Pachylis laticornis:
+  regions: [south-america]
+
+Pachylis nervosus:
+  regions: [central-america]
+
+Pachylis pharaonis:
+  regions: [south-america]
+
+Paradasynus spinosus:
+  regions: [northern-asia, southern-asia]
+
+Phthiacnemia picta:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Phyllomorpha laciniata:
+  regions: [europe, north-africa-middle-east]
   look: spiny straw and brown bug with lobed edges like a dried leaf
 
 Physomerus grossipes:
+  regions: [southern-asia, new-zealand-pacific]
   look: brown bug with thin orange lines and swollen dark-banded hind thighs
 
 Piezogaster calcarator:
+  regions: [eastern-north-america]
   look: dull dark brown oblong bug with thick antennae and stout spiny hind thighs
 
+Plinachtus bicoloripes:
+  regions: [northern-asia]
+
+Plinachtus imitator:
+  regions: [europe, north-africa-middle-east]
+
+Pternistria bispina:
+  regions: [australia]
+
+Sagotylus confluens:
+  regions: [central-america, south-america]
+
 Sephina gundlachii:
+  regions: [eastern-north-america, central-america]
   look: large bug boldly patterned orange-red and black, with black legs and barred edges
 
 Spartocera:
@@ -383,17 +526,29 @@ Spartocera:
   regions: [eastern-north-america, central-america, south-america]
 
 Spartocera batatas:
+  regions: [eastern-north-america, central-america, south-america]
   look: large dull grey-brown bug with rounded shoulders and wide abdomen
 
 Spartocera fusca:
+  regions: [eastern-north-america, central-america, south-america]
   look: broad rusty orange to dark brown bug with rounded shoulders and barred abdomen edges
 
+Spartocera pantomima:
+  regions: [south-america]
+
+Sphictyrtus chrysis:
+  regions: [south-america]
+
 Syromastus rhombeus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: flat tan-brown bug with a wide diamond-shaped abdomen and pale-edged thorax
 
 Thasus:
   size: [28, 43]
   regions: [western-north-america, central-america, south-america]
+
+Thasus acutangulus:
+  regions: [central-america]
 
 Thasus gigas:
   name:
@@ -409,6 +564,9 @@ Thasus gigas:
     es: Esta chinche gigante vive en grupos en los mezquites del centro de México. Sus coloridas crías, los xamues, son allí un alimento tradicional.
     de: Diese Riesenwanze lebt in Gruppen auf Mesquite-Bäumen in Zentralmexiko. Ihre bunten Jungen, Xamues genannt, sind dort eine traditionelle Speise.
   look: giant dark bug with yellow wing veins, orange-banded legs and antenna discs
+
+Thasus heteropus:
+  regions: [south-america]
 
 Thasus neocalifornicus:
   size: [28, 40]

@@ -13,6 +13,7 @@ Cydnidae:
   size: [3, 12]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [dry-grassland, sandy-ground]
   danger: mild
   dangerNote:
     en: It can smell bad and leave brown marks on skin if squashed. Wash your hands afterwards.
@@ -26,10 +27,24 @@ Cydnidae:
     de: Erdwanzen graben sich mit stacheligen Beinen ein und saugen an Wurzeln oder Samen. Manche Mütter bewachen ihre Eier und bringen den Jungen sogar Futter.
   look: small oval shiny black bug with spiny legs, sometimes edged white
 
+Canthophorus melanopterus:
+  regions: [europe, north-africa-middle-east]
+
 Cydnus aterrimus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: oval black burrowing bug with spiny legs and contrasting white wingtips
 
+Legnotus limbosus:
+  regions: [europe, north-africa-middle-east]
+
+Macroscytus brunneus:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+
+Microporus nigrita:
+  regions: [eastern-north-america, europe, northern-asia]
+
 Pangaeus bilineatus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small glossy black oval burrowing bug with spiny legs and pale wingtips
 
 Sehirus:
@@ -40,6 +55,7 @@ Sehirus cinctus:
   size: [4, 7]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: mild
   behaviour:
     en: This little bug feeds on the seeds of dead-nettles and mints in lawns and fields. The mother guards her eggs in a hollow in the soil. When they hatch, she fetches seeds for her young.
@@ -49,6 +65,7 @@ Sehirus cinctus:
   look: small glossy blue-black oval bug with a thin white rim
 
 Sehirus luctuosus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small oval finely pitted black shield bug with brownish wingtips
 
 Tritomegas:
@@ -57,7 +74,9 @@ Tritomegas:
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Tritomegas bicolor:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: glossy black shield bug with white wing blotches and short white shoulder patches
 
 Tritomegas sexmaculatus:
+  regions: [europe, north-africa-middle-east]
   look: black shield bug with white wing blotches and long tapering white thorax edges

@@ -13,6 +13,7 @@ Cymidae:
   size: [3, 5]
   colours: [brown, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [marshes, ponds]
   danger: harmless
   behaviour:
     en: These bugs suck the seeds of sedges and rushes in damp meadows. They look so much like the seeds that they are hard to spot.
@@ -21,5 +22,9 @@ Cymidae:
     de: Diese Wanzen saugen auf feuchten Wiesen an den Samen von Seggen und Binsen. Sie sehen den Samen so ähnlich, dass man sie kaum entdeckt.
   look: tiny pitted straw-coloured oval bug on a sedge head
 
+Cymus glandicolor:
+  regions: [europe, northern-asia]
+
 Cymus melanocephalus:
+  regions: [europe, north-africa-middle-east]
   look: tiny pitted yellow-brown seed bug with darker head and teardrop shape

@@ -13,6 +13,7 @@ Dactylopiidae:
   size: [2, 6]
   colours: [white, grey, red]
   regions: [western-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+  habitats: [deserts, scrub]
   danger: harmless
   behaviour:
     en: Cochineal insects suck cactus sap under a coat of white wax. Inside they are deep red, and people have made dye from them for many centuries.
@@ -38,4 +39,5 @@ Dactylopius coccus:
   look: plump grey scale insects dusted in white powder on prickly pear
 
 Dactylopius opuntiae:
+  regions: [western-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
   look: crimson scale insect hidden under clumps of white cottony wax on cactus

@@ -13,6 +13,7 @@ Derbidae:
   size: [3, 12]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, sub-saharan-africa, southern-asia, australia]
+  habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
     en: These delicate hoppers rest under leaves, looking like tiny moths. The adults suck sap, but their young are thought to feed on fungus in rotting wood.
@@ -25,8 +26,31 @@ Anotia:
   size: [4, 7]
   regions: [eastern-north-america]
 
+Anotia kirkaldyi:
+  regions: [eastern-north-america]
+
+Anotia robertsonii:
+  regions: [eastern-north-america]
+
+Anotia uhleri:
+  regions: [eastern-north-america]
+
+Apache degeeri:
+  regions: [western-north-america, eastern-north-america]
+
+Cedusa maculata:
+  regions: [eastern-north-america]
+
+Omolicna uhleri:
+  regions: [eastern-north-america]
+
 Otiocerus wolfii:
+  regions: [eastern-north-america]
   look: pale long-winged planthopper with flattened projecting head, dark streak and black dots
 
+Paramysidia mississippiensis:
+  regions: [eastern-north-america]
+
 Proutista moesta:
+  regions: [southern-asia]
   look: small dark planthopper with narrow white-spotted black wings raised in a V

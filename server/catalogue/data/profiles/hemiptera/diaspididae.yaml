@@ -13,6 +13,7 @@ Diaspididae:
   size: [1, 2]
   colours: [white, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods, orchards, gardens]
   danger: harmless
   behaviour:
     en: Armoured scales suck plants from under a shield made of wax and their own old skins. They look like specks on leaves and twigs. Once settled, a female never walks again.
@@ -22,7 +23,9 @@ Diaspididae:
   look: tiny flat white and brown scales crusting leaves, needles or twigs
 
 Fiorinia externa:
+  regions: [eastern-north-america, northern-asia]
   look: tiny elongate yellow-brown or white scale insect on the underside of needles
 
 Unaspis euonymi:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: tiny brown oyster-shaped scale insects mixed with narrow white ones

@@ -13,6 +13,7 @@ Dictyopharidae:
   size: [4, 14]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: These hoppers suck sap in sunny, weedy places and leap away when disturbed. Many seem to have a long nose, but it is really a stretched forehead.
@@ -22,7 +23,24 @@ Dictyopharidae:
   look: green or brown planthopper, usually with a pointed snout and net-veined wings
 
 Dictyophara europaea:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: bright green planthopper with a long conical head and net-veined transparent wings
 
+Nersia florida:
+  regions: [eastern-north-america, central-america]
+
+Orthopagus lunulifer:
+  regions: [northern-asia, southern-asia]
+
+Phylloscelis atra:
+  regions: [eastern-north-america]
+
 Rhynchomitra microrhina:
+  regions: [eastern-north-america]
   look: green planthopper with pointed upturned snout and finely netted clear wings
+
+Rhynchomitra recurva:
+  regions: [eastern-north-america]
+
+Scolops sulcipes:
+  regions: [western-north-america, eastern-north-america]

@@ -13,6 +13,7 @@ Dinidoridae:
   size: [15, 20]
   colours: [orange, black]
   regions: [southern-asia]
+  habitats: [fields, tropical-forests]
   danger: mild
   dangerNote:
     en: It gives off a smelly liquid if handled. Wash your hands and do not rub your eyes.
@@ -25,3 +26,6 @@ Dinidoridae:
     es: Estas chinches anchas se juntan en los tallos de las calabazas para chupar savia. Ponen sus huevos en fila, como una cadenita.
     de: Diese breiten Wanzen saugen in Gruppen an Kürbisranken. Ihre Eier legen sie aneinander wie eine kleine Kette.
   look: broad oval orange-brown bug with black wing tips on a gourd vine
+
+Coridius ianus:
+  regions: [southern-asia]

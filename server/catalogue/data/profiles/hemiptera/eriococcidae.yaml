@@ -13,6 +13,7 @@ Eriococcidae:
   size: [0.5, 1]
   colours: [white, yellow]
   regions: [eastern-north-america, europe, north-africa-middle-east]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: Felt scales suck from bark under a blanket of woolly wax. A crowd of them can make a beech trunk look dusted with snow.
@@ -22,4 +23,5 @@ Eriococcidae:
   look: specks of white woolly wax covering smooth beech bark
 
 Cryptococcus fagisuga:
+  regions: [eastern-north-america, europe, north-africa-middle-east]
   look: minute scale insect forming white woolly specks on smooth grey bark

@@ -13,6 +13,7 @@ Eurybrachidae:
   size: [10, 18]
   colours: [brown]
   regions: [australia]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: These wide-faced hoppers suck sap on the trunks of gum trees. They can walk backwards and sideways as easily as forwards.
@@ -20,3 +21,6 @@ Eurybrachidae:
     es: Estos saltadores de cara ancha chupan savia en los troncos de eucalipto. Caminan hacia atrás y de lado tan bien como hacia delante.
     de: Diese breitköpfigen Zikaden saugen an Eukalyptusstämmen. Sie laufen rückwärts und seitwärts so gut wie vorwärts.
   look: broad-faced flat brown planthopper with pale spots on eucalyptus bark
+
+Platybrachys decemmacula:
+  regions: [australia]

@@ -13,6 +13,7 @@ Flatidae:
   size: [5, 25]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, orchards, gardens]
   danger: harmless
   behaviour:
     en: These hoppers line up on stems to suck sap, looking like little leaves or petals. Their young are covered in white wax, like walking bits of cotton wool.
@@ -22,6 +23,15 @@ Flatidae:
   look: wedge-shaped planthopper with broad powdery wings held steeply like a tent
   larvaLook: flat white nymph with a fluffy wax tail on a woolly stem
 
+Anzora unicolor:
+  regions: [australia, new-zealand-pacific]
+
+Flatida rosea:
+  regions: [sub-saharan-africa]
+
+Flatoidinus punctatus:
+  regions: [eastern-north-america, central-america]
+
 Flatormenis:
   size: [7, 10]
   regions: [western-north-america, eastern-north-america, central-america]
@@ -30,6 +40,7 @@ Flatormenis proxima:
   size: [8, 10]
   colours: [green, white]
   regions: [eastern-north-america]
+  habitats: [hedges, gardens]
   danger: harmless
   behaviour:
     en: Sitting still on a stem, it passes for a pale new leaf while it drinks sap. Look in hedges and on vines in late summer. Come too close and the leaf springs away.
@@ -38,8 +49,21 @@ Flatormenis proxima:
     de: Reglos am Stängel wirkt sie beim Saugen wie ein blasses junges Blatt. Such sie im Spätsommer in Hecken und an Ranken. Kommst du zu nah, springt das Blatt davon.
   look: pale powdery green planthopper with square-ended wings held like a tent
 
+Flatormenis saucia:
+  regions: [western-north-america, central-america]
+
 Geisha distinctissima:
+  regions: [northern-asia, southern-asia]
   look: pale green planthopper with broad square-ended upright wings thinly edged pink
+
+Lawana conspersa:
+  regions: [southern-asia]
+
+Lawana imitata:
+  regions: [southern-asia]
+
+Melormenis basalis:
+  regions: [eastern-north-america, central-america, new-zealand-pacific]
 
 Metcalfa pruinosa:
   name:
@@ -48,6 +72,7 @@ Metcalfa pruinosa:
   size: [5.5, 8]
   colours: [grey, white, brown]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [orchards, gardens]
   danger: harmless
   behaviour:
     en: White fluff on a stem is often the work of this hopper's young. It sucks sap from hundreds of kinds of plants. Bees collect its sweet droplets and turn them into a dark honey.
@@ -57,6 +82,7 @@ Metcalfa pruinosa:
   look: powdery grey wedge-shaped planthopper with orange eyes and dark wing spots
 
 Ormenaria rufifascia:
+  regions: [eastern-north-america]
   look: pale blue-green planthopper with orange-red stripes on head and thorax and yellow-edged wings
 
 Ormenoides venusta:
@@ -71,6 +97,9 @@ Ormenoides venusta:
     es: Este saltaplantas verde claro tiene alas redondeadas con un fino borde naranja. Se alinea en los tallos de los arbustos, donde sus crías dejan pelusa blanca.
     de: Diese blassgrüne Zikade hat runde Flügel mit feinem orangem Saum. Sie reiht sich an Zweigen von Sträuchern auf, wo ihre Jungen weißen Flaum hinterlassen.
   look: pale green planthopper with rounded wings thinly edged in orange
+
+Salurnis marginella:
+  regions: [northern-asia, southern-asia]
 
 Siphanta acuta:
   size: [8, 12]

@@ -13,6 +13,7 @@ Fulgoridae:
   size: [10, 90]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, northern-asia, southern-asia, australia]
+  habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
     en: Lanternflies suck sap through the bark of trees, mostly in warm forests. Many have strange snouts or flash bright back wings. People once believed that they glowed, but they do not.
@@ -21,8 +22,18 @@ Fulgoridae:
     de: Laternenträger saugen Saft durch die Baumrinde, meist in warmen Wäldern. Viele haben seltsame Nasen oder knallbunte Hinterflügel. Früher glaubte man, sie leuchten, doch das stimmt nicht.
   look: large patterned planthopper on a trunk, often with a long snout
 
+Acraephia perspicillata:
+  regions: [central-america]
+
 Calyptoproctus marmoratus:
+  regions: [eastern-north-america]
   look: flat-headed planthopper marbled grey, green and black like lichen
+
+Cerogenes auricoma:
+  regions: [central-america]
+
+Desudaba psittacus:
+  regions: [australia]
 
 Fulgora laternaria:
   name:
@@ -46,6 +57,7 @@ Fulgora laternaria:
   look: huge mottled planthopper with a peanut-shaped head and eyespots on the hindwings
 
 Kalidasa lanata:
+  regions: [southern-asia]
   look: reddish dark-spotted lanternfly with thin upright head spike and white waxy tail
 
 Lycorma delicatula:
@@ -56,6 +68,7 @@ Lycorma delicatula:
   size: [20, 27]
   colours: [grey, red, black]
   regions: [eastern-north-america, northern-asia, southern-asia]
+  habitats: [towns, woods, orchards]
   danger: harmless
   behaviour:
     en: Crowds of them suck sap from vines and trees, above all the tree of heaven. It flashes red wings when it leaps. Its eggs look like smears of mud, and travel on cars and trains to new places.
@@ -63,16 +76,24 @@ Lycorma delicatula:
     es: Chupan en multitud la savia de vides y árboles, sobre todo del ailanto. Al saltar enseñan sus alas rojas. Sus huevos parecen manchas de barro y viajan en autos y trenes a nuevos lugares.
     de: In Scharen saugt sie an Reben und Bäumen, vor allem am Götterbaum. Beim Sprung blitzen rote Flügel auf. Ihre Gelege sehen aus wie Schlammspritzer und reisen auf Autos und Zügen mit.
   look: planthopper with pinkish-grey black-spotted forewings and scarlet hindwings
-  larvaLook: long-legged wingless nymph, black or red and black, with white dots
   forms:
     wings folded: large planthopper with tented pinkish-grey wings, black spots and finely speckled tips
     wings spread: moth-like planthopper showing scarlet, white and black hindwings and a yellow-sided black abdomen
+  larvaLook: long-legged wingless nymph, black or red and black, with white dots
 
 Lystra lanata:
+  regions: [south-america]
   look: black planthopper with blue-white dots, red-sided head and long white wax plumes
 
+Phenax variegata:
+  regions: [south-america]
+
 Poblicia fuliginosa:
+  regions: [western-north-america, eastern-north-america]
   look: blackish planthopper with fine pale speckles, broad blunt head and red abdomen
+
+Pterodictya reticularis:
+  regions: [central-america, south-america]
 
 Pyrops:
   size: [30, 55]
@@ -93,5 +114,15 @@ Pyrops candelaria:
     de: Sie sitzt an den Stämmen von Longan- und Litschibäumen und saugt Saft. Früher glaubte man, ihre lange rote Nase leuchte, doch sie gibt kein Licht.
   look: planthopper with a long upturned red snout and green wings with yellow spots
 
+Pyrops sultanus:
+  regions: [southern-asia]
+
 Pyrops watanabei:
+  regions: [southern-asia]
   look: whitish spotted lanternfly with a long yellow snout ending in a bulb
+
+Pyrops whiteheadi:
+  regions: [southern-asia]
+
+Rentinus dilatatus:
+  regions: [australia]

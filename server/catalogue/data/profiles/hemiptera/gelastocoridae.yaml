@@ -13,6 +13,7 @@ Gelastocoridae:
   size: [6, 9]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams, ponds]
   danger: mild
   dangerNote:
     en: It may give a small prick if squeezed. Just watch it.

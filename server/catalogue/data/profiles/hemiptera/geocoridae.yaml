@@ -13,6 +13,7 @@ Geocoridae:
   size: [3, 5]
   colours: [black]
   regions: [europe, north-africa-middle-east]
+  habitats: [dry-grassland, sandy-ground]
   danger: mild
   dangerNote:
     en: It may give a tiny prick if it lands on your skin. Brush it off and wash the spot.
@@ -25,3 +26,9 @@ Geocoridae:
     es: Estas chinches corren por el suelo cálido y las plantas bajas tras pulgones, ácaros y huevos de insectos. Sus ojos son tan grandes que sobresalen de los hombros.
     de: Diese Wanzen flitzen über warmen Boden und Kräuter und jagen Blattläuse, Milben und Insekteneier. Ihre Augen sind so groß, dass sie über die Schultern ragen.
   look: tiny oval bug with a very wide head and bulging eyes
+
+Geocoris erythrocephalus:
+  regions: [europe, north-africa-middle-east]
+
+Geocoris megacephalus:
+  regions: [europe, north-africa-middle-east]

@@ -13,6 +13,7 @@ Gerridae:
   size: [3, 20]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [ponds, streams]
   danger: harmless
   behaviour:
     en: Pond skaters stand on the water with waterproof, hairy feet and row with their middle legs. They feel the ripples made by a fallen insect and race over to eat it.
@@ -26,7 +27,11 @@ Aquarius:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Aquarius najas:
+  regions: [europe, north-africa-middle-east]
   look: large slender dark water strider, usually wingless, with very long legs
+
+Aquarius paludum:
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Aquarius remigis:
   name:
@@ -34,6 +39,7 @@ Aquarius remigis:
   size: [12, 16]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams, ponds]
   danger: harmless
   behaviour:
     en: Groups of these striders row against the current on quiet streams, waiting for insects to fall in. Their feet dent the water and cast round shadows on the bottom. They send each other messages in ripples.
@@ -62,19 +68,31 @@ Limnoporus:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Limnoporus canaliculatus:
+  regions: [eastern-north-america]
   look: small slender brown water strider with pale-edged body and spined abdomen tip
 
 Limnoporus dissortis:
+  regions: [western-north-america, eastern-north-america]
   look: long slim reddish-brown water strider with very long hind legs
 
 Limnoporus notabilis:
+  regions: [western-north-america]
   look: large slender russet water strider with pale thorax line and extremely long legs
 
+Limnoporus rufoscutellatus:
+  regions: [western-north-america, europe, northern-asia]
+
 Metrobates hesperius:
+  regions: [eastern-north-america]
   look: small stubby velvety black and grey water strider with very long middle legs
 
 Neogerris hesione:
+  regions: [eastern-north-america, central-america]
   look: small dark water strider with an orange spot just behind its head
 
+Ptilomera tigrina:
+  regions: [southern-asia]
+
 Trepobates subnitidus:
+  regions: [eastern-north-america]
   look: tiny short-bodied water strider patterned in black and yellow stripes

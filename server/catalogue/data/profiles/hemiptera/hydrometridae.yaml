@@ -13,6 +13,7 @@ Hydrometridae:
   size: [9, 13]
   colours: [black, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: Water measurers pace slowly over the edges of ponds, as if measuring them. They spear tiny animals through the surface. Their eyes sit partway along a very long head.
@@ -22,4 +23,5 @@ Hydrometridae:
   look: needle-thin dark bug with a very long head walking on water
 
 Hydrometra stagnorum:
+  regions: [europe, north-africa-middle-east]
   look: needle-thin blackish water bug with very long head and thread-like legs

@@ -13,6 +13,7 @@ Issidae:
   size: [5, 8]
   colours: [brown]
   regions: [eastern-north-america, europe]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: These dumpy hoppers suck sap from bushes, trees and ivy. In some, the young have real toothed gears that make both back legs jump at the same instant.
@@ -22,7 +23,9 @@ Issidae:
   look: dumpy brown planthopper with leathery, strongly veined wings
 
 Issus coleoptratus:
+  regions: [europe]
   look: squat grey-brown planthopper with broad-shouldered leathery wings netted with raised veins
 
 Thionia bullata:
+  regions: [eastern-north-america]
   look: stocky tan-brown planthopper with blunt head and speckled leathery wings

@@ -13,6 +13,7 @@ Largidae:
   size: [7, 18]
   colours: [black, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america, northern-asia, southern-asia, australia]
+  habitats: [meadows, scrub, gardens]
   danger: harmless
   behaviour:
     en: These bugs wander over the ground and plants, sucking seeds, fruit and sap. Many have a bright border, and the young often look nothing like their parents.
@@ -20,6 +21,9 @@ Largidae:
     es: Estas chinches recorren el suelo y las plantas chupando semillas, frutos y savia. Muchas tienen un borde llamativo, y las crías no suelen parecerse a sus padres.
     de: Diese Wanzen wandern über Boden und Pflanzen und saugen an Samen, Früchten und Stängeln. Viele haben einen bunten Rand, und die Jungen sehen oft ganz anders aus als die Eltern.
   look: oval dark bug with an orange or red border round the body
+
+Arhaphe arguta:
+  regions: [western-north-america, central-america]
 
 Largus:
   size: [11, 17]
@@ -38,6 +42,18 @@ Largus californicus:
     de: Die schwarze Wanze mit orangem Rand saugt an Lupinen und vielen anderen Pflanzen. Ihre Jungen sind glänzend blaue Kugeln mit einem roten Fleck.
   look: oval black bug with an orange border round thorax and abdomen
   larvaLook: round metallic blue-black nymph with one red spot on its back
+
+Largus fasciatus:
+  regions: [south-america]
+
+Largus humilis:
+  regions: [south-america]
+
+Largus maculatus:
+  regions: [central-america, south-america]
+
+Largus rufipennis:
+  regions: [south-america]
 
 Largus succinctus:
   name:
@@ -61,6 +77,10 @@ Physopelta:
 Physopelta gutta:
   name:
     en: null
+  regions: [northern-asia, southern-asia, australia]
+
+Physopelta quadriguttata:
+  regions: [southern-asia]
 
 Stenomacra marginella:
   name:

@@ -13,6 +13,7 @@ Lygaeidae:
   size: [3, 18]
   colours: [red, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [dry-grassland, meadows]
   danger: mild
   dangerNote:
     en: It has no sting, but it may smell or be poisonous to eat. Keep it away from your mouth and wash your hands.
@@ -31,27 +32,35 @@ Arocatus:
   regions: [europe, north-africa-middle-east, australia, new-zealand-pacific]
 
 Arocatus longiceps:
+  regions: [europe, north-africa-middle-east]
   look: narrow dull orange-red and dark seed bug with long head and reddish legs
 
 Arocatus melanocephalus:
+  regions: [europe]
   look: dark red seed bug with black head and black wing patches
 
 Arocatus roeselii:
+  regions: [europe]
   look: red and black seed bug with black head, legs and triangular wing patches
 
 Arocatus rusticus:
+  regions: [australia, new-zealand-pacific]
   look: slender seed bug with orange-red head and body marked with large dark patches
 
 Belonochilus numenius:
+  regions: [western-north-america, eastern-north-america, europe]
   look: narrow flat tan and reddish seed bug with a long pointed head
 
 Caenocoris nerii:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: elongate black seed bug with red shoulders, head marks and wing stripes
 
 Graptostethus servus:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   look: dull red seed bug with black thorax spots and a dark cross-like wing pattern
 
 Horvathiolus superbus:
+  regions: [europe, north-africa-middle-east]
   look: small red and black seed bug with two black dots and white-spotted wingtips
 
 Kleidocerys resedae:
@@ -61,6 +70,7 @@ Kleidocerys resedae:
   size: [4, 6]
   colours: [brown, red]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods]
   danger: mild
   behaviour:
     en: Hundreds of these tiny bugs can live on one birch, sucking the seeds in its catkins. In autumn they drift down onto benches and balconies. They call to each other with very faint chirps.
@@ -69,11 +79,21 @@ Kleidocerys resedae:
     de: Hunderte dieser Winzlinge können auf einer Birke leben und an den Samen der Kätzchen saugen. Im Herbst landen sie auf Bänken und Balkonen. Sie rufen einander mit ganz leisem Zirpen.
   look: tiny rusty-brown oval bug with clear wing tips on birch catkins
 
+Lygaeosoma sardeum:
+  regions: [europe, north-africa-middle-east]
+
 Lygaeus:
   size: [7, 14]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
 
+Lygaeus alboornatus:
+  regions: [south-america]
+
+Lygaeus analis:
+  regions: [central-america]
+
 Lygaeus creticus:
+  regions: [europe, north-africa-middle-east]
   look: red seed bug with black patches and white marks beside its dark wingtips
 
 Lygaeus equestris:
@@ -82,6 +102,7 @@ Lygaeus equestris:
   size: [10, 13]
   colours: [red, black, white]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: mild
   behaviour:
     en: Its pattern looks like the cross on a knight's cloak. It sucks the seeds of poisonous swallow-wort on sunny slopes. In winter, crowds of them sleep together in cracks in rocks.
@@ -97,6 +118,7 @@ Lygaeus kalmii:
   size: [10, 12]
   colours: [red, black, grey]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: mild
   behaviour:
     en: Find the red X and the little black heart on its back. It sips milkweed seeds and nectar in fields and along roads. When seeds run short, it makes a meal of dead insects.
@@ -106,15 +128,18 @@ Lygaeus kalmii:
   look: black and grey bug with a red X and a red head spot
 
 Lygaeus reclivatus:
+  regions: [western-north-america, central-america]
   look: grey-black seed bug with red X-shaped pattern and white spots on its wingtips
 
 Lygaeus simulans:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: red bug with a black cross band and round white spot on black wingtips
 
 Lygaeus turcicus:
   size: [9, 12]
   colours: [red, black]
   regions: [eastern-north-america]
+  habitats: [meadows, gardens]
   danger: mild
   behaviour:
     en: It dresses like a milkweed bug, but feeds on the seeds of the false sunflower. Look on those yellow flowers in summer. A red Y on its head tells it from its double.
@@ -136,14 +161,25 @@ Melacoryphus lateralis:
     de: Diese graue Wanze mit roten Rändern saugt in den Wüsten des amerikanischen Westens an Samen. In manchen Sommern fliegen Millionen zu den Lichtern der Städte.
   look: charcoal-grey bug with thin red edges to wings and shoulders
 
+Melacoryphus rubicollis:
+  regions: [western-north-america, central-america]
+
+Melanerythrus mactans:
+  regions: [australia]
+
 Melanocoryphus:
   size: [6, 10]
   regions: [europe, north-africa-middle-east]
 
 Melanocoryphus albomaculatus:
+  regions: [europe, north-africa-middle-east]
   look: red seed bug with black head, two black dots and a white wingtip spot
 
+Melanocoryphus tristrami:
+  regions: [europe, north-africa-middle-east]
+
 Melanopleurus belfragei:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: seed bug with black head and thorax, plain red wings and black wingtips
 
 Neacoryphus bicrucis:
@@ -160,14 +196,22 @@ Neacoryphus bicrucis:
   look: red bug with a thin white X and black head and wing tips
 
 Nithecus jacobaeae:
+  regions: [europe, northern-asia]
   look: small grey-brown seed bug with bulging eyes and very short wings
+
+Ochrimnus mimulus:
+  regions: [eastern-north-america]
 
 Oncopeltus:
   size: [8, 18]
   regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia]
 
 Oncopeltus cingulifer:
+  regions: [central-america, south-america]
   look: orange seed bug with black thorax patch, black crossband and white-marked black wingtips
+
+Oncopeltus famelicus:
+  regions: [sub-saharan-africa]
 
 Oncopeltus fasciatus:
   name:
@@ -177,6 +221,7 @@ Oncopeltus fasciatus:
   size: [10, 18]
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: mild
   behaviour:
     en: Whole families crowd onto milkweed pods to drink the seeds. They keep the plant's poison in their bodies, so birds leave them alone. Like monarch butterflies, the northern ones fly south for winter.
@@ -186,19 +231,31 @@ Oncopeltus fasciatus:
   look: orange-red bug with a broad black band and black wing tips, on milkweed
   larvaLook: clusters of bright orange-red nymphs with black wing pads on milkweed pods
 
+Oncopeltus sordidus:
+  regions: [australia]
+
+Oncopeltus unifasciatellus:
+  regions: [central-america, south-america]
+
 Orsillus depressus:
+  regions: [europe, north-africa-middle-east]
   look: flat mottled reddish-brown seed bug with pointed head and dark thorax line
 
 Spilostethus:
   size: [9, 15]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
 
+Spilostethus furcula:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+
 Spilostethus hospes:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: red-orange seed bug with two black thorax stripes, black wing spots and dark wingtips
 
 Spilostethus pandurus:
   colours: [red, black, grey]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  habitats: [dry-grassland, scrub]
   danger: mild
   behaviour:
     en: In hot, dry places this bug sucks the seeds of oleander and many other plants. It can feed on poisonous ones without harm. It saves their poison to put off its enemies.
@@ -206,6 +263,9 @@ Spilostethus pandurus:
     es: En lugares cálidos y secos chupa las semillas de la adelfa y de muchas otras plantas. Las venenosas no le hacen daño. Guarda su veneno para espantar a sus enemigos.
     de: An heißen, trockenen Orten saugt diese Wanze an den Samen von Oleander und vielen anderen Pflanzen. Giftige schaden ihr nicht. Sie speichert das Gift und verdirbt Feinden damit den Appetit.
   look: red and grey-black bug with wavy thorax stripes and a white wing spot
+
+Spilostethus rivularis:
+  regions: [sub-saharan-africa]
 
 Spilostethus saxatilis:
   name:
@@ -226,7 +286,9 @@ Tropidothorax:
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Tropidothorax cruciger:
+  regions: [northern-asia]
   look: orange-red seed bug with big paired black patches on thorax and wings
 
 Tropidothorax leucopterus:
+  regions: [europe, north-africa-middle-east]
   look: red seed bug with black head, paired large black patches and black wingtips

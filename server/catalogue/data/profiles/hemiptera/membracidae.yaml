@@ -13,6 +13,7 @@ Membracidae:
   size: [3, 17]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, meadows]
   danger: harmless
   behaviour:
     en: Treehoppers suck sap from stems, disguised by helmets shaped like thorns, leaves or buds. Ants often guard them in return for sweet drops.
@@ -21,7 +22,14 @@ Membracidae:
     de: Buckelzikaden saugen an Stängeln, getarnt mit Helmen in Form von Dornen, Blättern oder Knospen. Oft bewachen Ameisen sie und bekommen dafür süße Tropfen.
   look: small hopper with a thorn-shaped, horned or crested hood over its back
 
+Acanthuchus trispinifer:
+  regions: [australia, new-zealand-pacific]
+
+Acutalis tartarea:
+  regions: [eastern-north-america]
+
 Antianthe expansa:
+  regions: [western-north-america, central-america]
   look: green treehopper with tall flat crest, tiny pale speckles and sharp side horns
 
 Archasia:
@@ -29,13 +37,19 @@ Archasia:
   colours: [green]
   regions: [eastern-north-america]
 
+Archasia auriculata:
+  regions: [eastern-north-america]
+
 Archasia belfragei:
+  regions: [eastern-north-america]
   look: green treehopper with a high rounded leaf-like crest edged brown
 
 Atymna querci:
+  regions: [eastern-north-america]
   look: small low-crested treehopper, plain green or dark brown with yellow back marks
 
 Carynota mera:
+  regions: [eastern-north-america]
   look: grey-tan treehopper with rounded back, dark brown crossband and dark tip
 
 Centrotus:
@@ -44,22 +58,35 @@ Centrotus:
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Centrotus cornutus:
+  regions: [europe, northern-asia]
   look: dark brown treehopper with two side horns and a long wavy backward spine
 
 Cladonota apicalis:
+  regions: [central-america, south-america]
   look: dark treehopper with a huge C-shaped twig-like growth arching over its back
 
+Cyphonia clavata:
+  regions: [central-america, south-america]
+
 Cyrtolobus tuberosus:
+  regions: [eastern-north-america]
   look: mottled brown treehopper with a rounded crest and translucent central patch
 
 Enchenopa:
   size: [4, 8]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Enchenopa latipes:
+  regions: [eastern-north-america]
+
+Enchenopa squamigera:
+  regions: [central-america, south-america]
+
 Entylia carinata:
   size: [4, 6]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: A deep notch in its crest makes it look like a scrap of chewed leaf. It sucks sap under the leaves of thistles and sunflowers. Mothers sit on their eggs, and ants often help to guard the young.
@@ -68,9 +95,21 @@ Entylia carinata:
     de: Mit der Kerbe im Kamm sieht sie aus wie ein angefressenes Blattstück. Sie saugt unter den Blättern von Disteln und Sonnenblumen. Die Mutter sitzt auf ihren Eiern, und oft bewachen Ameisen die Jungen mit.
   look: tiny brown treehopper with a tall crest cut by a round notch
 
+Glossonotus acuminatus:
+  regions: [eastern-north-america]
+
+Hebetica sylviae:
+  regions: [eastern-north-america]
+
+Leptocentrus taurus:
+  regions: [southern-asia]
+
 Membracis:
   size: [7, 14]
   regions: [central-america, south-america]
+
+Membracis foliatafasciata:
+  regions: [south-america]
 
 Membracis mexicana:
   name:
@@ -88,48 +127,83 @@ Membracis mexicana:
   look: black treehopper with a tall rounded leaf-like crest spotted orange and yellow
 
 Micrutalis calva:
+  regions: [western-north-america, eastern-north-america]
   look: tiny smooth glossy treehopper with black back and pale tip and wings
 
+Ophiderma evelyna:
+  regions: [eastern-north-america]
+
 Platycotis vittata:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: treehopper, pale blue with red stripes or speckled olive, often with a forward horn
+
+Publilia concava:
+  regions: [eastern-north-america]
+
+Sextius virescens:
+  regions: [australia]
 
 Smilia:
   size: [7, 10]
   regions: [eastern-north-america]
 
 Smilia camelus:
+  regions: [eastern-north-america]
   look: high-crested brown treehopper with a slanting green or cream band
 
 Smilia fasciata:
+  regions: [eastern-north-america]
   look: brown treehopper with tall rounded crest crossed by a broad yellow-green band
 
 Spissistilus festinus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small green wedge-shaped treehopper with rounded shoulders thinly edged red
 
 Stictocephala:
   size: [6, 10]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
+Stictocephala basalis:
+  regions: [western-north-america, eastern-north-america]
+
 Stictocephala bisonia:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: bright green humpbacked triangular treehopper with two short sideways horns
 
 Stictocephala diceros:
+  regions: [western-north-america, eastern-north-america]
   look: horned treehopper with brown and cream bands across its humped back
+
+Stictocephala militaris:
+  regions: [eastern-north-america]
+
+Stictopelta marmorata:
+  regions: [western-north-america, central-america]
 
 Telamona:
   size: [8, 12]
   regions: [western-north-america, eastern-north-america]
 
 Telamona ampelopsidis:
+  regions: [eastern-north-america]
   look: grey-brown treehopper with tall squarish crest and dark slanting bands
 
+Telamona decorata:
+  regions: [eastern-north-america]
+
+Telamona excelsa:
+  regions: [eastern-north-america]
+
 Telamona monticola:
+  regions: [eastern-north-america]
   look: greenish to brown speckled treehopper with a tall blunt crest
 
 Telamona reclivata:
+  regions: [eastern-north-america]
   look: mottled brown treehopper with a broad backward-sloping crest and dark bands
 
 Thelia bimaculata:
+  regions: [eastern-north-america]
   look: thorn-like brown treehopper with long forward horn and yellow side patches in males
 
 Umbonia crassicornis:
@@ -150,4 +224,5 @@ Umbonia crassicornis:
   look: green thorn-shaped treehopper with a tall sharp red-striped horn
 
 Vanduzea arquata:
+  regions: [eastern-north-america]
   look: small rounded brown treehopper with curved cream band and white rear line

@@ -13,6 +13,7 @@ Mesoveliidae:
   size: [2.5, 4]
   colours: [green, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: Water treaders scamper across duckweed and lily pads, and can run on open water too. They feed on tiny animals stuck at the surface.
@@ -22,4 +23,5 @@ Mesoveliidae:
   look: tiny slender greenish bug on floating pond leaves
 
 Mesovelia mulsanti:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
   look: tiny slender yellow-green water bug with long legs, often wingless

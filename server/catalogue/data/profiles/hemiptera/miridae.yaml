@@ -13,6 +13,7 @@ Miridae:
   size: [2, 12]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, gardens, woods]
   danger: mild
   dangerNote:
     en: Now and then one pricks the skin, which may itch a little. Brush it off and wash the spot.
@@ -37,6 +38,7 @@ Adelphocoris lineolatus:
   size: [7, 10]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, fields]
   danger: mild
   behaviour:
     en: Clover and alfalfa fields are home to this pale bug, which sucks buds and young seeds. It flits off at the slightest shake. Its eggs spend the winter tucked inside stems.
@@ -45,10 +47,18 @@ Adelphocoris lineolatus:
     de: Diese blasse Wanze lebt in Klee- und Luzernefeldern und saugt an Knospen und jungen Samen. Beim kleinsten Wackeln fliegt sie auf. Ihre Eier überwintern im Inneren von Stängeln.
   look: pale grey-green bug with two fine brown lines on the triangle and speckled thighs
 
+Adelphocoris quadripunctatus:
+  regions: [europe, northern-asia]
+
 Adelphocoris seticornis:
+  regions: [europe, northern-asia]
   look: elongate blackish-brown plant bug with pale wing streaks and reddish spots near the tips
 
+Adelphocoris vandalicus:
+  regions: [europe, north-africa-middle-east]
+
 Blepharidopterus angulatus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: slender green plant bug with black knees and long antennae
 
 Calocoris:
@@ -58,15 +68,25 @@ Calocoris:
 Calocoris affinis:
   name:
     en: null
+  regions: [europe]
   look: plain green plant bug with fine black hairs and smoky wingtips
 
 Calocoris alpestris:
+  regions: [europe]
   look: large elongate bright green plant bug with long legs and brownish antennae
 
+Calocoris barberi:
+  regions: [western-north-america]
+
+Calocoris nemoralis:
+  regions: [europe, north-africa-middle-east]
+
 Calocoris roseomaculatus:
+  regions: [europe, north-africa-middle-east]
   look: greenish-straw plant bug with rose red wing streaks and black central line
 
 Campyloneura virgula:
+  regions: [western-north-america, europe, north-africa-middle-east]
   look: delicate translucent plant bug with black head and yellow red-tipped wing spots
 
 Capsodes:
@@ -74,15 +94,22 @@ Capsodes:
   regions: [europe, north-africa-middle-east]
 
 Capsodes flavomarginatus:
+  regions: [europe]
   look: black plant bug with yellow edges and a yellow central line
 
 Capsodes gothicus:
+  regions: [europe, northern-asia]
   look: hairy black plant bug with yellow-orange sides and orange scutellum
 
+Capsodes sulcatus:
+  regions: [europe]
+
 Capsus ater:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: oval black plant bug with clubbed antenna segment, sometimes with orange head and thorax
 
 Closterocoris amoenus:
+  regions: [western-north-america]
   look: slender long-legged plant bug patterned black and orange-brown with white marks
 
 Closterotomus:
@@ -90,9 +117,11 @@ Closterotomus:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
 
 Closterotomus biclavatus:
+  regions: [europe]
   look: dark brown plant bug with club-thickened antennae and reddish spots near the wingtips
 
 Closterotomus fulvomaculatus:
+  regions: [europe, northern-asia]
   look: brown to blackish plant bug with golden hairs and orange spots near the wingtips
 
 Closterotomus norwegicus:
@@ -111,14 +140,28 @@ Closterotomus norwegicus:
   look: dull green oblong bug with two tiny black dots behind the head
 
 Closterotomus trivialis:
+  regions: [europe, north-africa-middle-east]
   look: green or red-brown and black plant bug with red spots near the wingtips
 
 Deraeocoris:
   size: [3, 9]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
+Deraeocoris ater:
+  regions: [northern-asia]
+
 Deraeocoris flavilinea:
+  regions: [europe]
   look: glossy brown or orange plant bug with pale-edged thorax and banded legs
+
+Deraeocoris lutescens:
+  regions: [europe, north-africa-middle-east]
+
+Deraeocoris punctum:
+  regions: [europe]
+
+Deraeocoris ribauti:
+  regions: [europe]
 
 Deraeocoris ruber:
   name:
@@ -128,6 +171,7 @@ Deraeocoris ruber:
   size: [6, 8]
   colours: [brown, red, black]
   regions: [eastern-north-america, europe, north-africa-middle-east]
+  habitats: [meadows, hedges]
   danger: mild
   behaviour:
     en: This shiny bug hunts aphids on nettles and bushes in summer. It may be orange, brown or nearly black. Whatever its colour, it has two red patches near the tail.
@@ -142,30 +186,69 @@ Deraeocoris ruber:
 Deraeocoris sayi:
   look: glossy pitted black plant bug, often with reddish head or thorax, and banded legs
 
+Deraeocoris schach:
+  regions: [europe]
+
+Deraeocoris serenus:
+  regions: [europe, north-africa-middle-east]
+
+Dionconotus neglectus:
+  regions: [europe, north-africa-middle-east]
+
+Dryophilocoris flavoquadrimaculatus:
+  regions: [europe]
+
+Eurystylus coelestialium:
+  regions: [northern-asia]
+
 Grypocoris:
   size: [6, 8]
   regions: [europe]
 
 Grypocoris sexguttatus:
+  regions: [europe]
   look: black plant bug with bold yellow patches and orange spots near the wingtips
 
 Grypocoris stysi:
+  regions: [europe]
   look: black plant bug chequered pale yellow, with two orange spots near the wingtips
 
+Hadrodemus m-flavum:
+  regions: [europe]
+
+Halticus luteicollis:
+  regions: [europe, north-africa-middle-east]
+
 Harpocera thoracica:
+  regions: [europe]
   look: brown or orange plant bug with pale thorax stripe and short knobbed antennae
 
 Helopeltis:
   size: [5, 8]
   regions: [southern-asia]
 
+Helopeltis cinchonae:
+  regions: [southern-asia]
+
+Helopeltis theivora:
+  regions: [southern-asia]
+
+Hesperolabops gelastops:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Heterotoma planicornis:
+  regions: [western-north-america, eastern-north-america, europe]
   look: small narrow dark plant bug with broad flattened antennae and pale green legs
 
+Horciasinus signoreti:
+  regions: [south-america]
+
 Horistus orientalis:
+  regions: [europe, north-africa-middle-east]
   look: red-orange plant bug with black lengthwise stripes and black legs
 
 Hyaliodes harti:
+  regions: [eastern-north-america]
   look: delicate plant bug with glassy wings, a red crossband and red-marked antennae
 
 Keltonia tuckeri:
@@ -188,6 +271,7 @@ Leptopterna dolabrata:
     female: plump yellow-green grass bug with dark stripes and short wings exposing the abdomen
 
 Liocoris tripustulatus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small glossy dark plant bug with yellow heart mark and two yellow wing spots
 
 Lopidea:
@@ -196,12 +280,15 @@ Lopidea:
   regions: [western-north-america, eastern-north-america]
 
 Lopidea instabilis:
+  regions: [eastern-north-america]
   look: oblong red-orange plant bug with dusky centre and black legs and antennae
 
 Lopidea major:
+  regions: [eastern-north-america]
   look: scarlet plant bug with blackish back stripe and long black legs
 
 Lygocoris pabulinus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: slim plain bright green plant bug with long antennae and pale wingtips
 
 Lygus:
@@ -215,6 +302,7 @@ Lygus lineolaris:
   size: [4.5, 6.5]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [gardens, fields, meadows]
   danger: mild
   behaviour:
     en: 'Few insects are less fussy: it sips the buds and fruits of hundreds of plants. Look for a tiny yellow V on its back. A strawberry with a hard, knobbly tip may be its work.'
@@ -224,33 +312,45 @@ Lygus lineolaris:
   look: small mottled bronze bug with a yellow V on its back
 
 Lygus pratensis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: oval reddish-brown to greenish plant bug with a yellow triangle on its back
 
 Lygus rugulipennis:
+  regions: [western-north-america, europe, northern-asia]
   look: small dull grey-brown finely hairy plant bug with dark-marked pale scutellum
 
 Megaloceroea recticornis:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, new-zealand-pacific]
   look: very slender pale green grass bug with extremely long antennae and legs
 
+Mermitelocerus schmidtii:
+  regions: [europe]
+
 Metriorrhynchomiris dislocatus:
+  regions: [eastern-north-america]
   look: oblong plant bug, usually orange-red with black stripes or patches, sometimes all black
 
 Microtechnites bractatus:
+  regions: [eastern-north-america, central-america, south-america]
   look: tiny black jumping plant bug with pale flecks and long thin antennae
 
 Miris striatus:
+  regions: [europe]
   look: large long black plant bug with yellow-striped wings and orange spots near the tips
 
 Neurocolpus nubilus:
+  regions: [eastern-north-america, central-america]
   look: mottled brown plant bug with thick hairy antenna bases and banded legs
 
 Notostira elongata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: very narrow grass bug, pale green or straw, males with a black back
 
 Oncerometopus nigriclavus:
   look: red plant bug with black central wing stripe and dark legs and antennae
 
 Oncotylus viridiflavus:
+  regions: [europe, north-africa-middle-east]
   look: yellow-green plant bug with black spots on its head, thorax and legs
 
 Orthops:
@@ -258,21 +358,30 @@ Orthops:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Orthops basalis:
+  regions: [europe, north-africa-middle-east]
   look: tiny oval brown and black plant bug with a yellow scutellum
 
 Orthops campestris:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny oval green plant bug with brown wing markings and yellow-green scutellum
 
 Pantilius tunicatus:
+  regions: [europe]
   look: oblong green plant bug flushed red-brown and finely speckled black, with reddish antennae
 
 Phylus coryli:
+  regions: [western-north-america, europe]
   look: small slim black or brown plant bug with pale yellow legs
 
 Phytocoris tiliae:
+  regions: [western-north-america, europe]
   look: long-legged plant bug mottled pale grey-green and black like lichen
 
+Pilophorus clavatus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Pinalitus cervinus:
+  regions: [europe]
   look: small golden-brown plant bug with reddish spots near its wingtips
 
 Plagiognathus:
@@ -280,12 +389,15 @@ Plagiognathus:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Plagiognathus arbustorum:
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
   look: small olive to blackish plant bug with dark head and black-spotted pale legs
 
 Plagiognathus chrysanthemi:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small grey-green plant bug with black hairs and black-dotted legs
 
 Plagiognathus obscurus:
+  regions: [western-north-america, eastern-north-america]
   look: small blackish plant bug with pale shoulder streaks and pale spots near the wingtips
 
 Poecilocapsus lineatus:
@@ -294,6 +406,7 @@ Poecilocapsus lineatus:
   size: [6, 8]
   colours: [yellow, green, black]
   regions: [eastern-north-america]
+  habitats: [meadows, gardens]
   danger: mild
   behaviour:
     en: Small round brown spots on mint or basil leaves show where this bug has been drinking. It is quick, and dodges under the leaf when you look. Its young are bright red.
@@ -303,21 +416,33 @@ Poecilocapsus lineatus:
   look: lime-yellow bug with four black stripes and an orange head
 
 Polymerus basalis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small brown and black plant bug with red spots near the wingtips
 
+Prepops insitivus:
+  regions: [eastern-north-america]
+
 Pseudatomoscelis seriatus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: tiny pale green plant bug peppered with dark specks
 
+Pseudoxenetus regalis:
+  regions: [eastern-north-america]
+
 Reuteroscopus ornatus:
+  regions: [eastern-north-america, central-america]
   look: small yellow-green plant bug with a dark cross-shaped pattern on its wings
 
 Rhabdomiris striatellus:
+  regions: [europe]
   look: yellow-brown plant bug with fine dark wing streaks and black-tipped yellow spots
 
 Sidnia kinbergi:
+  regions: [australia, new-zealand-pacific]
   look: small stout greenish-brown plant bug with pale scutellum and reddish wing marks
 
 Spanagonicus albofasciatus:
+  regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
   look: tiny black plant bug with a white band across its wings
 
 Stenodema:
@@ -325,12 +450,18 @@ Stenodema:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Stenodema calcarata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: narrow straw or green grass bug with two spurs under each hind thigh
 
 Stenodema holsata:
+  regions: [europe, northern-asia]
   look: fairly stout straw or green grass bug with dark lengthwise stripes
 
+Stenodema laevigata:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Stenodema trispinosa:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: narrow green or tan grass bug with three spines under each hind thigh
 
 Stenotus binotatus:
@@ -349,7 +480,9 @@ Stenotus binotatus:
   look: slim yellow-green grass bug with two black thorax spots and dark wing streaks
 
 Taylorilygus apicalis:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: small oval pale green plant bug with faint brown markings
 
 Trigonotylus caelestialium:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: very slender pale green grass bug with pinkish-red antennae

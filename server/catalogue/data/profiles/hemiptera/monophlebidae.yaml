@@ -13,6 +13,7 @@ Monophlebidae:
   size: [4, 10]
   colours: [white, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, orchards, gardens]
   danger: harmless
   behaviour:
     en: These scale insects suck sap from the twigs of trees and shrubs. A mother can keep hundreds of eggs in a ridged cushion of white wax.

@@ -13,6 +13,7 @@ Nabidae:
   size: [6, 13]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, gardens]
   danger: mild
   dangerNote:
     en: It can give a sharp little prick if handled. Wash the spot.
@@ -26,41 +27,62 @@ Nabidae:
     de: Sichelwanzen pirschen in Gras und Gebüsch nach Blattläusen und kleinen Raupen. Ihre Beute halten sie mit den Vorderbeinen fest wie eine winzige Gottesanbeterin.
   look: slender dull brown bug with a curved beak and thickened front legs
 
+Gorpis brevilineatus:
+  regions: [northern-asia]
+
 Himacerus:
   size: [7, 12]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Himacerus apterus:
+  regions: [europe, northern-asia]
   look: reddish-brown damsel bug with short wings, broad dark abdomen and very long antennae
 
 Himacerus major:
+  regions: [western-north-america, europe]
   look: grey-brown long-winged damsel bug with pale-edged dark abdomen and mottled thighs
 
 Himacerus mirmicoides:
   name:
     fr: null
+  regions: [europe, north-africa-middle-east]
   look: stocky brown damsel bug with shortened wings and orange-spotted abdomen edges
 
+Hoplistoscelis pallescens:
+  regions: [eastern-north-america]
+
 Metatropiphorus belfragii:
+  regions: [eastern-north-america]
   look: slender grey-brown damsel bug with long narrow neck and thin legs
 
 Nabis:
   size: [6, 10]
 
 Nabis americoferus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: slender greyish-tan damsel bug with dark midline and thickened front legs
 
 Nabis capsiformis:
   look: very slim pale straw damsel bug with long translucent wings
 
 Nabis flavomarginatus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: short-winged brown damsel bug with yellow-edged dark abdomen
 
 Nabis kinbergii:
+  regions: [australia, new-zealand-pacific]
   look: slender pale grey-tan damsel bug with narrow head and grasping front legs
 
 Nabis limbatus:
+  regions: [europe, northern-asia]
   look: straw-coloured damsel bug with tiny wing pads and dark-striped abdomen
 
 Nabis roseipennis:
+  regions: [western-north-america, eastern-north-america]
   look: mottled brown damsel bug with dark thorax stripe and dark-dotted legs
+
+Nabis subcoleoptratus:
+  regions: [western-north-america, eastern-north-america]
+
+Prostemma guttula:
+  regions: [europe, north-africa-middle-east]

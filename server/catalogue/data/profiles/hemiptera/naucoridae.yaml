@@ -13,6 +13,7 @@ Naucoridae:
   size: [12, 16]
   colours: [brown, green]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [ponds, streams]
   danger: caution
   dangerNote:
     en: Its bite hurts like a bee sting, so do not hold it. Wash a bite and tell an adult.
@@ -25,3 +26,6 @@ Naucoridae:
     es: Estas chinches nadan entre las plantas de las charcas y atrapan animalitos con sus patas de gancho. Bucean con una burbuja de aire para respirar.
     de: Schwimmwanzen jagen zwischen Wasserpflanzen und packen kleine Tiere mit ihren hakigen Vorderbeinen. Zum Atmen nehmen sie eine Luftblase mit hinab.
   look: flat oval olive-brown water bug with thick pincer-like front legs
+
+Ilyocoris cimicoides:
+  regions: [europe, north-africa-middle-east, northern-asia]

@@ -13,6 +13,7 @@ Nepidae:
   size: [17, 42]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
+  habitats: [ponds]
   danger: mild
   dangerNote:
     en: The tail is not a sting, but the beak can give a sharp prick if you hold it. Wash the spot.
@@ -25,6 +26,9 @@ Nepidae:
     es: Los escorpiones de agua esperan en la orilla, como hojas secas o palitos, y atrapan lo que pasa nadando. Su larga cola es un tubo para respirar.
     de: Skorpionswanzen lauern im flachen Wasser, getarnt als welkes Blatt oder Stöckchen, und packen, was vorbeischwimmt. Ihr langer Schwanz ist ein Schnorchel.
   look: flat or stick-like brown water bug with grasping arms and a tail tube
+
+Laccotrephes tristis:
+  regions: [australia]
 
 Nepa cinerea:
   name:
@@ -47,6 +51,7 @@ Ranatra:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Ranatra fusca:
+  regions: [western-north-america, eastern-north-america]
   look: long brown stick-like water bug with mantis-like forelegs and a thin tail tube
 
 Ranatra linearis:

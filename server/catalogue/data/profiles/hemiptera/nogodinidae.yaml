@@ -13,6 +13,7 @@ Nogodinidae:
   size: [12, 18]
   colours: [green]
   regions: [southern-asia]
+  habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
     en: These hoppers suck sap from shrubs in warm countries. Sitting still, some look just like a small leaf, until the leaf suddenly jumps.
@@ -20,3 +21,6 @@ Nogodinidae:
     es: Estos saltadores chupan la savia de arbustos en países cálidos. Quietos, algunos parecen una hojita, hasta que la hoja salta de repente.
     de: Diese Zikaden saugen in warmen Ländern an Sträuchern. Manche sehen aus wie ein Blättchen, bis das Blatt plötzlich davonspringt.
   look: green leaf-like planthopper with a pointed head and pointed wings
+
+Tonga westwoodi:
+  regions: [southern-asia]

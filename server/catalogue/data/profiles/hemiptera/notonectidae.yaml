@@ -13,6 +13,7 @@ Notonectidae:
   size: [12, 17]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [ponds]
   danger: caution
   dangerNote:
     en: It can stab painfully with its beak, so do not scoop it up by hand. Wash a bite and tell an adult.
@@ -36,10 +37,13 @@ Notonecta glauca:
   look: boat-shaped backswimmer with pale tan wings, black triangle and oar-like hind legs
 
 Notonecta irrorata:
+  regions: [eastern-north-america]
   look: dark backswimmer with orange-mottled black wings and long oar-like hind legs
 
 Notonecta kirbyi:
+  regions: [western-north-america]
   look: large backswimmer with black triangle, dark-clouded tan wings and oar-like hind legs
 
 Notonecta maculata:
+  regions: [europe, north-africa-middle-east]
   look: backswimmer with mottled orange-brown wings, red eyes and long oar-like hind legs

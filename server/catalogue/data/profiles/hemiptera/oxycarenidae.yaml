@@ -13,6 +13,7 @@ Oxycarenidae:
   size: [3, 6]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, scrub, gardens]
   danger: harmless
   behaviour:
     en: These little bugs suck the seeds of mallows, lime trees, daisies and other plants. Some huddle together in thousands to get through the winter.
@@ -21,10 +22,17 @@ Oxycarenidae:
     de: Diese kleinen Wanzen saugen an den Samen von Malven, Linden, Kamillen und anderen Pflanzen. Manche drängen sich im Winter zu Tausenden zusammen.
   look: tiny flat bug with a pointed dark head and silvery wings, often massed
 
+Macroplax fasciata:
+  regions: [europe, north-africa-middle-east]
+
+Metopoplax ditomoides:
+  regions: [western-north-america, europe, north-africa-middle-east]
+
 Oxycarenus:
   size: [3, 6]
 
 Oxycarenus hyalinipennis:
+  regions: [central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: tiny black seed bug with pointed head and glassy silvery white wings
 
 Oxycarenus lavaterae:
@@ -43,3 +51,6 @@ Oxycarenus lavaterae:
     es: En otoño se apiñan por miles en los troncos de los tilos para pasar el invierno. Se ha extendido al norte desde el Mediterráneo y también vive en las malvas.
     de: Im Herbst drängen sich Tausende zum Überwintern an Lindenstämmen. Sie hat sich vom Mittelmeer nach Norden ausgebreitet und saugt auch an Malven.
   look: small black and brick-red bug with silvery wings, massed on lime trunks
+
+Oxycarenus pallens:
+  regions: [europe, north-africa-middle-east, northern-asia]

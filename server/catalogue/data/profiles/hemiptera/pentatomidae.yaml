@@ -13,6 +13,7 @@ Pentatomidae:
   size: [4, 28]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, gardens, woods]
   danger: mild
   dangerNote:
     en: If handled, it can give off a smelly liquid that stings eyes, and rarely it pricks. Wash your hands afterwards.
@@ -32,6 +33,12 @@ Acrosternum:
   colours: [green]
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
 
+Acrosternum heegeri:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+
+Acrosternum millierei:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+
 Aelia:
   size: [7, 12]
   colours: [yellow, brown]
@@ -45,6 +52,7 @@ Aelia acuminata:
   size: [7, 10]
   colours: [yellow, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: mild
   behaviour:
     en: Pointed and striped like a grain of wheat, it vanishes among dry grasses. It sucks their ripening seeds. Its shape reminds people of a bishop's tall hat.
@@ -53,22 +61,47 @@ Aelia acuminata:
     de: Spitz und gestreift wie ein Getreidekorn verschwindet sie im trockenen Gras. Sie saugt an den reifenden Samen. Ihre Form erinnert an eine Bischofsmütze.
   look: straw-coloured striped shield bug with a pointed head, on grass
 
+Aelia fieberi:
+  regions: [northern-asia]
+
+Aelia rostrata:
+  regions: [europe, north-africa-middle-east]
+
 Agonoscelis:
   size: [8, 13]
   regions: [western-north-america, eastern-north-america, central-america, sub-saharan-africa, australia]
 
 Agonoscelis puberula:
+  regions: [western-north-america, eastern-north-america, central-america, sub-saharan-africa]
   look: hairy yellowish-brown stink bug mottled with dark pits and reddish tints
 
+Agonoscelis rutila:
+  regions: [australia]
+
+Agonoscelis versicoloratus:
+  regions: [sub-saharan-africa]
+
 Alcaeorrhynchus grandis:
+  regions: [eastern-north-america, central-america, south-america]
   look: very large mottled brown stink bug with double-pointed shoulder spines
 
 Ancyrosoma leucogrammes:
   name:
     fr: null
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Antiteuchus mixtus:
+  regions: [south-america]
 
 Apodiphus amygdali:
+  regions: [europe, north-africa-middle-east]
   look: large dark grey-brown stink bug speckled yellow, with long head and chequered edges
+
+Arma custos:
+  regions: [europe, northern-asia]
+
+Arvelius albopunctatus:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Bagrada hilaris:
   name:
@@ -90,6 +123,7 @@ Banasa:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Banasa calva:
+  regions: [eastern-north-america]
   look: stink bug with green front thorax and reddish-brown back and wings
 
 Banasa dimidiata:
@@ -119,15 +153,35 @@ Banasa euchlora:
   look: jade-green shield bug with three pale spots at the triangle's corners
 
 Banasa sordida:
+  regions: [western-north-america, eastern-north-america]
   look: brown stink bug with olive tints, pale scutellum tip and dark-dotted edges
+
+Brachynema germarii:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Brachystethus rubromaculatus:
+  regions: [central-america]
 
 Brochymena:
   size: [12, 19]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Brochymena arborea:
+  regions: [eastern-north-america]
+
 Brochymena quadripustulata:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: flat rough grey bark-like stink bug with toothed shoulders and banded edges
+
+Brontocoris nigrolimbatus:
+  regions: [south-america]
+
+Carbula crassiventris:
+  regions: [southern-asia]
+
+Carbula putoni:
+  regions: [northern-asia]
 
 Carpocoris:
   size: [10, 14]
@@ -160,12 +214,14 @@ Carpocoris mediterraneus:
   look: orange shield bug with black-tipped pointed shoulders and black streaks and spots
 
 Carpocoris pudicus:
+  regions: [europe, north-africa-middle-east]
   look: orange to reddish shield bug with black-marked blunt shoulders and chequered edges
 
 Carpocoris purpureipennis:
   size: [11, 14]
   colours: [brown, purple, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, fields]
   danger: mild
   behaviour:
     en: On summer meadows it clambers over thistles and flat flower heads, sucking unripe seeds. Its black-tipped shoulders stick out like armour. Some are golden, others nearly purple.
@@ -174,10 +230,19 @@ Carpocoris purpureipennis:
     de: Auf Sommerwiesen klettert sie über Disteln und Dolden und saugt an unreifen Samen. Ihre schwarzen Schulterecken stehen ab wie bei einer Rüstung. Manche Tiere sind golden, andere fast purpurn.
   look: ochre shield bug with purplish wings, black shoulder tips and orange legs
 
+Catacanthus incarnatus:
+  regions: [southern-asia]
+
+Cermatulus nasalis:
+  regions: [australia, new-zealand-pacific]
+
 Chinavia:
   size: [12, 19]
   colours: [green]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Chinavia erythrocnemis:
+  regions: [south-america]
 
 Chinavia hilaris:
   name:
@@ -186,6 +251,7 @@ Chinavia hilaris:
   size: [13, 19]
   colours: [green]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [gardens, fields]
   danger: mild
   behaviour:
     en: Hard to see among leaves, this bug drinks from wild cherries, elderberries and bean pods. It often flies to lamps at night. Its eggs look like rows of tiny barrels with spiky crowns.
@@ -194,11 +260,15 @@ Chinavia hilaris:
     de: Im Laub kaum zu sehen, saugt sie an Wildkirschen, Holunderbeeren und Bohnen. Nachts fliegt sie oft ans Licht. Ihre Eier sehen aus wie Reihen winziger Fässer mit Stachelkrone.
   look: bright green shield bug with a thin yellow rim and black-banded antennae
 
+Chinavia marginata:
+  regions: [eastern-north-america, central-america, south-america]
+
 Chlorochroa:
   size: [9, 19]
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
 
 Chlorochroa juniperina:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: rounded green shield bug with pale yellow border and pale scutellum tip
 
 Chlorochroa ligata:
@@ -217,9 +287,11 @@ Chlorochroa ligata:
   look: dark olive or black shield bug with an orange-red rim and spot
 
 Chlorochroa persimilis:
+  regions: [eastern-north-america]
   look: oval green stink bug with orange or pinkish rim and pale scutellum tip
 
 Chlorochroa pinicola:
+  regions: [europe, northern-asia]
   look: dull olive-brown shield bug with pale edges and whitish scutellum tip
 
 Chlorochroa sayi:
@@ -235,21 +307,40 @@ Chlorochroa sayi:
     de: Diese grüne Wanze hat drei helle Punkte quer über dem Rücken. Sie vermehrt sich im trockenen Westen an Steppenrollern und fliegt dann zum reifenden Weizen.
   look: green white-flecked shield bug with three pale spots and an orange-tipped triangle
 
+Chlorochroa senilis:
+  regions: [eastern-north-america]
+
 Chlorochroa uhleri:
+  regions: [western-north-america]
   look: green stink bug with pale flecks, pale rim and three small back spots
 
 Chlorocoris distinctus:
+  regions: [central-america]
   look: flat green stink bug with long triangular head and pointed shoulders
 
+Chroantha ornatula:
+  regions: [europe, north-africa-middle-east]
+
 Codophila varia:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: reddish or ochre shield bug with black-striped head, pale-marked scutellum and chequered edges
 
 Coenus delius:
+  regions: [western-north-america, eastern-north-america]
   look: oval yellowish-tan stink bug with rounded shoulders and dense dark pits
 
 Cosmopepla:
   size: [4, 7]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Cosmopepla conspicillaris:
+  regions: [western-north-america]
+
+Cosmopepla decorata:
+  regions: [western-north-america, central-america]
+
+Cosmopepla intergressa:
+  regions: [western-north-america]
 
 Cosmopepla lintneriana:
   name:
@@ -257,6 +348,7 @@ Cosmopepla lintneriana:
   size: [4, 7]
   colours: [black, red]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: mild
   behaviour:
     en: Two red spots on its back gave this little bug its dramatic English name, twice-stabbed. It gathers on mints, thistles and columbines to suck the seeds.
@@ -265,14 +357,31 @@ Cosmopepla lintneriana:
     de: Zwei roten Flecken verdankt die kleine Wanze ihren englischen Namen, „die zweimal Gestochene“. Sie sammelt sich auf Minze, Disteln und Akelei und saugt an den Samen.
   look: small black shield bug with a red cross and two red spots
 
+Cosmopepla uhleri:
+  regions: [western-north-america]
+
 Cuspicona:
   size: [8, 12]
   regions: [australia, new-zealand-pacific]
 
+Cuspicona simplex:
+  regions: [australia, new-zealand-pacific]
+
+Cuspicona thoracica:
+  regions: [australia]
+
+Dalpada cinctipes:
+  regions: [northern-asia, southern-asia]
+
+Dalpada nodifera:
+  regions: [southern-asia]
+
 Dendrocoris humeralis:
+  regions: [western-north-america, eastern-north-america]
   look: small broad orange-tan stink bug with rounded head and darker shoulders
 
 Dictyotus caenosus:
+  regions: [australia, new-zealand-pacific]
   look: small oval dull brown shield bug with chequered edges and net-veined wingtips
 
 Dolycoris baccarum:
@@ -282,6 +391,7 @@ Dolycoris baccarum:
   size: [10, 13]
   colours: [purple, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, hedges]
   danger: mild
   behaviour:
     en: Look closely and you will see that this shield bug is furry. It visits flowers and berries in hedges and gardens. A raspberry that it has sat on can taste horrible.
@@ -290,25 +400,45 @@ Dolycoris baccarum:
     de: 'Schau genau hin: Diese Wanze ist behaart. Sie besucht Blüten und Beeren in Hecken und Gärten. Eine Himbeere, auf der sie saß, kann scheußlich schmecken.'
   look: hairy purple-brown shield bug with black and white antennae and chequered edges
 
+Dyroderes umbraculatus:
+  regions: [europe, north-africa-middle-east]
+
 Edessa:
   size: [11, 22]
   regions: [central-america, south-america]
 
+Edessa leucogramma:
+  regions: [south-america]
+
+Edessa meditabunda:
+  regions: [central-america, south-america]
+
 Edessa rufomarginata:
+  regions: [central-america, south-america]
   look: large smooth green or brown stink bug with red-orange edges and legs
 
 Eocanthecona:
   size: [11, 16]
   regions: [southern-asia]
 
+Eocanthecona concinna:
+  regions: [southern-asia]
+
+Eocanthecona furcellata:
+  regions: [southern-asia]
+
 Erthesina:
   size: [18, 25]
   regions: [northern-asia, southern-asia]
+
+Erthesina acuminata:
+  regions: [southern-asia]
 
 Erthesina fullo:
   size: [18, 25]
   colours: [black, grey, yellow]
   regions: [northern-asia, southern-asia]
+  habitats: [woods, towns]
   danger: mild
   behaviour:
     en: This big, speckled bug walks up and down tree trunks in Asian parks and streets. It can drink sap straight through the bark. Its hatchlings sit in a neat ring around their empty eggs.
@@ -322,11 +452,13 @@ Eurydema:
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Eurydema dominulus:
+  regions: [europe, northern-asia, southern-asia]
   look: small red-orange shield bug with six black thorax spots and black wing patches
 
 Eurydema gebleri:
   name:
     en: null
+  regions: [northern-asia]
 
 Eurydema oleracea:
   name:
@@ -334,6 +466,7 @@ Eurydema oleracea:
     es: Chinche de la col
   colours: [black, white, red]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, gardens]
   danger: mild
   behaviour:
     en: Wild mustards and garden cabbages feed this small, gleaming bug. Its spots can be white, yellow or red. Two that look quite different may be the very same kind.
@@ -353,6 +486,7 @@ Eurydema ornata:
   size: [7, 9]
   colours: [red, black, white]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [meadows, gardens]
   danger: mild
   behaviour:
     en: Its back looks like a painted mask, in red and black or cream and black. It sucks cabbages and their wild relatives in sunny places, leaving pale spots on the leaves.
@@ -365,6 +499,7 @@ Eurydema ornata:
     pale form: cream-white shield bug patterned with black patches and flushed with yellow or orange
 
 Eurydema ventralis:
+  regions: [europe, north-africa-middle-east]
   look: red or cream shield bug with bold black blotches and black head
 
 Euschistus:
@@ -373,9 +508,11 @@ Euschistus:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Euschistus ictericus:
+  regions: [eastern-north-america]
   look: yellow-brown stink bug with sharp shoulders joined by a raised pale line
 
 Euschistus obscurus:
+  regions: [eastern-north-america, central-america]
   look: brown stink bug with darker front, pale line between shoulders and tiny pale spots
 
 Euschistus servus:
@@ -410,6 +547,7 @@ Euschistus tristigmus:
   look: dusky speckled brown shield bug with pointed shoulders and a pale-tipped triangle
 
 Euschistus variolarius:
+  regions: [western-north-america, eastern-north-america]
   look: speckled yellowish-brown stink bug with pointed orange-tinged shoulders and dark antenna tips
 
 Euthyrhynchus floridanus:
@@ -429,7 +567,17 @@ Eysarcoris:
   size: [4, 7]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
+Eysarcoris aeneus:
+  regions: [europe, northern-asia]
+
+Eysarcoris guttigerus:
+  regions: [northern-asia, southern-asia]
+
+Eysarcoris ventralis:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+
 Glaucias amyoti:
+  regions: [australia, new-zealand-pacific]
   look: smooth glossy bright green shield bug with a thin pale yellow rim
 
 Graphosoma:
@@ -444,6 +592,7 @@ Graphosoma italicum:
   size: [8, 12]
   colours: [red, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [meadows, hedges]
   danger: mild
   behaviour:
     en: Striped like a football shirt, it sits in plain view on wild carrot and fennel, sucking the seeds. Birds soon learn that it tastes awful. Underneath, it has spots instead of stripes.
@@ -451,6 +600,9 @@ Graphosoma italicum:
     es: Rayada como una camiseta de fútbol, chupa a plena vista semillas de zanahoria silvestre e hinojo. Las aves aprenden pronto que sabe fatal. Por debajo tiene puntos en vez de rayas.
     de: Gestreift wie ein Fußballtrikot sitzt sie offen auf Wilder Möhre und Fenchel und saugt an den Samen. Vögel lernen schnell, wie eklig sie schmeckt. Unten ist sie gepunktet statt gestreift.
   look: shield bug with lengthwise red and black stripes, on umbel flowers
+
+Graphosoma rubrolineatum:
+  regions: [northern-asia]
 
 Graphosoma semipunctatum:
   name:
@@ -474,6 +626,7 @@ Halyomorpha halys:
   size: [12, 17]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [orchards, gardens, houses]
   danger: mild
   behaviour:
     en: This traveller from East Asia sucks apples, peaches and many other crops. In autumn it creeps into houses to sleep until spring. Some people think that its smell is just like coriander.
@@ -483,26 +636,51 @@ Halyomorpha halys:
   look: marbled brown shield bug with white-banded antennae and chequered abdomen edge
   larvaLook: dark spiny-shouldered wingless nymph with white bands on legs and antennae
 
+Holcogaster fibulata:
+  regions: [europe, north-africa-middle-east]
+
 Holcostethus:
   size: [7, 10]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
 Holcostethus abbreviatus:
+  regions: [western-north-america]
   look: small grey-brown stink bug with pale scutellum tip and chequered edges
 
+Holcostethus albipes:
+  regions: [europe, north-africa-middle-east]
+
 Holcostethus limbolarius:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small brown stink bug with thin ivory rim and white scutellum tip
 
+Holcostethus sphacelatus:
+  regions: [europe, north-africa-middle-east]
+
 Hymenarcys nervosa:
+  regions: [eastern-north-america]
   look: broad oval dark-speckled brown stink bug with thin pale edges
+
+Jalla dumosa:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Lelia decempunctata:
+  regions: [northern-asia]
 
 Loxa:
   size: [18, 25]
   colours: [green]
   regions: [eastern-north-america, central-america, south-america]
 
+Loxa deducta:
+  regions: [south-america]
+
+Loxa flavicollis:
+  regions: [eastern-north-america, central-america]
+
 Loxa viridis:
+  regions: [eastern-north-america, central-america, south-america]
   look: large green stink bug with sharp reddish shoulder spines and pointed head
 
 Menecles insertus:
@@ -518,7 +696,14 @@ Menecles insertus:
     de: Bei dieser flachen braunen Wanze sitzt der Kopf tief zwischen den runden Schultern. Tagsüber steckt sie im Falllaub, nachts klettert sie auf Bäume.
   look: flat oval brown shield bug with a rounded collar and thin pale midline
 
+Menida disjecta:
+  regions: [northern-asia]
+
+Menida violacea:
+  regions: [northern-asia]
+
 Monteithiella humeralis:
+  regions: [australia, new-zealand-pacific]
   look: small glossy dark brown shield bug with pale mottling and greenish legs
 
 Mormidea:
@@ -538,6 +723,15 @@ Mormidea lugens:
     de: Diese kleine bronzefarbene Wanze hat eine feine helle Linie um das Dreieck auf ihrem Rücken. Sie saugt an Grassamen.
   look: small bronze-black shield bug with its triangle outlined in cream
 
+Mormidea pama:
+  regions: [eastern-north-america, central-america]
+
+Mormidea v-luteum:
+  regions: [south-america]
+
+Mormidea ypsilon:
+  regions: [central-america, south-america]
+
 Murgantia histrionica:
   name:
     fr: Punaise arlequin
@@ -545,6 +739,7 @@ Murgantia histrionica:
   size: [8, 12]
   colours: [black, orange, red]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [gardens, fields]
   danger: mild
   behaviour:
     en: It sucks cabbages and mustards, and saves their hot flavour to put birds off. Its eggs look like little white barrels with black hoops, usually twelve in two rows.
@@ -556,16 +751,29 @@ Murgantia histrionica:
     orange form: glossy shield bug boldly patterned in bright orange and black
     dark form: mostly black glossy shield bug with narrow red markings and small white flecks
 
+Mustha spinosula:
+  regions: [europe, north-africa-middle-east]
+
 Neottiglossa:
   size: [4, 7]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Neottiglossa bifida:
+  regions: [europe, north-africa-middle-east]
+
+Neottiglossa leporina:
+  regions: [europe, northern-asia]
+
+Neottiglossa pusilla:
+  regions: [europe, northern-asia]
 
 Nezara:
   size: [11, 17]
   colours: [green]
 
 Nezara antennata:
+  regions: [northern-asia, southern-asia]
   look: green stink bug with black-banded antennae and slightly projecting shoulders
 
 Nezara viridula:
@@ -575,6 +783,7 @@ Nezara viridula:
   size: [12, 17]
   colours: [green]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, fields]
   danger: mild
   behaviour:
     en: Beans and tomatoes attract this bug in warm gardens all over the world. It sings to its mate by making the plant tremble. Its young change costume as they grow, from black with white dots to green and pink.
@@ -582,11 +791,11 @@ Nezara viridula:
     es: Las legumbres y los tomates la atraen en huertos cálidos de todo el mundo. Le canta a su pareja haciendo vibrar la planta. Sus crías cambian de traje al crecer, del negro con puntos blancos al verde y rosa.
     de: Bohnen und Tomaten locken sie in warme Gärten auf der ganzen Welt. Für ihren Partner singt sie, indem sie die Pflanze zittern lässt. Die Larven wechseln ihr Kostüm von Schwarz mit weißen Punkten zu Grün und Rosa.
   look: green shield bug with pale wing tips and three white dots behind the thorax
-  larvaLook: round black or green nymph with rows of white dots and pink edges
   forms:
     green form: plain green shield bug with three tiny white dots in a row behind the thorax
     banded form: green shield bug with a cream band across its head and front of thorax
     winter form: dull reddish-brown shield bug with a row of tiny pale dots behind the thorax
+  larvaLook: round black or green nymph with rows of white dots and pink edges
 
 Oebalus:
   size: [8, 12]
@@ -598,6 +807,7 @@ Oebalus pugnax:
   size: [8, 12]
   colours: [brown, yellow]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, fields]
   danger: mild
   behaviour:
     en: The spikes on its shoulders point forwards like a bull's horns. It lives on wild grasses and moves into rice fields when the grain is soft. It can drink a grain quite empty.
@@ -607,15 +817,23 @@ Oebalus pugnax:
   look: narrow straw-coloured shield bug with sharp forward-pointing shoulder spines
 
 Oebalus ypsilongriseus:
+  regions: [eastern-north-america, central-america, south-america]
   look: narrow brown stink bug with a yellow Y-shaped mark and small shoulder spines
 
 Oechalia schellenbergii:
+  regions: [australia, new-zealand-pacific]
   look: mottled grey-brown shield bug with sharp shoulder spines and pale scutellum tip
+
+Padaeus trivittatus:
+  regions: [central-america]
 
 Palomena:
   size: [11, 16]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Palomena angulosa:
+  regions: [northern-asia]
 
 Palomena prasina:
   name:
@@ -624,6 +842,7 @@ Palomena prasina:
   size: [12, 14]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [hedges, gardens]
   danger: mild
   behaviour:
     en: In summer it is as green as the hazel and bramble leaves where it sucks fruit and sap. Before winter it turns bronze-brown. When spring comes, it goes green again.
@@ -637,6 +856,7 @@ Palomena prasina:
   larvaLook: round wingless green nymph with black markings
 
 Pellaea stictica:
+  regions: [eastern-north-america, central-america, south-america]
   look: dark stink bug densely marbled with cream and orange, with banded legs
 
 Pentatoma rufipes:
@@ -645,6 +865,7 @@ Pentatoma rufipes:
   size: [11, 15]
   colours: [brown, orange]
   regions: [europe, northern-asia]
+  habitats: [woods]
   danger: mild
   behaviour:
     en: High in oaks and other trees, it drinks sap and sometimes a caterpillar. Wind often knocks it down onto paths. Unlike most shield bugs, it spends the winter as a youngster, pressed against the bark.
@@ -671,6 +892,7 @@ Perillus:
   regions: [western-north-america, eastern-north-america, central-america, europe]
 
 Perillus bioculatus:
+  regions: [western-north-america, eastern-north-america, central-america, europe]
   look: black stink bug with red or cream keyhole pattern and two black thorax spots
 
 Picromerus bidens:
@@ -694,6 +916,7 @@ Piezodorus:
   regions: [eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
 
 Piezodorus guildinii:
+  regions: [eastern-north-america, central-america, south-america]
   look: small glossy pale green stink bug with a reddish band across its shoulders
 
 Piezodorus lituratus:
@@ -716,6 +939,7 @@ Piezodorus lituratus:
     autumn form: green shield bug with purplish-red wings and thorax band and a yellow rim
 
 Pinthaeus sanguinipes:
+  regions: [europe, northern-asia]
   look: dark brown shield bug with blunt black shoulders, pale scutellum tip and red legs
 
 Plautia:
@@ -723,7 +947,11 @@ Plautia:
   colours: [green, brown]
   regions: [northern-asia, southern-asia]
 
+Plautia crossota:
+  regions: [southern-asia]
+
 Plautia stali:
+  regions: [northern-asia, new-zealand-pacific]
   look: glossy bright green stink bug with contrasting brown wings
 
 Podisus:
@@ -732,17 +960,26 @@ Podisus:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Podisus maculiventris:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: mottled brown stink bug with sharp shoulder spines and a dark wingtip streak
 
 Podisus placidus:
+  regions: [western-north-america, eastern-north-america]
   look: mottled tan stink bug with blunt shoulders and chequered abdomen edges
 
 Podisus serieventris:
+  regions: [western-north-america, eastern-north-america]
   look: mottled grey-brown stink bug with short pointed shoulders and boldly chequered edges
+
+Podops inunctus:
+  regions: [europe]
 
 Proxys:
   size: [9, 13]
   regions: [eastern-north-america, central-america, south-america]
+
+Proxys albopunctulatus:
+  regions: [central-america, south-america]
 
 Proxys punctulatus:
   size: [11, 13]
@@ -758,6 +995,7 @@ Proxys punctulatus:
   look: black shield bug with sharp shoulders, one white dot and pale legs
 
 Rhacognathus punctatus:
+  regions: [europe, northern-asia]
   look: dark bronze shield bug with pale midline and pale-banded legs
 
 Rhaphigaster nebulosa:
@@ -766,6 +1004,7 @@ Rhaphigaster nebulosa:
   size: [14, 16]
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, towns]
   danger: mild
   behaviour:
     en: This bark-coloured bug sucks sap in trees and flies with a noisy buzz. In autumn it basks on walls and hides in ivy. Under its belly is a long spike that points forwards.
@@ -774,16 +1013,42 @@ Rhaphigaster nebulosa:
     de: Diese rindenfarbene Wanze saugt an Bäumen und fliegt laut brummend. Im Herbst sonnt sie sich an Mauern und versteckt sich im Efeu. Am Bauch trägt sie einen langen Dorn, der nach vorn zeigt.
   look: mottled grey-brown shield bug with dark-speckled wing tips and banded antennae
 
+Rubiconia intermedia:
+  regions: [europe, northern-asia]
+
+Runibia perspicua:
+  regions: [south-america]
+
 Sciocoris:
   size: [4, 9]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Sciocoris cursitans:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Sciocoris homalonotus:
+  regions: [europe, north-africa-middle-east]
   look: small flat oval sandy brown shield bug with broad rounded head
 
+Sciocoris macrocephalus:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Sciocoris sideritidis:
+  regions: [europe, north-africa-middle-east]
+
+Sciocoris sulcatus:
+  regions: [europe, north-africa-middle-east]
+
+Stagonomus venustissimus:
+  regions: [europe, north-africa-middle-east]
+
 Staria lunata:
+  regions: [europe, north-africa-middle-east]
   look: small hairy brown shield bug with three pale spots and pale scutellum tip
+
+Stenozygum coloratum:
+  regions: [europe, north-africa-middle-east]
 
 Stiretrus anchorago:
   size: [7, 10]
@@ -816,16 +1081,26 @@ Thyanta custator:
   look: green or tan shield bug, often with a red band across its shoulders
 
 Thyanta perditor:
+  regions: [eastern-north-america, central-america, south-america]
   look: green stink bug with a red band between sharply spined shoulders
 
+Tolumnia latipes:
+  regions: [southern-asia]
+
 Trichopepla semivittata:
+  regions: [western-north-america, eastern-north-america]
   look: small hairy brown stink bug with long head and pale central stripe
 
 Troilus luridus:
+  regions: [europe, northern-asia]
   look: bronze-brown shield bug with rounded projecting shoulders and an orange antenna band
 
 Tylospilus acutissimus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: slim tan and brown stink bug with very sharp shoulders and ivory scutellum marks
+
+Ventocoris rusticus:
+  regions: [europe, north-africa-middle-east]
 
 Zicrona:
   size: [5, 8]
@@ -833,4 +1108,5 @@ Zicrona:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Zicrona caerulea:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
   look: small shiny metallic dark blue shield bug with black wingtips

@@ -13,6 +13,7 @@ Phylloxeridae:
   size: [0.5, 1.5]
   colours: [yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, orchards]
   danger: harmless
   behaviour:
     en: These tiny cousins of aphids make vines and hickory trees grow hollow bumps called galls. Each gall is both a house and a larder for a whole family.
@@ -29,6 +30,7 @@ Daktulosphaira vitifoliae:
   size: [0.7, 1.4]
   colours: [yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [orchards]
   danger: harmless
   behaviour:
     en: You will see its bumpy galls on vine leaves long before you see the insect. It also sucks the roots, and once destroyed most of France's vineyards. Growers saved their vines by joining them to American roots.
@@ -39,4 +41,19 @@ Daktulosphaira vitifoliae:
 
 Phylloxera:
   size: [0.5, 1.5]
+  regions: [eastern-north-america]
+
+Phylloxera caryaefallax:
+  regions: [eastern-north-america]
+
+Phylloxera caryaeglobuli:
+  regions: [eastern-north-america]
+
+Phylloxera caryaemagna:
+  regions: [eastern-north-america]
+
+Phylloxera caryaesemen:
+  regions: [eastern-north-america]
+
+Phylloxera spinosa:
   regions: [eastern-north-america]

@@ -13,6 +13,7 @@ Plataspidae:
   size: [3, 6]
   colours: [black, brown]
   regions: [eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [fields, tropical-forests]
   danger: mild
   dangerNote:
     en: Its smelly liquid can stain or irritate skin and eyes. Do not squash it, and wash your hands.
@@ -27,11 +28,13 @@ Plataspidae:
   look: small shiny squarish dome-shaped bug, widest at the rear
 
 Brachyplatys subaeneus:
+  regions: [eastern-north-america, central-america, south-america, southern-asia]
   look: round glossy black beetle-like bug with thin yellow lines on head and edges
 
 Coptosoma scutellatum:
   name:
     fr: null
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny glossy black globular bug, widest at its blunt rear
 
 Megacopta cribraria:
@@ -42,6 +45,7 @@ Megacopta cribraria:
   size: [3.5, 6]
   colours: [brown, green]
   regions: [eastern-north-america, northern-asia, southern-asia]
+  habitats: [gardens, fields]
   danger: mild
   behaviour:
     en: These square little bugs pack the stems of kudzu and soya beans to drink sap. They love pale colours. In autumn they land in crowds on white walls, cars and shirts.
@@ -51,4 +55,5 @@ Megacopta cribraria:
   look: small squarish glossy olive-brown speckled bug, clustered on stems
 
 Megacopta punctatissima:
+  regions: [northern-asia]
   look: small squarish domed olive-brown bug densely dotted with dark pits

@@ -13,6 +13,7 @@ Psyllidae:
   size: [2, 6]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: These sap-suckers look like miniature cicadas and jump like fleas. Most kinds are fussy and keep to one sort of plant. Their young trail curls of white wax.
@@ -37,7 +38,9 @@ Diaphorina citri:
   look: tiny mottled brown psyllid feeding head down with its tail raised
 
 Psylla alni:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: green jumping plant louse with long antennae and clear green-veined wings
 
 Psylla buxi:
+  regions: [western-north-america, eastern-north-america, europe]
   look: tiny green jumping plant louse with yellowish translucent roof-like wings

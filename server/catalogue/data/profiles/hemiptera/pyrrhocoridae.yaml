@@ -1,4 +1,7 @@
 # Model-written. See docs/catalogue.md.
+Dysdercus sidae:
+  regions: [australia, new-zealand-pacific]
+
 Pyrrhocoridae:
   name:
     en: Firebugs and cotton stainers
@@ -13,6 +16,7 @@ Pyrrhocoridae:
   size: [7, 20]
   colours: [red, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, scrub, gardens]
   danger: harmless
   behaviour:
     en: These bright bugs crowd together, and most suck the seeds of mallows, cotton and their relatives. Mating pairs walk about joined tail to tail.
@@ -22,11 +26,21 @@ Pyrrhocoridae:
   look: oblong red or orange bug with black spots or bands, often in groups
 
 Antilochus coquebertii:
+  regions: [southern-asia]
   look: bright red oval bug with black wingtips, antennae and lower legs
+
+Antilochus nigripes:
+  regions: [southern-asia]
 
 Dindymus:
   size: [10, 17]
   regions: [southern-asia, australia]
+
+Dindymus brevis:
+  regions: [southern-asia]
+
+Dindymus sanguineus:
+  regions: [southern-asia]
 
 Dindymus versicolor:
   size: [10, 13]
@@ -45,7 +59,11 @@ Dysdercus:
   size: [8, 20]
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia]
 
+Dysdercus albofasciatus:
+  regions: [south-america]
+
 Dysdercus andreae:
+  regions: [eastern-north-america, central-america]
   look: red and black bug with a bold white diagonal cross on its back
 
 Dysdercus cingulatus:
@@ -61,7 +79,23 @@ Dysdercus cingulatus:
     de: Diese rote Wanze mit weißem Kragen saugt in Asien an den Samen von Baumwolle, Okra und Hibiskus. Dabei färbt sie die weiße Baumwolle gelb.
   look: red-orange bug with a white collar, two black spots and black wing tips
 
+Dysdercus concinnus:
+  regions: [eastern-north-america, central-america, south-america]
+
+Dysdercus decussatus:
+  regions: [southern-asia, australia, new-zealand-pacific]
+
+Dysdercus fasciatus:
+  regions: [sub-saharan-africa]
+
+Dysdercus mimulus:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Dysdercus poecilus:
+  regions: [southern-asia]
+
 Dysdercus suturellus:
+  regions: [eastern-north-america, central-america]
   look: bug with red head and thorax and dark wings crossed by thin cream lines
 
 Pyrrhocoris apterus:
@@ -69,6 +103,7 @@ Pyrrhocoris apterus:
     es: Zapatero
   colours: [red, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
+  habitats: [gardens, towns]
   danger: harmless
   behaviour:
     en: On the first sunny days, crowds of them bask at the foot of lime trees. They suck fallen lime and mallow seeds, and most cannot fly. The pattern on each back looks like a painted mask.
@@ -94,3 +129,6 @@ Scantius aegyptius:
     es: Se parece al zapatero y se reúne en masa en suelo seco para chupar semillas de malva. Se detectó en California en 2009.
     de: Sie ähnelt der Feuerwanze und sammelt sich auf trockenem Boden in Scharen, um an Malvensamen zu saugen. 2009 fiel sie erstmals in Kalifornien auf.
   look: red and black fully winged bug with two small round black spots
+
+Scantius forsteri:
+  regions: [north-africa-middle-east, sub-saharan-africa]

@@ -13,6 +13,7 @@ Reduviidae:
   size: [6, 38]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [dry-grassland, meadows, woods]
   danger: caution
   dangerNote:
     en: Adults and young can bite very painfully, so do not touch. Wash a bite and tell an adult; get help at once if breathing is hard.
@@ -26,6 +27,9 @@ Reduviidae:
     de: Die meisten Raubwanzen belauern andere Insekten und saugen sie mit ihrem krummen Rüssel aus. Sie jagen auf Blüten, Blättern und am Boden. Viele zirpen, indem sie den Rüssel über die Brust reiben.
   look: long-legged bug with a narrow head, a neck and a stout curved beak
   larvaLook: wingless long-legged nymph with a curved beak and often a raised abdomen
+
+Agriosphodrus dohrni:
+  regions: [northern-asia, southern-asia]
 
 Apiomerus:
   size: [12, 20]
@@ -45,13 +49,19 @@ Apiomerus californicus:
   look: stout hairy black and red assassin bug with pale-marked edges, on flowers
 
 Apiomerus crassipes:
+  regions: [eastern-north-america]
   look: stout hairy black assassin bug with red-edged thorax and abdomen
 
 Apiomerus flaviventris:
+  regions: [western-north-america, central-america]
   look: stout red, black and yellow assassin bug with yellow belly and hairy forelegs
 
 Apiomerus longispinis:
+  regions: [central-america]
   look: stout hairy blackish assassin bug with thick front legs and pale-marked abdomen edges
+
+Apiomerus montanus:
+  regions: [western-north-america]
 
 Apiomerus spissipes:
   name:
@@ -72,12 +82,16 @@ Arilus:
   size: [25, 38]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Arilus carinatus:
+  regions: [south-america]
+
 Arilus cristatus:
   name:
     es: Chinche rueda
   size: [28, 38]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, gardens]
   danger: caution
   dangerNote:
     en: Its bite can hurt more than a wasp sting and stay sore for days, so never pick it up. Wash a bite and tell an adult; get help at once if breathing is hard.
@@ -92,8 +106,30 @@ Arilus cristatus:
   look: large grey bug with a toothed cogwheel crest and a stout curved beak
   larvaLook: spidery black or grey nymph with a raised red abdomen and orange-tipped antennae
 
+Atrachelus cinereus:
+  regions: [eastern-north-america, central-america]
+
+Brontostoma discus:
+  regions: [south-america]
+
+Coranus griseus:
+  regions: [europe, north-africa-middle-east]
+
+Cosmoclopius nigroannulatus:
+  regions: [south-america]
+
+Ectrychotes andreae:
+  regions: [northern-asia, southern-asia]
+
+Epidaus tuberosus:
+  regions: [northern-asia]
+
 Euagoras plagiatus:
+  regions: [southern-asia]
   look: slender orange assassin bug with black back stripe, shoulder spines and long legs
+
+Gminatus australis:
+  regions: [australia]
 
 Melanolestes picipes:
   size: [15, 20]
@@ -108,8 +144,18 @@ Melanolestes picipes:
     de: Dieser schwarze Jäger steckt unter Steinen und Holz und hält Beute mit Haftpolstern fest. Die Männchen fliegen ans Licht, die Weibchen haben oft nur Flügelstummel.
   look: sturdy black assassin bug with thick front legs, sometimes red-edged or short-winged
 
+Microtomus purcis:
+  regions: [eastern-north-america]
+
+Nagusta goedelii:
+  regions: [europe, north-africa-middle-east]
+
 Oncerotrachelus acuminatus:
+  regions: [eastern-north-america]
   look: small hairy yellowish assassin bug with a dark stripe down its back
+
+Oncocephalus geniculatus:
+  regions: [eastern-north-america]
 
 Panstrongylus:
   phrase:
@@ -130,6 +176,7 @@ Panstrongylus geniculatus:
   size: [22, 30]
   colours: [brown, black]
   regions: [central-america, south-america]
+  habitats: [tropical-forests, houses]
   rarity: 3
   behaviour:
     en: It usually hides in armadillo burrows and drinks the owners' blood. At night, lamps draw the adults into houses.
@@ -142,6 +189,7 @@ Panstrongylus megistus:
   size: [26, 38]
   colours: [black, red]
   regions: [south-america]
+  habitats: [tropical-forests, houses]
   rarity: 3
   behaviour:
     en: It lives in the damp forests of Brazil, often in opossum nests, and also moves into houses. In 1909 Carlos Chagas found in this bug the germ of the disease named after him.
@@ -153,6 +201,12 @@ Panstrongylus megistus:
 Peirates:
   size: [10, 14]
   colours: [red, black]
+  regions: [europe, north-africa-middle-east]
+
+Peirates hybridus:
+  regions: [europe, north-africa-middle-east]
+
+Peirates stridulus:
   regions: [europe, north-africa-middle-east]
 
 Phymata:
@@ -175,18 +229,23 @@ Phymata americana:
   look: chunky jagged yellow and dark brown bug with thick grasping forelegs, in flowers
 
 Phymata crassipes:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small angular red-brown ambush bug with flared abdomen and thick grasping forelegs
 
 Phymata fasciata:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: jagged yellow ambush bug with a brown band across its flared abdomen
 
 Phymata pacifica:
+  regions: [western-north-america]
   look: small angular cream and brown ambush bug with thick hooked forelegs
 
 Phymata pennsylvanica:
+  regions: [eastern-north-america]
   look: chunky jagged yellow and dark brown ambush bug with dark crossband and hooked forelegs
 
 Pristhesancus plagipennis:
+  regions: [australia]
   look: large downy brown assassin bug with upturned abdomen edges and a curved beak
 
 Pselliopus:
@@ -208,14 +267,19 @@ Pselliopus barberi:
   look: bright orange assassin bug with black-ringed legs and antennae
 
 Pselliopus cinctus:
+  regions: [eastern-north-america]
   look: dull orange assassin bug with black and white ringed legs and antennae
 
 Pygolampis pectoralis:
+  regions: [eastern-north-america]
   look: long narrow dull brown assassin bug with thick forward-pointing antenna bases
 
 Rasahus:
   size: [16, 23]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Rasahus biguttatus:
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Rasahus hamatus:
   size: [16, 20]
@@ -231,6 +295,7 @@ Rasahus hamatus:
   look: dark assassin bug with orange-brown wing bases and one round yellow spot
 
 Rasahus thoracicus:
+  regions: [western-north-america, central-america]
   look: amber and black assassin bug with a round orange spot on its dark wings
 
 Reduvius personatus:
@@ -241,6 +306,7 @@ Reduvius personatus:
   size: [15, 22]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  habitats: [houses]
   danger: caution
   behaviour:
     en: At night it hunts small insects, even bed bugs, in attics and sheds. Its young cover themselves in dust as a disguise. They look like bits of fluff with legs.
@@ -264,9 +330,11 @@ Repipta taurus:
   look: slender red assassin bug with black wings and legs, horns and long thorax spines
 
 Rhiginia cinctiventris:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: stout assassin bug with red head and thorax, black wings and red-edged abdomen
 
 Rhiginia cruciata:
+  regions: [eastern-north-america]
   look: stout red assassin bug with black wings and a dark cross-grooved thorax mark
 
 Rhodnius:
@@ -293,6 +361,7 @@ Rhodnius prolixus:
   size: [17, 22]
   colours: [brown]
   regions: [central-america, south-america]
+  habitats: [tropical-forests, houses]
   danger: dangerous
   behaviour:
     en: This night-time blood drinker lives in palm trees and palm-leaf roofs. A young one can swallow up to ten times its own weight in one meal.
@@ -305,14 +374,29 @@ Rhynocoris:
   size: [10, 18]
   regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
 
+Rhynocoris annulatus:
+  regions: [europe, northern-asia]
+
+Rhynocoris erythropus:
+  regions: [europe, north-africa-middle-east]
+
 Rhynocoris iracundus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: red and black assassin bug with chequered abdomen edges and red-banded legs
 
+Rhynocoris punctiventris:
+  regions: [europe, north-africa-middle-east]
+
 Rhynocoris ventralis:
+  regions: [western-north-america, eastern-north-america]
   look: black assassin bug with reddish wings and red-barred abdomen edges
 
 Rocconota annulicornis:
+  regions: [eastern-north-america, central-america]
   look: slender brown assassin bug with four thorax spines and long banded antennae
+
+Sclomina erinacea:
+  regions: [southern-asia]
 
 Sinea:
   size: [11, 15]
@@ -320,10 +404,27 @@ Sinea:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Sinea diadema:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: brown assassin bug with spiny head and forelegs and wavy-edged abdomen
 
 Sinea spinipes:
+  regions: [eastern-north-america, central-america]
   look: brown assassin bug with spiny front legs, bumpy thorax and pale-marked flared abdomen
+
+Sirthenea carinata:
+  regions: [eastern-north-america, central-america]
+
+Sphedanolestes impressicollis:
+  regions: [northern-asia, southern-asia]
+
+Stenopoda spinulosa:
+  regions: [eastern-north-america, central-america]
+
+Sycanus croceovittatus:
+  regions: [southern-asia]
+
+Tegea atropicta:
+  regions: [australia]
 
 Triatoma:
   name:
@@ -389,6 +490,7 @@ Triatoma infestans:
   size: [21, 29]
   colours: [black, yellow]
   regions: [south-america]
+  habitats: [houses, scrub]
   danger: dangerous
   behaviour:
     en: It lives in the cracks of mud walls, thatched roofs and hen houses, and drinks blood at night. It is the main carrier of Chagas disease in southern South America. Smooth, plastered walls leave it nowhere to hide.
@@ -438,17 +540,31 @@ Triatoma sanguisuga:
     de: In den Wäldern im Südosten der USA versteckt sie sich in hohlen Bäumen bei Waschbären und Opossums. Sie saugt sogar an Laubfröschen.
   look: flat black cone-headed bug with red-orange bars round the abdomen edge
 
+Velinus nodipes:
+  regions: [northern-asia]
+
 Zelus:
   size: [10, 21]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, new-zealand-pacific]
 
+Zelus armillatus:
+  regions: [south-america]
+
 Zelus cervicalis:
+  regions: [eastern-north-america, central-america]
   look: very slender brown or reddish assassin bug with long thin legs and narrow head
+
+Zelus grassans:
+  regions: [central-america]
+
+Zelus leucogrammus:
+  regions: [south-america]
 
 Zelus longipes:
   size: [14, 19]
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, fields]
   danger: caution
   behaviour:
     en: 'Do not mix it up with the seed-eating milkweed bugs: this one is a hunter. It lurks in warm gardens and catches flies and caterpillars on its long, sticky front legs.'
@@ -462,6 +578,7 @@ Zelus luridus:
   size: [12, 18]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: caution
   behaviour:
     en: It waits on a tree leaf with its front legs held up. They are coated in a glue that it makes itself. Any small fly that brushes against them is stuck.
@@ -475,6 +592,7 @@ Zelus renardii:
   size: [10, 15]
   colours: [green, brown, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, new-zealand-pacific]
+  habitats: [gardens, fields]
   danger: caution
   behaviour:
     en: Gardens and orchards are its hunting ground for leafhoppers and aphids. Its newly hatched young smear their legs with glue from their own egg cluster. From America it has travelled to the Mediterranean.

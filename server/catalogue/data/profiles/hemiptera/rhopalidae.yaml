@@ -13,6 +13,7 @@ Rhopalidae:
   size: [5, 16]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: These bugs suck seeds in weedy fields and under trees. The small brown kinds are easy to miss, but some red and black ones gather in hundreds in the sun.
@@ -25,6 +26,7 @@ Boisea rubrolineata:
   size: [9, 13]
   colours: [black, red]
   regions: [western-north-america]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: West of the Rockies, this bug feeds on maple seeds and sometimes on ripe fruit. Fine red veins cross its wings. On warm winter days, whole heaps of them wake up to sunbathe.
@@ -40,6 +42,7 @@ Boisea trivittata:
   size: [11, 14]
   colours: [black, red]
   regions: [western-north-america, eastern-north-america, south-america]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: It sucks the winged seeds of boxelder and other maples. In autumn, hundreds gather on sunny walls and slip indoors for the winter. They do not eat the house or breed in it.
@@ -49,15 +52,20 @@ Boisea trivittata:
   look: dark grey-black bug with three red thorax stripes and red wing edges
   larvaLook: bright red wingless nymphs with dark wing pads, in clusters
 
+Brachycarenus tigrinus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
 Chorosoma schillingii:
   name:
     fr: null
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Corizus hyoscyami:
   name:
     en: Cinnamon Bug
   colours: [red, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
     en: It looks like a firebug, but it has full wings and flies well. It sucks seeds on sunny banks and dunes, usually alone. It is said to smell faintly of cinnamon.
@@ -70,7 +78,11 @@ Harmostes:
   size: [5, 9]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Harmostes fraterculus:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Harmostes reflexulus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small green or straw bug with reddish-brown wings and spiny hind thighs
 
 Jadera:
@@ -81,6 +93,7 @@ Jadera haematoloma:
   size: [9, 14]
   colours: [black, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america, southern-asia]
+  habitats: [gardens, towns]
   danger: harmless
   behaviour:
     en: Crowds run about under golden rain trees and soapberries, drinking the fallen seeds. Where people planted new kinds of tree, its beak changed length to suit them in just a few decades.
@@ -94,14 +107,23 @@ Leptocoris:
   colours: [red, black]
   regions: [southern-asia, australia]
 
+Leptocoris augur:
+  regions: [southern-asia]
+
+Leptocoris vicinus:
+  regions: [southern-asia]
+
 Liorhyssus hyalinus:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: small yellowish to reddish dark-marked bug with glassy wings extending beyond its abdomen
 
 Myrmus miriformis:
   name:
     fr: null
+  regions: [europe, northern-asia]
 
 Niesthrea louisianica:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small hairy orange and cream bug with dark speckles and banded legs
 
 Rhopalus:
@@ -109,7 +131,14 @@ Rhopalus:
   colours: [brown, red]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Rhopalus maculatus:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Rhopalus parumpunctatus:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Rhopalus subrufus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: hairy reddish-brown bug with glassy wings and black and cream banded edges
 
 Stictopleurus:
@@ -117,5 +146,12 @@ Stictopleurus:
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Stictopleurus abutilon:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Stictopleurus minutus:
+  regions: [northern-asia]
+
 Stictopleurus punctatonervosus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: finely pitted grey-brown bug with clear dotted wings and banded abdomen edges

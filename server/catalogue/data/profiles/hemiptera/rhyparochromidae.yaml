@@ -13,6 +13,7 @@ Rhyparochromidae:
   size: [3, 12]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [dry-grassland, under-stones, woods]
   danger: harmless
   behaviour:
     en: These earth-coloured bugs mostly scurry among dead leaves looking for fallen seeds. Some carry a seed off on the tip of their beak to drink it in peace.
@@ -22,9 +23,11 @@ Rhyparochromidae:
   look: small oblong brown and black ground bug with thickened front thighs
 
 Aellopus atratus:
+  regions: [europe, north-africa-middle-east]
   look: flat oval dull black ground bug with black legs and antennae
 
 Aphanus rolandri:
+  regions: [europe, north-africa-middle-east]
   look: matt black ground bug with a single orange spot near its wingtips
 
 Beosus:
@@ -32,23 +35,39 @@ Beosus:
   regions: [europe, north-africa-middle-east]
 
 Beosus maritimus:
+  regions: [europe, north-africa-middle-east]
   look: slim tan and black ground bug with white spots near its wingtips
 
+Beosus quadripunctatus:
+  regions: [europe, north-africa-middle-east]
+
 Cnemodus mavortius:
+  regions: [eastern-north-america]
   look: slender dark ant-like seed bug with pinched thorax and long orange legs
+
+Dieuches notatus:
+  regions: [australia, new-zealand-pacific]
 
 Drymus:
   size: [3.5, 5.5]
   regions: [europe, northern-asia]
 
 Drymus brunneus:
+  regions: [europe, northern-asia]
   look: small pear-shaped brown ground bug with dark head and a pale wing spot
+
+Drymus sylvaticus:
+  regions: [europe, northern-asia]
 
 Eremocoris:
   size: [5, 8]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Eremocoris abietis:
+  regions: [europe, northern-asia]
+
 Eremocoris fenestratus:
+  regions: [europe, north-africa-middle-east]
   look: dark brown ground bug with pale wing bases and two white wingtip spots
 
 Gastrodes:
@@ -56,28 +75,43 @@ Gastrodes:
   regions: [europe, northern-asia]
 
 Gastrodes abietum:
+  regions: [europe]
   look: very flat pear-shaped brown bug with black head and pale-edged thorax
 
 Gastrodes grossipes:
+  regions: [europe, northern-asia]
   look: flat pear-shaped chestnut bug with black head and swollen front thighs
 
 Heraeus plebejus:
+  regions: [eastern-north-america]
   look: small slender brown seed bug with necked dark head and pale legs
 
+Horridipamera nietneri:
+  regions: [southern-asia, australia]
+
 Megalonotus praetextatus:
+  regions: [europe, north-africa-middle-east]
   look: glossy black ground bug with pale dark-banded wings and orange legs
 
 Megalonotus sabulicola:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small bristly ground bug with black thorax, mottled brown wings and yellowish shins
 
 Metochus:
   size: [10, 13]
   regions: [northern-asia, southern-asia]
 
+Metochus abbreviatus:
+  regions: [northern-asia, southern-asia]
+
+Metochus hainanensis:
+  regions: [southern-asia]
+
 Myodocha serripes:
   size: [8, 10]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, fields]
   danger: harmless
   behaviour:
     en: Its head sits on a neck so long that it looks like a tiny giraffe. It hunts for seeds on the ground and is fond of those on strawberries. At night it comes to lights.
@@ -86,42 +120,75 @@ Myodocha serripes:
     de: Ihr Kopf sitzt auf einem so langen Hals, dass sie wie eine Minigiraffe aussieht. Sie sucht am Boden nach Samen und mag besonders die von Erdbeeren. Nachts kommt sie ans Licht.
   look: slender brown bug with a tiny black head on a very long neck
 
+Naphius apicalis:
+  regions: [sub-saharan-africa]
+
 Neopamera:
   size: [4, 7]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Neopamera albocincta:
+  regions: [eastern-north-america, central-america, south-america]
+
 Neopamera bilobata:
+  regions: [eastern-north-america, central-america, south-america]
   look: slender seed bug with dark pinched thorax and pale wings barred dark brown
 
 Ozophora picturata:
+  regions: [eastern-north-america]
   look: slim mottled brown seed bug with pale legs and white-banded antennae
 
+Panaorus csikii:
+  regions: [northern-asia]
+
+Paromius gracilis:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+
 Paromius longulus:
+  regions: [eastern-north-america, central-america, south-america]
   look: long narrow tan seed bug with darker pinched thorax and thick front thighs
 
+Peritrechus gracilicornis:
+  regions: [europe, north-africa-middle-east]
+
 Pseudopachybrachius basalis:
+  regions: [eastern-north-america]
   look: small seed bug with dark two-lobed thorax and speckled brown wings
 
 Pseudopachybrachius vinctus:
+  regions: [eastern-north-america, central-america, south-america]
   look: tiny seed bug with black head and thorax and pale straw wings
 
+Pseudopamera nitidula:
+  regions: [western-north-america, central-america]
+
 Pterotmetus staphyliniformis:
+  regions: [europe, northern-asia]
   look: narrow black ground bug with very short orange-brown wings, resembling a rove beetle
+
+Ptochiomera nodosa:
+  regions: [eastern-north-america]
 
 Raglius:
   size: [5, 7]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
 Raglius alboacuminatus:
+  regions: [western-north-america, europe, north-africa-middle-east]
   look: black and brown ground bug with three white spots at its rear
 
+Raglius confusus:
+  regions: [europe, north-africa-middle-east]
+
 Rhyparochromus pini:
+  regions: [europe, northern-asia]
   look: black ground bug with grey-brown wings bearing two black diamond spots
 
 Rhyparochromus vulgaris:
   size: [7, 8]
   colours: [brown, black, white]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  habitats: [dry-grassland, under-stones, woods]
   danger: harmless
   behaviour:
     en: This quick runner searches for fallen seeds at the edges of woods and gardens. It seldom sits still in the open. In autumn, groups squeeze under bark or into woodpiles for the winter.
@@ -135,14 +202,23 @@ Scolopostethus:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Scolopostethus pictus:
+  regions: [europe, north-africa-middle-east]
   look: small black, cream and brown ground bug with entirely orange antennae
 
 Scolopostethus thomsoni:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: tiny brown, black and cream ground bug with dark-tipped antennae and often short wings
 
 Sphragisticus nebulosus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small ground bug with black head and pale tan wings clouded with dark specks
 
 Xanthochilus:
   size: [5, 8]
+  regions: [western-north-america, europe, north-africa-middle-east]
+
+Xanthochilus quadratus:
+  regions: [europe, north-africa-middle-east]
+
+Xanthochilus saturnius:
   regions: [western-north-america, europe, north-africa-middle-east]

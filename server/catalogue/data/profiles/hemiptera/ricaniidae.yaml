@@ -13,6 +13,7 @@ Ricaniidae:
   size: [5, 12]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, orchards, gardens]
   danger: harmless
   behaviour:
     en: These hoppers look like small moths as they sit on stems sucking sap. Their young carry a fan of wax threads, like a tiny peacock's tail.
@@ -21,8 +22,30 @@ Ricaniidae:
     de: Diese Zikaden sehen aus wie kleine Falter, wenn sie an Stängeln saugen. Ihre Larven tragen einen Fächer aus Wachsfäden wie ein winziges Pfauenrad.
   look: moth-like planthopper with broad triangular wings, often with clear patches
 
+Euricania ocellus:
+  regions: [northern-asia, southern-asia]
+
+Orosanga japonicus:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Ricania guttata:
+  regions: [southern-asia]
+
+Ricania simulans:
+  regions: [northern-asia, southern-asia]
+
 Ricania speculum:
+  regions: [europe, northern-asia, southern-asia]
   look: dark brown moth-like planthopper with broad triangular wings with clear window patches
+
+Ricania taeniata:
+  regions: [southern-asia]
+
+Ricanula stigmatica:
+  regions: [southern-asia]
+
+Ricanula sublimata:
+  regions: [northern-asia, southern-asia]
 
 Scolypopa australis:
   size: [5, 8]

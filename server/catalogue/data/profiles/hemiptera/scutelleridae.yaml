@@ -13,6 +13,7 @@ Scutelleridae:
   size: [5, 28]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [dry-grassland, meadows]
   danger: mild
   dangerNote:
     en: It can give off a smelly liquid if handled. Keep it away from your mouth and wash your hands.
@@ -26,7 +27,14 @@ Scutelleridae:
     de: Ein einziger großer Schild ohne Mittelnaht bedeckt den Rücken dieser Wanzen. Sie saugen an Samen und Früchten. Manche sind braun wie Heu, andere funkeln wie Edelsteine.
   look: domed beetle-like bug with one unbroken shield, brown or brilliantly metallic
 
+Augocoris gomesii:
+  regions: [central-america, south-america]
+
+Calidea dregii:
+  regions: [north-africa-middle-east, sub-saharan-africa]
+
 Calliphara nobilis:
+  regions: [southern-asia]
   look: metallic green to coppery jewel bug with black spots and orange thighs
 
 Cantao:
@@ -46,41 +54,77 @@ Cantao ocellatus:
     de: Diese große orange Wanze hat gelb umringte schwarze Flecken. Die Mutter steht auf einem Blatt über ihren Eiern und bewacht sie bis zum Schlüpfen.
   look: long orange or cream shield-backed bug with pale-ringed black spots
 
+Cantao parentum:
+  regions: [australia]
+
 Chrysocoris stollii:
+  regions: [southern-asia]
   look: brilliant metallic green jewel bug with bold blue-black spots
+
+Diolcus chrysorrhoeus:
+  regions: [eastern-north-america]
+
+Eucorysses grandis:
+  regions: [northern-asia, southern-asia]
 
 Eurygaster:
   size: [8, 14]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
 
+Eurygaster austriaca:
+  regions: [europe, north-africa-middle-east]
+
 Eurygaster integriceps:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: oval tan to brown tortoise bug with rounded head and long back shield
 
 Eurygaster maura:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small oval yellow-brown tortoise bug with two pale dots and rounded shoulders
 
 Eurygaster testudinaria:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: domed brown tortoise bug, often streaked, with chequered edges and slightly angular shoulders
 
 Homaemus aeneifrons:
   name:
     en: null
+  regions: [western-north-america, eastern-north-america]
   look: small oval tan shield-backed bug with dark streaks and bronze-black head
 
 Lampromicra:
   size: [9, 13]
   regions: [australia]
 
+Lampromicra aerea:
+  regions: [australia]
+
+Lampromicra senator:
+  regions: [australia]
+
 Odontotarsus:
   size: [8, 12]
   regions: [europe, north-africa-middle-east]
 
+Odontotarsus purpureolineatus:
+  regions: [europe, north-africa-middle-east]
+
+Odontotarsus robustus:
+  regions: [europe, north-africa-middle-east]
+
 Orsilochides guttata:
+  regions: [eastern-north-america]
   look: domed brown shield-backed bug mottled with small pale and dark spots
 
 Pachycoris:
   size: [11, 16]
+  regions: [central-america, south-america]
+
+Pachycoris klugii:
+  regions: [central-america]
+
+Pachycoris torridus:
   regions: [central-america, south-america]
 
 Poecilocoris:
@@ -88,6 +132,7 @@ Poecilocoris:
   regions: [northern-asia, southern-asia]
 
 Poecilocoris druraei:
+  regions: [southern-asia]
   look: domed red or orange jewel bug with large black spots and dark head
 
 Poecilocoris lewisi:
@@ -104,10 +149,27 @@ Poecilocoris lewisi:
   look: metallic green domed bug with looping pinkish-red lines
 
 Poecilocoris splendidulus:
+  regions: [northern-asia, southern-asia]
   look: brilliant metallic green jewel bug with red-purple bands edged in dark blue
 
+Psacasta exanthematica:
+  regions: [europe, north-africa-middle-east]
+
+Scutellera nepalensis:
+  regions: [southern-asia]
+
 Solenosthedium bilunatum:
+  regions: [europe, north-africa-middle-east]
   look: domed reddish-brown shield bug with two cream spots near its rear
+
+Solenosthedium liligerum:
+  regions: [sub-saharan-africa]
+
+Sphaerocoris testudogrisea:
+  regions: [sub-saharan-africa]
+
+Stethaulax marmorata:
+  regions: [eastern-north-america]
 
 Tectocoris diophthalmus:
   size: [15, 20]
@@ -123,4 +185,5 @@ Tectocoris diophthalmus:
   look: domed orange bug, or red with metallic blue-green patches
 
 Tetyra bipunctata:
+  regions: [eastern-north-america]
   look: large domed mottled grey-brown shield-backed bug with two dark spots

@@ -13,6 +13,7 @@ Tessaratomidae:
   size: [20, 35]
   colours: []
   regions: [northern-asia, southern-asia, australia]
+  habitats: [woods, orchards]
   danger: caution
   dangerNote:
     en: Adults and young can squirt a liquid that burns skin and eyes, so keep your face away. Rinse at once with plenty of water and tell an adult.
@@ -27,6 +28,9 @@ Tessaratomidae:
   look: very large broad shield bug with a small head and short antennae
   larvaLook: flat oval or rectangular wingless nymph, bright orange, red or green
 
+Lyramorpha rosea:
+  regions: [australia]
+
 Musgraveia sulciventris:
   name:
     en: Bronze Orange Bug
@@ -36,6 +40,9 @@ Musgraveia sulciventris:
   danger: caution
   look: large bronze-black shield bug on a citrus shoot
   larvaLook: flat oval green or orange nymph with a central black dot on citrus
+
+Pycanum alternatum:
+  regions: [southern-asia]
 
 Tessaratoma papillosa:
   size: [24, 30]

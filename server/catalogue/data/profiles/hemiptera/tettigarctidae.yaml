@@ -13,6 +13,7 @@ Tettigarctidae:
   size: [25, 40]
   colours: [brown]
   regions: [australia]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: Hairy cicadas suck sap in cool Australian mountain forests and come out at dusk. They call by shaking the plant instead of singing aloud. Their relatives lived alongside the dinosaurs.
@@ -24,4 +25,5 @@ Tettigarctidae:
 Tettigarcta crinita:
   name:
     en: Alpine Hairy Cicada
+  regions: [australia]
   look: hairy brown cicada with small head and mottled brownish wings

@@ -13,6 +13,7 @@ Thaumastocoridae:
   size: [2, 3.5]
   colours: [brown]
   regions: [western-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
+  habitats: [woods, towns]
   danger: mild
   dangerNote:
     en: One that lands on you may give a tiny prick that itches. Brush it off and wash the spot.
@@ -27,4 +28,5 @@ Thaumastocoridae:
   look: tiny flat narrow light brown bug with stalked eyes on eucalyptus
 
 Thaumastocoris peregrinus:
+  regions: [western-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
   look: tiny flat narrow light brown bug with broad head and protruding eyes

@@ -13,6 +13,7 @@ Thyreocoridae:
   size: [3, 4]
   colours: [black]
   regions: [europe, north-africa-middle-east]
+  habitats: [meadows, fields]
   danger: harmless
   behaviour:
     en: Ebony bugs are so round and shiny that people take them for beetles. They live on dry ground and suck from violets and other low plants.
@@ -22,4 +23,5 @@ Thyreocoridae:
   look: tiny round shiny bronze-black beetle-like bug
 
 Thyreocoris scarabaeoides:
+  regions: [europe, north-africa-middle-east]
   look: tiny round pitted bronze-black bug with a domed beetle-like shield

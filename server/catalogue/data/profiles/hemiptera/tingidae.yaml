@@ -13,6 +13,7 @@ Tingidae:
   size: [2, 5]
   colours: [white, brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, orchards, gardens]
   danger: mild
   dangerNote:
     en: One that lands on you may give a tiny prick that itches. Brush it off and wash the spot.
@@ -31,35 +32,55 @@ Corythucha:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Corythucha arcuata:
+  regions: [eastern-north-america, europe, north-africa-middle-east]
   look: tiny flat rectangular lace bug with netted clear wings and a brown front band
 
 Corythucha ciliata:
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, australia]
   look: tiny milky white lace bug with netted wings and two small brown spots
 
 Corythucha marmorata:
   name:
     en: Chrysanthemum Lace Bug
+  regions: [western-north-america, eastern-north-america, northern-asia]
   look: tiny whitish lace bug with netted wings marbled with brown bands
 
 Derephysia foliacea:
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
   look: tiny oval pale brown lace bug with large clear wing cells
 
 Dictyla echii:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: tiny oval grey-tan lace bug with black head and dark-flecked netted wings
+
+Dictyla humuli:
+  regions: [europe, northern-asia]
+
+Monosteira unicostata:
+  regions: [europe, north-africa-middle-east]
+
+Physatocheila dumetorum:
+  regions: [europe, north-africa-middle-east]
 
 Stephanitis:
   size: [3, 4]
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Stephanitis pyri:
+  regions: [europe, north-africa-middle-east]
   look: tiny lace bug with broad glassy netted wings crossed by two brown bands
 
 Stephanitis takeyai:
+  regions: [eastern-north-america, europe, northern-asia]
   look: glassy lace bug with round black hood and bold black wing bands
 
 Tingis:
   size: [3, 4.5]
   regions: [europe, northern-asia]
 
+Tingis ampliata:
+  regions: [europe, northern-asia]
+
 Tingis cardui:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small oval grey lace bug with powdery coating and dark flecks

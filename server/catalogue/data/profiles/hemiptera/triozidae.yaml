@@ -13,6 +13,7 @@ Triozidae:
   size: [2, 4]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
+  habitats: [hedges, gardens]
   danger: harmless
   behaviour:
     en: These tiny jumpers suck sap, and their flat young wear a fringe of wax. Many make leaves curl or blister into a shelter, which is easier to find than the insect.
@@ -24,4 +25,20 @@ Triozidae:
 Bactericera cockerelli:
   name:
     en: Potato Psyllid
+  regions: [western-north-america, eastern-north-america, central-america, south-america, australia, new-zealand-pacific]
   look: tiny dark jumping plant louse with white abdominal band and clear roof-like wings
+
+Lauritrioza alacris:
+  regions: [western-north-america, south-america, europe, north-africa-middle-east]
+
+Trioza adventicia:
+  regions: [western-north-america, australia, new-zealand-pacific]
+
+Trioza centranthi:
+  regions: [europe, north-africa-middle-east]
+
+Trioza flavipennis:
+  regions: [europe]
+
+Trioza magnoliae:
+  regions: [eastern-north-america]

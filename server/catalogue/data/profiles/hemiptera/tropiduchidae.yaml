@@ -13,6 +13,7 @@ Tropiduchidae:
   size: [6, 9]
   colours: [green, brown]
   regions: [eastern-north-america, central-america]
+  habitats: [tropical-forests, woods]
   danger: harmless
   behaviour:
     en: These rather flat hoppers suck sap from trees and shrubs in warm places. They press themselves against a leaf and spring away if they are found.
@@ -22,4 +23,5 @@ Tropiduchidae:
   look: flattened pale planthopper with translucent dark-marked wings
 
 Pelitropis rotulata:
+  regions: [eastern-north-america]
   look: flat pale green planthopper with translucent wings and dark-marked head and thorax

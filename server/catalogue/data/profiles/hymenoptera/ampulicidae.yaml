@@ -13,6 +13,7 @@ Ampulicidae:
   size: [15, 25]
   colours: [green, blue]
   regions: [south-america, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests, woods]
   danger: caution
   dangerNote:
     en: Females can sting if held, so just watch. If stung, tell an adult, and get help at once if breathing is hard.
@@ -32,4 +33,5 @@ Ampulex compressa:
     es: Avispa esmeralda
     de: Juwelwespe
   size: [15, 25]
+  regions: [sub-saharan-africa, southern-asia, new-zealand-pacific]
   look: slender metallic blue-green wasp with red thighs on its middle and hind legs

@@ -13,6 +13,7 @@ Andrenidae:
   size: [5, 17]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, sandy-ground, meadows]
   danger: caution
   dangerNote:
     en: It is gentle, but a female may give a weak sting if squeezed. If stung, tell an adult, and get help at once if breathing is hard.
@@ -31,18 +32,23 @@ Andrena:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Andrena agilissima:
+  regions: [europe, north-africa-middle-east]
   look: glossy blue-black mining bee with white hair tufts and dark bluish wings
 
 Andrena asteris:
+  regions: [eastern-north-america]
   look: dark mining bee with pale tawny thorax hair and thin whitish abdominal bands
 
 Andrena bicolor:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small mining bee with ginger thorax, black-haired face and orange hind leg brushes
 
 Andrena carlini:
+  regions: [eastern-north-america]
   look: black mining bee with pale buff furry thorax and black-haired legs
 
 Andrena cerasifolii:
+  regions: [western-north-america]
   look: dark blue-black mining bee with pale thorax hair and smoky wingtips
 
 Andrena cineraria:
@@ -51,6 +57,7 @@ Andrena cineraria:
   size: [10, 15]
   colours: [black, grey]
   regions: [europe, northern-asia]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: This grey and black spring bee digs in sunny paths and lawns. She closes her front door with soil at night and when it rains.
@@ -63,21 +70,33 @@ Andrena cineraria:
     male: slim black bee with a white moustache and fluffy grey-white hair over the thorax
 
 Andrena clarkella:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: furry mining bee with fox red thorax, black abdomen and orange hind legs
 
 Andrena crataegi:
+  regions: [western-north-america, eastern-north-america]
   look: shiny black mining bee with thin pale yellowish hair on its thorax
 
 Andrena denticulata:
+  regions: [europe, northern-asia]
   look: mining bee with grey-fringed dark thorax, bold white bands and brown tail
 
 Andrena dunningi:
+  regions: [eastern-north-america]
   look: mining bee with rusty orange furry thorax and shiny black abdomen
 
 Andrena erigeniae:
+  regions: [eastern-north-america]
   look: small shiny black mining bee with sparse whitish hair, often carrying pink pollen
 
+Andrena flavipes:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Andrena florea:
+  regions: [europe, north-africa-middle-east]
+
 Andrena frigida:
+  regions: [western-north-america, eastern-north-america]
   look: dark mining bee with long shaggy greyish-white hair on thorax and face
 
 Andrena fulva:
@@ -85,6 +104,7 @@ Andrena fulva:
     de: Fuchsrote Sandbiene
   colours: [red, orange, black]
   regions: [europe]
+  habitats: [hedges, gardens]
   danger: caution
   behaviour:
     en: Furry and red as a fox, she visits currant and fruit blossom in spring. Her burrow opens at the top of a tiny volcano of soil in the lawn.
@@ -96,43 +116,65 @@ Andrena fulva:
     female: plump bee with dense fox-red fur on its back and black head and legs
     male: slim brownish bee with thin tawny hair, a white moustache and long jaws
 
+Andrena gravida:
+  regions: [europe]
+
 Andrena haemorrhoa:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: mining bee with neat fox red thorax and black abdomen tipped orange
 
 Andrena hattorfiana:
+  regions: [europe, north-africa-middle-east]
   look: large dark mining bee, often red-belted, with golden tail and pink pollen loads
 
 Andrena helianthi:
+  regions: [western-north-america, eastern-north-america]
   look: dark mining bee with tawny thorax, golden leg brushes and amber wings
 
 Andrena hirticincta:
+  regions: [western-north-america, eastern-north-america]
   look: fuzzy mining bee with lemon yellow hair and thick yellow abdominal bands
 
 Andrena milwaukeensis:
+  regions: [western-north-america, eastern-north-america]
   look: black mining bee with bright orange fur on thorax and front of abdomen
 
 Andrena miserabilis:
+  regions: [western-north-america, eastern-north-america]
   look: small dark mining bee with pale thorax hair and thin whitish abdominal bands
 
 Andrena nigroaenea:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: stout mining bee with brown fur, black face and tail and orange leg brushes
 
+Andrena nitida:
+  regions: [europe, north-africa-middle-east]
+
 Andrena nubecula:
+  regions: [western-north-america, eastern-north-america]
   look: small black mining bee with white abdominal bands and dark-clouded wingtips
 
 Andrena prunorum:
+  regions: [western-north-america]
   look: wasp-like mining bee with orange-red and black abdomen, reddish legs and dark wingtips
 
 Andrena rudbeckiae:
+  regions: [eastern-north-america]
   look: large black mining bee with short tawny thorax hair and smoky wings
 
 Andrena scotica:
+  regions: [europe]
   look: dark chocolate brown mining bee with dull brown thorax fur and unbanded abdomen
 
+Andrena thoracica:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Andrena vaga:
+  regions: [europe, northern-asia]
   look: large mining bee with pale grey furry thorax and glossy black abdomen
 
 Andrena vicina:
+  regions: [western-north-america, eastern-north-america]
   look: mining bee with buff furry thorax and shiny black unbanded abdomen
 
 Andrena wilkella:
@@ -153,7 +195,12 @@ Calliopsis:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Calliopsis andreniformis:
+  regions: [eastern-north-america]
   look: tiny dark banded bee with greenish eyes, males with yellow face and legs
 
 Calliopsis subalpina:
+  regions: [western-north-america, central-america]
   look: small pale-haired bee with light eyes and cream bands on its abdomen
+
+Panurgus calcaratus:
+  regions: [europe]

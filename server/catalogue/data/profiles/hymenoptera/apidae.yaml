@@ -13,6 +13,7 @@ Apidae:
   size: [3, 35]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, gardens, woods]
   danger: caution
   dangerNote:
     en: Females can sting painfully if held, stepped on or disturbed at the nest. If stung, tell an adult, and get help at once if breathing is hard.
@@ -30,23 +31,43 @@ Amegilla:
   size: [8, 18]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
+Amegilla albigena:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Amegilla andrewsi:
+  regions: [southern-asia]
+
 Amegilla bombiformis:
+  regions: [australia]
   look: plump bee covered in golden-orange fur like a teddy bear, with thin dark bands
 
 Amegilla cingulata:
+  regions: [australia]
   look: stout bee with golden thorax, green eyes and pale blue bands on black abdomen
+
+Amegilla garrula:
+  regions: [europe, north-africa-middle-east]
+
+Amegilla quadrifasciata:
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Anthophora:
   size: [7, 17]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Anthophora abrupta:
+  regions: [eastern-north-america]
   look: stout bumblebee-like bee with pale tawny thorax and black abdomen
 
+Anthophora aestivalis:
+  regions: [europe, north-africa-middle-east]
+
 Anthophora bimaculata:
+  regions: [europe, north-africa-middle-east]
   look: small dumpy brown bee with big green eyes and thin pale bands
 
 Anthophora bomboides:
+  regions: [western-north-america, eastern-north-america]
   look: stout bumblebee-like bee with yellowish fur and black abdomen often banded orange or yellow
 
 Anthophora californica:
@@ -63,21 +84,32 @@ Anthophora californica:
   look: stocky buff-grey furry bee with smooth ivory bands on the abdomen and pale green eyes
 
 Anthophora curta:
+  regions: [western-north-america, central-america]
   look: small stout grey bee with green eyes and broad white abdominal bands
 
+Anthophora furcata:
+  regions: [europe, northern-asia]
+
 Anthophora plagiata:
+  regions: [europe, northern-asia]
   look: stout furry bee, grey-brown or black with a rusty orange abdomen
 
 Anthophora plumipes:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: plump furry bee, black with orange hind legs or ginger with a cream face
 
+Anthophora quadrimaculata:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Anthophora terminalis:
+  regions: [western-north-america, eastern-north-america]
   look: stocky greyish bee with thin pale bands and an orange tail tip
 
 Anthophora urbana:
   size: [10, 13]
   colours: [grey, black, white]
   regions: [western-north-america, central-america]
+  habitats: [gardens, scrub]
   danger: caution
   behaviour:
     en: With a high whine, this speedy bee zips and hovers between flowers. Each female digs her own burrow in dry soil, often with many neighbours.
@@ -87,6 +119,7 @@ Anthophora urbana:
   look: stocky bee with grey furry thorax, crisp white bands on a black abdomen and greenish eyes
 
 Anthophora villosula:
+  regions: [eastern-north-america, northern-asia]
   look: plump densely furry grey-brown bee with long tongue and faint bands
 
 Apis:
@@ -99,6 +132,7 @@ Apis:
   danger: caution
 
 Apis andreniformis:
+  regions: [southern-asia]
   look: very small blackish honey bee with narrow white abdominal bands
 
 Apis cerana:
@@ -108,6 +142,7 @@ Apis cerana:
   size: [9, 13]
   colours: [brown, black, yellow]
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, woods]
   danger: caution
   behaviour:
     en: Asia's own honey bee nests in hollow trees and hives. When a hornet attacks, hundreds of workers wrap it in a buzzing ball until it overheats.
@@ -165,6 +200,7 @@ Apis mellifera:
     es: Abeja melífera
   colours: [brown, orange, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, meadows]
   danger: caution
   dangerNote:
     en: It stings in defence and leaves its sting in the skin; keep away from hives and swarms, which in the warmer Americas and Africa can be fierce. If stung, tell an adult, and get help at once if breathing is hard.
@@ -184,6 +220,7 @@ Apis mellifera:
 Bombus:
   size: [8, 33]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, new-zealand-pacific]
+  habitats: [meadows, gardens, woods]
   behaviour:
     en: Bumblebees live in small colonies and gather nectar and pollen even in cool weather, warming up by shivering. A few kinds, the cuckoo bumblebees, take over another's nest instead.
     fr: Les bourdons vivent en petites colonies et butinent même par temps frais, car ils se réchauffent en frissonnant. Quelques espèces, les bourdons coucous, s'emparent plutôt du nid des autres.
@@ -197,15 +234,18 @@ Bombus affinis:
   look: yellow bumblebee with black head and tail and a rusty patch on its abdomen
 
 Bombus appositus:
+  regions: [western-north-america]
   look: bumblebee with white shoulders, black thorax band and golden-yellow abdomen
 
 Bombus argillaceus:
+  regions: [europe, north-africa-middle-east]
   look: large dark-winged bumblebee with two broad yellow thorax bands and black or white-tailed abdomen
 
 Bombus auricomus:
   size: [17, 26]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: One of the prairie's biggest bees, it reaches deep into bee balm and clover. Its colonies are small, often with only a few dozen workers.
@@ -214,7 +254,11 @@ Bombus auricomus:
     de: Sie ist eine der größten Hummeln der Prärie und trinkt tief aus Indianernesseln und Klee. Ihre Völker haben oft nur wenige Dutzend Arbeiterinnen.
   look: very large short-haired bumblebee with dark wings, yellow crown and broad yellow abdominal band
 
+Bombus bellicosus:
+  regions: [south-america]
+
 Bombus bifarius:
+  regions: [western-north-america]
   look: small yellow bumblebee with black thorax wedge and orange or black abdominal band
 
 Bombus bimaculatus:
@@ -223,6 +267,7 @@ Bombus bimaculatus:
   size: [11, 22]
   colours: [black, yellow]
   regions: [eastern-north-america]
+  habitats: [gardens, meadows, woods]
   danger: caution
   behaviour:
     en: Its queens wake early in spring to feed on willows and woodland flowers. Look for two yellow spots on its back, often joined like a W.
@@ -234,6 +279,7 @@ Bombus bimaculatus:
 Bombus bohemicus:
   name:
     en: Bohemian Cuckoo Bumblebee
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: black bumblebee with pale yellow collar and white tail with faint yellow sides
 
 Bombus borealis:
@@ -242,6 +288,7 @@ Bombus borealis:
   size: [12, 23]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows]
   danger: caution
   behaviour:
     en: Dressed in amber fur, it visits vetch and thistles in northern meadows. Its queens sleep late and appear weeks after the first bumblebees of spring.
@@ -254,6 +301,7 @@ Bombus californicus:
   size: [11, 23]
   colours: [black, yellow]
   regions: [western-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: Its long tongue suits sages and other deep flowers on western hills. It looks just like its yellow-faced neighbour, except that its face is black.
@@ -263,15 +311,18 @@ Bombus californicus:
   look: black bumblebee with black face, yellow shoulders and one yellow band near the tail
 
 Bombus campestris:
+  regions: [europe, northern-asia]
   look: sparsely haired shiny black bumblebee with dull yellow thorax bands and yellow-sided tail
 
 Bombus centralis:
+  regions: [western-north-america]
   look: yellow bumblebee with black thorax band and orange rear half of the abdomen
 
 Bombus citrinus:
   size: [13, 22]
   colours: [yellow, black]
   regions: [eastern-north-america]
+  habitats: [woods, meadows]
   danger: caution
   behaviour:
     en: This cuckoo bumblebee drinks nectar but never collects pollen. The female takes over another bumblebee's nest and makes the workers raise her young.
@@ -284,24 +335,31 @@ Bombus citrinus:
     male: shaggy bumblebee with lemon-yellow shoulders and front half of abdomen, and a black tail
 
 Bombus consobrinus:
+  regions: [europe, northern-asia]
   look: long-faced shaggy bumblebee with orange-brown thorax, black abdominal band and greyish tail
 
 Bombus crotchii:
+  regions: [western-north-america, central-america]
   look: short-haired black bumblebee with yellow collar, yellow abdominal band and often rusty tail
 
 Bombus cryptarum:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: black bumblebee with white tail, two yellow bands and a black notch in its collar
 
 Bombus dahlbomii:
+  regions: [south-america]
   look: huge bumblebee covered in bright ginger-orange fur, with black legs and underside
 
 Bombus distinguendus:
+  regions: [europe, northern-asia]
   look: large mustard yellow bumblebee with a single black band between its wings
 
 Bombus ephippiatus:
+  regions: [central-america]
   look: black bumblebee with yellow sides and a yellow or rusty orange abdominal saddle
 
 Bombus eximius:
+  regions: [southern-asia]
   look: large black bumblebee with orange legs, orange tail and amber wings
 
 Bombus fervidus:
@@ -310,6 +368,7 @@ Bombus fervidus:
   size: [11, 22]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: Almost all yellow, it works the clover in grassy fields with its long tongue. It defends its nest by smearing intruding bees with sticky honey.
@@ -319,12 +378,14 @@ Bombus fervidus:
   look: mostly yellow bumblebee with a narrow black bar between the wings and a black tail tip
 
 Bombus flavidus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: bumblebee with yellow shoulders, sparse black abdomen and pale yellow tail
 
 Bombus flavifrons:
   size: [9, 18]
   colours: [yellow, black, orange]
   regions: [western-north-america]
+  habitats: [mountains, meadows]
   danger: caution
   behaviour:
     en: In mountain meadows it pushes its long tongue into larkspurs and bluebells. It often flies the same round of flowers again and again, like a postman.
@@ -337,12 +398,15 @@ Bombus flavifrons:
     black-tailed form: shaggy bumblebee with yellow face, yellow thorax and abdomen base, and black rear
 
 Bombus fraternus:
+  regions: [eastern-north-america]
   look: large sleek yellow bumblebee with black thorax band, black rear and dark wings
 
 Bombus frigidus:
+  regions: [western-north-america, eastern-north-america]
   look: small shaggy yellow bumblebee with two black bands and a pale orange tail
 
 Bombus funebris:
+  regions: [south-america]
   look: black bumblebee with a white patch on its thorax and a white tail
 
 Bombus griseocollis:
@@ -351,6 +415,7 @@ Bombus griseocollis:
   size: [10, 25]
   colours: [yellow, black, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: It loves milkweed and coneflowers in meadows and towns. The big-eyed males keep watch from tall stems and dash after anything that might be a queen.
@@ -363,15 +428,21 @@ Bombus griseocollis:
     male: bumblebee with very large eyes, yellow face and thorax and a brown abdominal belt
 
 Bombus hortorum:
+  regions: [europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
   look: long-faced black bumblebee with three yellow bands and a white tail
 
+Bombus hortulanus:
+  regions: [south-america]
+
 Bombus humilis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tawny bumblebee with chestnut thorax and a brown band on its buff abdomen
 
 Bombus huntii:
   size: [10, 20]
   colours: [yellow, orange, black]
   regions: [western-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: This orange-belted bumblebee lives on the high plains and scrub of the American West. In autumn it crowds onto yellow rabbitbrush for the last nectar of the year.
@@ -386,6 +457,7 @@ Bombus hypnorum:
   size: [9, 20]
   colours: [orange, black, white]
   regions: [europe, northern-asia]
+  habitats: [gardens, woods]
   danger: caution
   behaviour:
     en: It nests up high, in tree holes, roofs and bird boxes, and loves raspberry flowers. In early summer, males dance outside the nest waiting for young queens.
@@ -395,6 +467,7 @@ Bombus hypnorum:
   look: bumblebee with ginger thorax, black abdomen and white tail
 
 Bombus ignitus:
+  regions: [northern-asia]
   look: velvety black bumblebee with orange tail, males with broad yellow bands
 
 Bombus impatiens:
@@ -403,6 +476,7 @@ Bombus impatiens:
   size: [9, 23]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [gardens, meadows, woods]
   danger: caution
   behaviour:
     en: This bumblebee nests underground and visits gardens from spring to late autumn. It shakes pollen out of tomato flowers by buzzing, so growers keep it in greenhouses.
@@ -412,11 +486,13 @@ Bombus impatiens:
   look: bumblebee with pale yellow thorax and first abdominal segment, the rest of the abdomen black
 
 Bombus insularis:
+  regions: [western-north-america, eastern-north-america]
   look: bumblebee with yellow face tuft, yellow thorax and black abdomen with yellow rear sides
 
 Bombus jonellus:
   name:
     en: Heath Bumblebee
+  regions: [western-north-america, europe, northern-asia]
   look: small shaggy round-faced bumblebee with three yellow bands and a white tail
 
 Bombus lapidarius:
@@ -427,6 +503,7 @@ Bombus lapidarius:
   size: [12, 22]
   colours: [black, red, orange]
   regions: [europe, north-africa-middle-east]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: Black with a fiery tail, it nests under stones and in old walls. It likes yellow flowers and flat ones that it can walk across.
@@ -439,15 +516,18 @@ Bombus lapidarius:
     male: black bumblebee with a yellow face, yellow collar and orange-red tail
 
 Bombus lucorum:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: black bumblebee with two lemon yellow bands and a pure white tail
 
 Bombus medius:
+  regions: [central-america]
   look: black bumblebee with yellow collar, single yellow abdominal band and dark wings
 
 Bombus melanopygus:
   size: [10, 19]
   colours: [yellow, black, orange]
   regions: [western-north-america, central-america]
+  habitats: [woods, gardens]
   danger: caution
   behaviour:
     en: It starts flying in late winter and often moves into old bird boxes. In the north it wears an orange belt, but in most of California a black one.
@@ -463,6 +543,7 @@ Bombus mixtus:
   size: [8, 17]
   colours: [yellow, black, orange]
   regions: [western-north-america, eastern-north-america]
+  habitats: [mountains, meadows]
   danger: caution
   behaviour:
     en: Small and fluffy, it visits berry flowers in mountains and cool gardens. The males have tiny fringes of hair on their antennae.
@@ -474,18 +555,22 @@ Bombus mixtus:
 Bombus monticola:
   name:
     en: Bilberry Bumblebee
+  regions: [europe]
   look: small bumblebee with yellow collar and mostly fiery orange-red abdomen
 
 Bombus morrisoni:
+  regions: [western-north-america]
   look: large bumblebee with dense golden-yellow thorax and upper abdomen and black tail
 
 Bombus muscorum:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: bumblebee with velvety bright ginger thorax and blond abdomen without black hairs
 
 Bombus nevadensis:
   size: [15, 26]
   colours: [yellow, black]
   regions: [western-north-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: This big, velvety bumblebee drones over western grasslands, visiting vetches and thistles. The males have enormous eyes for spotting queens against the sky.
@@ -498,7 +583,11 @@ Bombus nevadensis:
     male: golden-yellow bumblebee with huge eyes, a yellow face and a rusty tail tip
 
 Bombus occidentalis:
+  regions: [western-north-america]
   look: black bumblebee with yellow shoulders and a white tail
+
+Bombus opifex:
+  regions: [south-america]
 
 Bombus pascuorum:
   name:
@@ -508,6 +597,7 @@ Bombus pascuorum:
   size: [9, 18]
   colours: [orange, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: This ginger bumblebee visits clover and dead-nettles until late autumn. It combs moss and dry grass into a cosy roof for its nest.
@@ -516,12 +606,19 @@ Bombus pascuorum:
     de: Diese fuchsrote Hummel besucht bis in den Spätherbst Klee und Taubnesseln. Aus Moos und trockenem Gras kämmt sie ein warmes Dach für ihr Nest.
   look: shaggy bumblebee with ginger thorax and dull buff and dark abdomen without a white tail
 
+Bombus patagiatus:
+  regions: [europe, northern-asia]
+
+Bombus pauloensis:
+  regions: [south-america]
+
 Bombus pensylvanicus:
   name:
     fr: Bourdon américain
   size: [13, 27]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: It nests among tufts of long grass and reaches into deep flowers with its long tongue. Once common across the prairies and farms, it has vanished from many northern places.
@@ -537,6 +634,7 @@ Bombus perplexus:
   size: [11, 21]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, meadows]
   danger: caution
   behaviour:
     en: This shaggy bumblebee visits brambles and other flowers near woods. Its coat varies so much that it puzzles even experts, which is how it got its name.
@@ -554,6 +652,7 @@ Bombus pratorum:
   size: [9, 17]
   colours: [black, yellow, orange]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, gardens]
   danger: caution
   behaviour:
     en: This nimble little bumblebee is among the first to nest each spring. It hangs upside down from currant flowers, and many colonies are finished by midsummer.
@@ -566,15 +665,22 @@ Bombus pratorum:
     male: small shaggy bumblebee with a yellow face, broad yellow bands and an orange tail
 
 Bombus pullatus:
+  regions: [central-america, south-america]
   look: large short-haired entirely black bumblebee with dark smoky wings
 
+Bombus robustus:
+  regions: [south-america]
+
 Bombus rubicundus:
+  regions: [south-america]
   look: bumblebee with rich rusty red fur over its back and black underside
 
 Bombus ruderarius:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small round black bumblebee with orange-red tail and red hairs on hind legs
 
 Bombus ruderatus:
+  regions: [south-america, europe, north-africa-middle-east, new-zealand-pacific]
   look: large neat long-faced bumblebee with two mustard thorax bands and white tail
 
 Bombus rufocinctus:
@@ -583,6 +689,7 @@ Bombus rufocinctus:
   size: [9, 18]
   colours: [yellow, black, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: This small bumblebee sips from shallow flowers such as clover and asters. It comes in dozens of colour patterns, and some have no red belt at all.
@@ -595,12 +702,18 @@ Bombus rufocinctus:
     dark form: small short-faced bumblebee with yellow thorax and abdomen base and a black rear
 
 Bombus rupestris:
+  regions: [europe, northern-asia]
   look: large shiny black bumblebee with red tail and very dark wings
 
+Bombus schrencki:
+  regions: [europe, northern-asia]
+
 Bombus sichelii:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: black bumblebee with pale greyish-yellow bands and a light orange tail
 
 Bombus sitkensis:
+  regions: [western-north-america]
   look: shaggy bumblebee with clouded yellow and black thorax and pale coppery tail
 
 Bombus sonorus:
@@ -609,6 +722,7 @@ Bombus sonorus:
   size: [13, 26]
   colours: [yellow, black]
   regions: [western-north-america, central-america]
+  habitats: [deserts, gardens, fields]
   danger: caution
   behaviour:
     en: This golden bumblebee lives in deserts and dry valleys, visiting sunflowers and thistles. It nests in empty rodent burrows, out of the heat.
@@ -620,18 +734,23 @@ Bombus sonorus:
 Bombus soroeensis:
   name:
     en: Broken-belted Bumblebee
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small bumblebee with yellow collar, broken yellow belt and white or reddish tail
 
 Bombus subterraneus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: short-haired dark bumblebee with dull yellow thorax bands and off-white tail
 
 Bombus sylvarum:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: greyish-straw bumblebee with black thorax band, thin dark stripes and pale orange tail
 
 Bombus sylvestris:
+  regions: [europe, northern-asia]
   look: black bumblebee with yellow collar and curled white tail tipped black or ginger
 
 Bombus sylvicola:
+  regions: [western-north-america, eastern-north-america]
   look: small shaggy yellow bumblebee with black thorax band and broad red-orange abdominal band
 
 Bombus ternarius:
@@ -640,6 +759,7 @@ Bombus ternarius:
   size: [8, 19]
   colours: [yellow, orange, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, meadows]
   danger: caution
   behaviour:
     en: A bright orange belt marks this northern bumblebee on blueberry and goldenrod flowers. Only the young queens live through the winter, asleep in the soil.
@@ -654,6 +774,7 @@ Bombus terrestris:
   size: [11, 23]
   colours: [black, yellow, white]
   regions: [south-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, meadows]
   danger: caution
   behaviour:
     en: Hundreds can live together in an old mouse hole. When a flower is too deep for its short tongue, this bumblebee bites a hole in the side and steals the nectar.
@@ -671,6 +792,7 @@ Bombus terricola:
   size: [9, 21]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, meadows]
   danger: caution
   behaviour:
     en: It lives in cool northern woods and bogs, buzzing pollen out of blueberry flowers. It became much rarer in the 1990s, so every sighting is worth noting.
@@ -683,6 +805,7 @@ Bombus vagans:
   size: [9, 20]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, meadows]
   danger: caution
   behaviour:
     en: Yellow in front and black behind, it looks as if it had been dipped in ink. Unlike many bumblebees, it happily searches for flowers in shady woods.
@@ -705,18 +828,22 @@ Bombus vancouverensis:
   look: small bumblebee with pale face, black V on the rear thorax and black or orange abdominal band
 
 Bombus vandykei:
+  regions: [western-north-america]
   look: black bumblebee with yellow face, shoulders and rear band, males almost all yellow
 
 Bombus vestalis:
+  regions: [europe, north-africa-middle-east]
   look: large black bumblebee with deep yellow collar and white tail with bright yellow patches
 
 Bombus veteranus:
+  regions: [europe, northern-asia]
   look: sandy grey bumblebee with black thorax band and faintly striped abdomen
 
 Bombus vosnesenskii:
   size: [9, 22]
   colours: [black, yellow]
   regions: [western-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: Along America's Pacific coast, this is the bumblebee you are most likely to meet on poppies and lupins. Its colonies live in old gopher burrows.
@@ -726,9 +853,11 @@ Bombus vosnesenskii:
   look: black bumblebee with yellow face, yellow shoulders and one yellow band near the tail
 
 Bombus wurflenii:
+  regions: [europe, north-africa-middle-east]
   look: shaggy black bumblebee with short face and a broad orange-red tail
 
 Brachymelecta californica:
+  regions: [western-north-america, central-america]
   look: dark bee with greyish thorax fur and broken cream bands on its abdomen
 
 Centris:
@@ -736,9 +865,11 @@ Centris:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Centris nitida:
+  regions: [eastern-north-america, central-america, south-america]
   look: stout bee with bright yellow furry thorax and glossy black abdomen
 
 Centris rhodopus:
+  regions: [western-north-america, central-america]
   look: stout bee with pale tawny thorax, reddish eyes and red legs
 
 Cephalotrigona:
@@ -756,24 +887,32 @@ Cephalotrigona:
     es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
 
+Cephalotrigona zexmeniae:
+  regions: [central-america]
+
 Ceratina:
   size: [3, 9]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, southern-asia, new-zealand-pacific]
 
 Ceratina arizonensis:
+  regions: [western-north-america, central-america]
   look: minute slender shiny black bee with pale face markings
 
 Ceratina calcarata:
+  regions: [eastern-north-america]
   look: small nearly hairless dark metallic blue-green bee with a blunt barrel-shaped abdomen
 
 Ceratina cucurbitina:
   name:
     fr: null
+  regions: [europe, north-africa-middle-east]
 
 Ceratina smaragdula:
+  regions: [southern-asia, new-zealand-pacific]
   look: small brilliant metallic emerald bee with paired black spots near its tail
 
 Ceratina strenua:
+  regions: [eastern-north-america]
   look: tiny shiny dark blue-green bee with white face mark and white leg stripes
 
 Diadasia:
@@ -781,26 +920,32 @@ Diadasia:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Diadasia bituberculata:
+  regions: [western-north-america]
   look: stocky grey-brown furry bee with rounded head and pale abdominal bands
 
 Diadasia enavata:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: stocky tawny bee with pale-banded abdomen and shaggy hind legs
 
 Diadasia ochracea:
+  regions: [western-north-america, central-america]
   look: small plump bee covered in velvety ochre hair, with pale grey-blue eyes
 
 Epeoloides coecutiens:
   name:
     fr: null
+  regions: [europe]
 
 Epeolus:
   size: [6, 11]
   regions: [western-north-america, eastern-north-america]
 
 Epeolus bifasciatus:
+  regions: [eastern-north-america, central-america]
   look: small black wasp-like bee with two yellow abdominal bands and red legs
 
 Epeolus scutellaris:
+  regions: [eastern-north-america]
   look: small black bee with cream bands, red legs and rusty red rear thorax
 
 Eucera:
@@ -808,6 +953,7 @@ Eucera:
   regions: [europe, northern-asia]
 
 Eucera longicornis:
+  regions: [europe, northern-asia]
   look: furry brown bee with yellow face and antennae as long as its body
 
 Euglossa:
@@ -815,6 +961,7 @@ Euglossa:
   regions: [eastern-north-america, central-america]
 
 Euglossa dilemma:
+  regions: [eastern-north-america, central-america]
   look: brilliant metallic green bee with very long tongue and swollen hind legs
 
 Eulaema:
@@ -822,10 +969,15 @@ Eulaema:
   regions: [central-america, south-america]
 
 Eulaema cingulata:
+  regions: [central-america, south-america]
   look: large bee with velvety black thorax and orange-yellow abdomen with a black band
 
 Eulaema nigrita:
+  regions: [central-america, south-america]
   look: large velvety black bee with dark wings and enlarged hind legs
+
+Eulaema polychroma:
+  regions: [central-america, south-america]
 
 Frieseomelitta:
   phrase:
@@ -842,17 +994,26 @@ Frieseomelitta:
     es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
 
+Frieseomelitta nigra:
+  regions: [central-america]
+
 Habropoda:
   size: [13, 17]
   regions: [western-north-america, eastern-north-america]
 
 Habropoda depressa:
+  regions: [western-north-america]
   look: stout bee with grey-buff furry thorax and dark abdomen
 
 Habropoda laboriosa:
+  regions: [eastern-north-america]
   look: bumblebee-like bee with pale yellow furry thorax and black abdomen
 
+Habropoda tristissima:
+  regions: [western-north-america]
+
 Holcopasites calliopsidis:
+  regions: [western-north-america, eastern-north-america]
   look: tiny bee with black head and thorax and red abdomen with white spots
 
 Melecta albifrons:
@@ -879,6 +1040,7 @@ Melipona:
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
 
 Melipona beecheii:
+  regions: [central-america]
   look: stocky stingless bee with orange-fringed thorax and thin yellow bands on black abdomen
 
 Melissodes:
@@ -889,6 +1051,7 @@ Melissodes bimaculatus:
   size: [11, 15]
   colours: [black, white]
   regions: [eastern-north-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: This black bee nests in the ground and visits squash and many garden flowers. The long-horned males sleep in groups, gripping stems with their jaws.
@@ -900,16 +1063,26 @@ Melissodes bimaculatus:
     female: stocky jet-black bee with shaggy white hind legs and two white spots near the tail
     male: black bee with very long antennae, a pale yellow face and whitish leg hairs
 
+Melissodes denticulatus:
+  regions: [eastern-north-america]
+
 Melissodes dentiventris:
+  regions: [eastern-north-america]
   look: stocky dark bee with pale thorax fur and bushy hind legs, males long-horned
 
+Melissodes desponsus:
+  regions: [eastern-north-america]
+
 Melissodes druriellus:
+  regions: [western-north-america, eastern-north-america]
   look: stocky buff-haired bee with pale bands and bushy hind legs, males long-horned
 
 Melissodes trinodis:
+  regions: [eastern-north-america]
   look: small bee with orange-tawny thorax and dark abdomen, males with very long antennae
 
 Melitoma taurea:
+  regions: [eastern-north-america]
   look: dark bee with grey and black patterned thorax and crisp white abdominal bands
 
 Nannotrigona:
@@ -927,7 +1100,11 @@ Nannotrigona:
     es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
 
+Nannotrigona perilampoides:
+  regions: [central-america, south-america]
+
 Nannotrigona testaceicornis:
+  regions: [south-america]
   look: tiny black stingless bee with rough pitted thorax and orange-brown antennae
 
 Nomada:
@@ -935,21 +1112,30 @@ Nomada:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Nomada fervida:
+  regions: [eastern-north-america]
   look: wasp-like black bee with yellow bands, reddish legs and dark wings
 
 Nomada fucata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: wasp-like bee with one yellow thorax spot and yellow-banded abdomen red at the base
 
 Nomada goodeniana:
+  regions: [europe, northern-asia]
   look: wasp-like black bee with unbroken yellow bands and orange legs and antennae
 
+Nomada lathburiana:
+  regions: [europe, northern-asia]
+
 Nomada luteoloides:
+  regions: [eastern-north-america]
   look: slender wasp-like bee boldly marked black and yellow, with yellow-orange legs
 
 Nomada marshamella:
+  regions: [europe]
   look: wasp-like black bee with orange antennae and yellow bands, the front ones broken
 
 Nomada texana:
+  regions: [western-north-america, eastern-north-america]
   look: small wasp-like black bee with pale yellow bands and red legs
 
 Peponapis:
@@ -957,6 +1143,7 @@ Peponapis:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Peponapis pruinosa:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: stout bee with tawny furry thorax and neat whitish bands on dark abdomen
 
 Plebeia:
@@ -974,7 +1161,11 @@ Plebeia:
     es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
 
+Plebeia emerina:
+  regions: [south-america]
+
 Ptilothrix bombiformis:
+  regions: [eastern-north-america]
   look: bumblebee-like bee with short pale yellow thorax fur, black abdomen and long legs
 
 Scaptotrigona:
@@ -993,14 +1184,22 @@ Scaptotrigona:
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
 
 Scaptotrigona mexicana:
+  regions: [central-america]
   look: small stocky matt black stingless bee with amber-tinged wings
+
+Scaptotrigona pectoralis:
+  regions: [central-america]
 
 Svastra:
   size: [12, 18]
   regions: [western-north-america, eastern-north-america, central-america]
 
 Svastra obliqua:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large stout bee with tawny thorax, dark pale-banded abdomen and bushy hind legs
+
+Svastra petulca:
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Tetragona:
   phrase:
@@ -1018,6 +1217,7 @@ Tetragona:
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
 
 Tetragona clavipes:
+  regions: [south-america]
   look: slender brown and yellow stingless bee with long club-shaped hind legs
 
 Tetragonisca:
@@ -1051,6 +1251,9 @@ Tetragonisca angustula:
     de: Diese winzige stachellose Biene betritt ihr Nest durch eine Wachsröhre, vor der Wächterinnen schweben. Man hält sie wegen ihres begehrten Honigs.
   look: tiny slender golden bee with dark thorax and dangling hind legs, at a wax entrance tube
 
+Tetragonisca fiebrigi:
+  regions: [south-america]
+
 Tetragonula:
   phrase:
     en: a stingless bee
@@ -1067,7 +1270,11 @@ Tetragonula:
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
 
 Tetragonula carbonaria:
+  regions: [australia]
   look: tiny black stingless bee with fine whitish hair on its face and sides
+
+Tetragonula valdezi:
+  regions: [southern-asia]
 
 Tetrigona:
   phrase:
@@ -1084,16 +1291,41 @@ Tetrigona:
     es: No tiene aguijón, pero cerca del nido puede morder y enredarse en tu pelo. Basta con que te alejes.
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
 
+Tetrigona apicalis:
+  regions: [southern-asia]
+
+Thygater aethiops:
+  regions: [central-america, south-america]
+
 Thyreus:
   size: [9, 14]
   regions: [southern-asia, australia]
 
+Thyreus caeruleopunctatus:
+  regions: [australia]
+
+Thyreus himalayensis:
+  regions: [southern-asia]
+
 Thyreus nitidulus:
+  regions: [australia]
   look: black bee with brilliant metallic blue patches and dark wings
 
 Triepeolus:
   size: [9, 17]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Triepeolus concavus:
+  regions: [western-north-america, eastern-north-america]
+
+Triepeolus lunatus:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Triepeolus remigatus:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Triepeolus rufithorax:
+  regions: [eastern-north-america]
 
 Trigona:
   phrase:
@@ -1124,6 +1356,7 @@ Trigona fulviventris:
   look: small black bee with an orange abdomen and long dangling hind legs
 
 Trigona spinipes:
+  regions: [south-america]
   look: small shiny black stingless bee with smoky wings and orange-brown hind legs
 
 Xylocopa:
@@ -1136,15 +1369,19 @@ Xylocopa:
     de: Die meisten Holzbienen nagen Nistgänge in totes Holz oder hohle Stängel. Das Holz fressen sie nicht, sondern Nektar und Pollen.
 
 Xylocopa aestuans:
+  regions: [southern-asia]
   look: large black carpenter bee with bright yellow thorax and dark wings
 
 Xylocopa appendiculata:
+  regions: [northern-asia]
   look: large carpenter bee with yellow furry thorax, glossy black abdomen and smoky wings
 
 Xylocopa augusti:
+  regions: [south-america]
   look: large black carpenter bee with rusty fringes along its abdomen, males all tawny
 
 Xylocopa caffra:
+  regions: [sub-saharan-africa]
   look: black carpenter bee with two yellow or white bands, males all greenish-yellow
 
 Xylocopa californica:
@@ -1160,25 +1397,40 @@ Xylocopa californica:
     de: Diese große blauschwarze Biene nagt Gänge in tote Yucca- und Agavenstängel oder weiches Holz. Ocotillo-Blüten schlitzt sie unten auf, um den Nektar zu trinken.
   look: large nearly hairless black bee with a blue-green metallic sheen and dark wings
 
+Xylocopa cantabrita:
+  regions: [europe, north-africa-middle-east]
+
 Xylocopa darwini:
+  regions: [south-america]
   look: large glossy black carpenter bee with dark wings, males golden brown
 
 Xylocopa dejeanii:
+  regions: [southern-asia]
   look: large dark-winged carpenter bee with pale fur on its thorax and abdomen base
 
 Xylocopa fenestrata:
+  regions: [north-africa-middle-east, southern-asia]
   look: large glossy black carpenter bee with dark purple iridescent wings
 
+Xylocopa fimbriata:
+  regions: [central-america, south-america]
+
+Xylocopa flavorufa:
+  regions: [sub-saharan-africa]
+
 Xylocopa frontalis:
+  regions: [central-america, south-america]
   look: huge black carpenter bee often with red-brown abdominal bands, males golden orange
 
 Xylocopa latipes:
+  regions: [southern-asia]
   look: huge shiny black carpenter bee with metallic blue-green and purple wings
 
 Xylocopa micans:
   size: [15, 21]
   colours: [black, blue]
   regions: [eastern-north-america, central-america]
+  habitats: [gardens, woods]
   danger: caution
   behaviour:
     en: Sunlight turns this dark bee blue and purple. It nests in dead branches and shakes pollen from flowers with a loud buzz.
@@ -1190,16 +1442,28 @@ Xylocopa micans:
     female: large glossy black bee with a blue-purple sheen and dark wings
     male: large metallic blue bee with a yellowish furry thorax and big green eyes
 
+Xylocopa mordax:
+  regions: [central-america]
+
 Xylocopa nasalis:
+  regions: [southern-asia]
   look: large black carpenter bee with dark wings shining purple, green and bronze
 
+Xylocopa phalothorax:
+  regions: [southern-asia]
+
 Xylocopa pubescens:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: large black carpenter bee with yellow furry thorax, males olive yellow all over
+
+Xylocopa ruficornis:
+  regions: [southern-asia]
 
 Xylocopa sonorina:
   size: [18, 26]
   colours: [black, orange]
   regions: [western-north-america, central-america, new-zealand-pacific]
+  habitats: [gardens, woods]
   danger: caution
   behaviour:
     en: Females are shiny black and tunnel into dead branches. The males are golden and fluffy with green eyes, and give off a flowery perfume.
@@ -1210,6 +1474,9 @@ Xylocopa sonorina:
   forms:
     female: very large glossy all-black bee with smoky bronze wings
     male: large plump bee covered in golden-ginger fur, with pale green eyes
+
+Xylocopa splendidula:
+  regions: [south-america]
 
 Xylocopa tabaniformis:
   size: [13, 19]
@@ -1225,9 +1492,14 @@ Xylocopa tabaniformis:
   look: stocky black carpenter bee with pale tufts on the abdomen sides; male with grey-blue eyes
 
 Xylocopa tenuiscapa:
+  regions: [southern-asia]
   look: huge glossy black carpenter bee with iridescent violet-green wings and large eyes
 
+Xylocopa tranquebarorum:
+  regions: [southern-asia]
+
 Xylocopa valga:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large black carpenter bee with blue-violet wings and wholly black antennae
 
 Xylocopa violacea:
@@ -1235,6 +1507,7 @@ Xylocopa violacea:
     es: Abejorro carpintero europeo
   colours: [black, purple, blue]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, woods]
   danger: caution
   behaviour:
     en: One of Europe's biggest bees, it roars around wisteria on violet wings. The female tunnels into dead wood and builds walls of sawdust between her nurseries.
@@ -1249,6 +1522,7 @@ Xylocopa virginica:
   size: [19, 24]
   colours: [black, yellow]
   regions: [eastern-north-america]
+  habitats: [gardens, woods]
   danger: caution
   behaviour:
     en: The female chews a perfectly round doorway into wood and raises her young in the tunnel behind it. White-faced males hover nearby and stare at passers-by, but have no sting.

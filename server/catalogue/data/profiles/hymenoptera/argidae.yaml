@@ -13,6 +13,7 @@ Argidae:
   size: [4, 12]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [hedges, gardens]
   danger: mild
   dangerNote:
     en: It cannot sting, but the larvae of some kinds are poisonous if eaten. Keep them away from mouths and pets.
@@ -28,30 +29,47 @@ Argidae:
   look: plump shiny blue-black or orange sawfly without a waist, with smooth unjointed-looking antennae
   larvaLook: green or yellowish black-dotted caterpillar-like larva with a round head, on a leaf edge
 
+Aproceros leucopoda:
+  regions: [eastern-north-america, europe, northern-asia]
+
 Arge:
   size: [6, 12]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Arge berberidis:
+  regions: [europe]
   look: stout glossy blue-black sawfly with dark smoky wings and black legs
 
 Arge cyanocrocea:
+  regions: [europe, north-africa-middle-east]
   look: sawfly with blue-black head and thorax, orange abdomen and a dark wing band
 
 Arge humeralis:
+  regions: [eastern-north-america]
   look: blue-black sawfly with red-orange shoulders and abdomen and dark wings
 
 Arge melanochra:
+  regions: [europe, north-africa-middle-east]
   look: sawfly with black head and thorax, yellow-orange abdomen and small dark wing spot
 
 Arge ochropus:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: orange sawfly with black head, black-backed thorax, dark wing edges and ringed legs
 
 Arge pagana:
+  regions: [europe, northern-asia]
   look: sawfly with black head, thorax, legs and wings and a plump yellow-orange abdomen
 
 Arge similis:
+  regions: [northern-asia, southern-asia]
   look: stout metallic dark blue sawfly with blackish wings and thick antennae
 
 Arge ustulata:
+  regions: [europe, northern-asia]
   look: glossy blue-black sawfly with amber wings, dark wing spot and pale shins
+
+Atomacera decepta:
+  regions: [eastern-north-america]
+
+Neoptilia tora:
+  regions: [eastern-north-america]

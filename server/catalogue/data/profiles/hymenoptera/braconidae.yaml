@@ -13,6 +13,7 @@ Braconidae:
   size: [2, 10]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, meadows, gardens]
   danger: mild
   dangerNote:
     en: It has no interest in people, but a larger female may prick if squeezed. Let it go on its way.
@@ -25,6 +26,9 @@ Braconidae:
     es: Estas avispitas buscan orugas u otros insectos en las plantas y ponen sus huevos dentro. Las larvas comen allí y luego tejen capullitos de seda. Los agricultores las aprecian porque protegen los cultivos.
     de: Diese kleinen Wespen suchen auf Pflanzen Raupen oder andere Insekten und legen Eier in sie. Die Larven fressen darin und spinnen dann kleine Seidenkokons. Bauern mögen sie, weil sie die Ernte schützen.
   look: tiny slender dark or orange wasp with long antennae, or clusters of small silk cocoons
+
+Aleiodes politiceps:
+  regions: [eastern-north-america, central-america]
 
 Cotesia:
   phrase:
@@ -57,7 +61,12 @@ Cotesia congregata:
   larvaLook: many small white oval cocoons standing on the back of a large green caterpillar
 
 Cotesia glomerata:
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: tiny black wasp with yellow-brown legs, long antennae and clear wings
 
 Dinocampus coccinellae:
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: tiny black wasp with orange-brown head and a dark spot on each wing
+
+Meteorus pulchricornis:
+  regions: [europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]

@@ -13,6 +13,7 @@ Chalcididae:
   size: [4, 7]
   colours: [black, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, gardens, woods]
   danger: harmless
   behaviour:
     en: Enormous hind thighs make these tiny wasps look like weightlifters. They sip nectar and search for young flies or moths. Their own larvae grow inside those insects.

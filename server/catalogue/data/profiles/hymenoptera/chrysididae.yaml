@@ -13,6 +13,7 @@ Chrysididae:
   size: [3, 18]
   colours: [green, blue]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, sandy-ground, dead-wood]
   danger: mild
   dangerNote:
     en: At most it gives a tiny prick if held. Some shiny green bees and wasps do sting, so just watch.
@@ -30,6 +31,7 @@ Chrysis angolensis:
   size: [7, 12]
   colours: [green, blue]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, towns]
   danger: mild
   behaviour:
     en: This living jewel hangs around the mud nests of mud dauber wasps. She lays an egg inside, and her larva eats the stored spiders. Hidden in nests stuck to ships, her kind has travelled around the world.
@@ -39,16 +41,21 @@ Chrysis angolensis:
   look: deeply pitted metallic green-blue wasp with dusky wings and a toothed abdomen tip
 
 Chrysis fulgida:
+  regions: [europe, northern-asia]
   look: metallic cuckoo wasp with blue-green thorax and abdomen base and crimson rear
 
 Hedychrum rutilans:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: stout metallic cuckoo wasp with coppery red back and abdomen and green-blue sides
 
 Pseudomalus auratus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: tiny rounded cuckoo wasp with metallic blue-green thorax and gleaming red abdomen
 
 Stilbum cyanurum:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   look: large coarsely pitted metallic green cuckoo wasp with violet-blue toothed tail
 
 Trichrysis cyanea:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small slim cuckoo wasp, entirely metallic blue and green

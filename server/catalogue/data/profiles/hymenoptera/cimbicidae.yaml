@@ -13,6 +13,7 @@ Cimbicidae:
   size: [9, 28]
   colours: []
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods, hedges]
   danger: mild
   dangerNote:
     en: It has no sting, but adults can nip and larvae may squirt liquid. Wash your hands after any contact.
@@ -31,7 +32,14 @@ Abia:
   size: [9, 12]
   regions: [europe]
 
+Abia fasciata:
+  regions: [europe]
+
+Abia nitens:
+  regions: [europe]
+
 Abia sericea:
+  regions: [europe]
   look: plump metallic green-gold sawfly with yellow clubbed antennae and brown-marked wings
 
 Cimbex:
@@ -58,7 +66,12 @@ Cimbex americanus:
   larvaLook: large warty pale yellow, green or pink larva with a black back stripe, often coiled
 
 Cimbex connatus:
+  regions: [europe, northern-asia]
   look: very large hornet-like sawfly with brown thorax, yellow banded abdomen and clubbed antennae
 
 Cimbex femoratus:
+  regions: [europe, northern-asia]
   look: very large glossy dark sawfly with pale waist patch and yellow clubbed antennae
+
+Trichiosoma triangulum:
+  regions: [western-north-america, eastern-north-america]

@@ -13,6 +13,7 @@ Colletidae:
   size: [4, 20]
   colours: []
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, gardens]
   danger: caution
   dangerNote:
     en: It is peaceful, but a female can sting if held or stepped on. If stung, tell an adult, and get help at once if breathing is hard.
@@ -26,20 +27,26 @@ Colletidae:
     de: Jedes Weibchen baut sein eigenes Nest im Boden oder in einem hohlen Stängel. Es bestreicht die Wände mit einer Flüssigkeit, die wie klare Folie trocknet. Dieser wasserdichte Beutel hält Pollenbrei für die Larve bereit.
   look: furry bee with pale abdominal bands, or tiny hairless black bee with a pale face mask
 
+Cadeguala occidentalis:
+  regions: [south-america]
+
 Colletes:
   size: [9, 15]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Colletes cunicularius:
+  regions: [europe, northern-asia]
   look: large dark bee with dense brown thorax fur and faintly banded hairy abdomen
 
 Colletes hederae:
+  regions: [europe]
   look: bee with ginger furry thorax and broad crisp buff bands on black abdomen
 
 Colletes inaequalis:
   size: [10, 14]
   colours: [black, brown, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [sandy-ground, gardens]
   danger: caution
   behaviour:
     en: One of spring's first bees, it visits maples and willows and nests in sandy ground. It lines each nursery with a clear, waterproof film like a sandwich bag.
@@ -49,25 +56,36 @@ Colletes inaequalis:
   look: bee with tan furry thorax, heart-shaped face and neat pale bands on a black abdomen
 
 Colletes thoracicus:
+  regions: [eastern-north-america]
   look: bee with bright rusty orange thorax fur and shiny black abdomen
+
+Diphaglossa gayi:
+  regions: [south-america]
 
 Hylaeus:
   size: [4, 9]
   regions: [western-north-america, eastern-north-america, europe, australia, new-zealand-pacific]
 
 Hylaeus communis:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: tiny slender hairless black bee with small yellow face marks
 
 Hylaeus euxanthus:
+  regions: [australia]
   look: tiny hairless black bee with bright yellow collar and yellow face marks
 
 Hylaeus hyalinatus:
   name:
     en: Hairy Yellow-face Bee
+  regions: [eastern-north-america, europe]
   look: tiny shiny black bee with whitish-yellow face marks and pale-ringed legs
 
 Hylaeus leptocephalus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: tiny slender black bee with narrow ivory-marked face and white leg bands
+
+Hylaeus littleri:
+  regions: [australia]
 
 Hylaeus modestus:
   size: [5, 7]
@@ -83,4 +101,14 @@ Hylaeus modestus:
   look: tiny hairless black wasp-like bee with yellow marks on the face, collar and legs
 
 Hylaeus punctatus:
+  regions: [western-north-america, eastern-north-america, south-america, europe]
   look: tiny pitted black bee with ivory marks on face, collar and legs
+
+Hylaeus relegatus:
+  regions: [new-zealand-pacific]
+
+Hylaeus variegatus:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Hyleoides concinna:
+  regions: [australia, new-zealand-pacific]

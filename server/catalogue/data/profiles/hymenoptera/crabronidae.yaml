@@ -13,6 +13,7 @@ Crabronidae:
   size: [6, 45]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [sandy-ground, meadows, gardens]
   danger: caution
   dangerNote:
     en: It rarely bothers people, but females can sting if held or stepped on. If stung, tell an adult, and get help at once if breathing is hard.
@@ -27,9 +28,11 @@ Crabronidae:
   look: sturdy big-headed wasp, often black with yellow bands, on flowers or sandy ground
 
 Anacrabro ocellatus:
+  regions: [eastern-north-america]
   look: small stocky black wasp with square head and paired yellow abdominal spots
 
 Aphilanthops frigidus:
+  regions: [western-north-america, eastern-north-america]
   look: black wasp with broad head, three yellow face stripes and yellow abdominal bands
 
 Bembix:
@@ -49,7 +52,11 @@ Bembix americana:
     de: Das Weibchen gräbt im lockeren Sand wie ein Hund und schleudert ihn nach hinten. Tag für Tag bringt es seiner Larve frische Fliegen.
   look: stout sand wasp with green eyes, yellow legs and wavy bluish-white abdominal bands
 
+Bembix oculata:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Bembix rostrata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large stout sand wasp with green eyes, wavy yellow bands and beak-like mouth
 
 Bicyrtes:
@@ -60,6 +67,7 @@ Bicyrtes quadrifasciatus:
   size: [16, 20]
   colours: [black, white, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [sandy-ground, dry-grassland]
   danger: caution
   behaviour:
     en: She digs her burrow in loose sand, kicking it out behind her like a dog. Then she fills it with young stink bugs for her larva. Their smell does not put her off at all.
@@ -68,26 +76,41 @@ Bicyrtes quadrifasciatus:
     de: Sie gräbt ihren Gang in lockeren Sand und scharrt ihn wie ein Hund nach hinten. Dann füllt sie ihn mit jungen Stinkwanzen für ihre Larve. Der Geruch stört sie kein bisschen.
   look: black sand wasp with four pairs of pale bands broken in the middle and greenish eyes
 
+Bicyrtes variegatus:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Bicyrtes ventralis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: black sand wasp with tapering abdomen crossed by broken pale yellow bands
 
 Cerceris:
   size: [7, 22]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Cerceris bicornuta:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Cerceris fumipennis:
+  regions: [eastern-north-america]
   look: black wasp with smoky dark wings and one cream abdominal band
 
+Cerceris insolita:
+  regions: [eastern-north-america]
+
 Cerceris nigrescens:
+  regions: [western-north-america, eastern-north-america]
   look: small pitted black wasp with narrow whitish bands on its ribbed abdomen
 
 Cerceris rybyensis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: black wasp with ribbed abdomen, uneven yellow bands and yellow legs
 
 Cerceris sextoides:
+  regions: [western-north-america]
   look: pitted black and yellow wasp with constricted abdominal segments and yellow legs
 
 Crabro latipes:
+  regions: [western-north-america, eastern-north-america]
   look: black and yellow square-headed wasp, males with shield-like plates on their forelegs
 
 Ectemnius:
@@ -95,28 +118,43 @@ Ectemnius:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Ectemnius cephalotes:
+  regions: [eastern-north-america, europe, north-africa-middle-east]
   look: black wasp with large square head and yellow abdominal bands and legs
 
 Ectemnius continuus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: black square-headed wasp with silvery lip and unevenly spaced yellow abdominal marks
 
 Ectemnius maculosus:
+  regions: [eastern-north-america]
   look: black square-headed wasp with paired yellow spots along its abdomen
 
+Larra bicolor:
+  regions: [eastern-north-america, central-america, south-america]
+
+Lestica clypeata:
+  regions: [europe, north-africa-middle-east]
+
 Mellinus arvensis:
+  regions: [europe, northern-asia]
   look: glossy black and yellow wasp with narrow stalked waist and yellow-orange legs
+
+Microbembex monodonta:
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Philanthus:
   size: [7, 17]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
 
 Philanthus bilunatus:
+  regions: [eastern-north-america]
   look: small glossy black wasp with two yellow crescents and thin bands on its abdomen
 
 Philanthus gibbosus:
   size: [8, 12]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [sandy-ground, dry-grassland]
   danger: caution
   behaviour:
     en: This little wasp hunts sweat bees on flowers and at their nests. She flies each one home, held under her body, to a burrow in the sand. Sisters sometimes share the burrow they grew up in.
@@ -126,9 +164,11 @@ Philanthus gibbosus:
   look: small glossy deeply pitted black wasp with a broad head and yellow abdominal bands
 
 Philanthus multimaculatus:
+  regions: [western-north-america]
   look: small broad-headed black wasp with many pale yellow spots and bands
 
 Philanthus politus:
+  regions: [eastern-north-america]
   look: small shiny black broad-headed wasp with whitish spots and bands
 
 Philanthus triangulum:
@@ -138,6 +178,7 @@ Philanthus triangulum:
   size: [10, 17]
   colours: [yellow, black]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  habitats: [sandy-ground, dry-grassland]
   danger: caution
   behaviour:
     en: The beewolf catches honey bees and carries them to her burrow in sunny sand. She grows helpful bacteria in her antennae and smears them on the nursery ceiling. They protect her young from mould.
@@ -149,10 +190,15 @@ Philanthus triangulum:
 Philanthus ventilabris:
   name:
     en: Flat-collared Beewolf
+  regions: [western-north-america, eastern-north-america]
   look: pitted black wasp with yellow collar, yellow bands and thick antennae
 
 Pison spinolae:
+  regions: [australia, new-zealand-pacific]
   look: all-black wasp with faint silvery abdominal bands and smoky wings
+
+Saygorytes phaleratus:
+  regions: [western-north-america, eastern-north-america]
 
 Sphecius speciosus:
   name:
@@ -161,6 +207,7 @@ Sphecius speciosus:
   size: [28, 45]
   colours: [black, yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [sandy-ground, gardens]
   danger: caution
   behaviour:
     en: This huge wasp catches cicadas in the treetops and hauls them to a burrow for her young. Her load can weigh twice as much as she does. The males that zoom around the burrows are all show and have no sting.
@@ -173,10 +220,15 @@ Stictia:
   size: [22, 35]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Stictia carolina:
+  regions: [eastern-north-america]
+
 Stictia signata:
+  regions: [eastern-north-america, central-america, south-america]
   look: large sand wasp with green eyes, yellow-lined thorax and wavy yellow abdominal marks
 
 Tachysphex nigerrimus:
+  regions: [new-zealand-pacific]
   look: small shiny all-black digger wasp with pointed abdomen and spiny legs
 
 Trypoxylon politum:

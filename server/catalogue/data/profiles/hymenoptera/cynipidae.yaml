@@ -13,6 +13,7 @@ Cynipidae:
   size: [1, 8]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [oak-woods, hedges]
   danger: harmless
   dangerNote:
     en: Gall wasps cannot sting. Their galls may look like fruit, but are not for eating.
@@ -30,17 +31,40 @@ Acraspis:
   size: [2, 4]
   regions: [western-north-america, eastern-north-america]
 
+Acraspis alaria:
+  regions: [eastern-north-america]
+
 Acraspis erinacei:
+  regions: [eastern-north-america]
   look: tiny ant-like gall wasp with reddish head, stunted wings and dark rounded abdomen
+
+Acraspis macrocarpae:
+  regions: [eastern-north-america]
+
+Acraspis pezomachoides:
+  regions: [eastern-north-america]
+
+Acraspis prinoides:
+  regions: [eastern-north-america]
+
+Acraspis quercushirta:
+  regions: [eastern-north-america]
+
+Acraspis villosa:
+  regions: [eastern-north-america]
 
 Amphibolips:
   size: [3, 8]
   regions: [western-north-america, eastern-north-america]
 
+Amphibolips acuminata:
+  regions: [eastern-north-america]
+
 Amphibolips confluenta:
   size: [4, 7]
   colours: [black, brown]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: harmless
   behaviour:
     en: This wasp turns a young oak leaf into a green ball that later dries brown and papery. One larva lives right in the centre, wrapped in spongy padding. A neat round hole shows that the wasp has left.
@@ -48,6 +72,15 @@ Amphibolips confluenta:
     es: Esta avispa convierte una hoja tierna de roble en una bola verde, que luego se seca como papel. Una sola larva vive en el centro, envuelta en un relleno esponjoso. Un agujerito redondo indica que la avispa ya salió.
     de: Diese Wespe verwandelt ein junges Eichenblatt in eine grüne Kugel, die später braun und papierartig wird. Genau in der Mitte lebt eine Larve, schwammig gepolstert. Ein rundes Loch zeigt, dass die Wespe ausgezogen ist.
   look: round green or papery brown golf-ball-sized gall on a red oak leaf
+
+Amphibolips cookii:
+  regions: [eastern-north-america]
+
+Amphibolips nubilipennis:
+  regions: [eastern-north-america]
+
+Amphibolips quercusinanis:
+  regions: [eastern-north-america]
 
 Amphibolips quercusjuglans:
   size: [5, 8]
@@ -62,10 +95,14 @@ Amphibolips quercusjuglans:
     de: Sie lässt am Becher einer Eichel eine runde, gesprenkelte Galle wachsen. Diese ähnelt einer kleinen Pflaume, ist innen rot und birgt eine einzige Larve.
   look: round mottled red plum-like gall growing from an acorn cup or lying under an oak
 
+Amphibolips quercusostensackenii:
+  regions: [eastern-north-america]
+
 Amphibolips quercuspomiformis:
   size: [3, 6]
   colours: [brown, black]
   regions: [western-north-america]
+  habitats: [oak-woods]
   danger: harmless
   behaviour:
     en: On California's live oaks, this wasp makes round galls covered in little spikes. Its next generation makes quite different ones on the leaves, shaped like tiny mushrooms. So each wasp grows up in a home like its grandmother's.
@@ -77,6 +114,72 @@ Amphibolips quercuspomiformis:
 Andricus:
   size: [1, 6]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
+Andricus aciculatus:
+  regions: [eastern-north-america]
+
+Andricus aries:
+  regions: [europe]
+
+Andricus atrimentus:
+  regions: [western-north-america]
+
+Andricus biconicus:
+  regions: [eastern-north-america]
+
+Andricus brunneus:
+  regions: [western-north-america]
+
+Andricus capillatus:
+  regions: [eastern-north-america]
+
+Andricus caputmedusae:
+  regions: [europe, north-africa-middle-east]
+
+Andricus chinquapin:
+  regions: [eastern-north-america]
+
+Andricus confertus:
+  regions: [western-north-america]
+
+Andricus coriarius:
+  regions: [europe, north-africa-middle-east]
+
+Andricus crystallinus:
+  regions: [western-north-america]
+
+Andricus curvator:
+  regions: [europe, north-africa-middle-east]
+
+Andricus dentimitratus:
+  regions: [europe, north-africa-middle-east]
+
+Andricus dimorphus:
+  regions: [eastern-north-america]
+
+Andricus foecundatrix:
+  regions: [europe, north-africa-middle-east]
+
+Andricus fullawayi:
+  regions: [western-north-america]
+
+Andricus gigas:
+  regions: [western-north-america]
+
+Andricus glutinosus:
+  regions: [europe]
+
+Andricus grossulariae:
+  regions: [europe, north-africa-middle-east]
+
+Andricus ignotus:
+  regions: [eastern-north-america]
+
+Andricus infectorius:
+  regions: [europe, north-africa-middle-east]
+
+Andricus inflator:
+  regions: [europe, north-africa-middle-east]
 
 Andricus kingi:
   size: [1.5, 3]
@@ -99,13 +202,33 @@ Andricus kollari:
   regions: [europe, north-africa-middle-east]
   look: tiny amber-brown gall wasp with humped thorax, round abdomen and long clear wings
 
+Andricus lignicola:
+  regions: [europe]
+
+Andricus lucidus:
+  regions: [europe, north-africa-middle-east]
+
+Andricus nigricens:
+  regions: [eastern-north-america]
+
+Andricus parmula:
+  regions: [western-north-america]
+
+Andricus pattersonae:
+  regions: [western-north-america]
+
+Andricus pattoni:
+  regions: [eastern-north-america]
+
 Andricus quercuscalicis:
+  regions: [europe]
   look: tiny brown gall wasp with humped thorax and glossy rounded abdomen
 
 Andricus quercuscalifornicus:
   size: [3, 5]
   colours: [brown]
   regions: [western-north-america]
+  habitats: [oak-woods]
   danger: harmless
   behaviour:
     en: The apples on California's valley oaks are not fruit, but this wasp's nurseries. Several larvae feed in the middle of each. Old ones turn black and can hang on the tree for years.
@@ -114,28 +237,139 @@ Andricus quercuscalifornicus:
     de: Die Äpfel an Kaliforniens Eichen sind keine Früchte, sondern die Kinderstuben dieser Wespe. In der Mitte fressen mehrere Larven. Alte Gallen werden schwarz und können jahrelang hängen bleiben.
   look: large smooth apple-like green, red or tan gall on an oak twig
 
+Andricus quercusflocci:
+  regions: [eastern-north-america]
+
+Andricus quercusfoliatus:
+  regions: [eastern-north-america]
+
+Andricus quercusfrondosus:
+  regions: [eastern-north-america]
+
+Andricus quercuslanigera:
+  regions: [eastern-north-america]
+
+Andricus quercuspetiolicola:
+  regions: [eastern-north-america]
+
+Andricus quercusstrobilanus:
+  regions: [eastern-north-america]
+
+Andricus quercustozae:
+  regions: [europe, north-africa-middle-east]
+
+Andricus quercusutriculus:
+  regions: [eastern-north-america]
+
+Andricus robustus:
+  regions: [eastern-north-america]
+
+Andricus solitarius:
+  regions: [europe, north-africa-middle-east]
+
+Andricus texanus:
+  regions: [eastern-north-america]
+
+Andricus vacciniifoliae:
+  regions: [western-north-america]
+
+Andricus weldi:
+  regions: [eastern-north-america]
+
+Aphelonyx cerricola:
+  regions: [europe, north-africa-middle-east]
+
 Atrusca:
   size: [2, 4]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Atrusca capronae:
+  regions: [western-north-america]
+
+Atrusca quercuscentricola:
+  regions: [eastern-north-america]
+
+Atrusca unica:
+  regions: [eastern-north-america]
 
 Belonocnema:
   size: [2, 4]
   regions: [eastern-north-america]
 
+Belonocnema kinseyi:
+  regions: [eastern-north-america]
+
 Belonocnema treatae:
+  regions: [eastern-north-america]
   look: tiny orange-brown humpbacked gall wasp with dark-veined wings
 
 Biorhiza pallida:
+  regions: [europe, north-africa-middle-east]
   look: tiny golden-brown gall wasp with glossy round abdomen, often wingless and ant-like
 
 Callirhytis:
   size: [1, 5]
   regions: [western-north-america, eastern-north-america]
 
+Callirhytis balanacea:
+  regions: [eastern-north-america]
+
+Callirhytis clavula:
+  regions: [eastern-north-america]
+
+Callirhytis congregata:
+  regions: [western-north-america]
+
+Callirhytis flavipes:
+  regions: [western-north-america]
+
+Callirhytis furva:
+  regions: [eastern-north-america]
+
+Callirhytis infuscata:
+  regions: [eastern-north-america]
+
+Callirhytis lanata:
+  regions: [eastern-north-america]
+
+Callirhytis perdens:
+  regions: [western-north-america]
+
+Callirhytis perfoveata:
+  regions: [western-north-america]
+
+Callirhytis piperoides:
+  regions: [eastern-north-america]
+
+Callirhytis quercusagrifoliae:
+  regions: [western-north-america]
+
+Callirhytis quercusbatatoides:
+  regions: [eastern-north-america]
+
+Callirhytis quercuscornigera:
+  regions: [eastern-north-america]
+
+Callirhytis quercusfutilis:
+  regions: [eastern-north-america]
+
+Callirhytis quercusgemmaria:
+  regions: [eastern-north-america]
+
+Callirhytis quercusoperator:
+  regions: [eastern-north-america]
+
+Callirhytis quercuspunctata:
+  regions: [eastern-north-america]
+
+Callirhytis quercussuttoni:
+  regions: [western-north-america]
+
 Callirhytis seminator:
   size: [2, 3]
   colours: [brown, black]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: harmless
   behaviour:
     en: In spring its gall appears on white oak twigs, like a cotton ball with pink spots. The fluff hides a bunch of little capsules that look like seeds. A larva grows inside each one.
@@ -144,13 +378,20 @@ Callirhytis seminator:
     de: Im Frühling erscheint ihre Galle an Zweigen der Weißeiche, wie ein Wattebausch mit rosa Tupfen. Der Flaum verbirgt kleine Kapseln, die wie Samen aussehen. In jeder wächst eine Larve.
   look: fluffy white ball with pink spots on a white oak twig
 
+Callirhytis serricornis:
+  regions: [western-north-america]
+
 Cynips:
   size: [2, 5]
   regions: [western-north-america, europe, north-africa-middle-east]
 
+Cynips conspicuus:
+  regions: [western-north-america]
+
 Cynips divisa:
   name:
     en: Red-pea Gall Wasp
+  regions: [europe, north-africa-middle-east]
 
 Cynips douglasii:
   size: [2, 4]
@@ -165,16 +406,50 @@ Cynips douglasii:
     de: Im Spätsommer sitzen ihre rosa Gallen mit stumpfen Zacken unter den Blättern kalifornischer Eichen. Daraus schlüpfen nur Weibchen.
   look: pink flat-topped galls with blunt spines under a valley oak leaf
 
+Cynips longiventris:
+  regions: [europe, north-africa-middle-east]
+
+Cynips mirabilis:
+  regions: [western-north-america]
+
+Cynips multipunctata:
+  regions: [western-north-america]
+
+Cynips quercus:
+  regions: [europe, north-africa-middle-east]
+
+Cynips quercusechinus:
+  regions: [western-north-america]
+
 Cynips quercusfolii:
+  regions: [europe, north-africa-middle-east]
   look: tiny dark humpbacked gall wasp with hairy legs, glossy abdomen and long wings
 
 Diastrophus:
   size: [2, 3]
   regions: [western-north-america, eastern-north-america, europe]
 
+Diastrophus cuscutaeformis:
+  regions: [eastern-north-america]
+
+Diastrophus kincaidii:
+  regions: [western-north-america]
+
+Diastrophus nebulosus:
+  regions: [eastern-north-america]
+
+Diastrophus rubi:
+  regions: [europe]
+
 Diplolepis:
   size: [2, 5]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Diplolepis mayri:
+  regions: [europe, north-africa-middle-east]
+
+Diplolepis nervosa:
+  regions: [europe]
 
 Diplolepis polita:
   size: [2, 4]
@@ -197,6 +472,7 @@ Diplolepis rosae:
   size: [3, 5]
   colours: [black, orange]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [hedges, scrub]
   danger: harmless
   behaviour:
     en: This tiny wasp makes wild roses grow a shaggy red and green pompom. Inside, dozens of larvae each have their own room for the winter. Almost all of them become females.
@@ -208,25 +484,114 @@ Diplolepis rosae:
 Diplolepis spinosissimae:
   name:
     en: null
+  regions: [europe, north-africa-middle-east]
 
 Disholcaspis:
   size: [2, 5]
   regions: [western-north-america, eastern-north-america]
 
+Disholcaspis cinerosa:
+  regions: [eastern-north-america]
+
+Disholcaspis eldoradensis:
+  regions: [western-north-america]
+
+Disholcaspis globosa:
+  regions: [eastern-north-america]
+
+Disholcaspis prehensa:
+  regions: [western-north-america]
+
+Disholcaspis quercusglobulus:
+  regions: [eastern-north-america]
+
+Disholcaspis quercusmamma:
+  regions: [eastern-north-america]
+
+Disholcaspis quercusvirens:
+  regions: [eastern-north-america]
+
+Disholcaspis spongiosa:
+  regions: [eastern-north-america]
+
 Dryocosmus:
   size: [1, 4]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Dryocosmus asymmetricus:
+  regions: [western-north-america]
+
+Dryocosmus castanopsidis:
+  regions: [western-north-america]
+
+Dryocosmus cinereae:
+  regions: [eastern-north-america]
+
+Dryocosmus dubiosus:
+  regions: [western-north-america]
+
+Dryocosmus floridensis:
+  regions: [eastern-north-america]
+
 Dryocosmus kuriphilus:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: tiny glossy black gall wasp with orange-yellow legs and clear wings
+
+Dryocosmus minusculus:
+  regions: [western-north-america]
+
+Dryocosmus quercuslaurifoliae:
+  regions: [eastern-north-america]
+
+Dryocosmus quercuspalustris:
+  regions: [eastern-north-america]
 
 Heteroecus:
   size: [2, 4]
   regions: [western-north-america]
 
+Heteroecus flavens:
+  regions: [western-north-america]
+
+Heteroecus pacificus:
+  regions: [western-north-america]
+
+Heteroecus sanctaeclarae:
+  regions: [western-north-america]
+
+Liposthenes glechomae:
+  regions: [eastern-north-america, europe]
+
 Neuroterus:
   size: [1, 3]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+
+Neuroterus albipes:
+  regions: [europe, north-africa-middle-east]
+
+Neuroterus anthracinus:
+  regions: [europe, north-africa-middle-east]
+
+Neuroterus niger:
+  regions: [eastern-north-america]
+
+Neuroterus numismalis:
+  regions: [europe, north-africa-middle-east]
+
+Neuroterus quercusbaccarum:
+  regions: [europe, north-africa-middle-east]
+
+Neuroterus quercusbatatus:
+  regions: [eastern-north-america]
+
+Neuroterus quercusirregularis:
+  regions: [eastern-north-america]
+
+Neuroterus quercusverrucarum:
+  regions: [eastern-north-america]
+
+Neuroterus saltarius:
+  regions: [eastern-north-america]
 
 Neuroterus saltatorius:
   name:
@@ -234,10 +599,55 @@ Neuroterus saltatorius:
   size: [1, 2]
   regions: [western-north-america]
 
+Neuroterus tantulus:
+  regions: [eastern-north-america]
+
+Neuroterus umbilicatus:
+  regions: [eastern-north-america]
+
+Neuroterus vesicula:
+  regions: [eastern-north-america]
+
+Pediaspis aceris:
+  regions: [europe]
+
+Phanacis hypochoeridis:
+  regions: [western-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
+
+Philonix nigra:
+  regions: [eastern-north-america]
+
 Phylloteras:
   size: [1, 3]
   regions: [western-north-america, eastern-north-america]
 
+Phylloteras poculum:
+  regions: [eastern-north-america]
+
+Phylloteras rubinum:
+  regions: [eastern-north-america]
+
+Phylloteras volutellae:
+  regions: [eastern-north-america]
+
+Plagiotrochus quercusilicis:
+  regions: [europe, north-africa-middle-east]
+
+Trigonaspis polita:
+  regions: [eastern-north-america]
+
+Zapatella quercusphellos:
+  regions: [eastern-north-america]
+
 Zopheroteras:
   size: [1, 3]
+  regions: [eastern-north-america]
+
+Zopheroteras compressum:
+  regions: [eastern-north-america]
+
+Zopheroteras guttatum:
+  regions: [eastern-north-america]
+
+Zopheroteras sphaerula:
   regions: [eastern-north-america]

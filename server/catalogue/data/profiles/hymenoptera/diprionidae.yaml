@@ -13,6 +13,7 @@ Diprionidae:
   size: [5, 10]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [conifer-woods]
   danger: mild
   dangerNote:
     en: It cannot sting, but larvae spit sticky resin, so wash your hands. Never touch hairy caterpillars on pines, which can be dangerous.
@@ -53,7 +54,9 @@ Neodiprion:
   regions: [eastern-north-america, europe, northern-asia]
 
 Neodiprion lecontei:
+  regions: [eastern-north-america]
   look: stout sawfly with reddish head and thorax, males black with feathery antennae
 
 Neodiprion sertifer:
+  regions: [eastern-north-america, europe, northern-asia]
   look: stout orange-brown sawfly, males smaller and black with feathery antennae

@@ -13,6 +13,7 @@ Encyrtidae:
   size: [1, 2]
   colours: [black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, meadows, woods]
   danger: harmless
   behaviour:
     en: These specks of wasps grow up inside other insects or their eggs. One moth egg can be a whole nursery. People have carried them around the world to protect trees and crops.
@@ -22,4 +23,5 @@ Encyrtidae:
   look: minute stocky black wasp on a felt-like moth egg mass
 
 Ooencyrtus kuvanae:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: minute stocky black wasp with clear wings and elbowed antennae

@@ -13,6 +13,7 @@ Eulophidae:
   size: [1, 2]
   colours: [black]
   regions: [western-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, meadows, gardens]
   danger: harmless
   behaviour:
     en: Most of these minute wasps grow up by feeding on other insects. A few live in plants instead. One covers eucalyptus leaves with hundreds of little blisters, each with a larva inside.
@@ -22,4 +23,5 @@ Eulophidae:
   look: many small round green or reddish blister galls on a eucalyptus leaf; minute black wasp
 
 Ophelimus maskelli:
+  regions: [western-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
   look: minute black wasp with faint metallic sheen and short clubbed antennae

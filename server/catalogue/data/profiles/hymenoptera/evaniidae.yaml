@@ -13,6 +13,7 @@ Evaniidae:
   size: [6, 9]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, towns, houses]
   danger: harmless
   dangerNote:
     en: This wasp does not sting or bite people.
@@ -32,6 +33,7 @@ Evania appendigaster:
   size: [6, 9]
   colours: [black, blue]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, towns]
   danger: harmless
   behaviour:
     en: If this blue-eyed wasp is walking on your wall, it is there to help. It searches buildings for cockroach egg cases and lays one egg in each. Out comes a single wasp instead of a dozen cockroaches.

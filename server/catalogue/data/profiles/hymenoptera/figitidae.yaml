@@ -13,6 +13,7 @@ Figitidae:
   size: [2, 4]
   colours: [black]
   regions: [australia, new-zealand-pacific]
+  habitats: [meadows, gardens, woods]
   danger: harmless
   behaviour:
     en: These glossy little wasps are cousins of the gall wasps, but make no galls. They search leaves for the larvae of flies or lacewings. Their own young grow inside those larvae.
@@ -22,4 +23,5 @@ Figitidae:
   look: tiny glossy black wasp with a thin stalked abdomen and yellowish legs
 
 Anacharis zealandica:
+  regions: [australia, new-zealand-pacific]
   look: tiny glossy black wasp with thin stalked abdomen and yellowish legs

@@ -1,4 +1,7 @@
 # Model-written. See docs/catalogue.md.
+Podomyrma adelaidae:
+  regions: [australia]
+
 Formicidae:
   name:
     en: Ants
@@ -13,6 +16,7 @@ Formicidae:
   size: [1, 30]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, meadows, gardens]
   danger: caution
   dangerNote:
     en: Many ants bite, sting or spray acid, so keep hands and feet away from the nest. Wash any sore spot, tell an adult, and get help at once if breathing is hard.
@@ -31,12 +35,15 @@ Acromyrmex:
   regions: [western-north-america, central-america, south-america]
 
 Acromyrmex octospinosus:
+  regions: [central-america, south-america]
   look: reddish-brown leafcutter ant with spiny back, bumpy abdomen and long legs
 
 Acromyrmex versicolor:
+  regions: [western-north-america, central-america]
   look: dull red-brown leafcutter ant with spiny thorax and heart-shaped head
 
 Amblyopone australis:
+  regions: [australia, new-zealand-pacific]
   look: long reddish-brown ant with tiny eyes, thick waist and long toothed jaws
 
 Anoplolepis:
@@ -44,6 +51,7 @@ Anoplolepis:
   regions: [central-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
 
 Anoplolepis custodiens:
+  regions: [sub-saharan-africa]
   look: long-legged reddish-brown ant with a silky chequered sheen on its abdomen
 
 Anoplolepis gracilipes:
@@ -69,22 +77,30 @@ Anoplolepis gracilipes:
   look: slender yellow-orange ant with extremely long legs and antennae and darker abdomen
 
 Anoplolepis steingroeveri:
+  regions: [sub-saharan-africa]
   look: long-legged dark reddish-brown to black ant with shiny abdomen
 
 Aphaenogaster:
   size: [3, 8]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia]
 
+Aphaenogaster longiceps:
+  regions: [australia]
+
 Aphaenogaster occidentalis:
+  regions: [western-north-america]
   look: slender reddish-brown ant with darker glossy abdomen and long legs
 
 Aphaenogaster picea:
+  regions: [eastern-north-america]
   look: slender blackish-brown ant with long paler legs and short thorax spines
 
 Aphaenogaster senilis:
+  regions: [europe, north-africa-middle-east]
   look: slender long-legged matt black ant with bristly white hairs
 
 Aphaenogaster tennesseensis:
+  regions: [eastern-north-america]
   look: deep red ant with long thorax spines and smooth hairless orange abdomen
 
 Atta:
@@ -124,6 +140,7 @@ Atta cephalotes:
   look: reddish-brown spiny ant carrying a leaf piece; soldiers with huge woolly-fronted heads
 
 Atta laevigata:
+  regions: [south-america]
   look: large red-brown leafcutter ant with spiny thorax and huge glossy heart-shaped head
 
 Atta mexicana:
@@ -132,6 +149,7 @@ Atta mexicana:
   size: [3, 16]
   colours: [brown, red]
   regions: [western-north-america, central-america]
+  habitats: [scrub, woods, fields]
   danger: caution
   behaviour:
     en: Workers cut leaves and petals to grow the fungus that the colony eats. With the first summer rains, huge winged queens fly out. Each carries a pinch of fungus in her mouth to start a new garden.
@@ -144,12 +162,14 @@ Atta mexicana:
     queen: huge dark brown ant with a humped thorax, globular abdomen and long brown wings
 
 Atta sexdens:
+  regions: [central-america, south-america]
   look: dull reddish-brown leafcutter ant with big heart-shaped head and three pairs of spines
 
 Atta texana:
   size: [2, 14]
   colours: [red, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, woods, fields]
   danger: caution
   behaviour:
     en: These ants snip leaves and carry them home to feed their fungus gardens. In hot summers they work the night shift. Their underground town has hundreds of rooms and can be bigger than a house.
@@ -177,12 +197,15 @@ Brachymyrmex:
     de: Sie kann nicht stechen und zwickt höchstens schwach. Wasch dir die Hände, wenn sie darüber gelaufen ist.
 
 Brachymyrmex depilis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: minute soft-bodied pale yellow ant with short thorax and plump abdomen
 
 Brachymyrmex obscurior:
+  regions: [eastern-north-america, central-america, south-america, new-zealand-pacific]
   look: minute compact brown ant with finely downy plump abdomen
 
 Brachymyrmex patagonicus:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: minute shiny dark brown ant with short thorax and oversized abdomen
 
 Brachyponera chinensis:
@@ -254,18 +277,25 @@ Camponotus:
     de: Sie hat keinen Stachel, doch große Arbeiterinnen beißen schmerzhaft und spritzen Säure auf die Stelle. Wasch den Biss und sag es einem Erwachsenen.
 
 Camponotus aeneopilosus:
+  regions: [australia]
   look: black ant with a shimmering golden-haired abdomen and arched thorax
 
+Camponotus aethiops:
+  regions: [europe, north-africa-middle-east]
+
 Camponotus americanus:
+  regions: [eastern-north-america]
   look: large glossy honey-coloured carpenter ant with a dark brown head
 
 Camponotus atriceps:
+  regions: [central-america, south-america]
   look: large bristly amber-brown carpenter ant with dark head and long golden hairs
 
 Camponotus castaneus:
   size: [7, 16]
   colours: [orange, brown]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: caution
   behaviour:
     en: Glossy as a chestnut, this ant nests in soil and rotting logs in the woods. Workers come out mostly after dark for sweet juices and dead insects. They carry drinks home in a special stomach and share them mouth to mouth.
@@ -279,12 +309,15 @@ Camponotus castaneus:
     queen: very large glossy reddish-orange ant with a bulky thorax and long amber wings
 
 Camponotus chromaiodes:
+  regions: [eastern-north-america]
   look: large black carpenter ant with red waist and legs and golden-haired abdomen
 
 Camponotus cinctellus:
+  regions: [sub-saharan-africa]
   look: matt black ant with silky golden-grey abdomen and reddish legs
 
 Camponotus compressus:
+  regions: [southern-asia]
   look: large matt black ant with massive head and long brownish legs
 
 Camponotus consobrinus:
@@ -295,19 +328,32 @@ Camponotus consobrinus:
   regions: [australia]
   look: large ant with black head, orange thorax and orange band on black abdomen
 
+Camponotus conspicuus:
+  regions: [central-america, south-america]
+
+Camponotus cruentatus:
+  regions: [europe, north-africa-middle-east]
+
+Camponotus decipiens:
+  regions: [eastern-north-america]
+
 Camponotus detritus:
+  regions: [sub-saharan-africa]
   look: long-legged dark reddish ant with white-haired abdomen marked by dark stripes
 
 Camponotus fallax:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small glossy carpenter ant with dark reddish-brown thorax and black abdomen
 
 Camponotus festinatus:
+  regions: [western-north-america, central-america]
   look: slender long-legged translucent yellow carpenter ant with black eyes
 
 Camponotus floridanus:
   size: [6, 15]
   colours: [orange, red, black]
   regions: [eastern-north-america]
+  habitats: [gardens, woods]
   danger: caution
   behaviour:
     en: These ants live in stumps, logs and sometimes walls, and search for sweets and insects at night. They are surgeons too. When a sister's thigh is badly hurt, they bite off the leg, and she usually survives.
@@ -332,6 +378,9 @@ Camponotus fulvopilosus:
     de: Diese große Ameise aus dem trockenen Süden Afrikas hat einen gelbbraunen Pelz am Hinterleib. Sie sieht gut und krümmt sich nach vorn, um Säure zu spritzen.
   look: large matt black ant with the abdomen covered in thick tawny-yellow hair
 
+Camponotus habereri:
+  regions: [southern-asia]
+
 Camponotus herculeanus:
   name:
     en: Hercules Ant
@@ -341,13 +390,22 @@ Camponotus herculeanus:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: large stout black ant with dull abdomen and dark red legs and waist
 
+Camponotus innexus:
+  regions: [australia]
+
+Camponotus intrepidus:
+  regions: [australia]
+
 Camponotus japonicus:
+  regions: [northern-asia, southern-asia]
   look: large matt black carpenter ant with fine golden hairs on its abdomen
 
 Camponotus laevissimus:
+  regions: [western-north-america]
   look: glossy blue-black carpenter ant covered in short bristly white hairs
 
 Camponotus lateralis:
+  regions: [europe, north-africa-middle-east]
   look: small shiny ant with red head, notched reddish thorax and black abdomen
 
 Camponotus ligniperda:
@@ -359,6 +417,7 @@ Camponotus ligniperda:
   look: very large ant with black head, chestnut thorax and glossy red-based black abdomen
 
 Camponotus maculatus:
+  regions: [north-africa-middle-east, sub-saharan-africa]
   look: large ant with dark head, yellowish legs and pale spots along its abdomen
 
 Camponotus modoc:
@@ -374,10 +433,18 @@ Camponotus modoc:
     de: Diese schwarze Ameise mit dunkelroten Beinen nagt ihr Nest in Stämme und Stümpfe westlicher Nadelwälder. Bären und Spechte brechen das Holz auf, um sie zu fressen.
   look: large dull black ant with dark red legs and golden hairs on the abdomen
 
+Camponotus mus:
+  regions: [south-america]
+
 Camponotus nearcticus:
+  regions: [eastern-north-america]
   look: small shiny black carpenter ant, sometimes with a reddish thorax
 
+Camponotus nicobarensis:
+  regions: [southern-asia]
+
 Camponotus nigriceps:
+  regions: [australia]
   look: large long-legged honey-orange ant with a contrasting black head
 
 Camponotus niveosetosus:
@@ -407,6 +474,7 @@ Camponotus novaeboracensis:
   look: large ant with black head, deep red thorax and shiny black abdomen
 
 Camponotus ocreatus:
+  regions: [western-north-america, central-america]
   look: large slender yellow-orange carpenter ant with black head and dark shins
 
 Camponotus pennsylvanicus:
@@ -416,6 +484,7 @@ Camponotus pennsylvanicus:
   size: [6, 18]
   colours: [black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, dead-wood, houses]
   danger: caution
   behaviour:
     en: These big ants carve smooth tunnels in dead trees and damp timber. They do not eat the wood, but drop it outside in heaps like sawdust. At night they go out for insects and the sweet honeydew of aphids.
@@ -426,6 +495,9 @@ Camponotus pennsylvanicus:
   forms:
     worker: large dull black wingless ant with fine golden hairs on the abdomen
     queen: very large black ant with a bulky thorax and long amber-tinted wings
+
+Camponotus piceus:
+  regions: [europe, north-africa-middle-east]
 
 Camponotus planatus:
   size: [3, 6]
@@ -440,16 +512,25 @@ Camponotus planatus:
     de: Diese kleine, borstige rot-schwarze Rossameise nistet in hohlen Zweigen. Sie ist tagsüber unterwegs und besucht Pflanzen wegen ihres Nektars.
   look: small compact ant with red-brown head and thorax and dark abdomen covered in pale hairs
 
+Camponotus rectangularis:
+  regions: [central-america, south-america]
+
+Camponotus rufipes:
+  regions: [south-america]
+
 Camponotus sansabeanus:
+  regions: [western-north-america, central-america]
   look: stocky shiny carpenter ant with black head and amber thorax and abdomen
 
 Camponotus semitestaceus:
+  regions: [western-north-america, central-america]
   look: large carpenter ant with dark head, reddish thorax and yellowish-brown abdomen
 
 Camponotus sericeiventris:
   size: [10, 20]
   colours: [yellow, black, grey]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: caution
   behaviour:
     en: A coat of fine hairs makes this ant shine like gold or silver. It nests in big tropical trees and runs along the trunks by day, collecting nectar and insects. A beetle copies its looks so that enemies leave it alone.
@@ -459,38 +540,77 @@ Camponotus sericeiventris:
   look: large black ant with thorax and abdomen covered in shimmering golden or silvery hair
 
 Camponotus sexguttatus:
+  regions: [eastern-north-america, central-america, south-america]
   look: small shiny dark ant with reddish front and pale spots on its abdomen
 
 Camponotus singularis:
+  regions: [southern-asia]
   look: large velvety grey-black ant with a contrasting blood red head
 
+Camponotus snellingi:
+  regions: [eastern-north-america]
+
 Camponotus socius:
+  regions: [eastern-north-america]
   look: large matt rusty red ant with golden and dark bands on its abdomen
 
+Camponotus storeatus:
+  regions: [sub-saharan-africa]
+
 Camponotus subbarbatus:
+  regions: [eastern-north-america]
   look: small glossy reddish-brown carpenter ant with yellow and dark banded abdomen
 
+Camponotus suffusus:
+  regions: [australia]
+
+Camponotus sylvaticus:
+  regions: [europe, north-africa-middle-east]
+
+Camponotus texanus:
+  regions: [eastern-north-america]
+
 Camponotus vagus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large entirely dull black carpenter ant with whitish hairs on its abdomen
 
+Camponotus vestitus:
+  regions: [sub-saharan-africa]
+
 Camponotus vicinus:
+  regions: [western-north-america, central-america]
   look: large carpenter ant with black head, red thorax and legs and dark abdomen
+
+Camponotus werthi:
+  regions: [sub-saharan-africa]
+
+Camponotus xerxes:
+  regions: [north-africa-middle-east, northern-asia]
+
+Cataglyphis nodus:
+  regions: [europe, north-africa-middle-east]
 
 Cephalotes:
   size: [5, 14]
   regions: [central-america, south-america]
 
 Cephalotes atratus:
+  regions: [south-america]
   look: large black armoured ant with flat broad head, long spines and round glossy abdomen
 
 Cephalotes clypeatus:
+  regions: [south-america]
   look: flat golden amber ant with translucent flanges around its head and abdomen
 
 Colobopsis:
   size: [3, 6]
   regions: [europe, north-africa-middle-east, australia]
 
+Colobopsis gasseri:
+  regions: [australia]
+
 Colobopsis truncata:
+  regions: [europe, north-africa-middle-east]
   look: small reddish ant with pale-spotted dark abdomen, soldiers with flat plug-shaped heads
 
 Crematogaster:
@@ -498,18 +618,23 @@ Crematogaster:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa]
 
 Crematogaster ashmeadi:
+  regions: [eastern-north-america]
   look: small shiny dark ant with pointed heart-shaped abdomen and very short spines
 
 Crematogaster auberti:
+  regions: [europe, north-africa-middle-east]
   look: small glossy brown ant with a darker pointed heart-shaped abdomen
 
 Crematogaster castanea:
+  regions: [sub-saharan-africa]
   look: small chestnut-orange ant with darker heart-shaped abdomen often cocked upward
 
 Crematogaster cerasi:
+  regions: [western-north-america, eastern-north-america]
   look: small dark reddish-brown ant with black heart-shaped abdomen and two thorax spines
 
 Crematogaster laeviuscula:
+  regions: [eastern-north-america, central-america]
   look: shiny orange-red ant with a black pointed heart-shaped abdomen
 
 Crematogaster peringueyi:
@@ -527,6 +652,9 @@ Crematogaster peringueyi:
     de: Sie baut dunkle Kartonnester in den Sträuchern am Kap. Bei Alarm strömen die Arbeiterinnen mit aufgerichtetem, herzförmigem Hinterleib heraus.
   look: small dark ant with a pointed heart-shaped abdomen cocked upward, near a carton nest
 
+Crematogaster schmidti:
+  regions: [europe, north-africa-middle-east]
+
 Crematogaster scutellaris:
   name:
     fr: Fourmi du liège
@@ -543,11 +671,19 @@ Crematogaster scutellaris:
     de: Diese rotköpfige Ameise zieht am Mittelmeer in langen Reihen über Bäume und Mauern. Sie nistet in totem Holz und in der Rinde von Korkeichen.
   look: small glossy black ant with a bright red head and pointed heart-shaped abdomen
 
+Crematogaster sordidula:
+  regions: [europe, north-africa-middle-east]
+
 Cyphomyrmex rimosus:
+  regions: [eastern-north-america, central-america, south-america]
   look: tiny dull brown ant with knobbly thorax and broad lobes over its face
 
 Daceton armigerum:
+  regions: [south-america]
   look: large amber ant with heart-shaped head, long trap jaws and spiny thorax
+
+Dilobocondyla fouqueti:
+  regions: [southern-asia]
 
 Dinoponera gigantea:
   size: [30, 40]
@@ -572,24 +708,40 @@ Dolichoderus:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia, southern-asia, australia]
 
 Dolichoderus attelaboides:
+  regions: [south-america]
   look: long-legged rough dark brown ant with necked head and two long back spines
 
 Dolichoderus bispinosus:
+  regions: [central-america, south-america]
   look: dark silky ant with broad heart-shaped head and two short thorax spines
 
+Dolichoderus doriae:
+  regions: [australia]
+
+Dolichoderus extensispinus:
+  regions: [australia]
+
 Dolichoderus quadripunctatus:
+  regions: [europe]
   look: small ant with red thorax and four pale spots on glossy black abdomen
 
 Dolichoderus scabridus:
+  regions: [australia]
   look: rough-pitted black ant with two back spines, glossy abdomen and often reddish legs
 
+Dolichoderus scrobiculatus:
+  regions: [australia]
+
 Dolichoderus sibiricus:
+  regions: [northern-asia]
   look: small pitted reddish-brown ant with four yellowish spots on shiny black abdomen
 
 Dolichoderus taschenbergi:
+  regions: [eastern-north-america]
   look: small jet black ant with angular thorax and very glossy abdomen
 
 Dolichoderus thoracicus:
+  regions: [southern-asia]
   look: small blackish ant with humped rough thorax and brownish legs
 
 Dorylus:
@@ -646,12 +798,18 @@ Dorymyrmex:
     de: Sie hat keinen Stachel, kann am Nest aber zwicken. Feuerameisen sehen ähnlich aus, also lass sie in Ruhe.
 
 Dorymyrmex bicolor:
+  regions: [western-north-america, central-america]
   look: small slender long-legged ant with orange head and thorax and black abdomen
 
 Dorymyrmex bureni:
+  regions: [eastern-north-america]
   look: small slender yellow-orange ant with long legs and darker abdomen tip
 
+Dorymyrmex flavus:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Dorymyrmex insanus:
+  regions: [western-north-america, central-america]
   look: small slender dark brown ant with long legs and a cone on its back
 
 Eciton:
@@ -664,9 +822,11 @@ Eciton:
     de: Wanderameisen ziehen in riesigen Raubzügen über den Regenwaldboden und fangen Insekten. Sie bauen kein Nest, sondern verhaken sich zu einem lebenden Zelt. Genauso bilden sie Brücken.
 
 Eciton burchellii:
+  regions: [central-america, south-america]
   look: long-legged dark army ant with orange-brown abdomen, soldiers with pale heads and hooked jaws
 
 Eciton hamatum:
+  regions: [central-america, south-america]
   look: long-legged orange army ant, soldiers with glossy cream heads and sickle jaws
 
 Ectatomma:
@@ -674,14 +834,17 @@ Ectatomma:
   regions: [central-america, south-america]
 
 Ectatomma ruidum:
+  regions: [central-america, south-america]
   look: stocky dark reddish-black ant with wrinkled body and constricted abdomen
 
 Ectatomma tuberculatum:
   name:
     en: null
+  regions: [central-america, south-america]
   look: large orange-brown ant with wrinkled knobbed thorax and long triangular jaws
 
 Forelius pruinosus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: tiny slender brown to orange ant with a frosty grey sheen
 
 Formica:
@@ -700,12 +863,15 @@ Formica:
     de: Sie sticht nicht, beißt aber und spritzt brennende Säure, also halte dein Gesicht vom Nest fern. Spül Haut oder Augen mit Wasser und sag es einem Erwachsenen.
 
 Formica cinerea:
+  regions: [europe, northern-asia]
   look: large-eyed dark ant with dense silvery grey sheen over its body
 
 Formica cunicularia:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dull grey-black ant with reddish-brown patches on cheeks and thorax
 
 Formica exsectoides:
+  regions: [eastern-north-america]
   look: ant with rusty red thorax, red head notched behind and black abdomen
 
 Formica fusca:
@@ -713,15 +879,19 @@ Formica fusca:
     en: Silky Ant
   size: [4, 8]
   colours: [black]
+  regions: [europe, northern-asia]
   look: long-legged black ant with a faint silky grey sheen
 
 Formica integroides:
+  regions: [western-north-america]
   look: wood ant with orange-red head and thorax and dull dark abdomen
 
 Formica japonica:
+  regions: [northern-asia]
   look: long-legged matt grey-black ant with faint silky bands on its abdomen
 
 Formica moki:
+  regions: [western-north-america]
   look: ant with dusky head, dull orange thorax and silvery grey abdomen
 
 Formica obscuripes:
@@ -738,11 +908,13 @@ Formica obscuripes:
   look: ant with red head, red or dark thorax and black abdomen, on a mound of twigs
 
 Formica pallidefulva:
+  regions: [eastern-north-america]
   look: slender glossy golden to chestnut brown ant with long legs
 
 Formica pratensis:
   name:
     en: Black-backed Meadow Ant
+  regions: [europe, northern-asia]
   look: red wood ant with sharply defined black thorax patch and matt black abdomen
 
 Formica rufa:
@@ -752,6 +924,7 @@ Formica rufa:
   size: [5, 10]
   colours: [red, black, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [conifer-woods, woods]
   danger: caution
   behaviour:
     en: These forest ants heap needles and twigs into mounds that can be as tall as you. They hunt insects and milk aphids in the treetops. In spring they sunbathe, then carry the warmth down into the nest.
@@ -761,21 +934,27 @@ Formica rufa:
   look: large ant with red thorax, dark-topped head and black abdomen, on a mound of pine needles
 
 Formica rufibarbis:
+  regions: [europe, northern-asia]
   look: ant with orange-red thorax and cheeks, dark crown and dull grey abdomen
 
 Formica sanguinea:
+  regions: [europe, northern-asia]
   look: large ant with bright red head, thorax and legs and grey-black abdomen
 
 Formica subsericea:
+  regions: [eastern-north-america]
   look: black ant with silvery silky bands across its abdomen and long legs
 
 Formica ulkei:
+  regions: [western-north-america, eastern-north-america]
   look: ant with red thorax, dark-topped notched head and shiny black abdomen
 
 Gigantiops destructor:
+  regions: [south-america]
   look: black ant with enormous eyes, long hind legs and yellow-tipped antennae
 
 Harpegnathos venator:
+  regions: [southern-asia]
   look: slender dark ant with huge eyes, yellowish legs and very long upcurved jaws
 
 Iridomyrmex purpureus:
@@ -792,6 +971,7 @@ Iridomyrmex purpureus:
   look: long-legged ant with reddish head, purple sheen and dark abdomen, on a gravel mound
 
 Labidus coecus:
+  regions: [eastern-north-america, central-america, south-america]
   look: glossy reddish-brown eyeless army ant, soldiers with massive heads
 
 Lasius:
@@ -810,15 +990,22 @@ Lasius:
     de: Sie hat keinen Stachel, kann aber zwicken und etwas kribbelnde Säure abgeben. Wasch die Stelle mit Wasser.
 
 Lasius americanus:
+  regions: [western-north-america, eastern-north-america]
   look: small brown ant with finely downy plump abdomen and paler legs
 
+Lasius aphidicola:
+  regions: [western-north-america, eastern-north-america]
+
 Lasius brunneus:
+  regions: [europe, north-africa-middle-east]
   look: small ant with pale yellowish-brown thorax, broad head and dark brown abdomen
 
 Lasius claviger:
+  regions: [eastern-north-america]
   look: small shiny yellow-orange ant with tiny eyes and slightly clubbed antennae
 
 Lasius emarginatus:
+  regions: [eastern-north-america, europe, north-africa-middle-east]
   look: small ant with reddish-orange thorax and dark brown head and abdomen
 
 Lasius flavus:
@@ -830,12 +1017,15 @@ Lasius flavus:
   look: small soft yellow ant with tiny eyes and a plump abdomen
 
 Lasius fuliginosus:
+  regions: [europe, northern-asia]
   look: very glossy jet black ant with a broad heart-shaped head
 
 Lasius interjectus:
+  regions: [western-north-america, eastern-north-america]
   look: shiny lemon yellow to orange ant with tiny eyes and long sparse hairs
 
 Lasius neoniger:
+  regions: [western-north-america, eastern-north-america]
   look: small light brown ant with a velvety sheen and short thorax
 
 Lasius niger:
@@ -853,7 +1043,11 @@ Lasius niger:
     de: Diese Ameise nistet unter Platten und Rasen und hält Blattläuse wegen des Honigtaus. An schwülen Sommertagen fliegen Königinnen und Männchen alle zugleich aus. Eine Königin wurde fast 29 Jahre alt.
   look: small matt dark brown-black ant with a single waist scale, on paving or among aphids
 
+Lepisiota capensis:
+  regions: [sub-saharan-africa]
+
 Leptogenys elongata:
+  regions: [eastern-north-america, central-america]
   look: slender shiny reddish-brown ant with narrow head and elongated abdomen
 
 Leptomyrmex:
@@ -861,18 +1055,23 @@ Leptomyrmex:
   regions: [australia]
 
 Leptomyrmex cnemidatus:
+  regions: [australia]
   look: slender orange and black ant with spidery legs and abdomen held over its back
 
 Leptomyrmex erythrocephalus:
+  regions: [australia]
   look: spidery long-legged black ant with narrow orange-red head and raised abdomen
 
 Leptomyrmex ruficeps:
+  regions: [australia]
   look: slender dark ant with red head, very long legs and upturned abdomen
 
 Leptomyrmex rufipes:
+  regions: [australia]
   look: spidery orange ant with very long legs and a raised black abdomen
 
 Leptomyrmex tibialis:
+  regions: [australia]
   look: very long-legged dark ant with narrow orange head and abdomen held high
 
 Linepithema humile:
@@ -888,6 +1087,7 @@ Linepithema humile:
   size: [2, 3]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, towns]
   danger: mild
   dangerNote:
     en: It has no sting and gives only a tiny nip. Keep food covered.
@@ -906,9 +1106,11 @@ Liometopum:
   regions: [western-north-america, central-america, europe, north-africa-middle-east]
 
 Liometopum luctuosum:
+  regions: [western-north-america, central-america]
   look: small shiny dark brown ant with heart-shaped head and smoothly arched thorax
 
 Liometopum microcephalum:
+  regions: [europe, north-africa-middle-east]
   look: ant with orange-red thorax, heart-shaped head and velvety silver-grey abdomen
 
 Liometopum occidentale:
@@ -925,6 +1127,7 @@ Liometopum occidentale:
   look: ant with orange-red thorax, dark head and velvety grey abdomen, in trails on trees
 
 Manica rubida:
+  regions: [europe]
   look: reddish-brown ant with two waist knobs, spineless thorax and glossy abdomen
 
 Megaponera analis:
@@ -955,17 +1158,38 @@ Meranoplus:
   regions: [southern-asia, australia]
 
 Meranoplus bicolor:
+  regions: [southern-asia]
   look: small very hairy ant with red shield-like spined thorax and black abdomen
+
+Meranoplus hirsutus:
+  regions: [australia]
 
 Messor:
   size: [3, 14]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
 
 Messor barbarus:
+  regions: [europe, north-africa-middle-east]
   look: glossy black harvester ant, large workers with big dark red heads
 
+Messor capensis:
+  regions: [sub-saharan-africa]
+
 Messor capitatus:
+  regions: [europe, north-africa-middle-east]
   look: glossy all-black harvester ant, large workers with massive square heads
+
+Messor ibericus:
+  regions: [europe]
+
+Messor minor:
+  regions: [europe, north-africa-middle-east]
+
+Messor structor:
+  regions: [europe]
+
+Messor wasmanni:
+  regions: [europe, north-africa-middle-east]
 
 Monomorium:
   phrase:
@@ -983,12 +1207,15 @@ Monomorium:
     de: Sie ist zu klein, um richtig wehzutun, kann aber Keime ins Essen tragen. Deck es ab und sag einem Erwachsenen Bescheid, wenn du sie im Haus siehst.
 
 Monomorium ergatogyna:
+  regions: [western-north-america]
   look: minute slender glossy black ant with two waist knobs and clubbed antennae
 
 Monomorium floricola:
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   look: minute slender ant with dark head and abdomen and pale orange thorax
 
 Monomorium minimum:
+  regions: [western-north-america, eastern-north-america]
   look: minute smooth shiny jet black ant with a two-knobbed waist
 
 Monomorium pharaonis:
@@ -999,6 +1226,7 @@ Monomorium pharaonis:
   size: [1.5, 4]
   colours: [yellow, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [kitchens, houses]
   danger: mild
   behaviour:
     en: This tiny tropical ant lives in heated buildings around the world. It eats sweet and greasy scraps. A nest with several queens can fit between two sheets of paper.
@@ -1016,6 +1244,7 @@ Myrmecia:
   size: [10, 37]
   colours: []
   regions: [australia]
+  habitats: [woods, scrub]
   danger: dangerous
   dangerNote:
     en: It is quick to attack, and its very painful sting can cause a life-threatening allergy. Keep away, tell an adult if stung, and get help at once if breathing is hard.
@@ -1032,6 +1261,7 @@ Myrmecia brevinoda:
   name:
     en: Giant Bull Ant
   regions: [australia]
+  habitats: [woods, scrub]
   behaviour:
     en: It is one of the longest ants on Earth. It builds big earth mounds in the damp forests of eastern Australia.
     fr: C'est l'une des plus longues fourmis du monde. Elle bâtit de gros dômes de terre dans les forêts humides de l'est de l'Australie.
@@ -1042,6 +1272,8 @@ Myrmecia brevinoda:
 Myrmecia forficata:
   name:
     en: Inchman
+  regions: [australia]
+  habitats: [woods, scrub]
   behaviour:
     en: Tasmanians call it the inchman, because it is about an inch long. It often nests under rocks and logs in the bush.
     fr: Les Tasmaniens l'appellent « inchman », car elle mesure environ un pouce. Elle niche souvent sous les pierres et les troncs.
@@ -1050,6 +1282,8 @@ Myrmecia forficata:
   look: large dark red bull ant with glossy black abdomen and long serrated jaws
 
 Myrmecia fulvipes:
+  regions: [australia]
+  habitats: [woods, scrub]
   behaviour:
     en: This smaller bull ant of south-eastern Australia is black with orange legs, which gave it its scientific name. Golden hairs shine on its rear end.
     fr: Cette petite fourmi bouledogue du sud-est de l'Australie est noire à pattes orange, d'où son nom savant. Des poils dorés brillent au bout de son corps.
@@ -1058,6 +1292,8 @@ Myrmecia fulvipes:
   look: black bull ant with orange legs and a golden-haired abdomen
 
 Myrmecia gulosa:
+  regions: [australia]
+  habitats: [woods, scrub]
   behaviour:
     en: It was among the first Australian insects known to science, collected on Captain Cook's voyage in 1770. It nests in sandy ground near the east coast.
     fr: C'est l'un des premiers insectes australiens connus des savants, récolté lors du voyage de Cook en 1770. Elle niche dans les sols sableux près de la côte est.
@@ -1066,11 +1302,15 @@ Myrmecia gulosa:
   look: large orange-red bull ant with black abdomen tip and long yellow jaws
 
 Myrmecia mandibularis:
+  regions: [australia]
+  habitats: [woods, scrub]
   look: black bull ant with long dark jaws and rusty golden-haired abdomen
 
 Myrmecia nigriceps:
   name:
     en: Black-headed Bull Ant
+  regions: [australia]
+  habitats: [woods, scrub]
   behaviour:
     en: Its black head stands out against its red body. The workers come out at dusk and climb eucalyptus trees to find food in the dark.
     fr: Sa tête noire tranche sur son corps rouge. Les ouvrières sortent au crépuscule et grimpent aux eucalyptus pour se nourrir dans le noir.
@@ -1079,9 +1319,13 @@ Myrmecia nigriceps:
   look: large red bull ant with black head, black abdomen and yellowish jaws
 
 Myrmecia nigriscapa:
+  regions: [australia]
+  habitats: [woods, scrub]
   look: large red bull ant with black abdomen, dark antenna bases and yellowish jaws
 
 Myrmecia nigrocincta:
+  regions: [australia]
+  habitats: [woods, scrub]
   behaviour:
     en: This orange and black ant of eastern Australia is a strong jumper. When its nest is disturbed, the workers come bounding out.
     fr: Cette fourmi orange et noire de l'est de l'Australie saute très bien. Quand on dérange son nid, les ouvrières en sortent par bonds.
@@ -1090,6 +1334,8 @@ Myrmecia nigrocincta:
   look: slender bull ant with alternating orange and black body and long yellow jaws
 
 Myrmecia piliventris:
+  regions: [australia]
+  habitats: [woods, scrub]
   look: black bull ant with long thin jaws and dense golden fur on its abdomen
 
 Myrmecia pilosula:
@@ -1110,6 +1356,8 @@ Myrmecia pilosula:
 Myrmecia pyriformis:
   name:
     en: Brown Bulldog Ant
+  regions: [australia]
+  habitats: [woods, scrub]
   behaviour:
     en: The workers leave the nest at twilight and spend the night feeding in a eucalyptus tree. They find their way by landmarks, even in very dim light.
     fr: Les ouvrières quittent le nid au crépuscule et passent la nuit à se nourrir dans un eucalyptus. Elles se guident grâce à des repères, même dans la pénombre.
@@ -1118,9 +1366,13 @@ Myrmecia pyriformis:
   look: very large dark brown bull ant with black abdomen and long toothed jaws
 
 Myrmecia simillima:
+  regions: [australia]
+  habitats: [woods, scrub]
   look: large dark reddish-brown bull ant with black abdomen and big eyes
 
 Myrmecia tarsata:
+  regions: [australia]
+  habitats: [woods, scrub]
   behaviour:
     en: This blue-black bull ant has yellow jaws and an orange tail tip. It hunts by day on the tree trunks of eastern Australia.
     fr: Cette fourmi bouledogue bleu-noir a des mandibules jaunes et le bout du corps orange. Elle chasse le jour sur les troncs, dans l'est de l'Australie.
@@ -1129,6 +1381,7 @@ Myrmecia tarsata:
   look: large blue-black bull ant with yellow jaws and an orange abdomen tip
 
 Myrmecina graminicola:
+  regions: [europe, north-africa-middle-east]
   look: tiny stocky wrinkled black ant with short reddish legs and small spines
 
 Myrmica:
@@ -1159,6 +1412,7 @@ Myrmica rubra:
 Myrmica ruginodis:
   name:
     en: null
+  regions: [europe, northern-asia]
   look: reddish-brown ant with wrinkled thorax, two waist knobs and long spines
 
 Myrmicaria:
@@ -1166,7 +1420,11 @@ Myrmicaria:
   regions: [sub-saharan-africa]
 
 Myrmicaria natalensis:
+  regions: [sub-saharan-africa]
   look: hairy red-brown ant with spined thorax and dark abdomen drooping downward
+
+Myrmicaria nigra:
+  regions: [sub-saharan-africa]
 
 Neoponera:
   size: [10, 18]
@@ -1177,6 +1435,9 @@ Neoponera:
     fr: 'Sa piqûre fait très mal : ne la ramasse jamais. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.'
     es: Su picadura duele mucho, así que nunca la toques. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
     de: Ihr Stich tut sehr weh, also heb sie nie auf. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+
+Neoponera apicalis:
+  regions: [central-america, south-america]
 
 Neoponera villosa:
   size: [12, 18]
@@ -1195,7 +1456,17 @@ Notoncus:
   size: [3, 7]
   regions: [australia]
 
+Notoncus capitatus:
+  regions: [australia]
+
+Notoncus spinisquamis:
+  regions: [australia]
+
+Nylanderia flavipes:
+  regions: [eastern-north-america, northern-asia]
+
 Ochetellus glaber:
+  regions: [eastern-north-america, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: tiny compact glossy black ant with a faint iridescent sheen
 
 Odontomachus:
@@ -1203,13 +1474,22 @@ Odontomachus:
   regions: [eastern-north-america, central-america, south-america]
 
 Odontomachus brunneus:
+  regions: [eastern-north-america]
   look: dark brown trap-jaw ant with elongated head and long straight jaws
 
+Odontomachus erythrocephalus:
+  regions: [central-america]
+
 Odontomachus hastatus:
+  regions: [central-america, south-america]
   look: large slender orange-brown trap-jaw ant with very long legs and jaws
 
 Odontomachus ruginodis:
+  regions: [eastern-north-america, central-america, south-america]
   look: dark reddish-brown trap-jaw ant with paler legs and straight jaws held wide open
+
+Odontoponera denticulata:
+  regions: [southern-asia]
 
 Oecophylla:
   size: [6, 18]
@@ -1236,6 +1516,7 @@ Oecophylla smaragdina:
   size: [6, 11]
   colours: [orange, green]
   regions: [southern-asia, australia]
+  habitats: [tropical-forests, orchards]
   danger: caution
   behaviour:
     en: Teams of workers link into chains to pull living leaves together high in a tree. Others stick the edges with silk, holding their own larvae like tubes of glue. They hunt so many insects that farmers use them to guard orchards.
@@ -1252,7 +1533,14 @@ Opisthopsis:
   size: [4, 7]
   regions: [australia]
 
+Opisthopsis pictus:
+  regions: [australia]
+
+Opisthopsis rufithorax:
+  regions: [australia]
+
 Pachycondyla harpax:
+  regions: [eastern-north-america, central-america, south-america]
   look: stout elongate black ant with block-shaped waist and constricted abdomen
 
 Paraponera clavata:
@@ -1268,6 +1556,7 @@ Paraponera clavata:
   size: [18, 30]
   colours: [black, brown]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: dangerous
   dangerNote:
     en: Its sting is among the most painful of all and can hurt for a whole day. Never touch it; if stung, tell an adult, and get help at once if breathing is hard.
@@ -1293,6 +1582,7 @@ Paratrechina longicornis:
   size: [2, 3]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, towns]
   danger: mild
   dangerNote:
     en: It cannot sting and its bite is barely felt. Keep it out of food.
@@ -1311,19 +1601,29 @@ Pheidole:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Pheidole megacephala:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   look: tiny brown ant with glossy darker abdomen, soldiers with huge heart-shaped heads
 
+Pheidole obscurithorax:
+  regions: [eastern-north-america, south-america]
+
 Pheidole pallidula:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny shiny amber ant with darker abdomen, soldiers with oversized heads
 
 Pheidole rhea:
+  regions: [western-north-america, central-america]
   look: dark reddish-brown ant with long spines, soldiers with enormous grooved heads
 
 Plectroctena mandibularis:
+  regions: [sub-saharan-africa]
   look: large glossy black ant with square head and long curved jaws
 
 Podomyrma:
   size: [4, 9]
+  regions: [australia]
+
+Podomyrma gratiosa:
   regions: [australia]
 
 Pogonomyrmex:
@@ -1335,6 +1635,7 @@ Pogonomyrmex:
   size: [5, 12]
   colours: [red, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [deserts, dry-grassland]
   danger: dangerous
   dangerNote:
     en: Its venom is strong, and a sting can hurt for hours, so stay off the bare ground around the nest. If stung, tell an adult, and get help at once if breathing is hard.
@@ -1358,6 +1659,7 @@ Pogonomyrmex barbatus:
   size: [7, 11]
   colours: [red, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [deserts, dry-grassland]
   danger: dangerous
   behaviour:
     en: These ants clear a wide, bare circle around their nest and store seeds in rooms below. Their queen can live for more than twenty years. They are the favourite food of horned lizards.
@@ -1409,6 +1711,7 @@ Pogonomyrmex rugosus:
   size: [7, 11]
   colours: [black, brown, red]
   regions: [western-north-america, central-america]
+  habitats: [deserts, dry-grassland]
   danger: dangerous
   behaviour:
     en: Long columns set out across the desert to gather seeds. The nest is marked by a flat disc of gravel. A beard of long hairs under the head works as a basket for carrying sand.
@@ -1418,16 +1721,64 @@ Pogonomyrmex rugosus:
   look: large dark brown to black ant with a square grooved head and often reddish abdomen
 
 Polyergus rufescens:
+  regions: [europe, northern-asia]
   look: shiny orange-red ant with narrow sickle-shaped jaws and a tall waist scale
 
 Polyrhachis:
   size: [5, 14]
   regions: [sub-saharan-africa, southern-asia, australia]
 
+Polyrhachis ammon:
+  regions: [australia]
+
+Polyrhachis armata:
+  regions: [southern-asia]
+
+Polyrhachis aurea:
+  regions: [australia]
+
+Polyrhachis australis:
+  regions: [australia]
+
+Polyrhachis brisbanensis:
+  regions: [australia]
+
+Polyrhachis cupreata:
+  regions: [australia]
+
+Polyrhachis daemeli:
+  regions: [australia]
+
+Polyrhachis demangei:
+  regions: [southern-asia]
+
 Polyrhachis dives:
+  regions: [southern-asia, australia]
   look: black ant with silky golden sheen and sharp spines on thorax and waist
 
+Polyrhachis femorata:
+  regions: [australia]
+
+Polyrhachis hookeri:
+  regions: [australia]
+
+Polyrhachis ornata:
+  regions: [australia]
+
+Polyrhachis rufifemur:
+  regions: [australia]
+
+Polyrhachis schistacea:
+  regions: [sub-saharan-africa]
+
+Polyrhachis schlueteri:
+  regions: [sub-saharan-africa]
+
+Polyrhachis vermiculosa:
+  regions: [australia]
+
 Ponera pennsylvanica:
+  regions: [eastern-north-america]
   look: tiny narrow dark brown ant with thick waist and pinched cylindrical abdomen
 
 Prenolepis imparis:
@@ -1441,6 +1792,7 @@ Prenolepis imparis:
   size: [2.5, 4.5]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, gardens]
   danger: mild
   dangerNote:
     en: It cannot sting, and at worst gives a faint nip. Wash your hands if it has walked on them.
@@ -1458,20 +1810,26 @@ Prenolepis imparis:
     queen: stout orange-brown ant with a bulky thorax, long plump abdomen and tinted wings
     male: tiny black winged ant with a small head and pale clear wings
 
+Pristomyrmex punctatus:
+  regions: [northern-asia, southern-asia]
+
 Pseudomyrmex:
   size: [3, 10]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
 
 Pseudomyrmex apache:
+  regions: [western-north-america, central-america]
   look: slender golden-orange ant with large oval black eyes and short antennae
 
 Pseudomyrmex ejectus:
+  regions: [eastern-north-america, central-america]
   look: small very slender dark brown ant with big eyes and long waist
 
 Pseudomyrmex gracilis:
   size: [7, 10]
   colours: [orange, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  habitats: [gardens, woods]
   danger: caution
   dangerNote:
     en: It stings sharply if it gets caught in clothes, so flick it off gently. If stung, tell an adult, and get help at once if breathing is hard.
@@ -1486,6 +1844,7 @@ Pseudomyrmex gracilis:
   look: long slender wasp-like orange and black ant with very large oval eyes
 
 Pseudomyrmex pallidus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small slender glossy yellow-orange ant with large dark eyes
 
 Rhytidoponera:
@@ -1497,8 +1856,24 @@ Rhytidoponera:
     es: 'Su picadura arde y puede causar alergia: mira antes de sentarte en la hierba. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
     de: Ihr Stich brennt und kann eine Allergie auslösen, also schau, bevor du dich ins Gras setzt. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
 
+Rhytidoponera anceps:
+  regions: [australia]
+
+Rhytidoponera chalybaea:
+  regions: [australia, new-zealand-pacific]
+
+Rhytidoponera croesus:
+  regions: [australia]
+
 Rhytidoponera metallica:
+  regions: [australia, new-zealand-pacific]
   look: pitted ant with metallic green and purple sheen and constricted abdomen
+
+Rhytidoponera tasmaniensis:
+  regions: [australia]
+
+Rhytidoponera victoriae:
+  regions: [australia]
 
 Solenopsis:
   phrase:
@@ -1556,6 +1931,7 @@ Solenopsis invicta:
   size: [2, 7]
   colours: [red, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia, southern-asia, australia]
+  habitats: [pastures, gardens, fields]
   danger: dangerous
   behaviour:
     en: These South American ants have spread to many warm countries, where they heap up mounds in sunny grass. They eat insects, seeds and almost anything else. In a flood they link legs and float as a living raft.
@@ -1631,6 +2007,7 @@ Solenopsis xyloni:
   look: small shiny fire ant with red head and thorax and black abdomen
 
 Stigmatomma pallipes:
+  regions: [western-north-america, eastern-north-america]
   look: elongate dark reddish-brown ant with thick waist and long saw-toothed jaws
 
 Tapinoma:
@@ -1671,6 +2048,7 @@ Tapinoma sessile:
   size: [2, 3.5]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [houses, gardens]
   danger: mild
   behaviour:
     en: These little ants often trail into kitchens after rain, looking for sugar. They nest under almost anything and move house every few weeks. When alarmed they smell like blue cheese.
@@ -1695,14 +2073,22 @@ Technomyrmex:
     es: No pica y como mucho da un mordisquito. Tapa los alimentos dulces.
     de: Sie kann nicht stechen und zwickt höchstens ganz leicht. Deck Süßes ab.
 
+Technomyrmex jocosus:
+  regions: [australia, new-zealand-pacific]
+
+Technomyrmex pallipes:
+  regions: [sub-saharan-africa]
+
 Temnothorax:
   size: [2, 3]
   regions: [eastern-north-america]
 
 Temnothorax curvispinosus:
+  regions: [eastern-north-america]
   look: tiny yellow ant with curved spines and two dark abdominal spots
 
 Temnothorax longispinosus:
+  regions: [eastern-north-america]
   look: tiny blackish-brown ant with long straight thorax spines and paler legs
 
 Tetramorium:
@@ -1710,6 +2096,7 @@ Tetramorium:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Tetramorium bicarinatum:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: small wrinkled orange ant with short spines and glossy dark brown abdomen
 
 Tetramorium immigrans:
@@ -1724,6 +2111,7 @@ Tetramorium immigrans:
   size: [2.5, 4]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east]
+  habitats: [gardens, towns]
   danger: mild
   dangerNote:
     en: Its sting is usually too weak to feel, but may itch. Wash the spot if it does.
@@ -1740,7 +2128,11 @@ Tetramorium immigrans:
     worker: tiny dark brown ants with paler legs, massed together on pavement
     queen: glossy blackish ant with a humped thorax, long abdomen and clear wings
 
+Tetramorium sericeiventre:
+  regions: [north-africa-middle-east, sub-saharan-africa]
+
 Tetramorium tsushimae:
+  regions: [eastern-north-america, northern-asia]
   look: small dark brown ant with finely grooved square head and two waist knobs
 
 Tetraponera:
@@ -1772,6 +2164,7 @@ Tetraponera rufonigra:
   look: long slender ant with black head and abdomen and orange-red thorax
 
 Trachymyrmex septentrionalis:
+  regions: [eastern-north-america]
   look: small dull orange-brown ant covered in little spines and bumps
 
 Veromessor:
@@ -1779,12 +2172,14 @@ Veromessor:
   regions: [western-north-america, central-america]
 
 Veromessor andrei:
+  regions: [western-north-america, central-america]
   look: hairy dark red to blackish harvester ant with square head and long spines
 
 Veromessor pergandei:
   size: [3, 8]
   colours: [black]
   regions: [western-north-america, central-america]
+  habitats: [deserts, scrub]
   danger: caution
   behaviour:
     en: These ants live in some of America's hottest deserts and march out for seeds in the cool of the morning. They pile the husks in a ring around the nest. If a sister is caught in a spider's web, they pull it apart to free her.
@@ -1794,6 +2189,7 @@ Veromessor pergandei:
   look: glossy jet-black ants of mixed sizes carrying seeds around a sandy crater
 
 Vollenhovia emeryi:
+  regions: [eastern-north-america, northern-asia]
   look: tiny narrow reddish-brown ant with short legs and a dark forehead patch
 
 Wasmannia:

@@ -13,6 +13,7 @@ Halictidae:
   size: [3, 20]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, gardens, woods]
   danger: caution
   dangerNote:
     en: Females can sting if pressed against your skin, so let them fly off. If stung, tell an adult, and get help at once if breathing is hard.
@@ -30,13 +31,18 @@ Agapostemon:
   size: [8, 13]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Agapostemon melliventris:
+  regions: [western-north-america, central-america]
+
 Agapostemon sericeus:
+  regions: [eastern-north-america]
   look: bright metallic green bee, males with a black and yellow striped abdomen
 
 Agapostemon splendens:
   size: [10, 13]
   colours: [green, yellow, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [sandy-ground, dry-grassland]
   danger: caution
   behaviour:
     en: This bee digs deep burrows in sandy places. Females are green all over, while males seem to wear yellow and black striped trousers.
@@ -49,6 +55,7 @@ Agapostemon splendens:
     male: bee with metallic green head and thorax, yellow legs and yellow and black striped abdomen
 
 Agapostemon texanus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: brilliant metallic green to blue-green bee, males with yellow-banded abdomen and yellow legs
 
 Agapostemon virescens:
@@ -57,6 +64,7 @@ Agapostemon virescens:
   size: [10, 12]
   colours: [green, black, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: Green in front and striped behind, it sparkles on summer flowers. Many females share one entrance in the ground, but each has her own rooms, as in a block of flats.
@@ -72,6 +80,7 @@ Augochlora pura:
   size: [7, 9]
   colours: [green]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: caution
   behaviour:
     en: Shining like an emerald, this bee visits flowers near woods. She builds her nurseries inside soft, rotting logs, and young females spend the winter there too.
@@ -85,9 +94,11 @@ Augochlorella:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Augochlorella aurata:
+  regions: [western-north-america, eastern-north-america]
   look: small sweat bee, metallic golden-green all over, with brownish legs
 
 Augochlorella pomoniella:
+  regions: [western-north-america, central-america]
   look: small bright metallic green to blue-green sweat bee with dark legs
 
 Augochloropsis metallica:
@@ -103,7 +114,11 @@ Augochloropsis metallica:
     de: Diese grün glitzernde Biene gräbt ihr Nest in den Boden. Durch Summen schüttelt sie den Pollen aus Blüten wie denen von Tomate und Heidelbeere.
   look: stocky brilliant green bee with metallic green wing bases and finely fringed abdomen
 
+Ceylalictus variegatus:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Dieunomia heteropoda:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large blackish bee with dark smoky wings, males with oddly enlarged hind legs
 
 Halictus:
@@ -111,15 +126,21 @@ Halictus:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Halictus confusus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small dull metallic bronze-green sweat bee with pale abdominal hair bands
 
 Halictus farinosus:
+  regions: [western-north-america]
   look: large black sweat bee with crisp cream bands and pale-haired legs
+
+Halictus fulvipes:
+  regions: [europe, north-africa-middle-east]
 
 Halictus ligatus:
   size: [7, 10]
   colours: [black, brown, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: Look for this big-headed bee on daisies and sunflowers, dusted with pollen. A mother and her daughters share a burrow in hard, bare ground.
@@ -132,6 +153,7 @@ Halictus ligatus:
     male: small slender dark bee with long antennae, yellow legs and white abdominal bands
 
 Halictus parallelus:
+  regions: [eastern-north-america]
   look: large dark sweat bee with pale bands, amber wings and orange legs
 
 Halictus poeyi:
@@ -147,12 +169,16 @@ Halictus poeyi:
     de: Diese großköpfige Furchenbiene liebt Korbblüten und nistet in kleinen Völkern im Boden. In Südflorida fliegt sie das ganze Jahr.
   look: small dark bee with a large head, toothed cheeks and pale abdominal bands
 
+Halictus quadricinctus:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Halictus rubicundus:
   name:
     de: Rotbeinige Furchenbiene
   size: [9, 12]
   colours: [black, brown, orange]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: It nests in sunny banks right around the northern world. Where summers are long it lives in families, but where they are short each female works alone.
@@ -170,6 +196,7 @@ Halictus scabiosae:
   size: [12, 15]
   colours: [brown, yellow, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: This long, striped bee loves thistles and knapweeds. Several females share a burrow in spring, and the biggest guards the door.
@@ -182,12 +209,14 @@ Halictus scabiosae:
     male: very slender bee with long dark antennae, yellow legs and a narrow buff-banded abdomen
 
 Halictus sexcinctus:
+  regions: [europe, north-africa-middle-east]
   look: large elongate dark bee with bold cream bands and yellowish legs
 
 Halictus tripartitus:
   size: [6, 8]
   colours: [brown, green, white]
   regions: [western-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: This small bronze bee visits all kinds of flowers in the dry American West. Neighbouring nests can be joined by tunnels underground.
@@ -200,30 +229,62 @@ Lasioglossum:
   size: [3, 11]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, southern-asia, australia]
 
+Lasioglossum albescens:
+  regions: [southern-asia]
+
 Lasioglossum coriaceum:
+  regions: [eastern-north-america]
   look: slender black sweat bee with white hair bands at the abdominal segment bases
 
 Lasioglossum fuscipenne:
+  regions: [eastern-north-america]
   look: slim black sweat bee with white abdominal bands and smoky wings
 
 Lasioglossum imitatum:
+  regions: [eastern-north-america]
   look: minute dull metallic green sweat bee with dark brown abdomen
 
 Lasioglossum lanarium:
+  regions: [australia]
   look: small dark bee with woolly greyish thorax and whitish abdominal bands
 
+Lasioglossum marginatum:
+  regions: [europe, north-africa-middle-east]
+
 Lasioglossum ovaliceps:
+  regions: [western-north-america]
   look: small slender sweat bee with long black head, black thorax and red abdomen
 
 Lasioglossum sisymbrii:
+  regions: [western-north-america]
   look: black sweat bee with bold white hair bands across its abdomen
 
 Lasioglossum vierecki:
+  regions: [eastern-north-america]
   look: tiny sweat bee with golden-haired thorax and pale orange abdomen and legs
+
+Lipotriches australica:
+  regions: [australia]
 
 Nomia:
   size: [8, 20]
   regions: [western-north-america, eastern-north-america, central-america, southern-asia]
 
+Nomia nortoni:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Nomia penangensis:
+  regions: [southern-asia]
+
+Nomia strigata:
+  regions: [southern-asia]
+
+Nomia thoracica:
+  regions: [southern-asia]
+
+Ruizantheda proxima:
+  regions: [south-america]
+
 Sphecodes albilabris:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large nearly hairless black bee with glossy blood red abdomen and smoky wings

@@ -13,6 +13,7 @@ Ichneumonidae:
   size: [4, 50]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, meadows, gardens]
   danger: caution
   dangerNote:
     en: It does not attack, but some females give a sharp sting if held. If stung, tell an adult, and get help at once if breathing is hard.
@@ -27,18 +28,32 @@ Ichneumonidae:
   look: slender wasp with very long antennae, narrow abdomen and sometimes a long thread-like ovipositor
 
 Acrotaphus wiltii:
+  regions: [eastern-north-america]
   look: slender orange wasp with black head and yellow wings banded black
 
 Amblyteles armatorius:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: black ichneumon wasp with yellow thorax spot, two broad yellow bands and yellow legs
 
 Ctenochares bicolorus:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
   look: orange ichneumon wasp with black rear, dark wingtips and white-banded antennae
 
+Diphyus quadripunctorius:
+  regions: [europe]
+
 Diplazon laetatorius:
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: small black wasp with red belt and black, white and orange hind legs
 
+Dolichomitus irritator:
+  regions: [western-north-america, eastern-north-america]
+
+Echthromorpha agrestoria:
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
 Echthromorpha intricatoria:
+  regions: [australia, new-zealand-pacific]
   look: black ichneumon wasp with cream spots along its abdomen and orange legs and antennae
 
 Enicospilus purgatus:
@@ -55,28 +70,41 @@ Enicospilus purgatus:
   look: slender orange wasp with long antennae and a flattened sickle-shaped abdomen, at a light
 
 Glabridorsum stokesii:
+  regions: [australia, new-zealand-pacific]
   look: small ichneumon wasp with white-marked black thorax, red abdomen and white-banded antennae
 
 Gnamptopelta obsidianator:
+  regions: [eastern-north-america]
   look: large black ichneumon wasp with black wings and bright orange antennae
 
 Ichneumon:
   size: [10, 20]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
 
+Ichneumon centrator:
+  regions: [eastern-north-america]
+
+Ichneumon promissorius:
+  regions: [australia, new-zealand-pacific]
+
 Ichneumon sarcitorius:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: black ichneumon wasp with red bands and white tail, males banded pale yellow
 
 Ichneumon xanthorius:
+  regions: [europe, north-africa-middle-east]
   look: black ichneumon wasp with yellow abdominal bands and yellow-orange legs and antennae
 
 Labena grallator:
+  regions: [eastern-north-america]
   look: slender reddish-brown ichneumon wasp with yellow markings and dark-tipped wings
 
 Limonethe maurator:
+  regions: [eastern-north-america]
   look: black ichneumon wasp with red abdomen, dark wings and white-banded antennae
 
 Lissopimpla excelsa:
+  regions: [australia, new-zealand-pacific]
   look: orange-red ichneumon wasp with dark wings and white spots on black abdomen
 
 Megarhyssa:
@@ -116,6 +144,7 @@ Megarhyssa atrata:
     male: very slender dark wasp with yellow thorax marks and a long stick-like abdomen without tail threads
 
 Megarhyssa greenei:
+  regions: [eastern-north-america]
   look: large slender orange-brown and yellow wasp with very long ovipositor and one wing spot
 
 Megarhyssa macrurus:
@@ -135,16 +164,22 @@ Megarhyssa macrurus:
     male: very slender brown and yellow wasp with a straight stick-like abdomen and no tail threads
 
 Megarhyssa nortoni:
+  regions: [western-north-america, eastern-north-america, australia, new-zealand-pacific]
   look: large black and red-brown wasp with round yellow spots and extremely long ovipositor
 
 Netelia:
   size: [12, 22]
   regions: [australia, new-zealand-pacific]
 
+Netelia ephippiata:
+  regions: [australia, new-zealand-pacific]
+
 Netelia producta:
+  regions: [australia, new-zealand-pacific]
   look: slender orange wasp with long antennae, dark eyes and curved flattened abdomen
 
 Opheltes glaucopterus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: large orange ichneumon wasp with amber wings, black thorax sides and black tail
 
 Pimpla:
@@ -152,9 +187,11 @@ Pimpla:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Pimpla pedalis:
+  regions: [western-north-america, eastern-north-america]
   look: black ichneumon wasp with orange legs, black hind shins and short ovipositor
 
 Pimpla rufipes:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: black ichneumon wasp with bright orange legs and a short stout ovipositor
 
 Rhyssa persuasoria:
@@ -166,14 +203,32 @@ Rhyssa persuasoria:
   regions: [western-north-america, eastern-north-america, europe, northern-asia, australia, new-zealand-pacific]
   look: long slender black wasp with white spots, orange legs and very long ovipositor
 
+Setanta compta:
+  regions: [eastern-north-america]
+
+Stenarella domator:
+  regions: [europe, north-africa-middle-east]
+
 Therion circumflexum:
   look: slender wasp with black thorax, thin arched orange abdomen and long hind legs
 
+Theronia hilaris:
+  regions: [eastern-north-america]
+
+Thyreodon atricolor:
+  regions: [eastern-north-america]
+
 Trogus pennator:
+  regions: [eastern-north-america]
   look: rusty orange ichneumon wasp with blue-black wings and deeply segmented abdomen
 
 Vulgichneumon brevicinctor:
+  regions: [western-north-america, eastern-north-america]
   look: black ichneumon wasp with white antenna bands, white thorax spot and white tail dot
 
 Xanthocryptus novozealandicus:
+  regions: [australia, new-zealand-pacific]
   look: slender black wasp with white spots and bands, orange legs and white-ringed antennae
+
+Xanthopimpla rhopaloceros:
+  regions: [australia, new-zealand-pacific]

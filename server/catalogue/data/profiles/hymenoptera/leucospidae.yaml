@@ -13,6 +13,7 @@ Leucospidae:
   size: [6, 14]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [gardens, sandy-ground, dead-wood]
   danger: mild
   dangerNote:
     en: A female may prick if held, and some stinging wasps look much the same. Watch without touching.
@@ -27,4 +28,5 @@ Leucospidae:
   look: humpbacked black and yellow wasp with swollen hind thighs and ovipositor curved over its back
 
 Leucospis affinis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: humped black and yellow wasp with swollen hind thighs and ovipositor curved over its back

@@ -13,6 +13,7 @@ Megachilidae:
   size: [5, 27]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, gardens, woods]
   danger: caution
   dangerNote:
     en: It is not aggressive, but a female can sting or nip if squeezed. If stung, tell an adult, and get help at once if breathing is hard.
@@ -31,9 +32,11 @@ Anthidiellum:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Anthidiellum notatum:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small round black bee with yellow spots, smoky wings and often reddish legs
 
 Anthidiellum strigatum:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small dumpy black bee with bright yellow bars and yellow legs
 
 Anthidium:
@@ -41,7 +44,11 @@ Anthidium:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
 
 Anthidium florentinum:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: large stout black bee with paired yellow abdominal bars and reddish thorax hair
+
+Anthidium maculosum:
+  regions: [western-north-america, central-america]
 
 Anthidium manicatum:
   name:
@@ -50,6 +57,7 @@ Anthidium manicatum:
   size: [10, 17]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+  habitats: [gardens, meadows]
   danger: caution
   behaviour:
     en: The female shaves fluff from woolly leaves and rolls it into balls to line her nest. The male patrols a patch of flowers and rams any other bee that comes in.
@@ -64,6 +72,7 @@ Anthidium oblongatum:
   size: [8, 11]
   colours: [black, yellow, orange]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, meadows]
   danger: caution
   behaviour:
     en: This green-eyed bee darts between trefoil and stonecrop flowers in dry, stony places. She tucks a sleeping bag of plant wool into a crack for each larva.
@@ -73,9 +82,11 @@ Anthidium oblongatum:
   look: small stocky black bee with paired yellow bars, green eyes and orange legs
 
 Anthidium punctatum:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small stocky dark bee with rows of whitish abdominal spots and greenish eyes
 
 Anthidium septemspinosum:
+  regions: [europe, northern-asia]
   look: stout black bee with paired yellow abdominal spots and dark wings
 
 Chelostoma:
@@ -83,82 +94,123 @@ Chelostoma:
   regions: [eastern-north-america, europe]
 
 Chelostoma florisomne:
+  regions: [europe]
   look: narrow cylindrical black bee with thin white bands and long jaws
 
 Chelostoma rapunculi:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small slender black bee with large head and narrow white abdominal bands
 
 Coelioxys:
   size: [8, 15]
   regions: [western-north-america, eastern-north-america]
 
+Coelioxys dolichos:
+  regions: [eastern-north-america]
+
+Coelioxys modestus:
+  regions: [eastern-north-america]
+
+Coelioxys octodentatus:
+  regions: [western-north-america, eastern-north-america]
+
 Coelioxys rufitarsis:
+  regions: [western-north-america, eastern-north-america]
   look: black bee with pointed conical abdomen, white bands and reddish feet
 
 Coelioxys sayi:
+  regions: [eastern-north-america]
   look: black bee with sharply tapered white-banded abdomen, green eyes and reddish legs
+
+Heriades truncorum:
+  regions: [eastern-north-america, europe, north-africa-middle-east]
 
 Megachile:
   size: [7, 27]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Megachile albitarsis:
+  regions: [eastern-north-america]
+
 Megachile apicalis:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   look: small black leafcutter bee with crisp white bands and a tapering abdomen
 
 Megachile campanulae:
+  regions: [eastern-north-america]
   look: narrow parallel-sided black bee with thin white bands and smoky wings
 
 Megachile centuncularis:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: dark brown leafcutter bee with bright orange brush beneath its abdomen
 
 Megachile ericetorum:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dark leafcutter bee with buff thorax fur and crisp pale bands across the abdomen
 
+Megachile ferox:
+  regions: [australia]
+
 Megachile fidelis:
+  regions: [western-north-america]
   look: black leafcutter bee with yellowish hair bands and a golden brush beneath the abdomen
 
 Megachile frigida:
+  regions: [western-north-america, eastern-north-america]
   look: stout black leafcutter bee with pale yellow fur and an orange belly brush
 
 Megachile inermis:
+  regions: [western-north-america, eastern-north-america]
   look: large black leafcutter bee with a massive head and thin pale abdominal bands
 
 Megachile lanata:
+  regions: [eastern-north-america, central-america, southern-asia, new-zealand-pacific]
   look: bee with rusty orange fur on thorax and waist, black abdomen thinly banded white
 
 Megachile latimanus:
   name:
     en: Broad-handed Leafcutter Bee
+  regions: [western-north-america, eastern-north-america]
   look: stout tawny-haired leafcutter bee with pale bands, males with broad fringed front legs
 
 Megachile melanophaea:
+  regions: [western-north-america, eastern-north-america]
   look: furry leafcutter bee, pale yellowish in front with an unbanded black rear abdomen
 
 Megachile mendica:
+  regions: [western-north-america, eastern-north-america]
   look: black leafcutter bee with thin white bands and a yellow brush under its tapered abdomen
 
 Megachile montivaga:
+  regions: [western-north-america, eastern-north-america]
   look: black leafcutter bee with sparse whitish fur and narrow white abdominal bands
 
 Megachile parallela:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: black leafcutter bee with a parallel-sided abdomen crossed by crisp white bands
 
 Megachile parietina:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: stout velvety black bee with smoky violet wings, males furred in tawny brown
 
 Megachile perihirta:
+  regions: [western-north-america, eastern-north-america]
   look: furry golden-grey leafcutter bee with pale bands and a bright orange belly brush
 
 Megachile policaris:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: broad-headed black leafcutter bee with whitish fur and bold white abdominal bands
 
 Megachile pugnata:
+  regions: [western-north-america, eastern-north-america]
   look: long black leafcutter bee with a big square head and narrow white bands
 
 Megachile relativa:
+  regions: [western-north-america, eastern-north-america]
   look: small black leafcutter bee with thin pale bands and a golden-orange belly brush
 
 Megachile rotundata:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
   look: small dark grey leafcutter bee with thin pale bands and a silvery belly brush
 
 Megachile sculpturalis:
@@ -169,6 +221,7 @@ Megachile sculpturalis:
   size: [14, 27]
   colours: [black, orange]
   regions: [eastern-north-america, europe, northern-asia, southern-asia]
+  habitats: [gardens, towns]
   danger: caution
   behaviour:
     en: This big Asian bee has spread to Europe and America. She nests in holes in wood and seals them with tree resin, sometimes throwing out the owner first.
@@ -178,18 +231,22 @@ Megachile sculpturalis:
   look: large long cylindrical black bee with tawny thorax, big jaws and dark-tipped wings
 
 Megachile sicula:
+  regions: [europe, north-africa-middle-east]
   look: stout velvety black bee with a vivid rust-red thorax and dark wings
 
 Megachile texana:
+  regions: [western-north-america, eastern-north-america]
   look: stocky black leafcutter bee with bold white bands and a white-fringed thorax
 
 Megachile umbripennis:
+  regions: [southern-asia, new-zealand-pacific]
   look: black bee with a bright orange furry thorax and smoky wings
 
 Megachile xylocopoides:
   size: [11, 15]
   colours: [black, blue]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: Glossy black, she looks like a small carpenter bee but is a leafcutter. She snips neat pieces from leaves and rolls them into cradles for her young.
@@ -203,9 +260,14 @@ Osmia:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Osmia aurulenta:
+  regions: [europe, north-africa-middle-east]
   look: stocky mason bee with ginger-red fur and orange fringes on a dark abdomen
 
+Osmia azteca:
+  regions: [western-north-america, central-america]
+
 Osmia bicolor:
+  regions: [europe, northern-asia]
   look: mason bee with a black furry head and thorax and bright orange-red abdomen
 
 Osmia bicornis:
@@ -215,6 +277,7 @@ Osmia bicornis:
   size: [8, 13]
   colours: [orange, brown, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [orchards, gardens]
   danger: caution
   behaviour:
     en: A regular guest at bee hotels, she fills a tube with a row of rooms walled with mud. Daughters go at the back and sons at the front, because the sons come out first.
@@ -227,15 +290,19 @@ Osmia bicornis:
     male: small gingery bee with long antennae and a tuft of white hair on the face
 
 Osmia bucephala:
+  regions: [western-north-america, eastern-north-america]
   look: large blue-black mason bee with a huge head and pale buff thorax fur
 
 Osmia caerulescens:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: small steely blue mason bee with thin white hair bands, males bronze-green and ginger
 
 Osmia chalybea:
+  regions: [eastern-north-america]
   look: robust dark metallic blue mason bee with a big head and smoky wings
 
 Osmia cornifrons:
+  regions: [eastern-north-america, northern-asia]
   look: stocky bronze-black mason bee with shaggy tan fur and a faintly banded abdomen
 
 Osmia cornuta:
@@ -244,6 +311,7 @@ Osmia cornuta:
   size: [10, 15]
   colours: [black, orange, red]
   regions: [europe, north-africa-middle-east]
+  habitats: [orchards, gardens]
   danger: caution
   behaviour:
     en: She flies in the first mild days of spring and is a champion at pollinating fruit trees. Two tiny horns sit on her face, just above the jaws that carry mud to her nest.
@@ -256,27 +324,51 @@ Osmia cornuta:
     male: furry bee with a white face tuft, long antennae, dark thorax and rust-red abdomen
 
 Osmia lignaria:
+  regions: [western-north-america, eastern-north-america]
   look: stocky metallic blue-black mason bee with greyish fur, males with a white moustache
 
 Osmia ribifloris:
+  regions: [western-north-america, central-america]
   look: shiny metallic blue-green mason bee with a round abdomen and sparse black hair
 
 Osmia taurus:
+  regions: [eastern-north-america, northern-asia]
   look: stocky dark mason bee thickly covered in long rusty ginger fur
 
 Paranthidium jugatorium:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: stout black bee with broken yellow abdominal bands and smoky wings
 
 Protosmia rubifloris:
+  regions: [western-north-america]
   look: tiny compact black bee with thin white bands on the abdomen
+
+Pseudoanthidium nanum:
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Pseudoanthidium repetitum:
+  regions: [sub-saharan-africa, australia]
 
 Rhodanthidium:
   size: [10, 15]
+  regions: [europe, north-africa-middle-east]
+
+Rhodanthidium septemdentatum:
+  regions: [europe, north-africa-middle-east]
+
+Rhodanthidium sticticum:
   regions: [europe, north-africa-middle-east]
 
 Stelis:
   size: [7, 11]
   regions: [eastern-north-america, europe]
 
+Stelis louisae:
+  regions: [eastern-north-america]
+
+Stelis punctulatissima:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Trachusa byssina:
+  regions: [europe, northern-asia]
   look: stocky black bee with ginger-brown thorax fur and an unbanded rounded abdomen

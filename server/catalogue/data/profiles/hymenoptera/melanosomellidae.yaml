@@ -13,6 +13,7 @@ Melanosomellidae:
   size: [2, 5]
   colours: [brown, black]
   regions: [europe, sub-saharan-africa, australia, new-zealand-pacific]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: These tiny wasps lay eggs in the buds of Australian wattles. Instead of flowers, the tree grows round galls with larvae inside. People use them to slow wattles down where the trees have become weeds.
@@ -22,4 +23,8 @@ Melanosomellidae:
   look: round green or reddish apple-like galls on wattle twigs; rarely the tiny wasp
 
 Trichilogaster acaciaelongifoliae:
+  regions: [europe, sub-saharan-africa, australia]
   look: tiny stubby brownish wasp with a humped thorax and clear wings
+
+Trichilogaster signiventris:
+  regions: [sub-saharan-africa, australia]

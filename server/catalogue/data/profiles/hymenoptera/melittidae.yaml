@@ -13,6 +13,7 @@ Melittidae:
   size: [8, 15]
   colours: [black, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, sandy-ground, meadows]
   danger: caution
   dangerNote:
     en: It is shy, but a female can sting if held. If stung, tell an adult, and get help at once if breathing is hard.
@@ -27,6 +28,7 @@ Melittidae:
   look: medium dark or golden-haired bee, females often with very bushy hind legs
 
 Dasypoda hirtipes:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tawny bee with a white-banded black abdomen and huge golden brushes on its hind legs
 
 Macropis:
@@ -34,8 +36,18 @@ Macropis:
   regions: [europe, northern-asia]
 
 Macropis europaea:
+  regions: [europe]
   look: small glossy black bee with white-haired hind shins and narrow white tail bands
+
+Macropis fulvipes:
+  regions: [europe, northern-asia]
 
 Melitta:
   size: [10, 13]
+  regions: [europe]
+
+Melitta haemorrhoidalis:
+  regions: [europe]
+
+Melitta nigricans:
   regions: [europe]

@@ -13,6 +13,7 @@ Mutillidae:
   size: [3, 25]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, sandy-ground]
   danger: caution
   dangerNote:
     en: The wingless female looks soft but has a very painful sting, so never pick her up. If stung, tell an adult, and get help at once if breathing is hard.
@@ -26,9 +27,15 @@ Mutillidae:
     de: Sie sehen aus wie pelzige Ameisen, sind aber Wespen, und nur die Männchen haben Flügel. Die Weibchen eilen über Sandboden und suchen Bienen- und Wespennester für ihre Eier. Bei Gefahr quietschen sie.
   look: furry wingless ant-like wasp with bright red, orange or white hair; males have dark wings
 
+Darditilla debilis:
+  regions: [south-america]
+
 Dasymutilla:
   size: [6, 25]
   regions: [western-north-america, eastern-north-america, central-america]
+
+Dasymutilla arachnoides:
+  regions: [central-america]
 
 Dasymutilla aureola:
   name:
@@ -36,6 +43,7 @@ Dasymutilla aureola:
   size: [10, 18]
   colours: [orange, red, black]
   regions: [western-north-america]
+  habitats: [dry-grassland, sandy-ground]
   danger: caution
   behaviour:
     en: Like a scrap of orange fluff on legs, the female hurries along dry trails in California and nearby. She lays her eggs in the burrows of bees and wasps. Her armour is so hard that most hunters give up.
@@ -48,21 +56,44 @@ Dasymutilla aureola:
     male: furry wasp with dark wings, black legs and golden to red hair on its back
 
 Dasymutilla bioculata:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: wingless ant-like wasp with orange-red fuzz and large orange patches on its abdomen
 
+Dasymutilla californica:
+  regions: [western-north-america]
+
+Dasymutilla coccineohirta:
+  regions: [western-north-america]
+
+Dasymutilla erythrina:
+  regions: [central-america]
+
+Dasymutilla foxi:
+  regions: [western-north-america, central-america]
+
 Dasymutilla gloriosa:
+  regions: [western-north-america, central-america]
   look: wingless ant-like wasp covered in long wispy white hair like a thistle seed
 
+Dasymutilla gorgon:
+  regions: [eastern-north-america]
+
 Dasymutilla klugii:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large black velvet ant with a shaggy orange head, thorax and abdomen top
 
 Dasymutilla magnifica:
+  regions: [western-north-america, central-america]
   look: large velvet ant with a black head and thorax and furry red-orange abdomen
+
+Dasymutilla nigripes:
+  regions: [western-north-america, eastern-north-america]
 
 Dasymutilla occidentalis:
   size: [15, 25]
   colours: [red, black]
   regions: [eastern-north-america]
+  habitats: [dry-grassland, sandy-ground]
   danger: caution
   behaviour:
     en: This scarlet runner is a wingless wasp, not an ant. She searches sandy fields for other wasps' burrows to lay her eggs in. Her nickname is cow killer, though she has never been known to kill a cow.
@@ -74,27 +105,99 @@ Dasymutilla occidentalis:
     female: large wingless ant-like wasp in velvety scarlet fur with a black abdominal band
     male: black-winged wasp with velvety red head, thorax and tail and a black abdomen base
 
+Dasymutilla pulchra:
+  regions: [central-america]
+
 Dasymutilla quadriguttata:
+  regions: [western-north-america, eastern-north-america]
   look: rusty red wingless velvet ant with four orange spots and a dark-banded tail
 
 Dasymutilla sackenii:
+  regions: [western-north-america, central-america]
   look: velvet ant with shaggy creamy white fur above and black legs and underside
+
+Dasymutilla scaevola:
+  regions: [western-north-america, eastern-north-america]
+
+Dasymutilla sicheliana:
+  regions: [western-north-america, central-america]
+
+Dasymutilla vesta:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Dasymutilla vestita:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Dasymutilla zelaya:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Hoplocrates monacha:
+  regions: [south-america]
+
+Hoplomutilla spinosa:
+  regions: [south-america]
 
 Mutilla:
   size: [10, 16]
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Mutilla europaea:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: wingless velvet ant with a red thorax and black abdomen banded in silvery white
+
+Mutilla marginata:
+  regions: [europe]
+
+Mutilla quinquemaculata:
+  regions: [europe, north-africa-middle-east]
+
+Nemka viduata:
+  regions: [europe, north-africa-middle-east]
 
 Pseudomethoca:
   size: [4, 15]
   regions: [western-north-america, eastern-north-america]
 
+Pseudomethoca frigida:
+  regions: [eastern-north-america]
+
+Pseudomethoca oceola:
+  regions: [eastern-north-america]
+
+Pseudomethoca propinqua:
+  regions: [western-north-america, eastern-north-america]
+
+Pseudomethoca simillima:
+  regions: [eastern-north-america]
+
 Ronisia:
   size: [8, 16]
+  regions: [europe, north-africa-middle-east]
+
+Ronisia barbarula:
+  regions: [europe, north-africa-middle-east]
+
+Ronisia brutia:
+  regions: [europe, north-africa-middle-east]
+
+Ronisia ghilianii:
   regions: [europe, north-africa-middle-east]
 
 Sphaeropthalma:
   size: [7, 14]
   regions: [western-north-america, eastern-north-america]
+
+Sphaeropthalma auripilis:
+  regions: [western-north-america, eastern-north-america]
+
+Sphaeropthalma pensylvanica:
+  regions: [eastern-north-america]
+
+Sphaeropthalma unicolor:
+  regions: [western-north-america]
+
+Timulla vagans:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Tropidotilla litoralis:
+  regions: [europe, north-africa-middle-east]

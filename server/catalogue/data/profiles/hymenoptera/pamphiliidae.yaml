@@ -13,6 +13,7 @@ Pamphiliidae:
   size: [9, 14]
   colours: []
   regions: [eastern-north-america, europe, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: These flat, stingless relatives of wasps fly in spring sunshine. Their larvae spin silk shelters on pines or fruit trees and eat the needles or leaves. Later they drop down and wait in the soil, sometimes for years.
@@ -25,4 +26,8 @@ Pamphiliidae:
 Acantholyda erythrocephala:
   name:
     en: null
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: flat metallic blue-black sawfly with smoky wings, females with a bright red head
+
+Neurotoma saltuum:
+  regions: [europe]

@@ -13,6 +13,7 @@ Pelecinidae:
   size: [15, 62]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [woods]
   danger: mild
   dangerNote:
     en: The long tail is not a sting, though it can give a small prick if she is held. Just watch her.
@@ -30,6 +31,7 @@ Pelecinus polyturator:
   size: [20, 62]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [woods]
   danger: mild
   behaviour:
     en: In late summer the female floats through the woods with her long tail curled beneath her. She pokes it into the soil to reach May beetle grubs. In the north, males are so rare that females have young without them.

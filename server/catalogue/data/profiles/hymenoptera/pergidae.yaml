@@ -13,6 +13,7 @@ Pergidae:
   size: [18, 25]
   colours: [blue, brown]
   regions: [australia]
+  habitats: [woods, scrub]
   danger: mild
   dangerNote:
     en: It cannot sting, but the larvae ooze a liquid that irritates eyes. Leave them alone and wash off any that gets on you.
@@ -29,4 +30,5 @@ Pergidae:
   larvaLook: tight cluster of fat black larvae with short white bristles and yellowish tails on eucalyptus
 
 Perga affinis:
+  regions: [australia]
   look: stout dark blue-green sawfly with yellow-orange thorax marks, amber wings and short clubbed antennae

@@ -13,6 +13,7 @@ Pompilidae:
   size: [6, 45]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [dry-grassland, meadows, woods]
   danger: caution
   dangerNote:
     en: Females have a very painful sting, though they use it on people only in defence. If stung, tell an adult, and get help at once if breathing is hard.
@@ -27,26 +28,46 @@ Pompilidae:
   look: long-legged black or orange wasp with curled antennae and dark or orange wings, running on the ground
 
 Anoplius viaticus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: black spider wasp with three orange-red abdominal bands and smoky wings
 
 Auplopus carbonarius:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: slim all-black spider wasp with long legs, curled antennae and clear wings
 
 Caliadurgus fasciatellus:
   look: small black spider wasp with a red abdomen base and dark-banded wings
 
 Ceropales maculata:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: black spider wasp with creamy white spots and very long reddish hind legs
 
 Cryptocheilus:
   size: [15, 35]
   regions: [europe, australia]
 
+Cryptocheilus alternatus:
+  regions: [europe, north-africa-middle-east]
+
+Cryptocheilus bicolor:
+  regions: [australia]
+
 Entypus unifasciatus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large black spider wasp with yellow-orange antennae and an orange patch on dark wings
 
 Episyron rufipes:
+  regions: [europe, northern-asia]
   look: black spider wasp with red legs and paired white spots on its abdomen
+
+Ferreola handschini:
+  regions: [australia]
+
+Leptodialepis bipartitus:
+  regions: [southern-asia]
+
+Parabatozonus lacerticida:
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Pepsis:
   phrase:
@@ -69,10 +90,24 @@ Pepsis:
     es: Estas avispas beben néctar en desiertos y matorrales secos. La hembra lucha con una tarántula, la pica y la arrastra a una madriguera. Esa única araña alimenta a su larva hasta que crece.
     de: Diese Wespen trinken in Wüsten und trockenem Buschland Nektar. Das Weibchen ringt mit einer Vogelspinne, sticht sie und zerrt sie in einen Bau. Diese eine Spinne ernährt die Larve, bis sie ausgewachsen ist.
 
+Pepsis mildei:
+  regions: [western-north-america, central-america]
+
+Pepsis thisbe:
+  regions: [western-north-america, central-america]
+
+Poecilopompilus interruptus:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Priocnemis minorata:
+  regions: [eastern-north-america]
   look: slender glossy black spider wasp with smoky wings and long spiny legs
 
+Priocnemis monachus:
+  regions: [new-zealand-pacific]
+
 Sphictostethus nitidus:
+  regions: [new-zealand-pacific]
   look: glossy red-brown spider wasp with golden-orange wings and long orange legs
 
 Tachypompilus:
@@ -80,7 +115,9 @@ Tachypompilus:
   regions: [western-north-america, eastern-north-america, central-america, southern-asia, new-zealand-pacific]
 
 Tachypompilus analis:
+  regions: [southern-asia, new-zealand-pacific]
   look: large black spider wasp with dark wings and an orange-red abdomen tip
 
 Tachypompilus ferrugineus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large rusty red spider wasp with dark violet-blue wings and long legs

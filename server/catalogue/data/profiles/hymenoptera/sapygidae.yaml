@@ -13,6 +13,7 @@ Sapygidae:
   size: [6, 13]
   colours: [black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, gardens]
   danger: caution
   dangerNote:
     en: A female can sting if held, so just watch. If stung, tell an adult, and get help at once if breathing is hard.
@@ -27,7 +28,12 @@ Sapygidae:
   look: slender black wasp with white or yellow abdominal spots and slightly clubbed antennae, on dead wood
 
 Monosapyga clavicornis:
+  regions: [europe]
   look: slender black wasp with narrow yellow bands and long club-tipped antennae
 
 Sapyga quinquepunctata:
+  regions: [europe, north-africa-middle-east]
   look: slender black wasp with a red-belted abdomen and white spots near the tail
+
+Sapygina decemguttata:
+  regions: [europe, north-africa-middle-east]

@@ -13,6 +13,7 @@ Scoliidae:
   size: [10, 45]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, gardens]
   danger: caution
   dangerNote:
     en: It is calm, but females sting painfully if held or stepped on. If stung, tell an adult, and get help at once if breathing is hard.
@@ -26,27 +27,46 @@ Scoliidae:
     de: Diese kräftigen Wespen trinken ruhig an Blüten oder kreisen tief über Rasen und Komposthaufen. Die Weibchen graben im Boden nach Engerlingen. Jeder Engerling ernährt eine Wespenlarve.
   look: large hairy black wasp with yellow or orange spots or bands, spiny legs and dark wings
 
+Campsomeriella collaris:
+  regions: [southern-asia]
+
+Campsomeriella thoracica:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+
 Colpa:
   size: [12, 25]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
+Colpa octomaculata:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Colpa quinquecincta:
   name:
     fr: null
+  regions: [europe, north-africa-middle-east]
 
 Colpa sexmaculata:
   name:
     fr: null
+  regions: [europe, north-africa-middle-east]
 
 Dasyscolia ciliata:
+  regions: [europe, north-africa-middle-east]
   look: stout black wasp with thick reddish-brown fur and amber wings with dark tips
+
+Liacos erythrosoma:
+  regions: [southern-asia]
 
 Megascolia:
   size: [20, 45]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Megascolia azurea:
+  regions: [southern-asia]
   look: huge hairy black wasp with violet-blue wings, orange head and red-orange abdominal marks
+
+Megascolia bidens:
+  regions: [europe, north-africa-middle-east]
 
 Megascolia maculata:
   name:
@@ -64,6 +84,9 @@ Megascolia maculata:
     de: Europas größte Wespe lebt allein und trinkt an Disteln und Lauchblüten. Das Weibchen gräbt sich in Kompost und legt sein Ei an eine Nashornkäferlarve.
   look: enormous hairy black wasp with four yellow abdominal spots; female with yellow-orange head
 
+Radumeris tasmaniensis:
+  regions: [australia, new-zealand-pacific]
+
 Scolia:
   size: [9, 27]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, australia]
@@ -72,6 +95,7 @@ Scolia bicincta:
   size: [18, 25]
   colours: [black, white]
   regions: [eastern-north-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: Two creamy bands make this wasp easy to spot on late summer flowers. She builds no nest at all. She simply finds a beetle grub in the soil and leaves an egg on it.
@@ -86,6 +110,7 @@ Scolia dubia:
   size: [18, 25]
   colours: [black, orange, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: In late summer, groups of these wasps loop low over lawns in figures of eight. Females dig down to June beetle grubs, which their larvae eat. They refuel on goldenrod and mint.
@@ -96,6 +121,9 @@ Scolia dubia:
   forms:
     spotted form: hairy black wasp with blue-black wings and two yellow spots on a rusty abdomen
     unspotted form: hairy black wasp with blue-black wings and a plain rusty-red rear abdomen
+
+Scolia guttata:
+  regions: [central-america]
 
 Scolia hirta:
   name:
@@ -117,6 +145,7 @@ Scolia nobilitata:
   size: [10, 16]
   colours: [black, orange, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [dry-grassland, meadows]
   danger: caution
   behaviour:
     en: This small, spotted wasp visits flowers in sandy fields and pine woods. Her spiny legs work as shovels. She uses them to reach the buried beetle grubs that feed her young.
@@ -125,5 +154,12 @@ Scolia nobilitata:
     de: Diese kleine gefleckte Wespe besucht Blüten auf Sandfeldern und in Kiefernwäldern. Ihre dornigen Beine dienen als Schaufeln. Damit erreicht sie die Engerlinge, von denen ihre Brut lebt.
   look: small hairy dark wasp with four or six yellow-orange abdominal spots and smoky wings
 
+Scolia sexmaculata:
+  regions: [europe, north-africa-middle-east]
+
+Scolia verticalis:
+  regions: [australia]
+
 Triscolia ardens:
+  regions: [western-north-america, central-america]
   look: large hairy black wasp with a red-orange abdomen and blue-black wings

@@ -13,6 +13,7 @@ Siricidae:
   size: [12, 40]
   colours: []
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
+  habitats: [woods, dead-wood]
   danger: mild
   dangerNote:
     en: The spike on its tail is not a sting, but its jaws can nip if it is held. It is easy to mistake for a hornet, so just watch.
@@ -26,13 +27,18 @@ Siricidae:
     de: Die Weibchen bohren kranke oder gefällte Bäume an, um Eier zu legen. Sie geben einen Pilz dazu, der das Holz für die Larven mürbe macht. Diese nagen ein Jahr oder länger, und manchmal schlüpft eine Wespe aus den Brettern eines neuen Hauses.
   look: large cylindrical wasp-like insect with no waist and a spike at the tail, on a trunk
 
+Eriotremex formosanus:
+  regions: [eastern-north-america, southern-asia]
+
 Sirex juvencus:
+  regions: [europe, northern-asia]
   look: cylindrical blue-black woodwasp with orange legs and tail spike, males with an orange belt
 
 Tremex columba:
   size: [20, 40]
   colours: [brown, yellow, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: mild
   behaviour:
     en: The female drills into dying maples, elms and beeches to lay her eggs. Her larvae chew tunnels through wood softened by a fungus. Even there they are not safe, because giant ichneumon wasps drill down to them.
@@ -42,6 +48,7 @@ Tremex columba:
   look: large cylindrical red-brown horntail with yellow and black banded abdomen, smoky wings and a tail spike
 
 Tremex fuscicornis:
+  regions: [south-america, europe, northern-asia]
   look: cylindrical rusty brown woodwasp with a yellow and black banded abdomen and amber wings
 
 Urocerus:
@@ -49,7 +56,17 @@ Urocerus:
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia]
 
 Urocerus albicornis:
+  regions: [western-north-america, eastern-north-america]
   look: black woodwasp with white antennae, white cheeks, white-banded legs and smoky wings
+
+Urocerus californicus:
+  regions: [western-north-america]
+
+Urocerus cressoni:
+  regions: [eastern-north-america]
+
+Urocerus flavicornis:
+  regions: [western-north-america, eastern-north-america]
 
 Urocerus gigas:
   name:

@@ -13,6 +13,7 @@ Sphecidae:
   size: [12, 40]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [sandy-ground, meadows, gardens]
   danger: caution
   dangerNote:
     en: It seldom bothers people, but females can sting if held or trapped. If stung, tell an adult, and get help at once if breathing is hard.
@@ -31,12 +32,18 @@ Ammophila:
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, australia]
 
 Ammophila aberti:
+  regions: [western-north-america, central-america]
   look: very slender silvery-grey thread-waisted wasp with a mostly orange abdomen
 
+Ammophila clavus:
+  regions: [australia]
+
 Ammophila nigricans:
+  regions: [eastern-north-america]
   look: long blue-black thread-waisted wasp with dark wings and a red abdominal band
 
 Ammophila pictipennis:
+  regions: [eastern-north-america, central-america]
   look: black thread-waisted wasp with orange wings and an orange-red abdominal band
 
 Ammophila procera:
@@ -53,6 +60,7 @@ Ammophila procera:
   look: very long slim black wasp with orange abdominal band and silver stripes on the thorax sides
 
 Ammophila sabulosa:
+  regions: [europe, northern-asia]
   look: slender black thread-waisted wasp with an orange abdominal band and short clear wings
 
 Chalybion:
@@ -60,12 +68,14 @@ Chalybion:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Chalybion bengalense:
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   look: slender metallic blue thread-waisted wasp with lightly smoky wings
 
 Chalybion californicum:
   size: [13, 22]
   colours: [blue, black]
   regions: [western-north-america, eastern-north-america, central-america, europe, new-zealand-pacific]
+  habitats: [gardens, towns]
   danger: caution
   behaviour:
     en: This blue wasp softens old mud nests with water and remodels them for her own young. She fills them with spiders, even black widows. To lure one out, she plucks its web like a trapped fly.
@@ -74,7 +84,11 @@ Chalybion californicum:
     de: Diese blaue Wespe weicht alte Lehmnester mit Wasser auf und baut sie für ihre Brut um. Sie füllt sie mit Spinnen, sogar mit Schwarzen Witwen. Um eine anzulocken, zupft sie am Netz wie eine gefangene Fliege.
   look: metallic steel-blue wasp with a short thread waist and dark blue wings
 
+Chalybion japonicum:
+  regions: [northern-asia, southern-asia]
+
 Chalybion zimmermanni:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: dark metallic blue thread-waisted wasp with dusky wings and whitish thorax hair
 
 Chlorion aerarium:
@@ -96,6 +110,7 @@ Eremnophila aureonotata:
   size: [20, 27]
   colours: [black, white]
   regions: [eastern-north-america]
+  habitats: [woods, meadows]
   danger: caution
   behaviour:
     en: Pairs of these slender wasps often fly from flower to flower joined together. The female buries one big caterpillar for each larva. Then she hides the entrance with bits of soil and leaf.
@@ -109,16 +124,22 @@ Isodontia:
   regions: [western-north-america, eastern-north-america, central-america, europe, new-zealand-pacific]
 
 Isodontia auripes:
+  regions: [eastern-north-america]
   look: black thread-waisted wasp with reddish-brown legs and dark violet wings
 
 Isodontia elegans:
+  regions: [western-north-america]
   look: thread-waisted wasp with golden-grey thorax fur, a reddish-brown abdomen and amber wings
+
+Isodontia exornata:
+  regions: [eastern-north-america]
 
 Isodontia mexicana:
   name:
     fr: Isodonte mexicaine
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america, europe, new-zealand-pacific]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: You may see her flying with a long blade of grass trailing behind. She stuffs it into a hollow stem or window frame, along with tree crickets for her young. A tuft sticking out gives the nest away.
@@ -127,22 +148,37 @@ Isodontia mexicana:
     de: Vielleicht siehst du sie mit einem langen Grashalm im Schlepp fliegen. Sie stopft ihn in einen hohlen Stängel oder Fensterrahmen, zusammen mit Grillen für ihre Brut. Ein herausragendes Büschel verrät das Nest.
   look: black thread-waisted wasp with whitish hair on the thorax and smoky brown wings
 
+Isodontia philadelphica:
+  regions: [western-north-america, eastern-north-america, central-america]
+
+Podalonia tydei:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+
+Podium luctuosum:
+  regions: [eastern-north-america]
+
 Podium rufipes:
+  regions: [eastern-north-america, central-america, south-america]
   look: slim black long-necked wasp with a thread waist, red legs and banded wings
 
 Prionyx kirbii:
   name:
     fr: null
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
 
 Sceliphron:
   size: [14, 30]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Sceliphron assimile:
+  regions: [eastern-north-america, central-america]
 
 Sceliphron caementarium:
   name:
     fr: Pélopée maçonne
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, towns]
   danger: caution
   behaviour:
     en: She rolls mud into balls at the edge of a puddle and flies them to a sheltered wall. There she builds rooms and packs them with spiders for her young. She buzzes loudly as she spreads the mud.
@@ -154,23 +190,55 @@ Sceliphron caementarium:
 Sceliphron curvatum:
   name:
     fr: Pélopée courbée
+  regions: [south-america, europe, northern-asia, southern-asia]
   look: dark mud dauber wasp with a thread waist, yellow and rusty bands and brownish legs
 
 Sceliphron deforme:
+  regions: [europe, northern-asia, southern-asia]
   look: black mud dauber wasp with a thread waist and narrow yellow and brown bands
 
+Sceliphron destillatorium:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
+Sceliphron fistularium:
+  regions: [central-america, south-america]
+
+Sceliphron formosum:
+  regions: [australia]
+
+Sceliphron javanum:
+  regions: [southern-asia]
+
 Sceliphron laetum:
+  regions: [australia]
   look: black and bright yellow mud dauber wasp with a long yellow waist and banded abdomen
 
+Sceliphron madraspatanum:
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+
 Sceliphron spirifex:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   look: black mud dauber wasp with a very long yellow waist and yellow-banded legs
 
 Sphex:
   size: [16, 35]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
 
+Sphex argentatus:
+  regions: [northern-asia, southern-asia, australia]
+
+Sphex diabolicus:
+  regions: [northern-asia, southern-asia]
+
+Sphex dorsalis:
+  regions: [eastern-north-america, central-america, south-america]
+
 Sphex funerarius:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large black digger wasp with silvery hair and an orange-red, black-tipped abdomen
+
+Sphex habenus:
+  regions: [eastern-north-america, central-america]
 
 Sphex ichneumoneus:
   name:
@@ -178,6 +246,7 @@ Sphex ichneumoneus:
   size: [18, 28]
   colours: [orange, black, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: She digs a shaft in sandy soil and stocks it with bush crickets. Before pulling one in, she always leaves it at the door and checks inside. If it has been moved meanwhile, she often starts the whole check again.
@@ -187,9 +256,14 @@ Sphex ichneumoneus:
   look: large wasp with golden-haired thorax, orange legs and abdomen orange in front and black behind
 
 Sphex jamaicensis:
+  regions: [eastern-north-america, central-america]
   look: large digger wasp with golden thorax hair, orange-red legs and abdomen and dusky wings
 
+Sphex latreillei:
+  regions: [south-america]
+
 Sphex lucae:
+  regions: [western-north-america, central-america]
   look: black digger wasp with a red abdomen and amber wings, males all black
 
 Sphex nudus:
@@ -211,6 +285,7 @@ Sphex pensylvanicus:
   size: [22, 35]
   colours: [black, blue]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: Its dark wings flash blue as it feeds on milkweed and mint flowers. Females carry big green bush crickets to their underground nests. Sparrows sometimes wait nearby and steal the catch.
@@ -218,3 +293,12 @@ Sphex pensylvanicus:
     es: Sus alas oscuras lanzan destellos azules mientras bebe en el algodoncillo y la menta. Las hembras llevan grandes saltamontes verdes a sus nidos subterráneos. A veces los gorriones esperan cerca y les roban la presa.
     de: Ihre dunklen Flügel blitzen blau, wenn sie an Seidenpflanzen und Minze trinkt. Die Weibchen tragen große grüne Laubheuschrecken in ihre Erdnester. Manchmal lauern Spatzen in der Nähe und stehlen die Beute.
   look: large all-black thread-waisted wasp with smoky wings shining blue
+
+Sphex sericeus:
+  regions: [southern-asia, australia]
+
+Sphex subtruncatus:
+  regions: [southern-asia]
+
+Sphex tepanecus:
+  regions: [western-north-america, central-america]

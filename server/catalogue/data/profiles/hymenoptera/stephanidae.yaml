@@ -13,6 +13,7 @@ Stephanidae:
   size: [8, 20]
   colours: [black, red]
   regions: [europe, north-africa-middle-east]
+  habitats: [dead-wood, woods]
   danger: harmless
   dangerNote:
     en: Its long tail is for laying eggs and does not sting people.
@@ -27,4 +28,5 @@ Stephanidae:
   look: very slender black and red wasp with round head, long neck, thick hind legs and long ovipositor
 
 Stephanus serrator:
+  regions: [europe]
   look: slender black wasp with round head, red abdomen base, swollen thighs and very long ovipositor

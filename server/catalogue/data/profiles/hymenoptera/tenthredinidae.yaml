@@ -13,6 +13,7 @@ Tenthredinidae:
   size: [3, 15]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, meadows, gardens]
   danger: harmless
   dangerNote:
     en: Sawflies cannot sting, even those that look like wasps. If you are not sure which it is, just watch.
@@ -28,18 +29,22 @@ Tenthredinidae:
   larvaLook: smooth caterpillar-like larva with round head and many belly legs, curled on a leaf edge
 
 Aglaostigma aucupariae:
+  regions: [europe, northern-asia]
   look: small black sawfly with a red abdominal belt and pale collar edges
 
 Aglaostigma fulvipes:
+  regions: [europe, northern-asia]
   look: slender black sawfly with a broad red belt and orange legs
 
 Allantus cinctus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: slim glossy black sawfly with a white abdominal band and reddish shins
 
 Athalia rosae:
   name:
     en: Turnip Sawfly
     fr: Tenthrède de la rave
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: plump orange sawfly with a black head, black shoulder patches and black wing edges
 
 Caliroa cerasi:
@@ -63,13 +68,22 @@ Cladius:
   size: [5, 9]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Cladius grandis:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Cladius pectinicornis:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small black sawfly with whitish shins, males with comb-like antennae
 
+Eriocampa juglandis:
+  regions: [eastern-north-america]
+
 Eriocampa ovata:
+  regions: [western-north-america, eastern-north-america, europe]
   look: stout black sawfly with a bright red patch on top of the thorax
 
 Eutomostethus ephippium:
+  regions: [eastern-north-america, europe]
   look: small stubby black sawfly with a red thorax and smoky wings
 
 Euura:
@@ -77,6 +91,7 @@ Euura:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Euura pavida:
+  regions: [europe]
   look: small sawfly with a black head and thorax and orange abdomen and legs
 
 Euura ribesii:
@@ -98,27 +113,48 @@ Euura ribesii:
 Euura salicis:
   look: plump yellow-orange sawfly with a black head and black-topped thorax
 
+Euura tibialis:
+  regions: [eastern-north-america, europe]
+
 Hemichroa crocea:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: bright orange sawfly with black antennae and smoky tinted wings
 
 Macrophya:
   size: [7, 13]
   regions: [eastern-north-america, europe]
 
+Macrophya annulata:
+  regions: [europe, northern-asia]
+
 Macrophya duodecimpunctata:
+  regions: [europe, northern-asia]
   look: long-legged black sawfly with a cream thorax spot and white spots along its sides
 
 Macrophya montana:
+  regions: [europe, north-africa-middle-east]
   look: black sawfly with yellow collar, broken yellow abdominal bands and yellow and black legs
 
 Macrophya punctumalbum:
+  regions: [western-north-america, eastern-north-america, europe]
   look: black sawfly with bright red hind thighs and white side spots
 
+Metallus lanceolatus:
+  regions: [western-north-america, eastern-north-america, europe]
+
+Monostegia abdominalis:
+  regions: [eastern-north-america, europe]
+
 Nematus septentrionalis:
+  regions: [europe]
   look: black sawfly with a red belt and flattened paddle-like hind legs with white bases
 
 Pachyprotasis rapae:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: slender long-legged black sawfly with intricate white markings and a pale underside
+
+Phymatocera aterrima:
+  regions: [europe]
 
 Pontania californica:
   size: [4, 6]
@@ -134,9 +170,11 @@ Pontania californica:
   look: round glossy red berry-like galls on willow leaves; small dark sawfly
 
 Profenusa thomsoni:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: tiny stubby black sawfly with pale legs and faintly smoky wings
 
 Rhadinoceraea micans:
+  regions: [europe]
   look: stout all-black sawfly with dark smoky wings folded flat
 
 Rhogogaster:
@@ -144,12 +182,15 @@ Rhogogaster:
   regions: [europe, northern-asia]
 
 Rhogogaster chlorosoma:
+  regions: [europe, northern-asia]
   look: pale green sawfly with fine black marks on its head and thorax
 
 Rhogogaster punctulata:
+  regions: [europe, northern-asia]
   look: bright green sawfly with paired tiny black dots along the abdomen
 
 Selandria serva:
+  regions: [europe, northern-asia]
   look: stubby sawfly with a black head and thorax and yellow-orange abdomen and legs
 
 Tenthredo:
@@ -157,25 +198,48 @@ Tenthredo:
   regions: [europe, northern-asia]
 
 Tenthredo amoena:
+  regions: [europe]
   look: glossy black wasp-like sawfly with yellow bands, yellow legs and yellow antenna bases
 
+Tenthredo campestris:
+  regions: [europe, northern-asia]
+
+Tenthredo crassa:
+  regions: [europe]
+
 Tenthredo ferruginea:
+  regions: [europe, northern-asia]
   look: slender black and rusty red sawfly with white-tipped antennae
 
+Tenthredo koehleri:
+  regions: [europe]
+
 Tenthredo livida:
+  regions: [europe, northern-asia]
   look: slender black sawfly with white-tipped antennae, white mouth and often a reddish abdomen
 
+Tenthredo mandibularis:
+  regions: [europe]
+
 Tenthredo mesomela:
+  regions: [europe, northern-asia]
   look: sawfly with a black back and bright apple-green sides and underside
 
 Tenthredo notha:
+  regions: [europe]
   look: black sawfly with narrow yellow bands, yellow sides and short black antennae
 
 Tenthredo scrophulariae:
+  regions: [europe]
   look: wasp-like black and yellow banded sawfly with orange antennae and brown wing edges
 
 Tenthredo temula:
+  regions: [europe]
   look: glossy black sawfly with a broad bright yellow belt across its abdomen
 
 Tenthredo vespa:
+  regions: [europe, northern-asia]
   look: wasp-like black sawfly with yellow bands and a dark brown stripe along each wing
+
+Tethida barda:
+  regions: [western-north-america, eastern-north-america]

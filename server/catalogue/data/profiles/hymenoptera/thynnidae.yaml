@@ -13,6 +13,7 @@ Thynnidae:
   size: [10, 25]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, woods, meadows]
   danger: caution
   dangerNote:
     en: Females can sting painfully if held, and males can prick. If stung, tell an adult, and get help at once if breathing is hard.
@@ -30,10 +31,20 @@ Myzinum:
   size: [10, 25]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Myzinum carolinianum:
+  regions: [eastern-north-america]
+
+Myzinum maculatum:
+  regions: [eastern-north-america, central-america]
+
+Myzinum obscurum:
+  regions: [eastern-north-america]
+
 Myzinum quinquecinctum:
   size: [14, 24]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: The thin males and stout females look like two different species. Both feed on late summer flowers, and females dig for beetle grubs for their young. In the evening, males gather on plants to sleep side by side.

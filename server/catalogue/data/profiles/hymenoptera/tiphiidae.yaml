@@ -13,6 +13,7 @@ Tiphiidae:
   size: [5, 15]
   colours: [black, red]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, gardens]
   danger: caution
   dangerNote:
     en: Females can sting if picked up or stepped on. If stung, tell an adult, and get help at once if breathing is hard.
@@ -27,4 +28,5 @@ Tiphiidae:
   look: shiny black ant-like winged wasp with reddish hind legs, on flat flower heads
 
 Tiphia femorata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small shiny black wasp with red middle and hind legs

@@ -13,6 +13,7 @@ Vespidae:
   size: [6, 50]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, meadows, gardens]
   danger: caution
   dangerNote:
     en: Females can sting painfully, more than once, so stay calm and keep away from nests. If stung, tell an adult, and get help at once if breathing is hard.
@@ -27,6 +28,7 @@ Vespidae:
   look: narrow-waisted wasp with wings folded lengthwise, often banded yellow and black or reddish brown
 
 Abispa ephippium:
+  regions: [australia]
   look: large stout orange and black potter wasp with dark-tipped orange wings
 
 Agelaia:
@@ -52,20 +54,30 @@ Agelaia:
 
 Agelaia areata:
   regions: [central-america, south-america]
+  habitats: [scrub, tropical-forests]
   behaviour:
     en: Most of its relatives nest in hollows, but this wasp hangs its nest in the open among branches. The comb winds around itself in a spiral.
     fr: La plupart de ses cousines nichent dans des cavités, mais cette guêpe suspend son nid en plein air dans les branches. Le rayon s'enroule en spirale.
     es: Casi todas sus parientes anidan en huecos, pero esta avispa cuelga su nido al aire entre las ramas. El panal se enrolla en espiral.
     de: Die meisten Verwandten nisten in Höhlungen, doch diese Wespe hängt ihr Nest frei ins Geäst. Die Wabe windet sich zu einer Spirale.
 
+Agelaia centralis:
+  regions: [central-america, south-america]
+  habitats: [tropical-forests]
+
 Agelaia pallipes:
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   behaviour:
     en: It hides its bare combs in holes in the ground or in trees. The workers quickly find any meat or fish left in the open.
     fr: Elle cache ses rayons nus dans des trous du sol ou des arbres. Les ouvrières trouvent vite la viande ou le poisson laissés dehors.
     es: Esconde sus panales desnudos en huecos del suelo o de los árboles. Las obreras encuentran enseguida la carne o el pescado que se deja fuera.
     de: Sie versteckt ihre hüllenlosen Waben in Erd- oder Baumhöhlen. Die Arbeiterinnen finden schnell jedes Stück Fleisch oder Fisch, das offen herumliegt.
   look: slender yellow-orange social wasp with black thorax stripes and a dark abdomen
+
+Agelaia yepocapa:
+  regions: [central-america]
+  habitats: [tropical-forests]
 
 Ancistrocerus:
   size: [7, 18]
@@ -84,6 +96,9 @@ Ancistrocerus adiabatus:
     de: Diese kleine Lehmwespe trägt oft ein gelbes Zeichen wie ein lachendes Gesicht. Sie nistet in hohlen Zweigen und alten Gallen und füllt sie mit Raupen.
   look: small black mason wasp with narrow yellow bands and a smile-like mark on the abdomen base
 
+Ancistrocerus albophaleratus:
+  regions: [western-north-america, eastern-north-america]
+
 Ancistrocerus antilope:
   size: [12, 18]
   colours: [black, yellow]
@@ -98,7 +113,11 @@ Ancistrocerus antilope:
   look: fairly large black mason wasp with narrow yellow bands and yellow shins
 
 Ancistrocerus campestris:
+  regions: [eastern-north-america]
   look: small black mason wasp with yellow bands, yellow thorax spots and smoky wings
+
+Ancistrocerus catskill:
+  regions: [western-north-america, eastern-north-america]
 
 Ancistrocerus gazella:
   size: [8, 13]
@@ -113,14 +132,25 @@ Ancistrocerus gazella:
     de: Diese europäische Wespe nistet in hohlen Stängeln und Insektenhotels und lebt nun auch in Neuseeland. Hinter Lehmtüren lagert sie kleine Wicklerraupen.
   look: small black mason wasp with several even yellow bands and yellow lower legs
 
+Ancistrocerus tuberculocephalus:
+  regions: [western-north-america, central-america]
+
+Ancistrocerus unifasciatus:
+  regions: [eastern-north-america]
+
+Ancistrocerus waldenii:
+  regions: [western-north-america, eastern-north-america]
+
 Apoica:
   size: [15, 22]
   regions: [central-america, south-america]
 
 Apoica flavissima:
+  regions: [south-america]
   look: slender pale yellow wasp with large dark eyes and a long narrow abdomen
 
 Apoica pallens:
+  regions: [central-america, south-america]
   look: slender wasp with a brownish thorax, long creamy yellow abdomen and large eyes
 
 Belonogaster juncea:
@@ -140,7 +170,11 @@ Brachygastra:
   size: [6, 9]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Brachygastra azteca:
+  regions: [central-america]
+
 Brachygastra lecheguana:
+  regions: [south-america]
   look: small stubby black wasp with yellow rings on its short blunt abdomen
 
 Brachygastra mellifica:
@@ -149,6 +183,7 @@ Brachygastra mellifica:
   size: [7, 9]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, tropical-forests]
   danger: caution
   behaviour:
     en: Here is a wasp that makes honey! Thousands live together in a round paper nest among the branches. They gather nectar, catch small insects and help pollinate avocado trees.
@@ -161,21 +196,38 @@ Delta:
   size: [15, 30]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
 
+Delta bicinctum:
+  regions: [australia]
+
+Delta campaniforme:
+  regions: [southern-asia, australia, new-zealand-pacific]
+
 Delta conoideum:
+  regions: [southern-asia]
   look: large dark red potter wasp with a yellow face, long waist and black marks
 
 Delta dimidiatipenne:
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: large rusty red potter wasp with a long waist, black rear and dark-tipped wings
+
+Delta emarginatum:
+  regions: [sub-saharan-africa]
 
 Delta esuriens:
   name:
     en: null
+  regions: [north-africa-middle-east, southern-asia]
   look: slender potter wasp patterned rust, black and yellow with a long waist and yellow tail
 
+Delta lepeleterii:
+  regions: [sub-saharan-africa]
+
 Delta pyriforme:
+  regions: [southern-asia, new-zealand-pacific]
   look: large red-brown potter wasp with a long waist, yellow collar and yellow rear abdomen
 
 Delta unguiculatum:
+  regions: [europe, north-africa-middle-east]
   look: large potter wasp in black, rust and yellow with a long waist and bell-shaped abdomen
 
 Dolichovespula:
@@ -198,6 +250,7 @@ Dolichovespula arenaria:
   size: [11, 17]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, gardens]
   danger: caution
   behaviour:
     en: These wasps hang their round paper nests in bushes and under roofs. They hunt live insects and seldom bother picnics. Each stripe in the nest wall is one mouthful of chewed wood.
@@ -218,6 +271,7 @@ Dolichovespula maculata:
   size: [13, 20]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, gardens]
   danger: dangerous
   dangerNote:
     en: It defends its nest fiercely, stinging many times, and can spray venom at the eyes, so keep far away. If stung, tell an adult, and get help at once if breathing is hard.
@@ -240,9 +294,11 @@ Dolichovespula media:
   look: large black and yellow wasp with yellow tick-shaped shoulder marks, often reddish on the thorax
 
 Dolichovespula norvegicoides:
+  regions: [western-north-america, eastern-north-america]
   look: long-faced black yellowjacket wasp with narrow yellow bands on its abdomen
 
 Dolichovespula norwegica:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: black and yellow banded wasp often with red patches at the abdomen base
 
 Dolichovespula saxonica:
@@ -254,19 +310,25 @@ Dolichovespula saxonica:
   look: long-faced black and yellow wasp with an anchor-like black mark on its face
 
 Dolichovespula sylvestris:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: hairy black and yellow banded wasp with a yellow face bearing one tiny dot
 
 Eumenes:
   size: [10, 20]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
 
+Eumenes bollii:
+  regions: [western-north-america, central-america]
+
 Eumenes crucifera:
+  regions: [western-north-america, eastern-north-america]
   look: black and yellow potter wasp with a narrow stalked waist and bulbous abdomen
 
 Eumenes fraternus:
   size: [13, 20]
   colours: [black, white]
   regions: [eastern-north-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: This wasp is a potter, shaping mud into a tiny round jug on a twig or wall. She hangs one egg inside on a thread. Then she fills the jug with caterpillars and seals it.
@@ -276,14 +338,28 @@ Eumenes fraternus:
   look: black wasp with ivory marks and a long narrow waist swelling into a bell-shaped abdomen
 
 Eumenes mediterraneus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small richly yellow-marked black potter wasp with a stalked waist and bell-shaped abdomen
+
+Eumenes smithii:
+  regions: [eastern-north-america]
+
+Eumenes verticalis:
+  regions: [western-north-america, eastern-north-america]
 
 Euodynerus:
   size: [9, 20]
   regions: [western-north-america, eastern-north-america, central-america]
 
 Euodynerus annulatus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: stocky mason wasp patterned rust, yellow and black with amber wings
+
+Euodynerus bidens:
+  regions: [eastern-north-america]
+
+Euodynerus crypticus:
+  regions: [western-north-america, eastern-north-america]
 
 Euodynerus foraminatus:
   size: [9, 14]
@@ -312,14 +388,25 @@ Euodynerus hidalgo:
   look: stocky rusty-red and black mason wasp with yellow bands and smoky wings
 
 Euodynerus megaera:
+  regions: [eastern-north-america]
   look: stocky black mason wasp with ivory markings and dark violet wings
 
+Euodynerus pratensis:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Euodynerus schwarzi:
+  regions: [eastern-north-america]
   look: stocky black mason wasp with pale yellowish bands and smoky wings
+
+Eustenogaster nigra:
+  regions: [southern-asia]
 
 Mischocyttarus:
   size: [9, 20]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Mischocyttarus cerberus:
+  regions: [south-america]
 
 Mischocyttarus flavitarsis:
   size: [14, 20]
@@ -337,12 +424,17 @@ Mischocyttarus flavitarsis:
 Mischocyttarus mexicanus:
   name:
     en: Mexican Paper Wasp
+  regions: [eastern-north-america, central-america]
   look: small slender reddish-brown and yellow paper wasp with a long stalked waist
+
+Mischocyttarus rufidens:
+  regions: [central-america]
 
 Monobia quadridens:
   size: [15, 20]
   colours: [black, white]
   regions: [eastern-north-america, central-america]
+  habitats: [woods, gardens]
   danger: caution
   behaviour:
     en: She often moves into an old carpenter bee tunnel and divides it with mud walls. Each room gets an egg and a supply of caterpillars. She leaves some rooms empty, which may fool raiders.
@@ -351,10 +443,14 @@ Monobia quadridens:
     de: Oft zieht sie in einen alten Holzbienengang und unterteilt ihn mit Lehmwänden. In jede Kammer kommen ein Ei und ein Vorrat an Raupen. Manche Kammern lässt sie leer, was Räuber täuschen könnte.
   look: stout glossy black wasp with one broad ivory band on the abdomen and dark wings
 
+Oreumenes decoratus:
+  regions: [northern-asia, southern-asia]
+
 Pachodynerus erynnis:
   size: [10, 14]
   colours: [black, red]
   regions: [eastern-north-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: Common on flowers in Florida, this wasp works alone. She nests in ready-made holes and closes them with mud. Gardeners like her because she carries off leaf-eating caterpillars for her young.
@@ -364,6 +460,7 @@ Pachodynerus erynnis:
   look: stocky black wasp with brick-red markings on thorax and abdomen base, and dark wings
 
 Pachodynerus nasidens:
+  regions: [eastern-north-america, central-america, south-america, new-zealand-pacific]
   look: stocky dull black mason wasp with golden sheen and yellow bands toward the tail
 
 Parachartergus:
@@ -376,14 +473,28 @@ Parachartergus:
     es: 'Pica y, cerca del nido, puede lanzar veneno a los ojos: quédate lejos. Enjuaga con agua, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
     de: Sie sticht und kann am Nest Gift in Richtung Augen spritzen, also halte großen Abstand. Spül mit Wasser, sag es einem Erwachsenen und hol bei Atemnot sofort Hilfe.
 
+Parachartergus apicalis:
+  regions: [central-america, south-america]
+
 Parancistrocerus:
   size: [6, 11]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Parancistrocerus declivatus:
+  regions: [western-north-america]
+
+Parancistrocerus fulvipes:
+  regions: [eastern-north-america, central-america]
+
+Parancistrocerus histrio:
+  regions: [eastern-north-america]
+
 Parancistrocerus leionotus:
+  regions: [eastern-north-america]
   look: small black mason wasp with sparse ivory markings and smoky wings
 
 Parancistrocerus perennis:
+  regions: [eastern-north-america]
   look: small slim black mason wasp with narrow yellow bands and smoky wings
 
 Parapolybia:
@@ -391,13 +502,30 @@ Parapolybia:
   regions: [northern-asia, southern-asia]
 
 Parapolybia indica:
+  regions: [northern-asia, southern-asia]
   look: slender pale yellow-orange paper wasp with light brown markings and a long thin waist
+
+Parapolybia nodosa:
+  regions: [southern-asia]
+
+Parapolybia varia:
+  regions: [northern-asia, southern-asia]
+
+Parazumia symmorpha:
+  regions: [eastern-north-america]
+
+Parazumia tolteca:
+  regions: [western-north-america, central-america]
 
 Phimenes:
   size: [20, 30]
   regions: [southern-asia, australia]
 
+Phimenes arcuatus:
+  regions: [australia]
+
 Phimenes flavopictus:
+  regions: [southern-asia]
   look: large black potter wasp with many yellow spots and stripes and a very long waist
 
 Polistes:
@@ -443,10 +571,14 @@ Polistes apachus:
     de: Diese goldbraune Wespe trockener Gegenden hat zwei gelbe Rückenstreifen. In Kalifornien nistet sie oft in Feigenplantagen und Weinbergen.
   look: golden-brown wasp with broad yellow bands and two yellow stripes along the thorax
 
+Polistes arizonensis:
+  regions: [western-north-america, central-america]
+
 Polistes aurifer:
   size: [15, 20]
   colours: [yellow, brown, black]
   regions: [western-north-america, central-america, new-zealand-pacific]
+  habitats: [gardens, scrub]
   danger: caution
   behaviour:
     en: This western wasp hunts caterpillars and tucks its paper comb into sheltered corners. It often comes to puddles for water. Those in the north are mostly black, while those in hot deserts are golden and rusty.
@@ -455,7 +587,11 @@ Polistes aurifer:
     de: Diese Wespe aus Amerikas Westen jagt Raupen und baut ihre Papierwabe in geschützte Ecken. Oft holt sie Wasser an Pfützen. Im Norden ist sie überwiegend schwarz, in heißen Wüsten golden und rostrot.
   look: slender wasp with mostly golden-yellow abdomen, black or rusty thorax and amber wings
 
+Polistes badius:
+  regions: [sub-saharan-africa]
+
 Polistes bahamensis:
+  regions: [eastern-north-america, central-america]
   look: paper wasp boldly patterned in red-brown, black and yellow bands
 
 Polistes bellicosus:
@@ -472,7 +608,11 @@ Polistes bellicosus:
   look: rusty-red paper wasp with yellow bands and side marks on the abdomen
 
 Polistes biglumis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: mostly black paper wasp with narrow yellow bands and antennae dark above
+
+Polistes buyssoni:
+  regions: [south-america]
 
 Polistes canadensis:
   size: [17, 25]
@@ -503,7 +643,11 @@ Polistes carnifex:
   look: very large yellow paper wasp with reddish-brown markings and amber wings
 
 Polistes carolina:
+  regions: [eastern-north-america]
   look: rusty red paper wasp with dark purplish-black wings and a slender waist
+
+Polistes cavapyta:
+  regions: [south-america]
 
 Polistes chinensis:
   size: [13, 20]
@@ -517,6 +661,9 @@ Polistes chinensis:
     es: Esta avispa de Asia oriental llegó a Nueva Zelanda en los años setenta. Anida en arbustos y vallas, y caza muchas orugas, incluidas las de la monarca.
     de: Diese ostasiatische Wespe erreichte in den 1970er Jahren Neuseeland. Sie nistet an Sträuchern und Zäunen und erbeutet viele Raupen, auch die des Monarchfalters.
   look: slender black wasp with narrow wavy yellow bands, two yellow abdominal spots and orange legs
+
+Polistes cinerascens:
+  regions: [south-america]
 
 Polistes comanchus:
   size: [17, 23]
@@ -532,7 +679,11 @@ Polistes comanchus:
   look: paper wasp with dark thorax, reddish head and abdomen shading to yellow at the rear
 
 Polistes crinitus:
+  regions: [central-america]
   look: slender paper wasp with bold yellow, black and reddish-brown patches
+
+Polistes cubensis:
+  regions: [central-america]
 
 Polistes dominula:
   name:
@@ -542,6 +693,7 @@ Polistes dominula:
   size: [12, 18]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, towns]
   danger: caution
   behaviour:
     en: Its small, open paper comb hangs under roofs and inside sheds. It hunts caterpillars and flies with its long legs trailing. On hot days it brings water to the nest and fans it cool.
@@ -557,6 +709,7 @@ Polistes dorsalis:
   size: [12, 17]
   colours: [brown, red, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, gardens]
   danger: caution
   behaviour:
     en: One of the smaller paper wasps, it hides its comb low down in shrubs and other sheltered spots. It feeds caterpillars to its larvae. In autumn, many come to drink from goldenrod flowers.
@@ -566,6 +719,7 @@ Polistes dorsalis:
   look: small slender reddish-brown wasp with narrow yellow bands and a darker abdomen base
 
 Polistes erythrocephalus:
+  regions: [central-america, south-america]
   look: large black paper wasp with a red-orange head and dark wings
 
 Polistes exclamans:
@@ -574,6 +728,7 @@ Polistes exclamans:
   size: [13, 18]
   colours: [brown, yellow, orange]
   regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
+  habitats: [gardens, towns]
   danger: caution
   behaviour:
     en: This striped wasp often nests on buildings and hunts caterpillars in gardens. Some colonies start a spare nest nearby. If a bird wrecks the first one, the family still has a home.
@@ -583,6 +738,7 @@ Polistes exclamans:
   look: slender red-brown wasp with many yellow bands and dark-banded antennae with orange tips
 
 Polistes flavus:
+  regions: [western-north-america, central-america]
   look: large almost entirely yellow paper wasp with amber wings
 
 Polistes fuscatus:
@@ -591,6 +747,7 @@ Polistes fuscatus:
   size: [15, 21]
   colours: [brown, black, yellow]
   regions: [eastern-north-america]
+  habitats: [woods, gardens]
   danger: caution
   behaviour:
     en: Several females may share a paper comb under a porch roof, feeding the larvae on caterpillars. Each wasp has her own face pattern. They recognise one another by their faces, just as you do with your friends.
@@ -604,7 +761,11 @@ Polistes fuscatus:
     male: slender dark wasp with a bright yellow face and curled antenna tips
 
 Polistes gallicus:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small slender black and bright yellow paper wasp with orange-yellow antennae
+
+Polistes gigas:
+  regions: [southern-asia]
 
 Polistes humilis:
   size: [10, 16]
@@ -623,6 +784,7 @@ Polistes instabilis:
   size: [15, 22]
   colours: [brown, yellow, red]
   regions: [central-america, south-america]
+  habitats: [scrub, tropical-forests]
   danger: caution
   behaviour:
     en: In Mexico and Central America, its long paper comb hangs from twigs and roofs. Workers gather caterpillars, nectar and water. When the dry season comes, some fly up into cool mountains to rest until the rains.
@@ -632,12 +794,15 @@ Polistes instabilis:
   look: slender reddish-brown wasp with yellow-edged segments and dark-banded antennae
 
 Polistes japonicus:
+  regions: [northern-asia, southern-asia]
   look: yellow and reddish-brown banded paper wasp with yellow lines on a dark thorax
 
 Polistes jokahamae:
+  regions: [northern-asia, southern-asia, new-zealand-pacific]
   look: large paper wasp with wavy ochre-yellow and black bands and a black waist
 
 Polistes lanio:
+  regions: [south-america]
   look: large slender reddish-brown paper wasp with a darker abdomen and smoky wings
 
 Polistes major:
@@ -653,10 +818,14 @@ Polistes major:
     de: Diese große braun-gelbe Feldwespe lebt vom Süden der USA bis über die Karibik hinaus. Ihre Wabe hängt sie oft unter Palmwedel oder Dächer.
   look: large robust red-brown paper wasp with broad yellow abdominal bands and amber wings
 
+Polistes marginalis:
+  regions: [sub-saharan-africa]
+
 Polistes metricus:
   size: [17, 25]
   colours: [red, brown, black]
   regions: [eastern-north-america]
+  habitats: [woods, gardens]
   danger: caution
   behaviour:
     en: Usually one queen starts the nest alone, in a barn or under the eaves. She scrapes wood from fences to make paper and catches caterpillars for her young. Her first daughters stay to raise their little sisters.
@@ -665,26 +834,45 @@ Polistes metricus:
     de: Meist gründet eine Königin das Nest allein, in einer Scheune oder unterm Dach. Sie schabt Holz von Zäunen, um Papier zu machen, und fängt Raupen für die Brut. Ihre ersten Töchter bleiben und ziehen die kleinen Schwestern groß.
   look: slender wasp with rusty-red head and thorax, black abdomen, dark wings and yellow feet
 
+Polistes mongolicus:
+  regions: [europe, north-africa-middle-east, northern-asia]
+
 Polistes nimpha:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: slender black and yellow paper wasp with orange antennae darkened on top
 
 Polistes olivaceus:
+  regions: [sub-saharan-africa, southern-asia, new-zealand-pacific]
   look: mustard-yellow paper wasp with fine wavy brown lines and amber wings
 
 Polistes pacificus:
+  regions: [central-america, south-america]
   look: small dark brown to black paper wasp with thin pale yellow lines
 
 Polistes rothneyi:
+  regions: [northern-asia, southern-asia]
   look: large paper wasp with yellow and rusty bands and yellow stripes on a black thorax
 
 Polistes rubiginosus:
+  regions: [eastern-north-america]
   look: large rusty orange-red paper wasp with a golden sheen and blackish wings
 
+Polistes sagittarius:
+  regions: [southern-asia]
+
 Polistes stigma:
+  regions: [southern-asia, australia]
   look: small red-brown paper wasp with yellow bands and a dark spot near each wingtip
 
 Polistes versicolor:
+  regions: [central-america, south-america]
   look: red-brown and black paper wasp with pairs of yellow spots on its abdomen
+
+Polistes wattii:
+  regions: [north-africa-middle-east, northern-asia, southern-asia]
+
+Polistes weyrauchorum:
+  regions: [south-america]
 
 Polybia:
   phrase:
@@ -709,6 +897,7 @@ Polybia:
 
 Polybia emaciata:
   regions: [central-america, south-america]
+  habitats: [scrub, tropical-forests]
   behaviour:
     en: It builds its nest of mud instead of paper, like a clay pot on a twig. When disturbed, the workers often retreat behind its hard walls.
     fr: Elle bâtit son nid en boue et non en papier, comme un pot d'argile sur une brindille. Dérangées, les ouvrières se réfugient souvent derrière ses murs durs.
@@ -718,16 +907,22 @@ Polybia emaciata:
 
 Polybia ignobilis:
   regions: [central-america, south-america]
+  habitats: [scrub, tropical-forests]
   behaviour:
     en: This black wasp usually hides its nest in a hollow. It hunts caterpillars on crops and also takes meat from dead animals.
     fr: Cette guêpe noire cache d'ordinaire son nid dans une cavité. Elle chasse les chenilles des cultures et prélève aussi de la viande sur les animaux morts.
     es: Esta avispa negra suele esconder su nido en un hueco. Caza orugas en los cultivos y también toma carne de animales muertos.
     de: Diese schwarze Wespe versteckt ihr Nest meist in einer Höhlung. Sie jagt Raupen auf Feldern und holt auch Fleisch von toten Tieren.
 
+Polybia jurinei:
+  regions: [south-america]
+  habitats: [scrub, tropical-forests]
+
 Polybia occidentalis:
   name:
     en: null
   regions: [central-america, south-america]
+  habitats: [scrub, tropical-forests]
   rarity: 2
   behaviour:
     en: 'Its workers build as a team: some fetch water, some bring wood pulp, and others make the walls. They also store a little honey in the round nest.'
@@ -738,6 +933,7 @@ Polybia occidentalis:
 
 Polybia paulista:
   regions: [south-america]
+  habitats: [scrub, tropical-forests]
   behaviour:
     en: It often nests under the eaves of houses in south-eastern Brazil. Scientists study a substance in its venom that attacks cancer cells in the laboratory.
     fr: Elle niche souvent sous les toits dans le sud-est du Brésil. Des chercheurs étudient une substance de son venin qui attaque des cellules cancéreuses en laboratoire.
@@ -745,8 +941,13 @@ Polybia paulista:
     de: Sie nistet im Südosten Brasiliens oft unter Dächern. Forscher untersuchen einen Stoff aus ihrem Gift, der im Labor Krebszellen angreift.
   look: small slender blackish wasp with faint yellow marks and a stalked waist
 
+Polybia plebeja:
+  regions: [central-america]
+  habitats: [scrub, tropical-forests]
+
 Polybia rejecta:
   regions: [central-america, south-america]
+  habitats: [scrub, tropical-forests]
   behaviour:
     en: It often nests right beside tree ants, which keep army ants away. Some birds build next to it in turn, because it attacks anything that shakes the branch.
     fr: Elle niche souvent tout près de fourmis arboricoles, qui éloignent les fourmis légionnaires. Des oiseaux s'installent à leur tour près d'elle, car elle attaque tout ce qui secoue la branche.
@@ -754,10 +955,15 @@ Polybia rejecta:
     de: Sie nistet oft direkt neben Baumameisen, die Wanderameisen fernhalten. Manche Vögel bauen wiederum neben ihr, denn sie greift alles an, was den Ast erschüttert.
   look: slender wasp with a black head and thorax and often a reddish abdomen
 
+Polybia ruficeps:
+  regions: [south-america]
+  habitats: [scrub, tropical-forests]
+
 Polybia scutellaris:
   name:
     es: Camoatí
   regions: [south-america]
+  habitats: [scrub, tropical-forests]
   behaviour:
     en: Its big, tough nest is covered in blunt spikes and may be used for years. Inside, the wasps store honey.
     fr: Son gros nid solide est hérissé de pointes et peut servir pendant des années. À l'intérieur, les guêpes stockent du miel.
@@ -766,6 +972,7 @@ Polybia scutellaris:
 
 Polybia sericea:
   regions: [south-america]
+  habitats: [scrub, tropical-forests]
   behaviour:
     en: It lives in the open savannas of South America and nests low in bushes. The workers hunt mostly caterpillars, which they find by sight and smell.
     fr: Elle vit dans les savanes d'Amérique du Sud et niche bas dans les buissons. Les ouvrières chassent surtout des chenilles, qu'elles repèrent à la vue et à l'odeur.
@@ -774,9 +981,11 @@ Polybia sericea:
   look: dark wasp with a silky golden-rust thorax, stalked waist and smoky wings
 
 Pseudodynerus quadrisectus:
+  regions: [eastern-north-america]
   look: elongate black mason wasp with ivory bands and thorax marks and dark violet wings
 
 Pseudomasaris vespoides:
+  regions: [western-north-america]
   look: black and yellow banded pollen wasp with clubbed antennae and amber wings
 
 Rhynchium:
@@ -784,17 +993,41 @@ Rhynchium:
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
 
 Rhynchium brunneum:
+  regions: [southern-asia]
   look: stout brick-red mason wasp with black markings and amber wings
+
+Rhynchium haemorrhoidale:
+  regions: [southern-asia]
+
+Rhynchium oculatum:
+  regions: [europe, north-africa-middle-east]
 
 Ropalidia:
   size: [6, 14]
   regions: [southern-asia, australia, new-zealand-pacific]
 
+Ropalidia distigma:
+  regions: [sub-saharan-africa]
+
+Ropalidia hongkongensis:
+  regions: [southern-asia]
+
 Ropalidia marginata:
+  regions: [southern-asia]
   look: slim red-brown paper wasp with a stalked waist and one yellow abdominal band
 
 Ropalidia romandi:
+  regions: [australia]
   look: tiny yellow paper wasp with dark brown markings on thorax and abdomen
+
+Ropalidia stigma:
+  regions: [southern-asia]
+
+Ropalidia sumatrae:
+  regions: [southern-asia]
+
+Symmorphus canadensis:
+  regions: [western-north-america, eastern-north-america]
 
 Synoeca:
   phrase:
@@ -932,6 +1165,7 @@ Vespa crabro:
     es: Avispón europeo
   colours: [yellow, brown, red]
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, gardens]
   danger: dangerous
   dangerNote:
     en: It is calm away from its nest, but its sting is very painful and can cause an allergic reaction. If stung, tell an adult, and get help at once if breathing is hard.
@@ -966,6 +1200,7 @@ Vespa mandarinia:
   size: [30, 50]
   colours: [orange, brown, black]
   regions: [northern-asia, southern-asia]
+  habitats: [woods, mountains]
   danger: dangerous
   dangerNote:
     en: Its sting is extremely painful, and several can be life-threatening, so back away calmly. If stung, tell an adult and see a doctor, and get help at once if breathing is hard.
@@ -1045,6 +1280,7 @@ Vespa velutina:
     de: Asiatische Hornisse
   colours: [black, orange, yellow]
   regions: [europe, northern-asia, southern-asia]
+  habitats: [gardens, towns, woods]
   danger: dangerous
   dangerNote:
     en: It defends its nest in numbers, and nests can be hidden in hedges, so move well away. If stung, tell an adult, and get help at once if breathing is hard.
@@ -1075,12 +1311,14 @@ Vespula:
     de: Sie kann mehrmals stechen und greift am versteckten Nest in Scharen an; schau vor dem Trinken ins Glas. Sag einem Erwachsenen Bescheid und hol bei einem Stich im Mund oder bei Atemnot sofort Hilfe.
 
 Vespula acadica:
+  regions: [western-north-america, eastern-north-america]
   look: black and yellow banded yellowjacket wasp, sometimes with rusty patches near the waist
 
 Vespula alascensis:
   size: [11, 18]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, meadows]
   danger: caution
   behaviour:
     en: This yellowjacket lives in northern and mountain forests, nesting in the ground or in rotten logs. It hunts insects and steals scraps from campers. For a long time scientists mistook it for Europe's common wasp.
@@ -1090,6 +1328,7 @@ Vespula alascensis:
   look: black and yellow wasp with wide black bands and black breaking the yellow behind the eye
 
 Vespula atropilosa:
+  regions: [western-north-america]
   look: bright yellow yellowjacket wasp with black points and dots along its abdomen
 
 Vespula consobrina:
@@ -1098,9 +1337,11 @@ Vespula consobrina:
   look: black yellowjacket wasp with narrow ivory-white bands on its abdomen
 
 Vespula flaviceps:
+  regions: [northern-asia, southern-asia]
   look: small black wasp with thin creamy white bands and pale face markings
 
 Vespula flavopilosa:
+  regions: [eastern-north-america]
   look: yellow and black banded yellowjacket wasp with fuzzy yellowish hair on its sides
 
 Vespula germanica:
@@ -1110,6 +1351,7 @@ Vespula germanica:
   size: [12, 20]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, towns]
   danger: caution
   behaviour:
     en: This is one of the wasps that visit outdoor meals, cutting off bits of meat for its larvae. It builds a grey paper nest underground or in a wall. Most have three little black dots on the face.
@@ -1124,6 +1366,7 @@ Vespula maculifrons:
   size: [10, 18]
   colours: [yellow, black]
   regions: [eastern-north-america]
+  habitats: [woods, gardens]
   danger: caution
   behaviour:
     en: Thousands can share one paper nest hidden under a lawn or forest floor. They hunt insects all summer, then turn up at picnics for something sweet. Skunks dig up the nests at night to eat the grubs.
@@ -1138,6 +1381,7 @@ Vespula pensylvanica:
   size: [11, 17]
   colours: [yellow, black]
   regions: [western-north-america, central-america, new-zealand-pacific]
+  habitats: [woods, gardens]
   danger: caution
   behaviour:
     en: In western North America, this is the wasp most likely to find your sandwich. It nests in old rodent burrows and also hunts insects. A yellow ring around each eye makes it look as if it wears glasses.
@@ -1157,6 +1401,7 @@ Vespula squamosa:
   size: [12, 20]
   colours: [yellow, black, orange]
   regions: [eastern-north-america, central-america]
+  habitats: [woods, gardens]
   danger: caution
   behaviour:
     en: The big orange queen often takes over another yellowjacket's nest instead of building her own. Her striped workers hunt insects and scavenge meat. Where winters are warm, a nest can grow for years and fill an old car.
@@ -1167,6 +1412,9 @@ Vespula squamosa:
   forms:
     worker: yellow and black banded wasp with two yellow stripes along its black thorax
     queen: large orange wasp with a striped thorax and only thin dark marks on the abdomen
+
+Vespula sulphurea:
+  regions: [western-north-america]
 
 Vespula vidua:
   size: [12, 18]
@@ -1189,6 +1437,7 @@ Vespula vulgaris:
   size: [11, 19]
   colours: [yellow, black]
   regions: [south-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  habitats: [woods, gardens]
   danger: caution
   behaviour:
     en: A single queen starts the nest in spring, and by late summer it holds thousands of her daughters. They catch flies and caterpillars and love ripe fruit. Their tan paper is made from chewed rotten wood.
@@ -1197,9 +1446,16 @@ Vespula vulgaris:
     de: Eine einzige Königin gründet im Frühling das Nest, im Spätsommer leben darin Tausende ihrer Töchter. Sie fangen Fliegen und Raupen und lieben reifes Obst. Ihr hellbraunes Papier besteht aus zerkautem morschem Holz.
   look: yellow and black wasp with a black anchor mark on the face and parallel yellow shoulder stripes
 
+Zeta argillaceum:
+  regions: [eastern-north-america, central-america, south-america]
+
 Zethus:
   size: [13, 19]
   regions: [eastern-north-america]
 
+Zethus slossonae:
+  regions: [eastern-north-america]
+
 Zethus spinipes:
+  regions: [eastern-north-america]
   look: black wasp with a stalked waist, sparse ivory markings and dark violet wings

@@ -13,6 +13,7 @@ Xiphydriidae:
   size: [10, 21]
   colours: [black, white, red]
   regions: [europe, northern-asia]
+  habitats: [dead-wood, woods]
   danger: harmless
   dangerNote:
     en: Its pointed tail is for laying eggs in wood and cannot sting.
@@ -25,3 +26,6 @@ Xiphydriidae:
     es: Su cabeza redonda va sobre un cuello largo, un poco como la de un camello. Las hembras ponen huevos en alisos, abedules y otros árboles moribundos. Las larvas perforan la madera con ayuda de un hongo.
     de: Ihr runder Kopf sitzt auf einem langen Hals, fast wie bei einem Kamel. Die Weibchen legen Eier in absterbende Erlen, Birken und andere Bäume. Die Larven bohren sich mithilfe eines Pilzes durchs Holz.
   look: slender black wood wasp with a round head on a long neck, white side spots and red legs
+
+Xiphydria camelus:
+  regions: [europe, northern-asia]

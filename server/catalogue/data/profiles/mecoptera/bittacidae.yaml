@@ -13,6 +13,7 @@ Bittacidae:
   size: [14, 25]
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america, australia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: They dangle from plants by their front legs and snatch insects with their back feet. A male offers his catch to a female, who prefers a big present.
@@ -22,6 +23,7 @@ Bittacidae:
   look: long-legged crane-fly-like insect with a beak, hanging by its front legs
 
 Apterobittacus apterus:
+  regions: [western-north-america]
   look: wingless greenish-brown hangingfly with long spindly legs and a beaked face
 
 Harpobittacus:
@@ -41,7 +43,9 @@ Harpobittacus:
     de: Er hat keinen Stachel, könnte aber mit dem Schnabel piksen, wenn du ihn festhältst.
 
 Harpobittacus australis:
+  regions: [australia]
   look: orange and black hangingfly with long legs, beaked face and narrow smoky wings
 
 Hylobittacus apicalis:
+  regions: [eastern-north-america]
   look: yellowish long-legged hangingfly with four outspread clear wings tipped in black

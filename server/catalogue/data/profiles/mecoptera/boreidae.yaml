@@ -13,6 +13,7 @@ Boreidae:
   size: [2, 5]
   colours: [black, brown]
   regions: [eastern-north-america, europe]
+  habitats: [mountains, woods]
   danger: harmless
   behaviour:
     en: These tiny moss eaters come out in winter, when most insects are hiding. They cannot fly, but you may see them walking and hopping over the snow.
@@ -22,7 +23,12 @@ Boreidae:
   look: tiny dark glossy flightless insect with a long beak, on snow or moss
 
 Boreus brumalis:
+  regions: [eastern-north-america]
   look: tiny shiny black flightless snow scorpionfly with long beak and long legs
 
 Boreus nivoriundus:
+  regions: [eastern-north-america]
   look: tiny bronze-brown flightless snow scorpionfly with a long downward beak
+
+Boreus westwoodi:
+  regions: [europe]

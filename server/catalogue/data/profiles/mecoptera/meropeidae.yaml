@@ -13,6 +13,7 @@ Meropeidae:
   size: [8, 15]
   colours: [brown, yellow]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Flat and shy, they hide in woods near streams and sometimes come to lights. Males carry long pincers. Their young are still a mystery to scientists.
@@ -22,4 +23,5 @@ Meropeidae:
   look: flat tan insect with broad net-veined wings, males with long tail forceps
 
 Merope tuber:
+  regions: [eastern-north-america]
   look: flat yellowish-brown earwigfly with broad net-veined wings, males with long tail forceps

@@ -13,6 +13,7 @@ Panorpidae:
   size: [10, 25]
   colours: [black, yellow, red]
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
   dangerNote:
     en: Its tail may look like a scorpion's, but it cannot sting.
@@ -30,7 +31,11 @@ Panorpa:
   size: [10, 25]
   regions: [eastern-north-america, central-america, europe, northern-asia]
 
+Panorpa alpina:
+  regions: [europe]
+
 Panorpa cognata:
+  regions: [europe]
   look: yellowish scorpionfly with reddish head, long beak and sparsely brown-spotted wings
 
 Panorpa communis:
@@ -50,7 +55,11 @@ Panorpa communis:
   look: black and yellow long-beaked insect with black-banded wings and a red tail tip
 
 Panorpa germanica:
+  regions: [europe]
   look: black and yellow scorpionfly with lightly spotted wings, long beak and reddish tail
+
+Panorpa meridionalis:
+  regions: [europe]
 
 Panorpa nuptialis:
   size: [18, 25]
@@ -66,4 +75,5 @@ Panorpa nuptialis:
   look: red-bodied scorpionfly with orange-yellow wings crossed by broad black bands
 
 Panorpa vulgaris:
+  regions: [europe]
   look: black and yellow scorpionfly with heavily black-banded spotted wings and a red tail

@@ -13,6 +13,7 @@ Corydalidae:
   size: [20, 70]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
+  habitats: [streams]
   danger: mild
   dangerNote:
     en: The larva, and sometimes the adult, can nip if held. Watch without touching.
@@ -45,12 +46,14 @@ Archichauliodes:
   larvaLook: long dark aquatic larva with strong jaws and leg-like gills along its sides
 
 Archichauliodes diversus:
+  regions: [new-zealand-pacific]
   look: large grey-brown dobsonfly with long translucent dark-speckled wings folded over its back
 
 Chauliodes pectinicornis:
   size: [25, 45]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [ponds, marshes]
   danger: mild
   behaviour:
     en: Both males and females wear antennae like little combs. They fly on summer nights near woodland pools. The larva feeds in still water, then crawls into a rotten log to become an adult.
@@ -63,6 +66,7 @@ Chauliodes rastricornis:
   size: [25, 42]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [ponds, marshes]
   danger: mild
   behaviour:
     en: It flaps clumsily to lamps near ponds and swamps in spring. The larva breathes through two tubes on its tail, like snorkels, and eats plants and small animals.
@@ -93,6 +97,7 @@ Corydalus cornutus:
   size: [48, 65]
   colours: [brown, grey]
   regions: [eastern-north-america, central-america]
+  habitats: [streams]
   danger: caution
   behaviour:
     en: The male's huge tusks are for jousting with rivals; it is the short-jawed female that bites hard. The larva hunts under river stones for up to three years. Adults live only days and fly to lights.
@@ -104,10 +109,21 @@ Corydalus cornutus:
     male: huge grey-brown insect with long veined wings and long curved crossing tusks
     female: huge grey-brown insect with white-dotted veined wings, a flat head and short stout jaws
 
+Corydalus luteus:
+  regions: [eastern-north-america, central-america]
+
+Corydalus texanus:
+  regions: [western-north-america, central-america]
+
+Dysmicohermes disjunctus:
+  regions: [western-north-america]
+
 Neohermes concolor:
+  regions: [eastern-north-america]
   look: large grey fishfly with finely speckled wings and long bead-like antennae
 
 Neohermes filicornis:
+  regions: [western-north-america]
   look: large grey fishfly with dark-flecked wings and very long bristly beaded antennae
 
 Nigronia:
@@ -115,7 +131,11 @@ Nigronia:
   colours: [black, white]
   regions: [eastern-north-america]
 
+Nigronia fasciata:
+  regions: [eastern-north-america]
+
 Nigronia serricornis:
   name:
     en: Saw-combed Fishfly
+  regions: [eastern-north-america]
   look: blackish fishfly with a broken white band across broad wings and saw-toothed antennae

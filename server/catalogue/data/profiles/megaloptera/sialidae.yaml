@@ -13,6 +13,7 @@ Sialidae:
   size: [10, 20]
   colours: [brown, black]
   regions: [europe, northern-asia]
+  habitats: [streams, ponds]
   danger: harmless
   behaviour:
     en: In spring they sit on waterside plants with their wings folded like a roof. They lay neat patches of eggs above the water. The larvae drop in and hunt in the mud.

@@ -13,6 +13,7 @@ Chrysopidae:
   size: [7, 22]
   colours: [green]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, meadows, woods]
   danger: mild
   dangerNote:
     en: The larva may give an itchy nip. Brush it off and wash the spot.
@@ -28,7 +29,17 @@ Chrysopidae:
   look: delicate green insect with clear net-veined wings, long antennae and golden eyes
   larvaLook: small mottled alligator-shaped larva with sickle jaws, sometimes under a pile of debris
 
+Abachrysa eureka:
+  regions: [eastern-north-america]
+
+Apertochrysa edwardsi:
+  regions: [australia]
+
+Apochrysa lutea:
+  regions: [australia]
+
 Ceraeochrysa lineaticornis:
+  regions: [eastern-north-america]
   look: green lacewing with red thorax side stripes and dark-lined antenna bases
 
 Chrysopa:
@@ -36,12 +47,15 @@ Chrysopa:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Chrysopa chi:
+  regions: [western-north-america, eastern-north-america]
   look: green lacewing with black cross veins and a black X between its antennae
 
 Chrysopa coloradensis:
+  regions: [western-north-america]
   look: bright green lacewing with dark face marks and orange-brown thorax spots
 
 Chrysopa nigricornis:
+  regions: [western-north-america, eastern-north-america]
   look: large green lacewing with antennae blackened near the base
 
 Chrysopa oculata:
@@ -50,6 +64,7 @@ Chrysopa oculata:
   size: [10, 15]
   colours: [green]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [gardens, meadows, woods]
   danger: mild
   adultDanger: harmless
   behaviour:
@@ -68,7 +83,11 @@ Chrysopa perla:
   look: blue-green lacewing with black cross veins and heavy black head and body markings
 
 Chrysopa quadripunctata:
+  regions: [western-north-america, eastern-north-america]
   look: pale green lacewing with paired orange spots on its thorax
+
+Chrysopa walkeri:
+  regions: [europe, northern-asia]
 
 Chrysoperla:
   size: [8, 13]
@@ -92,20 +111,44 @@ Chrysoperla carnea:
     de: Sie überwintert oft auf Dachböden und färbt sich dabei von Grün zu Rötlichbraun. Paare werben, indem sie ein Blatt zittern lassen, und die Larven fressen Hunderte Blattläuse.
   look: pale green lacewing with golden eyes, a yellow back stripe and clear net-veined wings
 
+Chrysoperla comanche:
+  regions: [western-north-america, central-america]
+
 Chrysoperla rufilabris:
+  regions: [eastern-north-america, central-america]
   look: slim green lacewing with a pale yellow back stripe and red cheeks
 
+Dictyochrysa peterseni:
+  regions: [australia]
+
 Eremochrysa punctinervis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small greyish-tan lacewing with dark dotted wing veins
 
+Hypochrysa elegans:
+  regions: [europe]
+
+Italochrysa insignis:
+  regions: [australia]
+
+Italochrysa italica:
+  regions: [europe, north-africa-middle-east]
+
 Leucochrysa insularis:
+  regions: [eastern-north-america, central-america]
   look: pale green lacewing with very long antennae and dark thorax and wing spots
 
+Leucochrysa pavida:
+  regions: [eastern-north-america, central-america]
+
 Mallada basalis:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: small green lacewing with yellow back stripe and clear green-veined wings
 
 Mallada signatus:
+  regions: [australia]
   look: green lacewing with a pale back stripe, metallic eyes and clear wings
 
 Nothochrysa californica:
+  regions: [western-north-america]
   look: blackish lacewing with orange-marked head and clear black-veined wings

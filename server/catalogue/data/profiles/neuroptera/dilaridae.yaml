@@ -13,6 +13,7 @@ Dilaridae:
   size: [3, 5]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: harmless
   behaviour:
     en: These rarely seen woodland insects look like tiny moths. Their larvae hunt soft grubs under dead bark. The males have feelers like combs.
@@ -22,4 +23,5 @@ Dilaridae:
   look: tiny hairy moth-like lacewing with mottled wings, males with comb-like antennae
 
 Nallachius americanus:
+  regions: [eastern-north-america]
   look: tiny moth-like lacewing with hairy brown-banded wings, males with comb-like antennae

@@ -13,6 +13,7 @@ Hemerobiidae:
   size: [4, 16]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, meadows, woods]
   danger: harmless
   behaviour:
     en: Both young and adults hunt greenfly on trees and garden plants. They are busiest at dusk. When startled, they tuck in their heads, drop and play dead.
@@ -22,9 +23,17 @@ Hemerobiidae:
   look: small brown lacewing with hairy mottled wings held like a tent
 
 Drepanacra binocula:
+  regions: [australia, new-zealand-pacific]
   look: small brown lacewing with hooked wingtips, sometimes a dark round wing spot
 
+Drepanepteryx phalaenoides:
+  regions: [europe, northern-asia]
+
+Hemerobius micans:
+  regions: [europe]
+
 Hemerobius stigma:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small reddish-brown lacewing with dotted veins and a reddish wing-edge mark
 
 Micromus:
@@ -32,12 +41,15 @@ Micromus:
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, australia, new-zealand-pacific]
 
 Micromus angulatus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small tawny lacewing with oval wings crossed by thin dark brown lines
 
 Micromus posticus:
+  regions: [eastern-north-america]
   look: small pale brown lacewing with mottled wings and stepped dark cross veins
 
 Micromus subanticus:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small brown lacewing with long narrow faintly streaked wings
 
 Micromus tasmaniae:
@@ -54,7 +66,12 @@ Micromus tasmaniae:
   look: small narrow pale brown lacewing with finely speckled hairy wings
 
 Micromus variegatus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: tiny lacewing with narrow whitish wings blotched with dark brown
 
+Psectra nakaharai:
+  regions: [australia, new-zealand-pacific]
+
 Sympherobius barberi:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: tiny lacewing with brown-mottled hairy wings and a yellowish back stripe

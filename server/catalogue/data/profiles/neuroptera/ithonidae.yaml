@@ -13,6 +13,7 @@ Ithonidae:
   size: [15, 30]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: These big, moth-like lacewings fly at night and come to lights and smoke. One kind was thought lost from eastern North America, until it turned up on a supermarket wall.
@@ -22,4 +23,5 @@ Ithonidae:
   look: large stout lacewing with dark-speckled grey wings held like a roof
 
 Polystoechotes punctata:
+  regions: [western-north-america, central-america]
   look: large dark lacewing with grey speckled wings held roof-like and short antennae

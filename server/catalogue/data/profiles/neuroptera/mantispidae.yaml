@@ -13,6 +13,7 @@ Mantispidae:
   size: [7, 30]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, australia]
+  habitats: [woods, scrub]
   danger: harmless
   behaviour:
     en: They look like a mantis in front and a lacewing behind, and snatch small insects from leaves and flowers. Most grow up inside a spider's egg sac, and some ride on the spider to get there.
@@ -65,11 +66,19 @@ Dicromantispa sayi:
     de: Seine winzige Larve klettert auf eine Spinne und kann dort überwintern, wobei sie deren Blut nippt. Legt die Spinne Eier, zieht die Larve ein und frisst sie.
   look: small brown and yellowish mantis-like insect with clear dark-edged net-veined wings
 
+Ditaxis biseriata:
+  regions: [australia]
+
 Leptomantispa pulchella:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small slender yellow and reddish mantidfly with clear wings and mantis-like forelegs
 
 Mantispa styriaca:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: yellowish-brown mantidfly with long neck, grasping forelegs and clear lacy wings
+
+Paramantispa decorata:
+  regions: [south-america]
 
 Zeugomantispa minuta:
   size: [8, 14]

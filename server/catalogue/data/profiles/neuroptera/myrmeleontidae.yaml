@@ -13,6 +13,7 @@ Myrmeleontidae:
   size: [18, 65]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  habitats: [sandy-ground, dry-grassland]
   danger: mild
   dangerNote:
     en: The adult cannot sting, but the larva may nip if you pick it up. Wash the spot if it does.
@@ -29,18 +30,26 @@ Myrmeleontidae:
   larvaLook: plump bristly sand-coloured larva with a flat head and huge sickle jaws
 
 Ascaloptynx appendiculata:
+  regions: [western-north-america, eastern-north-america]
   look: slender brown owlfly with long knobbed antennae and dark-edged narrow wings
 
 Brachynemurus abdominalis:
+  regions: [western-north-america, eastern-north-america]
   look: slender yellowish-brown antlion with very long abdomen and finely speckled wings
 
+Creoleon lugdunensis:
+  regions: [europe, north-africa-middle-east]
+
 Dendroleon obsoletus:
+  regions: [eastern-north-america]
   look: antlion with clear wings boldly marked by dark brown round blotches
 
 Distoleon tetragrammicus:
+  regions: [europe, north-africa-middle-east]
   look: large antlion with yellow-marked dark abdomen and scattered brown wing spots
 
 Euptilon ornatum:
+  regions: [eastern-north-america]
   look: grey hairy-legged antlion with dark lengthwise streaks on its wings
 
 Euroleon nostras:
@@ -53,13 +62,20 @@ Euroleon nostras:
   regions: [europe]
   look: grey-brown antlion with several dark spots on clear wings and short clubbed antennae
 
+Glenurus gratus:
+  regions: [eastern-north-america]
+
 Hagenomyia tristis:
+  regions: [sub-saharan-africa]
   look: slender dark antlion with long antennae and shimmering wings with white tip spots
 
 Libelloides:
   size: [17, 25]
   colours: [black, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+
+Libelloides baeticus:
+  regions: [europe]
 
 Libelloides coccajus:
   name:
@@ -77,11 +93,28 @@ Libelloides coccajus:
     de: Er wirkt halb wie ein Falter, halb wie eine Libelle, mit gelben Flecken und langen Keulenfühlern. Im Frühling jagt er über sonnigen Hängen Fliegen und landet, sobald eine Wolke kommt.
   look: furry black insect with yellow or white and black wings and long knobbed antennae
 
+Libelloides ictericus:
+  regions: [europe, north-africa-middle-east]
+
+Libelloides lacteus:
+  regions: [europe, north-africa-middle-east]
+
 Libelloides longicornis:
+  regions: [europe]
   look: furry black owlfly with yellow-veined wings, black hindwing crescents and long clubbed antennae
 
 Libelloides macaronius:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: furry black owlfly with bright yellow black-blotched wings and long clubbed antennae
+
+Macronemurus appendiculatus:
+  regions: [europe, north-africa-middle-east]
+
+Megistopus flavicornis:
+  regions: [europe, north-africa-middle-east]
+
+Myrmecaelurus trigrammus:
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Myrmeleon formicarius:
   name:
@@ -108,16 +141,27 @@ Palpares libelluloides:
   regions: [europe, north-africa-middle-east]
   look: huge antlion with broad yellowish wings heavily blotched brown and a striped yellow body
 
+Synclisis baetica:
+  regions: [europe, north-africa-middle-east]
+
 Ululodes:
   size: [20, 32]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Ululodes macleayanus:
+  regions: [eastern-north-america, central-america]
+
 Ululodes quadripunctatus:
+  regions: [eastern-north-america]
   look: grey-brown owlfly with split eyes, long knobbed antennae and often dark hindwing spots
 
 Vella:
   size: [40, 60]
   regions: [western-north-america, eastern-north-america, central-america]
 
+Vella americana:
+  regions: [eastern-north-america]
+
 Vella fallax:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: very large hairy grey antlion with long finely mottled wings

@@ -13,6 +13,7 @@ Nemopteridae:
   size: [14, 20]
   colours: [yellow, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [dry-grassland, deserts]
   danger: harmless
   behaviour:
     en: They float over dry, sunny hillsides and eat pollen from flowers. Their back wings are long ribbons that trail behind like the tails of a kite.
@@ -22,7 +23,9 @@ Nemopteridae:
   look: yellow and black marbled lacewing with very long ribbon-like hind wings
 
 Nemoptera bipennis:
+  regions: [europe]
   look: pale yellow brown-marbled lacewing with rounded forewings and long twisted ribbon hindwings
 
 Nemoptera sinuata:
+  regions: [europe, north-africa-middle-east]
   look: yellow lacewing with dark zigzag bands and very long ribbon-like hindwing streamers

@@ -13,6 +13,7 @@ Nymphidae:
   size: [20, 35]
   colours: [orange, brown]
   regions: [australia]
+  habitats: [woods, scrub]
   danger: mild
   dangerNote:
     en: The adult can smell bad and the larva may nip. Just watch them.
@@ -27,4 +28,5 @@ Nymphidae:
   look: large orange lacewing with long antennae and clear wings tipped brown and white
 
 Nymphes myrmeleonoides:
+  regions: [australia]
   look: large orange-brown lacewing with long clear wings tipped in brown and white

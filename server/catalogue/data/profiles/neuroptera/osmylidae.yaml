@@ -13,6 +13,7 @@ Osmylidae:
   size: [12, 20]
   colours: [brown, black]
   regions: [europe, australia]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: These spotted lacewings rest on trees and under leaves, often near streams. Their larvae hunt in wet moss or under bark, with long, straight jaws like spears.
@@ -20,3 +21,9 @@ Osmylidae:
     es: Estos neurópteros moteados descansan en árboles y bajo las hojas, a menudo junto a arroyos. Sus larvas cazan en el musgo o bajo la corteza, con mandíbulas rectas como lanzas.
     de: Diese gefleckten Netzflügler ruhen an Bäumen und unter Blättern, oft an Bächen. Ihre Larven jagen in nassem Moos oder unter Rinde, mit Kiefern gerade wie Lanzen.
   look: large lacewing with an orange head and broad, dark-spotted wings
+
+Osmylus fulvicephalus:
+  regions: [europe]
+
+Porismus strigatus:
+  regions: [australia]

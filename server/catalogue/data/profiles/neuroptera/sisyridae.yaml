@@ -13,6 +13,7 @@ Sisyridae:
   size: [3, 6]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe]
+  habitats: [streams, ponds]
   danger: harmless
   behaviour:
     en: Look for these tiny lacewings beside lakes and rivers at dusk. Their larvae live underwater and sip the juices of freshwater sponges.
@@ -22,7 +23,9 @@ Sisyridae:
   look: tiny brown lacewing with dark antennae, near water
 
 Climacia areolaris:
+  regions: [eastern-north-america]
   look: tiny spongillafly with yellowish wings patched and streaked with brown
 
 Sisyra nigra:
+  regions: [western-north-america, eastern-north-america, europe]
   look: tiny plain dark brown spongillafly with roofed wings and black antennae

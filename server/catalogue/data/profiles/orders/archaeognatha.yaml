@@ -13,6 +13,7 @@ Archaeognatha:
   size: [7, 20]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [under-stones, woods, coasts]
   danger: harmless
   behaviour:
     en: They graze algae and lichen on rocks and bark, mostly at night. A flick of the body sends them leaping away. Their kind was here before any insect had wings.

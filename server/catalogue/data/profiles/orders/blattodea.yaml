@@ -13,6 +13,7 @@ Blattodea:
   size: [3, 90]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, tropical-forests, houses]
   danger: caution
   dangerNote:
     en: House cockroaches can carry germs and set off allergies, a few others spray, and big termite soldiers bite. Do not touch, and wash your hands.

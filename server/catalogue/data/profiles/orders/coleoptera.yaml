@@ -13,6 +13,7 @@ Coleoptera:
   size: [1, 150]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, meadows, gardens]
   danger: dangerous
   dangerNote:
     en: Most are harmless, but some nip and a few have juices that blister skin or poison you if swallowed. Do not touch one you do not know; if you did, wash and tell an adult.

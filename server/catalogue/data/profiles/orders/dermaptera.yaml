@@ -13,6 +13,7 @@ Dermaptera:
   size: [4, 35]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [under-stones, gardens, woods]
   danger: mild
   dangerNote:
     en: Its pincers have no venom, but may give a small pinch. Do not squeeze it.

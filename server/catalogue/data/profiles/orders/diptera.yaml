@@ -13,6 +13,7 @@ Diptera:
   size: [1, 60]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, meadows, gardens]
   danger: dangerous
   dangerNote:
     en: Most are harmless, but some bite and a few carry serious diseases. Wash a bite and tell an adult, above all if a fever follows; get help at once if breathing is hard.

@@ -13,6 +13,7 @@ Embioptera:
   size: [5, 20]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [under-stones, woods]
   danger: harmless
   behaviour:
     en: They live in silk tunnels on bark or under stones and eat lichen and dead plants. The silk comes out of their front feet! They run backwards as easily as forwards.

@@ -13,6 +13,7 @@ Ephemeroptera:
   size: [4, 32]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [streams, ponds]
   danger: harmless
   behaviour:
     en: The young spend months or years underwater, eating algae and scraps. The adults cannot eat and often live only a day or two. No other insects shed their skin again after growing wings.

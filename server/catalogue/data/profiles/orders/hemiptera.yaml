@@ -13,6 +13,7 @@ Hemiptera:
   size: [1, 110]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, meadows, gardens]
   danger: dangerous
   dangerNote:
     en: Most are harmless, but some bite painfully, and kissing bugs in the Americas can pass on a disease. Do not touch one that you do not know, and tell an adult if bitten.

@@ -13,6 +13,7 @@ Hymenoptera:
   size: [1, 50]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, meadows, gardens]
   danger: dangerous
   dangerNote:
     en: Many sting, and some stings need a doctor, so do not touch and keep away from nests. If stung, tell an adult, and get help at once if breathing is hard.

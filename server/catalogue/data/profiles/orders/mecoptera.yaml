@@ -13,6 +13,7 @@ Mecoptera:
   size: [2, 28]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [woods, hedges]
   danger: mild
   dangerNote:
     en: None can sting, even those with a scorpion's tail. A large one might nip if held.

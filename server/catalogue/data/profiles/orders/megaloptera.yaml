@@ -13,6 +13,7 @@ Megaloptera:
   size: [10, 80]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [streams, ponds]
   danger: caution
   dangerNote:
     en: The big kinds and their larvae can bite painfully, though without venom. Do not pick them up.

@@ -13,6 +13,7 @@ Neuroptera:
   size: [3, 65]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, meadows, gardens]
   danger: mild
   dangerNote:
     en: The adults do no harm, but some larvae can give an itchy nip. Brush them off and wash the spot.

@@ -13,6 +13,7 @@ Plecoptera:
   size: [5, 50]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: Their young live under stones in cold streams, so finding them is a sign of clean water. Adults stay near the bank and find each other by drumming with their bellies.

@@ -13,6 +13,7 @@ Psocodea:
   size: [1, 7]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, houses, on-animals]
   danger: caution
   dangerNote:
     en: Barklice are harmless, but human lice bite and itch. Tell an adult if you find one in hair or clothes.

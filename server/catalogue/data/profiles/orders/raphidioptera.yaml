@@ -13,6 +13,7 @@ Raphidioptera:
   size: [8, 20]
   colours: [black, brown]
   regions: [western-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [conifer-woods, woods]
   danger: harmless
   behaviour:
     en: They hunt greenfly on trees and bushes, raising their long necks like tiny snakes. Their larvae need a cold winter before they can grow up.

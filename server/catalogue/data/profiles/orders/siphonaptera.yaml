@@ -13,6 +13,7 @@ Siphonaptera:
   size: [1, 4]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [on-animals, houses]
   danger: dangerous
   dangerNote:
     en: Flea bites itch, and those from rats and wild rodents can pass on serious illness. Wash the bites and tell an adult, especially if you get a fever.

@@ -13,6 +13,7 @@ Strepsiptera:
   size: [1, 8]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [on-animals]
   danger: harmless
   dangerNote:
     en: It cannot hurt you, but the wasp or bee that carries it can sting. Do not touch.

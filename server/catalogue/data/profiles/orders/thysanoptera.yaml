@@ -13,6 +13,7 @@ Thysanoptera:
   size: [1, 4]
   colours: [black, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, fields, meadows]
   danger: mild
   dangerNote:
     en: It may prick your skin and make it itch a little. Brush it off and wash the spot.

@@ -13,6 +13,7 @@ Trichoptera:
   size: [3, 30]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [streams, ponds]
   danger: harmless
   behaviour:
     en: They look like moths with hairy wings and fly near water at dusk. Their larvae live underwater and spin waterproof silk. Many build a mobile home from sand, twigs or shells.

@@ -13,6 +13,7 @@ Zygentoma:
   size: [7, 18]
   colours: [grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, kitchens]
   danger: harmless
   behaviour:
     en: Wingless and quick, they wriggle into cracks like little fish and come out at night to eat scraps. Insects much like them were around long before the dinosaurs.

@@ -13,6 +13,7 @@ Pteronarcyidae:
   size: [30, 50]
   colours: [grey, orange]
   regions: [western-north-america]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: The young spend about three years shredding dead leaves in rocky rivers. In early summer, crowds of adults clamber over the banks, and the trout have a feast.
@@ -23,4 +24,5 @@ Pteronarcyidae:
   larvaLook: large dark armoured underwater nymph with two short tails
 
 Pteronarcys californica:
+  regions: [western-north-america]
   look: large dark stonefly with orange collar and belly and flat heavily veined wings

@@ -13,6 +13,7 @@ Amphipsocidae:
   size: [3, 5]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Turn over a tree leaf to find these tiny grazers of mould and algae. Their broad wings are fringed with fine hairs. Despite their name, they never live on people.
@@ -22,4 +23,5 @@ Amphipsocidae:
   look: tiny barklouse with broad, hairy, glossy dark brown wings, under a leaf
 
 Polypsocus corruptus:
+  regions: [western-north-america, eastern-north-america]
   look: tiny barklouse with glossy dark brown wings, often pale-banded near the tip

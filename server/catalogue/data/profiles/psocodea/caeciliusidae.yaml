@@ -13,6 +13,7 @@ Caeciliusidae:
   size: [2, 4]
   colours: [yellow]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: They scurry over living leaves, cleaning off specks of fungus. The mother covers her eggs with a little sheet of silk from her mouth.
@@ -22,4 +23,5 @@ Caeciliusidae:
   look: tiny yellow barklouse with clear, dark-veined wings, on a leaf
 
 Valenzuela flavidus:
+  regions: [western-north-america, eastern-north-america, europe]
   look: tiny yellow barklouse with dark thorax top and yellowish clear wings

@@ -13,6 +13,7 @@ Dasydemellidae:
   size: [4, 6]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: These gentle woodland insects live on branches and foliage, often on conifers. They eat only the film of algae and fungus there, and do the tree no harm.
@@ -22,4 +23,5 @@ Dasydemellidae:
   look: small pale barklouse with long, clear, brown-marked wings
 
 Teliapsocus conterminus:
+  regions: [western-north-america, eastern-north-america]
   look: tiny pale brown barklouse with clear dark-veined wings held like a roof

@@ -13,6 +13,7 @@ Ectopsocidae:
   size: [2, 3]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, australia, new-zealand-pacific]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: Withered leaves are their favourite home, and mould is their food. They have travelled the world hidden in plants, and can be found even in winter.

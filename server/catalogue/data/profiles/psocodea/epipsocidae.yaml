@@ -13,6 +13,7 @@ Epipsocidae:
   size: [2, 3]
   colours: [brown]
   regions: [europe]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: They shun the light and graze algae and mould under stones and dead leaves. In Europe nearly all are wingless females, which breed without males.
@@ -22,4 +23,5 @@ Epipsocidae:
   look: tiny dark wingless barklouse with a plump abdomen, under stones or leaves
 
 Bertkauia lucifuga:
+  regions: [europe]
   look: tiny plump wingless dark brown barklouse with long thin antennae

@@ -13,6 +13,7 @@ Pediculidae:
   size: [2, 4]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [on-animals]
   danger: caution
   dangerNote:
     en: Its bites itch, so tell an adult. Head lice spread no disease, but the body lice that live in clothes can.

@@ -13,6 +13,7 @@ Psocidae:
   size: [4, 7]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: On trunks and branches they graze lichen, algae and fungus without hurting the tree. Some gather in herds that scatter when startled and then drift back together.
@@ -25,6 +26,7 @@ Cerastipsocus venosus:
   size: [5, 8]
   colours: [black, brown]
   regions: [eastern-north-america, central-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: They graze on lichen and algae in a tight herd on tree trunks, doing the tree no harm. When startled, the herd scatters, then slowly gathers again like cattle.
@@ -35,7 +37,9 @@ Cerastipsocus venosus:
   larvaLook: dense herd of tiny wingless nymphs with dark and yellow banded abdomens on bark
 
 Metylophorus nebulosus:
+  regions: [europe, northern-asia]
   look: dark barklouse with smoky brown roofed wings and very long antennae
 
 Metylophorus novaescotiae:
+  regions: [eastern-north-america]
   look: brown barklouse with dusky roofed wings, bulging face and long dark antennae

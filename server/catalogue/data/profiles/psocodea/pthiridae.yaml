@@ -13,6 +13,7 @@ Pthiridae:
   size: [1, 2]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [on-animals]
   danger: caution
   dangerNote:
     en: Its bites itch a lot, and it will not go away by itself. Tell an adult you trust.

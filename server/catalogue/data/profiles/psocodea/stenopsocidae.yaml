@@ -13,6 +13,7 @@ Stenopsocidae:
   size: [3, 5]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: These tiny insects graze algae and fungus on the leaves of trees and hedges. They would rather run than fly, and shelter their eggs under silk threads.
@@ -22,7 +23,9 @@ Stenopsocidae:
   look: tiny pale barklouse with clear or dark-patched wings, on a leaf
 
 Graphopsocus cruciatus:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: tiny barklouse with clear wings marked by dark basal spots and a smoky F
 
 Stenopsocus immaculatus:
+  regions: [europe]
   look: tiny pale barklouse with dark thorax, long black antennae and unmarked clear wings

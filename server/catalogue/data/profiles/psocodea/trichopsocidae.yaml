@@ -13,6 +13,7 @@ Trichopsocidae:
   size: [2, 3]
   colours: [yellow]
   regions: [western-north-america, europe, australia, new-zealand-pacific]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: Pale and delicate, they feed on mould on evergreen leaves in mild, damp places. In colder countries they move into greenhouses.

@@ -13,6 +13,7 @@ Trogiidae:
   size: [1, 2]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, kitchens]
   danger: harmless
   behaviour:
     en: These flightless specks run over bark and walls, and sometimes indoors, nibbling algae and mould. Some call to each other by tapping their bellies, like a faint clock.

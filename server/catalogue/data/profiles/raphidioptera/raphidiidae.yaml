@@ -13,6 +13,7 @@ Raphidiidae:
   size: [8, 15]
   colours: [black]
   regions: [europe, northern-asia]
+  habitats: [conifer-woods, woods]
   danger: harmless
   dangerNote:
     en: The female's long 'needle' is for laying eggs and cannot sting.
@@ -27,4 +28,11 @@ Raphidiidae:
   look: shiny black long-necked insect with clear wings, females with a needle-like tail
 
 Dichrostigma flavipes:
+  regions: [europe]
   look: black snakefly with long neck, yellow legs and two-toned spots on clear wings
+
+Phaeostigma notata:
+  regions: [europe]
+
+Xanthostigma xanthostigma:
+  regions: [europe, northern-asia]

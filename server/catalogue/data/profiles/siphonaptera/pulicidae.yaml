@@ -13,6 +13,7 @@ Pulicidae:
   size: [1, 4]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [on-animals, houses]
   danger: caution
   dangerNote:
     en: Its bites itch and can sometimes pass on germs. Wash them, try not to scratch, and tell an adult.
@@ -89,6 +90,7 @@ Xenopsylla cheopis:
   size: [1.5, 3]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [on-animals, houses]
   danger: dangerous
   dangerNote:
     en: In some regions its bite can pass on plague or typhus. Wash the bite and tell an adult, and get help if a fever follows.

@@ -36,6 +36,7 @@ Tunga penetrans:
   size: [0.8, 1.2]
   colours: [brown]
   regions: [central-america, south-america, sub-saharan-africa]
+  habitats: [sandy-ground, on-animals]
   rarity: 3
   behaviour:
     en: One of the smallest of all fleas, it travelled by ship from tropical America to Africa. Inside a toe, the female grows as big as a pea.

@@ -13,6 +13,7 @@ Xenidae:
   size: [3, 8]
   colours: [brown, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [on-animals]
   danger: harmless
   dangerNote:
     en: It is harmless, but the wasp that it lives in can sting. Keep your distance.
@@ -27,4 +28,5 @@ Xenidae:
   look: small brown capsule poking out between the abdominal segments of a paper wasp
 
 Xenos vesparum:
+  regions: [europe, north-africa-middle-east]
   look: tiny black insect with fan-shaped milky wings, berry-like eyes and forked antennae

@@ -13,6 +13,7 @@ Phlaeothripidae:
   size: [2, 3]
   colours: [black]
   regions: [western-north-america, central-america, australia, new-zealand-pacific]
+  habitats: [woods, dead-wood]
   danger: mild
   dangerNote:
     en: Once in a while it pricks the skin, which may itch. Just brush it off.
@@ -25,3 +26,9 @@ Phlaeothripidae:
     es: El cuerpo de estos diminutos insectos negros acaba en un tubito. Algunos chupan hojas tiernas hasta que se enrollan y crían a su familia en los pliegues.
     de: Der Körper dieser schwarzen Winzlinge endet in einem Röhrchen. Manche saugen an jungen Blättern, bis sie sich kräuseln, und ziehen in den Falten ihre Familie auf.
   look: minute shiny black narrow insect with a tube-shaped tail, in curled leaves
+
+Klambothrips myopori:
+  regions: [western-north-america, australia, new-zealand-pacific]
+
+Liothrips ilex:
+  regions: [western-north-america]

@@ -13,6 +13,7 @@ Calamoceratidae:
   size: [8, 14]
   colours: [brown, orange]
   regions: [australia]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: Adults rest on plants beside slow streams. The larvae eat sunken leaves and hide between two cut-out pieces, like the filling in a sandwich.
@@ -20,3 +21,6 @@ Calamoceratidae:
     es: Los adultos descansan junto a arroyos lentos. Las larvas comen hojas hundidas y se esconden entre dos trozos recortados, como en un sándwich.
     de: Die Erwachsenen ruhen an langsamen Bächen. Die Larven fressen versunkenes Laub und stecken zwischen zwei ausgeschnittenen Stücken wie in einem Sandwich.
   look: caddisfly with broad triangular two-toned wings and very long antennae
+
+Anisocentropus bicoloratus:
+  regions: [australia]

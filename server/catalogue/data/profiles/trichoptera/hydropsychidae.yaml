@@ -13,6 +13,7 @@ Hydropsychidae:
   size: [4, 18]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [streams]
   danger: harmless
   behaviour:
     en: 'The larvae go fishing: they weave tiny silk nets between river stones and eat what the current brings. On summer nights, the adults can swarm round riverside lamps.'
@@ -21,5 +22,12 @@ Hydropsychidae:
     de: 'Die Larven gehen fischen: Sie weben winzige Seidennetze zwischen Flusssteinen und fressen, was die Strömung bringt. In Sommernächten umschwärmen die Erwachsenen die Uferlampen.'
   look: caddisfly with tan or boldly patterned wings and long thin antennae
 
+Macrostemum zebratum:
+  regions: [eastern-north-america]
+
 Potamyia flava:
+  regions: [eastern-north-america]
   look: small plain straw-yellow caddisfly with long thin antennae and dark eyes
+
+Smicridea fasciatella:
+  regions: [western-north-america, eastern-north-america, central-america]

@@ -13,6 +13,7 @@ Limnephilidae:
   size: [8, 30]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [ponds, streams]
   danger: harmless
   behaviour:
     en: In ponds and streams their larvae trundle about, eating dead leaves. They build cases from sticks, leaves, stones or snail shells. Many adults sleep through summer and fly in autumn.
@@ -21,27 +22,46 @@ Limnephilidae:
     de: In Teichen und Bächen krabbeln ihre Larven umher und fressen Laub. Ihre Köcher bauen sie aus Stöckchen, Blättern, Steinen oder Schneckenhäusern. Viele Erwachsene verschlafen den Sommer und fliegen im Herbst.
   look: fairly large straw or brown caddisfly with patterned, parchment-like wings
 
+Anabolia nervosa:
+  regions: [europe]
+
 Glyphopsyche irrorata:
+  regions: [western-north-america, eastern-north-america]
   look: mottled grey-brown caddisfly with pale window patches and scalloped wingtips
 
 Glyphotaelius pellucidus:
+  regions: [europe]
   look: marbled brown and cream caddisfly with a notch in each wingtip
 
 Hydatophylax argus:
+  regions: [eastern-north-america]
   look: very large caddisfly with broad cream wings patterned in orange-brown and dark streaks
 
 Limnephilus:
   size: [8, 20]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
+Limnephilus affinis:
+  regions: [europe, north-africa-middle-east]
+
+Limnephilus auricula:
+  regions: [europe]
+
+Limnephilus lunatus:
+  regions: [europe, north-africa-middle-east]
+
 Limnephilus ornatus:
+  regions: [western-north-america, eastern-north-america]
   look: yellowish-brown caddisfly with silvery white dark-edged streaks along its wings
 
 Limnephilus rhombicus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: tawny caddisfly with pale diamond-shaped windows on its narrow wings
 
 Nemotaulius hostilis:
+  regions: [western-north-america, eastern-north-america]
   look: large mottled tan caddisfly with scalloped wingtips and dark dashes
 
 Platycentropus radiatus:
+  regions: [eastern-north-america]
   look: golden-brown caddisfly with dark brown patches and pale streaks on its wings

@@ -13,6 +13,7 @@ Phryganeidae:
   size: [10, 18]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [ponds]
   danger: harmless
   behaviour:
     en: These patterned caddisflies fly at night near marshes and lakes. Their lively larvae eat plants and small animals, and wind strips of leaf into a spiral case.
@@ -22,4 +23,5 @@ Phryganeidae:
   look: caddisfly with yellowish wings covered in a dark brown network pattern
 
 Banksiola dossuaria:
+  regions: [eastern-north-america]
   look: straw-yellow caddisfly with a bold dark brown network across its wings

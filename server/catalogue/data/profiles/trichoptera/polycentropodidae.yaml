@@ -13,6 +13,7 @@ Polycentropodidae:
   size: [6, 10]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [streams, ponds]
   danger: harmless
   behaviour:
     en: In gently flowing water, the larvae spin silk nets shaped like trumpets. Each waits at the narrow end, like an underwater spider, for tiny animals to drift in.
@@ -22,4 +23,5 @@ Polycentropodidae:
   look: small brown caddisfly with two pale spots on each wing
 
 Neureclipsis bimaculata:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small brown caddisfly with two pale yellowish spots on each wing

@@ -13,6 +13,7 @@ Lepismatidae:
   size: [7, 18]
   colours: [grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, kitchens]
   danger: harmless
   behaviour:
     en: Many share our homes, where they nibble crumbs, paper and glue in the dark. Their slippery scales rub off, which helps them to escape from spiders.
@@ -28,6 +29,7 @@ Ctenolepisma lineata:
   size: [10, 15]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, australia]
+  habitats: [houses]
   danger: harmless
   behaviour:
     en: This striped silverfish lives under stones and bark, as well as in attics and sheds. It eats dry plant scraps after dark. Its loose scales help it slip out of a spider's grasp.
@@ -45,6 +47,7 @@ Ctenolepisma longicaudata:
   size: [11, 18]
   colours: [grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses]
   danger: harmless
   behaviour:
     en: Happy even in dry rooms, it comes out at night to nibble paper, cardboard and crumbs. It often moves house inside parcels. It can live for seven years, which is ancient for an insect.
@@ -60,6 +63,7 @@ Lepisma saccharina:
   size: [7, 12]
   colours: [grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, kitchens]
   danger: harmless
   behaviour:
     en: Switch on the bathroom light and it darts into a crack. It loves damp corners and eats starch, sugar and flakes of skin. It can go months without a meal.
@@ -76,6 +80,7 @@ Thermobia domestica:
   size: [10, 14]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses]
   danger: harmless
   behaviour:
     en: It loves heat and lives beside ovens and boilers, eating flour and crumbs. It never needs to drink, because it takes water from the air.
