@@ -27,6 +27,8 @@ Abraximorpha:
   habitats: [woods]
 
 Abraximorpha davidii:
+  name:
+    en: Magpie Flat
   regions: [northern-asia, southern-asia]
 
 Acada biseriata:
@@ -78,6 +80,8 @@ Aeromachus jhora:
   look: tiny olive-brown skipper with curved rows of faint pale spots
 
 Aeromachus pygmaeus:
+  name:
+    en: Pygmy Scrub Hopper
   regions: [southern-asia]
 
 Aguna asander:
@@ -90,6 +94,8 @@ Amblyscirtes:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Amblyscirtes aesculapius:
+  name:
+    en: Lace-winged Roadside-Skipper
   regions: [eastern-north-america]
   look: small dark skipper with a lacy cobweb of cream veins and bands underneath
 
@@ -110,14 +116,20 @@ Amblyscirtes celia:
   look: small dark grey-brown skipper with chequered fringes and faint whitish dots
 
 Amblyscirtes eos:
+  name:
+    en: Dotted Roadside-Skipper
   regions: [western-north-america, eastern-north-america, central-america]
   look: small grey-brown skipper with crisp dark-ringed white dots underneath
 
 Amblyscirtes fimbriata:
+  name:
+    en: Orange-edged Roadside-Skipper
   regions: [western-north-america, central-america]
   look: small dark skipper with an orange head and bright orange wing fringes
 
 Amblyscirtes hegon:
+  name:
+    en: Pepper and Salt Skipper
   regions: [eastern-north-america]
   look: small skipper frosted greenish-grey underneath with a cream spot band and chequered fringes
 
@@ -126,6 +138,8 @@ Amblyscirtes nysa:
   look: small dark skipper with hindwings mottled brown, grey and black and chequered fringes
 
 Amblyscirtes vialis:
+  name:
+    en: Common Roadside-Skipper
   regions: [western-north-america, eastern-north-america]
   look: small blackish skipper with violet-grey frosting and tiny white marks near the wingtip
 
@@ -163,6 +177,8 @@ Ancistroides:
   habitats: [tropical-forests]
 
 Ancistroides nigrita:
+  name:
+    en: Chocolate Demon
   regions: [southern-asia]
   look: plain dark chocolate-brown skipper with rounded wings and slightly paler margins
 
@@ -221,6 +237,8 @@ Apyrrothrix:
   habitats: [oak-woods, mountains]
 
 Apyrrothrix araxes:
+  name:
+    en: Dull Firetip
   regions: [western-north-america, central-america]
   look: large brown skipper with white forewing spots, scalloped fringes and orange-yellow undersides
 
@@ -228,6 +246,8 @@ Arnetta:
   habitats: [tropical-forests]
 
 Arnetta vindhiana:
+  name:
+    en: Vindhyan Bob
   regions: [southern-asia]
 
 Arteurotia tractipennis:
@@ -248,6 +268,8 @@ Asbolis capucinus:
   look: large stout skipper with unmarked mahogany undersides and blackish upperwings
 
 Astictopterus jama:
+  name:
+    en: Forest Hopper
   regions: [southern-asia]
   look: plain dark brown skipper with broad rounded wings and a slender body
 
@@ -297,6 +319,8 @@ Atrytonopsis hianna:
   look: dark brown skipper dusted grey on the outer wings with a white eyebrow
 
 Atrytonopsis loammi:
+  name:
+    en: Loammi Skipper
   regions: [eastern-north-america]
 
 Autochton:
@@ -340,6 +364,8 @@ Badamia exclamationis:
   look: pale grey-brown skipper with long narrow forewings and a banded abdomen
 
 Baoris farri:
+  name:
+    en: Paintbrush Swift
   regions: [southern-asia]
   look: dark brown skipper with glassy forewing spots and plain unspotted hindwings
 
@@ -352,10 +378,14 @@ Bibasis etelka:
   regions: [southern-asia]
 
 Bibasis gomata:
+  name:
+    en: Pale Green Awlet
   regions: [northern-asia, southern-asia]
   look: stout skipper finely striped pale green and dark along the veins, with orange face
 
 Bibasis sena:
+  name:
+    en: Orange-tailed Awl
   regions: [southern-asia]
   look: brown skipper with a broad white band underneath and orange hindwing fringes
 
@@ -378,6 +408,7 @@ Burnsius:
 
 Burnsius adepta:
   regions: [central-america, south-america]
+  rarity: 2
 
 Burnsius albescens:
   size: [25, 35]
@@ -444,6 +475,7 @@ Burnsius orcus:
 
 Burnsius orcynoides:
   regions: [south-america]
+  rarity: 2
 
 Burnsius philetas:
   size: [23, 30]
@@ -481,10 +513,14 @@ Calpodes ethlius:
   larvaLook: translucent grey-green caterpillar with an orange head, in a rolled canna leaf
 
 Caltoris cormasa:
+  name:
+    en: Full Stop Swift
   regions: [southern-asia]
   look: dark rusty-brown skipper with small glassy forewing spots and plain hindwings
 
 Caprona ransonnettii:
+  name:
+    en: Golden Angle
   regions: [southern-asia]
 
 Carcharodus alceae:
@@ -511,7 +547,10 @@ Carterocephalus:
   habitats: [woods, meadows]
 
 Carterocephalus mandan:
+  name:
+    en: Arctic Skipper
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
 
 Carterocephalus palaemon:
   name:
@@ -544,10 +583,14 @@ Celaenorrhinus:
   habitats: [tropical-forests]
 
 Celaenorrhinus ambareesa:
+  name:
+    en: Malabar Spotted Flat
   regions: [southern-asia]
   look: dark brown spread-winged skipper with scattered white and ochre spots and chequered fringes
 
 Celaenorrhinus leucocera:
+  name:
+    en: Common Spotted Flat
   regions: [southern-asia]
   look: dark spread-winged skipper with white forewing patches, yellow hindwing spots and white antennae
 
@@ -565,13 +608,20 @@ Cephrenes:
   habitats: [gardens, tropical-forests]
 
 Cephrenes acalle:
+  name:
+    en: Plain Palm Dart
   regions: [southern-asia]
 
 Cephrenes augiades:
+  name:
+    en: Orange Palm Dart
   regions: [southern-asia, australia]
+  rarity: 2
   look: stout orange and dark brown skipper, females mostly plain purplish brown
 
 Cephrenes trichopepla:
+  name:
+    en: Yellow Palm Dart
   regions: [southern-asia, australia]
   look: bright yellow-orange skipper with black-edged bands and a black spot under the hindwing
 
@@ -674,6 +724,8 @@ Cogia undulatus:
   regions: [central-america, south-america]
 
 Coladenia indrani:
+  name:
+    en: Tricolour Pied Flat
   regions: [southern-asia]
 
 Copaeodes aurantiaca:
@@ -745,6 +797,8 @@ Decinea percosius:
   look: dark brown skipper with glassy forewing spots and one or two tiny hindwing dots
 
 Dispar compacta:
+  name:
+    en: Barred Skipper
   regions: [australia]
   look: small olive-brown skipper with pale forewing spots and a blotchy hindwing band
 
@@ -821,6 +875,7 @@ Erionota thrax:
 
 Erionota torus:
   regions: [southern-asia]
+  rarity: 2
   look: large red-eyed brown skipper with rounded forewings bearing three yellowish spots
 
 Erynnis:
@@ -1047,6 +1102,8 @@ Euschemon:
   habitats: [tropical-forests]
 
 Euschemon rafflesia:
+  name:
+    en: Regent Skipper
   regions: [australia]
   look: black skipper with bold yellow patches and a red abdomen tip
 
@@ -1057,6 +1114,8 @@ Gangara:
   habitats: [gardens, tropical-forests]
 
 Gangara thyrsis:
+  name:
+    en: Giant Redeye
   regions: [southern-asia]
   look: very large red-eyed brown skipper with yellow forewing patches and lilac-dusted undersides
 
@@ -1071,6 +1130,8 @@ Gegenes nostrodamus:
   look: small plain brown skipper with pale sandy-grey undersides and short antennae
 
 Gesta invisus:
+  name:
+    en: False Duskywing
   regions: [eastern-north-america, central-america]
   look: small dark spread-winged skipper with blue-grey, brown and black banded forewings
 
@@ -1087,6 +1148,8 @@ Grais stigmaticus:
   look: large brown spread-winged skipper with rows of dull dark spots and orange face
 
 Halpe porus:
+  name:
+    en: Moore's Ace
   regions: [southern-asia]
   look: small brown skipper with white forewing spots and a white band under the hindwing
 
@@ -1102,6 +1165,7 @@ Hasora badra:
 
 Hasora chromus:
   regions: [southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: dark brown skipper with pointed wings and a narrow whitish band underneath
 
 Hasora khoda:
@@ -1109,6 +1173,8 @@ Hasora khoda:
   look: stout purplish-brown skipper with a white band and black corner patch underneath
 
 Hasora schoenherr:
+  name:
+    en: Yellow Banded Awl
   regions: [southern-asia]
   look: brown skipper with a broad yellow hindwing band and yellowish forewing spots
 
@@ -1129,9 +1195,12 @@ Heliopetes americanus:
 
 Heliopetes arsalte:
   regions: [central-america, south-america]
+  rarity: 2
   look: white skipper with black veins and dark-streaked wingtips
 
 Heliopetes domicella:
+  name:
+    en: Erichson's White-Skipper
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: dark grey-brown skipper with a broad white central band and white-spotted borders
 
@@ -1165,6 +1234,7 @@ Heliopetes macaira:
 
 Heliopetes omrina:
   regions: [central-america, south-america]
+  rarity: 2
 
 Hesperia:
   size: [23, 42]
@@ -1247,10 +1317,14 @@ Hesperilla:
   regions: [australia]
 
 Hesperilla donnysa:
+  name:
+    en: Varied Sedge-skipper
   regions: [australia]
   look: brown skipper with yellowish spots, an orange hindwing patch and dotted grey-brown undersides
 
 Hesperilla ornata:
+  name:
+    en: Spotted Sedge-skipper
   regions: [australia]
   look: dark skipper with cream hindwing undersides boldly spotted black and orange patches above
 
@@ -1258,6 +1332,8 @@ Hesperopsis:
   habitats: [deserts]
 
 Hesperopsis libya:
+  name:
+    en: Mojave Sootywing
   regions: [western-north-america, central-america]
   look: small blackish skipper with white forewing dots and pale white-spotted hindwing undersides
 
@@ -1272,10 +1348,14 @@ Heteropterus morpheus:
   look: dark brown skipper with large black-ringed white ovals on yellow hindwing undersides
 
 Hidari irava:
+  name:
+    en: Coconut Skipper
   regions: [southern-asia]
   look: large red-eyed brown skipper with yellow forewing patches and tiny dots underneath
 
 Hyarotis adrastus:
+  name:
+    en: Tree Flitter
   regions: [southern-asia]
   look: brown skipper with white forewing spots and a broken white band underneath
 
@@ -1331,6 +1411,8 @@ Iambrix salsala:
     upperside: small dark brown skipper butterfly with a curved row of small spots on half-open wings
 
 Iambrix stellifer:
+  name:
+    en: Starry Bob
   size: [24, 33]
   regions: [southern-asia]
 
@@ -1459,6 +1541,8 @@ Lycas argentea:
   regions: [central-america, south-america]
 
 Matapa aria:
+  name:
+    en: Common Redeye
   regions: [southern-asia]
   look: plain rusty-brown skipper with bright red eyes and pale fringes
 
@@ -1479,6 +1563,8 @@ Metardaris cosinga:
   regions: [south-america]
 
 Monca crispinus:
+  name:
+    en: Violet-patched Skipper
   regions: [eastern-north-america, central-america]
 
 Muschampia:
@@ -1647,6 +1733,8 @@ Ochlodes sylvanus:
     underside: greenish-ochre skipper butterfly with faint yellow spots on closed wings and hooked antennae
 
 Ochlodes yuma:
+  name:
+    en: Yuma Skipper
   regions: [western-north-america]
   look: plain pale yellow-orange skipper with narrow dark borders above
 
@@ -1666,6 +1754,8 @@ Ocybadistes walkeri:
     underside: tiny greenish-yellow skipper with closed wings and a faint paler band
 
 Odontoptilum angulata:
+  name:
+    en: Chestnut Angle
   regions: [southern-asia]
   look: chestnut spread-winged skipper with thin white lines on its angular hindwings
 
@@ -1687,6 +1777,8 @@ Oriens:
   regions: [southern-asia]
 
 Oriens gola:
+  name:
+    en: Common Dartlet
   regions: [southern-asia]
   look: small dark brown skipper with broad continuous orange bands and ochre undersides
 
@@ -1749,6 +1841,7 @@ Parnara:
 
 Parnara bada:
   regions: [southern-asia, australia]
+  rarity: 2
   look: small ochre-brown skipper with short antennae and a few tiny white spots
 
 Parnara ganga:
@@ -1757,6 +1850,7 @@ Parnara ganga:
 
 Parnara guttata:
   regions: [northern-asia, southern-asia]
+  rarity: 2
   look: ochre-brown skipper with a straight row of four white hindwing spots
 
 Pellicia arina:
@@ -1775,6 +1869,7 @@ Pelopidas mathias:
   colours: [brown, grey]
   regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   habitats: [meadows, fields]
+  rarity: 2
   danger: harmless
   behaviour:
     en: This fast brown skipper is found all the way from Africa to Japan. Its caterpillars tie the leaves of rice and other grasses into tubes.
@@ -1848,6 +1943,8 @@ Plastingia:
   habitats: [tropical-forests]
 
 Plastingia naga:
+  name:
+    en: Chequered Lancer
   regions: [southern-asia]
   look: skipper with black and white chequered undersides and a striped abdomen
 
@@ -1896,6 +1993,8 @@ Polites baracoa:
   look: tiny brown skipper with an orange forewing edge and faint pale hindwing band
 
 Polites draco:
+  name:
+    en: Draco Skipper
   regions: [western-north-america]
   look: small tawny skipper with a jagged cream lightning-bolt band on olive undersides
 
@@ -1919,6 +2018,7 @@ Polites mystic:
 
 Polites origenes:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: olive-brown skipper with an orange forewing edge and faint row of hindwing spots
 
 Polites peckius:
@@ -1952,6 +2052,8 @@ Polites sabuleti:
   look: small tawny skipper with pale veins and a jagged yellow band under the hindwing
 
 Polites sonora:
+  name:
+    en: Sonoran Skipper
   regions: [western-north-america]
   look: small tawny skipper with a neat curved band of cream spots on olive undersides
 
@@ -1994,6 +2096,8 @@ Polygonus leo:
   look: dark brown skipper with large white forewing spots and violet-grey banded undersides
 
 Polytremis lubricans:
+  name:
+    en: Contiguous Swift
   regions: [southern-asia]
   look: golden-brown skipper with yellowish glassy spots and ochre undersides
 
@@ -2018,6 +2122,8 @@ Potanthus:
   regions: [northern-asia, southern-asia]
 
 Potanthus confucius:
+  name:
+    en: Chinese Dart
   regions: [northern-asia, southern-asia]
   look: small dark brown skipper with yellow-orange bands and blotched yellow undersides
 
@@ -2043,10 +2149,14 @@ Proteides mercurius:
   look: large long-winged brown skipper with a golden-orange head and white-frosted chestnut undersides
 
 Pseudocoladenia dan:
+  name:
+    en: Fulvous Pied Flat
   regions: [southern-asia]
   look: reddish-brown spread-winged skipper with glassy golden forewing spots and dusky bands
 
 Psolos fuligo:
+  name:
+    en: Dusky Partwing
   regions: [southern-asia]
   look: plain dark brown skipper with faint pale dots and forewing tips bent apart
 
@@ -2133,6 +2243,8 @@ Pyroneura:
   habitats: [tropical-forests]
 
 Pyroneura latoia:
+  name:
+    en: Yellow Vein Lancer
   regions: [southern-asia]
 
 Pythonides:
@@ -2161,6 +2273,8 @@ Sarangesa:
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
 
 Sarangesa dasahara:
+  name:
+    en: Common Small Flat
   regions: [southern-asia]
   look: small dusky brown spread-winged skipper with dark mottling and minute glassy dots
 
@@ -2171,6 +2285,8 @@ Sarangesa phidyle:
   regions: [north-africa-middle-east, sub-saharan-africa]
 
 Sarangesa purendra:
+  name:
+    en: Spotted Small Flat
   regions: [southern-asia]
   look: small grey-brown spread-winged skipper with glassy white forewing spots and chequered fringes
 
@@ -2191,6 +2307,8 @@ Spialia:
   habitats: [dry-grassland]
 
 Spialia galba:
+  name:
+    en: Indian Grizzled Skipper
   regions: [southern-asia]
   look: tiny blackish skipper with white spots, chequered fringes and white-banded olive undersides
 
@@ -2209,6 +2327,8 @@ Spialia sertorius:
   look: small dark white-dotted skipper with white patches on brick-red undersides
 
 Spialia spio:
+  name:
+    en: Mountain Sandman
   regions: [north-africa-middle-east, sub-saharan-africa]
   look: tiny blackish-brown skipper with bold white spots and chequered fringes
 
@@ -2222,6 +2342,8 @@ Staphylus ceos:
   look: small blackish spread-winged skipper with a golden-orange head
 
 Staphylus hayhurstii:
+  name:
+    en: Hayhurst's Scallopwing
   regions: [eastern-north-america]
   look: small dark brown spread-winged skipper with scalloped hindwings, darker bands and chequered fringes
 
@@ -2245,7 +2367,10 @@ Suastus gremius:
   look: grey-brown skipper with a cluster of small black dots under the hindwing
 
 Suniana sunias:
+  name:
+    en: Wide-brand Grass-dart
   regions: [southern-asia, australia]
+  rarity: 2
   look: tiny dark brown skipper with bright orange bands and yellow-orange undersides
 
 Synapte pecta:
@@ -2271,22 +2396,34 @@ Tagiades:
   habitats: [tropical-forests]
 
 Tagiades flesus:
+  name:
+    en: Clouded Flat
   regions: [sub-saharan-africa]
+  rarity: 2
   look: grey-brown flat-winged skipper with glassy forewing spots and white hindwing undersides
 
 Tagiades gana:
+  name:
+    en: Suffused Snow Flat
   regions: [southern-asia]
   look: brown flat-winged skipper with tiny wingtip dots and white-suffused hindwing edges
 
 Tagiades japetus:
+  name:
+    en: Common Snow Flat
   regions: [southern-asia, australia]
+  rarity: 2
   look: brown flat-winged skipper with small glassy spots and greyish or white hindwing patches
 
 Tagiades litigiosa:
+  name:
+    en: Water Snow Flat
   regions: [southern-asia]
   look: blackish flat-winged skipper with broad white hindwing patches edged by black spots
 
 Tagiades menaka:
+  name:
+    en: Spotted Snow Flat
   regions: [southern-asia]
   look: blackish flat-winged skipper with black spots within and around its white hindwing patches
 
@@ -2298,15 +2435,22 @@ Taractrocera archias:
   regions: [southern-asia]
 
 Taractrocera ceramas:
+  name:
+    en: Tamil Grass Dart
   regions: [southern-asia]
   look: tiny brown skipper with separate yellow-orange spots and ochre undersides
 
 Taractrocera maevius:
+  name:
+    en: Common Grass Dart
   regions: [southern-asia]
   look: tiny olive-brown skipper with small white spots and pale-veined undersides
 
 Taractrocera papyria:
+  name:
+    en: White-banded Grass-dart
   regions: [australia]
+  rarity: 2
   look: tiny brown skipper with orange markings above and a white band underneath
 
 Telicota:
@@ -2319,10 +2463,16 @@ Telicota augias:
   look: bright orange and black skipper with pointed wings and orange running along the veins
 
 Telicota bambusae:
+  name:
+    en: Dark Palm Dart
   regions: [southern-asia]
+  rarity: 2
 
 Telicota colon:
+  name:
+    en: Pale Palm Dart
   regions: [southern-asia, australia]
+  rarity: 2
   look: yellow-orange skipper with dark borders cut by orange veins and faintly banded undersides
 
 Theagenes dichrous:
@@ -2346,6 +2496,8 @@ Thorybes bathyllus:
   look: brown skipper with an aligned row of bold white forewing spots and a pale face
 
 Thorybes casica:
+  name:
+    en: Desert Cloudywing
   regions: [western-north-america, central-america]
 
 Thorybes cincta:
@@ -2437,10 +2589,14 @@ Toxidia:
   regions: [australia]
 
 Toxidia doubledayi:
+  name:
+    en: Lilac Grass-skipper
   regions: [australia]
   look: small brown skipper with glassy white forewing spots and lilac-grey tinged undersides
 
 Toxidia peron:
+  name:
+    en: Dingy Grass-skipper
   regions: [australia]
   look: dingy olive-brown skipper with small pale spots and a black forewing streak
 
@@ -2450,10 +2606,14 @@ Trapezites:
   regions: [australia]
 
 Trapezites phigalioides:
+  name:
+    en: Montane Ochre
   regions: [australia]
   look: brown skipper with yellow-orange patches and small dark rings on greyish undersides
 
 Trapezites symmomus:
+  name:
+    en: Splendid Ochre
   regions: [australia]
   look: large brown skipper with orange patches and black-ringed white spots on ochre undersides
 

@@ -24,6 +24,8 @@ Lycaenidae:
   larvaLook: small plump green slug-shaped caterpillar with a hidden head, often attended by ants
 
 Actizera lucida:
+  name:
+    en: Rayed Blue
   regions: [sub-saharan-africa]
   look: tiny blue butterfly with a white streak across its black-spotted grey-buff underside
 
@@ -65,6 +67,8 @@ Agriades orbitulus:
   look: small blue butterfly with large plain white spots on its beige hindwing underside
 
 Agriades podarce:
+  name:
+    en: Sierra Nevada Blue
   regions: [western-north-america]
 
 Ahlbergia frivaldszkyi:
@@ -79,14 +83,20 @@ Allotinus:
   habitats: [tropical-forests]
 
 Allotinus unicolor:
+  name:
+    en: Lesser Darkie
   regions: [southern-asia]
   look: small long-bodied butterfly with whitish undersides finely freckled with brown
 
 Aloeides pierus:
+  name:
+    en: Dull Copper
   regions: [sub-saharan-africa]
   look: small orange and dark brown butterfly with metallic-flecked grey-brown undersides
 
 Amblypodia anita:
+  name:
+    en: Purple Leaf Blue
   regions: [southern-asia]
   look: purple-blue butterfly with dead-leaf brown undersides, a dark midline and stubby tail
 
@@ -94,6 +104,8 @@ Ancema:
   habitats: [tropical-forests]
 
 Ancema blanka:
+  name:
+    en: Silver Royal
   regions: [southern-asia]
 
 Anthene:
@@ -101,6 +113,8 @@ Anthene:
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
 
 Anthene amarah:
+  name:
+    en: Black-striped Hairtail
   regions: [north-africa-middle-east, sub-saharan-africa]
   look: small grey-brown butterfly with white-edged bands, black basal spots and an orange eyespot
 
@@ -121,6 +135,8 @@ Anthene larydas:
   look: small dark violet butterfly with brown undersides crossed by broken white lines
 
 Anthene lycaenina:
+  name:
+    en: Pointed Ciliate Blue
   regions: [southern-asia]
 
 Arawacus:
@@ -135,6 +151,8 @@ Arawacus ellida:
   regions: [south-america]
 
 Arawacus jada:
+  name:
+    en: Creamy Stripe-streak
   regions: [central-america]
   look: creamy hairstreak butterfly with converging yellow-orange stripes and thin tails
 
@@ -161,28 +179,43 @@ Arhopala:
   habitats: [tropical-forests, woods]
 
 Arhopala abseus:
+  name:
+    en: Aberrant Oakblue
   regions: [southern-asia]
   look: small three-tailed butterfly with blotched purplish-brown undersides and a white edge spot
 
 Arhopala amantes:
+  name:
+    en: Large Oakblue
   regions: [southern-asia]
 
 Arhopala bazalus:
+  name:
+    en: Powdered Oakblue
   regions: [northern-asia, southern-asia]
   look: tailed butterfly with mottled purplish-brown undersides and dark purple uppersides
 
 Arhopala centaurus:
+  name:
+    en: Centaur Oakblue
   regions: [southern-asia]
   look: large tailed purple-blue butterfly with brown undersides and silvery-green forewing lines
 
 Arhopala japonica:
+  name:
+    en: Japanese Oakblue
   regions: [northern-asia, southern-asia]
+  rarity: 2
 
 Arhopala madytus:
+  name:
+    en: Bright Oak-blue
   regions: [australia]
   look: tailed purple-blue butterfly with brown-banded undersides washed with white
 
 Arhopala micale:
+  name:
+    en: Shining Oak-blue
   regions: [australia]
   look: brilliant metallic blue tailed butterfly with darker chain-like bands on brown undersides
 
@@ -235,6 +268,8 @@ Aricia nicias:
   look: small silvery-blue or brown butterfly with a white streak on pale grey undersides
 
 Artipe eryx:
+  name:
+    en: Green Flash
   regions: [southern-asia]
   look: butterfly with bright green undersides, a thin white line and hindwing tails
 
@@ -301,6 +336,8 @@ Brephidium exilis:
     upperside: minute copper-brown butterfly with blue at the base of its open wings
 
 Brephidium pseudofea:
+  name:
+    en: Eastern Pygmy Blue
   regions: [eastern-north-america, central-america]
   look: tiny brown butterfly with white dashes and a row of metallic black hindwing spots
 
@@ -310,6 +347,8 @@ Cacyreus:
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
 
 Cacyreus lingeus:
+  name:
+    en: Bush Bronze
   regions: [sub-saharan-africa]
   look: small tailed blue butterfly with brown and white marbled undersides
 
@@ -340,14 +379,20 @@ Caleta:
   habitats: [tropical-forests]
 
 Caleta decidia:
+  name:
+    en: Angled Pierrot
   regions: [southern-asia]
   look: small tailed butterfly with white undersides and angular black blotches
 
 Caleta elna:
+  name:
+    en: Elbowed Pierrot
   regions: [southern-asia]
   look: small white tailed butterfly with a black elbow-shaped band and joined black blotches
 
 Caleta roxus:
+  name:
+    en: Straight Pierrot
   regions: [southern-asia]
   look: small white tailed butterfly with a straight black basal bar and black blotches
 
@@ -356,6 +401,8 @@ Callophrys:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Callophrys affinis:
+  name:
+    en: Western Green Hairstreak
   regions: [western-north-america, central-america]
   look: small tailless butterfly with apple-green undersides and few or no white marks
 
@@ -446,6 +493,8 @@ Callophrys mossii:
   look: small tailless butterfly with dark brown wing bases, a white line and chestnut margins
 
 Callophrys muiri:
+  name:
+    en: Muir's Hairstreak
   regions: [western-north-america]
 
 Callophrys niphon:
@@ -495,6 +544,8 @@ Callophrys viridis:
   regions: [western-north-america]
 
 Callophrys xami:
+  name:
+    en: Xami Hairstreak
   regions: [western-north-america, eastern-north-america, central-america]
   look: yellow-green tailed butterfly with a white line forming a sharp W
 
@@ -539,6 +590,8 @@ Candalides heathi:
   look: small butterfly with silvery-white undersides and a row of black marginal dots
 
 Candalides xanthospilos:
+  name:
+    en: Yellow-spotted Blue
   regions: [australia]
   look: small dark butterfly with yellow forewing patches and black-dotted white undersides
 
@@ -560,6 +613,8 @@ Catochrysops:
   regions: [southern-asia, australia, new-zealand-pacific]
 
 Catochrysops panormus:
+  name:
+    en: Silver Forget-me-not
   regions: [southern-asia, australia, new-zealand-pacific]
   look: silvery-blue tailed butterfly with pale grey banded undersides and an orange-capped eyespot
 
@@ -584,6 +639,8 @@ Catopyrops ancyra:
   look: small tailed butterfly with white-lined grey undersides and two orange-crowned eyespots
 
 Catopyrops florinda:
+  name:
+    en: Speckled Line-blue
   regions: [southern-asia, australia]
   look: small tailed lilac butterfly with speckled grey-brown bands and two orange eyespots
 
@@ -639,6 +696,8 @@ Celastrina ladon:
   look: small violet-blue spring butterfly with a pale grey, dark-flecked underside and no tails
 
 Celastrina lavendularis:
+  name:
+    en: Plain Hedge Blue
   regions: [southern-asia]
   look: small lavender-blue butterfly with whitish undersides marked with fine dark dashes
 
@@ -686,6 +745,8 @@ Cheritra:
   habitats: [tropical-forests]
 
 Cheritra freja:
+  name:
+    en: Common Imperial
   regions: [southern-asia]
   look: butterfly with white undersides washed ochre and very long trailing white tails
 
@@ -710,6 +771,7 @@ Chilades pandava:
   colours: [grey, blue, brown]
   regions: [sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
   habitats: [gardens, towns]
+  rarity: 2
   danger: harmless
   behaviour:
     en: Its caterpillars eat the soft new fronds of cycads and can strip them bare. By travelling with garden plants it has reached islands far from its Asian home.
@@ -719,6 +781,8 @@ Chilades pandava:
   look: tailed lavender blue with white-edged bands, black dots and orange-capped eyespots, near cycads
 
 Chilades parrhasius:
+  name:
+    en: Small Cupid
   regions: [north-africa-middle-east, southern-asia]
   look: small tailed blue butterfly with pale grey banded undersides and orange-capped black spots
 
@@ -734,6 +798,8 @@ Cigaritis:
   regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Cigaritis ictis:
+  name:
+    en: Common Shot Silverline
   regions: [southern-asia]
 
 Cigaritis lohita:
@@ -749,10 +815,14 @@ Cigaritis lohita:
   look: cream butterfly with long silver-centred dark red bands, an orange lobe and four tails
 
 Cigaritis natalensis:
+  name:
+    en: Natal Bar
   regions: [sub-saharan-africa]
   look: twin-tailed butterfly with cream undersides crossed by silver-centred orange-brown bars
 
 Cigaritis syama:
+  name:
+    en: Club Silverline
   regions: [northern-asia, southern-asia]
   look: twin-tailed cream butterfly with silver-centred black or red bars and an orange corner
 
@@ -864,9 +934,12 @@ Curetis:
 
 Curetis acuta:
   regions: [northern-asia, southern-asia]
+  rarity: 2
   look: butterfly with pointed wings, silvery-white undersides and orange or white patches above
 
 Curetis thetis:
+  name:
+    en: Indian Sunbeam
   regions: [southern-asia]
   look: butterfly with plain silky white undersides and gleaming coppery-red uppersides
 
@@ -916,13 +989,19 @@ Deudorix:
   regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
 
 Deudorix antalus:
+  name:
+    en: Brown Playboy
   regions: [sub-saharan-africa]
   look: tailed grey-buff butterfly with thin white-edged bands and a coppery-blue sheen above
 
 Deudorix diovis:
+  name:
+    en: Bright Cornelian
   regions: [australia]
 
 Deudorix epijarbas:
+  name:
+    en: Cornelian
   regions: [southern-asia, australia, new-zealand-pacific]
   look: red and black tailed butterfly with fine white lines on grey-brown undersides
 
@@ -930,6 +1009,8 @@ Discolampa:
   habitats: [tropical-forests]
 
 Discolampa ethion:
+  name:
+    en: Banded Blue Pierrot
   regions: [southern-asia]
   look: small tailed butterfly with white undersides boldly barred and spotted black
 
@@ -937,6 +1018,8 @@ Drupadia:
   habitats: [tropical-forests]
 
 Drupadia ravindra:
+  name:
+    en: Common Posy
   regions: [southern-asia]
   look: long-tailed butterfly with orange forewing undersides and black-barred white hindwings
 
@@ -991,13 +1074,19 @@ Erina:
   regions: [southern-asia, australia]
 
 Erina acasta:
+  name:
+    en: Blotched Dusky-blue
   regions: [australia]
   look: small dusky butterfly with speckled grey undersides and a dark hindwing smudge
 
 Erina erina:
+  name:
+    en: Small Dusky-blue
   regions: [southern-asia, australia]
 
 Erina hyacinthina:
+  name:
+    en: Varied Dusky-blue
   regions: [australia]
 
 Erora:
@@ -1011,6 +1100,8 @@ Erysichton:
   habitats: [tropical-forests]
 
 Erysichton lineata:
+  name:
+    en: Hairy Line-blue
   regions: [australia]
   look: small tailed lilac butterfly with banded grey-brown undersides, females with white forewing patches
 
@@ -1035,6 +1126,8 @@ Euchrysops cnejus:
     female: small brown butterfly with shiny blue wing centres and two orange-capped hindwing spots
 
 Euchrysops malathana:
+  name:
+    en: Common Smoky Blue
   regions: [north-africa-middle-east, sub-saharan-africa]
   look: small tailless butterfly with white-ringed spots on grey undersides and one orange eyespot
 
@@ -1069,6 +1162,8 @@ Eumaeus atala:
   look: velvet-black butterfly with rows of shiny blue spots, a red hindwing patch and red abdomen
 
 Eumaeus childrenae:
+  name:
+    en: Great Cycadian
   regions: [central-america]
 
 Eumaeus godartii:
@@ -1090,6 +1185,8 @@ Euphilotes:
   habitats: [scrub]
 
 Euphilotes ancilla:
+  name:
+    en: Rocky Mountain Dotted-Blue
   regions: [western-north-america]
   look: small blue butterfly with black-spotted grey undersides and an orange hindwing band
 
@@ -1117,7 +1214,10 @@ Evenus regalis:
   look: glittering green long-tailed hairstreak butterfly with a crimson hindwing band
 
 Everes lacturnus:
+  name:
+    en: Indian Cupid
   regions: [southern-asia, australia]
+  rarity: 2
 
 Favonius quercus:
   name:
@@ -1151,6 +1251,8 @@ Flos:
   habitats: [tropical-forests]
 
 Flos apidanus:
+  name:
+    en: Plain Plushblue
   regions: [southern-asia]
   look: tailed purple-blue butterfly with blotchy brown and buff undersides and red wing bases
 
@@ -1162,6 +1264,7 @@ Freyeria:
 
 Freyeria putli:
   regions: [southern-asia, australia]
+  rarity: 2
 
 Freyeria trochylus:
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
@@ -1253,6 +1356,8 @@ Heliophorus ila:
   look: tailed butterfly with a deep yellow underside and red marginal band edged in white
 
 Heliophorus sena:
+  name:
+    en: Sorrel Sapphire
   regions: [southern-asia]
   look: tailed butterfly with yellow undersides and a white-edged red hindwing border
 
@@ -1279,7 +1384,10 @@ Hemiargus ceraunus:
     female: tiny dark brown butterfly with blue wing bases and a black hindwing spot
 
 Hemiargus hanno:
+  name:
+    en: Hanno Blue
   regions: [central-america, south-america]
+  rarity: 2
   look: tiny blue butterfly with white-edged spots on grey undersides and one dark eyespot
 
 Hemiargus ramon:
@@ -1316,13 +1424,19 @@ Hypolycaena erylus:
   look: grey butterfly with a thin orange-brown line, eyespots and two pairs of white-tipped tails
 
 Hypolycaena othona:
+  name:
+    en: Orchid Tit
   regions: [southern-asia]
 
 Hypolycaena philippus:
+  name:
+    en: Purple-brown Hairstreak
   regions: [sub-saharan-africa]
   look: twin-tailed butterfly with thin orange-brown lines on pale grey undersides
 
 Hypolycaena phorbas:
+  name:
+    en: Black-spotted Flash
   regions: [australia]
   look: twin-tailed butterfly with pale grey lined undersides and orange-capped black eyespots
 
@@ -1404,6 +1518,8 @@ Ionolyce:
   habitats: [tropical-forests]
 
 Ionolyce helicon:
+  name:
+    en: Pointed Lineblue
   regions: [southern-asia, australia]
   look: small tailed purple butterfly with pointed forewings and white-lined grey-brown undersides
 
@@ -1417,6 +1533,8 @@ Iraota rochana:
   look: twin-tailed butterfly with chestnut undersides boldly streaked and spotted silvery white
 
 Iraota timoleon:
+  name:
+    en: Silverstreak Blue
   regions: [southern-asia]
 
 Jalmenus:
@@ -1471,6 +1589,8 @@ Jamides celeno:
   look: milky blue tailed butterfly with white lines on a grey-brown underside and an orange eyespot
 
 Jamides phaseli:
+  name:
+    en: Purple Cerulean
   regions: [australia]
   look: small tailed butterfly with faint pale lines on brown undersides and an orange eyespot
 
@@ -1508,6 +1628,8 @@ Lampides boeticus:
     female: small brown butterfly with blue wing centres, black hindwing spots and thin tails
 
 Leptomyrina lara:
+  name:
+    en: Cape Black-eye
   regions: [sub-saharan-africa]
 
 Leptotes:
@@ -1587,6 +1709,7 @@ Leptotes plinius:
 
 Leptotes trigemmatus:
   regions: [south-america]
+  rarity: 2
 
 Loxura atymnus:
   colours: [orange, yellow]
@@ -1641,6 +1764,8 @@ Lycaena bleusei:
   look: small orange and brown butterfly with black-spotted yellow undersides and short tails
 
 Lycaena boldenarum:
+  name:
+    en: Boulder Copper
   regions: [new-zealand-pacific]
 
 Lycaena cupreus:
@@ -1751,6 +1876,8 @@ Lycaena ottomanus:
   look: fiery orange butterfly with black-dotted greyish undersides and a red hindwing band
 
 Lycaena panava:
+  name:
+    en: White-bordered Copper
   regions: [southern-asia]
 
 Lycaena phlaeas:
@@ -1772,6 +1899,7 @@ Lycaena phlaeas:
 
 Lycaena salustius:
   regions: [new-zealand-pacific]
+  rarity: 2
   look: small coppery-orange butterfly with black veins and borders and yellow hindwing undersides
 
 Lycaena thersamon:
@@ -1828,6 +1956,8 @@ Lycaena xanthoides:
   look: large grey-brown copper with a pale black-dotted underside and thin orange hindwing scallops
 
 Mahathala ameria:
+  name:
+    en: Falcate Oakblue
   regions: [southern-asia]
   look: dark blue butterfly with mottled brown undersides, scooped hindwings and spoon-shaped tails
 
@@ -1868,15 +1998,22 @@ Nacaduba:
   regions: [southern-asia, australia]
 
 Nacaduba berenice:
+  name:
+    en: Rounded Six-line Blue
   regions: [southern-asia, australia]
   look: small tailed lilac butterfly with white-lined grey-brown undersides and an orange-ringed eyespot
 
 Nacaduba beroe:
+  name:
+    en: Opaque Six-line Blue
   regions: [southern-asia]
   look: small tailed violet butterfly with narrow pale-edged bands on brown undersides
 
 Nacaduba biocellata:
+  name:
+    en: Two-spotted Line-blue
   regions: [australia]
+  rarity: 2
   look: tiny tailless lilac butterfly with sandy undersides and two black hindwing eyespots
 
 Nacaduba cyanea:
@@ -1906,6 +2043,8 @@ Neopithecops:
   habitats: [tropical-forests]
 
 Neopithecops zalmora:
+  name:
+    en: Quaker
   regions: [southern-asia]
   look: tiny round-winged butterfly with white undersides and one prominent black hindwing spot
 
@@ -1944,6 +2083,8 @@ Paralucia:
   habitats: [woods]
 
 Paralucia aurifer:
+  name:
+    en: Bright Copper
   regions: [australia]
   look: small dark brown butterfly with bright copper patches and stubby hindwing points
 
@@ -1972,6 +2113,8 @@ Parrhasius polibetes:
   look: grey-brown hairstreak butterfly with broken black and white dashes and brilliant blue uppersides
 
 Petrelaea dana:
+  name:
+    en: Dingy Lineblue
   regions: [southern-asia]
   look: small tailless butterfly with pale-lined grey-brown undersides and two tiny black corner spots
 
@@ -2023,6 +2166,8 @@ Pithecops:
   habitats: [tropical-forests]
 
 Pithecops corvus:
+  name:
+    en: Forest Quaker
   regions: [southern-asia]
   look: tiny round-winged butterfly with white undersides, a large black spot and thin orange lines
 
@@ -2032,6 +2177,8 @@ Plebejus:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Plebejus anna:
+  name:
+    en: Anna's Blue
   regions: [western-north-america]
   look: small blue butterfly with whitish undersides, tiny black dots and faint orange crescents
 
@@ -2148,6 +2295,7 @@ Polyommatus bellargus:
 
 Polyommatus celina:
   regions: [europe, north-africa-middle-east]
+  rarity: 2
   look: small blue butterfly with thin black margins and spotted undersides with orange crescents
 
 Polyommatus coridon:
@@ -2234,6 +2382,8 @@ Poritia:
   habitats: [tropical-forests]
 
 Poritia hewitsoni:
+  name:
+    en: Common Gem
   regions: [southern-asia]
   look: small black and iridescent blue butterfly with densely rippled grey and brown undersides
 
@@ -2308,6 +2458,8 @@ Pseudozizeeria maha:
     female: small blackish-brown butterfly with faint blue dusting on its open wings
 
 Psychonotis caelius:
+  name:
+    en: Small Green-banded Blue
   regions: [australia]
   look: small butterfly with a broad white band, black borders and metallic green markings underneath
 
@@ -2317,27 +2469,42 @@ Rapala:
   habitats: [tropical-forests, woods]
 
 Rapala dieneces:
+  name:
+    en: Scarlet Flash
   regions: [southern-asia]
 
 Rapala iarbus:
+  name:
+    en: Common Red Flash
   regions: [southern-asia]
   look: red butterfly with dark borders, thin tails and finely lined pale grey undersides
 
 Rapala manea:
+  name:
+    en: Slate Flash
   regions: [southern-asia]
 
 Rapala nissa:
+  name:
+    en: Common Flash
   regions: [southern-asia]
 
 Rapala pheretima:
+  name:
+    en: Copper Flash
   regions: [southern-asia]
 
 Rapala varuna:
+  name:
+    en: Indigo Flash
   regions: [southern-asia, australia]
   look: tailed butterfly with broad white-edged bands on glossy purplish-brown undersides
 
 Rathinda amor:
+  name:
+    en: Monkey Puzzle
   regions: [southern-asia]
+  rarity: 2
   look: small three-tailed butterfly with white and ochre undersides scribbled with dark marks
 
 Rekoa:
@@ -2345,6 +2512,8 @@ Rekoa:
   regions: [central-america, south-america]
 
 Rekoa marius:
+  name:
+    en: Marius Hairstreak
   regions: [central-america, south-america]
 
 Rekoa meton:
@@ -2352,6 +2521,8 @@ Rekoa meton:
   look: hairstreak butterfly with many brown and orange tiger stripes on pale undersides
 
 Rekoa palegon:
+  name:
+    en: Gold-bordered Hairstreak
   regions: [central-america, south-america]
   look: grey hairstreak butterfly with thin dark lines and golden-brown bands underneath
 
@@ -2359,6 +2530,8 @@ Remelana:
   habitats: [tropical-forests]
 
 Remelana jangala:
+  name:
+    en: Chocolate Royal
   regions: [southern-asia]
   look: twin-tailed butterfly with ochre-brown undersides and black corner spots capped metallic green
 
@@ -2560,6 +2733,8 @@ Scolitantides orion:
   look: dark blue butterfly with chequered fringes and white undersides with heavy black spots, orange band
 
 Spalgis epius:
+  name:
+    en: Apefly
   regions: [southern-asia]
   look: small grey butterfly with many fine wavy brown lines underneath and no tails
 
@@ -2604,6 +2779,7 @@ Strymon cestri:
 
 Strymon eurytulus:
   regions: [south-america]
+  rarity: 2
 
 Strymon istapa:
   size: [21, 28]
@@ -2619,6 +2795,8 @@ Strymon istapa:
   look: pale grey hairstreak with a curved row of dark spots and two dots near the hindwing base
 
 Strymon martialis:
+  name:
+    en: Martial Scrub-Hairstreak
   regions: [eastern-north-america, central-america]
   look: grey hairstreak butterfly with a bold white line, orange patch and long tails
 
@@ -2645,10 +2823,14 @@ Strymon mulucha:
   look: small tailed hairstreak butterfly with whitish undersides mottled and spotted grey-brown
 
 Strymon rufofusca:
+  name:
+    en: Red-crescent Scrub-Hairstreak
   regions: [central-america, south-america]
   look: small tan-grey hairstreak butterfly with a red-orange line and orange-capped eyespots
 
 Strymon yojoa:
+  name:
+    en: Yojoa Scrub-Hairstreak
   regions: [central-america, south-america]
   look: grey-brown tailed hairstreak butterfly with a blurry white band across the hindwing
 
@@ -2658,6 +2840,8 @@ Surendra:
   regions: [southern-asia]
 
 Surendra quercetorum:
+  name:
+    en: Common Acacia Blue
   regions: [southern-asia]
   look: small tailed butterfly with dull brown undersides and a thin broken silvery-dark line
 
@@ -2666,6 +2850,8 @@ Surendra vivarna:
   look: small tailed butterfly with earthy brown undersides, faint zigzag lines and purple uppersides
 
 Tajuria cippus:
+  name:
+    en: Peacock Royal
   regions: [southern-asia]
   look: twin-tailed blue butterfly with black dashes and two orange eyespots on pale grey undersides
 
@@ -2685,6 +2871,8 @@ Taraka:
   habitats: [woods]
 
 Taraka hamada:
+  name:
+    en: Forest Pierrot
   regions: [northern-asia, southern-asia]
   look: tiny butterfly with white undersides evenly covered in large black spots
 
@@ -2699,6 +2887,8 @@ Tarucus balkanica:
   look: tiny tailed butterfly with black tiger streaks underneath and dark-spotted blue uppersides
 
 Tarucus nara:
+  name:
+    en: Striped Pierrot
   regions: [southern-asia]
   look: tiny tailed violet-blue butterfly with white undersides striped with dark streaks
 
@@ -2714,14 +2904,20 @@ Tharsalea:
   regions: [western-north-america, eastern-north-america]
 
 Tharsalea dione:
+  name:
+    en: Gray Copper
   regions: [western-north-america, eastern-north-america]
   look: grey butterfly with black-dotted whitish undersides and an orange hindwing band
 
 Tharsalea dorcas:
+  name:
+    en: Dorcas Copper
   regions: [western-north-america, eastern-north-america]
   look: small purple-sheened brown butterfly with black dots and orange-brown undersides
 
 Tharsalea dospassosi:
+  name:
+    en: Maritime Copper
   regions: [eastern-north-america]
   look: small purplish-brown butterfly with bold black dots on pale yellow-ochre undersides
 
@@ -2732,6 +2928,8 @@ Tharsalea editha:
   look: grey-brown butterfly with large white-edged brown blotches on its hindwing undersides
 
 Tharsalea epixanthe:
+  name:
+    en: Bog Copper
   regions: [eastern-north-america]
   look: tiny purplish-brown butterfly with black-dotted cream undersides and a thin orange zigzag
 
@@ -2774,6 +2972,7 @@ Theclinesthes onycha:
 
 Theclinesthes serpentata:
   regions: [australia]
+  rarity: 2
   look: tiny blue-centred brown butterfly with marbled undersides, chequered fringes and stubby tails
 
 Tmolus echion:
@@ -2800,12 +2999,16 @@ Tongeia fischeri:
   look: tiny blackish butterfly with black-spotted grey undersides, orange crescents and minute tails
 
 Virachola isocrates:
+  name:
+    en: Common Guava Blue
   regions: [southern-asia]
 
 Zeltus:
   habitats: [tropical-forests]
 
 Zeltus amasa:
+  name:
+    en: Fluffy Tit
   regions: [southern-asia]
 
 Zesius chrysomallus:
@@ -2856,6 +3059,7 @@ Zizina labradus:
   colours: [grey, blue, purple]
   regions: [australia, new-zealand-pacific]
   habitats: [gardens, pastures]
+  rarity: 2
   danger: harmless
   behaviour:
     en: Almost any Australian lawn or playing field with clover has this little lilac butterfly. Its caterpillars also nibble lucerne and garden beans.
@@ -2881,6 +3085,8 @@ Zizina otis:
     female: tiny brown butterfly with a blue sheen at the base of open wings
 
 Zizina oxleyi:
+  name:
+    en: Southern Blue
   regions: [new-zealand-pacific]
 
 Zizula:
@@ -2889,6 +3095,8 @@ Zizula:
   regions: [western-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
 
 Zizula cyna:
+  name:
+    en: Cyna Blue
   regions: [western-north-america, central-america, south-america]
   look: tiny slender lilac-blue butterfly with fine black dots on pale grey undersides
 

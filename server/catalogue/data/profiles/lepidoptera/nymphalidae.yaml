@@ -44,17 +44,23 @@ Acraea andromacha:
   name:
     en: Australian Glasswing
   regions: [southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: butterfly with transparent forewings and cream hindwings with black spots and border
 
 Acraea cabira:
+  name:
+    en: Yellow-banded Acraea
   regions: [sub-saharan-africa]
   look: small blackish butterfly with broad pale yellow patches and a striped underside margin
 
 Acraea encedon:
   regions: [sub-saharan-africa]
+  rarity: 2
   look: tawny black-spotted butterfly with a white bar across black wingtips
 
 Acraea esebria:
+  name:
+    en: Dusky Acraea
   regions: [sub-saharan-africa]
   look: long-winged dark brown butterfly with orange or cream patches and rayed hindwings
 
@@ -90,10 +96,14 @@ Acraea natalica:
   look: pinkish-orange butterfly with black spots, dark wing bases and black hindwing borders
 
 Acraea oncaea:
+  name:
+    en: Window Acraea
   regions: [sub-saharan-africa]
   look: dull orange butterfly with small black dots and fine dark streaks near the tips
 
 Acraea petraea:
+  name:
+    en: Blood-red Acraea
   regions: [sub-saharan-africa]
 
 Acraea serena:
@@ -145,6 +155,7 @@ Actinote anteas:
 
 Actinote pellenea:
   regions: [south-america]
+  rarity: 2
   look: long-winged orange and black butterfly with a cream forewing band and dark-veined hindwings
 
 Adelpha:
@@ -260,7 +271,10 @@ Aglais:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Aglais caschmirensis:
+  name:
+    en: Indian Tortoiseshell
   regions: [northern-asia, southern-asia]
+  rarity: 2
   look: dull orange butterfly with black and yellow forewing bars and dusky brown borders
 
 Aglais io:
@@ -341,6 +355,7 @@ Agraulis vanillae:
   colours: [orange, black, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
   habitats: [gardens, fields]
+  rarity: 1
   danger: mild
   behaviour:
     en: Long silver spots flash beneath this orange butterfly as it hurries between garden flowers. Plant a passion vine and its spiny orange caterpillars will soon appear. The chrysalis hangs nearby, looking just like a curled dead leaf.
@@ -394,6 +409,8 @@ Amathusia:
   adultDanger: harmless
 
 Amathusia phidippus:
+  name:
+    en: Palm King
   regions: [southern-asia]
   look: large brown butterfly with pale-striped undersides, two eyespots and lobed hindwings
 
@@ -635,6 +652,8 @@ Archaeoprepona demophon:
   look: large stout black butterfly with a shining turquoise band and pale brown underside
 
 Archaeoprepona demophoon:
+  name:
+    en: Two-spotted Prepona
   regions: [central-america, south-america]
 
 Arethusana:
@@ -741,6 +760,8 @@ Argyrophenga:
   habitats: [meadows, mountains]
 
 Argyrophenga antipodum:
+  name:
+    en: Common Tussock
   regions: [new-zealand-pacific]
   look: brown butterfly with orange eyespotted patches and silver streaks along its underside
 
@@ -765,7 +786,10 @@ Ariadne ariadne:
   look: rusty butterfly with angular wings, thin wavy black lines and one white tip dot
 
 Ariadne merione:
+  name:
+    en: Common Castor
   regions: [southern-asia]
+  rarity: 2
   look: rusty-orange butterfly with many fine wavy dark lines and a tiny white wingtip dot
 
 Asterocampa:
@@ -830,6 +854,8 @@ Aterica:
   habitats: [tropical-forests]
 
 Aterica galene:
+  name:
+    en: Forest Glade Nymph
   regions: [sub-saharan-africa]
   look: black butterfly with cream forewing spots and a large oval hindwing patch
 
@@ -853,6 +879,8 @@ Athyma inara:
   regions: [southern-asia]
 
 Athyma kanwa:
+  name:
+    en: Dot-dash Sergeant
   regions: [southern-asia]
   look: blackish butterfly with white bands and a white streak ending in a separate triangle
 
@@ -864,6 +892,7 @@ Athyma perius:
   name:
     en: Common Sergeant
   regions: [southern-asia]
+  rarity: 2
   look: black butterfly with white spot bands and ochre underside with a row of black dots
 
 Athyma pravara:
@@ -899,6 +928,7 @@ Biblis:
 
 Biblis aganisa:
   regions: [eastern-north-america, central-america]
+  rarity: 2
 
 Biblis hyperia:
   colours: [black, red]
@@ -926,6 +956,7 @@ Bicyclus safitza:
   colours: [brown]
   regions: [sub-saharan-africa]
   habitats: [woods]
+  rarity: 2
   danger: harmless
   behaviour:
     en: In Africa's rainy season it has big eyespots, but those that hatch in the dry season have hardly any. It bobs through shady grass and feeds on fallen fruit.
@@ -1098,6 +1129,7 @@ Brassolis:
 
 Brassolis sophorae:
   regions: [south-america]
+  rarity: 2
   look: stout dark brown butterfly with a broad orange band across each forewing
 
 Brenthis:
@@ -1179,6 +1211,8 @@ Caligo brasiliensis:
   look: huge butterfly with owl eyespots on finely rippled brown undersides and blue-grey uppersides
 
 Caligo eurilochus:
+  name:
+    en: Forest Giant Owl
   regions: [central-america, south-america]
   look: huge grey-brown rippled butterfly with a large yellow-ringed black eye on each hindwing
 
@@ -1257,6 +1291,8 @@ Callicore sorana:
   regions: [south-america]
 
 Cassionympha cassius:
+  name:
+    en: Rainforest Brown
   regions: [sub-saharan-africa]
   look: small brown butterfly with a rusty forewing patch and yellow-ringed twin-pupilled eyespot
 
@@ -1317,6 +1353,8 @@ Cercyonis:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Cercyonis meadii:
+  name:
+    en: Mead's Wood-Nymph
   regions: [western-north-america, central-america]
   look: brown butterfly with a reddish flush around two forewing eyespots
 
@@ -1366,14 +1404,20 @@ Cethosia:
   larvaLook: red caterpillar banded yellow or white, with long thin black spines, in groups
 
 Cethosia biblis:
+  name:
+    en: Red Lacewing
   regions: [southern-asia]
   look: red-orange butterfly with scalloped black borders, white crescents and lacy undersides
 
 Cethosia cyane:
+  name:
+    en: Leopard Lacewing
   regions: [southern-asia]
   look: orange butterfly with black spots, a white forewing band and lacy scalloped edges
 
 Cethosia hypsea:
+  name:
+    en: Malay Lacewing
   regions: [southern-asia]
   look: orange-red butterfly with black forewings, a cream band and lacy scalloped borders
 
@@ -1419,7 +1463,10 @@ Charaxes jasius:
   larvaLook: green caterpillar with four red-tipped head horns and two small eyespots on its back
 
 Charaxes sempronius:
+  name:
+    en: Tailed Emperor
   regions: [australia]
+  rarity: 2
 
 Charaxes solon:
   regions: [southern-asia]
@@ -1448,10 +1495,14 @@ Chersonesia:
   habitats: [tropical-forests]
 
 Chersonesia rahria:
+  name:
+    en: Wavy Maplet
   regions: [southern-asia]
   look: small orange butterfly with thin dark stripes and angular short-tailed hindwings
 
 Chersonesia risa:
+  name:
+    en: Common Maplet
   regions: [southern-asia]
   look: small orange-yellow butterfly crossed by many straight thin dark lines
 
@@ -1500,6 +1551,8 @@ Chlosyne erodyle:
   regions: [central-america, south-america]
 
 Chlosyne fulvia:
+  name:
+    en: Fulvia Checkerspot
   regions: [western-north-america, central-america]
   look: orange butterfly with cream spots and a black-veined cream underside with a chain band
 
@@ -1583,6 +1636,8 @@ Chlosyne lacinia:
     underside: black butterfly with cream bands, white dots and an orange spot on closed wings
 
 Chlosyne leanira:
+  name:
+    en: Leanira Checkerspot
   regions: [western-north-america]
   look: black and orange cream-spotted butterfly with a black chain across its cream underside
 
@@ -1651,14 +1706,20 @@ Cirrochroa:
   habitats: [tropical-forests]
 
 Cirrochroa aoris:
+  name:
+    en: Large Yeoman
   regions: [southern-asia]
   look: tawny butterfly with slightly hooked wingtips, wavy dark lines and a pale underside band
 
 Cirrochroa emalea:
+  name:
+    en: Malay Yeoman
   regions: [southern-asia]
   look: orange-brown butterfly with dark forewing borders and an uneven whitish underside band
 
 Cirrochroa orissa:
+  name:
+    en: Banded Yeoman
   regions: [southern-asia]
   look: orange-brown butterfly with a broad yellow forewing band and black tips
 
@@ -1667,6 +1728,8 @@ Cirrochroa thais:
   look: bright tawny butterfly with wavy black lines and a white spot on the hindwing edge
 
 Cirrochroa tyche:
+  name:
+    en: Common Yeoman
   regions: [southern-asia]
   look: orange butterfly with thin wavy marginal lines, black dots and a narrow underside band
 
@@ -1725,7 +1788,10 @@ Coenonympha arcania:
   look: small butterfly with orange forewings and a broad cream band beside eyespots under the hindwing
 
 Coenonympha california:
+  name:
+    en: Common Ringlet
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: small creamy-white to ochre butterfly with a broken pale band and tiny eyespots
 
 Coenonympha corinna:
@@ -1758,6 +1824,8 @@ Coenonympha glycerion:
   look: small chestnut butterfly with a plain forewing and eyespots beside white patches under the hindwing
 
 Coenonympha haydenii:
+  name:
+    en: Hayden's Ringlet
   regions: [western-north-america]
 
 Coenonympha hero:
@@ -1786,6 +1854,7 @@ Coenonympha tullia:
   colours: [orange, grey, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
   habitats: [marshes, meadows]
+  rarity: 2
   danger: harmless
   behaviour:
     en: In Europe it lives on wet bogs, where its caterpillars eat cotton-grass. It keeps flying even in dull weather, and has more eyespots in some places than in others.
@@ -1820,6 +1889,8 @@ Consul:
   habitats: [tropical-forests]
 
 Consul fabius:
+  name:
+    en: Tiger Leafwing
   regions: [central-america, south-america]
   look: orange, yellow and black tailed butterfly with hooked wings and a dead-leaf underside
 
@@ -1844,6 +1915,8 @@ Cupha erymanthis:
     underside: pale ochre butterfly with a wavy lilac band and small dark spots on closed wings
 
 Cupha prosope:
+  name:
+    en: Bordered Rustic
   regions: [australia]
 
 Cyllopsis:
@@ -1869,6 +1942,8 @@ Cyllopsis pertepida:
   look: reddish-brown butterfly with wavy lines and two dark spots in a silvery hindwing patch
 
 Cyllopsis pyracmon:
+  name:
+    en: Nabokov's Satyr
   regions: [western-north-america, central-america]
   look: tan butterfly with jagged rusty lines and silver-edged black spots on the hindwing margin
 
@@ -1885,6 +1960,8 @@ Cyrestis:
   habitats: [tropical-forests]
 
 Cyrestis cocles:
+  name:
+    en: Marbled Map
   regions: [southern-asia]
   look: pale grey-brown and white butterfly with fine map-like lines and short tails
 
@@ -1926,6 +2003,7 @@ Danaus:
 
 Danaus affinis:
   regions: [southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: dark brown butterfly with broad white patches, white dots and tawny underside marks
 
 Danaus chrysippus:
@@ -2008,6 +2086,7 @@ Danaus gilippus:
 
 Danaus melanippus:
   regions: [southern-asia]
+  rarity: 2
   look: butterfly with orange forewings, black-veined white hindwings and white-spotted black borders
 
 Danaus petilia:
@@ -2074,10 +2153,14 @@ Diaethria candrena:
   name:
     es: Ochenta
   regions: [south-america]
+  rarity: 2
   look: blue-glossed black butterfly with red forewings and an 80 pattern on white beneath
 
 Diaethria clymena:
+  name:
+    en: Cramer's Eighty-eight
   regions: [central-america, south-america]
+  rarity: 2
   look: butterfly with a bold black 88 on white hindwings and red forewing undersides
 
 Diaethria pandama:
@@ -2088,6 +2171,8 @@ Dichorragia:
   habitats: [woods]
 
 Dichorragia nesimachus:
+  name:
+    en: Constable
   regions: [northern-asia, southern-asia]
   look: dark blue-green butterfly with white speckles and white zigzags along the margins
 
@@ -2194,6 +2279,8 @@ Discophora:
   adultDanger: harmless
 
 Discophora sondaica:
+  name:
+    en: Common Duffer
   regions: [southern-asia]
   look: brown butterfly with pointed wings, rows of bluish spots and an ochre-brown underside
 
@@ -2238,6 +2325,8 @@ Doxocopa laure:
   look: dark butterfly with a white band turning orange on the forewing and a silvery underside
 
 Doxocopa laurentia:
+  name:
+    en: Turquoise Emperor
   regions: [central-america, south-america]
   look: dark butterfly with a dazzling turquoise and blue band across angular wings
 
@@ -2363,6 +2452,8 @@ Elymnias:
   habitats: [tropical-forests]
 
 Elymnias caudata:
+  name:
+    en: Tailed Palmfly
   regions: [southern-asia]
   look: dark brown short-tailed butterfly with a white forewing band and tawny hindwings
 
@@ -2383,6 +2474,8 @@ Elymnias hypermnestra:
     orange female: tawny orange butterfly with white-spotted dark borders and a white forewing band
 
 Elymnias malelas:
+  name:
+    en: Spotted Palmfly
   regions: [southern-asia]
   look: dark brown butterfly with glossy blue forewings spotted with pale blue
 
@@ -2391,6 +2484,8 @@ Elymnias nesaea:
   look: scalloped butterfly streaked blue-green and black, with a rippled brown underside
 
 Elymnias panthera:
+  name:
+    en: Tawny Palmfly
   regions: [southern-asia]
   look: dark brown scalloped butterfly with a pale hindwing band holding dark spots
 
@@ -2681,6 +2776,8 @@ Eulaceura:
   habitats: [tropical-forests]
 
 Eulaceura osteria:
+  name:
+    en: Purple Duke
   regions: [southern-asia]
 
 Eunica:
@@ -2855,10 +2952,14 @@ Euploea core:
   larvaLook: orange-brown caterpillar with black and white rings and four pairs of long black filaments
 
 Euploea eunice:
+  name:
+    en: Blue-banded King Crow
   regions: [southern-asia]
   look: dark brown blue-glossed butterfly with rows of small bluish-white spots
 
 Euploea klugii:
+  name:
+    en: Brown King Crow
   regions: [southern-asia]
   look: dark brown butterfly with rows of white marginal spots, sometimes glossed blue
 
@@ -2894,14 +2995,20 @@ Euploea mulciber:
   look: dark butterfly with white-dotted shining blue forewings, the female with white-streaked hindwings
 
 Euploea phaenareta:
+  name:
+    en: King Crow
   regions: [southern-asia, australia]
   look: very large dark brown butterfly with pale violet-white spots near the wingtips
 
 Euploea radamanthus:
+  name:
+    en: Magpie Crow
   regions: [southern-asia]
   look: blue-black butterfly with a large white forewing patch and white hindwing streaks
 
 Euploea sylvester:
+  name:
+    en: Double-branded Crow
   regions: [southern-asia, australia, new-zealand-pacific]
   look: dark brown butterfly with white marginal spots and a white-dotted black body
 
@@ -2962,6 +3069,7 @@ Euptoieta hegesia:
 
 Euptoieta hortensia:
   regions: [south-america]
+  rarity: 2
 
 Euptychoides laccine:
   regions: [south-america]
@@ -3000,6 +3108,8 @@ Euthalia adonia:
   look: dark green butterfly with white spots and red hindwing dots, females white-banded
 
 Euthalia lubentina:
+  name:
+    en: Gaudy Baron
   regions: [southern-asia]
   look: bronze-green butterfly with crimson spots and white forewing patches
 
@@ -3008,10 +3118,14 @@ Euthalia monina:
   look: dark brown butterfly with a pale grey or bluish outer band marked with zigzags
 
 Euthalia nais:
+  name:
+    en: Baronet
   regions: [southern-asia]
   look: orange butterfly with black spots and bands and white underside markings
 
 Euthalia phemius:
+  name:
+    en: White-edged Blue Baron
   regions: [southern-asia]
   look: dark brown butterfly with fine white forewing streaks and blue and white hindwing edges
 
@@ -3034,6 +3148,8 @@ Faunis:
   adultDanger: harmless
 
 Faunis canens:
+  name:
+    en: Common Faun
   regions: [southern-asia]
   look: plain round-winged brown butterfly with a row of tiny white dots beneath
 
@@ -3054,6 +3170,8 @@ Fountainea:
   habitats: [tropical-forests]
 
 Fountainea glycerium:
+  name:
+    en: Angled Leafwing
   regions: [central-america, south-america]
 
 Geitoneura:
@@ -3063,6 +3181,8 @@ Geitoneura:
   habitats: [woods]
 
 Geitoneura acantha:
+  name:
+    en: Ringed Xenica
   regions: [australia]
   look: orange and brown butterfly with a prominent ringed eyespot on each wing
 
@@ -3099,6 +3219,8 @@ Greta andromica:
   look: transparent butterfly with dark borders and a white bar across the forewing
 
 Greta morgane:
+  name:
+    en: Thick-tipped Greta
   regions: [central-america]
   look: transparent butterfly with rusty-brown borders and a white band near the wingtip
 
@@ -3160,6 +3282,7 @@ Hamadryas chloe:
 
 Hamadryas epinome:
   regions: [south-america]
+  rarity: 2
   look: grey-brown calico butterfly with whitish forewing spots and a row of hindwing eyespots
 
 Hamadryas februa:
@@ -3189,6 +3312,8 @@ Hamadryas feronia:
   look: blue-grey, brown and white mosaic butterfly flat on bark, with a red forewing bar
 
 Hamadryas fornax:
+  name:
+    en: Orange Cracker
   regions: [central-america, south-america]
 
 Hamadryas glauconome:
@@ -3208,6 +3333,8 @@ Hamadryas guatemalena:
   look: large grey, brown and blue calico butterfly flat on bark, with ringed hindwing eyespots
 
 Hamadryas laodamia:
+  name:
+    en: Starry Night Cracker
   regions: [central-america, south-america]
   look: velvety black butterfly covered in shining blue spots, females with a white diagonal band
 
@@ -3215,7 +3342,10 @@ Hamanumida:
   habitats: [scrub]
 
 Hamanumida daedalus:
+  name:
+    en: Guineafowl
   regions: [north-africa-middle-east, sub-saharan-africa]
+  rarity: 2
   look: grey butterfly with black-edged white dots and an orange-brown underside
 
 Heliconius:
@@ -3261,6 +3391,8 @@ Heliconius cydno:
   look: long-winged blue-black butterfly with bold white or pale yellow bands
 
 Heliconius doris:
+  name:
+    en: Doris Longwing
   regions: [central-america, south-america]
 
 Heliconius erato:
@@ -3283,13 +3415,17 @@ Heliconius erato:
 
 Heliconius ethilla:
   regions: [central-america, south-america]
+  rarity: 2
   look: long-winged orange and black striped butterfly with a yellow band and pale wingtip spot
 
 Heliconius hecale:
   regions: [central-america, south-america]
+  rarity: 2
   look: long-winged butterfly with cream-spotted black forewings and orange hindwings
 
 Heliconius hortense:
+  name:
+    en: Mexican Longwing
   regions: [central-america]
   look: long-winged black butterfly with a yellow forewing band and scalloped red-banded hindwings
 
@@ -3303,6 +3439,7 @@ Heliconius numata:
 
 Heliconius sara:
   regions: [central-america, south-america]
+  rarity: 2
   look: long-winged black butterfly with two pale yellow bands and metallic blue wing bases
 
 Hermeuptychia:
@@ -3326,10 +3463,14 @@ Hermeuptychia hermes:
   look: small grey-brown butterfly with two thin lines and a row of ringed eyespots underneath
 
 Hermeuptychia hermybius:
+  name:
+    en: South Texas Satyr
   regions: [eastern-north-america, central-america]
   look: small plain brown butterfly with two thin underside lines and small ringed eyespots
 
 Hermeuptychia intricata:
+  name:
+    en: Intricate Satyr
   regions: [eastern-north-america]
   look: small grey-brown butterfly with fairly straight underside lines and yellow-ringed eyespots
 
@@ -3349,6 +3490,8 @@ Herona:
   habitats: [tropical-forests]
 
 Herona marathus:
+  name:
+    en: Pasha
   regions: [southern-asia]
   look: dark brown butterfly with broad slanting orange bands and angular wings
 
@@ -3378,6 +3521,8 @@ Hestinalis:
   habitats: [woods]
 
 Hestinalis nama:
+  name:
+    en: Circe
   regions: [southern-asia]
 
 Heteronympha:
@@ -3386,6 +3531,8 @@ Heteronympha:
   habitats: [woods]
 
 Heteronympha banksii:
+  name:
+    en: Banks' Brown
   regions: [australia]
   look: dark brown butterfly with orange patches, a hindwing eyespot and purplish underside
 
@@ -3406,15 +3553,23 @@ Heteronympha merope:
     underside: butterfly with a mottled leaf-brown hindwing and an orange forewing with one eyespot
 
 Heteronympha mirifica:
+  name:
+    en: Wonder Brown
   regions: [australia]
 
 Heteronympha paradelpha:
+  name:
+    en: Spotted Brown
   regions: [australia]
 
 Heteronympha penelope:
+  name:
+    en: Shouldered Brown
   regions: [australia]
 
 Heteronympha solandri:
+  name:
+    en: Solander's Brown
   regions: [australia]
 
 Hipparchia:
@@ -3491,6 +3646,8 @@ Historis:
   habitats: [tropical-forests]
 
 Historis acheronta:
+  name:
+    en: Tailed Cecropian
   regions: [central-america, south-america]
   look: large short-tailed butterfly with orange bases, white-spotted black tips and leaf-like underside
 
@@ -3513,6 +3670,7 @@ Hypanartia:
 
 Hypanartia bella:
   regions: [south-america]
+  rarity: 2
 
 Hypanartia dione:
   regions: [central-america, south-america]
@@ -3522,12 +3680,15 @@ Hypanartia godmanii:
 
 Hypanartia lethe:
   regions: [central-america, south-america]
+  rarity: 2
   look: orange-brown butterfly with black forewing tips barred yellow-orange and short jagged tails
 
 Hypna:
   habitats: [tropical-forests]
 
 Hypna clytemnestra:
+  name:
+    en: Marbled Leafwing
   regions: [central-america, south-america]
   look: large dark tailed butterfly with a cream forewing band and silver-spotted leaf-like underside
 
@@ -3537,9 +3698,14 @@ Hypocysta:
   regions: [australia]
 
 Hypocysta adiante:
+  name:
+    en: Orange Ringlet
   regions: [australia]
+  rarity: 2
 
 Hypocysta irius:
+  name:
+    en: Orange-streaked Ringlet
   regions: [australia]
   look: small orange-brown butterfly with dusky borders and two silver-ringed hindwing eyespots
 
@@ -3560,10 +3726,14 @@ Hypolimnas:
   regions: [central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Hypolimnas alimena:
+  name:
+    en: Blue-banded Eggfly
   regions: [southern-asia, australia]
   look: black butterfly with a blue band and rows of small white dots
 
 Hypolimnas anomala:
+  name:
+    en: Malayan Eggfly
   regions: [southern-asia, australia]
   look: brown butterfly with rows of small white dots and a faint purple sheen
 
@@ -3676,6 +3846,8 @@ Idea leuconoe:
   look: very large translucent white butterfly with black veins and spots
 
 Idea malabarica:
+  name:
+    en: Malabar Tree Nymph
   regions: [southern-asia]
   look: very large translucent white butterfly with black veins and bold black spots
 
@@ -3697,11 +3869,16 @@ Ideopsis:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
 Ideopsis gaura:
+  name:
+    en: Smaller Wood Nymph
   regions: [southern-asia]
   look: translucent smoky-white butterfly with black veins and rounded black marginal spots
 
 Ideopsis juventa:
+  name:
+    en: Grey Glassy Tiger
   regions: [southern-asia, australia]
+  rarity: 2
   look: dark brown butterfly with translucent whitish streaks and rows of white marginal dots
 
 Ideopsis similis:
@@ -3717,7 +3894,10 @@ Ideopsis similis:
   look: dark brown butterfly with translucent pale blue streaks and a thin line along the forewing edge
 
 Ideopsis vulgaris:
+  name:
+    en: Blue Glassy Tiger
   regions: [southern-asia]
+  rarity: 2
   look: blackish butterfly with narrow pale blue streaks and rows of small spots
 
 Issoria lathonia:
@@ -3823,10 +4003,13 @@ Junonia coenia:
   larvaLook: black caterpillar with blue-based spines, orange and cream side spots and an orange head
 
 Junonia erigone:
+  name:
+    en: Northern Argus
   regions: [southern-asia, australia]
 
 Junonia evarete:
   regions: [central-america, south-america]
+  rarity: 2
   look: brown butterfly with large eyespots, orange bars and a pale forewing band
 
 Junonia genoveva:
@@ -3845,7 +4028,10 @@ Junonia gregorii:
   regions: [sub-saharan-africa]
 
 Junonia grisea:
+  name:
+    en: Gray Buckeye
   regions: [western-north-america, central-america]
+  rarity: 2
   look: grey-brown butterfly with large eyespots, two orange bars and a cream forewing band
 
 Junonia hedonia:
@@ -3868,6 +4054,7 @@ Junonia hierta:
   colours: [yellow, black, blue]
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
   habitats: [dry-grassland, scrub]
+  rarity: 2
   danger: harmless
   behaviour:
     en: Yellow and black with a spot of blue, it looks like a pansy dropped on the path. It loves hot, dry, stony ground in Africa and Asia.
@@ -3910,6 +4097,7 @@ Junonia natalica:
   colours: [brown, orange, white]
   regions: [sub-saharan-africa]
   habitats: [woods]
+  rarity: 2
   danger: harmless
   behaviour:
     en: While many African pansies love open ground, this brown one prefers shady woodland. White spots near its wing tips give it away, but shut it looks like a dead leaf.
@@ -3923,6 +4111,8 @@ Junonia neildi:
   look: brown butterfly with an orange band around its forewing eyespot and smallish hindwing eyespots
 
 Junonia nigrosuffusa:
+  name:
+    en: Dark Buckeye
   regions: [western-north-america, central-america]
   look: very dark brown butterfly with eyespots and orange bars but no white band
 
@@ -3931,6 +4121,7 @@ Junonia oenone:
   colours: [black, blue, white]
   regions: [sub-saharan-africa]
   habitats: [gardens, scrub]
+  rarity: 2
   danger: harmless
   behaviour:
     en: A patch of deep blue shines on each black hindwing. In African gardens the male picks a spot on a path or lawn and chases off every butterfly that passes.
@@ -3958,11 +4149,14 @@ Junonia orithya:
     underside: pale greyish-buff butterfly with wavy lines, orange forewing bars and faint eyespots
 
 Junonia rhadama:
+  name:
+    en: Brilliant Blue
   regions: [sub-saharan-africa]
   look: brilliant blue butterfly with black bars, white wingtip marks and hindwing eyespots
 
 Junonia sophia:
   regions: [sub-saharan-africa]
+  rarity: 2
   look: small dark brown butterfly with broad orange or white patches
 
 Junonia stemosa:
@@ -4001,6 +4195,7 @@ Junonia villida:
 
 Junonia zonalis:
   regions: [eastern-north-america, central-america, south-america]
+  rarity: 2
   look: brown butterfly with eyespots, a pinkish-cream forewing band and orange margins
 
 Kallima:
@@ -4010,6 +4205,8 @@ Kallima:
   habitats: [tropical-forests]
 
 Kallima horsfieldii:
+  name:
+    en: Southern Blue Oakleaf
   regions: [southern-asia]
 
 Kallima inachus:
@@ -4099,6 +4296,8 @@ Lasippa:
   habitats: [tropical-forests]
 
 Lasippa tiga:
+  name:
+    en: Malayan Lascar
   regions: [southern-asia]
   look: small butterfly with alternating horizontal orange and black stripes
 
@@ -4168,6 +4367,8 @@ Lethe confusa:
   look: brown butterfly with a slanting white forewing band, lilac lines and ringed eyespots
 
 Lethe creola:
+  name:
+    en: Creole Pearly-eye
   regions: [eastern-north-america]
   look: brown butterfly with pointed forewings and rows of yellow-ringed eyespots edged in white
 
@@ -4176,6 +4377,8 @@ Lethe diana:
   look: dark brown butterfly with violet-ringed eyespots on its underside
 
 Lethe drypetis:
+  name:
+    en: Tamil Treebrown
   regions: [southern-asia]
 
 Lethe europa:
@@ -4221,6 +4424,8 @@ Lethe portlandia:
   look: pearly brown butterfly with rows of yellow-ringed eyespots and all-orange antenna clubs
 
 Lethe rohria:
+  name:
+    en: Common Treebrown
   regions: [southern-asia]
   look: brown butterfly with whitish underside bands and one large eyespot above distorted smaller ones
 
@@ -4228,6 +4433,8 @@ Lethe sicelis:
   regions: [northern-asia]
 
 Lethe verma:
+  name:
+    en: Straight-banded Treebrown
   regions: [northern-asia, southern-asia]
   look: brown butterfly with a straight white forewing band and lilac-ringed eyespots
 
@@ -4237,6 +4444,8 @@ Lexias:
   habitats: [tropical-forests]
 
 Lexias dirtea:
+  name:
+    en: Dark Archduke
   regions: [southern-asia]
   look: black butterfly with broad blue hindwing borders, females covered in yellow spots
 
@@ -4266,6 +4475,8 @@ Libythea celtis:
   look: long-snouted brown butterfly with orange patches and jagged wing edges
 
 Libythea lepita:
+  name:
+    en: Common Beak
   regions: [northern-asia, southern-asia]
   look: long-snouted dark brown butterfly with orange streaks and white spots on hooked tips
 
@@ -4452,6 +4663,8 @@ Lycorea:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
 Lycorea halia:
+  name:
+    en: Tiger Mimic-Queen
   regions: [central-america, south-america]
   look: long-winged orange, yellow and black striped butterfly with white-dotted hindwing borders
 
@@ -4575,6 +4788,7 @@ Mechanitis:
 
 Mechanitis lysimnia:
   regions: [central-america, south-america]
+  rarity: 2
   look: slender orange, yellow and black butterfly with a white spot on black wingtips
 
 Mechanitis polymnia:
@@ -4865,6 +5079,7 @@ Methona confusa:
 
 Methona themisto:
   regions: [south-america]
+  rarity: 2
   look: long-winged translucent yellowish butterfly with thick black veins, bars and borders
 
 Microtia elva:
@@ -4935,6 +5150,8 @@ Morpho:
   larvaLook: red-brown caterpillar with bright yellow-green patches and tufts of fine hair
 
 Morpho achilles:
+  name:
+    en: Achilles Morpho
   regions: [south-america]
   look: large black butterfly with a shining blue band and ringed eyespots beneath
 
@@ -4962,6 +5179,8 @@ Morpho helenor:
   look: huge shining blue butterfly with black borders and a brown underside with ringed eyespots
 
 Morpho menelaus:
+  name:
+    en: Menelaus Blue Morpho
   regions: [central-america, south-america]
   look: large brilliant metallic blue butterfly with a brown underside bearing small eyespots
 
@@ -4976,6 +5195,8 @@ Mycalesis:
   habitats: [tropical-forests, woods]
 
 Mycalesis anaxias:
+  name:
+    en: White-bar Bushbrown
   regions: [southern-asia]
   look: dark brown butterfly with a white bar near the forewing tip and small eyespots
 
@@ -4985,6 +5206,7 @@ Mycalesis francisca:
 
 Mycalesis gotama:
   regions: [northern-asia, southern-asia]
+  rarity: 2
   look: pale tan butterfly with a cream underside band and large ringed eyespots
 
 Mycalesis janardana:
@@ -5019,13 +5241,20 @@ Mycalesis perseoides:
   look: dull brown butterfly with a thin pale underside line and row of eyespots
 
 Mycalesis perseus:
+  name:
+    en: Dingy Bushbrown
   regions: [southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: small grey-brown butterfly with a thin white line and curved row of small eyespots
 
 Mycalesis terminus:
+  name:
+    en: Orange Bushbrown
   regions: [southern-asia, australia]
 
 Mycalesis visala:
+  name:
+    en: Long-brand Bushbrown
   regions: [southern-asia]
   look: brown butterfly with pointed forewings, a large forewing eyespot and pale underside line
 
@@ -5033,6 +5262,8 @@ Mynes:
   habitats: [tropical-forests]
 
 Mynes geoffroyi:
+  name:
+    en: Jezebel Nymph
   regions: [australia]
   look: creamy-white black-edged butterfly with short tails and dark undersides marked red and yellow
 
@@ -5131,6 +5362,8 @@ Neptis leucoporos:
   regions: [southern-asia]
 
 Neptis miah:
+  name:
+    en: Small Yellow Sailer
   regions: [southern-asia]
   look: dark brown butterfly with narrow horizontal orange stripes
 
@@ -5139,6 +5372,8 @@ Neptis nata:
   look: blackish butterfly with narrow clear white stripes and a reddish-brown underside
 
 Neptis pryeri:
+  name:
+    en: Pryer's Sailer
   regions: [northern-asia, southern-asia]
   look: black butterfly with broken white bands and black dots at the hindwing base beneath
 
@@ -5354,10 +5589,12 @@ Opsiphanes boisduvallii:
 
 Opsiphanes cassina:
   regions: [central-america, south-america]
+  rarity: 2
   look: stout brown butterfly with a forked orange forewing band and large underside eyespots
 
 Opsiphanes invirae:
   regions: [central-america, south-america]
+  rarity: 2
 
 Oressinoma:
   habitats: [tropical-forests]
@@ -5385,6 +5622,7 @@ Ortilia ithra:
   name:
     es: Bataraza
   regions: [south-america]
+  rarity: 2
   look: small blackish-brown butterfly with white forewing spots and a white hindwing band
 
 Ortilia velica:
@@ -5418,10 +5656,15 @@ Pantoporia consimilis:
   regions: [australia]
 
 Pantoporia hordonia:
+  name:
+    en: Common Lascar
   regions: [southern-asia]
+  rarity: 2
   look: small butterfly with broad orange and black stripes and a marbled underside
 
 Pantoporia paraka:
+  name:
+    en: Perak Lascar
   regions: [southern-asia]
 
 Panyapedaliodes:
@@ -5460,18 +5703,26 @@ Parantica aglea:
 
 Parantica agleoides:
   regions: [southern-asia]
+  rarity: 2
   look: dark brown butterfly with narrow translucent grey-white streaks and dots
 
 Parantica aspasia:
+  name:
+    en: Yellow Glassy Tiger
   regions: [southern-asia]
   look: black-veined bluish-grey butterfly with a bright yellow wash at the hindwing base
 
 Parantica melaneus:
+  name:
+    en: Chocolate Tiger
   regions: [southern-asia]
   look: butterfly with translucent pale blue streaks and chocolate-brown borders
 
 Parantica sita:
+  name:
+    en: Chestnut Tiger
   regions: [northern-asia, southern-asia]
+  rarity: 2
   look: butterfly with translucent pale blue panels, black forewings and chestnut hindwings
 
 Parantica swinhoei:
@@ -5573,6 +5824,8 @@ Phalanta:
   regions: [sub-saharan-africa, southern-asia, australia]
 
 Phalanta alcippe:
+  name:
+    en: Small Leopard
   regions: [southern-asia, australia]
   look: small bright orange butterfly with black spots, wavy borders and a faint violet sheen
 
@@ -5907,6 +6160,7 @@ Polyura:
 
 Polyura athamas:
   regions: [southern-asia]
+  rarity: 2
   look: dark twin-tailed butterfly with a broad pale green-yellow band
 
 Polyura eudamippus:
@@ -5914,6 +6168,8 @@ Polyura eudamippus:
   look: large cream twin-tailed butterfly with spotted black borders and silvery undersides striped ochre
 
 Polyura hebe:
+  name:
+    en: Plain Nawab
   regions: [southern-asia]
   look: twin-tailed greenish-white butterfly with black tips and brown-bordered undersides
 
@@ -5967,6 +6223,8 @@ Pseudergolis:
   habitats: [woods]
 
 Pseudergolis wedah:
+  name:
+    en: Tabby
   regions: [northern-asia, southern-asia]
   look: chestnut-orange butterfly with thin dark lines, a row of dots and angular wings
 
@@ -6043,6 +6301,8 @@ Ragadia:
   habitats: [tropical-forests]
 
 Ragadia makuta:
+  name:
+    en: Striped Ringlet
   regions: [southern-asia]
 
 Satyrotaygetis:
@@ -6239,7 +6499,10 @@ Speyeria egleis:
   look: orange black-marked butterfly with dusky bases and small silver spots on brownish undersides
 
 Speyeria hesperis:
+  name:
+    en: Northwestern Fritillary
   regions: [western-north-america]
+  rarity: 2
   look: orange black-marked butterfly with cream or silver spots on red-brown undersides
 
 Speyeria hydaspe:
@@ -6280,6 +6543,8 @@ Stibochiona:
   habitats: [woods]
 
 Stibochiona nicea:
+  name:
+    en: Popinjay
   regions: [northern-asia, southern-asia]
   look: velvety black butterfly with white dots and blue and white rings edging the hindwings
 
@@ -6316,9 +6581,13 @@ Tanaecia:
   habitats: [tropical-forests]
 
 Tanaecia iapis:
+  name:
+    en: Horsfield's Baron
   regions: [southern-asia]
 
 Tanaecia jahnu:
+  name:
+    en: Plain Earl
   regions: [southern-asia]
 
 Tanaecia julii:
@@ -6326,6 +6595,8 @@ Tanaecia julii:
   look: brown butterfly with a bright blue hindwing border in males
 
 Tanaecia lepidea:
+  name:
+    en: Grey Count
   regions: [southern-asia]
 
 Tanaecia pelea:
@@ -6412,6 +6683,8 @@ Terinos:
   habitats: [tropical-forests]
 
 Terinos terpander:
+  name:
+    en: Royal Assyrian
   regions: [southern-asia]
   look: velvety purple butterfly with angular wings and pale orange or whitish hindwing patches
 
@@ -6454,6 +6727,8 @@ Thaumantis:
   adultDanger: harmless
 
 Thaumantis diores:
+  name:
+    en: Jungle Glory
   regions: [southern-asia]
   look: large round-winged dark brown butterfly with glowing blue patches
 
@@ -6487,6 +6762,7 @@ Tirumala hamata:
   name:
     en: Blue Wanderer
   regions: [southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: black butterfly with narrow pale blue streaks and many small spots
 
 Tirumala limniace:
@@ -6553,6 +6829,8 @@ Tithorea harmonia:
   look: long-winged orange and black striped butterfly with yellow forewing bars
 
 Tithorea tarricina:
+  name:
+    en: Cream-spotted Tigerwing
   regions: [central-america, south-america]
   look: butterfly with yellow-spotted black forewings and orange hindwings edged in black
 
@@ -6659,6 +6937,7 @@ Vanessa gonerilla:
   colours: [black, red, blue]
   regions: [new-zealand-pacific]
   habitats: [woods, gardens]
+  rarity: 2
   danger: harmless
   behaviour:
     en: It lives only in New Zealand, where its Māori name, kahukura, means red cloak. Its caterpillars shelter in folded leaves of the fiercely stinging tree nettle.
@@ -6719,6 +6998,7 @@ Vanessa myrinna:
 
 Vanessa terpsichore:
   regions: [south-america]
+  rarity: 2
   look: orange butterfly with white-spotted black wingtips and two eyespots on its cobwebbed underside
 
 Vanessa virginiensis:
@@ -6745,6 +7025,7 @@ Vanessa vulcania:
   name:
     de: Kanarischer Admiral
   regions: [europe]
+  rarity: 2
   look: black butterfly with broad irregular red bands and small white wingtip spots
 
 Vindula:
@@ -6759,10 +7040,14 @@ Vindula arsinoe:
   look: large orange butterfly with wavy black lines and hindwing eyespots, females white-banded
 
 Vindula dejone:
+  name:
+    en: Malay Cruiser
   regions: [southern-asia]
   look: large orange butterfly with a paler band, hindwing eyespots and short pointed tails
 
 Vindula erota:
+  name:
+    en: Common Cruiser
   regions: [southern-asia]
   look: large tawny short-tailed butterfly with wavy lines, females grey-green with a white band
 
@@ -6770,6 +7055,8 @@ Xanthotaenia:
   habitats: [tropical-forests]
 
 Xanthotaenia busiris:
+  name:
+    en: Yellow-barred
   regions: [southern-asia]
 
 Yoma:
@@ -6793,13 +7080,17 @@ Ypthima:
   regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Ypthima arctous:
+  name:
+    en: Dusky Knight
   regions: [australia]
 
 Ypthima argus:
   regions: [northern-asia]
+  rarity: 2
 
 Ypthima asterope:
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
+  rarity: 2
   look: small grey-brown butterfly with one large yellow-ringed twin-pupilled eyespot and finely rippled underside
 
 Ypthima baldus:
@@ -6818,6 +7109,8 @@ Ypthima baldus:
     upperside: small brown butterfly with large yellow-ringed forewing eyespots and two smaller on each hindwing
 
 Ypthima ceylonica:
+  name:
+    en: White Four-ring
   regions: [southern-asia]
   look: small brown butterfly with white hindwings and yellow-ringed eyespots
 
@@ -6849,9 +7142,13 @@ Ypthima nikaea:
   regions: [southern-asia]
 
 Ypthima pandocus:
+  name:
+    en: Common Three-ring
   regions: [southern-asia]
 
 Ypthima sakra:
+  name:
+    en: Himalayan Five-ring
   regions: [southern-asia]
 
 Zaretis:
@@ -6879,5 +7176,7 @@ Zeuxidia:
   adultDanger: harmless
 
 Zeuxidia amethystus:
+  name:
+    en: Saturn
   regions: [southern-asia]
   look: large pointed-winged dark butterfly with blue patches and a dead-leaf underside

@@ -134,7 +134,10 @@ Cressida:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
 Cressida cressida:
+  name:
+    en: Clearwing Swallowtail
   regions: [southern-asia, australia]
+  rarity: 2
   look: butterfly with transparent forewings bearing two black spots and red-spotted black and white hindwings
 
 Eurytides:
@@ -155,6 +158,8 @@ Eurytides marcellus:
   look: greenish-white swallowtail with black zebra stripes, red hindwing spots and very long tails
 
 Eurytides philolaus:
+  name:
+    en: Dark Kite Swallowtail
   regions: [central-america]
 
 Graphium:
@@ -190,6 +195,8 @@ Graphium antiphates:
   look: white butterfly with black forewing bars, green-washed underside and long sword tails
 
 Graphium chironides:
+  name:
+    en: Veined Jay
   regions: [northern-asia, southern-asia]
   look: black butterfly with pale blue bands split by dark veins and orange underside spots
 
@@ -214,6 +221,7 @@ Graphium doson:
 
 Graphium eurypylus:
   regions: [southern-asia, australia]
+  rarity: 2
   look: black butterfly with a pale blue-green band, marginal spots and red underside marks
 
 Graphium evemon:
@@ -306,6 +314,8 @@ Luehdorfia:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
 Luehdorfia japonica:
+  name:
+    en: Japanese Luehdorfia
   regions: [northern-asia]
   look: furry yellow and black striped butterfly with short tails and red and blue hindwing spots
 
@@ -327,9 +337,13 @@ Ornithoptera:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
 Ornithoptera euphorion:
+  name:
+    en: Cairns Birdwing
   regions: [australia]
 
 Ornithoptera richmondia:
+  name:
+    en: Richmond Birdwing
   regions: [australia]
   look: large emerald-green and black butterfly with a yellow abdomen, females brown with white patches
 
@@ -369,9 +383,12 @@ Pachliopta aristolochiae:
 
 Pachliopta hector:
   regions: [southern-asia]
+  rarity: 2
   look: black swallowtail butterfly with white forewing bands, crimson hindwing spots and red body
 
 Pachliopta pandiyana:
+  name:
+    en: Malabar Rose
   regions: [southern-asia]
   look: red-bodied swallowtail butterfly with pale-streaked forewings and a large white hindwing patch
 
@@ -430,6 +447,8 @@ Papilio androgeus:
   look: large swallowtail butterfly with very broad yellow bands and thin tails, females blue-green and black
 
 Papilio appalachiensis:
+  name:
+    en: Appalachian Tiger Swallowtail
   regions: [eastern-north-america]
   look: very large pale yellow swallowtail butterfly with black tiger stripes
 
@@ -529,6 +548,7 @@ Papilio dardanus:
 
 Papilio dehaanii:
   regions: [northern-asia]
+  rarity: 2
 
 Papilio demodocus:
   name:
@@ -537,6 +557,7 @@ Papilio demodocus:
   colours: [black, yellow]
   regions: [north-africa-middle-east, sub-saharan-africa]
   habitats: [gardens, orchards]
+  rarity: 2
   danger: harmless
   behaviour:
     en: South Africans call it the Christmas butterfly, because it is so common in December. Its caterpillars on lemon trees look like bird droppings at first, then turn green.
@@ -586,6 +607,8 @@ Papilio eurymedon:
   look: creamy-white swallowtail with thick black stripes and borders and slender tails
 
 Papilio fuscus:
+  name:
+    en: Fuscous Swallowtail
   regions: [southern-asia, australia, new-zealand-pacific]
   look: dark brown swallowtail butterfly with a cream band and small orange and blue crescents
 
@@ -654,11 +677,16 @@ Papilio indra:
   look: mostly black swallowtail butterfly with a narrow cream band and very short tails
 
 Papilio iswara:
+  name:
+    en: Great Helen
   regions: [southern-asia]
   look: very large black swallowtail butterfly with a big white hindwing patch and red eyespots
 
 Papilio maackii:
+  name:
+    en: Alpine Black Swallowtail
   regions: [northern-asia]
+  rarity: 2
   look: large black swallowtail butterfly glittering green and blue with a brighter outer band
 
 Papilio machaon:
@@ -715,11 +743,14 @@ Papilio multicaudata:
   look: very large yellow swallowtail with narrow black stripes and two tails on each hindwing
 
 Papilio nephelus:
+  name:
+    en: Yellow Helen
   regions: [southern-asia]
   look: large black swallowtail butterfly with a cream hindwing patch and yellowish underside crescents
 
 Papilio nireus:
   regions: [sub-saharan-africa]
+  rarity: 2
   look: tailless black butterfly with a narrow shining blue-green band
 
 Papilio ornythion:
@@ -993,10 +1024,14 @@ Parides bunichus:
   look: black swallowtail butterfly with a narrow white band and pink-red hindwing spots
 
 Parides erithalion:
+  name:
+    en: Variable Cattleheart
   regions: [central-america, south-america]
   look: tailless black butterfly with a green or white forewing spot and pink-red hindwing band
 
 Parides montezuma:
+  name:
+    en: Montezuma's Cattleheart
   size: [65, 80]
   regions: [central-america]
   look: black tailed butterfly with one row of red crescents on scalloped hindwings
@@ -1121,6 +1156,8 @@ Sericinus:
     de: Falter und Raupe sind giftig, wenn man sie isst, können aber weder stechen noch beißen. Nimm sie nie in den Mund, und wasch dir nach dem Anfassen die Hände.
 
 Sericinus montela:
+  name:
+    en: Dragon Swallowtail
   regions: [northern-asia]
   look: cream or dark-striped butterfly with red hindwing marks and very long thin tails
 
@@ -1173,6 +1210,8 @@ Troides helena:
   look: huge butterfly with black forewings and golden-yellow hindwings with scalloped black borders
 
 Troides minos:
+  name:
+    en: Southern Birdwing
   regions: [southern-asia]
   look: huge butterfly with pale-streaked black forewings and black-veined yellow hindwings
 

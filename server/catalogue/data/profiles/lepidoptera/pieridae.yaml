@@ -28,13 +28,19 @@ Abaeis:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Abaeis albula:
+  name:
+    en: Ghost Yellow
   regions: [central-america, south-america]
+  rarity: 2
 
 Abaeis boisduvaliana:
+  name:
+    en: Boisduval's Yellow
   regions: [central-america]
 
 Abaeis deva:
   regions: [south-america]
+  rarity: 2
 
 Abaeis nicippe:
   size: [35, 52]
@@ -54,6 +60,8 @@ Abaeis nicippe:
     upperside: deep orange butterfly with uneven black borders and a small black forewing dash
 
 Abaeis salome:
+  name:
+    en: Salome Yellow
   regions: [central-america, south-america]
 
 Anteos clorinde:
@@ -113,6 +121,8 @@ Anthocharis euphenoides:
   look: small bright yellow butterfly with black-edged orange wingtips, females white
 
 Anthocharis julia:
+  name:
+    en: Julia Orangetip
   regions: [western-north-america]
   look: small white butterfly with black-bordered orange tips and grey-green marbled undersides
 
@@ -152,6 +162,8 @@ Anthocharis scolymus:
   look: small white butterfly with hooked yellow-orange wingtips and green marbled undersides
 
 Anthocharis thoosa:
+  name:
+    en: Southwestern Orangetip
   regions: [western-north-america, central-america]
   look: small white butterfly with deep orange tips, thick black bars and dark marbled undersides
 
@@ -163,6 +175,7 @@ Aphrissa:
 Aphrissa statira:
   size: [60, 76]
   regions: [eastern-north-america, central-america, south-america]
+  rarity: 2
   look: pale butterfly with lemon-yellow inner wings and chalky whitish outer halves
 
 Aporia crataegi:
@@ -186,6 +199,7 @@ Appias:
 
 Appias albina:
   regions: [southern-asia, australia]
+  rarity: 2
   look: plain white butterfly with pointed forewings, females with dark spotted tips
 
 Appias indra:
@@ -267,6 +281,7 @@ Belenois creona:
   colours: [white, black, yellow]
   regions: [sub-saharan-africa]
   habitats: [scrub]
+  rarity: 2
   danger: harmless
   behaviour:
     en: It is one of the commonest whites of the African savannah, and sometimes joins great migrations. The female has much wider black borders than the male.
@@ -362,6 +377,7 @@ Catopsilia pyranthe:
 
 Catopsilia scylla:
   regions: [southern-asia, australia]
+  rarity: 2
   look: butterfly with black-edged white forewings, golden hindwings and a deep yellow underside
 
 Cepora:
@@ -369,6 +385,8 @@ Cepora:
   regions: [southern-asia, australia, new-zealand-pacific]
 
 Cepora iudith:
+  name:
+    en: Orange Gull
   regions: [southern-asia]
 
 Cepora nadina:
@@ -388,6 +406,8 @@ Cepora nerissa:
   look: white butterfly with a yellow underside and broad olive-brown veins
 
 Cepora perimale:
+  name:
+    en: Caper Gull
   regions: [southern-asia, australia, new-zealand-pacific]
   look: white butterfly with spotted black borders and yellow or brown hindwing undersides
 
@@ -434,12 +454,14 @@ Colias croceus:
 
 Colias dimera:
   regions: [south-america]
+  rarity: 2
   look: small butterfly with orange forewings, lemon hindwings, dark borders and pink fringes
 
 Colias erate:
   name:
     de: Steppen-Gelbling
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  rarity: 2
   look: lemon-yellow butterfly with black borders, a black forewing dot and orange hindwing spot
 
 Colias eurytheme:
@@ -462,10 +484,15 @@ Colias eurytheme:
     white female: greenish-white butterfly with pink fringes, a silver spot and shadowy dark borders
 
 Colias fieldii:
+  name:
+    en: Dark Clouded Yellow
   regions: [northern-asia, southern-asia]
+  rarity: 2
   look: deep orange butterfly with broad black borders and pink-fringed yellow undersides
 
 Colias harfordii:
+  name:
+    en: Harford's Sulphur
   regions: [western-north-america]
   look: warm yellow butterfly with narrow black borders and a red-rimmed underside spot
 
@@ -491,6 +518,7 @@ Colias lesbia:
   name:
     es: Isoca de la alfalfa
   regions: [south-america]
+  rarity: 2
   look: orange butterfly with narrow dark borders and yellow undersides, females often greyish-white
 
 Colias meadii:
@@ -532,9 +560,11 @@ Colias philodice:
 
 Colias poliographus:
   regions: [northern-asia, southern-asia]
+  rarity: 2
 
 Colias vauthierii:
   regions: [south-america]
+  rarity: 2
 
 Colotis:
   size: [25, 62]
@@ -543,22 +573,28 @@ Colotis:
 
 Colotis amata:
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
+  rarity: 2
   look: small salmon-pink butterfly with spotted black borders and yellowish undersides
 
 Colotis aurora:
+  name:
+    en: Plain Orange Tip
   regions: [southern-asia]
   look: small white or sulphur-yellow butterfly with dark-edged orange wingtips
 
 Colotis danae:
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
+  rarity: 2
   look: white butterfly with large crimson wingtips edged in black
 
 Colotis etrida:
   regions: [southern-asia]
+  rarity: 2
   look: small white butterfly with black-edged orange tips and black dots along the hindwings
 
 Colotis euippe:
   regions: [north-africa-middle-east, sub-saharan-africa]
+  rarity: 2
   look: small round-winged white butterfly with orange-red tips fully framed in black
 
 Colotis evagore:
@@ -591,10 +627,14 @@ Delias:
   habitats: [woods]
 
 Delias aganippe:
+  name:
+    en: Spotted Jezebel
   regions: [australia]
   look: black and white butterfly with a row of red spots and yellow patches beneath
 
 Delias argenthona:
+  name:
+    en: Scarlet Jezebel
   regions: [australia]
   look: white butterfly with yellow underside bases and scarlet spots in a black border
 
@@ -610,6 +650,7 @@ Delias eucharis:
   colours: [white, yellow, red]
   regions: [southern-asia]
   habitats: [gardens, woods]
+  rarity: 2
   danger: harmless
   behaviour:
     en: It flies slowly among India's treetops, showing off yellow and red that warn birds of a bad taste. Its caterpillars feed side by side on mistletoe.
@@ -619,6 +660,8 @@ Delias eucharis:
   look: black-veined butterfly with a yellow hindwing underside edged by white-ringed red arrowheads
 
 Delias harpalyce:
+  name:
+    en: Imperial Jezebel
   regions: [australia]
   look: butterfly with grey and black undersides crossed by scarlet and yellow bands
 
@@ -635,11 +678,16 @@ Delias hyparete:
   look: black-veined white butterfly with a yellow hindwing underside bordered by red spots
 
 Delias mysis:
+  name:
+    en: Red-banded Jezebel
   regions: [australia]
   look: white butterfly with yellow underside bases and a continuous red band in a black border
 
 Delias nigrina:
+  name:
+    en: Black Jezebel
   regions: [australia]
+  rarity: 2
   look: butterfly with black undersides bearing a thin wavy red line and yellow wingtip band
 
 Delias pasithoe:
@@ -729,6 +777,7 @@ Eurema brigitta:
   colours: [yellow, black]
   regions: [sub-saharan-africa, southern-asia, australia]
   habitats: [dry-grassland]
+  rarity: 2
   danger: harmless
   behaviour:
     en: It flutters just above the grass on savannahs from Africa to Australia. In the dry season its underside often turns pinkish, like the withered plants.
@@ -756,6 +805,7 @@ Eurema daira:
 
 Eurema elathea:
   regions: [central-america, south-america]
+  rarity: 2
 
 Eurema hecabe:
   colours: [yellow, black]
@@ -771,10 +821,12 @@ Eurema hecabe:
 
 Eurema laeta:
   regions: [northern-asia, southern-asia, australia]
+  rarity: 2
   look: small yellow butterfly with pointed black-tipped forewings and straight streaks on dull undersides
 
 Eurema mandarina:
   regions: [northern-asia]
+  rarity: 2
   look: small lemon-yellow butterfly with black wingtips and finely brown-speckled undersides
 
 Eurema mexicana:
@@ -790,6 +842,8 @@ Eurema mexicana:
   look: cream butterfly with pointed hindwings and a black border outlining a long-nosed dog's face
 
 Eurema sari:
+  name:
+    en: Chocolate Grass Yellow
   regions: [southern-asia]
   look: small yellow butterfly with a solid dark brown wingtip patch beneath
 
@@ -802,7 +856,10 @@ Eurema simulatrix:
   look: small yellow butterfly with a large split red-brown wingtip patch beneath
 
 Eurema smilax:
+  name:
+    en: Small Grass Yellow
   regions: [australia]
+  rarity: 2
   look: tiny yellow butterfly with black wingtips and brown flecks beneath
 
 Gandaca:
@@ -899,6 +956,7 @@ Ixias:
 
 Ixias marianne:
   regions: [southern-asia]
+  rarity: 2
   look: white butterfly with large black-framed orange tips and brown-spotted yellow undersides
 
 Ixias pyrene:
@@ -990,6 +1048,7 @@ Mylothris agathina:
   colours: [white, yellow, orange]
   regions: [sub-saharan-africa]
   habitats: [gardens, woods]
+  rarity: 2
   danger: harmless
   behaviour:
     en: A neat row of black dots borders its wings as it floats slowly through African gardens. Its caterpillars live on mistletoe and follow each other in a line.
@@ -1086,6 +1145,7 @@ Phoebis agarithe:
 
 Phoebis argante:
   regions: [central-america, south-america]
+  rarity: 2
   look: bright apricot-orange butterfly with rusty speckles and a broken zigzag line beneath
 
 Phoebis neocypris:
@@ -1140,6 +1200,8 @@ Pieris:
   danger: harmless
 
 Pieris angelika:
+  name:
+    en: Arctic White
   regions: [western-north-america]
   look: white butterfly with dusky grey-green veins on a yellowish underside
 
@@ -1223,6 +1285,7 @@ Pieris marginalis:
 
 Pieris melete:
   regions: [northern-asia]
+  rarity: 2
   look: white butterfly with thin grey-black veins and a yellow dot at the hindwing base
 
 Pieris napi:
@@ -1441,6 +1504,8 @@ Rhabdodryas:
   habitats: [tropical-forests]
 
 Rhabdodryas trite:
+  name:
+    en: Straight-lined Sulphur
   regions: [central-america, south-america]
 
 Tatochila:
@@ -1450,9 +1515,11 @@ Tatochila:
 
 Tatochila autodice:
   regions: [south-america]
+  rarity: 2
 
 Tatochila mercedis:
   regions: [south-america]
+  rarity: 2
 
 Tatochila theodice:
   regions: [south-america]

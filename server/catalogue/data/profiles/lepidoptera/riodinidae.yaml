@@ -29,6 +29,8 @@ Abisara:
   habitats: [tropical-forests]
 
 Abisara bifasciata:
+  name:
+    en: Double-banded Judy
   regions: [southern-asia]
   look: plum-brown butterfly with two pale bands, green eyes and black spots on angled hindwings
 
@@ -45,10 +47,14 @@ Abisara echerius:
   look: plum-brown green-eyed butterfly with angled hindwings and small black spots, perching half open
 
 Abisara fylla:
+  name:
+    en: Dark Judy
   regions: [southern-asia]
   look: dark brown butterfly with a cream-yellow forewing band and small hindwing eyespots
 
 Abisara neophron:
+  name:
+    en: Tailed Judy
   regions: [southern-asia]
   look: brown butterfly with a white forewing band and white-tipped tails
 
@@ -100,6 +106,8 @@ Apodemia walkeri:
   look: tiny pale grey-brown butterfly with fine dark marks and whitish undersides
 
 Apodemia zela:
+  name:
+    en: Zela Metalmark
   regions: [western-north-america, central-america]
 
 Aricoris signata:
@@ -189,10 +197,14 @@ Dodona:
   habitats: [woods, mountains]
 
 Dodona durga:
+  name:
+    en: Common Punch
   regions: [southern-asia]
   look: small dark brown butterfly with ochre-orange spots and lobed hindwings
 
 Dodona egeon:
+  name:
+    en: Orange Punch
   regions: [southern-asia]
   look: orange and black tailed butterfly with silver-white stripes on chestnut undersides
 

@@ -314,10 +314,12 @@ Anax ephippiger:
     de: Schabracken-Königslibelle
   colours: [brown, blue]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  rarity: 2
   look: sandy-brown dragonfly with brown eyes and a bright blue saddle
 
 Anax guttatus:
   regions: [southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: large dragonfly with green thorax, blue waist and dark abdomen with pale side spots
 
 Anax immaculifrons:
@@ -384,6 +386,7 @@ Anax papuensis:
   size: [63, 72]
   colours: [brown, yellow]
   regions: [australia, new-zealand-pacific]
+  rarity: 2
   look: large dragonfly with grey-green thorax, yellow and brown marbled abdomen and yellow wing edges
 
 Anax parthenope:
@@ -542,6 +545,8 @@ Gynacantha dohrni:
   regions: [southern-asia]
 
 Gynacantha dravida:
+  name:
+    en: Brown Darner
   regions: [southern-asia]
   look: dull olive-brown hawker dragonfly with huge eyes, pinched waist and smoky wings
 
@@ -595,6 +600,7 @@ Rhionaeschna:
 
 Rhionaeschna bonariensis:
   regions: [south-america]
+  rarity: 2
 
 Rhionaeschna californica:
   colours: [brown, blue]
@@ -613,6 +619,7 @@ Rhionaeschna californica:
 
 Rhionaeschna marchali:
   regions: [south-america]
+  rarity: 2
 
 Rhionaeschna multicolor:
   colours: [blue, brown]
@@ -651,6 +658,8 @@ Telephlebia:
   habitats: [streams]
 
 Telephlebia brevicauda:
+  name:
+    en: Southern Evening Darner
   regions: [australia]
 
 Triacanthagyna:

@@ -25,6 +25,7 @@ Calopterygidae:
 
 Atrocalopteryx atrata:
   regions: [northern-asia]
+  rarity: 2
   look: large damselfly with all-black wings, long legs and a metallic green abdomen
 
 Calopteryx:
@@ -164,10 +165,12 @@ Hetaerina americana:
 
 Hetaerina cruentata:
   regions: [central-america, south-america]
+  rarity: 2
   look: dark damselfly with ruby-red wing bases, striped coppery thorax and dusky wingtips
 
 Hetaerina occisa:
   regions: [central-america, south-america]
+  rarity: 2
 
 Hetaerina titia:
   colours: [black, red, brown]
@@ -215,6 +218,7 @@ Mnais tenuis:
 
 Neurobasis chinensis:
   regions: [southern-asia]
+  rarity: 2
   look: long-legged metallic green damselfly with brilliant emerald dark-tipped hindwings
 
 Phaon iridipennis:
@@ -233,11 +237,16 @@ Vestalis amethystina:
   regions: [southern-asia]
 
 Vestalis apicalis:
+  name:
+    en: Black-tipped Forest Glory
   regions: [southern-asia]
   look: long slender metallic green damselfly with clear wings tipped blackish-brown
 
 Vestalis gracilis:
+  name:
+    en: Clear-winged Forest Glory
   regions: [southern-asia]
+  rarity: 2
   look: long slender metallic green damselfly with clear blue-glinting wings and thin yellow thorax lines
 
 Vestalis luctuosa:

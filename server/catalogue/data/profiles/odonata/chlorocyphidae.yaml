@@ -34,6 +34,8 @@ Heliocypha biforata:
   regions: [southern-asia]
 
 Heliocypha bisignata:
+  name:
+    en: Stream Ruby
   regions: [southern-asia]
   look: short black damselfly with pinkish-orange thorax marks and iridescent coppery dark wingtips
 

@@ -49,6 +49,8 @@ Aciagrion fragile:
   look: very slim pale blue damselfly with dark-topped abdomen and blue tip
 
 Aciagrion occidentale:
+  name:
+    en: Green-striped Slender Dartlet
   regions: [southern-asia]
   look: needle-thin blue and black damselfly with a black triangle on its blue tail
 
@@ -61,13 +63,18 @@ Africallagma:
   regions: [sub-saharan-africa]
 
 Africallagma glaucum:
+  name:
+    en: Swamp Bluet
   regions: [sub-saharan-africa]
+  rarity: 2
 
 Agriocnemis:
   size: [17, 26]
   regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Agriocnemis argentea:
+  name:
+    en: Silver Wisp
   regions: [australia]
 
 Agriocnemis femina:
@@ -75,6 +82,7 @@ Agriocnemis femina:
   colours: [green, white, black]
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [marshes, ponds]
+  rarity: 2
   danger: harmless
   behaviour:
     en: This wisp changes colour as it ages. Young males are green with an orange tail tip, old ones are powdered white, and young females are red.
@@ -98,6 +106,8 @@ Agriocnemis nana:
   regions: [southern-asia]
 
 Agriocnemis pieris:
+  name:
+    en: White Dartlet
   regions: [southern-asia]
   look: tiny bluish-white damselfly with a black-topped thorax and black abdominal marks
 
@@ -543,6 +553,8 @@ Ceriagrion glabrum:
   look: plain bright orange damselfly with greenish eyes and no black markings; females brownish
 
 Ceriagrion olivaceum:
+  name:
+    en: Rusty Marsh Dart
   regions: [southern-asia]
   look: plain damselfly with olive-green eyes and thorax and pale brown abdomen
 
@@ -688,6 +700,7 @@ Enallagma anna:
 
 Enallagma annexum:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   look: bright blue damselfly with narrow black rings and large blue spots behind its eyes
 
 Enallagma antennatum:
@@ -730,6 +743,7 @@ Enallagma boreale:
   name:
     en: Boreal Bluet
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   look: mostly sky-blue damselfly with black shoulder stripes, black rings and blue tail
 
 Enallagma cardenium:
@@ -1045,6 +1059,7 @@ Ischnura aralensis:
 
 Ischnura asiatica:
   regions: [northern-asia, southern-asia]
+  rarity: 2
   look: small slim damselfly with green-striped thorax, black-topped abdomen and blue tail spot
 
 Ischnura aurora:
@@ -1068,6 +1083,7 @@ Ischnura barberi:
 
 Ischnura capreolus:
   regions: [central-america, south-america]
+  rarity: 2
 
 Ischnura cervula:
   colours: [black, blue]
@@ -1129,8 +1145,11 @@ Ischnura erratica:
 
 Ischnura fluviatilis:
   regions: [south-america]
+  rarity: 2
 
 Ischnura fountaineae:
+  name:
+    en: Oasis Bluetail
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Ischnura genei:
@@ -1254,7 +1273,10 @@ Ischnura ramburii:
     olive female: dull olive-brown damselfly with a black stripe along the thorax and abdomen
 
 Ischnura rubilio:
+  name:
+    en: Western Golden Dartlet
   regions: [southern-asia]
+  rarity: 2
   look: tiny damselfly with green and black thorax, golden-orange abdomen and blue tip
 
 Ischnura senegalensis:
@@ -1416,6 +1438,7 @@ Paracercion:
 
 Paracercion calamorum:
   regions: [northern-asia, southern-asia]
+  rarity: 2
   look: dark damselfly with powdery blue-grey thorax and a blue tail tip
 
 Paracercion hieroglyphicum:
@@ -1446,9 +1469,13 @@ Pseudagrion decorum:
   look: pale blue damselfly with three fine black lines on its blue-green thorax
 
 Pseudagrion draconis:
+  name:
+    en: Mountain Sprite
   regions: [sub-saharan-africa]
 
 Pseudagrion furcigerum:
+  name:
+    en: Palmiet Sprite
   regions: [sub-saharan-africa]
 
 Pseudagrion hamoni:
@@ -1461,6 +1488,7 @@ Pseudagrion ignifer:
 
 Pseudagrion kersteni:
   regions: [sub-saharan-africa]
+  rarity: 2
   look: black damselfly with powdery pale blue forehead, thorax stripes and tail tip
 
 Pseudagrion massaicum:
@@ -1500,6 +1528,7 @@ Pseudagrion pruinosum:
 
 Pseudagrion rubriceps:
   regions: [southern-asia]
+  rarity: 2
   look: blue damselfly with bright orange face and eyes and olive thorax top
 
 Pseudagrion salisburyense:
@@ -1548,6 +1577,8 @@ Telebasis byersi:
   look: small damselfly with bright red abdomen, red eyes and black-topped thorax
 
 Telebasis filiola:
+  name:
+    en: Striped Firetail
   regions: [central-america, south-america]
 
 Telebasis salva:

@@ -68,6 +68,8 @@ Euphaea formosa:
   look: sturdy damselfly with red-striped black thorax, red abdomen base and broad dark hindwing band
 
 Euphaea fraseri:
+  name:
+    en: Malabar Torrent Dart
   regions: [southern-asia]
   look: damselfly with red abdomen, blue and orange thorax stripes and black-tipped hindwings
 

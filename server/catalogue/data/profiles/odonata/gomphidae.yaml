@@ -124,9 +124,13 @@ Austrogomphus amphiclitus:
   look: slender black and pale yellow clubtail dragonfly with widely separated eyes
 
 Austrogomphus australis:
+  name:
+    en: Inland Hunter
   regions: [australia]
 
 Austrogomphus cornutus:
+  name:
+    en: Unicorn Hunter
   regions: [australia]
 
 Austrogomphus guerini:
@@ -218,9 +222,13 @@ Gomphurus:
   regions: [western-north-america, eastern-north-america]
 
 Gomphurus crassus:
+  name:
+    en: Handsome Clubtail
   regions: [eastern-north-america]
 
 Gomphurus dilatatus:
+  name:
+    en: Blackwater Clubtail
   regions: [eastern-north-america]
 
 Gomphurus externus:
@@ -252,9 +260,13 @@ Gomphurus fraternus:
   look: stocky black and yellow-green clubtail with large yellow spots on the club sides
 
 Gomphurus hybridus:
+  name:
+    en: Cocoa Clubtail
   regions: [eastern-north-america]
 
 Gomphurus lineatifrons:
+  name:
+    en: Splendid Clubtail
   regions: [eastern-north-america]
 
 Gomphurus vastus:
@@ -273,6 +285,8 @@ Gomphurus vastus:
   look: black and yellow-green clubtail with a thin abdomen and very wide yellow-sided club
 
 Gomphurus ventricosus:
+  name:
+    en: Skillet Clubtail
   regions: [eastern-north-america]
 
 Gomphus:
@@ -356,10 +370,14 @@ Ictinogomphus:
 
 Ictinogomphus australis:
   regions: [australia]
+  rarity: 2
   look: large tiger-striped yellow and black dragonfly with a flanged tail club
 
 Ictinogomphus decoratus:
+  name:
+    en: Common Flangetail
   regions: [southern-asia]
+  rarity: 2
 
 Ictinogomphus ferox:
   regions: [sub-saharan-africa]
@@ -367,6 +385,7 @@ Ictinogomphus ferox:
 
 Ictinogomphus pertinax:
   regions: [northern-asia, southern-asia]
+  rarity: 2
 
 Ictinogomphus rapax:
   name:
@@ -509,9 +528,13 @@ Phanogomphus:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Phanogomphus borealis:
+  name:
+    en: Beaverpond Clubtail
   regions: [eastern-north-america]
 
 Phanogomphus descriptus:
+  name:
+    en: Harpoon Clubtail
   regions: [eastern-north-america]
   look: slender dark clubtail dragonfly with grey-green striped thorax and almost black club
 
@@ -531,10 +554,14 @@ Phanogomphus exilis:
   look: small slim brown clubtail with blue-grey eyes and yellow dagger marks down the back
 
 Phanogomphus graslinellus:
+  name:
+    en: Pronghorn Clubtail
   regions: [western-north-america, eastern-north-america]
   look: blue-eyed clubtail dragonfly with brown-striped greenish thorax and bright yellow club markings
 
 Phanogomphus kurilis:
+  name:
+    en: Pacific Clubtail
   regions: [western-north-america]
 
 Phanogomphus lividus:
@@ -566,13 +593,19 @@ Phanogomphus militaris:
   look: yellow clubtail with brown stripes, blue eyes and a mostly yellow club
 
 Phanogomphus minutus:
+  name:
+    en: Cypress Clubtail
   regions: [eastern-north-america]
   look: small slim brown and yellow-green clubtail dragonfly with blue eyes and yellowish club
 
 Phanogomphus oklahomensis:
+  name:
+    en: Oklahoma Clubtail
   regions: [eastern-north-america]
 
 Phanogomphus quadricolor:
+  name:
+    en: Rapids Clubtail
   regions: [eastern-north-america]
   look: small clubtail dragonfly with blue-green eyes, striped thorax and slender black abdomen
 

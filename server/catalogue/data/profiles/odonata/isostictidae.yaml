@@ -23,6 +23,8 @@ Isostictidae:
   look: very thin dull bronze or grey damselfly with narrow clear wings, hanging from streamside plants
 
 Labidiosticta vallisi:
+  name:
+    en: Large Wiretail
   regions: [australia]
 
 Oristicta filicicola:

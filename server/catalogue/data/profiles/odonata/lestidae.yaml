@@ -66,6 +66,7 @@ Austrolestes analis:
 
 Austrolestes annulosus:
   regions: [australia]
+  rarity: 2
   look: bright blue damselfly with black abdominal bands and black-striped thorax, wings closed
 
 Austrolestes aridus:
@@ -317,6 +318,8 @@ Lestes pallidus:
   look: pale buff or bluish spreadwing damselfly with variable thin dark markings
 
 Lestes plagiatus:
+  name:
+    en: Highland Spreadwing
   regions: [sub-saharan-africa]
 
 Lestes praemorsus:

@@ -29,6 +29,8 @@ Diphlebia coerulescens:
   look: stout spread-winged damselfly with sapphire thorax and abdomen base and smoky wings
 
 Diphlebia euphoeoides:
+  name:
+    en: Tropical Rockmaster
   regions: [australia]
   look: stout blue and black damselfly with broad blackish-brown wings held spread
 

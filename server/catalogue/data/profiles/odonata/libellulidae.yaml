@@ -33,6 +33,8 @@ Acisoma:
   regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Acisoma inflatum:
+  name:
+    en: Stout Pintail
   regions: [north-africa-middle-east, sub-saharan-africa]
   look: small pale blue dragonfly marbled black, with swollen abdomen narrowing to a thin tip
 
@@ -56,13 +58,19 @@ Aethriamanta aethra:
   regions: [southern-asia]
 
 Aethriamanta brevipennis:
+  name:
+    en: Scarlet Marsh Hawk
   regions: [southern-asia]
   look: small stubby dragonfly with blackish thorax, scarlet abdomen and dark wing bases
 
 Aethriamanta circumsignata:
+  name:
+    en: Square-spot Basker
   regions: [australia]
 
 Aethriamanta gracilis:
+  name:
+    en: Pond Adjudant
   regions: [southern-asia]
 
 Aethriamanta nymphaeae:
@@ -117,6 +125,8 @@ Brachydiplax farinosa:
   regions: [southern-asia]
 
 Brachydiplax sobrina:
+  name:
+    en: Little Blue Marsh Hawk
   regions: [southern-asia]
   look: small powder-blue dragonfly with black tail tip and yellow and black thorax sides
 
@@ -179,6 +189,7 @@ Brachythemis contaminata:
 
 Brachythemis impartita:
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  rarity: 2
   look: small black dragonfly with a dark brown band across each wing
 
 Brachythemis lacustris:
@@ -207,10 +218,15 @@ Bradinopyga cornuta:
   look: mottled dark grey and brown rock-coloured dragonfly with smoky wingtips
 
 Bradinopyga geminata:
+  name:
+    en: Granite Ghost
   regions: [southern-asia]
+  rarity: 2
   look: granite-speckled grey dragonfly with clear wings and black and white wingtip spots
 
 Bradinopyga strachani:
+  name:
+    en: Red Rockdweller
   regions: [sub-saharan-africa]
   look: mottled grey rock-coloured dragonfly with dark brown patches at its wing bases
 
@@ -336,10 +352,14 @@ Cratilla:
   habitats: [tropical-forests, ponds]
 
 Cratilla lineata:
+  name:
+    en: Emerald-banded Skimmer
   regions: [southern-asia]
   look: dark blue-grey forest dragonfly with thin yellow thorax stripes and back line
 
 Cratilla metallica:
+  name:
+    en: Dark-tipped Forest Skimmer
   regions: [southern-asia]
   look: dark metallic dragonfly with black wingtips and a powdery blue abdominal band
 
@@ -442,6 +462,7 @@ Diplacodes haematodes:
 
 Diplacodes lefebvrii:
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  rarity: 2
   look: small all-black dragonfly with a small dark patch at each hindwing base
 
 Diplacodes luminans:
@@ -452,6 +473,7 @@ Diplacodes luminans:
 
 Diplacodes melanopsis:
   regions: [australia]
+  rarity: 2
   look: small dragonfly with black face and thorax and black-marked red abdomen
 
 Diplacodes nebulosa:
@@ -559,6 +581,7 @@ Erythemis mithroides:
 
 Erythemis peruviana:
   regions: [central-america, south-america]
+  rarity: 2
   look: dragonfly with blue-black head and thorax and a flame-red abdomen
 
 Erythemis plebeja:
@@ -646,7 +669,10 @@ Erythrodiplax corallina:
   regions: [south-america]
 
 Erythrodiplax fervida:
+  name:
+    en: Red-mantled Dragonlet
   regions: [central-america, south-america]
+  rarity: 2
 
 Erythrodiplax funerea:
   colours: [black, brown]
@@ -662,6 +688,7 @@ Erythrodiplax funerea:
 
 Erythrodiplax fusca:
   regions: [central-america, south-america]
+  rarity: 2
   look: small dragonfly with red face, red-brown thorax and wing bases, and blue abdomen
 
 Erythrodiplax media:
@@ -1066,6 +1093,8 @@ Libellula fulva:
     female: orange-brown dragonfly with a black back stripe, amber wing veins and smoky wingtips
 
 Libellula herculea:
+  name:
+    en: Hercules Skimmer
   regions: [central-america, south-america]
 
 Libellula incesta:
@@ -1262,6 +1291,7 @@ Miathyria:
 
 Miathyria marcella:
   regions: [eastern-north-america, central-america, south-america]
+  rarity: 2
   look: dragonfly with violet thorax, black-striped orange abdomen and narrow dark hindwing bands
 
 Micrathyria:
@@ -1419,9 +1449,11 @@ Neurothemis manadensis:
 
 Neurothemis ramburii:
   regions: [southern-asia, australia]
+  rarity: 2
 
 Neurothemis stigmatizans:
   regions: [australia]
+  rarity: 2
   look: red dragonfly with deep red inner wings, females yellowish with brown wing patches
 
 Neurothemis taiwanensis:
@@ -1439,6 +1471,7 @@ Neurothemis taiwanensis:
 
 Neurothemis terminata:
   regions: [southern-asia]
+  rarity: 2
   look: dragonfly with deep maroon wings ending in straight-edged clear tips
 
 Neurothemis tullia:
@@ -1477,6 +1510,8 @@ Orchithemis:
   regions: [southern-asia]
 
 Orchithemis pulcherrima:
+  name:
+    en: Variable Sentinel
   regions: [southern-asia]
 
 Orthemis:
@@ -1517,6 +1552,7 @@ Orthemis ferruginea:
 
 Orthemis nodiplaga:
   regions: [south-america]
+  rarity: 2
 
 Orthemis schmidti:
   regions: [central-america, south-america]
@@ -1545,6 +1581,8 @@ Orthetrum albistylum:
     female: straw-yellow dragonfly with curved black abdominal marks and a white tail tip
 
 Orthetrum boumiera:
+  name:
+    en: Brownwater Skimmer
   regions: [australia]
 
 Orthetrum brachiale:
@@ -1697,6 +1735,7 @@ Orthetrum luzonicum:
 
 Orthetrum melania:
   regions: [northern-asia, southern-asia]
+  rarity: 2
   look: robust blue-grey dragonfly with black head, black tail tip and dark wing bases
 
 Orthetrum pruinosum:
@@ -1729,9 +1768,13 @@ Orthetrum sabina:
   look: green tiger-striped dragonfly with a thin black and white abdomen swollen at the base
 
 Orthetrum serapia:
+  name:
+    en: Green Skimmer
   regions: [southern-asia, australia, new-zealand-pacific]
 
 Orthetrum stemmale:
+  name:
+    en: Bold Skimmer
   regions: [sub-saharan-africa]
 
 Orthetrum taeniolatum:
@@ -1823,6 +1866,8 @@ Palpopleura lucia:
   look: small stubby dragonfly with a pale blue abdomen and mostly black wings with clear tips
 
 Palpopleura portia:
+  name:
+    en: Portia Widow
   regions: [sub-saharan-africa]
   look: small pale blue dragonfly with wavy-edged black patches along the front of its wings
 
@@ -1926,6 +1971,8 @@ Planiplax:
   regions: [eastern-north-america, central-america, south-america]
 
 Planiplax sanguiniventris:
+  name:
+    en: Mexican Scarlet-tail
   regions: [eastern-north-america, central-america]
 
 Plathemis:
@@ -2031,6 +2078,8 @@ Rhyothemis:
   regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Rhyothemis fenestrina:
+  name:
+    en: Skylight Flutterer
   regions: [sub-saharan-africa]
 
 Rhyothemis fuliginosa:
@@ -2070,6 +2119,8 @@ Rhyothemis plutonia:
   regions: [southern-asia]
 
 Rhyothemis princeps:
+  name:
+    en: Sapphire Flutterer
   regions: [australia]
 
 Rhyothemis resplendens:
@@ -2188,6 +2239,7 @@ Sympetrum depressiusculum:
 
 Sympetrum eroticum:
   regions: [northern-asia, southern-asia]
+  rarity: 2
   look: red darter dragonfly with two black face spots and upturned tail appendages
 
 Sympetrum flaveolum:
@@ -2229,6 +2281,7 @@ Sympetrum fonscolombii:
 
 Sympetrum frequens:
   regions: [northern-asia]
+  rarity: 2
   look: darter dragonfly with orange-red abdomen and brown thorax with bold black side stripes
 
 Sympetrum gilvum:
@@ -2251,6 +2304,7 @@ Sympetrum illotum:
 
 Sympetrum infuscatum:
   regions: [northern-asia]
+  rarity: 2
 
 Sympetrum internum:
   name:
@@ -2476,6 +2530,7 @@ Tramea abdominalis:
 
 Tramea basilaris:
   regions: [sub-saharan-africa, southern-asia]
+  rarity: 2
   look: reddish or yellowish dragonfly with amber-ringed dark keyhole patches on its hindwings
 
 Tramea carolina:
@@ -2497,6 +2552,8 @@ Tramea cophysa:
   regions: [south-america]
 
 Tramea darwini:
+  name:
+    en: Striped Saddlebags
   regions: [eastern-north-america, central-america, south-america]
 
 Tramea insularis:
@@ -2522,7 +2579,10 @@ Tramea limbata:
   look: dark red dragonfly with black tail tip and narrow dark hindwing base bands
 
 Tramea loewii:
+  name:
+    en: Common Glider
   regions: [australia, new-zealand-pacific]
+  rarity: 2
   look: red dragonfly with black tail marks and dark red saddles on its hindwings
 
 Tramea onusta:
@@ -2541,6 +2601,8 @@ Tramea onusta:
     female: tawny dragonfly with brown hindwing saddles and small black marks atop the tail
 
 Tramea stenoloba:
+  name:
+    en: Narrow-lobed Glider
   regions: [southern-asia, australia]
 
 Tramea transmarina:
@@ -2669,6 +2731,8 @@ Tyriobapta:
   habitats: [tropical-forests, marshes]
 
 Tyriobapta torrida:
+  name:
+    en: Treehugger
   regions: [southern-asia]
 
 Uracis:
@@ -2725,6 +2789,8 @@ Zyxomma:
   regions: [southern-asia, australia]
 
 Zyxomma elgneri:
+  name:
+    en: Short-tailed Duskdarter
   regions: [australia]
   look: dull brown dragonfly with large eyes and a very thin bulb-based abdomen
 
@@ -2733,4 +2799,5 @@ Zyxomma obtusum:
 
 Zyxomma petiolatum:
   regions: [southern-asia, australia]
+  rarity: 2
   look: brown dragonfly with green eyes, needle-thin abdomen and smoky wingtips

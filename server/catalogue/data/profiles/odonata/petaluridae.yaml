@@ -66,4 +66,6 @@ Uropetala carovei:
   look: huge blackish-brown dragonfly with yellow markings, separated eyes and leaf-shaped tail appendages
 
 Uropetala chiltoni:
+  name:
+    en: Mountain Giant Dragonfly
   regions: [new-zealand-pacific]

@@ -68,6 +68,8 @@ Copera marginipes:
     immature: ghostly white damselfly with fine black markings and pale legs
 
 Copera vittata:
+  name:
+    en: Blue Bush Dart
   regions: [southern-asia]
   look: slim black damselfly with yellow-striped thorax, orange legs and pale tail tip
 
@@ -75,6 +77,8 @@ Disparoneura:
   regions: [southern-asia]
 
 Disparoneura quadrimaculata:
+  name:
+    en: Black-winged Bambootail
   regions: [southern-asia]
   look: brick-red damselfly with a dark band across each wing
 
@@ -112,6 +116,8 @@ Nososticta solida:
   look: thread-thin black damselfly with an orange-patterned thorax and yellow-tinted wing bases
 
 Nososticta solitaria:
+  name:
+    en: Fivespot Threadtail
   regions: [australia]
   look: thin black damselfly with blue-green thorax markings and a thread-like abdomen
 
@@ -186,5 +192,7 @@ Prodasineura notostigma:
   regions: [southern-asia]
 
 Prodasineura verticalis:
+  name:
+    en: Black Bambootail
   regions: [southern-asia]
   look: thin black damselfly with red-orange thorax stripes and dark red eyes

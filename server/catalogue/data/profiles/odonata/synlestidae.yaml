@@ -39,6 +39,8 @@ Chlorolestes tessellatus:
   look: dark metallic green damselfly with yellow thorax stripes and often smoky-banded spread wings
 
 Chlorolestes umbratus:
+  name:
+    en: White Malachite
   regions: [sub-saharan-africa]
   look: small metallic damselfly with powdery white thorax and black and white banded wings
 
@@ -46,6 +48,8 @@ Episynlestes:
   regions: [australia]
 
 Episynlestes albicaudus:
+  name:
+    en: Southern Whitetip
   regions: [australia]
 
 Synlestes:
