@@ -57,7 +57,13 @@ Achaea janata:
   size: [50, 65]
   colours: [brown, black, white]
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [fields, scrub, orchards]
   danger: harmless
+  behaviour:
+    en: Its looping caterpillars can strip castor oil plants bare. At night the moth pierces ripe fruit to drink the juice.
+    fr: Ses chenilles arpenteuses peuvent dépouiller les ricins. La nuit, le papillon perce les fruits mûrs pour en boire le jus.
+    es: Sus orugas medidoras pueden pelar las plantas de ricino. De noche el adulto perfora frutas maduras para beber el jugo.
+    de: Die buckelnd laufenden Raupen können Rizinuspflanzen kahl fressen. Nachts sticht der Falter reife Früchte an und trinkt den Saft.
   look: stout brown triangular moth with black hindwings banded and spotted white
 
 Achaea lienardi:
@@ -82,7 +88,13 @@ Allotria elonympha:
   size: [33, 44]
   colours: [grey, yellow, black]
   regions: [eastern-north-america]
+  habitats: [woods, marshes]
   danger: harmless
+  behaviour:
+    en: With yellow and black hindwings, it looks like a small underwing moth. Its caterpillar feeds on black gum trees.
+    fr: Avec ses ailes arrière jaune et noir, il ressemble à une petite likenée. Sa chenille vit sur le tupélo noir.
+    es: Con sus alas traseras amarillas y negras parece una catocala pequeña. Su oruga se alimenta del tupelo negro.
+    de: Mit gelb-schwarzen Hinterflügeln sieht er aus wie ein kleines Ordensband. Seine Raupe frisst am Tupelobaum.
   look: mottled grey moth with yellow-orange hindwings broadly bordered black
 
 Amata:
@@ -100,7 +112,13 @@ Amata huebneri:
   size: [24, 32]
   colours: [black, orange]
   regions: [southern-asia, australia]
+  habitats: [gardens, fields]
   danger: mild
+  behaviour:
+    en: Orange bands and clear wing spots make it look like a wasp. It flies slowly by day, and its caterpillars are sometimes found on rice.
+    fr: Ses anneaux orange et ses fenêtres sur les ailes le font ressembler à une guêpe. Il vole lentement de jour, et on trouve parfois ses chenilles sur le riz.
+    es: Sus bandas naranjas y las ventanas de sus alas la hacen parecer una avispa. Vuela despacio de día, y sus orugas aparecen a veces en el arroz.
+    de: Orange Ringe und glasige Flügelflecken lassen ihn wie eine Wespe aussehen. Er fliegt langsam am Tag, seine Raupen sitzen manchmal an Reis.
   look: wasp-like black moth with clear wing windows and orange abdominal bands
 
 Amata nigriceps:
@@ -218,7 +236,13 @@ Apantesis arge:
   size: [38, 50]
   colours: [white, black]
   regions: [eastern-north-america]
+  habitats: [dry-grassland, sandy-ground, fields]
   danger: mild
+  behaviour:
+    en: It is paler than most tiger moths, creamy pink with thin black wedges. Its striped, bristly caterpillar eats low weeds in dry, sandy fields.
+    fr: Plus pâle que la plupart des écailles, elle est crème rosé avec de fins coins noirs. Sa chenille rayée et poilue mange des herbes basses dans les champs secs et sableux.
+    es: 'Es más pálida que casi todas las polillas tigre: crema rosada con finas cuñas negras. Su oruga, rayada y cerdosa, come hierbas bajas en campos secos y arenosos.'
+    de: Er ist blasser als die meisten Bären, cremerosa mit schmalen schwarzen Keilen. Die gestreifte, borstige Raupe frisst niedrige Kräuter auf trockenen Sandfeldern.
   look: pinkish cream moth with thin black wedges and pale spotted hindwings
 
 Apantesis carlotta:
@@ -240,21 +264,39 @@ Apantesis ornata:
   size: [30, 45]
   colours: [black, white, orange]
   regions: [western-north-america]
+  habitats: [meadows, dry-grassland, woods]
   danger: mild
+  behaviour:
+    en: A net of cream lines covers its black wings. In spring the males come to lamps in the far west of North America, while the females fly by day.
+    fr: Un filet de lignes crème couvre ses ailes noires. Au printemps, dans l'Ouest américain, les mâles viennent aux lampes, tandis que les femelles volent de jour.
+    es: Una red de líneas crema cubre sus alas negras. En primavera, en el oeste de Norteamérica, los machos acuden a las luces y las hembras vuelan de día.
+    de: Ein Netz cremefarbener Linien überzieht die schwarzen Flügel. Im Frühling kommen im Westen Nordamerikas die Männchen ans Licht, die Weibchen fliegen am Tag.
   look: black moth with a cream lattice and orange or red spotted hindwings
 
 Apantesis parthenice:
   size: [35, 55]
   colours: [black, white, red]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, fields]
   danger: mild
+  behaviour:
+    en: It flies in late summer, after the larger virgin tiger moth that it resembles. Its caterpillar sleeps through the winter and eats dandelions and other low plants.
+    fr: Elle vole en fin d'été, après une grande cousine qui lui ressemble beaucoup. Sa chenille dort tout l'hiver et mange pissenlits et autres plantes basses.
+    es: Vuela a finales del verano, después de una pariente mayor muy parecida. Su oruga duerme todo el invierno y come diente de león y otras plantas bajas.
+    de: Er fliegt im Spätsommer, nach einem größeren, sehr ähnlichen Verwandten. Die Raupe verschläft den Winter und frisst Löwenzahn und andere niedrige Pflanzen.
   look: black moth with fine cream veins and bands, pinkish orange spotted hindwings
 
 Apantesis phalerata:
   size: [30, 42]
   colours: [black, white, red]
   regions: [eastern-north-america]
+  habitats: [meadows, fields, gardens]
   danger: mild
+  behaviour:
+    en: The cream lines on its black wings look like the straps of a harness. Its bristly caterpillars hurry through lawns, eating clover, plantain and dandelion.
+    fr: Les lignes crème de ses ailes noires rappellent les sangles d'un harnais. Ses chenilles poilues courent dans les pelouses et mangent trèfle, plantain et pissenlit.
+    es: Las líneas crema de sus alas negras parecen las correas de un arnés. Sus orugas cerdosas corren por el césped y comen trébol, llantén y diente de león.
+    de: Die hellen Linien auf den schwarzen Flügeln gleichen den Riemen eines Geschirrs. Die borstigen Raupen eilen über Rasen und fressen Klee, Wegerich und Löwenzahn.
   look: black moth with bold cream stripes and yellow to pinkish hindwings
 
 Apantesis phyllira:
@@ -264,14 +306,26 @@ Apantesis proxima:
   size: [32, 45]
   colours: [black, white, red]
   regions: [western-north-america, central-america]
+  habitats: [dry-grassland, deserts, fields]
   danger: mild
+  behaviour:
+    en: Males have whitish hindwings, while those of the females are red. It has several broods a year in Mexico and the warm Southwest.
+    fr: Les mâles ont les ailes arrière blanchâtres, les femelles les ont rouges. Elle a plusieurs générations par an au Mexique et dans le Sud-Ouest des États-Unis.
+    es: Los machos tienen las alas traseras blanquecinas, y las hembras, rojas. Tiene varias generaciones al año en México y el suroeste de Estados Unidos.
+    de: Die Männchen haben weißliche Hinterflügel, die Weibchen rote. In Mexiko und im Südwesten der USA gibt es mehrere Bruten im Jahr.
   look: black moth with a cream grid, white or pink hindwings and red abdomen
 
 Apantesis virgo:
   size: [45, 70]
   colours: [black, white, red]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods, marshes]
   danger: mild
+  behaviour:
+    en: One of the largest of the striped tiger moths, it flies in midsummer. If attacked, it shows its red hindwings and oozes a bad-smelling froth.
+    fr: C'est l'une des plus grandes écailles rayées, et elle vole en plein été. Attaquée, elle montre ses ailes arrière rouges et laisse sortir une mousse malodorante.
+    es: Es de las mayores polillas tigre rayadas y vuela en pleno verano. Si la atacan, enseña sus alas traseras rojas y suelta una espuma maloliente.
+    de: Als einer der größten gestreiften Bären fliegt er im Hochsommer. Bei einem Angriff zeigt er die roten Hinterflügel und sondert übel riechenden Schaum ab.
   look: black moth netted with cream lines, with pink-red black-spotted hindwings
   forms:
     wings folded: triangular black moth covered with a network of cream stripes and veins
@@ -281,7 +335,13 @@ Apantesis virguncula:
   size: [33, 45]
   colours: [black, white, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, marshes]
   danger: mild
+  behaviour:
+    en: This small tiger moth has finely netted forewings and yellow hindwings. It likes damp meadows and bogs, where its caterpillar eats low plants.
+    fr: Cette petite écaille a les ailes avant finement quadrillées et les ailes arrière jaunes. Elle aime les prés humides et les tourbières, où sa chenille mange des plantes basses.
+    es: Esta pequeña polilla tigre tiene una fina red en las alas delanteras y las traseras amarillas. Prefiere prados húmedos y turberas, donde su oruga come plantas bajas.
+    de: Der kleine Bär hat fein genetzte Vorderflügel und gelbe Hinterflügel. Er mag feuchte Wiesen und Moore, wo seine Raupe niedrige Pflanzen frisst.
   look: black moth with fine cream veins and yellow black-spotted hindwings
 
 Apantesis vittata:
@@ -297,7 +357,13 @@ Arachnis picta:
   size: [42, 58]
   colours: [grey, white, red]
   regions: [western-north-america, central-america]
+  habitats: [scrub, gardens, oak-woods]
   danger: mild
+  behaviour:
+    en: Marbled grey wings hide its bright pink hindwings. Its black bristly caterpillar rests through the dry summer, and the moth appears in autumn.
+    fr: Ses ailes marbrées de gris cachent des ailes arrière rose vif. Sa chenille noire et poilue se repose pendant l'été sec, et le papillon paraît en automne.
+    es: Sus alas jaspeadas de gris ocultan otras de un rosa vivo. Su oruga negra y cerdosa reposa durante el verano seco, y el adulto aparece en otoño.
+    de: Grau marmorierte Flügel verbergen leuchtend rosa Hinterflügel. Die schwarze Borstenraupe ruht im trockenen Sommer, der Falter erscheint im Herbst.
   look: white moth with wavy black-edged grey bands and pink-red hindwings
 
 Araeopteron:
@@ -337,7 +403,13 @@ Arctia parthenos:
   size: [50, 65]
   colours: [brown, yellow, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, conifer-woods, mountains]
   danger: mild
+  behaviour:
+    en: This big brown moth with cream spots lives in cool northern forests. Its caterpillar needs two years to grow, so in many places the moth is seen mostly every other summer.
+    fr: Cette grande écaille brune à taches crème vit dans les forêts fraîches du Nord. Sa chenille met deux ans à grandir, et en bien des lieux on voit surtout le papillon un été sur deux.
+    es: Esta gran polilla parda con manchas crema vive en bosques frescos del norte. Su oruga tarda dos años en crecer, y en muchos sitios el adulto se ve sobre todo un verano de cada dos.
+    de: Der große braune Bär mit hellen Flecken lebt in kühlen Wäldern des Nordens. Die Raupe braucht zwei Jahre, darum sieht man den Falter vielerorts vor allem jeden zweiten Sommer.
   look: chocolate moth with small cream spots and yellow-orange black-banded hindwings
 
 Arctia plantaginis:
@@ -346,7 +418,13 @@ Arctia plantaginis:
   size: [32, 40]
   colours: [black, white, yellow]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, mountains, heaths]
   danger: mild
+  behaviour:
+    en: Males fly in the sunshine, some with white hindwings and some with yellow. It makes two defensive fluids, one against birds and one against ants.
+    fr: Les mâles volent au soleil, les uns avec des ailes arrière blanches, les autres jaunes. Elle produit deux liquides de défense, l'un contre les oiseaux, l'autre contre les fourmis.
+    es: Los machos vuelan al sol, unos con las alas traseras blancas y otros amarillas. Produce dos líquidos de defensa, uno contra las aves y otro contra las hormigas.
+    de: Die Männchen fliegen im Sonnenschein, manche mit weißen, manche mit gelben Hinterflügeln. Er bildet zwei Abwehrsäfte, einen gegen Vögel und einen gegen Ameisen.
   look: black moth with cream crossing stripes and yellow, white or red hindwings
 
 Arctia tigrina:
@@ -359,7 +437,13 @@ Arctia villica:
   size: [45, 60]
   colours: [black, white, yellow]
   regions: [europe, north-africa-middle-east]
+  habitats: [dry-grassland, scrub, coasts]
   danger: mild
+  behaviour:
+    en: In early summer it often rests in full view, black with big cream spots. Its dark, red-headed caterpillar basks in spring after sleeping through the winter.
+    fr: Au début de l'été, elle se pose souvent bien en vue, noire à grosses taches crème. Sa chenille sombre à tête rouge prend le soleil au printemps, après avoir dormi tout l'hiver.
+    es: A comienzos del verano suele posarse bien a la vista, negra con grandes manchas crema. Su oruga, oscura y de cabeza roja, toma el sol en primavera tras invernar.
+    de: Im Frühsommer sitzt er oft ganz offen da, schwarz mit großen Cremeflecken. Die dunkle Raupe mit rotem Kopf sonnt sich im Frühling nach der Winterruhe.
   look: black moth with large cream spots, yellow hindwings and red abdomen tip
   forms:
     wings folded: triangular velvety black moth with large rounded cream-white blotches
@@ -369,7 +453,13 @@ Arctia virginalis:
   size: [52, 68]
   colours: [black, white, orange]
   regions: [western-north-america]
+  habitats: [meadows, marshes, coasts]
   danger: mild
+  behaviour:
+    en: It flies by day over damp western meadows. Its black and orange caterpillar has long white hairs and can eat lupins and even poison hemlock.
+    fr: Elle vole de jour sur les prés humides de l'Ouest américain. Sa chenille noire et orange à longs poils blancs peut manger des lupins et même de la ciguë.
+    es: Vuela de día sobre prados húmedos del oeste de Norteamérica. Su oruga negra y naranja, de largos pelos blancos, puede comer lupinos y hasta cicuta.
+    de: Er fliegt tagsüber über feuchte Wiesen im Westen Nordamerikas. Die schwarz-orange Raupe mit langen weißen Haaren frisst Lupinen und sogar Schierling.
   look: black moth with many large cream spots and orange banded hindwings
 
 Arctornis:
@@ -429,6 +519,11 @@ Arna pseudoconspersa:
   colours: [yellow, brown]
   regions: [northern-asia, southern-asia]
   habitats: [gardens, fields]
+  behaviour:
+    en: Its itchy caterpillars line up side by side on tea and camellia leaves. They are a well-known cause of rashes in Japanese gardens.
+    fr: Ses chenilles urticantes s'alignent côte à côte sur les feuilles de théier et de camélia. Elles sont bien connues pour les boutons qu'elles causent dans les jardins japonais.
+    es: Sus orugas urticantes se alinean una junto a otra en hojas de té y de camelia. Son una causa muy conocida de sarpullidos en los jardines de Japón.
+    de: Die juckenden Raupen sitzen Seite an Seite auf Tee- und Kamelienblättern. In Japans Gärten sind sie als Ursache von Ausschlag bekannt.
   look: small furry yellow or brown moth with two black dots near each wing tip
   larvaLook: orange-yellow caterpillars with black warts and white hairs, side by side on camellia leaves
 
@@ -485,12 +580,18 @@ Asota caricae:
   size: [52, 70]
   colours: [orange, grey, black]
   regions: [southern-asia, australia]
+  habitats: [tropical-forests, gardens, towns]
   danger: caution
   dangerNote:
     en: Scales and fluids from this moth can cause a rash or even a fever, above all when many gather at lamps. Do not touch it; wash after contact and tell an adult if you feel ill.
     fr: Les écailles et les liquides de ce papillon peuvent donner des boutons ou même de la fièvre, surtout quand il pullule près des lampes. N'y touche pas ; lave-toi après un contact et préviens un adulte si tu te sens mal.
     es: Las escamas y los líquidos de esta polilla pueden causar sarpullido o incluso fiebre, sobre todo cuando se juntan muchas en las lámparas. No la toques; lávate tras el contacto y avisa a un adulto si te sientes mal.
     de: Schuppen und Flüssigkeiten dieses Falters können Ausschlag oder sogar Fieber auslösen, vor allem wenn viele an Lampen sitzen. Fass ihn nicht an; wasch dich nach Kontakt und sag einem Erwachsenen Bescheid, wenn du dich krank fühlst.
+  behaviour:
+    en: Its caterpillars feed in groups on fig leaves. In southern India the orange moths sometimes swarm at house lights, and have been linked to outbreaks of fever.
+    fr: Ses chenilles mangent en groupe les feuilles des figuiers. Dans le sud de l'Inde, les papillons orange envahissent parfois les lampes, et on les a liés à des vagues de fièvre.
+    es: Sus orugas comen en grupo hojas de higueras. En el sur de la India los adultos, naranjas, invaden a veces las luces de las casas y se han relacionado con brotes de fiebre.
+    de: Die Raupen fressen in Gruppen Feigenlaub. In Südindien schwärmen die orangen Falter manchmal an Hauslampen und wurden mit Fieberausbrüchen in Verbindung gebracht.
   look: grey-brown pale-veined moth with orange black-dotted base and orange spotted hindwings
 
 Asota egens:
@@ -503,7 +604,13 @@ Asota heliconia:
   size: [50, 65]
   colours: [grey, white, orange]
   regions: [southern-asia, australia]
+  habitats: [tropical-forests]
   danger: mild
+  behaviour:
+    en: A white streak runs down each grey-brown wing, behind orange shoulders dotted with black. It lives in warm forests from India to northern Australia.
+    fr: Un trait blanc parcourt chaque aile gris-brun, derrière des épaules orange à points noirs. Il vit dans les forêts chaudes, de l'Inde au nord de l'Australie.
+    es: Una raya blanca recorre cada ala pardo grisácea, tras unos hombros naranjas con puntos negros. Vive en selvas cálidas desde la India hasta el norte de Australia.
+    de: Ein weißer Strich zieht über jeden graubraunen Flügel, die Schultern sind orange mit schwarzen Punkten. Er lebt in warmen Wäldern von Indien bis Nordaustralien.
   look: grey-brown moth with a white lengthwise streak and orange black-dotted thorax
 
 Asota iodamia:
@@ -541,7 +648,13 @@ Atolmis rubricollis:
     de: Rotkragen-Flechtenbärchen
   colours: [black, red]
   regions: [europe, northern-asia]
+  habitats: [conifer-woods, woods]
   danger: mild
+  behaviour:
+    en: Sooty black with a red collar, it sometimes swarms round treetops on sunny days. Its caterpillars graze lichens and algae on the branches.
+    fr: Noire de suie à collier rouge, elle vole parfois en nombre autour des cimes par beau temps. Ses chenilles broutent lichens et algues sur les branches.
+    es: Negra como el hollín y con collar rojo, a veces revolotea en masa por las copas en días de sol. Sus orugas pacen líquenes y algas en las ramas.
+    de: Rußschwarz mit rotem Kragen schwärmt es an sonnigen Tagen manchmal um Baumwipfel. Die Raupen weiden Flechten und Algen von den Ästen.
   look: narrow sooty black moth with a red collar and yellow abdomen tip
 
 Avatha:
@@ -592,7 +705,13 @@ Bleptina caradrinalis:
   size: [22, 32]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: The front edge of its wings curves slightly inwards, and its long mouthparts curl up over its head. The caterpillar eats dead leaves on the ground.
+    fr: Le bord avant de ses ailes est un peu creusé, et ses longs palpes se recourbent sur sa tête. La chenille mange des feuilles mortes au sol.
+    es: El borde delantero de sus alas se curva un poco hacia dentro, y sus largos palpos se doblan sobre la cabeza. La oruga come hojas secas en el suelo.
+    de: Der Vorderrand der Flügel ist leicht eingebogen, die langen Taster krümmen sich über den Kopf. Die Raupe frisst welkes Laub am Boden.
   look: grey-brown triangular moth with concave wing edges, upcurved palps and orange or black spot
 
 Bocana:
@@ -605,14 +724,26 @@ Brunia antica:
   size: [20, 30]
   colours: [grey, yellow]
   regions: [southern-asia, australia]
+  habitats: [tropical-forests, coasts]
   danger: mild
+  behaviour:
+    en: This narrow, straw-coloured moth lives from India to Australia, often near the coast. Its caterpillar grazes lichens on bark.
+    fr: Ce papillon étroit, couleur paille, vit de l'Inde à l'Australie, souvent près des côtes. Sa chenille broute les lichens des écorces.
+    es: Esta polilla estrecha, de color paja, vive desde la India hasta Australia, a menudo cerca de la costa. Su oruga pace líquenes en la corteza.
+    de: Der schmale strohgelbe Falter lebt von Indien bis Australien, oft nahe der Küste. Seine Raupe weidet Flechten auf Rinde ab.
   look: narrow buff or grey moth with a pale yellow front edge
 
 Bulia deducta:
   size: [32, 38]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [deserts, scrub]
   danger: harmless
+  behaviour:
+    en: It can crowd round lamps in dry country, where its caterpillars eat mesquite. Males have a pale band on each wing, while females are plainer.
+    fr: Il se presse parfois autour des lampes en pays sec, où ses chenilles mangent le mesquite. Les mâles ont une bande pâle sur chaque aile, les femelles sont plus unies.
+    es: Puede amontonarse en las luces de zonas secas, donde sus orugas comen mezquite. Los machos tienen una banda clara en cada ala, y las hembras son más lisas.
+    de: In trockenem Land, wo die Raupen Mesquite fressen, drängt er sich oft an Lampen. Männchen haben ein helles Flügelband, Weibchen sind schlichter.
   look: grey-brown moth with a pale slanted band and kidney patch
 
 Buzara:
@@ -628,14 +759,26 @@ Caenurgia chloropha:
   size: [27, 36]
   colours: [brown]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, fields]
   danger: harmless
+  behaviour:
+    en: It flits up from the grass as you walk by, showing yellowish hindwings. Its slim, looping caterpillar eats vetch.
+    fr: Il s'envole de l'herbe à ton passage en montrant des ailes arrière jaunâtres. Sa fine chenille arpenteuse mange les vesces.
+    es: Salta de la hierba a tu paso y enseña unas alas traseras amarillentas. Su delgada oruga medidora come veza.
+    de: Er flattert vor deinen Füßen aus dem Gras auf und zeigt gelbliche Hinterflügel. Die schlanke Raupe läuft buckelnd und frisst Wicken.
   look: plain tan or yellowish triangular moth with faint lines and yellowish hindwings
 
 Caenurgina crassiuscula:
   size: [30, 40]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, fields, pastures]
   danger: harmless
+  behaviour:
+    en: Day or night, it makes short flights over hayfields and lawns. The caterpillar loops along clover and grass stems.
+    fr: De jour comme de nuit, il fait de petits vols sur les prés et les pelouses. La chenille arpente les tiges de trèfle et d'herbe.
+    es: De día o de noche hace vuelos cortos sobre prados y céspedes. La oruga avanza arqueándose por tallos de trébol y de hierba.
+    de: Tags wie nachts fliegt er kurze Strecken über Wiesen und Rasen. Die Raupe buckelt an Klee- und Grashalmen entlang.
   look: brown triangular moth with two dark bands meeting near the inner edge
 
 Caenurgina erechtea:
@@ -658,7 +801,13 @@ Callimorpha dominula:
     fr: Écaille marbrée
   colours: [black, red, white]
   regions: [europe, north-africa-middle-east]
+  habitats: [marshes, streams, woods]
   danger: mild
+  behaviour:
+    en: It flies by day in damp places, with a green sheen on its black wings and scarlet beneath. The black and yellow caterpillars love comfrey.
+    fr: Elle vole de jour dans les lieux humides, ses ailes noires à reflets verts couvrant de l'écarlate. Les chenilles noir et jaune adorent la consoude.
+    es: Vuela de día en sitios húmedos, con un brillo verde en las alas negras y escarlata debajo. A sus orugas, negras y amarillas, les encanta la consuelda.
+    de: Er fliegt tagsüber an feuchten Orten, die schwarzen Flügel schimmern grün, darunter leuchtet Rot. Die schwarz-gelben Raupen lieben Beinwell.
   look: glossy green-black moth with white and yellow spots and scarlet hindwings
   forms:
     wings folded: glossy green-black moth with white and yellow-orange spots on its closed wings
@@ -677,7 +826,13 @@ Callistege mi:
   size: [25, 32]
   colours: [brown, white]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, dry-grassland]
   danger: harmless
+  behaviour:
+    en: Each wing shows the outline of a witch's face, with a hooked nose and chin. It flies in early summer sunshine over meadows with clover.
+    fr: Chaque aile montre le profil d'une sorcière, au nez et au menton crochus. Il vole au soleil du début de l'été sur les prés à trèfle.
+    es: Cada ala muestra el perfil de una bruja, de nariz y barbilla ganchudas. Vuela al sol de principios de verano sobre prados con trébol.
+    de: Jeder Flügel zeigt das Profil einer Hexe mit Hakennase und spitzem Kinn. Sie fliegt in der Frühsommersonne über Wiesen mit Klee.
   look: brown day-flying moth with a cream outline like a witch's face
 
 Calliteara:
@@ -782,7 +937,13 @@ Catocala amatrix:
   size: [75, 95]
   colours: [grey, red, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [streams, woods]
   danger: harmless
+  behaviour:
+    en: This large moth hides rosy, black-banded hindwings. Its caterpillars eat poplar and willow, and the adults often shelter under bridges and eaves.
+    fr: Ce grand papillon cache des ailes arrière roses barrées de noir. Ses chenilles mangent peupliers et saules, et les adultes s'abritent souvent sous les ponts et les toits.
+    es: Esta gran polilla oculta alas traseras rosadas con bandas negras. Sus orugas comen álamo y sauce, y los adultos suelen refugiarse bajo puentes y aleros.
+    de: Der große Falter verbirgt rosarote, schwarz gebänderte Hinterflügel. Die Raupen fressen Pappel und Weide, die Falter ruhen oft unter Brücken und Dächern.
   look: large grey-brown moth with a dark lengthwise streak and pink-red banded hindwings
 
 Catocala amestris:
@@ -810,7 +971,13 @@ Catocala cara:
   size: [70, 85]
   colours: [brown, red, black]
   regions: [eastern-north-america]
+  habitats: [streams, woods]
   danger: harmless
+  behaviour:
+    en: Its dark, purplish forewings cover bright pink bands. It flies in late summer along rivers, where its caterpillars eat willow.
+    fr: Ses ailes avant sombres et violacées couvrent des bandes rose vif. Il vole en fin d'été le long des rivières, où ses chenilles mangent le saule.
+    es: Sus alas delanteras, oscuras y violáceas, tapan bandas de un rosa vivo. Vuela a finales del verano junto a los ríos, donde sus orugas comen sauce.
+    de: Die dunklen, violett getönten Vorderflügel decken leuchtend rosa Bänder. Es fliegt im Spätsommer an Flüssen, wo die Raupen Weiden fressen.
   look: large dark violet-brown moth with bright pink black-banded hindwings
 
 Catocala carissima:
@@ -826,7 +993,13 @@ Catocala concumbens:
   size: [60, 75]
   colours: [grey, red, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, streams]
   danger: harmless
+  behaviour:
+    en: Smooth silver-grey forewings hide pink hindwings with a white fringe. It lives in the north, among the willows and poplars that feed its caterpillar.
+    fr: Ses ailes avant gris argent cachent des ailes roses frangées de blanc. Il vit dans le Nord, parmi les saules et peupliers qui nourrissent sa chenille.
+    es: Sus alas gris plata ocultan otras rosas con fleco blanco. Vive en el norte, entre los sauces y álamos que alimentan a su oruga.
+    de: Glatte silbergraue Vorderflügel verbergen rosa Hinterflügel mit weißem Saum. Es lebt im Norden bei den Weiden und Pappeln, die seine Raupe frisst.
   look: smooth pale grey moth with pink black-banded hindwings fringed white
 
 Catocala coniuncta:
@@ -869,7 +1042,13 @@ Catocala grynea:
   size: [40, 50]
   colours: [grey, orange, brown]
   regions: [eastern-north-america]
+  habitats: [woods, orchards, hedges]
   danger: harmless
+  behaviour:
+    en: This small underwing is greenish grey, with a rusty edge and orange bands beneath. Its twig-like caterpillar lives on apple and hawthorn.
+    fr: Cette petite likenée gris verdâtre a un bord rouille et des bandes orange dessous. Sa chenille en forme de brindille vit sur le pommier et l'aubépine.
+    es: Esta pequeña catocala es gris verdosa, con un borde rojizo y bandas naranjas debajo. Su oruga, igual que una ramita, vive en manzanos y espinos.
+    de: Das kleine Ordensband ist grünlich grau mit rostigem Rand und orangen Bändern darunter. Seine zweigähnliche Raupe lebt an Apfel und Weißdorn.
   look: greenish grey underwing with rusty inner edge and orange banded hindwings
 
 Catocala habilis:
@@ -912,14 +1091,26 @@ Catocala lineella:
   size: [35, 43]
   colours: [grey, yellow, black]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: harmless
+  behaviour:
+    en: One of the smallest underwings, it rests on oak trunks in summer. Its yellow hindwings lack the inner black band that most of its relatives have.
+    fr: C'est l'une des plus petites likenées, posée en été sur les troncs de chêne. Ses ailes arrière jaunes n'ont pas la bande noire intérieure de la plupart de ses cousines.
+    es: Es de las catocalas más pequeñas y en verano descansa en troncos de roble. A sus alas traseras amarillas les falta la banda negra interior de casi todas sus parientes.
+    de: Als eines der kleinsten Ordensbänder ruht es im Sommer an Eichenstämmen. Den gelben Hinterflügeln fehlt das innere schwarze Band der meisten Verwandten.
   look: small peppery grey underwing with black lines and yellow hindwings
 
 Catocala maestosa:
   size: [78, 98]
   colours: [grey, black]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Its hindwings are black with a white fringe, as if it were in mourning. This big southern moth grows up on pecan and walnut trees.
+    fr: Ses ailes arrière sont noires à frange blanche, comme en deuil. Ce grand papillon du Sud grandit sur les pacaniers et les noyers.
+    es: Sus alas traseras son negras con fleco blanco, como de luto. Esta gran polilla del sur se cría en pacanas y nogales.
+    de: Die Hinterflügel sind schwarz mit weißem Saum, als trüge es Trauer. Der große Falter des Südens wächst auf Pekan- und Walnussbäumen heran.
   look: large grey moth with brown shading and black hindwings fringed white
   forms:
     wings folded: large triangular grey moth with jagged lines, brown shading and a dark curved streak
@@ -929,7 +1120,13 @@ Catocala micronympha:
   size: [35, 50]
   colours: [brown, yellow, black]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: harmless
+  behaviour:
+    en: No two look quite alike, for its forewings range from pale and banded to almost black. The caterpillars eat young oak leaves in spring.
+    fr: 'Il n''y en a pas deux pareils : ses ailes avant vont du clair rayé au presque noir. Les chenilles mangent les jeunes feuilles de chêne au printemps.'
+    es: 'No hay dos iguales: sus alas delanteras van de claras con bandas a casi negras. Las orugas comen hojas tiernas de roble en primavera.'
+    de: Keines gleicht dem anderen, die Vorderflügel reichen von hell gebändert bis fast schwarz. Die Raupen fressen im Frühling junges Eichenlaub.
   look: small variable grey-brown underwing with curved dark band and yellow hindwings
 
 Catocala minuta:
@@ -945,7 +1142,13 @@ Catocala neogama:
   size: [70, 85]
   colours: [grey, orange, black]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: It rests on trunks in late summer and flashes orange-yellow bands as it darts away. Its caterpillars eat walnut and butternut leaves.
+    fr: Il se tient sur les troncs en fin d'été et montre des bandes jaune orangé en s'enfuyant. Ses chenilles mangent les feuilles des noyers.
+    es: Descansa en los troncos a finales del verano y enseña bandas anaranjadas al huir. Sus orugas comen hojas de nogal.
+    de: Es ruht im Spätsommer an Stämmen und zeigt beim Wegfliegen orangegelbe Bänder. Die Raupen fressen Walnuss- und Butternusslaub.
   look: large grey-brown moth with yellow-orange hindwings and wavy black bands
 
 Catocala nupta:
@@ -955,7 +1158,13 @@ Catocala nupta:
   size: [65, 80]
   colours: [grey, red, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [streams, woods, towns]
   danger: harmless
+  behaviour:
+    en: Grey as a wall by day, it startles birds with a flash of red when it takes off. It sips from rotting fruit, and its caterpillars eat willow and poplar.
+    fr: Grise comme un mur le jour, elle surprend les oiseaux par un éclair rouge en s'envolant. Elle boit aux fruits pourris, et ses chenilles mangent saules et peupliers.
+    es: Gris como un muro de día, asusta a los pájaros con un destello rojo al despegar. Bebe de la fruta pasada, y sus orugas comen sauce y álamo.
+    de: Tagsüber grau wie eine Mauer, erschreckt es Vögel beim Abflug mit rotem Aufblitzen. Es saugt an Fallobst, die Raupen fressen Weide und Pappel.
   look: large mottled grey moth with red hindwings banded black
 
 Catocala nymphaea:
@@ -977,7 +1186,13 @@ Catocala piatrix:
   size: [68, 84]
   colours: [brown, orange, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: A pale slanting band near the shoulder marks this big orange-banded moth. It grows up on walnut and hickory, and often hides in sheds by day.
+    fr: Une bande pâle oblique près de l'épaule distingue ce grand papillon à bandes orange. Il grandit sur les noyers et les caryers et se cache souvent le jour dans les remises.
+    es: Una franja clara y oblicua junto al hombro distingue a esta gran polilla de bandas naranjas. Se cría en nogales y suele esconderse de día en cobertizos.
+    de: Ein helles Schrägband nahe der Schulter kennzeichnet den großen, orange gebänderten Falter. Er wächst an Walnuss und Hickory heran und ruht tags oft in Schuppen.
   look: large grey-brown moth with a pale slanted band and orange banded hindwings
 
 Catocala praeclara:
@@ -998,7 +1213,13 @@ Catocala relicta:
   size: [67, 80]
   colours: [white, grey, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: White, grey and black, it disappears on the pale trunks of birch and aspen. Unlike most underwings it has a white band, not a coloured one, on its hindwings.
+    fr: Blanche, grise et noire, elle disparaît sur les troncs clairs des bouleaux et des trembles. Contrairement à la plupart des likenées, la bande de ses ailes arrière est blanche.
+    es: Blanca, gris y negra, desaparece en los troncos claros de abedules y álamos. A diferencia de casi todas las catocalas, la banda de sus alas traseras es blanca.
+    de: Weiß, grau und schwarz verschwindet es auf hellen Birken- und Espenstämmen. Anders als bei den meisten Ordensbändern ist das Band der Hinterflügel weiß.
   look: large white and grey moth with black hindwings crossed by a white band
   forms:
     wings folded: large triangular white moth with grey and black cross bands like birch bark
@@ -1037,7 +1258,13 @@ Catocala ultronia:
   size: [46, 63]
   colours: [brown, grey, red]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, orchards]
   danger: harmless
+  behaviour:
+    en: A dark stripe along each forewing helps it pass for bark, with scarlet bands hidden below. Its caterpillars eat wild cherry and plum.
+    fr: Une bande sombre le long de chaque aile avant l'aide à passer pour de l'écorce, l'écarlate restant caché dessous. Ses chenilles mangent cerisiers et pruniers sauvages.
+    es: Una franja oscura en cada ala delantera la ayuda a pasar por corteza y oculta bandas escarlatas. Sus orugas comen cerezo y ciruelo silvestres.
+    de: Ein dunkler Streifen auf jedem Vorderflügel tarnt es als Rinde, darunter liegen scharlachrote Bänder. Die Raupen fressen wilde Kirschen und Pflaumen.
   look: grey moth with dark brown lower wing edge and red black-banded hindwings
   forms:
     wings folded: triangular grey moth with a dark brown stripe down the back and brown wingtip patches
@@ -1053,7 +1280,13 @@ Catocala vidua:
   size: [70, 80]
   colours: [grey, black]
   regions: [eastern-north-america]
+  habitats: [woods, oak-woods]
   danger: harmless
+  behaviour:
+    en: A black arc sweeps across each grey forewing, over black hindwings edged in white. It flies into autumn in woods of hickory, its caterpillar's food.
+    fr: Un arc noir traverse chaque aile avant grise, au-dessus d'ailes noires bordées de blanc. Il vole jusqu'en automne dans les bois de caryers, dont vit sa chenille.
+    es: Un arco negro cruza cada ala delantera gris, sobre otras negras con borde blanco. Vuela hasta el otoño en bosques de nogal americano, el alimento de su oruga.
+    de: Ein schwarzer Bogen zieht über jeden grauen Vorderflügel, die Hinterflügel sind schwarz mit weißem Rand. Es fliegt bis in den Herbst in Hickorywäldern, wo die Raupe lebt.
   look: pale grey moth with heavy black arcs and black white-fringed hindwings
 
 Celiptera:
@@ -1136,7 +1369,13 @@ Cisthene plumbea:
   size: [17, 20]
   colours: [grey, yellow]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: mild
+  behaviour:
+    en: This tiny moth is the colour of lead, with yellow edges and pink hindwings. Its caterpillars graze lichens on tree bark.
+    fr: Ce tout petit papillon est couleur de plomb, bordé de jaune, avec des ailes arrière roses. Ses chenilles broutent les lichens des écorces.
+    es: Esta polilla diminuta es de color plomo, con bordes amarillos y alas traseras rosas. Sus orugas pacen líquenes en la corteza.
+    de: Der winzige Falter ist bleigrau mit gelben Rändern und rosa Hinterflügeln. Seine Raupen weiden Flechten auf Baumrinde ab.
   look: tiny lead-grey moth with a yellow back stripe and triangular edge spot
 
 Cisthene subrufa:
@@ -1146,7 +1385,13 @@ Cisthene tenuifascia:
   size: [15, 20]
   colours: [black, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, woods]
   danger: mild
+  behaviour:
+    en: A thin orange band crosses its dark wings. It visits flowers by day in Texas and the Southwest, and its caterpillars live on lichens.
+    fr: Une fine bande orange traverse ses ailes sombres. Il butine de jour au Texas et dans le Sud-Ouest, et ses chenilles vivent de lichens.
+    es: Una fina banda naranja cruza sus alas oscuras. Visita flores de día en Texas y el suroeste, y sus orugas viven de líquenes.
+    de: Ein schmales oranges Band quert die dunklen Flügel. In Texas und im Südwesten der USA besucht er tags Blüten, die Raupen leben von Flechten.
   look: tiny dark moth with a thin orange cross band and pink-red abdomen
 
 Cisthene unifascia:
@@ -1156,7 +1401,13 @@ Clemensia albata:
   size: [16, 24]
   colours: [white, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: mild
+  behaviour:
+    en: Small and speckled white, it hardly looks like one of the tiger moths. Its caterpillar grazes the green algae and lichens on damp trunks.
+    fr: Petit et blanc moucheté, il ne ressemble guère à une écaille. Sa chenille broute les algues vertes et les lichens des troncs humides.
+    es: Pequeña y blanca con motas, apenas parece una polilla tigre. Su oruga pace las algas verdes y los líquenes de los troncos húmedos.
+    de: Klein und weiß gesprenkelt sieht er kaum wie ein Bärenspinner aus. Seine Raupe weidet Grünalgen und Flechten an feuchten Stämmen ab.
   look: small rounded whitish moth dusted grey-brown with a black spot
 
 Clytie:
@@ -1205,21 +1456,39 @@ Crambidia pallida:
   size: [19, 25]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: mild
+  behaviour:
+    en: With its plain wings wrapped tight, it looks like a grass seed with pale veins. The caterpillar feeds on lichens in eastern woods.
+    fr: Ses ailes unies bien serrées, il ressemble à une graine d'herbe aux nervures pâles. La chenille mange des lichens dans les bois de l'Est.
+    es: Con sus alas lisas bien cerradas parece una semilla de hierba de venas claras. La oruga come líquenes en los bosques del este.
+    de: Mit eng angelegten, schlichten Flügeln gleicht er einem hell geäderten Grassamen. Die Raupe frisst Flechten in den Wäldern des Ostens.
   look: narrow plain brownish grey moth with slightly paler veins
 
 Creatonotos gangis:
   size: [35, 45]
   colours: [white, black, red]
   regions: [southern-asia, australia]
+  habitats: [fields, gardens, meadows]
   danger: mild
+  behaviour:
+    en: The male blows up four hairy tubes from his tail to spread his scent. How big they grow depends on the plants that he ate as a caterpillar.
+    fr: Le mâle gonfle quatre tubes poilus au bout de son ventre pour répandre son parfum. Leur taille dépend des plantes qu'il a mangées quand il était chenille.
+    es: El macho infla cuatro tubos peludos en la cola para esparcir su olor. Su tamaño depende de las plantas que comió cuando era oruga.
+    de: Das Männchen bläst am Hinterleib vier haarige Schläuche auf, um seinen Duft zu verbreiten. Wie groß sie werden, hängt von den Pflanzen ab, die es als Raupe fraß.
   look: pinkish buff moth with bold black streaks and a red abdomen
 
 Creatonotos transiens:
   size: [40, 55]
   colours: [white, grey, yellow]
   regions: [northern-asia, southern-asia]
+  habitats: [fields, gardens, tropical-forests]
   danger: mild
+  behaviour:
+    en: Plain pale wings cover its yellow, black-dotted body. Males gather after dusk and puff out scent tubes to call the females to them.
+    fr: Des ailes pâles et unies couvrent son corps jaune à points noirs. Les mâles se rassemblent à la nuit et déploient des tubes parfumés pour attirer les femelles.
+    es: Unas alas pálidas y lisas cubren su cuerpo amarillo de puntos negros. Los machos se reúnen al anochecer e inflan tubos de olor para atraer a las hembras.
+    de: Schlichte helle Flügel decken den gelben, schwarz gepunkteten Leib. Die Männchen sammeln sich abends und stülpen Duftschläuche aus, um Weibchen anzulocken.
   look: pale greyish white moth with a few black dots and a yellow abdomen
 
 Crithote:
@@ -1293,7 +1562,13 @@ Cycnia collaris:
   size: [25, 35]
   colours: [white, grey, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [dry-grassland, meadows]
   danger: mild
+  behaviour:
+    en: Its orange caterpillar, with tufts of grey hair, feeds on milkweeds in dry grassland. It keeps the plant's poisons to protect itself.
+    fr: Sa chenille orange à touffes grises mange les asclépiades des prairies sèches. Elle garde les poisons de la plante pour se protéger.
+    es: Su oruga naranja, con mechones grises, come algodoncillo en praderas secas. Guarda los venenos de la planta para protegerse.
+    de: Die orange Raupe mit grauen Haarbüscheln frisst Seidenpflanzen in trockenem Grasland. Deren Gifte speichert sie zu ihrem Schutz.
   look: pale grey or white moth with orange-yellow head and short wing-edge stripe
   larvaLook: bright orange caterpillar with grey hair tufts on milkweed
 
@@ -1319,7 +1594,13 @@ Cyligramma latona:
   size: [70, 100]
   colours: [brown, white]
   regions: [north-africa-middle-east, sub-saharan-africa]
+  habitats: [scrub, woods]
   danger: harmless
+  behaviour:
+    en: This big African moth has an owl-like eye and a cream stripe on each side. Its caterpillars eat acacia, and the adults come to overripe fruit and into houses.
+    fr: Ce grand papillon africain porte de chaque côté un œil de hibou et une bande crème. Ses chenilles mangent l'acacia, et les adultes viennent aux fruits trop mûrs et dans les maisons.
+    es: Esta gran polilla africana tiene a cada lado un ojo de búho y una franja crema. Sus orugas comen acacia, y los adultos acuden a la fruta pasada y entran en las casas.
+    de: Der große afrikanische Falter hat auf jeder Seite ein Eulenauge und einen Cremestreifen. Die Raupen fressen Akazien, die Falter kommen an überreifes Obst und in Häuser.
   look: large brown moth with big swirling eyespots and a cream stripe across the wings
 
 Cymbalophora pudica:
@@ -1358,6 +1639,7 @@ Dasychira chekiangensis:
   size: [32, 45]
   colours: [brown, grey]
   regions: [northern-asia, southern-asia]
+  habitats: [woods]
   danger: caution
   adultDanger: harmless
   look: furry mottled brown-grey moth with wavy lines and outstretched hairy forelegs
@@ -1386,7 +1668,13 @@ Dasypodia cymatodes:
   size: [70, 85]
   colours: [brown]
   regions: [australia, new-zealand-pacific]
+  habitats: [woods, gardens, towns]
   danger: harmless
+  behaviour:
+    en: This large brown moth with blue-lined eyespots often shelters in houses and sheds. Its caterpillars eat wattle, and it has spread from Australia to New Zealand.
+    fr: Ce grand papillon brun aux ocelles soulignés de bleu s'abrite souvent dans les maisons et les remises. Ses chenilles mangent l'acacia, et il a gagné la Nouvelle-Zélande depuis l'Australie.
+    es: Esta gran polilla parda, de ocelos con azul, suele refugiarse en casas y cobertizos. Sus orugas comen acacia, y ha pasado de Australia a Nueva Zelanda.
+    de: Der große braune Falter mit blau gesäumten Augenflecken ruht oft in Häusern und Schuppen. Die Raupen fressen Akazien, und von Australien aus hat er Neuseeland erreicht.
   look: large brown moth with wavy lines and a blue-black eyespot on each forewing
 
 Dasypodia selenophora:
@@ -1406,7 +1694,13 @@ Diacrisia sannio:
   size: [35, 48]
   colours: [yellow, red]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [heaths, meadows, dry-grassland]
   danger: mild
+  behaviour:
+    en: The yellow, pink-edged male flies up from heather and grass by day. The smaller orange female looks like another species and seldom stirs before night.
+    fr: Le mâle jaune bordé de rose s'envole de jour des bruyères et des herbes. La femelle, orange et plus petite, semble d'une autre espèce et bouge peu avant la nuit.
+    es: El macho, amarillo con borde rosa, alza el vuelo de día entre brezos y hierbas. La hembra, naranja y menor, parece de otra especie y apenas se mueve antes de la noche.
+    de: Das gelbe, rosa gesäumte Männchen fliegt tags aus Heide und Gras auf. Das kleinere orange Weibchen wirkt wie eine andere Art und regt sich kaum vor der Nacht.
   look: yellow or orange moth with pink fringes and a reddish central spot
   forms:
     male: pale yellow triangular moth with pink fringes and a red and grey central spot
@@ -1507,7 +1801,13 @@ Dysgonia algira:
     de: Brombeereule
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east]
+  habitats: [scrub, hedges, streams]
   danger: harmless
+  behaviour:
+    en: A pale band, pinched in the middle, crosses its dark wings. It loves warm places, where its caterpillar eats bramble and willow.
+    fr: Une bande pâle, pincée au milieu, traverse ses ailes sombres. Elle aime les lieux chauds, où sa chenille mange la ronce et le saule.
+    es: Una banda clara, estrecha en el centro, cruza sus alas oscuras. Le gustan los sitios cálidos, donde su oruga come zarza y sauce.
+    de: Ein helles, in der Mitte eingeschnürtes Band quert die dunklen Flügel. Sie liebt warme Orte, wo ihre Raupe Brombeere und Weide frisst.
   look: dark brown triangular moth with a pale hourglass band
 
 Dysgonia torrida:
@@ -1530,7 +1830,13 @@ Dysschema howardi:
   size: [75, 95]
   colours: [brown, white, orange]
   regions: [western-north-america, central-america]
+  habitats: [mountains, oak-woods, streams]
   danger: mild
+  behaviour:
+    en: It is one of the biggest tiger moths north of Mexico. Males have white hindwings and females orange ones, and both fly in mountain canyons during the summer rains.
+    fr: C'est l'une des plus grandes écailles au nord du Mexique. Les ailes arrière sont blanches chez le mâle, orange chez la femelle, et tous deux volent dans les canyons aux pluies d'été.
+    es: Es una de las mayores polillas tigre al norte de México. El macho tiene las alas traseras blancas y la hembra naranjas, y vuelan en cañones de montaña con las lluvias de verano.
+    de: Er ist einer der größten Bären nördlich von Mexiko. Männchen haben weiße, Weibchen orange Hinterflügel, beide fliegen zur Zeit der Sommerregen in Bergschluchten.
   look: large moth with white-striped dark forewings and white or orange hindwings
 
 Dysschema sacrifica:
@@ -1591,6 +1897,7 @@ Eilema depressa:
   size: [28, 36]
   colours: [grey, yellow]
   regions: [europe, northern-asia]
+  habitats: [conifer-woods, woods]
   danger: caution
   adultDanger: mild
   adultDangerNote:
@@ -1598,6 +1905,11 @@ Eilema depressa:
     fr: Le papillon ne pique pas, mais il peut être toxique si on l'avale. Ne le mets jamais à la bouche et lave-toi les mains après un contact.
     es: La polilla no pica, pero puede ser tóxica si se come. Nunca te la lleves a la boca y lávate las manos si hubo contacto.
     de: Der Falter sticht nicht, kann aber beim Verschlucken giftig sein. Nimm ihn nie in den Mund und wasch dir nach Kontakt die Hände.
+  behaviour:
+    en: Its caterpillars graze lichens and algae on spruce, yew and other old trees. The male is pale buff, and the female greyer with a yellow edge.
+    fr: Ses chenilles broutent lichens et algues sur les épicéas, les ifs et d'autres vieux arbres. Le mâle est beige pâle, la femelle plus grise et bordée de jaune.
+    es: Sus orugas pacen líquenes y algas en píceas, tejos y otros árboles viejos. El macho es ocre claro, y la hembra más gris, con el borde amarillo.
+    de: Die Raupen weiden Flechten und Algen auf Fichten, Eiben und anderen alten Bäumen ab. Das Männchen ist blass ocker, das Weibchen grauer mit gelbem Rand.
   look: narrow flat buff or grey moth with yellowish edges
 
 Eilema griseola:
@@ -1610,6 +1922,7 @@ Eilema lurideola:
   size: [28, 35]
   colours: [grey, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, hedges, gardens]
   danger: caution
   adultDanger: mild
   adultDangerNote:
@@ -1617,6 +1930,11 @@ Eilema lurideola:
     fr: Le papillon ne pique pas, mais il peut être toxique si on l'avale. Ne le mets jamais à la bouche et lave-toi les mains après un contact.
     es: La polilla no pica, pero puede ser tóxica si se come. Nunca te la lleves a la boca y lávate las manos si hubo contacto.
     de: Der Falter sticht nicht, kann aber beim Verschlucken giftig sein. Nimm ihn nie in den Mund und wasch dir nach Kontakt die Hände.
+  behaviour:
+    en: With its grey, yellow-edged wings laid flat, it looks like a melon seed. The caterpillar eats lichens on trunks, fences and walls.
+    fr: Ses ailes grises bordées de jaune posées à plat, elle ressemble à un pépin de melon. La chenille mange les lichens des troncs, des clôtures et des murs.
+    es: Con sus alas grises de borde amarillo bien planas, parece una pepita de melón. La oruga come líquenes de troncos, vallas y muros.
+    de: Mit flach angelegten grauen, gelb gesäumten Flügeln gleicht es einem Melonenkern. Die Raupe frisst Flechten an Stämmen, Zäunen und Mauern.
   look: narrow lead-grey moth with a tapering yellow front edge
 
 Eilema plana:
@@ -1629,6 +1947,7 @@ Eilema sororcula:
   size: [24, 30]
   colours: [yellow, orange]
   regions: [europe, northern-asia]
+  habitats: [woods, oak-woods]
   danger: caution
   adultDanger: mild
   adultDangerNote:
@@ -1636,6 +1955,11 @@ Eilema sororcula:
     fr: Le papillon ne pique pas, mais il peut être toxique si on l'avale. Ne le mets jamais à la bouche et lave-toi les mains après un contact.
     es: La polilla no pica, pero puede ser tóxica si se come. Nunca te la lleves a la boca y lávate las manos si hubo contacto.
     de: Der Falter sticht nicht, kann aber beim Verschlucken giftig sein. Nimm ihn nie in den Mund und wasch dir nach Kontakt die Hände.
+  behaviour:
+    en: Yellow as egg yolk, it flies in spring, earlier than most footman moths. Its caterpillars eat lichens on oak and beech.
+    fr: Jaune d'œuf, il vole au printemps, plus tôt que la plupart des lithosies. Ses chenilles mangent les lichens des chênes et des hêtres.
+    es: Amarilla como la yema, vuela en primavera, antes que casi todas sus parientes. Sus orugas comen líquenes de robles y hayas.
+    de: Dottergelb fliegt es im Frühling, früher als die meisten Flechtenbärchen. Die Raupen fressen Flechten an Eichen und Buchen.
   look: small plain orange-yellow moth with wings wrapped round the body
 
 Empyreuma pugione:
@@ -1671,7 +1995,13 @@ Erebus ephesperis:
   size: [85, 105]
   colours: [brown, white]
   regions: [northern-asia, southern-asia]
+  habitats: [tropical-forests, woods]
   danger: harmless
+  behaviour:
+    en: Two huge swirling eyespots and a white band mark its brown wings. It hides in deep forest shade by day and sips from fruit at night.
+    fr: Deux énormes ocelles en spirale et une bande blanche ornent ses ailes brunes. Il se cache le jour dans l'ombre des forêts et boit aux fruits la nuit.
+    es: Dos enormes ocelos en espiral y una banda blanca adornan sus alas pardas. De día se oculta en la sombra del bosque y de noche bebe de las frutas.
+    de: Zwei riesige gewirbelte Augenflecken und ein weißes Band zieren die braunen Flügel. Tags verbirgt er sich im Waldschatten, nachts saugt er an Früchten.
   look: very large brown moth with swirling eyespots and a curved white band
 
 Erebus hieroglyphica:
@@ -1745,7 +2075,13 @@ Eubolina impartialis:
   size: [25, 33]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub]
   danger: harmless
+  behaviour:
+    en: This small, mottled brown moth is common at lamps in the thorny brush of Texas and Mexico. Its pattern varies a lot from one moth to the next.
+    fr: Ce petit papillon brun marbré est commun aux lampes dans les broussailles épineuses du Texas et du Mexique. Son dessin varie beaucoup d'un individu à l'autre.
+    es: Esta pequeña polilla parda y jaspeada es común en las luces del matorral espinoso de Texas y México. Su dibujo varía mucho de una a otra.
+    de: Der kleine braun gescheckte Falter ist im Dornbusch von Texas und Mexiko häufig an Lampen. Sein Muster ist von Tier zu Tier sehr verschieden.
   look: grey-brown moth with fine wavy lines across its flat wings
 
 Euchaetes bolteri:
@@ -1777,7 +2113,13 @@ Euclidia cuspidea:
   size: [28, 35]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
+  behaviour:
+    en: Dark triangles like teeth mark its grey-brown wings. It flies by day in late spring, low over the clover that its caterpillar eats.
+    fr: Des triangles sombres comme des dents marquent ses ailes gris-brun. Il vole de jour à la fin du printemps, au ras du trèfle que mange sa chenille.
+    es: Unos triángulos oscuros como dientes marcan sus alas pardas. Vuela de día a finales de la primavera, a ras del trébol que come su oruga.
+    de: Dunkle Dreiecke wie Zähne zeichnen die graubraunen Flügel. Er fliegt im Spätfrühling am Tag, dicht über dem Klee, den seine Raupe frisst.
   look: violet-brown moth with dark bands and a tooth-shaped black mark
 
 Euclidia glyphica:
@@ -1829,7 +2171,13 @@ Eudocima phalonia:
   size: [80, 100]
   colours: [brown, orange, black]
   regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests, orchards]
   danger: harmless
+  behaviour:
+    en: Its barbed tongue can drill through the peel of an orange, so fruit growers dread it. At rest it looks like a leaf, with orange hindwings tucked away.
+    fr: Sa trompe barbelée perce la peau d'une orange, et les producteurs de fruits le redoutent. Au repos, il imite une feuille et cache ses ailes arrière orange.
+    es: Su trompa con púas atraviesa la piel de una naranja, y los fruticultores la temen. En reposo parece una hoja y oculta sus alas traseras anaranjadas.
+    de: Sein Rüssel mit Widerhaken durchbohrt Orangenschalen, darum fürchten ihn Obstbauern. In Ruhe gleicht er einem Blatt und verbirgt die orangen Hinterflügel.
   look: large leaf-like brown moth with orange hindwings bearing a black comma
   larvaLook: dark caterpillar with two large eyespots, resting with its front end curled
 
@@ -1849,7 +2197,13 @@ Euparthenos nubilis:
   size: [56, 70]
   colours: [grey, yellow, black]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Its yellow hindwings carry several wavy black bands. The caterpillars feed at night on black locust trees.
+    fr: Ses ailes arrière jaunes portent plusieurs bandes noires ondulées. Les chenilles mangent la nuit sur les robiniers.
+    es: Sus alas traseras amarillas llevan varias bandas negras onduladas. Las orugas comen de noche en las falsas acacias.
+    de: Die gelben Hinterflügel tragen mehrere schwarze Wellenbänder. Die Raupen fressen nachts an Robinien.
   look: grey-brown moth with yellow hindwings crossed by four wavy black bands
 
 Euplagia quadripunctaria:
@@ -1960,7 +2314,13 @@ Gnophaela vermiculata:
   size: [42, 52]
   colours: [black, white]
   regions: [western-north-america]
+  habitats: [mountains, meadows]
   danger: mild
+  behaviour:
+    en: Black and white like an old police car, it sips from flowers by day in the Rocky Mountains. Its caterpillars eat mountain bluebells.
+    fr: Noir et blanc comme une vieille voiture de police, il butine de jour dans les Rocheuses. Ses chenilles mangent les mertensies à clochettes bleues.
+    es: Blanca y negra como un viejo coche de policía, liba de día en las Montañas Rocosas. Sus orugas comen campanillas azules de montaña.
+    de: Schwarz-weiß wie ein altes Polizeiauto saugt er tags in den Rocky Mountains an Blüten. Seine Raupen fressen Blauglöckchen.
   look: black day-flying moth with large white black-veined patches and an orange throat
 
 Goniapteryx:
@@ -2042,7 +2402,13 @@ Halone sejuncta:
   size: [15, 20]
   colours: [white, brown]
   regions: [australia]
+  habitats: [woods, towns]
   danger: mild
+  behaviour:
+    en: This tiny Australian moth could pass for a bird dropping. Its caterpillars graze on lichen-covered rocks and walls.
+    fr: Ce minuscule papillon australien peut passer pour une fiente d'oiseau. Ses chenilles broutent sur les rochers et les murs couverts de lichens.
+    es: Esta diminuta polilla australiana puede pasar por un excremento de pájaro. Sus orugas pacen en rocas y muros cubiertos de líquenes.
+    de: Der winzige australische Falter geht als Vogelkot durch. Seine Raupen weiden auf Felsen und Mauern mit Flechten.
   look: tiny whitish moth with irregular dark brown bands and yellow hindwings
 
 Halysidota:
@@ -2119,7 +2485,13 @@ Haploa confusa:
   size: [35, 43]
   colours: [white, brown]
   regions: [eastern-north-america]
+  habitats: [meadows, woods]
   danger: mild
+  behaviour:
+    en: Brown lines break its white wings into a muddle of patches. It is easily stirred up by day in midsummer, and its caterpillars like hound's-tongue.
+    fr: Des lignes brunes découpent ses ailes blanches en un fouillis de taches. Elle s'envole facilement de jour en plein été, et ses chenilles aiment la cynoglosse.
+    es: Unas líneas pardas parten sus alas blancas en un lío de manchas. Alza el vuelo fácilmente de día en pleno verano, y a sus orugas les gusta la lengua de perro.
+    de: Braune Linien teilen die weißen Flügel in ein Gewirr von Flecken. Im Hochsommer fliegt er tags leicht auf, seine Raupen mögen Hundszunge.
   look: white triangular moth with a broken network of brown bands
 
 Haploa contigua:
@@ -2129,7 +2501,13 @@ Haploa lecontei:
   size: [36, 50]
   colours: [white, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, meadows]
   danger: mild
+  behaviour:
+    en: Some are boldly marked with brown, while others are almost pure white. It rests on leaves along woodland edges in early summer.
+    fr: Certaines sont bien marquées de brun, d'autres presque toutes blanches. Elle se pose sur les feuilles des lisières au début de l'été.
+    es: Unas tienen fuertes marcas pardas y otras son casi del todo blancas. Se posa en las hojas del borde del bosque a comienzos del verano.
+    de: Manche sind kräftig braun gezeichnet, andere fast reinweiß. Im Frühsommer sitzt er an Waldrändern auf Blättern.
   look: white triangular moth edged brown with a diagonal brown stripe
 
 Haploa reversa:
@@ -2230,7 +2608,13 @@ Hypena abalienalis:
   size: [25, 33]
   colours: [brown, white]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Fine white lines curve across its dark, triangular wings. The caterpillar feeds on elm, above all slippery elm.
+    fr: De fines lignes blanches ondulent sur ses ailes sombres et triangulaires. La chenille mange l'orme, surtout l'orme rouge.
+    es: Finas líneas blancas se curvan sobre sus alas oscuras y triangulares. La oruga come olmo, sobre todo el olmo rojo.
+    de: Feine weiße Linien schwingen über die dunklen, dreieckigen Flügel. Die Raupe frisst Ulme, vor allem die Rot-Ulme.
   look: snouted dark brown moth with wavy double white lines
 
 Hypena baltimoralis:
@@ -2249,7 +2633,13 @@ Hypena bijugalis:
   size: [24, 31]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, marshes]
   danger: harmless
+  behaviour:
+    en: The female has a big brown patch edged with white, while the male is sooty with one pale spot. Their slim green caterpillars eat dogwood.
+    fr: La femelle a une grande tache brune bordée de blanc, le mâle est couleur de suie avec un point pâle. Leurs fines chenilles vertes mangent le cornouiller.
+    es: La hembra tiene una gran mancha parda con borde blanco, y el macho es tiznado con un punto claro. Sus delgadas orugas verdes comen cornejo.
+    de: Das Weibchen hat einen großen braunen, weiß gesäumten Fleck, das Männchen ist rußig mit einem hellen Punkt. Die schlanken grünen Raupen fressen Hartriegel.
   look: snouted moth, sooty with a white spot or pale with a large dark patch
 
 Hypena californica:
@@ -2265,7 +2655,13 @@ Hypena deceptalis:
   size: [28, 35]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: This snouted moth is easily confused with its relatives, which is how it got its name. It lives where basswood grows, the food of its caterpillar.
+    fr: Ce papillon à museau se confond facilement avec ses cousins. Il vit là où pousse le tilleul d'Amérique, dont se nourrit sa chenille.
+    es: Esta polilla hocicuda se confunde fácilmente con sus parientes. Vive donde crece el tilo americano, el alimento de su oruga.
+    de: Die Schnabeleule ist leicht mit ihren Verwandten zu verwechseln. Sie lebt dort, wo die Amerikanische Linde wächst, das Futter ihrer Raupe.
   look: snouted moth with dark brown inner wing bounded by a nearly straight pale line
 
 Hypena degesalis:
@@ -2293,14 +2689,26 @@ Hypena madefactalis:
   size: [25, 32]
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Its brown wings fade to grey at the outer edge. The green caterpillar lies under the leaves of walnut trees.
+    fr: Ses ailes brunes passent au gris sur le bord. La chenille verte se tient sous les feuilles des noyers.
+    es: Sus alas pardas se vuelven grises hacia el borde. La oruga verde vive bajo las hojas de los nogales.
+    de: Die braunen Flügel werden zum Rand hin grau. Die grüne Raupe liegt unter den Blättern von Walnussbäumen.
   look: snouted dull brown moth with a darker middle and grey outer edge
 
 Hypena manalis:
   size: [23, 28]
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [woods, marshes]
   danger: harmless
+  behaviour:
+    en: A pale line flows round the dark patch on each wing. It keeps to damp woods, where its caterpillar eats false nettle.
+    fr: Une ligne pâle coule autour de la tache sombre de chaque aile. Il reste dans les bois humides, où sa chenille mange la fausse ortie.
+    es: Una línea clara rodea la mancha oscura de cada ala. Vive en bosques húmedos, donde su oruga come falsa ortiga.
+    de: Eine helle Linie umfließt den dunklen Fleck auf jedem Flügel. Sie lebt in feuchten Wäldern, wo ihre Raupe Scheinnesseln frisst.
   look: snouted pale moth with a dark brown patch outlined by a flowing white line
 
 Hypena minualis:
@@ -2313,7 +2721,13 @@ Hypena palparia:
   size: [27, 33]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: This mottled, long-snouted moth rests like a dark triangle in shady woods. Its caterpillar eats hop hornbeam and hazel.
+    fr: Ce papillon marbré à long museau se pose en triangle sombre dans les bois ombragés. Sa chenille mange l'ostryer et le noisetier.
+    es: Esta polilla jaspeada, de hocico largo, se posa como un triángulo oscuro en bosques umbríos. Su oruga come carpe negro y avellano.
+    de: Die gescheckte Schnabeleule sitzt wie ein dunkles Dreieck in schattigen Wäldern. Ihre Raupe frisst Hopfenbuche und Hasel.
   look: snouted moth with a dark brown inner patch and mottled pale outer wing
 
 Hypena proboscidalis:
@@ -2377,7 +2791,13 @@ Hypercompe oslari:
   size: [38, 55]
   colours: [white, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub]
   danger: mild
+  behaviour:
+    en: This white moth, marked with small dark rings, lives in southern Texas and Mexico. It is a smaller cousin of the giant leopard moth.
+    fr: Ce papillon blanc marqué de petits anneaux sombres vit au sud du Texas et au Mexique. C'est un petit cousin de la grande écaille léopard d'Amérique.
+    es: Esta polilla blanca, con pequeños anillos oscuros, vive en el sur de Texas y en México. Es una prima menor de la polilla leopardo gigante.
+    de: Der weiße Falter mit kleinen dunklen Ringen lebt in Südtexas und Mexiko. Er ist ein kleinerer Vetter des großen amerikanischen Leopardenbären.
   look: white moth with rows of dark-outlined rings
 
 Hypercompe permaculata:
@@ -2469,7 +2889,13 @@ Hypoprepia miniata:
   size: [28, 40]
   colours: [red, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, conifer-woods]
   danger: mild
+  behaviour:
+    en: Its scarlet wings with grey stripes warn that it tastes bad. The caterpillar eats lichens on trees, and can shoot its droppings far away.
+    fr: Ses ailes écarlates rayées de gris annoncent son mauvais goût. La chenille mange les lichens des arbres et peut projeter ses crottes au loin.
+    es: Sus alas escarlatas con rayas grises avisan de que sabe mal. La oruga come líquenes de los árboles y puede lanzar lejos sus excrementos.
+    de: Scharlachrote Flügel mit grauen Streifen warnen vor seinem schlechten Geschmack. Die Raupe frisst Baumflechten und kann ihren Kot weit wegschleudern.
   look: narrow scarlet moth with broad dark grey lengthwise stripes
 
 Hypopyra:
@@ -2491,7 +2917,13 @@ Hypsoropha hormos:
   size: [25, 34]
   colours: [brown, white]
   regions: [eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
+  behaviour:
+    en: A row of white spots crosses its closed wings like a necklace. The caterpillars feed on persimmon trees.
+    fr: Une rangée de points blancs traverse ses ailes fermées comme un collier. Les chenilles vivent sur les plaqueminiers.
+    es: Una hilera de puntos blancos cruza sus alas cerradas como un collar. Las orugas comen en los caquis silvestres.
+    de: Eine Reihe weißer Flecken quert die geschlossenen Flügel wie eine Halskette. Die Raupen fressen an Persimonenbäumen.
   look: grey-brown moth with a short necklace of white spots across the back
 
 Hypsoropha monilis:
@@ -2548,14 +2980,26 @@ Idia lubricalis:
   size: [25, 36]
   colours: [black, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: harmless
+  behaviour:
+    en: Its blackish wings shine as if they had been oiled. The caterpillar lives near the ground, on fungi, lichens and rotting plants.
+    fr: Ses ailes noirâtres brillent comme si elles étaient huilées. La chenille vit près du sol, de champignons, de lichens et de plantes pourries.
+    es: Sus alas negruzcas brillan como si tuvieran aceite. La oruga vive cerca del suelo, de hongos, líquenes y plantas podridas.
+    de: Die schwärzlichen Flügel glänzen wie geölt. Die Raupe lebt am Boden von Pilzen, Flechten und faulenden Pflanzen.
   look: glossy blackish brown moth with jagged pale yellowish lines
 
 Idia rotundalis:
   size: [18, 25]
   colours: [brown, black]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: This small, sooty moth has rounded wings with hardly any pattern. Its caterpillar eats dead leaves and fungi on the forest floor.
+    fr: Ce petit papillon couleur de suie a des ailes arrondies, presque sans dessin. Sa chenille mange feuilles mortes et champignons sur le sol des forêts.
+    es: Esta pequeña polilla tiznada tiene alas redondeadas, casi sin dibujo. Su oruga come hojarasca y hongos en el suelo del bosque.
+    de: Der kleine rußige Falter hat runde Flügel fast ohne Muster. Seine Raupe frisst Falllaub und Pilze am Waldboden.
   look: small shiny sooty brown moth with rounded wings and faint lines
 
 Idia scobialis:
@@ -2580,7 +3024,13 @@ Isogona tenuis:
   size: [26, 32]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods, streams]
   danger: harmless
+  behaviour:
+    en: Thin pale lines cross its pointed wings like the veins of a dry leaf. The caterpillar feeds on hackberry trees.
+    fr: De fines lignes pâles barrent ses ailes pointues comme les nervures d'une feuille sèche. La chenille vit sur les micocouliers.
+    es: Finas líneas claras cruzan sus alas puntiagudas como los nervios de una hoja seca. La oruga come en los almeces.
+    de: Dünne helle Linien queren die spitzen Flügel wie die Adern eines dürren Blatts. Die Raupe frisst an Zürgelbäumen.
   look: grey-brown moth with pointed wings, thin pale veins and lines, dark collar
 
 Isogona texana:
@@ -2606,7 +3056,13 @@ Laspeyria flexula:
     de: Sicheleule
   colours: [grey, brown]
   regions: [europe, northern-asia]
+  habitats: [woods, conifer-woods, orchards]
   danger: harmless
+  behaviour:
+    en: Its wing tips are hooked and edged with rust. The fringed, grey-green caterpillar eats lichens on twigs and looks just like them.
+    fr: Le bout de ses ailes est crochu et bordé de rouille. La chenille gris-vert et frangée mange les lichens des rameaux et leur ressemble tout à fait.
+    es: Las puntas de sus alas son ganchudas y de borde rojizo. La oruga, gris verdosa y con flecos, come líquenes de las ramas y es igual que ellos.
+    de: Die Flügelspitzen sind sichelförmig und rostig gesäumt. Die graugrüne, gefranste Raupe frisst Flechten an Zweigen und sieht genauso aus.
   look: lilac-grey moth with hooked rusty wingtips and two pale lines
 
 Latebraria:
@@ -2650,6 +3106,7 @@ Leucoma salicis:
   size: [38, 55]
   colours: [white]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [streams, towns, woods]
   danger: mild
   dangerNote:
     en: The caterpillar's hairs may make skin itch. Wash after contact.
@@ -2657,6 +3114,11 @@ Leucoma salicis:
     es: Los pelos de la oruga pueden dar picor. Lávate si la tocas.
     de: Die Haare der Raupe können jucken. Wasch dich danach.
   adultDanger: harmless
+  behaviour:
+    en: Its white wings shine like satin, above black and white ringed legs. The caterpillar, with a row of big white spots, eats poplar and willow.
+    fr: Ses ailes blanches brillent comme du satin, sur des pattes annelées de noir. La chenille, ornée d'une rangée de grosses taches blanches, mange peupliers et saules.
+    es: Sus alas blancas brillan como el raso, sobre patas anilladas de negro. La oruga, con una fila de grandes manchas blancas, come álamo y sauce.
+    de: Die weißen Flügel glänzen wie Atlasseide, die Beine sind schwarz geringelt. Die Raupe mit einer Reihe großer weißer Flecken frisst Pappel und Weide.
   look: satin white moth with black and white ringed legs
   larvaLook: hairy black caterpillar with a row of large white blotches and red warts
 
@@ -2670,6 +3132,7 @@ Lithosia quadra:
     de: ein Nachtfalter mit hautreizenden Raupen
   colours: [yellow, grey, black]
   regions: [europe, northern-asia]
+  habitats: [woods, oak-woods]
   danger: caution
   dangerNote:
     en: The caterpillar's hairs can cause an itchy rash. Do not touch it; wash after contact.
@@ -2682,6 +3145,11 @@ Lithosia quadra:
     fr: Le papillon ne pique pas, mais il peut être toxique si on l'avale. Ne le mets jamais à la bouche et lave-toi les mains après un contact.
     es: La polilla no pica, pero puede ser tóxica si se come. Nunca te la lleves a la boca y lávate las manos si hubo contacto.
     de: Der Falter sticht nicht, kann aber beim Verschlucken giftig sein. Nimm ihn nie in den Mund und wasch dir nach Kontakt die Hände.
+  behaviour:
+    en: Only the yellow female has the four dark spots, and the male is grey. The caterpillars graze lichens on old trees, especially oaks.
+    fr: Seule la femelle, jaune, porte les quatre points sombres ; le mâle est gris. Les chenilles broutent les lichens des vieux arbres, surtout des chênes.
+    es: Solo la hembra, amarilla, tiene los cuatro puntos oscuros; el macho es gris. Las orugas pacen líquenes en árboles viejos, sobre todo robles.
+    de: Nur das gelbe Weibchen hat die vier dunklen Punkte, das Männchen ist grau. Die Raupen weiden Flechten an alten Bäumen ab, besonders an Eichen.
   look: long narrow moth, yellow with four dark spots or grey with a yellow shoulder
   forms:
     male: long narrow grey moth with an orange-yellow thorax and blue-black shoulder edge
@@ -2723,6 +3191,7 @@ Lophocampa annulosa:
   size: [30, 40]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [scrub, woods]
   danger: caution
   adultDanger: mild
   adultDangerNote:
@@ -2812,7 +3281,13 @@ Lycomorpha pholus:
   size: [25, 32]
   colours: [black, orange]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods, scrub]
   danger: mild
+  behaviour:
+    en: Half orange and half blue-black, it copies a bad-tasting beetle as it visits goldenrod by day. Its caterpillars eat lichens on rocks.
+    fr: Moitié orange, moitié bleu-noir, il imite un coléoptère au mauvais goût en butinant de jour la verge d'or. Ses chenilles mangent les lichens des rochers.
+    es: Mitad naranja y mitad negra azulada, imita a un escarabajo de mal sabor mientras visita de día la vara de oro. Sus orugas comen líquenes de las rocas.
+    de: Halb orange, halb blauschwarz ahmt er einen übel schmeckenden Käfer nach und besucht tags Goldruten. Seine Raupen fressen Flechten auf Felsen.
   look: narrow beetle-like moth with orange front half and blue-black rear half
 
 Lygephila:
@@ -2885,8 +3360,14 @@ Lymantria monacha:
   size: [35, 55]
   colours: [white, black]
   regions: [europe, northern-asia]
+  habitats: [conifer-woods, woods]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: Black zigzags cross its white wings, and its body is tinged pink. In some years its caterpillars strip whole forests of spruce and pine.
+    fr: Des zigzags noirs barrent ses ailes blanches, et son ventre est teinté de rose. Certaines années, ses chenilles dépouillent des forêts entières d'épicéas et de pins.
+    es: Zigzags negros cruzan sus alas blancas, y su cuerpo tiene un tono rosa. Algunos años sus orugas pelan bosques enteros de pinos y píceas.
+    de: Schwarze Zacken queren die weißen Flügel, der Leib ist rosa getönt. In manchen Jahren fressen die Raupen ganze Fichten- und Kiefernwälder kahl.
   look: white moth with black zigzag lines and a pink-banded abdomen
   larvaLook: grey bristly caterpillar with a dark back stripe broken by a pale saddle
 
@@ -2961,7 +3442,13 @@ Melipotis acontioides:
   size: [36, 48]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [towns, scrub]
   danger: harmless
+  behaviour:
+    en: Its caterpillars climb flame trees and palo verde at night to eat the leaves. By day they hide near the foot of the trunk.
+    fr: Ses chenilles montent la nuit dans les flamboyants et les palos verdes pour manger les feuilles. Le jour, elles se cachent près du pied de l'arbre.
+    es: Sus orugas suben de noche a flamboyanes y palos verdes para comer las hojas. De día se esconden cerca del pie del tronco.
+    de: Die Raupen klettern nachts zum Fressen auf Flammenbäume und Palo Verde. Tagsüber verstecken sie sich am Fuß des Stamms.
   look: streaky grey moth with white hindwings bearing a black patch
 
 Melipotis agrotoides:
@@ -2971,7 +3458,13 @@ Melipotis cellaris:
   size: [35, 44]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [scrub]
   danger: harmless
+  behaviour:
+    en: A narrow pale bar slants across each brown wing. It lives in warm thorn scrub and comes to lamps and fermenting fruit.
+    fr: Une étroite barre pâle traverse en biais chaque aile brune. Il vit dans les broussailles épineuses chaudes et vient aux lampes et aux fruits fermentés.
+    es: Una barra clara y estrecha cruza en diagonal cada ala parda. Vive en matorrales espinosos cálidos y acude a las luces y a la fruta fermentada.
+    de: Ein schmaler heller Balken zieht schräg über jeden braunen Flügel. Er lebt in warmem Dornbusch und kommt an Lampen und gärendes Obst.
   look: brown moth with a narrow straight pale band and a dark triangular patch
 
 Melipotis famelica:
@@ -2996,7 +3489,13 @@ Melipotis jucunda:
   size: [35, 45]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, streams]
   danger: harmless
+  behaviour:
+    en: Streaky grey forewings cover white hindwings with a black border. In the west its caterpillars eat willow and acacia.
+    fr: Ses ailes avant grises et striées couvrent des ailes blanches bordées de noir. Dans l'Ouest, ses chenilles mangent le saule et l'acacia.
+    es: Sus alas delanteras grises y veteadas tapan otras blancas de borde negro. En el oeste sus orugas comen sauce y acacia.
+    de: Grau gestrichelte Vorderflügel decken weiße Hinterflügel mit schwarzem Rand. Im Westen fressen die Raupen Weide und Akazie.
   look: streaky grey moth with a jagged pale patch and black and white hindwings
 
 Melipotis novanda:
@@ -3026,7 +3525,13 @@ Metalectra discalis:
   size: [20, 29]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods, dead-wood]
   danger: harmless
+  behaviour:
+    en: Its caterpillar eats bracket fungi on dead wood instead of leaves. The mottled moth rests with its wings spread flat.
+    fr: Sa chenille mange les champignons du bois mort au lieu de feuilles. Le papillon marbré se pose les ailes bien à plat.
+    es: Su oruga come hongos de la madera muerta en vez de hojas. El adulto, jaspeado, se posa con las alas extendidas.
+    de: Die Raupe frisst Baumpilze an Totholz statt Blätter. Der gescheckte Falter ruht mit flach ausgebreiteten Flügeln.
   look: mottled dark brown flat moth with a black squarish spot and wavy lines
 
 Metalectra quadrisignata:
@@ -3045,7 +3550,13 @@ Metria amella:
   size: [30, 40]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: harmless
+  behaviour:
+    en: This bark-patterned moth lives among the evergreen oaks of the southern United States. Its caterpillars feed on their young leaves.
+    fr: Ce papillon couleur d'écorce vit parmi les chênes verts du sud des États-Unis. Ses chenilles en mangent les jeunes feuilles.
+    es: Esta polilla con dibujo de corteza vive entre los encinos del sur de Estados Unidos. Sus orugas comen sus hojas tiernas.
+    de: Der rindenfarbene Falter lebt bei den immergrünen Eichen im Süden der USA. Seine Raupen fressen deren junge Blätter.
   look: mottled grey and dark brown moth with wavy lines and pale outer patches
 
 Miltochrista miniata:
@@ -3053,7 +3564,13 @@ Miltochrista miniata:
     de: Rosen-Flechtenbärchen
   colours: [orange, red]
   regions: [europe, northern-asia]
+  habitats: [woods, hedges]
   danger: mild
+  behaviour:
+    en: A thin black scribble runs across its salmon-pink wings. The fluffy grey caterpillar eats lichens on trees in damp woods.
+    fr: Un fin gribouillis noir court sur ses ailes rose saumon. La chenille grise et touffue mange les lichens des arbres dans les bois humides.
+    es: Un fino garabato negro recorre sus alas rosa salmón. La oruga, gris y esponjosa, come líquenes de los árboles en bosques húmedos.
+    de: Ein feines schwarzes Gekritzel läuft über die lachsrosa Flügel. Die flauschige graue Raupe frisst Baumflechten in feuchten Wäldern.
   look: small salmon-pink rounded moth with a thin looping black line
 
 Minucia:
@@ -3083,7 +3600,13 @@ Mocis frugalis:
   size: [34, 44]
   colours: [brown]
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [fields, meadows, pastures]
   danger: harmless
+  behaviour:
+    en: It darts up from long grass, with one straight dark line across each wing. Its looping caterpillars eat grasses, including rice and sugar cane.
+    fr: Il jaillit des hautes herbes, une ligne sombre et droite sur chaque aile. Ses chenilles arpenteuses mangent des graminées, dont le riz et la canne à sucre.
+    es: Sale disparada de la hierba alta, con una línea oscura y recta en cada ala. Sus orugas medidoras comen gramíneas, como el arroz y la caña de azúcar.
+    de: Er schießt aus hohem Gras auf und hat eine gerade dunkle Linie auf jedem Flügel. Die Raupen fressen Gräser, auch Reis und Zuckerrohr.
   look: grey-tan moth with a straight dark diagonal line to the wingtip
 
 Mocis latipes:
@@ -3092,14 +3615,26 @@ Mocis latipes:
   size: [33, 43]
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [pastures, fields]
   danger: harmless
+  behaviour:
+    en: Armies of its striped, looping caterpillars can eat a pasture down to the stalks. Each then folds a grass blade round its cocoon.
+    fr: Des armées de ses chenilles rayées peuvent raser un pâturage jusqu'aux tiges. Chacune plie ensuite un brin d'herbe autour de son cocon.
+    es: Ejércitos de sus orugas rayadas pueden dejar un pastizal en los tallos. Luego cada una dobla una hoja de hierba alrededor de su capullo.
+    de: Heere der gestreiften Raupen können eine Weide bis auf die Stängel abfressen. Danach faltet jede ein Grasblatt um ihren Kokon.
   look: grey-brown triangular moth with a straight outer line and ring-shaped marks
 
 Mocis marcida:
   size: [40, 48]
   colours: [brown, grey]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, pastures, coasts]
   danger: harmless
+  behaviour:
+    en: The colour of a withered leaf, it hides in grassy places in the warm Southeast. In autumn some wander far to the north.
+    fr: Couleur de feuille fanée, il se cache dans les herbes du Sud-Est des États-Unis. En automne, certains s'égarent loin vers le nord.
+    es: Del color de una hoja marchita, se esconde en herbazales del sureste de Estados Unidos. En otoño algunas vagan muy al norte.
+    de: Gefärbt wie ein welkes Blatt verbirgt er sich im Gras des warmen Südostens der USA. Im Herbst wandern manche weit nach Norden.
   look: greyish tan triangular moth with a straight pale outer line and small black dot
 
 Mocis texana:
@@ -3118,7 +3653,13 @@ Nigetia formosalis:
   size: [15, 20]
   colours: [white, grey, black]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: This tiny white moth wears a dark band across its narrow wings. It lives in the woods of the south-eastern United States and comes to lamps in summer.
+    fr: Ce minuscule papillon blanc porte une bande sombre sur ses ailes étroites. Il vit dans les bois du sud-est des États-Unis et vient aux lampes en été.
+    es: Esta diminuta polilla blanca lleva una banda oscura en sus alas estrechas. Vive en bosques del sureste de Estados Unidos y acude a las luces en verano.
+    de: Der winzige weiße Falter trägt ein dunkles Band auf schmalen Flügeln. Er lebt in Wäldern im Südosten der USA und kommt im Sommer ans Licht.
   look: small whitish moth with a broad black and grey middle band
 
 Nodaria:
@@ -3141,21 +3682,39 @@ Nyctemera adversata:
   size: [42, 52]
   colours: [white, brown]
   regions: [northern-asia, southern-asia]
+  habitats: [meadows, woods, gardens]
   danger: mild
+  behaviour:
+    en: White with dark streaks, it flutters by day and is often taken for a butterfly. Its caterpillars eat groundsels and their relatives.
+    fr: Blanc strié de sombre, il volette de jour et passe souvent pour un papillon diurne. Ses chenilles mangent les séneçons et leurs cousins.
+    es: Blanca con vetas oscuras, revolotea de día y suele tomarse por una mariposa diurna. Sus orugas comen senecios y plantas parecidas.
+    de: Weiß mit dunklen Streifen flattert er am Tag und wird oft für einen Tagfalter gehalten. Seine Raupen fressen Greiskräuter und deren Verwandte.
   look: white moth streaked and blotched dark brown, with yellow spotted body
 
 Nyctemera amicus:
   size: [35, 45]
   colours: [black, white, yellow]
   regions: [australia, new-zealand-pacific]
+  habitats: [gardens, pastures, meadows]
   danger: mild
+  behaviour:
+    en: It flies slowly by day, safe because it tastes bad. Its black and orange caterpillar, with two tufts like horns, takes its poisons from groundsel and fireweed.
+    fr: Il vole lentement de jour, protégé par son mauvais goût. Sa chenille noir et orange, à deux pinceaux en forme de cornes, tire ses poisons des séneçons.
+    es: Vuela despacio de día, a salvo por su mal sabor. Su oruga negra y naranja, con dos mechones como cuernos, saca sus venenos de los senecios.
+    de: Er fliegt gemächlich am Tag, geschützt durch seinen schlechten Geschmack. Die schwarz-orange Raupe mit zwei Haarhörnern holt ihr Gift aus Greiskraut.
   look: black moth with cream wing patches and a yellow-ringed abdomen
 
 Nyctemera annulata:
   size: [35, 45]
   colours: [black, white, yellow]
   regions: [new-zealand-pacific]
+  habitats: [gardens, pastures, meadows]
   danger: mild
+  behaviour:
+    en: This black and white day-flier is found only in New Zealand. Its woolly caterpillars once ate native daisies, and now also thrive on introduced ragwort.
+    fr: Ce papillon noir et blanc, actif de jour, ne vit qu'en Nouvelle-Zélande. Ses chenilles poilues mangeaient des plantes du pays et prospèrent aussi sur le séneçon introduit.
+    es: Esta polilla diurna, blanca y negra, solo vive en Nueva Zelanda. Sus orugas peludas comían plantas nativas y ahora prosperan también en la hierba de Santiago introducida.
+    de: Der schwarz-weiße Tagflieger lebt nur in Neuseeland. Seine pelzigen Raupen fraßen einst heimische Korbblütler und gedeihen nun auch am eingeschleppten Jakobskraut.
   look: black moth with small white patches and a yellow-ringed abdomen
   larvaLook: black bristly caterpillar with orange-red stripes on ragwort
 
@@ -3165,7 +3724,13 @@ Nyctemera baulus:
   size: [38, 48]
   colours: [brown, white]
   regions: [southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests, gardens]
   danger: mild
+  behaviour:
+    en: This brown and white moth flies by day on islands from South-East Asia far into the Pacific. Its caterpillars eat weeds of the daisy family.
+    fr: Ce papillon brun et blanc vole de jour sur les îles, de l'Asie du Sud-Est jusque loin dans le Pacifique. Ses chenilles mangent des herbes de la famille des marguerites.
+    es: Esta polilla parda y blanca vuela de día en islas desde el sureste de Asia hasta bien dentro del Pacífico. Sus orugas comen hierbas de la familia de las margaritas.
+    de: Der braun-weiße Falter fliegt tags auf Inseln von Südostasien bis weit in den Pazifik. Seine Raupen fressen wilde Korbblütler.
   look: dark brown moth with a broken white band and white dark-bordered hindwings
 
 Nyctemera coleta:
@@ -3310,8 +3875,14 @@ Orgyia definita:
   size: [25, 32]
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: Its caterpillar has a yellow head, four pale brushes and long black plumes. The female has no wings, and lays her eggs on her own cocoon.
+    fr: Sa chenille a la tête jaune, quatre brosses claires et de longs plumets noirs. La femelle n'a pas d'ailes et pond sur son propre cocon.
+    es: Su oruga tiene la cabeza amarilla, cuatro cepillos claros y largos penachos negros. La hembra no tiene alas y pone los huevos sobre su propio capullo.
+    de: Die Raupe hat einen gelben Kopf, vier helle Bürsten und lange schwarze Pinsel. Das Weibchen ist flügellos und legt die Eier auf den eigenen Kokon.
   look: brown moth with fine black streaks, a white spot and feathery antennae
   larvaLook: yellow-headed pale caterpillar with four yellowish brushes and black pencils
 
@@ -3319,8 +3890,14 @@ Orgyia detrita:
   size: [22, 32]
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [oak-woods, towns]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: In spring its red-headed, orange-spotted caterpillars drop from live oaks in Florida and nearby states. They spin their itchy cocoons on walls and under eaves.
+    fr: Au printemps, ses chenilles à tête rouge et points orange tombent des chênes verts de Floride et des environs. Elles filent leurs cocons urticants sur les murs et sous les toits.
+    es: En primavera sus orugas, de cabeza roja y puntos naranjas, caen de los encinos de Florida y alrededores. Tejen sus capullos urticantes en muros y aleros.
+    de: Im Frühling fallen die rotköpfigen, orange gepunkteten Raupen in Florida und Umgebung von den Eichen. Ihre juckenden Kokons spinnen sie an Wände und unter Dächer.
   look: small dull grey-brown moth with dark curved lines and feathery antennae
   larvaLook: grey-sided red-headed caterpillar with orange spots and four pale brushes
 
@@ -3347,8 +3924,14 @@ Orgyia postica:
   size: [20, 30]
   colours: [brown]
   regions: [northern-asia, southern-asia, australia]
+  habitats: [orchards, gardens, tropical-forests]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: Its tufted caterpillars eat cocoa, tea, mango and many other tropical crops. Only the brown male can fly, so he seeks out the wingless female.
+    fr: Ses chenilles à brosses mangent cacaoyer, théier, manguier et bien d'autres cultures tropicales. Seul le mâle brun vole, et il part à la recherche de la femelle sans ailes.
+    es: Sus orugas con mechones comen cacao, té, mango y muchos otros cultivos tropicales. Solo vuela el macho, pardo, que busca a la hembra sin alas.
+    de: Die Bürstenraupen fressen Kakao, Tee, Mango und viele andere Tropenpflanzen. Nur das braune Männchen fliegt und sucht das flügellose Weibchen.
   look: small brown moth with wavy dark lines, bluish grey band and feathery antennae
 
 Orgyia pseudotsugata:
@@ -3371,8 +3954,14 @@ Orgyia vetusta:
   size: [20, 30]
   colours: [brown, grey]
   regions: [western-north-america]
+  habitats: [oak-woods, coasts, scrub]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: In California its red-spotted, tufted caterpillars can swarm over oaks and seaside lupins. The tiny young ones travel on the wind, since their mother cannot fly.
+    fr: En Californie, ses chenilles à brosses et points rouges pullulent parfois sur les chênes et les lupins du littoral. Toutes petites, elles voyagent au vent, car leur mère ne vole pas.
+    es: En California sus orugas, con mechones y puntos rojos, pueden cubrir encinos y lupinos costeros. De pequeñas viajan con el viento, pues su madre no vuela.
+    de: In Kalifornien wimmeln die rot gepunkteten Bürstenraupen manchmal auf Eichen und Küstenlupinen. Winzig klein reisen sie mit dem Wind, denn ihre Mutter fliegt nicht.
   look: brown moth with grey band, small white spot and feathery antennae
 
 Oruza:
@@ -3390,12 +3979,18 @@ Orvasca subnotata:
   size: [18, 30]
   colours: [brown, yellow]
   regions: [southern-asia]
+  habitats: [fields, gardens]
   danger: caution
   dangerNote:
     en: Hairs from the caterpillar or moth can cause a strong rash. Do not touch; if you did, wash and tell an adult.
     fr: Les poils de la chenille ou du papillon peuvent fortement irriter. N'y touche pas ; sinon, lave-toi et préviens un adulte.
     es: Los pelos de la oruga o la polilla pueden irritar mucho. No las toques; si ocurre, lávate y avisa a un adulto.
     de: Haare von Raupe oder Falter können stark reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  behaviour:
+    en: This small brown moth has yellow patches along the edge of its wings. Its hairy caterpillars feed on sorghum, pulses and many other plants in southern Asia.
+    fr: Ce petit papillon brun a des taches jaunes au bord des ailes. Ses chenilles poilues mangent le sorgho, les légumes secs et bien d'autres plantes d'Asie du Sud.
+    es: Esta pequeña polilla parda tiene manchas amarillas en el borde de las alas. Sus orugas peludas comen sorgo, legumbres y muchas otras plantas del sur de Asia.
+    de: Der kleine braune Falter hat gelbe Flecken am Flügelrand. Seine haarigen Raupen fressen in Südasien Hirse, Hülsenfrüchte und viele andere Pflanzen.
   look: small furry moth with speckled brown wings edged by yellow patches
   larvaLook: dark hairy caterpillar with a yellow back stripe and red spots
 
@@ -3471,7 +4066,13 @@ Pangrapta decoralis:
   size: [20, 28]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods, heaths]
   danger: harmless
+  behaviour:
+    en: It rests with its scalloped, patterned wings spread like a little butterfly. The caterpillar feeds on blueberry bushes.
+    fr: Il se pose les ailes ouvertes, festonnées et ornées, comme un petit papillon de jour. La chenille vit sur les bleuets et les myrtilles.
+    es: Se posa con sus alas festoneadas y adornadas abiertas, como una mariposita. La oruga come en las matas de arándano.
+    de: Er ruht mit ausgebreiteten, gezackten und gemusterten Flügeln wie ein kleiner Tagfalter. Die Raupe frisst an Heidelbeersträuchern.
   look: mottled violet-brown moth holding scalloped wings spread and slightly raised
 
 Panopoda:
@@ -3481,7 +4082,13 @@ Panopoda carneicosta:
   size: [38, 46]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods, oak-woods]
   danger: harmless
+  behaviour:
+    en: Each grey-brown wing carries a small black dot and a mark like an L. Its green caterpillar eats hickory and oak leaves.
+    fr: Chaque aile gris-brun porte un petit point noir et une marque en L. Sa chenille verte mange les feuilles de caryer et de chêne.
+    es: Cada ala pardo grisácea lleva un puntito negro y una marca como una L. Su oruga verde come hojas de nogal americano y roble.
+    de: Jeder graubraune Flügel trägt einen schwarzen Punkt und ein Zeichen wie ein L. Die grüne Raupe frisst Hickory- und Eichenlaub.
   look: violet-brown moth with thin dark lines, black dot and L-shaped mark
 
 Panopoda repanda:
@@ -3512,7 +4119,13 @@ Pantydia sparsa:
   size: [34, 42]
   colours: [grey, brown]
   regions: [australia, new-zealand-pacific]
+  habitats: [woods, scrub, gardens]
   danger: harmless
+  behaviour:
+    en: This grey-brown Australian moth has a dark collar and a pale line near the wing edge. It has also settled in New Zealand.
+    fr: Ce papillon australien gris-brun a un col sombre et une ligne pâle près du bord des ailes. Il s'est aussi installé en Nouvelle-Zélande.
+    es: Esta polilla australiana pardo grisácea tiene el cuello oscuro y una línea clara junto al borde del ala. También se ha asentado en Nueva Zelanda.
+    de: Der graubraune australische Falter hat einen dunklen Kragen und eine helle Linie am Flügelrand. Er hat sich auch in Neuseeland angesiedelt.
   look: speckled grey-brown moth with dark collar and pale outer line with black marks
 
 Panula:
@@ -3546,7 +4159,13 @@ Pareuchaetes insulata:
   size: [26, 38]
   colours: [yellow]
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa]
+  habitats: [scrub, fields]
   danger: mild
+  behaviour:
+    en: The caterpillars of this plain yellow moth eat Siam weed. It was taken to South Africa on purpose, to help control that invading shrub.
+    fr: Les chenilles de ce papillon jaune uni mangent l'herbe du Laos. On l'a introduit exprès en Afrique du Sud pour freiner cet arbuste envahissant.
+    es: Las orugas de esta polilla amarilla comen la hierba de Siam. Se llevó a propósito a Sudáfrica para frenar ese arbusto invasor.
+    de: Die Raupen des schlicht gelben Falters fressen Siamkraut. Man brachte ihn gezielt nach Südafrika, um diesen wuchernden Strauch zu bremsen.
   look: plain pale yellow moth with black dots along an orange abdomen
 
 Pechipogo:
@@ -3583,6 +4202,7 @@ Perina nuda:
   size: [30, 48]
   colours: [black, white]
   regions: [southern-asia]
+  habitats: [towns, gardens, tropical-forests]
   danger: mild
   dangerNote:
     en: The caterpillar's hairs may make skin itch. Wash after contact.
@@ -3590,6 +4210,11 @@ Perina nuda:
     es: Los pelos de la oruga pueden dar picor. Lávate si la tocas.
     de: Die Haare der Raupe können jucken. Wasch dich danach.
   adultDanger: harmless
+  behaviour:
+    en: The dark male has see-through wings, while the female is creamy white. Their caterpillars live on banyans and other fig trees, even in cities.
+    fr: Le mâle, sombre, a les ailes transparentes, et la femelle est blanc crème. Leurs chenilles vivent sur les banians et autres figuiers, même en ville.
+    es: El macho, oscuro, tiene alas transparentes, y la hembra es blanca crema. Sus orugas viven en banianos y otros ficus, incluso en ciudades.
+    de: Das dunkle Männchen hat durchsichtige Flügel, das Weibchen ist cremeweiß. Die Raupen leben auf Banyan- und anderen Feigenbäumen, auch in Städten.
   look: dark male with clear wings and orange tail, or plain cream female
   larvaLook: hairy grey caterpillar with red and blue warts and dark tufts on fig leaves
 
@@ -3626,7 +4251,13 @@ Phalaenostola larentioides:
   size: [17, 24]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods, meadows]
   danger: harmless
+  behaviour:
+    en: Dark wavy bands run across all four wings of this small moth. Its caterpillar eats dead grass and fallen leaves.
+    fr: Des bandes sombres ondulent sur les quatre ailes de ce petit papillon. Sa chenille mange l'herbe morte et les feuilles tombées.
+    es: Bandas oscuras y onduladas cruzan las cuatro alas de esta pequeña polilla. Su oruga come hierba seca y hojas caídas.
+    de: Dunkle Wellenbänder ziehen über alle vier Flügel des kleinen Falters. Seine Raupe frisst totes Gras und Falllaub.
   look: small grey-brown moth with a blackish band and scalloped lines across spread wings
 
 Phalaenostola metonalis:
@@ -3639,6 +4270,7 @@ Philenora aspectalella:
   size: [12, 17]
   colours: [white, brown]
   regions: [australia]
+  habitats: [woods]
   danger: mild
   look: tiny whitish moth with dark brown patches and a pale head
 
@@ -3649,7 +4281,13 @@ Phoberia atomaris:
   size: [35, 42]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: harmless
+  behaviour:
+    en: It flies in early spring, as the oak buds open. Its caterpillars eat the tender leaves at night and hide by day.
+    fr: Il vole au début du printemps, quand s'ouvrent les bourgeons des chênes. Ses chenilles mangent la nuit les feuilles tendres et se cachent le jour.
+    es: Vuela al empezar la primavera, cuando se abren las yemas de los robles. Sus orugas comen de noche las hojas tiernas y se ocultan de día.
+    de: Er fliegt im Vorfrühling, wenn die Eichenknospen aufgehen. Die Raupen fressen nachts die zarten Blätter und verstecken sich am Tag.
   look: grey-tan spring moth with pale-edged lines and a dark kidney spot
 
 Phoenicoprocta hampsonii:
@@ -3677,7 +4315,13 @@ Phyprosopus callitrichoides:
   size: [28, 35]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
+  behaviour:
+    en: Its strange caterpillar has long curly spikes and looks like a dried-up tendril. It lives on prickly greenbrier vines.
+    fr: Son étrange chenille porte de longues pointes recourbées et ressemble à une vrille desséchée. Elle vit sur les salsepareilles épineuses.
+    es: Su extraña oruga tiene largas puntas curvas y parece un zarcillo seco. Vive en las zarzaparrillas espinosas.
+    de: Die seltsame Raupe hat lange gebogene Fortsätze und gleicht einer vertrockneten Ranke. Sie lebt an stacheligen Stechwinden.
   look: tan dead-leaf moth with tented pointed wings and a curved pale line
   larvaLook: contorted brown and white caterpillar with long curling tentacles, like a dead tendril
 
@@ -3757,6 +4401,11 @@ Premolis semirufa:
     fr: Le papillon ne pique pas, mais il peut être toxique si on l'avale. Ne le mets jamais à la bouche et lave-toi les mains après un contact.
     es: La polilla no pica, pero puede ser tóxica si se come. Nunca te la lleves a la boca y lávate las manos si hubo contacto.
     de: Der Falter sticht nicht, kann aber beim Verschlucken giftig sein. Nimm ihn nie in den Mund und wasch dir nach Kontakt die Hände.
+  behaviour:
+    en: Its caterpillar, the pararama, lives on rubber trees in the Amazon. Rubber tappers who brushed against it year after year were left with stiff, swollen fingers.
+    fr: Sa chenille, la pararama, vit sur les hévéas d'Amazonie. Des récolteurs de latex qui la frôlaient année après année en ont gardé les doigts raides et gonflés.
+    es: Su oruga, la pararama, vive en los árboles del caucho de la Amazonia. A los caucheros que la rozaban año tras año les quedaban los dedos rígidos e hinchados.
+    de: Die Raupe, Pararama genannt, lebt am Amazonas auf Kautschukbäumen. Gummizapfer, die sie Jahr für Jahr streiften, behielten steife, geschwollene Finger.
   look: yellow moth with faint brown marks on the forewings and a reddish abdomen
   larvaLook: mottled bristly caterpillar with short red-brown brushes and long pale tufts at both ends
 
@@ -3841,7 +4490,13 @@ Renia flavipunctalis:
   size: [26, 32]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: This long-snouted moth often has two yellowish spots on each wing. It flies in summer, and its caterpillar eats fallen leaves.
+    fr: Ce papillon à long museau a souvent deux taches jaunâtres sur chaque aile. Il vole en été, et sa chenille mange les feuilles tombées.
+    es: Esta polilla de hocico largo suele tener dos manchas amarillentas en cada ala. Vuela en verano, y su oruga come hojas caídas.
+    de: Der langschnauzige Falter hat oft zwei gelbliche Flecken auf jedem Flügel. Er fliegt im Sommer, seine Raupe frisst Falllaub.
   look: brown triangular moth with long palps and a yellowish kidney spot
 
 Renia salusalis:
@@ -3857,7 +4512,13 @@ Rhapsa scotosialis:
   size: [32, 40]
   colours: [brown]
   regions: [new-zealand-pacific]
+  habitats: [woods, gardens]
   danger: harmless
+  behaviour:
+    en: Found only in New Zealand, it flies all year round in native forest. Its caterpillars live among dead leaves and eat them.
+    fr: Propre à la Nouvelle-Zélande, il vole toute l'année dans les forêts du pays. Ses chenilles vivent dans les feuilles mortes et les mangent.
+    es: Solo vive en Nueva Zelanda, donde vuela todo el año en el bosque nativo. Sus orugas viven entre la hojarasca y se la comen.
+    de: Er lebt nur in Neuseeland und fliegt dort das ganze Jahr im heimischen Wald. Die Raupen leben im Falllaub und fressen es.
   look: brown triangular moth with long palps, pale spots and dark front-edge marks
 
 Rhapsa suscitatalis:
@@ -3888,7 +4549,13 @@ Rivula sericealis:
   size: [18, 23]
   colours: [yellow, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, marshes, woods]
   danger: harmless
+  behaviour:
+    en: This small straw-yellow moth has one dark spot on each wing and often rests head down. Its caterpillar eats grasses in damp places.
+    fr: Ce petit papillon jaune paille a une tache sombre sur chaque aile et se pose souvent tête en bas. Sa chenille mange des graminées dans les lieux humides.
+    es: Esta pequeña polilla color paja tiene un punto oscuro en cada ala y suele posarse cabeza abajo. Su oruga come gramíneas en sitios húmedos.
+    de: Der kleine strohgelbe Falter hat einen dunklen Fleck auf jedem Flügel und sitzt oft kopfunter. Seine Raupe frisst Gräser an feuchten Stellen.
   look: small straw-yellow triangular moth with a dark spot and brown fringe
 
 Saroba:
@@ -3916,7 +4583,13 @@ Scolecocampa liburna:
   size: [35, 43]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [dead-wood, woods]
   danger: harmless
+  behaviour:
+    en: Its caterpillar tunnels in rotting logs, like a beetle grub. The pale moth comes to lamps near woods in summer.
+    fr: Sa chenille creuse les troncs pourris, comme une larve de coléoptère. Le papillon, pâle, vient aux lampes près des bois en été.
+    es: Su oruga excava en troncos podridos, como una larva de escarabajo. El adulto, pálido, acude en verano a las luces cercanas al bosque.
+    de: Die Raupe bohrt wie eine Käferlarve in morschen Stämmen. Der blasse Falter kommt im Sommer in Waldnähe ans Licht.
   look: pale tan moth with black dots, a dark kidney spot and dark edge patch
 
 Scoliacma bicolora:
@@ -3944,7 +4617,13 @@ Selenisa sueroides:
   size: [30, 40]
   colours: [brown, white]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [fields, scrub, marshes]
   danger: harmless
+  behaviour:
+    en: A broad cream stripe runs along the front of its dark wings. Its slender caterpillars feed on wild plants of the pea family.
+    fr: Une large bande crème longe l'avant de ses ailes sombres. Ses fines chenilles mangent des plantes sauvages de la famille des pois.
+    es: Una ancha franja crema recorre el frente de sus alas oscuras. Sus delgadas orugas comen leguminosas silvestres.
+    de: Ein breiter Cremestreifen läuft vorn über die dunklen Flügel. Die schlanken Raupen fressen wilde Hülsenfrüchtler.
   look: dark brown spread-winged moth with a broad cream stripe along the front edge
 
 Serrodes:
@@ -4023,12 +4702,18 @@ Sphrageidus similis:
   size: [28, 42]
   colours: [white, yellow]
   regions: [europe, northern-asia]
+  habitats: [hedges, woods, gardens]
   danger: caution
   dangerNote:
     en: Hairs from the caterpillar, cocoon or moth can cause a strong rash and sore eyes. Do not touch; if you did, wash and tell an adult.
     fr: Les poils de la chenille, du cocon ou du papillon peuvent fortement irriter la peau et les yeux. N'y touche pas ; sinon, lave-toi et préviens un adulte.
     es: Los pelos de la oruga, el capullo o la polilla pueden irritar mucho la piel y los ojos. No los toques; si ocurre, lávate y avisa a un adulto.
     de: Haare von Raupe, Kokon oder Falter können Haut und Augen stark reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
+  behaviour:
+    en: When disturbed, this white moth pokes a golden tail tuft up between its wings. The female covers her eggs with those itchy hairs.
+    fr: Dérangé, ce papillon blanc dresse entre ses ailes une touffe dorée. La femelle couvre ses œufs de ces poils urticants.
+    es: Si algo la molesta, esta polilla blanca asoma entre las alas un mechón dorado. La hembra cubre sus huevos con esos pelos urticantes.
+    de: Bei Störung streckt der weiße Falter einen goldenen Afterbusch zwischen den Flügeln hoch. Mit diesen Juckhaaren bedeckt das Weibchen seine Eier.
   look: silky white furry moth with a golden yellow tail tuft and small dark wing spots
   larvaLook: black hairy caterpillar with a double red back stripe and white side spots
 
@@ -4048,14 +4733,26 @@ Spilosoma congrua:
   size: [27, 47]
   colours: [white]
   regions: [eastern-north-america]
+  habitats: [woods, meadows]
   danger: mild
+  behaviour:
+    en: Its body is pure white, without the yellow marks of its look-alikes. The bristly caterpillar eats dandelions and plantain, and sometimes mushrooms.
+    fr: Son corps est tout blanc, sans les marques jaunes de ses sosies. La chenille poilue mange pissenlit et plantain, et parfois des champignons.
+    es: Su cuerpo es todo blanco, sin las marcas amarillas de sus dobles. La oruga cerdosa come diente de león y llantén, y a veces setas.
+    de: Sein Leib ist reinweiß, ohne die gelben Zeichen seiner Doppelgänger. Die borstige Raupe frisst Löwenzahn und Wegerich, manchmal auch Pilze.
   look: white furry moth with pure white abdomen and yellow-orange forelegs
 
 Spilosoma curvata:
   size: [30, 42]
   colours: [white, black, red]
   regions: [australia]
+  habitats: [gardens, meadows]
   danger: mild
+  behaviour:
+    en: This Australian tiger moth has a crimson body with black spots. Its hairy brown caterpillars eat dandelions, beans and other garden plants.
+    fr: Cette écaille australienne a le ventre cramoisi à points noirs. Ses chenilles brunes et poilues mangent pissenlits, haricots et autres plantes du jardin.
+    es: Esta polilla tigre australiana tiene el cuerpo carmesí con puntos negros. Sus orugas pardas y peludas comen diente de león y plantas de huerta.
+    de: Der australische Bär hat einen karminroten Leib mit schwarzen Punkten. Seine braunen Pelzraupen fressen Löwenzahn, Bohnen und andere Gartenpflanzen.
   look: cream moth with variable black streaks and a crimson abdomen
 
 Spilosoma latipennis:
@@ -4068,12 +4765,13 @@ Spilosoma lubricipeda:
   size: [34, 46]
   colours: [white, black]
   regions: [europe, northern-asia]
+  habitats: [gardens, meadows, hedges]
   danger: mild
   behaviour:
-    en: It looks dressed in a royal fur cloak, and birds leave it alone because it is poisonous. Its hairy caterpillar eats nettles and docks, and runs surprisingly fast.
-    fr: Elle semble porter un manteau royal, et les oiseaux la laissent car elle est toxique. Sa chenille poilue mange orties et oseilles, et court étonnamment vite.
-    es: Parece llevar un manto real, y las aves la dejan en paz porque es tóxica. Su oruga peluda come ortigas y acederas, y corre muchísimo.
-    de: Er scheint einen Königsmantel zu tragen, und Vögel meiden ihn, weil er giftig ist. Seine haarige Raupe frisst Nesseln und Ampfer und rennt erstaunlich schnell.
+    en: White with black dots, it looks like a king's ermine robe, and birds leave it alone. Its dark caterpillar has an orange back stripe and runs very fast.
+    fr: Blanche à points noirs, elle rappelle le manteau d'hermine d'un roi, et les oiseaux la délaissent. Sa chenille sombre à raie orange court très vite.
+    es: Blanca con puntos negros, recuerda el manto de armiño de un rey, y los pájaros la evitan. Su oruga oscura, con una raya naranja, corre muy deprisa.
+    de: Weiß mit schwarzen Punkten gleicht er einem Hermelinmantel, und Vögel meiden ihn. Die dunkle Raupe mit orangem Rückenstreif läuft sehr schnell.
   look: furry white moth dotted with black, with a yellow abdomen
   forms:
     wings folded: furry white moth with tented wings sprinkled with small black dots
@@ -4086,7 +4784,13 @@ Spilosoma lutea:
   size: [30, 42]
   colours: [yellow, black]
   regions: [europe, northern-asia]
+  habitats: [gardens, hedges, woods]
   danger: mild
+  behaviour:
+    en: A slanting row of dark dots crosses its creamy yellow wings. Its pale brown, hairy caterpillar eats nettles, docks and many garden plants.
+    fr: Une rangée oblique de points sombres traverse ses ailes jaune crème. Sa chenille poilue, brun clair, mange orties, oseilles et bien des plantes du jardin.
+    es: Una fila oblicua de puntos oscuros cruza sus alas amarillo crema. Su oruga peluda, parda clara, come ortigas, acederas y muchas plantas de jardín.
+    de: Eine schräge Reihe dunkler Punkte quert die cremegelben Flügel. Die hellbraune Pelzraupe frisst Brennnesseln, Ampfer und viele Gartenpflanzen.
   look: buff-yellow furry moth with a diagonal row of black dots
 
 Spilosoma urticae:
@@ -4138,7 +4842,13 @@ Syntomeida epilais:
   size: [40, 50]
   colours: [blue, white, red]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [gardens, towns, coasts]
   danger: mild
+  behaviour:
+    en: Shiny blue with white dots and a red tail, it flies by day like a wasp. Its orange caterpillars eat poisonous oleander, and pairs call each other with clicks too high for us to hear.
+    fr: Bleu brillant à pois blancs et bout rouge, il vole de jour comme une guêpe. Ses chenilles orange mangent le laurier-rose toxique, et les couples s'appellent par des clics trop aigus pour nous.
+    es: Azul brillante, con lunares blancos y cola roja, vuela de día como una avispa. Sus orugas naranjas comen la venenosa adelfa, y las parejas se llaman con chasquidos que no oímos.
+    de: Glänzend blau mit weißen Tupfen und rotem Ende fliegt er tags wie eine Wespe. Die orangen Raupen fressen giftigen Oleander, und Paare rufen sich mit Klicks, die wir nicht hören.
   look: iridescent blue-black wasp-like moth with white dots and a red abdomen tip
   larvaLook: orange caterpillar with tufts of long black hairs on oleander
 
@@ -4149,7 +4859,13 @@ Syntomoides imaon:
   size: [24, 34]
   colours: [black, yellow]
   regions: [southern-asia]
+  habitats: [gardens, scrub]
   danger: mild
+  behaviour:
+    en: Two yellow belts and glassy windows in its wings disguise it as a wasp. It flies weakly by day, and pairs often sit tail to tail on leaves.
+    fr: Deux ceintures jaunes et des fenêtres dans les ailes le déguisent en guêpe. Il vole mollement de jour, et les couples se posent souvent dos à dos sur les feuilles.
+    es: Dos cinturones amarillos y unas ventanas en las alas la disfrazan de avispa. Vuela flojo de día, y las parejas suelen posarse cola con cola en las hojas.
+    de: Zwei gelbe Gürtel und Glasfenster in den Flügeln verkleiden ihn als Wespe. Er fliegt tags schwach umher, Paare sitzen oft Ende an Ende auf Blättern.
   look: black wasp-like moth with large clear windows and two yellow abdominal bands
 
 Tathorhynchus:
@@ -4262,7 +4978,13 @@ Trigonodes hyppasia:
   size: [30, 44]
   colours: [brown, black]
   regions: [sub-saharan-africa, southern-asia, australia]
+  habitats: [meadows, fields, dry-grassland]
   danger: harmless
+  behaviour:
+    en: Each wing bears two dark triangles edged in white. It flies up from grass by day, and its caterpillars eat low plants of the pea family.
+    fr: Chaque aile porte deux triangles sombres bordés de blanc. Il s'envole de l'herbe en plein jour, et ses chenilles mangent des plantes basses de la famille des pois.
+    es: Cada ala lleva dos triángulos oscuros con borde blanco. Alza el vuelo de día entre la hierba, y sus orugas comen leguminosas bajas.
+    de: Jeder Flügel trägt zwei dunkle, weiß gesäumte Dreiecke. Er fliegt tags aus dem Gras auf, seine Raupen fressen niedrige Hülsenfrüchtler.
   look: grey-tan moth with two white-edged dark triangles on each forewing
 
 Trisateles:
@@ -4330,7 +5052,13 @@ Utetheisa pulchella:
     de: Punktbär
   colours: [white, red, black]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [dry-grassland, coasts, deserts]
   danger: mild
+  behaviour:
+    en: Speckled red and black on white, it flutters by day in hot, dry places. In some years it migrates from Africa and the Mediterranean as far as Britain.
+    fr: Blanche, mouchetée de rouge et de noir, elle volette de jour dans les lieux chauds et secs. Certaines années, elle migre d'Afrique et de Méditerranée jusqu'en Angleterre.
+    es: Blanca con motas rojas y negras, revolotea de día en sitios cálidos y secos. Algunos años migra desde África y el Mediterráneo hasta Gran Bretaña.
+    de: Rot und schwarz auf Weiß getupft flattert er tags an heißen, trockenen Orten. In manchen Jahren wandert er aus Afrika und vom Mittelmeer bis nach England.
   look: narrow white moth speckled with red and black spots
 
 Utetheisa pulchelloides:
@@ -4344,7 +5072,13 @@ Virbia aurantiaca:
   size: [18, 27]
   colours: [orange, brown]
   regions: [eastern-north-america]
+  habitats: [meadows, fields]
   danger: mild
+  behaviour:
+    en: This small orange moth flits up from grassy fields by day. Its bristly caterpillar eats dandelion, plantain and other low plants.
+    fr: Ce petit papillon orange s'envole de jour dans les champs d'herbe. Sa chenille poilue mange pissenlit, plantain et autres plantes basses.
+    es: Esta pequeña polilla naranja alza el vuelo de día en los herbazales. Su oruga cerdosa come diente de león, llantén y otras plantas bajas.
+    de: Der kleine orange Falter flattert tags aus Wiesen auf. Seine borstige Raupe frisst Löwenzahn, Wegerich und andere niedrige Pflanzen.
   look: small plain orange-brown moth with brighter dark-edged hindwings
 
 Virbia ferruginosa:
@@ -4354,7 +5088,13 @@ Virbia laeta:
   size: [14, 22]
   colours: [black, red]
   regions: [eastern-north-america]
+  habitats: [woods, meadows]
   danger: mild
+  behaviour:
+    en: Its dark grey wings are trimmed with red, and the hindwings are red with a black border. It often rests on low leaves in open woods.
+    fr: Ses ailes gris foncé sont lisérées de rouge, et celles de derrière sont rouges à bord noir. Il se pose souvent sur les feuilles basses des bois clairs.
+    es: Sus alas gris oscuro tienen un ribete rojo, y las traseras son rojas con borde negro. Suele posarse en hojas bajas de bosques abiertos.
+    de: Die dunkelgrauen Flügel sind rot gesäumt, die Hinterflügel rot mit schwarzem Rand. Er sitzt oft auf niedrigen Blättern in lichten Wäldern.
   look: small dark grey moth with a red collar stripe and red hindwings
 
 Virbia opella:
@@ -4393,7 +5133,13 @@ Zale horrida:
   size: [35, 40]
   colours: [black, brown]
   regions: [eastern-north-america]
+  habitats: [woods, marshes]
   danger: harmless
+  behaviour:
+    en: Dark, with tufts on its back and a pale rippled border, it looks like a chip of bark. Its caterpillar eats viburnum leaves.
+    fr: Sombre, le dos hérissé de touffes et le bord clair et ridé, il ressemble à un éclat d'écorce. Sa chenille mange les feuilles de viorne.
+    es: Oscura, con mechones en el lomo y un borde claro y ondulado, parece una astilla de corteza. Su oruga come hojas de viburno.
+    de: Dunkel, mit Rückenbüscheln und hellem, gewelltem Rand gleicht er einem Stück Rinde. Seine Raupe frisst Schneeballblätter.
   look: blackish brown moth with pale wood-grained scalloped borders and tufted thorax
 
 Zale intenta:
@@ -4418,7 +5164,13 @@ Zale minerea:
   size: [37, 50]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: It rests with wings spread, patterned like grained wood. It flies from spring, and its long caterpillar eats birch, maple and many other trees.
+    fr: Il se pose les ailes étalées, veinées comme du bois. Il vole dès le printemps, et sa longue chenille mange bouleaux, érables et bien d'autres arbres.
+    es: Se posa con las alas abiertas, veteadas como la madera. Vuela desde la primavera, y su larga oruga come abedul, arce y muchos otros árboles.
+    de: Er ruht mit ausgebreiteten Flügeln, gemasert wie Holz. Er fliegt ab dem Frühling, seine lange Raupe frisst Birke, Ahorn und viele andere Bäume.
   look: broad moth marbled with dark brown and pale tan wood-grain bands
 
 Zale undularis:
@@ -4454,7 +5206,13 @@ Zanclognatha laevigata:
   size: [28, 34]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Some are plain, while others have a dark or orange band across the middle. The caterpillar feeds on dead leaves on the woodland floor.
+    fr: Certains sont unis, d'autres ont une bande sombre ou orange au milieu des ailes. La chenille mange les feuilles mortes du sous-bois.
+    es: Unas son lisas y otras tienen una banda oscura o naranja en medio de las alas. La oruga come hojas muertas del suelo del bosque.
+    de: Manche sind einfarbig, andere haben ein dunkles oder oranges Mittelband. Die Raupe frisst totes Laub am Waldboden.
   look: tan triangular moth, often with a dark middle band and black outer spots
 
 Zanclognatha lituralis:
@@ -4467,7 +5225,13 @@ Zanclognatha pedipilalis:
   size: [24, 30]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: The grey male carries fans of scent hairs on his front legs. Its caterpillar grows up on fallen leaves.
+    fr: Le mâle, gris, porte des éventails de poils parfumés sur ses pattes avant. Sa chenille grandit en mangeant des feuilles tombées.
+    es: El macho, gris, lleva abanicos de pelos olorosos en las patas delanteras. Su oruga crece comiendo hojas caídas.
+    de: Das graue Männchen trägt Fächer aus Dufthaaren an den Vorderbeinen. Die Raupe wächst mit Falllaub heran.
   look: greyish tan triangular moth with three thin lines, the outer one straight
 
 Zanclognatha protumnusalis:

@@ -35,8 +35,14 @@ Artace cribrarius:
   size: [25, 62]
   colours: [white, black]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [oak-woods, woods]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: Rows of black dots cross the wings of this fluffy white moth. Its flat grey caterpillar lies along oak and cherry twigs, looking just like bark.
+    fr: Des rangées de points noirs traversent les ailes de ce papillon blanc et duveteux. Sa chenille grise et plate se colle aux rameaux de chêne et de cerisier, pareille à l'écorce.
+    es: Hileras de puntos negros cruzan las alas de esta polilla blanca y esponjosa. Su oruga, gris y plana, se pega a ramitas de roble y cerezo como si fuera corteza.
+    de: Reihen schwarzer Punkte queren die Flügel des flauschigen weißen Falters. Seine flache graue Raupe liegt wie Rinde an Eichen- und Kirschzweigen.
   look: fluffy white moth with rows of black dots
 
 Chondrostega:
@@ -71,6 +77,11 @@ Dendrolimus punctatus:
   colours: [brown, grey]
   regions: [northern-asia, southern-asia]
   habitats: [conifer-woods]
+  behaviour:
+    en: Its bristly caterpillars can strip huge pine forests in southern China and Vietnam. Forest workers who touch them or their cocoons can get swollen joints.
+    fr: Ses chenilles hérissées peuvent dépouiller d'immenses pinèdes du sud de la Chine et du Vietnam. Les forestiers qui les touchent, elles ou leurs cocons, peuvent avoir les articulations gonflées.
+    es: Sus orugas cerdosas pueden pelar enormes pinares del sur de China y Vietnam. A quienes las tocan, o tocan sus capullos, se les pueden hinchar las articulaciones.
+    de: Die borstigen Raupen können in Südchina und Vietnam riesige Kiefernwälder kahl fressen. Wer sie oder ihre Kokons berührt, kann geschwollene Gelenke bekommen.
   look: stout furry brown moth with wavy lines and a row of dark dots
   larvaLook: long grey or red-brown caterpillar with white side hairs and dark bristle bands, on pine
 
@@ -256,8 +267,14 @@ Malacosoma californica:
   size: [25, 40]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [scrub, woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: In spring its caterpillars bask together on silk tents in western shrubs and aspens. They flick their heads from side to side when a fly comes near.
+    fr: Au printemps, ses chenilles prennent le soleil ensemble sur des tentes de soie, dans les arbustes et les trembles de l'Ouest. Elles secouent la tête quand une mouche approche.
+    es: En primavera sus orugas toman el sol juntas sobre tiendas de seda en arbustos y álamos del oeste. Sacuden la cabeza cuando se acerca una mosca.
+    de: Im Frühling sonnen sich die Raupen gemeinsam auf Seidenzelten in Sträuchern und Espen des Westens. Naht eine Fliege, schlagen sie mit dem Kopf hin und her.
   look: stout furry rusty or straw moth with two cross lines
 
 Malacosoma castrense:
@@ -290,8 +307,14 @@ Malacosoma neustria:
   size: [25, 40]
   colours: [brown, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [hedges, orchards, woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: The female glues her eggs round a twig like a bracelet. In spring the caterpillars, striped blue, orange and white, share a tent on blackthorn or fruit trees.
+    fr: La femelle colle ses œufs en bracelet autour d'un rameau. Au printemps, les chenilles rayées de bleu, d'orange et de blanc partagent une tente sur un prunellier ou un arbre fruitier.
+    es: La hembra pega sus huevos en una ramita como una pulsera. En primavera las orugas, de rayas azules, naranjas y blancas, comparten una tienda en endrinos o frutales.
+    de: Das Weibchen klebt seine Eier wie ein Armband um einen Zweig. Im Frühling teilen sich die blau, orange und weiß gestreiften Raupen ein Zelt an Schlehen oder Obstbäumen.
   look: stout ochre or red-brown moth with two cross lines
 
 Mesocelis:
@@ -386,16 +409,28 @@ Tolype laricis:
   size: [26, 38]
   colours: [grey, white]
   regions: [eastern-north-america]
+  habitats: [conifer-woods]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: Its flat, mottled caterpillar hides on the twigs of larch, pine and fir. The males are much darker than the white and grey females.
+    fr: Sa chenille plate et marbrée se cache sur les rameaux de mélèze, de pin et de sapin. Les mâles sont bien plus sombres que les femelles, blanches et grises.
+    es: Su oruga, plana y jaspeada, se oculta en ramitas de alerce, pino y abeto. Los machos son mucho más oscuros que las hembras, blancas y grises.
+    de: Die flache, gescheckte Raupe versteckt sich an Zweigen von Lärche, Kiefer und Tanne. Die Männchen sind viel dunkler als die weißgrauen Weibchen.
   look: fluffy charcoal or white and grey moth with pale wavy lines
 
 Tolype velleda:
   size: [32, 58]
   colours: [white, grey]
   regions: [eastern-north-america]
+  habitats: [woods, orchards]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: This woolly white and grey moth comes to lamps in early autumn. Its caterpillar lives on apple, oak and other trees, with a hairy fringe that hides its shadow.
+    fr: Ce papillon laineux, blanc et gris, vient aux lampes au début de l'automne. Sa chenille vit sur les pommiers, les chênes et d'autres arbres, et sa frange de poils efface son ombre.
+    es: Esta polilla lanuda, blanca y gris, acude a las luces a comienzos del otoño. Su oruga vive en manzanos, robles y otros árboles, y un fleco de pelos borra su sombra.
+    de: Der wollige weißgraue Falter kommt im Frühherbst ans Licht. Seine Raupe lebt auf Apfel, Eiche und anderen Bäumen, ein Haarsaum verbirgt ihren Schatten.
   look: very fluffy white and grey moth with a dark curly stripe on the thorax
 
 Trabala:
@@ -405,8 +440,14 @@ Trabala vishnou:
   size: [45, 80]
   colours: [green, yellow]
   regions: [southern-asia]
+  habitats: [tropical-forests, gardens]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: The male is pale green and the larger female is usually yellow, and both rest like leaves. The caterpillar eats castor and guava, and spins a cocoon with two humps.
+    fr: Le mâle est vert pâle, la femelle plus grande et souvent jaune, et tous deux imitent une feuille. La chenille mange le ricin et le goyavier, puis file un cocon à deux bosses.
+    es: El macho es verde claro y la hembra, mayor, suele ser amarilla; ambos parecen hojas. La oruga come ricino y guayabo, y teje un capullo con dos jorobas.
+    de: Das Männchen ist hellgrün, das größere Weibchen meist gelb, und beide ruhen wie Blätter. Die Raupe frisst Rizinus und Guave und spinnt einen Kokon mit zwei Höckern.
   look: furry pale green or yellow moth with thin lines and jutting hindwings
 
 Trichiura:

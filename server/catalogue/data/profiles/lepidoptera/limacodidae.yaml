@@ -62,8 +62,14 @@ Apoda biguttata:
   size: [19, 30]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [oak-woods, woods]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: Its pale green caterpillar glides under oak leaves like a small slug, with two light stripes on its back. The moth has two reddish patches on each forewing.
+    fr: Sa chenille vert pâle, à deux raies claires, glisse sous les feuilles de chêne comme une petite limace. Le papillon a deux taches rousses sur chaque aile avant.
+    es: Su oruga verde pálida, con dos rayas claras, se desliza bajo las hojas de roble como una babosa. El adulto tiene dos manchas rojizas en cada ala delantera.
+    de: Die blassgrüne Raupe mit zwei hellen Streifen gleitet wie eine Schnecke unter Eichenblättern. Der Falter hat zwei rötliche Flecken auf jedem Vorderflügel.
   look: grey-brown moth with a cream line and rusty spots near the wing edge
   larvaLook: smooth oval blue-green slug caterpillar with two pale stripes
 
@@ -81,8 +87,14 @@ Apoda y-inversum:
   size: [21, 30]
   colours: [yellow, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: The lines on its tan wings form an upside-down Y. Its green caterpillar wears a yellow collar and feeds under hickory leaves.
+    fr: Les lignes de ses ailes fauves dessinent un Y à l'envers. Sa chenille verte porte un collier jaune et mange sous les feuilles de caryer.
+    es: Las líneas de sus alas ocres forman una Y al revés. Su oruga verde lleva un collar amarillo y come bajo las hojas del nogal americano.
+    de: Die Linien auf den hellbraunen Flügeln bilden ein umgedrehtes Y. Die grüne Raupe trägt einen gelben Kragen und frisst unter Hickoryblättern.
   look: pale orange-tan moth with thin brown lines forming an upside-down Y
   larvaLook: smooth oval pale green slug caterpillar with yellow stripes and collar
 
@@ -99,6 +111,11 @@ Darna pallivitta:
   colours: [brown]
   regions: [northern-asia, southern-asia, new-zealand-pacific]
   habitats: [gardens, fields]
+  behaviour:
+    en: This Asian moth was found in Hawaii in 2001. Its stinging caterpillars hide under the leaves of palms, grasses and garden plants.
+    fr: Ce papillon d'Asie a été découvert à Hawaï en 2001. Ses chenilles urticantes se cachent sous les feuilles des palmiers, des herbes et des plantes de jardin.
+    es: Esta polilla asiática se encontró en Hawái en 2001. Sus orugas urticantes se esconden bajo hojas de palmeras, hierbas y plantas de jardín.
+    de: Der asiatische Falter wurde 2001 auf Hawaii entdeckt. Seine brennenden Raupen sitzen unter den Blättern von Palmen, Gräsern und Gartenpflanzen.
   look: small stout rusty brown moth with a pale diagonal line across each forewing
   larvaLook: grey-white slug caterpillar with a dark back stripe and rows of bristly spines
 
@@ -144,8 +161,14 @@ Euclea incisa:
   size: [19, 27]
   colours: [green, brown]
   regions: [eastern-north-america]
+  habitats: [woods, scrub]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: A broad green patch fills much of each brown forewing. It lives in Texas and nearby states, and its spiny caterpillar feeds on trees and shrubs.
+    fr: Une large tache verte couvre une bonne part de chaque aile avant brune. Il vit au Texas et dans les États voisins, et sa chenille épineuse mange arbres et arbustes.
+    es: Una gran mancha verde ocupa buena parte de cada ala delantera parda. Vive en Texas y estados vecinos, y su oruga espinosa come en árboles y arbustos.
+    de: Ein breiter grüner Fleck füllt einen großen Teil jedes braunen Vorderflügels. Er lebt in Texas und den Nachbarstaaten, seine Stachelraupe frisst an Bäumen und Sträuchern.
   look: stout moth with mostly bright green wings edged brown
 
 Heterogenea:
@@ -158,8 +181,14 @@ Isa textula:
   size: [17, 25]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [oak-woods, woods]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: Its flat green caterpillar is ringed with stinging plumes, like a crown. It feeds under oak leaves until late in autumn.
+    fr: Sa chenille verte et plate est entourée de plumets urticants, comme une couronne. Elle mange sous les feuilles de chêne jusque tard en automne.
+    es: Su oruga verde y plana está rodeada de penachos urticantes, como una corona. Come bajo las hojas de roble hasta bien entrado el otoño.
+    de: Die flache grüne Raupe ist wie eine Krone von Brennfiedern umringt. Sie frisst bis spät in den Herbst unter Eichenblättern.
   look: small fuzzy pale orange-brown moth with silvery grey wavy sheen
   larvaLook: flat pale green oval caterpillar fringed with feathery spiny lobes
 
@@ -167,8 +196,14 @@ Isochaetes beutenmuelleri:
   size: [19, 24]
   colours: [yellow, brown]
   regions: [eastern-north-america]
+  habitats: [oak-woods, woods]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: Its see-through caterpillar looks as if it were made of spun glass. It lives under oak and beech leaves, and drops its bristly arms before making a cocoon.
+    fr: Sa chenille translucide semble faite de verre filé. Elle vit sous les feuilles de chêne et de hêtre, et perd ses bras hérissés avant de faire son cocon.
+    es: Su oruga translúcida parece de vidrio hilado. Vive bajo hojas de roble y haya, y suelta sus brazos erizados antes de hacer el capullo.
+    de: Die durchscheinende Raupe sieht aus wie gesponnenes Glas. Sie lebt unter Eichen- und Buchenblättern und wirft vor dem Einspinnen ihre borstigen Arme ab.
   look: fuzzy yellowish moth with orange-brown blotches and tufted legs
   larvaLook: translucent pale green caterpillar covered in glassy spiny arms
 
@@ -181,6 +216,7 @@ Lithacodes fasciola:
   size: [15, 25]
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: mild
   dangerNote:
     en: The caterpillar has no big spines, but many of its relatives sting. Leave it on its leaf.
@@ -188,6 +224,11 @@ Lithacodes fasciola:
     es: La oruga no tiene grandes espinas, pero muchas parientes suyas pican. Déjala en su hoja.
     de: Die Raupe hat keine großen Stacheln, doch viele Verwandte brennen. Lass sie auf ihrem Blatt.
   adultDanger: harmless
+  behaviour:
+    en: The moth often rests with its tail in the air, showing a wavy white band on each wing. Its small green caterpillar is covered in pits and eats many kinds of tree leaves.
+    fr: Le papillon se pose souvent le ventre en l'air, une bande blanche ondulée sur chaque aile. Sa petite chenille verte, criblée de fossettes, mange les feuilles de nombreux arbres.
+    es: El adulto suele posarse con la cola en alto y tiene una banda blanca ondulada en cada ala. Su pequeña oruga verde, llena de hoyuelos, come hojas de muchos árboles.
+    de: Der Falter ruht oft mit erhobenem Hinterleib und hat ein weißes Wellenband auf jedem Flügel. Seine kleine grüne Raupe ist voller Grübchen und frisst vielerlei Laub.
   look: small orange-brown moth with a jagged white band and raised abdomen
   larvaLook: smooth oval yellow-green slug caterpillar with pitted back
 
@@ -225,8 +266,14 @@ Parasa chloris:
   size: [18, 27]
   colours: [green, brown]
   regions: [eastern-north-america]
+  habitats: [woods, oak-woods]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: This little brown moth wears a bright green cape. Its humped caterpillar lives on oak and elm, and pushes out stinging spines when alarmed.
+    fr: Ce petit papillon brun porte une cape vert vif. Sa chenille bossue vit sur le chêne et l'orme, et sort ses épines urticantes en cas d'alerte.
+    es: Esta pequeña polilla parda lleva una capa verde brillante. Su oruga jorobada vive en robles y olmos, y saca sus espinas urticantes si se asusta.
+    de: Der kleine braune Falter trägt einen leuchtend grünen Umhang. Seine bucklige Raupe lebt an Eichen und Ulmen und fährt bei Gefahr Brennstacheln aus.
   look: stout brown moth with green thorax and broad green band
   larvaLook: humped tan or pinkish slug caterpillar with spine clusters and a pointed tail
 
@@ -255,8 +302,14 @@ Phobetron pithecium:
   size: [20, 28]
   colours: [brown, black]
   regions: [eastern-north-america]
+  habitats: [woods, orchards]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: Its caterpillar, the monkey slug, has curly brown arms and looks like a hairy spider's shed skin. The male moth has clear patches on his wings and resembles a wasp.
+    fr: Sa chenille a des bras bruns et tordus, et ressemble à la mue d'une araignée velue. Le mâle a des fenêtres claires sur les ailes et fait penser à une guêpe.
+    es: Su oruga tiene brazos pardos y retorcidos, y parece la muda de una araña peluda. El macho tiene ventanas claras en las alas y recuerda a una avispa.
+    de: Die Raupe hat krumme braune Arme und gleicht der abgestreiften Haut einer haarigen Spinne. Das Männchen hat glasige Flügelflecken und ähnelt einer Wespe.
   look: dark purplish brown moth with pale leg tufts, males with translucent wings
   larvaLook: brown furry caterpillar with curling arms, like a dead leaf or spider
 
@@ -272,6 +325,7 @@ Prolimacodes badia:
   size: [24, 35]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: mild
   dangerNote:
     en: The smooth caterpillar has no spines but can ooze a smelly liquid. Wash your hands after contact.
@@ -279,6 +333,11 @@ Prolimacodes badia:
     es: La oruga lisa no tiene espinas, pero puede soltar un líquido maloliente. Lávate las manos si la tocas.
     de: Die glatte Raupe hat keine Stacheln, kann aber stinkende Tropfen abgeben. Wasch dir danach die Hände.
   adultDanger: harmless
+  behaviour:
+    en: Its smooth green caterpillar is shaped like a little boat, with brown marks that copy dead spots on a leaf. The moth has a dark half-moon on each wing.
+    fr: Sa chenille verte et lisse a la forme d'une petite barque, avec des marques brunes qui imitent les taches d'une feuille. Le papillon a une demi-lune sombre sur chaque aile.
+    es: Su oruga verde y lisa tiene forma de barquita, con marcas pardas que imitan las manchas de una hoja. El adulto lleva una media luna oscura en cada ala.
+    de: Die glatte grüne Raupe ist geformt wie ein kleines Boot, braune Male ahmen welke Blattstellen nach. Der Falter hat auf jedem Flügel einen dunklen Halbmond.
   look: pale brown moth with a large dark semicircle edged white on each wing
   larvaLook: smooth green boat-shaped slug caterpillar with brown marks and a pointed tail
 
@@ -298,7 +357,13 @@ Tortricidia testacea:
   size: [15, 26]
   colours: [orange, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: This pale orange moth flies earlier in the year than most of its family. Its caterpillar is a green button with a red patch, stuck under a beech, birch or oak leaf.
+    fr: Ce papillon orange pâle vole plus tôt dans l'année que la plupart de ses cousins. Sa chenille est un bouton vert taché de rouge, collé sous une feuille de hêtre, de bouleau ou de chêne.
+    es: Esta polilla naranja pálida vuela antes en el año que casi toda su familia. Su oruga es un botón verde con una mancha roja, pegado bajo una hoja de haya, abedul o roble.
+    de: Der blassorange Falter fliegt früher im Jahr als die meisten Verwandten. Seine Raupe klebt wie ein grüner Knopf mit rotem Fleck unter Buchen-, Birken- oder Eichenblättern.
   look: small pale orange moth with a diffuse rusty diagonal shade
   larvaLook: smooth oval green slug caterpillar with a red patch on its back

@@ -33,6 +33,12 @@ Megalopyge:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Megalopyge albicollis:
+  habitats: [tropical-forests]
+  behaviour:
+    en: This woolly moth of the American tropics is named for its white collar. As in its relatives, the caterpillar's hair hides venomous spines.
+    fr: Ce papillon laineux d'Amérique tropicale doit son nom à son col blanc. Comme chez ses cousins, les poils de la chenille cachent des épines venimeuses.
+    es: Esta polilla lanuda de la América tropical debe su nombre a su cuello blanco. Como en sus parientes, el pelo de la oruga oculta espinas venenosas.
+    de: Der wollige Falter aus den Tropen Amerikas ist nach seinem weißen Kragen benannt. Wie bei seinen Verwandten verbirgt das Haar der Raupe Giftstacheln.
   look: stout woolly brown moth with white streaks and a white collar
   larvaLook: plump caterpillar wholly hidden under a shaggy coat of long silky fur
 
@@ -40,15 +46,28 @@ Megalopyge crispata:
   size: [25, 40]
   colours: [white, yellow]
   regions: [eastern-north-america]
+  habitats: [woods, scrub]
   danger: dangerous
   adultDanger: harmless
+  behaviour:
+    en: The young caterpillar looks like a wisp of white cotton, and later grows a neat brown coat over its venomous spines. The moth is named for the crinkled black hair on its cream wings.
+    fr: La jeune chenille ressemble à un flocon de coton, puis un pelage brun bien lisse cache ses épines venimeuses. Le papillon porte des poils noirs frisés sur ses ailes crème.
+    es: La oruga joven parece un copo de algodón, y luego un pelaje pardo y liso cubre sus espinas venenosas. El adulto tiene pelos negros rizados en sus alas color crema.
+    de: Die junge Raupe gleicht einem Wattebausch, später deckt ein glatter brauner Pelz ihre Giftstacheln. Der Falter trägt gekräuselte schwarze Haare auf cremefarbenen Flügeln.
   look: woolly cream moth with crinkled black and brown waves
   larvaLook: oval caterpillar under wispy white or dense tan fur
 
 Megalopyge lacyi:
+  habitats: [scrub]
   larvaLook: small oval caterpillar covered in dense soft tan or greyish fur, on a twig
 
 Megalopyge lanata:
+  habitats: [tropical-forests, orchards, gardens]
+  behaviour:
+    en: Its big white caterpillar, ringed with dark bands and tufts, stings fiercely. It feeds on cashew, mango and many other tropical trees.
+    fr: Sa grosse chenille blanche, annelée de sombre et garnie de touffes, pique très fort. Elle vit sur l'anacardier, le manguier et bien d'autres arbres tropicaux.
+    es: Su gran oruga blanca, con anillos oscuros y mechones, pica con mucha fuerza. Come en el marañón, el mango y muchos otros árboles tropicales.
+    de: Die große weiße Raupe mit dunklen Ringen und Haarbüscheln sticht heftig. Sie frisst an Cashew, Mango und vielen anderen Tropenbäumen.
   look: large woolly moth with grey-streaked wings and a pink and black banded body
   larvaLook: fat white caterpillar with dark rings, red warts and sparse tufts of long dark hair
 
@@ -84,25 +103,45 @@ Norape:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Norape cretata:
+  habitats: [woods]
   larvaLook: stubby dark-backed caterpillar with rows of yellow warts bearing short bristles and long hairs
 
 Norape ovina:
   size: [27, 33]
   colours: [white]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [woods, towns]
   danger: dangerous
   adultDanger: harmless
+  behaviour:
+    en: The moth is as white as a lamb. Its spotted, stinging caterpillars feed in late summer, most often on redbud trees.
+    fr: Le papillon est blanc comme un agneau. Ses chenilles tachetées et urticantes se nourrissent en fin d'été, le plus souvent sur le gainier.
+    es: El adulto es blanco como un cordero. Sus orugas, moteadas y urticantes, comen a finales del verano, casi siempre en el árbol del amor americano.
+    de: Der Falter ist weiß wie ein Lamm. Seine gefleckten, brennenden Raupen fressen im Spätsommer, meist am Kanadischen Judasbaum.
   look: pure white fluffy moth with orange feathery antennae
   larvaLook: black and orange caterpillar with rows of yellow bristly spots
 
 Norape tener:
   name:
     en: Mesquite Stinger Moth
+  habitats: [deserts, scrub]
+  behaviour:
+    en: This small pale moth lives in the dry country of Arizona and Mexico. Its stinging caterpillar feeds on mesquite and acacia.
+    fr: Ce petit papillon pâle vit dans les régions sèches d'Arizona et du Mexique. Sa chenille urticante mange le mesquite et l'acacia.
+    es: Esta pequeña polilla pálida vive en las tierras secas de Arizona y México. Su oruga urticante come mezquite y acacia.
+    de: Der kleine helle Falter lebt in den Trockengebieten Arizonas und Mexikos. Seine brennende Raupe frisst an Mesquite und Akazien.
   look: furry white moth with a yellow-tinged abdomen and feathery antennae
   larvaLook: stubby yellowish caterpillar with reddish markings and tufts of pale bristles, on mesquite
 
 Norape virgo:
+  habitats: [woods, scrub]
   larvaLook: short black and yellow caterpillar with orange ends and small tufts of bristles
 
 Podalia orsilochus:
+  habitats: [tropical-forests, gardens]
+  behaviour:
+    en: Its shaggy caterpillar looks like a tiny long-haired pet, but the fur hides venomous spines. It causes many painful stings in northern Argentina and southern Brazil.
+    fr: Sa chenille hirsute ressemble à une minuscule peluche, mais sa fourrure cache des épines venimeuses. Elle cause beaucoup de piqûres douloureuses dans le nord de l'Argentine et le sud du Brésil.
+    es: Su oruga melenuda parece un peluche diminuto, pero el pelo oculta espinas venenosas. Causa muchas picaduras dolorosas en el norte de Argentina y el sur de Brasil.
+    de: Die zottelige Raupe sieht aus wie ein winziges Kuscheltier, doch im Pelz stecken Giftstacheln. In Nordargentinien und Südbrasilien verursacht sie viele schmerzhafte Stiche.
   larvaLook: plump caterpillar like a little wig of long wavy brown, ginger or grey hair

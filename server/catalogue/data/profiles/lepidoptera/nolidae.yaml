@@ -46,14 +46,26 @@ Baileya doubledayi:
   size: [25, 32]
   colours: [grey, white]
   regions: [eastern-north-america]
+  habitats: [marshes, woods]
   danger: harmless
+  behaviour:
+    en: It lives in damp places where alders grow, since its green caterpillar eats their leaves. The grey moth has a whitish patch on each shoulder.
+    fr: Il vit dans les lieux humides où poussent les aulnes, dont sa chenille verte mange les feuilles. Le papillon gris a une tache blanchâtre sur chaque épaule.
+    es: Vive en lugares húmedos con alisos, pues su oruga verde come sus hojas. El adulto, gris, tiene una mancha blanquecina en cada hombro.
+    de: Er lebt an feuchten Orten mit Erlen, deren Laub seine grüne Raupe frisst. Der graue Falter hat auf jeder Schulter einen weißlichen Fleck.
   look: grey moth with a whitish thorax and a pale patch on the front edge
 
 Baileya ophthalmica:
   size: [25, 32]
   colours: [grey, white]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: A small ring on each grey wing looks like an eye. The moth flies from spring, and its caterpillar eats hornbeam and hazel leaves.
+    fr: Un petit anneau sur chaque aile grise ressemble à un œil. Le papillon vole dès le printemps, et sa chenille mange les feuilles de charme et de noisetier.
+    es: Un anillito en cada ala gris parece un ojo. El adulto vuela desde la primavera, y su oruga come hojas de carpe y avellano.
+    de: Ein kleiner Ring auf jedem grauen Flügel sieht aus wie ein Auge. Der Falter fliegt ab dem Frühling, seine Raupe frisst Hainbuchen- und Hasellaub.
   look: grey moth with a pale furry thorax, small eye ring and black tip mark
 
 Bena:
@@ -69,7 +81,13 @@ Diphthera festiva:
   size: [37, 48]
   colours: [yellow, black]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [fields, scrub]
   danger: harmless
+  behaviour:
+    en: Blue-black lines and dots on its yellow wings look like ancient writing. Its boldly ringed caterpillars feed in the open on weeds of the mallow family.
+    fr: Les traits et points bleu-noir de ses ailes jaunes font penser à des hiéroglyphes. Ses chenilles annelées mangent à découvert des herbes de la famille des mauves.
+    es: Las líneas y puntos negro azulados de sus alas amarillas parecen jeroglíficos. Sus orugas anilladas comen a la vista en hierbas de la familia de las malvas.
+    de: Blauschwarze Linien und Punkte auf den gelben Flügeln sehen aus wie Hieroglyphen. Die geringelten Raupen fressen offen an wilden Malvengewächsen.
   look: yellow-orange moth with blue-black scrolls and three rows of dots
 
 Earias:
@@ -139,8 +157,14 @@ Nola cereella:
   size: [12, 18]
   colours: [white, brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [fields, meadows]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: The tiny bristly caterpillars of this white moth eat ripening seeds in the heads of sorghum and other grasses. There are several broods each year.
+    fr: Les minuscules chenilles poilues de ce papillon blanc mangent les grains qui mûrissent dans les épis de sorgho et d'autres graminées. Il y a plusieurs générations par an.
+    es: Las diminutas orugas cerdosas de esta polilla blanca comen los granos que maduran en el sorgo y otras gramíneas. Hay varias generaciones al año.
+    de: Die winzigen borstigen Raupen des weißen Falters fressen reifende Körner in den Rispen von Hirse und anderen Gräsern. Es gibt mehrere Bruten im Jahr.
   look: tiny white triangular moth with tan bands and raised tufts
 
 Nola cilicoides:
@@ -156,6 +180,7 @@ Nola desmotes:
   size: [14, 20]
   colours: [white, grey]
   regions: [australia]
+  habitats: [woods]
   danger: mild
   adultDanger: harmless
   look: tiny whitish triangular moth with dark bands and raised tufts
@@ -188,7 +213,13 @@ Pseudoips prasinana:
   size: [30, 40]
   colours: [green, white]
   regions: [europe, northern-asia]
+  habitats: [woods, oak-woods]
   danger: harmless
+  behaviour:
+    en: Silver lines cross its leaf-green wings, and the males make clicking sounds in flight. The caterpillar eats beech and oak, then spins a cocoon like an upturned boat.
+    fr: Des lignes d'argent barrent ses ailes vert feuille, et les mâles cliquettent en vol. La chenille mange le hêtre et le chêne, puis file un cocon en barque renversée.
+    es: Líneas plateadas cruzan sus alas verdes, y los machos chasquean al volar. La oruga come haya y roble, y teje un capullo como una barca volcada.
+    de: Silberlinien queren die blattgrünen Flügel, und die Männchen klicken im Flug. Die Raupe frisst Buche und Eiche und spinnt einen Kokon wie ein umgedrehtes Boot.
   look: green tent-winged moth with slanted silvery lines and pink fringes
 
 Uraba lugens:
@@ -200,6 +231,7 @@ Uraba lugens:
   size: [20, 30]
   colours: [grey]
   regions: [australia, new-zealand-pacific]
+  habitats: [woods, towns]
   danger: caution
   dangerNote:
     en: The caterpillar's bristles sting and raise itchy welts. Do not touch; if stung, wash and tell an adult.
@@ -207,5 +239,10 @@ Uraba lugens:
     es: Las cerdas de la oruga pican y causan ronchas. No la toques; si te pica, lávate y avisa a un adulto.
     de: Die Borsten der Raupe brennen und machen Quaddeln. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
   adultDanger: harmless
+  behaviour:
+    en: Each time it moults, the stinging caterpillar keeps its old head case, stacking them up like a tall hat. The young ones graze gum leaves down to the veins.
+    fr: À chaque mue, la chenille urticante garde l'enveloppe de sa tête et les empile comme un haut chapeau. Les jeunes rongent les feuilles d'eucalyptus jusqu'aux nervures.
+    es: En cada muda, la oruga urticante guarda la cáscara de su cabeza y las apila como un sombrero alto. Las jóvenes roen las hojas de eucalipto hasta dejar los nervios.
+    de: Bei jeder Häutung behält die brennende Raupe ihre alte Kopfkapsel und stapelt sie zu einem hohen Hut. Jung nagt sie Eukalyptusblätter bis auf die Adern ab.
   look: small grey moth with fine wavy dark lines
   larvaLook: hairy yellow and brown caterpillar wearing a stack of old head capsules

@@ -91,8 +91,14 @@ Clostera albosigma:
   size: [28, 38]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, streams]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: A white S edges the chocolate patch at each wing tip. Its caterpillar lives alone in a shelter of aspen leaves tied with silk.
+    fr: Un S blanc borde la tache chocolat au bout de chaque aile. Sa chenille vit seule dans un abri de feuilles de tremble liées par de la soie.
+    es: Una S blanca bordea la mancha chocolate de la punta de cada ala. Su oruga vive sola en un refugio de hojas de álamo atadas con seda.
+    de: Ein weißes S säumt den schokobraunen Fleck an jeder Flügelspitze. Die Raupe lebt allein in einem Versteck aus versponnenen Espenblättern.
   look: grey-brown moth with chocolate wingtips bordered by a white S, tail raised
 
 Clostera anachoreta:
@@ -105,8 +111,14 @@ Clostera apicalis:
   size: [28, 33]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [streams, woods, marshes]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Resting with its tufted tail raised, it looks like a broken twig with a rusty tip. The caterpillar folds a willow or poplar leaf into a hiding place.
+    fr: Posé, sa touffe relevée, il ressemble à une brindille cassée au bout rouillé. La chenille plie une feuille de saule ou de peuplier pour s'y cacher.
+    es: Posada con el penacho de la cola en alto, parece una ramita rota de punta rojiza. La oruga dobla una hoja de sauce o álamo para esconderse.
+    de: Mit erhobenem Afterbusch gleicht er einem abgebrochenen Zweig mit rostiger Spitze. Die Raupe faltet sich ein Weiden- oder Pappelblatt zum Versteck.
   look: grey-brown moth with crossing pale lines, rusty patch and raised tail
 
 Clostera curtula:
@@ -142,8 +154,14 @@ Datana integerrima:
   size: [35, 55]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods, orchards]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Its caterpillars feed in crowds on walnut and pecan trees. They come down the trunk to moult together, leaving a furry patch of old skins.
+    fr: Ses chenilles mangent en foule sur les noyers et les pacaniers. Elles descendent muer ensemble sur le tronc et y laissent une plaque velue de vieilles peaux.
+    es: Sus orugas comen en masa en nogales y pacanas. Bajan al tronco para mudar juntas y dejan allí un parche peludo de pieles viejas.
+    de: Die Raupen fressen in Scharen an Walnuss- und Pekanbäumen. Zum Häuten steigen sie gemeinsam am Stamm hinab und hinterlassen einen pelzigen Fleck alter Häute.
   look: rolled tan moth with thin cross lines and a dark rusty thorax
   larvaLook: black caterpillars with long white hairs, clustered and arching both ends
 
@@ -156,8 +174,14 @@ Datana ministra:
   size: [40, 53]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, orchards]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Its striped caterpillars have a yellow neck and crowd on apple, birch and oak twigs. When disturbed, they all lift head and tail into a U at once.
+    fr: Ses chenilles rayées à cou jaune se serrent sur les rameaux de pommier, de bouleau et de chêne. Dérangées, elles lèvent toutes ensemble la tête et la queue en U.
+    es: Sus orugas rayadas, de cuello amarillo, se apiñan en ramas de manzano, abedul y roble. Si algo las molesta, alzan a la vez cabeza y cola formando una U.
+    de: Die gestreiften Raupen mit gelbem Nacken drängen sich an Apfel-, Birken- und Eichenzweigen. Bei Störung biegen alle zugleich Kopf und Ende zu einem U hoch.
   look: rolled reddish tan moth with scalloped edges, thin lines and rusty thorax
   larvaLook: black and yellow striped caterpillars with orange neck, arching both ends
 
@@ -168,8 +192,14 @@ Destolmia lineata:
   size: [40, 55]
   colours: [grey, brown]
   regions: [australia]
+  habitats: [woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: This streaky grey Australian moth is hard to spot on bark. Its caterpillar feeds on gum leaves.
+    fr: Ce papillon australien gris et strié se voit mal sur l'écorce. Sa chenille mange les feuilles d'eucalyptus.
+    es: Esta polilla australiana, gris y veteada, apenas se ve sobre la corteza. Su oruga come hojas de eucalipto.
+    de: Der grau gestrichelte australische Falter ist auf Rinde kaum zu sehen. Seine Raupe frisst Eukalyptusblätter.
   look: furry grey moth with fine dark lines and a crested thorax
 
 Drymonia:
@@ -193,8 +223,14 @@ Ellida caniplaga:
   size: [34, 44]
   colours: [grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Three short black lines mark each grey wing. Its caterpillar lives high in basswood trees and is seldom seen.
+    fr: Trois courtes lignes noires marquent chaque aile grise. Sa chenille vit tout en haut des tilleuls, et on la voit rarement.
+    es: Tres líneas negras cortas marcan cada ala gris. Su oruga vive en lo alto de los tilos y rara vez se ve.
+    de: Drei kurze schwarze Linien zeichnen jeden grauen Flügel. Die Raupe lebt hoch in Linden und wird selten gesehen.
   look: grey moth with three short black lines and a pale patch mid-wing
 
 Epicoma:
@@ -247,8 +283,14 @@ Furcula borealis:
   size: [31, 42]
   colours: [white, grey, black]
   regions: [eastern-north-america]
+  habitats: [woods, hedges]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Its caterpillar lives on wild cherry and has two long tails, which it waves at attackers. The white moth has a dark band dotted with orange.
+    fr: Sa chenille vit sur les cerisiers sauvages et agite ses deux longues queues devant ses ennemis. Le papillon blanc porte une bande sombre piquée d'orange.
+    es: Su oruga vive en cerezos silvestres y agita sus dos largas colas ante los atacantes. El adulto, blanco, lleva una banda oscura punteada de naranja.
+    de: Die Raupe lebt auf wilden Kirschen und schwenkt zwei lange Schwänze gegen Angreifer. Der weiße Falter trägt ein dunkles, orange getupftes Band.
   look: white moth with dark grey orange-flecked band and black dots
   larvaLook: green caterpillar with brown saddle and two long tails
 
@@ -318,8 +360,14 @@ Heterocampa biundata:
   size: [38, 56]
   colours: [green, grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Fresh moths are mossy green, crossed by wavy lines. The caterpillar hatches with tiny antlers and eats maple, beech, cherry and many other trees.
+    fr: Tout neuf, le papillon est vert mousse, barré de lignes ondulées. La chenille naît avec de minuscules bois de cerf et mange érables, hêtres, cerisiers et bien d'autres arbres.
+    es: Recién salido, el adulto es verde musgo con líneas onduladas. La oruga nace con unas astas diminutas y come arce, haya, cerezo y muchos otros árboles.
+    de: Frische Falter sind moosgrün mit Wellenlinien. Die Raupe schlüpft mit einem winzigen Geweih und frisst Ahorn, Buche, Kirsche und viele andere Bäume.
   look: olive-green moth with doubled wavy rusty lines
 
 Heterocampa guttivitta:
@@ -328,8 +376,14 @@ Heterocampa guttivitta:
   size: [32, 45]
   colours: [grey, green]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Its green caterpillar often has a reddish saddle on its back. In some summers there are enough to strip whole woods of beech and sugar maple.
+    fr: Sa chenille verte porte souvent une selle rougeâtre sur le dos. Certains étés, elle dépouille des forêts entières de hêtres et d'érables à sucre.
+    es: Su oruga verde suele llevar una silla rojiza en el lomo. Algunos veranos hay tantas que pelan bosques enteros de haya y arce azucarero.
+    de: Die grüne Raupe trägt oft einen rötlichen Sattel. In manchen Sommern frisst sie ganze Buchen- und Zuckerahornwälder kahl.
   look: mottled grey-olive moth with faint lines and a row of dark dots
 
 Heterocampa obliqua:
@@ -339,8 +393,14 @@ Heterocampa umbrata:
   size: [42, 62]
   colours: [grey, green]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: This mossy grey-green moth has a pale blotch near each wing tip. Its caterpillar eats oak, and turns pinkish before going down to the ground.
+    fr: Ce papillon gris-vert comme la mousse a une tache pâle près du bout de chaque aile. Sa chenille mange le chêne et rosit avant de descendre au sol.
+    es: Esta polilla gris verdosa tiene una mancha clara cerca de la punta de cada ala. Su oruga come roble y se vuelve rosada antes de bajar al suelo.
+    de: Der moosig graugrüne Falter hat nahe jeder Flügelspitze einen hellen Fleck. Seine Raupe frisst Eiche und wird rosa, bevor sie zum Boden steigt.
   look: mossy grey-green moth with black arcs and a whitish patch near the tip
 
 Hyparpax aurora:
@@ -374,8 +434,14 @@ Lochmaeus bilineata:
   size: [32, 42]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [woods, towns]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: Its green caterpillar, with two pale lines down its back, feeds on elm and basswood. It defends itself with a spray of acid from under its neck.
+    fr: Sa chenille verte, à deux lignes pâles sur le dos, mange l'orme et le tilleul. Elle se défend par un jet d'acide lancé de sous son cou.
+    es: Su oruga verde, con dos líneas claras en el lomo, come olmo y tilo. Se defiende con un chorro de ácido que lanza desde el cuello.
+    de: Die grüne Raupe mit zwei hellen Rückenlinien frisst Ulme und Linde. Sie wehrt sich mit einem Säurestrahl aus der Kehle.
   look: grey moth with two doubled scalloped lines and a thin dark crescent
 
 Lochmaeus manteo:
@@ -387,8 +453,14 @@ Macrurocampa marthesia:
   size: [38, 55]
   colours: [grey, white]
   regions: [eastern-north-america]
+  habitats: [oak-woods, woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Its leaf-green caterpillar has a forked tail and rests along the middle of an oak leaf. The pale moth has a dark patch at the base of each wing.
+    fr: Sa chenille vert feuille a la queue fourchue et se tient au milieu d'une feuille de chêne. Le papillon, clair, a une tache sombre à la base de chaque aile.
+    es: Su oruga verde tiene la cola en horquilla y descansa en el centro de una hoja de roble. El adulto, claro, tiene una mancha oscura en la base de cada ala.
+    de: Die blattgrüne Raupe hat einen Gabelschwanz und ruht mitten auf einem Eichenblatt. Der helle Falter hat an jeder Flügelwurzel einen dunklen Fleck.
   look: pale mottled grey moth with a dark greenish grey wing base
 
 Misogada unicolor:
@@ -414,8 +486,14 @@ Nerice bidentata:
   size: [30, 40]
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: The jagged back of its caterpillar matches the toothed edge of an elm leaf. It sits in the gap that it has eaten, so the leaf looks whole.
+    fr: Le dos dentelé de sa chenille imite le bord d'une feuille d'orme. Elle se place dans le trou qu'elle a mangé, et la feuille paraît entière.
+    es: El lomo dentado de su oruga imita el borde de una hoja de olmo. Se coloca en el hueco que ha comido, y la hoja parece entera.
+    de: Der gezackte Rücken der Raupe gleicht dem Rand eines Ulmenblatts. Sie setzt sich in die Lücke, die sie gefressen hat, und das Blatt wirkt heil.
   look: moth with brown front half and grey rear half meeting in two teeth
 
 Notodonta:
@@ -453,6 +531,7 @@ Ochrogaster lunifer:
   size: [38, 60]
   colours: [brown, white, orange]
   regions: [australia]
+  habitats: [woods, scrub]
   danger: dangerous
   dangerNote:
     en: Hairs from the caterpillars, nests and moths can cause a severe rash and injure eyes. Keep well away; after contact, wash, tell an adult, and get help at once if breathing is hard.
@@ -465,6 +544,11 @@ Ochrogaster lunifer:
     fr: Les poils de l'abdomen du papillon peuvent irriter la peau et les yeux. N'y touche pas ; sinon, lave-toi et préviens un adulte.
     es: Los pelos del abdomen de la polilla pueden causar sarpullido e irritar los ojos. No la toques; si lo hiciste, lávate y avisa a un adulto.
     de: Haare vom Hinterleib des Falters können Ausschlag auslösen und die Augen reizen. Nicht anfassen; nach Kontakt waschen und Erwachsenen Bescheid sagen.
+  behaviour:
+    en: Its caterpillars share a silk bag at the foot of a wattle or up in a gum tree. In autumn they leave nose to tail in long lines, shedding hairs that harm people and horses.
+    fr: Ses chenilles partagent un sac de soie au pied d'un acacia ou dans un eucalyptus. En automne, elles partent en longues files et perdent des poils dangereux pour les gens et les chevaux.
+    es: Sus orugas comparten una bolsa de seda al pie de una acacia o en un eucalipto. En otoño se van en largas filas y sueltan pelos que dañan a personas y caballos.
+    de: Die Raupen teilen sich einen Seidensack am Fuß einer Akazie oder in einem Eukalyptus. Im Herbst ziehen sie in langen Reihen fort und verlieren Haare, die Menschen und Pferden schaden.
   look: shaggy brown moth with white spot or streaks and an orange banded white-tipped abdomen
   larvaLook: very hairy grey-brown caterpillars in a long head-to-tail line
 
@@ -472,8 +556,14 @@ Paraeschra georgica:
   size: [40, 50]
   colours: [grey]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Thin black streaks run along its grey wings like cracks in bark. Its blue-green caterpillar feeds on oaks.
+    fr: De fins traits noirs courent sur ses ailes grises comme des fentes d'écorce. Sa chenille vert bleuté se nourrit sur les chênes.
+    es: Finas rayas negras recorren sus alas grises como grietas de corteza. Su oruga verde azulada come en los robles.
+    de: Feine schwarze Striche ziehen wie Rindenrisse über die grauen Flügel. Die blaugrüne Raupe frisst an Eichen.
   look: grey moth with fine black streaks, jagged pale lines and a back tuft
 
 Peridea:
@@ -491,24 +581,42 @@ Peridea angulosa:
   size: [35, 55]
   colours: [grey]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: At rest, a dark tuft sticks up from its back and the hindwings peep out at the sides. Its plump green caterpillar eats oak leaves.
+    fr: Au repos, une touffe sombre se dresse sur son dos et les ailes arrière dépassent sur les côtés. Sa chenille verte et dodue mange les feuilles de chêne.
+    es: En reposo, le sobresale un mechón oscuro del lomo y las alas traseras asoman por los lados. Su oruga verde y rolliza come hojas de roble.
+    de: In Ruhe ragt ein dunkler Zahn vom Rücken auf, und die Hinterflügel schauen seitlich hervor. Die dicke grüne Raupe frisst Eichenlaub.
   look: furry grey moth with orange-edged zigzag lines and a black back tuft
 
 Peridea basitriens:
   size: [35, 50]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: A brownish oval marks the base of each silvery grey wing. It lives in leafy forests, where its caterpillar eats maple.
+    fr: Un ovale brunâtre marque la base de chaque aile gris argenté. Il vit dans les forêts de feuillus, où sa chenille mange l'érable.
+    es: Un óvalo pardo marca la base de cada ala gris plata. Vive en bosques frondosos, donde su oruga come arce.
+    de: Ein bräunliches Oval ziert die Wurzel jedes silbergrauen Flügels. Er lebt in Laubwäldern, wo seine Raupe Ahorn frisst.
   look: grey moth with a brown oval outlined at each wing base
 
 Peridea ferruginea:
   size: [42, 55]
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Rust and chocolate patches warm the wings of this summer moth. Its caterpillar feeds on birch leaves.
+    fr: Des taches rouille et chocolat colorent les ailes de ce papillon d'été. Sa chenille mange les feuilles de bouleau.
+    es: Manchas de color óxido y chocolate adornan las alas de esta polilla de verano. Su oruga come hojas de abedul.
+    de: Rost- und schokobraune Flecken färben die Flügel dieses Sommerfalters. Seine Raupe frisst Birkenlaub.
   look: furry grey and rusty brown moth with pale patches and a back tuft
 
 Phalera bucephala:
@@ -547,7 +655,13 @@ Pheosia rimosa:
   size: [43, 62]
   colours: [white, black, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, streams]
   danger: harmless
+  behaviour:
+    en: Its shiny caterpillar has a little tail horn, like a hawkmoth's, and eats poplar and willow. The white moth has a dark rim along each wing.
+    fr: Sa chenille luisante a une petite corne, comme celle d'un sphinx, et mange peupliers et saules. Le papillon blanc a un bord sombre le long de chaque aile.
+    es: Su oruga brillante tiene un cuernito, como el de una esfinge, y come álamo y sauce. El adulto, blanco, lleva un borde oscuro en cada ala.
+    de: Die glänzende Raupe hat ein Hörnchen wie ein Schwärmer und frisst Pappel und Weide. Der weiße Falter hat an jedem Flügel einen dunklen Rand.
   look: long whitish moth with dark brown and black wing edges
 
 Pheosia tremula:
@@ -560,15 +674,27 @@ Pheosidea elegans:
   size: [45, 60]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, streams]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: This sleek grey moth has a warm brown patch at the shoulder. It flies in summer among poplars and aspens, the food of its caterpillar.
+    fr: Ce papillon gris et lisse a une tache brun chaud à l'épaule. Il vole en été parmi les peupliers et les trembles, dont se nourrit sa chenille.
+    es: Esta polilla gris y lisa tiene una mancha parda en el hombro. Vuela en verano entre los álamos, que son el alimento de su oruga.
+    de: Der glatte graue Falter hat einen warmbraunen Schulterfleck. Er fliegt im Sommer zwischen Pappeln und Espen, von denen seine Raupe lebt.
   look: long smooth silver-grey moth with rusty wing bases and a dark tuft
 
 Phryganidia californica:
   size: [25, 35]
   colours: [brown, grey]
   regions: [western-north-america]
+  habitats: [oak-woods, towns]
   danger: harmless
+  behaviour:
+    en: Clouds of these pale moths flutter round California's live oaks by day. Every few years the caterpillars strip the trees, which usually grow new leaves.
+    fr: Des nuées de ces papillons pâles volettent de jour autour des chênes verts de Californie. Certaines années, les chenilles dépouillent les arbres, qui refont en général des feuilles.
+    es: Nubes de estas polillas pálidas revolotean de día en torno a los encinos de California. Cada pocos años las orugas pelan los árboles, que suelen rebrotar.
+    de: Wolken dieser blassen Falter flattern tagsüber um Kaliforniens immergrüne Eichen. Alle paar Jahre fressen die Raupen die Bäume kahl, die meist neu austreiben.
   look: plain translucent tan moth with darker veins and feathery antennae
   larvaLook: smooth black and yellow striped caterpillar with a large round brown head
 
@@ -600,8 +726,14 @@ Schizura concinna:
   size: [30, 35]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [orchards, woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Its striped caterpillars have a red head and a red hump. They feed side by side on apple, walnut and other trees, with their tails held up.
+    fr: Ses chenilles rayées ont la tête rouge et une bosse rouge. Elles mangent côte à côte sur les pommiers, les noyers et d'autres arbres, la queue relevée.
+    es: Sus orugas rayadas tienen la cabeza roja y una joroba roja. Comen juntas en manzanos, nogales y otros árboles, con la cola levantada.
+    de: Die gestreiften Raupen haben einen roten Kopf und einen roten Buckel. Sie fressen mit erhobenem Ende nebeneinander an Apfel, Walnuss und anderen Bäumen.
   look: tan moth with grey front edge, maroon inner edge and a black dot
   larvaLook: yellow, black and white striped caterpillar with red head and red hump
 
@@ -609,8 +741,14 @@ Schizura ipomaeae:
   size: [36, 47]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Despite its name, its caterpillar feeds on trees such as oak and maple, not on morning glory. Green and brown and humped, it passes for a torn leaf edge.
+    fr: Malgré son nom savant, sa chenille mange des arbres comme le chêne et l'érable, et non l'ipomée. Verte, brune et bossue, elle passe pour un bord de feuille déchiré.
+    es: Pese a su nombre científico, su oruga come árboles como el roble y el arce, y no campanillas. Verde, parda y jorobada, pasa por el borde roto de una hoja.
+    de: Trotz des Fachnamens frisst die Raupe an Bäumen wie Eiche und Ahorn, nicht an Prunkwinden. Grün, braun und bucklig wirkt sie wie ein eingerissener Blattrand.
   look: rolled grey-brown twig-like moth with fine streaks and a small crescent
 
 Schizura unicornis:
@@ -643,8 +781,14 @@ Stauropus fagi:
   size: [45, 65]
   colours: [grey, brown]
   regions: [europe, northern-asia]
+  habitats: [woods, oak-woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: The young caterpillar looks like an ant. Later, with long thin legs and a swollen tail, it looks like a small lobster on its beech or oak twig.
+    fr: La jeune chenille ressemble à une fourmi. Plus tard, avec ses longues pattes et sa queue renflée, on dirait un petit homard sur un rameau de hêtre ou de chêne.
+    es: La oruga joven parece una hormiga. Después, con sus patas largas y su cola hinchada, parece una pequeña langosta de mar en una rama de haya o roble.
+    de: Die junge Raupe sieht aus wie eine Ameise. Später gleicht sie mit langen Beinen und dickem Hinterende einem kleinen Hummer am Buchen- oder Eichenzweig.
   look: furry grey-brown moth with hindwings jutting out from under the forewings
   larvaLook: brown lobster-like caterpillar with very long front legs and swollen raised tail
 
@@ -675,6 +819,12 @@ Thaumetopoea:
   larvaLook: hairy grey caterpillars massed together or walking head to tail
 
 Thaumetopoea herculeana:
+  habitats: [scrub, dry-grassland]
+  behaviour:
+    en: Unlike its relatives in the trees, this processionary lives close to the ground in Spain, Portugal and North Africa. Its caterpillars huddle on rockroses and other low plants.
+    fr: Contrairement à ses cousines des arbres, cette processionnaire vit près du sol en Espagne, au Portugal et en Afrique du Nord. Ses chenilles se serrent sur les cistes et d'autres plantes basses.
+    es: A diferencia de sus parientes de los árboles, esta procesionaria vive a ras de suelo en España, Portugal y el norte de África. Sus orugas se apiñan en jaras y otras plantas bajas.
+    de: Anders als seine Verwandten in den Bäumen lebt dieser Prozessionsspinner in Spanien, Portugal und Nordafrika am Boden. Die Raupen drängen sich auf Zistrosen und anderen niedrigen Pflanzen.
   larvaLook: grey caterpillars with yellowish and white hair tufts, heaped together on low plants
 
 Thaumetopoea pinivora:
@@ -685,6 +835,11 @@ Thaumetopoea pinivora:
   colours: [grey]
   regions: [europe]
   habitats: [conifer-woods, coasts]
+  behaviour:
+    en: It lives in open pine woods on sand, above all around the Baltic Sea. Its caterpillars build no big nest, but huddle on the twigs and march to the ground in summer.
+    fr: 'Elle vit dans les pinèdes claires sur sable, surtout autour de la Baltique. Ses chenilles ne font pas de gros nid : elles se serrent sur les rameaux et descendent en file en été.'
+    es: 'Vive en pinares abiertos sobre arena, sobre todo en torno al Báltico. Sus orugas no hacen un gran nido: se apiñan en las ramas y bajan en fila en verano.'
+    de: Er lebt in lichten Kiefernwäldern auf Sand, vor allem rund um die Ostsee. Die Raupen bauen kein großes Nest, sondern drängen sich an Zweigen und ziehen im Sommer zum Boden.
   look: furry grey moth with yellowish-edged dark cross lines and whitish hindwings
   larvaLook: grey-green hairy caterpillars with orange-ringed black back spots, in file on sandy ground
 
@@ -741,6 +896,11 @@ Thaumetopoea wilkinsoni:
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east]
   habitats: [conifer-woods]
+  behaviour:
+    en: It takes the pine processionary's place in Cyprus, Turkey and the Near East. Its caterpillars winter in silk nests on pines and march down in long lines in spring.
+    fr: Elle remplace la processionnaire du pin à Chypre, en Turquie et au Proche-Orient. Ses chenilles hivernent dans des nids de soie sur les pins et descendent en longues files au printemps.
+    es: Sustituye a la procesionaria del pino en Chipre, Turquía y Oriente Próximo. Sus orugas invernan en bolsones de seda en los pinos y bajan en largas filas en primavera.
+    de: Auf Zypern, in der Türkei und im Nahen Osten ersetzt er den Pinien-Prozessionsspinner. Die Raupen überwintern in Nestern auf Kiefern und ziehen im Frühling in langen Reihen hinab.
   look: furry pale grey moth with dark cross lines and white hindwings
   larvaLook: dark caterpillars with orange back tufts and white side hairs, in file under pines
 

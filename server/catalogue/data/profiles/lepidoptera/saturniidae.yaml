@@ -88,8 +88,14 @@ Anisota senatoria:
   size: [30, 55]
   colours: [orange, brown]
   regions: [eastern-north-america]
+  habitats: [oak-woods, towns]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Black caterpillars with orange stripes and two horns strip oak branches in late summer. Afterwards they wander over paths, looking for soil to burrow into.
+    fr: Ses chenilles noires à raies orange et à deux cornes dépouillent les branches des chênes en fin d'été. Elles traversent ensuite les chemins pour trouver où s'enterrer.
+    es: Sus orugas negras, con rayas naranjas y dos cuernos, pelan ramas de roble a finales del verano. Luego cruzan los caminos buscando dónde enterrarse.
+    de: Schwarze Raupen mit orangen Streifen und zwei Hörnern fressen im Spätsommer Eichenäste kahl. Danach wandern sie über Wege und suchen Erde zum Eingraben.
   look: orange speckled moth with a white spot and slanted line on each forewing
   larvaLook: black caterpillar with orange stripes and two black horns
 
@@ -97,8 +103,14 @@ Anisota stigma:
   size: [40, 70]
   colours: [orange, brown]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Both sexes of this speckled orange moth fly at night and come to lamps. Its reddish caterpillar, dusted with white dots, eats oak leaves.
+    fr: Mâles et femelles de ce papillon orange moucheté volent la nuit et viennent aux lampes. Sa chenille rougeâtre, semée de points blancs, mange les feuilles de chêne.
+    es: Machos y hembras de esta polilla naranja moteada vuelan de noche y acuden a la luz. Su oruga rojiza, salpicada de puntos blancos, come hojas de roble.
+    de: Männchen und Weibchen des gesprenkelten orangen Falters fliegen nachts ans Licht. Die rötliche, weiß gepunktete Raupe frisst Eichenlaub.
   look: heavily freckled orange-brown moth with a white spot and pinkish tint
   larvaLook: reddish brown white-speckled caterpillar with spines and two curved horns
 
@@ -108,8 +120,14 @@ Anisota virginiensis:
   size: [42, 66]
   colours: [orange, purple, brown]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: The small male has see-through patches on his wings and buzzes about by day like a bee. The caterpillars have pink stripes and feed together on oaks.
+    fr: Le petit mâle a des fenêtres transparentes sur les ailes et vole de jour comme une abeille. Les chenilles, rayées de rose, mangent ensemble sur les chênes.
+    es: El pequeño macho tiene ventanas transparentes en las alas y zumba de día como una abeja. Las orugas, de rayas rosas, comen juntas en los robles.
+    de: Das kleine Männchen hat durchsichtige Flügelfenster und schwirrt tagsüber wie eine Biene umher. Die rosa gestreiften Raupen fressen gemeinsam an Eichen.
   look: orange-brown moth with purplish margins and one white spot per forewing
   forms:
     male: small dark reddish-brown moth with narrow translucent forewings and a white spot
@@ -191,10 +209,22 @@ Automeris:
   larvaLook: green or yellowish caterpillar covered in starbursts of branched spines
 
 Automeris cecrops:
+  habitats: [oak-woods, mountains]
+  behaviour:
+    en: It flies in the mountains of Arizona and Mexico during the summer rains, hiding two big eyespots under leaf-like wings. The stinging caterpillars eat oak and other shrubs.
+    fr: Il vole dans les montagnes d'Arizona et du Mexique pendant les pluies d'été, deux gros ocelles cachés sous des ailes en forme de feuille. Les chenilles urticantes mangent chênes et arbustes.
+    es: Vuela en las sierras de Arizona y México con las lluvias de verano y esconde dos grandes ocelos bajo alas que parecen hojas. Las orugas urticantes comen encino y arbustos.
+    de: Er fliegt zur Zeit der Sommerregen in den Bergen Arizonas und Mexikos und verbirgt zwei Augenflecken unter blattartigen Flügeln. Die brennenden Raupen fressen an Eichen und Sträuchern.
   look: pinkish-tan moth with a diagonal line and big black eyespots on yellow hindwings
   larvaLook: pale grey-green caterpillar with white, yellow and black stripes and tall branched spines
 
 Automeris illustris:
+  habitats: [tropical-forests, gardens]
+  behaviour:
+    en: This big eyed moth lives in the forests and gardens of southern Brazil. Its green caterpillars, bristling with venomous spines, eat the leaves of many different trees.
+    fr: Ce grand papillon à ocelles vit dans les forêts et les jardins du sud du Brésil. Ses chenilles vertes, hérissées d'épines venimeuses, mangent les feuilles de nombreux arbres.
+    es: Esta gran polilla con ocelos vive en bosques y jardines del sur de Brasil. Sus orugas verdes, erizadas de espinas venenosas, comen hojas de muchos árboles.
+    de: Der große Augenfalter lebt in Wäldern und Gärten Südbrasiliens. Seine grünen Raupen starren vor Giftstacheln und fressen das Laub vieler Bäume.
   larvaLook: large green caterpillar with long bushy yellow-green spines and a pale side stripe
 
 Automeris io:
@@ -219,14 +249,32 @@ Automeris io:
   larvaLook: lime caterpillar with green spine clusters and a red and white side stripe
 
 Automeris metzli:
+  habitats: [tropical-forests]
+  behaviour:
+    en: From Mexico to northern South America, it rests by day like a large dead leaf. Its stinging caterpillar has spines so long that it looks like a clump of moss.
+    fr: Du Mexique au nord de l'Amérique du Sud, il passe le jour déguisé en grande feuille morte. Sa chenille urticante a de si longues épines qu'on dirait une touffe de mousse.
+    es: De México al norte de Sudamérica, pasa el día como una gran hoja seca. Su oruga urticante tiene espinas tan largas que parece una mata de musgo.
+    de: Von Mexiko bis ins nördliche Südamerika ruht er tagsüber wie ein großes welkes Blatt. Seine brennende Raupe hat so lange Stacheln, dass sie wie ein Moosbüschel aussieht.
   look: large leaf-like brown moth with pointed forewings and huge eyespots on orange hindwings
   larvaLook: large green caterpillar with very long branched spines and white patches on its sides
 
 Automeris naranja:
+  habitats: [gardens, woods]
+  behaviour:
+    en: It is named for the orange around the eyespots on its hindwings. Its stinging green caterpillars turn up on garden trees in Argentina, Uruguay and Brazil.
+    fr: Il doit son nom à l'orange qui entoure les ocelles de ses ailes arrière. Ses chenilles vertes urticantes se trouvent sur les arbres des jardins d'Argentine, d'Uruguay et du Brésil.
+    es: Luce color naranja alrededor de los ocelos de sus alas traseras. Sus orugas verdes y urticantes aparecen en árboles de jardín de Argentina, Uruguay y Brasil.
+    de: Orange umgibt die Augenflecken auf seinen Hinterflügeln. Die brennenden grünen Raupen sitzen auf Gartenbäumen in Argentinien, Uruguay und Brasilien.
   look: grey-brown leaf-like moth with large dark eyespots on orange hindwings
   larvaLook: bright green caterpillar with fir-tree-shaped green spines and a dark-edged white side band
 
 Automeris zephyria:
+  habitats: [mountains, woods]
+  behaviour:
+    en: A white stripe crosses each dark forewing of this moth from the mountains of New Mexico and west Texas. Its striped, stinging caterpillars feed on willow.
+    fr: Une raie blanche barre chaque aile avant de ce papillon des montagnes du Nouveau-Mexique et de l'ouest du Texas. Ses chenilles rayées et urticantes mangent le saule.
+    es: Una raya blanca cruza cada ala delantera de esta polilla de las montañas de Nuevo México y el oeste de Texas. Sus orugas, rayadas y urticantes, comen sauce.
+    de: Ein weißer Streifen quert jeden Vorderflügel dieses Falters aus den Bergen von New Mexico und Westtexas. Seine gestreiften, brennenden Raupen fressen an Weiden.
   look: dark grey-brown moth with a white diagonal stripe and eyespots on yellow hindwings
   larvaLook: yellow caterpillar with black and white lengthwise stripes and yellow spine clusters, on willow
 
@@ -243,7 +291,13 @@ Callosamia angulifera:
   size: [80, 110]
   colours: [brown, orange]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Its caterpillars grow up high in tulip trees. Each spins a cocoon inside a leaf, which drops to the ground in autumn.
+    fr: Ses chenilles grandissent tout en haut des tulipiers. Chacune file son cocon dans une feuille, qui tombe au sol en automne.
+    es: Sus orugas crecen en lo alto de los tuliperos. Cada una teje su capullo dentro de una hoja, que cae al suelo en otoño.
+    de: Die Raupen wachsen hoch oben in Tulpenbäumen heran. Jede spinnt ihren Kokon in ein Blatt, das im Herbst zu Boden fällt.
   look: large brown or orange-tan moth with angular white marks and wingtip eyespots
   forms:
     male: large dark brown moth with angular cream marks, a pale band and wingtip eyespots
@@ -279,12 +333,18 @@ Citheronia regalis:
   size: [95, 155]
   colours: [orange, grey, yellow]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   dangerNote:
     en: The caterpillar's huge horns look frightening, but they do not sting.
     fr: Les énormes cornes de la chenille font peur, mais elles ne piquent pas.
     es: Los enormes cuernos de la oruga asustan, pero no pican.
     de: Die riesigen Hörner der Raupe wirken bedrohlich, brennen aber nicht.
+  behaviour:
+    en: Its caterpillar, the hickory horned devil, grows nearly as long as a hot dog on hickory and walnut trees. It spins no cocoon, but digs into the soil for the winter.
+    fr: Sa chenille cornue devient presque aussi longue qu'un hot-dog sur les caryers et les noyers. Elle ne file pas de cocon et s'enterre pour l'hiver.
+    es: Su oruga cornuda llega a ser casi tan larga como una salchicha en nogales y pacanas. No teje capullo, sino que se entierra para el invierno.
+    de: Die gehörnte Raupe wird auf Hickory- und Walnussbäumen fast so lang wie ein Hotdog. Sie spinnt keinen Kokon, sondern gräbt sich für den Winter ein.
   look: huge grey moth with orange veins, cream spots and orange body
   larvaLook: enormous blue-green caterpillar with long curved orange black-tipped horns
 
@@ -303,6 +363,7 @@ Coloradia pandora:
   size: [70, 100]
   colours: [grey, brown]
   regions: [western-north-america, central-america]
+  habitats: [conifer-woods, mountains]
   danger: caution
   dangerNote:
     en: The caterpillar's spines can sting. Do not touch; if stung, wash and tell an adult.
@@ -310,6 +371,11 @@ Coloradia pandora:
     es: Las espinas de la oruga pueden picar. No la toques; si te pica, lávate y avisa a un adulto.
     de: Die Stacheln der Raupe können brennen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
   adultDanger: harmless
+  behaviour:
+    en: It usually takes two years to grow up, eating pine needles. The Paiute people of California gather and roast the caterpillars as a traditional food.
+    fr: Il lui faut en général deux ans pour grandir, en mangeant des aiguilles de pin. Les Paiutes de Californie récoltent et grillent ses chenilles, un mets traditionnel.
+    es: Suele tardar dos años en crecer, comiendo agujas de pino. El pueblo paiute de California recoge y asa las orugas como alimento tradicional.
+    de: Er braucht meist zwei Jahre, um an Kiefernnadeln heranzuwachsen. Die Paiute in Kalifornien sammeln und rösten die Raupen als traditionelle Speise.
   look: heavy grey-brown moth with jagged bands, black dots and pinkish hindwings
   larvaLook: brownish striped caterpillar with short branched spines on pine
 
@@ -449,24 +515,54 @@ Hemileuca eglanterina:
   size: [55, 87]
   colours: [orange, black]
   regions: [western-north-america]
+  habitats: [scrub, mountains, meadows]
   danger: dangerous
   adultDanger: harmless
+  behaviour:
+    en: This pink, orange and black moth races over mountain meadows in the summer sun. Its eggs are laid in a ring round a twig of wild rose or another shrub.
+    fr: Ce papillon rose, orange et noir file au soleil d'été sur les prés de montagne. Ses œufs sont pondus en anneau autour d'un rameau de rosier sauvage ou d'un autre arbuste.
+    es: Esta polilla rosa, naranja y negra cruza veloz los prados de montaña bajo el sol del verano. Pone los huevos en anillo en una ramita de rosal silvestre u otro arbusto.
+    de: Der rosa, orange und schwarze Falter saust in der Sommersonne über Bergwiesen. Seine Eier legt er als Ring um einen Zweig von Wildrosen oder anderen Sträuchern.
   look: day-flying pink and orange moth with bold black bands and wedges
   larvaLook: black caterpillar with rosettes of orange-tan spines on its back and thin white side lines
 
 Hemileuca electra:
+  habitats: [scrub, deserts]
+  behaviour:
+    en: Its stinging caterpillars eat California buckwheat on dry hillsides. The moths fly by day in autumn, flashing red hindwings.
+    fr: Ses chenilles urticantes mangent le sarrasin de Californie sur les collines sèches. Les papillons volent de jour en automne et montrent des ailes arrière rouges.
+    es: Sus orugas urticantes comen alforfón de California en laderas secas. Los adultos vuelan de día en otoño y lucen alas traseras rojas.
+    de: Die brennenden Raupen fressen an trockenen Hängen Kalifornischen Buchweizen. Die Falter fliegen im Herbst am Tag und zeigen rote Hinterflügel.
   look: moth with black and white forewings, red-orange hindwings and a red abdomen
   larvaLook: grey-black white-speckled caterpillar with wavy white side lines and spine tufts, on wild buckwheat
 
 Hemileuca grotei:
+  habitats: [oak-woods, scrub]
+  behaviour:
+    en: This dark moth flies by day in late autumn among the low oaks of Texas and the Southwest. Its stinging caterpillars hatch in spring to eat the new oak leaves.
+    fr: Ce papillon sombre vole de jour à la fin de l'automne parmi les petits chênes du Texas et du Sud-Ouest. Ses chenilles urticantes éclosent au printemps et mangent les jeunes feuilles.
+    es: Esta polilla oscura vuela de día a finales de otoño entre los encinos bajos de Texas y el suroeste. Sus orugas urticantes nacen en primavera y comen las hojas nuevas.
+    de: Der dunkle Falter fliegt an Spätherbsttagen zwischen den niedrigen Eichen von Texas und dem Südwesten der USA. Seine brennenden Raupen schlüpfen im Frühling und fressen das junge Laub.
   look: black moth with a narrow white band and a red tail tuft
   larvaLook: dark maroon caterpillar peppered with white, with short rosettes of spines, on oak
 
 Hemileuca hera:
+  habitats: [scrub, deserts, mountains]
+  behaviour:
+    en: Boldly black and white, it speeds over sagebrush plains on late summer days. Sagebrush is also the food of its stinging caterpillars.
+    fr: Tout en noir et blanc, il survole à toute allure les plaines d'armoise à la fin de l'été. L'armoise nourrit aussi ses chenilles urticantes.
+    es: Blanca y negra, sobrevuela a toda prisa las llanuras de artemisa a finales del verano. La artemisa es también el alimento de sus orugas urticantes.
+    de: Kräftig schwarz-weiß jagt er an Spätsommertagen über die Beifußsteppe. Vom Wüstenbeifuß leben auch seine brennenden Raupen.
   look: white moth with bold black crescents and wedges and a yellow-banded body
   larvaLook: black caterpillar with thin pale lines and black and yellowish spine tufts, on sagebrush
 
 Hemileuca juno:
+  habitats: [deserts, scrub]
+  behaviour:
+    en: In the desert, its stinging caterpillars crowd together on mesquite and palo verde trees. The black and white moths appear in autumn.
+    fr: Dans le désert, ses chenilles urticantes se serrent sur les mesquites et les palos verdes. Les papillons noir et blanc apparaissent en automne.
+    es: En el desierto, sus orugas urticantes se apiñan en mezquites y palos verdes. Los adultos, blancos y negros, aparecen en otoño.
+    de: In der Wüste drängen sich die brennenden Raupen auf Mesquite- und Palo-Verde-Bäumen. Die schwarz-weißen Falter erscheinen im Herbst.
   look: black moth with a white forewing band, dark hindwings and a red tail tip
   larvaLook: dark caterpillar densely speckled white, with reddish tufts of branched spines, on mesquite
 
@@ -474,22 +570,46 @@ Hemileuca maia:
   size: [50, 75]
   colours: [black, white]
   regions: [eastern-north-america]
+  habitats: [oak-woods, sandy-ground, towns]
   danger: dangerous
   adultDanger: harmless
+  behaviour:
+    en: It flies on sunny autumn days, in the deer-hunting season that gave it its English name. In spring its stinging caterpillars feed in groups on oaks, even in the streets of New Orleans.
+    fr: Il vole par les journées ensoleillées d'automne, à la saison de la chasse au cerf. Au printemps, ses chenilles urticantes mangent en groupe sur les chênes, jusque dans les rues de La Nouvelle-Orléans.
+    es: Vuela en los días soleados de otoño, en la temporada de caza del ciervo. En primavera sus orugas urticantes comen en grupo en los robles, hasta en las calles de Nueva Orleans.
+    de: Er fliegt an sonnigen Herbsttagen, zur Zeit der Hirschjagd. Im Frühling fressen seine brennenden Raupen in Gruppen an Eichen, sogar in den Straßen von New Orleans.
   look: black moth with a white band across the wings, males with a red tail
   larvaLook: dark caterpillar finely dotted with white, with a reddish head and tan branched spines
 
 Hemileuca nevadensis:
+  habitats: [streams, marshes]
+  behaviour:
+    en: It keeps to stream banks and wet ground, where its stinging caterpillars eat willow and poplar. The moths are out on sunny autumn days.
+    fr: Il reste près des ruisseaux et des lieux humides, où ses chenilles urticantes mangent saules et peupliers. Les papillons sortent par les beaux jours d'automne.
+    es: Vive en orillas de arroyos y terrenos húmedos, donde sus orugas urticantes comen sauce y álamo. Los adultos salen en días soleados de otoño.
+    de: Er lebt an Bachufern und feuchten Stellen, wo seine brennenden Raupen Weiden und Pappeln fressen. Die Falter fliegen an sonnigen Herbsttagen.
   look: black-bordered moth with very broad creamy-white bands and a red tail tuft
   larvaLook: yellow caterpillar mottled with black, with a red-brown head and branched spines, on willow
 
 Hemileuca nuttalli:
   name:
     en: Nuttall's Sheepmoth
+  habitats: [scrub, mountains]
+  behaviour:
+    en: On late summer afternoons it flies fast over the dry scrub of the Great Basin. Its stinging caterpillars live on bitterbrush and snowberry.
+    fr: Les après-midi de fin d'été, il vole vite sur les broussailles sèches du Grand Bassin. Ses chenilles urticantes vivent sur la purshie et la symphorine.
+    es: En las tardes de finales de verano vuela rápido sobre el matorral seco de la Gran Cuenca. Sus orugas urticantes viven en arbustos como la bolita de nieve.
+    de: An Spätsommernachmittagen fliegt er schnell über das trockene Buschland des Großen Beckens. Seine brennenden Raupen leben an Antilopenstrauch und Schneebeere.
   look: moth with cream forewings and yellow-orange hindwings boldly marked with black
   larvaLook: blackish caterpillar with yellowish spine rosettes on top and black side spines, on a shrub
 
 Hemileuca peigleri:
+  habitats: [oak-woods]
+  behaviour:
+    en: This thin-scaled moth of central Texas flies by day when the year is nearly over. Its stinging caterpillars feed on live oaks in spring.
+    fr: Ce papillon du centre du Texas, aux ailes un peu translucides, vole de jour en toute fin d'année. Ses chenilles urticantes mangent les chênes verts au printemps.
+    es: Esta polilla del centro de Texas, de alas algo translúcidas, vuela de día casi al acabar el año. Sus orugas urticantes comen encino en primavera.
+    de: Der dünn beschuppte Falter aus Zentraltexas fliegt am Tag, wenn das Jahr fast vorbei ist. Seine brennenden Raupen fressen im Frühling an immergrünen Eichen.
   look: translucent grey-black moth with a white band and a red-tipped abdomen
   larvaLook: dark red-brown caterpillar dotted with cream, with rows of branched spines, on live oak
 
@@ -524,16 +644,28 @@ Hyalophora columbia:
   size: [80, 125]
   colours: [brown, red, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods, marshes, scrub]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: In the east it lives in boggy forests, where the caterpillars eat larch needles. In the west they eat shrubs, and spin silvery-streaked cocoons on the stems.
+    fr: Dans l'Est, il vit dans les forêts tourbeuses, où les chenilles mangent le mélèze. Dans l'Ouest, elles mangent des arbustes et y filent des cocons striés d'argent.
+    es: En el este vive en bosques pantanosos, donde las orugas comen alerce. En el oeste comen arbustos y tejen en ellos capullos con vetas plateadas.
+    de: Im Osten lebt er in Moorwäldern, wo die Raupen Lärchennadeln fressen. Im Westen fressen sie an Sträuchern und spinnen dort silbrig gestreifte Kokons.
   look: large dark or wine-brown moth with white bands and crescents, no red outer band
 
 Hyalophora euryalus:
   size: [89, 127]
   colours: [red, brown, white]
   regions: [western-north-america, central-america]
+  habitats: [scrub, woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: This red-brown giant of the Pacific coast has a long white comma on each hindwing. Its caterpillar eats California lilac and spins a cocoon shaped like a teardrop.
+    fr: Ce géant brun-rouge de la côte pacifique porte une longue virgule blanche sur chaque aile arrière. Sa chenille mange le céanothe et file un cocon en forme de goutte.
+    es: Este gigante rojizo de la costa del Pacífico lleva una larga coma blanca en cada ala trasera. Su oruga come ceanoto y teje un capullo con forma de gota.
+    de: Der rotbraune Riese der Pazifikküste trägt ein langes weißes Komma auf jedem Hinterflügel. Seine Raupe frisst Säckelblumen und spinnt einen tropfenförmigen Kokon.
   look: large red-brown moth with white bands and long comma-shaped hindwing marks
 
 Hylesia:
@@ -558,12 +690,24 @@ Hylesia metabus:
     en: null
     fr: Papillon cendre
     es: Palometa peluda
+  habitats: [coasts, tropical-forests, towns]
+  behaviour:
+    en: It breeds in the mangroves of Venezuela and the Guianas, and swarms to town lights at dusk. The females shed so many itchy hairs that villages switch off their lamps.
+    fr: Il se reproduit dans les mangroves du Venezuela et des Guyanes et envahit les lumières au crépuscule. Les femelles lâchent tant de poils urticants que des villages éteignent leurs lampes.
+    es: Cría en los manglares de Venezuela y las Guayanas y acude en masa a las luces al anochecer. Las hembras sueltan tantos pelos urticantes que hay pueblos que apagan sus lámparas.
+    de: Er vermehrt sich in den Mangroven Venezuelas und der Guayanas und schwärmt abends zu den Lichtern. Die Weibchen verlieren so viele Juckhaare, dass Dörfer ihre Lampen ausschalten.
   look: furry grey-brown moth with faint bands and an ochre hairy abdomen
   larvaLook: yellowish grey caterpillars with pale branched spines, packed together on a mangrove trunk
 
 Hylesia nigricans:
   name:
     es: Bicho quemador
+  habitats: [orchards, towns, woods]
+  behaviour:
+    en: Its stinging caterpillars rest in tight patches on fruit and street trees around Buenos Aires. The dark female wraps her eggs in a yellowish felt of irritating hairs.
+    fr: Ses chenilles urticantes se reposent en plaques serrées sur les arbres des vergers et des rues autour de Buenos Aires. La femelle sombre enveloppe ses œufs d'un feutre jaunâtre de poils irritants.
+    es: Sus orugas urticantes descansan apiñadas en frutales y árboles de calle de la zona de Buenos Aires. La hembra, oscura, envuelve los huevos en un fieltro amarillento de pelos irritantes.
+    de: Die brennenden Raupen ruhen dicht gedrängt an Obst- und Straßenbäumen um Buenos Aires. Das dunkle Weibchen hüllt seine Eier in einen gelblichen Filz aus Reizhaaren.
   look: furry sooty moth with faint bands and golden hairs on the abdomen
   larvaLook: blackish caterpillars with yellow-orange branched spines, packed in a patch on a tree trunk
 
@@ -587,6 +731,11 @@ Leucanella viridescens:
   colours: [brown, grey]
   regions: [south-america]
   habitats: [gardens, scrub]
+  behaviour:
+    en: Its black caterpillar warns of its sting with bright yellow spines. It eats many kinds of plants in the gardens of Argentina, Uruguay and southern Brazil.
+    fr: Sa chenille noire annonce sa piqûre par des épines jaune vif. Elle mange toutes sortes de plantes dans les jardins d'Argentine, d'Uruguay et du sud du Brésil.
+    es: Su oruga negra avisa de que pica con espinas de un amarillo vivo. Come muchas plantas distintas en jardines de Argentina, Uruguay y el sur de Brasil.
+    de: Die schwarze Raupe warnt mit leuchtend gelben Stacheln vor ihrem Stich. Sie frisst vielerlei Pflanzen in Gärten Argentiniens, Uruguays und Südbrasiliens.
   look: dark olive-brown moth with pointed forewings and a large yellow-ringed eyespot on each hindwing
   larvaLook: black caterpillar covered in long bright yellow branched spines
 
@@ -613,6 +762,11 @@ Lonomia achelous:
   colours: [brown]
   regions: [south-america]
   habitats: [tropical-forests]
+  behaviour:
+    en: Its caterpillars gather on tree trunks in the forests of Venezuela and the Amazon. Doctors in Venezuela found in the 1960s that their venom stops blood from clotting.
+    fr: Ses chenilles se rassemblent sur les troncs dans les forêts du Venezuela et d'Amazonie. Des médecins vénézuéliens ont découvert dans les années 1960 que leur venin empêche le sang de coaguler.
+    es: Sus orugas se agrupan en los troncos de las selvas de Venezuela y la Amazonia. Médicos venezolanos descubrieron en los años sesenta que su veneno impide que la sangre coagule.
+    de: Die Raupen sammeln sich an Stämmen in den Wäldern Venezuelas und Amazoniens. Ärzte in Venezuela fanden in den 1960er-Jahren heraus, dass ihr Gift das Blut nicht mehr gerinnen lässt.
   look: large brown leaf-like moth with one straight dark line across its spread wings
   larvaLook: dark brown caterpillars with rows of branched greenish spines, massed on a rainforest trunk
 
@@ -622,13 +776,14 @@ Lonomia obliqua:
   size: [60, 110]
   colours: [brown, yellow]
   regions: [south-america]
+  habitats: [tropical-forests, orchards, woods]
   danger: dangerous
   adultDanger: harmless
   behaviour:
-    en: The caterpillars rest in tight groups on tree trunks, where they are very hard to see. At night they climb up to eat leaves. The moth looks like a fallen leaf.
-    fr: Les chenilles se reposent en groupes serrés sur les troncs, où on les voit très mal. La nuit, elles montent manger des feuilles. Le papillon ressemble à une feuille morte.
-    es: Las orugas descansan apiñadas en los troncos, donde cuesta mucho verlas. De noche suben a comer hojas. La polilla parece una hoja caída.
-    de: Die Raupen ruhen dicht gedrängt an Stämmen und sind dort kaum zu sehen. Nachts klettern sie zum Fressen hinauf. Der Falter gleicht einem welken Blatt.
+    en: By day the deadly caterpillars sit side by side on tree trunks, so well hidden that people lean on them. At night they climb up to eat leaves. Brazil makes an antivenom against them.
+    fr: Le jour, ses chenilles mortelles se serrent sur les troncs, si bien cachées que des gens s'appuient dessus. La nuit, elles montent manger les feuilles. Le Brésil fabrique un sérum contre leur venin.
+    es: De día sus orugas, que pueden matar, se juntan en los troncos, tan camufladas que la gente se apoya en ellas. De noche suben a comer hojas. Brasil fabrica un suero contra su veneno.
+    de: Tagsüber sitzen die lebensgefährlichen Raupen dicht an dicht an Stämmen, so gut getarnt, dass Menschen sich anlehnen. Nachts klettern sie zum Fressen hinauf. Brasilien stellt ein Gegengift her.
   look: leaf-like yellow or brown moth with a straight dark line across the wings
   larvaLook: striped brown caterpillars with green fir-tree spines and a white mark, massed on bark
 
@@ -641,8 +796,14 @@ Opodiphthera eucalypti:
   size: [100, 150]
   colours: [brown, orange]
   regions: [australia, new-zealand-pacific]
+  habitats: [woods, gardens]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Its blue-green caterpillar, with colourful knobs, eats gum leaves. The moth may wait more than a year in its hard cocoon before cutting its way out.
+    fr: Sa chenille bleu-vert à boutons colorés mange les feuilles d'eucalyptus. Le papillon peut attendre plus d'un an dans son cocon dur avant d'y découper une sortie.
+    es: Su oruga verde azulada, con botones de colores, come hojas de eucalipto. El adulto puede esperar más de un año en su duro capullo antes de abrirse paso.
+    de: Die blaugrüne Raupe mit bunten Höckern frisst Eukalyptusblätter. Der Falter wartet manchmal über ein Jahr im harten Kokon, bevor er sich herausschneidet.
   look: very large tan moth with four eyespots, the hind pair orange ringed black
   larvaLook: large blue-green caterpillar with red and blue spiky knobs and a yellow stripe
 
@@ -665,9 +826,21 @@ Ormiscodes:
   larvaLook: dark caterpillar with pale stripes and long branched spines, in groups
 
 Ormiscodes amphinome:
+  habitats: [woods, mountains]
+  behaviour:
+    en: In some summers its stinging caterpillars strip whole hillsides of southern beech in Patagonia. The damage is so wide that it shows on satellite pictures.
+    fr: Certains étés, ses chenilles urticantes dépouillent des versants entiers de hêtres austraux en Patagonie. Les dégâts se voient sur les images des satellites.
+    es: Algunos veranos sus orugas urticantes pelan laderas enteras de lenga en la Patagonia. El daño es tan grande que se ve en imágenes de satélite.
+    de: In manchen Sommern fressen die brennenden Raupen in Patagonien ganze Hänge voller Südbuchen kahl. Das sieht man sogar auf Satellitenbildern.
   larvaLook: dark caterpillars with rows of orange-yellow branched spines, clustered on southern beech twigs
 
 Ormiscodes cinnamomea:
+  habitats: [woods, conifer-woods]
+  behaviour:
+    en: This cinnamon-brown moth lives in Chile. Its stinging caterpillars feed in groups on native trees, and have also taken to planted pines.
+    fr: Ce papillon couleur cannelle vit au Chili. Ses chenilles urticantes mangent en groupe sur les arbres du pays et ont aussi adopté les pins plantés.
+    es: Esta polilla color canela vive en Chile. Sus orugas urticantes comen en grupo en árboles nativos y también en los pinos de las plantaciones.
+    de: Der zimtbraune Falter lebt in Chile. Seine brennenden Raupen fressen in Gruppen an heimischen Bäumen und inzwischen auch an gepflanzten Kiefern.
   larvaLook: large blackish caterpillar with thin pale lines and dense tan branched bristly spines
 
 Pseudaphelia apollinaris:
@@ -690,6 +863,12 @@ Pseudodirphia:
   larvaLook: caterpillar covered in long branched spines, in groups
 
 Pseudodirphia menander:
+  habitats: [tropical-forests]
+  behaviour:
+    en: This stout moth with a banded body comes to lamps in the wet forests of Central America. Its caterpillars carry branched, stinging spines.
+    fr: Ce papillon trapu au corps annelé vient aux lampes dans les forêts humides d'Amérique centrale. Ses chenilles portent des épines ramifiées et urticantes.
+    es: Esta polilla robusta, de cuerpo anillado, acude a las luces en las selvas húmedas de Centroamérica. Sus orugas llevan espinas ramificadas y urticantes.
+    de: Der kräftige Falter mit geringeltem Leib kommt in den Regenwäldern Mittelamerikas ans Licht. Seine Raupen tragen verzweigte Brennstacheln.
   larvaLook: greyish caterpillar with dark markings and branched spines, longest at the head and tail
 
 Rhescyntis hippodamia:
@@ -761,8 +940,14 @@ Saturnia pavonia:
   size: [45, 80]
   colours: [grey, brown, orange]
   regions: [europe, northern-asia]
+  habitats: [heaths, scrub, hedges]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: On sunny spring days the males zigzag over heaths, following the scent of a female. She flies at night, and lays her eggs on heather, bramble or blackthorn.
+    fr: Par les beaux jours de printemps, les mâles zigzaguent sur les landes en suivant l'odeur d'une femelle. Elle vole la nuit et pond sur la bruyère, la ronce ou le prunellier.
+    es: En días soleados de primavera los machos zigzaguean por los brezales tras el olor de una hembra. Ella vuela de noche y pone en brezos, zarzas o endrinos.
+    de: An sonnigen Frühlingstagen folgen die Männchen im Zickzack dem Duft eines Weibchens. Das fliegt nachts und legt seine Eier an Heidekraut, Brombeere oder Schlehe.
   look: grey or brown moth with four eyespots, males with orange hindwings
   larvaLook: green caterpillar with black hoops and yellow or pink bristly warts
 
@@ -797,8 +982,14 @@ Saturnia pyri:
   size: [110, 160]
   colours: [brown, grey, white]
   regions: [europe, north-africa-middle-east]
+  habitats: [orchards, hedges, gardens]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Europe's largest moth flies on spring nights and can be mistaken for a bat. Its green caterpillar, studded with sky-blue knobs, lives on fruit trees and can chirp.
+    fr: Le plus grand papillon d'Europe vole les nuits de printemps, et on le prend parfois pour une chauve-souris. Sa chenille verte à boutons bleu ciel vit sur les arbres fruitiers et sait grincer.
+    es: La mayor polilla de Europa vuela en noches de primavera y puede confundirse con un murciélago. Su oruga verde, con botones celestes, vive en frutales y puede chirriar.
+    de: Europas größter Falter fliegt in Frühlingsnächten und wird manchmal für eine Fledermaus gehalten. Seine grüne Raupe mit himmelblauen Warzen lebt auf Obstbäumen und kann zirpen.
   look: huge grey-brown moth with four ringed eyespots and cream borders
   larvaLook: huge green caterpillar with turquoise bristly knobs
 

@@ -200,7 +200,13 @@ Ceratomia amyntor:
   size: [82, 115]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, towns]
   danger: harmless
+  behaviour:
+    en: Its caterpillar has four short horns behind the head as well as one on the tail. A saw-toothed ridge on its back copies the edge of the elm leaves that it eats.
+    fr: Sa chenille a quatre petites cornes derrière la tête, en plus de celle de la queue. La crête dentée de son dos imite le bord des feuilles d'orme qu'elle mange.
+    es: Su oruga tiene cuatro cuernitos tras la cabeza, además del de la cola. La cresta dentada de su lomo imita el borde de las hojas de olmo que come.
+    de: Die Raupe hat außer dem Schwanzhorn vier kurze Hörner hinter dem Kopf. Ein gezackter Rückenkamm ahmt den Rand der Ulmenblätter nach, die sie frisst.
   look: tan hawk-moth with dark lengthwise streaks and a pale front edge
 
 Ceratomia catalpae:
@@ -280,8 +286,14 @@ Daphnis nerii:
     de: Oleanderschwärmer
   colours: [green, purple]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, new-zealand-pacific]
+  habitats: [gardens, scrub, streams]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Marbled in green and pink, this traveller sometimes flies from Africa far into Europe. Its caterpillar eats poisonous oleander and shows two blue eyespots when alarmed.
+    fr: Marbré de vert et de rose, ce voyageur remonte parfois d'Afrique loin en Europe. Sa chenille mange le laurier-rose, une plante toxique, et montre deux ocelles bleus si on l'inquiète.
+    es: Jaspeada de verde y rosa, esta viajera llega a veces desde África hasta muy dentro de Europa. Su oruga come la venenosa adelfa y muestra dos ocelos azules si se asusta.
+    de: Der grün-rosa marmorierte Wanderer fliegt manchmal von Afrika bis weit nach Europa. Seine Raupe frisst giftigen Oleander und zeigt bei Gefahr zwei blaue Augenflecken.
   look: large hawk-moth swirled with greens, pink and cream
   larvaLook: large green caterpillar with blue eyespots, white side line and short yellow horn
 
@@ -295,7 +307,13 @@ Darapsa choerilus:
   size: [57, 75]
   colours: [brown, orange]
   regions: [eastern-north-america]
+  habitats: [woods, marshes]
   danger: harmless
+  behaviour:
+    en: This chestnut and purplish moth visits woodland flowers after dusk. Its caterpillar eats azalea and viburnum, and pulls its small head into its swollen front when alarmed.
+    fr: Ce sphinx châtain et violacé butine en forêt après le crépuscule. Sa chenille mange azalées et viornes, et rentre sa petite tête dans son avant renflé en cas d'alerte.
+    es: Esta esfinge castaña y violácea visita flores del bosque al anochecer. Su oruga come azalea y viburno, y esconde la cabecita en su cuerpo hinchado si se asusta.
+    de: Der kastanienbraune Schwärmer besucht nach der Dämmerung Waldblumen. Seine Raupe frisst Azaleen und Schneeball und zieht bei Gefahr den kleinen Kopf ein.
   look: reddish brown hawk-moth with purplish bands and orange hindwings
 
 Darapsa myron:
@@ -320,7 +338,13 @@ Deidamia inscriptum:
   size: [45, 70]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
+  behaviour:
+    en: One of the first hawkmoths of spring, it rests with its tail curled upwards. The caterpillars eat wild grape and Virginia creeper.
+    fr: C'est l'un des premiers sphinx du printemps, et il se repose le bout du ventre relevé. Ses chenilles mangent la vigne sauvage et la vigne vierge.
+    es: Es una de las primeras esfinges de la primavera y descansa con la cola curvada hacia arriba. Las orugas comen vid silvestre y parra virgen.
+    de: Als einer der ersten Schwärmer im Frühling ruht er mit hochgebogenem Hinterleib. Die Raupen fressen wilde Reben und Wilden Wein.
   look: small grey-brown scalloped hawk-moth resting with abdomen curled upward
 
 Deilephila elpenor:
@@ -342,14 +366,26 @@ Deilephila porcellus:
     de: Kleiner Weinschwärmer
   colours: [yellow, purple]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, meadows, heaths]
   danger: harmless
+  behaviour:
+    en: This little pink and yellow moth sips nectar on early summer nights. Its caterpillar eats bedstraw, and has eyespots but hardly any tail horn.
+    fr: Ce petit sphinx rose et jaune butine les nuits de début d'été. Sa chenille mange le gaillet ; elle a des ocelles, mais presque pas de corne.
+    es: Esta pequeña esfinge rosa y amarilla liba en las noches de principios de verano. Su oruga come galio y tiene ocelos, pero casi nada de cuerno.
+    de: Der kleine rosa-gelbe Schwärmer saugt in Frühsommernächten Nektar. Seine Raupe frisst Labkraut und hat Augenflecken, aber kaum ein Horn.
   look: small bright pink and ochre-yellow hawk-moth
 
 Dolba hyloeus:
   size: [50, 68]
   colours: [brown, white]
   regions: [eastern-north-america]
+  habitats: [woods, marshes]
   danger: harmless
+  behaviour:
+    en: Its caterpillars feed on pawpaw and wild hollies in damp woods. The moth comes to flowers at dusk and looks like a small copy of the rustic sphinx.
+    fr: Ses chenilles mangent l'asiminier et les houx sauvages dans les bois humides. Le papillon butine au crépuscule et ressemble à un sphinx rustique en miniature.
+    es: Sus orugas comen asimina y acebos silvestres en bosques húmedos. El adulto visita flores al atardecer y parece una esfinge rústica en pequeño.
+    de: Die Raupen fressen in feuchten Wäldern an Papau und wilden Stechpalmen. Der Falter kommt in der Dämmerung an Blüten und ist schwarzbraun mit weißen Zacken.
   look: dark brown hawk-moth with white zigzag bands and small white abdominal spots
 
 Elibia dolichus:
@@ -390,7 +426,13 @@ Erinnyis ello:
   size: [75, 85]
   colours: [grey, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [fields, tropical-forests, gardens]
   danger: harmless
+  behaviour:
+    en: Its caterpillars eat plants with milky sap, and can strip whole fields of cassava. The moths travel far, sometimes straying north to Canada.
+    fr: Ses chenilles mangent des plantes à sève laiteuse et peuvent dépouiller des champs entiers de manioc. Les papillons voyagent loin et s'égarent parfois jusqu'au Canada.
+    es: Sus orugas comen plantas de savia lechosa y pueden pelar campos enteros de yuca. Los adultos viajan lejos y a veces llegan hasta Canadá.
+    de: Die Raupen fressen Pflanzen mit Milchsaft und können ganze Maniokfelder kahl fressen. Die Falter wandern weit und verirren sich manchmal bis Kanada.
   look: grey hawk-moth with black-banded abdomen and orange hindwings
   forms:
     wings folded: narrow-winged grey hawk-moth with a black and grey banded abdomen
@@ -403,7 +445,13 @@ Erinnyis obscura:
   size: [56, 65]
   colours: [grey, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [scrub, gardens]
   danger: harmless
+  behaviour:
+    en: This small grey hawkmoth hides orange hindwings. Its caterpillars eat climbing milkweeds, and the adults wander north in late summer.
+    fr: Ce petit sphinx gris cache des ailes arrière orange. Ses chenilles mangent des asclépiades grimpantes, et les adultes remontent vers le nord en fin d'été.
+    es: Esta pequeña esfinge gris esconde alas traseras naranjas. Sus orugas comen enredaderas de savia lechosa, y los adultos vagan hacia el norte a finales del verano.
+    de: Der kleine graue Schwärmer verbirgt orange Hinterflügel. Seine Raupen fressen kletternde Seidenpflanzen, und die Falter wandern im Spätsommer nach Norden.
   look: small streaked grey hawk-moth with unbanded abdomen and orange hindwings
 
 Euchloron megaera:
@@ -417,7 +465,13 @@ Eumorpha achemon:
   size: [87, 97]
   colours: [brown, red]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, orchards, gardens]
   danger: harmless
+  behaviour:
+    en: It shows rosy hindwings as it hovers at flowers at dusk. The caterpillar eats grape leaves, and swaps its tail horn for a shiny button as it grows.
+    fr: Il montre des ailes arrière roses en butinant au crépuscule. La chenille mange les feuilles de vigne et troque en grandissant sa corne contre un bouton brillant.
+    es: Enseña sus alas traseras rosadas al libar al atardecer. La oruga come hojas de vid y, al crecer, cambia su cuerno por un botón brillante.
+    de: In der Dämmerung zeigt er beim Schwirren vor Blüten rosa Hinterflügel. Die Raupe frisst Weinlaub und tauscht beim Wachsen ihr Horn gegen einen glänzenden Knopf.
   look: pinkish tan hawk-moth with dark brown squares and pink hindwings
 
 Eumorpha analis:
@@ -461,7 +515,13 @@ Eumorpha satellitia:
   size: [100, 135]
   colours: [brown, green]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests, scrub]
   danger: harmless
+  behaviour:
+    en: This big tropical hawkmoth reaches north to southern Texas. Its plump caterpillar, with white patches along its sides, feeds on wild vines of the grape family.
+    fr: Ce grand sphinx tropical remonte jusqu'au sud du Texas. Sa chenille dodue, tachée de blanc sur les flancs, mange des lianes de la famille de la vigne.
+    es: Esta gran esfinge tropical llega por el norte hasta el sur de Texas. Su oruga rolliza, con manchas blancas en los costados, come bejucos de la familia de la vid.
+    de: Der große Tropenschwärmer kommt nordwärts bis Südtexas vor. Seine dicke Raupe mit weißen Seitenflecken frisst an wilden Rebengewächsen.
   look: large olive-brown hawk-moth with dark angular patches
 
 Eumorpha typhon:
@@ -471,7 +531,13 @@ Eumorpha vitis:
   size: [85, 105]
   colours: [green, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests, scrub, gardens]
   danger: harmless
+  behaviour:
+    en: Pale stripes criss-cross its dark green wings, and each hindwing has a pink patch. Its caterpillars eat grape leaves and related climbers.
+    fr: Des raies pâles se croisent sur ses ailes vert sombre, et chaque aile arrière a une tache rose. Ses chenilles mangent la vigne et les lianes voisines.
+    es: Rayas claras se cruzan en sus alas verde oscuro, y cada ala trasera tiene una mancha rosa. Sus orugas comen hojas de vid y de trepadoras parecidas.
+    de: Helle Streifen kreuzen sich auf seinen dunkelgrünen Flügeln, jeder Hinterflügel hat einen rosa Fleck. Die Raupen fressen Weinlaub und verwandte Kletterpflanzen.
   look: dark green hawk-moth with crossing cream bands and a pink inner hindwing patch
 
 Eupanacra splendens:
@@ -501,7 +567,13 @@ Hemaris fuciformis:
     de: Hummelschwärmer
   colours: [green, red, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, meadows, gardens]
   danger: harmless
+  behaviour:
+    en: It looks like a bumblebee, but hovers at flowers instead of landing. Its wings turn clear when loose scales fall off on its first flight. The caterpillar eats honeysuckle.
+    fr: Il ressemble à un bourdon, mais butine sans se poser. Ses ailes deviennent transparentes au premier vol, en perdant leurs écailles. La chenille mange le chèvrefeuille.
+    es: Parece un abejorro, pero liba sin posarse. Sus alas se vuelven transparentes al perder las escamas en el primer vuelo. La oruga come madreselva.
+    de: Er sieht aus wie eine Hummel, saugt aber im Schwebeflug. Beim ersten Flug fallen lose Schuppen ab, und die Flügel werden durchsichtig. Die Raupe frisst Geißblatt.
   look: furry olive hovering moth with red belt and clear red-bordered wings
 
 Hemaris gracilis:
@@ -545,7 +617,13 @@ Hippotion celerio:
     de: Großer Weinschwärmer
   colours: [brown, white, red]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, fields, scrub]
   danger: harmless
+  behaviour:
+    en: A silver stripe runs along each wing of this swift traveller, which sometimes reaches northern Europe from the tropics. Its eyed caterpillar eats grapevine and taro.
+    fr: Une raie d'argent longe chaque aile de ce voyageur rapide, qui monte parfois des tropiques jusqu'au nord de l'Europe. Sa chenille à ocelles mange la vigne et le taro.
+    es: Una raya plateada recorre cada ala de esta veloz viajera, que a veces llega del trópico al norte de Europa. Su oruga, con ocelos, come vid y taro.
+    de: Ein Silberstreif ziert jeden Flügel dieses schnellen Wanderers, der aus den Tropen manchmal bis Nordeuropa fliegt. Seine Raupe mit Augenflecken frisst Weinlaub und Taro.
   look: sleek brown hawk-moth with a silver wing stripe and pink hindwings
 
 Hippotion eson:
@@ -560,7 +638,13 @@ Hippotion scrofa:
   size: [60, 72]
   colours: [brown, orange]
   regions: [australia, new-zealand-pacific]
+  habitats: [gardens, woods]
   danger: harmless
+  behaviour:
+    en: This brown Australian hawkmoth flashes orange-red hindwings when it takes off. Its caterpillars turn up in gardens on coprosma, fuchsia and balsam.
+    fr: Ce sphinx brun d'Australie dévoile des ailes arrière rouge orangé en décollant. On trouve ses chenilles au jardin sur les coprosmas, les fuchsias et les balsamines.
+    es: Esta esfinge parda de Australia enseña alas traseras rojizas al despegar. Sus orugas aparecen en jardines sobre coprosmas, fucsias y alegrías.
+    de: Der braune australische Schwärmer zeigt beim Abflug orangerote Hinterflügel. Seine Raupen sitzen in Gärten an Coprosma, Fuchsien und Springkraut.
   look: brown hawk-moth with darker band and orange-red hindwings
 
 Hippotion velox:
@@ -702,7 +786,13 @@ Lapara bombycoides:
   size: [45, 60]
   colours: [grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods]
   danger: harmless
+  behaviour:
+    en: This small grey hawkmoth lives in northern pine woods. Its caterpillar has no tail horn, and its green and white stripes hide it among the needles.
+    fr: Ce petit sphinx gris vit dans les pinèdes du Nord. Sa chenille n'a pas de corne, et ses rayures vertes et blanches la cachent parmi les aiguilles.
+    es: Esta pequeña esfinge gris vive en los pinares del norte. Su oruga no tiene cuerno, y sus rayas verdes y blancas la ocultan entre las agujas.
+    de: Der kleine graue Schwärmer lebt in nördlichen Kiefernwäldern. Seine Raupe hat kein Horn, und grün-weiße Streifen tarnen sie zwischen den Nadeln.
   look: small grey hawk-moth with jagged black lines and plain abdomen
 
 Lapara coniferarum:
@@ -768,7 +858,13 @@ Manduca quinquemaculata:
   size: [90, 135]
   colours: [grey, yellow]
   regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
+  habitats: [gardens, fields]
   danger: harmless
+  behaviour:
+    en: Its caterpillar is the tomato hornworm, with white V marks and a dark horn. The pupa lies in the soil, its long tongue in a case like a jug handle.
+    fr: Sa chenille mange les tomates et porte des V blancs et une corne sombre. La chrysalide repose dans la terre, sa longue trompe rangée dans un étui en anse de cruche.
+    es: Su oruga come tomateras y lleva uves blancas y un cuerno oscuro. La pupa yace en la tierra, con la larga trompa en una funda como el asa de una jarra.
+    de: Die Raupe frisst an Tomaten und trägt weiße V-Zeichen und ein dunkles Horn. Die Puppe liegt im Boden, ihr langer Rüssel steckt in einer Hülle wie ein Krughenkel.
   look: large grey hawk-moth with five pairs of yellow spots and zigzag hindwings
   larvaLook: big green hornworm with eight white V marks and a dark horn
 
@@ -850,7 +946,13 @@ Pachylia ficus:
   size: [120, 140]
   colours: [brown, orange]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests, towns, gardens]
   danger: harmless
+  behaviour:
+    en: Its big caterpillars eat fig leaves, even on city trees. They change from green to orange-backed just before they climb down to pupate.
+    fr: Ses grosses chenilles mangent les feuilles des figuiers, même en ville. Vertes d'abord, elles prennent un dos orange juste avant de descendre se transformer.
+    es: Sus grandes orugas comen hojas de ficus, incluso en plena ciudad. Son verdes, y el lomo se les pone naranja justo antes de bajar a pupar.
+    de: Die großen Raupen fressen Feigenlaub, auch an Stadtbäumen. Kurz bevor sie zum Verpuppen hinabsteigen, färbt sich ihr grüner Rücken orange.
   look: very large brown hawk-moth with a pale patch at each wingtip
 
 Pachylia syces:
@@ -961,6 +1063,7 @@ Pseudosphinx tetrio:
   size: [125, 140]
   colours: [grey, brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [gardens, tropical-forests]
   danger: mild
   dangerNote:
     en: The caterpillar eats poisonous leaves and may nip if held. Leave it alone and wash after contact.
@@ -968,6 +1071,11 @@ Pseudosphinx tetrio:
     es: La oruga come hojas venenosas y puede morder. Déjala en paz y lávate si la tocas.
     de: Die Raupe frisst giftige Blätter und kann zwicken. Lass sie in Ruhe und wasch dich nach Kontakt.
   adultDanger: harmless
+  behaviour:
+    en: Its huge black caterpillars, with yellow rings and red heads, can strip a frangipani tree in days. The moth that follows is plain grey.
+    fr: Ses énormes chenilles noires, à anneaux jaunes et tête rouge, peuvent dépouiller un frangipanier en quelques jours. Le papillon, lui, est tout gris.
+    es: Sus enormes orugas negras, de anillos amarillos y cabeza roja, pueden pelar un franchipán en pocos días. El adulto, en cambio, es gris.
+    de: Die riesigen schwarzen Raupen mit gelben Ringen und rotem Kopf fressen einen Frangipanibaum in Tagen kahl. Der Falter ist dagegen schlicht grau.
   look: very large grey and white hawk-moth with dark blotches
   larvaLook: huge black caterpillar with yellow rings, red head and thin tail, on frangipani
 
@@ -1002,7 +1110,13 @@ Smerinthus cerisyi:
   size: [62, 90]
   colours: [grey, brown, red]
   regions: [western-north-america, eastern-north-america]
+  habitats: [streams, woods]
   danger: harmless
+  behaviour:
+    en: Each hindwing hides a blue eyespot with a black pupil. It flies in early summer along northern rivers, where its caterpillars eat willow and poplar.
+    fr: Chaque aile arrière cache un ocelle bleu à pupille noire. Il vole en début d'été le long des rivières du Nord, où ses chenilles mangent saules et peupliers.
+    es: Cada ala trasera esconde un ocelo azul de pupila negra. Vuela a comienzos del verano junto a los ríos del norte, donde sus orugas comen sauce y álamo.
+    de: Jeder Hinterflügel verbirgt ein blaues Auge mit schwarzer Pupille. Er fliegt im Frühsommer an Flüssen des Nordens, wo die Raupen Weiden und Pappeln fressen.
   look: grey-brown hawk-moth with pink hindwings and a black-centred blue eyespot
   forms:
     at rest: grey-brown hawk-moth with wavy-edged marbled wings and a dark thorax patch
@@ -1014,7 +1128,13 @@ Smerinthus jamaicensis:
   size: [45, 83]
   colours: [grey, brown, red]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, streams]
   danger: harmless
+  behaviour:
+    en: The blue eyespot on each pink hindwing is usually split in two. Despite its scientific name it does not live in Jamaica, but among North American willows and poplars.
+    fr: L'ocelle bleu de chaque aile arrière rose est en général coupé en deux. Malgré son nom savant, il ne vit pas en Jamaïque, mais parmi les saules et peupliers d'Amérique du Nord.
+    es: El ocelo azul de cada ala trasera rosa suele estar partido en dos. Pese a su nombre científico no vive en Jamaica, sino entre sauces y álamos de Norteamérica.
+    de: Das blaue Auge auf jedem rosa Hinterflügel ist meist zweigeteilt. Trotz seines Fachnamens lebt er nicht auf Jamaika, sondern bei Weiden und Pappeln Nordamerikas.
   look: grey scalloped hawk-moth with pink hindwings and a divided blue eyespot
   forms:
     at rest: grey scalloped hawk-moth with dark angular marks and a blackish thorax patch
@@ -1025,7 +1145,13 @@ Smerinthus ocellata:
     es: Esfinge ocelada
   colours: [brown, red, blue]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [streams, orchards, woods]
   danger: harmless
+  behaviour:
+    en: It hangs like a dead leaf until a bird comes close, then flashes two blue eyes and rocks its body. The caterpillars eat willow and apple leaves.
+    fr: Il pend comme une feuille morte, puis, si un oiseau approche, montre deux yeux bleus en se balançant. Les chenilles mangent les feuilles de saule et de pommier.
+    es: Cuelga como una hoja seca hasta que se acerca un pájaro; entonces enseña dos ojos azules y se balancea. Las orugas comen hojas de sauce y manzano.
+    de: Er hängt da wie ein welkes Blatt, doch naht ein Vogel, zeigt er zwei blaue Augen und wippt. Die Raupen fressen Weiden- und Apfellaub.
   look: pinkish brown hawk-moth with large blue eyespots on rosy hindwings
 
 Smerinthus ophthalmica:
@@ -1034,7 +1160,13 @@ Smerinthus ophthalmica:
   size: [65, 90]
   colours: [brown, grey, red]
   regions: [western-north-america]
+  habitats: [streams, woods]
   danger: harmless
+  behaviour:
+    en: This eyed hawkmoth lives among streamside willows in the far west of North America. It was long taken for the same species as the one-eyed sphinx.
+    fr: Ce sphinx à ocelles vit parmi les saules des rives, tout à l'ouest de l'Amérique du Nord. On l'a longtemps confondu avec le sphinx du saule.
+    es: Esta esfinge con ocelos vive entre sauces de ribera del extremo oeste de Norteamérica. Durante mucho tiempo se confundió con una pariente del norte.
+    de: Der Schwärmer mit Augenflecken lebt an Uferweiden im äußersten Westen Nordamerikas. Lange hielt man ihn für dieselbe Art wie einen nördlichen Verwandten.
   look: tan or grey scalloped hawk-moth with blue eyespots on pink hindwings
 
 Sphecodina abbottii:
@@ -1043,7 +1175,13 @@ Sphecodina abbottii:
   size: [51, 70]
   colours: [brown, yellow]
   regions: [eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
+  behaviour:
+    en: It buzzes like a bee as it feeds in the half-light. The caterpillar lives on grapevines, and has a shiny knob like an eye in place of a tail horn.
+    fr: Il bourdonne comme une abeille en butinant dans la pénombre. La chenille vit sur la vigne et porte, au lieu d'une corne, un bouton brillant pareil à un œil.
+    es: Zumba como una abeja al alimentarse a media luz. La oruga vive en las vides y, en vez de cuerno, tiene un botón brillante como un ojo.
+    de: Er brummt wie eine Biene, wenn er im Zwielicht saugt. Die Raupe lebt an Reben und hat statt des Horns einen glänzenden Knopf, der wie ein Auge aussieht.
   look: dark bark-like scalloped hawk-moth with yellow hindwing bases and raised tufted tail
   larvaLook: brown or green-blotched caterpillar with a glossy false eye instead of a horn
 
@@ -1061,7 +1199,13 @@ Sphinx chersis:
   size: [90, 130]
   colours: [grey]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, gardens]
   danger: harmless
+  behaviour:
+    en: This large ash-grey moth hovers at deep flowers at dusk. Its pale blue-green caterpillar eats ash, lilac and privet.
+    fr: Ce grand sphinx gris cendré butine les fleurs profondes au crépuscule. Sa chenille vert bleuté mange le frêne, le lilas et le troène.
+    es: Esta gran esfinge gris ceniza liba en flores profundas al atardecer. Su oruga verde azulada come fresno, lilo y aligustre.
+    de: Der große aschgraue Schwärmer steht in der Dämmerung vor tiefen Blüten. Seine blaugrüne Raupe frisst Esche, Flieder und Liguster.
   look: large ash-grey hawk-moth with thin black dashes and banded abdomen
 
 Sphinx dollii:
@@ -1088,12 +1232,18 @@ Sphinx ligustri:
     de: Ligusterschwärmer
   colours: [brown, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, hedges, woods]
   danger: harmless
+  behaviour:
+    en: Its body is banded in pink and black. The bright green caterpillar, with purple and white slashes, rears up like a sphinx on privet and lilac.
+    fr: Son corps est annelé de rose et de noir. La chenille vert vif, barrée de violet et de blanc, se dresse comme un sphinx sur le troène et le lilas.
+    es: Tiene el cuerpo a franjas rosas y negras. La oruga, verde viva con trazos morados y blancos, se yergue como una esfinge en aligustres y lilos.
+    de: Sein Leib ist rosa und schwarz geringelt. Die leuchtend grüne Raupe mit lila-weißen Schrägstreifen richtet sich an Liguster und Flieder wie eine Sphinx auf.
   look: large brown hawk-moth with black thorax and pink and black barred abdomen
-  larvaLook: big green hornworm with purple and white diagonal stripes and black horn
   forms:
     wings folded: large streaked brown hawk-moth with a black thorax and tightly folded wings
     wings spread: large brown hawk-moth showing pink and black bars on its abdomen and hindwings
+  larvaLook: big green hornworm with purple and white diagonal stripes and black horn
 
 Sphinx maurorum:
   look: grey hawkmoth with dark shoulder stripes, short black dashes and chequered fringes
@@ -1109,14 +1259,26 @@ Sphinx pinastri:
   size: [70, 90]
   colours: [grey]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [conifer-woods]
   danger: harmless
+  behaviour:
+    en: By day this grey moth vanishes against pine bark, and at night it visits honeysuckle. The young caterpillar is striped like a bunch of pine needles.
+    fr: Le jour, ce sphinx gris disparaît sur l'écorce des pins ; la nuit, il visite le chèvrefeuille. La jeune chenille est rayée comme un bouquet d'aiguilles.
+    es: De día esta esfinge gris desaparece sobre la corteza de los pinos, y de noche visita la madreselva. La oruga joven es rayada como un manojo de agujas.
+    de: Tagsüber verschwindet der graue Falter auf Kiefernrinde, nachts besucht er Geißblatt. Die junge Raupe ist gestreift wie ein Büschel Nadeln.
   look: grey hawk-moth with short black streaks and dark thorax sides
 
 Sphinx poecila:
   size: [68, 95]
   colours: [grey, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [marshes, woods, conifer-woods]
   danger: harmless
+  behaviour:
+    en: It lives in northern bogs and woods, and flies in early summer. Its caterpillars eat blueberry, sweet gale, apple and even larch.
+    fr: Il vit dans les tourbières et les bois du Nord et vole en début d'été. Ses chenilles mangent le bleuet, le myrique, le pommier et même le mélèze.
+    es: Vive en turberas y bosques del norte y vuela a comienzos del verano. Sus orugas comen arándano, mirto de turbera, manzano e incluso alerce.
+    de: Er lebt in Mooren und Wäldern des Nordens und fliegt im Frühsommer. Die Raupen fressen Heidelbeere, Gagel, Apfel und sogar Lärche.
   look: dark grey hawk-moth with black dashes, white dot and chequered fringe
 
 Sphinx vashti:
@@ -1149,7 +1311,13 @@ Theretra nessus:
   size: [90, 130]
   colours: [green, brown, yellow]
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests, gardens, fields]
   danger: harmless
+  behaviour:
+    en: Golden stripes run down the sides of this large green and brown moth. Its caterpillars eat the leaves of yam vines.
+    fr: Des bandes dorées courent sur les flancs de ce grand sphinx vert et brun. Ses chenilles mangent les feuilles des ignames.
+    es: Unas franjas doradas recorren los costados de esta gran esfinge verde y parda. Sus orugas comen hojas de ñame.
+    de: Goldene Streifen laufen an den Seiten des großen grün-braunen Schwärmers entlang. Seine Raupen fressen die Blätter von Yamsranken.
   look: large brown hawk-moth with green wing edges and golden abdominal sides
 
 Theretra oldenlandiae:
