@@ -13,6 +13,7 @@ Erebidae:
   size: [10, 290]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, meadows, tropical-forests]
   danger: mild
   dangerNote:
     en: Many moths of this family have caterpillars with itchy hairs, or are poisonous to eat. Look without touching, and wash your hands if you did touch.
@@ -137,6 +138,7 @@ Amata phegea:
   size: [35, 40]
   colours: [black, white, yellow]
   regions: [europe]
+  habitats: [dry-grassland, woods, scrub]
   danger: mild
   behaviour:
     en: It drifts slowly between flowers on warm, sunny slopes. White spots and a yellow belt warn birds that it tastes bad. Its dark, furry caterpillar eats dandelions and other low plants.
@@ -208,6 +210,7 @@ Anticarsia gemmatalis:
   size: [30, 40]
   colours: [brown, grey]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [fields, pastures]
   danger: harmless
   behaviour:
     en: A line across its wings copies the middle vein of a dead leaf. This tropical moth travels far north each summer. Its caterpillar eats soya and leaps about when disturbed.
@@ -226,6 +229,7 @@ Apantesis:
   size: [28, 70]
   colours: [black, white, red]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, dry-grassland]
   danger: mild
   larvaLook: black densely bristly caterpillar, often with a pale back stripe and rusty sides
 
@@ -382,6 +386,7 @@ Arctia caja:
   size: [50, 75]
   colours: [brown, white, orange]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, gardens, marshes]
   danger: mild
   behaviour:
     en: No two of these moths have quite the same pattern. When threatened, one flashes its orange hindwings to say that it is poisonous. Its woolly caterpillar eats nettles and docks.
@@ -550,6 +555,7 @@ Ascalapha odorata:
   size: [110, 170]
   colours: [brown, purple]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  habitats: [tropical-forests, gardens, towns]
   danger: harmless
   dangerNote:
     en: Despite the legends, it is harmless and cannot bite or sting.
@@ -569,6 +575,7 @@ Ascalapha odorata:
 Asota:
   size: [48, 72]
   regions: [sub-saharan-africa, southern-asia, australia]
+  habitats: [tropical-forests]
   danger: mild
 
 Asota caricae:
@@ -785,6 +792,7 @@ Caenurgina erechtea:
   size: [30, 42]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, pastures, fields]
   danger: harmless
   behaviour:
     en: Walk through a field and this moth may pop up ahead of your feet. It flies by day and night. Its caterpillar loops along grass and clover.
@@ -863,6 +871,7 @@ Calliteara pudibunda:
   size: [40, 65]
   colours: [grey, white]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, gardens]
   danger: caution
   adultDanger: harmless
   behaviour:
@@ -919,6 +928,7 @@ Catocala:
   size: [35, 100]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: By day, underwings vanish against tree bark. When startled, most flash brightly banded hindwings and dash away. At night they sip sap and rotting fruit, and their caterpillars eat tree leaves.
@@ -1058,6 +1068,7 @@ Catocala ilia:
   size: [65, 82]
   colours: [grey, red, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [oak-woods]
   danger: harmless
   behaviour:
     en: Hidden on an oak trunk, this moth startles birds with a sudden flash of red. It drinks sap at night. Its caterpillar eats oak leaves and can look like a twig covered in lichen.
@@ -1314,6 +1325,7 @@ Chytolita morbidalis:
   size: [29, 35]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: This ghostly pale moth flits up from the woodland floor in early summer. Its caterpillar lives among fallen leaves and eats them, even when they are brown and soggy.
@@ -1326,6 +1338,7 @@ Cisseps fulvicollis:
   size: [29, 37]
   colours: [black, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, marshes]
   danger: mild
   behaviour:
     en: Easily taken for a wasp, this moth sips from goldenrod and other meadow flowers by day. At night it flies again and visits lamps. Its caterpillar eats grasses.
@@ -1514,6 +1527,7 @@ Ctenucha virginica:
   size: [40, 50]
   colours: [black, blue, orange]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, marshes]
   danger: mild
   behaviour:
     en: With its shining blue body and orange head, this moth is easy to spot on summer flowers. It flies by day and night. Its tufted caterpillar eats grasses in damp meadows.
@@ -1524,6 +1538,7 @@ Ctenucha virginica:
   larvaLook: tufted black, cream and yellow caterpillar with reddish feet
 
 Cutina:
+  habitats: [marshes]
   danger: harmless
 
 Cutina albopunctella:
@@ -1581,6 +1596,7 @@ Cycnia tenera:
   size: [30, 40]
   colours: [white, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, fields]
   danger: mild
   behaviour:
     en: This delicate moth answers hunting bats with bursts of clicks, and they swerve away. It tastes awful, because its fluffy grey caterpillar eats poisonous dogbane.
@@ -1989,6 +2005,7 @@ Erebus:
   size: [80, 160]
   colours: [brown]
   regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [tropical-forests]
   danger: harmless
 
 Erebus ephesperis:
@@ -2028,6 +2045,7 @@ Estigmene acrea:
   size: [45, 68]
   colours: [white, black, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [fields, meadows, marshes]
   danger: mild
   behaviour:
     en: Despite its name, this moth lives in fields and gardens as well as marshes. Its furry caterpillar races over the ground between meals. Males puff out long scent tubes to attract females.
@@ -2035,10 +2053,10 @@ Estigmene acrea:
     es: Esta polilla vive en campos, huertos y marismas. Su oruga peluda corre por el suelo entre comida y comida. Los machos inflan largos tubos perfumados para atraer a las hembras.
     de: Dieser Falter lebt auf Feldern, in Gärten und Sümpfen. Seine pelzige Raupe rennt zwischen den Mahlzeiten über den Boden. Die Männchen locken Weibchen mit aufblasbaren Duftschläuchen.
   look: white moth peppered with black spots, with an orange black-spotted abdomen
-  larvaLook: long-haired blond, rusty or black caterpillar with yellow mottled sides
   forms:
     wings folded: long white moth peppered with small black spots, with a furry thorax and banded legs
     male spread: black-dotted white moth showing orange-yellow hindwings and an orange abdomen with black spots
+  larvaLook: long-haired blond, rusty or black caterpillar with yellow mottled sides
 
 Eublemma:
   phrase:
@@ -2091,6 +2109,7 @@ Euchaetes egle:
   size: [32, 43]
   colours: [grey, yellow]
   regions: [eastern-north-america]
+  habitats: [meadows, fields, gardens]
   danger: mild
   behaviour:
     en: The caterpillars look like scraps of orange, black and white wool, and crowd together on milkweed. They store its poison. The moth later clicks at bats to warn that it tastes bad.
@@ -2125,6 +2144,7 @@ Euclidia cuspidea:
 Euclidia glyphica:
   colours: [brown, orange]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, dry-grassland]
   danger: harmless
   behaviour:
     en: Often mistaken for a butterfly, this moth springs from the grass in sunny meadows and lands a few steps on. Its thin caterpillar eats clover.
@@ -2154,6 +2174,7 @@ Eudocima:
   size: [70, 110]
   colours: [brown, orange]
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [tropical-forests, orchards]
   danger: harmless
 
 Eudocima apta:
@@ -2212,6 +2233,7 @@ Euplagia quadripunctaria:
     es: Calimorfa
   colours: [black, white, red]
   regions: [europe, north-africa-middle-east]
+  habitats: [hedges, gardens, woods]
   danger: mild
   behaviour:
     en: This striped moth visits flowers in late summer sunshine and flashes red as it takes off. On the Greek island of Rhodes, huge crowds gather in one cool valley.
@@ -2258,6 +2280,7 @@ Euproctis chrysorrhoea:
   size: [32, 42]
   colours: [white, brown]
   regions: [eastern-north-america, europe, north-africa-middle-east]
+  habitats: [hedges, orchards, coasts]
   danger: dangerous
   dangerNote:
     en: Hairs from the caterpillar and its nest blow about and can cause a severe rash, sore eyes or wheezing. Keep well away; after contact, wash, tell an adult, and get help at once if breathing is hard.
@@ -2428,6 +2451,7 @@ Halysidota harrisii:
   size: [40, 50]
   colours: [yellow, brown]
   regions: [eastern-north-america, central-america]
+  habitats: [streams, towns, woods]
   danger: mild
   behaviour:
     en: Its white caterpillar with orange tufts eats only sycamore leaves. The moth looks so like the banded tussock moth that even experts cannot tell them apart from a photo.
@@ -2446,6 +2470,7 @@ Halysidota tessellaris:
   size: [40, 45]
   colours: [yellow, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: mild
   behaviour:
     en: Look for the turquoise stripes on this pale moth's furry shoulders. Its tufted caterpillar rests in full view on tree leaves in late summer, because birds do not like its taste.
@@ -2470,6 +2495,7 @@ Haploa clymene:
   size: [40, 55]
   colours: [white, brown, yellow]
   regions: [eastern-north-america]
+  habitats: [woods, meadows]
   danger: mild
   behaviour:
     en: When this moth closes its wings, the dark marks join into a cross. It rests on woodland leaves in midsummer and often flies by day. Its caterpillar sleeps through the winter.
@@ -2621,6 +2647,7 @@ Hypena baltimoralis:
   size: [26, 32]
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Its pointed nose is really a pair of furry feelers. This moth flies in woods from spring to autumn. Its slim green caterpillar hides beneath maple leaves.
@@ -2736,6 +2763,7 @@ Hypena proboscidalis:
   size: [28, 38]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [hedges, woods, gardens]
   danger: harmless
   behaviour:
     en: This moth has a nose to rival Pinocchio's, made of two long feelers. It flutters around nettle patches at dusk. Its caterpillar eats the stinging leaves unharmed.
@@ -2753,6 +2781,7 @@ Hypena scabra:
   size: [25, 35]
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [fields, meadows, gardens]
   danger: harmless
   behaviour:
     en: This long-snouted moth flies even on mild winter nights. Its green caterpillar eats clover and beans, and flips about like a fish when disturbed.
@@ -2807,6 +2836,7 @@ Hypercompe scribonia:
   size: [57, 91]
   colours: [white, black]
   regions: [eastern-north-america, central-america]
+  habitats: [woods, gardens, meadows]
   danger: mild
   behaviour:
     en: Under its leopard-spotted wings, this moth hides a shiny blue and orange body. Its black caterpillar eats garden weeds and curls up to show red rings when scared.
@@ -2814,10 +2844,10 @@ Hypercompe scribonia:
     es: Bajo sus alas de leopardo, esta polilla esconde un cuerpo azul y naranja. Su oruga negra come hierbas y, si se asusta, se enrosca y muestra anillos rojos.
     de: Unter den Leopardenflügeln verbirgt dieser Falter einen blau-orangen Körper. Seine schwarze Raupe frisst Kräuter, rollt sich bei Angst ein und zeigt rote Ringe.
   look: large white moth covered in black rings, with blue and orange abdomen
-  larvaLook: large glossy black bristly caterpillar with red rings between segments
   forms:
     wings folded: large white moth covered in hollow black rings and solid black spots
     wings spread: black-ringed white moth showing a thick metallic blue abdomen marked with orange
+  larvaLook: large glossy black bristly caterpillar with red rings between segments
 
 Hypercompe suffusa:
   look: white tiger moth with rows of dark-outlined grey-brown spots
@@ -2843,6 +2873,7 @@ Hyphantria cunea:
   size: [25, 42]
   colours: [white]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, towns, orchards]
   danger: mild
   dangerNote:
     en: The caterpillar's hairs may make skin itch. Wash after contact.
@@ -2877,6 +2908,7 @@ Hypoprepia fucosa:
   size: [25, 35]
   colours: [red, yellow, grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: mild
   behaviour:
     en: Its bright stripes warn that this woodland moth tastes bad. The caterpillar grazes on lichens and algae on trees, and can flick its droppings far away.
@@ -2944,6 +2976,7 @@ Idia aemula:
   size: [20, 30]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: This small woodland moth often rests on walls near porch lights. Its caterpillar skips fresh greens and eats dead leaves, helping to tidy the forest.
@@ -2956,6 +2989,7 @@ Idia americalis:
   size: [20, 30]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Zigzag lines hide this little moth on tree trunks. It flies from spring to autumn. Its caterpillar nibbles lichens and has even been found in ants' nests.
@@ -3040,6 +3074,7 @@ Lascoria ambigualis:
   size: [21, 25]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: The male has a notch in each wing, as if something had taken a bite. Look for it at lights near weedy fields. The caterpillar feeds on low plants.
@@ -3205,6 +3240,7 @@ Lophocampa argentata:
   size: [40, 52]
   colours: [brown, white]
   regions: [western-north-america, central-america]
+  habitats: [conifer-woods]
   danger: caution
   adultDanger: mild
   adultDangerNote:
@@ -3226,6 +3262,7 @@ Lophocampa caryae:
   size: [37, 55]
   colours: [brown, yellow, white]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: caution
   adultDanger: mild
   adultDangerNote:
@@ -3250,6 +3287,7 @@ Lophocampa maculata:
   size: [35, 45]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, streams]
   danger: caution
   adultDanger: mild
   adultDangerNote:
@@ -3329,6 +3367,7 @@ Lymantria dispar:
   size: [32, 62]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [oak-woods, woods, towns]
   danger: caution
   adultDanger: mild
   adultDangerNote:
@@ -3436,6 +3475,7 @@ Melipotis:
   size: [30, 55]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  habitats: [scrub]
   danger: harmless
 
 Melipotis acontioides:
@@ -3477,6 +3517,7 @@ Melipotis indomita:
   size: [40, 55]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
+  habitats: [scrub, deserts]
   danger: harmless
   behaviour:
     en: This moth of hot, dry country can swarm around lights. Its caterpillars hide by day under bark or on the ground, then climb mesquite trees to feed at night.
@@ -3858,6 +3899,7 @@ Orgyia antiqua:
   size: [25, 35]
   colours: [brown, orange, white]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, towns, gardens]
   danger: caution
   adultDanger: harmless
   behaviour:
@@ -3907,6 +3949,7 @@ Orgyia leucostigma:
   size: [25, 35]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [woods, towns]
   danger: caution
   adultDanger: harmless
   behaviour:
@@ -4036,6 +4079,7 @@ Palthis angulalis:
   size: [20, 26]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Creased wings make this moth look like a chip of dead leaf. The male has long mouth feelers with hidden scent brushes. The caterpillar feeds on many trees and shrubs.
@@ -4048,6 +4092,7 @@ Palthis asopialis:
   size: [19, 23]
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: At rest, this moth looks like a tiny paper aeroplane. It comes to lights near woods and gardens. Its caterpillar eats leaves, both fresh and withered.
@@ -4098,6 +4143,7 @@ Panopoda rufimargo:
   size: [40, 46]
   colours: [brown, red]
   regions: [eastern-north-america]
+  habitats: [oak-woods]
   danger: harmless
   behaviour:
     en: Thin red lines run across this leaf-brown moth. It flies in summer woods and comes to lights. Its green caterpillar feeds on oak and beech.
@@ -4141,6 +4187,7 @@ Parallelia bistriaris:
   size: [33, 43]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Two neat lines cross this moth's wings, as if drawn with a ruler. It lives in damp woods, where its caterpillar eats maple leaves and hides along twigs.
@@ -4222,6 +4269,7 @@ Phalaenophana pyramusalis:
   size: [21, 25]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: 'Damp woods are home to this little banded moth. Its caterpillar has an odd taste: it likes leaves best when they are dead, wet and turning black.'
@@ -4302,6 +4350,7 @@ Phragmatobia fuliginosa:
   size: [28, 38]
   colours: [brown, red]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, heaths, gardens]
   danger: mild
   behaviour:
     en: This moth hides a ruby-red body under cinnamon wings. Its furry caterpillar eats dock and dandelion. On sunny winter days it sometimes crawls across the snow.
@@ -4353,6 +4402,7 @@ Plusiodonta compressipalpis:
   size: [25, 33]
   colours: [brown, yellow]
   regions: [eastern-north-america]
+  habitats: [woods, streams]
   danger: harmless
   behaviour:
     en: Golden swirls gleam on this moth's wings. Its caterpillar eats moonseed vines and avoids being eaten by looking just like a bird dropping.
@@ -4436,6 +4486,7 @@ Pyrrharctia isabella:
   size: [45, 60]
   colours: [yellow, orange]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, fields, gardens]
   danger: mild
   dangerNote:
     en: The caterpillar has no venom, but its stiff bristles can prickle sensitive skin. Wash your hands after contact.
@@ -4534,6 +4585,7 @@ Rivula propinqualis:
   size: [15, 20]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, marshes]
   danger: harmless
   behaviour:
     en: The colour of dry straw, this small moth hides well in damp meadows and marsh edges. It rests head down on stems. Its caterpillar eats grasses.
@@ -4605,6 +4657,7 @@ Scoliopteryx libatrix:
   size: [40, 46]
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [streams, woods, caves]
   danger: harmless
   behaviour:
     en: Looking like a torn autumn leaf, this moth feeds on blackberries and ivy flowers. It sleeps through winter in caves and cellars, often covered in dewdrops. Its caterpillar eats willow.
@@ -4636,6 +4689,7 @@ Setina:
   size: [24, 34]
   colours: [yellow, black]
   regions: [europe, northern-asia]
+  habitats: [mountains, dry-grassland]
 
 Setina aurita:
   name:
@@ -4808,6 +4862,7 @@ Spilosoma virginica:
   size: [32, 52]
   colours: [white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [gardens, meadows, fields]
   danger: mild
   behaviour:
     en: This snowy moth may play dead when disturbed, showing yellow marks on its body. Its caterpillar, the yellow bear, eats many garden plants and can be white, blond or ginger.
@@ -4884,6 +4939,7 @@ Tetanolita mynesalis:
   size: [20, 25]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: This smoky little moth is a regular at porch lights in the south-eastern United States. It belongs to the litter moths, whose caterpillars recycle dead leaves.
@@ -5001,6 +5057,7 @@ Tyria jacobaeae:
   size: [32, 42]
   colours: [black, red]
   regions: [western-north-america, eastern-north-america, europe, northern-asia, australia, new-zealand-pacific]
+  habitats: [dry-grassland, pastures, sandy-ground]
   danger: mild
   behaviour:
     en: Its orange and black striped caterpillars munch ragwort and keep the plant's poison for themselves. Birds soon learn to avoid them. The red and black moth flutters over meadows by day.
@@ -5008,10 +5065,10 @@ Tyria jacobaeae:
     es: Sus orugas de rayas naranjas y negras devoran la hierba de Santiago y se quedan con su veneno. Las aves aprenden a evitarlas. La polilla revolotea de día por los prados.
     de: Die orange-schwarz geringelten Raupen fressen Jakobskreuzkraut und behalten dessen Gift. Vögel lernen schnell, sie zu meiden. Der rot-schwarze Falter flattert tagsüber über Wiesen.
   look: charcoal moth with a red stripe and two red spots per forewing, red hindwings
-  larvaLook: orange-yellow and black ringed caterpillar with sparse hairs on ragwort
   forms:
     wings folded: triangular charcoal moth with a red edge stripe and two red spots on each wing
     wings spread: moth with red-marked charcoal forewings, plain scarlet hindwings and a black body
+  larvaLook: orange-yellow and black ringed caterpillar with sparse hairs on ragwort
 
 Tyrissa:
   danger: harmless
@@ -5034,6 +5091,7 @@ Utetheisa ornatrix:
   size: [30, 45]
   colours: [orange, white, red]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [fields, sandy-ground, pastures]
   danger: mild
   behaviour:
     en: This pink moth flies by day near rattlepod plants, whose poison it collects as a caterpillar. It tastes so bad that spiders cut it free from their webs.
@@ -5109,6 +5167,7 @@ Zale:
   size: [30, 55]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [woods]
   danger: harmless
 
 Zale aeruginosa:
@@ -5149,6 +5208,7 @@ Zale lunata:
   size: [40, 55]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: With its wings spread flat, this moth looks like polished wood. It sips sap and rotting fruit after dark. The caterpillar eats willow, bramble and many other plants.

@@ -13,6 +13,7 @@ Lasiocampidae:
   size: [20, 130]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [woods, hedges, heaths]
   danger: caution
   dangerNote:
     en: Hairs on the caterpillar and its cocoon can cause a rash and hurt the eyes. Do not touch; if you did, wash your skin and tell an adult.
@@ -55,6 +56,7 @@ Dendrolimus:
   size: [45, 80]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [conifer-woods]
   danger: caution
   dangerNote:
     en: Hairs on the caterpillar and cocoon can cause a painful rash and sometimes sore joints. Do not touch; if you did, wash and tell an adult.
@@ -122,6 +124,7 @@ Euthrix potatoria:
   size: [45, 65]
   colours: [yellow, brown]
   regions: [europe, northern-asia]
+  habitats: [marshes, meadows]
   danger: caution
   adultDanger: harmless
   behaviour:
@@ -181,6 +184,7 @@ Lasiocampa quercus:
   size: [45, 75]
   colours: [brown, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [heaths, hedges, woods]
   danger: caution
   adultDanger: harmless
   behaviour:
@@ -213,6 +217,7 @@ Macrothylacia rubi:
   size: [40, 65]
   colours: [brown, grey]
   regions: [europe, northern-asia]
+  habitats: [heaths, meadows]
   danger: caution
   adultDanger: harmless
   behaviour:
@@ -250,6 +255,7 @@ Malacosoma americana:
   size: [22, 44]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [hedges, orchards, woods]
   danger: mild
   adultDanger: harmless
   behaviour:
@@ -289,6 +295,7 @@ Malacosoma disstria:
   size: [25, 45]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: mild
   adultDanger: harmless
   behaviour:
@@ -357,6 +364,7 @@ Phyllodesma americana:
   size: [29, 49]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: mild
   dangerNote:
     en: The caterpillar's hairs may make skin itch. Wash after contact.

@@ -13,6 +13,7 @@ Limacodidae:
   size: [14, 50]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
+  habitats: [woods, tropical-forests]
   danger: caution
   dangerNote:
     en: Many caterpillars of this family have spines that sting painfully. Do not touch; if stung, wash, tell an adult, and get help at once if breathing is hard.
@@ -37,6 +38,7 @@ Acharia stimulea:
   size: [26, 43]
   colours: [brown]
   regions: [eastern-north-america, central-america]
+  habitats: [woods, gardens]
   danger: dangerous
   dangerNote:
     en: The caterpillar's spines give a fierce sting that sometimes needs a doctor. Never touch it; if stung, wash, tell an adult, and get help at once if breathing is hard.
@@ -147,6 +149,7 @@ Euclea delphinii:
   size: [19, 31]
   colours: [brown, green]
   regions: [eastern-north-america]
+  habitats: [oak-woods, woods]
   danger: caution
   adultDanger: harmless
   behaviour:

@@ -13,6 +13,7 @@ Megalopygidae:
   size: [22, 75]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests, woods, scrub]
   danger: dangerous
   dangerNote:
     en: The caterpillar's hidden spines give a very painful sting that can need a doctor. Never touch it; if stung, wash, tell an adult, and get help at once if breathing is hard.
@@ -82,6 +83,7 @@ Megalopyge opercularis:
   size: [24, 40]
   colours: [yellow, orange, brown]
   regions: [eastern-north-america, central-america]
+  habitats: [oak-woods, towns, gardens]
   danger: dangerous
   dangerNote:
     en: Spines under the caterpillar's soft fur cause intense pain and can make you ill enough to need a doctor. Never touch it; if stung, wash, tell an adult, and get help at once if breathing is hard.

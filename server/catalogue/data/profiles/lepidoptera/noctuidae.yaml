@@ -13,6 +13,7 @@ Noctuidae:
   size: [10, 85]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, woods, fields]
   danger: harmless
   behaviour:
     en: Most owlet moths hide by day and come out at night to sip nectar, sap or ripe fruit. Their caterpillars eat plants, often after dark. The moths have ears on their chest and dive away when they hear a bat.
@@ -46,7 +47,13 @@ Achatia distincta:
   size: [30, 37]
   colours: [grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: This crisply marked grey moth flies in early spring. Its green caterpillar eats the new leaves of oak, maple and other trees.
+    fr: Ce papillon gris aux dessins nets vole au début du printemps. Sa chenille verte mange les jeunes feuilles des chênes, des érables et d'autres arbres.
+    es: Esta polilla gris de dibujo nítido vuela al empezar la primavera. Su oruga verde come hojas nuevas de roble, arce y otros árboles.
+    de: Der klar gezeichnete graue Falter fliegt im Vorfrühling. Seine grüne Raupe frisst junges Laub von Eiche, Ahorn und anderen Bäumen.
   look: pale grey moth with crisp black lines, outlined spots and a black dash
 
 Achatodes zeae:
@@ -62,7 +69,13 @@ Acontia lucida:
   size: [26, 30]
   colours: [white, brown, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, fields]
   danger: harmless
+  behaviour:
+    en: Blotched black and white, it rests like a bird dropping and flies in hot sunshine. Its caterpillar eats mallow and bindweed.
+    fr: Taché de noir et de blanc, il imite une fiente d'oiseau et vole en plein soleil. Sa chenille mange la mauve et le liseron.
+    es: Manchada de blanco y negro, imita un excremento de pájaro y vuela a pleno sol. Su oruga come malva y correhuela.
+    de: Schwarz-weiß gefleckt sitzt sie da wie Vogelkot und fliegt in heißer Sonne. Die Raupe frisst Malven und Winden.
   look: moth with white thorax and wing bases and a dark marbled outer half
 
 Acontia nivipicta:
@@ -75,7 +88,13 @@ Acontia trabealis:
   size: [18, 24]
   colours: [yellow, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, fields, sandy-ground]
   danger: harmless
+  behaviour:
+    en: This little moth is sulphur yellow with black stripes and spots. It flies over dry, sunny fields where its caterpillar eats field bindweed.
+    fr: Ce petit papillon est jaune soufre, rayé et taché de noir. Il vole sur les champs secs et ensoleillés, où sa chenille mange le liseron.
+    es: Esta pequeña polilla es amarilla azufre, con rayas y puntos negros. Vuela en campos secos y soleados, donde su oruga come correhuela.
+    de: Der kleine Falter ist schwefelgelb mit schwarzen Streifen und Flecken. Er fliegt über trockene, sonnige Felder, wo die Raupe Ackerwinde frisst.
   look: small pale yellow moth with black stripes and spots
 
 Acronicta:
@@ -87,6 +106,7 @@ Acronicta:
   size: [25, 65]
   colours: [grey]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [woods]
   danger: caution
   dangerNote:
     en: The moth is harmless, but many dagger moth caterpillars have hairs that sting or cause a rash. Do not touch them; after contact, wash and tell an adult.
@@ -103,8 +123,14 @@ Acronicta aceris:
   size: [38, 45]
   colours: [grey]
   regions: [europe, north-africa-middle-east]
+  habitats: [towns, woods]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: The moth is plain grey, but its caterpillar wears long yellow and orange tufts with white diamonds between. It lives on horse chestnut and maple, often in town.
+    fr: Le papillon est gris, mais sa chenille porte de longues touffes jaunes et orange séparées par des losanges blancs. Elle vit sur le marronnier et l'érable, souvent en ville.
+    es: El adulto es gris, pero su oruga luce largos mechones amarillos y naranjas con rombos blancos en medio. Vive en castaños de Indias y arces, a menudo en la ciudad.
+    de: Der Falter ist schlicht grau, doch die Raupe trägt lange gelbe und orange Büschel mit weißen Rauten dazwischen. Sie lebt an Rosskastanie und Ahorn, oft in der Stadt.
   look: pale peppery grey moth with fine dark lines and white hindwings
   larvaLook: caterpillar with long yellow and orange tufts and black-edged white diamonds
 
@@ -124,6 +150,7 @@ Acronicta americana:
   size: [50, 65]
   colours: [grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, towns]
   danger: caution
   adultDanger: harmless
   behaviour:
@@ -153,8 +180,14 @@ Acronicta fallax:
   size: [32, 42]
   colours: [green, black]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: Unlike its grey relatives, this dagger moth is pale green with black marks, like lichen. Its smooth green caterpillar eats viburnum.
+    fr: Contrairement à ses cousins gris, ce papillon est vert pâle marqué de noir, comme un lichen. Sa chenille verte et lisse mange la viorne.
+    es: A diferencia de sus parientes grises, es verde clara con marcas negras, como un liquen. Su oruga verde y lisa come viburno.
+    de: Anders als ihre grauen Verwandten ist diese Rindeneule blassgrün mit schwarzen Zeichen, wie eine Flechte. Die glatte grüne Raupe frisst Schneeball.
   look: pale green moth with scattered bold black marks
 
 Acronicta fragilis:
@@ -174,8 +207,14 @@ Acronicta impleta:
   size: [40, 50]
   colours: [grey, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: Its caterpillar has a row of short tufts on its back and longer hairs at each end. It eats many trees, with a liking for walnut and hickory.
+    fr: Sa chenille a une rangée de courtes touffes sur le dos et des poils plus longs aux deux bouts. Elle mange bien des arbres, surtout noyers et caryers.
+    es: Su oruga tiene una fila de mechones cortos en el lomo y pelos más largos en los extremos. Come de muchos árboles, sobre todo nogales.
+    de: Die Raupe hat eine Reihe kurzer Rückenbüschel und längere Haare an beiden Enden. Sie frisst an vielen Bäumen, gern an Walnuss und Hickory.
   look: grey moth heavily mottled with black zigzag lines and a ringed spot
 
 Acronicta impressa:
@@ -188,14 +227,21 @@ Acronicta innotata:
   size: [35, 40]
   colours: [white, grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: This whitish moth lacks the black dagger marks that most of its relatives carry. Its caterpillar lives on birch trees.
+    fr: Ce papillon blanchâtre n'a pas les marques noires en poignard de la plupart de ses cousins. Sa chenille vit sur les bouleaux.
+    es: A esta polilla blanquecina le faltan las marcas negras en forma de daga de casi todas sus parientes. Su oruga vive en los abedules.
+    de: Dem weißlichen Falter fehlen die schwarzen Dolchzeichen der meisten Verwandten. Seine Raupe lebt auf Birken.
   look: whitish grey moth with sparse black marks and no dagger dashes
 
 Acronicta insita:
   size: [45, 55]
   colours: [grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, streams]
   danger: caution
   adultDanger: harmless
   behaviour:
@@ -212,8 +258,14 @@ Acronicta insularis:
   size: [35, 40]
   colours: [white, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [marshes, ponds]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: Its bristly, orange-warted caterpillar feeds in full view on cattails in marshes. The moth is streaked like a dry reed.
+    fr: Sa chenille poilue à verrues orange mange bien en vue sur les quenouilles des marais. Le papillon est strié comme un roseau sec.
+    es: Su oruga cerdosa, de verrugas naranjas, come a la vista en las espadañas de los pantanos. El adulto está veteado como una caña seca.
+    de: Die borstige Raupe mit orangen Warzen frisst gut sichtbar an Rohrkolben im Sumpf. Der Falter ist gestreift wie trockenes Schilf.
   look: whitish straw moth with pointed wings and fine brown lengthwise streaks
   larvaLook: black and cream caterpillar with orange bristly warts on cattails
 
@@ -255,6 +307,7 @@ Acronicta oblinita:
   size: [36, 54]
   colours: [grey, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [marshes, meadows]
   danger: caution
   adultDanger: harmless
   behaviour:
@@ -285,8 +338,14 @@ Acronicta rubricoma:
   size: [36, 45]
   colours: [grey]
   regions: [eastern-north-america]
+  habitats: [woods, streams]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: Its hairy caterpillar feeds only on hackberry trees. The grey moth flies wherever they grow in the eastern United States.
+    fr: Sa chenille poilue ne vit que sur les micocouliers. Le papillon gris vole là où ils poussent, dans l'est des États-Unis.
+    es: Su oruga peluda solo come en los almeces. El adulto, gris, vuela donde crecen, en el este de Estados Unidos.
+    de: Die haarige Raupe frisst nur an Zürgelbäumen. Der graue Falter fliegt dort, wo sie im Osten der USA wachsen.
   look: grey moth with doubled scalloped lines and a dark-centred kidney spot
 
 Acronicta rumicis:
@@ -295,6 +354,7 @@ Acronicta rumicis:
   size: [34, 44]
   colours: [grey]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, gardens, hedges]
   danger: caution
   adultDanger: harmless
   behaviour:
@@ -312,8 +372,14 @@ Acronicta superans:
   size: [40, 46]
   colours: [grey, black, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, orchards]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: Bold black patches and a small orange spot at the shoulder set it apart. Its caterpillar eats cherry, apple and plum leaves.
+    fr: De grandes taches noires et un petit point orange à l'épaule le distinguent. Sa chenille mange les feuilles de cerisier, de pommier et de prunier.
+    es: La distinguen unas grandes manchas negras y un puntito naranja en el hombro. Su oruga come hojas de cerezo, manzano y ciruelo.
+    de: Kräftige schwarze Flecken und ein kleiner oranger Schulterfleck zeichnen sie aus. Die Raupe frisst Kirsch-, Apfel- und Pflaumenlaub.
   look: marbled whitish and charcoal moth with an orange patch at the base
 
 Acronicta tridens:
@@ -326,8 +392,14 @@ Acronicta vinnula:
   size: [28, 32]
   colours: [grey, green, white]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: caution
   adultDanger: harmless
+  behaviour:
+    en: This small dagger moth often has a wash of olive green on its white wings. Its green caterpillar feeds on elm.
+    fr: Ce petit papillon a souvent un voile vert olive sur ses ailes blanches. Sa chenille verte se nourrit sur l'orme.
+    es: Esta pequeña polilla suele tener un tinte verde oliva en sus alas blancas. Su oruga verde come olmo.
+    de: Die kleine Rindeneule hat oft einen olivgrünen Hauch auf den weißen Flügeln. Ihre grüne Raupe frisst Ulme.
   look: small whitish moth with olive-grey shading and black dashes
 
 Acronicta vulpina:
@@ -358,7 +430,13 @@ Agnorisma badinodis:
   size: [30, 42]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [meadows, fields, woods]
   danger: harmless
+  behaviour:
+    en: This smooth brown moth with a dark collar flies in autumn. Its caterpillars pass the winter small, then eat chickweed, dock and other low plants.
+    fr: Ce papillon brun et lisse à col sombre vole en automne. Ses chenilles passent l'hiver toutes petites, puis mangent mouron, oseille et autres plantes basses.
+    es: Esta polilla parda de cuello oscuro vuela en otoño. Sus orugas pasan el invierno pequeñas y luego comen pamplina, acedera y otras plantas bajas.
+    de: Der glatte braune Falter mit dunklem Kragen fliegt im Herbst. Die Raupen überwintern klein und fressen dann Vogelmiere, Ampfer und andere Kräuter.
   look: smooth brown moth with straight lines, black spots and dark collar
 
 Agrochola:
@@ -405,6 +483,7 @@ Agrotis exclamationis:
   size: [35, 44]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, meadows, fields]
   danger: harmless
   behaviour:
     en: Each wing carries a dash and a spot, like an exclamation mark. It is a very common visitor to lamps in early summer. The caterpillar eats low plants at night.
@@ -424,6 +503,7 @@ Agrotis infusa:
   size: [40, 50]
   colours: [brown]
   regions: [australia]
+  habitats: [pastures, mountains, caves]
   danger: harmless
   behaviour:
     en: Each spring, these moths fly across south-eastern Australia to cool mountain caves. They sleep there all summer, packed like roof tiles. They use the stars to find their way.
@@ -440,6 +520,7 @@ Agrotis ipsilon:
   size: [38, 50]
   colours: [brown, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: This wanderer lives almost all over the world. Its greasy-looking caterpillar hides in the soil by day. At night it fells seedlings like a tiny woodcutter.
@@ -460,7 +541,13 @@ Agrotis munda:
   size: [32, 42]
   colours: [brown, grey]
   regions: [australia, new-zealand-pacific]
+  habitats: [fields, pastures, gardens]
   danger: harmless
+  behaviour:
+    en: Its caterpillar hides in the soil by day and fells seedlings at night. Australian farmers also call it the pink cutworm.
+    fr: Sa chenille se cache dans la terre le jour et coupe les jeunes plants la nuit. Les fermiers australiens l'appellent aussi le ver gris rose.
+    es: Su oruga se esconde en la tierra de día y corta plántulas de noche. Los agricultores australianos la llaman también gusano cortador rosado.
+    de: Die Raupe steckt tags im Boden und fällt nachts Keimlinge. Australische Bauern nennen sie auch die rosa Erdraupe.
   look: grey-brown moth with dark dart and kidney marks and white hindwings
 
 Agrotis porphyricollis:
@@ -469,7 +556,13 @@ Agrotis porphyricollis:
   size: [30, 38]
   colours: [brown, grey]
   regions: [australia]
+  habitats: [pastures, fields, gardens]
   danger: harmless
+  behaviour:
+    en: This moth of southern Australia varies from pale grey to deep red-brown. Its caterpillars live in the soil and nibble low plants at night.
+    fr: Ce papillon du sud de l'Australie va du gris pâle au brun-rouge foncé. Ses chenilles vivent dans la terre et grignotent les plantes basses la nuit.
+    es: Esta polilla del sur de Australia varía del gris claro al pardo rojizo. Sus orugas viven en la tierra y roen plantas bajas de noche.
+    de: Der südaustralische Falter variiert von Hellgrau bis Rotbraun. Seine Raupen leben im Boden und benagen nachts niedrige Pflanzen.
   look: grey or reddish brown moth with a dark streak linking pale spots
 
 Agrotis puta:
@@ -479,7 +572,13 @@ Agrotis puta:
   size: [30, 34]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east]
+  habitats: [gardens, fields, meadows]
   danger: harmless
+  behaviour:
+    en: A small pale mark on each wing is shaped like a weaver's shuttle. Males are light and females dark, and they visit gardens from spring to autumn.
+    fr: Une petite marque claire sur chaque aile a la forme d'une navette de tisserand. Les mâles sont clairs, les femelles sombres, et ils visitent les jardins du printemps à l'automne.
+    es: Una pequeña marca clara en cada ala tiene forma de lanzadera de telar. Los machos son claros y las hembras oscuras, y visitan jardines de primavera a otoño.
+    de: Ein kleines helles Mal auf jedem Flügel hat die Form eines Weberschiffchens. Männchen sind hell, Weibchen dunkel, beide fliegen von Frühling bis Herbst in Gärten.
   look: pale or dark brown moth with a narrow shuttle-shaped spot
   forms:
     male: pale straw-grey moth with dark side patches and a small shuttle-shaped mark
@@ -493,7 +592,13 @@ Agrotis segetum:
   size: [32, 42]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [fields, gardens]
   danger: harmless
+  behaviour:
+    en: Its greasy grey caterpillar gnaws turnips and carrots underground and bites through young stems. The moth has pearly white hindwings.
+    fr: Sa chenille grise et luisante ronge navets et carottes sous terre et coupe les jeunes tiges. Le papillon a des ailes arrière blanc nacré.
+    es: Su oruga gris y lustrosa roe nabos y zanahorias bajo tierra y corta los tallos jóvenes. El adulto tiene las alas traseras de un blanco nacarado.
+    de: Die fettig graue Raupe benagt Rüben und Möhren im Boden und beißt junge Stängel durch. Der Falter hat perlweiße Hinterflügel.
   look: grey-brown moth with dark-outlined spots and pearly white hindwings
 
 Agrotis simplonia:
@@ -509,7 +614,13 @@ Agrotis venerabilis:
   size: [32, 40]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, fields]
   danger: harmless
+  behaviour:
+    en: It flies in early autumn, with a dark streak along the front of each wing. Its caterpillar, the dusky cutworm, eats clover and other low plants.
+    fr: Il vole au début de l'automne, un trait sombre à l'avant de chaque aile. Sa chenille, un ver gris, mange le trèfle et d'autres plantes basses.
+    es: Vuela a comienzos del otoño y tiene una raya oscura en el frente de cada ala. Su oruga, un gusano cortador, come trébol y otras plantas bajas.
+    de: Er fliegt im Frühherbst und hat vorn auf jedem Flügel einen dunklen Streif. Seine Erdraupe frisst Klee und andere niedrige Pflanzen.
   look: grey-brown moth with dark front edge and long black dart
 
 Agrotis vestigialis:
@@ -525,7 +636,13 @@ Allagrapha aerea:
   size: [30, 40]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
+  behaviour:
+    en: Its wings have a coppery sheen but no silver spot, unlike those of most loopers. The green caterpillar eats nettles and asters.
+    fr: Ses ailes ont un reflet cuivré, mais pas la tache d'argent de la plupart de ses cousins. La chenille verte mange orties et asters.
+    es: Sus alas tienen un brillo cobrizo, pero no la mancha plateada de casi todas sus parientes. La oruga verde come ortigas y ásteres.
+    de: Die Flügel schimmern kupfern, doch der Silberfleck der meisten Goldeulen fehlt. Die grüne Raupe frisst Nesseln und Astern.
   look: coppery brown tufted moth with wavy dark lines and no silver mark
 
 Allophyes oxyacanthae:
@@ -542,6 +659,7 @@ Alypia octomaculata:
   size: [30, 37]
   colours: [black, white, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, hedges, gardens]
   danger: harmless
   behaviour:
     en: Count eight pale spots, then look for its orange leg warmers. This moth visits flowers by day, like a butterfly. Its caterpillar eats grape and Virginia creeper.
@@ -590,6 +708,7 @@ Amphipyra pyramidoides:
   size: [38, 52]
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: These flat moths squeeze together under loose bark in summer, hiding their coppery hindwings. The green caterpillar eats tree leaves and has a pyramid on its rear.
@@ -597,10 +716,10 @@ Amphipyra pyramidoides:
     es: En verano, estas polillas planas se apretujan bajo la corteza y esconden sus alas cobrizas. La oruga verde come hojas de árboles y lleva una pirámide en la cola.
     de: Im Sommer drängen sich diese flachen Falter unter loser Rinde und verbergen ihre Kupferflügel. Die grüne Raupe frisst Laub und trägt hinten eine Pyramide.
   look: dark brown moth with paler outer third, small eye mark and copper hindwings
-  larvaLook: green caterpillar with white side line and a pointed hump at the rear
   forms:
     wings folded: flat dark brown moth with a paler outer band and small eye marks
     wings spread: dark brown moth with spread wings showing glossy copper-orange hindwings
+  larvaLook: green caterpillar with white side line and a pointed hump at the rear
 
 Amphipyra tragopoginis:
   look: glossy mouse-brown moth with three small black dots on each forewing
@@ -618,7 +737,13 @@ Amyna stricta:
   size: [20, 26]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [fields, scrub]
   danger: harmless
+  behaviour:
+    en: Many of these small brown moths carry a white mark like a figure 8. They breed in the warm south and drift north in autumn.
+    fr: Beaucoup de ces petits papillons bruns portent une marque blanche en forme de 8. Ils se reproduisent dans le Sud et remontent vers le nord en automne.
+    es: Muchas de estas pequeñas polillas pardas llevan una marca blanca como un 8. Crían en el cálido sur y se desplazan al norte en otoño.
+    de: Viele dieser kleinen braunen Falter tragen ein weißes Zeichen wie eine 8. Sie vermehren sich im warmen Süden und ziehen im Herbst nach Norden.
   look: small dull brown moth with a pale figure-eight spot
 
 Anagrapha falcifera:
@@ -627,7 +752,13 @@ Anagrapha falcifera:
   size: [30, 40]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [fields, gardens, meadows]
   danger: harmless
+  behaviour:
+    en: A silver mark curves like a sickle on each wing. It visits flowers by day as well as night, and its looping caterpillar eats celery, lettuce and weeds.
+    fr: Une marque d'argent se courbe en faucille sur chaque aile. Il butine de jour comme de nuit, et sa chenille arpenteuse mange céleri, laitue et herbes sauvages.
+    es: Una marca plateada se curva como una hoz en cada ala. Visita flores de día y de noche, y su oruga medidora come apio, lechuga y malas hierbas.
+    de: Ein Silberzeichen krümmt sich wie eine Sichel auf jedem Flügel. Er besucht tags wie nachts Blüten, die Raupe frisst Sellerie, Salat und Wildkräuter.
   look: grey-brown tufted moth with a thin curved silver line and brown patch
 
 Anaplectoides prasina:
@@ -637,13 +768,20 @@ Anaplectoides prasina:
   size: [40, 50]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods, conifer-woods]
   danger: harmless
+  behaviour:
+    en: Fresh moths are as green as moss, but the colour soon fades. The caterpillar eats bilberry, bramble and other woodland plants.
+    fr: Tout neuf, le papillon est vert comme la mousse, mais sa couleur passe vite. La chenille mange myrtille, ronce et autres plantes des bois.
+    es: Recién salida es verde como el musgo, pero el color se apaga pronto. La oruga come arándano, zarza y otras plantas del bosque.
+    de: Frische Falter sind grün wie Moos, doch die Farbe verblasst bald. Die Raupe frisst Heidelbeere, Brombeere und andere Waldpflanzen.
   look: mossy green mottled moth with a whitish patch beyond the kidney spot
 
 Anaplectoides pressus:
   look: grey moth mottled with mossy green and black, with large outlined spots
 
 Anarta myrtilli:
+  habitats: [heaths]
   look: small crimson moth marbled white, with black-bordered yellow hindwings
 
 Anarta trifolii:
@@ -653,7 +791,13 @@ Anarta trifolii:
   size: [30, 38]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [fields, gardens, coasts]
   danger: harmless
+  behaviour:
+    en: A pale W is drawn near the edge of each sandy wing. Its caterpillars eat goosefoot and orache on waste ground, and sometimes beet.
+    fr: Un W pâle est dessiné près du bord de chaque aile couleur sable. Ses chenilles mangent chénopodes et arroches dans les friches, parfois la betterave.
+    es: Tiene una W clara junto al borde de cada ala color arena. Sus orugas comen cenizo y armuelle en baldíos, y a veces remolacha.
+    de: Nahe dem Rand jedes sandfarbenen Flügels steht ein helles W. Die Raupen fressen Gänsefuß und Melde auf Brachen, manchmal auch Rüben.
   look: grey-brown moth with a dark kidney spot and pale W mark
 
 Anathix puta:
@@ -669,6 +813,7 @@ Anicla infecta:
   size: [30, 38]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, pastures, fields]
   danger: harmless
   behaviour:
     en: A neat black collar marks this grey moth. Its green or brown caterpillar eats lawn grass by night and curls into a ring when uncovered.
@@ -703,7 +848,13 @@ Apamea amputatrix:
   size: [38, 46]
   colours: [brown, red, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, fields, gardens]
   danger: harmless
+  behaviour:
+    en: This summer moth is patterned in deep red-brown and grey. Its yellow-headed caterpillar lives at the foot of grasses and cuts their stems.
+    fr: Ce papillon d'été est orné de brun-rouge profond et de gris. Sa chenille à tête jaune vit au pied des herbes et en coupe les tiges.
+    es: Esta polilla de verano tiene un dibujo pardo rojizo y gris. Su oruga, de cabeza amarilla, vive al pie de las hierbas y corta sus tallos.
+    de: Der Sommerfalter ist tief rotbraun und grau gemustert. Seine gelbköpfige Raupe lebt am Fuß von Gräsern und beißt die Halme ab.
   look: moth with red-brown middle band, grey outer band and pale kidney spot
 
 Apamea anceps:
@@ -748,6 +899,7 @@ Apamea monoglypha:
   size: [45, 55]
   colours: [brown, grey]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: Look for a letter W near the edge of each wing. This big moth crowds to lamps and flowers in midsummer. Its caterpillar lives in a little den among grass roots.
@@ -773,7 +925,13 @@ Apamea sordens:
   size: [34, 42]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [meadows, fields]
   danger: harmless
+  behaviour:
+    en: A short black streak marks each shoulder. The young caterpillar eats ripening seeds in the ears of grasses and wheat.
+    fr: Un court trait noir marque chaque épaule. La jeune chenille mange les grains qui mûrissent dans les épis des herbes et du blé.
+    es: Una corta raya negra le marca cada hombro. La oruga joven come los granos que maduran en las espigas de hierbas y de trigo.
+    de: Ein kurzer schwarzer Strich zeichnet jede Schulter. Die junge Raupe frisst reifende Körner in den Ähren von Gräsern und Weizen.
   look: grey-brown moth with a black shoulder streak and pale-edged kidney spot
 
 Apamea sublustris:
@@ -831,6 +989,9 @@ Arcte:
 Arcte coerula:
   look: large dark brown bark-patterned moth with blue-banded black hindwings
 
+Arenostola:
+  habitats: [marshes]
+
 Arenostola phragmitidis:
   look: smooth silky pale straw moth shading to pinkish tan at the edges
 
@@ -853,7 +1014,13 @@ Athetis tarda:
   size: [23, 33]
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [oak-woods, woods]
   danger: harmless
+  behaviour:
+    en: This dull brown moth is common in spring woods and again in late summer. Its sluggish caterpillar eats dead oak leaves.
+    fr: Ce papillon brun terne est commun dans les bois au printemps, puis en fin d'été. Sa chenille très lente mange les feuilles mortes de chêne.
+    es: Esta polilla parda es común en los bosques en primavera y de nuevo a finales del verano. Su lenta oruga come hojas secas de roble.
+    de: Der mattbraune Falter ist im Frühling und wieder im Spätsommer in Wäldern häufig. Seine träge Raupe frisst totes Eichenlaub.
   look: dull grey-brown moth with fine lines and tiny pale dots
 
 Athetis tenuis:
@@ -886,7 +1053,13 @@ Autographa californica:
   size: [36, 42]
   colours: [grey, brown]
   regions: [western-north-america, central-america]
+  habitats: [fields, meadows, gardens]
   danger: harmless
+  behaviour:
+    en: This western moth with a silver hook on each wing feeds at flowers even in daylight. Its looping caterpillars eat alfalfa, lettuce and many other plants.
+    fr: Ce papillon de l'Ouest, un crochet d'argent sur chaque aile, butine même en plein jour. Ses chenilles arpenteuses mangent luzerne, laitue et bien d'autres plantes.
+    es: Esta polilla del oeste, con un gancho plateado en cada ala, liba incluso de día. Sus orugas medidoras comen alfalfa, lechuga y muchas otras plantas.
+    de: Der Falter des Westens mit einem Silberhaken auf jedem Flügel saugt auch am Tag an Blüten. Die Raupen fressen Luzerne, Salat und vieles mehr.
   look: marbled grey tufted moth with a silver hook mark
 
 Autographa corusca:
@@ -905,6 +1078,7 @@ Autographa gamma:
   size: [35, 45]
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, gardens, fields]
   danger: harmless
   behaviour:
     en: Look for a silver letter Y on each wing as it whirrs around flowers, day or night. Millions migrate across Europe, choosing fast winds high in the sky.
@@ -923,6 +1097,7 @@ Autographa precationis:
   size: [30, 38]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [gardens, meadows, fields]
   danger: harmless
   behaviour:
     en: Furry crests give this moth a humped outline, and a silver squiggle marks each wing. It visits flowers at dusk. Its looping caterpillar eats plantain and dandelion.
@@ -941,7 +1116,13 @@ Axylia putris:
   size: [28, 34]
   colours: [brown, yellow]
   regions: [europe, northern-asia]
+  habitats: [gardens, hedges, meadows]
   danger: harmless
+  behaviour:
+    en: It wraps its wings so tightly that it looks like a splinter of rotten wood. The caterpillar eats nettles, docks and bedstraw at night.
+    fr: Elle serre tant ses ailes qu'elle ressemble à une écharde de bois pourri. La chenille mange la nuit orties, oseilles et gaillets.
+    es: Pliega tanto las alas que parece una astilla de madera podrida. La oruga come de noche ortigas, acederas y galio.
+    de: Sie legt die Flügel so eng an, dass sie wie ein morscher Holzsplitter aussieht. Die Raupe frisst nachts Nesseln, Ampfer und Labkraut.
   look: rolled straw moth with dark front edge, like a broken stalk
 
 Azenia obtusa:
@@ -968,7 +1149,13 @@ Balsa tristrigella:
   size: [24, 30]
   colours: [grey]
   regions: [eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
+  behaviour:
+    en: Fine dark streaks run along the wings of this small grey moth. Its caterpillar feeds on hawthorn.
+    fr: De fins traits sombres courent le long des ailes de ce petit papillon gris. Sa chenille vit sur l'aubépine.
+    es: Finas rayas oscuras recorren las alas de esta pequeña polilla gris. Su oruga se alimenta de espino.
+    de: Feine dunkle Striche ziehen über die Flügel des kleinen grauen Falters. Seine Raupe frisst an Weißdorn.
   look: pale grey broad-shouldered moth with fine black streaks
 
 Basilodes chrysopis:
@@ -979,6 +1166,9 @@ Basilodes pepita:
 
 Behrensia conchiformis:
   look: tufted dark grey moth with a whitish central patch and metallic green flecks
+
+Bellura:
+  habitats: [marshes, ponds]
 
 Bellura obliqua:
   look: stout tan moth with pale shoulders, pointed wings and a slanted kidney spot
@@ -998,6 +1188,7 @@ Brithys:
   size: [35, 45]
   colours: [brown, black]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [coasts, gardens]
   danger: mild
   dangerNote:
     en: The caterpillar feeds on poisonous lilies. Never put it in your mouth.
@@ -1028,14 +1219,26 @@ Callopistria cordata:
   size: [25, 28]
   colours: [brown, red, white]
   regions: [eastern-north-america]
+  habitats: [woods, marshes]
   danger: harmless
+  behaviour:
+    en: Bright silver spots shine on its red-brown wings. Its caterpillar is one of the few that eat ferns.
+    fr: Des taches d'argent brillent sur ses ailes brun-rouge. Sa chenille est l'une des rares à manger des fougères.
+    es: En sus alas rojizas brillan manchas de plata. Su oruga es de las pocas que comen helechos.
+    de: Silberflecken glänzen auf den rotbraunen Flügeln. Die Raupe gehört zu den wenigen, die Farne fressen.
   look: rusty brown moth with bright silver spots and lines
 
 Callopistria floridensis:
   size: [27, 34]
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [gardens, tropical-forests]
   danger: harmless
+  behaviour:
+    en: Its caterpillars, green or nearly black, chew ferns in gardens and greenhouses. They have travelled far north hidden in potted plants.
+    fr: Ses chenilles, vertes ou presque noires, rongent les fougères des jardins et des serres. Elles ont voyagé loin vers le nord, cachées dans des plantes en pot.
+    es: Sus orugas, verdes o casi negras, roen helechos en jardines e invernaderos. Han viajado muy al norte escondidas en macetas.
+    de: Die grünen oder fast schwarzen Raupen benagen Farne in Gärten und Gewächshäusern. In Topfpflanzen sind sie weit nach Norden gereist.
   look: brown moth with a dark triangle on the front edge and tufted legs
 
 Callopistria juventina:
@@ -1051,7 +1254,13 @@ Callopistria mollissima:
   size: [22, 28]
   colours: [brown, red]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Soft pink streaks and silvery lines cross its brown wings. It lives in shady woods, where the caterpillar rests on the fern fronds that it eats.
+    fr: Des traits rose tendre et des lignes argentées barrent ses ailes brunes. Il vit dans les bois ombragés, où la chenille se tient sur les fougères qu'elle mange.
+    es: Trazos rosados y líneas plateadas cruzan sus alas pardas. Vive en bosques umbríos, donde la oruga descansa en los helechos que come.
+    de: Zartrosa Streifen und silbrige Linien queren die braunen Flügel. Er lebt in schattigen Wäldern, wo die Raupe auf den Farnwedeln sitzt, die sie frisst.
   look: red-brown moth with pink bands and silvery streaks
 
 Calophasia lunula:
@@ -1061,7 +1270,13 @@ Calophasia lunula:
   size: [26, 32]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [dry-grassland, gardens, coasts]
   danger: harmless
+  behaviour:
+    en: Its yellow and black caterpillars feed openly on toadflax. It was taken from Europe to North America to help control that weed.
+    fr: Ses chenilles jaune et noir mangent à découvert sur les linaires. On l'a emmenée d'Europe en Amérique du Nord pour freiner ces plantes envahissantes.
+    es: Sus orugas amarillas y negras comen a la vista en las linarias. Se llevó de Europa a Norteamérica para frenar esas malas hierbas.
+    de: Die gelb-schwarzen Raupen fressen offen am Leinkraut. Man brachte sie von Europa nach Nordamerika, um dieses Unkraut einzudämmen.
   look: streaked grey-brown moth with a small white crescent
   larvaLook: yellow and blue-grey striped caterpillar with black spots on toadflax
 
@@ -1136,7 +1351,13 @@ Cerma cerintha:
   size: [28, 33]
   colours: [white, brown, green]
   regions: [eastern-north-america]
+  habitats: [woods, hedges, orchards]
   danger: harmless
+  behaviour:
+    en: White, brown and mossy green, with tufts on its back, it passes for a bird dropping. The caterpillar eats cherry, hawthorn and apple leaves.
+    fr: Blanc, brun et vert mousse, le dos garni de touffes, il passe pour une fiente d'oiseau. La chenille mange les feuilles de cerisier, d'aubépine et de pommier.
+    es: Blanca, parda y verde musgo, con mechones en el lomo, pasa por un excremento de pájaro. La oruga come hojas de cerezo, espino y manzano.
+    de: Weiß, braun und moosgrün, mit Büscheln auf dem Rücken, geht er als Vogelkot durch. Die Raupe frisst Kirsch-, Weißdorn- und Apfellaub.
   look: white moth with dark red-brown and mossy patches at base and tip
 
 Cerma cora:
@@ -1166,14 +1387,21 @@ Charadra deridens:
   size: [38, 48]
   colours: [grey, white, black]
   regions: [eastern-north-america]
+  habitats: [woods, oak-woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Some people see a laughing face in the marks on its grey wings. Its silky white caterpillar lives in a leaf shelter on beech or oak.
+    fr: Certains voient un visage rieur dans les dessins de ses ailes grises. Sa chenille à soies blanches vit dans un abri de feuilles, sur le hêtre ou le chêne.
+    es: Hay quien ve una cara risueña en el dibujo de sus alas grises. Su oruga, de sedosos pelos blancos, vive en un refugio de hojas en hayas o robles.
+    de: Manche sehen im Muster der grauen Flügel ein lachendes Gesicht. Die seidig weiße Raupe lebt in einem Blattversteck auf Buche oder Eiche.
   look: furry grey moth with black lines and spots like a laughing face
 
 Charadra dispulsa:
   size: [30, 38]
   colours: [grey, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [oak-woods]
   danger: mild
   adultDanger: harmless
   look: furry pale grey moth with thin black lines and a whitish spot
@@ -1187,6 +1415,9 @@ Chersotis cuprea:
 Chersotis multangula:
   look: grey-brown moth with black patches between pale-outlined spots and jagged lines
 
+Chilodes:
+  habitats: [marshes]
+
 Chilodes maritima:
   look: slender silky grey-buff moth with fine streaks and white hindwings
 
@@ -1197,7 +1428,13 @@ Choephora fungorum:
   size: [33, 47]
   colours: [brown, orange]
   regions: [eastern-north-america]
+  habitats: [woods, meadows]
   danger: harmless
+  behaviour:
+    en: This orange-brown moth flies in early autumn. Its caterpillar feeds through the cold months on dandelion, clover and other low plants.
+    fr: Ce papillon brun orangé vole au début de l'automne. Sa chenille mange pendant la saison froide pissenlit, trèfle et autres plantes basses.
+    es: Esta polilla parda anaranjada vuela a comienzos del otoño. Su oruga come en los meses fríos diente de león, trébol y otras plantas bajas.
+    de: Der orangebraune Falter fliegt im Frühherbst. Seine Raupe frisst in der kalten Jahreszeit Löwenzahn, Klee und andere Kräuter.
   look: orange-brown moth with thin lines and a dark bent central shade
 
 Chrysanympha formosa:
@@ -1220,7 +1457,13 @@ Chrysodeixis eriosoma:
   size: [32, 42]
   colours: [brown]
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, fields]
   danger: harmless
+  behaviour:
+    en: Two silver drops gleam on each bronze wing. Its green looping caterpillar chews holes in tomato, bean and basil leaves.
+    fr: Deux gouttes d'argent luisent sur chaque aile bronze. Sa chenille arpenteuse verte troue les feuilles de tomate, de haricot et de basilic.
+    es: Dos gotas de plata relucen en cada ala de color bronce. Su oruga medidora verde agujerea hojas de tomate, frijol y albahaca.
+    de: Zwei Silbertropfen glänzen auf jedem bronzenen Flügel. Die grüne Raupe frisst Löcher in Tomaten-, Bohnen- und Basilikumblätter.
   look: golden-bronze tufted moth with two silver spots
 
 Chrysodeixis includens:
@@ -1230,6 +1473,7 @@ Chrysodeixis includens:
   size: [28, 39]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: Two silver drops shine on each bronze wing. Its green caterpillar walks in loops and chews soya leaves into lace. The moths ride north on summer winds.
@@ -1245,7 +1489,13 @@ Chytonix palliatricula:
   size: [28, 33]
   colours: [grey, brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Some of these moths wear a broad white patch like a cloak, and others only a white dot. They fly in leafy woods in early summer.
+    fr: Certains de ces papillons portent une large tache blanche comme une cape, d'autres un simple point. Ils volent dans les bois de feuillus au début de l'été.
+    es: Algunas de estas polillas llevan una gran mancha blanca como una capa, y otras solo un punto. Vuelan en bosques frondosos a comienzos del verano.
+    de: Manche dieser Falter tragen einen breiten weißen Fleck wie einen Umhang, andere nur einen Punkt. Sie fliegen im Frühsommer in Laubwäldern.
   look: grey-brown moth with black dash and white dot, often a large white patch
   forms:
     white-patched form: grey-brown moth with a large white patch across the middle of its wings
@@ -1294,8 +1544,14 @@ Colocasia coryli:
   size: [28, 36]
   colours: [grey, brown]
   regions: [europe, northern-asia]
+  habitats: [woods, hedges]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: This furry moth is half brown and half grey. Its tufted caterpillar hides between hazel, birch or beech leaves spun together.
+    fr: Ce papillon velu est moitié brun, moitié gris. Sa chenille à touffes se cache entre des feuilles de noisetier, de bouleau ou de hêtre liées de soie.
+    es: Esta polilla peluda es mitad parda y mitad gris. Su oruga, con mechones, se oculta entre hojas de avellano, abedul o haya unidas con seda.
+    de: Der pelzige Falter ist halb braun, halb grau. Seine Raupe mit Haarbüscheln versteckt sich zwischen versponnenen Hasel-, Birken- oder Buchenblättern.
   look: furry moth with brown inner half, grey outer half and a ringed spot
 
 Colocasia flavicornis:
@@ -1305,8 +1561,14 @@ Colocasia propinquilinea:
   size: [33, 45]
   colours: [grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: The male of this grey moth has yellowish, feathery antennae. Its white-haired caterpillar eats birch, beech and maple.
+    fr: Le mâle de ce papillon gris a des antennes jaunâtres et plumeuses. Sa chenille à poils blancs mange le bouleau, le hêtre et l'érable.
+    es: El macho de esta polilla gris tiene antenas amarillentas y plumosas. Su oruga, de pelo blanco, come abedul, haya y arce.
+    de: Das Männchen dieses grauen Falters hat gelbliche, gefiederte Fühler. Die weiß behaarte Raupe frisst Birke, Buche und Ahorn.
   look: furry pale grey moth with close black lines and yellowish antennae
 
 Comocrus behri:
@@ -1339,14 +1601,26 @@ Condica vecors:
   size: [29, 38]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods, marshes]
   danger: harmless
+  behaviour:
+    en: This glossy dark moth usually shows one white spot on each wing. It flies from spring to autumn in damp woods and clearings.
+    fr: Ce papillon sombre et luisant montre en général un point blanc sur chaque aile. Il vole du printemps à l'automne dans les bois humides et les clairières.
+    es: Esta polilla oscura y lustrosa suele mostrar un punto blanco en cada ala. Vuela de primavera a otoño en bosques húmedos y claros.
+    de: Der dunkel glänzende Falter zeigt meist einen weißen Fleck auf jedem Flügel. Er fliegt von Frühling bis Herbst in feuchten Wäldern und auf Lichtungen.
   look: dusky brown moth with white speckles and a small white spot
 
 Condica videns:
   size: [25, 34]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [meadows, fields]
   danger: harmless
+  behaviour:
+    en: A white dot sits on a dark streak along each tan wing. The caterpillar eats the flowers of goldenrod and aster.
+    fr: Un point blanc est posé sur un trait sombre le long de chaque aile fauve. La chenille mange les fleurs de verge d'or et d'aster.
+    es: Un punto blanco destaca sobre una raya oscura en cada ala ocre. La oruga come flores de vara de oro y de áster.
+    de: Ein weißer Punkt sitzt auf einem dunklen Strich jedes hellbraunen Flügels. Die Raupe frisst Blüten von Goldrute und Aster.
   look: tan moth with a dark central streak holding a white dot
 
 Condica viscosa:
@@ -1359,6 +1633,7 @@ Conistra:
   size: [28, 38]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods]
 
 Conistra erythrocephala:
   look: grey-brown or reddish moth with small black dots in its kidney spot
@@ -1385,7 +1660,13 @@ Copivaleria grotei:
   size: [35, 42]
   colours: [grey, green, white]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Dark, with mossy green and white patches, it flies in early spring. Its caterpillars depend on ash trees, which an invading beetle is killing.
+    fr: Sombre, taché de vert mousse et de blanc, il vole au début du printemps. Ses chenilles dépendent des frênes, qu'un coléoptère envahissant fait mourir.
+    es: Oscura, con manchas verde musgo y blancas, vuela al empezar la primavera. Sus orugas dependen de los fresnos, que un escarabajo invasor está matando.
+    de: Dunkel mit moosgrünen und weißen Flecken fliegt er im Vorfrühling. Die Raupen brauchen Eschen, die ein eingeschleppter Käfer absterben lässt.
   look: dark grey moth with mossy speckles and whitish patches
 
 Cornutiplusia circumflexa:
@@ -1398,7 +1679,13 @@ Cosmia calami:
   size: [25, 34]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [oak-woods]
   danger: harmless
+  behaviour:
+    en: Its green caterpillar lives on oaks, where it hunts and eats other caterpillars. The pale moth flies in early summer.
+    fr: Sa chenille verte vit sur les chênes, où elle chasse et dévore d'autres chenilles. Le papillon, pâle, vole au début de l'été.
+    es: Su oruga verde vive en los robles, donde caza y devora a otras orugas. El adulto, pálido, vuela a comienzos del verano.
+    de: Die grüne Raupe lebt auf Eichen, wo sie andere Raupen jagt und frisst. Der blasse Falter fliegt im Frühsommer.
   look: pale yellowish or orange moth with two thin converging lines
 
 Cosmia pyralina:
@@ -1411,14 +1698,26 @@ Cosmia trapezina:
   size: [25, 33]
   colours: [brown, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, oak-woods, hedges]
   danger: harmless
+  behaviour:
+    en: The band across its wings is shaped like a trapezium. Its caterpillar eats tree leaves, but also other caterpillars, even of its own kind.
+    fr: La bande qui barre ses ailes a la forme d'un trapèze. Sa chenille mange des feuilles d'arbres, mais aussi d'autres chenilles, même de son espèce.
+    es: La banda que cruza sus alas tiene forma de trapecio. Su oruga come hojas de árboles, pero también otras orugas, incluso de su especie.
+    de: Das Band auf den Flügeln hat die Form eines Trapezes. Die Raupe frisst Laub, aber auch andere Raupen, sogar die eigenen Artgenossen.
   look: buff or reddish moth with a trapezoid central band and black dot
 
 Cosmodes elegans:
   size: [28, 38]
   colours: [brown, green]
   regions: [australia, new-zealand-pacific]
+  habitats: [gardens, meadows]
   danger: harmless
+  behaviour:
+    en: Bright green patches edged in silver lie on its chestnut wings like jewels. The caterpillar feeds on lobelia and verbena.
+    fr: Des taches vert vif bordées d'argent ornent ses ailes châtaines comme des bijoux. La chenille mange lobélies et verveines.
+    es: Unas manchas verdes con borde de plata adornan sus alas castañas como joyas. La oruga come lobelia y verbena.
+    de: Leuchtend grüne, silbern gefasste Flecken liegen wie Edelsteine auf den braunen Flügeln. Die Raupe frisst Lobelien und Eisenkraut.
   look: chestnut moth with bright green white-edged blotches
 
 Craniophora ligustri:
@@ -1428,7 +1727,13 @@ Craniophora ligustri:
   size: [32, 40]
   colours: [brown, green, white]
   regions: [europe, northern-asia]
+  habitats: [woods, hedges]
   danger: harmless
+  behaviour:
+    en: A whitish mark like a little crown sits on each dark olive wing. Its green caterpillar eats ash and privet.
+    fr: Une marque blanchâtre en forme de petite couronne orne chaque aile olive sombre. Sa chenille verte mange le frêne et le troène.
+    es: Una marca blanquecina como una coronita adorna cada ala oliva oscura. Su oruga verde come fresno y aligustre.
+    de: Ein weißliches Zeichen wie ein Krönchen sitzt auf jedem dunkel olivfarbenen Flügel. Die grüne Raupe frisst Esche und Liguster.
   look: dark olive moth with a whitish crown-shaped patch
 
 Crocigrapha normani:
@@ -1443,7 +1748,13 @@ Cryphia algae:
   size: [22, 28]
   colours: [green, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, gardens, towns]
   danger: harmless
+  behaviour:
+    en: This small green and brown moth is almost invisible on a mossy trunk. Its caterpillar eats the lichens that grow on trees.
+    fr: Ce petit papillon vert et brun est presque invisible sur un tronc moussu. Sa chenille mange les lichens qui poussent sur les arbres.
+    es: Esta pequeña polilla verde y parda es casi invisible en un tronco con musgo. Su oruga come los líquenes que crecen en los árboles.
+    de: Der kleine grün-braune Falter ist auf einem bemoosten Stamm fast unsichtbar. Seine Raupe frisst Flechten, die an Bäumen wachsen.
   look: small moth with mossy green base and a dark brown middle band
 
 Crypsedra gemmea:
@@ -1465,7 +1776,13 @@ Ctenoplusia oxygramma:
   size: [35, 42]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [fields, meadows]
   danger: harmless
+  behaviour:
+    en: One long, sharp, pale mark slants along each grey wing. Its looping caterpillar eats asters, goldenrod and horseweed.
+    fr: Une longue marque pâle et pointue court en biais sur chaque aile grise. Sa chenille arpenteuse mange asters, verges d'or et vergerettes.
+    es: Una marca clara, larga y afilada recorre en diagonal cada ala gris. Su oruga medidora come ásteres, vara de oro y plantas afines.
+    de: Ein langes, spitzes, helles Zeichen liegt schräg auf jedem grauen Flügel. Die Raupe frisst Astern, Goldrute und Berufkraut.
   look: dark grey tufted moth with a long slanted pale mark
 
 Cucullia:
@@ -1480,7 +1797,13 @@ Cucullia asteroides:
   size: [42, 50]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, fields]
   danger: harmless
+  behaviour:
+    en: The moth has a pointed hood of hair that it tips over its head. Its striped caterpillar lies among goldenrod and aster flowers and eats them.
+    fr: Le papillon a un capuchon de poils pointu qu'il rabat sur sa tête. Sa chenille rayée se tient dans les fleurs de verge d'or et d'aster, qu'elle mange.
+    es: El adulto tiene una capucha puntiaguda de pelo que echa sobre la cabeza. Su oruga rayada vive entre flores de vara de oro y áster, y se las come.
+    de: Der Falter hat eine spitze Haarkapuze, die er über den Kopf klappt. Die gestreifte Raupe liegt in Goldruten- und Asternblüten und frisst sie.
   look: narrow pale grey moth with rusty edges and a pointed hood
 
 Cucullia calendulae:
@@ -1493,6 +1816,7 @@ Cucullia convexipennis:
   size: [40, 50]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: With its pointed hood, the moth looks like a splinter of wood. Its glossy caterpillar is painted red, yellow and black, and eats aster and goldenrod flowers.
@@ -1570,7 +1894,13 @@ Deltote pygarga:
   size: [20, 24]
   colours: [brown, white]
   regions: [europe, northern-asia]
+  habitats: [woods, heaths, meadows]
   danger: harmless
+  behaviour:
+    en: This small dark moth has a white patch at the corner of each wing. It rests on trunks by day, and its caterpillar eats moor grass and other grasses.
+    fr: Ce petit papillon sombre a une tache blanche au coin de chaque aile. Il passe le jour sur les troncs, et sa chenille mange la molinie et d'autres graminées.
+    es: Esta pequeña polilla oscura tiene una mancha blanca en la esquina de cada ala. Pasa el día en los troncos, y su oruga come gramíneas.
+    de: Der kleine dunkle Falter hat einen weißen Fleck in jeder Flügelecke. Tags ruht er an Stämmen, die Raupe frisst Pfeifengras und andere Gräser.
   look: small marbled dark brown moth with a white outer corner patch
 
 Deltote uncula:
@@ -1587,14 +1917,26 @@ Diachrysia aereoides:
   size: [28, 40]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
+  behaviour:
+    en: Straight lines and a faint brassy band cross its pinkish-brown wings. Its looping caterpillar eats asters and other meadow plants.
+    fr: Des lignes droites et une légère bande cuivrée barrent ses ailes brun rosé. Sa chenille arpenteuse mange asters et autres plantes des prés.
+    es: Líneas rectas y una tenue banda cobriza cruzan sus alas pardo rosadas. Su oruga medidora come ásteres y otras plantas de prado.
+    de: Gerade Linien und ein zartes Messingband queren die rosabraunen Flügel. Die Raupe frisst Astern und andere Wiesenpflanzen.
   look: pinkish tan tufted moth with straight lines and a brassy band
 
 Diachrysia balluca:
   size: [42, 52]
   colours: [green, grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Its hooked wings flash metallic green as the light moves over them. The caterpillar eats hop, raspberry and aspen leaves.
+    fr: Ses ailes crochues lancent des reflets vert métallique selon la lumière. La chenille mange les feuilles de houblon, de framboisier et de tremble.
+    es: Sus alas ganchudas lanzan destellos verdes metálicos según la luz. La oruga come hojas de lúpulo, frambueso y álamo.
+    de: Die hakigen Flügel blitzen je nach Licht metallisch grün. Die Raupe frisst Hopfen-, Himbeer- und Espenlaub.
   look: large tufted moth with metallic green sheen and hooked wingtips
 
 Diachrysia chrysitis:
@@ -1654,7 +1996,13 @@ Diastema tigris:
   size: [24, 30]
   colours: [brown, yellow]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [scrub, gardens]
   danger: harmless
+  behaviour:
+    en: Its caterpillars eat lantana leaves. The moth has been released in several countries where that shrub has become a weed.
+    fr: Ses chenilles mangent les feuilles du lantana. On a relâché ce papillon dans plusieurs pays où cet arbuste est devenu envahissant.
+    es: Sus orugas comen hojas de lantana. Esta polilla se ha soltado en varios países donde ese arbusto se ha vuelto invasor.
+    de: Die Raupen fressen Wandelröschen. Man hat den Falter in mehreren Ländern ausgesetzt, in denen dieser Strauch zur Plage wurde.
   look: cream moth with blocks of orange-brown outlined in dark
 
 Dichagyris musiva:
@@ -1741,13 +2089,20 @@ Elaphria chalcedonia:
   size: [22, 28]
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [meadows, gardens, fields]
   danger: harmless
+  behaviour:
+    en: This little moth is streaked with cream, rust and dark grey. In Florida and the tropics it flies all through the year.
+    fr: Ce petit papillon est strié de crème, de rouille et de gris foncé. En Floride et sous les tropiques, il vole toute l'année.
+    es: Esta polillita tiene vetas crema, óxido y gris oscuro. En Florida y en los trópicos vuela todo el año.
+    de: Der kleine Falter ist cremefarben, rostrot und dunkelgrau gestreift. In Florida und den Tropen fliegt er das ganze Jahr.
   look: small moth patterned in tan, violet-grey and dark brown with pale tips
 
 Elaphria festivoides:
   size: [21, 28]
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   look: small grey and red-brown moth with pale spots and wingtip patch
 
@@ -1755,7 +2110,13 @@ Elaphria grata:
   size: [20, 26]
   colours: [brown, red]
   regions: [eastern-north-america, central-america]
+  habitats: [woods, meadows, gardens]
   danger: harmless
+  behaviour:
+    en: This small reddish moth has two dark dots on each wing. Its caterpillar eats clover, violets and dead leaves close to the ground.
+    fr: Ce petit papillon rougeâtre a deux points sombres sur chaque aile. Sa chenille mange trèfle, violettes et feuilles mortes au ras du sol.
+    es: Esta pequeña polilla rojiza tiene dos puntos oscuros en cada ala. Su oruga come trébol, violetas y hojas secas a ras de suelo.
+    de: Der kleine rötliche Falter hat zwei dunkle Punkte auf jedem Flügel. Seine Raupe frisst am Boden Klee, Veilchen und totes Laub.
   look: small reddish brown moth with thin pale lines and dark dots
 
 Elaphria nucicolora:
@@ -1768,14 +2129,26 @@ Elaphria versicolor:
   size: [20, 25]
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [conifer-woods, woods]
   danger: harmless
+  behaviour:
+    en: Its wings are a patchwork of brown, grey and white. The humped little caterpillar grazes on the twigs of firs, spruces and other trees.
+    fr: Ses ailes sont une mosaïque de brun, de gris et de blanc. La petite chenille bossue broute sur les rameaux des sapins, des épinettes et d'autres arbres.
+    es: Sus alas son un mosaico pardo, gris y blanco. La pequeña oruga jorobada pace en ramitas de abetos, píceas y otros árboles.
+    de: Die Flügel sind ein Flickwerk aus Braun, Grau und Weiß. Die kleine bucklige Raupe weidet an Zweigen von Tannen, Fichten und anderen Bäumen.
   look: small variegated brown moth with a black spot and whitish patch
 
 Emarginea percara:
   size: [20, 25]
   colours: [green, white, black]
   regions: [eastern-north-america]
+  habitats: [woods, oak-woods]
   danger: harmless
+  behaviour:
+    en: Pale green with black marks, this little moth looks like a flake of lichen. Its caterpillar feeds on mistletoe.
+    fr: Vert pâle marqué de noir, ce petit papillon ressemble à un éclat de lichen. Sa chenille se nourrit de gui.
+    es: Verde clara con marcas negras, esta polillita parece un trozo de liquen. Su oruga come muérdago.
+    de: Blassgrün mit schwarzen Zeichen sieht der kleine Falter aus wie ein Stück Flechte. Seine Raupe frisst Misteln.
   look: small pale green and white moth with black patches
 
 Enargia decolor:
@@ -1824,6 +2197,7 @@ Eudryas grata:
   size: [35, 46]
   colours: [white, brown, green]
   regions: [eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: This beautiful moth survives by looking like a fresh bird dropping. It sits boldly on top of leaves with its fluffy legs stretched out. The caterpillar eats grape leaves.
@@ -1836,6 +2210,7 @@ Eudryas unio:
   size: [26, 35]
   colours: [white, brown, green]
   regions: [western-north-america, eastern-north-america]
+  habitats: [marshes, meadows]
   danger: harmless
   behaviour:
     en: Pearly white with dark edges, it fools birds into seeing a dropping. Its orange-banded caterpillar eats evening primrose and willowherb in wet meadows.
@@ -1848,7 +2223,13 @@ Eueretagrotis perattentus:
   size: [30, 36]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, conifer-woods]
   danger: harmless
+  behaviour:
+    en: Two dark marks stand out on each reddish-brown wing. It flies in midsummer in northern woods, where its caterpillar eats blueberry and other plants.
+    fr: Deux marques sombres ressortent sur chaque aile brun-roux. Il vole en plein été dans les bois du Nord, où sa chenille mange le bleuet et d'autres plantes.
+    es: Dos marcas oscuras destacan en cada ala pardo rojiza. Vuela en pleno verano en bosques del norte, donde su oruga come arándano y otras plantas.
+    de: Zwei dunkle Male fallen auf jedem rotbraunen Flügel auf. Er fliegt im Hochsommer in nördlichen Wäldern, wo die Raupe Heidelbeere und anderes frisst.
   look: reddish brown moth with black patches between two pale spots
 
 Eueretagrotis sigmoides:
@@ -1864,7 +2245,13 @@ Euplexia benesimilis:
   size: [28, 36]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: It creases its wings at rest, like a crumpled dead leaf with one pale spot. Its caterpillar eats ferns as well as many other plants.
+    fr: Au repos, il plisse ses ailes comme une feuille morte froissée, marquée d'une tache pâle. Sa chenille mange des fougères et bien d'autres plantes.
+    es: En reposo arruga las alas como una hoja seca con una mancha clara. Su oruga come helechos y muchas otras plantas.
+    de: In Ruhe knittert er die Flügel wie ein welkes Blatt mit einem hellen Fleck. Seine Raupe frisst Farne und viele andere Pflanzen.
   look: creased dark brown moth with blackish band and pale kidney spot
 
 Euplexia lucipara:
@@ -1874,6 +2261,7 @@ Eupsilia:
   size: [32, 45]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods]
 
 Eupsilia devia:
   look: grey-brown moth with frosted wing bases and thin pale cross lines
@@ -1903,7 +2291,13 @@ Eurois occulta:
   size: [52, 62]
   colours: [grey, black]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [conifer-woods, marshes, heaths]
   danger: harmless
+  behaviour:
+    en: This big grey moth lives in northern bogs and forests. In Greenland its caterpillars are sometimes so many that they strip the tundra shrubs.
+    fr: Ce grand papillon gris vit dans les tourbières et les forêts du Nord. Au Groenland, ses chenilles sont parfois si nombreuses qu'elles dépouillent la toundra.
+    es: Esta gran polilla gris vive en turberas y bosques del norte. En Groenlandia sus orugas son a veces tantas que pelan los arbustos de la tundra.
+    de: Der große graue Falter lebt in Mooren und Wäldern des Nordens. In Grönland fressen seine Raupen manchmal die Sträucher der Tundra kahl.
   look: large marbled grey moth with pale spots and white-fringed hindwings
 
 Euscirrhopterus gloveri:
@@ -1952,6 +2346,9 @@ Euxoa tessellata:
     en: Striped Cutworm Moth
   look: grey-brown moth with black squares between pale spots and yellowish shoulder tufts
 
+Exyra:
+  habitats: [marshes]
+
 Exyra semicrocea:
   look: small furry moth with a black head, pale yellow middle and blackish rear half
 
@@ -1964,7 +2361,13 @@ Feltia herilis:
   size: [34, 44]
   colours: [grey, brown, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, fields]
   danger: harmless
+  behaviour:
+    en: Pale stripes and black wedges mark its dark wings. In late summer it often feeds on goldenrod and sunflowers in broad daylight.
+    fr: Des raies claires et des coins noirs marquent ses ailes sombres. En fin d'été, il butine souvent verges d'or et tournesols en plein jour.
+    es: Rayas claras y cuñas negras marcan sus alas oscuras. A finales del verano suele libar en varas de oro y girasoles a pleno día.
+    de: Helle Streifen und schwarze Keile zeichnen die dunklen Flügel. Im Spätsommer saugt er oft am helllichten Tag an Goldruten und Sonnenblumen.
   look: dark grey-brown moth with pale streaks, black wedges and orange kidney spot
 
 Feltia jaculifera:
@@ -1973,7 +2376,13 @@ Feltia jaculifera:
   size: [30, 40]
   colours: [brown, grey, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [fields, pastures, meadows]
   danger: harmless
+  behaviour:
+    en: It lays its eggs in flower heads in early autumn. The dull grey caterpillars winter half grown, then nip off seedlings in spring.
+    fr: Il pond dans les fleurs au début de l'automne. Les chenilles gris terne hivernent à mi-croissance, puis coupent les jeunes plants au printemps.
+    es: Pone los huevos en las flores a comienzos del otoño. Las orugas, grisáceas, invernan a medio crecer y en primavera cortan plántulas.
+    de: Er legt seine Eier im Frühherbst in Blütenköpfe. Die mattgrauen Raupen überwintern halb erwachsen und beißen im Frühling Keimlinge ab.
   look: grey-brown moth with pale forked streaks and black wedges
 
 Feltia subgothica:
@@ -1986,7 +2395,13 @@ Feltia subterranea:
   size: [38, 44]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [fields, gardens]
   danger: harmless
+  behaviour:
+    en: Its caterpillar has rough, grainy skin and spends the day underground. At night it cuts down young peanut, bean and tomato plants.
+    fr: Sa chenille à la peau granuleuse passe la journée sous terre. La nuit, elle coupe les jeunes plants d'arachide, de haricot et de tomate.
+    es: Su oruga, de piel granulosa, pasa el día bajo tierra. De noche corta plantas jóvenes de cacahuete, frijol y tomate.
+    de: Die Raupe mit körniger Haut verbringt den Tag im Boden. Nachts fällt sie junge Erdnuss-, Bohnen- und Tomatenpflanzen.
   look: brown moth with a black bar joining two spots and white hindwings
 
 Feltia tricosa:
@@ -1996,12 +2411,19 @@ Feralia:
   size: [30, 42]
   colours: [green]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods]
 
 Feralia comstocki:
   size: [33, 39]
   colours: [green, black, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods]
   danger: harmless
+  behaviour:
+    en: This furry green moth flies in spring and looks like lichen. Its caterpillar, striped green, white and red, hides among hemlock and spruce needles.
+    fr: Ce papillon vert et velu vole au printemps et ressemble à du lichen. Sa chenille rayée de vert, de blanc et de rouge se cache parmi les aiguilles de pruche et d'épinette.
+    es: Esta polilla verde y peluda vuela en primavera y parece un liquen. Su oruga, de rayas verdes, blancas y rojas, se oculta entre agujas de tsuga y pícea.
+    de: Der pelzige grüne Falter fliegt im Frühling und gleicht einer Flechte. Die grün, weiß und rot gestreifte Raupe verbirgt sich zwischen Hemlock- und Fichtennadeln.
   look: furry bright green moth with black blotches and white lines
 
 Feralia deceptiva:
@@ -2020,6 +2442,7 @@ Galgula partita:
   size: [20, 26]
   colours: [brown, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, meadows]
   danger: harmless
   behaviour:
     en: This glossy little wedge is tan if male and dark wine-red if female. It is common on lawns, where its caterpillar eats wood sorrel.
@@ -2030,6 +2453,9 @@ Galgula partita:
   forms:
     male: small glossy tan wedge-shaped moth with fine lines and a dark edge spot
     female: small shiny dark maroon wedge-shaped moth with barely visible lines
+
+Globia:
+  habitats: [marshes]
 
 Globia oblonga:
   look: long-winged tan moth with a faint dusky central streak and tiny dark dots
@@ -2080,7 +2506,13 @@ Harrisimemna trisignata:
   size: [30, 36]
   colours: [white, black, brown]
   regions: [eastern-north-america]
+  habitats: [woods, marshes]
   danger: harmless
+  behaviour:
+    en: Its odd caterpillar keeps its old head cases stuck to its hairs and swings them at attackers. It bores into wood to pupate, rolling the chips into little balls.
+    fr: Son étrange chenille garde ses anciennes têtes collées à ses poils et les agite contre ses ennemis. Elle creuse le bois pour s'y transformer et roule les copeaux en boulettes.
+    es: Su extraña oruga guarda sus viejas cabezas pegadas a los pelos y las agita contra los atacantes. Perfora la madera para pupar y hace bolitas con las virutas.
+    de: Die seltsame Raupe behält alte Kopfkapseln an ihren Haaren und schlägt damit nach Angreifern. Zum Verpuppen bohrt sie sich in Holz und rollt die Späne zu Kügelchen.
   look: white and black moth with three round red-brown spots per wing
 
 Hecatera bicolorata:
@@ -2096,6 +2528,7 @@ Helicoverpa armigera:
   size: [30, 40]
   colours: [brown, yellow]
   regions: [central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: Farmers on several continents know its caterpillar, which bores into tomatoes, cotton and maize. It often eats with its head inside and its rear sticking out. The moth migrates far.
@@ -2115,6 +2548,7 @@ Helicoverpa zea:
   size: [32, 45]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: If you find a caterpillar in the tip of a corn cob, it is probably this one. The moths migrate high in the night sky, where clouds of bats hunt them.
@@ -2153,6 +2587,7 @@ Hemieuxoa rudens:
   size: [30, 36]
   colours: [brown]
   regions: [western-north-america, central-america]
+  habitats: [scrub, mountains]
   danger: harmless
   look: narrow tan moth with a black streak around pale spots
 
@@ -2163,7 +2598,13 @@ Homophoberia apicosa:
   size: [22, 28]
   colours: [brown, black]
   regions: [eastern-north-america]
+  habitats: [marshes, ponds]
   danger: harmless
+  behaviour:
+    en: This small glossy moth has a dark wedge near each wing tip. It lives in wet places, where its caterpillar eats smartweed.
+    fr: Ce petit papillon luisant a un coin sombre près du bout de chaque aile. Il vit dans les lieux humides, où sa chenille mange les renouées.
+    es: Esta pequeña polilla lustrosa tiene una cuña oscura cerca de la punta de cada ala. Vive en sitios húmedos, donde su oruga come persicaria.
+    de: Der kleine glänzende Falter hat nahe jeder Flügelspitze einen dunklen Keil. Er lebt an nassen Orten, wo die Raupe Knöterich frisst.
   look: glossy dark brown moth with a black wedge and paler outer part
 
 Hoplodrina:
@@ -2178,7 +2619,13 @@ Hoplodrina ambigua:
   size: [28, 34]
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [gardens, meadows, dry-grassland]
   danger: harmless
+  behaviour:
+    en: This pale grey moth with white hindwings has spread north through Europe. It has two broods a year, and the caterpillar eats dandelion and dock.
+    fr: Ce papillon gris pâle aux ailes arrière blanches a gagné le nord de l'Europe. Il a deux générations par an, et sa chenille mange pissenlit et oseille.
+    es: Esta polilla gris clara, de alas traseras blancas, se ha extendido hacia el norte de Europa. Tiene dos generaciones al año, y la oruga come diente de león y acedera.
+    de: Der hellgraue Falter mit weißen Hinterflügeln hat sich in Europa nach Norden ausgebreitet. Er hat zwei Bruten im Jahr, die Raupe frisst Löwenzahn und Ampfer.
   look: pale grey-brown moth with two large pale-ringed spots
 
 Hoplodrina blanda:
@@ -2203,7 +2650,13 @@ Hyppa xylinoides:
   size: [36, 42]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Grey with jagged black streaks, it looks like weathered wood. Its dark caterpillar eats many low plants and shrubs.
+    fr: Gris, strié de traits noirs dentelés, il ressemble à du vieux bois. Sa chenille sombre mange beaucoup de plantes basses et d'arbustes.
+    es: Gris y con rayas negras dentadas, parece madera vieja. Su oruga oscura come muchas plantas bajas y arbustos.
+    de: Grau mit zackigen schwarzen Strichen sieht er aus wie verwittertes Holz. Die dunkle Raupe frisst viele Kräuter und Sträucher.
   look: streaked grey and brown moth with black dashes and jagged lines
 
 Ichneutica:
@@ -2216,7 +2669,13 @@ Ichneutica mutans:
   size: [30, 42]
   colours: [grey, brown]
   regions: [new-zealand-pacific]
+  habitats: [gardens, pastures, orchards]
   danger: harmless
+  behaviour:
+    en: One of New Zealand's commonest moths, it comes to lamps in every month. Its caterpillars eat pasture plants and sometimes nibble young apples.
+    fr: C'est l'un des papillons les plus communs de Nouvelle-Zélande, attiré par les lampes toute l'année. Ses chenilles mangent les plantes des prés et grignotent parfois les jeunes pommes.
+    es: Es de las polillas más comunes de Nueva Zelanda y acude a las luces todo el año. Sus orugas comen plantas de los pastos y a veces roen manzanas jóvenes.
+    de: Als einer der häufigsten Falter Neuseelands kommt er in jedem Monat ans Licht. Die Raupen fressen Weidepflanzen und benagen manchmal junge Äpfel.
   look: grey or reddish brown moth with a black basal streak and outlined spots
 
 Ichneutica steropastis:
@@ -2255,7 +2714,13 @@ Lacanobia oleracea:
   size: [32, 40]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, fields]
   danger: harmless
+  behaviour:
+    en: Each red-brown wing has an orange spot and a white line with a W in it. Its caterpillar eats nettles and goosefoot, and also tomatoes in greenhouses.
+    fr: Chaque aile brun-rouge a une tache orange et une ligne blanche qui dessine un W. Sa chenille mange orties et chénopodes, et aussi les tomates des serres.
+    es: Cada ala rojiza tiene una mancha naranja y una línea blanca con una W. Su oruga come ortigas y cenizo, y también tomates en los invernaderos.
+    de: Jeder rotbraune Flügel hat einen orangen Fleck und eine weiße Linie mit einem W. Die Raupe frisst Nesseln und Gänsefuß, im Gewächshaus auch Tomaten.
   look: red-brown moth with an orange kidney spot and white W-marked outer line
 
 Lacanobia suasa:
@@ -2287,7 +2752,13 @@ Lacinipolia laudabilis:
   size: [25, 30]
   colours: [green, white, brown]
   regions: [eastern-north-america, central-america]
+  habitats: [woods, meadows]
   danger: harmless
+  behaviour:
+    en: This small southern moth is mint green with a dark or reddish middle band. Its caterpillar eats dandelion and other low plants.
+    fr: Ce petit papillon du Sud est vert menthe, avec une bande sombre ou rougeâtre au milieu. Sa chenille mange le pissenlit et d'autres plantes basses.
+    es: Esta pequeña polilla del sur es verde menta, con una banda central oscura o rojiza. Su oruga come diente de león y otras plantas bajas.
+    de: Der kleine Falter des Südens ist mintgrün mit dunklem oder rötlichem Mittelband. Seine Raupe frisst Löwenzahn und andere Kräuter.
   look: pale green and white moth with a dark or reddish middle band
 
 Lacinipolia lorea:
@@ -2300,7 +2771,13 @@ Lacinipolia olivacea:
   size: [23, 28]
   colours: [grey, green, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, meadows]
   danger: harmless
+  behaviour:
+    en: Its grey wings have a darker middle and often touches of olive. It flies in late summer, and the caterpillar eats plantain and dandelion.
+    fr: Ses ailes grises sont plus sombres au milieu, souvent avec des touches olive. Il vole en fin d'été, et la chenille mange plantain et pissenlit.
+    es: Sus alas grises son más oscuras en el centro y suelen tener toques oliva. Vuela a finales del verano, y la oruga come llantén y diente de león.
+    de: Die grauen Flügel sind in der Mitte dunkler und oft oliv getönt. Er fliegt im Spätsommer, die Raupe frisst Wegerich und Löwenzahn.
   look: small grey moth with dark middle band and whitish or greenish patches
 
 Lacinipolia patalis:
@@ -2315,6 +2792,7 @@ Lacinipolia renigera:
   size: [21, 30]
   colours: [brown, green]
   regions: [western-north-america, eastern-north-america]
+  habitats: [gardens, meadows, fields]
   danger: harmless
   behaviour:
     en: Look closely and you will see moss-green patches on this small brown moth. Its bristly caterpillar lives at ground level and eats clover and dandelion.
@@ -2336,7 +2814,13 @@ Lateroligia ophiogramma:
   size: [30, 35]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [marshes, streams]
   danger: harmless
+  behaviour:
+    en: A dark patch with two lobes lies along the front of each wing. Its caterpillar lives inside the stems of reed canary grass beside water.
+    fr: Une tache sombre à deux lobes longe l'avant de chaque aile. Sa chenille vit dans les tiges de la baldingère, au bord de l'eau.
+    es: Una mancha oscura de dos lóbulos ocupa el frente de cada ala. Su oruga vive dentro de los tallos de la hierba cinta, junto al agua.
+    de: Ein dunkler Fleck mit zwei Lappen liegt vorn auf jedem Flügel. Die Raupe lebt am Wasser in den Halmen von Rohrglanzgras.
   look: pale grey-brown moth with a large dark lobed front patch
 
 Leucania:
@@ -2348,6 +2832,7 @@ Leucania adjuta:
   size: [32, 38]
   colours: [yellow, brown]
   regions: [eastern-north-america]
+  habitats: [meadows, fields]
   danger: harmless
   look: pale straw moth with fine streaks and a small dark central smudge
 
@@ -2361,6 +2846,7 @@ Leucania diatrecta:
   size: [28, 35]
   colours: [brown, yellow]
   regions: [australia]
+  habitats: [pastures, meadows]
   danger: harmless
   look: straw moth with a dark lengthwise streak
 
@@ -2368,6 +2854,7 @@ Leucania incognita:
   size: [28, 35]
   colours: [brown]
   regions: [eastern-north-america, central-america]
+  habitats: [meadows, fields]
   danger: harmless
   look: tan moth with fine lengthwise streaks and a small white dot
 
@@ -2399,6 +2886,7 @@ Leuconycta diphteroides:
   size: [27, 32]
   colours: [green, white, black]
   regions: [eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: Mint green and black, it vanishes on lichen-covered bark. It comes to lights near old fields, where its caterpillar eats goldenrod and asters.
@@ -2411,7 +2899,13 @@ Leuconycta lepidula:
   size: [27, 32]
   colours: [green, grey, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, meadows]
   danger: harmless
+  behaviour:
+    en: Marbled in pale green and black, it hides well on lichen. Its caterpillar has been found eating dandelion.
+    fr: Marbré de vert pâle et de noir, il se cache bien sur le lichen. On a trouvé sa chenille sur le pissenlit.
+    es: Jaspeada de verde claro y negro, se camufla bien en los líquenes. Su oruga se ha encontrado comiendo diente de león.
+    de: Blassgrün und schwarz marmoriert ist er auf Flechten gut getarnt. Seine Raupe wurde an Löwenzahn gefunden.
   look: marbled green, grey and black moth with a dark central band
 
 Lichnoptera:
@@ -2434,7 +2928,13 @@ Lithacodia musta:
   size: [16, 20]
   colours: [brown, green]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Mossy green spots dot the rusty wings of this very small moth. It comes to lamps near eastern woods in summer.
+    fr: Des taches vert mousse parsèment les ailes rouille de ce tout petit papillon. Il vient aux lampes en été, près des bois de l'Est.
+    es: Unas manchas verde musgo salpican las alas rojizas de esta polilla tan pequeña. Acude en verano a las luces cercanas a los bosques del este.
+    de: Moosgrüne Flecken sprenkeln die rostigen Flügel des sehr kleinen Falters. Im Sommer kommt er an Wäldern des Ostens ans Licht.
   look: tiny red-brown moth with bright mossy green patches
 
 Lithomoia germana:
@@ -2444,6 +2944,7 @@ Lithophane:
   size: [32, 48]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [woods]
 
 Lithophane amanda:
   look: narrow grey moth with warm tan shading and a dark bar on each wing
@@ -2509,6 +3010,7 @@ Luperina testacea:
   look: stout dull straw-brown moth with scalloped lines and a dark central bar
 
 Lycophotia porphyrea:
+  habitats: [heaths]
   look: small red-brown moth with an intricate network of white streaks and black dashes
 
 Macdunnoughia confusa:
@@ -2524,13 +3026,20 @@ Magusa divaricata:
   size: [32, 42]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [scrub, tropical-forests]
   danger: harmless
+  behaviour:
+    en: Its long, narrow wings come in a great many patterns. It breeds on shrubs of the buckthorn family in the south, and wanders as far as Canada.
+    fr: Ses ailes longues et étroites ont toutes sortes de dessins. Il se reproduit dans le Sud sur des arbustes de la famille du nerprun, et s'égare jusqu'au Canada.
+    es: Sus alas largas y estrechas tienen dibujos muy variados. Cría en el sur, en arbustos de la familia del aladierno, y vaga hasta Canadá.
+    de: Die langen, schmalen Flügel gibt es in sehr vielen Mustern. Er vermehrt sich im Süden an Kreuzdorngewächsen und wandert bis nach Kanada.
   look: very narrow-winged variable brown moth with a pale wingtip spot
 
 Maliattha amorpha:
   size: [14, 19]
   colours: [white, brown]
   regions: [australia]
+  habitats: [meadows, woods]
   danger: harmless
   look: tiny cream moth with brown bands across the outer wing
 
@@ -2538,7 +3047,13 @@ Maliattha concinnimacula:
   size: [17, 22]
   colours: [green, white, red]
   regions: [eastern-north-america]
+  habitats: [woods, marshes]
   danger: harmless
+  behaviour:
+    en: Orange-red spots stand out on its pale green wings. This small moth flies in damp woods in late spring.
+    fr: Des taches rouge orangé ressortent sur ses ailes vert pâle. Ce petit papillon vole dans les bois humides à la fin du printemps.
+    es: En sus alas verde claro destacan manchas rojo anaranjadas. Esta pequeña polilla vuela en bosques húmedos a finales de la primavera.
+    de: Orangerote Flecken leuchten auf den blassgrünen Flügeln. Der kleine Falter fliegt im Spätfrühling in feuchten Wäldern.
   look: small pale green moth with white lines and orange-red spots
 
 Maliattha signifera:
@@ -2548,6 +3063,7 @@ Maliattha synochitis:
   size: [17, 22]
   colours: [white, green, grey]
   regions: [eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: With a green patch on white wings, this tiny moth could be a bird dropping or a fleck of lichen. It flies in early summer around damp, grassy places.
@@ -2576,6 +3092,7 @@ Marimatha nigrofimbria:
   size: [18, 22]
   colours: [yellow, black]
   regions: [eastern-north-america]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: It looks like a slice of lemon with its edge dipped in ink. It lives in lawns and fields, where its caterpillar eats crabgrass.
@@ -2588,14 +3105,26 @@ Megalographa biloba:
   size: [35, 44]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [fields, gardens, meadows]
   danger: harmless
+  behaviour:
+    en: The big silver mark on each wing has two lobes, like a letter B. It migrates north every year, and a few have even crossed the Atlantic to Britain.
+    fr: La grande marque d'argent de chaque aile a deux lobes, comme un B. Il migre vers le nord chaque année, et quelques-uns ont même traversé l'Atlantique jusqu'en Angleterre.
+    es: La gran marca plateada de cada ala tiene dos lóbulos, como una B. Migra al norte cada año, y algunas han cruzado el Atlántico hasta Gran Bretaña.
+    de: Das große Silberzeichen auf jedem Flügel hat zwei Bögen wie ein B. Er wandert jedes Jahr nach Norden, einzelne kamen sogar über den Atlantik bis England.
   look: bronze tufted moth with a large two-lobed silver mark
 
 Melanchra adjuncta:
   size: [30, 40]
   colours: [black, white, green]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
+  behaviour:
+    en: Its dark wings are boldly patched with white. The green or brown caterpillar has dark arches on its back and eats goldenrod, bracken and much else.
+    fr: Ses ailes sombres sont largement tachées de blanc. La chenille verte ou brune porte des arcs sombres sur le dos et mange verge d'or, fougère et bien d'autres plantes.
+    es: Sus alas oscuras tienen llamativas manchas blancas. La oruga, verde o parda, lleva arcos oscuros en el lomo y come vara de oro, helechos y mucho más.
+    de: Die dunklen Flügel sind kräftig weiß gefleckt. Die grüne oder braune Raupe hat dunkle Bögen auf dem Rücken und frisst Goldrute, Adlerfarn und vieles mehr.
   look: blackish mottled moth with white spots and a jagged white outer band
 
 Melanchra assimilis:
@@ -2631,7 +3160,13 @@ Mesoligia furuncula:
   size: [22, 28]
   colours: [brown, white]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, coasts, meadows]
   danger: harmless
+  behaviour:
+    en: This small moth is often dark in front and pale behind, as if it wore a cloak. Its caterpillar lives inside grass stems.
+    fr: Ce petit papillon est souvent sombre devant et clair derrière, comme sous une cape. Sa chenille vit à l'intérieur des tiges d'herbe.
+    es: Esta pequeña polilla suele ser oscura por delante y clara por detrás, como si llevara capa. Su oruga vive dentro de los tallos de hierba.
+    de: Der kleine Falter ist oft vorn dunkel und hinten hell, als trüge er einen Umhang. Seine Raupe lebt in Grashalmen.
   look: small slim moth with dark inner half and pale outer half
 
 Mesoligia literosa:
@@ -2686,7 +3221,13 @@ Morrisonia confusa:
   size: [34, 42]
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Streaked like wood grain, it flies in spring. Its pale caterpillar curls up between tied leaves on many kinds of trees.
+    fr: Veiné comme du bois, il vole au printemps. Sa chenille pâle s'enroule entre des feuilles liées, sur toutes sortes d'arbres.
+    es: Veteada como la madera, vuela en primavera. Su oruga pálida se enrosca entre hojas atadas en muchas clases de árboles.
+    de: Gemasert wie Holz fliegt er im Frühling. Die blasse Raupe rollt sich auf vielerlei Bäumen zwischen versponnenen Blättern ein.
   look: wood-grained grey and brown moth with black streaks and white flecks
 
 Morrisonia evicta:
@@ -2696,7 +3237,13 @@ Morrisonia latex:
   size: [40, 50]
   colours: [grey, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
+  behaviour:
+    en: Dark streaks seem to run like wet paint across its pale grey wings. The caterpillar eats maple, birch and beech leaves in summer.
+    fr: Des traits sombres semblent couler comme de la peinture sur ses ailes gris clair. La chenille mange en été les feuilles d'érable, de bouleau et de hêtre.
+    es: Unas vetas oscuras parecen escurrirse como pintura por sus alas gris claro. La oruga come en verano hojas de arce, abedul y haya.
+    de: Dunkle Striche scheinen wie nasse Farbe über die hellgrauen Flügel zu laufen. Die Raupe frisst im Sommer Ahorn-, Birken- und Buchenlaub.
   look: pale grey moth with dark brown flowing smears and a black dash
 
 Morrisonia mucens:
@@ -2714,7 +3261,13 @@ Mythimna albipuncta:
   size: [30, 38]
   colours: [brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [meadows, dry-grassland, gardens]
   danger: harmless
+  behaviour:
+    en: One clear white point shines on each rusty wing. Its caterpillar eats grasses, and the moth often migrates north in late summer.
+    fr: Un point blanc bien net brille sur chaque aile rouille. Sa chenille mange des graminées, et le papillon migre souvent vers le nord en fin d'été.
+    es: Un nítido punto blanco brilla en cada ala rojiza. Su oruga come gramíneas, y el adulto suele migrar al norte a finales del verano.
+    de: Ein klarer weißer Punkt leuchtet auf jedem rostfarbenen Flügel. Die Raupe frisst Gräser, der Falter wandert im Spätsommer oft nach Norden.
   look: smooth reddish tan moth with one clear white spot
 
 Mythimna conigera:
@@ -2726,7 +3279,13 @@ Mythimna convecta:
   size: [35, 42]
   colours: [brown]
   regions: [australia]
+  habitats: [fields, pastures]
   danger: harmless
+  behaviour:
+    en: After good rains its caterpillars march through Australian pastures and grain fields. They bite through barley stalks so that the ears drop off.
+    fr: Après de bonnes pluies, ses chenilles avancent en armée dans les prés et les champs d'Australie. Elles coupent les tiges d'orge, et les épis tombent.
+    es: Tras buenas lluvias sus orugas marchan por pastos y sembrados de Australia. Cortan los tallos de la cebada y las espigas caen.
+    de: Nach kräftigem Regen ziehen die Raupen durch Australiens Weiden und Kornfelder. Sie beißen Gerstenhalme durch, sodass die Ähren abfallen.
   look: speckled tan or reddish moth with a tiny white central dot
 
 Mythimna decisissima:
@@ -2745,7 +3304,13 @@ Mythimna oxygala:
   size: [30, 36]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, marshes]
   danger: harmless
+  behaviour:
+    en: Straw-coloured with fine pale veins, it vanishes among dry stems. Its caterpillar eats meadow grasses at night.
+    fr: Couleur paille, avec de fines nervures claires, il disparaît parmi les tiges sèches. Sa chenille mange la nuit les herbes des prés.
+    es: De color paja y con finas venas claras, desaparece entre los tallos secos. Su oruga come de noche hierbas de los prados.
+    de: Strohfarben mit feinen hellen Adern verschwindet er zwischen trockenen Halmen. Seine Raupe frisst nachts Wiesengräser.
   look: straw moth with pale veins and a few tiny black dots
 
 Mythimna pallens:
@@ -2781,6 +3346,7 @@ Mythimna unipuncta:
   size: [35, 47]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, new-zealand-pacific]
+  habitats: [fields, pastures, meadows]
   danger: harmless
   behaviour:
     en: This plain moth with one white speck rides the wind over long distances. When its caterpillars have eaten a field of grass, they march to the next like an army.
@@ -2799,7 +3365,13 @@ Nedra ramosula:
   size: [30, 42]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, fields]
   danger: harmless
+  behaviour:
+    en: Half of a pale ring shows on each streaky grey wing. Its caterpillar feeds on St John's wort.
+    fr: La moitié d'un anneau clair se voit sur chaque aile grise et striée. Sa chenille se nourrit de millepertuis.
+    es: En cada ala gris y veteada se ve medio anillo claro. Su oruga se alimenta de hipérico.
+    de: Auf jedem grau gestrichelten Flügel steht ein halber heller Ring. Die Raupe frisst Johanniskraut.
   look: streaked grey and brown moth with a pale half-moon spot
 
 Neogalea sunia:
@@ -2822,6 +3394,7 @@ Nephelodes minians:
   size: [35, 50]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, pastures]
   danger: harmless
   behaviour:
     en: It appears as summer ends, around meadows and lawns. Its striped caterpillar eats grass and shines as if it were made of polished bronze.
@@ -2845,6 +3418,7 @@ Noctua comes:
   size: [37, 45]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  habitats: [gardens, hedges, heaths]
   danger: harmless
   behaviour:
     en: Each hidden yellow hindwing bears a small black moon. The moth visits garden flowers on summer nights. In spring its caterpillar climbs shrubs after dark to eat the buds.
@@ -2861,7 +3435,13 @@ Noctua fimbriata:
     de: Bunte Bandeule
   colours: [brown, orange, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, hedges, gardens]
   danger: harmless
+  behaviour:
+    en: Its orange hindwings have a very broad black border. It hatches in early summer, then sleeps through the hottest weeks before laying its eggs.
+    fr: Ses ailes arrière orange ont une très large bordure noire. Elle éclôt au début de l'été, puis dort pendant les semaines chaudes avant de pondre.
+    es: Sus alas traseras naranjas tienen un borde negro muy ancho. Nace a comienzos del verano y duerme las semanas más calurosas antes de poner los huevos.
+    de: Die orangen Hinterflügel haben einen sehr breiten schwarzen Rand. Sie schlüpft im Frühsommer und verschläft die heißesten Wochen, bevor sie Eier legt.
   look: stout buff or olive moth with orange hindwings broadly bordered black
 
 Noctua interjecta:
@@ -2881,6 +3461,7 @@ Noctua pronuba:
     fr: Fiancée
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, meadows, fields]
   danger: harmless
   behaviour:
     en: Disturbed in the grass, it flashes yellow, then drops and seems to vanish. Its fat caterpillar chews plants at night, even in winter. Brought to Canada by accident, it crossed the continent.
@@ -2893,6 +3474,9 @@ Noctua pronuba:
     pale form: long flat tan moth with overlapped wings and a black fleck near each tip
     wings spread: stout brown moth showing bright orange-yellow hindwings with a narrow black border
 
+Nonagria:
+  habitats: [marshes]
+
 Nonagria typhae:
   look: large long-bodied straw-brown moth with pale veins and small black wedges near the edge
 
@@ -2900,7 +3484,13 @@ Ochropleura implecta:
   size: [25, 32]
   colours: [brown, red, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, marshes]
   danger: harmless
+  behaviour:
+    en: A cream stripe edges each wine-red wing. This American moth was long thought to be the same as Europe's flame shoulder.
+    fr: Une bande crème borde chaque aile lie-de-vin. On a longtemps pris ce papillon américain pour le cordon blanc d'Europe.
+    es: Una franja crema bordea cada ala color vino. Durante mucho tiempo se creyó que esta polilla americana era la misma que su gemela europea.
+    de: Ein Cremestreifen säumt jeden weinroten Flügel. Lange hielt man den amerikanischen Falter für Europas Hellrandige Erdeule.
   look: red-brown moth with a cream stripe along the front edge
 
 Ochropleura leucogaster:
@@ -2913,14 +3503,26 @@ Ochropleura plecta:
   size: [28, 34]
   colours: [brown, red, white]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [gardens, meadows, hedges]
   danger: harmless
+  behaviour:
+    en: A straw-coloured streak runs like a flame along each red-brown wing. It dashes wildly round lamps, and its caterpillar eats dock and plantain.
+    fr: Un trait couleur paille court comme une flamme sur chaque aile brun-rouge. Il tourne follement autour des lampes, et sa chenille mange oseille et plantain.
+    es: Una raya color paja recorre como una llama cada ala rojiza. Vuela alocada en torno a las luces, y su oruga come acedera y llantén.
+    de: Ein strohgelber Streif läuft wie eine Flamme über jeden rotbraunen Flügel. Sie saust wild um Lampen, die Raupe frisst Ampfer und Wegerich.
   look: red-brown moth with a straw front stripe edged black
 
 Ogdoconta cinereola:
   size: [20, 25]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [fields, meadows, streams]
   danger: harmless
+  behaviour:
+    en: A pinkish band crosses the end of each brown wing. Its green looping caterpillar eats ragweed and sunflower leaves.
+    fr: Une bande rosée traverse le bout de chaque aile brune. Sa chenille arpenteuse verte mange les feuilles d'ambroisie et de tournesol.
+    es: Una banda rosada cruza el extremo de cada ala parda. Su oruga medidora verde come hojas de ambrosía y de girasol.
+    de: Ein rosa Band quert das Ende jedes braunen Flügels. Die grüne Raupe läuft buckelnd und frisst Ambrosien- und Sonnenblumenblätter.
   look: small brown moth with a pale pinkish outer band
 
 Oligia:
@@ -2953,13 +3555,20 @@ Orthodes majuscula:
   size: [28, 35]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, meadows]
   danger: harmless
+  behaviour:
+    en: Thin pale lines ring two large spots on each grey-brown wing. Its caterpillar hides in leaf litter and eats dandelion and plantain.
+    fr: De fines lignes claires cernent deux grandes taches sur chaque aile gris-brun. Sa chenille se cache dans les feuilles mortes et mange pissenlit et plantain.
+    es: Finas líneas claras rodean dos grandes manchas en cada ala parda. Su oruga se oculta en la hojarasca y come diente de león y llantén.
+    de: Dünne helle Linien umranden zwei große Flecken auf jedem graubraunen Flügel. Die Raupe versteckt sich im Laub und frisst Löwenzahn und Wegerich.
   look: dark brown moth with thin pale lines and two large outlined spots
 
 Orthosia:
   size: [26, 42]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [woods]
 
 Orthosia alurina:
   look: furry reddish-grey moth with a dusky middle shade and faint outlined spots
@@ -2971,7 +3580,13 @@ Orthosia cerasi:
   size: [34, 40]
   colours: [brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, oak-woods, gardens]
   danger: harmless
+  behaviour:
+    en: On mild nights in early spring it crowds onto pussy willow catkins to drink. Its green, yellow-dotted caterpillar eats oak and other tree leaves.
+    fr: Les nuits douces du début du printemps, elle se presse sur les chatons de saule pour boire. Sa chenille verte à points jaunes mange les feuilles du chêne et d'autres arbres.
+    es: En las noches templadas del inicio de la primavera acude en masa a beber a los amentos del sauce. Su oruga verde, de puntos amarillos, come hojas de roble y otros árboles.
+    de: In milden Vorfrühlingsnächten drängt sie sich zum Trinken an Weidenkätzchen. Die grüne, gelb gepunktete Raupe frisst Laub von Eichen und anderen Bäumen.
   look: plain sandy brown moth with two large pale-ringed spots and pale line
 
 Orthosia cruda:
@@ -2987,7 +3602,13 @@ Orthosia gothica:
   size: [30, 36]
   colours: [brown, grey, black]
   regions: [europe, northern-asia]
+  habitats: [woods, gardens, hedges]
   danger: harmless
+  behaviour:
+    en: The black mark on each wing looks like a letter of the Hebrew alphabet. It flies in early spring, even on cold nights.
+    fr: La marque noire de chaque aile ressemble à une lettre de l'alphabet hébreu. Elle vole au début du printemps, même par nuit froide.
+    es: La marca negra de cada ala parece una letra del alfabeto hebreo. Vuela al empezar la primavera, incluso en noches frías.
+    de: Das schwarze Zeichen auf jedem Flügel gleicht einem hebräischen Buchstaben. Sie fliegt im Vorfrühling, sogar in kalten Nächten.
   look: furry grey-brown moth with a bold black saddle-shaped mark
 
 Orthosia gracilis:
@@ -3000,6 +3621,7 @@ Orthosia hibisci:
   size: [30, 42]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, orchards]
   danger: harmless
   behaviour:
     en: One of the first moths of spring, it drinks from willow catkins on cold nights. Its green caterpillar eats new leaves and takes bites out of baby apples.
@@ -3015,7 +3637,13 @@ Orthosia incerta:
   size: [34, 40]
   colours: [brown, grey]
   regions: [europe, northern-asia]
+  habitats: [woods, gardens, orchards]
   danger: harmless
+  behaviour:
+    en: It varies so much, from pale grey to almost black, that its scientific name means uncertain. It spends the winter ready formed in its pupa and comes out with the willow catkins.
+    fr: Elle varie tant, du gris pâle au presque noir, que son nom savant veut dire incertaine. Elle passe l'hiver déjà formée dans sa chrysalide et sort avec les chatons de saule.
+    es: Varía tanto, del gris claro al casi negro, que su nombre científico significa incierta. Pasa el invierno ya formada en la pupa y sale con los amentos del sauce.
+    de: Sie variiert so stark, von Hellgrau bis fast Schwarz, dass ihr Fachname unsicher bedeutet. Sie überwintert fertig in der Puppe und schlüpft mit den Weidenkätzchen.
   look: furry clouded grey or dark brown moth with a pale outer line
 
 Orthosia miniosa:
@@ -3056,6 +3684,9 @@ Pachetra sagittigera:
 Panemeria tenebrata:
   look: tiny dark chestnut moth with a yellow band across black hindwings
 
+Panolis:
+  habitats: [conifer-woods]
+
 Panolis flammea:
   name:
     fr: Noctuelle du pin
@@ -3071,6 +3702,7 @@ Panthea:
   size: [32, 55]
   colours: [grey, black, white]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [conifer-woods]
   danger: mild
   dangerNote:
     en: The caterpillar's tufts may make skin itch. Wash after contact.
@@ -3084,8 +3716,14 @@ Panthea acronyctoides:
   size: [32, 42]
   colours: [white, grey, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: Black zigzags run across its white and grey wings. The tufted caterpillar eats the needles of fir, spruce and larch.
+    fr: Des zigzags noirs traversent ses ailes blanches et grises. La chenille à touffes mange les aiguilles de sapin, d'épinette et de mélèze.
+    es: Zigzags negros cruzan sus alas blancas y grises. La oruga, con mechones, come agujas de abeto, pícea y alerce.
+    de: Schwarze Zickzacklinien laufen über die weißgrauen Flügel. Die Raupe mit Haarbüscheln frisst Nadeln von Tanne, Fichte und Lärche.
   look: furry whitish or grey moth with heavy black zigzag lines
 
 Panthea coenobita:
@@ -3095,8 +3733,14 @@ Panthea furcilla:
   size: [33, 50]
   colours: [grey, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods]
   danger: mild
   adultDanger: harmless
+  behaviour:
+    en: This furry grey moth with black cross lines lives in pine woods. Its tufted caterpillar is especially fond of white pine.
+    fr: Ce papillon gris et velu, barré de lignes noires, vit dans les pinèdes. Sa chenille à touffes aime surtout le pin blanc.
+    es: Esta polilla gris y peluda, cruzada por líneas negras, vive en pinares. Su oruga, con mechones, prefiere el pino blanco.
+    de: Der pelzige graue Falter mit schwarzen Querlinien lebt in Kiefernwäldern. Seine Raupe mit Haarbüscheln mag besonders die Weymouth-Kiefer.
   look: furry grey moth with several black cross lines
 
 Panthea virginarius:
@@ -3106,6 +3750,7 @@ Papaipema:
   size: [26, 52]
   colours: [brown, orange]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, marshes]
 
 Papaipema appassionata:
   look: yellow moth with a broad crimson-red outer border and clustered white spots
@@ -3135,7 +3780,13 @@ Papaipema inquaesita:
   size: [28, 38]
   colours: [orange, brown]
   regions: [eastern-north-america]
+  habitats: [marshes, woods]
   danger: harmless
+  behaviour:
+    en: Its caterpillar tunnels in the stems and roots of the sensitive fern. The orange moth appears in wet places in autumn.
+    fr: Sa chenille creuse les tiges et les racines de l'onoclée sensible, une fougère. Le papillon orange paraît en automne dans les lieux humides.
+    es: Su oruga excava en los tallos y raíces del helecho sensible. El adulto, naranja, aparece en otoño en sitios húmedos.
+    de: Die Raupe bohrt in Stielen und Wurzeln des Perlfarns. Der orange Falter erscheint im Herbst an nassen Orten.
   look: orange moth with thin brown veins and angled lines
 
 Papaipema insulidens:
@@ -3157,7 +3808,13 @@ Papaipema pterisii:
   size: [28, 36]
   colours: [orange, brown, white]
   regions: [eastern-north-america]
+  habitats: [woods, heaths]
   danger: harmless
+  behaviour:
+    en: All summer its caterpillar lives hidden inside bracken, boring down into the root. The golden moth with white spots flies as summer ends.
+    fr: Tout l'été, sa chenille vit cachée dans la fougère aigle et creuse jusqu'à la racine. Le papillon doré à taches blanches vole à la fin de l'été.
+    es: Todo el verano su oruga vive oculta dentro del helecho común y excava hasta la raíz. El adulto, dorado con manchas blancas, vuela al acabar el verano.
+    de: Den ganzen Sommer lebt die Raupe im Adlerfarn und bohrt sich bis in die Wurzel. Der goldene Falter mit weißen Flecken fliegt am Sommerende.
   look: orange moth with purplish border and clusters of white spots
 
 Papaipema rigida:
@@ -3179,6 +3836,7 @@ Peridroma saucia:
   size: [42, 55]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: This far-flying moth hides pearly hindwings. Its caterpillar has yellow dots down its back and climbs plants at night to eat leaves, buds and fruit.
@@ -3203,7 +3861,13 @@ Phlogophora iris:
   size: [40, 48]
   colours: [green, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, meadows]
   danger: harmless
+  behaviour:
+    en: Olive and pink triangles make it look like a wilting leaf. It flies in early summer, and its caterpillar eats dandelion, dock and thistle.
+    fr: Des triangles olive et roses le font ressembler à une feuille qui se fane. Il vole en début d'été, et sa chenille mange pissenlit, oseille et chardon.
+    es: Unos triángulos oliva y rosa la hacen parecer una hoja marchita. Vuela a comienzos del verano, y su oruga come diente de león, acedera y cardo.
+    de: Olivgrüne und rosa Dreiecke lassen ihn wie ein welkendes Blatt aussehen. Er fliegt im Frühsommer, die Raupe frisst Löwenzahn, Ampfer und Disteln.
   look: olive and pinkish tan moth with a dark V-shaped band
 
 Phlogophora meticulosa:
@@ -3211,6 +3875,7 @@ Phlogophora meticulosa:
     de: Achateule
   colours: [brown, green]
   regions: [europe, north-africa-middle-east]
+  habitats: [gardens, hedges, woods]
   danger: harmless
   behaviour:
     en: It crumples its wings at rest to look like a withered leaf. You can find it in almost any month. Its green or brown caterpillar eats many garden plants.
@@ -3223,21 +3888,39 @@ Phlogophora periculosa:
   size: [42, 50]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, conifer-woods]
   danger: harmless
+  behaviour:
+    en: A big dark V crosses each reddish-brown wing. It flies in late summer, and its caterpillar eats ferns, shrubs and even fir needles.
+    fr: Un grand V sombre barre chaque aile brun-roux. Il vole en fin d'été, et sa chenille mange fougères, arbustes et même aiguilles de sapin.
+    es: Una gran V oscura cruza cada ala pardo rojiza. Vuela a finales del verano, y su oruga come helechos, arbustos y hasta agujas de abeto.
+    de: Ein großes dunkles V quert jeden rotbraunen Flügel. Er fliegt im Spätsommer, die Raupe frisst Farne, Sträucher und sogar Tannennadeln.
   look: reddish tan moth with a dark brown V and scalloped edge
 
 Phosphila miselioides:
   size: [28, 36]
   colours: [green, brown, white]
   regions: [eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
+  behaviour:
+    en: This mossy green moth often has a big white spot on each wing. Its caterpillar lives alone on greenbrier vines.
+    fr: Ce papillon vert mousse a souvent une grosse tache blanche sur chaque aile. Sa chenille vit seule sur les salsepareilles.
+    es: Esta polilla verde musgo suele tener una gran mancha blanca en cada ala. Su oruga vive sola en las zarzaparrillas.
+    de: Der moosgrüne Falter hat oft einen großen weißen Fleck auf jedem Flügel. Seine Raupe lebt einzeln an Stechwinden.
   look: mossy green and brown moth, often with a large white spot
 
 Phosphila turbulenta:
   size: [28, 37]
   colours: [brown]
   regions: [eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
+  behaviour:
+    en: Its black and white striped caterpillars pack together under greenbrier leaves. Their tail end looks so like a head that it is hard to tell which is which.
+    fr: Ses chenilles rayées de noir et de blanc se serrent sous les feuilles de salsepareille. Leur queue ressemble tant à une tête qu'on s'y trompe.
+    es: Sus orugas, de rayas blancas y negras, se apiñan bajo las hojas de zarzaparrilla. Su cola se parece tanto a una cabeza que cuesta distinguirlas.
+    de: Die schwarz-weiß gestreiften Raupen drängen sich unter Stechwindenblättern. Ihr Hinterende gleicht so sehr einem Kopf, dass man beides leicht verwechselt.
   look: brown moth with fine lines and black streaks near the inner corner
   larvaLook: black and white pinstriped caterpillars clustered under greenbrier leaves
 
@@ -3294,7 +3977,13 @@ Polia nimbosa:
   size: [45, 62]
   colours: [grey, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, conifer-woods]
   danger: harmless
+  behaviour:
+    en: This large moth is mottled pale grey like a cloudy sky. It lives in cool, damp forests, where its caterpillar eats alder and other shrubs.
+    fr: Ce grand papillon est marbré de gris clair comme un ciel nuageux. Il vit dans les forêts fraîches et humides, où sa chenille mange l'aulne et d'autres arbustes.
+    es: Esta gran polilla está jaspeada de gris como un cielo nublado. Vive en bosques frescos y húmedos, donde su oruga come aliso y otros arbustos.
+    de: Der große Falter ist hellgrau gescheckt wie ein Wolkenhimmel. Er lebt in kühlen, feuchten Wäldern, wo die Raupe Erlen und andere Sträucher frisst.
   look: large pale grey moth with scalloped lines and big outlined spots
 
 Polia purpurissata:
@@ -3304,7 +3993,13 @@ Polygrammate hebraeicum:
   size: [23, 30]
   colours: [white, black]
   regions: [eastern-north-america]
+  habitats: [woods, marshes]
   danger: harmless
+  behaviour:
+    en: The black marks on its white wings look like Hebrew writing. Its green caterpillar feeds on black gum trees.
+    fr: Les marques noires de ses ailes blanches font penser à de l'écriture hébraïque. Sa chenille verte vit sur le tupélo noir.
+    es: Las marcas negras de sus alas blancas parecen escritura hebrea. Su oruga verde come en el tupelo negro.
+    de: Die schwarzen Zeichen auf den weißen Flügeln sehen aus wie hebräische Schrift. Die grüne Raupe frisst am Tupelobaum.
   look: white moth with bold broken black lines like lettering
 
 Polymixis:
@@ -3349,7 +4044,13 @@ Ponometia candefacta:
   size: [18, 22]
   colours: [white, grey, green]
   regions: [western-north-america, eastern-north-america, central-america, europe]
+  habitats: [fields, dry-grassland]
   danger: harmless
+  behaviour:
+    en: It looks like a bird dropping, and its caterpillar eats ragweed. It was taken from America to Russia to fight that weed, and has spread into Europe.
+    fr: Il ressemble à une fiente d'oiseau, et sa chenille mange l'ambroisie. Emmené d'Amérique en Russie contre cette plante, il s'est répandu en Europe.
+    es: Parece un excremento de pájaro, y su oruga come ambrosía. Se llevó de América a Rusia para combatir esa hierba y se ha extendido por Europa.
+    de: Er sieht aus wie Vogelkot, und seine Raupe frisst Ambrosie. Gegen dieses Unkraut brachte man ihn von Amerika nach Russland, von wo er sich in Europa ausbreitet.
   look: small white moth with olive and grey outer half and round grey spot
 
 Ponometia elegantula:
@@ -3359,7 +4060,13 @@ Ponometia erastrioides:
   size: [16, 21]
   colours: [white, black, grey]
   regions: [eastern-north-america]
+  habitats: [fields, meadows]
   danger: harmless
+  behaviour:
+    en: White in front and blackish behind, this tiny moth sits openly on leaves like a dropping. Its thin caterpillar loops along ragweed.
+    fr: Blanc devant et noirâtre derrière, ce minuscule papillon se pose en vue sur les feuilles, comme une fiente. Sa fine chenille arpente l'ambroisie.
+    es: Blanca por delante y negruzca por detrás, esta polilla diminuta se posa a la vista como un excremento. Su delgada oruga recorre la ambrosía.
+    de: Vorn weiß und hinten schwärzlich sitzt der winzige Falter offen auf Blättern wie ein Klecks Kot. Die dünne Raupe buckelt über Ambrosien.
   look: small white moth with a blackish patch on the outer wing
 
 Ponometia exigua:
@@ -3372,7 +4079,13 @@ Ponometia semiflava:
   size: [14, 24]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [dry-grassland, sandy-ground]
   danger: harmless
+  behaviour:
+    en: This little moth is yellow in front and dark behind, as if dipped in ink. It lives in dry, open grassland.
+    fr: Ce petit papillon est jaune devant et sombre derrière, comme trempé dans l'encre. Il vit dans les prairies sèches et dégagées.
+    es: Esta polillita es amarilla por delante y oscura por detrás, como mojada en tinta. Vive en praderas secas y abiertas.
+    de: Der kleine Falter ist vorn gelb und hinten dunkel, wie in Tinte getaucht. Er lebt in trockenem, offenem Grasland.
   look: small moth with yellow front half and dark rear half
 
 Proteuxoa:
@@ -3387,6 +4100,7 @@ Proteuxoa hypochalchis:
   size: [28, 36]
   colours: [brown]
   regions: [australia]
+  habitats: [woods, meadows]
   danger: harmless
   look: glossy dark brown moth with small pale kidney marks and brassy hindwings
 
@@ -3397,13 +4111,20 @@ Protodeltote albidula:
   size: [18, 23]
   colours: [white, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, marshes]
   danger: harmless
+  behaviour:
+    en: This small whitish moth has soft tan markings. It flutters up from damp meadows by day, and its caterpillar eats grasses.
+    fr: Ce petit papillon blanchâtre a de doux dessins beiges. Il s'envole de jour dans les prés humides, et sa chenille mange des graminées.
+    es: Esta pequeña polilla blanquecina tiene suaves marcas ocres. Alza el vuelo de día en prados húmedos, y su oruga come gramíneas.
+    de: Der kleine weißliche Falter ist zart hellbraun gezeichnet. Tags flattert er aus feuchten Wiesen auf, seine Raupe frisst Gräser.
   look: small cream moth with blurred tan bands
 
 Protodeltote muscosula:
   size: [20, 25]
   colours: [brown, green, grey]
   regions: [eastern-north-america]
+  habitats: [woods, marshes]
   danger: harmless
   behaviour:
     en: This small moth looks like a flake of mossy bark. It lives in damp woods and marshes, where its slender caterpillar eats grasses and sedges.
@@ -3451,6 +4172,7 @@ Pseudeustrotia carneola:
   size: [20, 24]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, woods]
   danger: harmless
   behaviour:
     en: A pale pink sash breaks up this little moth's outline. It flies all summer near fields and wood edges. Its caterpillar eats dock and smartweed.
@@ -3466,7 +4188,13 @@ Pseudohermonassa bicarnea:
   size: [32, 40]
   colours: [brown, black]
   regions: [eastern-north-america]
+  habitats: [woods, marshes]
   danger: harmless
+  behaviour:
+    en: Two pinkish patches mark the front edge of each dark wing. It flies in late summer in damp woods and meadows.
+    fr: Deux taches rosées marquent le bord avant de chaque aile sombre. Il vole en fin d'été dans les bois et les prés humides.
+    es: Dos manchas rosadas marcan el borde delantero de cada ala oscura. Vuela a finales del verano en bosques y prados húmedos.
+    de: Zwei rosa Flecken zeichnen den Vorderrand jedes dunklen Flügels. Er fliegt im Spätsommer in feuchten Wäldern und Wiesen.
   look: dark brown moth with two pinkish tan patches on the front edge
 
 Pseudorthodes vecors:
@@ -3476,7 +4204,13 @@ Psychomorpha epimenis:
   size: [22, 27]
   colours: [black, white, red]
   regions: [eastern-north-america]
+  habitats: [woods, hedges]
   danger: harmless
+  behaviour:
+    en: Black with white and red patches, it visits spring blossom by day and is often taken for a butterfly. Its caterpillar ties grape leaves into a shelter.
+    fr: Noir taché de blanc et de rouge, il butine de jour au printemps et passe souvent pour un papillon diurne. Sa chenille lie des feuilles de vigne pour s'abriter.
+    es: Negra con manchas blancas y rojas, visita de día las flores de primavera y pasa por mariposa diurna. Su oruga ata hojas de vid para refugiarse.
+    de: Schwarz mit weißen und roten Flecken besucht er tags Frühlingsblüten und gilt oft als Tagfalter. Die Raupe spinnt Weinblätter zu einem Versteck zusammen.
   look: small black day-flying moth with white forewing and red hindwing patches
 
 Pyreferra citrombra:
@@ -3498,13 +4232,20 @@ Rachiplusia ou:
   size: [32, 42]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [fields, meadows]
   danger: harmless
+  behaviour:
+    en: This grey moth with a small silver mark flies north from the warm south each year. Its looping caterpillar eats clover, mint and tobacco.
+    fr: Ce papillon gris à petite marque d'argent remonte chaque année du Sud vers le nord. Sa chenille arpenteuse mange trèfle, menthe et tabac.
+    es: Esta polilla gris, con una pequeña marca de plata, vuela cada año del cálido sur al norte. Su oruga medidora come trébol, menta y tabaco.
+    de: Der graue Falter mit kleinem Silberzeichen fliegt jedes Jahr aus dem warmen Süden nach Norden. Die Raupe frisst Klee, Minze und Tabak.
   look: grey tufted moth with fine wavy lines and a small silver mark
 
 Raphia frater:
   size: [30, 38]
   colours: [grey]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, streams]
   danger: harmless
   behaviour:
     en: This furry grey moth blends into poplar bark. Its chubby green caterpillar lies flat under aspen leaves and holds on even when they tremble in the wind.
@@ -3512,6 +4253,9 @@ Raphia frater:
     es: Esta polilla gris y peluda se confunde con la corteza del álamo. Su oruga verde y rolliza se pega bajo las hojas y aguanta aunque tiemblen con el viento.
     de: Dieser graue Pelzfalter verschmilzt mit Pappelrinde. Seine pummelige grüne Raupe liegt flach unter Espenblättern und hält sich fest, auch wenn sie im Wind zittern.
   look: stout furry grey moth with curved black lines and white hindwings
+
+Rhizedra:
+  habitats: [marshes]
 
 Rhizedra lutosa:
   look: large pale straw moth with pointed dusty wings and a row of tiny dots
@@ -3525,19 +4269,32 @@ Rusina ferruginea:
 Schinia:
   size: [16, 36]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [dry-grassland, meadows]
 
 Schinia arcigera:
   size: [22, 25]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, fields]
   danger: harmless
+  behaviour:
+    en: It flies in late summer, just when the asters bloom. Its caterpillar eats their flowers and young seeds.
+    fr: Il vole en fin d'été, juste quand fleurissent les asters. Sa chenille en mange les fleurs et les jeunes graines.
+    es: Vuela a finales del verano, justo cuando florecen los ásteres. Su oruga come sus flores y sus semillas tiernas.
+    de: Er fliegt im Spätsommer, genau zur Asternblüte. Seine Raupe frisst deren Blüten und junge Samen.
   look: small chocolate moth with a paler middle band edged by curved white lines
 
 Schinia florida:
   size: [28, 35]
   colours: [purple, yellow]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, fields, sandy-ground]
   danger: harmless
+  behaviour:
+    en: This pink and yellow moth sleeps head first in evening primrose flowers, looking like a fading petal. Its caterpillar looks like the buds that it eats.
+    fr: Ce papillon rose et jaune dort la tête dans les fleurs d'onagre, pareil à un pétale fané. Sa chenille ressemble aux boutons qu'elle mange.
+    es: Esta polilla rosa y amarilla duerme de cabeza en las flores de onagra, como un pétalo marchito. Su oruga se parece a los capullos que come.
+    de: Der rosa-gelbe Falter schläft kopfüber in Nachtkerzenblüten und wirkt wie ein welkes Blütenblatt. Seine Raupe gleicht den Knospen, die sie frisst.
   look: pink moth with pale yellow border and thorax, in evening primrose flowers
 
 Schinia gaurae:
@@ -3559,7 +4316,13 @@ Schinia rivulosa:
   size: [25, 31]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [fields, meadows]
   danger: harmless
+  behaviour:
+    en: White lines wind like streams across its brown wings. Its caterpillar eats the flowers and seeds of ragweed.
+    fr: Des lignes blanches serpentent comme des ruisseaux sur ses ailes brunes. Sa chenille mange les fleurs et les graines de l'ambroisie.
+    es: Líneas blancas serpentean como arroyos por sus alas pardas. Su oruga come las flores y semillas de la ambrosía.
+    de: Weiße Linien schlängeln sich wie Bäche über die braunen Flügel. Die Raupe frisst Blüten und Samen der Ambrosie.
   look: brown moth with curved white lines enclosing a pale hourglass band
 
 Schinia saturata:
@@ -3612,6 +4375,7 @@ Spodoptera:
   size: [24, 48]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [fields, gardens]
 
 Spodoptera albula:
   look: pale grey-tan streaked moth with a thin black basal dash and white hindwings
@@ -3635,7 +4399,13 @@ Spodoptera exigua:
   size: [25, 32]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [fields, gardens]
   danger: harmless
+  behaviour:
+    en: From Asia this small moth has spread to warm farmland round the world, and it can migrate very far. Its green caterpillars eat beet, onion, pepper and cotton.
+    fr: Venu d'Asie, ce petit papillon a gagné les cultures des pays chauds du monde entier et peut migrer très loin. Ses chenilles vertes mangent betterave, oignon, poivron et coton.
+    es: Desde Asia, esta pequeña polilla se ha extendido por los cultivos cálidos del mundo y puede migrar muy lejos. Sus orugas verdes comen remolacha, cebolla, pimiento y algodón.
+    de: Von Asien aus hat der kleine Falter warme Felder in aller Welt erobert, und er kann sehr weit wandern. Die grünen Raupen fressen Rüben, Zwiebeln, Paprika und Baumwolle.
   look: small narrow grey-brown moth with a round orange spot and white hindwings
 
 Spodoptera frugiperda:
@@ -3647,6 +4417,7 @@ Spodoptera frugiperda:
   size: [32, 40]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [fields, pastures]
   danger: harmless
   behaviour:
     en: Its caterpillar chews the hearts of maize plants and has an upside-down Y on its face. The moth comes from the Americas but spread across Africa and Asia in just a few years.
@@ -3674,7 +4445,13 @@ Spodoptera litura:
   size: [30, 40]
   colours: [brown, white]
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [fields, gardens]
   danger: harmless
+  behaviour:
+    en: The female lays hundreds of eggs in a patch and covers them with her own fur. The caterpillars eat taro, tobacco and over a hundred other plants.
+    fr: La femelle pond des centaines d'œufs en plaque et les couvre de ses propres poils. Les chenilles mangent le taro, le tabac et plus de cent autres plantes.
+    es: La hembra pone cientos de huevos juntos y los tapa con su propio pelo. Las orugas comen taro, tabaco y más de cien plantas distintas.
+    de: Das Weibchen legt Hunderte Eier auf einen Fleck und deckt sie mit eigenem Haar zu. Die Raupen fressen Taro, Tabak und über hundert andere Pflanzen.
   look: brown moth with criss-crossing cream lines and white hindwings
 
 Spodoptera mauritia:
@@ -3683,7 +4460,13 @@ Spodoptera mauritia:
   size: [30, 40]
   colours: [grey, brown]
   regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, fields, pastures]
   danger: harmless
+  behaviour:
+    en: Its caterpillars move across lawns and young rice in crowds, leaving bare patches behind. The furry egg masses are often stuck on walls and under eaves.
+    fr: Ses chenilles traversent en foule les pelouses et le jeune riz, laissant des plaques nues. Ses pontes velues sont souvent collées aux murs et sous les toits.
+    es: Sus orugas avanzan en masa por céspedes y arrozales jóvenes y dejan calvas. Sus puestas peludas suelen estar pegadas en muros y aleros.
+    de: Die Raupen ziehen in Scharen über Rasen und jungen Reis und hinterlassen kahle Stellen. Die pelzigen Gelege kleben oft an Wänden und unter Dächern.
   look: mottled grey-brown moth with a dark kidney spot and white hindwings
 
 Spodoptera ornithogalli:
@@ -3694,6 +4477,7 @@ Spodoptera ornithogalli:
   size: [32, 44]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: Its dark caterpillar has a yellow stripe along each side and eats almost anything green, from tomatoes to weeds. The moths spread north each summer.
@@ -3731,7 +4515,13 @@ Spragueia guttata:
   size: [15, 19]
   colours: [orange, black, yellow]
   regions: [eastern-north-america, central-america]
+  habitats: [scrub, fields]
   danger: harmless
+  behaviour:
+    en: This tiny moth wears a patchwork of cream, orange and black. It lives in warm, open country from the southern United States into the tropics.
+    fr: Ce minuscule papillon porte une mosaïque de crème, d'orange et de noir. Il vit dans les lieux chauds et ouverts, du sud des États-Unis aux tropiques.
+    es: Esta polilla diminuta luce un mosaico crema, naranja y negro. Vive en terrenos cálidos y abiertos desde el sur de Estados Unidos hasta el trópico.
+    de: Der winzige Falter trägt ein Flickenmuster aus Creme, Orange und Schwarz. Er lebt in warmem, offenem Land vom Süden der USA bis in die Tropen.
   look: tiny moth with cream patches outlined black and orange edges
 
 Spragueia jaguaralis:
@@ -3741,7 +4531,13 @@ Spragueia leo:
   size: [12, 18]
   colours: [orange, black, white]
   regions: [eastern-north-america]
+  habitats: [fields, meadows]
   danger: harmless
+  behaviour:
+    en: Orange, black and cream, this tiny moth often sits on flowers by day. Its caterpillar has been found on bindweed.
+    fr: Orange, noir et crème, ce minuscule papillon se pose souvent de jour sur les fleurs. On a trouvé sa chenille sur le liseron.
+    es: Naranja, negra y crema, esta polilla diminuta suele posarse de día en las flores. Su oruga se ha encontrado en la correhuela.
+    de: Orange, schwarz und cremefarben sitzt der winzige Falter oft tags auf Blüten. Seine Raupe wurde an Winden gefunden.
   look: tiny moth with orange, black and cream stripes and patches
 
 Spragueia onagrus:
@@ -3760,13 +4556,20 @@ Striacosta albicosta:
   size: [35, 42]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [fields]
   danger: harmless
+  behaviour:
+    en: Its caterpillars eat their way into maize cobs and bean pods. Once a moth of the western plains, it has spread east past the Great Lakes since about 2000.
+    fr: Ses chenilles s'enfoncent dans les épis de maïs et les gousses de haricot. Venu des plaines de l'Ouest, il a dépassé les Grands Lacs depuis l'an 2000 environ.
+    es: Sus orugas se meten en mazorcas de maíz y vainas de frijol. Era propia de las llanuras del oeste, y desde el año 2000 se ha extendido más allá de los Grandes Lagos.
+    de: Die Raupen fressen sich in Maiskolben und Bohnenhülsen. Einst ein Falter der westlichen Ebenen, hat er sich seit etwa 2000 über die Großen Seen hinaus ausgebreitet.
   look: brown moth with a cream front stripe, round spot and crescent
 
 Sunira bicolorago:
   size: [28, 38]
   colours: [orange, yellow, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: This moth flies on chilly autumn nights and matches the falling leaves. It sips from rotting fruit. Its eggs wait until spring to hatch.
@@ -3819,7 +4622,13 @@ Syngrapha rectangula:
   size: [32, 36]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [conifer-woods]
   danger: harmless
+  behaviour:
+    en: Its wings are a sparkling mix of black and silvery white. The green, striped caterpillar eats fir, hemlock and spruce needles.
+    fr: Ses ailes sont un mélange étincelant de noir et de blanc argenté. La chenille verte et rayée mange les aiguilles de sapin, de pruche et d'épinette.
+    es: Sus alas son una mezcla reluciente de negro y blanco plata. La oruga, verde y rayada, come agujas de abeto, tsuga y pícea.
+    de: Die Flügel funkeln in Schwarz und Silberweiß. Die grüne, gestreifte Raupe frisst Tannen-, Hemlock- und Fichtennadeln.
   look: black and silvery white patterned tufted moth
 
 Syngrapha viridisigma:
@@ -3832,7 +4641,13 @@ Tarache aprica:
   size: [20, 29]
   colours: [white, grey, black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [fields, gardens, meadows]
   danger: harmless
+  behaviour:
+    en: It sits in the open, trusting its likeness to a bird dropping, and the female is darker than the male. The caterpillar eats hollyhock and other mallows.
+    fr: Il se pose à découvert, déguisé en fiente d'oiseau, et la femelle est plus sombre que le mâle. La chenille mange la rose trémière et d'autres mauves.
+    es: Se posa a la vista, confiada en su parecido con un excremento de pájaro, y la hembra es más oscura que el macho. La oruga come malva real y otras malvas.
+    de: Er sitzt ganz offen da und vertraut auf seine Ähnlichkeit mit Vogelkot, das Weibchen ist dunkler. Die Raupe frisst Stockrosen und andere Malven.
   look: small white and dark grey blotched moth like a bird dropping
 
 Tarache expolita:
@@ -3842,6 +4657,7 @@ Tarache quadriplaga:
   size: [20, 26]
   colours: [white, grey]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [deserts, scrub]
   danger: harmless
   look: small white and dark grey moth with two patches on each front edge
 
@@ -3858,7 +4674,13 @@ Thysanoplusia orichalcea:
   size: [36, 44]
   colours: [brown, yellow]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  habitats: [fields, gardens]
   danger: harmless
+  behaviour:
+    en: A large patch on each wing gleams like polished gold. This tropical traveller lays its eggs on carrot, soybean and sunflower.
+    fr: Une grande plaque brille comme de l'or poli sur chaque aile. Ce voyageur des tropiques pond sur la carotte, le soja et le tournesol.
+    es: Una gran mancha reluce como oro pulido en cada ala. Esta viajera tropical pone sus huevos en zanahoria, soja y girasol.
+    de: Ein großer Fleck auf jedem Flügel glänzt wie poliertes Gold. Der tropische Wanderer legt seine Eier an Möhre, Soja und Sonnenblume.
   look: brown tufted moth with a large shining gold patch
 
 Tiliacea aurago:
@@ -3890,7 +4712,13 @@ Trichoplusia ni:
   size: [30, 38]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [fields, gardens]
   danger: harmless
+  behaviour:
+    en: Its green caterpillar arches its back as it walks and chews big holes in cabbage leaves. The moth has a small silver mark like a figure 8 on each wing.
+    fr: Sa chenille verte marche en faisant le gros dos et troue les feuilles de chou. Le papillon a sur chaque aile une petite marque d'argent en forme de 8.
+    es: Su oruga verde arquea el lomo al andar y hace grandes agujeros en las hojas de col. El adulto tiene en cada ala una marquita plateada como un 8.
+    de: Die grüne Raupe macht beim Laufen einen Buckel und frisst große Löcher in Kohlblätter. Der Falter hat auf jedem Flügel ein kleines Silberzeichen wie eine 8.
   look: mottled grey-brown tufted moth with a silver U and dot
   larvaLook: pale green looping caterpillar with thin white stripes on cabbage
 
@@ -3898,7 +4726,13 @@ Trichordestra legitima:
   size: [28, 39]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [meadows, gardens, fields]
   danger: harmless
+  behaviour:
+    en: Its caterpillar, boldly striped in yellow and brown, feeds in plain sight in autumn. It eats grass seed heads, goldenrod and garden vegetables.
+    fr: Sa chenille, vivement rayée de jaune et de brun, mange bien en vue en automne. Elle aime les épis des herbes, la verge d'or et les légumes du jardin.
+    es: Su oruga, de vivas rayas amarillas y pardas, come a la vista en otoño. Le gustan las espigas de hierba, la vara de oro y las hortalizas.
+    de: Die kräftig gelb-braun gestreifte Raupe frisst im Herbst ganz offen. Sie mag Grasähren, Goldrute und Gartengemüse.
   look: violet-grey moth with red-brown patches and a dark wedge
   larvaLook: caterpillar with bold yellow and dark brown lengthwise stripes
 
@@ -3917,7 +4751,13 @@ Tripudia quadrifera:
   size: [11, 16]
   colours: [brown, grey]
   regions: [eastern-north-america, central-america]
+  habitats: [gardens, scrub]
   danger: harmless
+  behaviour:
+    en: This moth is smaller than a fingernail, with a dark block on each wing. Its caterpillar grows up inside the seed pods of wild petunias.
+    fr: Ce papillon est plus petit qu'un ongle, avec un carré sombre sur chaque aile. Sa chenille grandit dans les capsules de graines des ruellias.
+    es: Esta polilla es menor que una uña y tiene un cuadro oscuro en cada ala. Su oruga crece dentro de las cápsulas de semillas de las ruelias.
+    de: Der Falter ist kleiner als ein Fingernagel und hat ein dunkles Viereck auf jedem Flügel. Seine Raupe wächst in den Samenkapseln von Ruellien heran.
   look: tiny grey-brown moth with a dark squarish saddle
 
 Tripudia rectangula:
@@ -3929,6 +4769,7 @@ Tyta luctuosa:
   size: [22, 29]
   colours: [black, white, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, fields]
   danger: harmless
   behaviour:
     en: Four white patches flicker as it flies over dry, sunny ground. Its caterpillar eats only bindweed, so gardeners can count it as a friend.
@@ -3993,7 +4834,13 @@ Xerociris wilsonii:
   size: [35, 45]
   colours: [white, brown, green]
   regions: [eastern-north-america, central-america]
+  habitats: [scrub, woods]
   danger: harmless
+  behaviour:
+    en: This white moth with olive and brown patches lives in Texas and Mexico. Its banded caterpillar eats sorrelvine, a relative of the grape.
+    fr: Ce papillon blanc taché d'olive et de brun vit au Texas et au Mexique. Sa chenille annelée mange une liane cousine de la vigne.
+    es: Esta polilla blanca, con manchas oliva y pardas, vive en Texas y México. Su oruga anillada come una trepadora pariente de la vid.
+    de: Der weiße Falter mit oliven und braunen Flecken lebt in Texas und Mexiko. Seine geringelte Raupe frisst eine mit dem Wein verwandte Ranke.
   look: white moth with olive and red-brown marbled patches
 
 Xestia:
@@ -4020,6 +4867,7 @@ Xestia c-nigrum:
   size: [35, 42]
   colours: [brown, grey, black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [gardens, meadows, fields]
   danger: harmless
   behaviour:
     en: A black letter C is stamped on each wing. It is one of the commonest moths at lamps in late summer. The caterpillar eats nettles and other weeds.
@@ -4053,7 +4901,13 @@ Xestia smithii:
   size: [35, 40]
   colours: [brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, meadows]
   danger: harmless
+  behaviour:
+    en: A small black dot sits near the tip of each brown wing. It flies in late summer, and its caterpillar eats raspberry, alder and many low plants.
+    fr: Un petit point noir se trouve près du bout de chaque aile brune. Il vole en fin d'été, et sa chenille mange framboisier, aulne et bien des plantes basses.
+    es: Tiene un puntito negro cerca de la punta de cada ala parda. Vuela a finales del verano, y su oruga come frambueso, aliso y muchas plantas bajas.
+    de: Nahe der Spitze jedes braunen Flügels sitzt ein kleiner schwarzer Punkt. Er fliegt im Spätsommer, die Raupe frisst Himbeere, Erle und viele Kräuter.
   look: plain brown moth with two small black dots near the wingtip
 
 Xestia stigmatica:
@@ -4069,6 +4923,7 @@ Xestia xanthographa:
   size: [32, 40]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  habitats: [meadows, gardens]
   danger: harmless
   behaviour:
     en: A squarish pale spot gives this late summer moth away. It feeds on heather and ragwort flowers after dark. Its caterpillar grazes grass on mild winter nights.

@@ -13,6 +13,7 @@ Nolidae:
   size: [10, 75]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, tropical-forests]
   danger: mild
   dangerNote:
     en: Some caterpillars of this family have hairs that can make skin itch. Leave hairy ones alone, and wash your hands after contact.

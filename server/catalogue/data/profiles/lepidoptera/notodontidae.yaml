@@ -13,6 +13,7 @@ Notodontidae:
   size: [23, 80]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  habitats: [woods, tropical-forests]
   danger: mild
   dangerNote:
     en: Some caterpillars of this family squirt acid or have itchy hairs. Keep them away from your face, and wash your skin after contact.
@@ -331,6 +332,7 @@ Gluphisia septentrionis:
   size: [25, 33]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Males of this grey moth drink from puddles to collect salt. They gulp hundreds of times their own weight and squirt the water out behind. The caterpillar eats poplar.
@@ -470,6 +472,7 @@ Nadata gibbosa:
   size: [38, 59]
   colours: [yellow, orange]
   regions: [western-north-america, eastern-north-america]
+  habitats: [oak-woods]
   danger: harmless
   behaviour:
     en: This golden moth has a pointed furry crest. Its green caterpillar eats oak leaves. When alarmed, it curls up and shows yellow jaws that look like staring eyes.
@@ -626,6 +629,7 @@ Phalera bucephala:
   size: [45, 65]
   colours: [grey, yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [woods, hedges, towns]
   danger: mild
   adultDanger: harmless
   behaviour:
@@ -757,6 +761,7 @@ Schizura unicornis:
   size: [24, 35]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, orchards]
   danger: mild
   adultDanger: harmless
   behaviour:
@@ -852,6 +857,7 @@ Thaumetopoea pityocampa:
   size: [31, 48]
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [conifer-woods, towns]
   danger: dangerous
   adultDanger: mild
   adultDangerNote:
@@ -874,6 +880,7 @@ Thaumetopoea processionea:
   size: [25, 36]
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [oak-woods, towns]
   danger: dangerous
   adultDanger: mild
   adultDangerNote:

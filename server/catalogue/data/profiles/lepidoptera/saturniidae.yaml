@@ -13,6 +13,7 @@ Saturniidae:
   size: [30, 280]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, tropical-forests]
   danger: mild
   dangerNote:
     en: The caterpillar's bristles or spines may prick or irritate skin, and some look-alikes sting badly. Leave spiny caterpillars alone, and wash after contact.
@@ -42,6 +43,7 @@ Actias luna:
   size: [75, 115]
   colours: [green]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Its long tails spin as it flies and trick bats into biting the wrong end. The moth lives about a week and never eats. Its caterpillar grows on birch, walnut and other trees.
@@ -148,6 +150,7 @@ Antheraea polyphemus:
   size: [100, 150]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: Named after a one-eyed giant, this moth startles birds by flashing huge eyespots. Its green caterpillar eats oak, birch and maple, and wraps its cocoon in a leaf.
@@ -155,10 +158,10 @@ Antheraea polyphemus:
     es: Con nombre de cíclope, asusta a las aves mostrando enormes ojos falsos. Su oruga verde come roble, abedul y arce, y envuelve su capullo en una hoja.
     de: Der nach einem Zyklopen benannte Falter erschreckt Vögel mit riesigen Augenflecken. Seine grüne Raupe frisst Eiche, Birke und Ahorn und hüllt ihren Kokon in ein Blatt.
   look: huge tan moth with clear yellow-ringed spots and large blue-black hindwing eyespots
-  larvaLook: fat bright green accordion-shaped caterpillar with brown head and thin yellow side lines
   forms:
     wings spread: huge tan moth with yellow-ringed clear spots and large blue-black hindwing eyespots
     underside: huge furry moth with raised wings banded brown and frosty tan like dead leaves
+  larvaLook: fat bright green accordion-shaped caterpillar with brown head and thin yellow side lines
 
 Antheraea yamamai:
   name:
@@ -172,6 +175,7 @@ Attacus:
   size: [180, 270]
   colours: [brown, red]
   regions: [southern-asia]
+  habitats: [tropical-forests]
 
 Attacus atlas:
   name:
@@ -233,6 +237,7 @@ Automeris io:
   size: [50, 80]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods, gardens, scrub]
   danger: dangerous
   adultDanger: harmless
   behaviour:
@@ -309,6 +314,7 @@ Callosamia promethea:
   size: [75, 100]
   colours: [black, brown]
   regions: [eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: The dark male flies in the afternoon, looking like a bad-tasting swallowtail. The caterpillar ties a leaf to its twig with silk and spends the winter dangling inside it.
@@ -316,10 +322,10 @@ Callosamia promethea:
     es: El oscuro macho vuela por la tarde e imita a una mariposa de mal sabor. La oruga ata una hoja a su rama con seda y pasa el invierno colgada dentro.
     de: Das dunkle Männchen fliegt nachmittags und gleicht einem ungenießbaren Ritterfalter. Die Raupe bindet ein Blatt mit Seide am Zweig fest und baumelt darin den Winter über.
   look: large blackish male or red-brown female with tan borders and wingtip eyespots
-  larvaLook: pale blue-green caterpillar with four red knobs and one yellow knob
   forms:
     male: large blackish moth with tan borders and an eyespot at each wingtip
     female: large reddish-brown moth with a wavy pale line, cream marks and tan borders
+  larvaLook: pale blue-green caterpillar with four red knobs and one yellow knob
 
 Callosamia securifera:
   look: large rusty-brown moth with golden outer bands, pale angular marks and wingtip eyespots
@@ -412,6 +418,7 @@ Dryocampa rubicunda:
   size: [32, 50]
   colours: [yellow, purple]
   regions: [eastern-north-america]
+  habitats: [woods, towns]
   danger: harmless
   behaviour:
     en: Pink and yellow like a sweet, this fluffy moth comes to lights near maple trees. It never eats. Its striped green caterpillar does all the munching, on maple leaves.
@@ -419,10 +426,10 @@ Dryocampa rubicunda:
     es: Rosa y amarilla como un caramelo, acude a las luces cerca de los arces. Nunca come. De eso se encarga su oruga verde a rayas, con hojas de arce.
     de: Rosa und gelb wie ein Bonbon kommt dieser Flauschfalter nahe Ahornbäumen ans Licht. Er frisst nie. Das erledigt seine grün gestreifte Raupe an Ahornblättern.
   look: fluffy yellow moth with bright pink wing bands and pink legs
-  larvaLook: green striped caterpillar with a reddish head and two black horns
   forms:
     typical form: fluffy yellow moth with bright pink wing bands and pink legs
     pale form: fluffy creamy white moth with only faint pink marks on its wings
+  larvaLook: green striped caterpillar with a reddish head and two black horns
 
 Dysdaemonia boreas:
   look: large tan moth with scalloped wings, short tails and small clear forewing windows
@@ -434,6 +441,7 @@ Eacles imperialis:
   size: [80, 170]
   colours: [yellow, purple, brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [woods, conifer-woods]
   danger: mild
   adultDanger: harmless
   behaviour:
@@ -488,6 +496,7 @@ Graellsia isabellae:
   size: [65, 100]
   colours: [green, brown]
   regions: [europe]
+  habitats: [conifer-woods, mountains]
   danger: harmless
   look: large green moth with red-brown veins, four eyespots and tails
 
@@ -625,6 +634,7 @@ Hyalophora cecropia:
   size: [110, 160]
   colours: [brown, red, white]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, towns, gardens]
   danger: mild
   adultDanger: harmless
   behaviour:

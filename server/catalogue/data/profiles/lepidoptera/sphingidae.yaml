@@ -13,6 +13,7 @@ Sphingidae:
   size: [30, 190]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, gardens, tropical-forests]
   danger: harmless
   dangerNote:
     en: The moth cannot sting, and the horn that many of the caterpillars carry is not a sting either.
@@ -40,6 +41,7 @@ Acherontia atropos:
   size: [90, 130]
   colours: [black, yellow, brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: Marked with a skull, this moth sneaks into beehives to steal honey. It smells like the bees, so they let it pass. If disturbed, it squeaks like a mouse.
@@ -47,10 +49,10 @@ Acherontia atropos:
     es: Marcada con una calavera, se cuela en las colmenas para robar miel. Huele como las abejas, que la dejan pasar. Si la molestan, chilla como un ratón.
     de: Der Falter mit dem Totenkopf schleicht in Bienenstöcke und stiehlt Honig. Er riecht wie die Bienen, darum lassen sie ihn durch. Gestört quiekt er wie eine Maus.
   look: huge dark hawk-moth with a skull mark and yellow banded abdomen
-  larvaLook: huge yellow or green caterpillar with blue diagonal stripes and a curly rough horn
   forms:
     wings folded: huge mottled blackish-brown hawk-moth with a pale skull mark on its thorax
     wings spread: huge dark hawk-moth showing yellow black-banded hindwings and a thick striped abdomen
+  larvaLook: huge yellow or green caterpillar with blue diagonal stripes and a curly rough horn
 
 Acherontia lachesis:
   look: huge dark hawkmoth with a red-edged skull mark and black-blotched yellow hindwings
@@ -70,6 +72,7 @@ Adhemarius:
   size: [90, 130]
   colours: [brown]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
 
 Adhemarius daphne:
   look: long-winged grey-brown hawkmoth with dark olive patches and black-banded pink hindwings
@@ -103,6 +106,7 @@ Agrius cingulata:
   size: [95, 120]
   colours: [grey, brown, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  habitats: [fields, gardens]
   danger: harmless
   behaviour:
     en: Pink bars show on its body as it hovers at night flowers. It is such a strong flier that it sometimes crosses the Atlantic. The caterpillar eats sweet potato leaves.
@@ -119,6 +123,7 @@ Agrius convolvuli:
     es: Esfinge de la correhuela
   colours: [grey]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [gardens, fields]
   danger: harmless
   behaviour:
     en: This great traveller crosses seas and deserts. At dusk it unrolls a tongue longer than its body to drink from deep flowers. Its caterpillar eats bindweed and sweet potato leaves.
@@ -142,6 +147,7 @@ Amorpha juglandis:
   size: [45, 75]
   colours: [brown]
   regions: [eastern-north-america, central-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Its caterpillar can whistle! It squeezes air out of holes in its sides, and startled birds fly off. It feeds on walnut and hickory, while the adult eats nothing.
@@ -157,6 +163,7 @@ Amphion floridensis:
   size: [37, 55]
   colours: [brown, yellow]
   regions: [eastern-north-america]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: Two yellow belts make this moth look like a wasp as it hovers at lilac and phlox. It flies by day and at dusk. Its caterpillar eats grape leaves.
@@ -215,6 +222,7 @@ Ceratomia catalpae:
   size: [65, 95]
   colours: [brown, grey]
   regions: [eastern-north-america]
+  habitats: [towns, woods, streams]
   danger: harmless
   behaviour:
     en: Its black and yellow caterpillars eat only catalpa leaves and can strip a tree. Anglers prize them so much as bait that some plant catalpas just for them.
@@ -233,6 +241,7 @@ Ceratomia undulosa:
   size: [78, 110]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Wavy lines melt this big moth into tree bark. Its green caterpillar eats ash and lilac, and often turns rosy just before it digs into the soil.
@@ -320,6 +329,7 @@ Darapsa myron:
   size: [45, 65]
   colours: [green, brown, orange]
   regions: [eastern-north-america, central-america]
+  habitats: [woods, hedges]
   danger: harmless
   behaviour:
     en: This olive moth sips nectar and ripe fruit after dark. Its caterpillar eats grape and Virginia creeper leaves, and can pull its small head into its swollen shoulders.
@@ -352,6 +362,7 @@ Deilephila elpenor:
     es: Esfinge morada
   colours: [green, purple]
   regions: [western-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [gardens, meadows, streams]
   danger: harmless
   behaviour:
     en: This pink and olive moth can see colours by starlight. Its caterpillar eats willowherb and fuchsia and has a snout like an elephant's trunk. When scared, it puffs up like a snake.
@@ -398,6 +409,7 @@ Enyo lugubris:
   size: [50, 65]
   colours: [brown]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [tropical-forests, gardens]
   danger: harmless
   behaviour:
     en: Dressed in dark brown, it whirrs between flowers so fast that it is just a blur. It lives in warm places but wanders north in autumn. Its caterpillar eats grape vines.
@@ -484,6 +496,7 @@ Eumorpha fasciatus:
   size: [87, 97]
   colours: [brown, green, white]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [marshes, ponds]
   danger: harmless
   behaviour:
     en: Bold cream bands cross this night flier's wings. Its caterpillar eats water primrose in ditches and marshes, and may be plain green or striped like a rainbow sock.
@@ -502,6 +515,7 @@ Eumorpha pandorus:
   size: [82, 115]
   colours: [green]
   regions: [eastern-north-america]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: It wears green camouflage and flies at dusk. Its fat caterpillar eats grape and Virginia creeper, and swaps its curly tail horn for a shiny false eye as it grows.
@@ -553,6 +567,7 @@ Hemaris diffinis:
   size: [32, 50]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america]
+  habitats: [gardens, meadows]
   danger: harmless
   behaviour:
     en: Dressed as a bumblebee, this moth hovers at flowers in full sun. Its wings turn clear when their scales drop off on its first flight. The caterpillar eats honeysuckle and snowberry.
@@ -588,6 +603,7 @@ Hemaris thysbe:
   size: [40, 55]
   colours: [green, red, brown]
   regions: [western-north-america, eastern-north-america]
+  habitats: [gardens, meadows, woods]
   danger: harmless
   behaviour:
     en: It hums, hovers and fans its tail just like a tiny hummingbird. Watch for it at bee balm and phlox on sunny days. Its caterpillar eats viburnum and honeysuckle.
@@ -670,6 +686,7 @@ Hyles euphorbiae:
     de: ein Wolfsmilchschwärmer
   colours: [brown, green, red]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [dry-grassland, sandy-ground, coasts]
   danger: mild
   dangerNote:
     en: The caterpillar can spit up irritating spurge juice and is poisonous to eat. Wash your hands after contact, and do not rub your eyes.
@@ -691,6 +708,7 @@ Hyles gallii:
     de: Labkrautschwärmer
   colours: [brown, white, red]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [meadows, sandy-ground]
   danger: harmless
   behaviour:
     en: It hovers at flowers at dusk, and in daylight too in the far north. Its glossy caterpillar eats willowherb and bedstraw, and wears a row of pale portholes.
@@ -701,6 +719,7 @@ Hyles gallii:
   larvaLook: glossy black or olive hornworm with round cream spots and a red horn
 
 Hyles hippophaes:
+  habitats: [streams]
   look: pale grey hawkmoth with a tapering olive wing band, olive body and pink hindwings
 
 Hyles lineata:
@@ -710,6 +729,7 @@ Hyles lineata:
   size: [63, 90]
   colours: [brown, white, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  habitats: [deserts, gardens, meadows]
   danger: harmless
   behaviour:
     en: Often taken for a hummingbird, it hovers at flowers around dusk. In some years, armies of its striped caterpillars cross desert roads in search of fresh plants.
@@ -717,10 +737,10 @@ Hyles lineata:
     es: Suele confundirse con un colibrí cuando liba al atardecer. Algunos años, ejércitos de sus orugas cruzan las carreteras del desierto en busca de plantas.
     de: Oft für einen Kolibri gehalten, schwirrt er abends vor Blüten. In manchen Jahren ziehen Heere seiner Raupen auf Futtersuche über Wüstenstraßen.
   look: olive-brown hawk-moth with white veins, a cream stripe and pink hindwing band
-  larvaLook: green, yellow or black striped hornworm with rows of spots and an orange horn
   forms:
     at rest: olive-brown hawk-moth with swept-back wings, white veins and a long cream stripe
     hovering: stout striped moth hovering at flowers with a long tongue and pink-banded hindwings
+  larvaLook: green, yellow or black striped hornworm with rows of spots and an orange horn
 
 Hyles livornica:
   name:
@@ -759,6 +779,9 @@ Isognathus caricae:
 Isognathus rimosa:
   look: bark-grey mottled hawkmoth with banded abdomen and dark-bordered yellow hindwings
 
+Isoparce:
+  habitats: [marshes]
+
 Isoparce cupressi:
   look: small grey-brown hawkmoth with reddish shading and a broken black lengthwise streak
 
@@ -771,6 +794,7 @@ Laothoe populi:
     de: Pappelschwärmer
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [streams, woods, towns]
   danger: harmless
   behaviour:
     en: It rests with its back wings poking out ahead of the front ones, like a bunch of dead leaves. If bothered, it flashes rusty patches. The caterpillar eats poplar and willow.
@@ -781,6 +805,9 @@ Laothoe populi:
   forms:
     grey form: grey scalloped hawk-moth with hindwings jutting ahead of its forewings
     buff form: pale sandy-buff scalloped hawk-moth with hindwings pushed forward like dead leaves
+
+Lapara:
+  habitats: [conifer-woods]
 
 Lapara bombycoides:
   size: [45, 60]
@@ -822,6 +849,7 @@ Macroglossum stellatarum:
     es: Esfinge colibrí
   colours: [grey, brown, orange]
   regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [gardens, meadows, dry-grassland]
   danger: harmless
   behaviour:
     en: This is the little hummingbird that people think they see in European gardens. It hovers from flower to flower and remembers the best ones. Some fly right over the Alps.
@@ -872,6 +900,7 @@ Manduca rustica:
   size: [87, 150]
   colours: [brown, white, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, scrub]
   danger: harmless
   behaviour:
     en: Late at night, this big marbled moth drinks from moonflowers and petunias. Its caterpillar eats many shrubs, then digs a room underground in which to change.
@@ -888,6 +917,7 @@ Manduca sexta:
   size: [95, 120]
   colours: [grey, yellow]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [gardens, fields]
   danger: harmless
   behaviour:
     en: Its big green caterpillar can strip a tomato plant while staying almost invisible. The moth visits pale flowers at night with a tongue longer than its body.
@@ -916,6 +946,7 @@ Mimas tiliae:
     de: Lindenschwärmer
   colours: [green, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [towns, woods]
   danger: harmless
   behaviour:
     en: This camouflaged moth lives even in city streets lined with lime trees. In late summer its blue-horned caterpillar climbs down and crosses the pavement to find soil.
@@ -967,6 +998,7 @@ Pachysphinx modesta:
   size: [100, 120]
   colours: [grey, brown, red]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods, streams]
   danger: harmless
   behaviour:
     en: This heavy moth hides crimson patches under a modest grey cloak. It never feeds. Its thick green caterpillar eats poplar and willow near rivers and lakes.
@@ -987,6 +1019,7 @@ Paonias excaecata:
   size: [55, 95]
   colours: [brown, red, blue]
   regions: [western-north-america, eastern-north-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: 'It sees perfectly well: it is called blind because its blue false eyes have no pupils. At rest it looks like a withered leaf. The caterpillar eats birch, willow and cherry.'
@@ -1002,6 +1035,7 @@ Paonias myops:
   size: [45, 75]
   colours: [brown, yellow, blue]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [woods]
   danger: harmless
   behaviour:
     en: Hanging from a twig, it looks like a curled dead leaf. Two small blue false eyes hide on its hindwings. The caterpillar eats cherry leaves and often has red spots, just as they do.
@@ -1218,6 +1252,7 @@ Sphinx kalmiae:
   size: [75, 103]
   colours: [brown, black]
   regions: [eastern-north-america]
+  habitats: [woods, gardens]
   danger: harmless
   behaviour:
     en: Streaked like a splinter of wood, this moth sips nectar at dusk. Its blue-horned caterpillar eats ash and lilac, and rests with its head raised like an Egyptian sphinx.
@@ -1246,6 +1281,7 @@ Sphinx ligustri:
   larvaLook: big green hornworm with purple and white diagonal stripes and black horn
 
 Sphinx maurorum:
+  habitats: [conifer-woods]
   look: grey hawkmoth with dark shoulder stripes, short black dashes and chequered fringes
 
 Sphinx perelegans:
@@ -1348,6 +1384,7 @@ Xylophanes tersa:
   size: [60, 80]
   colours: [brown, yellow]
   regions: [eastern-north-america, central-america, south-america]
+  habitats: [gardens, meadows]
   danger: harmless
   behaviour:
     en: Sleek as a jet carved from wood, it zooms between flowers at sunset. Its caterpillar eats pentas in gardens and has false eyes that make it look like a little snake.

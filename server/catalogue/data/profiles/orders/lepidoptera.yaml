@@ -13,6 +13,7 @@ Lepidoptera:
   size: [4, 280]
   colours: []
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [meadows, woods, gardens]
   danger: dangerous
   dangerNote:
     en: Most are harmless, but some hairy or spiny caterpillars sting badly enough to need a doctor, so do not touch one that you do not know. If you are stung, wash the skin and tell an adult, and get help at once if breathing is hard.
