@@ -32,12 +32,14 @@ Abablemma:
   danger: harmless
 
 Abablemma brimleyana:
+  regions: [eastern-north-america]
   look: tiny pale grey-brown moth with dark speckling and a blackish central mark
 
 Acantholipes:
   danger: harmless
 
 Acantholipes trimeni:
+  regions: [sub-saharan-africa]
   look: small grey-brown moth with a dark reddish band edged by a pale line
 
 Achaea:
@@ -48,11 +50,15 @@ Achaea:
     de: ein fruchtsaugender Nachtfalter
   size: [45, 70]
   colours: [brown]
-  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   danger: harmless
 
 Achaea catella:
+  regions: [north-africa-middle-east, sub-saharan-africa]
   look: stout grey-brown moth with wavy lines and black hindwings banded and spotted white
+
+Achaea echo:
+  regions: [sub-saharan-africa]
 
 Achaea janata:
   size: [50, 65]
@@ -68,21 +74,26 @@ Achaea janata:
   look: stout brown triangular moth with black hindwings banded and spotted white
 
 Achaea lienardi:
+  regions: [sub-saharan-africa]
   look: stout banded brown moth with dark hindwings bearing white edge spots
 
 Achaea serva:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: large reddish-brown moth with faint wavy lines and white-spotted black hindwings
 
 Aclytia heber:
+  regions: [central-america, south-america]
   look: dark brown wasp-like moth with a yellow forewing spot and metallic blue abdomen
 
 Adrapsa:
   danger: harmless
 
 Adrapsa ablualis:
+  regions: [southern-asia, australia]
   look: dark brown snouted moth with wavy pale lines and a white spot
 
 Agaraea semivitrea:
+  regions: [central-america, south-america]
   look: a narrow-winged grey-brown moth with semi-transparent wing centres
 
 Allotria elonympha:
@@ -101,13 +112,24 @@ Allotria elonympha:
 Amata:
   size: [20, 45]
   colours: [black]
-  regions: [europe, sub-saharan-africa, northern-asia, southern-asia, australia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Amata aperta:
+  regions: [australia]
   look: wasp-like moth with large translucent orange wing panes and an orange and black ringed body
 
+Amata cerbera:
+  regions: [sub-saharan-africa]
+
 Amata fortunei:
+  regions: [northern-asia]
   look: black wasp-like moth with clear wing windows and two yellow abdominal bands
+
+Amata germana:
+  regions: [northern-asia, southern-asia]
+
+Amata grotei:
+  regions: [southern-asia]
 
 Amata huebneri:
   size: [24, 32]
@@ -122,13 +144,22 @@ Amata huebneri:
     de: Orange Ringe und glasige Flügelflecken lassen ihn wie eine Wespe aussehen. Er fliegt langsam am Tag, seine Raupen sitzen manchmal an Reis.
   look: wasp-like black moth with clear wing windows and orange abdominal bands
 
+Amata kuhlweinii:
+  regions: [sub-saharan-africa]
+
+Amata marjana:
+  regions: [europe]
+
 Amata nigriceps:
+  regions: [australia]
   look: black wasp-like moth with orange wing spots and an orange-ringed abdomen
 
 Amata nigricornis:
+  regions: [europe, north-africa-middle-east]
   look: blue-black narrow-winged moth with white spots and two yellow body bands
 
 Amata passalis:
+  regions: [southern-asia]
   look: black wasp-like moth with clear wing spots and thin orange-red abdominal rings
 
 Amata phegea:
@@ -147,36 +178,56 @@ Amata phegea:
     de: An warmen Hängen gleitet es langsam von Blüte zu Blüte. Weiße Flecken und ein gelber Gürtel warnen Vögel vor dem Geschmack. Die dunkle Pelzraupe frisst Löwenzahn und andere Kräuter.
   look: blue-black narrow-winged moth with white spots, yellow belt and white antenna tips
 
+Amata polymita:
+  regions: [southern-asia]
+
+Amata sperbius:
+  regions: [southern-asia]
+
 Amerila:
   size: [45, 72]
   regions: [sub-saharan-africa, southern-asia, australia]
 
 Amerila astreus:
+  regions: [southern-asia, australia]
   look: whitish moth with glassy brown-tipped wings, black-dotted thorax and pink abdomen
 
 Amerila crokeri:
+  regions: [australia]
   look: white moth with clear grey-brown-tipped wings, black thorax dots and pinkish-red legs
 
 Amerila rubripes:
+  regions: [australia]
   look: white moth with translucent wing patches, black thorax dots and red legs
 
 Amerila timolis:
   look: stout moth with translucent brown-tipped wings, a black-dotted thorax and reddish legs
 
 Ammalo helops:
+  regions: [central-america, south-america]
   look: large stout orange-brown tiger moth with dusky patches and a red, black-banded abdomen
 
 Amolita:
   danger: harmless
 
 Amolita fessa:
+  regions: [eastern-north-america]
   look: pale straw moth with a brown lengthwise streak and another slanting from the tip
 
 Amphiongia:
   danger: harmless
 
+Amphiongia chordophoides:
+  regions: [australia]
+
+Anaxita decorata:
+  regions: [central-america]
+
 Anisoneura:
   danger: harmless
+
+Anisoneura aluco:
+  regions: [southern-asia, australia]
 
 Anomis:
   phrase:
@@ -190,12 +241,15 @@ Anomis:
   danger: harmless
 
 Anomis erosa:
+  regions: [eastern-north-america, central-america, south-america]
   look: yellow-orange moth with purplish-brown outer wings, angled edges and thin rusty lines
 
 Anomis flava:
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: orange-yellow moth with a darker brown outer half and angular wing edges
 
 Anomis illita:
+  regions: [eastern-north-america, central-america, south-america]
   look: reddish-brown moth with pointed wings, thin lines and a small dark kidney spot
 
 Anomis sabulifera:
@@ -222,8 +276,14 @@ Anticarsia gemmatalis:
     plain form: flat grey-tan moth with one straight rusty line running from wingtip to wingtip
     mottled form: flat brown moth heavily blotched with black, with a diagonal line across all wings
 
+Anticarsia irrorata:
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+
 Aon:
   danger: harmless
+
+Apaidia mesogona:
+  regions: [europe, north-africa-middle-east]
 
 Apantesis:
   size: [28, 70]
@@ -234,6 +294,7 @@ Apantesis:
   larvaLook: black densely bristly caterpillar, often with a pale back stripe and rusty sides
 
 Apantesis anna:
+  regions: [eastern-north-america]
   look: black tiger moth with a network of cream lines and black-bordered yellow hindwings
 
 Apantesis arge:
@@ -250,18 +311,23 @@ Apantesis arge:
   look: pinkish cream moth with thin black wedges and pale spotted hindwings
 
 Apantesis carlotta:
+  regions: [eastern-north-america]
   look: black tiger moth with cream stripes and edging and black-spotted yellowish hindwings
 
 Apantesis figurata:
+  regions: [western-north-america, eastern-north-america]
   look: black tiger moth with a few straight cream bars and red or black hindwings
 
 Apantesis incorrupta:
+  regions: [western-north-america, central-america]
   look: black tiger moth with a cream lattice and pink black-spotted hindwings
 
 Apantesis nais:
+  regions: [eastern-north-america]
   look: black tiger moth with branching cream stripes and yellow or red black-blotched hindwings
 
 Apantesis nevadensis:
+  regions: [western-north-america]
   look: black tiger moth with broad whitish crossbands and pinkish spotted hindwings
 
 Apantesis ornata:
@@ -304,6 +370,7 @@ Apantesis phalerata:
   look: black moth with bold cream stripes and yellow to pinkish hindwings
 
 Apantesis phyllira:
+  regions: [western-north-america, eastern-north-america]
   look: black tiger moth with bold cream bars, an outer zigzag and pinkish-red hindwings
 
 Apantesis proxima:
@@ -349,12 +416,18 @@ Apantesis virguncula:
   look: black moth with fine cream veins and yellow black-spotted hindwings
 
 Apantesis vittata:
+  regions: [eastern-north-america]
   look: black tiger moth with few cream stripes and red hindwings broadly bordered black
 
 Apantesis williamsii:
+  regions: [western-north-america, eastern-north-america]
   look: dark brown tiger moth with thin cream lines and orange-pink spotted hindwings
 
+Apistosia judas:
+  regions: [central-america, south-america]
+
 Apopestes spectrum:
+  regions: [europe, north-africa-middle-east]
   look: large glossy yellowish-brown moth with dark wavy lines and plain brown hindwings
 
 Arachnis picta:
@@ -373,11 +446,17 @@ Arachnis picta:
 Araeopteron:
   danger: harmless
 
+Araeopteron canescens:
+  regions: [australia]
+
 Arctia:
   size: [32, 85]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   danger: mild
   larvaLook: very furry black and ginger woolly bear caterpillar
+
+Arctia angelica:
+  regions: [europe, north-africa-middle-east]
 
 Arctia caja:
   name:
@@ -399,10 +478,15 @@ Arctia caja:
     wings spread: brown and cream patterned moth showing bright orange hindwings with round blue-black spots
 
 Arctia festiva:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: white tiger moth with orange-edged black bands and red black-spotted hindwings
 
 Arctia flavia:
+  regions: [europe, northern-asia]
   look: large black tiger moth with crossing cream lines and yellow hindwings
+
+Arctia matronula:
+  regions: [europe, northern-asia]
 
 Arctia parthenos:
   size: [50, 65]
@@ -432,7 +516,11 @@ Arctia plantaginis:
     de: Die Männchen fliegen im Sonnenschein, manche mit weißen, manche mit gelben Hinterflügeln. Er bildet zwei Abwehrsäfte, einen gegen Vögel und einen gegen Ameisen.
   look: black moth with cream crossing stripes and yellow, white or red hindwings
 
+Arctia testudinaria:
+  regions: [europe]
+
 Arctia tigrina:
+  regions: [europe]
   look: cream tiger moth with irregular black bands and orange-red black-spotted hindwings
 
 Arctia villica:
@@ -480,21 +568,26 @@ Arctornis l-nigrum:
   name:
     fr: L noir
     de: Schwarzes L
+  regions: [europe, northern-asia]
   look: silky white moth with a small black V on each forewing
 
 Areas galactina:
+  regions: [southern-asia]
   look: large white tiger moth with a black vein network and orange spotted hindwings
 
 Argina astrea:
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   look: orange-yellow moth with rows of pale-ringed black spots
 
 Argyrostrotis:
   danger: harmless
 
 Argyrostrotis anilis:
+  regions: [eastern-north-america]
   look: small chocolate-brown moth with crisp white crosslines on its wings
 
 Argyrostrotis quadrifilaris:
+  regions: [eastern-north-america]
   look: small blackish-brown moth with two thin straight white crosslines
 
 Arna:
@@ -515,6 +608,7 @@ Arna:
   larvaLook: hairy dark and yellowish caterpillars feeding in dense groups
 
 Arna bipunctapex:
+  regions: [northern-asia, southern-asia]
   look: furry brown moth with yellow wing edges and two black dots near each tip
 
 Arna pseudoconspersa:
@@ -535,16 +629,24 @@ Arna pseudoconspersa:
 Arrade:
   danger: harmless
 
+Arrade destituta:
+  regions: [australia]
+
+Arrade leucocosmalis:
+  regions: [australia]
+
 Artena:
   danger: harmless
 
 Artena dotata:
+  regions: [northern-asia, southern-asia]
   look: large brown moth with two pale lines, paired ring spots and a greyish border
 
 Arugisa:
   danger: harmless
 
 Arugisa lutea:
+  regions: [eastern-north-america]
   look: small yellowish-tan moth with dotted dark crosslines and brown shading
 
 Ascalapha odorata:
@@ -602,9 +704,11 @@ Asota caricae:
   look: grey-brown pale-veined moth with orange black-dotted base and orange spotted hindwings
 
 Asota egens:
+  regions: [southern-asia]
   look: plain orange-yellow moth with small black dots at the wing bases
 
 Asota ficus:
+  regions: [southern-asia]
   look: grey-brown pale-veined moth with black-dotted yellow wing bases and yellow hindwings
 
 Asota heliconia:
@@ -621,34 +725,47 @@ Asota heliconia:
   look: grey-brown moth with a white lengthwise streak and orange black-dotted thorax
 
 Asota iodamia:
+  regions: [australia]
   look: pale greyish-buff moth with black-dotted orange shoulders and yellow hindwings
 
 Asota orbona:
+  regions: [australia]
   look: ochre-yellow moth with orange body and small black dots near the wing bases
 
 Asota plagiata:
+  regions: [australia]
   look: brown pale-veined moth with a white patch, orange body and black-spotted orange hindwings
 
 Asota plaginota:
+  regions: [southern-asia]
   look: grey-buff pale-veined moth with a white spot and black-dotted orange base and hindwings
 
 Asota plana:
+  regions: [southern-asia, australia]
   look: grey-brown moth with a large white patch, orange thorax and black-spotted white hindwings
 
 Asota producta:
+  regions: [southern-asia]
   look: brownish-ochre pale-veined moth with black-dotted orange shoulders and spotted orange hindwings
 
 Asota speciosa:
+  regions: [sub-saharan-africa]
   look: grey-buff moth with white veins and orange wing bases dotted black
 
 Asota subsimilis:
+  regions: [southern-asia]
   look: grey-brown moth with pale veins, a whitish streak and black-dotted orange thorax
 
 Asura cervicalis:
+  regions: [australia]
   look: small black moth with large orange spots and an orange collar
 
 Asura lydia:
+  regions: [australia]
   look: small black moth with bands of orange-yellow patches and feathery antennae
+
+Asura zebrina:
+  regions: [australia]
 
 Atolmis rubricollis:
   name:
@@ -668,13 +785,20 @@ Avatha:
   danger: harmless
 
 Avatha discolor:
+  regions: [southern-asia, australia]
   look: mottled brown moth with wavy lines and variable blackish patches
 
 Axiocteta:
   danger: harmless
 
+Axiocteta oenoplex:
+  regions: [australia]
+
 Azeta:
   danger: harmless
+
+Azeta rhodogaster:
+  regions: [central-america, south-america]
 
 Bastilla:
   phrase:
@@ -684,23 +808,41 @@ Bastilla:
     de: ein gebänderter Nachtfalter
   size: [35, 60]
   colours: [brown]
-  regions: [northern-asia, southern-asia, australia]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
 
+Bastilla arcuata:
+  regions: [northern-asia, southern-asia]
+
+Bastilla crameri:
+  regions: [southern-asia]
+
 Bastilla fulvotaenia:
+  regions: [southern-asia]
   look: dark brown moth with a broad pale central band and orange-striped hindwings
 
 Bastilla hamatilis:
+  regions: [australia]
   look: purplish-brown triangular moth with dark pale-edged bands and a dark wingtip mark
+
+Bastilla joviana:
+  regions: [southern-asia, australia]
+
+Bastilla solomonensis:
+  regions: [australia, new-zealand-pacific]
 
 Bendisodes:
   danger: harmless
 
 Bertholdia trigona:
+  regions: [western-north-america, central-america]
   look: grey-brown tiger moth with a large translucent yellowish triangle and pink abdomen
 
 Bertula:
   danger: harmless
+
+Bertula abjudicalis:
+  regions: [southern-asia]
 
 Blasticorhinus:
   danger: harmless
@@ -725,6 +867,7 @@ Bocana:
   danger: harmless
 
 Bocana manifestalis:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: dark brown triangular moth with thin wavy lines and a small pale spot
 
 Brunia antica:
@@ -756,7 +899,14 @@ Bulia deducta:
 Buzara:
   danger: harmless
 
+Buzara frontinus:
+  regions: [australia]
+
+Buzara latizona:
+  regions: [australia]
+
 Buzara onelia:
+  regions: [southern-asia]
   look: dark purplish-brown moth with a sharply bordered paler outer band
 
 Caenurgia:
@@ -774,6 +924,9 @@ Caenurgia chloropha:
     es: Salta de la hierba a tu paso y enseña unas alas traseras amarillentas. Su delgada oruga medidora come veza.
     de: Er flattert vor deinen Füßen aus dem Gras auf und zeigt gelbliche Hinterflügel. Die schlanke Raupe läuft buckelnd und frisst Wicken.
   look: plain tan or yellowish triangular moth with faint lines and yellowish hindwings
+
+Caenurgia togataria:
+  regions: [western-north-america, central-america]
 
 Caenurgina crassiuscula:
   size: [30, 40]
@@ -802,6 +955,7 @@ Caenurgina erechtea:
   look: grey-brown triangular moth with two dark bands that do not touch
 
 Calamidia hirta:
+  regions: [australia]
   look: long-winged buff-brown footman moth with darker smudges and pale yellow hindwings
 
 Callimorpha dominula:
@@ -825,6 +979,7 @@ Callistege:
   danger: harmless
 
 Callistege intercalaris:
+  regions: [western-north-america]
   look: brown moth with dark geometric patches sharply outlined in cream
 
 Callistege mi:
@@ -862,6 +1017,7 @@ Calliteara:
   larvaLook: very hairy yellow or white caterpillar with four brushes and black gaps between segments
 
 Calliteara grotei:
+  regions: [southern-asia]
   look: furry grey-white moth with fine wavy dark lines and fluffy outstretched front legs
 
 Calliteara pudibunda:
@@ -885,6 +1041,9 @@ Calliteara pudibunda:
     female: large whitish-grey moth with thin brown cross lines and fluffy forelegs stretched forward
   larvaLook: yellow hairy caterpillar with four brushes, black bands and a red tail tuft
 
+Calliteara pura:
+  regions: [australia]
+
 Calyptra:
   phrase:
     en: a vampire moth
@@ -902,22 +1061,33 @@ Calyptra:
     de: Diese Falter stechen Früchte an, manche Männchen sehr selten auch Haut. Lass keinen auf dir sitzen; wasch einen Stich ab.
 
 Calyptra canadensis:
+  regions: [eastern-north-america]
   look: tan leaf-like snouted moth with a diagonal line and scooped inner wing edge
 
 Calyptra minuticornis:
+  regions: [southern-asia, australia]
   look: grey-brown dead-leaf moth with fine ripples, a diagonal line and beaked snout
 
 Calyptra thalictri:
+  regions: [europe, northern-asia]
   look: pinkish-tan dead-leaf moth with a rusty diagonal line, humped back and pointed snout
 
 Carales astur:
+  regions: [central-america, south-america]
   look: pale grey-white tiger moth with rows of dark wavy spots and a dotted thorax
+
+Castulo doubledayi:
+  regions: [australia]
 
 Catephia:
   danger: harmless
 
 Catephia alchymista:
+  regions: [europe, north-africa-middle-east]
   look: sooty black moth with brown wingtips and large white hindwing patches
+
+Catephia linteola:
+  regions: [australia]
 
 Catocala:
   phrase:
@@ -938,9 +1108,11 @@ Catocala:
   larvaLook: long flattened bark-coloured caterpillar lying along a twig
 
 Catocala agrippina:
+  regions: [eastern-north-america]
   look: large dark grey moth with rusty shading and white-fringed black hindwings
 
 Catocala aholibah:
+  regions: [western-north-america]
   look: large mottled grey-brown moth with rosy red hindwings banded black
 
 Catocala amatrix:
@@ -957,24 +1129,31 @@ Catocala amatrix:
   look: large grey-brown moth with a dark lengthwise streak and pink-red banded hindwings
 
 Catocala amestris:
+  regions: [eastern-north-america]
   look: grey moth with bold black looping lines and yellow-orange black-banded hindwings
 
 Catocala amica:
+  regions: [eastern-north-america]
   look: small grey moth with yellow hindwings bearing only an outer black patch
 
 Catocala andromedae:
+  regions: [eastern-north-america]
   look: small grey moth with dark inner wing edges and all-black hindwings
 
 Catocala antinympha:
+  regions: [eastern-north-america]
   look: sooty black moth with orange-yellow hindwings banded in black
 
 Catocala badia:
+  regions: [eastern-north-america]
   look: smooth chestnut and tan banded moth with orange black-banded hindwings
 
 Catocala blandula:
+  regions: [western-north-america, eastern-north-america]
   look: small pale grey moth with dark brown wing bases and yellow black-looped hindwings
 
 Catocala briseis:
+  regions: [western-north-america, eastern-north-america]
   look: blackish-grey moth with a pale rippled patch and scarlet black-banded hindwings
 
 Catocala cara:
@@ -991,12 +1170,18 @@ Catocala cara:
   look: large dark violet-brown moth with bright pink black-banded hindwings
 
 Catocala carissima:
+  regions: [eastern-north-america]
   look: very large dark brown moth with pale wingtip patches and pink black-banded hindwings
 
 Catocala cerogama:
+  regions: [eastern-north-america]
   look: mottled grey moth with dark hindwings crossed by one golden-yellow band
 
+Catocala clintonii:
+  regions: [eastern-north-america]
+
 Catocala coccinata:
+  regions: [eastern-north-america]
   look: pale grey mottled moth with dark dashes and scarlet black-banded hindwings
 
 Catocala concumbens:
@@ -1013,24 +1198,31 @@ Catocala concumbens:
   look: smooth pale grey moth with pink black-banded hindwings fringed white
 
 Catocala coniuncta:
+  regions: [europe, north-africa-middle-east]
   look: grey-brown moth with jagged black lines and crimson hindwings with a narrow black band
 
 Catocala connubialis:
+  regions: [eastern-north-america]
   look: small whitish to dark grey moth with black lines and yellow black-banded hindwings
 
 Catocala crataegi:
+  regions: [eastern-north-america]
   look: grey moth with blackish wing bases and inner edges and orange black-banded hindwings
 
 Catocala electa:
+  regions: [europe, northern-asia]
   look: large pale grey moth with sharp black zigzags and rosy black-banded hindwings
 
 Catocala elocata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large dusty grey-brown moth with red hindwings crossed by a smoothly curved black band
 
 Catocala epione:
+  regions: [eastern-north-america]
   look: dark grey moth with a brown and white outer band and white-fringed black hindwings
 
 Catocala flebilis:
+  regions: [eastern-north-america]
   look: grey moth with a long black diagonal streak and white-fringed black hindwings
 
 Catocala fraxini:
@@ -1043,9 +1235,11 @@ Catocala fraxini:
   look: huge grey moth with black hindwings crossed by a pale violet-blue band
 
 Catocala fulminea:
+  regions: [europe, northern-asia]
   look: violet-grey moth with sharply jagged black lines and yellow black-banded hindwings
 
 Catocala gracilis:
+  regions: [eastern-north-america]
   look: small pale grey moth with dark inner wing edges and orange black-banded hindwings
 
 Catocala grynea:
@@ -1062,6 +1256,7 @@ Catocala grynea:
   look: greenish grey underwing with rusty inner edge and orange banded hindwings
 
 Catocala habilis:
+  regions: [eastern-north-america]
   look: pale grey moth with thin black zigzags and orange black-banded hindwings
 
 Catocala ilia:
@@ -1081,21 +1276,27 @@ Catocala ilia:
     wings spread: large bark-patterned moth showing red-orange hindwings crossed by two wavy black bands
 
 Catocala illecta:
+  regions: [eastern-north-america]
   look: plain pale grey moth with fine lines and yellow black-banded hindwings
 
 Catocala innubens:
+  regions: [eastern-north-america]
   look: dark brown moth with a pale spot and wingtip and orange black-banded hindwings
 
 Catocala insolabilis:
+  regions: [eastern-north-america]
   look: grey moth with blackish inner wing edges and entirely black hindwings
 
 Catocala judith:
+  regions: [eastern-north-america]
   look: smallish plain pale grey moth with dark-fringed black hindwings
 
 Catocala junctura:
+  regions: [western-north-america, eastern-north-america]
   look: large dusty grey-brown moth with salmon hindwings crossed by a narrow black band
 
 Catocala lacrymosa:
+  regions: [eastern-north-america]
   look: dark mottled grey-brown moth with white crescents and black hindwings with chequered fringes
 
 Catocala lineella:
@@ -1141,18 +1342,21 @@ Catocala micronympha:
   look: small variable grey-brown underwing with curved dark band and yellow hindwings
 
 Catocala minuta:
+  regions: [eastern-north-america]
   look: small grey-brown moth with a whitish outer line and yellow black-banded hindwings
 
 Catocala muliercula:
+  regions: [eastern-north-america]
   look: deep reddish-brown moth with orange-yellow hindwings heavily banded black
 
 Catocala nebulosa:
+  regions: [eastern-north-america]
   look: large brown moth with very dark wing bases and orange black-banded hindwings
 
 Catocala neogama:
   size: [70, 85]
   colours: [grey, orange, black]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -1179,18 +1383,23 @@ Catocala nupta:
   look: large mottled grey moth with red hindwings banded black
 
 Catocala nymphaea:
+  regions: [europe, north-africa-middle-east]
   look: mottled grey-brown moth with yellow-orange hindwings crossed by a narrow angled black band
 
 Catocala nymphagoga:
+  regions: [europe, north-africa-middle-east]
   look: small dark grey-brown mottled moth with yellow black-banded hindwings
 
 Catocala obscura:
+  regions: [eastern-north-america]
   look: plain dull grey moth with faint zigzags and white-fringed black hindwings
 
 Catocala palaeogama:
+  regions: [eastern-north-america]
   look: grey moth with heavy black jagged marks and deep orange black-banded hindwings
 
 Catocala parta:
+  regions: [western-north-america, eastern-north-america]
   look: large grey moth with black dashes, a pale patch and salmon black-banded hindwings
 
 Catocala piatrix:
@@ -1207,15 +1416,18 @@ Catocala piatrix:
   look: large grey-brown moth with a pale slanted band and orange banded hindwings
 
 Catocala praeclara:
+  regions: [western-north-america, eastern-north-america]
   look: silvery greenish-grey moth with a black basal dash and yellow black-banded hindwings
 
 Catocala promissa:
   name:
     fr: Promise
     de: Kleines Eichenkarmin
+  regions: [europe, north-africa-middle-east]
   look: mottled grey and whitish moth with crimson hindwings crossed by a thin black band
 
 Catocala puerpera:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: sandy grey moth with orange-red hindwings crossed by a short black band
 
 Catocala relicta:
@@ -1237,32 +1449,41 @@ Catocala relicta:
     wings spread: large white and grey moth showing black hindwings with a curved white band
 
 Catocala residua:
+  regions: [eastern-north-america]
   look: dark grey moth with a pale outer line and grey-fringed black hindwings
 
 Catocala retecta:
+  regions: [eastern-north-america]
   look: pale grey moth with black dashes and zigzags and white-fringed black hindwings
 
 Catocala robinsonii:
+  regions: [eastern-north-america]
   look: smooth pale grey moth with fine lines and white-fringed black hindwings
 
 Catocala semirelicta:
+  regions: [western-north-america, eastern-north-america]
   look: whitish-grey moth with dark lengthwise shading and orange-red black-banded hindwings
 
 Catocala serena:
+  regions: [eastern-north-america]
   look: even dusky grey moth with thin black lines and yellow-orange black-banded hindwings
 
 Catocala similis:
+  regions: [eastern-north-america]
   look: small grey moth with a pale triangular wingtip patch and yellow black-banded hindwings
 
 Catocala sordida:
+  regions: [eastern-north-america]
   look: small mottled grey moth with yellow-orange hindwings banded in black
 
 Catocala sponsa:
   name:
     de: Großes Eichenkarmin
+  regions: [europe, north-africa-middle-east]
   look: dark brown mottled moth with a pale patch and crimson hindwings with a black W
 
 Catocala subnata:
+  regions: [eastern-north-america]
   look: large pale grey moth with brown-tinged zigzags and yellow black-banded hindwings
 
 Catocala ultronia:
@@ -1282,9 +1503,11 @@ Catocala ultronia:
     wings spread: grey and brown moth showing bright red hindwings with two black bands
 
 Catocala umbrosa:
+  regions: [eastern-north-america]
   look: large mottled grey-brown moth with a pale-ringed spot and orange-red black-banded hindwings
 
 Catocala unijuga:
+  regions: [western-north-america, eastern-north-america]
   look: large grey moth with whitish bands and red black-banded hindwings fringed white
 
 Catocala vidua:
@@ -1304,22 +1527,32 @@ Celiptera:
   danger: harmless
 
 Celiptera frustulum:
+  regions: [eastern-north-america]
   look: smooth grey moth with a straight ochre-edged line and small black triangular spots
 
 Cerynea:
   danger: harmless
 
+Cerynea trogobasis:
+  regions: [australia]
+
 Chalciope:
   danger: harmless
 
 Chalciope alcyona:
+  regions: [australia, new-zealand-pacific]
   look: triangular moth with dark brown wings edged buff and split by a cream diagonal stripe
 
 Chalciope mygdon:
+  regions: [southern-asia]
   look: dark chocolate triangular moth with a white diagonal stripe and pale grey-brown borders
 
 Chrysaeglia magnifica:
+  regions: [southern-asia]
   look: orange-yellow footman moth with metallic blue-black crossband and wing edges
+
+Chrysocale principalis:
+  regions: [central-america]
 
 Chytolita morbidalis:
   size: [29, 35]
@@ -1351,6 +1584,7 @@ Cissusa:
   danger: harmless
 
 Cissusa spadix:
+  regions: [eastern-north-america]
   look: tan to reddish-brown moth with thin crosslines and small black marks near the tip
 
 Cisthene:
@@ -1358,24 +1592,31 @@ Cisthene:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Cisthene angelus:
+  regions: [western-north-america, central-america]
   look: small slate-grey moth with a broad yellow band and back stripe and pink abdomen
 
 Cisthene barnesii:
+  regions: [western-north-america]
   look: small dark grey moth with a narrow yellowish crossband and back stripe
 
 Cisthene faustinula:
+  regions: [western-north-america]
   look: small narrow grey moth with a pale creamy crossband
 
 Cisthene liberomacula:
+  regions: [western-north-america]
   look: small narrow grey moth with broken pale buff spots
 
 Cisthene martini:
+  regions: [western-north-america, central-america]
   look: small dark grey moth with orange patches and a pinkish-red abdomen
 
 Cisthene packardii:
+  regions: [eastern-north-america]
   look: small grey moth with a yellowish back stripe and pinkish spot at the wing edge
 
 Cisthene picta:
+  regions: [western-north-america, eastern-north-america]
   look: small dark grey moth with a broad yellow-orange band and back stripe and pink hindwings
 
 Cisthene plumbea:
@@ -1392,6 +1633,7 @@ Cisthene plumbea:
   look: tiny lead-grey moth with a yellow back stripe and triangular edge spot
 
 Cisthene subrufa:
+  regions: [eastern-north-america, central-america]
   look: tiny grey-brown moth with a yellow back stripe and yellow triangular spots
 
 Cisthene tenuifascia:
@@ -1408,6 +1650,7 @@ Cisthene tenuifascia:
   look: tiny dark moth with a thin orange cross band and pink-red abdomen
 
 Cisthene unifascia:
+  regions: [eastern-north-america, central-america]
   look: small dark grey moth with one yellow-orange crossband joined to a back stripe
 
 Clemensia albata:
@@ -1423,28 +1666,48 @@ Clemensia albata:
     de: Klein und weiß gesprenkelt sieht er kaum wie ein Bärenspinner aus. Seine Raupe weidet Grünalgen und Flechten an feuchten Stämmen ab.
   look: small rounded whitish moth dusted grey-brown with a black spot
 
+Clemensia ochreata:
+  regions: [eastern-north-america]
+
+Clemensia umbrata:
+  regions: [western-north-america, eastern-north-america]
+
 Clytie:
   danger: harmless
 
 Clytie illunaris:
+  regions: [europe, north-africa-middle-east]
   look: pale sandy grey moth with a faint kidney spot and dark-edged outer line
 
 Colobochyla:
   danger: harmless
 
 Colobochyla interpuncta:
+  regions: [eastern-north-america]
   look: small grey-brown moth with three thin yellowish and brown crosslines
 
 Colobochyla salicalis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: grey triangular moth with three straight rusty crosslines
 
 Composia fidelissima:
+  regions: [eastern-north-america, central-america]
   look: blue-black moth with white spots and red marks at the leading edge
 
 Corgatha:
   danger: harmless
 
+Corgatha dipyra:
+  regions: [australia]
+
+Corgatha drosera:
+  regions: [australia]
+
+Coscinia chrysocephala:
+  regions: [europe, north-africa-middle-east]
+
 Coscinia cribraria:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: narrow whitish moth with black speckles and streaks, wings wrapped around its body
 
 Cosmosoma:
@@ -1454,15 +1717,19 @@ Cosmosoma:
 Cosmosoma auge:
   name:
     en: null
+  regions: [central-america, south-america]
   look: wasp-like moth with clear black-edged wings and a scarlet body with metallic blue markings
 
 Cosmosoma myrodora:
+  regions: [eastern-north-america]
   look: scarlet wasp-like moth with clear black-bordered wings and a blue-spotted black abdomen stripe
 
 Cosmosoma teuthras:
+  regions: [central-america, south-america]
   look: wasp-like moth with clear dark-tipped wings, red wing marks and a blue-spotted reddish body
 
 Crambidia cephalica:
+  regions: [western-north-america, eastern-north-america]
   look: narrow satin white moth with a yellow head
 
 Crambidia pallida:
@@ -1513,12 +1780,21 @@ Ctenucha:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Ctenucha brunnea:
+  regions: [western-north-america]
   look: brown moth with black veins, white edges, red shoulders and a metallic blue body
 
+Ctenucha multifaria:
+  regions: [western-north-america]
+
+Ctenucha rubriceps:
+  regions: [south-america]
+
 Ctenucha rubroscapus:
+  regions: [western-north-america]
   look: black moth with white wingtips, a red head and shoulders and metallic blue body
 
 Ctenucha venosa:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: black moth with yellowish lengthwise stripes, an orange-red head and blue body
 
 Ctenucha virginica:
@@ -1537,20 +1813,27 @@ Ctenucha virginica:
   look: dark brown moth with metallic blue body, orange head and feathery antennae
   larvaLook: tufted black, cream and yellow caterpillar with reddish feet
 
+Ctenucha vittigera:
+  regions: [south-america]
+
 Cutina:
   habitats: [marshes]
   danger: harmless
 
 Cutina albopunctella:
+  regions: [eastern-north-america]
   look: small mottled grey-brown moth with dark streaks and a tiny white spot
 
 Cutina aluticolor:
+  regions: [eastern-north-america]
   look: small smooth tan moth with faint thin crosslines
 
 Cutina arcuata:
+  regions: [eastern-north-america]
   look: small grey-brown moth with curved dark crosslines on its wings
 
 Cutina distincta:
+  regions: [eastern-north-america]
   look: small grey moth with sharply marked black and whitish crosslines
 
 Cyana:
@@ -1559,19 +1842,32 @@ Cyana:
   regions: [northern-asia, southern-asia]
 
 Cyana hamata:
+  regions: [northern-asia, southern-asia]
   look: white moth with wavy red crosslines and black dots
 
+Cyana peregrina:
+  regions: [southern-asia]
+
 Cyana perornata:
+  regions: [southern-asia]
   look: white moth with bold orange-red bands and black central dots
 
 Cyana puella:
+  regions: [southern-asia]
   look: small white moth with thin red crosslines and three black dots
 
+Cyanopepla bella:
+  regions: [central-america]
+
 Cybosia mesomella:
+  regions: [europe, northern-asia]
   look: pale grey or yellow footman moth with yellow edges and four tiny black dots
 
 Cyclopis:
   danger: harmless
+
+Cyclopis caecutiens:
+  regions: [central-america, south-america]
 
 Cycnia collaris:
   size: [25, 35]
@@ -1590,6 +1886,7 @@ Cycnia collaris:
 Cycnia oregonensis:
   name:
     en: Oregon Cycnia
+  regions: [western-north-america, eastern-north-america]
   look: greyish-cream moth with pale veins, a yellow head and black-dotted yellow abdomen
 
 Cycnia tenera:
@@ -1622,16 +1919,22 @@ Cyligramma latona:
 Cymbalophora pudica:
   name:
     fr: Écaille pudique
+  regions: [europe, north-africa-middle-east]
   look: pinkish-cream tiger moth covered in black triangular patches
 
 Daddala:
   danger: harmless
 
 Daddala lucilla:
+  regions: [northern-asia, southern-asia, australia]
   look: brown bark-like moth with streaky mottling and jagged wing edges
 
 Dahana atripennis:
+  regions: [eastern-north-america]
   look: narrow black moth with a blue sheen and an orange abdomen
+
+Damias procrena:
+  regions: [australia]
 
 Dasychira:
   phrase:
@@ -1661,12 +1964,15 @@ Dasychira chekiangensis:
   look: furry mottled brown-grey moth with wavy lines and outstretched hairy forelegs
 
 Dasychira meridionalis:
+  regions: [eastern-north-america]
   look: furry grey-brown moth with black crosslines, whitish patches and fluffy front legs
 
 Dasychira obliquata:
+  regions: [eastern-north-america]
   look: furry grey moth with dark wavy crosslines and fluffy outstretched legs
 
 Dasychira vagans:
+  regions: [western-north-america, eastern-north-america]
   look: furry mottled grey moth with black jagged lines and a pale central patch
 
 Dasypodia:
@@ -1694,6 +2000,7 @@ Dasypodia cymatodes:
   look: large brown moth with wavy lines and a blue-black eyespot on each forewing
 
 Dasypodia selenophora:
+  regions: [australia, new-zealand-pacific]
   look: large brown moth with a blue and black crescent eyespot on each forewing
 
 Diacrisia purpurata:
@@ -1701,6 +2008,7 @@ Diacrisia purpurata:
     en: Purple Tiger
     fr: Écaille pourprée
     de: Purpurbär
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: yellow tiger moth with grey-brown spots and red black-spotted hindwings
 
 Diacrisia sannio:
@@ -1726,36 +2034,50 @@ Diaphora mendica:
   name:
     fr: Écaille mendiante
     de: Graubär
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: furry sooty brown or translucent white moth with a few black dots
 
 Dichromia:
   danger: harmless
 
 Dichromia sagitta:
+  regions: [southern-asia]
   look: grey snouted moth with a black triangular patch and black-bordered yellow hindwings
 
+Diduga flavicostata:
+  regions: [northern-asia, southern-asia, australia]
+
 Dinia eagrus:
+  regions: [central-america, south-america]
   look: clear-winged wasp-like moth with a flat black abdomen fringed in bright red hair
+
+Dinia mena:
+  regions: [south-america]
 
 Dinumma:
   danger: harmless
 
 Dinumma deponens:
+  regions: [eastern-north-america, northern-asia, southern-asia]
   look: brown moth with a broad blackish wavy central band, wings folded flat
 
 Donuca:
   danger: harmless
 
 Donuca castalia:
+  regions: [australia]
   look: dark brown moth with white bands and a swirling eyespot on each forewing
 
 Donuca lanipes:
+  regions: [australia]
   look: large brown moth with white bands, forewing eyespots and a reddish abdomen
 
 Donuca orbigera:
+  regions: [australia]
   look: large dark brown moth with round forewing eyespots and pale bands
 
 Donuca rubropicta:
+  regions: [australia]
   look: brown moth with swirled eyespots, white bands and a red abdomen
 
 Drasteria:
@@ -1766,25 +2088,40 @@ Drasteria:
     de: ein marmorierter Nachtfalter
   size: [30, 45]
   colours: [brown, grey]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
   danger: harmless
 
 Drasteria adumbrata:
+  regions: [western-north-america, eastern-north-america]
   look: grey-brown moth with a paler central band and black-marked dull yellowish hindwings
 
 Drasteria cailino:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: brown moth with buff band and patch and white hindwings marked black
 
+Drasteria divergens:
+  regions: [western-north-america]
+
 Drasteria edwardsii:
+  regions: [western-north-america]
   look: banded grey-brown moth with orange hindwings marked in black
 
+Drasteria grandirena:
+  regions: [eastern-north-america]
+
 Drasteria howlandii:
+  regions: [western-north-america]
   look: brown and grey banded moth with a pale patch and orange-red black-marked hindwings
 
+Drasteria hudsonica:
+  regions: [western-north-america]
+
 Drasteria ochracea:
+  regions: [western-north-america]
   look: grey-brown banded moth with ochre-orange hindwings crossed by thin dark bands
 
 Drasteria pallescens:
+  regions: [western-north-america, central-america]
   look: pale grey and tan banded moth with white hindwings blotched black
 
 Dysauxes:
@@ -1793,12 +2130,15 @@ Dysauxes:
   regions: [europe, north-africa-middle-east]
 
 Dysauxes ancilla:
+  regions: [europe]
   look: small brown moth with a few white spots and orange-yellow hindwings and abdomen
 
 Dysauxes famula:
+  regions: [europe, north-africa-middle-east]
   look: small brown moth with translucent white spots and a yellow abdomen
 
 Dysauxes punctata:
+  regions: [europe, north-africa-middle-east]
   look: small dark brown moth with five white spots and dark-bordered yellow hindwings
 
 Dysgonia:
@@ -1826,16 +2166,28 @@ Dysgonia algira:
     de: Ein helles, in der Mitte eingeschnürtes Band quert die dunklen Flügel. Sie liebt warme Orte, wo ihre Raupe Brombeere und Weide frisst.
   look: dark brown triangular moth with a pale hourglass band
 
+Dysgonia constricta:
+  regions: [australia]
+
+Dysgonia senex:
+  regions: [australia]
+
+Dysgonia stuposa:
+  regions: [northern-asia, southern-asia]
+
 Dysgonia torrida:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: dark brown triangular moth with a whitish central band and grey outer border
 
 Dyspyralis:
   danger: harmless
 
 Dyspyralis illocata:
+  regions: [eastern-north-america]
   look: tiny grey moth with a blackish band across the wings
 
 Dyspyralis puncticosta:
+  regions: [eastern-north-america]
   look: tiny grey-brown moth with dark dots along the leading edge
 
 Dysschema:
@@ -1855,19 +2207,26 @@ Dysschema howardi:
     de: Er ist einer der größten Bären nördlich von Mexiko. Männchen haben weiße, Weibchen orange Hinterflügel, beide fliegen zur Zeit der Sommerregen in Bergschluchten.
   look: large moth with white-striped dark forewings and white or orange hindwings
 
+Dysschema leucophaea:
+  regions: [central-america]
+
 Dysschema sacrifica:
+  regions: [south-america]
   look: dark grey-brown moth with crossing whitish bands and red spots at the wing base
 
 Ectypia bivittata:
+  regions: [western-north-america]
   look: white moth with black-edged orange-yellow bands across its wings
 
 Ectypia clio:
+  regions: [western-north-america]
   look: white moth with thin black lengthwise lines and a yellow-orange abdomen
 
 Egnasia:
   danger: harmless
 
 Egybolis vaillantina:
+  regions: [sub-saharan-africa]
   look: metallic dark blue moth with orange band, spots and head
 
 Eilema:
@@ -1897,6 +2256,7 @@ Eilema caniola:
   name:
     fr: Manteau pâle
     de: Weißgraues Flechtenbärchen
+  regions: [europe, north-africa-middle-east]
   look: narrow silky pale grey footman moth with an orange-yellow head
 
 Eilema complana:
@@ -1904,6 +2264,7 @@ Eilema complana:
     en: Scarce Footman
     fr: Manteau à tête jaune
     de: Gelbleib-Flechtenbärchen
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: grey footman moth with tightly rolled wings and an even yellow edge stripe
 
 Eilema depressa:
@@ -1929,6 +2290,7 @@ Eilema depressa:
   look: narrow flat buff or grey moth with yellowish edges
 
 Eilema griseola:
+  regions: [europe, northern-asia]
   look: broad round-winged grey footman moth with a thin pale yellow edge
 
 Eilema lurideola:
@@ -1953,7 +2315,11 @@ Eilema lurideola:
     de: Mit flach angelegten grauen, gelb gesäumten Flügeln gleicht es einem Melonenkern. Die Raupe frisst Flechten an Stämmen, Zäunen und Mauern.
   look: narrow lead-grey moth with a tapering yellow front edge
 
+Eilema lutarella:
+  regions: [europe, northern-asia]
+
 Eilema plana:
+  regions: [australia]
   look: small narrow plain yellowish-buff footman moth with wings folded flat
 
 Eilema sororcula:
@@ -1979,6 +2345,7 @@ Eilema sororcula:
   look: small plain orange-yellow moth with wings wrapped round the body
 
 Empyreuma pugione:
+  regions: [eastern-north-america, central-america]
   look: wasp-like moth with red wings, a blue-black white-dotted body and orange antenna tips
 
 Enispa:
@@ -1988,12 +2355,14 @@ Epidromia:
   danger: harmless
 
 Epidromia rotundata:
+  regions: [eastern-north-america, central-america]
   look: grey-brown moth with a pale-edged crossline and a dark kidney spot
 
 Ercheia:
   danger: harmless
 
 Ercheia cyllaria:
+  regions: [southern-asia]
   look: brown moth with pale-streaked forewings and white-spotted black hindwings
 
 Erebus:
@@ -2007,6 +2376,9 @@ Erebus:
   regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
   habitats: [tropical-forests]
   danger: harmless
+
+Erebus caprimulgus:
+  regions: [southern-asia]
 
 Erebus ephesperis:
   size: [85, 105]
@@ -2022,21 +2394,29 @@ Erebus ephesperis:
   look: very large brown moth with swirling eyespots and a curved white band
 
 Erebus hieroglyphica:
+  regions: [southern-asia]
   look: large velvety black-brown moth with swirled eyespots and a cream bar near each tip
 
 Erebus macrops:
+  regions: [southern-asia]
   look: huge brown moth with wavy lines and a large owl-like eyespot on each forewing
 
 Erebus walkeri:
+  regions: [sub-saharan-africa]
   look: huge dark brown moth with rippled lines and big ringed forewing eyespots
 
 Eressa angustipenna:
+  regions: [australia]
   look: small black wasp-like moth with translucent spots and an orange-red banded abdomen
+
+Eressa confinis:
+  regions: [southern-asia]
 
 Erygia:
   danger: harmless
 
 Erygia apicalis:
+  regions: [northern-asia, southern-asia, australia]
   look: dark brown bark-like moth with fine wavy black lines
 
 Estigmene acrea:
@@ -2068,25 +2448,38 @@ Eublemma:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
 
+Eublemma candidana:
+  regions: [europe, north-africa-middle-east]
+
 Eublemma cochylioides:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   look: tiny moth with a creamy yellow front and rosy pink-brown outer half
 
 Eublemma inconspicua:
+  regions: [australia]
   look: tiny grey-brown moth with thin pale crosslines on its wings
 
 Eublemma minima:
+  regions: [eastern-north-america, central-america, south-america]
   look: tiny whitish moth with slanting olive-brown bands and small black dots
 
 Eublemma ostrina:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small creamy moth with purple-brown streaked outer wings and a dark basal streak
 
 Eublemma parva:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   look: tiny pale buff moth with a white-edged orange-brown band
 
+Eublemma pura:
+  regions: [europe, north-africa-middle-east]
+
 Eublemma purpurina:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small moth with a creamy yellow base and rich pink-purple outer wings
 
 Eublemma recta:
+  regions: [eastern-north-america, central-america, south-america]
   look: tiny cream and reddish-brown moth with a straight slanting pale line
 
 Eubolina impartialis:
@@ -2103,6 +2496,7 @@ Eubolina impartialis:
   look: grey-brown moth with fine wavy lines across its flat wings
 
 Euchaetes bolteri:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: a fluffy white moth with a pinkish-red abdomen
 
 Euchaetes egle:
@@ -2120,12 +2514,14 @@ Euchaetes egle:
   larvaLook: caterpillar with dense black, orange and white tufts on milkweed
 
 Euchromia polymena:
+  regions: [southern-asia]
   look: black wasp-like moth with orange wing patches and a red and blue banded body
 
 Euclidia:
   danger: harmless
 
 Euclidia ardita:
+  regions: [western-north-america]
   look: small grey-brown moth with dark bands and dull yellowish banded hindwings
 
 Euclidia cuspidea:
@@ -2157,12 +2553,18 @@ Eudesmeola:
   danger: harmless
 
 Eudesmeola lawsoni:
+  regions: [australia]
   look: large grey-brown moth with rippled lines and a dark eyespot on each forewing
 
+Eudesmia argentinensis:
+  regions: [south-america]
+
 Eudesmia arida:
+  regions: [western-north-america, central-america]
   look: small moth with broad alternating orange-yellow and black bands
 
 Eudesmia menea:
+  regions: [central-america, south-america]
   look: small orange-yellow moth with a broad black band and black wingtips
 
 Eudocima:
@@ -2180,12 +2582,18 @@ Eudocima:
 Eudocima apta:
   name:
     en: null
+  regions: [eastern-north-america, central-america, south-america]
   look: large rippled grey-brown moth with orange hindwings bearing a black dot and border
 
+Eudocima homaena:
+  regions: [southern-asia]
+
 Eudocima hypermnestra:
+  regions: [southern-asia]
   look: large olive-green moth with whitish patches and black-spotted orange hindwings
 
 Eudocima materna:
+  regions: [sub-saharan-africa, southern-asia, australia]
   look: large marbled grey-brown moth with black-bordered orange hindwings each with one black dot
 
 Eudocima phalonia:
@@ -2203,15 +2611,22 @@ Eudocima phalonia:
   larvaLook: dark caterpillar with two large eyespots, resting with its front end curled
 
 Eudocima procus:
+  regions: [central-america, south-america]
   look: large mottled brown leaf-like moth with orange hindwings heavily banded black
 
 Eudocima salaminia:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: large glossy green moth with a broad cream leading stripe and orange and black hindwings
 
+Eudocima tyrannus:
+  regions: [northern-asia, southern-asia]
+
 Euerythra phasma:
+  regions: [eastern-north-america]
   look: white moth with a crossing brown stripe pattern and a red abdomen
 
 Euerythra trimaculata:
+  regions: [eastern-north-america]
   look: white moth with separate dark brown patches and a reddish abdomen
 
 Euparthenos nubilis:
@@ -2247,6 +2662,7 @@ Euplagia quadripunctaria:
     yellow form: cream-striped black moth showing yellow hindwings with a few black spots
 
 Euplocia membliaria:
+  regions: [southern-asia]
   look: large grey-brown moth with white-rayed wing edges and an orange thorax
 
 Euproctis:
@@ -2266,6 +2682,7 @@ Euproctis:
   larvaLook: dark hairy caterpillar with red, yellow or white markings and humps behind the head
 
 Euproctis baliolalis:
+  regions: [australia]
   look: furry brown moth with pale yellowish wing edges and fluffy legs
 
 Euproctis chrysorrhoea:
@@ -2301,11 +2718,24 @@ Euproctis chrysorrhoea:
   look: pure white furry moth with a brown abdomen tipped by a thick brown tuft
   larvaLook: dark brown hairy caterpillar with white side dashes and two orange-red dots near the tail
 
+Euproctis lucifuga:
+  regions: [australia]
+
 Euproctis lutea:
   look: small furry yellow-orange moth with faint pale crosslines
 
 Euproctis marginalis:
+  regions: [australia]
   look: furry dark brown moth with pale wing margins and an orange tail tuft
+
+Euproctis taiwana:
+  regions: [southern-asia]
+
+Eurata hermione:
+  regions: [south-america]
+
+Eurata strigiventris:
+  regions: [south-america]
 
 Fodina:
   danger: harmless
@@ -2317,18 +2747,25 @@ Forsebia:
   danger: harmless
 
 Forsebia cinis:
+  regions: [western-north-america, central-america]
   look: grey-brown moth with a pale band and patch and dark-bordered white hindwings
+
+Garudinia bimaculata:
+  regions: [southern-asia]
 
 Gesonia:
   danger: harmless
 
 Gesonia obeditalis:
+  regions: [sub-saharan-africa, southern-asia, australia]
   look: small tan moth with a slanting brown line and small dark dots
 
 Gnamptonychia ventralis:
+  regions: [western-north-america, central-america]
   look: slate-grey narrow-winged moth with an orange head and abdomen
 
 Gnophaela latipennis:
+  regions: [western-north-america]
   look: black moth with clusters of pale yellowish-white patches and an orange throat
 
 Gnophaela vermiculata:
@@ -2350,6 +2787,7 @@ Goniapteryx:
   danger: harmless
 
 Goniapteryx servia:
+  regions: [eastern-north-america, central-america, south-america]
   look: brown moth with sharply angled wings and a pale patch on the leading edge
 
 Gonitis:
@@ -2359,13 +2797,18 @@ Gonodonta:
   danger: harmless
 
 Gonodonta pyrgo:
+  regions: [central-america, south-america]
   look: dark brown moth with a pale leading stripe, white face and yellow-patched black hindwings
 
 Gonodonta sinaldus:
+  regions: [eastern-north-america, central-america, south-america]
   look: banded purplish-brown moth with a white face and orange-patched dark hindwings
 
 Gracilodes:
   danger: harmless
+
+Gracilodes caffra:
+  regions: [sub-saharan-africa]
 
 Grammodes:
   phrase:
@@ -2375,25 +2818,31 @@ Grammodes:
     de: ein gebänderter Nachtfalter
   size: [28, 45]
   colours: [brown, white]
-  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   danger: harmless
 
 Grammodes bifasciata:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   look: dark brown triangular moth with two nearly parallel creamy white bands
 
 Grammodes geometrica:
+  regions: [southern-asia, australia]
   look: grey moth with a black patch crossed by two straight cream bands
 
 Grammodes justa:
+  regions: [australia]
   look: dark brown triangular moth with two cream crossbands and a greyer border
 
 Grammodes ocellata:
+  regions: [australia]
   look: dark brown moth with two white bands and an eyespot at the forewing corner
 
 Grammodes oculicola:
+  regions: [australia, new-zealand-pacific]
   look: dark brown moth with two narrow creamy bands and a small corner eyespot
 
 Grammodes stolida:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: dark brown moth with one straight and one bent cream band and white-banded hindwings
 
 Gynaephora:
@@ -2413,6 +2862,9 @@ Gynaephora:
     de: Die Haare der Raupe können reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
   adultDanger: harmless
   larvaLook: dark caterpillar with yellowish hair and five black and white brushes
+
+Gynaephora fascelina:
+  regions: [europe, northern-asia]
 
 Halone:
   size: [13, 22]
@@ -2442,9 +2894,11 @@ Halysidota:
   larvaLook: densely hairy pale caterpillar with long hair pencils at both ends
 
 Halysidota cinctipes:
+  regions: [eastern-north-america, central-america]
   look: tan tiger moth with black-edged darker bands and turquoise thorax stripes
 
 Halysidota davisii:
+  regions: [western-north-america, central-america]
   look: pale yellow tiger moth with dark-edged ochre blotches and blue-green thorax stripes
 
 Halysidota harrisii:
@@ -2461,7 +2915,11 @@ Halysidota harrisii:
   look: translucent straw moth with darker bands and blue-green lines on the thorax
   larvaLook: white or yellow furry caterpillar with orange hair pencils at the front
 
+Halysidota ruscheweyhi:
+  regions: [south-america]
+
 Halysidota schausi:
+  regions: [central-america, south-america]
   look: translucent pale tan tiger moth with dark-outlined bands and turquoise-lined thorax
 
 Halysidota tessellaris:
@@ -2484,6 +2942,7 @@ Hamodes:
   danger: harmless
 
 Hamodes propitia:
+  regions: [southern-asia, australia]
   look: ochre-orange moth with a straight dark line running from wingtip to wingtip
 
 Haploa:
@@ -2521,6 +2980,7 @@ Haploa confusa:
   look: white triangular moth with a broken network of brown bands
 
 Haploa contigua:
+  regions: [eastern-north-america]
   look: white moth with black-brown edging and connected lines enclosing large white patches
 
 Haploa lecontei:
@@ -2537,30 +2997,37 @@ Haploa lecontei:
   look: white triangular moth edged brown with a diagonal brown stripe
 
 Haploa reversa:
+  regions: [eastern-north-america]
   look: white moth with brown bands enclosing a large white triangle and outer spots
 
 Heliosia jucunda:
+  regions: [australia]
   look: tiny orange-yellow moth with black bands across its wings
 
 Hemeroblemma:
   danger: harmless
 
 Hemeroblemma mexicana:
+  regions: [central-america]
   look: large brown moth with pointed wings, a straight crossline and mottled patches
 
 Hemeroplanis:
   danger: harmless
 
 Hemeroplanis habitalis:
+  regions: [eastern-north-america]
   look: small grey-tan moth with dark marks along the leading edge and faint lines
 
 Hemeroplanis historialis:
+  regions: [western-north-america, central-america]
   look: small greyish-brown moth with two thin crosslines and a dark kidney spot
 
 Hemeroplanis incusalis:
+  regions: [western-north-america, central-america]
   look: small tan to reddish moth with thin pale lines starting from dark edge marks
 
 Hemeroplanis scopulepes:
+  regions: [eastern-north-america]
   look: yellowish to reddish-brown moth with a darker outer band and dark central spot
 
 Herminia:
@@ -2575,48 +3042,67 @@ Herminia:
   danger: harmless
 
 Herminia grisealis:
+  regions: [europe, northern-asia]
   look: grey-buff triangular moth with three dark lines, the outer curving to the wingtip
 
 Herminia tarsicrinalis:
+  regions: [europe, northern-asia]
   look: buff triangular snouted moth with three thin lines and a shaded middle band
 
 Herminia tarsipennalis:
+  regions: [europe, northern-asia]
   look: plain brown triangular snouted moth with three thin dark lines
+
+Heterallactis euchrysa:
+  regions: [australia]
+
+Heterallactis microchrysa:
+  regions: [australia]
 
 Heteranassa:
   danger: harmless
 
 Heteranassa mima:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small grey-brown moth with thin black wavy lines and a whitish spot
 
 Hipoepa:
   danger: harmless
 
 Hipoepa biasalis:
+  regions: [southern-asia]
   look: small brown triangular moth with dark crosslines and upcurved snout
 
 Hipoepa fractalis:
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
   look: small dull brown moth with a darker central band and wavy lines
 
 Horama panthalon:
+  regions: [eastern-north-america, central-america, south-america]
   look: wasp-like moth with narrow brown wings, a yellow-banded body and tufted hind legs
 
 Horama plumipes:
+  regions: [eastern-north-america, central-america, south-america]
   look: dark wasp-like moth with narrow wings, white body bands and feathery hind legs
 
 Hormoschista:
   danger: harmless
 
+Hormoschista latipalpis:
+  regions: [eastern-north-america]
+
 Hulodes:
   danger: harmless
 
 Hulodes caranea:
+  regions: [southern-asia, australia]
   look: large brown moth with pointed wings and a straight line bounding a pale border
 
 Hydrillodes:
   danger: harmless
 
 Hydrillodes lentalis:
+  regions: [southern-asia, australia]
   look: small flat dark brown moth with a paler central band
 
 Hypena:
@@ -2670,12 +3156,15 @@ Hypena bijugalis:
   look: snouted moth, sooty with a white spot or pale with a large dark patch
 
 Hypena californica:
+  regions: [western-north-america]
   look: narrow triangular brown snout moth with a darker patch and pale streaks
 
 Hypena conscitalis:
+  regions: [sub-saharan-africa, southern-asia, australia]
   look: small grey-brown snout moth with a straight thin slanting line
 
 Hypena crassalis:
+  regions: [europe]
   look: triangular snout moth with a large chocolate patch edged in whitish grey
 
 Hypena deceptalis:
@@ -2692,24 +3181,30 @@ Hypena deceptalis:
   look: snouted moth with dark brown inner wing bounded by a nearly straight pale line
 
 Hypena degesalis:
+  regions: [eastern-north-america]
   look: brown triangular snout moth with thin wavy crosslines
 
 Hypena edictalis:
+  regions: [western-north-america, eastern-north-america]
   look: large mottled brown snout moth with dark patches and a pale wingtip
 
 Hypena eductalis:
+  regions: [eastern-north-america]
   look: brown triangular snout moth with a sharply paler outer band
 
 Hypena gonospilalis:
   look: brown triangular snout moth with a thin pale crossline and dark marks
 
 Hypena humuli:
+  regions: [western-north-america, eastern-north-america]
   look: narrow grey-brown snout moth with a dark patch at mid leading edge
 
 Hypena laceratalis:
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
   look: small mottled brown snout moth with an irregular crossline and dark wingtip dash
 
 Hypena lividalis:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   look: small snout moth with a white diagonal line dividing olive-brown from grey
 
 Hypena madefactalis:
@@ -2739,9 +3234,11 @@ Hypena manalis:
   look: snouted pale moth with a dark brown patch outlined by a flowing white line
 
 Hypena minualis:
+  regions: [eastern-north-america, central-america]
   look: small dark brown triangular snout moth with a faint crossline
 
 Hypena obsitalis:
+  regions: [europe, north-africa-middle-east]
   look: mottled brown snout moth with pointed wings and an angular dark patch
 
 Hypena palparia:
@@ -2773,6 +3270,7 @@ Hypena proboscidalis:
   look: brown triangular moth with a very long snout, cross lines and hooked tips
 
 Hypena rostralis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: narrow grey-brown moth with a long snout and small raised button-like tufts
 
 Hypena scabra:
@@ -2797,15 +3295,18 @@ Hypenodes:
   danger: harmless
 
 Hypenodes caducus:
+  regions: [eastern-north-america]
   look: tiny narrow grey-brown moth with slanting dark lines and a dark spot
 
 Hypenodes fractilinea:
+  regions: [western-north-america, eastern-north-america]
   look: tiny pale grey-brown moth with broken dark crosslines
 
 Hypenula:
   danger: harmless
 
 Hypenula cacuminalis:
+  regions: [eastern-north-america]
   look: sooty brown moth with a small white spot and long upcurved snout
 
 Hypercompe:
@@ -2814,7 +3315,11 @@ Hypercompe:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Hypercompe caudata:
+  regions: [eastern-north-america, central-america]
   look: white tiger moth covered in dark rings with short-tailed hindwings
+
+Hypercompe indecisa:
+  regions: [south-america]
 
 Hypercompe oslari:
   size: [38, 55]
@@ -2830,6 +3335,7 @@ Hypercompe oslari:
   look: white moth with rows of dark-outlined rings
 
 Hypercompe permaculata:
+  regions: [western-north-america, central-america]
   look: white tiger moth with rows of many small black spots
 
 Hypercompe scribonia:
@@ -2850,18 +3356,22 @@ Hypercompe scribonia:
   larvaLook: large glossy black bristly caterpillar with red rings between segments
 
 Hypercompe suffusa:
+  regions: [western-north-america, central-america]
   look: white tiger moth with rows of dark-outlined grey-brown spots
 
 Hyperstrotia:
   danger: harmless
 
 Hyperstrotia nana:
+  regions: [eastern-north-america]
   look: tiny grey-brown moth with faint wavy lines and small dark dots
 
 Hyperstrotia pervertens:
+  regions: [eastern-north-america]
   look: tiny grey moth with darker mottling and wavy whitish lines
 
 Hyperstrotia secta:
+  regions: [eastern-north-america]
   look: tiny pale grey moth with a black patch across the inner wing
 
 Hyphantria cunea:
@@ -2896,12 +3406,15 @@ Hypocala:
   danger: harmless
 
 Hypocala andremona:
+  regions: [eastern-north-america, central-america, south-america]
   look: grey-brown snouted moth with black hindwings marked in orange-yellow
 
 Hypocala deflorata:
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: mottled grey-brown moth with yellow hindwings looped and bordered in black
 
 Hypocrisias minima:
+  regions: [western-north-america, central-america]
   look: small tan tiger moth with rows of cream spots
 
 Hypoprepia fucosa:
@@ -2934,12 +3447,14 @@ Hypopyra:
   danger: harmless
 
 Hypopyra capensis:
+  regions: [sub-saharan-africa]
   look: large tan to rusty leaf-like moth with pointed wings and a straight crossline
 
 Hypospila:
   danger: harmless
 
 Hypospila bolinoides:
+  regions: [southern-asia, australia]
   look: dark brown moth with a straight outer line and a small pale dot
 
 Hypsoropha:
@@ -2959,6 +3474,7 @@ Hypsoropha hormos:
   look: grey-brown moth with a short necklace of white spots across the back
 
 Hypsoropha monilis:
+  regions: [eastern-north-america]
   look: brown moth with a row of large white spots like a necklace
 
 Idia:
@@ -2969,7 +3485,7 @@ Idia:
     de: eine Spannereule
   size: [14, 38]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   danger: harmless
 
 Idia aemula:
@@ -2999,15 +3515,19 @@ Idia americalis:
   look: pale grey triangular moth with jagged black lines and an orange-brown kidney spot
 
 Idia calvaria:
+  regions: [europe, north-africa-middle-east]
   look: dark brown moth with white zigzag lines and ochre-yellow spots
 
 Idia diminuendis:
+  regions: [eastern-north-america]
   look: small dusky grey-brown moth with faint pale lines and spots
 
 Idia forbesii:
+  regions: [eastern-north-america]
   look: small dark brown moth with jagged whitish lines
 
 Idia julia:
+  regions: [eastern-north-america]
   look: small brown moth with faint wavy lines and a pale yellowish spot
 
 Idia lubricalis:
@@ -3037,12 +3557,17 @@ Idia rotundalis:
   look: small shiny sooty brown moth with rounded wings and faint lines
 
 Idia scobialis:
+  regions: [eastern-north-america]
   look: blackish moth with broken white lines and white speckles
 
 Ischyja:
   danger: harmless
 
+Ischyja ferrifracta:
+  regions: [southern-asia]
+
 Ischyja manlia:
+  regions: [northern-asia, southern-asia, australia]
   look: large brown moth with pointed forewings and a bright violet-blue hindwing band
 
 Isogona:
@@ -3052,6 +3577,7 @@ Isogona scindens:
   look: grey-tan moth with angled wings and thin pale crosslines
 
 Isogona snowi:
+  regions: [eastern-north-america, central-america]
   look: small tan moth with pointed angled wings and pale lines
 
 Isogona tenuis:
@@ -3068,7 +3594,17 @@ Isogona tenuis:
   look: grey-brown moth with pointed wings, thin pale veins and lines, dark collar
 
 Isogona texana:
+  regions: [eastern-north-america, central-america]
   look: grey-brown moth with pale veins, straight pale lines and dark wingtip patches
+
+Lambula obliquilinea:
+  regions: [australia]
+
+Lambula pristina:
+  regions: [australia]
+
+Lambula transcripta:
+  regions: [australia]
 
 Lascoria ambigualis:
   size: [21, 25]
@@ -3085,6 +3621,9 @@ Lascoria ambigualis:
 
 Laspeyria:
   danger: harmless
+
+Laspeyria concavata:
+  regions: [australia]
 
 Laspeyria flexula:
   name:
@@ -3104,33 +3643,41 @@ Latebraria:
   danger: harmless
 
 Latebraria amphipyroides:
+  regions: [central-america, south-america]
   look: large dark brown moth with scalloped lines and a kidney spot
 
 Ledaea:
   danger: harmless
 
 Ledaea perditalis:
+  regions: [eastern-north-america]
   look: pale grey-tan moth with pointed wings and a dark diagonal stripe
 
 Leptarctia californiae:
+  regions: [western-north-america]
   look: small furry grey-brown tiger moth with white marks and orange or red hindwings
 
 Lerina incarnata:
+  regions: [western-north-america, central-america]
   look: moth with dark metallic blue-green wings and a bright red body and wing bases
 
 Lesmone:
   danger: harmless
 
 Lesmone detrahens:
+  regions: [eastern-north-america]
   look: small dusky grey-brown moth with darker bands across spread wings
 
 Lesmone formularis:
+  regions: [central-america, south-america]
   look: grey-brown moth with broad dark bands running straight across pointed wings
 
 Lesmone hinna:
+  regions: [eastern-north-america, central-america, south-america]
   look: grey-brown moth with wavy dark lines and slightly pointed spread wings
 
 Leucanopsis longa:
+  regions: [eastern-north-america]
   look: pale yellowish-tan tiger moth with a brown streak and tiny specks
 
 Leucoma salicis:
@@ -3195,6 +3742,7 @@ Litocala:
   danger: harmless
 
 Litocala sexsignata:
+  regions: [western-north-america]
   look: small dark grey moth with three cream spots on each black hindwing
 
 Lopharthrum:
@@ -3279,6 +3827,7 @@ Lophocampa caryae:
   larvaLook: fluffy white caterpillar with black back tufts and four long black hair pencils
 
 Lophocampa ingens:
+  regions: [western-north-america, central-america]
   look: dark brown tiger moth with large white oval spots
 
 Lophocampa maculata:
@@ -3304,9 +3853,11 @@ Lophocampa maculata:
   larvaLook: furry caterpillar black at both ends, yellow-orange in the middle, with white lashes
 
 Lophocampa mixta:
+  regions: [western-north-america, central-america]
   look: tan-brown tiger moth with bands of pale cream spots
 
 Lophocampa roseata:
+  regions: [western-north-america]
   look: tiger moth with cream spots in brown bands and rosy orange veins
 
 Loxioda:
@@ -3332,9 +3883,11 @@ Lygephila:
   danger: harmless
 
 Lygephila craccae:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: grey-brown moth with a black collar and dark marks along the leading edge
 
 Lygephila pastinum:
+  regions: [europe, northern-asia]
   look: pale grey moth with a velvety black collar and a black kidney mark
 
 Lymantria:
@@ -3389,6 +3942,7 @@ Lymantria dispar:
 Lymantria mathura:
   name:
     en: Rosy Spongy Moth
+  regions: [northern-asia, southern-asia]
   look: furry whitish moth with grey-brown zigzag bands and pink or yellowish hindwings and legs
 
 Lymantria monacha:
@@ -3398,7 +3952,7 @@ Lymantria monacha:
     de: Nonne
   size: [35, 55]
   colours: [white, black]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [conifer-woods, woods]
   danger: caution
   adultDanger: harmless
@@ -3411,10 +3965,15 @@ Lymantria monacha:
   larvaLook: grey bristly caterpillar with a dark back stripe broken by a pale saddle
 
 Lymantria xylina:
+  regions: [northern-asia, southern-asia]
   look: furry whitish moth with a brown crossline and pinkish-red collar
 
 Lymire edwardsii:
+  regions: [eastern-north-america]
   look: narrow-winged blue-grey moth with an orange-red collar and metallic blue abdomen
+
+Macrobrochis gigas:
+  regions: [southern-asia]
 
 Macrochilo:
   phrase:
@@ -3428,24 +3987,31 @@ Macrochilo:
   danger: harmless
 
 Macrochilo absorptalis:
+  regions: [eastern-north-america]
   look: tan snouted moth with thin brown crosslines and a dark spot
 
 Macrochilo cribrumalis:
+  regions: [europe]
   look: whitish-straw snouted moth with rows of small black dots
 
 Macrochilo hypocritalis:
+  regions: [eastern-north-america]
   look: small tan snouted moth with thin crosslines and black dots
 
 Macrochilo litophora:
+  regions: [eastern-north-america]
   look: pale brown snouted moth with three thin brown lines
 
 Macrochilo louisiana:
+  regions: [eastern-north-america]
   look: pale straw snouted moth with fine streaks and faint crosslines
 
 Macrochilo orciferalis:
+  regions: [eastern-north-america]
   look: narrow tan long-snouted moth with a dark streak and slanting wingtip dash
 
 Macrocneme chrysitis:
+  regions: [central-america]
   look: black wasp-like moth with metallic blue-green sheen and long white-tipped feathery hind legs
 
 Maguda:
@@ -3464,6 +4030,7 @@ Melanomma:
   danger: harmless
 
 Melanomma auricinctaria:
+  regions: [eastern-north-america]
   look: small grey moth with a black yellow-ringed eyespot on each forewing
 
 Melipotis:
@@ -3492,6 +4059,7 @@ Melipotis acontioides:
   look: streaky grey moth with white hindwings bearing a black patch
 
 Melipotis agrotoides:
+  regions: [eastern-north-america, central-america, south-america]
   look: grey-brown moth with a pale patch and dark-bordered white hindwings
 
 Melipotis cellaris:
@@ -3508,9 +4076,11 @@ Melipotis cellaris:
   look: brown moth with a narrow straight pale band and a dark triangular patch
 
 Melipotis famelica:
+  regions: [eastern-north-america, central-america, south-america]
   look: brown moth with a slanting pale band and a whitish outer patch
 
 Melipotis fasciolaris:
+  regions: [eastern-north-america, central-america, south-america]
   look: brown moth with a straight creamy diagonal band and a pale oval patch
 
 Melipotis indomita:
@@ -3540,13 +4110,21 @@ Melipotis jucunda:
   look: streaky grey moth with a jagged pale patch and black and white hindwings
 
 Melipotis novanda:
+  regions: [western-north-america, central-america]
   look: mottled grey-brown moth with a pale toothed patch and white-based hindwings
 
 Melipotis perpendicularis:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: dark brown moth with an upright pale band and a whitish outer patch
 
 Metachrostis:
   danger: harmless
+
+Metachrostis velox:
+  regions: [europe, north-africa-middle-east]
+
+Metaemene atrigutta:
+  regions: [southern-asia]
 
 Metalectra:
   phrase:
@@ -3585,6 +4163,7 @@ Metallata:
   danger: harmless
 
 Metallata absumens:
+  regions: [eastern-north-america, central-america, south-america]
   look: reddish to grey-brown moth with a dark collar and a line across both wings
 
 Metria amella:
@@ -3618,6 +4197,7 @@ Minucia:
   danger: harmless
 
 Minucia lunaris:
+  regions: [europe, north-africa-middle-east]
   look: large grey-brown moth with two pale crosslines and a dark crescent spot
 
 Mocis:
@@ -3632,9 +4212,11 @@ Mocis:
   danger: harmless
 
 Mocis alterna:
+  regions: [australia]
   look: grey-brown triangular moth with a dark-shaded straight outer line
 
 Mocis disseverans:
+  regions: [eastern-north-america, central-america, south-america]
   look: brown triangular moth with a straight outer line and faint ring marks
 
 Mocis frugalis:
@@ -3679,15 +4261,25 @@ Mocis marcida:
   look: greyish tan triangular moth with a straight pale outer line and small black dot
 
 Mocis texana:
+  regions: [eastern-north-america]
   look: greyish-tan moth with two straight crosslines and a small black dot
 
 Mocis trifasciata:
+  regions: [australia, new-zealand-pacific]
   look: tan triangular moth with three darker brown crossbands
 
 Mocis undata:
+  regions: [northern-asia, southern-asia]
   look: purplish-tan moth with dark brown bands, looping lines and a small black dot
 
+Morasa modesta:
+  regions: [sub-saharan-africa]
+
+Naroma varipes:
+  regions: [sub-saharan-africa]
+
 Neochera dominia:
+  regions: [southern-asia, australia]
   look: grey moth with white-rayed veins and an orange black-spotted body
 
 Nigetia formosalis:
@@ -3706,10 +4298,15 @@ Nigetia formosalis:
 Nodaria:
   danger: harmless
 
+Nodaria cornicalis:
+  regions: [australia]
+
 Nodaria nodosalis:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   look: dull grey-brown triangular moth with a dark spot and pale dotted outer line
 
 Nudaria mundana:
+  regions: [europe]
   look: tiny round-winged translucent whitish moth with faint brown wavy lines
 
 Nyctemera:
@@ -3775,12 +4372,15 @@ Nyctemera baulus:
   look: dark brown moth with a broken white band and white dark-bordered hindwings
 
 Nyctemera coleta:
+  regions: [southern-asia]
   look: black-brown moth with white streaks, a band of white ovals and white hindwings
 
 Nyctemera formosana:
+  regions: [southern-asia]
   look: brown and white moth with a white forewing band and black-dotted yellowish body
 
 Nyctemera lacticinia:
+  regions: [southern-asia]
   look: dark brown moth with a white spotted band and dark-bordered white hindwings
 
 Nygmia:
@@ -3807,9 +4407,16 @@ Ocneria:
     de: Die Haare der Raupe können jucken. Wasch dich danach.
   adultDanger: harmless
 
+Ocneria rubea:
+  regions: [europe, north-africa-middle-east]
+
 Ocnogyna boeticum:
   name:
     es: Oruga peluda de los prados
+  regions: [europe, north-africa-middle-east]
+
+Ocnogyna loewii:
+  regions: [europe, north-africa-middle-east]
 
 Olene:
   phrase:
@@ -3830,24 +4437,29 @@ Olene:
   larvaLook: hairy red-headed caterpillar with four pale brushes and black hair pencils
 
 Olene dudgeoni:
+  regions: [southern-asia]
   look: furry dark brown moth with faint lines and fluffy outstretched front legs
 
 Olene mendosa:
+  regions: [southern-asia, australia]
   look: furry brown moth with a pale basal patch or dark streak and fluffy legs
 
 Ommatochila:
   danger: harmless
 
 Ommatochila mundula:
+  regions: [eastern-north-america, central-america, south-america]
   look: small brown moth with a pale line dividing dark inner from lighter outer wings
 
 Ophisma:
   danger: harmless
 
 Ophisma gravata:
+  regions: [southern-asia, australia]
   look: pale tan moth with a straight crossline and black-banded yellowish hindwings
 
 Ophisma tropicalis:
+  regions: [central-america, south-america]
   look: stout brown moth with pointed wings, wavy lines and variable pale patches
 
 Ophiusa:
@@ -3857,22 +4469,26 @@ Ophiusa:
     es: una polilla chupadora de frutas
     de: ein fruchtsaugender Nachtfalter
   size: [50, 80]
-  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: harmless
 
 Ophiusa disjungens:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: stout yellowish-tan moth with a greyer border and black-patched orange-yellow hindwings
 
 Ophiusa parcemacula:
+  regions: [australia]
   look: stout tan moth with a dark kidney spot and a darker outer band
 
 Ophiusa tirhaca:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   look: large pale green moth with a ragged brown border and black-banded yellow hindwings
 
 Oraesia:
   danger: harmless
 
 Oraesia emarginata:
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
   look: brown dead-leaf moth with a beaked snout, diagonal streak and scooped wing edge
 
 Orgyia:
@@ -3893,6 +4509,9 @@ Orgyia:
   adultDanger: harmless
   larvaLook: hairy caterpillar with four toothbrush tufts on its back and long black hair pencils
 
+Orgyia anartoides:
+  regions: [australia]
+
 Orgyia antiqua:
   name:
     fr: Étoilée
@@ -3912,6 +4531,9 @@ Orgyia antiqua:
     male: rusty brown moth with one white spot on each wing and feathery antennae
     female: plump wingless grey-brown furry moth clinging to a cocoon covered in eggs
   larvaLook: grey caterpillar with red spots, four yellow brushes and black hair pencils
+
+Orgyia australis:
+  regions: [australia]
 
 Orgyia definita:
   size: [25, 32]
@@ -3942,6 +4564,9 @@ Orgyia detrita:
     de: Im Frühling fallen die rotköpfigen, orange gepunkteten Raupen in Florida und Umgebung von den Eichen. Ihre juckenden Kokons spinnen sie an Wände und unter Dächer.
   look: small dull grey-brown moth with dark curved lines and feathery antennae
   larvaLook: grey-sided red-headed caterpillar with orange spots and four pale brushes
+
+Orgyia dubia:
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Orgyia leucostigma:
   name:
@@ -3980,6 +4605,7 @@ Orgyia postica:
 Orgyia pseudotsugata:
   name:
     fr: Chenille à houppes du douglas
+  regions: [western-north-america]
   danger: caution
   adultDanger: mild
   adultDangerNote:
@@ -3991,6 +4617,7 @@ Orgyia pseudotsugata:
   larvaLook: grey hairy caterpillar with four rusty-tipped brushes, red spots and black pencils, on fir
 
 Orgyia recens:
+  regions: [europe, northern-asia]
   look: dark brown moth with orange and white wingtip marks and feathery antennae
 
 Orgyia vetusta:
@@ -4011,6 +4638,7 @@ Oruza:
   danger: harmless
 
 Oruza albocostaliata:
+  regions: [eastern-north-america]
   look: small reddish-brown moth with a broad white leading edge and thin pale lines
 
 Orvasca subnotata:
@@ -4041,12 +4669,15 @@ Oxyodes:
   danger: harmless
 
 Oxyodes scrobiculata:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: ochre-yellow moth with pointed wings, wavy brown lines and a black hindwing streak
 
 Oxyodes tricolor:
+  regions: [australia]
   look: brown moth with pointed forewings and yellow hindwings edged with black
 
 Pagara simplex:
+  regions: [eastern-north-america]
   look: small plain mouse-grey moth with semi-translucent wings and a yellowish collar
 
 Paidia:
@@ -4070,9 +4701,11 @@ Paidia:
   larvaLook: small grey caterpillar with tufts of fine long hair, on a mossy wall
 
 Paidia rica:
+  regions: [europe]
   look: round-winged pale grey-brown moth with dark dots and faint zigzag lines
 
 Palaeosia bicosta:
+  regions: [australia]
   look: narrow grey-brown footman moth with a white leading stripe and pale yellow hindwings
 
 Palthis angulalis:
@@ -4105,6 +4738,7 @@ Pandesma:
   danger: harmless
 
 Pandesma robusta:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: dusty grey-brown moth with wavy lines and dark-bordered whitish hindwings
 
 Pangrapta decoralis:
@@ -4137,6 +4771,7 @@ Panopoda carneicosta:
   look: violet-brown moth with thin dark lines, black dot and L-shaped mark
 
 Panopoda repanda:
+  regions: [eastern-north-america]
   look: grey-brown moth with thin yellowish lines and a small dark kidney spot
 
 Panopoda rufimargo:
@@ -4156,9 +4791,11 @@ Pantydia:
   danger: harmless
 
 Pantydia capistrata:
+  regions: [australia]
   look: grey-brown moth with a black collar and a thin pale outer line
 
 Pantydia diemeni:
+  regions: [australia]
   look: speckled grey-brown moth with a pale outer line edged by dark marks
 
 Pantydia sparsa:
@@ -4177,11 +4814,21 @@ Pantydia sparsa:
 Panula:
   danger: harmless
 
+Panula inconstans:
+  regions: [eastern-north-america, central-america]
+
+Paracles deserticola:
+  regions: [south-america]
+
 Paracolax:
   danger: harmless
 
 Paracolax tristalis:
+  regions: [europe, northern-asia]
   look: clay-yellow snouted moth with two thin curved brown lines
+
+Paralacydes vocula:
+  regions: [sub-saharan-africa]
 
 Parallelia bistriaris:
   size: [33, 43]
@@ -4200,7 +4847,11 @@ Parascotia:
   danger: harmless
 
 Parascotia fuliginaria:
+  regions: [europe]
   look: sooty black moth with pale jagged lines across flat spread wings
+
+Parascotia nisseni:
+  regions: [europe, north-africa-middle-east]
 
 Pareuchaetes insulata:
   size: [26, 38]
@@ -4215,16 +4866,22 @@ Pareuchaetes insulata:
     de: Die Raupen des schlicht gelben Falters fressen Siamkraut. Man brachte ihn gezielt nach Südafrika, um diesen wuchernden Strauch zu bremsen.
   look: plain pale yellow moth with black dots along an orange abdomen
 
+Pareuchaetes pseudoinsulata:
+  regions: [central-america, south-america, sub-saharan-africa, southern-asia, new-zealand-pacific]
+
 Pechipogo:
   danger: harmless
 
 Pechipogo plumigeralis:
+  regions: [europe, north-africa-middle-east]
   look: grey-brown triangular snouted moth with wavy lines and feathered antennae
 
 Pechipogo strigilata:
+  regions: [europe, northern-asia]
   look: dusty grey-buff triangular snouted moth with three faint brown lines
 
 Pelosia muscerda:
+  regions: [europe, northern-asia]
   look: grey-brown footman moth with a slanting row of small black dots
 
 Penthophera:
@@ -4237,12 +4894,17 @@ Penthophera:
   adultDanger: harmless
 
 Penthophera morio:
+  regions: [europe]
   look: small moth with translucent smoky black wings and feathery antennae
 
 Pericyma:
   danger: harmless
 
+Pericyma atrifusa:
+  regions: [sub-saharan-africa]
+
 Pericyma cruegeri:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: brown moth with many fine wavy dark lines across spread wings
 
 Perina nuda:
@@ -4264,6 +4926,9 @@ Perina nuda:
     de: Das dunkle Männchen hat durchsichtige Flügel, das Weibchen ist cremeweiß. Die Raupen leben auf Banyan- und anderen Feigenbäumen, auch in Städten.
   look: dark male with clear wings and orange tail, or plain cream female
   larvaLook: hairy grey caterpillar with red and blue warts and dark tufts on fig leaves
+
+Phaeophlebosia furcifera:
+  regions: [australia]
 
 Phalaenophana pyramusalis:
   size: [21, 25]
@@ -4312,6 +4977,7 @@ Phalaenostola metonalis:
   look: small pale yellowish-brown snouted moth with thin curved brown lines
 
 Phaloesia saucia:
+  regions: [eastern-north-america, central-america, south-america]
   look: black moth with metallic blue sheen, white spots and red shoulder marks
 
 Philenora aspectalella:
@@ -4323,7 +4989,11 @@ Philenora aspectalella:
   look: tiny whitish moth with dark brown patches and a pale head
 
 Philenora chionastis:
+  regions: [australia]
   look: small white moth with dark brown blotches on its wings
+
+Philenora elegans:
+  regions: [australia]
 
 Phoberia atomaris:
   size: [35, 42]
@@ -4339,9 +5009,11 @@ Phoberia atomaris:
   look: grey-tan spring moth with pale-edged lines and a dark kidney spot
 
 Phoenicoprocta hampsonii:
+  regions: [western-north-america, central-america]
   look: dark wasp-like moth with metallic blue and red body marks and red tail tuft
 
 Phragmatobia assimilans:
+  regions: [western-north-america, eastern-north-america]
   look: furry reddish-brown moth with faint dark lines and pink hindwings
 
 Phragmatobia fuliginosa:
@@ -4378,25 +5050,33 @@ Phytometra:
   danger: harmless
 
 Phytometra ernestinana:
+  regions: [eastern-north-america, central-america]
   look: small pale yellowish moth with slanting pink bands
 
 Phytometra orgiae:
+  regions: [western-north-america, eastern-north-america]
   look: small pale yellow moth with a pinkish-brown diagonal line and edge
 
 Phytometra rhodarialis:
+  regions: [eastern-north-america]
   look: small pink moth with a yellowish base and slanting yellow line
 
 Phytometra viridaria:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small olive-brown moth with two rosy purple outer bands
 
 Pindara:
   danger: harmless
 
 Pindara illibata:
+  regions: [southern-asia]
   look: purplish-brown moth with a dark chestnut semicircle at each wingtip
 
 Plusiodonta:
   danger: harmless
+
+Plusiodonta arctipennis:
+  regions: [australia]
 
 Plusiodonta compressipalpis:
   size: [25, 33]
@@ -4415,18 +5095,24 @@ Polydesma:
   danger: harmless
 
 Polydesma boarmoides:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: grey-brown moth with many wavy lines and dark marks on the leading edge
 
 Polypogon:
   danger: harmless
 
+Polypogon tentacularia:
+  regions: [europe, northern-asia]
+
 Praxis:
   danger: harmless
 
 Praxis edwardsii:
+  regions: [australia]
   look: dark grey-brown moth with fine scalloped lines across spread wings
 
 Praxis porphyretica:
+  regions: [australia]
   look: dark purplish-brown moth with wavy black lines and scalloped spread wings
 
 Premolis semirufa:
@@ -4460,24 +5146,30 @@ Premolis semirufa:
   larvaLook: mottled bristly caterpillar with short red-brown brushes and long pale tufts at both ends
 
 Pseudohemihyalea edwardsii:
+  regions: [western-north-america]
   look: tan moth with translucent faintly banded wings and a pinkish-red abdomen
 
 Pseudohemihyalea labecula:
+  regions: [western-north-america]
   look: translucent grey-brown moth with faint bands and a reddish-orange abdomen
 
 Ptichodis:
   danger: harmless
 
 Ptichodis herbarum:
+  regions: [eastern-north-america]
   look: pale grey-tan moth with two straight yellow and brown lines
 
 Ptichodis vinculum:
+  regions: [eastern-north-america]
   look: grey moth with two straight ochre-edged lines and a dark wingtip spot
 
 Pygarctia abdominalis:
+  regions: [eastern-north-america]
   look: slate-grey moth with yellow-orange leading edges and an orange abdomen
 
 Pygarctia roseicapitis:
+  regions: [western-north-america, central-america]
   look: satin white moth with a pinkish-red head and abdomen
 
 Pyrrharctia isabella:
@@ -4509,9 +5201,11 @@ Redectis:
   danger: harmless
 
 Redectis pygmaea:
+  regions: [eastern-north-america]
   look: tiny mottled brown snouted moth with jagged lines and a small pale spot
 
 Redectis vitrea:
+  regions: [eastern-north-america]
   look: small brown moth with notched wings and a glassy white spot
 
 Rema:
@@ -4559,6 +5253,9 @@ Renia sobrialis:
 Rhapsa:
   danger: harmless
 
+Rhapsa eretmophora:
+  regions: [australia]
+
 Rhapsa scotosialis:
   size: [32, 40]
   colours: [brown]
@@ -4573,6 +5270,7 @@ Rhapsa scotosialis:
   look: brown triangular moth with long palps, pale spots and dark front-edge marks
 
 Rhapsa suscitatalis:
+  regions: [australia]
   look: brown triangular long-snouted moth with small pale spots and a slanting dark line
 
 Rhesala:
@@ -4580,6 +5278,12 @@ Rhesala:
 
 Rhesala imparata:
   look: small brown moth with fine wavy dark lines and a dark spot
+
+Rhodogastria amasis:
+  regions: [sub-saharan-africa]
+
+Rhodogastria similis:
+  regions: [sub-saharan-africa]
 
 Rivula propinqualis:
   size: [15, 20]
@@ -4614,22 +5318,32 @@ Saroba:
   danger: harmless
 
 Saroba pustulifera:
+  regions: [southern-asia]
   look: rusty orange moth with whitish blister-like spots on spread wings
 
 Sarobides:
   danger: harmless
 
 Scaptesyle dichotoma:
+  regions: [australia]
   look: small moth with a bright yellow front half and dark coppery outer half
 
 Schistophleps albida:
+  regions: [australia]
   look: tiny translucent white moth with faint brownish bands on rounded wings
+
+Schistophleps bipuncta:
+  regions: [southern-asia]
 
 Schrankia:
   danger: harmless
 
 Schrankia costaestrigalis:
+  regions: [europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
   look: tiny narrow brown snouted moth with a dark streak and pale wingtip patch
+
+Schrankia macula:
+  regions: [eastern-north-america, central-america]
 
 Scolecocampa liburna:
   size: [35, 43]
@@ -4645,9 +5359,11 @@ Scolecocampa liburna:
   look: pale tan moth with black dots, a dark kidney spot and dark edge patch
 
 Scoliacma bicolora:
+  regions: [australia]
   look: small moth with red wing bases and broad black outer wings
 
 Scoliacma nana:
+  regions: [australia]
   look: tiny plain grey-brown footman moth with wings wrapped around its body
 
 Scoliopteryx libatrix:
@@ -4666,6 +5382,9 @@ Scoliopteryx libatrix:
     de: Dieser Falter gleicht einem zerrissenen Herbstblatt und saugt an Brombeeren und Efeublüten. Er überwintert in Höhlen und Kellern, oft voller Tautropfen. Seine Raupe frisst Weide.
   look: ragged-edged brown moth with glowing orange patches, white dots and pale lines
 
+Seirarctia echo:
+  regions: [eastern-north-america]
+
 Selenisa sueroides:
   size: [30, 40]
   colours: [brown, white]
@@ -4683,6 +5402,7 @@ Serrodes:
   danger: harmless
 
 Serrodes campana:
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
   look: stout brown moth with a pale grey middle band and dark basal spots
 
 Setina:
@@ -4694,19 +5414,28 @@ Setina:
 Setina aurita:
   name:
     fr: Écaille alpine
+  regions: [europe]
   look: orange-yellow moth with black lengthwise stripes and black dots at the edge
 
 Setina irrorella:
+  regions: [europe, northern-asia]
   look: thin-winged yellow-orange moth with three rows of small black dots
+
+Siccia caffra:
+  regions: [sub-saharan-africa]
 
 Sigela:
   danger: harmless
 
 Sigela brauneata:
+  regions: [eastern-north-america]
   look: tiny pale grey moth with dark specks on narrow spread wings
 
 Singara:
   danger: harmless
+
+Singara diversalis:
+  regions: [southern-asia]
 
 Somena:
   phrase:
@@ -4731,16 +5460,21 @@ Somena scintillans:
 Spargaloma:
   danger: harmless
 
+Spargaloma sexpunctata:
+  regions: [western-north-america, eastern-north-america]
+
 Speiredonia:
   danger: harmless
 
 Speiredonia spectans:
+  regions: [australia]
   look: large dark brown moth with a purple sheen and eyespots on all four wings
 
 Sphingomorpha:
   danger: harmless
 
 Sphingomorpha chlorea:
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: large hawkmoth-like dark brown moth with a broad cream stripe down its body
 
 Sphrageidus similis:
@@ -4775,11 +5509,12 @@ Spiloloma:
   danger: harmless
 
 Spiloloma lunilinea:
+  regions: [eastern-north-america]
   look: pale grey-brown moth with dark brown spots along the leading edge
 
 Spilosoma:
   size: [28, 52]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, australia]
   danger: mild
   larvaLook: fast-moving densely furry brown, ginger or cream caterpillar
 
@@ -4810,6 +5545,7 @@ Spilosoma curvata:
   look: cream moth with variable black streaks and a crimson abdomen
 
 Spilosoma latipennis:
+  regions: [eastern-north-america]
   look: pure white furry moth with bright pink front legs
 
 Spilosoma lubricipeda:
@@ -4848,12 +5584,15 @@ Spilosoma lutea:
   look: buff-yellow furry moth with a diagonal row of black dots
 
 Spilosoma urticae:
+  regions: [europe, northern-asia]
   look: white furry moth with very few black dots and a yellow abdomen
 
 Spilosoma vagans:
+  regions: [western-north-america]
   look: furry tan to rusty moth with small dark specks and blackish hindwings
 
 Spilosoma vestalis:
+  regions: [western-north-america]
   look: white furry moth with sparse black dots and red front legs
 
 Spilosoma virginica:
@@ -4878,6 +5617,7 @@ Spirama:
   danger: harmless
 
 Spirama retorta:
+  regions: [northern-asia, southern-asia]
   look: brown banded moth with a large spiral comma-shaped eyespot on each forewing
 
 Spiris striata:
@@ -4885,12 +5625,14 @@ Spiris striata:
     en: Feathered Footman
     fr: Écaille striée
     de: Gestreifter Grasbär
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: narrow pale yellow moth with black lengthwise lines and black-bordered orange hindwings
 
 Sympis:
   danger: harmless
 
 Sympis rufibasis:
+  regions: [southern-asia, australia]
   look: moth with orange-red wing bases divided from dark brown by a bluish-white line
 
 Syntomeida epilais:
@@ -4908,6 +5650,7 @@ Syntomeida epilais:
   larvaLook: orange caterpillar with tufts of long black hairs on oleander
 
 Syntomeida melanthus:
+  regions: [central-america, south-america]
   look: blue-black wasp-like moth with yellowish wing spots and an orange-banded abdomen
 
 Syntomoides imaon:
@@ -4929,10 +5672,14 @@ Tathorhynchus:
 Tathorhynchus exsiccata:
   look: narrow grey-brown moth with a dark collar and short black central streak
 
+Tathorhynchus fallax:
+  regions: [australia]
+
 Tetanolita:
   danger: harmless
 
 Tetanolita floridana:
+  regions: [eastern-north-america]
   look: small grey-brown snouted moth with a yellowish spot and pale wavy outer line
 
 Tetanolita mynesalis:
@@ -4949,6 +5696,7 @@ Tetanolita mynesalis:
   look: small smoky grey triangular moth with a pale yellowish spot and pale outer line
 
 Tetanolita palligera:
+  regions: [western-north-america]
   look: small glossy brown snouted moth with a pale kidney spot and faint lines
 
 Thallarcha:
@@ -4977,16 +5725,22 @@ Throana:
   danger: harmless
 
 Thumatha senex:
+  regions: [europe, northern-asia]
   look: tiny thin round-winged buff moth with a dark spot and dotted lines
 
 Thyas:
   danger: harmless
 
 Thyas honesta:
+  regions: [southern-asia]
   look: large chestnut-orange moth with red hindwings each bearing a black patch
 
 Thyretes caffra:
+  regions: [sub-saharan-africa]
   look: brown narrow-winged moth with translucent white patches and an ochre body
+
+Thyretes hippotes:
+  regions: [sub-saharan-africa]
 
 Thysania:
   phrase:
@@ -5016,18 +5770,22 @@ Thysania agrippina:
   look: enormous whitish moth with dark zigzag lines, flat on a trunk
 
 Thysania zenobia:
+  regions: [eastern-north-america, central-america, south-america]
   look: huge pale grey moth with wavy brown lines and dark streaks across spread wings
 
 Tigrioides alterna:
+  regions: [australia]
   look: narrow straw-yellow footman moth with brown lengthwise lines
 
 Toxonprucha:
   danger: harmless
 
 Toxonprucha crudelis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small grey-brown moth with fine dark wavy lines across spread wings
 
 Toxonprucha volucris:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small mottled grey-brown moth with blackish bands and finely lined hindwings
 
 Trigonodes hyppasia:
@@ -5047,6 +5805,7 @@ Trisateles:
   danger: harmless
 
 Trisateles emortualis:
+  regions: [europe, northern-asia]
   look: olive-ochre moth with two straight whitish lines and a small crescent
 
 Tyria jacobaeae:
@@ -5074,10 +5833,14 @@ Tyrissa:
   danger: harmless
 
 Tyrissa multilinea:
+  regions: [eastern-north-america, central-america, south-america]
   look: small brown moth with many fine parallel lines across spread wings
 
 Ugia:
   danger: harmless
+
+Uranophora leucotelus:
+  regions: [central-america]
 
 Utetheisa:
   size: [29, 45]
@@ -5085,6 +5848,7 @@ Utetheisa:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Utetheisa lotrix:
+  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
   look: narrow white moth with alternating rows of red patches and black dots
 
 Utetheisa ornatrix:
@@ -5120,6 +5884,7 @@ Utetheisa pulchella:
   look: narrow white moth speckled with red and black spots
 
 Utetheisa pulchelloides:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: narrow creamy white moth speckled with small red and black spots
 
 Virbia:
@@ -5140,6 +5905,7 @@ Virbia aurantiaca:
   look: small plain orange-brown moth with brighter dark-edged hindwings
 
 Virbia ferruginosa:
+  regions: [western-north-america, eastern-north-america]
   look: small rusty orange moth with orange hindwings marked by black spots
 
 Virbia laeta:
@@ -5156,6 +5922,7 @@ Virbia laeta:
   look: small dark grey moth with a red collar stripe and red hindwings
 
 Virbia opella:
+  regions: [eastern-north-america]
   look: small plain dark brown to reddish moth with black and red hindwings
 
 Zale:
@@ -5171,21 +5938,26 @@ Zale:
   danger: harmless
 
 Zale aeruginosa:
+  regions: [eastern-north-america]
   look: blackish moth dusted with blue-green patches on spread wings
 
 Zale calycanthata:
+  regions: [eastern-north-america]
   look: brown moth with fine ripples and pale bands across spread wings
 
 Zale duplicata:
+  regions: [western-north-america, eastern-north-america]
   look: grey-brown moth with dark wavy bands and a pale grey inner band
 
 Zale edusina:
   look: small brown moth with many fine wavy lines across spread wings
 
 Zale galbanata:
+  regions: [eastern-north-america]
   look: pale grey-brown moth with fine wood-grain lines and dark outer dashes
 
 Zale helata:
+  regions: [eastern-north-america]
   look: brown moth with a pale grey inner band and dark wavy lines
 
 Zale horrida:
@@ -5202,6 +5974,7 @@ Zale horrida:
   look: blackish brown moth with pale wood-grained scalloped borders and tufted thorax
 
 Zale intenta:
+  regions: [eastern-north-america]
   look: brown moth with dense fine striations, dark wing bases and a paler middle
 
 Zale lunata:
@@ -5234,9 +6007,11 @@ Zale minerea:
   look: broad moth marbled with dark brown and pale tan wood-grain bands
 
 Zale undularis:
+  regions: [eastern-north-america]
   look: sooty black moth with wavy black lines and small pale outer marks
 
 Zale unilineata:
+  regions: [eastern-north-america]
   look: tan-brown moth with one strong straight line across its spread wings
 
 Zaleops:
@@ -5254,13 +6029,19 @@ Zanclognatha:
   danger: harmless
 
 Zanclognatha atrilineella:
+  regions: [eastern-north-america]
   look: small brown triangular snouted moth with dark crosslines
 
 Zanclognatha cruralis:
+  regions: [eastern-north-america]
   look: brown triangular snouted moth with a dark crescent and straight pale outer line
 
 Zanclognatha dentata:
+  regions: [eastern-north-america]
   look: brown triangular snouted moth with toothed dark lines and a dark spot
+
+Zanclognatha jacchusalis:
+  regions: [eastern-north-america]
 
 Zanclognatha laevigata:
   size: [28, 34]
@@ -5276,10 +6057,15 @@ Zanclognatha laevigata:
   look: tan triangular moth, often with a dark middle band and black outer spots
 
 Zanclognatha lituralis:
+  regions: [eastern-north-america]
   look: grey-tan triangular moth with three black marks along the leading edge
 
 Zanclognatha lunalis:
+  regions: [europe, northern-asia]
   look: brown triangular snouted moth with thin wavy lines and a dark crescent
+
+Zanclognatha marcidilinea:
+  regions: [eastern-north-america]
 
 Zanclognatha pedipilalis:
   size: [24, 30]
@@ -5295,10 +6081,20 @@ Zanclognatha pedipilalis:
   look: greyish tan triangular moth with three thin lines, the outer one straight
 
 Zanclognatha protumnusalis:
+  regions: [eastern-north-america]
   look: tan triangular snouted moth with fine jagged lines and a dark spot
+
+Zanclognatha theralis:
+  regions: [eastern-north-america]
 
 Zebeeba:
   danger: harmless
 
+Zebeeba falsalis:
+  regions: [europe, north-africa-middle-east]
+
 Zurobata:
   danger: harmless
+
+Zurobata vacillans:
+  regions: [southern-asia, australia]

@@ -50,12 +50,13 @@ Chondrostega:
   larvaLook: dark hairy caterpillar with orange-red and yellow marks, on the ground in short grass
 
 Chondrostega vandalicia:
+  regions: [europe]
   look: small furry grey-buff moth with faint bands and feathery antennae
 
 Dendrolimus:
   size: [45, 80]
   colours: [brown, grey]
-  regions: [europe, north-africa-middle-east, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   habitats: [conifer-woods]
   danger: caution
   dangerNote:
@@ -70,6 +71,7 @@ Dendrolimus pini:
   name:
     fr: Bombyx du pin
     de: Kiefernspinner
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large furry grey moth with a jagged reddish-brown band and white forewing spot
 
 Dendrolimus punctatus:
@@ -104,6 +106,7 @@ Eriogaster catax:
     en: Eastern Eggar
     fr: Laineuse du prunellier
     de: Hecken-Wollafter
+  regions: [europe]
   look: furry golden-orange moth with purplish outer wings and a round white spot
   larvaLook: dark caterpillar with long tawny hairs and blue and yellow side flecks, on blackthorn
 
@@ -111,11 +114,15 @@ Eriogaster lanestris:
   name:
     fr: Laineuse du cerisier
     de: Frühlings-Wollafter
+  regions: [europe, northern-asia]
   look: furry reddish-brown moth with two white spots and a thin white line per forewing
   larvaLook: black hairy caterpillars with paired ginger patches ringed in cream, on a silk tent
 
 Euthrix:
   larvaLook: grey-brown hairy caterpillar with white side tufts and an upright tuft at each end
+
+Euthrix isocyma:
+  regions: [southern-asia]
 
 Euthrix potatoria:
   name:
@@ -141,7 +148,7 @@ Euthrix potatoria:
 Gastropacha:
   size: [45, 90]
   colours: [brown]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
   larvaLook: large flat grey caterpillar with hairy side flaps and blue slits behind the head
 
 Gastropacha populifolia:
@@ -149,28 +156,35 @@ Gastropacha populifolia:
     en: Poplar Lappet
     fr: Feuille-morte du peuplier
     de: Pappelglucke
+  regions: [europe, northern-asia]
   look: large pale orange-tan moth with scalloped wings and snout, resembling dead leaves
 
 Gastropacha quercifolia:
   name:
     fr: Feuille-morte du chêne
     de: Kupferglucke
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large purplish-brown snouted moth with scalloped wings held like a bundle of dead leaves
 
 Gloveria:
   larvaLook: large dark grey-brown caterpillar with pale lengthwise lines and a coat of fine hair
 
 Gloveria arizonensis:
+  regions: [western-north-america, central-america]
   look: large furry grey moth with jagged dark lines and a small white dot
 
 Heteropacha:
   larvaLook: flattened grey-brown mottled caterpillar with a hairy fringe, lying along a honey locust twig
 
 Heteropacha rileyana:
+  regions: [eastern-north-america]
   look: small furry grey-brown moth with faint pale bands and chequered fringes
 
 Kunugia:
   larvaLook: large mottled brown hairy caterpillar with dark bristle bands behind the head
+
+Kunugia divaricata:
+  regions: [southern-asia]
 
 Lasiocampa:
   size: [40, 75]
@@ -202,6 +216,7 @@ Lasiocampa trifolii:
   name:
     fr: Bombyx du trèfle
     de: Kleespinner
+  regions: [europe, north-africa-middle-east]
   look: stout furry reddish-brown moth with a white spot and curved pale line
   larvaLook: velvety caterpillar with golden-orange fur, black rings and small white dots, in grass
 
@@ -209,6 +224,7 @@ Lebeda:
   larvaLook: very large grey-brown caterpillar with dark bristle patches and long tufts along its sides
 
 Lebeda nobilis:
+  regions: [northern-asia, southern-asia]
   look: very large furry brown moth with curving pale lines and a white forewing spot
 
 Macrothylacia rubi:
@@ -287,7 +303,11 @@ Malacosoma castrense:
   name:
     fr: Livrée des prés
     de: Wolfsmilch-Ringelspinner
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: stout furry cream or reddish-brown moth with two curving cross lines
+
+Malacosoma constricta:
+  regions: [western-north-america]
 
 Malacosoma disstria:
   name:
@@ -305,6 +325,9 @@ Malacosoma disstria:
     de: Diese Raupen bauen kein Zelt, sondern kuscheln auf Seidenmatten am Stamm. Sie fressen Espe, Eiche und Ahorn. Jede trägt eine Reihe weißer Fußspuren auf dem Rücken.
   look: stout furry tan moth with two darker lines or a dark band
   larvaLook: hairy blue-sided caterpillar with white keyhole spots along the back
+
+Malacosoma incurva:
+  regions: [western-north-america, central-america]
 
 Malacosoma neustria:
   name:
@@ -324,11 +347,20 @@ Malacosoma neustria:
     de: Das Weibchen klebt seine Eier wie ein Armband um einen Zweig. Im Frühling teilen sich die blau, orange und weiß gestreiften Raupen ein Zelt an Schlehen oder Obstbäumen.
   look: stout ochre or red-brown moth with two cross lines
 
+Malacosoma tigris:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Mesocelis:
   larvaLook: dark caterpillar thickly covered with long ginger and whitish hairs, on a low shrub
 
+Mesocelis monticola:
+  regions: [sub-saharan-africa]
+
 Metanastria:
   larvaLook: grey-brown caterpillars with long side fringes and dark spots, resting together on bark
+
+Metanastria gemella:
+  regions: [southern-asia]
 
 Odonestis:
   larvaLook: flattened blue-grey caterpillar with fine yellow lines and a reddish bar behind the head
@@ -338,18 +370,24 @@ Odonestis pruni:
     en: Plum Lappet
     fr: Feuille-morte du prunier
     de: Pflaumenglucke
+  regions: [europe, northern-asia]
   look: furry orange moth with scalloped wings, thin dark lines and a white spot
 
 Opsirhina:
   larvaLook: grey-brown caterpillar with a fringe of hair, lying flat along a eucalyptus twig
 
 Opsirhina lechriodes:
+  regions: [australia]
   look: furry reddish grey-brown moth with a pointed snout and faint cross lines
 
 Pernattia:
   larvaLook: slim hairy brown and cream striped caterpillar with dark tufts, on she-oak needles
 
+Pernattia brevipennis:
+  regions: [australia]
+
 Pernattia pusilla:
+  regions: [australia]
   look: small furry brown moth with fine pale lines and feathery antennae
 
 Phyllodesma:
@@ -380,11 +418,15 @@ Phyllodesma americana:
   look: rusty scalloped moth with hindwings jutting out below, like dead leaves
   larvaLook: flat grey fringed caterpillar with orange bands behind the head
 
+Phyllodesma suberifolia:
+  regions: [europe, north-africa-middle-east]
+
 Phyllodesma tremulifolia:
   name:
     en: Aspen Lappet
     fr: Petite Feuille-morte
     de: Eichenglucke
+  regions: [europe, north-africa-middle-east]
 
 Poecilocampa:
   larvaLook: flattened grey mottled caterpillar with dark diamonds, orange dots and a short hairy fringe
@@ -393,25 +435,39 @@ Poecilocampa populi:
   name:
     fr: Bombyx du peuplier
     de: Kleine Pappelglucke
+  regions: [europe, northern-asia]
   look: furry charcoal moth with a cream collar and wavy cream cross lines
 
 Porela:
   larvaLook: hairy mottled grey-brown caterpillar with tufts beside the head, stretched along a twig
 
+Porela cinerea:
+  regions: [australia]
+
 Porela delineata:
+  regions: [australia]
   look: furry grey-white moth with sharp dark brown lines and streaks
 
 Psilogaster:
   larvaLook: dark hairy caterpillar with orange cross marks and pale spots, on a rockrose bush
 
+Psilogaster loti:
+  regions: [europe, north-africa-middle-east]
+
 Streblote:
   larvaLook: flattened grey-brown caterpillar with hairy side lobes and coloured bristle slits behind the head
+
+Streblote cristata:
+  regions: [sub-saharan-africa]
 
 Tolype:
   size: [26, 58]
   colours: [grey, white]
   regions: [western-north-america, eastern-north-america]
   larvaLook: flat grey bark-like caterpillar with hairy side flaps and two raised warts behind the head
+
+Tolype distincta:
+  regions: [western-north-america]
 
 Tolype laricis:
   size: [26, 38]
@@ -444,6 +500,9 @@ Tolype velleda:
 Trabala:
   larvaLook: furry yellow or grey caterpillar with blue dots and two long tufts beside the head
 
+Trabala pallida:
+  regions: [southern-asia]
+
 Trabala vishnou:
   size: [45, 80]
   colours: [green, yellow]
@@ -465,4 +524,5 @@ Trichiura crataegi:
   name:
     fr: Bombyx de l'aubépine
     de: Weißdornspinner
+  regions: [europe, north-africa-middle-east]
   look: furry ash-grey moth with a darker black-edged central band

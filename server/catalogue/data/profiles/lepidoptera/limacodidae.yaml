@@ -58,6 +58,7 @@ Adoneta:
   larvaLook: small green slug caterpillar with a wavy purple-red back edged in yellow and spiny knobs
 
 Adoneta spinuloides:
+  regions: [eastern-north-america]
   look: small stout dark rusty-brown moth with whitish streaks and black dots
 
 Apoda biguttata:
@@ -103,8 +104,14 @@ Apoda y-inversum:
 Birthamula:
   larvaLook: oval legless green slug caterpillar with rows of short spiny knobs
 
+Birthamula rufa:
+  regions: [southern-asia]
+
 Cania:
   larvaLook: flat oval green slug caterpillar rimmed with short spiny lobes
+
+Cania bilinea:
+  regions: [southern-asia]
 
 Darna pallivitta:
   name:
@@ -174,11 +181,20 @@ Euclea incisa:
     de: Ein breiter grüner Fleck füllt einen großen Teil jedes braunen Vorderflügels. Er lebt in Texas und den Nachbarstaaten, seine Stachelraupe frisst an Bäumen und Sträuchern.
   look: stout moth with mostly bright green wings edged brown
 
+Euclea nanina:
+  regions: [eastern-north-america]
+
 Heterogenea:
   larvaLook: tiny smooth green slug caterpillar with a red and yellow cross on its back
 
+Heterogenea shurtleffi:
+  regions: [eastern-north-america]
+
 Hoyosia:
   larvaLook: small oval green slug caterpillar with pale ridges along its back, on oak
+
+Hoyosia codeti:
+  regions: [europe, north-africa-middle-east]
 
 Isa textula:
   size: [17, 25]
@@ -242,27 +258,36 @@ Monema:
   larvaLook: green slug caterpillar with a purple-brown dumbbell mark and spiny horns
 
 Monema flavescens:
+  regions: [eastern-north-america, northern-asia, southern-asia]
   look: stout moth with a yellow front half, tan rear and two thin slanting lines
 
 Monoleuca:
   larvaLook: orange-red slug caterpillar with dark lengthwise stripes and rows of short spiny knobs
 
+Monoleuca semifascia:
+  regions: [eastern-north-america]
+
 Natada:
   larvaLook: squarish green slug caterpillar with yellow lines and small red-orange spiny warts
 
 Natada nasoni:
+  regions: [eastern-north-america]
   look: small stout tan moth with furry legs and two converging dark lines
 
 Packardia:
   larvaLook: pale green slug caterpillar with whitish ridges and a short pointed tail
 
 Packardia elegans:
+  regions: [eastern-north-america]
   look: small grey-brown moth with curving white lines and dark spots at the wing corner
+
+Packardia geminata:
+  regions: [eastern-north-america]
 
 Parasa:
   size: [18, 45]
   colours: [green, brown]
-  regions: [eastern-north-america, central-america, northern-asia, southern-asia]
+  regions: [eastern-north-america, central-america, south-america, northern-asia, southern-asia]
   larvaLook: green or orange striped slug caterpillar with spiny horns or tufts
 
 Parasa chloris:
@@ -283,14 +308,19 @@ Parasa chloris:
 Parasa indetermina:
   name:
     en: Stinging Rose Caterpillar Moth
+  regions: [eastern-north-america]
   look: stout green moth with brown shoulders and a brown border holding a dark spot
   larvaLook: red, orange or yellow slug caterpillar with purple pinstripes and long spiny horns
 
 Parasa lepida:
   name:
     en: Blue-striped Nettle Grub
+  regions: [northern-asia, southern-asia]
   look: stout furry brown moth with a broad bright green band and green thorax sides
   larvaLook: yellow-green slug caterpillar with a blue back stripe and clusters of green spines
+
+Parasa wellesca:
+  regions: [central-america, south-america]
 
 Phobetron:
   size: [18, 35]
@@ -299,6 +329,7 @@ Phobetron:
   larvaLook: furry brown caterpillar with curling arms, like a spider or dead leaf
 
 Phobetron hipparchia:
+  regions: [central-america, south-america]
   look: stout mottled brown and orange moth with tufted legs, males with translucent wings
 
 Phobetron pithecium:
@@ -344,16 +375,26 @@ Prolimacodes badia:
   look: pale brown moth with a large dark semicircle edged white on each wing
   larvaLook: smooth green boat-shaped slug caterpillar with brown marks and a pointed tail
 
+Prolimacodes trigona:
+  regions: [western-north-america, central-america]
+
 Thosea:
   size: [28, 42]
   colours: [brown, grey]
   regions: [northern-asia, southern-asia]
   larvaLook: flat oval green slug caterpillar with a pale stripe and spiny fringe
 
+Thosea sinensis:
+  regions: [northern-asia, southern-asia]
+
 Tortricidia:
   larvaLook: smooth oval green slug caterpillar with a yellow-edged red patch on its back
 
+Tortricidia flexuosa:
+  regions: [eastern-north-america]
+
 Tortricidia pallida:
+  regions: [eastern-north-america]
   look: small stout pale orange-tan moth with faint darker lines on tented wings
 
 Tortricidia testacea:

@@ -34,6 +34,7 @@ Megalopyge:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Megalopyge albicollis:
+  regions: [central-america, south-america]
   habitats: [tropical-forests]
   behaviour:
     en: This woolly moth of the American tropics is named for its white collar. As in its relatives, the caterpillar's hair hides venomous spines.
@@ -63,6 +64,7 @@ Megalopyge lacyi:
   larvaLook: small oval caterpillar covered in dense soft tan or greyish fur, on a twig
 
 Megalopyge lanata:
+  regions: [central-america, south-america]
   habitats: [tropical-forests, orchards, gardens]
   behaviour:
     en: Its big white caterpillar, ringed with dark bands and tufts, stings fiercely. It feeds on cashew, mango and many other tropical trees.
@@ -126,6 +128,7 @@ Norape ovina:
 Norape tener:
   name:
     en: Mesquite Stinger Moth
+  regions: [western-north-america, central-america]
   habitats: [deserts, scrub]
   behaviour:
     en: This small pale moth lives in the dry country of Arizona and Mexico. Its stinging caterpillar feeds on mesquite and acacia.
@@ -140,6 +143,7 @@ Norape virgo:
   larvaLook: short black and yellow caterpillar with orange ends and small tufts of bristles
 
 Podalia orsilochus:
+  regions: [central-america, south-america]
   habitats: [tropical-forests, gardens]
   behaviour:
     en: Its shaggy caterpillar looks like a tiny long-haired pet, but the fur hides venomous spines. It causes many painful stings in northern Argentina and southern Brazil.

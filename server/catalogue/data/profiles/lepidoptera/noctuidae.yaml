@@ -24,23 +24,28 @@ Noctuidae:
   larvaLook: plump smooth green or brown caterpillar with lengthwise stripes, often curled into a C
 
 Abagrotis alternata:
+  regions: [eastern-north-america]
   look: reddish-brown moth with pale-ringed spots and a paler band along the outer edge
 
 Abrostola:
   size: [24, 36]
   colours: [grey]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Abrostola tripartita:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: grey moth with whitish end bands and a spectacle-like tuft behind its head
 
 Abrostola triplasia:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: blackish moth with straw-brown wing bases and a spectacle-like tuft behind its head
 
 Abrostola urentis:
+  regions: [western-north-america, eastern-north-america]
   look: grey tufted moth with thin curved black lines and outlined central spots
 
 Acerra normalis:
+  regions: [western-north-america]
   look: furry grey moth with two pale spots joined in a black-edged U shape
 
 Achatia distincta:
@@ -57,10 +62,15 @@ Achatia distincta:
   look: pale grey moth with crisp black lines, outlined spots and a black dash
 
 Achatodes zeae:
+  regions: [eastern-north-america]
   look: rusty-red moth mottled with grey, with an orange spot at each wingtip
 
 Acontia cretata:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small chalky white moth with dark olive-brown marbling across its outer wings
+
+Acontia detrita:
+  regions: [australia]
 
 Acontia lucida:
   name:
@@ -79,6 +89,7 @@ Acontia lucida:
   look: moth with white thorax and wing bases and a dark marbled outer half
 
 Acontia nivipicta:
+  regions: [australia]
   look: small dark brown moth with bold white patches like a bird dropping
 
 Acontia trabealis:
@@ -105,7 +116,7 @@ Acronicta:
     de: eine Rindeneule
   size: [25, 65]
   colours: [grey]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
   habitats: [woods]
   danger: caution
   dangerNote:
@@ -135,12 +146,17 @@ Acronicta aceris:
   larvaLook: caterpillar with long yellow and orange tufts and black-edged white diamonds
 
 Acronicta afflicta:
+  regions: [eastern-north-america, central-america]
   look: charcoal mottled moth with a round pale spot on each forewing
+
+Acronicta albovenosa:
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Acronicta alni:
   name:
     fr: Aunette
     de: Erlen-Rindeneule
+  regions: [europe, northern-asia]
   look: pale grey moth with broad black shading along and across its forewings
   larvaLook: black caterpillar with yellow bars on its back and long paddle-tipped hairs
 
@@ -162,18 +178,23 @@ Acronicta americana:
   larvaLook: shaggy yellow or white caterpillar with five long black hair pencils
 
 Acronicta auricoma:
+  regions: [europe, northern-asia]
   look: dusky mottled grey moth with a small ringed spot and blurry black daggers
 
 Acronicta betulae:
+  regions: [eastern-north-america]
   look: pale tawny-grey moth with fine scalloped lines and no black dashes
 
 Acronicta clarescens:
+  regions: [eastern-north-america]
   look: pale grey moth with thin black dashes and doubled wavy lines
 
 Acronicta connecta:
+  regions: [eastern-north-america]
   look: grey moth with a dark lengthwise smudge and brownish central patch
 
 Acronicta euphorbiae:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: powdery blue-grey moth with faint jagged lines and outlined spots
 
 Acronicta fallax:
@@ -191,16 +212,20 @@ Acronicta fallax:
   look: pale green moth with scattered bold black marks
 
 Acronicta fragilis:
+  regions: [western-north-america, eastern-north-america]
   look: small black and white mottled moth with crisp scalloped lines
 
 Acronicta funeralis:
+  regions: [western-north-america, eastern-north-america]
   look: whitish-grey moth with broad black blotches along its inner wings
   larvaLook: black caterpillar with white bars on its back and long paddle-tipped hairs
 
 Acronicta grisea:
+  regions: [western-north-america, eastern-north-america]
   look: ash-grey moth with thin black dagger dashes and a curved outer line
 
 Acronicta hasta:
+  regions: [western-north-america, eastern-north-america]
   look: grey moth with thick black dashes at the base, middle and outer edge
 
 Acronicta impleta:
@@ -218,9 +243,11 @@ Acronicta impleta:
   look: grey moth heavily mottled with black zigzag lines and a ringed spot
 
 Acronicta impressa:
+  regions: [western-north-america, eastern-north-america]
   look: mottled dark grey moth with black-ringed spots and jagged cross lines
 
 Acronicta increta:
+  regions: [eastern-north-america]
   look: small dark grey moth with doubled lines and a darker patch near the base
 
 Acronicta innotata:
@@ -270,37 +297,47 @@ Acronicta insularis:
   larvaLook: black and cream caterpillar with orange bristly warts on cattails
 
 Acronicta interrupta:
+  regions: [eastern-north-america]
   look: pale grey moth with slender black dagger marks and faint outlined spots
 
 Acronicta leporina:
   name:
     fr: Noctuelle-lièvre
     de: Woll-Rindeneule
+  regions: [europe, northern-asia]
   look: floury white to pale grey moth with a few scattered black marks
   larvaLook: green caterpillar under long silky white or yellow hair combed to the sides
 
 Acronicta lepusculina:
+  regions: [western-north-america, eastern-north-america]
   look: powdery pale grey moth with small black dashes and three dark leading-edge marks
 
 Acronicta lithospila:
+  regions: [eastern-north-america]
   look: dark grey moth with fine lengthwise streaks like weathered wood
 
 Acronicta lobeliae:
+  regions: [eastern-north-america]
   look: large pale grey moth with thick black dagger streaks
 
 Acronicta longa:
+  regions: [eastern-north-america]
   look: narrow-winged grey moth with dusky lengthwise shading and jagged lines
 
 Acronicta marmorata:
+  regions: [western-north-america]
   look: moth marbled grey, white and black with jagged lines and dashes
 
 Acronicta megacephala:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dark powdery grey moth with a round ringed spot and pale outer patch
 
 Acronicta morula:
+  regions: [eastern-north-america]
   look: large pale grey moth with ochre tints, black daggers and an ochre thorax patch
 
 Acronicta noctivaga:
+  regions: [eastern-north-america]
   look: boldly mottled black and white moth with dark blotches and chequered fringes
 
 Acronicta oblinita:
@@ -319,19 +356,23 @@ Acronicta oblinita:
   larvaLook: black bristly caterpillar with a bright yellow notched side stripe
 
 Acronicta ovata:
+  regions: [eastern-north-america]
   look: small grey moth with a dark-edged oval near the base and tawny spots
 
 Acronicta psi:
   name:
     fr: Psi
     de: Pfeileule
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: pale grey moth with sharp black dagger-shaped marks
   larvaLook: hairy dark caterpillar with a yellow back stripe, red spots and a tall black peg
 
 Acronicta radcliffei:
+  regions: [western-north-america, eastern-north-america]
   look: smooth blue-grey moth with thin straight black dashes and pale-edged lines
 
 Acronicta retardata:
+  regions: [eastern-north-america]
   look: small pale grey moth with scalloped doubled lines and dark leading-edge marks
 
 Acronicta rubricoma:
@@ -366,6 +407,7 @@ Acronicta rumicis:
   larvaLook: dark tufted caterpillar with red back spots, white patches and red-white side stripe
 
 Acronicta strigosa:
+  regions: [europe, northern-asia]
   look: small grey moth with black streaks along the inner edge and a yellowish spot
 
 Acronicta superans:
@@ -383,9 +425,11 @@ Acronicta superans:
   look: marbled whitish and charcoal moth with an orange patch at the base
 
 Acronicta tridens:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: grey moth faintly tinged brown with branching black dagger marks
 
 Acronicta tritona:
+  regions: [eastern-north-america]
   look: dark blue-grey moth with a heavy black dagger crossing the outer line
 
 Acronicta vinnula:
@@ -403,27 +447,37 @@ Acronicta vinnula:
   look: small whitish moth with olive-grey shading and black dashes
 
 Acronicta vulpina:
+  regions: [western-north-america, eastern-north-america]
   look: powdery white moth with sparse small black spots and dashes
 
 Actebia fennica:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: narrow blackish-brown moth with pale kidney spots and an ochre inner-edge stripe
 
 Actinotia polyodon:
+  regions: [europe, northern-asia]
   look: streaked buff and purplish-brown moth with a pale kidney spot and toothed edges
+
+Adelphagrotis indeterminata:
+  regions: [western-north-america]
 
 Adisura marginalis:
   look: small golden-yellow moth with rosy pink wing margins
 
 Admetovis similaris:
+  regions: [western-north-america]
   look: grey moth with a flowing tan outer band and brown thorax tuft
 
 Aedia funesta:
+  regions: [europe, north-africa-middle-east]
   look: dark brown moth with a pinkish-cream forewing patch and black-bordered white hindwings
 
 Aedia leucomelas:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: sooty black mottled moth with bright white bases to its hindwings
 
 Agarista agricola:
+  regions: [australia]
   look: black moth with yellow, orange, blue and red patches and white wingtips
 
 Agnorisma badinodis:
@@ -445,21 +499,30 @@ Agrochola:
   regions: [europe, north-africa-middle-east]
 
 Agrochola helvola:
+  regions: [europe, north-africa-middle-east]
   look: reddish-chestnut moth with darker wavy bands over an ochre-olive ground
 
 Agrochola litura:
+  regions: [europe, north-africa-middle-east]
   look: grey-brown moth with short black marks along each leading edge
 
 Agrochola lota:
+  regions: [europe, north-africa-middle-east]
   look: grey-brown moth with a thin red outer line and a black central spot
 
+Agrochola lunosa:
+  regions: [europe, north-africa-middle-east]
+
 Agrochola lychnidis:
+  regions: [europe, north-africa-middle-east]
   look: tawny or grey-brown moth with narrow slanted dark spots and pale veins
 
 Agrochola macilenta:
+  regions: [europe, north-africa-middle-east]
   look: plain ochre moth with a straight yellow and red line and black dot
 
 Agrochola nitida:
+  regions: [europe]
   look: glossy reddish-brown moth with pale veins and narrow pale-outlined spots
 
 Agrotis:
@@ -468,12 +531,15 @@ Agrotis:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Agrotis bigramma:
+  regions: [europe, north-africa-middle-east]
   look: stout grey-brown moth with doubled dark cross lines and dark spots
 
 Agrotis cinerea:
+  regions: [europe, north-africa-middle-east]
   look: ash-grey moth with fine toothed lines, a dusky central shade and feathered antennae
 
 Agrotis clavis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: mottled brown moth with a dark kidney spot and short club-shaped mark
 
 Agrotis exclamationis:
@@ -495,6 +561,7 @@ Agrotis exclamationis:
 Agrotis gladiaria:
   name:
     en: Claybacked Cutworm Moth
+  regions: [eastern-north-america]
   look: grey-brown moth with pale veins, black wedge streaks and feathered antennae
 
 Agrotis infusa:
@@ -530,9 +597,11 @@ Agrotis ipsilon:
   look: long brown moth with a pale outer band and small black dagger marks
 
 Agrotis lata:
+  regions: [europe, north-africa-middle-east]
   look: stout furry grey-brown moth with pale streaks, dark spots and feathered antennae
 
 Agrotis malefida:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: pale grey-brown moth with a dark leading edge, black dart and white hindwings
 
 Agrotis munda:
@@ -602,12 +671,18 @@ Agrotis segetum:
   look: grey-brown moth with dark-outlined spots and pearly white hindwings
 
 Agrotis simplonia:
+  regions: [europe]
   look: furry stone-grey moth with scalloped dark lines and faint spots
 
+Agrotis spinifera:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+
 Agrotis trux:
+  regions: [europe, north-africa-middle-east]
   look: finely speckled grey-buff or reddish moth with a dusky kidney spot
 
 Agrotis vancouverensis:
+  regions: [western-north-america]
   look: grey-brown moth with a black basal dart and dark shading around its spots
 
 Agrotis venerabilis:
@@ -624,13 +699,19 @@ Agrotis venerabilis:
   look: grey-brown moth with dark front edge and long black dart
 
 Agrotis vestigialis:
+  regions: [europe, northern-asia]
   look: pale grey-brown moth with a thick black dart, white streaks and arrowhead marks
 
 Agrotis vetusta:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: pale grey moth with a dark central dot and rows of tiny specks
 
 Agrotis volubilis:
+  regions: [western-north-america, eastern-north-america]
   look: streaky tan moth with a dark leading edge and long black basal dart
+
+Aleptina inca:
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Allagrapha aerea:
   size: [30, 40]
@@ -645,13 +726,23 @@ Allagrapha aerea:
     de: Die Flügel schimmern kupfern, doch der Silberfleck der meisten Goldeulen fehlt. Die grüne Raupe frisst Nesseln und Astern.
   look: coppery brown tufted moth with wavy dark lines and no silver mark
 
+Allophyes alfaroi:
+  regions: [europe]
+
 Allophyes oxyacanthae:
+  regions: [europe]
   look: brown moth dusted metallic green with a thin white crescent near the rear corner
 
 Alypia:
   size: [24, 37]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america]
+
+Alypia langtoni:
+  regions: [western-north-america, eastern-north-america]
+
+Alypia mariposa:
+  regions: [western-north-america]
 
 Alypia octomaculata:
   name:
@@ -670,18 +761,23 @@ Alypia octomaculata:
   larvaLook: caterpillar with orange bands, thin black and white rings and black dots
 
 Alypia ridingsii:
+  regions: [western-north-america]
   look: black moth with pale yellow patches crossed by black veins
 
 Alypiodes bimaculata:
+  regions: [western-north-america, central-america]
   look: velvety black moth with two or three pale yellow spots on each forewing
 
 Ammoconia caecimacula:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: pale grey-brown moth with faint outlined spots and a small black mark
 
 Amphipoea americana:
+  regions: [western-north-america, eastern-north-america]
   look: orange-brown moth with fine netted lines and a white or orange kidney spot
 
 Amphipoea oculea:
+  regions: [europe, northern-asia]
   look: small reddish-brown moth with a white or orange ear-shaped spot
 
 Amphipyra:
@@ -690,18 +786,22 @@ Amphipyra:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Amphipyra berbera:
+  regions: [europe, north-africa-middle-east]
   look: broad dull brown moth with pale zigzag lines, a small eyespot and copper hindwings
 
 Amphipyra livida:
+  regions: [europe, northern-asia]
   look: glossy plain black moth with coppery hindwings
 
 Amphipyra perflua:
+  regions: [europe, northern-asia]
   look: large dark brown moth with a pale outer third beyond a jagged line
 
 Amphipyra pyramidea:
   name:
     fr: Pyramide
     de: Pyramideneule
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: broad brown moth with a pale eyespot, contrasting zigzag band and copper hindwings
 
 Amphipyra pyramidoides:
@@ -722,15 +822,18 @@ Amphipyra pyramidoides:
   larvaLook: green caterpillar with white side line and a pointed hump at the rear
 
 Amphipyra tragopoginis:
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: glossy mouse-brown moth with three small black dots on each forewing
 
 Amyna axis:
   look: small mottled brown triangular moth with a white or ochre figure-eight spot
 
 Amyna bullula:
+  regions: [eastern-north-america, central-america, south-america]
   look: small reddish-brown triangular moth with faint wavy lines and a pale central spot
 
 Amyna natalis:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: small grey-brown moth with thin pale lines and a dark patch near each wingtip
 
 Amyna stricta:
@@ -778,11 +881,16 @@ Anaplectoides prasina:
   look: mossy green mottled moth with a whitish patch beyond the kidney spot
 
 Anaplectoides pressus:
+  regions: [western-north-america, eastern-north-america]
   look: grey moth mottled with mossy green and black, with large outlined spots
 
 Anarta myrtilli:
+  regions: [europe]
   habitats: [heaths]
   look: small crimson moth marbled white, with black-bordered yellow hindwings
+
+Anarta sodae:
+  regions: [europe, north-africa-middle-east]
 
 Anarta trifolii:
   name:
@@ -801,13 +909,19 @@ Anarta trifolii:
   look: grey-brown moth with a dark kidney spot and pale W mark
 
 Anathix puta:
+  regions: [western-north-america, eastern-north-america]
   look: small tan to reddish moth with a dark central spot and faint dotted line
 
 Anathix ralla:
+  regions: [eastern-north-america]
   look: small orange-yellow moth with brown lines and a row of black dots
 
 Androloma maccullochii:
+  regions: [western-north-america, eastern-north-america]
   look: small black moth with cream patches divided by black veins and orange legs
+
+Anicla illapsa:
+  regions: [eastern-north-america]
 
 Anicla infecta:
   size: [30, 38]
@@ -823,15 +937,19 @@ Anicla infecta:
   look: pale grey moth with a black collar and reddish brown outer edge
 
 Annaphila decia:
+  regions: [western-north-america]
   look: small dark grey-brown mottled moth with black-bordered orange hindwings
 
 Annaphila diva:
+  regions: [western-north-america]
   look: small blackish moth with a white forewing band and black-bordered cream hindwings
 
 Anorthoa munda:
+  regions: [europe, northern-asia]
   look: furry buff moth with twin black dots near each outer wing edge
 
 Antitype chi:
+  regions: [europe, northern-asia]
   look: pale mottled grey moth with a small black anvil mark in mid wing
 
 Apamea:
@@ -840,6 +958,7 @@ Apamea:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Apamea alia:
+  regions: [western-north-america, eastern-north-america]
   look: grey-tan moth with soft reddish-brown streaks and patches
 
 Apamea amputatrix:
@@ -858,38 +977,49 @@ Apamea amputatrix:
   look: moth with red-brown middle band, grey outer band and pale kidney spot
 
 Apamea anceps:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: sandy grey-brown mottled moth with a partly white-edged kidney spot
 
 Apamea cogitata:
+  regions: [western-north-america, eastern-north-america]
   look: dark reddish-brown moth with a whitish-edged kidney spot
 
 Apamea crenata:
+  regions: [europe, northern-asia]
   look: streaky buff moth with dark brown clouded edges, or plain reddish brown
 
 Apamea devastator:
   name:
     en: Glassy Cutworm Moth
+  regions: [western-north-america, eastern-north-america]
   look: mottled grey-brown moth with outlined spots and dark wedges along a pale line
 
 Apamea dubitans:
+  regions: [eastern-north-america]
   look: blackish-maroon moth with a white-flecked kidney spot
 
 Apamea epomidion:
+  regions: [europe]
   look: mottled reddish-brown moth with short black basal streaks and dark clouded edges
 
 Apamea furva:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dusky dark brown moth with pale-edged spots and a jagged pale outer line
 
 Apamea helva:
+  regions: [eastern-north-america]
   look: orange-tan moth with thin scalloped lines and a dark central spot
 
 Apamea lateritia:
+  regions: [europe, northern-asia]
   look: plain brick-brown long-winged moth with a white-edged kidney mark
 
 Apamea lignicolora:
+  regions: [western-north-america, eastern-north-america]
   look: reddish-tan moth streaked like wood with dark wedges and a pale W
 
 Apamea lithoxylaea:
+  regions: [europe, north-africa-middle-east]
   look: long-winged pale straw moth with faint brown streaks and smudges
 
 Apamea monoglypha:
@@ -909,12 +1039,15 @@ Apamea monoglypha:
   look: large marbled grey-brown moth with a pale W near the wing edge
 
 Apamea remissa:
+  regions: [europe, northern-asia]
   look: grey-brown moth with pale spots, a dark central bar and pale outer band
 
 Apamea rubrirena:
+  regions: [europe, northern-asia]
   look: blackish or reddish-brown moth with a contrasting pale kidney spot
 
 Apamea scolopacina:
+  regions: [europe, northern-asia]
   look: straw and reddish-brown moth with a dark thorax tuft and white-edged kidney spot
 
 Apamea sordens:
@@ -935,21 +1068,26 @@ Apamea sordens:
   look: grey-brown moth with a black shoulder streak and pale-edged kidney spot
 
 Apamea sublustris:
+  regions: [europe]
   look: pale ochre moth with reddish-brown clouding and a dotted cross line
 
 Apamea unanimis:
+  regions: [eastern-north-america, europe, northern-asia]
   look: small mottled brown moth with a white-edged kidney spot and black basal streak
 
 Apamea verbascoides:
+  regions: [eastern-north-america]
   look: streaky tawny moth with a darker reddish leading edge and black basal dash
 
 Apamea zeta:
   look: dusty grey to olive moth with blurred scalloped lines
 
 Apina callisto:
+  regions: [australia]
   look: black moth with cream patches, chestnut streaks and an orange-banded furry body
 
 Aplectoides condita:
+  regions: [western-north-america, eastern-north-america]
   look: grey moth with large black-outlined pale spots and crisp cross lines
 
 Aporophyla:
@@ -957,15 +1095,22 @@ Aporophyla:
   regions: [europe, north-africa-middle-east]
 
 Aporophyla australis:
+  regions: [europe, north-africa-middle-east]
   look: pale grey moth with black streaks, small arrowheads and white hindwings
 
+Aporophyla canescens:
+  regions: [europe, north-africa-middle-east]
+
 Aporophyla lueneburgensis:
+  regions: [europe]
   look: dark grey-brown moth with a darker central band and fine wavy lines
 
 Aporophyla nigra:
+  regions: [europe, north-africa-middle-east]
   look: glossy black moth with a thin cream mark on each forewing
 
 Apterogenum ypsillon:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dingy grey-brown moth with black wedges between its pale-outlined spots
 
 Arcte:
@@ -993,22 +1138,31 @@ Arenostola:
   habitats: [marshes]
 
 Arenostola phragmitidis:
+  regions: [europe, northern-asia]
   look: smooth silky pale straw moth shading to pinkish tan at the edges
 
 Argyrogramma verruca:
+  regions: [eastern-north-america, central-america, south-america]
   look: golden-brown tufted moth with brassy patches and two small silver spots
 
 Asteroscopus sphinx:
+  regions: [europe]
   look: furry pale grey-brown moth with fine black lengthwise streaks
 
 Atethmia centrago:
+  regions: [europe, north-africa-middle-east]
   look: orange-yellow moth with a broad reddish central band and reddish border
 
 Athetis gluteosa:
+  regions: [europe, northern-asia]
   look: small dull grey-brown moth with faint dark lines and a tiny black dot
 
 Athetis hospes:
+  regions: [europe, north-africa-middle-east]
   look: small glossy grey-brown moth with a tiny black dot and white hindwings
+
+Athetis maculatra:
+  regions: [australia]
 
 Athetis tarda:
   size: [23, 33]
@@ -1024,26 +1178,32 @@ Athetis tarda:
   look: dull grey-brown moth with fine lines and tiny pale dots
 
 Athetis tenuis:
+  regions: [australia, new-zealand-pacific]
   look: small narrow glossy pale grey-brown moth with tiny dark and white dots
 
 Athetis thoracica:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: small brown moth with dark central marks and tiny pale spots
 
 Auchmis detersa:
+  regions: [europe, north-africa-middle-east]
   look: streaky grey moth with a black basal dash and jagged outer markings
 
 Autographa:
   size: [30, 46]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Autographa ampla:
+  regions: [western-north-america, eastern-north-america]
   look: purplish-grey tufted moth with a blackish-brown central patch and thin silver hook
 
 Autographa bimaculata:
+  regions: [western-north-america, eastern-north-america]
   look: rosy-brown tufted moth with two bold silver spots on each forewing
 
 Autographa bractea:
+  regions: [europe, northern-asia]
   look: rich brown tufted moth with one large metallic gold patch on each forewing
 
 Autographa californica:
@@ -1063,12 +1223,15 @@ Autographa californica:
   look: marbled grey tufted moth with a silver hook mark
 
 Autographa corusca:
+  regions: [western-north-america]
   look: purplish-brown tufted moth with bronze patches and a curved silver mark
 
 Autographa excelsa:
+  regions: [europe, northern-asia]
   look: warm brown tufted moth with a dark central patch and pale gold spot
 
 Autographa flagellum:
+  regions: [western-north-america, eastern-north-america]
   look: pinkish-grey tufted moth with a silver whip-shaped mark
 
 Autographa gamma:
@@ -1088,9 +1251,11 @@ Autographa gamma:
   look: marbled grey-brown moth with a silver Y and tufted humped thorax
 
 Autographa jota:
+  regions: [europe, north-africa-middle-east]
   look: pinkish-brown tufted moth with a dark rectangular patch and small broken golden Y
 
 Autographa mappa:
+  regions: [western-north-america, eastern-north-america]
   look: mottled purplish-brown tufted moth with wavy golden lines, silver loop and dot
 
 Autographa precationis:
@@ -1107,6 +1272,7 @@ Autographa precationis:
   look: bronzy purplish brown tufted moth with a silver loop and dot
 
 Autographa pulchrina:
+  regions: [europe, northern-asia]
   look: marbled purplish-brown tufted moth with a golden V and dot
 
 Axylia putris:
@@ -1126,23 +1292,29 @@ Axylia putris:
   look: rolled straw moth with dark front edge, like a broken stalk
 
 Azenia obtusa:
+  regions: [eastern-north-america]
   look: tiny lemon-yellow moth with small grey-brown blotches
 
 Bagisara buxea:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small yellowish-tan moth with three thin lines angled near the leading edge
 
 Bagisara rectifascia:
+  regions: [eastern-north-america]
   look: small tan moth with three straight parallel pale lines
 
 Bagisara repanda:
+  regions: [eastern-north-america, central-america, south-america]
   look: small grey-tan moth with three bent pale lines and a dusky central spot
 
 Balsa labecula:
+  regions: [eastern-north-america]
   look: small grey moth with fine black streaks and a whitish central blotch
 
 Balsa malana:
   name:
     en: Many-dotted Appleworm Moth
+  regions: [eastern-north-america]
   look: small grey moth with thin jagged black lines and a dark leading-edge mark
 
 Balsa tristrigella:
@@ -1159,24 +1331,33 @@ Balsa tristrigella:
   look: pale grey broad-shouldered moth with fine black streaks
 
 Basilodes chrysopis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: shining pale gold moth with thin brown lines and ringed spots
 
 Basilodes pepita:
+  regions: [eastern-north-america]
   look: metallic gold moth with thin brown lines and hollow brown-ringed spots
 
 Behrensia conchiformis:
+  regions: [western-north-america]
   look: tufted dark grey moth with a whitish central patch and metallic green flecks
 
 Bellura:
   habitats: [marshes, ponds]
 
 Bellura obliqua:
+  regions: [western-north-america, eastern-north-america]
   look: stout tan moth with pale shoulders, pointed wings and a slanted kidney spot
 
+Bellura vulnifica:
+  regions: [eastern-north-america]
+
 Brachionycha nubeculosa:
+  regions: [europe, northern-asia]
   look: stout furry grey-brown moth with black streaks and large pale kidney spots
 
 Brachylomia viminalis:
+  regions: [europe, northern-asia]
   look: small grey moth with pale spots and short black shoulder streaks
 
 Brithys:
@@ -1199,15 +1380,22 @@ Brithys:
   larvaLook: black caterpillar with cream spots and orange ends
 
 Brithys crini:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   look: sooty brown-black moth with a tan outer band and white hindwings
 
 Bryolymnia viridata:
+  regions: [western-north-america]
   look: small mossy green moth with dark brown patches and black lines
 
 Bryophila domestica:
+  regions: [europe]
   look: small whitish moth marbled slate-grey with orange flecks like lichen
 
+Bryopsis muralis:
+  regions: [europe, north-africa-middle-east]
+
 Calamia tridens:
+  regions: [europe, northern-asia]
   look: plain bright green moth with white fringes and a small white crescent
 
 Callopistria:
@@ -1242,12 +1430,15 @@ Callopistria floridensis:
   look: brown moth with a dark triangle on the front edge and tufted legs
 
 Callopistria juventina:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: rich brown moth with pink bands, white lines and tufted legs
 
 Callopistria latreillei:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: small marbled brown moth with wavy white lines and tufted legs
 
 Callopistria maillardi:
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: dark reddish-brown moth with fine pale lines, slanted white marks and furry legs
 
 Callopistria mollissima:
@@ -1281,6 +1472,7 @@ Calophasia lunula:
   larvaLook: yellow and blue-grey striped caterpillar with black spots on toadflax
 
 Capis curvata:
+  regions: [eastern-north-america]
   look: small glossy dark brown round-winged moth with a thin white outer line
 
 Caradrina:
@@ -1288,63 +1480,85 @@ Caradrina:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
+Caradrina aspersa:
+  regions: [europe, north-africa-middle-east]
+
 Caradrina clavipalpis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small pale grey-brown moth with black leading-edge dots and pearly white hindwings
 
 Caradrina flavirena:
+  regions: [europe, north-africa-middle-east]
   look: small grey-brown moth with black leading-edge dots and an ochre-tinged kidney spot
 
 Caradrina kadenii:
+  regions: [europe, north-africa-middle-east]
   look: smooth pale grey moth with a rusty kidney spot edged by white dots
 
 Caradrina montana:
   look: pale grey-tan moth with a dark kidney spot ringed by tiny white dots
 
 Caradrina morpheus:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: dingy mottled brown moth with blurred dark spots and a dusky outer band
 
 Caradrina multifera:
+  regions: [eastern-north-america]
   look: grey moth with dark spots and black marks along the leading edge
 
 Caradrina selini:
+  regions: [europe, north-africa-middle-east]
   look: small ash-grey moth with black leading-edge dots and a small dark kidney spot
 
 Catabena lineolata:
+  regions: [western-north-america, eastern-north-america]
   look: small narrow pale grey moth with fine dark lengthwise streaks
 
 Celaena haworthii:
+  regions: [europe, northern-asia]
   look: small reddish-brown moth with a white kidney spot and forked white veins
 
 Ceramica pisi:
   name:
     fr: Noctuelle du pois
     de: Erbseneule
+  regions: [europe, northern-asia]
   look: reddish-brown moth with a wavy cream outer line widening into a corner blotch
 
 Cerapteryx graminis:
+  regions: [eastern-north-america, europe, northern-asia]
   look: brown moth with a branching cream antler mark on each forewing
 
 Cerastis:
   size: [30, 38]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Cerastis enigmatica:
+  regions: [western-north-america]
 
 Cerastis faceta:
+  regions: [europe, north-africa-middle-east]
   look: furry grey-brown moth with pale-outlined spots set in darker shading
 
 Cerastis leucographa:
+  regions: [europe, northern-asia]
   look: furry reddish-brown moth with pale cream spots and feathered antennae
 
 Cerastis rubricosa:
+  regions: [europe, northern-asia]
   look: furry red-brown moth with grey dusting and dark marks along the leading edge
 
 Cerastis salicarum:
+  regions: [western-north-america, eastern-north-america]
   look: grey-brown moth with thin wavy lines and a dark mark near each wingtip
 
 Cerastis tenebrifera:
+  regions: [eastern-north-america]
   look: furry reddish-brown moth with contrasting pale grey or yellowish spots
 
 Cerathosia tricolor:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: narrow white moth dotted with black, with yellow hindwings
 
 Cerma cerintha:
@@ -1363,7 +1577,11 @@ Cerma cerintha:
 Cerma cora:
   name:
     en: Owl-eyed Bird-dropping Moth
+  regions: [eastern-north-america]
   look: white and olive-green moth with jagged black lines and eye-like patches
+
+Ceroctena amynta:
+  regions: [central-america, south-america]
 
 Charadra:
   phrase:
@@ -1407,21 +1625,29 @@ Charadra dispulsa:
   look: furry pale grey moth with thin black lines and a whitish spot
 
 Charanyca trigrammica:
+  regions: [europe, north-africa-middle-east]
   look: pale buff moth with three thin straight dark lines
 
+Chasmina pulchra:
+  regions: [australia]
+
 Chersotis cuprea:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: coppery-brown moth with finely white-outlined spots in a dark central patch
 
 Chersotis multangula:
+  regions: [europe, north-africa-middle-east]
   look: grey-brown moth with black patches between pale-outlined spots and jagged lines
 
 Chilodes:
   habitats: [marshes]
 
 Chilodes maritima:
+  regions: [europe, northern-asia]
   look: slender silky grey-buff moth with fine streaks and white hindwings
 
 Chloantha hyperici:
+  regions: [europe, north-africa-middle-east]
   look: streaky grey moth with pale shoulders, a black basal dash and brown central clouding
 
 Choephora fungorum:
@@ -1438,6 +1664,7 @@ Choephora fungorum:
   look: orange-brown moth with thin lines and a dark bent central shade
 
 Chrysanympha formosa:
+  regions: [eastern-north-america]
   look: whitish and grey-brown moth with sweeping curved lines and a long upturned snout
 
 Chrysodeixis:
@@ -1446,11 +1673,13 @@ Chrysodeixis:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Chrysodeixis argentifera:
+  regions: [australia, new-zealand-pacific]
   look: bronze-brown tufted moth with bright silver loop, spot and small streaks
 
 Chrysodeixis chalcites:
   name:
     de: Tomaten-Goldeule
+  regions: [eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa]
   look: golden-bronze tufted moth with two silver droplets on each forewing
 
 Chrysodeixis eriosoma:
@@ -1483,7 +1712,14 @@ Chrysodeixis includens:
   look: bronzy brown tufted moth with two small silver spots
 
 Chrysodeixis subsidens:
+  regions: [australia]
   look: grey-brown tufted moth with a bronze sheen and paired silver marks
+
+Chrysoecia atrolinea:
+  regions: [western-north-america, central-america]
+
+Chrysoecia scira:
+  regions: [western-north-america, central-america]
 
 Chytonix palliatricula:
   size: [28, 33]
@@ -1502,12 +1738,15 @@ Chytonix palliatricula:
     plain form: mottled grey-brown moth with a black dash touching a small white dot
 
 Cirrhophanus triangulifer:
+  regions: [eastern-north-america]
   look: golden-yellow moth with orange veins and curving orange lines
 
 Cleonymia baetica:
+  regions: [europe, north-africa-middle-east]
   look: small crested grey moth with curved pale lines and long chequered fringes
 
 Cleonymia yvanii:
+  regions: [europe, north-africa-middle-east]
   look: small crested grey-buff moth with a brownish band and long chequered fringes
 
 Cobubatha dividua:
@@ -1555,6 +1794,7 @@ Colocasia coryli:
   look: furry moth with brown inner half, grey outer half and a ringed spot
 
 Colocasia flavicornis:
+  regions: [eastern-north-america]
   look: furry grey moth with a darker central band, small ringed spot and yellowish antennae
 
 Colocasia propinquilinea:
@@ -1572,6 +1812,7 @@ Colocasia propinquilinea:
   look: furry pale grey moth with close black lines and yellowish antennae
 
 Comocrus behri:
+  regions: [australia]
   look: large black moth with white veins and bands and an orange-red abdomen tip
 
 Condica:
@@ -1582,19 +1823,26 @@ Condica:
 Condica albigera:
   look: dark brown moth with a bright white kidney spot and tiny pale specks
 
+Condica aroana:
+  regions: [australia]
+
 Condica capensis:
   look: mottled ochre-brown moth with faint wavy lines and a pale-edged kidney spot
 
 Condica confederata:
+  regions: [eastern-north-america, central-america]
   look: mottled brown moth with contrasting pale patches at the wing base and tip
 
 Condica illecta:
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
   look: ochre to reddish-brown moth with faint scalloped lines and an outlined kidney spot
 
 Condica mobilis:
+  regions: [eastern-north-america, central-america, south-america]
   look: rusty-brown moth with orange mottling and a bright white central spot
 
 Condica sutor:
+  regions: [eastern-north-america, central-america, south-america]
   look: glossy dark brown moth with faint outlined spots and tiny pale specks
 
 Condica vecors:
@@ -1624,9 +1872,11 @@ Condica videns:
   look: tan moth with a dark central streak holding a white dot
 
 Condica viscosa:
+  regions: [europe, north-africa-middle-east]
   look: small glossy brown moth with a white-flecked kidney spot
 
 Conisania luteago:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: ochre-yellow to grey-buff moth with pale spots and soft brown marbling
 
 Conistra:
@@ -1636,21 +1886,27 @@ Conistra:
   habitats: [woods]
 
 Conistra erythrocephala:
+  regions: [europe, north-africa-middle-east]
   look: grey-brown or reddish moth with small black dots in its kidney spot
 
 Conistra ligula:
+  regions: [europe, north-africa-middle-east]
   look: glossy dark chestnut moth with squared pointed wingtips and a paler outer band
 
 Conistra rubiginea:
+  regions: [europe, north-africa-middle-east]
   look: orange-chestnut moth sprinkled all over with black dots
 
 Conistra rubiginosa:
+  regions: [europe]
   look: grey-brown moth with two bold black broken marks on each forewing
 
 Conistra vaccinii:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: chestnut moth with rounded wings, fine wavy lines and a dark central spot
 
 Conservula anodonta:
+  regions: [eastern-north-america]
   look: pinkish-tan moth with a sharp dark brown V and smooth wing edges
 
 Copanarta aurea:
@@ -1670,9 +1926,11 @@ Copivaleria grotei:
   look: dark grey moth with mossy speckles and whitish patches
 
 Cornutiplusia circumflexa:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   look: grey-brown tufted moth with a long bent pale gold mark
 
 Cosmia affinis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small reddish-brown moth with thin white leading-edge marks and blackish hindwings
 
 Cosmia calami:
@@ -1689,6 +1947,7 @@ Cosmia calami:
   look: pale yellowish or orange moth with two thin converging lines
 
 Cosmia pyralina:
+  regions: [europe, northern-asia]
   look: rich maroon-brown moth with a whitish crescent patch near each wingtip
 
 Cosmia trapezina:
@@ -1720,6 +1979,9 @@ Cosmodes elegans:
     de: Leuchtend grüne, silbern gefasste Flecken liegen wie Edelsteine auf den braunen Flügeln. Die Raupe frisst Lobelien und Eisenkraut.
   look: chestnut moth with bright green white-edged blotches
 
+Crambodes talidiformis:
+  regions: [western-north-america, eastern-north-america]
+
 Craniophora ligustri:
   name:
     fr: Troënière
@@ -1739,7 +2001,14 @@ Craniophora ligustri:
 Crocigrapha normani:
   name:
     en: Climbing Cherry Cutworm Moth
+  regions: [eastern-north-america]
   look: reddish-brown moth with thin cross lines and a pale grey wingtip patch
+
+Cruria donowani:
+  regions: [australia]
+
+Cruria synopla:
+  regions: [australia]
 
 Cryphia algae:
   name:
@@ -1757,19 +2026,27 @@ Cryphia algae:
     de: Der kleine grün-braune Falter ist auf einem bemoosten Stamm fast unsichtbar. Seine Raupe frisst Flechten, die an Bäumen wachsen.
   look: small moth with mossy green base and a dark brown middle band
 
+Cryphia fraudatricula:
+  regions: [europe, northern-asia]
+
 Crypsedra gemmea:
+  regions: [europe]
   look: olive-brown moth with crisp white spots and jagged black and white lines
 
 Cryptocala acadiensis:
+  regions: [western-north-america, eastern-north-america]
   look: small grey-brown moth with dark central marks and black-bordered yellow hindwings
 
 Ctenoplusia accentifera:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   look: marbled bronze-brown tufted moth with a small slanting pale accent mark
 
 Ctenoplusia albostriata:
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
   look: grey-brown tufted moth with a thin slanting whitish streak
 
 Ctenoplusia limbirena:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, new-zealand-pacific]
   look: dark brown tufted moth with a silver Y and pinkish scar on the edge
 
 Ctenoplusia oxygramma:
@@ -1788,10 +2065,14 @@ Ctenoplusia oxygramma:
 Cucullia:
   size: [34, 56]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Cucullia absinthii:
+  regions: [europe, northern-asia]
   look: narrow hooded grey moth with dark bands and clusters of black dots
+
+Cucullia alfarata:
+  regions: [eastern-north-america]
 
 Cucullia asteroides:
   size: [42, 50]
@@ -1807,9 +2088,11 @@ Cucullia asteroides:
   look: narrow pale grey moth with rusty edges and a pointed hood
 
 Cucullia calendulae:
+  regions: [europe, north-africa-middle-east]
   look: narrow grey-brown moth with fine dark streaks and a pointed hood
 
 Cucullia chamomillae:
+  regions: [europe, north-africa-middle-east]
   look: hooded grey-brown moth with fine black streaks running into the fringes
 
 Cucullia convexipennis:
@@ -1827,29 +2110,43 @@ Cucullia convexipennis:
   larvaLook: glossy caterpillar with orange back stripe, black and white bars and red side stripe
 
 Cucullia dorsalis:
+  regions: [western-north-america]
   look: narrow hooded grey moth with dark shading along its back
 
 Cucullia florea:
+  regions: [western-north-america, eastern-north-america]
   look: narrow hooded blue-grey moth with faint spots and a dark corner dash
 
 Cucullia intermedia:
   name:
     en: Goldenrod Cutworm Moth
+  regions: [western-north-america, eastern-north-america]
   look: narrow dark grey moth with fine black streaks and a pointed hood
 
 Cucullia lactucae:
+  regions: [europe, northern-asia]
   look: hooded blue-grey moth with faint zigzag lines on narrow wings
 
+Cucullia laetifica:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Cucullia lucifuga:
+  regions: [europe, northern-asia]
   look: hooded slate-grey moth with thin black streaks on long pointed wings
 
 Cucullia lychnitis:
+  regions: [europe, north-africa-middle-east]
   look: hooded pale straw moth with brown edges, like a splinter of wood
 
+Cucullia pustulata:
+  regions: [europe, northern-asia]
+
 Cucullia scrophulariae:
+  regions: [europe]
   look: hooded buff moth with grey-brown leading edges and a dark stripe along its back
 
 Cucullia umbratica:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: long pale grey moth with fine streaks and a pointed shark-fin hood
 
 Cucullia verbasci:
@@ -1863,15 +2160,25 @@ Cucullia verbasci:
   look: hooded straw moth with dark chestnut edges and scalloped wings, like a broken twig
 
 Cyclodes omma:
+  regions: [southern-asia]
   look: large brown moth with a round ringed eye-like patch at each wing base
 
 Cydosia aurivitta:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: small glossy blue-black moth with golden-orange bands and sometimes white spots
 
+Dargida diffusa:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
+
 Dargida procinctus:
+  regions: [western-north-america]
   look: dark brown moth with a lattice of crisscrossing cream lines
 
+Dargida rubripennis:
+  regions: [eastern-north-america]
+
 Dasypolia templi:
+  regions: [europe, northern-asia]
   look: very woolly ochre-grey moth with faint toothed lines
 
 Deltote:
@@ -1879,12 +2186,15 @@ Deltote:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Deltote bankiana:
+  regions: [europe, northern-asia]
   look: small olive-brown moth with two slanting silver-white bars
 
 Deltote bellicula:
+  regions: [eastern-north-america]
   look: small grey and rusty-brown moth with a slanting white line and pale spot
 
 Deltote deceptoria:
+  regions: [europe, northern-asia]
   look: small white moth boldly marbled with dark olive-brown bands
 
 Deltote pygarga:
@@ -1904,14 +2214,16 @@ Deltote pygarga:
   look: small marbled dark brown moth with a white outer corner patch
 
 Deltote uncula:
+  regions: [europe, northern-asia]
   look: small brown moth with a pale leading stripe and silvery hook mark
 
 Denticucullus pygmina:
+  regions: [europe, northern-asia]
   look: small stout straw to reddish moth with dusky streaks along its veins
 
 Diachrysia:
   size: [28, 54]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Diachrysia aereoides:
   size: [28, 40]
@@ -1943,14 +2255,17 @@ Diachrysia chrysitis:
   name:
     fr: Vert-doré
     de: Messingeule
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: brown moth with two broad shining brassy-green bands and an orange tuft
 
 Diachrysia chryson:
+  regions: [europe, northern-asia]
   look: purplish-brown tufted moth with a square golden patch near each wingtip
 
 Diachrysia stenochrysis:
   name:
     en: null
+  regions: [europe, northern-asia]
   look: orange-tufted brown moth with two brassy-green bands joined by a bridge
 
 Diaphone:
@@ -1969,27 +2284,36 @@ Diaphone:
     es: La oruga come lirios venenosos. Nunca te la lleves a la boca.
     de: Die Raupe frisst giftige Lilien. Nimm sie nie in den Mund.
 
+Diaphone eumela:
+  regions: [sub-saharan-africa]
+
 Diarsia:
   size: [28, 40]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia, australia, new-zealand-pacific]
 
 Diarsia brunnea:
+  regions: [europe, northern-asia]
   look: purplish-brown moth with a straw kidney spot beside a dark square
 
 Diarsia dahlii:
+  regions: [europe, northern-asia]
   look: broad-winged chestnut moth with a dusky central band and pale kidney spot
 
 Diarsia intermixta:
+  regions: [australia, new-zealand-pacific]
   look: orange-brown or dark purplish moth with faint lines and outlined spots
 
 Diarsia jucunda:
+  regions: [eastern-north-america]
   look: pinkish-tan moth with black patches between its pale spots
 
 Diarsia mendica:
+  regions: [europe, northern-asia]
   look: ochre to reddish-brown moth with a dark central square and small black dot
 
 Diarsia rubi:
+  regions: [europe, northern-asia]
   look: small pinkish-brown moth with a dark square between two pale spots
 
 Diastema tigris:
@@ -2006,21 +2330,26 @@ Diastema tigris:
   look: cream moth with blocks of orange-brown outlined in dark
 
 Dichagyris musiva:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: reddish-brown moth with a broad cream leading stripe and black collar
 
 Dichagyris signifera:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: streaky grey-brown moth with thin black dashes and elongated outlined spots
 
 Dicycla oo:
+  regions: [europe, north-africa-middle-east]
   look: pale yellow moth with rusty veins, lines and heart-shaped rings
 
 Diloba caeruleocephala:
   name:
     fr: Double-Oméga
     de: Blaukopf
+  regions: [europe, north-africa-middle-east]
   look: furry grey-brown moth with cream marks shaped like the number eight
 
 Dryobota labecula:
+  regions: [europe, north-africa-middle-east]
   look: small dark brown moth with a conspicuous white or orange kidney spot
 
 Dryobotodes:
@@ -2028,61 +2357,85 @@ Dryobotodes:
   regions: [europe, north-africa-middle-east]
 
 Dryobotodes eremita:
+  regions: [europe, north-africa-middle-east]
   look: mottled mossy green and dark grey moth with a pale diagonal patch
 
+Dryobotodes monochroma:
+  regions: [europe, north-africa-middle-east]
+
 Dryobotodes roboris:
+  regions: [europe, north-africa-middle-east]
   look: grey-brown moth brindled with green, with pale spots and a wavy outer line
+
+Dryobotodes tenebrosa:
+  regions: [europe, north-africa-middle-east]
 
 Dypterygia patina:
   look: dark brown moth with black streaks and a paler patch at the rear corner
 
 Dypterygia rozmani:
+  regions: [eastern-north-america]
   look: blackish moth with a pale tan feathered patch at each rear corner
 
 Dypterygia scabriuscula:
+  regions: [europe, north-africa-middle-east]
   look: blackish-brown moth with a pale marking shaped like a bird's wing
 
 Egira:
   size: [32, 44]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
 Egira alternans:
+  regions: [eastern-north-america]
   look: streaky grey moth with reddish-brown shading around its central spots
 
+Egira cognata:
+  regions: [western-north-america]
+
 Egira conspicillaris:
+  regions: [europe, north-africa-middle-east]
   look: narrow streaky grey-brown moth with blackish clouding and pale inner edges
 
 Egira crucialis:
+  regions: [western-north-america]
   look: streaked grey and white moth with black dashes and arrowhead marks
 
 Egira curialis:
+  regions: [western-north-america]
   look: dark ash-grey moth with faint lines and a slightly rusty kidney spot
 
 Egira dolosa:
+  regions: [western-north-america, eastern-north-america]
   look: charcoal moth mottled with pale grey, with black-outlined spots
 
 Egira hiemalis:
+  regions: [western-north-america]
   look: furry mottled grey-brown moth with a black basal dash and feathered antennae
 
 Egira perlubens:
+  regions: [western-north-america]
   look: grey and reddish-brown moth with orange-tinged spots and a pale outer band
 
 Egira rubrica:
+  regions: [western-north-america]
   look: grey moth washed with rusty red, with a pale outer line
 
 Egira simplex:
+  regions: [western-north-america]
   look: mottled grey moth with dark wedge marks near the outer edge
 
 Elaphria:
   size: [18, 28]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia, new-zealand-pacific]
 
 Elaphria agrotina:
+  regions: [eastern-north-america, central-america, south-america]
   look: small narrow dark brown moth with a pale stripe along the outer leading edge
 
 Elaphria alapallida:
+  regions: [western-north-america, eastern-north-america]
   look: small reddish-brown and grey moth with pale spots and a whitish wingtip patch
 
 Elaphria chalcedonia:
@@ -2098,6 +2451,9 @@ Elaphria chalcedonia:
     de: Der kleine Falter ist cremefarben, rostrot und dunkelgrau gestreift. In Florida und den Tropen fliegt er das ganze Jahr.
   look: small moth patterned in tan, violet-grey and dark brown with pale tips
 
+Elaphria deltoides:
+  regions: [eastern-north-america, central-america, south-america]
+
 Elaphria festivoides:
   size: [21, 28]
   colours: [brown, grey]
@@ -2105,6 +2461,12 @@ Elaphria festivoides:
   habitats: [woods]
   danger: harmless
   look: small grey and red-brown moth with pale spots and wingtip patch
+
+Elaphria fuscimacula:
+  regions: [eastern-north-america, central-america]
+
+Elaphria georgei:
+  regions: [eastern-north-america]
 
 Elaphria grata:
   size: [20, 26]
@@ -2120,9 +2482,11 @@ Elaphria grata:
   look: small reddish brown moth with thin pale lines and dark dots
 
 Elaphria nucicolora:
+  regions: [eastern-north-america, central-america, south-america, new-zealand-pacific]
   look: small dark nut-brown moth with a blackish central patch and white hindwings
 
 Elaphria venustula:
+  regions: [europe, northern-asia]
   look: tiny whitish moth marbled with rosy pink and brown
 
 Elaphria versicolor:
@@ -2152,45 +2516,65 @@ Emarginea percara:
   look: small pale green and white moth with black patches
 
 Enargia decolor:
+  regions: [western-north-america, eastern-north-america]
   look: straw-yellow to orange moth with thin angled brown lines and hollow spots
 
 Enargia infumata:
+  regions: [western-north-america, eastern-north-america]
   look: yellowish to smoky tan moth with angled lines and a dark central dot
 
 Enargia paleacea:
+  regions: [europe, northern-asia]
   look: broad orange-yellow moth with thin angled lines and a dark dot
 
 Enigmogramma basigera:
+  regions: [eastern-north-america]
   look: bronze-brown tufted moth with a small silver loop and separate silver dot
 
 Eosphoropteryx thyatyroides:
+  regions: [western-north-america, eastern-north-america]
   look: grey-brown tufted moth with pink patches at the wing base and small silver marks
 
 Epiglaea apiata:
+  regions: [eastern-north-america]
   look: reddish-brown moth with pointed wings, thin pale lines and pale-outlined spots
 
 Epilecta linogrisea:
+  regions: [europe, north-africa-middle-east]
   look: silvery-grey moth with crisp black lines, pinkish edges and black-bordered yellow hindwings
 
 Epipsilia grisescens:
+  regions: [europe]
   look: plain dusty grey moth with fine toothed dark lines
 
+Episema glaucina:
+  regions: [europe, north-africa-middle-east]
+
+Episteme adulatrix:
+  regions: [southern-asia]
+
 Eremobia ochroleuca:
+  regions: [europe, north-africa-middle-east]
   look: olive-ochre and cream moth with a pinched dark band and chequered fringes
 
 Eriopygodes imbecilla:
+  regions: [europe, northern-asia]
   look: small furry tawny or reddish moth with thin lines and a pale kidney spot
 
 Eucarta amethystina:
+  regions: [europe, northern-asia]
   look: olive-brown moth marbled with amethyst pink and pale-outlined spots
 
 Eucarta virgo:
+  regions: [europe, northern-asia]
   look: silky lilac-grey moth with a slanting whitish spot and bronze-brown shading
 
 Euchalcia variabilis:
+  regions: [europe, northern-asia]
   look: olive-brown tufted moth with pink shading and sweeping pale lines
 
 Eucirroedia pampina:
+  regions: [western-north-america, eastern-north-america]
   look: orange moth with scalloped wing edges and thin pale lines, like an autumn leaf
 
 Eudryas grata:
@@ -2219,6 +2603,9 @@ Eudryas unio:
     de: Perlweiß mit dunklem Rand halten ihn Vögel für einen Klecks Kot. Seine orange gebänderte Raupe frisst Nachtkerzen und Weidenröschen auf nassen Wiesen.
   look: white moth with scalloped maroon and olive borders and furry forelegs
 
+Eueretagrotis attentus:
+  regions: [eastern-north-america]
+
 Eueretagrotis perattentus:
   size: [30, 36]
   colours: [brown]
@@ -2233,12 +2620,15 @@ Eueretagrotis perattentus:
   look: reddish brown moth with black patches between two pale spots
 
 Eueretagrotis sigmoides:
+  regions: [eastern-north-america]
   look: dark brown moth with a pale reddish leading edge and black between its spots
 
 Eugnorisma depuncta:
+  regions: [europe]
   look: clay-brown moth with sharp black marks near the wing base and centre
 
 Eugraphe sigma:
+  regions: [europe, northern-asia]
   look: dark purplish-brown moth with a reddish-ochre leading edge and black central patches
 
 Euplexia benesimilis:
@@ -2255,6 +2645,7 @@ Euplexia benesimilis:
   look: creased dark brown moth with blackish band and pale kidney spot
 
 Euplexia lucipara:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: creased dark purplish-brown moth with a pale gold kidney spot and pinkish outer band
 
 Eupsilia:
@@ -2264,24 +2655,30 @@ Eupsilia:
   habitats: [woods]
 
 Eupsilia devia:
+  regions: [western-north-america, eastern-north-america]
   look: grey-brown moth with frosted wing bases and thin pale cross lines
 
 Eupsilia morrisoni:
+  regions: [eastern-north-america]
   look: plain tawny-brown moth with thin pale lines and a faint kidney spot
 
 Eupsilia transversa:
   name:
     fr: Satellite
     de: Satellit-Wintereule
+  regions: [europe, northern-asia]
   look: reddish-brown moth with a white or orange spot flanked by two tiny dots
 
 Eupsilia tristigmata:
+  regions: [western-north-america, eastern-north-america]
   look: orange-brown moth with purplish shading and a dark dot beneath its orange spot
 
 Eupsilia vinulenta:
+  regions: [eastern-north-america]
   look: rusty-red moth with a white or orange spot and two tiny satellite dots
 
 Eurois astricta:
+  regions: [western-north-america, eastern-north-america]
   look: large brown moth with grey shading, outlined spots and dark outer wedges
 
 Eurois occulta:
@@ -2300,62 +2697,89 @@ Eurois occulta:
     de: Der große graue Falter lebt in Mooren und Wäldern des Nordens. In Grönland fressen seine Raupen manchmal die Sträucher der Tundra kahl.
   look: large marbled grey moth with pale spots and white-fringed hindwings
 
+Euscirrhopterus cosyra:
+  regions: [western-north-america, central-america]
+
 Euscirrhopterus gloveri:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: streaked grey-brown and white moth with dark-bordered orange-yellow hindwings
 
 Eutrichopidia latinus:
+  regions: [australia]
   look: black moth with one broad cream-yellow band on each forewing
 
 Euxoa:
   size: [28, 46]
   colours: [brown, grey]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+
+Euxoa albipennis:
+  regions: [western-north-america, eastern-north-america]
 
 Euxoa auxiliaris:
   name:
     en: Army Cutworm Moth
+  regions: [western-north-america, eastern-north-america, central-america]
   look: narrow grey-brown moth with pale-ringed spots and often a pale leading stripe
 
+Euxoa comosa:
+  regions: [western-north-america, eastern-north-america]
+
+Euxoa culminicola:
+  regions: [europe]
+
 Euxoa decora:
+  regions: [europe, north-africa-middle-east]
   look: smooth blue-grey moth with faint yellowish-edged spots and lines
 
 Euxoa detersa:
   name:
     en: Sand Cutworm Moth
+  regions: [eastern-north-america]
   look: small sandy grey-brown moth with pale spots and whitish veins
 
 Euxoa messoria:
+  regions: [western-north-america, eastern-north-america]
   look: dusty grey-brown moth with doubled scalloped lines and black-outlined spots
 
 Euxoa nigricans:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: sooty brown moth with a faintly pale-edged kidney spot
 
 Euxoa obelisca:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: purplish-brown moth with a pale leading stripe and black square between pale spots
 
 Euxoa obeliscoides:
+  regions: [western-north-america, eastern-north-america]
   look: reddish-brown moth with a cream leading stripe and black bar around pale spots
 
 Euxoa ochrogaster:
   name:
     en: Redbacked Cutworm Moth
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: reddish-tan moth with pale-ringed spots and often black shading between them
 
 Euxoa tessellata:
   name:
     en: Striped Cutworm Moth
+  regions: [western-north-america, eastern-north-america]
   look: grey-brown moth with black squares between pale spots and yellowish shoulder tufts
 
 Exyra:
   habitats: [marshes]
 
 Exyra semicrocea:
+  regions: [eastern-north-america]
   look: small furry moth with a black head, pale yellow middle and blackish rear half
 
 Feltia:
   size: [28, 44]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+
+Feltia geniculata:
+  regions: [eastern-north-america]
 
 Feltia herilis:
   size: [34, 44]
@@ -2386,6 +2810,7 @@ Feltia jaculifera:
   look: grey-brown moth with pale forked streaks and black wedges
 
 Feltia subgothica:
+  regions: [western-north-america, eastern-north-america]
   look: grey-brown dart moth with pale lengthwise streaks, black wedges and a tan kidney spot
 
 Feltia subterranea:
@@ -2405,6 +2830,7 @@ Feltia subterranea:
   look: brown moth with a black bar joining two spots and white hindwings
 
 Feltia tricosa:
+  regions: [eastern-north-america]
   look: brown dart moth with pale streaks, black wedges and a triangular pale central spot
 
 Feralia:
@@ -2427,16 +2853,23 @@ Feralia comstocki:
   look: furry bright green moth with black blotches and white lines
 
 Feralia deceptiva:
+  regions: [western-north-america]
   look: furry bright green moth with scalloped black and white lines and white-edged spots
 
 Feralia februalis:
+  regions: [western-north-america]
   look: furry pale mint-green moth with jagged black lines and whitish spots
 
 Feralia jocosa:
+  regions: [western-north-america, eastern-north-america]
   look: small furry green moth with wavy white and black lines and large outlined spots
 
 Feralia major:
+  regions: [eastern-north-america]
   look: stout furry lichen-green moth mottled with black and faint white lines
+
+Fishia illocata:
+  regions: [western-north-america, eastern-north-america]
 
 Galgula partita:
   size: [20, 26]
@@ -2458,24 +2891,33 @@ Globia:
   habitats: [marshes]
 
 Globia oblonga:
+  regions: [western-north-america, eastern-north-america]
   look: long-winged tan moth with a faint dusky central streak and tiny dark dots
 
 Globia sparganii:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: straw to reddish moth with a dusky streak and a curved cluster of black dots
 
+Gonodes liquida:
+  regions: [eastern-north-america, central-america, south-america]
+
 Gortyna flavago:
+  regions: [europe, northern-asia]
   look: golden-orange moth with two purplish-brown bands and pale outlined spots
 
 Graphiphora augur:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: broad-winged dull brown moth with spots partly outlined in black and scalloped lines
 
 Griposia aprilina:
   name:
     en: Merveille du Jour
     de: Grüne Eicheneule
+  regions: [europe, north-africa-middle-east]
   look: lichen-green moth boldly patterned with black marks edged in white
 
 Hada plebeja:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: mottled grey moth with a pale forked central mark and small ochre flecks
 
 Hadena:
@@ -2483,24 +2925,33 @@ Hadena:
   regions: [europe, north-africa-middle-east, northern-asia]
 
 Hadena albimacula:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: olive-brown moth with a bright white central blotch and fine white wavy lines
 
 Hadena bicruris:
+  regions: [europe]
   look: dark grey-brown moth with two pale-edged spots forming a V and a zigzag outer line
 
 Hadena compta:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: charcoal moth with a complete white band across the middle of the wings
 
 Hadena confusa:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: blackish moth marbled with broken white central blotches and white wingtip spots
 
 Hadena magnolii:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dark grey-brown marbled moth with white-ringed spots and scalloped black lines
 
 Hadena perplexa:
   name:
     en: Tawny Shears
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tawny or sandy moth with pale-ringed spots and small dark arrowheads near the edge
+
+Hadena sancta:
+  regions: [europe, north-africa-middle-east]
 
 Harrisimemna trisignata:
   size: [30, 36]
@@ -2516,10 +2967,15 @@ Harrisimemna trisignata:
   look: white and black moth with three round red-brown spots per wing
 
 Hecatera bicolorata:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: white moth with a broad dark grey band across the middle
 
 Hecatera dysodea:
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
   look: mottled grey moth with a darker central band and scattered orange flecks
+
+Hecatera weissi:
+  regions: [europe, north-africa-middle-east]
 
 Helicoverpa armigera:
   name:
@@ -2538,6 +2994,7 @@ Helicoverpa armigera:
   look: buff or olive moth with a dark dot and broadly dark-bordered hindwings
 
 Helicoverpa punctigera:
+  regions: [australia]
   look: fawn moth with a dark kidney spot, dotted outer band and black-bordered pale hindwings
 
 Helicoverpa zea:
@@ -2557,7 +3014,11 @@ Helicoverpa zea:
     de: Steckt in Amerika eine Raupe in der Spitze eines Maiskolbens, ist es meist diese. Die Falter wandern hoch am Nachthimmel, wo Fledermausschwärme sie jagen.
   look: yellowish tan green-eyed moth with a dark spot and dark-bordered hindwings
 
+Heliocheilus julia:
+  regions: [western-north-america, central-america]
+
 Heliocheilus lupatus:
+  regions: [eastern-north-america]
   look: small ochre-orange moth with fine rusty lines and a dark kidney spot
 
 Heliothis:
@@ -2566,21 +3027,30 @@ Heliothis:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Heliothis peltigera:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   look: straw moth with a dark kidney spot touching the leading edge and dark-bordered hindwings
 
 Heliothis phloxiphaga:
+  regions: [western-north-america, eastern-north-america]
   look: tan moth with an angled brown band, dark kidney spot and black-patched cream hindwings
 
 Heliothis punctifera:
+  regions: [australia]
   look: mottled grey-brown moth with pale speckled bands and black-bordered whitish hindwings
 
 Heliothis viriplaca:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: olive-buff moth with a dark central band and black and cream marbled hindwings
 
+Heliothodes diminutiva:
+  regions: [western-north-america]
+
 Helotropha leucostigma:
+  regions: [europe, northern-asia]
   look: dark brown moth with a white or yellowish crescent spot and paler outer band
 
 Helotropha reniformis:
+  regions: [western-north-america, eastern-north-america]
   look: dark purplish-brown moth with a white-edged kidney spot, pale veins and paler outer band
 
 Hemieuxoa rudens:
@@ -2591,7 +3061,11 @@ Hemieuxoa rudens:
   danger: harmless
   look: narrow tan moth with a black streak around pale spots
 
+Hillia iris:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+
 Homoglaea hircina:
+  regions: [western-north-america, eastern-north-america]
   look: furry sooty-brown moth with faint pale double lines and thinly outlined spots
 
 Homophoberia apicosa:
@@ -2629,21 +3103,27 @@ Hoplodrina ambigua:
   look: pale grey-brown moth with two large pale-ringed spots
 
 Hoplodrina blanda:
+  regions: [europe, north-africa-middle-east]
   look: smooth grey-brown moth with two darker spots finely ringed in pale
 
 Hoplodrina octogenaria:
+  regions: [europe, northern-asia]
   look: ochre-brown moth with two dark pale-ringed spots and a dusky central line
 
 Hoplodrina respersa:
+  regions: [europe]
   look: pale ash-grey moth with fine speckling and crosslines made of black dots
 
 Hydraecia micacea:
+  regions: [eastern-north-america, europe, northern-asia]
   look: pinkish-brown moth with pointed wings, a darker middle and a straight slanting outer line
 
 Hyppa contrasta:
+  regions: [western-north-america, eastern-north-america]
   look: streaky grey and white moth with a brown middle band and black dashes
 
 Hyppa rectilinea:
+  regions: [europe, northern-asia]
   look: ash-grey moth with a brown central band, thick black bar and black basal streaks
 
 Hyppa xylinoides:
@@ -2682,19 +3162,27 @@ Ichneutica steropastis:
   look: streaked reddish-tan moth with a dark lengthwise stripe and tiny white central dot
 
 Iodopepla u-album:
+  regions: [eastern-north-america]
   look: purplish-grey and maroon moth with a small white U-shaped mark
 
 Ipanica cornigera:
+  regions: [australia]
   look: small dark brown moth with cream spots and bands and orange on its abdomen
 
 Ipimorpha pleonectusa:
+  regions: [western-north-america, eastern-north-america]
   look: smooth tan moth with two straight pale lines and large pale-outlined spots
 
 Ipimorpha retusa:
+  regions: [europe, northern-asia]
   look: olive-brown moth with slightly hooked wingtips, nearly parallel pale lines and pale-ringed spots
 
 Ipimorpha subtusa:
+  regions: [europe, northern-asia]
   look: smooth olive-grey moth with thin diverging pale lines and three yellow-outlined spots
+
+Klugeana philoxalis:
+  regions: [sub-saharan-africa]
 
 Lacanobia:
   size: [32, 44]
@@ -2702,10 +3190,15 @@ Lacanobia:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Lacanobia atlantica:
+  regions: [western-north-america, eastern-north-america]
   look: reddish-brown mottled moth with a black basal dash and pale W near the edge
 
 Lacanobia contigua:
+  regions: [europe, northern-asia]
   look: marbled grey-brown moth with a pale diagonal patch and white W near the edge
+
+Lacanobia grandis:
+  regions: [western-north-america, eastern-north-america]
 
 Lacanobia oleracea:
   name:
@@ -2724,15 +3217,19 @@ Lacanobia oleracea:
   look: red-brown moth with an orange kidney spot and white W-marked outer line
 
 Lacanobia suasa:
+  regions: [europe, northern-asia]
   look: dull brown moth with a sharp toothed white W in its outer line
 
 Lacanobia subjuncta:
+  regions: [western-north-america, eastern-north-america]
   look: grey and warm brown moth with a black central bar and W-shaped outer line
 
 Lacanobia thalassina:
+  regions: [europe, northern-asia]
   look: red-brown moth with pale shoulder patches and a white W near the edge
 
 Lacanobia w-latinum:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: pale grey moth with a brown middle, large spots and a W-marked outer line
 
 Lacinipolia:
@@ -2740,12 +3237,18 @@ Lacinipolia:
   regions: [western-north-america, eastern-north-america, central-america]
 
 Lacinipolia cuneata:
+  regions: [western-north-america]
   look: mottled grey moth with pale spots and black wedges along a yellowish outer line
 
+Lacinipolia erecta:
+  regions: [eastern-north-america]
+
 Lacinipolia explicata:
+  regions: [eastern-north-america]
   look: pale grey moth with a darker brownish middle band edged by thin black lines
 
 Lacinipolia implicata:
+  regions: [eastern-north-america]
   look: pale greenish-grey moth with a dark middle band and scalloped black lines
 
 Lacinipolia laudabilis:
@@ -2762,9 +3265,11 @@ Lacinipolia laudabilis:
   look: pale green and white moth with a dark or reddish middle band
 
 Lacinipolia lorea:
+  regions: [western-north-america, eastern-north-america]
   look: orange-tan moth with thin brown crosslines, darker middle and a pale kidney spot
 
 Lacinipolia meditata:
+  regions: [eastern-north-america]
   look: dark reddish-grey moth with fine scalloped lines and faint pale-ringed spots
 
 Lacinipolia olivacea:
@@ -2781,9 +3286,11 @@ Lacinipolia olivacea:
   look: small grey moth with dark middle band and whitish or greenish patches
 
 Lacinipolia patalis:
+  regions: [western-north-america]
   look: dusty grey moth with thin black lines and large faintly outlined spots
 
 Lacinipolia quadrilineata:
+  regions: [western-north-america]
   look: small pale grey moth with a darker middle band bounded by doubled lines
 
 Lacinipolia renigera:
@@ -2802,9 +3309,11 @@ Lacinipolia renigera:
   look: small dark brown moth with green patches and a white-edged kidney spot
 
 Lacinipolia strigicollis:
+  regions: [western-north-america]
   look: small mottled grey moth, often mossy-tinged, with scalloped black lines and pale spots
 
 Lasionycta proxima:
+  regions: [europe, northern-asia]
   look: ash-grey moth with a darker middle, toothed black lines and pale outlined spots
 
 Lateroligia ophiogramma:
@@ -2823,10 +3332,16 @@ Lateroligia ophiogramma:
     de: Ein dunkler Fleck mit zwei Lappen liegt vorn auf jedem Flügel. Die Raupe lebt am Wasser in den Halmen von Rohrglanzgras.
   look: pale grey-brown moth with a large dark lobed front patch
 
+Lemmeria digitalis:
+  regions: [eastern-north-america]
+
 Leucania:
   size: [28, 44]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Leucania abdominalis:
+  regions: [australia]
 
 Leucania adjuta:
   size: [32, 38]
@@ -2837,10 +3352,18 @@ Leucania adjuta:
   look: pale straw moth with fine streaks and a small dark central smudge
 
 Leucania comma:
+  regions: [eastern-north-america, europe, northern-asia]
   look: greyish-straw moth with white veins and a long black streak from the shoulder
 
 Leucania commoides:
+  regions: [western-north-america, eastern-north-america]
   look: tan moth with a white central vein edged by a heavy black streak
+
+Leucania dasycnema:
+  regions: [australia]
+
+Leucania dia:
+  regions: [western-north-america]
 
 Leucania diatrecta:
   size: [28, 35]
@@ -2859,27 +3382,38 @@ Leucania incognita:
   look: tan moth with fine lengthwise streaks and a small white dot
 
 Leucania loreyi:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   look: narrow straw moth with a dark central streak, tiny white dot and white hindwings
 
 Leucania obsoleta:
+  regions: [europe, northern-asia]
   look: finely streaked greyish-straw moth with a curved row of black dots
 
 Leucania pseudargyria:
+  regions: [eastern-north-america]
   look: greyish-tan moth with a reddish tinge, faint pale spots and a dotted outer line
 
 Leucania putrescens:
+  regions: [europe, north-africa-middle-east]
   look: streaky grey-buff moth with a blackish central stripe and a white dot
 
 Leucania stenographa:
+  regions: [australia, new-zealand-pacific]
   look: pale straw moth with a dark lengthwise streak, white dot and slanting wingtip shade
 
 Leucania uda:
+  regions: [australia]
   look: streaked straw-brown moth with a dusky central stripe and tiny black dots
 
 Leucania ursula:
+  regions: [eastern-north-america]
   look: pale greyish-tan moth with faint pale spots and a curved line of black dots
 
+Leucania yu:
+  regions: [southern-asia, australia, new-zealand-pacific]
+
 Leucochlaena oditis:
+  regions: [europe, north-africa-middle-east]
   look: furry brown moth with a bold lattice of cream veins, lines and spots
 
 Leuconycta diphteroides:
@@ -2924,6 +3458,9 @@ Lichnoptera:
     de: Die Haare der Raupe können jucken. Wasch dich danach.
   adultDanger: harmless
 
+Lichnoptera decora:
+  regions: [western-north-america, central-america]
+
 Lithacodia musta:
   size: [16, 20]
   colours: [brown, green]
@@ -2937,79 +3474,111 @@ Lithacodia musta:
     de: Moosgrüne Flecken sprenkeln die rostigen Flügel des sehr kleinen Falters. Im Sommer kommt er an Wäldern des Ostens ans Licht.
   look: tiny red-brown moth with bright mossy green patches
 
+Litholomia napaea:
+  regions: [western-north-america, eastern-north-america]
+
 Lithomoia germana:
+  regions: [western-north-america, eastern-north-america]
   look: narrow streaky grey moth with a large pale kidney spot and tightly rolled wings
 
 Lithophane:
   size: [32, 48]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   habitats: [woods]
 
 Lithophane amanda:
+  regions: [western-north-america, eastern-north-america]
   look: narrow grey moth with warm tan shading and a dark bar on each wing
 
 Lithophane antennata:
+  regions: [eastern-north-america]
   look: narrow ash-grey moth with pale shoulder patches and a rusty-tinged kidney spot
 
 Lithophane baileyi:
+  regions: [western-north-america, eastern-north-america]
   look: narrow mottled greenish-grey moth with jagged black lines and a reddish kidney spot
 
 Lithophane bethunei:
+  regions: [eastern-north-america]
   look: narrow pale cream-tan moth with faint rusty shading and rows of dark dots
 
 Lithophane consocia:
+  regions: [europe, northern-asia]
   look: narrow dark grey moth with a black shoulder streak and pale outlined spots
 
 Lithophane disposita:
+  regions: [eastern-north-america]
   look: narrow grey-tan moth with black-outlined spots and a thick black central dash
 
+Lithophane fagina:
+  regions: [western-north-america, eastern-north-america]
+
 Lithophane georgii:
+  regions: [western-north-america, eastern-north-america]
   look: narrow blue-grey moth with thin black dashes and faint zigzag lines
 
 Lithophane grotei:
+  regions: [eastern-north-america]
   look: narrow dark grey moth frosted with white, with pale shoulders and jagged lines
 
 Lithophane hemina:
+  regions: [eastern-north-america]
   look: narrow grey-brown moth streaked like wood grain with a dusky central smudge
 
 Lithophane innominata:
+  regions: [western-north-america, eastern-north-america]
   look: narrow honey-tan moth with wood-grain streaks and a dark brown central smudge
 
 Lithophane leautieri:
+  regions: [europe, north-africa-middle-east]
   look: narrow streaky grey moth with black dashes and a pinkish kidney spot
 
 Lithophane ornitopus:
+  regions: [europe, north-africa-middle-east]
   look: narrow pale grey moth with a black antler-shaped mark at each shoulder
 
 Lithophane patefacta:
+  regions: [eastern-north-america]
   look: narrow pale greyish-tan moth with faint zigzags and a short dark dash
 
 Lithophane petulca:
+  regions: [western-north-america, eastern-north-america]
   look: narrow streaked brown moth with a frosty violet-grey leading edge
 
 Lithophane pexata:
+  regions: [western-north-america, eastern-north-america]
   look: narrow blue-grey moth with a dark middle, pale shoulders and a reddish kidney spot
 
 Lithophane socia:
+  regions: [europe, northern-asia]
   look: narrow pale ochre-brown moth streaked like wood with a dark central smudge
 
 Lithophane unimoda:
+  regions: [western-north-america, eastern-north-america]
   look: narrow plain glossy grey moth with very faint spots and jagged lines
 
 Litoprosopus coachella:
+  regions: [western-north-america]
   look: large pale tan moth with short dark slashes and small hindwing eyespots
 
 Litoprosopus futilis:
+  regions: [eastern-north-america]
   look: large satiny grey-brown moth with a black eyespot on each hindwing
 
 Luperina dumerilii:
+  regions: [europe, north-africa-middle-east]
   look: furry buff moth with a brown central band and two slanting whitish spots
 
 Luperina testacea:
+  regions: [europe, north-africa-middle-east]
   look: stout dull straw-brown moth with scalloped lines and a dark central bar
 
+Lycophotia phyllophora:
+  regions: [eastern-north-america]
+
 Lycophotia porphyrea:
+  regions: [europe]
   habitats: [heaths]
   look: small red-brown moth with an intricate network of white streaks and black dashes
 
@@ -3017,9 +3586,11 @@ Macdunnoughia confusa:
   name:
     fr: Goutte d'argent
     de: Schafgarben-Silbereule
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tufted grey-brown moth with a rusty patch and a solid bent silver mark
 
 Macronoctua onusta:
+  regions: [eastern-north-america]
   look: large dark purplish-brown moth with thin black lines and pale yellowish hindwings
 
 Magusa divaricata:
@@ -3057,6 +3628,7 @@ Maliattha concinnimacula:
   look: small pale green moth with white lines and orange-red spots
 
 Maliattha signifera:
+  regions: [northern-asia, southern-asia, australia]
   look: tiny white moth with an olive-brown middle band and brown outer markings
 
 Maliattha synochitis:
@@ -3128,29 +3700,36 @@ Melanchra adjuncta:
   look: blackish mottled moth with white spots and a jagged white outer band
 
 Melanchra assimilis:
+  regions: [western-north-america, eastern-north-america]
   look: sooty black moth with a white blotch at the rear corner of each forewing
 
 Melanchra persicariae:
   name:
     fr: Noctuelle de la persicaire
     de: Flohkraut-Eule
+  regions: [europe, northern-asia]
   look: blue-black moth with one bold white kidney spot on each wing
 
 Melanchra picta:
   name:
     en: Zebra Caterpillar Moth
+  regions: [western-north-america, eastern-north-america]
   look: rich reddish-brown moth with grey-mottled central spots and white hindwings
 
 Meropleon ambifusca:
+  regions: [eastern-north-america]
   look: brown and grey moth with a broad whitish diagonal patch and dark wing bases
 
 Meropleon diversicolor:
+  regions: [eastern-north-america]
   look: moth with a dark brown inner half sharply divided from a frosty grey outer half
 
 Mesapamea fractilinea:
+  regions: [eastern-north-america]
   look: small tan and red-brown moth with a darker leading edge and pale kidney spot
 
 Mesapamea secalis:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: mottled brown to blackish moth with a white or cream kidney spot
 
 Mesoligia furuncula:
@@ -3170,21 +3749,42 @@ Mesoligia furuncula:
   look: small slim moth with dark inner half and pale outer half
 
 Mesoligia literosa:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small grey moth flushed with rosy brown, with thin black central marks
 
 Metaxaglaea inulta:
+  regions: [eastern-north-america]
   look: smooth chestnut-brown moth with large pale-outlined spots and thin dark lines
 
+Meterana levis:
+  regions: [new-zealand-pacific]
+
+Meterana ochthistis:
+  regions: [new-zealand-pacific]
+
+Meterana stipata:
+  regions: [new-zealand-pacific]
+
+Metopoceras felicina:
+  regions: [europe, north-africa-middle-east]
+
 Micrathetis triplex:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: tiny straw moth with dotted lines, a dark central spot and dusky outer edge
 
 Mniotype adusta:
+  regions: [europe, northern-asia]
   look: dark red-brown moth with a black central bar and pale W-marked outer line
 
+Mniotype occidentalis:
+  regions: [europe, north-africa-middle-east]
+
 Mniotype satura:
+  regions: [europe, northern-asia]
   look: dark purplish-brown moth with reddish patches and a blackish central band
 
 Mniotype solieri:
+  regions: [europe, north-africa-middle-east]
   look: dull dark brown moth with fine black lines and a partly whitish kidney spot
 
 Moma:
@@ -3209,12 +3809,14 @@ Moma alpium:
   name:
     en: Scarce Merveille du Jour
     de: Seladoneule
+  regions: [europe, northern-asia]
   look: mint-green moth with white lengthwise stripes and bold jagged black bands
 
 Mormo maura:
   name:
     fr: Maure
     de: Schwarzes Ordensband
+  regions: [europe, north-africa-middle-east]
   look: very large broad-winged sooty-brown moth with a blackish band and pale wingtips
 
 Morrisonia confusa:
@@ -3231,6 +3833,7 @@ Morrisonia confusa:
   look: wood-grained grey and brown moth with black streaks and white flecks
 
 Morrisonia evicta:
+  regions: [eastern-north-america]
   look: streaky pale grey moth with a contrasting dark red-brown lengthwise area
 
 Morrisonia latex:
@@ -3247,6 +3850,7 @@ Morrisonia latex:
   look: pale grey moth with dark brown flowing smears and a black dash
 
 Morrisonia mucens:
+  regions: [eastern-north-america]
   look: grey-brown moth with fine wood-grain streaks and dark dashes at the edge
 
 Mythimna:
@@ -3270,7 +3874,11 @@ Mythimna albipuncta:
     de: Ein klarer weißer Punkt leuchtet auf jedem rostfarbenen Flügel. Die Raupe frisst Gräser, der Falter wandert im Spätsommer oft nach Norden.
   look: smooth reddish tan moth with one clear white spot
 
+Mythimna anderreggii:
+  regions: [europe, northern-asia]
+
 Mythimna conigera:
+  regions: [europe, northern-asia]
   look: orange-brown moth with two thin brown lines and a white teardrop spot
 
 Mythimna convecta:
@@ -3289,16 +3897,23 @@ Mythimna convecta:
   look: speckled tan or reddish moth with a tiny white central dot
 
 Mythimna decisissima:
+  regions: [southern-asia, australia]
   look: reddish-ochre moth with fine streaks and a small pale central mark
 
 Mythimna ferrago:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: plain pinkish clay-brown moth with a small white teardrop and faint dotted line
 
 Mythimna impura:
+  regions: [europe, northern-asia]
   look: straw moth with pale veins, a dusky central streak and smoky grey hindwings
 
 Mythimna l-album:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: streaked buff-brown moth with a sharp white L on each wing
+
+Mythimna languida:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
 
 Mythimna oxygala:
   size: [30, 36]
@@ -3317,26 +3932,33 @@ Mythimna pallens:
   name:
     fr: Leucanie blafarde
     de: Bleiche Graseule
+  regions: [europe, northern-asia]
   look: plain pale straw moth with fine whitish veins and white hindwings
 
 Mythimna pudorina:
+  regions: [europe, northern-asia]
   look: pinkish-straw moth dusted with grey in soft lengthwise streaks
 
 Mythimna riparia:
+  regions: [europe, north-africa-middle-east]
   look: pale greyish-buff streaked moth with a white central vein and slanting wingtip shade
 
 Mythimna separata:
   name:
     en: Northern Armyworm Moth
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
   look: sandy-brown moth with a tiny white central dot and a dark slanting wingtip streak
 
 Mythimna sicula:
+  regions: [europe, north-africa-middle-east]
   look: small plain straw moth with a dusky central streak ending at a white dot
 
 Mythimna straminea:
+  regions: [europe, north-africa-middle-east]
   look: pale straw moth with pointed wings, a brown central streak and tiny black dots
 
 Mythimna turca:
+  regions: [europe, northern-asia]
   look: reddish-brown moth with two dark crosslines and a thin white central crescent
 
 Mythimna unipuncta:
@@ -3356,9 +3978,11 @@ Mythimna unipuncta:
   look: tan pointed-winged moth with one tiny white speck and a dark tip streak
 
 Mythimna vitellina:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: pale yellow-orange moth with delicate wavy rusty lines
 
 Naenia typica:
+  regions: [europe, northern-asia]
   look: broad-winged dark brown moth netted with pale veins and crosslines
 
 Nedra ramosula:
@@ -3377,15 +4001,19 @@ Nedra ramosula:
 Neogalea sunia:
   name:
     en: Lantana Stick Moth
+  regions: [western-north-america, eastern-north-america, central-america, south-america, australia, new-zealand-pacific]
   look: narrow grey moth with fine dark streaks, a hooded collar and white hindwings
 
 Neoligia crytora:
+  regions: [eastern-north-america]
   look: small mottled grey-brown moth with a darker middle band and pale kidney spot
 
 Neoligia exhausta:
+  regions: [eastern-north-america]
   look: small mottled brown moth with a black central bar and paler outer band
 
 Neoligia subjuncta:
+  regions: [western-north-america, eastern-north-america]
   look: small grey and reddish-brown moth with a black bar joining two crosslines
 
 Nephelodes minians:
@@ -3404,6 +4032,7 @@ Nephelodes minians:
   look: stout rosy or bronze-brown moth with a darker central patch
 
 Neumoegenia poetica:
+  regions: [western-north-america, central-america]
   look: small white moth with a large metallic golden-brown patch covering each forewing
 
 Noctua:
@@ -3445,15 +4074,19 @@ Noctua fimbriata:
   look: stout buff or olive moth with orange hindwings broadly bordered black
 
 Noctua interjecta:
+  regions: [europe]
   look: small rusty-brown moth with black-bordered yellow hindwings
 
 Noctua interposita:
+  regions: [europe, north-africa-middle-east]
   look: smooth brown moth with two dark spots and black-banded yellow hindwings
 
 Noctua janthe:
+  regions: [europe]
   look: purplish-brown moth with a pale greenish collar and broadly black-bordered yellow hindwings
 
 Noctua orbona:
+  regions: [europe, north-africa-middle-east]
   look: narrow brown moth with a black mark near the wingtip and crescent-marked yellow hindwings
 
 Noctua pronuba:
@@ -3478,6 +4111,7 @@ Nonagria:
   habitats: [marshes]
 
 Nonagria typhae:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large long-bodied straw-brown moth with pale veins and small black wedges near the edge
 
 Ochropleura implecta:
@@ -3494,6 +4128,7 @@ Ochropleura implecta:
   look: red-brown moth with a cream stripe along the front edge
 
 Ochropleura leucogaster:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   look: narrow dark red-brown moth with a cream leading stripe and long black streak
 
 Ochropleura plecta:
@@ -3528,27 +4163,37 @@ Ogdoconta cinereola:
 Oligia:
   size: [18, 30]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Oligia bridghamii:
+  regions: [eastern-north-america]
   look: small lilac-grey moth with a rich rusty-red middle band
 
 Oligia fasciuncula:
+  regions: [europe]
   look: small reddish or sandy moth with a darker central band edged in white
 
 Oligia latruncula:
+  regions: [europe, north-africa-middle-east]
   look: small dark brown moth with a coppery or tawny outer band
 
+Oligia minuscula:
+  regions: [eastern-north-america]
+
 Oligia modica:
+  regions: [eastern-north-america]
   look: small grey-brown moth with a darker middle and pale outer band
 
 Oligia strigilis:
+  regions: [eastern-north-america, europe, northern-asia]
   look: small blackish-brown moth with a broad chalky white outer band
 
 Orthodes cynica:
+  regions: [eastern-north-america]
   look: warm brown moth with pale-outlined touching spots and thin crosslines
 
 Orthodes detracta:
+  regions: [western-north-america, eastern-north-america]
   look: dusty grey-brown moth with a small black wedge and pale-edged kidney spot
 
 Orthodes majuscula:
@@ -3571,6 +4216,7 @@ Orthosia:
   habitats: [woods]
 
 Orthosia alurina:
+  regions: [eastern-north-america]
   look: furry reddish-grey moth with a dusky middle shade and faint outlined spots
 
 Orthosia cerasi:
@@ -3590,9 +4236,11 @@ Orthosia cerasi:
   look: plain sandy brown moth with two large pale-ringed spots and pale line
 
 Orthosia cruda:
+  regions: [europe, north-africa-middle-east]
   look: small furry sandy-grey speckled moth with a dark narrow kidney spot
 
 Orthosia erythrolita:
+  regions: [western-north-america]
   look: small furry pale grey to reddish moth with a dark kidney spot
 
 Orthosia gothica:
@@ -3612,6 +4260,7 @@ Orthosia gothica:
   look: furry grey-brown moth with a bold black saddle-shaped mark
 
 Orthosia gracilis:
+  regions: [europe, northern-asia]
   look: furry pale sandy-grey moth with black dusting and a row of dark dots
 
 Orthosia hibisci:
@@ -3636,7 +4285,7 @@ Orthosia incerta:
     de: Variable Kätzcheneule
   size: [34, 40]
   colours: [brown, grey]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [woods, gardens, orchards]
   danger: harmless
   behaviour:
@@ -3647,41 +4296,59 @@ Orthosia incerta:
   look: furry clouded grey or dark brown moth with a pale outer line
 
 Orthosia miniosa:
+  regions: [europe, north-africa-middle-east]
   look: furry pinkish-grey moth with an orange central band and pinkish-white hindwings
 
 Orthosia mys:
+  regions: [western-north-america]
   look: furry reddish-brown moth with pointed wings and very faint markings
 
 Orthosia pacifica:
+  regions: [western-north-america]
   look: furry tan moth with a dusky central shade and pale-outlined dark kidney spot
 
 Orthosia populeti:
+  regions: [europe, northern-asia]
   look: furry lead-grey moth with small dark marks along a pale outer line
 
 Orthosia praeses:
+  regions: [western-north-america]
   look: furry dark brown moth with a pale orange collar and pale central spots
 
 Orthosia revicta:
   name:
     en: Subdued Quaker
+  regions: [western-north-america, eastern-north-america]
   look: furry blue-grey moth with a rusty-edged outer line and black-marked spots
 
 Orthosia rubescens:
+  regions: [eastern-north-america]
   look: furry mottled reddish and yellowish-brown moth with a dark grey kidney spot
 
 Orthosia transparens:
+  regions: [western-north-america]
   look: rich red-brown moth with a dark kidney spot and pale translucent hindwings
 
 Oslaria viridifera:
+  regions: [western-north-america, central-america]
   look: pale yellow-green moth with faint slanting lines and darker green shading
 
 Ozarba aeria:
+  regions: [eastern-north-america]
   look: tiny grey-brown moth with a dark central band and narrow pale kidney spot
 
+Ozarba nebula:
+  regions: [eastern-north-america]
+
+Ozarba propera:
+  regions: [western-north-america, central-america]
+
 Pachetra sagittigera:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: stout grey-brown moth with large white-edged spots, black arrowheads and feathered antennae
 
 Panemeria tenebrata:
+  regions: [europe]
   look: tiny dark chestnut moth with a yellow band across black hindwings
 
 Panolis:
@@ -3691,6 +4358,7 @@ Panolis flammea:
   name:
     fr: Noctuelle du pin
     de: Kieferneule
+  regions: [europe, northern-asia]
   look: furry orange-red and grey marbled moth with two creamy-white spots
 
 Panthea:
@@ -3727,6 +4395,7 @@ Panthea acronyctoides:
   look: furry whitish or grey moth with heavy black zigzag lines
 
 Panthea coenobita:
+  regions: [europe, northern-asia]
   look: furry white moth with heavy black zigzag bands and a black-spotted thorax
 
 Panthea furcilla:
@@ -3744,6 +4413,7 @@ Panthea furcilla:
   look: furry grey moth with several black cross lines
 
 Panthea virginarius:
+  regions: [western-north-america]
   look: furry grey or white moth with thick jagged black crosslines
 
 Papaipema:
@@ -3753,27 +4423,35 @@ Papaipema:
   habitats: [meadows, marshes]
 
 Papaipema appassionata:
+  regions: [eastern-north-america]
   look: yellow moth with a broad crimson-red outer border and clustered white spots
 
 Papaipema arctivorens:
+  regions: [eastern-north-america]
   look: orange-brown moth with stacked white spots and a purplish outer band
 
 Papaipema baptisiae:
+  regions: [eastern-north-america]
   look: rusty-orange moth with clusters of white spots and a purplish-brown border
 
 Papaipema cataphracta:
+  regions: [eastern-north-america]
   look: golden-yellow moth with purplish-brown shading and yellow outlined spots
 
 Papaipema cerussata:
+  regions: [eastern-north-america]
   look: dark purplish and red-brown moth with bold clustered white spots and yellowish wingtips
 
 Papaipema eupatorii:
+  regions: [eastern-north-america]
   look: dusty purplish-brown moth with a pale outer line and obscure spots
 
 Papaipema furcata:
+  regions: [eastern-north-america]
   look: pale yellow-orange moth with large clustered white spots and a dusky border
 
 Papaipema impecuniosa:
+  regions: [eastern-north-america]
   look: rusty-orange moth with a purplish outer band and dull dark-ringed spots
 
 Papaipema inquaesita:
@@ -3793,15 +4471,19 @@ Papaipema insulidens:
   look: orange-brown moth with clustered cream spots and a purplish outer band
 
 Papaipema leucostigma:
+  regions: [eastern-north-america]
   look: orange and purplish-brown moth with bright white clustered spots
 
 Papaipema lysimachiae:
+  regions: [eastern-north-america]
   look: orange-brown moth with narrow stacked white spots and a dusky purplish border
 
 Papaipema nebris:
+  regions: [eastern-north-america]
   look: dusty grey-brown moth with a pale curved outer line, sometimes with white spot clusters
 
 Papaipema nelita:
+  regions: [eastern-north-america]
   look: small dark brown moth with a paler purplish-grey outer band
 
 Papaipema pterisii:
@@ -3818,15 +4500,22 @@ Papaipema pterisii:
   look: orange moth with purplish border and clusters of white spots
 
 Papaipema rigida:
+  regions: [eastern-north-america]
   look: pale yellow moth with a straight dark line and purplish-grey outer area
 
 Papaipema speciosissima:
+  regions: [eastern-north-america]
   look: large orange moth with pointed wings and narrow white bar-like spots
 
 Papestra biren:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: blue-grey mottled moth with a large whitish kidney spot and black wedges
 
+Paradiarsia glareosa:
+  regions: [europe]
+
 Parastichtis suspecta:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: mottled reddish-brown moth with pale-edged spots and a row of dark dots
 
 Peridroma saucia:
@@ -3846,15 +4535,25 @@ Peridroma saucia:
   look: large dull brown moth with faint big spots and pearly dark-veined hindwings
 
 Perigea xanthioides:
+  regions: [eastern-north-america, central-america]
   look: orange moth mottled with rusty brown and a grey-centred kidney spot
 
+Persectania aversa:
+  regions: [new-zealand-pacific]
+
+Persectania dyscrita:
+  regions: [australia]
+
 Persectania ewingii:
+  regions: [australia]
   look: narrow streaked grey and brown moth with white dashes and a sawtooth outer pattern
 
 Phalaenoides glycinae:
+  regions: [australia, new-zealand-pacific]
   look: black moth with pale yellow bands, white-edged hindwings and an orange tail tuft
 
 Phalaenoides tristifica:
+  regions: [australia]
   look: black moth with cream spots and fine pale veins, orange beneath the body
 
 Phlogophora iris:
@@ -3925,38 +4624,51 @@ Phosphila turbulenta:
   larvaLook: black and white pinstriped caterpillars clustered under greenbrier leaves
 
 Photedes fluxa:
+  regions: [europe, northern-asia]
   look: small plain sandy to reddish moth with dusky dusting and faint dots
 
+Photedes inops:
+  regions: [eastern-north-america]
+
 Photedes minima:
+  regions: [europe]
   look: small pale buff moth with rounded wings and faint rows of dots
 
 Plagiomimicus pityochromus:
+  regions: [eastern-north-america]
   look: grey-brown moth with pale lines, a dark central spot and dark wingtip triangle
 
 Platypolia anceps:
+  regions: [western-north-america, eastern-north-america]
   look: furry grey moth with a darker middle band and large pale spots
 
 Platypolia mactata:
+  regions: [western-north-america, eastern-north-america]
   look: brown moth with a dark middle, large pale spots and a paler outer area
 
 Pleromelloida conserta:
+  regions: [western-north-america]
   look: narrow grey moth with black lengthwise streaks and joined pale spots
 
 Plusia:
   size: [30, 40]
   colours: [brown, yellow]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Plusia contexta:
+  regions: [eastern-north-america]
   look: tufted pale golden moth with one long joined silver mark
 
 Plusia festucae:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tufted golden and rusty-brown moth with two large silver spots and a wingtip streak
 
 Plusia putnami:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small tufted orange-gold moth with two silver spots and a blunt silver wingtip streak
 
 Plusia venusta:
+  regions: [western-north-america, eastern-north-america]
   look: tufted pale golden-tan moth with a long white streak through a brown patch
 
 Polia:
@@ -3965,12 +4677,15 @@ Polia:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Polia bombycina:
+  regions: [europe, northern-asia]
   look: large glossy pale brown moth with a reddish-edged outer line and faint spots
 
 Polia imbrifera:
+  regions: [western-north-america, eastern-north-america]
   look: large mottled grey-brown moth with pale spots and dark wedges near the edge
 
 Polia nebulosa:
+  regions: [europe, northern-asia]
   look: large pale grey moth with scalloped lines, big outlined spots and black wedges
 
 Polia nimbosa:
@@ -3987,6 +4702,7 @@ Polia nimbosa:
   look: large pale grey moth with scalloped lines and big outlined spots
 
 Polia purpurissata:
+  regions: [western-north-america, eastern-north-america]
   look: large purplish-grey moth with reddish shading and a dark jagged outer line
 
 Polygrammate hebraeicum:
@@ -4007,13 +4723,22 @@ Polymixis:
   colours: [grey]
   regions: [europe, north-africa-middle-east]
 
+Polymixis dubia:
+  regions: [europe]
+
 Polymixis flavicincta:
+  regions: [europe, north-africa-middle-east]
   look: mottled grey moth peppered with dark scales and small orange flecks
 
 Polymixis lichenea:
+  regions: [europe, north-africa-middle-east]
   look: mottled grey-green moth with pinkish flecks and pale spots, like lichen
 
+Polymixis rufocincta:
+  regions: [europe, north-africa-middle-east]
+
 Polyphaenis sericata:
+  regions: [europe, north-africa-middle-east]
   look: mossy green moth with white wavy lines and dark-bordered orange hindwings
 
 Polytela:
@@ -4038,7 +4763,7 @@ Polytela gloriosae:
 
 Ponometia:
   size: [14, 26]
-  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe]
 
 Ponometia candefacta:
   size: [18, 22]
@@ -4054,6 +4779,7 @@ Ponometia candefacta:
   look: small white moth with olive and grey outer half and round grey spot
 
 Ponometia elegantula:
+  regions: [western-north-america]
   look: small white moth with soft grey-brown clouding and a dark central dot
 
 Ponometia erastrioides:
@@ -4070,10 +4796,18 @@ Ponometia erastrioides:
   look: small white moth with a blackish patch on the outer wing
 
 Ponometia exigua:
+  regions: [eastern-north-america, central-america]
   look: tiny cream to yellowish moth with a blurred brown outer band
 
+Ponometia fasciatella:
+  regions: [western-north-america, eastern-north-america, central-america]
+
 Ponometia libedis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: tiny cream moth with an olive-grey slanting band and small round dark spot
+
+Ponometia phecolisca:
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Ponometia semiflava:
   size: [14, 24]
@@ -4088,12 +4822,19 @@ Ponometia semiflava:
     de: Der kleine Falter ist vorn gelb und hinten dunkel, wie in Tinte getaucht. Er lebt in trockenem, offenem Grasland.
   look: small moth with yellow front half and dark rear half
 
+Ponometia venustula:
+  regions: [western-north-america, central-america]
+
+Prometopus inassueta:
+  regions: [australia]
+
 Proteuxoa:
   size: [26, 40]
   colours: [brown]
   regions: [australia, new-zealand-pacific]
 
 Proteuxoa cinereicollis:
+  regions: [australia]
   look: dark grey-brown moth with a contrasting pale ash collar
 
 Proteuxoa hypochalchis:
@@ -4105,7 +4846,17 @@ Proteuxoa hypochalchis:
   look: glossy dark brown moth with small pale kidney marks and brassy hindwings
 
 Proteuxoa sanguinipuncta:
+  regions: [australia, new-zealand-pacific]
   look: grey-brown moth with pale lines and rows of black spots touched with blood red
+
+Proteuxoa tetronycha:
+  regions: [new-zealand-pacific]
+
+Proteuxoa tibiata:
+  regions: [australia]
+
+Proteuxoa tortisigna:
+  regions: [australia]
 
 Protodeltote albidula:
   size: [18, 23]
@@ -4134,18 +4885,29 @@ Protodeltote muscosula:
   look: small mottled grey-brown moth with mossy tint and pale-outlined spots
 
 Protolampra brunneicollis:
+  regions: [eastern-north-america]
   look: smooth reddish-tan moth with a dark brown collar and dark mark near the wingtip
 
 Protolampra sobrina:
+  regions: [europe, northern-asia]
   look: smooth purplish-brown moth dusted grey with faint lines and spots
 
+Protorthodes alfkenii:
+  regions: [western-north-america, central-america]
+
+Protorthodes melanopis:
+  regions: [western-north-america, central-america]
+
 Protorthodes oviduca:
+  regions: [western-north-america, eastern-north-america]
   look: small furry reddish-brown moth with a pale-ringed dark kidney spot
 
 Protoschinia scutosa:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: brown moth with cream veins, three large dark spots and black-banded whitish hindwings
 
 Proxenus miranda:
+  regions: [western-north-america, eastern-north-america]
   look: small glossy dark brown moth with a tiny white dot and pale hindwings
 
 Psaphida:
@@ -4165,7 +4927,11 @@ Psaphida rolandi:
 Psaphida styracis:
   look: stout furry fawn moth with two thin crosslines and pale spots
 
+Pseudenargia ulicis:
+  regions: [europe, north-africa-middle-east]
+
 Pseudeustrotia candidula:
+  regions: [europe, northern-asia]
   look: small white moth with a dark brown triangle on the leading edge and brownish border
 
 Pseudeustrotia carneola:
@@ -4182,6 +4948,7 @@ Pseudeustrotia carneola:
   look: small dark brown moth with a pinkish cream diagonal band and pale outer wing
 
 Pseudeva purpurigera:
+  regions: [western-north-america, eastern-north-america]
   look: tufted pinkish-brown moth with hooked wingtips and brassy outer patches
 
 Pseudohermonassa bicarnea:
@@ -4197,7 +4964,11 @@ Pseudohermonassa bicarnea:
     de: Zwei rosa Flecken zeichnen den Vorderrand jedes dunklen Flügels. Er fliegt im Spätsommer in feuchten Wäldern und Wiesen.
   look: dark brown moth with two pinkish tan patches on the front edge
 
+Pseudohermonassa tenuicula:
+  regions: [western-north-america, eastern-north-america]
+
 Pseudorthodes vecors:
+  regions: [eastern-north-america]
   look: small dark reddish-brown moth with fine wavy lines and a small pale kidney spot
 
 Psychomorpha epimenis:
@@ -4214,18 +4985,23 @@ Psychomorpha epimenis:
   look: small black day-flying moth with white forewing and red hindwing patches
 
 Pyreferra citrombra:
+  regions: [eastern-north-america]
   look: pale yellow-tan moth with nearly straight thin brown crosslines
 
 Pyreferra hesperidago:
+  regions: [eastern-north-america]
   look: orange moth with several nearly straight rusty-red crosslines
 
 Pyrrhia exprimens:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: orange-brown moth with angular dark lines and purplish shading on the outer half
 
 Pyrrhia umbra:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: golden-orange moth with fine brown lines and a pinkish-brown outer band
 
 Rachiplusia nu:
+  regions: [south-america]
   look: tufted grey-brown moth with a small looped silver mark and dark-bordered ochre hindwings
 
 Rachiplusia ou:
@@ -4254,22 +5030,37 @@ Raphia frater:
     de: Dieser graue Pelzfalter verschmilzt mit Pappelrinde. Seine pummelige grüne Raupe liegt flach unter Espenblättern und hält sich fest, auch wenn sie im Wind zittern.
   look: stout furry grey moth with curved black lines and white hindwings
 
+Raphia hybris:
+  regions: [europe, north-africa-middle-east]
+
+Recoropha canteneri:
+  regions: [europe, north-africa-middle-east]
+
 Rhizedra:
   habitats: [marshes]
 
 Rhizedra lutosa:
+  regions: [eastern-north-america, europe, northern-asia]
   look: large pale straw moth with pointed dusty wings and a row of tiny dots
 
+Rhyacia helvetina:
+  regions: [europe, north-africa-middle-east]
+
 Rhyacia simulans:
+  regions: [europe, north-africa-middle-east]
   look: long-winged dusty grey-brown moth with doubled wavy lines and dark dots
 
 Rusina ferruginea:
+  regions: [europe, northern-asia]
   look: broad-winged dark brown moth with tiny white flecks along the leading edge
 
 Schinia:
   size: [16, 36]
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [dry-grassland, meadows]
+
+Schinia acutilinea:
+  regions: [western-north-america]
 
 Schinia arcigera:
   size: [22, 25]
@@ -4283,6 +5074,9 @@ Schinia arcigera:
     es: Vuela a finales del verano, justo cuando florecen los ásteres. Su oruga come sus flores y sus semillas tiernas.
     de: Er fliegt im Spätsommer, genau zur Asternblüte. Seine Raupe frisst deren Blüten und junge Samen.
   look: small chocolate moth with a paler middle band edged by curved white lines
+
+Schinia chrysellus:
+  regions: [western-north-america, eastern-north-america]
 
 Schinia florida:
   size: [28, 35]
@@ -4298,18 +5092,23 @@ Schinia florida:
   look: pink moth with pale yellow border and thorax, in evening primrose flowers
 
 Schinia gaurae:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: slender cream moth with soft pink slanting bands and pink wing edges
 
 Schinia gracilenta:
+  regions: [eastern-north-america]
   look: small olive-grey moth with a pale middle band between whitish lines
 
 Schinia jaguarina:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: tan and olive-brown banded moth with black-marked yellow hindwings
 
 Schinia lynx:
+  regions: [eastern-north-america]
   look: small ochre and brown banded moth with yellow-centred black hindwings
 
 Schinia nundina:
+  regions: [eastern-north-america]
   look: white moth with olive-gold bands and a dark central blotch
 
 Schinia rivulosa:
@@ -4326,27 +5125,38 @@ Schinia rivulosa:
   look: brown moth with curved white lines enclosing a pale hourglass band
 
 Schinia saturata:
+  regions: [eastern-north-america]
   look: small dusty reddish-tan moth with faint pale curved crosslines
 
+Schinia sordidus:
+  regions: [eastern-north-america]
+
 Schinia suetus:
+  regions: [western-north-america]
   look: small furry purplish-pink moth with a cream middle band and black and white hindwings
 
 Schinia tertia:
+  regions: [western-north-america, eastern-north-america]
   look: small whitish moth with grey-brown bands and black flecks around its kidney spot
 
 Schinia thoreaui:
+  regions: [eastern-north-america]
   look: olive-brown moth with a paler middle band bounded by curved white lines
 
 Schinia trifascia:
+  regions: [eastern-north-america]
   look: olive and cream moth with three slanting white lines edging darker bands
 
 Schinia volupia:
+  regions: [western-north-america, eastern-north-america]
   look: small bright magenta-pink moth with jagged white lines and a yellowish thorax
 
 Sericaglaea signata:
+  regions: [eastern-north-america]
   look: flat glossy reddish-brown moth with pale veins and large pale-outlined spots
 
 Sesamia nonagrioides:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   look: furry-headed straw moth with a faint central streak, dark dots and white hindwings
 
 Sideridis:
@@ -4354,21 +5164,30 @@ Sideridis:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Sideridis maryx:
+  regions: [western-north-america, eastern-north-america]
   look: furry brick-red moth with grey dusting and faint grey spots
 
 Sideridis reticulata:
+  regions: [europe, northern-asia]
   look: brown moth with a sharp network of white veins and crosslines
 
 Sideridis rivularis:
+  regions: [europe, northern-asia]
   look: dark purple-marbled moth with two yellow-edged spots joined in a V
 
 Sideridis rosea:
+  regions: [western-north-america, eastern-north-america]
   look: pale tan moth with rosy-red outer bands and a grey kidney spot
 
+Sosxetra grata:
+  regions: [central-america, south-america]
+
 Spaelotis clandestina:
+  regions: [western-north-america, eastern-north-america]
   look: narrow dark grey-brown moth with thin black-outlined spots and whitish hindwings
 
 Spiramater lutra:
+  regions: [western-north-america, eastern-north-america]
   look: mottled grey and reddish-brown moth with pale shoulder and rear corner patches
 
 Spodoptera:
@@ -4378,17 +5197,21 @@ Spodoptera:
   habitats: [fields, gardens]
 
 Spodoptera albula:
+  regions: [eastern-north-america, central-america, south-america]
   look: pale grey-tan streaked moth with a thin black basal dash and white hindwings
 
 Spodoptera cilium:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: small grey-brown moth with a dark kidney spot and pearly white hindwings
 
 Spodoptera dolichos:
+  regions: [eastern-north-america, central-america, south-america]
   look: intricately streaked brown and cream moth with two dark stripes on its thorax
 
 Spodoptera eridania:
   name:
     en: Southern Armyworm Moth
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa]
   look: streaky straw-grey moth with a dark dot or black bar and white hindwings
 
 Spodoptera exigua:
@@ -4430,6 +5253,7 @@ Spodoptera frugiperda:
     female: plain grey-brown moth with narrow folded wings and faint oval spots
 
 Spodoptera latifascia:
+  regions: [eastern-north-america, central-america]
   look: grey and orange-brown moth with pale streaks, a slanting spot and white hindwings
 
 Spodoptera littoralis:
@@ -4437,6 +5261,7 @@ Spodoptera littoralis:
     fr: Noctuelle méditerranéenne
     es: Rosquilla negra
     de: Afrikanische Baumwolleule
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   look: brown moth crisscrossed with cream lines and a forked pale central mark
 
 Spodoptera litura:
@@ -4488,27 +5313,36 @@ Spodoptera ornithogalli:
   larvaLook: smooth dark caterpillar with yellow side stripes and paired black triangles
 
 Spodoptera pecten:
+  regions: [northern-asia, southern-asia]
   look: small grey-brown moth with a dark kidney spot, combed antennae and white hindwings
 
 Spodoptera picta:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: cream moth marbled with pinkish-red and black streaks, with white hindwings
 
 Spodoptera praefica:
   name:
     en: Western Yellowstriped Armyworm Moth
+  regions: [western-north-america]
   look: grey-brown moth with a pale diagonal streak, whitish veins and pale hindwings
+
+Spodoptera umbraculata:
+  regions: [australia]
 
 Spragueia:
   size: [12, 20]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Spragueia apicalis:
+  regions: [eastern-north-america, central-america, south-america]
   look: tiny moth, blackish with a cream tip spot or yellowish with rusty shading
 
 Spragueia dama:
+  regions: [eastern-north-america, central-america, south-america]
   look: tiny orange and black moth with cream marks and an orange fringe
 
 Spragueia funeralis:
+  regions: [western-north-america, central-america]
   look: tiny blackish moth with contrasting creamy-white patches
 
 Spragueia guttata:
@@ -4525,6 +5359,7 @@ Spragueia guttata:
   look: tiny moth with cream patches outlined black and orange edges
 
 Spragueia jaguaralis:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: tiny orange moth with cream-edged blackish spots and bars
 
 Spragueia leo:
@@ -4540,13 +5375,22 @@ Spragueia leo:
     de: Orange, schwarz und cremefarben sitzt der winzige Falter oft tags auf Blüten. Seine Raupe wurde an Winden gefunden.
   look: tiny moth with orange, black and cream stripes and patches
 
+Spragueia magnifica:
+  regions: [western-north-america, central-america]
+
 Spragueia onagrus:
+  regions: [eastern-north-america]
   look: tiny moth with bold black blotches on yellow and a bright orange fringe
 
+Standfussiana wiskotti:
+  regions: [europe]
+
 Staurophora celsia:
+  regions: [europe, northern-asia]
   look: bright green moth with a jagged brown crossband and brown outer edge
 
 Stiria rugifrons:
+  regions: [western-north-america, eastern-north-america]
   look: yellow moth with a brown thorax, brown border and square brown inner patch
 
 Striacosta albicosta:
@@ -4582,9 +5426,11 @@ Sunira bicolorago:
     two-toned form: moth with a yellow-orange front half and dusky purplish-brown rear half
 
 Sunira circellaris:
+  regions: [europe, north-africa-middle-east]
   look: brick-ochre moth with wavy lines and a dark dot in its kidney spot
 
 Sutyna privata:
+  regions: [western-north-america, eastern-north-america]
   look: purplish-grey moth with a darker middle, pale-outlined spots and dark wingtip mark
 
 Sympistis:
@@ -4593,12 +5439,15 @@ Sympistis:
   regions: [western-north-america, eastern-north-america]
 
 Sympistis badistriga:
+  regions: [eastern-north-america]
   look: streaky grey-brown moth with curved black lines and a long black dash
 
 Sympistis chionanthi:
+  regions: [eastern-north-america]
   look: pale grey moth with dark shading, thin black lines and large outlined spots
 
 Sympistis dentata:
+  regions: [western-north-america, eastern-north-america]
   look: small blue-grey moth mottled with toothed black lines and chequered fringes
 
 Syngrapha:
@@ -4607,15 +5456,19 @@ Syngrapha:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Syngrapha ain:
+  regions: [europe, northern-asia]
   look: tufted grey moth with a silver Y and black-bordered yellow hindwings
 
 Syngrapha epigaea:
+  regions: [western-north-america, eastern-north-america]
   look: tufted ash-grey moth with a dark central patch and slender silver mark
 
 Syngrapha interrogationis:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: tufted blue-grey and black marbled moth with a small silver squiggle
 
 Syngrapha octoscripta:
+  regions: [western-north-america, eastern-north-america]
   look: tufted charcoal moth with scalloped lines and a silver figure-eight mark
 
 Syngrapha rectangula:
@@ -4632,9 +5485,11 @@ Syngrapha rectangula:
   look: black and silvery white patterned tufted moth
 
 Syngrapha viridisigma:
+  regions: [western-north-america, eastern-north-america]
   look: tufted grey and black moth with a small greenish-gold squiggle
 
 Synthymia fixa:
+  regions: [europe, north-africa-middle-east]
   look: grey moth with dusky bands and dark-bordered golden-orange hindwings
 
 Tarache aprica:
@@ -4651,6 +5506,7 @@ Tarache aprica:
   look: small white and dark grey blotched moth like a bird dropping
 
 Tarache expolita:
+  regions: [western-north-america, central-america]
   look: small glossy dark brown moth with white along the leading edge
 
 Tarache quadriplaga:
@@ -4661,14 +5517,29 @@ Tarache quadriplaga:
   danger: harmless
   look: small white and dark grey moth with two patches on each front edge
 
+Tarache tetragona:
+  regions: [eastern-north-america, central-america]
+
+Thalatha guttalis:
+  regions: [australia]
+
 Thalpophila matura:
+  regions: [europe, north-africa-middle-east]
   look: dark brown moth with a white wavy crossline and brown-bordered straw hindwings
 
+Thalpophila vitalba:
+  regions: [europe, north-africa-middle-east]
+
 Tholera cespitis:
+  regions: [europe, northern-asia]
   look: dark earthy-brown moth with finely yellow-outlined spots and whitish hindwings
 
 Tholera decimalis:
+  regions: [europe, northern-asia]
   look: furry brown moth with bold white veins, white-ringed spots and feathered antennae
+
+Thurberiphaga diffusa:
+  regions: [western-north-america, central-america]
 
 Thysanoplusia orichalcea:
   size: [36, 44]
@@ -4684,24 +5555,30 @@ Thysanoplusia orichalcea:
   look: brown tufted moth with a large shining gold patch
 
 Tiliacea aurago:
+  regions: [europe]
   look: moth with a broad yellow-orange middle band between purplish-pink base and border
 
 Tiliacea citrago:
+  regions: [europe]
   look: orange-yellow moth with three thin rusty-brown crosslines
 
 Tiracola aureata:
+  regions: [northern-asia, southern-asia]
   look: large long-winged ochre-brown moth with a golden kidney spot and dotted lines
 
 Tiracola plagiata:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: large long-winged grey-buff moth often with a dark triangle on the leading edge
 
 Trachea atriplicis:
   name:
     fr: Noctuelle de l'arroche
     de: Meldeneule
+  regions: [europe, northern-asia]
   look: dark brown and moss-green moth with a pale pinkish diagonal slash
 
 Tricholita signata:
+  regions: [eastern-north-america]
   look: reddish-brown moth with a cluster of white dots at its kidney spot
 
 Trichoplusia ni:
@@ -4737,7 +5614,11 @@ Trichordestra legitima:
   larvaLook: caterpillar with bold yellow and dark brown lengthwise stripes
 
 Trigonophora flammea:
+  regions: [europe, north-africa-middle-east]
   look: rich purple-brown moth with a bold cream flame-shaped mark
+
+Trigonophora jodea:
+  regions: [europe]
 
 Tripudia:
   size: [10, 18]
@@ -4746,6 +5627,9 @@ Tripudia:
 
 Tripudia balteata:
   look: tiny dark grey moth with a broad creamy-yellow belt across the wings
+
+Tripudia luxuriosa:
+  regions: [western-north-america, central-america]
 
 Tripudia quadrifera:
   size: [11, 16]
@@ -4761,6 +5645,7 @@ Tripudia quadrifera:
   look: tiny grey-brown moth with a dark squarish saddle
 
 Tripudia rectangula:
+  regions: [eastern-north-america]
   look: tiny grey-brown moth with a dark rectangular patch across its back
 
 Tyta luctuosa:
@@ -4779,35 +5664,53 @@ Tyta luctuosa:
   look: blackish moth with a large white spot on each forewing and white-banded hindwings
 
 Ufeus satyricus:
+  regions: [western-north-america, eastern-north-america]
   look: flat hairy dark brown moth with thin black streaks and faint lines
 
+Ulochlaena hirta:
+  regions: [europe, north-africa-middle-east]
+
 Ulolonche culea:
+  regions: [eastern-north-america]
   look: dusty pale grey-tan moth with two thin pale crosslines and faint spots
 
 Ulolonche disticha:
+  regions: [western-north-america]
   look: grey moth with doubled crosslines and a blackish patch near the kidney spot
 
+Valeria jaspidea:
+  regions: [europe]
+
 Valeria oleagina:
+  regions: [europe, north-africa-middle-east]
   look: furry dark brown moth with moss-green veins and a large white kidney spot
 
 Xanthia:
   size: [28, 40]
   colours: [yellow, orange]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Xanthia icteritia:
+  regions: [europe, northern-asia]
   look: lemon-yellow moth with rusty blotches, a yellow head and a dark-ringed dot
 
 Xanthia ocellaris:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dull orange-grey moth with pale veins, hooked wingtips and a white central dot
 
 Xanthia tatago:
+  regions: [western-north-america, eastern-north-america]
   look: golden-yellow moth with a purplish-brown slanting band and scattered flecks
 
 Xanthia togata:
+  regions: [europe, northern-asia]
   look: deep yellow moth with a purplish-pink band and a red-brown head
 
+Xanthodes albago:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+
 Xanthodes transversa:
+  regions: [northern-asia, southern-asia, australia]
   look: bright yellow moth with thin brown V-shaped lines and a brown outer patch
 
 Xanthopastis:
@@ -4827,8 +5730,15 @@ Xanthopastis:
     de: Die Raupe frisst giftige Amaryllis. Nimm sie nie in den Mund.
   larvaLook: black caterpillar with cream bands and orange ends
 
+Xanthopastis moctezuma:
+  regions: [central-america]
+
 Xanthopastis regnatrix:
+  regions: [eastern-north-america]
   look: pink moth with black and orange markings and a woolly black body
+
+Xanthopastis timais:
+  regions: [central-america, south-america]
 
 Xerociris wilsonii:
   size: [35, 45]
@@ -4846,18 +5756,22 @@ Xerociris wilsonii:
 Xestia:
   size: [30, 46]
   colours: [brown, grey]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Xestia agathina:
+  regions: [europe]
   look: purplish-brown moth with a pale leading streak and whitish spots set in black
 
 Xestia ashworthii:
+  regions: [europe, north-africa-middle-east]
   look: blue-grey moth with wavy dark lines and a dusky central patch
 
 Xestia badicollis:
+  regions: [eastern-north-america]
   look: grey moth with toothed lines, pale spots joined by black and a brown collar
 
 Xestia baja:
+  regions: [europe, northern-asia]
   look: reddish clay-brown moth with two small black dots near each wingtip
 
 Xestia c-nigrum:
@@ -4877,24 +5791,37 @@ Xestia c-nigrum:
   look: dark grey-brown moth with a cream triangle set in a black C
 
 Xestia castanea:
+  regions: [europe, north-africa-middle-east]
   look: plain grey or brick-red moth with a dark dot in its faint kidney spot
 
 Xestia dilucida:
+  regions: [eastern-north-america]
   look: purplish red-brown moth with large pale spots and a paler outer band
 
 Xestia ditrapezium:
+  regions: [europe, northern-asia]
   look: dark purplish-brown moth with black blocks around its spots and a black wingtip mark
 
 Xestia dolosa:
+  regions: [eastern-north-america]
   look: dark grey-brown moth with a pale triangle set in a black bar
 
+Xestia kermesina:
+  regions: [europe, north-africa-middle-east]
+
+Xestia normanianus:
+  regions: [eastern-north-america]
+
 Xestia oblata:
+  regions: [western-north-america, eastern-north-america]
   look: rosy-brown moth with a pale leading edge and dark patches between pale spots
 
 Xestia praevia:
+  regions: [western-north-america, eastern-north-america]
   look: mottled grey-brown moth with jagged lines and large pale spots linked by black
 
 Xestia sexstrigata:
+  regions: [europe]
   look: reddish-brown moth with dark veins and several thin dark crosslines
 
 Xestia smithii:
@@ -4911,9 +5838,11 @@ Xestia smithii:
   look: plain brown moth with two small black dots near the wingtip
 
 Xestia stigmatica:
+  regions: [europe, north-africa-middle-east]
   look: dark purplish-brown moth with a dark square between its spots and dusky outer band
 
 Xestia triangulum:
+  regions: [europe, northern-asia]
   look: pale grey-brown moth with two blackish squarish blocks and a black wingtip mark
 
 Xestia xanthographa:
@@ -4938,22 +5867,35 @@ Xylena:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Xylena curvimacula:
+  regions: [western-north-america, eastern-north-america]
   look: twig-like tan and brown moth with rolled wings and a curved dark mark
 
 Xylena exsoleta:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: large grey and buff moth with rolled wings, resembling a broken stick
 
 Xylena nupera:
+  regions: [western-north-america, eastern-north-america]
   look: large stick-like moth with rolled red-brown and tan wings and black dashes
 
 Xylena solidaginis:
+  regions: [europe, northern-asia]
   look: narrow streaky grey moth with a white-edged kidney spot and black wedges
 
 Xylena vetusta:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: stick-like moth with rolled buff and mahogany wings and a dark thorax
 
 Xylocampa areola:
+  regions: [europe, north-africa-middle-east]
   look: furry mottled grey moth with joined pale spots and a black basal streak
 
+Xylomoia chagnoni:
+  regions: [eastern-north-america]
+
 Zosteropoda hirtipes:
+  regions: [western-north-america]
   look: golden-tan moth with sharply angled brown lines and densely tufted legs
+
+Zotheca tranquilla:
+  regions: [western-north-america]

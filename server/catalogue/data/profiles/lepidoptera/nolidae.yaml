@@ -29,6 +29,7 @@ Nolidae:
   look: small triangular grey or white moth with raised scale tufts, or a plain green one
 
 Afrida ydatodes:
+  regions: [eastern-north-america, central-america]
   look: tiny whitish moth with grey-brown bands and fine black lines
 
 Baileya:
@@ -73,9 +74,11 @@ Bena:
   danger: harmless
 
 Bena bicolorana:
+  regions: [europe, north-africa-middle-east]
   look: bright green moth with two thin parallel cream diagonal lines and white hindwings
 
 Carea angulata:
+  regions: [southern-asia]
   look: reddish-brown moth with squared pointed wingtips and two dark slanting lines
 
 Diphthera festiva:
@@ -94,53 +97,73 @@ Diphthera festiva:
 Earias:
   size: [17, 26]
   colours: [green]
-  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+
+Earias biplaga:
+  regions: [sub-saharan-africa]
 
 Earias clorana:
+  regions: [europe, northern-asia]
   look: small pea-green moth with a creamy-white leading edge and white hindwings
 
 Earias cupreoviridis:
+  regions: [sub-saharan-africa, northern-asia, southern-asia]
   look: small yellow-green moth with a coppery-brown fringe and reddish central dots
 
 Earias flavida:
+  regions: [southern-asia, australia]
   look: small bright yellow tent-shaped moth with faint reddish marks
+
+Earias huegeliana:
+  regions: [australia, new-zealand-pacific]
 
 Earias insulana:
   name:
     en: Egyptian Bollworm Moth
     es: Oruga espinosa del algodón
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: small green or straw-yellow moth with three faint angled crosslines
 
 Earias luteolaria:
   look: small yellow moth with faint rusty lines and a brown fringe
 
+Earias smaragdina:
+  regions: [australia]
+
 Earias vernana:
+  regions: [europe]
   look: small pale whitish-green moth with two thin darker green crosslines
 
 Eligma narcissus:
+  regions: [northern-asia, southern-asia]
   look: long grey moth with a white stripe, black dots and yellow hindwings tipped blue-black
 
 Garella nilotica:
   look: tiny narrow grey-brown moth with fine wavy bands, resting flat
 
 Maceda mansueta:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: mottled grey-brown moth with wavy lines and white-centred dark hindwings
 
 Meganola:
   size: [16, 26]
   colours: [grey, white]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia, southern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Meganola albula:
+  regions: [europe, northern-asia]
   look: small white triangular moth with a broad tan-brown central band
 
 Meganola minuscula:
+  regions: [western-north-america, eastern-north-america]
   look: small grey triangular moth with thin black lines and dark leading-edge patches
 
 Meganola phylla:
+  regions: [eastern-north-america]
   look: small silvery-grey moth with fine curved lines and a dark leading-edge spot
 
 Meganola strigula:
+  regions: [europe, north-africa-middle-east]
   look: small grey and white triangular moth with toothed black crosslines
 
 Negeta contrariata:
@@ -149,9 +172,10 @@ Negeta contrariata:
 Nola:
   size: [12, 24]
   colours: [white, grey]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia, southern-asia, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
 
 Nola aerugula:
+  regions: [europe, northern-asia]
   look: tiny chalk-white moth with wavy tan-brown bands
 
 Nola cereella:
@@ -169,12 +193,15 @@ Nola cereella:
   look: tiny white triangular moth with tan bands and raised tufts
 
 Nola cilicoides:
+  regions: [western-north-america, eastern-north-america]
   look: tiny white moth with a brown and grey patch, resembling a bird dropping
 
 Nola confusalis:
+  regions: [europe, northern-asia]
   look: small whitish-grey triangular moth with fine arched black lines
 
 Nola cucullatella:
+  regions: [europe, north-africa-middle-east]
   look: small grey moth with a dark cloak-like base edged by a curved black line
 
 Nola desmotes:
@@ -186,26 +213,65 @@ Nola desmotes:
   adultDanger: harmless
   look: tiny whitish triangular moth with dark bands and raised tufts
 
+Nola epicentra:
+  regions: [australia]
+
 Nola fasciata:
   look: tiny whitish triangular moth with a dark brown central band
 
+Nola lucidalis:
+  regions: [southern-asia]
+
 Nola minna:
+  regions: [western-north-america]
   look: small pale grey moth with dotted lines and raised dark tufts near the leading edge
 
+Nola monozona:
+  regions: [australia]
+
+Nola phaeogramma:
+  regions: [australia]
+
+Nola pleurochorda:
+  regions: [australia]
+
+Nola pleurosema:
+  regions: [australia]
+
 Nola pustulata:
+  regions: [eastern-north-america]
   look: small white moth with a broad black and silvery middle band
 
+Nola pycnopasta:
+  regions: [australia]
+
+Nola tholera:
+  regions: [australia]
+
+Nola tornotis:
+  regions: [australia]
+
 Nola triquetrana:
+  regions: [eastern-north-america]
   look: small grey triangular moth with three dark spots along the leading edge
 
+Nola vernalis:
+  regions: [australia]
+
 Nycteola degenerana:
+  regions: [europe, northern-asia]
   look: small square-shouldered moth marbled greenish-white, grey and black
 
 Nycteola metaspilella:
+  regions: [eastern-north-america]
   look: small flat grey moth with fine wavy lines and a dark leading-edge patch
 
 Nycteola revayana:
+  regions: [europe, north-africa-middle-east]
   look: small flat square-shouldered grey-brown moth with a long snout and dark dots
+
+Pisara hyalospila:
+  regions: [australia]
 
 Pseudoips prasinana:
   name:
@@ -222,6 +288,9 @@ Pseudoips prasinana:
     es: Líneas plateadas cruzan sus alas verdes, y los machos chasquean al volar. La oruga come haya y roble, y teje un capullo como una barca volcada.
     de: Silberlinien queren die blattgrünen Flügel, und die Männchen klicken im Flug. Die Raupe frisst Buche und Eiche und spinnt einen Kokon wie ein umgedrehtes Boot.
   look: green tent-winged moth with slanted silvery lines and pink fringes
+
+Sinna extrema:
+  regions: [northern-asia, southern-asia]
 
 Uraba lugens:
   phrase:

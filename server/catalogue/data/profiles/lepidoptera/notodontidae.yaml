@@ -46,6 +46,12 @@ Anaphe:
     de: Haare von Raupen, Nestern und Faltern reizen stark. Halte Abstand; nach Kontakt waschen und einem Erwachsenen Bescheid sagen.
   larvaLook: long-haired pale caterpillars in dense clusters or processions
 
+Antithemerastis acrobela:
+  regions: [australia]
+
+Cargida pyrrha:
+  regions: [western-north-america, central-america]
+
 Cerura:
   size: [55, 80]
   colours: [white, grey]
@@ -64,7 +70,11 @@ Cerura erminea:
     en: Lesser Puss Moth
     fr: Hermine
     de: Weißer Gabelschwanz
+  regions: [europe, northern-asia]
   look: large furry white moth with fine black zigzags and a black-topped abdomen
+
+Cerura iberica:
+  regions: [europe]
 
 Cerura vinula:
   name:
@@ -86,7 +96,7 @@ Cerura vinula:
 Clostera:
   size: [24, 40]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Clostera albosigma:
   size: [28, 38]
@@ -103,9 +113,11 @@ Clostera albosigma:
   look: grey-brown moth with chocolate wingtips bordered by a white S, tail raised
 
 Clostera anachoreta:
+  regions: [europe, northern-asia, southern-asia]
   look: grey moth with a dark wingtip patch crossed by a white line and black spots
 
 Clostera anastomosis:
+  regions: [europe, northern-asia]
   look: purplish-brown moth with thin pale lines, a dark thorax crest and raised tail
 
 Clostera apicalis:
@@ -126,21 +138,27 @@ Clostera curtula:
   name:
     fr: Courtaud
     de: Erpelschwanz-Raufußspinner
+  regions: [europe, northern-asia]
   look: pale grey-buff moth with sharply defined chocolate wingtips and a raised tail tuft
 
 Clostera inclusa:
+  regions: [eastern-north-america]
   look: tan-grey moth with crisscrossing pale lines, an orange wingtip patch and dark crest
 
 Clostera pigra:
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small dark grey-brown moth with pale lines and a diffuse rusty wingtip patch
 
 Clostera strigosa:
+  regions: [western-north-america, eastern-north-america]
   look: streaky grey-brown moth with a short white wingtip mark and dark thorax stripe
 
 Dasylophia anguina:
+  regions: [western-north-america, eastern-north-america]
   look: streaked grey and tan moth with black spots near the rear wing corner
 
 Dasylophia thyatiroides:
+  regions: [eastern-north-america]
   look: wood-grained brown moth with a grey middle patch and curved dark lines
 
 Datana:
@@ -167,6 +185,7 @@ Datana integerrima:
   larvaLook: black caterpillars with long white hairs, clustered and arching both ends
 
 Datana major:
+  regions: [eastern-north-america]
   look: tawny moth with thin brown crosslines, a dark spot and furry rust-brown head
 
 Datana ministra:
@@ -187,6 +206,7 @@ Datana ministra:
   larvaLook: black and yellow striped caterpillars with orange neck, arching both ends
 
 Datana perspicua:
+  regions: [western-north-america, eastern-north-america]
   look: yellow-tan moth with brown crosslines, a bold brown spot and ochre head patch
 
 Destolmia lineata:
@@ -203,22 +223,35 @@ Destolmia lineata:
     de: Der grau gestrichelte australische Falter ist auf Rinde kaum zu sehen. Seine Raupe frisst Eukalyptusblätter.
   look: furry grey moth with fine dark lines and a crested thorax
 
+Dicranura ulmi:
+  regions: [europe, north-africa-middle-east]
+
+Didugua argentilinea:
+  regions: [eastern-north-america, central-america]
+
 Drymonia:
   size: [32, 42]
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east]
 
 Drymonia dodonaea:
+  regions: [europe]
   look: furry grey-brown moth with a broad whitish band and no dark crescent
 
 Drymonia obliterata:
+  regions: [europe]
   look: grey-brown moth with toothed double lines and a pale central patch
 
 Drymonia querna:
+  regions: [europe, north-africa-middle-east]
   look: dark grey-brown moth with a white crescent, white leading-edge patch and white hindwings
 
 Drymonia ruficornis:
+  regions: [europe, north-africa-middle-east]
   look: furry grey-brown moth with a white central band holding a black crescent
+
+Ecnomodes sagittaria:
+  regions: [australia]
 
 Ellida caniplaga:
   size: [34, 44]
@@ -268,16 +301,18 @@ Epicoma melanosticta:
 Furcula:
   size: [30, 46]
   colours: [white, grey]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   larvaLook: green caterpillar with a brown saddle and two long tails
 
 Furcula bicuspis:
+  regions: [europe, northern-asia]
   look: furry white moth with a pinched charcoal band edged in orange
 
 Furcula bifida:
   name:
     fr: Petite Queue fourchue
     de: Kleiner Gabelschwanz
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: furry greyish-white moth with a broad grey band edged in black and orange
 
 Furcula borealis:
@@ -296,21 +331,26 @@ Furcula borealis:
   larvaLook: green caterpillar with brown saddle and two long tails
 
 Furcula cinerea:
+  regions: [western-north-america, eastern-north-america]
   look: furry ash-grey moth with a faint darker band and black dots along the edge
 
 Furcula furcula:
   name:
     fr: Harpye fourchue
     de: Buchen-Gabelschwanz
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small furry pale grey moth with an orange-edged grey band and scalloped lines
 
 Furcula modesta:
+  regions: [western-north-america, eastern-north-america]
   look: furry whitish moth with a dark grey band and dark patch near the tip
 
 Furcula occidentalis:
+  regions: [western-north-america, eastern-north-america]
   look: furry pale grey moth with a yellow-edged dark band and black marginal dots
 
 Furcula scolopendrina:
+  regions: [western-north-america, eastern-north-america]
   look: furry white moth with an hourglass-shaped dark band and fine zigzag lines
 
 Gluphisia:
@@ -320,12 +360,15 @@ Gluphisia:
   danger: harmless
 
 Gluphisia avimacula:
+  regions: [eastern-north-america]
   look: stout furry grey moth with black lines and a small ochre V-shaped spot
 
 Gluphisia crenata:
+  regions: [europe, northern-asia]
   look: small furry dusky grey moth with wavy dark lines and a brownish middle band
 
 Gluphisia lintneri:
+  regions: [western-north-america, eastern-north-america]
   look: stout very furry grey moth with an orange-tinged middle band
 
 Gluphisia septentrionis:
@@ -342,12 +385,14 @@ Gluphisia septentrionis:
   look: small furry grey moth with dark lines and a yellowish middle band
 
 Gluphisia severa:
+  regions: [western-north-america]
   look: stout furry dark grey moth with wavy black lines and small yellowish patches
 
 Harpyia milhauseri:
   name:
     fr: Dragon
     de: Pergament-Zahnspinner
+  regions: [europe, north-africa-middle-east]
   look: pale grey moth with blackish patches along the inner edge and a tawny streak
 
 Heterocampa:
@@ -405,13 +450,22 @@ Heterocampa umbrata:
     de: Der moosig graugrüne Falter hat nahe jeder Flügelspitze einen hellen Fleck. Seine Raupe frisst Eiche und wird rosa, bevor sie zum Boden steigt.
   look: mossy grey-green moth with black arcs and a whitish patch near the tip
 
+Hylaeora capucina:
+  regions: [australia]
+
+Hylaeora eucalypti:
+  regions: [australia]
+
 Hyparpax aurora:
+  regions: [eastern-north-america]
   look: furry yellow moth with pink lines and broad rosy-pink borders
 
 Leucodonta bicoloria:
+  regions: [europe, northern-asia]
   look: pure white moth with an orange Y-shaped mark edged with black
 
 Litodonta hydromeli:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: furry grey moth with scalloped dark lines and small orange flecks
 
 Lochmaeus:
@@ -466,6 +520,7 @@ Macrurocampa marthesia:
   look: pale mottled grey moth with a dark greenish grey wing base
 
 Misogada unicolor:
+  regions: [eastern-north-america]
   look: plain pale greenish-grey to tan moth with faint dotted lines
 
 Nadata gibbosa:
@@ -483,6 +538,7 @@ Nadata gibbosa:
   larvaLook: stout pale green caterpillar with big head, yellow jaws and faint side stripe
 
 Neola semiaurata:
+  regions: [australia]
   look: dark grey-brown mottled moth with golden-orange hindwings
 
 Nerice bidentata:
@@ -502,27 +558,32 @@ Nerice bidentata:
 Notodonta:
   size: [35, 55]
   colours: [brown, grey]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Notodonta dromedarius:
   name:
     fr: Chameau
     de: Dromedar-Zahnspinner
+  regions: [europe, northern-asia]
   look: dark purplish-grey moth with rusty and yellow patches and a tuft on its back
 
 Notodonta scitipennis:
+  regions: [western-north-america, eastern-north-america]
   look: furry grey moth with rusty streaks, a yellowish base and a back tuft
 
 Notodonta torva:
+  regions: [europe, northern-asia]
   look: furry dark yellowish-grey moth with wavy lines and a pale-ringed central mark
 
 Notodonta tritophus:
+  regions: [europe, north-africa-middle-east]
   look: dark grey and ochre moth with a pale-ringed spot and a back tuft
 
 Notodonta ziczac:
   name:
     fr: Bois-veiné
     de: Zickzack-Zahnspinner
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tan moth with a large pebble-like oval patch at each wingtip
 
 Ochrogaster lunifer:
@@ -555,6 +616,9 @@ Ochrogaster lunifer:
   look: shaggy brown moth with white spot or streaks and an orange banded white-tipped abdomen
   larvaLook: very hairy grey-brown caterpillars in a long head-to-tail line
 
+Paradestolmia nigrolinea:
+  regions: [australia]
+
 Paraeschra georgica:
   size: [40, 50]
   colours: [grey]
@@ -572,12 +636,13 @@ Paraeschra georgica:
 Peridea:
   size: [35, 68]
   colours: [grey]
-  regions: [eastern-north-america, europe]
+  regions: [eastern-north-america, europe, north-africa-middle-east]
 
 Peridea anceps:
   name:
     fr: Timide
     de: Eichen-Zahnspinner
+  regions: [europe, north-africa-middle-east]
   look: large furry olive-grey moth with yellowish mottling and hindwings protruding at rest
 
 Peridea angulosa:
@@ -622,6 +687,9 @@ Peridea ferruginea:
     de: Rost- und schokobraune Flecken färben die Flügel dieses Sommerfalters. Seine Raupe frisst Birkenlaub.
   look: furry grey and rusty brown moth with pale patches and a back tuft
 
+Phaeochlaena lampra:
+  regions: [south-america]
+
 Phalera bucephala:
   name:
     fr: Bucéphale
@@ -641,18 +709,23 @@ Phalera bucephala:
   larvaLook: yellow and black chequered softly hairy caterpillars in clusters
 
 Phalera flavescens:
+  regions: [northern-asia, southern-asia]
   look: cream moth with a round grey shoulder spot and a row of dark outer blotches
 
 Pheosia:
   size: [42, 62]
   colours: [white, brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   danger: harmless
+
+Pheosia californica:
+  regions: [western-north-america]
 
 Pheosia gnoma:
   name:
     fr: Faïence
     de: Birken-Zahnspinner
+  regions: [europe, northern-asia]
   look: white and dark brown moth with a bold white wedge at the rear corner
 
 Pheosia rimosa:
@@ -672,6 +745,7 @@ Pheosia tremula:
   name:
     fr: Porcelaine
     de: Pappel-Zahnspinner
+  regions: [europe, north-africa-middle-east]
   look: long whitish and brown moth with thin white streaks at the rear corner
 
 Pheosidea elegans:
@@ -702,25 +776,36 @@ Phryganidia californica:
   look: plain translucent tan moth with darker veins and feathery antennae
   larvaLook: smooth black and yellow striped caterpillar with a large round brown head
 
+Pterostoma gigantinum:
+  regions: [northern-asia]
+
 Pterostoma palpina:
   name:
     fr: Museau
     de: Palpen-Zahnspinner
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: straw moth like a wood chip, with long snout, toothed back and forked tail
 
 Ptilodon capucina:
   name:
     fr: Crête-de-coq
     de: Kamel-Zahnspinner
+  regions: [europe, northern-asia]
   look: reddish-brown moth with a cream crest, scalloped wings and dark back tuft
 
 Ptilodon cucullina:
+  regions: [europe]
   look: brown moth with a cream crest and a whitish-grey patch on the outer wing
 
 Ptilophora plumigera:
+  regions: [europe]
   look: furry thinly scaled tawny moth with pale lines and huge feathery antennae
 
+Rifargia subrotata:
+  regions: [eastern-north-america]
+
 Schizura badia:
+  regions: [eastern-north-america]
   look: grey and chestnut moth with a blackish thorax and dark central smudge
 
 Schizura concinna:
@@ -772,10 +857,14 @@ Schizura unicornis:
   look: rolled twig-like grey moth with greenish, rusty and black marks
   larvaLook: brown caterpillar with a green collar section and a horn on its back
 
+Sorama bicolor:
+  regions: [australia]
+
 Spatalia argentina:
   name:
     fr: Argentine
     de: Silberfleck-Zahnspinner
+  regions: [europe, north-africa-middle-east]
   look: olive-brown and orange moth with bright silver triangular spots and back tufts
 
 Stauropus fagi:
@@ -798,7 +887,11 @@ Stauropus fagi:
   larvaLook: brown lobster-like caterpillar with very long front legs and swollen raised tail
 
 Symmerista albifrons:
+  regions: [eastern-north-america]
   look: grey moth with a pale head and toothed white stripe along the leading edge
+
+Tecmessa scitiscripta:
+  regions: [eastern-north-america]
 
 Thaumetopoea:
   phrase:
@@ -824,6 +917,7 @@ Thaumetopoea:
   larvaLook: hairy grey caterpillars massed together or walking head to tail
 
 Thaumetopoea herculeana:
+  regions: [europe, north-africa-middle-east]
   habitats: [scrub, dry-grassland]
   behaviour:
     en: Unlike its relatives in the trees, this processionary lives close to the ground in Spain, Portugal and North Africa. Its caterpillars huddle on rockroses and other low plants.

@@ -54,6 +54,7 @@ Actias luna:
   larvaLook: plump lime caterpillar with small red dots and a yellow side line
 
 Actias maenas:
+  regions: [southern-asia]
   look: huge yellow moth with brown blotches, crescent spots and extremely long tails
 
 Actias ningpoana:
@@ -65,7 +66,11 @@ Actias ningpoana:
   look: large pale green moth with long tails, small eyespots and a maroon leading edge
 
 Actias selene:
+  regions: [southern-asia]
   look: large pale green moth with pink-tinged long tails and moon-like eyespots
+
+Adeloneivaia subangulata:
+  regions: [south-america]
 
 Aglia tau:
   name:
@@ -140,7 +145,11 @@ Antheraea:
   size: [100, 170]
   regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, southern-asia]
 
+Antheraea oculea:
+  regions: [western-north-america, central-america]
+
 Antheraea paphia:
+  regions: [southern-asia]
   look: huge ochre or rusty moth with four round transparent eyespots and curved wingtips
 
 Antheraea polyphemus:
@@ -166,10 +175,15 @@ Antheraea polyphemus:
 Antheraea yamamai:
   name:
     de: Japanischer Eichenseidenspinner
+  regions: [europe, northern-asia]
   look: huge yellow to brown moth with four ringed eyespots and a dark outer line
 
 Arsenura armida:
+  regions: [central-america, south-america]
   look: very large grey-brown moth with dark scalloped outer lines and small crescent marks
+
+Arsenura polyodonta:
+  regions: [central-america]
 
 Attacus:
   size: [180, 270]
@@ -213,6 +227,7 @@ Automeris:
   larvaLook: green or yellowish caterpillar covered in starbursts of branched spines
 
 Automeris cecrops:
+  regions: [western-north-america, central-america]
   habitats: [oak-woods, mountains]
   behaviour:
     en: It flies in the mountains of Arizona and Mexico during the summer rains, hiding two big eyespots under leaf-like wings. The stinging caterpillars eat oak and other shrubs.
@@ -223,6 +238,7 @@ Automeris cecrops:
   larvaLook: pale grey-green caterpillar with white, yellow and black stripes and tall branched spines
 
 Automeris illustris:
+  regions: [south-america]
   habitats: [tropical-forests, gardens]
   behaviour:
     en: This big eyed moth lives in the forests and gardens of southern Brazil. Its green caterpillars, bristling with venomous spines, eat the leaves of many different trees.
@@ -254,6 +270,7 @@ Automeris io:
   larvaLook: lime caterpillar with green spine clusters and a red and white side stripe
 
 Automeris metzli:
+  regions: [central-america, south-america]
   habitats: [tropical-forests]
   behaviour:
     en: From Mexico to northern South America, it rests by day like a large dead leaf. Its stinging caterpillar has spines so long that it looks like a clump of moss.
@@ -264,6 +281,7 @@ Automeris metzli:
   larvaLook: large green caterpillar with very long branched spines and white patches on its sides
 
 Automeris naranja:
+  regions: [south-america]
   habitats: [gardens, woods]
   behaviour:
     en: It is named for the orange around the eyespots on its hindwings. Its stinging green caterpillars turn up on garden trees in Argentina, Uruguay and Brazil.
@@ -274,6 +292,7 @@ Automeris naranja:
   larvaLook: bright green caterpillar with fir-tree-shaped green spines and a dark-edged white side band
 
 Automeris zephyria:
+  regions: [western-north-america]
   habitats: [mountains, woods]
   behaviour:
     en: A white stripe crosses each dark forewing of this moth from the mountains of New Mexico and west Texas. Its striped, stinging caterpillars feed on willow.
@@ -328,12 +347,16 @@ Callosamia promethea:
   larvaLook: pale blue-green caterpillar with four red knobs and one yellow knob
 
 Callosamia securifera:
+  regions: [eastern-north-america]
   look: large rusty-brown moth with golden outer bands, pale angular marks and wingtip eyespots
 
 Citheronia:
   size: [70, 160]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   larvaLook: enormous caterpillar with long curved horns behind the head
+
+Citheronia laocoon:
+  regions: [south-america]
 
 Citheronia regalis:
   size: [95, 155]
@@ -355,9 +378,11 @@ Citheronia regalis:
   larvaLook: enormous blue-green caterpillar with long curved orange black-tipped horns
 
 Citheronia sepulcralis:
+  regions: [eastern-north-america]
   look: stout dull grey-brown moth with faint rosy veins and pink hindwing bases
 
 Citheronia splendens:
+  regions: [western-north-america, central-america]
   look: large dark grey moth with red-orange veins, cream spots and a striped body
 
 Coloradia pandora:
@@ -386,9 +411,11 @@ Coloradia pandora:
   larvaLook: brownish striped caterpillar with short branched spines on pine
 
 Copaxa lavendera:
+  regions: [central-america]
   look: large brown or orange moth with four yellow-and-black-ringed clear spots
 
 Coscinocera hercules:
+  regions: [australia]
   look: gigantic brown moth with triangular clear windows, white lines and long hindwing tails
 
 Cricula:
@@ -432,6 +459,7 @@ Dryocampa rubicunda:
   larvaLook: green striped caterpillar with a reddish head and two black horns
 
 Dysdaemonia boreas:
+  regions: [central-america, south-america]
   look: large tan moth with scalloped wings, short tails and small clear forewing windows
 
 Eacles imperialis:
@@ -456,12 +484,15 @@ Eacles imperialis:
   larvaLook: huge green or brown caterpillar with fine hairs, short horns and white side spots
 
 Eacles ormondei:
+  regions: [central-america, south-america]
   look: large yellow moth heavily speckled and clouded with purplish brown
 
 Eacles oslari:
+  regions: [western-north-america, central-america]
   look: large yellow or pinkish-brown moth with dark speckles and a purple diagonal line
 
 Eupackardia calleta:
+  regions: [western-north-america, eastern-north-america, central-america]
   look: large blackish moth with a white band, white triangles and a red collar
 
 Gonimbrasia:
@@ -501,6 +532,7 @@ Graellsia isabellae:
   look: large green moth with red-brown veins, four eyespots and tails
 
 Gynanisa maja:
+  regions: [sub-saharan-africa]
   look: huge speckled grey-brown moth with zigzag bands and large red-ringed hindwing eyespots
 
 Hemileuca:
@@ -536,6 +568,7 @@ Hemileuca eglanterina:
   larvaLook: black caterpillar with rosettes of orange-tan spines on its back and thin white side lines
 
 Hemileuca electra:
+  regions: [western-north-america, central-america]
   habitats: [scrub, deserts]
   behaviour:
     en: Its stinging caterpillars eat California buckwheat on dry hillsides. The moths fly by day in autumn, flashing red hindwings.
@@ -546,6 +579,7 @@ Hemileuca electra:
   larvaLook: grey-black white-speckled caterpillar with wavy white side lines and spine tufts, on wild buckwheat
 
 Hemileuca grotei:
+  regions: [western-north-america, eastern-north-america]
   habitats: [oak-woods, scrub]
   behaviour:
     en: This dark moth flies by day in late autumn among the low oaks of Texas and the Southwest. Its stinging caterpillars hatch in spring to eat the new oak leaves.
@@ -556,6 +590,7 @@ Hemileuca grotei:
   larvaLook: dark maroon caterpillar peppered with white, with short rosettes of spines, on oak
 
 Hemileuca hera:
+  regions: [western-north-america]
   habitats: [scrub, deserts, mountains]
   behaviour:
     en: Boldly black and white, it speeds over sagebrush plains on late summer days. Sagebrush is also the food of its stinging caterpillars.
@@ -566,6 +601,7 @@ Hemileuca hera:
   larvaLook: black caterpillar with thin pale lines and black and yellowish spine tufts, on sagebrush
 
 Hemileuca juno:
+  regions: [western-north-america, central-america]
   habitats: [deserts, scrub]
   behaviour:
     en: In the desert, its stinging caterpillars crowd together on mesquite and palo verde trees. The black and white moths appear in autumn.
@@ -591,6 +627,7 @@ Hemileuca maia:
   larvaLook: dark caterpillar finely dotted with white, with a reddish head and tan branched spines
 
 Hemileuca nevadensis:
+  regions: [western-north-america, eastern-north-america]
   habitats: [streams, marshes]
   behaviour:
     en: It keeps to stream banks and wet ground, where its stinging caterpillars eat willow and poplar. The moths are out on sunny autumn days.
@@ -603,6 +640,7 @@ Hemileuca nevadensis:
 Hemileuca nuttalli:
   name:
     en: Nuttall's Sheepmoth
+  regions: [western-north-america]
   habitats: [scrub, mountains]
   behaviour:
     en: On late summer afternoons it flies fast over the dry scrub of the Great Basin. Its stinging caterpillars live on bitterbrush and snowberry.
@@ -613,6 +651,7 @@ Hemileuca nuttalli:
   larvaLook: blackish caterpillar with yellowish spine rosettes on top and black side spines, on a shrub
 
 Hemileuca peigleri:
+  regions: [eastern-north-america]
   habitats: [oak-woods]
   behaviour:
     en: This thin-scaled moth of central Texas flies by day when the year is nearly over. Its stinging caterpillars feed on live oaks in spring.
@@ -623,9 +662,11 @@ Hemileuca peigleri:
   larvaLook: dark red-brown caterpillar dotted with cream, with rows of branched spines, on live oak
 
 Heniocha apollonia:
+  regions: [sub-saharan-africa]
   look: white moth with grey-brown bands, yellow-ringed eyespots and red wingtip marks
 
 Heniocha dyops:
+  regions: [sub-saharan-africa]
   look: white moth with wavy grey-brown marbling and a ringed eyespot on each forewing
 
 Hyalophora cecropia:
@@ -700,6 +741,7 @@ Hylesia metabus:
     en: null
     fr: Papillon cendre
     es: Palometa peluda
+  regions: [south-america]
   habitats: [coasts, tropical-forests, towns]
   behaviour:
     en: It breeds in the mangroves of Venezuela and the Guianas, and swarms to town lights at dusk. The females shed so many itchy hairs that villages switch off their lamps.
@@ -712,6 +754,7 @@ Hylesia metabus:
 Hylesia nigricans:
   name:
     es: Bicho quemador
+  regions: [south-america]
   habitats: [orchards, towns, woods]
   behaviour:
     en: Its stinging caterpillars rest in tight patches on fruit and street trees around Buenos Aires. The dark female wraps her eggs in a yellowish felt of irritating hairs.
@@ -797,10 +840,19 @@ Lonomia obliqua:
   look: leaf-like yellow or brown moth with a straight dark line across the wings
   larvaLook: striped brown caterpillars with green fir-tree spines and a white mark, massed on bark
 
+Nudaurelia cytherea:
+  regions: [sub-saharan-africa]
+
+Nudaurelia wahlbergii:
+  regions: [sub-saharan-africa]
+
 Opodiphthera:
   size: [80, 170]
   colours: [brown]
   regions: [australia, new-zealand-pacific]
+
+Opodiphthera astrophela:
+  regions: [australia]
 
 Opodiphthera eucalypti:
   size: [100, 150]
@@ -816,6 +868,9 @@ Opodiphthera eucalypti:
     de: Die blaugrüne Raupe mit bunten Höckern frisst Eukalyptusblätter. Der Falter wartet manchmal über ein Jahr im harten Kokon, bevor er sich herausschneidet.
   look: very large tan moth with four eyespots, the hind pair orange ringed black
   larvaLook: large blue-green caterpillar with red and blue spiky knobs and a yellow stripe
+
+Opodiphthera helena:
+  regions: [australia]
 
 Ormiscodes:
   phrase:
@@ -836,6 +891,7 @@ Ormiscodes:
   larvaLook: dark caterpillar with pale stripes and long branched spines, in groups
 
 Ormiscodes amphinome:
+  regions: [south-america]
   habitats: [woods, mountains]
   behaviour:
     en: In some summers its stinging caterpillars strip whole hillsides of southern beech in Patagonia. The damage is so wide that it shows on satellite pictures.
@@ -845,6 +901,7 @@ Ormiscodes amphinome:
   larvaLook: dark caterpillars with rows of orange-yellow branched spines, clustered on southern beech twigs
 
 Ormiscodes cinnamomea:
+  regions: [south-america]
   habitats: [woods, conifer-woods]
   behaviour:
     en: This cinnamon-brown moth lives in Chile. Its stinging caterpillars feed in groups on native trees, and have also taken to planted pines.
@@ -854,6 +911,7 @@ Ormiscodes cinnamomea:
   larvaLook: large blackish caterpillar with thin pale lines and dense tan branched bristly spines
 
 Pseudaphelia apollinaris:
+  regions: [sub-saharan-africa]
   look: translucent white moth with grey spotted borders and small yellow spots
 
 Pseudodirphia:
@@ -873,6 +931,7 @@ Pseudodirphia:
   larvaLook: caterpillar covered in long branched spines, in groups
 
 Pseudodirphia menander:
+  regions: [central-america, south-america]
   habitats: [tropical-forests]
   behaviour:
     en: This stout moth with a banded body comes to lamps in the wet forests of Central America. Its caterpillars carry branched, stinging spines.
@@ -884,9 +943,11 @@ Pseudodirphia menander:
 Rhescyntis hippodamia:
   name:
     en: null
+  regions: [central-america, south-america]
   look: huge brown moth with sickle-shaped wingtips and many fine curving lines
 
 Rhodinia fugax:
+  regions: [northern-asia]
   look: yellow or rusty moth with four oval clear windows and wavy dark lines
 
 Rothschildia:
@@ -894,16 +955,25 @@ Rothschildia:
   colours: [brown, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
+Rothschildia cinctus:
+  regions: [western-north-america, central-america]
+
 Rothschildia erycina:
+  regions: [central-america, south-america]
   look: large red-brown moth with elongated clear windows, white lines and pinkish bands
 
+Rothschildia jacobaeae:
+  regions: [south-america]
+
 Rothschildia lebeau:
+  regions: [eastern-north-america, central-america, south-america]
   look: huge rusty or olive-brown moth with four clear windows and jagged white lines
 
 Rothschildia orizaba:
   name:
     en: Orizaba Silkmoth
     es: Mariposa cuatro espejos
+  regions: [central-america, south-america]
   look: huge reddish-brown moth with big triangular clear windows and white and pink bands
 
 Samia cynthia:
@@ -923,6 +993,7 @@ Samia cynthia:
   look: huge olive-brown moth with pink-white bands and narrow crescents
 
 Samia wangi:
+  regions: [northern-asia, southern-asia]
   look: large olive-brown moth with narrow crescent windows, white and lilac bands and wingtip eyespots
 
 Saturnia:
@@ -940,6 +1011,7 @@ Saturnia:
 Saturnia japonica:
   name:
     en: Japanese Giant Silk Moth
+  regions: [northern-asia, southern-asia]
   look: large grey-brown to ochre moth with wavy lines and dark hindwing eyespots
 
 Saturnia pavonia:
@@ -964,6 +1036,7 @@ Saturnia pavonia:
 Saturnia pavoniella:
   name:
     de: Ligurisches Nachtpfauenauge
+  regions: [europe, north-africa-middle-east]
   look: furry grey-brown moth with four eyespots, males with orange hindwings
 
 Saturnia pyretorum:
@@ -1003,7 +1076,11 @@ Saturnia pyri:
   look: huge grey-brown moth with four ringed eyespots and cream borders
   larvaLook: huge green caterpillar with turquoise bristly knobs
 
+Syntherata escarlata:
+  regions: [australia]
+
 Syntherata janetta:
+  regions: [australia]
   look: large yellow to reddish-brown moth with zigzag lines and tiny central spots
 
 Syssphinx:
@@ -1011,7 +1088,24 @@ Syssphinx:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Syssphinx bicolor:
+  regions: [eastern-north-america]
   look: furry speckled orange or grey moth with white dots and rosy-red hindwings
 
+Syssphinx bisecta:
+  regions: [eastern-north-america]
+
+Syssphinx heiligbrodti:
+  regions: [eastern-north-america, central-america]
+
 Syssphinx hubbardi:
+  regions: [western-north-america, central-america]
   look: furry grey moth with a white dot and black-spotted rose-pink hindwings
+
+Syssphinx molina:
+  regions: [central-america, south-america]
+
+Syssphinx montana:
+  regions: [western-north-america, central-america]
+
+Urota sinope:
+  regions: [sub-saharan-africa]

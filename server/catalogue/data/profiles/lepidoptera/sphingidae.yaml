@@ -55,17 +55,24 @@ Acherontia atropos:
   larvaLook: huge yellow or green caterpillar with blue diagonal stripes and a curly rough horn
 
 Acherontia lachesis:
+  regions: [northern-asia, southern-asia]
   look: huge dark hawkmoth with a red-edged skull mark and black-blotched yellow hindwings
 
 Acherontia styx:
+  regions: [north-africa-middle-east, northern-asia, southern-asia]
   look: large brown hawkmoth with a skull mark and yellow-banded abdomen striped blue
 
 Acosmeryx anceus:
   name:
     en: null
+  regions: [southern-asia, australia]
   look: reddish-brown hawkmoth with darker slanting bands and notched wingtips
 
+Acosmeryx cinnamomea:
+  regions: [australia]
+
 Acosmeryx miskini:
+  regions: [australia]
   look: grey-brown hawkmoth with wavy dark bands and rusty hindwings
 
 Adhemarius:
@@ -92,12 +99,15 @@ Aellopos:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Aellopos clavipes:
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: dark brown hummingbird-like hawkmoth with a white belt and few white forewing spots
 
 Aellopos fadus:
+  regions: [eastern-north-america, central-america, south-america]
   look: dark olive-brown hummingbird-like hawkmoth with a white belt and double pale wing bands
 
 Aellopos titan:
+  regions: [eastern-north-america, central-america, south-america]
   look: dark hummingbird-like hawkmoth with a bright white belt, white-spotted wings and fan tail
 
 Agrius cingulata:
@@ -136,9 +146,11 @@ Agrius convolvuli:
     wings spread: large grey hawk-moth with a long tongue and pink and black barred abdomen
 
 Ambulyx dohertyi:
+  regions: [australia]
   look: tan hawkmoth with pointed wings, round dark basal spots and dark thorax sides
 
 Ambulyx moorei:
+  regions: [southern-asia]
   look: orange-brown hawkmoth with faint wavy lines and small dark spots near the wing bases
 
 Amorpha juglandis:
@@ -157,6 +169,7 @@ Amorpha juglandis:
   look: tan or grey-brown hawk-moth with wavy edges and darker bands
 
 Ampelophaga rubiginosa:
+  regions: [northern-asia, southern-asia]
   look: reddish-brown hawkmoth with darker bands and a pale line down its back
 
 Amphion floridensis:
@@ -173,22 +186,31 @@ Amphion floridensis:
   look: stout dark brown hovering moth with two yellow abdominal bands and a fan tail
 
 Amplypterus panopus:
+  regions: [southern-asia]
   look: very large brown hawkmoth with a dark thorax, dark crossband and rear-corner eyespots
 
 Angonyx testacea:
+  regions: [southern-asia]
   look: stout green hawkmoth with a pale crossband and angular wing edges
 
 Basiothia medea:
+  regions: [sub-saharan-africa]
   look: small grass-green hawkmoth with orange hindwings
 
 Callambulyx tatarinovii:
+  regions: [northern-asia]
   look: green hawkmoth with darker green patches and crimson-pink hindwings
 
 Callionima falcifera:
+  regions: [central-america, south-america]
   look: orange-brown hawkmoth with sickle-shaped wingtips and a bright silver mark
 
 Callionima parce:
+  regions: [central-america, south-america]
   look: rusty-brown hawkmoth with a silver central mark and pale wingtip patch
+
+Cechetra lineosa:
+  regions: [southern-asia]
 
 Cephonodes:
   size: [45, 70]
@@ -196,9 +218,11 @@ Cephonodes:
   regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Cephonodes hylas:
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
   look: clear-winged hawkmoth with an olive-green body, dark red belt and black fan tail
 
 Cephonodes kingii:
+  regions: [australia]
   look: clear-winged hawkmoth with dark wingtips and a green and yellow body barred black
 
 Ceratomia amyntor:
@@ -233,6 +257,7 @@ Ceratomia catalpae:
   larvaLook: yellow hornworm with a broad black back and long black horn
 
 Ceratomia hageni:
+  regions: [eastern-north-america]
   look: grey-green hawkmoth with wavy dark lines, a white dot and pale wingtip patches
 
 Ceratomia undulosa:
@@ -251,6 +276,7 @@ Ceratomia undulosa:
   look: large grey-brown hawk-moth with wavy black lines and a small white spot
 
 Clanis bilineata:
+  regions: [northern-asia, southern-asia]
   look: large ochre-brown hawkmoth with a pale leading-edge triangle and dark thorax line
 
 Cocytius:
@@ -258,15 +284,19 @@ Cocytius:
   regions: [eastern-north-america, central-america, south-america]
 
 Cocytius antaeus:
+  regions: [eastern-north-america, central-america, south-america]
   look: huge mottled grey-brown hawkmoth with yellow abdominal spots and translucent yellow-based hindwings
 
 Cocytius duponchel:
+  regions: [central-america, south-america]
   look: huge mottled greenish-grey hawkmoth with yellow abdominal spots and clear hindwing windows
 
 Coelonia fulvinotata:
+  regions: [sub-saharan-africa]
   look: large brown hawkmoth with wavy lines, pink thorax tufts and yellow abdominal spots
 
 Coequosa australasiae:
+  regions: [australia]
   look: very large tawny and brown hawkmoth with orange hindwings
 
 Daphnis:
@@ -287,6 +317,7 @@ Daphnis:
   adultDanger: harmless
 
 Daphnis hypothous:
+  regions: [southern-asia]
   look: dark olive and purplish marbled hawkmoth with a white dot at each wingtip
 
 Daphnis nerii:
@@ -307,9 +338,11 @@ Daphnis nerii:
   larvaLook: large green caterpillar with blue eyespots, white side line and short yellow horn
 
 Daphnis placida:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: brown and dark olive marbled hawkmoth with a pale band across its abdomen
 
 Daphnusa ocellaris:
+  regions: [southern-asia]
   look: brown round-winged hawkmoth with wavy lines and an eye-like patch at the rear corner
 
 Darapsa choerilus:
@@ -342,6 +375,7 @@ Darapsa myron:
     brown form: tan-brown hawk-moth with darker bands and a glimpse of orange hindwings
 
 Darapsa versicolor:
+  regions: [eastern-north-america]
   look: green hawkmoth with curved pinkish-white bands, a pale back stripe and orange hindwings
 
 Deidamia inscriptum:
@@ -400,9 +434,11 @@ Dolba hyloeus:
   look: dark brown hawk-moth with white zigzag bands and small white abdominal spots
 
 Elibia dolichus:
+  regions: [southern-asia]
   look: large brown hawkmoth with slanting lines, a pale back stripe and bluish hindwing bases
 
 Enyo gorgon:
+  regions: [central-america, south-america]
   look: stout brown hawkmoth with scalloped wings, a humped thorax and large dark wing patch
 
 Enyo lugubris:
@@ -419,6 +455,7 @@ Enyo lugubris:
   look: thick-bodied dark brown hawk-moth with ragged wing edges and a tufted tail
 
 Enyo ocypete:
+  regions: [central-america, south-america]
   look: small dark brown hawkmoth with scalloped wings, a crested thorax and pale inner edges
 
 Erinnyis:
@@ -427,9 +464,11 @@ Erinnyis:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Erinnyis alope:
+  regions: [eastern-north-america, central-america, south-america]
   look: dark brown hawkmoth with yellow hindwing bases and a grey and black banded abdomen
 
 Erinnyis crameri:
+  regions: [central-america, south-america]
   look: streaked grey-brown hawkmoth with rusty-red hindwings and a faintly banded abdomen
 
 Erinnyis ello:
@@ -451,6 +490,7 @@ Erinnyis ello:
     wings spread: grey hawk-moth showing dark-edged rusty orange hindwings and a banded abdomen
 
 Erinnyis lassauxii:
+  regions: [central-america, south-america]
   look: blackish-brown hawkmoth with scalloped wings and cinnamon hindwing bases
 
 Erinnyis obscura:
@@ -467,6 +507,7 @@ Erinnyis obscura:
   look: small streaked grey hawk-moth with unbanded abdomen and orange hindwings
 
 Euchloron megaera:
+  regions: [sub-saharan-africa]
   look: large deep green hawkmoth with orange-yellow hindwings marked in black
 
 Eumorpha:
@@ -487,9 +528,11 @@ Eumorpha achemon:
   look: pinkish tan hawk-moth with dark brown squares and pink hindwings
 
 Eumorpha analis:
+  regions: [south-america]
   look: large olive-brown hawkmoth with dark angular patches and dark shoulder triangles
 
 Eumorpha anchemolus:
+  regions: [central-america, south-america]
   look: very large grey-brown hawkmoth with dark squarish patches and yellowish wing fringes
 
 Eumorpha fasciatus:
@@ -507,6 +550,7 @@ Eumorpha fasciatus:
   larvaLook: hornless green or red, black and yellow caterpillar with white diagonal stripes
 
 Eumorpha labruscae:
+  regions: [eastern-north-america, central-america, south-america]
   look: large green hawkmoth with blue, red and yellow hindwings
 
 Eumorpha pandorus:
@@ -539,6 +583,7 @@ Eumorpha satellitia:
   look: large olive-brown hawk-moth with dark angular patches
 
 Eumorpha typhon:
+  regions: [western-north-america, central-america]
   look: dark brown hawkmoth with crossing pale bands and red-pink hindwing patches
 
 Eumorpha vitis:
@@ -555,11 +600,18 @@ Eumorpha vitis:
   look: dark green hawk-moth with crossing cream bands and a pink inner hindwing patch
 
 Eupanacra splendens:
+  regions: [australia]
   look: streamlined brown hawkmoth with streaked jagged-tipped forewings and orange-red hindwings
+
+Gnathothlibus eras:
+  regions: [australia, new-zealand-pacific]
 
 Hemaris:
   size: [32, 55]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+
+Hemaris aethra:
+  regions: [eastern-north-america]
 
 Hemaris diffinis:
   name:
@@ -592,9 +644,11 @@ Hemaris fuciformis:
   look: furry olive hovering moth with red belt and clear red-bordered wings
 
 Hemaris gracilis:
+  regions: [eastern-north-america]
   look: clear-winged bee-like moth with olive thorax, red-brown waist band and reddish legs
 
 Hemaris thetis:
+  regions: [western-north-america]
   look: furry olive-yellow and black bumblebee-like moth with narrowly dark-edged transparent wings
 
 Hemaris thysbe:
@@ -615,9 +669,11 @@ Hemaris thysbe:
 Hemaris tityus:
   name:
     de: Skabiosenschwärmer
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: furry tawny bumblebee-like moth with black belt, orange tail and thinly bordered clear wings
 
 Hemeroplanes triptolemus:
+  regions: [central-america, south-america]
   look: brown hawkmoth with ragged wing edges, a silver dash and yellow-ringed abdomen
 
 Hippotion:
@@ -643,11 +699,13 @@ Hippotion celerio:
   look: sleek brown hawk-moth with a silver wing stripe and pink hindwings
 
 Hippotion eson:
+  regions: [sub-saharan-africa]
   look: sleek tan hawkmoth with fine lengthwise brown stripes and rosy red hindwings
 
 Hippotion rosetta:
   name:
     en: Swinhoe's Striped Hawkmoth
+  regions: [southern-asia, australia]
   look: small pale brown hawkmoth with faint oblique lines and orange-red hindwings
 
 Hippotion scrofa:
@@ -664,6 +722,7 @@ Hippotion scrofa:
   look: brown hawk-moth with darker band and orange-red hindwings
 
 Hippotion velox:
+  regions: [southern-asia, australia, new-zealand-pacific]
   look: streamlined grey-brown hawkmoth with darker oblique streaks and dull brown hindwings
 
 Hyles:
@@ -672,6 +731,7 @@ Hyles:
   danger: harmless
 
 Hyles annei:
+  regions: [south-america]
   look: olive-brown hawkmoth with cream wing stripe, pink hindwings and black and white flanks
 
 Hyles euphorbiae:
@@ -719,6 +779,7 @@ Hyles gallii:
   larvaLook: glossy black or olive hornworm with round cream spots and a red horn
 
 Hyles hippophaes:
+  regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [streams]
   look: pale grey hawkmoth with a tapering olive wing band, olive body and pink hindwings
 
@@ -747,12 +808,15 @@ Hyles livornica:
     es: Esfinge rayada
     de: Linienschwärmer
   size: [60, 80]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   look: olive-brown hawkmoth with white veins, cream diagonal stripe, chequered abdomen and pink hindwings
 
 Hyles livornicoides:
+  regions: [australia]
   look: brown hawkmoth with a cream diagonal stripe, thin white veins and pink-banded hindwings
 
 Hyles vespertilio:
+  regions: [europe, north-africa-middle-east]
   look: plain slate-grey hawkmoth with salmon-pink hindwings and black and white side patches
 
 Isognathus:
@@ -774,18 +838,22 @@ Isognathus:
   larvaLook: boldly banded caterpillar with a very long thin tail horn
 
 Isognathus caricae:
+  regions: [south-america]
   look: dark streaky brown hawkmoth with grey-banded abdomen and black-veined yellow hindwings
 
 Isognathus rimosa:
+  regions: [central-america, south-america]
   look: bark-grey mottled hawkmoth with banded abdomen and dark-bordered yellow hindwings
 
 Isoparce:
   habitats: [marshes]
 
 Isoparce cupressi:
+  regions: [eastern-north-america]
   look: small grey-brown hawkmoth with reddish shading and a broken black lengthwise streak
 
 Laothoe amurensis:
+  regions: [europe, northern-asia]
   look: grey-brown hawkmoth with scalloped wings, plain hindwings jutting ahead of the forewings
 
 Laothoe populi:
@@ -823,9 +891,17 @@ Lapara bombycoides:
   look: small grey hawk-moth with jagged black lines and plain abdomen
 
 Lapara coniferarum:
+  regions: [eastern-north-america]
   look: small plain grey hawkmoth with two short black dashes and a jagged cross line
 
+Lintneria eremitus:
+  regions: [eastern-north-america]
+
+Lintneria istar:
+  regions: [western-north-america, central-america]
+
 Lophostethus dumolinii:
+  regions: [sub-saharan-africa]
   look: huge brown hawkmoth with scalloped wings and a cream arrow-shaped mark on each
 
 Macroglossum:
@@ -833,15 +909,24 @@ Macroglossum:
   colours: [brown, orange]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
+Macroglossum errans:
+  regions: [australia]
+
 Macroglossum fritzei:
+  regions: [northern-asia, southern-asia]
   look: stout dark brown hummingbird hawkmoth with greyish wing bands and yellow-banded hindwings
+
+Macroglossum passalus:
+  regions: [northern-asia, southern-asia]
 
 Macroglossum pyrrhosticta:
   name:
     en: Maile Pilau Hornworm Moth
+  regions: [northern-asia, southern-asia, new-zealand-pacific]
   look: brown hummingbird hawkmoth with broad orange hindwing band, orange flank spots and fan tail
 
 Macroglossum sitiene:
+  regions: [southern-asia]
   look: grey-brown hummingbird hawkmoth with a dark bent forewing band and yellow-banded hindwings
 
 Macroglossum stellatarum:
@@ -862,20 +947,24 @@ Macroglossum stellatarum:
     at rest: stout grey-brown moth with folded wings crossed by two thin black lines
 
 Macroglossum trochilus:
+  regions: [sub-saharan-africa]
   look: olive hummingbird hawkmoth with brown-banded forewings, orange hindwings and yellowish abdomen band
 
 Manduca:
   size: [84, 150]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
 
 Manduca florestan:
+  regions: [western-north-america, central-america, south-america]
   look: large pale grey hawkmoth with greenish tinge, zigzag lines and short black dashes
 
 Manduca jasminearum:
+  regions: [eastern-north-america]
   look: grey hawkmoth with a black diagonal streak across each forewing and blackish hindwings
 
 Manduca muscosa:
+  regions: [western-north-america, central-america]
   look: large mossy olive-green hawkmoth with wavy dark lines and yellow abdominal spots
 
 Manduca quinquemaculata:
@@ -928,6 +1017,7 @@ Manduca sexta:
   larvaLook: big green hornworm with seven white diagonal stripes and a red horn
 
 Marumba dyras:
+  regions: [southern-asia]
   look: pale brown hawkmoth with thin cross lines, scalloped edges and a dark corner spot
 
 Marumba quercus:
@@ -935,9 +1025,11 @@ Marumba quercus:
     en: Oak Hawk-moth
     es: Esfinge del roble
     de: Eichenschwärmer
+  regions: [europe, north-africa-middle-east]
   look: large buff hawkmoth with scalloped wings, brown cross lines and orange-tinged hindwings
 
 Meganoton nyctiphanes:
+  regions: [southern-asia]
   look: large dark brown hawkmoth with wavy grey bands and pale-spotted hindwings
 
 Mimas tiliae:
@@ -959,18 +1051,23 @@ Mimas tiliae:
     brown form: scalloped rusty orange-brown hawk-moth with dark reddish central blotches
 
 Neococytius cluentius:
+  regions: [central-america, south-america]
   look: huge blackish-brown hawkmoth with long tan-streaked wings and orange-yellow abdominal spots
 
 Nephele comma:
+  regions: [sub-saharan-africa]
   look: olive or reddish-brown hawkmoth with small white comma mark and black-barred abdomen
 
 Nephele hespera:
+  regions: [southern-asia]
   look: olive-brown hawkmoth with black-barred abdomen, often two silvery spots on each forewing
 
 Oryba kadeni:
+  regions: [central-america, south-america]
   look: very stout deep green hawkmoth with huge eyes, dark wing bands and orange underside
 
 Pachylia darceta:
+  regions: [central-america, south-america]
   look: large smooth tawny-brown hawkmoth with thin oblique lines on pointed wings
 
 Pachylia ficus:
@@ -987,9 +1084,11 @@ Pachylia ficus:
   look: very large brown hawk-moth with a pale patch at each wingtip
 
 Pachylia syces:
+  regions: [central-america, south-america]
   look: large dark brown hawkmoth with pale patches at the leading edge and wingtip
 
 Pachylioides resumens:
+  regions: [central-america, south-america]
   look: stout tan-brown hawkmoth with wavy lines, dark wing dot and black-banded abdomen
 
 Pachysphinx modesta:
@@ -1008,9 +1107,11 @@ Pachysphinx modesta:
   look: very large heavy grey hawk-moth with pale wing bases and crimson hindwings
 
 Pachysphinx occidentalis:
+  regions: [western-north-america, central-america]
   look: huge pale tan hawkmoth with darker banded scalloped forewings and crimson hindwings
 
 Paonias astylus:
+  regions: [eastern-north-america]
   look: orange-brown hawkmoth with lilac shading and a blue eyespot on yellowish hindwings
 
 Paonias excaecata:
@@ -1047,43 +1148,54 @@ Paonias myops:
 Paratrea plebeja:
   name:
     en: Plebeian Sphinx
+  regions: [eastern-north-america]
   look: grey hawkmoth with black lengthwise dashes and a small white dot on each forewing
 
 Parum colligata:
+  regions: [northern-asia, southern-asia]
   look: olive-green and grey blotched hawkmoth with white wing spot and dark tip patch
 
 Pergesa acteus:
+  regions: [southern-asia]
   look: sleek purplish-grey hawkmoth with a green oblique wing band and green-sided body
 
 Phyllosphingia dissimilis:
+  regions: [northern-asia, southern-asia]
   look: dead-leaf brown hawkmoth with dark central patch and scalloped hindwings jutting forward
 
 Proserpinus:
   size: [30, 55]
   colours: [green]
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Proserpinus clarkiae:
+  regions: [western-north-america]
   look: small olive-green hawkmoth with a darker central band and black-edged orange hindwings
 
 Proserpinus lucidus:
+  regions: [western-north-america]
   look: small stout olive hawkmoth with pinkish and golden bands and reddish hindwings
 
 Proserpinus proserpina:
   name:
     de: Nachtkerzenschwärmer
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small green hawkmoth with ragged wing edges, dark green band and yellow hindwings
 
 Proserpinus terlooii:
+  regions: [western-north-america, central-america]
   look: small olive-green hawkmoth with a darker wing band and red hindwings
 
 Protambulyx eurycles:
+  regions: [central-america, south-america]
   look: long narrow-winged tan hawkmoth with dark wing patches and lined yellow hindwings
 
 Protambulyx strigilis:
+  regions: [eastern-north-america, central-america, south-america]
   look: long narrow-winged yellowish-brown hawkmoth with a thin dark marginal line and orange hindwings
 
 Pseudoclanis postica:
+  regions: [sub-saharan-africa]
   look: sandy-brown hawkmoth with pointed forewings and yellow hindwings with black base
 
 Pseudosphinx tetrio:
@@ -1119,15 +1231,19 @@ Psilogramma:
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Psilogramma casuarinae:
+  regions: [australia]
   look: large bark-grey hawkmoth with black-edged thorax and dark wavy wing markings
 
 Psilogramma discistriga:
+  regions: [southern-asia]
   look: large mottled dark grey hawkmoth with black thorax border and black wing dashes
 
 Psilogramma increta:
+  regions: [northern-asia, southern-asia, new-zealand-pacific]
   look: ash-grey hawkmoth with black-edged thorax and two black dashes on each forewing
 
 Psilogramma menephron:
+  regions: [southern-asia, australia]
   look: large grey-brown hawkmoth with black-framed thorax, black streaks and dark hindwings
 
 Smerinthus:
@@ -1136,6 +1252,7 @@ Smerinthus:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Smerinthus caecus:
+  regions: [europe, northern-asia]
   look: marbled violet-brown hawkmoth with pink hindwings bearing a black and blue eyespot
 
 Smerinthus cerisyi:
@@ -1225,6 +1342,7 @@ Sphinx:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Sphinx canadensis:
+  regions: [eastern-north-america]
   look: grey-brown hawkmoth with thin black streaks and a whitish line near the wing edge
 
 Sphinx chersis:
@@ -1243,9 +1361,11 @@ Sphinx chersis:
   look: large ash-grey hawk-moth with thin black dashes and banded abdomen
 
 Sphinx dollii:
+  regions: [western-north-america, central-america]
   look: small ash-grey hawkmoth with thin black dashes and dark shoulder stripes
 
 Sphinx drupiferarum:
+  regions: [western-north-america, eastern-north-america]
   look: blackish-brown hawkmoth with whitish leading edges and pale outer wing borders
 
 Sphinx kalmiae:
@@ -1281,10 +1401,12 @@ Sphinx ligustri:
   larvaLook: big green hornworm with purple and white diagonal stripes and black horn
 
 Sphinx maurorum:
+  regions: [europe, north-africa-middle-east]
   habitats: [conifer-woods]
   look: grey hawkmoth with dark shoulder stripes, short black dashes and chequered fringes
 
 Sphinx perelegans:
+  regions: [western-north-america]
   look: large charcoal-grey hawkmoth with black thorax, pale wing border and white-barred abdomen
 
 Sphinx pinastri:
@@ -1318,30 +1440,43 @@ Sphinx poecila:
   look: dark grey hawk-moth with black dashes, white dot and chequered fringe
 
 Sphinx vashti:
+  regions: [western-north-america]
   look: grey hawkmoth with pale leading edges, black dashes and a black line near the margin
+
+Tetrachroa edwardsi:
+  regions: [australia]
 
 Theretra:
   size: [55, 130]
   colours: [brown]
-  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Theretra alecto:
+  regions: [europe, north-africa-middle-east, southern-asia]
   look: sleek tan-brown hawkmoth with faint oblique lines and bright pinkish-red hindwings
 
 Theretra capensis:
+  regions: [sub-saharan-africa]
   look: stout olive-green or reddish hawkmoth with an oblique line and pink-red hindwings
 
 Theretra celata:
+  regions: [australia]
   look: sleek olive-tan hawkmoth with one thin oblique line and blackish hindwings
 
 Theretra indistincta:
+  regions: [australia]
   look: plain olive-brown hawkmoth with pointed wings, faint oblique line and tapering body
 
 Theretra japonica:
+  regions: [northern-asia, southern-asia]
   look: olive-brown hawkmoth with oblique wing stripes, golden flanks and pale thorax stripe
 
 Theretra latreillii:
+  regions: [australia]
   look: plain olive-buff hawkmoth with faint oblique lines and dark smoky hindwings
+
+Theretra lucasii:
+  regions: [southern-asia]
 
 Theretra nessus:
   size: [90, 130]
@@ -1357,9 +1492,11 @@ Theretra nessus:
   look: large brown hawk-moth with green wing edges and golden abdominal sides
 
 Theretra oldenlandiae:
+  regions: [northern-asia, southern-asia, australia]
   look: brown hawkmoth with bold diagonal stripes and twin silver lines down its abdomen
 
 Theretra silhetensis:
+  regions: [southern-asia, australia]
   look: pale brown hawkmoth with diagonal stripes and a single white line down its back
 
 Xylophanes:
@@ -1369,15 +1506,19 @@ Xylophanes:
 Xylophanes ceratomioides:
   name:
     en: null
+  regions: [central-america, south-america]
   look: wood-grained brown hawkmoth with dark streaks, scalloped edges and pale-spotted black hindwings
 
 Xylophanes chiron:
+  regions: [central-america, south-america]
   look: sleek bright green hawkmoth with a brown oblique stripe and cream-spotted hindwings
 
 Xylophanes falco:
+  regions: [western-north-america, central-america]
   look: tan hawkmoth with hooked wingtips and dark brown lines running to each tip
 
 Xylophanes pluto:
+  regions: [eastern-north-america, central-america, south-america]
   look: green hawkmoth with paler curved wing bands and orange-yellow hindwings
 
 Xylophanes tersa:
