@@ -120,6 +120,7 @@ Amata aperta:
 
 Amata cerbera:
   regions: [sub-saharan-africa]
+  rarity: 2
 
 Amata fortunei:
   regions: [northern-asia]
@@ -201,6 +202,7 @@ Amerila rubripes:
   look: white moth with translucent wing patches, black thorax dots and red legs
 
 Amerila timolis:
+  regions: [australia]
   look: stout moth with translucent brown-tipped wings, a black-dotted thorax and reddish legs
 
 Ammalo helops:
@@ -246,6 +248,7 @@ Anomis erosa:
 
 Anomis flava:
   regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: orange-yellow moth with a darker brown outer half and angular wing edges
 
 Anomis illita:
@@ -324,6 +327,7 @@ Apantesis incorrupta:
 
 Apantesis nais:
   regions: [eastern-north-america]
+  rarity: 2
   look: black tiger moth with branching cream stripes and yellow or red black-blotched hindwings
 
 Apantesis nevadensis:
@@ -417,6 +421,7 @@ Apantesis virguncula:
 
 Apantesis vittata:
   regions: [eastern-north-america]
+  rarity: 2
   look: black tiger moth with few cream stripes and red hindwings broadly bordered black
 
 Apantesis williamsii:
@@ -478,14 +483,24 @@ Arctia caja:
     wings spread: brown and cream patterned moth showing bright orange hindwings with round blue-black spots
 
 Arctia festiva:
+  name:
+    en: Hebe Tiger Moth
+    fr: Écaille rose
+    de: Englischer Bär
   regions: [europe, north-africa-middle-east, northern-asia]
   look: white tiger moth with orange-edged black bands and red black-spotted hindwings
 
 Arctia flavia:
+  name:
+    fr: Écaille jaune
+    de: Engadiner Bär
   regions: [europe, northern-asia]
   look: large black tiger moth with crossing cream lines and yellow hindwings
 
 Arctia matronula:
+  name:
+    fr: Matrone
+    de: Augsburger Bär
   regions: [europe, northern-asia]
 
 Arctia parthenos:
@@ -618,6 +633,7 @@ Arna pseudoconspersa:
   colours: [yellow, brown]
   regions: [northern-asia, southern-asia]
   habitats: [gardens, fields]
+  rarity: 2
   behaviour:
     en: Its itchy caterpillars line up side by side on tea and camellia leaves. They are a well-known cause of rashes in Japanese gardens.
     fr: Ses chenilles urticantes s'alignent côte à côte sur les feuilles de théier et de camélia. Elles sont bien connues pour les boutons qu'elles causent dans les jardins japonais.
@@ -709,6 +725,7 @@ Asota egens:
 
 Asota ficus:
   regions: [southern-asia]
+  rarity: 2
   look: grey-brown pale-veined moth with black-dotted yellow wing bases and yellow hindwings
 
 Asota heliconia:
@@ -742,6 +759,7 @@ Asota plaginota:
 
 Asota plana:
   regions: [southern-asia, australia]
+  rarity: 2
   look: grey-brown moth with a large white patch, orange thorax and black-spotted white hindwings
 
 Asota producta:
@@ -1083,6 +1101,9 @@ Catephia:
   danger: harmless
 
 Catephia alchymista:
+  name:
+    fr: Alchimiste
+    de: Weißes Ordensband
   regions: [europe, north-africa-middle-east]
   look: sooty black moth with brown wingtips and large white hindwing patches
 
@@ -1210,10 +1231,16 @@ Catocala crataegi:
   look: grey moth with blackish wing bases and inner edges and orange black-banded hindwings
 
 Catocala electa:
+  name:
+    fr: Élue
+    de: Weidenkarmin
   regions: [europe, northern-asia]
   look: large pale grey moth with sharp black zigzags and rosy black-banded hindwings
 
 Catocala elocata:
+  name:
+    fr: Déplacée
+    de: Pappelkarmin
   regions: [europe, north-africa-middle-east, northern-asia]
   look: large dusty grey-brown moth with red hindwings crossed by a smoothly curved black band
 
@@ -1235,6 +1262,9 @@ Catocala fraxini:
   look: huge grey moth with black hindwings crossed by a pale violet-blue band
 
 Catocala fulminea:
+  name:
+    fr: Lichénée jaune
+    de: Gelbes Ordensband
   regions: [europe, northern-asia]
   look: violet-grey moth with sharply jagged black lines and yellow black-banded hindwings
 
@@ -1707,6 +1737,9 @@ Coscinia chrysocephala:
   regions: [europe, north-africa-middle-east]
 
 Coscinia cribraria:
+  name:
+    fr: Crible
+    de: Weißer Grasbär
   regions: [europe, north-africa-middle-east, northern-asia]
   look: narrow whitish moth with black speckles and streaks, wings wrapped around its body
 
@@ -1722,6 +1755,7 @@ Cosmosoma auge:
 
 Cosmosoma myrodora:
   regions: [eastern-north-america]
+  rarity: 2
   look: scarlet wasp-like moth with clear black-bordered wings and a blue-spotted black abdomen stripe
 
 Cosmosoma teuthras:
@@ -1860,6 +1894,8 @@ Cyanopepla bella:
   regions: [central-america]
 
 Cybosia mesomella:
+  name:
+    de: Elfenbein-Flechtenbärchen
   regions: [europe, northern-asia]
   look: pale grey or yellow footman moth with yellow edges and four tiny black dots
 
@@ -2001,6 +2037,7 @@ Dasypodia cymatodes:
 
 Dasypodia selenophora:
   regions: [australia, new-zealand-pacific]
+  rarity: 2
   look: large brown moth with a blue and black crescent eyespot on each forewing
 
 Diacrisia purpurata:
@@ -2130,6 +2167,9 @@ Dysauxes:
   regions: [europe, north-africa-middle-east]
 
 Dysauxes ancilla:
+  name:
+    fr: Servante
+    de: Kammerjungfer
   regions: [europe]
   look: small brown moth with a few white spots and orange-yellow hindwings and abdomen
 
@@ -2265,6 +2305,7 @@ Eilema complana:
     fr: Manteau à tête jaune
     de: Gelbleib-Flechtenbärchen
   regions: [europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   look: grey footman moth with tightly rolled wings and an even yellow edge stripe
 
 Eilema depressa:
@@ -2291,6 +2332,7 @@ Eilema depressa:
 
 Eilema griseola:
   regions: [europe, northern-asia]
+  rarity: 2
   look: broad round-winged grey footman moth with a thin pale yellow edge
 
 Eilema lurideola:
@@ -2399,6 +2441,7 @@ Erebus hieroglyphica:
 
 Erebus macrops:
   regions: [southern-asia]
+  rarity: 2
   look: huge brown moth with wavy lines and a large owl-like eyespot on each forewing
 
 Erebus walkeri:
@@ -2722,6 +2765,7 @@ Euproctis lucifuga:
   regions: [australia]
 
 Euproctis lutea:
+  regions: [australia]
   look: small furry yellow-orange moth with faint pale crosslines
 
 Euproctis marginalis:
@@ -2868,10 +2912,20 @@ Gynaephora fascelina:
 
 Halone:
   size: [13, 22]
-  regions: [australia]
+  regions: [southern-asia, australia]
 
 Halone consolatrix:
+  regions: [australia]
   look: small mottled grey-brown moth with pale yellow hindwings
+
+Halone interspersa:
+  regions: [australia]
+
+Halone prosenes:
+  regions: [australia]
+
+Halone pteridaula:
+  regions: [australia]
 
 Halone sejuncta:
   size: [15, 20]
@@ -2998,6 +3052,7 @@ Haploa lecontei:
 
 Haploa reversa:
   regions: [eastern-north-america]
+  rarity: 2
   look: white moth with brown bands enclosing a large white triangle and outer spots
 
 Heliosia jucunda:
@@ -3270,6 +3325,9 @@ Hypena proboscidalis:
   look: brown triangular moth with a very long snout, cross lines and hooked tips
 
 Hypena rostralis:
+  name:
+    fr: Toupet
+    de: Hopfen-Zünslereule
   regions: [europe, north-africa-middle-east, northern-asia]
   look: narrow grey-brown moth with a long snout and small raised button-like tufts
 
@@ -3485,7 +3543,7 @@ Idia:
     de: eine Spannereule
   size: [14, 38]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
   danger: harmless
 
 Idia aemula:
@@ -4134,10 +4192,11 @@ Metalectra:
     de: eine Pilzeule
   size: [16, 32]
   colours: [brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
 
 Metalectra diabolica:
+  regions: [eastern-north-america]
   look: small dark brown mottled moth with jagged black lines
 
 Metalectra discalis:
@@ -4154,9 +4213,11 @@ Metalectra discalis:
   look: mottled dark brown flat moth with a black squarish spot and wavy lines
 
 Metalectra quadrisignata:
+  regions: [eastern-north-america]
   look: mottled brown moth with a black spot on each spread wing
 
 Metalectra richardsi:
+  regions: [eastern-north-america]
   look: tiny purplish-brown moth with dark mottled bands across spread wings
 
 Metallata:
@@ -4197,6 +4258,9 @@ Minucia:
   danger: harmless
 
 Minucia lunaris:
+  name:
+    fr: Lunaire
+    de: Braunes Ordensband
   regions: [europe, north-africa-middle-east]
   look: large grey-brown moth with two pale crosslines and a dark crescent spot
 
@@ -4270,6 +4334,7 @@ Mocis trifasciata:
 
 Mocis undata:
   regions: [northern-asia, southern-asia]
+  rarity: 2
   look: purplish-tan moth with dark brown bands, looping lines and a small black dot
 
 Morasa modesta:
@@ -4398,6 +4463,9 @@ Nygmia:
     de: Haare von Raupe oder Falter können stark reizen. Nicht anfassen; sonst waschen und einem Erwachsenen Bescheid sagen.
   larvaLook: dark densely hairy caterpillar with velvety humps
 
+Nygmia plana:
+  regions: [southern-asia]
+
 Ocneria:
   danger: mild
   dangerNote:
@@ -4414,6 +4482,7 @@ Ocnogyna boeticum:
   name:
     es: Oruga peluda de los prados
   regions: [europe, north-africa-middle-east]
+  rarity: 2
 
 Ocnogyna loewii:
   regions: [europe, north-africa-middle-east]
@@ -4442,6 +4511,7 @@ Olene dudgeoni:
 
 Olene mendosa:
   regions: [southern-asia, australia]
+  rarity: 2
   look: furry brown moth with a pale basal patch or dark streak and fluffy legs
 
 Ommatochila:
@@ -4511,6 +4581,7 @@ Orgyia:
 
 Orgyia anartoides:
   regions: [australia]
+  rarity: 2
 
 Orgyia antiqua:
   name:
@@ -4606,6 +4677,7 @@ Orgyia pseudotsugata:
   name:
     fr: Chenille à houppes du douglas
   regions: [western-north-america]
+  rarity: 2
   danger: caution
   adultDanger: mild
   adultDangerNote:
@@ -4617,6 +4689,9 @@ Orgyia pseudotsugata:
   larvaLook: grey hairy caterpillar with four rusty-tipped brushes, red spots and black pencils, on fir
 
 Orgyia recens:
+  name:
+    fr: Soucieuse
+    de: Eckfleck-Bürstenspinner
   regions: [europe, northern-asia]
   look: dark brown moth with orange and white wingtip marks and feathery antennae
 
@@ -4847,6 +4922,9 @@ Parascotia:
   danger: harmless
 
 Parascotia fuliginaria:
+  name:
+    fr: Inégale
+    de: Pilzeule
   regions: [europe]
   look: sooty black moth with pale jagged lines across flat spread wings
 
@@ -4951,13 +5029,15 @@ Phalaenostola:
     de: eine Spannereule
   size: [17, 26]
   colours: [brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   danger: harmless
 
 Phalaenostola eumelusalis:
+  regions: [eastern-north-america]
   look: tan snouted moth with thin brown lines and a straight pale outer line
 
 Phalaenostola hanhami:
+  regions: [western-north-america, eastern-north-america]
   look: grey-brown triangular snouted moth with faint dark crosslines
 
 Phalaenostola larentioides:
@@ -4974,6 +5054,7 @@ Phalaenostola larentioides:
   look: small grey-brown moth with a blackish band and scalloped lines across spread wings
 
 Phalaenostola metonalis:
+  regions: [western-north-america, eastern-north-america]
   look: small pale yellowish-brown snouted moth with thin curved brown lines
 
 Phaloesia saucia:
@@ -5219,16 +5300,19 @@ Renia:
     de: eine Spannereule
   size: [24, 45]
   colours: [brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   danger: harmless
 
 Renia adspergillus:
+  regions: [eastern-north-america]
   look: speckled grey-tan snouted moth with faint lines and a dark-dotted kidney spot
 
 Renia discoloralis:
+  regions: [eastern-north-america]
   look: large brown triangular snouted moth with variable dark bands and a kidney spot
 
 Renia factiosalis:
+  regions: [eastern-north-america]
   look: brown triangular snouted moth with a dark middle band and orange or black spots
 
 Renia flavipunctalis:
@@ -5245,9 +5329,11 @@ Renia flavipunctalis:
   look: brown triangular moth with long palps and a yellowish kidney spot
 
 Renia salusalis:
+  regions: [eastern-north-america]
   look: yellowish-tan snouted moth with fine crosslines and an orange kidney spot
 
 Renia sobrialis:
+  regions: [eastern-north-america]
   look: dark grey-brown snouted moth with small orange spots and a pale dotted line
 
 Rhapsa:
@@ -5455,6 +5541,8 @@ Somena:
   larvaLook: dark hairy caterpillar with a yellow back stripe and red line
 
 Somena scintillans:
+  regions: [southern-asia]
+  rarity: 2
   look: furry reddish-brown moth with yellow patches along the outer edge and yellow legs
 
 Spargaloma:
@@ -5584,6 +5672,9 @@ Spilosoma lutea:
   look: buff-yellow furry moth with a diagonal row of black dots
 
 Spilosoma urticae:
+  name:
+    fr: Écaille de l'ortie
+    de: Schmalflügeliger Fleckleibbär
   regions: [europe, northern-asia]
   look: white furry moth with very few black dots and a yellow abdomen
 
@@ -5670,6 +5761,7 @@ Tathorhynchus:
   danger: harmless
 
 Tathorhynchus exsiccata:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: narrow grey-brown moth with a dark collar and short black central streak
 
 Tathorhynchus fallax:
@@ -5704,22 +5796,31 @@ Thallarcha:
   regions: [australia]
 
 Thallarcha albicollis:
+  regions: [australia]
   look: tiny dark brown and white moth with a white collar and yellow hindwings
 
 Thallarcha chrysochares:
+  regions: [australia]
   look: tiny orange-yellow moth with bold black crossbands on its wings
 
 Thallarcha macilenta:
+  regions: [australia]
   look: tiny narrow whitish moth with dark grey-brown markings
 
 Thallarcha partita:
+  regions: [australia]
   look: tiny whitish moth with blackish bands and yellowish hindwings
 
 Thallarcha phalarota:
+  regions: [australia]
   look: tiny dark brown moth with white markings and yellow hindwings
 
 Thallarcha sparsana:
+  regions: [australia]
   look: tiny whitish-grey moth with dark zigzag crosslines on its wings
+
+Thallarcha staurocola:
+  regions: [australia]
 
 Throana:
   danger: harmless
@@ -5885,6 +5986,7 @@ Utetheisa pulchella:
 
 Utetheisa pulchelloides:
   regions: [southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: narrow creamy white moth speckled with small red and black spots
 
 Virbia:

@@ -81,6 +81,7 @@ Dendrolimus punctatus:
   colours: [brown, grey]
   regions: [northern-asia, southern-asia]
   habitats: [conifer-woods]
+  rarity: 2
   behaviour:
     en: Its bristly caterpillars can strip huge pine forests in southern China and Vietnam. Forest workers who touch them or their cocoons can get swollen joints.
     fr: Ses chenilles hérissées peuvent dépouiller d'immenses pinèdes du sud de la Chine et du Vietnam. Les forestiers qui les touchent, elles ou leurs cocons, peuvent avoir les articulations gonflées.

@@ -135,17 +135,22 @@ Doratifera:
   larvaLook: bright saddle-shaped slug caterpillar with rosettes of spines at the ends
 
 Doratifera oxleyi:
+  regions: [australia]
   look: stout furry moth, males with clear wings and orange tufts, females brown
 
 Doratifera pinguis:
+  regions: [australia]
   look: stout furry pale brown moth with a short row of dark forewing dots
 
 Doratifera quadriguttata:
+  regions: [australia]
   look: stout furry reddish-brown moth with wrinkled wings and small dark spots
 
 Doratifera vulnerans:
   name:
     en: Mottled Cup Moth
+  regions: [australia]
+  rarity: 2
   look: stout furry chestnut moth with glossy wrinkled wings and paler outer borders
   larvaLook: stout slug caterpillar with a yellow-green saddle and rosettes of spines at both ends
 
@@ -259,6 +264,7 @@ Monema:
 
 Monema flavescens:
   regions: [eastern-north-america, northern-asia, southern-asia]
+  rarity: 2
   look: stout moth with a yellow front half, tan rear and two thin slanting lines
 
 Monoleuca:
@@ -316,6 +322,7 @@ Parasa lepida:
   name:
     en: Blue-striped Nettle Grub
   regions: [northern-asia, southern-asia]
+  rarity: 2
   look: stout furry brown moth with a broad bright green band and green thorax sides
   larvaLook: yellow-green slug caterpillar with a blue back stripe and clusters of green spines
 

@@ -66,6 +66,7 @@ Megalopyge lacyi:
 Megalopyge lanata:
   regions: [central-america, south-america]
   habitats: [tropical-forests, orchards, gardens]
+  rarity: 2
   behaviour:
     en: Its big white caterpillar, ringed with dark bands and tufts, stings fiercely. It feeds on cashew, mango and many other tropical trees.
     fr: Sa grosse chenille blanche, annelée de sombre et garnie de touffes, pique très fort. Elle vit sur l'anacardier, le manguier et bien d'autres arbres tropicaux.

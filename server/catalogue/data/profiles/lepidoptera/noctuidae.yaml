@@ -33,10 +33,14 @@ Abrostola:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Abrostola tripartita:
+  name:
+    de: Silbergraue Nessel-Höckereule
   regions: [europe, north-africa-middle-east, northern-asia]
   look: grey moth with whitish end bands and a spectacle-like tuft behind its head
 
 Abrostola triplasia:
+  name:
+    de: Dunkelgraue Nessel-Höckereule
   regions: [europe, north-africa-middle-east, northern-asia]
   look: blackish moth with straw-brown wing bases and a spectacle-like tuft behind its head
 
@@ -178,6 +182,8 @@ Acronicta americana:
   larvaLook: shaggy yellow or white caterpillar with five long black hair pencils
 
 Acronicta auricoma:
+  name:
+    fr: Chevelure dorée
   regions: [europe, northern-asia]
   look: dusky mottled grey moth with a small ringed spot and blurry black daggers
 
@@ -194,6 +200,9 @@ Acronicta connecta:
   look: grey moth with a dark lengthwise smudge and brownish central patch
 
 Acronicta euphorbiae:
+  name:
+    fr: Noctuelle de l'euphorbe
+    de: Wolfsmilch-Rindeneule
   regions: [europe, north-africa-middle-east, northern-asia]
   look: powdery blue-grey moth with faint jagged lines and outlined spots
 
@@ -329,6 +338,9 @@ Acronicta marmorata:
   look: moth marbled grey, white and black with jagged lines and dashes
 
 Acronicta megacephala:
+  name:
+    fr: Noctuelle mégacéphale
+    de: Großkopf-Rindeneule
   regions: [europe, north-africa-middle-east, northern-asia]
   look: dark powdery grey moth with a round ringed spot and pale outer patch
 
@@ -425,6 +437,9 @@ Acronicta superans:
   look: marbled whitish and charcoal moth with an orange patch at the base
 
 Acronicta tridens:
+  name:
+    fr: Trident
+    de: Dreizack-Pfeileule
   regions: [europe, north-africa-middle-east, northern-asia]
   look: grey moth faintly tinged brown with branching black dagger marks
 
@@ -496,7 +511,7 @@ Agnorisma badinodis:
 Agrochola:
   size: [28, 40]
   colours: [brown]
-  regions: [europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Agrochola helvola:
   regions: [europe, north-africa-middle-east]
@@ -508,10 +523,12 @@ Agrochola litura:
 
 Agrochola lota:
   regions: [europe, north-africa-middle-east]
+  rarity: 2
   look: grey-brown moth with a thin red outer line and a black central spot
 
 Agrochola lunosa:
   regions: [europe, north-africa-middle-east]
+  rarity: 2
 
 Agrochola lychnidis:
   regions: [europe, north-africa-middle-east]
@@ -519,11 +536,15 @@ Agrochola lychnidis:
 
 Agrochola macilenta:
   regions: [europe, north-africa-middle-east]
+  rarity: 2
   look: plain ochre moth with a straight yellow and red line and black dot
 
 Agrochola nitida:
   regions: [europe]
   look: glossy reddish-brown moth with pale veins and narrow pale-outlined spots
+
+Agrochola ruticilla:
+  regions: [europe, north-africa-middle-east]
 
 Agrotis:
   size: [28, 52]
@@ -730,6 +751,9 @@ Allophyes alfaroi:
   regions: [europe]
 
 Allophyes oxyacanthae:
+  name:
+    fr: Aubépinière
+    de: Weißdorneule
   regions: [europe]
   look: brown moth dusted metallic green with a thin white crescent near the rear corner
 
@@ -745,8 +769,6 @@ Alypia mariposa:
   regions: [western-north-america]
 
 Alypia octomaculata:
-  name:
-    fr: Alypie à huit points
   size: [30, 37]
   colours: [black, white, yellow]
   regions: [western-north-america, eastern-north-america]
@@ -822,10 +844,14 @@ Amphipyra pyramidoides:
   larvaLook: green caterpillar with white side line and a pointed hump at the rear
 
 Amphipyra tragopoginis:
+  name:
+    fr: Noctuelle du salsifis
+    de: Dreipunkt-Glanzeule
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: glossy mouse-brown moth with three small black dots on each forewing
 
 Amyna axis:
+  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: small mottled brown triangular moth with a white or ochre figure-eight spot
 
 Amyna bullula:
@@ -992,6 +1018,7 @@ Apamea devastator:
   name:
     en: Glassy Cutworm Moth
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: mottled grey-brown moth with outlined spots and dark wedges along a pale line
 
 Apamea dubitans:
@@ -1132,6 +1159,7 @@ Arcte:
   larvaLook: black and yellow banded caterpillar with red spots and sparse white hairs
 
 Arcte coerula:
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
   look: large dark brown bark-patterned moth with blue-banded black hindwings
 
 Arenostola:
@@ -1251,6 +1279,9 @@ Autographa gamma:
   look: marbled grey-brown moth with a silver Y and tufted humped thorax
 
 Autographa jota:
+  name:
+    fr: Iota
+    de: Jota-Silbereule
   regions: [europe, north-africa-middle-east]
   look: pinkish-brown tufted moth with a dark rectangular patch and small broken golden Y
 
@@ -1272,6 +1303,9 @@ Autographa precationis:
   look: bronzy purplish brown tufted moth with a silver loop and dot
 
 Autographa pulchrina:
+  name:
+    fr: V d'or
+    de: Ziest-Silbereule
   regions: [europe, northern-asia]
   look: marbled purplish-brown tufted moth with a golden V and dot
 
@@ -1526,6 +1560,9 @@ Ceramica pisi:
   look: reddish-brown moth with a wavy cream outer line widening into a corner blotch
 
 Cerapteryx graminis:
+  name:
+    fr: Noctuelle du gramen
+    de: Dreizack-Graseule
   regions: [eastern-north-america, europe, northern-asia]
   look: brown moth with a branching cream antler mark on each forewing
 
@@ -1674,6 +1711,7 @@ Chrysodeixis:
 
 Chrysodeixis argentifera:
   regions: [australia, new-zealand-pacific]
+  rarity: 2
   look: bronze-brown tufted moth with bright silver loop, spot and small streaks
 
 Chrysodeixis chalcites:
@@ -1827,6 +1865,7 @@ Condica aroana:
   regions: [australia]
 
 Condica capensis:
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: mottled ochre-brown moth with faint wavy lines and a pale-edged kidney spot
 
 Condica confederata:
@@ -1894,6 +1933,9 @@ Conistra ligula:
   look: glossy dark chestnut moth with squared pointed wingtips and a paler outer band
 
 Conistra rubiginea:
+  name:
+    fr: Orrhodie tigrée
+    de: Rost-Wintereule
   regions: [europe, north-africa-middle-east]
   look: orange-chestnut moth sprinkled all over with black dots
 
@@ -1902,6 +1944,9 @@ Conistra rubiginosa:
   look: grey-brown moth with two bold black broken marks on each forewing
 
 Conistra vaccinii:
+  name:
+    fr: Orrhodie de l'airelle
+    de: Heidelbeer-Wintereule
   regions: [europe, north-africa-middle-east, northern-asia]
   look: chestnut moth with rounded wings, fine wavy lines and a dark central spot
 
@@ -2124,6 +2169,10 @@ Cucullia intermedia:
   look: narrow dark grey moth with fine black streaks and a pointed hood
 
 Cucullia lactucae:
+  name:
+    en: Lettuce Shark
+    fr: Cucullie de la laitue
+    de: Lattich-Mönch
   regions: [europe, northern-asia]
   look: hooded blue-grey moth with faint zigzag lines on narrow wings
 
@@ -2142,10 +2191,16 @@ Cucullia pustulata:
   regions: [europe, northern-asia]
 
 Cucullia scrophulariae:
+  name:
+    fr: Cucullie de la scrophulaire
+    de: Braunwurz-Mönch
   regions: [europe]
   look: hooded buff moth with grey-brown leading edges and a dark stripe along its back
 
 Cucullia umbratica:
+  name:
+    fr: Ombrageuse
+    de: Schatten-Mönch
   regions: [europe, north-africa-middle-east, northern-asia]
   look: long pale grey moth with fine streaks and a pointed shark-fin hood
 
@@ -2378,6 +2433,9 @@ Dypterygia rozmani:
   look: blackish moth with a pale tan feathered patch at each rear corner
 
 Dypterygia scabriuscula:
+  name:
+    fr: Noctuelle hérissée
+    de: Dunkle Knötericheule
   regions: [europe, north-africa-middle-east]
   look: blackish-brown moth with a pale marking shaped like a bird's wing
 
@@ -2645,6 +2703,9 @@ Euplexia benesimilis:
   look: creased dark brown moth with blackish band and pale kidney spot
 
 Euplexia lucipara:
+  name:
+    fr: Brillante
+    de: Gelbfleck-Waldschatteneule
   regions: [europe, north-africa-middle-east, northern-asia]
   look: creased dark purplish-brown moth with a pale gold kidney spot and pinkish outer band
 
@@ -2720,6 +2781,7 @@ Euxoa auxiliaris:
   name:
     en: Army Cutworm Moth
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   look: narrow grey-brown moth with pale-ringed spots and often a pale leading stripe
 
 Euxoa comosa:
@@ -2740,6 +2802,7 @@ Euxoa detersa:
 
 Euxoa messoria:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: dusty grey-brown moth with doubled scalloped lines and black-outlined spots
 
 Euxoa nigricans:
@@ -2811,6 +2874,7 @@ Feltia jaculifera:
 
 Feltia subgothica:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: grey-brown dart moth with pale lengthwise streaks, black wedges and a tan kidney spot
 
 Feltia subterranea:
@@ -2995,6 +3059,7 @@ Helicoverpa armigera:
 
 Helicoverpa punctigera:
   regions: [australia]
+  rarity: 2
   look: fawn moth with a dark kidney spot, dotted outer band and black-bordered pale hindwings
 
 Helicoverpa zea:
@@ -3027,6 +3092,9 @@ Heliothis:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Heliothis peltigera:
+  name:
+    fr: Noctuelle peltigère
+    de: Schild-Sonneneule
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
   look: straw moth with a dark kidney spot touching the leading edge and dark-bordered hindwings
 
@@ -3143,6 +3211,28 @@ Ichneutica:
   size: [30, 48]
   regions: [new-zealand-pacific]
 
+Ichneutica arotis:
+  regions: [new-zealand-pacific]
+
+Ichneutica atristriga:
+  regions: [new-zealand-pacific]
+
+Ichneutica averilla:
+  regions: [new-zealand-pacific]
+
+Ichneutica insignis:
+  regions: [new-zealand-pacific]
+  rarity: 2
+
+Ichneutica lignana:
+  regions: [new-zealand-pacific]
+
+Ichneutica moderata:
+  regions: [new-zealand-pacific]
+
+Ichneutica morosa:
+  regions: [new-zealand-pacific]
+
 Ichneutica mutans:
   name:
     en: New Zealand Cutworm Moth
@@ -3158,8 +3248,31 @@ Ichneutica mutans:
     de: Als einer der häufigsten Falter Neuseelands kommt er in jedem Monat ans Licht. Die Raupen fressen Weidepflanzen und benagen manchmal junge Äpfel.
   look: grey or reddish brown moth with a black basal streak and outlined spots
 
+Ichneutica omoplaca:
+  regions: [new-zealand-pacific]
+
+Ichneutica plena:
+  regions: [new-zealand-pacific]
+
+Ichneutica propria:
+  regions: [new-zealand-pacific]
+
+Ichneutica rubescens:
+  regions: [new-zealand-pacific]
+
+Ichneutica scutata:
+  regions: [new-zealand-pacific]
+
+Ichneutica semivittata:
+  regions: [new-zealand-pacific]
+
 Ichneutica steropastis:
+  regions: [new-zealand-pacific]
   look: streaked reddish-tan moth with a dark lengthwise stripe and tiny white central dot
+
+Ichneutica ustistriga:
+  regions: [new-zealand-pacific]
+  rarity: 2
 
 Iodopepla u-album:
   regions: [eastern-north-america]
@@ -3318,7 +3431,6 @@ Lasionycta proxima:
 
 Lateroligia ophiogramma:
   name:
-    fr: Noctuelle du rubanier
     de: Schlangenlinien-Grasbüscheleule
   size: [30, 35]
   colours: [brown, grey]
@@ -3714,6 +3826,7 @@ Melanchra picta:
   name:
     en: Zebra Caterpillar Moth
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: rich reddish-brown moth with grey-mottled central spots and white hindwings
 
 Meropleon ambifusca:
@@ -3730,6 +3843,7 @@ Mesapamea fractilinea:
 
 Mesapamea secalis:
   regions: [europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   look: mottled brown to blackish moth with a white or cream kidney spot
 
 Mesoligia furuncula:
@@ -3909,6 +4023,9 @@ Mythimna impura:
   look: straw moth with pale veins, a dusky central streak and smoky grey hindwings
 
 Mythimna l-album:
+  name:
+    fr: Crochet blanc
+    de: Weißes L
   regions: [europe, north-africa-middle-east, northern-asia]
   look: streaked buff-brown moth with a sharp white L on each wing
 
@@ -3947,6 +4064,7 @@ Mythimna separata:
   name:
     en: Northern Armyworm Moth
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: sandy-brown moth with a tiny white central dot and a dark slanting wingtip streak
 
 Mythimna sicula:
@@ -3978,10 +4096,16 @@ Mythimna unipuncta:
   look: tan pointed-winged moth with one tiny white speck and a dark tip streak
 
 Mythimna vitellina:
+  name:
+    fr: Leucanie vitelline
+    de: Steppenhügel-Weißadereule
   regions: [europe, north-africa-middle-east, northern-asia]
   look: pale yellow-orange moth with delicate wavy rusty lines
 
 Naenia typica:
+  name:
+    fr: Noctuelle typique
+    de: Buchdruckereule
   regions: [europe, northern-asia]
   look: broad-winged dark brown moth netted with pale veins and crosslines
 
@@ -4082,6 +4206,9 @@ Noctua interposita:
   look: smooth brown moth with two dark spots and black-banded yellow hindwings
 
 Noctua janthe:
+  name:
+    fr: Collier soufré
+    de: Janthe-Bandeule
   regions: [europe]
   look: purplish-brown moth with a pale greenish collar and broadly black-bordered yellow hindwings
 
@@ -4236,6 +4363,9 @@ Orthosia cerasi:
   look: plain sandy brown moth with two large pale-ringed spots and pale line
 
 Orthosia cruda:
+  name:
+    fr: Orthosie farineuse
+    de: Kleine Kätzcheneule
   regions: [europe, north-africa-middle-east]
   look: small furry sandy-grey speckled moth with a dark narrow kidney spot
 
@@ -4348,6 +4478,9 @@ Pachetra sagittigera:
   look: stout grey-brown moth with large white-edged spots, black arrowheads and feathered antennae
 
 Panemeria tenebrata:
+  name:
+    fr: Noctuelle héliaque
+    de: Hornkraut-Tageulchen
   regions: [europe]
   look: tiny dark chestnut moth with a yellow band across black hindwings
 
@@ -4395,6 +4528,9 @@ Panthea acronyctoides:
   look: furry whitish or grey moth with heavy black zigzag lines
 
 Panthea coenobita:
+  name:
+    fr: Cénobite
+    de: Klosterfrau
   regions: [europe, northern-asia]
   look: furry white moth with heavy black zigzag bands and a black-spotted thorax
 
@@ -4468,6 +4604,7 @@ Papaipema inquaesita:
   look: orange moth with thin brown veins and angled lines
 
 Papaipema insulidens:
+  regions: [western-north-america]
   look: orange-brown moth with clustered cream spots and a purplish outer band
 
 Papaipema leucostigma:
@@ -4480,6 +4617,7 @@ Papaipema lysimachiae:
 
 Papaipema nebris:
   regions: [eastern-north-america]
+  rarity: 2
   look: dusty grey-brown moth with a pale curved outer line, sometimes with white spot clusters
 
 Papaipema nelita:
@@ -4506,6 +4644,9 @@ Papaipema rigida:
 Papaipema speciosissima:
   regions: [eastern-north-america]
   look: large orange moth with pointed wings and narrow white bar-like spots
+
+Papaipema unimoda:
+  regions: [eastern-north-america]
 
 Papestra biren:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
@@ -4546,10 +4687,12 @@ Persectania dyscrita:
 
 Persectania ewingii:
   regions: [australia]
+  rarity: 2
   look: narrow streaked grey and brown moth with white dashes and a sawtooth outer pattern
 
 Phalaenoides glycinae:
   regions: [australia, new-zealand-pacific]
+  rarity: 2
   look: black moth with pale yellow bands, white-edged hindwings and an orange tail tuft
 
 Phalaenoides tristifica:
@@ -4660,6 +4803,9 @@ Plusia contexta:
   look: tufted pale golden moth with one long joined silver mark
 
 Plusia festucae:
+  name:
+    fr: Plusie de la fétuque
+    de: Röhricht-Goldeule
   regions: [europe, north-africa-middle-east, northern-asia]
   look: tufted golden and rusty-brown moth with two large silver spots and a wingtip streak
 
@@ -4759,6 +4905,7 @@ Polytela:
   larvaLook: black caterpillar with white and orange spots
 
 Polytela gloriosae:
+  regions: [southern-asia]
   look: blue-black moth with yellow ring spots, pink-red marks and orange corner patches
 
 Ponometia:
@@ -4916,15 +5063,19 @@ Psaphida:
   regions: [eastern-north-america]
 
 Psaphida electilis:
+  regions: [eastern-north-america]
   look: furry grey-brown moth with pale outlined spots and black dashes near the rear corner
 
 Psaphida resumens:
+  regions: [eastern-north-america]
   look: furry grey moth with a black basal dash, pale round spots and whitish outer patch
 
 Psaphida rolandi:
+  regions: [eastern-north-america]
   look: stout furry charcoal-grey moth with faint round spots and a tucked head
 
 Psaphida styracis:
+  regions: [eastern-north-america]
   look: stout furry fawn moth with two thin crosslines and pale spots
 
 Pseudenargia ulicis:
@@ -4971,6 +5122,9 @@ Pseudorthodes vecors:
   regions: [eastern-north-america]
   look: small dark reddish-brown moth with fine wavy lines and a small pale kidney spot
 
+Pseudozarba bipartita:
+  regions: [europe, north-africa-middle-east]
+
 Psychomorpha epimenis:
   size: [22, 27]
   colours: [black, white, red]
@@ -5002,6 +5156,7 @@ Pyrrhia umbra:
 
 Rachiplusia nu:
   regions: [south-america]
+  rarity: 2
   look: tufted grey-brown moth with a small looped silver mark and dark-bordered ochre hindwings
 
 Rachiplusia ou:
@@ -5056,7 +5211,7 @@ Rusina ferruginea:
 
 Schinia:
   size: [16, 36]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
   habitats: [dry-grassland, meadows]
 
 Schinia acutilinea:
@@ -5156,7 +5311,11 @@ Sericaglaea signata:
   look: flat glossy reddish-brown moth with pale veins and large pale-outlined spots
 
 Sesamia nonagrioides:
+  name:
+    fr: Sésamie du maïs
+    es: Barrenador del maíz
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  rarity: 2
   look: furry-headed straw moth with a faint central streak, dark dots and white hindwings
 
 Sideridis:
@@ -5198,6 +5357,7 @@ Spodoptera:
 
 Spodoptera albula:
   regions: [eastern-north-america, central-america, south-america]
+  rarity: 2
   look: pale grey-tan streaked moth with a thin black basal dash and white hindwings
 
 Spodoptera cilium:
@@ -5212,6 +5372,7 @@ Spodoptera eridania:
   name:
     en: Southern Armyworm Moth
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa]
+  rarity: 2
   look: streaky straw-grey moth with a dark dot or black bar and white hindwings
 
 Spodoptera exigua:
@@ -5262,6 +5423,7 @@ Spodoptera littoralis:
     es: Rosquilla negra
     de: Afrikanische Baumwolleule
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  rarity: 2
   look: brown moth crisscrossed with cream lines and a forked pale central mark
 
 Spodoptera litura:
@@ -5386,6 +5548,8 @@ Standfussiana wiskotti:
   regions: [europe]
 
 Staurophora celsia:
+  name:
+    de: Malachiteule
   regions: [europe, northern-asia]
   look: bright green moth with a jagged brown crossband and brown outer edge
 
@@ -5436,7 +5600,7 @@ Sutyna privata:
 Sympistis:
   size: [26, 42]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Sympistis badistriga:
   regions: [eastern-north-america]
@@ -5623,7 +5787,7 @@ Trigonophora jodea:
 Tripudia:
   size: [10, 18]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Tripudia balteata:
   look: tiny dark grey moth with a broad creamy-yellow belt across the wings
@@ -5691,7 +5855,11 @@ Xanthia:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Xanthia icteritia:
+  name:
+    fr: Xanthie cirée
+    de: Bleich-Gelbeule
   regions: [europe, northern-asia]
+  rarity: 2
   look: lemon-yellow moth with rusty blotches, a yellow head and a dark-ringed dot
 
 Xanthia ocellaris:
@@ -5703,6 +5871,9 @@ Xanthia tatago:
   look: golden-yellow moth with a purplish-brown slanting band and scattered flecks
 
 Xanthia togata:
+  name:
+    fr: Xanthie ochracée
+    de: Violett-Gelbeule
   regions: [europe, northern-asia]
   look: deep yellow moth with a purplish-pink band and a red-brown head
 
@@ -5804,6 +5975,7 @@ Xestia ditrapezium:
 
 Xestia dolosa:
   regions: [eastern-north-america]
+  rarity: 2
   look: dark grey-brown moth with a pale triangle set in a black bar
 
 Xestia kermesina:
@@ -5871,6 +6043,9 @@ Xylena curvimacula:
   look: twig-like tan and brown moth with rolled wings and a curved dark mark
 
 Xylena exsoleta:
+  name:
+    fr: Bois-sec
+    de: Graue Moderholzeule
   regions: [europe, north-africa-middle-east, northern-asia]
   look: large grey and buff moth with rolled wings, resembling a broken stick
 

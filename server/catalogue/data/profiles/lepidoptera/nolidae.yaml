@@ -35,13 +35,15 @@ Afrida ydatodes:
 Baileya:
   size: [22, 32]
   colours: [grey]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
   danger: harmless
 
 Baileya australis:
+  regions: [eastern-north-america]
   look: silvery-grey moth with a pale shoulder patch and black dash near the wingtip
 
 Baileya dormitans:
+  regions: [eastern-north-america]
   look: grey moth with wavy dark lines, a pale shoulder and small dark-centred spot
 
 Baileya doubledayi:
@@ -74,6 +76,9 @@ Bena:
   danger: harmless
 
 Bena bicolorana:
+  name:
+    fr: Halias du chêne
+    de: Eichen-Kahneulchen
   regions: [europe, north-africa-middle-east]
   look: bright green moth with two thin parallel cream diagonal lines and white hindwings
 
@@ -103,6 +108,9 @@ Earias biplaga:
   regions: [sub-saharan-africa]
 
 Earias clorana:
+  name:
+    fr: Halias du saule
+    de: Weiden-Kahneulchen
   regions: [europe, northern-asia]
   look: small pea-green moth with a creamy-white leading edge and white hindwings
 
@@ -218,6 +226,9 @@ Nola epicentra:
 
 Nola fasciata:
   look: tiny whitish triangular moth with a dark brown central band
+
+Nola infantula:
+  regions: [europe, north-africa-middle-east]
 
 Nola lucidalis:
   regions: [southern-asia]

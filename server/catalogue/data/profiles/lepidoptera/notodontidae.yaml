@@ -46,6 +46,9 @@ Anaphe:
     de: Haare von Raupen, Nestern und Faltern reizen stark. Halte Abstand; nach Kontakt waschen und einem Erwachsenen Bescheid sagen.
   larvaLook: long-haired pale caterpillars in dense clusters or processions
 
+Anaphe reticulata:
+  regions: [sub-saharan-africa]
+
 Antithemerastis acrobela:
   regions: [australia]
 
@@ -290,12 +293,15 @@ Epicoma:
   larvaLook: dark grey hairy tufted caterpillar, often in groups
 
 Epicoma contristis:
+  regions: [australia]
   look: shaggy moth with silvery-dusted dark wings edged by rows of orange-cream spots
 
 Epicoma melanospila:
+  regions: [australia]
   look: fluffy white moth with a black central spot, dark band and golden-spotted edges
 
 Epicoma melanosticta:
+  regions: [australia]
   look: shaggy silvery-white moth with a black spot, dark diagonal band and orange edge spots
 
 Furcula:
@@ -398,9 +404,10 @@ Harpyia milhauseri:
 Heterocampa:
   size: [32, 62]
   colours: [grey]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Heterocampa astarte:
+  regions: [eastern-north-america]
   look: furry mossy green and grey moth with curved black lines and pale wingtip patches
 
 Heterocampa biundata:
@@ -434,7 +441,11 @@ Heterocampa guttivitta:
   look: mottled grey-olive moth with faint lines and a row of dark dots
 
 Heterocampa obliqua:
+  regions: [eastern-north-america]
   look: furry grey-brown moth with curved black marks and a slanting white wingtip patch
+
+Heterocampa pulverea:
+  regions: [eastern-north-america]
 
 Heterocampa umbrata:
   size: [42, 62]
@@ -461,6 +472,9 @@ Hyparpax aurora:
   look: furry yellow moth with pink lines and broad rosy-pink borders
 
 Leucodonta bicoloria:
+  name:
+    fr: Bombyx bicolore
+    de: Schneeweißer Zahnspinner
   regions: [europe, northern-asia]
   look: pure white moth with an orange Y-shaped mark edged with black
 
@@ -503,6 +517,8 @@ Lochmaeus bilineata:
 Lochmaeus manteo:
   name:
     en: Variable Oakleaf Caterpillar Moth
+  regions: [eastern-north-america]
+  rarity: 2
   look: ash-grey moth with scalloped double lines and a small pale-ringed central spot
 
 Macrurocampa marthesia:
@@ -794,10 +810,16 @@ Ptilodon capucina:
   look: reddish-brown moth with a cream crest, scalloped wings and dark back tuft
 
 Ptilodon cucullina:
+  name:
+    fr: Capuchon
+    de: Ahorn-Zahnspinner
   regions: [europe]
   look: brown moth with a cream crest and a whitish-grey patch on the outer wing
 
 Ptilophora plumigera:
+  name:
+    fr: Porte-plume
+    de: Haarschuppen-Zahnspinner
   regions: [europe]
   look: furry thinly scaled tawny moth with pale lines and huge feathery antennae
 
@@ -997,6 +1019,7 @@ Thaumetopoea wilkinsoni:
   colours: [grey, brown]
   regions: [europe, north-africa-middle-east]
   habitats: [conifer-woods]
+  rarity: 2
   behaviour:
     en: It takes the pine processionary's place in Cyprus, Turkey and the Near East. Its caterpillars winter in silk nests on pines and march down in long lines in spring.
     fr: Elle remplace la processionnaire du pin à Chypre, en Turquie et au Proche-Orient. Ses chenilles hivernent dans des nids de soie sur les pins et descendent en longues files au printemps.
@@ -1029,4 +1052,5 @@ Trichiocercus:
   larvaLook: hairy dark caterpillar with a hump near the tail, on gum leaves
 
 Trichiocercus sparshalli:
+  regions: [australia]
   look: fluffy pure white moth with a dark thorax patch and long tail tuft

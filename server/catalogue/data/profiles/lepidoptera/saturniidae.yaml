@@ -84,10 +84,14 @@ Aglia tau:
 Anisota:
   size: [30, 70]
   colours: [orange, brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Anisota peigleri:
+  regions: [eastern-north-america]
   look: furry orange-brown moth with dark speckles and a white forewing dot
+
+Anisota pellucida:
+  regions: [eastern-north-america]
 
 Anisota senatoria:
   name:
@@ -188,7 +192,7 @@ Arsenura polyodonta:
 Attacus:
   size: [180, 270]
   colours: [brown, red]
-  regions: [southern-asia]
+  regions: [southern-asia, australia]
   habitats: [tropical-forests]
 
 Attacus atlas:
@@ -207,6 +211,9 @@ Attacus atlas:
     de: Dieser Riese ist breit wie ein Teller, und seine Flügelspitzen gleichen Schlangenköpfen. Er kann nicht fressen und lebt ein bis zwei Wochen von seinen Vorräten.
   look: gigantic rusty moth with triangular clear windows and snake-head wingtips
   larvaLook: huge pale green caterpillar with soft spines dusted in white wax
+
+Attacus taprobanis:
+  regions: [southern-asia]
 
 Automeris:
   phrase:
@@ -309,6 +316,8 @@ Bunaea:
   larvaLook: huge black caterpillar with white spines and orange side spots
 
 Bunaea alcinoe:
+  regions: [sub-saharan-africa]
+  rarity: 2
   look: huge red-brown moth with white bands, clear forewing windows and orange hindwing eyespots
 
 Callosamia angulifera:
@@ -437,6 +446,8 @@ Cricula:
   larvaLook: dark red-banded caterpillar with yellow dots and long white hairs
 
 Cricula trifenestrata:
+  regions: [southern-asia]
+  rarity: 2
   look: orange-brown moth with hooked wingtips, a dark line and small clear windows
 
 Dryocampa rubicunda:
@@ -507,6 +518,7 @@ Gonimbrasia belina:
   size: [100, 125]
   colours: [brown, orange]
   regions: [sub-saharan-africa]
+  rarity: 2
   danger: mild
   adultDanger: harmless
   behaviour:
@@ -517,6 +529,7 @@ Gonimbrasia belina:
   look: large tan or reddish moth with big orange hindwing eyespots
 
 Gonimbrasia tyrrhea:
+  regions: [sub-saharan-africa]
   look: large grey-brown moth with black and white zigzag bands and four ringed eyespots
 
 Graellsia isabellae:
@@ -743,6 +756,7 @@ Hylesia metabus:
     es: Palometa peluda
   regions: [south-america]
   habitats: [coasts, tropical-forests, towns]
+  rarity: 2
   behaviour:
     en: It breeds in the mangroves of Venezuela and the Guianas, and swarms to town lights at dusk. The females shed so many itchy hairs that villages switch off their lamps.
     fr: Il se reproduit dans les mangroves du Venezuela et des Guyanes et envahit les lumières au crépuscule. Les femelles lâchent tant de poils urticants que des villages éteignent leurs lampes.
@@ -756,6 +770,7 @@ Hylesia nigricans:
     es: Bicho quemador
   regions: [south-america]
   habitats: [orchards, towns, woods]
+  rarity: 2
   behaviour:
     en: Its stinging caterpillars rest in tight patches on fruit and street trees around Buenos Aires. The dark female wraps her eggs in a yellowish felt of irritating hairs.
     fr: Ses chenilles urticantes se reposent en plaques serrées sur les arbres des vergers et des rues autour de Buenos Aires. La femelle sombre enveloppe ses œufs d'un feutre jaunâtre de poils irritants.
@@ -800,7 +815,7 @@ Lonomia:
     de: eine Lonomia-Raupe
   size: [60, 110]
   colours: [brown, yellow]
-  regions: [south-america]
+  regions: [central-america, south-america]
   danger: dangerous
   dangerNote:
     en: The caterpillar's spines carry a venom that causes bleeding and can kill. Never touch it; after any contact, tell an adult and go to a hospital at once, even if you feel well.

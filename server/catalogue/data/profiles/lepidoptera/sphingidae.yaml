@@ -56,10 +56,12 @@ Acherontia atropos:
 
 Acherontia lachesis:
   regions: [northern-asia, southern-asia]
+  rarity: 2
   look: huge dark hawkmoth with a red-edged skull mark and black-blotched yellow hindwings
 
 Acherontia styx:
   regions: [north-africa-middle-east, northern-asia, southern-asia]
+  rarity: 2
   look: large brown hawkmoth with a skull mark and yellow-banded abdomen striped blue
 
 Acosmeryx anceus:
@@ -82,15 +84,19 @@ Adhemarius:
   habitats: [tropical-forests]
 
 Adhemarius daphne:
+  regions: [south-america]
   look: long-winged grey-brown hawkmoth with dark olive patches and black-banded pink hindwings
 
 Adhemarius dariensis:
+  regions: [central-america]
   look: long-winged olive-brown hawkmoth with dark shoulder patches and rosy banded hindwings
 
 Adhemarius gannascus:
+  regions: [central-america, south-america]
   look: brown marbled hawkmoth with pointed wings, dark basal bars and black-barred pink hindwings
 
 Adhemarius sexoculata:
+  regions: [south-america]
   look: long-winged brown hawkmoth with dark patches and small eyespots on reddish hindwings
 
 Aellopos:
@@ -111,8 +117,6 @@ Aellopos titan:
   look: dark hummingbird-like hawkmoth with a bright white belt, white-spotted wings and fan tail
 
 Agrius cingulata:
-  name:
-    es: Gusano cachón del camote
   size: [95, 120]
   colours: [grey, brown, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
@@ -219,6 +223,7 @@ Cephonodes:
 
 Cephonodes hylas:
   regions: [sub-saharan-africa, northern-asia, southern-asia, australia]
+  rarity: 2
   look: clear-winged hawkmoth with an olive-green body, dark red belt and black fan tail
 
 Cephonodes kingii:
@@ -779,6 +784,8 @@ Hyles gallii:
   larvaLook: glossy black or olive hornworm with round cream spots and a red horn
 
 Hyles hippophaes:
+  name:
+    de: Sanddornschwärmer
   regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [streams]
   look: pale grey hawkmoth with a tapering olive wing band, olive body and pink hindwings
@@ -816,6 +823,9 @@ Hyles livornicoides:
   look: brown hawkmoth with a cream diagonal stripe, thin white veins and pink-banded hindwings
 
 Hyles vespertilio:
+  name:
+    fr: Sphinx chauve-souris
+    de: Fledermausschwärmer
   regions: [europe, north-africa-middle-east]
   look: plain slate-grey hawkmoth with salmon-pink hindwings and black and white side patches
 
@@ -923,6 +933,7 @@ Macroglossum pyrrhosticta:
   name:
     en: Maile Pilau Hornworm Moth
   regions: [northern-asia, southern-asia, new-zealand-pacific]
+  rarity: 2
   look: brown hummingbird hawkmoth with broad orange hindwing band, orange flank spots and fan tail
 
 Macroglossum sitiene:
@@ -1232,6 +1243,7 @@ Psilogramma:
 
 Psilogramma casuarinae:
   regions: [australia]
+  rarity: 2
   look: large bark-grey hawkmoth with black-edged thorax and dark wavy wing markings
 
 Psilogramma discistriga:
@@ -1240,6 +1252,7 @@ Psilogramma discistriga:
 
 Psilogramma increta:
   regions: [northern-asia, southern-asia, new-zealand-pacific]
+  rarity: 2
   look: ash-grey hawkmoth with black-edged thorax and two black dashes on each forewing
 
 Psilogramma menephron:
@@ -1401,6 +1414,8 @@ Sphinx ligustri:
   larvaLook: big green hornworm with purple and white diagonal stripes and black horn
 
 Sphinx maurorum:
+  name:
+    fr: Sphinx mauresque
   regions: [europe, north-africa-middle-east]
   habitats: [conifer-woods]
   look: grey hawkmoth with dark shoulder stripes, short black dashes and chequered fringes
@@ -1493,6 +1508,7 @@ Theretra nessus:
 
 Theretra oldenlandiae:
   regions: [northern-asia, southern-asia, australia]
+  rarity: 2
   look: brown hawkmoth with bold diagonal stripes and twin silver lines down its abdomen
 
 Theretra silhetensis:
